@@ -1,0 +1,30 @@
+import { z } from "zod";
+import { emailField, nameField } from "../input/fields.ts";
+
+export const CLIENTS = ["mobile", "web"] as const;
+export type Client = (typeof CLIENTS)[number];
+
+export const CODE_DIGITS = 6;
+export const CODE_MINUTES = 10;
+export const MIN_PASSWORD_LENGTH = 10;
+const MAX_PASSWORD_LENGTH = 200;
+
+export const deviceInput = z.object({ client: z.enum(CLIENTS), name: nameField });
+export type DeviceInput = z.output<typeof deviceInput>;
+
+export const codeRequestInput = z.object({ email: emailField });
+
+export const codeSignInInput = z.object({ email: emailField, code: z.string().trim().min(1).max(20) });
+export type CodeSignInInput = z.output<typeof codeSignInInput>;
+
+export const passwordSignInInput = z.object({
+  email: emailField,
+  password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+});
+export type PasswordSignInInput = z.output<typeof passwordSignInInput>;
+
+export const passwordInput = z.object({
+  password: z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH),
+  currentPassword: z.string().max(MAX_PASSWORD_LENGTH).nullish(),
+});
+export type PasswordInput = z.output<typeof passwordInput>;

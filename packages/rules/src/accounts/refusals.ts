@@ -1,0 +1,10 @@
+export type AccountsRefusal =
+  | "NOT_SIGNED_IN"
+  | "SESSION_LAPSED"
+  | "SESSION_REVOKED"
+  | "WRONG_MEMBER"
+  | "WRONG_CODE"
+  | "CODE_EXPIRED"
+  | "CODE_NOT_SENT"
+  | "WRONG_PASSWORD"
+  | "TOO_MANY_TRIES";

@@ -1,0 +1,1 @@
+export type ApprovalsRefusal = "ALREADY_DECIDED" | "COMMENT_REQUIRED";

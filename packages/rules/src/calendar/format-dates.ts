@@ -1,0 +1,32 @@
+import type { CalendarDate, CalendarMonth, Period } from "./dates.ts";
+
+const STYLES = {
+  date: { day: "numeric", month: "short", year: "numeric" },
+  dayAndMonth: { day: "numeric", month: "short" },
+  day: { weekday: "short", day: "numeric", month: "short" },
+  longDay: { weekday: "long", day: "numeric", month: "long" },
+  weekday: { weekday: "short" },
+  month: { month: "long", year: "numeric" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof STYLES;
+
+// Making a formatter costs far more than using one, most of all on a phone.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+export function formatDate(date: CalendarDate, locale: string, style: DateStyle = "date"): string {
+  const key = `${locale} ${style}`;
+  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone: "UTC" });
+  formatters.set(key, formatter);
+  return formatter.format(new Date(date));
+}
+
+export function formatMonth(month: CalendarMonth, locale: string): string {
+  return formatDate(`${month}-01`, locale, "month");
+}
+
+export function formatPeriod({ start, end }: Period, locale: string): string {
+  if (start === end) return formatDate(start, locale);
+  const sameYear = start.slice(0, 4) === end.slice(0, 4);
+  return `${formatDate(start, locale, sameYear ? "dayAndMonth" : "date")} – ${formatDate(end, locale)}`;
+}

@@ -1,0 +1,29 @@
+// For the server only: iOS rejects some zone names, so devices are sent offsets instead.
+import { Temporal } from "temporal-polyfill";
+import type { CalendarDate } from "./dates.ts";
+import { dateAtOffset, type ZoneOffsets } from "./instants.ts";
+
+const MINUTE_NS = 60e9;
+
+function inZone(instant: Date, timeZone: string): Temporal.ZonedDateTime {
+  return Temporal.Instant.fromEpochMilliseconds(instant.getTime()).toZonedDateTimeISO(timeZone);
+}
+
+export function offsetInZone(instant: Date, timeZone: string): number {
+  return inZone(instant, timeZone).offsetNanoseconds / MINUTE_NS;
+}
+
+export function dateInZone(instant: Date, timeZone: string): CalendarDate {
+  return dateAtOffset(instant, offsetInZone(instant, timeZone));
+}
+
+export function zoneOffsets(now: Date, timeZone: string): ZoneOffsets {
+  const change = inZone(now, timeZone).getTimeZoneTransition("next");
+  return {
+    offsetMinutes: offsetInZone(now, timeZone),
+    nextChange: change && {
+      at: new Date(change.epochMilliseconds),
+      offsetMinutes: change.offsetNanoseconds / MINUTE_NS,
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export type ExpensesRefusal = "RATE_MISSING";

@@ -1,0 +1,1 @@
+export type HolidaysRefusal = "HOLIDAY_EXISTS";

@@ -1,0 +1,32 @@
+import { weekdayOf, type CalendarDate } from "../calendar/dates.ts";
+import { REST_DAY, termsOn, type DayPattern, type Terms } from "../people/terms.ts";
+
+/** All that decides when one person is expected at work. */
+export interface WorkCalendar {
+  hireDate: CalendarDate;
+  leavingDate: CalendarDate | null;
+  terms: Terms[];
+  /** Holiday names by site, then by date. */
+  holidays: Map<string, Map<CalendarDate, string>>;
+}
+
+export interface CalendarDay {
+  date: CalendarDate;
+  siteId: string;
+  employed: boolean;
+  holiday: string | null;
+  /** Nothing is expected on a holiday or outside employment. */
+  expected: DayPattern;
+}
+
+export function calendarDay(calendar: WorkCalendar, date: CalendarDate): CalendarDay {
+  const { siteId, pattern } = termsOn(calendar.terms, date);
+  const employed = date >= calendar.hireDate && (calendar.leavingDate === null || date <= calendar.leavingDate);
+  const holiday = calendar.holidays.get(siteId)?.get(date) ?? null;
+  const usual = pattern[weekdayOf(date)] ?? REST_DAY;
+  return { date, siteId, employed, holiday, expected: employed && holiday === null ? usual : REST_DAY };
+}
+
+export function expectedMinutes({ expected }: CalendarDay): number {
+  return expected.morning + expected.afternoon;
+}

@@ -1,0 +1,21 @@
+import { z } from "zod";
+
+/** PostgreSQL cannot store the NUL character, so no text may hold one. */
+export function optionalText(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine((text) => !text.includes("\0"));
+}
+
+export function requiredText(maxLength: number): z.ZodString {
+  return optionalText(maxLength).min(1);
+}
+
+export const nameField = requiredText(120);
+export const noteField = optionalText(2000);
+export const idField = z.guid();
+export const emailField = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const dateField = z.iso.date().regex(/^(19|20|21)/);
+export const monthField = z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/);

@@ -1,0 +1,1 @@
+export type LeaveRefusal = "LEAVE_OVERLAPS";

@@ -1,0 +1,1 @@
+export type PeopleRefusal = "EMAIL_TAKEN" | "NOT_A_MANAGER";

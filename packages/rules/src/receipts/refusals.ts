@@ -1,0 +1,1 @@
+export type ReceiptsRefusal = "RECEIPT_UNREADABLE";

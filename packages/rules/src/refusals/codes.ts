@@ -1,0 +1,42 @@
+import type { AccountsRefusal } from "../accounts/refusals.ts";
+import type { ApprovalsRefusal } from "../approvals/refusals.ts";
+import type { AttendanceRefusal } from "../attendance/refusals.ts";
+import type { ExpensesRefusal } from "../expenses/refusals.ts";
+import type { HolidaysRefusal } from "../holidays/refusals.ts";
+import type { LeaveRefusal } from "../leave/refusals.ts";
+import type { OrganisationRefusal } from "../organisation/refusals.ts";
+import type { PeopleRefusal } from "../people/refusals.ts";
+import type { ReceiptsRefusal } from "../receipts/refusals.ts";
+import type { TimesheetsRefusal } from "../timesheets/refusals.ts";
+import type { TripsRefusal } from "../trips/refusals.ts";
+
+export type GeneralRefusal =
+  | "NOT_ALLOWED"
+  | "BAD_REQUEST"
+  | "REQUIRED"
+  | "INVALID_VALUE"
+  | "INVALID_EMAIL"
+  | "TEXT_TOO_SHORT"
+  | "TEXT_TOO_LONG"
+  | "NUMBER_TOO_SMALL"
+  | "NUMBER_TOO_BIG"
+  | "TOO_MANY_ITEMS"
+  | "END_BEFORE_START"
+  | "STALE_EDIT"
+  | "FILE_TOO_LARGE"
+  | "UPLOAD_MISSING"
+  | "LINK_EXPIRED";
+
+export type RefusalCode =
+  | GeneralRefusal
+  | AccountsRefusal
+  | OrganisationRefusal
+  | PeopleRefusal
+  | ApprovalsRefusal
+  | HolidaysRefusal
+  | LeaveRefusal
+  | ReceiptsRefusal
+  | ExpensesRefusal
+  | TripsRefusal
+  | AttendanceRefusal
+  | TimesheetsRefusal;

@@ -1,0 +1,1 @@
+export type TripsRefusal = "TRIP_NOT_OPEN";
