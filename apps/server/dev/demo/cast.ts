@@ -1,0 +1,64 @@
+import type { Role } from "@hr/rules/accounts/roles";
+
+export const DEMO_PASSWORD = "demo-password";
+export const CITIES = ["Milano", "Roma", "Torino"] as const;
+
+export interface CastMember {
+  name: string;
+  role: Role;
+  city: (typeof CITIES)[number];
+  manager?: string;
+}
+
+export const FOUNDER: CastMember = { name: "Elena Conti", role: "hr", city: "Milano" };
+
+function team(manager: string, city: CastMember["city"], names: string[]): CastMember[] {
+  const reports = names.map((name): CastMember => ({ name, role: "employee", city, manager }));
+  return [{ name: manager, role: "manager", city, manager: FOUNDER.name }, ...reports];
+}
+
+/** Everyone but the founder. A manager comes before their team. */
+export const CAST: CastMember[] = [
+  { name: "Paolo Gallo", role: "hr", city: "Milano", manager: FOUNDER.name },
+  ...team("Marco Bianchi", "Milano", [
+    "Giulia Rossi",
+    "Luca Ferrari",
+    "Sara Colombo",
+    "Niccolò Villa",
+    "Amina El Idrissi",
+    "Tommaso Riva",
+    "Mei Lin Zhou",
+    "Irene Sala",
+  ]),
+  ...team("Francesca Romano", "Roma", [
+    "Davide Esposito",
+    "Chiara De Luca",
+    "Andrei Popescu",
+    "Valentina Proietti",
+    "Matteo D'Angelo",
+    "Noemi Mancini",
+  ]),
+  ...team("Stefano Ferrero", "Torino", [
+    "Alice Giordano",
+    "Federico Bruno",
+    "Hannah Weiß",
+    "Simone Martino",
+    "Beatrice Gatti",
+  ]),
+  { name: "Roberto Fontana", role: "payroll", city: "Milano" },
+];
+
+export function emailOf(name: string): string {
+  const letters = name
+    .normalize("NFD")
+    .replace("ß", "ss")
+    .replace(/[^a-z ]/gi, "");
+  return `${letters.toLowerCase().replace(" ", ".").replaceAll(" ", "")}@aurora.example`;
+}
+
+export const DEMO_SIGN_INS: Record<Role, string> = {
+  employee: emailOf("Giulia Rossi"),
+  manager: emailOf("Marco Bianchi"),
+  hr: emailOf(FOUNDER.name),
+  payroll: emailOf("Roberto Fontana"),
+};

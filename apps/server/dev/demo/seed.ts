@@ -1,0 +1,46 @@
+import { sql } from "kysely";
+import { startSession, endSessions } from "../../src/features/accounts/sessions.ts";
+import { setPassword } from "../../src/features/accounts/set-password.ts";
+import { ensureAccount } from "../../src/features/accounts/sign-in-with-code.ts";
+import { mailJob } from "../../src/mail/mail-job.ts";
+import type { Runtime } from "../../src/services.ts";
+import { seedApprovals } from "./approvals.ts";
+import { seedAttendance } from "./attendance.ts";
+import { DEMO_PASSWORD, DEMO_SIGN_INS } from "./cast.ts";
+import { seedCompany } from "./company.ts";
+import { seedExpenses } from "./expenses.ts";
+import { seedLeave } from "./leave.ts";
+import { seedTimesheets } from "./timesheets.ts";
+import { seedTrips } from "./trips.ts";
+
+/** Fills an empty database with a company and its history, through the real actions. */
+export async function seedDemoOnce(runtime: Runtime): Promise<void> {
+  const db = runtime.database.owner;
+  if (await db.selectFrom("organisations").select("id").limit(1).executeTakeFirst()) return;
+  console.log("Making the demo company…");
+
+  const demo = await seedCompany(runtime);
+  await seedApprovals(demo);
+  await seedLeave(demo);
+  await seedTrips(demo);
+  await seedExpenses(demo);
+  await seedAttendance(demo);
+  await seedTimesheets(demo);
+  for (const email of Object.values(DEMO_SIGN_INS)) await giveDemoPassword(runtime, email);
+
+  // Weeks of old e-mails would bury the ones that matter.
+  await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where task_identifier = ${mailJob.name}))`.execute(
+    db,
+  );
+}
+
+async function giveDemoPassword(runtime: Runtime, email: string): Promise<void> {
+  const accountId = await ensureAccount(runtime, email);
+  const { session } = await startSession(runtime, {
+    accountId,
+    device: { client: "web", name: "Demo" },
+    provedByCode: true,
+  });
+  await setPassword(runtime, session, { password: DEMO_PASSWORD });
+  await endSessions(runtime.database.owner, [session.id]);
+}

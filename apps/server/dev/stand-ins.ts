@@ -1,0 +1,10 @@
+import type { Services } from "../src/services.ts";
+
+/** What development and tests both hand to the server in place of settings and outside services. */
+export function standIns(): Omit<Services, "database" | "mailer" | "files" | "log" | "publicUrl"> {
+  return {
+    clock: () => new Date(),
+    secret: "a secret for development and tests only",
+    openSignUp: true,
+  };
+}

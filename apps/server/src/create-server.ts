@@ -1,0 +1,111 @@
+import cookie from "@fastify/cookie";
+import Fastify, { LogController, type FastifyInstance } from "fastify";
+import { run, type Runner, type RunnerOptions } from "graphile-worker";
+import { sql } from "kysely";
+import { Piscina } from "piscina";
+import { checkRowSecurity } from "./database/database.ts";
+import type { Effects } from "./effects.ts";
+import { addDefaultWorkflows } from "./features/approvals/default-workflows.ts";
+import { handOnApprovals } from "./features/approvals/hand-on-approvals.ts";
+import { approvalsJobs } from "./features/approvals/jobs.ts";
+import { settleAttendanceRequest } from "./features/attendance/settle-request.ts";
+import { addDefaultExpenseCategories } from "./features/expenses/default-categories.ts";
+import { expensesJobs } from "./features/expenses/jobs.ts";
+import { settleReport } from "./features/expenses/settle-report.ts";
+import { addCountryHolidays } from "./features/holidays/country-holidays.ts";
+import { addDefaultAbsenceCategories } from "./features/leave/default-categories.ts";
+import { recountLeave } from "./features/leave/recount-leave.ts";
+import { settleLeave } from "./features/leave/settle-leave.ts";
+import { organisationJobs } from "./features/organisation/jobs.ts";
+import { payrollJobs } from "./features/payroll/jobs.ts";
+import { giveFounderTerms } from "./features/people/terms.ts";
+import { timesheetsJobs } from "./features/timesheets/jobs.ts";
+import { settleWeek } from "./features/timesheets/settle-week.ts";
+import { settleTrip } from "./features/trips/settle-trip.ts";
+import { watchBudget } from "./features/trips/watch-budget.ts";
+import { fileRoutes } from "./files/routes.ts";
+import { graphqlRoutes } from "./graphql/routes.ts";
+import type { Job } from "./jobs/job.ts";
+import { workerOptions } from "./jobs/worker.ts";
+import { startLiveUpdates } from "./live/live-updates.ts";
+import { mailJob } from "./mail/mail-job.ts";
+import type { Runtime, Services } from "./services.ts";
+
+const effects: Effects = {
+  async organisationCreated(context) {
+    await giveFounderTerms(context);
+    await addDefaultWorkflows(context);
+    await addCountryHolidays(context);
+    await addDefaultAbsenceCategories(context);
+    await addDefaultExpenseCategories(context);
+  },
+  siteSaved: addCountryHolidays,
+  calendarChanged: recountLeave,
+  approverLeft: handOnApprovals,
+  tripSpendChanged: watchBudget,
+  approvalEnded: {
+    timesheet: settleWeek,
+    expense: settleReport,
+    leave: settleLeave,
+    trip: settleTrip,
+    attendance: settleAttendanceRequest,
+  },
+};
+
+const jobs: Job[] = [
+  mailJob,
+  ...organisationJobs,
+  ...approvalsJobs,
+  ...expensesJobs,
+  ...timesheetsJobs,
+  ...payrollJobs,
+];
+
+export interface Server {
+  app: FastifyInstance;
+  runtime: Runtime;
+  worker: RunnerOptions;
+  startJobs: () => Promise<void>;
+  /** Finishes what is under way, then closes everything, the database too. */
+  close: () => Promise<void>;
+}
+
+export async function createServer(services: Services): Promise<Server> {
+  const { database, log } = services;
+  await checkRowSecurity(database);
+  const runtime: Runtime = {
+    ...services,
+    effects,
+    live: await startLiveUpdates(database.ownerPool.options, log),
+    threads: new Piscina({ minThreads: 0, maxThreads: 2, idleTimeout: 300_000 }),
+  };
+
+  // Request lines are not logged: file links carry their signature in the address.
+  const app = Fastify({ loggerInstance: log, logController: new LogController({ disableRequestLogging: true }) });
+  await app.register(cookie);
+  for (const routes of [graphqlRoutes, fileRoutes]) {
+    await app.register((scope) => routes(scope, runtime));
+  }
+  app.get("/healthz", (_request, reply) =>
+    sql`select 1`.execute(database.tenant).then(
+      () => reply.send({ status: "ok" }),
+      () => reply.code(503).send({ status: "The database does not answer." }),
+    ),
+  );
+
+  const worker = workerOptions(runtime, jobs);
+  let runner: Runner | undefined;
+  return {
+    app,
+    runtime,
+    worker,
+    async startJobs() {
+      runner = await run(worker);
+    },
+    async close() {
+      await Promise.all([app.close(), runner?.stop()]);
+      await Promise.all([runtime.live.close(), runtime.threads.destroy()]);
+      await database.close();
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import pg from "pg";
+import { StartupError } from "../startup-error.ts";
+
+const MISSING_ROLE = "28000";
+const MISSING_DATABASE = "3D000";
+
+/** Connects once, and turns a failure into a sentence with the command that mends it. */
+export async function checkConnection(url: string): Promise<void> {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 8000 });
+  try {
+    await client.connect();
+    await client.end();
+  } catch (error) {
+    throw new StartupError(explain(error, client), { cause: error });
+  }
+}
+
+function explain(error: unknown, { host, user, database }: pg.Client): string {
+  if (!(error instanceof pg.DatabaseError)) {
+    const command = process.platform === "darwin" ? "brew services start postgresql" : "sudo service postgresql start";
+    return `PostgreSQL does not answer at ${host}: start it with \`${command}\`, or set DATABASE_URL.`;
+  }
+  if (error.code === MISSING_ROLE) {
+    return `PostgreSQL does not accept the role "${user}": make it with \`sudo -u postgres createuser --createdb ${user}\`.`;
+  }
+  if (error.code === MISSING_DATABASE) {
+    return `PostgreSQL has no database "${database}": make it with \`createdb ${database}\`.`;
+  }
+  return `PostgreSQL refused the connection (${error.message}): check DATABASE_URL.`;
+}

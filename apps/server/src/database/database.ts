@@ -1,0 +1,65 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from "kysely";
+import pg from "pg";
+import { StartupError } from "../startup-error.ts";
+import { checkConnection } from "./check-connection.ts";
+import { withPreparedStatements } from "./prepared-statements.ts";
+import type { DB } from "./tables.generated.ts";
+
+export type Db = Kysely<DB>;
+
+export interface Database {
+  /** Sees every organisation. Only for migrations, sign-in, creating an organisation and scheduling jobs. */
+  owner: Db;
+  ownerPool: pg.Pool;
+  /** Sees nothing until a transaction names its organisation. */
+  tenant: Db;
+  close: () => Promise<void>;
+}
+
+const types = new pg.TypeOverrides();
+// A calendar date never passes through a time zone.
+types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+// Counts and sums of minor units stay far below 2^53.
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+function openPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ ...config, types, connectionTimeoutMillis: 8000 });
+  // A cut connection already fails the query that uses it. With no listener it would also end the process.
+  pool.on("error", () => {});
+  pool.on("connect", (client) => client.on("error", () => {}));
+  return pool;
+}
+
+function queryBuilder(pool: pg.Pool): Db {
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export async function openDatabase(url: string, requestConnections = 10): Promise<Database> {
+  await checkConnection(url);
+  const ownerPool = openPool({ connectionString: url, max: 6 });
+  const tenantPool = openPool({
+    connectionString: url,
+    max: requestConnections,
+    options: "-c role=pg_database_owner -c jit=off",
+  });
+  return {
+    owner: queryBuilder(ownerPool),
+    ownerPool,
+    tenant: queryBuilder(tenantPool),
+    close: async () => {
+      await Promise.all([ownerPool.end(), tenantPool.end()]);
+    },
+  };
+}
+
+export async function checkRowSecurity({ tenant }: Database): Promise<void> {
+  const { rows } = await sql<{ active: boolean }>`select row_security_active('members') as active`.execute(tenant);
+  if (!rows[0]?.active) {
+    throw new StartupError(
+      "Row-level security is not active: DATABASE_URL must reach PostgreSQL directly and set no `options`.",
+    );
+  }
+}

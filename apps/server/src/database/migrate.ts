@@ -1,0 +1,30 @@
+import { readdir, readFile } from "node:fs/promises";
+import { Logger, runMigrations } from "graphile-worker";
+import { sql } from "kysely";
+import { Migrator, type Migration } from "kysely/migration";
+import type { Database } from "./database.ts";
+
+const FOLDER = new URL("../../migrations/", import.meta.url);
+
+export async function readMigrations(): Promise<{ name: string; text: string }[]> {
+  const names = (await readdir(FOLDER)).toSorted();
+  return Promise.all(names.map(async (name) => ({ name, text: await readFile(new URL(name, FOLDER), "utf8") })));
+}
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  const migrations: Record<string, Migration> = {};
+  for (const { name, text } of await readMigrations()) {
+    migrations[name] = {
+      async up(db) {
+        await sql.raw(text).execute(db);
+      },
+    };
+  }
+  return migrations;
+}
+
+export async function migrate({ owner, ownerPool }: Database): Promise<void> {
+  await runMigrations({ pgPool: ownerPool, logger: new Logger(() => () => {}) });
+  const { error } = await new Migrator({ db: owner, provider: { getMigrations } }).migrateToLatest();
+  if (error) throw new Error("A migration failed.", { cause: error });
+}

@@ -1,0 +1,18 @@
+import type { Outcome, Subject } from "@hr/rules/approvals/subjects";
+import type { MemberContext } from "./context/context.ts";
+
+/** How a feature reaches one that comes after it. Each effect runs in its caller's transaction. */
+export interface Effects {
+  /** Makes a new organisation usable. The context's member is its founder. */
+  organisationCreated: (context: MemberContext) => Promise<void>;
+  /** A site was added or changed, and may be the first in its country. */
+  siteSaved: (context: MemberContext) => Promise<void>;
+  /** These people's terms, dates of employment or holidays have changed. */
+  calendarChanged: (context: MemberContext, memberIds: string[]) => Promise<void>;
+  /** Someone can no longer approve. What waited for them goes to their successor, or with none to HR. */
+  approverLeft: (context: MemberContext, memberId: string, successorId: string | null) => Promise<void>;
+  /** An expense of this trip was saved, amended, removed or decided. */
+  tripSpendChanged: (context: MemberContext, tripId: string) => Promise<void>;
+  /** Applies the end of an approval to the record that it was about. */
+  approvalEnded: Record<Subject, (context: MemberContext, id: string, outcome: Outcome) => Promise<void>>;
+}

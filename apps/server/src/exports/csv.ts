@@ -1,0 +1,24 @@
+import Papa from "papaparse";
+import type { Cell, Table } from "./table.ts";
+
+export const CSV_DIALECTS = ["international", "italian"] as const;
+export type CsvDialect = (typeof CSV_DIALECTS)[number];
+
+const BYTE_ORDER_MARK = "\uFEFF";
+const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
+
+function cellText(cell: Cell, dialect: CsvDialect): string {
+  if (cell === null) return "";
+  // Papa's own escaping would also catch a negative number with a decimal comma.
+  if (typeof cell === "string") return STARTS_A_FORMULA.test(cell) ? `'${cell}` : cell;
+  if ("date" in cell) return cell.date;
+  const text = cell.number.toFixed(cell.decimals);
+  return dialect === "italian" ? text.replace(".", ",") : text;
+}
+
+/** Excel reads a CSV file as UTF-8 only if it starts with a byte order mark. */
+export function writeCsv({ headings, rows }: Table, dialect: CsvDialect): Uint8Array {
+  const lines = [headings, ...rows].map((row) => row.map((cell) => cellText(cell, dialect)));
+  const text = Papa.unparse(lines, { delimiter: dialect === "italian" ? ";" : "," });
+  return new TextEncoder().encode(`${BYTE_ORDER_MARK}${text}\r\n`);
+}

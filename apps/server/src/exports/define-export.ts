@@ -1,0 +1,76 @@
+import { z } from "zod";
+import { inOrganisation, onBehalfOf, type MemberContext } from "../context/context.ts";
+import type { ExportStatus } from "../database/tables.generated.ts";
+import { defineJob, type Job } from "../jobs/job.ts";
+import type { Runtime } from "../services.ts";
+
+export interface ExportedFile {
+  fileName: string;
+  bytes: Uint8Array;
+}
+
+export interface ExportTask {
+  runtime: Runtime;
+  /** One transaction, as the member who asked for the export. */
+  load: <Facts>(work: (context: MemberContext) => Promise<Facts>) => Promise<Facts>;
+  /** From 0 to 1. */
+  reportProgress: (progress: number) => Promise<void>;
+}
+
+interface ExportDefinition<Request> {
+  name: string;
+  request: z.ZodType<Request>;
+  produce: (task: ExportTask, request: Request) => Promise<ExportedFile>;
+}
+
+interface ExportJob<Request> extends Job {
+  /** The caller has checked permission. Returns the id by which the app follows the export. */
+  start: (context: MemberContext, request: Request) => Promise<string>;
+}
+
+export function exportKey(orgId: string, exportId: string): string {
+  return `org/${orgId}/exports/${exportId}`;
+}
+
+/** A job that makes a file for one member. */
+export function defineExport<Request>(definition: ExportDefinition<Request>): ExportJob<Request> {
+  const job = defineJob({
+    name: definition.name,
+    payload: z.object({ id: z.string(), memberId: z.string(), request: z.unknown() }),
+    async run({ runtime, orgId }, { id, memberId, request }) {
+      const update = (change: { status?: ExportStatus; progress?: number; fileName?: string }): Promise<void> =>
+        inOrganisation(runtime, orgId, async ({ db }) => {
+          await db.updateTable("exports").set(change).where("id", "=", id).execute();
+        });
+      const task: ExportTask = {
+        runtime,
+        load: (work) => onBehalfOf(runtime, { orgId, memberId }, work),
+        reportProgress: (progress) => update({ progress }),
+      };
+
+      try {
+        const { fileName, bytes } = await definition.produce(task, definition.request.parse(request));
+        await runtime.files.write(exportKey(orgId, id), bytes);
+        await update({ status: "ready", progress: 1, fileName });
+      } catch (error) {
+        // The person is waiting, so they are told now and can ask again.
+        runtime.log.error({ err: error }, "An export failed.");
+        await update({ status: "failed" });
+      }
+    },
+  });
+
+  return {
+    ...job,
+    async start(context, request) {
+      const { db, member, now } = context;
+      const { id } = await db
+        .insertInto("exports")
+        .values({ memberId: member.id, requestedAt: now })
+        .returning("id")
+        .executeTakeFirstOrThrow();
+      await job.enqueue(context, { id, memberId: member.id, request });
+      return id;
+    },
+  };
+}

@@ -1,0 +1,18 @@
+/** A number that a file shows with a fixed count of decimals. */
+export interface NumberCell {
+  number: number;
+  decimals: number;
+}
+
+export interface DateCell {
+  /** `YYYY-MM-DD`. */
+  date: string;
+}
+
+/** A string is always written as text, whatever it looks like. */
+export type Cell = string | NumberCell | DateCell | null;
+
+export interface Table {
+  headings: string[];
+  rows: Cell[][];
+}

@@ -1,0 +1,87 @@
+import {
+  CLIENTS,
+  codeRequestInput,
+  codeSignInInput,
+  deviceInput,
+  passwordInput,
+  passwordSignInInput,
+} from "@hr/rules/accounts/inputs";
+import { parseInput } from "@hr/rules/input/parse-input";
+import { builder } from "../../graphql/builder.ts";
+import { LanguageType } from "../../graphql/common-types.ts";
+import { SESSION_COOKIE } from "../../graphql/request.ts";
+import { handOver, sessionOf } from "./hand-over.ts";
+import { sendCode } from "./send-code.ts";
+import { endSessions, renewSession } from "./sessions.ts";
+import { setPassword } from "./set-password.ts";
+import { signInWithCode } from "./sign-in-with-code.ts";
+import { signInWithPassword } from "./sign-in-with-password.ts";
+import { countTry } from "./throttle.ts";
+import { SignedInType, ViewerType } from "./types.ts";
+import { loadViewer } from "./viewer.ts";
+
+const ClientType = builder.enumType("Client", { values: CLIENTS });
+
+const DeviceInput = builder.inputType("DeviceInput", {
+  fields: (t) => ({ client: t.field({ type: ClientType }), name: t.string() }),
+});
+
+builder.queryField("viewer", (t) =>
+  t.field({
+    type: ViewerType,
+    resolve: async (_, _args, request) => loadViewer(request.runtime, await sessionOf(request)),
+  }),
+);
+
+builder.mutationFields((t) => ({
+  sendCode: t.boolean({
+    args: { email: t.arg.string(), language: t.arg({ type: LanguageType }) },
+    async resolve(_, args, { runtime, http }) {
+      await countTry(runtime, "signInsPerAddress", http.ip);
+      await sendCode(runtime, parseInput(codeRequestInput, args).email, args.language);
+      return true;
+    },
+  }),
+  signInWithCode: t.field({
+    type: SignedInType,
+    args: { email: t.arg.string(), code: t.arg.string(), device: t.arg({ type: DeviceInput }) },
+    async resolve(_, args, request) {
+      const device = parseInput(deviceInput, args.device);
+      return handOver(request, await signInWithCode(request.runtime, parseInput(codeSignInInput, args), device));
+    },
+  }),
+  signInWithPassword: t.field({
+    type: SignedInType,
+    args: { email: t.arg.string(), password: t.arg.string(), device: t.arg({ type: DeviceInput }) },
+    async resolve(_, args, request) {
+      await countTry(request.runtime, "signInsPerAddress", request.http.ip);
+      const device = parseInput(deviceInput, args.device);
+      return handOver(
+        request,
+        await signInWithPassword(request.runtime, parseInput(passwordSignInInput, args), device),
+      );
+    },
+  }),
+  enterOrganisation: t.field({
+    description: "Exchanges the token for one that names this membership and lasts another 30 days.",
+    type: SignedInType,
+    args: { memberId: t.arg({ type: "Id" }) },
+    resolve: async (_, { memberId }, request) =>
+      handOver(request, await renewSession(request.runtime, await sessionOf(request), memberId)),
+  }),
+  setPassword: t.boolean({
+    args: { password: t.arg.string(), currentPassword: t.arg.string({ required: false }) },
+    async resolve(_, args, request) {
+      await setPassword(request.runtime, await sessionOf(request), parseInput(passwordInput, args));
+      return true;
+    },
+  }),
+  signOut: t.boolean({
+    async resolve(_, _args, request) {
+      request.reply?.clearCookie(SESSION_COOKIE, { path: "/" });
+      const session = await sessionOf(request);
+      await endSessions(request.runtime.database.owner, [session.id]);
+      return true;
+    },
+  }),
+}));

@@ -1,0 +1,114 @@
+import type { Client, DeviceInput } from "@hr/rules/accounts/inputs";
+import { addMinutes } from "@hr/rules/calendar/instants";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { sql } from "kysely";
+import { notAllowed } from "../../context/permissions.ts";
+import { readSessionToken, signSessionToken } from "../../context/session-token.ts";
+import type { Db } from "../../database/database.ts";
+import { anyOf } from "../../database/sql.ts";
+import { announceChange } from "../../live/announce.ts";
+import type { Services } from "../../services.ts";
+import { acceptInvitation, loadMemberships } from "./memberships.ts";
+
+const SESSION_MINUTES = 30 * 24 * 60;
+
+export interface Session {
+  id: string;
+  accountId: string;
+  email: string;
+  hasPassword: boolean;
+  memberId: string | null;
+  client: Client;
+  provedByCode: boolean;
+  startedAt: Date;
+  expiresAt: Date;
+}
+
+export interface IssuedSession {
+  session: Session;
+  token: string;
+}
+
+function sessionRevoked(): Refusal {
+  return new Refusal("SESSION_REVOKED");
+}
+
+function loadSession(db: Db, id: string): Promise<Session> {
+  return db
+    .selectFrom("sessions")
+    .innerJoin("accounts", "accounts.id", "sessions.accountId")
+    .leftJoin("members", "members.id", "sessions.memberId")
+    .select([
+      "sessions.id",
+      "sessions.accountId",
+      "accounts.email",
+      "memberId",
+      "client",
+      "provedByCode",
+      "startedAt",
+      "expiresAt",
+    ])
+    .select(sql<boolean>`password_hash is not null`.as("hasPassword"))
+    .where("sessions.id", "=", id)
+    .where("members.active", "is not", false)
+    .executeTakeFirstOrThrow(sessionRevoked);
+}
+
+export async function sessionOfToken(services: Services, token: string | undefined): Promise<Session> {
+  const { sessionId, membership } = await readSessionToken(services, token);
+  const session = await loadSession(services.database.owner, sessionId);
+  if (session.memberId !== (membership?.memberId ?? null)) throw sessionRevoked();
+  return session;
+}
+
+/** Someone with exactly one organisation goes straight into it. */
+export async function startSession(
+  services: Services,
+  { accountId, device, provedByCode }: { accountId: string; device: DeviceInput; provedByCode: boolean },
+): Promise<IssuedSession> {
+  const db = services.database.owner;
+  const now = services.clock();
+  const { id } = await db
+    .insertInto("sessions")
+    .values({ accountId, client: device.client, deviceName: device.name, provedByCode, startedAt: now, expiresAt: now })
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  const [first, second] = await loadMemberships(db, accountId);
+  return renewSession(services, await loadSession(db, id), first && !second ? first.memberId : null);
+}
+
+/** Issues a token for another 30 days, as the member named. Tokens that name another member stop working. */
+export async function renewSession(
+  services: Services,
+  session: Session,
+  memberId: string | null,
+): Promise<IssuedSession> {
+  const db = services.database.owner;
+  const chosen = (await loadMemberships(db, session.accountId)).find((candidate) => candidate.memberId === memberId);
+  if (memberId && !chosen) throw notAllowed();
+  if (chosen) await acceptInvitation(db, session.accountId, chosen.memberId);
+
+  const expiresAt = addMinutes(services.clock(), SESSION_MINUTES);
+  await db
+    .updateTable("sessions")
+    .set({ memberId, orgId: chosen?.orgId ?? null, expiresAt })
+    .where("id", "=", session.id)
+    .execute();
+
+  const membership = chosen ? { memberId: chosen.memberId, orgId: chosen.orgId, role: chosen.role } : null;
+  const token = await signSessionToken(
+    services,
+    { sub: session.accountId, sessionId: session.id, membership },
+    expiresAt,
+  );
+  return { token, session: { ...session, memberId, expiresAt } };
+}
+
+export async function endSessions(db: Db, sessionIds: string[]): Promise<void> {
+  const ended = await db.deleteFrom("sessions").where("id", "=", anyOf(sessionIds)).returning("memberId").execute();
+  // Their open subscriptions check the session at each change, and so end now.
+  await announceChange(
+    db,
+    ended.flatMap(({ memberId }) => memberId ?? []),
+  );
+}

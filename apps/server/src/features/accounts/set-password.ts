@@ -1,0 +1,38 @@
+import type { PasswordInput } from "@hr/rules/accounts/inputs";
+import { minutesBetween } from "@hr/rules/calendar/instants";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { hash } from "@node-rs/argon2";
+import type { Services } from "../../services.ts";
+import { endSessions, type Session } from "./sessions.ts";
+import { accountWithPassword } from "./sign-in-with-password.ts";
+
+const RESET_MINUTES = 30;
+
+/** Someone who has just signed in by code needs no old password: that is how a forgotten one is reset. */
+export function needsCurrentPassword(session: Session, now: Date): boolean {
+  const justProved = session.provedByCode && minutesBetween(session.startedAt, now) < RESET_MINUTES;
+  return session.hasPassword && !justProved;
+}
+
+/** Also signs the account out everywhere else. */
+export async function setPassword(services: Services, session: Session, input: PasswordInput): Promise<void> {
+  if (needsCurrentPassword(session, services.clock())) {
+    const known = await accountWithPassword(services, { email: session.email, password: input.currentPassword ?? "" });
+    if (!known) throw new Refusal("WRONG_PASSWORD", { field: "currentPassword" });
+  }
+
+  const passwordHash = await hash(input.password);
+  await services.database.owner.transaction().execute(async (db) => {
+    await db.updateTable("accounts").set({ passwordHash }).where("id", "=", session.accountId).execute();
+    const others = await db
+      .selectFrom("sessions")
+      .select("id")
+      .where("accountId", "=", session.accountId)
+      .where("id", "!=", session.id)
+      .execute();
+    await endSessions(
+      db,
+      others.map(({ id }) => id),
+    );
+  });
+}

@@ -1,0 +1,71 @@
+import { builder } from "../../graphql/builder.ts";
+import { LanguageType, RoleType } from "../../graphql/common-types.ts";
+
+const OffsetChangeType = builder.simpleObject("OffsetChange", {
+  fields: (t) => ({ at: t.field({ type: "Instant" }), offsetMinutes: t.int() }),
+});
+
+const ZoneType = builder.simpleObject("Zone", {
+  description: "The UTC offset of the member's site, now and after its next change.",
+  fields: (t) => ({ offsetMinutes: t.int(), nextChange: t.field({ type: OffsetChangeType, nullable: true }) }),
+});
+
+const MemberType = builder.simpleObject("Member", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    name: t.string(),
+    role: t.field({ type: RoleType }),
+    language: t.field({ type: LanguageType }),
+  }),
+});
+
+const OrganisationType = builder.simpleObject("Organisation", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    name: t.string(),
+    country: t.string(),
+    timeZone: t.string(),
+    currency: t.string(),
+    clocksPerDay: t.int(),
+  }),
+});
+
+const FlagsType = builder.simpleObject("Flags", {
+  fields: (t) => ({ mealVouchersEnabled: t.boolean(), smartWorkingEnabled: t.boolean() }),
+});
+
+const WorkplaceType = builder.simpleObject("Workplace", {
+  fields: (t) => ({
+    member: t.field({ type: MemberType }),
+    organisation: t.field({ type: OrganisationType }),
+    flags: t.field({ type: FlagsType }),
+    zone: t.field({ type: ZoneType }),
+  }),
+});
+
+const MembershipType = builder.simpleObject("Membership", {
+  fields: (t) => ({
+    memberId: t.field({ type: "Id" }),
+    organisationName: t.string(),
+    role: t.field({ type: RoleType }),
+  }),
+});
+
+export const ViewerType = builder.simpleObject("Viewer", {
+  fields: (t) => ({
+    email: t.string(),
+    hasPassword: t.boolean(),
+    needsCurrentPassword: t.boolean(),
+    mayCreateOrganisation: t.boolean(),
+    expiresAt: t.field({ type: "Instant" }),
+    memberships: t.field({ type: [MembershipType] }),
+    workplace: t.field({ type: WorkplaceType, nullable: true }),
+  }),
+});
+
+export const SignedInType = builder.simpleObject("SignedIn", {
+  fields: (t) => ({
+    token: t.string({ nullable: true, description: "Null for the web client, which gets an HttpOnly cookie." }),
+    viewer: t.field({ type: ViewerType }),
+  }),
+});

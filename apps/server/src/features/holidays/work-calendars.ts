@@ -1,0 +1,46 @@
+import type { Period } from "@hr/rules/calendar/dates";
+import type { WorkCalendar } from "@hr/rules/holidays/work-calendar";
+import { notAllowed } from "../../context/permissions.ts";
+import type { Db } from "../../database/database.ts";
+import { anyOf } from "../../database/sql.ts";
+import { loadTerms } from "../people/terms.ts";
+
+/** Each person's calendar, with the holidays of the period. */
+export async function loadWorkCalendars(
+  db: Db,
+  memberIds: string[],
+  period: Period,
+): Promise<Map<string, WorkCalendar>> {
+  const members = await db
+    .selectFrom("members")
+    .select(["id", "hireDate", "leavingDate"])
+    .where("id", "=", anyOf(memberIds))
+    .execute();
+  const terms = await loadTerms(db, memberIds);
+  const holidays = await loadHolidaysBySite(db, period);
+  return new Map(
+    members.map(({ id, hireDate, leavingDate }) => [
+      id,
+      { hireDate, leavingDate, terms: terms.get(id) ?? [], holidays },
+    ]),
+  );
+}
+
+export async function loadWorkCalendar(db: Db, memberId: string, period: Period): Promise<WorkCalendar> {
+  const calendar = (await loadWorkCalendars(db, [memberId], period)).get(memberId);
+  if (!calendar) throw notAllowed();
+  return calendar;
+}
+
+async function loadHolidaysBySite(db: Db, { start, end }: Period): Promise<WorkCalendar["holidays"]> {
+  const rows = await db
+    .selectFrom("holidays")
+    .select(["siteId", "date", "name"])
+    .where("date", ">=", start)
+    .where("date", "<=", end)
+    .execute();
+  const bySite = Map.groupBy(rows, ({ siteId }) => siteId);
+  return new Map(
+    [...bySite].map(([siteId, holidays]) => [siteId, new Map(holidays.map(({ date, name }) => [date, name]))]),
+  );
+}

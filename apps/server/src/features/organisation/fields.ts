@@ -1,0 +1,58 @@
+import "./project-fields.ts";
+import { parseInput } from "@hr/rules/input/parse-input";
+import { newOrganisationInput } from "@hr/rules/organisation/inputs";
+import { builder } from "../../graphql/builder.ts";
+import { LanguageType } from "../../graphql/common-types.ts";
+import { handOver, sessionOf } from "../accounts/hand-over.ts";
+import { renewSession } from "../accounts/sessions.ts";
+import { SignedInType } from "../accounts/types.ts";
+import { createOrganisation } from "./create-organisation.ts";
+import { listRegions } from "./regions.ts";
+
+const CountryType = builder.simpleObject("Country", {
+  fields: (t) => ({ code: t.string(), name: t.string(), timeZones: t.stringList() }),
+});
+
+const CurrencyType = builder.simpleObject("Currency", { fields: (t) => ({ code: t.string(), name: t.string() }) });
+
+const RegionsType = builder.simpleObject("Regions", {
+  fields: (t) => ({ countries: t.field({ type: [CountryType] }), currencies: t.field({ type: [CurrencyType] }) }),
+});
+
+const NewSiteInput = builder.inputType("NewSiteInput", { fields: (t) => ({ name: t.string(), city: t.string() }) });
+
+const NewOrganisationInput = builder.inputType("NewOrganisationInput", {
+  fields: (t) => ({
+    founderName: t.string(),
+    language: t.field({ type: LanguageType }),
+    name: t.string(),
+    country: t.string(),
+    timeZone: t.string(),
+    currency: t.string(),
+    clocksPerDay: t.int(),
+    sites: t.field({ type: [NewSiteInput] }),
+  }),
+});
+
+builder.queryField("regions", (t) =>
+  t.field({
+    type: RegionsType,
+    args: { language: t.arg({ type: LanguageType }) },
+    async resolve(_, { language }, request) {
+      await sessionOf(request);
+      return listRegions(language);
+    },
+  }),
+);
+
+builder.mutationField("createOrganisation", (t) =>
+  t.field({
+    type: SignedInType,
+    args: { input: t.arg({ type: NewOrganisationInput }) },
+    async resolve(_, { input }, request) {
+      const session = await sessionOf(request);
+      const { memberId } = await createOrganisation(request.runtime, session, parseInput(newOrganisationInput, input));
+      return handOver(request, await renewSession(request.runtime, session, memberId));
+    },
+  }),
+);

@@ -1,0 +1,4 @@
+import type { Job } from "../../jobs/job.ts";
+import { attendanceExport } from "./export-attendance.ts";
+
+export const payrollJobs: Job[] = [attendanceExport];

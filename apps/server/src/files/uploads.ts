@@ -1,0 +1,23 @@
+import { randomUUID } from "node:crypto";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { MemberContext } from "../context/context.ts";
+import { requireEmployee } from "../context/permissions.ts";
+import { uploadLink } from "./signed-links.ts";
+
+// The key holds the member, so nobody can use another person's upload.
+function uploadKey({ organisation, member }: MemberContext, uploadId: string): string {
+  return `org/${organisation.id}/uploads/${member.id}/${uploadId}`;
+}
+
+/** A place to put a file, which the action that needs it then names by its id. */
+export function createUpload(context: MemberContext): { id: string; link: string } {
+  requireEmployee(context.member);
+  const id = randomUUID();
+  return { id, link: uploadLink(context.runtime, uploadKey(context, id)) };
+}
+
+export async function readUpload(context: MemberContext, uploadId: string): Promise<Buffer> {
+  const bytes = await context.runtime.files.read(uploadKey(context, uploadId));
+  if (!bytes) throw new Refusal("UPLOAD_MISSING");
+  return bytes;
+}

@@ -1,0 +1,42 @@
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { FastifyBaseLogger } from "fastify";
+import { GraphQLError, type GraphQLFormattedError } from "graphql";
+import pg from "pg";
+import { notAllowed } from "../context/permissions.ts";
+
+// Foreign keys and row policies are the second guard against naming another organisation's record.
+const FOREIGN_KEY_BREACH = "23503";
+const ROW_POLICY_BREACH = "42501";
+
+/** Refusals and faults in the request reach the caller. Anything else is logged and masked. */
+export function formatError(error: GraphQLError, log: FastifyBaseLogger): GraphQLFormattedError {
+  const cause = error.originalError ?? error;
+  const refusal = isDatabaseGuard(cause) ? notAllowed() : cause;
+  if (refusal instanceof Refusal) {
+    const { code, field, values } = refusal;
+    return { message: code, path: error.path, extensions: { code, field, values } };
+  }
+  if (isFaultOfRequest(cause)) {
+    return { message: messageOf(cause), extensions: { code: "BAD_REQUEST" } };
+  }
+  log.error({ stack: cause.stack, path: error.path }, "A request failed.");
+  return {
+    message: "The server could not finish this request.",
+    path: error.path,
+    extensions: { code: "SERVER_FAULT" },
+  };
+}
+
+function isDatabaseGuard(error: Error): boolean {
+  return error instanceof pg.DatabaseError && (error.code === FOREIGN_KEY_BREACH || error.code === ROW_POLICY_BREACH);
+}
+
+function isFaultOfRequest(error: Error): boolean {
+  return error instanceof GraphQLError || ("statusCode" in error && Number(error.statusCode) < 500);
+}
+
+/** Mercurius gathers a document's validation errors inside one of its own. */
+function messageOf(error: Error): string {
+  if (!("errors" in error) || !Array.isArray(error.errors)) return error.message;
+  return error.errors.map((inner: Error) => inner.message).join(" ");
+}

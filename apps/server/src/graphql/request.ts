@@ -1,0 +1,20 @@
+import type { FastifyReply, FastifyRequest } from "fastify";
+import type { Runtime } from "../services.ts";
+
+export const SESSION_COOKIE = "session";
+
+/** What every resolver is given. */
+export interface ApiRequest {
+  runtime: Runtime;
+  http: FastifyRequest;
+  /** A subscription has none. */
+  reply?: FastifyReply;
+}
+
+/** The phone sends its token in a header. The browser's cookie counts only on requests from our own pages. */
+export function tokenOf({ http, runtime }: ApiRequest): string | undefined {
+  const { authorization, origin, host } = http.headers;
+  if (authorization) return authorization.replace(/^Bearer /, "");
+  const fromOwnPage = origin === undefined || origin === runtime.publicUrl || URL.parse(origin)?.host === host;
+  return fromOwnPage ? http.cookies[SESSION_COOKIE] : undefined;
+}

@@ -1,0 +1,45 @@
+import { sql } from "kysely";
+import type { z } from "zod";
+import type { OrganisationContext } from "../context/context.ts";
+import type { Runtime } from "../services.ts";
+
+export interface JobContext {
+  runtime: Runtime;
+  orgId: string;
+}
+
+export interface Job {
+  name: string;
+  /** A crontab line in UTC. The job then runs by itself for every organisation, with a null payload. */
+  schedule?: string;
+  run: (context: JobContext, payload: unknown) => Promise<void>;
+}
+
+interface JobDefinition<Payload> {
+  name: string;
+  schedule?: string;
+  payload: z.ZodType<Payload>;
+  maxAttempts?: number;
+  /** Must be safe to repeat: a worker can die after the work and before recording it. */
+  run: (context: JobContext, payload: Payload) => Promise<void>;
+}
+
+interface EnqueuableJob<Payload> extends Job {
+  /** The job exists only if the caller's transaction commits. */
+  enqueue: (context: OrganisationContext, payload: Payload) => Promise<void>;
+}
+
+export const DEFAULT_ATTEMPTS = 3;
+
+export function defineJob<Payload>(definition: JobDefinition<Payload>): EnqueuableJob<Payload> {
+  const { name, schedule, maxAttempts = DEFAULT_ATTEMPTS } = definition;
+  return {
+    name,
+    schedule,
+    run: (context, payload) => definition.run(context, definition.payload.parse(payload)),
+    async enqueue({ db, organisation }, payload) {
+      const envelope = JSON.stringify({ orgId: organisation.id, payload });
+      await sql`select enqueue_job(${name}, ${envelope}, ${maxAttempts})`.execute(db);
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { pino } from "pino";
+import { createServer } from "./create-server.ts";
+import { openDatabase } from "./database/database.ts";
+import { migrate } from "./database/migrate.ts";
+import { diskFileStore } from "./files/file-store.ts";
+import { smtpMailer } from "./mail/mailer.ts";
+import { readSettings } from "./settings.ts";
+import { exitWithReason } from "./startup-error.ts";
+import { serveWebApp } from "./web-app.ts";
+
+async function main(): Promise<void> {
+  const settings = readSettings(process.env);
+  const database = await openDatabase(settings.DATABASE_URL);
+  await migrate(database);
+
+  const server = await createServer({
+    database,
+    clock: () => new Date(),
+    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    files: diskFileStore(settings.FILES_FOLDER),
+    log: pino(),
+    secret: settings.SECRET,
+    publicUrl: settings.PUBLIC_URL,
+    openSignUp: settings.OPEN_SIGN_UP,
+  });
+  await serveWebApp(server.app);
+  await server.startJobs();
+  await server.app.listen({ host: settings.HOST, port: settings.PORT });
+
+  for (const signal of ["SIGINT", "SIGTERM"]) {
+    process.once(signal, () => void server.close().catch(exitWithReason));
+  }
+}
+
+await main().catch(exitWithReason);

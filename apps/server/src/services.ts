@@ -1,0 +1,28 @@
+import type { FastifyBaseLogger } from "fastify";
+import type { Piscina } from "piscina";
+import type { Database } from "./database/database.ts";
+import type { Effects } from "./effects.ts";
+import type { FileStore } from "./files/file-store.ts";
+import type { LiveUpdates } from "./live/live-updates.ts";
+import type { Mailer } from "./mail/mailer.ts";
+
+/** Everything that the server takes from outside. Each entry point hands in its own. */
+export interface Services {
+  database: Database;
+  clock: () => Date;
+  mailer: Mailer;
+  files: FileStore;
+  log: FastifyBaseLogger;
+  /** Signs sessions, codes and file links. */
+  secret: string;
+  /** Where people open the web app, for links in e-mails. */
+  publicUrl: string;
+  openSignUp: boolean;
+}
+
+/** The services, and what a running server makes from them. */
+export interface Runtime extends Services {
+  effects: Effects;
+  live: LiveUpdates;
+  threads: Piscina;
+}

@@ -1,0 +1,64 @@
+import { describe, expect } from "vitest";
+import { schema } from "../../src/schema.ts";
+import { apiUser } from "../api-user.ts";
+import { aCompany, test } from "../fixtures.ts";
+import { subscribe } from "../subscribe.ts";
+import { CALLERS } from "./answers.ts";
+
+// Each file exports `operations`: by name, `{ answers, document, arrange?, variables? }`.
+// `arrange(company, server)` makes the records. `variables(arranged, caller)` defaults to what it returned.
+const files = import.meta.glob("./operations/*.ts", { eager: true, import: "operations" });
+const operations = Object.assign({}, ...Object.values(files));
+
+test("every query, mutation and subscription has its answers stated", () => {
+  const roots = [schema.getQueryType(), schema.getMutationType(), schema.getSubscriptionType()];
+  const names = roots.flatMap((root) => Object.keys(root.getFields()));
+
+  expect(Object.keys(operations).toSorted()).toEqual(names.toSorted());
+});
+
+describe.for(Object.entries(operations))("%s", ([, operation]) => {
+  test("gives each caller the stated answer", async ({ server }) => {
+    const outsider = (await aCompany(server, { name: "Elsewhere" })).hr;
+    const answers = {};
+    let scene = null;
+
+    for (const name of CALLERS) {
+      scene ??= await arrange(server, operation);
+      const { company, arranged } = scene;
+      const caller = { ...company, anonymous: apiUser(server.url), owner: company.employee, outsider }[name];
+      const variables = operation.variables ? await operation.variables(arranged, caller) : arranged;
+      answers[name] = await answerTo(call(server, caller, operation.document, variables), name, company);
+      // A mutation that went through has used its records up.
+      if (answers[name] && operation.document.trim().startsWith("mutation")) scene = null;
+    }
+
+    expect(answers).toEqual(operation.answers);
+  });
+});
+
+async function arrange(server, operation) {
+  const company = await aCompany(server);
+  return { company, arranged: await operation.arrange?.(company, server) };
+}
+
+async function call(server, caller, document, variables) {
+  if (!document.startsWith("subscription")) return caller.send(document, variables);
+  const events = subscribe(server, caller, document);
+  return events.next().finally(() => events.stop());
+}
+
+/** True for success and false for the expected refusal. Anything else is given in words, and so fails the test. */
+async function answerTo(result, name, company) {
+  try {
+    const shown = JSON.stringify(await result);
+    const ours = [
+      company.id,
+      ...Object.values(company.siteIds),
+      ...Object.values(company).flatMap((person) => person.id ?? []),
+    ];
+    return name === "outsider" && ours.some((id) => shown.includes(id)) ? "sees this company" : true;
+  } catch (error) {
+    return error.code === (name === "anonymous" ? "NOT_SIGNED_IN" : "NOT_ALLOWED") ? false : error.message;
+  }
+}

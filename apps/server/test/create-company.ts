@@ -1,0 +1,73 @@
+import { randomUUID } from "node:crypto";
+import { onBehalfOf } from "../src/context/context.ts";
+import { startSession } from "../src/features/accounts/sessions.ts";
+import { ensureAccount } from "../src/features/accounts/sign-in-with-code.ts";
+import { createOrganisation } from "../src/features/organisation/create-organisation.ts";
+import { invitePerson } from "../src/features/people/invite-person.ts";
+
+const HIRE_DATE = "2020-01-01";
+
+const INVITED = {
+  manager: { name: "Mara Manager", role: "manager" },
+  employee: { name: "Emma Employee", role: "employee", reportsTo: "manager" },
+  colleague: { name: "Carlo Colleague", role: "employee", reportsTo: "manager" },
+  otherManager: { name: "Otto Other", role: "manager" },
+  consultant: { name: "Paola Payroll", role: "payroll" },
+};
+
+/** An Italian company of six, with sites in Milan and Turin. All work in Milan and are signed in on a phone. */
+export async function createCompany(runtime, { language = "en", ...settings } = {}) {
+  const domain = `${randomUUID()}.example`;
+  const hr = { name: "Hanna Human", email: `hr@${domain}`, id: "" };
+  const { orgId, memberId } = await createOrganisation(
+    runtime,
+    { accountId: await ensureAccount(runtime, hr.email), email: hr.email },
+    {
+      founderName: hr.name,
+      language,
+      name: "Acme",
+      country: "IT",
+      timeZone: "Europe/Rome",
+      currency: "EUR",
+      clocksPerDay: 2,
+      sites: [
+        { name: "Milan", city: "Milan" },
+        { name: "Turin", city: "Turin" },
+      ],
+      ...settings,
+    },
+  );
+
+  const people = { hr: { ...hr, id: memberId } };
+  const sites = await onBehalfOf(runtime, { orgId, memberId }, async (context) => {
+    await context.db.updateTable("members").set({ hireDate: HIRE_DATE }).execute();
+    for (const [key, { name, role, reportsTo }] of Object.entries(INVITED)) {
+      const email = `${key.toLowerCase()}@${domain}`;
+      const id = await invitePerson(context, {
+        name,
+        email,
+        role,
+        language,
+        managerId: people[reportsTo]?.id,
+        hireDate: HIRE_DATE,
+      });
+      people[key] = { id, name, email };
+    }
+    return context.db.selectFrom("sites").select(["id", "name"]).execute();
+  });
+
+  // Sessions that start far ahead outlast any time that a test sets.
+  const farAhead = { ...runtime, clock: () => new Date("2100-01-01") };
+  await Promise.all(
+    Object.values(people).map(async (person) => {
+      const accountId = await ensureAccount(runtime, person.email);
+      const { token } = await startSession(farAhead, {
+        accountId,
+        device: { client: "mobile", name: "Test phone" },
+        provedByCode: true,
+      });
+      person.token = token;
+    }),
+  );
+  return { id: orgId, people, siteIds: Object.fromEntries(sites.map(({ id, name }) => [name, id])) };
+}

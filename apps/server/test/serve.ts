@@ -1,0 +1,15 @@
+import { exitWithReason } from "../src/startup-error.ts";
+// The server that the phone and web tests talk to. It runs on the real clock, with its jobs running.
+import { serveWebApp } from "../src/web-app.ts";
+import { createCompany } from "./create-company.ts";
+import { startTestServer } from "./test-server.ts";
+
+const server = await startTestServer(async ({ app, runtime, mailer }) => {
+  app.post("/test/companies", (request) => createCompany(runtime, request.body));
+  app.get("/test/mail/:to", (request) => mailer.sent.filter(({ to }) => to === request.params.to));
+  if (process.argv.includes("--web")) await serveWebApp(app);
+}).catch(exitWithReason);
+await server.startJobs();
+
+process.send(server.url);
+process.once("disconnect", () => void server.close().finally(() => process.exit()));

@@ -1,0 +1,336 @@
+enum Client {
+  mobile
+  web
+}
+
+type Colleague {
+  id: Id!
+  name: String!
+}
+
+type ColleaguePage {
+  items: [Colleague!]!
+  nextOffset: Int
+}
+
+type Country {
+  code: String!
+  name: String!
+  timeZones: [String!]!
+}
+
+type Currency {
+  code: String!
+  name: String!
+}
+
+"""A calendar date, as in 2027-03-01."""
+scalar Date
+
+enum Decision {
+  approved
+  rejected
+}
+
+input DeviceInput {
+  client: Client!
+  name: String!
+}
+
+type Download {
+  """A path that gives the file for 15 minutes."""
+  link: String!
+  name: String!
+}
+
+enum EntryKind {
+  travel
+  work
+}
+
+type Export {
+  file: Download
+  progress: Float!
+  status: ExportStatus!
+}
+
+enum ExportStatus {
+  failed
+  ready
+  running
+}
+
+type Flags {
+  mealVouchersEnabled: Boolean!
+  smartWorkingEnabled: Boolean!
+}
+
+"""A UUID."""
+scalar Id
+
+type InboxItem {
+  requesterName: String!
+  stepId: Id!
+  subject: Subject!
+  subjectId: Id!
+}
+
+type InboxItemPage {
+  items: [InboxItem!]!
+  nextOffset: Int
+}
+
+"""A moment with its offset, as in 2027-03-01T08:30:00Z."""
+scalar Instant
+
+input InvitationInput {
+  email: String!
+  hireDate: Date
+  language: Language!
+  managerId: Id
+  name: String!
+  role: Role!
+  siteId: Id
+}
+
+enum Language {
+  en
+  it
+}
+
+type Member {
+  id: Id!
+  language: Language!
+  name: String!
+  role: Role!
+}
+
+type Membership {
+  memberId: Id!
+  organisationName: String!
+  role: Role!
+}
+
+"""A whole number of a currency's smallest unit, such as cents."""
+scalar MinorUnits
+
+"""A calendar month, as in 2027-03."""
+scalar Month
+
+type Mutation {
+  createOrganisation(input: NewOrganisationInput!): SignedIn!
+  createUpload: Upload!
+  decide(comment: String! = "", decision: Decision!, stepId: Id!): Id!
+
+  """
+  Exchanges the token for one that names this membership and lasts another 30 days.
+  """
+  enterOrganisation(memberId: Id!): SignedIn!
+  exportAttendance(month: Month!): Id!
+  invitePerson(input: InvitationInput!): Id!
+  punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
+  saveProject(input: ProjectInput!): Id!
+  saveTimeEntry(input: TimeEntryInput!, write: WriteInput!): Id!
+  sendCode(email: String!, language: Language!): Boolean!
+  setPassword(currentPassword: String, password: String!): Boolean!
+  signInWithCode(code: String!, device: DeviceInput!, email: String!): SignedIn!
+  signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
+  signOut: Boolean!
+  submitWeek(weekStart: Date!): Id!
+}
+
+input NewOrganisationInput {
+  clocksPerDay: Int!
+  country: String!
+  currency: String!
+  founderName: String!
+  language: Language!
+  name: String!
+  sites: [NewSiteInput!]!
+  timeZone: String!
+}
+
+input NewSiteInput {
+  city: String!
+  name: String!
+}
+
+type OffsetChange {
+  at: Instant!
+  offsetMinutes: Int!
+}
+
+type Organisation {
+  clocksPerDay: Int!
+  country: String!
+  currency: String!
+  id: Id!
+  name: String!
+  timeZone: String!
+}
+
+input PageInput {
+  limit: Int! = 50
+  offset: Int! = 0
+}
+
+type Project {
+  active: Boolean!
+  code: String!
+  customerId: Id
+  customerName: String
+  id: Id!
+  name: String!
+}
+
+input ProjectInput {
+  active: Boolean! = true
+  code: String!
+  customerId: Id
+  id: Id
+  name: String!
+}
+
+type ProjectPage {
+  items: [Project!]!
+  nextOffset: Int
+}
+
+type Punch {
+  at: Instant!
+  id: Id!
+  kind: PunchKind!
+  offsetMinutes: Int!
+  source: PunchSource!
+  workDate: Date!
+}
+
+enum PunchKind {
+  in
+  out
+}
+
+enum PunchSource {
+  import
+  mobile
+  web
+}
+
+type Query {
+  directory(inSight: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, roles: [Role!]! = [employee, manager, hr], search: String! = ""): ColleaguePage!
+  export(id: Id!): Export!
+  inbox(page: PageInput! = {limit: 50, offset: 0}): InboxItemPage!
+  project(id: Id!): Project!
+  projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): ProjectPage!
+  recentPunches: [Punch!]!
+  regions(language: Language!): Regions!
+  timesheetWeek(weekStart: Date!): TimesheetWeek!
+  viewer: Viewer!
+}
+
+type Regions {
+  countries: [Country!]!
+  currencies: [Currency!]!
+}
+
+enum Role {
+  employee
+  hr
+  manager
+  payroll
+}
+
+type SignedIn {
+  """Null for the web client, which gets an HttpOnly cookie."""
+  token: String
+  viewer: Viewer!
+}
+
+enum Subject {
+  attendance
+  expense
+  leave
+  timesheet
+  trip
+}
+
+type Subscription {
+  """
+  Fires once when it starts, then whenever the member's inbox, notices or records change.
+  """
+  changes: Instant!
+}
+
+type TimeEntry {
+  billable: Boolean!
+  date: Date!
+  id: Id!
+  kind: EntryKind!
+  minutes: Int!
+  note: String!
+  projectId: Id
+  revision: Id!
+}
+
+input TimeEntryInput {
+  billable: Boolean! = false
+  date: Date!
+
+  """The revision that was edited; null for a new entry."""
+  editedFrom: Id
+  id: Id!
+  kind: EntryKind! = work
+  minutes: Int!
+  note: String! = ""
+  projectId: Id
+}
+
+type TimesheetWeek {
+  entries: [TimeEntry!]!
+  status: WeekStatus!
+}
+
+type Upload {
+  id: Id!
+
+  """A path that takes the file by PUT for 15 minutes."""
+  link: String!
+}
+
+type Viewer {
+  email: String!
+  expiresAt: Instant!
+  hasPassword: Boolean!
+  mayCreateOrganisation: Boolean!
+  memberships: [Membership!]!
+  needsCurrentPassword: Boolean!
+  workplace: Workplace
+}
+
+enum WeekStatus {
+  approved
+  draft
+  rejected
+  submitted
+}
+
+type Workplace {
+  flags: Flags!
+  member: Member!
+  organisation: Organisation!
+  zone: Zone!
+}
+
+"""
+Identifies a write that a device may send more than once. A repeat changes nothing.
+"""
+input WriteInput {
+  id: Id!
+  memberId: Id!
+}
+
+"""The UTC offset of the member's site, now and after its next change."""
+type Zone {
+  nextChange: OffsetChange
+  offsetMinutes: Int!
+}
