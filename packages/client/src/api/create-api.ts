@@ -1,0 +1,100 @@
+import { checkFileSize } from "@hr/rules/input/file-size";
+import type { RefusalCode } from "@hr/rules/refusals/codes";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { onlineManager } from "@tanstack/react-query";
+import type { TadaDocumentNode } from "gql.tada";
+import { ClientError, GraphQLClient } from "graphql-request";
+import { z } from "zod";
+import type { Device, KeptFile } from "../device/device.ts";
+import { graphql } from "./graphql.ts";
+import { Outage } from "./outage.ts";
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+const SESSION_CODES = new Set<RefusalCode>(["NOT_SIGNED_IN", "SESSION_LAPSED", "SESSION_REVOKED", "WRONG_MEMBER"]);
+
+const CREATE_UPLOAD = graphql(`
+  mutation CreateUpload {
+    createUpload {
+      id
+      link
+    }
+  }
+`);
+
+export const refusalDetails = z.object({
+  code: z.custom<RefusalCode>((code) => typeof code === "string" && code !== "SERVER_FAULT"),
+  field: z.string().optional(),
+  values: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+});
+
+/** Every call throws either a `Refusal` or an `Outage`. */
+export interface Api {
+  request: <Result, Variables extends object>(
+    document: TadaDocumentNode<Result, Variables>,
+    variables: NoInfer<Variables>,
+  ) => Promise<Result>;
+  /** Gives the id by which a mutation names the file. */
+  upload: (file: KeptFile) => Promise<string>;
+  /** The full address of a link that the server gave. */
+  urlOf: (link: string) => string;
+}
+
+interface Caller {
+  headers: () => Record<string, string>;
+  onSessionRefused?: () => void;
+}
+
+export function isSessionRefusal(failure: unknown): failure is Refusal {
+  return failure instanceof Refusal && SESSION_CODES.has(failure.code);
+}
+
+export function createApi(
+  { installation, network, files }: Pick<Device, "installation" | "network" | "files">,
+  caller: Caller,
+): Api {
+  const urlOf = (link: string): string => `${installation.serverUrl}${link}`;
+  const client = new GraphQLClient(urlOf("/graphql"), { fetch: network.fetch, headers: caller.headers });
+
+  async function send<Result>(timeoutMs: number, work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      return await work(controller.signal);
+    } catch (error) {
+      const failure = failureOf(error);
+      if (isSessionRefusal(failure)) caller.onSessionRefused?.();
+      throw failure;
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  function request<Result, Variables extends object>(
+    document: TadaDocumentNode<Result, Variables>,
+    variables: object,
+  ): Promise<Result> {
+    const { kind, definitions } = document;
+    return send(REQUEST_TIMEOUT_MS, (signal) =>
+      client.request<Result>({ document: { kind, definitions }, variables, signal }),
+    );
+  }
+
+  async function upload(file: KeptFile): Promise<string> {
+    checkFileSize(file.bytes);
+    const { createUpload } = await request(CREATE_UPLOAD, {});
+    const status = await send(UPLOAD_TIMEOUT_MS, (signal) => files.upload(file, urlOf(createUpload.link), signal));
+    if (status === 413) throw new Refusal("FILE_TOO_LARGE");
+    if (status !== 204) throw new Outage("fault");
+    return createUpload.id;
+  }
+
+  return { request, upload, urlOf };
+}
+
+function failureOf(cause: unknown): Refusal | Outage {
+  const error = cause instanceof ClientError ? cause.response.errors?.[0] : undefined;
+  if (!error) return new Outage(onlineManager.isOnline() ? "unreachable" : "offline", { cause });
+  const { data } = refusalDetails.safeParse(error.extensions);
+  return data ? new Refusal(data.code, data) : new Outage("fault", { cause });
+}

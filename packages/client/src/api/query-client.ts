@@ -1,0 +1,42 @@
+import { notifyManager, QueryClient } from "@tanstack/react-query";
+import { Outage } from "./outage.ts";
+
+const RETRIES = 2;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // What was last loaded stays readable offline, however long ago that was.
+        gcTime: Infinity,
+        retry: (failures, failure) => failure instanceof Outage && failures < RETRIES,
+      },
+    },
+  });
+}
+
+/** Loads again all that is on screen. A load that began before the write would miss it, so it starts over. */
+export async function reloadAfterWrite(queryClient: QueryClient): Promise<void> {
+  await queryClient.cancelQueries();
+  await queryClient.invalidateQueries();
+}
+
+/** Resolves once all that is on screen has been answered by the server, however long an outage delays that. */
+export function untilUpToDate(queryClient: QueryClient): Promise<void> {
+  const cache = queryClient.getQueryCache();
+  return new Promise((resolve) => {
+    const unsubscribe = cache.subscribe(check);
+    function check(): void {
+      if (
+        cache
+          .findAll({ type: "active" })
+          .some(({ state }) => state.fetchStatus !== "idle" || state.error instanceof Outage)
+      )
+        return;
+      unsubscribe();
+      // Screens hear of new data through this scheduler, so by then they have it.
+      notifyManager.schedule(resolve);
+    }
+    check();
+  });
+}

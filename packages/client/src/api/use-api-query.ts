@@ -1,0 +1,43 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import type { TadaDocumentNode } from "gql.tada";
+import { useApi } from "./api-context.ts";
+
+/** As much of a query's state as a screen needs. */
+export interface Loading<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  /** Waiting for a connection. */
+  isPaused: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+interface Options {
+  enabled?: boolean;
+  /** Goes on showing the last answer while the next loads, as for a preview that follows typing. */
+  keepPrevious?: boolean;
+  /** Keeps no copy. For a form's first values, which must not be older than the record. */
+  fresh?: boolean;
+}
+
+export function operationName({ definitions }: Pick<TadaDocumentNode, "definitions">): string {
+  const [operation] = definitions;
+  if (!operation || !("name" in operation) || !operation.name)
+    throw new Error("Every operation needs a name of its own.");
+  return operation.name.value;
+}
+
+export function useApiQuery<Result, Variables extends object>(
+  document: TadaDocumentNode<Result, Variables>,
+  variables: NoInfer<Variables>,
+  { enabled = true, keepPrevious = false, fresh = false }: Options = {},
+): Loading<Result> {
+  const api = useApi();
+  const { data, error, isPaused, refetch, isFetchedAfterMount } = useQuery({
+    queryKey: [operationName(document), variables, { fresh }],
+    queryFn: () => api.request(document, variables),
+    enabled,
+    gcTime: fresh ? 0 : Infinity,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+  return { data: fresh && !isFetchedAfterMount ? undefined : data, error, isPaused, refetch };
+}

@@ -1,0 +1,37 @@
+import { useMemo, useState, useSyncExternalStore, type ReactNode } from "react";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { DeviceContext } from "./device/device-context.ts";
+import type { Device } from "./device/device.ts";
+import { createSession } from "./session/create-session.ts";
+import { SessionContext, ViewerContext } from "./session/session-context.ts";
+import { Gate } from "./shell/gate.tsx";
+import { useLifecycle } from "./shell/use-lifecycle.ts";
+import { chooseLocale, LocaleContext } from "./text/locale.ts";
+import { ConfirmProvider } from "./ui/confirm.tsx";
+import { Toasts } from "./ui/toasts.tsx";
+
+export function App({ device }: { device: Device }): ReactNode {
+  const [session] = useState(() => createSession(device));
+  const { status, signedIn } = useSyncExternalStore(session.subscribe, session.get);
+  const viewer = signedIn?.viewer ?? null;
+  const language = viewer?.workplace?.member.language;
+  const locale = useMemo(() => chooseLocale(device.region.languageTag, language), [device, language]);
+  useLifecycle(session, device.connectivity);
+
+  return (
+    <DeviceContext value={device}>
+      <SessionContext value={session}>
+        <ViewerContext value={viewer}>
+          <LocaleContext value={locale}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <ConfirmProvider>
+                {status !== "starting" && <Gate viewer={viewer} lapsed={status === "lapsed"} />}
+              </ConfirmProvider>
+              <Toasts />
+            </SafeAreaProvider>
+          </LocaleContext>
+        </ViewerContext>
+      </SessionContext>
+    </DeviceContext>
+  );
+}

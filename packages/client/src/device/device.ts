@@ -1,0 +1,98 @@
+import type { Client } from "@hr/rules/accounts/inputs";
+import type { ComponentType } from "react";
+
+export interface Installation {
+  client: Client;
+  /** As its owner would call it in a list of signed-in devices. */
+  deviceName: string;
+  /** Changes with every build. Loaded data of another release is dropped. */
+  release: string;
+  serverUrl: string;
+  linkPrefixes: string[];
+}
+
+export interface Network {
+  fetch: typeof fetch;
+  WebSocket: typeof WebSocket;
+}
+
+export interface Connectivity {
+  /** Calls back with the current state, then at each change. Returns the function that stops it. */
+  watch: (onChange: (online: boolean) => void) => () => void;
+}
+
+export interface SecretStore {
+  get: (key: string) => Promise<string | null>;
+  /** Resolves once the value is on disk. */
+  set: (key: string, value: string) => Promise<void>;
+  remove: (key: string) => Promise<void>;
+}
+
+export interface DurableStore extends SecretStore {
+  /** In order. */
+  keys: (prefix: string) => Promise<string[]>;
+}
+
+/** A file in the app's own durable storage. It is plain data, and can be queued. */
+export interface KeptFile {
+  /** Relative, because iOS moves the app's folder on an update. */
+  key: string;
+  name: string;
+  mediaType: string;
+  bytes: number;
+}
+
+export interface Files {
+  /** Lets the person choose files, and keeps a copy of each. Empty if they cancel. */
+  pick: (options: { mediaTypes: string[]; multiple: boolean }) => Promise<KeptFile[]>;
+  /** An address that an image can show. */
+  uriOf: (file: KeptFile) => Promise<string>;
+  /** Sends the bytes by PUT, and gives the HTTP status. */
+  upload: (file: KeptFile, url: string, signal: AbortSignal) => Promise<number>;
+  remove: (file: KeptFile) => Promise<void>;
+}
+
+/** Photos come back compressed and kept. Each list is empty if the person cancels. */
+export interface Photos {
+  take: () => Promise<KeptFile[] | "denied">;
+  pick: () => Promise<KeptFile[]>;
+  /** Photos taken while the system had stopped the app to make room for the camera. */
+  recover: () => Promise<KeptFile[]>;
+}
+
+export interface Sharing {
+  /** A download in a browser; the share sheet on a phone. */
+  offerFile: (url: string, name: string) => Promise<void>;
+}
+
+export interface Region {
+  languageTag: string;
+  country: string;
+  currency: string;
+  timeZone: string;
+}
+
+export interface MomentInputProps {
+  mode: "date" | "time";
+  label: string;
+  /** `YYYY-MM-DD` or `HH:MM`; empty when nothing is chosen. */
+  value: string;
+  invalid: boolean;
+  onChange: (value: string) => void;
+}
+
+/** All that differs between a phone and a browser. */
+export interface Device {
+  installation: Installation;
+  network: Network;
+  connectivity: Connectivity;
+  secrets: SecretStore;
+  storage: DurableStore;
+  files: Files;
+  photos: Photos;
+  sharing: Sharing;
+  region: Region;
+  haptics: { confirm: () => void };
+  newId: () => string;
+  MomentInput: ComponentType<MomentInputProps>;
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useViewer } from "../../session/session-context.ts";
+import { Button } from "../../ui/button.tsx";
+import { Screen } from "../../ui/screen.tsx";
+import { OrganisationPicker } from "./organisation-picker.tsx";
+import { useAccountsText } from "./text.ts";
+
+export default function OrganisationsScreen(): ReactNode {
+  const t = useAccountsText();
+  const navigator = useNavigator();
+  const { mayCreateOrganisation } = useViewer();
+  return (
+    <Screen>
+      <OrganisationPicker />
+      {mayCreateOrganisation && (
+        <Button kind="plain" label={t("createOrganisation")} onPress={() => navigator.open("newOrganisation")} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { CODE_MINUTES } from "@hr/rules/accounts/inputs";
+import { useState, type ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { FormFailure } from "../../forms/form-frames.tsx";
+import { useForm } from "../../forms/use-form.ts";
+import { Banner } from "../../ui/banner.tsx";
+import { Button } from "../../ui/button.tsx";
+import { Stack } from "../../ui/stack.tsx";
+import { Text } from "../../ui/text.tsx";
+import { space } from "../../ui/theme.ts";
+import { showToast } from "../../ui/toasts.tsx";
+import { Logo } from "./logo.tsx";
+import { useAccountsText } from "./text.ts";
+import { useSignIn } from "./use-sign-in.ts";
+
+export default function SignInScreen({ lapsed }: { lapsed: boolean }): ReactNode {
+  const t = useAccountsText();
+  const signIn = useSignIn();
+  const [step, setStep] = useState<"email" | "code" | "password">("email");
+  const form = useForm({
+    initial: { email: "", code: "", password: "" },
+    async save(values) {
+      if (step === "code") return signIn.withCode(values);
+      if (step === "password") return signIn.withPassword(values);
+      await signIn.sendCode(values.email);
+      return setStep("code");
+    },
+  });
+
+  async function sendAgain(): Promise<void> {
+    await signIn.sendCode(form.values.email);
+    form.set("code", "");
+    showToast(t("sentAgain"));
+  }
+
+  return (
+    <SafeAreaView style={styles.page}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Logo />
+        <Stack gap="xs">
+          <Text variant="title" role="heading">
+            HR Timesheet Expense
+          </Text>
+          <Text colour="muted">{t("tagline")}</Text>
+        </Stack>
+        {lapsed && <Banner tone="warning" message={t("lapsed")} />}
+        {step !== "code" && (
+          <form.Field name="email">
+            {(field) => <field.Text kind="email" label={t("email")} onSubmit={form.submit} />}
+          </form.Field>
+        )}
+        {step === "password" && (
+          <form.Field name="password">
+            {(field) => <field.Text kind="password" label={t("password")} onSubmit={form.submit} />}
+          </form.Field>
+        )}
+        {step === "code" && (
+          <form.Field name="code">
+            {(field) => (
+              <field.Text
+                kind="oneTimeCode"
+                label={t("code")}
+                hint={t("codeSent", { email: form.values.email, minutes: CODE_MINUTES })}
+                autoFocus
+                onSubmit={form.submit}
+              />
+            )}
+          </form.Field>
+        )}
+        {!form.failureHasField && <FormFailure form={form} />}
+        <Stack gap="xs">
+          <Button label={t(step === "email" ? "sendCode" : "signIn")} busy={form.busy} onPress={form.submit} />
+          {step === "email" && <Button kind="plain" label={t("usePassword")} onPress={() => setStep("password")} />}
+          {step === "code" && <Button kind="plain" label={t("sendAgain")} onPress={sendAgain} />}
+          {step !== "email" && (
+            <Button
+              kind="plain"
+              label={t(step === "code" ? "otherEmail" : "useCode")}
+              onPress={() => setStep("email")}
+            />
+          )}
+        </Stack>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    width: "100%",
+    maxWidth: 420,
+    alignSelf: "center",
+    justifyContent: "center",
+    padding: space.xl,
+    gap: space.l,
+  },
+});

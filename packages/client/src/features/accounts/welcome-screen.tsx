@@ -1,0 +1,36 @@
+import MailOpen from "lucide-react-native/icons/mail-open";
+import type { ReactNode } from "react";
+import { useSession, useViewer } from "../../session/session-context.ts";
+import { Button } from "../../ui/button.tsx";
+import { EmptyState } from "../../ui/empty-state.tsx";
+import { Actions, Screen } from "../../ui/screen.tsx";
+import { OrganisationPicker } from "./organisation-picker.tsx";
+import { useAccountsText } from "./text.ts";
+
+/** For an account that is in no organisation yet, or in several. */
+export default function WelcomeScreen({ onCreate }: { onCreate: () => void }): ReactNode {
+  const t = useAccountsText();
+  const session = useSession();
+  const { email, memberships, mayCreateOrganisation } = useViewer();
+  return (
+    <Screen
+      footer={
+        <Actions>
+          <Button kind="secondary" label={t("signOut")} onPress={session.signOut} />
+          {mayCreateOrganisation && <Button label={t("createOrganisation")} onPress={onCreate} />}
+        </Actions>
+      }
+    >
+      {memberships.length > 0 ? (
+        <OrganisationPicker />
+      ) : (
+        <EmptyState
+          icon={MailOpen}
+          title={t("askForInvite")}
+          message={t("noMembership", { email })}
+          action={{ label: t("checkAgain"), onPress: session.refresh }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import { PUNCH_KINDS } from "@hr/rules/attendance/punch";
+import { z } from "zod";
+import { graphql } from "../../api/graphql.ts";
+import { defineCommand } from "../../sync/command.ts";
+
+const PUNCH = graphql(`
+  mutation Punch($write: WriteInput!, $kind: PunchKind!, $at: Instant!, $sentAt: Instant!) {
+    punch(write: $write, kind: $kind, at: $at, sentAt: $sentAt)
+  }
+`);
+
+export const punchCommand = defineCommand(
+  "punch.1",
+  z.object({ kind: z.enum(PUNCH_KINDS), at: z.string() }),
+  ({ kind, at }) => ({
+    send: (api, write) => api.request(PUNCH, { write, kind, at, sentAt: new Date().toISOString() }),
+    describe: (format) =>
+      kind === "in"
+        ? { en: `In, ${format.moment(at)}`, it: `Entrata, ${format.moment(at)}` }
+        : { en: `Out, ${format.moment(at)}`, it: `Uscita, ${format.moment(at)}` },
+  }),
+);
+
+export const attendanceCommands = [punchCommand];

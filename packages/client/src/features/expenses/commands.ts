@@ -1,0 +1,3 @@
+import type { Command } from "../../sync/command.ts";
+
+export const expensesCommands: Command<unknown>[] = [];

@@ -1,0 +1,110 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { CLOCKS_PER_DAY, newOrganisationInput } from "@hr/rules/organisation/inputs";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { graphql } from "../../api/graphql.ts";
+import { useDevice } from "../../device/device-context.ts";
+import { FormScreen } from "../../forms/form-frames.tsx";
+import { useForm } from "../../forms/use-form.ts";
+import { useSession } from "../../session/session-context.ts";
+import { SIGNED_IN } from "../../session/viewer.ts";
+import { useCommonText } from "../../text/common-text.ts";
+import { useLocale } from "../../text/locale.ts";
+import { Button } from "../../ui/button.tsx";
+import { Loaded } from "../../ui/loaded.tsx";
+import { Section } from "../../ui/section.tsx";
+import { useOrganisationText } from "./text.ts";
+import { useRegions, zoneFor, type Regions } from "./use-regions.ts";
+
+const CREATE = graphql(
+  `
+    mutation CreateOrganisation($input: NewOrganisationInput!) {
+      createOrganisation(input: $input) {
+        ...SignedIn
+      }
+    }
+  `,
+  [SIGNED_IN],
+);
+
+const CLOCK_OPTIONS = CLOCKS_PER_DAY.map((value) => ({ value, label: String(value) }));
+
+export default function NewOrganisationScreen(): ReactNode {
+  return <Loaded query={useRegions()}>{(regions) => <NewOrganisationForm regions={regions} />}</Loaded>;
+}
+
+function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
+  const t = useOrganisationText();
+  const common = useCommonText();
+  const session = useSession();
+  const { language } = useLocale();
+  const { region, newId } = useDevice();
+  const newSite = (): { key: string; city: string; name: string } => ({ key: newId(), city: "", name: "" });
+  const form = useForm({
+    initial: {
+      founderName: "",
+      name: "",
+      country: region.country,
+      timeZone: zoneFor(regions, region.country, region.timeZone),
+      currency: region.currency,
+      clocksPerDay: 2,
+      sites: [newSite()],
+    },
+    async save(values) {
+      const sites = values.sites.map(({ city, name }) => ({ city, name: name.trim() || city }));
+      const input = parseInput(newOrganisationInput, { ...values, sites, language });
+      await session.exchange(async (api) => (await api.request(CREATE, { input })).createOrganisation);
+    },
+  });
+  const { country, timeZone, sites } = form.values;
+
+  return (
+    <FormScreen form={form} action={t("create")}>
+      <form.Field name="founderName">{(field) => <field.Text kind="name" label={t("founderName")} />}</form.Field>
+      <form.Field name="name">{(field) => <field.Text kind="name" label={t("name")} />}</form.Field>
+      <form.Field
+        name="country"
+        listeners={{ onChange: ({ value }) => form.set("timeZone", zoneFor(regions, value, timeZone)) }}
+      >
+        {(field) => <field.Select label={t("country")} options={regions.countries} />}
+      </form.Field>
+      <form.Field name="timeZone">
+        {(field) => <field.Select label={t("timeZone")} options={regions.timeZonesOf(country)} />}
+      </form.Field>
+      <form.Field name="currency">
+        {(field) => <field.Select label={t("currency")} options={regions.currencies} />}
+      </form.Field>
+      <form.Field name="clocksPerDay">
+        {(field) => <field.Segments label={t("clocksPerDay")} hint={t("clocksHint")} options={CLOCK_OPTIONS} />}
+      </form.Field>
+      {sites.map((site, index) => (
+        <Section key={site.key} title={t("site", { number: index + 1 })} padded>
+          <form.Field name={`sites[${index}].city`}>
+            {(field) => <field.Text kind="name" label={t("city")} />}
+          </form.Field>
+          <form.Field name={`sites[${index}].name`}>
+            {(field) => <field.Text kind="name" label={t("siteName")} hint={t("siteNameHint")} />}
+          </form.Field>
+          {sites.length > 1 && (
+            <Button
+              kind="plain"
+              label={common("remove")}
+              onPress={() =>
+                form.set(
+                  "sites",
+                  sites.filter((other) => other !== site),
+                )
+              }
+            />
+          )}
+        </Section>
+      ))}
+      <Button
+        kind="secondary"
+        icon={Plus}
+        label={t("addSite")}
+        onPress={() => form.set("sites", [...sites, newSite()])}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { projectInput } from "@hr/rules/organisation/inputs";
+import type { ResultOf } from "gql.tada";
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { Editor } from "../../../forms/editor.tsx";
+import { FormScreen } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useCommonText } from "../../../text/common-text.ts";
+import { useProjectsText } from "./text.ts";
+
+const PROJECT = graphql(`
+  query Project($id: Id!) {
+    record: project(id: $id) {
+      id
+      code
+      name
+      active
+      customerId
+    }
+  }
+`);
+
+const SAVE_PROJECT = graphql(`
+  mutation SaveProject($input: ProjectInput!) {
+    saveProject(input: $input)
+  }
+`);
+
+type Project = ResultOf<typeof PROJECT>["record"];
+
+export default function ProjectScreen({ id }: { id?: string }): ReactNode {
+  return (
+    <Editor document={PROJECT} id={id}>
+      {(project) => <ProjectForm project={project} />}
+    </Editor>
+  );
+}
+
+function ProjectForm({ project }: { project: Project | null }): ReactNode {
+  const t = useProjectsText();
+  const common = useCommonText();
+  const navigator = useNavigator();
+  const saveProject = useApiMutation(SAVE_PROJECT);
+  const form = useForm({
+    initial: { code: project?.code ?? "", name: project?.name ?? "", active: project?.active ?? true },
+    async save(values) {
+      await saveProject({ input: parseInput(projectInput, { ...project, ...values }) });
+      navigator.back();
+    },
+  });
+
+  return (
+    <FormScreen form={form}>
+      <form.Field name="code">{(field) => <field.Text kind="code" label={t("code")} />}</form.Field>
+      <form.Field name="name">{(field) => <field.Text label={t("name")} />}</form.Field>
+      {project && (
+        <form.Field name="active">
+          {(field) => <field.Switch label={common("active")} hint={common("activeHint")} />}
+        </form.Field>
+      )}
+    </FormScreen>
+  );
+}

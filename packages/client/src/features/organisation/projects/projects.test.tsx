@@ -1,0 +1,30 @@
+import { screen } from "@testing-library/react-native";
+import { aProject } from "../../../../../../apps/server/test/builders/organisation.ts";
+import { fill, openApp, press, server } from "../../../../test/phone-app.tsx";
+
+async function addProject(code, name) {
+  await press("Add project");
+  await fill("Code", code);
+  await fill("Name", name);
+  await press("Save");
+}
+
+test("a new project appears in the list", async () => {
+  const { hr } = await server.aCompany();
+  await openApp(hr, "/settings/projects");
+
+  await addProject("GEM", "Gemini");
+
+  expect(await screen.findByRole("button", { name: /Gemini/ })).toBeOnTheScreen();
+});
+
+test("a refusal stands beside its field and keeps what was typed", async () => {
+  const { hr } = await server.aCompany();
+  await aProject(hr, { code: "GEM" });
+  await openApp(hr, "/settings/projects");
+
+  await addProject("GEM", "Gemini");
+
+  expect(await screen.findByText("Another project has this code.")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Gemini");
+});

@@ -1,0 +1,11 @@
+import { defineText } from "../../../text/define-text.ts";
+
+export const useProjectsText = defineText("projects", {
+  add: { en: "Add project", it: "Aggiungi progetto" },
+  empty: { en: "No projects here", it: "Nessun progetto" },
+  emptyHint: { en: "Hours and expenses are booked to projects.", it: "Ore e spese si imputano ai progetti." },
+  code: { en: "Code", it: "Codice" },
+  name: { en: "Name", it: "Nome" },
+  customer: { en: "Customer", it: "Cliente" },
+  status: { en: "Status", it: "Stato" },
+});

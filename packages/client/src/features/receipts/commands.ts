@@ -1,0 +1,3 @@
+import type { Command } from "../../sync/command.ts";
+
+export const receiptsCommands: Command<unknown>[] = [];

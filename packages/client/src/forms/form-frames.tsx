@@ -1,0 +1,95 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { useFailureText } from "../refusals/use-failure-text.ts";
+import { useCommonText } from "../text/common-text.ts";
+import { Banner } from "../ui/banner.tsx";
+import { Button } from "../ui/button.tsx";
+import { useConfirm } from "../ui/confirm.tsx";
+import { Actions, Screen } from "../ui/screen.tsx";
+import { Sheet } from "../ui/sheet.tsx";
+import { FailureContext } from "./bound-fields.tsx";
+import type { FormStatus } from "./use-form.ts";
+
+interface Props {
+  form: FormStatus;
+  /** The main button's label, if not "Save". */
+  action?: string;
+  /** More buttons, before the main one. */
+  otherActions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The form's failure. For one beside a field, which may be out of sight, it only points there. */
+export function FormFailure({ form }: { form: FormStatus }): ReactNode {
+  const t = useCommonText();
+  const failureText = useFailureText();
+  if (form.failure === null) return null;
+  return <Banner tone="bad" message={form.failureHasField ? t("checkField") : failureText(form.failure)} />;
+}
+
+function FormFooter({ form, action, otherActions }: Omit<Props, "children">): ReactNode {
+  const t = useCommonText();
+  return (
+    <>
+      <FormFailure form={form} />
+      <Actions>
+        {otherActions}
+        <Button label={action ?? t("save")} busy={form.busy} onPress={form.submit} />
+      </Actions>
+    </>
+  );
+}
+
+/** A form that fills a screen. Leaving it with unsaved changes asks first. */
+export function FormScreen({ children, ...footer }: Props): ReactNode {
+  const t = useCommonText();
+  const confirm = useConfirm();
+  const navigation = useNavigation();
+  const { form } = footer;
+
+  usePreventRemove(form.unsaved && !form.busy, ({ data }) => {
+    const question = {
+      title: t("discardTitle"),
+      message: t("discardMessage"),
+      action: t("discard"),
+      destructive: true,
+    };
+    void confirm(question).then((yes) => yes && navigation.dispatch(data.action));
+  });
+
+  return (
+    <Screen footer={<FormFooter {...footer} />}>
+      <FailureContext value={form.failure}>{children}</FailureContext>
+    </Screen>
+  );
+}
+
+/** A form of a few fields, over the screen that it belongs to. Closing it with unsaved changes asks first. */
+export function FormSheet({
+  title,
+  onClose,
+  children,
+  ...footer
+}: Props & { title: string; onClose: () => void }): ReactNode {
+  const t = useCommonText();
+  const [asking, setAsking] = useState(false);
+  const { form } = footer;
+  const question = (
+    <>
+      <Banner tone="warning" title={t("discardTitle")} message={t("discardMessage")} />
+      <Actions>
+        <Button kind="secondary" label={t("cancel")} onPress={() => setAsking(false)} />
+        <Button kind="danger" label={t("discard")} onPress={onClose} />
+      </Actions>
+    </>
+  );
+  return (
+    <Sheet
+      title={title}
+      onClose={form.unsaved ? () => setAsking(true) : onClose}
+      footer={asking ? question : <FormFooter {...footer} />}
+    >
+      <FailureContext value={form.failure}>{children}</FailureContext>
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { createFormHook, useStore } from "@tanstack/react-form";
+import { useState } from "react";
+import { boundFields, fieldContext, formContext } from "./bound-fields.tsx";
+
+const { useAppForm } = createFormHook({ fieldContext, formContext, fieldComponents: boundFields, formComponents: {} });
+
+type Save<Values> = (values: Values) => Promise<unknown>;
+
+interface Options<Values> {
+  initial: Values;
+  /** Checks the values with the rules and sends them. Whatever it throws is shown, and the values stay. */
+  save: Save<Values>;
+}
+
+/** What a form's frame needs to know. */
+export interface FormStatus {
+  failure: unknown;
+  /** The failure names one of the form's fields, and stands beside it. */
+  failureHasField: boolean;
+  busy: boolean;
+  unsaved: boolean;
+  submit: () => void;
+}
+
+export type Form<Values> = ReturnType<typeof useForm<Values>>;
+
+export function useForm<Values>({ initial, save }: Options<Values>) {
+  const [failure, setFailure] = useState<unknown>(null);
+  // Later loads of the record must not replace what is being typed.
+  const [saved, setSaved] = useState(initial);
+
+  const form = useAppForm({
+    defaultValues: saved,
+    onSubmitMeta: { save },
+    listeners: { onChange: () => setFailure(null) },
+    async onSubmit({ value, meta }) {
+      setFailure(null);
+      try {
+        await meta.save(value);
+        setSaved(value);
+      } catch (error) {
+        setFailure(error);
+      }
+    },
+  });
+  const values = useStore(form.store, (state) => state.values);
+  const busy = useStore(form.store, (state) => state.isSubmitting);
+
+  function submitWith(otherSave: Save<Values>): void {
+    if (!form.state.isSubmitting) void form.handleSubmit({ save: otherSave });
+  }
+
+  const fields: Record<string, { instance: unknown } | undefined> = form.fieldInfo;
+  return {
+    Field: form.AppField,
+    values,
+    set: form.setFieldValue,
+    failure,
+    failureHasField: failure instanceof Refusal && Boolean(fields[failure.field ?? ""]?.instance),
+    busy,
+    unsaved: JSON.stringify(values) !== JSON.stringify(saved),
+    submit: (): void => submitWith(save),
+    /** For a second button, such as Submit beside Save. */
+    submitWith,
+  };
+}

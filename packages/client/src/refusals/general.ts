@@ -1,0 +1,29 @@
+import type { Translated } from "@hr/rules/language";
+import type { GeneralRefusal } from "@hr/rules/refusals/codes";
+
+export const generalRefusals: Record<GeneralRefusal, Translated> = {
+  NOT_ALLOWED: { en: "Not allowed", it: "Operazione non consentita" },
+  BAD_REQUEST: {
+    en: "The server could not read this. Check what you entered, or update the app.",
+    it: "Il server non è riuscito a leggere i dati. Controllali, oppure aggiorna l'app.",
+  },
+  REQUIRED: { en: "Fill this in.", it: "Compila questo campo." },
+  INVALID_VALUE: { en: "This value is not valid.", it: "Questo valore non è valido." },
+  INVALID_EMAIL: { en: "Enter an address like name@company.com.", it: "Inserisci un indirizzo come nome@azienda.it." },
+  TEXT_TOO_SHORT: { en: "Use at least {{limit}} characters.", it: "Usa almeno {{limit}} caratteri." },
+  TEXT_TOO_LONG: { en: "Use at most {{limit, number}} characters.", it: "Usa al massimo {{limit, number}} caratteri." },
+  NUMBER_TOO_SMALL: { en: "The least allowed is {{limit, number}}.", it: "Il minimo consentito è {{limit, number}}." },
+  NUMBER_TOO_BIG: { en: "The most allowed is {{limit, number}}.", it: "Il massimo consentito è {{limit, number}}." },
+  TOO_MANY_ITEMS: { en: "Choose at most {{limit, number}}.", it: "Scegline al massimo {{limit, number}}." },
+  END_BEFORE_START: { en: "The end is before the start.", it: "La fine precede l'inizio." },
+  STALE_EDIT: {
+    en: "This was changed elsewhere in the meantime. Check it and save again.",
+    it: "Nel frattempo è stato modificato altrove. Controlla e salva di nuovo.",
+  },
+  FILE_TOO_LARGE: {
+    en: "This file is over 10 MB. Choose a smaller one.",
+    it: "Il file supera i 10 MB. Scegline uno più piccolo.",
+  },
+  UPLOAD_MISSING: { en: "The file did not arrive. Choose it again.", it: "Il file non è arrivato. Sceglilo di nuovo." },
+  LINK_EXPIRED: { en: "This link has expired. Open the file again.", it: "Il link è scaduto. Apri di nuovo il file." },
+};

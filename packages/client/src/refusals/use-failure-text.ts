@@ -1,0 +1,57 @@
+import type { Translated } from "@hr/rules/language";
+import type { RefusalCode } from "@hr/rules/refusals/codes";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { Outage } from "../api/outage.ts";
+import { defineText } from "../text/define-text.ts";
+import { accountsRefusals } from "./accounts.ts";
+import { approvalsRefusals } from "./approvals.ts";
+import { attendanceRefusals } from "./attendance.ts";
+import { expensesRefusals } from "./expenses.ts";
+import { generalRefusals } from "./general.ts";
+import { holidaysRefusals } from "./holidays.ts";
+import { leaveRefusals } from "./leave.ts";
+import { organisationRefusals } from "./organisation.ts";
+import { peopleRefusals } from "./people.ts";
+import { receiptsRefusals } from "./receipts.ts";
+import { timesheetsRefusals } from "./timesheets.ts";
+import { tripsRefusals } from "./trips.ts";
+
+const refusals: Record<RefusalCode, Translated> = {
+  ...generalRefusals,
+  ...accountsRefusals,
+  ...organisationRefusals,
+  ...peopleRefusals,
+  ...approvalsRefusals,
+  ...holidaysRefusals,
+  ...leaveRefusals,
+  ...receiptsRefusals,
+  ...expensesRefusals,
+  ...tripsRefusals,
+  ...attendanceRefusals,
+  ...timesheetsRefusals,
+};
+
+const useText = defineText("failures", {
+  ...refusals,
+  offline: { en: "You're offline. Connect and try again.", it: "Sei offline. Connettiti e riprova." },
+  unreachable: {
+    en: "The server can't be reached. Try again in a moment.",
+    it: "Il server non risponde. Riprova tra poco.",
+  },
+  fault: {
+    en: "The server could not finish this. Try again in a moment.",
+    it: "Il server non ha completato l'operazione. Riprova tra poco.",
+  },
+  unexpected: { en: "That did not work: {{reason}}", it: "L'operazione non è riuscita: {{reason}}" },
+});
+
+/** Turns whatever was thrown into a sentence for the person. */
+export function useFailureText(): (failure: unknown) => string {
+  const t = useText();
+  return (failure) => {
+    // A newer server may refuse with a code that this release does not know.
+    if (failure instanceof Refusal && failure.code in refusals) return t(failure.code, failure.values);
+    if (failure instanceof Outage) return t(failure.reason);
+    return t("unexpected", { reason: failure instanceof Error ? failure.message : String(failure) });
+  };
+}

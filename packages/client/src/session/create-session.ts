@@ -1,0 +1,119 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { createApi, isSessionRefusal, type Api } from "../api/create-api.ts";
+import { graphql } from "../api/graphql.ts";
+import type { Device } from "../device/device.ts";
+import { observable, type Observable } from "../observable.ts";
+import { takeTurns } from "../take-turns.ts";
+import { bearer, forgetOwedSignOut, oweSignOut, sendOwedSignOut } from "./owed-sign-out.ts";
+import { eraseSession, readStoredSession, storeSession } from "./stored-session.ts";
+import { SIGNED_IN, VIEWER, type SignedIn } from "./viewer.ts";
+
+const RENEW_WITHIN_MS = 20 * 24 * 60 * 60_000;
+
+export const LOAD_VIEWER = graphql(
+  `
+    query LoadViewer {
+      viewer {
+        ...Viewer
+      }
+    }
+  `,
+  [VIEWER],
+);
+const ENTER = graphql(
+  `
+    mutation EnterOrganisation($memberId: Id!) {
+      enterOrganisation(memberId: $memberId) {
+        ...SignedIn
+      }
+    }
+  `,
+  [SIGNED_IN],
+);
+
+interface SessionState {
+  /** `lapsed` is the server's word. Until it can be reached, a session past its date stays `signedIn`. */
+  status: "starting" | "signedOut" | "signedIn" | "lapsed";
+  signedIn: SignedIn | null;
+}
+
+export interface Session extends Observable<SessionState> {
+  /** For the account, whichever member it is. */
+  api: Api;
+  headers: () => Record<string, string>;
+  restore: () => Promise<void>;
+  /** Asks the server who we are now. It changes nothing if the server cannot be reached. */
+  refresh: () => Promise<void>;
+  /** Runs a mutation that issues a token, and takes that token on. */
+  exchange: (issue: (api: Api) => Promise<SignedIn>) => Promise<void>;
+  enterOrganisation: (memberId: string) => Promise<void>;
+  signOut: () => Promise<void>;
+}
+
+export function createSession(device: Device): Session {
+  const state = observable<SessionState>({ status: "starting", signedIn: null });
+  const headers = (): Record<string, string> => bearer(state.get().signedIn?.token);
+  const api = createApi(device, { headers });
+  // An exchange ends the old token, so a refresh that overlapped it would look like a revocation.
+  const inTurn = takeTurns();
+
+  async function adopt(signedIn: SignedIn): Promise<void> {
+    const before = state.get().signedIn;
+    if (before && before.viewer.email !== signedIn.viewer.email) await forget();
+    await storeSession(device, signedIn);
+    state.set(replaceEqualDeep(state.get(), { status: "signedIn", signedIn }));
+  }
+
+  async function forget(): Promise<void> {
+    state.set({ status: "signedOut", signedIn: null });
+    await eraseSession(device);
+  }
+
+  async function enter(memberId: string): Promise<void> {
+    await adopt((await api.request(ENTER, { memberId })).enterOrganisation);
+  }
+
+  async function refresh(): Promise<void> {
+    const { signedIn } = state.get();
+    if (!signedIn) return sendOwedSignOut(device);
+    try {
+      const { viewer } = await api.request(LOAD_VIEWER, {});
+      await adopt({ token: signedIn.token, viewer });
+      const endsSoon = Date.parse(viewer.expiresAt) - Date.now() < RENEW_WITHIN_MS;
+      if (endsSoon && viewer.workplace) await enter(viewer.workplace.member.id);
+    } catch (failure) {
+      if (!isSessionRefusal(failure)) return;
+      if (failure.code === "SESSION_LAPSED") state.set({ status: "lapsed", signedIn });
+      else await forget();
+    }
+  }
+
+  async function restore(): Promise<void> {
+    const signedIn = await readStoredSession(device);
+    state.set({ status: signedIn ? "signedIn" : "signedOut", signedIn });
+  }
+
+  async function exchange(issue: (api: Api) => Promise<SignedIn>): Promise<void> {
+    await sendOwedSignOut(device);
+    await adopt(await issue(api));
+    await forgetOwedSignOut(device);
+  }
+
+  async function signOut(): Promise<void> {
+    await oweSignOut(device, state.get().signedIn?.token ?? null);
+    await forget();
+    await sendOwedSignOut(device);
+  }
+
+  return {
+    get: state.get,
+    subscribe: state.subscribe,
+    api,
+    headers,
+    restore: () => inTurn(restore),
+    refresh: () => inTurn(refresh),
+    exchange: (issue) => inTurn(() => exchange(issue)),
+    enterOrganisation: (memberId) => inTurn(() => enter(memberId)),
+    signOut: () => inTurn(signOut),
+  };
+}

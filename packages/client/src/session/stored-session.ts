@@ -1,0 +1,25 @@
+import { eraseSavedCaches } from "../api/saved-cache.ts";
+import type { Device } from "../device/device.ts";
+import type { SignedIn } from "./viewer.ts";
+
+type Stores = Pick<Device, "secrets" | "storage">;
+
+const TOKEN = "token";
+const VIEWER = "viewer";
+
+export async function readStoredSession({ secrets, storage }: Stores): Promise<SignedIn | null> {
+  const viewer = await storage.get(VIEWER);
+  return viewer === null ? null : { token: await secrets.get(TOKEN), viewer: JSON.parse(viewer) };
+}
+
+export async function storeSession({ secrets, storage }: Stores, { token, viewer }: SignedIn): Promise<void> {
+  if (token !== null) await secrets.set(TOKEN, token);
+  await storage.set(VIEWER, JSON.stringify(viewer));
+}
+
+/** Erases all that was loaded. Queued writes and their photos stay, for when their owner returns. */
+export async function eraseSession({ secrets, storage }: Stores): Promise<void> {
+  await storage.remove(VIEWER);
+  await secrets.remove(TOKEN);
+  await eraseSavedCaches(storage);
+}

@@ -1,0 +1,59 @@
+import type { ResultOf } from "gql.tada";
+import { graphql } from "../api/graphql.ts";
+
+export const VIEWER = graphql(`
+  fragment Viewer on Viewer {
+    email
+    hasPassword
+    mayCreateOrganisation
+    expiresAt
+    memberships {
+      memberId
+      organisationName
+      role
+    }
+    workplace {
+      member {
+        id
+        name
+        role
+        language
+      }
+      organisation {
+        id
+        name
+        country
+        timeZone
+        currency
+        clocksPerDay
+      }
+      flags {
+        mealVouchersEnabled
+        smartWorkingEnabled
+      }
+      zone {
+        offsetMinutes
+        nextChange {
+          at
+          offsetMinutes
+        }
+      }
+    }
+  }
+`);
+
+export const SIGNED_IN = graphql(
+  `
+    fragment SignedIn on SignedIn {
+      token
+      viewer {
+        ...Viewer
+      }
+    }
+  `,
+  [VIEWER],
+);
+
+export type Viewer = ResultOf<typeof VIEWER>;
+export type SignedIn = ResultOf<typeof SIGNED_IN>;
+export type Workplace = NonNullable<Viewer["workplace"]>;

@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { useOnline } from "../api/use-online.ts";
+import { useHasPassed } from "../session/use-site-clock.ts";
+import type { Viewer } from "../session/viewer.ts";
+import { Entrance } from "./entrance.tsx";
+import { MemberApp } from "./member-app.tsx";
+
+/** Chooses between signing in, choosing an organisation, and a member's app. */
+export function Gate({ viewer, lapsed }: { viewer: Viewer | null; lapsed: boolean }): ReactNode {
+  const online = useOnline();
+  const pastItsDate = useHasPassed(viewer?.expiresAt);
+
+  if (!viewer) return <Entrance stage="signedOut" />;
+  const { workplace } = viewer;
+  const over = lapsed || pastItsDate;
+  const canClock = workplace !== null && workplace.member.role !== "payroll";
+  if ((lapsed && online) || (over && !canClock)) return <Entrance stage="lapsed" />;
+  if (!workplace) return <Entrance stage="noOrganisation" />;
+  return (
+    <MemberApp
+      key={`${workplace.member.id} ${workplace.member.role} ${over}`}
+      workplace={workplace}
+      clockingOnly={over}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { focusManager } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { useEffect, useState, type ReactNode } from "react";
+import { ApiContext } from "../api/api-context.ts";
+import { useOnline } from "../api/use-online.ts";
+import { useDevice } from "../device/device-context.ts";
+import { useSession, WorkplaceContext } from "../session/session-context.ts";
+import type { Workplace } from "../session/viewer.ts";
+import { QueueContext } from "../sync/queue-context.ts";
+import { MemberNavigation } from "./member-navigation.tsx";
+import { createWorkspace } from "./workspace.ts";
+
+/** The app of one signed-in member. It is mounted anew for another. */
+export function MemberApp({ workplace, clockingOnly }: { workplace: Workplace; clockingOnly: boolean }): ReactNode {
+  const device = useDevice();
+  const session = useSession();
+  const online = useOnline();
+  const [{ api, queryClient, persistOptions, queue, followChanges }] = useState(() =>
+    createWorkspace(device, session, workplace.member.id),
+  );
+
+  useEffect(() => queue.start(), [queue]);
+  useEffect(() => focusManager.subscribe(queue.wake), [queue]);
+  useEffect(() => (online ? followChanges() : undefined), [online, followChanges]);
+
+  return (
+    <WorkplaceContext value={workplace}>
+      <ApiContext value={api}>
+        <QueueContext value={queue}>
+          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+            <MemberNavigation clockingOnly={clockingOnly} />
+          </PersistQueryClientProvider>
+        </QueueContext>
+      </ApiContext>
+    </WorkplaceContext>
+  );
+}

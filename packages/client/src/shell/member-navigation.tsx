@@ -1,0 +1,90 @@
+import {
+  CommonActions,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+  type NavigationState,
+  type ParamListBase,
+} from "@react-navigation/native";
+import { useMemo, type ReactNode } from "react";
+import { useDevice } from "../device/device-context.ts";
+import { tabRoute, TABS, TABS_ROUTE } from "../navigation/tabs.ts";
+import { useWorkplace } from "../session/session-context.ts";
+import { useLocale } from "../text/locale.ts";
+import { Inline, Stack as Column } from "../ui/stack.tsx";
+import { useIsWide } from "../ui/theme.ts";
+import { linkingOf } from "./linking.ts";
+import { Stack, stackScreen } from "./member-stack.tsx";
+import { MemberTabs } from "./member-tabs.tsx";
+import { isInSidebar, ScreensContext, type NamedScreen } from "./menu.ts";
+import { screens } from "./screens.ts";
+import { Sidebar } from "./sidebar.tsx";
+import { useNavigationTheme } from "./use-navigation-theme.ts";
+
+/** All that a session past its date may open while the server cannot be reached. */
+const CLOCKING_ONLY = new Set(["clock", "sync"]);
+
+const WITHOUT_BACK = { headerBackVisible: false, headerLeft: () => null };
+
+function useScreens(clockingOnly: boolean): { allowed: NamedScreen[]; tabs: NamedScreen[]; pushed: NamedScreen[] } {
+  const { role } = useWorkplace().member;
+  return useMemo(() => {
+    const all: NamedScreen[] = Object.entries(screens).map(([name, screen]) => ({ ...screen, name }));
+    const allowed = all.filter(({ name, roles }) => roles.includes(role) && (!clockingOnly || CLOCKING_ONLY.has(name)));
+    const tabs = (clockingOnly ? ["clock"] : TABS[role]).flatMap((tab) => allowed.filter(({ name }) => name === tab));
+    return { allowed, tabs, pushed: allowed.filter((screen) => !tabs.includes(screen)) };
+  }, [role, clockingOnly]);
+}
+
+/** The sidebar's entry under which the screen in sight was opened. */
+function sectionOf(state: NavigationState, allowed: NamedScreen[], tabs: NamedScreen[]): string | undefined {
+  const pushed = state.routes.findLast((route) =>
+    allowed.some((screen) => screen.name === route.name && isInSidebar(screen)),
+  );
+  if (pushed) return pushed.name;
+  const [tabsRoute] = state.routes;
+  const focused = tabsRoute && getFocusedRouteNameFromRoute(tabsRoute);
+  return (tabs.find(({ name }) => tabRoute(name) === focused) ?? tabs[0])?.name;
+}
+
+export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): ReactNode {
+  const { linkPrefixes } = useDevice().installation;
+  const { language } = useLocale();
+  const theme = useNavigationTheme();
+  const wide = useIsWide();
+  const navigation = useNavigationContainerRef<ParamListBase>();
+  const { allowed, tabs, pushed } = useScreens(clockingOnly);
+  const linking = useMemo(() => linkingOf(linkPrefixes, tabs, pushed), [linkPrefixes, tabs, pushed]);
+
+  function openSection(name: string): void {
+    if (tabs.some((tab) => tab.name === name))
+      navigation.dispatch(StackActions.popTo(TABS_ROUTE, { screen: tabRoute(name) }));
+    else navigation.dispatch(CommonActions.reset({ index: 1, routes: [{ name: TABS_ROUTE }, { name }] }));
+  }
+
+  return (
+    <ScreensContext value={allowed}>
+      <NavigationContainer ref={navigation} theme={theme} linking={linking}>
+        <Stack.Navigator
+          screenOptions={{ headerBackButtonDisplayMode: "minimal" }}
+          layout={({ state, children }) => (
+            <Inline gap="none" align="stretch" grow>
+              {wide && <Sidebar current={sectionOf(state, allowed, tabs)} onOpen={openSection} />}
+              <Column gap="none" grow>
+                {children}
+              </Column>
+            </Inline>
+          )}
+        >
+          <Stack.Screen name={TABS_ROUTE} options={{ headerShown: false }}>
+            {() => <MemberTabs tabs={tabs} />}
+          </Stack.Screen>
+          {pushed.map((screen) =>
+            stackScreen(screen, { title: screen.title[language], ...(wide && isInSidebar(screen) && WITHOUT_BACK) }),
+          )}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ScreensContext>
+  );
+}

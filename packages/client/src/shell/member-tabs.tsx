@@ -1,0 +1,62 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { MenuEntry } from "../navigation/define-screen.ts";
+import { tabRoute } from "../navigation/tabs.ts";
+import { useLocale } from "../text/locale.ts";
+import { Icon } from "../ui/icon.tsx";
+import { useColours, useIsWide } from "../ui/theme.ts";
+import { Stack, stackScreen } from "./member-stack.tsx";
+import type { NamedScreen } from "./menu.ts";
+
+const BAR_HEIGHT = 56;
+
+const Tabs = createBottomTabNavigator();
+
+export function MemberTabs({ tabs }: { tabs: NamedScreen[] }): ReactNode {
+  const { language } = useLocale();
+  const colours = useColours();
+  const { bottom } = useSafeAreaInsets();
+  const tabBarStyle = useIsWide() ? styles.hidden : { height: BAR_HEIGHT + bottom };
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarStyle,
+        tabBarInactiveTintColor: colours.muted,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: styles.label,
+      }}
+    >
+      {tabs.map((screen) => (
+        <Tabs.Screen
+          key={screen.name}
+          name={tabRoute(screen.name)}
+          options={{
+            title: screen.title[language],
+            tabBarIcon: ({ focused }) => screen.menu && <TabIcon menu={screen.menu} focused={focused} />,
+          }}
+        >
+          {() => <Stack.Navigator>{stackScreen(screen, { title: screen.title[language] })}</Stack.Navigator>}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+function TabIcon({ menu: { icon, Badge }, focused }: { menu: MenuEntry; focused: boolean }): ReactNode {
+  return (
+    <>
+      <Icon icon={icon} size={23} colour={focused ? "accent" : "muted"} />
+      <View style={styles.badge}>{Badge && <Badge />}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: "none" },
+  label: { fontSize: 11, lineHeight: 15, fontWeight: "600" },
+  badge: { position: "absolute", top: -3, left: 20, width: 44, alignItems: "flex-start" },
+});

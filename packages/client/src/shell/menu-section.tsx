@@ -1,0 +1,29 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import type { MenuGroup } from "../navigation/define-screen.ts";
+import { TABS } from "../navigation/tabs.ts";
+import { useWorkplace } from "../session/session-context.ts";
+import { Row } from "../ui/row.tsx";
+import { Section } from "../ui/section.tsx";
+import { useMenuItems } from "./menu.ts";
+
+/** A group's screens, less those that have a tab. */
+export function MenuSection({ group, title }: { group: MenuGroup; title?: string }): ReactNode {
+  const navigation = useNavigation();
+  const tabs: string[] = TABS[useWorkplace().member.role];
+  const items = useMenuItems(group).filter(({ name }) => !tabs.includes(name));
+  if (items.length === 0) return null;
+  return (
+    <Section title={title}>
+      {items.map(({ name, title: label, icon, Badge }) => (
+        <Row
+          key={name}
+          title={label}
+          icon={icon}
+          trailing={Badge && <Badge />}
+          onPress={() => navigation.dispatch(StackActions.push(name))}
+        />
+      ))}
+    </Section>
+  );
+}

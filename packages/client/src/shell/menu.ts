@@ -1,0 +1,41 @@
+import { createContext, type ElementType } from "react";
+import { MAIN_GROUPS, type MenuEntry, type MenuGroup, type ScreenOutline } from "../navigation/define-screen.ts";
+import { useWorkplace } from "../session/session-context.ts";
+import { defineText } from "../text/define-text.ts";
+import { useLocale } from "../text/locale.ts";
+import { useProvided } from "../use-provided.ts";
+
+export interface NamedScreen extends ScreenOutline {
+  name: string;
+  Component: ElementType;
+}
+
+export interface MenuItem extends MenuEntry {
+  name: string;
+  title: string;
+}
+
+/** The screens that the member may open. */
+export const ScreensContext = createContext<NamedScreen[] | null>(null);
+
+export function isInSidebar({ menu }: ScreenOutline): boolean {
+  return MAIN_GROUPS.some((group) => group === menu?.group);
+}
+
+export const useMenuText = defineText("menu", {
+  work: { en: "My work", it: "Il mio lavoro" },
+  team: { en: "Team", it: "Team" },
+  company: { en: "Company", it: "Azienda" },
+  account: { en: "Account", it: "Account" },
+  companySettings: { en: "Company", it: "Azienda" },
+  timeSettings: { en: "Time and leave", it: "Presenze e assenze" },
+  moneySettings: { en: "Expenses and pay", it: "Spese e paghe" },
+});
+
+export function useMenuItems(group: MenuGroup): MenuItem[] {
+  const { role } = useWorkplace().member;
+  const { language } = useLocale();
+  return useProvided(ScreensContext).flatMap(({ name, title, menu }) =>
+    menu?.group === group && (menu.roles?.includes(role) ?? true) ? [{ ...menu, name, title: title[language] }] : [],
+  );
+}

@@ -1,0 +1,37 @@
+import { HeaderHeightContext } from "@react-navigation/elements";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { Suspense, useContext, type ReactNode } from "react";
+import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
+import { KeyboardAvoidingView } from "react-native";
+import { useFailureText } from "../refusals/use-failure-text.ts";
+import { useCommonText } from "../text/common-text.ts";
+import { EmptyState } from "../ui/empty-state.tsx";
+import { Spinner } from "../ui/loaded.tsx";
+
+/** Around every screen: keeps it above the keyboard, waits for its code, and contains its faults. */
+export function ScreenFrame({ above, children }: { above?: ReactNode; children: ReactNode }): ReactNode {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useContext(HeaderHeightContext)}
+      style={{ flex: 1 }}
+    >
+      {above}
+      <ErrorBoundary FallbackComponent={Fault}>
+        <Suspense fallback={<Spinner />}>{children}</Suspense>
+      </ErrorBoundary>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Fault({ error, resetErrorBoundary }: FallbackProps): ReactNode {
+  const t = useCommonText();
+  const failureText = useFailureText();
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      title={failureText(error)}
+      action={{ label: t("tryAgain"), onPress: resetErrorBoundary }}
+    />
+  );
+}

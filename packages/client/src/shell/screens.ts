@@ -1,0 +1,56 @@
+import { HR_ROLES, ROLES } from "@hr/rules/accounts/roles";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Settings from "lucide-react-native/icons/settings";
+import { accountsScreens } from "../features/accounts/screens.ts";
+import { approvalsScreens } from "../features/approvals/screens.ts";
+import { attendanceScreens } from "../features/attendance/screens.ts";
+import { expensesScreens } from "../features/expenses/screens.ts";
+import { holidaysScreens } from "../features/holidays/screens.ts";
+import { leaveScreens } from "../features/leave/screens.ts";
+import { notificationsScreens } from "../features/notifications/screens.ts";
+import { organisationScreens } from "../features/organisation/screens.ts";
+import { payrollScreens } from "../features/payroll/screens.ts";
+import { peopleScreens } from "../features/people/screens.ts";
+import { timesheetsScreens } from "../features/timesheets/screens.ts";
+import { tripsScreens } from "../features/trips/screens.ts";
+import { defineScreen, type ScreenDefinition } from "../navigation/define-screen.ts";
+
+/** Every screen of a signed-in member. Menus list them in this order. */
+export const screens = {
+  ...approvalsScreens,
+  ...attendanceScreens,
+  ...timesheetsScreens,
+  ...expensesScreens,
+  ...leaveScreens,
+  ...tripsScreens,
+  ...payrollScreens,
+  ...organisationScreens,
+  ...peopleScreens,
+  ...holidaysScreens,
+  ...notificationsScreens,
+  ...accountsScreens,
+  settings: defineScreen({
+    path: "settings",
+    title: { en: "Settings", it: "Impostazioni" },
+    roles: HR_ROLES,
+    menu: { group: "company", icon: Settings },
+    load: () => import("./settings-screen.tsx"),
+  }),
+  more: defineScreen({
+    path: "more",
+    title: { en: "More", it: "Altro" },
+    roles: ROLES,
+    menu: { group: null, icon: Ellipsis },
+    load: () => import("./more-screen.tsx"),
+  }),
+  sync: defineScreen({
+    path: "sync",
+    title: { en: "Not yet sent", it: "Non ancora inviato" },
+    roles: ROLES,
+    load: () => import("./sync-screen.tsx"),
+  }),
+};
+
+export type ScreenName = keyof typeof screens;
+export type ScreenParams<Name extends ScreenName> =
+  (typeof screens)[Name] extends ScreenDefinition<infer Params extends object> ? Params : never;

@@ -1,0 +1,43 @@
+import type { QueryClient } from "@tanstack/react-query";
+import type { PersistQueryClientProviderProps } from "@tanstack/react-query-persist-client";
+import { createApi, type Api } from "../api/create-api.ts";
+import { followChanges } from "../api/follow-changes.ts";
+import { createQueryClient, reloadAfterWrite, untilUpToDate } from "../api/query-client.ts";
+import { savedCache } from "../api/saved-cache.ts";
+import type { Device } from "../device/device.ts";
+import type { Session } from "../session/create-session.ts";
+import { createQueue, type Queue } from "../sync/create-queue.ts";
+import { commands } from "./commands.ts";
+
+/** All that belongs to one member on this device. Nothing in it is shared with the next person to sign in. */
+export interface Workspace {
+  api: Api;
+  queryClient: QueryClient;
+  persistOptions: PersistQueryClientProviderProps["persistOptions"];
+  queue: Queue;
+  /** Returns the function that stops it. */
+  followChanges: () => () => void;
+}
+
+export function createWorkspace(device: Device, session: Session, memberId: string): Workspace {
+  const headers = (): Record<string, string> => ({ ...session.headers(), "x-member-id": memberId });
+  const checkSession = (): void => void session.refresh();
+  const isSignedIn = (): boolean => session.get().signedIn?.viewer.workplace?.member.id === memberId;
+  const api = createApi(device, { headers, onSessionRefused: checkSession });
+  const queryClient = createQueryClient();
+
+  return {
+    api,
+    queryClient,
+    persistOptions: savedCache(device, memberId, isSignedIn),
+    queue: createQueue({
+      device,
+      api,
+      memberId,
+      commands,
+      showResults: () => reloadAfterWrite(queryClient).then(() => untilUpToDate(queryClient)),
+    }),
+    followChanges: () =>
+      followChanges(device, { headers, onChange: () => void queryClient.invalidateQueries(), onEnd: checkSession }),
+  };
+}

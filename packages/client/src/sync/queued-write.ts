@@ -1,0 +1,28 @@
+import type { WritePlan } from "./command.ts";
+import type { StoredWrite } from "./write-store.ts";
+
+/**
+ * `retrying` has failed at least once and will be sent again. `sent` has left the disk, and stays in sight
+ * only until the screens have loaded its result.
+ */
+export type WriteState = "pending" | "retrying" | "refused" | "sent";
+
+export interface QueuedWrite<Payload = unknown> extends StoredWrite {
+  payload: Payload;
+  state: WriteState;
+  plan: WritePlan;
+}
+
+/** The writes that are stopped, and every later one that depends on them. */
+export function heldBack(writes: QueuedWrite[], isStopped: (write: QueuedWrite) => boolean): Set<QueuedWrite> {
+  const records = new Set<string>();
+  const held = new Set<QueuedWrite>();
+  for (const write of writes) {
+    const { changes = write.id, needs = [] } = write.plan;
+    if (isStopped(write) || [changes, ...needs].some((record) => records.has(record))) {
+      records.add(changes);
+      held.add(write);
+    }
+  }
+  return held;
+}

@@ -1,0 +1,57 @@
+import Download from "lucide-react-native/icons/download";
+import { useState, type ReactNode } from "react";
+import { useApi } from "../api/api-context.ts";
+import { graphql } from "../api/graphql.ts";
+import { Outage } from "../api/outage.ts";
+import { useDevice } from "../device/device-context.ts";
+import { useCommonText } from "../text/common-text.ts";
+import { Button, type ButtonProps } from "./button.tsx";
+
+const FIRST_WAIT_MS = 100;
+const LONGEST_WAIT_MS = 1000;
+const MAX_LOOKS = 600;
+
+const EXPORT = graphql(`
+  query Export($id: Id!) {
+    export(id: $id) {
+      status
+      progress
+      file {
+        name
+        link
+      }
+    }
+  }
+`);
+
+interface Props extends Pick<ButtonProps, "label" | "kind" | "disabled"> {
+  /** Starts the export on the server, and gives its id. */
+  start: () => Promise<string>;
+}
+
+/** Starts an export, shows its progress, and hands over the file. */
+export function ExportButton({ label, start, ...button }: Props): ReactNode {
+  const t = useCommonText();
+  const api = useApi();
+  const { sharing } = useDevice();
+  const [progress, setProgress] = useState<number | null>(null);
+
+  async function waitForFile(id: string): Promise<{ name: string; link: string }> {
+    for (let looks = 1; looks <= MAX_LOOKS; looks++) {
+      await new Promise((resolve) => setTimeout(resolve, Math.min(LONGEST_WAIT_MS, looks * FIRST_WAIT_MS)));
+      const job = (await api.request(EXPORT, { id })).export;
+      if (job.file) return job.file;
+      if (job.status === "failed") break;
+      setProgress(job.progress);
+    }
+    throw new Outage("fault");
+  }
+
+  async function download(): Promise<void> {
+    const file = await waitForFile(await start()).finally(() => setProgress(null));
+    await sharing.offerFile(api.urlOf(file.link), file.name);
+  }
+
+  const shown = progress === null ? label : t("preparing", { percent: Math.round(progress * 100) });
+  return <Button {...button} icon={Download} label={shown} onPress={download} />;
+}

@@ -1,0 +1,91 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import type { Paged } from "../api/use-paged-query.ts";
+import { EmptyState, type EmptyStateProps } from "./empty-state.tsx";
+import { Loaded } from "./loaded.tsx";
+import { Row, useRowStyles, type RowProps } from "./row.tsx";
+import { Cells, Headings, type Column } from "./table.tsx";
+import { radius, space, themedStyles, useIsWide } from "./theme.ts";
+import { usePress } from "./use-press.ts";
+import { usePullToRefresh } from "./use-pull-to-refresh.tsx";
+
+// With this on, a row that is added at the top stays out of sight.
+const KEEP_POSITION = { disabled: true };
+
+interface Props<Item> {
+  query: Paged<Item>;
+  keyOf: (item: Item) => string;
+  row: (item: Item) => RowProps;
+  /** With these, a wide window shows a table in place of the rows. */
+  columns?: Column<Item>[];
+  empty: EmptyStateProps;
+  /** Scrolls away above the rows: a search box, filters, a total. */
+  header?: ReactNode;
+}
+
+/** A list of any length. It mounts only the rows in sight, and loads the next page near its end. */
+export function List<Item>({ query, keyOf, row, columns, empty, header }: Props<Item>): ReactNode {
+  const styles = useStyles();
+  const refreshControl = usePullToRefresh();
+  const table = useIsWide() ? columns : undefined;
+  const items = query.data ?? [];
+
+  function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
+    return (
+      <View style={[styles.item, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
+        {table ? <TableLine columns={table} item={item} row={row(item)} /> : <Row {...row(item)} />}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      onEndReached={query.loadMore}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={KEEP_POSITION}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <>
+          {header ? <View style={styles.header}>{header}</View> : null}
+          {table && items.length > 0 && <Headings columns={table} />}
+        </>
+      }
+      ListEmptyComponent={<Loaded query={query}>{() => <EmptyState {...empty} />}</Loaded>}
+    />
+  );
+}
+
+function TableLine<Item>({ columns, item, row }: { columns: Column<Item>[]; item: Item; row: RowProps }): ReactNode {
+  const styles = useRowStyles();
+  const { press } = usePress(row.onPress);
+  const cells = <Cells columns={columns} item={item} />;
+  if (!row.onPress) return <View style={styles.row}>{cells}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={press}
+      style={({ pressed }) => [styles.row, (pressed || row.selected) && styles.pressed]}
+    >
+      {cells}
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  content: { padding: space.l },
+  header: { gap: space.m, paddingBottom: space.m },
+  item: {
+    backgroundColor: colours.surface,
+    borderColor: colours.line,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    overflow: "hidden",
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.group, borderTopRightRadius: radius.group },
+  last: { borderBottomLeftRadius: radius.group, borderBottomRightRadius: radius.group },
+}));

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, Switch } from "react-native";
+import { FieldNote, type FieldProps } from "./field.tsx";
+import { Inline } from "./stack.tsx";
+import { Text } from "./text.tsx";
+import { TARGET, useColours } from "./theme.ts";
+
+interface Props extends FieldProps {
+  value: boolean;
+  disabled?: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchField({ label, hint, error, value, disabled, onChange }: Props): ReactNode {
+  const colours = useColours();
+  // The browser's switch has a colour of its own for the thumb when it is on.
+  const thumb = { thumbColor: "#FFFFFF", activeThumbColor: "#FFFFFF" };
+  return (
+    <Inline gap="m">
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.label}
+      >
+        <Text>{label}</Text>
+        <FieldNote hint={hint} error={error} />
+      </Pressable>
+      <Switch
+        {...thumb}
+        aria-label={label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        trackColor={{ true: colours.accent, false: colours.outline }}
+      />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flex: 1, minHeight: TARGET, justifyContent: "center" } });

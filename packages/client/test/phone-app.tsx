@@ -1,0 +1,51 @@
+import { fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { remoteServer } from "../../../apps/server/test/remote-server.ts";
+import { createApi } from "../src/api/create-api.ts";
+import { App } from "../src/app.tsx";
+import { LOAD_VIEWER } from "../src/session/create-session.ts";
+import { bearer } from "../src/session/owed-sign-out.ts";
+import { storeSession } from "../src/session/stored-session.ts";
+import { aPhone } from "./test-phone.tsx";
+
+export const server = remoteServer(globalThis.nodeNetwork.fetch);
+
+/** Starts the app on a phone, by a link if a path is given. */
+export async function launch(phone, path?) {
+  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(path ? `hrtimesheet:/${path}` : null);
+  await render(<App device={phone.device} />);
+}
+
+/** Starts the app on a phone on which the person is already signed in. */
+export async function openApp({ token }, path?, phone = aPhone()) {
+  const { viewer } = await createApi(phone.device, { headers: () => bearer(token) }).request(LOAD_VIEWER, {});
+  await storeSession(phone.device, { token, viewer });
+  await launch(phone, path);
+  return phone;
+}
+
+export async function restart(phone, path?) {
+  await screen.unmount();
+  await launch(phone, path);
+}
+
+/** Waits for a control with this name to be ready, and taps it. */
+export async function press(name, role = "button") {
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
+}
+
+/** Replaces the text of the field with this label. Dates are `YYYY-MM-DD` and times `HH:MM`. */
+export async function fill(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Opens a picker by its label, and chooses an option. */
+export async function choose(label, option) {
+  await press(new RegExp(`^${label}: `));
+  await press(new RegExp(option), "radio");
+}
+
+/** Waits until the text has left the screen. */
+export function gone(text) {
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
+}

@@ -1,0 +1,7 @@
+import { launchServer } from "../../../apps/server/test/launch-server.ts";
+
+export default async function startServer() {
+  // Not the company's zone, so that a date that passes through the phone's shows.
+  process.env.TZ = "Asia/Kolkata";
+  globalThis.stopServer = await launchServer();
+}

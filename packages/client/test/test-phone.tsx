@@ -1,0 +1,101 @@
+import { randomUUID } from "node:crypto";
+import { TextInput } from "react-native";
+
+function memoryStore() {
+  const values = new Map();
+  return {
+    get: async (key) => values.get(key) ?? null,
+    set: async (key, value) => void values.set(key, value),
+    remove: async (key) => void values.delete(key),
+    keys: async (prefix) => [...values.keys()].filter((key) => key.startsWith(prefix)).sort((a, b) => (a < b ? -1 : 1)),
+  };
+}
+
+function MomentInput({ label, value, onChange }) {
+  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
+/** A phone whose storage is memory and whose network is real. What it holds outlives the app that is opened on it. */
+export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SERVER_URL } = {}) {
+  const { fetch: realFetch, WebSocket } = globalThis.nodeNetwork;
+  const watchers = new Set();
+  const keptBytes = new Map();
+  let online = true;
+
+  function request(url, init) {
+    return online && phone.reachesServer
+      ? realFetch(String(url), init)
+      : Promise.reject(new TypeError("Network request failed"));
+  }
+
+  async function keepChosenFiles() {
+    return phone.chosenFiles.splice(0).map(({ name, mediaType, bytes }) => {
+      const key = randomUUID();
+      keptBytes.set(key, bytes);
+      return { key, name, mediaType, bytes: bytes.length };
+    });
+  }
+
+  const phone = {
+    reachesServer: true,
+    uploadsFail: false,
+    cameraDenied: false,
+    /** What the camera or a picker gives next, each as `{ name, mediaType, bytes }`. */
+    chosenFiles: [],
+    /** What went to the share sheet, each as `{ name, bytes }`. */
+    sharedFiles: [],
+    setOnline(value) {
+      online = value;
+      for (const watcher of watchers) watcher(value);
+    },
+    device: {
+      installation: {
+        client: "mobile",
+        deviceName: "Test phone",
+        release: "test",
+        serverUrl,
+        linkPrefixes: ["hrtimesheet://"],
+      },
+      network: { fetch: request, WebSocket },
+      connectivity: {
+        watch(onChange) {
+          watchers.add(onChange);
+          onChange(online);
+          return () => watchers.delete(onChange);
+        },
+      },
+      secrets: memoryStore(),
+      storage: memoryStore(),
+      files: {
+        pick: keepChosenFiles,
+        uriOf: async ({ key }) => `file:///${key}`,
+        async upload({ key }, url) {
+          if (phone.uploadsFail) throw new Error("The upload broke off.");
+          return (
+            await request(url, {
+              method: "PUT",
+              headers: { "content-type": "application/octet-stream" },
+              body: keptBytes.get(key),
+            })
+          ).status;
+        },
+        remove: async ({ key }) => void keptBytes.delete(key),
+      },
+      photos: {
+        take: async () => (phone.cameraDenied ? "denied" : keepChosenFiles()),
+        pick: keepChosenFiles,
+        recover: async () => [],
+      },
+      sharing: {
+        async offerFile(url, name) {
+          phone.sharedFiles.push({ name, bytes: Buffer.from(await (await request(url)).arrayBuffer()) });
+        },
+      },
+      region: { languageTag, country: "IT", currency: "EUR", timeZone: "Europe/Rome" },
+      haptics: { confirm() {} },
+      newId: randomUUID,
+      MomentInput,
+    },
+  };
+  return phone;
+}
