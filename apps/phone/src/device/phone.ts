@@ -1,0 +1,27 @@
+import type { Device } from "@hr/client/device/device.ts";
+import { randomUUID } from "expo-crypto";
+import { connectivity } from "./connectivity.ts";
+import { files } from "./files.ts";
+import { haptics } from "./haptics.ts";
+import { installation } from "./installation.ts";
+import { MomentInput } from "./moment-input.tsx";
+import { photos } from "./photos.ts";
+import { region } from "./region.ts";
+import { secrets } from "./secrets.ts";
+import { sharing } from "./sharing.ts";
+import { storage } from "./storage.ts";
+
+export const phone: Device = {
+  installation,
+  network: { fetch, WebSocket },
+  connectivity,
+  secrets,
+  storage,
+  files,
+  photos,
+  sharing,
+  region,
+  haptics,
+  newId: randomUUID,
+  MomentInput,
+};

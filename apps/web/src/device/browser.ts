@@ -1,0 +1,26 @@
+import type { Device } from "@hr/client/device/device.ts";
+import { v4 as randomUuid } from "uuid";
+import { connectivity } from "./connectivity.ts";
+import { files } from "./files.ts";
+import { installation } from "./installation.ts";
+import { MomentInput } from "./moment-input.tsx";
+import { photos } from "./photos.ts";
+import { region } from "./region.ts";
+import { sharing } from "./sharing.ts";
+import { storage } from "./storage.ts";
+
+export const browser: Device = {
+  installation,
+  network: { fetch: window.fetch.bind(window), WebSocket },
+  connectivity,
+  // The token is in an HttpOnly cookie, so the browser holds no secret that needs more.
+  secrets: storage,
+  storage,
+  files,
+  photos,
+  sharing,
+  region,
+  haptics: { confirm: () => navigator.vibrate?.(30) },
+  newId: () => randomUuid(),
+  MomentInput,
+};
