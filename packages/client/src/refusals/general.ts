@@ -12,6 +12,19 @@ export const generalRefusals: Record<GeneralRefusal, Translated> = {
   INVALID_EMAIL: { en: "Enter an address like name@company.com.", it: "Inserisci un indirizzo come nome@azienda.it." },
   TEXT_TOO_SHORT: { en: "Use at least {{limit}} characters.", it: "Usa almeno {{limit}} caratteri." },
   TEXT_TOO_LONG: { en: "Use at most {{limit, number}} characters.", it: "Usa al massimo {{limit, number}} caratteri." },
+  NOT_A_NUMBER: { en: "Enter a number, such as 12.50.", it: "Inserisci un numero, ad esempio 12,50." },
+  NOT_A_WHOLE_NUMBER: {
+    en: "Enter a whole number, without decimals.",
+    it: "Inserisci un numero intero, senza decimali.",
+  },
+  TOO_MANY_DECIMALS: {
+    en: "Too many decimals: use at most {{limit}}.",
+    it: "Troppi decimali: usane al massimo {{limit}}.",
+  },
+  AMBIGUOUS_NUMBER: {
+    en: "Do you mean {{large}} or {{small}}? Type it that way.",
+    it: "Intendi {{large}} oppure {{small}}? Scrivilo così.",
+  },
   NUMBER_TOO_SMALL: { en: "The least allowed is {{limit, number}}.", it: "Il minimo consentito è {{limit, number}}." },
   NUMBER_TOO_BIG: { en: "The most allowed is {{limit, number}}.", it: "Il massimo consentito è {{limit, number}}." },
   TOO_MANY_ITEMS: { en: "Choose at most {{limit, number}}.", it: "Scegline al massimo {{limit, number}}." },

@@ -1,0 +1,31 @@
+import Big from "big.js";
+import { z } from "zod";
+import { parseTypedNumber, toTypedNumber, type TypedField } from "../input/typed-number.ts";
+import { Refusal } from "../refusals/refusal.ts";
+import { decimalsOf, toMajorUnits, type MinorUnits } from "./currency.ts";
+
+/** Far above any claim, even in dong, and low enough that totals stay exact. */
+export const MAX_AMOUNT: MinorUnits = 100_000_000_000;
+
+export const amountField = z.int().min(0).max(MAX_AMOUNT);
+
+export function checkAmount(amount: MinorUnits, currency: string, field: string): void {
+  if (amount < 0) throw new Refusal("NUMBER_TOO_SMALL", { field, values: { limit: 0 } });
+  if (amount > MAX_AMOUNT) {
+    throw new Refusal("NUMBER_TOO_BIG", { field, values: { limit: toMajorUnits(MAX_AMOUNT, currency) } });
+  }
+}
+
+export function parseTypedMoney(typed: string, currency: string, { field, locale }: TypedField): MinorUnits {
+  const maxDecimals = decimalsOf(currency);
+  const amount = Big(parseTypedNumber(typed, { field, locale, maxDecimals }))
+    .times(10 ** maxDecimals)
+    .toNumber();
+  checkAmount(amount, currency, field);
+  return amount;
+}
+
+/** A stored amount as the text of a field. */
+export function toTypedMoney(amount: MinorUnits, currency: string, locale: string): string {
+  return toTypedNumber(toMajorUnits(amount, currency).toFixed(decimalsOf(currency)), locale);
+}
