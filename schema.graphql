@@ -129,6 +129,7 @@ type Mutation {
   exportAttendance(month: Month!): Id!
   invitePerson(input: InvitationInput!): Id!
   punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
+  requestTrip(input: TripInput!): Id!
   saveProject(input: ProjectInput!): Id!
   saveTimeEntry(input: TimeEntryInput!, write: WriteInput!): Id!
   sendCode(email: String!, language: Language!): Boolean!
@@ -288,6 +289,18 @@ input TimeEntryInput {
 type TimesheetWeek {
   entries: [TimeEntry!]!
   status: WeekStatus!
+}
+
+input TripInput {
+  abroad: Boolean! = false
+  advance: MinorUnits! = 0
+  budget: MinorUnits!
+  customerId: Id
+  destination: String!
+  end: Date!
+  projectId: Id
+  purpose: String!
+  start: Date!
 }
 
 type Upload {
