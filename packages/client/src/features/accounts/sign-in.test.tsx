@@ -1,0 +1,91 @@
+import { randomUUID } from "node:crypto";
+import { screen, waitFor } from "@testing-library/react-native";
+import { invite } from "../../../../../apps/server/test/builders/people.ts";
+import { fill, launch, openApp, press, restart, server } from "../../../test/phone-app.tsx";
+import { aPhone } from "../../../test/test-phone.tsx";
+import { readStoredSession, storeSession } from "../../session/stored-session.ts";
+
+async function signIn(email) {
+  await fill("Work e-mail", email);
+  await press("E-mail me a code");
+  await screen.findByLabelText("Six-digit code");
+  await fill("Six-digit code", await server.lastCodeTo(email));
+  await press("Sign in");
+}
+
+test("a newcomer signs in by code and creates an organisation", async () => {
+  await launch(aPhone());
+  await signIn(`${randomUUID()}@example.com`);
+  await screen.findByText("Ask your administrator for an invite");
+
+  await press("Create an organisation");
+  await fill("Your name", "Fay Founder");
+  await fill("Organisation name", "Nova");
+  await fill("City", "Roma");
+  await press("Create organisation");
+
+  expect(await screen.findByRole("button", { name: "Clock in" })).toBeOnTheScreen();
+});
+
+test("someone in two organisations picks one", async () => {
+  const [{ employee }, beta] = await Promise.all([server.aCompany(), server.aCompany({ name: "Beta" })]);
+  await invite(beta.hr, { email: employee.email });
+  await launch(aPhone(), "/more");
+  await signIn(employee.email);
+
+  await press(/Beta/);
+
+  expect(await screen.findByText("Employee · Beta")).toBeOnTheScreen();
+});
+
+test("an Italian phone is told in Italian that the server cannot be reached", async () => {
+  const phone = aPhone({ languageTag: "it-IT" });
+  phone.reachesServer = false;
+  await launch(phone);
+
+  await fill("E-mail di lavoro", "ada@example.com");
+  await press("Inviami un codice");
+
+  expect(await screen.findByText("Il server non risponde. Riprova tra poco.")).toBeOnTheScreen();
+});
+
+test("signing out with an unsent punch warns, and erases all but that punch", async () => {
+  const { employee } = await server.aCompany();
+  const phone = await openApp(employee);
+  await screen.findByRole("button", { name: "Clock in" });
+  phone.setOnline(false);
+  await press("Clock in");
+  await press(/More/);
+
+  await press("Sign out");
+  await screen.findByText("1 change has not been sent");
+  await press("Sign out anyway");
+
+  await waitFor(async () => expect(await phone.device.storage.keys("")).toEqual([expect.stringMatching(/^queue\//)]));
+});
+
+test("a session that was revoked elsewhere leads back to sign-in", async () => {
+  const { employee } = await server.aCompany();
+  await openApp(employee);
+  await screen.findByRole("button", { name: "Clock in" });
+
+  await employee.send("mutation { signOut }");
+
+  expect(await screen.findByLabelText("Work e-mail")).toBeOnTheScreen();
+});
+
+test("offline, a session past its date allows clocking only", async () => {
+  const { employee } = await server.aCompany();
+  const phone = await openApp(employee);
+  await screen.findByRole("button", { name: /More/ });
+  const { token, viewer } = await readStoredSession(phone.device);
+  const laterPhone = aPhone();
+  laterPhone.setOnline(false);
+  await storeSession(laterPhone.device, { token, viewer: { ...viewer, expiresAt: "2020-01-01T00:00:00Z" } });
+
+  await restart(laterPhone);
+  await press("Clock in");
+
+  expect(await screen.findByText("Pending sync")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /More/ })).not.toBeOnTheScreen();
+});
