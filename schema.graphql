@@ -212,6 +212,7 @@ enum PunchKind {
 }
 
 enum PunchSource {
+  correction
   import
   mobile
   web

@@ -19,8 +19,18 @@ export interface Punch extends Tap {
 const OPEN_IN_LAPSES_AFTER_MINUTES = 16 * 60;
 const LONGEST_BREAK_MINUTES = 3 * 60;
 
-function isOpenIn(last: Punch | null, now: Date): last is Punch {
+export function isOpenIn(last: Tap | null, now: Date): boolean {
   return last?.kind === "in" && minutesBetween(last.at, now) < OPEN_IN_LAPSES_AFTER_MINUTES;
+}
+
+/** An In made now would continue the day of the last Out. */
+export function isOnBreak(last: Tap | null, now: Date): boolean {
+  return last?.kind === "out" && minutesBetween(last.at, now) <= LONGEST_BREAK_MINUTES;
+}
+
+/** With one clock-in a day, a lone In stands for the whole day. */
+export function isLoneIn(punches: readonly Tap[], clocksPerDay: number): boolean {
+  return clocksPerDay === 1 && punches.length === 1 && punches[0]?.kind === "in";
 }
 
 /** The punch that a person is expected to make next. */
@@ -43,7 +53,6 @@ export function placePunch(last: Punch | null, tap: Tap, clocksPerDay: number): 
 
 /** An Out takes its In's day, and an In after a break continues the day. */
 export function workDateOf(last: Punch | null, tap: Tap): CalendarDate {
-  if (tap.kind === "out" && isOpenIn(last, tap.at)) return last.workDate;
-  const continuesDay = last?.kind === "out" && minutesBetween(last.at, tap.at) <= LONGEST_BREAK_MINUTES;
-  return continuesDay ? last.workDate : dateAtOffset(tap.at, tap.offsetMinutes);
+  const continuesDay = (tap.kind === "out" && isOpenIn(last, tap.at)) || isOnBreak(last, tap.at);
+  return last && continuesDay ? last.workDate : dateAtOffset(tap.at, tap.offsetMinutes);
 }

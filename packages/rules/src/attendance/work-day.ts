@@ -1,21 +1,78 @@
-import { minutesBetween } from "../calendar/instants.ts";
-import type { Punch } from "./punch.ts";
+import type { CalendarDate } from "../calendar/dates.ts";
+import { expectedMinutes } from "../holidays/work-calendar.ts";
+import { completenessOf, type Completeness } from "./completeness.ts";
+import {
+  dueMinutes,
+  leaveMinutes,
+  type AttendanceRules,
+  type DayFacts,
+  type DayLeave,
+  type Present,
+} from "./day-facts.ts";
+import { earnsVoucher } from "./meal-voucher.ts";
+import { isLoneIn, type Punch } from "./punch.ts";
+import { clockedMinutes, nightMinutes } from "./worked-time.ts";
 
-/** The sum of a day's In-to-Out pairs. An In that was never closed counts nothing. */
-export function clockedMinutes(punches: Punch[]): number {
-  let minutes = 0;
-  for (const [index, punch] of punches.entries()) {
-    const previous = punches[index - 1];
-    if (punch.kind === "out" && previous?.kind === "in") minutes += minutesBetween(previous.at, punch.at);
-  }
-  return minutes;
+export interface AttendanceDay {
+  date: CalendarDate;
+  siteId: string;
+  employed: boolean;
+  holiday: string | null;
+  punches: Punch[];
+  leave: DayLeave[];
+  trip: boolean;
+  smartWorking: boolean;
+  /** By the work pattern, before leave. */
+  expectedMinutes: number;
+  leaveMinutes: number;
+  clockedMinutes: number;
+  creditedMinutes: number;
+  /** Clocked and credited together. */
+  workedMinutes: number;
+  /** Worked time up to what was due. Extra minutes within the tolerance are neither ordinary nor overtime. */
+  ordinaryMinutes: number;
+  /** On a working day. */
+  overtimeMinutes: number;
+  /** On a rest day or holiday. */
+  restDayOvertimeMinutes: number;
+  /** Counted beside the others, never in addition to them. */
+  nightMinutes: number;
+  voucher: boolean;
+  completeness: Completeness;
 }
 
-/** With one clock-in a day, a lone In stands for the whole expected day. */
-export function creditedMinutes(punches: Punch[], clocksPerDay: number, expectedMinutes: number): number {
-  return clocksPerDay === 1 && punches.length === 1 ? expectedMinutes : 0;
+export function summariseDay(day: DayFacts, rules: AttendanceRules, present: Present): AttendanceDay {
+  const { date, siteId, employed, holiday, punches, leave, trip, smartWorking } = day;
+  const expected = expectedMinutes(day);
+  const due = dueMinutes(day);
+  const clocked = clockedMinutes(punches);
+  const credited = isCredited(day, rules, present) ? due : 0;
+  const worked = clocked + credited;
+  const extra = Math.max(0, worked - due);
+
+  return {
+    date,
+    siteId,
+    employed,
+    holiday,
+    punches,
+    leave,
+    trip,
+    smartWorking,
+    expectedMinutes: expected,
+    leaveMinutes: leaveMinutes(day),
+    clockedMinutes: clocked,
+    creditedMinutes: credited,
+    workedMinutes: worked,
+    ordinaryMinutes: worked - extra,
+    overtimeMinutes: expected > 0 && extra > rules.overtimeToleranceMinutes ? extra : 0,
+    restDayOvertimeMinutes: expected === 0 ? extra : 0,
+    nightMinutes: nightMinutes(punches),
+    voucher: earnsVoucher({ workedMinutes: worked, smartWorking }, rules.voucherMinutes),
+    completeness: completenessOf(day, rules.clocksPerDay, present),
+  };
 }
 
-export function isDayComplete(punches: Punch[], clocksPerDay: number): boolean {
-  return punches.length === clocksPerDay;
+function isCredited({ date, punches, trip }: DayFacts, { clocksPerDay }: AttendanceRules, { today }: Present): boolean {
+  return isLoneIn(punches, clocksPerDay) || (trip && punches.length === 0 && date <= today);
 }

@@ -6,7 +6,7 @@ import { loadRecentPunches } from "./queries.ts";
 import { recordPunch } from "./record-punch.ts";
 
 const PunchKindType = builder.enumType("PunchKind", { values: PUNCH_KINDS });
-const PunchSourceType = builder.enumType("PunchSource", { values: ["mobile", "web", "import"] as const });
+const PunchSourceType = builder.enumType("PunchSource", { values: ["mobile", "web", "import", "correction"] as const });
 
 const PunchType = builder.simpleObject("Punch", {
   fields: (t) => ({

@@ -1,5 +1,4 @@
 import type { Punch } from "@hr/rules/attendance/punch";
-import type { Period } from "@hr/rules/calendar/dates";
 import { addMinutes } from "@hr/rules/calendar/instants";
 import type { MemberContext } from "../../context/context.ts";
 import { requireEmployee } from "../../context/permissions.ts";
@@ -35,8 +34,4 @@ export function loadRecentPunches({ db, member, now }: MemberContext): Promise<R
     .where("at", ">", addMinutes(now, -RECENT_MINUTES))
     .orderBy("at")
     .execute();
-}
-
-export function loadPunchesOfPeriod(db: Db, { start, end }: Period): Promise<RecordedPunch[]> {
-  return selectPunches(db).where("workDate", ">=", start).where("workDate", "<=", end).orderBy("at").execute();
 }

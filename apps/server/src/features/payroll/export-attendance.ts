@@ -4,8 +4,7 @@ import { monthField } from "@hr/rules/input/fields";
 import type { MemberContext } from "../../context/context.ts";
 import { requireRole } from "../../context/permissions.ts";
 import { defineExport } from "../../exports/define-export.ts";
-import { loadPunchesOfPeriod } from "../attendance/queries.ts";
-import { loadWorkCalendars } from "../holidays/work-calendars.ts";
+import { loadAttendanceFacts } from "../attendance/attendance-days.ts";
 import { renderAttendanceCsv, type MonthFacts } from "./attendance-csv.ts";
 
 export const attendanceExport = defineExport({
@@ -23,23 +22,13 @@ export function exportAttendance(context: MemberContext, month: CalendarMonth): 
   return attendanceExport.start(context, month);
 }
 
-async function loadMonthFacts({ db, organisation }: MemberContext, month: CalendarMonth): Promise<MonthFacts> {
-  const period = periodOfMonth(month);
-  const members = await db
+async function loadMonthFacts(context: MemberContext, month: CalendarMonth): Promise<MonthFacts> {
+  const members = await context.db
     .selectFrom("members")
     .select(["id", "name"])
     .where("role", "in", EMPLOYEE_ROLES)
     .orderBy("name")
     .execute();
-  const calendars = await loadWorkCalendars(
-    db,
-    members.map(({ id }) => id),
-    period,
-  );
-  const punches = Map.groupBy(await loadPunchesOfPeriod(db, period), ({ memberId }) => memberId);
-  const people = members.flatMap(({ id, name }) => {
-    const calendar = calendars.get(id);
-    return calendar ? [{ name, calendar, punches: punches.get(id) ?? [] }] : [];
-  });
-  return { clocksPerDay: organisation.clocksPerDay, people };
+  const memberIds = members.map(({ id }) => id);
+  return { members, attendance: await loadAttendanceFacts(context, memberIds, periodOfMonth(month)) };
 }

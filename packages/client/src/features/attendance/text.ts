@@ -15,4 +15,5 @@ export const useAttendanceText = defineText("attendance", {
   mobile: { en: "Phone", it: "Telefono" },
   web: { en: "Web", it: "Web" },
   import: { en: "Imported", it: "Importata" },
+  correction: { en: "Correction", it: "Correzione" },
 });

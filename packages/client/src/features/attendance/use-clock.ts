@@ -1,5 +1,5 @@
 import { expectedKind, placePunch, workDateOf, type Punch, type PunchKind } from "@hr/rules/attendance/punch";
-import { clockedMinutes, isDayComplete } from "@hr/rules/attendance/work-day";
+import { clockedMinutes } from "@hr/rules/attendance/worked-time";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { minutesBetween } from "@hr/rules/calendar/instants";
 import { graphql } from "../../api/graphql.ts";
@@ -26,7 +26,7 @@ const RECENT_PUNCHES = graphql(`
 
 export interface ShownPunch extends Punch {
   id: string;
-  source: "mobile" | "web" | "import";
+  source: "mobile" | "web" | "import" | "correction";
   state: WriteState;
 }
 
@@ -83,7 +83,7 @@ export function useClock(): Clock {
     punches,
     expected,
     workedMinutes: clockedMinutes(punches) + running,
-    complete: isDayComplete(punches, clocksPerDay),
+    complete: punches.length === clocksPerDay,
     punch,
   };
 }

@@ -1,0 +1,118 @@
+import { attendanceDays, type AttendanceFacts } from "@hr/rules/attendance/attendance-days";
+import type { DayLeave } from "@hr/rules/attendance/day-facts";
+import type { Punch } from "@hr/rules/attendance/punch";
+import type { AttendanceDay } from "@hr/rules/attendance/work-day";
+import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
+import { dateInZone } from "@hr/rules/calendar/zones";
+import { termsOn } from "@hr/rules/people/terms";
+import type { OrganisationContext } from "../../context/context.ts";
+import type { Db } from "../../database/database.ts";
+import { anyOf } from "../../database/sql.ts";
+import { loadWorkCalendars } from "../holidays/work-calendars.ts";
+import { loadAttendanceRules } from "./settings-queries.ts";
+
+type Owned<Row> = Row & { memberId: string };
+type Dated<Row> = Row & { date: CalendarDate };
+
+/** Every day of the period, by member id. The caller checks who may see these people. */
+export async function loadAttendanceDays(
+  context: OrganisationContext,
+  memberIds: string[],
+  period: Period,
+): Promise<Map<string, AttendanceDay[]>> {
+  return attendanceDays(await loadAttendanceFacts(context, memberIds, period));
+}
+
+/** Takes the same number of queries for any number of people. */
+export async function loadAttendanceFacts(
+  context: OrganisationContext,
+  memberIds: string[],
+  period: Period,
+): Promise<AttendanceFacts> {
+  const { db, now, organisation } = context;
+  const rules = await loadAttendanceRules(context);
+  const calendars = await loadWorkCalendars(db, memberIds, period);
+  const punches = byMember(await loadRecordedPunches(db, memberIds, period));
+  const leave = byMember(await loadApprovedLeave(db, memberIds, period));
+  const trips = byMember(await loadApprovedTrips(db, memberIds, period));
+  const smartWorking = byMember(await loadSmartWorkingDays(db, memberIds, period));
+
+  // Reading a zone is slow, and thousands of people share a few.
+  const dates = new Map<string, CalendarDate>();
+  function todayIn(timeZone: string): CalendarDate {
+    const today = dates.get(timeZone) ?? dateInZone(now, timeZone);
+    dates.set(timeZone, today);
+    return today;
+  }
+
+  const people = [...calendars].map(([memberId, calendar]) => ({
+    memberId,
+    calendar,
+    today: todayIn(termsOn(calendar.terms, todayIn(organisation.timeZone)).timeZone),
+    punches: Map.groupBy(punches.get(memberId) ?? [], ({ workDate }) => workDate),
+    leave: Map.groupBy(leave.get(memberId) ?? [], ({ date }) => date),
+    trips: trips.get(memberId) ?? [],
+    smartWorking: new Set(smartWorking.get(memberId)?.map(({ date }) => date)),
+  }));
+  return { period, now, rules, people };
+}
+
+function byMember<Row extends { memberId: string }>(rows: Row[]): Map<string, Row[]> {
+  return Map.groupBy(rows, ({ memberId }) => memberId);
+}
+
+function loadRecordedPunches(db: Db, memberIds: string[], { start, end }: Period): Promise<Owned<Punch>[]> {
+  return db
+    .selectFrom("punches")
+    .select(["memberId", "kind", "at", "offsetMinutes", "workDate"])
+    .where("memberId", "=", anyOf(memberIds))
+    .where("workDate", ">=", start)
+    .where("workDate", "<=", end)
+    .where("state", "=", "recorded")
+    .orderBy("at")
+    .orderBy("arrival")
+    .execute();
+}
+
+function loadApprovedLeave(db: Db, memberIds: string[], { start, end }: Period): Promise<Owned<Dated<DayLeave>>[]> {
+  return db
+    .selectFrom("leaveRequests as request")
+    .innerJoin("leaveDays as day", "day.requestId", "request.id")
+    .innerJoin("absenceCategories as category", "category.id", "request.categoryId")
+    .select(["request.memberId", "day.date"])
+    .select(["category.id as categoryId", "category.name as categoryName", "category.payCode"])
+    .select((eb) => eb.fn.sum<number>("day.minutes").as("minutes"))
+    .where("request.memberId", "=", anyOf(memberIds))
+    .where("request.status", "=", "approved")
+    .where("request.endDate", ">=", start)
+    .where("day.date", ">=", start)
+    .where("day.date", "<=", end)
+    .groupBy(["request.memberId", "day.date", "category.id"])
+    .orderBy("category.name")
+    .execute();
+}
+
+function loadApprovedTrips(db: Db, memberIds: string[], { start, end }: Period): Promise<Owned<Period>[]> {
+  return db
+    .selectFrom("trips")
+    .select(["memberId", "startDate as start", "endDate as end"])
+    .where("memberId", "=", anyOf(memberIds))
+    .where("status", "in", ["approved", "closed"])
+    .where("endDate", ">=", start)
+    .where("startDate", "<=", end)
+    .execute();
+}
+
+function loadSmartWorkingDays(
+  db: Db,
+  memberIds: string[],
+  { start, end }: Period,
+): Promise<Owned<{ date: CalendarDate }>[]> {
+  return db
+    .selectFrom("smartWorkingDays")
+    .select(["memberId", "date"])
+    .where("memberId", "=", anyOf(memberIds))
+    .where("date", ">=", start)
+    .where("date", "<=", end)
+    .execute();
+}

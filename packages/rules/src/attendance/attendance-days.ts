@@ -1,0 +1,50 @@
+import { datesOf, type CalendarDate, type Period } from "../calendar/dates.ts";
+import { calendarDay, type WorkCalendar } from "../holidays/work-calendar.ts";
+import type { AttendanceRules, DayFacts, DayLeave } from "./day-facts.ts";
+import type { Punch } from "./punch.ts";
+import { summariseDay, type AttendanceDay } from "./work-day.ts";
+
+export interface PersonFacts {
+  memberId: string;
+  /** At the person's site. */
+  today: CalendarDate;
+  calendar: WorkCalendar;
+  punches: Map<CalendarDate, Punch[]>;
+  leave: Map<CalendarDate, DayLeave[]>;
+  trips: Period[];
+  smartWorking: Set<CalendarDate>;
+}
+
+/** Plain data, so that it can be handed to a worker thread. */
+export interface AttendanceFacts {
+  period: Period;
+  now: Date;
+  rules: AttendanceRules;
+  people: PersonFacts[];
+}
+
+/** Every day of the period, by member id. */
+export function attendanceDays({ period, now, rules, people }: AttendanceFacts): Map<string, AttendanceDay[]> {
+  const dates = datesOf(period);
+  return new Map(
+    people.map((person) => {
+      const present = { now, today: person.today };
+      return [person.memberId, dates.map((date) => summariseDay(dayFactsOf(person, date), rules, present))];
+    }),
+  );
+}
+
+export function dayFactsOf(person: PersonFacts, date: CalendarDate): DayFacts {
+  const { siteId, employed, holiday, expected } = calendarDay(person.calendar, date);
+  return {
+    date,
+    siteId,
+    employed,
+    holiday,
+    expected,
+    punches: person.punches.get(date) ?? [],
+    leave: person.leave.get(date) ?? [],
+    trip: person.trips.some(({ start, end }) => start <= date && date <= end),
+    smartWorking: person.smartWorking.has(date),
+  };
+}
