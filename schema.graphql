@@ -27,6 +27,17 @@ type Currency {
 """A calendar date, as in 2027-03-01."""
 scalar Date
 
+"""The minutes expected in each half of a day."""
+type DayPattern {
+  afternoon: Int!
+  morning: Int!
+}
+
+input DayPatternInput {
+  afternoon: Int!
+  morning: Int!
+}
+
 enum Decision {
   approved
   rejected
@@ -89,6 +100,8 @@ input InvitationInput {
   language: Language!
   managerId: Id
   name: String!
+  payrollNumber: String
+  profileId: Id
   role: Role!
   siteId: Id
 }
@@ -118,8 +131,25 @@ scalar MinorUnits
 scalar Month
 
 type Mutation {
+  changeRole(
+    id: Id!
+    role: Role!
+
+    """
+    Takes over the team and waiting approvals of someone who can no longer approve. By default HR does.
+    """
+    successorId: Id
+  ): Boolean!
   createOrganisation(input: NewOrganisationInput!): SignedIn!
   createUpload: Upload!
+  deactivatePerson(
+    id: Id!
+
+    """
+    Takes over the team and waiting approvals of someone who can no longer approve. By default HR does.
+    """
+    successorId: Id
+  ): Boolean!
   decide(comment: String! = "", decision: Decision!, stepId: Id!): Id!
 
   """
@@ -129,8 +159,17 @@ type Mutation {
   exportAttendance(month: Month!): Id!
   invitePerson(input: InvitationInput!): Id!
   punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
+  reactivatePerson(id: Id!): Boolean!
+  removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   requestTrip(input: TripInput!): Id!
+  saveCustomer(input: NamedRecordInput!): Id!
+  saveOrganisation(input: OrganisationInput!): Boolean!
+  saveOwnDetails(language: Language!, name: String!): Boolean!
+  savePerson(input: PersonInput!): Boolean!
+  saveProfile(input: NamedRecordInput!): Id!
   saveProject(input: ProjectInput!): Id!
+  saveSite(input: SiteInput!): Id!
+  saveTerms(input: TermsInput!): Boolean!
   saveTimeEntry(input: TimeEntryInput!, write: WriteInput!): Id!
   sendCode(email: String!, language: Language!): Boolean!
   setPassword(currentPassword: String, password: String!): Boolean!
@@ -138,6 +177,24 @@ type Mutation {
   signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
   signOut: Boolean!
   submitWeek(weekStart: Date!): Id!
+}
+
+"""A customer or a profile."""
+type NamedRecord {
+  active: Boolean!
+  id: Id!
+  name: String!
+}
+
+input NamedRecordInput {
+  active: Boolean! = true
+  id: Id
+  name: String!
+}
+
+type NamedRecordPage {
+  items: [NamedRecord!]!
+  nextOffset: Int
 }
 
 input NewOrganisationInput {
@@ -170,9 +227,61 @@ type Organisation {
   timeZone: String!
 }
 
+input OrganisationInput {
+  clocksPerDay: Int!
+  country: String!
+  currency: String!
+  mealVouchersEnabled: Boolean!
+  name: String!
+  smartWorkingEnabled: Boolean!
+  timeZone: String!
+}
+
 input PageInput {
   limit: Int! = 50
   offset: Int! = 0
+}
+
+type Person {
+  email: String!
+  hireDate: Date!
+  id: Id!
+  language: Language!
+  leavingDate: Date
+  managerId: Id
+  managerName: String
+  name: String!
+  payrollNumber: String
+  profileId: Id
+  profileName: String
+  role: Role!
+  siteName: String
+  status: PersonStatus!
+  teamSize: Int!
+}
+
+input PersonInput {
+  email: String!
+  hireDate: Date!
+  id: Id!
+  language: Language!
+  leavingDate: Date
+  managerId: Id
+  name: String!
+  payrollNumber: String
+  profileId: Id
+}
+
+type PersonPage {
+  items: [Person!]!
+  nextOffset: Int
+}
+
+enum PersonStatus {
+  deactivated
+  invited
+  joined
+  notInvited
 }
 
 type Project {
@@ -219,13 +328,23 @@ enum PunchSource {
 }
 
 type Query {
+  currencyLocked: Boolean!
+  customer(id: Id!): NamedRecord!
+  customers(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   directory(inSight: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, roles: [Role!]! = [employee, manager, hr], search: String! = ""): ColleaguePage!
   export(id: Id!): Export!
   inbox(page: PageInput! = {limit: 50, offset: 0}): InboxItemPage!
+  people(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated]): PersonPage!
+  person(id: Id!): Person!
+  profile(id: Id!): NamedRecord!
+  profiles(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   project(id: Id!): Project!
   projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): ProjectPage!
   recentPunches: [Punch!]!
   regions(language: Language!): Regions!
+  site(id: Id!): Site!
+  sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
+  terms(memberId: Id!): [Terms!]!
   timesheetWeek(weekStart: Date!): TimesheetWeek!
   viewer: Viewer!
 }
@@ -248,6 +367,29 @@ type SignedIn {
   viewer: Viewer!
 }
 
+type Site {
+  active: Boolean!
+  city: String!
+  country: String!
+  id: Id!
+  name: String!
+  timeZone: String!
+}
+
+input SiteInput {
+  active: Boolean! = true
+  city: String!
+  country: String!
+  id: Id
+  name: String!
+  timeZone: String!
+}
+
+type SitePage {
+  items: [Site!]!
+  nextOffset: Int
+}
+
 enum Subject {
   attendance
   expense
@@ -261,6 +403,23 @@ type Subscription {
   Fires once when it starts, then whenever the member's inbox, notices or records change.
   """
   changes: Instant!
+}
+
+type Terms {
+  """Seven days, Monday first."""
+  pattern: [DayPattern!]!
+  siteId: Id!
+  siteName: String!
+
+  """1900-01-01 for a person's first terms."""
+  validFrom: Date!
+}
+
+input TermsInput {
+  memberId: Id!
+  pattern: [DayPatternInput!]!
+  siteId: Id!
+  validFrom: Date!
 }
 
 type TimeEntry {

@@ -15,6 +15,7 @@ create table sites (
   active boolean not null default true,
   unique (org_id, id)
 );
+create unique index sites_name on sites (org_id, lower(name));
 call keep_apart('sites');
 
 create table profiles (
@@ -24,6 +25,7 @@ create table profiles (
   active boolean not null default true,
   unique (org_id, id)
 );
+create unique index profiles_name on profiles (org_id, lower(name));
 call keep_apart('profiles');
 
 create table customers (
@@ -33,6 +35,7 @@ create table customers (
   active boolean not null default true,
   unique (org_id, id)
 );
+create unique index customers_name on customers (org_id, lower(name));
 call keep_apart('customers');
 
 create table projects (

@@ -1,6 +1,11 @@
 alter table members
   add profile_id uuid,
-  add foreign key (org_id, profile_id) references profiles (org_id, id);
+  -- Empty for someone who was imported and has not been sent an invitation.
+  add invited_at timestamptz,
+  add foreign key (org_id, profile_id) references profiles (org_id, id),
+  -- Deferrable, so that it is checked once per statement and an import can swap two numbers.
+  add constraint members_payroll_number unique (org_id, payroll_number) deferrable;
+create index on members (org_id, name, id);
 
 create table terms (
   org_id uuid not null default current_org_id(),

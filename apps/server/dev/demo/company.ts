@@ -1,20 +1,34 @@
 import { addMonths, monthOf } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
+import { DEFAULT_PATTERN, FROM_THE_START } from "@hr/rules/people/terms";
+import type { MemberContext } from "../../src/context/context.ts";
 import { ensureAccount } from "../../src/features/accounts/sign-in-with-code.ts";
 import { createOrganisation } from "../../src/features/organisation/create-organisation.ts";
+import { saveNamedRecord } from "../../src/features/organisation/save-named-record.ts";
 import { saveProject } from "../../src/features/organisation/save-project.ts";
 import { invitePerson } from "../../src/features/people/invite-person.ts";
+import { savePerson } from "../../src/features/people/save-person.ts";
+import { saveTerms } from "../../src/features/people/save-terms.ts";
 import type { Runtime } from "../../src/services.ts";
 import { CAST, CITIES, DEMO_SIGN_INS, emailOf, FOUNDER } from "./cast.ts";
 import { act, localTime, personNamed, TIME_ZONE, type Demo } from "./demo.ts";
 
-const PROJECTS = [
-  { code: "ALP-01", name: "Alpina warehouse automation" },
-  { code: "ALP-02", name: "Alpina maintenance" },
-  { code: "TEV-01", name: "Tevere ticketing platform" },
-  { code: "MOL-01", name: "Mole test benches" },
-  { code: "INT-01", name: "Training and internal work" },
-];
+const PROJECTS_BY_CUSTOMER = {
+  "Alpina Logistica": [
+    { code: "ALP-01", name: "Alpina warehouse automation" },
+    { code: "ALP-02", name: "Alpina maintenance" },
+  ],
+  "Tevere Trasporti": [{ code: "TEV-01", name: "Tevere ticketing platform" }],
+  "Mole Motori": [{ code: "MOL-01", name: "Mole test benches" }],
+};
+const INTERNAL_PROJECT = { code: "INT-01", name: "Training and internal work" };
+
+const PROFILES_BY_ROLE = { employee: "Engineers", manager: "Team leads", hr: "Office staff" };
+
+const PART_TIMER = "Irene Sala";
+const MORNINGS = DEFAULT_PATTERN.map(({ morning }) => ({ morning, afternoon: 0 }));
+
+const HIRE_DATE = "2023-03-01";
 
 /** The organisation, its projects and its people, as they stood on the first day of last month. */
 export async function seedCompany(runtime: Runtime): Promise<Demo> {
@@ -38,21 +52,58 @@ export async function seedCompany(runtime: Runtime): Promise<Demo> {
   const founder = { ...FOUNDER, id: memberId };
   const demo: Demo = { runtime, orgId, period, people: [founder] };
   await act(demo, founder, founding, async (context) => {
-    for (const project of PROJECTS) await saveProject(context, { ...project, customerId: null, active: true });
-
-    const sites = await context.db.selectFrom("sites").select(["id", "city"]).execute();
-    for (const person of CAST) {
-      const id = await invitePerson(context, {
-        name: person.name,
-        email: emailOf(person.name),
-        role: person.role,
-        language: Object.values(DEMO_SIGN_INS).includes(emailOf(person.name)) ? "en" : "it",
-        managerId: person.manager && personNamed(demo, person.manager).id,
-        siteId: sites.find(({ city }) => city === person.city)?.id,
-        hireDate: "2023-03-01",
-      });
-      demo.people.push({ ...person, id });
-    }
+    await seedProjects(context);
+    await seedPeople(context, demo);
   });
   return demo;
+}
+
+async function seedProjects(context: MemberContext): Promise<void> {
+  for (const [name, projects] of Object.entries(PROJECTS_BY_CUSTOMER)) {
+    const customerId = await saveNamedRecord(context, "customers", { name, active: true });
+    for (const project of projects) await saveProject(context, { ...project, customerId, active: true });
+  }
+  await saveProject(context, { ...INTERNAL_PROJECT, customerId: null, active: true });
+}
+
+async function seedPeople(context: MemberContext, demo: Demo): Promise<void> {
+  const profileIds = new Map<string, string>();
+  for (const [role, name] of Object.entries(PROFILES_BY_ROLE)) {
+    profileIds.set(role, await saveNamedRecord(context, "profiles", { name, active: true }));
+  }
+  await savePerson(context, {
+    id: context.member.id,
+    name: FOUNDER.name,
+    email: emailOf(FOUNDER.name),
+    language: "en",
+    managerId: null,
+    profileId: profileIds.get(FOUNDER.role) ?? null,
+    payrollNumber: payrollNumber(1),
+    hireDate: HIRE_DATE,
+    leavingDate: null,
+  });
+
+  const sites = await context.db.selectFrom("sites").select(["id", "city"]).execute();
+  for (const person of CAST) {
+    const siteId = sites.find(({ city }) => city === person.city)?.id;
+    const id = await invitePerson(context, {
+      name: person.name,
+      email: emailOf(person.name),
+      role: person.role,
+      language: Object.values(DEMO_SIGN_INS).includes(emailOf(person.name)) ? "en" : "it",
+      managerId: person.manager && personNamed(demo, person.manager).id,
+      siteId,
+      profileId: profileIds.get(person.role),
+      payrollNumber: person.role === "payroll" ? null : payrollNumber(demo.people.length + 1),
+      hireDate: HIRE_DATE,
+    });
+    if (siteId && person.name === PART_TIMER) {
+      await saveTerms(context, { memberId: id, validFrom: FROM_THE_START, siteId, pattern: MORNINGS });
+    }
+    demo.people.push({ ...person, id });
+  }
+}
+
+function payrollNumber(position: number): string {
+  return String(position).padStart(5, "0");
 }

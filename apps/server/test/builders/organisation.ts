@@ -18,3 +18,35 @@ export const NEW_ORGANISATION = {
 export function aProject(hr, project = {}) {
   return hr.send(SAVE_PROJECT, { input: { code: "APO", name: "Apollo", ...project } });
 }
+
+export const SAVE_CUSTOMER = "mutation ($input: NamedRecordInput!) { saveCustomer(input: $input) }";
+export const SAVE_PROFILE = "mutation ($input: NamedRecordInput!) { saveProfile(input: $input) }";
+export const SAVE_SITE = "mutation ($input: SiteInput!) { saveSite(input: $input) }";
+export const SAVE_ORGANISATION = "mutation ($input: OrganisationInput!) { saveOrganisation(input: $input) }";
+
+export const ROME = { name: "Rome", city: "Rome", country: "IT", timeZone: "Europe/Rome" };
+
+export function aCustomer(hr, customer = {}) {
+  return hr.send(SAVE_CUSTOMER, { input: { name: "Globex", ...customer } });
+}
+
+export function aProfile(hr, profile = {}) {
+  return hr.send(SAVE_PROFILE, { input: { name: "Sales", ...profile } });
+}
+
+export function aSite(hr, site = {}) {
+  return hr.send(SAVE_SITE, { input: { ...ROME, ...site } });
+}
+
+export async function settingsOf(hr) {
+  const { workplace } = await hr.send(`{ viewer { workplace {
+    organisation { name country timeZone currency clocksPerDay }
+    flags { mealVouchersEnabled smartWorkingEnabled }
+  } } }`);
+  return { ...workplace.organisation, ...workplace.flags };
+}
+
+/** Changes any of the organisation's settings and flags. */
+export async function changeOrganisation(hr, changes) {
+  await hr.send(SAVE_ORGANISATION, { input: { ...(await settingsOf(hr)), ...changes } });
+}

@@ -1,7 +1,52 @@
 export const INVITE_PERSON = "mutation ($input: InvitationInput!) { invitePerson(input: $input) }";
+export const SAVE_PERSON = "mutation ($input: PersonInput!) { savePerson(input: $input) }";
+export const SAVE_TERMS = "mutation ($input: TermsInput!) { saveTerms(input: $input) }";
+export const REMOVE_TERMS = "mutation ($id: Id!, $from: Date!) { removeTerms(memberId: $id, validFrom: $from) }";
+export const CHANGE_ROLE =
+  "mutation ($id: Id!, $role: Role!, $successorId: Id) { changeRole(id: $id, role: $role, successorId: $successorId) }";
+export const DEACTIVATE =
+  "mutation ($id: Id!, $successorId: Id) { deactivatePerson(id: $id, successorId: $successorId) }";
+export const REACTIVATE = "mutation ($id: Id!) { reactivatePerson(id: $id) }";
+export const TERMS = "query ($id: Id!) { terms(memberId: $id) { validFrom siteId pattern { morning afternoon } } }";
 
 export function invite(hr, person = {}) {
   return hr.send(INVITE_PERSON, {
     input: { name: "Nina New", email: "nina@example.com", role: "employee", language: "en", ...person },
   });
+}
+
+/** By default, the fields that `savePerson` takes. */
+export function detailsOf(
+  hr,
+  { id },
+  fields = "id name email language managerId profileId payrollNumber hireDate leavingDate",
+) {
+  return hr.send(`query ($id: Id!) { person(id: $id) { ${fields} } }`, { id });
+}
+
+/** Changes any of name, email, language, managerId, profileId, payrollNumber, hireDate and leavingDate. */
+export async function changePerson(hr, person, changes) {
+  await hr.send(SAVE_PERSON, { input: { ...(await detailsOf(hr, person)), ...changes } });
+}
+
+export function changeRole(hr, person, role: string, successor?) {
+  return hr.send(CHANGE_ROLE, { id: person.id, role, successorId: successor?.id });
+}
+
+export function deactivate(hr, person, successor?) {
+  return hr.send(DEACTIVATE, { id: person.id, successorId: successor?.id });
+}
+
+/** From the hours of each day, Monday first. The morning takes the first four, and days left out are free. */
+export function aPattern(...hours: number[]) {
+  return Array.from({ length: 7 }, (_, weekday) => {
+    const minutes = (hours[weekday] ?? 0) * 60;
+    return { morning: Math.min(minutes, 240), afternoon: Math.max(minutes - 240, 0) };
+  });
+}
+
+/** Changes `siteId` or `pattern` from `validFrom`. Without that date it rewrites the latest terms. */
+export async function changeTerms(hr, person, changes) {
+  const history = await hr.send(TERMS, { id: person.id });
+  await hr.send(SAVE_TERMS, { input: { memberId: person.id, ...history.at(-1), ...changes } });
 }

@@ -7,4 +7,14 @@ export const organisationRefusals: Record<OrganisationRefusal, Translated> = {
     it: "Questo server non accetta nuove organizzazioni. Chiedi un invito al tuo amministratore.",
   },
   PROJECT_CODE_TAKEN: { en: "Another project has this code.", it: "Un altro progetto ha già questo codice." },
+  NAME_TAKEN: { en: "This name is in use. Choose another.", it: "Questo nome è già in uso. Scegline un altro." },
+  SITE_NAMES_ALIKE: { en: "Give each site a name of its own.", it: "Dai a ogni sede un nome diverso." },
+  LAST_SITE: {
+    en: "This is the only active site. Add another first.",
+    it: "È l'unica sede in uso. Prima aggiungine un'altra.",
+  },
+  CURRENCY_LOCKED: {
+    en: "The currency cannot change once there are expenses.",
+    it: "La valuta non si può cambiare dopo la prima spesa.",
+  },
 };

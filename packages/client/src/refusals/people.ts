@@ -3,5 +3,36 @@ import type { PeopleRefusal } from "@hr/rules/people/refusals";
 
 export const peopleRefusals: Record<PeopleRefusal, Translated> = {
   EMAIL_TAKEN: { en: "Someone here already has this address.", it: "Un'altra persona ha già questo indirizzo." },
-  NOT_A_MANAGER: { en: "Choose an active manager or HR member.", it: "Scegli un responsabile o un membro HR attivo." },
+  EMAIL_LOCKED: {
+    en: "This person has signed in, so their address can no longer change.",
+    it: "Questa persona ha già effettuato l'accesso: l'indirizzo non si può più cambiare.",
+  },
+  PAYROLL_NUMBER_TAKEN: {
+    en: "Someone else has this payroll number.",
+    it: "Un'altra persona ha già questa matricola.",
+  },
+  NOT_A_MANAGER: {
+    en: "Choose another active manager or HR member.",
+    it: "Scegli un altro responsabile o membro HR attivo.",
+  },
+  MANAGER_CYCLE: {
+    en: "This person would end up reporting to themselves. Choose another manager.",
+    it: "Questa persona finirebbe per riportare a se stessa. Scegli un altro responsabile.",
+  },
+  LAST_HR_MEMBER: {
+    en: "This is the last HR member. First give the role to someone else who has signed in.",
+    it: "È l'ultimo membro HR. Prima assegna il ruolo a un'altra persona che abbia già effettuato l'accesso.",
+  },
+  LEAVING_BEFORE_HIRE: {
+    en: "The leaving date is before the hire date.",
+    it: "La data di cessazione precede quella di assunzione.",
+  },
+  FIRST_TERMS_STAY: {
+    en: "The first site and hours can be changed, but not removed.",
+    it: "La sede e l'orario iniziali si possono modificare, ma non rimuovere.",
+  },
+  NOT_INVITABLE: {
+    en: "This person has already joined, or is deactivated.",
+    it: "Questa persona ha già effettuato l'accesso, oppure è disattivata.",
+  },
 };

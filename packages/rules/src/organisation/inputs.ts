@@ -3,21 +3,43 @@ import { idField, nameField, requiredText } from "../input/fields.ts";
 import { LANGUAGES } from "../language.ts";
 
 export const CLOCKS_PER_DAY = [1, 2, 4] as const;
+export const AUDIT_TOPICS = ["settings", "people", "decisions", "corrections", "payroll"] as const;
+export type AuditTopic = (typeof AUDIT_TOPICS)[number];
+
+const place = { country: requiredText(2), timeZone: requiredText(60) };
+
+const settings = { name: nameField, ...place, currency: requiredText(3), clocksPerDay: z.literal(CLOCKS_PER_DAY) };
 
 export const newOrganisationInput = z.object({
   founderName: nameField,
   language: z.enum(LANGUAGES),
-  name: nameField,
-  country: requiredText(2),
-  timeZone: requiredText(60),
-  currency: requiredText(3),
-  clocksPerDay: z.literal(CLOCKS_PER_DAY),
+  ...settings,
   sites: z
-    .array(z.object({ name: nameField, city: nameField }))
+    .array(z.object({ city: nameField, name: nameField }))
     .min(1)
     .max(100),
 });
 export type NewOrganisationInput = z.output<typeof newOrganisationInput>;
+
+export const organisationInput = z.object({
+  ...settings,
+  mealVouchersEnabled: z.boolean(),
+  smartWorkingEnabled: z.boolean(),
+});
+export type OrganisationInput = z.output<typeof organisationInput>;
+
+export const siteInput = z.object({
+  id: idField.nullish(),
+  city: nameField,
+  name: nameField,
+  ...place,
+  active: z.boolean(),
+});
+export type SiteInput = z.output<typeof siteInput>;
+
+/** A customer or a profile. */
+export const namedRecordInput = z.object({ id: idField.nullish(), name: nameField, active: z.boolean() });
+export type NamedRecordInput = z.output<typeof namedRecordInput>;
 
 export const projectInput = z.object({
   id: idField.nullish(),

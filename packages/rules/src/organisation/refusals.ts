@@ -1,1 +1,7 @@
-export type OrganisationRefusal = "SIGN_UP_CLOSED" | "PROJECT_CODE_TAKEN";
+export type OrganisationRefusal =
+  | "SIGN_UP_CLOSED"
+  | "PROJECT_CODE_TAKEN"
+  | "NAME_TAKEN"
+  | "SITE_NAMES_ALIKE"
+  | "LAST_SITE"
+  | "CURRENCY_LOCKED";

@@ -1,15 +1,46 @@
 import { z } from "zod";
 import { ROLES } from "../accounts/roles.ts";
-import { dateField, emailField, idField, nameField } from "../input/fields.ts";
+import { dateField, emailField, idField, nameField, requiredText } from "../input/fields.ts";
 import { LANGUAGES } from "../language.ts";
 
-export const invitationInput = z.object({
-  name: nameField,
+export const MAX_HALF_DAY_HOURS = 12;
+
+export const payrollNumberField = requiredText(30);
+
+export const ownDetailsInput = z.object({ name: nameField, language: z.enum(LANGUAGES) });
+export type OwnDetailsInput = z.output<typeof ownDetailsInput>;
+
+export const invitationInput = ownDetailsInput.extend({
   email: emailField,
   role: z.enum(ROLES),
-  language: z.enum(LANGUAGES),
   managerId: idField.nullish(),
   siteId: idField.nullish(),
+  profileId: idField.nullish(),
+  payrollNumber: payrollNumberField.nullish(),
   hireDate: dateField.nullish(),
 });
 export type InvitationInput = z.output<typeof invitationInput>;
+
+export const personInput = ownDetailsInput.extend({
+  id: idField,
+  email: emailField,
+  managerId: idField.nullable().default(null),
+  profileId: idField.nullable().default(null),
+  payrollNumber: payrollNumberField.nullable().default(null),
+  hireDate: dateField,
+  leavingDate: dateField.nullable().default(null),
+});
+export type PersonInput = z.output<typeof personInput>;
+
+const halfDayMinutes = z
+  .int()
+  .min(0)
+  .max(MAX_HALF_DAY_HOURS * 60);
+
+export const termsInput = z.object({
+  memberId: idField,
+  validFrom: dateField,
+  siteId: idField,
+  pattern: z.array(z.object({ morning: halfDayMinutes, afternoon: halfDayMinutes })).length(7),
+});
+export type TermsInput = z.output<typeof termsInput>;

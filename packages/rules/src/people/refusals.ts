@@ -1,1 +1,10 @@
-export type PeopleRefusal = "EMAIL_TAKEN" | "NOT_A_MANAGER";
+export type PeopleRefusal =
+  | "EMAIL_TAKEN"
+  | "EMAIL_LOCKED"
+  | "PAYROLL_NUMBER_TAKEN"
+  | "NOT_A_MANAGER"
+  | "MANAGER_CYCLE"
+  | "LAST_HR_MEMBER"
+  | "LEAVING_BEFORE_HIRE"
+  | "FIRST_TERMS_STAY"
+  | "NOT_INVITABLE";

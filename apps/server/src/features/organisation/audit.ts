@@ -1,8 +1,9 @@
 import type { Translated } from "@hr/rules/language";
+import type { AuditTopic } from "@hr/rules/organisation/inputs";
 import type { MemberContext } from "../../context/context.ts";
 import { jsonb } from "../../database/sql.ts";
 
-type AuditValue = Translated | string | number | boolean | null;
+export type AuditValue = Translated | string | number | boolean | null;
 
 export interface AuditChange {
   label: Translated;
@@ -11,10 +12,14 @@ export interface AuditChange {
   after: AuditValue;
 }
 
-interface AuditEntry {
-  topic: "settings" | "people" | "decisions" | "corrections" | "payroll";
+export interface AuditEntry {
+  topic: AuditTopic;
   summary: Translated;
   changes?: AuditChange[];
+}
+
+export function isChanged({ before, after }: AuditChange): boolean {
+  return JSON.stringify(before) !== JSON.stringify(after);
 }
 
 /** Adds to the record of who changed what. Fields that stayed the same are left out. */
@@ -22,9 +27,34 @@ export async function recordAudit(
   { db, member, now }: MemberContext,
   { topic, summary, changes = [] }: AuditEntry,
 ): Promise<void> {
-  const changed = changes.filter(({ before, after }) => JSON.stringify(before) !== JSON.stringify(after));
   await db
     .insertInto("auditEntries")
-    .values({ actorId: member.id, at: now, topic, summary: jsonb(summary), changes: jsonb(changed) })
+    .values({ actorId: member.id, at: now, topic, summary: jsonb(summary), changes: jsonb(changes.filter(isChanged)) })
     .execute();
+}
+
+/** The labelled fields of a record, before and after. A new record has no before. */
+export function changesOf<Key extends string>(
+  labels: Record<Key, Translated>,
+  before: Record<NoInfer<Key>, AuditValue> | null,
+  after: Record<NoInfer<Key>, AuditValue>,
+): AuditChange[] {
+  const changes: AuditChange[] = [];
+  for (const key in labels) changes.push({ label: labels[key], before: before?.[key] ?? null, after: after[key] });
+  return changes;
+}
+
+/** Records that a setting was added or changed. The noun has its article, as in "the site". */
+export function auditSetting<Key extends string>(
+  context: MemberContext,
+  { noun, labels }: { noun: Translated; labels: Record<Key, Translated> },
+  before: Record<NoInfer<Key>, AuditValue> | null,
+  after: Record<NoInfer<Key>, AuditValue> & { name: string },
+): Promise<void> {
+  const verb = before ? { en: "Changed", it: "Ha modificato" } : { en: "Added", it: "Ha aggiunto" };
+  return recordAudit(context, {
+    topic: "settings",
+    summary: { en: `${verb.en} ${noun.en} ${after.name}`, it: `${verb.it} ${noun.it} ${after.name}` },
+    changes: changesOf(labels, before, after),
+  });
 }

@@ -3,6 +3,7 @@ import type { NewOrganisationInput } from "@hr/rules/organisation/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import { enterOrganisation } from "../../context/context.ts";
+import { refuseBreachOf } from "../../database/sql.ts";
 import type { Runtime } from "../../services.ts";
 import { mayCreateOrganisation } from "../accounts/memberships.ts";
 import { checkCurrency, checkPlace } from "./regions.ts";
@@ -34,7 +35,8 @@ export function createOrganisation(
     await db
       .insertInto("sites")
       .values(sites.map((site) => ({ ...site, country, timeZone })))
-      .execute();
+      .execute()
+      .catch(refuseBreachOf("sites_name", new Refusal("SITE_NAMES_ALIKE")));
     const member = await db
       .insertInto("members")
       .values({ accountId, email, name: founderName, role: "hr", language, addedOn: today, hireDate: today })

@@ -1,6 +1,10 @@
+import "./named-record-fields.ts";
 import "./project-fields.ts";
+import "./site-fields.ts";
 import { parseInput } from "@hr/rules/input/parse-input";
-import { newOrganisationInput } from "@hr/rules/organisation/inputs";
+import { newOrganisationInput, organisationInput } from "@hr/rules/organisation/inputs";
+import { requireHr } from "../../context/permissions.ts";
+import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType } from "../../graphql/common-types.ts";
 import { handOver, sessionOf } from "../accounts/hand-over.ts";
@@ -8,6 +12,7 @@ import { renewSession } from "../accounts/sessions.ts";
 import { SignedInType } from "../accounts/types.ts";
 import { createOrganisation } from "./create-organisation.ts";
 import { listRegions } from "./regions.ts";
+import { isCurrencyLocked, saveOrganisation } from "./save-organisation.ts";
 
 const CountryType = builder.simpleObject("Country", {
   fields: (t) => ({ code: t.string(), name: t.string(), timeZones: t.stringList() }),
@@ -34,6 +39,28 @@ const NewOrganisationInput = builder.inputType("NewOrganisationInput", {
   }),
 });
 
+const OrganisationInput = builder.inputType("OrganisationInput", {
+  fields: (t) => ({
+    name: t.string(),
+    country: t.string(),
+    timeZone: t.string(),
+    currency: t.string(),
+    clocksPerDay: t.int(),
+    mealVouchersEnabled: t.boolean(),
+    smartWorkingEnabled: t.boolean(),
+  }),
+});
+
+builder.queryField("currencyLocked", (t) =>
+  t.boolean({
+    resolve: (_, _args, request) =>
+      asMember(request, ({ db, member }) => {
+        requireHr(member);
+        return isCurrencyLocked(db);
+      }),
+  }),
+);
+
 builder.queryField("regions", (t) =>
   t.field({
     type: RegionsType,
@@ -41,6 +68,16 @@ builder.queryField("regions", (t) =>
     async resolve(_, { language }, request) {
       await sessionOf(request);
       return listRegions(language);
+    },
+  }),
+);
+
+builder.mutationField("saveOrganisation", (t) =>
+  t.boolean({
+    args: { input: t.arg({ type: OrganisationInput }) },
+    async resolve(_, { input }, request) {
+      await asMember(request, (context) => saveOrganisation(context, parseInput(organisationInput, input)));
+      return true;
     },
   }),
 );

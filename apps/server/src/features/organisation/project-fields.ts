@@ -2,7 +2,8 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import { projectInput } from "@hr/rules/organisation/inputs";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
-import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
+import { pageType } from "../../graphql/paging.ts";
+import { LIST_FILTER } from "./list-filter.ts";
 import { listProjects, loadProject } from "./project-queries.ts";
 import { saveProject } from "./save-project.ts";
 
@@ -30,11 +31,7 @@ const ProjectInput = builder.inputType("ProjectInput", {
 builder.queryFields((t) => ({
   projects: t.field({
     type: pageType(ProjectType),
-    args: {
-      search: t.arg.string({ defaultValue: "" }),
-      includeArchived: t.arg.boolean({ defaultValue: false }),
-      page: t.arg(PAGE_ARGUMENT),
-    },
+    args: LIST_FILTER,
     resolve: (_, args, request) => asMember(request, (context) => listProjects(context, args)),
   }),
   project: t.field({

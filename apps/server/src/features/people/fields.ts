@@ -1,31 +1,70 @@
+import "./invitation-fields.ts";
+import "./terms-fields.ts";
 import { EMPLOYEE_ROLES } from "@hr/rules/accounts/roles";
 import { parseInput } from "@hr/rules/input/parse-input";
-import { invitationInput } from "@hr/rules/people/inputs";
+import { ownDetailsInput, personInput } from "@hr/rules/people/inputs";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType, RoleType } from "../../graphql/common-types.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
-import { invitePerson } from "./invite-person.ts";
-import { listDirectory } from "./queries.ts";
+import { changeRole } from "./change-role.ts";
+import { deactivatePerson } from "./deactivate-person.ts";
+import { listDirectory, listPeople, loadPerson, PERSON_STATUSES } from "./queries.ts";
+import { reactivatePerson } from "./reactivate-person.ts";
+import { saveOwnDetails } from "./save-own-details.ts";
+import { savePerson } from "./save-person.ts";
 
 const ColleagueType = builder.simpleObject("Colleague", {
   fields: (t) => ({ id: t.field({ type: "Id" }), name: t.string() }),
 });
 
-const InvitationInput = builder.inputType("InvitationInput", {
+const PersonStatusType = builder.enumType("PersonStatus", { values: PERSON_STATUSES });
+
+const PersonType = builder.simpleObject("Person", {
   fields: (t) => ({
+    id: t.field({ type: "Id" }),
     name: t.string(),
     email: t.string(),
     role: t.field({ type: RoleType }),
     language: t.field({ type: LanguageType }),
-    managerId: t.field({ type: "Id", required: false }),
-    siteId: t.field({ type: "Id", required: false }),
-    hireDate: t.field({ type: "Date", required: false }),
+    status: t.field({ type: PersonStatusType }),
+    managerId: t.field({ type: "Id", nullable: true }),
+    managerName: t.string({ nullable: true }),
+    profileId: t.field({ type: "Id", nullable: true }),
+    profileName: t.string({ nullable: true }),
+    payrollNumber: t.string({ nullable: true }),
+    hireDate: t.field({ type: "Date" }),
+    leavingDate: t.field({ type: "Date", nullable: true }),
+    siteName: t.string({ nullable: true }),
+    teamSize: t.int(),
   }),
 });
 
-builder.queryField("directory", (t) =>
-  t.field({
+const PersonInput = builder.inputType("PersonInput", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    name: t.string(),
+    email: t.string(),
+    language: t.field({ type: LanguageType }),
+    managerId: t.field({ type: "Id", required: false }),
+    profileId: t.field({ type: "Id", required: false }),
+    payrollNumber: t.string({ required: false }),
+    hireDate: t.field({ type: "Date" }),
+    leavingDate: t.field({ type: "Date", required: false }),
+  }),
+});
+
+const HANDOVER = builder.args((t) => ({
+  id: t.field({ type: "Id" }),
+  successorId: t.field({
+    type: "Id",
+    required: false,
+    description: "Takes over the team and waiting approvals of someone who can no longer approve. By default HR does.",
+  }),
+}));
+
+builder.queryFields((t) => ({
+  directory: t.field({
     type: pageType(ColleagueType),
     args: {
       search: t.arg.string({ defaultValue: "" }),
@@ -35,13 +74,56 @@ builder.queryField("directory", (t) =>
     },
     resolve: (_, args, request) => asMember(request, (context) => listDirectory(context, args)),
   }),
-);
-
-builder.mutationField("invitePerson", (t) =>
-  t.field({
-    type: "Id",
-    args: { input: t.arg({ type: InvitationInput }) },
-    resolve: (_, { input }, request) =>
-      asMember(request, (context) => invitePerson(context, parseInput(invitationInput, input))),
+  people: t.field({
+    type: pageType(PersonType),
+    args: {
+      search: t.arg.string({ defaultValue: "" }),
+      statuses: t.arg({ type: [PersonStatusType], defaultValue: [...PERSON_STATUSES] }),
+      page: t.arg(PAGE_ARGUMENT),
+    },
+    resolve: (_, args, request) => asMember(request, (context) => listPeople(context, args)),
   }),
-);
+  person: t.field({
+    type: PersonType,
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => loadPerson(context, id)),
+  }),
+}));
+
+builder.mutationFields((t) => ({
+  savePerson: t.boolean({
+    args: { input: t.arg({ type: PersonInput }) },
+    async resolve(_, { input }, request) {
+      await asMember(request, (context) => savePerson(context, parseInput(personInput, input)));
+      return true;
+    },
+  }),
+  saveOwnDetails: t.boolean({
+    args: { name: t.arg.string(), language: t.arg({ type: LanguageType }) },
+    async resolve(_, args, request) {
+      await asMember(request, (context) => saveOwnDetails(context, parseInput(ownDetailsInput, args)));
+      return true;
+    },
+  }),
+  changeRole: t.boolean({
+    args: { ...HANDOVER, role: t.arg({ type: RoleType }) },
+    async resolve(_, args, request) {
+      await asMember(request, (context) => changeRole(context, args));
+      return true;
+    },
+  }),
+  deactivatePerson: t.boolean({
+    args: HANDOVER,
+    async resolve(_, args, request) {
+      await asMember(request, (context) => deactivatePerson(context, args));
+      return true;
+    },
+  }),
+  reactivatePerson: t.boolean({
+    args: { id: t.arg({ type: "Id" }) },
+    async resolve(_, { id }, request) {
+      await asMember(request, (context) => reactivatePerson(context, id));
+      return true;
+    },
+  }),
+}));

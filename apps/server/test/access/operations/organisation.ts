@@ -1,5 +1,18 @@
-import { aProject, CREATE_ORGANISATION, NEW_ORGANISATION, SAVE_PROJECT } from "../../builders/organisation.ts";
-import { ANY_EMPLOYEE, ANY_MEMBER, only, OUR_EMPLOYEES } from "../answers.ts";
+import {
+  aCustomer,
+  aProfile,
+  aProject,
+  CREATE_ORGANISATION,
+  NEW_ORGANISATION,
+  ROME,
+  SAVE_CUSTOMER,
+  SAVE_ORGANISATION,
+  SAVE_PROFILE,
+  SAVE_PROJECT,
+  SAVE_SITE,
+  settingsOf,
+} from "../../builders/organisation.ts";
+import { ANY_EMPLOYEE, ANY_HR, ANY_MEMBER, only, OUR_EMPLOYEES } from "../answers.ts";
 
 export const operations = {
   regions: { answers: ANY_MEMBER, document: "{ regions(language: en) { countries { code } } }" },
@@ -7,6 +20,45 @@ export const operations = {
     answers: ANY_MEMBER,
     document: CREATE_ORGANISATION,
     arrange: () => ({ input: NEW_ORGANISATION }),
+  },
+  saveOrganisation: {
+    answers: ANY_HR,
+    document: SAVE_ORGANISATION,
+    arrange: async ({ hr }) => ({ input: await settingsOf(hr) }),
+  },
+  currencyLocked: { answers: ANY_HR, document: "{ currencyLocked }" },
+  sites: { answers: ANY_EMPLOYEE, document: "{ sites { items { id } } }" },
+  site: {
+    answers: OUR_EMPLOYEES,
+    document: "query ($id: Id!) { site(id: $id) { name } }",
+    arrange: ({ siteIds }) => ({ id: siteIds.Milan }),
+  },
+  saveSite: {
+    answers: only("hr"),
+    document: SAVE_SITE,
+    arrange: ({ siteIds }) => ({ input: { id: siteIds.Turin, ...ROME } }),
+  },
+  customers: { answers: ANY_EMPLOYEE, document: "{ customers { items { id } } }" },
+  customer: {
+    answers: OUR_EMPLOYEES,
+    document: "query ($id: Id!) { customer(id: $id) { name } }",
+    arrange: async ({ hr }) => ({ id: await aCustomer(hr) }),
+  },
+  saveCustomer: {
+    answers: only("hr"),
+    document: SAVE_CUSTOMER,
+    arrange: async ({ hr }) => ({ input: { id: await aCustomer(hr), name: "Renamed" } }),
+  },
+  profiles: { answers: ANY_EMPLOYEE, document: "{ profiles { items { id } } }" },
+  profile: {
+    answers: OUR_EMPLOYEES,
+    document: "query ($id: Id!) { profile(id: $id) { name } }",
+    arrange: async ({ hr }) => ({ id: await aProfile(hr) }),
+  },
+  saveProfile: {
+    answers: only("hr"),
+    document: SAVE_PROFILE,
+    arrange: async ({ hr }) => ({ input: { id: await aProfile(hr), name: "Renamed" } }),
   },
   projects: { answers: ANY_EMPLOYEE, document: "{ projects { items { id } } }" },
   project: {

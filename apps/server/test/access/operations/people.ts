@@ -1,13 +1,68 @@
-import { INVITE_PERSON } from "../../builders/people.ts";
-import { ANY_EMPLOYEE, only } from "../answers.ts";
+import {
+  aPattern,
+  CHANGE_ROLE,
+  changeTerms,
+  DEACTIVATE,
+  deactivate,
+  detailsOf,
+  INVITE_PERSON,
+  invite,
+  REACTIVATE,
+  REMOVE_TERMS,
+  SAVE_PERSON,
+  SAVE_TERMS,
+  TERMS,
+} from "../../builders/people.ts";
+import { ANY_EMPLOYEE, ANY_HR, ANY_MEMBER, only } from "../answers.ts";
+
+const theEmployee = ({ employee }) => ({ id: employee.id });
 
 export const operations = {
   directory: { answers: ANY_EMPLOYEE, document: "{ directory { items { id } } }" },
+  people: { answers: ANY_HR, document: "{ people { items { id } } }" },
+  person: { answers: only("hr"), document: "query ($id: Id!) { person(id: $id) { email } }", arrange: theEmployee },
+  terms: { answers: only("hr"), document: TERMS, arrange: theEmployee },
   invitePerson: {
     answers: only("hr"),
     document: INVITE_PERSON,
     arrange: ({ siteIds }) => ({
       input: { name: "Nina", email: "nina@example.com", role: "hr", language: "en", siteId: siteIds.Milan },
     }),
+  },
+  savePerson: {
+    answers: only("hr"),
+    document: SAVE_PERSON,
+    arrange: async ({ hr, employee }) => ({ input: await detailsOf(hr, employee) }),
+  },
+  saveOwnDetails: { answers: ANY_MEMBER, document: `mutation { saveOwnDetails(name: "Renamed", language: it) }` },
+  changeRole: {
+    answers: only("hr"),
+    document: CHANGE_ROLE,
+    arrange: ({ employee }) => ({ id: employee.id, role: "hr" }),
+  },
+  deactivatePerson: { answers: only("hr"), document: DEACTIVATE, arrange: theEmployee },
+  reactivatePerson: {
+    answers: only("hr"),
+    document: REACTIVATE,
+    async arrange({ hr }) {
+      const person = { id: await invite(hr) };
+      await deactivate(hr, person);
+      return person;
+    },
+  },
+  saveTerms: {
+    answers: only("hr"),
+    document: SAVE_TERMS,
+    arrange: ({ employee, siteIds }) => ({
+      input: { memberId: employee.id, validFrom: "2027-04-01", siteId: siteIds.Turin, pattern: aPattern(8) },
+    }),
+  },
+  removeTerms: {
+    answers: only("hr"),
+    document: REMOVE_TERMS,
+    async arrange({ hr, employee }) {
+      await changeTerms(hr, employee, { validFrom: "2027-04-01" });
+      return { id: employee.id, from: "2027-04-01" };
+    },
   },
 };

@@ -1,0 +1,56 @@
+import type { SiteInput } from "@hr/rules/organisation/inputs";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { MemberContext } from "../../context/context.ts";
+import { requireHr } from "../../context/permissions.ts";
+import type { Db } from "../../database/database.ts";
+import { refuseBreachOf } from "../../database/sql.ts";
+import { announceChange } from "../../live/announce.ts";
+import { auditSetting } from "./audit.ts";
+import { ACTIVE, COUNTRY, NAME, TIME_ZONE } from "./labels.ts";
+import { lockOrganisation } from "./lock-organisation.ts";
+import { checkPlace } from "./regions.ts";
+import { loadSite } from "./site-queries.ts";
+
+const SITE = {
+  noun: { en: "the site", it: "la sede" },
+  labels: { name: NAME, city: { en: "City", it: "Città" }, country: COUNTRY, timeZone: TIME_ZONE, active: ACTIVE },
+};
+
+export async function saveSite(context: MemberContext, { id, ...site }: SiteInput): Promise<string> {
+  const { db, member, runtime } = context;
+  requireHr(member);
+  checkPlace(site);
+  await lockOrganisation(db);
+
+  const before = id ? await loadSite(context, id) : null;
+  const write = id
+    ? db.updateTable("sites").set(site).where("id", "=", id).returning("id")
+    : db.insertInto("sites").values(site).returning("id");
+  const saved = await write
+    .executeTakeFirstOrThrow()
+    .catch(refuseBreachOf("sites_name", new Refusal("NAME_TAKEN", { field: "name" })));
+  if (!site.active) await checkSomeSiteStays(db);
+
+  await auditSetting(context, SITE, before, site);
+  await runtime.effects.siteSaved(context);
+  if (before && (before.country !== site.country || before.timeZone !== site.timeZone)) {
+    const staff = await loadStaffIds(db, saved.id);
+    await runtime.effects.calendarChanged(context, staff);
+    await announceChange(db, staff);
+  }
+  return saved.id;
+}
+
+async function checkSomeSiteStays(db: Db): Promise<void> {
+  await db
+    .selectFrom("sites")
+    .select("id")
+    .where("active", "=", true)
+    .executeTakeFirstOrThrow(() => new Refusal("LAST_SITE", { field: "active" }));
+}
+
+/** Everyone who has worked or will work at the site. */
+async function loadStaffIds(db: Db, siteId: string): Promise<string[]> {
+  const rows = await db.selectFrom("terms").select("memberId").distinct().where("siteId", "=", siteId).execute();
+  return rows.map(({ memberId }) => memberId);
+}

@@ -1,0 +1,27 @@
+import type { Role } from "@hr/rules/accounts/roles";
+import type { Language, Translated } from "@hr/rules/language";
+
+export const PERSON_LABELS = {
+  name: { en: "Name", it: "Nominativo" },
+  email: { en: "E-mail", it: "E-mail" },
+  role: { en: "Role", it: "Ruolo" },
+  managerName: { en: "Manager", it: "Responsabile" },
+  siteName: { en: "Site", it: "Sede" },
+  profileName: { en: "Profile", it: "Profilo" },
+  payrollNumber: { en: "Payroll number", it: "Matricola" },
+  language: { en: "Language", it: "Lingua" },
+  hireDate: { en: "Hire date", it: "Data di assunzione" },
+  leavingDate: { en: "Leaving date", it: "Data di cessazione" },
+};
+
+export const ROLE_NAMES: Record<Role, Translated> = {
+  employee: { en: "Employee", it: "Dipendente" },
+  manager: { en: "Manager", it: "Responsabile" },
+  hr: { en: "HR", it: "Risorse umane" },
+  payroll: { en: "Payroll consultant", it: "Consulente del lavoro" },
+};
+
+export const LANGUAGE_NAMES: Record<Language, Translated> = {
+  en: { en: "English", it: "Inglese" },
+  it: { en: "Italian", it: "Italiano" },
+};

@@ -1,0 +1,13 @@
+import { changesOf, type AuditChange, type AuditValue } from "../organisation/audit.ts";
+import { LANGUAGE_NAMES, PERSON_LABELS, ROLE_NAMES } from "./labels.ts";
+import type { Person } from "./queries.ts";
+
+type Audited = keyof typeof PERSON_LABELS;
+
+function inWords(person: Pick<Person, Audited>): Record<Audited, AuditValue> {
+  return { ...person, role: ROLE_NAMES[person.role], language: LANGUAGE_NAMES[person.language] };
+}
+
+export function personChanges(before: Pick<Person, Audited> | null, after: Pick<Person, Audited>): AuditChange[] {
+  return changesOf(PERSON_LABELS, before && inWords(before), inWords(after));
+}

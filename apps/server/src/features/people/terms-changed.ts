@@ -1,0 +1,48 @@
+import { addDays, type CalendarDate } from "@hr/rules/calendar/dates";
+import { formatDate } from "@hr/rules/calendar/format-dates";
+import { formatHours } from "@hr/rules/people/hours";
+import { FROM_THE_START, termsOn, type DayPattern } from "@hr/rules/people/terms";
+import type { MemberContext } from "../../context/context.ts";
+import { announceChange } from "../../live/announce.ts";
+import { recordAudit, type AuditChange } from "../organisation/audit.ts";
+import { PERSON_LABELS } from "./labels.ts";
+import { loadPerson } from "./queries.ts";
+import { listTerms, type NamedTerms } from "./terms.ts";
+
+const A_MONDAY = "2024-01-01";
+
+/** Records how a person's terms on a date differ from their earlier history, and has their leave recounted. */
+export async function termsChanged(
+  context: MemberContext,
+  { memberId, validFrom }: { memberId: string; validFrom: CalendarDate },
+  earlierHistory: NamedTerms[],
+): Promise<void> {
+  const { name } = await loadPerson(context, memberId);
+  const before = termsOn(earlierHistory, validFrom);
+  const after = termsOn(await listTerms(context, memberId), validFrom);
+  await recordAudit(context, {
+    topic: "people",
+    summary: { en: `Changed the site and hours of ${name}`, it: `Ha modificato sede e orario di ${name}` },
+    changes: [
+      { label: { en: "From", it: "Dal" }, before: null, after: validFrom === FROM_THE_START ? null : validFrom },
+      { label: PERSON_LABELS.siteName, before: before.siteName, after: after.siteName },
+      ...after.pattern.map((day, weekday) => dayChange(weekday, before.pattern[weekday], day)),
+    ],
+  });
+  await context.runtime.effects.calendarChanged(context, [memberId]);
+  await announceChange(context.db, [memberId]);
+}
+
+function dayChange(weekday: number, before: DayPattern | undefined, after: DayPattern): AuditChange {
+  const date = addDays(A_MONDAY, weekday);
+  return {
+    label: { en: formatDate(date, "en", "weekday"), it: formatDate(date, "it", "weekday") },
+    before: before ? hoursOf(before) : null,
+    after: hoursOf(after),
+  };
+}
+
+/** As in `4:00 + 3:30`. */
+function hoursOf({ morning, afternoon }: DayPattern): string {
+  return [morning, afternoon].map(formatHours).join(" + ");
+}

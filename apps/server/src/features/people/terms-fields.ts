@@ -1,0 +1,59 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { termsInput } from "@hr/rules/people/inputs";
+import { asMember } from "../../graphql/as-member.ts";
+import { builder } from "../../graphql/builder.ts";
+import { removeTerms } from "./remove-terms.ts";
+import { saveTerms } from "./save-terms.ts";
+import { listTerms } from "./terms.ts";
+
+const DayPatternType = builder.simpleObject("DayPattern", {
+  description: "The minutes expected in each half of a day.",
+  fields: (t) => ({ morning: t.int(), afternoon: t.int() }),
+});
+
+const TermsType = builder.simpleObject("Terms", {
+  fields: (t) => ({
+    validFrom: t.field({ type: "Date", description: "1900-01-01 for a person's first terms." }),
+    siteId: t.field({ type: "Id" }),
+    siteName: t.string(),
+    pattern: t.field({ type: [DayPatternType], description: "Seven days, Monday first." }),
+  }),
+});
+
+const DayPatternInput = builder.inputType("DayPatternInput", {
+  fields: (t) => ({ morning: t.int(), afternoon: t.int() }),
+});
+
+const TermsInput = builder.inputType("TermsInput", {
+  fields: (t) => ({
+    memberId: t.field({ type: "Id" }),
+    validFrom: t.field({ type: "Date" }),
+    siteId: t.field({ type: "Id" }),
+    pattern: t.field({ type: [DayPatternInput] }),
+  }),
+});
+
+builder.queryField("terms", (t) =>
+  t.field({
+    type: [TermsType],
+    args: { memberId: t.arg({ type: "Id" }) },
+    resolve: (_, { memberId }, request) => asMember(request, (context) => listTerms(context, memberId)),
+  }),
+);
+
+builder.mutationFields((t) => ({
+  saveTerms: t.boolean({
+    args: { input: t.arg({ type: TermsInput }) },
+    async resolve(_, { input }, request) {
+      await asMember(request, (context) => saveTerms(context, parseInput(termsInput, input)));
+      return true;
+    },
+  }),
+  removeTerms: t.boolean({
+    args: { memberId: t.arg({ type: "Id" }), validFrom: t.arg({ type: "Date" }) },
+    async resolve(_, args, request) {
+      await asMember(request, (context) => removeTerms(context, args));
+      return true;
+    },
+  }),
+}));
