@@ -11,6 +11,8 @@ import { usePress, type PressHandler } from "./use-press.ts";
 export interface RowProps {
   title: string;
   subtitle?: string | null;
+  /** Under the subtitle: a bar. */
+  below?: ReactNode;
   icon?: LucideIcon;
   /** In place of an icon: an avatar or a thumbnail. */
   leading?: ReactNode;
@@ -22,7 +24,17 @@ export interface RowProps {
   onPress?: PressHandler;
 }
 
-export function Row({ title, subtitle, icon, leading, value, trailing, selected, onPress }: RowProps): ReactNode {
+export function Row({
+  title,
+  subtitle,
+  below,
+  icon,
+  leading,
+  value,
+  trailing,
+  selected,
+  onPress,
+}: RowProps): ReactNode {
   const styles = useRowStyles();
   const { press } = usePress(onPress);
   const content = (
@@ -35,6 +47,7 @@ export function Row({ title, subtitle, icon, leading, value, trailing, selected,
             {subtitle}
           </Text>
         ) : null}
+        {below ? <View style={styles.below}>{below}</View> : null}
       </Stack>
       <View style={styles.end}>
         {value ? (
@@ -69,6 +82,7 @@ export const useRowStyles = themedStyles((colours) => ({
     paddingHorizontal: space.l,
     paddingVertical: 10,
   },
+  below: { paddingTop: space.s, paddingBottom: space.xs },
   end: { alignItems: "flex-end", gap: 2, maxWidth: "55%" },
   pressed: { backgroundColor: colours.accentSoft },
 }));
