@@ -13,6 +13,7 @@ import { addDefaultExpenseCategories } from "./features/expenses/default-categor
 import { expensesJobs } from "./features/expenses/jobs.ts";
 import { settleReport } from "./features/expenses/settle-report.ts";
 import { addCountryHolidays } from "./features/holidays/country-holidays.ts";
+import { loadWorkCalendars } from "./features/holidays/work-calendars.ts";
 import { addDefaultAbsenceCategories } from "./features/leave/default-categories.ts";
 import { recountLeave } from "./features/leave/recount-leave.ts";
 import { settleLeave } from "./features/leave/settle-leave.ts";
@@ -42,6 +43,7 @@ const effects: Effects = {
   siteSaved: addCountryHolidays,
   calendarChanged: recountLeave,
   approverLeft: handOnApprovals,
+  loadWorkCalendars,
   tripSpendChanged: watchBudget,
   approvalEnded: {
     timesheet: settleWeek,

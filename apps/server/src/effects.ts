@@ -1,5 +1,8 @@
 import type { Outcome, Subject } from "@hr/rules/approvals/subjects";
+import type { Period } from "@hr/rules/calendar/dates";
+import type { WorkCalendar } from "@hr/rules/holidays/work-calendar";
 import type { MemberContext } from "./context/context.ts";
+import type { Db } from "./database/database.ts";
 
 /** How a feature reaches one that comes after it. Each effect runs in its caller's transaction. */
 export interface Effects {
@@ -11,6 +14,8 @@ export interface Effects {
   calendarChanged: (context: MemberContext, memberIds: string[]) => Promise<void>;
   /** Someone can no longer approve. What waited for them goes to their successor, or with none to HR. */
   approverLeft: (context: MemberContext, memberId: string, successorId: string | null) => Promise<void>;
+  /** Each person's calendar, with the holidays of the period. */
+  loadWorkCalendars: (db: Db, memberIds: string[], period: Period) => Promise<Map<string, WorkCalendar>>;
   /** An expense of this trip was saved, amended, removed or decided. */
   tripSpendChanged: (context: MemberContext, tripId: string) => Promise<void>;
   /** Applies the end of an approval to the record that it was about. */

@@ -27,19 +27,27 @@ interface JobDefinition<Payload> {
 interface EnqueuableJob<Payload> extends Job {
   /** The job exists only if the caller's transaction commits. */
   enqueue: (context: OrganisationContext, payload: Payload) => Promise<void>;
+  /** A job for each payload, in one statement. */
+  enqueueEach: (context: OrganisationContext, payloads: Payload[]) => Promise<void>;
 }
 
 export const DEFAULT_ATTEMPTS = 3;
 
 export function defineJob<Payload>(definition: JobDefinition<Payload>): EnqueuableJob<Payload> {
   const { name, schedule, maxAttempts = DEFAULT_ATTEMPTS } = definition;
+
+  async function enqueueEach({ db, organisation }: OrganisationContext, payloads: Payload[]): Promise<void> {
+    const envelopes = JSON.stringify(payloads.map((payload) => ({ orgId: organisation.id, payload })));
+    await sql`
+      select enqueue_job(${name}, envelope, ${maxAttempts}) from json_array_elements(${envelopes}) as envelope
+    `.execute(db);
+  }
+
   return {
     name,
     schedule,
     run: (context, payload) => definition.run(context, definition.payload.parse(payload)),
-    async enqueue({ db, organisation }, payload) {
-      const envelope = JSON.stringify({ orgId: organisation.id, payload });
-      await sql`select enqueue_job(${name}, ${envelope}, ${maxAttempts})`.execute(db);
-    },
+    enqueue: (context, payload) => enqueueEach(context, [payload]),
+    enqueueEach,
   };
 }

@@ -17,6 +17,10 @@ export function dateInZone(instant: Date, timeZone: string): CalendarDate {
   return dateAtOffset(instant, offsetInZone(instant, timeZone));
 }
 
+export function startOfDayInZone(date: CalendarDate, timeZone: string): Date {
+  return new Date(Temporal.PlainDate.from(date).toZonedDateTime(timeZone).epochMilliseconds);
+}
+
 export function zoneOffsets(now: Date, timeZone: string): ZoneOffsets {
   const change = inZone(now, timeZone).getTimeZoneTransition("next");
   return {
