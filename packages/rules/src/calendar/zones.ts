@@ -31,3 +31,14 @@ export function zoneOffsets(now: Date, timeZone: string): ZoneOffsets {
     },
   };
 }
+
+/** When a zone's clocks show `HH:MM` on a date: once as a rule, twice as they go back, never as they go forward. */
+export function instantsShowing(date: CalendarDate, time: string, timeZone: string): Date[] {
+  const shown = Temporal.PlainDateTime.from(`${date}T${time}`);
+  const earlier = shown.toZonedDateTime(timeZone, { disambiguation: "earlier" });
+  const later = shown.toZonedDateTime(timeZone, { disambiguation: "later" });
+  if (!earlier.toPlainDateTime().equals(shown)) return [];
+  return (earlier.equals(later) ? [earlier] : [earlier, later]).map(
+    ({ epochMilliseconds }) => new Date(epochMilliseconds),
+  );
+}
