@@ -1,3 +1,54 @@
+type AbsenceCategory {
+  active: Boolean!
+  countsCalendarDays: Boolean!
+  deducts: Boolean!
+  id: Id!
+  name: String!
+  needsApproval: Boolean!
+  needsCertificate: Boolean!
+  payCode: String!
+
+  """That of the current year."""
+  policy: BalancePolicy!
+  unit: LeaveUnit!
+}
+
+input AbsenceCategoryInput {
+  active: Boolean! = true
+  countsCalendarDays: Boolean! = false
+  deducts: Boolean! = true
+  id: Id
+  name: String!
+  needsApproval: Boolean! = true
+  needsCertificate: Boolean! = false
+  payCode: String! = ""
+  policy: BalancePolicyInput!
+  unit: LeaveUnit! = days
+}
+
+enum Accrual {
+  earnedMonthly
+  grantedYearly
+  lapsesMonthly
+}
+
+type BalancePolicy {
+  accrual: Accrual!
+  allowance: Float!
+  carryOverLimit: Float
+  expiryMonth: Int
+}
+
+"""
+Holds from the current year on. Earlier years keep the policy that they had.
+"""
+input BalancePolicyInput {
+  accrual: Accrual! = grantedYearly
+  allowance: Float!
+  carryOverLimit: Float
+  expiryMonth: Int
+}
+
 enum Client {
   mobile
   web
@@ -111,6 +162,32 @@ enum Language {
   it
 }
 
+input LeaveInput {
+  categoryId: Id!
+  certificate: String! = ""
+  end: Date!
+  endTime: String
+
+  """It ends at midday."""
+  halfEnd: Boolean! = false
+
+  """It begins at midday."""
+  halfStart: Boolean! = false
+
+  """For HR, entering someone else's leave."""
+  memberId: Id
+  note: String! = ""
+  start: Date!
+
+  """HH:MM, for a range of hours on one day."""
+  startTime: String
+}
+
+enum LeaveUnit {
+  days
+  hours
+}
+
 type Member {
   id: Id!
   language: Language!
@@ -161,7 +238,9 @@ type Mutation {
   punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
   reactivatePerson(id: Id!): Boolean!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
+  requestLeave(input: LeaveInput!): Id!
   requestTrip(input: TripInput!): Id!
+  saveAbsenceCategory(input: AbsenceCategoryInput!): Id!
   saveCustomer(input: NamedRecordInput!): Id!
   saveOrganisation(input: OrganisationInput!): Boolean!
   saveOwnDetails(language: Language!, name: String!): Boolean!
@@ -328,6 +407,8 @@ enum PunchSource {
 }
 
 type Query {
+  absenceCategories(includeArchived: Boolean! = false): [AbsenceCategory!]!
+  absenceCategory(id: Id!): AbsenceCategory!
   currencyLocked: Boolean!
   customer(id: Id!): NamedRecord!
   customers(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!

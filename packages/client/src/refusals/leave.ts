@@ -2,5 +2,73 @@ import type { Translated } from "@hr/rules/language";
 import type { LeaveRefusal } from "@hr/rules/leave/refusals";
 
 export const leaveRefusals: Record<LeaveRefusal, Translated> = {
-  LEAVE_OVERLAPS: { en: "This overlaps other leave.", it: "Si sovrappone ad altre assenze." },
+  LEAVE_OVERLAPS: {
+    en: "This overlaps leave already booked for {{date, date}}. Choose other dates, or cancel that first.",
+    it: "Si sovrappone a un'altra assenza in data {{date, date}}. Scegli altre date, oppure annulla prima quella.",
+  },
+  LEAVE_COUNTS_NOTHING: {
+    en: "No work is expected then, so there is nothing to take off. Choose a working day.",
+    it: "In quel periodo non è previsto lavoro. Scegli un giorno lavorativo.",
+  },
+  LEAVE_DAYS_OVERDRAWN: {
+    en: "Not enough days are left: {{shortfall, number}} short. Ask for fewer, or choose another category.",
+    it: "I giorni non bastano: superi il saldo di {{shortfall, number}}. Chiedine meno, o scegli un'altra causale.",
+  },
+  LEAVE_HOURS_OVERDRAWN: {
+    en: "Not enough hours are left: {{shortfall, number}} short. Ask for fewer, or choose another category.",
+    it: "Le ore non bastano: superi il saldo di {{shortfall, number}}. Chiedine meno, o scegli un'altra causale.",
+  },
+  LEAVE_BEFORE_HIRE: {
+    en: "Employment starts on {{date, date}}. Choose dates from then on.",
+    it: "Il rapporto di lavoro inizia in data {{date, date}}. Scegli date successive.",
+  },
+  LEAVE_AFTER_LEAVING: {
+    en: "Employment ends on {{date, date}}. Choose dates up to then.",
+    it: "Il rapporto di lavoro termina in data {{date, date}}. Scegli date precedenti.",
+  },
+  LEAVE_TOO_LONG: {
+    en: "At most {{limit}} days can be booked at once. Split the period.",
+    it: "Si possono inserire al massimo {{limit}} giorni alla volta. Dividi il periodo.",
+  },
+  LEAVE_TOO_FAR_AHEAD: {
+    en: "Leave can be booked until the end of {{year}}.",
+    it: "Le assenze si possono inserire fino alla fine del {{year}}.",
+  },
+  LEAVE_NOT_BY_THE_HOUR: {
+    en: "This category is taken in whole or half days.",
+    it: "Questa causale si usa a giornate intere o a mezze giornate.",
+  },
+  LEAVE_HOURS_NEED_ONE_DAY: {
+    en: "A range of hours is for a single day.",
+    it: "Una fascia oraria vale per un solo giorno.",
+  },
+  LEAVE_HAS_BEGUN: {
+    en: "This leave has begun. Ask HR to change it.",
+    it: "L'assenza è già iniziata. Chiedi alle risorse umane di modificarla.",
+  },
+  LEAVE_IS_SHUTDOWN: {
+    en: "This leave is part of a shutdown. Ask HR to change it.",
+    it: "L'assenza fa parte di una chiusura aziendale. Chiedi alle risorse umane di modificarla.",
+  },
+  LEAVE_STATUS_CHANGED: {
+    en: "The status of this leave does not allow that. Open it again to see where it stands.",
+    it: "Lo stato dell'assenza non lo consente. Riaprila per vedere a che punto è.",
+  },
+  LEAVE_NOT_SHORTER: {
+    en: "Choose a shorter period within the booked one.",
+    it: "Scegli un periodo più breve, compreso in quello attuale.",
+  },
+  ABSENCE_CATEGORY_ARCHIVED: {
+    en: "This category is no longer in use. Choose another.",
+    it: "Questa causale non è più in uso. Scegline un'altra.",
+  },
+  ABSENCE_CATEGORY_NAME_TAKEN: { en: "Another category has this name.", it: "Un'altra causale ha già questo nome." },
+  ABSENCE_CATEGORY_IN_USE: {
+    en: "Leave or balances are already counted in this unit. Archive the category and add a new one.",
+    it: "Ci sono già assenze o saldi in questa unità. Archivia la causale e creane una nuova.",
+  },
+  BEFORE_LEDGER_START: {
+    en: "This person's ledger starts in {{year}}. Earlier years belong in the opening balance.",
+    it: "I movimenti di questa persona partono dal {{year}}. Gli anni precedenti vanno nel saldo iniziale.",
+  },
 };

@@ -52,6 +52,18 @@ export function periodOfMonth(month: CalendarMonth): Period {
   return { start: `${month}-01`, end: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
+export function yearOf(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
+export function periodOfYear(year: number): Period {
+  return { start: `${year}-01-01`, end: `${year}-12-31` };
+}
+
+export function yearsOf({ start, end }: Period): number[] {
+  return Array.from({ length: yearOf(end) - yearOf(start) + 1 }, (_, index) => yearOf(start) + index);
+}
+
 export function datesOf({ start, end }: Period): CalendarDate[] {
   return Array.from({ length: daysBetween(start, end) + 1 }, (_, index) => addDays(start, index));
 }

@@ -1,1 +1,1 @@
-export type HolidaysRefusal = "HOLIDAY_EXISTS";
+export type HolidaysRefusal = "HOLIDAY_EXISTS" | "PATRON_DAY_NEEDS_SITE" | "NO_SITE_IN_COUNTRY" | "NO_HOLIDAY_DATA";

@@ -19,3 +19,4 @@ export const idField = z.guid();
 export const emailField = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const dateField = z.iso.date().regex(/^(19|20|21)/);
 export const monthField = z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/);
+export const yearField = z.int().min(1900).max(2199);

@@ -4,6 +4,7 @@ import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { loadTerms } from "../people/terms.ts";
+import { loadSiteHolidays } from "./site-holidays.ts";
 
 /** Each person's calendar, with the holidays of the period. */
 export async function loadWorkCalendars(
@@ -17,7 +18,8 @@ export async function loadWorkCalendars(
     .where("id", "=", anyOf(memberIds))
     .execute();
   const terms = await loadTerms(db, memberIds);
-  const holidays = await loadHolidaysBySite(db, period);
+  const siteIds = new Set([...terms.values()].flat().map(({ siteId }) => siteId));
+  const holidays = await loadHolidayNames(db, [...siteIds], period);
   return new Map(
     members.map(({ id, hireDate, leavingDate }) => [
       id,
@@ -32,15 +34,12 @@ export async function loadWorkCalendar(db: Db, memberId: string, period: Period)
   return calendar;
 }
 
-async function loadHolidaysBySite(db: Db, { start, end }: Period): Promise<WorkCalendar["holidays"]> {
-  const rows = await db
-    .selectFrom("holidays")
-    .select(["siteId", "date", "name"])
-    .where("date", ">=", start)
-    .where("date", "<=", end)
-    .execute();
-  const bySite = Map.groupBy(rows, ({ siteId }) => siteId);
+async function loadHolidayNames(db: Db, siteIds: string[], period: Period): Promise<WorkCalendar["holidays"]> {
+  const bySite = await loadSiteHolidays(db, siteIds, period);
   return new Map(
-    [...bySite].map(([siteId, holidays]) => [siteId, new Map(holidays.map(({ date, name }) => [date, name]))]),
+    [...bySite].map(([siteId, holidays]) => [
+      siteId,
+      new Map(holidays.filter(({ removed }) => !removed).map(({ date, name }) => [date, name])),
+    ]),
   );
 }

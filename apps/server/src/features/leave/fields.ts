@@ -1,1 +1,2 @@
-import "../../graphql/builder.ts";
+import "./booking-fields.ts";
+import "./category-fields.ts";

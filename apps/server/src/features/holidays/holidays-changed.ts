@@ -1,0 +1,17 @@
+import type { MemberContext } from "../../context/context.ts";
+import { anyOf } from "../../database/sql.ts";
+
+/** Has leave counted again for everyone who works, worked or will work at these sites. */
+export async function holidaysChangedAt(context: MemberContext, sites: { siteId: string }[]): Promise<void> {
+  if (sites.length === 0) return;
+  const people = await context.db
+    .selectFrom("terms")
+    .select("memberId")
+    .distinct()
+    .where("siteId", "=", anyOf(sites.map(({ siteId }) => siteId)))
+    .execute();
+  await context.runtime.effects.calendarChanged(
+    context,
+    people.map(({ memberId }) => memberId),
+  );
+}

@@ -1,0 +1,29 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { leaveInput } from "@hr/rules/leave/inputs";
+import { asMember } from "../../graphql/as-member.ts";
+import { builder } from "../../graphql/builder.ts";
+import { requestLeave } from "./request-leave.ts";
+
+export const LeaveInput = builder.inputType("LeaveInput", {
+  fields: (t) => ({
+    memberId: t.field({ type: "Id", required: false, description: "For HR, entering someone else's leave." }),
+    categoryId: t.field({ type: "Id" }),
+    start: t.field({ type: "Date" }),
+    end: t.field({ type: "Date" }),
+    halfStart: t.boolean({ defaultValue: false, description: "It begins at midday." }),
+    halfEnd: t.boolean({ defaultValue: false, description: "It ends at midday." }),
+    startTime: t.string({ required: false, description: "HH:MM, for a range of hours on one day." }),
+    endTime: t.string({ required: false }),
+    certificate: t.string({ defaultValue: "" }),
+    note: t.string({ defaultValue: "" }),
+  }),
+});
+
+builder.mutationFields((t) => ({
+  requestLeave: t.field({
+    type: "Id",
+    args: { input: t.arg({ type: LeaveInput }) },
+    resolve: (_, { input }, request) =>
+      asMember(request, (context) => requestLeave(context, parseInput(leaveInput, input))),
+  }),
+}));

@@ -1,0 +1,96 @@
+import type { Period } from "@hr/rules/calendar/dates";
+import type { Counting, LeaveDay } from "@hr/rules/leave/count-days";
+import { BOOKED_STATUSES, type LeaveStatus } from "@hr/rules/leave/lifecycle";
+import type { LeaveSpan } from "@hr/rules/leave/span";
+import { sql } from "kysely";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
+import { lockMember } from "../../context/lock-member.ts";
+import { notAllowed } from "../../context/permissions.ts";
+import type { Db } from "../../database/database.ts";
+import { anyOf, jsonb } from "../../database/sql.ts";
+
+export interface NewLeave extends LeaveSpan {
+  id: string;
+  memberId: string;
+  categoryId: string;
+  status: LeaveStatus;
+  note: string;
+  certificate: string;
+  shutdownId: string | null;
+  days: LeaveDay[];
+}
+
+export interface Leave extends NewLeave, Counting {
+  memberName: string;
+  categoryName: string;
+}
+
+type CountedLeave = Pick<NewLeave, "id" | "days">;
+
+export function selectLeave(db: Db) {
+  return db
+    .selectFrom("leaveRequests")
+    .innerJoin("members", "members.id", "leaveRequests.memberId")
+    .innerJoin("absenceCategories as category", "category.id", "leaveRequests.categoryId")
+    .select(["leaveRequests.id", "leaveRequests.status", "note", "certificate", "shutdownId"])
+    .select(["startDate as start", "endDate as end", "halfStart", "halfEnd", "startTime", "endTime"])
+    .select(["memberId", "members.name as memberName"])
+    .select(["categoryId", "category.name as categoryName", "unit", "countsCalendarDays"])
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom("leaveDays")
+          .select(["date", "minutes", "amount"])
+          .whereRef("requestId", "=", "leaveRequests.id")
+          .orderBy("date"),
+      ).as("days"),
+    );
+}
+
+export function selectBookedLeave(db: Db, memberIds: string[]) {
+  return selectLeave(db).where("memberId", "=", anyOf(memberIds)).where("leaveRequests.status", "in", BOOKED_STATUSES);
+}
+
+/** These people's approved and waiting leave that touches the period. */
+export function loadBookedLeave(db: Db, memberIds: string[], { start, end }: Period): Promise<Leave[]> {
+  return selectBookedLeave(db, memberIds).where("endDate", ">=", start).where("startDate", "<=", end).execute();
+}
+
+export function loadLeave(db: Db, id: string): Promise<Leave> {
+  return selectLeave(db).where("leaveRequests.id", "=", id).executeTakeFirstOrThrow(notAllowed);
+}
+
+/** Locks the leave's owner, and reads it as it stands once the lock is held. */
+export async function lockLeave(db: Db, id: string): Promise<Leave> {
+  const { memberId } = await loadLeave(db, id);
+  await lockMember(db, memberId);
+  return loadLeave(db, id);
+}
+
+/** The rows travel as one JSON value, since a shutdown has more of them than a statement has parameters. */
+export async function insertLeave(db: Db, leave: NewLeave[]): Promise<void> {
+  await sql`
+    insert into leave_requests (id, member_id, category_id, status, note, certificate, shutdown_id,
+      start_date, end_date, half_start, half_end, start_time, end_time)
+    select * from jsonb_to_recordset(${jsonb(leave)}) as leave (
+      id uuid, "memberId" uuid, "categoryId" uuid, status leave_status, note text, certificate text, "shutdownId" uuid,
+      start date, "end" date, "halfStart" boolean, "halfEnd" boolean, "startTime" text, "endTime" text)
+  `.execute(db);
+  await insertDays(db, leave);
+}
+
+export async function replaceDays(db: Db, leave: CountedLeave[]): Promise<void> {
+  await db
+    .deleteFrom("leaveDays")
+    .where("requestId", "=", anyOf(leave.map(({ id }) => id)))
+    .execute();
+  await insertDays(db, leave);
+}
+
+async function insertDays(db: Db, leave: CountedLeave[]): Promise<void> {
+  const rows = leave.flatMap(({ id, days }) => days.map((day) => ({ id, ...day })));
+  await sql`
+    insert into leave_days (request_id, date, minutes, amount)
+    select * from jsonb_to_recordset(${jsonb(rows)}) as days (id uuid, date date, minutes integer, amount double precision)
+  `.execute(db);
+}

@@ -1,0 +1,57 @@
+import type { Period } from "@hr/rules/calendar/dates";
+import { formatPeriod } from "@hr/rules/calendar/format-dates";
+import { DEFAULT_LOCALES, type Translated } from "@hr/rules/language";
+import type { MemberContext } from "../../context/context.ts";
+import { notify } from "../notifications/notify.ts";
+import { recordAudit } from "../organisation/audit.ts";
+import type { Leave } from "./leave-records.ts";
+
+const CHANGES = {
+  entered: { en: "Entered", it: "inserito" },
+  shortened: { en: "Shortened", it: "accorciato" },
+  cancelled: { en: "Cancelled", it: "annullato" },
+};
+
+export function periodText(period: Period): Translated {
+  return { en: formatPeriod(period, DEFAULT_LOCALES.en), it: formatPeriod(period, DEFAULT_LOCALES.it) };
+}
+
+/** A change to one's own leave is told to one's manager. HR's change is told to the owner, and audited. */
+export async function reportLeaveChange(
+  context: MemberContext,
+  leave: Pick<Leave, "id" | "memberId" | "memberName" | "start" | "end">,
+  change: keyof typeof CHANGES,
+): Promise<void> {
+  const { member } = context;
+  const verb = CHANGES[change];
+  const dates = periodText(leave);
+  const isOwn = leave.memberId === member.id;
+  const readerId = isOwn ? member.managerId : leave.memberId;
+  const whose = isOwn ? { en: "their", it: "sua" } : { en: "your", it: "tua" };
+
+  if (readerId) {
+    await notify(context, [readerId], {
+      topic: "changes",
+      text: {
+        en: `${member.name} ${verb.en.toLowerCase()} ${whose.en} leave for ${dates.en}`,
+        it: `${member.name} ha ${verb.it} una ${whose.it} assenza: ${dates.it}`,
+      },
+      path: `/leave/requests/${leave.id}`,
+    });
+  }
+  if (member.role === "hr") {
+    await recordAudit(context, {
+      topic: "corrections",
+      summary: {
+        en: `${verb.en} leave of ${leave.memberName} for ${dates.en}`,
+        it: `Ha ${verb.it} un'assenza di ${leave.memberName}: ${dates.it}`,
+      },
+    });
+  }
+}
+
+/** Tells people of a change that shows on their Leave screen. */
+export function notifyOfLeave(context: MemberContext, people: { memberId: string }[], text: Translated): Promise<void> {
+  const memberIds = new Set(people.map(({ memberId }) => memberId));
+  return notify(context, [...memberIds], { topic: "changes", text, path: "/leave" });
+}

@@ -1,0 +1,54 @@
+import { yearOf } from "@hr/rules/calendar/dates";
+import { dateInZone } from "@hr/rules/calendar/zones";
+import { policyIn, withPolicyFrom, type AbsenceCategoryInput } from "@hr/rules/leave/category";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { MemberContext } from "../../context/context.ts";
+import { notAllowed, requireHr } from "../../context/permissions.ts";
+import type { Db } from "../../database/database.ts";
+import { jsonb, refuseBreachOf } from "../../database/sql.ts";
+import { auditCategory } from "./audit-category.ts";
+import { selectCategories } from "./category-queries.ts";
+import { recountLeave } from "./recount-leave.ts";
+
+// Categories are always listed whole.
+const MAX_CATEGORIES = 200;
+
+export async function saveAbsenceCategory(context: MemberContext, input: AbsenceCategoryInput): Promise<string> {
+  const { db, member, now, organisation } = context;
+  const { id, policy, ...settings } = input;
+  requireHr(member);
+
+  const categories = await selectCategories(db).execute();
+  const before = categories.find((category) => category.id === id);
+  if (id && !before) throw notAllowed();
+  if (!id && categories.length >= MAX_CATEGORIES)
+    throw new Refusal("TOO_MANY_ITEMS", { values: { limit: MAX_CATEGORIES } });
+  const userIds = before ? await loadUserIds(db, before.id) : [];
+  if (userIds.length > 0 && input.unit !== before?.unit)
+    throw new Refusal("ABSENCE_CATEGORY_IN_USE", { field: "unit" });
+
+  const year = yearOf(dateInZone(now, organisation.timeZone));
+  const row = { ...settings, policies: jsonb(withPolicyFrom(year, policy, before?.policies ?? [])) };
+  const write = id
+    ? db.updateTable("absenceCategories").set(row).where("id", "=", id).returning("id")
+    : db.insertInto("absenceCategories").values(row).returning("id");
+  const saved = await write
+    .executeTakeFirstOrThrow()
+    .catch(refuseBreachOf("absence_categories_name", new Refusal("ABSENCE_CATEGORY_NAME_TAKEN", { field: "name" })));
+
+  if (input.countsCalendarDays !== before?.countsCalendarDays) await recountLeave(context, userIds);
+  await auditCategory(context, before && { ...before, policy: policyIn(before.policies, year) }, input);
+  return saved.id;
+}
+
+/** Everyone who has leave, an adjustment or an allowance of their own in the category. */
+async function loadUserIds(db: Db, categoryId: string): Promise<string[]> {
+  const users = await db
+    .selectFrom("leaveRequests")
+    .select("memberId")
+    .where("categoryId", "=", categoryId)
+    .union(db.selectFrom("leaveAdjustments").select("memberId").where("categoryId", "=", categoryId))
+    .union(db.selectFrom("personalAllowances").select("memberId").where("categoryId", "=", categoryId))
+    .execute();
+  return users.map(({ memberId }) => memberId);
+}

@@ -1,0 +1,31 @@
+import type { CalendarDate } from "../calendar/dates.ts";
+import { policyIn, type AbsenceCategory } from "./category.ts";
+import type { LeaveDay } from "./count-days.ts";
+
+/** All that one person's balance in one category is worked out from. */
+export interface LeaveAccount {
+  category: AbsenceCategory;
+  /** The ledger starts in this date's year. */
+  addedOn: CalendarDate;
+  hireDate: CalendarDate;
+  leavingDate: CalendarDate | null;
+  /** In order of year. Each holds until the next, and null goes back to the category's. */
+  allowances: { year: number; allowance: number | null }[];
+  adjustments: { kind: "opening" | "adjustment"; date: CalendarDate; amount: number; reason: string }[];
+  /** The days of approved and waiting requests. */
+  booked: { request: string | null; date: CalendarDate; amount: number; pending: boolean }[];
+}
+
+export function personalAllowanceIn({ allowances }: LeaveAccount, year: number): number | null {
+  return allowances.findLast((personal) => personal.year <= year)?.allowance ?? null;
+}
+
+export function allowanceIn(account: LeaveAccount, year: number): number {
+  return personalAllowanceIn(account, year) ?? policyIn(account.category.policies, year).allowance;
+}
+
+/** The account as it would be if these days were asked for too. */
+export function withRequested(account: LeaveAccount, days: LeaveDay[]): LeaveAccount {
+  const requested = days.map(({ date, amount }) => ({ request: null, date, amount, pending: true }));
+  return { ...account, booked: [...account.booked, ...requested] };
+}

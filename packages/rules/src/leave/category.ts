@@ -1,0 +1,56 @@
+import { z } from "zod";
+import { idField, nameField, optionalText } from "../input/fields.ts";
+import { LEAVE_UNITS } from "./amounts.ts";
+
+/** Granted on 1 January; earned in twelfths, at each month's end; or granted for each month and lost at its end. */
+export const ACCRUALS = ["grantedYearly", "earnedMonthly", "lapsesMonthly"] as const;
+
+export const MAX_LEAVE_AMOUNT = 9999;
+export const allowanceField = z.number().min(0).max(MAX_LEAVE_AMOUNT);
+
+const balancePolicy = z.object({
+  accrual: z.enum(ACCRUALS),
+  /** For a year, or for a month if it lapses monthly. */
+  allowance: allowanceField,
+  /** The most that passes into the next year. Null for all of it. */
+  carryOverLimit: allowanceField.nullable().default(null),
+  /** What was carried over expires at the end of this month. Null for never. */
+  expiryMonth: z.int().min(1).max(12).nullable().default(null),
+});
+export type BalancePolicy = z.output<typeof balancePolicy>;
+
+/** Holds from its year until the next policy's. */
+export interface DatedPolicy extends BalancePolicy {
+  year: number;
+}
+
+export const absenceCategoryInput = z.object({
+  id: idField.nullish(),
+  name: nameField,
+  payCode: optionalText(20),
+  unit: z.enum(LEAVE_UNITS),
+  countsCalendarDays: z.boolean(),
+  needsApproval: z.boolean(),
+  needsCertificate: z.boolean(),
+  deducts: z.boolean(),
+  policy: balancePolicy,
+  active: z.boolean(),
+});
+export type AbsenceCategoryInput = z.output<typeof absenceCategoryInput>;
+
+export interface AbsenceCategory extends Omit<AbsenceCategoryInput, "id" | "policy"> {
+  id: string;
+  /** In order of year. */
+  policies: DatedPolicy[];
+}
+
+/** The first policy also covers every earlier year. */
+export function policyIn(policies: DatedPolicy[], year: number): BalancePolicy {
+  const policy = policies.findLast((candidate) => candidate.year <= year) ?? policies[0];
+  if (!policy) throw new Error("Every absence category has a policy.");
+  return policy;
+}
+
+export function withPolicyFrom(year: number, policy: BalancePolicy, policies: DatedPolicy[]): DatedPolicy[] {
+  return [...policies.filter((earlier) => earlier.year < year), { ...policy, year }];
+}

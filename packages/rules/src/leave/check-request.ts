@@ -1,0 +1,57 @@
+import { yearOf, type CalendarDate } from "../calendar/dates.ts";
+import { calendarDay, expectedMinutes, type WorkCalendar } from "../holidays/work-calendar.ts";
+import { Refusal } from "../refusals/refusal.ts";
+import { sumOf } from "../sum.ts";
+import type { AbsenceCategory } from "./category.ts";
+import { coveredMinutes, type LeaveDay } from "./count-days.ts";
+import { checkLength, overlap, type LeaveSpan } from "./span.ts";
+
+const MAX_DAYS = 731;
+const MAX_YEARS_AHEAD = 5;
+
+/** What can be told without the person's calendar. */
+export function checkSpan(span: LeaveSpan, category: AbsenceCategory, today: CalendarDate): void {
+  if (!category.active) throw new Refusal("ABSENCE_CATEGORY_ARCHIVED", { field: "categoryId" });
+  checkLength(span, MAX_DAYS);
+  const year = yearOf(today) + MAX_YEARS_AHEAD;
+  if (yearOf(span.end) > year) throw new Refusal("LEAVE_TOO_FAR_AHEAD", { field: "end", values: { year } });
+  if (span.startTime || span.endTime) checkHours(span, category);
+}
+
+function checkHours({ start, end, startTime, endTime }: LeaveSpan, { unit }: AbsenceCategory): void {
+  if (unit !== "hours") throw new Refusal("LEAVE_NOT_BY_THE_HOUR", { field: "categoryId" });
+  if (start !== end) throw new Refusal("LEAVE_HOURS_NEED_ONE_DAY", { field: "end" });
+  if (!startTime) throw new Refusal("REQUIRED", { field: "startTime" });
+  if (!endTime) throw new Refusal("REQUIRED", { field: "endTime" });
+  if (endTime <= startTime) throw new Refusal("END_BEFORE_START", { field: "endTime" });
+}
+
+export function checkEmployment({ start, end }: LeaveSpan, { hireDate, leavingDate }: WorkCalendar): void {
+  if (start < hireDate) throw new Refusal("LEAVE_BEFORE_HIRE", { field: "start", values: { date: hireDate } });
+  if (leavingDate !== null && end > leavingDate) {
+    throw new Refusal("LEAVE_AFTER_LEAVING", { field: "end", values: { date: leavingDate } });
+  }
+}
+
+export function checkCountsSomething(days: LeaveDay[]): void {
+  if (days.length === 0) throw new Refusal("LEAVE_COUNTS_NOTHING", { field: "end" });
+}
+
+export function checkNoOverlap(span: LeaveSpan, booked: LeaveSpan[], calendar: WorkCalendar): void {
+  const other = booked.find((candidate) => overlap(span, candidate));
+  if (other) throw overlapOn(other.start > span.start ? other.start : span.start);
+
+  // Ranges of hours can stay clear of each other and still add up to more than the working day.
+  for (const date of [span.start, span.end]) {
+    const day = calendarDay(calendar, date);
+    if (sumOf([span, ...booked], (leave) => coveredMinutes(leave, day)) > expectedMinutes(day)) throw overlapOn(date);
+  }
+}
+
+function overlapOn(date: CalendarDate): Refusal {
+  return new Refusal("LEAVE_OVERLAPS", { field: "end", values: { date } });
+}
+
+export function checkCertificate(certificate: string, { needsCertificate }: AbsenceCategory): void {
+  if (needsCertificate && certificate === "") throw new Refusal("REQUIRED", { field: "certificate" });
+}
