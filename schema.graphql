@@ -110,6 +110,11 @@ enum EntryKind {
   work
 }
 
+enum EntrySource {
+  import
+  manual
+}
+
 type Export {
   file: Download
   progress: Float!
@@ -217,6 +222,9 @@ type Mutation {
     """
     successorId: Id
   ): Boolean!
+
+  """Gives the minutes that were added."""
+  copyLastWeek(weekStart: Date!): Int!
   createOrganisation(input: NewOrganisationInput!): SignedIn!
   createUpload: Upload!
   deactivatePerson(
@@ -234,12 +242,18 @@ type Mutation {
   """
   enterOrganisation(memberId: Id!): SignedIn!
   exportAttendance(month: Month!): Id!
+
+  """Gives the minutes that were added."""
+  fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
   invitePerson(input: InvitationInput!): Id!
   punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
   reactivatePerson(id: Id!): Boolean!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
+  removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
+  reopenWeek(weekStart: Date!): Id!
   requestLeave(input: LeaveInput!): Id!
   requestTrip(input: TripInput!): Id!
+  returnWeek(id: Id!, reason: String!): Id!
   saveAbsenceCategory(input: AbsenceCategoryInput!): Id!
   saveCustomer(input: NamedRecordInput!): Id!
   saveOrganisation(input: OrganisationInput!): Boolean!
@@ -426,7 +440,10 @@ type Query {
   site(id: Id!): Site!
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
   terms(memberId: Id!): [Terms!]!
+  timesheetHints(weekStart: Date!): TimesheetHints!
+  timesheetReview(id: Id!): TimesheetReview!
   timesheetWeek(weekStart: Date!): TimesheetWeek!
+  tripForHours(id: Id!): TripForHours!
   viewer: Viewer!
 }
 
@@ -511,7 +528,11 @@ type TimeEntry {
   minutes: Int!
   note: String!
   projectId: Id
+  projectName: String
   revision: Id!
+  source: EntrySource!
+  tripDestination: String
+  tripId: Id
 }
 
 input TimeEntryInput {
@@ -524,12 +545,59 @@ input TimeEntryInput {
   kind: EntryKind! = work
   minutes: Int!
   note: String! = ""
+
+  """Without one, a trip's hours take its project."""
   projectId: Id
+  tripId: Id
+}
+
+type TimesheetDay {
+  date: Date!
+  expectedMinutes: Int!
+  holiday: String
+  leaveMinutes: Int!
+
+  """Clocked or credited."""
+  workedMinutes: Int!
+}
+
+type TimesheetHints {
+  days: [TimesheetDay!]!
+
+  """What the person last booked hours on."""
+  usualLines: [TimesheetLine!]!
+}
+
+type TimesheetLine {
+  billable: Boolean!
+  kind: EntryKind!
+  projectId: Id
+  projectName: String
+}
+
+type TimesheetReview {
+  days: [TimesheetDay!]!
+  memberName: String!
+  week: TimesheetWeek!
 }
 
 type TimesheetWeek {
   entries: [TimeEntry!]!
+  everSubmitted: Boolean!
+
+  """Null until something is stored for the week."""
+  id: Id
+
+  """Why HR returned the week to draft."""
+  returnReason: String
   status: WeekStatus!
+  weekStart: Date!
+}
+
+type TripForHours {
+  destination: String!
+  projectId: Id
+  projectName: String
 }
 
 input TripInput {

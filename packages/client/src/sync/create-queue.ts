@@ -17,6 +17,8 @@ export interface Queue extends Observable<QueuedWrite[]> {
   resend: <Payload>(write: QueuedWrite<Payload>, payload?: NoInfer<Payload>) => Promise<void>;
   /** Drops a write, and the later ones that depend on it. */
   discard: (id: string) => Promise<void>;
+  /** For an action that must follow certain writes: tries to send them now, and gives those that are left. */
+  flush: (isWanted: (write: QueuedWrite) => boolean) => Promise<QueuedWrite[]>;
   wake: () => void;
   /** Returns the function that stops it. */
   start: () => () => void;
@@ -133,6 +135,11 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
       update(async () => {
         for (const write of heldBack(unsent, (candidate) => candidate.id === id)) await remove(write);
       }),
+    async flush(isWanted) {
+      await update();
+      if (unsent.some(isWanted)) await Promise.allSettled([oneSender(drain)]);
+      return unsent.filter(isWanted);
+    },
     start() {
       const running = startSyncMachine({ drain: () => oneSender(drain), hasWork: () => nextToSend() !== undefined });
       machine = running;

@@ -1,68 +1,92 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { ENTRY_KINDS, timeEntryInput } from "@hr/rules/timesheets/time-entry";
-import { WEEK_STATUSES } from "@hr/rules/timesheets/week-lifecycle";
+import { timeEntryInput } from "@hr/rules/timesheets/time-entry";
+import { weekReturnInput } from "@hr/rules/timesheets/week-lifecycle";
 import { asMember, asQueuedWrite } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { WriteInput } from "../../graphql/common-types.ts";
-import { loadWeek } from "./queries.ts";
+import { copyLastWeek } from "./copy-last-week.ts";
+import { fillFromPunches } from "./fill-from-punches.ts";
+import { loadOwnTrip } from "./own-trip.ts";
+import { loadOwnWeek } from "./queries.ts";
+import { removeTimeEntry } from "./remove-time-entry.ts";
+import { reopenWeek } from "./reopen-week.ts";
+import { returnWeek } from "./return-week.ts";
+import { loadWeekReview } from "./review-week.ts";
 import { saveTimeEntry } from "./save-time-entry.ts";
 import { submitWeek } from "./submit-week.ts";
+import { HintsType, ReviewType, TimeEntryInputType, TripForHoursType, WeekType } from "./types.ts";
+import { loadWeekHints } from "./week-hints.ts";
 
-const EntryKindType = builder.enumType("EntryKind", { values: ENTRY_KINDS });
-const WeekStatusType = builder.enumType("WeekStatus", { values: WEEK_STATUSES });
-
-const TimeEntryType = builder.simpleObject("TimeEntry", {
-  fields: (t) => ({
-    id: t.field({ type: "Id" }),
-    revision: t.field({ type: "Id" }),
-    date: t.field({ type: "Date" }),
-    projectId: t.field({ type: "Id", nullable: true }),
-    minutes: t.int(),
-    billable: t.boolean(),
-    kind: t.field({ type: EntryKindType }),
-    note: t.string(),
-  }),
-});
-
-const WeekType = builder.simpleObject("TimesheetWeek", {
-  fields: (t) => ({ status: t.field({ type: WeekStatusType }), entries: t.field({ type: [TimeEntryType] }) }),
-});
-
-const TimeEntryInput = builder.inputType("TimeEntryInput", {
-  fields: (t) => ({
-    id: t.field({ type: "Id" }),
-    editedFrom: t.field({
-      type: "Id",
-      required: false,
-      description: "The revision that was edited; null for a new entry.",
-    }),
-    date: t.field({ type: "Date" }),
-    projectId: t.field({ type: "Id", required: false }),
-    minutes: t.int(),
-    billable: t.boolean({ defaultValue: false }),
-    kind: t.field({ type: EntryKindType, defaultValue: "work" }),
-    note: t.string({ defaultValue: "" }),
-  }),
-});
-
-builder.queryField("timesheetWeek", (t) =>
-  t.field({
+builder.queryFields((t) => ({
+  timesheetWeek: t.field({
     type: WeekType,
     args: { weekStart: t.arg({ type: "Date" }) },
-    resolve: (_, { weekStart }, request) => asMember(request, (context) => loadWeek(context, weekStart)),
+    resolve: (_, { weekStart }, request) => asMember(request, (context) => loadOwnWeek(context, weekStart)),
   }),
-);
+  timesheetHints: t.field({
+    type: HintsType,
+    args: { weekStart: t.arg({ type: "Date" }) },
+    resolve: (_, { weekStart }, request) => asMember(request, (context) => loadWeekHints(context, weekStart)),
+  }),
+  timesheetReview: t.field({
+    type: ReviewType,
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => loadWeekReview(context, id)),
+  }),
+  tripForHours: t.field({
+    type: TripForHoursType,
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => loadOwnTrip(context, id)),
+  }),
+}));
 
 builder.mutationFields((t) => ({
   saveTimeEntry: t.field({
     type: "Id",
-    args: { write: t.arg({ type: WriteInput }), input: t.arg({ type: TimeEntryInput }) },
+    args: { write: t.arg({ type: WriteInput }), input: t.arg({ type: TimeEntryInputType }) },
     resolve: (_, { write, input }, request) =>
       asQueuedWrite(request, write, (context) => saveTimeEntry(context, parseInput(timeEntryInput, input), write.id)),
+  }),
+  removeTimeEntry: t.field({
+    type: "Id",
+    args: {
+      write: t.arg({ type: WriteInput }),
+      id: t.arg({ type: "Id" }),
+      date: t.arg({ type: "Date" }),
+      editedFrom: t.arg({ type: "Id", required: false }),
+    },
+    resolve: (_, { write, ...entry }, request) =>
+      asQueuedWrite(request, write, (context) => removeTimeEntry(context, entry)),
+  }),
+  copyLastWeek: t.int({
+    description: "Gives the minutes that were added.",
+    args: { weekStart: t.arg({ type: "Date" }) },
+    resolve: (_, { weekStart }, request) => asMember(request, (context) => copyLastWeek(context, weekStart)),
+  }),
+  fillFromPunches: t.int({
+    description: "Gives the minutes that were added.",
+    args: {
+      weekStart: t.arg({ type: "Date" }),
+      projectId: t.arg({ type: "Id", required: false }),
+      billable: t.arg.boolean({ defaultValue: false }),
+    },
+    resolve: (_, { weekStart, projectId = null, billable }, request) =>
+      asMember(request, (context) => fillFromPunches(context, weekStart, { projectId, billable })),
   }),
   submitWeek: t.field({
     type: "Id",
     args: { weekStart: t.arg({ type: "Date" }) },
     resolve: (_, { weekStart }, request) => asMember(request, (context) => submitWeek(context, weekStart)),
+  }),
+  reopenWeek: t.field({
+    type: "Id",
+    args: { weekStart: t.arg({ type: "Date" }) },
+    resolve: (_, { weekStart }, request) => asMember(request, (context) => reopenWeek(context, weekStart)),
+  }),
+  returnWeek: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), reason: t.arg.string() },
+    resolve: (_, args, request) =>
+      asMember(request, (context) => returnWeek(context, parseInput(weekReturnInput, args))),
   }),
 }));

@@ -1,25 +1,22 @@
-import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { nextWeekStatus, type WeekEvent } from "@hr/rules/timesheets/week-lifecycle";
 import type { Db } from "../../database/database.ts";
+import type { Week } from "./queries.ts";
 
-/** Moves a person's week along its lifecycle, creating it on first use. The caller holds the member's lock. */
+/** Moves a locked week along its lifecycle, storing it on first use. Gives its id. */
 export async function moveWeek(
   db: Db,
-  week: { memberId: string; weekStart: CalendarDate },
+  week: Week,
   event: WeekEvent,
+  details: Partial<Pick<Week, "everSubmitted" | "returnReason">> = {},
 ): Promise<string> {
-  const stored = await db
-    .selectFrom("timesheetWeeks")
-    .select(["id", "status"])
-    .where((eb) => eb.and(week))
-    .executeTakeFirst();
-  const status = nextWeekStatus(stored?.status ?? "draft", event);
-  if (stored?.status === status) return stored.id;
+  const status = nextWeekStatus(week.status, event);
+  if (week.id !== null && week.status === status) return week.id;
 
+  const change = { ...details, status };
   const { id } = await db
     .insertInto("timesheetWeeks")
-    .values({ ...week, status })
-    .onConflict((conflict) => conflict.columns(["memberId", "weekStart"]).doUpdateSet({ status }))
+    .values({ ...change, memberId: week.memberId, weekStart: week.weekStart })
+    .onConflict((conflict) => conflict.columns(["memberId", "weekStart"]).doUpdateSet(change))
     .returning("id")
     .executeTakeFirstOrThrow();
   return id;

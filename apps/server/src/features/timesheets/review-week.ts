@@ -1,0 +1,22 @@
+import type { TimesheetDay } from "@hr/rules/timesheets/fill-week";
+import type { MemberContext } from "../../context/context.ts";
+import { requireSightOfRequest } from "../approvals/sight.ts";
+import { findWeek, loadWeek, type Week } from "./queries.ts";
+import { loadTimesheetDays } from "./week-hints.ts";
+
+interface WeekReview {
+  memberName: string;
+  week: Week;
+  days: TimesheetDay[];
+}
+
+/** Someone's week beside their attendance, for their approver, their manager or HR. */
+export async function loadWeekReview(context: MemberContext, id: string): Promise<WeekReview> {
+  const { memberId, memberName, weekStart } = await findWeek(context.db, id);
+  await requireSightOfRequest(context, { id, memberId });
+  return {
+    memberName,
+    week: await loadWeek(context.db, memberId, weekStart),
+    days: await loadTimesheetDays(context, memberId, weekStart),
+  };
+}

@@ -1,0 +1,91 @@
+import { ENTRY_KINDS, ENTRY_SOURCES } from "@hr/rules/timesheets/time-entry";
+import { WEEK_STATUSES } from "@hr/rules/timesheets/week-lifecycle";
+import { builder } from "../../graphql/builder.ts";
+
+const EntryKindType = builder.enumType("EntryKind", { values: ENTRY_KINDS });
+const EntrySourceType = builder.enumType("EntrySource", { values: ENTRY_SOURCES });
+const WeekStatusType = builder.enumType("WeekStatus", { values: WEEK_STATUSES });
+
+const TimeEntryType = builder.simpleObject("TimeEntry", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    revision: t.field({ type: "Id" }),
+    date: t.field({ type: "Date" }),
+    projectId: t.field({ type: "Id", nullable: true }),
+    projectName: t.string({ nullable: true }),
+    tripId: t.field({ type: "Id", nullable: true }),
+    tripDestination: t.string({ nullable: true }),
+    minutes: t.int(),
+    billable: t.boolean(),
+    kind: t.field({ type: EntryKindType }),
+    note: t.string(),
+    source: t.field({ type: EntrySourceType }),
+  }),
+});
+
+export const WeekType = builder.simpleObject("TimesheetWeek", {
+  fields: (t) => ({
+    id: t.field({ type: "Id", nullable: true, description: "Null until something is stored for the week." }),
+    weekStart: t.field({ type: "Date" }),
+    status: t.field({ type: WeekStatusType }),
+    everSubmitted: t.boolean(),
+    returnReason: t.string({ nullable: true, description: "Why HR returned the week to draft." }),
+    entries: t.field({ type: [TimeEntryType] }),
+  }),
+});
+
+const DayType = builder.simpleObject("TimesheetDay", {
+  fields: (t) => ({
+    date: t.field({ type: "Date" }),
+    holiday: t.string({ nullable: true }),
+    expectedMinutes: t.int(),
+    leaveMinutes: t.int(),
+    workedMinutes: t.int({ description: "Clocked or credited." }),
+  }),
+});
+
+const LineType = builder.simpleObject("TimesheetLine", {
+  fields: (t) => ({
+    projectId: t.field({ type: "Id", nullable: true }),
+    projectName: t.string({ nullable: true }),
+    billable: t.boolean(),
+    kind: t.field({ type: EntryKindType }),
+  }),
+});
+
+export const HintsType = builder.simpleObject("TimesheetHints", {
+  fields: (t) => ({
+    days: t.field({ type: [DayType] }),
+    usualLines: t.field({ type: [LineType], description: "What the person last booked hours on." }),
+  }),
+});
+
+export const ReviewType = builder.simpleObject("TimesheetReview", {
+  fields: (t) => ({ memberName: t.string(), week: t.field({ type: WeekType }), days: t.field({ type: [DayType] }) }),
+});
+
+export const TripForHoursType = builder.simpleObject("TripForHours", {
+  fields: (t) => ({
+    destination: t.string(),
+    projectId: t.field({ type: "Id", nullable: true }),
+    projectName: t.string({ nullable: true }),
+  }),
+});
+
+export const TimeEntryInputType = builder.inputType("TimeEntryInput", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    editedFrom: t.field({
+      type: "Id",
+      required: false,
+      description: "The revision that was edited; null for a new entry.",
+    }),
+    date: t.field({ type: "Date" }),
+    projectId: t.field({ type: "Id", required: false, description: "Without one, a trip's hours take its project." }),
+    tripId: t.field({ type: "Id", required: false }),
+    minutes: t.int(),
+    billable: t.boolean({ defaultValue: false }),
+    kind: t.field({ type: EntryKindType, defaultValue: "work" }),
+    note: t.string({ defaultValue: "" }),
+  }),
+});

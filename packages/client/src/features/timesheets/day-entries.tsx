@@ -1,0 +1,61 @@
+import type { CalendarDate } from "@hr/rules/calendar/dates";
+import type { TimesheetDay } from "@hr/rules/timesheets/fill-week";
+import CalendarOff from "lucide-react-native/icons/calendar-off";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { useNavigator } from "../../navigation/use-navigator.ts";
+import { WriteBadge } from "../../sync/write-badge.tsx";
+import { useFormat } from "../../text/use-format.ts";
+import { Row } from "../../ui/row.tsx";
+import { Section } from "../../ui/section.tsx";
+import { Text } from "../../ui/text.tsx";
+import { useLabels } from "./labels.tsx";
+import { useTimesheetsText } from "./text.ts";
+import type { Entry, Week } from "./week.ts";
+
+interface Props {
+  date: CalendarDate;
+  week: Week;
+  days: TimesheetDay[];
+  editable?: boolean;
+}
+
+/** One day's entries with their notes, under its holiday or leave. */
+export function DayEntries({ date, week, days, editable = false }: Props): ReactNode {
+  const t = useTimesheetsText();
+  const format = useFormat();
+  const labels = useLabels();
+  const navigator = useNavigator();
+  const day = days.find((candidate) => candidate.date === date);
+  const entries = week.entries.filter((entry) => entry.date === date);
+  const timeOff = labels.timeOff(day);
+  const opens = ({ source, write }: Entry): boolean => (editable && source === "manual") || write?.state === "refused";
+
+  return (
+    <Section
+      title={format.date(date, "longDay")}
+      aside={
+        day &&
+        day.workedMinutes > 0 && (
+          <Text variant="small" colour="muted">
+            {t("clockedOn", { duration: format.duration(day.workedMinutes) })}
+          </Text>
+        )
+      }
+    >
+      {timeOff !== null && <Row icon={CalendarOff} title={timeOff} subtitle={day?.holiday && t("holiday")} />}
+      {entries.map((entry) => (
+        <Row
+          key={entry.id}
+          title={labels.project(entry)}
+          subtitle={[labels.traits(entry), entry.note].filter(Boolean).join("\n")}
+          value={format.duration(entry.minutes)}
+          trailing={entry.write && <WriteBadge state={entry.write.state} />}
+          onPress={opens(entry) ? () => navigator.open("timeEntry", { id: entry.id, date }) : undefined}
+        />
+      ))}
+      {editable && <Row icon={Plus} title={t("addHours")} onPress={() => navigator.open("timeEntry", { date })} />}
+      {!editable && entries.length === 0 && timeOff === null && <Row title={t("noHours")} />}
+    </Section>
+  );
+}

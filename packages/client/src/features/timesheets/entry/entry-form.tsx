@@ -1,0 +1,47 @@
+import { datesOf, weekOf } from "@hr/rules/calendar/dates";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { ENTRY_KINDS } from "@hr/rules/timesheets/time-entry";
+import type { ReactNode } from "react";
+import { FormScreen } from "../../../forms/form-frames.tsx";
+import { useFailureText } from "../../../refusals/use-failure-text.ts";
+import { useCommonText } from "../../../text/common-text.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Banner } from "../../../ui/banner.tsx";
+import { Button } from "../../../ui/button.tsx";
+import { projectLookup } from "../../organisation/lookups.ts";
+import { useTimesheetsText } from "../text.ts";
+import { useEntryForm, type OpenedEntry } from "./use-entry-form.ts";
+
+export function EntryForm({ entry, isNew = false }: { entry: OpenedEntry; isNew?: boolean }): ReactNode {
+  const t = useTimesheetsText();
+  const common = useCommonText();
+  const format = useFormat();
+  const failureText = useFailureText();
+  const { form, remove } = useEntryForm(entry);
+  const refusal = entry.write?.refusal;
+  const days = datesOf(weekOf(entry.date)).map((value) => ({ value, label: format.date(value, "longDay") }));
+  const kinds = ENTRY_KINDS.map((value) => ({ value, label: t(value) }));
+
+  return (
+    <FormScreen form={form} otherActions={!isNew && <Button kind="danger" label={common("remove")} onPress={remove} />}>
+      {refusal && <Banner tone="bad" message={failureText(new Refusal(refusal.code, refusal))} />}
+      <form.Field name="hours">
+        {(field) => <field.Text kind="figure" label={t("hours")} hint={t("hoursHint")} onSubmit={form.submit} />}
+      </form.Field>
+      <form.Field name="project">
+        {(field) => <field.Lookup optional label={t("project")} noneLabel={t("noProject")} lookup={projectLookup} />}
+      </form.Field>
+      <form.Field name="billable">{(field) => <field.Switch label={t("billable")} />}</form.Field>
+      <form.Field name="date">
+        {(field) => (isNew ? <field.Date label={t("date")} /> : <field.Select label={t("day")} options={days} />)}
+      </form.Field>
+      <form.Field name="kind">{(field) => <field.Segments label={t("kind")} options={kinds} />}</form.Field>
+      {entry.tripId !== null && (
+        <form.Field name="onTrip">
+          {(field) => <field.Switch label={t("onTrip")} hint={entry.tripDestination ?? undefined} />}
+        </form.Field>
+      )}
+      <form.Field name="note">{(field) => <field.Text kind="note" label={t("note")} />}</form.Field>
+    </FormScreen>
+  );
+}

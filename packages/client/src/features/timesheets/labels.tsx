@@ -1,0 +1,47 @@
+import type { TimesheetDay } from "@hr/rules/timesheets/fill-week";
+import type { WeekStatus } from "@hr/rules/timesheets/week-lifecycle";
+import type { ReactNode } from "react";
+import { useFormat } from "../../text/use-format.ts";
+import { Badge } from "../../ui/badge.tsx";
+import type { Tone } from "../../ui/theme.ts";
+import type { Line } from "./lines.ts";
+import { useTimesheetsText } from "./text.ts";
+
+const TONES: Record<WeekStatus, Tone> = { draft: "muted", submitted: "warning", approved: "good", rejected: "bad" };
+
+export function WeekBadge({ status }: { status: WeekStatus }): ReactNode {
+  const t = useTimesheetsText();
+  return <Badge label={t(status)} tone={TONES[status]} />;
+}
+
+interface Labels {
+  /** As in `7.5`, and empty for no time. */
+  hours: (minutes: number) => string;
+  project: (line: Pick<Line, "projectName">) => string;
+  /** All that sets a line apart besides its project. */
+  traits: (line: Line) => string;
+  /** A day's holiday or leave, if it has any. */
+  timeOff: (day: TimesheetDay | undefined) => string | null;
+}
+
+export function useLabels(): Labels {
+  const t = useTimesheetsText();
+  const format = useFormat();
+  return {
+    hours: (minutes) => (minutes === 0 ? "" : format.number(minutes / 60)),
+    project: ({ projectName }) => projectName ?? t("noProject"),
+    traits: ({ billable, kind, tripId, tripDestination, source }) =>
+      [
+        t(billable ? "billable" : "notBillable"),
+        kind === "travel" && t("travel"),
+        tripId && (tripDestination ?? t("trip")),
+        source === "import" && t("imported"),
+      ]
+        .filter(Boolean)
+        .join(" · "),
+    timeOff(day) {
+      if (day?.holiday) return day.holiday;
+      return day?.leaveMinutes ? t("leaveOf", { duration: format.duration(day.leaveMinutes) }) : null;
+    },
+  };
+}

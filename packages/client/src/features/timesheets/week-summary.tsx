@@ -1,0 +1,40 @@
+import { sumOf } from "@hr/rules/sum";
+import { minutesDue, type TimesheetDay } from "@hr/rules/timesheets/fill-week";
+import { totalMinutes } from "@hr/rules/timesheets/time-entry";
+import type { ReactNode } from "react";
+import { useFormat } from "../../text/use-format.ts";
+import { ProgressBar } from "../../ui/progress-bar.tsx";
+import { Inline, Stack } from "../../ui/stack.tsx";
+import { Text } from "../../ui/text.tsx";
+import { WeekBadge } from "./labels.tsx";
+import { useTimesheetsText } from "./text.ts";
+import type { Week } from "./week.ts";
+
+/** The week's total against what is expected and what was clocked. */
+export function WeekSummary({ week, days }: { week: Week; days: TimesheetDay[] }): ReactNode {
+  const t = useTimesheetsText();
+  const format = useFormat();
+  const allocated = totalMinutes(week.entries);
+  const due = sumOf(days, minutesDue);
+  const clocked = sumOf(days, ({ workedMinutes }) => workedMinutes);
+
+  return (
+    <Stack gap="s">
+      <Inline justify="space-between" wrap>
+        <Inline align="flex-end" wrap>
+          <Text variant="figure">
+            {format.number(allocated / 60)} h
+            {due > 0 && <Text colour="muted"> {t("ofExpected", { duration: format.duration(due) })}</Text>}
+          </Text>
+        </Inline>
+        <WeekBadge status={week.status} />
+      </Inline>
+      {due > 0 && <ProgressBar label={t("allocated")} share={allocated / due} />}
+      {clocked > 0 && (
+        <Text variant="small" colour="muted">
+          {t("clockedAndAllocated", { clocked: format.duration(clocked), allocated: format.duration(allocated) })}
+        </Text>
+      )}
+    </Stack>
+  );
+}

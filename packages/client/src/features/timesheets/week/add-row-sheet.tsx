@@ -1,0 +1,38 @@
+import { checkBillable, ENTRY_KINDS, type EntryKind } from "@hr/rules/timesheets/time-entry";
+import type { ReactNode } from "react";
+import { FormSheet } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import type { Choice } from "../../../ui/lookup-field.tsx";
+import { projectLookup } from "../../organisation/lookups.ts";
+import { lineOf, type Line } from "../lines.ts";
+import { useTimesheetsText } from "../text.ts";
+
+interface Values {
+  project: Choice | null;
+  billable: boolean;
+  kind: EntryKind;
+}
+
+export function AddRowSheet({ onAdd, onClose }: { onAdd: (line: Line) => void; onClose: () => void }): ReactNode {
+  const t = useTimesheetsText();
+  const kinds = ENTRY_KINDS.map((value) => ({ value, label: t(value) }));
+  const form = useForm<Values>({
+    initial: { project: null, billable: false, kind: "work" },
+    async save({ project, billable, kind }) {
+      const line = lineOf({ projectId: project?.id, projectName: project?.name, billable, kind });
+      checkBillable(line);
+      onAdd(line);
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet form={form} title={t("addRow")} action={t("add")} onClose={onClose}>
+      <form.Field name="project">
+        {(field) => <field.Lookup optional label={t("project")} noneLabel={t("noProject")} lookup={projectLookup} />}
+      </form.Field>
+      <form.Field name="billable">{(field) => <field.Switch label={t("billable")} />}</form.Field>
+      <form.Field name="kind">{(field) => <field.Segments label={t("kind")} options={kinds} />}</form.Field>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,113 @@
+import { parseHours } from "@hr/rules/timesheets/hours";
+import { useState, type ReactNode, type Ref } from "react";
+import { TextInput, View, type TextInputInstance, type TextInputKeyPressEvent } from "react-native";
+import { useFailureText } from "../../../refusals/use-failure-text.ts";
+import { FieldNote } from "../../../ui/field.tsx";
+import { radius, space, TARGET, themedStyles } from "../../../ui/theme.ts";
+import { useLabels } from "../labels.tsx";
+import type { Entry } from "../week.ts";
+
+export interface Step {
+  rows: number;
+  days: number;
+}
+
+const DOWN: Step = { rows: 1, days: 0 };
+const ARROWS: Record<string, Step | undefined> = {
+  ArrowUp: { rows: -1, days: 0 },
+  ArrowDown: DOWN,
+  ArrowLeft: { rows: 0, days: -1 },
+  ArrowRight: { rows: 0, days: 1 },
+};
+
+interface Props {
+  ref: Ref<TextInputInstance>;
+  label: string;
+  entry: Entry | undefined;
+  onSave: (minutes: number) => Promise<void>;
+  onFocus: () => void;
+  onMove: (step: Step) => void;
+}
+
+/** Keeps what is being typed to itself, so that typing draws no other cell. Leaving it saves. */
+export function HoursCell({ ref, label, entry, onSave, onFocus, onMove }: Props): ReactNode {
+  const styles = useStyles();
+  const labels = useLabels();
+  const failureText = useFailureText();
+  const [typed, setTyped] = useState<string | null>(null);
+  const [error, setError] = useState<string>();
+  const minutes = entry?.minutes ?? 0;
+
+  function type(text: string | null): void {
+    setTyped(text);
+    setError(undefined);
+  }
+
+  async function save(): Promise<void> {
+    if (typed === null) return;
+    try {
+      const typedMinutes = parseHours(typed);
+      if (typedMinutes !== minutes) await onSave(typedMinutes);
+      setTyped((latest) => (latest === typed ? null : latest));
+    } catch (failure) {
+      setError(failureText(failure));
+    }
+  }
+
+  function onKeyPress(event: TextInputKeyPressEvent): void {
+    const { key } = event.nativeEvent;
+    if (key === "Escape") type(null);
+    const step = ARROWS[key];
+    // While typing, left and right belong to the caret.
+    if (!step || (step.days !== 0 && typed !== null)) return;
+    event.preventDefault();
+    onMove(step);
+  }
+
+  return (
+    <>
+      <TextInput
+        ref={ref}
+        aria-label={label}
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        maxLength={10}
+        selectTextOnFocus
+        value={typed ?? labels.hours(minutes)}
+        onChangeText={type}
+        onFocus={onFocus}
+        onBlur={() => void save()}
+        onKeyPress={onKeyPress}
+        onSubmitEditing={() => onMove(DOWN)}
+        style={[styles.input, (error !== undefined || entry?.write?.state === "refused") && styles.refused]}
+      />
+      {entry?.note ? <View aria-hidden style={styles.noteMark} /> : null}
+      <FieldNote error={error} />
+    </>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  input: {
+    width: "100%",
+    minHeight: TARGET,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    borderRadius: radius.control,
+    backgroundColor: colours.surface,
+    color: colours.ink,
+    fontSize: 16,
+    fontVariant: ["tabular-nums"],
+    textAlign: "center",
+  },
+  refused: { borderColor: colours.bad, backgroundColor: colours.badSoft },
+  noteMark: {
+    position: "absolute",
+    top: space.m,
+    right: space.m,
+    width: 6,
+    height: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colours.accent,
+  },
+}));

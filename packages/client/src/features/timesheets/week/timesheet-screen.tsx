@@ -1,0 +1,83 @@
+import { weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import { useState, type ReactNode } from "react";
+import { Header } from "../../../navigation/header.tsx";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
+import { Banner } from "../../../ui/banner.tsx";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { Screen } from "../../../ui/screen.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { useIsWide } from "../../../ui/theme.ts";
+import { ApprovalTrail } from "../../approvals/approval-trail.tsx";
+import { DayEntries } from "../day-entries.tsx";
+import { useTimesheetsText } from "../text.ts";
+import { useDateOrToday } from "../use-date-or-today.ts";
+import { useWeekHints, type WeekHints } from "../use-week-hints.ts";
+import { useWeek, type OwnWeek } from "../use-week.ts";
+import { WeekStepper } from "../week-stepper.tsx";
+import { WeekSummary } from "../week-summary.tsx";
+import { DayStrip } from "./day-strip.tsx";
+import { FillButtons } from "./fill-buttons.tsx";
+import { WeekFooter } from "./week-footer.tsx";
+import { WeekGrid } from "./week-grid.tsx";
+
+export default function TimesheetScreen(params: { weekStart?: string }): ReactNode {
+  const t = useTimesheetsText();
+  const navigator = useNavigator();
+  const today = useToday();
+  const weekStart = weekOf(useDateOrToday(params.weekStart)).start;
+  const { query } = useWeek(weekStart);
+  const hints = useWeekHints(weekStart);
+  const isThisWeek = weekStart === weekOf(today).start;
+  const toThisWeek = {
+    label: t("thisWeek"),
+    icon: CalendarCheck,
+    onPress: () => navigator.setParams({ weekStart: undefined }),
+  };
+
+  return (
+    <Screen width="wide" footer={query.data && <WeekFooter week={query.data} />}>
+      <Header actions={isThisWeek ? [] : [toThisWeek]} />
+      <WeekStepper weekStart={weekStart} onChange={(date) => navigator.setParams({ weekStart: date })} />
+      <Loaded query={query}>
+        {(week) => <WeekContent key={weekStart} week={week} hints={hints} firstDate={isThisWeek ? today : weekStart} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function WeekContent({
+  week,
+  hints,
+  firstDate,
+}: {
+  week: OwnWeek;
+  hints: WeekHints;
+  firstDate: CalendarDate;
+}): ReactNode {
+  const t = useTimesheetsText();
+  const wide = useIsWide();
+  const [date, setDate] = useState(firstDate);
+  const editable = week.status === "draft";
+  const trail = week.id !== null && week.everSubmitted && <ApprovalTrail subjectId={week.id} />;
+
+  return (
+    <>
+      {!week.known && <Banner tone="warning" message={t("unknown")} />}
+      {week.returnReason !== null && <Banner tone="warning" title={t("returned")} message={week.returnReason} />}
+      <Section padded>
+        <WeekSummary week={week} days={hints.days} />
+        {editable && <FillButtons week={week} hints={hints} />}
+      </Section>
+      {week.status === "rejected" && trail}
+      {wide ? (
+        <WeekGrid week={week} hints={hints} editable={editable} date={date} onSelect={setDate} />
+      ) : (
+        <DayStrip week={week} days={hints.days} date={date} onSelect={setDate} />
+      )}
+      <DayEntries date={date} week={week} days={hints.days} editable={editable} />
+      {week.status !== "rejected" && trail}
+    </>
+  );
+}

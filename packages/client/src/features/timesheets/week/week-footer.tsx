@@ -1,0 +1,36 @@
+import { isWeekOpen } from "@hr/rules/timesheets/week-lifecycle";
+import Lock from "lucide-react-native/icons/lock";
+import type { ReactNode } from "react";
+import { Button } from "../../../ui/button.tsx";
+import { Icon } from "../../../ui/icon.tsx";
+import { Actions } from "../../../ui/screen.tsx";
+import { Inline } from "../../../ui/stack.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { useTimesheetsText } from "../text.ts";
+import type { Week } from "../week.ts";
+import { useWeekActions } from "./use-week-actions.ts";
+
+export function WeekFooter({ week }: { week: Week }): ReactNode {
+  const t = useTimesheetsText();
+  const { submit, reopen } = useWeekActions(week.weekStart);
+
+  if (!isWeekOpen(week.status)) {
+    return (
+      <Inline justify="center">
+        <Icon icon={Lock} size={16} />
+        <Text variant="small" colour="muted">
+          {t("locked")}
+        </Text>
+      </Inline>
+    );
+  }
+  return (
+    <Actions>
+      {week.status === "rejected" ? (
+        <Button label={t("reopen")} onPress={reopen} />
+      ) : (
+        <Button label={t("submit")} onPress={submit} />
+      )}
+    </Actions>
+  );
+}
