@@ -49,6 +49,13 @@ input BalancePolicyInput {
   expiryMonth: Int
 }
 
+type CategoryOfExpense {
+  id: Id!
+  kind: ExpenseCategoryKind!
+  name: String!
+  needsTraceablePayment: Boolean!
+}
+
 enum Client {
   mobile
   web
@@ -64,6 +71,11 @@ type ColleaguePage {
   nextOffset: Int
 }
 
+type CountedExpense {
+  amountBase: MinorUnits
+  id: Id!
+}
+
 type Country {
   code: String!
   name: String!
@@ -73,6 +85,29 @@ type Country {
 type Currency {
   code: String!
   name: String!
+}
+
+type CurrencyRate {
+  currency: String!
+  date: Date!
+  id: Id!
+
+  """
+  What one unit is worth in the accounting currency, as a decimal with a dot.
+  """
+  rate: String!
+}
+
+input CurrencyRateInput {
+  currency: String!
+  date: Date!
+  id: Id
+  rate: String!
+}
+
+type CurrencyRatePage {
+  items: [CurrencyRate!]!
+  nextOffset: Int
 }
 
 """A calendar date, as in 2027-03-01."""
@@ -113,6 +148,309 @@ enum EntryKind {
 enum EntrySource {
   import
   manual
+}
+
+type Expense implements ExpenseFacts {
+  amendments: [ExpenseAmendment!]!
+  amount: MinorUnits
+
+  """
+  In the accounting currency. Null while the amount or the rate is missing.
+  """
+  amountBase: MinorUnits
+  category: CategoryOfExpense
+  currency: String!
+  customer: ExpenseLink
+  date: Date!
+  id: Id!
+  journey: Journey
+  memberId: Id!
+  merchant: String!
+
+  """It arrived for a trip that had been closed meanwhile."""
+  missedTrip: Boolean!
+  note: String!
+  paymentMethod: PaymentMethod!
+  perKm: String
+  prepaid: Boolean!
+  project: ExpenseLink
+  rateOverride: String
+  receipts: [Receipt!]!
+  rechargeable: Boolean!
+  reportId: Id
+  revision: Id!
+
+  """A trip's prepaid item or daily allowance."""
+  setByTrip: Boolean!
+  status: ExpenseStatus!
+  tableRate: String
+  trip: TripOfExpense
+  vat: MinorUnits
+
+  """As they stood at submission."""
+  warnings: [ExpenseWarning!]!
+}
+
+type ExpenseAmendment {
+  after: ExpenseVersion!
+  amendedByName: String!
+  at: Instant!
+  before: ExpenseVersion!
+  newReceiptId: Id
+  oldReceipt: Receipt
+  reason: String!
+}
+
+type ExpenseCategory {
+  active: Boolean!
+  id: Id!
+  kind: ExpenseCategoryKind!
+  name: String!
+  needsTraceablePayment: Boolean!
+}
+
+input ExpenseCategoryInput {
+  active: Boolean! = true
+  id: Id
+
+  """Read only for a new category."""
+  isMileage: Boolean! = false
+  name: String!
+  needsTraceablePayment: Boolean! = false
+}
+
+enum ExpenseCategoryKind {
+  allowance
+  mileage
+  purchase
+}
+
+interface ExpenseFacts {
+  amount: MinorUnits
+
+  """
+  In the accounting currency. Null while the amount or the rate is missing.
+  """
+  amountBase: MinorUnits
+  category: CategoryOfExpense
+  currency: String!
+  customer: ExpenseLink
+  date: Date!
+  journey: Journey
+  merchant: String!
+  note: String!
+  paymentMethod: PaymentMethod!
+  perKm: String
+  prepaid: Boolean!
+  project: ExpenseLink
+  rateOverride: String
+  rechargeable: Boolean!
+  tableRate: String
+  trip: TripOfExpense
+  vat: MinorUnits
+}
+
+input ExpenseFilter {
+  categoryId: Id
+  end: Date
+  search: String
+  start: Date
+  status: ExpenseStatus
+}
+
+type ExpenseGroup {
+  """The part of the total that a device may have changed while offline."""
+  editable: [CountedExpense!]!
+
+  """
+  A month or an id. Empty for expenses with no project, customer or trip.
+  """
+  key: String!
+  total: MinorUnits!
+}
+
+enum ExpenseGrouping {
+  customer
+  month
+  project
+  trip
+}
+
+input ExpenseInput {
+  amount: MinorUnits
+  categoryId: Id
+  currency: String!
+  customerId: Id
+  date: Date!
+
+  """The revision that was edited; null for a new expense."""
+  editedFrom: Id
+  id: Id!
+
+  """For mileage, in place of an amount."""
+  journey: JourneyInput
+  merchant: String! = ""
+  note: String! = ""
+  paymentMethod: PaymentMethod! = card
+  prepaid: Boolean! = false
+  projectId: Id
+
+  """A decimal with a dot, as in 0.92."""
+  rateOverride: String
+  rechargeable: Boolean! = false
+  tripId: Id
+  vat: MinorUnits
+}
+
+"""The project or customer that an expense is booked to."""
+type ExpenseLink {
+  id: Id!
+  name: String!
+}
+
+type ExpenseOptions {
+  categories: [ExpenseCategory!]!
+  currencyRates: [LatestRate!]!
+  mileageRates: [MileageRate!]!
+
+  """Those that apply to the member."""
+  policies: [ExpensePolicy!]!
+
+  """The member's trips that take expenses."""
+  trips: [ExpenseTripOption!]!
+}
+
+type ExpensePage {
+  items: [Expense!]!
+  nextOffset: Int
+}
+
+type ExpensePolicy {
+  categoryId: Id
+  categoryName: String
+  id: Id!
+  itemLimit: MinorUnits
+  monthlyCap: MinorUnits
+  profileId: Id
+  profileName: String
+  receiptRequiredAbove: MinorUnits
+}
+
+input ExpensePolicyInput {
+  """Null is every category."""
+  categoryId: Id
+  id: Id
+  itemLimit: MinorUnits
+  monthlyCap: MinorUnits
+
+  """Null is everyone."""
+  profileId: Id
+  receiptRequiredAbove: MinorUnits
+}
+
+type ExpensePolicyPage {
+  items: [ExpensePolicy!]!
+  nextOffset: Int
+}
+
+type ExpenseReport implements ExpenseReportHeading {
+  """The total, less what the company paid itself."""
+  due: MinorUnits!
+  id: Id!
+  lines: [Expense!]!
+  memberId: Id!
+  memberName: String!
+  status: ExpenseStatus!
+  title: String!
+  total: MinorUnits!
+}
+
+interface ExpenseReportHeading {
+  id: Id!
+  memberId: Id!
+  memberName: String!
+  status: ExpenseStatus!
+  title: String!
+  total: MinorUnits!
+}
+
+input ExpenseReportInput {
+  expenseIds: [Id!]!
+  id: Id
+  title: String!
+}
+
+type ExpenseReportSummary implements ExpenseReportHeading {
+  count: Int!
+  end: Date
+  id: Id!
+  memberId: Id!
+  memberName: String!
+  start: Date
+  status: ExpenseStatus!
+  title: String!
+  total: MinorUnits!
+}
+
+type ExpenseReportSummaryPage {
+  items: [ExpenseReportSummary!]!
+  nextOffset: Int
+}
+
+enum ExpenseStatus {
+  approved
+  draft
+  reimbursed
+  rejected
+  submitted
+}
+
+type ExpenseTripOption {
+  abroad: Boolean!
+  customer: ExpenseLink
+  end: Date!
+  id: Id!
+  name: String!
+  project: ExpenseLink
+  start: Date!
+}
+
+type ExpenseVersion implements ExpenseFacts {
+  amount: MinorUnits
+
+  """
+  In the accounting currency. Null while the amount or the rate is missing.
+  """
+  amountBase: MinorUnits
+  category: CategoryOfExpense
+  currency: String!
+  customer: ExpenseLink
+  date: Date!
+  journey: Journey
+  merchant: String!
+  note: String!
+  paymentMethod: PaymentMethod!
+  perKm: String
+  prepaid: Boolean!
+  project: ExpenseLink
+  rateOverride: String
+  rechargeable: Boolean!
+  tableRate: String
+  trip: TripOfExpense
+  vat: MinorUnits
+}
+
+type ExpenseWarning {
+  kind: ExpenseWarningKind!
+  limit: MinorUnits
+}
+
+enum ExpenseWarningKind {
+  likelyDuplicate
+  overCategoryCap
+  overItemLimit
+  overMonthlyCap
+  paidInCash
 }
 
 type Export {
@@ -162,9 +500,34 @@ input InvitationInput {
   siteId: Id
 }
 
+type Journey {
+  from: String!
+
+  """One way."""
+  km: Float!
+  roundTrip: Boolean!
+  to: String!
+  vehicle: String!
+}
+
+input JourneyInput {
+  from: String!
+  km: Float!
+  roundTrip: Boolean!
+  to: String!
+  vehicle: String!
+}
+
 enum Language {
   en
   it
+}
+
+type LatestRate {
+  currency: String!
+  date: Date!
+  rate: String!
+  source: RateSource!
 }
 
 input LeaveInput {
@@ -206,6 +569,27 @@ type Membership {
   role: Role!
 }
 
+type MileageRate {
+  id: Id!
+
+  """In the accounting currency, as a decimal with a dot."""
+  perKm: String!
+  validFrom: Date!
+  vehicle: String!
+}
+
+input MileageRateInput {
+  id: Id
+  perKm: String!
+  validFrom: Date!
+  vehicle: String!
+}
+
+type MileageRatePage {
+  items: [MileageRate!]!
+  nextOffset: Int
+}
+
 """A whole number of a currency's smallest unit, such as cents."""
 scalar MinorUnits
 
@@ -213,6 +597,15 @@ scalar MinorUnits
 scalar Month
 
 type Mutation {
+  amendExpense(input: ExpenseInput!, reason: String!): Id!
+
+  """
+  Adds a receipt to a submitted expense, or replaces one and keeps the original.
+  """
+  amendReceipt(expenseId: Id!, oldReceiptId: Id, reason: String!, uploadId: Id!): Id!
+
+  """The write's id becomes the receipt's."""
+  attachReceipt(expenseId: Id!, uploadId: Id!, write: WriteInput!): Id!
   changeRole(
     id: Id!
     role: Role!
@@ -236,6 +629,11 @@ type Mutation {
     successorId: Id
   ): Boolean!
   decide(comment: String! = "", decision: Decision!, stepId: Id!): Id!
+  deleteCurrencyRate(id: Id!): Id!
+  deleteExpense(id: Id!, write: WriteInput!): Id!
+  deleteExpensePolicy(id: Id!): Id!
+  deleteExpenseReport(id: Id!): Id!
+  deleteMileageRate(id: Id!): Id!
 
   """
   Exchanges the token for one that names this membership and lasts another 30 days.
@@ -248,6 +646,7 @@ type Mutation {
   invitePerson(input: InvitationInput!): Id!
   punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
   reactivatePerson(id: Id!): Boolean!
+  removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
   reopenWeek(weekStart: Date!): Id!
@@ -255,7 +654,13 @@ type Mutation {
   requestTrip(input: TripInput!): Id!
   returnWeek(id: Id!, reason: String!): Id!
   saveAbsenceCategory(input: AbsenceCategoryInput!): Id!
+  saveCurrencyRate(input: CurrencyRateInput!): Id!
   saveCustomer(input: NamedRecordInput!): Id!
+  saveExpense(input: ExpenseInput!, write: WriteInput!): Id!
+  saveExpenseCategory(input: ExpenseCategoryInput!): Id!
+  saveExpensePolicy(input: ExpensePolicyInput!): Id!
+  saveExpenseReport(input: ExpenseReportInput!): Id!
+  saveMileageRate(input: MileageRateInput!): Id!
   saveOrganisation(input: OrganisationInput!): Boolean!
   saveOwnDetails(language: Language!, name: String!): Boolean!
   savePerson(input: PersonInput!): Boolean!
@@ -269,7 +674,14 @@ type Mutation {
   signInWithCode(code: String!, device: DeviceInput!, email: String!): SignedIn!
   signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
   signOut: Boolean!
+
+  """
+  Submits the expense's report, which is made for a lone expense. Gives the report's id.
+  """
+  submitExpense(id: Id!): Id!
+  submitExpenseReport(id: Id!): Id!
   submitWeek(weekStart: Date!): Id!
+  switchRateFeed(enabled: Boolean!): Boolean!
 }
 
 """A customer or a profile."""
@@ -333,6 +745,12 @@ input OrganisationInput {
 input PageInput {
   limit: Int! = 50
   offset: Int! = 0
+}
+
+enum PaymentMethod {
+  card
+  cash
+  transfer
 }
 
 type Person {
@@ -424,17 +842,54 @@ type Query {
   absenceCategories(includeArchived: Boolean! = false): [AbsenceCategory!]!
   absenceCategory(id: Id!): AbsenceCategory!
   currencyLocked: Boolean!
+
+  """HR's own rates."""
+  currencyRates(page: PageInput! = {limit: 50, offset: 0}): CurrencyRatePage!
   customer(id: Id!): NamedRecord!
   customers(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   directory(inSight: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, roles: [Role!]! = [employee, manager, hr], search: String! = ""): ColleaguePage!
+
+  """The rate that an expense of this currency and date would get."""
+  exchangeRate(currency: String!, date: Date!): String
+  expense(id: Id!): Expense!
+  expenseCategories: [ExpenseCategory!]!
+
+  """
+  The totals of `expenses` over all its pages, in the accounting currency.
+  """
+  expenseGroups(filter: ExpenseFilter! = {}, groupBy: ExpenseGrouping! = month): [ExpenseGroup!]!
+
+  """All that the expense form needs to work offline."""
+  expenseOptions: ExpenseOptions!
+  expensePolicies(page: PageInput! = {limit: 50, offset: 0}): ExpensePolicyPage!
+  expenseReport(id: Id!): ExpenseReport!
+  expenseReports(
+    """For a manager their team's, for HR everyone's."""
+    ofOthers: Boolean! = false
+    page: PageInput! = {limit: 50, offset: 0}
+    search: String! = ""
+  ): ExpenseReportSummaryPage!
+
+  """The member's own, group by group."""
+  expenses(filter: ExpenseFilter! = {}, groupBy: ExpenseGrouping! = month, page: PageInput! = {limit: 50, offset: 0}): ExpensePage!
   export(id: Id!): Export!
   inbox(page: PageInput! = {limit: 50, offset: 0}): InboxItemPage!
+  mileageRates(page: PageInput! = {limit: 50, offset: 0}): MileageRatePage!
   people(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated]): PersonPage!
   person(id: Id!): Person!
   profile(id: Id!): NamedRecord!
   profiles(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   project(id: Id!): Project!
   projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): ProjectPage!
+  rateFeedEnabled: Boolean!
+
+  """A path that gives the receipt's file for 15 minutes."""
+  receiptLink(id: Id!): String!
+
+  """
+  The member's editable expenses and those of the last three months, the last entered first.
+  """
+  recentExpenses: [Expense!]!
   recentPunches: [Punch!]!
   regions(language: Language!): Regions!
   site(id: Id!): Site!
@@ -445,6 +900,19 @@ type Query {
   timesheetWeek(weekStart: Date!): TimesheetWeek!
   tripForHours(id: Id!): TripForHours!
   viewer: Viewer!
+}
+
+enum RateSource {
+  centralBank
+  hr
+}
+
+type Receipt {
+  id: Id!
+  mediaType: String!
+
+  """A path that works for 15 minutes. Null for a PDF."""
+  thumbnailLink: String
 }
 
 type Regions {
@@ -610,6 +1078,12 @@ input TripInput {
   projectId: Id
   purpose: String!
   start: Date!
+}
+
+type TripOfExpense {
+  abroad: Boolean!
+  id: Id!
+  name: String!
 }
 
 type Upload {

@@ -11,6 +11,7 @@ import { approvalsJobs } from "./features/approvals/jobs.ts";
 import { settleAttendanceRequest } from "./features/attendance/settle-request.ts";
 import { addDefaultExpenseCategories } from "./features/expenses/default-categories.ts";
 import { expensesJobs } from "./features/expenses/jobs.ts";
+import { fetchRatesJob } from "./features/expenses/rates/fetch-rates.ts";
 import { settleReport } from "./features/expenses/settle-report.ts";
 import { addCountryHolidays } from "./features/holidays/country-holidays.ts";
 import { loadWorkCalendars } from "./features/holidays/work-calendars.ts";
@@ -39,6 +40,7 @@ const effects: Effects = {
     await addCountryHolidays(context);
     await addDefaultAbsenceCategories(context);
     await addDefaultExpenseCategories(context);
+    await fetchRatesJob.enqueue(context, null);
   },
   siteSaved: addCountryHolidays,
   calendarChanged: recountLeave,

@@ -1,7 +1,7 @@
 import type { Outcome, Subject } from "@hr/rules/approvals/subjects";
 import type { Period } from "@hr/rules/calendar/dates";
 import type { WorkCalendar } from "@hr/rules/holidays/work-calendar";
-import type { MemberContext } from "./context/context.ts";
+import type { MemberContext, OrganisationContext } from "./context/context.ts";
 import type { Db } from "./database/database.ts";
 
 /** How a feature reaches one that comes after it. Each effect runs in its caller's transaction. */
@@ -16,8 +16,8 @@ export interface Effects {
   approverLeft: (context: MemberContext, memberId: string, successorId: string | null) => Promise<void>;
   /** Each person's calendar, with the holidays of the period. */
   loadWorkCalendars: (db: Db, memberIds: string[], period: Period) => Promise<Map<string, WorkCalendar>>;
-  /** An expense of this trip was saved, amended, removed or decided. */
-  tripSpendChanged: (context: MemberContext, tripId: string) => Promise<void>;
+  /** An expense of this trip was saved, amended, repriced, removed or decided. */
+  tripSpendChanged(context: OrganisationContext, tripId: string): Promise<void>;
   /** Applies the end of an approval to the record that it was about. */
   approvalEnded: Record<Subject, (context: MemberContext, id: string, outcome: Outcome) => Promise<void>>;
 }

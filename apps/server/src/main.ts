@@ -2,6 +2,7 @@ import { pino } from "pino";
 import { createServer } from "./create-server.ts";
 import { openDatabase } from "./database/database.ts";
 import { migrate } from "./database/migrate.ts";
+import { ecbRateFeed } from "./features/expenses/rates/rate-feed.ts";
 import { diskFileStore } from "./files/file-store.ts";
 import { smtpMailer } from "./mail/mailer.ts";
 import { readSettings } from "./settings.ts";
@@ -18,6 +19,7 @@ async function main(): Promise<void> {
     clock: () => new Date(),
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     files: diskFileStore(settings.FILES_FOLDER),
+    rateFeed: ecbRateFeed(settings.RATE_FEED_URL),
     log: pino(),
     secret: settings.SECRET,
     publicUrl: settings.PUBLIC_URL,

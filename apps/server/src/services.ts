@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from "fastify";
 import type { Piscina } from "piscina";
 import type { Database } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
+import type { RateFeed } from "./features/expenses/rates/rate-feed.ts";
 import type { FileStore } from "./files/file-store.ts";
 import type { LiveUpdates } from "./live/live-updates.ts";
 import type { Mailer } from "./mail/mailer.ts";
@@ -12,6 +13,7 @@ export interface Services {
   clock: () => Date;
   mailer: Mailer;
   files: FileStore;
+  rateFeed: RateFeed;
   log: FastifyBaseLogger;
   /** Signs sessions, codes and file links. */
   secret: string;

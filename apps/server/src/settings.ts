@@ -14,6 +14,9 @@ const settings = z.object({
   FILES_FOLDER: z
     .string("must be the folder for receipts and documents")
     .min(1, "must be the folder for receipts and documents"),
+  RATE_FEED_URL: z
+    .url({ protocol: /^https?$/, error: "must be the address of the central bank's XML file" })
+    .default("https://www.ecb.europa.eu/stats/eurofxref/eurofxref-hist-90d.xml"),
   PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(4000),
   HOST: z.string().default("0.0.0.0"),
   OPEN_SIGN_UP: z.stringbool("must be true or false").default(false),

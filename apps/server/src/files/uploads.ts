@@ -21,3 +21,7 @@ export async function readUpload(context: MemberContext, uploadId: string): Prom
   if (!bytes) throw new Refusal("UPLOAD_MISSING");
   return bytes;
 }
+
+export function removeUpload(context: MemberContext, uploadId: string): Promise<void> {
+  return context.runtime.files.remove(uploadKey(context, uploadId));
+}

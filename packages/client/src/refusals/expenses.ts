@@ -2,5 +2,61 @@ import type { ExpensesRefusal } from "@hr/rules/expenses/refusals";
 import type { Translated } from "@hr/rules/language";
 
 export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
-  RATE_MISSING: { en: "Rate missing", it: "Cambio mancante" },
+  RATE_MISSING: {
+    en: "Rate missing. Ask HR to add one, or enter the rate that you paid.",
+    it: "Cambio mancante. Chiedi alle Risorse umane di aggiungerlo, o inserisci quello che hai pagato.",
+  },
+  MILEAGE_RATE_MISSING: {
+    en: "Rate missing. Ask HR to add a mileage rate for this vehicle and date.",
+    it: "Tariffa mancante. Chiedi alle Risorse umane una tariffa chilometrica per questo veicolo e questa data.",
+  },
+  MUST_BE_ABOVE_ZERO: { en: "Enter more than zero.", it: "Inserisci un valore maggiore di zero." },
+  KM_OUT_OF_RANGE: {
+    en: "Enter more than 0 and at most {{limit, number}} km, one way.",
+    it: "Inserisci più di 0 e al massimo {{limit, number}} km, di sola andata.",
+  },
+  VAT_ABOVE_AMOUNT: { en: "VAT cannot be more than the amount.", it: "L'IVA non può superare l'importo." },
+  RECEIPT_REQUIRED: {
+    en: "A receipt is required above {{amount, money}}. Add one to submit.",
+    it: "Oltre {{amount, money}} serve una ricevuta. Aggiungila per inviare.",
+  },
+  POLICY_NOTE_REQUIRED: {
+    en: "This is over a policy limit. Say why in the note to submit.",
+    it: "La spesa supera un limite aziendale. Spiega il motivo nella nota per inviarla.",
+  },
+  RECHARGE_NEEDS_CUSTOMER: {
+    en: "Choose the customer to recharge this to.",
+    it: "Scegli il cliente a cui riaddebitare la spesa.",
+  },
+  CHOICE_ARCHIVED: {
+    en: "{{name}} has been archived. Choose another.",
+    it: "La voce {{name}} è stata archiviata. Scegline un'altra.",
+  },
+  EXPENSE_LOCKED: {
+    en: "This has already been submitted. Withdraw its report, or ask HR to amend it.",
+    it: "È già stata inviata. Ritira la nota spese, o chiedi una rettifica alle Risorse umane.",
+  },
+  EXPENSE_NOT_SUBMITTED: {
+    en: "This expense is back with its owner, who can change it.",
+    it: "La spesa è tornata a chi l'ha inserita, che può modificarla.",
+  },
+  EXPENSE_IN_OTHER_REPORT: {
+    en: "One of these expenses is in another report. Take it out there first.",
+    it: "Una di queste spese è in un'altra nota spese. Toglila prima da lì.",
+  },
+  REPORT_EMPTY: { en: "Choose at least one expense.", it: "Scegli almeno una spesa." },
+  NOTHING_AMENDED: { en: "You have not changed anything.", it: "Non hai modificato nulla." },
+  EXPENSE_CATEGORY_TAKEN: { en: "Another category has this name.", it: "Esiste già una categoria con questo nome." },
+  POLICY_EXISTS: {
+    en: "There is already a policy for this profile and category. Edit that one.",
+    it: "Esiste già una regola per questo profilo e questa categoria. Modifica quella.",
+  },
+  RATE_EXISTS: {
+    en: "There is already a rate from this date. Edit that one.",
+    it: "Esiste già un valore da questa data. Modifica quello.",
+  },
+  RATE_FOR_OWN_CURRENCY: {
+    en: "The accounting currency needs no rate.",
+    it: "La valuta contabile non ha bisogno di un cambio.",
+  },
 };

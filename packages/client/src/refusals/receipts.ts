@@ -2,5 +2,28 @@ import type { Translated } from "@hr/rules/language";
 import type { ReceiptsRefusal } from "@hr/rules/receipts/refusals";
 
 export const receiptsRefusals: Record<ReceiptsRefusal, Translated> = {
-  RECEIPT_UNREADABLE: { en: "This file is neither a photo nor a PDF.", it: "Il file non è né una foto né un PDF." },
+  RECEIPT_WRONG_TYPE: {
+    en: "This file is neither a photo nor a PDF. Choose a JPEG, PNG, WebP, HEIC or PDF file.",
+    it: "Il file non è né una foto né un PDF. Scegli un file JPEG, PNG, WebP, HEIC o PDF.",
+  },
+  RECEIPT_BROKEN: {
+    en: "This file is damaged or incomplete. Download or photograph the receipt again.",
+    it: "Il file è danneggiato o incompleto. Scarica o fotografa di nuovo la ricevuta.",
+  },
+  RECEIPT_LOCKED: {
+    en: "This PDF is locked with a password. Attach a copy without one.",
+    it: "Il PDF è protetto da password. Allega una copia non protetta.",
+  },
+  RECEIPT_TOO_MANY_PIXELS: {
+    en: "This image has over {{limit}} megapixels. Choose a smaller one.",
+    it: "L'immagine supera i {{limit}} megapixel. Scegline una più piccola.",
+  },
+  RECEIPT_TOO_MANY_PAGES: {
+    en: "This PDF has over {{limit}} pages. Attach only the receipt.",
+    it: "Il PDF supera le {{limit}} pagine. Allega solo la ricevuta.",
+  },
+  TOO_MANY_RECEIPTS: {
+    en: "An expense takes at most {{limit}} receipts.",
+    it: "Una spesa può avere al massimo {{limit}} ricevute.",
+  },
 };

@@ -36,7 +36,7 @@ test("a negative amount is refused", () => {
   expect(refusalOf(() => parseTypedMoney("-5", "EUR", FIELD)).code).toBe("NUMBER_TOO_SMALL");
 });
 
-test("any amount put into a field reads back unchanged", () => {
+test("any amount put into a field reads back unchanged", async () => {
   const readsBack = fc.property(
     fc.bigInt(0n, BigInt(MAX_AMOUNT)).map(Number),
     fc.constantFrom("EUR", "JPY", "KWD"),
@@ -45,5 +45,5 @@ test("any amount put into a field reads back unchanged", () => {
       parseTypedMoney(toTypedMoney(amount, currency, locale), currency, { ...FIELD, locale }) === amount,
   );
 
-  fc.assert(readsBack, { seed: 1 });
+  await fc.assert(readsBack, { seed: 1 });
 });

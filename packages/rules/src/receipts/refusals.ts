@@ -1,1 +1,7 @@
-export type ReceiptsRefusal = "RECEIPT_UNREADABLE";
+export type ReceiptsRefusal =
+  | "RECEIPT_WRONG_TYPE"
+  | "RECEIPT_BROKEN"
+  | "RECEIPT_LOCKED"
+  | "RECEIPT_TOO_MANY_PIXELS"
+  | "RECEIPT_TOO_MANY_PAGES"
+  | "TOO_MANY_RECEIPTS";

@@ -1,3 +1,5 @@
 import type { Job } from "../../jobs/job.ts";
+import { removeReceiptFilesJob } from "../receipts/remove-receipt.ts";
+import { fetchRatesJob } from "./rates/fetch-rates.ts";
 
-export const expensesJobs: Job[] = [];
+export const expensesJobs: Job[] = [fetchRatesJob, removeReceiptFilesJob];

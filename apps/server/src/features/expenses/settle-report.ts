@@ -1,4 +1,10 @@
 import type { Outcome } from "@hr/rules/approvals/subjects";
 import type { MemberContext } from "../../context/context.ts";
+import { moveReport } from "./expense-reports/move-report.ts";
+import { loadHeading } from "./expense-reports/report-queries.ts";
+import { repriceDrafts } from "./rates/reprice-drafts.ts";
 
-export async function settleReport(_context: MemberContext, _id: string, _outcome: Outcome): Promise<void> {}
+export async function settleReport(context: MemberContext, id: string, outcome: Outcome): Promise<void> {
+  await moveReport(context, await loadHeading(context.db, id), outcome);
+  if (outcome !== "approved") await repriceDrafts(context, id);
+}

@@ -1,1 +1,30 @@
-import "../../graphql/builder.ts";
+import { asMember, asQueuedWrite } from "../../graphql/as-member.ts";
+import { builder } from "../../graphql/builder.ts";
+import { WriteInput } from "../../graphql/common-types.ts";
+import { attachReceipt } from "./attach-receipt.ts";
+import { loadReceiptLink } from "./receipt-link.ts";
+import { removeReceipt } from "./remove-receipt.ts";
+
+builder.queryField("receiptLink", (t) =>
+  t.string({
+    description: "A path that gives the receipt's file for 15 minutes.",
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => loadReceiptLink(context, id)),
+  }),
+);
+
+builder.mutationFields((t) => ({
+  attachReceipt: t.field({
+    type: "Id",
+    description: "The write's id becomes the receipt's.",
+    args: { write: t.arg({ type: WriteInput }), expenseId: t.arg({ type: "Id" }), uploadId: t.arg({ type: "Id" }) },
+    resolve: (_, { write, ...receipt }, request) =>
+      asQueuedWrite(request, write, (context) => attachReceipt(context, { ...receipt, id: write.id })),
+  }),
+  removeReceipt: t.field({
+    type: "Id",
+    args: { write: t.arg({ type: WriteInput }), expenseId: t.arg({ type: "Id" }), id: t.arg({ type: "Id" }) },
+    resolve: (_, { write, ...receipt }, request) =>
+      asQueuedWrite(request, write, (context) => removeReceipt(context, receipt)),
+  }),
+}));

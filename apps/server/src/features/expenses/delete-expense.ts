@@ -1,0 +1,26 @@
+import { checkEditable } from "@hr/rules/expenses/lifecycle";
+import type { MemberContext } from "../../context/context.ts";
+import { anyOf } from "../../database/sql.ts";
+import { lockOwnDraft } from "../receipts/own-draft.ts";
+import { removeReceiptsOf } from "../receipts/remove-receipt.ts";
+import { reportTripSpend } from "./trip-spend.ts";
+
+/** Refuses if one of them has been submitted. The caller has checked permission and locked their owner. */
+export async function removeDrafts(context: MemberContext, ids: string[]): Promise<void> {
+  await removeReceiptsOf(context, ids);
+  const removed = await context.db
+    .deleteFrom("expenses")
+    .where("id", "=", anyOf(ids))
+    .returning(["status", "tripId"])
+    .execute();
+  removed.forEach(checkEditable);
+  await reportTripSpend(
+    context,
+    removed.map(({ tripId }) => tripId),
+  );
+}
+
+export async function deleteExpense(context: MemberContext, id: string): Promise<void> {
+  await lockOwnDraft(context, id);
+  await removeDrafts(context, [id]);
+}

@@ -1,0 +1,56 @@
+import { monthOf, periodOfMonth } from "@hr/rules/calendar/dates";
+import { totalsOf } from "@hr/rules/expenses/price";
+import { warningsOf, type Yardstick } from "@hr/rules/expenses/review";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { sumOf } from "@hr/rules/sum";
+import { sql } from "kysely";
+import type { OrganisationContext } from "../../../context/context.ts";
+import { jsonb } from "../../../database/sql.ts";
+import type { Submission } from "../../approvals/start-approval.ts";
+import { loadPoliciesOf } from "../policies.ts";
+import { selectExpenses, type Expense } from "../select-expenses.ts";
+import { loadLines, type ReportHeading } from "./report-queries.ts";
+
+interface Review {
+  lines: Expense[];
+  yardstick: Yardstick;
+  submission: Submission;
+}
+
+/** Measures a report's lines against their owner's policies, and stores the warnings for its approvers. */
+export async function reviewReport(
+  { db, organisation }: OrganisationContext,
+  { id, memberId, title }: ReportHeading,
+): Promise<Review> {
+  const lines = await loadLines(db, id);
+  const [start, end] = [lines.at(0)?.date, lines.at(-1)?.date];
+  if (!start || !end) throw new Refusal("REPORT_EMPTY");
+
+  const yardstick = {
+    accountingCurrency: organisation.currency,
+    policies: await loadPoliciesOf(db, memberId),
+    expenses: await selectExpenses(db)
+      .where("expenses.memberId", "=", memberId)
+      .where("date", ">=", periodOfMonth(monthOf(start)).start)
+      .where("date", "<=", periodOfMonth(monthOf(end)).end)
+      .execute(),
+  };
+  const reviewed = lines.map((line) => ({ id: line.id, warnings: warningsOf(line, yardstick) }));
+  await sql`
+    update expenses set warnings = reviewed.warnings
+    from jsonb_to_recordset(${jsonb(reviewed)}) as reviewed (id uuid, warnings jsonb)
+    where expenses.id = reviewed.id and report_id = ${id}
+  `.execute(db);
+
+  const overrides = lines.filter(({ rateOverride }) => rateOverride !== null);
+  const submission: Submission = {
+    subject: "expense",
+    id,
+    requesterId: memberId,
+    title,
+    period: { start, end },
+    amount: totalsOf(lines).total,
+    warnings: sumOf(reviewed, ({ warnings }) => warnings.length) + overrides.length,
+  };
+  return { lines, yardstick, submission };
+}

@@ -1,0 +1,42 @@
+import { builder } from "../../graphql/builder.ts";
+import { ExpenseStatusType, PaymentMethodType } from "./types.ts";
+
+const JourneyInputType = builder.inputType("JourneyInput", {
+  fields: (t) => ({ from: t.string(), to: t.string(), km: t.float(), vehicle: t.string(), roundTrip: t.boolean() }),
+});
+
+export const ExpenseInputType = builder.inputType("ExpenseInput", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    editedFrom: t.field({
+      type: "Id",
+      required: false,
+      description: "The revision that was edited; null for a new expense.",
+    }),
+    date: t.field({ type: "Date" }),
+    categoryId: t.field({ type: "Id", required: false }),
+    amount: t.field({ type: "MinorUnits", required: false }),
+    currency: t.string(),
+    vat: t.field({ type: "MinorUnits", required: false }),
+    rateOverride: t.string({ required: false, description: "A decimal with a dot, as in 0.92." }),
+    journey: t.field({ type: JourneyInputType, required: false, description: "For mileage, in place of an amount." }),
+    merchant: t.string({ defaultValue: "" }),
+    paymentMethod: t.field({ type: PaymentMethodType, defaultValue: "card" }),
+    note: t.string({ defaultValue: "" }),
+    projectId: t.field({ type: "Id", required: false }),
+    customerId: t.field({ type: "Id", required: false }),
+    tripId: t.field({ type: "Id", required: false }),
+    rechargeable: t.boolean({ defaultValue: false }),
+    prepaid: t.boolean({ defaultValue: false }),
+  }),
+});
+
+export const ExpenseFilterType = builder.inputType("ExpenseFilter", {
+  fields: (t) => ({
+    search: t.string({ required: false }),
+    status: t.field({ type: ExpenseStatusType, required: false }),
+    categoryId: t.field({ type: "Id", required: false }),
+    start: t.field({ type: "Date", required: false }),
+    end: t.field({ type: "Date", required: false }),
+  }),
+});

@@ -1,0 +1,89 @@
+import { addDays, type CalendarDate } from "@hr/rules/calendar/dates";
+import type { MileageRate, RateTables, Unpriced } from "@hr/rules/expenses/price";
+import type { Decimal } from "@hr/rules/input/typed-number";
+import { crossRate } from "@hr/rules/money/convert";
+import { CENTRAL_BANK_RATE_DAYS, rateOn, type CurrencyRate } from "@hr/rules/money/rates";
+import { sql, type Expression, type SqlBool } from "kysely";
+import type { MemberContext, OrganisationContext } from "../../../context/context.ts";
+import { requireEmployee } from "../../../context/permissions.ts";
+import type { Db } from "../../../database/database.ts";
+import { anyOf } from "../../../database/sql.ts";
+
+export type StoredMileageRate = MileageRate & { id: string };
+
+export function selectMileageRates(db: Db) {
+  return db
+    .selectFrom("mileageRates")
+    .select(["id", "vehicle", "perKm", "validFrom"])
+    .orderBy("vehicle")
+    .orderBy("validFrom", "desc");
+}
+
+export function loadMileageRates(db: Db): Promise<StoredMileageRate[]> {
+  return selectMileageRates(db).execute();
+}
+
+function selectHrRates(db: Db) {
+  return db.selectFrom("currencyRates").select(["currency", "date", "rate", sql<"hr">`'hr'`.as("source")]);
+}
+
+async function loadBankRates(
+  { db, organisation }: OrganisationContext,
+  condition: Expression<SqlBool>,
+): Promise<CurrencyRate[]> {
+  const quotes = await db
+    .selectFrom("centralBankRates as quote")
+    .innerJoin("centralBankRates as own", "own.date", "quote.date")
+    .select(["quote.currency", "quote.date", "quote.perEuro as from", "own.perEuro as to"])
+    .where("own.currency", "=", organisation.currency)
+    .where("quote.currency", "!=", organisation.currency)
+    .where(condition)
+    .orderBy("quote.currency")
+    .execute();
+  return quotes.map(({ currency, date, ...perEuro }) => ({
+    currency,
+    date,
+    source: "centralBank",
+    rate: crossRate(perEuro),
+  }));
+}
+
+/** Every rate that could apply to one of these expenses. */
+async function loadCurrencyRates(
+  context: OrganisationContext,
+  expenses: Pick<Unpriced, "date" | "currency">[],
+): Promise<CurrencyRate[]> {
+  const foreign = expenses.filter(({ currency }) => currency !== context.organisation.currency);
+  const dates = foreign.map(({ date }) => date).toSorted();
+  if (dates[0] === undefined) return [];
+
+  const currencies = anyOf([...new Set(foreign.map(({ currency }) => currency))]);
+  const since = addDays(dates[0], -CENTRAL_BANK_RATE_DAYS);
+  return [
+    ...(await selectHrRates(context.db).where("currency", "=", currencies).execute()),
+    ...(await loadBankRates(
+      context,
+      sql`quote.currency = ${currencies} and quote.date between ${since} and ${dates.at(-1)}`,
+    )),
+  ];
+}
+
+export async function loadRateTables(context: OrganisationContext, expenses: Unpriced[]): Promise<RateTables> {
+  return {
+    currencyRates: await loadCurrencyRates(context, expenses),
+    mileageRates: expenses.some(({ journey }) => journey) ? await loadMileageRates(context.db) : [],
+  };
+}
+
+/** Each currency's newest rate from HR, and the bank's last day. */
+export async function loadLatestRates(context: OrganisationContext): Promise<CurrencyRate[]> {
+  return [
+    ...(await selectHrRates(context.db).distinctOn("currency").orderBy("currency").orderBy("date", "desc").execute()),
+    ...(await loadBankRates(context, sql`quote.date = (select max(date) from central_bank_rates)`)),
+  ];
+}
+
+export async function loadRate(context: MemberContext, currency: string, date: CalendarDate): Promise<Decimal | null> {
+  requireEmployee(context.member);
+  return rateOn(await loadCurrencyRates(context, [{ currency, date }]), currency, date);
+}

@@ -1,0 +1,98 @@
+import { checkExpense, expenseFacts, type ExpenseFacts, type ExpenseInput } from "@hr/rules/expenses/expense";
+import { priceOf, ratesFor, type AppliedRates } from "@hr/rules/expenses/price";
+import { checkAmount } from "@hr/rules/money/typed-money";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { jsonObjectFrom } from "kysely/helpers/postgres";
+import type { OrganisationContext } from "../../context/context.ts";
+import { notAllowed } from "../../context/permissions.ts";
+import type { Db } from "../../database/database.ts";
+import { jsonb } from "../../database/sql.ts";
+import { checkCurrency } from "../organisation/regions.ts";
+import { loadRateTables } from "./rates/rate-tables.ts";
+
+interface Setting {
+  ownerId: string;
+  /** What the expense was, if it exists. What it already names may stay, even once archived or closed. */
+  stored?: ExpenseFacts;
+  /** Rates to use in place of the tables'. */
+  frozen?: Partial<AppliedRates>;
+}
+
+/** A project's customer wins over the one that was chosen. */
+function loadLinks(db: Db, { categoryId, projectId, customerId, tripId }: ExpenseInput, ownerId: string) {
+  const category = db.selectFrom("expenseCategories").where("id", "=", categoryId);
+  const project = db.selectFrom("projects").where("projects.id", "=", projectId);
+  const customer = db
+    .selectFrom("customers")
+    .where((eb) => eb("id", "=", eb.fn.coalesce(project.select("customerId"), eb.val(customerId))));
+  const trip = db.selectFrom("trips").where("id", "=", tripId).where("memberId", "=", ownerId);
+  return db
+    .selectNoFrom([
+      jsonObjectFrom(category.select(["id", "name", "kind", "active", "needsTraceablePayment as traceable"])).as(
+        "category",
+      ),
+      jsonObjectFrom(project.select(["id", "name", "active"])).as("project"),
+      jsonObjectFrom(customer.select(["id", "name"])).as("customer"),
+      jsonObjectFrom(trip.select(["id", "destination as name", "abroad", "status"])).as("trip"),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+function checkChoice(
+  field: string,
+  chosen: { id: string; name: string; active: boolean } | null,
+  keptId?: string,
+): void {
+  if (chosen && !chosen.active && chosen.id !== keptId) {
+    throw new Refusal("CHOICE_ARCHIVED", { field, values: { name: chosen.name } });
+  }
+}
+
+/** Checks an input and what it names, and prices it. A trip that has ended meanwhile is left out. */
+export async function resolveInput(
+  context: OrganisationContext,
+  input: ExpenseInput,
+  { ownerId, stored, frozen }: Setting,
+): Promise<ExpenseFacts> {
+  const { currency } = context.organisation;
+  const { category, project, customer, trip } = await loadLinks(context.db, input, ownerId);
+  if ((input.categoryId && !category) || (input.projectId && !project)) throw notAllowed();
+  if ((input.customerId && !customer) || (input.tripId && !trip)) throw notAllowed();
+  if (category?.kind === "allowance" && category.id !== stored?.category?.id) throw notAllowed();
+  checkChoice("categoryId", category, stored?.category?.id);
+  checkChoice("project", project, stored?.project?.id);
+  checkCurrency(input.currency);
+
+  const takesTrip = trip?.status === "approved" || trip?.id === stored?.trip?.id;
+  if (trip && !takesTrip && trip.status !== "closed") throw new Refusal("TRIP_NOT_OPEN", { field: "tripId" });
+
+  const entered =
+    category?.kind === "mileage"
+      ? { ...input, amount: null, currency, vat: null, rateOverride: null }
+      : { ...input, journey: null, rateOverride: input.currency === currency ? null : input.rateOverride };
+  checkExpense(entered);
+
+  const rates = { ...ratesFor(entered, await loadRateTables(context, [entered])), ...frozen };
+  const price = priceOf(entered, rates, currency);
+  checkAmount(price.amountBase ?? 0, currency, "amount");
+  return expenseFacts.parse({
+    ...entered,
+    ...price,
+    category: category && { ...category, needsTraceablePayment: category.traceable },
+    project,
+    customer,
+    trip: takesTrip ? trip : null,
+  });
+}
+
+/** The facts as the columns of `expenses`. */
+export function columnsOf({ category, project, customer, trip, journey, ...plain }: ExpenseFacts) {
+  return {
+    ...plain,
+    journey: journey && jsonb(journey),
+    categoryId: category?.id ?? null,
+    projectId: project?.id ?? null,
+    customerId: customer?.id ?? null,
+    tripId: trip?.id ?? null,
+  };
+}

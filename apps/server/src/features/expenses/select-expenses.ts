@@ -1,0 +1,76 @@
+import type { ExpenseFacts } from "@hr/rules/expenses/expense";
+import type { ExpenseLine, ExpenseWarning } from "@hr/rules/expenses/review";
+import { sql } from "kysely";
+import type { Db } from "../../database/database.ts";
+import { RECEIPT_AS_JSON, type Receipt } from "../receipts/types.ts";
+
+export interface Amendment {
+  at: string;
+  amendedByName: string;
+  reason: string;
+  before: ExpenseFacts;
+  after: ExpenseFacts;
+  /** The receipt that was replaced. */
+  oldReceipt: Receipt | null;
+  newReceiptId: string | null;
+}
+
+export interface Expense extends ExpenseLine {
+  memberId: string;
+  revision: string;
+  missedTrip: boolean;
+  warnings: ExpenseWarning[];
+  receipts: Receipt[];
+  amendments: Amendment[];
+}
+
+const category = sql<Expense["category"]>`case when category.id is not null then json_build_object(
+  'id', category.id, 'name', category.name, 'kind', category.kind, 'needsTraceablePayment', needs_traceable_payment
+) end`;
+
+const project = sql<Expense["project"]>`case when projects.id is not null then json_build_object(
+  'id', projects.id, 'name', projects.name
+) end`;
+
+const customer = sql<Expense["customer"]>`case when customers.id is not null then json_build_object(
+  'id', customers.id, 'name', customers.name
+) end`;
+
+const trip = sql<Expense["trip"]>`case when trips.id is not null then json_build_object(
+  'id', trips.id, 'name', trips.destination, 'abroad', trips.abroad
+) end`;
+
+const receipts = sql<Receipt[]>`(
+  select coalesce(json_agg(${RECEIPT_AS_JSON} order by receipts.position), '[]')
+  from receipts where expense_id = expenses.id and not replaced
+)`;
+
+const amendments = sql<Amendment[]>`case when expenses.amended_by is null then '[]' else (
+  select json_agg(json_build_object(
+    'at', at, 'amendedByName', members.name, 'reason', reason, 'before', before, 'after', after,
+    'oldReceipt', (select ${RECEIPT_AS_JSON} from receipts where receipts.id = old_receipt_id),
+    'newReceiptId', new_receipt_id
+  ) order by amendment.id)
+  from expense_amendments as amendment join members on members.id = amendment.amended_by
+  where amendment.expense_id = expenses.id
+) end`;
+
+/** Whole expenses, with their names, receipts and amendments, in one query. */
+export function selectExpenses(db: Db) {
+  return db
+    .selectFrom("expenses")
+    .leftJoin("expenseCategories as category", "category.id", "expenses.categoryId")
+    .leftJoin("projects", "projects.id", "expenses.projectId")
+    .leftJoin("customers", "customers.id", "expenses.customerId")
+    .leftJoin("trips", "trips.id", "expenses.tripId")
+    .select(["expenses.id", "expenses.memberId", "expenses.status", "revision", "reportId", "setByTrip", "missedTrip"])
+    .select(["date", "amount", "currency", "vat", "tableRate", "rateOverride", "perKm", "amountBase"])
+    .select(["merchant", "paymentMethod", "expenses.note", "rechargeable", "prepaid"])
+    .select([sql<Expense["journey"]>`journey`.as("journey"), sql<ExpenseWarning[]>`warnings`.as("warnings")])
+    .select([category.as("category"), project.as("project"), customer.as("customer"), trip.as("trip")])
+    .select([receipts.as("receipts"), amendments.as("amendments")]);
+}
+
+export function findExpense(db: Db, id: string): Promise<Expense | undefined> {
+  return selectExpenses(db).where("expenses.id", "=", id).executeTakeFirst();
+}

@@ -1,0 +1,103 @@
+import { CATEGORY_KINDS, PAYMENT_METHODS } from "@hr/rules/expenses/expense";
+import { EXPENSE_STATUSES } from "@hr/rules/expenses/lifecycle";
+import { WARNING_KINDS } from "@hr/rules/expenses/review";
+import { builder } from "../../graphql/builder.ts";
+import { ReceiptType } from "../receipts/types.ts";
+import type { Amendment } from "./select-expenses.ts";
+
+export const ExpenseStatusType = builder.enumType("ExpenseStatus", { values: EXPENSE_STATUSES });
+export const PaymentMethodType = builder.enumType("PaymentMethod", { values: PAYMENT_METHODS });
+export const CategoryKindType = builder.enumType("ExpenseCategoryKind", { values: CATEGORY_KINDS });
+const WarningKindType = builder.enumType("ExpenseWarningKind", { values: WARNING_KINDS });
+
+export const ExpenseLinkType = builder.simpleObject("ExpenseLink", {
+  description: "The project or customer that an expense is booked to.",
+  fields: (t) => ({ id: t.field({ type: "Id" }), name: t.string() }),
+});
+
+const CategoryOfExpenseType = builder.simpleObject("CategoryOfExpense", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    name: t.string(),
+    kind: t.field({ type: CategoryKindType }),
+    needsTraceablePayment: t.boolean(),
+  }),
+});
+
+const TripOfExpenseType = builder.simpleObject("TripOfExpense", {
+  fields: (t) => ({ id: t.field({ type: "Id" }), name: t.string(), abroad: t.boolean() }),
+});
+
+const JourneyType = builder.simpleObject("Journey", {
+  fields: (t) => ({
+    from: t.string(),
+    to: t.string(),
+    km: t.float({ description: "One way." }),
+    vehicle: t.string(),
+    roundTrip: t.boolean(),
+  }),
+});
+
+const WarningType = builder.simpleObject("ExpenseWarning", {
+  fields: (t) => ({ kind: t.field({ type: WarningKindType }), limit: t.field({ type: "MinorUnits", nullable: true }) }),
+});
+
+const ExpenseFactsType = builder.simpleInterface("ExpenseFacts", {
+  fields: (t) => ({
+    date: t.field({ type: "Date" }),
+    category: t.field({ type: CategoryOfExpenseType, nullable: true }),
+    amount: t.field({ type: "MinorUnits", nullable: true }),
+    currency: t.string(),
+    vat: t.field({ type: "MinorUnits", nullable: true }),
+    tableRate: t.string({ nullable: true }),
+    rateOverride: t.string({ nullable: true }),
+    amountBase: t.field({
+      type: "MinorUnits",
+      nullable: true,
+      description: "In the accounting currency. Null while the amount or the rate is missing.",
+    }),
+    journey: t.field({ type: JourneyType, nullable: true }),
+    perKm: t.string({ nullable: true }),
+    merchant: t.string(),
+    paymentMethod: t.field({ type: PaymentMethodType }),
+    note: t.string(),
+    project: t.field({ type: ExpenseLinkType, nullable: true }),
+    customer: t.field({ type: ExpenseLinkType, nullable: true }),
+    trip: t.field({ type: TripOfExpenseType, nullable: true }),
+    rechargeable: t.boolean(),
+    prepaid: t.boolean(),
+  }),
+});
+
+const ExpenseVersionType = builder.simpleObject("ExpenseVersion", {
+  interfaces: [ExpenseFactsType],
+  fields: () => ({}),
+});
+
+const AmendmentType = builder.objectRef<Amendment>("ExpenseAmendment").implement({
+  fields: (t) => ({
+    at: t.field({ type: "Instant", resolve: ({ at }) => new Date(at) }),
+    amendedByName: t.exposeString("amendedByName"),
+    reason: t.exposeString("reason"),
+    before: t.expose("before", { type: ExpenseVersionType }),
+    after: t.expose("after", { type: ExpenseVersionType }),
+    oldReceipt: t.expose("oldReceipt", { type: ReceiptType, nullable: true }),
+    newReceiptId: t.expose("newReceiptId", { type: "Id", nullable: true }),
+  }),
+});
+
+export const ExpenseType = builder.simpleObject("Expense", {
+  interfaces: [ExpenseFactsType],
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    memberId: t.field({ type: "Id" }),
+    revision: t.field({ type: "Id" }),
+    status: t.field({ type: ExpenseStatusType }),
+    reportId: t.field({ type: "Id", nullable: true }),
+    setByTrip: t.boolean({ description: "A trip's prepaid item or daily allowance." }),
+    missedTrip: t.boolean({ description: "It arrived for a trip that had been closed meanwhile." }),
+    warnings: t.field({ type: [WarningType], description: "As they stood at submission." }),
+    receipts: t.field({ type: [ReceiptType] }),
+    amendments: t.field({ type: [AmendmentType] }),
+  }),
+});

@@ -1,0 +1,52 @@
+import { randomUUID } from "node:crypto";
+import { checkReceiptCount } from "@hr/rules/receipts/receipt-count";
+import type { MemberContext } from "../../context/context.ts";
+import { notAllowed } from "../../context/permissions.ts";
+import { refuseBreachOf } from "../../database/sql.ts";
+import { readUpload, removeUpload } from "../../files/uploads.ts";
+import { prepareFile, type PreparedFile } from "./prepare-file.ts";
+
+/** Slow, so call it before locking anyone. The upload itself is not kept: a photo may hold a location. */
+export async function prepareUpload(context: MemberContext, uploadId: string): Promise<PreparedFile> {
+  const bytes = await readUpload(context, uploadId);
+  await removeUpload(context, uploadId);
+  return prepareFile(context.runtime, bytes);
+}
+
+export async function storeReceipt(
+  { db, organisation, runtime }: MemberContext,
+  { id, expenseId }: { id: string; expenseId: string },
+  { mediaType, bytes, thumbnail }: PreparedFile,
+): Promise<void> {
+  const others = await db
+    .selectFrom("receipts")
+    .select("id")
+    .where("expenseId", "=", expenseId)
+    .where("replaced", "=", false)
+    .execute();
+  checkReceiptCount(others.length + 1);
+
+  const stem = `org/${organisation.id}/receipts/${expenseId}/${randomUUID()}`;
+  const storageKey = `${stem}.${mediaType === "image/jpeg" ? "jpg" : "pdf"}`;
+  const thumbnailKey = `${stem}.small.jpg`;
+  await db
+    .insertInto("receipts")
+    .values({ id, expenseId, storageKey, thumbnailKey: thumbnail && thumbnailKey, mediaType, bytes: bytes.length })
+    .execute()
+    .catch(refuseBreachOf("receipts_pkey", notAllowed()));
+
+  await runtime.files.write(storageKey, bytes);
+  if (thumbnail) await runtime.files.write(thumbnailKey, thumbnail);
+}
+
+/** Keeps a receipt as the original of the one that takes its place. */
+export async function markReplaced({ db }: MemberContext, id: string, expenseId: string): Promise<void> {
+  await db
+    .updateTable("receipts")
+    .set({ replaced: true })
+    .where("id", "=", id)
+    .where("expenseId", "=", expenseId)
+    .where("replaced", "=", false)
+    .returning("id")
+    .executeTakeFirstOrThrow(notAllowed);
+}

@@ -1,0 +1,28 @@
+import { sql, type RawBuilder } from "kysely";
+import { downloadLink } from "../../files/signed-links.ts";
+import { builder } from "../../graphql/builder.ts";
+
+export interface Receipt {
+  id: string;
+  mediaType: "image/jpeg" | "application/pdf";
+  storageKey: string;
+  thumbnailKey: string | null;
+}
+
+/** A row of `receipts`, for a query that nests it. */
+export const RECEIPT_AS_JSON: RawBuilder<Receipt> = sql`json_build_object(
+  'id', receipts.id, 'mediaType', media_type, 'storageKey', storage_key, 'thumbnailKey', thumbnail_key
+)`;
+
+export const ReceiptType = builder.objectRef<Receipt>("Receipt").implement({
+  fields: (t) => ({
+    id: t.expose("id", { type: "Id" }),
+    mediaType: t.exposeString("mediaType"),
+    thumbnailLink: t.string({
+      nullable: true,
+      description: "A path that works for 15 minutes. Null for a PDF.",
+      resolve: ({ thumbnailKey }, _args, { runtime }) =>
+        thumbnailKey && downloadLink(runtime, thumbnailKey, "receipt.jpg"),
+    }),
+  }),
+});

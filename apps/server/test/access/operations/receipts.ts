@@ -1,0 +1,49 @@
+import { randomUUID } from "node:crypto";
+import { anExpense, submitExpense } from "../../builders/expenses.ts";
+import {
+  AMEND_RECEIPT,
+  aReceipt,
+  ATTACH_RECEIPT,
+  PHOTO,
+  RECEIPT_LINK,
+  REMOVE_RECEIPT,
+} from "../../builders/receipts.ts";
+import { only, OWNER_MANAGER_AND_HR } from "../answers.ts";
+
+async function aDraftWithReceipt({ employee }) {
+  const expense = await anExpense(employee);
+  return { expenseId: expense.id, id: await aReceipt(employee, expense) };
+}
+
+// Those who may not upload name an upload that does not exist.
+const uploadOf = (caller) => caller.upload(PHOTO).catch(() => randomUUID());
+
+export const operations = {
+  receiptLink: { answers: OWNER_MANAGER_AND_HR, document: RECEIPT_LINK, arrange: aDraftWithReceipt },
+  attachReceipt: {
+    answers: only("owner"),
+    document: ATTACH_RECEIPT,
+    arrange: ({ employee }) => anExpense(employee),
+    variables: async ({ id }, caller) => ({
+      write: caller.newWrite(),
+      expenseId: id,
+      uploadId: await uploadOf(caller),
+    }),
+  },
+  removeReceipt: {
+    answers: only("owner"),
+    document: REMOVE_RECEIPT,
+    arrange: aDraftWithReceipt,
+    variables: (receipt, caller) => ({ ...receipt, write: caller.newWrite() }),
+  },
+  amendReceipt: {
+    answers: only("hr"),
+    document: AMEND_RECEIPT,
+    async arrange({ employee }) {
+      const expense = await anExpense(employee);
+      await submitExpense(employee, expense);
+      return expense;
+    },
+    variables: async ({ id }, caller) => ({ expenseId: id, uploadId: await uploadOf(caller) }),
+  },
+};

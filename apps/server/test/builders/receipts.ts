@@ -1,0 +1,25 @@
+export const ATTACH_RECEIPT = `mutation ($write: WriteInput!, $expenseId: Id!, $uploadId: Id!) {
+  attachReceipt(write: $write, expenseId: $expenseId, uploadId: $uploadId)
+}`;
+export const REMOVE_RECEIPT = `mutation ($write: WriteInput!, $expenseId: Id!, $id: Id!) {
+  removeReceipt(write: $write, expenseId: $expenseId, id: $id)
+}`;
+export const AMEND_RECEIPT = `mutation ($expenseId: Id!, $uploadId: Id!, $oldReceiptId: Id) {
+  amendReceipt(expenseId: $expenseId, uploadId: $uploadId, oldReceiptId: $oldReceiptId, reason: "It was blurred.")
+}`;
+export const RECEIPT_LINK = "query ($id: Id!) { receiptLink(id: $id) }";
+
+/** A grey PNG of 6 × 8 pixels. */
+export const PHOTO = Buffer.from(
+  "iVBORw0KGgoAAAANSUhEUgAAAAYAAAAICAIAAABVpBlvAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAD0lEQVQImWM4gwEYBoMQABOWcsE7KtVQAAAAAElFTkSuQmCC",
+  "base64",
+);
+
+/** Attaches a file to a draft. Gives the receipt's id. */
+export async function aReceipt(user, expense, bytes = PHOTO) {
+  return user.send(ATTACH_RECEIPT, {
+    write: user.newWrite(),
+    expenseId: expense.id,
+    uploadId: await user.upload(bytes),
+  });
+}

@@ -1,0 +1,98 @@
+import { z } from "zod";
+import { dateField, idField, nameField, noteField, optionalText } from "../input/fields.ts";
+import { currencyField, rateField } from "../money/rates.ts";
+import { amountField } from "../money/typed-money.ts";
+import { Refusal } from "../refusals/refusal.ts";
+
+export const CATEGORY_KINDS = ["purchase", "mileage", "allowance"] as const;
+export const PAYMENT_METHODS = ["card", "cash", "transfer"] as const;
+export const EXPENSE_GROUPINGS = ["month", "project", "customer", "trip"] as const;
+export type ExpenseGrouping = (typeof EXPENSE_GROUPINGS)[number];
+
+const MAX_KM = 2000;
+const MAX_REPORT_LINES = 500;
+
+const journey = z.object({
+  from: optionalText(120),
+  to: optionalText(120),
+  /** One way. */
+  km: z.number(),
+  vehicle: optionalText(120),
+  roundTrip: z.boolean(),
+});
+export type Journey = z.output<typeof journey>;
+
+const entered = z.object({
+  date: dateField,
+  amount: amountField.nullable().default(null),
+  currency: currencyField,
+  vat: amountField.nullable().default(null),
+  rateOverride: rateField.nullable().default(null),
+  journey: journey.nullable().default(null),
+  merchant: optionalText(120).default(""),
+  paymentMethod: z.enum(PAYMENT_METHODS).default("card"),
+  note: noteField.default(""),
+  rechargeable: z.boolean().default(false),
+  prepaid: z.boolean().default(false),
+});
+
+const optionalId = idField.nullable().default(null);
+
+export const expenseInput = entered.extend({
+  id: idField,
+  editedFrom: optionalId,
+  categoryId: optionalId,
+  projectId: optionalId,
+  customerId: optionalId,
+  tripId: optionalId,
+});
+export type ExpenseInput = z.output<typeof expenseInput>;
+
+const named = z.object({ id: idField, name: z.string() });
+
+/** An expense as a person reads it: what was entered, with names for its ids, and what it comes to. */
+export const expenseFacts = entered.extend({
+  category: named.extend({ kind: z.enum(CATEGORY_KINDS), needsTraceablePayment: z.boolean() }).nullable(),
+  project: named.nullable(),
+  customer: named.nullable(),
+  trip: named.extend({ abroad: z.boolean() }).nullable(),
+  tableRate: z.string().nullable(),
+  perKm: z.string().nullable(),
+  amountBase: z.number().nullable(),
+});
+export type ExpenseFacts = z.output<typeof expenseFacts>;
+
+export function inputOf(expense: ExpenseFacts & { id: string; editedFrom: string | null }): ExpenseInput {
+  const { category, project, customer, trip } = expense;
+  return expenseInput.parse({
+    ...expense,
+    categoryId: category?.id,
+    projectId: project?.id,
+    customerId: customer?.id,
+    tripId: trip?.id,
+  });
+}
+
+/** What even a draft must get right. */
+export function checkExpense({ amount, vat, journey }: Pick<ExpenseFacts, "amount" | "vat" | "journey">): void {
+  if (journey && (journey.km <= 0 || journey.km > MAX_KM)) {
+    throw new Refusal("KM_OUT_OF_RANGE", { field: "journey.km", values: { limit: MAX_KM } });
+  }
+  if (!journey && amount === 0) throw new Refusal("MUST_BE_ABOVE_ZERO", { field: "amount" });
+  if (amount !== null && vat !== null && vat > amount) throw new Refusal("VAT_ABOVE_AMOUNT", { field: "vat" });
+}
+
+/** The route, the merchant or the category. Empty for a draft that has none of them. */
+export function titleOf({ journey, merchant, category }: ExpenseFacts): string {
+  const route = [journey?.from, journey?.to].filter(Boolean).join(" – ");
+  return route || merchant || (category?.name ?? "");
+}
+
+export const reportInput = z.object({
+  id: idField.nullish(),
+  title: nameField,
+  expenseIds: z.array(idField).max(MAX_REPORT_LINES),
+});
+export type ReportInput = z.output<typeof reportInput>;
+
+export const amendmentReason = z.object({ reason: noteField.min(1) });

@@ -1,0 +1,83 @@
+import Big from "big.js";
+import type { CalendarDate } from "../calendar/dates.ts";
+import type { Decimal } from "../input/typed-number.ts";
+import { convert, roundToMinorUnits } from "../money/convert.ts";
+import type { MinorUnits } from "../money/currency.ts";
+import { rateOn, type CurrencyRate } from "../money/rates.ts";
+import { sumOf } from "../sum.ts";
+import type { ExpenseFacts } from "./expense.ts";
+
+export interface MileageRate {
+  vehicle: string;
+  perKm: Decimal;
+  validFrom: CalendarDate;
+}
+
+export interface RateTables {
+  currencyRates: readonly CurrencyRate[];
+  mileageRates: readonly MileageRate[];
+}
+
+export type Unpriced = Pick<ExpenseFacts, "date" | "amount" | "currency" | "rateOverride" | "journey">;
+export type AppliedRates = Pick<ExpenseFacts, "tableRate" | "perKm">;
+export type Price = AppliedRates & Pick<ExpenseFacts, "amount" | "amountBase">;
+
+export function ratesFor({ date, currency, journey }: Unpriced, tables: RateTables): AppliedRates {
+  const [mileageRate] = tables.mileageRates
+    .filter(({ vehicle, validFrom }) => vehicle === journey?.vehicle && validFrom <= date)
+    .sort((a, b) => b.validFrom.localeCompare(a.validFrom));
+  return { tableRate: rateOn(tables.currencyRates, currency, date), perKm: mileageRate?.perKm ?? null };
+}
+
+/** What an expense comes to. `amountBase` is null while its amount or its rate is missing. */
+export function priceOf(expense: Unpriced, { tableRate, perKm }: AppliedRates, accountingCurrency: string): Price {
+  const { amount, currency, rateOverride, journey } = expense;
+  if (journey) {
+    const km = Big(journey.km).times(journey.roundTrip ? 2 : 1);
+    const refund = perKm === null ? null : roundToMinorUnits(km.times(perKm), accountingCurrency);
+    return { amount: refund, amountBase: refund, tableRate: null, perKm };
+  }
+  if (currency === accountingCurrency) return { amount, amountBase: amount, tableRate: null, perKm: null };
+
+  const rate = rateOverride ?? tableRate;
+  if (amount === null || rate === null) return { amount, amountBase: null, tableRate, perKm: null };
+  return {
+    amount,
+    amountBase: convert(amount, { from: currency, to: accountingCurrency, rate }),
+    tableRate,
+    perKm: null,
+  };
+}
+
+export function isRateMissing({
+  amount,
+  journey,
+  amountBase,
+}: Pick<ExpenseFacts, "amount" | "journey" | "amountBase">): boolean {
+  return amountBase === null && (amount !== null || journey !== null);
+}
+
+type Line = Pick<ExpenseFacts, "amountBase" | "prepaid">;
+
+/** A total is the sum of its printed lines. What the company paid itself is not due to the employee. */
+export function totalsOf(lines: readonly Line[]): { total: MinorUnits; due: MinorUnits } {
+  return {
+    total: sumOf(lines, ({ amountBase }) => amountBase ?? 0),
+    due: sumOf(lines, ({ amountBase, prepaid }) => (prepaid ? 0 : (amountBase ?? 0))),
+  };
+}
+
+/** Whether an amendment makes the line cost more, or owes the employee more. */
+export function isRaise(before: Line, after: Line): boolean {
+  const [old, amended] = [totalsOf([before]), totalsOf([after])];
+  return amended.total > old.total || amended.due > old.due;
+}
+
+/** Rates freeze at submission. An amendment keeps them, unless it changes what they were chosen by. */
+export function frozenRates(submitted: ExpenseFacts, amended: Unpriced): Partial<AppliedRates> {
+  if (amended.date !== submitted.date) return {};
+  return {
+    ...(amended.currency === submitted.currency && { tableRate: submitted.tableRate }),
+    ...(amended.journey?.vehicle === submitted.journey?.vehicle && { perKm: submitted.perKm }),
+  };
+}

@@ -1,0 +1,117 @@
+import { monthOf } from "../calendar/dates.ts";
+import type { MinorUnits } from "../money/currency.ts";
+import { Refusal } from "../refusals/refusal.ts";
+import type { ExpenseFacts } from "./expense.ts";
+import { isEditable, type ExpenseStatus } from "./lifecycle.ts";
+import { limitsFor, type Policy } from "./policy.ts";
+import { totalsOf } from "./price.ts";
+
+export const WARNING_KINDS = [
+  "overItemLimit",
+  "overCategoryCap",
+  "overMonthlyCap",
+  "likelyDuplicate",
+  "paidInCash",
+] as const;
+
+export interface ExpenseWarning {
+  kind: (typeof WARNING_KINDS)[number];
+  /** The policy's limit that was passed. A warning with one needs a note. */
+  limit: MinorUnits | null;
+}
+
+export interface ExpenseLine extends ExpenseFacts {
+  id: string;
+  status: ExpenseStatus;
+  reportId: string | null;
+  setByTrip: boolean;
+}
+
+/** What one person's expense is measured against. */
+export interface Yardstick {
+  accountingCurrency: string;
+  policies: readonly Policy[];
+  /** Their expenses of at least the same month. */
+  expenses: readonly ExpenseLine[];
+}
+
+function isDuplicate(line: ExpenseLine, other: ExpenseLine): boolean {
+  return (
+    other.status !== "rejected" &&
+    other.date === line.date &&
+    other.amount === line.amount &&
+    other.currency === line.currency &&
+    other.journey?.to === line.journey?.to
+  );
+}
+
+function isUntraceable(line: ExpenseLine, accountingCurrency: string): boolean {
+  const isDomestic = line.currency === accountingCurrency && !line.trip?.abroad;
+  return isDomestic && line.paymentMethod === "cash" && line.category?.needsTraceablePayment === true;
+}
+
+function policyWarnings(line: ExpenseLine, others: ExpenseLine[], policies: readonly Policy[]): ExpenseWarning[] {
+  if (!line.category || line.amountBase === null) return [];
+  const limits = limitsFor(policies, line.category.id);
+  const counted = others
+    .filter((other) => monthOf(other.date) === monthOf(line.date))
+    .filter((other) => !isEditable(other) || (line.reportId !== null && other.reportId === line.reportId));
+  const ofCategory = counted.filter(({ category }) => category?.id === line.category?.id);
+
+  const over = (kind: ExpenseWarning["kind"], limit: MinorUnits | null, beside: ExpenseLine[]): ExpenseWarning[] =>
+    limit !== null && totalsOf([line, ...beside]).total > limit ? [{ kind, limit }] : [];
+  return [
+    ...over("overItemLimit", limits.itemLimit, []),
+    ...over("overCategoryCap", limits.categoryCap, ofCategory),
+    ...over("overMonthlyCap", limits.monthlyCap, counted),
+  ];
+}
+
+export function warningsOf(line: ExpenseLine, { accountingCurrency, policies, expenses }: Yardstick): ExpenseWarning[] {
+  // These amounts were approved with the trip, or come from HR's own rates.
+  if (line.setByTrip) return [];
+
+  const others = expenses.filter(({ id }) => id !== line.id);
+  const warnings = policyWarnings(line, others, policies);
+  if (line.amount !== null && others.some((other) => isDuplicate(line, other))) {
+    warnings.push({ kind: "likelyDuplicate", limit: null });
+  }
+  if (isUntraceable(line, accountingCurrency)) warnings.push({ kind: "paidInCash", limit: null });
+  return warnings;
+}
+
+/** What a draft may leave open, and a submitted expense may not. */
+export function gapOf(expense: ExpenseFacts): Refusal | null {
+  const { category, journey, amount, amountBase, rechargeable, customer } = expense;
+  if (!category) return new Refusal("REQUIRED", { field: "categoryId" });
+  if (category.kind === "mileage") {
+    if (!journey) return new Refusal("REQUIRED", { field: "journey.km" });
+    if (!journey.from) return new Refusal("REQUIRED", { field: "journey.from" });
+    if (!journey.to) return new Refusal("REQUIRED", { field: "journey.to" });
+    if (amountBase === null) return new Refusal("MILEAGE_RATE_MISSING");
+  }
+  if (amount === null) return new Refusal("REQUIRED", { field: "amount" });
+  if (amountBase === null) return new Refusal("RATE_MISSING");
+  return rechargeable && !customer ? new Refusal("RECHARGE_NEEDS_CUSTOMER", { field: "customer" }) : null;
+}
+
+/** The policy's threshold, if this expense is above it and of a kind that needs a receipt. */
+export function receiptThresholdPassed(line: ExpenseLine, policies: readonly Policy[]): MinorUnits | null {
+  if (line.setByTrip || line.category?.kind !== "purchase") return null;
+  const threshold = limitsFor(policies, line.category.id).receiptRequiredAbove;
+  return threshold !== null && (line.amountBase ?? 0) > threshold ? threshold : null;
+}
+
+/** The first thing that keeps an expense from being submitted. */
+export function obstacleOf(line: ExpenseLine & { receipts: readonly unknown[] }, yardstick: Yardstick): Refusal | null {
+  const gap = gapOf(line);
+  if (gap) return gap;
+
+  const threshold = receiptThresholdPassed(line, yardstick.policies);
+  if (threshold !== null && line.receipts.length === 0) {
+    const values = { amount: threshold, currency: yardstick.accountingCurrency };
+    return new Refusal("RECEIPT_REQUIRED", { values });
+  }
+  const needsNote = warningsOf(line, yardstick).some(({ limit }) => limit !== null);
+  return needsNote && line.note === "" ? new Refusal("POLICY_NOTE_REQUIRED", { field: "note" }) : null;
+}
