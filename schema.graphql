@@ -71,6 +71,16 @@ type ColleaguePage {
   nextOffset: Int
 }
 
+type ColumnMapping {
+  key: String!
+  position: Int
+}
+
+input ColumnMappingInput {
+  key: String!
+  position: Int
+}
+
 type CountedExpense {
   amountBase: MinorUnits
   id: Id!
@@ -113,6 +123,11 @@ type CurrencyRatePage {
 """A calendar date, as in 2027-03-01."""
 scalar Date
 
+enum DateOrder {
+  dayFirst
+  monthFirst
+}
+
 """The minutes expected in each half of a day."""
 type DayPattern {
   afternoon: Int!
@@ -122,6 +137,11 @@ type DayPattern {
 input DayPatternInput {
   afternoon: Int!
   morning: Int!
+}
+
+enum DecimalMark {
+  comma
+  dot
 }
 
 enum Decision {
@@ -465,6 +485,11 @@ enum ExportStatus {
   running
 }
 
+type FileColumn {
+  example: String!
+  heading: String!
+}
+
 type Flags {
   mealVouchersEnabled: Boolean!
   smartWorkingEnabled: Boolean!
@@ -472,6 +497,68 @@ type Flags {
 
 """A UUID."""
 scalar Id
+
+input ImportInput {
+  """False for a preview."""
+  apply: Boolean!
+  dateOrder: DateOrder
+  decimalMark: DecimalMark
+  mapping: [ColumnMappingInput!]
+  uploadId: Id!
+}
+
+type ImportItem {
+  detail: String!
+  outcome: ImportOutcome!
+  title: String!
+}
+
+enum ImportOutcome {
+  added
+  changed
+  unchanged
+}
+
+type ImportProblem {
+  cell: String!
+  code: String!
+  column: String
+
+  """The row's number in a spreadsheet program."""
+  line: Int!
+
+  """Counts only the rows that hold data."""
+  row: Int!
+
+  """The refusal's values, as JSON."""
+  values: String!
+}
+
+type ImportReport {
+  added: Int!
+  ambiguousDate: String
+  ambiguousNumber: String
+  changed: Int!
+  fileColumns: [FileColumn!]!
+
+  """The first 50."""
+  items: [ImportItem!]!
+  mapping: [ColumnMapping!]!
+  notes: [String!]!
+  problemCount: Int!
+
+  """The first 50."""
+  problems: [ImportProblem!]!
+  status: ImportStatus!
+  unchanged: Int!
+}
+
+enum ImportStatus {
+  applied
+  faulty
+  ready
+  unsettled
+}
 
 type InboxItem {
   requesterName: String!
@@ -618,6 +705,7 @@ type Mutation {
 
   """Gives the minutes that were added."""
   copyLastWeek(weekStart: Date!): Int!
+  createImportTemplate(columns: [TemplateColumnInput!]!, name: String!): Download!
   createOrganisation(input: NewOrganisationInput!): SignedIn!
   createUpload: Upload!
   deactivatePerson(
@@ -643,6 +731,8 @@ type Mutation {
 
   """Gives the minutes that were added."""
   fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
+  importCustomers(input: ImportInput!): ImportReport!
+  importProjects(input: ImportInput!): ImportReport!
   invitePerson(input: InvitationInput!): Id!
   punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
   reactivatePerson(id: Id!): Boolean!
@@ -969,6 +1059,11 @@ type Subscription {
   Fires once when it starts, then whenever the member's inbox, notices or records change.
   """
   changes: Instant!
+}
+
+input TemplateColumnInput {
+  heading: String!
+  isText: Boolean!
 }
 
 type Terms {

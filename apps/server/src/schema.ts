@@ -14,6 +14,7 @@ import "./features/attendance/fields.ts";
 import "./features/timesheets/fields.ts";
 import "./features/payroll/fields.ts";
 import "./files/fields.ts";
+import "./imports/fields.ts";
 import "./live/fields.ts";
 import type { GraphQLSchema } from "graphql";
 import { builder } from "./graphql/builder.ts";

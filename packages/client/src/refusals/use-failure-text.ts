@@ -9,6 +9,7 @@ import { attendanceRefusals } from "./attendance.ts";
 import { expensesRefusals } from "./expenses.ts";
 import { generalRefusals } from "./general.ts";
 import { holidaysRefusals } from "./holidays.ts";
+import { importsRefusals } from "./imports.ts";
 import { leaveRefusals } from "./leave.ts";
 import { organisationRefusals } from "./organisation.ts";
 import { peopleRefusals } from "./people.ts";
@@ -18,6 +19,7 @@ import { tripsRefusals } from "./trips.ts";
 
 const refusals: Record<RefusalCode, Translated> = {
   ...generalRefusals,
+  ...importsRefusals,
   ...accountsRefusals,
   ...organisationRefusals,
   ...peopleRefusals,

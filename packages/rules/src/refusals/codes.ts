@@ -3,6 +3,7 @@ import type { ApprovalsRefusal } from "../approvals/refusals.ts";
 import type { AttendanceRefusal } from "../attendance/refusals.ts";
 import type { ExpensesRefusal } from "../expenses/refusals.ts";
 import type { HolidaysRefusal } from "../holidays/refusals.ts";
+import type { ImportsRefusal } from "../imports/refusals.ts";
 import type { LeaveRefusal } from "../leave/refusals.ts";
 import type { OrganisationRefusal } from "../organisation/refusals.ts";
 import type { PeopleRefusal } from "../people/refusals.ts";
@@ -33,6 +34,7 @@ export type GeneralRefusal =
 
 export type RefusalCode =
   | GeneralRefusal
+  | ImportsRefusal
   | AccountsRefusal
   | OrganisationRefusal
   | PeopleRefusal

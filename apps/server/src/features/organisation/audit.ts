@@ -2,6 +2,7 @@ import type { Translated } from "@hr/rules/language";
 import type { AuditTopic } from "@hr/rules/organisation/inputs";
 import type { MemberContext } from "../../context/context.ts";
 import { jsonb } from "../../database/sql.ts";
+import { batchesOf } from "../../imports/batches.ts";
 
 export type AuditValue = Translated | string | number | boolean | null;
 
@@ -12,7 +13,7 @@ export interface AuditChange {
   after: AuditValue;
 }
 
-export interface AuditEntry {
+interface AuditEntry {
   topic: AuditTopic;
   summary: Translated;
   changes?: AuditChange[];
@@ -23,14 +24,19 @@ export function isChanged({ before, after }: AuditChange): boolean {
 }
 
 /** Adds to the record of who changed what. Fields that stayed the same are left out. */
-export async function recordAudit(
-  { db, member, now }: MemberContext,
-  { topic, summary, changes = [] }: AuditEntry,
-): Promise<void> {
-  await db
-    .insertInto("auditEntries")
-    .values({ actorId: member.id, at: now, topic, summary: jsonb(summary), changes: jsonb(changes.filter(isChanged)) })
-    .execute();
+export function recordAudit(context: MemberContext, entry: AuditEntry): Promise<void> {
+  return recordAudits(context, [entry]);
+}
+
+export async function recordAudits({ db, member, now }: MemberContext, entries: AuditEntry[]): Promise<void> {
+  const rows = entries.map(({ topic, summary, changes = [] }) => ({
+    actorId: member.id,
+    at: now,
+    topic,
+    summary: jsonb(summary),
+    changes: jsonb(changes.filter(isChanged)),
+  }));
+  for (const batch of batchesOf(rows)) await db.insertInto("auditEntries").values(batch).execute();
 }
 
 /** The labelled fields of a record, before and after. A new record has no before. */

@@ -7,10 +7,13 @@ import { requireHr } from "../../context/permissions.ts";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType } from "../../graphql/common-types.ts";
+import { addImportMutation } from "../../imports/fields.ts";
 import { handOver, sessionOf } from "../accounts/hand-over.ts";
 import { renewSession } from "../accounts/sessions.ts";
 import { SignedInType } from "../accounts/types.ts";
 import { createOrganisation } from "./create-organisation.ts";
+import { importCustomers } from "./import-customers.ts";
+import { importProjects } from "./import-projects.ts";
 import { listRegions } from "./regions.ts";
 import { isCurrencyLocked, saveOrganisation } from "./save-organisation.ts";
 
@@ -93,3 +96,6 @@ builder.mutationField("createOrganisation", (t) =>
     },
   }),
 );
+
+addImportMutation("importCustomers", importCustomers);
+addImportMutation("importProjects", importProjects);

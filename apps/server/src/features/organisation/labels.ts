@@ -1,6 +1,31 @@
 export const NAME = { en: "Name", it: "Nome" };
 export const ACTIVE = { en: "Active", it: "In uso" };
-export const COUNTRY = { en: "Country", it: "Paese" };
-export const TIME_ZONE = { en: "Time zone", it: "Fuso orario" };
-export const CUSTOMER = { en: "Customer", it: "Cliente" };
-export const CODE = { en: "Code", it: "Codice" };
+const PLACE = { country: { en: "Country", it: "Paese" }, timeZone: { en: "Time zone", it: "Fuso orario" } };
+
+export const NOUNS = {
+  organisation: { en: "the organisation", it: "l'organizzazione" },
+  sites: { en: "the site", it: "la sede" },
+  profiles: { en: "the profile", it: "il profilo" },
+  customers: { en: "the customer", it: "il cliente" },
+  projects: { en: "the project", it: "il progetto" },
+};
+
+export const ORGANISATION_LABELS = {
+  name: NAME,
+  ...PLACE,
+  currency: { en: "Accounting currency", it: "Valuta contabile" },
+  clocksPerDay: { en: "Clock-ins a day", it: "Timbrature al giorno" },
+  mealVouchersEnabled: { en: "Meal vouchers", it: "Buoni pasto" },
+  smartWorkingEnabled: { en: "Smart working", it: "Smart working" },
+};
+
+export const SITE_LABELS = { name: NAME, city: { en: "City", it: "Città" }, ...PLACE, active: ACTIVE };
+
+export const NAMED_RECORD_LABELS = { name: NAME, active: ACTIVE };
+
+export const PROJECT_LABELS = {
+  code: { en: "Code", it: "Codice" },
+  name: NAME,
+  customerName: { en: "Customer", it: "Cliente" },
+  active: ACTIVE,
+};

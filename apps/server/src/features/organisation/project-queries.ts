@@ -4,7 +4,7 @@ import type { Db } from "../../database/database.ts";
 import { containing, loadPage, type Page } from "../../graphql/paging.ts";
 import type { ListFilter } from "./list-filter.ts";
 
-interface Project {
+export interface Project {
   id: string;
   code: string;
   name: string;
@@ -13,7 +13,7 @@ interface Project {
   customerName: string | null;
 }
 
-function selectProjects(db: Db) {
+export function selectProjects(db: Db) {
   return db
     .selectFrom("projects")
     .leftJoin("customers", "customers.id", "projects.customerId")

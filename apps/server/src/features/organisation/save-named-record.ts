@@ -4,13 +4,8 @@ import type { MemberContext } from "../../context/context.ts";
 import { requireHr } from "../../context/permissions.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import { auditSetting } from "./audit.ts";
-import { ACTIVE, NAME } from "./labels.ts";
+import { NAMED_RECORD_LABELS, NOUNS } from "./labels.ts";
 import { loadNamedRecord, type NamedTable } from "./named-record-queries.ts";
-
-const NOUNS = {
-  customers: { en: "the customer", it: "il cliente" },
-  profiles: { en: "the profile", it: "il profilo" },
-};
 
 export async function saveNamedRecord(
   context: MemberContext,
@@ -28,6 +23,6 @@ export async function saveNamedRecord(
     .executeTakeFirstOrThrow()
     .catch(refuseBreachOf(`${table}_name`, new Refusal("NAME_TAKEN", { field: "name" })));
 
-  await auditSetting(context, { noun: NOUNS[table], labels: { name: NAME, active: ACTIVE } }, before, record);
+  await auditSetting(context, { noun: NOUNS[table], labels: NAMED_RECORD_LABELS }, before, record);
   return saved.id;
 }

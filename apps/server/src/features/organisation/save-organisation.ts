@@ -5,21 +5,8 @@ import { requireHr } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { announceChange } from "../../live/announce.ts";
 import { auditSetting } from "./audit.ts";
-import { COUNTRY, NAME, TIME_ZONE } from "./labels.ts";
+import { NOUNS, ORGANISATION_LABELS } from "./labels.ts";
 import { checkCurrency, checkPlace } from "./regions.ts";
-
-const ORGANISATION = {
-  noun: { en: "the organisation", it: "l'organizzazione" },
-  labels: {
-    name: NAME,
-    country: COUNTRY,
-    timeZone: TIME_ZONE,
-    currency: { en: "Accounting currency", it: "Valuta contabile" },
-    clocksPerDay: { en: "Clock-ins a day", it: "Timbrature al giorno" },
-    mealVouchersEnabled: { en: "Meal vouchers", it: "Buoni pasto" },
-    smartWorkingEnabled: { en: "Smart working", it: "Smart working" },
-  },
-};
 
 export async function saveOrganisation(context: MemberContext, input: OrganisationInput): Promise<void> {
   const { db, member, organisation } = context;
@@ -34,7 +21,8 @@ export async function saveOrganisation(context: MemberContext, input: Organisati
   const flags = await db.selectFrom("organisationFlags").selectAll().executeTakeFirstOrThrow();
   await db.updateTable("organisations").set(settings).execute();
   await db.updateTable("organisationFlags").set({ mealVouchersEnabled, smartWorkingEnabled }).execute();
-  await auditSetting(context, ORGANISATION, { ...organisation, ...flags }, input);
+  const before = { ...organisation, ...flags };
+  await auditSetting(context, { noun: NOUNS.organisation, labels: ORGANISATION_LABELS }, before, input);
   await announceChange(db, [organisation.id]);
 }
 

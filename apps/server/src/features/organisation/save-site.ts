@@ -6,15 +6,10 @@ import type { Db } from "../../database/database.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import { announceChange } from "../../live/announce.ts";
 import { auditSetting } from "./audit.ts";
-import { ACTIVE, COUNTRY, NAME, TIME_ZONE } from "./labels.ts";
+import { NOUNS, SITE_LABELS } from "./labels.ts";
 import { lockOrganisation } from "./lock-organisation.ts";
 import { checkPlace } from "./regions.ts";
 import { loadSite } from "./site-queries.ts";
-
-const SITE = {
-  noun: { en: "the site", it: "la sede" },
-  labels: { name: NAME, city: { en: "City", it: "Città" }, country: COUNTRY, timeZone: TIME_ZONE, active: ACTIVE },
-};
 
 export async function saveSite(context: MemberContext, { id, ...site }: SiteInput): Promise<string> {
   const { db, member, runtime } = context;
@@ -31,7 +26,7 @@ export async function saveSite(context: MemberContext, { id, ...site }: SiteInpu
     .catch(refuseBreachOf("sites_name", new Refusal("NAME_TAKEN", { field: "name" })));
   if (!site.active) await checkSomeSiteStays(db);
 
-  await auditSetting(context, SITE, before, site);
+  await auditSetting(context, { noun: NOUNS.sites, labels: SITE_LABELS }, before, site);
   await runtime.effects.siteSaved(context);
   if (before && (before.country !== site.country || before.timeZone !== site.timeZone)) {
     const staff = await loadStaffIds(db, saved.id);

@@ -1,3 +1,4 @@
+import { importOperation } from "../../builders/imports.ts";
 import {
   aCustomer,
   aProfile,
@@ -60,6 +61,12 @@ export const operations = {
     document: SAVE_PROFILE,
     arrange: async ({ hr }) => ({ input: { id: await aProfile(hr), name: "Renamed" } }),
   },
+  createImportTemplate: {
+    answers: ANY_EMPLOYEE,
+    document: `mutation { createImportTemplate(name: "people", columns: { heading: "Name", isText: true }) { link } }`,
+  },
+  importCustomers: { answers: ANY_HR, ...importOperation("importCustomers", "Customer\nGlobex") },
+  importProjects: { answers: ANY_HR, ...importOperation("importProjects", "Code,Name\nAPO,Apollo") },
   projects: { answers: ANY_EMPLOYEE, document: "{ projects { items { id } } }" },
   project: {
     answers: OUR_EMPLOYEES,

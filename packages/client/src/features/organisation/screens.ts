@@ -16,6 +16,12 @@ export const organisationScreens = {
     menu: { group: "companySettings", icon: FolderKanban },
     load: () => import("./projects/projects-screen.tsx"),
   }),
+  importProjects: defineScreen({
+    path: "settings/projects/import",
+    title: { en: "Import projects", it: "Importa progetti" },
+    roles: HR_ROLES,
+    load: () => import("./projects/import-projects-screen.tsx"),
+  }),
   project: defineScreen({
     path: "settings/project/:id?",
     title: { en: "Project", it: "Progetto" },

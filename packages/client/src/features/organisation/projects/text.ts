@@ -4,6 +4,10 @@ export const useProjectsText = defineText("projects", {
   add: { en: "Add project", it: "Aggiungi progetto" },
   empty: { en: "No projects here", it: "Nessun progetto" },
   emptyHint: { en: "Hours and expenses are booked to projects.", it: "Ore e spese si imputano ai progetti." },
+  importIntro: {
+    en: "A project is known by its code, so you can import the same list again to update it.",
+    it: "Ogni progetto è riconosciuto dal codice: puoi reimportare lo stesso elenco per aggiornarlo.",
+  },
   code: { en: "Code", it: "Codice" },
   name: { en: "Name", it: "Nome" },
   customer: { en: "Customer", it: "Cliente" },

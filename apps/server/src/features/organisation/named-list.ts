@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+import { foldName } from "@hr/rules/imports/cells";
+import type { Translated } from "@hr/rules/language";
+import type { MemberContext } from "../../context/context.ts";
+import { batchesOf } from "../../imports/batches.ts";
+import { changesOf } from "./audit.ts";
+import { auditImport } from "./imported-record.ts";
+import { NAME, NOUNS } from "./labels.ts";
+import type { NamedTable } from "./named-record-queries.ts";
+
+const NAMES_SHOWN = 20;
+
+const NEW_RECORDS = {
+  customers: { en: "New customers", it: "Nuovi clienti" },
+  profiles: { en: "New profiles", it: "Nuovi profili" },
+};
+
+export interface Named {
+  id: string;
+  name: string;
+}
+
+/** The customers or profiles that an import refers to by name. */
+export interface NamedList {
+  /** The record of that name. One that does not exist is noted, and added by `addMissing`. */
+  find: (name: string) => Named;
+  notes: () => Translated[];
+  addMissing: () => Promise<void>;
+}
+
+export async function loadNamedList(context: MemberContext, table: NamedTable): Promise<NamedList> {
+  const stored = await context.db.selectFrom(table).select(["id", "name"]).execute();
+  const byName = new Map(stored.map((record) => [foldName(record.name), record]));
+  const missing: Named[] = [];
+
+  return {
+    find(name) {
+      const known = byName.get(foldName(name));
+      if (known) return known;
+      const record = { id: randomUUID(), name };
+      byName.set(foldName(name), record);
+      missing.push(record);
+      return record;
+    },
+    notes() {
+      if (missing.length === 0) return [];
+      const shown = missing.slice(0, NAMES_SHOWN).map(({ name }) => name);
+      const names = shown.join(", ") + (missing.length > NAMES_SHOWN ? "…" : "");
+      return [{ en: `${NEW_RECORDS[table].en}: ${names}`, it: `${NEW_RECORDS[table].it}: ${names}` }];
+    },
+    async addMissing() {
+      for (const batch of batchesOf(missing)) await context.db.insertInto(table).values(batch).execute();
+      await auditImport(
+        context,
+        { topic: "settings", noun: NOUNS[table] },
+        missing.map(({ name }) => ({ name, isNew: true, changes: changesOf({ name: NAME }, null, { name }) })),
+      );
+    },
+  };
+}

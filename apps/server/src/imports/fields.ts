@@ -1,0 +1,96 @@
+import { DATE_ORDERS } from "@hr/rules/imports/date-cells";
+import { DECIMAL_MARKS } from "@hr/rules/imports/number-cells";
+import { parseInput } from "@hr/rules/input/parse-input";
+import type { MemberContext } from "../context/context.ts";
+import { DownloadType } from "../exports/fields.ts";
+import { asMember } from "../graphql/as-member.ts";
+import { builder } from "../graphql/builder.ts";
+import { IMPORT_OUTCOMES } from "./define-import.ts";
+import type { ImportReport, ImportRequest } from "./run-import.ts";
+import { createTemplate, templateInput } from "./template.ts";
+
+const DateOrderType = builder.enumType("DateOrder", { values: DATE_ORDERS });
+const DecimalMarkType = builder.enumType("DecimalMark", { values: DECIMAL_MARKS });
+const OutcomeType = builder.enumType("ImportOutcome", { values: IMPORT_OUTCOMES });
+const StatusType = builder.enumType("ImportStatus", { values: ["unsettled", "faulty", "ready", "applied"] as const });
+
+const MappingInput = builder.inputType("ColumnMappingInput", {
+  fields: (t) => ({ key: t.string(), position: t.int({ required: false }) }),
+});
+
+export const ImportInput = builder.inputType("ImportInput", {
+  fields: (t) => ({
+    uploadId: t.field({ type: "Id" }),
+    mapping: t.field({ type: [MappingInput], required: false }),
+    dateOrder: t.field({ type: DateOrderType, required: false }),
+    decimalMark: t.field({ type: DecimalMarkType, required: false }),
+    apply: t.boolean({ description: "False for a preview." }),
+  }),
+});
+
+const FileColumnType = builder.simpleObject("FileColumn", {
+  fields: (t) => ({ heading: t.string(), example: t.string() }),
+});
+
+const MappingType = builder.simpleObject("ColumnMapping", {
+  fields: (t) => ({ key: t.string(), position: t.int({ nullable: true }) }),
+});
+
+const ProblemType = builder.simpleObject("ImportProblem", {
+  fields: (t) => ({
+    row: t.int({ description: "Counts only the rows that hold data." }),
+    line: t.int({ description: "The row's number in a spreadsheet program." }),
+    column: t.string({ nullable: true }),
+    cell: t.string(),
+    code: t.string(),
+    values: t.string({ description: "The refusal's values, as JSON." }),
+  }),
+});
+
+const ItemType = builder.simpleObject("ImportItem", {
+  fields: (t) => ({ title: t.string(), detail: t.string(), outcome: t.field({ type: OutcomeType }) }),
+});
+
+export const ImportReportType = builder.simpleObject("ImportReport", {
+  fields: (t) => ({
+    status: t.field({ type: StatusType }),
+    fileColumns: t.field({ type: [FileColumnType] }),
+    mapping: t.field({ type: [MappingType] }),
+    ambiguousDate: t.string({ nullable: true }),
+    ambiguousNumber: t.string({ nullable: true }),
+    problemCount: t.int(),
+    problems: t.field({ type: [ProblemType], description: "The first 50." }),
+    added: t.int(),
+    changed: t.int(),
+    unchanged: t.int(),
+    items: t.field({ type: [ItemType], description: "The first 50." }),
+    notes: t.stringList(),
+  }),
+});
+
+const TemplateColumnInput = builder.inputType("TemplateColumnInput", {
+  fields: (t) => ({ heading: t.string(), isText: t.boolean() }),
+});
+
+builder.mutationField("createImportTemplate", (t) =>
+  t.field({
+    type: DownloadType,
+    args: { name: t.arg.string(), columns: t.arg({ type: [TemplateColumnInput] }) },
+    resolve: (_, args, request) =>
+      asMember(request, (context) => createTemplate(context, parseInput(templateInput, args))),
+  }),
+);
+
+/** Adds the mutation `name(input: ImportInput!): ImportReport!`. */
+export function addImportMutation(
+  name: string,
+  action: (context: MemberContext, request: ImportRequest) => Promise<ImportReport>,
+): void {
+  builder.mutationField(name, (t) =>
+    t.field({
+      type: ImportReportType,
+      args: { input: t.arg({ type: ImportInput }) },
+      resolve: (_, { input }, request) => asMember(request, (context) => action(context, input)),
+    }),
+  );
+}

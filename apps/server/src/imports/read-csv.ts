@@ -1,0 +1,34 @@
+import type { ImportColumn } from "@hr/rules/imports/layout";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import Papa from "papaparse";
+import { findHeadings, ROWS_SEARCHED } from "./find-headings.ts";
+
+const SEPARATORS = [";", ",", "\t", "|"];
+
+export function readCsv(
+  bytes: Uint8Array,
+  columns: readonly ImportColumn[],
+): { rows: string[][]; headingIndex: number } {
+  const text = decode(bytes).replace(/\r\n?/g, "\n");
+  if (text.includes("\0")) throw new Refusal("FILE_NOT_UTF8");
+
+  // Papa's own guess at the separator is misled by a title row and by decimal commas.
+  const tops = SEPARATORS.map((delimiter) => ({
+    delimiter,
+    rows: Papa.parse<string[]>(text, { delimiter, preview: ROWS_SEARCHED }).data,
+  }));
+  const { delimiter, headingIndex } = findHeadings(tops, columns);
+
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
+  const [broken] = errors;
+  if (broken) throw new Refusal("QUOTE_NOT_CLOSED", { values: { line: (broken.row ?? 0) + 1 } });
+  return { rows: data, headingIndex };
+}
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch {
+    throw new Refusal("FILE_NOT_UTF8");
+  }
+}

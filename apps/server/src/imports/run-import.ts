@@ -1,0 +1,128 @@
+import { textOf } from "@hr/rules/imports/cells";
+import { tableRow } from "@hr/rules/imports/table-row";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { MemberContext } from "../context/context.ts";
+import { readUpload } from "../files/uploads.ts";
+import {
+  IMPORT_OUTCOMES,
+  type ImportItem,
+  type ImportOutcome,
+  type ImportPlan,
+  type TableImport,
+} from "./define-import.ts";
+import { interpretTable, type Answers, type Interpretation } from "./interpret-table.ts";
+import { readTable, type FileTable, type TableLine } from "./read-table.ts";
+
+const MOST_SHOWN = 50;
+const LONGEST_CELL_SHOWN = 120;
+
+export interface ImportRequest extends Answers {
+  uploadId: string;
+  /** False for a preview. */
+  apply: boolean;
+}
+
+interface Fault {
+  line: TableLine;
+  refusal: Refusal;
+}
+
+interface ImportProblem {
+  /** Counts only the rows that hold data. */
+  row: number;
+  line: number;
+  column: string | null;
+  cell: string;
+  code: string;
+  values: string;
+}
+
+export interface ImportReport
+  extends
+    Pick<Interpretation, "fileColumns" | "mapping" | "ambiguousDate" | "ambiguousNumber">,
+    Record<ImportOutcome, number> {
+  status: "unsettled" | "faulty" | "ready" | "applied";
+  problemCount: number;
+  problems: ImportProblem[];
+  items: ImportItem[];
+  notes: string[];
+}
+
+/** Previews an uploaded table, or applies all of it if no row is wrong. The caller has checked permission. */
+export async function runImport<Key extends string, Row extends object>(
+  context: MemberContext,
+  definition: TableImport<Key, Row>,
+  request: ImportRequest,
+): Promise<ImportReport> {
+  const { columns } = definition.layout;
+  const table = await readTable(context.runtime, { bytes: await readUpload(context, request.uploadId), columns });
+  const interpretation = interpretTable(table, columns, request);
+  const report = { ...interpretation, problemCount: 0, problems: [], notes: [], ...summarise([]) };
+  if (!interpretation.isSettled) return { ...report, status: "unsettled" };
+
+  const { plan, faults } = await planImport(context, definition, table, interpretation);
+  if (faults.length > 0) {
+    const firstFaults = faults.toSorted((a, b) => a.line.line - b.line.line).slice(0, MOST_SHOWN);
+    const problems = firstFaults.map((fault) => problemOf(fault, table, interpretation));
+    return { ...report, status: "faulty", problemCount: faults.length, problems };
+  }
+
+  if (request.apply) await plan.apply();
+  const notes = (plan.notes ?? []).map((note) => note[context.member.language]);
+  return { ...report, ...summarise(plan.items), notes, status: request.apply ? "applied" : "ready" };
+}
+
+async function planImport<Key extends string, Row extends object>(
+  context: MemberContext,
+  { layout, readRow, plan }: TableImport<Key, Row>,
+  { headings, lines }: FileTable,
+  { cellOf, conventions }: Interpretation,
+): Promise<{ plan: ImportPlan; faults: Fault[] }> {
+  function readLine(line: TableLine): Row | null {
+    if (line.cells.slice(headings.length).some((cell) => textOf(cell) !== "")) throw new Refusal("ROW_TOO_LONG");
+    const cells = tableRow<Key>((key) => cellOf(line, key), conventions);
+    const unfilled = layout.columns.find(({ key, required }) => required && !cells.has(key));
+    if (unfilled) throw new Refusal("REQUIRED", { field: unfilled.key });
+    return readRow(cells);
+  }
+
+  const faults: Fault[] = [];
+  const lineByRow = new Map<Row, TableLine>();
+  for (const line of lines) {
+    try {
+      const row = readLine(line);
+      if (row) lineByRow.set(row, line);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      faults.push({ line, refusal: error });
+    }
+  }
+
+  function refuse(row: Row, refusal: Refusal): void {
+    const line = lineByRow.get(row);
+    if (!line) throw refusal;
+    faults.push({ line, refusal });
+  }
+  return { plan: await plan(context, [...lineByRow.keys()], refuse), faults };
+}
+
+function problemOf({ line, refusal }: Fault, table: FileTable, { cellOf }: Interpretation): ImportProblem {
+  return {
+    row: table.lines.indexOf(line) + 1,
+    line: line.line,
+    column: refusal.field ?? null,
+    cell: textOf(cellOf(line, refusal.field ?? "")).slice(0, LONGEST_CELL_SHOWN),
+    code: refusal.code,
+    values: JSON.stringify(refusal.values),
+  };
+}
+
+function summarise(items: ImportItem[]): Pick<ImportReport, ImportOutcome | "items"> {
+  const withOutcome = (wanted: ImportOutcome): ImportItem[] => items.filter(({ outcome }) => outcome === wanted);
+  return {
+    added: withOutcome("added").length,
+    changed: withOutcome("changed").length,
+    unchanged: withOutcome("unchanged").length,
+    items: IMPORT_OUTCOMES.flatMap(withOutcome).slice(0, MOST_SHOWN),
+  };
+}

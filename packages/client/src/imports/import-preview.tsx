@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useFormat } from "../text/use-format.ts";
+import { Badge } from "../ui/badge.tsx";
+import { Banner } from "../ui/banner.tsx";
+import { Row } from "../ui/row.tsx";
+import { Section } from "../ui/section.tsx";
+import { Inline, Stack } from "../ui/stack.tsx";
+import { Text } from "../ui/text.tsx";
+import type { ImportReport } from "./report.ts";
+import { useImportText } from "./text.ts";
+
+const OUTCOMES = ["added", "changed", "unchanged"] as const;
+const TONES = { added: "good", changed: "accent", unchanged: "muted" } as const;
+
+export function ImportCounts({ report }: { report: ImportReport }): ReactNode {
+  const t = useImportText();
+  const format = useFormat();
+  return (
+    <Section padded>
+      <Inline>
+        {OUTCOMES.map((outcome) => (
+          <Stack key={outcome} gap="none" align="center" grow>
+            <Text variant="title" colour={report[outcome] > 0 ? "ink" : "muted"}>
+              {format.number(report[outcome])}
+            </Text>
+            <Text variant="small" colour="muted">
+              {t(outcome)}
+            </Text>
+          </Stack>
+        ))}
+      </Inline>
+    </Section>
+  );
+}
+
+export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
+  const t = useImportText();
+  const rest = report.added + report.changed + report.unchanged - report.items.length;
+  return (
+    <>
+      <ImportCounts report={report} />
+      {report.notes.map((note) => (
+        <Banner key={note} message={note} />
+      ))}
+      {report.items.length > 0 && (
+        <Section title={t("preview")} footnote={rest > 0 ? t("more", { rest }) : undefined}>
+          {report.items.map(({ title, detail, outcome }, index) => (
+            <Row
+              key={index}
+              title={title}
+              subtitle={detail}
+              trailing={<Badge tone={TONES[outcome]} label={t(`${outcome}Item`)} />}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

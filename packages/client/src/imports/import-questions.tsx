@@ -1,0 +1,59 @@
+import { DATE_ORDERS, parseDateCell } from "@hr/rules/imports/date-cells";
+import { DECIMAL_MARKS, parseNumberCell } from "@hr/rules/imports/number-cells";
+import { toTypedNumber } from "@hr/rules/input/typed-number";
+import type { ReactNode } from "react";
+import { useLocale } from "../text/locale.ts";
+import { useFormat } from "../text/use-format.ts";
+import { ChoiceRow } from "../ui/choice-row.tsx";
+import { Section } from "../ui/section.tsx";
+import { useImportText } from "./text.ts";
+import type { Answers, CheckedFile } from "./use-import.ts";
+
+interface Props {
+  file: CheckedFile;
+  onAnswer: (answers: Answers) => void;
+}
+
+/** Asks about a date or number that reads two ways, showing each reading. */
+export function ImportQuestions({ file: { input, report }, onAnswer }: Props): ReactNode {
+  const t = useImportText();
+  const format = useFormat();
+  const { tag } = useLocale();
+  const { ambiguousDate, ambiguousNumber } = report;
+
+  return (
+    <>
+      {ambiguousDate !== null && (
+        <Section title={t("whichDay", { cell: ambiguousDate })}>
+          {DATE_ORDERS.map((dateOrder) => {
+            const date = parseDateCell(ambiguousDate, dateOrder);
+            return (
+              <ChoiceRow
+                key={dateOrder}
+                role="radio"
+                title={t(dateOrder)}
+                subtitle={date && format.date(date)}
+                checked={input.dateOrder === dateOrder}
+                onPress={() => onAnswer({ dateOrder })}
+              />
+            );
+          })}
+        </Section>
+      )}
+      {ambiguousNumber !== null && (
+        <Section title={t("whichNumber", { cell: ambiguousNumber })}>
+          {DECIMAL_MARKS.map((decimalMark) => (
+            <ChoiceRow
+              key={decimalMark}
+              role="radio"
+              title={t(decimalMark)}
+              subtitle={toTypedNumber(parseNumberCell(ambiguousNumber, decimalMark) ?? "", tag)}
+              checked={input.decimalMark === decimalMark}
+              onPress={() => onAnswer({ decimalMark })}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ImportLayout } from "@hr/rules/imports/layout";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import type { ReactNode } from "react";
+import { useApi } from "../api/api-context.ts";
+import { graphql } from "../api/graphql.ts";
+import { useDevice } from "../device/device-context.ts";
+import { useLocale } from "../text/locale.ts";
+import { Badge } from "../ui/badge.tsx";
+import { EmptyState } from "../ui/empty-state.tsx";
+import { Row } from "../ui/row.tsx";
+import { Section } from "../ui/section.tsx";
+import { useImportText } from "./text.ts";
+
+const CREATE_TEMPLATE = graphql(`
+  mutation CreateImportTemplate($name: String!, $columns: [TemplateColumnInput!]!) {
+    template: createImportTemplate(name: $name, columns: $columns) {
+      name
+      link
+    }
+  }
+`);
+
+/** What the file should hold, and a template for it. */
+export function ImportStart({ layout, intro }: { layout: ImportLayout; intro: string }): ReactNode {
+  const t = useImportText();
+  const api = useApi();
+  const { sharing } = useDevice();
+  const { language } = useLocale();
+
+  async function downloadTemplate(): Promise<void> {
+    const columns = layout.columns.map(({ heading, kind }) => ({ heading: heading[language], isText: !kind }));
+    const { template } = await api.request(CREATE_TEMPLATE, { name: layout.name[language], columns });
+    await sharing.offerFile(api.urlOf(template.link), template.name);
+  }
+
+  return (
+    <>
+      <EmptyState
+        icon={FileSpreadsheet}
+        title={t("startTitle")}
+        message={intro}
+        action={{ label: t("template"), onPress: downloadTemplate }}
+      />
+      <Section title={t("columns")} footnote={t("columnsNote")}>
+        {layout.columns.map(({ key, heading, hint, required }) => (
+          <Row
+            key={key}
+            title={heading[language]}
+            subtitle={hint?.[language]}
+            trailing={required && <Badge tone="accent" label={t("required")} />}
+          />
+        ))}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { textOf, type Cell } from "./cells.ts";
+
+export const DECIMAL_MARKS = ["comma", "dot"] as const;
+export type DecimalMark = (typeof DECIMAL_MARKS)[number];
+
+const SPELLINGS = {
+  comma: { pattern: /^[-+]?([1-9]\d{0,2}(\.\d{3})+|\d*)(,\d+)?$/, grouping: "." },
+  dot: { pattern: /^[-+]?([1-9]\d{0,2}(,\d{3})+|\d*)(\.\d+)?$/, grouping: "," },
+};
+
+/** Null unless the cell is a number written with this decimal mark, and maybe the other between its thousands. */
+export function parseNumberCell(cell: Cell, mark: DecimalMark): number | null {
+  if (typeof cell === "number") return cell;
+  const text = textOf(cell)
+    .replace(/[\s'’]/g, "")
+    .replace("−", "-");
+  const { pattern, grouping } = SPELLINGS[mark];
+  if (!/\d/.test(text) || !pattern.test(text)) return null;
+  return Number(text.replaceAll(grouping, "").replace(",", "."));
+}
