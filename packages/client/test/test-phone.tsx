@@ -86,6 +86,7 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
         pick: keepChosenFiles,
         recover: async () => [],
       },
+      drops: null,
       sharing: {
         async offerFile(url, name) {
           phone.sharedFiles.push({ name, bytes: Buffer.from(await (await request(url)).arrayBuffer()) });

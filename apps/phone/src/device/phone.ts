@@ -19,6 +19,7 @@ export const phone: Device = {
   storage,
   files,
   photos,
+  drops: null,
   sharing,
   region,
   haptics,

@@ -1,6 +1,7 @@
 import type { Device } from "@hr/client/device/device.ts";
 import { v4 as randomUuid } from "uuid";
 import { connectivity } from "./connectivity.ts";
+import { drops } from "./drops.ts";
 import { files } from "./files.ts";
 import { installation } from "./installation.ts";
 import { MomentInput } from "./moment-input.tsx";
@@ -18,6 +19,7 @@ export const browser: Device = {
   storage,
   files,
   photos,
+  drops,
   sharing,
   region,
   haptics: { confirm: () => navigator.vibrate?.(30) },

@@ -18,7 +18,7 @@ async function compress(photo: File): Promise<File> {
 }
 
 /** A picture that this browser cannot draw, such as HEIC, goes to the server as it is. */
-async function keepPhoto(photo: File): Promise<KeptFile> {
+export async function keepPhoto(photo: File): Promise<KeptFile> {
   return keepFile(await compress(photo).catch(() => photo));
 }
 

@@ -60,6 +60,14 @@ export interface Photos {
   recover: () => Promise<KeptFile[]>;
 }
 
+export interface Drops {
+  /** Follows files that are dragged onto the window, and keeps those dropped. Returns the function that stops it. */
+  watch: (listener: {
+    onHover: (hovering: boolean) => void;
+    onDrop: (files: Promise<KeptFile[]>) => void;
+  }) => () => void;
+}
+
 export interface Sharing {
   /** A download in a browser; the share sheet on a phone. */
   offerFile: (url: string, name: string) => Promise<void>;
@@ -90,6 +98,8 @@ export interface Device {
   storage: DurableStore;
   files: Files;
   photos: Photos;
+  /** Null where files cannot be dragged. */
+  drops: Drops | null;
   sharing: Sharing;
   region: Region;
   haptics: { confirm: () => void };

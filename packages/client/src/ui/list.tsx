@@ -6,6 +6,7 @@ import { EmptyState, type EmptyStateProps } from "./empty-state.tsx";
 import { Loaded } from "./loaded.tsx";
 import { Row, useRowStyles, type RowProps } from "./row.tsx";
 import { Cells, Headings, type Column } from "./table.tsx";
+import { Text } from "./text.tsx";
 import { radius, space, themedStyles, useIsWide } from "./theme.ts";
 import { usePress } from "./use-press.ts";
 import { usePullToRefresh } from "./use-pull-to-refresh.tsx";
@@ -13,28 +14,43 @@ import { usePullToRefresh } from "./use-pull-to-refresh.tsx";
 // With this on, a row that is added at the top stays out of sight.
 const KEEP_POSITION = { disabled: true };
 
+export interface ListGroup {
+  key: string;
+  title: string;
+  /** Beside the title: a total. */
+  value?: string;
+}
+
 interface Props<Item> {
   query: Paged<Item>;
   keyOf: (item: Item) => string;
   row: (item: Item) => RowProps;
   /** With these, a wide window shows a table in place of the rows. */
   columns?: Column<Item>[];
+  /** Puts a heading above each run of items with the same key. */
+  groupOf?: (item: Item) => ListGroup;
   empty: EmptyStateProps;
   /** Scrolls away above the rows: a search box, filters, a total. */
   header?: ReactNode;
 }
 
 /** A list of any length. It mounts only the rows in sight, and loads the next page near its end. */
-export function List<Item>({ query, keyOf, row, columns, empty, header }: Props<Item>): ReactNode {
+export function List<Item>({ query, keyOf, row, columns, groupOf, empty, header }: Props<Item>): ReactNode {
   const styles = useStyles();
   const refreshControl = usePullToRefresh();
   const table = useIsWide() ? columns : undefined;
   const items = query.data ?? [];
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
+    const group = groupOf?.(item);
+    const isOutside = (other: Item | undefined): boolean => other === undefined || groupOf?.(other).key !== group?.key;
+    const [isFirst, isLast] = [isOutside(items[index - 1]), isOutside(items[index + 1])];
     return (
-      <View style={[styles.item, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
-        {table ? <TableLine columns={table} item={item} row={row(item)} /> : <Row {...row(item)} />}
+      <View>
+        {group && isFirst && <GroupHeading group={group} />}
+        <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
+          {table ? <TableLine columns={table} item={item} row={row(item)} /> : <Row {...row(item)} />}
+        </View>
       </View>
     );
   }
@@ -60,6 +76,20 @@ export function List<Item>({ query, keyOf, row, columns, empty, header }: Props<
   );
 }
 
+function GroupHeading({ group }: { group: ListGroup }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.group}>
+      <Text variant="label" colour="muted" role="heading">
+        {group.title}
+      </Text>
+      <Text variant="label" colour="muted">
+        {group.value}
+      </Text>
+    </View>
+  );
+}
+
 function TableLine<Item>({ columns, item, row }: { columns: Column<Item>[]; item: Item; row: RowProps }): ReactNode {
   const styles = useRowStyles();
   const { press } = usePress(row.onPress);
@@ -79,6 +109,14 @@ function TableLine<Item>({ columns, item, row }: { columns: Column<Item>[]; item
 const useStyles = themedStyles((colours) => ({
   content: { padding: space.l },
   header: { gap: space.m, paddingBottom: space.m },
+  group: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    gap: space.m,
+    paddingHorizontal: space.xs,
+    paddingTop: space.l,
+    paddingBottom: space.s,
+  },
   item: {
     backgroundColor: colours.surface,
     borderColor: colours.line,
