@@ -3,5 +3,38 @@ import type { Translated } from "@hr/rules/language";
 
 export const approvalsRefusals: Record<ApprovalsRefusal, Translated> = {
   ALREADY_DECIDED: { en: "This has already been decided.", it: "La decisione è già stata presa." },
+  NO_LONGER_WAITING: {
+    en: "This no longer waits for a decision.",
+    it: "La richiesta non è più in attesa di una decisione.",
+  },
+  STEP_NOT_REACHED: {
+    en: "An earlier step has to be approved first.",
+    it: "Prima va approvato il passaggio precedente.",
+  },
   COMMENT_REQUIRED: { en: "Say why, so that it can be put right.", it: "Indica il motivo, così si potrà correggere." },
+  WORKFLOW_EMPTY: {
+    en: "A workflow needs at least one step. Add one.",
+    it: "Un flusso deve avere almeno un passaggio. Aggiungine uno.",
+  },
+  SUBJECT_HAS_NO_AMOUNT: {
+    en: "Only expense reports and trips have an amount. Leave it empty.",
+    it: "Solo note spese e trasferte hanno un importo. Lascialo vuoto.",
+  },
+  CANNOT_APPROVE: {
+    en: "This person cannot approve. Choose an active employee.",
+    it: "Questa persona non può approvare. Scegli un dipendente attivo.",
+  },
+  APPROVER_IS_REQUESTER: {
+    en: "Nobody approves their own request. Choose someone else.",
+    it: "Nessuno può approvare una propria richiesta. Scegli un'altra persona.",
+  },
+  DELEGATE_IS_SELF: { en: "Choose someone other than yourself.", it: "Scegli una persona diversa da te." },
+  DELEGATION_IN_PAST: {
+    en: "This date has passed. Choose today or later.",
+    it: "Questa data è passata. Scegli oggi o un giorno successivo.",
+  },
+  DELEGATION_OVERLAPS: {
+    en: "You already have a delegate from {{start, date}} to {{end, date}}. Choose other dates, or end that first.",
+    it: "Hai già una delega per il periodo {{start, date}} – {{end, date}}. Scegli altre date, oppure revocala.",
+  },
 };

@@ -10,3 +10,6 @@ export type DecisionInput = z.output<typeof decisionInput>;
 export function checkDecision({ decision, comment }: DecisionInput): void {
   if (decision === "rejected" && comment === "") throw new Refusal("COMMENT_REQUIRED", { field: "comment" });
 }
+
+export const reassignmentInput = z.object({ stepId: idField, approverId: idField });
+export type ReassignmentInput = z.output<typeof reassignmentInput>;

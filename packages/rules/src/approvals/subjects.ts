@@ -1,5 +1,20 @@
+import type { Translated } from "../language.ts";
+
 export const SUBJECTS = ["timesheet", "expense", "leave", "trip", "attendance"] as const;
 export type Subject = (typeof SUBJECTS)[number];
 
 /** How a round of approval ends. */
 export type Outcome = "approved" | "rejected" | "withdrawn";
+
+export const SUBJECT_NAMES: Record<Subject, Translated> = {
+  timesheet: { en: "Timesheet", it: "Foglio ore" },
+  expense: { en: "Expense report", it: "Nota spese" },
+  leave: { en: "Leave request", it: "Richiesta di assenza" },
+  trip: { en: "Trip request", it: "Richiesta di trasferta" },
+  attendance: { en: "Attendance request", it: "Richiesta di correzione" },
+};
+
+/** A report has its total and a trip its budget. */
+export function hasAmount(subject: Subject): boolean {
+  return subject === "expense" || subject === "trip";
+}

@@ -1,34 +1,49 @@
 import { decisionInput, DECISIONS } from "@hr/rules/approvals/decision";
-import { SUBJECTS } from "@hr/rules/approvals/subjects";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
 import { decide } from "./decide.ts";
-import { loadInbox } from "./queries.ts";
+import "./delegation-fields.ts";
+import { loadHistory } from "./history.ts";
+import { countInbox, INBOX_SCOPES, listInbox } from "./inbox.ts";
+import { reassignStep } from "./reassign-step.ts";
+import { HistoryType, InboxItemType, SubjectType } from "./types.ts";
+import { withdrawRequest } from "./withdraw-request.ts";
+import "./workflow-fields.ts";
 
-const SubjectType = builder.enumType("Subject", { values: SUBJECTS });
 const DecisionType = builder.enumType("Decision", { values: DECISIONS });
+const InboxScopeType = builder.enumType("InboxScope", { values: INBOX_SCOPES });
 
-const InboxItemType = builder.simpleObject("InboxItem", {
-  fields: (t) => ({
-    stepId: t.field({ type: "Id" }),
-    subject: t.field({ type: SubjectType }),
-    subjectId: t.field({ type: "Id" }),
-    requesterName: t.string(),
-  }),
+const InboxCountType = builder.simpleObject("InboxCount", {
+  fields: (t) => ({ subject: t.field({ type: SubjectType }), count: t.int() }),
 });
 
-builder.queryField("inbox", (t) =>
-  t.field({
+builder.queryFields((t) => ({
+  inbox: t.field({
+    description: "What the caller may decide now. For HR that includes what waits for others.",
     type: pageType(InboxItemType),
-    args: { page: t.arg(PAGE_ARGUMENT) },
-    resolve: (_, { page }, request) => asMember(request, (context) => loadInbox(context, page)),
+    args: {
+      waitingFor: t.arg({ type: InboxScopeType, defaultValue: "anyone" }),
+      subject: t.arg({ type: SubjectType, required: false }),
+      page: t.arg(PAGE_ARGUMENT),
+    },
+    resolve: (_, args, request) => asMember(request, (context) => listInbox(context, args)),
   }),
-);
+  inboxCounts: t.field({
+    type: [InboxCountType],
+    args: { waitingFor: t.arg({ type: InboxScopeType, defaultValue: "anyone" }) },
+    resolve: (_, { waitingFor }, request) => asMember(request, (context) => countInbox(context, waitingFor)),
+  }),
+  approvalHistory: t.field({
+    type: HistoryType,
+    args: { subjectId: t.arg({ type: "Id" }) },
+    resolve: (_, { subjectId }, request) => asMember(request, (context) => loadHistory(context, subjectId)),
+  }),
+}));
 
-builder.mutationField("decide", (t) =>
-  t.field({
+builder.mutationFields((t) => ({
+  decide: t.field({
     type: "Id",
     args: {
       stepId: t.arg({ type: "Id" }),
@@ -37,4 +52,14 @@ builder.mutationField("decide", (t) =>
     },
     resolve: (_, args, request) => asMember(request, (context) => decide(context, parseInput(decisionInput, args))),
   }),
-);
+  reassignStep: t.field({
+    type: "Id",
+    args: { stepId: t.arg({ type: "Id" }), approverId: t.arg({ type: "Id" }) },
+    resolve: (_, args, request) => asMember(request, (context) => reassignStep(context, args)),
+  }),
+  withdrawRequest: t.field({
+    type: "Id",
+    args: { subjectId: t.arg({ type: "Id" }) },
+    resolve: (_, { subjectId }, request) => asMember(request, (context) => withdrawRequest(context, subjectId)),
+  }),
+}));

@@ -1,3 +1,19 @@
-import type { Job } from "../../jobs/job.ts";
+import { z } from "zod";
+import { inOrganisation } from "../../context/context.ts";
+import { defineJob, type Job } from "../../jobs/job.ts";
+import { remindApprovers } from "./remind-approvers.ts";
+import { rerouteStalledSteps } from "./reroute-steps.ts";
 
-export const approvalsJobs: Job[] = [];
+/** Hourly, because each site has its own morning, and its own midnight at which a delegation starts. */
+export const chaseApprovalsJob = defineJob({
+  name: "chaseApprovals",
+  schedule: "5 * * * *",
+  payload: z.null(),
+  run: ({ runtime, orgId }) =>
+    inOrganisation(runtime, orgId, async (context) => {
+      await rerouteStalledSteps(context);
+      await remindApprovers(context);
+    }),
+});
+
+export const approvalsJobs: Job[] = [chaseApprovalsJob];

@@ -1,41 +1,63 @@
-import type { Subject } from "@hr/rules/approvals/subjects";
-import type { Translated } from "@hr/rules/language";
+import { SUBJECT_NAMES, type Subject } from "@hr/rules/approvals/subjects";
+import type { Period } from "@hr/rules/calendar/dates";
+import { formatPeriod } from "@hr/rules/calendar/format-dates";
+import { DEFAULT_LOCALES, type Translated } from "@hr/rules/language";
 import type { Notice } from "../notifications/notify.ts";
 
 interface Request {
   subject: Subject;
-  id: string;
+  subjectId: string;
 }
 
-const SUBJECT_NAMES: Record<Subject, Translated> = {
-  timesheet: { en: "Timesheet", it: "Foglio ore" },
-  expense: { en: "Expense report", it: "Nota spese" },
-  leave: { en: "Leave request", it: "Richiesta di assenza" },
-  trip: { en: "Trip request", it: "Richiesta di trasferta" },
-  attendance: { en: "Attendance request", it: "Richiesta di correzione" },
-};
+export function requestPath({ subject, subjectId }: Request): string {
+  return `/requests/${subject}/${subjectId}`;
+}
 
-export function waitingNotice({ subject, id }: Request, requesterName: string): Notice {
-  const name = SUBJECT_NAMES[subject];
+export function periodText(period: Period): Translated {
+  return { en: formatPeriod(period, DEFAULT_LOCALES.en), it: formatPeriod(period, DEFAULT_LOCALES.it) };
+}
+
+export function waitingNotice(request: Request, requesterName: string): Notice {
+  const name = SUBJECT_NAMES[request.subject];
   return {
     topic: "approvals",
     text: {
       en: `${name.en} from ${requesterName} is waiting for you`,
       it: `${name.it} di ${requesterName} da approvare`,
     },
-    path: `/requests/${subject}/${id}`,
+    path: requestPath(request),
   };
 }
 
-export function decidedNotice(
-  { subject, id }: Request,
-  decision: "approved" | "rejected",
-  deciderName: string,
-): Notice {
-  const name = SUBJECT_NAMES[subject];
+export function decidedNotice(request: Request, decision: "approved" | "rejected", deciderName: string): Notice {
+  const name = SUBJECT_NAMES[request.subject];
   const texts = {
     approved: { en: `${name.en}: ${deciderName} approved it`, it: `${name.it}: ${deciderName} ha approvato` },
     rejected: { en: `${name.en}: ${deciderName} rejected it`, it: `${name.it}: ${deciderName} ha rifiutato` },
   };
-  return { topic: "decisions", text: texts[decision], path: `/requests/${subject}/${id}` };
+  return { topic: "decisions", text: texts[decision], path: requestPath(request) };
+}
+
+export function delegatedNotice(approverName: string, period: Period): Notice {
+  const dates = periodText(period);
+  return {
+    topic: "approvals",
+    text: {
+      en: `${approverName} has asked you to approve in their place: ${dates.en}`,
+      it: `${approverName} ti ha delegato le sue approvazioni: ${dates.it}`,
+    },
+    path: "/inbox",
+  };
+}
+
+export function overdueNotice(count: number): Notice {
+  const one = {
+    en: "A request has waited for you for three working days or more",
+    it: "Una richiesta attende la tua decisione da almeno tre giorni lavorativi",
+  };
+  const several = {
+    en: `${count} requests have waited for you for three working days or more`,
+    it: `${count} richieste attendono la tua decisione da almeno tre giorni lavorativi`,
+  };
+  return { topic: "reminders", text: count === 1 ? one : several, path: "/inbox" };
 }

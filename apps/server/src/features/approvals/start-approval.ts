@@ -1,10 +1,11 @@
+import { routeOf } from "@hr/rules/approvals/route";
 import type { Subject } from "@hr/rules/approvals/subjects";
 import type { Period } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import type { MemberContext } from "../../context/context.ts";
-import { announceChange } from "../../live/announce.ts";
-import { notify } from "../notifications/notify.ts";
-import { waitingNotice } from "./notices.ts";
+import { askApprovers } from "./ask-approvers.ts";
+import { loadRoster } from "./roster.ts";
+import { loadRequester, loadStepsFor } from "./workflow-queries.ts";
 
 /** A record that asks for approval, and what its line in the inbox shows. */
 export interface Submission {
@@ -21,18 +22,16 @@ export interface Submission {
   warnings?: number;
 }
 
+/** Starts a round. Its steps are copied from the workflow now, so later edits do not touch it. */
 export async function startApproval(context: MemberContext, submission: Submission): Promise<void> {
-  const { db, now, organisation } = context;
+  const { db, member, now } = context;
   const { subject, id, requesterId, period, title = "", amount, minutes, warnings = 0 } = submission;
 
-  const requester = await db
-    .selectFrom("members")
-    .leftJoin("members as manager", (join) =>
-      join.onRef("manager.id", "=", "members.managerId").on("manager.active", "=", true),
-    )
-    .select(["members.name", "manager.id as managerId"])
-    .where("members.id", "=", requesterId)
-    .executeTakeFirstOrThrow();
+  const requester = requesterId === member.id ? member : await loadRequester(db, requesterId);
+  const steps = await loadStepsFor(db, subject, requester);
+  const roster = await loadRoster(context, [requester.managerId, ...steps.map(({ personId }) => personId)]);
+  const route = routeOf(steps, { requester, amount: amount ?? 0 }, roster);
+
   const round = await db
     .insertInto("approvalRounds")
     .values({
@@ -47,20 +46,20 @@ export async function startApproval(context: MemberContext, submission: Submissi
       minutes,
       warnings,
     })
-    .returning("id")
+    .returning(["id", "subject", "subjectId", "requesterId"])
     .executeTakeFirstOrThrow();
   await db
     .insertInto("approvalSteps")
-    .values({ roundId: round.id, position: 1, approverId: requester.managerId, status: "waiting" })
+    .values(
+      route.map((approverId, index) => ({
+        roundId: round.id,
+        position: index + 1,
+        approverId,
+        status: index === 0 ? "waiting" : "upcoming",
+        reachedAt: index === 0 ? now : null,
+      })),
+    )
     .execute();
 
-  const hr = await db
-    .selectFrom("members")
-    .select("id")
-    .where("role", "=", "hr")
-    .where("id", "!=", requesterId)
-    .execute();
-  const approverIds = requester.managerId ? [requester.managerId] : hr.map((member) => member.id);
-  await notify(context, approverIds, waitingNotice(submission, requester.name));
-  await announceChange(db, [organisation.id]);
+  await askApprovers(context, [{ ...round, requesterName: requester.name }]);
 }

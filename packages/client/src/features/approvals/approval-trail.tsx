@@ -1,6 +1,18 @@
 import type { ReactNode } from "react";
+import { RejectionBanner, Rounds } from "./trail/rounds.tsx";
+import { useHistory } from "./trail/use-history.ts";
+import { WithdrawButton } from "./trail/withdraw-button.tsx";
 
 /** A record's history of approval, whom it waits for, and Withdraw for its requester. */
-export function ApprovalTrail(_props: { subjectId: string }): ReactNode {
-  return null;
+export function ApprovalTrail({ subjectId }: { subjectId: string }): ReactNode {
+  const rounds = useHistory(subjectId).data?.rounds ?? [];
+  const [latest] = rounds;
+  if (!latest) return null;
+  return (
+    <>
+      <RejectionBanner round={latest} />
+      <Rounds rounds={rounds} />
+      <WithdrawButton round={latest} />
+    </>
+  );
 }

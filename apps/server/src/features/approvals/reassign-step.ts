@@ -1,0 +1,47 @@
+import type { ReassignmentInput } from "@hr/rules/approvals/decision";
+import { nextStepStatus } from "@hr/rules/approvals/step-lifecycle";
+import { APPROVER_KIND_NAMES } from "@hr/rules/approvals/workflow-text";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { MemberContext } from "../../context/context.ts";
+import { notAllowed, requireHr } from "../../context/permissions.ts";
+import { recordAudit } from "../organisation/audit.ts";
+import { askApprovers, releaseApprovers } from "./ask-approvers.ts";
+import { mayStepIn } from "./deciders.ts";
+import { loadRoster, requireApprover } from "./roster.ts";
+import { describeRound, lockStep } from "./rounds.ts";
+
+export async function reassignStep(
+  context: MemberContext,
+  { stepId, approverId }: ReassignmentInput,
+): Promise<string> {
+  const { db, member, now } = context;
+  requireHr(member);
+  const { round, step } = await lockStep(db, stepId);
+  if (!mayStepIn(member, round)) throw notAllowed();
+
+  const status = nextStepStatus(step.status, "reassign");
+  if (approverId === round.requesterId) throw new Refusal("APPROVER_IS_REQUESTER", { field: "approverId" });
+  const approver = requireApprover(await loadRoster(context, [approverId]), approverId, "approverId");
+
+  await releaseApprovers(context, [round]);
+  await db
+    .updateTable("approvalSteps")
+    .set({ status, approverId, reassignedBy: member.id, reachedAt: now })
+    .where("id", "=", stepId)
+    .execute();
+  await askApprovers(context, [round]);
+
+  const request = describeRound(round);
+  await recordAudit(context, {
+    topic: "decisions",
+    summary: { en: `Reassigned: ${request.en}`, it: `Ha riassegnato: ${request.it}` },
+    changes: [
+      {
+        label: { en: "Approver", it: "Approvatore" },
+        before: step.approverName ?? APPROVER_KIND_NAMES.hr,
+        after: approver.name,
+      },
+    ],
+  });
+  return stepId;
+}

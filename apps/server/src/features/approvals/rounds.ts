@@ -1,0 +1,92 @@
+import { nextRoundStatus, type RoundStatus } from "@hr/rules/approvals/round-lifecycle";
+import type { ApproverId } from "@hr/rules/approvals/route";
+import { OPEN_STEP_STATUSES, type StepStatus } from "@hr/rules/approvals/step-lifecycle";
+import { SUBJECT_NAMES, type Outcome, type Subject } from "@hr/rules/approvals/subjects";
+import type { Period } from "@hr/rules/calendar/dates";
+import type { Translated } from "@hr/rules/language";
+import type { MinorUnits } from "@hr/rules/money/currency";
+import type { OrganisationContext } from "../../context/context.ts";
+import { notAllowed } from "../../context/permissions.ts";
+import type { Db } from "../../database/database.ts";
+import { anyOf } from "../../database/sql.ts";
+import { periodText } from "./notices.ts";
+
+export interface Round extends Period {
+  id: string;
+  subject: Subject;
+  subjectId: string;
+  status: RoundStatus;
+  requesterId: string;
+  requesterName: string;
+  requesterManagerId: string | null;
+  submittedAt: Date;
+  endedAt: Date | null;
+  title: string;
+  amount: MinorUnits | null;
+  minutes: number | null;
+  warnings: number;
+}
+
+export interface Step {
+  id: string;
+  approverId: ApproverId;
+  approverName: string | null;
+  status: StepStatus;
+}
+
+export function selectRounds(db: Db) {
+  return db
+    .selectFrom("approvalRounds as round")
+    .innerJoin("members as requester", "requester.id", "round.requesterId")
+    .select(["round.id", "subject", "subjectId", "round.status", "submittedAt", "endedAt"])
+    .select(["requesterId", "requester.name as requesterName", "requester.managerId as requesterManagerId"])
+    .select(["round.startDate as start", "round.endDate as end", "round.title", "amount", "minutes", "warnings"]);
+}
+
+export function selectSteps(db: Db) {
+  return db
+    .selectFrom("approvalSteps as step")
+    .leftJoin("members as approver", "approver.id", "step.approverId")
+    .select(["step.id", "step.approverId", "approver.name as approverName", "step.status"])
+    .orderBy("position");
+}
+
+/**
+ * Locks the requester of a step, and only then reads the step and the one after it. So the first decision wins:
+ * whoever waited for the lock finds the step decided.
+ */
+export async function lockStep(db: Db, stepId: string): Promise<{ round: Round; step: Step; next?: Step }> {
+  const round = await selectRounds(db)
+    .where("round.id", "=", db.selectFrom("approvalSteps").select("roundId").where("id", "=", stepId))
+    .forNoKeyUpdate("requester")
+    .executeTakeFirstOrThrow(notAllowed);
+  const steps = await selectSteps(db).where("roundId", "=", round.id).execute();
+
+  const [step, next] = steps.slice(steps.findIndex(({ id }) => id === stepId));
+  if (!step) throw notAllowed();
+  return { round, step, next };
+}
+
+export async function endRound({ db, now }: OrganisationContext, round: Round, outcome: Outcome): Promise<void> {
+  await db
+    .with("dropped", (steps) =>
+      steps
+        .updateTable("approvalSteps")
+        .set({ status: "dropped" })
+        .where("roundId", "=", round.id)
+        .where("status", "=", anyOf(OPEN_STEP_STATUSES)),
+    )
+    .updateTable("approvalRounds")
+    .set({ status: nextRoundStatus(round.status, outcome), endedAt: now })
+    .where("id", "=", round.id)
+    .execute();
+}
+
+/** How the audit record names a request. */
+export function describeRound(round: Round): Translated {
+  const [name, dates] = [SUBJECT_NAMES[round.subject], periodText(round)];
+  return {
+    en: `${name.en} from ${round.requesterName}, ${dates.en}`,
+    it: `${name.it} di ${round.requesterName}, ${dates.it}`,
+  };
+}

@@ -1,0 +1,69 @@
+import CheckCheck from "lucide-react-native/icons/check-check";
+import Inbox from "lucide-react-native/icons/inbox";
+import { useState, type ReactNode } from "react";
+import type { Paged } from "../../../api/use-paged-query.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { Button } from "../../../ui/button.tsx";
+import { List } from "../../../ui/list.tsx";
+import type { RowProps } from "../../../ui/row.tsx";
+import { Actions, Screen } from "../../../ui/screen.tsx";
+import { useRequestRow } from "../request/use-request-row.tsx";
+import { ApproveAllSheet } from "./approve-all-sheet.tsx";
+import type { InboxScope } from "./inbox-counts.tsx";
+import { useInboxText } from "./text.ts";
+import type { InboxItem } from "./use-inbox.ts";
+
+const MAX_APPROVED_AT_ONCE = 50;
+
+interface Props {
+  inbox: Paged<InboxItem>;
+  waitingFor: InboxScope;
+  /** The record that is shown beside the list. */
+  openId: string | undefined;
+  onOpen: (item: InboxItem) => void;
+  onApproved: (items: InboxItem[]) => void;
+}
+
+export function InboxList({ inbox, waitingFor, openId, onOpen, onApproved }: Props): ReactNode {
+  const t = useInboxText();
+  const requestRow = useRequestRow();
+  const { member } = useWorkplace();
+  // A copy, so that a request that arrives after the first tap is not approved unseen by the second.
+  const [toApprove, setToApprove] = useState<InboxItem[] | null>(null);
+  const clean = (inbox.data ?? []).filter(({ warnings }) => warnings === 0).slice(0, MAX_APPROVED_AT_ONCE);
+  const isOwn = waitingFor === "me";
+
+  function rowOf(item: InboxItem): RowProps {
+    const row = requestRow(item);
+    const name = item.approverId === member.id ? null : item.approverName;
+    return {
+      ...row,
+      subtitle: name ? `${row.subtitle}\n${t(isOwn ? "onBehalfOf" : "waitsFor", { name })}` : row.subtitle,
+      selected: item.subjectId === openId,
+      onPress: () => onOpen(item),
+    };
+  }
+
+  const approveClean = (
+    <Actions>
+      <Button
+        kind={openId ? "secondary" : "primary"}
+        icon={CheckCheck}
+        label={t("approveClean", { count: clean.length })}
+        onPress={() => setToApprove(clean)}
+      />
+    </Actions>
+  );
+
+  return (
+    <Screen width="wide" scroll={false} footer={clean.length > 1 && approveClean}>
+      <List
+        query={inbox}
+        keyOf={({ stepId }) => stepId}
+        row={rowOf}
+        empty={{ icon: Inbox, title: t(isOwn ? "nothingForMe" : "nothingForOthers"), message: t("emptyHint") }}
+      />
+      {toApprove && <ApproveAllSheet items={toApprove} onApproved={onApproved} onClose={() => setToApprove(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { SplitView } from "../../../ui/split-view.tsx";
+import { useIsWide } from "../../../ui/theme.ts";
+import { RequestView } from "../request/request-view.tsx";
+import { InboxList } from "./inbox-list.tsx";
+import { InboxTabs } from "./inbox-tabs.tsx";
+import { useInbox, type InboxFilter, type InboxItem } from "./use-inbox.ts";
+import { useOpenItem } from "./use-open-item.ts";
+
+export default function InboxScreen(): ReactNode {
+  const [filter, setFilter] = useState<InboxFilter>({ waitingFor: "me", subject: null });
+
+  return (
+    <>
+      <InboxTabs filter={filter} onChange={setFilter} />
+      <Items key={`${filter.waitingFor} ${filter.subject}`} filter={filter} />
+    </>
+  );
+}
+
+function Items({ filter }: { filter: InboxFilter }): ReactNode {
+  const navigator = useNavigator();
+  const wide = useIsWide();
+  const inbox = useInbox(filter);
+  const { item, open, moveOn } = useOpenItem(inbox.data ?? []);
+
+  function openAsScreen({ subject, subjectId }: InboxItem): void {
+    navigator.open("request", { subject, id: subjectId });
+  }
+
+  return (
+    <SplitView
+      list={
+        <InboxList
+          inbox={inbox}
+          waitingFor={filter.waitingFor}
+          openId={wide ? item?.subjectId : undefined}
+          onOpen={wide ? open : openAsScreen}
+          onApproved={moveOn}
+        />
+      }
+      detail={
+        item && <RequestView key={item.subjectId} subject={item.subject} subjectId={item.subjectId} onDecided={() => moveOn([item])} />
+      }
+    />
+  );
+}

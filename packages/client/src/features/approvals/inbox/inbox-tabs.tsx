@@ -1,0 +1,54 @@
+import { SUBJECTS } from "@hr/rules/approvals/subjects";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { Segments } from "../../../ui/segments.tsx";
+import { space, themedStyles, useIsWide } from "../../../ui/theme.ts";
+import { useSubjectHeading } from "../subjects.ts";
+import { useInboxCounts, type InboxScope } from "./inbox-counts.tsx";
+import { useInboxText } from "./text.ts";
+import type { InboxFilter } from "./use-inbox.ts";
+
+const SCOPES: InboxScope[] = ["me", "others"];
+
+interface Props {
+  filter: InboxFilter;
+  onChange: (filter: InboxFilter) => void;
+}
+
+export function InboxTabs({ filter, onChange }: Props): ReactNode {
+  const t = useInboxText();
+  const heading = useSubjectHeading();
+  const styles = useStyles();
+  const wide = useIsWide();
+  const { role } = useWorkplace().member;
+  const counts = { me: useInboxCounts("me"), others: useInboxCounts("others") };
+
+  return (
+    <View style={[styles.tabs, wide && styles.bar]}>
+      {role === "hr" && (
+        <Segments
+          label={t("scope")}
+          options={SCOPES.map((scope) => ({ value: scope, label: t(scope), count: counts[scope](null) }))}
+          value={filter.waitingFor}
+          onChange={(waitingFor) => onChange({ ...filter, waitingFor })}
+        />
+      )}
+      <Segments
+        label={t("subject")}
+        options={[null, ...SUBJECTS].map((subject) => ({
+          value: subject,
+          label: subject ? heading(subject) : t("all"),
+          count: counts[filter.waitingFor](subject),
+        }))}
+        value={filter.subject}
+        onChange={(subject) => onChange({ ...filter, subject })}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  tabs: { gap: space.s, paddingHorizontal: space.l, paddingTop: space.m },
+  bar: { flexDirection: "row", flexWrap: "wrap", paddingBottom: space.m, borderBottomWidth: 1, borderColor: colours.line },
+}));

@@ -1,0 +1,68 @@
+import { checkDecision, decisionInput, type DecisionInput } from "@hr/rules/approvals/decision";
+import { parseInput } from "@hr/rules/input/parse-input";
+import Check from "lucide-react-native/icons/check";
+import { useState, type ReactNode } from "react";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { FormSheet } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import { Button } from "../../../ui/button.tsx";
+import { Actions } from "../../../ui/screen.tsx";
+import { showToast } from "../../../ui/toasts.tsx";
+import { DECIDE } from "../submission.ts";
+import type { Round } from "../trail/use-history.ts";
+import { useRequestText } from "./text.ts";
+
+interface Props {
+  round: Round;
+  stepId: string;
+  onDecided: () => void;
+}
+
+export function DecisionButtons({ round: { requesterName: name }, stepId, onDecided }: Props): ReactNode {
+  const t = useRequestText();
+  const sendDecision = useApiMutation(DECIDE);
+  const [rejecting, setRejecting] = useState(false);
+
+  async function decide(decision: DecisionInput["decision"], comment = ""): Promise<void> {
+    const input = parseInput(decisionInput, { stepId, decision, comment });
+    checkDecision(input);
+    await sendDecision(input);
+    setRejecting(false);
+    showToast(t(decision, { name }));
+    onDecided();
+  }
+
+  return (
+    <>
+      <Actions>
+        <Button kind="danger" label={t("reject")} onPress={() => setRejecting(true)} />
+        <Button icon={Check} label={t("approve")} onPress={() => decide("approved")} />
+      </Actions>
+      {rejecting && (
+        <RejectSheet
+          name={name}
+          onReject={(comment) => decide("rejected", comment)}
+          onClose={() => setRejecting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface RejectProps {
+  name: string;
+  onReject: (comment: string) => Promise<void>;
+  onClose: () => void;
+}
+
+function RejectSheet({ name, onReject, onClose }: RejectProps): ReactNode {
+  const t = useRequestText();
+  const form = useForm({ initial: { comment: "" }, save: ({ comment }) => onReject(comment) });
+  return (
+    <FormSheet title={t("rejectTitle", { name })} action={t("rejectAction")} form={form} onClose={onClose}>
+      <form.Field name="comment">
+        {(field) => <field.Text kind="note" autoFocus label={t("comment")} hint={t("commentHint", { name })} />}
+      </form.Field>
+    </FormSheet>
+  );
+}

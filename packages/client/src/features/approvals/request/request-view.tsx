@@ -1,0 +1,79 @@
+import type { Subject } from "@hr/rules/approvals/subjects";
+import { Suspense, type ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { Button } from "../../../ui/button.tsx";
+import { Loaded, Spinner } from "../../../ui/loaded.tsx";
+import { Row } from "../../../ui/row.tsx";
+import { Actions, Screen } from "../../../ui/screen.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { REQUEST_DETAILS } from "../request-details.ts";
+import { RejectionBanner, Rounds } from "../trail/rounds.tsx";
+import { useHistory, type Round } from "../trail/use-history.ts";
+import { WithdrawButton } from "../trail/withdraw-button.tsx";
+import { DecisionButtons } from "./decision-buttons.tsx";
+import { ReassignButton } from "./reassign-button.tsx";
+import { useRequestText } from "./text.ts";
+import { useRequestRow } from "./use-request-row.tsx";
+
+const RECORD_PATHS: Record<Subject, (round: Round) => string> = {
+  timesheet: ({ start }) => `/timesheet?weekStart=${start}`,
+  expense: ({ subjectId }) => `/expense-reports/${subjectId}`,
+  leave: ({ subjectId }) => `/leave/requests/${subjectId}`,
+  trip: ({ subjectId }) => `/trips/${subjectId}`,
+  attendance: () => "/clock",
+};
+
+interface Props {
+  subject: Subject;
+  subjectId: string;
+  onDecided: () => void;
+}
+
+/** A request with all that its decision needs. It fills a screen, or stands beside the inbox. */
+export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode {
+  const rowOf = useRequestRow();
+  const { member } = useWorkplace();
+  const history = useHistory(subjectId);
+  const Detail = REQUEST_DETAILS[subject];
+  const round = history.data?.rounds[0];
+  const stepId = history.data?.stepToDecide;
+
+  function footer(): ReactNode {
+    if (round && stepId) return <DecisionButtons key={stepId} round={round} stepId={stepId} onDecided={onDecided} />;
+    return round?.requesterId === member.id && <OpenRecord round={round} />;
+  }
+
+  return (
+    <Screen footer={footer()}>
+      <Loaded query={history}>
+        {({ rounds }) => (
+          <>
+            {round && (
+              <Section>
+                <Row {...rowOf(round)} />
+              </Section>
+            )}
+            {round && <RejectionBanner round={round} />}
+            <Suspense fallback={<Spinner />}>
+              <Detail id={subjectId} />
+            </Suspense>
+            <Rounds rounds={rounds} />
+            {round && <WithdrawButton round={round} />}
+            {stepId && member.role === "hr" ? <ReassignButton key={stepId} stepId={stepId} /> : null}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function OpenRecord({ round }: { round: Round }): ReactNode {
+  const t = useRequestText();
+  const navigator = useNavigator();
+  return (
+    <Actions>
+      <Button label={t(round.subject)} onPress={() => navigator.openPath(RECORD_PATHS[round.subject](round))} />
+    </Actions>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ResultOf } from "gql.tada";
+import { graphql } from "../../api/graphql.ts";
+import { useWorkplace } from "../../session/session-context.ts";
+import { useFormat } from "../../text/use-format.ts";
+import { useSubjectName } from "./subjects.ts";
+
+export const SUBMISSION = graphql(`
+  fragment Submission on Submission {
+    subject
+    subjectId
+    requesterId
+    requesterName
+    submittedAt
+    title
+    start
+    end
+    amount
+    minutes
+    warnings
+  }
+`);
+
+export type Submission = Omit<ResultOf<typeof SUBMISSION>, "__typename">;
+
+export const DECIDE = graphql(`
+  mutation Decide($stepId: Id!, $decision: Decision!, $comment: String! = "") {
+    decide(stepId: $stepId, decision: $decision, comment: $comment)
+  }
+`);
+
+/** A request as a row shows it: whose it is, what it is, and its figure. */
+export function useSubmissionLine(): (submission: Submission) => { title: string; subtitle: string; value?: string } {
+  const subjectName = useSubjectName();
+  const format = useFormat();
+  const { currency } = useWorkplace().organisation;
+
+  function figureOf({ amount, minutes }: Submission): string | undefined {
+    if (amount !== null) return format.money(amount, currency);
+    return minutes === null ? undefined : format.duration(minutes);
+  }
+
+  return (submission) => {
+    const what = [subjectName(submission.subject), submission.title].filter(Boolean).join(" · ");
+    return {
+      title: submission.requesterName,
+      subtitle: `${what}\n${format.period(submission)}`,
+      value: figureOf(submission),
+    };
+  };
+}
