@@ -32,6 +32,72 @@ enum Accrual {
   lapsesMonthly
 }
 
+type ApprovalHistory {
+  """Newest first. A record never submitted has none."""
+  rounds: [ApprovalRound!]!
+
+  """The waiting step, if the caller may decide it."""
+  stepToDecide: Id
+}
+
+type ApprovalRound implements Submission {
+  amount: MinorUnits
+  end: Date!
+  endedAt: Instant
+  id: Id!
+  minutes: Int
+  requesterId: Id!
+  requesterName: String!
+  start: Date!
+  status: ApprovalRoundStatus!
+  steps: [ApprovalStep!]!
+  subject: Subject!
+  subjectId: Id!
+  submittedAt: Instant!
+  title: String!
+  warnings: Int!
+}
+
+enum ApprovalRoundStatus {
+  approved
+  rejected
+  waiting
+  withdrawn
+}
+
+type ApprovalStep {
+  """Null when it is for anyone in HR."""
+  approverName: String
+  comment: String!
+  decidedAt: Instant
+  decidedByName: String
+
+  """Who stands in for the approver today."""
+  delegateName: String
+
+  """It waits, and there is nobody who may decide it."""
+  hasNobody: Boolean!
+  id: Id!
+  onBehalfOfName: String
+  reachedAt: Instant
+  reassignedByName: String
+  status: ApprovalStepStatus!
+}
+
+enum ApprovalStepStatus {
+  approved
+  dropped
+  rejected
+  upcoming
+  waiting
+}
+
+enum ApproverKind {
+  hr
+  manager
+  person
+}
+
 type BalancePolicy {
   accrual: Accrual!
   allowance: Float!
@@ -147,6 +213,19 @@ enum DecimalMark {
 enum Decision {
   approved
   rejected
+}
+
+type Delegation {
+  delegateName: String!
+  end: Date!
+  id: Id!
+  start: Date!
+}
+
+input DelegationInput {
+  delegateId: Id!
+  end: Date!
+  start: Date!
 }
 
 input DeviceInput {
@@ -485,6 +564,11 @@ enum ExportStatus {
   running
 }
 
+type FallbackApprover {
+  id: Id!
+  name: String!
+}
+
 type FileColumn {
   example: String!
   heading: String!
@@ -560,16 +644,39 @@ enum ImportStatus {
   unsettled
 }
 
-type InboxItem {
+type InboxCount {
+  count: Int!
+  subject: Subject!
+}
+
+type InboxItem implements Submission {
+  amount: MinorUnits
+
+  """Null when it waits for anyone in HR."""
+  approverId: Id
+  approverName: String
+  end: Date!
+  minutes: Int
+  requesterId: Id!
   requesterName: String!
+  start: Date!
   stepId: Id!
   subject: Subject!
   subjectId: Id!
+  submittedAt: Instant!
+  title: String!
+  warnings: Int!
 }
 
 type InboxItemPage {
   items: [InboxItem!]!
   nextOffset: Int
+}
+
+enum InboxScope {
+  anyone
+  me
+  others
 }
 
 """A moment with its offset, as in 2027-03-01T08:30:00Z."""
@@ -702,6 +809,7 @@ type Mutation {
     """
     successorId: Id
   ): Boolean!
+  chooseEmailTopics(topics: [NoticeTopic!]!): [NoticeTopic!]!
 
   """Gives the minutes that were added."""
   copyLastWeek(weekStart: Date!): Int!
@@ -722,6 +830,7 @@ type Mutation {
   deleteExpensePolicy(id: Id!): Id!
   deleteExpenseReport(id: Id!): Id!
   deleteMileageRate(id: Id!): Id!
+  endDelegation(id: Id!): Id!
 
   """
   Exchanges the token for one that names this membership and lasts another 30 days.
@@ -734,8 +843,12 @@ type Mutation {
   importCustomers(input: ImportInput!): ImportReport!
   importProjects(input: ImportInput!): ImportReport!
   invitePerson(input: InvitationInput!): Id!
+  markNoticeRead(id: Id!): Id!
+  markNoticesRead(upTo: Instant!): Int!
+  nameDelegate(input: DelegationInput!): Id!
   punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
   reactivatePerson(id: Id!): Boolean!
+  reassignStep(approverId: Id!, stepId: Id!): Id!
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
@@ -759,7 +872,9 @@ type Mutation {
   saveSite(input: SiteInput!): Id!
   saveTerms(input: TermsInput!): Boolean!
   saveTimeEntry(input: TimeEntryInput!, write: WriteInput!): Id!
+  saveWorkflow(input: WorkflowInput!): Subject!
   sendCode(email: String!, language: Language!): Boolean!
+  setFallbackApprover(approverId: Id): Id
   setPassword(currentPassword: String, password: String!): Boolean!
   signInWithCode(code: String!, device: DeviceInput!, email: String!): SignedIn!
   signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
@@ -772,6 +887,7 @@ type Mutation {
   submitExpenseReport(id: Id!): Id!
   submitWeek(weekStart: Date!): Id!
   switchRateFeed(enabled: Boolean!): Boolean!
+  withdrawRequest(subjectId: Id!): Id!
 }
 
 """A customer or a profile."""
@@ -806,6 +922,34 @@ input NewOrganisationInput {
 input NewSiteInput {
   city: String!
   name: String!
+}
+
+type Notice {
+  createdAt: Instant!
+  id: Id!
+  path: String!
+  read: Boolean!
+
+  """In the reader's language."""
+  text: String!
+  topic: NoticeTopic!
+}
+
+type NoticePage {
+  items: [Notice!]!
+  nextOffset: Int
+}
+
+type NoticeSummary {
+  latest: Notice
+  unread: Int!
+}
+
+enum NoticeTopic {
+  approvals
+  changes
+  decisions
+  reminders
 }
 
 type OffsetChange {
@@ -931,13 +1075,20 @@ enum PunchSource {
 type Query {
   absenceCategories(includeArchived: Boolean! = false): [AbsenceCategory!]!
   absenceCategory(id: Id!): AbsenceCategory!
+  approvalHistory(subjectId: Id!): ApprovalHistory!
   currencyLocked: Boolean!
 
   """HR's own rates."""
   currencyRates(page: PageInput! = {limit: 50, offset: 0}): CurrencyRatePage!
   customer(id: Id!): NamedRecord!
   customers(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
+
+  """The caller's own delegations that have not ended."""
+  delegations: [Delegation!]!
   directory(inSight: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, roles: [Role!]! = [employee, manager, hr], search: String! = ""): ColleaguePage!
+
+  """The topics that the member also gets by e-mail."""
+  emailTopics: [NoticeTopic!]!
 
   """The rate that an expense of this currency and date would get."""
   exchangeRate(currency: String!, date: Date!): String
@@ -963,8 +1114,16 @@ type Query {
   """The member's own, group by group."""
   expenses(filter: ExpenseFilter! = {}, groupBy: ExpenseGrouping! = month, page: PageInput! = {limit: 50, offset: 0}): ExpensePage!
   export(id: Id!): Export!
-  inbox(page: PageInput! = {limit: 50, offset: 0}): InboxItemPage!
+  fallbackApprover: FallbackApprover
+
+  """
+  What the caller may decide now. For HR that includes what waits for others.
+  """
+  inbox(page: PageInput! = {limit: 50, offset: 0}, subject: Subject, waitingFor: InboxScope! = anyone): InboxItemPage!
+  inboxCounts(waitingFor: InboxScope! = anyone): [InboxCount!]!
   mileageRates(page: PageInput! = {limit: 50, offset: 0}): MileageRatePage!
+  noticeSummary: NoticeSummary!
+  notices(page: PageInput! = {limit: 50, offset: 0}): NoticePage!
   people(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated]): PersonPage!
   person(id: Id!): Person!
   profile(id: Id!): NamedRecord!
@@ -982,6 +1141,7 @@ type Query {
   recentExpenses: [Expense!]!
   recentPunches: [Punch!]!
   regions(language: Language!): Regions!
+  routePreview(amount: MinorUnits! = 0, draft: WorkflowInput!, requesterId: Id!): [RouteStop!]!
   site(id: Id!): Site!
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
   terms(memberId: Id!): [Terms!]!
@@ -990,6 +1150,7 @@ type Query {
   timesheetWeek(weekStart: Date!): TimesheetWeek!
   tripForHours(id: Id!): TripForHours!
   viewer: Viewer!
+  workflows: [Workflow!]!
 }
 
 enum RateSource {
@@ -1015,6 +1176,12 @@ enum Role {
   hr
   manager
   payroll
+}
+
+type RouteStop {
+  """Null for anyone in HR."""
+  approverName: String
+  hasNobody: Boolean!
 }
 
 type SignedIn {
@@ -1052,6 +1219,20 @@ enum Subject {
   leave
   timesheet
   trip
+}
+
+interface Submission {
+  amount: MinorUnits
+  end: Date!
+  minutes: Int
+  requesterId: Id!
+  requesterName: String!
+  start: Date!
+  subject: Subject!
+  subjectId: Id!
+  submittedAt: Instant!
+  title: String!
+  warnings: Int!
 }
 
 type Subscription {
@@ -1203,6 +1384,39 @@ enum WeekStatus {
   draft
   rejected
   submitted
+}
+
+type Workflow {
+  organisationSteps: [WorkflowStep!]!
+  subject: Subject!
+
+  """Added by the caller for their own team. They run first."""
+  teamSteps: [WorkflowStep!]!
+}
+
+input WorkflowInput {
+  scope: WorkflowScope!
+  steps: [WorkflowStepInput!]!
+  subject: Subject!
+}
+
+enum WorkflowScope {
+  organisation
+  team
+}
+
+type WorkflowStep {
+  amountOver: MinorUnits
+  kind: ApproverKind!
+  personId: Id
+  personName: String
+}
+
+input WorkflowStepInput {
+  """The step is skipped below this."""
+  amountOver: MinorUnits
+  kind: ApproverKind!
+  personId: Id
 }
 
 type Workplace {

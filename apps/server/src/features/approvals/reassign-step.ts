@@ -10,10 +10,7 @@ import { mayStepIn } from "./deciders.ts";
 import { loadRoster, requireApprover } from "./roster.ts";
 import { describeRound, lockStep } from "./rounds.ts";
 
-export async function reassignStep(
-  context: MemberContext,
-  { stepId, approverId }: ReassignmentInput,
-): Promise<string> {
+export async function reassignStep(context: MemberContext, { stepId, approverId }: ReassignmentInput): Promise<string> {
   const { db, member, now } = context;
   requireHr(member);
   const { round, step } = await lockStep(db, stepId);

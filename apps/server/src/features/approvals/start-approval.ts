@@ -3,6 +3,7 @@ import type { Subject } from "@hr/rules/approvals/subjects";
 import type { Period } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import type { MemberContext } from "../../context/context.ts";
+import type { ApprovalRounds } from "../../database/tables.generated.ts";
 import { askApprovers } from "./ask-approvers.ts";
 import { loadRoster } from "./roster.ts";
 import { loadRequester, loadStepsFor } from "./workflow-queries.ts";
@@ -22,30 +23,32 @@ export interface Submission {
   warnings?: number;
 }
 
+type InboxLine = Pick<ApprovalRounds, "title" | "startDate" | "endDate" | "amount" | "minutes" | "warnings">;
+
+export function inboxLineOf({ period, title = "", amount, minutes, warnings = 0 }: Submission): InboxLine {
+  return {
+    title,
+    startDate: period.start,
+    endDate: period.end,
+    amount: amount ?? null,
+    minutes: minutes ?? null,
+    warnings,
+  };
+}
+
 /** Starts a round. Its steps are copied from the workflow now, so later edits do not touch it. */
 export async function startApproval(context: MemberContext, submission: Submission): Promise<void> {
   const { db, member, now } = context;
-  const { subject, id, requesterId, period, title = "", amount, minutes, warnings = 0 } = submission;
+  const { subject, id, requesterId, amount = 0 } = submission;
 
   const requester = requesterId === member.id ? member : await loadRequester(db, requesterId);
   const steps = await loadStepsFor(db, subject, requester);
   const roster = await loadRoster(context, [requester.managerId, ...steps.map(({ personId }) => personId)]);
-  const route = routeOf(steps, { requester, amount: amount ?? 0 }, roster);
+  const route = routeOf(steps, { requester, amount }, roster);
 
   const round = await db
     .insertInto("approvalRounds")
-    .values({
-      subject,
-      subjectId: id,
-      requesterId,
-      submittedAt: now,
-      title,
-      startDate: period.start,
-      endDate: period.end,
-      amount,
-      minutes,
-      warnings,
-    })
+    .values({ subject, subjectId: id, requesterId, submittedAt: now, ...inboxLineOf(submission) })
     .returning(["id", "subject", "subjectId", "requesterId"])
     .executeTakeFirstOrThrow();
   await db

@@ -41,7 +41,14 @@ function Items({ filter }: { filter: InboxFilter }): ReactNode {
         />
       }
       detail={
-        item && <RequestView key={item.subjectId} subject={item.subject} subjectId={item.subjectId} onDecided={() => moveOn([item])} />
+        item && (
+          <RequestView
+            key={item.subjectId}
+            subject={item.subject}
+            subjectId={item.subjectId}
+            onDecided={() => moveOn([item])}
+          />
+        )
       }
     />
   );

@@ -50,5 +50,11 @@ export function InboxTabs({ filter, onChange }: Props): ReactNode {
 
 const useStyles = themedStyles((colours) => ({
   tabs: { gap: space.s, paddingHorizontal: space.l, paddingTop: space.m },
-  bar: { flexDirection: "row", flexWrap: "wrap", paddingBottom: space.m, borderBottomWidth: 1, borderColor: colours.line },
+  bar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    paddingBottom: space.m,
+    borderBottomWidth: 1,
+    borderColor: colours.line,
+  },
 }));

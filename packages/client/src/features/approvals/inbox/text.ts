@@ -10,7 +10,10 @@ export const useInboxText = defineText("inbox", {
   onBehalfOf: { en: "On behalf of {{name}}", it: "Per conto di {{name}}" },
   nothingForMe: { en: "Nothing is waiting for you", it: "Niente da approvare" },
   nothingForOthers: { en: "Nothing is waiting for others", it: "Niente in attesa di altri" },
-  emptyHint: { en: "New requests appear here as they arrive.", it: "Le nuove richieste compaiono qui appena arrivano." },
+  emptyHint: {
+    en: "New requests appear here as they arrive.",
+    it: "Le nuove richieste compaiono qui appena arrivano.",
+  },
   approveClean: { en: "Approve {{count}} without warnings", it: "Approva le {{count}} senza avvisi" },
   approveTitle: { en: "Requests without warnings", it: "Richieste senza avvisi" },
   approveChosen_one: { en: "Approve 1 request", it: "Approva 1 richiesta" },
