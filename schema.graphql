@@ -1,3 +1,19 @@
+"""
+Leave or a trip. Which of the two, and why, is told only to those who may see the person's records.
+"""
+type Absence implements LeaveSpan {
+  categoryName: String
+  destination: String
+  end: Date!
+  endTime: String
+  halfEnd: Boolean!
+  halfStart: Boolean!
+  leaveId: Id
+  pending: Boolean!
+  start: Date!
+  startTime: String
+}
+
 type AbsenceCategory {
   active: Boolean!
   countsCalendarDays: Boolean!
@@ -24,6 +40,22 @@ input AbsenceCategoryInput {
   payCode: String! = ""
   policy: BalancePolicyInput!
   unit: LeaveUnit! = days
+}
+
+type AbsenceCount {
+  count: Int!
+  date: Date!
+}
+
+type AbsentPerson {
+  absences: [Absence!]!
+  id: Id!
+  name: String!
+}
+
+type AbsentPersonPage {
+  items: [AbsentPerson!]!
+  nextOffset: Int
 }
 
 enum Accrual {
@@ -113,6 +145,14 @@ input BalancePolicyInput {
   allowance: Float!
   carryOverLimit: Float
   expiryMonth: Int
+}
+
+type BookedShutdown {
+  """For how many people leave was booked."""
+  booked: Int!
+
+  """Who was passed over, because they have too little left."""
+  short: [String!]!
 }
 
 type CategoryOfExpense {
@@ -579,6 +619,62 @@ type Flags {
   smartWorkingEnabled: Boolean!
 }
 
+"""A holiday that HR entered."""
+type Holiday {
+  date: Date!
+  id: Id!
+  kind: HolidayKind!
+  name: String!
+  siteId: Id
+  siteName: String
+  yearly: Boolean!
+}
+
+input HolidayEditInput {
+  country: String!
+  date: Date!
+  name: String!
+  original: Date!
+  removed: Boolean! = false
+}
+
+input HolidayImportInput {
+  country: String!
+  region: String
+
+  """Without it, all of the country's sites."""
+  siteId: Id
+}
+
+input HolidayInput {
+  date: Date!
+  id: Id
+  kind: HolidayKind!
+  name: String!
+
+  """Without it, the holiday holds at every site."""
+  siteId: Id
+
+  """A patron saint's day always is."""
+  yearly: Boolean! = false
+}
+
+enum HolidayKind {
+  patron
+  public
+}
+
+type HolidayRegion {
+  code: String!
+  name: String!
+}
+
+type HolidayYear {
+  country: String!
+  holidays: [SiteHoliday!]!
+  region: HolidayRegion
+}
+
 """A UUID."""
 scalar Id
 
@@ -724,6 +820,89 @@ type LatestRate {
   source: RateSource!
 }
 
+type Leave implements LeaveSpan {
+  categoryName: String!
+  certificate: String!
+  counted: Float!
+  end: Date!
+  endTime: String
+  halfEnd: Boolean!
+  halfStart: Boolean!
+  id: Id!
+  memberId: Id!
+  memberName: String!
+  note: String!
+  shutdownId: Id
+  start: Date!
+  startTime: String
+  status: LeaveStatus!
+  unit: LeaveUnit!
+}
+
+input LeaveAdjustmentInput {
+  amount: Float!
+  categoryId: Id!
+  date: Date!
+  memberId: Id!
+  reason: String!
+}
+
+input LeaveAllowanceInput {
+  """Without it, the category's applies again."""
+  allowance: Float
+  categoryId: Id!
+  memberId: Id!
+  year: Int!
+}
+
+"""
+The parts, from `carried` to `pending`, have their sign and add up to `left`.
+"""
+type LeaveBalance {
+  adjusted: Float!
+  carried: Float!
+  categoryId: Id!
+  categoryName: String!
+  expired: Float!
+
+  """What will be left at the year's end, if nothing more is booked."""
+  forecast: Float!
+  granted: Float!
+  left: Float!
+  nextExpiry: LeaveExpiry
+  pending: Float!
+  taken: Float!
+  unit: LeaveUnit!
+}
+
+type LeaveCalendarDay {
+  date: Date!
+  holiday: String
+  leave: LeaveStatus
+  working: Boolean!
+}
+
+"""
+What leave takes from one year's balance, and what is left once it has been taken.
+"""
+type LeaveCharge {
+  amount: Float!
+  left: Float!
+  year: Int!
+}
+
+type LeaveDetail {
+  charges: [LeaveCharge!]!
+  clashes: [AbsentPerson!]!
+  leave: Leave!
+  mayCancel: Boolean!
+}
+
+type LeaveExpiry {
+  amount: Float!
+  date: Date!
+}
+
 input LeaveInput {
   categoryId: Id!
   certificate: String! = ""
@@ -745,9 +924,69 @@ input LeaveInput {
   startTime: String
 }
 
+type LeaveLedger {
+  balance: LeaveBalance!
+  firstYear: Int!
+  lines: [LedgerLine!]!
+  memberName: String!
+  personalAllowance: Float
+  policy: BalancePolicy!
+  year: Int!
+}
+
+type LeavePage {
+  items: [Leave!]!
+  nextOffset: Int
+}
+
+type LeavePreview {
+  charges: [LeaveCharge!]!
+  counted: Float!
+  unit: LeaveUnit!
+}
+
+interface LeaveSpan {
+  end: Date!
+  endTime: String
+  halfEnd: Boolean!
+  halfStart: Boolean!
+  start: Date!
+  startTime: String
+}
+
+enum LeaveStatus {
+  approved
+  cancelled
+  rejected
+  submitted
+}
+
 enum LeaveUnit {
   days
   hours
+}
+
+type LedgerLine {
+  amount: Float!
+  date: Date!
+  end: Date!
+  kind: LedgerLineKind!
+  reason: String
+  requestId: Id
+
+  """In the forecast, and not yet in the balance."""
+  upcoming: Boolean!
+}
+
+enum LedgerLineKind {
+  adjustment
+  carryOver
+  earned
+  expiry
+  grant
+  opening
+  pending
+  taken
 }
 
 type Member {
@@ -791,6 +1030,7 @@ scalar MinorUnits
 scalar Month
 
 type Mutation {
+  adjustLeaveBalance(input: LeaveAdjustmentInput!): Id!
   amendExpense(input: ExpenseInput!, reason: String!): Id!
 
   """
@@ -800,6 +1040,9 @@ type Mutation {
 
   """The write's id becomes the receipt's."""
   attachReceipt(expenseId: Id!, uploadId: Id!, write: WriteInput!): Id!
+  bookShutdown(input: ShutdownInput!): BookedShutdown!
+  cancelLeave(id: Id!): Id!
+  cancelShutdown(id: Id!): Id!
   changeRole(
     id: Id!
     role: Role!
@@ -813,6 +1056,7 @@ type Mutation {
 
   """Gives the minutes that were added."""
   copyLastWeek(weekStart: Date!): Int!
+  createCalendarFeed: String
   createImportTemplate(columns: [TemplateColumnInput!]!, name: String!): Download!
   createOrganisation(input: NewOrganisationInput!): SignedIn!
   createUpload: Upload!
@@ -830,6 +1074,7 @@ type Mutation {
   deleteExpensePolicy(id: Id!): Id!
   deleteExpenseReport(id: Id!): Id!
   deleteMileageRate(id: Id!): Id!
+  editImportedHoliday(input: HolidayEditInput!): Date!
   endDelegation(id: Id!): Id!
 
   """
@@ -841,6 +1086,7 @@ type Mutation {
   """Gives the minutes that were added."""
   fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
   importCustomers(input: ImportInput!): ImportReport!
+  importHolidays(input: HolidayImportInput!): Int!
   importProjects(input: ImportInput!): ImportReport!
   invitePerson(input: InvitationInput!): Id!
   markNoticeRead(id: Id!): Id!
@@ -849,6 +1095,7 @@ type Mutation {
   punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
   reactivatePerson(id: Id!): Boolean!
   reassignStep(approverId: Id!, stepId: Id!): Id!
+  removeHoliday(id: Id!): Id!
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
@@ -856,6 +1103,7 @@ type Mutation {
   requestLeave(input: LeaveInput!): Id!
   requestTrip(input: TripInput!): Id!
   returnWeek(id: Id!, reason: String!): Id!
+  revokeCalendarFeed: Boolean!
   saveAbsenceCategory(input: AbsenceCategoryInput!): Id!
   saveCurrencyRate(input: CurrencyRateInput!): Id!
   saveCustomer(input: NamedRecordInput!): Id!
@@ -863,6 +1111,7 @@ type Mutation {
   saveExpenseCategory(input: ExpenseCategoryInput!): Id!
   saveExpensePolicy(input: ExpensePolicyInput!): Id!
   saveExpenseReport(input: ExpenseReportInput!): Id!
+  saveHoliday(input: HolidayInput!): Id!
   saveMileageRate(input: MileageRateInput!): Id!
   saveOrganisation(input: OrganisationInput!): Boolean!
   saveOwnDetails(language: Language!, name: String!): Boolean!
@@ -875,7 +1124,9 @@ type Mutation {
   saveWorkflow(input: WorkflowInput!): Subject!
   sendCode(email: String!, language: Language!): Boolean!
   setFallbackApprover(approverId: Id): Id
+  setLeaveAllowance(input: LeaveAllowanceInput!): Id!
   setPassword(currentPassword: String, password: String!): Boolean!
+  shortenLeave(input: ShorterLeaveInput!): Id!
   signInWithCode(code: String!, device: DeviceInput!, email: String!): SignedIn!
   signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
   signOut: Boolean!
@@ -1005,6 +1256,17 @@ type Person {
   teamSize: Int!
 }
 
+type PersonBalances {
+  balances: [LeaveBalance!]!
+  id: Id!
+  name: String!
+}
+
+type PersonBalancesPage {
+  items: [PersonBalances!]!
+  nextOffset: Int
+}
+
 input PersonInput {
   email: String!
   hireDate: Date!
@@ -1075,7 +1337,10 @@ enum PunchSource {
 type Query {
   absenceCategories(includeArchived: Boolean! = false): [AbsenceCategory!]!
   absenceCategory(id: Id!): AbsenceCategory!
+  absenceCounts(everyone: Boolean! = false, month: Month!): [AbsenceCount!]!
+  absentPeople(date: Date, everyone: Boolean! = false, month: Month!, page: PageInput! = {limit: 50, offset: 0}): AbsentPersonPage!
   approvalHistory(subjectId: Id!): ApprovalHistory!
+  calendarFeed: String
   currencyLocked: Boolean!
 
   """HR's own rates."""
@@ -1115,12 +1380,25 @@ type Query {
   expenses(filter: ExpenseFilter! = {}, groupBy: ExpenseGrouping! = month, page: PageInput! = {limit: 50, offset: 0}): ExpensePage!
   export(id: Id!): Export!
   fallbackApprover: FallbackApprover
+  holiday(id: Id!): Holiday!
+  holidayRegions(country: String!): [HolidayRegion!]!
+  holidayYear(siteId: Id!, year: Int!): HolidayYear!
 
   """
   What the caller may decide now. For HR that includes what waits for others.
   """
   inbox(page: PageInput! = {limit: 50, offset: 0}, subject: Subject, waitingFor: InboxScope! = anyone): InboxItemPage!
   inboxCounts(waitingFor: InboxScope! = anyone): [InboxCount!]!
+  leaveBalances(memberId: Id!): PersonBalances!
+  leaveCalendar(memberId: Id!, month: Month!): [LeaveCalendarDay!]!
+  leaveLedger(categoryId: Id!, memberId: Id!, year: Int): LeaveLedger!
+
+  """
+  Counts a request without making it. It is refused as the request would be.
+  """
+  leavePreview(input: LeaveInput!): LeavePreview!
+  leaveRequest(id: Id!): LeaveDetail!
+  leaveRequests(memberId: Id!, page: PageInput! = {limit: 50, offset: 0}): LeavePage!
   mileageRates(page: PageInput! = {limit: 50, offset: 0}): MileageRatePage!
   noticeSummary: NoticeSummary!
   notices(page: PageInput! = {limit: 50, offset: 0}): NoticePage!
@@ -1144,6 +1422,7 @@ type Query {
   routePreview(amount: MinorUnits! = 0, draft: WorkflowInput!, requesterId: Id!): [RouteStop!]!
   site(id: Id!): Site!
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
+  teamLeaveBalances(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonBalancesPage!
   terms(memberId: Id!): [Terms!]!
   timesheetHints(weekStart: Date!): TimesheetHints!
   timesheetReview(id: Id!): TimesheetReview!
@@ -1184,6 +1463,23 @@ type RouteStop {
   hasNobody: Boolean!
 }
 
+input ShorterLeaveInput {
+  end: Date!
+  halfEnd: Boolean! = false
+  halfStart: Boolean! = false
+  id: Id!
+  start: Date!
+}
+
+input ShutdownInput {
+  allowOverdraft: Boolean! = false
+  categoryId: Id!
+  end: Date!
+  note: String! = ""
+  siteId: Id!
+  start: Date!
+}
+
 type SignedIn {
   """Null for the web client, which gets an HttpOnly cookie."""
   token: String
@@ -1197,6 +1493,19 @@ type Site {
   id: Id!
   name: String!
   timeZone: String!
+}
+
+type SiteHoliday {
+  date: Date!
+
+  """Set for a holiday that HR entered."""
+  id: Id
+  kind: HolidayKind!
+  name: String!
+
+  """Set for an imported one: its bundled date."""
+  original: Date
+  removed: Boolean!
 }
 
 input SiteInput {

@@ -16,6 +16,7 @@ import { settleReport } from "./features/expenses/settle-report.ts";
 import { addCountryHolidays } from "./features/holidays/country-holidays.ts";
 import { loadWorkCalendars } from "./features/holidays/work-calendars.ts";
 import { addDefaultAbsenceCategories } from "./features/leave/default-categories.ts";
+import { feedRoutes } from "./features/leave/feed-routes.ts";
 import { recountLeave } from "./features/leave/recount-leave.ts";
 import { settleLeave } from "./features/leave/settle-leave.ts";
 import { organisationJobs } from "./features/organisation/jobs.ts";
@@ -87,7 +88,7 @@ export async function createServer(services: Services): Promise<Server> {
   // Request lines are not logged: file links carry their signature in the address.
   const app = Fastify({ loggerInstance: log, logController: new LogController({ disableRequestLogging: true }) });
   await app.register(cookie);
-  for (const routes of [graphqlRoutes, fileRoutes]) {
+  for (const routes of [graphqlRoutes, fileRoutes, feedRoutes]) {
     await app.register((scope) => routes(scope, runtime));
   }
   app.get("/healthz", (_request, reply) =>

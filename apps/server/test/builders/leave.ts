@@ -19,3 +19,62 @@ export async function anApprovedLeave(person, approver, leave = {}) {
   await approve(approver, id);
   return id;
 }
+
+export const CANCEL_LEAVE = "mutation ($id: Id!) { cancelLeave(id: $id) }";
+export const SHORTEN_LEAVE = "mutation ($input: ShorterLeaveInput!) { shortenLeave(input: $input) }";
+export const BOOK_SHUTDOWN = "mutation ($input: ShutdownInput!) { bookShutdown(input: $input) { booked short } }";
+export const CANCEL_SHUTDOWN = "mutation ($id: Id!) { cancelShutdown(id: $id) }";
+export const ADJUST_BALANCE = "mutation ($input: LeaveAdjustmentInput!) { adjustLeaveBalance(input: $input) }";
+export const SET_ALLOWANCE = "mutation ($input: LeaveAllowanceInput!) { setLeaveAllowance(input: $input) }";
+
+/** The ids that name a person's ferie account. */
+export async function ferieAccountOf(person) {
+  return { memberId: person.id, categoryId: await absenceCategoryId(person) };
+}
+
+export async function setAllowance(hr, person, allowance, year = 2027) {
+  await hr.send(SET_ALLOWANCE, { input: { ...(await ferieAccountOf(person)), year, allowance } });
+}
+
+/** By default Milan closes from Monday 9 to Friday 13 August 2027, on ferie. */
+export async function shutdownOf({ hr, siteIds }, shutdown = {}) {
+  return {
+    siteId: siteIds.Milan,
+    categoryId: await absenceCategoryId(hr),
+    start: "2027-08-09",
+    end: "2027-08-13",
+    ...shutdown,
+  };
+}
+
+export async function aShutdown(company, shutdown = {}) {
+  return company.hr.send(BOOK_SHUTDOWN, { input: await shutdownOf(company, shutdown) });
+}
+
+export async function leaveOf(person) {
+  const { items } = await person.send(
+    "query ($id: Id!) { leaveRequests(memberId: $id) { items { id start end halfStart counted status shutdownId } } }",
+    { id: person.id },
+  );
+  return items;
+}
+
+/** A person's ferie ledger, by default for the current year. */
+export async function ledgerOf(person, year?) {
+  return person.send(
+    `query ($memberId: Id!, $categoryId: Id!, $year: Int) {
+      leaveLedger(memberId: $memberId, categoryId: $categoryId, year: $year) {
+        balance { left taken pending } lines { kind date amount reason }
+      }
+    }`,
+    { ...(await ferieAccountOf(person)), year },
+  );
+}
+
+/** The days of ferie that a person has left today. */
+export async function daysLeft(person) {
+  const { balances } = await person.send("query ($id: Id!) { leaveBalances(memberId: $id) { balances { left } } }", {
+    id: person.id,
+  });
+  return balances[0].left;
+}

@@ -58,6 +58,10 @@ export const leaveRefusals: Record<LeaveRefusal, Translated> = {
     en: "Choose a shorter period within the booked one.",
     it: "Scegli un periodo più breve, compreso in quello attuale.",
   },
+  SHUTDOWN_BOOKS_NOTHING: {
+    en: "Nobody at this site is still due to work on these dates.",
+    it: "In queste date nessuno è più atteso al lavoro in questa sede.",
+  },
   ABSENCE_CATEGORY_ARCHIVED: {
     en: "This category is no longer in use. Choose another.",
     it: "Questa causale non è più in uso. Scegline un'altra.",

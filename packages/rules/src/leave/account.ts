@@ -1,4 +1,5 @@
-import type { CalendarDate } from "../calendar/dates.ts";
+import { yearOf, type CalendarDate } from "../calendar/dates.ts";
+import { Refusal } from "../refusals/refusal.ts";
 import { policyIn, type AbsenceCategory } from "./category.ts";
 import type { LeaveDay } from "./count-days.ts";
 
@@ -28,4 +29,8 @@ export function allowanceIn(account: LeaveAccount, year: number): number {
 export function withRequested(account: LeaveAccount, days: LeaveDay[]): LeaveAccount {
   const requested = days.map(({ date, amount }) => ({ request: null, date, amount, pending: true }));
   return { ...account, booked: [...account.booked, ...requested] };
+}
+
+export function checkWithinLedger({ addedOn }: LeaveAccount, year: number, field: string): void {
+  if (year < yearOf(addedOn)) throw new Refusal("BEFORE_LEDGER_START", { field, values: { year: yearOf(addedOn) } });
 }

@@ -46,3 +46,11 @@ export function checkShorter(shorter: LeaveSpan, booked: LeaveSpan): void {
 function contains(outer: LeaveSpan, inner: LeaveSpan): boolean {
   return beginningOf(outer) <= beginningOf(inner) && endingOf(inner) <= endingOf(outer);
 }
+
+/** The shortest period that holds them all. Takes at least one. */
+export function periodAround(periods: Period[]): Period {
+  return periods.reduce((around, { start, end }) => ({
+    start: start < around.start ? start : around.start,
+    end: end > around.end ? end : around.end,
+  }));
+}

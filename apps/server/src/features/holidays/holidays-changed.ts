@@ -15,3 +15,13 @@ export async function holidaysChangedAt(context: MemberContext, sites: { siteId:
     people.map(({ memberId }) => memberId),
   );
 }
+
+/** The same for a holiday that HR entered, as it was and as it is. One without a site holds at them all. */
+export async function enteredHolidayChanged(
+  context: MemberContext,
+  versions: { siteId: string | null }[],
+): Promise<void> {
+  const sites = await context.db.selectFrom("sites").select("id as siteId").execute();
+  const reached = sites.filter((site) => versions.some(({ siteId }) => siteId === null || siteId === site.siteId));
+  await holidaysChangedAt(context, reached);
+}

@@ -3,9 +3,11 @@ import type { AbsenceCategory } from "@hr/rules/leave/category";
 import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
+import { lockMember } from "../../context/lock-member.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
+import { loadCategory } from "./category-queries.ts";
 
 export interface MemberAccount extends LeaveAccount {
   memberId: string;
@@ -69,4 +71,13 @@ export async function loadAccount(db: Db, memberId: string, category: AbsenceCat
   const [account] = await loadAccounts(db, [memberId], [category]);
   if (!account) throw notAllowed();
   return account;
+}
+
+/** Locks the person, and reads their account as it stands once the lock is held. */
+export async function lockAccount(
+  db: Db,
+  { memberId, categoryId }: { memberId: string; categoryId: string },
+): Promise<MemberAccount> {
+  await lockMember(db, memberId);
+  return loadAccount(db, memberId, await loadCategory(db, categoryId));
 }

@@ -1,8 +1,12 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { leaveInput } from "@hr/rules/leave/inputs";
+import { leaveInput, shorterLeaveInput, shutdownInput } from "@hr/rules/leave/inputs";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
+import { bookShutdown } from "./book-shutdown.ts";
+import { cancelLeave } from "./cancel-leave.ts";
+import { cancelShutdown } from "./cancel-shutdown.ts";
 import { requestLeave } from "./request-leave.ts";
+import { shortenLeave } from "./shorten-leave.ts";
 
 export const LeaveInput = builder.inputType("LeaveInput", {
   fields: (t) => ({
@@ -19,11 +23,61 @@ export const LeaveInput = builder.inputType("LeaveInput", {
   }),
 });
 
+const ShorterLeaveInput = builder.inputType("ShorterLeaveInput", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    start: t.field({ type: "Date" }),
+    end: t.field({ type: "Date" }),
+    halfStart: t.boolean({ defaultValue: false }),
+    halfEnd: t.boolean({ defaultValue: false }),
+  }),
+});
+
+const ShutdownInput = builder.inputType("ShutdownInput", {
+  fields: (t) => ({
+    siteId: t.field({ type: "Id" }),
+    categoryId: t.field({ type: "Id" }),
+    start: t.field({ type: "Date" }),
+    end: t.field({ type: "Date" }),
+    note: t.string({ defaultValue: "" }),
+    allowOverdraft: t.boolean({ defaultValue: false }),
+  }),
+});
+
+const BookedShutdownType = builder.simpleObject("BookedShutdown", {
+  fields: (t) => ({
+    booked: t.int({ description: "For how many people leave was booked." }),
+    short: t.stringList({ description: "Who was passed over, because they have too little left." }),
+  }),
+});
+
 builder.mutationFields((t) => ({
   requestLeave: t.field({
     type: "Id",
     args: { input: t.arg({ type: LeaveInput }) },
     resolve: (_, { input }, request) =>
       asMember(request, (context) => requestLeave(context, parseInput(leaveInput, input))),
+  }),
+  cancelLeave: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => cancelLeave(context, id)),
+  }),
+  shortenLeave: t.field({
+    type: "Id",
+    args: { input: t.arg({ type: ShorterLeaveInput }) },
+    resolve: (_, { input }, request) =>
+      asMember(request, (context) => shortenLeave(context, parseInput(shorterLeaveInput, input))),
+  }),
+  bookShutdown: t.field({
+    type: BookedShutdownType,
+    args: { input: t.arg({ type: ShutdownInput }) },
+    resolve: (_, { input }, request) =>
+      asMember(request, (context) => bookShutdown(context, parseInput(shutdownInput, input))),
+  }),
+  cancelShutdown: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => cancelShutdown(context, id)),
   }),
 }));

@@ -9,7 +9,7 @@ import { saveAbsenceCategory } from "./save-category.ts";
 export const LeaveUnitType = builder.enumType("LeaveUnit", { values: LEAVE_UNITS });
 const AccrualType = builder.enumType("Accrual", { values: ACCRUALS });
 
-const BalancePolicyType = builder.simpleObject("BalancePolicy", {
+export const BalancePolicyType = builder.simpleObject("BalancePolicy", {
   fields: (t) => ({
     accrual: t.field({ type: AccrualType }),
     allowance: t.float(),

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from "node:util";
-import { monthOf, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
+import { monthOf, type CalendarMonth } from "@hr/rules/calendar/dates";
 import type { WorkCalendar } from "@hr/rules/holidays/work-calendar";
 import { countLeaveDays, type LeaveDay } from "@hr/rules/leave/count-days";
+import { periodAround } from "@hr/rules/leave/span";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { lockMembers } from "../../context/lock-member.ts";
@@ -42,11 +43,4 @@ function recount(leave: Leave, calendar: WorkCalendar, closedMonths: CalendarMon
   const isClosed = ({ date }: LeaveDay): boolean => closedMonths.includes(monthOf(date));
   const openDays = countLeaveDays(leave, leave, calendar).filter((day) => !isClosed(day));
   return [...leave.days.filter(isClosed), ...openDays].toSorted((a, b) => a.date.localeCompare(b.date));
-}
-
-function periodAround(periods: Period[]): Period {
-  return periods.reduce((around, { start, end }) => ({
-    start: start < around.start ? start : around.start,
-    end: end > around.end ? end : around.end,
-  }));
 }

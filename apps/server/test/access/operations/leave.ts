@@ -1,28 +1,117 @@
-import { absenceCategoryId, REQUEST_LEAVE } from "../../builders/leave.ts";
-import { ANY_EMPLOYEE, only, OUR_EMPLOYEES } from "../answers.ts";
+import {
+  absenceCategoryId,
+  ADJUST_BALANCE,
+  aLeaveRequest,
+  anApprovedLeave,
+  aShutdown,
+  BOOK_SHUTDOWN,
+  CANCEL_LEAVE,
+  CANCEL_SHUTDOWN,
+  ferieAccountOf,
+  leaveOf,
+  REQUEST_LEAVE,
+  SET_ALLOWANCE,
+  SHORTEN_LEAVE,
+  shutdownOf,
+} from "../../builders/leave.ts";
+import { ANY_EMPLOYEE, ANY_MANAGER_OR_HR, only, OUR_EMPLOYEES, OWNER_MANAGER_AND_HR } from "../answers.ts";
+
+const theOwner = ({ employee }) => ({ id: employee.id });
+const aCategory = async ({ hr }) => ({ id: await absenceCategoryId(hr) });
+const aRequest = async ({ employee }) => ({ id: await aLeaveRequest(employee) });
+
+/** An input about the owner's ferie. */
+function inputWith(fields) {
+  return async ({ employee }) => ({ input: { ...(await ferieAccountOf(employee)), ...fields } });
+}
+
+const aDayOff = inputWith({ start: "2027-03-08", end: "2027-03-08" });
 
 export const operations = {
   absenceCategories: { answers: ANY_EMPLOYEE, document: "{ absenceCategories { id } }" },
   absenceCategory: {
     answers: OUR_EMPLOYEES,
     document: "query ($id: Id!) { absenceCategory(id: $id) { name } }",
-    arrange: async ({ hr }) => ({ id: await absenceCategoryId(hr) }),
+    arrange: aCategory,
   },
   saveAbsenceCategory: {
     answers: only("hr"),
     document: `mutation ($id: Id!) { saveAbsenceCategory(input: { id: $id, name: "Renamed", policy: { allowance: 20 } }) }`,
-    arrange: async ({ hr }) => ({ id: await absenceCategoryId(hr) }),
+    arrange: aCategory,
   },
-  requestLeave: {
+  requestLeave: { answers: only("owner", "hr"), document: REQUEST_LEAVE, arrange: aDayOff },
+  leavePreview: {
     answers: only("owner", "hr"),
-    document: REQUEST_LEAVE,
-    arrange: async ({ employee }) => ({
-      input: {
-        memberId: employee.id,
-        categoryId: await absenceCategoryId(employee),
-        start: "2027-03-08",
-        end: "2027-03-08",
-      },
-    }),
+    document: "query ($input: LeaveInput!) { leavePreview(input: $input) { counted } }",
+    arrange: aDayOff,
   },
+  cancelLeave: { answers: only("owner", "hr"), document: CANCEL_LEAVE, arrange: aRequest },
+  shortenLeave: {
+    answers: only("hr"),
+    document: SHORTEN_LEAVE,
+    async arrange({ employee, manager }) {
+      const id = await anApprovedLeave(employee, manager, { start: "2027-03-08", end: "2027-03-09" });
+      return { input: { id, start: "2027-03-08", end: "2027-03-08" } };
+    },
+  },
+  bookShutdown: {
+    answers: only("hr"),
+    document: BOOK_SHUTDOWN,
+    arrange: async (company) => ({ input: await shutdownOf(company) }),
+  },
+  cancelShutdown: {
+    answers: only("hr"),
+    document: CANCEL_SHUTDOWN,
+    async arrange(company) {
+      await aShutdown(company);
+      const [{ shutdownId }] = await leaveOf(company.employee);
+      return { id: shutdownId };
+    },
+  },
+  leaveRequests: {
+    answers: OWNER_MANAGER_AND_HR,
+    document: "query ($id: Id!) { leaveRequests(memberId: $id) { items { id } } }",
+    arrange: theOwner,
+  },
+  leaveRequest: {
+    answers: OWNER_MANAGER_AND_HR,
+    document: "query ($id: Id!) { leaveRequest(id: $id) { mayCancel } }",
+    arrange: aRequest,
+  },
+  leaveCalendar: {
+    answers: OWNER_MANAGER_AND_HR,
+    document: `query ($id: Id!) { leaveCalendar(memberId: $id, month: "2027-03") { leave } }`,
+    arrange: theOwner,
+  },
+  leaveBalances: {
+    answers: OWNER_MANAGER_AND_HR,
+    document: "query ($id: Id!) { leaveBalances(memberId: $id) { id } }",
+    arrange: theOwner,
+  },
+  teamLeaveBalances: { answers: ANY_MANAGER_OR_HR, document: "{ teamLeaveBalances { items { id } } }" },
+  leaveLedger: {
+    answers: OWNER_MANAGER_AND_HR,
+    document:
+      "query ($memberId: Id!, $categoryId: Id!) { leaveLedger(memberId: $memberId, categoryId: $categoryId) { year } }",
+    arrange: ({ employee }) => ferieAccountOf(employee),
+  },
+  adjustLeaveBalance: {
+    answers: only("hr"),
+    document: ADJUST_BALANCE,
+    arrange: inputWith({ amount: 1, date: "2027-03-01", reason: "Worked on a holiday" }),
+  },
+  setLeaveAllowance: {
+    answers: only("hr"),
+    document: SET_ALLOWANCE,
+    arrange: inputWith({ year: 2027, allowance: 30 }),
+  },
+  absentPeople: {
+    answers: ANY_EMPLOYEE,
+    document: `{ absentPeople(month: "2027-03", everyone: true) { items { id } } }`,
+    arrange: async ({ employee, manager }) => ({ id: await anApprovedLeave(employee, manager) }),
+  },
+  absenceCounts: { answers: ANY_EMPLOYEE, document: `{ absenceCounts(month: "2027-03") { count } }` },
+  calendarFeed: { answers: ANY_EMPLOYEE, document: "{ calendarFeed }" },
+  createCalendarFeed: { answers: ANY_EMPLOYEE, document: "mutation { createCalendarFeed }" },
+  revokeCalendarFeed: { answers: ANY_EMPLOYEE, document: "mutation { revokeCalendarFeed }" },
 };
