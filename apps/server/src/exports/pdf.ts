@@ -1,0 +1,49 @@
+import { fileURLToPath } from "node:url";
+import type { Language } from "@hr/rules/language";
+import pdfmake from "pdfmake";
+import type { Content } from "pdfmake/interfaces.js";
+
+/** A4, in points. */
+export const PAGE = { width: 595.28, height: 841.89, margin: 40, footer: 52 };
+export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.margin;
+export const INKS = { text: "#14171D", muted: "#586070", line: "#DFE2E8", accent: "#1F44A3" };
+
+export interface PdfDocument {
+  title: string;
+  language: Language;
+  /** Stands at the foot of every page, beside its number. */
+  footer: string;
+  content: Content[];
+}
+
+// Roboto comes with pdfmake and has the Latin, Greek and Cyrillic letters. Any other prints as an empty box.
+const ROBOTO = {
+  normal: fileURLToPath(import.meta.resolve("pdfmake/fonts/Roboto/Roboto-Regular.ttf")),
+  bold: fileURLToPath(import.meta.resolve("pdfmake/fonts/Roboto/Roboto-Medium.ttf")),
+};
+
+pdfmake.setFonts({ Roboto: ROBOTO });
+pdfmake.setLocalAccessPolicy((path) => Object.values(ROBOTO).includes(path));
+pdfmake.setUrlAccessPolicy(() => false);
+
+export function writePdf({ title, language, footer, content }: PdfDocument): Promise<Uint8Array> {
+  return pdfmake
+    .createPdf({
+      info: { title },
+      language,
+      pageSize: { width: PAGE.width, height: PAGE.height },
+      pageMargins: [PAGE.margin, PAGE.margin, PAGE.margin, PAGE.footer],
+      defaultStyle: { fontSize: 9, lineHeight: 1.15, color: INKS.text },
+      footer: (page, pages) => ({
+        columns: [
+          { text: footer, width: CONTENT_WIDTH - 60 },
+          { text: `${page} / ${pages}`, alignment: "right" },
+        ],
+        margin: [PAGE.margin, 14, PAGE.margin, 0],
+        fontSize: 8,
+        color: INKS.muted,
+      }),
+      content,
+    })
+    .getBuffer();
+}

@@ -1,0 +1,33 @@
+import { PDFDocument } from "@cantoo/pdf-lib";
+
+/** A document with one text on each page. `save` gives its bytes. */
+export async function aPdfSaying(...texts: string[]) {
+  const pdf = await PDFDocument.create();
+  for (const text of texts) pdf.addPage().drawText(text, { x: 50, y: 700 });
+  return pdf;
+}
+
+/** Each page's lines of text, from the top, and the pictures on it. */
+export async function readPdf(bytes) {
+  const pdf = await PDFDocument.load(new Uint8Array(bytes));
+  return pdf.getPages().map((page) => {
+    const contents = page.extractContents();
+    return {
+      lines: linesOf(contents.filter(({ kind }) => kind === "text")),
+      pictures: contents.filter(({ kind }) => kind === "image"),
+    };
+  });
+}
+
+function linesOf(words) {
+  const baselines = [...new Set(words.map(({ y }) => Math.round(y)))].toSorted((a, b) => b - a);
+  return baselines.map((baseline) => {
+    const line = words.filter(({ y }) => Math.round(y) === baseline).toSorted((a, b) => a.x - b.x);
+    // pdf-lib reads an embedded font's two-byte codes a byte at a time, which puts a NUL before each letter.
+    return line
+      .map((word) => word.getText().replaceAll("\0", ""))
+      .join(" ")
+      .replace(/\s+/g, " ")
+      .trim();
+  });
+}
