@@ -64,6 +64,51 @@ enum Accrual {
   lapsesMonthly
 }
 
+type AllowanceClaim {
+  amount: MinorUnits!
+  cover: AllowanceCover!
+  submitted: Boolean!
+}
+
+enum AllowanceCover {
+  both
+  lodging
+  meals
+  nothing
+}
+
+type AllowanceDay {
+  claim: AllowanceClaim
+  date: Date!
+
+  """Zero where no allowance is paid."""
+  fullRate: MinorUnits!
+}
+
+input AllowanceDayInput {
+  cover: AllowanceCover!
+  date: Date!
+}
+
+type AllowanceRate {
+  abroad: MinorUnits!
+  home: MinorUnits!
+  id: Id!
+  validFrom: Date!
+}
+
+input AllowanceRateInput {
+  abroad: MinorUnits!
+  home: MinorUnits!
+  id: Id
+  validFrom: Date!
+}
+
+type AllowanceRatePage {
+  items: [AllowanceRate!]!
+  nextOffset: Int
+}
+
 type ApprovalHistory {
   """Newest first. A record never submitted has none."""
   rounds: [ApprovalRound!]!
@@ -153,6 +198,21 @@ type BookedShutdown {
 
   """Who was passed over, because they have too little left."""
   short: [String!]!
+}
+
+"""Of the trips that are approved and not yet closed."""
+type BudgetTotals {
+  advancesDue: Int!
+  budget: MinorUnits!
+  overBudget: Int!
+  spent: MinorUnits!
+}
+
+enum BudgetView {
+  advances
+  closed
+  open
+  over
 }
 
 type CategoryOfExpense {
@@ -502,6 +562,11 @@ type ExpenseReport implements ExpenseReportHeading {
   status: ExpenseStatus!
   title: String!
   total: MinorUnits!
+}
+
+enum ExpenseReportFormat {
+  pdf
+  xlsx
 }
 
 interface ExpenseReportHeading {
@@ -1043,6 +1108,7 @@ type Mutation {
   bookShutdown(input: ShutdownInput!): BookedShutdown!
   cancelLeave(id: Id!): Id!
   cancelShutdown(id: Id!): Id!
+  cancelTrip(id: Id!): Id!
   changeRole(
     id: Id!
     role: Role!
@@ -1053,6 +1119,10 @@ type Mutation {
     successorId: Id
   ): Boolean!
   chooseEmailTopics(topics: [NoticeTopic!]!): [NoticeTopic!]!
+
+  """Replaces the trip's daily allowances with these."""
+  claimAllowances(days: [AllowanceDayInput!]!, tripId: Id!): Id!
+  closeTrip(id: Id!, lastDay: Date!): Id!
 
   """Gives the minutes that were added."""
   copyLastWeek(weekStart: Date!): Int!
@@ -1083,28 +1153,38 @@ type Mutation {
   enterOrganisation(memberId: Id!): SignedIn!
   exportAttendance(month: Month!): Id!
 
+  """
+  Starts making the file, in the caller's language. Follow it with `export`.
+  """
+  exportExpenseReport(format: ExpenseReportFormat!, id: Id!): Id!
+
   """Gives the minutes that were added."""
   fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
   importCustomers(input: ImportInput!): ImportReport!
   importHolidays(input: HolidayImportInput!): Int!
   importProjects(input: ImportInput!): ImportReport!
   invitePerson(input: InvitationInput!): Id!
+  markAdvancePaid(tripId: Id!): Id!
   markNoticeRead(id: Id!): Id!
   markNoticesRead(upTo: Instant!): Int!
   nameDelegate(input: DelegationInput!): Id!
   punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
   reactivatePerson(id: Id!): Boolean!
   reassignStep(approverId: Id!, stepId: Id!): Id!
+  removeAllowanceRate(id: Id!): Id!
   removeHoliday(id: Id!): Id!
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
+  reopenTrip(id: Id!): Id!
   reopenWeek(weekStart: Date!): Id!
   requestLeave(input: LeaveInput!): Id!
   requestTrip(input: TripInput!): Id!
+  resubmitTrip(id: Id!, input: TripInput!): Id!
   returnWeek(id: Id!, reason: String!): Id!
   revokeCalendarFeed: Boolean!
   saveAbsenceCategory(input: AbsenceCategoryInput!): Id!
+  saveAllowanceRate(input: AllowanceRateInput!): Id!
   saveCurrencyRate(input: CurrencyRateInput!): Id!
   saveCustomer(input: NamedRecordInput!): Id!
   saveExpense(input: ExpenseInput!, write: WriteInput!): Id!
@@ -1291,6 +1371,19 @@ enum PersonStatus {
   notInvited
 }
 
+type PrepaidItem {
+  amount: MinorUnits!
+  categoryId: Id!
+  categoryName: String!
+  description: String!
+}
+
+input PrepaidItemInput {
+  amount: MinorUnits!
+  categoryId: Id!
+  description: String!
+}
+
 type Project {
   active: Boolean!
   code: String!
@@ -1339,6 +1432,8 @@ type Query {
   absenceCategory(id: Id!): AbsenceCategory!
   absenceCounts(everyone: Boolean! = false, month: Month!): [AbsenceCount!]!
   absentPeople(date: Date, everyone: Boolean! = false, month: Month!, page: PageInput! = {limit: 50, offset: 0}): AbsentPersonPage!
+  allowanceDays(tripId: Id!): [AllowanceDay!]!
+  allowanceRates(page: PageInput! = {limit: 50, offset: 0}): AllowanceRatePage!
   approvalHistory(subjectId: Id!): ApprovalHistory!
   calendarFeed: String
   currencyLocked: Boolean!
@@ -1427,7 +1522,13 @@ type Query {
   timesheetHints(weekStart: Date!): TimesheetHints!
   timesheetReview(id: Id!): TimesheetReview!
   timesheetWeek(weekStart: Date!): TimesheetWeek!
+  trip(id: Id!): Trip!
+  tripBudgetTotals: BudgetTotals!
+  tripBudgets(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", view: BudgetView! = open): TripSummaryPage!
+  tripExpenses(page: PageInput! = {limit: 50, offset: 0}, tripId: Id!): TripExpensePage!
   tripForHours(id: Id!): TripForHours!
+  tripStatement(tripId: Id!): TripStatement!
+  trips(onlyOpen: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}): TripSummaryPage!
   viewer: Viewer!
   workflows: [Workflow!]!
 }
@@ -1647,12 +1748,52 @@ type TimesheetWeek {
   weekStart: Date!
 }
 
+type Trip implements TripOutline {
+  abroad: Boolean!
+  advance: MinorUnits!
+  advancePaidAt: Instant
+  budget: MinorUnits!
+  customerId: Id
+  customerName: String
+  destination: String!
+  end: Date!
+  id: Id!
+  managerId: Id
+  memberId: Id!
+  overlapsAnother: Boolean!
+  prepaidItems: [PrepaidItem!]!
+  projectId: Id
+  projectName: String
+  purpose: String!
+  start: Date!
+  status: TripStatus!
+
+  """At the traveller's site."""
+  today: Date!
+  travellerName: String!
+}
+
+type TripExpense {
+  amountBase: MinorUnits
+  date: Date!
+  id: Id!
+  prepaid: Boolean!
+  status: ExpenseStatus!
+  title: String!
+}
+
+type TripExpensePage {
+  items: [TripExpense!]!
+  nextOffset: Int
+}
+
 type TripForHours {
   destination: String!
   projectId: Id
   projectName: String
 }
 
+"""Amounts are in the accounting currency."""
 input TripInput {
   abroad: Boolean! = false
   advance: MinorUnits! = 0
@@ -1660,6 +1801,7 @@ input TripInput {
   customerId: Id
   destination: String!
   end: Date!
+  prepaidItems: [PrepaidItemInput!]! = []
   projectId: Id
   purpose: String!
   start: Date!
@@ -1669,6 +1811,67 @@ type TripOfExpense {
   abroad: Boolean!
   id: Id!
   name: String!
+}
+
+interface TripOutline {
+  advance: MinorUnits!
+  budget: MinorUnits!
+  destination: String!
+  end: Date!
+  id: Id!
+  purpose: String!
+  start: Date!
+  status: TripStatus!
+  travellerName: String!
+}
+
+"""Rejected expenses are in none of its amounts."""
+type TripStatement {
+  """The days so far for which an allowance can be claimed."""
+  allowanceDays: Int!
+
+  """In the traveller's favour. Below zero, they owe it."""
+  balance: MinorUnits!
+  claimedAllowanceDays: Int!
+  expenseCount: Int!
+  notYetApproved: MinorUnits!
+  paidAdvance: MinorUnits!
+  prepaid: MinorUnits!
+  reimbursed: Boolean!
+  spent: MinorUnits!
+  travelMinutes: Int!
+
+  """How many expenses lack an amount or a rate."""
+  unpriced: Int!
+  workMinutes: Int!
+}
+
+enum TripStatus {
+  approved
+  cancelled
+  closed
+  in_progress
+  rejected
+  requested
+  withdrawn
+}
+
+type TripSummary implements TripOutline {
+  advance: MinorUnits!
+  budget: MinorUnits!
+  destination: String!
+  end: Date!
+  id: Id!
+  purpose: String!
+  spent: MinorUnits!
+  start: Date!
+  status: TripStatus!
+  travellerName: String!
+}
+
+type TripSummaryPage {
+  items: [TripSummary!]!
+  nextOffset: Int
 }
 
 type Upload {

@@ -11,7 +11,7 @@ import { seedCompany } from "./company.ts";
 import { seedExpenses } from "./expenses.ts";
 import { seedLeave } from "./leave.ts";
 import { seedTimesheets } from "./timesheets.ts";
-import { seedTrips } from "./trips.ts";
+import { closeOldTrips, seedTrips } from "./trips.ts";
 
 /** Fills an empty database with a company and its history, through the real actions. */
 export async function seedDemoOnce(runtime: Runtime): Promise<void> {
@@ -26,6 +26,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedExpenses(demo);
   await seedAttendance(demo);
   await seedTimesheets(demo);
+  await closeOldTrips(demo);
   for (const email of Object.values(DEMO_SIGN_INS)) await giveDemoPassword(runtime, email);
 
   // Weeks of old e-mails would bury the ones that matter.

@@ -7,8 +7,8 @@ export const tripsRefusals: Record<TripsRefusal, Translated> = {
     it: "Questa trasferta non è ancora approvata, oppure è chiusa. Scegline un'altra, o nessuna.",
   },
   TRIP_HAS_MOVED_ON: {
-    en: "The trip's status no longer allows this. Open it again to see where it stands.",
-    it: "Lo stato della trasferta non lo consente più. Riaprila per vedere a che punto è.",
+    en: "The trip's status no longer allows this. Check where it stands now.",
+    it: "Lo stato della trasferta non lo consente più. Controlla a che punto è.",
   },
   TRIP_TOO_LONG: {
     en: "A trip lasts at most {{limit}} days. Split it into several requests.",
@@ -22,7 +22,7 @@ export const tripsRefusals: Record<TripsRefusal, Translated> = {
     en: "This trip has started. Close it, or ask your manager to cancel it.",
     it: "La trasferta è già iniziata. Chiudila, o chiedi al tuo responsabile di annullarla.",
   },
-  DATE_NOT_IN_TRIP: {
+  NOT_A_PAST_TRIP_DAY: {
     en: "Choose one of the trip's days, no later than today.",
     it: "Scegli un giorno della trasferta, non oltre oggi.",
   },
@@ -34,13 +34,17 @@ export const tripsRefusals: Record<TripsRefusal, Translated> = {
     en: "This trip has no advance waiting to be paid.",
     it: "Questa trasferta non ha un anticipo da pagare.",
   },
-  ALLOWANCE_RATE_MISSING: {
-    en: "No daily allowance is set for one of these days. Ask HR to add a rate.",
-    it: "Per uno di questi giorni non è prevista la diaria. Chiedi alle Risorse umane di aggiungere l'importo.",
+  NO_ALLOWANCE_THAT_DAY: {
+    en: "No allowance can be claimed for {{day, date}}. Leave that day out.",
+    it: "Per il giorno {{day, date}} non si può richiedere la diaria. Escludilo.",
   },
-  ALLOWANCE_ALREADY_CLAIMED: {
-    en: "One of these days already has an allowance, on another trip or in a report. Leave it out.",
-    it: "Uno di questi giorni ha già una diaria, in un'altra trasferta o in una nota spese. Escludilo.",
+  ALLOWANCE_ON_ANOTHER_TRIP: {
+    en: "{{day, date}} already has an allowance on another trip. Leave that day out.",
+    it: "Il giorno {{day, date}} ha già la diaria in un'altra trasferta. Escludilo.",
+  },
+  ALLOWANCE_SUBMITTED: {
+    en: "The allowance for {{day, date}} has been submitted. Its expense report must be withdrawn or rejected first.",
+    it: "La diaria del giorno {{day, date}} è già stata inviata. Prima va ritirata o rifiutata la sua nota spese.",
   },
   ALLOWANCE_RATE_DATE_TAKEN: {
     en: "Other rates already start on this date. Edit those instead.",

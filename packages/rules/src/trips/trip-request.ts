@@ -1,27 +1,46 @@
 import { z } from "zod";
 import { checkPeriod, daysBetween } from "../calendar/dates.ts";
 import { dateField, idField, nameField, requiredText } from "../input/fields.ts";
+import { amountField } from "../money/typed-money.ts";
 import { Refusal } from "../refusals/refusal.ts";
+import { sumOf } from "../sum.ts";
 
-const MAX_TRIP_DAYS = 366;
-const amountField = z.int().min(0).max(1e12);
+export const MAX_TRIP_DAYS = 366;
+const MAX_PREPAID_ITEMS = 50;
 
-export const tripInput = z.object({
+export const prepaidItemInput = z.object({ description: nameField, categoryId: idField, amount: amountField });
+export type PrepaidItemInput = z.output<typeof prepaidItemInput>;
+
+/** Where, why and when. */
+export const tripPlanInput = z.object({
   destination: nameField,
   abroad: z.boolean(),
   purpose: requiredText(500),
   start: dateField,
   end: dateField,
+});
+
+export const tripInput = tripPlanInput.extend({
   projectId: idField.nullable().default(null),
   customerId: idField.nullable().default(null),
   budget: amountField,
   advance: amountField,
+  prepaidItems: z.array(prepaidItemInput).max(MAX_PREPAID_ITEMS),
 });
 export type TripInput = z.output<typeof tripInput>;
 
-export function checkTripRequest(trip: TripInput): void {
+export function checkPrepaidItem({ amount }: PrepaidItemInput): void {
+  if (amount === 0) throw new Refusal("MUST_BE_ABOVE_ZERO", { field: "amount" });
+}
+
+export function checkTripRequest(trip: Pick<TripInput, "start" | "end" | "budget" | "prepaidItems">): void {
   checkPeriod(trip);
   if (daysBetween(trip.start, trip.end) >= MAX_TRIP_DAYS) {
     throw new Refusal("TRIP_TOO_LONG", { field: "end", values: { limit: MAX_TRIP_DAYS } });
+  }
+  trip.prepaidItems.forEach(checkPrepaidItem);
+  // The budget decides who approves, so it may not hide what the approval commits the company to.
+  if (sumOf(trip.prepaidItems, ({ amount }) => amount) > trip.budget) {
+    throw new Refusal("BUDGET_TOO_SMALL", { field: "budget" });
   }
 }

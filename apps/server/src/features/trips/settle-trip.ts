@@ -1,12 +1,35 @@
 import type { Outcome } from "@hr/rules/approvals/subjects";
-import { nextTripStatus } from "@hr/rules/trips/trip-lifecycle";
 import type { MemberContext } from "../../context/context.ts";
+import { loadRoster } from "../approvals/roster.ts";
+import { addTripExpenses } from "../expenses/add-trip-expenses.ts";
+import { notify } from "../notifications/notify.ts";
+import { loadTrip, type Trip } from "./load-trip.ts";
+import { moveTrip } from "./move-trip.ts";
+import { loadPrepaidItems } from "./prepaid-items.ts";
 
-export async function settleTrip({ db }: MemberContext, id: string, outcome: Outcome): Promise<void> {
-  const trip = await db.selectFrom("trips").select("status").where("id", "=", id).executeTakeFirstOrThrow();
-  await db
-    .updateTable("trips")
-    .set({ status: nextTripStatus(trip.status, outcome) })
-    .where("id", "=", id)
-    .execute();
+export async function settleTrip(context: MemberContext, id: string, outcome: Outcome): Promise<void> {
+  const { db } = context;
+  const trip = await loadTrip(context, id);
+  await moveTrip(db, trip, outcome);
+  if (outcome !== "approved") return;
+
+  const items = await loadPrepaidItems(db, id);
+  await addTripExpenses(
+    context,
+    id,
+    items.map((item) => ({ ...item, date: trip.start })),
+  );
+  if (trip.advance > 0) await askForAdvance(context, trip);
+}
+
+async function askForAdvance(context: MemberContext, { id, travellerName, destination }: Trip): Promise<void> {
+  const { hrIds } = await loadRoster(context, []);
+  await notify(context, hrIds, {
+    topic: "approvals",
+    text: {
+      en: `${travellerName}'s trip to ${destination} has a cash advance to pay`,
+      it: `La trasferta di ${travellerName} (${destination}) ha un anticipo da pagare`,
+    },
+    path: `/trips/${id}`,
+  });
 }

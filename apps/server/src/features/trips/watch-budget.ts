@@ -1,3 +1,30 @@
-import type { MemberContext } from "../../context/context.ts";
+import type { OrganisationContext } from "../../context/context.ts";
+import { loadRoster } from "../approvals/roster.ts";
+import { notify } from "../notifications/notify.ts";
+import { loadTrip } from "./load-trip.ts";
+import { SPENT } from "./trip-lists.ts";
 
-export async function watchBudget(_context: MemberContext, _tripId: string): Promise<void> {}
+/** Alerts the traveller's manager once, when a trip's spend first goes over its budget. With no manager, HR. */
+export async function watchBudget(context: OrganisationContext, tripId: string): Promise<void> {
+  const { db, now } = context;
+  const hasJustGoneOver = await db
+    .updateTable("trips")
+    .set({ overBudgetAt: now })
+    .where("id", "=", tripId)
+    .where("overBudgetAt", "is", null)
+    .where("budget", "<", SPENT)
+    .returning("id")
+    .executeTakeFirst();
+  if (!hasJustGoneOver) return;
+
+  const { managerId, travellerName, destination } = await loadTrip(context, tripId);
+  const { people, hrIds } = await loadRoster(context, [managerId]);
+  await notify(context, managerId && people.has(managerId) ? [managerId] : hrIds, {
+    topic: "approvals",
+    text: {
+      en: `${travellerName}'s trip to ${destination} is over budget`,
+      it: `La trasferta di ${travellerName} (${destination}) ha superato il budget`,
+    },
+    path: `/trips/${tripId}`,
+  });
+}

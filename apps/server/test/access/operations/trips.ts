@@ -1,6 +1,73 @@
-import { NEW_TRIP, REQUEST_TRIP } from "../../builders/trips.ts";
-import { ANY_EMPLOYEE } from "../answers.ts";
+import { reject } from "../../builders/approvals.ts";
+import {
+  aClosedTrip,
+  anAllowanceRate,
+  anApprovedTrip,
+  aTripRequest,
+  CANCEL_TRIP,
+  CLAIM_ALLOWANCES,
+  CLOSE_TRIP,
+  MARK_ADVANCE_PAID,
+  NEW_TRIP,
+  REOPEN_TRIP,
+  REQUEST_TRIP,
+  RESUBMIT_TRIP,
+  SAVE_ALLOWANCE_RATE,
+} from "../../builders/trips.ts";
+import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OWNER_MANAGER_AND_HR } from "../answers.ts";
+
+function onApprovedTrip(answers, document: string) {
+  return {
+    answers,
+    document,
+    arrange: async (company) => ({ id: await anApprovedTrip(company, { advance: 100_00 }) }),
+  };
+}
 
 export const operations = {
+  trips: { answers: ANY_EMPLOYEE, document: "{ trips { items { id } } }" },
+  trip: onApprovedTrip(OWNER_MANAGER_AND_HR, "query ($id: Id!) { trip(id: $id) { memberId } }"),
+  tripStatement: onApprovedTrip(OWNER_MANAGER_AND_HR, "query ($id: Id!) { tripStatement(tripId: $id) { spent } }"),
+  tripExpenses: onApprovedTrip(OWNER_MANAGER_AND_HR, "query ($id: Id!) { tripExpenses(tripId: $id) { nextOffset } }"),
+  tripBudgets: { answers: ANY_MANAGER_OR_HR, document: "{ tripBudgets { items { id } } }" },
+  tripBudgetTotals: { answers: ANY_MANAGER_OR_HR, document: "{ tripBudgetTotals { spent } }" },
+
   requestTrip: { answers: ANY_EMPLOYEE, document: REQUEST_TRIP, arrange: () => ({ input: NEW_TRIP }) },
+  resubmitTrip: {
+    answers: only("owner"),
+    document: RESUBMIT_TRIP,
+    async arrange({ employee, manager }) {
+      const id = await aTripRequest(employee);
+      await reject(manager, id);
+      return { id, input: NEW_TRIP };
+    },
+  },
+  cancelTrip: {
+    answers: OWNER_MANAGER_AND_HR,
+    document: CANCEL_TRIP,
+    arrange: async ({ employee }) => ({ id: await aTripRequest(employee) }),
+  },
+  closeTrip: onApprovedTrip(OWNER_MANAGER_AND_HR, CLOSE_TRIP),
+  reopenTrip: {
+    answers: only("manager", "hr"),
+    document: REOPEN_TRIP,
+    arrange: async (company) => ({ id: await aClosedTrip(company) }),
+  },
+  markAdvancePaid: onApprovedTrip(only("hr"), MARK_ADVANCE_PAID),
+
+  allowanceDays: onApprovedTrip(OWNER_MANAGER_AND_HR, "query ($id: Id!) { allowanceDays(tripId: $id) { date } }"),
+  claimAllowances: onApprovedTrip(only("owner"), CLAIM_ALLOWANCES),
+  allowanceRates: { answers: ANY_HR, document: "{ allowanceRates { items { id } } }" },
+  saveAllowanceRate: {
+    answers: only("hr"),
+    document: SAVE_ALLOWANCE_RATE,
+    arrange: async ({ hr }) => ({
+      input: { id: await anAllowanceRate(hr), validFrom: "2027-01-01", home: 0, abroad: 0 },
+    }),
+  },
+  removeAllowanceRate: {
+    answers: only("hr"),
+    document: "mutation ($id: Id!) { removeAllowanceRate(id: $id) }",
+    arrange: async ({ hr }) => ({ id: await anAllowanceRate(hr) }),
+  },
 };

@@ -1,5 +1,10 @@
 import type { ReactNode } from "react";
+import { useApiQuery } from "../../api/use-api-query.ts";
+import { Loaded } from "../../ui/loaded.tsx";
+import { RequestFacts } from "./request-facts.tsx";
+import { TRIP } from "./trip-query.ts";
 
-export default function RequestDetail(_props: { id: string }): ReactNode {
-  return null;
+export default function RequestDetail({ id }: { id: string }): ReactNode {
+  const query = useApiQuery(TRIP, { id });
+  return <Loaded query={query}>{({ record }) => <RequestFacts trip={record} />}</Loaded>;
 }

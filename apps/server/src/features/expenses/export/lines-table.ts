@@ -1,0 +1,81 @@
+import { formatDate } from "@hr/rules/calendar/format-dates";
+import { titleOf } from "@hr/rules/expenses/expense";
+import type { Decimal } from "@hr/rules/input/typed-number";
+import { DEFAULT_LOCALES } from "@hr/rules/language";
+import { formatMoney, type MinorUnits } from "@hr/rules/money/currency";
+import { formatRate } from "@hr/rules/money/rates";
+import type { Content } from "pdfmake/interfaces.js";
+import { pdfTable, type Detail } from "../../../exports/pdf-parts.ts";
+import type { Expense } from "../select-expenses.ts";
+import type { ReportFacts } from "./report-facts.ts";
+import { paymentOf, wordsIn } from "./words.ts";
+
+function joined(parts: (Detail | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+/** The PDF's table of expenses, each with how its amount came about. */
+export function linesTable({ language, currency, report }: ReportFacts): Content {
+  const t = wordsIn(language);
+  const locale = DEFAULT_LOCALES[language];
+  const decimal = (value: Decimal | number): string => formatRate(String(value), locale);
+  const money = (amount: MinorUnits | null, unit: string): string =>
+    amount === null ? t("unpriced") : formatMoney(amount, unit, locale);
+
+  function particulars(line: Expense): Detail[] {
+    const { category, journey, receipts, project, customer, trip, amendments } = line;
+    return [
+      joined([
+        category?.name !== titleOf(line) && category?.name,
+        paymentOf(line, t),
+        journey?.vehicle,
+        journey?.roundTrip && t("roundTrip"),
+        receipts.length > 0 && `${t("receipts")}: ${receipts.length}`,
+      ]),
+      joined([
+        project?.name,
+        customer?.name,
+        line.rechargeable && t("rechargeable"),
+        trip && `${t("trip")}: ${trip.name}`,
+      ]),
+      line.note,
+      ...amendments.map(
+        ({ amendedByName, before, reason }) =>
+          `${t("amendedBy")} ${amendedByName} (${t("was")} ${money(before.amountBase, currency)}): ${reason}`,
+      ),
+    ];
+  }
+
+  function workings(line: Expense): Detail[] {
+    const { journey, perKm, vat, rateOverride, tableRate } = line;
+    return [
+      journey && perKm && `${journey.roundTrip ? "2 × " : ""}${decimal(journey.km)} km × ${decimal(perKm)}`,
+      vat !== null && `${t("vat")} ${money(vat, line.currency)}`,
+      rateOverride && `${t("ownRate")} ${decimal(rateOverride)}`,
+      tableRate && `${t(rateOverride ? "tableRate" : "rate")} ${decimal(tableRate)}`,
+    ];
+  }
+
+  return pdfTable<Expense & { number: number }>(
+    [
+      { heading: t("number"), share: 4, text: ({ number }) => String(number) },
+      { heading: t("date"), share: 12, text: ({ date }) => formatDate(date, locale) },
+      { heading: t("description"), share: 46, text: titleOf, details: particulars },
+      {
+        heading: t("amount"),
+        share: 22,
+        figure: true,
+        text: (line) => money(line.amount, line.currency),
+        details: workings,
+      },
+      {
+        heading: `${t("total")} (${currency})`,
+        share: 16,
+        figure: true,
+        text: ({ amountBase }) => money(amountBase, currency),
+        details: ({ prepaid }) => [prepaid && t("prepaid")],
+      },
+    ],
+    report.lines.map((line, index) => ({ ...line, number: index + 1 })),
+  );
+}

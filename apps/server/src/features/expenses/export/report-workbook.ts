@@ -1,0 +1,111 @@
+import { titleOf } from "@hr/rules/expenses/expense";
+import { totalsOf } from "@hr/rules/expenses/price";
+import type { Decimal } from "@hr/rules/input/typed-number";
+import { decimalsOf, toMajorUnits, type MinorUnits } from "@hr/rules/money/currency";
+import { offMainThread } from "../../../exports/off-main-thread.ts";
+import type { Cell } from "../../../exports/table.ts";
+import { writeWorkbook, type Sheet } from "../../../exports/workbook.ts";
+import type { Expense } from "../select-expenses.ts";
+import type { ReportFacts } from "./report-facts.ts";
+import { paymentOf, wordsIn } from "./words.ts";
+
+const MAX_DECIMALS_SHOWN = 8;
+
+interface Column {
+  heading: string;
+  cell: (line: Expense, index: number) => Cell | undefined;
+  /** Its cell in the last row. */
+  total?: Cell;
+}
+
+function moneyCell(amount: MinorUnits | null, currency: string): Cell {
+  return amount === null ? null : { number: toMajorUnits(amount, currency), decimals: decimalsOf(currency) };
+}
+
+function decimalCell(value: Decimal | number | null): Cell {
+  if (value === null) return null;
+  const [, fraction = ""] = String(value).split(".");
+  return { number: Number(value), decimals: Math.min(MAX_DECIMALS_SHOWN, fraction.length) };
+}
+
+function expenseColumns({ language, currency, report, projectCodes }: ReportFacts): Column[] {
+  const t = wordsIn(language);
+  return [
+    { heading: t("number"), cell: (_, index) => decimalCell(index + 1), total: t("total") },
+    { heading: t("date"), cell: ({ date }) => ({ date }) },
+    { heading: t("category"), cell: ({ category }) => category?.name },
+    { heading: t("description"), cell: titleOf },
+    { heading: t("amount"), cell: (line) => moneyCell(line.amount, line.currency) },
+    { heading: t("vat"), cell: (line) => moneyCell(line.vat, line.currency) },
+    { heading: t("currency"), cell: (line) => line.currency },
+    { heading: t("rate"), cell: ({ rateOverride, tableRate }) => decimalCell(rateOverride ?? tableRate) },
+    {
+      heading: `${t("total")} (${currency})`,
+      cell: ({ amountBase }) => moneyCell(amountBase, currency),
+      total: moneyCell(report.total, currency),
+    },
+    {
+      heading: `${t("due")} (${currency})`,
+      cell: (line) => moneyCell(totalsOf([line]).due, currency),
+      total: moneyCell(report.due, currency),
+    },
+    { heading: t("payment"), cell: (line) => paymentOf(line, t) },
+    { heading: t("prepaid"), cell: ({ prepaid }) => t(prepaid ? "yes" : "no") },
+    { heading: t("rechargeable"), cell: ({ rechargeable }) => t(rechargeable ? "yes" : "no") },
+    { heading: t("projectCode"), cell: ({ project }) => project && projectCodes.get(project.id) },
+    { heading: t("project"), cell: ({ project }) => project?.name },
+    { heading: t("customer"), cell: ({ customer }) => customer?.name },
+    { heading: t("trip"), cell: ({ trip }) => trip?.name },
+    { heading: t("km"), cell: ({ journey }) => journey && decimalCell(journey.km * (journey.roundTrip ? 2 : 1)) },
+    { heading: t("perKm"), cell: ({ perKm }) => decimalCell(perKm) },
+    { heading: t("vehicle"), cell: ({ journey }) => journey?.vehicle },
+    { heading: t("tableRate"), cell: ({ tableRate }) => decimalCell(tableRate) },
+    { heading: t("receipts"), cell: ({ receipts }) => decimalCell(receipts.length) },
+    { heading: t("amendedBy"), cell: ({ amendments }) => amendments.at(-1)?.amendedByName },
+    { heading: t("note"), cell: ({ note }) => note },
+  ];
+}
+
+function expensesSheet(facts: ReportFacts): Sheet {
+  const columns = expenseColumns(facts);
+  const lines = facts.report.lines.map((line, index) => columns.map(({ cell }) => cell(line, index) ?? null));
+  return {
+    name: wordsIn(facts.language)("expenses"),
+    headings: columns.map(({ heading }) => heading),
+    rows: [...lines, columns.map(({ total }) => total ?? null)],
+  };
+}
+
+function summarySheet({ language, organisationName, currency, exportedOn, report, advances }: ReportFacts): Sheet {
+  const t = wordsIn(language);
+  return {
+    name: t("summary"),
+    headings: [t("report"), report.title],
+    rows: [
+      [t("company"), organisationName],
+      [t("employee"), report.memberName],
+      [t("status"), t(report.status)],
+      [t("exportedOn"), { date: exportedOn }],
+      [t("currency"), currency],
+      [t("total"), moneyCell(report.total, currency)],
+      [t("paidByCompany"), moneyCell(report.total - report.due, currency)],
+      [t("due"), moneyCell(report.due, currency)],
+      ...advances.map(({ destination, advance }) => [`${t("advance")} (${destination})`, moneyCell(advance, currency)]),
+    ],
+  };
+}
+
+function approvalsSheet({ language, approvals }: ReportFacts): Sheet {
+  const t = wordsIn(language);
+  return {
+    name: t("approvals"),
+    headings: [t("date"), t("status"), t("person"), t("onBehalfOf"), t("comment")],
+    rows: approvals.map(({ date, kind, name, onBehalfOf, comment }) => [{ date }, t(kind), name, onBehalfOf, comment]),
+  };
+}
+
+export function reportWorkbook(facts: ReportFacts): Promise<Uint8Array> {
+  return writeWorkbook([expensesSheet(facts), summarySheet(facts), approvalsSheet(facts)]);
+}
+
+export const renderReportWorkbook = offMainThread(import.meta.url, reportWorkbook);

@@ -1,0 +1,68 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { tripInput } from "@hr/rules/trips/trip-request";
+import { asMember } from "../../graphql/as-member.ts";
+import { builder } from "../../graphql/builder.ts";
+import { cancelTrip } from "./cancel-trip.ts";
+import { closeTrip } from "./close-trip.ts";
+import { markAdvancePaid } from "./mark-advance-paid.ts";
+import { reopenTrip } from "./reopen-trip.ts";
+import { requestTrip, resubmitTrip } from "./request-trip.ts";
+
+const PrepaidItemInput = builder.inputType("PrepaidItemInput", {
+  fields: (t) => ({
+    description: t.string(),
+    categoryId: t.field({ type: "Id" }),
+    amount: t.field({ type: "MinorUnits" }),
+  }),
+});
+
+const TripInput = builder.inputType("TripInput", {
+  description: "Amounts are in the accounting currency.",
+  fields: (t) => ({
+    destination: t.string(),
+    abroad: t.boolean({ defaultValue: false }),
+    purpose: t.string(),
+    start: t.field({ type: "Date" }),
+    end: t.field({ type: "Date" }),
+    projectId: t.field({ type: "Id", required: false }),
+    customerId: t.field({ type: "Id", required: false }),
+    budget: t.field({ type: "MinorUnits" }),
+    advance: t.field({ type: "MinorUnits", defaultValue: 0 }),
+    prepaidItems: t.field({ type: [PrepaidItemInput], defaultValue: [] }),
+  }),
+});
+
+builder.mutationFields((t) => ({
+  requestTrip: t.field({
+    type: "Id",
+    args: { input: t.arg({ type: TripInput }) },
+    resolve: (_, { input }, request) =>
+      asMember(request, (context) => requestTrip(context, parseInput(tripInput, input))),
+  }),
+  resubmitTrip: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), input: t.arg({ type: TripInput }) },
+    resolve: (_, { id, input }, request) =>
+      asMember(request, (context) => resubmitTrip(context, id, parseInput(tripInput, input))),
+  }),
+  cancelTrip: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => cancelTrip(context, id)),
+  }),
+  closeTrip: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), lastDay: t.arg({ type: "Date" }) },
+    resolve: (_, { id, lastDay }, request) => asMember(request, (context) => closeTrip(context, id, lastDay)),
+  }),
+  reopenTrip: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => reopenTrip(context, id)),
+  }),
+  markAdvancePaid: t.field({
+    type: "Id",
+    args: { tripId: t.arg({ type: "Id" }) },
+    resolve: (_, { tripId }, request) => asMember(request, (context) => markAdvancePaid(context, tripId)),
+  }),
+}));

@@ -1,0 +1,51 @@
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { priceAllowances, type Allowance, type AllowanceClaimInput } from "@hr/rules/trips/allowance";
+import { isOpenTrip } from "@hr/rules/trips/trip-lifecycle";
+import type { MemberContext } from "../../context/context.ts";
+import { anyOf } from "../../database/sql.ts";
+import { addTripExpenses } from "../expenses/add-trip-expenses.ts";
+import { loadAllowanceDays, removeAllowances } from "./allowance-days.ts";
+import { lockOwnTrip, type Trip } from "./load-trip.ts";
+
+type Claim = AllowanceClaimInput["days"][number];
+
+function isAmong(claims: Claim[], { date, cover }: Claim): boolean {
+  return claims.some((claim) => claim.date === date && claim.cover === cover);
+}
+
+/** Makes each claimed day a draft expense. A day that is claimed as it was before keeps its expense and its amount. */
+export async function claimAllowances(
+  context: MemberContext,
+  { tripId, days: wanted }: AllowanceClaimInput,
+): Promise<string> {
+  const trip = await lockOwnTrip(context, tripId);
+  if (!isOpenTrip(trip.status)) throw new Refusal("TRIP_HAS_MOVED_ON");
+
+  const days = await loadAllowanceDays(context.db, trip);
+  const claimed = days.flatMap(({ claim }) => claim ?? []);
+  const dropped = claimed.filter((claim) => !isAmong(wanted, claim));
+  const added = wanted.filter((claim) => !isAmong(claimed, claim));
+
+  await removeAllowances(context, dropped);
+  if (added.length > 0) await addAllowances(context, trip, priceAllowances(added, days));
+  return tripId;
+}
+
+async function addAllowances(context: MemberContext, trip: Trip, allowances: Allowance[]): Promise<void> {
+  const { db } = context;
+  const taken = await db
+    .selectFrom("allowanceDays")
+    .select("date")
+    .where("memberId", "=", trip.memberId)
+    .where("date", "=", anyOf(allowances.map(({ date }) => date)))
+    .executeTakeFirst();
+  if (taken) throw new Refusal("ALLOWANCE_ON_ANOTHER_TRIP", { values: { day: taken.date } });
+
+  const costs = allowances.map(({ date, amount }) => ({ date, amount, categoryId: null, description: "" }));
+  const expenseIds = await addTripExpenses(context, trip.id, costs);
+  const days = allowances.flatMap(({ date, cover }, index) => {
+    const expenseId = expenseIds[index];
+    return expenseId ? { memberId: trip.memberId, tripId: trip.id, date, cover, expenseId } : [];
+  });
+  await db.insertInto("allowanceDays").values(days).execute();
+}

@@ -1,0 +1,50 @@
+import type { Translated } from "@hr/rules/language";
+import type { MemberContext } from "../../context/context.ts";
+import { notify } from "../notifications/notify.ts";
+import { recordAudit, type AuditChange } from "../organisation/audit.ts";
+import type { Trip } from "./load-trip.ts";
+
+const WORDS = {
+  closed: {
+    audit: { en: "Closed the trip", it: "Ha chiuso la trasferta" },
+    notice: { en: "closed your trip", it: "ha chiuso la tua trasferta" },
+  },
+  reopened: {
+    audit: { en: "Reopened the trip", it: "Ha riaperto la trasferta" },
+    notice: { en: "reopened your trip", it: "ha riaperto la tua trasferta" },
+  },
+  cancelled: {
+    audit: { en: "Cancelled the trip", it: "Ha annullato la trasferta" },
+    notice: { en: "cancelled your trip", it: "ha annullato la tua trasferta" },
+  },
+  advancePaid: {
+    audit: { en: "Paid the advance for the trip", it: "Ha pagato l'anticipo per la trasferta" },
+    notice: { en: "paid the advance for your trip", it: "ha pagato l'anticipo per la tua trasferta" },
+  },
+} satisfies Record<string, Record<"audit" | "notice", Translated>>;
+
+/** Audits a change to a trip, and tells the traveller if someone else made it. */
+export async function recordTripChange(
+  context: MemberContext,
+  { id, memberId, travellerName, destination }: Trip,
+  change: keyof typeof WORDS,
+  changes: AuditChange[] = [],
+): Promise<void> {
+  const { member } = context;
+  const { audit, notice } = WORDS[change];
+  await recordAudit(context, {
+    topic: "decisions",
+    summary: {
+      en: `${audit.en} of ${travellerName} to ${destination}`,
+      it: `${audit.it} di ${travellerName} (${destination})`,
+    },
+    changes,
+  });
+  if (member.id === memberId) return;
+
+  await notify(context, [memberId], {
+    topic: "changes",
+    text: { en: `${member.name} ${notice.en} to ${destination}`, it: `${member.name} ${notice.it} (${destination})` },
+    path: `/trips/${id}`,
+  });
+}

@@ -1,0 +1,52 @@
+import { titleOf } from "@hr/rules/expenses/expense";
+import { sumOf } from "@hr/rules/sum";
+import { tripAccount, type TripAccount } from "@hr/rules/trips/statement";
+import type { MemberContext } from "../../context/context.ts";
+import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { selectExpenses, type Expense } from "../expenses/select-expenses.ts";
+import { loadAllowanceDays } from "./allowance-days.ts";
+import { loadVisibleTrip } from "./load-trip.ts";
+
+interface TripStatement extends TripAccount {
+  expenseCount: number;
+  workMinutes: number;
+  travelMinutes: number;
+  allowanceDays: number;
+  claimedAllowanceDays: number;
+}
+
+export async function loadTripStatement(context: MemberContext, id: string): Promise<TripStatement> {
+  const { db } = context;
+  const trip = await loadVisibleTrip(context, id);
+  const expenses = await db
+    .selectFrom("expenses")
+    .select(["amountBase", "prepaid", "status"])
+    .where("tripId", "=", id)
+    .execute();
+  const entries = await db.selectFrom("timeEntries").select(["kind", "minutes"]).where("tripId", "=", id).execute();
+  const days = await loadAllowanceDays(db, trip);
+
+  return {
+    ...tripAccount(expenses, trip.advancePaidAt ? trip.advance : 0),
+    expenseCount: expenses.length,
+    workMinutes: sumOf(entries, ({ kind, minutes }) => (kind === "work" ? minutes : 0)),
+    travelMinutes: sumOf(entries, ({ kind, minutes }) => (kind === "travel" ? minutes : 0)),
+    allowanceDays: days.length,
+    claimedAllowanceDays: days.filter(({ claim }) => claim).length,
+  };
+}
+
+export async function listTripExpenses(
+  context: MemberContext,
+  id: string,
+  page: PageRequest,
+): Promise<Page<Expense & { title: string }>> {
+  await loadVisibleTrip(context, id);
+  const query = selectExpenses(context.db)
+    .where("tripId", "=", id)
+    .orderBy("date")
+    .orderBy("expenses.createdAt")
+    .orderBy("expenses.id");
+  const { items, nextOffset } = await loadPage(query, page);
+  return { items: items.map((expense) => ({ ...expense, title: titleOf(expense) })), nextOffset };
+}

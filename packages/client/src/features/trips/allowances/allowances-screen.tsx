@@ -1,0 +1,133 @@
+import { sumOf } from "@hr/rules/sum";
+import { allowanceAmount, COVERS, type Cover } from "@hr/rules/trips/allowance";
+import type { ResultOf } from "gql.tada";
+import BedDouble from "lucide-react-native/icons/bed-double";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { useState, type ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { FormScreen } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Badge } from "../../../ui/badge.tsx";
+import { EmptyState } from "../../../ui/empty-state.tsx";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { OptionSheet } from "../../../ui/option-sheet.tsx";
+import { Row } from "../../../ui/row.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { Stack } from "../../../ui/stack.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { showToast } from "../../../ui/toasts.tsx";
+import { useAccountingMoney } from "../use-accounting-money.ts";
+import { useAllowancesText } from "./text.ts";
+
+const ALLOWANCE_DAYS = graphql(`
+  query AllowanceDays($tripId: Id!) {
+    allowanceDays(tripId: $tripId) {
+      date
+      fullRate
+      claim {
+        cover
+        amount
+        submitted
+      }
+    }
+  }
+`);
+
+const CLAIM_ALLOWANCES = graphql(`
+  mutation ClaimAllowances($tripId: Id!, $days: [AllowanceDayInput!]!) {
+    claimAllowances(tripId: $tripId, days: $days)
+  }
+`);
+
+type Day = ResultOf<typeof ALLOWANCE_DAYS>["allowanceDays"][number];
+
+export default function AllowancesScreen({ tripId }: { tripId: string }): ReactNode {
+  const t = useAllowancesText();
+  const query = useApiQuery(ALLOWANCE_DAYS, { tripId }, { fresh: true });
+  return (
+    <Loaded query={query}>
+      {({ allowanceDays }) =>
+        allowanceDays.length === 0 ? (
+          <EmptyState icon={BedDouble} title={t("nothingToClaim")} message={t("nothingToClaimHint")} />
+        ) : (
+          <AllowancesForm tripId={tripId} saved={allowanceDays} />
+        )
+      }
+    </Loaded>
+  );
+}
+
+function withCover(day: Day, cover: Cover | null): Day {
+  if (day.claim?.submitted || day.claim?.cover === cover) return day;
+  return { ...day, claim: cover && { cover, amount: allowanceAmount(day.fullRate, cover), submitted: false } };
+}
+
+function AllowancesForm({ tripId, saved }: { tripId: string; saved: Day[] }): ReactNode {
+  const t = useAllowancesText();
+  const format = useFormat();
+  const money = useAccountingMoney();
+  const navigator = useNavigator();
+  const claimAllowances = useApiMutation(CLAIM_ALLOWANCES);
+  const [choosing, setChoosing] = useState<{ title: string; days: Day[] } | null>(null);
+  const form = useForm({
+    initial: { days: saved },
+    async save({ days }) {
+      await claimAllowances({
+        tripId,
+        days: days.flatMap(({ date, claim }) => (claim ? { date, cover: claim.cover } : [])),
+      });
+      showToast(t("saved"));
+      navigator.back();
+    },
+  });
+  const { days } = form.values;
+
+  function choose(cover: Cover | null): void {
+    form.set(
+      "days",
+      days.map((day, index) => (choosing?.days.includes(day) ? withCover(saved[index] ?? day, cover) : day)),
+    );
+  }
+
+  return (
+    <FormScreen form={form}>
+      <Stack gap="none">
+        <Text variant="label" colour="muted">
+          {t("total")}
+        </Text>
+        <Text variant="figure">{money.format(sumOf(days, ({ claim }) => claim?.amount ?? 0))}</Text>
+      </Stack>
+      <Section footnote={t("rule")}>
+        {days.length > 1 && (
+          <Row icon={CalendarDays} title={t("allDays")} onPress={() => setChoosing({ title: t("allDays"), days })} />
+        )}
+        {days.map((day) => {
+          const title = format.date(day.date, "day");
+          return (
+            <Row
+              key={day.date}
+              title={title}
+              subtitle={t(day.claim?.cover ?? "unclaimed")}
+              value={day.claim ? money.format(day.claim.amount) : undefined}
+              trailing={day.claim?.submitted && <Badge label={t("submitted")} />}
+              onPress={day.claim?.submitted ? undefined : () => setChoosing({ title, days: [day] })}
+            />
+          );
+        })}
+      </Section>
+      {choosing && (
+        <OptionSheet
+          title={choosing.title}
+          options={[...COVERS, null].map((cover) => ({ value: cover, label: t(cover ?? "unclaimed") }))}
+          isChosen={(cover) => choosing.days.every(({ claim }) => (claim?.cover ?? null) === cover)}
+          onChoose={choose}
+          onClose={() => setChoosing(null)}
+        />
+      )}
+    </FormScreen>
+  );
+}

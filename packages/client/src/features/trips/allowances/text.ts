@@ -1,0 +1,42 @@
+import { defineText } from "../../../text/define-text.ts";
+
+export const useAllowancesText = defineText("dailyAllowances", {
+  total: { en: "Allowances for this trip", it: "Diarie di questa trasferta" },
+  rule: {
+    en: "A third less when meals or lodging are paid or refunded by the company, and two thirds less for both.",
+    it: "Un terzo in meno se l'azienda paga o rimborsa il vitto o l'alloggio, due terzi in meno se entrambi.",
+  },
+  allDays: { en: "All days", it: "Tutti i giorni" },
+  unclaimed: { en: "No allowance", it: "Nessuna diaria" },
+  nothing: { en: "Full allowance", it: "Diaria intera" },
+  meals: { en: "Meals covered", it: "Vitto pagato" },
+  lodging: { en: "Lodging covered", it: "Alloggio pagato" },
+  both: { en: "Meals and lodging covered", it: "Vitto e alloggio pagati" },
+  submitted: { en: "Submitted", it: "Inviata" },
+  saved: {
+    en: "Saved among your expenses, ready to submit",
+    it: "Salvate tra le tue spese, pronte da inviare",
+  },
+  nothingToClaim: { en: "Nothing to claim yet", it: "Ancora nulla da richiedere" },
+  nothingToClaimHint: {
+    en: "A day can be claimed once it has begun, if HR has set a rate for it.",
+    it: "La diaria si può richiedere dal giorno stesso, se le Risorse umane ne hanno fissato l'importo.",
+  },
+
+  addRates: { en: "Add rates", it: "Aggiungi importi" },
+  rates: { en: "Daily rates", it: "Importi giornalieri" },
+  noRates: { en: "No daily allowances are paid", it: "Non sono previste diarie" },
+  noRatesHint: {
+    en: "Add rates, and people can claim a flat amount for each day of a trip.",
+    it: "Aggiungi gli importi e si potrà richiedere un forfait per ogni giorno di trasferta.",
+  },
+  validFrom: { en: "Valid from", it: "Decorrenza" },
+  from: { en: "From {{day, date}}", it: "Decorrenza {{day, date}}" },
+  home: { en: "At home", it: "Nazionale" },
+  abroad: { en: "Abroad", it: "Estero" },
+  zeroHint: { en: "Enter 0 to pay none.", it: "Inserisci 0 per non prevederla." },
+  claimedHint: {
+    en: "Days that are already claimed keep their amounts.",
+    it: "I giorni già richiesti mantengono il loro importo.",
+  },
+});

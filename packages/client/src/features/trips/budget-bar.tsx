@@ -1,0 +1,51 @@
+import { budgetLevel, type Spending } from "@hr/rules/trips/budget";
+import type { ReactNode } from "react";
+import { Badge } from "../../ui/badge.tsx";
+import { ProgressBar } from "../../ui/progress-bar.tsx";
+import { Section } from "../../ui/section.tsx";
+import { Inline, Stack } from "../../ui/stack.tsx";
+import { Text } from "../../ui/text.tsx";
+import { useTripsText } from "./text.ts";
+import { useAccountingMoney } from "./use-accounting-money.ts";
+
+const LOOKS = {
+  within: { tone: "good", words: "left" },
+  near: { tone: "warning", words: "onlyLeft" },
+  over: { tone: "bad", words: "overBy" },
+} as const;
+
+export function BudgetBar({ spending }: { spending: Spending }): ReactNode {
+  const t = useTripsText();
+  const { tone } = LOOKS[budgetLevel(spending)];
+  return <ProgressBar label={t("spent")} share={spending.spent / Math.max(1, spending.budget)} tone={tone} />;
+}
+
+export function BudgetBadge({ spending }: { spending: Spending }): ReactNode {
+  const t = useTripsText();
+  const money = useAccountingMoney();
+  const { tone, words } = LOOKS[budgetLevel(spending)];
+  return <Badge tone={tone} label={t(words, { amount: money.format(Math.abs(spending.budget - spending.spent)) })} />;
+}
+
+/** A screen's one large figure: what is spent, against the budget. */
+export function BudgetFigure({ label, spending }: { label: string; spending: Spending }): ReactNode {
+  const t = useTripsText();
+  const money = useAccountingMoney();
+  return (
+    <Section padded>
+      <Stack gap="none">
+        <Text variant="label" colour="muted">
+          {label}
+        </Text>
+        <Text variant="figure">{money.format(spending.spent)}</Text>
+      </Stack>
+      <BudgetBar spending={spending} />
+      <Inline justify="space-between" wrap>
+        <Text variant="small" colour="muted">
+          {t("ofBudget", { budget: money.format(spending.budget) })}
+        </Text>
+        <BudgetBadge spending={spending} />
+      </Inline>
+    </Section>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { Editor } from "../../../forms/editor.tsx";
+import { FormScreen } from "../../../forms/form-frames.tsx";
+import { customerLookup, projectLookup } from "../../organisation/lookups.ts";
+import { useTripsText } from "../text.ts";
+import { TRIP, type Trip } from "../trip-query.ts";
+import { useAccountingMoney } from "../use-accounting-money.ts";
+import { PrepaidItemsField } from "./prepaid-items-field.tsx";
+import { useTripRequestText } from "./text.ts";
+import { useCustomerOf, useTripForm } from "./use-trip-form.ts";
+
+export default function TripRequestScreen({ id }: { id?: string }): ReactNode {
+  return (
+    <Editor document={TRIP} id={id}>
+      {(trip) => <TripForm trip={trip} />}
+    </Editor>
+  );
+}
+
+function TripForm({ trip }: { trip: Trip | null }): ReactNode {
+  const t = useTripRequestText();
+  const labels = useTripsText();
+  const money = useAccountingMoney();
+  const form = useTripForm(trip);
+  const projectCustomer = useCustomerOf(form.values.project);
+
+  function keepEndAfterStart({ value: start }: { value: string }): void {
+    if (start > form.values.end) form.set("end", start);
+  }
+
+  return (
+    <FormScreen form={form} action={t("send")}>
+      <form.Field name="destination">{(field) => <field.Text kind="name" label={labels("destination")} />}</form.Field>
+      <form.Field name="abroad">{(field) => <field.Switch label={labels("abroad")} />}</form.Field>
+      <form.Field name="purpose">{(field) => <field.Text label={labels("purpose")} />}</form.Field>
+      <form.Field name="start" listeners={{ onChange: keepEndAfterStart }}>
+        {(field) => <field.Date label={labels("start")} />}
+      </form.Field>
+      <form.Field name="end">{(field) => <field.Date label={labels("end")} />}</form.Field>
+      <form.Field name="project">
+        {(field) => (
+          <field.Lookup
+            optional
+            lookup={projectLookup}
+            label={labels("project")}
+            hint={projectCustomer ? t("forCustomer", { name: projectCustomer }) : undefined}
+          />
+        )}
+      </form.Field>
+      {projectCustomer === null && (
+        <form.Field name="customer">
+          {(field) => <field.Lookup optional lookup={customerLookup} label={labels("customer")} />}
+        </form.Field>
+      )}
+      <form.Field name="prepaidItems">{() => <PrepaidItemsField />}</form.Field>
+      <form.Field name="budget">
+        {(field) => <field.Text kind="decimal" label={money.label(labels("budget"))} hint={t("budgetHint")} />}
+      </form.Field>
+      <form.Field name="advance">
+        {(field) => <field.Text kind="decimal" label={money.label(labels("advance"))} hint={t("advanceHint")} />}
+      </form.Field>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { defineText } from "../../text/define-text.ts";
+
+export const useTripsText = defineText("trips", {
+  request: { en: "Request a trip", it: "Richiedi una trasferta" },
+  empty: { en: "No trips yet", it: "Ancora nessuna trasferta" },
+  emptyHint: {
+    en: "Once approved, a trip keeps its hours, expenses and allowances in one place.",
+    it: "Una volta approvata, la trasferta raccoglie ore, spese e diarie.",
+  },
+
+  requested: { en: "Waiting", it: "In attesa" },
+  approved: { en: "Approved", it: "Approvata" },
+  in_progress: { en: "In progress", it: "In corso" },
+  rejected: { en: "Rejected", it: "Rifiutata" },
+  withdrawn: { en: "Withdrawn", it: "Ritirata" },
+  cancelled: { en: "Cancelled", it: "Annullata" },
+  closed: { en: "Closed", it: "Chiusa" },
+
+  details: { en: "Request", it: "Richiesta" },
+  traveller: { en: "Person", it: "Persona" },
+  destination: { en: "Destination", it: "Destinazione" },
+  abroad: { en: "Abroad", it: "All'estero" },
+  purpose: { en: "Purpose", it: "Motivo" },
+  dates: { en: "Dates", it: "Date" },
+  days_one: { en: "{{count}} day", it: "{{count}} giorno" },
+  days_other: { en: "{{count}} days", it: "{{count}} giorni" },
+  start: { en: "First day", it: "Partenza" },
+  end: { en: "Last day", it: "Rientro" },
+  project: { en: "Project", it: "Progetto" },
+  customer: { en: "Customer", it: "Cliente" },
+  status: { en: "Status", it: "Stato" },
+  budget: { en: "Budget", it: "Budget" },
+  spent: { en: "Spent", it: "Speso" },
+  ofBudget: { en: "of {{budget}}", it: "su {{budget}}" },
+  left: { en: "{{amount}} left", it: "Restano {{amount}}" },
+  onlyLeft: { en: "Only {{amount}} left", it: "Restano solo {{amount}}" },
+  overBy: { en: "{{amount}} over", it: "Sforato di {{amount}}" },
+  advance: { en: "Cash advance", it: "Anticipo" },
+  advancePaid: { en: "Paid", it: "Pagato" },
+  advanceDue: { en: "To be paid", it: "Da pagare" },
+  prepaidItems: { en: "Prepaid by the company", it: "Prepagato dall'azienda" },
+  overlap: {
+    en: "These dates overlap another trip of the same person.",
+    it: "Queste date si sovrappongono a un'altra trasferta della stessa persona.",
+  },
+});

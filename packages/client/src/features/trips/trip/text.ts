@@ -1,0 +1,67 @@
+import { defineText } from "../../../text/define-text.ts";
+
+export const useTripText = defineText("trip", {
+  addExpense: { en: "Add expense", it: "Aggiungi spesa" },
+  addHours: { en: "Add hours", it: "Aggiungi ore" },
+  edit: { en: "Edit and send again", it: "Modifica e invia di nuovo" },
+
+  close: { en: "Close trip", it: "Chiudi trasferta" },
+  closeNow: { en: "Close it", it: "Conferma chiusura" },
+  closeHint: {
+    en: "A closed trip takes no more hours or expenses. A manager can reopen it.",
+    it: "Una trasferta chiusa non accetta altre ore o spese. Un responsabile può riaprirla.",
+  },
+  lastDayHint: {
+    en: "If the trip ended early, choose the day of the return.",
+    it: "Se la trasferta è finita prima, scegli il giorno del rientro.",
+  },
+  ended: {
+    en: "The trip is over. Add what is missing, then close it.",
+    it: "La trasferta è finita. Aggiungi ciò che manca, poi chiudila.",
+  },
+  reopen: { en: "Reopen trip", it: "Riapri trasferta" },
+  cancel: { en: "Cancel trip", it: "Annulla trasferta" },
+  cancelTitle: { en: "Call this trip off?", it: "Rinunciare alla trasferta?" },
+  cancelMessage: {
+    en: "This cannot be undone. Its expenses and a paid advance stay on record.",
+    it: "Non si può tornare indietro. Le spese e l'eventuale anticipo pagato restano registrati.",
+  },
+  cancelNow: { en: "Call it off", it: "Rinuncia" },
+  markPaid: { en: "Mark advance as paid", it: "Segna l'anticipo come pagato" },
+  markPaidTitle: { en: "Has {{name}} received {{amount}}?", it: "{{name}} ha ricevuto {{amount}}?" },
+  markPaidMessage: {
+    en: "It will be deducted from their refunds. This cannot be undone.",
+    it: "L'importo verrà scalato dai suoi rimborsi. Non si può tornare indietro.",
+  },
+  markPaidNow: { en: "Yes, it is paid", it: "Sì, è pagato" },
+
+  expenses: { en: "Expenses", it: "Spese" },
+  untitled: { en: "Expense", it: "Spesa" },
+  isPrepaid: { en: "Prepaid", it: "Prepagata" },
+  more: { en: "Show more", it: "Mostra altre" },
+  unpriced_one: {
+    en: "One expense is not counted yet: its amount or rate is missing.",
+    it: "Una spesa non è ancora conteggiata: manca l'importo o il cambio.",
+  },
+  unpriced_other: {
+    en: "{{count}} expenses are not counted yet: their amounts or rates are missing.",
+    it: "{{count}} spese non sono ancora conteggiate: manca l'importo o il cambio.",
+  },
+  allowances: { en: "Daily allowances", it: "Diarie" },
+  daysClaimed: { en: "Days claimed: {{claimed}} of {{days}}", it: "Giorni richiesti: {{claimed}} su {{days}}" },
+  hours: { en: "Hours", it: "Ore" },
+  workHours: { en: "Work", it: "Lavoro" },
+  travelHours: { en: "Travel", it: "Viaggio" },
+
+  statement: { en: "Statement", it: "Rendiconto" },
+  spent: { en: "Total spent", it: "Totale speso" },
+  prepaid: { en: "Less prepaid", it: "Meno prepagato" },
+  paidAdvance: { en: "Less advance paid", it: "Meno anticipo pagato" },
+  toRefund: { en: "To be refunded", it: "Da rimborsare" },
+  refunded: { en: "Refunded", it: "Rimborsato" },
+  toGiveBack: { en: "To be given back", it: "Da restituire" },
+  notYetApproved: {
+    en: "This includes {{amount}} of expenses that are not approved yet.",
+    it: "Comprende {{amount}} di spese non ancora approvate.",
+  },
+});

@@ -1,0 +1,68 @@
+import { daysBetween } from "@hr/rules/calendar/dates";
+import { travelsOrOversees } from "@hr/rules/trips/trip-actions";
+import { useState, type ReactNode } from "react";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Banner } from "../../../ui/banner.tsx";
+import { Button } from "../../../ui/button.tsx";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { Actions, Screen } from "../../../ui/screen.tsx";
+import { Inline, Stack } from "../../../ui/stack.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { ApprovalTrail } from "../../approvals/approval-trail.tsx";
+import { RequestFacts } from "../request-facts.tsx";
+import { TripStatusBadge } from "../status-badge.tsx";
+import { useTripsText } from "../text.ts";
+import { TRIP, type Trip } from "../trip-query.ts";
+import { CloseTripSheet } from "./close-trip-sheet.tsx";
+import { useTripText } from "./text.ts";
+import { TripRecords } from "./trip-records.tsx";
+import { useTripActions } from "./use-trip-actions.ts";
+
+export default function TripScreen({ id }: { id: string }): ReactNode {
+  const query = useApiQuery(TRIP, { id });
+  return <Loaded query={query}>{({ record }) => <TripPage trip={record} />}</Loaded>;
+}
+
+function TripPage({ trip }: { trip: Trip }): ReactNode {
+  const t = useTripText();
+  const { member } = useWorkplace();
+  const [closing, setClosing] = useState(false);
+  const { main, cancel } = useTripActions(trip, () => setClosing(true));
+  const isOwn = member.id === trip.memberId;
+  const buttons = main.map((action) => <Button key={action.label} {...action} />);
+
+  return (
+    <Screen footer={buttons.length > 0 && <Actions>{buttons}</Actions>}>
+      <Heading trip={trip} withTraveller={!isOwn} />
+      {isOwn && trip.status === "in_progress" && trip.end < trip.today && <Banner message={t("ended")} />}
+      {travelsOrOversees(member, trip) && <TripRecords trip={trip} />}
+      <RequestFacts trip={trip} />
+      <ApprovalTrail subjectId={trip.id} />
+      {cancel && <Button {...cancel} />}
+      {closing && <CloseTripSheet trip={trip} onClose={() => setClosing(false)} />}
+    </Screen>
+  );
+}
+
+function Heading({ trip, withTraveller }: { trip: Trip; withTraveller: boolean }): ReactNode {
+  const t = useTripsText();
+  const format = useFormat();
+  const days = t("days", { count: daysBetween(trip.start, trip.end) + 1 });
+  return (
+    <Stack gap="xs">
+      <Inline>
+        <Stack grow>
+          <Text variant="title" role="heading">
+            {trip.destination}
+          </Text>
+        </Stack>
+        <TripStatusBadge status={trip.status} />
+      </Inline>
+      <Text variant="small" colour="muted">
+        {[withTraveller && trip.travellerName, format.period(trip), days].filter(Boolean).join(" · ")}
+      </Text>
+    </Stack>
+  );
+}

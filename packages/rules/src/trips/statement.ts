@@ -1,0 +1,37 @@
+import type { ExpenseStatus } from "../expenses/lifecycle.ts";
+import { totalsOf } from "../expenses/price.ts";
+import type { MinorUnits } from "../money/currency.ts";
+
+interface TripExpense {
+  amountBase: MinorUnits | null;
+  prepaid: boolean;
+  status: ExpenseStatus;
+}
+
+export interface TripAccount {
+  spent: MinorUnits;
+  prepaid: MinorUnits;
+  /** What the traveller paid that is still a draft or waits for approval. */
+  notYetApproved: MinorUnits;
+  paidAdvance: MinorUnits;
+  /** In the traveller's favour. Below zero, they give money back. */
+  balance: MinorUnits;
+  reimbursed: boolean;
+  /** How many expenses lack an amount or a rate, and so are in no figure. */
+  unpriced: number;
+}
+
+export function tripAccount(expenses: TripExpense[], paidAdvance: MinorUnits): TripAccount {
+  const counted = expenses.filter(({ status }) => status !== "rejected");
+  const own = counted.filter(({ prepaid }) => !prepaid);
+  const { total, due } = totalsOf(counted);
+  return {
+    spent: total,
+    prepaid: total - due,
+    notYetApproved: totalsOf(own.filter(({ status }) => status === "draft" || status === "submitted")).total,
+    paidAdvance,
+    balance: due - paidAdvance,
+    reimbursed: own.length > 0 && own.every(({ status }) => status === "reimbursed"),
+    unpriced: counted.filter(({ amountBase }) => amountBase === null).length,
+  };
+}
