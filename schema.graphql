@@ -175,6 +175,129 @@ enum ApproverKind {
   person
 }
 
+input AttendanceCorrectionInput {
+  date: Date!
+  memberId: Id
+  punches: [TypedPunchInput!]!
+  reason: String!
+
+  """The punches that the typed ones stand in for."""
+  replacesIds: [Id!]! = []
+}
+
+type AttendanceDay {
+  completeness: Completeness!
+  creditedMinutes: Int!
+  date: Date!
+
+  """Expected by the work pattern, less leave."""
+  dueMinutes: Int!
+  holiday: String
+  leave: [AttendanceLeave!]!
+  leaveMinutes: Int!
+  nightMinutes: Int!
+  overtimeMinutes: Int!
+  punches: [Punch!]!
+  requests: [AttendanceRequest!]!
+  restDayOvertimeMinutes: Int!
+  smartWorking: Boolean!
+  trip: Boolean!
+  voucher: Boolean!
+
+  """Clocked and credited together."""
+  workedMinutes: Int!
+}
+
+type AttendanceDayRecord {
+  day: AttendanceDay!
+  person: AttendancePerson!
+  smartWorking: SmartWorkingBalance!
+}
+
+type AttendanceLeave {
+  categoryId: Id!
+  categoryName: String!
+  minutes: Int!
+  payCode: String!
+}
+
+type AttendanceMonthRecord {
+  days: [AttendanceDay!]!
+  person: AttendancePerson!
+  smartWorking: SmartWorkingBalance!
+  totals: AttendanceTotals!
+}
+
+type AttendancePerson {
+  id: Id!
+  name: String!
+}
+
+type AttendanceRequest {
+  cause: AttendanceRequestCause!
+  date: Date!
+  id: Id!
+  reason: String!
+  status: AttendanceRequestStatus!
+}
+
+enum AttendanceRequestCause {
+  correction
+  lateOut
+  outOfTurn
+  wrongClock
+}
+
+type AttendanceRequestDetail {
+  after: [Punch!]!
+  before: [Punch!]!
+  cause: AttendanceRequestCause!
+  date: Date!
+  memberId: Id!
+  raisedByName: String
+  reason: String!
+  status: AttendanceRequestStatus!
+}
+
+enum AttendanceRequestStatus {
+  approved
+  rejected
+  replaced
+  submitted
+  withdrawn
+}
+
+type AttendanceRules {
+  clocksPerDay: Int!
+  overtimeToleranceMinutes: Int!
+  voucherMinutes: Int
+}
+
+type AttendanceSettings {
+  overtimeToleranceMinutes: Int!
+  smartWorkingDays: Int!
+  voucherHours: Float!
+}
+
+input AttendanceSettingsInput {
+  overtimeToleranceMinutes: Int!
+  smartWorkingDays: Int!
+  voucherHours: Float!
+}
+
+type AttendanceTotals {
+  creditedMinutes: Int!
+  daysToMend: Int!
+  dueMinutes: Int!
+  leaveMinutes: Int!
+  nightMinutes: Int!
+  overtimeMinutes: Int!
+  restDayOvertimeMinutes: Int!
+  smartWorkingDays: Int!
+  vouchers: Int!
+  workedMinutes: Int!
+}
+
 type BalancePolicy {
   accrual: Accrual!
   allowance: Float!
@@ -227,6 +350,27 @@ enum Client {
   web
 }
 
+type Clock {
+  datesToMend: [Date!]!
+  days: [ClockDay!]!
+  punches: [Punch!]!
+  rules: AttendanceRules!
+  smartWorking: SmartWorkingBalance!
+  waitingRequests: [AttendanceRequest!]!
+}
+
+type ClockDay {
+  date: Date!
+  employed: Boolean!
+  expected: ExpectedMinutes!
+  holiday: String
+  leave: [AttendanceLeave!]!
+  siteId: Id!
+  smartWorking: Boolean!
+  tracked: Boolean!
+  trip: Boolean!
+}
+
 type Colleague {
   id: Id!
   name: String!
@@ -245,6 +389,17 @@ type ColumnMapping {
 input ColumnMappingInput {
   key: String!
   position: Int
+}
+
+enum Completeness {
+  complete
+  dayOff
+  extraPunches
+  leave
+  missingPunches
+  notOver
+  notTracked
+  trip
 }
 
 type CountedExpense {
@@ -347,6 +502,11 @@ enum EntryKind {
 enum EntrySource {
   import
   manual
+}
+
+type ExpectedMinutes {
+  afternoon: Int!
+  morning: Int!
 }
 
 type Expense implements ExpenseFacts {
@@ -878,6 +1038,12 @@ enum Language {
   it
 }
 
+type LastPunch {
+  at: Instant!
+  kind: PunchKind!
+  offsetMinutes: Int!
+}
+
 type LatestRate {
   currency: String!
   date: Date!
@@ -1139,6 +1305,7 @@ type Mutation {
     successorId: Id
   ): Boolean!
   decide(comment: String! = "", decision: Decision!, stepId: Id!): Id!
+  declareSmartWorking(date: Date!, declared: Boolean! = true, memberId: Id): Boolean!
   deleteCurrencyRate(id: Id!): Id!
   deleteExpense(id: Id!, write: WriteInput!): Id!
   deleteExpensePolicy(id: Id!): Id!
@@ -1174,10 +1341,12 @@ type Mutation {
   removeAllowanceRate(id: Id!): Id!
   removeHoliday(id: Id!): Id!
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
+  removeSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
   reopenTrip(id: Id!): Id!
   reopenWeek(weekStart: Date!): Id!
+  requestAttendanceCorrection(input: AttendanceCorrectionInput!): Id!
   requestLeave(input: LeaveInput!): Id!
   requestTrip(input: TripInput!): Id!
   resubmitTrip(id: Id!, input: TripInput!): Id!
@@ -1185,6 +1354,7 @@ type Mutation {
   revokeCalendarFeed: Boolean!
   saveAbsenceCategory(input: AbsenceCategoryInput!): Id!
   saveAllowanceRate(input: AllowanceRateInput!): Id!
+  saveAttendanceSettings(input: AttendanceSettingsInput!): Boolean!
   saveCurrencyRate(input: CurrencyRateInput!): Id!
   saveCustomer(input: NamedRecordInput!): Id!
   saveExpense(input: ExpenseInput!, write: WriteInput!): Id!
@@ -1199,6 +1369,7 @@ type Mutation {
   saveProfile(input: NamedRecordInput!): Id!
   saveProject(input: ProjectInput!): Id!
   saveSite(input: SiteInput!): Id!
+  saveSmartWorkingAllowance(days: Int!, fromMonth: Month!, memberId: Id!): Boolean!
   saveTerms(input: TermsInput!): Boolean!
   saveTimeEntry(input: TimeEntryInput!, write: WriteInput!): Id!
   saveWorkflow(input: WorkflowInput!): Subject!
@@ -1336,6 +1507,17 @@ type Person {
   teamSize: Int!
 }
 
+type PersonAttendance {
+  id: Id!
+  name: String!
+  totals: AttendanceTotals!
+}
+
+type PersonAttendancePage {
+  items: [PersonAttendance!]!
+  nextOffset: Int
+}
+
 type PersonBalances {
   balances: [LeaveBalance!]!
   id: Id!
@@ -1384,6 +1566,18 @@ input PrepaidItemInput {
   description: String!
 }
 
+enum Presence {
+  away
+  in
+  notIn
+  remote
+}
+
+type PresenceCount {
+  people: Int!
+  presence: Presence!
+}
+
 type Project {
   active: Boolean!
   code: String!
@@ -1408,10 +1602,18 @@ type ProjectPage {
 
 type Punch {
   at: Instant!
+
+  """What the device's clock said, if it was wrong."""
+  deviceAt: Instant
   id: Id!
   kind: PunchKind!
   offsetMinutes: Int!
   source: PunchSource!
+  state: PunchState!
+  syncedLate: Boolean!
+
+  """A waiting request would mark it as corrected."""
+  toBeVoided: Boolean!
   workDate: Date!
 }
 
@@ -1427,6 +1629,13 @@ enum PunchSource {
   web
 }
 
+enum PunchState {
+  corrected
+  declined
+  recorded
+  requested
+}
+
 type Query {
   absenceCategories(includeArchived: Boolean! = false): [AbsenceCategory!]!
   absenceCategory(id: Id!): AbsenceCategory!
@@ -1435,7 +1644,12 @@ type Query {
   allowanceDays(tripId: Id!): [AllowanceDay!]!
   allowanceRates(page: PageInput! = {limit: 50, offset: 0}): AllowanceRatePage!
   approvalHistory(subjectId: Id!): ApprovalHistory!
+  attendanceDay(date: Date!, memberId: Id): AttendanceDayRecord!
+  attendanceMonth(memberId: Id, month: Month!): AttendanceMonthRecord!
+  attendanceRequest(id: Id!): AttendanceRequestDetail!
+  attendanceSettings: AttendanceSettings!
   calendarFeed: String
+  clock: Clock!
   currencyLocked: Boolean!
 
   """HR's own rates."""
@@ -1499,6 +1713,7 @@ type Query {
   notices(page: PageInput! = {limit: 50, offset: 0}): NoticePage!
   people(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated]): PersonPage!
   person(id: Id!): Person!
+  presenceCounts: [PresenceCount!]!
   profile(id: Id!): NamedRecord!
   profiles(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   project(id: Id!): Project!
@@ -1512,12 +1727,14 @@ type Query {
   The member's editable expenses and those of the last three months, the last entered first.
   """
   recentExpenses: [Expense!]!
-  recentPunches: [Punch!]!
   regions(language: Language!): Regions!
   routePreview(amount: MinorUnits! = 0, draft: WorkflowInput!, requesterId: Id!): [RouteStop!]!
   site(id: Id!): Site!
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
+  smartWorkingAllowances(page: PageInput! = {limit: 50, offset: 0}): SmartWorkingAllowancePage!
+  teamAttendance(month: Month!, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonAttendancePage!
   teamLeaveBalances(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonBalancesPage!
+  teamPresence(page: PageInput! = {limit: 50, offset: 0}, presence: Presence, search: String! = ""): WhereaboutsPage!
   terms(memberId: Id!): [Terms!]!
   timesheetHints(weekStart: Date!): TimesheetHints!
   timesheetReview(id: Id!): TimesheetReview!
@@ -1623,6 +1840,24 @@ type SitePage {
   nextOffset: Int
 }
 
+type SmartWorkingAllowance {
+  days: Int!
+  fromMonth: Month!
+  memberId: Id!
+  name: String!
+}
+
+type SmartWorkingAllowancePage {
+  items: [SmartWorkingAllowance!]!
+  nextOffset: Int
+}
+
+type SmartWorkingBalance {
+  allowedDays: Int!
+  month: Month!
+  usedDays: Int!
+}
+
 enum Subject {
   attendance
   expense
@@ -1703,6 +1938,14 @@ input TimeEntryInput {
   """Without one, a trip's hours take its project."""
   projectId: Id
   tripId: Id
+}
+
+"""
+Which of the two is meant, when the clocks go back and show a time twice.
+"""
+enum TimeOccurrence {
+  first
+  second
 }
 
 type TimesheetDay {
@@ -1874,6 +2117,14 @@ type TripSummaryPage {
   nextOffset: Int
 }
 
+input TypedPunchInput {
+  kind: PunchKind!
+  occurrence: TimeOccurrence
+
+  """`HH:MM` at the person's site."""
+  time: String!
+}
+
 type Upload {
   id: Id!
 
@@ -1896,6 +2147,18 @@ enum WeekStatus {
   draft
   rejected
   submitted
+}
+
+type Whereabouts {
+  id: Id!
+  lastPunch: LastPunch
+  name: String!
+  presence: Presence!
+}
+
+type WhereaboutsPage {
+  items: [Whereabouts!]!
+  nextOffset: Int
 }
 
 type Workflow {

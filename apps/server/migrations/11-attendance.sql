@@ -8,7 +8,7 @@ create type attendance_request_status as enum ('submitted', 'approved', 'rejecte
 -- An organisation has no row until HR changes the defaults.
 create table attendance_settings (
   org_id uuid primary key default current_org_id() references organisations,
-  voucher_minutes integer not null,
+  voucher_hours double precision not null,
   overtime_tolerance_minutes integer not null,
   smart_working_days integer not null
 );
@@ -32,6 +32,7 @@ create table attendance_requests (
   foreign key (org_id, raised_by) references members (org_id, id)
 );
 create index on attendance_requests (member_id, date);
+-- One request waits per person and day, so that day's requested and to-be-voided punches are its changes.
 create unique index on attendance_requests (org_id, date, member_id) where status = 'submitted';
 call keep_apart('attendance_requests');
 
@@ -48,14 +49,11 @@ create table punches (
   device_at timestamptz,
   source punch_source not null,
   state punch_state not null default 'recorded',
-  -- The requests, waiting or approved, that add and void the punch.
-  added_by uuid,
-  voided_by uuid,
+  -- The day's waiting request would mark this punch as corrected.
+  to_be_voided boolean not null default false,
   -- Orders punches that share an instant.
   arrival bigint not null generated always as identity,
-  foreign key (org_id, member_id) references members (org_id, id),
-  foreign key (org_id, added_by) references attendance_requests (org_id, id),
-  foreign key (org_id, voided_by) references attendance_requests (org_id, id)
+  foreign key (org_id, member_id) references members (org_id, id)
 );
 create index on punches (member_id, at);
 create index on punches (member_id, work_date);

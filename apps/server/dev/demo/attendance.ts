@@ -1,3 +1,132 @@
-import type { Demo } from "./demo.ts";
+import { randomUUID } from "node:crypto";
+import type { AttendanceDay } from "@hr/rules/attendance/work-day";
+import { monthOf, weekdayOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { addMinutes } from "@hr/rules/calendar/instants";
+import type { MemberContext } from "../../src/context/context.ts";
+import { loadAttendanceDays } from "../../src/features/attendance/attendance-days.ts";
+import { recordPunch } from "../../src/features/attendance/record-punch.ts";
+import { requestCorrection } from "../../src/features/attendance/request-correction.ts";
+import { declareSmartWorking } from "../../src/features/attendance/smart-working/declare-day.ts";
+import { saveAllowance } from "../../src/features/attendance/smart-working/save-allowance.ts";
+import { DEMO_SIGN_INS, emailOf, FOUNDER } from "./cast.ts";
+import { decideRequest } from "./decide-request.ts";
+import { act, localTime, personNamed, roll, type Demo, type DemoPerson } from "./demo.ts";
 
-export async function seedAttendance(_demo: Demo): Promise<void> {}
+const HALF_DAY = 240;
+const SATURDAY = 5;
+const MOSTLY_REMOTE = "Mei Lin Zhou";
+const WORKS_SOME_SATURDAYS = "Luca Ferrari";
+
+interface ForgottenOut {
+  /** 1 is the person's last working day before today. */
+  workingDaysAgo: number;
+  sequel: "nothing" | "asked" | "approved" | "rejected";
+}
+
+const FORGOTTEN_OUTS: Record<string, ForgottenOut[] | undefined> = {
+  "Giulia Rossi": [
+    { workingDaysAgo: 9, sequel: "approved" },
+    { workingDaysAgo: 2, sequel: "nothing" },
+  ],
+  "Sara Colombo": [{ workingDaysAgo: 2, sequel: "asked" }],
+  "Tommaso Riva": [{ workingDaysAgo: 3, sequel: "asked" }],
+  "Niccolò Villa": [{ workingDaysAgo: 7, sequel: "nothing" }],
+  "Davide Esposito": [{ workingDaysAgo: 8, sequel: "rejected" }],
+  "Alice Giordano": [{ workingDaysAgo: 5, sequel: "approved" }],
+};
+
+export async function seedAttendance(demo: Demo): Promise<void> {
+  const { period } = demo;
+  const people = demo.people.filter(({ role }) => role !== "payroll");
+  const days = await act(demo, personNamed(demo, FOUNDER.name), localTime(period.start, "07:00"), async (context) => {
+    const memberId = personNamed(demo, MOSTLY_REMOTE).id;
+    await saveAllowance(context, { memberId, fromMonth: monthOf(period.start), days: 15 });
+    const memberIds = people.map(({ id }) => id);
+    return loadAttendanceDays(context, memberIds, period);
+  });
+  await Promise.all(people.map((person) => seedPerson(demo, person, days.get(person.id) ?? [])));
+}
+
+async function seedPerson(demo: Demo, person: DemoPerson, days: AttendanceDay[]): Promise<void> {
+  const workingDays = days.filter((day) => minutesToWork(person, day) > 0);
+  const pastDays = workingDays.filter(({ date }) => date < demo.period.end);
+  const forgotten = new Map(
+    FORGOTTEN_OUTS[person.name]?.map(({ workingDaysAgo, sequel }) => [pastDays.at(-workingDaysAgo), sequel]),
+  );
+  // Whoever tries the demo gets to make today's punches.
+  const isSignIn = Object.values(DEMO_SIGN_INS).includes(emailOf(person.name));
+
+  await act(demo, person, demo.runtime.clock(), async (context) => {
+    for (const day of isSignIn ? pastDays : workingDays) {
+      const times = punchTimesOf(person, day);
+      await workDay(context, day.date, forgotten.has(day) ? times.slice(0, -1) : times);
+    }
+  });
+  for (const [day, sequel] of forgotten) {
+    if (day && sequel !== "nothing") await askForOut(demo, person, day, sequel);
+  }
+}
+
+function minutesToWork({ name }: DemoPerson, day: AttendanceDay): number {
+  const isExtraSaturday = name === WORKS_SOME_SATURDAYS && weekdayOf(day.date) === SATURDAY && roll(2, day.date) === 0;
+  if (day.trip || day.holiday) return 0;
+  return isExtraSaturday && day.leave.length === 0 ? HALF_DAY : day.dueMinutes;
+}
+
+function punchTimesOf(person: DemoPerson, day: AttendanceDay): Date[] {
+  const dice = (limit: number, what: string): number => roll(limit, person.name, day.date, what);
+  const extra = dice(9, "stays late") === 0 ? 40 + dice(70, "overtime") : dice(12, "lingers");
+  const minutes = minutesToWork(person, day) + extra;
+  const start = addMinutes(localTime(day.date, "08:15"), roll(40, person.name) + dice(20, "traffic"));
+  if (minutesToWork(person, day) <= HALF_DAY) return [start, addMinutes(start, minutes)];
+
+  const morning = HALF_DAY - 10 + dice(25, "hunger");
+  const lunch = 45 + dice(25, "lunch");
+  return [0, morning, morning + lunch, minutes + lunch].map((elapsed) => addMinutes(start, elapsed));
+}
+
+function isRemote(name: string, date: CalendarDate): boolean {
+  // Some rolls fall on no working day, and those people are never remote.
+  return name === MOSTLY_REMOTE ? weekdayOf(date) < 3 : weekdayOf(date) === roll(7, name, "remote") - 2;
+}
+
+async function workDay(context: MemberContext, date: CalendarDate, times: Date[]): Promise<void> {
+  const { name } = context.member;
+  const remote = isRemote(name, date);
+  if (remote) await declareSmartWorking(context, { date, declared: true });
+
+  for (const [index, at] of times.entries()) {
+    const hasNoSignal = index === 0 && !remote && roll(30, name, date, "signal") === 0;
+    const sentAt = hasNoSignal ? addMinutes(at, 35) : at;
+    if (sentAt > context.now) return;
+    const kind = index % 2 === 0 ? "in" : "out";
+    await recordPunch(
+      { ...context, now: sentAt },
+      { id: randomUUID(), kind, at, sentAt, source: remote ? "web" : "mobile" },
+    );
+  }
+}
+
+async function askForOut(
+  demo: Demo,
+  person: DemoPerson,
+  { date }: AttendanceDay,
+  sequel: ForgottenOut["sequel"],
+): Promise<void> {
+  const askedAt = localTime(date, "21:30");
+  const id = await act(demo, person, askedAt, (context) =>
+    requestCorrection(context, {
+      date,
+      punches: [{ kind: "out", time: sequel === "rejected" ? "21:00" : "18:00" }],
+      replacesIds: [],
+      reason: "I left in a hurry and forgot to clock out.",
+    }),
+  );
+  if (sequel === "asked") return;
+  await decideRequest(
+    demo,
+    id,
+    addMinutes(askedAt, 12 * 60),
+    sequel === "rejected" ? "The office closed at 19:00 that day." : "",
+  );
+}

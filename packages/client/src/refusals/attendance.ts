@@ -7,9 +7,55 @@ export const attendanceRefusals: Record<AttendanceRefusal, Translated> = {
     it: "Hai già timbrato l'entrata. Timbra prima l'uscita.",
   },
   OUT_WITHOUT_IN: {
-    en: "You are not clocked in. Clock in first.",
-    it: "Non hai timbrato l'entrata. Timbrala prima di uscire.",
+    en: "You are not clocked in. Clock in first, or correct your punches.",
+    it: "Non hai timbrato l'entrata. Timbrala ora, oppure correggi le timbrature.",
   },
-  PUNCH_OUT_OF_ORDER: { en: "A later punch is already recorded.", it: "È già registrata una timbratura successiva." },
-  DEVICE_CLOCK_WRONG: { en: "This device's clock is wrong.", it: "L'orologio di questo dispositivo è sbagliato." },
+  PUNCH_OUT_OF_ORDER: {
+    en: "A later punch is already recorded. Check today's punches.",
+    it: "È già registrata una timbratura successiva. Controlla le timbrature di oggi.",
+  },
+  PUNCH_IN_FUTURE: {
+    en: "{{time}} has not come yet. Choose an earlier time.",
+    it: "Non sono ancora le {{time}}. Scegli un orario precedente.",
+  },
+  PUNCH_TIME_SKIPPED: {
+    en: "The clocks went forward that night, so there was no {{time}}. Choose another time.",
+    it: "Quella notte è iniziata l'ora legale e le {{time}} non sono esistite. Scegli un altro orario.",
+  },
+  PUNCH_TIME_REPEATED: {
+    en: "The clocks went back that night, so {{time}} came twice. Choose which one.",
+    it: "Quella notte è tornata l'ora solare e le {{time}} si sono ripetute. Scegli quali.",
+  },
+  PUNCHES_UNCHANGED: {
+    en: "These times are already recorded. Add, change or clear one.",
+    it: "Questi orari sono già registrati. Aggiungine, cambiane o svuotane uno.",
+  },
+  PUNCHES_DO_NOT_ALTERNATE: {
+    en: "The day must go In, Out, In, Out. Fill in the missing time, or check their order.",
+    it: "Entrate e uscite devono alternarsi. Inserisci l'orario mancante o controlla l'ordine.",
+  },
+  PUNCHES_OVERLAP_OTHER_DAY: {
+    en: "These times run into the punches of {{day, date}}. Change them, or correct that day first.",
+    it: "Questi orari si sovrappongono alle timbrature del {{day, date}}. Cambiali, o correggi prima quel giorno.",
+  },
+  REQUESTED_DAY_IS_BROKEN: {
+    en: "With this request, Ins and Outs would not alternate. The person or HR must change it before it can be approved.",
+    it: "Con questa richiesta entrate e uscite non si alternano. Prima di approvarla, la persona o le risorse umane devono modificarla.",
+  },
+  DAY_OUTSIDE_EMPLOYMENT: {
+    en: "This day is outside the dates of employment. Choose another.",
+    it: "Questo giorno è fuori dal periodo di assunzione. Scegline un altro.",
+  },
+  SMART_WORKING_OFF: {
+    en: "Smart working is switched off in this organisation. Ask HR.",
+    it: "Lo smart working non è attivo in questa organizzazione. Chiedi alle risorse umane.",
+  },
+  SMART_WORKING_USED_UP: {
+    en: "No smart-working days are left for {{month, month}}. Take back another day, or ask HR.",
+    it: "I giorni di smart working di {{month, month}} sono finiti. Annullane un altro o chiedi alle risorse umane.",
+  },
+  SMART_WORKING_DAY_PASSED: {
+    en: "This day has passed. Ask HR to take it back.",
+    it: "Il giorno è passato. Chiedi alle risorse umane di annullarlo.",
+  },
 };

@@ -8,6 +8,7 @@ export interface PersonFacts {
   memberId: string;
   /** At the person's site. */
   today: CalendarDate;
+  addedOn: CalendarDate;
   calendar: WorkCalendar;
   punches: Map<CalendarDate, Punch[]>;
   leave: Map<CalendarDate, DayLeave[]>;
@@ -46,5 +47,6 @@ export function dayFactsOf(person: PersonFacts, date: CalendarDate): DayFacts {
     leave: person.leave.get(date) ?? [],
     trip: person.trips.some(({ start, end }) => start <= date && date <= end),
     smartWorking: person.smartWorking.has(date),
+    tracked: date >= person.addedOn,
   };
 }

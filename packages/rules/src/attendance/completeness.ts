@@ -11,6 +11,7 @@ export const COMPLETENESS = [
   "leave",
   "trip",
   "dayOff",
+  "notTracked",
   "notOver",
 ] as const;
 export type Completeness = (typeof COMPLETENESS)[number];
@@ -35,7 +36,8 @@ function isOver({ date, punches }: DayFacts, { now, today }: Present): boolean {
 function reasonForNoPunches(day: DayFacts): Completeness | null {
   if (expectedMinutes(day) === 0) return "dayOff";
   if (dueMinutes(day) === 0) return "leave";
-  return day.trip ? "trip" : null;
+  if (day.trip) return "trip";
+  return day.tracked ? null : "notTracked";
 }
 
 /** Four punches mark a break between two halves, so a day with only one half to work needs only two. */

@@ -26,6 +26,8 @@ export interface DayFacts extends CalendarDay {
   leave: DayLeave[];
   trip: boolean;
   smartWorking: boolean;
+  /** False before the person was added here, when they could not have punched. */
+  tracked: boolean;
 }
 
 /** The moment at which a day is looked at, and its date at the person's site. */

@@ -4,20 +4,17 @@ import { idField, monthField } from "../input/fields.ts";
 const daysInMonth = z.int().min(0).max(31);
 
 export const attendanceSettingsInput = z.object({
-  voucherMinutes: z
-    .int()
-    .min(1)
-    .max(24 * 60),
+  voucherHours: z.number().min(0.25).max(24),
   overtimeToleranceMinutes: z.int().min(0).max(240),
   smartWorkingDays: daysInMonth,
 });
 export type AttendanceSettings = z.output<typeof attendanceSettingsInput>;
 
 export const DEFAULT_SETTINGS: AttendanceSettings = {
-  voucherMinutes: 6 * 60,
+  voucherHours: 6,
   overtimeToleranceMinutes: 15,
   smartWorkingDays: 8,
 };
 
-export const allowanceInput = z.object({ memberId: idField, fromMonth: monthField, days: daysInMonth });
-export type AllowanceInput = z.output<typeof allowanceInput>;
+export const smartWorkingAllowanceInput = z.object({ memberId: idField, fromMonth: monthField, days: daysInMonth });
+export type SmartWorkingAllowance = z.output<typeof smartWorkingAllowanceInput>;

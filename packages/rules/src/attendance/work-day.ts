@@ -25,6 +25,8 @@ export interface AttendanceDay {
   /** By the work pattern, before leave. */
   expectedMinutes: number;
   leaveMinutes: number;
+  /** Expected, less leave. */
+  dueMinutes: number;
   clockedMinutes: number;
   creditedMinutes: number;
   /** Clocked and credited together. */
@@ -61,6 +63,7 @@ export function summariseDay(day: DayFacts, rules: AttendanceRules, present: Pre
     smartWorking,
     expectedMinutes: expected,
     leaveMinutes: leaveMinutes(day),
+    dueMinutes: due,
     clockedMinutes: clocked,
     creditedMinutes: credited,
     workedMinutes: worked,

@@ -32,6 +32,7 @@ export async function loadAttendanceFacts(
   const { db, now, organisation } = context;
   const rules = await loadAttendanceRules(context);
   const calendars = await loadWorkCalendars(db, memberIds, period);
+  const addedOn = await loadDatesAdded(db, memberIds);
   const punches = byMember(await loadRecordedPunches(db, memberIds, period));
   const leave = byMember(await loadApprovedLeave(db, memberIds, period));
   const trips = byMember(await loadApprovedTrips(db, memberIds, period));
@@ -48,6 +49,7 @@ export async function loadAttendanceFacts(
   const people = [...calendars].map(([memberId, calendar]) => ({
     memberId,
     calendar,
+    addedOn: addedOn.get(memberId) ?? calendar.hireDate,
     today: todayIn(termsOn(calendar.terms, todayIn(organisation.timeZone)).timeZone),
     punches: Map.groupBy(punches.get(memberId) ?? [], ({ workDate }) => workDate),
     leave: Map.groupBy(leave.get(memberId) ?? [], ({ date }) => date),
@@ -59,6 +61,11 @@ export async function loadAttendanceFacts(
 
 function byMember<Row extends { memberId: string }>(rows: Row[]): Map<string, Row[]> {
   return Map.groupBy(rows, ({ memberId }) => memberId);
+}
+
+async function loadDatesAdded(db: Db, memberIds: string[]): Promise<Map<string, CalendarDate>> {
+  const members = await db.selectFrom("members").select(["id", "addedOn"]).where("id", "=", anyOf(memberIds)).execute();
+  return new Map(members.map(({ id, addedOn }) => [id, addedOn]));
 }
 
 function loadRecordedPunches(db: Db, memberIds: string[], { start, end }: Period): Promise<Owned<Punch>[]> {

@@ -1,6 +1,7 @@
 import type { AttendanceRules } from "@hr/rules/attendance/day-facts";
 import { DEFAULT_SETTINGS, type AttendanceSettings } from "@hr/rules/attendance/settings";
-import type { OrganisationContext } from "../../context/context.ts";
+import type { MemberContext, OrganisationContext } from "../../context/context.ts";
+import { requireHr } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 
 interface SettingsAndFlags extends AttendanceSettings {
@@ -13,21 +14,26 @@ export async function loadSettings(db: Db): Promise<SettingsAndFlags> {
     .selectFrom("organisationFlags")
     .leftJoin("attendanceSettings", "attendanceSettings.orgId", "organisationFlags.orgId")
     .select(["mealVouchersEnabled", "smartWorkingEnabled"])
-    .select(["voucherMinutes", "overtimeToleranceMinutes", "smartWorkingDays"])
+    .select(["voucherHours", "overtimeToleranceMinutes", "smartWorkingDays"])
     .executeTakeFirstOrThrow();
   return {
     ...saved,
-    voucherMinutes: saved.voucherMinutes ?? DEFAULT_SETTINGS.voucherMinutes,
+    voucherHours: saved.voucherHours ?? DEFAULT_SETTINGS.voucherHours,
     overtimeToleranceMinutes: saved.overtimeToleranceMinutes ?? DEFAULT_SETTINGS.overtimeToleranceMinutes,
     smartWorkingDays: saved.smartWorkingDays ?? DEFAULT_SETTINGS.smartWorkingDays,
   };
 }
 
+export function loadSettingsToEdit({ db, member }: MemberContext): Promise<AttendanceSettings> {
+  requireHr(member);
+  return loadSettings(db);
+}
+
 export async function loadAttendanceRules({ db, organisation }: OrganisationContext): Promise<AttendanceRules> {
-  const { mealVouchersEnabled, voucherMinutes, overtimeToleranceMinutes } = await loadSettings(db);
+  const { mealVouchersEnabled, voucherHours, overtimeToleranceMinutes } = await loadSettings(db);
   return {
     clocksPerDay: organisation.clocksPerDay,
-    voucherMinutes: mealVouchersEnabled ? voucherMinutes : null,
+    voucherMinutes: mealVouchersEnabled ? Math.round(voucherHours * 60) : null,
     overtimeToleranceMinutes,
   };
 }

@@ -1,5 +1,105 @@
+import { mayChangeDaysOf } from "@hr/rules/attendance/permission";
+import { alternates } from "@hr/rules/attendance/request";
+import { clockedMinutes } from "@hr/rules/attendance/worked-time";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { ResultOf } from "gql.tada";
+import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
+import { graphql } from "../../api/graphql.ts";
+import { useApiQuery } from "../../api/use-api-query.ts";
+import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useFailureText } from "../../refusals/use-failure-text.ts";
+import { useWorkplace } from "../../session/session-context.ts";
+import { useFormat } from "../../text/use-format.ts";
+import { Badge } from "../../ui/badge.tsx";
+import { Banner } from "../../ui/banner.tsx";
+import { Button } from "../../ui/button.tsx";
+import { Loaded } from "../../ui/loaded.tsx";
+import { Row } from "../../ui/row.tsx";
+import { Section } from "../../ui/section.tsx";
+import { Text } from "../../ui/text.tsx";
+import { useCorrectionText } from "./correction/text.ts";
+import { PunchRow } from "./punch-row.tsx";
+import { readPunch, SHOWN_PUNCH, type ShownPunch } from "./shown-punch.ts";
+import { useAttendanceText } from "./text.ts";
 
-export default function RequestDetail(_props: { id: string }): ReactNode {
-  return null;
+const REQUEST = graphql(
+  `
+    query AttendanceRequest($id: Id!) {
+      request: attendanceRequest(id: $id) {
+        memberId
+        raisedByName
+        date
+        status
+        cause
+        reason
+        before {
+          ...ShownPunch
+        }
+        after {
+          ...ShownPunch
+        }
+      }
+    }
+  `,
+  [SHOWN_PUNCH],
+);
+
+export default function RequestDetail({ id }: { id: string }): ReactNode {
+  const query = useApiQuery(REQUEST, { id });
+  return <Loaded query={query}>{({ request }) => <BeforeAndAfter request={request} />}</Loaded>;
+}
+
+function BeforeAndAfter({ request }: ResultOf<typeof REQUEST>): ReactNode {
+  const t = useCorrectionText();
+  const shared = useAttendanceText();
+  const failureText = useFailureText();
+  const navigator = useNavigator();
+  const { member } = useWorkplace();
+  const { memberId, raisedByName, date, status, cause, reason } = request;
+  const [before, after] = [request.before.map(readPunch), request.after.map(readPunch)];
+  const waiting = status === "submitted";
+
+  return (
+    <>
+      {status === "replaced" && <Banner tone="muted" message={t("replaced")} />}
+      {waiting && !alternates(after) && (
+        <Banner tone="warning" message={failureText(new Refusal("REQUESTED_DAY_IS_BROKEN"))} />
+      )}
+      <Section title={t("reason")}>
+        <Row title={reason || shared(cause)} subtitle={raisedByName && t("raisedBy", { name: raisedByName })} />
+      </Section>
+      <DayVersion title={t("before")} punches={before} other={after} mark={<Badge tone="bad" label={t("removed")} />} />
+      <DayVersion title={t("after")} punches={after} other={before} mark={<Badge tone="accent" label={t("added")} />} />
+      {waiting && mayChangeDaysOf(member, memberId) && (
+        <Button
+          kind="secondary"
+          icon={Pencil}
+          label={shared("changeRequest")}
+          onPress={() => navigator.open("attendanceCorrection", { memberId, date })}
+        />
+      )}
+    </>
+  );
+}
+
+interface VersionProps {
+  title: string;
+  punches: ShownPunch[];
+  other: ShownPunch[];
+  /** Stands beside each punch that the other version lacks. */
+  mark: ReactNode;
+}
+
+function DayVersion({ title, punches, other, mark }: VersionProps): ReactNode {
+  const t = useAttendanceText();
+  const format = useFormat();
+  return (
+    <Section title={title} aside={<Text variant="label">{format.duration(clockedMinutes(punches))}</Text>}>
+      {punches.length === 0 && <Row title={t("noPunches")} />}
+      {punches.map((punch) => (
+        <PunchRow key={punch.id} punch={punch} badge={!other.some(({ id }) => id === punch.id) && mark} />
+      ))}
+    </Section>
+  );
 }

@@ -1,19 +1,45 @@
 import { defineText } from "../../text/define-text.ts";
 
 export const useAttendanceText = defineText("attendance", {
-  clock_in: { en: "Clock in", it: "Timbra entrata" },
-  clock_out: { en: "Clock out", it: "Timbra uscita" },
   in: { en: "In", it: "Entrata" },
   out: { en: "Out", it: "Uscita" },
-  punches: { en: "Today's punches", it: "Timbrature di oggi" },
-  punchCount: { en: "{{made}} of {{expected}}", it: "{{made}} su {{expected}}" },
-  noPunches: { en: "No punches yet", it: "Ancora nessuna timbratura" },
-  complete: { en: "Day complete", it: "Giornata completa" },
-  working: { en: "At work", it: "Al lavoro" },
-  notIn: { en: "Not clocked in", it: "Non in servizio" },
-  recorded: { en: "Recorded", it: "Registrata" },
+  noPunches: { en: "No punches", it: "Nessuna timbratura" },
+  correct: { en: "Correct punches", it: "Correggi le timbrature" },
+  changeRequest: { en: "Change the request", it: "Modifica la richiesta" },
+
   mobile: { en: "Phone", it: "Telefono" },
   web: { en: "Web", it: "Web" },
   import: { en: "Imported", it: "Importata" },
   correction: { en: "Correction", it: "Correzione" },
+  syncedLate: { en: "Synced late", it: "Arrivata in ritardo" },
+  deviceShowed: { en: "the device showed {{moment}}", it: "il dispositivo segnava {{moment}}" },
+
+  recorded: { en: "Recorded", it: "Registrata" },
+  corrected: { en: "Corrected", it: "Rettificata" },
+  requested: { en: "Awaiting approval", it: "In approvazione" },
+  declined: { en: "Not approved", it: "Non approvata" },
+  toBeVoided: { en: "To be replaced", it: "Da sostituire" },
+
+  wrongClock: {
+    en: "The device's clock was over five minutes off.",
+    it: "L'orologio del dispositivo sbagliava di oltre cinque minuti.",
+  },
+  outOfTurn: {
+    en: "A punch synced late and did not fit among the others.",
+    it: "Una timbratura è arrivata in ritardo e non quadra con le altre.",
+  },
+  lateOut: {
+    en: "The Out came 16 hours or more after the In.",
+    it: "L'uscita è stata timbrata almeno 16 ore dopo l'entrata.",
+  },
+
+  worked: { en: "Worked", it: "Lavorate" },
+  ofExpected: { en: "of {{duration}} expected", it: "su {{duration}} previste" },
+  trip: { en: "Business trip", it: "Trasferta" },
+  smartWorking: { en: "Smart working", it: "Smart working" },
+  daysLeft_one: { en: "{{count}} day left in {{month, month}}", it: "Resta {{count}} giorno per {{month, month}}" },
+  daysLeft_other: {
+    en: "{{count}} days left in {{month, month}}",
+    it: "Restano {{count}} giorni per {{month, month}}",
+  },
 });

@@ -1,0 +1,72 @@
+import { asMember, asQueuedWrite } from "../../graphql/as-member.ts";
+import { builder } from "../../graphql/builder.ts";
+import { WriteInput } from "../../graphql/common-types.ts";
+import { loadClock } from "./clock-queries.ts";
+import { recordPunch } from "./record-punch.ts";
+import { declareSmartWorking } from "./smart-working/declare-day.ts";
+import { DayLeaveType, PunchKindType, PunchType, RequestType, SmartWorkingBalanceType } from "./types.ts";
+
+const RulesType = builder.simpleObject("AttendanceRules", {
+  fields: (t) => ({
+    clocksPerDay: t.int(),
+    voucherMinutes: t.int({ nullable: true }),
+    overtimeToleranceMinutes: t.int(),
+  }),
+});
+
+const ExpectedMinutesType = builder.simpleObject("ExpectedMinutes", {
+  fields: (t) => ({ morning: t.int(), afternoon: t.int() }),
+});
+
+const ClockDayType = builder.simpleObject("ClockDay", {
+  fields: (t) => ({
+    date: t.field({ type: "Date" }),
+    siteId: t.field({ type: "Id" }),
+    employed: t.boolean(),
+    tracked: t.boolean(),
+    expected: t.field({ type: ExpectedMinutesType }),
+    holiday: t.string({ nullable: true }),
+    leave: t.field({ type: [DayLeaveType] }),
+    trip: t.boolean(),
+    smartWorking: t.boolean(),
+  }),
+});
+
+const ClockType = builder.simpleObject("Clock", {
+  fields: (t) => ({
+    rules: t.field({ type: RulesType }),
+    punches: t.field({ type: [PunchType] }),
+    days: t.field({ type: [ClockDayType] }),
+    smartWorking: t.field({ type: SmartWorkingBalanceType }),
+    waitingRequests: t.field({ type: [RequestType] }),
+    datesToMend: t.field({ type: ["Date"] }),
+  }),
+});
+
+builder.queryField("clock", (t) =>
+  t.field({ type: ClockType, resolve: (_, _args, request) => asMember(request, loadClock) }),
+);
+
+builder.mutationFields((t) => ({
+  punch: t.field({
+    type: "Id",
+    args: {
+      write: t.arg({ type: WriteInput }),
+      kind: t.arg({ type: PunchKindType }),
+      at: t.arg({ type: "Instant" }),
+      sentAt: t.arg({ type: "Instant" }),
+    },
+    resolve: (_, { write, ...tap }, request) =>
+      asQueuedWrite(request, write, (context) =>
+        recordPunch(context, { ...tap, id: write.id, source: context.client }),
+      ),
+  }),
+  declareSmartWorking: t.boolean({
+    args: {
+      memberId: t.arg({ type: "Id", required: false }),
+      date: t.arg({ type: "Date" }),
+      declared: t.arg.boolean({ defaultValue: true }),
+    },
+    resolve: (_, args, request) => asMember(request, (context) => declareSmartWorking(context, args)),
+  }),
+}));

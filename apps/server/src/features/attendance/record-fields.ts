@@ -1,0 +1,64 @@
+import { COMPLETENESS } from "@hr/rules/attendance/completeness";
+import { asMember } from "../../graphql/as-member.ts";
+import { builder } from "../../graphql/builder.ts";
+import { loadDayRecord, loadMonthRecord } from "./record-queries.ts";
+import { DayLeaveType, PunchType, RequestType, SmartWorkingBalanceType, TotalsType } from "./types.ts";
+
+const CompletenessType = builder.enumType("Completeness", { values: COMPLETENESS });
+
+const PersonType = builder.simpleObject("AttendancePerson", {
+  fields: (t) => ({ id: t.field({ type: "Id" }), name: t.string() }),
+});
+
+const DayType = builder.simpleObject("AttendanceDay", {
+  fields: (t) => ({
+    date: t.field({ type: "Date" }),
+    completeness: t.field({ type: CompletenessType }),
+    holiday: t.string({ nullable: true }),
+    leave: t.field({ type: [DayLeaveType] }),
+    trip: t.boolean(),
+    smartWorking: t.boolean(),
+    voucher: t.boolean(),
+    dueMinutes: t.int({ description: "Expected by the work pattern, less leave." }),
+    workedMinutes: t.int({ description: "Clocked and credited together." }),
+    creditedMinutes: t.int(),
+    leaveMinutes: t.int(),
+    overtimeMinutes: t.int(),
+    restDayOvertimeMinutes: t.int(),
+    nightMinutes: t.int(),
+    punches: t.field({ type: [PunchType] }),
+    requests: t.field({ type: [RequestType] }),
+  }),
+});
+
+const MonthRecordType = builder.simpleObject("AttendanceMonthRecord", {
+  fields: (t) => ({
+    person: t.field({ type: PersonType }),
+    smartWorking: t.field({ type: SmartWorkingBalanceType }),
+    totals: t.field({ type: TotalsType }),
+    days: t.field({ type: [DayType] }),
+  }),
+});
+
+const DayRecordType = builder.simpleObject("AttendanceDayRecord", {
+  fields: (t) => ({
+    person: t.field({ type: PersonType }),
+    smartWorking: t.field({ type: SmartWorkingBalanceType }),
+    day: t.field({ type: DayType }),
+  }),
+});
+
+builder.queryFields((t) => ({
+  attendanceMonth: t.field({
+    type: MonthRecordType,
+    args: { memberId: t.arg({ type: "Id", required: false }), month: t.arg({ type: "Month" }) },
+    resolve: (_, { memberId, month }, request) =>
+      asMember(request, (context) => loadMonthRecord(context, memberId ?? context.member.id, month)),
+  }),
+  attendanceDay: t.field({
+    type: DayRecordType,
+    args: { memberId: t.arg({ type: "Id", required: false }), date: t.arg({ type: "Date" }) },
+    resolve: (_, { memberId, date }, request) =>
+      asMember(request, (context) => loadDayRecord(context, memberId ?? context.member.id, date)),
+  }),
+}));

@@ -1,0 +1,80 @@
+import { expect } from "vitest";
+import { refusalOf } from "../../../../test/api-user.ts";
+import {
+  aSmartWorkingDay,
+  changeAttendanceSettings,
+  DECLARE_SMART_WORKING,
+  REMOVE_SMART_WORKING_ALLOWANCE,
+  SAVE_SMART_WORKING_ALLOWANCE,
+} from "../../../../test/builders/attendance.ts";
+import { changeOrganisation } from "../../../../test/builders/organisation.ts";
+import { test } from "../../../../test/fixtures.ts";
+
+const BALANCE = "query ($month: Month!) { attendanceMonth(month: $month) { smartWorking { allowedDays usedDays } } }";
+
+async function balanceOf(user, month = "2027-03") {
+  return (await user.send(BALANCE, { month })).smartWorking;
+}
+
+test("a day counts once, in its own month", async ({ company: { employee } }) => {
+  await aSmartWorkingDay(employee, "2027-03-31");
+  await aSmartWorkingDay(employee, "2027-03-31");
+  await aSmartWorkingDay(employee, "2027-04-01");
+
+  expect(await balanceOf(employee)).toEqual({ allowedDays: 8, usedDays: 1 });
+});
+
+test("of two days declared at once with one left, one is refused", async ({ company: { hr, employee } }) => {
+  await changeAttendanceSettings(hr, { smartWorkingDays: 1 });
+
+  const results = await Promise.allSettled([
+    aSmartWorkingDay(employee, "2027-03-02"),
+    aSmartWorkingDay(employee, "2027-03-03"),
+  ]);
+
+  expect(results.map(({ reason }) => reason?.code ?? "declared").toSorted()).toEqual([
+    "SMART_WORKING_USED_UP",
+    "declared",
+  ]);
+});
+
+test("a day that is taken back is free again", async ({ company: { employee } }) => {
+  await aSmartWorkingDay(employee, "2027-03-01");
+
+  await employee.send(DECLARE_SMART_WORKING, { date: "2027-03-01", declared: false });
+
+  expect((await balanceOf(employee)).usedDays).toBe(0);
+});
+
+test("only HR takes back a day that has passed", async ({ company: { hr, employee } }) => {
+  const takingBack = { memberId: employee.id, date: "2027-02-26", declared: false };
+  await aSmartWorkingDay(employee, "2027-02-26");
+
+  const refusal = await refusalOf(employee.send(DECLARE_SMART_WORKING, takingBack));
+  await hr.send(DECLARE_SMART_WORKING, takingBack);
+
+  expect(refusal.code).toBe("SMART_WORKING_DAY_PASSED");
+  expect((await balanceOf(employee, "2027-02")).usedDays).toBe(0);
+});
+
+test("no day can be declared where smart working is switched off", async ({ company: { hr, employee } }) => {
+  await changeOrganisation(hr, { smartWorkingEnabled: false });
+
+  expect((await refusalOf(aSmartWorkingDay(employee, "2027-03-01"))).code).toBe("SMART_WORKING_OFF");
+});
+
+test("a person's own allowance holds from its month on", async ({ company: { hr, employee } }) => {
+  await hr.send(SAVE_SMART_WORKING_ALLOWANCE, { memberId: employee.id, fromMonth: "2027-04", days: 0 });
+
+  expect((await balanceOf(employee, "2027-03")).allowedDays).toBe(8);
+  expect((await balanceOf(employee, "2027-05")).allowedDays).toBe(0);
+});
+
+test("without their own allowance a person has the organisation's again", async ({ company: { hr, employee } }) => {
+  const allowance = { memberId: employee.id, fromMonth: "2027-03" };
+  await hr.send(SAVE_SMART_WORKING_ALLOWANCE, { ...allowance, days: 12 });
+
+  await hr.send(REMOVE_SMART_WORKING_ALLOWANCE, allowance);
+
+  expect((await balanceOf(employee)).allowedDays).toBe(8);
+});

@@ -1,0 +1,46 @@
+import type { SmartWorkingAllowance } from "@hr/rules/attendance/settings";
+import type { SmartWorkingBalance } from "@hr/rules/attendance/smart-working";
+import { periodOfMonth, type CalendarMonth } from "@hr/rules/calendar/dates";
+import type { MemberContext } from "../../../context/context.ts";
+import { requireHr } from "../../../context/permissions.ts";
+import type { Db } from "../../../database/database.ts";
+import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import { loadSettings } from "../settings-queries.ts";
+
+export async function loadSmartWorkingBalance(
+  db: Db,
+  memberId: string,
+  month: CalendarMonth,
+): Promise<SmartWorkingBalance> {
+  const { start, end } = periodOfMonth(month);
+  const ownAllowance = db
+    .selectFrom("smartWorkingAllowances")
+    .select("days")
+    .where("memberId", "=", memberId)
+    .where("fromMonth", "<=", month)
+    .orderBy("fromMonth", "desc")
+    .limit(1);
+  const { ownDays, usedDays } = await db
+    .selectFrom("smartWorkingDays")
+    .select((eb) => [ownAllowance.as("ownDays"), eb.fn.countAll<number>().as("usedDays")])
+    .where("memberId", "=", memberId)
+    .where("date", ">=", start)
+    .where("date", "<=", end)
+    .executeTakeFirstOrThrow();
+  return { month, usedDays, allowedDays: ownDays ?? (await loadSettings(db)).smartWorkingDays };
+}
+
+export function listAllowances(
+  { db, member }: MemberContext,
+  page: PageRequest,
+): Promise<Page<SmartWorkingAllowance & { name: string }>> {
+  requireHr(member);
+  const query = db
+    .selectFrom("smartWorkingAllowances")
+    .innerJoin("members", "members.id", "memberId")
+    .select(["memberId", "name", "fromMonth", "days"])
+    .orderBy("name")
+    .orderBy("memberId")
+    .orderBy("fromMonth");
+  return loadPage(query, page);
+}

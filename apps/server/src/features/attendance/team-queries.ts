@@ -1,0 +1,82 @@
+import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
+import { dayFactsOf } from "@hr/rules/attendance/attendance-days";
+import { PRESENCES, whereaboutsOf, type Presence, type Whereabouts } from "@hr/rules/attendance/presence";
+import { totalsOf, type AttendanceTotals } from "@hr/rules/attendance/totals";
+import { addDays, periodOfMonth, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
+import { dateInZone } from "@hr/rules/calendar/zones";
+import type { MemberContext } from "../../context/context.ts";
+import { requireRole } from "../../context/permissions.ts";
+import { anyOf } from "../../database/sql.ts";
+import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { loadAttendanceDays, loadAttendanceFacts } from "./attendance-days.ts";
+import { selectPeopleInSight, type Person } from "./people-in-sight.ts";
+
+interface TeamFilter {
+  search: string;
+  page: PageRequest;
+}
+
+function selectTeam(context: MemberContext, { start, end }: Period, search: string) {
+  requireRole(context.member, MANAGING_ROLES);
+  return selectPeopleInSight(context)
+    .where("hireDate", "<=", end)
+    .where((eb) => eb("leavingDate", ">=", start).or(eb("leavingDate", "is", null).and("active", "=", true)))
+    .where("name", "ilike", containing(search))
+    .orderBy("name")
+    .orderBy("id");
+}
+
+function selectTodaysTeam(context: MemberContext, search: string) {
+  const today = dateInZone(context.now, context.organisation.timeZone);
+  return selectTeam(context, { start: today, end: today }, search);
+}
+
+function idsOf(people: Person[]): string[] {
+  return people.map(({ id }) => id);
+}
+
+export async function listTeamMonth(
+  context: MemberContext,
+  { month, search, page }: TeamFilter & { month: CalendarMonth },
+): Promise<Page<Person & { totals: AttendanceTotals }>> {
+  const period = periodOfMonth(month);
+  const { items, nextOffset } = await loadPage(selectTeam(context, period, search), page);
+  const days = await loadAttendanceDays(context, idsOf(items), period);
+  return { items: items.map((person) => ({ ...person, totals: totalsOf(days.get(person.id) ?? []) })), nextOffset };
+}
+
+export async function listPresence(
+  context: MemberContext,
+  { presence, search, page }: TeamFilter & { presence?: Presence | null },
+): Promise<Page<Person & Whereabouts>> {
+  let team = selectTodaysTeam(context, search);
+  if (presence) {
+    const everyone = await withWhereabouts(context, await team.execute());
+    team = team.where("id", "=", anyOf(idsOf(everyone.filter((person) => person.presence === presence))));
+  }
+  const { items, nextOffset } = await loadPage(team, page);
+  return { items: await withWhereabouts(context, items), nextOffset };
+}
+
+export async function countPresence(context: MemberContext): Promise<{ presence: Presence; people: number }[]> {
+  const everyone = await withWhereabouts(context, await selectTodaysTeam(context, "").execute());
+  return PRESENCES.map((presence) => ({
+    presence,
+    people: everyone.filter((person) => person.presence === presence).length,
+  }));
+}
+
+async function withWhereabouts(context: MemberContext, people: Person[]): Promise<(Person & Whereabouts)[]> {
+  const { now, organisation } = context;
+  // Every site's today is within a day of the date in UTC.
+  const date = dateInZone(now, "UTC");
+  const facts = await loadAttendanceFacts(context, idsOf(people), { start: addDays(date, -2), end: addDays(date, 1) });
+  const factsById = new Map(facts.people.map((person) => [person.memberId, person]));
+
+  return people.flatMap((person) => {
+    const own = factsById.get(person.id);
+    if (!own) return [];
+    const yesterday = dayFactsOf(own, addDays(own.today, -1));
+    return { ...person, ...whereaboutsOf(yesterday, dayFactsOf(own, own.today), organisation.clocksPerDay, now) };
+  });
+}

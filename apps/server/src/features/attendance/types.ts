@@ -1,0 +1,67 @@
+import { PUNCH_KINDS } from "@hr/rules/attendance/punch";
+import { REQUEST_CAUSES, REQUEST_STATUSES } from "@hr/rules/attendance/request";
+import { PUNCH_SOURCES, PUNCH_STATES } from "@hr/rules/attendance/stored-punch";
+import { builder } from "../../graphql/builder.ts";
+
+export const PunchKindType = builder.enumType("PunchKind", { values: PUNCH_KINDS });
+const PunchSourceType = builder.enumType("PunchSource", { values: PUNCH_SOURCES });
+const PunchStateType = builder.enumType("PunchState", { values: PUNCH_STATES });
+export const CauseType = builder.enumType("AttendanceRequestCause", { values: REQUEST_CAUSES });
+export const StatusType = builder.enumType("AttendanceRequestStatus", { values: REQUEST_STATUSES });
+
+export const PunchType = builder.simpleObject("Punch", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    kind: t.field({ type: PunchKindType }),
+    at: t.field({ type: "Instant" }),
+    offsetMinutes: t.int(),
+    workDate: t.field({ type: "Date" }),
+    source: t.field({ type: PunchSourceType }),
+    state: t.field({ type: PunchStateType }),
+    toBeVoided: t.boolean({ description: "A waiting request would mark it as corrected." }),
+    syncedLate: t.boolean(),
+    deviceAt: t.field({
+      type: "Instant",
+      nullable: true,
+      description: "What the device's clock said, if it was wrong.",
+    }),
+  }),
+});
+
+export const RequestType = builder.simpleObject("AttendanceRequest", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    date: t.field({ type: "Date" }),
+    cause: t.field({ type: CauseType }),
+    reason: t.string(),
+    status: t.field({ type: StatusType }),
+  }),
+});
+
+export const DayLeaveType = builder.simpleObject("AttendanceLeave", {
+  fields: (t) => ({
+    categoryId: t.field({ type: "Id" }),
+    categoryName: t.string(),
+    payCode: t.string(),
+    minutes: t.int(),
+  }),
+});
+
+export const SmartWorkingBalanceType = builder.simpleObject("SmartWorkingBalance", {
+  fields: (t) => ({ month: t.field({ type: "Month" }), allowedDays: t.int(), usedDays: t.int() }),
+});
+
+export const TotalsType = builder.simpleObject("AttendanceTotals", {
+  fields: (t) => ({
+    dueMinutes: t.int(),
+    workedMinutes: t.int(),
+    creditedMinutes: t.int(),
+    leaveMinutes: t.int(),
+    overtimeMinutes: t.int(),
+    restDayOvertimeMinutes: t.int(),
+    nightMinutes: t.int(),
+    vouchers: t.int(),
+    smartWorkingDays: t.int(),
+    daysToMend: t.int(),
+  }),
+});

@@ -1,0 +1,41 @@
+import { expect, test } from "@playwright/test";
+import { aCorrection, dayOf, daysAgo } from "../../apps/server/test/builders/attendance.ts";
+import { choose, press, server, shown, signIn } from "../web-app.ts";
+
+test("HR raises a correction from someone's day", async ({ page }) => {
+  const { hr, employee } = await server.aCompany();
+  await signIn(page, hr, `/attendance/day?memberId=${employee.id}&date=${daysAgo(3)}`);
+
+  await press(page, "Correct punches");
+  await page.getByLabel("In", { exact: true }).fill("09:00");
+  await page.getByLabel("Out", { exact: true }).fill("17:00");
+  await page.getByLabel("Reason").fill("The phone was being repaired");
+  await press(page, "Send request");
+
+  await expect(page.getByRole("button", { name: /The phone was being repaired.*Awaiting approval/ })).toBeVisible();
+});
+
+test("a manager sees the day after a correction, and approves it", async ({ page }) => {
+  const { manager, employee } = await server.aCompany();
+  const date = daysAgo(3);
+  const id = await aCorrection(employee, { date, times: ["09:00", "16:45"] });
+  await signIn(page, manager, `/requests/attendance/${id}`);
+  await expect(shown(page, "16:45")).toBeVisible();
+
+  await press(page, "Approve");
+
+  await expect.poll(async () => (await dayOf(employee, date)).workedMinutes).toBe(465);
+});
+
+test("HR gives one person more smart-working days", async ({ page }) => {
+  const { hr, employee } = await server.aCompany();
+  await signIn(page, hr, "/settings/attendance");
+
+  await press(page, /Smart working by person/);
+  await press(page, "Add allowance");
+  await choose(page, "Person", employee.name);
+  await page.getByRole("dialog").getByLabel("Smart-working days a month").fill("12");
+  await press(page, "Save");
+
+  await expect(shown(page, "12 days")).toBeVisible();
+});

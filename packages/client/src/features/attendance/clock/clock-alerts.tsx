@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Banner } from "../../../ui/banner.tsx";
+import { useAttendanceText } from "../text.ts";
+import { useClockText } from "./text.ts";
+import type { LoadedClock } from "./use-clock.ts";
+
+/** The latest punch that became a request, and the latest day that lacks a punch. */
+export function ClockAlerts({ clock }: { clock: LoadedClock }): ReactNode {
+  const t = useClockText();
+  const shared = useAttendanceText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const held = clock.waitingRequests.findLast(({ cause }) => cause !== "correction");
+  const date = clock.datesToMend.at(-1);
+  const count = clock.datesToMend.length;
+
+  return (
+    <>
+      {held && (
+        <Banner
+          title={t("held")}
+          message={shared(held.cause)}
+          action={{ label: t("view"), onPress: () => navigator.openPath(`/requests/attendance/${held.id}`) }}
+        />
+      )}
+      {date && (
+        <Banner
+          tone="warning"
+          title={count > 1 ? t("daysToMend", { days: count }) : undefined}
+          message={t("missing", { day: format.date(date, "longDay") })}
+          action={{ label: t("mend"), onPress: () => navigator.open("attendanceCorrection", { date }) }}
+        />
+      )}
+    </>
+  );
+}

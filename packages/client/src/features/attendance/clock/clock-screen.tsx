@@ -1,0 +1,73 @@
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import Pencil from "lucide-react-native/icons/pencil";
+import type { ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { ScreensContext } from "../../../shell/menu.ts";
+import { Banner } from "../../../ui/banner.tsx";
+import { Spinner } from "../../../ui/loaded.tsx";
+import { Row } from "../../../ui/row.tsx";
+import { Screen } from "../../../ui/screen.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { useProvided } from "../../../use-provided.ts";
+import { PunchRow, PunchState } from "../punch-row.tsx";
+import { SmartWorkingSwitch } from "../smart-working-switch.tsx";
+import { useAttendanceText } from "../text.ts";
+import { ClockAlerts } from "./clock-alerts.tsx";
+import { PunchButtons } from "./punch-buttons.tsx";
+import { useClockText } from "./text.ts";
+import { TodayFigures } from "./today-figures.tsx";
+import { useClock, type Clock } from "./use-clock.ts";
+
+export default function ClockScreen(): ReactNode {
+  const t = useClockText();
+  const shared = useAttendanceText();
+  const navigator = useNavigator();
+  const clock = useClock();
+  const { day, loaded, outOfTouch } = clock;
+  const { date } = day;
+  // A lapsed session may clock, and open nothing else.
+  const clockingOnly = !useProvided(ScreensContext).some(({ name }) => name === "attendance");
+
+  return (
+    <Screen footer={<PunchButtons clock={clock} />}>
+      {!loaded && outOfTouch && <Banner tone="muted" message={t("notLoaded")} />}
+      {loaded && !clockingOnly && <ClockAlerts clock={loaded} />}
+      <Section padded>
+        <TodayFigures clock={clock} />
+      </Section>
+      <TodaysPunches clock={clock} />
+      {loaded && !clockingOnly && (
+        <>
+          <SmartWorkingSwitch key={date} date={date} declared={day.smartWorking} balance={loaded.smartWorking} />
+          <Section>
+            <Row
+              icon={Pencil}
+              title={shared("correct")}
+              onPress={() => navigator.open("attendanceCorrection", { date })}
+            />
+            <Row icon={CalendarCheck} title={t("month")} onPress={() => navigator.open("attendance")} />
+          </Section>
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function TodaysPunches({ clock }: { clock: Clock }): ReactNode {
+  const t = useClockText();
+  const { punches, clocksPerDay, loaded, outOfTouch } = clock;
+  const count = (
+    <Text variant="small" colour="muted">
+      {t("punchCount", { made: punches.length, expected: clocksPerDay })}
+    </Text>
+  );
+  return (
+    <Section title={t("punches")} aside={count}>
+      {punches.length === 0 && (loaded || outOfTouch ? <Row title={t("noPunches")} /> : <Spinner />)}
+      {punches.map((punch) => (
+        <PunchRow key={punch.id} punch={punch} badge={<PunchState punch={punch} />} />
+      ))}
+    </Section>
+  );
+}

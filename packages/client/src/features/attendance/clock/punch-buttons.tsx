@@ -1,0 +1,37 @@
+import { timeAtOffset } from "@hr/rules/calendar/instants";
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { Button, type ButtonProps } from "../../../ui/button.tsx";
+import { Stack } from "../../../ui/stack.tsx";
+import { PUNCH_ICONS } from "../punch-row.tsx";
+import { useClockText } from "./text.ts";
+import type { Clock } from "./use-clock.ts";
+import { usePunch } from "./use-punch.ts";
+
+/** The expected punch as the large button, and the other below it. */
+export function PunchButtons({ clock }: { clock: Clock }): ReactNode {
+  const t = useClockText();
+  const { punch, justMade } = usePunch(clock);
+  const { expected, phase } = clock;
+  const other = expected === "in" ? "out" : "in";
+
+  // The button confirms a punch before it offers the next, so the second half of a double tap does nothing.
+  const face: Omit<ButtonProps, "onPress"> = justMade
+    ? {
+        icon: Check,
+        label: t(`punched_${justMade.kind}`, { time: timeAtOffset(justMade.at, justMade.offsetMinutes) }),
+        disabled: true,
+      }
+    : {
+        icon: PUNCH_ICONS[expected],
+        label: t(`clock_${expected}`),
+        kind: phase === "complete" ? "secondary" : "primary",
+      };
+
+  return (
+    <Stack gap="xs">
+      <Button large {...face} onPress={() => punch(expected)} />
+      <Button kind="plain" label={t(`clock_${other}`)} onPress={() => punch(other)} />
+    </Stack>
+  );
+}

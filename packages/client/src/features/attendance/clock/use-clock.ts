@@ -1,0 +1,145 @@
+import type { DayFacts } from "@hr/rules/attendance/day-facts";
+import { isClockedIn, workDateOf, type PunchKind } from "@hr/rules/attendance/punch";
+import { runningDay, type RunningDay } from "@hr/rules/attendance/running-day";
+import { weekdayOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { dateAtOffset } from "@hr/rules/calendar/instants";
+import { DEFAULT_PATTERN, REST_DAY } from "@hr/rules/people/terms";
+import type { ResultOf } from "gql.tada";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useOnline } from "../../../api/use-online.ts";
+import { useDevice } from "../../../device/device-context.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useMinute, useSiteOffset } from "../../../session/use-site-clock.ts";
+import { useQueuedWrites } from "../../../sync/queue-context.ts";
+import { punchCommand } from "../commands.ts";
+import { readPunch, SHOWN_PUNCH, type ShownPunch } from "../shown-punch.ts";
+
+const CLOCK = graphql(
+  `
+    query Clock {
+      clock {
+        rules {
+          clocksPerDay
+          voucherMinutes
+          overtimeToleranceMinutes
+        }
+        punches {
+          ...ShownPunch
+        }
+        days {
+          date
+          siteId
+          employed
+          tracked
+          expected {
+            morning
+            afternoon
+          }
+          holiday
+          leave {
+            categoryId
+            categoryName
+            payCode
+            minutes
+          }
+          trip
+          smartWorking
+        }
+        smartWorking {
+          month
+          allowedDays
+          usedDays
+        }
+        waitingRequests {
+          id
+          cause
+        }
+        datesToMend
+      }
+    }
+  `,
+  [SHOWN_PUNCH],
+);
+
+export type LoadedClock = ResultOf<typeof CLOCK>["clock"];
+
+export interface Clock extends RunningDay {
+  day: DayFacts;
+  punches: ShownPunch[];
+  /** Of any day. */
+  last: ShownPunch | null;
+  expected: PunchKind;
+  clocksPerDay: number;
+  /** Missing on a device that has only its cached session. */
+  loaded: LoadedClock | undefined;
+  /** The server cannot be asked about punches from other devices. */
+  outOfTouch: boolean;
+}
+
+/** The running work day, from what was last loaded and what is still in the queue. */
+export function useClock(): Clock {
+  const { organisation } = useWorkplace();
+  const offsetOf = useSiteOffset();
+  const minute = useMinute();
+  const online = useOnline();
+  const query = useApiQuery(CLOCK, {});
+
+  const loaded = query.data?.clock;
+  const rules = loaded?.rules ?? {
+    clocksPerDay: organisation.clocksPerDay,
+    voucherMinutes: null,
+    overtimeToleranceMinutes: 0,
+  };
+  const { clocksPerDay } = rules;
+  const recent = useRecentPunches(loaded, clocksPerDay);
+
+  const last = recent.at(-1) ?? null;
+  const now = { at: minute, offsetMinutes: offsetOf(minute) };
+  const expected = isClockedIn(last, now, clocksPerDay) ? "out" : "in";
+  const workDate = workDateOf(last, { ...now, kind: expected }, clocksPerDay);
+  const punches = recent.filter((punch) => punch.workDate === workDate);
+  const day = { ...(loaded?.days.find(({ date }) => date === workDate) ?? usualDay(workDate)), punches };
+
+  return {
+    ...runningDay(day, rules, { now: minute, today: dateAtOffset(minute, now.offsetMinutes) }),
+    day,
+    punches,
+    last,
+    expected,
+    clocksPerDay,
+    loaded,
+    outOfTouch: !online || query.error !== null,
+  };
+}
+
+/** The loaded punches, followed by those still in the queue. */
+function useRecentPunches(loaded: LoadedClock | undefined, clocksPerDay: number): ShownPunch[] {
+  const { client } = useDevice().installation;
+  const offsetOf = useSiteOffset();
+  const punches = (loaded?.punches ?? []).map(readPunch);
+
+  for (const { id, state, payload } of useQueuedWrites(punchCommand)) {
+    if (state === "refused" || punches.some((punch) => punch.id === id)) continue;
+    const at = new Date(payload.at);
+    const tap = { kind: payload.kind, at, offsetMinutes: offsetOf(at) };
+    const workDate = workDateOf(punches.at(-1) ?? null, tap, clocksPerDay);
+    punches.push({ ...tap, id, workDate, source: client, state: "recorded", toBeVoided: false, queued: true });
+  }
+  return punches;
+}
+
+/** Stands in for a day that has not been loaded. */
+function usualDay(date: CalendarDate): Omit<DayFacts, "punches"> {
+  return {
+    date,
+    siteId: "",
+    employed: true,
+    tracked: true,
+    expected: DEFAULT_PATTERN[weekdayOf(date)] ?? REST_DAY,
+    holiday: null,
+    leave: [],
+    trip: false,
+    smartWorking: false,
+  };
+}

@@ -1,0 +1,61 @@
+import { turnFault, type PunchKind, type Tap } from "@hr/rules/attendance/punch";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { useDevice } from "../../../device/device-context.ts";
+import { useFailureText } from "../../../refusals/use-failure-text.ts";
+import { useSiteOffset } from "../../../session/use-site-clock.ts";
+import { useQueue } from "../../../sync/queue-context.ts";
+import { useConfirm } from "../../../ui/confirm.tsx";
+import { punchCommand } from "../commands.ts";
+import { useClockText } from "./text.ts";
+import type { Clock } from "./use-clock.ts";
+
+const DOUBLE_TAP_MS = 1200;
+
+interface Punching {
+  punch: (kind: PunchKind) => Promise<void>;
+  /** The punch just made, for as long as another tap would be an accident. */
+  justMade: Tap | null;
+}
+
+export function usePunch({ last, loaded, clocksPerDay, outOfTouch }: Clock): Punching {
+  const t = useClockText();
+  const failureText = useFailureText();
+  const { haptics } = useDevice();
+  const confirm = useConfirm();
+  const queue = useQueue();
+  const queryClient = useQueryClient();
+  const offsetOf = useSiteOffset();
+  const [justMade, setJustMade] = useState<Tap | null>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setJustMade(null), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [justMade]);
+
+  async function mayPunch(tap: Tap): Promise<boolean> {
+    // A device that knows of no punches cannot judge, and leaves that to the server.
+    const fault = loaded || last ? turnFault(last, tap, clocksPerDay) : null;
+    if (!fault) return true;
+
+    const refusal = new Refusal(fault);
+    // The missing punch may have been made on another device since this one last loaded.
+    if (outOfTouch && !last?.queued) {
+      return confirm({ title: t("otherDevice"), message: failureText(refusal), action: t("punchAnyway") });
+    }
+    void queryClient.invalidateQueries();
+    throw refusal;
+  }
+
+  async function punch(kind: PunchKind): Promise<void> {
+    const at = new Date();
+    const tap = { kind, at, offsetMinutes: offsetOf(at) };
+    if (!(await mayPunch(tap))) return;
+    await queue.add(punchCommand, { kind, at: at.toISOString() });
+    setJustMade(tap);
+    haptics.confirm();
+  }
+
+  return { punch, justMade };
+}

@@ -1,0 +1,31 @@
+import { defineText } from "../../../text/define-text.ts";
+
+export const useCorrectionText = defineText("attendanceCorrection", {
+  date: { en: "Date", it: "Data" },
+  forPerson: { en: "For {{name}}, who will be told.", it: "Per {{name}}, che riceverà un avviso." },
+  times: { en: "The day as it should be", it: "La giornata come dovrebbe essere" },
+  timesHint: {
+    en: "Add, change or clear a time. The original punches are kept.",
+    it: "Aggiungi, cambia o svuota un orario. Le timbrature originali vengono conservate.",
+  },
+  nextDay: { en: "The next day", it: "Il giorno dopo" },
+  addPair: { en: "Add an In and an Out", it: "Aggiungi entrata e uscita" },
+  which: { en: "Which {{time}}?", it: "Quali {{time}}?" },
+  first: { en: "Before the change", it: "Prima del cambio" },
+  second: { en: "After the change", it: "Dopo il cambio" },
+  reason: { en: "Reason", it: "Motivo" },
+  forgot: { en: "Forgot to punch", it: "Dimenticanza" },
+  offSite: { en: "Worked off site", it: "Lavoro fuori sede" },
+  send: { en: "Send request", it: "Invia richiesta" },
+  sent: { en: "Request sent for approval", it: "Richiesta inviata in approvazione" },
+
+  raisedBy: { en: "Raised by {{name}}", it: "Inserita da {{name}}" },
+  before: { en: "Before", it: "Prima" },
+  after: { en: "After", it: "Dopo" },
+  added: { en: "Added", it: "Aggiunta" },
+  removed: { en: "Removed", it: "Tolta" },
+  replaced: {
+    en: "A newer request for this day took the place of this one.",
+    it: "Questa richiesta è stata sostituita da una più recente per lo stesso giorno.",
+  },
+});

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { Badge } from "../../../ui/badge.tsx";
+import type { ShownDay } from "./documents.ts";
+import { hasWaitingRequest } from "./shown-day.ts";
+import { useRecordText } from "./text.ts";
+
+const TONES = {
+  complete: "good",
+  missingPunches: "bad",
+  extraPunches: "muted",
+  leave: "accent",
+  trip: "accent",
+  dayOff: "muted",
+  notTracked: "muted",
+} as const;
+
+export function DayBadge({ day }: { day: ShownDay }): ReactNode {
+  const t = useRecordText();
+  const { completeness } = day;
+  if (hasWaitingRequest(day)) return <Badge tone="warning" label={t("submitted")} />;
+  return completeness === "notOver" ? null : <Badge tone={TONES[completeness]} label={t(completeness)} />;
+}

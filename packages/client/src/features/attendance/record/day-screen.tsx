@@ -1,0 +1,124 @@
+import { mayChangeDaysOf } from "@hr/rules/attendance/permission";
+import { addDays, type CalendarDate } from "@hr/rules/calendar/dates";
+import Pencil from "lucide-react-native/icons/pencil";
+import type { ReactNode } from "react";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Badge } from "../../../ui/badge.tsx";
+import { Button } from "../../../ui/button.tsx";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { Row } from "../../../ui/row.tsx";
+import { Actions, Screen } from "../../../ui/screen.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { Stepper } from "../../../ui/stepper.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { PunchRow, PunchState } from "../punch-row.tsx";
+import { readPunch } from "../shown-punch.ts";
+import { SmartWorkingSwitch } from "../smart-working-switch.tsx";
+import { useAttendanceText } from "../text.ts";
+import { WorkedFigure } from "../worked-figure.tsx";
+import { Breakdown } from "./breakdown.tsx";
+import { DayBadge } from "./day-badge.tsx";
+import { DAY_RECORD, type ShownDay } from "./documents.ts";
+import { hasWaitingRequest, useDayRemarks } from "./shown-day.ts";
+import { useRecordText } from "./text.ts";
+
+const TONES = {
+  submitted: "warning",
+  approved: "good",
+  rejected: "bad",
+  withdrawn: "muted",
+  replaced: "muted",
+} as const;
+
+export default function DayScreen(params: { memberId?: string; date?: CalendarDate }): ReactNode {
+  const t = useRecordText();
+  const shared = useAttendanceText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const { member } = useWorkplace();
+  const today = useToday();
+  const { memberId = member.id, date = today } = params;
+  const query = useApiQuery(DAY_RECORD, { memberId, date });
+  const record = query.data?.record;
+  const mayChange = mayChangeDaysOf(member, memberId);
+
+  const footer = record && mayChange && date <= today && (
+    <Actions>
+      <Button
+        icon={Pencil}
+        label={shared(hasWaitingRequest(record.day) ? "changeRequest" : "correct")}
+        onPress={() => navigator.open("attendanceCorrection", { memberId, date })}
+      />
+    </Actions>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Stepper
+        title={format.date(date, "longDay")}
+        subtitle={memberId === member.id ? undefined : record?.person.name}
+        previousLabel={t("previousDay")}
+        nextLabel={t("nextDay")}
+        onStep={(step) => navigator.setParams({ date: addDays(date, step) })}
+      />
+      <Loaded query={query}>
+        {({ record: { day, smartWorking } }) => (
+          <>
+            <DayFigures day={day} />
+            <Section title={t("punches")}>
+              {day.punches.length === 0 && <Row title={shared("noPunches")} />}
+              {day.punches.map(readPunch).map((punch) => (
+                <PunchRow key={punch.id} punch={punch} badge={<PunchState punch={punch} />} />
+              ))}
+            </Section>
+            {day.requests.length > 0 && <Requests day={day} />}
+            {mayChange && (
+              <SmartWorkingSwitch
+                key={date}
+                memberId={memberId}
+                date={date}
+                declared={day.smartWorking}
+                balance={smartWorking}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function DayFigures({ day }: { day: ShownDay }): ReactNode {
+  const remarksOf = useDayRemarks();
+  const remarks = remarksOf(day);
+  return (
+    <Section padded>
+      <DayBadge day={day} />
+      <WorkedFigure workedMinutes={day.workedMinutes} dueMinutes={day.dueMinutes} />
+      <Breakdown minutes={day} />
+      {remarks ? <Text colour="muted">{remarks}</Text> : null}
+    </Section>
+  );
+}
+
+function Requests({ day }: { day: ShownDay }): ReactNode {
+  const t = useRecordText();
+  const shared = useAttendanceText();
+  const navigator = useNavigator();
+  return (
+    <Section title={t("requests")}>
+      {day.requests.map(({ id, cause, reason, status }) => (
+        <Row
+          key={id}
+          title={reason || shared(cause)}
+          trailing={<Badge tone={TONES[status]} label={t(status)} />}
+          onPress={() => navigator.openPath(`/requests/attendance/${id}`)}
+        />
+      ))}
+    </Section>
+  );
+}

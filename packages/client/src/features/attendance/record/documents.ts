@@ -1,0 +1,92 @@
+import type { ResultOf } from "gql.tada";
+import { graphql } from "../../../api/graphql.ts";
+import { SHOWN_PUNCH } from "../shown-punch.ts";
+
+const SHOWN_DAY = graphql(
+  `
+    fragment ShownAttendanceDay on AttendanceDay {
+      date
+      completeness
+      holiday
+      leave {
+        categoryName
+      }
+      trip
+      smartWorking
+      voucher
+      dueMinutes
+      workedMinutes
+      creditedMinutes
+      leaveMinutes
+      overtimeMinutes
+      restDayOvertimeMinutes
+      nightMinutes
+      punches {
+        ...ShownPunch
+      }
+      requests {
+        id
+        cause
+        reason
+        status
+      }
+    }
+  `,
+  [SHOWN_PUNCH],
+);
+
+export const MONTH_RECORD = graphql(
+  `
+    query AttendanceMonth($memberId: Id, $month: Month!) {
+      record: attendanceMonth(memberId: $memberId, month: $month) {
+        person {
+          name
+        }
+        smartWorking {
+          allowedDays
+          usedDays
+        }
+        totals {
+          dueMinutes
+          workedMinutes
+          creditedMinutes
+          leaveMinutes
+          overtimeMinutes
+          restDayOvertimeMinutes
+          nightMinutes
+          vouchers
+        }
+        days {
+          ...ShownAttendanceDay
+        }
+      }
+    }
+  `,
+  [SHOWN_DAY],
+);
+
+export const DAY_RECORD = graphql(
+  `
+    query AttendanceDay($memberId: Id, $date: Date!) {
+      record: attendanceDay(memberId: $memberId, date: $date) {
+        person {
+          id
+          name
+        }
+        smartWorking {
+          month
+          allowedDays
+          usedDays
+        }
+        day {
+          ...ShownAttendanceDay
+        }
+      }
+    }
+  `,
+  [SHOWN_DAY],
+);
+
+export type ShownDay = ResultOf<typeof SHOWN_DAY>;
+export type MonthRecord = ResultOf<typeof MONTH_RECORD>["record"];
+export type DayRecord = ResultOf<typeof DAY_RECORD>["record"];

@@ -1,0 +1,77 @@
+import { mayChangeDaysOf } from "@hr/rules/attendance/permission";
+import { monthOf, type CalendarMonth } from "@hr/rules/calendar/dates";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import type { ReactNode } from "react";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { List } from "../../../ui/list.tsx";
+import { Screen } from "../../../ui/screen.tsx";
+import { MonthStepper } from "../../../ui/stepper.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { useAttendanceText } from "../text.ts";
+import { DayBadge } from "./day-badge.tsx";
+import { MONTH_RECORD } from "./documents.ts";
+import { MonthSummary } from "./month-summary.tsx";
+import { recordedTimes, useDayRemarks } from "./shown-day.ts";
+import { useRecordText } from "./text.ts";
+
+export default function MonthScreen(params: { memberId?: string; month?: CalendarMonth }): ReactNode {
+  const t = useRecordText();
+  const shared = useAttendanceText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const remarksOf = useDayRemarks();
+  const { member } = useWorkplace();
+  const today = useToday();
+  const { memberId = member.id, month = monthOf(today) } = params;
+  const query = useApiQuery(MONTH_RECORD, { memberId, month });
+  const record = query.data?.record;
+  const mendScreen = mayChangeDaysOf(member, memberId) ? "attendanceCorrection" : "attendanceDay";
+  const duration = (minutes: number): string => (minutes > 0 ? format.duration(minutes) : "");
+
+  const header = (
+    <>
+      {memberId !== member.id && (
+        <Text variant="title" align="center">
+          {record?.person.name}
+        </Text>
+      )}
+      <MonthStepper month={month} onChange={(other) => navigator.setParams({ month: other })} />
+      {record && <MonthSummary record={record} onMend={(date) => navigator.open(mendScreen, { memberId, date })} />}
+    </>
+  );
+
+  return (
+    <Screen width="wide" scroll={false}>
+      <List
+        query={{ ...query, data: record?.days }}
+        header={header}
+        empty={{ icon: CalendarCheck, title: shared("noPunches") }}
+        keyOf={({ date }) => date}
+        row={(day) => ({
+          title: format.date(day.date, "day"),
+          subtitle: [recordedTimes(day), remarksOf(day)].filter(Boolean).join("\n"),
+          value: duration(day.workedMinutes),
+          trailing: <DayBadge day={day} />,
+          onPress: () => navigator.open("attendanceDay", { memberId, date: day.date }),
+        })}
+        columns={[
+          { heading: t("day"), cell: ({ date }) => format.date(date, "day") },
+          { heading: t("punches"), cell: recordedTimes, share: 2 },
+          { heading: t("notes"), cell: remarksOf, share: 2 },
+          { heading: t("status"), cell: (day) => <DayBadge day={day} />, share: 1.5 },
+          { heading: t("expected"), cell: (day) => duration(day.dueMinutes), figure: true, share: 0.8 },
+          { heading: shared("worked"), cell: (day) => duration(day.workedMinutes), figure: true },
+          {
+            heading: t("overtime"),
+            cell: (day) => duration(day.overtimeMinutes + day.restDayOvertimeMinutes),
+            figure: true,
+          },
+        ]}
+      />
+    </Screen>
+  );
+}

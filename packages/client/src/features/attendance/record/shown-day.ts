@@ -1,0 +1,31 @@
+import { punchTimes } from "@hr/rules/attendance/punch-times";
+import { isRecorded } from "@hr/rules/attendance/stored-punch";
+import { readPunch } from "../shown-punch.ts";
+import { useAttendanceText } from "../text.ts";
+import { useDayNotes } from "../use-day-notes.ts";
+import type { ShownDay } from "./documents.ts";
+import { useRecordText } from "./text.ts";
+
+export function hasWaitingRequest({ requests }: ShownDay): boolean {
+  return requests.some(({ status }) => status === "submitted");
+}
+
+export function recordedTimes({ punches }: ShownDay): string {
+  return punchTimes(punches.filter(isRecorded).map(readPunch));
+}
+
+/** All there is to say about a day besides its times, on one line. */
+export function useDayRemarks(): (day: ShownDay) => string {
+  const t = useRecordText();
+  const shared = useAttendanceText();
+  const notesOf = useDayNotes();
+  return (day) =>
+    [
+      ...notesOf(day),
+      day.smartWorking && shared("smartWorking"),
+      day.voucher && t("voucher"),
+      day.punches.some((punch) => isRecorded(punch) && punch.syncedLate) && shared("syncedLate"),
+    ]
+      .filter(Boolean)
+      .join(" · ");
+}

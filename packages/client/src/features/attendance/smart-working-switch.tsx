@@ -1,0 +1,57 @@
+import { smartWorkingDaysLeft, type SmartWorkingBalance } from "@hr/rules/attendance/smart-working";
+import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { useState, type ReactNode } from "react";
+import { graphql } from "../../api/graphql.ts";
+import { useApiMutation } from "../../api/use-api-mutation.ts";
+import { useFailureText } from "../../refusals/use-failure-text.ts";
+import { useWorkplace } from "../../session/session-context.ts";
+import { Section } from "../../ui/section.tsx";
+import { SwitchField } from "../../ui/switch-field.tsx";
+import { useAttendanceText } from "./text.ts";
+
+const DECLARE = graphql(`
+  mutation DeclareSmartWorking($memberId: Id, $date: Date!, $declared: Boolean!) {
+    declareSmartWorking(memberId: $memberId, date: $date, declared: $declared)
+  }
+`);
+
+interface Props {
+  memberId?: string;
+  date: CalendarDate;
+  declared: boolean;
+  balance: SmartWorkingBalance;
+}
+
+export function SmartWorkingSwitch({ memberId, date, declared, balance }: Props): ReactNode {
+  const t = useAttendanceText();
+  const failureText = useFailureText();
+  const { smartWorkingEnabled } = useWorkplace().flags;
+  const declare = useApiMutation(DECLARE);
+  const [failure, setFailure] = useState<string>();
+
+  // The switch moves at once, and follows the loaded day again as soon as that agrees.
+  const [wanted, setWanted] = useState<boolean | null>(null);
+  if (wanted === declared) setWanted(null);
+
+  function change(value: boolean): void {
+    setWanted(value);
+    setFailure(undefined);
+    declare({ memberId, date, declared: value }).catch((error: unknown) => {
+      setWanted(null);
+      setFailure(failureText(error));
+    });
+  }
+
+  if (!smartWorkingEnabled) return null;
+  return (
+    <Section padded>
+      <SwitchField
+        label={t("smartWorking")}
+        hint={t("daysLeft", { count: smartWorkingDaysLeft(balance), month: balance.month })}
+        error={failure}
+        value={wanted ?? declared}
+        onChange={change}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,36 @@
+import { expect, test } from "vitest";
+import { aDay, presentAt, punchesAt, RULES } from "../../test/punches.ts";
+import { runningDay } from "./running-day.ts";
+
+function seenAt(time, punches, clocksPerDay = 4) {
+  return runningDay(aDay({ punches }), { ...RULES, clocksPerDay }, presentAt(`2027-02-01T${time}`));
+}
+
+test("the running time includes the open In", () => {
+  expect(seenAt("14:30", punchesAt("09:00", "13:00", "14:00"))).toMatchObject({ phase: "atWork", workedMinutes: 270 });
+});
+
+test("at work, the voucher is due when the running time will reach the threshold", () => {
+  const { voucher } = seenAt("14:30", punchesAt("09:00", "13:00", "14:00"));
+
+  expect(voucher).toEqual({ state: "dueAt", at: new Date("2027-02-01T16:00+01:00") });
+});
+
+test("the voucher is earned before the Out", () => {
+  expect(seenAt("15:00", punchesAt("09:00")).voucher).toEqual({ state: "earned" });
+});
+
+test("on a break, the voucher needs the time that is left", () => {
+  expect(seenAt("13:30", punchesAt("09:00", "13:00"))).toMatchObject({
+    phase: "onBreak",
+    voucher: { state: "needsMore", minutes: 120 },
+  });
+});
+
+test("with two punches a day, an Out ends the day", () => {
+  expect(seenAt("17:05", punchesAt("09:00", "17:00"), 2)).toMatchObject({ phase: "complete", workedMinutes: 480 });
+});
+
+test("with one clock-in a day, no time runs on top of the credit", () => {
+  expect(seenAt("11:00", punchesAt("09:00"), 1)).toMatchObject({ phase: "complete", workedMinutes: 480 });
+});
