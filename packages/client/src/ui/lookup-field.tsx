@@ -18,6 +18,11 @@ export interface Choice {
   detail?: string | null;
 }
 
+/** The choice that a record's pair of fields stands for, such as `customerId` and `customerName`. */
+export function choiceOf(id: string | null | undefined, name: string | null | undefined): Choice | null {
+  return id && name ? { id, name } : null;
+}
+
 export interface Lookup {
   /** Its key in the cache. */
   name: string;
