@@ -1,1 +1,20 @@
-export const notificationsScreens = {};
+import { ROLES } from "@hr/rules/accounts/roles";
+import Bell from "lucide-react-native/icons/bell";
+import { defineScreen } from "../../navigation/define-screen.ts";
+import { UnreadBadge } from "./notice-summary.tsx";
+
+export const notificationsScreens = {
+  notices: defineScreen({
+    path: "notices",
+    title: { en: "Notices", it: "Notifiche" },
+    roles: ROLES,
+    menu: { group: "account", icon: Bell, Badge: UnreadBadge },
+    load: () => import("./notices-screen.tsx"),
+  }),
+  noticePreferences: defineScreen({
+    path: "notices/preferences",
+    title: { en: "Notice preferences", it: "Preferenze di notifica" },
+    roles: ROLES,
+    load: () => import("./preferences-screen.tsx"),
+  }),
+};

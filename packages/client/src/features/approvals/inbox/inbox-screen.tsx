@@ -1,18 +1,24 @@
+import Settings2 from "lucide-react-native/icons/settings-2";
 import { useState, type ReactNode } from "react";
+import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { SplitView } from "../../../ui/split-view.tsx";
 import { useIsWide } from "../../../ui/theme.ts";
 import { RequestView } from "../request/request-view.tsx";
 import { InboxList } from "./inbox-list.tsx";
 import { InboxTabs } from "./inbox-tabs.tsx";
+import { useInboxText } from "./text.ts";
 import { useInbox, type InboxFilter, type InboxItem } from "./use-inbox.ts";
 import { useOpenItem } from "./use-open-item.ts";
 
 export default function InboxScreen(): ReactNode {
+  const t = useInboxText();
+  const navigator = useNavigator();
   const [filter, setFilter] = useState<InboxFilter>({ waitingFor: "me", subject: null });
 
   return (
     <>
+      <Header actions={[{ icon: Settings2, label: t("settings"), onPress: () => navigator.open("approvalSettings") }]} />
       <InboxTabs filter={filter} onChange={setFilter} />
       <Items key={`${filter.waitingFor} ${filter.subject}`} filter={filter} />
     </>

@@ -53,6 +53,7 @@ const useStyles = themedStyles((colours) => ({
   bar: {
     flexDirection: "row",
     flexWrap: "wrap",
+    columnGap: space.xxl,
     paddingBottom: space.m,
     borderBottomWidth: 1,
     borderColor: colours.line,

@@ -1,16 +1,19 @@
 import { checkDecision, decisionInput, type DecisionInput } from "@hr/rules/approvals/decision";
 import { parseInput } from "@hr/rules/input/parse-input";
 import Check from "lucide-react-native/icons/check";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Actions } from "../../../ui/screen.tsx";
+import { useIsWide } from "../../../ui/theme.ts";
 import { showToast } from "../../../ui/toasts.tsx";
 import { DECIDE } from "../submission.ts";
 import type { Round } from "../trail/use-history.ts";
 import { useRequestText } from "./text.ts";
+
+const DOUBLE_CLICK_MS = 500;
 
 interface Props {
   round: Round;
@@ -18,9 +21,20 @@ interface Props {
   onDecided: () => void;
 }
 
+/** Beside the inbox the next request opens under the pointer, where a double click would approve it unread. */
+function useHasJustOpened(): boolean {
+  const [justOpened, setJustOpened] = useState(useIsWide());
+  useEffect(() => {
+    const timer = setTimeout(() => setJustOpened(false), DOUBLE_CLICK_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return justOpened;
+}
+
 export function DecisionButtons({ round: { requesterName: name }, stepId, onDecided }: Props): ReactNode {
   const t = useRequestText();
   const sendDecision = useApiMutation(DECIDE);
+  const justOpened = useHasJustOpened();
   const [rejecting, setRejecting] = useState(false);
 
   async function decide(decision: DecisionInput["decision"], comment = ""): Promise<void> {
@@ -36,7 +50,7 @@ export function DecisionButtons({ round: { requesterName: name }, stepId, onDeci
     <>
       <Actions>
         <Button kind="danger" label={t("reject")} onPress={() => setRejecting(true)} />
-        <Button icon={Check} label={t("approve")} onPress={() => decide("approved")} />
+        <Button icon={Check} label={t("approve")} disabled={justOpened} onPress={() => decide("approved")} />
       </Actions>
       {rejecting && (
         <RejectSheet

@@ -1,0 +1,87 @@
+import type { WorkflowInput } from "@hr/rules/approvals/workflow";
+import { parseTypedMoney } from "@hr/rules/money/typed-money";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { VariablesOf } from "gql.tada";
+import { useState, type ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useFailureText } from "../../../refusals/use-failure-text.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useLocale } from "../../../text/locale.ts";
+import { Banner } from "../../../ui/banner.tsx";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { LookupField, type Choice } from "../../../ui/lookup-field.tsx";
+import { Row } from "../../../ui/row.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { TextField } from "../../../ui/text-field.tsx";
+import { teamLookup } from "../../people/lookups.ts";
+import { NobodyRow } from "../trail/step-row.tsx";
+import { useWorkflowText } from "./text.ts";
+
+const ROUTE_PREVIEW = graphql(`
+  query RoutePreview($draft: WorkflowInput!, $requesterId: Id!, $amount: MinorUnits!) {
+    routePreview(draft: $draft, requesterId: $requesterId, amount: $amount) {
+      approverName
+      hasNobody
+    }
+  }
+`);
+
+interface Props {
+  readDraft: () => WorkflowInput;
+  withAmount: boolean;
+}
+
+/** Shows who would be asked about a chosen person's request, with the steps as they now stand in the form. */
+export function RouteTrial({ readDraft, withAmount }: Props): ReactNode {
+  const t = useWorkflowText();
+  const failureText = useFailureText();
+  const { currency } = useWorkplace().organisation;
+  const { tag: locale } = useLocale();
+  const [requester, setRequester] = useState<Choice | null>(null);
+  const [typed, setTyped] = useState("");
+
+  const draft = orRefusal(readDraft);
+  const amount = orRefusal(() => parseTypedMoney(typed.trim() || "0", currency, { field: "amount", locale }));
+
+  function route(): ReactNode {
+    if (!requester || amount instanceof Refusal) return null;
+    if (draft instanceof Refusal) return <Banner tone="muted" message={t("unfinished")} />;
+    return <Route draft={draft} requesterId={requester.id} amount={amount} />;
+  }
+
+  return (
+    <>
+      <Section padded title={t("trial")}>
+        <LookupField label={t("requester")} lookup={teamLookup} value={requester} onChange={setRequester} />
+        {withAmount && (
+          <TextField
+            kind="decimal"
+            label={t("amount", { currency })}
+            placeholder="0"
+            error={amount instanceof Refusal ? failureText(amount) : undefined}
+            value={typed}
+            onChange={setTyped}
+          />
+        )}
+      </Section>
+      {route()}
+    </>
+  );
+}
+
+function Route(trial: VariablesOf<typeof ROUTE_PREVIEW>): ReactNode {
+  const t = useWorkflowText();
+  const query = useApiQuery(ROUTE_PREVIEW, trial, { keepPrevious: true });
+  return (
+    <Loaded query={query}>
+      {({ routePreview }) => (
+        <Section footnote={t("routeHint")}>
+          {routePreview.map(({ approverName, hasNobody }, index) =>
+            hasNobody ? <NobodyRow key={index} /> : <Row key={index} title={`${index + 1}. ${approverName ?? t("hr")}`} />,
+          )}
+        </Section>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,72 @@
+import {
+  checkWorkflow,
+  workflowInput,
+  type ApproverKind,
+  type WorkflowInput,
+  type WorkflowScope,
+} from "@hr/rules/approvals/workflow";
+import { parseInput } from "@hr/rules/input/parse-input";
+import { parseTypedMoney, toTypedMoney } from "@hr/rules/money/typed-money";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { useForm, type Form } from "../../../forms/use-form.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useLocale } from "../../../text/locale.ts";
+import type { Choice } from "../../../ui/lookup-field.tsx";
+import { stepsIn, type SavedStep, type Workflow } from "./workflows.ts";
+
+const SAVE_WORKFLOW = graphql(`
+  mutation SaveWorkflow($input: WorkflowInput!) {
+    saveWorkflow(input: $input)
+  }
+`);
+
+export interface StepValues {
+  kind: ApproverKind;
+  personId: Choice | null;
+  amountOver: string;
+}
+
+export type WorkflowForm = Form<{ steps: StepValues[] }>;
+
+/** `readDraft` gives the steps as they would be saved, or throws what is wrong with them. */
+export function useWorkflowForm(
+  workflow: Workflow,
+  scope: WorkflowScope,
+): { form: WorkflowForm; readDraft: () => WorkflowInput } {
+  const navigator = useNavigator();
+  const saveWorkflow = useApiMutation(SAVE_WORKFLOW);
+  const { currency } = useWorkplace().organisation;
+  const { tag: locale } = useLocale();
+
+  function toValues({ kind, personId, personName, amountOver }: SavedStep): StepValues {
+    return {
+      kind,
+      personId: personId && personName ? { id: personId, name: personName } : null,
+      amountOver: amountOver === null ? "" : toTypedMoney(amountOver, currency, locale),
+    };
+  }
+
+  function toInput(values: StepValues[]): WorkflowInput {
+    const steps = values.map(({ kind, personId, amountOver }, index) => ({
+      kind,
+      personId: personId?.id,
+      amountOver: amountOver.trim()
+        ? parseTypedMoney(amountOver, currency, { field: `steps[${index}].amountOver`, locale })
+        : null,
+    }));
+    const input = parseInput(workflowInput, { subject: workflow.subject, scope, steps });
+    checkWorkflow(input);
+    return input;
+  }
+
+  const form = useForm({
+    initial: { steps: stepsIn(workflow, scope).map(toValues) },
+    async save({ steps }) {
+      await saveWorkflow({ input: toInput(steps) });
+      navigator.back();
+    },
+  });
+  return { form, readDraft: () => toInput(form.values.steps) };
+}

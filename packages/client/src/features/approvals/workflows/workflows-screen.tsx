@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useFailureText } from "../../../refusals/use-failure-text.ts";
+import { useCommonText } from "../../../text/common-text.ts";
+import { LookupField, type Choice } from "../../../ui/lookup-field.tsx";
+import { Screen } from "../../../ui/screen.tsx";
+import { showToast } from "../../../ui/toasts.tsx";
+import { colleagueLookup } from "../../people/lookups.ts";
+import { useWorkflowText } from "./text.ts";
+import { WorkflowList } from "./workflow-list.tsx";
+
+const FALLBACK = graphql(`
+  query FallbackApprover {
+    fallbackApprover {
+      id
+      name
+    }
+  }
+`);
+
+const SET_FALLBACK = graphql(`
+  mutation SetFallbackApprover($approverId: Id) {
+    setFallbackApprover(approverId: $approverId)
+  }
+`);
+
+export default function WorkflowsScreen(): ReactNode {
+  const t = useWorkflowText();
+  return (
+    <Screen>
+      <WorkflowList scope="organisation" title={t("workflows")} footnote={t("workflowsHint")} />
+      <FallbackField />
+    </Screen>
+  );
+}
+
+function FallbackField(): ReactNode {
+  const t = useWorkflowText();
+  const common = useCommonText();
+  const failureText = useFailureText();
+  const setFallback = useApiMutation(SET_FALLBACK);
+  const { data } = useApiQuery(FALLBACK, {});
+  if (!data) return null;
+
+  function save(approver: Choice | null): void {
+    setFallback({ approverId: approver?.id }).then(
+      () => showToast(common("saved")),
+      (failure: unknown) => showToast(failureText(failure), { tone: "bad" }),
+    );
+  }
+
+  return (
+    <LookupField
+      optional
+      label={t("fallback")}
+      hint={t("fallbackHint")}
+      lookup={colleagueLookup}
+      value={data.fallbackApprover}
+      onChange={save}
+    />
+  );
+}
