@@ -9,6 +9,7 @@ import {
 } from "@react-navigation/native";
 import { useMemo, type ReactNode } from "react";
 import { useDevice } from "../device/device-context.ts";
+import { NoticeToasts } from "../features/notifications/notice-toasts.tsx";
 import { tabRoute, TABS, TABS_ROUTE } from "../navigation/tabs.ts";
 import { useWorkplace } from "../session/session-context.ts";
 import { useLocale } from "../text/locale.ts";
@@ -84,6 +85,7 @@ export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): R
             stackScreen(screen, { title: screen.title[language], ...(wide && isInSidebar(screen) && WITHOUT_BACK) }),
           )}
         </Stack.Navigator>
+        {!clockingOnly && <NoticeToasts />}
       </NavigationContainer>
     </ScreensContext>
   );

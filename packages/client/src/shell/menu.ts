@@ -1,4 +1,5 @@
 import { createContext, type ElementType } from "react";
+import { useWaitingCount } from "../features/approvals/inbox/inbox-counts.tsx";
 import { MAIN_GROUPS, type MenuEntry, type MenuGroup, type ScreenOutline } from "../navigation/define-screen.ts";
 import { useWorkplace } from "../session/session-context.ts";
 import { defineText } from "../text/define-text.ts";
@@ -35,7 +36,15 @@ export const useMenuText = defineText("menu", {
 export function useMenuItems(group: MenuGroup): MenuItem[] {
   const { role } = useWorkplace().member;
   const { language } = useLocale();
+  const waiting = useWaitingCount();
+
+  function isOffered(name: string, { roles }: MenuEntry): boolean {
+    // Any employee may be named as an approver or a delegate.
+    if (name === "inbox" && waiting > 0) return true;
+    return roles?.includes(role) ?? true;
+  }
+
   return useProvided(ScreensContext).flatMap(({ name, title, menu }) =>
-    menu?.group === group && (menu.roles?.includes(role) ?? true) ? [{ ...menu, name, title: title[language] }] : [],
+    menu?.group === group && isOffered(name, menu) ? [{ ...menu, name, title: title[language] }] : [],
   );
 }

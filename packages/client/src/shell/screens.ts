@@ -14,6 +14,7 @@ import { peopleScreens } from "../features/people/screens.ts";
 import { timesheetsScreens } from "../features/timesheets/screens.ts";
 import { tripsScreens } from "../features/trips/screens.ts";
 import { defineScreen, type ScreenDefinition } from "../navigation/define-screen.ts";
+import { MoreBadge } from "./more-badge.tsx";
 
 /** Every screen of a signed-in member. Menus list them in this order. */
 export const screens = {
@@ -40,7 +41,7 @@ export const screens = {
     path: "more",
     title: { en: "More", it: "Altro" },
     roles: ROLES,
-    menu: { group: null, icon: Ellipsis },
+    menu: { group: null, icon: Ellipsis, Badge: MoreBadge },
     load: () => import("./more-screen.tsx"),
   }),
   sync: defineScreen({

@@ -44,7 +44,12 @@ const MARK_ALL_READ = graphql(`
   }
 `);
 
-const ICONS: Record<NoticeTopic, LucideIcon> = { approvals: Inbox, decisions: Stamp, reminders: AlarmClock, changes: Info };
+const ICONS: Record<NoticeTopic, LucideIcon> = {
+  approvals: Inbox,
+  decisions: Stamp,
+  reminders: AlarmClock,
+  changes: Info,
+};
 
 export default function NoticesScreen(): ReactNode {
   const t = useNoticesText();
@@ -64,7 +69,9 @@ export default function NoticesScreen(): ReactNode {
 
   return (
     <Screen scroll={false} footer={footer}>
-      <Header actions={[{ icon: Settings2, label: t("preferences"), onPress: () => navigator.open("noticePreferences") }]} />
+      <Header
+        actions={[{ icon: Settings2, label: t("preferences"), onPress: () => navigator.open("noticePreferences") }]}
+      />
       <List
         query={notices}
         empty={{ icon: Bell, title: t("empty"), message: t("emptyHint") }}

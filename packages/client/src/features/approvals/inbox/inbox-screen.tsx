@@ -18,7 +18,9 @@ export default function InboxScreen(): ReactNode {
 
   return (
     <>
-      <Header actions={[{ icon: Settings2, label: t("settings"), onPress: () => navigator.open("approvalSettings") }]} />
+      <Header
+        actions={[{ icon: Settings2, label: t("settings"), onPress: () => navigator.open("approvalSettings") }]}
+      />
       <InboxTabs filter={filter} onChange={setFilter} />
       <Items key={`${filter.waitingFor} ${filter.subject}`} filter={filter} />
     </>

@@ -21,7 +21,7 @@ const RECORD_PATHS: Record<Subject, (round: Round) => string> = {
   expense: ({ subjectId }) => `/expense-reports/${subjectId}`,
   leave: ({ subjectId }) => `/leave/requests/${subjectId}`,
   trip: ({ subjectId }) => `/trips/${subjectId}`,
-  attendance: () => "/clock",
+  attendance: ({ start }) => `/attendance/day?date=${start}`,
 };
 
 interface Props {

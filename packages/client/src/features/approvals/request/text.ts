@@ -19,5 +19,5 @@ export const useRequestText = defineText("approvalRequest", {
   expense: { en: "Open the report", it: "Apri la nota spese" },
   leave: { en: "Open the leave", it: "Apri l'assenza" },
   trip: { en: "Open the trip", it: "Apri la trasferta" },
-  attendance: { en: "Open the clock", it: "Apri le timbrature" },
+  attendance: { en: "Open the day", it: "Apri la giornata" },
 });

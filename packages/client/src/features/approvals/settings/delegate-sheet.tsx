@@ -31,7 +31,9 @@ export function DelegateSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   return (
     <FormSheet title={t("nameDelegate")} form={form} onClose={onClose}>
-      <form.Field name="delegateId">{(field) => <field.Lookup label={t("delegate")} lookup={colleagueLookup} />}</form.Field>
+      <form.Field name="delegateId">
+        {(field) => <field.Lookup label={t("delegate")} lookup={colleagueLookup} />}
+      </form.Field>
       <form.Field name="start">{(field) => <field.Date label={t("start")} />}</form.Field>
       <form.Field name="end">{(field) => <field.Date label={t("end")} />}</form.Field>
     </FormSheet>

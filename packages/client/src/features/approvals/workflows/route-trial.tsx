@@ -1,5 +1,6 @@
 import type { WorkflowInput } from "@hr/rules/approvals/workflow";
 import { parseTypedMoney } from "@hr/rules/money/typed-money";
+import { orRefusal } from "@hr/rules/refusals/or-refusal";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { VariablesOf } from "gql.tada";
 import { useState, type ReactNode } from "react";
@@ -78,7 +79,11 @@ function Route(trial: VariablesOf<typeof ROUTE_PREVIEW>): ReactNode {
       {({ routePreview }) => (
         <Section footnote={t("routeHint")}>
           {routePreview.map(({ approverName, hasNobody }, index) =>
-            hasNobody ? <NobodyRow key={index} /> : <Row key={index} title={`${index + 1}. ${approverName ?? t("hr")}`} />,
+            hasNobody ? (
+              <NobodyRow key={index} />
+            ) : (
+              <Row key={index} title={`${index + 1}. ${approverName ?? t("hr")}`} />
+            ),
           )}
         </Section>
       )}
