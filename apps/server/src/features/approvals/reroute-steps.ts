@@ -42,11 +42,12 @@ export async function rerouteSteps(
 
   const waiting = moves.filter(({ reachedAt }) => reachedAt !== null);
   await releaseApprovers(context, waiting);
+  // No requester is locked, so a step that was decided or reassigned in the meantime is left as it is.
   await sql`
     update approval_steps
     set approver_id = "newApproverId", reached_at = case when status = 'waiting' then ${context.now}::timestamptz end
-    from jsonb_to_recordset(${jsonb(moves)}) as move ("stepId" uuid, "newApproverId" uuid)
-    where id = "stepId" and status = ${anyOf(OPEN_STEP_STATUSES)}
+    from jsonb_to_recordset(${jsonb(moves)}) as move ("stepId" uuid, "approverId" uuid, "newApproverId" uuid)
+    where id = "stepId" and status = ${anyOf(OPEN_STEP_STATUSES)} and approver_id is not distinct from "approverId"
   `.execute(context.db);
   await askApprovers(context, waiting);
 }

@@ -18,20 +18,15 @@ const MARKS = {
   rejected: { icon: CircleX, colour: "bad" },
 } as const;
 
-export function NobodyRow(): ReactNode {
-  const t = useTrailText();
-  return (
-    <Row leading={<Icon icon={TriangleAlert} colour="warning" />} title={t("nobody")} subtitle={t("nobodyHint")} />
-  );
-}
-
 export function StepRow({ step, withComment }: { step: Step; withComment: boolean }): ReactNode {
   const t = useTrailText();
   const common = useCommonText();
   const format = useFormat();
   const { status, comment, onBehalfOfName, delegateName, reassignedByName, decidedAt } = step;
   if (status === "dropped") return null;
-  if (step.hasNobody) return <NobodyRow />;
+  if (step.hasNobody) {
+return <Row leading={<Icon icon={TriangleAlert} colour="warning" />} title={t("nobody")} subtitle={t("nobodyHint")} />;
+}
 
   const notes = [
     withComment && comment && t("comment", { comment }),

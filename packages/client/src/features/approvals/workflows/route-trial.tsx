@@ -12,11 +12,9 @@ import { useLocale } from "../../../text/locale.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { LookupField, type Choice } from "../../../ui/lookup-field.tsx";
-import { Row } from "../../../ui/row.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { TextField } from "../../../ui/text-field.tsx";
 import { teamLookup } from "../../people/lookups.ts";
-import { NobodyRow } from "../trail/step-row.tsx";
 import { useWorkflowText } from "./text.ts";
 
 const ROUTE_PREVIEW = graphql(`
@@ -52,22 +50,20 @@ export function RouteTrial({ readDraft, withAmount }: Props): ReactNode {
   }
 
   return (
-    <>
-      <Section padded title={t("trial")}>
-        <LookupField label={t("requester")} lookup={teamLookup} value={requester} onChange={setRequester} />
-        {withAmount && (
-          <TextField
-            kind="decimal"
-            label={t("amount", { currency })}
-            placeholder="0"
-            error={amount instanceof Refusal ? failureText(amount) : undefined}
-            value={typed}
-            onChange={setTyped}
-          />
-        )}
-      </Section>
+    <Section padded title={t("trial")} footnote={t("routeHint")}>
+      <LookupField label={t("requester")} lookup={teamLookup} value={requester} onChange={setRequester} />
       {route()}
-    </>
+      {withAmount && (
+        <TextField
+          kind="decimal"
+          label={t("amount", { currency })}
+          placeholder="0"
+          error={amount instanceof Refusal ? failureText(amount) : undefined}
+          value={typed}
+          onChange={setTyped}
+        />
+      )}
+    </Section>
   );
 }
 
@@ -76,17 +72,13 @@ function Route(trial: VariablesOf<typeof ROUTE_PREVIEW>): ReactNode {
   const query = useApiQuery(ROUTE_PREVIEW, trial, { keepPrevious: true });
   return (
     <Loaded query={query}>
-      {({ routePreview }) => (
-        <Section footnote={t("routeHint")}>
-          {routePreview.map(({ approverName, hasNobody }, index) =>
-            hasNobody ? (
-              <NobodyRow key={index} />
-            ) : (
-              <Row key={index} title={`${index + 1}. ${approverName ?? t("hr")}`} />
-            ),
-          )}
-        </Section>
-      )}
+      {({ routePreview: stops }) =>
+        stops.some(({ hasNobody }) => hasNobody) ? (
+          <Banner tone="warning" message={t("stalls")} />
+        ) : (
+          <Banner title={t("goesTo")} message={stops.map(({ approverName }) => approverName ?? t("hr")).join(" → ")} />
+        )
+      }
     </Loaded>
   );
 }

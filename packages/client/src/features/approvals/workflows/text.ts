@@ -27,6 +27,11 @@ export const useWorkflowText = defineText("workflows", {
   trial: { en: "Try the route", it: "Prova il percorso" },
   requester: { en: "A request from", it: "Una richiesta di" },
   amount: { en: "For this amount ({{currency}})", it: "Per questo importo ({{currency}})" },
+  goesTo: { en: "It goes to", it: "Passa da" },
+  stalls: {
+    en: "Nobody could decide it. Give this person a manager, or name a fallback approver.",
+    it: "Nessuno potrebbe decidere. Assegna un responsabile a questa persona, o indica un approvatore di riserva.",
+  },
   unfinished: {
     en: "Complete the steps above to see the route.",
     it: "Completa i passaggi qui sopra per vedere il percorso.",
