@@ -10,6 +10,7 @@ import { DEMO_PASSWORD, DEMO_SIGN_INS } from "./cast.ts";
 import { seedCompany } from "./company.ts";
 import { seedExpenses } from "./expenses.ts";
 import { seedLeave } from "./leave.ts";
+import { readOldNotices } from "./notifications.ts";
 import { seedTimesheets } from "./timesheets.ts";
 import { closeOldTrips, seedTrips } from "./trips.ts";
 
@@ -27,6 +28,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedAttendance(demo);
   await seedTimesheets(demo);
   await closeOldTrips(demo);
+  await readOldNotices(demo);
   for (const email of Object.values(DEMO_SIGN_INS)) await giveDemoPassword(runtime, email);
 
   // Weeks of old e-mails would bury the ones that matter.

@@ -25,8 +25,10 @@ export function StepRow({ step, withComment }: { step: Step; withComment: boolea
   const { status, comment, onBehalfOfName, delegateName, reassignedByName, decidedAt } = step;
   if (status === "dropped") return null;
   if (step.hasNobody) {
-return <Row leading={<Icon icon={TriangleAlert} colour="warning" />} title={t("nobody")} subtitle={t("nobodyHint")} />;
-}
+    return (
+      <Row leading={<Icon icon={TriangleAlert} colour="warning" />} title={t("nobody")} subtitle={t("nobodyHint")} />
+    );
+  }
 
   const notes = [
     withComment && comment && t("comment", { comment }),
