@@ -10,7 +10,6 @@ import { handOnApprovals } from "./features/approvals/hand-on-approvals.ts";
 import { approvalsJobs } from "./features/approvals/jobs.ts";
 import { settleAttendanceRequest } from "./features/attendance/settle-request.ts";
 import { addDefaultExpenseCategories } from "./features/expenses/default-categories.ts";
-import { expenseReportExport } from "./features/expenses/export/export-report.ts";
 import { expensesJobs } from "./features/expenses/jobs.ts";
 import { fetchRatesJob } from "./features/expenses/rates/fetch-rates.ts";
 import { settleReport } from "./features/expenses/settle-report.ts";
@@ -63,7 +62,6 @@ const jobs: Job[] = [
   ...organisationJobs,
   ...approvalsJobs,
   ...expensesJobs,
-  expenseReportExport,
   ...timesheetsJobs,
   ...payrollJobs,
 ];

@@ -9,7 +9,6 @@ import "./features/holidays/fields.ts";
 import "./features/leave/fields.ts";
 import "./features/receipts/fields.ts";
 import "./features/expenses/fields.ts";
-import "./features/expenses/export/fields.ts";
 import "./features/trips/fields.ts";
 import "./features/attendance/fields.ts";
 import "./features/timesheets/fields.ts";

@@ -24,6 +24,7 @@ function linesOf(words) {
   return baselines.map((baseline) => {
     const line = words.filter(({ y }) => Math.round(y) === baseline).toSorted((a, b) => a.x - b.x);
     // pdf-lib reads an embedded font's two-byte codes a byte at a time, which puts a NUL before each letter.
+    // It is right for a document of up to 255 different characters.
     return line
       .map((word) => word.getText().replaceAll("\0", ""))
       .join(" ")

@@ -49,7 +49,7 @@ export function letterhead({ issuer, kind, title }: { issuer: string; kind: stri
 }
 
 export function heading(text: string): Content {
-  return { text, fontSize: 11, bold: true, margin: [0, 20, 0, 2] };
+  return { text, headlineLevel: 1, fontSize: 11, bold: true, margin: [0, 20, 0, 2] };
 }
 
 export function footnote(text: string): Content {
@@ -75,6 +75,8 @@ export function pdfTable<Item>(columns: PdfColumn<Item>[], items: Item[]): Conte
     layout: RULED,
     table: {
       headerRows: 1,
+      keepWithHeaderRows: 1,
+      dontBreakRows: true,
       widths: columns.map(({ share }) => share * widthOfShare),
       body: [headings, ...items.map((item) => columns.map((column) => cellOf(column, item)))],
     },

@@ -43,6 +43,8 @@ export function writePdf({ title, language, footer, content }: PdfDocument): Pro
         fontSize: 8,
         color: INKS.muted,
       }),
+      // A heading at the very foot of a page would be parted from what it heads.
+      pageBreakBefore: ({ headlineLevel, startPosition }) => headlineLevel === 1 && startPosition.verticalRatio > 0.88,
       content,
     })
     .getBuffer();

@@ -1,5 +1,6 @@
 import type { Job } from "../../jobs/job.ts";
 import { removeReceiptFilesJob } from "../receipts/remove-receipt.ts";
+import { expenseReportExport } from "./export/export-report.ts";
 import { fetchRatesJob } from "./rates/fetch-rates.ts";
 
-export const expensesJobs: Job[] = [fetchRatesJob, removeReceiptFilesJob];
+export const expensesJobs: Job[] = [expenseReportExport, fetchRatesJob, removeReceiptFilesJob];

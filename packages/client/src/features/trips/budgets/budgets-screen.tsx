@@ -96,8 +96,6 @@ export default function BudgetsScreen(): ReactNode {
           { heading: labels("traveller"), cell: ({ travellerName }) => travellerName, share: 4 },
           { heading: labels("destination"), cell: ({ destination }) => destination, share: 4 },
           { heading: labels("dates"), cell: format.period, share: 5 },
-          { heading: labels("spent"), cell: ({ spent }) => money.format(spent), share: 4, figure: true },
-          { heading: labels("budget"), cell: ({ budget }) => money.format(budget), share: 4, figure: true },
           {
             heading: labels("status"),
             cell: (trip) => (
@@ -108,6 +106,8 @@ export default function BudgetsScreen(): ReactNode {
             ),
             share: 7,
           },
+          { heading: labels("spent"), cell: ({ spent }) => money.format(spent), share: 4, figure: true },
+          { heading: labels("budget"), cell: ({ budget }) => money.format(budget), share: 4, figure: true },
         ]}
       />
     </Screen>

@@ -37,6 +37,9 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
         {(field) => <field.Date label={labels("start")} />}
       </form.Field>
       <form.Field name="end">{(field) => <field.Date label={labels("end")} />}</form.Field>
+      <form.Field name="budget">
+        {(field) => <field.Text kind="decimal" label={money.label(labels("budget"))} hint={t("budgetHint")} />}
+      </form.Field>
       <form.Field name="project">
         {(field) => (
           <field.Lookup
@@ -53,9 +56,6 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
         </form.Field>
       )}
       <form.Field name="prepaidItems">{() => <PrepaidItemsField />}</form.Field>
-      <form.Field name="budget">
-        {(field) => <field.Text kind="decimal" label={money.label(labels("budget"))} hint={t("budgetHint")} />}
-      </form.Field>
       <form.Field name="advance">
         {(field) => <field.Text kind="decimal" label={money.label(labels("advance"))} hint={t("advanceHint")} />}
       </form.Field>
