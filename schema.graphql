@@ -1329,6 +1329,7 @@ type Mutation {
   fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
   importCustomers(input: ImportInput!): ImportReport!
   importHolidays(input: HolidayImportInput!): Int!
+  importOpeningBalances(input: ImportInput!): ImportReport!
   importProjects(input: ImportInput!): ImportReport!
   invitePerson(input: InvitationInput!): Id!
   markAdvancePaid(tripId: Id!): Id!

@@ -1,3 +1,122 @@
-import type { Demo } from "./demo.ts";
+import { addDays, datesOf, yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { calendarDay, expectedMinutes } from "@hr/rules/holidays/work-calendar";
+import { policyIn, type AbsenceCategory } from "@hr/rules/leave/category";
+import { leaveInput, type LeaveInput } from "@hr/rules/leave/inputs";
+import type { MemberContext } from "../../src/context/context.ts";
+import { saveHoliday } from "../../src/features/holidays/save-holiday.ts";
+import { loadWorkCalendar } from "../../src/features/holidays/work-calendars.ts";
+import { adjustLeaveBalance } from "../../src/features/leave/adjust-balance.ts";
+import { selectCategories } from "../../src/features/leave/category-queries.ts";
+import { saveOpeningBalances } from "../../src/features/leave/opening-balances.ts";
+import { requestLeave } from "../../src/features/leave/request-leave.ts";
+import { saveAbsenceCategory } from "../../src/features/leave/save-category.ts";
+import { FOUNDER } from "./cast.ts";
+import { decideRequest } from "./decide-request.ts";
+import { act, localTime, personNamed, roll, type Demo } from "./demo.ts";
 
-export async function seedLeave(_demo: Demo): Promise<void> {}
+const PATRON_DAYS = [
+  { city: "Milano", name: "Sant'Ambrogio", day: "12-07" },
+  { city: "Roma", name: "Santi Pietro e Paolo", day: "06-29" },
+  { city: "Torino", name: "San Giovanni Battista", day: "06-24" },
+];
+
+interface DemoLeave extends Partial<LeaveInput> {
+  who: string;
+  payCode?: string;
+  /** It starts on the first working day from so many days after today. */
+  from: number;
+  workingDays?: number;
+  waiting?: boolean;
+  rejection?: string;
+}
+
+const LEAVE: DemoLeave[] = [
+  { who: "Giulia Rossi", from: -16, workingDays: 3 },
+  { who: "Giulia Rossi", from: -28, payCode: "ROL", startTime: "16:00", endTime: "18:00", note: "Dentist" },
+  { who: "Giulia Rossi", from: 14, workingDays: 2 },
+  { who: "Giulia Rossi", from: 39, workingDays: 5, note: "A week in the mountains", waiting: true },
+  { who: "Luca Ferrari", from: 40, workingDays: 3 },
+  { who: "Sara Colombo", from: -11, workingDays: 4 },
+  { who: "Niccolò Villa", from: 13, workingDays: 3, note: "My sister's wedding", waiting: true },
+  { who: "Amina El Idrissi", from: -2, workingDays: 3, payCode: "MA", certificate: "418276305" },
+  { who: "Tommaso Riva", from: 21, workingDays: 5, rejection: "That is go-live week. Would the week after do?" },
+  { who: "Mei Lin Zhou", from: 5, payCode: "ROL", halfStart: true, waiting: true },
+  { who: "Irene Sala", from: 6, payCode: "L104" },
+  { who: "Marco Bianchi", from: 28, workingDays: 2 },
+  { who: "Paolo Gallo", from: -10, workingDays: 3 },
+  { who: "Davide Esposito", from: 0, workingDays: 5 },
+  { who: "Chiara De Luca", from: -21, workingDays: 4, payCode: "MA", certificate: "417903118" },
+  { who: "Andrei Popescu", from: 18, workingDays: 8, waiting: true },
+  { who: "Alice Giordano", from: -24, payCode: "PNR", note: "Moving house" },
+  { who: "Hannah Weiß", from: -17, workingDays: 6 },
+  { who: "Federico Bruno", from: 8, halfEnd: true },
+];
+
+export async function seedLeave(demo: Demo): Promise<void> {
+  await act(demo, personNamed(demo, FOUNDER.name), localTime(demo.period.start, "07:00"), async (context) => {
+    await seedPatronDays(context, yearOf(demo.period.start));
+    await seedBalances(context, demo);
+  });
+  // Approved leave comes first, so that waiting requests are warned of their clashes.
+  for (const leave of LEAVE.filter(({ waiting }) => !waiting)) await seedRequest(demo, leave);
+  for (const leave of LEAVE.filter(({ waiting }) => waiting)) await seedRequest(demo, leave);
+}
+
+async function seedPatronDays(context: MemberContext, year: number): Promise<void> {
+  for (const { city, name, day } of PATRON_DAYS) {
+    const site = await context.db.selectFrom("sites").select("id").where("city", "=", city).executeTakeFirstOrThrow();
+    await saveHoliday(context, { kind: "patron", name, date: `${year}-${day}`, siteId: site.id, yearly: true });
+  }
+}
+
+function categoryCoded({ db }: MemberContext, payCode: string): Promise<AbsenceCategory> {
+  return selectCategories(db).where("payCode", "=", payCode).executeTakeFirstOrThrow();
+}
+
+async function seedBalances(context: MemberContext, demo: Demo): Promise<void> {
+  const addedOn = demo.period.start;
+  const ferie = await categoryCoded(context, "FE");
+  const rol = await categoryCoded(context, "ROL");
+  await saveAbsenceCategory(context, {
+    ...rol,
+    policy: { ...policyIn(rol.policies, yearOf(addedOn)), accrual: "earnedMonthly" },
+  });
+
+  // An opening balance is net of what was taken in the months before the company came here.
+  const monthsBefore = Number(addedOn.slice(5, 7)) - 1;
+  const openings = demo.people
+    .filter(({ role }) => role !== "payroll")
+    .flatMap(({ id, name }) => [
+      { memberId: id, addedOn, categoryId: ferie.id, amount: 2 + roll(6, name, "ferie") - 1.5 * monthsBefore },
+      { memberId: id, addedOn, categoryId: rol.id, amount: 20 + roll(16, name, "rol") - 6 * monthsBefore },
+    ]);
+  await saveOpeningBalances(context.db, openings);
+  await adjustLeaveBalance(context, {
+    memberId: personNamed(demo, "Giulia Rossi").id,
+    categoryId: ferie.id,
+    amount: 1,
+    date: addDays(demo.period.end, -2),
+    reason: "Worked on a Saturday for the Alpina go-live",
+  });
+}
+
+async function seedRequest(demo: Demo, leave: DemoLeave): Promise<void> {
+  const { who, payCode = "FE", from, workingDays = 1, waiting, rejection, ...details } = leave;
+  const today = demo.period.end;
+  const askedOn = addDays(today, Math.min(from, -1));
+  const id = await act(demo, personNamed(demo, who), localTime(askedOn, "08:20"), async (context) => {
+    const dates = (await workingDatesFrom(context, addDays(today, from))).slice(0, workingDays);
+    const category = await categoryCoded(context, payCode);
+    return requestLeave(
+      context,
+      leaveInput.parse({ ...details, categoryId: category.id, start: dates[0], end: dates.at(-1) }),
+    );
+  });
+  if (!waiting) await decideRequest(demo, id, localTime(askedOn, "08:45"), rejection);
+}
+
+async function workingDatesFrom({ db, member }: MemberContext, start: CalendarDate): Promise<CalendarDate[]> {
+  const period = { start, end: addDays(start, 30) };
+  const calendar = await loadWorkCalendar(db, member.id, period);
+  return datesOf(period).filter((date) => expectedMinutes(calendarDay(calendar, date)) > 0);
+}

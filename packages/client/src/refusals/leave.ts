@@ -71,6 +71,10 @@ export const leaveRefusals: Record<LeaveRefusal, Translated> = {
     en: "Leave or balances are already counted in this unit. Archive the category and add a new one.",
     it: "Ci sono già assenze o saldi in questa unità. Archivia la causale e creane una nuova.",
   },
+  OPENING_BALANCE_PERSON_UNKNOWN: {
+    en: "No employee has this e-mail address or payroll number. Add the person first.",
+    it: "Nessun dipendente ha questa e-mail o matricola. Aggiungi prima la persona.",
+  },
   BEFORE_LEDGER_START: {
     en: "This person's ledger starts in {{year}}. Earlier years belong in the opening balance.",
     it: "I movimenti di questa persona partono dal {{year}}. Gli anni precedenti vanno nel saldo iniziale.",

@@ -19,6 +19,8 @@ export const useCommonText = defineText("common", {
   loading: { en: "Loading", it: "Caricamento" },
   previousMonth: { en: "Previous month", it: "Mese precedente" },
   nextMonth: { en: "Next month", it: "Mese successivo" },
+  previousYear: { en: "Previous year", it: "Anno precedente" },
+  nextYear: { en: "Next year", it: "Anno successivo" },
   archived: { en: "Archived", it: "In archivio" },
   active: { en: "Active", it: "In uso" },
   activeHint: {

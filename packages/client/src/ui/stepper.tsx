@@ -54,3 +54,15 @@ export function MonthStepper({
     />
   );
 }
+
+export function YearStepper({ year, onChange }: { year: number; onChange: (year: number) => void }): ReactNode {
+  const t = useCommonText();
+  return (
+    <Stepper
+      title={String(year)}
+      previousLabel={t("previousYear")}
+      nextLabel={t("nextYear")}
+      onStep={(step) => onChange(year + step)}
+    />
+  );
+}

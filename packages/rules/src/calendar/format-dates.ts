@@ -6,6 +6,7 @@ const STYLES = {
   day: { weekday: "short", day: "numeric", month: "short" },
   longDay: { weekday: "long", day: "numeric", month: "long" },
   weekday: { weekday: "short" },
+  monthName: { month: "long" },
   month: { month: "long", year: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { dateField, idField, nameField, requiredText } from "../input/fields.ts";
 import { Refusal } from "../refusals/refusal.ts";
 
-export const HOLIDAY_KINDS = ["public", "patron"] as const;
+export const HOLIDAY_KINDS = ["patron", "public"] as const;
 export type HolidayKind = (typeof HOLIDAY_KINDS)[number];
 
 export const holidayInput = z

@@ -54,5 +54,4 @@ export const adjustmentInput = z.object({
 });
 export type AdjustmentInput = z.output<typeof adjustmentInput>;
 
-export const openingBalanceInput = z.object({ ...account, amount: signedAmount });
-export type OpeningBalanceInput = z.output<typeof openingBalanceInput>;
+export const openingBalanceRow = z.object({ balance: signedAmount, taken: allowanceField });

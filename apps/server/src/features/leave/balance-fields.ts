@@ -5,9 +5,11 @@ import { LINE_KINDS } from "@hr/rules/leave/ledger";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
+import { addImportMutation } from "../../imports/fields.ts";
 import { adjustLeaveBalance } from "./adjust-balance.ts";
 import { listTeamBalances, loadBalances, loadLedger } from "./balances.ts";
 import { BalancePolicyType, LeaveUnitType } from "./category-fields.ts";
+import { importOpeningBalances } from "./import-opening-balances.ts";
 import { setLeaveAllowance } from "./set-allowance.ts";
 
 const LedgerLineKindType = builder.enumType("LedgerLineKind", { values: LINE_KINDS });
@@ -116,3 +118,5 @@ builder.mutationFields((t) => ({
       asMember(request, (context) => setLeaveAllowance(context, parseInput(personalAllowanceInput, input))),
   }),
 }));
+
+addImportMutation("importOpeningBalances", importOpeningBalances);

@@ -1,3 +1,4 @@
+import { importOperation } from "../../builders/imports.ts";
 import {
   absenceCategoryId,
   ADJUST_BALANCE,
@@ -14,7 +15,7 @@ import {
   SHORTEN_LEAVE,
   shutdownOf,
 } from "../../builders/leave.ts";
-import { ANY_EMPLOYEE, ANY_MANAGER_OR_HR, only, OUR_EMPLOYEES, OWNER_MANAGER_AND_HR } from "../answers.ts";
+import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OUR_EMPLOYEES, OWNER_MANAGER_AND_HR } from "../answers.ts";
 
 const theOwner = ({ employee }) => ({ id: employee.id });
 const aCategory = async ({ hr }) => ({ id: await absenceCategoryId(hr) });
@@ -104,6 +105,10 @@ export const operations = {
     answers: only("hr"),
     document: SET_ALLOWANCE,
     arrange: inputWith({ year: 2027, allowance: 30 }),
+  },
+  importOpeningBalances: {
+    answers: ANY_HR,
+    ...importOperation("importOpeningBalances", "Payroll number,Category,Balance\n1,FE,5"),
   },
   absentPeople: {
     answers: ANY_EMPLOYEE,

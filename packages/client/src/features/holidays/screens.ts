@@ -1,1 +1,25 @@
-export const holidaysScreens = {};
+import { HR_ROLES } from "@hr/rules/accounts/roles";
+import CalendarHeart from "lucide-react-native/icons/calendar-heart";
+import { defineScreen } from "../../navigation/define-screen.ts";
+
+export const holidaysScreens = {
+  holidays: defineScreen({
+    path: "settings/holidays",
+    title: { en: "Holidays", it: "Festività" },
+    roles: HR_ROLES,
+    menu: { group: "timeSettings", icon: CalendarHeart },
+    load: () => import("./holidays-screen.tsx"),
+  }),
+  holiday: defineScreen({
+    path: "settings/holiday/:id?",
+    title: { en: "Holiday", it: "Festività" },
+    roles: HR_ROLES,
+    load: () => import("./holiday-screen.tsx"),
+  }),
+  importHolidays: defineScreen({
+    path: "settings/holidays/import",
+    title: { en: "Import public holidays", it: "Importa le festività" },
+    roles: HR_ROLES,
+    load: () => import("./import-holidays-screen.tsx"),
+  }),
+};

@@ -1,0 +1,37 @@
+import { periodOfYear, yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { sql } from "kysely";
+import { lockMembers } from "../../context/lock-member.ts";
+import type { Db } from "../../database/database.ts";
+import { batchesOf } from "../../imports/batches.ts";
+
+export interface OpeningBalance {
+  memberId: string;
+  addedOn: CalendarDate;
+  categoryId: string;
+  amount: number;
+}
+
+/** An account has one opening balance, on the first day of its ledger. A later one replaces it. */
+export async function saveOpeningBalances(db: Db, balances: OpeningBalance[]): Promise<void> {
+  const memberIds = balances.map(({ memberId }) => memberId);
+  await lockMembers(db, memberIds);
+  for (const batch of batchesOf(balances)) {
+    await db
+      .insertInto("leaveAdjustments")
+      .values(
+        batch.map(({ addedOn, ...balance }) => ({
+          ...balance,
+          kind: "opening",
+          date: periodOfYear(yearOf(addedOn)).start,
+          reason: "",
+        })),
+      )
+      .onConflict((conflict) =>
+        conflict
+          .columns(["memberId", "categoryId"])
+          .where("kind", "=", sql.lit("opening"))
+          .doUpdateSet((eb) => ({ amount: eb.ref("excluded.amount") })),
+      )
+      .execute();
+  }
+}

@@ -1,0 +1,107 @@
+import { yearOf } from "@hr/rules/calendar/dates";
+import type { HolidayEditInput } from "@hr/rules/holidays/inputs";
+import type { SiteHoliday } from "@hr/rules/holidays/site-holidays";
+import CalendarHeart from "lucide-react-native/icons/calendar-heart";
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactNode } from "react";
+import { graphql } from "../../api/graphql.ts";
+import { useApiQuery } from "../../api/use-api-query.ts";
+import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useToday } from "../../session/use-site-clock.ts";
+import { useFormat } from "../../text/use-format.ts";
+import { Badge } from "../../ui/badge.tsx";
+import { Button } from "../../ui/button.tsx";
+import { List } from "../../ui/list.tsx";
+import { Loaded } from "../../ui/loaded.tsx";
+import { LookupField, useChoices, type Choice } from "../../ui/lookup-field.tsx";
+import { Actions, Screen } from "../../ui/screen.tsx";
+import { YearStepper } from "../../ui/stepper.tsx";
+import { siteLookup } from "../organisation/lookups.ts";
+import { ImportedHolidaySheet } from "./imported-holiday-sheet.tsx";
+import { useHolidaysText } from "./text.ts";
+
+const HOLIDAY_YEAR = graphql(`
+  query HolidayYear($siteId: Id!, $year: Int!) {
+    calendar: holidayYear(siteId: $siteId, year: $year) {
+      country
+      region {
+        name
+      }
+      holidays {
+        id
+        original
+        date
+        name
+        kind
+        removed
+      }
+    }
+  }
+`);
+
+export default function HolidaysScreen(): ReactNode {
+  return <Loaded query={useChoices(siteLookup)}>{([site]) => site && <SiteHolidays firstSite={site} />}</Loaded>;
+}
+
+function SiteHolidays({ firstSite }: { firstSite: Choice }): ReactNode {
+  const t = useHolidaysText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const [site, setSite] = useState(firstSite);
+  const [year, setYear] = useState(yearOf(useToday()));
+  const [editing, setEditing] = useState<HolidayEditInput | null>(null);
+  const query = useApiQuery(HOLIDAY_YEAR, { siteId: site.id, year });
+  const calendar = query.data?.calendar;
+
+  function open({ id, original, ...holiday }: SiteHoliday): void {
+    if (id) navigator.open("holiday", { id });
+    if (original && calendar) setEditing({ ...holiday, original, country: calendar.country });
+  }
+
+  const header = (
+    <>
+      <LookupField
+        label={t("site")}
+        hint={calendar?.region ? t("followsRegion", { region: calendar.region.name }) : undefined}
+        lookup={siteLookup}
+        value={site}
+        onChange={(chosen) => setSite(chosen ?? firstSite)}
+      />
+      <YearStepper year={year} onChange={setYear} />
+    </>
+  );
+  const actions = (
+    <Actions>
+      <Button
+        kind="secondary"
+        label={t("import")}
+        onPress={() => navigator.open("importHolidays", { country: calendar?.country })}
+      />
+      <Button icon={Plus} label={t("add")} onPress={() => navigator.open("holiday", { siteId: site.id })} />
+    </Actions>
+  );
+
+  return (
+    <Screen scroll={false} footer={actions}>
+      <List
+        query={{ ...query, data: calendar?.holidays }}
+        header={header}
+        empty={{ icon: CalendarHeart, title: t("empty"), message: t("emptyHint") }}
+        keyOf={({ id, original }) => `${id ?? original}`}
+        row={(holiday) => ({
+          title: holiday.name,
+          subtitle: format.date(holiday.date, "longDay"),
+          trailing: <Origin {...holiday} />,
+          onPress: () => open(holiday),
+        })}
+      />
+      {editing && <ImportedHolidaySheet holiday={editing} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}
+
+function Origin({ id, kind, removed }: SiteHoliday): ReactNode {
+  const t = useHolidaysText();
+  if (removed) return <Badge label={t("removed")} />;
+  return id !== null && <Badge tone="accent" label={t(kind === "patron" ? "patron" : "entered")} />;
+}

@@ -1,0 +1,46 @@
+import { defineText } from "../../text/define-text.ts";
+
+export const useHolidaysText = defineText("holidays", {
+  add: { en: "Add holiday", it: "Aggiungi festività" },
+  import: { en: "Import", it: "Importa" },
+  empty: { en: "No holidays in this year", it: "Nessuna festività in questo anno" },
+  emptyHint: { en: "Import the country's, or add them by hand.", it: "Importa quelle del Paese, o aggiungile a mano." },
+  site: { en: "Site", it: "Sede" },
+  allSites: { en: "All sites", it: "Tutte le sedi" },
+  sitesOfCountry: { en: "All sites in this country", it: "Tutte le sedi di questo Paese" },
+  followsRegion: { en: "Keeps the holidays of {{region}}.", it: "Segue le festività di: {{region}}." },
+  kind: { en: "Kind", it: "Tipo" },
+  patron: { en: "Patron saint", it: "Santo patrono" },
+  public: { en: "Other holiday", it: "Altra festività" },
+  name: { en: "Name", it: "Nome" },
+  date: { en: "Date", it: "Data" },
+  yearly: { en: "Every year", it: "Ogni anno" },
+  patronHint: { en: "It recurs on this day every year.", it: "Ricorre ogni anno in questo giorno." },
+  entered: { en: "Added", it: "Aggiunta" },
+  removed: { en: "Removed", it: "Rimossa" },
+  removeTitle: { en: "Remove this holiday?", it: "Rimuovere questa festività?" },
+  removeMessage: {
+    en: "It becomes a working day, and leave that covers it is counted again.",
+    it: "Diventa un giorno lavorativo, e le assenze che lo comprendono vengono ricalcolate.",
+  },
+  removeAction: { en: "Remove holiday", it: "Rimuovi festività" },
+  putBack: { en: "Put back", it: "Ripristina" },
+  publicHoliday: { en: "Public holiday", it: "Festività ufficiale" },
+  editHint: {
+    en: "A change holds for this year, at every site of the country that keeps this holiday.",
+    it: "La modifica vale per questo anno, in tutte le sedi del Paese che osservano la festività.",
+  },
+  importIntro: {
+    en: "Imports the public holidays of every year. What you added, changed or removed stays as it is.",
+    it: "Importa le festività di tutti gli anni. Ciò che hai aggiunto, modificato o rimosso resta com'è.",
+  },
+  country: { en: "Country", it: "Paese" },
+  region: { en: "Region", it: "Regione" },
+  nationwide: { en: "National holidays only", it: "Solo le festività nazionali" },
+  imported_one: { en: "Imported for 1 site", it: "Importate per 1 sede" },
+  imported_other: { en: "Imported for {{count}} sites", it: "Importate per {{count}} sedi" },
+  credit: {
+    en: "Holiday data: the date-holidays project, CC BY-SA 4.0.",
+    it: "Dati sulle festività: progetto date-holidays, CC BY-SA 4.0.",
+  },
+});

@@ -1,0 +1,25 @@
+import { OPENING_BALANCES_LAYOUT } from "@hr/rules/leave/import-layout";
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { ImportScreen } from "../../../imports/import-screen.tsx";
+import { IMPORT_REPORT } from "../../../imports/report.ts";
+import { useBalancesText } from "./text.ts";
+
+const IMPORT_BALANCES = graphql(
+  `
+    mutation ImportOpeningBalances($input: ImportInput!) {
+      report: importOpeningBalances(input: $input) {
+        ...ImportReport
+      }
+    }
+  `,
+  [IMPORT_REPORT],
+);
+
+export default function ImportOpeningBalancesScreen(): ReactNode {
+  const t = useBalancesText();
+  return (
+    <ImportScreen layout={OPENING_BALANCES_LAYOUT} intro={t("importIntro")} send={useApiMutation(IMPORT_BALANCES)} />
+  );
+}

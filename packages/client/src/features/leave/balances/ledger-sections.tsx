@@ -1,0 +1,78 @@
+import type { LeaveUnit } from "@hr/rules/leave/amounts";
+import type { ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Row } from "../../../ui/row.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { Inline, Stack } from "../../../ui/stack.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { useLeaveFormat } from "../use-leave-format.ts";
+import { useBalancesText } from "./text.ts";
+import type { LeaveBalance } from "./use-balances.ts";
+import type { Ledger } from "./use-ledger.ts";
+
+const PARTS = ["carried", "granted", "adjusted", "expired", "taken", "pending"] as const;
+
+export function BalanceParts({ balance }: { balance: LeaveBalance }): ReactNode {
+  const t = useBalancesText();
+  const format = useLeaveFormat();
+  return (
+    <Stack gap="xs">
+      {PARTS.filter((part) => balance[part] !== 0).map((part) => (
+        <Inline key={part} justify="space-between">
+          <Text variant="small" colour="muted">
+            {t(part)}
+          </Text>
+          <Text variant="label">{format.change(balance[part], balance.unit)}</Text>
+        </Inline>
+      ))}
+    </Stack>
+  );
+}
+
+export function LedgerLines({ ledger: { lines, balance } }: { ledger: Ledger }): ReactNode {
+  const t = useBalancesText();
+  const counted = lines.filter(({ upcoming }) => !upcoming);
+  return (
+    <Section title={t("ledger")}>
+      {counted.length === 0 && <Row title={t("noLines")} />}
+      {counted.map((line, position) => (
+        <Line key={position} line={line} unit={balance.unit} />
+      ))}
+    </Section>
+  );
+}
+
+export function Forecast({ ledger: { lines, balance, year } }: { ledger: Ledger }): ReactNode {
+  const t = useBalancesText();
+  const format = useLeaveFormat();
+  const upcoming = lines.filter((line) => line.upcoming);
+  return (
+    <Section title={t("forecast")}>
+      <Row
+        title={t("atYearEnd", { year })}
+        subtitle={t("forecastHint")}
+        value={format.amount(balance.forecast, balance.unit)}
+      />
+      {upcoming.map((line, position) => (
+        <Line key={position} line={line} unit={balance.unit} />
+      ))}
+    </Section>
+  );
+}
+
+function Line({ line, unit }: { line: Ledger["lines"][number]; unit: LeaveUnit }): ReactNode {
+  const t = useBalancesText();
+  const { period } = useFormat();
+  const format = useLeaveFormat();
+  const navigator = useNavigator();
+  const { kind, date, end, amount, reason, requestId } = line;
+  return (
+    <Row
+      title={t(kind)}
+      subtitle={[period({ start: date, end }), reason].filter(Boolean).join(" · ")}
+      value={format.change(amount, unit)}
+      onPress={requestId ? () => navigator.open("leaveRequest", { id: requestId }) : undefined}
+    />
+  );
+}

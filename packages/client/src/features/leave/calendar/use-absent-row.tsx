@@ -1,0 +1,46 @@
+import type { ResultOf } from "gql.tada";
+import { graphql } from "../../../api/graphql.ts";
+import { Avatar } from "../../../ui/avatar.tsx";
+import type { RowProps } from "../../../ui/row.tsx";
+import { useLeaveText } from "../text.ts";
+import { useLeaveFormat } from "../use-leave-format.ts";
+import { useTeamCalendarText } from "./text.ts";
+
+export const ABSENT_PERSON = graphql(`
+  fragment AbsentPerson on AbsentPerson {
+    id
+    name
+    absences {
+      start
+      end
+      halfStart
+      halfEnd
+      startTime
+      endTime
+      pending
+      categoryName
+      destination
+    }
+  }
+`);
+
+export type AbsentPerson = ResultOf<typeof ABSENT_PERSON>;
+export type Absence = AbsentPerson["absences"][number];
+
+export function useAbsentRow(): (person: AbsentPerson) => RowProps {
+  const t = useTeamCalendarText();
+  const leaveText = useLeaveText();
+  const format = useLeaveFormat();
+
+  function describe(absence: Absence): string {
+    const { categoryName, destination, pending } = absence;
+    const reason = destination ? t("tripTo", { destination }) : (categoryName ?? t("away"));
+    return [format.span(absence), reason, pending && leaveText("submitted")].filter(Boolean).join(" · ");
+  }
+
+  return ({ name, absences }) => ({
+    leading: <Avatar name={name} />,
+    title: name,
+    subtitle: absences.map(describe).join("\n"),
+  });
+}

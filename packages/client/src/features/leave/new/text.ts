@@ -1,0 +1,20 @@
+import { defineText } from "../../../text/define-text.ts";
+
+export const useNewLeaveText = defineText("newLeave", {
+  dates: { en: "Dates", it: "Date" },
+  datesHint: { en: "Choose the first day, then the last.", it: "Scegli il primo giorno, poi l'ultimo." },
+  chosen: { en: "Chosen", it: "Selezionato" },
+  part: { en: "Part of the day", it: "Parte della giornata" },
+  allDay: { en: "All day", it: "Intera" },
+  hours: { en: "Hours", it: "A ore" },
+  startTime: { en: "From", it: "Dalle" },
+  endTime: { en: "Until", it: "Alle" },
+  certificateHint: { en: "Your doctor gives it to you.", it: "È il numero di protocollo che ti dà il medico." },
+  left: { en: "{{amount}} left", it: "Saldo: {{amount}}" },
+  leftAfter: { en: "Leaves {{left}}", it: "Saldo dopo: {{left}}" },
+  chargedTo: { en: "{{amount}} in {{year}} · leaves {{left}}", it: "{{amount}} nel {{year}} · saldo dopo: {{left}}" },
+  noBalance: { en: "Not taken from a balance", it: "Non scala da un saldo" },
+  send: { en: "Send request", it: "Invia richiesta" },
+  sent: { en: "Request sent", it: "Richiesta inviata" },
+  entered: { en: "Leave entered", it: "Assenza inserita" },
+});

@@ -1,0 +1,43 @@
+import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
+import type { ReactNode } from "react";
+import { Row, type RowProps } from "../../../ui/row.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { useAbsentRow } from "../calendar/use-absent-row.tsx";
+import { useLeaveText } from "../text.ts";
+import { useLeaveFormat } from "../use-leave-format.ts";
+import { useLeaveRequestText } from "./text.ts";
+import type { LeaveRequest } from "./use-leave-request.ts";
+
+/** A request's balance, note and clashes, under a first row that the screen chooses. */
+export function RequestFacts({ request, firstRow }: { request: LeaveRequest; firstRow: RowProps }): ReactNode {
+  const t = useLeaveRequestText();
+  const leaveText = useLeaveText();
+  const format = useLeaveFormat();
+  const absentRow = useAbsentRow();
+  const { leave, charges, clashes } = request;
+  return (
+    <>
+      <Section>
+        <Row {...firstRow} />
+        {charges.map(({ year, amount, left }) => (
+          <Row
+            key={year}
+            title={t("balanceAfter")}
+            subtitle={t("charged", { amount: format.amount(amount, leave.unit), year })}
+            value={format.amount(left, leave.unit)}
+          />
+        ))}
+        {leave.certificate !== "" && <Row title={leaveText("certificate")} value={leave.certificate} />}
+        {leave.note !== "" && <Row title={leaveText("note")} subtitle={leave.note} />}
+      </Section>
+      {BOOKED_STATUSES.includes(leave.status) && (
+        <Section title={t("clashes")}>
+          {clashes.length === 0 && <Row title={t("noClashes")} />}
+          {clashes.map((person) => (
+            <Row key={person.id} {...absentRow(person)} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ResultOf } from "gql.tada";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiQuery, type Loading } from "../../../api/use-api-query.ts";
+import { ABSENT_PERSON } from "../calendar/use-absent-row.tsx";
+import { LEAVE_ROW } from "../use-leave-row.tsx";
+
+const LEAVE_REQUEST = graphql(
+  `
+    query LeaveRequest($id: Id!) {
+      request: leaveRequest(id: $id) {
+        leave {
+          ...LeaveRow
+          memberId
+          memberName
+          note
+          certificate
+          shutdownId
+        }
+        charges {
+          year
+          amount
+          left
+        }
+        clashes {
+          ...AbsentPerson
+        }
+        mayCancel
+      }
+    }
+  `,
+  [LEAVE_ROW, ABSENT_PERSON],
+);
+
+export type LeaveRequest = ResultOf<typeof LEAVE_REQUEST>["request"];
+
+export function useLeaveRequest(id: string): Loading<{ request: LeaveRequest }> {
+  return useApiQuery(LEAVE_REQUEST, { id });
+}

@@ -1,0 +1,78 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { shutdownInput, type ShutdownInput } from "@hr/rules/leave/inputs";
+import type { ResultOf } from "gql.tada";
+import { useState, type ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { FormScreen } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { Loaded } from "../../../ui/loaded.tsx";
+import type { Choice } from "../../../ui/lookup-field.tsx";
+import { Sheet } from "../../../ui/sheet.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { showToast } from "../../../ui/toasts.tsx";
+import { siteLookup } from "../../organisation/lookups.ts";
+import { useCategories, type Category } from "../categories/use-categories.ts";
+import { useLeaveText } from "../text.ts";
+import { useShutdownText } from "./text.ts";
+
+const BOOK_SHUTDOWN = graphql(`
+  mutation BookShutdown($input: ShutdownInput!) {
+    outcome: bookShutdown(input: $input) {
+      booked
+      short
+    }
+  }
+`);
+
+type Outcome = ResultOf<typeof BOOK_SHUTDOWN>["outcome"];
+
+interface Values extends Omit<ShutdownInput, "siteId"> {
+  siteId: Choice | null;
+}
+
+export default function ShutdownScreen(): ReactNode {
+  return <Loaded query={useCategories()}>{({ categories }) => <ShutdownForm categories={categories} />}</Loaded>;
+}
+
+function ShutdownForm({ categories }: { categories: Category[] }): ReactNode {
+  const t = useShutdownText();
+  const leaveText = useLeaveText();
+  const navigator = useNavigator();
+  const bookShutdown = useApiMutation(BOOK_SHUTDOWN);
+  const [incomplete, setIncomplete] = useState<Outcome | null>(null);
+  const form = useForm<Values>({
+    initial: { siteId: null, categoryId: categories[0]?.id ?? "", start: "", end: "", note: "", allowOverdraft: false },
+    async save(values) {
+      const { outcome } = await bookShutdown({
+        input: parseInput(shutdownInput, { ...values, siteId: values.siteId?.id }),
+      });
+      if (outcome.short.length > 0) return setIncomplete(outcome);
+      showToast(t("booked", { count: outcome.booked }));
+      return navigator.back();
+    },
+  });
+  const options = categories.map(({ id, name }) => ({ value: id, label: name }));
+
+  return (
+    <FormScreen form={form} action={t("book")}>
+      <Text colour="muted">{t("intro")}</Text>
+      <form.Field name="siteId">{(field) => <field.Lookup label={t("site")} lookup={siteLookup} />}</form.Field>
+      <form.Field name="start">{(field) => <field.Date label={leaveText("start")} />}</form.Field>
+      <form.Field name="end">{(field) => <field.Date label={leaveText("end")} />}</form.Field>
+      <form.Field name="categoryId">
+        {(field) => <field.Select label={leaveText("category")} options={options} />}
+      </form.Field>
+      <form.Field name="allowOverdraft">
+        {(field) => <field.Switch label={t("allowOverdraft")} hint={t("overdraftHint")} />}
+      </form.Field>
+      <form.Field name="note">{(field) => <field.Text label={leaveText("note")} />}</form.Field>
+      {incomplete && (
+        <Sheet title={t("booked", { count: incomplete.booked })} onClose={() => setIncomplete(null)}>
+          <Text>{t("short", { names: incomplete.short.join(", ") })}</Text>
+        </Sheet>
+      )}
+    </FormScreen>
+  );
+}
