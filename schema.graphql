@@ -1262,12 +1262,7 @@ scalar Month
 
 type Mutation {
   adjustLeaveBalance(input: LeaveAdjustmentInput!): Id!
-  amendExpense(input: ExpenseInput!, reason: String!): Id!
-
-  """
-  Adds a receipt to a submitted expense, or replaces one and keeps the original.
-  """
-  amendReceipt(expenseId: Id!, oldReceiptId: Id, reason: String!, uploadId: Id!): Id!
+  amendExpense(input: ExpenseInput!, reason: String!, receipt: ReceiptChangeInput): Id!
 
   """The write's id becomes the receipt's."""
   attachReceipt(expenseId: Id!, uploadId: Id!, write: WriteInput!): Id!
@@ -1762,6 +1757,12 @@ type Receipt {
 
   """A path that works for 15 minutes. Null for a PDF."""
   thumbnailLink: String
+}
+
+input ReceiptChangeInput {
+  """It is kept as the original. Null adds the file."""
+  oldReceiptId: Id
+  uploadId: Id!
 }
 
 type Regions {

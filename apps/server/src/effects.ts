@@ -17,7 +17,7 @@ export interface Effects {
   /** Each person's calendar, with the holidays of the period. */
   loadWorkCalendars: (db: Db, memberIds: string[], period: Period) => Promise<Map<string, WorkCalendar>>;
   /** An expense of this trip was saved, amended, repriced, removed or decided. */
-  tripSpendChanged(context: OrganisationContext, tripId: string): Promise<void>;
+  tripSpendChanged: (context: OrganisationContext, tripId: string) => Promise<void>;
   /** Applies the end of an approval to the record that it was about. */
   approvalEnded: Record<Subject, (context: MemberContext, id: string, outcome: Outcome) => Promise<void>>;
 }

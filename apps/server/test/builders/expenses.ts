@@ -7,8 +7,9 @@ export const SUBMIT_EXPENSE = "mutation ($id: Id!) { submitExpense(id: $id) }";
 export const SAVE_REPORT = "mutation ($input: ExpenseReportInput!) { saveExpenseReport(input: $input) }";
 export const SUBMIT_REPORT = "mutation ($id: Id!) { submitExpenseReport(id: $id) }";
 export const DELETE_REPORT = "mutation ($id: Id!) { deleteExpenseReport(id: $id) }";
-export const AMEND_EXPENSE =
-  "mutation ($input: ExpenseInput!, $reason: String!) { amendExpense(input: $input, reason: $reason) }";
+export const AMEND_EXPENSE = `mutation ($input: ExpenseInput!, $reason: String!, $receipt: ReceiptChangeInput) {
+  amendExpense(input: $input, reason: $reason, receipt: $receipt)
+}`;
 export const SAVE_CATEGORY = "mutation ($input: ExpenseCategoryInput!) { saveExpenseCategory(input: $input) }";
 export const SAVE_POLICY = "mutation ($input: ExpensePolicyInput!) { saveExpensePolicy(input: $input) }";
 export const SAVE_MILEAGE_RATE = "mutation ($input: MileageRateInput!) { saveMileageRate(input: $input) }";

@@ -4,9 +4,6 @@ export const ATTACH_RECEIPT = `mutation ($write: WriteInput!, $expenseId: Id!, $
 export const REMOVE_RECEIPT = `mutation ($write: WriteInput!, $expenseId: Id!, $id: Id!) {
   removeReceipt(write: $write, expenseId: $expenseId, id: $id)
 }`;
-export const AMEND_RECEIPT = `mutation ($expenseId: Id!, $uploadId: Id!, $oldReceiptId: Id) {
-  amendReceipt(expenseId: $expenseId, uploadId: $uploadId, oldReceiptId: $oldReceiptId, reason: "It was blurred.")
-}`;
 export const RECEIPT_LINK = "query ($id: Id!) { receiptLink(id: $id) }";
 
 /** A grey PNG of 6 × 8 pixels. */

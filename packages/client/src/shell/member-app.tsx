@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from "react";
 import { ApiContext } from "../api/api-context.ts";
 import { useOnline } from "../api/use-online.ts";
 import { useDevice } from "../device/device-context.ts";
+import { recoverDraftAtCamera } from "../features/expenses/camera.ts";
 import { useSession, WorkplaceContext } from "../session/session-context.ts";
 import type { Workplace } from "../session/viewer.ts";
 import { QueueContext } from "../sync/queue-context.ts";
@@ -20,6 +21,7 @@ export function MemberApp({ workplace, clockingOnly }: { workplace: Workplace; c
   );
 
   useEffect(() => queue.start(), [queue]);
+  useEffect(() => void recoverDraftAtCamera(queue, device, workplace.member.id), [queue, device, workplace.member.id]);
   useEffect(() => focusManager.subscribe(queue.wake), [queue]);
   useEffect(() => (online ? followChanges() : undefined), [online, followChanges]);
 

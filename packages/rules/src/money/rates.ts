@@ -46,5 +46,6 @@ export function parseTypedRate(typed: string, { field, locale }: TypedField): De
 
 /** For showing only: a cross rate has twenty decimals. */
 export function formatRate(rate: Decimal, locale: string): string {
-  return toTypedNumber(Big(rate).prec(6).toFixed(), locale);
+  const short = Big(rate).prec(6);
+  return toTypedNumber(short.round(2).eq(short) ? short.toFixed(2) : short.toFixed(), locale);
 }

@@ -25,7 +25,13 @@ export function parseTypedMoney(typed: string, currency: string, { field, locale
   return amount;
 }
 
+/** An empty field is null. */
+export function parseOptionalMoney(typed: string, currency: string, field: TypedField): MinorUnits | null {
+  return typed.trim() === "" ? null : parseTypedMoney(typed, currency, field);
+}
+
 /** A stored amount as the text of a field. */
-export function toTypedMoney(amount: MinorUnits, currency: string, locale: string): string {
+export function toTypedMoney(amount: MinorUnits | null, currency: string, locale: string): string {
+  if (amount === null) return "";
   return toTypedNumber(toMajorUnits(amount, currency).toFixed(decimalsOf(currency)), locale);
 }

@@ -74,7 +74,7 @@ export async function savePolicy(context: MemberContext, { id, ...policy }: Poli
     : db.insertInto("expensePolicies").values(policy).returning("id");
   const saved = await write
     .executeTakeFirstOrThrow()
-    .catch(refuseBreachOf("expense_policies_scope", new Refusal("POLICY_EXISTS", { field: "category" })));
+    .catch(refuseBreachOf("expense_policies_scope", new Refusal("POLICY_EXISTS", { field: "categoryId" })));
 
   const after = await loadInWords(context, saved.id);
   await recordAudit(context, {

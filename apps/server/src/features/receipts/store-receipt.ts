@@ -39,14 +39,23 @@ export async function storeReceipt(
   if (thumbnail) await runtime.files.write(thumbnailKey, thumbnail);
 }
 
-/** Keeps a receipt as the original of the one that takes its place. */
-export async function markReplaced({ db }: MemberContext, id: string, expenseId: string): Promise<void> {
-  await db
-    .updateTable("receipts")
-    .set({ replaced: true })
-    .where("id", "=", id)
-    .where("expenseId", "=", expenseId)
-    .where("replaced", "=", false)
-    .returning("id")
-    .executeTakeFirstOrThrow(notAllowed);
+/** Stores a receipt, and keeps the old one, if there is one, as its original. Gives the new id. */
+export async function replaceReceipt(
+  context: MemberContext,
+  { expenseId, oldReceiptId }: { expenseId: string; oldReceiptId: string | null },
+  file: PreparedFile,
+): Promise<string> {
+  if (oldReceiptId) {
+    await context.db
+      .updateTable("receipts")
+      .set({ replaced: true })
+      .where("id", "=", oldReceiptId)
+      .where("expenseId", "=", expenseId)
+      .where("replaced", "=", false)
+      .returning("id")
+      .executeTakeFirstOrThrow(notAllowed);
+  }
+  const id = randomUUID();
+  await storeReceipt(context, { id, expenseId }, file);
+  return id;
 }

@@ -1,13 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { anExpense, submitExpense } from "../../builders/expenses.ts";
-import {
-  AMEND_RECEIPT,
-  aReceipt,
-  ATTACH_RECEIPT,
-  PHOTO,
-  RECEIPT_LINK,
-  REMOVE_RECEIPT,
-} from "../../builders/receipts.ts";
+import { anExpense } from "../../builders/expenses.ts";
+import { aReceipt, ATTACH_RECEIPT, PHOTO, RECEIPT_LINK, REMOVE_RECEIPT } from "../../builders/receipts.ts";
 import { only, OWNER_MANAGER_AND_HR } from "../answers.ts";
 
 async function aDraftWithReceipt({ employee }) {
@@ -35,15 +28,5 @@ export const operations = {
     document: REMOVE_RECEIPT,
     arrange: aDraftWithReceipt,
     variables: (receipt, caller) => ({ ...receipt, write: caller.newWrite() }),
-  },
-  amendReceipt: {
-    answers: only("hr"),
-    document: AMEND_RECEIPT,
-    async arrange({ employee }) {
-      const expense = await anExpense(employee);
-      await submitExpense(employee, expense);
-      return expense;
-    },
-    variables: async ({ id }, caller) => ({ expenseId: id, uploadId: await uploadOf(caller) }),
   },
 };

@@ -1,3 +1,39 @@
-import type { Command } from "../../sync/command.ts";
+import { expenseFacts, inputOf, titleOf } from "@hr/rules/expenses/expense";
+import { z } from "zod";
+import { graphql } from "../../api/graphql.ts";
+import { defineCommand } from "../../sync/command.ts";
 
-export const expensesCommands: Command<unknown>[] = [];
+const SAVE_EXPENSE = graphql(`
+  mutation SaveExpense($write: WriteInput!, $input: ExpenseInput!) {
+    saveExpense(write: $write, input: $input)
+  }
+`);
+
+const DELETE_EXPENSE = graphql(`
+  mutation DeleteExpense($write: WriteInput!, $id: Id!) {
+    deleteExpense(write: $write, id: $id)
+  }
+`);
+
+// It carries names and the price too, so that the list can show it before the server has.
+const draft = expenseFacts.extend({ id: z.string(), editedFrom: z.string().nullable() });
+export type Draft = z.output<typeof draft>;
+
+export const saveExpenseCommand = defineCommand("saveExpense.1", draft, (expense) => ({
+  send: (api, write) => api.request(SAVE_EXPENSE, { write, input: inputOf(expense) }),
+  describe(format) {
+    const amount = expense.amount === null ? "" : format.money(expense.amount, expense.currency);
+    const facts = [titleOf(expense), amount, format.date(expense.date)].filter(Boolean).join(", ");
+    return { en: `Expense: ${facts}`, it: `Spesa: ${facts}` };
+  },
+  changes: expense.id,
+  path: `/expense/${expense.id}`,
+}));
+
+export const deleteExpenseCommand = defineCommand("deleteExpense.1", z.object({ id: z.string() }), ({ id }) => ({
+  send: (api, write) => api.request(DELETE_EXPENSE, { write, id }),
+  describe: () => ({ en: "Deleting an expense", it: "Eliminazione di una spesa" }),
+  changes: id,
+}));
+
+export const expensesCommands = [saveExpenseCommand, deleteExpenseCommand];

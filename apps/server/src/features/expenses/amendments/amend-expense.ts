@@ -1,37 +1,100 @@
+import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
-import { expenseFacts, type ExpenseInput } from "@hr/rules/expenses/expense";
+import { expenseFacts, type ExpenseFacts, type ExpenseInput } from "@hr/rules/expenses/expense";
+import { isEditable } from "@hr/rules/expenses/lifecycle";
 import { frozenRates, isRaise } from "@hr/rules/expenses/price";
 import { gapOf } from "@hr/rules/expenses/review";
 import { checkRevision } from "@hr/rules/input/revision";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
+import { lockMember } from "../../../context/lock-member.ts";
+import { notAllowed, requireHr } from "../../../context/permissions.ts";
 import { dropApproval } from "../../approvals/drop-approval.ts";
+import { reviseApproval } from "../../approvals/revise-approval.ts";
 import { startApproval } from "../../approvals/start-approval.ts";
+import { prepareUpload, replaceReceipt } from "../../receipts/store-receipt.ts";
 import { moveReport } from "../expense-reports/move-report.ts";
+import { loadHeading, type ReportHeading } from "../expense-reports/report-queries.ts";
 import { reviewReport } from "../expense-reports/review-report.ts";
-import { resolveInput } from "../resolve-input.ts";
+import { columnsOf, resolveInput } from "../resolve-input.ts";
+import { findExpense, type Expense } from "../select-expenses.ts";
 import { reportTripSpend } from "../trip-spend.ts";
-import { applyAmendment, lockForAmendment } from "./amendment.ts";
+import { recordAmendment } from "./record-amendment.ts";
 
-export async function amendExpense(context: MemberContext, input: ExpenseInput, reason: string): Promise<string> {
-  const { expense, report } = await lockForAmendment(context, input.id);
-  checkRevision(expense.revision, input.editedFrom);
+interface AmendmentRequest {
+  input: ExpenseInput;
+  reason: string;
+  /** A file to put in place of a receipt, or with no `oldReceiptId` to add. */
+  receipt?: { uploadId: string; oldReceiptId?: string | null } | null;
+}
 
-  const frozen = frozenRates(expense, input);
-  const after = await resolveInput(context, input, { ownerId: expense.memberId, stored: expense, frozen });
-  const gap = gapOf(after);
+export async function amendExpense(
+  context: MemberContext,
+  { input, reason, receipt }: AmendmentRequest,
+): Promise<string> {
+  const expenseId = input.id;
+  const oldReceiptId = receipt?.oldReceiptId ?? null;
+  requireHr(context.member);
+  const file = receipt ? await prepareUpload(context, receipt.uploadId) : null;
+
+  const { expense, report } = await lockSubmitted(context, expenseId);
+  const before = expenseFacts.parse(expense);
+  const after = await resolveAmended(context, expense, input);
+  if (!file && isDeepStrictEqual(before, after)) throw new Refusal("NOTHING_AMENDED");
+
+  await context.db
+    .updateTable("expenses")
+    .set({ ...columnsOf(after), amendedBy: context.member.id, revision: randomUUID() })
+    .where("id", "=", expenseId)
+    .execute();
+  const newReceiptId = file && (await replaceReceipt(context, { expenseId, oldReceiptId }, file));
+  await recordAmendment(context, report, { expenseId, reason, before, after, oldReceiptId, newReceiptId });
+  await reportTripSpend(context, [before.trip?.id, after.trip?.id]);
+  await updateApproval(context, report, isRaise(before, after));
+  return expenseId;
+}
+
+/** HR amends what someone else has submitted. Until then it is its owner's to change. */
+async function lockSubmitted(
+  { db, member }: MemberContext,
+  id: string,
+): Promise<{ expense: Expense; report: ReportHeading }> {
+  const { memberId } = await db
+    .selectFrom("expenses")
+    .select("memberId")
+    .where("id", "=", id)
+    .where("memberId", "!=", member.id)
+    .executeTakeFirstOrThrow(notAllowed);
+  await lockMember(db, memberId);
+
+  const expense = await findExpense(db, id);
+  if (!expense?.reportId || isEditable(expense)) throw new Refusal("EXPENSE_NOT_SUBMITTED");
+  return { expense, report: await loadHeading(db, expense.reportId) };
+}
+
+async function resolveAmended(context: MemberContext, stored: Expense, input: ExpenseInput): Promise<ExpenseFacts> {
+  checkRevision(stored.revision, input.editedFrom);
+  const amended = await resolveInput(context, input, {
+    ownerId: stored.memberId,
+    stored,
+    frozen: frozenRates(stored, input),
+  });
+  if (input.tripId && !amended.trip) throw new Refusal("TRIP_NOT_OPEN", { field: "tripId" });
+  const gap = gapOf(amended);
   if (gap) throw gap;
-  if (input.tripId && !after.trip) throw new Refusal("TRIP_NOT_OPEN", { field: "tripId" });
-  if (isDeepStrictEqual(after, expenseFacts.parse(expense))) throw new Refusal("NOTHING_AMENDED");
+  return amended;
+}
 
-  await applyAmendment(context, { expense, report }, { reason, after });
-  await reportTripSpend(context, [expense.trip?.id, after.trip?.id]);
-
+async function updateApproval(context: MemberContext, report: ReportHeading, isRaised: boolean): Promise<void> {
   // A paid report stays paid: the amendment's row carries the difference.
-  if (report.status !== "reimbursed" && isRaise(expense, after)) {
+  if (report.status === "reimbursed") return;
+
+  const { submission } = await reviewReport(context, report);
+  if (isRaised) {
     await dropApproval(context, report.id);
     await moveReport(context, report, "raise");
-    await startApproval(context, (await reviewReport(context, report)).submission);
+    await startApproval(context, submission);
+  } else {
+    await reviseApproval(context, submission);
   }
-  return expense.id;
 }

@@ -4,27 +4,33 @@ import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { ExpenseInputType } from "../input-types.ts";
 import { amendExpense } from "./amend-expense.ts";
-import { amendReceipt } from "./amend-receipt.ts";
 
-builder.mutationFields((t) => ({
-  amendExpense: t.field({
+const ReceiptChangeInput = builder.inputType("ReceiptChangeInput", {
+  fields: (t) => ({
+    uploadId: t.field({ type: "Id" }),
+    oldReceiptId: t.field({
+      type: "Id",
+      required: false,
+      description: "It is kept as the original. Null adds the file.",
+    }),
+  }),
+});
+
+builder.mutationField("amendExpense", (t) =>
+  t.field({
     type: "Id",
-    args: { input: t.arg({ type: ExpenseInputType }), reason: t.arg.string() },
-    resolve: (_, args, request) =>
+    args: {
+      input: t.arg({ type: ExpenseInputType }),
+      reason: t.arg.string(),
+      receipt: t.arg({ type: ReceiptChangeInput, required: false }),
+    },
+    resolve: (_, { input, reason, receipt }, request) =>
       asMember(request, (context) =>
-        amendExpense(context, parseInput(expenseInput, args.input), parseInput(amendmentReason, args).reason),
+        amendExpense(context, {
+          ...parseInput(amendmentReason, { reason }),
+          input: parseInput(expenseInput, input),
+          receipt,
+        }),
       ),
   }),
-  amendReceipt: t.field({
-    type: "Id",
-    description: "Adds a receipt to a submitted expense, or replaces one and keeps the original.",
-    args: {
-      expenseId: t.arg({ type: "Id" }),
-      uploadId: t.arg({ type: "Id" }),
-      oldReceiptId: t.arg({ type: "Id", required: false }),
-      reason: t.arg.string(),
-    },
-    resolve: (_, args, request) =>
-      asMember(request, (context) => amendReceipt(context, { ...args, ...parseInput(amendmentReason, args) })),
-  }),
-}));
+);

@@ -1,0 +1,19 @@
+import { isEditable } from "@hr/rules/expenses/lifecycle";
+import Pencil from "lucide-react-native/icons/pencil";
+import type { ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { Button, type ButtonProps } from "../../../ui/button.tsx";
+import type { Expense } from "../expense.ts";
+import { useAmendmentText } from "./text.ts";
+
+export function useMayAmend(expense: Expense): boolean {
+  const { member } = useWorkplace();
+  return member.role === "hr" && member.id !== expense.memberId && !isEditable(expense);
+}
+
+export function AmendButton({ expense: { id }, kind }: { expense: Expense; kind: ButtonProps["kind"] }): ReactNode {
+  const t = useAmendmentText();
+  const navigator = useNavigator();
+  return <Button kind={kind} icon={Pencil} label={t("amend")} onPress={() => navigator.open("amendExpense", { id })} />;
+}

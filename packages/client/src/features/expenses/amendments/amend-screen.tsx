@@ -1,0 +1,47 @@
+import { isRaise } from "@hr/rules/expenses/price";
+import type { ReactNode } from "react";
+import { Editor } from "../../../forms/editor.tsx";
+import { FormScreen } from "../../../forms/form-frames.tsx";
+import { Banner } from "../../../ui/banner.tsx";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { ONE_EXPENSE, type Expense } from "../expense.ts";
+import { CostFields, MerchantAndDate } from "../form/cost-fields.tsx";
+import { DetailFields } from "../form/detail-fields.tsx";
+import { useExpenseOptions, type ExpenseOptions } from "../use-expense-options.ts";
+import { ReceiptChangeField } from "./receipt-change.tsx";
+import { useAmendmentText } from "./text.ts";
+import { useAmendment } from "./use-amendment.ts";
+
+/** HR's own trips and routes say nothing about someone else's expense. */
+const NOTHING_PERSONAL = { trips: [], expenses: [] };
+
+export default function AmendScreen({ id }: { id: string }): ReactNode {
+  return (
+    <Loaded query={useExpenseOptions()}>
+      {(options) => (
+        <Editor document={ONE_EXPENSE} id={id}>
+          {(expense) => expense && <AmendForm expense={expense} options={{ ...options, ...NOTHING_PERSONAL }} />}
+        </Editor>
+      )}
+    </Loaded>
+  );
+}
+
+function AmendForm({ expense, options }: { expense: Expense; options: ExpenseOptions }): ReactNode {
+  const t = useAmendmentText();
+  const { form, reading, receiptChange, setReceiptChange } = useAmendment(expense, options);
+  const fields = { form, reading, options };
+  const isPaid = expense.status === "reimbursed";
+
+  return (
+    <FormScreen form={form} action={t("saveAmendment")}>
+      {isPaid && <Banner message={t("alreadyPaid")} />}
+      <form.Field name="reason">{(field) => <field.Text label={t("reason")} hint={t("reasonHint")} />}</form.Field>
+      <CostFields {...fields} />
+      {!isPaid && isRaise(expense, reading.facts) && <Banner tone="warning" message={t("needsApproval")} />}
+      <ReceiptChangeField receipts={expense.receipts} change={receiptChange} onChange={setReceiptChange} />
+      <MerchantAndDate {...fields} />
+      <DetailFields {...fields} stored={{ ...expense, setByTrip: false }} />
+    </FormScreen>
+  );
+}

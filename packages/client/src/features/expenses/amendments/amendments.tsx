@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { useFormat } from "../../../text/use-format.ts";
+import { Section } from "../../../ui/section.tsx";
+import { Inline } from "../../../ui/stack.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { ReceiptThumbnail } from "../../receipts/thumbnails.tsx";
+import { Changes } from "../detail/facts.tsx";
+import type { Expense } from "../expense.ts";
+import { useAmendmentText } from "./text.ts";
+
+/** What HR changed and why, with the original values and receipts. */
+export function Amendments({ expense }: { expense: Expense }): ReactNode {
+  const t = useAmendmentText();
+  const format = useFormat();
+  return expense.amendments.map(({ at, amendedByName, reason, before, after, oldReceipt, newReceiptId }) => (
+    <Section key={at} padded title={t("amendedBy", { name: amendedByName, moment: format.moment(at) })}>
+      <Text>{reason}</Text>
+      <Changes before={before} after={after} />
+      {newReceiptId ? (
+        <Inline gap="m">
+          {oldReceipt && <ReceiptThumbnail receipt={oldReceipt} label={t("originalReceipt")} />}
+          <Text colour="muted">{t(oldReceipt ? "receiptReplaced" : "receiptAdded")}</Text>
+        </Inline>
+      ) : null}
+    </Section>
+  ));
+}

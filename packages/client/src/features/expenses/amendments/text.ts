@@ -1,0 +1,27 @@
+import { defineText } from "../../../text/define-text.ts";
+
+export const useAmendmentText = defineText("expenseAmendments", {
+  amend: { en: "Amend", it: "Rettifica" },
+  saveAmendment: { en: "Save amendment", it: "Salva rettifica" },
+  reason: { en: "Reason for the amendment", it: "Motivo della rettifica" },
+  reasonHint: {
+    en: "The employee is told, and the original is kept.",
+    it: "Il dipendente viene avvisato e l'originale resta consultabile.",
+  },
+  needsApproval: {
+    en: "This raises the amount, so the report goes through approval again.",
+    it: "L'importo aumenta, quindi la nota spese torna in approvazione.",
+  },
+  alreadyPaid: {
+    en: "This has been paid. Any difference goes into the next payment run.",
+    it: "È già stata pagata. L'eventuale differenza entra nel prossimo pagamento.",
+  },
+  amendedBy: { en: "Amended by {{name}}, {{moment}}", it: "Rettificata da {{name}}, {{moment}}" },
+  receiptAdded: { en: "A receipt was added.", it: "È stata aggiunta una ricevuta." },
+  receiptReplaced: { en: "This original receipt was replaced.", it: "Questa ricevuta originale è stata sostituita." },
+  originalReceipt: { en: "Original receipt", it: "Ricevuta originale" },
+  replace: { en: "Replace", it: "Sostituisci" },
+  addReceipt: { en: "Add a receipt", it: "Aggiungi una ricevuta" },
+  newReceipt: { en: "New receipt", it: "Nuova ricevuta" },
+  undo: { en: "Undo", it: "Annulla" },
+});

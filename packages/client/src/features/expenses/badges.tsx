@@ -1,0 +1,38 @@
+import { isEditable, type ExpenseStatus } from "@hr/rules/expenses/lifecycle";
+import { isRateMissing } from "@hr/rules/expenses/price";
+import type { ReactNode } from "react";
+import { useUnsentWrites } from "../../sync/queue-context.ts";
+import { WriteBadge } from "../../sync/write-badge.tsx";
+import { Badge } from "../../ui/badge.tsx";
+import type { Tone } from "../../ui/theme.ts";
+import type { Expense } from "./expense.ts";
+import { concerns } from "./queued-expenses.ts";
+import { useExpenseText } from "./text.ts";
+
+const TONES: Record<ExpenseStatus, Tone> = {
+  draft: "muted",
+  submitted: "accent",
+  approved: "good",
+  rejected: "bad",
+  reimbursed: "good",
+};
+
+export function StatusBadge({ status }: { status: ExpenseStatus }): ReactNode {
+  const t = useExpenseText();
+  return <Badge tone={TONES[status]} label={t(status)} />;
+}
+
+/** What most needs its owner's attention, or else its status. */
+export function ExpenseBadge({ expense }: { expense: Expense }): ReactNode {
+  const t = useExpenseText();
+  const writes = useUnsentWrites().filter((write) => concerns(write, expense.id));
+
+  if (writes.some(({ state }) => state === "refused")) return <WriteBadge state="refused" />;
+  if (writes.some(({ state, plan }) => state === "retrying" && plan.files))
+    return <Badge tone="warning" label={t("retryReceipt")} />;
+  if (writes.length > 0) return <WriteBadge state="pending" />;
+  if (isRateMissing(expense)) return <Badge tone="warning" label={t("rateMissing")} />;
+  if (expense.amount === null || !expense.category) return <Badge tone="warning" label={t("incomplete")} />;
+  if (expense.missedTrip && isEditable(expense)) return <Badge tone="warning" label={t("missedTripShort")} />;
+  return <StatusBadge status={expense.status} />;
+}

@@ -1,0 +1,53 @@
+import FileText from "lucide-react-native/icons/file-text";
+import type { ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { Row } from "../../../ui/row.tsx";
+import { Actions, Screen } from "../../../ui/screen.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { ReceiptThumbnails } from "../../receipts/thumbnails.tsx";
+import { AmendButton, useMayAmend } from "../amendments/amend-button.tsx";
+import { Amendments } from "../amendments/amendments.tsx";
+import type { Expense } from "../expense.ts";
+import { useExpenseText } from "../text.ts";
+import { OverriddenRate, Warnings } from "../warnings.tsx";
+import { ExpenseHeading } from "./expense-heading.tsx";
+import { Facts } from "./facts.tsx";
+
+export function ExpenseDetail({ expense }: { expense: Expense }): ReactNode {
+  const t = useExpenseText();
+  const navigator = useNavigator();
+  const mayAmend = useMayAmend(expense);
+  const { reportId, receipts } = expense;
+
+  return (
+    <Screen
+      footer={
+        mayAmend && (
+          <Actions>
+            <AmendButton expense={expense} kind="primary" />
+          </Actions>
+        )
+      }
+    >
+      <ExpenseHeading expense={expense} />
+      <Warnings warnings={expense.warnings} />
+      <OverriddenRate expense={expense} />
+      {receipts.length > 0 && (
+        <Section padded title={t("receipts")}>
+          <ReceiptThumbnails receipts={receipts} />
+        </Section>
+      )}
+      <Amendments expense={expense} />
+      <Facts expense={expense} />
+      {reportId ? (
+        <Section>
+          <Row
+            icon={FileText}
+            title={t("openReport")}
+            onPress={() => navigator.open("expenseReport", { id: reportId })}
+          />
+        </Section>
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ExpenseFacts } from "@hr/rules/expenses/expense";
+import type { MinorUnits } from "@hr/rules/money/currency";
+import { formatRate } from "@hr/rules/money/rates";
+import type { ReactNode } from "react";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useLocale } from "../../../text/locale.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Section } from "../../../ui/section.tsx";
+import { Inline, Stack } from "../../../ui/stack.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { useExpenseText } from "../text.ts";
+import { useExpenseSummary } from "../use-expense-summary.ts";
+
+/** Each fact in words, by its label. It is empty where it does not apply. */
+function useFactsInWords(expense: ExpenseFacts): Record<string, string | null | undefined | false> {
+  const t = useExpenseText();
+  const format = useFormat();
+  const { tag } = useLocale();
+  const accountingCurrency = useWorkplace().organisation.currency;
+  const summary = useExpenseSummary()(expense);
+  const { journey, currency, perKm } = expense;
+  const rate = expense.rateOverride ?? expense.tableRate;
+  const money = (amount: MinorUnits | null): string => (amount === null ? "" : format.money(amount, currency));
+
+  return {
+    [t("date")]: format.date(expense.date),
+    [t("category")]: expense.category?.name,
+    [t("merchant")]: expense.merchant,
+    [t("from")]: journey?.from,
+    [t("to")]: journey?.to,
+    [t("distance")]: journey && summary.origin,
+    [t("vehicle")]: journey?.vehicle,
+    [t("perKm")]: perKm && formatRate(perKm, tag),
+    [t("amount")]: money(expense.amount),
+    [t("vat")]: money(expense.vat),
+    [t("rate")]: rate && formatRate(rate, tag),
+    [t("inCurrency", { currency: accountingCurrency })]: currency !== accountingCurrency && summary.value,
+    [t("paymentMethod")]: expense.category?.kind === "purchase" && t(expense.paymentMethod),
+    [t("project")]: expense.project?.name,
+    [t("customer")]: expense.customer?.name,
+    [t("trip")]: expense.trip?.name,
+    [t("rechargeable")]: expense.rechargeable && t("yes"),
+    [t("prepaid")]: expense.prepaid && t("yes"),
+    [t("note")]: expense.note,
+  };
+}
+
+function Fact({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <Inline align="flex-start" gap="l">
+      <Text colour="muted">{label}</Text>
+      <Stack grow>
+        <Text align="right">{value}</Text>
+      </Stack>
+    </Inline>
+  );
+}
+
+export function Facts({ expense }: { expense: ExpenseFacts }): ReactNode {
+  const facts = Object.entries(useFactsInWords(expense));
+  return (
+    <Section padded>
+      {facts.map(([label, value]) => (value ? <Fact key={label} label={label} value={value} /> : null))}
+    </Section>
+  );
+}
+
+/** The facts that differ between two versions of an expense. */
+export function Changes({ before, after }: { before: ExpenseFacts; after: ExpenseFacts }): ReactNode {
+  const old = useFactsInWords(before);
+  return Object.entries(useFactsInWords(after)).map(([label, value]) => {
+    const [was, is] = [old[label] || "—", value || "—"];
+    return was !== is && <Fact key={label} label={label} value={`${was} → ${is}`} />;
+  });
+}

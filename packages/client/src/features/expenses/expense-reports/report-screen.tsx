@@ -1,0 +1,101 @@
+import { isEditable } from "@hr/rules/expenses/lifecycle";
+import { totalsOf } from "@hr/rules/expenses/price";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { Header } from "../../../navigation/header.tsx";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useQueue } from "../../../sync/queue-context.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Button } from "../../../ui/button.tsx";
+import { useConfirm } from "../../../ui/confirm.tsx";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { Actions, Screen } from "../../../ui/screen.tsx";
+import { Stack } from "../../../ui/stack.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { showToast } from "../../../ui/toasts.tsx";
+import { ApprovalTrail } from "../../approvals/approval-trail.tsx";
+import { StatusBadge } from "../badges.tsx";
+import { ReportExportButtons } from "../export/report-export-buttons.tsx";
+import { untilSent } from "../queued-expenses.ts";
+import { useExpenseText } from "../text.ts";
+import { useExpenseOptions } from "../use-expense-options.ts";
+import { ReportLines } from "./report-lines.tsx";
+import { useReportText } from "./text.ts";
+import { useReport, type Report } from "./use-report.ts";
+
+const SUBMIT_REPORT = graphql(`
+  mutation SubmitExpenseReport($id: Id!) {
+    submitExpenseReport(id: $id)
+  }
+`);
+
+const DELETE_REPORT = graphql(`
+  mutation DeleteExpenseReport($id: Id!) {
+    deleteExpenseReport(id: $id)
+  }
+`);
+
+export default function ReportScreen({ id }: { id: string }): ReactNode {
+  return <Loaded query={useReport(id)}>{(report) => <ReportView report={report} />}</Loaded>;
+}
+
+function ReportView({ report }: { report: Report }): ReactNode {
+  const format = useFormat();
+  const { member, organisation } = useWorkplace();
+  const options = useExpenseOptions();
+  const mayEdit = report.memberId === member.id && isEditable(report);
+
+  return (
+    <Screen footer={mayEdit && <OwnerActions report={report} />}>
+      <Stack gap="xs" align="center">
+        <Text variant="figure">{format.money(totalsOf(report.lines).total, organisation.currency)}</Text>
+        <Text variant="strong" align="center">
+          {report.title}
+        </Text>
+        {report.memberId !== member.id && <Text colour="muted">{report.memberName}</Text>}
+        <StatusBadge status={report.status} />
+      </Stack>
+      <ApprovalTrail subjectId={report.id} />
+      <ReportLines report={report} yardstick={mayEdit ? options.data : undefined} />
+      <ReportExportButtons reportId={report.id} />
+    </Screen>
+  );
+}
+
+function OwnerActions({ report: { id, lines } }: { report: Report }): ReactNode {
+  const t = useReportText();
+  const words = useExpenseText();
+  const queue = useQueue();
+  const confirm = useConfirm();
+  const navigator = useNavigator();
+  const submitReport = useApiMutation(SUBMIT_REPORT);
+  const deleteReport = useApiMutation(DELETE_REPORT);
+
+  async function submit(): Promise<void> {
+    await untilSent(
+      queue,
+      lines.map((line) => line.id),
+    );
+    await submitReport({ id });
+    showToast(words("sentForApproval"));
+  }
+
+  async function askToDelete(): Promise<void> {
+    if (!(await confirm({ title: t("deleteTitle"), message: t("deleteMessage"), action: words("delete") }))) return;
+    await deleteReport({ id });
+    navigator.back();
+  }
+
+  return (
+    <>
+      <Header actions={[{ icon: Trash, label: t("deleteReport"), onPress: askToDelete }]} />
+      <Actions>
+        <Button kind="secondary" label={t("edit")} onPress={() => navigator.open("editExpenseReport", { id })} />
+        <Button label={words("submit")} onPress={submit} />
+      </Actions>
+    </>
+  );
+}

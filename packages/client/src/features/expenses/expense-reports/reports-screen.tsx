@@ -1,0 +1,92 @@
+import FileText from "lucide-react-native/icons/file-text";
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Button } from "../../../ui/button.tsx";
+import { List } from "../../../ui/list.tsx";
+import { Actions, Screen } from "../../../ui/screen.tsx";
+import { Segments } from "../../../ui/segments.tsx";
+import { SearchField } from "../../../ui/text-field.tsx";
+import { StatusBadge } from "../badges.tsx";
+import { useExpenseText } from "../text.ts";
+import { useReportText } from "./text.ts";
+
+const EXPENSE_REPORTS = graphql(`
+  query ExpenseReports($ofOthers: Boolean!, $search: String!, $page: PageInput) {
+    page: expenseReports(ofOthers: $ofOthers, search: $search, page: $page) {
+      items {
+        id
+        title
+        status
+        memberName
+        count
+        total
+        start
+        end
+      }
+      nextOffset
+    }
+  }
+`);
+
+export default function ReportsScreen(): ReactNode {
+  const t = useReportText();
+  const words = useExpenseText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const { member, organisation } = useWorkplace();
+  const [ofOthers, setOfOthers] = useState(false);
+  const [search, setSearch] = useState("");
+  const reports = usePagedQuery(EXPENSE_REPORTS, { ofOthers, search });
+  const owners = [
+    { value: false, label: t("mine") },
+    { value: true, label: t(member.role === "hr" ? "everyoneElse" : "team") },
+  ];
+  const periodOf = ({ start, end }: { start: string | null; end: string | null }): string =>
+    start && end ? format.period({ start, end }) : "";
+
+  return (
+    <Screen
+      width="wide"
+      scroll={false}
+      footer={
+        <Actions>
+          <Button icon={Plus} label={t("newReport")} onPress={() => navigator.open("editExpenseReport")} />
+        </Actions>
+      }
+    >
+      <List
+        query={reports}
+        header={
+          <>
+            {member.role !== "employee" && (
+              <Segments label={t("whose")} options={owners} value={ofOthers} onChange={setOfOthers} />
+            )}
+            <SearchField value={search} onChange={setSearch} />
+          </>
+        }
+        empty={{ icon: FileText, title: t("empty"), message: t("emptyHint") }}
+        keyOf={({ id }) => id}
+        row={(report) => ({
+          title: report.title,
+          subtitle: `${ofOthers ? report.memberName : t("count", { count: report.count })} · ${periodOf(report)}`,
+          value: format.money(report.total, organisation.currency),
+          trailing: <StatusBadge status={report.status} />,
+          onPress: () => navigator.open("expenseReport", { id: report.id }),
+        })}
+        columns={[
+          { heading: t("title"), cell: ({ title }) => title, share: 3 },
+          { heading: t("person"), cell: ({ memberName }) => memberName, share: 2 },
+          { heading: t("period"), cell: periodOf, share: 2 },
+          { heading: t("expenses"), cell: ({ count }) => count },
+          { heading: words("status"), cell: ({ status }) => <StatusBadge status={status} /> },
+          { heading: t("total"), cell: ({ total }) => format.money(total, organisation.currency), figure: true },
+        ]}
+      />
+    </Screen>
+  );
+}

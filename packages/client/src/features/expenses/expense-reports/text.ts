@@ -1,0 +1,33 @@
+import { defineText } from "../../../text/define-text.ts";
+
+export const useReportText = defineText("expenseReports", {
+  newReport: { en: "New report", it: "Nuova nota spese" },
+  whose: { en: "Whose reports", it: "Di chi" },
+  mine: { en: "Mine", it: "Le mie" },
+  team: { en: "My team", it: "Il mio team" },
+  everyoneElse: { en: "Everyone else", it: "Degli altri" },
+  empty: { en: "No reports here", it: "Nessuna nota spese" },
+  emptyHint: {
+    en: "A report gathers expenses and sends them for approval together.",
+    it: "Una nota spese raccoglie più spese e le invia insieme per l'approvazione.",
+  },
+  title: { en: "Title", it: "Titolo" },
+  defaultTitle: { en: "Expenses, {{month, month}}", it: "Spese di {{month, month}}" },
+  person: { en: "Person", it: "Persona" },
+  period: { en: "Period", it: "Periodo" },
+  expenses: { en: "Expenses", it: "Spese" },
+  count_one: { en: "1 expense", it: "1 spesa" },
+  count_other: { en: "{{count}} expenses", it: "{{count}} spese" },
+  total: { en: "Total", it: "Totale" },
+  prepaid: { en: "Prepaid by the company", it: "Prepagato dall'azienda" },
+  due: { en: "Due to the employee", it: "Da rimborsare" },
+  prepaidBadge: { en: "Prepaid", it: "Prepagata" },
+  rechargeBadge: { en: "Recharge to {{name}}", it: "Riaddebito a {{name}}" },
+  nothingToPick: { en: "No drafts to pick", it: "Nessuna bozza da scegliere" },
+  addExpense: { en: "Add expense", it: "Nuova spesa" },
+  review: { en: "Review", it: "Rivedi" },
+  edit: { en: "Edit", it: "Modifica" },
+  deleteReport: { en: "Delete report", it: "Elimina nota spese" },
+  deleteTitle: { en: "Delete this report?", it: "Eliminare la nota spese?" },
+  deleteMessage: { en: "Its expenses stay, as drafts.", it: "Le sue spese restano, come bozze." },
+});

@@ -1,0 +1,35 @@
+import { isEditable } from "@hr/rules/expenses/lifecycle";
+import { useReducer, useState, type ReactNode } from "react";
+import { useApiQuery } from "../../api/use-api-query.ts";
+import { useDevice } from "../../device/device-context.ts";
+import { useWorkplace } from "../../session/session-context.ts";
+import { Loaded } from "../../ui/loaded.tsx";
+import { ExpenseDetail } from "./detail/expense-detail.tsx";
+import { ONE_EXPENSE } from "./expense.ts";
+import { DraftForm } from "./form/draft-form.tsx";
+import { useExpenseOptions } from "./use-expense-options.ts";
+
+/** A form for a new expense or an own draft. Any other expense is shown to be read. */
+export default function ExpenseScreen({ id, tripId }: { id?: string; tripId?: string }): ReactNode {
+  const { member } = useWorkplace();
+  const [newId] = useState(useDevice().newId);
+  const [attempt, startOver] = useReducer((count: number) => count + 1, 0);
+  const options = useExpenseOptions();
+  const recent = options.data?.expenses.find((expense) => expense.id === (id ?? newId));
+  const other = useApiQuery(ONE_EXPENSE, { id: id ?? newId }, { enabled: Boolean(id && options.data && !recent) });
+  const expense = recent ?? other.data?.record;
+
+  if (!options.data) return <Loaded query={options}>{() => null}</Loaded>;
+  if (id && !expense) return <Loaded query={other}>{() => null}</Loaded>;
+  if (expense && (expense.memberId !== member.id || !isEditable(expense))) return <ExpenseDetail expense={expense} />;
+  return (
+    <DraftForm
+      key={`${id} ${attempt}`}
+      id={id ?? newId}
+      expense={expense}
+      tripId={tripId}
+      options={options.data}
+      onStartOver={startOver}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from "react";
+import { Inline, Stack } from "../../../ui/stack.tsx";
+import { useRegions } from "../../organisation/use-regions.ts";
+import { useExpenseText } from "../text.ts";
+import type { ExpenseOptions } from "../use-expense-options.ts";
+import { JourneyFields } from "./journey-fields.tsx";
+import { Conversion, MileageAmount } from "./price-preview.tsx";
+import { useFormText } from "./text.ts";
+import type { Reading } from "./use-reading.ts";
+import type { ExpenseForm } from "./values.ts";
+
+const MAX_CATEGORIES_IN_SIGHT = 8;
+
+export interface FieldsProps {
+  form: ExpenseForm;
+  reading: Reading;
+  options: ExpenseOptions;
+}
+
+/** The category, and the amount or journey that it asks for. */
+export function CostFields(props: FieldsProps): ReactNode {
+  const { form, reading, options } = props;
+  return (
+    <>
+      <CategoryField {...props} />
+      {reading.facts.category?.kind === "mileage" ? (
+        <>
+          <JourneyFields form={form} options={options} />
+          <MileageAmount facts={reading.facts} />
+        </>
+      ) : (
+        <AmountFields {...props} />
+      )}
+    </>
+  );
+}
+
+function CategoryField({ form, options }: FieldsProps): ReactNode {
+  const t = useExpenseText();
+  // The first choice leads, so that it is in sight on a narrow screen.
+  const [firstId] = useState(form.values.categoryId);
+  const choices = [
+    ...options.categories.filter(({ id }) => id === firstId),
+    ...options.categories.filter(({ id, active, kind }) => id !== firstId && active && kind !== "allowance"),
+  ].map(({ id, name }) => ({ value: id, label: name }));
+
+  return (
+    <form.Field name="categoryId">
+      {(field) =>
+        choices.length <= MAX_CATEGORIES_IN_SIGHT ? (
+          <field.Segments label={t("category")} options={choices} />
+        ) : (
+          <field.Select label={t("category")} options={choices} />
+        )
+      }
+    </form.Field>
+  );
+}
+
+function AmountFields({ form, reading, options }: FieldsProps): ReactNode {
+  const t = useFormText();
+  const words = useExpenseText();
+  const { currency } = form.values;
+  const { accountingCurrency } = options;
+  const names = new Map(useRegions().data?.currencies.map(({ value, label }) => [value, label]));
+  const usedFirst = new Set([
+    accountingCurrency,
+    currency,
+    ...options.expenses.map((expense) => expense.currency),
+    ...names.keys(),
+  ]);
+  const currencies = [...usedFirst].map((code) => ({ value: code, label: code, detail: names.get(code) }));
+
+  return (
+    <>
+      <Inline align="flex-start" gap="m">
+        <Stack grow>
+          <form.Field name="amount">{(field) => <field.Text kind="decimal" label={words("amount")} />}</form.Field>
+        </Stack>
+        <form.Field name="currency">
+          {(field) => <field.Select label={words("currency")} options={currencies} />}
+        </form.Field>
+      </Inline>
+      {reading.isForeign && (
+        <>
+          <Conversion reading={reading} />
+          <form.Field name="rateOverride">
+            {(field) => (
+              <field.Text kind="decimal" label={words("rate")} hint={t("rateHint", { currency, accountingCurrency })} />
+            )}
+          </form.Field>
+        </>
+      )}
+    </>
+  );
+}
+
+export function MerchantAndDate({ form, reading }: FieldsProps): ReactNode {
+  const t = useExpenseText();
+  return (
+    <>
+      {reading.facts.category?.kind !== "mileage" && (
+        <form.Field name="merchant">{(field) => <field.Text kind="name" label={t("merchant")} />}</form.Field>
+      )}
+      <form.Field name="date">{(field) => <field.Date label={t("date")} />}</form.Field>
+    </>
+  );
+}

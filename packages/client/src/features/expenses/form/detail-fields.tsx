@@ -1,0 +1,98 @@
+import { PAYMENT_METHODS } from "@hr/rules/expenses/expense";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { useState, type ReactNode } from "react";
+import { Row } from "../../../ui/row.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { customerLookup, projectLookup } from "../../organisation/lookups.ts";
+import type { Expense } from "../expense.ts";
+import { useExpenseText } from "../text.ts";
+import type { FieldsProps } from "./cost-fields.tsx";
+import { useFormText } from "./text.ts";
+import { customerOfProject } from "./use-reading.ts";
+
+const FOLDED_FIELDS = ["project", "customer", "tripId", "vat"];
+
+type Props = FieldsProps & { stored: Expense | undefined };
+
+/** The fields that most expenses leave alone. They unfold on request, or when one of them is refused. */
+export function DetailFields(props: Props): ReactNode {
+  const t = useFormText();
+  const words = useExpenseText();
+  const { failure } = props.form;
+  const { project, customer, trip, paymentMethod, rechargeable, prepaid, category } = props.reading.facts;
+  const [open, setOpen] = useState(false);
+  if (!open && failure instanceof Refusal && FOLDED_FIELDS.includes(failure.field ?? "")) setOpen(true);
+
+  const isPurchase = category?.kind !== "mileage" && !props.stored?.setByTrip;
+  if (open) {
+    return (
+      <>
+        <BookingFields {...props} />
+        {isPurchase && <PaymentFields {...props} />}
+      </>
+    );
+  }
+
+  const chosen = [
+    project?.name,
+    customer?.name,
+    trip?.name,
+    isPurchase && paymentMethod !== "card" && words(paymentMethod),
+    rechargeable && words("rechargeable"),
+    prepaid && words("prepaid"),
+  ];
+  return (
+    <Section>
+      <Row
+        title={t("moreDetails")}
+        subtitle={chosen.filter(Boolean).join(" · ") || t("moreDetailsHint")}
+        onPress={() => setOpen(true)}
+      />
+    </Section>
+  );
+}
+
+function BookingFields({ form, options, stored }: Props): ReactNode {
+  const t = useFormText();
+  const words = useExpenseText();
+  const fixedCustomer = customerOfProject(options, form.values.project);
+  const projectHint = fixedCustomer ? t("projectsCustomer", { name: fixedCustomer.name }) : undefined;
+  const tripNames = new Map(
+    [...options.trips, ...(stored?.trip ? [stored.trip] : [])].map(({ id, name }) => [id, name]),
+  );
+  const trips = [{ value: null, label: t("noTrip") }, ...[...tripNames].map(([value, label]) => ({ value, label }))];
+
+  return (
+    <>
+      <form.Field name="project">
+        {(field) => <field.Lookup optional lookup={projectLookup} label={words("project")} hint={projectHint} />}
+      </form.Field>
+      {!fixedCustomer && (
+        <form.Field name="customer">
+          {(field) => <field.Lookup optional lookup={customerLookup} label={words("customer")} />}
+        </form.Field>
+      )}
+      <form.Field name="rechargeable">{(field) => <field.Switch label={words("rechargeable")} />}</form.Field>
+      {tripNames.size > 0 && !stored?.setByTrip && (
+        <form.Field name="tripId">{(field) => <field.Select label={words("trip")} options={trips} />}</form.Field>
+      )}
+    </>
+  );
+}
+
+function PaymentFields({ form }: Props): ReactNode {
+  const t = useFormText();
+  const words = useExpenseText();
+  const methods = PAYMENT_METHODS.map((method) => ({ value: method, label: words(method) }));
+  return (
+    <>
+      <form.Field name="paymentMethod">
+        {(field) => <field.Segments label={words("paymentMethod")} options={methods} />}
+      </form.Field>
+      <form.Field name="prepaid">
+        {(field) => <field.Switch label={words("prepaid")} hint={t("prepaidHint")} />}
+      </form.Field>
+      <form.Field name="vat">{(field) => <field.Text kind="decimal" label={words("vat")} />}</form.Field>
+    </>
+  );
+}

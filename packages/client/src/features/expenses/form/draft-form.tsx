@@ -1,0 +1,85 @@
+import { receiptThresholdPassed, warningsOf, type ExpenseLine } from "@hr/rules/expenses/review";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { FormScreen } from "../../../forms/form-frames.tsx";
+import { Header } from "../../../navigation/header.tsx";
+import { Banner } from "../../../ui/banner.tsx";
+import { Button } from "../../../ui/button.tsx";
+import { useConfirm } from "../../../ui/confirm.tsx";
+import { FieldNote } from "../../../ui/field.tsx";
+import { Stack } from "../../../ui/stack.tsx";
+import { DraftReceiptList } from "../../receipts/draft-receipt-list.tsx";
+import { ReceiptSources } from "../../receipts/receipt-sources.tsx";
+import { Amendments } from "../amendments/amendments.tsx";
+import { ExpenseHeading } from "../detail/expense-heading.tsx";
+import { useExpenseText } from "../text.ts";
+import { Warnings } from "../warnings.tsx";
+import { CostFields, MerchantAndDate } from "./cost-fields.tsx";
+import { DetailFields } from "./detail-fields.tsx";
+import { DraftNotices } from "./draft-notices.tsx";
+import { useFormText } from "./text.ts";
+import { TripOffer } from "./trip-offer.tsx";
+import { useDraft, type DraftSubject } from "./use-draft.ts";
+
+export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartOver: () => void }): ReactNode {
+  const t = useFormText();
+  const words = useExpenseText();
+  const confirm = useConfirm();
+  const { id, expense, options } = subject;
+  const { form, reading, receipts, ...draft } = useDraft(subject);
+  const fields = { form, reading, options };
+
+  const line: ExpenseLine = { id, status: "draft", reportId: null, setByTrip: false, ...expense, ...reading.facts };
+  const warnings = warningsOf(line, options);
+  const threshold = receipts.all.length === 0 ? receiptThresholdPassed(line, options.policies) : null;
+  const noteHint = warnings.some(({ limit }) => limit !== null) ? t("noteNeeded") : undefined;
+
+  async function askToDelete(): Promise<void> {
+    const question = {
+      title: t("deleteTitle"),
+      message: t("deleteMessage"),
+      action: words("delete"),
+      destructive: true,
+    };
+    if (await confirm(question)) draft.deleteAndLeave();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      action={line.reportId ? t("submitReport") : words("submit")}
+      otherActions={<Button kind="secondary" label={t("saveDraft")} onPress={draft.saveAndLeave} />}
+    >
+      <Header
+        title={expense ? undefined : t("newExpense")}
+        actions={expense && [{ icon: Trash, label: t("deleteExpense"), onPress: askToDelete }]}
+      />
+      {draft.isOutdated && (
+        <Banner
+          tone="warning"
+          message={t("changedElsewhere")}
+          action={{ label: t("showLatest"), onPress: onStartOver }}
+        />
+      )}
+      {expense && <DraftNotices expense={expense} writes={draft.writes} />}
+      {expense?.setByTrip && <ExpenseHeading expense={expense} footnote={t("setByTrip")} />}
+
+      {!line.setByTrip && <CostFields {...fields} />}
+      {(line.category?.kind !== "mileage" || receipts.all.length > 0) && (
+        <Stack gap="s">
+          <DraftReceiptList receipts={receipts} />
+          <ReceiptSources takePhoto={draft.takePhoto} onFiles={draft.addReceipts} />
+          {threshold !== null && (
+            <FieldNote hint={t("receiptNeeded", { amount: threshold, currency: options.accountingCurrency })} />
+          )}
+        </Stack>
+      )}
+      {!line.setByTrip && <MerchantAndDate {...fields} />}
+      <TripOffer form={form} options={options} />
+      <Warnings warnings={warnings} />
+      <form.Field name="note">{(field) => <field.Text kind="note" label={words("note")} hint={noteHint} />}</form.Field>
+      <DetailFields {...fields} stored={expense} />
+      {expense && <Amendments expense={expense} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ExpenseFacts } from "@hr/rules/expenses/expense";
+import { formatRate } from "@hr/rules/money/rates";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { ReactNode } from "react";
+import { useOnline } from "../../../api/use-online.ts";
+import { useFailureText } from "../../../refusals/use-failure-text.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useLocale } from "../../../text/locale.ts";
+import { Banner } from "../../../ui/banner.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { Inline } from "../../../ui/stack.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { useExpenseSummary } from "../use-expense-summary.ts";
+import { useFormText } from "./text.ts";
+import type { Reading } from "./use-reading.ts";
+
+export function MileageAmount({ facts }: { facts: ExpenseFacts }): ReactNode {
+  const t = useFormText();
+  const { tag } = useLocale();
+  const failureText = useFailureText();
+  const { origin, value } = useExpenseSummary()(facts);
+
+  if (!facts.journey) return null;
+  if (facts.perKm === null) return <Banner tone="warning" message={failureText(new Refusal("MILEAGE_RATE_MISSING"))} />;
+  return <Price value={value} working={t("atPerKm", { distance: origin, rate: formatRate(facts.perKm, tag) })} />;
+}
+
+export function Conversion({ reading: { facts, isRateKnown } }: { reading: Reading }): ReactNode {
+  const t = useFormText();
+  const { tag } = useLocale();
+  const online = useOnline();
+  const failureText = useFailureText();
+  const accountingCurrency = useWorkplace().organisation.currency;
+  const { value } = useExpenseSummary()(facts);
+  const rate = facts.rateOverride ?? facts.tableRate;
+
+  if (rate !== null) {
+    return (
+      <Price
+        value={value}
+        working={t("atRate", { currency: facts.currency, rate: formatRate(rate, tag), accountingCurrency })}
+      />
+    );
+  }
+  if (isRateKnown) return <Banner tone="warning" message={failureText(new Refusal("RATE_MISSING"))} />;
+  return online ? null : <Banner message={t("convertedLater")} />;
+}
+
+function Price({ value, working }: { value: string; working: string }): ReactNode {
+  return (
+    <Section padded>
+      <Inline justify="space-between" wrap>
+        <Text variant="small" colour="muted">
+          {working}
+        </Text>
+        <Text variant="title">{value}</Text>
+      </Inline>
+    </Section>
+  );
+}

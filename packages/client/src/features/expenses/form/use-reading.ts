@@ -1,0 +1,70 @@
+import type { ExpenseFacts } from "@hr/rules/expenses/expense";
+import { isEditable } from "@hr/rules/expenses/lifecycle";
+import { frozenRates, priceOf, ratesFor } from "@hr/rules/expenses/price";
+import { dateField } from "@hr/rules/input/fields";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
+import { useLocale } from "../../../text/locale.ts";
+import type { Expense } from "../expense.ts";
+import type { ExpenseOptions } from "../use-expense-options.ts";
+import { NO_FIGURES, readFigures, type ExpenseValues, type Figures } from "./values.ts";
+
+const EXCHANGE_RATE = graphql(`
+  query ExchangeRate($currency: String!, $date: Date!) {
+    exchangeRate(currency: $currency, date: $date)
+  }
+`);
+
+export interface Reading {
+  /** The expense so far. While there is a fault, it lacks its figures. */
+  facts: ExpenseFacts;
+  /** What keeps it from being saved. */
+  fault: Refusal | null;
+  isForeign: boolean;
+  /** False while only the device's copy of the newest rates has been asked. */
+  isRateKnown: boolean;
+}
+
+export function customerOfProject(
+  { projects }: ExpenseOptions,
+  project: ExpenseFacts["project"],
+): ExpenseFacts["customer"] {
+  const { customerId, customerName } = projects.find(({ id }) => id === project?.id) ?? {};
+  return customerId && customerName ? { id: customerId, name: customerName } : null;
+}
+
+/** Reads and prices the form as it is typed, by the rules that the server applies. */
+export function useReading(values: ExpenseValues, options: ExpenseOptions, stored: Expense | undefined): Reading {
+  const { accountingCurrency } = options;
+  const locale = useLocale().tag;
+  const today = useToday();
+  const date = dateField.safeParse(values.date).data ?? today;
+  const category = options.categories.find(({ id }) => id === values.categoryId) ?? null;
+  const isMileage = category?.kind === "mileage";
+  const currency = isMileage ? accountingCurrency : values.currency;
+  const isForeign = currency !== accountingCurrency;
+  const { data: serverRate } = useApiQuery(EXCHANGE_RATE, { currency, date }, { enabled: isForeign });
+
+  function readingOf(figures: Figures, fault: Refusal | null): Reading {
+    const trip = [...options.trips, stored?.trip].find((candidate) => candidate?.id === values.tripId) ?? null;
+    const customer = customerOfProject(options, values.project) ?? values.customer;
+    const entered = { ...values, ...figures, date, currency, category, customer, trip };
+    const rates = {
+      ...ratesFor(entered, options),
+      ...(serverRate && { tableRate: serverRate.exchangeRate }),
+      ...(stored && !isEditable(stored) && frozenRates(stored, entered)),
+    };
+    const facts = { ...entered, ...priceOf(entered, rates, accountingCurrency) };
+    return { facts, fault, isForeign, isRateKnown: serverRate !== undefined };
+  }
+
+  try {
+    const figures = readFigures(values, { locale, isMileage, isForeign });
+    return readingOf(figures, date === values.date ? null : new Refusal("INVALID_VALUE", { field: "date" }));
+  } catch (error) {
+    if (error instanceof Refusal) return readingOf(NO_FIGURES, error);
+    throw error;
+  }
+}

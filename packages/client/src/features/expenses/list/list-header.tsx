@@ -1,0 +1,78 @@
+import { EXPENSE_GROUPINGS, type ExpenseGrouping } from "@hr/rules/expenses/expense";
+import type { ExpenseFilter } from "@hr/rules/expenses/filter";
+import FileText from "lucide-react-native/icons/file-text";
+import ListFilter from "lucide-react-native/icons/list-filter";
+import { useState, type ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { Banner } from "../../../ui/banner.tsx";
+import { Button } from "../../../ui/button.tsx";
+import { Segments } from "../../../ui/segments.tsx";
+import { Inline, Stack } from "../../../ui/stack.tsx";
+import { SearchField } from "../../../ui/text-field.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { useIsWide } from "../../../ui/theme.ts";
+import { useExpenseText } from "../text.ts";
+import { useExpenseOptions } from "../use-expense-options.ts";
+import { FilterSheet } from "./filter-sheet.tsx";
+import { useListText } from "./text.ts";
+
+export function ListSummary({ total, isFiltered }: { total: string; isFiltered: boolean }): ReactNode {
+  const t = useListText();
+  const navigator = useNavigator();
+  const count = useExpenseOptions().data?.expenses.filter(({ reportId }) => reportId === null).length ?? 0;
+  return (
+    <>
+      <Inline justify="space-between" align="flex-end" wrap>
+        <Stack gap="none">
+          <Text variant="label" colour="muted">
+            {t(isFiltered ? "filteredTotal" : "total")}
+          </Text>
+          <Text variant="figure">{total}</Text>
+        </Stack>
+        <Button kind="plain" icon={FileText} label={t("reports")} onPress={() => navigator.open("expenseReports")} />
+      </Inline>
+      {count > 0 && (
+        <Banner
+          message={t("drafts", { count })}
+          action={{ label: t("makeReport"), onPress: () => navigator.open("editExpenseReport") }}
+        />
+      )}
+    </>
+  );
+}
+
+interface ControlsProps {
+  groupBy: ExpenseGrouping;
+  filter: ExpenseFilter;
+  onGroupBy: (groupBy: ExpenseGrouping) => void;
+  onFilter: (filter: ExpenseFilter) => void;
+}
+
+export function ListControls({ groupBy, filter, onGroupBy, onFilter }: ControlsProps): ReactNode {
+  const t = useListText();
+  const words = useExpenseText();
+  const wide = useIsWide();
+  const [filtering, setFiltering] = useState(false);
+  const count = [filter.status, filter.categoryId, filter.start || filter.end].filter(Boolean).length;
+  const groupings = EXPENSE_GROUPINGS.map((value) => ({ value, label: words(value) }));
+  const segments = <Segments label={t("groupBy")} options={groupings} value={groupBy} onChange={onGroupBy} />;
+
+  return (
+    <>
+      {!wide && segments}
+      <Inline>
+        {wide && <Stack grow>{segments}</Stack>}
+        <Stack grow>
+          <SearchField value={filter.search ?? ""} onChange={(search) => onFilter({ ...filter, search })} />
+        </Stack>
+        <Button
+          kind="secondary"
+          icon={ListFilter}
+          label={count > 0 ? t("filtersOn", { count }) : t("filters")}
+          onPress={() => setFiltering(true)}
+        />
+      </Inline>
+      {filtering && <FilterSheet filter={filter} onChange={onFilter} onClose={() => setFiltering(false)} />}
+    </>
+  );
+}

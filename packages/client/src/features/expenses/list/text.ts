@@ -1,0 +1,33 @@
+import { defineText } from "../../../text/define-text.ts";
+
+export const useListText = defineText("expenseList", {
+  add: { en: "Add expense", it: "Nuova spesa" },
+  scan: { en: "Scan", it: "Scatta" },
+  dropHere: { en: "Drop receipts to start an expense from each.", it: "Rilascia le ricevute: ognuna avvia una spesa." },
+  reports: { en: "Reports", it: "Note spese" },
+  total: { en: "All expenses", it: "Tutte le spese" },
+  filteredTotal: { en: "Matching expenses", it: "Spese trovate" },
+  drafts_one: { en: "1 draft is not in a report yet.", it: "1 bozza non è ancora in una nota spese." },
+  drafts_other: {
+    en: "{{count}} drafts are not in a report yet.",
+    it: "{{count}} bozze non sono ancora in una nota spese.",
+  },
+  makeReport: { en: "Make report", it: "Crea nota" },
+  groupBy: { en: "Group by", it: "Raggruppa per" },
+  project: { en: "No project", it: "Senza progetto" },
+  customer: { en: "No customer", it: "Senza cliente" },
+  trip: { en: "No trip", it: "Senza trasferta" },
+  filters: { en: "Filters", it: "Filtri" },
+  filtersOn: { en: "Filters ({{count}})", it: "Filtri ({{count}})" },
+  any: { en: "Any", it: "Qualsiasi" },
+  start: { en: "From date", it: "Dal" },
+  end: { en: "To date", it: "Al" },
+  clearFilters: { en: "Clear filters", it: "Azzera i filtri" },
+  empty: { en: "No expenses yet", it: "Ancora nessuna spesa" },
+  emptyHint: {
+    en: "Start from a receipt or a journey by car. It works offline too.",
+    it: "Parti da una ricevuta o da un viaggio in auto. Funziona anche offline.",
+  },
+  first: { en: "Log your first expense", it: "Registra la prima spesa" },
+  noMatch: { en: "No expense matches", it: "Nessuna spesa corrisponde" },
+});

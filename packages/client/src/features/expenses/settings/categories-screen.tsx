@@ -1,0 +1,76 @@
+import { expenseCategoryInput } from "@hr/rules/expenses/settings";
+import { parseInput } from "@hr/rules/input/parse-input";
+import Tags from "lucide-react-native/icons/tags";
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { FormSheet } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import { useCommonText } from "../../../text/common-text.ts";
+import { ArchivedBadge } from "../../../ui/badge.tsx";
+import { useExpenseText } from "../text.ts";
+import { SettingList, type SettingSheetProps } from "./setting-list.tsx";
+import { useSettingsText } from "./text.ts";
+import { useCategories, type Category } from "./use-categories.ts";
+
+const SAVE_CATEGORY = graphql(`
+  mutation SaveExpenseCategory($input: ExpenseCategoryInput!) {
+    saveExpenseCategory(input: $input)
+  }
+`);
+
+export default function CategoriesScreen(): ReactNode {
+  const t = useSettingsText();
+
+  function describe({ kind, needsTraceablePayment }: Category): string | null {
+    if (kind !== "purchase") return t(kind);
+    return needsTraceablePayment ? t("traceable") : null;
+  }
+
+  return (
+    <SettingList
+      query={useCategories()}
+      empty={{ icon: Tags, title: t("noCategories") }}
+      addLabel={t("addCategory")}
+      row={(category) => ({
+        title: category.name,
+        subtitle: describe(category),
+        trailing: !category.active && <ArchivedBadge />,
+      })}
+      sheet={(props) => <CategorySheet {...props} />}
+    />
+  );
+}
+
+function CategorySheet({ item, onClose }: SettingSheetProps<Category>): ReactNode {
+  const t = useSettingsText();
+  const words = useExpenseText();
+  const common = useCommonText();
+  const saveCategory = useApiMutation(SAVE_CATEGORY);
+  const form = useForm({
+    initial: { name: "", needsTraceablePayment: false, active: true, ...item, isMileage: item?.kind === "mileage" },
+    save: async (values) => saveCategory({ input: parseInput(expenseCategoryInput, values) }).then(onClose),
+  });
+  const isAllowance = item?.kind === "allowance";
+
+  return (
+    <FormSheet form={form} title={words("category")} onClose={onClose}>
+      <form.Field name="name">{(field) => <field.Text label={t("name")} />}</form.Field>
+      {!item && (
+        <form.Field name="isMileage">
+          {(field) => <field.Switch label={t("mileage")} hint={t("mileageHint")} />}
+        </form.Field>
+      )}
+      {!form.values.isMileage && !isAllowance && (
+        <form.Field name="needsTraceablePayment">
+          {(field) => <field.Switch label={t("traceable")} hint={t("traceableHint")} />}
+        </form.Field>
+      )}
+      {item && !isAllowance && (
+        <form.Field name="active">
+          {(field) => <field.Switch label={common("active")} hint={common("activeHint")} />}
+        </form.Field>
+      )}
+    </FormSheet>
+  );
+}

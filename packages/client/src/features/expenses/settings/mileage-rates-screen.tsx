@@ -1,0 +1,98 @@
+import { mileageRateInput } from "@hr/rules/expenses/settings";
+import { parseInput } from "@hr/rules/input/parse-input";
+import { toTypedNumber } from "@hr/rules/input/typed-number";
+import { formatRate, parseTypedRate } from "@hr/rules/money/rates";
+import type { ResultOf } from "gql.tada";
+import Car from "lucide-react-native/icons/car";
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { FormSheet } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
+import { useLocale } from "../../../text/locale.ts";
+import { FieldNote } from "../../../ui/field.tsx";
+import { useExpenseText } from "../text.ts";
+import { DeleteButton, SettingList, type SettingSheetProps } from "./setting-list.tsx";
+import { useSettingsText } from "./text.ts";
+
+const MILEAGE_RATES = graphql(`
+  query MileageRates($page: PageInput) {
+    page: mileageRates(page: $page) {
+      items {
+        id
+        vehicle
+        perKm
+        validFrom
+      }
+      nextOffset
+    }
+  }
+`);
+
+const SAVE_RATE = graphql(`
+  mutation SaveMileageRate($input: MileageRateInput!) {
+    saveMileageRate(input: $input)
+  }
+`);
+
+const DELETE_RATE = graphql(`
+  mutation DeleteMileageRate($id: Id!) {
+    deleteMileageRate(id: $id)
+  }
+`);
+
+type Rate = ResultOf<typeof MILEAGE_RATES>["page"]["items"][number];
+
+export default function MileageRatesScreen(): ReactNode {
+  const t = useSettingsText();
+  const { tag } = useLocale();
+  const { currency } = useWorkplace().organisation;
+  return (
+    <SettingList
+      query={usePagedQuery(MILEAGE_RATES, {})}
+      header={<FieldNote hint={t("mileageRatesHint")} />}
+      empty={{ icon: Car, title: t("noMileageRates") }}
+      addLabel={t("addRate")}
+      row={({ vehicle, perKm, validFrom }) => ({
+        title: vehicle,
+        subtitle: t("since", { date: validFrom }),
+        value: `${formatRate(perKm, tag)} ${currency}/km`,
+      })}
+      sheet={(props) => <RateSheet {...props} />}
+    />
+  );
+}
+
+function RateSheet({ item, onClose }: SettingSheetProps<Rate>): ReactNode {
+  const t = useSettingsText();
+  const words = useExpenseText();
+  const locale = useLocale().tag;
+  const { currency } = useWorkplace().organisation;
+  const newYear = `${useToday().slice(0, 4)}-01-01`;
+  const saveRate = useApiMutation(SAVE_RATE);
+  const deleteRate = useApiMutation(DELETE_RATE);
+  const form = useForm({
+    initial: { vehicle: t("car"), validFrom: newYear, ...item, perKm: toTypedNumber(item?.perKm ?? "", locale) },
+    async save(values) {
+      const perKm = parseTypedRate(values.perKm, { field: "perKm", locale });
+      await saveRate({ input: parseInput(mileageRateInput, { ...values, perKm }) });
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t("mileageRate")}
+      onClose={onClose}
+      otherActions={item && <DeleteButton onPress={() => deleteRate({ id: item.id }).then(onClose)} />}
+    >
+      <form.Field name="vehicle">{(field) => <field.Text label={words("vehicle")} />}</form.Field>
+      <form.Field name="perKm">{(field) => <field.Text kind="decimal" label={t("perKm", { currency })} />}</form.Field>
+      <form.Field name="validFrom">{(field) => <field.Date label={t("validFrom")} />}</form.Field>
+    </FormSheet>
+  );
+}

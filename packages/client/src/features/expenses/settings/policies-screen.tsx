@@ -1,0 +1,130 @@
+import { parseOptionalMoney, toTypedMoney } from "@hr/rules/money/typed-money";
+import type { ResultOf } from "gql.tada";
+import Scale from "lucide-react-native/icons/scale";
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { FormSheet } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useLocale } from "../../../text/locale.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { FieldNote } from "../../../ui/field.tsx";
+import { profileLookup } from "../../organisation/lookups.ts";
+import { useExpenseText } from "../text.ts";
+import { DeleteButton, SettingList, type SettingSheetProps } from "./setting-list.tsx";
+import { useSettingsText } from "./text.ts";
+import { useCategories } from "./use-categories.ts";
+
+const LIMITS = ["itemLimit", "monthlyCap", "receiptRequiredAbove"] as const;
+type Limit = (typeof LIMITS)[number];
+
+const POLICIES = graphql(`
+  query ExpensePolicies($page: PageInput) {
+    page: expensePolicies(page: $page) {
+      items {
+        id
+        profileId
+        profileName
+        categoryId
+        categoryName
+        itemLimit
+        monthlyCap
+        receiptRequiredAbove
+      }
+      nextOffset
+    }
+  }
+`);
+
+const SAVE_POLICY = graphql(`
+  mutation SaveExpensePolicy($input: ExpensePolicyInput!) {
+    saveExpensePolicy(input: $input)
+  }
+`);
+
+const DELETE_POLICY = graphql(`
+  mutation DeleteExpensePolicy($id: Id!) {
+    deleteExpensePolicy(id: $id)
+  }
+`);
+
+type Policy = ResultOf<typeof POLICIES>["page"]["items"][number];
+
+export default function PoliciesScreen(): ReactNode {
+  const t = useSettingsText();
+  const format = useFormat();
+  const { currency } = useWorkplace().organisation;
+  const limitsOf = (policy: Policy): string[] =>
+    LIMITS.flatMap((limit) => (policy[limit] === null ? [] : `${t(limit)} ${format.money(policy[limit], currency)}`));
+
+  return (
+    <SettingList
+      query={usePagedQuery(POLICIES, {})}
+      header={<FieldNote hint={t("policiesHint")} />}
+      empty={{ icon: Scale, title: t("noPolicies") }}
+      addLabel={t("addPolicy")}
+      row={(policy) => ({
+        title: `${policy.profileName ?? t("everyone")} · ${policy.categoryName ?? t("allCategories")}`,
+        subtitle: limitsOf(policy).join("\n") || t("noLimit"),
+      })}
+      sheet={(props) => <PolicySheet {...props} />}
+    />
+  );
+}
+
+function PolicySheet({ item, onClose }: SettingSheetProps<Policy>): ReactNode {
+  const t = useSettingsText();
+  const words = useExpenseText();
+  const locale = useLocale().tag;
+  const { currency } = useWorkplace().organisation;
+  const savePolicy = useApiMutation(SAVE_POLICY);
+  const deletePolicy = useApiMutation(DELETE_POLICY);
+  const categories = (useCategories().data ?? [])
+    .filter(({ kind }) => kind !== "allowance")
+    .map(({ id, name }) => ({ value: id, label: name }));
+
+  const typed = (limit: Limit): string => toTypedMoney(item?.[limit] ?? null, currency, locale);
+  const form = useForm({
+    initial: {
+      profile: item?.profileId ? { id: item.profileId, name: item.profileName ?? "" } : null,
+      categoryId: item?.categoryId ?? null,
+      itemLimit: typed("itemLimit"),
+      monthlyCap: typed("monthlyCap"),
+      receiptRequiredAbove: typed("receiptRequiredAbove"),
+    },
+    async save({ profile, categoryId, ...values }) {
+      const limits = LIMITS.map((field) => [field, parseOptionalMoney(values[field], currency, { field, locale })]);
+      await savePolicy({ input: { id: item?.id, profileId: profile?.id, categoryId, ...Object.fromEntries(limits) } });
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t("policy")}
+      onClose={onClose}
+      otherActions={item && <DeleteButton onPress={() => deletePolicy({ id: item.id }).then(onClose)} />}
+    >
+      <form.Field name="profile">
+        {(field) => <field.Lookup optional lookup={profileLookup} label={t("profile")} noneLabel={t("everyone")} />}
+      </form.Field>
+      <form.Field name="categoryId">
+        {(field) => (
+          <field.Select
+            label={words("category")}
+            options={[{ value: null, label: t("allCategories") }, ...categories]}
+          />
+        )}
+      </form.Field>
+      {LIMITS.map((limit) => (
+        <form.Field key={limit} name={limit}>
+          {(field) => <field.Text kind="decimal" label={t(limit)} placeholder={t("noLimit")} />}
+        </form.Field>
+      ))}
+      <FieldNote hint={t("amountsIn", { currency })} />
+    </FormSheet>
+  );
+}
