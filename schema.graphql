@@ -298,6 +298,33 @@ type AttendanceTotals {
   workedMinutes: Int!
 }
 
+type AuditChange {
+  after: String
+  before: String
+  label: String!
+}
+
+type AuditEntry {
+  actorName: String!
+  at: Instant!
+  changes: [AuditChange!]!
+  id: String!
+  summary: String!
+}
+
+type AuditEntryPage {
+  items: [AuditEntry!]!
+  nextOffset: Int
+}
+
+enum AuditTopic {
+  corrections
+  decisions
+  payroll
+  people
+  settings
+}
+
 type BalancePolicy {
   accrual: Accrual!
   allowance: Float!
@@ -1293,6 +1320,7 @@ type Mutation {
   createUpload: Upload!
   deactivatePerson(
     id: Id!
+    leavingDate: Date
 
     """
     Takes over the team and waiting approvals of someone who can no longer approve. By default HR does.
@@ -1322,10 +1350,16 @@ type Mutation {
 
   """Gives the minutes that were added."""
   fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
+  hideSetup: Boolean!
   importCustomers(input: ImportInput!): ImportReport!
   importHolidays(input: HolidayImportInput!): Int!
   importOpeningBalances(input: ImportInput!): ImportReport!
+  importPeople(input: ImportInput!): ImportReport!
   importProjects(input: ImportInput!): ImportReport!
+  inviteAgain(id: Id!): Boolean!
+
+  """Invites all who have never been invited, and gives their number."""
+  inviteEveryone: Int!
   invitePerson(input: InvitationInput!): Id!
   markAdvancePaid(tripId: Id!): Id!
   markNoticeRead(id: Id!): Id!
@@ -1377,6 +1411,7 @@ type Mutation {
   signInWithCode(code: String!, device: DeviceInput!, email: String!): SignedIn!
   signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
   signOut: Boolean!
+  signOutDevice(id: Id!): Boolean!
 
   """
   Submits the expense's report, which is made for a lone expense. Gives the report's id.
@@ -1468,6 +1503,17 @@ input OrganisationInput {
   clocksPerDay: Int!
   country: String!
   currency: String!
+  mealVouchersEnabled: Boolean!
+  name: String!
+  smartWorkingEnabled: Boolean!
+  timeZone: String!
+}
+
+type OrganisationSettings {
+  clocksPerDay: Int!
+  country: String!
+  currency: String!
+  currencyLocked: Boolean!
   mealVouchersEnabled: Boolean!
   name: String!
   smartWorkingEnabled: Boolean!
@@ -1644,9 +1690,9 @@ type Query {
   attendanceMonth(memberId: Id, month: Month!): AttendanceMonthRecord!
   attendanceRequest(id: Id!): AttendanceRequestDetail!
   attendanceSettings: AttendanceSettings!
+  auditEntries(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", topics: [AuditTopic!]! = [settings, people, decisions, corrections, payroll]): AuditEntryPage!
   calendarFeed: String
   clock: Clock!
-  currencyLocked: Boolean!
 
   """HR's own rates."""
   currencyRates(page: PageInput! = {limit: 50, offset: 0}): CurrencyRatePage!
@@ -1655,6 +1701,7 @@ type Query {
 
   """The caller's own delegations that have not ended."""
   delegations: [Delegation!]!
+  devices(page: PageInput! = {limit: 50, offset: 0}): SignedInDevicePage!
   directory(inSight: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, roles: [Role!]! = [employee, manager, hr], search: String! = ""): ColleaguePage!
 
   """The topics that the member also gets by e-mail."""
@@ -1707,6 +1754,7 @@ type Query {
   mileageRates(page: PageInput! = {limit: 50, offset: 0}): MileageRatePage!
   noticeSummary: NoticeSummary!
   notices(page: PageInput! = {limit: 50, offset: 0}): NoticePage!
+  organisationSettings: OrganisationSettings!
   people(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated]): PersonPage!
   person(id: Id!): Person!
   presenceCounts: [PresenceCount!]!
@@ -1725,6 +1773,7 @@ type Query {
   recentExpenses: [Expense!]!
   regions(language: Language!): Regions!
   routePreview(amount: MinorUnits! = 0, draft: WorkflowInput!, requesterId: Id!): [RouteStop!]!
+  setup: Setup!
   site(id: Id!): Site!
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
   smartWorkingAllowances(page: PageInput! = {limit: 50, offset: 0}): SmartWorkingAllowancePage!
@@ -1742,6 +1791,7 @@ type Query {
   tripForHours(id: Id!): TripForHours!
   tripStatement(tripId: Id!): TripStatement!
   trips(onlyOpen: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}): TripSummaryPage!
+  uninvitedCount: Int!
   viewer: Viewer!
   workflows: [Workflow!]!
 }
@@ -1783,6 +1833,14 @@ type RouteStop {
   hasNobody: Boolean!
 }
 
+type Setup {
+  hasConsultant: Boolean!
+  hasLocalHoliday: Boolean!
+  hasPeople: Boolean!
+  hasProject: Boolean!
+  hidden: Boolean!
+}
+
 input ShorterLeaveInput {
   end: Date!
   halfEnd: Boolean! = false
@@ -1804,6 +1862,19 @@ type SignedIn {
   """Null for the web client, which gets an HttpOnly cookie."""
   token: String
   viewer: Viewer!
+}
+
+type SignedInDevice {
+  client: Client!
+  current: Boolean!
+  id: Id!
+  name: String!
+  startedAt: Instant!
+}
+
+type SignedInDevicePage {
+  items: [SignedInDevice!]!
+  nextOffset: Int
 }
 
 type Site {

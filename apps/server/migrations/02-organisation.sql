@@ -1,7 +1,8 @@
 create table organisation_flags (
   org_id uuid primary key default current_org_id() references organisations,
   meal_vouchers_enabled boolean not null default true,
-  smart_working_enabled boolean not null default true
+  smart_working_enabled boolean not null default true,
+  setup_hidden boolean not null default false
 );
 call keep_apart('organisation_flags');
 
@@ -61,6 +62,6 @@ create table audit_entries (
   changes jsonb not null,
   foreign key (org_id, actor_id) references members (org_id, id)
 );
-create index on audit_entries (org_id, id);
+create index on audit_entries (org_id, at, id);
 call keep_apart('audit_entries');
 revoke update, delete on audit_entries from pg_database_owner;

@@ -38,12 +38,18 @@ export function aSite(hr, site = {}) {
   return hr.send(SAVE_SITE, { input: { ...ROME, ...site } });
 }
 
-export async function settingsOf(hr) {
-  const { workplace } = await hr.send(`{ viewer { workplace {
-    organisation { name country timeZone currency clocksPerDay }
-    flags { mealVouchersEnabled smartWorkingEnabled }
-  } } }`);
-  return { ...workplace.organisation, ...workplace.flags };
+export function settingsOf(hr) {
+  return hr.send(`{ organisationSettings {
+    name country timeZone currency clocksPerDay mealVouchersEnabled smartWorkingEnabled
+  } }`);
+}
+
+/** Newest first. */
+export async function auditOf(hr, search = "") {
+  const document = `query ($search: String!) {
+    auditEntries(search: $search) { items { actorName summary changes { label before after } } }
+  }`;
+  return (await hr.send(document, { search })).items;
 }
 
 /** Changes any of the organisation's settings and flags. */

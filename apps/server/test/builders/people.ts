@@ -7,6 +7,7 @@ export const CHANGE_ROLE =
 export const DEACTIVATE =
   "mutation ($id: Id!, $successorId: Id) { deactivatePerson(id: $id, successorId: $successorId) }";
 export const REACTIVATE = "mutation ($id: Id!) { reactivatePerson(id: $id) }";
+export const INVITE_AGAIN = "mutation ($id: Id!) { inviteAgain(id: $id) }";
 export const TERMS = "query ($id: Id!) { terms(memberId: $id) { validFrom siteId pattern { morning afternoon } } }";
 
 export function invite(hr, person = {}) {

@@ -31,6 +31,18 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
     en: "The first site and hours can be changed, but not removed.",
     it: "La sede e l'orario iniziali si possono modificare, ma non rimuovere.",
   },
+  UNKNOWN_SITE: {
+    en: "No site has this name. Mend it, or first add the site in Settings.",
+    it: "Nessuna sede ha questo nome. Correggilo, oppure aggiungi prima la sede nelle Impostazioni.",
+  },
+  UNKNOWN_MANAGER: {
+    en: "No active employee has this name or address, here or in the file.",
+    it: "Nessun dipendente attivo ha questo nome o indirizzo, né qui né nel file.",
+  },
+  MANAGER_AMBIGUOUS: {
+    en: "Two people have this name. Write the manager's e-mail instead.",
+    it: "Due persone hanno questo nome. Scrivi l'e-mail del responsabile.",
+  },
   NOT_INVITABLE: {
     en: "This person has already joined, or is deactivated.",
     it: "Questa persona ha già effettuato l'accesso, oppure è disattivata.",

@@ -1,5 +1,15 @@
+import { addDays } from "../calendar/dates.ts";
+import { formatDate } from "../calendar/format-dates.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { MAX_HALF_DAY_HOURS } from "./inputs.ts";
+
+const A_MONDAY = "2024-01-01";
+
+/** Monday is 0. */
+export function weekdayName(weekday: number, locale: string): string {
+  const name = formatDate(addDays(A_MONDAY, weekday), locale, "weekday");
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}
 
 /** As in `3:30`. */
 export function formatHours(minutes: number): string {

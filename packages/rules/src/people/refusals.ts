@@ -7,4 +7,7 @@ export type PeopleRefusal =
   | "LAST_HR_MEMBER"
   | "LEAVING_BEFORE_HIRE"
   | "FIRST_TERMS_STAY"
-  | "NOT_INVITABLE";
+  | "NOT_INVITABLE"
+  | "UNKNOWN_SITE"
+  | "UNKNOWN_MANAGER"
+  | "MANAGER_AMBIGUOUS";

@@ -25,7 +25,7 @@ export const REST_DAY: DayPattern = { morning: 0, afternoon: 0 };
 export const DEFAULT_PATTERN: WorkPattern = [FULL_DAY, FULL_DAY, FULL_DAY, FULL_DAY, FULL_DAY, REST_DAY, REST_DAY];
 
 /** Takes terms in order of date. The first terms also cover every earlier day. */
-export function termsOn<Dated extends Terms>(history: Dated[], date: CalendarDate): Dated {
+export function termsOn<Dated extends Pick<Terms, "validFrom">>(history: Dated[], date: CalendarDate): Dated {
   const terms = history.findLast(({ validFrom }) => validFrom <= date) ?? history[0];
   if (!terms) throw new Error("Every member has terms.");
   return terms;

@@ -1,5 +1,5 @@
+import "./device-fields.ts";
 import {
-  CLIENTS,
   codeRequestInput,
   codeSignInInput,
   deviceInput,
@@ -17,10 +17,8 @@ import { setPassword } from "./set-password.ts";
 import { signInWithCode } from "./sign-in-with-code.ts";
 import { signInWithPassword } from "./sign-in-with-password.ts";
 import { countTry } from "./throttle.ts";
-import { SignedInType, ViewerType } from "./types.ts";
+import { ClientType, SignedInType, ViewerType } from "./types.ts";
 import { loadViewer } from "./viewer.ts";
-
-const ClientType = builder.enumType("Client", { values: CLIENTS });
 
 const DeviceInput = builder.inputType("DeviceInput", {
   fields: (t) => ({ client: t.field({ type: ClientType }), name: t.string() }),

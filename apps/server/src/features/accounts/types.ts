@@ -1,5 +1,8 @@
+import { CLIENTS } from "@hr/rules/accounts/inputs";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType, RoleType } from "../../graphql/common-types.ts";
+
+export const ClientType = builder.enumType("Client", { values: CLIENTS });
 
 const OffsetChangeType = builder.simpleObject("OffsetChange", {
   fields: (t) => ({ at: t.field({ type: "Instant" }), offsetMinutes: t.int() }),

@@ -1,9 +1,10 @@
+import "./audit-fields.ts";
 import "./named-record-fields.ts";
 import "./project-fields.ts";
+import "./setup-fields.ts";
 import "./site-fields.ts";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { newOrganisationInput, organisationInput } from "@hr/rules/organisation/inputs";
-import { requireHr } from "../../context/permissions.ts";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType } from "../../graphql/common-types.ts";
@@ -15,7 +16,8 @@ import { createOrganisation } from "./create-organisation.ts";
 import { importCustomers } from "./import-customers.ts";
 import { importProjects } from "./import-projects.ts";
 import { listRegions } from "./regions.ts";
-import { isCurrencyLocked, saveOrganisation } from "./save-organisation.ts";
+import { saveOrganisation } from "./save-organisation.ts";
+import { loadSettings } from "./settings.ts";
 
 const CountryType = builder.simpleObject("Country", {
   fields: (t) => ({ code: t.string(), name: t.string(), timeZones: t.stringList() }),
@@ -54,14 +56,21 @@ const OrganisationInput = builder.inputType("OrganisationInput", {
   }),
 });
 
-builder.queryField("currencyLocked", (t) =>
-  t.boolean({
-    resolve: (_, _args, request) =>
-      asMember(request, ({ db, member }) => {
-        requireHr(member);
-        return isCurrencyLocked(db);
-      }),
+const SettingsType = builder.simpleObject("OrganisationSettings", {
+  fields: (t) => ({
+    name: t.string(),
+    country: t.string(),
+    timeZone: t.string(),
+    currency: t.string(),
+    currencyLocked: t.boolean(),
+    clocksPerDay: t.int(),
+    mealVouchersEnabled: t.boolean(),
+    smartWorkingEnabled: t.boolean(),
   }),
+});
+
+builder.queryField("organisationSettings", (t) =>
+  t.field({ type: SettingsType, resolve: (_, _args, request) => asMember(request, loadSettings) }),
 );
 
 builder.queryField("regions", (t) =>

@@ -3,19 +3,18 @@ import { foldName } from "@hr/rules/imports/cells";
 import type { Translated } from "@hr/rules/language";
 import type { MemberContext } from "../../context/context.ts";
 import { batchesOf } from "../../imports/batches.ts";
+import { noteNaming } from "../../imports/note-naming.ts";
 import { changesOf } from "./audit.ts";
 import { auditImport } from "./imported-record.ts";
 import { NAME, NOUNS } from "./labels.ts";
 import type { NamedTable } from "./named-record-queries.ts";
-
-const NAMES_SHOWN = 20;
 
 const NEW_RECORDS = {
   customers: { en: "New customers", it: "Nuovi clienti" },
   profiles: { en: "New profiles", it: "Nuovi profili" },
 };
 
-export interface Named {
+interface Named {
   id: string;
   name: string;
 }
@@ -42,12 +41,11 @@ export async function loadNamedList(context: MemberContext, table: NamedTable): 
       missing.push(record);
       return record;
     },
-    notes() {
-      if (missing.length === 0) return [];
-      const shown = missing.slice(0, NAMES_SHOWN).map(({ name }) => name);
-      const names = shown.join(", ") + (missing.length > NAMES_SHOWN ? "…" : "");
-      return [{ en: `${NEW_RECORDS[table].en}: ${names}`, it: `${NEW_RECORDS[table].it}: ${names}` }];
-    },
+    notes: () =>
+      noteNaming(
+        NEW_RECORDS[table],
+        missing.map(({ name }) => name),
+      ),
     async addMissing() {
       for (const batch of batchesOf(missing)) await context.db.insertInto(table).values(batch).execute();
       await auditImport(

@@ -113,7 +113,7 @@ builder.mutationFields((t) => ({
     },
   }),
   deactivatePerson: t.boolean({
-    args: HANDOVER,
+    args: { ...HANDOVER, leavingDate: t.arg({ type: "Date", required: false }) },
     async resolve(_, args, request) {
       await asMember(request, (context) => deactivatePerson(context, args));
       return true;

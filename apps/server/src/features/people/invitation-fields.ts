@@ -3,6 +3,10 @@ import { invitationInput } from "@hr/rules/people/inputs";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType, RoleType } from "../../graphql/common-types.ts";
+import { addImportMutation } from "../../imports/fields.ts";
+import { importPeople } from "./import/import-people.ts";
+import { inviteAgain } from "./invite-again.ts";
+import { countUninvited, inviteEveryone } from "./invite-everyone.ts";
 import { invitePerson } from "./invite-person.ts";
 
 const InvitationInput = builder.inputType("InvitationInput", {
@@ -19,6 +23,10 @@ const InvitationInput = builder.inputType("InvitationInput", {
   }),
 });
 
+builder.queryField("uninvitedCount", (t) =>
+  t.int({ resolve: (_, _args, request) => asMember(request, countUninvited) }),
+);
+
 builder.mutationFields((t) => ({
   invitePerson: t.field({
     type: "Id",
@@ -26,4 +34,17 @@ builder.mutationFields((t) => ({
     resolve: (_, { input }, request) =>
       asMember(request, (context) => invitePerson(context, parseInput(invitationInput, input))),
   }),
+  inviteAgain: t.boolean({
+    args: { id: t.arg({ type: "Id" }) },
+    async resolve(_, { id }, request) {
+      await asMember(request, (context) => inviteAgain(context, id));
+      return true;
+    },
+  }),
+  inviteEveryone: t.int({
+    description: "Invites all who have never been invited, and gives their number.",
+    resolve: (_, _args, request) => asMember(request, inviteEveryone),
+  }),
 }));
+
+addImportMutation("importPeople", importPeople);

@@ -1,5 +1,5 @@
+import { LANGUAGE_NAMES, PERSON_LABELS, ROLE_NAMES } from "@hr/rules/people/labels";
 import { changesOf, type AuditChange, type AuditValue } from "../organisation/audit.ts";
-import { LANGUAGE_NAMES, PERSON_LABELS, ROLE_NAMES } from "./labels.ts";
 import type { Person } from "./queries.ts";
 
 type Audited = keyof typeof PERSON_LABELS;

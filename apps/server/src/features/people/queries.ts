@@ -38,7 +38,7 @@ interface DirectoryFilter {
   page: PageRequest;
 }
 
-const STATUS = sql<PersonStatus>`case
+export const STATUS = sql<PersonStatus>`case
   when not members.active then 'deactivated'
   when members.account_id is not null then 'joined'
   when members.invited_at is not null then 'invited'
@@ -46,7 +46,7 @@ const STATUS = sql<PersonStatus>`case
 
 const TEAM_SIZE = sql<number>`(select count(*)::int from members as team where team.manager_id = members.id and team.active)`;
 
-function selectPeople({ db, now, organisation }: MemberContext) {
+export function selectPeople({ db, now, organisation }: MemberContext) {
   return db
     .selectFrom("members")
     .leftJoin("members as manager", "manager.id", "members.managerId")

@@ -1,10 +1,10 @@
 import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
+import { PERSON_LABELS } from "@hr/rules/people/labels";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { recordAudit } from "../organisation/audit.ts";
-import { PERSON_LABELS } from "./labels.ts";
 import type { Person } from "./queries.ts";
 
 /** Refuses anyone who cannot lead a team, and gives the name of one who can. */

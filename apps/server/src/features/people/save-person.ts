@@ -1,4 +1,4 @@
-import { checkEmployment } from "@hr/rules/people/employment";
+import { leavesBeforeHire } from "@hr/rules/people/employment";
 import type { PersonInput } from "@hr/rules/people/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
@@ -15,7 +15,7 @@ import { unlessTaken } from "./taken.ts";
 export async function savePerson(context: MemberContext, { id, email, ...details }: PersonInput): Promise<void> {
   const { db, member, runtime } = context;
   requireHr(member);
-  checkEmployment(details);
+  if (leavesBeforeHire(details)) throw new Refusal("LEAVING_BEFORE_HIRE", { field: "leavingDate" });
 
   // Two changes at once must not each close half of a cycle.
   await lockOrganisation(db);

@@ -1,15 +1,12 @@
-import { addDays, type CalendarDate } from "@hr/rules/calendar/dates";
-import { formatDate } from "@hr/rules/calendar/format-dates";
-import { formatHours } from "@hr/rules/people/hours";
+import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { formatHours, weekdayName } from "@hr/rules/people/hours";
+import { PERSON_LABELS } from "@hr/rules/people/labels";
 import { FROM_THE_START, termsOn, type DayPattern } from "@hr/rules/people/terms";
 import type { MemberContext } from "../../context/context.ts";
 import { announceChange } from "../../live/announce.ts";
 import { recordAudit, type AuditChange } from "../organisation/audit.ts";
-import { PERSON_LABELS } from "./labels.ts";
 import { loadPerson } from "./queries.ts";
 import { listTerms, type NamedTerms } from "./terms.ts";
-
-const A_MONDAY = "2024-01-01";
 
 /** Records how a person's terms on a date differ from their earlier history, and has their leave recounted. */
 export async function termsChanged(
@@ -34,9 +31,8 @@ export async function termsChanged(
 }
 
 function dayChange(weekday: number, before: DayPattern | undefined, after: DayPattern): AuditChange {
-  const date = addDays(A_MONDAY, weekday);
   return {
-    label: { en: formatDate(date, "en", "weekday"), it: formatDate(date, "it", "weekday") },
+    label: { en: weekdayName(weekday, "en"), it: weekdayName(weekday, "it") },
     before: before ? hoursOf(before) : null,
     after: hoursOf(after),
   };

@@ -27,7 +27,10 @@ export const operations = {
     document: SAVE_ORGANISATION,
     arrange: async ({ hr }) => ({ input: await settingsOf(hr) }),
   },
-  currencyLocked: { answers: ANY_HR, document: "{ currencyLocked }" },
+  organisationSettings: { answers: ANY_HR, document: "{ organisationSettings { name } }" },
+  setup: { answers: ANY_HR, document: "{ setup { hidden } }" },
+  hideSetup: { answers: ANY_HR, document: "mutation { hideSetup }" },
+  auditEntries: { answers: ANY_HR, document: "{ auditEntries { items { summary } } }" },
   sites: { answers: ANY_EMPLOYEE, document: "{ sites { items { id } } }" },
   site: {
     answers: OUR_EMPLOYEES,

@@ -1,3 +1,4 @@
+import { importOperation } from "../../builders/imports.ts";
 import {
   aPattern,
   CHANGE_ROLE,
@@ -5,6 +6,7 @@ import {
   DEACTIVATE,
   deactivate,
   detailsOf,
+  INVITE_AGAIN,
   INVITE_PERSON,
   invite,
   REACTIVATE,
@@ -29,6 +31,10 @@ export const operations = {
       input: { name: "Nina", email: "nina@example.com", role: "hr", language: "en", siteId: siteIds.Milan },
     }),
   },
+  inviteAgain: { answers: only("hr"), document: INVITE_AGAIN, arrange: async ({ hr }) => ({ id: await invite(hr) }) },
+  uninvitedCount: { answers: ANY_HR, document: "{ uninvitedCount }" },
+  inviteEveryone: { answers: ANY_HR, document: "mutation { inviteEveryone }" },
+  importPeople: { answers: ANY_HR, ...importOperation("importPeople", "Name,E-mail\nNina,nina@example.com") },
   savePerson: {
     answers: only("hr"),
     document: SAVE_PERSON,

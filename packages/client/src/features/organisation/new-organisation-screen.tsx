@@ -1,5 +1,5 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { CLOCKS_PER_DAY, newOrganisationInput } from "@hr/rules/organisation/inputs";
+import { newOrganisationInput } from "@hr/rules/organisation/inputs";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
@@ -13,6 +13,8 @@ import { useLocale } from "../../text/locale.ts";
 import { Button } from "../../ui/button.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { Section } from "../../ui/section.tsx";
+import { ClocksField } from "./clocks-field.tsx";
+import { PlaceFields } from "./place-fields.tsx";
 import { useOrganisationText } from "./text.ts";
 import { useRegions, zoneFor, type Regions } from "./use-regions.ts";
 
@@ -26,8 +28,6 @@ const CREATE = graphql(
   `,
   [SIGNED_IN],
 );
-
-const CLOCK_OPTIONS = CLOCKS_PER_DAY.map((value) => ({ value, label: String(value) }));
 
 export default function NewOrganisationScreen(): ReactNode {
   return <Loaded query={useRegions()}>{(regions) => <NewOrganisationForm regions={regions} />}</Loaded>;
@@ -56,27 +56,17 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
       await session.exchange(async (api) => (await api.request(CREATE, { input })).createOrganisation);
     },
   });
-  const { country, timeZone, sites } = form.values;
+  const { sites } = form.values;
 
   return (
     <FormScreen form={form} action={t("create")}>
       <form.Field name="founderName">{(field) => <field.Text kind="name" label={t("founderName")} />}</form.Field>
       <form.Field name="name">{(field) => <field.Text kind="name" label={t("name")} />}</form.Field>
-      <form.Field
-        name="country"
-        listeners={{ onChange: ({ value }) => form.set("timeZone", zoneFor(regions, value, timeZone)) }}
-      >
-        {(field) => <field.Select label={t("country")} options={regions.countries} />}
-      </form.Field>
-      <form.Field name="timeZone">
-        {(field) => <field.Select label={t("timeZone")} options={regions.timeZonesOf(country)} />}
-      </form.Field>
+      <PlaceFields regions={regions} place={form.values} onChange={form.set} />
       <form.Field name="currency">
-        {(field) => <field.Select label={t("currency")} options={regions.currencies} />}
+        {(field) => <field.Select label={t("currency")} hint={t("currencyHint")} options={regions.currencies} />}
       </form.Field>
-      <form.Field name="clocksPerDay">
-        {(field) => <field.Segments label={t("clocksPerDay")} hint={t("clocksHint")} options={CLOCK_OPTIONS} />}
-      </form.Field>
+      <form.Field name="clocksPerDay">{() => <ClocksField />}</form.Field>
       {sites.map((site, index) => (
         <Section key={site.key} title={t("site", { number: index + 1 })} padded>
           <form.Field name={`sites[${index}].city`}>

@@ -4,8 +4,30 @@ export const useOrganisationText = defineText("organisation", {
   founderName: { en: "Your name", it: "Il tuo nome" },
   name: { en: "Organisation name", it: "Nome dell'organizzazione" },
   country: { en: "Country", it: "Paese" },
+  countryHint: {
+    en: "Offered for new sites. Each site keeps its own.",
+    it: "Proposto per le nuove sedi. Ogni sede mantiene il proprio.",
+  },
+  siteCountryHint: { en: "It decides the site's public holidays.", it: "Determina le festività nazionali della sede." },
   timeZone: { en: "Time zone", it: "Fuso orario" },
   currency: { en: "Accounting currency", it: "Valuta contabile" },
+  currencyHint: {
+    en: "It can change only until the first expense.",
+    it: "Si può cambiare solo fino alla prima spesa.",
+  },
+  currencyLocked: { en: "Fixed, since there are expenses in it.", it: "Non modificabile: ci sono già delle spese." },
+  mealVouchers: { en: "Meal vouchers", it: "Buoni pasto" },
+  mealVouchersHint: {
+    en: "A long enough day at work earns one.",
+    it: "Ne matura uno per ogni giornata con le ore minime.",
+  },
+  smartWorking: { en: "Smart working", it: "Smart working" },
+  smartWorkingHint: {
+    en: "People declare the days that they work remotely.",
+    it: "Ognuno dichiara i giorni di lavoro da remoto.",
+  },
+  recordName: { en: "Name", it: "Nome" },
+  status: { en: "Status", it: "Stato" },
   clocksPerDay: { en: "Clock-ins a day", it: "Timbrature al giorno" },
   clocksHint: {
     en: "1: only In. 2: In and Out. 4: also Out and In around lunch.",

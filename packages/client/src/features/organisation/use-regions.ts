@@ -25,8 +25,12 @@ export interface Regions {
   timeZonesOf: (country: string) => Option<string>[];
 }
 
+export function zoneName(zone: string): string {
+  return zone.replaceAll("_", " ").replaceAll("/", " / ");
+}
+
 function zoneOption(zone: string): Option<string> {
-  return { value: zone, label: zone.replaceAll("_", " ").replaceAll("/", " / ") };
+  return { value: zone, label: zoneName(zone) };
 }
 
 export function useRegions(): Loading<Regions> {

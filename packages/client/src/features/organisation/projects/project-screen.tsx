@@ -8,7 +8,9 @@ import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useCommonText } from "../../../text/common-text.ts";
+import { choiceOf } from "../../../ui/lookup-field.tsx";
+import { ActiveSwitch } from "../active-switch.tsx";
+import { customerLookup } from "../lookups.ts";
 import { useProjectsText } from "./text.ts";
 
 const PROJECT = graphql(`
@@ -19,6 +21,7 @@ const PROJECT = graphql(`
       name
       active
       customerId
+      customerName
     }
   }
 `);
@@ -41,13 +44,19 @@ export default function ProjectScreen({ id }: { id?: string }): ReactNode {
 
 function ProjectForm({ project }: { project: Project | null }): ReactNode {
   const t = useProjectsText();
-  const common = useCommonText();
   const navigator = useNavigator();
   const saveProject = useApiMutation(SAVE_PROJECT);
   const form = useForm({
-    initial: { code: project?.code ?? "", name: project?.name ?? "", active: project?.active ?? true },
+    initial: {
+      code: project?.code ?? "",
+      name: project?.name ?? "",
+      customerId: choiceOf(project?.customerId, project?.customerName),
+      active: project?.active ?? true,
+    },
     async save(values) {
-      await saveProject({ input: parseInput(projectInput, { ...project, ...values }) });
+      await saveProject({
+        input: parseInput(projectInput, { ...values, id: project?.id, customerId: values.customerId?.id }),
+      });
       navigator.back();
     },
   });
@@ -56,11 +65,10 @@ function ProjectForm({ project }: { project: Project | null }): ReactNode {
     <FormScreen form={form}>
       <form.Field name="code">{(field) => <field.Text kind="code" label={t("code")} />}</form.Field>
       <form.Field name="name">{(field) => <field.Text label={t("name")} />}</form.Field>
-      {project && (
-        <form.Field name="active">
-          {(field) => <field.Switch label={common("active")} hint={common("activeHint")} />}
-        </form.Field>
-      )}
+      <form.Field name="customerId">
+        {(field) => <field.Lookup optional label={t("customer")} lookup={customerLookup} />}
+      </form.Field>
+      {project && <form.Field name="active">{() => <ActiveSwitch />}</form.Field>}
     </FormScreen>
   );
 }

@@ -2,7 +2,7 @@ import { defineText } from "../../../text/define-text.ts";
 
 export const useProjectsText = defineText("projects", {
   add: { en: "Add project", it: "Aggiungi progetto" },
-  empty: { en: "No projects here", it: "Nessun progetto" },
+  empty: { en: "No projects yet", it: "Ancora nessun progetto" },
   emptyHint: { en: "Hours and expenses are booked to projects.", it: "Ore e spese si imputano ai progetti." },
   importIntro: {
     en: "A project is known by its code, so you can import the same list again to update it.",
@@ -11,5 +11,4 @@ export const useProjectsText = defineText("projects", {
   code: { en: "Code", it: "Codice" },
   name: { en: "Name", it: "Nome" },
   customer: { en: "Customer", it: "Cliente" },
-  status: { en: "Status", it: "Stato" },
 });

@@ -1,8 +1,8 @@
-import type { Role } from "@hr/rules/accounts/roles";
-import type { Language, Translated } from "@hr/rules/language";
+import type { Role } from "../accounts/roles.ts";
+import type { Language, Translated } from "../language.ts";
 
 export const PERSON_LABELS = {
-  name: { en: "Name", it: "Nominativo" },
+  name: { en: "Name", it: "Nome" },
   email: { en: "E-mail", it: "E-mail" },
   role: { en: "Role", it: "Ruolo" },
   managerName: { en: "Manager", it: "Responsabile" },

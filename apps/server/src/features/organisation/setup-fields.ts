@@ -1,0 +1,26 @@
+import { asMember } from "../../graphql/as-member.ts";
+import { builder } from "../../graphql/builder.ts";
+import { hideSetup, loadSetup } from "./setup.ts";
+
+const SetupType = builder.simpleObject("Setup", {
+  fields: (t) => ({
+    hidden: t.boolean(),
+    hasPeople: t.boolean(),
+    hasProject: t.boolean(),
+    hasLocalHoliday: t.boolean(),
+    hasConsultant: t.boolean(),
+  }),
+});
+
+builder.queryField("setup", (t) =>
+  t.field({ type: SetupType, resolve: (_, _args, request) => asMember(request, loadSetup) }),
+);
+
+builder.mutationField("hideSetup", (t) =>
+  t.boolean({
+    async resolve(_, _args, request) {
+      await asMember(request, hideSetup);
+      return true;
+    },
+  }),
+);

@@ -1,0 +1,36 @@
+import { sql, type AliasedRawBuilder, type Expression } from "kysely";
+import type { MemberContext } from "../../context/context.ts";
+import { requireHr } from "../../context/permissions.ts";
+
+/** How far a new organisation has come. Each step is read from the data, so none is ever ticked by hand. */
+interface Setup {
+  hidden: boolean;
+  hasPeople: boolean;
+  hasProject: boolean;
+  hasLocalHoliday: boolean;
+  hasConsultant: boolean;
+}
+
+function exists<Name extends string>(name: Name, rows: Expression<unknown>): AliasedRawBuilder<boolean, Name> {
+  return sql<boolean>`exists ${rows}`.as(name);
+}
+
+export function loadSetup({ db, member }: MemberContext): Promise<Setup> {
+  requireHr(member);
+  const others = db.selectFrom("members").select("id").where("active", "=", true).where("id", "<>", member.id);
+  return db
+    .selectFrom("organisationFlags")
+    .select([
+      "setupHidden as hidden",
+      exists("hasPeople", others.where("role", "<>", "payroll")),
+      exists("hasConsultant", others.where("role", "=", "payroll")),
+      exists("hasProject", db.selectFrom("projects").select("id")),
+      exists("hasLocalHoliday", db.selectFrom("holidays").select("id")),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+export async function hideSetup({ db, member }: MemberContext): Promise<void> {
+  requireHr(member);
+  await db.updateTable("organisationFlags").set({ setupHidden: true }).execute();
+}

@@ -1,0 +1,21 @@
+import { leavesBeforeHire } from "@hr/rules/people/employment";
+import { findManagerCycles } from "@hr/rules/people/manager-cycles";
+import type { PersonRow } from "@hr/rules/people/person-row";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { RefuseRow } from "../../../imports/define-import.ts";
+import type { Merged } from "./merge-rows.ts";
+
+/** Refuses the rows that would leave the company in a state that the editors do not allow. */
+export function checkCompany(everyone: Merged[], refuse: RefuseRow<PersonRow>): void {
+  const inCycle = findManagerCycles(new Map(everyone.map(({ after }) => [after.id, after.managerId])));
+  const byPayrollNumber = Map.groupBy(everyone, ({ after }) => after.payrollNumber);
+
+  for (const { row, after } of everyone) {
+    if (!row) continue;
+    if (row.manager && inCycle.has(after.id)) refuse(row, new Refusal("MANAGER_CYCLE", { field: "manager" }));
+    if (leavesBeforeHire(after)) refuse(row, new Refusal("LEAVING_BEFORE_HIRE", { field: "leavingDate" }));
+    if (row.payrollNumber && byPayrollNumber.get(after.payrollNumber)?.length !== 1) {
+      refuse(row, new Refusal("PAYROLL_NUMBER_TAKEN", { field: "payrollNumber" }));
+    }
+  }
+}

@@ -1,0 +1,90 @@
+import { dateInZone } from "@hr/rules/calendar/zones";
+import type { Translated } from "@hr/rules/language";
+import { PEOPLE_LAYOUT } from "@hr/rules/people/import-layout";
+import { readPersonRow } from "@hr/rules/people/person-row";
+import type { MemberContext } from "../../../context/context.ts";
+import { requireHr } from "../../../context/permissions.ts";
+import { defineImport } from "../../../imports/define-import.ts";
+import { noteNaming } from "../../../imports/note-naming.ts";
+import { refuseRepeats } from "../../../imports/refuse-repeats.ts";
+import { runImport, type ImportReport, type ImportRequest } from "../../../imports/run-import.ts";
+import { auditImport, isTouched, previewItem } from "../../organisation/imported-record.ts";
+import { lockOrganisation } from "../../organisation/lock-organisation.ts";
+import { loadNamedList } from "../../organisation/named-list.ts";
+import { personChanges } from "../person-changes.ts";
+import { selectPeople } from "../queries.ts";
+import { checkCompany } from "./check-company.ts";
+import { linkManagers } from "./link-managers.ts";
+import { mergeRows, type Company, type Merged } from "./merge-rows.ts";
+import { writePeople } from "./write-people.ts";
+
+const peopleImport = defineImport({
+  layout: PEOPLE_LAYOUT,
+  readRow: readPersonRow,
+
+  async plan(context, rows, refuse) {
+    await lockOrganisation(context.db);
+    const company = await loadCompany(context);
+
+    const distinct = refuseRepeats(rows, { field: "email", identityOf: ({ email }) => email }, refuse);
+    const everyone = linkManagers(mergeRows(company, distinct, refuse), refuse);
+    checkCompany(everyone, refuse);
+
+    const records = everyone
+      .map((one) => ({
+        ...one,
+        name: one.after.name,
+        isNew: !one.before,
+        changes: personChanges(one.before, one.after),
+      }))
+      .filter((record) => record.row || isTouched(record));
+    return {
+      items: records.map((record) => previewItem(record, context.member.language)),
+      notes: [...company.profiles.notes(), ...roleNotes(everyone)],
+      async apply() {
+        const touched = records.filter(isTouched);
+        await company.profiles.addMissing();
+        await writePeople(context, company, touched);
+        await auditImport(context, { topic: "people", noun: { en: "the details of", it: "i dati di" } }, touched);
+      },
+    };
+  },
+});
+
+/** A person is known by their address, so a second run adds nobody twice. Nobody is invited yet. */
+export function importPeople(context: MemberContext, request: ImportRequest): Promise<ImportReport> {
+  requireHr(context.member);
+  return runImport(context, peopleImport, request);
+}
+
+async function loadCompany(context: MemberContext): Promise<Company> {
+  const { db, member, now, organisation } = context;
+  return {
+    people: await selectPeople(context).execute(),
+    sites: await db.selectFrom("sites").selectAll().orderBy("active", "desc").orderBy("name").execute(),
+    profiles: await loadNamedList(context, "profiles"),
+    today: dateInZone(now, organisation.timeZone),
+    language: member.language,
+  };
+}
+
+function roleNotes(everyone: Merged[]): Translated[] {
+  const namesWhere = (test: (one: Merged) => boolean): string[] => everyone.filter(test).map(({ after }) => after.name);
+  const isPromoted = ({ row, before, after }: Merged): boolean =>
+    after.role !== (before?.role ?? row?.role ?? "employee");
+  const keepsRole = ({ row, before, after }: Merged): boolean =>
+    after.role === before?.role && after.role !== (row?.role ?? after.role);
+  return [
+    ...noteNaming(
+      { en: "They lead a team, and so become managers", it: "Guidano un team, quindi diventano responsabili" },
+      namesWhere(isPromoted),
+    ),
+    ...noteNaming(
+      {
+        en: "They keep the role that they have here. Change it on their own page",
+        it: "Mantengono il ruolo che hanno già. Cambialo dalla loro scheda",
+      },
+      namesWhere(keepsRole),
+    ),
+  ];
+}

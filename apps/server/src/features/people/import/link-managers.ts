@@ -1,0 +1,39 @@
+import { foldName } from "@hr/rules/imports/cells";
+import type { PersonRow } from "@hr/rules/people/person-row";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { RefuseRow } from "../../../imports/define-import.ts";
+import type { Person } from "../queries.ts";
+import type { Merged } from "./merge-rows.ts";
+
+/** Gives each person the manager that their row names. An employee who is named becomes a manager. */
+export function linkManagers(everyone: Merged[], refuse: RefuseRow<PersonRow>): Merged[] {
+  const candidates = everyone
+    .map(({ after }) => after)
+    .filter(({ status, role }) => status !== "deactivated" && role !== "payroll");
+  const byEmail = Map.groupBy(candidates, ({ email }) => email);
+  const byName = Map.groupBy(candidates, ({ name }) => inAnyOrder(name));
+
+  function managerIn(row: PersonRow | null): Person | null {
+    if (!row?.manager) return null;
+    const [manager, namesake] = byEmail.get(row.manager.toLowerCase()) ?? byName.get(inAnyOrder(row.manager)) ?? [];
+    if (manager && !namesake) return manager;
+    refuse(row, new Refusal(namesake ? "MANAGER_AMBIGUOUS" : "UNKNOWN_MANAGER", { field: "manager" }));
+    return null;
+  }
+
+  const linked = everyone.map((one) => {
+    const manager = managerIn(one.row);
+    return manager ? { ...one, after: { ...one.after, managerId: manager.id, managerName: manager.name } } : one;
+  });
+  const leaderIds = new Set(linked.map(({ after }) => after.managerId));
+  return linked.map((one) =>
+    one.after.role === "employee" && leaderIds.has(one.after.id)
+      ? { ...one, after: { ...one.after, role: "manager" } }
+      : one,
+  );
+}
+
+/** Lists say both "Anna Rossi" and "Rossi Anna". */
+function inAnyOrder(name: string): string {
+  return foldName(name).split(/[ ,]+/).toSorted().join(" ");
+}

@@ -1,0 +1,66 @@
+import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { DEFAULT_PATTERN, FROM_THE_START, termsOn } from "@hr/rules/people/terms";
+import { sql } from "kysely";
+import type { MemberContext } from "../../../context/context.ts";
+import type { Db } from "../../../database/database.ts";
+import { jsonb } from "../../../database/sql.ts";
+import { announceChange } from "../../../live/announce.ts";
+import { loadTerms } from "../terms.ts";
+import type { Company, Merged } from "./merge-rows.ts";
+
+export async function writePeople(context: MemberContext, company: Company, people: Merged[]): Promise<void> {
+  const { db, runtime } = context;
+  await writeMembers(db, company.today, people);
+  await writeTerms(db, company, people.filter(hasNewSite));
+
+  const known = people.filter(({ before }) => before);
+  await runtime.effects.calendarChanged(context, idsOf(known.filter((one) => hasNewSite(one) || hasNewDates(one))));
+  await announceChange(db, idsOf(known));
+}
+
+function idsOf(people: Merged[]): string[] {
+  return people.map(({ after }) => after.id);
+}
+
+function hasNewSite({ before, after }: Merged): boolean {
+  return before?.siteName !== after.siteName;
+}
+
+function hasNewDates({ before, after }: Merged): boolean {
+  return before?.hireDate !== after.hireDate || before.leavingDate !== after.leavingDate;
+}
+
+/** One statement, so that a manager may come after their team and two people may swap payroll numbers. */
+async function writeMembers(db: Db, today: CalendarDate, people: Merged[]): Promise<void> {
+  await sql`
+    insert into members
+      (id, name, email, role, language, manager_id, profile_id, payroll_number, hire_date, leaving_date, added_on)
+    select person.*, ${today}::date from jsonb_to_recordset(${jsonb(people.map(({ after }) => after))}) as person (
+      id uuid, name text, email text, role member_role, language member_language,
+      "managerId" uuid, "profileId" uuid, "payrollNumber" text, "hireDate" date, "leavingDate" date
+    )
+    on conflict (id) do update set
+      name = excluded.name, role = excluded.role, language = excluded.language,
+      manager_id = excluded.manager_id, profile_id = excluded.profile_id, payroll_number = excluded.payroll_number,
+      hire_date = excluded.hire_date, leaving_date = excluded.leaving_date
+  `.execute(db);
+}
+
+/** A newcomer gets the ordinary week. Anyone else moves from today, and keeps their hours. */
+async function writeTerms(db: Db, { sites, today }: Company, people: Merged[]): Promise<void> {
+  const histories = await loadTerms(db, idsOf(people));
+  const terms = people.map(({ after }) => {
+    const history = histories.get(after.id);
+    return {
+      memberId: after.id,
+      validFrom: history ? today : FROM_THE_START,
+      siteId: sites.find(({ name }) => name === after.siteName)?.id,
+      pattern: history ? termsOn(history, today).pattern : DEFAULT_PATTERN,
+    };
+  });
+  await sql`
+    insert into terms (member_id, valid_from, site_id, pattern)
+    select * from jsonb_to_recordset(${jsonb(terms)}) as ("memberId" uuid, "validFrom" date, "siteId" uuid, pattern jsonb)
+    on conflict (member_id, valid_from) do update set site_id = excluded.site_id
+  `.execute(db);
+}

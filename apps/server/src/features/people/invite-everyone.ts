@@ -1,0 +1,49 @@
+import { dateInZone } from "@hr/rules/calendar/zones";
+import { sql, type RawBuilder } from "kysely";
+import type { MemberContext } from "../../context/context.ts";
+import { requireHr } from "../../context/permissions.ts";
+import { mailJob } from "../../mail/mail-job.ts";
+import { recordAudit } from "../organisation/audit.ts";
+import { invitationMail } from "./invitation-mail.ts";
+import { STATUS } from "./queries.ts";
+
+/** Staff lists often include people who have left, and they should get no e-mail. */
+function awaitsInvitation({ now, organisation }: MemberContext): RawBuilder<boolean> {
+  const today = dateInZone(now, organisation.timeZone);
+  return sql`${STATUS} = 'notInvited' and (leaving_date is null or leaving_date >= ${today})`;
+}
+
+export async function countUninvited(context: MemberContext): Promise<number> {
+  requireHr(context.member);
+  const { count } = await context.db
+    .selectFrom("members")
+    .select(sql<number>`count(*)::int`.as("count"))
+    .where(awaitsInvitation(context))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Invites all who have never been invited, and gives their number. */
+export async function inviteEveryone(context: MemberContext): Promise<number> {
+  const { db, member, now } = context;
+  requireHr(member);
+
+  const people = await db
+    .updateTable("members")
+    .set({ invitedAt: now })
+    .where(awaitsInvitation(context))
+    .returning(["email", "language"])
+    .execute();
+  if (people.length === 0) return 0;
+
+  await mailJob.enqueueEach(
+    context,
+    people.map((person) => invitationMail(context, person)),
+  );
+  await recordAudit(context, {
+    topic: "people",
+    summary: { en: "Invited everyone who was not yet invited", it: "Ha invitato chi non aveva ancora un invito" },
+    changes: [{ label: { en: "Invitations", it: "Inviti" }, before: null, after: people.length }],
+  });
+  return people.length;
+}

@@ -1,0 +1,50 @@
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import BellRing from "lucide-react-native/icons/bell-ring";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Languages from "lucide-react-native/icons/languages";
+import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
+import { useState, type ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useViewer, useWorkplace } from "../../../session/session-context.ts";
+import { Avatar } from "../../../ui/avatar.tsx";
+import { Row } from "../../../ui/row.tsx";
+import { Screen } from "../../../ui/screen.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { OwnDetailsSheet } from "../../people/own-details-sheet.tsx";
+import { useMyProfileText } from "./text.ts";
+
+export default function MyProfileScreen(): ReactNode {
+  const t = useMyProfileText();
+  const navigator = useNavigator();
+  const { email, hasPassword, memberships, mayCreateOrganisation } = useViewer();
+  const { member, organisation } = useWorkplace();
+  const [editing, setEditing] = useState(false);
+
+  return (
+    <Screen>
+      <Section>
+        <Row leading={<Avatar name={member.name} />} title={member.name} subtitle={email} />
+        <Row icon={Languages} title={t("details")} onPress={() => setEditing(true)} />
+        <Row icon={BellRing} title={t("notices")} onPress={() => navigator.openPath("/notices/preferences")} />
+      </Section>
+      <Section title={t("signIn")}>
+        <Row
+          icon={KeyRound}
+          title={t("password")}
+          subtitle={hasPassword ? null : t("noPassword")}
+          onPress={() => navigator.open("password")}
+        />
+        <Row icon={MonitorSmartphone} title={t("devices")} onPress={() => navigator.open("devices")} />
+        {(memberships.length > 1 || mayCreateOrganisation) && (
+          <Row
+            icon={ArrowLeftRight}
+            title={t("organisations")}
+            subtitle={organisation.name}
+            onPress={() => navigator.open("organisations")}
+          />
+        )}
+      </Section>
+      {editing && <OwnDetailsSheet title={t("details")} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import type { ReactNode } from "react";
+import { useBinding } from "../../forms/bound-fields.tsx";
+import { useCommonText } from "../../text/common-text.ts";
+import { SwitchField } from "../../ui/switch-field.tsx";
+
+/** The control of a form's `active` field. Records are archived with it, and never deleted. */
+export function ActiveSwitch(): ReactNode {
+  const t = useCommonText();
+  return <SwitchField label={t("active")} hint={t("activeHint")} {...useBinding<boolean>()} />;
+}

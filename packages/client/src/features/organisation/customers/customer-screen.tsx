@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { Editor } from "../../../forms/editor.tsx";
+import { NameForm } from "../name-form.tsx";
+
+const CUSTOMER = graphql(`
+  query Customer($id: Id!) {
+    record: customer(id: $id) {
+      id
+      name
+      active
+    }
+  }
+`);
+
+const SAVE_CUSTOMER = graphql(`
+  mutation SaveCustomer($input: NamedRecordInput!) {
+    saveCustomer(input: $input)
+  }
+`);
+
+export default function CustomerScreen({ id }: { id?: string }): ReactNode {
+  const saveCustomer = useApiMutation(SAVE_CUSTOMER);
+  return (
+    <Editor document={CUSTOMER} id={id}>
+      {(customer) => <NameForm record={customer} send={saveCustomer} />}
+    </Editor>
+  );
+}

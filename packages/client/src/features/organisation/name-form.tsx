@@ -1,0 +1,35 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { namedRecordInput, type NamedRecordInput } from "@hr/rules/organisation/inputs";
+import type { ReactNode } from "react";
+import { FormScreen } from "../../forms/form-frames.tsx";
+import { useForm } from "../../forms/use-form.ts";
+import { useNavigator } from "../../navigation/use-navigator.ts";
+import { ActiveSwitch } from "./active-switch.tsx";
+import { useOrganisationText } from "./text.ts";
+
+interface Props {
+  record: NamedRecordInput | null;
+  send: (variables: { input: NamedRecordInput }) => Promise<unknown>;
+}
+
+/** The form of a customer or a profile. */
+export function NameForm({ record, send }: Props): ReactNode {
+  const t = useOrganisationText();
+  const navigator = useNavigator();
+  const form = useForm({
+    initial: record ?? { name: "", active: true },
+    async save(values) {
+      await send({ input: parseInput(namedRecordInput, values) });
+      navigator.back();
+    },
+  });
+
+  return (
+    <FormScreen form={form}>
+      <form.Field name="name">
+        {(field) => <field.Text kind="name" label={t("recordName")} autoFocus={!record} onSubmit={form.submit} />}
+      </form.Field>
+      {record && <form.Field name="active">{() => <ActiveSwitch />}</form.Field>}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import { graphql } from "../../../api/graphql.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useViewer } from "../../../session/session-context.ts";
+
+const SETUP = graphql(`
+  query Setup {
+    uninvitedCount
+    setup {
+      hidden
+      hasPeople
+      hasProject
+      hasLocalHoliday
+      hasConsultant
+    }
+  }
+`);
+
+interface SetupStep {
+  name: "people" | "invitations" | "project" | "holidays" | "consultant" | "password";
+  done: boolean;
+  open: () => void;
+}
+
+/** None until they have loaded, and none once HR has hidden them. */
+export function useSetupSteps(): SetupStep[] {
+  const { open, openPath } = useNavigator();
+  const { hasPassword } = useViewer();
+  const { data } = useApiQuery(SETUP, {});
+  if (!data || data.setup.hidden) return [];
+
+  const { hasPeople, hasProject, hasLocalHoliday, hasConsultant } = data.setup;
+  return [
+    { name: "password", done: hasPassword, open: () => open("password") },
+    { name: "project", done: hasProject, open: () => open("projects") },
+    { name: "people", done: hasPeople, open: () => open("people") },
+    { name: "invitations", done: hasPeople && data.uninvitedCount === 0, open: () => open("people") },
+    { name: "consultant", done: hasConsultant, open: () => open("invitePerson", { role: "payroll" }) },
+    { name: "holidays", done: hasLocalHoliday, open: () => openPath("/settings/holidays") },
+  ];
+}

@@ -1,0 +1,93 @@
+import { ROLES, type Role } from "@hr/rules/accounts/roles";
+import { parseInput } from "@hr/rules/input/parse-input";
+import type { Language } from "@hr/rules/language";
+import { invitationInput } from "@hr/rules/people/inputs";
+import type { ReactNode } from "react";
+import { graphql } from "../../api/graphql.ts";
+import { useApiMutation } from "../../api/use-api-mutation.ts";
+import { FormScreen } from "../../forms/form-frames.tsx";
+import { useForm } from "../../forms/use-form.ts";
+import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useToday } from "../../session/use-site-clock.ts";
+import { useLocale } from "../../text/locale.ts";
+import { Loaded } from "../../ui/loaded.tsx";
+import { useChoices, type Choice } from "../../ui/lookup-field.tsx";
+import { showToast } from "../../ui/toasts.tsx";
+import { siteLookup } from "../organisation/lookups.ts";
+import { LanguageField, ManagerField, ProfileField, RoleField } from "./person-fields.tsx";
+import { usePeopleText } from "./text.ts";
+
+const INVITE_PERSON = graphql(`
+  mutation InvitePerson($input: InvitationInput!) {
+    invitePerson(input: $input)
+  }
+`);
+
+interface Values {
+  name: string;
+  email: string;
+  role: Role;
+  language: Language;
+  managerId: Choice | null;
+  siteId: Choice | null;
+  profileId: Choice | null;
+  payrollNumber: string;
+  hireDate: string;
+}
+
+const BLANK = { name: "", email: "", managerId: null, profileId: null, payrollNumber: "" };
+
+export default function InviteScreen({ role }: { role?: string }): ReactNode {
+  const firstRole = ROLES.find((known) => known === role) ?? "employee";
+  return (
+    <Loaded query={useChoices(siteLookup)}>
+      {([firstSite = null]) => <InviteForm firstRole={firstRole} firstSite={firstSite} />}
+    </Loaded>
+  );
+}
+
+function InviteForm({ firstRole, firstSite }: { firstRole: Role; firstSite: Choice | null }): ReactNode {
+  const t = usePeopleText();
+  const navigator = useNavigator();
+  const today = useToday();
+  const { language } = useLocale();
+  const invitePerson = useApiMutation(INVITE_PERSON);
+  const form = useForm<Values>({
+    initial: { ...BLANK, role: firstRole, language, siteId: firstSite, hireDate: today },
+    async save({ managerId, siteId, profileId, payrollNumber, hireDate, ...person }) {
+      const employment = {
+        managerId: managerId?.id,
+        siteId: siteId?.id,
+        profileId: profileId?.id,
+        payrollNumber: payrollNumber.trim() || null,
+        hireDate,
+      };
+      const input = parseInput(invitationInput, person.role === "payroll" ? person : { ...person, ...employment });
+      await invitePerson({ input });
+      showToast(t("invitationSent", { email: input.email }));
+      navigator.back();
+    },
+  });
+
+  return (
+    <FormScreen form={form} action={t("sendInvitation")}>
+      <form.Field name="name">{(field) => <field.Text kind="name" label={t("fullName")} />}</form.Field>
+      <form.Field name="email">{(field) => <field.Text kind="email" label={t("email")} />}</form.Field>
+      <form.Field name="role">{() => <RoleField />}</form.Field>
+      {form.values.role !== "payroll" && (
+        <>
+          <form.Field name="managerId">{() => <ManagerField />}</form.Field>
+          <form.Field name="siteId">{(field) => <field.Lookup label={t("siteName")} lookup={siteLookup} />}</form.Field>
+          <form.Field name="hireDate">
+            {(field) => <field.Date label={t("hireDate")} hint={t("hireDateHint")} />}
+          </form.Field>
+          <form.Field name="payrollNumber">
+            {(field) => <field.Text kind="code" label={t("payrollNumber")} />}
+          </form.Field>
+          <form.Field name="profileId">{() => <ProfileField />}</form.Field>
+        </>
+      )}
+      <form.Field name="language">{() => <LanguageField />}</form.Field>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { FormSheet } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
+import { choiceOf } from "../../../ui/lookup-field.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { SuccessorField } from "../person-fields.tsx";
+import { usePeopleText } from "../text.ts";
+import type { Person } from "./person-query.ts";
+
+const DEACTIVATE = graphql(`
+  mutation DeactivatePerson($id: Id!, $successorId: Id, $leavingDate: Date) {
+    deactivatePerson(id: $id, successorId: $successorId, leavingDate: $leavingDate)
+  }
+`);
+
+export function DeactivateSheet({ person, onClose }: { person: Person; onClose: () => void }): ReactNode {
+  const t = usePeopleText();
+  const today = useToday();
+  const deactivate = useApiMutation(DEACTIVATE);
+  const isEmployed = person.role !== "payroll" && person.hireDate <= today;
+  const form = useForm({
+    initial: {
+      leavingDate: isEmployed ? (person.leavingDate ?? today) : "",
+      successorId: choiceOf(person.managerId, person.managerName),
+    },
+    async save({ leavingDate, successorId }) {
+      await deactivate({ id: person.id, leavingDate: leavingDate || null, successorId: successorId?.id });
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t("deactivateTitle", { name: person.name })}
+      action={t("deactivateNow")}
+      onClose={onClose}
+    >
+      <Text colour="muted">{t("deactivateMessage")}</Text>
+      {isEmployed && (
+        <form.Field name="leavingDate">
+          {(field) => <field.Date optional label={t("leavingDate")} hint={t("leavingDateHint")} />}
+        </form.Field>
+      )}
+      {MANAGING_ROLES.includes(person.role) && <form.Field name="successorId">{() => <SuccessorField />}</form.Field>}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { Button } from "../../../ui/button.tsx";
+import { Actions } from "../../../ui/screen.tsx";
+import { showToast } from "../../../ui/toasts.tsx";
+import { usePeopleText } from "../text.ts";
+import type { Person } from "./person-query.ts";
+
+const INVITE_AGAIN = graphql(`
+  mutation InviteAgain($id: Id!) {
+    inviteAgain(id: $id)
+  }
+`);
+
+const REACTIVATE = graphql(`
+  mutation ReactivatePerson($id: Id!) {
+    reactivatePerson(id: $id)
+  }
+`);
+
+export function PersonActions({ person: { id, email, status } }: { person: Person }): ReactNode {
+  const t = usePeopleText();
+  const navigator = useNavigator();
+  const inviteAgain = useApiMutation(INVITE_AGAIN);
+  const reactivate = useApiMutation(REACTIVATE);
+
+  async function invite(): Promise<void> {
+    await inviteAgain({ id });
+    showToast(t("invitationSent", { email }));
+  }
+
+  return (
+    <Actions>
+      {status === "notInvited" && <Button kind="secondary" label={t("sendInvitation")} onPress={invite} />}
+      {status === "invited" && <Button kind="secondary" label={t("inviteAgain")} onPress={invite} />}
+      {status === "deactivated" && (
+        <Button kind="secondary" label={t("reactivate")} onPress={() => reactivate({ id })} />
+      )}
+      <Button label={t("editDetails")} onPress={() => navigator.open("personDetails", { id })} />
+    </Actions>
+  );
+}

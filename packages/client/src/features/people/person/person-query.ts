@@ -1,0 +1,35 @@
+import type { ResultOf } from "gql.tada";
+import { graphql } from "../../../api/graphql.ts";
+
+export const PERSON = graphql(`
+  query Person($id: Id!) {
+    person(id: $id) {
+      id
+      name
+      email
+      role
+      language
+      status
+      managerId
+      managerName
+      profileId
+      profileName
+      payrollNumber
+      hireDate
+      leavingDate
+      teamSize
+    }
+    terms(memberId: $id) {
+      validFrom
+      siteId
+      siteName
+      pattern {
+        morning
+        afternoon
+      }
+    }
+  }
+`);
+
+export type Person = ResultOf<typeof PERSON>["person"];
+export type Terms = ResultOf<typeof PERSON>["terms"][number];

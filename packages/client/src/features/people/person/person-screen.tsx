@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from "react";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useCommonText } from "../../../text/common-text.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Button } from "../../../ui/button.tsx";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { Row } from "../../../ui/row.tsx";
+import { Screen } from "../../../ui/screen.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { Stack } from "../../../ui/stack.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { StatusBadge } from "../status-badge.tsx";
+import { TermsSection } from "../terms/terms-section.tsx";
+import { usePeopleText } from "../text.ts";
+import { DeactivateSheet } from "./deactivate-sheet.tsx";
+import { PersonActions } from "./person-actions.tsx";
+import { PERSON, type Person, type Terms } from "./person-query.ts";
+import { RoleSheet } from "./role-sheet.tsx";
+
+export default function PersonScreen({ id }: { id: string }): ReactNode {
+  return <Loaded query={useApiQuery(PERSON, { id })}>{(loaded) => <PersonPage {...loaded} />}</Loaded>;
+}
+
+function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): ReactNode {
+  const t = usePeopleText();
+  const common = useCommonText();
+  const [sheet, setSheet] = useState<"role" | "deactivate" | null>(null);
+
+  return (
+    <Screen footer={<PersonActions person={person} />}>
+      <Stack gap="xs">
+        <Text variant="title" role="heading">
+          {person.name}
+        </Text>
+        <Text colour="muted" selectable>
+          {person.email}
+        </Text>
+        <StatusBadge status={person.status} />
+      </Stack>
+      <Section>
+        <Row title={t("role")} value={common(person.role)} onPress={() => setSheet("role")} />
+        <Row title={t("language")} value={t(person.language)} />
+      </Section>
+      {person.role !== "payroll" && (
+        <>
+          <Employment person={person} />
+          <TermsSection personId={person.id} history={terms} />
+        </>
+      )}
+      {person.status !== "deactivated" && (
+        <Button kind="danger" label={t("deactivate")} onPress={() => setSheet("deactivate")} />
+      )}
+      {sheet === "role" && <RoleSheet person={person} onClose={() => setSheet(null)} />}
+      {sheet === "deactivate" && <DeactivateSheet person={person} onClose={() => setSheet(null)} />}
+    </Screen>
+  );
+}
+
+function Employment({ person }: { person: Person }): ReactNode {
+  const t = usePeopleText();
+  const format = useFormat();
+  return (
+    <Section title={t("employment")}>
+      <Row title={t("managerName")} value={person.managerName ?? "–"} />
+      {person.teamSize > 0 && <Row title={t("team")} value={t("teamSize", { count: person.teamSize })} />}
+      <Row title={t("payrollNumber")} value={person.payrollNumber ?? "–"} />
+      <Row title={t("profileName")} value={person.profileName ?? "–"} />
+      <Row title={t("hireDate")} value={format.date(person.hireDate)} />
+      {person.leavingDate !== null && <Row title={t("leavingDate")} value={format.date(person.leavingDate)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import { FROM_THE_START, termsOn } from "@hr/rules/people/terms";
+import { sumOf } from "@hr/rules/sum";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import type { ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Badge } from "../../../ui/badge.tsx";
+import { Row } from "../../../ui/row.tsx";
+import { Section } from "../../../ui/section.tsx";
+import type { Terms } from "../person/person-query.ts";
+import { useTermsText } from "./text.ts";
+
+export function TermsSection({ personId, history }: { personId: string; history: Terms[] }): ReactNode {
+  const t = useTermsText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const inForce = termsOn(history, useToday());
+
+  return (
+    <Section title={t("title")}>
+      {history.map((terms) => {
+        const { validFrom, siteName, pattern } = terms;
+        const hours = format.duration(sumOf(pattern, ({ morning, afternoon }) => morning + afternoon));
+        return (
+          <Row
+            key={validFrom}
+            title={t("summary", { site: siteName, hours })}
+            subtitle={validFrom === FROM_THE_START ? t("fromTheStart") : t("fromDate", { date: validFrom })}
+            trailing={history.length > 1 && terms === inForce && <Badge tone="good" label={t("inForce")} />}
+            onPress={() => navigator.open("personTerms", { id: personId, from: validFrom })}
+          />
+        );
+      })}
+      <Row icon={CalendarPlus} title={t("add")} onPress={() => navigator.open("personTerms", { id: personId })} />
+    </Section>
+  );
+}

@@ -1,0 +1,30 @@
+import { defineText } from "../../../text/define-text.ts";
+
+export const useTermsText = defineText("terms", {
+  title: { en: "Site and hours", it: "Sede e orario" },
+  add: { en: "Change from a date", it: "Cambia da una data" },
+  summary: { en: "{{site}} · {{hours}} a week", it: "{{site}} · {{hours}} a settimana" },
+  fromTheStart: { en: "From the start", it: "Dall'inizio" },
+  fromDate: { en: "From {{date, date}}", it: "Dal {{date, date}}" },
+  inForce: { en: "In force", it: "In vigore" },
+  validFrom: { en: "Applies from", it: "In vigore dal" },
+  validFromHint: { en: "Earlier days keep their site and hours.", it: "I giorni precedenti restano invariati." },
+  rewrites: {
+    en: "This corrects every day that these terms cover, past ones too.",
+    it: "La correzione vale per tutti i giorni del periodo, anche quelli passati.",
+  },
+  site: { en: "Site", it: "Sede" },
+  hours: { en: "Hours of work", it: "Ore di lavoro" },
+  hoursHint: {
+    en: "Write 4, 3:30 or 3.5. Leave free time empty.",
+    it: "Scrivi 4, 3:30 o 3,5. Lascia vuoto se non si lavora.",
+  },
+  morning: { en: "{{day}} morning", it: "{{day}} mattina" },
+  afternoon: { en: "{{day}} afternoon", it: "{{day}} pomeriggio" },
+  copyMonday: { en: "Repeat until Friday", it: "Ripeti fino a venerdì" },
+  removeTitle: { en: "Remove this change?", it: "Rimuovere questa variazione?" },
+  removeMessage: {
+    en: "The site and hours before it go on applying.",
+    it: "Restano in vigore la sede e l'orario precedenti.",
+  },
+});

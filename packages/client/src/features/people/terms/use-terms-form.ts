@@ -1,0 +1,61 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { formatHours, parseHalfDay } from "@hr/rules/people/hours";
+import { termsInput } from "@hr/rules/people/inputs";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { useForm, type Form } from "../../../forms/use-form.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { choiceOf, type Choice } from "../../../ui/lookup-field.tsx";
+import type { Terms } from "../person/person-query.ts";
+
+const SAVE_TERMS = graphql(`
+  mutation SaveTerms($input: TermsInput!) {
+    saveTerms(input: $input)
+  }
+`);
+
+const REMOVE_TERMS = graphql(`
+  mutation RemoveTerms($memberId: Id!, $validFrom: Date!) {
+    removeTerms(memberId: $memberId, validFrom: $validFrom)
+  }
+`);
+
+export interface TermsValues {
+  validFrom: string;
+  siteId: Choice | null;
+  pattern: { morning: string; afternoon: string }[];
+}
+
+function hoursText(minutes: number): string {
+  return minutes === 0 ? "" : formatHours(minutes);
+}
+
+export function useTermsForm(memberId: string, terms: Terms): { form: Form<TermsValues>; remove: () => void } {
+  const navigator = useNavigator();
+  const saveTerms = useApiMutation(SAVE_TERMS);
+  const removeTerms = useApiMutation(REMOVE_TERMS);
+  const form = useForm<TermsValues>({
+    initial: {
+      validFrom: terms.validFrom,
+      siteId: choiceOf(terms.siteId, terms.siteName),
+      pattern: terms.pattern.map((day) => ({ morning: hoursText(day.morning), afternoon: hoursText(day.afternoon) })),
+    },
+    async save({ validFrom, siteId, pattern: typed }) {
+      const pattern = typed.map((day, weekday) => ({
+        morning: parseHalfDay(day.morning, `pattern[${weekday}].morning`),
+        afternoon: parseHalfDay(day.afternoon, `pattern[${weekday}].afternoon`),
+      }));
+      await saveTerms({ input: parseInput(termsInput, { memberId, validFrom, siteId: siteId?.id, pattern }) });
+      navigator.back();
+    },
+  });
+
+  function remove(): void {
+    form.submitWith(async () => {
+      await removeTerms({ memberId, validFrom: terms.validFrom });
+      navigator.back();
+    });
+  }
+
+  return { form, remove };
+}
