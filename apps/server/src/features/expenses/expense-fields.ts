@@ -4,13 +4,13 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import { asMember, asQueuedWrite } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { WriteInput } from "../../graphql/common-types.ts";
-import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
+import { PAGE_ARGUMENT } from "../../graphql/paging.ts";
 import { deleteExpense } from "./delete-expense.ts";
 import { listRecentExpenses } from "./expense-options.ts";
 import { listExpenseGroups, listExpenses, loadExpense } from "./expense-queries.ts";
 import { ExpenseFilterType, ExpenseInputType } from "./input-types.ts";
 import { saveExpense } from "./save-expense.ts";
-import { ExpenseType } from "./types.ts";
+import { ExpensePageType, ExpenseType } from "./types.ts";
 
 const GroupingType = builder.enumType("ExpenseGrouping", { values: EXPENSE_GROUPINGS });
 
@@ -31,7 +31,7 @@ const ExpenseGroupType = builder.simpleObject("ExpenseGroup", {
 
 builder.queryFields((t) => ({
   expenses: t.field({
-    type: pageType(ExpenseType),
+    type: ExpensePageType,
     description: "The member's own, group by group.",
     args: {
       groupBy: t.arg({ type: GroupingType, defaultValue: "month" }),

@@ -2,6 +2,7 @@ import { CATEGORY_KINDS, PAYMENT_METHODS } from "@hr/rules/expenses/expense";
 import { EXPENSE_STATUSES } from "@hr/rules/expenses/lifecycle";
 import { WARNING_KINDS } from "@hr/rules/expenses/review";
 import { builder } from "../../graphql/builder.ts";
+import { pageType } from "../../graphql/paging.ts";
 import { ReceiptType } from "../receipts/types.ts";
 import type { Amendment } from "./select-expenses.ts";
 
@@ -101,3 +102,5 @@ export const ExpenseType = builder.simpleObject("Expense", {
     amendments: t.field({ type: [AmendmentType] }),
   }),
 });
+
+export const ExpensePageType = pageType(ExpenseType);
