@@ -1,0 +1,62 @@
+import { expect } from "vitest";
+import { anExpense, categoryNamed, submitExpense } from "../../../test/builders/expenses.ts";
+import { aProject } from "../../../test/builders/organisation.ts";
+import { anApprovedTrip } from "../../../test/builders/trips.ts";
+import { test } from "../../../test/fixtures.ts";
+
+const EXPENSES = `query ($groupBy: ExpenseGrouping! = month, $filter: ExpenseFilter! = {}) {
+  expenses(groupBy: $groupBy, filter: $filter) { items { merchant } }
+}`;
+
+async function merchants(user, variables) {
+  return (await user.send(EXPENSES, variables)).items.map(({ merchant }) => merchant);
+}
+
+test("each month has its total, of the member's own expenses", async ({ company: { employee, colleague } }) => {
+  await anExpense(employee, { date: "2027-02-28", amount: 1000 });
+  await anExpense(employee, { date: "2027-03-01", amount: 2000 });
+  await anExpense(employee, { date: "2027-03-31", amount: 3000 });
+  await anExpense(colleague);
+
+  expect(await employee.send("{ expenseGroups { key total } }")).toEqual([
+    { key: "2027-02", total: 1000 },
+    { key: "2027-03", total: 5000 },
+  ]);
+});
+
+test("expenses without a trip have a total of their own", async ({ company }) => {
+  const tripId = await anApprovedTrip(company);
+  await anExpense(company.employee, { amount: 1000 });
+  await anExpense(company.employee, { amount: 2000, tripId });
+
+  expect(await company.employee.send("{ expenseGroups(groupBy: trip) { key total } }")).toEqual([
+    { key: "", total: 1000 },
+    { key: tripId, total: 2000 },
+  ]);
+});
+
+test("a project's expenses come together, and those with none last", async ({ company: { hr, employee } }) => {
+  const projectId = await aProject(hr);
+  await anExpense(employee, { date: "2027-03-01", merchant: "First", projectId });
+  await anExpense(employee, { date: "2027-03-02", merchant: "Loose" });
+  await anExpense(employee, { date: "2027-03-03", merchant: "Second", projectId });
+
+  expect(await merchants(employee, { groupBy: "project" })).toEqual(["Second", "First", "Loose"]);
+});
+
+test("each filter narrows the list", async ({ company: { employee } }) => {
+  await anExpense(employee, { date: "2027-03-01", merchant: "Bar" });
+  const taxi = await anExpense(employee, {
+    date: "2027-03-05",
+    merchant: "Cab",
+    category: "Taxi",
+    note: "To the airport",
+  });
+  await submitExpense(employee, taxi);
+
+  expect(await merchants(employee, { filter: { search: "AIRPORT" } })).toEqual(["Cab"]);
+  expect(await merchants(employee, { filter: { status: "draft" } })).toEqual(["Bar"]);
+  expect(await merchants(employee, { filter: { categoryId: await categoryNamed(employee, "Taxi") } })).toEqual(["Cab"]);
+  expect(await merchants(employee, { filter: { start: "2027-03-05" } })).toEqual(["Cab"]);
+  expect(await merchants(employee, { filter: { end: "2027-03-04" } })).toEqual(["Bar"]);
+});

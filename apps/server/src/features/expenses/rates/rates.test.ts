@@ -1,0 +1,90 @@
+import { expect, onTestFinished, vi } from "vitest";
+import { refusalOf } from "../../../../test/api-user.ts";
+import { approve } from "../../../../test/builders/approvals.ts";
+import {
+  aCurrencyRate,
+  aMileageRate,
+  anExpense,
+  JOURNEY,
+  readExpense,
+  submitExpense,
+} from "../../../../test/builders/expenses.ts";
+import { aCompany, test } from "../../../../test/fixtures.ts";
+
+const FIFTY_DOLLARS = { amount: 50_00, currency: "USD" };
+
+/** Runs the fetch that a new organisation has waiting. */
+async function fetchFromBank(server, quotes) {
+  const feed = vi.spyOn(server.runtime.rateFeed, "recentQuotes").mockResolvedValue(quotes);
+  onTestFinished(() => feed.mockRestore());
+  await server.runJobs();
+}
+
+const amountBaseOf = async (user, expense) => (await readExpense(user, expense, "amountBase")).amountBase;
+
+test("a Sunday takes the bank's last rate", async ({ server, company: { employee } }) => {
+  await fetchFromBank(server, [{ date: "2026-12-24", currency: "USD", perEuro: "1.0695" }]);
+
+  const expense = await anExpense(employee, { ...FIFTY_DOLLARS, date: "2026-12-27" });
+
+  expect(await amountBaseOf(employee, expense)).toBe(46_75);
+});
+
+test("a currency last quoted years ago is saved, but its rate is missing", async ({
+  server,
+  company: { employee },
+}) => {
+  await fetchFromBank(server, [{ date: "2022-03-01", currency: "RUB", perEuro: "117.201" }]);
+
+  const expense = await anExpense(employee, { amount: 1000_00, currency: "RUB" });
+
+  expect((await refusalOf(submitExpense(employee, expense))).code).toBe("RATE_MISSING");
+});
+
+test("accounts in pounds get cross rates, for the euro too", async ({ server }) => {
+  const { employee } = await aCompany(server, { currency: "GBP" });
+  await fetchFromBank(server, [
+    { date: "2027-03-01", currency: "USD", perEuro: "1.1790" },
+    { date: "2027-03-01", currency: "GBP", perEuro: "0.88180" },
+  ]);
+
+  expect(await amountBaseOf(employee, await anExpense(employee, FIFTY_DOLLARS))).toBe(37_40);
+  expect(await amountBaseOf(employee, await anExpense(employee, { amount: 100_00, currency: "EUR" }))).toBe(88_18);
+});
+
+test("the bank's rates repair the drafts that waited for them", async ({ server, company: { employee } }) => {
+  const expense = await anExpense(employee, FIFTY_DOLLARS);
+
+  await fetchFromBank(server, [{ date: "2027-03-01", currency: "USD", perEuro: "1.25" }]);
+
+  expect(await amountBaseOf(employee, expense)).toBe(40_00);
+});
+
+test("with the feed switched off, the bank's rates no longer apply", async ({ server, company: { hr, employee } }) => {
+  await fetchFromBank(server, [{ date: "2027-03-01", currency: "USD", perEuro: "1.25" }]);
+  const expense = await anExpense(employee, FIFTY_DOLLARS);
+
+  await hr.send("mutation { switchRateFeed(enabled: false) }");
+
+  expect(await amountBaseOf(employee, expense)).toBeNull();
+});
+
+test("adding a missing rate repairs the drafts that waited for it", async ({ company: { hr, employee } }) => {
+  const meal = await anExpense(employee, FIFTY_DOLLARS);
+  const drive = await anExpense(employee, { category: "Mileage", journey: JOURNEY });
+
+  await aCurrencyRate(hr, { rate: "0.92" });
+  await aMileageRate(hr, { perKm: "0.40" });
+
+  expect([await amountBaseOf(employee, meal), await amountBaseOf(employee, drive)]).toEqual([46_00, 96_00]);
+});
+
+test("approved mileage keeps its amount when HR changes the rate", async ({ company: { hr, employee, manager } }) => {
+  const id = await aMileageRate(hr, { perKm: "0.40" });
+  const expense = await anExpense(employee, { category: "Mileage", journey: JOURNEY });
+  await approve(manager, await submitExpense(employee, expense));
+
+  await aMileageRate(hr, { id, perKm: "0.42" });
+
+  expect(await amountBaseOf(employee, expense)).toBe(96_00);
+});

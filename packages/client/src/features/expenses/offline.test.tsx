@@ -1,0 +1,72 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { anExpense, categoryNamed, SAVE_CATEGORY } from "../../../../../apps/server/test/builders/expenses.ts";
+import { PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
+import { fill, openApp, press, restart, server } from "../../../test/phone-app.tsx";
+
+const onServer = (employee) => employee.send("{ recentExpenses { amount receipts { mediaType } } }");
+
+async function openListThenGoOffline(employee) {
+  const phone = await openApp(employee, "/expenses");
+  await screen.findByRole("button", { name: "Add expense" });
+  await screen.findAllByText(/^€/);
+  await act(() => phone.setOnline(false));
+  return phone;
+}
+
+async function addExpense(category, amount) {
+  await press("Add expense");
+  await press(category, "radio");
+  await fill("Amount", amount);
+  await press("Save draft");
+}
+
+test("an expense with a photo that was entered offline arrives after a restart", async () => {
+  const { employee } = await server.aCompany();
+  const phone = await openListThenGoOffline(employee);
+  phone.chosenFiles = [{ name: "photo.png", mediaType: "image/png", bytes: PHOTO }];
+  await press("Scan");
+  await fill("Amount", "18,40");
+  await press("Save draft");
+  await screen.findByRole("button", { name: /€18\.40.*Pending sync/ });
+
+  await restart(phone);
+  await act(() => phone.setOnline(true));
+
+  await waitFor(async () =>
+    expect(await onServer(employee)).toEqual([{ amount: 18_40, receipts: [{ mediaType: "image/jpeg" }] }]),
+  );
+});
+
+test("a refused expense holds back no other, and can be mended", async () => {
+  const { hr, employee } = await server.aCompany();
+  const phone = await openListThenGoOffline(employee);
+  await addExpense("Taxi", "20");
+  await addExpense("Meals", "30");
+  await hr.send(SAVE_CATEGORY, { input: { id: await categoryNamed(hr, "Taxi"), name: "Taxi", active: false } });
+
+  await act(() => phone.setOnline(true));
+  await screen.findByRole("button", { name: /€30\.00.*Draft/ });
+  await press(/€20\.00.*Refused/);
+  await screen.findByText("Taxi has been archived. Choose another.");
+  await press("Other", "radio");
+  await press("Save draft");
+
+  expect(await screen.findByRole("button", { name: /Other.*€20\.00.*Draft/ })).toBeOnTheScreen();
+});
+
+test("an offline edit that meets a newer one shows the difference before it replaces it", async () => {
+  const { employee } = await server.aCompany();
+  const expense = await anExpense(employee);
+  const phone = await openListThenGoOffline(employee);
+  await press(/€18\.40.*Draft/);
+  await fill("Amount", "20");
+  await press("Save draft");
+  await anExpense(employee, { ...expense, amount: 25_00 });
+
+  await act(() => phone.setOnline(true));
+  await press(/€20\.00.*Refused/);
+
+  expect(await screen.findByText("€25.00 → €20.00")).toBeOnTheScreen();
+  await press("Save draft");
+  await waitFor(async () => expect(await onServer(employee)).toEqual([{ amount: 20_00, receipts: [] }]));
+});

@@ -1,0 +1,54 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
+import { fill, openApp, press, restart, server } from "../../../test/phone-app.tsx";
+
+async function startExpenseWithPhotoAtHand() {
+  const { employee } = await server.aCompany();
+  const phone = await openApp(employee, "/expenses");
+  phone.chosenFiles = [{ name: "photo.png", mediaType: "image/png", bytes: PHOTO }];
+  await press("Add expense");
+  await fill("Amount", "30");
+  return { employee, phone };
+}
+
+function arrivesWithItsReceipt(employee, status) {
+  return waitFor(async () =>
+    expect(await employee.send("{ recentExpenses { status amount receipts { mediaType } } }")).toEqual([
+      { status, amount: 30_00, receipts: [{ mediaType: "image/jpeg" }] },
+    ]),
+  );
+}
+
+test("the library is offered when the camera is denied", async () => {
+  const { employee, phone } = await startExpenseWithPhotoAtHand();
+  phone.cameraDenied = true;
+
+  await press("Take photo");
+  await press("Open library");
+  await screen.findByText("Receipt 1");
+  await press("Submit");
+
+  await arrivesWithItsReceipt(employee, "submitted");
+});
+
+test("a failed upload keeps the expense and marks the receipt for a retry", async () => {
+  const { employee, phone } = await startExpenseWithPhotoAtHand();
+  phone.uploadsFail = true;
+
+  await press("Take photo");
+  await press("Retry");
+  phone.uploadsFail = false;
+
+  await arrivesWithItsReceipt(employee, "draft");
+});
+
+test("the draft and its photo survive the app being stopped at the camera", async () => {
+  const { employee, phone } = await startExpenseWithPhotoAtHand();
+  const { photos } = phone.device;
+  Object.assign(photos, { take: () => new Promise(() => {}), recover: photos.take });
+  await press("Take photo");
+
+  await restart(phone);
+
+  await arrivesWithItsReceipt(employee, "draft");
+});

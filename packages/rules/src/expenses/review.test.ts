@@ -1,0 +1,91 @@
+import { expect, test } from "vitest";
+import { aLine, BOOKS, JOURNEY, MILEAGE } from "../../test/expense-line.ts";
+import { obstacleOf, warningsOf } from "./review.ts";
+
+function yardstick(policies = [], expenses = []) {
+  const open = { profileId: null, categoryId: null, itemLimit: null, monthlyCap: null, receiptRequiredAbove: null };
+  return { accountingCurrency: "EUR", policies: policies.map((policy) => ({ ...open, ...policy })), expenses };
+}
+
+const another = (line) => aLine({ id: "other", date: "2027-03-02", status: "approved", ...line });
+const kindsOf = (line, policies, expenses) => warningsOf(line, yardstick(policies, expenses)).map(({ kind }) => kind);
+
+test("an amount exactly at the limit is not above it", () => {
+  expect(kindsOf(aLine({ amount: 50_00 }), [{ itemLimit: 50_00 }])).toEqual([]);
+  expect(kindsOf(aLine({ amount: 50_01 }), [{ itemLimit: 50_00 }])).toEqual(["overItemLimit"]);
+});
+
+test("limits measure the amount in the accounting currency", () => {
+  expect(kindsOf(aLine({ amount: 52_00, currency: "USD", amountBase: 47_84 }), [{ itemLimit: 50_00 }])).toEqual([]);
+});
+
+test("a category's item limit wins over a general one", () => {
+  expect(kindsOf(aLine({ amount: 80_00 }), [{ itemLimit: 50_00 }, { categoryId: "meals", itemLimit: 90_00 }])).toEqual(
+    [],
+  );
+});
+
+test("a profile's limit wins over everyone's", () => {
+  expect(kindsOf(aLine({ amount: 80_00 }), [{ itemLimit: 50_00 }, { profileId: "sales", itemLimit: 90_00 }])).toEqual(
+    [],
+  );
+});
+
+test("both monthly caps apply", () => {
+  const policies = [{ monthlyCap: 100_00 }, { categoryId: "meals", monthlyCap: 30_00 }];
+
+  const kinds = kindsOf(aLine({ amount: 40_00 }), policies, [another({ amount: 70_00, category: BOOKS })]);
+
+  expect(kinds).toEqual(["overCategoryCap", "overMonthlyCap"]);
+});
+
+test.for([
+  { other: { status: "submitted" }, kinds: ["overMonthlyCap"] },
+  { other: { status: "reimbursed" }, kinds: ["overMonthlyCap"] },
+  { other: { status: "draft", reportId: "march" }, kinds: ["overMonthlyCap"] },
+  { other: { status: "draft" }, kinds: [] },
+  { other: { status: "rejected", reportId: "old" }, kinds: [] },
+  { other: { date: "2027-02-28" }, kinds: [] },
+])("beside an expense with $other, a cap gives $kinds", ({ other, kinds }) => {
+  const line = aLine({ amount: 40_00, reportId: "march" });
+
+  expect(kindsOf(line, [{ monthlyCap: 100_00 }], [another({ amount: 70_00, ...other })])).toEqual(kinds);
+});
+
+test("an expense over a limit needs a note", () => {
+  const limits = yardstick([{ itemLimit: 10_00 }]);
+
+  expect(obstacleOf(aLine(), limits)).toMatchObject({ code: "POLICY_NOTE_REQUIRED", field: "note" });
+  expect(obstacleOf(aLine({ note: "Two guests" }), limits)).toBeNull();
+});
+
+test("the same amount on the same day is a likely duplicate, and can be submitted", () => {
+  const twin = another({ date: "2027-03-10" });
+
+  expect(kindsOf(aLine(), [], [twin])).toEqual(["likelyDuplicate"]);
+  expect(obstacleOf(aLine(), yardstick([], [twin]))).toBeNull();
+});
+
+test("cash is warned of at home, where the category needs a traceable payment", () => {
+  expect(kindsOf(aLine({ paymentMethod: "cash" }))).toEqual(["paidInCash"]);
+  expect(kindsOf(aLine({ paymentMethod: "cash", category: BOOKS }))).toEqual([]);
+  expect(kindsOf(aLine({ paymentMethod: "cash", trip: { abroad: true } }))).toEqual([]);
+});
+
+test("a receipt is required only above the threshold", () => {
+  const limits = yardstick([{ receiptRequiredAbove: 25_00 }]);
+
+  expect(obstacleOf(aLine({ amount: 25_00 }), limits)).toBeNull();
+  expect(obstacleOf(aLine({ amount: 25_01 }), limits).code).toBe("RECEIPT_REQUIRED");
+});
+
+test("mileage and what a trip has set need no receipt", () => {
+  const limits = yardstick([{ receiptRequiredAbove: 0 }]);
+
+  expect(obstacleOf(aLine({ category: MILEAGE, journey: JOURNEY }), limits)).toBeNull();
+  expect(obstacleOf(aLine({ setByTrip: true }), limits)).toBeNull();
+});
+
+test("a rechargeable line needs a customer", () => {
+  expect(obstacleOf(aLine({ rechargeable: true }), yardstick()).code).toBe("RECHARGE_NEEDS_CUSTOMER");
+});
