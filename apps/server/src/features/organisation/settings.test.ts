@@ -1,0 +1,57 @@
+import { expect } from "vitest";
+import { refusalOf } from "../../../test/api-user.ts";
+import { anExpense } from "../../../test/builders/expenses.ts";
+import { aLeaveRequest, leaveOf } from "../../../test/builders/leave.ts";
+import { aProject, aSite, changeOrganisation, settingsOf } from "../../../test/builders/organisation.ts";
+import { test } from "../../../test/fixtures.ts";
+
+test("the currency can change before the first expense", async ({ company: { hr } }) => {
+  await changeOrganisation(hr, { currency: "CHF" });
+
+  expect(await settingsOf(hr)).toMatchObject({ currency: "CHF" });
+});
+
+test("the currency locks at the first expense", async ({ company: { hr, employee } }) => {
+  await anExpense(employee);
+
+  const refusal = await refusalOf(changeOrganisation(hr, { currency: "CHF" }));
+
+  expect(refusal).toMatchObject({ code: "CURRENCY_LOCKED", field: "currency" });
+});
+
+test("a flag that HR switches off is served to employees", async ({ company: { hr, employee } }) => {
+  await changeOrganisation(hr, { smartWorkingEnabled: false });
+
+  const { workplace } = await employee.send("{ viewer { workplace { flags { smartWorkingEnabled } } } }");
+
+  expect(workplace.flags).toEqual({ smartWorkingEnabled: false });
+});
+
+test("a site's name is taken whatever its letter case", async ({ company: { hr } }) => {
+  expect(await refusalOf(aSite(hr, { name: "MILAN" }))).toMatchObject({ code: "NAME_TAKEN", field: "name" });
+});
+
+test("the last active site cannot be archived", async ({ company: { hr, siteIds } }) => {
+  await aSite(hr, { id: siteIds.Turin, name: "Turin", active: false });
+
+  const refusal = await refusalOf(aSite(hr, { id: siteIds.Milan, name: "Milan", active: false }));
+
+  expect(refusal).toMatchObject({ code: "LAST_SITE" });
+});
+
+test("leave is recounted when its site moves to another country", async ({ company: { hr, employee, siteIds } }) => {
+  await aLeaveRequest(employee, { start: "2027-07-12", end: "2027-07-16" });
+
+  await aSite(hr, { id: siteIds.Milan, name: "Paris", country: "FR", timeZone: "Europe/Paris" });
+
+  expect(await leaveOf(employee)).toMatchObject([{ counted: 4 }]);
+});
+
+test("the set-up checklist follows what has been done", async ({ company: { hr } }) => {
+  await aProject(hr);
+
+  expect(await hr.send("{ setup { hasProject hasLocalHoliday } }")).toEqual({
+    hasProject: true,
+    hasLocalHoliday: false,
+  });
+});

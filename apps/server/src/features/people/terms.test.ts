@@ -1,0 +1,40 @@
+import { expect } from "vitest";
+import { refusalOf } from "../../../test/api-user.ts";
+import { auditOf } from "../../../test/builders/organisation.ts";
+import { aPattern, changeTerms, detailsOf, REMOVE_TERMS } from "../../../test/builders/people.ts";
+import { test } from "../../../test/fixtures.ts";
+
+test("a move to another site takes effect on its date", async ({ server, company: { hr, employee, siteIds } }) => {
+  await changeTerms(hr, employee, { validFrom: "2027-03-02", siteId: siteIds.Turin });
+  const dayBefore = await detailsOf(hr, employee, "siteName");
+
+  server.setTime("2027-03-02T00:30:00+01:00");
+
+  expect([dayBefore, await detailsOf(hr, employee, "siteName")]).toEqual([
+    { siteName: "Milan" },
+    { siteName: "Turin" },
+  ]);
+});
+
+test("removing terms brings back the ones before", async ({ company: { hr, employee, siteIds } }) => {
+  await changeTerms(hr, employee, { validFrom: "2027-02-01", siteId: siteIds.Turin });
+
+  await hr.send(REMOVE_TERMS, { id: employee.id, from: "2027-02-01" });
+
+  expect(await detailsOf(hr, employee, "siteName")).toEqual({ siteName: "Milan" });
+});
+
+test("a person's first terms cannot be removed", async ({ company: { hr, employee } }) => {
+  const refusal = await refusalOf(hr.send(REMOVE_TERMS, { id: employee.id, from: "1900-01-01" }));
+
+  expect(refusal).toMatchObject({ code: "FIRST_TERMS_STAY" });
+});
+
+test("the audit shows the days whose hours changed", async ({ company: { hr, employee } }) => {
+  await changeTerms(hr, employee, { validFrom: "2027-04-01", pattern: aPattern(8, 8, 8, 8, 5.5) });
+
+  expect((await auditOf(hr))[0].changes).toEqual([
+    { label: "From", before: null, after: "1 Apr 2027" },
+    { label: "Fri", before: "4:00 + 4:00", after: "4:00 + 1:30" },
+  ]);
+});

@@ -1,0 +1,98 @@
+import { PROJECTS_LAYOUT } from "@hr/rules/organisation/import-layouts";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { expect, test } from "vitest";
+import writeExcelFile from "write-excel-file/node";
+import { writeWorkbook } from "../exports/workbook.ts";
+import { readTableInThread } from "./read-table.ts";
+
+const APOLLO = { name: "Projects", headings: ["Code", "Name"], rows: [["A", "Apollo"]] };
+const SHEET = "xl/worksheets/sheet1.xml";
+
+const read = (file) => readTableInThread({ bytes: Buffer.from(file), columns: PROJECTS_LAYOUT.columns });
+
+async function aWorkbookWithSheet(change) {
+  const parts = unzipSync(await writeWorkbook([APOLLO]));
+  return zipSync({ ...parts, [SHEET]: strToU8(change(strFromU8(parts[SHEET]))) }, { level: 1 });
+}
+
+test.for([";", ",", "\t", "|"])("cells may be separated by %j", async (separator) => {
+  const { lines } = await read("Code;Name\r\nA;Apollo\r\n".replaceAll(";", separator));
+
+  expect(lines).toEqual([{ line: 2, cells: ["A", "Apollo"] }]);
+});
+
+test("a title, empty rows and a repeated heading row are passed over, and rows keep their numbers", async () => {
+  const { lines } = await read("Projects, by code, 2027\n\nCode;Name\nA;Apollo\n;\nCode;Name\nB;Gemini");
+
+  expect(lines).toEqual([
+    { line: 4, cells: ["A", "Apollo"] },
+    { line: 7, cells: ["B", "Gemini"] },
+  ]);
+});
+
+test("with no known heading, the first full row is taken for the headings", async () => {
+  const { headings } = await read("Elenco\nSigla;Titolo\nA;Apollo");
+
+  expect(headings).toEqual(["Sigla", "Titolo"]);
+});
+
+test.for(["latin1", "utf16le"])("text in %s is refused and never garbled", async (encoding) => {
+  expect(await read(Buffer.from("Code;Name\nA;Città", encoding))).toMatchObject({ code: "FILE_NOT_UTF8" });
+});
+
+test("a quotation mark that is never closed is refused with its line", async () => {
+  expect(await read('Code,Name\nA,Apollo\nB,"Gemini\nC,Mercury')).toEqual({
+    code: "QUOTE_NOT_CLOSED",
+    values: { line: 3 },
+  });
+});
+
+test.for(["", "Code;Name\n"])("a file with no rows is refused: %j", async (text) => {
+  expect(await read(text)).toMatchObject({ code: "TABLE_EMPTY" });
+});
+
+test("more than 50,000 rows are refused", async () => {
+  expect(await read(`Code;Name\n${"A;Apollo\n".repeat(50_001)}`)).toMatchObject({ code: "TABLE_TOO_LARGE" });
+});
+
+test("the sheet with the known headings is read, wherever it stands", async () => {
+  const cover = { name: "Cover", headings: ["Made by", "On", "For"], rows: [["Anna", "Monday", "HR"]] };
+
+  const { lines } = await read(await writeWorkbook([cover, APOLLO]));
+
+  expect(lines).toEqual([{ line: 2, cells: ["A", "Apollo"] }]);
+});
+
+test("Excel's dates, times and durations arrive as text, and its numbers as numbers", async () => {
+  const cells = [
+    { value: 46450, format: "dd/mm/yyyy" },
+    { value: 46450 + 8.5 / 24, format: "dd/mm/yyyy hh:mm" },
+    { value: 20 / 60 / 24, format: "h:mm" },
+    { value: 26 / 24, format: "[h]:mm:ss" },
+    { value: 1.234 },
+  ];
+
+  const { lines } = await read(await writeExcelFile([["Code"], cells]).toBuffer());
+
+  expect(lines[0].cells).toEqual(["2027-03-04", "2027-03-04 08:30:00", "0:20:00", "26:00:00", 1.234]);
+});
+
+test("a workbook that was cut short is refused", async () => {
+  const whole = await writeWorkbook([APOLLO]);
+
+  expect(await read(whole.subarray(0, whole.length / 2))).toMatchObject({ code: "FILE_NOT_A_TABLE" });
+});
+
+test("a small workbook that unpacks to over 60 MB is refused", async () => {
+  const workbook = await aWorkbookWithSheet((xml) => xml + " ".repeat(61 * 1024 * 1024));
+
+  expect(await read(workbook)).toMatchObject({ code: "TABLE_TOO_LARGE" });
+});
+
+test("a workbook with one cell in its farthest corner is refused", async () => {
+  const corner = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>';
+
+  const workbook = await aWorkbookWithSheet((xml) => xml.replace("</sheetData>", corner));
+
+  expect(await read(workbook)).toMatchObject({ code: "TABLE_TOO_LARGE" });
+});

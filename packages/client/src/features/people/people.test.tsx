@@ -1,0 +1,57 @@
+import { screen } from "@testing-library/react-native";
+import { aPattern, TERMS } from "../../../../../apps/server/test/builders/people.ts";
+import { choose, fill, openApp, press, server } from "../../../test/phone-app.tsx";
+
+test("an invited person is listed as invited", async () => {
+  const { hr } = await server.aCompany();
+  await openApp(hr, "/people");
+
+  await press("Invite someone");
+  await fill("Full name", "Anna New");
+  await fill("E-mail", "anna@example.com");
+  await choose("Site", "Turin");
+  await press("Send invitation");
+
+  expect(await screen.findByRole("button", { name: /Anna New.*Turin.*Invited/ })).toBeOnTheScreen();
+});
+
+test("part-time hours are set from a date", async () => {
+  const { hr, employee } = await server.aCompany();
+  await openApp(hr, `/person/${employee.id}`);
+
+  await press("Change from a date");
+  await fill("Applies from", "2030-03-01");
+  await fill("Mon afternoon", "1,5");
+  await press("Repeat until Friday");
+  await press("Save");
+
+  expect(await screen.findByText("Milan · 27 h 30 min a week")).toBeOnTheScreen();
+  expect((await hr.send(TERMS, { id: employee.id }))[1]).toMatchObject({
+    validFrom: "2030-03-01",
+    pattern: aPattern(5.5, 5.5, 5.5, 5.5, 5.5),
+  });
+});
+
+test("an import asks for the column that it cannot find and for the day, then previews", async () => {
+  const { hr } = await server.aCompany();
+  const phone = await openApp(hr, "/people/import");
+  const bytes = Buffer.from("Who,E-mail,Hire date\nAnna New,anna@example.com,03/04/2027");
+  phone.chosenFiles.push({ name: "staff.csv", mediaType: "text/csv", bytes });
+
+  await press("Choose a file");
+  await choose("Name", "Who");
+  await press(/The day comes first/, "radio");
+
+  expect(await screen.findByText(/Hire date: 3 Apr 2027/)).toBeOnTheScreen();
+});
+
+test("choosing Italian in one's profile translates the app", async () => {
+  const { employee } = await server.aCompany();
+  await openApp(employee, "/profile");
+
+  await press("Name and language");
+  await press("Italiano", "radio");
+  await press("Save");
+
+  expect(await screen.findByText("Dispositivi connessi")).toBeOnTheScreen();
+});
