@@ -2,6 +2,7 @@ import { addMonths, monthOf } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import { DEFAULT_PATTERN, FROM_THE_START } from "@hr/rules/people/terms";
 import type { MemberContext } from "../../src/context/context.ts";
+import { acceptInvitation } from "../../src/features/accounts/memberships.ts";
 import { ensureAccount } from "../../src/features/accounts/sign-in-with-code.ts";
 import { createOrganisation } from "../../src/features/organisation/create-organisation.ts";
 import { saveNamedRecord } from "../../src/features/organisation/save-named-record.ts";
@@ -55,6 +56,9 @@ export async function seedCompany(runtime: Runtime): Promise<Demo> {
     await seedProjects(context);
     await seedPeople(context, demo);
   });
+  for (const { id, name } of demo.people) {
+    await acceptInvitation(runtime.database.owner, await ensureAccount(runtime, emailOf(name)), id);
+  }
   return demo;
 }
 

@@ -31,7 +31,7 @@ test("Tuesday in Italian is not taken for March", () => {
   expect(parseDateCell("mar 1 giu 2027", "dayFirst")).toBe("2027-06-01");
 });
 
-test("any date reads back from the ways in which Italy, Britain and America write it", () => {
+test("any date reads back from the ways in which Italy, Britain and America write it", async () => {
   const locales = fc.constantFrom(["it-IT", "dayFirst"], ["en-GB", "dayFirst"], ["en-US", "monthFirst"]);
   const styles = fc.constantFrom("short", "medium", "long", "full");
   const readsBack = fc.property(fc.nat(36_000), locales, styles, (days, [locale, order], dateStyle) => {
@@ -39,7 +39,7 @@ test("any date reads back from the ways in which Italy, Britain and America writ
     return parseDateCell(new Date(date).toLocaleDateString(locale, { dateStyle, timeZone: "UTC" }), order) === date;
   });
 
-  fc.assert(readsBack, { seed: 1, numRuns: 300 });
+  await fc.assert(readsBack, { seed: 1, numRuns: 300 });
 });
 
 test("one date that can only be month first settles the others", () => {

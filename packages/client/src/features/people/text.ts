@@ -54,6 +54,10 @@ export const usePeopleText = defineText("people", {
     en: "They are signed out at once and cannot sign in again. Their records stay.",
     it: "La persona viene disconnessa subito e non potrà più accedere. I suoi dati restano.",
   },
+  leftButActive: {
+    en: "Their last day is {{leavingDate, date}}, and they can still sign in. Deactivate them, or clear the leaving date.",
+    it: "L'ultimo giorno è il {{leavingDate, date}}, ma l'accesso è ancora possibile. Disattiva la persona o togli la data di cessazione.",
+  },
   reactivate: { en: "Reactivate", it: "Riattiva" },
   successor: { en: "Who takes over", it: "Chi subentra" },
   successorHint: {

@@ -79,7 +79,7 @@ export default function AuditScreen(): ReactNode {
         columns={[
           { heading: t("when"), cell: ({ at }) => format.moment(at) },
           { heading: t("who"), cell: ({ actorName }) => actorName },
-          { heading: t("what"), cell: ({ summary }) => summary, share: 2 },
+          { heading: t("what"), cell: ({ summary }) => summary, share: 3 },
           { heading: t("changes"), cell: changesInBrief, share: 2 },
         ]}
       />

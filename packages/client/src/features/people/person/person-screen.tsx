@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { Row } from "../../../ui/row.tsx";
@@ -37,6 +39,7 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
         </Text>
         <StatusBadge status={person.status} />
       </Stack>
+      <LeaverWarning person={person} />
       <Section>
         <Row title={t("role")} value={common(person.role)} onPress={() => setSheet("role")} />
         <Row title={t("language")} value={t(person.language)} />
@@ -54,6 +57,13 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
       {sheet === "deactivate" && <DeactivateSheet person={person} onClose={() => setSheet(null)} />}
     </Screen>
   );
+}
+
+function LeaverWarning({ person: { leavingDate, status } }: { person: Person }): ReactNode {
+  const t = usePeopleText();
+  const today = useToday();
+  if (status === "deactivated" || leavingDate === null || leavingDate > today) return null;
+  return <Banner tone="warning" message={t("leftButActive", { leavingDate })} />;
 }
 
 function Employment({ person }: { person: Person }): ReactNode {

@@ -16,7 +16,7 @@ export const useTermsText = defineText("terms", {
   site: { en: "Site", it: "Sede" },
   hours: { en: "Hours of work", it: "Ore di lavoro" },
   hoursHint: {
-    en: "Write 4, 3:30 or 3.5. Leave free time empty.",
+    en: "Write 4, 3:30 or 3.5. Empty means no work.",
     it: "Scrivi 4, 3:30 o 3,5. Lascia vuoto se non si lavora.",
   },
   morning: { en: "{{day}} morning", it: "{{day}} mattina" },
