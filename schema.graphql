@@ -992,6 +992,14 @@ enum ImportStatus {
   unsettled
 }
 
+type ImportedLine {
+  billable: Boolean!
+  date: Date!
+  minutes: Int!
+  note: String!
+  projectName: String
+}
+
 type InboxCount {
   count: Int!
   subject: Subject!
@@ -1334,6 +1342,7 @@ type Mutation {
   deleteExpensePolicy(id: Id!): Id!
   deleteExpenseReport(id: Id!): Id!
   deleteMileageRate(id: Id!): Id!
+  disconnectTracker: Boolean!
   editImportedHoliday(input: HolidayEditInput!): Date!
   endDelegation(id: Id!): Id!
 
@@ -1353,9 +1362,13 @@ type Mutation {
   hideSetup: Boolean!
   importCustomers(input: ImportInput!): ImportReport!
   importHolidays(input: HolidayImportInput!): Int!
+  importHours(input: ImportInput!): ImportReport!
   importOpeningBalances(input: ImportInput!): ImportReport!
   importPeople(input: ImportInput!): ImportReport!
   importProjects(input: ImportInput!): ImportReport!
+
+  """Gives the minutes that were imported."""
+  importTrackerWeek(pullId: Id!, weekStart: Date!): Int!
   inviteAgain(id: Id!): Boolean!
 
   """Invites all who have never been invited, and gives their number."""
@@ -1364,12 +1377,24 @@ type Mutation {
   markAdvancePaid(tripId: Id!): Id!
   markNoticeRead(id: Id!): Id!
   markNoticesRead(upTo: Instant!): Int!
+  matchTrackerName(ignored: Boolean! = false, kind: TrackerNameKind!, name: String!, targetId: Id): Boolean!
   nameDelegate(input: DelegationInput!): Id!
+
+  """
+  Starts a reading for `trackerPreview`. False if no tracker is connected.
+  """
+  pullTrackerWeek(again: Boolean! = false, weekStart: Date!): Boolean!
   punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
   reactivatePerson(id: Id!): Boolean!
   reassignStep(approverId: Id!, stepId: Id!): Id!
+
+  """
+  Reminds one person, or all who have not submitted the week. Gives how many were told.
+  """
+  remindToSubmit(memberId: Id, weekStart: Date!): Int!
   removeAllowanceRate(id: Id!): Id!
   removeHoliday(id: Id!): Id!
+  removeImportedHours(weekStart: Date!): Id!
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
   removeSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
@@ -1402,6 +1427,7 @@ type Mutation {
   saveSmartWorkingAllowance(days: Int!, fromMonth: Month!, memberId: Id!): Boolean!
   saveTerms(input: TermsInput!): Boolean!
   saveTimeEntry(input: TimeEntryInput!, write: WriteInput!): Id!
+  saveTracker(input: TrackerInput!): Boolean!
   saveWorkflow(input: WorkflowInput!): Subject!
   sendCode(email: String!, language: Language!): Boolean!
   setFallbackApprover(approverId: Id): Id
@@ -1420,6 +1446,7 @@ type Mutation {
   submitExpenseReport(id: Id!): Id!
   submitWeek(weekStart: Date!): Id!
   switchRateFeed(enabled: Boolean!): Boolean!
+  tryTracker(input: TrackerInput!): TrackerTrial!
   withdrawRequest(subjectId: Id!): Id!
 }
 
@@ -1780,10 +1807,15 @@ type Query {
   teamAttendance(month: Month!, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonAttendancePage!
   teamLeaveBalances(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonBalancesPage!
   teamPresence(page: PageInput! = {limit: 50, offset: 0}, presence: Presence, search: String! = ""): WhereaboutsPage!
+  teamWeekCount(weekStart: Date!): TeamWeekCount!
+  teamWeeks(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", weekStart: Date!): TeamWeekPage!
   terms(memberId: Id!): [Terms!]!
+  timeTracker: TimeTracker
   timesheetHints(weekStart: Date!): TimesheetHints!
   timesheetReview(id: Id!): TimesheetReview!
   timesheetWeek(weekStart: Date!): TimesheetWeek!
+  trackerNames(page: PageInput! = {limit: 50, offset: 0}): TrackerNamePage!
+  trackerPreview(weekStart: Date!): TrackerPreview
   trip(id: Id!): Trip!
   tripBudgetTotals: BudgetTotals!
   tripBudgets(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", view: BudgetView! = open): TripSummaryPage!
@@ -1960,6 +1992,27 @@ type Subscription {
   changes: Instant!
 }
 
+type TeamWeek {
+  """Expected, less leave."""
+  dueMinutes: Int!
+  memberId: Id!
+  minutes: Int!
+  name: String!
+  remindedAt: Instant
+  status: WeekStatus!
+  weekId: Id
+}
+
+type TeamWeekCount {
+  people: Int!
+  submitted: Int!
+}
+
+type TeamWeekPage {
+  items: [TeamWeek!]!
+  nextOffset: Int
+}
+
 input TemplateColumnInput {
   heading: String!
   isText: Boolean!
@@ -2021,6 +2074,14 @@ enum TimeOccurrence {
   second
 }
 
+type TimeTracker {
+  address: String!
+  lastPull: TrackerPull
+  nightly: Boolean!
+  service: TrackerService!
+  workspace: String!
+}
+
 type TimesheetDay {
   date: Date!
   expectedMinutes: Int!
@@ -2047,6 +2108,7 @@ type TimesheetLine {
 
 type TimesheetReview {
   days: [TimesheetDay!]!
+  memberId: Id!
   memberName: String!
   week: TimesheetWeek!
 }
@@ -2062,6 +2124,81 @@ type TimesheetWeek {
   returnReason: String
   status: WeekStatus!
   weekStart: Date!
+}
+
+input TrackerInput {
+  address: String! = ""
+  nightly: Boolean! = false
+  service: TrackerService!
+
+  """Empty to keep the stored one."""
+  token: String! = ""
+  workspace: String! = ""
+}
+
+"""What a time tracker or a file calls a person or a project."""
+type TrackerName {
+  kind: TrackerNameKind!
+  name: String!
+  state: TrackerNameState!
+  targetId: Id
+  targetName: String
+}
+
+enum TrackerNameKind {
+  person
+  project
+}
+
+type TrackerNamePage {
+  items: [TrackerName!]!
+  nextOffset: Int
+}
+
+enum TrackerNameState {
+  ignored
+  matched
+  unknown
+}
+
+type TrackerPreview {
+  changes: Boolean!
+  lines: [ImportedLine!]!
+
+  """What stands in the way: each a code and its values, as JSON."""
+  problems: [String!]!
+  pull: TrackerPull!
+
+  """Imported earlier."""
+  replacedMinutes: Int!
+}
+
+"""One reading of a week from the time tracker."""
+type TrackerPull {
+  id: Id!
+
+  """Why it failed: a code and its values, as JSON."""
+  refusal: String
+  requestedAt: Instant!
+  state: TrackerPullState!
+}
+
+enum TrackerPullState {
+  failed
+  ready
+  running
+}
+
+enum TrackerService {
+  clockify
+  harvest
+  kimai
+  toggl
+}
+
+type TrackerTrial {
+  entries: Int!
+  people: Int!
 }
 
 type Trip implements TripOutline {

@@ -45,3 +45,71 @@ create index on time_entries (trip_id) where trip_id is not null;
 -- Reports add up a period from this index alone.
 create index time_entries_by_date on time_entries (org_id, date) include (project_id, member_id, minutes, billable, kind);
 call keep_apart('time_entries');
+
+create type tracker_service as enum ('kimai', 'clockify', 'toggl', 'harvest');
+create type pull_state as enum ('running', 'ready', 'failed');
+create type name_kind as enum ('person', 'project');
+create type name_state as enum ('unknown', 'matched', 'ignored');
+
+create table time_trackers (
+  org_id uuid primary key default current_org_id() references organisations,
+  service tracker_service not null,
+  address text not null,
+  workspace text not null,
+  sealed_token text not null,
+  nightly boolean not null,
+  -- When a spent quota comes back. The tracker is left alone until then.
+  quota_resets_at timestamptz
+);
+call keep_apart('time_trackers');
+
+-- The latest reading of a week from the tracker. Everyone's previews share it, which spares the tracker's quota.
+create table tracker_pulls (
+  id uuid primary key default gen_random_uuid(),
+  org_id uuid not null default current_org_id() references time_trackers on delete cascade,
+  week_start date not null,
+  -- Empty for the nightly run.
+  requested_by uuid,
+  requested_at timestamptz not null,
+  state pull_state not null default 'running',
+  -- Why it failed, as JSON that the app translates.
+  refusal text,
+  unique (org_id, id),
+  unique (org_id, week_start),
+  foreign key (org_id, requested_by) references members (org_id, id)
+);
+call keep_apart('tracker_pulls');
+
+create table tracked_times (
+  org_id uuid not null default current_org_id(),
+  pull_id uuid not null,
+  person_key text not null,
+  date date not null,
+  seconds integer not null,
+  person_name text not null,
+  email text not null,
+  project_name text not null,
+  project_code text not null,
+  customer_name text not null,
+  billable boolean not null,
+  note text not null,
+  foreign key (org_id, pull_id) references tracker_pulls (org_id, id) on delete cascade
+);
+create index on tracked_times (pull_id, person_key);
+call keep_apart('tracked_times');
+
+-- Names from a tracker or a file that match nothing here by themselves, and what HR has said about them.
+create table tracker_names (
+  org_id uuid not null default current_org_id() references organisations,
+  kind name_kind not null,
+  key text not null,
+  name text not null,
+  state name_state not null default 'unknown',
+  member_id uuid,
+  project_id uuid,
+  primary key (org_id, key, kind),
+  foreign key (org_id, member_id) references members (org_id, id),
+  foreign key (org_id, project_id) references projects (org_id, id)
+);
+create index on tracker_names (member_id) where member_id is not null;
+call keep_apart('tracker_names');

@@ -3,6 +3,7 @@ import { createServer } from "./create-server.ts";
 import { openDatabase } from "./database/database.ts";
 import { migrate } from "./database/migrate.ts";
 import { ecbRateFeed } from "./features/expenses/rates/rate-feed.ts";
+import { httpTrackers } from "./features/timesheets/connectors/http-trackers.ts";
 import { diskFileStore } from "./files/file-store.ts";
 import { smtpMailer } from "./mail/mailer.ts";
 import { readSettings } from "./settings.ts";
@@ -21,6 +22,10 @@ async function main(): Promise<void> {
     files: diskFileStore(settings.FILES_FOLDER),
     rateFeed: ecbRateFeed(settings.RATE_FEED_URL),
     log: pino(),
+    trackers: httpTrackers({
+      allowPrivateNetworks: settings.TRACKERS_ON_PRIVATE_NETWORKS,
+      publicUrl: settings.PUBLIC_URL,
+    }),
     secret: settings.SECRET,
     publicUrl: settings.PUBLIC_URL,
     openSignUp: settings.OPEN_SIGN_UP,

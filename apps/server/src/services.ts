@@ -3,6 +3,7 @@ import type { Piscina } from "piscina";
 import type { Database } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
 import type { RateFeed } from "./features/expenses/rates/rate-feed.ts";
+import type { Trackers } from "./features/timesheets/connectors/trackers.ts";
 import type { FileStore } from "./files/file-store.ts";
 import type { LiveUpdates } from "./live/live-updates.ts";
 import type { Mailer } from "./mail/mailer.ts";
@@ -14,6 +15,7 @@ export interface Services {
   mailer: Mailer;
   files: FileStore;
   rateFeed: RateFeed;
+  trackers: Trackers;
   log: FastifyBaseLogger;
   /** Signs sessions, codes and file links. */
   secret: string;

@@ -19,6 +19,7 @@ const settings = z.object({
     .default("https://www.ecb.europa.eu/stats/eurofxref/eurofxref-hist-90d.xml"),
   PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(4000),
   HOST: z.string().default("0.0.0.0"),
+  TRACKERS_ON_PRIVATE_NETWORKS: z.stringbool("must be true or false").default(false),
   OPEN_SIGN_UP: z.stringbool("must be true or false").default(false),
 });
 

@@ -7,6 +7,7 @@ import type { MemberContext } from "../../src/context/context.ts";
 import { loadAttendanceDays } from "../../src/features/attendance/attendance-days.ts";
 import { saveTimeEntry } from "../../src/features/timesheets/save-time-entry.ts";
 import { submitWeek } from "../../src/features/timesheets/submit-week.ts";
+import { saveTracker } from "../../src/features/timesheets/tracker/save-tracker.ts";
 import { FOUNDER } from "./cast.ts";
 import { decideRequest } from "./decide-request.ts";
 import { act, localTime, personNamed, roll, type Demo, type DemoPerson } from "./demo.ts";
@@ -30,10 +31,9 @@ type Facts = Awaited<ReturnType<typeof loadFacts>>;
 type Hours = Omit<TimeEntryInput, "id" | "editedFrom">;
 
 export async function seedTimesheets(demo: Demo): Promise<void> {
+  const founder = personNamed(demo, FOUNDER.name);
   const people = demo.people.filter(({ role }) => role !== "payroll");
-  const facts = await act(demo, personNamed(demo, FOUNDER.name), demo.runtime.clock(), (context) =>
-    loadFacts(context, demo),
-  );
+  const facts = await act(demo, founder, demo.runtime.clock(), (context) => loadFacts(context, demo));
 
   await Promise.all(
     [...Map.groupBy(people, ({ city }) => city).values()].map(async (colleagues) => {
@@ -47,6 +47,15 @@ export async function seedTimesheets(demo: Demo): Promise<void> {
     }),
   );
   await seedThisMorning(demo, facts);
+  await act(demo, founder, demo.runtime.clock(), (context) =>
+    saveTracker(context, {
+      service: "kimai",
+      address: "https://time.aurora.example",
+      workspace: "",
+      token: "sample",
+      nightly: false,
+    }),
+  );
 }
 
 async function loadFacts(context: MemberContext, { people, period }: Demo) {

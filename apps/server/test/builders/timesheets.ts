@@ -38,3 +38,22 @@ export function timesheetOf(user, weekStart = "2027-03-01") {
     { weekStart },
   );
 }
+
+export const SAVE_TRACKER = "mutation ($input: TrackerInput!) { saveTracker(input: $input) }";
+export const TRY_TRACKER = "mutation ($input: TrackerInput!) { tryTracker(input: $input) { entries people } }";
+export const PULL_WEEK = `mutation { pullTrackerWeek(weekStart: "2027-03-01") }`;
+export const TRACKER_PREVIEW = `{ trackerPreview(weekStart: "2027-03-01") {
+  pull { id state refusal } lines { date projectName minutes } problems
+} }`;
+export const IMPORT_WEEK = `mutation ($pullId: Id!) { importTrackerWeek(weekStart: "2027-03-01", pullId: $pullId) }`;
+export const MATCH_NAME = `mutation ($kind: TrackerNameKind!, $name: String!, $targetId: Id, $ignored: Boolean! = false) {
+  matchTrackerName(kind: $kind, name: $name, targetId: $targetId, ignored: $ignored)
+}`;
+export const REMIND = `mutation ($memberId: Id) { remindToSubmit(weekStart: "2027-03-01", memberId: $memberId) }`;
+
+/** At this address the sample tracker answers. */
+export const SAMPLE_TRACKER = { service: "kimai", address: "https://time.example", token: "good-token" };
+
+export function connectTracker(hr, tracker = {}) {
+  return hr.send(SAVE_TRACKER, { input: { ...SAMPLE_TRACKER, ...tracker } });
+}

@@ -42,4 +42,92 @@ export const timesheetsRefusals: Record<TimesheetsRefusal, Translated> = {
     en: "All the time clocked this week is already allocated.",
     it: "Tutte le ore timbrate questa settimana sono già imputate.",
   },
+  ROW_WITHOUT_HOURS: {
+    en: "Give the hours, or a start and an end time.",
+    it: "Indica le ore, oppure l'ora di inizio e di fine.",
+  },
+  ROW_WITHOUT_PERSON: {
+    en: "This row does not say whose hours these are.",
+    it: "Questa riga non indica di chi sono le ore.",
+  },
+  NO_HOURS_OF_YOURS: {
+    en: "No row has your work e-mail or your name. If the hours are yours, remove the columns that name a person.",
+    it: "Nessuna riga ha la tua e-mail aziendale o il tuo nome. Se le ore sono tue, togli le colonne che indicano la persona.",
+  },
+  HOURS_FILE_TOO_LONG: {
+    en: "The file runs from {{start, date}} to {{end, date}}. Check its dates, or import a year at a time.",
+    it: "Il file va dal {{start, date}} al {{end, date}}. Controlla le date, oppure importa un anno alla volta.",
+  },
+  TRACKED_PERSON_UNKNOWN: {
+    en: "Unknown person: {{name}}. HR can match them under Settings, Time tracker.",
+    it: "Persona sconosciuta: {{name}}. Le Risorse umane possono abbinarla in Impostazioni, Time tracker.",
+  },
+  TRACKED_PROJECT_UNKNOWN: {
+    en: "Unknown project: {{name}}. HR can match it under Settings, Time tracker.",
+    it: "Progetto sconosciuto: {{name}}. Le Risorse umane possono abbinarlo in Impostazioni, Time tracker.",
+  },
+  IMPORTED_WEEK_LOCKED: {
+    en: "The week of {{weekStart, date}} has been submitted, and this would change it. Leave it out, or have it reopened.",
+    it: "La settimana del {{weekStart, date}} è già stata inviata e verrebbe modificata. Escludila, oppure falla riaprire.",
+  },
+  IMPORTED_DAY_OVER_24_HOURS: {
+    en: "{{date, date}} would have over 24 hours. Look for a timer that was left running.",
+    it: "Il giorno {{date, date}} supererebbe le 24 ore. Controlla se un timer è rimasto acceso.",
+  },
+  IMPORTED_HOURS_NEGATIVE: {
+    en: "A project's hours on {{date, date}} add up to less than zero. Correct them at their source.",
+    it: "Le ore di un progetto del {{date, date}} danno un totale negativo. Correggile all'origine.",
+  },
+  TRACKER_ADDRESS_INVALID: {
+    en: "Enter an address like https://time.company.com.",
+    it: "Inserisci un indirizzo come https://ore.azienda.it.",
+  },
+  TRACKER_ADDRESS_PRIVATE: {
+    en: "This address is on a private network. Use a public one, or ask whoever runs this server to allow it.",
+    it: "L'indirizzo è su una rete privata. Usane uno pubblico, o chiedi a chi gestisce il server di consentirlo.",
+  },
+  TRACKER_REDIRECTS: {
+    en: "This address leads on to another one. Enter the final address in the tracker's settings.",
+    it: "L'indirizzo rimanda a un altro. Inserisci quello finale nelle impostazioni del time tracker.",
+  },
+  TRACKER_TOKEN_REFUSED: {
+    en: "The time tracker refused the token. HR should check it, its permissions and the workspace.",
+    it: "Il time tracker ha rifiutato il token. Le Risorse umane devono controllare token, permessi e area di lavoro.",
+  },
+  TRACKER_TOKEN_LOST: {
+    en: "The stored token can no longer be read. HR needs to enter it again.",
+    it: "Il token salvato non è più leggibile. Le Risorse umane devono inserirlo di nuovo.",
+  },
+  TRACKER_REQUEST_REFUSED: {
+    en: "The time tracker refused the request (error {{status}}). HR should check the address and the workspace.",
+    it: "Il time tracker ha rifiutato la richiesta (errore {{status}}). Le Risorse umane devono controllare indirizzo e area di lavoro.",
+  },
+  TRACKER_UNREACHABLE: {
+    en: "The time tracker can't be reached. Try again later, or have its address checked.",
+    it: "Il time tracker non è raggiungibile. Riprova più tardi, o fai controllare l'indirizzo.",
+  },
+  TRACKER_DOWN: {
+    en: "The time tracker is out of order (error {{status}}). Try again later.",
+    it: "Il time tracker non funziona (errore {{status}}). Riprova più tardi.",
+  },
+  TRACKER_SLOW: {
+    en: "The time tracker took too long to answer. Try again later.",
+    it: "Il time tracker ha impiegato troppo a rispondere. Riprova più tardi.",
+  },
+  TRACKER_QUOTA_SPENT: {
+    en: "The time tracker's quota of requests is used up. Try again in {{minutes}} min.",
+    it: "La quota di richieste del time tracker è esaurita. Riprova tra {{minutes}} min.",
+  },
+  TRACKER_PLAN_LIMIT: {
+    en: "The time tracker's plan allows no more requests for now. Try again in an hour.",
+    it: "Il piano del time tracker per ora non consente altre richieste. Riprova tra un'ora.",
+  },
+  TRACKER_NONSENSE: {
+    en: "The time tracker's answer could not be understood. HR should check the service and its address.",
+    it: "La risposta del time tracker non è comprensibile. Le Risorse umane devono controllare servizio e indirizzo.",
+  },
+  TRACKER_NOT_READ: {
+    en: "This preview is out of date. Look at the new one, then import.",
+    it: "Questa anteprima non è più aggiornata. Controlla quella nuova, poi importa.",
+  },
 };

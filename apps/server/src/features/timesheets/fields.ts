@@ -16,6 +16,9 @@ import { saveTimeEntry } from "./save-time-entry.ts";
 import { submitWeek } from "./submit-week.ts";
 import { HintsType, ReviewType, TimeEntryInputType, TripForHoursType, WeekType } from "./types.ts";
 import { loadWeekHints } from "./week-hints.ts";
+import "./import/fields.ts";
+import "./team/fields.ts";
+import "./tracker/fields.ts";
 
 builder.queryFields((t) => ({
   timesheetWeek: t.field({

@@ -5,6 +5,7 @@ import { findWeek, loadWeek, type Week } from "./queries.ts";
 import { loadTimesheetDays } from "./week-hints.ts";
 
 interface WeekReview {
+  memberId: string;
   memberName: string;
   week: Week;
   days: TimesheetDay[];
@@ -15,6 +16,7 @@ export async function loadWeekReview(context: MemberContext, id: string): Promis
   const { memberId, memberName, weekStart } = await findWeek(context.db, id);
   await requireSightOfRequest(context, { id, memberId });
   return {
+    memberId,
     memberName,
     week: await loadWeek(context.db, memberId, weekStart),
     days: await loadTimesheetDays(context, memberId, weekStart),

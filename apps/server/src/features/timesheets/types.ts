@@ -4,7 +4,7 @@ import { builder } from "../../graphql/builder.ts";
 
 const EntryKindType = builder.enumType("EntryKind", { values: ENTRY_KINDS });
 const EntrySourceType = builder.enumType("EntrySource", { values: ENTRY_SOURCES });
-const WeekStatusType = builder.enumType("WeekStatus", { values: WEEK_STATUSES });
+export const WeekStatusType = builder.enumType("WeekStatus", { values: WEEK_STATUSES });
 
 const TimeEntryType = builder.simpleObject("TimeEntry", {
   fields: (t) => ({
@@ -61,7 +61,12 @@ export const HintsType = builder.simpleObject("TimesheetHints", {
 });
 
 export const ReviewType = builder.simpleObject("TimesheetReview", {
-  fields: (t) => ({ memberName: t.string(), week: t.field({ type: WeekType }), days: t.field({ type: [DayType] }) }),
+  fields: (t) => ({
+    memberId: t.field({ type: "Id" }),
+    memberName: t.string(),
+    week: t.field({ type: WeekType }),
+    days: t.field({ type: [DayType] }),
+  }),
 });
 
 export const TripForHoursType = builder.simpleObject("TripForHours", {

@@ -1,17 +1,27 @@
 import { randomUUID } from "node:crypto";
 import { somePunches } from "../../builders/attendance.ts";
+import { importOperation } from "../../builders/imports.ts";
 import {
   anApprovedWeek,
   aSubmittedWeek,
   aTimeEntry,
+  connectTracker,
+  IMPORT_WEEK,
+  MATCH_NAME,
+  PULL_WEEK,
+  REMIND,
   REMOVE_TIME_ENTRY,
   RETURN_WEEK,
+  SAMPLE_TRACKER,
   SAVE_TIME_ENTRY,
+  SAVE_TRACKER,
   SUBMIT_WEEK,
+  TRACKER_PREVIEW,
+  TRY_TRACKER,
 } from "../../builders/timesheets.ts";
 import { anApprovedTrip } from "../../builders/trips.ts";
 import { START } from "../../fixtures.ts";
-import { ANY_EMPLOYEE, only, OWNER_MANAGER_AND_HR } from "../answers.ts";
+import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OWNER_MANAGER_AND_HR } from "../answers.ts";
 
 /** Lets each caller prepare their own week. Those who may not use the operation cannot prepare either. */
 function after(prepare, variables = {}) {
@@ -70,4 +80,39 @@ export const operations = {
     document: RETURN_WEEK,
     arrange: async (company) => ({ id: await anApprovedWeek(company), reason: "Wrong project." }),
   },
+  teamWeeks: { answers: ANY_MANAGER_OR_HR, document: `{ teamWeeks(weekStart: "2027-03-01") { items { memberId } } }` },
+  teamWeekCount: { answers: ANY_MANAGER_OR_HR, document: `{ teamWeekCount(weekStart: "2027-03-01") { people } }` },
+  remindToSubmit: {
+    answers: only("manager", "hr"),
+    document: REMIND,
+    arrange: ({ employee }) => ({ memberId: employee.id }),
+  },
+  timeTracker: { answers: ANY_HR, document: "{ timeTracker { service } }" },
+  tryTracker: { answers: ANY_HR, document: TRY_TRACKER, variables: () => ({ input: SAMPLE_TRACKER }) },
+  saveTracker: { answers: ANY_HR, document: SAVE_TRACKER, variables: () => ({ input: SAMPLE_TRACKER }) },
+  disconnectTracker: { answers: ANY_HR, document: "mutation { disconnectTracker }" },
+  pullTrackerWeek: { answers: ANY_EMPLOYEE, document: PULL_WEEK },
+  trackerPreview: { answers: ANY_EMPLOYEE, document: TRACKER_PREVIEW },
+  importTrackerWeek: {
+    answers: ANY_EMPLOYEE,
+    document: IMPORT_WEEK,
+    arrange: ({ hr }, server) => ({ hr, server }),
+    async variables({ hr, server }, caller) {
+      // Only HR can connect a tracker, and the outsider is HR of their own company.
+      const ownHr = await connectTracker(caller).then(
+        () => caller,
+        () => connectTracker(hr).then(() => hr),
+      );
+      await server.runJobs();
+      return { pullId: (await ownHr.send(TRACKER_PREVIEW)).pull.id };
+    },
+  },
+  trackerNames: { answers: ANY_HR, document: "{ trackerNames { items { targetId } } }" },
+  matchTrackerName: {
+    answers: only("hr"),
+    document: MATCH_NAME,
+    arrange: ({ employee }) => ({ kind: "person", name: "emma@home.example", targetId: employee.id }),
+  },
+  importHours: { answers: ANY_EMPLOYEE, ...importOperation("importHours", "Date,Hours\n2027-03-01,8") },
+  removeImportedHours: { answers: ANY_EMPLOYEE, document: `mutation { removeImportedHours(weekStart: "2027-03-01") }` },
 };

@@ -47,9 +47,7 @@ export function DayEntries({ date, week, days, editable = false }: Props): React
       {entries.map((entry) => (
         <Row
           key={entry.id}
-          title={labels.project(entry)}
-          subtitle={[labels.traits(entry), entry.note].filter(Boolean).join("\n")}
-          value={format.duration(entry.minutes)}
+          {...labels.row(entry)}
           trailing={entry.write && <WriteBadge state={entry.write.state} />}
           onPress={opens(entry) ? () => navigator.open("timeEntry", { id: entry.id, date }) : undefined}
         />

@@ -3,6 +3,7 @@ import type { WeekStatus } from "@hr/rules/timesheets/week-lifecycle";
 import type { ReactNode } from "react";
 import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
+import type { RowProps } from "../../ui/row.tsx";
 import type { Tone } from "../../ui/theme.ts";
 import type { Line } from "./lines.ts";
 import { useTimesheetsText } from "./text.ts";
@@ -20,6 +21,7 @@ interface Labels {
   project: (line: Pick<Line, "projectName">) => string;
   /** All that sets a line apart besides its project. */
   traits: (line: Line) => string;
+  row: (entry: Line & { minutes: number; note: string }) => RowProps;
   /** A day's holiday or leave, if it has any. */
   timeOff: (day: TimesheetDay | undefined) => string | null;
 }
@@ -27,7 +29,7 @@ interface Labels {
 export function useLabels(): Labels {
   const t = useTimesheetsText();
   const format = useFormat();
-  return {
+  const labels: Labels = {
     hours: (minutes) => (minutes === 0 ? "" : format.number(minutes / 60)),
     project: ({ projectName }) => projectName ?? t("noProject"),
     traits: ({ billable, kind, tripId, tripDestination, source }) =>
@@ -39,9 +41,15 @@ export function useLabels(): Labels {
       ]
         .filter(Boolean)
         .join(" · "),
+    row: (entry) => ({
+      title: labels.project(entry),
+      subtitle: [labels.traits(entry), entry.note].filter(Boolean).join("\n"),
+      value: format.duration(entry.minutes),
+    }),
     timeOff(day) {
       if (day?.holiday) return day.holiday;
       return day?.leaveMinutes ? t("leaveOf", { duration: format.duration(day.leaveMinutes) }) : null;
     },
   };
+  return labels;
 }

@@ -21,15 +21,16 @@ export function lineOf(choices: Partial<Line> = {}): Line {
   return { projectId, projectName, billable, kind, tripId, tripDestination, source };
 }
 
+/** Within a project, ordinary billable work sorts first. */
 export function keyOf({ projectId, billable, kind, tripId, source }: Line): string {
-  return [projectId, billable, kind, tripId, source].join();
+  return [projectId, source === "import", tripId, kind === "travel", !billable].join();
 }
 
 /** Each line once, in order of project. */
 export function distinctLines(lines: readonly Line[]): Line[] {
   const byKey = new Map(lines.map((line) => [keyOf(line), lineOf(line)]));
   return [...byKey.values()].sort(
-    (a, b) => (a.projectName ?? "").localeCompare(b.projectName ?? "") || keyOf(b).localeCompare(keyOf(a)),
+    (a, b) => (a.projectName ?? "").localeCompare(b.projectName ?? "") || keyOf(a).localeCompare(keyOf(b)),
   );
 }
 

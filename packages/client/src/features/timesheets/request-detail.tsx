@@ -1,7 +1,27 @@
+import { sumOf } from "@hr/rules/sum";
+import { minutesDue } from "@hr/rules/timesheets/fill-week";
 import type { ReactNode } from "react";
+import { useFormat } from "../../text/use-format.ts";
 import { Loaded } from "../../ui/loaded.tsx";
+import { Row } from "../../ui/row.tsx";
+import { Section } from "../../ui/section.tsx";
+import { useTimesheetsText } from "./text.ts";
 import { useWeekReview, WeekReview } from "./week-review.tsx";
 
 export default function RequestDetail({ id }: { id: string }): ReactNode {
-  return <Loaded query={useWeekReview(id)}>{({ review }) => <WeekReview {...review} />}</Loaded>;
+  const t = useTimesheetsText();
+  const format = useFormat();
+  return (
+    <Loaded query={useWeekReview(id)}>
+      {({ review }) => (
+        <>
+          <Section>
+            <Row title={t("expected")} value={format.duration(sumOf(review.days, minutesDue))} />
+            <Row title={t("clocked")} value={format.duration(sumOf(review.days, (day) => day.workedMinutes))} />
+          </Section>
+          <WeekReview {...review} />
+        </>
+      )}
+    </Loaded>
+  );
 }

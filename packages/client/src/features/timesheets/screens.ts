@@ -1,5 +1,7 @@
-import { EMPLOYEE_ROLES } from "@hr/rules/accounts/roles";
+import { EMPLOYEE_ROLES, HR_ROLES, MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import Timer from "lucide-react-native/icons/timer";
 import { defineScreen } from "../../navigation/define-screen.ts";
 
 export const timesheetsScreens = {
@@ -15,5 +17,43 @@ export const timesheetsScreens = {
     title: { en: "Time entry", it: "Registrazione ore" },
     roles: EMPLOYEE_ROLES,
     load: () => import("./entry/entry-screen.tsx"),
+  }),
+  importTrackerWeek: defineScreen({
+    path: "timesheet/import",
+    title: { en: "From the time tracker", it: "Dal time tracker" },
+    roles: EMPLOYEE_ROLES,
+    load: () => import("./import/tracker-week-screen.tsx"),
+  }),
+  importHours: defineScreen({
+    path: "timesheet/import-file",
+    title: { en: "Import hours", it: "Importa ore" },
+    roles: EMPLOYEE_ROLES,
+    load: () => import("./import/import-hours-screen.tsx"),
+  }),
+  teamTimesheets: defineScreen({
+    path: "team/timesheets",
+    title: { en: "Team timesheets", it: "Fogli ore del team" },
+    roles: MANAGING_ROLES,
+    menu: { group: "team", icon: ClipboardCheck },
+    load: () => import("./team/team-timesheets-screen.tsx"),
+  }),
+  teamTimesheet: defineScreen({
+    path: "team/timesheets/:id",
+    title: { en: "Timesheet", it: "Foglio ore" },
+    roles: MANAGING_ROLES,
+    load: () => import("./team/team-timesheet-screen.tsx"),
+  }),
+  timeTracker: defineScreen({
+    path: "settings/time-tracker",
+    title: { en: "Time tracker", it: "Time tracker" },
+    roles: HR_ROLES,
+    menu: { group: "timeSettings", icon: Timer },
+    load: () => import("./tracker/tracker-screen.tsx"),
+  }),
+  trackerConnection: defineScreen({
+    path: "settings/time-tracker/connection",
+    title: { en: "Connection", it: "Collegamento" },
+    roles: HR_ROLES,
+    load: () => import("./tracker/connection-screen.tsx"),
   }),
 };

@@ -12,13 +12,13 @@ import { DayEntries } from "./day-entries.tsx";
 import { useLabels } from "./labels.tsx";
 import { distinctLines, keyOf } from "./lines.ts";
 import { useTimesheetsText } from "./text.ts";
-import { WeekSummary } from "./week-summary.tsx";
 import { TIMESHEET_DAY, WEEK } from "./week.ts";
 
 const TIMESHEET_REVIEW = graphql(
   `
     query TimesheetReview($id: Id!) {
       review: timesheetReview(id: $id) {
+        memberId
         memberName
         week {
           ...Week
@@ -32,14 +32,14 @@ const TIMESHEET_REVIEW = graphql(
   [WEEK, TIMESHEET_DAY],
 );
 
-type Result = ResultOf<typeof TIMESHEET_REVIEW>;
+export type Review = ResultOf<typeof TIMESHEET_REVIEW>["review"];
 
-export function useWeekReview(id: string): Loading<Result> {
+export function useWeekReview(id: string): Loading<{ review: Review }> {
   return useApiQuery(TIMESHEET_REVIEW, { id });
 }
 
-/** Someone's week for reading: its totals, what looks odd, and every entry. */
-export function WeekReview({ week, days }: Result["review"]): ReactNode {
+/** Someone's week for reading: what looks odd, the total of each project, and every entry. */
+export function WeekReview({ week, days }: Review): ReactNode {
   const t = useTimesheetsText();
   const format = useFormat();
   const labels = useLabels();
@@ -50,9 +50,6 @@ export function WeekReview({ week, days }: Result["review"]): ReactNode {
 
   return (
     <>
-      <Section padded>
-        <WeekSummary week={week} days={days} />
-      </Section>
       {weekWarnings(days, week.entries).map(({ date, reason }) => (
         <Banner key={date} tone="warning" message={t(reason, { day: format.date(date, "longDay") })} />
       ))}

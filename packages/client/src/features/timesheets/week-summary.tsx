@@ -3,6 +3,7 @@ import { minutesDue, type TimesheetDay } from "@hr/rules/timesheets/fill-week";
 import { totalMinutes } from "@hr/rules/timesheets/time-entry";
 import type { ReactNode } from "react";
 import { useFormat } from "../../text/use-format.ts";
+import { Banner } from "../../ui/banner.tsx";
 import { ProgressBar } from "../../ui/progress-bar.tsx";
 import { Inline, Stack } from "../../ui/stack.tsx";
 import { Text } from "../../ui/text.tsx";
@@ -21,14 +22,13 @@ export function WeekSummary({ week, days }: { week: Week; days: TimesheetDay[] }
   return (
     <Stack gap="s">
       <Inline justify="space-between" wrap>
-        <Inline align="flex-end" wrap>
-          <Text variant="figure">
-            {format.number(allocated / 60)} h
-            {due > 0 && <Text colour="muted"> {t("ofExpected", { duration: format.duration(due) })}</Text>}
-          </Text>
+        <Inline wrap>
+          <Text variant="figure">{format.number(allocated / 60)} h</Text>
+          {due > 0 && <Text colour="muted">{t("ofExpected", { duration: format.duration(due) })}</Text>}
         </Inline>
         <WeekBadge status={week.status} />
       </Inline>
+      {week.returnReason !== null && <Banner tone="warning" title={t("returned")} message={week.returnReason} />}
       {due > 0 && <ProgressBar label={t("allocated")} share={allocated / due} />}
       {clocked > 0 && (
         <Text variant="small" colour="muted">

@@ -1,11 +1,13 @@
 import { parseHours } from "@hr/rules/timesheets/hours";
-import { useState, type ReactNode, type Ref } from "react";
+import { useEffect, useRef, useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputInstance, type TextInputKeyPressEvent } from "react-native";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { FieldNote } from "../../../ui/field.tsx";
 import { radius, space, TARGET, themedStyles } from "../../../ui/theme.ts";
+import { useProvided } from "../../../use-provided.ts";
 import { useLabels } from "../labels.tsx";
 import type { Entry } from "../week.ts";
+import { GridCellsContext } from "./grid-cells.ts";
 
 export interface Step {
   rows: number;
@@ -36,23 +38,41 @@ export function HoursCell({ ref, label, entry, onSave, onFocus, onMove }: Props)
   const failureText = useFailureText();
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string>();
+  const cells = useProvided(GridCellsContext);
+  const saving = useRef<Promise<boolean> | null>(null);
   const minutes = entry?.minutes ?? 0;
 
   function type(text: string | null): void {
+    saving.current = null;
     setTyped(text);
     setError(undefined);
   }
 
-  async function save(): Promise<void> {
-    if (typed === null) return;
-    try {
-      const typedMinutes = parseHours(typed);
-      if (typedMinutes !== minutes) await onSave(typedMinutes);
-      setTyped((latest) => (latest === typed ? null : latest));
-    } catch (failure) {
-      setError(failureText(failure));
-    }
+  async function save(text: string): Promise<boolean> {
+    const typedMinutes = parseHours(text);
+    if (typedMinutes !== minutes) await onSave(typedMinutes);
+    setTyped((latest) => (latest === text ? null : latest));
+    setError(undefined);
+    return true;
   }
+
+  function refuse(failure: unknown): boolean {
+    saving.current = null;
+    setError(failureText(failure));
+    return false;
+  }
+
+  /** Pressing Submit both leaves the cell and asks it to save, and that must make one entry. */
+  async function saveOnce(): Promise<boolean> {
+    if (typed === null) return true;
+    saving.current ??= save(typed).catch(refuse);
+    return saving.current;
+  }
+
+  useEffect(() => {
+    cells.add(saveOnce);
+    return () => void cells.delete(saveOnce);
+  });
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
     const { key } = event.nativeEvent;
@@ -76,7 +96,7 @@ export function HoursCell({ ref, label, entry, onSave, onFocus, onMove }: Props)
         value={typed ?? labels.hours(minutes)}
         onChangeText={type}
         onFocus={onFocus}
-        onBlur={() => void save()}
+        onBlur={() => void saveOnce()}
         onKeyPress={onKeyPress}
         onSubmitEditing={() => onMove(DOWN)}
         style={[styles.input, (error !== undefined || entry?.write?.state === "refused") && styles.refused]}

@@ -5,9 +5,11 @@ import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { Banner } from "../../../ui/banner.tsx";
+import { Button } from "../../../ui/button.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
+import { Inline, Stack } from "../../../ui/stack.tsx";
 import { useIsWide } from "../../../ui/theme.ts";
 import { ApprovalTrail } from "../../approvals/approval-trail.tsx";
 import { DayEntries } from "../day-entries.tsx";
@@ -19,6 +21,8 @@ import { WeekStepper } from "../week-stepper.tsx";
 import { WeekSummary } from "../week-summary.tsx";
 import { DayStrip } from "./day-strip.tsx";
 import { FillButtons } from "./fill-buttons.tsx";
+import { GridCellsContext, type GridCells } from "./grid-cells.ts";
+import { useWeekActions } from "./use-week-actions.ts";
 import { WeekFooter } from "./week-footer.tsx";
 import { WeekGrid } from "./week-grid.tsx";
 
@@ -29,6 +33,7 @@ export default function TimesheetScreen(params: { weekStart?: string }): ReactNo
   const weekStart = weekOf(useDateOrToday(params.weekStart)).start;
   const { query } = useWeek(weekStart);
   const hints = useWeekHints(weekStart);
+  const [cells] = useState<GridCells>(() => new Set());
   const isThisWeek = weekStart === weekOf(today).start;
   const toThisWeek = {
     label: t("thisWeek"),
@@ -37,13 +42,17 @@ export default function TimesheetScreen(params: { weekStart?: string }): ReactNo
   };
 
   return (
-    <Screen width="wide" footer={query.data && <WeekFooter week={query.data} />}>
-      <Header actions={isThisWeek ? [] : [toThisWeek]} />
-      <WeekStepper weekStart={weekStart} onChange={(date) => navigator.setParams({ weekStart: date })} />
-      <Loaded query={query}>
-        {(week) => <WeekContent key={weekStart} week={week} hints={hints} firstDate={isThisWeek ? today : weekStart} />}
-      </Loaded>
-    </Screen>
+    <GridCellsContext value={cells}>
+      <Screen width="wide" footer={query.data && <WeekFooter week={query.data} />}>
+        <Header actions={isThisWeek ? [] : [toThisWeek]} />
+        <WeekStepper weekStart={weekStart} onChange={(date) => navigator.setParams({ weekStart: date })} />
+        <Loaded query={query}>
+          {(week) => (
+            <WeekContent key={weekStart} week={week} hints={hints} firstDate={isThisWeek ? today : weekStart} />
+          )}
+        </Loaded>
+      </Screen>
+    </GridCellsContext>
   );
 }
 
@@ -59,16 +68,21 @@ function WeekContent({
   const t = useTimesheetsText();
   const wide = useIsWide();
   const [date, setDate] = useState(firstDate);
+  const { removeImported } = useWeekActions(week.weekStart);
+  const Flow = wide ? Inline : Stack;
   const editable = week.status === "draft";
   const trail = week.id !== null && week.everSubmitted && <ApprovalTrail subjectId={week.id} />;
 
   return (
     <>
       {!week.known && <Banner tone="warning" message={t("unknown")} />}
-      {week.returnReason !== null && <Banner tone="warning" title={t("returned")} message={week.returnReason} />}
       <Section padded>
-        <WeekSummary week={week} days={hints.days} />
-        {editable && <FillButtons week={week} hints={hints} />}
+        <Flow gap="l">
+          <Stack grow={wide}>
+            <WeekSummary week={week} days={hints.days} />
+          </Stack>
+          {editable && <FillButtons week={week} hints={hints} />}
+        </Flow>
       </Section>
       {week.status === "rejected" && trail}
       {wide ? (
@@ -77,6 +91,9 @@ function WeekContent({
         <DayStrip week={week} days={hints.days} date={date} onSelect={setDate} />
       )}
       <DayEntries date={date} week={week} days={hints.days} editable={editable} />
+      {editable && week.entries.some(({ source }) => source === "import") && (
+        <Button kind="plain" label={t("removeImported")} onPress={removeImported} />
+      )}
       {week.status !== "rejected" && trail}
     </>
   );

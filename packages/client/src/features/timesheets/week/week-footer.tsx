@@ -12,7 +12,7 @@ import { useWeekActions } from "./use-week-actions.ts";
 
 export function WeekFooter({ week }: { week: Week }): ReactNode {
   const t = useTimesheetsText();
-  const { submit, reopen } = useWeekActions(week.weekStart);
+  const { submit, reopen, startImport } = useWeekActions(week.weekStart);
 
   if (!isWeekOpen(week.status)) {
     return (
@@ -24,13 +24,17 @@ export function WeekFooter({ week }: { week: Week }): ReactNode {
       </Inline>
     );
   }
+  if (week.status === "rejected") {
+    return (
+      <Actions>
+        <Button label={t("reopen")} onPress={reopen} />
+      </Actions>
+    );
+  }
   return (
     <Actions>
-      {week.status === "rejected" ? (
-        <Button label={t("reopen")} onPress={reopen} />
-      ) : (
-        <Button label={t("submit")} onPress={submit} />
-      )}
+      <Button kind="secondary" label={t("import")} onPress={startImport} />
+      <Button label={t("submit")} onPress={submit} />
     </Actions>
   );
 }

@@ -1,0 +1,47 @@
+import { weekOf, type Period } from "@hr/rules/calendar/dates";
+import { formatPeriod } from "@hr/rules/calendar/format-dates";
+import { DEFAULT_LOCALES, type Language, type Translated } from "@hr/rules/language";
+import type { ImportedWeek } from "@hr/rules/timesheets/imported-weeks";
+import type { NameBook } from "@hr/rules/timesheets/match-names";
+import { totalMinutes } from "@hr/rules/timesheets/time-entry";
+import type { ImportItem, ImportOutcome } from "../../../imports/define-import.ts";
+
+const NO_PROJECT: Translated = { en: "No project", it: "Nessun progetto" };
+const REPLACES: Translated = { en: "Replaces", it: "Sostituisce" };
+
+/** An item for each person and week, with its hours by project. */
+export function describeWeeks(weeks: ImportedWeek[], { people, projects }: NameBook, language: Language): ImportItem[] {
+  const locale = DEFAULT_LOCALES[language];
+  const numbers = new Intl.NumberFormat(locale);
+  const names = new Map<string | null, string>([...people, ...projects].map(({ id, name }) => [id, name]));
+  const hoursOf = (lines: { minutes: number }[]): string => `${numbers.format(totalMinutes(lines) / 60)} h`;
+
+  return weeks
+    .toSorted((a, b) => a.weekStart.localeCompare(b.weekStart))
+    .map((week) => {
+      const outcome = outcomeOf(week);
+      const details = [...Map.groupBy(week.lines, ({ projectId }) => projectId)].map(
+        ([projectId, lines]) => `${names.get(projectId) ?? NO_PROJECT[language]}: ${hoursOf(lines)}`,
+      );
+      if (outcome === "changed") details.push(`${REPLACES[language]} ${hoursOf(week.replaced)}`);
+      const title = `${names.get(week.memberId)}, ${formatPeriod(weekOf(week.weekStart), locale)}`;
+      return { title, detail: details.join("\n"), outcome };
+    });
+}
+
+function outcomeOf({ changes, replaced }: ImportedWeek): ImportOutcome {
+  if (!changes) return "unchanged";
+  return replaced.length > 0 ? "changed" : "added";
+}
+
+export function notesOf(period: Period, rowsLeftOut: number): Translated[] {
+  const replacing = {
+    en: `The file replaces the hours imported earlier for ${formatPeriod(period, DEFAULT_LOCALES.en)}. Hours typed by hand stay. Each day and project is rounded to a quarter of an hour.`,
+    it: `Il file sostituisce le ore già importate per il periodo ${formatPeriod(period, DEFAULT_LOCALES.it)}. Le ore inserite a mano restano. Ogni giorno e progetto è arrotondato al quarto d'ora.`,
+  };
+  const leftOut = {
+    en: `Rows left out because they are someone else's, or HR chose to ignore them: ${rowsLeftOut}.`,
+    it: `Righe escluse perché di altre persone o ignorate dalle Risorse umane: ${rowsLeftOut}.`,
+  };
+  return rowsLeftOut > 0 ? [replacing, leftOut] : [replacing];
+}

@@ -1,0 +1,55 @@
+import { weekOf, type Period } from "@hr/rules/calendar/dates";
+import { importIntoWeeks, weekKey, type ImportedWeek } from "@hr/rules/timesheets/imported-weeks";
+import type { MatchedTime } from "@hr/rules/timesheets/match-names";
+import type { Db } from "../../../database/database.ts";
+import { anyOf } from "../../../database/sql.ts";
+import { batchesOf } from "../../../imports/batches.ts";
+import { announceChange } from "../../../live/announce.ts";
+
+/** What the times would do to these people's weeks in the period. */
+export async function planWeeks(
+  db: Db,
+  times: MatchedTime[],
+  { memberIds, period }: { memberIds: string[]; period: Period },
+): Promise<ImportedWeek[]> {
+  const weeks = await db
+    .selectFrom("timesheetWeeks")
+    .select(["id", "memberId", "weekStart", "status"])
+    .where("memberId", "=", anyOf(memberIds))
+    .where((eb) => eb.between("weekStart", weekOf(period.start).start, period.end))
+    .execute();
+  const entries = await db
+    .selectFrom("timeEntries")
+    .select(["id", "weekId", "date", "projectId", "billable", "minutes", "note", "source"])
+    .where("weekId", "=", anyOf(weeks.map(({ id }) => id)))
+    .execute();
+  const entriesByWeek = Map.groupBy(entries, ({ weekId }) => weekId);
+  const stored = weeks.map((week) => ({ ...week, entries: entriesByWeek.get(week.id) ?? [] }));
+  return importIntoWeeks(times, stored, period);
+}
+
+/** Writes weeks that were planned without a refusal, under their members' locks. */
+export async function writeWeeks(db: Db, weeks: ImportedWeek[]): Promise<void> {
+  for (const batch of batchesOf(weeks.filter(({ changes }) => changes))) {
+    const drafts = await db
+      .insertInto("timesheetWeeks")
+      .values(batch.map(({ memberId, weekStart }) => ({ memberId, weekStart })))
+      .onConflict((conflict) => conflict.columns(["memberId", "weekStart"]).doUpdateSet({ status: "draft" }))
+      .returning(["id as weekId", "memberId", "weekStart"])
+      .execute();
+    const linesByWeek = new Map(batch.map(({ memberId, weekStart, lines }) => [weekKey(memberId, weekStart), lines]));
+    const entries = drafts.flatMap(({ weekId, memberId, weekStart }) =>
+      (linesByWeek.get(weekKey(memberId, weekStart)) ?? []).map((line) => ({ ...line, weekId, memberId })),
+    );
+
+    const replacedIds = batch.flatMap(({ replaced }) => replaced.map(({ id }) => id));
+    await db.deleteFrom("timeEntries").where("id", "=", anyOf(replacedIds)).execute();
+    for (const rows of batchesOf(entries)) {
+      await db
+        .insertInto("timeEntries")
+        .values(rows.map((row) => ({ ...row, kind: "work", source: "import" })))
+        .execute();
+    }
+    await announceChange(db, [...new Set(batch.map(({ memberId }) => memberId))]);
+  }
+}

@@ -1,0 +1,69 @@
+import { weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { formatPeriod } from "@hr/rules/calendar/format-dates";
+import { addMinutes } from "@hr/rules/calendar/instants";
+import { DEFAULT_LOCALES } from "@hr/rules/language";
+import type { MemberContext } from "../../../context/context.ts";
+import { requireSightOf } from "../../../context/permissions.ts";
+import { batchesOf } from "../../../imports/batches.ts";
+import { notify } from "../../notifications/notify.ts";
+import { loadDueMinutes, NOT_SUBMITTED, selectTeamWeeks } from "./queries.ts";
+
+const MINUTES_BETWEEN_REMINDERS = 12 * 60;
+
+/** Reminds one person, or all who owe the week. Nobody is chased for a week off. Gives how many were told. */
+export async function remindToSubmit(
+  context: MemberContext,
+  date: CalendarDate,
+  onlyId: string | null,
+): Promise<number> {
+  const { member } = context;
+  const week = weekOf(date);
+  const team = selectTeamWeeks(context, week)
+    .select("members.id")
+    .where(NOT_SUBMITTED)
+    .where("members.id", "!=", member.id);
+  if (onlyId) await requireSightOf(context, onlyId);
+
+  const late = (await (onlyId ? team.where("members.id", "=", onlyId) : team).execute()).map(({ id }) => id);
+  const due = await loadDueMinutes(context, late, week);
+  const reminded = await markReminded(
+    context,
+    late.filter((id) => due.get(id) !== 0),
+    week.start,
+  );
+
+  await notify(context, reminded, {
+    topic: "reminders",
+    text: {
+      en: `${member.name} asks you to submit your timesheet (${formatPeriod(week, DEFAULT_LOCALES.en)}).`,
+      it: `${member.name} ti chiede di inviare il foglio ore (${formatPeriod(week, DEFAULT_LOCALES.it)}).`,
+    },
+    path: `/timesheet?weekStart=${week.start}`,
+  });
+  return reminded.length;
+}
+
+/** Gives those who had not been reminded lately. */
+async function markReminded(
+  { db, now }: MemberContext,
+  memberIds: string[],
+  weekStart: CalendarDate,
+): Promise<string[]> {
+  const longAgo = addMinutes(now, -MINUTES_BETWEEN_REMINDERS);
+  const marked: string[] = [];
+  for (const batch of batchesOf(memberIds.toSorted())) {
+    const weeks = await db
+      .insertInto("timesheetWeeks")
+      .values(batch.map((memberId) => ({ memberId, weekStart, remindedAt: now })))
+      .onConflict((conflict) =>
+        conflict
+          .columns(["memberId", "weekStart"])
+          .doUpdateSet({ remindedAt: now })
+          .where((eb) => eb("timesheetWeeks.remindedAt", "is", null).or("timesheetWeeks.remindedAt", "<", longAgo)),
+      )
+      .returning("memberId")
+      .execute();
+    marked.push(...weeks.map(({ memberId }) => memberId));
+  }
+  return marked;
+}

@@ -1,0 +1,22 @@
+import type { Translated } from "@hr/rules/language";
+import type { OrganisationContext } from "../../../context/context.ts";
+import { notify } from "../../notifications/notify.ts";
+
+export const NAMES_TO_MATCH: Translated = {
+  en: "The time tracker has people or projects that need matching before their hours can be imported.",
+  it: "Nel time tracker ci sono persone o progetti da abbinare prima di poterne importare le ore.",
+};
+
+export const NIGHTLY_IMPORT_FAILED: Translated = {
+  en: "The nightly import from the time tracker did not succeed.",
+  it: "L'importazione notturna dal time tracker non è riuscita.",
+};
+
+export async function tellHr(context: OrganisationContext, text: Translated): Promise<void> {
+  const hr = await context.db.selectFrom("members").select("id").where("role", "=", "hr").execute();
+  await notify(
+    context,
+    hr.map(({ id }) => id),
+    { topic: "reminders", text, path: "/settings/time-tracker" },
+  );
+}

@@ -1,0 +1,100 @@
+import { weekOf } from "@hr/rules/calendar/dates";
+import { addMinutes, minutesBetween } from "@hr/rules/calendar/instants";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { matchNames, type Matching } from "@hr/rules/timesheets/match-names";
+import { trackedKey, type TrackedTime } from "@hr/rules/timesheets/tracked-time";
+import { z } from "zod";
+import { inOrganisation, type OrganisationContext } from "../../../context/context.ts";
+import { batchesOf } from "../../../imports/batches.ts";
+import { defineJob, type JobContext } from "../../../jobs/job.ts";
+import { announceChange } from "../../../live/announce.ts";
+import { loadNameBook, noteUnknownNames } from "../import/names.ts";
+import { findTracker, openConnection } from "./connection.ts";
+import { fillOpenWeeks } from "./fill-open-weeks.ts";
+import { NIGHTLY_IMPORT_FAILED, NAMES_TO_MATCH, tellHr } from "./notices.ts";
+import { LONGEST_PULL_MINUTES, refusalAsJson } from "./pulls.ts";
+
+const pullPayload = z.object({ id: z.string(), weekStart: z.string(), nightly: z.boolean() });
+type PullPayload = z.output<typeof pullPayload>;
+
+/** Reads one week from the tracker. A large workspace takes longer than a request may. */
+export const pullJob = defineJob({
+  name: "pullTrackerWeek",
+  payload: pullPayload,
+  async run(job, pull) {
+    const { runtime, orgId } = job;
+    try {
+      const times = await readWeek(job, pull);
+      const names = await inOrganisation(runtime, orgId, (context) => storeTimes(context, pull, times));
+      if (pull.nightly) await fillOpenWeeks(job, weekOf(pull.weekStart), names);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      await inOrganisation(runtime, orgId, (context) => storeFailure(context, pull, error));
+    }
+  },
+});
+
+async function readWeek({ runtime, orgId }: JobContext, { weekStart }: PullPayload): Promise<TrackedTime[]> {
+  const { connection, timeZone } = await inOrganisation(runtime, orgId, async (context) => {
+    const tracker = await findTracker(context.db);
+    if (!tracker) throw new Refusal("TRACKER_NOT_READ");
+    const minutes = minutesBetween(context.now, tracker.quotaResetsAt ?? context.now);
+    if (minutes > 0) throw new Refusal("TRACKER_QUOTA_SPENT", { values: { minutes } });
+    return { connection: await openConnection(context, tracker), timeZone: context.organisation.timeZone };
+  });
+
+  const signal = AbortSignal.timeout(LONGEST_PULL_MINUTES * 60_000);
+  const pages = await Array.fromAsync(
+    runtime.trackers.read(connection, { period: weekOf(weekStart), timeZone, signal }),
+  );
+  return pages.flat();
+}
+
+async function storeTimes(context: OrganisationContext, { id }: PullPayload, times: TrackedTime[]): Promise<Matching> {
+  const { db, organisation } = context;
+  const stillWanted = await db
+    .updateTable("trackerPulls")
+    .set({ state: "ready" })
+    .where("id", "=", id)
+    .where("state", "=", "running")
+    .returning("id")
+    .executeTakeFirst();
+  if (stillWanted) {
+    const rows = times.map((time) => ({ ...time, pullId: id, personKey: trackedKey("person", time) }));
+    for (const batch of batchesOf(rows)) await db.insertInto("trackedTimes").values(batch).execute();
+  }
+
+  const names = matchNames(times, await loadNameBook(db, times));
+  const newNames = await noteUnknownNames(db, names);
+  if (newNames > 0) await tellHr(context, NAMES_TO_MATCH);
+  await announceChange(db, [organisation.id]);
+  return names;
+}
+
+async function storeFailure(
+  context: OrganisationContext,
+  { id, nightly }: PullPayload,
+  refusal: Refusal,
+): Promise<void> {
+  const { db, now, organisation } = context;
+  const quotaResetsAt = refusal.code === "TRACKER_QUOTA_SPENT" ? addMinutes(now, Number(refusal.values.minutes)) : null;
+  await db.updateTable("timeTrackers").set({ quotaResetsAt }).execute();
+
+  const failed = await db
+    .updateTable("trackerPulls")
+    .set({ state: "failed", refusal: refusalAsJson(refusal) })
+    .where("id", "=", id)
+    .returning("requestedAt")
+    .executeTakeFirst();
+  await announceChange(db, [organisation.id]);
+  if (!failed || !nightly) return;
+
+  // A night reads two weeks, and HR hears of it once.
+  const tonight = await db
+    .selectFrom("trackerPulls")
+    .select("id")
+    .where("requestedAt", "=", failed.requestedAt)
+    .where("state", "=", "failed")
+    .execute();
+  if (tonight.length === 1) await tellHr(context, NIGHTLY_IMPORT_FAILED);
+}

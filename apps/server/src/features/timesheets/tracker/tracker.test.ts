@@ -1,0 +1,228 @@
+import { totalMinutes } from "@hr/rules/timesheets/time-entry";
+import { describe, expect } from "vitest";
+import { refusalOf } from "../../../../test/api-user.ts";
+import { noticesOf } from "../../../../test/builders/notifications.ts";
+import { aProject } from "../../../../test/builders/organisation.ts";
+import {
+  aSubmittedWeek,
+  aTimeEntry,
+  connectTracker,
+  IMPORT_WEEK,
+  MATCH_NAME,
+  PULL_WEEK,
+  timesheetOf,
+  TRACKER_PREVIEW,
+  TRY_TRACKER,
+} from "../../../../test/builders/timesheets.ts";
+import { test } from "../../../../test/fixtures.ts";
+import { startLoopbackTracker } from "../../../../test/loopback-tracker.ts";
+import { nightlyImportJob } from "../jobs.ts";
+
+/** A connected Kimai whose entries are the employee's, on a project that the company has. */
+async function aTracker({ server, company }, entries, settings = {}) {
+  const tracker = await startLoopbackTracker(entries.map((entry) => ({ email: company.employee.email, ...entry })));
+  await aProject(company.hr);
+  await connectTracker(company.hr, { ...tracker.connection("kimai"), ...settings });
+  await server.runJobs();
+  return Object.assign(tracker, { requests: 0 });
+}
+
+async function preview(server, user) {
+  await user.send(PULL_WEEK);
+  await server.runJobs();
+  return user.send(TRACKER_PREVIEW);
+}
+
+async function importWeek(server, user) {
+  await user.send(IMPORT_WEEK, { pullId: (await preview(server, user)).pull.id });
+  return summaryOf(user);
+}
+
+async function summaryOf(user, weekStart?) {
+  const { entries } = await timesheetOf(user, weekStart);
+  return { hours: totalMinutes(entries) / 60, lines: entries.length };
+}
+
+describe("the connection", () => {
+  test("a test counts the entries and people that the token can see", async ({ company: { hr } }) => {
+    const tracker = await startLoopbackTracker([{}, { email: "carlo@example.com" }]);
+
+    expect(await hr.send(TRY_TRACKER, { input: tracker.connection("clockify") })).toEqual({ entries: 2, people: 2 });
+  });
+
+  test("the token is not stored as it was typed", async ({ server, company }) => {
+    await connectTracker(company.hr, { token: "plain-secret" });
+
+    const stored = await server.runtime.database.owner
+      .selectFrom("timeTrackers")
+      .selectAll()
+      .where("orgId", "=", company.id)
+      .executeTakeFirstOrThrow();
+
+    expect(JSON.stringify(stored)).not.toContain("plain-secret");
+  });
+
+  test("saving without a token keeps the stored one", async ({ server, company }) => {
+    const tracker = await aTracker({ server, company }, [{}]);
+
+    await connectTracker(company.hr, { ...tracker.connection("kimai"), token: "" });
+
+    expect(await importWeek(server, company.employee)).toEqual({ hours: 1, lines: 1 });
+  });
+
+  test("the stored token is not sent to a new address", async ({ server, company }) => {
+    await aTracker({ server, company }, []);
+    const elsewhere = await startLoopbackTracker();
+
+    const refusal = await refusalOf(
+      company.hr.send(TRY_TRACKER, { input: { ...elsewhere.connection("kimai"), token: "" } }),
+    );
+
+    expect(refusal).toMatchObject({ code: "REQUIRED", field: "token" });
+  });
+});
+
+describe("importing a week", () => {
+  test("imported lines replace earlier imported lines and keep manual ones", async ({ server, company }) => {
+    const days = [1, 2, 3, 4, 5].map((day) => ({ start: `2027-03-0${day}T09:00:00+01:00`, seconds: 7.5 * 3600 }));
+    const tracker = await aTracker({ server, company }, days);
+    await aTimeEntry(company.employee, { minutes: 120 });
+
+    expect(await importWeek(server, company.employee)).toEqual({ hours: 39.5, lines: 6 });
+    expect(await importWeek(server, company.employee)).toEqual({ hours: 39.5, lines: 6 });
+    tracker.entries[4].seconds = 6 * 3600;
+    expect(await importWeek(server, company.employee)).toEqual({ hours: 38, lines: 6 });
+  });
+
+  test("the preview holds only the member's own hours", async ({ server, company }) => {
+    await aTracker({ server, company }, [{}, { email: company.colleague.email, seconds: 7200 }]);
+
+    expect((await preview(server, company.employee)).lines).toEqual([
+      { date: "2027-03-01", projectName: "Apollo", minutes: 60 },
+    ]);
+  });
+
+  test("an unknown project is named, and nothing is imported", async ({ server, company }) => {
+    await aTracker({ server, company }, [{}, { project: "Zeus" }]);
+
+    const refusal = await refusalOf(importWeek(server, company.employee));
+
+    expect(refusal).toMatchObject({ code: "TRACKED_PROJECT_UNKNOWN", values: { name: "Zeus (Acme)" } });
+    expect(await summaryOf(company.employee)).toEqual({ hours: 0, lines: 0 });
+  });
+
+  test("unknown people and projects are listed for HR", async ({ server, company }) => {
+    await aTracker({ server, company }, [{ email: "emma@home.example", project: "Zeus" }]);
+
+    expect((await company.hr.send("{ trackerNames { items { kind name } } }")).items).toEqual([
+      { kind: "person", name: "emma@home.example" },
+      { kind: "project", name: "Zeus (Acme)" },
+    ]);
+  });
+
+  test("hours under an address that HR has matched are the member's", async ({ server, company }) => {
+    await aTracker({ server, company }, [{ email: "Emma@Home.example" }]);
+
+    await company.hr.send(MATCH_NAME, { kind: "person", name: "emma@home.example", targetId: company.employee.id });
+
+    expect(await importWeek(server, company.employee)).toEqual({ hours: 1, lines: 1 });
+  });
+
+  test("a week that was submitted after the preview is not changed", async ({ server, company }) => {
+    await aTracker({ server, company }, [{}]);
+    const { pull } = await preview(server, company.employee);
+    await aSubmittedWeek(company.employee);
+
+    const refusal = await refusalOf(company.employee.send(IMPORT_WEEK, { pullId: pull.id }));
+
+    expect(refusal.code).toBe("IMPORTED_WEEK_LOCKED");
+  });
+
+  test("a tracker that is down is named as the cause, and earlier imports stay", async ({ server, company }) => {
+    const tracker = await aTracker({ server, company }, [{}]);
+    await importWeek(server, company.employee);
+    tracker.misbehave = (reply) => reply.code(503).send();
+
+    const { pull } = await preview(server, company.employee);
+    await refusalOf(company.employee.send(IMPORT_WEEK, { pullId: pull.id }));
+
+    expect(JSON.parse(pull.refusal)).toEqual({ code: "TRACKER_DOWN", values: { status: 503 } });
+    expect(await summaryOf(company.employee)).toEqual({ hours: 1, lines: 1 });
+  });
+
+  test("colleagues who import within two minutes share one reading", async ({ server, company }) => {
+    const tracker = await aTracker({ server, company }, [{}]);
+    server.setTime("2027-03-05T17:00:00+01:00");
+
+    await preview(server, company.employee);
+    await preview(server, company.colleague);
+
+    expect(tracker.requests).toBe(1);
+  });
+
+  test("a tracker whose quota is spent is left alone until it comes back", async ({ server, company }) => {
+    const tracker = await aTracker({ server, company }, [{}]);
+    tracker.misbehave = (reply) => reply.code(429).header("Retry-After", 1800).send();
+    server.setTime("2027-03-05T17:00:00+01:00");
+    await preview(server, company.employee);
+
+    server.setTime("2027-03-05T17:20:00+01:00");
+    const { pull } = await preview(server, company.employee);
+
+    expect(JSON.parse(pull.refusal)).toEqual({ code: "TRACKER_QUOTA_SPENT", values: { minutes: 10 } });
+    expect(tracker.requests).toBe(1);
+  });
+});
+
+describe("the nightly import", () => {
+  async function runNight({ server, company }) {
+    await nightlyImportJob.run({ runtime: server.runtime, orgId: company.id }, null);
+    await server.runJobs();
+  }
+
+  test("fills this week and the last for everyone", async ({ server, company }) => {
+    const entries = [{}, { email: company.colleague.email, start: "2027-02-26T09:00:00+01:00" }];
+    await aTracker({ server, company }, entries, { nightly: true });
+
+    await runNight({ server, company });
+
+    expect(await summaryOf(company.employee)).toEqual({ hours: 1, lines: 1 });
+    expect(await summaryOf(company.colleague, "2027-02-22")).toEqual({ hours: 1, lines: 1 });
+  });
+
+  test("does nothing unless HR has switched it on", async ({ server, company }) => {
+    const tracker = await aTracker({ server, company }, [{}]);
+
+    await runNight({ server, company });
+
+    expect(tracker.requests).toBe(0);
+  });
+
+  test("leaves a submitted week as it is", async ({ server, company }) => {
+    await aTracker({ server, company }, [{}], { nightly: true });
+    await aSubmittedWeek(company.employee);
+
+    await runNight({ server, company });
+
+    expect(await timesheetOf(company.employee)).toMatchObject({ status: "submitted", entries: [{ minutes: 480 }] });
+  });
+
+  test("imports no part of a week that has an unknown project", async ({ server, company }) => {
+    await aTracker({ server, company }, [{}, { project: "Zeus" }], { nightly: true });
+
+    await runNight({ server, company });
+
+    expect(await summaryOf(company.employee)).toEqual({ hours: 0, lines: 0 });
+  });
+
+  test("tells HR once when it fails", async ({ server, company }) => {
+    const tracker = await aTracker({ server, company }, [], { nightly: true });
+    tracker.misbehave = (reply) => reply.code(500).send();
+
+    await runNight({ server, company });
+
+    expect(await noticesOf(company.hr)).toMatchObject([
+      { text: "The nightly import from the time tracker did not succeed." },
+    ]);
+  });
+});

@@ -1,0 +1,82 @@
+import { HOURS_LAYOUT } from "@hr/rules/timesheets/hours-layout";
+import { UNKNOWN_NAME_CODES } from "@hr/rules/timesheets/match-names";
+import { NAME_KINDS } from "@hr/rules/timesheets/tracked-time";
+import { useState, type ReactNode } from "react";
+import { z } from "zod";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { ImportScreen } from "../../../imports/import-screen.tsx";
+import { IMPORT_REPORT, type ImportReport } from "../../../imports/report.ts";
+import type { SendImport } from "../../../imports/use-import.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { Badge } from "../../../ui/badge.tsx";
+import { Row } from "../../../ui/row.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { MatchNameSheet, type NameToMatch } from "./match-name-sheet.tsx";
+import { useHoursImportText } from "./text.ts";
+
+const IMPORT_HOURS = graphql(
+  `
+    mutation ImportHours($input: ImportInput!) {
+      report: importHours(input: $input) {
+        ...ImportReport
+      }
+    }
+  `,
+  [IMPORT_REPORT],
+);
+
+const problemValues = z.object({ name: z.string() });
+
+function unknownNamesIn({ problems }: ImportReport): NameToMatch[] {
+  return NAME_KINDS.flatMap((kind) =>
+    problems
+      .filter(({ code }) => code === UNKNOWN_NAME_CODES[kind])
+      .map(({ values }) => ({ kind, name: problemValues.parse(JSON.parse(values)).name })),
+  );
+}
+
+export default function ImportHoursScreen(): ReactNode {
+  const t = useHoursImportText();
+  const isHr = useWorkplace().member.role === "hr";
+  const importHours = useApiMutation(IMPORT_HOURS);
+  const [unknownNames, setUnknownNames] = useState<NameToMatch[]>([]);
+
+  const send: SendImport = async (variables) => {
+    const { report } = await importHours(variables);
+    setUnknownNames(unknownNamesIn(report));
+    return { report };
+  };
+
+  return (
+    <ImportScreen
+      layout={HOURS_LAYOUT}
+      intro={t(isHr ? "introForHr" : "intro")}
+      send={send}
+      questions={(checkAgain) =>
+        isHr && unknownNames.length > 0 && <UnknownNames names={unknownNames} onMatched={checkAgain} />
+      }
+    />
+  );
+}
+
+function UnknownNames({ names, onMatched }: { names: NameToMatch[]; onMatched: () => void }): ReactNode {
+  const t = useHoursImportText();
+  const [opened, setOpened] = useState<NameToMatch | null>(null);
+  return (
+    <>
+      <Section title={t("names")}>
+        {names.map(({ kind, name }) => (
+          <Row
+            key={`${kind} ${name}`}
+            title={name}
+            subtitle={t(kind)}
+            trailing={<Badge tone="warning" label={t("unknown")} />}
+            onPress={() => setOpened({ kind, name })}
+          />
+        ))}
+      </Section>
+      {opened && <MatchNameSheet {...opened} onSaved={onMatched} onClose={() => setOpened(null)} />}
+    </>
+  );
+}

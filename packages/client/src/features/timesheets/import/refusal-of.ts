@@ -1,0 +1,8 @@
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { refusalDetails } from "../../../api/create-api.ts";
+
+/** A refusal that the server has put inside an answer. */
+export function refusalOf(json: string): Refusal {
+  const details = refusalDetails.parse(JSON.parse(json));
+  return new Refusal(details.code, details);
+}

@@ -1,0 +1,56 @@
+import { weekOf } from "@hr/rules/calendar/dates";
+import { isWeekOpen } from "@hr/rules/timesheets/week-lifecycle";
+import { useState, type ReactNode } from "react";
+import { Header } from "../../../navigation/header.tsx";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Button } from "../../../ui/button.tsx";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { Actions, Screen } from "../../../ui/screen.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { ApprovalTrail } from "../../approvals/approval-trail.tsx";
+import { useWeekReview, WeekReview, type Review } from "../week-review.tsx";
+import { WeekSummary } from "../week-summary.tsx";
+import { ReturnWeekSheet } from "./return-week-sheet.tsx";
+import { useTeamText } from "./text.ts";
+import { useRemind } from "./use-remind.ts";
+
+export default function TeamTimesheetScreen({ id }: { id: string }): ReactNode {
+  return <Loaded query={useWeekReview(id)}>{({ review }) => <TeamTimesheet id={id} review={review} />}</Loaded>;
+}
+
+function TeamTimesheet({ id, review }: { id: string; review: Review }): ReactNode {
+  const t = useTeamText();
+  const format = useFormat();
+  const remind = useRemind();
+  const { member } = useWorkplace();
+  const [returning, setReturning] = useState(false);
+  const { memberId, memberName, week, days } = review;
+  const mayReturn = member.role === "hr" && week.status === "approved";
+  const mayRemind = memberId !== member.id && isWeekOpen(week.status);
+
+  return (
+    <Screen
+      footer={
+        (mayReturn || mayRemind) && (
+          <Actions>
+            {mayReturn && <Button kind="secondary" label={t("return")} onPress={() => setReturning(true)} />}
+            {mayRemind && <Button label={t("remind")} onPress={() => remind(week.weekStart, memberId)} />}
+          </Actions>
+        )
+      }
+    >
+      <Header title={memberName} />
+      <Text variant="strong" role="heading">
+        {format.period(weekOf(week.weekStart))}
+      </Text>
+      <Section padded>
+        <WeekSummary week={week} days={days} />
+      </Section>
+      <WeekReview {...review} />
+      {week.everSubmitted && <ApprovalTrail subjectId={id} />}
+      {returning && <ReturnWeekSheet id={id} name={memberName} onClose={() => setReturning(false)} />}
+    </Screen>
+  );
+}
