@@ -37,7 +37,7 @@ create unique index on attendance_requests (org_id, date, member_id) where statu
 call keep_apart('attendance_requests');
 
 create table punches (
-  id uuid primary key,
+  id uuid not null,
   org_id uuid not null default current_org_id(),
   member_id uuid not null,
   kind punch_kind not null,
@@ -53,6 +53,7 @@ create table punches (
   to_be_voided boolean not null default false,
   -- Orders punches that share an instant.
   arrival bigint not null generated always as identity,
+  primary key (member_id, id),
   foreign key (org_id, member_id) references members (org_id, id)
 );
 create index on punches (member_id, at);

@@ -17,17 +17,18 @@ const SATURDAY = 5;
 const MOSTLY_REMOTE = "Mei Lin Zhou";
 const WORKS_SOME_SATURDAYS = "Luca Ferrari";
 
-interface ForgottenOut {
+interface UnrecordedOut {
   /** 1 is the person's last working day before today. */
   workingDaysAgo: number;
-  sequel: "nothing" | "asked" | "approved" | "rejected";
+  sequel: "nothing" | "asked" | "approved" | "rejected" | "wrongClock";
 }
 
-const FORGOTTEN_OUTS: Record<string, ForgottenOut[] | undefined> = {
+const UNRECORDED_OUTS: Record<string, UnrecordedOut[] | undefined> = {
   "Giulia Rossi": [
     { workingDaysAgo: 9, sequel: "approved" },
     { workingDaysAgo: 2, sequel: "nothing" },
   ],
+  "Marco Bianchi": [{ workingDaysAgo: 1, sequel: "wrongClock" }],
   "Sara Colombo": [{ workingDaysAgo: 2, sequel: "asked" }],
   "Tommaso Riva": [{ workingDaysAgo: 3, sequel: "asked" }],
   "Niccolò Villa": [{ workingDaysAgo: 7, sequel: "nothing" }],
@@ -50,8 +51,8 @@ export async function seedAttendance(demo: Demo): Promise<void> {
 async function seedPerson(demo: Demo, person: DemoPerson, days: AttendanceDay[]): Promise<void> {
   const workingDays = days.filter((day) => minutesToWork(person, day) > 0);
   const pastDays = workingDays.filter(({ date }) => date < demo.period.end);
-  const forgotten = new Map(
-    FORGOTTEN_OUTS[person.name]?.map(({ workingDaysAgo, sequel }) => [pastDays.at(-workingDaysAgo), sequel]),
+  const unrecorded = new Map(
+    UNRECORDED_OUTS[person.name]?.map(({ workingDaysAgo, sequel }) => [pastDays.at(-workingDaysAgo), sequel]),
   );
   // Whoever tries the demo gets to make today's punches.
   const isSignIn = Object.values(DEMO_SIGN_INS).includes(emailOf(person.name));
@@ -59,11 +60,12 @@ async function seedPerson(demo: Demo, person: DemoPerson, days: AttendanceDay[])
   await act(demo, person, demo.runtime.clock(), async (context) => {
     for (const day of isSignIn ? pastDays : workingDays) {
       const times = punchTimesOf(person, day);
-      await workDay(context, day.date, forgotten.has(day) ? times.slice(0, -1) : times);
+      await workDay(context, day.date, unrecorded.has(day) ? times.slice(0, -1) : times);
     }
   });
-  for (const [day, sequel] of forgotten) {
-    if (day && sequel !== "nothing") await askForOut(demo, person, day, sequel);
+  for (const [day, sequel] of unrecorded) {
+    if (!day || sequel === "nothing") continue;
+    await (sequel === "wrongClock" ? clockOutOnSlowPhone(demo, person, day) : askForOut(demo, person, day, sequel));
   }
 }
 
@@ -86,8 +88,9 @@ function punchTimesOf(person: DemoPerson, day: AttendanceDay): Date[] {
 }
 
 function isRemote(name: string, date: CalendarDate): boolean {
-  // Some rolls fall on no working day, and those people are never remote.
-  return name === MOSTLY_REMOTE ? weekdayOf(date) < 3 : weekdayOf(date) === roll(7, name, "remote") - 2;
+  if (name === MOSTLY_REMOTE) return weekdayOf(date) < 3;
+  const isUsualDay = weekdayOf(date) === roll(5, name, "remote");
+  return isUsualDay && roll(4, name, date, "comes in anyway") > 0;
 }
 
 async function workDay(context: MemberContext, date: CalendarDate, times: Date[]): Promise<void> {
@@ -107,11 +110,19 @@ async function workDay(context: MemberContext, date: CalendarDate, times: Date[]
   }
 }
 
+function clockOutOnSlowPhone(demo: Demo, person: DemoPerson, { date }: AttendanceDay): Promise<void> {
+  const now = localTime(date, "18:05");
+  const at = addMinutes(now, -25);
+  return act(demo, person, now, (context) =>
+    recordPunch(context, { id: randomUUID(), kind: "out", at, sentAt: at, source: "mobile" }),
+  );
+}
+
 async function askForOut(
   demo: Demo,
   person: DemoPerson,
   { date }: AttendanceDay,
-  sequel: ForgottenOut["sequel"],
+  sequel: UnrecordedOut["sequel"],
 ): Promise<void> {
   const askedAt = localTime(date, "21:30");
   const id = await act(demo, person, askedAt, (context) =>

@@ -27,8 +27,8 @@ export const attendanceRefusals: Record<AttendanceRefusal, Translated> = {
     it: "Quella notte è tornata l'ora solare e le {{time}} si sono ripetute. Scegli quali.",
   },
   PUNCHES_UNCHANGED: {
-    en: "These times are already recorded. Add, change or clear one.",
-    it: "Questi orari sono già registrati. Aggiungine, cambiane o svuotane uno.",
+    en: "The day would stay as it is. Add, change or clear a time.",
+    it: "La giornata resterebbe invariata. Aggiungi, cambia o svuota un orario.",
   },
   PUNCHES_DO_NOT_ALTERNATE: {
     en: "The day must go In, Out, In, Out. Fill in the missing time, or check their order.",

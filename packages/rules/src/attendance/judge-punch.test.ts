@@ -96,11 +96,14 @@ test("a tap on a wrong clock is moved by that clock's error", () => {
   expect(timeOfTap(sent, new Date("2027-02-01T09:00Z")).at).toEqual(new Date("2027-02-01T08:30Z"));
 });
 
-test("a tap from the future counts as a wrong clock, and is brought back to now", () => {
-  const now = new Date("2027-02-01T09:00Z");
+test.for(["2027-02-01T17:00Z", "1970-01-01T00:10Z"])(
+  "a tap at %s from a clock that has since been set takes the present time",
+  (tapped) => {
+    const now = new Date("2027-02-01T09:00Z");
 
-  expect(timeOfTap({ at: new Date("2027-02-01T17:00Z"), sentAt: now }, now)).toEqual({ at: now, wrongClock: true });
-});
+    expect(timeOfTap({ at: new Date(tapped), sentAt: now }, now)).toEqual({ at: now, wrongClock: true });
+  },
+);
 
 test("in whatever order late punches arrive, each recorded Out closes an In of its day within 16 hours", async () => {
   const taps = fc.array(fc.record({ kind: fc.constantFrom("in", "out"), hour: fc.integer({ min: 0, max: 72 }) }));

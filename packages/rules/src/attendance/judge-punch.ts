@@ -5,6 +5,7 @@ import type { HoldCause } from "./request.ts";
 import { countsIfApproved, isRecorded, type StoredPunch } from "./stored-punch.ts";
 
 const TOLERANCE_MS = 5 * 60_000;
+const LONGEST_WAIT_MS = 365 * 86_400_000;
 
 /** When a punch was tapped and when it was sent, both by the device's clock. */
 export interface DeviceTimes {
@@ -14,9 +15,12 @@ export interface DeviceTimes {
 
 /** The time of a tap. A wrong clock's time is moved by the error that it shows when sending. */
 export function timeOfTap({ at, sentAt }: DeviceTimes, now: Date): { at: Date; wrongClock: boolean } {
-  const error = sentAt.getTime() - now.getTime();
-  const wrongClock = Math.abs(error) > TOLERANCE_MS || at.getTime() - now.getTime() > TOLERANCE_MS;
-  return { wrongClock, at: wrongClock ? new Date(Math.min(at.getTime() - error, now.getTime())) : at };
+  const waited = sentAt.getTime() - at.getTime();
+  // An impossible wait means that the clock was set in between, so the tap's time is lost.
+  if (waited < -TOLERANCE_MS || waited > LONGEST_WAIT_MS) return { at: now, wrongClock: true };
+
+  if (Math.abs(sentAt.getTime() - now.getTime()) <= TOLERANCE_MS) return { at, wrongClock: false };
+  return { at: new Date(now.getTime() - Math.max(0, waited)), wrongClock: true };
 }
 
 export function isSyncedLate(at: Date, receivedAt: Date): boolean {

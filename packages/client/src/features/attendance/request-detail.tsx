@@ -32,7 +32,6 @@ const REQUEST = graphql(
         date
         status
         cause
-        reason
         before {
           ...ShownPunch
         }
@@ -56,7 +55,7 @@ function BeforeAndAfter({ request }: ResultOf<typeof REQUEST>): ReactNode {
   const failureText = useFailureText();
   const navigator = useNavigator();
   const { member } = useWorkplace();
-  const { memberId, raisedByName, date, status, cause, reason } = request;
+  const { memberId, raisedByName, date, status, cause } = request;
   const [before, after] = [request.before.map(readPunch), request.after.map(readPunch)];
   const waiting = status === "submitted";
 
@@ -66,9 +65,8 @@ function BeforeAndAfter({ request }: ResultOf<typeof REQUEST>): ReactNode {
       {waiting && !alternates(after) && (
         <Banner tone="warning" message={failureText(new Refusal("REQUESTED_DAY_IS_BROKEN"))} />
       )}
-      <Section title={t("reason")}>
-        <Row title={reason || shared(cause)} subtitle={raisedByName && t("raisedBy", { name: raisedByName })} />
-      </Section>
+      {cause !== "correction" && <Banner message={shared(cause)} />}
+      {raisedByName && <Banner message={t("raisedBy", { name: raisedByName })} />}
       <DayVersion title={t("before")} punches={before} other={after} mark={<Badge tone="bad" label={t("removed")} />} />
       <DayVersion title={t("after")} punches={after} other={before} mark={<Badge tone="accent" label={t("added")} />} />
       {waiting && mayChangeDaysOf(member, memberId) && (

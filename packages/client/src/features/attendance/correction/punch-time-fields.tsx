@@ -1,12 +1,12 @@
 import { datesOfTypedPunches, OCCURRENCES, type TypedPunch } from "@hr/rules/attendance/correction";
-import { PUNCH_KINDS } from "@hr/rules/attendance/punch";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { Button } from "../../../ui/button.tsx";
 import { Section } from "../../../ui/section.tsx";
-import { Inline, Stack } from "../../../ui/stack.tsx";
+import { space } from "../../../ui/theme.ts";
 import { useAttendanceText } from "../text.ts";
 import { useCorrectionText } from "./text.ts";
 import { typedPair, type CorrectionForm } from "./use-correction-form.ts";
@@ -16,29 +16,24 @@ export function PunchTimeFields({ form, date }: { form: CorrectionForm; date: Ca
   const shared = useAttendanceText();
   const { punches } = form.values;
   const dates = datesOfTypedPunches(date, punches);
-  const pairs = Array.from({ length: punches.length / 2 }, (_, pair) => pair);
 
   return (
     <Section padded title={t("times")} footnote={t("timesHint")}>
-      {pairs.map((pair) => (
-        <Inline key={pair} align="flex-start">
-          {PUNCH_KINDS.map((kind, side) => {
-            const index = 2 * pair + side;
-            const label = pair === 0 ? shared(kind) : `${shared(kind)} ${pair + 1}`;
-            const hint = dates[index] === date ? undefined : t("nextDay");
-            return (
-              <Stack key={kind} grow>
-                <form.Field name={`punches[${index}].time`}>
-                  {(field) => <field.Time optional label={label} hint={hint} />}
-                </form.Field>
-              </Stack>
-            );
-          })}
-        </Inline>
-      ))}
-      {punches.map((punch, index) => (
-        <OccurrenceField key={index} form={form} punch={punch} index={index} />
-      ))}
+      <View style={styles.fields}>
+        {punches.map((punch, index) => {
+          const pair = Math.floor(index / 2) + 1;
+          const label = pair === 1 ? shared(punch.kind) : `${shared(punch.kind)} ${pair}`;
+          const hint = dates[index] === date ? undefined : t("nextDay");
+          return (
+            <View key={label} style={styles.field}>
+              <form.Field name={`punches[${index}].time`}>
+                {(field) => <field.Time optional label={label} hint={hint} />}
+              </form.Field>
+              <OccurrenceField form={form} punch={punch} index={index} />
+            </View>
+          );
+        })}
+      </View>
       <Button
         kind="plain"
         icon={Plus}
@@ -72,3 +67,9 @@ function OccurrenceField({
     </form.Field>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: space.m },
+  // An In and its Out share a line where there is room for both.
+  field: { flexGrow: 1, flexBasis: 240, flexShrink: 1, gap: space.s },
+});

@@ -9,7 +9,7 @@ import { WorkedFigure } from "../worked-figure.tsx";
 import { Breakdown } from "./breakdown.tsx";
 import { DayBadge } from "./day-badge.tsx";
 import type { MonthRecord } from "./documents.ts";
-import { hasWaitingRequest, recordedTimes } from "./shown-day.ts";
+import { recordedTimes } from "./shown-day.ts";
 import { useRecordText } from "./text.ts";
 
 interface Props {
@@ -22,7 +22,7 @@ export function MonthSummary({ record: { totals, smartWorking, days }, onMend }:
   const shared = useAttendanceText();
   const format = useFormat();
   const { mealVouchersEnabled, smartWorkingEnabled } = useWorkplace().flags;
-  const toMend = days.filter((day) => day.completeness === "missingPunches" && !hasWaitingRequest(day));
+  const toMend = days.filter((day) => day.completeness === "missingPunches");
   const counts = [
     ...(mealVouchersEnabled ? [{ label: t("vouchers"), value: String(totals.vouchers) }] : []),
     ...(smartWorkingEnabled ? [{ label: shared("smartWorking"), value: t("usedOf", smartWorking) }] : []),
