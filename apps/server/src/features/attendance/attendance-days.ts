@@ -1,10 +1,11 @@
 import { attendanceDays, type AttendanceFacts } from "@hr/rules/attendance/attendance-days";
 import type { DayLeave } from "@hr/rules/attendance/day-facts";
-import type { Punch } from "@hr/rules/attendance/punch";
+import type { Punch, PunchKind } from "@hr/rules/attendance/punch";
 import type { AttendanceDay } from "@hr/rules/attendance/work-day";
 import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import { termsOn } from "@hr/rules/people/terms";
+import { sql } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
@@ -33,7 +34,7 @@ export async function loadAttendanceFacts(
   const rules = await loadAttendanceRules(context);
   const calendars = await loadWorkCalendars(db, memberIds, period);
   const addedOn = await loadDatesAdded(db, memberIds);
-  const punches = byMember(await loadRecordedPunches(db, memberIds, period));
+  const punches = await loadRecordedPunches(db, memberIds, period);
   const leave = byMember(await loadApprovedLeave(db, memberIds, period));
   const trips = byMember(await loadApprovedTrips(db, memberIds, period));
   const smartWorking = byMember(await loadSmartWorkingDays(db, memberIds, period));
@@ -68,17 +69,25 @@ async function loadDatesAdded(db: Db, memberIds: string[]): Promise<Map<string, 
   return new Map(members.map(({ id, addedOn }) => [id, addedOn]));
 }
 
-function loadRecordedPunches(db: Db, memberIds: string[], { start, end }: Period): Promise<Owned<Punch>[]> {
-  return db
+/** A row per person: with a row per punch, reading rows and timestamps is most of a large company's month. */
+async function loadRecordedPunches(db: Db, memberIds: string[], { start, end }: Period): Promise<Map<string, Punch[]>> {
+  const punchList = sql<[PunchKind, number, number, CalendarDate][]>`
+    json_agg(json_build_array(kind::text, round(date_part('epoch', at) * 1000), offset_minutes, work_date) order by at, arrival)`;
+  const people = await db
     .selectFrom("punches")
-    .select(["memberId", "kind", "at", "offsetMinutes", "workDate"])
+    .select(["memberId", punchList.as("punches")])
     .where("memberId", "=", anyOf(memberIds))
     .where("workDate", ">=", start)
     .where("workDate", "<=", end)
     .where("state", "=", "recorded")
-    .orderBy("at")
-    .orderBy("arrival")
+    .groupBy("memberId")
     .execute();
+  return new Map(
+    people.map(({ memberId, punches }) => [
+      memberId,
+      punches.map(([kind, at, offsetMinutes, workDate]) => ({ kind, at: new Date(at), offsetMinutes, workDate })),
+    ]),
+  );
 }
 
 function loadApprovedLeave(db: Db, memberIds: string[], { start, end }: Period): Promise<Owned<Dated<DayLeave>>[]> {
