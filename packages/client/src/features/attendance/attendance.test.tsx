@@ -32,7 +32,7 @@ test("a smart-working day takes one of the days left, and earns no voucher", asy
   const { employee } = await server.aCompany();
   await openApp(employee, "/clock");
 
-  await fireEvent(await screen.findByRole("switch", { name: "Smart working" }), "valueChange", true);
+  await fireEvent(await screen.findByLabelText("Smart working"), "valueChange", true);
 
   expect(await screen.findByText(/^7 days left/)).toBeOnTheScreen();
   expect(screen.getByText("No meal voucher on a smart-working day")).toBeOnTheScreen();
