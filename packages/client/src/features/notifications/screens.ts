@@ -8,7 +8,7 @@ export const notificationsScreens = {
     path: "notices",
     title: { en: "Notices", it: "Notifiche" },
     roles: ROLES,
-    menu: { group: "account", icon: Bell, Badge: UnreadBadge },
+    menu: { group: "work", icon: Bell, Badge: UnreadBadge },
     load: () => import("./notices-screen.tsx"),
   }),
   noticePreferences: defineScreen({

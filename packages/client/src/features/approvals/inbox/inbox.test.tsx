@@ -1,0 +1,76 @@
+import { act, screen } from "@testing-library/react-native";
+import { aDelegation, waitingFor, withdraw } from "../../../../../../apps/server/test/builders/approvals.ts";
+import { anExpense, aPolicy, submitExpense } from "../../../../../../apps/server/test/builders/expenses.ts";
+import { aSubmittedWeek } from "../../../../../../apps/server/test/builders/timesheets.ts";
+import { gone, openApp, press, server } from "../../../../test/phone-app.tsx";
+
+const MONDAY = "2026-03-02";
+
+test("two taps approve the clean requests that were shown, and no others", async () => {
+  const { hr, manager, employee, colleague } = await server.aCompany();
+  await aSubmittedWeek(employee, MONDAY);
+  await aSubmittedWeek(colleague, MONDAY);
+  await aPolicy(hr, { itemLimit: 10_00 });
+  const overLimit = await submitExpense(employee, await anExpense(employee, { date: MONDAY, note: "With a client" }));
+  await openApp(manager, "/inbox");
+
+  await press("Approve 2 without warnings");
+  const latecomer = await aSubmittedWeek(employee, "2026-03-09");
+  await screen.findByText("Approve 3 without warnings");
+  await press("Approve 2 requests");
+
+  await gone("Requests without warnings");
+  expect(await waitingFor(manager)).toEqual([overLimit, latecomer]);
+});
+
+test("a request that cannot be approved does not fail the rest", async () => {
+  const { manager, employee, colleague } = await server.aCompany();
+  const week = await aSubmittedWeek(employee, MONDAY);
+  await aSubmittedWeek(colleague, MONDAY);
+  await openApp(manager, "/inbox");
+  await press("Approve 2 without warnings");
+  await withdraw(employee, week);
+
+  await press("Approve 2 requests");
+
+  expect(await screen.findByText("Approved 1 of 2")).toBeOnTheScreen();
+  expect(screen.getByText("This no longer waits for a decision.")).toBeOnTheScreen();
+});
+
+test("an approval made offline is refused, and is not sent later", async () => {
+  const { manager, employee } = await server.aCompany();
+  const week = await aSubmittedWeek(employee, MONDAY);
+  const phone = await openApp(manager, `/requests/timesheet/${week}`);
+  await screen.findByText("Waiting for Mara Manager");
+  await act(() => phone.setOnline(false));
+
+  await press("Approve");
+
+  expect(await screen.findByRole("alert", { name: "You're offline. Connect and try again." })).toBeOnTheScreen();
+  await act(() => phone.setOnline(true));
+  expect(await waitingFor(manager)).toEqual([week]);
+});
+
+test("an employee finds the inbox under More once something there is theirs", async () => {
+  const { manager, employee, colleague } = await server.aCompany();
+  await aSubmittedWeek(employee, MONDAY);
+  await openApp(colleague, "/more");
+  await screen.findByText("Notices");
+  expect(screen.queryByText("Inbox")).not.toBeOnTheScreen();
+
+  await aDelegation(manager, colleague, { start: "2026-01-01", end: "2099-12-31" });
+  await press(/^Inbox/);
+
+  expect(await screen.findByText(/On behalf of Mara Manager/)).toBeOnTheScreen();
+});
+
+test("a new request raises a toast on any screen, and a tap on it opens the request", async () => {
+  const { manager, employee } = await server.aCompany();
+  await openApp(manager, "/notices");
+  await screen.findByText("No notices yet");
+
+  await aSubmittedWeek(employee, MONDAY);
+  await press("Timesheet from Emma Employee is waiting for you", "alert");
+
+  expect(await screen.findByRole("button", { name: "Approve" })).toBeOnTheScreen();
+});
