@@ -1,21 +1,26 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { AccessibilityInfo, Pressable } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import Toast, { type ToastConfig, type ToastConfigParams, type ToastShowParams } from "react-native-toast-message";
 import { Text } from "./text.tsx";
 import { radius, space, TARGET, themedStyles } from "./theme.ts";
+
+let showing: ToastShowParams | null = null;
 
 export function showToast(
   message: string,
   { tone = "accent", onPress }: { tone?: "accent" | "bad"; onPress?: () => void } = {},
 ): void {
   AccessibilityInfo.announceForAccessibility(message);
-  Toast.show({
+  const toast: ToastShowParams = {
     type: tone === "bad" ? "error" : "success",
     text1: message,
     visibilityTime: tone === "bad" ? 6000 : 3500,
     onPress,
-  });
+    onShow: () => (showing = toast),
+    onHide: () => (showing = null),
+  };
+  Toast.show(toast);
 }
 
 function Message({ type, text1, isVisible, hide, onPress }: ToastConfigParams<unknown>): ReactNode {
@@ -38,7 +43,15 @@ function Message({ type, text1, isVisible, hide, onPress }: ToastConfigParams<un
 
 const config: ToastConfig = { success: (toast) => <Message {...toast} />, error: (toast) => <Message {...toast} /> };
 
+/** A sheet draws toasts of its own. One that confirms the sheet's work has to outlive it. */
+function showBeneath(): void {
+  const toast = showing;
+  showing = null;
+  if (toast?.type === "success") Toast.show(toast);
+}
+
 export function Toasts(): ReactNode {
+  useEffect(() => showBeneath, []);
   return <Toast config={config} topOffset={useSafeAreaInsets().top + space.s} />;
 }
 
