@@ -11,8 +11,16 @@ begin
 end $$;
 
 -- The role that requests use may not call the job queue itself.
-create function enqueue_job(name text, payload json, max_attempts integer) returns void
+create function enqueue_jobs(name text, payloads json, max_attempts integer) returns void
   language sql security definer set search_path = pg_catalog
-  as $$ select graphile_worker.add_job(name, payload, max_attempts => max_attempts) $$;
-revoke execute on function enqueue_job from public;
-grant execute on function enqueue_job to pg_database_owner;
+  as $$
+    select count(*) from graphile_worker.add_jobs(array(
+      select json_populate_record(
+        null::graphile_worker.job_spec,
+        json_build_object('identifier', name, 'payload', payload, 'max_attempts', max_attempts)
+      )
+      from json_array_elements(payloads) as payload
+    ))
+  $$;
+revoke execute on function enqueue_jobs from public;
+grant execute on function enqueue_jobs to pg_database_owner;

@@ -38,9 +38,7 @@ export function defineJob<Payload>(definition: JobDefinition<Payload>): Enqueuab
 
   async function enqueueEach({ db, organisation }: OrganisationContext, payloads: Payload[]): Promise<void> {
     const envelopes = JSON.stringify(payloads.map((payload) => ({ orgId: organisation.id, payload })));
-    await sql`
-      select enqueue_job(${name}, envelope, ${maxAttempts}) from json_array_elements(${envelopes}) as envelope
-    `.execute(db);
+    await sql`select enqueue_jobs(${name}, ${envelopes}, ${maxAttempts})`.execute(db);
   }
 
   return {

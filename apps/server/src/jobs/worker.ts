@@ -37,7 +37,7 @@ export function workerOptions(runtime: Runtime, jobs: Job[]): RunnerOptions {
 
 async function enqueueForEveryOrganisation({ database }: Runtime, job: Job): Promise<void> {
   await sql`
-    select enqueue_job(${job.name}, json_build_object('orgId', id, 'payload', null), ${DEFAULT_ATTEMPTS})
+    select enqueue_jobs(${job.name}, json_agg(json_build_object('orgId', id, 'payload', null)), ${DEFAULT_ATTEMPTS})
     from organisations
   `.execute(database.owner);
 }
