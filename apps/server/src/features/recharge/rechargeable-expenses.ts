@@ -1,0 +1,13 @@
+import type { Db } from "../../database/database.ts";
+
+/**
+ * The expenses that customers owe: rechargeable, approved and not prepaid. Each has a `customerId`, and counts with its
+ * `amountBase`. Paying the employee does not change what the customer owes, so reimbursed ones count too.
+ */
+export function rechargeableExpenses(db: Db) {
+  return db
+    .selectFrom("expenses")
+    .where("expenses.rechargeable", "=", true)
+    .where("expenses.prepaid", "=", false)
+    .where("expenses.status", "in", ["approved", "reimbursed"]);
+}
