@@ -2163,6 +2163,9 @@ enum TrackerNameState {
 
 type TrackerPreview {
   changes: Boolean!
+
+  """Typed by hand."""
+  keptMinutes: Int!
   lines: [ImportedLine!]!
 
   """What stands in the way: each a code and its values, as JSON."""

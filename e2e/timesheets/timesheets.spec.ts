@@ -49,7 +49,8 @@ test("a cell with 25 hours keeps them, says why, and holds the week back", async
   await aTimeEntry(employee, { date: MONDAY });
   await signIn(page, employee, `/timesheet?weekStart=${MONDAY}`);
 
-  await cell(page, "No project", "Monday").fill("25");
+  await cell(page, "No project", "Monday").click();
+  await page.keyboard.type("25");
   await press(page, "Submit week");
 
   await expect(shown(page, "A day holds at most 24 hours.")).toBeVisible();

@@ -110,6 +110,10 @@ export const timesheetsRefusals: Record<TimesheetsRefusal, Translated> = {
     en: "The time tracker is out of order (error {{status}}). Try again later.",
     it: "Il time tracker non funziona (errore {{status}}). Riprova più tardi.",
   },
+  TRACKER_BUSY: {
+    en: "Other weeks are being read from the time tracker. Try again in a moment.",
+    it: "È in corso la lettura di altre settimane dal time tracker. Riprova tra poco.",
+  },
   TRACKER_SLOW: {
     en: "The time tracker took too long to answer. Try again later.",
     it: "Il time tracker ha impiegato troppo a rispondere. Riprova più tardi.",

@@ -1,6 +1,6 @@
 import { EMPLOYEE_ROLES, HR_ROLES, MANAGING_ROLES } from "@hr/rules/accounts/roles";
-import CalendarRange from "lucide-react-native/icons/calendar-range";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import Table from "lucide-react-native/icons/table";
 import Timer from "lucide-react-native/icons/timer";
 import { defineScreen } from "../../navigation/define-screen.ts";
 
@@ -9,7 +9,7 @@ export const timesheetsScreens = {
     path: "timesheet",
     title: { en: "Timesheet", it: "Foglio ore" },
     roles: EMPLOYEE_ROLES,
-    menu: { group: "work", icon: CalendarRange },
+    menu: { group: "work", icon: Table },
     load: () => import("./week/timesheet-screen.tsx"),
   }),
   timeEntry: defineScreen({

@@ -18,9 +18,7 @@ function keysOf(times: TrackedTime[]): string[] {
 /** What these times can be matched with. Given a name, the book holds only the people who bear it. */
 export async function loadNameBook(db: Db, times: TrackedTime[], personName?: string): Promise<NameBook> {
   const employees = db.selectFrom("members").select(["id", "name", "email"]).where("role", "!=", "payroll");
-  const people = personName
-    ? employees.where((eb) => eb(eb.fn("lower", ["name"]), "=", eb.fn("lower", [eb.val(personName)])))
-    : employees;
+  const people = personName ? employees.where("name", "=", personName) : employees;
   const answers = await db
     .selectFrom("trackerNames")
     .select(["kind", "key", "state", "memberId", "projectId"])

@@ -48,6 +48,7 @@ const PreviewType = builder.simpleObject("TrackerPreview", {
     pull: t.field({ type: PullType }),
     lines: t.field({ type: [LineType] }),
     replacedMinutes: t.int({ description: "Imported earlier." }),
+    keptMinutes: t.int({ description: "Typed by hand." }),
     changes: t.boolean(),
     problems: t.stringList({ description: "What stands in the way: each a code and its values, as JSON." }),
   }),

@@ -16,6 +16,7 @@ interface TrackerPreview {
   pull: Pull;
   lines: (ImportedLine & { projectName: string | null })[];
   replacedMinutes: number;
+  keptMinutes: number;
   changes: boolean;
   problems: string[];
 }
@@ -35,6 +36,7 @@ export async function previewTrackerWeek(context: MemberContext, date: CalendarD
       projectName: projectNames.get(line.projectId ?? "") ?? null,
     })),
     replacedMinutes: totalMinutes(week?.replaced ?? []),
+    keptMinutes: totalMinutes(week?.kept ?? []),
     changes: week?.changes ?? false,
     problems: problems.map(refusalAsJson),
   };

@@ -12,7 +12,7 @@ import { loadNameBook, noteUnknownNames } from "../import/names.ts";
 import { findTracker, openConnection } from "./connection.ts";
 import { fillOpenWeeks } from "./fill-open-weeks.ts";
 import { NIGHTLY_IMPORT_FAILED, NAMES_TO_MATCH, tellHr } from "./notices.ts";
-import { LONGEST_PULL_MINUTES, refusalAsJson } from "./pulls.ts";
+import { findPull, LONGEST_PULL_MINUTES, refusalAsJson } from "./pulls.ts";
 
 const pullPayload = z.object({ id: z.string(), weekStart: z.string(), nightly: z.boolean() });
 type PullPayload = z.output<typeof pullPayload>;
@@ -23,6 +23,10 @@ export const pullJob = defineJob({
   payload: pullPayload,
   async run(job, pull) {
     const { runtime, orgId } = job;
+    const latest = await inOrganisation(runtime, orgId, (context) => findPull(context, pull.weekStart));
+    // A newer reading has taken its place, or the tracker was disconnected.
+    if (latest?.id !== pull.id) return;
+
     try {
       const times = await readWeek(job, pull);
       const names = await inOrganisation(runtime, orgId, (context) => storeTimes(context, pull, times));

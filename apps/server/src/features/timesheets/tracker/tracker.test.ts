@@ -160,6 +160,15 @@ describe("importing a week", () => {
     expect(tracker.requests).toBe(1);
   });
 
+  test("no more than two weeks are read at once", async ({ server, company }) => {
+    await aTracker({ server, company }, []);
+    const pull = (weekStart) => company.employee.send(`mutation { pullTrackerWeek(weekStart: "${weekStart}") }`);
+    await pull("2027-02-01");
+    await pull("2027-02-08");
+
+    expect(await refusalOf(pull("2027-02-15"))).toMatchObject({ code: "TRACKER_BUSY" });
+  });
+
   test("a tracker whose quota is spent is left alone until it comes back", async ({ server, company }) => {
     const tracker = await aTracker({ server, company }, [{}]);
     tracker.misbehave = (reply) => reply.code(429).header("Retry-After", 1800).send();

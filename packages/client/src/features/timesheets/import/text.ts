@@ -25,8 +25,12 @@ export const useHoursImportText = defineText("hoursImport", {
   },
   upToDate: { en: "Your week already has these hours.", it: "La tua settimana contiene già queste ore." },
   replaces: {
-    en: "This replaces the {{duration}} imported earlier. Hours typed by hand stay.",
-    it: "Sostituisce quanto già importato ({{duration}}). Le ore inserite a mano restano.",
+    en: "This replaces the {{duration}} imported earlier.",
+    it: "Sostituisce quanto già importato ({{duration}}).",
+  },
+  keeps: {
+    en: "The {{duration}} that you typed stay, and these hours are added to them.",
+    it: "Le ore inserite a mano ({{duration}}) restano, e queste si aggiungono.",
   },
   rounded: {
     en: "Each day and project is added up, then rounded to a quarter of an hour.",

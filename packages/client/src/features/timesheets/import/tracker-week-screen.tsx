@@ -68,7 +68,7 @@ function Reading({ preview }: { preview: Preview | null }): ReactNode {
   );
 }
 
-function Lines({ pull, lines, replacedMinutes, changes, problems }: Preview): ReactNode {
+function Lines({ pull, lines, replacedMinutes, keptMinutes, changes, problems }: Preview): ReactNode {
   const t = useHoursImportText();
   const format = useFormat();
   const labels = useLabels();
@@ -94,6 +94,9 @@ function Lines({ pull, lines, replacedMinutes, changes, problems }: Preview): Re
       )}
       {isClear && changes && replacedMinutes > 0 && (
         <Banner tone="warning" message={t("replaces", { duration: format.duration(replacedMinutes) })} />
+      )}
+      {isClear && changes && keptMinutes > 0 && (
+        <Banner tone="warning" message={t("keeps", { duration: format.duration(keptMinutes) })} />
       )}
       {[...groupBy(lines, ({ date }) => date)].map(([date, day]) => (
         <Section key={date} title={format.date(date, "longDay")}>

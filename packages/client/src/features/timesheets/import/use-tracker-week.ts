@@ -30,6 +30,7 @@ const TRACKER_PREVIEW = graphql(`
         note
       }
       replacedMinutes
+      keptMinutes
       changes
       problems
     }

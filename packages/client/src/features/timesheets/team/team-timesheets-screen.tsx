@@ -1,3 +1,4 @@
+import { isWeekOpen } from "@hr/rules/timesheets/week-lifecycle";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import Users from "lucide-react-native/icons/users";
 import { useState, type ReactNode } from "react";
@@ -37,9 +38,11 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
     else await askToRemind(t("notBegun", { name }), memberId);
   }
 
-  function describe({ minutes, dueMinutes, remindedAt }: TeamWeek): string {
+  function describe({ status, minutes, dueMinutes, remindedAt }: TeamWeek): string {
     const hours = t("allocatedOf", { allocated: format.duration(minutes), due: format.duration(dueMinutes) });
-    return remindedAt ? `${hours}\n${t("remindedAt", { moment: format.moment(remindedAt) })}` : hours;
+    return remindedAt && isWeekOpen(status)
+      ? `${hours}\n${t("remindedAt", { moment: format.moment(remindedAt) })}`
+      : hours;
   }
 
   return (

@@ -38,13 +38,16 @@ export function HoursCell({ ref, label, entry, onSave, onFocus, onMove }: Props)
   const failureText = useFailureText();
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string>();
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
   const cells = useProvided(GridCellsContext);
   const saving = useRef<Promise<boolean> | null>(null);
   const minutes = entry?.minutes ?? 0;
+  const shown = typed ?? labels.hours(minutes);
 
   function type(text: string | null): void {
     saving.current = null;
     setTyped(text);
+    setSelection(undefined);
     setError(undefined);
   }
 
@@ -74,6 +77,17 @@ export function HoursCell({ ref, label, entry, onSave, onFocus, onMove }: Props)
     return () => void cells.delete(saveOnce);
   });
 
+  /** On the web `selectTextOnFocus` selects a moment late, and a quick typist's first digit would be overwritten. */
+  function enter(): void {
+    setSelection({ start: 0, end: shown.length });
+    onFocus();
+  }
+
+  function leave(): void {
+    setSelection(undefined);
+    void saveOnce();
+  }
+
   function onKeyPress(event: TextInputKeyPressEvent): void {
     const { key } = event.nativeEvent;
     if (key === "Escape") type(null);
@@ -92,11 +106,11 @@ export function HoursCell({ ref, label, entry, onSave, onFocus, onMove }: Props)
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         maxLength={10}
-        selectTextOnFocus
-        value={typed ?? labels.hours(minutes)}
+        selection={selection}
+        value={shown}
         onChangeText={type}
-        onFocus={onFocus}
-        onBlur={() => void saveOnce()}
+        onFocus={enter}
+        onBlur={leave}
         onKeyPress={onKeyPress}
         onSubmitEditing={() => onMove(DOWN)}
         style={[styles.input, (error !== undefined || entry?.write?.state === "refused") && styles.refused]}
