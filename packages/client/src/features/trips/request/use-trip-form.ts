@@ -7,7 +7,7 @@ import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
-import type { Choice } from "../../../ui/lookup-field.tsx";
+import { choiceOf, type Choice } from "../../../ui/lookup-field.tsx";
 import { showToast } from "../../../ui/toasts.tsx";
 import type { PrepaidItem, Trip } from "../trip-query.ts";
 import { useAccountingMoney } from "../use-accounting-money.ts";
@@ -39,10 +39,6 @@ interface TripValues extends Pick<Trip, "destination" | "abroad" | "purpose" | "
   budget: string;
   advance: string;
   prepaidItems: PrepaidItem[];
-}
-
-function choiceOf(id: string | null | undefined, name: string | null | undefined): Choice | null {
-  return id && name ? { id, name } : null;
 }
 
 /** The form of a new request, or of one that is to be sent again. */

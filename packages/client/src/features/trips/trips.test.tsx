@@ -1,0 +1,96 @@
+import { screen } from "@testing-library/react-native";
+import { reject } from "../../../../../apps/server/test/builders/approvals.ts";
+import { anExpense } from "../../../../../apps/server/test/builders/expenses.ts";
+import {
+  anAllowanceRate,
+  anApprovedTrip,
+  aTripRequest,
+  PAST_DAYS,
+} from "../../../../../apps/server/test/builders/trips.ts";
+import { choose, fill, openApp, press, server } from "../../../test/phone-app.tsx";
+
+async function requestLyonWithHotel(budget) {
+  await press("Request a trip");
+  await fill("Destination", "Lyon");
+  await fill("Purpose", "Supplier audit");
+  await fill("Budget (EUR)", budget);
+  await press("Add prepaid item");
+  await choose("Category", "Lodging");
+  await fill("Amount (EUR)", "420");
+  await fill("Description", "Hotel");
+  await press("Done");
+  await screen.findByText("€420.00");
+  await press("Send request");
+}
+
+test("a trip that is requested with a prepaid hotel waits for the manager", async () => {
+  const { employee } = await server.aCompany();
+  await openApp(employee, "/trips");
+
+  await requestLyonWithHotel("600");
+
+  expect(await screen.findByText("Waiting for Mara Manager")).toBeOnTheScreen();
+  expect(screen.getByText("€420.00")).toBeOnTheScreen();
+});
+
+test("a budget below the prepaid items is refused beside its field", async () => {
+  const { employee } = await server.aCompany();
+  await openApp(employee, "/trips");
+
+  await requestLyonWithHotel("400");
+
+  expect(await screen.findByText("The budget includes the prepaid items. Raise it to cover them.")).toBeOnTheScreen();
+});
+
+test("a rejected request is edited and sent again", async () => {
+  const { employee, manager } = await server.aCompany();
+  const id = await aTripRequest(employee);
+  await reject(manager, id);
+  await openApp(employee, `/trips/${id}`);
+
+  await press("Edit and send again");
+  await fill("Budget (EUR)", "450");
+  await press("Send request");
+
+  expect(await screen.findByText("€450.00")).toBeOnTheScreen();
+  expect(await screen.findByText("Waiting for Mara Manager")).toBeOnTheScreen();
+});
+
+test("claimed allowances join the trip's expenses", async () => {
+  const company = await server.aCompany();
+  await anAllowanceRate(company.hr, { home: 46_48 });
+  await openApp(company.employee, `/trips/${await anApprovedTrip(company, PAST_DAYS)}`);
+
+  await press(/Daily allowances/);
+  await press("All days");
+  await press("Lodging covered", "radio");
+  await press("Save");
+
+  expect(await screen.findAllByRole("button", { name: /Allowance, lodging covered.*€30\.99/ })).toHaveLength(2);
+});
+
+test("a closed trip shows what is to be refunded, and takes no more expenses", async () => {
+  const company = await server.aCompany();
+  const tripId = await anApprovedTrip(company, PAST_DAYS);
+  await anExpense(company.employee, { tripId, amount: 420_00, prepaid: true });
+  await anExpense(company.employee, { tripId, amount: 38_50 });
+  await anExpense(company.employee, { tripId, amount: 61_20 });
+  await openApp(company.employee, `/trips/${tripId}`);
+
+  await press("Close trip");
+  await press("Close it");
+
+  await screen.findByText("Closed");
+  expect(screen.getByText("€99.70")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Add expense" })).not.toBeOnTheScreen();
+});
+
+test("a manager sees by how much a trip is over its budget", async () => {
+  const company = await server.aCompany();
+  const tripId = await anApprovedTrip(company, { budget: 600_00 });
+  await anExpense(company.employee, { tripId, amount: 642_50 });
+
+  await openApp(company.manager, "/budgets");
+
+  expect(await screen.findByRole("button", { name: /Emma Employee · Bologna.*€42\.50 over/ })).toBeOnTheScreen();
+});
