@@ -2,7 +2,7 @@ import { TRIP_STATUSES } from "@hr/rules/trips/trip-lifecycle";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
-import { ExpenseStatusType } from "../expenses/types.ts";
+import { ExpensePageType } from "../expenses/types.ts";
 import { loadTripRequest } from "./load-trip.ts";
 import { BUDGET_VIEWS, listBudgets, listOwnTrips, loadBudgetTotals } from "./trip-lists.ts";
 import { listTripExpenses, loadTripStatement } from "./trip-statement.ts";
@@ -56,17 +56,6 @@ const TripType = builder.simpleObject("Trip", {
   }),
 });
 
-const TripExpenseType = builder.simpleObject("TripExpense", {
-  fields: (t) => ({
-    id: t.field({ type: "Id" }),
-    date: t.field({ type: "Date" }),
-    title: t.string(),
-    amountBase: t.field({ type: "MinorUnits", nullable: true }),
-    prepaid: t.boolean(),
-    status: t.field({ type: ExpenseStatusType }),
-  }),
-});
-
 const TripStatementType = builder.simpleObject("TripStatement", {
   description: "Rejected expenses are in none of its amounts.",
   fields: (t) => ({
@@ -112,7 +101,7 @@ builder.queryFields((t) => ({
     resolve: (_, { tripId }, request) => asMember(request, (context) => loadTripStatement(context, tripId)),
   }),
   tripExpenses: t.field({
-    type: pageType(TripExpenseType),
+    type: ExpensePageType,
     args: { tripId: t.arg({ type: "Id" }), page: t.arg(PAGE_ARGUMENT) },
     resolve: (_, { tripId, page }, request) => asMember(request, (context) => listTripExpenses(context, tripId, page)),
   }),

@@ -31,8 +31,8 @@ test("an approved trip is in progress from midnight of its first day at the trav
 test("prepaid items become prepaid expenses on approval", async ({ company }) => {
   const id = await anApprovedTrip(company, { prepaidItems: [await aPrepaidHotel(company.employee)] });
 
-  expect(await readTripExpenses(company.employee, id, "title date amountBase prepaid")).toEqual([
-    { title: "Hotel Due Torri", date: "2027-03-01", amountBase: 420_00, prepaid: true },
+  expect(await readTripExpenses(company.employee, id, "merchant date amountBase prepaid")).toEqual([
+    { merchant: "Hotel Due Torri", date: "2027-03-01", amountBase: 420_00, prepaid: true },
   ]);
 });
 

@@ -1,4 +1,3 @@
-import { titleOf } from "@hr/rules/expenses/expense";
 import { sumOf } from "@hr/rules/sum";
 import { tripAccount, type TripAccount } from "@hr/rules/trips/statement";
 import type { MemberContext } from "../../context/context.ts";
@@ -36,17 +35,12 @@ export async function loadTripStatement(context: MemberContext, id: string): Pro
   };
 }
 
-export async function listTripExpenses(
-  context: MemberContext,
-  id: string,
-  page: PageRequest,
-): Promise<Page<Expense & { title: string }>> {
+export async function listTripExpenses(context: MemberContext, id: string, page: PageRequest): Promise<Page<Expense>> {
   await loadVisibleTrip(context, id);
   const query = selectExpenses(context.db)
     .where("tripId", "=", id)
     .orderBy("date")
     .orderBy("expenses.createdAt")
     .orderBy("expenses.id");
-  const { items, nextOffset } = await loadPage(query, page);
-  return { items: items.map((expense) => ({ ...expense, title: titleOf(expense) })), nextOffset };
+  return loadPage(query, page);
 }

@@ -69,6 +69,21 @@ test("claimed allowances join the trip's expenses", async () => {
   expect(await screen.findAllByRole("button", { name: /Allowance, lodging covered.*€30\.99/ })).toHaveLength(2);
 });
 
+test("an expense that is added offline shows on its trip at once", async () => {
+  const company = await server.aCompany();
+  const tripId = await anApprovedTrip(company, PAST_DAYS);
+  await anExpense(company.employee, { tripId, merchant: "Diner" });
+  const phone = await openApp(company.employee, `/trips/${tripId}`);
+  await screen.findByText("Diner");
+
+  await press("Add expense");
+  await fill("Amount", "38.50");
+  phone.setOnline(false);
+  await press("Save draft");
+
+  expect(await screen.findByRole("button", { name: /€38\.50 Pending sync/ })).toBeOnTheScreen();
+});
+
 test("a closed trip shows what is to be refunded, and takes no more expenses", async () => {
   const company = await server.aCompany();
   const tripId = await anApprovedTrip(company, PAST_DAYS);

@@ -5,6 +5,7 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
+import { useQueue } from "../../../sync/queue-context.ts";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useTripsText } from "../text.ts";
@@ -22,11 +23,14 @@ export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
   const t = useTripText();
   const labels = useTripsText();
   const query = useApiQuery(TRIP_STATEMENT, { tripId: trip.id });
+  const queue = useQueue();
   const closeTrip = useApiMutation(CLOSE_TRIP);
   const form = useForm({
     initial: { lastDay: daysSoFar(trip, trip.today).end },
     async save({ lastDay }) {
       checkLastDay(trip, lastDay, trip.today);
+      // Hours and expenses that are still queued would arrive too late for the trip.
+      await queue.flush(() => true);
       await closeTrip({ id: trip.id, lastDay });
       onClose();
     },

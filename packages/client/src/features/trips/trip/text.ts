@@ -36,8 +36,7 @@ export const useTripText = defineText("trip", {
   markPaidNow: { en: "Yes, it is paid", it: "Sì, è pagato" },
 
   expenses: { en: "Expenses", it: "Spese" },
-  untitled: { en: "Expense", it: "Spesa" },
-  isPrepaid: { en: "Prepaid", it: "Prepagata" },
+  makeReport: { en: "Make the expense report", it: "Crea la nota spese" },
   more: { en: "Show more", it: "Mostra altre" },
   unpriced_one: {
     en: "One expense is not counted yet: its amount or rate is missing.",

@@ -1,52 +1,62 @@
+import Send from "lucide-react-native/icons/send";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useFormat } from "../../../text/use-format.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Section } from "../../../ui/section.tsx";
-import { useAccountingMoney } from "../use-accounting-money.ts";
+import { ExpenseBadge } from "../../expenses/badges.tsx";
+import { EXPENSE, type Expense } from "../../expenses/expense.ts";
+import { useQueuedExpenses } from "../../expenses/queued-expenses.ts";
+import { useExpenseSummary } from "../../expenses/use-expense-summary.ts";
 import { useTripText } from "./text.ts";
 
-const TRIP_EXPENSES = graphql(`
-  query TripExpenses($tripId: Id!, $page: PageInput) {
-    page: tripExpenses(tripId: $tripId, page: $page) {
-      items {
-        id
-        date
-        title
-        amountBase
-        prepaid
-        status
+const TRIP_EXPENSES = graphql(
+  `
+    query TripExpenses($tripId: Id!, $page: PageInput) {
+      page: tripExpenses(tripId: $tripId, page: $page) {
+        items {
+          ...Expense
+        }
+        nextOffset
       }
-      nextOffset
     }
-  }
-`);
+  `,
+  [EXPENSE],
+);
 
+/** The trip's expenses, with those that are still queued on this device. The count is the server's. */
 export function TripExpenses({ tripId, count }: { tripId: string; count: number }): ReactNode {
   const t = useTripText();
-  const format = useFormat();
-  const money = useAccountingMoney();
   const navigator = useNavigator();
+  const summaryOf = useExpenseSummary();
+  const { member } = useWorkplace();
+  const { layOver } = useQueuedExpenses();
   const query = usePagedQuery(TRIP_EXPENSES, { tripId });
-  return (
-    <Loaded query={query}>
-      {(expenses) => (
-        <Section title={t("expenses")}>
-          {expenses.map(({ id, date, title, amountBase, prepaid }) => (
-            <Row
-              key={id}
-              title={title || t("untitled")}
-              subtitle={[format.date(date, "day"), prepaid && t("isPrepaid")].filter(Boolean).join(" · ")}
-              value={amountBase === null ? undefined : money.format(amountBase)}
-              onPress={() => navigator.openPath(`/expense/${id}`)}
-            />
-          ))}
-          {expenses.length < count && <Row title={t("more")} onPress={query.loadMore} />}
-        </Section>
-      )}
-    </Loaded>
-  );
+
+  function section(loaded: Expense[]): ReactNode {
+    const expenses = layOver(loaded).filter(({ trip }) => trip?.id === tripId);
+    const hasUnreported = expenses.some(({ memberId, reportId }) => memberId === member.id && reportId === null);
+    if (expenses.length === 0) return null;
+    return (
+      <Section title={t("expenses")}>
+        {expenses.map((expense) => (
+          <Row
+            key={expense.id}
+            {...summaryOf(expense)}
+            trailing={<ExpenseBadge expense={expense} />}
+            onPress={() => navigator.open("expense", { id: expense.id })}
+          />
+        ))}
+        {loaded.length < count && <Row title={t("more")} onPress={query.loadMore} />}
+        {hasUnreported && (
+          <Row icon={Send} title={t("makeReport")} onPress={() => navigator.open("editExpenseReport", { tripId })} />
+        )}
+      </Section>
+    );
+  }
+
+  return <Loaded query={query}>{section}</Loaded>;
 }

@@ -46,7 +46,7 @@ function Records({ trip, statement }: { trip: Trip; statement: TripStatement }):
           />
         </Section>
       )}
-      {statement.expenseCount > 0 && <TripExpenses tripId={trip.id} count={statement.expenseCount} />}
+      <TripExpenses tripId={trip.id} count={statement.expenseCount} />
       <Section title={t("hours")}>
         <Row title={t("workHours")} value={format.duration(statement.workMinutes)} />
         <Row title={t("travelHours")} value={format.duration(statement.travelMinutes)} />

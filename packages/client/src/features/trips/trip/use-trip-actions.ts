@@ -1,6 +1,5 @@
 import { isAdvanceDue, isTooLateToCancel, oversees, travelsOrOversees } from "@hr/rules/trips/trip-actions";
 import { isOpenTrip, tripAllows } from "@hr/rules/trips/trip-lifecycle";
-import Plus from "lucide-react-native/icons/plus";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
@@ -73,7 +72,7 @@ export function useTripActions(trip: Trip, startClosing: () => void): TripAction
     main.push({ label: t("edit"), onPress: () => navigator.open("tripRequest", { id }) });
   }
   if (isOpenTrip(status) && isOwn) {
-    main.push({ icon: Plus, label: t("addExpense"), onPress: () => navigator.openPath(`/expense?tripId=${id}`) });
+    main.push({ label: t("addExpense"), onPress: () => navigator.open("expense", { tripId: id }) });
   }
 
   const mayCancel = tripAllows(status, "cancel") && travelsOrOversees(member, trip) && !isTooLateToCancel(member, trip);
