@@ -1819,7 +1819,7 @@ type Query {
   trip(id: Id!): Trip!
   tripBudgetTotals: BudgetTotals!
   tripBudgets(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", view: BudgetView! = open): TripSummaryPage!
-  tripExpenses(page: PageInput! = {limit: 50, offset: 0}, tripId: Id!): TripExpensePage!
+  tripExpenses(page: PageInput! = {limit: 50, offset: 0}, tripId: Id!): ExpensePage!
   tripForHours(id: Id!): TripForHours!
   tripStatement(tripId: Id!): TripStatement!
   trips(onlyOpen: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}): TripSummaryPage!
@@ -2227,20 +2227,6 @@ type Trip implements TripOutline {
   """At the traveller's site."""
   today: Date!
   travellerName: String!
-}
-
-type TripExpense {
-  amountBase: MinorUnits
-  date: Date!
-  id: Id!
-  prepaid: Boolean!
-  status: ExpenseStatus!
-  title: String!
-}
-
-type TripExpensePage {
-  items: [TripExpense!]!
-  nextOffset: Int
 }
 
 type TripForHours {

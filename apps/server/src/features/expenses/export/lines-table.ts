@@ -18,7 +18,7 @@ function joined(parts: (Detail | undefined)[]): string {
 export function linesTable({ language, currency, report }: ReportFacts): Content {
   const t = wordsIn(language);
   const locale = DEFAULT_LOCALES[language];
-  const decimal = (value: Decimal | number): string => formatRate(String(value), locale);
+  const rate = (value: Decimal): string => formatRate(value, locale);
   const money = (amount: MinorUnits | null, unit: string): string =>
     amount === null ? t("unpriced") : formatMoney(amount, unit, locale);
 
@@ -49,10 +49,10 @@ export function linesTable({ language, currency, report }: ReportFacts): Content
   function workings(line: Expense): Detail[] {
     const { journey, perKm, vat, rateOverride, tableRate } = line;
     return [
-      journey && perKm && `${journey.roundTrip ? "2 × " : ""}${decimal(journey.km)} km × ${decimal(perKm)}`,
+      journey && perKm && `${journey.roundTrip ? "2 × " : ""}${journey.km.toLocaleString(locale)} km × ${rate(perKm)}`,
       vat !== null && `${t("vat")} ${money(vat, line.currency)}`,
-      rateOverride && `${t("ownRate")} ${decimal(rateOverride)}`,
-      tableRate && `${t(rateOverride ? "tableRate" : "rate")} ${decimal(tableRate)}`,
+      rateOverride && `${t("ownRate")} ${rate(rateOverride)}`,
+      tableRate && `${t(rateOverride ? "tableRate" : "rate")} ${rate(tableRate)}`,
     ];
   }
 

@@ -86,10 +86,15 @@ function AllowancesForm({ tripId, saved }: { tripId: string; saved: Day[] }): Re
   });
   const { days } = form.values;
 
+  // A day that is set back to what was saved keeps its saved amount, as it will on the server.
+  function asSaved(day: Day): Day {
+    return saved.find(({ date }) => date === day.date) ?? day;
+  }
+
   function choose(cover: Cover | null): void {
     form.set(
       "days",
-      days.map((day, index) => (choosing?.days.includes(day) ? withCover(saved[index] ?? day, cover) : day)),
+      days.map((day) => (choosing?.days.includes(day) ? withCover(asSaved(day), cover) : day)),
     );
   }
 
