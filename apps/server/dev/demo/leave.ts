@@ -10,6 +10,7 @@ import { selectCategories } from "../../src/features/leave/category-queries.ts";
 import { saveOpeningBalances } from "../../src/features/leave/opening-balances.ts";
 import { requestLeave } from "../../src/features/leave/request-leave.ts";
 import { saveAbsenceCategory } from "../../src/features/leave/save-category.ts";
+import { setLeaveAllowance } from "../../src/features/leave/set-allowance.ts";
 import { FOUNDER } from "./cast.ts";
 import { decideRequest } from "./decide-request.ts";
 import { act, localTime, personNamed, roll, type Demo } from "./demo.ts";
@@ -56,6 +57,7 @@ export async function seedLeave(demo: Demo): Promise<void> {
   await act(demo, personNamed(demo, FOUNDER.name), localTime(demo.period.start, "07:00"), async (context) => {
     await seedPatronDays(context, yearOf(demo.period.start));
     await seedBalances(context, demo);
+    await seedCareLeave(context, demo);
   });
   // Approved leave comes first, so that waiting requests are warned of their clashes.
   for (const leave of LEAVE.filter(({ waiting }) => !waiting)) await seedRequest(demo, leave);
@@ -87,8 +89,8 @@ async function seedBalances(context: MemberContext, demo: Demo): Promise<void> {
   const openings = demo.people
     .filter(({ role }) => role !== "payroll")
     .flatMap(({ id, name }) => [
-      { memberId: id, addedOn, categoryId: ferie.id, amount: 2 + roll(6, name, "ferie") - 1.5 * monthsBefore },
-      { memberId: id, addedOn, categoryId: rol.id, amount: 20 + roll(16, name, "rol") - 6 * monthsBefore },
+      { memberId: id, addedOn, category: ferie, amount: 2 + roll(6, name, "ferie") - 1.5 * monthsBefore },
+      { memberId: id, addedOn, category: rol, amount: 20 + roll(16, name, "rol") - 6 * monthsBefore },
     ]);
   await saveOpeningBalances(context.db, openings);
   await adjustLeaveBalance(context, {
@@ -97,6 +99,19 @@ async function seedBalances(context: MemberContext, demo: Demo): Promise<void> {
     amount: 1,
     date: addDays(demo.period.end, -2),
     reason: "Worked on a Saturday for the Alpina go-live",
+  });
+}
+
+/** Only one person is entitled to L.104, so the category gives nothing and she has an allowance of her own. */
+async function seedCareLeave(context: MemberContext, demo: Demo): Promise<void> {
+  const year = yearOf(demo.period.start);
+  const care = await categoryCoded(context, "L104");
+  await saveAbsenceCategory(context, { ...care, policy: { ...policyIn(care.policies, year), allowance: 0 } });
+  await setLeaveAllowance(context, {
+    memberId: personNamed(demo, "Irene Sala").id,
+    categoryId: care.id,
+    year,
+    allowance: 3,
   });
 }
 

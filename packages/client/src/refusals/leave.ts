@@ -76,7 +76,7 @@ export const leaveRefusals: Record<LeaveRefusal, Translated> = {
     it: "Nessun dipendente ha questa e-mail o matricola. Aggiungi prima la persona.",
   },
   BEFORE_LEDGER_START: {
-    en: "This person's ledger starts in {{year}}. Earlier years belong in the opening balance.",
-    it: "I movimenti di questa persona partono dal {{year}}. Gli anni precedenti vanno nel saldo iniziale.",
+    en: "This ledger starts in {{year}}. Earlier years belong in the opening balance.",
+    it: "I movimenti di questo saldo partono dal {{year}}. Gli anni precedenti vanno nel saldo iniziale.",
   },
 };

@@ -6,7 +6,6 @@ import type { LeaveDay } from "./count-days.ts";
 /** All that one person's balance in one category is worked out from. */
 export interface LeaveAccount {
   category: AbsenceCategory;
-  /** The ledger starts in this date's year. */
   addedOn: CalendarDate;
   hireDate: CalendarDate;
   leavingDate: CalendarDate | null;
@@ -15,6 +14,15 @@ export interface LeaveAccount {
   adjustments: { kind: "opening" | "adjustment"; date: CalendarDate; amount: number; reason: string }[];
   /** The days of approved and waiting requests. */
   booked: { request: string | null; date: CalendarDate; amount: number; pending: boolean }[];
+}
+
+/** A ledger starts once the person has been added and the category keeps a balance. */
+export function firstYearOf({ addedOn, category }: Pick<LeaveAccount, "addedOn" | "category">): number {
+  return Math.max(yearOf(addedOn), category.policies.find(({ deducts }) => deducts)?.year ?? 0);
+}
+
+export function keepsBalanceIn(account: LeaveAccount, year: number): boolean {
+  return year >= firstYearOf(account) && policyIn(account.category.policies, year).deducts;
 }
 
 export function personalAllowanceIn({ allowances }: LeaveAccount, year: number): number | null {
@@ -31,6 +39,7 @@ export function withRequested(account: LeaveAccount, days: LeaveDay[]): LeaveAcc
   return { ...account, booked: [...account.booked, ...requested] };
 }
 
-export function checkWithinLedger({ addedOn }: LeaveAccount, year: number, field: string): void {
-  if (year < yearOf(addedOn)) throw new Refusal("BEFORE_LEDGER_START", { field, values: { year: yearOf(addedOn) } });
+export function checkWithinLedger(account: LeaveAccount, year: number, field: string): void {
+  const firstYear = firstYearOf(account);
+  if (year < firstYear) throw new Refusal("BEFORE_LEDGER_START", { field, values: { year: firstYear } });
 }

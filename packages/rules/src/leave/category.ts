@@ -22,6 +22,7 @@ export type BalancePolicy = z.output<typeof balancePolicy>;
 /** Holds from its year until the next policy's. */
 export interface DatedPolicy extends BalancePolicy {
   year: number;
+  deducts: boolean;
 }
 
 export const absenceCategoryInput = z.object({
@@ -45,12 +46,12 @@ export interface AbsenceCategory extends Omit<AbsenceCategoryInput, "id" | "poli
 }
 
 /** The first policy also covers every earlier year. */
-export function policyIn(policies: DatedPolicy[], year: number): BalancePolicy {
+export function policyIn(policies: DatedPolicy[], year: number): DatedPolicy {
   const policy = policies.findLast((candidate) => candidate.year <= year) ?? policies[0];
   if (!policy) throw new Error("Every absence category has a policy.");
   return policy;
 }
 
-export function withPolicyFrom(year: number, policy: BalancePolicy, policies: DatedPolicy[]): DatedPolicy[] {
-  return [...policies.filter((earlier) => earlier.year < year), { ...policy, year }];
+export function withPolicy(policies: DatedPolicy[], policy: DatedPolicy): DatedPolicy[] {
+  return [...policies.filter(({ year }) => year < policy.year), policy];
 }

@@ -1,5 +1,5 @@
-import { periodOfYear, yearOf, type CalendarDate } from "../calendar/dates.ts";
-import type { LeaveAccount } from "./account.ts";
+import { periodOfYear, type CalendarDate } from "../calendar/dates.ts";
+import { keepsBalanceIn, type LeaveAccount } from "./account.ts";
 import { roundAmount, totalOf, type LeaveUnit } from "./amounts.ts";
 import { policyIn, type BalancePolicy } from "./category.ts";
 import { grantsOf, monthsOfYear } from "./grants.ts";
@@ -28,7 +28,7 @@ export interface LedgerLine {
 
 /** One whole year of an account, what is still to come included. Leave has a line for each day. */
 export function ledgerOf(account: LeaveAccount, year: number): LedgerLine[] {
-  if (year < yearOf(account.addedOn)) return [];
+  if (!keepsBalanceIn(account, year)) return [];
   const { unit, policies } = account.category;
   const { start, end } = periodOfYear(year);
 

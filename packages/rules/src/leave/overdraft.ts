@@ -1,6 +1,6 @@
 import { yearOf, type CalendarDate } from "../calendar/dates.ts";
 import { Refusal } from "../refusals/refusal.ts";
-import { withRequested, type LeaveAccount } from "./account.ts";
+import { keepsBalanceIn, withRequested, type LeaveAccount } from "./account.ts";
 import { totalOf } from "./amounts.ts";
 import { allowanceEnd, balanceOn } from "./balance.ts";
 import type { LeaveDay } from "./count-days.ts";
@@ -15,13 +15,13 @@ export interface Charge {
 
 /** Takes an account in which these days are already booked. */
 export function chargesOf(account: LeaveAccount, days: LeaveDay[], today: CalendarDate): Charge[] {
-  const lastDays = days.filter(({ date }, index) => yearOf(date) !== yearOf(days[index + 1]?.date ?? ""));
-  return lastDays
-    .filter(({ date }) => account.category.deducts && yearOf(date) >= yearOf(account.addedOn))
-    .map(({ date }) => ({
-      year: yearOf(date),
-      amount: totalOf(inYear(days, yearOf(date)), account.category.unit),
-      left: balanceOn(account, dueDate(account, date, today)).left,
+  const lastDateByYear = new Map(days.map(({ date }) => [yearOf(date), date]));
+  return [...lastDateByYear]
+    .filter(([year]) => keepsBalanceIn(account, year))
+    .map(([year, lastDate]) => ({
+      year,
+      amount: totalOf(inYear(days, year), account.category.unit),
+      left: balanceOn(account, dueDate(account, lastDate, today)).left,
     }));
 }
 

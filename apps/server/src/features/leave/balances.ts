@@ -1,7 +1,7 @@
 import { EMPLOYEE_ROLES, MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import { yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
-import { personalAllowanceIn } from "@hr/rules/leave/account";
+import { firstYearOf, personalAllowanceIn } from "@hr/rules/leave/account";
 import type { LeaveUnit } from "@hr/rules/leave/amounts";
 import { balanceOn, statementOf, type Balance, type StatementLine } from "@hr/rules/leave/balance";
 import { policyIn, type BalancePolicy } from "@hr/rules/leave/category";
@@ -85,7 +85,7 @@ export async function loadLedger(
   return {
     memberName: account.memberName,
     year,
-    firstYear: yearOf(account.addedOn),
+    firstYear: firstYearOf(account),
     policy: policyIn(account.category.policies, year),
     personalAllowance: personalAllowanceIn(account, year),
     balance: named(balance, account),

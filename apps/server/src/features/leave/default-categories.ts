@@ -62,7 +62,7 @@ export async function addDefaultAbsenceCategories({ db, member, now, organisatio
       categories.map(({ name, policy, ...category }) => ({
         ...category,
         name: name[member.language],
-        policies: jsonb([{ ...policy, year }]),
+        policies: jsonb([{ ...policy, year, deducts: category.deducts }]),
       })),
     )
     .execute();

@@ -23,6 +23,7 @@ interface Person {
 }
 
 interface OpeningRow {
+  key: string;
   name: string;
   opening: OpeningBalance;
 }
@@ -47,8 +48,9 @@ export async function importOpeningBalances(context: MemberContext, request: Imp
       });
       const amount = roundAmount(balance - taken, category.unit);
       return {
+        key: accountKey(person.id, category.id),
         name: `${person.name} · ${category.name}`,
-        opening: { memberId: person.id, addedOn: person.addedOn, categoryId: category.id, amount },
+        opening: { memberId: person.id, addedOn: person.addedOn, category, amount },
       };
     },
     plan,
@@ -63,11 +65,11 @@ async function plan(context: MemberContext, rows: OpeningRow[], refuse: RefuseRo
     .select(["memberId", "categoryId", "amount"])
     .where("kind", "=", "opening")
     .execute();
-  const amounts = new Map(stored.map((opening) => [accountKey(opening), opening.amount]));
+  const amounts = new Map(stored.map(({ memberId, categoryId, amount }) => [accountKey(memberId, categoryId), amount]));
 
-  const distinct = refuseRepeats(rows, { field: "person", identityOf: ({ opening }) => accountKey(opening) }, refuse);
-  const records = distinct.map(({ name, opening }) => {
-    const before = amounts.get(accountKey(opening)) ?? null;
+  const distinct = refuseRepeats(rows, { field: "person", identityOf: ({ key }) => key }, refuse);
+  const records = distinct.map(({ key, name, opening }) => {
+    const before = amounts.get(key) ?? null;
     return { name, opening, isNew: before === null, changes: [{ label: LABEL, before, after: opening.amount }] };
   });
 
@@ -82,7 +84,7 @@ async function plan(context: MemberContext, rows: OpeningRow[], refuse: RefuseRo
   };
 }
 
-function accountKey({ memberId, categoryId }: Pick<OpeningBalance, "memberId" | "categoryId">): string {
+function accountKey(memberId: string, categoryId: string): string {
   return `${memberId} ${categoryId}`;
 }
 

@@ -1,4 +1,6 @@
-import { periodOfYear, yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { periodOfYear, type CalendarDate } from "@hr/rules/calendar/dates";
+import { firstYearOf } from "@hr/rules/leave/account";
+import type { AbsenceCategory } from "@hr/rules/leave/category";
 import { sql } from "kysely";
 import { lockMembers } from "../../context/lock-member.ts";
 import type { Db } from "../../database/database.ts";
@@ -7,7 +9,7 @@ import { batchesOf } from "../../imports/batches.ts";
 export interface OpeningBalance {
   memberId: string;
   addedOn: CalendarDate;
-  categoryId: string;
+  category: AbsenceCategory;
   amount: number;
 }
 
@@ -19,10 +21,12 @@ export async function saveOpeningBalances(db: Db, balances: OpeningBalance[]): P
     await db
       .insertInto("leaveAdjustments")
       .values(
-        batch.map(({ addedOn, ...balance }) => ({
-          ...balance,
+        batch.map(({ memberId, addedOn, category, amount }) => ({
+          memberId,
+          categoryId: category.id,
+          amount,
           kind: "opening",
-          date: periodOfYear(yearOf(addedOn)).start,
+          date: periodOfYear(firstYearOf({ addedOn, category })).start,
           reason: "",
         })),
       )

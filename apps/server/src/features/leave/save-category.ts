@@ -1,6 +1,6 @@
 import { yearOf } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
-import { policyIn, withPolicyFrom, type AbsenceCategoryInput } from "@hr/rules/leave/category";
+import { policyIn, withPolicy, type AbsenceCategoryInput } from "@hr/rules/leave/category";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requireHr } from "../../context/permissions.ts";
@@ -28,7 +28,10 @@ export async function saveAbsenceCategory(context: MemberContext, input: Absence
     throw new Refusal("ABSENCE_CATEGORY_IN_USE", { field: "unit" });
 
   const year = yearOf(dateInZone(now, organisation.timeZone));
-  const row = { ...settings, policies: jsonb(withPolicyFrom(year, policy, before?.policies ?? [])) };
+  const row = {
+    ...settings,
+    policies: jsonb(withPolicy(before?.policies ?? [], { ...policy, year, deducts: input.deducts })),
+  };
   const write = id
     ? db.updateTable("absenceCategories").set(row).where("id", "=", id).returning("id")
     : db.insertInto("absenceCategories").values(row).returning("id");

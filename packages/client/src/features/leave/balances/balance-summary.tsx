@@ -2,6 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { Pressable } from "react-native";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { Icon } from "../../../ui/icon.tsx";
 import { ProgressBar } from "../../../ui/progress-bar.tsx";
 import { Row } from "../../../ui/row.tsx";
@@ -11,7 +12,7 @@ import { Text } from "../../../ui/text.tsx";
 import { space, themedStyles } from "../../../ui/theme.ts";
 import { useLeaveFormat } from "../use-leave-format.ts";
 import { useBalancesText } from "./text.ts";
-import type { LeaveBalance } from "./use-balances.ts";
+import { BALANCE_PARTS, type LeaveBalance } from "./use-balances.ts";
 
 /** The first balance as the large figure, and the others as rows. Each opens its ledger. */
 export function BalanceSummary({ memberId, balances }: { memberId: string; balances: LeaveBalance[] }): ReactNode {
@@ -19,7 +20,9 @@ export function BalanceSummary({ memberId, balances }: { memberId: string; balan
   const format = useLeaveFormat();
   const navigator = useNavigator();
   const remarksOn = useRemarks();
-  const [main, ...others] = balances;
+  // HR needs the empty ledgers too, to give someone an allowance of their own.
+  const isHr = useWorkplace().member.role === "hr";
+  const [main, ...others] = isHr ? balances : balances.filter(isInUse);
   if (!main) return null;
 
   function openLedger({ categoryId }: LeaveBalance): void {
@@ -52,6 +55,10 @@ export function BalanceSummary({ memberId, balances }: { memberId: string; balan
   );
 }
 
+function isInUse(balance: LeaveBalance): boolean {
+  return balance.forecast !== 0 || balance.nextExpiry !== null || BALANCE_PARTS.some((part) => balance[part] !== 0);
+}
+
 export function BalanceFigure({ balance }: { balance: LeaveBalance }): ReactNode {
   const t = useBalancesText();
   const format = useLeaveFormat();
@@ -78,7 +85,7 @@ function useRemarks(): (balance: LeaveBalance) => string[] {
   const format = useLeaveFormat();
   return ({ pending, nextExpiry, unit }) => [
     ...(pending === 0 ? [] : [t("someWaiting", { amount: format.amount(-pending, unit) })]),
-    ...(nextExpiry ? [t("useBy", { amount: format.amount(nextExpiry.amount, unit), date: nextExpiry.date })] : []),
+    ...(nextExpiry ? [t("expiring", { amount: format.amount(nextExpiry.amount, unit), date: nextExpiry.date })] : []),
   ];
 }
 

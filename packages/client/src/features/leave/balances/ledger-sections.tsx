@@ -8,17 +8,15 @@ import { Inline, Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useLeaveFormat } from "../use-leave-format.ts";
 import { useBalancesText } from "./text.ts";
-import type { LeaveBalance } from "./use-balances.ts";
+import { BALANCE_PARTS, type LeaveBalance } from "./use-balances.ts";
 import type { Ledger } from "./use-ledger.ts";
-
-const PARTS = ["carried", "granted", "adjusted", "expired", "taken", "pending"] as const;
 
 export function BalanceParts({ balance }: { balance: LeaveBalance }): ReactNode {
   const t = useBalancesText();
   const format = useLeaveFormat();
   return (
     <Stack gap="xs">
-      {PARTS.filter((part) => balance[part] !== 0).map((part) => (
+      {BALANCE_PARTS.filter((part) => balance[part] !== 0).map((part) => (
         <Inline key={part} justify="space-between">
           <Text variant="small" colour="muted">
             {t(part)}

@@ -3,7 +3,7 @@ import { defineText } from "../../../text/define-text.ts";
 export const useBalancesText = defineText("leaveBalances", {
   leftOf: { en: "left of {{total}}", it: "disponibili su {{total}}" },
   someWaiting: { en: "{{amount}} waiting", it: "{{amount}} in attesa" },
-  useBy: { en: "Use {{amount}} by {{date, date}}", it: "In scadenza: {{amount}}, {{date, date}}" },
+  expiring: { en: "{{amount}} valid until {{date, date}}", it: "{{amount}} con scadenza {{date, date}}" },
   left: { en: "Left", it: "Saldo" },
   carried: { en: "From earlier years", it: "Residuo anni precedenti" },
   granted: { en: "Granted", it: "Maturato" },

@@ -39,6 +39,8 @@ const BALANCES = graphql(
 
 export type LeaveBalance = ResultOf<typeof LEAVE_BALANCE>;
 
+export const BALANCE_PARTS = ["carried", "granted", "adjusted", "expired", "taken", "pending"] as const;
+
 export function useBalances(memberId: string): Loading<ResultOf<typeof BALANCES>> {
   return useApiQuery(BALANCES, { memberId });
 }

@@ -1,0 +1,56 @@
+import { expect } from "vitest";
+import { refusalOf } from "../../../test/api-user.ts";
+import { waitingFor } from "../../../test/builders/approvals.ts";
+import { aLeaveRequest, anApprovedLeave, CANCEL_LEAVE, daysLeft, SHORTEN_LEAVE } from "../../../test/builders/leave.ts";
+import { test } from "../../../test/fixtures.ts";
+
+const THIS_WEEK = { start: "2027-03-01", end: "2027-03-05" };
+
+test("cancelling future leave restores its days", async ({ company: { employee, manager } }) => {
+  const id = await anApprovedLeave(employee, manager);
+
+  await employee.send(CANCEL_LEAVE, { id });
+
+  expect(await daysLeft(employee)).toBe(26);
+});
+
+test("a cancelled request leaves the approver's inbox", async ({ company: { employee, manager, hr } }) => {
+  await hr.send(CANCEL_LEAVE, { id: await aLeaveRequest(employee) });
+
+  expect(await waitingFor(manager)).toEqual([]);
+});
+
+test("leave is cancelled only once", async ({ company: { employee } }) => {
+  const id = await aLeaveRequest(employee);
+  await employee.send(CANCEL_LEAVE, { id });
+
+  expect((await refusalOf(employee.send(CANCEL_LEAVE, { id }))).code).toBe("LEAVE_STATUS_CHANGED");
+});
+
+test("an employee cannot cancel leave that has begun", async ({ company: { employee, manager } }) => {
+  const id = await anApprovedLeave(employee, manager, THIS_WEEK);
+
+  expect((await refusalOf(employee.send(CANCEL_LEAVE, { id }))).code).toBe("LEAVE_HAS_BEGUN");
+});
+
+test("HR can cancel leave that has begun", async ({ company: { employee, manager, hr } }) => {
+  await hr.send(CANCEL_LEAVE, { id: await anApprovedLeave(employee, manager, THIS_WEEK) });
+
+  expect(await daysLeft(employee)).toBe(26);
+});
+
+test("shortening gives back the days that were cut", async ({ company: { employee, manager, hr } }) => {
+  const id = await anApprovedLeave(employee, manager, THIS_WEEK);
+
+  await hr.send(SHORTEN_LEAVE, { input: { id, start: "2027-03-01", end: "2027-03-03", halfEnd: true } });
+
+  expect(await daysLeft(employee)).toBe(23.5);
+});
+
+test("shortening cannot reach beyond the booked dates", async ({ company: { employee, manager, hr } }) => {
+  const id = await anApprovedLeave(employee, manager, THIS_WEEK);
+
+  const refusal = await refusalOf(hr.send(SHORTEN_LEAVE, { input: { id, start: "2027-03-04", end: "2027-03-08" } }));
+
+  expect(refusal.code).toBe("LEAVE_NOT_SHORTER");
+});

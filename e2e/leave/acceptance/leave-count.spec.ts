@@ -1,0 +1,22 @@
+import { expect, test } from "@playwright/test";
+import { approve, waitingFor } from "../../../apps/server/test/builders/approvals.ts";
+import { aPatronDay } from "../../../apps/server/test/builders/holidays.ts";
+import { aWeekInFebruary, dayName } from "../../../apps/server/test/builders/leave-dates.ts";
+import { press, server, shown, signIn } from "../../web-app.ts";
+
+test("a week with a patron day on Wednesday counts four days, and the balance drops by four", async ({ page }) => {
+  const { employee, manager, hr, siteIds } = await server.aCompany();
+  const { monday, wednesday, friday } = aWeekInFebruary();
+  await aPatronDay(hr, siteIds.Milan, wednesday);
+  await signIn(page, employee, `/leave/new?date=${monday}`);
+
+  await press(page, dayName(friday));
+  await expect(shown(page, "4 days")).toBeVisible();
+  await press(page, "Send request");
+  await expect(shown(page, "Request sent")).toBeVisible();
+  await approve(manager, (await waitingFor(manager))[0]);
+
+  await page.goto(`${server.url}/leave`);
+  await expect(page.getByRole("button", { name: /4 days.*Approved/ })).toBeVisible();
+  await expect(shown(page, "22 days")).toBeVisible();
+});

@@ -1,0 +1,22 @@
+import { screen } from "@testing-library/react-native";
+import { approve, waitingFor } from "../../../../../../apps/server/test/builders/approvals.ts";
+import { aPatronDay } from "../../../../../../apps/server/test/builders/holidays.ts";
+import { aWeekInFebruary, dayName } from "../../../../../../apps/server/test/builders/leave-dates.ts";
+import { openApp, press, restart, server } from "../../../../test/phone-app.tsx";
+
+test("a week with a patron day on Wednesday counts four days, and the balance drops by four", async () => {
+  const { employee, manager, hr, siteIds } = await server.aCompany();
+  const { monday, wednesday, friday } = aWeekInFebruary();
+  await aPatronDay(hr, siteIds.Milan, wednesday);
+  const phone = await openApp(employee, `/leave/new?date=${monday}`);
+
+  await press(dayName(friday));
+  expect(await screen.findByText("4 days")).toBeOnTheScreen();
+  await press("Send request");
+  await screen.findByText("Request sent");
+  await approve(manager, (await waitingFor(manager))[0]);
+
+  await restart(phone, "/leave");
+  expect(await screen.findByRole("button", { name: /4 days.*Approved/ })).toBeOnTheScreen();
+  expect(await screen.findByText("22 days")).toBeOnTheScreen();
+});

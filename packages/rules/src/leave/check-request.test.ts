@@ -1,0 +1,66 @@
+import { expect, test } from "vitest";
+import { aCategory, aLeaveCalendar, aSpan } from "../../test/leave.ts";
+import { refusalOf } from "../../test/refusal-of.ts";
+import { checkEmployment, checkNoOverlap, checkSpan } from "./check-request.ts";
+
+const TODAY = "2027-02-01";
+const MORNING = aSpan({ start: "2027-02-18", halfEnd: true });
+const AFTERNOON = aSpan({ start: "2027-02-18", halfStart: true });
+
+function hours(startTime, endTime) {
+  return aSpan({ start: "2027-02-18", startTime, endTime });
+}
+
+test.for([
+  ["an end before the start", { start: "2027-03-02", end: "2027-03-01" }, "END_BEFORE_START", "end"],
+  ["more than two years at once", { start: "2027-03-01", end: "2029-03-01" }, "LEAVE_TOO_LONG", "end"],
+  ["leave more than five years ahead", { start: "2033-03-01" }, "LEAVE_TOO_FAR_AHEAD", "end"],
+  ["a range of hours that ends before it starts", hours("11:00", "09:00"), "END_BEFORE_START", "endTime"],
+  ["a range of hours with no end", hours("11:00", null), "REQUIRED", "endTime"],
+  [
+    "a range of hours over two days",
+    { ...hours("09:00", "11:00"), end: "2027-02-19" },
+    "LEAVE_HOURS_NEED_ONE_DAY",
+    "end",
+  ],
+])("%s is refused", ([, span, code, field]) => {
+  expect(refusalOf(() => checkSpan(aSpan(span), aCategory({ unit: "hours" }), TODAY))).toMatchObject({ code, field });
+});
+
+test("a category in days is not taken by the hour", () => {
+  expect(refusalOf(() => checkSpan(hours("09:00", "11:00"), aCategory(), TODAY)).code).toBe("LEAVE_NOT_BY_THE_HOUR");
+});
+
+test("leave before the hire date is refused", () => {
+  const refusal = refusalOf(() => checkEmployment(MORNING, aLeaveCalendar({ hireDate: "2027-03-01" })));
+
+  expect(refusal).toMatchObject({ code: "LEAVE_BEFORE_HIRE", field: "start", values: { date: "2027-03-01" } });
+});
+
+test("leave after the leaving date is refused", () => {
+  const refusal = refusalOf(() => checkEmployment(MORNING, aLeaveCalendar({ leavingDate: "2027-02-17" })));
+
+  expect(refusal).toMatchObject({ code: "LEAVE_AFTER_LEAVING", field: "end" });
+});
+
+test("ranges of hours that only touch do not overlap", () => {
+  expect(() => checkNoOverlap(hours("09:00", "11:00"), [hours("11:00", "12:00")], aLeaveCalendar())).not.toThrow();
+});
+
+test("a range of hours overlaps the half day that it falls in", () => {
+  expect(refusalOf(() => checkNoOverlap(hours("09:00", "11:00"), [MORNING], aLeaveCalendar())).code).toBe(
+    "LEAVE_OVERLAPS",
+  );
+});
+
+test("a day's leave cannot add up to more than its work", () => {
+  expect(refusalOf(() => checkNoOverlap(hours("08:00", "13:00"), [AFTERNOON], aLeaveCalendar())).code).toBe(
+    "LEAVE_OVERLAPS",
+  );
+});
+
+test("an overlap names its first date", () => {
+  const week = aSpan({ start: "2027-02-15", end: "2027-02-19" });
+
+  expect(refusalOf(() => checkNoOverlap(week, [MORNING], aLeaveCalendar())).values).toEqual({ date: "2027-02-18" });
+});
