@@ -7,7 +7,7 @@ test("leave requested in Toronto is the same day in Kolkata", async ({ browser }
   const kolkata = await browser.newPage({ timezoneId: "Asia/Kolkata" });
   await signIn(toronto, employee, "/leave/new?date=2027-02-15");
   await press(toronto, "Send request");
-  await expect(shown(toronto, "Request sent")).toBeVisible();
+  await expect(shown(toronto, "Send request")).toBeHidden();
 
   await toronto.goto(`${server.url}/leave`);
   await signIn(kolkata, manager, `/leave/people/${employee.id}`);

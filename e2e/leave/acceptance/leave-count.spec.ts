@@ -13,7 +13,7 @@ test("a week with a patron day on Wednesday counts four days, and the balance dr
   await press(page, dayName(friday));
   await expect(shown(page, "4 days")).toBeVisible();
   await press(page, "Send request");
-  await expect(shown(page, "Request sent")).toBeVisible();
+  await expect(shown(page, "Send request")).toBeHidden();
   await approve(manager, (await waitingFor(manager))[0]);
 
   await page.goto(`${server.url}/leave`);

@@ -76,12 +76,13 @@ test("HR enters leave for someone from their balances", async () => {
 
 test("HR books a shutdown for a site", async () => {
   const { hr } = await server.aCompany();
-  await openApp(hr, "/leave/shutdown");
+  await openApp(hr, "/leave/balances");
 
+  await press("Book a shutdown");
   await choose("Site", "Milan");
   await fill("First day", tuesday);
   await fill("Last day", thursday);
   await press("Book shutdown");
 
-  expect(await screen.findByText("Leave booked for 5 people")).toBeOnTheScreen();
+  expect(await screen.findAllByText(/\(ferie\): 23 days/)).toHaveLength(5);
 });

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { approve, waitingFor } from "../../../../../../apps/server/test/builders/approvals.ts";
 import { aPatronDay } from "../../../../../../apps/server/test/builders/holidays.ts";
 import { aWeekInFebruary, dayName } from "../../../../../../apps/server/test/builders/leave-dates.ts";
-import { openApp, press, restart, server } from "../../../../test/phone-app.tsx";
+import { gone, openApp, press, restart, server } from "../../../../test/phone-app.tsx";
 
 test("a week with a patron day on Wednesday counts four days, and the balance drops by four", async () => {
   const { employee, manager, hr, siteIds } = await server.aCompany();
@@ -13,7 +13,7 @@ test("a week with a patron day on Wednesday counts four days, and the balance dr
   await press(dayName(friday));
   expect(await screen.findByText("4 days")).toBeOnTheScreen();
   await press("Send request");
-  await screen.findByText("Request sent");
+  await gone("Send request");
   await approve(manager, (await waitingFor(manager))[0]);
 
   await restart(phone, "/leave");
