@@ -41,10 +41,15 @@ export function useImport(send: SendImport): ImportFlow {
   const api = useApi();
   const { files } = useDevice();
   const [file, setFile] = useState<CheckedFile | null>(null);
-  const step = useMutation({ mutationFn: (work: () => Promise<CheckedFile>) => work(), networkMode: "always" });
+  const step = useMutation({
+    mutationFn: (work: () => Promise<CheckedFile>) => work(),
+    networkMode: "always",
+    gcTime: 0,
+  });
 
   // Only the latest step's result is taken, so a slow answer cannot replace a newer one.
-  const run = (work: () => Promise<CheckedFile>): void => step.mutate(work, { onSuccess: setFile });
+  const run = (work: () => Promise<CheckedFile>): void =>
+    step.mutate(work, { onSuccess: (checked) => setFile(checked) });
 
   async function check(name: string, input: ImportInput): Promise<CheckedFile> {
     return { name, input, report: (await send({ input })).report };
