@@ -38,7 +38,7 @@ export async function seedTimesheets(demo: Demo): Promise<void> {
   await Promise.all(
     [...Map.groupBy(people, ({ city }) => city).values()].map(async (colleagues) => {
       for (const person of colleagues) {
-        const pastDays = (facts.days.get(person.id) ?? []).filter(({ date }) => date < demo.period.end);
+        const pastDays = (facts.days.get(person.id) ?? []).filter(({ date }) => isFilledIn(demo, date));
         for (const [weekStart, days] of Map.groupBy(pastDays, ({ date }) => weekOf(date).start)) {
           const entries = days.flatMap((day) => hoursOf(person, day, facts));
           if (entries.length > 0) await seedWeek(demo, person, weekStart, entries);
@@ -56,6 +56,11 @@ export async function seedTimesheets(demo: Demo): Promise<void> {
       nightly: false,
     }),
   );
+}
+
+/** Of the current week only a past Monday is filled in, which leaves punches to fill the rest from. */
+function isFilledIn({ period }: Demo, date: CalendarDate): boolean {
+  return date < period.end && date <= weekOf(period.end).start;
 }
 
 async function loadFacts(context: MemberContext, { people, period }: Demo) {

@@ -62,7 +62,7 @@ export const useTimesheetsText = defineText("timesheets", {
   onTrip: { en: "Part of the trip", it: "Ore della trasferta" },
   imported: { en: "Imported", it: "Importata" },
   note: { en: "Note", it: "Nota" },
-  entryGone: { en: "These hours have been removed", it: "Queste ore sono state rimosse" },
+  entryGone: { en: "These hours are not in this week", it: "Queste ore non sono in questa settimana" },
   byProject: { en: "By project", it: "Per progetto" },
   hoursOnLeave: { en: "{{day}} has hours during leave.", it: "{{day}}: ci sono ore durante un'assenza." },
   moreThanClocked: {

@@ -1,7 +1,7 @@
 import { datesOf, weekOf } from "@hr/rules/calendar/dates";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { ENTRY_KINDS } from "@hr/rules/timesheets/time-entry";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useCommonText } from "../../../text/common-text.ts";
@@ -12,7 +12,13 @@ import { projectLookup } from "../../organisation/lookups.ts";
 import { useTimesheetsText } from "../text.ts";
 import { useEntryForm, type OpenedEntry } from "./use-entry-form.ts";
 
-export function EntryForm({ entry, isNew = false }: { entry: OpenedEntry; isNew?: boolean }): ReactNode {
+interface Props {
+  entry: OpenedEntry;
+  isNew?: boolean;
+  onTouched?: () => void;
+}
+
+export function EntryForm({ entry, isNew = false, onTouched }: Props): ReactNode {
   const t = useTimesheetsText();
   const common = useCommonText();
   const format = useFormat();
@@ -21,6 +27,10 @@ export function EntryForm({ entry, isNew = false }: { entry: OpenedEntry; isNew?
   const refusal = entry.write?.refusal;
   const days = datesOf(weekOf(entry.date)).map((value) => ({ value, label: format.date(value, "longDay") }));
   const kinds = ENTRY_KINDS.map((value) => ({ value, label: t(value) }));
+
+  useEffect(() => {
+    if (form.unsaved || form.busy) onTouched?.();
+  });
 
   return (
     <FormScreen form={form} otherActions={!isNew && <Button kind="danger" label={common("remove")} onPress={remove} />}>

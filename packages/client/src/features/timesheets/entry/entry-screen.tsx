@@ -6,7 +6,7 @@ import { Loaded } from "../../../ui/loaded.tsx";
 import { useTimesheetsText } from "../text.ts";
 import { useDateOrToday } from "../use-date-or-today.ts";
 import { useWeek } from "../use-week.ts";
-import type { Week } from "../week.ts";
+import type { Entry, Week } from "../week.ts";
 import { EntryForm } from "./entry-form.tsx";
 import { useNewEntry } from "./use-new-entry.ts";
 
@@ -36,8 +36,9 @@ function NewEntry({ week, date, tripId }: { week: Week; date: CalendarDate; trip
 
 function StoredEntry({ id, week }: { id: string; week: Week }): ReactNode {
   const t = useTimesheetsText();
-  // The form edits the entry as it was when opened. A change from elsewhere then makes the edit stale.
-  const [entry] = useState(week.entries.find((candidate) => candidate.id === id));
+  // The week may come from the cache first. The form follows newer loads only until it is touched.
+  const [touched, setTouched] = useState<Entry | null>(null);
+  const entry = touched ?? week.entries.find((candidate) => candidate.id === id);
   if (!entry) return <EmptyState icon={CalendarRange} title={t("entryGone")} />;
-  return <EntryForm entry={entry} />;
+  return <EntryForm key={entry.revision} entry={entry} onTouched={() => setTouched(entry)} />;
 }

@@ -6,7 +6,7 @@ export const useTeamText = defineText("teamTimesheets", {
     it: "Inviati: {{submitted, number}} su {{people, number}}",
   },
   notSubmitted: { en: "Not submitted", it: "Da inviare" },
-  nothingDue: { en: "No hours due", it: "Nessuna ora prevista" },
+  nothingDue: { en: "No hours due", it: "Non previsto" },
   person: { en: "Person", it: "Persona" },
   allocated: { en: "Allocated", it: "Imputate" },
   expected: { en: "Expected", it: "Previste" },

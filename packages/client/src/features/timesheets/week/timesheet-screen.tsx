@@ -71,6 +71,9 @@ function WeekContent({
   const { removeImported } = useWeekActions(week.weekStart);
   const Flow = wide ? Inline : Stack;
   const editable = week.status === "draft";
+  const shortCuts = editable && <FillButtons week={week} hints={hints} />;
+  // Once a week is begun, a phone needs the room for the day.
+  const shortCutsLead = wide || week.entries.length === 0;
   const trail = week.id !== null && week.everSubmitted && <ApprovalTrail subjectId={week.id} />;
 
   return (
@@ -81,7 +84,7 @@ function WeekContent({
           <Stack grow={wide}>
             <WeekSummary week={week} days={hints.days} />
           </Stack>
-          {editable && <FillButtons week={week} hints={hints} />}
+          {shortCutsLead && shortCuts}
         </Flow>
       </Section>
       {week.status === "rejected" && trail}
@@ -91,6 +94,7 @@ function WeekContent({
         <DayStrip week={week} days={hints.days} date={date} onSelect={setDate} />
       )}
       <DayEntries date={date} week={week} days={hints.days} editable={editable} />
+      {!shortCutsLead && shortCuts}
       {editable && week.entries.some(({ source }) => source === "import") && (
         <Button kind="plain" label={t("removeImported")} onPress={removeImported} />
       )}

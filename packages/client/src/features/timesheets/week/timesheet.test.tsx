@@ -1,8 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { reject } from "../../../../../../apps/server/test/builders/approvals.ts";
 import { somePunches } from "../../../../../../apps/server/test/builders/attendance.ts";
 import { aProject } from "../../../../../../apps/server/test/builders/organisation.ts";
 import { aSubmittedWeek, aTimeEntry, timesheetOf } from "../../../../../../apps/server/test/builders/timesheets.ts";
+import { anApprovedTrip } from "../../../../../../apps/server/test/builders/trips.ts";
 import { fill, gone, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 const MONDAY = "2026-10-12";
@@ -85,6 +86,19 @@ test("a rejected week shows the comment and can be reopened", async () => {
   await press("Reopen week");
 
   expect(await screen.findByRole("button", { name: "Add hours" })).toBeOnTheScreen();
+});
+
+test("hours for a trip take its project", async () => {
+  const company = await server.aCompany();
+  const tripId = await anApprovedTrip(company, { start: MONDAY, end: MONDAY, projectId: await aProject(company.hr) });
+  await openApp(company.employee, `/timesheet/entry?tripId=${tripId}&date=${MONDAY}`);
+
+  await fill("Hours", "3");
+  await press("Save");
+
+  await waitFor(async () => {
+    expect((await timesheetOf(company.employee, MONDAY)).entries).toMatchObject([{ tripId, projectName: "Apollo" }]);
+  });
 });
 
 test("week 52 of 2026 is followed by weeks 53 and 1", async () => {
