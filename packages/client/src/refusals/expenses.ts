@@ -2,6 +2,10 @@ import type { ExpensesRefusal } from "@hr/rules/expenses/refusals";
 import type { Translated } from "@hr/rules/language";
 
 export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
+  EXPENSE_INCOMPLETE: {
+    en: "Fill in what the expense is missing to submit it.",
+    it: "Completa i dati mancanti della spesa per inviarla.",
+  },
   RATE_MISSING: {
     en: "Rate missing. Ask HR to add one, or enter the rate that you paid.",
     it: "Cambio mancante. Chiedi alle Risorse umane di aggiungerlo, o inserisci quello che hai pagato.",

@@ -1,4 +1,5 @@
 export type ExpensesRefusal =
+  | "EXPENSE_INCOMPLETE"
   | "RATE_MISSING"
   | "MILEAGE_RATE_MISSING"
   | "MUST_BE_ABOVE_ZERO"

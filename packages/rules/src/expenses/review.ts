@@ -83,14 +83,14 @@ export function warningsOf(line: ExpenseLine, { accountingCurrency, policies, ex
 /** What a draft may leave open, and a submitted expense may not. */
 export function gapOf(expense: ExpenseFacts): Refusal | null {
   const { category, journey, amount, amountBase, rechargeable, customer } = expense;
-  if (!category) return new Refusal("REQUIRED", { field: "categoryId" });
+  if (!category) return new Refusal("EXPENSE_INCOMPLETE", { field: "categoryId" });
   if (category.kind === "mileage") {
-    if (!journey) return new Refusal("REQUIRED", { field: "journey.km" });
-    if (!journey.from) return new Refusal("REQUIRED", { field: "journey.from" });
-    if (!journey.to) return new Refusal("REQUIRED", { field: "journey.to" });
+    if (!journey) return new Refusal("EXPENSE_INCOMPLETE", { field: "journey.km" });
+    if (!journey.from) return new Refusal("EXPENSE_INCOMPLETE", { field: "journey.from" });
+    if (!journey.to) return new Refusal("EXPENSE_INCOMPLETE", { field: "journey.to" });
     if (amountBase === null) return new Refusal("MILEAGE_RATE_MISSING");
   }
-  if (amount === null) return new Refusal("REQUIRED", { field: "amount" });
+  if (amount === null) return new Refusal("EXPENSE_INCOMPLETE", { field: "amount" });
   if (amountBase === null) return new Refusal("RATE_MISSING");
   return rechargeable && !customer ? new Refusal("RECHARGE_NEEDS_CUSTOMER", { field: "customer" }) : null;
 }

@@ -41,7 +41,8 @@ export function parseTypedNumber(
   if (digits === null) throw new Refusal("NOT_A_NUMBER", { field });
 
   if (THOUSANDS_OR_DECIMALS.test(text) && (maxDecimals < 3 || !text.includes(decimalMarkOf(locale)))) {
-    const small = toTypedNumber(Big(digits).round(maxDecimals).toFixed(), locale);
+    // A fourth decimal settles it with whichever mark the keypad has.
+    const small = maxDecimals < 3 ? toTypedNumber(Big(digits).round(maxDecimals).toFixed(), locale) : `${text}0`;
     throw new Refusal("AMBIGUOUS_NUMBER", { field, values: { large: digits.replace(".", ""), small } });
   }
 

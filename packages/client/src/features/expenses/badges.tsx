@@ -31,7 +31,8 @@ export function ExpenseBadge({ expense }: { expense: Expense }): ReactNode {
   if (writes.some(({ state, plan }) => state === "retrying" && plan.files))
     return <Badge tone="warning" label={t("retryReceipt")} />;
   if (writes.length > 0) return <WriteBadge state="pending" />;
-  if (isRateMissing(expense)) return <Badge tone="warning" label={t("rateMissing")} />;
+  if (isRateMissing(expense))
+    return <Badge tone="warning" label={t(expense.journey ? "mileageRateMissing" : "rateMissing")} />;
   if (expense.amount === null || !expense.category) return <Badge tone="warning" label={t("incomplete")} />;
   if (expense.missedTrip && isEditable(expense)) return <Badge tone="warning" label={t("missedTripShort")} />;
   return <StatusBadge status={expense.status} />;

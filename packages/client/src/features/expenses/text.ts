@@ -6,7 +6,8 @@ export const useExpenseText = defineText("expense", {
   approved: { en: "Approved", it: "Approvata" },
   rejected: { en: "Rejected", it: "Rifiutata" },
   reimbursed: { en: "Reimbursed", it: "Rimborsata" },
-  rateMissing: { en: "Rate missing", it: "Tasso mancante" },
+  rateMissing: { en: "Rate missing", it: "Cambio mancante" },
+  mileageRateMissing: { en: "Rate missing", it: "Tariffa mancante" },
   incomplete: { en: "To complete", it: "Da completare" },
   retryReceipt: { en: "Receipt: retry", it: "Ricevuta: riprova" },
   missedTripShort: { en: "Draft, trip closed", it: "Bozza, trasferta chiusa" },
@@ -46,6 +47,7 @@ export const useExpenseText = defineText("expense", {
   openReport: { en: "Open report", it: "Apri nota spese" },
   submit: { en: "Submit", it: "Invia" },
   sentForApproval: { en: "Sent for approval", it: "Inviata per l'approvazione" },
+  keptAsDraft: { en: "Saved as a draft", it: "Salvata come bozza" },
   delete: { en: "Delete", it: "Elimina" },
 
   overItemLimit: {

@@ -45,7 +45,10 @@ test("a report's total is the sum of its rounded lines", async ({ company: { hr,
 test("a draft may lack its amount, but cannot be submitted so", async ({ company: { employee } }) => {
   const expense = await anExpense(employee, { amount: null });
 
-  expect(await refusalOf(submitExpense(employee, expense))).toMatchObject({ code: "REQUIRED", field: "amount" });
+  expect(await refusalOf(submitExpense(employee, expense))).toMatchObject({
+    code: "EXPENSE_INCOMPLETE",
+    field: "amount",
+  });
   expect(await readExpense(employee, expense, "status reportId")).toEqual({ status: "draft", reportId: null });
 });
 

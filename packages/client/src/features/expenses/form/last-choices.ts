@@ -19,7 +19,7 @@ export function newExpense(options: ExpenseOptions, today: CalendarDate, tripId?
     category: categories.find(({ id }) => id === last?.category?.id) ?? categories[0] ?? null,
     currency: isStillAway ? last.currency : options.accountingCurrency,
     paymentMethod: last?.paymentMethod ?? "card",
-    project: last && isProjectActive ? last.project : null,
+    project: last && !last.trip && isProjectActive ? last.project : null,
     customer: null,
     trip: null,
     merchant: "",

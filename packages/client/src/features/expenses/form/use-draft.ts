@@ -2,6 +2,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { useState } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { useOnline } from "../../../api/use-online.ts";
 import { useDevice } from "../../../device/device-context.ts";
 import type { KeptFile, Photos } from "../../../device/device.ts";
 import { useForm } from "../../../forms/use-form.ts";
@@ -11,7 +12,8 @@ import { useToday } from "../../../session/use-site-clock.ts";
 import { useQueue } from "../../../sync/queue-context.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { showToast } from "../../../ui/toasts.tsx";
-import { queueReceipts } from "../../receipts/queue-receipts.ts";
+import { acceptFiles } from "../../receipts/accept-files.ts";
+import { attachReceiptCommand } from "../../receipts/commands.ts";
 import { useDraftReceipts, type DraftReceipts } from "../../receipts/use-draft-receipts.ts";
 import { photographFor } from "../camera.ts";
 import type { Expense } from "../expense.ts";
@@ -55,6 +57,7 @@ export function useDraft({ id, expense, tripId, options }: DraftSubject): DraftE
   const device = useDevice();
   const queue = useQueue();
   const navigator = useNavigator();
+  const online = useOnline();
   const today = useToday();
   const locale = useLocale().tag;
   const { member } = useWorkplace();
@@ -77,6 +80,7 @@ export function useDraft({ id, expense, tripId, options }: DraftSubject): DraftE
 
   async function saveAndSubmit(values: ExpenseValues): Promise<void> {
     await save(values);
+    if (!online) showToast(t("keptAsDraft"));
     await untilSent(queue, [id]);
     await submitExpense({ id });
     showToast(t("sentForApproval"));
@@ -84,11 +88,11 @@ export function useDraft({ id, expense, tripId, options }: DraftSubject): DraftE
   }
 
   // A receipt alone starts the draft, so it uploads while the rest is typed.
-  async function addReceipts(files: KeptFile[]): Promise<void> {
-    if (files.length > 0 && !expense) {
+  async function attach(files: KeptFile[]): Promise<void> {
+    if (!expense) {
       setSaved({ values: reading.fault ? saved.values : form.values, revision: await writes.save(draft) });
     }
-    await queueReceipts({ queue, files: device.files }, id, files);
+    for (const file of files) await queue.add(attachReceiptCommand, { expenseId: id, file });
   }
 
   const hasGotItsReceipt =
@@ -104,8 +108,9 @@ export function useDraft({ id, expense, tripId, options }: DraftSubject): DraftE
     writes,
     receipts,
     isOutdated: expense !== undefined && !writes.isQueued && expense.revision !== saved.revision,
-    takePhoto: () => photographFor(draft, device, member.id),
-    addReceipts,
+    // Figures that cannot be read yet must not blank the saved ones.
+    takePhoto: () => photographFor({ ...draft, ...(reading.fault && expense) }, device, member.id),
+    addReceipts: (chosen) => acceptFiles(device.files, chosen, attach),
     saveAndLeave: () => form.submitWith((values) => save(values).then(navigator.back)),
     deleteAndLeave: () => form.submitWith(() => writes.remove().then(navigator.back)),
   };

@@ -13,7 +13,8 @@ import { useChoices } from "../../../ui/lookup-field.tsx";
 import { Actions } from "../../../ui/screen.tsx";
 import { customerLookup, projectLookup } from "../../organisation/lookups.ts";
 import { useRegions } from "../../organisation/use-regions.ts";
-import { queueReceipts } from "../../receipts/queue-receipts.ts";
+import { acceptFiles } from "../../receipts/accept-files.ts";
+import { attachReceiptCommand } from "../../receipts/commands.ts";
 import { CameraDenied, useIsAtDesk } from "../../receipts/receipt-sources.tsx";
 import { useDroppedFiles } from "../../receipts/use-dropped-files.ts";
 import { photographFor } from "../camera.ts";
@@ -43,13 +44,15 @@ export function CaptureActions({ options }: { options: ExpenseOptions }): ReactN
     return { ...newExpense(options, today), id: device.newId(), editedFrom: null };
   }
 
-  async function startDrafts(files: KeptFile[]): Promise<void> {
-    for (const file of files) {
-      const draft = newDraft();
-      await queue.add(saveExpenseCommand, draft);
-      if (files.length === 1) navigator.open("expense", { id: draft.id });
-      await queueReceipts({ queue, files: device.files }, draft.id, [file]);
-    }
+  function startDrafts(chosen: KeptFile[]): Promise<void> {
+    return acceptFiles(device.files, chosen, async (files) => {
+      for (const file of files) {
+        const draft = newDraft();
+        await queue.add(saveExpenseCommand, draft);
+        await queue.add(attachReceiptCommand, { expenseId: draft.id, file });
+        if (files.length === 1) navigator.open("expense", { id: draft.id });
+      }
+    });
   }
 
   async function scan(): Promise<void> {

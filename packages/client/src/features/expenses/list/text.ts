@@ -7,11 +7,8 @@ export const useListText = defineText("expenseList", {
   reports: { en: "Reports", it: "Note spese" },
   total: { en: "All expenses", it: "Tutte le spese" },
   filteredTotal: { en: "Matching expenses", it: "Spese trovate" },
-  drafts_one: { en: "1 draft is not in a report yet.", it: "1 bozza non è ancora in una nota spese." },
-  drafts_other: {
-    en: "{{count}} drafts are not in a report yet.",
-    it: "{{count}} bozze non sono ancora in una nota spese.",
-  },
+  drafts_one: { en: "1 draft to submit", it: "1 bozza da inviare" },
+  drafts_other: { en: "{{count}} drafts to submit", it: "{{count}} bozze da inviare" },
   makeReport: { en: "Make report", it: "Crea nota" },
   groupBy: { en: "Group by", it: "Raggruppa per" },
   project: { en: "No project", it: "Senza progetto" },

@@ -9,7 +9,6 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
-import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
@@ -17,7 +16,7 @@ import { useLocale } from "../../../text/locale.ts";
 import { useRegions } from "../../organisation/use-regions.ts";
 import { useExpenseText } from "../text.ts";
 import { RateFeed } from "./rate-feed.tsx";
-import { DeleteButton, SettingList, type SettingSheetProps } from "./setting-list.tsx";
+import { SettingList, SettingSheet, type SettingSheetProps } from "./setting-list.tsx";
 import { useSettingsText } from "./text.ts";
 
 const CURRENCY_RATES = graphql(`
@@ -87,12 +86,7 @@ function RateSheet({ item, onClose }: SettingSheetProps<Rate>): ReactNode {
   });
 
   return (
-    <FormSheet
-      form={form}
-      title={t("currencyRate")}
-      onClose={onClose}
-      otherActions={item && <DeleteButton onPress={() => deleteRate({ id: item.id }).then(onClose)} />}
-    >
+    <SettingSheet form={form} title={t("currencyRate")} onClose={onClose} item={item} remove={deleteRate}>
       <form.Field name="currency">
         {(field) => <field.Select label={words("currency")} options={currencies} />}
       </form.Field>
@@ -100,6 +94,6 @@ function RateSheet({ item, onClose }: SettingSheetProps<Rate>): ReactNode {
         {(field) => <field.Text kind="decimal" label={t("valueOfOne", { currency })} />}
       </form.Field>
       <form.Field name="date">{(field) => <field.Date label={t("validFrom")} />}</form.Field>
-    </FormSheet>
+    </SettingSheet>
   );
 }

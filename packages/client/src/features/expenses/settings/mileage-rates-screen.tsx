@@ -8,14 +8,13 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
-import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { FieldNote } from "../../../ui/field.tsx";
 import { useExpenseText } from "../text.ts";
-import { DeleteButton, SettingList, type SettingSheetProps } from "./setting-list.tsx";
+import { SettingList, SettingSheet, type SettingSheetProps } from "./setting-list.tsx";
 import { useSettingsText } from "./text.ts";
 
 const MILEAGE_RATES = graphql(`
@@ -84,15 +83,10 @@ function RateSheet({ item, onClose }: SettingSheetProps<Rate>): ReactNode {
   });
 
   return (
-    <FormSheet
-      form={form}
-      title={t("mileageRate")}
-      onClose={onClose}
-      otherActions={item && <DeleteButton onPress={() => deleteRate({ id: item.id }).then(onClose)} />}
-    >
+    <SettingSheet form={form} title={t("mileageRate")} onClose={onClose} item={item} remove={deleteRate}>
       <form.Field name="vehicle">{(field) => <field.Text label={words("vehicle")} />}</form.Field>
       <form.Field name="perKm">{(field) => <field.Text kind="decimal" label={t("perKm", { currency })} />}</form.Field>
       <form.Field name="validFrom">{(field) => <field.Date label={t("validFrom")} />}</form.Field>
-    </FormSheet>
+    </SettingSheet>
   );
 }

@@ -5,7 +5,6 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
-import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useLocale } from "../../../text/locale.ts";
@@ -13,7 +12,7 @@ import { useFormat } from "../../../text/use-format.ts";
 import { FieldNote } from "../../../ui/field.tsx";
 import { profileLookup } from "../../organisation/lookups.ts";
 import { useExpenseText } from "../text.ts";
-import { DeleteButton, SettingList, type SettingSheetProps } from "./setting-list.tsx";
+import { SettingList, SettingSheet, type SettingSheetProps } from "./setting-list.tsx";
 import { useSettingsText } from "./text.ts";
 import { useCategories } from "./use-categories.ts";
 
@@ -102,12 +101,7 @@ function PolicySheet({ item, onClose }: SettingSheetProps<Policy>): ReactNode {
   });
 
   return (
-    <FormSheet
-      form={form}
-      title={t("policy")}
-      onClose={onClose}
-      otherActions={item && <DeleteButton onPress={() => deletePolicy({ id: item.id }).then(onClose)} />}
-    >
+    <SettingSheet form={form} title={t("policy")} onClose={onClose} item={item} remove={deletePolicy}>
       <form.Field name="profile">
         {(field) => <field.Lookup optional lookup={profileLookup} label={t("profile")} noneLabel={t("everyone")} />}
       </form.Field>
@@ -125,6 +119,6 @@ function PolicySheet({ item, onClose }: SettingSheetProps<Policy>): ReactNode {
         </form.Field>
       ))}
       <FieldNote hint={t("amountsIn", { currency })} />
-    </FormSheet>
+    </SettingSheet>
   );
 }

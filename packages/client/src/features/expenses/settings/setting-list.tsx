@@ -1,6 +1,8 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import type { Paged } from "../../../api/use-paged-query.ts";
+import { FormSheet } from "../../../forms/form-frames.tsx";
+import type { FormStatus } from "../../../forms/use-form.ts";
 import { Button } from "../../../ui/button.tsx";
 import type { EmptyStateProps } from "../../../ui/empty-state.tsx";
 import { List } from "../../../ui/list.tsx";
@@ -41,7 +43,18 @@ export function SettingList<Item extends { id: string }>({ addLabel, row, sheet,
   );
 }
 
-export function DeleteButton({ onPress }: { onPress: () => Promise<unknown> }): ReactNode {
+interface SheetProps extends SettingSheetProps<{ id: string }> {
+  form: FormStatus;
+  title: string;
+  remove: (variables: { id: string }) => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** The form of a setting that can be deleted. */
+export function SettingSheet({ item, remove, ...sheet }: SheetProps): ReactNode {
   const t = useExpenseText();
-  return <Button kind="danger" label={t("delete")} onPress={onPress} />;
+  const deleteButton = item && (
+    <Button kind="danger" label={t("delete")} onPress={() => remove({ id: item.id }).then(sheet.onClose)} />
+  );
+  return <FormSheet {...sheet} otherActions={deleteButton} />;
 }
