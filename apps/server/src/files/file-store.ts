@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { glob, mkdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 
 /** Keys are made by the server from ids, never from what a person typed. */
@@ -8,6 +8,8 @@ export interface FileStore {
   /** Null if there is no such file. */
   read: (key: string) => Promise<Buffer | null>;
   remove: (key: string) => Promise<void>;
+  /** Removes the files under a prefix that were written before that instant. */
+  removeOlderThan: (prefix: string, instant: Date) => Promise<void>;
 }
 
 export function diskFileStore(folder: string): FileStore {
@@ -26,5 +28,11 @@ export function diskFileStore(folder: string): FileStore {
         throw error;
       }),
     remove: (key) => rm(join(folder, key), { force: true }),
+    async removeOlderThan(prefix, instant) {
+      for await (const key of glob(`${prefix}/**/*`, { cwd: folder })) {
+        const entry = await stat(join(folder, key));
+        if (entry.isFile() && entry.mtime < instant) await rm(join(folder, key), { force: true });
+      }
+    },
   };
 }

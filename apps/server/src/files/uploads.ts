@@ -4,9 +4,13 @@ import type { MemberContext } from "../context/context.ts";
 import { requireEmployee } from "../context/permissions.ts";
 import { uploadLink } from "./signed-links.ts";
 
+export function uploadsFolder(orgId: string): string {
+  return `org/${orgId}/uploads`;
+}
+
 // The key holds the member, so nobody can use another person's upload.
 function uploadKey({ organisation, member }: MemberContext, uploadId: string): string {
-  return `org/${organisation.id}/uploads/${member.id}/${uploadId}`;
+  return `${uploadsFolder(organisation.id)}/${member.id}/${uploadId}`;
 }
 
 /** A place to put a file, which the action that needs it then names by its id. */
