@@ -2,7 +2,9 @@ import { delegationInput } from "@hr/rules/approvals/delegation";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
-import { endDelegation, listDelegations, nameDelegate } from "./delegations.ts";
+import { listDelegations } from "./delegations.ts";
+import { endDelegation } from "./end-delegation.ts";
+import { nameDelegate } from "./name-delegate.ts";
 
 const DelegationType = builder.simpleObject("Delegation", {
   fields: (t) => ({
