@@ -28,6 +28,14 @@ export const DECIDE = graphql(`
   }
 `);
 
+const MAX_TITLE_LENGTH = 60;
+
+/** A title may be a whole note, which the request's detail shows in full. */
+function shortened(title: string): string {
+  const characters = Array.from(title.replace(/\s+/g, " "));
+  return characters.slice(0, MAX_TITLE_LENGTH).join("") + (characters.length > MAX_TITLE_LENGTH ? "…" : "");
+}
+
 /** A request as a row shows it: whose it is, what it is, and its figure. */
 export function useSubmissionLine(): (submission: Submission) => { title: string; subtitle: string; value?: string } {
   const subjectName = useSubjectName();
@@ -40,11 +48,7 @@ export function useSubmissionLine(): (submission: Submission) => { title: string
   }
 
   return (submission) => {
-    const what = [subjectName(submission.subject), submission.title].filter(Boolean).join(" · ");
-    return {
-      title: submission.requesterName,
-      subtitle: `${what}\n${format.period(submission)}`,
-      value: figureOf(submission),
-    };
+    const lines = [subjectName(submission.subject), shortened(submission.title), format.period(submission)];
+    return { title: submission.requesterName, subtitle: lines.filter(Boolean).join("\n"), value: figureOf(submission) };
   };
 }

@@ -17,7 +17,7 @@ export const useRequestText = defineText("approvalRequest", {
   warnings_other: { en: "{{count}} warnings", it: "{{count}} avvisi" },
   timesheet: { en: "Open the week", it: "Apri la settimana" },
   expense: { en: "Open the report", it: "Apri la nota spese" },
-  leave: { en: "Open the leave", it: "Apri l'assenza" },
+  leave: { en: "Open your leave", it: "Apri l'assenza" },
   trip: { en: "Open the trip", it: "Apri la trasferta" },
   attendance: { en: "Open the day", it: "Apri la giornata" },
 });
