@@ -13,6 +13,7 @@ function hours(startTime, endTime) {
 
 test.for([
   ["an end before the start", { start: "2027-03-02", end: "2027-03-01" }, "END_BEFORE_START", "end"],
+  ["one day from midday to midday", { ...MORNING, halfStart: true }, "LEAVE_COUNTS_NOTHING", "end"],
   ["more than two years at once", { start: "2027-03-01", end: "2029-03-01" }, "LEAVE_TOO_LONG", "end"],
   ["leave more than five years ahead", { start: "2033-03-01" }, "LEAVE_TOO_FAR_AHEAD", "end"],
   ["a range of hours that ends before it starts", hours("11:00", "09:00"), "END_BEFORE_START", "endTime"],

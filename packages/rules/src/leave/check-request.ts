@@ -16,6 +16,7 @@ export function checkSpan(span: LeaveSpan, category: AbsenceCategory, today: Cal
   const year = yearOf(today) + MAX_YEARS_AHEAD;
   if (yearOf(span.end) > year) throw new Refusal("LEAVE_TOO_FAR_AHEAD", { field: "end", values: { year } });
   if (span.startTime || span.endTime) checkHours(span, category);
+  if (span.start === span.end && span.halfStart && span.halfEnd) throw countsNothing();
 }
 
 function checkHours({ start, end, startTime, endTime }: LeaveSpan, { unit }: AbsenceCategory): void {
@@ -34,7 +35,11 @@ export function checkEmployment({ start, end }: LeaveSpan, { hireDate, leavingDa
 }
 
 export function checkCountsSomething(days: LeaveDay[]): void {
-  if (days.length === 0) throw new Refusal("LEAVE_COUNTS_NOTHING", { field: "end" });
+  if (days.length === 0) throw countsNothing();
+}
+
+function countsNothing(): Refusal {
+  return new Refusal("LEAVE_COUNTS_NOTHING", { field: "end" });
 }
 
 export function checkNoOverlap(span: LeaveSpan, booked: LeaveSpan[], calendar: WorkCalendar): void {

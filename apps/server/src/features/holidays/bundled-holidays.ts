@@ -36,7 +36,8 @@ export async function bundledHolidays(
 
   const [state, part] = region?.split(".") ?? [];
   const library = await openLibrary({ country, state, region: part });
-  const holidays = library.getHolidays(year, language).flatMap(wholeDaysOf);
+  const byDate = Map.groupBy(library.getHolidays(year, language).flatMap(wholeDaysOf), ({ date }) => date);
+  const holidays = [...byDate].map(([date, feasts]) => ({ date, name: feasts.map(({ name }) => name).join(", ") }));
   knownYears.set(key, holidays);
   return holidays;
 }

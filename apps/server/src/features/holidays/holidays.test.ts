@@ -54,6 +54,15 @@ test("a region's holidays go only to the site that they were imported for", asyn
   expect(await holidaysAt(hr, berlin)).not.toContain("01-06");
 });
 
+test("importing the whole country again keeps a site's region", async ({ company: { hr } }) => {
+  const munich = await aSite(hr, MUNICH);
+  await hr.send(IMPORT_HOLIDAYS, { input: { country: "DE", region: "BY", siteId: munich } });
+
+  await hr.send(IMPORT_HOLIDAYS, { input: { country: "DE" } });
+
+  expect(await holidaysAt(hr, munich)).toContain("01-06");
+});
+
 test("a feast of several days has all of them", async ({ company: { hr } }) => {
   const dubai = await aSite(hr, { name: "Dubai", city: "Dubai", country: "AE", timeZone: "Asia/Dubai" });
 

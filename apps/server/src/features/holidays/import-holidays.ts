@@ -17,9 +17,11 @@ export async function importHolidays(
   const regionName = (await bundledRegions(country, member.language)).find(({ code }) => code === region)?.name;
   if (region !== null && !regionName) throw new Refusal("INVALID_VALUE", { field: "region" });
 
+  // Importing the whole country again must not take away the regions that its sites were given.
+  const isWholeCountry = region === null && siteId === null;
   const sites = await db
     .updateTable("holidayImports")
-    .set({ region, language: member.language })
+    .set({ region: isWholeCountry ? undefined : region, language: member.language })
     .where("country", "=", country)
     .$if(siteId !== null, (one) => one.where("siteId", "=", siteId))
     .returning("siteId")

@@ -63,9 +63,10 @@ export async function listTeamBalances(
     ({ memberId }) => memberId,
   );
   const terms = await loadTerms(db, memberIds);
+  const today = dateInZone(now, organisation.timeZone);
 
   const items = people.items.map((person) => {
-    const { timeZone } = termsOn(terms.get(person.id) ?? [], dateInZone(now, organisation.timeZone));
+    const { timeZone } = termsOn(terms.get(person.id) ?? [], today);
     return { ...person, balances: balancesOn(accounts.get(person.id) ?? [], dateInZone(now, timeZone)) };
   });
   return { ...people, items };

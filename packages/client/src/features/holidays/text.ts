@@ -36,7 +36,7 @@ export const useHolidaysText = defineText("holidays", {
   },
   country: { en: "Country", it: "Paese" },
   region: { en: "Region", it: "Regione" },
-  nationwide: { en: "National holidays only", it: "Solo le festività nazionali" },
+  nationwide: { en: "National holidays", it: "Festività nazionali" },
   imported_one: { en: "Imported for 1 site", it: "Importate per 1 sede" },
   imported_other: { en: "Imported for {{count}} sites", it: "Importate per {{count}} sedi" },
   credit: {

@@ -83,7 +83,8 @@ export function BalanceFigure({ balance }: { balance: LeaveBalance }): ReactNode
 function useRemarks(): (balance: LeaveBalance) => string[] {
   const t = useBalancesText();
   const format = useLeaveFormat();
-  return ({ pending, nextExpiry, unit }) => [
+  return ({ left, forecast, pending, nextExpiry, unit }) => [
+    ...(left < 0 && forecast >= 0 ? [t("coveredLater")] : []),
     ...(pending === 0 ? [] : [t("someWaiting", { amount: format.amount(-pending, unit) })]),
     ...(nextExpiry ? [t("expiring", { amount: format.amount(nextExpiry.amount, unit), date: nextExpiry.date })] : []),
   ];

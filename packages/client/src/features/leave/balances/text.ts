@@ -4,6 +4,7 @@ export const useBalancesText = defineText("leaveBalances", {
   leftOf: { en: "left of {{total}}", it: "disponibili su {{total}}" },
   someWaiting: { en: "{{amount}} waiting", it: "{{amount}} in attesa" },
   expiring: { en: "{{amount}} valid until {{date, date}}", it: "{{amount}} con scadenza {{date, date}}" },
+  coveredLater: { en: "covered by what is still to be earned", it: "coperto dai prossimi ratei" },
   left: { en: "Left", it: "Saldo" },
   carried: { en: "From earlier years", it: "Residuo anni precedenti" },
   granted: { en: "Granted", it: "Maturato" },
@@ -38,7 +39,7 @@ export const useBalancesText = defineText("leaveBalances", {
     en: "Leave it empty to use the category's: {{usual}}.",
     it: "Lascia vuoto per usare quella della causale: {{usual}}.",
   },
-  shutdown: { en: "Book a shutdown", it: "Chiusura aziendale" },
+  shutdown: { en: "Book a shutdown", it: "Chiusura" },
   import: { en: "Import opening balances", it: "Importa i saldi iniziali" },
   importIntro: {
     en: "One row for each person and category. This year's allowance is added by the app, so leave it out. A second import replaces the figures of the first.",
