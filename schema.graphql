@@ -515,6 +515,24 @@ input DeviceInput {
   name: String!
 }
 
+type Document {
+  addedAt: Instant!
+  fileName: String!
+  id: Id!
+  sharedWithPayroll: Boolean!
+  title: String!
+}
+
+input DocumentInput {
+  sharedWithPayroll: Boolean! = false
+  title: String!
+}
+
+type DocumentPage {
+  items: [Document!]!
+  nextOffset: Int
+}
+
 type Download {
   """A path that gives the file for 15 minutes."""
   link: String!
@@ -1295,7 +1313,73 @@ scalar MinorUnits
 """A calendar month, as in 2027-03."""
 scalar Month
 
+type MonthBoard {
+  counts: [MonthLineCount!]!
+  items: [MonthLine!]!
+  nextOffset: Int
+  peopleToRemind: Int!
+  remindedAt: Instant
+}
+
+type MonthLine {
+  change: PayrollChange
+  date: Date
+  gap: PayrollGap
+  kind: MonthLineKind!
+  name: String!
+
+  """Who must act. With nobody, it is HR's."""
+  owners: [String!]!
+  personId: Id
+  request: MonthRequest
+}
+
+type MonthLineCount {
+  count: Int!
+  kind: MonthLineKind!
+}
+
+enum MonthLineKind {
+  absence
+  difference
+  gap
+  missingPunch
+  request
+  week
+}
+
+type MonthRequest {
+  end: Date!
+  id: Id!
+  start: Date!
+  subject: Subject!
+}
+
+"""
+Without a version it means the newest, or the provisional figures of an open month.
+"""
+input MonthSelection {
+  month: Month!
+  siteId: Id
+  version: Int
+}
+
+enum MonthState {
+  changed
+  closed
+  downloaded
+  open
+}
+
+type MonthVersion {
+  closedAt: Instant!
+  closedBy: String!
+  differenceCount: Int!
+  version: Int!
+}
+
 type Mutation {
+  addDocument(fileName: String!, input: DocumentInput!, uploadId: Id!): Id!
   adjustLeaveBalance(input: LeaveAdjustmentInput!): Id!
   amendExpense(input: ExpenseInput!, reason: String!, receipt: ReceiptChangeInput): Id!
 
@@ -1318,6 +1402,9 @@ type Mutation {
 
   """Replaces the trip's daily allowances with these."""
   claimAllowances(days: [AllowanceDayInput!]!, tripId: Id!): Id!
+
+  """Gives the number of the new version."""
+  closeMonth(month: Month!): Int!
   closeTrip(id: Id!, lastDay: Date!): Id!
 
   """Gives the minutes that were added."""
@@ -1343,6 +1430,7 @@ type Mutation {
   deleteExpenseReport(id: Id!): Id!
   deleteMileageRate(id: Id!): Id!
   disconnectTracker: Boolean!
+  downloadDocument(id: Id!): Download!
   editImportedHoliday(input: HolidayEditInput!): Date!
   endDelegation(id: Id!): Id!
 
@@ -1350,7 +1438,7 @@ type Mutation {
   Exchanges the token for one that names this membership and lasts another 30 days.
   """
   enterOrganisation(memberId: Id!): SignedIn!
-  exportAttendance(month: Month!): Id!
+  exportAttendance(format: PayrollFormat!, selection: MonthSelection!): Id!
 
   """
   Starts making the file, in the caller's language. Follow it with `export`.
@@ -1388,11 +1476,15 @@ type Mutation {
   reactivatePerson(id: Id!): Boolean!
   reassignStep(approverId: Id!, stepId: Id!): Id!
 
+  """Gives how many people were told."""
+  remindAboutMonth(month: Month!): Int!
+
   """
   Reminds one person, or all who have not submitted the week. Gives how many were told.
   """
   remindToSubmit(memberId: Id, weekStart: Date!): Int!
   removeAllowanceRate(id: Id!): Id!
+  removeDocument(id: Id!): Boolean!
   removeHoliday(id: Id!): Id!
   removeImportedHours(weekStart: Date!): Id!
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
@@ -1412,6 +1504,7 @@ type Mutation {
   saveAttendanceSettings(input: AttendanceSettingsInput!): Boolean!
   saveCurrencyRate(input: CurrencyRateInput!): Id!
   saveCustomer(input: NamedRecordInput!): Id!
+  saveDocument(id: Id!, input: DocumentInput!): Boolean!
   saveExpense(input: ExpenseInput!, write: WriteInput!): Id!
   saveExpenseCategory(input: ExpenseCategoryInput!): Id!
   saveExpensePolicy(input: ExpensePolicyInput!): Id!
@@ -1420,6 +1513,7 @@ type Mutation {
   saveMileageRate(input: MileageRateInput!): Id!
   saveOrganisation(input: OrganisationInput!): Boolean!
   saveOwnDetails(language: Language!, name: String!): Boolean!
+  savePayrollSettings(input: PayrollSettingsInput!): Boolean!
   savePerson(input: PersonInput!): Boolean!
   saveProfile(input: NamedRecordInput!): Id!
   saveProject(input: ProjectInput!): Id!
@@ -1552,10 +1646,135 @@ input PageInput {
   offset: Int! = 0
 }
 
+enum PayItem {
+  absence
+  credited
+  night
+  ordinary
+  overtime
+  restDayOvertime
+  smartWorking
+  trip
+  voucher
+}
+
+type PayLine {
+  date: Date!
+  minutes: Int!
+}
+
+type PayTotal {
+  code: String!
+  days: Int!
+  item: PayItem!
+  key: String!
+  lines: [PayLine!]!
+  minutes: Int!
+  name: String!
+}
+
 enum PaymentMethod {
   card
   cash
   transfer
+}
+
+type PayrollChange {
+  after: String
+  before: String
+  what: String!
+}
+
+type PayrollClient {
+  memberId: Id!
+  month: Month!
+  state: MonthState!
+}
+
+type PayrollDifference {
+  change: PayrollChange!
+  date: Date
+  name: String!
+  personId: Id
+}
+
+type PayrollDifferencePage {
+  items: [PayrollDifference!]!
+  nextOffset: Int
+}
+
+enum PayrollFormat {
+  csv
+  italianCsv
+  vouchers
+  workbook
+  zucchetti
+}
+
+type PayrollGap {
+  kind: PayrollGapKind!
+  name: String!
+  personId: Id
+  what: String!
+}
+
+enum PayrollGapKind {
+  companyCode
+  payCode
+  payrollNumber
+}
+
+type PayrollGapPage {
+  items: [PayrollGap!]!
+  nextOffset: Int
+}
+
+type PayrollMonth {
+  month: Month!
+  sites: [PayrollSite!]!
+  state: MonthState!
+
+  """Newest first."""
+  versions: [MonthVersion!]!
+}
+
+type PayrollPerson {
+  id: Id!
+  name: String!
+  payrollNumber: String
+  totals: [PayTotal!]!
+}
+
+type PayrollPersonPage {
+  items: [PayrollPerson!]!
+  nextOffset: Int
+}
+
+type PayrollSettings {
+  companyCode: String!
+  night: String!
+  ordinary: String!
+  overtime: String!
+  restDayOvertime: String!
+  smartWorking: String!
+  trip: String!
+  voucher: String!
+}
+
+input PayrollSettingsInput {
+  companyCode: String!
+  night: String!
+  ordinary: String!
+  overtime: String!
+  restDayOvertime: String!
+  smartWorking: String!
+  trip: String!
+  voucher: String!
+}
+
+type PayrollSite {
+  id: Id!
+  name: String!
 }
 
 type Person {
@@ -1730,6 +1949,7 @@ type Query {
   delegations: [Delegation!]!
   devices(page: PageInput! = {limit: 50, offset: 0}): SignedInDevicePage!
   directory(inSight: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, roles: [Role!]! = [employee, manager, hr], search: String! = ""): ColleaguePage!
+  documents(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): DocumentPage!
 
   """The topics that the member also gets by e-mail."""
   emailTopics: [NoticeTopic!]!
@@ -1779,9 +1999,20 @@ type Query {
   leaveRequest(id: Id!): LeaveDetail!
   leaveRequests(memberId: Id!, page: PageInput! = {limit: 50, offset: 0}): LeavePage!
   mileageRates(page: PageInput! = {limit: 50, offset: 0}): MileageRatePage!
+  monthBoard(kind: MonthLineKind, month: Month!, page: PageInput! = {limit: 50, offset: 0}): MonthBoard!
   noticeSummary: NoticeSummary!
   notices(page: PageInput! = {limit: 50, offset: 0}): NoticePage!
   organisationSettings: OrganisationSettings!
+  payrollClients: [PayrollClient!]!
+  payrollDifferences(month: Month!, page: PageInput! = {limit: 50, offset: 0}, version: Int!): PayrollDifferencePage!
+  payrollGaps(page: PageInput! = {limit: 50, offset: 0}, selection: MonthSelection!): PayrollGapPage!
+  payrollMonth(
+    """By default, the one to look at first."""
+    month: Month
+  ): PayrollMonth!
+  payrollPeople(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", selection: MonthSelection!): PayrollPersonPage!
+  payrollPerson(id: Id!, selection: MonthSelection!): PayrollPerson!
+  payrollSettings: PayrollSettings!
   people(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated]): PersonPage!
   person(id: Id!): Person!
   presenceCounts: [PresenceCount!]!

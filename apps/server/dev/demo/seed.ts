@@ -11,6 +11,7 @@ import { seedCompany } from "./company.ts";
 import { seedExpenses } from "./expenses.ts";
 import { seedLeave } from "./leave.ts";
 import { readOldNotices } from "./notifications.ts";
+import { seedPayroll } from "./payroll.ts";
 import { seedTimesheets } from "./timesheets.ts";
 import { closeOldTrips, seedTrips } from "./trips.ts";
 
@@ -28,6 +29,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedAttendance(demo);
   await seedTimesheets(demo);
   await closeOldTrips(demo);
+  await seedPayroll(demo);
   await readOldNotices(demo);
   for (const email of Object.values(DEMO_SIGN_INS)) await giveDemoPassword(runtime, email);
 

@@ -43,6 +43,13 @@ export async function loadPage<Tables, Table extends keyof Tables, Item>(
   return { items: rows.slice(0, limit), nextOffset: rows.length > limit ? offset + limit : null };
 }
 
+/** One page of a list that is worked out in memory. */
+export function pageOf<Item>(all: readonly Item[], page: PageRequest): Page<Item> {
+  const { offset, limit } = parseInput(pageRequest, page);
+  const end = offset + limit;
+  return { items: all.slice(offset, end), nextOffset: end < all.length ? end : null };
+}
+
 /** A pattern for `ilike` in which the text stands for itself. */
 export function containing(text: string): string {
   return `%${text

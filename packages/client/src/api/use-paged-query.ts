@@ -10,11 +10,11 @@ export interface Paged<Item> extends Loading<Item[]> {
   loadMore?: () => void;
 }
 
-/** For a document that takes `$page` and gives its paged field the alias `page`. */
-export function usePagedQuery<Item, Variables extends object>(
-  document: TadaDocumentNode<{ page: { items: Item[]; nextOffset: number | null } }, Variables>,
+/** For a document that takes `$page` and gives its paged field the alias `page`. Totals are in `firstAnswer`. */
+export function usePagedQuery<Item, Variables extends object, Answer>(
+  document: TadaDocumentNode<Answer & { page: { items: Item[]; nextOffset: number | null } }, Variables>,
   variables: NoInfer<Variables>,
-): Paged<Item> {
+): Paged<Item> & { firstAnswer: Answer | undefined } {
   const api = useApi();
   const { data, error, isPaused, isPlaceholderData, refetch, hasNextPage, isFetching, fetchNextPage } =
     useInfiniteQuery({
@@ -32,5 +32,6 @@ export function usePagedQuery<Item, Variables extends object>(
   }
 
   // The last filter's rows may bridge a moment's loading, but not a time offline.
-  return { data: isPlaceholderData && isPaused ? undefined : items, error, isPaused, refetch, loadMore };
+  const shown = isPlaceholderData && isPaused ? undefined : items;
+  return { data: shown, firstAnswer: data?.pages[0], error, isPaused, refetch, loadMore };
 }

@@ -5,7 +5,7 @@ export const TABS: Record<Role, string[]> = {
   employee: ["clock", "timesheet", "expenses", "leave", "more"],
   manager: ["clock", "inbox", "timesheet", "expenses", "more"],
   hr: ["clock", "inbox", "timesheet", "expenses", "more"],
-  payroll: ["payroll", "more"],
+  payroll: ["payroll", "documents", "clients", "more"],
 };
 
 /** The root stack's first route, which holds the tabs. Every other screen is pushed over it. */

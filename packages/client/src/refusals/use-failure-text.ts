@@ -12,6 +12,7 @@ import { holidaysRefusals } from "./holidays.ts";
 import { importsRefusals } from "./imports.ts";
 import { leaveRefusals } from "./leave.ts";
 import { organisationRefusals } from "./organisation.ts";
+import { payrollRefusals } from "./payroll.ts";
 import { peopleRefusals } from "./people.ts";
 import { receiptsRefusals } from "./receipts.ts";
 import { timesheetsRefusals } from "./timesheets.ts";
@@ -31,6 +32,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...tripsRefusals,
   ...attendanceRefusals,
   ...timesheetsRefusals,
+  ...payrollRefusals,
 };
 
 const useText = defineText("failures", {

@@ -6,6 +6,7 @@ import type { HolidaysRefusal } from "../holidays/refusals.ts";
 import type { ImportsRefusal } from "../imports/refusals.ts";
 import type { LeaveRefusal } from "../leave/refusals.ts";
 import type { OrganisationRefusal } from "../organisation/refusals.ts";
+import type { PayrollRefusal } from "../payroll/refusals.ts";
 import type { PeopleRefusal } from "../people/refusals.ts";
 import type { ReceiptsRefusal } from "../receipts/refusals.ts";
 import type { TimesheetsRefusal } from "../timesheets/refusals.ts";
@@ -45,4 +46,5 @@ export type RefusalCode =
   | ExpensesRefusal
   | TripsRefusal
   | AttendanceRefusal
-  | TimesheetsRefusal;
+  | TimesheetsRefusal
+  | PayrollRefusal;

@@ -4,28 +4,11 @@ import { aLeaveRequest, anApprovedLeave } from "../../../test/builders/leave.ts"
 import { aSite, changeOrganisation } from "../../../test/builders/organisation.ts";
 import { changeTerms } from "../../../test/builders/people.ts";
 import { anApprovedTrip } from "../../../test/builders/trips.ts";
-import { downloadExport } from "../../../test/download-export.ts";
 import { aCompany, START, test } from "../../../test/fixtures.ts";
 
 const APRIL = "2027-04-01T09:00:00+02:00";
 const WORKED_IN = "query ($month: Month!) { attendanceMonth(month: $month) { totals { workedMinutes } } }";
 const FRIDAY = ["2027-02-26T09:00:00+01:00", "2027-02-26T17:20:00+01:00"];
-
-test("a shift that starts just after midnight is exported in the site's month, not UTC's", async ({
-  server,
-  company,
-}) => {
-  const { employee, consultant } = company;
-  async function exported(month) {
-    const id = await consultant.send("mutation ($month: Month!) { exportAttendance(month: $month) }", { month });
-    return (await downloadExport(server, consultant, id)).bytes.toString();
-  }
-
-  await somePunches(employee, ["2027-03-01T00:30:00+01:00", "2027-03-01T08:30:00+01:00"], START);
-
-  expect(await exported("2027-03")).toContain("Emma Employee,2027-03-01,480");
-  expect(await exported("2027-02")).not.toContain("Emma Employee");
-});
 
 test("a day is read in the zone of the person's own site", async ({ company: { hr, employee } }) => {
   const siteId = await aSite(hr, { name: "Toronto", city: "Toronto", country: "CA", timeZone: "America/Toronto" });

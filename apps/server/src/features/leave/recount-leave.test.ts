@@ -2,6 +2,7 @@ import { expect } from "vitest";
 import { aPatronDay, REMOVE_HOLIDAY } from "../../../test/builders/holidays.ts";
 import { anApprovedLeave, CANCEL_LEAVE, daysLeft } from "../../../test/builders/leave.ts";
 import { noticesOf } from "../../../test/builders/notifications.ts";
+import { closeMonth } from "../../../test/builders/payroll.ts";
 import { aPattern, changeTerms } from "../../../test/builders/people.ts";
 import { test } from "../../../test/fixtures.ts";
 
@@ -56,12 +57,9 @@ test("new terms recount booked leave", async ({ company: { hr, manager, employee
   expect(await daysLeft(employee)).toBe(23);
 });
 
-test("days in a closed month are not recounted", async ({ server, company: { id, hr, manager, employee } }) => {
+test("days in a closed month are not recounted", async ({ company: { hr, manager, employee } }) => {
   await anApprovedLeave(employee, manager, { start: "2027-02-22", end: "2027-03-05" });
-  await server.runtime.database.owner
-    .insertInto("monthVersions")
-    .values({ orgId: id, month: "2027-02", version: 1 })
-    .execute();
+  await closeMonth(hr, "2027-02");
 
   await changeTerms(hr, employee, { pattern: aPattern(8, 8, 8) });
 

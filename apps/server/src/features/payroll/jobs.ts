@@ -1,4 +1,4 @@
 import type { Job } from "../../jobs/job.ts";
-import { attendanceExport } from "./export-attendance.ts";
+import { monthExport } from "./files/export-month.ts";
 
-export const payrollJobs: Job[] = [attendanceExport];
+export const payrollJobs: Job[] = [monthExport];

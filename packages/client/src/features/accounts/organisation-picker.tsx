@@ -5,13 +5,22 @@ import { useCommonText } from "../../text/common-text.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { Row } from "../../ui/row.tsx";
 import { Section } from "../../ui/section.tsx";
+import { useClientRow } from "../payroll/clients/use-client-row.tsx";
 import { useAccountsText } from "./text.ts";
 
-export function OrganisationPicker(): ReactNode {
+/** For a payroll consultant it is also a board of how each client's month stands. */
+export function OrganisationPicker({ onChoose }: { onChoose?: () => void }): ReactNode {
   const t = useAccountsText();
   const common = useCommonText();
   const session = useSession();
   const { memberships, workplace } = useViewer();
+  const clientRowOf = useClientRow();
+
+  function enter(memberId: string): Promise<void> {
+    onChoose?.();
+    return session.enterOrganisation(memberId);
+  }
+
   return (
     <Section>
       {memberships.map(({ memberId, organisationName, role }) => (
@@ -20,8 +29,9 @@ export function OrganisationPicker(): ReactNode {
           icon={Building}
           title={organisationName}
           subtitle={common(role)}
-          trailing={memberId === workplace?.member.id && <Badge tone="accent" label={t("current")} />}
-          onPress={() => session.enterOrganisation(memberId)}
+          below={memberId === workplace?.member.id && <Badge label={t("current")} />}
+          onPress={() => enter(memberId)}
+          {...clientRowOf(memberId)}
         />
       ))}
     </Section>

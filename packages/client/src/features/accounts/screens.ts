@@ -1,5 +1,4 @@
 import { ROLES } from "@hr/rules/accounts/roles";
-import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import CircleUser from "lucide-react-native/icons/circle-user";
 import { defineScreen } from "../../navigation/define-screen.ts";
 
@@ -27,7 +26,6 @@ export const accountsScreens = {
     path: "organisations",
     title: { en: "Switch organisation", it: "Cambia organizzazione" },
     roles: ROLES,
-    menu: { group: "account", icon: ArrowLeftRight, roles: ["payroll"] },
     load: () => import("./organisations-screen.tsx"),
   }),
 };

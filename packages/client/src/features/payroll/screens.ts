@@ -1,13 +1,70 @@
-import { PAYROLL_ROLES } from "@hr/rules/accounts/roles";
+import { HR_ROLES, PAYROLL_ROLES } from "@hr/rules/accounts/roles";
+import Building from "lucide-react-native/icons/building";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import Files from "lucide-react-native/icons/files";
+import Hash from "lucide-react-native/icons/hash";
+import ListChecks from "lucide-react-native/icons/list-checks";
 import { defineScreen } from "../../navigation/define-screen.ts";
 
 export const payrollScreens = {
+  monthClose: defineScreen({
+    path: "month-close",
+    title: { en: "Month close", it: "Chiusura del mese" },
+    roles: HR_ROLES,
+    menu: { group: "company", icon: ListChecks },
+    load: () => import("./closing/board-screen.tsx"),
+  }),
   payroll: defineScreen({
     path: "payroll",
     title: { en: "Payroll", it: "Paghe" },
     roles: PAYROLL_ROLES,
     menu: { group: "company", icon: FileSpreadsheet },
-    load: () => import("./payroll-screen.tsx"),
+    load: () => import("./month/payroll-screen.tsx"),
+  }),
+  payrollPerson: defineScreen({
+    path: "payroll/people/:month/:id",
+    title: { en: "Month in detail", it: "Dettaglio del mese" },
+    roles: PAYROLL_ROLES,
+    load: () => import("./month/person-screen.tsx"),
+  }),
+  payrollFiles: defineScreen({
+    path: "payroll/files/:month",
+    title: { en: "Payroll files", it: "File per le paghe" },
+    roles: PAYROLL_ROLES,
+    load: () => import("./month/files-screen.tsx"),
+  }),
+  payrollChanges: defineScreen({
+    path: "payroll/changes/:month/:version",
+    title: { en: "What changed", it: "Cosa è cambiato" },
+    roles: PAYROLL_ROLES,
+    load: () => import("./month/changes-screen.tsx"),
+  }),
+  documents: defineScreen({
+    path: "documents",
+    title: { en: "Documents", it: "Documenti" },
+    roles: PAYROLL_ROLES,
+    menu: { group: "company", icon: Files, roles: ["payroll"] },
+    load: () => import("./documents/documents-screen.tsx"),
+  }),
+  clients: defineScreen({
+    path: "clients",
+    title: { en: "Clients", it: "Clienti" },
+    roles: ["payroll"],
+    menu: { group: "account", icon: Building },
+    load: () => import("./clients/clients-screen.tsx"),
+  }),
+  payCodes: defineScreen({
+    path: "settings/pay-codes",
+    title: { en: "Pay codes", it: "Codici paghe" },
+    roles: HR_ROLES,
+    menu: { group: "moneySettings", icon: Hash },
+    load: () => import("./pay-codes-screen.tsx"),
+  }),
+  documentSettings: defineScreen({
+    path: "settings/documents",
+    title: { en: "Documents for payroll", it: "Documenti per le paghe" },
+    roles: HR_ROLES,
+    menu: { group: "moneySettings", icon: Files },
+    load: () => import("./documents/documents-screen.tsx"),
   }),
 };

@@ -1,0 +1,64 @@
+import { addDays, monthOf, periodOfMonth, weekOf } from "@hr/rules/calendar/dates";
+import { DEFAULT_PAYROLL_SETTINGS } from "@hr/rules/payroll/pay-codes";
+import type { MemberContext } from "../../src/context/context.ts";
+import { writePdf } from "../../src/exports/pdf.ts";
+import { requestCorrection } from "../../src/features/attendance/request-correction.ts";
+import { closeMonth } from "../../src/features/payroll/closing/close-month.ts";
+import { storeDocument } from "../../src/features/payroll/documents/add-document.ts";
+import { savePayrollSettings } from "../../src/features/payroll/settings.ts";
+import { FOUNDER } from "./cast.ts";
+import { decideRequest } from "./decide-request.ts";
+import { act, localTime, personNamed, type Demo } from "./demo.ts";
+
+const DOCUMENTS = [
+  {
+    title: "Smart-working agreement",
+    text: "Each employee may work away from the office on eight days a month. Such a day earns no meal voucher.",
+    sharedWithPayroll: true,
+  },
+  {
+    title: "Part-time contract, Irene Sala",
+    text: "Irene Sala works four hours each morning, Monday to Friday.",
+    sharedWithPayroll: true,
+  },
+  {
+    title: "Draft on-call policy",
+    text: "For discussion: who answers customers at weekends, and how that time is paid.",
+    sharedWithPayroll: false,
+  },
+];
+
+/** Last month is closed. A forgotten Saturday's work arrives afterwards, and shows as a difference. */
+export async function seedPayroll(demo: Demo): Promise<void> {
+  const hr = personNamed(demo, FOUNDER.name);
+  const month = monthOf(demo.period.start);
+  const { start, end } = periodOfMonth(month);
+
+  await act(demo, hr, localTime(start, "10:00"), async (context) => {
+    await savePayrollSettings(context, { ...DEFAULT_PAYROLL_SETTINGS, companyCode: "000145" });
+    await seedDocuments(context);
+  });
+  await act(demo, hr, localTime(addDays(end, 4), "11:00"), (context) => closeMonth(context, month));
+
+  const saturday = addDays(weekOf(addDays(start, 10)).start, 5);
+  const requestId = await act(demo, personNamed(demo, "Sara Colombo"), localTime(addDays(end, 5), "09:00"), (context) =>
+    requestCorrection(context, {
+      date: saturday,
+      punches: [
+        { kind: "in", time: "09:00" },
+        { kind: "out", time: "12:30" },
+      ],
+      replacesIds: [],
+      reason: "I was called in for the release and forgot to clock.",
+    }),
+  );
+  await decideRequest(demo, requestId, localTime(addDays(end, 5), "11:00"));
+}
+
+async function seedDocuments(context: MemberContext): Promise<void> {
+  for (const { title, text, sharedWithPayroll } of DOCUMENTS) {
+    const content = [{ text: title, fontSize: 18, bold: true }, text];
+    const bytes = await writePdf({ title, language: "en", footer: context.organisation.name, content });
+    await storeDocument(context, { fileName: `${title}.pdf`, bytes }, { title, sharedWithPayroll });
+  }
+}

@@ -1,0 +1,72 @@
+import { LINE_KINDS } from "@hr/rules/payroll/line-kinds";
+import { asMember } from "../../../graphql/as-member.ts";
+import { builder } from "../../../graphql/builder.ts";
+import { PAGE_ARGUMENT } from "../../../graphql/paging.ts";
+import { SubjectType } from "../../approvals/types.ts";
+import { ChangeType, GapType } from "../month/types.ts";
+import { loadBoard } from "./board.ts";
+import { closeMonth } from "./close-month.ts";
+import { remindEveryone } from "./remind-everyone.ts";
+
+const KindType = builder.enumType("MonthLineKind", { values: LINE_KINDS });
+
+const RequestType = builder.simpleObject("MonthRequest", {
+  fields: (t) => ({
+    subject: t.field({ type: SubjectType }),
+    id: t.field({ type: "Id" }),
+    start: t.field({ type: "Date" }),
+    end: t.field({ type: "Date" }),
+  }),
+});
+
+const LineType = builder.simpleObject("MonthLine", {
+  fields: (t) => ({
+    kind: t.field({ type: KindType }),
+    personId: t.field({ type: "Id", nullable: true }),
+    name: t.string(),
+    date: t.field({ type: "Date", nullable: true }),
+    owners: t.stringList({ description: "Who must act. With nobody, it is HR's." }),
+    request: t.field({ type: RequestType, nullable: true }),
+    gap: t.field({ type: GapType, nullable: true }),
+    change: t.field({ type: ChangeType, nullable: true }),
+  }),
+});
+
+const CountType = builder.simpleObject("MonthLineCount", {
+  fields: (t) => ({ kind: t.field({ type: KindType }), count: t.int() }),
+});
+
+const BoardType = builder.simpleObject("MonthBoard", {
+  fields: (t) => ({
+    items: t.field({ type: [LineType] }),
+    nextOffset: t.int({ nullable: true }),
+    counts: t.field({ type: [CountType] }),
+    peopleToRemind: t.int(),
+    remindedAt: t.field({ type: "Instant", nullable: true }),
+  }),
+});
+
+builder.queryField("monthBoard", (t) =>
+  t.field({
+    type: BoardType,
+    args: {
+      month: t.arg({ type: "Month" }),
+      kind: t.arg({ type: KindType, required: false }),
+      page: t.arg(PAGE_ARGUMENT),
+    },
+    resolve: (_, args, request) => asMember(request, (context) => loadBoard(context, args)),
+  }),
+);
+
+builder.mutationFields((t) => ({
+  closeMonth: t.int({
+    description: "Gives the number of the new version.",
+    args: { month: t.arg({ type: "Month" }) },
+    resolve: (_, { month }, request) => asMember(request, (context) => closeMonth(context, month)),
+  }),
+  remindAboutMonth: t.int({
+    description: "Gives how many people were told.",
+    args: { month: t.arg({ type: "Month" }) },
+    resolve: (_, { month }, request) => asMember(request, (context) => remindEveryone(context, month)),
+  }),
+}));

@@ -1,0 +1,47 @@
+import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import type { Language, Translated } from "@hr/rules/language";
+import type { BoardLine } from "@hr/rules/payroll/board";
+import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
+import type { Notice } from "../../notifications/notify.ts";
+import { monthName } from "../month/month-name.ts";
+
+const MEND_DAYS = { en: "complete your attendance", it: "completa le tue presenze" };
+const DECIDE = { en: "decide the requests that wait for you", it: "valuta le richieste in attesa" };
+const SUBMIT_WEEKS = { en: "submit your timesheets", it: "invia i tuoi fogli ore" };
+
+const LISTS = { en: new Intl.ListFormat("en-GB"), it: new Intl.ListFormat("it") };
+
+function taskOf({ kind, date }: BoardLine, month: CalendarMonth): { text: Translated; path: string } {
+  if (kind === "request") return { text: DECIDE, path: "/inbox" };
+  if (kind === "week") return { text: SUBMIT_WEEKS, path: `/timesheet?weekStart=${date}` };
+  return { text: MEND_DAYS, path: `/attendance?month=${month}` };
+}
+
+/** One sentence for all of a person's lines. It opens the screen of the first. */
+export function reminderNotice(month: CalendarMonth, lines: [BoardLine, ...BoardLine[]]): Notice {
+  const name = monthName(month);
+  const tasks = (language: Language): string =>
+    LISTS[language].format(new Set(lines.map((line) => taskOf(line, month).text[language])));
+
+  return {
+    topic: "reminders",
+    text: {
+      en: `${name.en} is being closed for payroll: please ${tasks("en")}.`,
+      it: `Stiamo chiudendo ${name.it} per le paghe: ${tasks("it")}.`,
+    },
+    path: taskOf(lines[0], month).path,
+  };
+}
+
+export function closedNotice({ month, version, organisationName }: MonthHeader): Notice {
+  const name = monthName(month);
+  const first = {
+    en: `${organisationName} has closed ${name.en}. It is ready to download.`,
+    it: `${organisationName} ha chiuso ${name.it}. Puoi scaricare le presenze.`,
+  };
+  const later = {
+    en: `${organisationName} has changed ${name.en}. Download version ${version}.`,
+    it: `${organisationName} ha modificato ${name.it}. Scarica la versione ${version}.`,
+  };
+  return { topic: "changes", text: version === 1 ? first : later, path: `/payroll?month=${month}` };
+}

@@ -1,0 +1,35 @@
+import { PAYROLL_ROLES } from "@hr/rules/accounts/roles";
+import type { MemberContext } from "../../../context/context.ts";
+import { notAllowed, requireRole } from "../../../context/permissions.ts";
+import { containing, loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
+
+interface CompanyDocument {
+  id: string;
+  title: string;
+  fileName: string;
+  sharedWithPayroll: boolean;
+  addedAt: Date;
+}
+
+export function documentKey({ organisation }: MemberContext, id: string): string {
+  return `org/${organisation.id}/documents/${id}`;
+}
+
+/** HR sees them all, and a consultant those shared with payroll. */
+function selectDocumentsInSight({ db, member }: MemberContext) {
+  requireRole(member, PAYROLL_ROLES);
+  const documents = db.selectFrom("documents").select(["id", "title", "fileName", "sharedWithPayroll", "addedAt"]);
+  return member.role === "hr" ? documents : documents.where("sharedWithPayroll", "=", true);
+}
+
+export function listDocuments(
+  context: MemberContext,
+  { search, page }: { search: string; page: PageRequest },
+): Promise<Page<CompanyDocument>> {
+  const matching = selectDocumentsInSight(context).where("title", "ilike", containing(search));
+  return loadPage(matching.orderBy("addedAt", "desc").orderBy("id"), page);
+}
+
+export function loadDocument(context: MemberContext, id: string): Promise<CompanyDocument> {
+  return selectDocumentsInSight(context).where("id", "=", id).executeTakeFirstOrThrow(notAllowed);
+}

@@ -1,0 +1,18 @@
+import type { MemberContext } from "../../../context/context.ts";
+import { requireHr } from "../../../context/permissions.ts";
+import { recordAudit } from "../../organisation/audit.ts";
+import { documentKey, loadDocument } from "./queries.ts";
+
+export async function removeDocument(context: MemberContext, id: string): Promise<boolean> {
+  const { db, member, runtime } = context;
+  requireHr(member);
+
+  const { title } = await loadDocument(context, id);
+  await db.deleteFrom("documents").where("id", "=", id).execute();
+  await recordAudit(context, {
+    topic: "payroll",
+    summary: { en: `Removed the document ${title}`, it: `Ha rimosso il documento ${title}` },
+  });
+  await runtime.files.remove(documentKey(context, id));
+  return true;
+}

@@ -1,0 +1,47 @@
+import { PAYROLL_ROLES } from "@hr/rules/accounts/roles";
+import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import type { Difference } from "@hr/rules/payroll/differences";
+import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
+import { sql } from "kysely";
+import type { MemberContext } from "../../../context/context.ts";
+import { notAllowed, requireRole } from "../../../context/permissions.ts";
+import { pageOf, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import { loadOpenHeader } from "./open-month.ts";
+import { loadStanding, type Standing } from "./standing.ts";
+import { listVersions, type MonthVersion } from "./versions.ts";
+import { worded, type Worded } from "./worded.ts";
+
+interface MonthOverview extends Standing {
+  versions: MonthVersion[];
+  sites: MonthHeader["sites"];
+}
+
+interface ShownDifference extends Omit<Difference, "change"> {
+  change: Worded<Difference["change"]>;
+}
+
+export async function loadMonthOverview(context: MemberContext, asked?: CalendarMonth | null): Promise<MonthOverview> {
+  requireRole(context.member, PAYROLL_ROLES);
+
+  const standing = await loadStanding(context, asked);
+  const { sites } = await loadOpenHeader(context, standing.month);
+  return { ...standing, sites, versions: await listVersions(context.db, standing.month) };
+}
+
+/** What a version changed from the one before. */
+export async function listVersionDifferences(
+  { db, member }: MemberContext,
+  { month, version, page }: { month: CalendarMonth; version: number; page: PageRequest },
+): Promise<Page<ShownDifference>> {
+  requireRole(member, PAYROLL_ROLES);
+
+  const { differences } = await db
+    .selectFrom("monthVersions")
+    .select(sql<Difference[]>`differences`.as("differences"))
+    .where("month", "=", month)
+    .where("version", "=", version)
+    .executeTakeFirstOrThrow(notAllowed);
+
+  const { items, nextOffset } = pageOf(differences, page);
+  return { items: items.map((item) => ({ ...item, change: worded(item.change, member.language) })), nextOffset };
+}

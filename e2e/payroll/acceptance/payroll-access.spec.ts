@@ -1,0 +1,29 @@
+import { readFile } from "node:fs/promises";
+import { expect, test } from "@playwright/test";
+import { somePunches } from "../../../apps/server/test/builders/attendance.ts";
+import { press, server, shown, signIn } from "../../web-app.ts";
+
+test.use({ timezoneId: "America/Sao_Paulo" });
+
+test("a consultant in São Paulo downloads the month as it was worked in Milan", async ({ page }) => {
+  const { employee, consultant } = await server.aCompany();
+  await somePunches(employee, ["2024-03-01T00:30:00+01:00", "2024-03-01T08:30:00+01:00"]);
+  await signIn(page, consultant, "/payroll?month=2024-02");
+  await press(page, "Next month");
+  await expect(shown(page, "8 h")).toBeVisible();
+
+  const download = page.waitForEvent("download");
+  await press(page, "Download CSV");
+
+  const text = await readFile(await (await download).path(), "utf8");
+  expect(text).toContain("Emma Employee,Milan,2024-03-01,01,Ordinary hours (clocked),8.00,480");
+});
+
+test("a consultant has no expense screens, even by address", async ({ page }) => {
+  const { consultant } = await server.aCompany();
+
+  await signIn(page, consultant, "/expenses");
+
+  await expect(shown(page, "Acme · Provisional")).toBeVisible();
+  await expect(page.getByText(/expense/i)).toHaveCount(0);
+});

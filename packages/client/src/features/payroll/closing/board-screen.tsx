@@ -1,0 +1,78 @@
+import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { useState, type ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { List } from "../../../ui/list.tsx";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { Screen } from "../../../ui/screen.tsx";
+import { Segments } from "../../../ui/segments.tsx";
+import { MonthStepper } from "../../../ui/stepper.tsx";
+import { usePayrollText } from "../text.ts";
+import { usePayrollMonth, type MonthOverview } from "../use-payroll-month.ts";
+import { AbsenceSheet, type AbsentDay } from "./absence-sheet.tsx";
+import { BoardActions } from "./board-actions.tsx";
+import { BoardFigure } from "./board-figure.tsx";
+import { useClosingText, useKindHeading } from "./text.ts";
+import { useBoard } from "./use-board.ts";
+import { useLineText } from "./use-line-text.ts";
+import { useMendLine } from "./use-mend-line.ts";
+
+export default function BoardScreen({ month }: { month?: CalendarMonth }): ReactNode {
+  const query = usePayrollMonth(month);
+  return <Loaded query={query}>{({ overview }) => <Board key={overview.month} overview={overview} />}</Loaded>;
+}
+
+function Board({ overview }: { overview: MonthOverview }): ReactNode {
+  const t = useClosingText();
+  const words = usePayrollText();
+  const headingOf = useKindHeading();
+  const navigator = useNavigator();
+  const { what, when, owners } = useLineText();
+  const [absentDay, setAbsentDay] = useState<AbsentDay | null>(null);
+  const mend = useMendLine(setAbsentDay);
+  const { lines, summary, kind, setKind } = useBoard(overview.month);
+  const kinds = (summary?.counts ?? []).map((each) => ({
+    value: each.kind,
+    label: headingOf(each.kind),
+    count: each.count,
+  }));
+  const empty = overview.state === "open" ? "clear" : "unchanged";
+
+  return (
+    <Screen width="wide" scroll={false} footer={summary && <BoardActions overview={overview} summary={summary} />}>
+      <List
+        query={lines}
+        header={
+          <>
+            <MonthStepper month={overview.month} onChange={(month) => navigator.setParams({ month })} />
+            {summary && <BoardFigure overview={overview} summary={summary} />}
+            {kinds.length > 1 && (
+              <Segments
+                label={t("show")}
+                options={[{ value: null, label: t("all") }, ...kinds]}
+                value={kind}
+                onChange={setKind}
+              />
+            )}
+          </>
+        }
+        empty={{ icon: CircleCheck, title: t(empty), message: t(`${empty}Hint`) }}
+        keyOf={(line) => [line.personId, line.date, line.request?.id, what(line)].join()}
+        groupOf={(line) => ({ key: line.kind, title: headingOf(line.kind) })}
+        row={(line) => ({
+          title: line.name,
+          subtitle: line.change ? what(line) : `${what(line)}\n${t("waitsFor", { names: owners(line) })}`,
+          value: when(line),
+          onPress: () => mend(line),
+        })}
+        columns={[
+          { heading: words("name"), cell: ({ name }) => name },
+          { heading: words("date"), cell: when, share: 0.8 },
+          { heading: t("what"), cell: what, share: 1.8 },
+          { heading: t("owner"), cell: owners },
+        ]}
+      />
+      {absentDay && <AbsenceSheet day={absentDay} onClose={() => setAbsentDay(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import type { DocumentInput } from "@hr/rules/payroll/inputs";
+import type { ResultOf } from "gql.tada";
+import { useApi } from "../../../api/api-context.ts";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { usePagedQuery, type Paged } from "../../../api/use-paged-query.ts";
+import { useDevice } from "../../../device/device-context.ts";
+
+const DOCUMENTS = graphql(`
+  query Documents($search: String!, $page: PageInput) {
+    page: documents(search: $search, page: $page) {
+      items {
+        id
+        title
+        fileName
+        sharedWithPayroll
+        addedAt
+      }
+      nextOffset
+    }
+  }
+`);
+
+const ADD = graphql(`
+  mutation AddDocument($uploadId: Id!, $fileName: String!, $input: DocumentInput!) {
+    addDocument(uploadId: $uploadId, fileName: $fileName, input: $input)
+  }
+`);
+
+const SAVE = graphql(`
+  mutation SaveDocument($id: Id!, $input: DocumentInput!) {
+    saveDocument(id: $id, input: $input)
+  }
+`);
+
+const REMOVE = graphql(`
+  mutation RemoveDocument($id: Id!) {
+    removeDocument(id: $id)
+  }
+`);
+
+const DOWNLOAD = graphql(`
+  mutation DownloadDocument($id: Id!) {
+    downloadDocument(id: $id) {
+      name
+      link
+    }
+  }
+`);
+
+export type StoredDocument = ResultOf<typeof DOCUMENTS>["page"]["items"][number];
+
+/** A file that is on the server, and becomes a document once it is saved. */
+interface NewDocument extends DocumentInput {
+  uploadId: string;
+  fileName: string;
+}
+
+export type EditedDocument = StoredDocument | NewDocument;
+
+interface Documents {
+  list: Paged<StoredDocument>;
+  /** Null if the person chose no file. */
+  pickAndUpload: () => Promise<NewDocument | null>;
+  save: (edited: EditedDocument, input: DocumentInput) => Promise<unknown>;
+  remove: (id: string) => Promise<unknown>;
+  download: (id: string) => Promise<void>;
+}
+
+export function useDocuments(search: string): Documents {
+  const api = useApi();
+  const { files, sharing } = useDevice();
+  const addDocument = useApiMutation(ADD);
+  const saveDocument = useApiMutation(SAVE);
+  const removeDocument = useApiMutation(REMOVE);
+
+  return {
+    list: usePagedQuery(DOCUMENTS, { search }),
+    async pickAndUpload() {
+      const [file] = await files.pick({ mediaTypes: ["*/*"], multiple: false });
+      if (!file) return null;
+      const uploadId = await api.upload(file).finally(() => files.remove(file));
+      return { uploadId, fileName: file.name, title: file.name.replace(/\.\w+$/, ""), sharedWithPayroll: false };
+    },
+    save: (edited, input) =>
+      "id" in edited
+        ? saveDocument({ id: edited.id, input })
+        : addDocument({ uploadId: edited.uploadId, fileName: edited.fileName, input }),
+    remove: (id) => removeDocument({ id }),
+    async download(id) {
+      const { link, name } = (await api.request(DOWNLOAD, { id })).downloadDocument;
+      await sharing.offerFile(api.urlOf(link), name);
+    },
+  };
+}

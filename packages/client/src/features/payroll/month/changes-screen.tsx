@@ -1,0 +1,52 @@
+import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { List } from "../../../ui/list.tsx";
+import { Screen } from "../../../ui/screen.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { CHANGE, changeText } from "../change-text.ts";
+import { useSelectionText } from "./selection.ts";
+import { useMonthText } from "./text.ts";
+
+const DIFFERENCES = graphql(
+  `
+    query PayrollDifferences($month: Month!, $version: Int!, $page: PageInput) {
+      page: payrollDifferences(month: $month, version: $version, page: $page) {
+        items {
+          personId
+          name
+          date
+          change {
+            ...PayrollChange
+          }
+        }
+        nextOffset
+      }
+    }
+  `,
+  [CHANGE],
+);
+
+export default function ChangesScreen({ month, version }: { month: CalendarMonth; version: string }): ReactNode {
+  const t = useMonthText();
+  const format = useFormat();
+  const selection = { month, version: Number(version) };
+  const selectionText = useSelectionText(selection);
+  const differences = usePagedQuery(DIFFERENCES, selection);
+
+  return (
+    <Screen scroll={false}>
+      <List
+        query={differences}
+        header={<Text variant="strong">{selectionText}</Text>}
+        empty={{ icon: CircleCheck, title: t("noChanges") }}
+        keyOf={({ personId, date, change }) => `${personId} ${date} ${change.what}`}
+        groupOf={({ personId, name }) => ({ key: personId ?? name, title: name })}
+        row={({ date, change }) => ({ title: changeText(change), subtitle: date && format.date(date, "day") })}
+      />
+    </Screen>
+  );
+}

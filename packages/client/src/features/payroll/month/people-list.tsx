@@ -1,0 +1,108 @@
+import type { MonthSelection } from "@hr/rules/payroll/inputs";
+import type { PayItem } from "@hr/rules/payroll/pay-codes";
+import { sumOf } from "@hr/rules/sum";
+import type { ResultOf } from "gql.tada";
+import Users from "lucide-react-native/icons/users";
+import { useState, type ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { List } from "../../../ui/list.tsx";
+import { SearchField } from "../../../ui/text-field.tsx";
+import { usePayrollText } from "../text.ts";
+import { paramsOf } from "./selection.ts";
+import { useMonthText } from "./text.ts";
+
+const PEOPLE = graphql(`
+  query PayrollPeople($selection: MonthSelection!, $search: String!, $page: PageInput) {
+    page: payrollPeople(selection: $selection, search: $search, page: $page) {
+      items {
+        id
+        name
+        payrollNumber
+        totals {
+          item
+          minutes
+          days
+        }
+      }
+      nextOffset
+    }
+  }
+`);
+
+type Person = ResultOf<typeof PEOPLE>["page"]["items"][number];
+
+interface Figure {
+  heading: string;
+  figure: true;
+  /** Empty for zero. */
+  cell: (person: Person) => string;
+}
+
+/** Each person's totals. The children stand above the list. */
+export function PeopleList({ selection, children }: { selection: MonthSelection; children: ReactNode }): ReactNode {
+  const t = useMonthText();
+  const words = usePayrollText();
+  const navigator = useNavigator();
+  const [search, setSearch] = useState("");
+  const people = usePagedQuery(PEOPLE, { selection, search });
+  const { ordinary, others } = useFigures();
+
+  function summaryOf(person: Person): string {
+    const filled = others.filter(({ cell }) => cell(person) !== "");
+    return filled.map(({ heading, cell }) => `${heading} ${cell(person)}`).join(" · ");
+  }
+
+  return (
+    <List
+      query={people}
+      header={
+        <>
+          {children}
+          <SearchField value={search} onChange={setSearch} />
+        </>
+      }
+      empty={{ icon: Users, title: t("nobody"), message: t("nobodyHint") }}
+      keyOf={({ id }) => id}
+      row={(person) => ({
+        title: person.name,
+        subtitle: summaryOf(person),
+        value: ordinary.cell(person),
+        onPress: () => navigator.open("payrollPerson", { ...paramsOf(selection), id: person.id }),
+      })}
+      columns={[
+        { heading: words("name"), cell: ({ name }) => name, share: 1.7 },
+        { heading: words("payrollNumber"), cell: ({ payrollNumber }) => payrollNumber ?? "—" },
+        ordinary,
+        ...others,
+      ]}
+    />
+  );
+}
+
+function useFigures(): { ordinary: Figure; others: Figure[] } {
+  const t = usePayrollText();
+  const format = useFormat();
+
+  function figure(heading: string, unit: "minutes" | "days", items: PayItem[]): Figure {
+    function cell({ totals }: Person): string {
+      const sum = sumOf(totals, (total) => (items.includes(total.item) ? total[unit] : 0));
+      if (sum === 0) return "";
+      return unit === "minutes" ? format.duration(sum) : format.number(sum);
+    }
+    return { heading, figure: true, cell };
+  }
+
+  return {
+    ordinary: figure(t("ordinary"), "minutes", ["ordinary", "credited"]),
+    others: [
+      figure(t("overtime"), "minutes", ["overtime", "restDayOvertime"]),
+      figure(t("absences"), "minutes", ["absence"]),
+      figure(t("trip"), "days", ["trip"]),
+      figure(t("smartWorking"), "days", ["smartWorking"]),
+      figure(t("voucher"), "days", ["voucher"]),
+    ],
+  };
+}

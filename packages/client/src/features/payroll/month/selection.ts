@@ -1,0 +1,33 @@
+import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import type { MonthSelection } from "@hr/rules/payroll/inputs";
+import { useFormat } from "../../../text/use-format.ts";
+import { usePayrollText } from "../text.ts";
+import { usePayrollMonth } from "../use-payroll-month.ts";
+
+/** A selection as it travels in a screen's address. */
+export interface SelectionParams {
+  month: CalendarMonth;
+  version?: string;
+  siteId?: string;
+}
+
+export function selectionOf({ month, version, siteId }: SelectionParams): MonthSelection {
+  return { month, version: version ? Number(version) : null, siteId };
+}
+
+export function paramsOf({ month, version, siteId }: MonthSelection): SelectionParams {
+  return { month, ...(version && { version: String(version) }), ...(siteId && { siteId }) };
+}
+
+/** As in `March 2027 · Version 2 · Milan`. */
+export function useSelectionText({ month, version, siteId }: MonthSelection): string {
+  const t = usePayrollText();
+  const format = useFormat();
+  const overview = usePayrollMonth(month).data?.overview;
+  if (!overview) return format.month(month);
+
+  const number = version ?? overview.versions[0]?.version;
+  const site = overview.sites.find(({ id }) => id === siteId);
+  const status = number ? t("numberedVersion", { version: number }) : t("provisional");
+  return [format.month(month), status, site?.name].filter(Boolean).join(" · ");
+}

@@ -1,0 +1,54 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { aPunch, daysAgo } from "../../../../../apps/server/test/builders/attendance.ts";
+import { aDocument, closeMonth } from "../../../../../apps/server/test/builders/payroll.ts";
+import { invite } from "../../../../../apps/server/test/builders/people.ts";
+import { openApp, press, server } from "../../../test/phone-app.tsx";
+
+const DAY = daysAgo(3);
+const MONTH = DAY.slice(0, 7);
+
+test("HR is told what is unsettled, and closes the month", async () => {
+  const { hr, employee } = await server.aCompany();
+  await aPunch(employee, "in", `${DAY}T09:00:00Z`);
+  await openApp(hr, `/month-close?month=${MONTH}`);
+
+  await press("Close month");
+  await screen.findByText(/1 thing is still unsettled/);
+  await press("Make version 1");
+
+  expect(await screen.findByText(/Version 1 · Closed by Hanna Human/)).toBeOnTheScreen();
+});
+
+test("the Zucchetti file waits for a missing payroll number, and says whose", async () => {
+  const { employee, consultant } = await server.aCompany();
+  await aPunch(employee, "in", `${DAY}T09:00:00Z`);
+  await openApp(consultant, `/payroll/files/${MONTH}`);
+
+  await press(/Zucchetti Paghe/, "radio");
+
+  expect(await screen.findByText("Emma Employee")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Download" })).toBeDisabled();
+});
+
+test("a consultant goes from the board of clients to a closed month", async () => {
+  const { consultant } = await server.aCompany();
+  const { hr } = await server.aCompany({ name: "Zenith" });
+  await invite(hr, { email: consultant.email, role: "payroll" });
+  await closeMonth(hr, (await hr.send("{ payrollMonth { month } }")).month);
+  await openApp(consultant);
+
+  await press(/Clients/);
+  await press(/Zenith.*ready to download/);
+
+  expect(await screen.findByText("Zenith · Version 1")).toBeOnTheScreen();
+});
+
+test("a consultant opens a shared document", async () => {
+  const { hr, consultant } = await server.aCompany();
+  await aDocument(hr, { sharedWithPayroll: true });
+  const phone = await openApp(consultant, "/documents");
+
+  await press(/Contract/);
+
+  await waitFor(() => expect(phone.sharedFiles[0]?.bytes.toString()).toBe("Terms of work"));
+});

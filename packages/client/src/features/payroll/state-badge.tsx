@@ -1,0 +1,12 @@
+import type { MonthState } from "@hr/rules/payroll/standing";
+import type { ReactNode } from "react";
+import { Badge } from "../../ui/badge.tsx";
+import type { Tone } from "../../ui/theme.ts";
+import { usePayrollText } from "./text.ts";
+
+const TONES: Record<MonthState, Tone> = { open: "muted", closed: "accent", downloaded: "good", changed: "warning" };
+
+export function StateBadge({ state }: { state: MonthState }): ReactNode {
+  const t = usePayrollText();
+  return <Badge tone={TONES[state]} label={t(state)} />;
+}

@@ -1,0 +1,30 @@
+import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import type { ResultOf } from "gql.tada";
+import { graphql } from "../../api/graphql.ts";
+import { useApiQuery, type Loading } from "../../api/use-api-query.ts";
+
+const PAYROLL_MONTH = graphql(`
+  query PayrollMonth($month: Month) {
+    overview: payrollMonth(month: $month) {
+      month
+      state
+      versions {
+        version
+        closedAt
+        closedBy
+        differenceCount
+      }
+      sites {
+        id
+        name
+      }
+    }
+  }
+`);
+
+export type MonthOverview = ResultOf<typeof PAYROLL_MONTH>["overview"];
+
+/** Without a month, the server picks the one to look at first. */
+export function usePayrollMonth(month: CalendarMonth | undefined): Loading<{ overview: MonthOverview }> {
+  return useApiQuery(PAYROLL_MONTH, { month }, { keepPrevious: true });
+}

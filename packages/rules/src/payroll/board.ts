@@ -1,0 +1,110 @@
+import type { Subject } from "../approvals/subjects.ts";
+import { attendanceDays } from "../attendance/attendance-days.ts";
+import type { AttendanceDay } from "../attendance/work-day.ts";
+import { datesOf, weekOf, type CalendarDate, type Period } from "../calendar/dates.ts";
+import { groupBy } from "../group-by.ts";
+import { differencesBetween, type Change } from "./differences.ts";
+import { gapsOf, type Gap } from "./gaps.ts";
+import type { LineKind } from "./line-kinds.ts";
+import { countMonth, type MonthFacts, type PayrollMonth } from "./payroll-month.ts";
+
+export interface WaitingRequest extends Period {
+  id: string;
+  subject: Subject;
+  personId: string;
+  name: string;
+  deciderIds: string[];
+}
+
+export interface BoardFacts {
+  today: CalendarDate;
+  month: MonthFacts;
+  /** The newest version, if the month has been closed. */
+  closed: PayrollMonth | null;
+  requests: WaitingRequest[];
+  /** The Mondays of each person's submitted weeks. Null where nobody keeps a timesheet. */
+  submittedWeeks: Map<string, CalendarDate[]> | null;
+  deactivatedIds: Set<string>;
+}
+
+export interface BoardLine {
+  kind: LineKind;
+  personId: string | null;
+  name: string;
+  date: CalendarDate | null;
+  /** Who must act. With nobody, it is HR's. */
+  ownerIds: string[];
+  request?: WaitingRequest;
+  gap?: Gap;
+  change?: Change;
+}
+
+type Finding = Pick<BoardLine, "kind" | "date">;
+
+/** All that stands in the way of closing a month, and what has changed since it was closed. */
+export function boardLinesOf(facts: BoardFacts): BoardLine[] {
+  const days = attendanceDays(facts.month.attendance);
+  const now = countMonth(facts.month, days);
+  const differences = facts.closed ? differencesBetween(facts.closed, now) : [];
+
+  return [
+    ...differences.map((difference): BoardLine => ({ ...difference, kind: "difference", ownerIds: [] })),
+    ...linesOfPeople(facts, days),
+    ...facts.requests.map(requestLine),
+    ...gapLines(now),
+  ];
+}
+
+function linesOfPeople(facts: BoardFacts, daysById: Map<string, AttendanceDay[]>): BoardLine[] {
+  const { month, today, submittedWeeks, deactivatedIds } = facts;
+  const requests = groupBy(facts.requests, ({ personId }) => personId);
+  const mondays = new Set(datesOf(month.attendance.period).map((date) => weekOf(date).start));
+  const endedWeeks = [...mondays].map(weekOf).filter(({ end }) => end < today);
+
+  return month.payees.flatMap(({ id, name }) => {
+    const days = daysById.get(id) ?? [];
+    const canAct = !deactivatedIds.has(id);
+    const findings = [
+      ...daysToMend(days, requests.get(id) ?? []),
+      ...(submittedWeeks && canAct ? weeksOwed(days, endedWeeks, submittedWeeks.get(id) ?? []) : []),
+    ];
+    return findings.map(({ kind, date }) => ({ kind, date, personId: id, name, ownerIds: canAct ? [id] : [] }));
+  });
+}
+
+/** A day that a waiting request may explain is its approver's to settle, so it is not listed twice. */
+function daysToMend(days: AttendanceDay[], requests: WaitingRequest[]): Finding[] {
+  const explanations = requests.filter(({ subject }) => subject !== "timesheet");
+  return days
+    .filter((day) => day.completeness === "missingPunches" && !explanations.some((period) => isWithin(day, period)))
+    .map(({ date, punches }) => ({ kind: punches.length > 0 ? "missingPunch" : "absence", date }));
+}
+
+function weeksOwed(days: AttendanceDay[], weeks: Period[], submitted: CalendarDate[]): Finding[] {
+  const workingDays = days.filter(({ dueMinutes, completeness }) => dueMinutes > 0 && completeness !== "notTracked");
+  return weeks
+    .filter((week) => !submitted.includes(week.start) && workingDays.some((day) => isWithin(day, week)))
+    .map(({ start }) => ({ kind: "week", date: start }));
+}
+
+function isWithin({ date }: AttendanceDay, { start, end }: Period): boolean {
+  return start <= date && date <= end;
+}
+
+function requestLine(request: WaitingRequest): BoardLine {
+  const { personId, name, start, deciderIds } = request;
+  return { kind: "request", personId, name, date: start, ownerIds: deciderIds, request };
+}
+
+/** Without a company code no file needs numbers or codes, so nobody is chased for them. */
+function gapLines(month: PayrollMonth): BoardLine[] {
+  if (month.header.companyCode === "") return [];
+  return gapsOf(month).map((gap) => ({
+    kind: "gap",
+    personId: gap.personId,
+    name: gap.name,
+    date: null,
+    ownerIds: [],
+    gap,
+  }));
+}

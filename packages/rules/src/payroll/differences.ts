@@ -1,0 +1,110 @@
+import type { CalendarDate } from "../calendar/dates.ts";
+import type { Translated } from "../language.ts";
+import { formatHours } from "../people/hours.ts";
+import { isCountedInDays, SETTING_LABELS, type PayCode } from "./pay-codes.ts";
+import { payCodeOf, type PayLine } from "./pay-lines.ts";
+import { siteNameOf, type MonthHeader, type PayrollMonth, type PayrollPerson } from "./payroll-month.ts";
+import { PAYROLL_WORDS } from "./words.ts";
+
+/** A time reads as in `7:30`, a day as `1`, and null stands for nothing. */
+export interface Change {
+  what: Translated;
+  before: string | null;
+  after: string | null;
+}
+
+interface DatedChange {
+  date: CalendarDate | null;
+  change: Change;
+}
+
+export interface Difference extends DatedChange {
+  /** Null for a code, which is the organisation's. The name is then the organisation's too. */
+  personId: string | null;
+  name: string;
+}
+
+const ON_THE_PAYROLL = { en: "On the payroll", it: "In organico" };
+
+/** All that would read differently in the files if the month were closed again. */
+export function differencesBetween(closed: PayrollMonth, now: PayrollMonth): Difference[] {
+  const { header } = now;
+  const ofCodes = codeChanges(closed, now)
+    .filter(isChange)
+    .map((change) => ({ personId: null, name: header.organisationName, date: null, change }));
+
+  const ofPeople = pairUp(closed.people, now.people, ({ id }) => id).flatMap(({ before, after, either }) => {
+    const details = detailChanges(before, after).map((change) => ({ date: null, change }));
+    return [...details, ...lineChanges(before?.lines ?? [], after?.lines ?? [], header)]
+      .filter(({ change }) => isChange(change))
+      .map((dated) => ({ personId: either.id, name: either.name, ...dated }));
+  });
+  return [...ofCodes, ...ofPeople];
+}
+
+function isChange({ before, after }: Change): boolean {
+  return before !== after;
+}
+
+function codeChanges({ header: old, people }: PayrollMonth, { header }: PayrollMonth): Change[] {
+  const used = new Set(people.flatMap(({ lines }) => lines.map(({ key }) => key)));
+  const codes = pairUp(old.codes, header.codes, ({ key }) => key)
+    .filter(({ either }) => used.has(either.key))
+    .map(({ before, after, either }) => ({
+      what: either.name,
+      before: before?.code || null,
+      after: after?.code || null,
+    }));
+  return [
+    { what: SETTING_LABELS.companyCode, before: old.companyCode || null, after: header.companyCode || null },
+    ...codes,
+  ];
+}
+
+function detailChanges(before: PayrollPerson | undefined, after: PayrollPerson | undefined): Change[] {
+  if (!before || !after) return [{ what: ON_THE_PAYROLL, before: before?.name ?? null, after: after?.name ?? null }];
+  return [
+    { what: PAYROLL_WORDS.name, before: before.name, after: after.name },
+    { what: PAYROLL_WORDS.payrollNumber, before: before.payrollNumber, after: after.payrollNumber },
+  ];
+}
+
+function lineChanges(closed: PayLine[], now: PayLine[], header: MonthHeader): DatedChange[] {
+  const changes: { date: CalendarDate; change: Change }[] = [];
+  const movedDates = new Set<CalendarDate>();
+
+  for (const { before, after, either } of pairUp(closed, now, ({ date, key }) => date + key)) {
+    const { date } = either;
+    if (before?.minutes !== after?.minutes) {
+      const code = payCodeOf(either, header.codes);
+      changes.push({ date, change: { what: code.name, before: amountOf(before, code), after: amountOf(after, code) } });
+    }
+    if (before && after && before.siteId !== after.siteId && !movedDates.has(date)) {
+      movedDates.add(date);
+      const [from, to] = [siteNameOf(header, before.siteId), siteNameOf(header, after.siteId)];
+      changes.push({ date, change: { what: PAYROLL_WORDS.site, before: from, after: to } });
+    }
+  }
+  return changes.sort((one, other) => one.date.localeCompare(other.date));
+}
+
+function amountOf(line: PayLine | undefined, { item }: PayCode): string | null {
+  if (!line) return null;
+  return isCountedInDays(item) ? "1" : formatHours(line.minutes);
+}
+
+/** Matches the items of two lists by key. An item that only one list has is paired with nothing. */
+function pairUp<Item>(
+  befores: readonly Item[],
+  afters: readonly Item[],
+  keyOf: (item: Item) => string,
+): { before?: Item; after?: Item; either: Item }[] {
+  const unmatched = new Map(befores.map((item) => [keyOf(item), item]));
+  const pairs = afters.map((after) => {
+    const key = keyOf(after);
+    const before = unmatched.get(key);
+    unmatched.delete(key);
+    return { before, after, either: after };
+  });
+  return [...pairs, ...[...unmatched.values()].map((before) => ({ before, either: before }))];
+}

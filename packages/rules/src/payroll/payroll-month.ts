@@ -1,0 +1,73 @@
+import { attendanceDays, type AttendanceFacts } from "../attendance/attendance-days.ts";
+import type { AttendanceDay } from "../attendance/work-day.ts";
+import type { CalendarMonth } from "../calendar/dates.ts";
+import type { PayCode } from "./pay-codes.ts";
+import { payLinesOf, type PayLine } from "./pay-lines.ts";
+
+export interface MonthHeader {
+  month: CalendarMonth;
+  /** Null while the month is open, and its figures provisional. */
+  version: number | null;
+  organisationName: string;
+  companyCode: string;
+  sites: { id: string; name: string }[];
+  codes: PayCode[];
+}
+
+export interface Payee {
+  id: string;
+  name: string;
+  payrollNumber: string | null;
+}
+
+export interface PayrollPerson extends Payee {
+  /** Where they worked in the month, in order of time. */
+  siteIds: string[];
+  lines: PayLine[];
+}
+
+/** All that a month's files need. A closed version stores exactly this. */
+export interface PayrollMonth {
+  header: MonthHeader;
+  people: PayrollPerson[];
+}
+
+/** The records as they stand now. Plain data, so that a worker thread can do the counting. */
+export interface MonthFacts {
+  header: MonthHeader;
+  payees: Payee[];
+  attendance: AttendanceFacts;
+}
+
+/** A closed version, or the facts of an open month. */
+export type MonthSource = PayrollMonth | MonthFacts;
+
+export function countMonth({ header, payees }: MonthFacts, daysById: Map<string, AttendanceDay[]>): PayrollMonth {
+  const people = payees.map(({ id, name, payrollNumber }) => {
+    const days = daysById.get(id) ?? [];
+    const siteIds = [...new Set(days.map(({ siteId }) => siteId))];
+    return { id, name, payrollNumber, siteIds, lines: days.flatMap(payLinesOf) };
+  });
+  return { header, people };
+}
+
+/** With a site, only the days worked there: someone who moved is split between the two. */
+export function payrollMonthOf(source: MonthSource, siteId?: string | null): PayrollMonth {
+  const { header, people } = "attendance" in source ? countMonth(source, attendanceDays(source.attendance)) : source;
+  if (!siteId) return { header, people };
+
+  return {
+    header,
+    people: people
+      .filter(({ siteIds }) => siteIds.includes(siteId))
+      .map((person) => ({
+        ...person,
+        siteIds: [siteId],
+        lines: person.lines.filter((line) => line.siteId === siteId),
+      })),
+  };
+}
+
+export function siteNameOf({ sites }: MonthHeader, siteId: string): string {
+  return sites.find(({ id }) => id === siteId)?.name ?? "";
+}
