@@ -43,6 +43,7 @@ export const usePeopleText = defineText("people", {
   leavingDateHint: { en: "The last day of employment.", it: "L'ultimo giorno del rapporto di lavoro." },
   employment: { en: "Employment", it: "Rapporto di lavoro" },
   editDetails: { en: "Edit details", it: "Modifica i dati" },
+  leave: { en: "Leave and balances", it: "Assenze e saldi" },
   team: { en: "Team", it: "Team" },
   teamSize_one: { en: "1 person", it: "1 persona" },
   teamSize_other: { en: "{{count, number}} people", it: "{{count, number}} persone" },

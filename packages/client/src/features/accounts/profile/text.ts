@@ -2,7 +2,7 @@ import { defineText } from "../../../text/define-text.ts";
 
 export const useMyProfileText = defineText("myProfile", {
   details: { en: "Name and language", it: "Nome e lingua" },
-  notices: { en: "Notice preferences", it: "Preferenze delle notifiche" },
+  notices: { en: "Notice preferences", it: "Preferenze di notifica" },
   signIn: { en: "Sign-in", it: "Accesso" },
   password: { en: "Password", it: "Password" },
   noPassword: { en: "Not set: you sign in with a code", it: "Non impostata: accedi con un codice" },

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
@@ -69,6 +70,7 @@ function LeaverWarning({ person: { leavingDate, status } }: { person: Person }):
 function Employment({ person }: { person: Person }): ReactNode {
   const t = usePeopleText();
   const format = useFormat();
+  const navigator = useNavigator();
   return (
     <Section title={t("employment")}>
       <Row title={t("managerName")} value={person.managerName ?? "–"} />
@@ -77,6 +79,7 @@ function Employment({ person }: { person: Person }): ReactNode {
       <Row title={t("profileName")} value={person.profileName ?? "–"} />
       <Row title={t("hireDate")} value={format.date(person.hireDate)} />
       {person.leavingDate !== null && <Row title={t("leavingDate")} value={format.date(person.leavingDate)} />}
+      <Row title={t("leave")} onPress={() => navigator.open("personLeave", { memberId: person.id })} />
     </Section>
   );
 }
