@@ -25,6 +25,13 @@ const LIGHT = {
   bad: "#B0261E",
   badSoft: "#FCE8E6",
   scrim: "#0D0F1380",
+  // Neighbours differ in lightness as well as in hue, so they stay apart for colour-blind readers.
+  chart1: "#1F44A3",
+  chart2: "#CC7A00",
+  chart3: "#00604A",
+  chart4: "#3D97D3",
+  chart5: "#8F2D5B",
+  chartRest: "#8A92A1",
 };
 
 export type Colours = typeof LIGHT;
@@ -47,6 +54,12 @@ const DARK: Colours = {
   bad: "#FF9C94",
   badSoft: "#421D1B",
   scrim: "#000000B3",
+  chart1: "#9DB8FF",
+  chart2: "#D97B1E",
+  chart3: "#A8EBCF",
+  chart4: "#2F80D0",
+  chart5: "#F2DC5D",
+  chartRest: "#6B7383",
 };
 
 /** Each tone has a colour for text, and a soft one to stand behind it. */

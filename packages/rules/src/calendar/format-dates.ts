@@ -8,6 +8,7 @@ const STYLES = {
   weekday: { weekday: "short" },
   monthName: { month: "long" },
   month: { month: "long", year: "numeric" },
+  shortMonth: { month: "short", year: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof STYLES;

@@ -1,0 +1,51 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { Pressable } from "react-native";
+import { Icon } from "./icon.tsx";
+import { Text } from "./text.tsx";
+import { radius, space, TARGET, themedStyles } from "./theme.ts";
+
+interface Props {
+  text: string;
+  /** What a screen reader says, if the text alone does not tell what the chip does. */
+  label?: string;
+  icon: LucideIcon;
+  highlighted?: boolean;
+  onPress: () => void;
+}
+
+/** A small control that shows a setting in force, such as a filter. */
+export function Chip({ text, label = text, icon, highlighted, onPress }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.chip, highlighted && styles.highlighted, pressed && styles.dimmed]}
+    >
+      <Text variant="label" colour={highlighted ? "accent" : "ink"}>
+        {text}
+      </Text>
+      <Icon icon={icon} colour={highlighted ? "accent" : "muted"} size={16} />
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles((colours) => ({
+  chip: {
+    minHeight: TARGET,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingLeft: space.m,
+    paddingRight: space.s,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colours.line,
+    backgroundColor: colours.surface,
+  },
+  highlighted: { backgroundColor: colours.accentSoft, borderColor: colours.accent },
+  dimmed: { opacity: 0.5 },
+}));
