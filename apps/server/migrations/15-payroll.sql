@@ -44,6 +44,14 @@ create table month_version_people (
 call keep_apart('month_version_people');
 revoke update, delete on month_versions, month_version_people from pg_database_owner;
 
+-- The versions whose days have changed since, and of which HR has been told.
+create table outdated_versions (
+  org_id uuid not null default current_org_id(),
+  version_id uuid primary key,
+  foreign key (org_id, version_id) references month_versions (org_id, id)
+);
+call keep_apart('outdated_versions');
+
 -- The newest version of a month that each member has downloaded.
 create table month_downloads (
   org_id uuid not null default current_org_id(),

@@ -1,12 +1,11 @@
 import type { Subject } from "../approvals/subjects.ts";
-import { attendanceDays } from "../attendance/attendance-days.ts";
 import type { AttendanceDay } from "../attendance/work-day.ts";
 import { datesOf, weekOf, type CalendarDate, type Period } from "../calendar/dates.ts";
 import { groupBy } from "../group-by.ts";
 import { differencesBetween, type Change } from "./differences.ts";
 import { gapsOf, type Gap } from "./gaps.ts";
 import type { LineKind } from "./line-kinds.ts";
-import { countMonth, type MonthFacts, type PayrollMonth } from "./payroll-month.ts";
+import { countMonth, daysOf, type MonthFacts, type PayrollMonth } from "./payroll-month.ts";
 
 export interface WaitingRequest extends Period {
   id: string;
@@ -43,7 +42,7 @@ type Finding = Pick<BoardLine, "kind" | "date">;
 
 /** All that stands in the way of closing a month, and what has changed since it was closed. */
 export function boardLinesOf(facts: BoardFacts): BoardLine[] {
-  const days = attendanceDays(facts.month.attendance);
+  const days = daysOf(facts.month);
   const now = countMonth(facts.month, days);
   const differences = facts.closed ? differencesBetween(facts.closed, now) : [];
 

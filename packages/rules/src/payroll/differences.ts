@@ -26,7 +26,7 @@ export interface Difference extends DatedChange {
 
 const ON_THE_PAYROLL = { en: "On the payroll", it: "In organico" };
 
-/** All that would read differently in the files if the month were closed again. */
+/** The figures, people, numbers and codes that a new version of the month would change. */
 export function differencesBetween(closed: PayrollMonth, now: PayrollMonth): Difference[] {
   const { header } = now;
   const ofCodes = codeChanges(closed, now)
@@ -70,6 +70,9 @@ function detailChanges(before: PayrollPerson | undefined, after: PayrollPerson |
 }
 
 function lineChanges(closed: PayLine[], now: PayLine[], header: MonthHeader): DatedChange[] {
+  // Nearly everyone's month is unchanged, and this is far quicker to see than to pair their lines.
+  if (closed.length === now.length && closed.every((line, index) => isSameLine(line, now[index]))) return [];
+
   const changes: { date: CalendarDate; change: Change }[] = [];
   const movedDates = new Set<CalendarDate>();
 
@@ -86,6 +89,10 @@ function lineChanges(closed: PayLine[], now: PayLine[], header: MonthHeader): Da
     }
   }
   return changes.sort((one, other) => one.date.localeCompare(other.date));
+}
+
+function isSameLine({ date, key, siteId, minutes }: PayLine, other: PayLine | undefined): boolean {
+  return date === other?.date && key === other.key && siteId === other.siteId && minutes === other.minutes;
 }
 
 function amountOf(line: PayLine | undefined, { item }: PayCode): string | null {

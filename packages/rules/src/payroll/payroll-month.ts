@@ -1,4 +1,5 @@
-import { attendanceDays, type AttendanceFacts } from "../attendance/attendance-days.ts";
+import { attendanceDays } from "../attendance/attendance-days.ts";
+import { unpackFacts, type PackedFacts } from "../attendance/packed-facts.ts";
 import type { AttendanceDay } from "../attendance/work-day.ts";
 import type { CalendarMonth } from "../calendar/dates.ts";
 import type { PayCode } from "./pay-codes.ts";
@@ -36,11 +37,16 @@ export interface PayrollMonth {
 export interface MonthFacts {
   header: MonthHeader;
   payees: Payee[];
-  attendance: AttendanceFacts;
+  attendance: PackedFacts;
 }
 
 /** A closed version, or the facts of an open month. */
 export type MonthSource = PayrollMonth | MonthFacts;
+
+/** Every day of the month, by person. */
+export function daysOf({ attendance }: MonthFacts): Map<string, AttendanceDay[]> {
+  return attendanceDays(unpackFacts(attendance));
+}
 
 export function countMonth({ header, payees }: MonthFacts, daysById: Map<string, AttendanceDay[]>): PayrollMonth {
   const people = payees.map(({ id, name, payrollNumber }) => {
@@ -53,7 +59,7 @@ export function countMonth({ header, payees }: MonthFacts, daysById: Map<string,
 
 /** With a site, only the days worked there: someone who moved is split between the two. */
 export function payrollMonthOf(source: MonthSource, siteId?: string | null): PayrollMonth {
-  const { header, people } = "attendance" in source ? countMonth(source, attendanceDays(source.attendance)) : source;
+  const { header, people } = "attendance" in source ? countMonth(source, daysOf(source)) : source;
   if (!siteId) return { header, people };
 
   return {

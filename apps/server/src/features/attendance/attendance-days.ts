@@ -1,6 +1,6 @@
 import { attendanceDays, type AttendanceFacts } from "@hr/rules/attendance/attendance-days";
 import type { DayLeave } from "@hr/rules/attendance/day-facts";
-import type { Punch, PunchKind } from "@hr/rules/attendance/punch";
+import { unpackFacts, type PackedFacts } from "@hr/rules/attendance/packed-facts";
 import type { AttendanceDay } from "@hr/rules/attendance/work-day";
 import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
@@ -30,11 +30,20 @@ export async function loadAttendanceFacts(
   memberIds: string[],
   period: Period,
 ): Promise<AttendanceFacts> {
+  return unpackFacts(await loadPackedFacts(context, memberIds, period));
+}
+
+/** For handing to a worker thread, which unpacks them. */
+export async function loadPackedFacts(
+  context: OrganisationContext,
+  memberIds: string[],
+  period: Period,
+): Promise<PackedFacts> {
   const { db, now, organisation } = context;
   const rules = await loadAttendanceRules(context);
   const calendars = await loadWorkCalendars(db, memberIds, period);
   const addedOn = await loadDatesAdded(db, memberIds);
-  const punches = await loadRecordedPunches(db, memberIds, period);
+  const punches = await loadPackedPunches(db, memberIds, period);
   const leave = byMember(await loadApprovedLeave(db, memberIds, period));
   const trips = byMember(await loadApprovedTrips(db, memberIds, period));
   const smartWorking = byMember(await loadSmartWorkingDays(db, memberIds, period));
@@ -52,7 +61,7 @@ export async function loadAttendanceFacts(
     calendar,
     addedOn: addedOn.get(memberId) ?? calendar.hireDate,
     today: todayIn(termsOn(calendar.terms, todayIn(organisation.timeZone)).timeZone),
-    punches: Map.groupBy(punches.get(memberId) ?? [], ({ workDate }) => workDate),
+    punches: punches.get(memberId) ?? "",
     leave: Map.groupBy(leave.get(memberId) ?? [], ({ date }) => date),
     trips: trips.get(memberId) ?? [],
     smartWorking: new Set(smartWorking.get(memberId)?.map(({ date }) => date)),
@@ -69,25 +78,22 @@ async function loadDatesAdded(db: Db, memberIds: string[]): Promise<Map<string, 
   return new Map(members.map(({ id, addedOn }) => [id, addedOn]));
 }
 
-/** A row per person: with a row per punch, reading rows and timestamps is most of a large company's month. */
-async function loadRecordedPunches(db: Db, memberIds: string[], { start, end }: Period): Promise<Map<string, Punch[]>> {
-  const punchList = sql<[PunchKind, number, number, CalendarDate][]>`
-    json_agg(json_build_array(kind::text, round(date_part('epoch', at) * 1000), offset_minutes, work_date) order by at, arrival)`;
-  const people = await db
-    .selectFrom("punches")
-    .select(["memberId", punchList.as("punches")])
-    .where("memberId", "=", anyOf(memberIds))
-    .where("workDate", ">=", start)
-    .where("workDate", "<=", end)
-    .where("state", "=", "recorded")
-    .groupBy("memberId")
-    .execute();
-  return new Map(
-    people.map(({ memberId, punches }) => [
-      memberId,
-      punches.map(([kind, at, offsetMinutes, workDate]) => ({ kind, at: new Date(at), offsetMinutes, workDate })),
-    ]),
-  );
+async function loadPackedPunches(
+  db: Db,
+  memberIds: string[],
+  { start, end }: Period,
+): Promise<Map<string, string | null>> {
+  const { rows } = await sql<{ id: string; punches: string | null }>`
+    select person.id, (
+      select string_agg(
+        concat_ws(' ', kind, (date_part('epoch', at) * 1000)::bigint, offset_minutes, work_date), ',' order by at, arrival
+      )
+      from punches
+      where member_id = person.id and work_date between ${start} and ${end} and state = 'recorded'
+    ) as punches
+    from unnest(${memberIds}::uuid[]) as person (id)
+  `.execute(db);
+  return new Map(rows.map(({ id, punches }) => [id, punches]));
 }
 
 function loadApprovedLeave(db: Db, memberIds: string[], { start, end }: Period): Promise<Owned<Dated<DayLeave>>[]> {

@@ -1,5 +1,6 @@
 import type { ResultOf } from "gql.tada";
 import { graphql } from "../../api/graphql.ts";
+import { defineText } from "../../text/define-text.ts";
 
 export const CHANGE = graphql(`
   fragment PayrollChange on PayrollChange {
@@ -9,6 +10,15 @@ export const CHANGE = graphql(`
   }
 `);
 
-export function changeText({ what, before, after }: ResultOf<typeof CHANGE>): string {
-  return `${what}: ${before ?? "—"} → ${after ?? "—"}`;
+const useText = defineText("payrollChange", {
+  added: { en: "{{what}}: {{value}} (new)", it: "{{what}}: {{value}} (voce nuova)" },
+  removed: { en: "{{what}}: {{value}} (removed)", it: "{{what}}: {{value}} (voce rimossa)" },
+});
+
+export function useChangeText(): (change: ResultOf<typeof CHANGE>) => string {
+  const t = useText();
+  return ({ what, before, after }) => {
+    if (before === null) return t("added", { what, value: after ?? "" });
+    return after === null ? t("removed", { what, value: before }) : `${what}: ${before} → ${after}`;
+  };
 }

@@ -50,7 +50,7 @@ export const payrollScreens = {
     path: "clients",
     title: { en: "Clients", it: "Clienti" },
     roles: ["payroll"],
-    menu: { group: "account", icon: Building },
+    menu: { group: "company", icon: Building },
     load: () => import("./clients/clients-screen.tsx"),
   }),
   payCodes: defineScreen({

@@ -13,7 +13,7 @@ import { draftVersionInThread } from "../counting.ts";
 import { monthName } from "../month/month-name.ts";
 import { loadMonthFacts } from "../month/open-month.ts";
 import { loadClosedMonth } from "../month/versions.ts";
-import { tellConsultants } from "../tell-consultants.ts";
+import { notifyRole } from "../notify-role.ts";
 import { closedNotice } from "./notices.ts";
 
 /** Stores the month as it stands, as its next version. Lines left on the board do not stop it: payday will not wait. */
@@ -51,7 +51,7 @@ export async function closeMonth(context: MemberContext, month: CalendarMonth): 
     topic: "payroll",
     summary: { en: `Closed ${name.en} as version ${version}`, it: `Ha chiuso ${name.it} con la versione ${version}` },
   });
-  await tellConsultants(context, closedNotice(header));
+  await notifyRole(context, "payroll", closedNotice(header));
   await announceChange(db, [organisation.id]);
   return version;
 }

@@ -33,6 +33,18 @@ export function reminderNotice(month: CalendarMonth, lines: [BoardLine, ...Board
   };
 }
 
+export function differenceNotice(month: CalendarMonth): Notice {
+  const name = monthName(month);
+  return {
+    topic: "changes",
+    text: {
+      en: `${name.en} has changed since it was closed.`,
+      it: `Le presenze di ${name.it} sono cambiate dopo la chiusura.`,
+    },
+    path: `/month-close?month=${month}`,
+  };
+}
+
 export function closedNotice({ month, version, organisationName }: MonthHeader): Notice {
   const name = monthName(month);
   const first = {

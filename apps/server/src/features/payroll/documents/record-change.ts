@@ -1,7 +1,7 @@
 import type { DocumentInput } from "@hr/rules/payroll/inputs";
 import type { MemberContext } from "../../../context/context.ts";
 import { changesOf, recordAudit } from "../../organisation/audit.ts";
-import { tellConsultants } from "../tell-consultants.ts";
+import { notifyRole } from "../notify-role.ts";
 
 const LABELS = {
   title: { en: "Title", it: "Titolo" },
@@ -26,7 +26,7 @@ export async function recordDocumentChange(
   if (!after.sharedWithPayroll || before?.sharedWithPayroll) return;
   // A title may say why someone was away, so it stays out of the e-mail.
   const { name } = context.organisation;
-  await tellConsultants(context, {
+  await notifyRole(context, "payroll", {
     topic: "changes",
     text: { en: `${name} has shared a document with you.`, it: `${name} ha condiviso un documento con te.` },
     path: "/documents",

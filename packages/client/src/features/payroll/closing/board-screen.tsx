@@ -27,7 +27,7 @@ function Board({ overview }: { overview: MonthOverview }): ReactNode {
   const words = usePayrollText();
   const headingOf = useKindHeading();
   const navigator = useNavigator();
-  const { what, when, owners } = useLineText();
+  const lineText = useLineText();
   const [absentDay, setAbsentDay] = useState<AbsentDay | null>(null);
   const mend = useMendLine(setAbsentDay);
   const { lines, summary, kind, setKind } = useBoard(overview.month);
@@ -57,19 +57,18 @@ function Board({ overview }: { overview: MonthOverview }): ReactNode {
           </>
         }
         empty={{ icon: CircleCheck, title: t(empty), message: t(`${empty}Hint`) }}
-        keyOf={(line) => [line.personId, line.date, line.request?.id, what(line)].join()}
+        keyOf={(line) => [line.personId, line.date, line.request?.id, lineText.what(line)].join()}
         groupOf={(line) => ({ key: line.kind, title: headingOf(line.kind) })}
         row={(line) => ({
           title: line.name,
-          subtitle: line.change ? what(line) : `${what(line)}\n${t("waitsFor", { names: owners(line) })}`,
-          value: when(line),
+          subtitle: lineText.summary(line),
           onPress: () => mend(line),
         })}
         columns={[
           { heading: words("name"), cell: ({ name }) => name },
-          { heading: words("date"), cell: when, share: 0.8 },
-          { heading: t("what"), cell: what, share: 1.8 },
-          { heading: t("owner"), cell: owners },
+          { heading: words("date"), cell: lineText.when, share: 0.8 },
+          { heading: t("what"), cell: lineText.what, share: 1.8 },
+          { heading: t("owner"), cell: lineText.owners },
         ]}
       />
       {absentDay && <AbsenceSheet day={absentDay} onClose={() => setAbsentDay(null)} />}

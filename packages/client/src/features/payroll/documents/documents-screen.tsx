@@ -50,7 +50,7 @@ export default function DocumentsScreen(): ReactNode {
         row={(stored) => ({
           icon: FileText,
           title: stored.title,
-          subtitle: `${stored.fileName} · ${format.moment(stored.addedAt)}`,
+          subtitle: format.moment(stored.addedAt),
           trailing: isHr && <SharingBadge shared={stored.sharedWithPayroll} />,
           onPress: () => (isHr ? edit(stored) : download(stored.id)),
         })}

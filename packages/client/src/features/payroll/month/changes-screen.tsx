@@ -7,7 +7,7 @@ import { useFormat } from "../../../text/use-format.ts";
 import { List } from "../../../ui/list.tsx";
 import { Screen } from "../../../ui/screen.tsx";
 import { Text } from "../../../ui/text.tsx";
-import { CHANGE, changeText } from "../change-text.ts";
+import { CHANGE, useChangeText } from "../change-text.ts";
 import { useSelectionText } from "./selection.ts";
 import { useMonthText } from "./text.ts";
 
@@ -33,6 +33,7 @@ const DIFFERENCES = graphql(
 export default function ChangesScreen({ month, version }: { month: CalendarMonth; version: string }): ReactNode {
   const t = useMonthText();
   const format = useFormat();
+  const changeText = useChangeText();
   const selection = { month, version: Number(version) };
   const selectionText = useSelectionText(selection);
   const differences = usePagedQuery(DIFFERENCES, selection);

@@ -1,0 +1,48 @@
+import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import { z } from "zod";
+import { inOrganisation, type OrganisationContext } from "../../../context/context.ts";
+import { defineJob } from "../../../jobs/job.ts";
+import { draftVersionInThread } from "../counting.ts";
+import { loadMonthFacts } from "../month/open-month.ts";
+import { loadClosedMonth } from "../month/versions.ts";
+import { notifyRole } from "../notify-role.ts";
+import { differenceNotice } from "./notices.ts";
+
+const MONTHS_WATCHED = 3;
+
+/** Nobody looks at the board of an old month, so HR is told, once per version, when its days have changed. */
+export const watchClosedMonths = defineJob({
+  name: "watchClosedMonths",
+  schedule: "20 4 * * *",
+  payload: z.null(),
+  async run({ runtime, orgId }) {
+    for (const { id, month } of await inOrganisation(runtime, orgId, loadWatchedVersions)) {
+      await inOrganisation(runtime, orgId, (context) => tellOfDifferences(context, id, month));
+    }
+  },
+});
+
+async function loadWatchedVersions({ db }: OrganisationContext): Promise<{ id: string; month: CalendarMonth }[]> {
+  const newest = await db
+    .selectFrom("monthVersions")
+    .leftJoin("outdatedVersions as told", "told.versionId", "monthVersions.id")
+    .distinctOn("month")
+    .select(["id", "month", "told.versionId as toldId"])
+    .orderBy("month", "desc")
+    .orderBy("version", "desc")
+    .limit(MONTHS_WATCHED)
+    .execute();
+  return newest.filter(({ toldId }) => toldId === null);
+}
+
+async function tellOfDifferences(context: OrganisationContext, versionId: string, month: CalendarMonth): Promise<void> {
+  const { db, runtime } = context;
+  const { differences } = await draftVersionInThread(runtime, {
+    facts: await loadMonthFacts(context, month),
+    closed: await loadClosedMonth(db, { month }),
+  });
+  if (differences.every(({ date }) => date === null)) return;
+
+  await db.insertInto("outdatedVersions").values({ versionId }).execute();
+  await notifyRole(context, "hr", differenceNotice(month));
+}
