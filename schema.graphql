@@ -320,6 +320,7 @@ type AuditEntryPage {
 enum AuditTopic {
   corrections
   decisions
+  payments
   payroll
   people
   settings
@@ -340,6 +341,43 @@ input BalancePolicyInput {
   allowance: Float!
   carryOverLimit: Float
   expiryMonth: Int
+}
+
+type BankAccount {
+  holder: String!
+
+  """Empty if there is none."""
+  iban: String!
+  name: String!
+}
+
+input BankAccountInput {
+  holder: String!
+
+  """Empty to remove the account."""
+  iban: String!
+  memberId: Id!
+}
+
+type BillableProjectHours {
+  minutes: Int!
+  projectCode: String!
+  projectName: String!
+}
+
+type BilledHeading implements RechargeHeading {
+  customerId: Id!
+  customerName: String!
+  end: Date!
+  id: Id!
+  invoiceReference: String!
+  start: Date!
+  total: MinorUnits!
+}
+
+type BilledHeadingPage {
+  items: [BilledHeading!]!
+  nextOffset: Int
 }
 
 type BookedShutdown {
@@ -537,6 +575,25 @@ type Download {
   """A path that gives the file for 15 minutes."""
   link: String!
   name: String!
+}
+
+type DuePayment implements Settlement {
+  advances: MinorUnits!
+  amount: MinorUnits!
+  corrections: MinorUnits!
+  expenses: MinorUnits!
+  iban: String
+  memberId: Id!
+  name: String!
+  owedAfter: MinorUnits!
+  owedBefore: MinorUnits!
+  payrollNumber: String
+  repayments: MinorUnits!
+}
+
+type DuePaymentPage {
+  items: [DuePayment!]!
+  nextOffset: Int
 }
 
 enum EntryKind {
@@ -1250,6 +1307,17 @@ enum LeaveUnit {
   hours
 }
 
+type LedgerAccount {
+  code: String!
+  key: String!
+  name: String!
+}
+
+input LedgerAccountInput {
+  code: String!
+  key: String!
+}
+
 type LedgerLine {
   amount: Float!
   date: Date!
@@ -1385,8 +1453,16 @@ type Mutation {
 
   """The write's id becomes the receipt's."""
   attachReceipt(expenseId: Id!, uploadId: Id!, write: WriteInput!): Id!
+  billStatement(
+    invoiceReference: String!
+    scope: RechargeScope!
+
+    """As the caller saw it. Any other total is refused."""
+    total: MinorUnits!
+  ): Id!
   bookShutdown(input: ShutdownInput!): BookedShutdown!
   cancelLeave(id: Id!): Id!
+  cancelPaymentRun(id: Id!): Id!
   cancelShutdown(id: Id!): Id!
   cancelTrip(id: Id!): Id!
   changeRole(
@@ -1439,11 +1515,18 @@ type Mutation {
   """
   enterOrganisation(memberId: Id!): SignedIn!
   exportAttendance(format: PayrollFormat!, selection: MonthSelection!): Id!
+  exportBilledStatement(format: RechargeFormat!, id: Id!): Id!
+  exportDraftStatement(format: RechargeFormat!, scope: RechargeScope!): Id!
 
   """
   Starts making the file, in the caller's language. Follow it with `export`.
   """
   exportExpenseReport(format: ExpenseReportFormat!, id: Id!): Id!
+
+  """
+  Starts making one of the run's files. Follow it with `export`. The run stays as it is.
+  """
+  exportPaymentRun(file: PaymentRunFile!, id: Id!): Id!
 
   """Gives the minutes that were added."""
   fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
@@ -1465,6 +1548,7 @@ type Mutation {
   markAdvancePaid(tripId: Id!): Id!
   markNoticeRead(id: Id!): Id!
   markNoticesRead(upTo: Instant!): Int!
+  markPaymentRunPaid(date: Date!, id: Id!): Id!
   matchTrackerName(ignored: Boolean! = false, kind: TrackerNameKind!, name: String!, targetId: Id): Boolean!
   nameDelegate(input: DelegationInput!): Id!
 
@@ -1475,6 +1559,7 @@ type Mutation {
   punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
   reactivatePerson(id: Id!): Boolean!
   reassignStep(approverId: Id!, stepId: Id!): Id!
+  recordRepayment(input: RepaymentInput!): Id!
 
   """Gives how many people were told."""
   remindAboutMonth(month: Month!): Int!
@@ -1498,10 +1583,12 @@ type Mutation {
   requestTrip(input: TripInput!): Id!
   resubmitTrip(id: Id!, input: TripInput!): Id!
   returnWeek(id: Id!, reason: String!): Id!
+  reviewRechargeLines(expenseIds: [Id!]!): Int!
   revokeCalendarFeed: Boolean!
   saveAbsenceCategory(input: AbsenceCategoryInput!): Id!
   saveAllowanceRate(input: AllowanceRateInput!): Id!
   saveAttendanceSettings(input: AttendanceSettingsInput!): Boolean!
+  saveBankAccount(input: BankAccountInput!): Id!
   saveCurrencyRate(input: CurrencyRateInput!): Id!
   saveCustomer(input: NamedRecordInput!): Id!
   saveDocument(id: Id!, input: DocumentInput!): Boolean!
@@ -1513,6 +1600,7 @@ type Mutation {
   saveMileageRate(input: MileageRateInput!): Id!
   saveOrganisation(input: OrganisationInput!): Boolean!
   saveOwnDetails(language: Language!, name: String!): Boolean!
+  savePaymentSettings(input: PaymentSettingsInput!): Boolean!
   savePayrollSettings(input: PayrollSettingsInput!): Boolean!
   savePerson(input: PersonInput!): Boolean!
   saveProfile(input: NamedRecordInput!): Id!
@@ -1532,6 +1620,7 @@ type Mutation {
   signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
   signOut: Boolean!
   signOutDevice(id: Id!): Boolean!
+  startPaymentRun(input: PaymentRunInput!): Id!
 
   """
   Submits the expense's report, which is made for a lone expense. Gives the report's id.
@@ -1576,6 +1665,11 @@ input NewOrganisationInput {
 input NewSiteInput {
   city: String!
   name: String!
+}
+
+type NextPaymentRun {
+  people: Int!
+  total: MinorUnits!
 }
 
 type Notice {
@@ -1673,10 +1767,129 @@ type PayTotal {
   name: String!
 }
 
+type Payment implements PaymentStage & Settlement {
+  advances: MinorUnits!
+  amount: MinorUnits!
+  corrections: MinorUnits!
+
+  """When it is to be paid, and then when it was."""
+  date: Date!
+  expenses: MinorUnits!
+  iban: String
+  id: Id!
+  memberId: Id!
+  name: String!
+  owedAfter: MinorUnits!
+  owedBefore: MinorUnits!
+  payrollNumber: String
+  repayments: MinorUnits!
+  route: PaymentRoute!
+  status: PaymentRunStatus!
+}
+
+type PaymentLine {
+  amount: MinorUnits!
+  date: Date!
+  description: String!
+  id: ID!
+  kind: PaymentLineKind!
+
+  """The expense, the trip of the advance, or the repayment."""
+  sourceId: Id!
+}
+
+enum PaymentLineKind {
+  advance
+  correction
+  expense
+  repayment
+  reversal
+}
+
+type PaymentLinePage {
+  items: [PaymentLine!]!
+  nextOffset: Int
+}
+
 enum PaymentMethod {
   card
   cash
   transfer
+}
+
+type PaymentPage {
+  items: [Payment!]!
+  nextOffset: Int
+}
+
+enum PaymentRoute {
+  bank
+  payroll
+}
+
+type PaymentRun implements PaymentStage {
+  """When it is to be paid, and then when it was."""
+  date: Date!
+  id: Id!
+  number: Int!
+  people: Int!
+  route: PaymentRoute!
+  status: PaymentRunStatus!
+  total: MinorUnits!
+}
+
+enum PaymentRunFile {
+  cbi
+  journalCsv
+  journalXlsx
+  payrollCsv
+  payrollXlsx
+  sepa
+}
+
+input PaymentRunInput {
+  date: Date!
+  route: PaymentRoute!
+
+  """Leaves those who lack an IBAN or a payroll number for a later run."""
+  skipIncomplete: Boolean! = false
+}
+
+type PaymentRunPage {
+  items: [PaymentRun!]!
+  nextOffset: Int
+}
+
+enum PaymentRunStatus {
+  cancelled
+  open
+  paid
+}
+
+type PaymentSettings {
+  accounts: [LedgerAccount!]!
+  bic: String!
+  cuc: String!
+  holder: String!
+  iban: String!
+  payCode: String!
+}
+
+input PaymentSettingsInput {
+  accounts: [LedgerAccountInput!]! = []
+  bic: String! = ""
+  cuc: String! = ""
+  holder: String!
+  iban: String! = ""
+  payCode: String! = ""
+}
+
+interface PaymentStage {
+  """When it is to be paid, and then when it was."""
+  date: Date!
+  id: Id!
+  route: PaymentRoute!
+  status: PaymentRunStatus!
 }
 
 type PayrollChange {
@@ -1936,7 +2149,11 @@ type Query {
   attendanceMonth(memberId: Id, month: Month!): AttendanceMonthRecord!
   attendanceRequest(id: Id!): AttendanceRequestDetail!
   attendanceSettings: AttendanceSettings!
-  auditEntries(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", topics: [AuditTopic!]! = [settings, people, decisions, corrections, payroll]): AuditEntryPage!
+  auditEntries(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", topics: [AuditTopic!]! = [settings, people, decisions, corrections, payments, payroll]): AuditEntryPage!
+  bankAccount(memberId: Id!): BankAccount!
+  billedStatement(id: Id!): RechargeStatement!
+  billedStatementLines(id: Id!, page: PageInput! = {limit: 50, offset: 0}): RechargeLinePage!
+  billedStatements(page: PageInput! = {limit: 50, offset: 0}): BilledHeadingPage!
   calendarFeed: String
   clock: Clock!
 
@@ -1950,6 +2167,17 @@ type Query {
   devices(page: PageInput! = {limit: 50, offset: 0}): SignedInDevicePage!
   directory(inSight: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, roles: [Role!]! = [employee, manager, hr], search: String! = ""): ColleaguePage!
   documents(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): DocumentPage!
+  draftStatement(scope: RechargeScope!): RechargeStatement!
+  draftStatementLines(page: PageInput! = {limit: 50, offset: 0}, scope: RechargeScope!): RechargeLinePage!
+
+  """
+  What a run would pay now, and who owes. People in an unpaid run are left out.
+  """
+  duePayments(
+    """Only those who cannot be paid this way."""
+    incompleteFor: PaymentRoute
+    page: PageInput! = {limit: 50, offset: 0}
+  ): DuePaymentPage!
 
   """The topics that the member also gets by e-mail."""
   emailTopics: [NoticeTopic!]!
@@ -2000,9 +2228,17 @@ type Query {
   leaveRequests(memberId: Id!, page: PageInput! = {limit: 50, offset: 0}): LeavePage!
   mileageRates(page: PageInput! = {limit: 50, offset: 0}): MileageRatePage!
   monthBoard(kind: MonthLineKind, month: Month!, page: PageInput! = {limit: 50, offset: 0}): MonthBoard!
+  myPayments(page: PageInput! = {limit: 50, offset: 0}, reportId: Id): PaymentPage!
+  nextPaymentRun: NextPaymentRun!
   noticeSummary: NoticeSummary!
   notices(page: PageInput! = {limit: 50, offset: 0}): NoticePage!
   organisationSettings: OrganisationSettings!
+  payment(id: Id!): Payment!
+  paymentLines(page: PageInput! = {limit: 50, offset: 0}, paymentId: Id!): PaymentLinePage!
+  paymentRun(id: Id!): PaymentRun!
+  paymentRuns(page: PageInput! = {limit: 50, offset: 0}): PaymentRunPage!
+  paymentSettings: PaymentSettings!
+  paymentsOfRun(page: PageInput! = {limit: 50, offset: 0}, runId: Id!): PaymentPage!
   payrollClients: [PayrollClient!]!
   payrollDifferences(month: Month!, page: PageInput! = {limit: 50, offset: 0}, version: Int!): PayrollDifferencePage!
   payrollGaps(page: PageInput! = {limit: 50, offset: 0}, selection: MonthSelection!): PayrollGapPage!
@@ -2054,6 +2290,7 @@ type Query {
   tripForHours(id: Id!): TripForHours!
   tripStatement(tripId: Id!): TripStatement!
   trips(onlyOpen: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}): TripSummaryPage!
+  unbilledCustomers(page: PageInput! = {limit: 50, offset: 0}): UnbilledCustomerPage!
   uninvitedCount: Int!
   viewer: Viewer!
   workflows: [Workflow!]!
@@ -2078,9 +2315,65 @@ input ReceiptChangeInput {
   uploadId: Id!
 }
 
+enum RechargeFormat {
+  pdf
+  xlsx
+}
+
+interface RechargeHeading {
+  customerId: Id!
+  customerName: String!
+  end: Date!
+  start: Date!
+  total: MinorUnits!
+}
+
+type RechargeLine {
+  amount: MinorUnits!
+  date: Date!
+  description: String!
+  expenseId: Id!
+  memberId: Id!
+  memberName: String!
+  projectName: String!
+  reviewerName: String
+
+  """Above zero, the amount is a difference from what was billed before."""
+  timesBilled: Int!
+}
+
+type RechargeLinePage {
+  items: [RechargeLine!]!
+  nextOffset: Int
+}
+
+input RechargeScope {
+  customerId: Id!
+  end: Date!
+  start: Date!
+}
+
+type RechargeStatement implements RechargeHeading {
+  customerId: Id!
+  customerName: String!
+  end: Date!
+
+  """The period's approved billable hours. They are not part of the total."""
+  hours: [BillableProjectHours!]!
+  invoiceReference: String
+  start: Date!
+  total: MinorUnits!
+}
+
 type Regions {
   countries: [Country!]!
   currencies: [Currency!]!
+}
+
+input RepaymentInput {
+  amount: MinorUnits!
+  date: Date!
+  memberId: Id!
 }
 
 enum Role {
@@ -2094,6 +2387,23 @@ type RouteStop {
   """Null for anyone in HR."""
   approverName: String
   hasNobody: Boolean!
+}
+
+"""
+What one person is paid, and why. The four sums are in their favour, so advances are negative.
+"""
+interface Settlement {
+  advances: MinorUnits!
+  amount: MinorUnits!
+  corrections: MinorUnits!
+  expenses: MinorUnits!
+  iban: String
+  memberId: Id!
+  name: String!
+  owedAfter: MinorUnits!
+  owedBefore: MinorUnits!
+  payrollNumber: String
+  repayments: MinorUnits!
 }
 
 type Setup {
@@ -2500,6 +2810,8 @@ interface TripOutline {
 
 """Rejected expenses are in none of its amounts."""
 type TripStatement {
+  advanceDeducted: Boolean!
+
   """The days so far for which an allowance can be claimed."""
   allowanceDays: Int!
 
@@ -2553,6 +2865,19 @@ input TypedPunchInput {
 
   """`HH:MM` at the person's site."""
   time: String!
+}
+
+type UnbilledCustomer implements RechargeHeading {
+  customerId: Id!
+  customerName: String!
+  end: Date!
+  start: Date!
+  total: MinorUnits!
+}
+
+type UnbilledCustomerPage {
+  items: [UnbilledCustomer!]!
+  nextOffset: Int
 }
 
 type Upload {

@@ -22,6 +22,8 @@ import { settleLeave } from "./features/leave/settle-leave.ts";
 import { organisationJobs } from "./features/organisation/jobs.ts";
 import { payrollJobs } from "./features/payroll/jobs.ts";
 import { giveFounderTerms } from "./features/people/terms.ts";
+import { statementExport } from "./features/recharge/export/export-statement.ts";
+import { paymentRunExport } from "./features/reimbursements/export/export-run.ts";
 import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
 import { settleTrip } from "./features/trips/settle-trip.ts";
@@ -63,6 +65,8 @@ const jobs: Job[] = [
   ...approvalsJobs,
   ...expensesJobs,
   ...timesheetsJobs,
+  paymentRunExport,
+  statementExport,
   ...payrollJobs,
 ];
 

@@ -12,6 +12,8 @@ import "./features/expenses/fields.ts";
 import "./features/trips/fields.ts";
 import "./features/attendance/fields.ts";
 import "./features/timesheets/fields.ts";
+import "./features/reimbursements/fields.ts";
+import "./features/recharge/fields.ts";
 import "./features/payroll/fields.ts";
 import "./files/fields.ts";
 import "./imports/fields.ts";

@@ -30,13 +30,26 @@ function buy(day: number, category: string, merchant: string, amount: number, mo
 
 const RECHARGED = { rechargeable: true };
 
-export const CLAIMS: DemoClaim[] = [
+/** The first payment run pays these. */
+export const PAID_CLAIMS: DemoClaim[] = [
   {
     person: "Giulia Rossi",
     projectCode: "ALP-02",
-    lines: [drive(-27, "Milano", "Bergamo", 52), buy(-27, "Parking and tolls", "Parcheggio Centro", 6_50)],
-    report: { title: "Service call in Bergamo", status: "reimbursed" },
+    lines: [
+      { ...drive(-27, "Milano", "Bergamo", 52), ...RECHARGED },
+      buy(-27, "Parking and tolls", "Parcheggio Centro", 6_50, RECHARGED),
+    ],
+    report: { title: "Service call in Bergamo", status: "approved" },
   },
+  {
+    person: "Federico Bruno",
+    projectCode: "ALP-02",
+    lines: [buy(-26, "Trains and flights", "Ferrovie Veloci", 74_00, RECHARGED)],
+    report: { title: "Spare parts to Bergamo", status: "approved" },
+  },
+];
+
+export const CLAIMS: DemoClaim[] = [
   {
     person: "Giulia Rossi",
     trip: "Roma",

@@ -4,7 +4,6 @@ import { addMinutes } from "@hr/rules/calendar/instants";
 import { expenseInput, type ExpenseInput } from "@hr/rules/expenses/expense";
 import type { MemberContext } from "../../src/context/context.ts";
 import { amendExpense } from "../../src/features/expenses/amendments/amend-expense.ts";
-import { moveReport } from "../../src/features/expenses/expense-reports/move-report.ts";
 import { saveReport } from "../../src/features/expenses/expense-reports/save-report.ts";
 import { submitReport } from "../../src/features/expenses/expense-reports/submit-report.ts";
 import { saveExpense } from "../../src/features/expenses/save-expense.ts";
@@ -14,11 +13,14 @@ import { FOUNDER } from "./cast.ts";
 import { decideRequest } from "./decide-request.ts";
 import { act, localTime, personNamed, type Demo } from "./demo.ts";
 import { drawReceipt } from "./draw-receipt.ts";
-import { CLAIMS, type DemoClaim } from "./expense-claims.ts";
+import { CLAIMS, PAID_CLAIMS, type DemoClaim } from "./expense-claims.ts";
 import { seedExpenseSettings } from "./expense-settings.ts";
+import { seedFirstPaymentRun } from "./reimbursements.ts";
 
 export async function seedExpenses(demo: Demo): Promise<void> {
   await seedExpenseSettings(demo);
+  for (const claim of PAID_CLAIMS) await seedReport(demo, claim, await seedLines(demo, claim));
+  await seedFirstPaymentRun(demo);
   for (const claim of CLAIMS) await seedReport(demo, claim, await seedLines(demo, claim));
 }
 
@@ -75,8 +77,5 @@ async function seedReport(demo: Demo, { person, report, amendment }: DemoClaim, 
   if (amendment) {
     const input = { ...first, amount: amendment.amount };
     await act(demo, hr, daysLater(2, "10:05"), (context) => amendExpense(context, { input, reason: amendment.reason }));
-  }
-  if (report.status === "reimbursed") {
-    await act(demo, hr, daysLater(5, "11:00"), (context) => moveReport(context, { id, status: "approved" }, "pay"));
   }
 }

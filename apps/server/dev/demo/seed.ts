@@ -12,6 +12,7 @@ import { seedExpenses } from "./expenses.ts";
 import { seedLeave } from "./leave.ts";
 import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
+import { seedRecharge } from "./recharge.ts";
 import { seedTimesheets } from "./timesheets.ts";
 import { closeOldTrips, seedTrips } from "./trips.ts";
 
@@ -29,6 +30,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedAttendance(demo);
   await seedTimesheets(demo);
   await closeOldTrips(demo);
+  await seedRecharge(demo);
   await seedPayroll(demo);
   await readOldNotices(demo);
   for (const email of Object.values(DEMO_SIGN_INS)) await giveDemoPassword(runtime, email);

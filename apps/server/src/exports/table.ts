@@ -1,3 +1,5 @@
+import { decimalsOf, toMajorUnits, type MinorUnits } from "@hr/rules/money/currency";
+
 /** A number that a file shows with a fixed count of decimals. */
 export interface NumberCell {
   number: number;
@@ -15,4 +17,8 @@ export type Cell = string | NumberCell | DateCell | null;
 export interface Table {
   headings: string[];
   rows: Cell[][];
+}
+
+export function moneyCell(amount: MinorUnits | null, currency: string): Cell {
+  return amount === null ? null : { number: toMajorUnits(amount, currency), decimals: decimalsOf(currency) };
 }

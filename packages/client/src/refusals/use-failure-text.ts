@@ -15,6 +15,8 @@ import { organisationRefusals } from "./organisation.ts";
 import { payrollRefusals } from "./payroll.ts";
 import { peopleRefusals } from "./people.ts";
 import { receiptsRefusals } from "./receipts.ts";
+import { rechargeRefusals } from "./recharge.ts";
+import { reimbursementsRefusals } from "./reimbursements.ts";
 import { timesheetsRefusals } from "./timesheets.ts";
 import { tripsRefusals } from "./trips.ts";
 
@@ -32,6 +34,8 @@ const refusals: Record<RefusalCode, Translated> = {
   ...tripsRefusals,
   ...attendanceRefusals,
   ...timesheetsRefusals,
+  ...reimbursementsRefusals,
+  ...rechargeRefusals,
   ...payrollRefusals,
 };
 

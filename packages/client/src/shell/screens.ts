@@ -11,6 +11,8 @@ import { notificationsScreens } from "../features/notifications/screens.ts";
 import { organisationScreens } from "../features/organisation/screens.ts";
 import { payrollScreens } from "../features/payroll/screens.ts";
 import { peopleScreens } from "../features/people/screens.ts";
+import { rechargeScreens } from "../features/recharge/screens.ts";
+import { reimbursementsScreens } from "../features/reimbursements/screens.ts";
 import { timesheetsScreens } from "../features/timesheets/screens.ts";
 import { tripsScreens } from "../features/trips/screens.ts";
 import { defineScreen, type ScreenDefinition } from "../navigation/define-screen.ts";
@@ -24,6 +26,8 @@ export const screens = {
   ...expensesScreens,
   ...leaveScreens,
   ...tripsScreens,
+  ...reimbursementsScreens,
+  ...rechargeScreens,
   ...payrollScreens,
   ...organisationScreens,
   ...peopleScreens,

@@ -3,7 +3,7 @@ import { idField, nameField, requiredText } from "../input/fields.ts";
 import { LANGUAGES } from "../language.ts";
 
 export const CLOCKS_PER_DAY = [1, 2, 4] as const;
-export const AUDIT_TOPICS = ["settings", "people", "decisions", "corrections", "payroll"] as const;
+export const AUDIT_TOPICS = ["settings", "people", "decisions", "corrections", "payments", "payroll"] as const;
 export type AuditTopic = (typeof AUDIT_TOPICS)[number];
 
 const place = { country: requiredText(2), timeZone: requiredText(60) };

@@ -9,6 +9,8 @@ import type { OrganisationRefusal } from "../organisation/refusals.ts";
 import type { PayrollRefusal } from "../payroll/refusals.ts";
 import type { PeopleRefusal } from "../people/refusals.ts";
 import type { ReceiptsRefusal } from "../receipts/refusals.ts";
+import type { RechargeRefusal } from "../recharge/refusals.ts";
+import type { ReimbursementsRefusal } from "../reimbursements/refusals.ts";
 import type { TimesheetsRefusal } from "../timesheets/refusals.ts";
 import type { TripsRefusal } from "../trips/refusals.ts";
 
@@ -47,4 +49,6 @@ export type RefusalCode =
   | TripsRefusal
   | AttendanceRefusal
   | TimesheetsRefusal
+  | ReimbursementsRefusal
+  | RechargeRefusal
   | PayrollRefusal;

@@ -66,6 +66,7 @@ const TripStatementType = builder.simpleObject("TripStatement", {
     paidAdvance: t.field({ type: "MinorUnits" }),
     balance: t.field({ type: "MinorUnits", description: "In the traveller's favour. Below zero, they owe it." }),
     reimbursed: t.boolean(),
+    advanceDeducted: t.boolean(),
     unpriced: t.int({ description: "How many expenses lack an amount or a rate." }),
     workMinutes: t.int(),
     travelMinutes: t.int(),

@@ -7,6 +7,8 @@ import { loadAllowanceDays } from "./allowance-days.ts";
 import { loadVisibleTrip } from "./load-trip.ts";
 
 interface TripStatement extends TripAccount {
+  /** A paid run has deducted the advance, so whatever is left of it is in the traveller's payments. */
+  advanceDeducted: boolean;
   expenseCount: number;
   workMinutes: number;
   travelMinutes: number;
@@ -24,9 +26,17 @@ export async function loadTripStatement(context: MemberContext, id: string): Pro
     .execute();
   const entries = await db.selectFrom("timeEntries").select(["kind", "minutes"]).where("tripId", "=", id).execute();
   const days = await loadAllowanceDays(db, trip);
+  const deduction = await db
+    .selectFrom("paymentLines")
+    .innerJoin("paymentRuns", "paymentRuns.id", "paymentLines.runId")
+    .select("runId")
+    .where("sourceId", "=", id)
+    .where("status", "=", "paid")
+    .executeTakeFirst();
 
   return {
     ...tripAccount(expenses, trip.advancePaidAt ? trip.advance : 0),
+    advanceDeducted: deduction !== undefined,
     expenseCount: expenses.length,
     workMinutes: sumOf(entries, ({ kind, minutes }) => (kind === "work" ? minutes : 0)),
     travelMinutes: sumOf(entries, ({ kind, minutes }) => (kind === "travel" ? minutes : 0)),

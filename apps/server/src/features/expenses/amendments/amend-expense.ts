@@ -14,6 +14,7 @@ import { reviseApproval } from "../../approvals/revise-approval.ts";
 import { startApproval } from "../../approvals/start-approval.ts";
 import { prepareUpload, replaceReceipt } from "../../receipts/store-receipt.ts";
 import { moveReport } from "../expense-reports/move-report.ts";
+import { checkNotBeingPaid } from "../expense-reports/reimburse-reports.ts";
 import { loadHeading, type ReportHeading } from "../expense-reports/report-queries.ts";
 import { reviewReport } from "../expense-reports/review-report.ts";
 import { columnsOf, resolveInput } from "../resolve-input.ts";
@@ -91,6 +92,7 @@ async function updateApproval(context: MemberContext, report: ReportHeading, isR
 
   const { submission } = await reviewReport(context, report);
   if (isRaised) {
+    await checkNotBeingPaid(context.db, report.id);
     await dropApproval(context, report.id);
     await moveReport(context, report, "raise");
     await startApproval(context, submission);

@@ -2,10 +2,11 @@ import { idField } from "@hr/rules/input/fields";
 import { z } from "zod";
 import type { MemberContext } from "../../../context/context.ts";
 import { defineExport } from "../../../exports/define-export.ts";
+import { fileNameOf } from "../../../exports/file-name.ts";
 import { readReceipts } from "../../../exports/read-receipts.ts";
 import { requireSightOfRequest } from "../../approvals/sight.ts";
 import { loadHeading } from "../expense-reports/report-queries.ts";
-import { loadReportFacts, type ReportFacts } from "./report-facts.ts";
+import { loadReportFacts } from "./report-facts.ts";
 import { renderReportPdf } from "./report-pdf.ts";
 import { renderReportWorkbook } from "./report-workbook.ts";
 import { wordsIn } from "./words.ts";
@@ -19,13 +20,14 @@ export const expenseReportExport = defineExport({
   request: exportRequest,
   async produce(task, { id, format }) {
     const facts = await task.load((context) => loadReportFacts(context, id));
-    const fileName = `${nameOf(facts)}.${format}`;
+    const { memberName, lines } = facts.report;
+    const fileName = fileNameOf([wordsIn(facts.language)("report"), memberName, lines[0]?.date], format);
     await task.reportProgress(0.2);
     if (format === "xlsx") return { fileName, bytes: await renderReportWorkbook(task.runtime, facts) };
 
     const files = await readReceipts(
       task.runtime.files,
-      facts.report.lines.flatMap(({ receipts }) => receipts),
+      lines.flatMap(({ receipts }) => receipts),
     );
     await task.reportProgress(0.6);
     return { fileName, bytes: await renderReportPdf(task.runtime, { facts, files }) };
@@ -35,15 +37,4 @@ export const expenseReportExport = defineExport({
 export async function exportReport(context: MemberContext, request: z.output<typeof exportRequest>): Promise<string> {
   await requireSightOfRequest(context, await loadHeading(context.db, request.id));
   return expenseReportExport.start(context, request);
-}
-
-/** Plain letters and digits only, which every file system and share sheet takes. */
-function nameOf({ language, report }: ReportFacts): string {
-  const name = [wordsIn(language)("report"), report.memberName, report.lines[0]?.date].join(" ");
-  const unaccented = name.normalize("NFD").replace(/\p{Mark}/gu, "");
-  return unaccented
-    .toLowerCase()
-    .split(/[^a-z0-9]+/)
-    .filter(Boolean)
-    .join("-");
 }

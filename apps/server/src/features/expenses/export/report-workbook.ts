@@ -1,9 +1,8 @@
 import { titleOf } from "@hr/rules/expenses/expense";
 import { totalsOf } from "@hr/rules/expenses/price";
 import type { Decimal } from "@hr/rules/input/typed-number";
-import { decimalsOf, toMajorUnits, type MinorUnits } from "@hr/rules/money/currency";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
-import type { Cell } from "../../../exports/table.ts";
+import { moneyCell, type Cell } from "../../../exports/table.ts";
 import { writeWorkbook, type Sheet } from "../../../exports/workbook.ts";
 import type { Expense } from "../select-expenses.ts";
 import type { ReportFacts } from "./report-facts.ts";
@@ -16,10 +15,6 @@ interface Column {
   cell: (line: Expense, index: number) => Cell | undefined;
   /** Its cell in the last row. */
   total?: Cell;
-}
-
-function moneyCell(amount: MinorUnits | null, currency: string): Cell {
-  return amount === null ? null : { number: toMajorUnits(amount, currency), decimals: decimalsOf(currency) };
 }
 
 function decimalCell(value: Decimal | number | null): Cell {

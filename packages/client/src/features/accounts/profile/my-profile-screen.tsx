@@ -11,6 +11,7 @@ import { Row } from "../../../ui/row.tsx";
 import { Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { OwnDetailsSheet } from "../../people/own-details-sheet.tsx";
+import { ReimbursementsSection } from "../../reimbursements/reimbursements-section.tsx";
 import { useMyProfileText } from "./text.ts";
 
 export default function MyProfileScreen(): ReactNode {
@@ -27,6 +28,7 @@ export default function MyProfileScreen(): ReactNode {
         <Row icon={Languages} title={t("details")} onPress={() => setEditing(true)} />
         <Row icon={BellRing} title={t("notices")} onPress={() => navigator.openPath("/notices/preferences")} />
       </Section>
+      {member.role !== "payroll" && <ReimbursementsSection memberId={member.id} />}
       <Section title={t("signIn")}>
         <Row
           icon={KeyRound}

@@ -17,6 +17,7 @@ import { Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { showToast } from "../../../ui/toasts.tsx";
 import { ApprovalTrail } from "../../approvals/approval-trail.tsx";
+import { ReportPayments } from "../../reimbursements/report-payments.tsx";
 import { StatusBadge } from "../badges.tsx";
 import { ReportExportButtons } from "../export/report-export-buttons.tsx";
 import { untilSent } from "../queued-expenses.ts";
@@ -58,6 +59,7 @@ function ReportView({ report }: { report: Report }): ReactNode {
         {report.memberId !== member.id && <Text colour="muted">{report.memberName}</Text>}
         <StatusBadge status={report.status} />
       </Stack>
+      {report.status === "reimbursed" && report.memberId === member.id && <ReportPayments reportId={report.id} />}
       <ApprovalTrail subjectId={report.id} />
       <ReportLines report={report} yardstick={mayEdit ? options.data : undefined} />
       <ReportExportButtons reportId={report.id} />

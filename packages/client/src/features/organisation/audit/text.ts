@@ -7,6 +7,7 @@ export const useAuditText = defineText("audit", {
   people: { en: "People", it: "Persone" },
   decisions: { en: "Decisions", it: "Decisioni" },
   corrections: { en: "Corrections", it: "Rettifiche" },
+  payments: { en: "Payments", it: "Pagamenti" },
   payroll: { en: "Payroll", it: "Paghe" },
   when: { en: "When", it: "Quando" },
   who: { en: "Who", it: "Chi" },

@@ -12,6 +12,7 @@ import { Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
+import { ReimbursementsSection } from "../../reimbursements/reimbursements-section.tsx";
 import { StatusBadge } from "../status-badge.tsx";
 import { TermsSection } from "../terms/terms-section.tsx";
 import { usePeopleText } from "../text.ts";
@@ -49,6 +50,7 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
         <>
           <Employment person={person} />
           <TermsSection personId={person.id} history={terms} />
+          <ReimbursementsSection memberId={person.id} />
         </>
       )}
       {person.status !== "deactivated" && (

@@ -17,6 +17,7 @@ export const TRIP_STATEMENT = graphql(`
       paidAdvance
       balance
       reimbursed
+      advanceDeducted
       unpriced
       workMinutes
       travelMinutes
@@ -32,9 +33,11 @@ export type TripStatement = ResultOf<typeof TRIP_STATEMENT>["statement"];
 export function Statement({ statement }: { statement: TripStatement }): ReactNode {
   const t = useTripText();
   const money = useAccountingMoney();
-  const { spent, prepaid, paidAdvance, balance, reimbursed, notYetApproved, unpriced } = statement;
+  const { spent, prepaid, paidAdvance, balance, reimbursed, advanceDeducted, notYetApproved, unpriced } = statement;
   const refund = reimbursed ? t("refunded") : t("toRefund");
+  const giveBack = advanceDeducted ? t("leftOfAdvance") : t("toGiveBack");
   const notes = [
+    advanceDeducted && balance < 0 && t("leftOfAdvanceHint"),
     notYetApproved > 0 && t("notYetApproved", { amount: money.format(notYetApproved) }),
     unpriced > 0 && t("unpriced", { count: unpriced }),
   ];
@@ -44,7 +47,7 @@ export function Statement({ statement }: { statement: TripStatement }): ReactNod
       {prepaid > 0 && <Row title={t("prepaid")} value={money.format(prepaid)} />}
       {paidAdvance > 0 && <Row title={t("paidAdvance")} value={money.format(paidAdvance)} />}
       <Row
-        title={balance < 0 ? t("toGiveBack") : refund}
+        title={balance < 0 ? giveBack : refund}
         trailing={<Text variant="title">{money.format(Math.abs(balance))}</Text>}
       />
     </Section>

@@ -58,6 +58,11 @@ export const useTripText = defineText("trip", {
   paidAdvance: { en: "Less advance paid", it: "Meno anticipo pagato" },
   toRefund: { en: "To be refunded", it: "Da rimborsare" },
   refunded: { en: "Refunded", it: "Rimborsato" },
+  leftOfAdvance: { en: "Unspent advance", it: "Anticipo non speso" },
+  leftOfAdvanceHint: {
+    en: "The advance went into a payment run. The latest reimbursement shows whether any of it is still owed.",
+    it: "L'anticipo è stato conguagliato in una distinta. L'ultimo rimborso indica se resta qualcosa da restituire.",
+  },
   toGiveBack: { en: "To be given back", it: "Da restituire" },
   notYetApproved: {
     en: "This includes {{amount}} of expenses that are not approved yet.",

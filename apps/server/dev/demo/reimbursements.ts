@@ -1,0 +1,40 @@
+import { addDays } from "@hr/rules/calendar/dates";
+import { saveBankAccount } from "../../src/features/reimbursements/bank-accounts.ts";
+import { markRunPaid } from "../../src/features/reimbursements/mark-run-paid.ts";
+import { loadPaymentSettings, savePaymentSettings } from "../../src/features/reimbursements/settings.ts";
+import { startRun } from "../../src/features/reimbursements/start-run.ts";
+import { FOUNDER } from "./cast.ts";
+import { act, localTime, personNamed, type Demo } from "./demo.ts";
+
+// The bank code 99999 is made up. Davide Esposito has expenses to be paid, and no IBAN.
+const COMPANY_IBAN = "IT33Z9999901600000000104200";
+const IBANS = {
+  "Elena Conti": "IT14C9999901600000000111519",
+  "Marco Bianchi": "IT95E9999901600000000118838",
+  "Giulia Rossi": "IT58Z9999901600000000126157",
+  "Luca Ferrari": "IT30Y9999901600000000133476",
+  "Sara Colombo": "IT10Z9999901600000000140795",
+  "Federico Bruno": "IT43P9999901600000000148114",
+};
+
+const FIXED_CODES: Record<string, string> = {
+  vat: "18.20",
+  advances: "18.45",
+  owed: "18.46",
+  bank: "24.05",
+  payroll: "52.10",
+};
+
+/** Sets payments up, and pays all that has been approved so far. */
+export async function seedFirstPaymentRun(demo: Demo): Promise<void> {
+  const date = addDays(demo.period.end, -24);
+  await act(demo, personNamed(demo, FOUNDER.name), localTime(date, "11:00"), async (context) => {
+    const settings = await loadPaymentSettings(context);
+    const accounts = settings.accounts.map(({ key }, index) => ({ key, code: FIXED_CODES[key] ?? `68.${10 + index}` }));
+    await savePaymentSettings(context, { ...settings, iban: COMPANY_IBAN, cuc: "0012345A", payCode: "0420", accounts });
+    for (const [holder, iban] of Object.entries(IBANS)) {
+      await saveBankAccount(context, { memberId: personNamed(demo, holder).id, holder, iban });
+    }
+    await markRunPaid(context, await startRun(context, { route: "bank", date, skipIncomplete: false }), date);
+  });
+}

@@ -1,0 +1,42 @@
+import { checkInvoice, type InvoiceInput, type StatementScope } from "@hr/rules/recharge/statement";
+import type { MemberContext } from "../../context/context.ts";
+import { requireHr } from "../../context/permissions.ts";
+import { jsonb } from "../../database/sql.ts";
+import { batchesOf } from "../../imports/batches.ts";
+import { amountInWords } from "../expenses/amount-in-words.ts";
+import { recordAudit } from "../organisation/audit.ts";
+import { loadDraftStatement } from "./draft-statement.ts";
+
+export async function billStatement(
+  context: MemberContext,
+  scope: StatementScope,
+  invoice: InvoiceInput,
+): Promise<string> {
+  const { db, member, now, organisation } = context;
+  const { customerId, start, end } = scope;
+  const { invoiceReference } = invoice;
+  requireHr(member);
+
+  // Of two people who bill one customer at once, the second finds nothing left.
+  await db.selectFrom("customers").select("id").where("id", "=", customerId).forNoKeyUpdate().execute();
+  const { customerName, total, lines, hours } = await loadDraftStatement(context, scope);
+  checkInvoice(invoice, lines);
+
+  const { id } = await db
+    .insertInto("billedStatements")
+    .values({ customerId, startDate: start, endDate: end, invoiceReference, billedAt: now, hours: jsonb(hours) })
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  const rows = lines.map(({ memberName: _member, reviewerName: _reviewer, ...line }) => ({ ...line, statementId: id }));
+  for (const batch of batchesOf(rows)) await db.insertInto("billedLines").values(batch).execute();
+
+  await recordAudit(context, {
+    topic: "payments",
+    summary: { en: `Billed expenses to ${customerName}`, it: `Ha fatturato spese a ${customerName}` },
+    changes: [
+      { label: { en: "Invoice", it: "Fattura" }, before: null, after: invoiceReference },
+      { label: { en: "Total", it: "Totale" }, before: null, after: amountInWords(total, organisation.currency) },
+    ],
+  });
+  return id;
+}

@@ -1,0 +1,84 @@
+import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
+import type { Period } from "@hr/rules/calendar/dates";
+import type { MinorUnits } from "@hr/rules/money/currency";
+import type { StatementScope } from "@hr/rules/recharge/statement";
+import { sumOf } from "@hr/rules/sum";
+import { sql } from "kysely";
+import type { MemberContext } from "../../context/context.ts";
+import { notAllowed, requireRole, visibleTo } from "../../context/permissions.ts";
+import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { loadUnbilledLines, selectUnbilled, type StatementLine } from "./unbilled-lines.ts";
+
+export interface BillableHours {
+  projectCode: string;
+  projectName: string;
+  memberName: string;
+  minutes: number;
+}
+
+export interface StatementHeading extends Period {
+  customerId: string;
+  customerName: string;
+  total: MinorUnits;
+}
+
+export interface Statement extends StatementHeading {
+  /** Empty until it is billed. */
+  invoiceReference: string | null;
+  lines: StatementLine[];
+  hours: BillableHours[];
+}
+
+function loadBillableHours({ db, member }: MemberContext, scope: StatementScope): Promise<BillableHours[]> {
+  return db
+    .selectFrom("timeEntries")
+    .innerJoin("timesheetWeeks as week", "week.id", "timeEntries.weekId")
+    .innerJoin("projects", "projects.id", "timeEntries.projectId")
+    .innerJoin("members", "members.id", "timeEntries.memberId")
+    .select(["projects.code as projectCode", "projects.name as projectName", "members.name as memberName"])
+    .select(sql<number>`sum(minutes)`.as("minutes"))
+    .where("projects.customerId", "=", scope.customerId)
+    .where((eb) => eb.between("date", scope.start, scope.end))
+    .where("billable", "=", true)
+    .where("week.status", "=", "approved")
+    .where(visibleTo(member, "timeEntries.memberId"))
+    .groupBy(["projects.id", "members.id"])
+    .orderBy("projects.code")
+    .orderBy("members.name")
+    .execute();
+}
+
+/** What could be billed now. A manager gets their team's part of it. */
+export async function loadDraftStatement(context: MemberContext, scope: StatementScope): Promise<Statement> {
+  requireRole(context.member, MANAGING_ROLES);
+  const customer = await context.db
+    .selectFrom("customers")
+    .select("name")
+    .where("id", "=", scope.customerId)
+    .executeTakeFirstOrThrow(notAllowed);
+  const lines = await loadUnbilledLines(context, scope);
+  return {
+    ...scope,
+    customerName: customer.name,
+    total: sumOf(lines, ({ amount }) => amount),
+    invoiceReference: null,
+    lines,
+    hours: await loadBillableHours(context, scope),
+  };
+}
+
+/** Each customer with something to bill, and the whole months that hold all of it. */
+export function listUnbilledCustomers(context: MemberContext, page: PageRequest): Promise<Page<StatementHeading>> {
+  const customers = selectUnbilled(context)
+    .innerJoin("customers", "customers.id", "line.customerId")
+    .select([
+      "customers.id as customerId",
+      "customers.name as customerName",
+      sql<string>`date_trunc('month', min(date)::timestamp)::date`.as("start"),
+      sql<string>`(date_trunc('month', max(date)::timestamp) + interval '1 month - 1 day')::date`.as("end"),
+      sql<number>`sum(amount)::bigint`.as("total"),
+    ])
+    .groupBy("customers.id")
+    .orderBy("customers.name");
+  return loadPage(customers, page);
+}

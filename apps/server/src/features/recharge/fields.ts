@@ -1,0 +1,87 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { invoiceInput, reviewInput, STATEMENT_FORMATS } from "@hr/rules/recharge/statement";
+import { asMember } from "../../graphql/as-member.ts";
+import { builder } from "../../graphql/builder.ts";
+import { PAGE_ARGUMENT, pageOf, pageType } from "../../graphql/paging.ts";
+import { billStatement } from "./bill-statement.ts";
+import { listBilledStatements, loadBilledStatement } from "./billed-statements.ts";
+import { listUnbilledCustomers, loadDraftStatement } from "./draft-statement.ts";
+import { exportStatement } from "./export/export-statement.ts";
+import { reviewLines } from "./review-lines.ts";
+import { BilledHeadingType, StatementLineType, StatementType, UnbilledCustomerType } from "./types.ts";
+
+const FormatType = builder.enumType("RechargeFormat", { values: STATEMENT_FORMATS });
+const LinePageType = pageType(StatementLineType);
+
+const ScopeInput = builder.inputType("RechargeScope", {
+  fields: (t) => ({
+    customerId: t.field({ type: "Id" }),
+    start: t.field({ type: "Date" }),
+    end: t.field({ type: "Date" }),
+  }),
+});
+
+builder.queryFields((t) => ({
+  unbilledCustomers: t.field({
+    type: pageType(UnbilledCustomerType),
+    args: { page: t.arg(PAGE_ARGUMENT) },
+    resolve: (_, { page }, request) => asMember(request, (context) => listUnbilledCustomers(context, page)),
+  }),
+  draftStatement: t.field({
+    type: StatementType,
+    args: { scope: t.arg({ type: ScopeInput }) },
+    resolve: (_, { scope }, request) => asMember(request, (context) => loadDraftStatement(context, scope)),
+  }),
+  draftStatementLines: t.field({
+    type: LinePageType,
+    args: { scope: t.arg({ type: ScopeInput }), page: t.arg(PAGE_ARGUMENT) },
+    resolve: (_, { scope, page }, request) =>
+      asMember(request, async (context) => pageOf((await loadDraftStatement(context, scope)).lines, page)),
+  }),
+  billedStatements: t.field({
+    type: pageType(BilledHeadingType),
+    args: { page: t.arg(PAGE_ARGUMENT) },
+    resolve: (_, { page }, request) => asMember(request, (context) => listBilledStatements(context, page)),
+  }),
+  billedStatement: t.field({
+    type: StatementType,
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => loadBilledStatement(context, id)),
+  }),
+  billedStatementLines: t.field({
+    type: LinePageType,
+    args: { id: t.arg({ type: "Id" }), page: t.arg(PAGE_ARGUMENT) },
+    resolve: (_, { id, page }, request) =>
+      asMember(request, async (context) => pageOf((await loadBilledStatement(context, id)).lines, page)),
+  }),
+}));
+
+builder.mutationFields((t) => ({
+  reviewRechargeLines: t.int({
+    args: { expenseIds: t.arg({ type: ["Id"] }) },
+    resolve: (_, args, request) =>
+      asMember(request, (context) => reviewLines(context, parseInput(reviewInput, args).expenseIds)),
+  }),
+  billStatement: t.field({
+    type: "Id",
+    args: {
+      scope: t.arg({ type: ScopeInput }),
+      invoiceReference: t.arg.string(),
+      total: t.arg({ type: "MinorUnits", description: "As the caller saw it. Any other total is refused." }),
+    },
+    resolve: (_, { scope, ...invoice }, request) =>
+      asMember(request, (context) => billStatement(context, scope, parseInput(invoiceInput, invoice))),
+  }),
+  exportDraftStatement: t.field({
+    type: "Id",
+    args: { scope: t.arg({ type: ScopeInput }), format: t.arg({ type: FormatType }) },
+    resolve: (_, { scope, format }, request) =>
+      asMember(request, (context) => exportStatement(context, { source: scope, format })),
+  }),
+  exportBilledStatement: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), format: t.arg({ type: FormatType }) },
+    resolve: (_, { id, format }, request) =>
+      asMember(request, (context) => exportStatement(context, { source: id, format })),
+  }),
+}));

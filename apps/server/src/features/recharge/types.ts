@@ -1,0 +1,58 @@
+import { groupBy } from "@hr/rules/group-by";
+import { sumOf } from "@hr/rules/sum";
+import { builder } from "../../graphql/builder.ts";
+import type { Statement } from "./draft-statement.ts";
+
+const HeadingType = builder.simpleInterface("RechargeHeading", {
+  fields: (t) => ({
+    customerId: t.field({ type: "Id" }),
+    customerName: t.string(),
+    total: t.field({ type: "MinorUnits" }),
+    start: t.field({ type: "Date" }),
+    end: t.field({ type: "Date" }),
+  }),
+});
+
+export const UnbilledCustomerType = builder.simpleObject("UnbilledCustomer", {
+  interfaces: [HeadingType],
+  fields: () => ({}),
+});
+
+export const BilledHeadingType = builder.simpleObject("BilledHeading", {
+  interfaces: [HeadingType],
+  fields: (t) => ({ id: t.field({ type: "Id" }), invoiceReference: t.string() }),
+});
+
+const ProjectHoursType = builder.simpleObject("BillableProjectHours", {
+  fields: (t) => ({ projectCode: t.string(), projectName: t.string(), minutes: t.int() }),
+});
+
+export const StatementType = builder.objectRef<Statement>("RechargeStatement").implement({
+  interfaces: [HeadingType],
+  fields: (t) => ({
+    invoiceReference: t.exposeString("invoiceReference", { nullable: true }),
+    hours: t.field({
+      type: [ProjectHoursType],
+      description: "The period's approved billable hours. They are not part of the total.",
+      resolve: ({ hours }) =>
+        [...groupBy(hours, ({ projectCode }) => projectCode).values()].map((people) => ({
+          ...people[0],
+          minutes: sumOf(people, ({ minutes }) => minutes),
+        })),
+    }),
+  }),
+});
+
+export const StatementLineType = builder.simpleObject("RechargeLine", {
+  fields: (t) => ({
+    expenseId: t.field({ type: "Id" }),
+    memberId: t.field({ type: "Id" }),
+    memberName: t.string(),
+    date: t.field({ type: "Date" }),
+    description: t.string(),
+    projectName: t.string(),
+    amount: t.field({ type: "MinorUnits" }),
+    timesBilled: t.int({ description: "Above zero, the amount is a difference from what was billed before." }),
+    reviewerName: t.string({ nullable: true }),
+  }),
+});

@@ -1,0 +1,109 @@
+import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
+import { checkPeriod, type CalendarDate } from "@hr/rules/calendar/dates";
+import { titleOf } from "@hr/rules/expenses/expense";
+import type { MinorUnits } from "@hr/rules/money/currency";
+import type { StatementScope } from "@hr/rules/recharge/statement";
+import { sql } from "kysely";
+import type { MemberContext } from "../../context/context.ts";
+import { requireRole, visibleTo } from "../../context/permissions.ts";
+import type { Db } from "../../database/database.ts";
+import { anyOf } from "../../database/sql.ts";
+import { selectExpenses } from "../expenses/select-expenses.ts";
+import { rechargeableExpenses } from "./rechargeable-expenses.ts";
+
+interface Unbilled {
+  expenseId: string;
+  customerId: string;
+  memberId: string;
+  date: CalendarDate;
+  amount: MinorUnits;
+  /** Above zero, the amount is a difference from what was billed before. */
+  timesBilled: number;
+}
+
+interface Wording {
+  description: string;
+  categoryName: string;
+  projectName: string;
+}
+
+export interface StatementLine extends Unbilled, Wording {
+  memberName: string;
+  reviewerName: string | null;
+}
+
+/**
+ * What each customer owes for each expense that the member may see, less what they have been billed for it.
+ * An expense that has gone back for approval is neither billed nor credited until that is decided.
+ */
+export function selectUnbilled({ db, member }: MemberContext) {
+  requireRole(member, MANAGING_ROLES);
+  const owed = rechargeableExpenses(db).select([
+    "id",
+    "customerId",
+    "memberId",
+    "date",
+    "amountBase",
+    sql.lit(0).as("billed"),
+  ]);
+  const unbilled = sql<Unbilled>`(
+    select expense_id, customer_id, member_id, max(date) as date, sum(amount)::bigint as amount, sum(billed) as times_billed
+    from (
+      ${owed}
+      union all
+      select expense_id, customer_id, member_id, date, -amount, 1 from billed_lines
+      where not exists (select from expenses where id = expense_id and status = 'submitted')
+    ) as entry (expense_id, customer_id, member_id, date, amount, billed)
+    where ${visibleTo(member, "entry.memberId")}
+    group by expense_id, customer_id, member_id
+    having sum(amount) <> 0
+  )`;
+  return db.selectFrom(unbilled.as("line"));
+}
+
+/** A difference repeats the words that the customer has already read. Its expense may by now be another customer's. */
+async function loadWordings(db: Db, customerId: string, expenseIds: string[]): Promise<Map<string, Wording>> {
+  const expenses = await selectExpenses(db).where("expenses.id", "=", anyOf(expenseIds)).execute();
+  const billed = await db
+    .selectFrom("billedLines")
+    .select(["expenseId", "description", "categoryName", "projectName"])
+    .where("expenseId", "=", anyOf(expenseIds))
+    .where("customerId", "=", customerId)
+    .execute();
+  const current = expenses.map((expense) => ({
+    expenseId: expense.id,
+    description: titleOf(expense),
+    categoryName: expense.category?.name ?? "",
+    projectName: expense.project?.name ?? "",
+  }));
+  return new Map([...current, ...billed].map(({ expenseId, ...wording }) => [expenseId, wording]));
+}
+
+/** The period's unbilled expenses, and the differences of any date: those go on the customer's next statement. */
+export async function loadUnbilledLines(context: MemberContext, scope: StatementScope): Promise<StatementLine[]> {
+  checkPeriod(scope);
+  const reviewerName = sql<string | null>`(
+    select reviewer.name from recharge_reviews as review
+    join expenses on (expenses.id, expenses.revision) = (review.expense_id, review.revision)
+    join members as reviewer on reviewer.id = reviewed_by
+    where review.expense_id = line.expense_id
+  )`;
+  const lines = await selectUnbilled(context)
+    .innerJoin("members", "members.id", "line.memberId")
+    .selectAll("line")
+    .select(["members.name as memberName", reviewerName.as("reviewerName")])
+    .where("customerId", "=", scope.customerId)
+    .where((eb) => eb.or([eb.between("date", scope.start, scope.end), eb("timesBilled", ">", 0)]))
+    .orderBy("date")
+    .orderBy("expenseId")
+    .execute();
+  const wordings = await loadWordings(
+    context.db,
+    scope.customerId,
+    lines.map(({ expenseId }) => expenseId),
+  );
+  return lines.flatMap((line) => {
+    const wording = wordings.get(line.expenseId);
+    return wording ? { ...line, ...wording } : [];
+  });
+}

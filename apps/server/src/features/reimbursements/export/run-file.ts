@@ -1,0 +1,25 @@
+import type { RunFile } from "@hr/rules/reimbursements/run";
+import { writeCsv } from "../../../exports/csv.ts";
+import type { ExportedFile } from "../../../exports/define-export.ts";
+import { fileNameOf } from "../../../exports/file-name.ts";
+import { offMainThread } from "../../../exports/off-main-thread.ts";
+import { writeWorkbook } from "../../../exports/workbook.ts";
+import { cbiFile, sepaFile } from "./bank-files.ts";
+import type { RunFacts } from "./run-facts.ts";
+import { journalSheet, payrollSheet } from "./sheets.ts";
+
+export async function runFile({ file, facts }: { file: RunFile; facts: RunFacts }): Promise<ExportedFile> {
+  const named = (kind: string, extension: string): string =>
+    fileNameOf([kind, String(facts.run.number), facts.run.date], extension);
+  if (file === "sepa") return { fileName: named(file, "xml"), bytes: sepaFile(facts) };
+  if (file === "cbi") return { fileName: named(file, "xml"), bytes: cbiFile(facts) };
+
+  const sheet = file === "payrollCsv" || file === "payrollXlsx" ? payrollSheet(facts) : journalSheet(facts);
+  if (file === "payrollXlsx" || file === "journalXlsx") {
+    return { fileName: named(sheet.name, "xlsx"), bytes: await writeWorkbook([sheet]) };
+  }
+  const dialect = facts.language === "it" ? "italian" : "international";
+  return { fileName: named(sheet.name, "csv"), bytes: writeCsv(sheet, dialect) };
+}
+
+export const renderRunFile = offMainThread(import.meta.url, runFile);

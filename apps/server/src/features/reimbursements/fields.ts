@@ -1,0 +1,3 @@
+import "./payment-fields.ts";
+import "./run-fields.ts";
+import "./setting-fields.ts";

@@ -1,0 +1,65 @@
+import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { dateInZone } from "@hr/rules/calendar/zones";
+import type { Translated } from "@hr/rules/language";
+import type { Settlement } from "@hr/rules/reimbursements/payment";
+import { checkPaidOn, type PaymentRoute } from "@hr/rules/reimbursements/run";
+import type { MemberContext } from "../../context/context.ts";
+import { lockMembers } from "../../context/lock-member.ts";
+import { reimburseReportsOf } from "../expenses/expense-reports/reimburse-reports.ts";
+import { notifyEach } from "../notifications/notify.ts";
+import { endRun } from "./end-run.ts";
+import { selectPaymentsOfRun } from "./payment-queries.ts";
+
+const NOTICES = {
+  bank: { en: "Your expenses were reimbursed by bank transfer", it: "Le tue spese sono state rimborsate con bonifico" },
+  payroll: {
+    en: "Your expenses were reimbursed with your pay",
+    it: "Le tue spese sono state rimborsate in busta paga",
+  },
+  even: {
+    en: "Your expenses were settled, with nothing left to pay",
+    it: "Le tue spese sono state conguagliate: non resta nulla da pagare",
+  },
+  owing: {
+    en: "Your expenses were settled, and you have money to pay back",
+    it: "Le tue spese sono state conguagliate: resta una somma da restituire",
+  },
+} satisfies Record<string, Translated>;
+
+function noticeFor({ amount, owedAfter, route }: Settlement & { route: PaymentRoute }): Translated {
+  if (owedAfter > 0) return NOTICES.owing;
+  return amount > 0 ? NOTICES[route] : NOTICES.even;
+}
+
+export async function markRunPaid(context: MemberContext, id: string, date: CalendarDate): Promise<string> {
+  const { db, now, organisation } = context;
+  await endRun(context, id, "pay");
+  checkPaidOn(date, dateInZone(now, organisation.timeZone));
+  await db.updateTable("paymentRuns").set({ date }).where("id", "=", id).execute();
+
+  const payments = await selectPaymentsOfRun(db, id).execute();
+  const expenses = await db
+    .selectFrom("paymentLines")
+    .select("sourceId")
+    .where("runId", "=", id)
+    .where("kind", "=", "expense")
+    .execute();
+  await lockMembers(
+    db,
+    payments.map(({ memberId }) => memberId),
+  );
+  await reimburseReportsOf(
+    db,
+    expenses.map(({ sourceId }) => sourceId),
+  );
+  await notifyEach(
+    context,
+    payments.map((payment) => ({
+      memberId: payment.memberId,
+      topic: "decisions",
+      text: noticeFor(payment),
+      path: `/reimbursements/${payment.id}`,
+    })),
+  );
+  return id;
+}

@@ -1,0 +1,65 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { repaymentInput } from "@hr/rules/reimbursements/payment";
+import { asMember } from "../../graphql/as-member.ts";
+import { builder } from "../../graphql/builder.ts";
+import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
+import { listDuePayments } from "./due-payments.ts";
+import { listOwnPayments, listPaymentLines, listPaymentsOfRun, loadPayment } from "./payment-queries.ts";
+import { recordRepayment } from "./record-repayment.ts";
+import { DuePaymentType, PaymentLineType, PaymentType, RouteType } from "./types.ts";
+
+const PaymentPageType = pageType(PaymentType);
+
+const RepaymentInput = builder.inputType("RepaymentInput", {
+  fields: (t) => ({
+    memberId: t.field({ type: "Id" }),
+    date: t.field({ type: "Date" }),
+    amount: t.field({ type: "MinorUnits" }),
+  }),
+});
+
+builder.queryFields((t) => ({
+  duePayments: t.field({
+    type: pageType(DuePaymentType),
+    description: "What a run would pay now, and who owes. People in an unpaid run are left out.",
+    args: {
+      incompleteFor: t.arg({
+        type: RouteType,
+        required: false,
+        description: "Only those who cannot be paid this way.",
+      }),
+      page: t.arg(PAGE_ARGUMENT),
+    },
+    resolve: (_, args, request) => asMember(request, (context) => listDuePayments(context, args)),
+  }),
+  paymentsOfRun: t.field({
+    type: PaymentPageType,
+    args: { runId: t.arg({ type: "Id" }), page: t.arg(PAGE_ARGUMENT) },
+    resolve: (_, { runId, page }, request) => asMember(request, (context) => listPaymentsOfRun(context, runId, page)),
+  }),
+  myPayments: t.field({
+    type: PaymentPageType,
+    args: { reportId: t.arg({ type: "Id", required: false }), page: t.arg(PAGE_ARGUMENT) },
+    resolve: (_, args, request) => asMember(request, (context) => listOwnPayments(context, args)),
+  }),
+  payment: t.field({
+    type: PaymentType,
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => loadPayment(context, id)),
+  }),
+  paymentLines: t.field({
+    type: pageType(PaymentLineType),
+    args: { paymentId: t.arg({ type: "Id" }), page: t.arg(PAGE_ARGUMENT) },
+    resolve: (_, { paymentId, page }, request) =>
+      asMember(request, (context) => listPaymentLines(context, paymentId, page)),
+  }),
+}));
+
+builder.mutationField("recordRepayment", (t) =>
+  t.field({
+    type: "Id",
+    args: { input: t.arg({ type: RepaymentInput }) },
+    resolve: (_, { input }, request) =>
+      asMember(request, (context) => recordRepayment(context, parseInput(repaymentInput, input))),
+  }),
+);

@@ -1,0 +1,67 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { RUN_FILES, runInput } from "@hr/rules/reimbursements/run";
+import { asMember } from "../../graphql/as-member.ts";
+import { builder } from "../../graphql/builder.ts";
+import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
+import { cancelRun } from "./cancel-run.ts";
+import { loadNextRun } from "./due-payments.ts";
+import { exportRun } from "./export/export-run.ts";
+import { markRunPaid } from "./mark-run-paid.ts";
+import { listRuns, loadRun } from "./run-queries.ts";
+import { startRun } from "./start-run.ts";
+import { RouteType, RunType } from "./types.ts";
+
+const RunFileType = builder.enumType("PaymentRunFile", { values: RUN_FILES });
+
+const NextRunType = builder.simpleObject("NextPaymentRun", {
+  fields: (t) => ({ total: t.field({ type: "MinorUnits" }), people: t.int() }),
+});
+
+const RunInput = builder.inputType("PaymentRunInput", {
+  fields: (t) => ({
+    route: t.field({ type: RouteType }),
+    date: t.field({ type: "Date" }),
+    skipIncomplete: t.boolean({
+      defaultValue: false,
+      description: "Leaves those who lack an IBAN or a payroll number for a later run.",
+    }),
+  }),
+});
+
+builder.queryFields((t) => ({
+  nextPaymentRun: t.field({ type: NextRunType, resolve: (_, _args, request) => asMember(request, loadNextRun) }),
+  paymentRuns: t.field({
+    type: pageType(RunType),
+    args: { page: t.arg(PAGE_ARGUMENT) },
+    resolve: (_, { page }, request) => asMember(request, (context) => listRuns(context, page)),
+  }),
+  paymentRun: t.field({
+    type: RunType,
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => loadRun(context, id)),
+  }),
+}));
+
+builder.mutationFields((t) => ({
+  startPaymentRun: t.field({
+    type: "Id",
+    args: { input: t.arg({ type: RunInput }) },
+    resolve: (_, { input }, request) => asMember(request, (context) => startRun(context, parseInput(runInput, input))),
+  }),
+  markPaymentRunPaid: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), date: t.arg({ type: "Date" }) },
+    resolve: (_, { id, date }, request) => asMember(request, (context) => markRunPaid(context, id, date)),
+  }),
+  cancelPaymentRun: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => cancelRun(context, id)),
+  }),
+  exportPaymentRun: t.field({
+    type: "Id",
+    description: "Starts making one of the run's files. Follow it with `export`. The run stays as it is.",
+    args: { id: t.arg({ type: "Id" }), file: t.arg({ type: RunFileType }) },
+    resolve: (_, args, request) => asMember(request, (context) => exportRun(context, args)),
+  }),
+}));

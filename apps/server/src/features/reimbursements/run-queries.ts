@@ -1,0 +1,35 @@
+import type { CalendarDate } from "@hr/rules/calendar/dates";
+import type { MinorUnits } from "@hr/rules/money/currency";
+import type { PaymentRoute, RunStatus } from "@hr/rules/reimbursements/run";
+import { sql } from "kysely";
+import type { MemberContext } from "../../context/context.ts";
+import { notAllowed, requireHr } from "../../context/permissions.ts";
+import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+
+export interface Run {
+  id: string;
+  number: number;
+  route: PaymentRoute;
+  status: RunStatus;
+  date: CalendarDate;
+  startedAt: Date;
+  total: MinorUnits;
+  people: number;
+}
+
+function selectRuns({ db, member }: MemberContext) {
+  requireHr(member);
+  return db
+    .selectFrom("paymentRuns as run")
+    .select(["id", "number", "route", "status", "date", "startedAt"])
+    .select(sql<number>`(select sum(amount)::bigint from payments where run_id = run.id)`.as("total"))
+    .select(sql<number>`(select count(*) from payments where run_id = run.id)`.as("people"));
+}
+
+export function loadRun(context: MemberContext, id: string): Promise<Run> {
+  return selectRuns(context).where("id", "=", id).executeTakeFirstOrThrow(notAllowed);
+}
+
+export function listRuns(context: MemberContext, page: PageRequest): Promise<Page<Run>> {
+  return loadPage(selectRuns(context).orderBy("number", "desc"), page);
+}

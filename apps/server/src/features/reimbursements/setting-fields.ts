@@ -1,0 +1,75 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { bankAccountInput } from "@hr/rules/reimbursements/bank-account";
+import { paymentSettingsInput } from "@hr/rules/reimbursements/settings";
+import { asMember } from "../../graphql/as-member.ts";
+import { builder } from "../../graphql/builder.ts";
+import { loadBankAccount, saveBankAccount } from "./bank-accounts.ts";
+import { loadPaymentSettings, savePaymentSettings } from "./settings.ts";
+
+const BankAccountType = builder.simpleObject("BankAccount", {
+  fields: (t) => ({ name: t.string(), holder: t.string(), iban: t.string({ description: "Empty if there is none." }) }),
+});
+
+const BankAccountInput = builder.inputType("BankAccountInput", {
+  fields: (t) => ({
+    memberId: t.field({ type: "Id" }),
+    holder: t.string(),
+    iban: t.string({ description: "Empty to remove the account." }),
+  }),
+});
+
+const LedgerAccountType = builder.simpleObject("LedgerAccount", {
+  fields: (t) => ({ key: t.string(), name: t.string(), code: t.string() }),
+});
+
+const LedgerAccountInput = builder.inputType("LedgerAccountInput", {
+  fields: (t) => ({ key: t.string(), code: t.string() }),
+});
+
+const SettingsType = builder.simpleObject("PaymentSettings", {
+  fields: (t) => ({
+    holder: t.string(),
+    iban: t.string(),
+    bic: t.string(),
+    cuc: t.string(),
+    payCode: t.string(),
+    accounts: t.field({ type: [LedgerAccountType] }),
+  }),
+});
+
+const SettingsInput = builder.inputType("PaymentSettingsInput", {
+  fields: (t) => ({
+    holder: t.string(),
+    iban: t.string({ defaultValue: "" }),
+    bic: t.string({ defaultValue: "" }),
+    cuc: t.string({ defaultValue: "" }),
+    payCode: t.string({ defaultValue: "" }),
+    accounts: t.field({ type: [LedgerAccountInput], defaultValue: [] }),
+  }),
+});
+
+builder.queryFields((t) => ({
+  bankAccount: t.field({
+    type: BankAccountType,
+    args: { memberId: t.arg({ type: "Id" }) },
+    resolve: (_, { memberId }, request) => asMember(request, (context) => loadBankAccount(context, memberId)),
+  }),
+  paymentSettings: t.field({
+    type: SettingsType,
+    resolve: (_, _args, request) => asMember(request, loadPaymentSettings),
+  }),
+}));
+
+builder.mutationFields((t) => ({
+  saveBankAccount: t.field({
+    type: "Id",
+    args: { input: t.arg({ type: BankAccountInput }) },
+    resolve: (_, { input }, request) =>
+      asMember(request, (context) => saveBankAccount(context, parseInput(bankAccountInput, input))),
+  }),
+  savePaymentSettings: t.boolean({
+    args: { input: t.arg({ type: SettingsInput }) },
+    resolve: (_, { input }, request) =>
+      asMember(request, (context) => savePaymentSettings(context, parseInput(paymentSettingsInput, input))),
+  }),
+}));

@@ -1,0 +1,75 @@
+import type { Translated } from "@hr/rules/language";
+import {
+  checkPayer,
+  FIXED_ACCOUNT_NAMES,
+  FIXED_ACCOUNTS,
+  type Payer,
+  type PaymentSettingsInput,
+} from "@hr/rules/reimbursements/settings";
+import { sql } from "kysely";
+import type { MemberContext } from "../../context/context.ts";
+import { requireHr } from "../../context/permissions.ts";
+import { jsonb } from "../../database/sql.ts";
+import { changesOf, recordAudit } from "../organisation/audit.ts";
+
+export interface PaymentSettings extends Payer {
+  accounts: { key: string; name: string; code: string }[];
+}
+
+const LABELS: Record<keyof Payer, Translated> = {
+  holder: { en: "Account holder", it: "Intestatario" },
+  iban: { en: "IBAN", it: "IBAN" },
+  bic: { en: "BIC", it: "BIC" },
+  cuc: { en: "CUC", it: "CUC" },
+  payCode: { en: "Pay code", it: "Voce paga" },
+};
+
+export const BANK_ACCOUNT_LABELS = { holder: LABELS.holder, iban: LABELS.iban };
+
+export async function loadPaymentSettings({ db, member, organisation }: MemberContext): Promise<PaymentSettings> {
+  requireHr(member);
+  const stored = await db
+    .selectFrom("paymentSettings")
+    .select(["holder", "iban", "bic", "cuc", "payCode", sql<Record<string, string>>`account_codes`.as("codes")])
+    .executeTakeFirst();
+  const categories = await db
+    .selectFrom("expenseCategories")
+    .select(["id as key", "name"])
+    .orderBy("position")
+    .execute();
+  const fixed = FIXED_ACCOUNTS.map((key) => ({ key, name: FIXED_ACCOUNT_NAMES[key][member.language] }));
+  return {
+    ...(stored ?? { holder: organisation.name, iban: "", bic: "", cuc: "", payCode: "" }),
+    accounts: [...categories, ...fixed].map((account) => ({ ...account, code: stored?.codes[account.key] ?? "" })),
+  };
+}
+
+export async function savePaymentSettings(
+  context: MemberContext,
+  { accounts, ...payer }: PaymentSettingsInput,
+): Promise<boolean> {
+  requireHr(context.member);
+  checkPayer(payer);
+  const before = await loadPaymentSettings(context);
+
+  const codes = Object.fromEntries(accounts.map(({ key, code }) => [key, code]));
+  const settings = { ...payer, accountCodes: jsonb(codes) };
+  await context.db
+    .insertInto("paymentSettings")
+    .values(settings)
+    .onConflict((conflict) => conflict.column("orgId").doUpdateSet(settings))
+    .execute();
+  await recordAudit(context, {
+    topic: "settings",
+    summary: { en: "Changed the payment settings", it: "Ha modificato le impostazioni dei pagamenti" },
+    changes: [
+      ...changesOf(LABELS, before, payer),
+      ...before.accounts.map(({ key, name, code }) => ({
+        label: { en: name, it: name },
+        before: code,
+        after: codes[key] ?? "",
+      })),
+    ],
+  });
+  return true;
+}

@@ -1,0 +1,118 @@
+import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { dateInZone } from "@hr/rules/calendar/zones";
+import { titleOf } from "@hr/rules/expenses/expense";
+import { bookAmendment, bookExpense, type Booking } from "@hr/rules/reimbursements/payment";
+import { sql, type Expression, type NotNull, type SelectQueryBuilder } from "kysely";
+import type { OrganisationContext } from "../../context/context.ts";
+import type { Db } from "../../database/database.ts";
+import { anyOf } from "../../database/sql.ts";
+import type { DB } from "../../database/tables.generated.ts";
+import { selectExpenses } from "../expenses/select-expenses.ts";
+
+export interface PaymentLine extends Booking {
+  memberId: string;
+  sourceId: string;
+  revision: string | null;
+  date: CalendarDate;
+  description: string;
+}
+
+/** A query for members' ids. */
+export type People = SelectQueryBuilder<DB, "members", { id: string }>;
+
+const NOT_AN_EXPENSE = { revision: null, categoryId: null, projectId: null, vat: 0 };
+
+function isInNoRun(sourceColumn: string): Expression<boolean> {
+  return sql`not exists (select from payment_lines where source_id = ${sql.ref(sourceColumn)})`;
+}
+
+async function loadLastPaid(db: Db, expenseIds: string[]): Promise<Map<string, Booking>> {
+  const lines = await db
+    .selectFrom("paymentLines")
+    .distinctOn("sourceId")
+    .select(["sourceId", "kind", "categoryId", "projectId", "amount", "vat"])
+    .where("sourceId", "=", anyOf(expenseIds))
+    .where("kind", "!=", "reversal")
+    .orderBy("sourceId")
+    .orderBy("id", "desc")
+    .execute();
+  return new Map(lines.map(({ sourceId, ...booking }) => [sourceId, booking]));
+}
+
+async function loadExpenseLines(db: Db, people: People): Promise<PaymentLine[]> {
+  const expenses = await selectExpenses(db)
+    .where("expenses.memberId", "in", people)
+    .where(
+      sql<boolean>`(
+        (expenses.status = 'approved' and not prepaid) or (expenses.status = 'reimbursed' and expenses.amended_by is not null)
+      ) and not exists (select from payment_lines as line where (source_id, line.revision) = (expenses.id, expenses.revision))`,
+    )
+    .orderBy("date")
+    .orderBy("expenses.id")
+    .execute();
+  const lastPaid = await loadLastPaid(
+    db,
+    expenses.map(({ id }) => id),
+  );
+
+  return expenses.flatMap((expense) => {
+    const { id, memberId, revision, date, status } = expense;
+    const bookings = status === "approved" ? [bookExpense(expense)] : bookAmendment(expense, lastPaid.get(id));
+    return bookings.map((booking) => ({
+      ...booking,
+      memberId,
+      sourceId: id,
+      revision,
+      date,
+      description: titleOf(expense),
+    }));
+  });
+}
+
+/** An advance is money to travel with, so it is not taken back until its trip is over or is being reimbursed. */
+async function loadAdvanceLines(
+  { db, now, organisation }: OrganisationContext,
+  people: People,
+): Promise<PaymentLine[]> {
+  const hasApprovedExpense = sql<boolean>`exists (
+    select from expenses where trip_id = trips.id and not prepaid and expenses.status in ('approved', 'reimbursed')
+  )`;
+  const today = dateInZone(now, organisation.timeZone);
+  const trips = await db
+    .selectFrom("trips")
+    .select(["id as sourceId", "memberId", "destination as description", "advance", "advancePaidAt"])
+    .where("memberId", "in", people)
+    .where("advancePaidAt", "is not", null)
+    .where(isInNoRun("trips.id"))
+    .where((eb) => eb.or([eb("status", "in", ["closed", "cancelled"]), eb("endDate", "<", today), hasApprovedExpense]))
+    .$narrowType<{ advancePaidAt: NotNull }>()
+    .orderBy("advancePaidAt")
+    .execute();
+  return trips.map(({ advance, advancePaidAt, ...trip }) => ({
+    ...trip,
+    ...NOT_AN_EXPENSE,
+    kind: "advance",
+    date: dateInZone(advancePaidAt, organisation.timeZone),
+    amount: -advance,
+  }));
+}
+
+async function loadRepaymentLines(db: Db, people: People): Promise<PaymentLine[]> {
+  const repayments = await db
+    .selectFrom("repayments")
+    .select(["id as sourceId", "memberId", "date", "amount"])
+    .where("memberId", "in", people)
+    .where(isInNoRun("repayments.id"))
+    .orderBy("date")
+    .execute();
+  return repayments.map((repayment) => ({ ...repayment, ...NOT_AN_EXPENSE, kind: "repayment", description: "" }));
+}
+
+/** All that no run has settled yet for these people. */
+export async function loadUnsettledLines(context: OrganisationContext, people: People): Promise<PaymentLine[]> {
+  return [
+    ...(await loadExpenseLines(context.db, people)),
+    ...(await loadAdvanceLines(context, people)),
+    ...(await loadRepaymentLines(context.db, people)),
+  ];
+}

@@ -1,0 +1,84 @@
+import {
+  anOpenRun,
+  aPaidAdvance,
+  approvedExpenses,
+  CANCEL_RUN,
+  EXPORT_RUN,
+  IBAN,
+  MARK_RUN_PAID,
+  NEW_RUN,
+  PAYER,
+  paymentsOfRun,
+  RECORD_REPAYMENT,
+  SAVE_BANK_ACCOUNT,
+  SAVE_PAYMENT_SETTINGS,
+  setUpPayments,
+  START_RUN,
+} from "../../builders/reimbursements.ts";
+import { PAST_DAYS } from "../../builders/trips.ts";
+import { ANY_EMPLOYEE, ANY_HR, only } from "../answers.ts";
+
+const aRunId = async (company) => ({ id: await anOpenRun(company) });
+const aPaymentId = async (company) => (await paymentsOfRun(company.hr, await anOpenRun(company), "id"))[0];
+
+async function somethingDue(company) {
+  await setUpPayments(company);
+  await approvedExpenses(company, {});
+  return { input: NEW_RUN };
+}
+
+export const operations = {
+  bankAccount: {
+    answers: only("owner", "hr"),
+    document: "query ($id: Id!) { bankAccount(memberId: $id) { iban } }",
+    arrange: ({ employee }) => ({ id: employee.id }),
+  },
+  saveBankAccount: {
+    answers: only("owner", "hr"),
+    document: SAVE_BANK_ACCOUNT,
+    arrange: ({ employee }) => ({ input: { memberId: employee.id, holder: employee.name, iban: IBAN } }),
+  },
+  paymentSettings: { answers: ANY_HR, document: "{ paymentSettings { holder iban } }", arrange: somethingDue },
+  savePaymentSettings: { answers: ANY_HR, document: SAVE_PAYMENT_SETTINGS, arrange: () => ({ input: PAYER }) },
+  nextPaymentRun: { answers: ANY_HR, document: "{ nextPaymentRun { total } }" },
+  duePayments: { answers: ANY_HR, document: "{ duePayments { items { memberId } } }", arrange: somethingDue },
+  paymentRuns: { answers: ANY_HR, document: "{ paymentRuns { items { id } } }" },
+  paymentRun: { answers: only("hr"), document: "query ($id: Id!) { paymentRun(id: $id) { total } }", arrange: aRunId },
+  paymentsOfRun: {
+    answers: only("hr"),
+    document: "query ($id: Id!) { paymentsOfRun(runId: $id) { items { iban } } }",
+    arrange: aRunId,
+  },
+  myPayments: { answers: ANY_EMPLOYEE, document: "{ myPayments { items { memberId } } }" },
+  payment: {
+    answers: only("owner", "hr"),
+    document: "query ($id: Id!) { payment(id: $id) { iban } }",
+    arrange: aPaymentId,
+  },
+  paymentLines: {
+    answers: only("owner", "hr"),
+    document: "query ($id: Id!) { paymentLines(paymentId: $id) { items { amount } } }",
+    arrange: aPaymentId,
+  },
+  // The outsider starts a run of their own company, which is not set up for one.
+  startPaymentRun: {
+    answers: { ...only("hr"), outsider: "COMPANY_IBAN_MISSING" },
+    document: START_RUN,
+    arrange: somethingDue,
+  },
+  markPaymentRunPaid: { answers: only("hr"), document: MARK_RUN_PAID, arrange: aRunId },
+  cancelPaymentRun: { answers: only("hr"), document: CANCEL_RUN, arrange: aRunId },
+  exportPaymentRun: {
+    answers: only("hr"),
+    document: EXPORT_RUN,
+    arrange: async (company) => ({ id: await anOpenRun(company), file: "sepa" }),
+  },
+  recordRepayment: {
+    answers: only("hr"),
+    document: RECORD_REPAYMENT,
+    async arrange(company) {
+      await aPaidAdvance(company, 100_00, PAST_DAYS);
+      return { input: { memberId: company.employee.id, date: "2027-03-01", amount: 100_00 } };
+    },
+  },
+};

@@ -1,0 +1,20 @@
+import { expect, test } from "@playwright/test";
+import { rechargedToGlobex, TAXI } from "../../apps/server/test/builders/recharge.ts";
+import { press, server, shown, signIn } from "../web-app.ts";
+
+test("HR bills one period under an invoice, and the rest stays to bill", async ({ page }) => {
+  const company = await server.aCompany();
+  await rechargedToGlobex(company, TAXI, { amount: 61_20, date: "2026-12-01" });
+  await signIn(page, company.hr, "/recharge");
+
+  await press(page, /Globex/);
+  await page.getByLabel("To", { exact: true }).fill("2026-11-30");
+  await expect(shown(page, "€61.20")).toHaveCount(0);
+  await press(page, "Mark as billed");
+  await page.getByLabel("Invoice reference").fill("0042/A");
+  await press(page, "Confirm");
+
+  await expect(shown(page, "Invoice 0042/A")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("button", { name: /Globex.*€61\.20/ })).toBeVisible();
+});

@@ -1,0 +1,30 @@
+import { readFile } from "node:fs/promises";
+import { expect, test } from "@playwright/test";
+import { anOpenRun, approvedExpenses, IBAN, savePayer } from "../../apps/server/test/builders/reimbursements.ts";
+import { press, server, shown, signIn } from "../web-app.ts";
+
+test("HR adds a missing IBAN, starts a run and downloads the bank's file", async ({ page }) => {
+  const company = await server.aCompany();
+  await savePayer(company.hr);
+  await approvedExpenses(company, { amount: 99_70 });
+  await signIn(page, company.hr, "/new-payment-run");
+
+  await press(page, /Emma Employee/);
+  await page.getByLabel("IBAN", { exact: true }).fill(IBAN);
+  await press(page, "Save");
+  await press(page, "Start run");
+  const download = page.waitForEvent("download");
+  await press(page, "SEPA file");
+
+  expect(await readFile(await (await download).path(), "utf8")).toContain('<InstdAmt Ccy="EUR">99.70</InstdAmt>');
+});
+
+test("HR marks a run as paid", async ({ page }) => {
+  const company = await server.aCompany();
+  await signIn(page, company.hr, `/payments/${await anOpenRun(company)}`);
+
+  await press(page, "Mark as paid");
+  await press(page, "Confirm");
+
+  await expect(shown(page, "Paid")).toBeVisible();
+});

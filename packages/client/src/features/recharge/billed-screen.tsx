@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { graphql } from "../../api/graphql.ts";
+import { useApiMutation } from "../../api/use-api-mutation.ts";
+import { useApiQuery } from "../../api/use-api-query.ts";
+import { usePagedQuery } from "../../api/use-paged-query.ts";
+import { Loaded } from "../../ui/loaded.tsx";
+import { Screen } from "../../ui/screen.tsx";
+import { StatementLines } from "./statement-lines.tsx";
+import { StatementSummary } from "./statement-summary.tsx";
+import { LINE_PAGE, STATEMENT } from "./statement.ts";
+
+const BILLED = graphql(
+  `
+    query BilledStatement($id: Id!) {
+      statement: billedStatement(id: $id) {
+        ...RechargeStatementFacts
+      }
+    }
+  `,
+  [STATEMENT],
+);
+
+const LINES = graphql(
+  `
+    query BilledStatementLines($id: Id!, $page: PageInput) {
+      page: billedStatementLines(id: $id, page: $page) {
+        ...RechargeLines
+      }
+    }
+  `,
+  [LINE_PAGE],
+);
+
+const EXPORT_BILLED = graphql(`
+  mutation ExportBilledStatement($id: Id!, $format: RechargeFormat!) {
+    id: exportBilledStatement(id: $id, format: $format)
+  }
+`);
+
+export default function BilledScreen({ id }: { id: string }): ReactNode {
+  const lines = usePagedQuery(LINES, { id });
+  const exportBilled = useApiMutation(EXPORT_BILLED);
+  return (
+    <Loaded query={useApiQuery(BILLED, { id })}>
+      {({ statement }) => (
+        <Screen width="wide" scroll={false}>
+          <StatementLines lines={lines}>
+            <StatementSummary statement={statement} startExport={(format) => exportBilled({ id, format })} />
+          </StatementLines>
+        </Screen>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,89 @@
+import type { StatementScope } from "@hr/rules/recharge/statement";
+import type { ReactNode } from "react";
+import { graphql } from "../../api/graphql.ts";
+import { useApiMutation } from "../../api/use-api-mutation.ts";
+import { useApiQuery } from "../../api/use-api-query.ts";
+import { usePagedQuery } from "../../api/use-paged-query.ts";
+import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../session/session-context.ts";
+import { MomentField } from "../../ui/moment-field.tsx";
+import { Screen } from "../../ui/screen.tsx";
+import { Inline, Stack } from "../../ui/stack.tsx";
+import { BillButton } from "./bill-button.tsx";
+import { ReviewButton } from "./review-button.tsx";
+import { StatementLines } from "./statement-lines.tsx";
+import { StatementSummary } from "./statement-summary.tsx";
+import { LINE_PAGE, STATEMENT } from "./statement.ts";
+import { useRechargeText } from "./text.ts";
+
+const DRAFT = graphql(
+  `
+    query DraftStatement($scope: RechargeScope!) {
+      statement: draftStatement(scope: $scope) {
+        ...RechargeStatementFacts
+      }
+    }
+  `,
+  [STATEMENT],
+);
+
+const LINES = graphql(
+  `
+    query DraftStatementLines($scope: RechargeScope!, $page: PageInput) {
+      page: draftStatementLines(scope: $scope, page: $page) {
+        ...RechargeLines
+      }
+    }
+  `,
+  [LINE_PAGE],
+);
+
+const EXPORT_DRAFT = graphql(`
+  mutation ExportDraftStatement($scope: RechargeScope!, $format: RechargeFormat!) {
+    id: exportDraftStatement(scope: $scope, format: $format)
+  }
+`);
+
+export default function DraftScreen({ customerId, start, end }: StatementScope): ReactNode {
+  const { member } = useWorkplace();
+  const scope = { customerId, start, end };
+  const statement = useApiQuery(DRAFT, { scope }).data?.statement;
+  const lines = usePagedQuery(LINES, { scope });
+  const exportDraft = useApiMutation(EXPORT_DRAFT);
+
+  function mainAction(): ReactNode {
+    if (!statement || !lines.data?.length) return null;
+    if (member.role === "hr") return <BillButton scope={scope} total={statement.total} />;
+    const unreviewed = lines.data.filter((line) => line.reviewerName === null && line.memberId !== member.id);
+    return unreviewed.length > 0 && <ReviewButton expenseIds={unreviewed.map(({ expenseId }) => expenseId)} />;
+  }
+
+  return (
+    <Screen width="wide" scroll={false} footer={mainAction()}>
+      <StatementLines lines={lines}>
+        <Inline align="flex-start">
+          <PeriodField edge="start" date={start} />
+          <PeriodField edge="end" date={end} />
+        </Inline>
+        {statement && (
+          <StatementSummary statement={statement} startExport={(format) => exportDraft({ scope, format })} />
+        )}
+      </StatementLines>
+    </Screen>
+  );
+}
+
+function PeriodField({ edge, date }: { edge: "start" | "end"; date: string }): ReactNode {
+  const t = useRechargeText();
+  const navigator = useNavigator();
+  return (
+    <Stack grow>
+      <MomentField
+        mode="date"
+        label={t(edge === "start" ? "from" : "to")}
+        value={date}
+        onChange={(chosen) => navigator.setParams({ [edge]: chosen || date })}
+      />
+    </Stack>
+  );
+}

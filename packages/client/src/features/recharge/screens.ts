@@ -1,0 +1,25 @@
+import { HR_ROLES, MANAGING_ROLES } from "@hr/rules/accounts/roles";
+import HandCoins from "lucide-react-native/icons/hand-coins";
+import { defineScreen } from "../../navigation/define-screen.ts";
+
+export const rechargeScreens = {
+  recharge: defineScreen({
+    path: "recharge",
+    title: { en: "Recharge", it: "Riaddebiti" },
+    roles: MANAGING_ROLES,
+    menu: { group: "team", icon: HandCoins },
+    load: () => import("./recharge-screen.tsx"),
+  }),
+  draftStatement: defineScreen({
+    path: "recharge/:customerId/:start/:end",
+    title: { en: "To bill", it: "Da fatturare" },
+    roles: MANAGING_ROLES,
+    load: () => import("./draft-screen.tsx"),
+  }),
+  billedStatement: defineScreen({
+    path: "recharge/:id",
+    title: { en: "Statement", it: "Prospetto" },
+    roles: HR_ROLES,
+    load: () => import("./billed-screen.tsx"),
+  }),
+};

@@ -1,0 +1,54 @@
+import { STATEMENT_FORMATS, type StatementFormat } from "@hr/rules/recharge/statement";
+import type { ReactNode } from "react";
+import { Header } from "../../navigation/header.tsx";
+import { useWorkplace } from "../../session/session-context.ts";
+import { useFormat } from "../../text/use-format.ts";
+import { Badge } from "../../ui/badge.tsx";
+import { ExportButton } from "../../ui/export-button.tsx";
+import { Row } from "../../ui/row.tsx";
+import { Section } from "../../ui/section.tsx";
+import { Inline } from "../../ui/stack.tsx";
+import { TotalHeading } from "../reimbursements/total-heading.tsx";
+import type { Statement } from "./statement.ts";
+import { useRechargeText } from "./text.ts";
+
+interface Props {
+  statement: Statement;
+  startExport: (format: StatementFormat) => Promise<{ id: string }>;
+}
+
+export function StatementSummary({ statement, startExport }: Props): ReactNode {
+  const t = useRechargeText();
+  const { duration, period } = useFormat();
+  const isHr = useWorkplace().member.role === "hr";
+  const { customerName, total, invoiceReference, hours } = statement;
+  const draftCaption = t(isHr ? "toRecharge" : "teamsPart");
+
+  return (
+    <>
+      <Header title={customerName} />
+      <TotalHeading total={total} caption={invoiceReference === null ? draftCaption : period(statement)}>
+        {invoiceReference !== null && <Badge tone="good" label={t("invoice", { reference: invoiceReference })} />}
+      </TotalHeading>
+      {isHr && (
+        <Inline wrap justify="center">
+          {STATEMENT_FORMATS.map((format) => (
+            <ExportButton
+              key={format}
+              kind="secondary"
+              label={t(format)}
+              start={async () => (await startExport(format)).id}
+            />
+          ))}
+        </Inline>
+      )}
+      {hours.length > 0 && (
+        <Section title={t("hours")}>
+          {hours.map(({ projectCode, projectName, minutes }) => (
+            <Row key={projectCode} title={projectName} value={duration(minutes)} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

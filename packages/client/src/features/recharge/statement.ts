@@ -1,0 +1,37 @@
+import type { ResultOf } from "gql.tada";
+import { graphql } from "../../api/graphql.ts";
+
+export const STATEMENT = graphql(`
+  fragment RechargeStatementFacts on RechargeStatement {
+    customerName
+    start
+    end
+    total
+    invoiceReference
+    hours {
+      projectCode
+      projectName
+      minutes
+    }
+  }
+`);
+
+export const LINE_PAGE = graphql(`
+  fragment RechargeLines on RechargeLinePage {
+    items {
+      expenseId
+      memberId
+      memberName
+      date
+      description
+      projectName
+      amount
+      timesBilled
+      reviewerName
+    }
+    nextOffset
+  }
+`);
+
+export type Statement = ResultOf<typeof STATEMENT>;
+export type StatementLine = ResultOf<typeof LINE_PAGE>["items"][number];

@@ -1,0 +1,53 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { PAYMENT_ROUTES, runInput, type RunInput } from "@hr/rules/reimbursements/run";
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { FormScreen } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
+import { useReimbursementsText } from "../text.ts";
+import { MissingDetails, MissingSettings } from "./obstacles.tsx";
+import { useDuePayments } from "./queries.ts";
+import { useRunsText } from "./text.ts";
+
+const START_RUN = graphql(`
+  mutation StartPaymentRun($input: PaymentRunInput!) {
+    id: startPaymentRun(input: $input)
+  }
+`);
+
+export default function NewRunScreen(): ReactNode {
+  const t = useRunsText();
+  const words = useReimbursementsText();
+  const navigator = useNavigator();
+  const { currency } = useWorkplace().organisation;
+  const startRun = useApiMutation(START_RUN);
+  const form = useForm<RunInput>({
+    initial: { route: currency === "EUR" ? "bank" : "payroll", date: useToday(), skipIncomplete: false },
+    async save(values) {
+      navigator.replace("paymentRun", await startRun({ input: parseInput(runInput, values) }));
+    },
+  });
+  const { route } = form.values;
+  const incomplete = useDuePayments(route);
+  const routes = PAYMENT_ROUTES.map((value) => ({ value, label: words(value) }));
+
+  return (
+    <FormScreen form={form} action={t("start")}>
+      <form.Field name="route">{(field) => <field.Segments label={t("route")} options={routes} />}</form.Field>
+      <MissingSettings route={route} />
+      <form.Field name="date">{(field) => <field.Date label={t("payOn")} hint={t("startHint")} />}</form.Field>
+      {Boolean(incomplete.data?.length) && (
+        <>
+          <MissingDetails route={route} people={incomplete} />
+          <form.Field name="skipIncomplete">
+            {(field) => <field.Switch label={t("skip")} hint={t("skipHint")} />}
+          </form.Field>
+        </>
+      )}
+    </FormScreen>
+  );
+}

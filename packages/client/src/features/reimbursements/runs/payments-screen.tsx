@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { Button } from "../../../ui/button.tsx";
+import { Actions, Screen } from "../../../ui/screen.tsx";
+import { Segments } from "../../../ui/segments.tsx";
+import { DueList } from "./due-list.tsx";
+import { useNextRun } from "./queries.ts";
+import { RunList } from "./run-list.tsx";
+import { useRunsText } from "./text.ts";
+
+const VIEWS = ["due", "runs"] as const;
+
+export default function PaymentsScreen({ view = "due" }: { view?: string }): ReactNode {
+  const t = useRunsText();
+  const navigator = useNavigator();
+  const nextRun = useNextRun();
+  const views = (
+    <Segments
+      label={t("show")}
+      options={VIEWS.map((value) => ({ value, label: t(value) }))}
+      value={view}
+      onChange={(chosen) => navigator.setParams({ view: chosen })}
+    />
+  );
+  const footer = (
+    <Actions>
+      <Button label={t("newRun")} disabled={nextRun?.people === 0} onPress={() => navigator.open("newPaymentRun")} />
+    </Actions>
+  );
+
+  return (
+    <Screen width="wide" scroll={false} footer={footer}>
+      {view === "runs" ? <RunList header={views} /> : <DueList header={views} />}
+    </Screen>
+  );
+}

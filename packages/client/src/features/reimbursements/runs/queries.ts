@@ -1,0 +1,69 @@
+import type { PaymentRoute } from "@hr/rules/reimbursements/run";
+import type { ResultOf } from "gql.tada";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { usePagedQuery, type Paged } from "../../../api/use-paged-query.ts";
+import { SETTLEMENT, type Payee } from "../settlement.tsx";
+
+export const RUN = graphql(`
+  fragment PaymentRunFacts on PaymentRun {
+    id
+    number
+    route
+    status
+    date
+    total
+    people
+  }
+`);
+
+export type Run = ResultOf<typeof RUN>;
+
+const RUNS = graphql(
+  `
+    query PaymentRuns($page: PageInput) {
+      page: paymentRuns(page: $page) {
+        items {
+          ...PaymentRunFacts
+        }
+        nextOffset
+      }
+    }
+  `,
+  [RUN],
+);
+
+const NEXT_RUN = graphql(`
+  query NextPaymentRun {
+    nextPaymentRun {
+      total
+      people
+    }
+  }
+`);
+
+const DUE_PAYMENTS = graphql(
+  `
+    query DuePayments($incompleteFor: PaymentRoute, $page: PageInput) {
+      page: duePayments(incompleteFor: $incompleteFor, page: $page) {
+        items {
+          ...SettlementParts
+        }
+        nextOffset
+      }
+    }
+  `,
+  [SETTLEMENT],
+);
+
+export function useRuns(): Paged<Run> {
+  return usePagedQuery(RUNS, {});
+}
+
+export function useNextRun(): Pick<Run, "total" | "people"> | undefined {
+  return useApiQuery(NEXT_RUN, {}).data?.nextPaymentRun;
+}
+
+export function useDuePayments(incompleteFor?: PaymentRoute): Paged<Payee> {
+  return usePagedQuery(DUE_PAYMENTS, { incompleteFor });
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { Header } from "../../../navigation/header.tsx";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { Screen } from "../../../ui/screen.tsx";
+import { RunStatusBadge, SETTLEMENT } from "../settlement.tsx";
+import { useReimbursementsText } from "../text.ts";
+import { TotalHeading } from "../total-heading.tsx";
+import { PayeeList } from "./payee-list.tsx";
+import { RUN } from "./queries.ts";
+import { RunActions } from "./run-actions.tsx";
+import { RunFiles } from "./run-files.tsx";
+import { useRunsText } from "./text.ts";
+
+const PAYMENT_RUN = graphql(
+  `
+    query PaymentRun($id: Id!) {
+      run: paymentRun(id: $id) {
+        ...PaymentRunFacts
+      }
+    }
+  `,
+  [RUN],
+);
+
+const PAYMENTS = graphql(
+  `
+    query PaymentsOfRun($id: Id!, $page: PageInput) {
+      page: paymentsOfRun(runId: $id, page: $page) {
+        items {
+          id
+          ...SettlementParts
+        }
+        nextOffset
+      }
+    }
+  `,
+  [SETTLEMENT],
+);
+
+export default function RunScreen({ id }: { id: string }): ReactNode {
+  const t = useRunsText();
+  const words = useReimbursementsText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const payments = usePagedQuery(PAYMENTS, { id });
+
+  return (
+    <Loaded query={useApiQuery(PAYMENT_RUN, { id })}>
+      {({ run }) => (
+        <Screen width="wide" scroll={false} footer={run.status === "open" && <RunActions run={run} />}>
+          <Header title={t("run", { number: run.number })} />
+          <PayeeList
+            query={payments}
+            header={
+              <>
+                <TotalHeading total={run.total} caption={`${words(run.route)} · ${format.date(run.date)}`}>
+                  <RunStatusBadge status={run.status} />
+                </TotalHeading>
+                <RunFiles run={run} />
+              </>
+            }
+            onPress={(payment) => navigator.open("reimbursement", { id: payment.id })}
+          />
+        </Screen>
+      )}
+    </Loaded>
+  );
+}

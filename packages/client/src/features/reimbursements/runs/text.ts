@@ -1,0 +1,83 @@
+import { defineText } from "../../../text/define-text.ts";
+
+export const useRunsText = defineText("paymentRuns", {
+  show: { en: "Show", it: "Mostra" },
+  due: { en: "To pay", it: "Da pagare" },
+  runs: { en: "Runs", it: "Distinte" },
+  run: { en: "Run {{number}}", it: "Distinta {{number}}" },
+  runNumber: { en: "Run", it: "Distinta" },
+  readyFor_one: { en: "Ready for {{count}} person", it: "In attesa per {{count}} persona" },
+  readyFor_other: { en: "Ready for {{count}} people", it: "In attesa per {{count}} persone" },
+  nothingDue: { en: "Nothing to pay", it: "Nulla da pagare" },
+  nothingDueHint: {
+    en: "Expense reports appear here once they are approved.",
+    it: "Le note spese compaiono qui appena approvate.",
+  },
+  noRuns: { en: "No payment runs yet", it: "Ancora nessuna distinta" },
+  noRunsHint: {
+    en: "A run pays all approved reports at once.",
+    it: "Una distinta paga in una volta tutte le note spese approvate.",
+  },
+  stillOpen: {
+    en: "Run {{number}} is not marked as paid yet. Its people are left out here until it is.",
+    it: "La distinta {{number}} non risulta ancora pagata. Fino ad allora le sue persone non compaiono qui.",
+  },
+  openRun: { en: "Open run", it: "Apri la distinta" },
+  person: { en: "Person", it: "Persona" },
+  people: { en: "People", it: "Persone" },
+  status: { en: "Status", it: "Stato" },
+  note: { en: "Note", it: "Nota" },
+  total: { en: "Total", it: "Totale" },
+  amount: { en: "Amount", it: "Importo" },
+  date: { en: "Date", it: "Data" },
+  adjustments: { en: "Adjustments", it: "Conguagli" },
+
+  newRun: { en: "New payment run", it: "Nuova distinta" },
+  start: { en: "Start run", it: "Crea la distinta" },
+  route: { en: "How to pay", it: "Modalità di pagamento" },
+  payOn: { en: "Pay on", it: "Data di pagamento" },
+  startHint: {
+    en: "Starting sends no money. You download the files next, and can cancel until you mark the run as paid.",
+    it: "Creare la distinta non sposta denaro. Poi scarichi i file, e puoi annullarla finché non la segni come pagata.",
+  },
+  openSettings: { en: "Open settings", it: "Apri le impostazioni" },
+  withoutIban: { en: "Without an IBAN", it: "Senza IBAN" },
+  withoutNumber: { en: "Without a payroll number", it: "Senza matricola" },
+
+  skip: { en: "Start without them", it: "Procedi senza queste persone" },
+  skipHint: { en: "They stay due for a later run.", it: "Restano da pagare con una distinta successiva." },
+
+  bankFilesHint: {
+    en: "Give the bank the SEPA or the CBI file, never both. The journal goes to accounting.",
+    it: "Carica in banca il file SEPA o il CBI, mai entrambi. La prima nota va alla contabilità.",
+  },
+  payrollFilesHint: {
+    en: "The totals go to your payroll consultant, and the journal to accounting.",
+    it: "I totali vanno al consulente del lavoro, la prima nota alla contabilità.",
+  },
+  confirm: { en: "Confirm", it: "Conferma" },
+  sepa: { en: "SEPA file", it: "File SEPA" },
+  cbi: { en: "CBI file", it: "File CBI" },
+  payrollCsv: { en: "Totals, CSV", it: "Totali CSV" },
+  payrollXlsx: { en: "Totals, Excel", it: "Totali Excel" },
+  journalCsv: { en: "Journal, CSV", it: "Prima nota CSV" },
+  journalXlsx: { en: "Journal, Excel", it: "Prima nota Excel" },
+  markPaid: { en: "Mark as paid", it: "Segna pagata" },
+  paidOn: { en: "Paid on", it: "Pagata il" },
+  markPaidHint: {
+    en: "The reports become reimbursed and everyone is told. This cannot be undone.",
+    it: "Le note spese diventano rimborsate e ognuno riceve un avviso. Non si può annullare.",
+  },
+  cancelRun: { en: "Cancel run", it: "Annulla distinta" },
+  cancelTitle: { en: "Cancel this run?", it: "Annullare questa distinta?" },
+  cancelMessage: {
+    en: "Its expenses will be due again. If the bank or payroll already has its file, withdraw that first, or people are paid twice.",
+    it: "Le spese torneranno da pagare. Se hai già inviato il file alla banca o alle paghe, revocalo prima: altrimenti pagherai due volte.",
+  },
+
+  recordRepayment: { en: "Record money paid back", it: "Registra la restituzione" },
+  repaymentHint: {
+    en: "Otherwise it comes off their next reimbursement.",
+    it: "Altrimenti viene trattenuta dal rimborso successivo.",
+  },
+});

@@ -1,0 +1,50 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { bankAccountInput, formatIban, type BankAccount } from "@hr/rules/reimbursements/bank-account";
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { FormScreen } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { BANK_ACCOUNT } from "./bank-account-query.ts";
+import { useBankText } from "./text.ts";
+
+const SAVE_ACCOUNT = graphql(`
+  mutation SaveBankAccount($input: BankAccountInput!) {
+    saveBankAccount(input: $input)
+  }
+`);
+
+export default function BankAccountScreen({ memberId }: { memberId?: string }): ReactNode {
+  const { member } = useWorkplace();
+  const id = memberId ?? member.id;
+  const account = useApiQuery(BANK_ACCOUNT, { id }, { fresh: true });
+  return <Loaded query={account}>{({ record }) => <AccountForm memberId={id} {...record} />}</Loaded>;
+}
+
+function AccountForm({ memberId, name, holder, iban }: BankAccount & { memberId: string; name: string }): ReactNode {
+  const t = useBankText();
+  const navigator = useNavigator();
+  const saveAccount = useApiMutation(SAVE_ACCOUNT);
+  const form = useForm({
+    initial: { holder, iban: formatIban(iban) },
+    async save(values) {
+      await saveAccount({ input: parseInput(bankAccountInput, { memberId, ...values }) });
+      navigator.back();
+    },
+  });
+
+  return (
+    <FormScreen form={form}>
+      <Text colour="muted">{t("paidHere", { name })}</Text>
+      <form.Field name="iban">{(field) => <field.Text kind="code" label="IBAN" />}</form.Field>
+      <form.Field name="holder">
+        {(field) => <field.Text kind="name" label={t("holder")} hint={t("holderHint")} />}
+      </form.Field>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,24 @@
+import { defineText } from "../../../text/define-text.ts";
+
+export const useBankText = defineText("bankDetails", {
+  holder: { en: "Account holder", it: "Intestatario" },
+  holderHint: { en: "As the bank has it.", it: "Come risulta alla banca." },
+  paidHere: {
+    en: "Reimbursements for {{name}} go to this account. A payment run that has already started keeps the one that it had.",
+    it: "I rimborsi di {{name}} arrivano su questo conto. Una distinta già creata mantiene quello precedente.",
+  },
+  companyAccount: { en: "The company's bank account", it: "Conto dell'azienda" },
+  optional: { en: "Optional.", it: "Facoltativo." },
+  cucHint: {
+    en: "Only for CBI files: the 8-character code from your Italian bank.",
+    it: "Solo per i file CBI: il codice di 8 caratteri assegnato dalla banca.",
+  },
+  payroll: { en: "Paying through payroll", it: "Rimborsi in busta paga" },
+  payCode: { en: "Pay code", it: "Voce paga" },
+  payCodeHint: { en: "Ask your payroll consultant.", it: "Chiedila al consulente del lavoro." },
+  ledger: { en: "Account codes for the journal", it: "Codici conto per la prima nota" },
+  ledgerHint: {
+    en: "Without a code, the journal shows only the account's name.",
+    it: "Senza codice, la prima nota riporta solo il nome del conto.",
+  },
+});

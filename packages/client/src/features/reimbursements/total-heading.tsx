@@ -1,0 +1,25 @@
+import type { MinorUnits } from "@hr/rules/money/currency";
+import type { ReactNode } from "react";
+import { Stack } from "../../ui/stack.tsx";
+import { Text } from "../../ui/text.tsx";
+import { useAccountingMoney } from "../trips/use-accounting-money.ts";
+
+interface Props {
+  total: MinorUnits;
+  caption: string;
+  /** Under the caption: a badge. */
+  children?: ReactNode;
+}
+
+export function TotalHeading({ total, caption, children }: Props): ReactNode {
+  const money = useAccountingMoney();
+  return (
+    <Stack gap="xs" align="center">
+      <Text variant="figure">{money.format(total)}</Text>
+      <Text colour="muted" align="center">
+        {caption}
+      </Text>
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,1 @@
+export type RechargeRefusal = "NOTHING_TO_BILL" | "STATEMENT_CHANGED";

@@ -1,0 +1,80 @@
+import * as fc from "fast-check";
+import { expect, test } from "vitest";
+import { sumOf } from "../sum.ts";
+import { postingsOf } from "./journal.ts";
+import { bookAmendment, bookExpense, settle } from "./payment.ts";
+
+const MEAL = { category: { id: "meals" }, amount: 22_00, vat: 2_00, amountBase: 22_00, prepaid: false };
+
+function journal(bookings, owedBefore = 0) {
+  return postingsOf(settle(bookings, owedBefore), bookings, "bank").map(({ account, amount }) => [account, amount]);
+}
+
+function cash(kind: string, amount: number) {
+  return { kind, amount, vat: 0, categoryId: null, projectId: null };
+}
+
+test("VAT is booked apart from its expense", () => {
+  expect(journal([bookExpense(MEAL)])).toEqual([
+    ["meals", 20_00],
+    ["vat", 2_00],
+    ["bank", -22_00],
+  ]);
+});
+
+test("VAT in another currency is the same share of the converted amount", () => {
+  expect(bookExpense({ ...MEAL, amountBase: 20_24 }).vat).toBe(1_84);
+});
+
+test("an advance above the expenses is booked as owed, and nothing leaves the bank", () => {
+  const bookings = [bookExpense({ ...MEAL, vat: null }), cash("advance", -50_00)];
+
+  expect(journal(bookings)).toEqual([
+    ["meals", 22_00],
+    ["advances", -50_00],
+    ["owed", 28_00],
+  ]);
+});
+
+test("a new category moves a paid expense between accounts", () => {
+  const meal = { ...MEAL, vat: null };
+
+  const bookings = bookAmendment({ ...meal, category: { id: "taxi" } }, bookExpense(meal));
+
+  expect(journal(bookings)).toEqual([
+    ["meals", -22_00],
+    ["taxi", 22_00],
+  ]);
+});
+
+test("an amendment that changes nothing for accounting books nothing", () => {
+  expect(bookAmendment({ ...MEAL, note: "With the customer" }, bookExpense(MEAL))).toEqual([]);
+});
+
+const anyAmount = fc.integer({ min: 1, max: 10_000_000 });
+const anyExpense = fc
+  .record({
+    category: fc.constantFrom({ id: "meals" }, { id: "taxi" }),
+    amount: anyAmount,
+    vat: anyAmount,
+    amountBase: anyAmount,
+    prepaid: fc.boolean(),
+  })
+  .map((expense) => ({ ...expense, vat: expense.vat % (expense.amount + 1) }));
+const anyBookings = fc.oneof(
+  anyExpense.map((expense) => [bookExpense(expense)]),
+  fc.tuple(anyExpense, anyExpense).map(([paid, amended]) => bookAmendment(amended, bookExpense(paid))),
+  anyAmount.map((amount) => [cash("advance", -amount)]),
+  anyAmount.map((amount) => [cash("repayment", amount)]),
+);
+
+test("any journal balances, in whole cents", async () => {
+  const balances = fc.property(fc.array(anyBookings), fc.nat(10_000_000), (bookings, owedBefore) => {
+    const amounts = journal(bookings.flat(), owedBefore).map(([, amount]) => amount);
+
+    expect(amounts.every(Number.isInteger)).toBe(true);
+    expect(sumOf(amounts, Number)).toBe(0);
+  });
+
+  await fc.assert(balances, { seed: 1, numRuns: 1000 });
+});
