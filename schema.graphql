@@ -1500,6 +1500,11 @@ type Mutation {
   ): Boolean!
   decide(comment: String! = "", decision: Decision!, stepId: Id!): Id!
   declareSmartWorking(date: Date!, declared: Boolean! = true, memberId: Id): Boolean!
+
+  """
+  Erases the caller's sign-in, confirmed by its address. The employers' records stay.
+  """
+  deleteAccount(email: String!): Boolean!
   deleteCurrencyRate(id: Id!): Id!
   deleteExpense(id: Id!, write: WriteInput!): Id!
   deleteExpensePolicy(id: Id!): Id!
@@ -1560,6 +1565,11 @@ type Mutation {
   reactivatePerson(id: Id!): Boolean!
   reassignStep(approverId: Id!, stepId: Id!): Id!
   recordRepayment(input: RepaymentInput!): Id!
+
+  """
+  Sends the account's approvals and decisions to this phone, until its session ends.
+  """
+  registerPushToken(token: String!): Boolean!
 
   """Gives how many people were told."""
   remindAboutMonth(month: Month!): Int!

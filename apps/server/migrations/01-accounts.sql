@@ -62,6 +62,7 @@ create table sessions (
   member_id uuid,
   client session_client not null,
   device_name text not null,
+  push_token text unique,
   proved_by_code boolean not null,
   started_at timestamptz not null,
   expires_at timestamptz not null,

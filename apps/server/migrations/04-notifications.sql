@@ -27,3 +27,22 @@ create table muted_topics (
   foreign key (org_id, member_id) references members (org_id, id)
 );
 call keep_apart('muted_topics');
+
+-- A member's phone may be showing another of their organisations, whose sessions a request cannot see.
+create function sessions_to_push(member uuid, at timestamptz) returns text[] language sql stable security definer
+  return array(
+    select sessions.id::text from members join sessions using (account_id)
+    where members.id = member and members.org_id = current_org_id() and push_token is not null and expires_at > at
+  );
+revoke execute on function sessions_to_push from public;
+grant execute on function sessions_to_push to pg_database_owner;
+
+-- Pushes whose receipts have yet to be read.
+create table push_tickets (
+  org_id uuid not null default current_org_id() references organisations,
+  id text not null,
+  token text not null,
+  sent_at timestamptz not null,
+  primary key (org_id, id)
+);
+call keep_apart('push_tickets');

@@ -19,6 +19,7 @@ import { addDefaultAbsenceCategories } from "./features/leave/default-categories
 import { feedRoutes } from "./features/leave/feed-routes.ts";
 import { recountLeave } from "./features/leave/recount-leave.ts";
 import { settleLeave } from "./features/leave/settle-leave.ts";
+import { pushJobs } from "./features/notifications/push/jobs.ts";
 import { organisationJobs } from "./features/organisation/jobs.ts";
 import { payrollJobs } from "./features/payroll/jobs.ts";
 import { giveFounderTerms } from "./features/people/terms.ts";
@@ -61,6 +62,7 @@ const effects: Effects = {
 
 const jobs: Job[] = [
   mailJob,
+  ...pushJobs,
   ...organisationJobs,
   ...approvalsJobs,
   ...expensesJobs,

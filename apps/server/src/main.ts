@@ -3,6 +3,7 @@ import { createServer } from "./create-server.ts";
 import { openDatabase } from "./database/database.ts";
 import { migrate } from "./database/migrate.ts";
 import { ecbRateFeed } from "./features/expenses/rates/rate-feed.ts";
+import { expoPush } from "./features/notifications/push/expo-push.ts";
 import { httpTrackers } from "./features/timesheets/connectors/http-trackers.ts";
 import { diskFileStore } from "./files/file-store.ts";
 import { smtpMailer } from "./mail/mailer.ts";
@@ -15,13 +16,15 @@ async function main(): Promise<void> {
   const database = await openDatabase(settings.DATABASE_URL);
   await migrate(database);
 
+  const log = pino();
   const server = await createServer({
     database,
     clock: () => new Date(),
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     files: diskFileStore(settings.FILES_FOLDER),
     rateFeed: ecbRateFeed(settings.RATE_FEED_URL),
-    log: pino(),
+    push: expoPush({ accessToken: settings.EXPO_ACCESS_TOKEN }, log),
+    log,
     trackers: httpTrackers({
       allowPrivateNetworks: settings.TRACKERS_ON_PRIVATE_NETWORKS,
       publicUrl: settings.PUBLIC_URL,

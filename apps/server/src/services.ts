@@ -3,6 +3,7 @@ import type { Piscina } from "piscina";
 import type { Database } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
 import type { RateFeed } from "./features/expenses/rates/rate-feed.ts";
+import type { PushService } from "./features/notifications/push/push-service.ts";
 import type { Trackers } from "./features/timesheets/connectors/trackers.ts";
 import type { FileStore } from "./files/file-store.ts";
 import type { LiveUpdates } from "./live/live-updates.ts";
@@ -13,6 +14,7 @@ export interface Services {
   database: Database;
   clock: () => Date;
   mailer: Mailer;
+  push: PushService;
   files: FileStore;
   rateFeed: RateFeed;
   trackers: Trackers;

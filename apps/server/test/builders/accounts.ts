@@ -7,6 +7,8 @@ export const WITH_CODE = `mutation ($email: String!, $code: String!) { signInWit
 export const WITH_PASSWORD = `mutation ($email: String!, $password: String!) { signInWithPassword(email: $email, password: $password, device: ${PHONE}) { token } }`;
 export const SET_PASSWORD =
   "mutation ($password: String!, $current: String) { setPassword(password: $password, currentPassword: $current) }";
+export const DELETE_ACCOUNT = "mutation ($email: String!) { deleteAccount(email: $email) }";
+export const REGISTER_PUSH_TOKEN = "mutation ($token: String!) { registerPushToken(token: $token) }";
 
 export async function aCodeFor(server, email: string) {
   await apiUser(server.url).send(SEND_CODE, { email });

@@ -25,5 +25,22 @@ export const accountsRefusals: Record<AccountsRefusal, Translated> = {
     it: "Non è stato possibile inviare l'e-mail. Riprova tra poco o usa la password.",
   },
   WRONG_PASSWORD: { en: "The e-mail or password is not right.", it: "L'e-mail o la password non è corretta." },
+  NOT_YOUR_EMAIL: {
+    en: "Type the address that you signed in with.",
+    it: "Scrivi l'indirizzo con cui hai effettuato l'accesso.",
+  },
+  ONLY_HR_ACCOUNT: {
+    en: "You are the only one in HR at {{organisation}}. First give that role to someone who has signed in.",
+    it: "Sei l'unica persona con il ruolo HR in {{organisation}}. Prima assegnalo a qualcuno che ha già effettuato l'accesso.",
+  },
+  NOT_A_SERVER_ADDRESS: {
+    en: "Type an address such as hr.example.com.",
+    it: "Scrivi un indirizzo come hr.example.com.",
+  },
+  SERVER_NOT_SECURE: { en: "The address must start with https://.", it: "L'indirizzo deve iniziare con https://." },
+  SERVER_NOT_FOUND: {
+    en: "No server for this app answers there. Check the address and your connection.",
+    it: "A questo indirizzo non risponde un server per questa app. Controlla l'indirizzo e la connessione.",
+  },
   TOO_MANY_TRIES: { en: "Too many tries. Wait {{minutes}} min.", it: "Troppi tentativi. Attendi {{minutes}} min." },
 };

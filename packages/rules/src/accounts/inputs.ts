@@ -28,3 +28,7 @@ export const passwordInput = z.object({
   currentPassword: z.string().max(MAX_PASSWORD_LENGTH).nullish(),
 });
 export type PasswordInput = z.output<typeof passwordInput>;
+
+export const accountDeletionInput = z.object({ email: emailField });
+
+export const pushTokenInput = z.object({ token: z.string().regex(/^Expo(nent)?PushToken\[[!-~]{1,200}\]$/) });

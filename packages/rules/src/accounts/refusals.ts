@@ -7,4 +7,9 @@ export type AccountsRefusal =
   | "CODE_EXPIRED"
   | "CODE_NOT_SENT"
   | "WRONG_PASSWORD"
-  | "TOO_MANY_TRIES";
+  | "TOO_MANY_TRIES"
+  | "NOT_YOUR_EMAIL"
+  | "ONLY_HR_ACCOUNT"
+  | "NOT_A_SERVER_ADDRESS"
+  | "SERVER_NOT_SECURE"
+  | "SERVER_NOT_FOUND";

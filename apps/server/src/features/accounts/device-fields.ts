@@ -1,7 +1,10 @@
+import { pushTokenInput } from "@hr/rules/accounts/inputs";
+import { parseInput } from "@hr/rules/input/parse-input";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
 import { listDevices, signOutDevice } from "./devices.ts";
 import { sessionOf } from "./hand-over.ts";
+import { registerPushToken } from "./push-tokens.ts";
 import { ClientType } from "./types.ts";
 
 const SignedInDeviceType = builder.simpleObject("SignedInDevice", {
@@ -19,6 +22,17 @@ builder.queryField("devices", (t) =>
     type: pageType(SignedInDeviceType),
     args: { page: t.arg(PAGE_ARGUMENT) },
     resolve: async (_, { page }, request) => listDevices(request.runtime, await sessionOf(request), page),
+  }),
+);
+
+builder.mutationField("registerPushToken", (t) =>
+  t.boolean({
+    description: "Sends the account's approvals and decisions to this phone, until its session ends.",
+    args: { token: t.arg.string() },
+    async resolve(_, args, request) {
+      await registerPushToken(request.runtime, await sessionOf(request), parseInput(pushTokenInput, args).token);
+      return true;
+    },
   }),
 );
 

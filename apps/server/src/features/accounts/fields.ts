@@ -1,5 +1,6 @@
 import "./device-fields.ts";
 import {
+  accountDeletionInput,
   codeRequestInput,
   codeSignInInput,
   deviceInput,
@@ -10,6 +11,7 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType } from "../../graphql/common-types.ts";
 import { SESSION_COOKIE } from "../../graphql/request.ts";
+import { deleteAccount } from "./delete-account.ts";
 import { handOver, sessionOf } from "./hand-over.ts";
 import { sendCode } from "./send-code.ts";
 import { endSessions, renewSession } from "./sessions.ts";
@@ -71,6 +73,14 @@ builder.mutationFields((t) => ({
     args: { password: t.arg.string(), currentPassword: t.arg.string({ required: false }) },
     async resolve(_, args, request) {
       await setPassword(request.runtime, await sessionOf(request), parseInput(passwordInput, args));
+      return true;
+    },
+  }),
+  deleteAccount: t.boolean({
+    description: "Erases the caller's sign-in, confirmed by its address. The employers' records stay.",
+    args: { email: t.arg.string() },
+    async resolve(_, args, request) {
+      await deleteAccount(request.runtime, await sessionOf(request), parseInput(accountDeletionInput, args).email);
       return true;
     },
   }),

@@ -43,8 +43,8 @@ test("e-mails about leave carry neither its category nor a comment", async ({ se
   const mail = [...(await mailTo(server, manager)), ...(await mailTo(server, employee))];
 
   expect(mail.map(({ text }) => text)).toEqual([
-    `Leave request from Emma Employee is waiting for you\n\nhttp://hr.example/requests/leave/${leave}`,
-    `Leave request: Mara Manager rejected it\n\nhttp://hr.example/requests/leave/${leave}`,
+    `Leave request from Emma Employee is waiting for you\n\nhttp://hr.example/requests/leave/${leave}#member=${manager.id}`,
+    `Leave request: Mara Manager rejected it\n\nhttp://hr.example/requests/leave/${leave}#member=${employee.id}`,
   ]);
 });
 

@@ -1,20 +1,33 @@
 import type { Translated } from "@hr/rules/language";
-import type { NoticeTopic } from "@hr/rules/notifications/topics";
+import { memberLink } from "@hr/rules/notifications/member-link";
+import { PUSHED_TOPICS, type NoticeTopic } from "@hr/rules/notifications/topics";
 import { sql } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
 import { jsonb } from "../../database/sql.ts";
 import { announceChange } from "../../live/announce.ts";
 import { mailJob } from "../../mail/mail-job.ts";
+import { pushJob } from "./push/jobs.ts";
 
 export interface Notice {
   topic: NoticeTopic;
-  /** One sentence. It also goes out by e-mail, so it names no absence category, note or amount. */
+  /** One sentence. It also goes out by e-mail and push, so it names no absence category, note or amount. */
   text: Translated;
   /** The screen that it opens, as in `/timesheet`. */
   path: string;
 }
 
-/** Tells people in the app at once, and by e-mail as a job: a mail server that is down holds nothing back. */
+interface SavedNotice {
+  memberId: string;
+  topic: NoticeTopic;
+  /** In its reader's language. */
+  sentence: string;
+  path: string;
+  email: string;
+  wantsEmail: boolean;
+  phoneSessionIds: string[];
+}
+
+/** Tells people in the app at once, and by e-mail and push as jobs: a service that is down holds nothing back. */
 export function notify(context: OrganisationContext, memberIds: string[], notice: Notice): Promise<void> {
   return notifyEach(
     context,
@@ -22,15 +35,15 @@ export function notify(context: OrganisationContext, memberIds: string[], notice
   );
 }
 
-/** As `notify`, with a notice of their own for each reader. Three statements serve any number. */
+/** As `notify`, with a notice of their own for each reader. Four statements serve any number. */
 export async function notifyEach(
   context: OrganisationContext,
   notices: (Notice & { memberId: string })[],
 ): Promise<void> {
-  const { db, now, runtime } = context;
+  const { db, now } = context;
   if (notices.length === 0) return;
 
-  const { rows: toMail } = await sql<{ email: string; sentence: string; path: string }>`
+  const { rows: saved } = await sql<SavedNotice>`
     with saved as (
       insert into notices (member_id, topic, text, path, created_at)
       select "memberId", topic, text, path, ${now}
@@ -38,21 +51,37 @@ export async function notifyEach(
       where (select active from members where id = "memberId")
       returning member_id, topic, text, path
     )
-    select email, text ->> language::text as sentence, path
+    select member_id, topic, text ->> language::text as sentence, path, email,
+      topic not in (select topic from muted_topics where member_id = members.id) as wants_email,
+      sessions_to_push(members.id, ${now}) as phone_session_ids
     from saved join members on members.id = saved.member_id
-    where not exists (select from muted_topics as muted where (muted.member_id, muted.topic) = (members.id, saved.topic))
   `.execute(db);
 
-  await mailJob.enqueueEach(
-    context,
-    toMail.map(({ email, sentence, path }) => ({
-      to: email,
-      subject: sentence,
-      text: `${sentence}\n\n${runtime.publicUrl}${path}`,
-    })),
-  );
+  await enqueueEmails(context, saved);
+  await enqueuePushes(context, saved);
   await announceChange(
     db,
     notices.map(({ memberId }) => memberId),
   );
+}
+
+async function enqueueEmails(context: OrganisationContext, notices: SavedNotice[]): Promise<void> {
+  const emails = notices
+    .filter(({ wantsEmail }) => wantsEmail)
+    .map(({ email, sentence, path, memberId }) => ({
+      to: email,
+      subject: sentence,
+      text: `${sentence}\n\n${context.runtime.publicUrl}${memberLink(path, memberId)}`,
+    }));
+  if (emails.length > 0) await mailJob.enqueueEach(context, emails);
+}
+
+async function enqueuePushes(context: OrganisationContext, notices: SavedNotice[]): Promise<void> {
+  const title = context.organisation.name;
+  const pushes = notices
+    .filter(({ topic }) => PUSHED_TOPICS.includes(topic))
+    .flatMap(({ phoneSessionIds, sentence, path, memberId }) =>
+      phoneSessionIds.map((sessionId) => ({ sessionId, title, body: sentence, path: memberLink(path, memberId) })),
+    );
+  if (pushes.length > 0) await pushJob.enqueueEach(context, pushes);
 }

@@ -1,8 +1,23 @@
 import { randomUUID } from "node:crypto";
-import { aCodeFor, SEND_CODE, SET_PASSWORD, WITH_CODE, WITH_PASSWORD } from "../../builders/accounts.ts";
+import {
+  aCodeFor,
+  DELETE_ACCOUNT,
+  REGISTER_PUSH_TOKEN,
+  SEND_CODE,
+  SET_PASSWORD,
+  WITH_CODE,
+  WITH_PASSWORD,
+} from "../../builders/accounts.ts";
+import { invite } from "../../builders/people.ts";
 import { ANY_EMPLOYEE, ANY_MEMBER, ANYONE, only } from "../answers.ts";
 
 const password = "a long password";
+
+async function aSuccessorInHr(server, hr) {
+  const email = `${randomUUID()}@example.com`;
+  await invite(hr, { email, role: "hr" });
+  await signInByCode(server, email);
+}
 
 export const operations = {
   viewer: {
@@ -31,5 +46,19 @@ export const operations = {
     arrange: ({ employee }) => ({ id: employee.id }),
   },
   setPassword: { answers: ANY_MEMBER, document: SET_PASSWORD, arrange: () => ({ password }) },
+  registerPushToken: {
+    answers: ANY_MEMBER,
+    document: REGISTER_PUSH_TOKEN,
+    arrange: () => ({ token: `ExponentPushToken[${randomUUID()}]` }),
+  },
+  deleteAccount: {
+    answers: ANY_MEMBER,
+    document: DELETE_ACCOUNT,
+    arrange: (_company, server) => server,
+    async variables(server, caller) {
+      if (caller.email?.startsWith("hr@")) await aSuccessorInHr(server, caller);
+      return { email: caller.email ?? "nobody@example.com" };
+    },
+  },
   signOut: { answers: ANY_MEMBER, document: "mutation { signOut }" },
 };
