@@ -24,3 +24,9 @@ create function enqueue_jobs(name text, payloads json, max_attempts integer) ret
   $$;
 revoke execute on function enqueue_jobs from public;
 grant execute on function enqueue_jobs to pg_database_owner;
+
+-- The pools of job workers that have lately said that they are at work.
+create table busy_workers (
+  pool_id text primary key,
+  seen_at timestamptz not null
+);

@@ -22,8 +22,24 @@ types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 // Counts and sums of minor units stay far below 2^53.
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
+const TENANT_OPTIONS = [
+  "role=pg_database_owner",
+  "jit=off",
+  "statement_timeout=60s",
+  // The app has stopped waiting by then, and will try again.
+  "lock_timeout=10s",
+  // Frees the locks of a server that vanished without closing its connections.
+  "idle_in_transaction_session_timeout=120s",
+];
+
 function openPool(config: pg.PoolConfig): pg.Pool {
-  const pool = new pg.Pool({ ...config, types, connectionTimeoutMillis: 8000 });
+  const pool = new pg.Pool({
+    ...config,
+    types,
+    connectionTimeoutMillis: 8000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+  });
   // A cut connection already fails the query that uses it. With no listener it would also end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
@@ -39,11 +55,12 @@ function queryBuilder(pool: pg.Pool): Db {
 
 export async function openDatabase(url: string, requestConnections = 10): Promise<Database> {
   await checkConnection(url);
-  const ownerPool = openPool({ connectionString: url, max: 6 });
+  // Each lane of jobs keeps one of these to itself.
+  const ownerPool = openPool({ connectionString: url, max: 7 });
   const tenantPool = openPool({
     connectionString: url,
     max: requestConnections,
-    options: "-c role=pg_database_owner -c jit=off",
+    options: TENANT_OPTIONS.map((option) => `-c ${option}`).join(" "),
   });
   return {
     owner: queryBuilder(ownerPool),

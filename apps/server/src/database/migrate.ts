@@ -23,7 +23,19 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
-export async function migrate({ owner, ownerPool }: Database): Promise<void> {
+/** Servers that start together take turns. */
+export async function migrate(database: Database): Promise<void> {
+  const holder = await database.ownerPool.connect();
+  try {
+    await holder.query("select pg_advisory_lock(hashtext('migrations'))");
+    await applyMigrations(database);
+  } finally {
+    // Ending the connection releases its lock.
+    holder.release(true);
+  }
+}
+
+async function applyMigrations({ owner, ownerPool }: Database): Promise<void> {
   await runMigrations({ pgPool: ownerPool, logger: new Logger(() => () => {}) });
   const { error } = await new Migrator({ db: owner, provider: { getMigrations } }).migrateToLatest();
   if (error) throw new Error("A migration failed.", { cause: error });

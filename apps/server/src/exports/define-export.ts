@@ -1,6 +1,8 @@
+import { Refusal } from "@hr/rules/refusals/refusal";
 import { z } from "zod";
 import { inOrganisation, onBehalfOf, type MemberContext } from "../context/context.ts";
 import type { ExportStatus } from "../database/tables.generated.ts";
+import type { FileContent } from "../files/file-store.ts";
 import { defineJob, type Job } from "../jobs/job.ts";
 import type { Runtime } from "../services.ts";
 
@@ -20,7 +22,7 @@ export interface ExportTask {
 interface ExportDefinition<Request> {
   name: string;
   request: z.ZodType<Request>;
-  produce: (task: ExportTask, request: Request) => Promise<ExportedFile>;
+  produce: (task: ExportTask, request: Request) => Promise<{ fileName: string; bytes: FileContent }>;
 }
 
 interface ExportJob<Request> extends Job {
@@ -28,16 +30,21 @@ interface ExportJob<Request> extends Job {
   start: (context: MemberContext, request: Request) => Promise<string>;
 }
 
+export function exportsFolder(orgId: string): string {
+  return `org/${orgId}/exports`;
+}
+
 export function exportKey(orgId: string, exportId: string): string {
-  return `org/${orgId}/exports/${exportId}`;
+  return `${exportsFolder(orgId)}/${exportId}`;
 }
 
 /** A job that makes a file for one member. */
 export function defineExport<Request>(definition: ExportDefinition<Request>): ExportJob<Request> {
   const job = defineJob({
     name: definition.name,
+    lane: "exports",
     payload: z.object({ id: z.string(), memberId: z.string(), request: z.unknown() }),
-    async run({ runtime, orgId }, { id, memberId, request }) {
+    async run({ runtime, orgId, isLastAttempt }, { id, memberId, request }) {
       const update = (change: { status?: ExportStatus; progress?: number; fileName?: string }): Promise<void> =>
         inOrganisation(runtime, orgId, async ({ db }) => {
           await db.updateTable("exports").set(change).where("id", "=", id).execute();
@@ -53,7 +60,8 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
         await runtime.files.write(exportKey(orgId, id), bytes);
         await update({ status: "ready", progress: 1, fileName });
       } catch (error) {
-        // The person is waiting, so they are told now and can ask again.
+        // A fault may pass before the next attempt, and a refusal will not.
+        if (!isLastAttempt && !(error instanceof Refusal)) throw error;
         runtime.log.error({ err: error }, "An export failed.");
         await update({ status: "failed" });
       }

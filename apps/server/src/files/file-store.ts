@@ -1,38 +1,64 @@
 import { randomUUID } from "node:crypto";
+import { createReadStream } from "node:fs";
 import { glob, mkdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
+import type { Readable } from "node:stream";
+import { StartupError } from "../startup-error.ts";
+
+/** A file's bytes, whole or piece by piece. */
+export type FileContent = Uint8Array | AsyncIterable<Uint8Array>;
 
 /** Keys are made by the server from ids, never from what a person typed. */
 export interface FileStore {
-  write: (key: string, bytes: Uint8Array) => Promise<void>;
+  write: (key: string, content: FileContent) => Promise<void>;
   /** Null if there is no such file. */
   read: (key: string) => Promise<Buffer | null>;
+  /** Like `read`, without holding the file in memory. */
+  open: (key: string) => Promise<{ size: number; stream: Readable } | null>;
   remove: (key: string) => Promise<void>;
   /** Removes the files under a prefix that were written before that instant. */
   removeOlderThan: (prefix: string, instant: Date) => Promise<void>;
 }
 
+function nullIfMissing(error: NodeJS.ErrnoException): null {
+  if (error.code === "ENOENT") return null;
+  throw error;
+}
+
 export function diskFileStore(folder: string): FileStore {
   return {
-    async write(key, bytes) {
+    async write(key, content) {
       const path = join(folder, key);
       const unfinished = `${path}.${randomUUID()}.part`;
       await mkdir(dirname(path), { recursive: true });
       // A reader sees the whole file or none, also after a crash.
-      await writeFile(unfinished, bytes, { flush: true, mode: 0o600 });
-      await rename(unfinished, path);
-    },
-    read: (key) =>
-      readFile(join(folder, key)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code === "ENOENT") return null;
+      try {
+        await writeFile(unfinished, content, { flush: true, mode: 0o600 });
+        await rename(unfinished, path);
+      } catch (error) {
+        await rm(unfinished, { force: true });
         throw error;
-      }),
+      }
+    },
+    read: (key) => readFile(join(folder, key)).catch(nullIfMissing),
+    async open(key) {
+      const entry = await stat(join(folder, key)).catch(nullIfMissing);
+      return entry && { size: entry.size, stream: createReadStream(join(folder, key)) };
+    },
     remove: (key) => rm(join(folder, key), { force: true }),
     async removeOlderThan(prefix, instant) {
       for await (const key of glob(`${prefix}/**/*`, { cwd: folder })) {
-        const entry = await stat(join(folder, key));
-        if (entry.isFile() && entry.mtime < instant) await rm(join(folder, key), { force: true });
+        const entry = await stat(join(folder, key)).catch(nullIfMissing);
+        if (entry?.isFile() && entry.mtime < instant) await rm(join(folder, key), { force: true });
       }
     },
   };
+}
+
+export async function checkWritable(files: FileStore): Promise<void> {
+  const key = `start-${randomUUID()}`;
+  await files.write(key, new Uint8Array(1)).catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(`FILES_FOLDER cannot be written to (${error.code}): name a folder that this user owns.`);
+  });
+  await files.remove(key);
 }

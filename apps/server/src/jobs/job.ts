@@ -6,10 +6,16 @@ import type { Runtime } from "../services.ts";
 export interface JobContext {
   runtime: Runtime;
   orgId: string;
+  isLastAttempt?: boolean;
 }
+
+/** Each lane has workers of its own, so that long exports keep no mail waiting. */
+export const LANES = ["mail", "exports", "general"] as const;
+export type Lane = (typeof LANES)[number];
 
 export interface Job {
   name: string;
+  lane: Lane;
   /** A crontab line in UTC. The job then runs by itself for every organisation, with a null payload. */
   schedule?: string;
   run: (context: JobContext, payload: unknown) => Promise<void>;
@@ -17,6 +23,7 @@ export interface Job {
 
 interface JobDefinition<Payload> {
   name: string;
+  lane?: Lane;
   schedule?: string;
   payload: z.ZodType<Payload>;
   maxAttempts?: number;
@@ -34,7 +41,7 @@ interface EnqueuableJob<Payload> extends Job {
 export const DEFAULT_ATTEMPTS = 3;
 
 export function defineJob<Payload>(definition: JobDefinition<Payload>): EnqueuableJob<Payload> {
-  const { name, schedule, maxAttempts = DEFAULT_ATTEMPTS } = definition;
+  const { name, lane = "general", schedule, maxAttempts = DEFAULT_ATTEMPTS } = definition;
 
   async function enqueueEach({ db, organisation }: OrganisationContext, payloads: Payload[]): Promise<void> {
     const envelopes = JSON.stringify(payloads.map((payload) => ({ orgId: organisation.id, payload })));
@@ -43,6 +50,7 @@ export function defineJob<Payload>(definition: JobDefinition<Payload>): Enqueuab
 
   return {
     name,
+    lane,
     schedule,
     run: (context, payload) => definition.run(context, definition.payload.parse(payload)),
     enqueue: (context, payload) => enqueueEach(context, [payload]),

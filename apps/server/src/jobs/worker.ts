@@ -1,27 +1,35 @@
 import { Logger, parseCronItems, type CronItem, type RunnerOptions, type TaskList } from "graphile-worker";
 import { sql } from "kysely";
 import { z } from "zod";
+import { removeSharedLeftovers } from "../expiry/shared-leftovers.ts";
 import type { Runtime } from "../services.ts";
-import { DEFAULT_ATTEMPTS, type Job } from "./job.ts";
+import { DEFAULT_ATTEMPTS, type Job, type Lane } from "./job.ts";
 
 const envelope = z.object({ orgId: z.string(), payload: z.unknown() });
+const failedJob = z.object({ id: z.coerce.string(), task_identifier: z.string(), attempts: z.number() });
 
-/** What graphile-worker needs to run our jobs. */
-export function workerOptions(runtime: Runtime, jobs: Job[]): RunnerOptions {
+/** A run that was missed while no worker was up is made up for, once, if it is no older than this. */
+const CATCH_UP_MS = 24 * 60 * 60 * 1000;
+
+/** What graphile-worker needs to run the jobs of one lane, or of all. */
+export function workerOptions(runtime: Runtime, jobs: Job[], onlyLane?: Lane): RunnerOptions {
   const taskList: TaskList = {};
   const cronItems: CronItem[] = [];
+  const serves = (lane: Lane): boolean => lane === (onlyLane ?? lane);
 
-  for (const job of jobs) {
-    taskList[job.name] = (stored) => {
-      const { orgId, payload } = envelope.parse(stored);
-      return job.run({ runtime, orgId }, payload);
-    };
-    if (job.schedule) {
-      const task = `${job.name}Everywhere`;
-      taskList[task] = () => enqueueForEveryOrganisation(runtime, job);
-      cronItems.push({ task, match: job.schedule });
-    }
+  function addScheduled(task: string, match: string, work: () => Promise<void>): void {
+    taskList[task] = work;
+    cronItems.push({ task, match, options: { backfillPeriod: CATCH_UP_MS, jobKey: task } });
   }
+
+  for (const job of jobs.filter(({ lane }) => serves(lane))) {
+    taskList[job.name] = (stored, helpers) => {
+      const { orgId, payload } = envelope.parse(stored);
+      return job.run({ runtime, orgId, isLastAttempt: helpers.job.attempts >= helpers.job.max_attempts }, payload);
+    };
+    if (job.schedule) addScheduled(`${job.name}Everywhere`, job.schedule, () => enqueueEverywhere(runtime, job));
+  }
+  if (serves("general")) addScheduled("removeSharedLeftovers", "50 * * * *", () => removeSharedLeftovers(runtime));
 
   return {
     pgPool: runtime.database.ownerPool,
@@ -29,13 +37,16 @@ export function workerOptions(runtime: Runtime, jobs: Job[]): RunnerOptions {
     parsedCronItems: parseCronItems(cronItems),
     concurrency: 3,
     noHandleSignals: true,
-    logger: new Logger(() => (level, message) => {
-      if (String(level) === "error") runtime.log.error(message);
+    // Its own messages quote the error's, which may name a person.
+    logger: new Logger(() => (level, _message, details) => {
+      if (String(level) !== "error") return;
+      const job = failedJob.safeParse(details?.job).data;
+      runtime.log.error({ err: details?.error, job }, job ? "A job failed." : "The job queue had a fault.");
     }),
   };
 }
 
-async function enqueueForEveryOrganisation({ database }: Runtime, job: Job): Promise<void> {
+async function enqueueEverywhere({ database }: Runtime, job: Job): Promise<void> {
   await sql`
     select enqueue_jobs(${job.name}, json_agg(json_build_object('orgId', id, 'payload', null)), ${DEFAULT_ATTEMPTS})
     from organisations
