@@ -42,8 +42,8 @@ create table time_entries (
 create index on time_entries (week_id);
 create index on time_entries (member_id, date);
 create index on time_entries (trip_id) where trip_id is not null;
--- Reports add up a period from this index alone.
-create index time_entries_by_date on time_entries (org_id, date) include (project_id, member_id, minutes, billable, kind);
+-- Reports add up each day's projects from this index alone, in its own order.
+create index time_entries_by_date on time_entries (org_id, date, project_id, billable, minutes);
 call keep_apart('time_entries');
 
 create type tracker_service as enum ('kimai', 'clockify', 'toggl', 'harvest');

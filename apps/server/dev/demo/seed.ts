@@ -13,6 +13,7 @@ import { seedLeave } from "./leave.ts";
 import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
 import { seedRecharge } from "./recharge.ts";
+import { seedReports } from "./reports.ts";
 import { seedTimesheets } from "./timesheets.ts";
 import { closeOldTrips, seedTrips } from "./trips.ts";
 
@@ -32,6 +33,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await closeOldTrips(demo);
   await seedRecharge(demo);
   await seedPayroll(demo);
+  await seedReports(demo);
   await readOldNotices(demo);
   for (const email of Object.values(DEMO_SIGN_INS)) await giveDemoPassword(runtime, email);
 

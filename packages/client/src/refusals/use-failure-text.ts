@@ -17,6 +17,7 @@ import { peopleRefusals } from "./people.ts";
 import { receiptsRefusals } from "./receipts.ts";
 import { rechargeRefusals } from "./recharge.ts";
 import { reimbursementsRefusals } from "./reimbursements.ts";
+import { reportsRefusals } from "./reports.ts";
 import { timesheetsRefusals } from "./timesheets.ts";
 import { tripsRefusals } from "./trips.ts";
 
@@ -37,6 +38,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...reimbursementsRefusals,
   ...rechargeRefusals,
   ...payrollRefusals,
+  ...reportsRefusals,
 };
 
 const useText = defineText("failures", {

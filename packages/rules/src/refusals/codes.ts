@@ -11,6 +11,7 @@ import type { PeopleRefusal } from "../people/refusals.ts";
 import type { ReceiptsRefusal } from "../receipts/refusals.ts";
 import type { RechargeRefusal } from "../recharge/refusals.ts";
 import type { ReimbursementsRefusal } from "../reimbursements/refusals.ts";
+import type { ReportsRefusal } from "../reports/refusals.ts";
 import type { TimesheetsRefusal } from "../timesheets/refusals.ts";
 import type { TripsRefusal } from "../trips/refusals.ts";
 
@@ -51,4 +52,5 @@ export type RefusalCode =
   | TimesheetsRefusal
   | ReimbursementsRefusal
   | RechargeRefusal
-  | PayrollRefusal;
+  | PayrollRefusal
+  | ReportsRefusal;

@@ -4,7 +4,7 @@ export const useListText = defineText("expenseList", {
   add: { en: "Add expense", it: "Nuova spesa" },
   scan: { en: "Scan", it: "Scatta" },
   dropHere: { en: "Drop receipts to start an expense from each.", it: "Rilascia le ricevute: ognuna avvia una spesa." },
-  reports: { en: "Reports", it: "Note spese" },
+  reports: { en: "Expense reports", it: "Note spese" },
   total: { en: "All expenses", it: "Tutte le spese" },
   filteredTotal: { en: "Matching expenses", it: "Spese trovate" },
   drafts_one: { en: "1 draft to submit", it: "1 bozza da inviare" },

@@ -1,0 +1,30 @@
+import { attendanceDays, type AttendanceFacts, type PersonFacts } from "@hr/rules/attendance/attendance-days";
+import type { AttendanceDay } from "@hr/rules/attendance/work-day";
+import { offMainThread } from "../../exports/off-main-thread.ts";
+
+/** Nothing is expected of a day that is still to come, or on which the person could not yet punch here. */
+function counts(day: AttendanceDay, { addedOn, today }: PersonFacts): boolean {
+  if (!day.employed || day.date > today) return false;
+  return day.workedMinutes > 0 || day.smartWorking || (day.dueMinutes > 0 && day.date >= addedOn);
+}
+
+/** The days as JSON text for PostgreSQL. */
+export function attendanceRows(facts: AttendanceFacts): string {
+  const days = attendanceDays(facts);
+  const rows = facts.people.flatMap((person) =>
+    (days.get(person.memberId) ?? [])
+      .filter((day) => counts(day, person))
+      .map((day) => ({
+        member_id: person.memberId,
+        date: day.date,
+        worked: day.workedMinutes,
+        due: day.dueMinutes,
+        overtime: day.overtimeMinutes + day.restDayOvertimeMinutes,
+        vouchers: Number(day.voucher),
+        smart_working: Number(day.smartWorking),
+      })),
+  );
+  return JSON.stringify(rows);
+}
+
+export const attendanceRowsInThread = offMainThread(import.meta.url, attendanceRows);

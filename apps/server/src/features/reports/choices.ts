@@ -1,0 +1,81 @@
+import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
+import type { Dimension, ReportType } from "@hr/rules/reports/report-types";
+import { sql, type RawBuilder } from "kysely";
+import type { Member, MemberContext } from "../../context/context.ts";
+import { requireRole, visibleTo } from "../../context/permissions.ts";
+import { anyOf } from "../../database/sql.ts";
+import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+
+interface Choice {
+  id: string;
+  name: string;
+  /** A project's code, or a trip's first day. */
+  detail: string | null;
+  active: boolean;
+}
+
+interface ChoiceList {
+  type: ReportType;
+  dimension: Dimension;
+}
+
+/** All that the member's reports may name, archived things too: they still have a past. */
+function choicesOf(member: Member, { type, dimension }: ChoiceList): RawBuilder<Choice> {
+  const plain = sql`id, name, null::text as detail, active`;
+  switch (dimension) {
+    case "person":
+      return sql`select ${plain} from members where ${visibleTo(member, "members.id")}`;
+    case "team":
+      return sql`select ${plain} from members
+        where id in (select manager_id from members as managed where ${visibleTo(member, "managed.id")})
+          or (role = 'manager' and ${member.role === "hr" ? sql`true` : sql`id = ${member.id}`})`;
+    case "site":
+      return sql`select ${plain} from sites`;
+    case "project":
+      return sql`select id, name, code as detail, active from projects`;
+    case "customer":
+      return sql`select ${plain} from customers`;
+    case "category":
+      return sql`select ${plain} from ${sql.table(type === "leave" ? "absenceCategories" : "expenseCategories")}`;
+    case "trip":
+      return sql`select trips.id, destination || ' · ' || members.name as name, start_date::text as detail, true as active
+        from trips join members on members.id = trips.member_id where ${visibleTo(member, "members.id")}`;
+  }
+}
+
+function selectChoices({ db, member }: MemberContext, list: ChoiceList) {
+  return db.selectFrom(sql<Choice>`(${choicesOf(member, list)})`.as("choice")).selectAll();
+}
+
+export function listChoices(
+  context: MemberContext,
+  { search, page, ...list }: ChoiceList & { search: string; page: PageRequest },
+): Promise<Page<Choice>> {
+  requireRole(context.member, MANAGING_ROLES);
+  const choices = selectChoices(context, list)
+    .where(sql`concat_ws(' ', name, detail)`, "ilike", containing(search))
+    .orderBy("active", "desc")
+    .orderBy("name")
+    .orderBy("id");
+  return loadPage(choices, page);
+}
+
+export function findChoice(
+  context: MemberContext,
+  { id, ...list }: ChoiceList & { id: string },
+): Promise<Choice | undefined> {
+  requireRole(context.member, MANAGING_ROLES);
+  return selectChoices(context, list).where("id", "=", id).executeTakeFirst();
+}
+
+/** Leaves out the ids that the member's reports may not name. */
+export async function loadNames(
+  context: MemberContext,
+  list: ChoiceList,
+  ids: (string | null)[],
+): Promise<Map<string | null, string>> {
+  const choices = await selectChoices(context, list)
+    .where("id", "=", anyOf([...new Set(ids)].filter((id) => id !== null)))
+    .execute();
+  return new Map(choices.map(({ id, name }) => [id, name]));
+}

@@ -1,0 +1,12 @@
+import type { MemberContext } from "../../context/context.ts";
+import { notAllowed } from "../../context/permissions.ts";
+
+export async function removeSavedReport({ db, member }: MemberContext, id: string): Promise<string> {
+  await db
+    .deleteFrom("savedReports")
+    .where("id", "=", id)
+    .where("memberId", "=", member.id)
+    .returning("id")
+    .executeTakeFirstOrThrow(notAllowed);
+  return id;
+}

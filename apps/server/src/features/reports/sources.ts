@@ -1,0 +1,70 @@
+import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
+import type { ReportQuery } from "@hr/rules/reports/query";
+import { sql, type Expression, type RawBuilder } from "kysely";
+import type { MemberContext } from "../../context/context.ts";
+import type { Db } from "../../database/database.ts";
+import { anyOf } from "../../database/sql.ts";
+import { rechargeableExpenses } from "../recharge/rechargeable-expenses.ts";
+import { attendanceSource } from "./attendance-source.ts";
+
+/**
+ * The records of a report type. Each has `id`, `subject_id` (what it opens), `member_id`, `date` and `description`,
+ * the ids of the things that it names, and a column for each of the type's measures.
+ *
+ * Names come through left joins, which PostgreSQL drops when it is only asked for totals.
+ */
+export async function sourceOf(context: MemberContext, query: ReportQuery): Promise<RawBuilder<unknown>> {
+  switch (query.type) {
+    case "hours":
+      return hoursSource(query);
+    case "expenses":
+      return expenseSource(claimedExpenses(context.db, query));
+    case "recharge":
+      return expenseSource(rechargeableExpenses(context.db).selectAll("expenses"));
+    case "attendance":
+      return attendanceSource(context, query);
+    case "leave":
+      return leaveSource(query);
+  }
+}
+
+function hoursSource({ approvedOnly, billableOnly }: ReportQuery): RawBuilder<unknown> {
+  return sql`
+    select entry.id, week_id as subject_id, member_id, date,
+      concat_ws(' · ', projects.name, nullif(note, '')) as description,
+      project_id, projects.customer_id, trip_id,
+      minutes as logged, case when billable then minutes else 0 end as billable
+    from time_entries as entry
+    left join projects on projects.id = project_id
+    where ${approvedOnly ? sql`week_id in (select id from timesheet_weeks where status = 'approved')` : sql`true`}
+      and ${billableOnly ? sql`billable` : sql`true`}`;
+}
+
+function claimedExpenses(db: Db, { approvedOnly }: ReportQuery): Expression<unknown> {
+  return db
+    .selectFrom("expenses")
+    .selectAll()
+    .where("status", "in", approvedOnly ? ["approved", "reimbursed"] : ["submitted", "approved", "reimbursed"]);
+}
+
+function expenseSource(expenses: Expression<unknown>): RawBuilder<unknown> {
+  return sql`
+    select expense.id, expense.id as subject_id, member_id, date,
+      concat_ws(' · ', category.name, nullif(merchant, ''), journey->>'to') as description,
+      project_id, customer_id, category_id, trip_id,
+      amount_base as amount, case when prepaid then amount_base else 0 end as prepaid
+    from ${expenses} as expense
+    left join expense_categories as category on category.id = category_id`;
+}
+
+/** Categories count in days or in hours, so only the working time that they cover adds up across all of them. */
+function leaveSource({ approvedOnly }: ReportQuery): RawBuilder<unknown> {
+  return sql`
+    select concat(request.id, '/', date) as id, request.id as subject_id, member_id, date,
+      category.name as description, category_id,
+      minutes as away, case when unit = 'days' then amount::numeric else 0 end as days
+    from leave_days
+    join leave_requests as request on request.id = request_id
+    left join absence_categories as category on category.id = category_id
+    where status = ${anyOf(approvedOnly ? ["approved"] : BOOKED_STATUSES)}`;
+}

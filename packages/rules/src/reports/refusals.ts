@@ -1,0 +1,5 @@
+export type ReportsRefusal =
+  | "REPORT_PERIOD_TOO_LONG"
+  | "REPORT_HAS_TOO_MANY_ROWS"
+  | "TOO_MANY_ATTENDANCE_DAYS"
+  | "TOO_MANY_SAVED_REPORTS";

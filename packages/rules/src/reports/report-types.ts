@@ -1,0 +1,71 @@
+export const REPORT_TYPES = ["hours", "expenses", "recharge", "attendance", "leave"] as const;
+export type ReportType = (typeof REPORT_TYPES)[number];
+
+/** What a record can name, and so what a report can be filtered by. */
+export const DIMENSIONS = ["person", "team", "site", "project", "customer", "category", "trip"] as const;
+export type Dimension = (typeof DIMENSIONS)[number];
+
+export const GROUPINGS = [...DIMENSIONS, "week", "month"] as const;
+export type Grouping = (typeof GROUPINGS)[number];
+export type TimeGrouping = Exclude<Grouping, Dimension>;
+
+export const UNITS = {
+  logged: "minutes",
+  billable: "minutes",
+  amount: "money",
+  prepaid: "money",
+  worked: "minutes",
+  due: "minutes",
+  overtime: "minutes",
+  vouchers: "count",
+  smartWorking: "count",
+  away: "minutes",
+  days: "count",
+} as const;
+export type Measure = keyof typeof UNITS;
+
+export type Restriction = "approvedOnly" | "billableOnly";
+
+interface Outline {
+  /** The first is the one that a new report is grouped by. */
+  dimensions: readonly [Dimension, ...Dimension[]];
+  /** The first is the one that is charted and compared. */
+  measures: readonly [Measure, ...Measure[]];
+  restrictions: readonly Restriction[];
+}
+
+export const OUTLINES: Record<ReportType, Outline> = {
+  hours: {
+    dimensions: ["project", "customer", "person", "team", "site", "trip"],
+    measures: ["logged", "billable"],
+    restrictions: ["approvedOnly", "billableOnly"],
+  },
+  expenses: {
+    dimensions: ["category", "project", "customer", "person", "team", "site", "trip"],
+    measures: ["amount", "prepaid"],
+    restrictions: ["approvedOnly"],
+  },
+  recharge: {
+    dimensions: ["customer", "project", "category", "person", "team", "site", "trip"],
+    measures: ["amount"],
+    restrictions: [],
+  },
+  attendance: {
+    dimensions: ["person", "team", "site"],
+    measures: ["worked", "due", "overtime", "vouchers", "smartWorking"],
+    restrictions: [],
+  },
+  leave: {
+    dimensions: ["category", "person", "team", "site"],
+    measures: ["away", "days"],
+    restrictions: ["approvedOnly"],
+  },
+};
+
+export function groupingsOf(type: ReportType): Grouping[] {
+  return [...OUTLINES[type].dimensions, "week", "month"];
+}
+
+export function isTime(grouping: Grouping): grouping is TimeGrouping {
+  return grouping === "week" || grouping === "month";
+}
