@@ -506,6 +506,23 @@ type CurrencyRatePage {
   nextOffset: Int
 }
 
+"""A nullable field is null when its widget is not shown."""
+type Dashboard {
+  approvals: [InboxCount!]!
+  balances: [LeaveBalance!]
+  clock: Clock!
+  expenses: [ExpenseGroup!]
+  rejections: [Rejection!]!
+
+  """At the member's site. The week and the month are those of this day."""
+  today: Date!
+  trips: TripSummaryPage
+  vouchers: Int
+  week: TimesheetWeek!
+  weekDays: [TimesheetDay!]
+  widgets: [Widget!]!
+}
+
 """A calendar date, as in 2027-03-01."""
 scalar Date
 
@@ -1475,6 +1492,7 @@ type Mutation {
     successorId: Id
   ): Boolean!
   chooseEmailTopics(topics: [NoticeTopic!]!): [NoticeTopic!]!
+  chooseWidgets(widgets: [Widget!]!): Boolean!
 
   """Replaces the trip's daily allowances with these."""
   claimAllowances(days: [AllowanceDayInput!]!, tripId: Id!): Id!
@@ -2171,6 +2189,7 @@ type Query {
   currencyRates(page: PageInput! = {limit: 50, offset: 0}): CurrencyRatePage!
   customer(id: Id!): NamedRecord!
   customers(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
+  dashboard: Dashboard!
 
   """The caller's own delegations that have not ended."""
   delegations: [Delegation!]!
@@ -2378,6 +2397,14 @@ type RechargeStatement implements RechargeHeading {
 type Regions {
   countries: [Country!]!
   currencies: [Currency!]!
+}
+
+type Rejection {
+  comment: String!
+  end: Date!
+  start: Date!
+  subject: Subject!
+  subjectId: Id!
 }
 
 input RepaymentInput {
@@ -2924,6 +2951,17 @@ type Whereabouts {
 type WhereaboutsPage {
   items: [Whereabouts!]!
   nextOffset: Int
+}
+
+enum Widget {
+  approvals
+  clock
+  expenses
+  leave
+  smartWorking
+  trips
+  vouchers
+  week
 }
 
 type Workflow {

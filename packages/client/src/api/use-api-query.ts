@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import type { TadaDocumentNode } from "gql.tada";
 import { useApi } from "./api-context.ts";
 
@@ -26,6 +26,20 @@ export function operationName({ definitions }: Pick<TadaDocumentNode, "definitio
   return operation.name.value;
 }
 
+function cacheKey(document: Pick<TadaDocumentNode, "definitions">, variables: object, fresh = false): QueryKey {
+  return [operationName(document), variables, { fresh }];
+}
+
+/** Keeps a part of a larger answer as this query's own. */
+export function cacheAnswer<Result, Variables extends object>(
+  queryClient: QueryClient,
+  document: TadaDocumentNode<Result, Variables>,
+  variables: NoInfer<Variables>,
+  answer: NoInfer<Result>,
+): void {
+  queryClient.setQueryData(cacheKey(document, variables), answer);
+}
+
 export function useApiQuery<Result, Variables extends object>(
   document: TadaDocumentNode<Result, Variables>,
   variables: NoInfer<Variables>,
@@ -33,7 +47,7 @@ export function useApiQuery<Result, Variables extends object>(
 ): Loading<Result> {
   const api = useApi();
   const { data, error, isPaused, refetch, isFetchedAfterMount } = useQuery({
-    queryKey: [operationName(document), variables, { fresh }],
+    queryKey: cacheKey(document, variables, fresh),
     queryFn: () => api.request(document, variables),
     enabled,
     gcTime: fresh ? 0 : Infinity,

@@ -1,10 +1,11 @@
 import type { Role } from "@hr/rules/accounts/roles";
+import type { ScreenName } from "../shell/screens.ts";
 
 /** A phone's tabs. The first is where the app opens. */
-export const TABS: Record<Role, string[]> = {
-  employee: ["clock", "timesheet", "expenses", "leave", "more"],
-  manager: ["clock", "inbox", "timesheet", "expenses", "more"],
-  hr: ["clock", "inbox", "timesheet", "expenses", "more"],
+export const TABS: Record<Role, ScreenName[]> = {
+  employee: ["home", "timesheet", "expenses", "leave", "more"],
+  manager: ["home", "inbox", "timesheet", "expenses", "more"],
+  hr: ["home", "inbox", "timesheet", "expenses", "more"],
   payroll: ["payroll", "documents", "clients", "more"],
 };
 

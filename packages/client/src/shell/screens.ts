@@ -4,6 +4,7 @@ import Settings from "lucide-react-native/icons/settings";
 import { accountsScreens } from "../features/accounts/screens.ts";
 import { approvalsScreens } from "../features/approvals/screens.ts";
 import { attendanceScreens } from "../features/attendance/screens.ts";
+import { dashboardScreens } from "../features/dashboard/screens.ts";
 import { expensesScreens } from "../features/expenses/screens.ts";
 import { holidaysScreens } from "../features/holidays/screens.ts";
 import { leaveScreens } from "../features/leave/screens.ts";
@@ -20,6 +21,7 @@ import { MoreBadge } from "./more-badge.tsx";
 
 /** Every screen of a signed-in member. Menus list them in this order. */
 export const screens = {
+  ...dashboardScreens,
   ...approvalsScreens,
   ...attendanceScreens,
   ...timesheetsScreens,

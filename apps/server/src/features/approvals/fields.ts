@@ -15,7 +15,7 @@ import "./workflow-fields.ts";
 const DecisionType = builder.enumType("Decision", { values: DECISIONS });
 const InboxScopeType = builder.enumType("InboxScope", { values: INBOX_SCOPES });
 
-const InboxCountType = builder.simpleObject("InboxCount", {
+export const InboxCountType = builder.simpleObject("InboxCount", {
   fields: (t) => ({ subject: t.field({ type: SubjectType }), count: t.int() }),
 });
 

@@ -32,7 +32,7 @@ const ClockDayType = builder.simpleObject("ClockDay", {
   }),
 });
 
-const ClockType = builder.simpleObject("Clock", {
+export const ClockType = builder.simpleObject("Clock", {
   fields: (t) => ({
     rules: t.field({ type: RulesType }),
     punches: t.field({ type: [PunchType] }),

@@ -18,7 +18,7 @@ const CountedExpenseType = builder.simpleObject("CountedExpense", {
   fields: (t) => ({ id: t.field({ type: "Id" }), amountBase: t.field({ type: "MinorUnits", nullable: true }) }),
 });
 
-const ExpenseGroupType = builder.simpleObject("ExpenseGroup", {
+export const ExpenseGroupType = builder.simpleObject("ExpenseGroup", {
   fields: (t) => ({
     key: t.string({ description: "A month or an id. Empty for expenses with no project, customer or trip." }),
     total: t.field({ type: "MinorUnits" }),

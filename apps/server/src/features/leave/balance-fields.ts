@@ -18,7 +18,7 @@ const LeaveExpiryType = builder.simpleObject("LeaveExpiry", {
   fields: (t) => ({ date: t.field({ type: "Date" }), amount: t.float() }),
 });
 
-const LeaveBalanceType = builder.simpleObject("LeaveBalance", {
+export const LeaveBalanceType = builder.simpleObject("LeaveBalance", {
   description: "The parts, from `carried` to `pending`, have their sign and add up to `left`.",
   fields: (t) => ({
     categoryId: t.field({ type: "Id" }),

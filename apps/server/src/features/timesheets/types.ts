@@ -34,7 +34,7 @@ export const WeekType = builder.simpleObject("TimesheetWeek", {
   }),
 });
 
-const DayType = builder.simpleObject("TimesheetDay", {
+export const DayType = builder.simpleObject("TimesheetDay", {
   fields: (t) => ({
     date: t.field({ type: "Date" }),
     holiday: t.string({ nullable: true }),

@@ -37,7 +37,7 @@ const TripSummaryType = builder.simpleObject("TripSummary", {
   interfaces: [TripOutlineType],
   fields: (t) => ({ spent: t.field({ type: "MinorUnits" }) }),
 });
-const TripPageType = pageType(TripSummaryType);
+export const TripPageType = pageType(TripSummaryType);
 
 const TripType = builder.simpleObject("Trip", {
   interfaces: [TripOutlineType],

@@ -31,7 +31,7 @@ export const DECIDE = graphql(`
 const MAX_TITLE_LENGTH = 60;
 
 /** A title may be a whole note, which the request's detail shows in full. */
-function shortened(title: string): string {
+export function shortened(title: string): string {
   const characters = Array.from(title.replace(/\s+/g, " "));
   return characters.slice(0, MAX_TITLE_LENGTH).join("") + (characters.length > MAX_TITLE_LENGTH ? "…" : "");
 }

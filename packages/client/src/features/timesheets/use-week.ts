@@ -8,7 +8,7 @@ import { useQueue, useQueuedWrites } from "../../sync/queue-context.ts";
 import { entryCommand, type EntryChange } from "./commands.ts";
 import { WEEK, withQueuedWrites, type StoredWeek, type Week } from "./week.ts";
 
-const TIMESHEET_WEEK = graphql(
+export const TIMESHEET_WEEK = graphql(
   `
     query TimesheetWeek($weekStart: Date!) {
       timesheetWeek(weekStart: $weekStart) {

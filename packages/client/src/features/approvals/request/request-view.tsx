@@ -7,6 +7,7 @@ import { Loaded, Spinner } from "../../../ui/loaded.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Actions, Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
+import { recordPath } from "../record-path.ts";
 import { REQUEST_DETAILS } from "../request-details.ts";
 import { RejectionBanner, Rounds } from "../trail/rounds.tsx";
 import { useHistory, type Round } from "../trail/use-history.ts";
@@ -15,14 +16,6 @@ import { DecisionButtons } from "./decision-buttons.tsx";
 import { ReassignButton } from "./reassign-button.tsx";
 import { useRequestText } from "./text.ts";
 import { useRequestRow } from "./use-request-row.tsx";
-
-const RECORD_PATHS: Record<Subject, (round: Round) => string> = {
-  timesheet: ({ start }) => `/timesheet?weekStart=${start}`,
-  expense: ({ subjectId }) => `/expense-reports/${subjectId}`,
-  leave: ({ subjectId }) => `/leave/requests/${subjectId}`,
-  trip: ({ subjectId }) => `/trips/${subjectId}`,
-  attendance: ({ start }) => `/attendance/day?date=${start}`,
-};
 
 interface Props {
   subject: Subject;
@@ -73,7 +66,7 @@ function OpenRecord({ round }: { round: Round }): ReactNode {
   const navigator = useNavigator();
   return (
     <Actions>
-      <Button label={t(round.subject)} onPress={() => navigator.openPath(RECORD_PATHS[round.subject](round))} />
+      <Button label={t(round.subject)} onPress={() => navigator.openPath(recordPath(round))} />
     </Actions>
   );
 }

@@ -8,8 +8,8 @@ import { useClockText } from "./text.ts";
 import type { Clock } from "./use-clock.ts";
 import { usePunch } from "./use-punch.ts";
 
-/** The expected punch as the large button, and the other below it. */
-export function PunchButtons({ clock }: { clock: Clock }): ReactNode {
+/** The expected punch as the large button, and the other below it. `compact` keeps the first alone, at usual size. */
+export function PunchButtons({ clock, compact }: { clock: Clock; compact?: boolean }): ReactNode {
   const t = useClockText();
   const { punch, justMade } = usePunch(clock);
   const { expected, phase } = clock;
@@ -30,8 +30,8 @@ export function PunchButtons({ clock }: { clock: Clock }): ReactNode {
 
   return (
     <Stack gap="xs">
-      <Button large {...face} onPress={() => punch(expected)} />
-      <Button kind="plain" label={t(`clock_${other}`)} onPress={() => punch(other)} />
+      <Button large={!compact} {...face} onPress={() => punch(expected)} />
+      {!compact && <Button kind="plain" label={t(`clock_${other}`)} onPress={() => punch(other)} />}
     </Stack>
   );
 }

@@ -6,7 +6,7 @@ import { dateAtOffset } from "@hr/rules/calendar/instants";
 import { DEFAULT_PATTERN, REST_DAY } from "@hr/rules/people/terms";
 import type { ResultOf } from "gql.tada";
 import { graphql } from "../../../api/graphql.ts";
-import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useApiQuery, type Loading } from "../../../api/use-api-query.ts";
 import { useOnline } from "../../../api/use-online.ts";
 import { useDevice } from "../../../device/device-context.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
@@ -15,54 +15,63 @@ import { useQueuedWrites } from "../../../sync/queue-context.ts";
 import { punchCommand } from "../commands.ts";
 import { readPunch, SHOWN_PUNCH, type ShownPunch } from "../shown-punch.ts";
 
-const CLOCK = graphql(
+export const LOADED_CLOCK = graphql(
   `
-    query Clock {
-      clock {
-        rules {
-          clocksPerDay
-          voucherMinutes
-          overtimeToleranceMinutes
-        }
-        punches {
-          ...ShownPunch
-        }
-        days {
-          date
-          siteId
-          employed
-          tracked
-          expected {
-            morning
-            afternoon
-          }
-          holiday
-          leave {
-            categoryId
-            categoryName
-            payCode
-            minutes
-          }
-          trip
-          smartWorking
-        }
-        smartWorking {
-          month
-          allowedDays
-          usedDays
-        }
-        waitingRequests {
-          id
-          cause
-        }
-        datesToMend
+    fragment LoadedClock on Clock {
+      rules {
+        clocksPerDay
+        voucherMinutes
+        overtimeToleranceMinutes
       }
+      punches {
+        ...ShownPunch
+      }
+      days {
+        date
+        siteId
+        employed
+        tracked
+        expected {
+          morning
+          afternoon
+        }
+        holiday
+        leave {
+          categoryId
+          categoryName
+          payCode
+          minutes
+        }
+        trip
+        smartWorking
+      }
+      smartWorking {
+        month
+        allowedDays
+        usedDays
+      }
+      waitingRequests {
+        id
+        cause
+      }
+      datesToMend
     }
   `,
   [SHOWN_PUNCH],
 );
 
-export type LoadedClock = ResultOf<typeof CLOCK>["clock"];
+export const CLOCK = graphql(
+  `
+    query Clock {
+      clock {
+        ...LoadedClock
+      }
+    }
+  `,
+  [LOADED_CLOCK],
+);
+
+export type LoadedClock = ResultOf<typeof LOADED_CLOCK>;
 
 export interface Clock extends RunningDay {
   day: DayFacts;
@@ -77,13 +86,16 @@ export interface Clock extends RunningDay {
   outOfTouch: boolean;
 }
 
-/** The running work day, from what was last loaded and what is still in the queue. */
-export function useClock(): Clock {
+/**
+ * The running work day, from what was last loaded and what is still in the queue.
+ * While a larger query fills the cache of `CLOCK`, name it as `loadedBy`, and no request is made here.
+ */
+export function useClock({ loadedBy }: { loadedBy?: Loading<unknown> } = {}): Clock {
   const { organisation } = useWorkplace();
   const offsetOf = useSiteOffset();
   const minute = useMinute();
   const online = useOnline();
-  const query = useApiQuery(CLOCK, {});
+  const query = useApiQuery(CLOCK, {}, { enabled: !loadedBy });
 
   const loaded = query.data?.clock;
   const rules = loaded?.rules ?? {
@@ -109,7 +121,7 @@ export function useClock(): Clock {
     expected,
     clocksPerDay,
     loaded,
-    outOfTouch: !online || query.error !== null,
+    outOfTouch: !online || (loadedBy ?? query).error !== null,
   };
 }
 

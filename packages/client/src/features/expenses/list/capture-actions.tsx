@@ -9,10 +9,7 @@ import { useToday } from "../../../session/use-site-clock.ts";
 import { useQueue } from "../../../sync/queue-context.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
-import { useChoices } from "../../../ui/lookup-field.tsx";
 import { Actions } from "../../../ui/screen.tsx";
-import { customerLookup, projectLookup } from "../../organisation/lookups.ts";
-import { useRegions } from "../../organisation/use-regions.ts";
 import { acceptFiles } from "../../receipts/accept-files.ts";
 import { attachReceiptCommand } from "../../receipts/commands.ts";
 import { CameraDenied, useIsAtDesk } from "../../receipts/receipt-sources.tsx";
@@ -20,6 +17,7 @@ import { useDroppedFiles } from "../../receipts/use-dropped-files.ts";
 import { photographFor } from "../camera.ts";
 import { saveExpenseCommand, type Draft } from "../commands.ts";
 import { newExpense } from "../form/last-choices.ts";
+import { usePreloadedPickers } from "../form/use-preloaded-pickers.ts";
 import type { ExpenseOptions } from "../use-expense-options.ts";
 import { useListText } from "./text.ts";
 
@@ -35,10 +33,7 @@ export function CaptureActions({ options }: { options: ExpenseOptions }): ReactN
   const hovering = useDroppedFiles(startDrafts);
   const [denied, setDenied] = useState(false);
 
-  // Loaded now, so that the form's pickers work offline.
-  useRegions();
-  useChoices(projectLookup);
-  useChoices(customerLookup);
+  usePreloadedPickers();
 
   function newDraft(): Draft {
     return { ...newExpense(options, today), id: device.newId(), editedFrom: null };

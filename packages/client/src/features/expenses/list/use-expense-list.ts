@@ -1,13 +1,12 @@
 import type { ExpenseGrouping } from "@hr/rules/expenses/expense";
 import { groupKeyOf, matchesFilter, type ExpenseFilter } from "@hr/rules/expenses/filter";
 import type { MinorUnits } from "@hr/rules/money/currency";
-import { sumOf } from "@hr/rules/sum";
-import type { ResultOf } from "gql.tada";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { usePagedQuery, type Paged } from "../../../api/use-paged-query.ts";
 import { EXPENSE, type Expense } from "../expense.ts";
 import { useQueuedExpenses } from "../queued-expenses.ts";
+import { EXPENSE_GROUP, groupTotals } from "./group-totals.ts";
 
 const EXPENSES = graphql(
   `
@@ -23,20 +22,16 @@ const EXPENSES = graphql(
   [EXPENSE],
 );
 
-const EXPENSE_GROUPS = graphql(`
-  query ExpenseGroups($groupBy: ExpenseGrouping!, $filter: ExpenseFilter!) {
-    expenseGroups(groupBy: $groupBy, filter: $filter) {
-      key
-      total
-      editable {
-        id
-        amountBase
+const EXPENSE_GROUPS = graphql(
+  `
+    query ExpenseGroups($groupBy: ExpenseGrouping!, $filter: ExpenseFilter!) {
+      expenseGroups(groupBy: $groupBy, filter: $filter) {
+        ...ExpenseGroup
       }
     }
-  }
-`);
-
-type Group = ResultOf<typeof EXPENSE_GROUPS>["expenseGroups"][number];
+  `,
+  [EXPENSE_GROUP],
+);
 
 interface ExpenseList {
   expenses: Paged<Expense>;
@@ -63,16 +58,10 @@ export function useExpenseList(groupBy: ExpenseGrouping, filter: ExpenseFilter):
     );
   }
 
-  function totalsOf(loaded: Group[]): Map<string, MinorUnits> {
-    const queuedPart = (lines: Group["editable"]): MinorUnits =>
-      sumOf(lines, ({ id, amountBase }) => (queued.has(id) ? (amountBase ?? 0) : 0));
-    const totals = new Map(loaded.map(({ key, total, editable }) => [key, total - queuedPart(editable)]));
-    for (const expense of expenses)
-      totals.set(keyOf(expense), (totals.get(keyOf(expense)) ?? 0) + queuedPart([expense]));
-    return totals;
-  }
-
-  return { expenses: { ...stored, data: stored.data && inOrder(stored.data) }, totals: groups && totalsOf(groups) };
+  return {
+    expenses: { ...stored, data: stored.data && inOrder(stored.data) },
+    totals: groups && groupTotals(groups, { expenses, groupBy, isQueued: queued.has }),
+  };
 }
 
 // `localeCompare` is slow on a phone.

@@ -55,7 +55,7 @@ export function BalanceSummary({ memberId, balances }: { memberId: string; balan
   );
 }
 
-function isInUse(balance: LeaveBalance): boolean {
+export function isInUse(balance: LeaveBalance): boolean {
   return balance.forecast !== 0 || balance.nextExpiry !== null || BALANCE_PARTS.some((part) => balance[part] !== 0);
 }
 

@@ -1,0 +1,77 @@
+import { expect } from "vitest";
+import { reject } from "../../../test/builders/approvals.ts";
+import { dashboardOf } from "../../../test/builders/dashboard.ts";
+import { anExpense, aSubmittedReport, DELETE_REPORT, SUBMIT_REPORT } from "../../../test/builders/expenses.ts";
+import { aLeaveRequest } from "../../../test/builders/leave.ts";
+import { aSubmittedWeek } from "../../../test/builders/timesheets.ts";
+import { aTripRequest, CANCEL_TRIP } from "../../../test/builders/trips.ts";
+import { test } from "../../../test/fixtures.ts";
+
+async function rejectionsOf(user, fields = "subject") {
+  return (await dashboardOf(user, `rejections { ${fields} }`)).rejections;
+}
+
+async function aRejectedReport({ employee, manager }) {
+  const id = await aSubmittedReport(employee, [await anExpense(employee)]);
+  await reject(manager, id);
+  return id;
+}
+
+test("a rejected week is shown with the approver's comment", async ({ company: { employee, manager } }) => {
+  await reject(manager, await aSubmittedWeek(employee), "Friday is missing.");
+
+  expect(await rejectionsOf(employee, "subject start comment")).toEqual([
+    { subject: "timesheet", start: "2027-03-01", comment: "Friday is missing." },
+  ]);
+});
+
+test("a manager is not shown their team's rejections", async ({ company }) => {
+  await aRejectedReport(company);
+
+  expect(await rejectionsOf(company.manager)).toEqual([]);
+});
+
+test("a rejected report goes when it is submitted again", async ({ company }) => {
+  const id = await aRejectedReport(company);
+
+  await company.employee.send(SUBMIT_REPORT, { id });
+
+  expect(await rejectionsOf(company.employee)).toEqual([]);
+});
+
+test("a rejected report goes when it is deleted", async ({ company }) => {
+  const id = await aRejectedReport(company);
+
+  await company.employee.send(DELETE_REPORT, { id });
+
+  expect(await rejectionsOf(company.employee)).toEqual([]);
+});
+
+test("a rejected trip goes when it is cancelled", async ({ company: { employee, manager } }) => {
+  const id = await aTripRequest(employee);
+  await reject(manager, id);
+
+  await employee.send(CANCEL_TRIP, { id });
+
+  expect(await rejectionsOf(employee)).toEqual([]);
+});
+
+test("a new request takes the place of rejected leave on its dates only", async ({
+  company: { employee, manager },
+}) => {
+  await reject(manager, await aLeaveRequest(employee, { start: "2027-03-08" }));
+  await reject(manager, await aLeaveRequest(employee, { start: "2027-03-15" }));
+
+  await aLeaveRequest(employee, { start: "2027-03-08" });
+
+  expect(await rejectionsOf(employee, "start")).toEqual([{ start: "2027-03-15" }]);
+});
+
+test("after seven days rejected leave has gone, and a rejected report stays", async ({ server, company }) => {
+  await reject(company.manager, await aLeaveRequest(company.employee));
+  await aRejectedReport(company);
+
+  server.setTime("2027-03-08T09:00:00+01:00");
+
+  expect(await rejectionsOf(company.employee)).toEqual([{ subject: "expense" }]);
+});

@@ -1,0 +1,48 @@
+import type { Subject } from "@hr/rules/approvals/subjects";
+import type { Period } from "@hr/rules/calendar/dates";
+import { sql } from "kysely";
+import type { MemberContext } from "../../context/context.ts";
+
+const MOST_SHOWN = 5;
+const DAYS_SHOWN = 7;
+
+interface Rejection extends Period {
+  subject: Subject;
+  subjectId: string;
+  comment: string;
+}
+
+/** Leave and corrections cannot be submitted again, so a new request for the same dates stands for that. */
+const IS_FOLLOWED_UP = sql<boolean>`exists (
+  select from approval_rounds as later
+  where later.requester_id = round.requester_id and later.sequence > round.sequence and later.subject = round.subject
+    and case when round.subject in ('leave', 'attendance')
+      then later.start_date <= round.end_date and later.end_date >= round.start_date
+      else later.subject_id = round.subject_id
+    end
+)`;
+
+/** The member's latest rejections. A week or a report has to be mended, but a request may be left at "no". */
+export function listRejections({ db, member, now }: MemberContext): Promise<Rejection[]> {
+  const isRecent = sql<boolean>`round.ended_at + make_interval(days => ${DAYS_SHOWN}) > ${now}`;
+  const stillMatters = sql<boolean>`case round.subject
+    when 'timesheet' then true
+    when 'expense' then exists (select from expense_reports where id = round.subject_id)
+    when 'trip' then ${isRecent} and exists (select from trips where id = round.subject_id and status = 'rejected')
+    else ${isRecent}
+  end`;
+
+  return db
+    .selectFrom("approvalRounds as round")
+    .innerJoin("approvalSteps as step", "step.roundId", "round.id")
+    .select(["subject", "subjectId", "startDate as start", "endDate as end", "comment"])
+    .where("requesterId", "=", member.id)
+    .where("round.status", "=", "rejected")
+    .where("step.status", "=", "rejected")
+    .where(stillMatters)
+    .where((eb) => eb.not(IS_FOLLOWED_UP))
+    .orderBy("endedAt", "desc")
+    .orderBy("sequence", "desc")
+    .limit(MOST_SHOWN)
+    .execute();
+}

@@ -1,0 +1,114 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { reject } from "../../../../../apps/server/test/builders/approvals.ts";
+import { aPunch, daysAgo } from "../../../../../apps/server/test/builders/attendance.ts";
+import { chooseWidgets } from "../../../../../apps/server/test/builders/dashboard.ts";
+import { PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
+import { aSubmittedWeek } from "../../../../../apps/server/test/builders/timesheets.ts";
+import { fill, gone, openApp, press, restart, server } from "../../../test/phone-app.tsx";
+import { aPhone } from "../../../test/test-phone.tsx";
+import { readStoredSession, storeSession } from "../../session/stored-session.ts";
+
+const widgetTitles = () => screen.getAllByRole("link");
+
+async function openHomeThenGoOffline(person) {
+  const phone = await openApp(person);
+  await waitFor(async () => {
+    const saved = await phone.device.storage.get(`cache/${person.id}`);
+    for (const query of ["ExpenseOptions", "TimesheetHints", "Regions"]) expect(saved).toContain(query);
+  });
+  await act(() => phone.setOnline(false));
+  return phone;
+}
+
+test("a phone that has loaded nothing clocks in offline with one tap", async () => {
+  const { employee } = await server.aCompany();
+  const session = await readStoredSession((await openApp(employee, "/more")).device);
+  const phone = aPhone();
+  phone.setOnline(false);
+  await storeSession(phone.device, session);
+  await restart(phone);
+
+  await press("Clock in");
+
+  expect(await screen.findByText("Pending sync")).toBeOnTheScreen();
+  expect(screen.getByText(/Your figures will load once you are online/)).toBeOnTheScreen();
+});
+
+test("one visit to Home lets the Clock and the timesheet open offline", async () => {
+  const { employee } = await server.aCompany();
+  await aPunch(employee, "in", new Date().toISOString());
+  const phone = await openHomeThenGoOffline(employee);
+
+  await restart(phone, "/clock");
+  expect(await screen.findByText("Recorded")).toBeOnTheScreen();
+
+  await restart(phone, "/timesheet");
+  expect(await screen.findByText(/^of \d+ h$/)).toBeOnTheScreen();
+});
+
+test("an expense entered offline from Home counts in the month's total", async () => {
+  const { employee } = await server.aCompany();
+  await openHomeThenGoOffline(employee);
+
+  await press("Log your first expense");
+  await press("Meals", "radio");
+  await fill("Amount", "18.40");
+  await press("Save draft");
+
+  expect(await screen.findByText("1 still to submit")).toBeOnTheScreen();
+  expect(screen.getAllByText("€18.40")).toHaveLength(2);
+});
+
+test("a receipt that failed to upload is retried from Home", async () => {
+  const { employee } = await server.aCompany();
+  const phone = await openApp(employee);
+  Object.assign(phone, { uploadsFail: true, chosenFiles: [{ name: "bar.png", mediaType: "image/png", bytes: PHOTO }] });
+  await press("Log your first expense");
+  await press("Take photo");
+  await screen.findByText("Receipt 1");
+  await press("Save draft");
+  await screen.findByText("A receipt was not uploaded");
+
+  await press("Retry");
+  phone.uploadsFail = false;
+
+  await gone("A receipt was not uploaded");
+  expect(await employee.send("{ recentExpenses { receipts { mediaType } } }")).toEqual([
+    { receipts: [{ mediaType: "image/jpeg" }] },
+  ]);
+});
+
+test("a missing punch leads to its correction", async () => {
+  const { employee } = await server.aCompany();
+  await aPunch(employee, "in", `${daysAgo(3)}T08:00:00Z`);
+  await openApp(employee);
+
+  await press(/missing/);
+
+  expect(await screen.findByLabelText("Reason")).toBeOnTheScreen();
+});
+
+test("a rejected week leads to its timesheet", async () => {
+  const { employee, manager } = await server.aCompany();
+  await reject(manager, await aSubmittedWeek(employee, "2026-10-12"), "Friday is empty.");
+  await openApp(employee);
+
+  await press(/Timesheet rejected.*Friday is empty/);
+
+  expect(await screen.findByRole("button", { name: /Reopen/ })).toBeOnTheScreen();
+});
+
+test("edit mode adds, removes and reorders widgets", async () => {
+  const { employee } = await server.aCompany();
+  await chooseWidgets(employee, ["week", "leave"]);
+  await openApp(employee, "/widgets");
+
+  await press("Add Open trips");
+  await press("Remove Hours this week");
+  await press("Move Open trips up");
+  await press("Save");
+
+  await waitFor(() => expect(widgetTitles()[0]).toHaveAccessibleName("Open trips"));
+  expect(widgetTitles()).toHaveLength(2);
+  expect(widgetTitles()[1]).toHaveAccessibleName("Leave balances");
+});

@@ -1,0 +1,32 @@
+import { monthOf } from "@hr/rules/calendar/dates";
+import type { ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { useWidgetText } from "./text.ts";
+import { Figure, Lines, NotLoaded, Start, type WidgetProps } from "./widget-parts.tsx";
+
+export function VouchersWidget({ dashboard }: WidgetProps): ReactNode {
+  const t = useWidgetText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const month = monthOf(useToday());
+  if (!dashboard || dashboard.vouchers === null || monthOf(dashboard.today) !== month) return <NotLoaded />;
+
+  const count = dashboard.vouchers;
+  if (count === 0) {
+    return (
+      <Start message={t("noVouchers", { month })} label={t("openClock")} onPress={() => navigator.open("clock")} />
+    );
+  }
+
+  const { voucherMinutes } = dashboard.clock.rules;
+  return (
+    <>
+      <Figure value={format.number(count)} caption={t("earned", { count, month })} />
+      {voucherMinutes !== null && (
+        <Lines lines={[{ label: t("voucherTakes"), value: format.duration(voucherMinutes) }]} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import type { Loading } from "../../../api/use-api-query.ts";
+import { useChoices } from "../../../ui/lookup-field.tsx";
+import { customerLookup, projectLookup } from "../../organisation/lookups.ts";
+import { useRegions } from "../../organisation/use-regions.ts";
+
+/** Loads the choices of the form's pickers before it opens, so that they work offline. */
+export function usePreloadedPickers(): Loading<unknown>[] {
+  return [useRegions(), useChoices(projectLookup), useChoices(customerLookup)];
+}
