@@ -1551,6 +1551,9 @@ type Mutation {
   """
   exportPaymentRun(file: PaymentRunFile!, id: Id!): Id!
 
+  """Gives the id with which to follow `export`."""
+  exportReport(format: ReportFileFormat!, query: ReportQueryInput!): Id!
+
   """Gives the minutes that were added."""
   fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
   hideSetup: Boolean!
@@ -1601,6 +1604,7 @@ type Mutation {
   removeHoliday(id: Id!): Id!
   removeImportedHours(weekStart: Date!): Id!
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
+  removeSavedReport(id: Id!): Id!
   removeSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
@@ -1633,6 +1637,7 @@ type Mutation {
   savePerson(input: PersonInput!): Boolean!
   saveProfile(input: NamedRecordInput!): Id!
   saveProject(input: ProjectInput!): Id!
+  saveReport(input: SavedReportInput!): Id!
   saveSite(input: SiteInput!): Id!
   saveSmartWorkingAllowance(days: Int!, fromMonth: Month!, memberId: Id!): Boolean!
   saveTerms(input: TermsInput!): Boolean!
@@ -2295,7 +2300,16 @@ type Query {
   """
   recentExpenses: [Expense!]!
   regions(language: Language!): Regions!
+  report(query: ReportQueryInput!): Report!
+
+  """What a filter names, unless it is outside the caller's sight."""
+  reportChoice(dimension: ReportDimension!, id: Id!, type: ReportType!): ReportChoice
+
+  """What the caller may filter a report by."""
+  reportChoices(dimension: ReportDimension!, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", type: ReportType!): ReportChoicePage!
+  reportRecords(page: PageInput! = {limit: 50, offset: 0}, query: ReportQueryInput!): ReportRecordPage!
   routePreview(amount: MinorUnits! = 0, draft: WorkflowInput!, requesterId: Id!): [RouteStop!]!
+  savedReports: [SavedReport!]!
   setup: Setup!
   site(id: Id!): Site!
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
@@ -2413,6 +2427,158 @@ input RepaymentInput {
   memberId: Id!
 }
 
+type Report {
+  """
+  In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
+  Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  """
+  figures: [Float!]!
+  groups: [ReportGroup!]!
+}
+
+type ReportChoice {
+  active: Boolean!
+
+  """A project's code, or a trip's first day."""
+  detail: String
+  id: Id!
+  name: String!
+}
+
+type ReportChoicePage {
+  items: [ReportChoice!]!
+  nextOffset: Int
+}
+
+enum ReportDimension {
+  category
+  customer
+  person
+  project
+  site
+  team
+  trip
+}
+
+enum ReportFileFormat {
+  csv
+  xlsx
+}
+
+type ReportFilter {
+  dimension: ReportDimension!
+  id: Id
+}
+
+input ReportFilterInput {
+  dimension: ReportDimension!
+
+  """Left out, it matches the records that name nothing."""
+  id: Id
+}
+
+type ReportGroup implements ReportLine {
+  """
+  In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
+  Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  """
+  figures: [Float!]!
+
+  """An id, or the first day of a week or month."""
+  key: String
+  name: String
+
+  """By the second grouping."""
+  parts: [ReportPart!]!
+}
+
+enum ReportGrouping {
+  category
+  customer
+  month
+  person
+  project
+  site
+  team
+  trip
+  week
+}
+
+interface ReportLine {
+  """
+  In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
+  Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  """
+  figures: [Float!]!
+
+  """An id, or the first day of a week or month."""
+  key: String
+  name: String
+}
+
+type ReportPart implements ReportLine {
+  """
+  In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
+  Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  """
+  figures: [Float!]!
+
+  """An id, or the first day of a week or month."""
+  key: String
+  name: String
+}
+
+type ReportQuery {
+  approvedOnly: Boolean!
+  billableOnly: Boolean!
+  end: Date!
+  filters: [ReportFilter!]!
+  groupBy: ReportGrouping!
+  start: Date!
+  thenBy: ReportGrouping
+  type: ReportType!
+}
+
+input ReportQueryInput {
+  approvedOnly: Boolean! = false
+  billableOnly: Boolean! = false
+  end: Date!
+  filters: [ReportFilterInput!]! = []
+  groupBy: ReportGrouping!
+  start: Date!
+  thenBy: ReportGrouping
+  type: ReportType!
+}
+
+type ReportRecord {
+  date: Date!
+  description: String!
+
+  """
+  In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
+  Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  """
+  figures: [Float!]!
+  id: String!
+  personName: String!
+
+  """Its timesheet week, expense or leave request, or a day's person."""
+  subjectId: Id!
+}
+
+type ReportRecordPage {
+  items: [ReportRecord!]!
+  nextOffset: Int
+}
+
+enum ReportType {
+  attendance
+  expenses
+  hours
+  leave
+  recharge
+}
+
 enum Role {
   employee
   hr
@@ -2420,10 +2586,38 @@ enum Role {
   payroll
 }
 
+enum RollingPeriod {
+  last30Days
+  lastMonth
+  lastQuarter
+  lastWeek
+  lastYear
+  thisMonth
+  thisQuarter
+  thisWeek
+  thisYear
+}
+
 type RouteStop {
   """Null for anyone in HR."""
   approverName: String
   hasNobody: Boolean!
+}
+
+type SavedReport {
+  id: Id!
+  name: String!
+  query: ReportQuery!
+
+  """If set, it replaces the query's dates."""
+  rolling: RollingPeriod
+}
+
+input SavedReportInput {
+  id: Id
+  name: String!
+  query: ReportQueryInput!
+  rolling: RollingPeriod
 }
 
 """

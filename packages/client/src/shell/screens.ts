@@ -14,6 +14,7 @@ import { payrollScreens } from "../features/payroll/screens.ts";
 import { peopleScreens } from "../features/people/screens.ts";
 import { rechargeScreens } from "../features/recharge/screens.ts";
 import { reimbursementsScreens } from "../features/reimbursements/screens.ts";
+import { reportsScreens } from "../features/reports/screens.ts";
 import { timesheetsScreens } from "../features/timesheets/screens.ts";
 import { tripsScreens } from "../features/trips/screens.ts";
 import { defineScreen, type ScreenDefinition } from "../navigation/define-screen.ts";
@@ -28,6 +29,7 @@ export const screens = {
   ...expensesScreens,
   ...leaveScreens,
   ...tripsScreens,
+  ...reportsScreens,
   ...reimbursementsScreens,
   ...rechargeScreens,
   ...payrollScreens,

@@ -1,0 +1,42 @@
+import {
+  aQuery,
+  aSavedReport,
+  EXPORT_FIGURES,
+  REMOVE_SAVED_REPORT,
+  REPORT_CHOICES,
+  REPORT_RECORDS,
+  RUN_REPORT,
+  SAVE_CUSTOM_REPORT,
+} from "../../builders/reports.ts";
+import { ANY_MANAGER_OR_HR, only } from "../answers.ts";
+
+function aboutTheEmployee(document: string) {
+  return {
+    answers: only("manager", "hr"),
+    document,
+    arrange: ({ employee }) => ({ query: aQuery({ filters: [{ dimension: "person", id: employee.id }] }) }),
+  };
+}
+
+export const operations = {
+  report: aboutTheEmployee(RUN_REPORT),
+  reportRecords: aboutTheEmployee(REPORT_RECORDS),
+  exportReport: aboutTheEmployee(EXPORT_FIGURES),
+  reportChoices: { answers: ANY_MANAGER_OR_HR, document: REPORT_CHOICES, arrange: () => ({ dimension: "person" }) },
+  reportChoice: {
+    answers: ANY_MANAGER_OR_HR,
+    document: "query ($id: Id!) { reportChoice(type: hours, dimension: person, id: $id) { id } }",
+    arrange: ({ employee }) => ({ id: employee.id }),
+  },
+  savedReports: { answers: ANY_MANAGER_OR_HR, document: "{ savedReports { id } }" },
+  saveReport: {
+    answers: only("manager"),
+    document: SAVE_CUSTOM_REPORT,
+    arrange: async ({ manager }) => ({ input: { id: await aSavedReport(manager), name: "Renamed", query: aQuery() } }),
+  },
+  removeSavedReport: {
+    answers: only("manager"),
+    document: REMOVE_SAVED_REPORT,
+    arrange: async ({ manager }) => ({ id: await aSavedReport(manager) }),
+  },
+};

@@ -1,0 +1,108 @@
+import { mainFigureOf } from "@hr/rules/reports/report";
+import { OUTLINES } from "@hr/rules/reports/report-types";
+import type { ResultOf } from "gql.tada";
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import type { ReactNode } from "react";
+import { graphql } from "../../api/graphql.ts";
+import { usePagedQuery } from "../../api/use-paged-query.ts";
+import { Header } from "../../navigation/header.tsx";
+import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useFormat } from "../../text/use-format.ts";
+import { List } from "../../ui/list.tsx";
+import { Screen } from "../../ui/screen.tsx";
+import { Inline, Stack } from "../../ui/stack.tsx";
+import type { Column } from "../../ui/table.tsx";
+import { Text } from "../../ui/text.tsx";
+import { queryOf, type ReportParams } from "./address.ts";
+import { FilterChips } from "./controls/filter-chips.tsx";
+import { useReportsText } from "./text.ts";
+import { useFigureFormat } from "./use-figure-format.ts";
+import { useReport } from "./use-report.ts";
+import { useSetup } from "./use-setup.ts";
+
+const RECORDS = graphql(`
+  query ReportRecords($query: ReportQueryInput!, $page: PageInput) {
+    page: reportRecords(query: $query, page: $page) {
+      items {
+        id
+        subjectId
+        date
+        personName
+        description
+        figures
+      }
+      nextOffset
+    }
+  }
+`);
+
+type ReportRecord = ResultOf<typeof RECORDS>["page"]["items"][number];
+
+/** The records behind one figure of a report. */
+export default function RecordsScreen(params: ReportParams): ReactNode {
+  const t = useReportsText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  const { setup, change } = useSetup(params);
+  const { type } = setup;
+  const query = queryOf({ ...setup, groupBy: "month", thenBy: null });
+  const figures = useFigureFormat(type);
+  const records = usePagedQuery(RECORDS, { query });
+  const total = useReport(query).data;
+
+  function open({ subjectId: id, date }: ReportRecord): void {
+    if (type === "hours") navigator.open("teamTimesheet", { id });
+    else if (type === "attendance") navigator.open("attendanceDay", { memberId: id, date });
+    else if (type === "leave") navigator.open("leaveRequest", { id });
+    else navigator.open("expense", { id });
+  }
+
+  const description: Column<ReportRecord> = {
+    heading: t("description"),
+    cell: (record) => record.description,
+    share: 3,
+  };
+  const columns: Column<ReportRecord>[] = [
+    { heading: t("date"), cell: ({ date }) => format.date(date) },
+    { heading: t("person"), cell: ({ personName }) => personName, share: 1.5 },
+    ...(type === "attendance" ? [] : [description]),
+    ...OUTLINES[type].measures.map((measure): Column<ReportRecord> => ({
+      heading: t(measure),
+      cell: (record) => figures.cell(measure, record),
+      figure: true,
+    })),
+  ];
+
+  const header = (
+    <>
+      <Stack gap="none">
+        <Text variant="label" colour="muted">
+          {format.period(setup)}
+        </Text>
+        {total && <Text variant="figure">{figures.main(mainFigureOf(total))}</Text>}
+      </Stack>
+      <Inline wrap>
+        <FilterChips setup={setup} onChange={change} />
+      </Inline>
+    </>
+  );
+
+  return (
+    <Screen width="wide" scroll={false}>
+      <Header title={t(type)} />
+      <List
+        query={records}
+        keyOf={({ id }) => id}
+        row={(record) => ({
+          title: record.personName,
+          subtitle: [format.date(record.date, "day"), record.description].filter(Boolean).join(" · "),
+          value: figures.main(mainFigureOf(record)),
+          onPress: () => open(record),
+        })}
+        columns={columns}
+        header={header}
+        empty={{ icon: ChartColumn, title: t("empty"), message: t("emptyHint") }}
+      />
+    </Screen>
+  );
+}

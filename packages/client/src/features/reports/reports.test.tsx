@@ -1,0 +1,87 @@
+import { screen } from "@testing-library/react-native";
+import { aProject } from "../../../../../apps/server/test/builders/organisation.ts";
+import { changePerson } from "../../../../../apps/server/test/builders/people.ts";
+import { aSavedReport, someRecentHours } from "../../../../../apps/server/test/builders/reports.ts";
+import { choose, fill, openApp, press, server } from "../../../test/phone-app.tsx";
+
+async function aCompanyWithHours() {
+  const company = await server.aCompany();
+  return { ...company, ...(await someRecentHours(company)) };
+}
+
+function findChart(figures) {
+  return screen.findByRole("img", { name: `Chart of the report Hours. ${figures}` });
+}
+
+test("Reports opens on the team's recent hours by project", async () => {
+  const { manager } = await aCompanyWithHours();
+
+  await openApp(manager, "/reports");
+
+  expect(await findChart("Zeus: 12 h; Apollo: 8 h")).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /Total.*30% billable.*20 h/ })).toBeOnTheScreen();
+});
+
+test("a figure opens the records behind it", async () => {
+  const { manager } = await aCompanyWithHours();
+  await openApp(manager, "/reports");
+
+  await press(/^Apollo/);
+
+  expect(await screen.findByRole("button", { name: /Emma Employee.*Survey.*6 h/ })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /Carlo Colleague/ })).toHaveTextContent(/Apollo.*2 h/);
+});
+
+test("a filter narrows the report to one person", async () => {
+  const { manager } = await aCompanyWithHours();
+  await openApp(manager, "/reports");
+
+  await press("Filter");
+  await press("Person");
+  await press("Emma Employee", "checkbox");
+  await press("Done");
+
+  expect(await findChart("Apollo: 6 h")).toBeOnTheScreen();
+});
+
+test.each([
+  ["a reversed", "2026-02-01", "The end is before the start."],
+  ["an empty", "", "Fill this in."],
+])("%s period gets a plain message", async (_, end, message) => {
+  const { manager } = await server.aCompany();
+  await openApp(manager, "/reports");
+
+  await choose("Period", "Other dates");
+  await fill("From", "2026-03-01");
+  await fill("To", end);
+  await press("Show");
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test("a saved report says that its project is archived", async () => {
+  const { hr, manager, apollo } = await aCompanyWithHours();
+  const filters = [{ dimension: "project", id: apollo }];
+  await aSavedReport(manager, { name: "Moon", rolling: "last30Days", query: { filters } });
+  await aProject(hr, { id: apollo, active: false });
+  await openApp(manager, "/reports");
+
+  await press("Moon");
+
+  expect(await screen.findByText("Project: Apollo (archived)")).toBeOnTheScreen();
+  expect(await findChart("Apollo: 8 h")).toBeOnTheScreen();
+});
+
+test("a saved report on someone who has left the team works again without that filter", async () => {
+  const { hr, manager, otherManager, colleague } = await aCompanyWithHours();
+  const filters = [{ dimension: "person", id: colleague.id }];
+  await aSavedReport(manager, { name: "Carlo", rolling: "last30Days", query: { filters } });
+  await changePerson(hr, colleague, { managerId: otherManager.id });
+  await openApp(manager, "/reports");
+  await press("Carlo");
+  await screen.findByText("Not allowed");
+
+  await press("Remove filter Person: not in your team");
+
+  expect(await findChart("Apollo: 6 h")).toBeOnTheScreen();
+});

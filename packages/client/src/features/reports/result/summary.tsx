@@ -1,0 +1,67 @@
+import { chartOf } from "@hr/rules/reports/chart";
+import { previousPeriod } from "@hr/rules/reports/periods";
+import type { ReportQuery } from "@hr/rules/reports/query";
+import { mainFigureOf, type Report } from "@hr/rules/reports/report";
+import type { ReactNode } from "react";
+import { useLocale } from "../../../text/locale.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Badge } from "../../../ui/badge.tsx";
+import { Button } from "../../../ui/button.tsx";
+import { BarChart } from "../../../ui/charts/bar-chart.tsx";
+import { ColumnChart } from "../../../ui/charts/column-chart.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { Inline, Stack } from "../../../ui/stack.tsx";
+import { Text } from "../../../ui/text.tsx";
+import { useReportsText } from "../text.ts";
+import { useFigureFormat } from "../use-figure-format.ts";
+import type { Line } from "./use-lines.ts";
+
+interface Props {
+  query: ReportQuery;
+  report: Report;
+  total: Line;
+  onOpenRecords: (line: Line) => void;
+}
+
+/** The report's one figure, and its chart. */
+export function Summary({ query, report, total, onOpenRecords }: Props): ReactNode {
+  const t = useReportsText();
+  const locale = useLocale();
+  const format = useFigureFormat(query.type);
+  const { overTime, ...data } = chartOf(query, report, locale);
+  const chart = { ...data, title: t("chartTitle", { type: t(query.type) }), format: format.main };
+
+  return (
+    <Section padded>
+      <Stack gap="none">
+        <Inline justify="space-between">
+          <Text variant="label" colour="muted">
+            {t(query.approvedOnly ? "approvedOnly" : `${query.type}Counted`)}
+          </Text>
+          <Button kind="plain" label={t("seeRecords")} onPress={() => onOpenRecords(total)} />
+        </Inline>
+        <Inline wrap>
+          <Text variant="figure">{format.main(mainFigureOf(total))}</Text>
+          {query.type === "hours" && (
+            <Badge tone="accent" label={t("shareBillable", { share: format.cell("billableShare", total) })} />
+          )}
+        </Inline>
+        <Comparison query={query} total={total} />
+      </Stack>
+      {overTime ? <ColumnChart {...chart} unit={format.mainUnit} /> : <BarChart {...chart} />}
+    </Section>
+  );
+}
+
+function Comparison({ query, total }: Pick<Props, "query" | "total">): ReactNode {
+  const t = useReportsText();
+  const format = useFigureFormat(query.type);
+  const period = useFormat().period(previousPeriod(query));
+  if (total.previous === undefined) return null;
+  const values = { period, change: format.cell("change", total), figure: format.main(total.previous) };
+  return (
+    <Text variant="small" colour="muted">
+      {t(total.previous === 0 ? "nothingBefore" : "changed", values)}
+    </Text>
+  );
+}

@@ -1,0 +1,65 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { savedReportInput } from "@hr/rules/reports/query";
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { FormSheet } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import { useCommonText } from "../../../text/common-text.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Button } from "../../../ui/button.tsx";
+import { showToast } from "../../../ui/toasts.tsx";
+import { queryOf, type ReportSetup } from "../address.ts";
+import { useReportsText } from "../text.ts";
+import type { SavedReport } from "./use-saved-reports.ts";
+
+const SAVE = graphql(`
+  mutation SaveCustomReport($input: SavedReportInput!) {
+    id: saveReport(input: $input)
+  }
+`);
+
+const REMOVE = graphql(`
+  mutation RemoveSavedReport($id: Id!) {
+    removeSavedReport(id: $id)
+  }
+`);
+
+interface Props {
+  setup: ReportSetup;
+  /** The saved report that the setup started from. */
+  opened: SavedReport | undefined;
+  onSaved: (id: string) => void;
+  onClose: () => void;
+}
+
+export function SaveSheet({ setup, opened, onSaved, onClose }: Props): ReactNode {
+  const t = useReportsText();
+  const common = useCommonText();
+  const format = useFormat();
+  const saveReport = useApiMutation(SAVE);
+  const removeReport = useApiMutation(REMOVE);
+  const { rolling } = setup;
+  const hint = rolling ? t("rollsHint", { period: t(rolling) }) : t("fixedHint", { period: format.period(setup) });
+
+  const form = useForm({
+    initial: { name: opened?.name ?? "", asNew: false },
+    async save({ name, asNew }) {
+      const input = { id: asNew ? null : opened?.id, name, rolling, query: queryOf(setup) };
+      const { id } = await saveReport({ input: parseInput(savedReportInput, input) });
+      onClose();
+      onSaved(id);
+      showToast(common("saved"));
+    },
+  });
+
+  const remove = opened && (
+    <Button kind="danger" label={common("remove")} onPress={() => removeReport({ id: opened.id }).then(onClose)} />
+  );
+  return (
+    <FormSheet form={form} title={t("saveReport")} otherActions={remove} onClose={onClose}>
+      <form.Field name="name">{(field) => <field.Text label={t("name")} hint={hint} />}</form.Field>
+      {opened && <form.Field name="asNew">{(field) => <field.Switch label={t("saveAsNew")} />}</form.Field>}
+    </FormSheet>
+  );
+}

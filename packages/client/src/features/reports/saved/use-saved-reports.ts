@@ -1,0 +1,32 @@
+import type { ResultOf } from "gql.tada";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+
+const SAVED_REPORTS = graphql(`
+  query SavedReports {
+    savedReports {
+      id
+      name
+      rolling
+      query {
+        type
+        start
+        end
+        groupBy
+        thenBy
+        approvedOnly
+        billableOnly
+        filters {
+          dimension
+          id
+        }
+      }
+    }
+  }
+`);
+
+export type SavedReport = ResultOf<typeof SAVED_REPORTS>["savedReports"][number];
+
+export function useSavedReports(): SavedReport[] {
+  return useApiQuery(SAVED_REPORTS, {}).data?.savedReports ?? [];
+}

@@ -1,0 +1,61 @@
+import { REPORT_WORDS } from "@hr/rules/reports/words";
+import { defineText } from "../../text/define-text.ts";
+
+export const useReportsText = defineText("reports", {
+  ...REPORT_WORDS,
+  type: { en: "Report type", it: "Tipo di report" },
+  last30Days: { en: "Last 30 days", it: "Ultimi 30 giorni" },
+  thisWeek: { en: "This week", it: "Questa settimana" },
+  lastWeek: { en: "Last week", it: "Settimana scorsa" },
+  thisMonth: { en: "This month", it: "Questo mese" },
+  lastMonth: { en: "Last month", it: "Mese scorso" },
+  thisQuarter: { en: "This quarter", it: "Questo trimestre" },
+  lastQuarter: { en: "Last quarter", it: "Trimestre scorso" },
+  thisYear: { en: "This year", it: "Quest'anno" },
+  lastYear: { en: "Last year", it: "Anno scorso" },
+  otherDates: { en: "Other dates", it: "Altre date" },
+  show: { en: "Show", it: "Mostra" },
+
+  groupBy: { en: "Group by", it: "Raggruppa per" },
+  groupedBy: { en: "By {{grouping}}", it: "Per {{grouping}}" },
+  thenBy: { en: "Then by", it: "Poi per" },
+  thenGroupedBy: { en: "Then by {{grouping}}", it: "Poi per {{grouping}}" },
+  noSecondGrouping: { en: "No second grouping", it: "Nessun secondo raggruppamento" },
+  filter: { en: "Filter", it: "Filtra" },
+  removeFilter: { en: "Remove filter {{filter}}", it: "Togli il filtro {{filter}}" },
+  archivedName: { en: "{{name}} (archived)", it: "{{name}} (in archivio)" },
+  outOfSight: { en: "not in your team", it: "fuori dal tuo team" },
+
+  previous: { en: "Previous period", it: "Periodo precedente" },
+  change: { en: "Change", it: "Variazione" },
+  changed: { en: "{{change}} on {{period}} ({{figure}})", it: "{{change}} rispetto a {{period}} ({{figure}})" },
+  nothingBefore: { en: "Nothing to compare in {{period}}", it: "Nulla da confrontare nel periodo {{period}}" },
+  was: { en: "Was {{figure}}", it: "Prima: {{figure}}" },
+  shareBillable: { en: "{{share}} billable", it: "{{share}} fatturabile" },
+  seeRecords: { en: "Records", it: "Dettaglio" },
+  chartTitle: { en: "Chart of the report {{type}}", it: "Grafico del report {{type}}" },
+  sortBy: { en: "Sort by", it: "Ordina per" },
+  empty: { en: "Nothing to add up", it: "Niente da sommare" },
+  emptyHint: {
+    en: "No records match this period and these filters.",
+    it: "Nessuna voce corrisponde al periodo e ai filtri scelti.",
+  },
+  changePeriod: { en: "Change the period", it: "Cambia periodo" },
+
+  hoursCounted: { en: "Timesheet hours, drafts included", it: "Ore dei timesheet, bozze incluse" },
+  expensesCounted: { en: "Submitted and approved expenses", it: "Spese inviate e approvate" },
+  rechargeCounted: { en: "Approved rechargeable expenses", it: "Spese riaddebitabili approvate" },
+  attendanceCounted: { en: "Time worked, clocked or credited", it: "Ore lavorate, timbrate o riconosciute" },
+  leaveCounted: { en: "Approved and pending leave", it: "Assenze approvate e in attesa" },
+
+  saveReport: { en: "Save report", it: "Salva report" },
+  saveAsNew: { en: "Save as new", it: "Salva come nuovo" },
+  name: { en: "Name", it: "Nome" },
+  rollsHint: {
+    en: "“{{period}}” follows the calendar, so the report stays up to date.",
+    it: "“{{period}}” segue il calendario, così il report resta aggiornato.",
+  },
+  fixedHint: { en: "It will always show {{period}}.", it: "Mostrerà sempre il periodo {{period}}." },
+  csv: { en: "CSV", it: "CSV" },
+  xlsx: { en: "Excel", it: "Excel" },
+});

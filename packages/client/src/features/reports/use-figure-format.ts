@@ -1,0 +1,46 @@
+import { decimalsOf } from "@hr/rules/money/currency";
+import type { Compared } from "@hr/rules/reports/compare";
+import { figureIn, type FigureColumn } from "@hr/rules/reports/order";
+import { OUTLINES, UNITS, type ReportType } from "@hr/rules/reports/report-types";
+import { useWorkplace } from "../../session/session-context.ts";
+import { useFormat } from "../../text/use-format.ts";
+
+interface FigureFormat {
+  /** A value of the type's main measure. */
+  main: (value: number) => string;
+  /** How many of those make an hour, or one of the currency. */
+  mainUnit: number;
+  cell: (column: FigureColumn, line: Compared) => string;
+}
+
+export function useFigureFormat(type: ReportType): FigureFormat {
+  const format = useFormat();
+  const { currency } = useWorkplace().organisation;
+  const [main] = OUTLINES[type].measures;
+
+  function textOf(column: FigureColumn, value: number): string {
+    if (column === "billableShare" || column === "change") {
+      const percent = Math.round(value * 100);
+      const plus = column === "change" && percent > 0 ? "+" : "";
+      return `${percent < 0 ? "−" : plus}${format.number(Math.abs(percent))}%`;
+    }
+    switch (UNITS[column === "previous" ? main : column]) {
+      case "minutes":
+        // Timesheets go in quarters of an hour. Other time would be rounded by decimals.
+        return type === "hours" ? `${format.number(value / 60)} h` : format.duration(value);
+      case "money":
+        return format.money(value, currency);
+      case "count":
+        return format.number(value);
+    }
+  }
+
+  return {
+    main: (value) => textOf(main, Math.round(value)),
+    mainUnit: UNITS[main] === "money" ? 10 ** decimalsOf(currency) : 60,
+    cell(column, line) {
+      const value = figureIn(type, column, line);
+      return value === null ? "–" : textOf(column, value);
+    },
+  };
+}
