@@ -16,5 +16,6 @@ export function parseNumberCell(cell: Cell, mark: DecimalMark): number | null {
     .replace("−", "-");
   const { pattern, grouping } = SPELLINGS[mark];
   if (!/\d/.test(text) || !pattern.test(text)) return null;
-  return Number(text.replaceAll(grouping, "").replace(",", "."));
+  const number = Number(text.replaceAll(grouping, "").replace(",", "."));
+  return Math.abs(number) <= Number.MAX_SAFE_INTEGER ? number : null;
 }
