@@ -1551,6 +1551,11 @@ type Mutation {
   """
   exportPaymentRun(file: PaymentRunFile!, id: Id!): Id!
 
+  """
+  Starts the export of all that is held about one person, and gives the export's id.
+  """
+  exportPersonalData(id: Id!): Id!
+
   """Gives the id with which to follow `export`."""
   exportReport(format: ReportFileFormat!, query: ReportQueryInput!): Id!
 

@@ -1,10 +1,9 @@
-import cookie from "@fastify/cookie";
-import Fastify, { LogController, type FastifyInstance } from "fastify";
-import { run, type Runner, type RunnerOptions } from "graphile-worker";
-import { sql } from "kysely";
+import type { FastifyInstance } from "fastify";
+import type { RunnerOptions } from "graphile-worker";
 import { Piscina } from "piscina";
 import { checkRowSecurity } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
+import { expiryJob } from "./expiry/expiry-job.ts";
 import { addDefaultWorkflows } from "./features/approvals/default-workflows.ts";
 import { handOnApprovals } from "./features/approvals/hand-on-approvals.ts";
 import { approvalsJobs } from "./features/approvals/jobs.ts";
@@ -22,6 +21,7 @@ import { settleLeave } from "./features/leave/settle-leave.ts";
 import { pushJobs } from "./features/notifications/push/jobs.ts";
 import { organisationJobs } from "./features/organisation/jobs.ts";
 import { payrollJobs } from "./features/payroll/jobs.ts";
+import { personalDataExport } from "./features/people/personal-data/export-personal-data.ts";
 import { giveFounderTerms } from "./features/people/terms.ts";
 import { statementExport } from "./features/recharge/export/export-statement.ts";
 import { paymentRunExport } from "./features/reimbursements/export/export-run.ts";
@@ -31,7 +31,9 @@ import { settleTrip } from "./features/trips/settle-trip.ts";
 import { watchBudget } from "./features/trips/watch-budget.ts";
 import { fileRoutes } from "./files/routes.ts";
 import { graphqlRoutes } from "./graphql/routes.ts";
+import { createApp } from "./http/create-app.ts";
 import type { Job } from "./jobs/job.ts";
+import { startWorkers } from "./jobs/start-workers.ts";
 import { workerOptions } from "./jobs/worker.ts";
 import { startLiveUpdates } from "./live/live-updates.ts";
 import { mailJob } from "./mail/mail-job.ts";
@@ -62,8 +64,10 @@ const effects: Effects = {
 
 const jobs: Job[] = [
   mailJob,
+  expiryJob,
   ...pushJobs,
   ...organisationJobs,
+  personalDataExport,
   ...approvalsJobs,
   ...expensesJobs,
   ...timesheetsJobs,
@@ -91,30 +95,21 @@ export async function createServer(services: Services): Promise<Server> {
     threads: new Piscina({ minThreads: 0, maxThreads: 2, idleTimeout: 300_000 }),
   };
 
-  // Request lines are not logged: file links carry their signature in the address.
-  const app = Fastify({ loggerInstance: log, logController: new LogController({ disableRequestLogging: true }) });
-  await app.register(cookie);
+  const app = await createApp(services);
   for (const routes of [graphqlRoutes, fileRoutes, feedRoutes]) {
     await app.register((scope) => routes(scope, runtime));
   }
-  app.get("/healthz", (_request, reply) =>
-    sql`select 1`.execute(database.tenant).then(
-      () => reply.send({ status: "ok" }),
-      () => reply.code(503).send({ status: "The database does not answer." }),
-    ),
-  );
 
-  const worker = workerOptions(runtime, jobs);
-  let runner: Runner | undefined;
+  let stopJobs: (() => Promise<void>) | undefined;
   return {
     app,
     runtime,
-    worker,
+    worker: workerOptions(runtime, jobs),
     async startJobs() {
-      runner = await run(worker);
+      stopJobs = await startWorkers(runtime, jobs);
     },
     async close() {
-      await Promise.all([app.close(), runner?.stop()]);
+      await Promise.all([app.close(), stopJobs?.()]);
       await Promise.all([runtime.live.close(), runtime.threads.destroy()]);
       await database.close();
     },

@@ -1,27 +1,34 @@
-import { pino } from "pino";
+import { once } from "node:events";
 import { createServer } from "./create-server.ts";
 import { openDatabase } from "./database/database.ts";
 import { migrate } from "./database/migrate.ts";
 import { ecbRateFeed } from "./features/expenses/rates/rate-feed.ts";
 import { expoPush } from "./features/notifications/push/expo-push.ts";
 import { httpTrackers } from "./features/timesheets/connectors/http-trackers.ts";
-import { diskFileStore } from "./files/file-store.ts";
+import { checkWritable, diskFileStore } from "./files/file-store.ts";
+import { listen } from "./http/listen.ts";
+import { createLog } from "./log.ts";
 import { smtpMailer } from "./mail/mailer.ts";
 import { readSettings } from "./settings.ts";
 import { exitWithReason } from "./startup-error.ts";
 import { serveWebApp } from "./web-app.ts";
 
+const SHUTDOWN_MS = 25_000;
+
+const log = createLog();
+
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
-  const database = await openDatabase(settings.DATABASE_URL);
+  const files = diskFileStore(settings.FILES_FOLDER);
+  await checkWritable(files);
+  const database = await openDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS);
   await migrate(database);
 
-  const log = pino();
   const server = await createServer({
     database,
     clock: () => new Date(),
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    files: diskFileStore(settings.FILES_FOLDER),
+    files,
     rateFeed: ecbRateFeed(settings.RATE_FEED_URL),
     push: expoPush({ accessToken: settings.EXPO_ACCESS_TOKEN }, log),
     log,
@@ -32,14 +39,33 @@ async function main(): Promise<void> {
     secret: settings.SECRET,
     publicUrl: settings.PUBLIC_URL,
     openSignUp: settings.OPEN_SIGN_UP,
+    trustedProxies: settings.TRUSTED_PROXIES,
   });
-  await serveWebApp(server.app);
-  await server.startJobs();
-  await server.app.listen({ host: settings.HOST, port: settings.PORT });
+  const stopSignal = Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
+  process.on("uncaughtException", crash);
 
-  for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.once(signal, () => void server.close().catch(exitWithReason));
+  if (settings.ROLE !== "worker") {
+    await serveWebApp(server.app);
+    await listen(server.app, settings.HOST, settings.PORT);
   }
+  if (settings.ROLE !== "web") await server.startJobs();
+  log.info({ role: settings.ROLE, address: server.app.server.address() }, "Ready.");
+
+  await stopSignal;
+  setTimeout(stopWaiting, SHUTDOWN_MS).unref();
+  await server.close().catch(crash);
+  log.info("Stopped.");
+}
+
+/** Node's own report would print the error's message, and with it maybe somebody's data. */
+function crash(error: unknown): never {
+  log.fatal({ err: error }, "The server crashed.");
+  process.exit(1);
+}
+
+function stopWaiting(): never {
+  log.warn("Stopped with work under way. Unfinished jobs will run again.");
+  process.exit(1);
 }
 
 await main().catch(exitWithReason);

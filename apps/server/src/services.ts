@@ -24,6 +24,8 @@ export interface Services {
   /** Where people open the web app, for links in e-mails. */
   publicUrl: string;
   openSignUp: boolean;
+  /** The addresses and ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
 }
 
 /** The services, and what a running server makes from them. */

@@ -1,9 +1,23 @@
 import { z } from "zod";
 import { StartupError } from "./startup-error.ts";
 
-const settings = z.object({
+const MAKE_A_SECRET = "make one with `openssl rand -base64 32`";
+const PLACEHOLDER = /secret|password|change.?me|example|123456789|abcdefgh/i;
+const REPEATS_ITSELF = /^(.{1,16})\1+.{0,15}$/;
+
+function looksRandom(secret: string): boolean {
+  return secret.length >= 32 && new Set(secret).size >= 8 && !PLACEHOLDER.test(secret) && !REPEATS_ITSELF.test(secret);
+}
+
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith("/0"));
+
+export const settings = z.object({
+  ROLE: z.enum(["all", "web", "worker"], "must be all, web or worker").default("all"),
   DATABASE_URL: z.string("must be PostgreSQL's address").min(1, "must be PostgreSQL's address"),
-  SECRET: z.string("must be set; make one with `openssl rand -base64 32`").min(32, "must have at least 32 characters"),
+  DATABASE_CONNECTIONS: z.coerce.number("must be a whole number from 2 to 100").int().min(2).max(100).default(10),
+  SECRET: z
+    .string(`must be set: ${MAKE_A_SECRET}`)
+    .refine(looksRandom, `must be at least 32 random characters: ${MAKE_A_SECRET}`),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: "must be the web app's address" })
     .transform((url) => new URL(url).origin),
@@ -20,6 +34,14 @@ const settings = z.object({
   EXPO_ACCESS_TOKEN: z.string().optional(),
   PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(4000),
   HOST: z.string().default("0.0.0.0"),
+  TRUSTED_PROXIES: z
+    .string()
+    .default("")
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .refine(
+      (list) => list.every((address) => proxyAddress.safeParse(address).success),
+      "must be like 127.0.0.1,10.0.0.0/8",
+    ),
   TRACKERS_ON_PRIVATE_NETWORKS: z.stringbool("must be true or false").default(false),
   OPEN_SIGN_UP: z.stringbool("must be true or false").default(false),
 });

@@ -1,6 +1,7 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { z } from "zod";
 import { inOrganisation, onBehalfOf, type MemberContext } from "../context/context.ts";
+import { countUse } from "../context/fair-share.ts";
 import type { ExportStatus } from "../database/tables.generated.ts";
 import type { FileContent } from "../files/file-store.ts";
 import { defineJob, type Job } from "../jobs/job.ts";
@@ -72,6 +73,7 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
     ...job,
     async start(context, request) {
       const { db, member, now } = context;
+      await countUse("exports", member.id);
       const { id } = await db
         .insertInto("exports")
         .values({ memberId: member.id, requestedAt: now })

@@ -12,6 +12,6 @@ const UploadType = builder.simpleObject("Upload", {
 builder.mutationField("createUpload", (t) =>
   t.field({
     type: UploadType,
-    resolve: (_, _args, request) => asMember(request, async (context) => createUpload(context)),
+    resolve: (_, _args, request) => asMember(request, createUpload),
   }),
 );

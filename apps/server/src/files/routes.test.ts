@@ -32,6 +32,25 @@ test("a link does not give another file", async ({ server }) => {
   expect((await server.app.inject(link.replace("org/1", "org/2"))).statusCode).toBe(403);
 });
 
+test("a link whose time was extended gives nothing", async ({ server }) => {
+  const link = await aLinkTo(server, "org/1/a");
+
+  expect((await server.app.inject(link.replace("expires=1", "expires=2"))).statusCode).toBe(403);
+});
+
+test("an upload that does not declare its size is cut off at 10 MB, and leaves no file", async ({ server }) => {
+  const body = ReadableStream.from(Array.from({ length: 11 }, () => Buffer.alloc(1024 * 1024)));
+
+  const response = await fetch(server.url + uploadLink(server.runtime, "org/1/long"), {
+    method: "PUT",
+    body,
+    duplex: "half",
+  });
+
+  expect(response.status).toBe(413);
+  expect(await server.runtime.files.read("org/1/long")).toBeNull();
+});
+
 test("a download link does not take an upload", async ({ server }) => {
   const url = await aLinkTo(server, "org/1/a");
 

@@ -1,6 +1,8 @@
-import { MAX_FILE_BYTES } from "@hr/rules/input/file-size";
+import type { IncomingMessage } from "node:http";
+import { checkFileSize } from "@hr/rules/input/file-size";
+import { Refusal } from "@hr/rules/refusals/refusal";
 import { create as contentDisposition } from "content-disposition";
-import type { FastifyError, FastifyInstance } from "fastify";
+import type { FastifyInstance } from "fastify";
 import mime from "mime";
 import type { Runtime } from "../services.ts";
 import { isValidLink } from "./signed-links.ts";
@@ -8,12 +10,12 @@ import { isValidLink } from "./signed-links.ts";
 interface FileRequest {
   Params: { "*": string };
   Querystring: { name: string };
-  Body: Buffer | undefined;
 }
 
+/** Files pass between the network and the store in pieces, so many at once take little memory. */
 export async function fileRoutes(app: FastifyInstance, runtime: Runtime): Promise<void> {
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, body, done) => done(null, body));
+  app.addContentTypeParser("*", (_request, _body, done) => done(null));
 
   // The link is checked before the body is read.
   app.addHook<FileRequest>("onRequest", (request, reply, done) => {
@@ -21,25 +23,38 @@ export async function fileRoutes(app: FastifyInstance, runtime: Runtime): Promis
     else void reply.code(403).send({ code: "LINK_EXPIRED" });
   });
 
-  app.setErrorHandler((error: FastifyError, _request, reply) => {
-    if (error.statusCode === 413) return reply.code(413).send({ code: "FILE_TOO_LARGE" });
-    runtime.log.error({ stack: error.stack }, "A file request failed.");
+  app.setErrorHandler((error, request, reply) => {
+    // A sender may not read the answer until it has sent the rest.
+    request.raw.resume();
+    if (error instanceof Refusal) return reply.code(413).send({ code: error.code });
+    if (!request.raw.readableAborted) runtime.log.error({ err: error }, "A file request failed.");
     return reply.code(500).send({ code: "SERVER_FAULT" });
   });
 
-  app.put<FileRequest>("/files/*", { bodyLimit: MAX_FILE_BYTES }, async (request, reply) => {
-    await runtime.files.write(request.params["*"], request.body ?? Buffer.alloc(0));
+  app.put<FileRequest>("/files/*", async (request, reply) => {
+    checkFileSize(Number(request.headers["content-length"] ?? 0));
+    await runtime.files.write(request.params["*"], withinSizeLimit(request.raw));
     return reply.code(204).send();
   });
 
   app.get<FileRequest>("/files/*", async (request, reply) => {
-    const bytes = await runtime.files.read(request.params["*"]);
-    if (!bytes) return reply.code(404).send({ code: "LINK_EXPIRED" });
+    const file = await runtime.files.open(request.params["*"]);
+    if (!file) return reply.code(404).send({ code: "LINK_EXPIRED" });
     return reply
       .type(mime.getType(request.query.name) ?? "application/octet-stream")
+      .header("content-length", file.size)
       .header("content-disposition", contentDisposition(request.query.name))
-      .header("x-content-type-options", "nosniff")
       .header("cache-control", "private, no-store")
-      .send(bytes);
+      .send(file.stream);
   });
+}
+
+async function* withinSizeLimit(body: IncomingMessage): AsyncIterable<Uint8Array> {
+  const pieces: AsyncIterable<Buffer> = body.iterator({ destroyOnReturn: false });
+  let size = 0;
+  for await (const piece of pieces) {
+    size += piece.length;
+    checkFileSize(size);
+    yield piece;
+  }
 }

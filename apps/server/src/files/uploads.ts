@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../context/context.ts";
+import { countUse } from "../context/fair-share.ts";
 import { requireEmployee } from "../context/permissions.ts";
 import { uploadLink } from "./signed-links.ts";
 
@@ -14,8 +15,9 @@ function uploadKey({ organisation, member }: MemberContext, uploadId: string): s
 }
 
 /** A place to put a file, which the action that needs it then names by its id. */
-export function createUpload(context: MemberContext): { id: string; link: string } {
+export async function createUpload(context: MemberContext): Promise<{ id: string; link: string }> {
   requireEmployee(context.member);
+  await countUse("uploads", context.member.id);
   const id = randomUUID();
   return { id, link: uploadLink(context.runtime, uploadKey(context, id)) };
 }

@@ -1,6 +1,7 @@
 import type { Client } from "@hr/rules/accounts/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { enterOrganisation, type Member, type MemberContext, type Organisation } from "../context/context.ts";
+import { countUse, inTurn } from "../context/fair-share.ts";
 import { notAllowed } from "../context/permissions.ts";
 import { readSessionToken } from "../context/session-token.ts";
 import type { Db } from "../database/database.ts";
@@ -26,11 +27,14 @@ export async function asMember<Result>(
   const shownMemberId = request.http.headers["x-member-id"];
   if (shownMemberId && shownMemberId !== membership.memberId) throw new Refusal("WRONG_MEMBER");
 
-  return runtime.database.tenant.transaction().execute(async (db) => {
-    await enterOrganisation(db, membership.orgId);
-    const caller = await loadCaller(db, sessionId, membership.memberId);
-    return work({ db, now: runtime.clock(), runtime, ...caller });
-  });
+  await countUse("operations", membership.memberId);
+  return inTurn(membership.memberId, () =>
+    runtime.database.tenant.transaction().execute(async (db) => {
+      await enterOrganisation(db, membership.orgId);
+      const caller = await loadCaller(db, sessionId, membership.memberId);
+      return work({ db, now: runtime.clock(), runtime, ...caller });
+    }),
+  );
 }
 
 /** Applies a write from a device's queue at most once, and answers with its id every time. */

@@ -2,7 +2,6 @@ import type { CalendarDate, CalendarMonth } from "@hr/rules/calendar/dates";
 import { dateField, idField, monthField } from "@hr/rules/input/fields";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import SchemaBuilder from "@pothos/core";
-import ComplexityPlugin from "@pothos/plugin-complexity";
 import SimpleObjectsPlugin from "@pothos/plugin-simple-objects";
 import { GraphQLError } from "graphql";
 import { z } from "zod";
@@ -29,10 +28,9 @@ interface Schema {
 export type SchemaTypes = PothosSchemaTypes.ExtendDefaultTypes<Schema>;
 
 export const builder = new SchemaBuilder<Schema>({
-  plugins: [ComplexityPlugin, SimpleObjectsPlugin],
+  plugins: [SimpleObjectsPlugin],
   defaultFieldNullability: false,
   defaultInputFieldRequiredness: true,
-  complexity: { limit: { depth: 10, breadth: 400 } },
 });
 
 builder.queryType({});

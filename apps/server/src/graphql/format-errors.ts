@@ -1,6 +1,6 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { FastifyBaseLogger } from "fastify";
-import { GraphQLError, type GraphQLFormattedError } from "graphql";
+import { GraphQLError, Kind, type GraphQLFormattedError } from "graphql";
 import pg from "pg";
 import { notAllowed } from "../context/permissions.ts";
 
@@ -19,7 +19,10 @@ export function formatError(error: GraphQLError, log: FastifyBaseLogger): GraphQ
   if (isFaultOfRequest(cause)) {
     return { message: messageOf(cause), extensions: { code: "BAD_REQUEST" } };
   }
-  log.error({ stack: cause.stack, path: error.path }, "A request failed.");
+  log.error(
+    { err: cause, field: error.nodes?.find((node) => node.kind === Kind.FIELD)?.name.value },
+    "A request failed.",
+  );
   return {
     message: "The server could not finish this request.",
     path: error.path,

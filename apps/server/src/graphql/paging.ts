@@ -4,7 +4,7 @@ import type { SelectQueryBuilder } from "kysely";
 import { z } from "zod";
 import { builder, type SchemaTypes } from "./builder.ts";
 
-const MAX_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 
 const pageRequest = z.object({ offset: z.int().min(0), limit: z.int().min(1).max(MAX_PAGE_SIZE) });
 export type PageRequest = z.output<typeof pageRequest>;

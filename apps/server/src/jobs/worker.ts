@@ -35,7 +35,6 @@ export function workerOptions(runtime: Runtime, jobs: Job[], onlyLane?: Lane): R
     pgPool: runtime.database.ownerPool,
     taskList,
     parsedCronItems: parseCronItems(cronItems),
-    concurrency: 3,
     noHandleSignals: true,
     // Its own messages quote the error's, which may name a person.
     logger: new Logger(() => (level, _message, details) => {

@@ -74,6 +74,17 @@ test("a write whose answer was lost is sent again under the same id", async () =
   expect(server.tries).toEqual([server.tries[0], server.tries[0]]);
 });
 
+test("a write that was turned away for coming too fast is sent again", async () => {
+  const server = aServer({ in: new Refusal("TOO_MANY_TRIES") });
+  startQueue(await aPhoneWith({ name: "in" }, { name: "out" }), server);
+  await settle();
+
+  server.failures = {};
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(server.received).toEqual(["in", "out"]);
+});
+
 test("a write that cannot get through keeps later ones behind it", async () => {
   const server = aServer({ in: new Outage("fault") });
 

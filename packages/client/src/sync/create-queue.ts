@@ -75,7 +75,8 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
       await write.plan.send(api, { id: write.id, memberId });
     } catch (failure) {
       if (isSessionRefusal(failure)) throw failure;
-      const refusal = failure instanceof Refusal ? failure : null;
+      // Being asked to slow down says nothing about the write itself.
+      const refusal = failure instanceof Refusal && failure.code !== "TOO_MANY_TRIES" ? failure : null;
       if (!refusal) failed.add(write.id);
       await update(refusal ? () => store.put({ ...write, refusal }) : undefined);
       return refusal !== null;

@@ -1,3 +1,4 @@
+import { countUse } from "../../context/fair-share.ts";
 import { SESSION_COOKIE, tokenOf, type ApiRequest } from "../../graphql/request.ts";
 import { sessionOfToken, type IssuedSession, type Session } from "./sessions.ts";
 import { loadViewer, type Viewer } from "./viewer.ts";
@@ -5,8 +6,10 @@ import { loadViewer, type Viewer } from "./viewer.ts";
 // The cookie outlives its token, so that a lapsed session can be told from none.
 const COOKIE_SECONDS = 400 * 24 * 60 * 60;
 
-export function sessionOf(request: ApiRequest): Promise<Session> {
-  return sessionOfToken(request.runtime, tokenOf(request));
+export async function sessionOf(request: ApiRequest): Promise<Session> {
+  const session = await sessionOfToken(request.runtime, tokenOf(request));
+  await countUse("operations", session.accountId);
+  return session;
 }
 
 /** Gives a new token to the phone in the answer, and to the browser in a cookie that its scripts cannot read. */

@@ -31,7 +31,7 @@ export async function sendCode(services: Services, email: string, language: Lang
 
   // Sent directly: a job would keep the code readable in the database.
   await services.mailer.send({ to: email, ...codeMail(code)[language] }).catch((error: Error) => {
-    services.log.error({ reason: error.message }, "A sign-in code could not be sent.");
+    services.log.error({ err: error }, "A sign-in code could not be sent.");
     throw new Refusal("CODE_NOT_SENT");
   });
 }

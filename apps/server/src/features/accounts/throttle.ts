@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
-import { Refusal } from "@hr/rules/refusals/refusal";
-import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import { RateLimiterPostgres } from "rate-limiter-flexible";
+import { refuseOverRate } from "../../context/fair-share.ts";
 import type { Services } from "../../services.ts";
 
 const WINDOW_SECONDS = 15 * 60;
@@ -25,12 +25,7 @@ function limiter({ database }: Services, limit: Limit): RateLimiterPostgres {
 
 /** Counts a try. It runs outside any transaction, which a refusal would roll back along with the count. */
 export async function countTry(services: Services, limit: Limit, who: string): Promise<void> {
-  try {
-    await limiter(services, limit).consume(hash("sha256", who));
-  } catch (error) {
-    if (!(error instanceof RateLimiterRes)) throw error;
-    throw new Refusal("TOO_MANY_TRIES", { values: { minutes: Math.ceil(error.msBeforeNext / 60_000) } });
-  }
+  await limiter(services, limit).consume(hash("sha256", who)).catch(refuseOverRate);
 }
 
 export async function forgetTries(services: Services, limit: Limit, who: string): Promise<void> {

@@ -16,7 +16,7 @@ interface FeedAddress {
 export async function feedRoutes(app: FastifyInstance, runtime: Runtime): Promise<void> {
   app.setErrorHandler((error: Error, _request, reply) => {
     if (error instanceof Refusal) return reply.code(404).send();
-    runtime.log.error({ stack: error.stack }, "A calendar feed failed.");
+    runtime.log.error({ err: error }, "A calendar feed failed.");
     return reply.code(500).send({ code: "SERVER_FAULT" });
   });
 

@@ -1,4 +1,5 @@
 import "./invitation-fields.ts";
+import "./personal-data/fields.ts";
 import "./terms-fields.ts";
 import { EMPLOYEE_ROLES } from "@hr/rules/accounts/roles";
 import { parseInput } from "@hr/rules/input/parse-input";

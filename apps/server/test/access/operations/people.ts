@@ -47,6 +47,11 @@ export const operations = {
     arrange: ({ employee }) => ({ id: employee.id, role: "hr" }),
   },
   deactivatePerson: { answers: only("hr"), document: DEACTIVATE, arrange: theEmployee },
+  exportPersonalData: {
+    answers: only("hr"),
+    document: "mutation ($id: Id!) { exportPersonalData(id: $id) }",
+    arrange: theEmployee,
+  },
   reactivatePerson: {
     answers: only("hr"),
     document: REACTIVATE,

@@ -10,6 +10,7 @@ const RECEIPT_READY_MINUTES = 15;
 /** One push to one phone: Expo refuses a whole batch that holds a token of another build. */
 export const pushJob = defineJob({
   name: "sendPush",
+  lane: "mail",
   payload: z.object({ sessionId: z.string(), title: z.string(), body: z.string(), path: z.string() }),
   maxAttempts: 1 + RETRIES,
   async run({ runtime, orgId }, { sessionId, ...message }) {

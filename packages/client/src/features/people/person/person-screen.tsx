@@ -17,6 +17,7 @@ import { StatusBadge } from "../status-badge.tsx";
 import { TermsSection } from "../terms/terms-section.tsx";
 import { usePeopleText } from "../text.ts";
 import { DeactivateSheet } from "./deactivate-sheet.tsx";
+import { ExportDataButton } from "./export-data-button.tsx";
 import { PersonActions } from "./person-actions.tsx";
 import { PERSON, type Person, type Terms } from "./person-query.ts";
 import { RoleSheet } from "./role-sheet.tsx";
@@ -53,6 +54,7 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
           <ReimbursementsSection memberId={person.id} />
         </>
       )}
+      <ExportDataButton personId={person.id} />
       {person.status !== "deactivated" && (
         <Button kind="danger" label={t("deactivate")} onPress={() => setSheet("deactivate")} />
       )}

@@ -1,0 +1,89 @@
+import { strFromU8, unzipSync } from "fflate";
+import { sql } from "kysely";
+import { expect, onTestFinished } from "vitest";
+import { aPunch } from "../../../../test/builders/attendance.ts";
+import { anExpense, aSubmittedReport } from "../../../../test/builders/expenses.ts";
+import { aReceipt } from "../../../../test/builders/receipts.ts";
+import { downloadExport } from "../../../../test/download-export.ts";
+import { START, test } from "../../../../test/fixtures.ts";
+
+async function exportOf(server, hr, { id }) {
+  const exportId = await hr.send("mutation ($id: Id!) { exportPersonalData(id: $id) }", { id });
+  const files = unzipSync((await downloadExport(server, hr, exportId)).bytes);
+  return { files, json: (name) => JSON.parse(strFromU8(files[`${name}.json`])) };
+}
+
+test("the export holds the person's records, and none of a colleague's", async ({ server, company }) => {
+  const punchId = await aPunch(company.employee, "in", START, START);
+  await aPunch(company.colleague, "in", START, START);
+
+  const { json } = await exportOf(server, company.hr, company.employee);
+
+  expect(json("members")).toMatchObject([{ name: "Emma Employee" }]);
+  expect(json("punches")).toMatchObject([{ id: punchId }]);
+});
+
+test("receipts come as files", async ({ server, company: { hr, employee } }) => {
+  const receiptId = await aReceipt(employee, await anExpense(employee));
+
+  const { files } = await exportOf(server, hr, employee);
+
+  expect([...files[`receipts/${receiptId}.jpg`].subarray(0, 2)]).toEqual([0xff, 0xd8]);
+});
+
+test("the ids in the records can be looked up by name", async ({ server, company }) => {
+  const { json } = await exportOf(server, company.hr, company.employee);
+
+  expect(json("names")[json("terms")[0].site_id]).toBe("Milan");
+});
+
+test("a manager's export holds nothing of their team's claims", async ({
+  server,
+  company: { hr, manager, employee },
+}) => {
+  await aSubmittedReport(employee, [await anExpense(employee)]);
+
+  const { files } = await exportOf(server, hr, manager);
+
+  expect(Object.keys(files).filter((name) => /^(expense|approval)/.test(name))).toEqual([]);
+});
+
+test("someone who started a reading of the tracker does not get everyone's hours", async ({ server, company }) => {
+  await sql`
+    with tracker as (
+      insert into time_trackers (org_id, service, address, workspace, sealed_token, nightly)
+      values (${company.id}, 'toggl', '', '', '', false)
+    ), pull as (
+      insert into tracker_pulls (org_id, week_start, requested_by, requested_at)
+      values (${company.id}, '2027-03-01', ${company.employee.id}, now()) returning org_id, id
+    )
+    insert into tracked_times (org_id, pull_id, person_key, date, seconds, person_name, email, project_name,
+      project_code, customer_name, billable, note)
+    select org_id, id, email, '2027-03-01', 3600, '', email, '', '', '', false, ''
+    from pull, unnest(${[company.employee.email, company.colleague.email]}::text[]) as email
+  `.execute(server.runtime.database.owner);
+
+  const { json } = await exportOf(server, company.hr, company.employee);
+
+  expect(json("tracked_times")).toMatchObject([{ email: company.employee.email }]);
+});
+
+test("the export is noted in the audit log, whose entries about the person it holds", async ({ server, company }) => {
+  const { json } = await exportOf(server, company.hr, company.employee);
+
+  expect(json("audit_entries").map(({ summary }) => summary.en)).toContain("Exported all data about Emma Employee");
+});
+
+test("a table that is added later is exported, without its secrets", async ({ server, company }) => {
+  const { owner } = server.runtime.database;
+  await sql`
+    create table badges (org_id uuid, member_id uuid, colour text, door_token text);
+    call keep_apart('badges')
+  `.execute(owner);
+  onTestFinished(() => sql`drop table badges`.execute(owner));
+  await sql`insert into badges values (${company.id}, ${company.employee.id}, 'blue', 'open sesame')`.execute(owner);
+
+  const { json } = await exportOf(server, company.hr, company.employee);
+
+  expect(json("badges")).toEqual([{ org_id: company.id, member_id: company.employee.id, colour: "blue" }]);
+});

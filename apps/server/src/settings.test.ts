@@ -1,0 +1,38 @@
+import { readFileSync } from "node:fs";
+import { parseEnv } from "node:util";
+import { expect, test } from "vitest";
+import { readSettings, settings } from "./settings.ts";
+
+const EXAMPLE = readFileSync(new URL("../../../.env.example", import.meta.url), "utf8");
+const GOOD = { ...parseEnv(EXAMPLE), SECRET: "q3Vh0c1Zk8yLw5RrT7mXb2NfJ9sAeD4uGi6oPzYxKjM=" };
+
+test(".env.example lists every setting", () => {
+  const listed = EXAMPLE.match(/(?<=^(# )?)[A-Z_]+(?==)/gm);
+
+  expect(listed.toSorted()).toEqual(Object.keys(settings.shape).toSorted());
+});
+
+test(".env.example lacks only a secret", () => {
+  expect(readSettings(GOOD)).toMatchObject({ ROLE: "all", PORT: 4000, TRUSTED_PROXIES: [] });
+});
+
+test.for([
+  undefined,
+  "",
+  "q3Vh0c1Zk8yLw5Rr",
+  "x".repeat(40),
+  "qwertyuiop".repeat(4),
+  "please-change-me-before-going-live-1",
+])("the secret %j is refused with the way to make one", (SECRET) => {
+  expect(() => readSettings({ ...GOOD, SECRET })).toThrow(/^SECRET must .* `openssl rand -base64 32`/);
+});
+
+test("proxies are named by address or range", () => {
+  const { TRUSTED_PROXIES } = readSettings({ ...GOOD, TRUSTED_PROXIES: "::1, 10.0.0.0/8" });
+
+  expect(TRUSTED_PROXIES).toEqual(["::1", "10.0.0.0/8"]);
+});
+
+test.for(["true", "0.0.0.0/0"])("trusting everyone as a proxy is refused: %s", (TRUSTED_PROXIES) => {
+  expect(() => readSettings({ ...GOOD, TRUSTED_PROXIES })).toThrow("TRUSTED_PROXIES must be like");
+});
