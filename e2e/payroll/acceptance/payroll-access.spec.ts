@@ -1,13 +1,14 @@
 import { readFile } from "node:fs/promises";
 import { expect, test } from "@playwright/test";
-import { somePunches } from "../../../apps/server/test/builders/attendance.ts";
+import { approve } from "../../../apps/server/test/builders/approvals.ts";
+import { aCorrection } from "../../../apps/server/test/builders/attendance.ts";
 import { press, server, shown, signIn } from "../../web-app.ts";
 
 test.use({ timezoneId: "America/Sao_Paulo" });
 
 test("a consultant in São Paulo downloads the month as it was worked in Milan", async ({ page }) => {
-  const { employee, consultant } = await server.aCompany();
-  await somePunches(employee, ["2024-03-01T00:30:00+01:00", "2024-03-01T08:30:00+01:00"]);
+  const { employee, manager, consultant } = await server.aCompany();
+  await approve(manager, await aCorrection(employee, { date: "2024-03-01", times: ["00:30", "08:30"] }));
   await signIn(page, consultant, "/payroll?month=2024-02");
   await press(page, "Next month");
   await expect(shown(page, "8 h")).toBeVisible();

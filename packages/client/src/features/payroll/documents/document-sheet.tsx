@@ -1,34 +1,57 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { documentInput, type DocumentInput } from "@hr/rules/payroll/inputs";
-import type { ReactNode } from "react";
+import { documentInput } from "@hr/rules/payroll/inputs";
+import Download from "lucide-react-native/icons/download";
+import { useState, type ReactNode } from "react";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
+import { useCommonText } from "../../../text/common-text.ts";
+import { Banner } from "../../../ui/banner.tsx";
+import { Button } from "../../../ui/button.tsx";
 import { useDocumentsText } from "./text.ts";
-import type { EditedDocument } from "./use-documents.ts";
+import type { Documents, EditedDocument } from "./use-documents.ts";
 
 interface Props {
   edited: EditedDocument;
-  otherActions: ReactNode;
-  onSave: (input: DocumentInput) => Promise<unknown>;
+  documents: Documents;
   onClose: () => void;
 }
 
-export function DocumentSheet({ edited, otherActions, onSave, onClose }: Props): ReactNode {
+export function DocumentSheet({ edited, documents, onClose }: Props): ReactNode {
   const t = useDocumentsText();
+  const common = useCommonText();
+  const [removing, setRemoving] = useState(false);
+  const storedId = "id" in edited ? edited.id : null;
   const form = useForm({
     initial: { title: edited.title, sharedWithPayroll: edited.sharedWithPayroll },
     async save(values) {
-      await onSave(parseInput(documentInput, values));
+      await documents.save(edited, parseInput(documentInput, values));
       onClose();
     },
   });
 
   return (
-    <FormSheet form={form} title={edited.fileName} otherActions={otherActions} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={edited.fileName}
+      otherActions={
+        storedId !== null && <Button kind="danger" label={common("remove")} onPress={() => setRemoving(true)} />
+      }
+      onClose={onClose}
+    >
       <form.Field name="title">{(field) => <field.Text label={t("title")} />}</form.Field>
       <form.Field name="sharedWithPayroll">
         {(field) => <field.Switch label={t("share")} hint={t("shareHint")} />}
       </form.Field>
+      {storedId !== null && !removing && (
+        <Button kind="secondary" icon={Download} label={t("download")} onPress={() => documents.download(storedId)} />
+      )}
+      {storedId !== null && removing && (
+        <Banner
+          tone="bad"
+          message={t("removeQuestion")}
+          action={{ label: t("delete"), onPress: () => documents.remove(storedId).then(onClose) }}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -11,8 +11,8 @@ export const useDocumentsText = defineText("documents", {
   shared: { en: "Shared", it: "Condiviso" },
   notShared: { en: "HR only", it: "Solo HR" },
   download: { en: "Download", it: "Scarica" },
-  removeTitle: { en: "Remove {{title}}?", it: "Rimuovere {{title}}?" },
-  removeMessage: { en: "The file is deleted for good.", it: "Il file viene eliminato definitivamente." },
+  removeQuestion: { en: "Delete this file for good?", it: "Eliminare definitivamente questo file?" },
+  delete: { en: "Delete", it: "Elimina" },
   empty: { en: "No documents", it: "Nessun documento" },
   emptyForHr: {
     en: "Keep contracts and agreements here, up to 10 MB each. Only HR sees a document until you share it.",

@@ -48,7 +48,7 @@ const DOWNLOAD = graphql(`
   }
 `);
 
-export type StoredDocument = ResultOf<typeof DOCUMENTS>["page"]["items"][number];
+type StoredDocument = ResultOf<typeof DOCUMENTS>["page"]["items"][number];
 
 /** A file that is on the server, and becomes a document once it is saved. */
 interface NewDocument extends DocumentInput {
@@ -58,7 +58,7 @@ interface NewDocument extends DocumentInput {
 
 export type EditedDocument = StoredDocument | NewDocument;
 
-interface Documents {
+export interface Documents {
   list: Paged<StoredDocument>;
   /** Null if the person chose no file. */
   pickAndUpload: () => Promise<NewDocument | null>;
