@@ -1,7 +1,8 @@
-import { addDays, monthOf, periodOfMonth, weekOf } from "@hr/rules/calendar/dates";
+import { addDays, monthOf, periodOfMonth, weekOf, type Period } from "@hr/rules/calendar/dates";
 import { DEFAULT_PAYROLL_SETTINGS } from "@hr/rules/payroll/pay-codes";
 import type { MemberContext } from "../../src/context/context.ts";
 import { writePdf } from "../../src/exports/pdf.ts";
+import { loadPunches } from "../../src/features/attendance/punches.ts";
 import { requestCorrection } from "../../src/features/attendance/request-correction.ts";
 import { closeMonth } from "../../src/features/payroll/closing/close-month.ts";
 import { storeDocument } from "../../src/features/payroll/documents/add-document.ts";
@@ -38,6 +39,7 @@ export async function seedPayroll(demo: Demo): Promise<void> {
     await savePayrollSettings(context, { ...DEFAULT_PAYROLL_SETTINGS, companyCode: "000145" });
     await seedDocuments(context);
   });
+  await leaveADayUnexplained(demo, { start, end });
   await act(demo, hr, localTime(addDays(end, 4), "11:00"), (context) => closeMonth(context, month));
 
   const saturday = addDays(weekOf(addDays(start, 10)).start, 5);
@@ -53,6 +55,28 @@ export async function seedPayroll(demo: Demo): Promise<void> {
     }),
   );
   await decideRequest(demo, requestId, localTime(addDays(end, 5), "11:00"));
+}
+
+/** Someone takes back their last day's punches, and has yet to ask for leave in their place. */
+async function leaveADayUnexplained(demo: Demo, month: Period): Promise<void> {
+  const nextDay = addDays(month.end, 1);
+  const requestId = await act(
+    demo,
+    personNamed(demo, "Andrei Popescu"),
+    localTime(nextDay, "09:00"),
+    async (context) => {
+      const punches = await loadPunches(context.db, context.member.id, month);
+      const date = punches.at(-1)?.workDate ?? month.end;
+      const replacesIds = punches.filter(({ workDate }) => workDate === date).map(({ id }) => id);
+      return requestCorrection(context, {
+        date,
+        punches: [],
+        replacesIds,
+        reason: "I clocked by mistake on a day off.",
+      });
+    },
+  );
+  await decideRequest(demo, requestId, localTime(nextDay, "11:00"));
 }
 
 async function seedDocuments(context: MemberContext): Promise<void> {

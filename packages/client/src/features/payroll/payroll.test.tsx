@@ -37,7 +37,7 @@ test("a consultant goes from the board of clients to a closed month", async () =
   await closeMonth(hr, (await hr.send("{ payrollMonth { month } }")).month);
   await openApp(consultant);
 
-  await press(/Clients/);
+  await press(/Clients/, /^(button|tab)$/);
   await press(/Zenith.*ready to download/);
 
   expect(await screen.findByText("Zenith · Version 1")).toBeOnTheScreen();

@@ -7,7 +7,7 @@ test("a consultant downloads the month's attendance and sees no expense screens"
 
   await press("Download CSV");
   await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
-  await press(/More/);
+  await press(/More/, /^(button|tab)$/);
   await screen.findByText("My profile");
 
   expect(phone.sharedFiles[0].bytes.toString()).toContain("Emma Employee,Milan");

@@ -43,8 +43,8 @@ export const useClosingText = defineText("monthClose", {
   recordLeave: { en: "Record leave", it: "Registra un'assenza" },
   recordLeaveHint: { en: "They were away or ill.", it: "Era in ferie, in permesso o in malattia." },
 
-  remind_one: { en: "Remind 1 person", it: "Sollecita 1 persona" },
-  remind_other: { en: "Remind {{count}} people", it: "Sollecita {{count}} persone" },
+  remind_one: { en: "Remind 1 person", it: "Sollecita (1)" },
+  remind_other: { en: "Remind {{count}} people", it: "Sollecita ({{count}})" },
   reminded_one: { en: "1 person was reminded", it: "Sollecito inviato a 1 persona" },
   reminded_other: { en: "{{count}} people were reminded", it: "Sollecito inviato a {{count}} persone" },
   close: { en: "Close month", it: "Chiudi il mese" },
