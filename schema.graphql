@@ -2267,8 +2267,12 @@ type Query {
   leaveRequests(memberId: Id!, page: PageInput! = {limit: 50, offset: 0}): LeavePage!
   mileageRates(page: PageInput! = {limit: 50, offset: 0}): MileageRatePage!
   monthBoard(kind: MonthLineKind, month: Month!, page: PageInput! = {limit: 50, offset: 0}): MonthBoard!
+  myDebt: MinorUnits!
   myPayments(page: PageInput! = {limit: 50, offset: 0}, reportId: Id): PaymentPage!
-  nextPaymentRun: NextPaymentRun!
+  nextPaymentRun(
+    """Only those who can be paid this way."""
+    completeFor: PaymentRoute
+  ): NextPaymentRun!
   noticeSummary: NoticeSummary!
   notices(page: PageInput! = {limit: 50, offset: 0}): NoticePage!
   organisationSettings: OrganisationSettings!

@@ -14,8 +14,8 @@ type LineKind = (typeof LINE_KINDS)[number];
 
 export const LINE_KIND_NAMES: Record<LineKind, Translated> = {
   expense: { en: "Expense", it: "Spesa" },
-  reversal: { en: "As first paid", it: "Storno" },
-  correction: { en: "As amended", it: "Rettifica" },
+  reversal: { en: "Reversed", it: "Storno" },
+  correction: { en: "Amended", it: "Rettifica" },
   advance: { en: "Advance", it: "Anticipo" },
   repayment: { en: "Paid back", it: "Restituzione" },
 };

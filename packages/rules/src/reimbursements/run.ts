@@ -52,6 +52,10 @@ export function filesOf({
   return [...(total > 0 ? PAYING_FILES[route] : []), "journalCsv", "journalXlsx"];
 }
 
+export function isJournal(file: RunFile): boolean {
+  return file === "journalCsv" || file === "journalXlsx";
+}
+
 interface Payee {
   name: string;
   amount: MinorUnits;

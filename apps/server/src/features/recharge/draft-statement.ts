@@ -67,14 +67,19 @@ export async function loadDraftStatement(context: MemberContext, scope: Statemen
   };
 }
 
-/** Each customer with something to bill, and the whole months that hold all of it. */
+/** Each customer with something to bill, and a period that holds all of it. */
 export function listUnbilledCustomers(context: MemberContext, page: PageRequest): Promise<Page<StatementHeading>> {
+  // A period that overlapped the last statement's would show the same hours again.
+  const dayAfterLastStatement = sql`(
+    select max(end_date) + 1 from billed_statements as billed
+    where billed.customer_id = customers.id and end_date < min(line.date)
+  )`;
   const customers = selectUnbilled(context)
     .innerJoin("customers", "customers.id", "line.customerId")
     .select([
       "customers.id as customerId",
       "customers.name as customerName",
-      sql<string>`date_trunc('month', min(date)::timestamp)::date`.as("start"),
+      sql<string>`greatest(date_trunc('month', min(date)::timestamp)::date, ${dayAfterLastStatement})`.as("start"),
       sql<string>`(date_trunc('month', max(date)::timestamp) + interval '1 month - 1 day')::date`.as("end"),
       sql<number>`sum(amount)::bigint`.as("total"),
     ])

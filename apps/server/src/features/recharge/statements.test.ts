@@ -46,6 +46,16 @@ test("billing a period leaves the expenses outside it", async ({ company }) => {
   expect(await unbilled(company.hr)).toEqual([{ customerName: "Globex", total: 61_20 }]);
 });
 
+test("the next period is offered from the day after the last statement", async ({ company }) => {
+  const { scope } = await rechargedToGlobex(company, TAXI, { ...DINNER, date: "2026-11-20" });
+
+  await company.hr.send(BILL_STATEMENT, { scope: { ...scope, end: "2026-11-15" }, total: 38_50 });
+
+  expect(await company.hr.send("{ unbilledCustomers { items { start end } } }")).toEqual({
+    items: [{ start: "2026-11-16", end: "2026-11-30" }],
+  });
+});
+
 test("a manager sees only their team's lines", async ({ company }) => {
   const { scope } = await rechargedToGlobex(company, TAXI);
 

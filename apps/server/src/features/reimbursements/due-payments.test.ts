@@ -88,6 +88,15 @@ test("a debt that was paid back is gone after the next run", async ({ company })
   expect(await duePayments(company.hr, "owedAfter")).toEqual([]);
 });
 
+test("an employee's debt falls as soon as HR records a repayment", async ({ company }) => {
+  await aTripWithAdvance(company, 1000_00);
+  await payEveryone(company.hr);
+
+  await payBack(company, 100_00);
+
+  expect(await company.employee.send("{ myDebt }")).toBe(22_00);
+});
+
 test("nobody pays back more than they still owe", async ({ company }) => {
   await aTripWithAdvance(company, 1000_00);
   await payBack(company, 100_00);

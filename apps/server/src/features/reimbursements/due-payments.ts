@@ -88,7 +88,12 @@ export async function listDuePayments(
   return pageOf(incompleteFor ? due.filter((payment) => lacksDetails(payment, incompleteFor)) : due, page);
 }
 
-export async function loadNextRun(context: MemberContext): Promise<{ total: MinorUnits; people: number }> {
+/** With a route, it leaves out those who cannot be paid that way. */
+export async function loadNextRun(
+  context: MemberContext,
+  route?: PaymentRoute | null,
+): Promise<{ total: MinorUnits; people: number }> {
   const due = (await loadDuePayments(context)).filter(hasLines);
-  return { total: sumOf(due, ({ amount }) => amount), people: due.length };
+  const payments = route ? due.filter((payment) => !lacksDetails(payment, route)) : due;
+  return { total: sumOf(payments, ({ amount }) => amount), people: payments.length };
 }

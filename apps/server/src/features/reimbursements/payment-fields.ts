@@ -4,6 +4,7 @@ import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
 import { listDuePayments } from "./due-payments.ts";
+import { loadOwnDebt } from "./own-debt.ts";
 import { listOwnPayments, listPaymentLines, listPaymentsOfRun, loadPayment } from "./payment-queries.ts";
 import { recordRepayment } from "./record-repayment.ts";
 import { DuePaymentType, PaymentLineType, PaymentType, RouteType } from "./types.ts";
@@ -42,6 +43,7 @@ builder.queryFields((t) => ({
     args: { reportId: t.arg({ type: "Id", required: false }), page: t.arg(PAGE_ARGUMENT) },
     resolve: (_, args, request) => asMember(request, (context) => listOwnPayments(context, args)),
   }),
+  myDebt: t.field({ type: "MinorUnits", resolve: (_, _args, request) => asMember(request, loadOwnDebt) }),
   payment: t.field({
     type: PaymentType,
     args: { id: t.arg({ type: "Id" }) },

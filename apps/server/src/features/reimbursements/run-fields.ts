@@ -29,7 +29,13 @@ const RunInput = builder.inputType("PaymentRunInput", {
 });
 
 builder.queryFields((t) => ({
-  nextPaymentRun: t.field({ type: NextRunType, resolve: (_, _args, request) => asMember(request, loadNextRun) }),
+  nextPaymentRun: t.field({
+    type: NextRunType,
+    args: {
+      completeFor: t.arg({ type: RouteType, required: false, description: "Only those who can be paid this way." }),
+    },
+    resolve: (_, { completeFor }, request) => asMember(request, (context) => loadNextRun(context, completeFor)),
+  }),
   paymentRuns: t.field({
     type: pageType(RunType),
     args: { page: t.arg(PAGE_ARGUMENT) },

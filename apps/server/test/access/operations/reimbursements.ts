@@ -49,6 +49,7 @@ export const operations = {
     document: "query ($id: Id!) { paymentsOfRun(runId: $id) { items { iban } } }",
     arrange: aRunId,
   },
+  myDebt: { answers: ANY_EMPLOYEE, document: "{ myDebt }" },
   myPayments: { answers: ANY_EMPLOYEE, document: "{ myPayments { items { memberId } } }" },
   payment: {
     answers: only("owner", "hr"),

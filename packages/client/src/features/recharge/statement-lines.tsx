@@ -5,6 +5,7 @@ import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { List } from "../../ui/list.tsx";
+import { Text } from "../../ui/text.tsx";
 import { useAccountingMoney } from "../trips/use-accounting-money.ts";
 import type { StatementLine } from "./statement.ts";
 import { useRechargeText } from "./text.ts";
@@ -24,7 +25,14 @@ export function StatementLines({ lines, children }: { lines: Paged<StatementLine
   return (
     <List
       query={lines}
-      header={children}
+      header={
+        <>
+          {children}
+          <Text variant="label" colour="muted" role="heading">
+            {t("expenses")}
+          </Text>
+        </>
+      }
       empty={{ icon: HandCoins, title: t("nothingInPeriod") }}
       keyOf={({ expenseId }) => expenseId}
       row={(line) => ({

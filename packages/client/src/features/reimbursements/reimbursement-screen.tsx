@@ -96,13 +96,7 @@ function PaymentSummary({ payment }: ResultOf<typeof PAYMENT>): ReactNode {
         )}
         <RunStatusBadge status={status} />
       </TotalHeading>
-      {owedAfter > 0 && (
-        <Banner
-          tone="warning"
-          title={t("toPayBack", { amount: money.format(owedAfter) })}
-          message={t("toPayBackHint")}
-        />
-      )}
+      {owedAfter > 0 && <Banner message={t("leftOwing", { amount: money.format(owedAfter) })} />}
       {amount !== payment.expenses && <SettlementParts settlement={payment} />}
     </>
   );

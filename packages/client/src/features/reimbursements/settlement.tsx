@@ -4,6 +4,7 @@ import type { ResultOf } from "gql.tada";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { Badge } from "../../ui/badge.tsx";
+import { Banner } from "../../ui/banner.tsx";
 import { Row } from "../../ui/row.tsx";
 import { Section } from "../../ui/section.tsx";
 import { useAccountingMoney } from "../trips/use-accounting-money.ts";
@@ -48,6 +49,12 @@ export function OwingBadge({ owed }: { owed: number }): ReactNode {
   const t = useReimbursementsText();
   const money = useAccountingMoney();
   return owed > 0 && <Badge tone="warning" label={t("toPayBack", { amount: money.format(owed) })} />;
+}
+
+export function OwingBanner({ owed }: { owed: number }): ReactNode {
+  const t = useReimbursementsText();
+  const amount = useAccountingMoney().format(owed);
+  return <Banner tone="warning" title={t("toPayBack", { amount })} message={t("toPayBackHint")} />;
 }
 
 export function RunStatusBadge({ status }: { status: RunStatus }): ReactNode {

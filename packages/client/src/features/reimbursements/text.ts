@@ -23,6 +23,10 @@ export const useReimbursementsText = defineText("reimbursements", {
     en: "It comes off the next reimbursement, unless it is paid back first.",
     it: "La somma viene trattenuta dal rimborso successivo, se non è restituita prima.",
   },
+  leftOwing: {
+    en: "This payment left {{amount}} to pay back.",
+    it: "Dopo questo pagamento restavano da restituire {{amount}}.",
+  },
   none: { en: "No reimbursements yet", it: "Ancora nessun rimborso" },
   noneHint: {
     en: "Once your approved expenses are paid, you see here how much and when.",

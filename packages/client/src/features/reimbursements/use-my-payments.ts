@@ -9,7 +9,6 @@ const MY_PAYMENTS = graphql(`
         date
         route
         amount
-        owedAfter
       }
       nextOffset
     }

@@ -9,7 +9,7 @@ import { payeesOf, type RunFacts } from "./run-facts.ts";
 
 const REMITTANCE: Translated = { en: "Expense reimbursement", it: "Rimborso spese" };
 const SEPA_SERVICE = { SvcLvl: { Cd: "SEPA" } };
-// CBI asks for a purpose on transfers within Italy. This is the one for a payment that is not a salary.
+// CBI asks for a purpose on transfers within Italy. Which one banks expect for expenses is not confirmed.
 const ORDINARY_PURPOSE = { CtgyPurp: { Cd: "SUPP" } };
 
 function euros(amount: MinorUnits): string {

@@ -1,6 +1,6 @@
 import { idField } from "@hr/rules/input/fields";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import { filesOf, RUN_FILES } from "@hr/rules/reimbursements/run";
+import { filesOf, isJournal, RUN_FILES } from "@hr/rules/reimbursements/run";
 import { checkCbiDetails, checkRoute } from "@hr/rules/reimbursements/settings";
 import { z } from "zod";
 import type { MemberContext } from "../../../context/context.ts";
@@ -28,7 +28,7 @@ export async function exportRun(context: MemberContext, { id, file }: z.output<t
 
   // The settings may have been emptied since the run began.
   const settings = await loadPaymentSettings(context);
-  if (file !== "journalCsv" && file !== "journalXlsx") checkRoute(run.route, settings, context.organisation.currency);
+  if (!isJournal(file)) checkRoute(run.route, settings, context.organisation.currency);
   if (file === "cbi") checkCbiDetails(settings);
   return paymentRunExport.start(context, { id, file });
 }

@@ -1,4 +1,4 @@
-import type { RunFile } from "@hr/rules/reimbursements/run";
+import { isJournal, type RunFile } from "@hr/rules/reimbursements/run";
 import { writeCsv } from "../../../exports/csv.ts";
 import type { ExportedFile } from "../../../exports/define-export.ts";
 import { fileNameOf } from "../../../exports/file-name.ts";
@@ -14,7 +14,7 @@ export async function runFile({ file, facts }: { file: RunFile; facts: RunFacts 
   if (file === "sepa") return { fileName: named(file, "xml"), bytes: sepaFile(facts) };
   if (file === "cbi") return { fileName: named(file, "xml"), bytes: cbiFile(facts) };
 
-  const sheet = file === "payrollCsv" || file === "payrollXlsx" ? payrollSheet(facts) : journalSheet(facts);
+  const sheet = isJournal(file) ? journalSheet(facts) : payrollSheet(facts);
   if (file === "payrollXlsx" || file === "journalXlsx") {
     return { fileName: named(sheet.name, "xlsx"), bytes: await writeWorkbook([sheet]) };
   }

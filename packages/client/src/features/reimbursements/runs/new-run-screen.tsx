@@ -9,8 +9,9 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useReimbursementsText } from "../text.ts";
+import { TotalHeading } from "../total-heading.tsx";
 import { MissingDetails, MissingSettings } from "./obstacles.tsx";
-import { useDuePayments } from "./queries.ts";
+import { useDuePayments, useNextRun } from "./queries.ts";
 import { useRunsText } from "./text.ts";
 
 const START_RUN = graphql(`
@@ -31,12 +32,14 @@ export default function NewRunScreen(): ReactNode {
       navigator.replace("paymentRun", await startRun({ input: parseInput(runInput, values) }));
     },
   });
-  const { route } = form.values;
+  const { route, skipIncomplete } = form.values;
+  const nextRun = useNextRun(skipIncomplete ? route : undefined);
   const incomplete = useDuePayments(route);
   const routes = PAYMENT_ROUTES.map((value) => ({ value, label: words(value) }));
 
   return (
     <FormScreen form={form} action={t("start")}>
+      {nextRun && <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.people })} />}
       <form.Field name="route">{(field) => <field.Segments label={t("route")} options={routes} />}</form.Field>
       <MissingSettings route={route} />
       <form.Field name="date">{(field) => <field.Date label={t("payOn")} hint={t("startHint")} />}</form.Field>

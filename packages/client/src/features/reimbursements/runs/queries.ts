@@ -34,8 +34,8 @@ const RUNS = graphql(
 );
 
 const NEXT_RUN = graphql(`
-  query NextPaymentRun {
-    nextPaymentRun {
+  query NextPaymentRun($completeFor: PaymentRoute) {
+    nextPaymentRun(completeFor: $completeFor) {
       total
       people
     }
@@ -60,8 +60,8 @@ export function useRuns(): Paged<Run> {
   return usePagedQuery(RUNS, {});
 }
 
-export function useNextRun(): Pick<Run, "total" | "people"> | undefined {
-  return useApiQuery(NEXT_RUN, {}).data?.nextPaymentRun;
+export function useNextRun(completeFor?: PaymentRoute): Pick<Run, "total" | "people"> | undefined {
+  return useApiQuery(NEXT_RUN, { completeFor }, { keepPrevious: true }).data?.nextPaymentRun;
 }
 
 export function useDuePayments(incompleteFor?: PaymentRoute): Paged<Payee> {

@@ -1,10 +1,11 @@
-import { filesOf } from "@hr/rules/reimbursements/run";
+import { filesOf, isJournal } from "@hr/rules/reimbursements/run";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { ExportButton } from "../../../ui/export-button.tsx";
 import { Inline, Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
+import { useIsWide } from "../../../ui/theme.ts";
 import type { Run } from "./queries.ts";
 import { useRunsText } from "./text.ts";
 
@@ -17,19 +18,25 @@ const EXPORT_RUN = graphql(`
 export function RunFiles({ run }: { run: Run }): ReactNode {
   const t = useRunsText();
   const exportRun = useApiMutation(EXPORT_RUN);
+  const files = filesOf(run);
+  const pairs = [files.filter((file) => !isJournal(file)), files.filter(isJournal)];
+  const rows = useIsWide() ? [files] : pairs;
 
   return (
     <Stack gap="s">
-      <Inline wrap justify="center">
-        {filesOf(run).map((file) => (
-          <ExportButton
-            key={file}
-            kind="secondary"
-            label={t(file)}
-            start={async () => (await exportRun({ id: run.id, file })).exportPaymentRun}
-          />
-        ))}
-      </Inline>
+      {rows.map((row, index) => (
+        <Inline key={index} align="stretch">
+          {row.map((file) => (
+            <Stack key={file} grow>
+              <ExportButton
+                kind="secondary"
+                label={t(file)}
+                start={async () => (await exportRun({ id: run.id, file })).exportPaymentRun}
+              />
+            </Stack>
+          ))}
+        </Inline>
+      ))}
       {run.status === "open" && run.total > 0 && (
         <Text variant="small" colour="muted" align="center">
           {t(run.route === "bank" ? "bankFilesHint" : "payrollFilesHint")}

@@ -6,8 +6,8 @@ export const useRunsText = defineText("paymentRuns", {
   runs: { en: "Runs", it: "Distinte" },
   run: { en: "Run {{number}}", it: "Distinta {{number}}" },
   runNumber: { en: "Run", it: "Distinta" },
-  readyFor_one: { en: "Ready for {{count}} person", it: "In attesa per {{count}} persona" },
-  readyFor_other: { en: "Ready for {{count}} people", it: "In attesa per {{count}} persone" },
+  readyFor_one: { en: "Ready for {{count}} person", it: "Da pagare a {{count}} persona" },
+  readyFor_other: { en: "Ready for {{count}} people", it: "Da pagare a {{count}} persone" },
   nothingDue: { en: "Nothing to pay", it: "Nulla da pagare" },
   nothingDueHint: {
     en: "Expense reports appear here once they are approved.",
@@ -20,9 +20,9 @@ export const useRunsText = defineText("paymentRuns", {
   },
   stillOpen: {
     en: "Run {{number}} is not marked as paid yet. Its people are left out here until it is.",
-    it: "La distinta {{number}} non risulta ancora pagata. Fino ad allora le sue persone non compaiono qui.",
+    it: "La distinta {{number}} non risulta ancora pagata. Chi ne fa parte per ora non compare qui.",
   },
-  openRun: { en: "Open run", it: "Apri la distinta" },
+  openRun: { en: "Open", it: "Apri" },
   person: { en: "Person", it: "Persona" },
   people: { en: "People", it: "Persone" },
   status: { en: "Status", it: "Stato" },

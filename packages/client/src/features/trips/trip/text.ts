@@ -60,8 +60,8 @@ export const useTripText = defineText("trip", {
   refunded: { en: "Refunded", it: "Rimborsato" },
   leftOfAdvance: { en: "Unspent advance", it: "Anticipo non speso" },
   leftOfAdvanceHint: {
-    en: "The advance went into a payment run. The latest reimbursement shows whether any of it is still owed.",
-    it: "L'anticipo è stato conguagliato in una distinta. L'ultimo rimborso indica se resta qualcosa da restituire.",
+    en: "The advance went into a payment run. The traveller's reimbursements show whether any of it is still owed.",
+    it: "L'anticipo è stato conguagliato in una distinta. I rimborsi di chi ha viaggiato indicano se resta qualcosa da restituire.",
   },
   toGiveBack: { en: "To be given back", it: "Da restituire" },
   notYetApproved: {
