@@ -1,5 +1,6 @@
 import type { Db } from "../database/database.ts";
 import { anyOf } from "../database/sql.ts";
+import { lockOrganisation } from "../features/organisation/lock-organisation.ts";
 import { notAllowed } from "./permissions.ts";
 
 /** Makes writes to one person's time or money take turns, until the transaction ends. */
@@ -12,13 +13,11 @@ export async function lockMember(db: Db, memberId: string): Promise<void> {
     .executeTakeFirstOrThrow(notAllowed);
 }
 
-/** The same for many people. Locking in order of id keeps two such actions from waiting on each other. */
+/**
+ * The same for many people. An import or a deactivation reaches its people in an order of its own, so whatever
+ * locks more than one takes the organisation's lock first. Otherwise each could hold someone that the other needs.
+ */
 export async function lockMembers(db: Db, memberIds: string[]): Promise<void> {
-  await db
-    .selectFrom("members")
-    .select("id")
-    .where("id", "=", anyOf(memberIds))
-    .orderBy("id")
-    .forNoKeyUpdate()
-    .execute();
+  if (memberIds.length > 1) await lockOrganisation(db);
+  await db.selectFrom("members").select("id").where("id", "=", anyOf(memberIds)).forNoKeyUpdate().execute();
 }

@@ -4,6 +4,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { requireHr } from "../../context/permissions.ts";
 import { mailJob } from "../../mail/mail-job.ts";
 import { recordAudit } from "../organisation/audit.ts";
+import { lockOrganisation } from "../organisation/lock-organisation.ts";
 import { invitationMail } from "./invitation-mail.ts";
 import { STATUS } from "./queries.ts";
 
@@ -27,6 +28,7 @@ export async function countUninvited(context: MemberContext): Promise<number> {
 export async function inviteEveryone(context: MemberContext): Promise<number> {
   const { db, member, now } = context;
   requireHr(member);
+  await lockOrganisation(db);
 
   const people = await db
     .updateTable("members")

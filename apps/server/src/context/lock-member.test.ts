@@ -1,0 +1,30 @@
+import { sql } from "kysely";
+import { expect } from "vitest";
+import { test } from "../../test/fixtures.ts";
+import { lockOrganisation } from "../features/organisation/lock-organisation.ts";
+import { inOrganisation } from "./context.ts";
+import { lockMember, lockMembers } from "./lock-member.ts";
+
+async function countWaiting({ database }) {
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return (await waiting.execute(database.owner)).rows.length;
+}
+
+test("locking many people cannot deadlock with an import that changes them in its own order", async ({
+  server: { runtime },
+  company,
+}) => {
+  const [first, second] = [company.employee.id, company.colleague.id].sort();
+  let shutdown;
+
+  const peopleImport = inOrganisation(runtime, company.id, async ({ db }) => {
+    await lockOrganisation(db);
+    await lockMember(db, second);
+    shutdown = inOrganisation(runtime, company.id, (context) => lockMembers(context.db, [first, second]));
+    await expect.poll(() => countWaiting(runtime), { timeout: 30_000 }).toBe(1);
+    await lockMember(db, first);
+  });
+
+  await expect(peopleImport).resolves.toBeUndefined();
+  await expect(shutdown).resolves.toBeUndefined();
+});
