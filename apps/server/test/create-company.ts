@@ -15,6 +15,16 @@ const INVITED = {
   consultant: { name: "Paola Payroll", role: "payroll" },
 };
 
+/** Gives a token. By default its session starts far ahead, to outlast any time that a test sets. */
+export async function signInOnPhone(runtime, email: string, startedAt = "2100-01-01") {
+  const accountId = await ensureAccount(runtime, email);
+  const { token } = await startSession(
+    { ...runtime, clock: () => new Date(startedAt) },
+    { accountId, device: { client: "mobile", name: "Test phone" }, provedByCode: true },
+  );
+  return token;
+}
+
 /** An Italian company of six, with sites in Milan and Turin. All work in Milan and are signed in on a phone. */
 export async function createCompany(runtime, { language = "en", ...settings } = {}) {
   const domain = `${randomUUID()}.example`;
@@ -56,17 +66,9 @@ export async function createCompany(runtime, { language = "en", ...settings } = 
     return context.db.selectFrom("sites").select(["id", "name"]).execute();
   });
 
-  // Sessions that start far ahead outlast any time that a test sets.
-  const farAhead = { ...runtime, clock: () => new Date("2100-01-01") };
   await Promise.all(
     Object.values(people).map(async (person) => {
-      const accountId = await ensureAccount(runtime, person.email);
-      const { token } = await startSession(farAhead, {
-        accountId,
-        device: { client: "mobile", name: "Test phone" },
-        provedByCode: true,
-      });
-      person.token = token;
+      person.token = await signInOnPhone(runtime, person.email);
     }),
   );
   return { id: orgId, people, siteIds: Object.fromEntries(sites.map(({ id, name }) => [name, id])) };

@@ -13,6 +13,7 @@ export function remoteServer(request = fetch) {
     mailTo,
     lastCodeTo: async (email: string) =>
       (await mailTo(email)).flatMap(({ subject }) => subject.match(/^\d{6}/) ?? []).at(-1),
+    aLapsedToken: async ({ email }) => (await request(`${url}/test/lapsed-tokens/${email}`, { method: "POST" })).text(),
     async aCompany(settings = {}) {
       const response = await request(`${url}/test/companies`, {
         method: "POST",

@@ -21,6 +21,15 @@ export async function reloadAfterWrite(queryClient: QueryClient): Promise<void> 
   await queryClient.invalidateQueries();
 }
 
+/** The same for somebody else's change. A first load finishes before it is repeated, so no screen is kept blank. */
+export async function reloadAfterChange(queryClient: QueryClient): Promise<void> {
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: "fetching", predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
+}
+
 /** Resolves once all that is on screen has been answered by the server, however long an outage delays that. */
 export function untilUpToDate(queryClient: QueryClient): Promise<void> {
   const cache = queryClient.getQueryCache();

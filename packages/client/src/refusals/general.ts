@@ -38,5 +38,13 @@ export const generalRefusals: Record<GeneralRefusal, Translated> = {
     it: "Il file supera i 10 MB. Scegline uno più piccolo.",
   },
   UPLOAD_MISSING: { en: "The file did not arrive. Choose it again.", it: "Il file non è arrivato. Sceglilo di nuovo." },
+  KEPT_FILE_GONE: {
+    en: "This file is no longer on this device. Remove it, and add it again.",
+    it: "Questo file non è più su questo dispositivo. Rimuovilo e aggiungilo di nuovo.",
+  },
+  WRITE_UNREADABLE: {
+    en: "This version of the app cannot read this change. Update the app, or discard the change.",
+    it: "Questa versione dell'app non riesce a leggere la modifica. Aggiorna l'app oppure scarta la modifica.",
+  },
   LINK_EXPIRED: { en: "This link has expired. Open the file again.", it: "Il link è scaduto. Apri di nuovo il file." },
 };

@@ -2,7 +2,7 @@ import type { QueryClient } from "@tanstack/react-query";
 import type { PersistQueryClientProviderProps } from "@tanstack/react-query-persist-client";
 import { createApi, type Api } from "../api/create-api.ts";
 import { followChanges } from "../api/follow-changes.ts";
-import { createQueryClient, reloadAfterWrite, untilUpToDate } from "../api/query-client.ts";
+import { createQueryClient, reloadAfterChange, reloadAfterWrite, untilUpToDate } from "../api/query-client.ts";
 import { savedCache } from "../api/saved-cache.ts";
 import type { Device } from "../device/device.ts";
 import type { Session } from "../session/create-session.ts";
@@ -38,6 +38,6 @@ export function createWorkspace(device: Device, session: Session, memberId: stri
       showResults: () => reloadAfterWrite(queryClient).then(() => untilUpToDate(queryClient)),
     }),
     followChanges: () =>
-      followChanges(device, { headers, onChange: () => void queryClient.invalidateQueries(), onEnd: checkSession }),
+      followChanges(device, { headers, onChange: () => void reloadAfterChange(queryClient), onEnd: checkSession }),
   };
 }

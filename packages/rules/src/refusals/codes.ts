@@ -34,6 +34,8 @@ export type GeneralRefusal =
   | "STALE_EDIT"
   | "FILE_TOO_LARGE"
   | "UPLOAD_MISSING"
+  | "KEPT_FILE_GONE"
+  | "WRITE_UNREADABLE"
   | "LINK_EXPIRED";
 
 export type RefusalCode =
