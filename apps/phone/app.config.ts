@@ -1,6 +1,31 @@
 import type { ExpoConfig } from "expo/config";
 
-const IDENTIFIER = "app.hrtimesheetexpense";
+const { SERVER_URL, APP_IDENTIFIER = "app.hrtimesheetexpense", EAS_PROJECT_ID, GOOGLE_SERVICES_JSON } = process.env;
+const ACCENT = "#1F44A3";
+
+/** The template and the modules add these. Writing to storage is not among them: up to Android 9 the camera needs it. */
+const UNUSED_PERMISSIONS = [
+  "android.permission.ACCESS_WIFI_STATE",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  // For a number on the app's icon, on each maker's home screen.
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
 
 const config: ExpoConfig = {
   name: "HR Timesheet Expense",
@@ -10,10 +35,27 @@ const config: ExpoConfig = {
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
   locales: { it: "./locales/it.json" },
-  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true, config: { usesNonExemptEncryption: false } },
-  // A backup restored on another phone would bring a queue and a cache without their session.
-  android: { package: IDENTIFIER, allowBackup: false },
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // Plain HTTP only on the local network, which is where a development server is.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
+  android: {
+    package: APP_IDENTIFIER,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: ACCENT,
+    },
+    // A backup restored on another phone would bring a queue and a cache without their session.
+    allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS,
+  },
   plugins: [
     [
       "expo-image-picker",
@@ -23,13 +65,24 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: ACCENT }],
     ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 112,
+        backgroundColor: "#F3F4F7",
+        dark: { image: "./assets/splash-dark.png", backgroundColor: "#0D0F13" },
+      },
+    ],
     ["react-native-localize", { locales: ["en", "it"] }],
     "@react-native-community/datetimepicker",
+    "expo-background-task",
     "expo-sqlite",
     "react-native-compressor",
   ],
-  extra: { serverUrl: process.env.SERVER_URL, builtAt: new Date().toISOString() },
+  extra: { serverUrl: SERVER_URL, builtAt: new Date().toISOString(), eas: { projectId: EAS_PROJECT_ID } },
 };
 
 export default config;

@@ -1,16 +1,20 @@
-import { App } from "@hr/client/app.tsx";
+import { AppAtChosenServer } from "@hr/client/app-at-chosen-server.tsx";
 import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
+import { startBackgroundTask } from "./background-task.ts";
 import { phone } from "./device/phone.ts";
 
 function PhoneApp(): ReactNode {
   return (
     <>
       <StatusBar />
-      <App device={phone} />
+      <AppAtChosenServer device={phone} />
     </>
   );
 }
 
+void preventAutoHideAsync();
+startBackgroundTask();
 registerRootComponent(PhoneApp);

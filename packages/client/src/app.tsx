@@ -3,7 +3,8 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { DeviceContext } from "./device/device-context.ts";
 import type { Device } from "./device/device.ts";
 import { createSession } from "./session/create-session.ts";
-import { SessionContext, ViewerContext } from "./session/session-context.ts";
+import { SessionContext, ViewerContext, WaitingLinkContext } from "./session/session-context.ts";
+import { createWaitingLink } from "./session/waiting-link.ts";
 import { Gate } from "./shell/gate.tsx";
 import { useLifecycle } from "./shell/use-lifecycle.ts";
 import { chooseLocale, LocaleContext } from "./text/locale.ts";
@@ -12,11 +13,12 @@ import { Toasts } from "./ui/toasts.tsx";
 
 export function App({ device }: { device: Device }): ReactNode {
   const [session] = useState(() => createSession(device));
+  const [waitingLink] = useState(() => createWaitingLink(device));
   const { status, signedIn } = useSyncExternalStore(session.subscribe, session.get);
   const viewer = signedIn?.viewer ?? null;
   const language = viewer?.workplace?.member.language;
   const locale = useMemo(() => chooseLocale(device.region.languageTag, language), [device, language]);
-  useLifecycle(session, device.connectivity);
+  const started = useLifecycle(device, session, waitingLink);
 
   return (
     <DeviceContext value={device}>
@@ -25,7 +27,9 @@ export function App({ device }: { device: Device }): ReactNode {
           <LocaleContext value={locale}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <ConfirmProvider>
-                {status !== "starting" && <Gate viewer={viewer} lapsed={status === "lapsed"} />}
+                <WaitingLinkContext value={waitingLink}>
+                  {started && <Gate viewer={viewer} lapsed={status === "lapsed"} />}
+                </WaitingLinkContext>
               </ConfirmProvider>
               <Toasts />
             </SafeAreaProvider>

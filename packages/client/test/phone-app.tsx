@@ -49,3 +49,11 @@ export async function choose(label, option) {
 export function gone(text) {
   return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }
+
+export async function signIn(email) {
+  await fill("Work e-mail", email);
+  await press("E-mail me a code");
+  await screen.findByLabelText("Six-digit code");
+  await fill("Six-digit code", await server.lastCodeTo(email));
+  await press("Sign in");
+}

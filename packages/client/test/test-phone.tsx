@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { TextInput } from "react-native";
+import { memoryNotifications } from "./memory-notifications.ts";
 
 function memoryStore() {
   const values = new Map();
@@ -91,7 +92,11 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
         async offerFile(url, name) {
           phone.sharedFiles.push({ name, bytes: Buffer.from(await (await request(url)).arrayBuffer()) });
         },
+        eraseCopies: async () => void phone.sharedFiles.splice(0),
       },
+      notifications: memoryNotifications(),
+      systemDialog: null,
+      splash: null,
       region: { languageTag, country: "IT", currency: "EUR", timeZone: "Europe/Rome" },
       haptics: { confirm() {} },
       newId: randomUUID,

@@ -22,7 +22,13 @@ export const files: Files = {
   uriOf: async ({ key }) => new File(folder, key).uri,
   async upload({ key }, url, signal) {
     const headers = { "content-type": "application/octet-stream" };
-    const { status } = await new File(folder, key).upload(url, { httpMethod: "PUT", headers, signal });
+    // iOS's default, a background session, waits for a lost network instead of failing, and would hold up the queue.
+    const { status } = await new File(folder, key).upload(url, {
+      httpMethod: "PUT",
+      headers,
+      signal,
+      sessionType: "foreground",
+    });
     return status;
   },
   remove: async ({ key }) => new File(folder, key).delete(),

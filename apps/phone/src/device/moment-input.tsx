@@ -8,11 +8,11 @@ import { FieldButton } from "@hr/client/ui/field.tsx";
 import { Sheet } from "@hr/client/ui/sheet.tsx";
 import { Stack } from "@hr/client/ui/stack.tsx";
 import { dateAtOffset, timeAtOffset } from "@hr/rules/calendar/instants";
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import { useState, type ReactNode } from "react";
-import { Platform } from "react-native";
+import { Keyboard, Platform } from "react-native";
 
 /** The picker runs in UTC, so that a date or a time of day never passes through the phone's zone. */
 export function MomentInput({ mode, label, value, invalid, onChange }: MomentInputProps): ReactNode {
@@ -23,7 +23,18 @@ export function MomentInput({ mode, label, value, invalid, onChange }: MomentInp
   const [picked, setPicked] = useState<Date | null>(null);
 
   function open(): void {
-    setPicked(new Date(mode === "date" ? `${value || today}T12:00:00Z` : `${today}T${value || "09:00"}:00Z`));
+    const start = new Date(mode === "date" ? `${value || today}T12:00:00Z` : `${today}T${value || "09:00"}:00Z`);
+    Keyboard.dismiss();
+    if (Platform.OS === "ios") return setPicked(start);
+
+    // As a component, Android's dialog would jump back to `start` whenever the form draws again.
+    DateTimePickerAndroid.open({
+      mode,
+      value: start,
+      timeZoneName: "UTC",
+      is24Hour: true,
+      onValueChange: (_, moment) => choose(moment),
+    });
   }
 
   function choose(moment: Date): void {
@@ -41,17 +52,7 @@ export function MomentInput({ mode, label, value, invalid, onChange }: MomentInp
         invalid={invalid}
         onPress={open}
       />
-      {picked && Platform.OS === "android" && (
-        <DateTimePicker
-          mode={mode}
-          value={picked}
-          timeZoneName="UTC"
-          is24Hour
-          onValueChange={(_, moment) => choose(moment)}
-          onDismiss={() => setPicked(null)}
-        />
-      )}
-      {picked && Platform.OS === "ios" && (
+      {picked && (
         <Sheet
           title={label}
           onClose={() => setPicked(null)}

@@ -1,15 +1,18 @@
 import type { Device } from "@hr/client/device/device.ts";
 import { randomUUID } from "expo-crypto";
+import { hide } from "expo-splash-screen";
 import { connectivity } from "./connectivity.ts";
 import { files } from "./files.ts";
 import { haptics } from "./haptics.ts";
 import { installation } from "./installation.ts";
 import { MomentInput } from "./moment-input.tsx";
+import { notifications } from "./notifications.ts";
 import { photos } from "./photos.ts";
 import { region } from "./region.ts";
 import { secrets } from "./secrets.ts";
 import { sharing } from "./sharing.ts";
 import { storage } from "./storage.ts";
+import { systemDialog } from "./system-dialog.ts";
 
 export const phone: Device = {
   installation,
@@ -21,6 +24,9 @@ export const phone: Device = {
   photos,
   drops: null,
   sharing,
+  notifications,
+  systemDialog,
+  splash: { hide },
   region,
   haptics,
   newId: randomUUID,

@@ -1,28 +1,37 @@
 import type { KeptFile, Photos } from "@hr/client/device/device.ts";
 import { PHOTO_LONG_EDGE } from "@hr/rules/receipts/photo-size";
+import { File } from "expo-file-system";
 import {
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  type ImagePickerAsset,
   type ImagePickerResult,
 } from "expo-image-picker";
 import { Image } from "react-native-compressor";
 import { keepFile } from "./files.ts";
 
+async function keepPhoto({ uri, mimeType = "image/jpeg" }: ImagePickerAsset): Promise<KeptFile> {
+  const original = new File(uri);
+  // The "manual" method would also enlarge a small photo.
+  const compressed = await Image.compress(uri, {
+    compressionMethod: "auto",
+    maxWidth: PHOTO_LONG_EDGE,
+    maxHeight: PHOTO_LONG_EDGE,
+    quality: 0.8,
+    output: "jpg",
+  });
+
+  // When a JPEG would be larger, the compressor hands back the original, whatever its format.
+  if (new File(compressed).name === original.name) return keepFile(uri, `photo${original.extension}`, mimeType);
+  original.delete();
+  return keepFile(compressed, "photo.jpg", "image/jpeg");
+}
+
 async function keepPhotos({ assets }: ImagePickerResult): Promise<KeptFile[]> {
   const kept: KeptFile[] = [];
-  for (const { uri } of assets ?? []) {
-    // The "manual" method would also enlarge a small photo.
-    const compressed = await Image.compress(uri, {
-      compressionMethod: "auto",
-      maxWidth: PHOTO_LONG_EDGE,
-      maxHeight: PHOTO_LONG_EDGE,
-      quality: 0.8,
-      output: "jpg",
-    });
-    kept.push(await keepFile(compressed, "photo.jpg", "image/jpeg"));
-  }
+  for (const asset of assets ?? []) kept.push(await keepPhoto(asset));
   return kept;
 }
 

@@ -71,6 +71,44 @@ export interface Drops {
 export interface Sharing {
   /** A download in a browser; the share sheet on a phone. */
   offerFile: (url: string, name: string) => Promise<void>;
+  /** Erases the app's own copies of the files that it has offered. */
+  eraseCopies: () => Promise<void>;
+}
+
+export type Permission = "granted" | "denied" | "unasked";
+
+export interface Reminder {
+  at: Date;
+  title: string;
+  body: string;
+  /** The screen that a tap opens. */
+  path: string;
+}
+
+export interface Notifications {
+  permission: () => Promise<Permission>;
+  /** Puts the system's own question. */
+  ask: () => Promise<void>;
+  /** Fails offline, and in a build that has no push credentials. */
+  pushToken: () => Promise<string>;
+  /** Follows taps on notifications, also the one that started the app. Returns the function that stops it. */
+  watchTaps: (onTap: (path: string) => void) => () => void;
+  /** Replaces all that were scheduled. */
+  schedule: (reminders: Reminder[]) => Promise<void>;
+  /** Removes what is scheduled and what is showing. */
+  clear: () => Promise<void>;
+}
+
+export interface Question {
+  title: string;
+  message: string;
+  /** The label of the button that says yes. */
+  action: string;
+  destructive?: boolean;
+}
+
+export interface SystemDialog {
+  confirm: (question: Question, cancelLabel: string) => Promise<boolean>;
 }
 
 export interface Region {
@@ -101,6 +139,11 @@ export interface Device {
   /** Null where files cannot be dragged. */
   drops: Drops | null;
   sharing: Sharing;
+  /** Null in a browser. */
+  notifications: Notifications | null;
+  /** Null where the app draws its own. */
+  systemDialog: SystemDialog | null;
+  splash: { hide: () => void } | null;
   region: Region;
   haptics: { confirm: () => void };
   newId: () => string;

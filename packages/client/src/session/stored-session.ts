@@ -18,8 +18,10 @@ export async function storeSession({ secrets, storage }: Stores, { token, viewer
 }
 
 /** Erases all that was loaded. Queued writes and their photos stay, for when their owner returns. */
-export async function eraseSession({ secrets, storage }: Stores): Promise<void> {
+export async function eraseSession({ secrets, storage, sharing, notifications }: Device): Promise<void> {
   await storage.remove(VIEWER);
   await secrets.remove(TOKEN);
   await eraseSavedCaches(storage);
+  await sharing.eraseCopies();
+  await notifications?.clear();
 }

@@ -2,6 +2,7 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { dateAtOffset, offsetAt } from "@hr/rules/calendar/instants";
 import { useSyncExternalStore } from "react";
 import { useWorkplace } from "./session-context.ts";
+import { zoneOf } from "./viewer.ts";
 
 const MINUTE_MS = 60_000;
 
@@ -12,9 +13,8 @@ function everySecond(listener: () => void): () => void {
 
 /** Gives the UTC offset of the member's site at an instant, whatever zone the device is in. */
 export function useSiteOffset(): (at: Date) => number {
-  const { offsetMinutes, nextChange } = useWorkplace().zone;
-  return (at) =>
-    offsetAt({ offsetMinutes, nextChange: nextChange && { ...nextChange, at: new Date(nextChange.at) } }, at);
+  const zone = zoneOf(useWorkplace());
+  return (at) => offsetAt(zone, at);
 }
 
 /** The start of the current minute. The component draws again when it changes. */

@@ -1,3 +1,4 @@
+import type { ZoneOffsets } from "@hr/rules/calendar/instants";
 import type { ResultOf } from "gql.tada";
 import { graphql } from "../api/graphql.ts";
 
@@ -56,4 +57,9 @@ export const SIGNED_IN = graphql(
 
 export type Viewer = ResultOf<typeof VIEWER>;
 export type SignedIn = ResultOf<typeof SIGNED_IN>;
+export type Membership = Viewer["memberships"][number];
 export type Workplace = NonNullable<Viewer["workplace"]>;
+
+export function zoneOf({ zone: { offsetMinutes, nextChange } }: Workplace): ZoneOffsets {
+  return { offsetMinutes, nextChange: nextChange && { ...nextChange, at: new Date(nextChange.at) } };
+}

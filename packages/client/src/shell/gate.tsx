@@ -1,7 +1,10 @@
-import type { ReactNode } from "react";
+import { useSyncExternalStore, type ReactNode } from "react";
 import { useOnline } from "../api/use-online.ts";
+import { EnteringOrganisation } from "../features/accounts/entering-organisation.tsx";
+import { useWaitingLink } from "../session/session-context.ts";
 import { useHasPassed } from "../session/use-site-clock.ts";
 import type { Viewer } from "../session/viewer.ts";
+import { membershipToEnter } from "../session/waiting-link.ts";
 import { Entrance } from "./entrance.tsx";
 import { MemberApp } from "./member-app.tsx";
 
@@ -9,12 +12,16 @@ import { MemberApp } from "./member-app.tsx";
 export function Gate({ viewer, lapsed }: { viewer: Viewer | null; lapsed: boolean }): ReactNode {
   const online = useOnline();
   const pastItsDate = useHasPassed(viewer?.expiresAt);
+  const waitingLink = useWaitingLink();
+  const link = useSyncExternalStore(waitingLink.subscribe, waitingLink.get);
 
   if (!viewer) return <Entrance stage="signedOut" />;
   const { workplace } = viewer;
   const over = lapsed || pastItsDate;
   const canClock = workplace !== null && workplace.member.role !== "payroll";
   if ((lapsed && online) || (over && !canClock)) return <Entrance stage="lapsed" />;
+  const toEnter = over ? undefined : membershipToEnter(link, viewer);
+  if (toEnter) return <EnteringOrganisation key={toEnter.memberId} {...toEnter} />;
   if (!workplace) return <Entrance stage="noOrganisation" />;
   return (
     <MemberApp

@@ -1,6 +1,6 @@
 import { focusManager } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
-import { useEffect, useState, type ReactNode } from "react";
+import { lazy, Suspense, useEffect, useState, type ReactNode } from "react";
 import { ApiContext } from "../api/api-context.ts";
 import { useOnline } from "../api/use-online.ts";
 import { useDevice } from "../device/device-context.ts";
@@ -10,6 +10,8 @@ import type { Workplace } from "../session/viewer.ts";
 import { QueueContext } from "../sync/queue-context.ts";
 import { MemberNavigation } from "./member-navigation.tsx";
 import { createWorkspace } from "./workspace.ts";
+
+const PhoneNotifications = lazy(() => import("../features/notifications/phone/phone-notifications.tsx"));
 
 /** The app of one signed-in member. It is mounted anew for another. */
 export function MemberApp({ workplace, clockingOnly }: { workplace: Workplace; clockingOnly: boolean }): ReactNode {
@@ -31,6 +33,7 @@ export function MemberApp({ workplace, clockingOnly }: { workplace: Workplace; c
         <QueueContext value={queue}>
           <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
             <MemberNavigation clockingOnly={clockingOnly} />
+            <Suspense>{device.notifications && !clockingOnly && <PhoneNotifications />}</Suspense>
           </PersistQueryClientProvider>
         </QueueContext>
       </ApiContext>

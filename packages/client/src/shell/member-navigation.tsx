@@ -12,6 +12,7 @@ import { useDevice } from "../device/device-context.ts";
 import { NoticeToasts } from "../features/notifications/notice-toasts.tsx";
 import { tabRoute, TABS, TABS_ROUTE } from "../navigation/tabs.ts";
 import { useWorkplace } from "../session/session-context.ts";
+import { useLinkSource } from "../session/use-link-source.ts";
 import { useLocale } from "../text/locale.ts";
 import { Inline, Stack as Column } from "../ui/stack.tsx";
 import { useIsWide } from "../ui/theme.ts";
@@ -57,6 +58,7 @@ export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): R
   const navigation = useNavigationContainerRef<ParamListBase>();
   const { allowed, tabs, pushed } = useScreens(clockingOnly);
   const linking = useMemo(() => linkingOf(linkPrefixes, tabs, pushed), [linkPrefixes, tabs, pushed]);
+  const { links, onReady } = useLinkSource(!clockingOnly);
 
   function openSection(name: string): void {
     if (tabs.some((tab) => tab.name === name))
@@ -66,7 +68,7 @@ export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): R
 
   return (
     <ScreensContext value={allowed}>
-      <NavigationContainer ref={navigation} theme={theme} linking={linking}>
+      <NavigationContainer ref={navigation} theme={theme} linking={{ ...linking, ...links }} onReady={onReady}>
         <Stack.Navigator
           screenOptions={{ headerBackButtonDisplayMode: "minimal" }}
           layout={({ state, children }) => (

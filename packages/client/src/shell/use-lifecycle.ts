@@ -1,13 +1,18 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { AppState } from "react-native";
-import type { Connectivity } from "../device/device.ts";
+import type { Device } from "../device/device.ts";
 import type { Session } from "../session/create-session.ts";
+import type { WaitingLink } from "../session/waiting-link.ts";
 
-/** Restores the session, and checks it whenever the connection or the person comes back. */
-export function useLifecycle(session: Session, connectivity: Connectivity): void {
+/** Restores the session, and checks it whenever the connection or the person comes back. True once it is restored. */
+export function useLifecycle({ connectivity, splash }: Device, session: Session, waitingLink: WaitingLink): boolean {
+  const [started, setStarted] = useState(false);
+  useEffect(() => waitingLink.watch(), [waitingLink]);
+  useEffect(() => (started ? splash?.hide() : undefined), [started, splash]);
+
   useEffect(() => {
-    void session.restore();
+    void Promise.allSettled([session.restore(), waitingLink.restore()]).then(() => setStarted(true));
 
     const stopWatching = connectivity.watch((online) => {
       onlineManager.setOnline(online);
@@ -21,5 +26,7 @@ export function useLifecycle(session: Session, connectivity: Connectivity): void
       stopWatching();
       appState.remove();
     };
-  }, [session, connectivity]);
+  }, [session, waitingLink, connectivity]);
+
+  return started;
 }

@@ -182,3 +182,41 @@ test("a write that the disk cannot take is not shown as pending", async () => {
 
   expect(queue.get()).toEqual([]);
 });
+
+function startInBackground(phone, api) {
+  return createQueue({ device: phone.device, api, memberId: "emma", commands: [note], showResults: null }).start();
+}
+
+test("the app and the background task together send each write once, in order", async () => {
+  const phone = await aPhoneWith({ name: "in" }, { name: "out" });
+  const server = aServer();
+
+  startInBackground(phone, server);
+  startQueue(phone, server);
+  await settle();
+
+  expect(server.received).toEqual(["in", "out"]);
+});
+
+test("a write sent in the background stays in sight while the app is offline", async () => {
+  const phone = await aPhoneWith({ name: "in" });
+  startInBackground(phone, aServer());
+  await settle();
+  phone.setOnline(false);
+
+  const queue = startQueue(phone, aServer());
+  await settle();
+
+  expect(queue.get()).toMatchObject([{ state: "sent" }]);
+});
+
+test("a write sent in the background leaves the disk once the app is online", async () => {
+  const phone = await aPhoneWith({ name: "in" });
+  startInBackground(phone, aServer());
+  await settle();
+
+  startQueue(phone, aServer());
+  await settle();
+
+  expect(await phone.device.storage.keys("")).toEqual([]);
+});

@@ -6,7 +6,7 @@ import type { Device } from "../device/device.ts";
 import { observable, type Observable } from "../observable.ts";
 import { takeTurns } from "../take-turns.ts";
 import type { Command } from "./command.ts";
-import { heldBack, type QueuedWrite } from "./queued-write.ts";
+import { heldBack, type QueuedWrite, type WriteState } from "./queued-write.ts";
 import { startSyncMachine } from "./sync-machine.ts";
 import { writeStore, type StoredWrite } from "./write-store.ts";
 
@@ -29,15 +29,24 @@ interface QueueOptions {
   api: Api;
   memberId: string;
   commands: Command<unknown>[];
-  /** Resolves once the screens have loaded the results of what was sent. */
-  showResults: () => Promise<void>;
+  /** Resolves once the screens have loaded the results of what was sent. Null in the background. */
+  showResults: (() => Promise<void>) | null;
+}
+
+const senders = new Map<string, ReturnType<typeof takeTurns>>();
+
+/** The background task runs in the app's own JavaScript runtime, with a second queue over the same writes. */
+function senderOf(memberId: string): ReturnType<typeof takeTurns> {
+  const sender = senders.get(memberId) ?? takeTurns();
+  senders.set(memberId, sender);
+  return sender;
 }
 
 /** One member's writes, kept on disk and sent in order. Only success or its owner takes a write out. */
 export function createQueue({ device, api, memberId, commands, showResults }: QueueOptions): Queue {
   const store = writeStore(device.storage, memberId);
   const visible = observable<QueuedWrite[]>([]);
-  const [onDisk, oneSender] = [takeTurns(), takeTurns()];
+  const [onDisk, oneSender] = [takeTurns(), senderOf(memberId)];
   const failed = new Set<string>();
   let unsent: QueuedWrite[] = [];
   let sent: QueuedWrite[] = [];
@@ -46,8 +55,13 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
   function withPlan(write: StoredWrite): QueuedWrite {
     const command = commands.find(({ name }) => name === write.command);
     if (!command) throw new Error(`The command ${write.command} is not in the list of commands.`);
-    const waiting = failed.has(write.id) ? "retrying" : "pending";
-    return { ...write, plan: command.plan(write.payload), state: write.refusal ? "refused" : waiting };
+    return { ...write, plan: command.plan(write.payload), state: stateOf(write) };
+  }
+
+  function stateOf({ id, refusal, delivered }: StoredWrite): WriteState {
+    if (delivered) return "sent";
+    if (refusal) return "refused";
+    return failed.has(id) ? "retrying" : "pending";
   }
 
   /** Makes a change on disk, then reads the queue back: another tab may have changed it too. */
@@ -66,13 +80,14 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
 
   function nextToSend(skipped = new Set<string>()): QueuedWrite | undefined {
     const held = heldBack(unsent, ({ id, state }) => state === "refused" || skipped.has(id));
-    return machine ? unsent.find((write) => !held.has(write)) : undefined;
+    const candidates = showResults ? unsent : unsent.filter(({ delivered }) => !delivered);
+    return machine ? candidates.find((write) => !held.has(write)) : undefined;
   }
 
   /** Tells whether the server has answered for this write, with yes or no. */
   async function send(write: QueuedWrite): Promise<boolean> {
     try {
-      await write.plan.send(api, { id: write.id, memberId });
+      if (!write.delivered) await write.plan.send(api, { id: write.id, memberId });
     } catch (failure) {
       if (isSessionRefusal(failure)) throw failure;
       // Being asked to slow down says nothing about the write itself.
@@ -82,6 +97,7 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
       return refusal !== null;
     }
     await update(async () => {
+      if (!showResults) return store.put({ ...write, delivered: true });
       await remove(write);
       sent = [...sent, { ...write, state: "sent" }];
     });
@@ -106,7 +122,7 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
   async function retireSent(): Promise<void> {
     const retiring = new Set(sent);
     if (retiring.size === 0) return;
-    await showResults();
+    await showResults?.();
     sent = sent.filter((write) => !retiring.has(write));
     visible.set([...sent, ...unsent]);
   }

@@ -2,7 +2,7 @@ import type { WritePlan } from "./command.ts";
 import type { StoredWrite } from "./write-store.ts";
 
 /**
- * `retrying` has failed at least once and will be sent again. `sent` has left the disk, and stays in sight
+ * `retrying` has failed at least once and will be sent again. `sent` is with the server, and stays in sight
  * only until the screens have loaded its result.
  */
 export type WriteState = "pending" | "retrying" | "refused" | "sent";

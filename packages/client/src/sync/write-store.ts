@@ -8,6 +8,8 @@ const storedWrite = z.object({
   command: z.string(),
   payload: z.unknown(),
   refusal: refusalDetails.nullable(),
+  /** The server took it in the background. It stays until the screens can load its result. */
+  delivered: z.boolean().optional(),
 });
 export type StoredWrite = z.output<typeof storedWrite>;
 

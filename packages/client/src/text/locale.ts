@@ -8,7 +8,7 @@ export interface Locale {
 }
 
 /** The member's language wins. The device's way of writing dates holds if it is of that language. */
-export function chooseLocale(deviceTag: string, memberLanguage: Language | undefined): Locale {
+export function chooseLocale(deviceTag: string, memberLanguage?: Language): Locale {
   const language = memberLanguage ?? (deviceTag.startsWith("it") ? "it" : "en");
   return { language, tag: deviceTag.startsWith(language) ? deviceTag : DEFAULT_LOCALES[language] };
 }

@@ -1,4 +1,6 @@
 import { createContext, useCallback, useState, type ReactNode } from "react";
+import { useDevice } from "../device/device-context.ts";
+import type { Question } from "../device/device.ts";
 import { useCommonText } from "../text/common-text.ts";
 import { useProvided } from "../use-provided.ts";
 import { Button } from "./button.tsx";
@@ -6,21 +8,16 @@ import { Actions } from "./screen.tsx";
 import { Sheet } from "./sheet.tsx";
 import { Text } from "./text.tsx";
 
-interface Question {
-  title: string;
-  message: string;
-  /** The label of the button that says yes. */
-  action: string;
-  destructive?: boolean;
-}
-
 type Confirm = (question: Question) => Promise<boolean>;
 
 const ConfirmContext = createContext<Confirm | null>(null);
 
-/** Ask from a screen, not from inside a `Sheet`: iOS shows one modal at a time. */
+/** A phone asks with the system's own dialog. On iOS, ours could not open while a `Sheet` is open or closing. */
 export function useConfirm(): Confirm {
-  return useProvided(ConfirmContext);
+  const t = useCommonText();
+  const { systemDialog } = useDevice();
+  const confirmInSheet = useProvided(ConfirmContext);
+  return systemDialog ? (question) => systemDialog.confirm(question, t("cancel")) : confirmInSheet;
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {

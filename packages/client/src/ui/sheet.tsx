@@ -1,12 +1,15 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCommonText } from "../text/common-text.ts";
 import { IconButton } from "./button.tsx";
 import { Text } from "./text.tsx";
 import { space, themedStyles, useIsWide } from "./theme.ts";
 import { Toasts } from "./toasts.tsx";
+
+// iOS drops a modal or a picker that opens while another is still fading, and can then ignore all touches.
+const ANIMATION = Platform.OS === "ios" ? "none" : "fade";
 
 interface Props {
   title: string;
@@ -28,7 +31,7 @@ export function Sheet({ title, onClose, scroll = true, footer, children }: Props
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION}
       aria-label={title}
       onRequestClose={onClose}
     >

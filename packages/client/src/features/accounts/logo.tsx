@@ -1,15 +1,18 @@
 import type { ReactNode } from "react";
-import { Circle, Path, Rect, Svg } from "react-native-svg";
+import { Circle, G, Path, Rect, Svg } from "react-native-svg";
 import { useColours } from "../../ui/theme.ts";
+import { LOGO } from "./logo-shape.ts";
 
-/** A clock whose hands make a tick. */
 export function Logo(): ReactNode {
   const { accent, onAccent } = useColours();
+  const { side, corner, dialRadius, hands, strokeWidth } = LOGO;
   return (
-    <Svg width={56} height={56} viewBox="0 0 64 64" fill="none" aria-hidden>
-      <Rect width={64} height={64} rx={15} fill={accent} />
-      <Circle cx={32} cy={32} r={19} stroke={onAccent} strokeWidth={4} />
-      <Path d="M24 31l7 6 11-13" stroke={onAccent} strokeWidth={4} strokeLinecap="round" strokeLinejoin="round" />
+    <Svg width={56} height={56} viewBox={`0 0 ${side} ${side}`} aria-hidden>
+      <Rect width={side} height={side} rx={corner} fill={accent} />
+      <G fill="none" stroke={onAccent} strokeWidth={strokeWidth} strokeLinecap="round" strokeLinejoin="round">
+        <Circle cx={side / 2} cy={side / 2} r={dialRadius} />
+        <Path d={hands} />
+      </G>
     </Svg>
   );
 }

@@ -11,6 +11,7 @@ import { Text } from "../../ui/text.tsx";
 import { space } from "../../ui/theme.ts";
 import { showToast } from "../../ui/toasts.tsx";
 import { Logo } from "./logo.tsx";
+import { ServerButton } from "./server-button.tsx";
 import { useAccountsText } from "./text.ts";
 import { useSignIn } from "./use-sign-in.ts";
 
@@ -80,6 +81,7 @@ export default function SignInScreen({ lapsed }: { lapsed: boolean }): ReactNode
               onPress={() => setStep("email")}
             />
           )}
+          {step !== "code" && !lapsed && <ServerButton />}
         </Stack>
       </ScrollView>
     </SafeAreaView>

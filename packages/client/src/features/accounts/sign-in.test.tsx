@@ -1,17 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
 import { invite } from "../../../../../apps/server/test/builders/people.ts";
-import { fill, launch, openApp, press, restart, server } from "../../../test/phone-app.tsx";
+import { fill, launch, openApp, press, restart, server, signIn } from "../../../test/phone-app.tsx";
 import { aPhone } from "../../../test/test-phone.tsx";
 import { readStoredSession, storeSession } from "../../session/stored-session.ts";
-
-async function signIn(email) {
-  await fill("Work e-mail", email);
-  await press("E-mail me a code");
-  await screen.findByLabelText("Six-digit code");
-  await fill("Six-digit code", await server.lastCodeTo(email));
-  await press("Sign in");
-}
 
 test("a newcomer signs in by code and creates an organisation", async () => {
   await launch(aPhone());

@@ -4,6 +4,7 @@ import { useSession, useViewer } from "../../session/session-context.ts";
 import { Button } from "../../ui/button.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
 import { Actions, Screen } from "../../ui/screen.tsx";
+import { DeleteAccountButton } from "./delete-account-button.tsx";
 import { OrganisationPicker } from "./organisation-picker.tsx";
 import { useAccountsText } from "./text.ts";
 
@@ -31,6 +32,7 @@ export default function WelcomeScreen({ onCreate }: { onCreate: () => void }): R
           action={{ label: t("checkAgain"), onPress: session.refresh }}
         />
       )}
+      <DeleteAccountButton />
     </Screen>
   );
 }

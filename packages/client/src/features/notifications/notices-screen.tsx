@@ -19,6 +19,8 @@ import { Icon } from "../../ui/icon.tsx";
 import { List } from "../../ui/list.tsx";
 import { Actions, Screen } from "../../ui/screen.tsx";
 import { useUnreadCount } from "./notice-summary.tsx";
+import { PushInvitation } from "./phone/permission-banners.tsx";
+import { usePermission } from "./phone/use-permission.ts";
 import { useNoticesText } from "./text.ts";
 import { useOpenNotice } from "./use-open-notice.ts";
 
@@ -59,6 +61,8 @@ export default function NoticesScreen(): ReactNode {
   const markAllRead = useApiMutation(MARK_ALL_READ);
   const notices = usePagedQuery(NOTICES, {});
   const unread = useUnreadCount();
+  const { permission } = usePermission();
+  const hasDecisions = notices.data?.some(({ topic }) => topic === "decisions");
   const newest = notices.data?.[0];
 
   const footer = newest && unread > 0 && (
@@ -74,6 +78,7 @@ export default function NoticesScreen(): ReactNode {
       />
       <List
         query={notices}
+        header={permission === "unasked" && hasDecisions && <PushInvitation about="decisions" />}
         empty={{ icon: Bell, title: t("empty"), message: t("emptyHint") }}
         keyOf={({ id }) => id}
         row={(notice) => ({

@@ -10,6 +10,7 @@ import { useWorkplace } from "../../session/session-context.ts";
 import { Loaded } from "../../ui/loaded.tsx";
 import { Section } from "../../ui/section.tsx";
 import { SwitchField } from "../../ui/switch-field.tsx";
+import { PhonePreferences } from "./phone/phone-preferences.tsx";
 import { useNoticesText } from "./text.ts";
 
 const EMAIL_TOPICS = graphql(`
@@ -36,7 +37,8 @@ function PreferencesForm({ saved }: { saved: NoticeTopic[] }): ReactNode {
   const t = useNoticesText();
   const navigator = useNavigator();
   const chooseEmailTopics = useApiMutation(CHOOSE_EMAIL_TOPICS);
-  const offered = useWorkplace().member.role === "payroll" ? CONSULTANT_TOPICS : NOTICE_TOPICS;
+  const isConsultant = useWorkplace().member.role === "payroll";
+  const offered = isConsultant ? CONSULTANT_TOPICS : NOTICE_TOPICS;
   const form = useForm({
     initial: { topics: saved },
     async save(values) {
@@ -53,6 +55,7 @@ function PreferencesForm({ saved }: { saved: NoticeTopic[] }): ReactNode {
 
   return (
     <FormScreen form={form}>
+      {!isConsultant && <PhonePreferences />}
       <Section padded title={t("byEmail")} footnote={t("byEmailHint")}>
         {offered.map((topic) => (
           <SwitchField

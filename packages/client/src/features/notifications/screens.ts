@@ -1,4 +1,4 @@
-import { ROLES } from "@hr/rules/accounts/roles";
+import { EMPLOYEE_ROLES, ROLES } from "@hr/rules/accounts/roles";
 import Bell from "lucide-react-native/icons/bell";
 import { defineScreen } from "../../navigation/define-screen.ts";
 import { UnreadBadge } from "./notice-summary.tsx";
@@ -10,6 +10,12 @@ export const notificationsScreens = {
     roles: ROLES,
     menu: { group: "work", icon: Bell, Badge: UnreadBadge },
     load: () => import("./notices-screen.tsx"),
+  }),
+  clockReminders: defineScreen({
+    path: "notices/reminders",
+    title: { en: "Clocking reminders", it: "Promemoria di timbratura" },
+    roles: EMPLOYEE_ROLES,
+    load: () => import("./phone/reminders-screen.tsx"),
   }),
   noticePreferences: defineScreen({
     path: "notices/preferences",

@@ -12,6 +12,7 @@ import { Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { OwnDetailsSheet } from "../../people/own-details-sheet.tsx";
 import { ReimbursementsSection } from "../../reimbursements/reimbursements-section.tsx";
+import { DeleteAccountButton } from "../delete-account-button.tsx";
 import { useMyProfileText } from "./text.ts";
 
 export default function MyProfileScreen(): ReactNode {
@@ -46,6 +47,7 @@ export default function MyProfileScreen(): ReactNode {
           />
         )}
       </Section>
+      <DeleteAccountButton />
       {editing && <OwnDetailsSheet title={t("details")} onClose={() => setEditing(false)} />}
     </Screen>
   );

@@ -7,6 +7,8 @@ import { Button } from "../../../ui/button.tsx";
 import { List } from "../../../ui/list.tsx";
 import type { RowProps } from "../../../ui/row.tsx";
 import { Actions, Screen } from "../../../ui/screen.tsx";
+import { PushInvitation } from "../../notifications/phone/permission-banners.tsx";
+import { usePermission } from "../../notifications/phone/use-permission.ts";
 import { useRequestRow } from "../request/use-request-row.tsx";
 import { ApproveAllSheet } from "./approve-all-sheet.tsx";
 import type { InboxScope } from "./inbox-counts.tsx";
@@ -28,6 +30,7 @@ export function InboxList({ inbox, waitingFor, openId, onOpen, onApproved }: Pro
   const t = useInboxText();
   const requestRow = useRequestRow();
   const { member } = useWorkplace();
+  const { permission } = usePermission();
   // A copy, so that a request that arrives after the first tap is not approved unseen by the second.
   const [toApprove, setToApprove] = useState<InboxItem[] | null>(null);
   const clean = (inbox.data ?? []).filter(({ warnings }) => warnings === 0).slice(0, MAX_APPROVED_AT_ONCE);
@@ -61,6 +64,7 @@ export function InboxList({ inbox, waitingFor, openId, onOpen, onApproved }: Pro
         query={inbox}
         keyOf={({ stepId }) => stepId}
         row={rowOf}
+        header={permission === "unasked" && <PushInvitation about="approvals" />}
         empty={{ icon: Inbox, title: t(isOwn ? "nothingForMe" : "nothingForOthers"), message: t("emptyHint") }}
       />
       {toApprove && <ApproveAllSheet items={toApprove} onApproved={onApproved} onClose={() => setToApprove(null)} />}

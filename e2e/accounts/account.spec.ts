@@ -1,0 +1,37 @@
+import { expect, test } from "@playwright/test";
+import { invite } from "../../apps/server/test/builders/people.ts";
+import { press, server, shown, signIn } from "../web-app.ts";
+
+async function deleteAccount(page, person) {
+  await signIn(page, person, "/profile");
+  await press(page, "Delete my account");
+  await page.getByLabel("Type your e-mail to confirm").fill(person.email);
+  await press(page, "Delete account");
+}
+
+test("someone deletes their account and is back at sign-in", async ({ page }) => {
+  const { employee } = await server.aCompany();
+
+  await deleteAccount(page, employee);
+
+  await expect(shown(page, "Your account is deleted")).toBeVisible();
+  await expect(page.getByLabel("Work e-mail")).toBeVisible();
+});
+
+test("the only one in HR is told to hand the role on first", async ({ page }) => {
+  const { hr } = await server.aCompany();
+
+  await deleteAccount(page, hr);
+
+  await expect(shown(page, /You are the only one in HR at Acme/)).toBeVisible();
+});
+
+test("an e-mailed link leads through sign-in into its own organisation", async ({ page }) => {
+  const [{ employee }, beta] = await Promise.all([server.aCompany(), server.aCompany({ name: "Beta" })]);
+  const idAtBeta = await invite(beta.hr, { email: employee.email });
+
+  await signIn(page, employee, `/devices#member=${idAtBeta}`);
+
+  await expect(shown(page, "This device")).toBeVisible();
+  await expect(shown(page, "Beta")).toBeVisible();
+});

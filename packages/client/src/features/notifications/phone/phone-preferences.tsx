@@ -1,0 +1,23 @@
+import AlarmClock from "lucide-react-native/icons/alarm-clock";
+import type { ReactNode } from "react";
+import { useDevice } from "../../../device/device-context.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { Row } from "../../../ui/row.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { NotificationsDenied, PushInvitation } from "./permission-banners.tsx";
+import { usePhoneNoticesText } from "./text.ts";
+
+export function PhonePreferences(): ReactNode {
+  const t = usePhoneNoticesText();
+  const navigator = useNavigator();
+  if (!useDevice().notifications) return null;
+  return (
+    <>
+      <PushInvitation about="decisions" />
+      <NotificationsDenied />
+      <Section title={t("onThisPhone")}>
+        <Row icon={AlarmClock} title={t("reminders")} onPress={() => navigator.open("clockReminders")} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import type { PunchKind } from "@hr/rules/attendance/punch";
+import type { ReactNode } from "react";
+import { useFailureText } from "../../../refusals/use-failure-text.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { MomentField } from "../../../ui/moment-field.tsx";
+import { Screen } from "../../../ui/screen.tsx";
+import { Section } from "../../../ui/section.tsx";
+import { Stack } from "../../../ui/stack.tsx";
+import { SwitchField } from "../../../ui/switch-field.tsx";
+import { showToast } from "../../../ui/toasts.tsx";
+import { NotificationsDenied } from "./permission-banners.tsx";
+import { usePhoneNoticesText } from "./text.ts";
+import { useReminderTimes } from "./use-reminder-times.ts";
+
+const USUAL_TIMES = { in: "09:00", out: "18:00" };
+
+/** The times are kept on the phone, so each change holds at once, offline too. */
+export default function RemindersScreen(): ReactNode {
+  const t = usePhoneNoticesText();
+  const failureText = useFailureText();
+  const { times, save } = useReminderTimes();
+  const kinds: PunchKind[] = useWorkplace().organisation.clocksPerDay === 1 ? ["in"] : ["in", "out"];
+  if (!times) return null;
+
+  const change = (kind: PunchKind, time: string | null): void =>
+    void save({ ...times, [kind]: time }).catch((failure) => showToast(failureText(failure), { tone: "bad" }));
+
+  return (
+    <Screen>
+      <NotificationsDenied />
+      <Section padded footnote={t("silentDays")}>
+        {kinds.map((kind) => (
+          <Stack key={kind}>
+            <SwitchField
+              label={t(kind)}
+              value={times[kind] !== null}
+              onChange={(on) => change(kind, on ? USUAL_TIMES[kind] : null)}
+            />
+            {times[kind] !== null && (
+              <MomentField
+                mode="time"
+                label={t(`${kind}Time`)}
+                value={times[kind]}
+                onChange={(time) => change(kind, time)}
+              />
+            )}
+          </Stack>
+        ))}
+      </Section>
+    </Screen>
+  );
+}

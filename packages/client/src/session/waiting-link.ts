@@ -1,0 +1,47 @@
+import { readLink, type Link } from "@hr/rules/notifications/member-link";
+import { Linking } from "react-native";
+import type { Device } from "../device/device.ts";
+import { observable, type Observable } from "../observable.ts";
+import type { Membership, Viewer } from "./viewer.ts";
+
+/** The last link or tapped notification, kept until its member's screens are there to open it. */
+export interface WaitingLink extends Observable<Link | null> {
+  /** Reads the link that started the app. */
+  restore: () => Promise<void>;
+  /** Returns the function that stops it. */
+  watch: () => () => void;
+  clear: () => void;
+}
+
+export function createWaitingLink({ installation, notifications }: Device): WaitingLink {
+  const { get, set, subscribe } = observable<Link | null>(null);
+
+  function receive(url: string | null | undefined): void {
+    if (url) set(readLink(url));
+  }
+
+  return {
+    get,
+    subscribe,
+    clear: () => set(null),
+    async restore() {
+      const url = await Linking.getInitialURL();
+      // Android repeats an old link when it brings a stopped app back, so a tapped notification comes first.
+      if (get() === null) receive(url);
+    },
+    watch() {
+      const links = Linking.addEventListener("url", ({ url }) => receive(url));
+      const stopTaps = notifications?.watchTaps((path) => receive(`${installation.linkPrefixes[0]}${path.slice(1)}`));
+      return () => {
+        links.remove();
+        stopTaps?.();
+      };
+    },
+  };
+}
+
+/** The organisation to enter before a link can be opened, if it is not the one in sight. */
+export function membershipToEnter(link: Link | null, viewer: Viewer): Membership | undefined {
+  if (link?.memberId === viewer.workplace?.member.id) return undefined;
+  return viewer.memberships.find(({ memberId }) => memberId === link?.memberId);
+}
