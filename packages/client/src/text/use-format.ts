@@ -16,11 +16,11 @@ export interface Format {
   money: (amount: MinorUnits, currency: string) => string;
 }
 
-function formatDuration(minutes: number): string {
-  if (minutes < 0) return `−${formatDuration(-minutes)}`;
+function formatDuration(minutes: number, numbers: Intl.NumberFormat): string {
+  if (minutes < 0) return `−${formatDuration(-minutes, numbers)}`;
   const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
-  if (rest === 0) return `${hours} h`;
-  return hours === 0 ? `${rest} min` : `${hours} h ${rest} min`;
+  if (rest === 0) return `${numbers.format(hours)} h`;
+  return hours === 0 ? `${rest} min` : `${numbers.format(hours)} h ${rest} min`;
 }
 
 const formats = new Map<string, Format>();
@@ -40,7 +40,7 @@ function createFormat(tag: string): Format {
     month: (month) => formatMonth(month, tag),
     period: (period) => formatPeriod(period, tag),
     moment: (instant) => moments.format(new Date(instant)),
-    duration: formatDuration,
+    duration: (minutes) => formatDuration(minutes, numbers),
     number: (value) => numbers.format(value),
     money: (amount, currency) => formatMoney(amount, currency, tag),
   };

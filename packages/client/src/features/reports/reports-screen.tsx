@@ -1,15 +1,13 @@
-import { REPORT_TYPES } from "@hr/rules/reports/report-types";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { List } from "../../ui/list.tsx";
 import { Screen } from "../../ui/screen.tsx";
-import { Segments } from "../../ui/segments.tsx";
 import { Inline } from "../../ui/stack.tsx";
 import { useIsWide } from "../../ui/theme.ts";
 import { queryOf, toParams, type ReportParams } from "./address.ts";
 import { PeriodSheet } from "./controls/period-sheet.tsx";
-import { SetupChips } from "./controls/setup-chips.tsx";
+import { SetupControls } from "./controls/setup-controls.tsx";
 import { ReportActions } from "./report-actions.tsx";
 import { Summary } from "./result/summary.tsx";
 import { useLines } from "./result/use-lines.ts";
@@ -39,13 +37,12 @@ export default function ReportsScreen({ savedId, ...params }: ReportParams & { s
   const header = (
     <>
       <SavedReportChips reports={savedReports} opened={opened} onOpen={openSaved} />
-      <Segments
-        label={t("type")}
-        options={REPORT_TYPES.map((value) => ({ value, label: t(value) }))}
-        value={setup.type}
-        onChange={changeType}
+      <SetupControls
+        setup={setup}
+        onChange={change}
+        onChangeType={changeType}
+        onChoosePeriod={() => setSheet("period")}
       />
-      <SetupChips setup={setup} onChange={change} onChoosePeriod={() => setSheet("period")} />
       {whole && <Summary query={query} {...whole} onOpenRecords={table.openRecords} />}
       {whole && !wide && <Inline justify="flex-end">{table.sortChip}</Inline>}
     </>
