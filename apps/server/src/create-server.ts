@@ -25,6 +25,7 @@ import { personalDataExport } from "./features/people/personal-data/export-perso
 import { giveFounderTerms } from "./features/people/terms.ts";
 import { statementExport } from "./features/recharge/export/export-statement.ts";
 import { paymentRunExport } from "./features/reimbursements/export/export-run.ts";
+import { reportExport } from "./features/reports/export-report.ts";
 import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
 import { settleTrip } from "./features/trips/settle-trip.ts";
@@ -74,6 +75,7 @@ const jobs: Job[] = [
   paymentRunExport,
   statementExport,
   ...payrollJobs,
+  reportExport,
 ];
 
 export interface Server {
