@@ -14,6 +14,7 @@ interface Props {
   form: FormStatus;
   /** The main button's label, if not "Save". */
   action?: string;
+  destructive?: boolean;
   /** More buttons, before the main one. */
   otherActions?: ReactNode;
   children: ReactNode;
@@ -27,14 +28,19 @@ export function FormFailure({ form }: { form: FormStatus }): ReactNode {
   return <Banner tone="bad" message={form.failureHasField ? t("checkField") : failureText(form.failure)} />;
 }
 
-function FormFooter({ form, action, otherActions }: Omit<Props, "children">): ReactNode {
+function FormFooter({ form, action, destructive, otherActions }: Omit<Props, "children">): ReactNode {
   const t = useCommonText();
   return (
     <>
       <FormFailure form={form} />
       <Actions>
         {otherActions}
-        <Button label={action ?? t("save")} busy={form.busy} onPress={form.submit} />
+        <Button
+          kind={destructive ? "danger" : "primary"}
+          label={action ?? t("save")}
+          busy={form.busy}
+          onPress={form.submit}
+        />
       </Actions>
     </>
   );

@@ -42,7 +42,7 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
   });
 
   return (
-    <FormSheet form={form} title={t("deleteTitle")} action={t("deleteForGood")} onClose={onClose}>
+    <FormSheet form={form} title={t("deleteTitle")} action={t("deleteForGood")} destructive onClose={onClose}>
       <Banner tone="warning" message={t("whatGoes")} />
       {memberships.length > 0 && <Text colour="muted">{t("whatStays")}</Text>}
       <form.Field name="email">

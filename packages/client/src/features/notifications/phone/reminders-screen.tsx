@@ -1,7 +1,10 @@
 import type { PunchKind } from "@hr/rules/attendance/punch";
+import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactNode } from "react";
+import { useDevice } from "../../../device/device-context.ts";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { EmptyState } from "../../../ui/empty-state.tsx";
 import { MomentField } from "../../../ui/moment-field.tsx";
 import { Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
@@ -18,8 +21,10 @@ const USUAL_TIMES = { in: "09:00", out: "18:00" };
 export default function RemindersScreen(): ReactNode {
   const t = usePhoneNoticesText();
   const failureText = useFailureText();
+  const { notifications } = useDevice();
   const { times, save } = useReminderTimes();
   const kinds: PunchKind[] = useWorkplace().organisation.clocksPerDay === 1 ? ["in"] : ["in", "out"];
+  if (!notifications) return <EmptyState icon={Smartphone} title={t("phoneOnly")} />;
   if (!times) return null;
 
   const change = (kind: PunchKind, time: string | null): void =>

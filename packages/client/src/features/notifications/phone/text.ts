@@ -19,6 +19,7 @@ export const usePhoneNoticesText = defineText("phoneNotices", {
   reminders: { en: "Clocking reminders", it: "Promemoria di timbratura" },
   in: { en: "Remind me to clock in", it: "Ricordami di timbrare l'entrata" },
   out: { en: "Remind me to clock out", it: "Ricordami di timbrare l'uscita" },
+  phoneOnly: { en: "Set reminders in the phone app", it: "Imposta i promemoria nell'app per telefono" },
   inTime: { en: "Clock in at", it: "Orario di entrata" },
   outTime: { en: "Clock out at", it: "Orario di uscita" },
   silentDays: {

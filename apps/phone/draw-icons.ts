@@ -1,9 +1,9 @@
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
+import { LOGO } from "@hr/client/features/accounts/logo-shape.ts";
 import sharp, { type Sharp } from "sharp";
-import { LOGO } from "../packages/client/src/features/accounts/logo-shape.ts";
 
-const FOLDER = join(import.meta.dirname, "../apps/phone/assets");
+const FOLDER = join(import.meta.dirname, "assets");
 const ACCENT = "#1F44A3";
 
 function logo({ pixels = 1024, ground = "none", ink = "#FFFFFF", corner = 0, margin = 0 }): Sharp {
