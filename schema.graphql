@@ -663,6 +663,9 @@ type Expense implements ExpenseFacts {
   status: ExpenseStatus!
   tableRate: String
   trip: TripOfExpense
+
+  """The fields that its owner has not set."""
+  untouched: [SuggestedField!]!
   vat: MinorUnits
 
   """As they stood at submission."""
@@ -777,6 +780,11 @@ input ExpenseInput {
   rateOverride: String
   rechargeable: Boolean! = false
   tripId: Id
+
+  """
+  The fields that the person has not set. A receipt fills in these, and no other.
+  """
+  untouched: [SuggestedField!]! = []
   vat: MinorUnits
 }
 
@@ -2357,6 +2365,9 @@ type Receipt {
   id: Id!
   mediaType: String!
 
+  """Null if it is not to be read."""
+  reading: ReceiptReading
+
   """A path that works for 15 minutes. Null for a PDF."""
   thumbnailLink: String
 }
@@ -2365,6 +2376,13 @@ input ReceiptChangeInput {
   """It is kept as the original. Null adds the file."""
   oldReceiptId: Id
   uploadId: Id!
+}
+
+enum ReceiptReading {
+  no_total
+  pending
+  read
+  unreadable
 }
 
 enum RechargeFormat {
@@ -2771,6 +2789,14 @@ type Subscription {
   Fires once when it starts, then whenever the member's inbox, notices or records change.
   """
   changes: Instant!
+}
+
+enum SuggestedField {
+  amount
+  categoryId
+  currency
+  date
+  merchant
 }
 
 type TeamWeek {

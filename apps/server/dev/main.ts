@@ -4,6 +4,7 @@ import { pino } from "pino";
 import { createServer } from "../src/create-server.ts";
 import { openDatabase } from "../src/database/database.ts";
 import { migrate } from "../src/database/migrate.ts";
+import { tesseractReader } from "../src/features/receipts/reader/receipt-reader.ts";
 import { diskFileStore } from "../src/files/file-store.ts";
 import { exitWithReason } from "../src/startup-error.ts";
 import { DEMO_PASSWORD, DEMO_SIGN_INS } from "./demo/cast.ts";
@@ -32,6 +33,7 @@ async function main(): Promise<void> {
     ...standIns(),
     database,
     mailer,
+    receiptReader: tesseractReader(),
     files: diskFileStore(join(import.meta.dirname, "../../../.data/files")),
     log: pino({ level: "warn" }),
     publicUrl: WEB_URL,

@@ -1,6 +1,7 @@
 import type { Services } from "../src/services.ts";
 import { madeUpRates } from "./made-up-rates.ts";
 import { memoryPush } from "./memory-push.ts";
+import { sampleReader } from "./sample-reader.ts";
 import { sampleTracker } from "./sample-tracker.ts";
 
 /** What development and tests both hand to the server in place of settings and outside services. */
@@ -9,6 +10,7 @@ export function standIns(): Omit<Services, "database" | "mailer" | "files" | "lo
     clock: () => new Date(),
     push: memoryPush(),
     rateFeed: madeUpRates(),
+    receiptReader: sampleReader(),
     trackers: sampleTracker(),
     secret: "a secret for development and tests only",
     openSignUp: true,

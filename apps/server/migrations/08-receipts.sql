@@ -1,3 +1,5 @@
+create type receipt_reading as enum ('pending', 'read', 'no_total', 'unreadable');
+
 create table receipts (
   id uuid primary key,
   org_id uuid not null default current_org_id(),
@@ -10,6 +12,10 @@ create table receipts (
   position bigint not null generated always as identity,
   -- HR put another in its place. It is kept as the original, and no longer counts.
   replaced boolean not null default false,
+  -- Empty for a receipt that is not read: a PDF, or one whose expense had nothing left to fill in.
+  reading receipt_reading,
+  -- The total, currency, date and merchant that were read.
+  findings jsonb,
   unique (org_id, id)
 );
 create index on receipts (expense_id);

@@ -117,6 +117,8 @@ create table expenses (
   set_by_trip boolean not null default false,
   -- It arrived for a trip that had been closed meanwhile.
   missed_trip boolean not null default false,
+  -- The fields that its owner has not set, which a receipt may fill in.
+  untouched text[] not null default '{}',
   -- As they stood at submission.
   warnings jsonb not null default '[]',
   amended_by uuid,

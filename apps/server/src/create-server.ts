@@ -9,6 +9,7 @@ import { handOnApprovals } from "./features/approvals/hand-on-approvals.ts";
 import { approvalsJobs } from "./features/approvals/jobs.ts";
 import { settleAttendanceRequest } from "./features/attendance/settle-request.ts";
 import { addDefaultExpenseCategories } from "./features/expenses/default-categories.ts";
+import { fillFromReceipt } from "./features/expenses/fill-from-receipt.ts";
 import { expensesJobs } from "./features/expenses/jobs.ts";
 import { fetchRatesJob } from "./features/expenses/rates/fetch-rates.ts";
 import { settleReport } from "./features/expenses/settle-report.ts";
@@ -53,6 +54,7 @@ const effects: Effects = {
   calendarChanged: recountLeave,
   approverLeft: handOnApprovals,
   loadWorkCalendars,
+  receiptRead: fillFromReceipt,
   tripSpendChanged: watchBudget,
   approvalEnded: {
     timesheet: settleWeek,

@@ -16,6 +16,8 @@ export interface Effects {
   approverLeft: (context: MemberContext, memberId: string, successorId: string | null) => Promise<void>;
   /** Each person's calendar, with the holidays of the period. */
   loadWorkCalendars: (db: Db, memberIds: string[], period: Period) => Promise<Map<string, WorkCalendar>>;
+  /** A receipt of this expense has been read. Its owner is locked. */
+  receiptRead: (context: OrganisationContext, expenseId: string) => Promise<void>;
   /** An expense of this trip was saved, amended, repriced, removed or decided. */
   tripSpendChanged: (context: OrganisationContext, tripId: string) => Promise<void>;
   /** Applies the end of an approval to the record that it was about. */

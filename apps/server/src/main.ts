@@ -4,6 +4,7 @@ import { openDatabase } from "./database/database.ts";
 import { migrate } from "./database/migrate.ts";
 import { ecbRateFeed } from "./features/expenses/rates/rate-feed.ts";
 import { expoPush } from "./features/notifications/push/expo-push.ts";
+import { tesseractReader } from "./features/receipts/reader/receipt-reader.ts";
 import { httpTrackers } from "./features/timesheets/connectors/http-trackers.ts";
 import { checkWritable, diskFileStore } from "./files/file-store.ts";
 import { listen } from "./http/listen.ts";
@@ -32,6 +33,7 @@ async function main(): Promise<void> {
     rateFeed: ecbRateFeed(settings.RATE_FEED_URL),
     push: expoPush({ accessToken: settings.EXPO_ACCESS_TOKEN }, log),
     log,
+    receiptReader: tesseractReader(),
     trackers: httpTrackers({
       allowPrivateNetworks: settings.TRACKERS_ON_PRIVATE_NETWORKS,
       publicUrl: settings.PUBLIC_URL,

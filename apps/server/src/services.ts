@@ -4,6 +4,7 @@ import type { Database } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
 import type { RateFeed } from "./features/expenses/rates/rate-feed.ts";
 import type { PushService } from "./features/notifications/push/push-service.ts";
+import type { ReceiptReader } from "./features/receipts/reader/receipt-reader.ts";
 import type { Trackers } from "./features/timesheets/connectors/trackers.ts";
 import type { FileStore } from "./files/file-store.ts";
 import type { LiveUpdates } from "./live/live-updates.ts";
@@ -17,6 +18,7 @@ export interface Services {
   push: PushService;
   files: FileStore;
   rateFeed: RateFeed;
+  receiptReader: ReceiptReader;
   trackers: Trackers;
   log: FastifyBaseLogger;
   /** Signs sessions, codes and file links. */

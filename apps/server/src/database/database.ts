@@ -56,7 +56,7 @@ function queryBuilder(pool: pg.Pool): Db {
 export async function openDatabase(url: string, requestConnections = 10): Promise<Database> {
   await checkConnection(url);
   // Each lane of jobs keeps one of these to itself.
-  const ownerPool = openPool({ connectionString: url, max: 7 });
+  const ownerPool = openPool({ connectionString: url, max: 8 });
   const tenantPool = openPool({
     connectionString: url,
     max: requestConnections,

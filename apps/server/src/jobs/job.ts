@@ -10,7 +10,7 @@ export interface JobContext {
 }
 
 /** Each lane has workers of its own, so that long exports keep no mail waiting. */
-export const LANES = ["mail", "exports", "general"] as const;
+export const LANES = ["mail", "exports", "reading", "general"] as const;
 export type Lane = (typeof LANES)[number];
 
 export interface Job {

@@ -6,7 +6,7 @@ import { releaseAbandonedJobs, reportAtWork } from "./abandoned-jobs.ts";
 import { LANES, type Job, type Lane } from "./job.ts";
 import { workerOptions } from "./worker.ts";
 
-const JOBS_AT_ONCE: Record<Lane, number> = { mail: 3, exports: 2, general: 3 };
+const JOBS_AT_ONCE: Record<Lane, number> = { mail: 3, exports: 2, reading: 1, general: 3 };
 const ROUND_MS = 5000;
 
 /** Runs jobs until the function that it returns is called, which waits for those under way. */

@@ -12,6 +12,12 @@ export const PHOTO = Buffer.from(
   "base64",
 );
 
+/** A grey PNG of 8 × 6 pixels, which the test server reads as a lunch of €23.50. */
+export const LUNCH_PHOTO = Buffer.from(
+  "iVBORw0KGgoAAAANSUhEUgAAAAgAAAAGCAIAAABxZ0isAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAD0lEQVQImWM4gwMwDKQEAKDFcsFkVg8cAAAAAElFTkSuQmCC",
+  "base64",
+);
+
 /** Attaches a file to a draft. Gives the receipt's id. */
 export async function aReceipt(user, expense, bytes = PHOTO) {
   return user.send(ATTACH_RECEIPT, {

@@ -9,7 +9,7 @@ import type { Device, KeptFile } from "../device/device.ts";
 import { graphql } from "./graphql.ts";
 import { Outage } from "./outage.ts";
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 const SESSION_CODES = new Set<RefusalCode>(["NOT_SIGNED_IN", "SESSION_LAPSED", "SESSION_REVOKED", "WRONG_MEMBER"]);
 
@@ -33,6 +33,7 @@ export interface Api {
   request: <Result, Variables extends object>(
     document: TadaDocumentNode<Result, Variables>,
     variables: NoInfer<Variables>,
+    timeoutMs?: number,
   ) => Promise<Result>;
   /** Gives the id by which a mutation names the file. */
   upload: (file: KeptFile) => Promise<string>;
@@ -73,11 +74,10 @@ export function createApi(
   function request<Result, Variables extends object>(
     document: TadaDocumentNode<Result, Variables>,
     variables: object,
+    timeoutMs = REQUEST_TIMEOUT_MS,
   ): Promise<Result> {
     const { kind, definitions } = document;
-    return send(REQUEST_TIMEOUT_MS, (signal) =>
-      client.request<Result>({ document: { kind, definitions }, variables, signal }),
-    );
+    return send(timeoutMs, (signal) => client.request<Result>({ document: { kind, definitions }, variables, signal }));
   }
 
   async function upload(file: KeptFile): Promise<string> {

@@ -1,5 +1,5 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
-import { createFormHook, useStore } from "@tanstack/react-form";
+import { createFormHook, useStore, type DeepKeys } from "@tanstack/react-form";
 import { useState } from "react";
 import { boundFields, fieldContext, formContext } from "./bound-fields.tsx";
 
@@ -46,6 +46,7 @@ export function useForm<Values>({ initial, save }: Options<Values>) {
   });
   const values = useStore(form.store, (state) => state.values);
   const busy = useStore(form.store, (state) => state.isSubmitting);
+  const fieldStates = useStore(form.store, (state) => state.fieldMetaBase);
 
   function submitWith(otherSave: Save<Values>): void {
     if (!form.state.isSubmitting) void form.handleSubmit({ save: otherSave });
@@ -56,6 +57,8 @@ export function useForm<Values>({ initial, save }: Options<Values>) {
     Field: form.AppField,
     values,
     set: form.setFieldValue,
+    /** True from a field's first change on, even if that left its value as it was. */
+    isEdited: (name: DeepKeys<Values>): boolean => fieldStates[name]?.isDirty === true,
     failure,
     failureHasField: failure instanceof Refusal && Boolean(fields[failure.field ?? ""]?.instance),
     busy,

@@ -9,6 +9,13 @@ export const PAYMENT_METHODS = ["card", "cash", "transfer"] as const;
 export const EXPENSE_GROUPINGS = ["month", "project", "customer", "trip"] as const;
 export type ExpenseGrouping = (typeof EXPENSE_GROUPINGS)[number];
 
+/** What a receipt can fill in. */
+export const SUGGESTED_FIELDS = ["amount", "currency", "date", "merchant", "categoryId"] as const;
+export type SuggestedField = (typeof SUGGESTED_FIELDS)[number];
+
+/** The fields that the expense's owner has not set. */
+export const untouchedFields = z.array(z.enum(SUGGESTED_FIELDS)).max(SUGGESTED_FIELDS.length).default([]);
+
 const MAX_KM = 2000;
 const MAX_REPORT_LINES = 500;
 
@@ -45,6 +52,7 @@ export const expenseInput = entered.extend({
   projectId: optionalId,
   customerId: optionalId,
   tripId: optionalId,
+  untouched: untouchedFields,
 });
 export type ExpenseInput = z.output<typeof expenseInput>;
 

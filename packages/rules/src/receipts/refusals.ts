@@ -4,4 +4,5 @@ export type ReceiptsRefusal =
   | "RECEIPT_LOCKED"
   | "RECEIPT_TOO_MANY_PIXELS"
   | "RECEIPT_TOO_MANY_PAGES"
+  | "RECEIPT_TOO_SLOW"
   | "TOO_MANY_RECEIPTS";

@@ -5,13 +5,14 @@ import type { MemberContext } from "../../context/context.ts";
 import { lockMember } from "../../context/lock-member.ts";
 import { notAllowed, requireEmployee } from "../../context/permissions.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
+import { addSuggestions } from "./fill-from-receipt.ts";
 import { columnsOf, resolveInput } from "./resolve-input.ts";
 import { findExpense, type Expense } from "./select-expenses.ts";
 import { reportTripSpend } from "./trip-spend.ts";
 
 function keepingWhatTheTripSet(input: ExpenseInput, stored: Expense): ExpenseInput {
   const { date, categoryId, amount, currency, tripId, prepaid } = inputOf({ ...stored, editedFrom: null });
-  return { ...input, date, categoryId, amount, currency, tripId, prepaid };
+  return { ...input, date, categoryId, amount, currency, tripId, prepaid, untouched: [] };
 }
 
 export async function saveExpense(context: MemberContext, input: ExpenseInput, revision: string): Promise<void> {
@@ -26,8 +27,11 @@ export async function saveExpense(context: MemberContext, input: ExpenseInput, r
   checkRevision(stored?.revision ?? null, input.editedFrom);
 
   const allowed = stored?.setByTrip ? keepingWhatTheTripSet(input, stored) : input;
-  const facts = await resolveInput(context, allowed, { ownerId: member.id, stored });
-  const columns = { ...columnsOf(facts), revision, missedTrip: allowed.tripId !== null && facts.trip === null };
+  // An edit that was made before the receipt was read must not blank what the receipt filled in.
+  const filled = stored ? await addSuggestions(db, allowed, stored) : allowed;
+  const facts = await resolveInput(context, filled, { ownerId: member.id, stored });
+  const missedTrip = allowed.tripId !== null && facts.trip === null;
+  const columns = { ...columnsOf(facts), revision, missedTrip, untouched: allowed.untouched };
   if (stored) {
     await db.updateTable("expenses").set(columns).where("id", "=", id).execute();
   } else {

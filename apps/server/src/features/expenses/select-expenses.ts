@@ -1,4 +1,4 @@
-import type { ExpenseFacts } from "@hr/rules/expenses/expense";
+import type { ExpenseFacts, SuggestedField } from "@hr/rules/expenses/expense";
 import type { ExpenseLine, ExpenseWarning } from "@hr/rules/expenses/review";
 import { sql } from "kysely";
 import type { Db } from "../../database/database.ts";
@@ -19,6 +19,7 @@ export interface Expense extends ExpenseLine {
   memberId: string;
   revision: string;
   missedTrip: boolean;
+  untouched: SuggestedField[];
   warnings: ExpenseWarning[];
   receipts: Receipt[];
   amendments: Amendment[];
@@ -67,6 +68,7 @@ export function selectExpenses(db: Db) {
     .select(["date", "amount", "currency", "vat", "tableRate", "rateOverride", "perKm", "amountBase"])
     .select(["merchant", "paymentMethod", "expenses.note", "rechargeable", "prepaid"])
     .select([sql<Expense["journey"]>`journey`.as("journey"), sql<ExpenseWarning[]>`warnings`.as("warnings")])
+    .select(sql<SuggestedField[]>`untouched`.as("untouched"))
     .select([category.as("category"), project.as("project"), customer.as("customer"), trip.as("trip")])
     .select([receipts.as("receipts"), amendments.as("amendments")]);
 }

@@ -1,4 +1,4 @@
-import { CATEGORY_KINDS, PAYMENT_METHODS } from "@hr/rules/expenses/expense";
+import { CATEGORY_KINDS, PAYMENT_METHODS, SUGGESTED_FIELDS } from "@hr/rules/expenses/expense";
 import { EXPENSE_STATUSES } from "@hr/rules/expenses/lifecycle";
 import { WARNING_KINDS } from "@hr/rules/expenses/review";
 import { builder } from "../../graphql/builder.ts";
@@ -9,6 +9,7 @@ import type { Amendment } from "./select-expenses.ts";
 export const ExpenseStatusType = builder.enumType("ExpenseStatus", { values: EXPENSE_STATUSES });
 export const PaymentMethodType = builder.enumType("PaymentMethod", { values: PAYMENT_METHODS });
 export const CategoryKindType = builder.enumType("ExpenseCategoryKind", { values: CATEGORY_KINDS });
+export const SuggestedFieldType = builder.enumType("SuggestedField", { values: SUGGESTED_FIELDS });
 const WarningKindType = builder.enumType("ExpenseWarningKind", { values: WARNING_KINDS });
 
 export const ExpenseLinkType = builder.simpleObject("ExpenseLink", {
@@ -97,6 +98,7 @@ export const ExpenseType = builder.simpleObject("Expense", {
     reportId: t.field({ type: "Id", nullable: true }),
     setByTrip: t.boolean({ description: "A trip's prepaid item or daily allowance." }),
     missedTrip: t.boolean({ description: "It arrived for a trip that had been closed meanwhile." }),
+    untouched: t.field({ type: [SuggestedFieldType], description: "The fields that its owner has not set." }),
     warnings: t.field({ type: [WarningType], description: "As they stood at submission." }),
     receipts: t.field({ type: [ReceiptType] }),
     amendments: t.field({ type: [AmendmentType] }),

@@ -7,6 +7,9 @@ import { refusalOf } from "../../../test/api-user.ts";
 import { anExpense, readExpense, submitExpense } from "../../../test/builders/expenses.ts";
 import { aReceipt, ATTACH_RECEIPT, PHOTO, RECEIPT_LINK, REMOVE_RECEIPT } from "../../../test/builders/receipts.ts";
 import { test } from "../../../test/fixtures.ts";
+import { prepareFile } from "./prepare-file.ts";
+
+const HEIC = new URL("../../../test/files/4032x3024.heic", import.meta.url);
 
 const aPicture = (width, height) => sharp({ create: { width, height, channels: 3, background: "grey" } });
 
@@ -34,7 +37,7 @@ async function asStored(user, bytes) {
 }
 
 test("a HEIC photo of 4032 × 3024 is stored as a JPEG of 2000 × 1500", async ({ company: { employee } }) => {
-  const heic = await readFile(new URL("../../../test/files/4032x3024.heic", import.meta.url));
+  const heic = await readFile(HEIC);
 
   const stored = await asStored(employee, heic);
 
@@ -77,6 +80,12 @@ test.for([
 
   expect(refusal.code).toBe(code);
   expect(await readExpense(employee, expense, "amount receipts { id }")).toEqual({ amount: 1840, receipts: [] });
+});
+
+test("a file that is not decoded in time is refused", async ({ server }) => {
+  const heic = await readFile(HEIC);
+
+  await expect(prepareFile(server.runtime, heic, 1)).rejects.toMatchObject({ code: "RECEIPT_TOO_SLOW" });
 });
 
 test("a receipt that is sent twice is attached once", async ({ company: { employee } }) => {

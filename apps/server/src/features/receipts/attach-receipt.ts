@@ -1,14 +1,15 @@
 import type { MemberContext } from "../../context/context.ts";
-import { requireEmployee } from "../../context/permissions.ts";
 import { lockOwnDraft } from "./own-draft.ts";
-import { prepareUpload, storeReceipt } from "./store-receipt.ts";
+import type { PreparedFile } from "./prepare-file.ts";
+import { requestReading } from "./read-receipt.ts";
+import { storeReceipt } from "./store-receipt.ts";
 
 export async function attachReceipt(
   context: MemberContext,
-  { id, expenseId, uploadId }: { id: string; expenseId: string; uploadId: string },
+  receipt: { id: string; expenseId: string },
+  file: PreparedFile,
 ): Promise<void> {
-  requireEmployee(context.member);
-  const file = await prepareUpload(context, uploadId);
-  await lockOwnDraft(context, expenseId);
-  await storeReceipt(context, { id, expenseId }, file);
+  const { untouched } = await lockOwnDraft(context, receipt.expenseId);
+  await storeReceipt(context, receipt, file);
+  if (file.mediaType === "image/jpeg" && untouched.length > 0) await requestReading(context, receipt.id);
 }

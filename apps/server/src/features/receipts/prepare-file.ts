@@ -1,6 +1,7 @@
+import { MessageChannel, type MessagePort } from "node:worker_threads";
+import { DECODING_LIMIT_MS } from "@hr/rules/receipts/decoding-time";
 import { Refusal, type RefusalValues } from "@hr/rules/refusals/refusal";
 import { fileTypeFromBuffer } from "file-type";
-import { offMainThread } from "../../exports/off-main-thread.ts";
 import type { Runtime } from "../../services.ts";
 
 export interface PreparedFile {
@@ -25,18 +26,41 @@ async function prepareByContent(bytes: Uint8Array): Promise<PreparedFile> {
   return { mediaType: "image/jpeg", ...(await preparePhoto(bytes, { isHeic: type === "heic" })) };
 }
 
-/** Gives a refusal as plain data, since an error loses its class between threads. */
-export function examineFile(bytes: Uint8Array): Promise<Verdict> {
+/** Runs in a thread. Gives a refusal as plain data, since an error loses its class between threads. */
+export function examineFile({ bytes, onStart }: { bytes: Uint8Array; onStart: MessagePort }): Promise<Verdict> {
+  onStart.postMessage(null);
   return prepareByContent(bytes).catch((error: unknown) =>
     error instanceof Refusal ? { code: error.code, values: error.values } : { code: "RECEIPT_BROKEN" },
   );
 }
 
-const examineInThread = offMainThread(import.meta.url, examineFile);
+/** The limit ends the thread. It counts from when one takes the file, since waiting behind exports is not its fault. */
+async function examineInTime({ threads }: Runtime, bytes: Uint8Array, limitMs: number): Promise<Verdict> {
+  const { port1: start, port2: onStart } = new MessageChannel();
+  const limit = new AbortController();
+  let timer: NodeJS.Timeout | undefined;
+  start.once("message", () => (timer = setTimeout(() => limit.abort(), limitMs)));
+  try {
+    const options = { filename: import.meta.url, name: examineFile.name, signal: limit.signal };
+    return await threads.run({ bytes, onStart }, { ...options, transferList: [onStart] });
+  } catch (error) {
+    throw limit.signal.aborted ? new Refusal("RECEIPT_TOO_SLOW") : error;
+  } finally {
+    clearTimeout(timer);
+    start.close();
+  }
+}
 
-/** Tells a photo from a PDF by its content, and makes it fit to store. Refuses anything else. */
-export async function prepareFile(runtime: Runtime, bytes: Uint8Array): Promise<PreparedFile> {
-  const verdict = await examineInThread(runtime, bytes);
+/**
+ * Tells a photo from a PDF by its content, and makes it fit to store. Refuses anything else.
+ * Call it outside a transaction: files that wait their turn must not hold the database's connections.
+ */
+export async function prepareFile(
+  runtime: Runtime,
+  bytes: Uint8Array,
+  limitMs = DECODING_LIMIT_MS,
+): Promise<PreparedFile> {
+  const verdict = await examineInTime(runtime, bytes, limitMs);
   if ("code" in verdict) throw new Refusal(verdict.code, verdict);
   return verdict;
 }

@@ -3,15 +3,7 @@ import { checkReceiptCount } from "@hr/rules/receipts/receipt-count";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
-import { readUpload, removeUpload } from "../../files/uploads.ts";
-import { prepareFile, type PreparedFile } from "./prepare-file.ts";
-
-/** Slow, so call it before locking anyone. The upload itself is not kept: a photo may hold a location. */
-export async function prepareUpload(context: MemberContext, uploadId: string): Promise<PreparedFile> {
-  const bytes = await readUpload(context, uploadId);
-  await removeUpload(context, uploadId);
-  return prepareFile(context.runtime, bytes);
-}
+import type { PreparedFile } from "./prepare-file.ts";
 
 export async function storeReceipt(
   { db, organisation, runtime }: MemberContext,

@@ -1,5 +1,6 @@
 import { isEditable, type ExpenseStatus } from "@hr/rules/expenses/lifecycle";
 import { isRateMissing } from "@hr/rules/expenses/price";
+import { bestReading } from "@hr/rules/receipts/reading-state";
 import type { ReactNode } from "react";
 import { useUnsentWrites } from "../../sync/queue-context.ts";
 import { WriteBadge } from "../../sync/write-badge.tsx";
@@ -26,11 +27,14 @@ export function StatusBadge({ status }: { status: ExpenseStatus }): ReactNode {
 export function ExpenseBadge({ expense }: { expense: Expense }): ReactNode {
   const t = useExpenseText();
   const writes = useUnsentWrites().filter((write) => concerns(write, expense.id));
+  const reading = expense.amount === null ? bestReading(expense.receipts.map((receipt) => receipt.reading)) : null;
 
   if (writes.some(({ state }) => state === "refused")) return <WriteBadge state="refused" />;
   if (writes.some(({ state, plan }) => state === "retrying" && plan.files))
     return <Badge tone="warning" label={t("retryReceipt")} />;
   if (writes.length > 0) return <WriteBadge state="pending" />;
+  if (reading === "pending") return <Badge tone="accent" label={t("beingRead")} />;
+  if (reading === "unreadable") return <Badge tone="warning" label={t("unreadable")} />;
   if (isRateMissing(expense))
     return <Badge tone="warning" label={t(expense.journey ? "mileageRateMissing" : "rateMissing")} />;
   if (expense.amount === null || !expense.category) return <Badge tone="warning" label={t("incomplete")} />;

@@ -1,4 +1,4 @@
-import { expenseFacts, inputOf, titleOf } from "@hr/rules/expenses/expense";
+import { expenseFacts, inputOf, titleOf, untouchedFields } from "@hr/rules/expenses/expense";
 import { z } from "zod";
 import { graphql } from "../../api/graphql.ts";
 import { defineCommand } from "../../sync/command.ts";
@@ -16,7 +16,7 @@ const DELETE_EXPENSE = graphql(`
 `);
 
 // It carries names and the price too, so that the list can show it before the server has.
-const draft = expenseFacts.extend({ id: z.string(), editedFrom: z.string().nullable() });
+const draft = expenseFacts.extend({ id: z.string(), editedFrom: z.string().nullable(), untouched: untouchedFields });
 export type Draft = z.output<typeof draft>;
 
 export const saveExpenseCommand = defineCommand("saveExpense.1", draft, (expense) => ({

@@ -57,6 +57,7 @@ export const EXPENSE = graphql(
       reportId
       setByTrip
       missedTrip
+      untouched
       warnings {
         kind
         limit

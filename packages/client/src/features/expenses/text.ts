@@ -8,6 +8,8 @@ export const useExpenseText = defineText("expense", {
   reimbursed: { en: "Reimbursed", it: "Rimborsata" },
   rateMissing: { en: "Rate missing", it: "Cambio mancante" },
   mileageRateMissing: { en: "Rate missing", it: "Tariffa mancante" },
+  beingRead: { en: "Reading…", it: "In lettura…" },
+  unreadable: { en: "Unreadable", it: "Illeggibile" },
   incomplete: { en: "To complete", it: "Da completare" },
   retryReceipt: { en: "Receipt: retry", it: "Ricevuta: riprova" },
   missedTripShort: { en: "Draft, trip closed", it: "Bozza, trasferta chiusa" },

@@ -1,4 +1,6 @@
+import { DECODING_LIMIT_MS } from "@hr/rules/receipts/decoding-time";
 import { z } from "zod";
+import { REQUEST_TIMEOUT_MS } from "../../api/create-api.ts";
 import { graphql } from "../../api/graphql.ts";
 import { defineCommand } from "../../sync/command.ts";
 
@@ -14,6 +16,9 @@ const REMOVE_RECEIPT = graphql(`
   }
 `);
 
+/** Long enough to hear that a file was too slow to open. Otherwise that file would be sent again for ever. */
+const ATTACH_TIMEOUT_MS = DECODING_LIMIT_MS + REQUEST_TIMEOUT_MS;
+
 const keptFile = z.object({ key: z.string(), name: z.string(), mediaType: z.string(), bytes: z.number() });
 
 /** The write's id becomes the receipt's. */
@@ -21,7 +26,8 @@ export const attachReceiptCommand = defineCommand(
   "attachReceipt.1",
   z.object({ expenseId: z.string(), file: keptFile }),
   ({ expenseId, file }) => ({
-    send: async (api, write) => api.request(ATTACH_RECEIPT, { write, expenseId, uploadId: await api.upload(file) }),
+    send: async (api, write) =>
+      api.request(ATTACH_RECEIPT, { write, expenseId, uploadId: await api.upload(file) }, ATTACH_TIMEOUT_MS),
     describe: () => ({ en: `Receipt, ${file.name}`, it: `Ricevuta, ${file.name}` }),
     needs: [expenseId],
     files: [file],

@@ -5,6 +5,7 @@ export const RECEIPT = graphql(`
   fragment Receipt on Receipt {
     id
     thumbnailLink
+    reading
   }
 `);
 

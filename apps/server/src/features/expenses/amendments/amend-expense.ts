@@ -12,7 +12,8 @@ import { notAllowed, requireHr } from "../../../context/permissions.ts";
 import { dropApproval } from "../../approvals/drop-approval.ts";
 import { reviseApproval } from "../../approvals/revise-approval.ts";
 import { startApproval } from "../../approvals/start-approval.ts";
-import { prepareUpload, replaceReceipt } from "../../receipts/store-receipt.ts";
+import type { PreparedFile } from "../../receipts/prepare-file.ts";
+import { replaceReceipt } from "../../receipts/store-receipt.ts";
 import { moveReport } from "../expense-reports/move-report.ts";
 import { checkNotBeingPaid } from "../expense-reports/reimburse-reports.ts";
 import { loadHeading, type ReportHeading } from "../expense-reports/report-queries.ts";
@@ -26,17 +27,16 @@ interface AmendmentRequest {
   input: ExpenseInput;
   reason: string;
   /** A file to put in place of a receipt, or with no `oldReceiptId` to add. */
-  receipt?: { uploadId: string; oldReceiptId?: string | null } | null;
+  file?: PreparedFile | null;
+  oldReceiptId?: string | null;
 }
 
 export async function amendExpense(
   context: MemberContext,
-  { input, reason, receipt }: AmendmentRequest,
+  { input, reason, file = null, oldReceiptId = null }: AmendmentRequest,
 ): Promise<string> {
   const expenseId = input.id;
-  const oldReceiptId = receipt?.oldReceiptId ?? null;
   requireHr(context.member);
-  const file = receipt ? await prepareUpload(context, receipt.uploadId) : null;
 
   const { expense, report } = await lockSubmitted(context, expenseId);
   const before = expenseFacts.parse(expense);

@@ -1,7 +1,11 @@
 import { amendmentReason, expenseInput } from "@hr/rules/expenses/expense";
 import { parseInput } from "@hr/rules/input/parse-input";
+import { requireHr } from "../../../context/permissions.ts";
 import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
+import type { ApiRequest } from "../../../graphql/request.ts";
+import { prepareFile, type PreparedFile } from "../../receipts/prepare-file.ts";
+import { takeUpload } from "../../receipts/take-upload.ts";
 import { ExpenseInputType } from "../input-types.ts";
 import { amendExpense } from "./amend-expense.ts";
 
@@ -16,6 +20,14 @@ const ReceiptChangeInput = builder.inputType("ReceiptChangeInput", {
   }),
 });
 
+async function prepareUpload(request: ApiRequest, uploadId: string): Promise<PreparedFile> {
+  const upload = await asMember(request, (context) => {
+    requireHr(context.member);
+    return takeUpload(context, uploadId);
+  });
+  return prepareFile(request.runtime, upload);
+}
+
 builder.mutationField("amendExpense", (t) =>
   t.field({
     type: "Id",
@@ -24,13 +36,16 @@ builder.mutationField("amendExpense", (t) =>
       reason: t.arg.string(),
       receipt: t.arg({ type: ReceiptChangeInput, required: false }),
     },
-    resolve: (_, { input, reason, receipt }, request) =>
-      asMember(request, (context) =>
+    async resolve(_, { input, reason, receipt }, request) {
+      const file = receipt ? await prepareUpload(request, receipt.uploadId) : null;
+      return asMember(request, (context) =>
         amendExpense(context, {
           ...parseInput(amendmentReason, { reason }),
           input: parseInput(expenseInput, input),
-          receipt,
+          file,
+          oldReceiptId: receipt?.oldReceiptId,
         }),
-      ),
+      );
+    },
   }),
 );

@@ -2,7 +2,7 @@ import { nextReportStatus, type ExpenseStatus, type ReportEvent } from "@hr/rule
 import type { OrganisationContext } from "../../../context/context.ts";
 import { reportTripSpend } from "../trip-spend.ts";
 
-/** Its lines follow it. */
+/** Its lines follow it. Their owner has vouched for them by submitting, so no receipt fills them in from then on. */
 export async function moveReport(
   context: OrganisationContext,
   report: { id: string; status: ExpenseStatus },
@@ -12,7 +12,7 @@ export async function moveReport(
   const lines = await context.db
     .with("moved", (db) => db.updateTable("expenseReports").set({ status }).where("id", "=", report.id))
     .updateTable("expenses")
-    .set({ status })
+    .set({ status, untouched: [] })
     .where("reportId", "=", report.id)
     .returning("tripId")
     .execute();

@@ -29,8 +29,8 @@ export default function AmendScreen({ id }: { id: string }): ReactNode {
 
 function AmendForm({ expense, options }: { expense: Expense; options: ExpenseOptions }): ReactNode {
   const t = useAmendmentText();
-  const { form, reading, receiptChange, setReceiptChange } = useAmendment(expense, options);
-  const fields = { form, reading, options };
+  const { form, preview, receiptChange, setReceiptChange } = useAmendment(expense, options);
+  const fields = { form, preview, options };
   const isPaid = expense.status === "reimbursed";
 
   return (
@@ -38,7 +38,7 @@ function AmendForm({ expense, options }: { expense: Expense; options: ExpenseOpt
       {isPaid && <Banner message={t("alreadyPaid")} />}
       <form.Field name="reason">{(field) => <field.Text label={t("reason")} hint={t("reasonHint")} />}</form.Field>
       <CostFields {...fields} />
-      {!isPaid && isRaise(expense, reading.facts) && <Banner tone="warning" message={t("needsApproval")} />}
+      {!isPaid && isRaise(expense, preview.facts) && <Banner tone="warning" message={t("needsApproval")} />}
       <ReceiptChangeField receipts={expense.receipts} change={receiptChange} onChange={setReceiptChange} />
       <MerchantAndDate {...fields} />
       <DetailFields {...fields} stored={{ ...expense, setByTrip: false }} />

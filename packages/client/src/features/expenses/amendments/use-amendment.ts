@@ -10,7 +10,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useLocale } from "../../../text/locale.ts";
 import type { Expense } from "../expense.ts";
 import { lastVehicle } from "../form/last-choices.ts";
-import { useReading, type Reading } from "../form/use-reading.ts";
+import { usePreview, type Preview } from "../form/use-preview.ts";
 import { valuesOf, type ExpenseForm, type ExpenseValues } from "../form/values.ts";
 import type { ExpenseOptions } from "../use-expense-options.ts";
 import type { ReceiptChange } from "./receipt-change.tsx";
@@ -23,7 +23,7 @@ const AMEND_EXPENSE = graphql(`
 
 interface AmendmentEditor {
   form: ExpenseForm;
-  reading: Reading;
+  preview: Preview;
   receiptChange: ReceiptChange | null;
   setReceiptChange: (change: ReceiptChange | null) => void;
 }
@@ -39,14 +39,14 @@ export function useAmendment(expense: Expense, options: ExpenseOptions): Amendme
     initial: valuesOf(expense, { locale: useLocale().tag, vehicle: lastVehicle(options) }),
     save,
   });
-  const reading = useReading(form.values, options, expense);
+  const preview = usePreview(form.values, options, expense);
 
   // The device's copy of the file is needed only for as long as it is chosen.
   useEffect(() => (receiptChange ? () => void files.remove(receiptChange.file) : undefined), [files, receiptChange]);
 
   async function save(values: ExpenseValues): Promise<void> {
-    if (reading.fault) throw reading.fault;
-    const input = inputOf({ ...parseInput(expenseFacts, reading.facts), id: expense.id, editedFrom });
+    if (preview.fault) throw preview.fault;
+    const input = inputOf({ ...parseInput(expenseFacts, preview.facts), id: expense.id, editedFrom });
     const { reason } = parseInput(amendmentReason, values);
     const receipt = receiptChange && {
       uploadId: await api.upload(receiptChange.file),
@@ -58,7 +58,7 @@ export function useAmendment(expense: Expense, options: ExpenseOptions): Amendme
 
   return {
     form: { ...form, unsaved: form.unsaved || receiptChange !== null },
-    reading,
+    preview,
     receiptChange,
     setReceiptChange,
   };

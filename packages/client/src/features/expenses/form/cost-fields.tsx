@@ -6,27 +6,27 @@ import type { ExpenseOptions } from "../use-expense-options.ts";
 import { JourneyFields } from "./journey-fields.tsx";
 import { Conversion, MileageAmount } from "./price-preview.tsx";
 import { useFormText } from "./text.ts";
-import type { Reading } from "./use-reading.ts";
+import type { Preview } from "./use-preview.ts";
 import type { ExpenseForm } from "./values.ts";
 
 const MAX_CATEGORIES_IN_SIGHT = 8;
 
 export interface FieldsProps {
   form: ExpenseForm;
-  reading: Reading;
+  preview: Preview;
   options: ExpenseOptions;
 }
 
 /** The category, and the amount or journey that it asks for. */
 export function CostFields(props: FieldsProps): ReactNode {
-  const { form, reading, options } = props;
+  const { form, preview, options } = props;
   return (
     <>
       <CategoryField {...props} />
-      {reading.facts.category?.kind === "mileage" ? (
+      {preview.facts.category?.kind === "mileage" ? (
         <>
           <JourneyFields form={form} options={options} />
-          <MileageAmount facts={reading.facts} />
+          <MileageAmount facts={preview.facts} />
         </>
       ) : (
         <AmountFields {...props} />
@@ -57,7 +57,7 @@ function CategoryField({ form, options }: FieldsProps): ReactNode {
   );
 }
 
-function AmountFields({ form, reading, options }: FieldsProps): ReactNode {
+function AmountFields({ form, preview, options }: FieldsProps): ReactNode {
   const t = useFormText();
   const words = useExpenseText();
   const { currency } = form.values;
@@ -81,9 +81,9 @@ function AmountFields({ form, reading, options }: FieldsProps): ReactNode {
           {(field) => <field.Select label={words("currency")} options={currencies} />}
         </form.Field>
       </Inline>
-      {reading.isForeign && (
+      {preview.isForeign && (
         <>
-          <Conversion reading={reading} />
+          <Conversion preview={preview} />
           <form.Field name="rateOverride">
             {(field) => (
               <field.Text kind="decimal" label={words("rate")} hint={t("rateHint", { currency, accountingCurrency })} />
@@ -95,11 +95,11 @@ function AmountFields({ form, reading, options }: FieldsProps): ReactNode {
   );
 }
 
-export function MerchantAndDate({ form, reading }: FieldsProps): ReactNode {
+export function MerchantAndDate({ form, preview }: FieldsProps): ReactNode {
   const t = useExpenseText();
   return (
     <>
-      {reading.facts.category?.kind !== "mileage" && (
+      {preview.facts.category?.kind !== "mileage" && (
         <form.Field name="merchant">{(field) => <field.Text kind="name" label={t("merchant")} />}</form.Field>
       )}
       <form.Field name="date">{(field) => <field.Date label={t("date")} />}</form.Field>

@@ -8,7 +8,7 @@ import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
 import type { FieldsProps } from "./cost-fields.tsx";
 import { useFormText } from "./text.ts";
-import { customerOfProject } from "./use-reading.ts";
+import { customerOfProject } from "./use-preview.ts";
 
 const FOLDED_FIELDS = ["project", "customer", "tripId", "vat"];
 
@@ -19,7 +19,7 @@ export function DetailFields(props: Props): ReactNode {
   const t = useFormText();
   const words = useExpenseText();
   const { failure } = props.form;
-  const { project, customer, trip, paymentMethod, rechargeable, prepaid, category } = props.reading.facts;
+  const { project, customer, trip, paymentMethod, rechargeable, prepaid, category } = props.preview.facts;
   const [open, setOpen] = useState(false);
   if (!open && failure instanceof Refusal && FOLDED_FIELDS.includes(failure.field ?? "")) setOpen(true);
 

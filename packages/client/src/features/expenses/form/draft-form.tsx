@@ -17,6 +17,7 @@ import { Warnings } from "../warnings.tsx";
 import { CostFields, MerchantAndDate } from "./cost-fields.tsx";
 import { DetailFields } from "./detail-fields.tsx";
 import { DraftNotices } from "./draft-notices.tsx";
+import { ReadingNotice } from "./reading-notice.tsx";
 import { useFormText } from "./text.ts";
 import { TripOffer } from "./trip-offer.tsx";
 import { useDraft, type DraftSubject } from "./use-draft.ts";
@@ -26,10 +27,10 @@ export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartO
   const words = useExpenseText();
   const confirm = useConfirm();
   const { id, expense, options } = subject;
-  const { form, reading, receipts, ...draft } = useDraft(subject);
-  const fields = { form, reading, options };
+  const { form, preview, receipts, ...draft } = useDraft(subject);
+  const fields = { form, preview, options };
 
-  const line: ExpenseLine = { id, status: "draft", reportId: null, setByTrip: false, ...expense, ...reading.facts };
+  const line: ExpenseLine = { id, status: "draft", reportId: null, setByTrip: false, ...expense, ...preview.facts };
   const warnings = warningsOf(line, options);
   const threshold = receipts.all.length === 0 ? receiptThresholdPassed(line, options.policies) : null;
   const noteHint = warnings.some(({ limit }) => limit !== null) ? t("noteNeeded") : undefined;
@@ -62,6 +63,7 @@ export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartO
         />
       )}
       {expense && <DraftNotices expense={expense} writes={draft.writes} />}
+      {draft.awaitsSuggestions && <ReadingNotice receipts={receipts.all} options={options} saveThen={draft.saveThen} />}
       {expense?.setByTrip && <ExpenseHeading expense={expense} footnote={t("setByTrip")} />}
 
       {!line.setByTrip && <CostFields {...fields} />}

@@ -12,7 +12,7 @@ import { Inline } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useExpenseSummary } from "../use-expense-summary.ts";
 import { useFormText } from "./text.ts";
-import type { Reading } from "./use-reading.ts";
+import type { Preview } from "./use-preview.ts";
 
 export function MileageAmount({ facts }: { facts: ExpenseFacts }): ReactNode {
   const t = useFormText();
@@ -25,7 +25,7 @@ export function MileageAmount({ facts }: { facts: ExpenseFacts }): ReactNode {
   return <Price value={value} working={t("atPerKm", { distance: origin, rate: formatRate(facts.perKm, tag) })} />;
 }
 
-export function Conversion({ reading: { facts, isRateKnown } }: { reading: Reading }): ReactNode {
+export function Conversion({ preview: { facts, isRateKnown } }: { preview: Preview }): ReactNode {
   const t = useFormText();
   const { tag } = useLocale();
   const online = useOnline();

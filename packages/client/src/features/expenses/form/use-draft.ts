@@ -1,3 +1,4 @@
+import { gapOf } from "@hr/rules/expenses/review";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { useState } from "react";
 import { graphql } from "../../../api/graphql.ts";
@@ -22,7 +23,8 @@ import { useExpenseText } from "../text.ts";
 import type { ExpenseOptions } from "../use-expense-options.ts";
 import { lastVehicle, newExpense } from "./last-choices.ts";
 import { useDraftWrites, type DraftWrites } from "./use-draft-writes.ts";
-import { useReading, type Reading } from "./use-reading.ts";
+import { usePreview, type Preview } from "./use-preview.ts";
+import { useSuggestions } from "./use-suggestions.ts";
 import { valuesOf, type ExpenseForm, type ExpenseValues } from "./values.ts";
 
 const SUBMIT_EXPENSE = graphql(`
@@ -41,13 +43,16 @@ export interface DraftSubject {
 
 interface DraftEditor {
   form: ExpenseForm;
-  reading: Reading;
+  preview: Preview;
   writes: DraftWrites;
   receipts: DraftReceipts;
   /** The expense has changed on the server since the form took its values. */
   isOutdated: boolean;
+  /** As last saved, it leaves its amount to a receipt. */
+  awaitsSuggestions: boolean;
   takePhoto: Photos["take"];
   addReceipts: (files: KeptFile[]) => Promise<void>;
+  saveThen: (next: () => Promise<void>) => void;
   saveAndLeave: () => void;
   deleteAndLeave: () => void;
 }
@@ -70,18 +75,22 @@ export function useDraft({ id, expense, tripId, options }: DraftSubject): DraftE
     values: valuesOf(expense ?? newExpense(options, today, tripId), { locale, vehicle: lastVehicle(options) }),
   }));
   const form = useForm({ initial: saved.values, save: saveAndSubmit });
-  const reading = useReading(form.values, options, expense);
-  const draft = { ...reading.facts, id, editedFrom: saved.revision };
+  const preview = usePreview(form.values, options, expense);
+  const untouched = useSuggestions(form, preview.facts, expense);
+  const draft = { ...preview.facts, id, editedFrom: saved.revision, untouched };
 
-  async function save(values: ExpenseValues): Promise<void> {
-    if (reading.fault) throw reading.fault;
-    setSaved({ values, revision: await writes.save(draft) });
+  async function save(values: ExpenseValues, version = draft): Promise<void> {
+    if (preview.fault) throw preview.fault;
+    setSaved({ values, revision: await writes.save(version) });
   }
 
+  // What is submitted is what was on screen: a receipt that is read meanwhile neither changes nor completes it.
   async function saveAndSubmit(values: ExpenseValues): Promise<void> {
-    await save(values);
+    const gap = gapOf(preview.facts);
+    await save(values, online && !gap ? { ...draft, untouched: [] } : draft);
     if (!online) showToast(t("keptAsDraft"));
     await untilSent(queue, [id]);
+    if (gap) throw gap;
     await submitExpense({ id });
     showToast(t("sentForApproval"));
     navigator.back();
@@ -90,27 +99,30 @@ export function useDraft({ id, expense, tripId, options }: DraftSubject): DraftE
   // A receipt alone starts the draft, so it uploads while the rest is typed.
   async function attach(files: KeptFile[]): Promise<void> {
     if (!expense) {
-      setSaved({ values: reading.fault ? saved.values : form.values, revision: await writes.save(draft) });
+      setSaved({ values: preview.fault ? saved.values : form.values, revision: await writes.save(draft) });
     }
     for (const file of files) await queue.add(attachReceiptCommand, { expenseId: id, file });
   }
 
   const hasGotItsReceipt =
     form.failure instanceof Refusal && form.failure.code === "RECEIPT_REQUIRED" && receipts.all.length > 0;
+  const suggested = Object.fromEntries(untouched.map((field) => [field, form.values[field]]));
   return {
     form: {
       ...form,
       failure: hasGotItsReceipt ? null : form.failure,
       // The draft is saved also when its submission is refused.
-      unsaved: JSON.stringify(form.values) !== JSON.stringify(saved.values),
+      unsaved: JSON.stringify(form.values) !== JSON.stringify({ ...saved.values, ...suggested }),
     },
-    reading,
+    preview,
     writes,
     receipts,
     isOutdated: expense !== undefined && !writes.isQueued && expense.revision !== saved.revision,
+    awaitsSuggestions: expense?.untouched.includes("amount") === true && !expense.journey,
     // Figures that cannot be read yet must not blank the saved ones.
-    takePhoto: () => photographFor({ ...draft, ...(reading.fault && expense) }, device, member.id),
+    takePhoto: () => photographFor({ ...draft, ...(preview.fault && expense) }, device, member.id),
     addReceipts: (chosen) => acceptFiles(device.files, chosen, attach),
+    saveThen: (next) => form.submitWith((values) => save(values).then(next)),
     saveAndLeave: () => form.submitWith((values) => save(values).then(navigator.back)),
     deleteAndLeave: () => form.submitWith(() => writes.remove().then(navigator.back)),
   };

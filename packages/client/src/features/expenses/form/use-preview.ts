@@ -17,7 +17,7 @@ const EXCHANGE_RATE = graphql(`
   }
 `);
 
-export interface Reading {
+export interface Preview {
   /** The expense so far. While there is a fault, it lacks its figures. */
   facts: ExpenseFacts;
   /** What keeps it from being saved. */
@@ -36,7 +36,7 @@ export function customerOfProject(
 }
 
 /** Reads and prices the form as it is typed, by the rules that the server applies. */
-export function useReading(values: ExpenseValues, options: ExpenseOptions, stored: Expense | undefined): Reading {
+export function usePreview(values: ExpenseValues, options: ExpenseOptions, stored: Expense | undefined): Preview {
   const { accountingCurrency } = options;
   const locale = useLocale().tag;
   const today = useToday();
@@ -47,7 +47,7 @@ export function useReading(values: ExpenseValues, options: ExpenseOptions, store
   const isForeign = currency !== accountingCurrency;
   const { data: serverRate } = useApiQuery(EXCHANGE_RATE, { currency, date }, { enabled: isForeign });
 
-  function readingOf(figures: Figures, fault: Refusal | null): Reading {
+  function previewOf(figures: Figures, fault: Refusal | null): Preview {
     const trip = [...options.trips, stored?.trip].find((candidate) => candidate?.id === values.tripId) ?? null;
     const customer = customerOfProject(options, values.project) ?? values.customer;
     const entered = { ...values, ...figures, date, currency, category, customer, trip };
@@ -62,9 +62,9 @@ export function useReading(values: ExpenseValues, options: ExpenseOptions, store
 
   try {
     const figures = readFigures(values, { locale, isMileage, isForeign });
-    return readingOf(figures, date === values.date ? null : new Refusal("INVALID_VALUE", { field: "date" }));
+    return previewOf(figures, date === values.date ? null : new Refusal("INVALID_VALUE", { field: "date" }));
   } catch (error) {
-    if (error instanceof Refusal) return readingOf(NO_FIGURES, error);
+    if (error instanceof Refusal) return previewOf(NO_FIGURES, error);
     throw error;
   }
 }

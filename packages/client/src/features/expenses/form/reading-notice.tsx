@@ -1,0 +1,66 @@
+import { bestReading, type ReadingState } from "@hr/rules/receipts/reading-state";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useOnline } from "../../../api/use-online.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { defineText } from "../../../text/define-text.ts";
+import { Banner } from "../../../ui/banner.tsx";
+import type { Tone } from "../../../ui/theme.ts";
+import { CameraDenied, useIsAtDesk } from "../../receipts/receipt-sources.tsx";
+import type { DraftReceipt } from "../../receipts/use-draft-receipts.ts";
+import type { ExpenseOptions } from "../use-expense-options.ts";
+import { useScanning } from "../use-scanning.ts";
+
+const useText = defineText("receiptReading", {
+  pending: { en: "Reading the receipt…", it: "Lettura della ricevuta…" },
+  offline: { en: "Saved. It will be read once you are online.", it: "Salvata. Sarà letta appena torni online." },
+  read: { en: "Receipt read. Check the details.", it: "Ricevuta letta. Controlla i dati." },
+  no_total: { en: "The total could not be read. Type it in.", it: "Il totale non è leggibile. Inseriscilo tu." },
+  unreadable: {
+    en: "This photo is blurred or not a receipt. Type the details, or take another.",
+    it: "La foto è sfocata o non è una ricevuta. Inserisci i dati o scattane un'altra.",
+  },
+  scanNext: { en: "Scan next", it: "Prossima" },
+});
+
+const TONES: Record<ReadingState, Tone> = {
+  pending: "accent",
+  read: "good",
+  no_total: "warning",
+  unreadable: "warning",
+};
+
+function readingOf(receipt: DraftReceipt): ReadingState | null {
+  if (!("payload" in receipt)) return receipt.reading;
+  return receipt.refusal || receipt.payload.file.mediaType === "application/pdf" ? null : "pending";
+}
+
+interface Props {
+  receipts: DraftReceipt[];
+  options: ExpenseOptions;
+  saveThen: (next: () => Promise<void>) => void;
+}
+
+/** How the reading of a draft's photo stands, and the way on to the next receipt. */
+export function ReadingNotice({ receipts, options, saveThen }: Props): ReactNode {
+  const t = useText();
+  const navigator = useNavigator();
+  const online = useOnline();
+  const isAtDesk = useIsAtDesk();
+  const { isCameraDenied, scan, startDrafts } = useScanning(options, (id) => navigator.replace("expense", { id }));
+  const reading = bestReading(receipts.map(readingOf));
+  if (!reading) return null;
+
+  return (
+    <>
+      <View aria-live="polite">
+        <Banner
+          tone={TONES[reading]}
+          message={t(reading === "pending" && !online ? "offline" : reading)}
+          action={isAtDesk ? undefined : { label: t("scanNext"), onPress: () => saveThen(scan) }}
+        />
+      </View>
+      {isCameraDenied && <CameraDenied onFiles={startDrafts} />}
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { SUGGESTED_FIELDS, type ExpenseFacts, type SuggestedField } from "@hr/rules/expenses/expense";
+import { fieldsToFill } from "@hr/rules/expenses/suggestions";
+import { useEffect } from "react";
+import { useLocale } from "../../../text/locale.ts";
+import type { Expense } from "../expense.ts";
+import { valuesOf, type ExpenseForm } from "./values.ts";
+
+/** Brings what the server has read off a receipt into the open form. Gives the fields that are still untouched. */
+export function useSuggestions(form: ExpenseForm, typed: ExpenseFacts, stored: Expense | undefined): SuggestedField[] {
+  const locale = useLocale().tag;
+  const untouched = (stored?.untouched ?? SUGGESTED_FIELDS).filter((field) => !form.isEdited(field));
+
+  useEffect(() => {
+    if (!stored) return;
+    const suggested = valuesOf(stored, { locale, vehicle: "" });
+    for (const field of fieldsToFill({ ...typed, untouched }, stored.currency)) {
+      if (form.values[field] !== suggested[field]) form.set(field, suggested[field], { dontUpdateMeta: true });
+    }
+  });
+  return untouched;
+}

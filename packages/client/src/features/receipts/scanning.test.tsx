@@ -1,0 +1,70 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { LUNCH_PHOTO, PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
+import { fill, openApp, press, server } from "../../../test/phone-app.tsx";
+
+async function openExpenses({ online }) {
+  const { employee } = await server.aCompany();
+  const phone = await openApp(employee, "/expenses");
+  await screen.findByRole("button", { name: "Scan" });
+  await screen.findAllByText(/^€/);
+  await act(() => phone.setOnline(online));
+  return { employee, phone };
+}
+
+function aimAt(phone, bytes) {
+  phone.chosenFiles = [{ name: "photo.png", mediaType: "image/png", bytes }];
+}
+
+test("an expense with a receipt is submitted in three taps", async () => {
+  const { employee, phone } = await openExpenses({ online: true });
+  aimAt(phone, LUNCH_PHOTO);
+
+  await press("Scan");
+  await screen.findByDisplayValue("23.50");
+  await press("Other", "radio");
+  await press("Submit");
+
+  await screen.findByRole("button", { name: /Trattoria del Ponte.*Other.*€23\.50.*Submitted/ });
+  expect(await employee.send("{ recentExpenses { date receipts { mediaType } } }")).toEqual([
+    { date: "2026-03-14", receipts: [{ mediaType: "image/jpeg" }] },
+  ]);
+});
+
+test("a reading leaves alone what has been typed in the open form", async () => {
+  const { phone } = await openExpenses({ online: false });
+  aimAt(phone, LUNCH_PHOTO);
+  await press("Scan");
+  await fill("Amount", "20");
+
+  await act(() => phone.setOnline(true));
+  await screen.findByDisplayValue("Trattoria del Ponte");
+  await press("Save draft");
+
+  expect(await screen.findByRole("button", { name: /Trattoria del Ponte.*€20\.00.*Draft/ })).toBeOnTheScreen();
+});
+
+test("photos that are taken in a row offline are each read after sync", async () => {
+  const { employee, phone } = await openExpenses({ online: false });
+  aimAt(phone, LUNCH_PHOTO);
+  await press("Scan");
+  await screen.findByText("Saved. It will be read once you are online.");
+  aimAt(phone, LUNCH_PHOTO);
+  await press("Scan next");
+
+  await act(() => phone.setOnline(true));
+
+  await waitFor(async () =>
+    expect(await employee.send("{ recentExpenses { amount } }")).toEqual([{ amount: 23_50 }, { amount: 23_50 }]),
+  );
+});
+
+test("a photo that cannot be read stays attached, and the form says so", async () => {
+  const { phone } = await openExpenses({ online: true });
+  aimAt(phone, PHOTO);
+
+  await press("Scan");
+
+  expect(await screen.findByText(/^This photo is blurred or not a receipt/)).toBeOnTheScreen();
+  expect(screen.getByText("Receipt 1")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Amount")).toHaveDisplayValue("");
+});

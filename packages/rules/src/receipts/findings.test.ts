@@ -1,0 +1,96 @@
+import { describe, expect, test } from "vitest";
+import { findingsIn, isSettled } from "./findings.ts";
+
+const TODAY = "2027-03-01";
+
+/** Lines are parted by " | ". */
+const transcriptOf = (lines) => lines.split(" | ").map((text) => ({ text, confidence: 80 }));
+const read = (...tries) => findingsIn(tries.map(transcriptOf), TODAY);
+
+describe("the total", () => {
+  test.for([
+    ["is not the cash or the change", "TOTALE COMPLESSIVO 12,50 | di cui IVA 1,14 | Contanti 20,00 | Resto 7,50"],
+    ["is not the subtotal", "SUBTOTALE 14,00 | Sconto -1,50 | TOTALE EURO 12,50"],
+    ["is not the sum of a tax table", "zu zahlen 12,50 | Bar 20,00 | Summe 0,82 11,68 12,50"],
+    ["includes the tax", "Total excl. VAT 10.42 | Total VAT 2.08 | Total incl. VAT 12.50"],
+    ["is the rounded one", "Total 12.52 | Rounding -0.02 | Total 12.50"],
+    ["is worked out from cash and change", "T#?@L 1?.5? | Cash 20.00 | Change 7.50"],
+    ["may stand below its label", "TOTALE | € 12,50"],
+    ["survives misread letters", "T0TAL 12.5O"],
+  ])("%s", ([, receipt]) => {
+    expect(read(receipt).total).toBe("12.50");
+  });
+
+  test("may be grouped in thousands", () => {
+    expect(read("Gesamtbetrag 1.234,56 EUR").total).toBe("1234.56");
+  });
+
+  test("is left empty when the payment contradicts it", () => {
+    expect(read("Total 72.50 | Cash 20.00 | Change 7.50").total).toBeNull();
+  });
+
+  test("is never just the largest amount", () => {
+    expect(read("Pizza 9,00 | Birra 5,00").total).toBeNull();
+  });
+
+  test("that two tries agree on wins over a third", () => {
+    expect(read("Total 72.50", "Total 12.50", "Total 12.50").total).toBe("12.50");
+  });
+});
+
+describe("the date", () => {
+  test.for(["05-02-2027", "5/2/27 13:05", "05. 02. 2027", "2027-02-05", "5 febbraio 2027", "Feb 5, 2027"])(
+    "%s is the fifth of February",
+    (printed) => {
+      expect(read(`Total 9.00 | ${printed}`).date).toBe("2027-02-05");
+    },
+  );
+
+  test("is read month first in the United States", () => {
+    expect(read("Boston, MA 02110 | Total $9.00 | 02/01/2027").date).toBe("2027-02-01");
+  });
+
+  test.for([
+    ["in the future", "05/02/2028"],
+    ["that does not exist", "30.02.2027"],
+    ["of a voucher", "Buono valido fino al 28/02/2027"],
+  ])("%s is left out", ([, printed]) => {
+    expect(read(`Total 9.00 | ${printed}`).date).toBeNull();
+  });
+});
+
+test.for([
+  ["Total CHF 9.00", "CHF"],
+  ["Total £9.00", "GBP"],
+  ["TOTALE COMPLESSIVO 9,00", "EUR"],
+  ["Total $9.00", null],
+])("the currency of %s is %s", ([receipt, currency]) => {
+  expect(read(receipt).currency).toBe(currency);
+});
+
+describe("the merchant", () => {
+  test("is the company in the heading, without its legal form", () => {
+    expect(read("Buon appetito | LA BREZZA S.R.L. | Via Roma 1 | Totale 9,00").merchant).toBe("LA BREZZA");
+  });
+
+  test("is otherwise the name above the address", () => {
+    expect(read("Willkommen | Bäckerei Huber | 80331 München | Summe 9,00").merchant).toBe("Bäckerei Huber");
+  });
+
+  test("is left empty when only a logo names it", () => {
+    expect(read("=%/ [m] | Via Roma 1 | Totale 9,00").merchant).toBeNull();
+  });
+});
+
+test("a letter is not a receipt", () => {
+  expect(read("Acme Ltd | 5 February 2027 | Dear Sir")).toEqual({
+    total: null,
+    currency: null,
+    date: null,
+    merchant: null,
+  });
+});
+
+test("a total that nothing bears out calls for another try", () => {
+  expect(isSettled([transcriptOf("Total 12.50 | 05/02/2027 13:05")], TODAY)).toBe(false);
+});

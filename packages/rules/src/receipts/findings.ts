@@ -1,0 +1,51 @@
+import type { CalendarDate } from "../calendar/dates.ts";
+import type { Decimal } from "../input/typed-number.ts";
+import { findCurrency } from "./currency.ts";
+import { findDate } from "./date.ts";
+import { findMerchant } from "./merchant.ts";
+import { moneyLinesOf } from "./money-lines.ts";
+import type { ReadingState } from "./reading-state.ts";
+import { findTotal } from "./total.ts";
+import type { Transcript } from "./transcript.ts";
+
+/** What a receipt says. Whatever is unsure is null. */
+export interface Findings {
+  total: Decimal | null;
+  currency: string | null;
+  date: CalendarDate | null;
+  merchant: string | null;
+}
+
+export const NOTHING_FOUND: Findings = { total: null, currency: null, date: null, merchant: null };
+
+/** How far ahead of its rivals a value must be to be suggested, and for another try at the photo to be needless. */
+const LEAD_TO_SUGGEST = { total: 2, date: 1 };
+const LEAD_TO_SETTLE = { total: 5, date: 2 };
+
+function weigh(transcripts: Transcript[], today: CalendarDate) {
+  const currency = findCurrency(transcripts);
+  const date = findDate(transcripts, { today, isMonthFirst: currency === "USD" });
+  return { currency, date, total: findTotal(transcripts) };
+}
+
+/** Takes every try at reading one photo. Text with no amount in it is not a receipt. */
+export function findingsIn(transcripts: Transcript[], today: CalendarDate): Findings {
+  if (transcripts.flatMap(moneyLinesOf).length === 0) return NOTHING_FOUND;
+  const { total, date, currency } = weigh(transcripts, today);
+  return {
+    total: total && total.lead >= LEAD_TO_SUGGEST.total ? (total.value / 100).toFixed(2) : null,
+    currency,
+    date: date && date.lead >= LEAD_TO_SUGGEST.date ? date.value : null,
+    merchant: findMerchant(transcripts),
+  };
+}
+
+export function isSettled(transcripts: Transcript[], today: CalendarDate): boolean {
+  const { total, date } = weigh(transcripts, today);
+  return (total?.lead ?? 0) >= LEAD_TO_SETTLE.total && (date?.lead ?? 0) >= LEAD_TO_SETTLE.date;
+}
+
+export function outcomeOf({ total, date, merchant }: Findings): ReadingState {
+  if (total !== null) return "read";
+  return date === null && merchant === null ? "unreadable" : "no_total";
+}
