@@ -112,3 +112,11 @@ test("edit mode adds, removes and reorders widgets", async () => {
   expect(widgetTitles()).toHaveLength(2);
   expect(widgetTitles()[1]).toHaveAccessibleName("Leave balances");
 });
+
+test("HR of a new organisation finds the set-up checklist on Home", async () => {
+  const { hr } = await server.aCompany();
+
+  await openApp(hr);
+
+  expect(await screen.findByRole("button", { name: /Add a project/ })).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { useIsFocused } from "@react-navigation/native";
 import { useIsRestoring } from "@tanstack/react-query";
 import { useEffect, useReducer, type ReactNode } from "react";
 import { useOnline } from "../../api/use-online.ts";
@@ -10,9 +11,10 @@ import { useWeekHints } from "../timesheets/use-week-hints.ts";
 /** Loads what expenses and the timesheet need offline. It then leaves, so that a punch does not load it all again. */
 export function OfflinePreload({ today }: { today: CalendarDate }): ReactNode {
   const [done, finish] = useReducer(() => true, false);
+  const inSight = useIsFocused();
   const online = useOnline();
   const restoring = useIsRestoring();
-  return online && !restoring && !done && <Loads today={today} onDone={finish} />;
+  return inSight && online && !restoring && !done && <Loads today={today} onDone={finish} />;
 }
 
 function Loads({ today, onDone }: { today: CalendarDate; onDone: () => void }): ReactNode {

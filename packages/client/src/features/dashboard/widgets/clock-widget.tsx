@@ -77,5 +77,5 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.line,
     borderRadius: radius.control,
   },
-  punched: { borderColor: colours.ground, backgroundColor: colours.ground },
+  punched: { borderColor: colours.accentSoft, backgroundColor: colours.accentSoft },
 }));
