@@ -15,6 +15,9 @@ import type { WidgetProps } from "./widgets/widget-parts.tsx";
 
 const THREE_COLUMNS_FROM = 1200;
 
+// Just under the whole, so that rounding never pushes a cell to the next row.
+const ROW_PERCENT = 99.9;
+
 const CONTENTS: Record<Widget, ComponentType<WidgetProps>> = {
   clock: ClockWidget,
   week: WeekWidget,
@@ -41,7 +44,7 @@ export function WidgetGrid({ widgets, ...facts }: WidgetProps & { widgets: Widge
         const Content = CONTENTS[widget];
         const span = Math.min(columns, widget === "clock" ? 2 : 1);
         return (
-          <View key={widget} style={[styles.cell, { width: `${Math.floor((100 * span) / columns)}%` }]}>
+          <View key={widget} style={[styles.cell, { width: `${(ROW_PERCENT * span) / columns}%` }]}>
             <WidgetCard widget={widget}>
               <Content {...facts} />
             </WidgetCard>
