@@ -14,6 +14,16 @@ create table attendance_settings (
 );
 call keep_apart('attendance_settings');
 
+create table former_attendance_rules (
+  org_id uuid not null default current_org_id() references organisations,
+  last_date date not null,
+  clocks_per_day integer not null,
+  voucher_minutes integer,
+  overtime_tolerance_minutes integer not null,
+  primary key (org_id, last_date)
+);
+call keep_apart('former_attendance_rules');
+
 create table attendance_requests (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null default current_org_id(),

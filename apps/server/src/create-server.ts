@@ -7,6 +7,7 @@ import { expiryJob } from "./expiry/expiry-job.ts";
 import { addDefaultWorkflows } from "./features/approvals/default-workflows.ts";
 import { handOnApprovals } from "./features/approvals/hand-on-approvals.ts";
 import { approvalsJobs } from "./features/approvals/jobs.ts";
+import { keepRulesOfPastDays } from "./features/attendance/former-rules.ts";
 import { settleAttendanceRequest } from "./features/attendance/settle-request.ts";
 import { addDefaultExpenseCategories } from "./features/expenses/default-categories.ts";
 import { fillFromReceipt } from "./features/expenses/fill-from-receipt.ts";
@@ -50,6 +51,7 @@ const effects: Effects = {
     await addDefaultExpenseCategories(context);
     await fetchRatesJob.enqueue(context, null);
   },
+  beforeOrganisationChanges: keepRulesOfPastDays,
   siteSaved: addCountryHolidays,
   calendarChanged: recountLeave,
   approverLeft: handOnApprovals,

@@ -8,6 +8,8 @@ import type { Db } from "./database/database.ts";
 export interface Effects {
   /** Makes a new organisation usable. The context's member is its founder. */
   organisationCreated: (context: MemberContext) => Promise<void>;
+  /** Its settings and flags still hold their old values. */
+  beforeOrganisationChanges: (context: MemberContext) => Promise<void>;
   /** A site was added or changed, and may be the first in its country. */
   siteSaved: (context: MemberContext) => Promise<void>;
   /** These people's terms, dates of employment or holidays have changed. */

@@ -16,21 +16,36 @@ export interface PersonFacts {
   smartWorking: Set<CalendarDate>;
 }
 
+/** Rules that held up to a date, and were then changed. */
+export interface FormerRules extends AttendanceRules {
+  lastDate: CalendarDate;
+}
+
 /** Plain data, so that it can be handed to a worker thread. */
 export interface AttendanceFacts {
   period: Period;
   now: Date;
   rules: AttendanceRules;
+  /** In order of date. */
+  formerRules: FormerRules[];
   people: PersonFacts[];
 }
 
 /** Every day of the period, by member id. */
-export function attendanceDays({ period, now, rules, people }: AttendanceFacts): Map<string, AttendanceDay[]> {
+export function attendanceDays({
+  period,
+  now,
+  rules,
+  formerRules,
+  people,
+}: AttendanceFacts): Map<string, AttendanceDay[]> {
   const dates = datesOf(period);
+  const rulesOn = (date: CalendarDate): AttendanceRules =>
+    formerRules.find(({ lastDate }) => date <= lastDate) ?? rules;
   return new Map(
     people.map((person) => {
       const present = { now, today: person.today };
-      return [person.memberId, dates.map((date) => summariseDay(dayFactsOf(person, date), rules, present))];
+      return [person.memberId, dates.map((date) => summariseDay(dayFactsOf(person, date), rulesOn(date), present))];
     }),
   );
 }

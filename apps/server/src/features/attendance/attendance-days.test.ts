@@ -92,18 +92,25 @@ test("days before a person was added here lack no punches", async ({ company: { 
   expect((await dayOf(employee, "2027-02-26")).completeness).toBe("notTracked");
 });
 
-test("HR's threshold and tolerance decide the voucher and the overtime", async ({ company: { hr, employee } }) => {
-  await somePunches(employee, FRIDAY, START);
-
+test("HR's threshold and tolerance decide the voucher and the overtime", async ({
+  server,
+  company: { hr, employee },
+}) => {
+  server.setTime(FRIDAY[0]);
   await changeAttendanceSettings(hr, { voucherHours: 8.5, overtimeToleranceMinutes: 30 });
+  server.setTime(START);
+
+  await somePunches(employee, FRIDAY, START);
 
   expect(await dayOf(employee, "2027-02-26")).toMatchObject({ workedMinutes: 500, voucher: false, overtimeMinutes: 0 });
 });
 
-test("no voucher is earned where vouchers are switched off", async ({ company: { hr, employee } }) => {
-  await somePunches(employee, FRIDAY, START);
-
+test("no voucher is earned where vouchers are switched off", async ({ server, company: { hr, employee } }) => {
+  server.setTime(FRIDAY[0]);
   await changeOrganisation(hr, { mealVouchersEnabled: false });
+  server.setTime(START);
+
+  await somePunches(employee, FRIDAY, START);
 
   expect((await dayOf(employee, "2027-02-26")).voucher).toBe(false);
 });

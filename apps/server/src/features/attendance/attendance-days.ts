@@ -10,6 +10,7 @@ import type { OrganisationContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { loadWorkCalendars } from "../holidays/work-calendars.ts";
+import { loadFormerRules } from "./former-rules.ts";
 import { loadAttendanceRules } from "./settings-queries.ts";
 
 type Owned<Row> = Row & { memberId: string };
@@ -41,6 +42,7 @@ export async function loadPackedFacts(
 ): Promise<PackedFacts> {
   const { db, now, organisation } = context;
   const rules = await loadAttendanceRules(context);
+  const formerRules = await loadFormerRules(db, period);
   const calendars = await loadWorkCalendars(db, memberIds, period);
   const addedOn = await loadDatesAdded(db, memberIds);
   const punches = await loadPackedPunches(db, memberIds, period);
@@ -66,7 +68,7 @@ export async function loadPackedFacts(
     trips: trips.get(memberId) ?? [],
     smartWorking: new Set(smartWorking.get(memberId)?.map(({ date }) => date)),
   }));
-  return { period, now, rules, people };
+  return { period, now, rules, formerRules, people };
 }
 
 function byMember<Row extends { memberId: string }>(rows: Row[]): Map<string, Row[]> {

@@ -2,6 +2,7 @@ import type { AttendanceSettings } from "@hr/rules/attendance/settings";
 import type { MemberContext } from "../../context/context.ts";
 import { requireHr } from "../../context/permissions.ts";
 import { changesOf, recordAudit } from "../organisation/audit.ts";
+import { keepRulesOfPastDays } from "./former-rules.ts";
 import { loadSettings } from "./settings-queries.ts";
 
 const LABELS = {
@@ -15,6 +16,7 @@ export async function saveAttendanceSettings(context: MemberContext, settings: A
   requireHr(member);
 
   const before = await loadSettings(db);
+  await keepRulesOfPastDays(context);
   await db
     .insertInto("attendanceSettings")
     .values(settings)

@@ -19,6 +19,7 @@ export async function saveOrganisation(context: MemberContext, input: Organisati
     throw new Refusal("CURRENCY_LOCKED", { field: "currency" });
   }
 
+  await context.runtime.effects.beforeOrganisationChanges(context);
   await db.updateTable("organisations").set(organisation).execute();
   await db.updateTable("organisationFlags").set({ mealVouchersEnabled, smartWorkingEnabled }).execute();
   await auditSetting(context, { noun: NOUNS.organisation, labels: ORGANISATION_LABELS }, before, input);

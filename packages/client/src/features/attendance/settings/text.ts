@@ -18,8 +18,8 @@ export const useSettingsText = defineText("attendanceSettings", {
     it: "Assegna a qualcuno più o meno giorni degli altri.",
   },
   reach: {
-    en: "A change applies to past days too, in every month that is not closed.",
-    it: "Le modifiche valgono anche per i giorni passati, in tutti i mesi non chiusi.",
+    en: "The voucher hours and the tolerance apply from today. Past days stay as they are.",
+    it: "Le ore per il buono e la tolleranza valgono da oggi. I giorni passati restano invariati.",
   },
 
   add: { en: "Add allowance", it: "Aggiungi eccezione" },
