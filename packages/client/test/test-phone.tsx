@@ -1,16 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { TextInput } from "react-native";
+import { takeTurnsByName } from "../src/take-turns.ts";
 import { memoryNotifications } from "./memory-notifications.ts";
-
-function memoryStore() {
-  const values = new Map();
-  return {
-    get: async (key) => values.get(key) ?? null,
-    set: async (key, value) => void values.set(key, value),
-    remove: async (key) => void values.delete(key),
-    keys: async (prefix) => [...values.keys()].filter((key) => key.startsWith(prefix)).sort((a, b) => (a < b ? -1 : 1)),
-  };
-}
+import { memoryStore } from "./memory-store.ts";
 
 function MomentInput({ label, value, onChange }) {
   return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
@@ -67,8 +59,10 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
       },
       secrets: memoryStore(),
       storage: memoryStore(),
+      inTurn: takeTurnsByName(),
       files: {
         pick: keepChosenFiles,
+        has: async ({ key }) => keptBytes.has(key),
         uriOf: async ({ key }) => `file:///${key}`,
         async upload({ key }, url) {
           if (phone.uploadsFail) throw new Error("The upload broke off.");

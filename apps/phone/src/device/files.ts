@@ -19,6 +19,7 @@ export const files: Files = {
     const { assets } = await getDocumentAsync({ type: mediaTypes, multiple, copyToCacheDirectory: true });
     return Promise.all((assets ?? []).map(({ uri, name, mimeType }) => keepFile(uri, name, mimeType ?? "")));
   },
+  has: async ({ key }) => new File(folder, key).exists,
   uriOf: async ({ key }) => new File(folder, key).uri,
   async upload({ key }, url, signal) {
     const headers = { "content-type": "application/octet-stream" };

@@ -1,4 +1,5 @@
 import type { Device } from "@hr/client/device/device.ts";
+import { takeTurnsByName } from "@hr/client/take-turns.ts";
 import { randomUUID } from "expo-crypto";
 import { hide } from "expo-splash-screen";
 import { connectivity } from "./connectivity.ts";
@@ -20,6 +21,8 @@ export const phone: Device = {
   connectivity,
   secrets,
   storage,
+  // The background task runs in the app's own JavaScript runtime.
+  inTurn: takeTurnsByName(),
   files,
   photos,
   drops: null,

@@ -1,4 +1,5 @@
 import type { Device } from "@hr/client/device/device.ts";
+import { takeTurnsByName } from "@hr/client/take-turns.ts";
 import { v4 as randomUuid } from "uuid";
 import { connectivity } from "./connectivity.ts";
 import { drops } from "./drops.ts";
@@ -17,6 +18,8 @@ export const browser: Device = {
   // The token is in an HttpOnly cookie, so the browser holds no secret that needs more.
   secrets: storage,
   storage,
+  // A page that is served over plain HTTP gets no locks across tabs.
+  inTurn: isSecureContext ? (name, work) => navigator.locks.request(name, work) : takeTurnsByName(),
   files,
   photos,
   drops,

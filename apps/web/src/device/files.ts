@@ -27,6 +27,7 @@ async function read({ key, name }: KeptFile): Promise<Blob> {
 export const files: Files = {
   pick: async ({ mediaTypes, multiple }) =>
     Promise.all((await chooseFiles({ accept: mediaTypes.join(), multiple })).map(keepFile)),
+  has: async ({ key }) => (await (await database).count("files", key)) > 0,
   uriOf: async (file) => URL.createObjectURL(await read(file)),
   async upload(file, url, signal) {
     const headers = { "content-type": "application/octet-stream" };

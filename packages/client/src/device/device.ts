@@ -1,5 +1,6 @@
 import type { Client } from "@hr/rules/accounts/inputs";
 import type { ComponentType } from "react";
+import type { NamedTurns } from "../take-turns.ts";
 
 export interface Installation {
   client: Client;
@@ -45,6 +46,8 @@ export interface KeptFile {
 export interface Files {
   /** Lets the person choose files, and keeps a copy of each. Empty if they cancel. */
   pick: (options: { mediaTypes: string[]; multiple: boolean }) => Promise<KeptFile[]>;
+  /** False once the file has been removed, by the app or by the system. */
+  has: (file: KeptFile) => Promise<boolean>;
   /** An address that an image can show. */
   uriOf: (file: KeptFile) => Promise<string>;
   /** Sends the bytes by PUT, and gives the HTTP status. */
@@ -134,6 +137,8 @@ export interface Device {
   connectivity: Connectivity;
   secrets: SecretStore;
   storage: DurableStore;
+  /** Runs the work of one name one piece at a time, across all tabs and background tasks. */
+  inTurn: NamedTurns;
   files: Files;
   photos: Photos;
   /** Null where files cannot be dragged. */

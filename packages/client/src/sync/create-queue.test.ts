@@ -1,46 +1,8 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
-import { z } from "zod";
+import { aPhoneWith, aServer, note, settle, startQueue } from "../../test/note-queue.ts";
 import { aPhone } from "../../test/test-phone.tsx";
 import { Outage } from "../api/outage.ts";
-import { defineCommand } from "./command.ts";
 import { createQueue } from "./create-queue.ts";
-
-const note = defineCommand("note.1", z.looseObject({ name: z.string() }), ({ name, ...plan }) => ({
-  ...plan,
-  send: (api, write) => api.request(name, write),
-}));
-
-/** A server that fails for the names in `failures`, and takes every other write. */
-function aServer(failures = {}) {
-  return {
-    failures,
-    tries: [],
-    received: [],
-    async request(name, write) {
-      this.tries.push(write.id);
-      if (this.failures[name]) throw this.failures[name];
-      this.received.push(name);
-    },
-  };
-}
-
-function startQueue(phone, api, memberId = "emma") {
-  const queue = createQueue({ device: phone.device, api, memberId, commands: [note], showResults: async () => {} });
-  return { ...queue, stop: queue.start() };
-}
-
-/** A phone on which these writes were queued offline, and the app then closed. */
-async function aPhoneWith(...payloads) {
-  const phone = aPhone();
-  phone.setOnline(false);
-  const queue = startQueue(phone, aServer());
-  for (const payload of payloads) await queue.add(note, payload);
-  queue.stop();
-  phone.setOnline(true);
-  return phone;
-}
-
-const settle = () => jest.advanceTimersByTimeAsync(0);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

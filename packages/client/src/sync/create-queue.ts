@@ -4,11 +4,10 @@ import { isSessionRefusal, type Api } from "../api/create-api.ts";
 import { Outage } from "../api/outage.ts";
 import type { Device } from "../device/device.ts";
 import { observable, type Observable } from "../observable.ts";
-import { takeTurns } from "../take-turns.ts";
 import type { Command } from "./command.ts";
 import { heldBack, type QueuedWrite, type WriteState } from "./queued-write.ts";
 import { startSyncMachine } from "./sync-machine.ts";
-import { writeStore, type StoredWrite } from "./write-store.ts";
+import { writeStore, type PlannedWrite } from "./write-store.ts";
 
 export interface Queue extends Observable<QueuedWrite[]> {
   /** Resolves, with the write's id, once the write is on disk. */
@@ -25,7 +24,7 @@ export interface Queue extends Observable<QueuedWrite[]> {
 }
 
 interface QueueOptions {
-  device: Pick<Device, "storage" | "files" | "connectivity" | "newId">;
+  device: Pick<Device, "storage" | "files" | "connectivity" | "inTurn" | "newId">;
   api: Api;
   memberId: string;
   commands: Command<unknown>[];
@@ -33,43 +32,46 @@ interface QueueOptions {
   showResults: (() => Promise<void>) | null;
 }
 
-const senders = new Map<string, ReturnType<typeof takeTurns>>();
-
-/** The background task runs in the app's own JavaScript runtime, with a second queue over the same writes. */
-function senderOf(memberId: string): ReturnType<typeof takeTurns> {
-  const sender = senders.get(memberId) ?? takeTurns();
-  senders.set(memberId, sender);
-  return sender;
-}
-
-/** One member's writes, kept on disk and sent in order. Only success or its owner takes a write out. */
+/**
+ * One member's writes, kept on disk and sent in order. Only success or its owner takes a write out.
+ * Each tab, and a phone's background task, has a queue of its own over the same writes.
+ */
 export function createQueue({ device, api, memberId, commands, showResults }: QueueOptions): Queue {
-  const store = writeStore(device.storage, memberId);
+  const store = writeStore(device.storage, memberId, commands);
   const visible = observable<QueuedWrite[]>([]);
-  const [onDisk, oneSender] = [takeTurns(), senderOf(memberId)];
   const failed = new Set<string>();
   let unsent: QueuedWrite[] = [];
   let sent: QueuedWrite[] = [];
   let machine: ReturnType<typeof startSyncMachine> | null = null;
 
-  function withPlan(write: StoredWrite): QueuedWrite {
-    const command = commands.find(({ name }) => name === write.command);
-    if (!command) throw new Error(`The command ${write.command} is not in the list of commands.`);
-    return { ...write, plan: command.plan(write.payload), state: stateOf(write) };
-  }
+  const onDisk = (work: () => Promise<void>): Promise<void> => device.inTurn(`queue of ${memberId}`, work);
+  const drainInTurn = (): Promise<void> => device.inTurn(`sender for ${memberId}`, drain);
+  const wake = (): void => machine?.send("wake");
 
-  function stateOf({ id, refusal, delivered }: StoredWrite): WriteState {
+  function stateOf({ id, refusal, delivered }: PlannedWrite): WriteState {
     if (delivered) return "sent";
     if (refusal) return "refused";
     return failed.has(id) ? "retrying" : "pending";
   }
 
-  /** Makes a change on disk, then reads the queue back: another tab may have changed it too. */
-  function update(change?: () => Promise<void>): Promise<void> {
+  /** Reading every record after each step would make a long queue slow, so a step names those that it left alone. */
+  async function readBack(untouched: QueuedWrite[] = []): Promise<void> {
+    unsent = (await store.list(untouched)).map((write) => ({ ...write, state: stateOf(write) }));
+    visible.set([...sent, ...unsent]);
+  }
+
+  /** Takes in what other tabs have done. A write that has left may have been sent, so the screens load again. */
+  async function catchUp(): Promise<void> {
+    const before = unsent;
+    await readBack();
+    const remaining = new Set(unsent.map(({ id }) => id));
+    if (before.some(({ id }) => !remaining.has(id))) void showResults?.();
+  }
+
+  function update(write: QueuedWrite, change?: () => Promise<void>): Promise<void> {
     return onDisk(async () => {
       await change?.();
-      unsent = (await store.list()).map(withPlan);
-      visible.set([...sent, ...unsent]);
+      await readBack(unsent.filter(({ id }) => id !== write.id));
     });
   }
 
@@ -84,34 +86,45 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
     return machine ? candidates.find((write) => !held.has(write)) : undefined;
   }
 
-  /** Tells whether the server has answered for this write, with yes or no. */
+  async function deliver({ id, plan }: QueuedWrite): Promise<void> {
+    for (const file of plan.files ?? []) {
+      if (!(await device.files.has(file))) throw new Refusal("KEPT_FILE_GONE");
+    }
+    await plan.send(api, { id, memberId });
+  }
+
+  /** Tells whether the write has had its answer, yes or no. */
   async function send(write: QueuedWrite): Promise<boolean> {
     try {
-      if (!write.delivered) await write.plan.send(api, { id: write.id, memberId });
+      if (!write.delivered) await deliver(write);
     } catch (failure) {
       if (isSessionRefusal(failure)) throw failure;
       // Being asked to slow down says nothing about the write itself.
       const refusal = failure instanceof Refusal && failure.code !== "TOO_MANY_TRIES" ? failure : null;
       if (!refusal) failed.add(write.id);
-      await update(refusal ? () => store.put({ ...write, refusal }) : undefined);
+      await update(write, refusal ? () => store.amend(write, { refusal }) : undefined);
       return refusal !== null;
     }
-    await update(async () => {
-      if (!showResults) return store.put({ ...write, delivered: true });
+    await update(write, async () => {
+      if (!showResults) return store.amend(write, { delivered: true });
       await remove(write);
       sent = [...sent, { ...write, state: "sent" }];
     });
+    machine?.send("progress");
     return true;
   }
 
   async function drain(): Promise<void> {
     const skipped = new Set<string>();
-    await update();
+    await onDisk(catchUp);
     try {
       for (let write = nextToSend(); write; write = nextToSend(skipped)) {
-        if (await send(write)) continue;
-        skipped.add(write.id);
-        if (!write.plan.mayFallBehind) break;
+        if (!(await store.isCurrent(write))) {
+          await onDisk(catchUp);
+        } else if (!(await send(write))) {
+          skipped.add(write.id);
+          if (!write.plan.mayFallBehind) break;
+        }
       }
     } finally {
       void retireSent();
@@ -127,40 +140,43 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
     visible.set([...sent, ...unsent]);
   }
 
-  const wake = (): void => machine?.send("wake");
-
   return {
     get: visible.get,
     subscribe: visible.subscribe,
     wake,
     async add(command, payload) {
-      const write = {
-        id: device.newId(),
-        command: command.name,
-        payload: parseInput(command.payload, payload),
-        refusal: null,
-      };
-      await update(async () => store.put({ ...write, position: ((await store.list()).at(-1)?.position ?? 0) + 1 }));
+      const write = { id: device.newId(), command: command.name, payload: parseInput(command.payload, payload) };
+      await onDisk(() => store.append(write).then(() => readBack(unsent)));
       wake();
       return write.id;
     },
-    async resend(write, payload = write.payload) {
-      await update(() => store.put(withPlan({ ...write, payload, refusal: null })));
+    async resend(shown, mended) {
+      await update(shown, async () => {
+        await catchUp();
+        const write = unsent.find(({ id }) => id === shown.id);
+        if (write) await store.amend(write, { payload: mended ?? write.payload, refusal: null });
+        // Another tab has sent or discarded it, so the repair has nowhere to go.
+        else if (mended !== undefined) throw new Refusal("STALE_EDIT");
+      });
       wake();
     },
     discard: (id) =>
-      update(async () => {
-        for (const write of heldBack(unsent, (candidate) => candidate.id === id)) await remove(write);
+      onDisk(async () => {
+        await catchUp();
+        // Last first: if the app is killed halfway, no write is left without the one that it depends on.
+        const dropped = [...heldBack(unsent, (write) => write.id === id)].reverse();
+        for (const write of dropped) await remove(write);
+        await readBack(unsent);
       }),
     async flush(isWanted) {
-      await update();
-      if (unsent.some(isWanted)) await Promise.allSettled([oneSender(drain)]);
+      await onDisk(catchUp);
+      if (unsent.some(isWanted)) await Promise.allSettled([drainInTurn()]);
       return unsent.filter(isWanted);
     },
     start() {
-      const running = startSyncMachine({ drain: () => oneSender(drain), hasWork: () => nextToSend() !== undefined });
+      const running = startSyncMachine({ drain: drainInTurn, hasWork: () => nextToSend() !== undefined });
       machine = running;
-      void update();
+      void onDisk(catchUp);
       const stopWatching = device.connectivity.watch((online) => running.send(online ? "online" : "offline"));
       return () => {
         machine = null;

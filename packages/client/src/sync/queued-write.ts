@@ -1,5 +1,4 @@
-import type { WritePlan } from "./command.ts";
-import type { StoredWrite } from "./write-store.ts";
+import type { PlannedWrite } from "./write-store.ts";
 
 /**
  * `retrying` has failed at least once and will be sent again. `sent` is with the server, and stays in sight
@@ -7,10 +6,9 @@ import type { StoredWrite } from "./write-store.ts";
  */
 export type WriteState = "pending" | "retrying" | "refused" | "sent";
 
-export interface QueuedWrite<Payload = unknown> extends StoredWrite {
+export interface QueuedWrite<Payload = unknown> extends PlannedWrite {
   payload: Payload;
   state: WriteState;
-  plan: WritePlan;
 }
 
 /** The writes that are stopped, and every later one that depends on them. */

@@ -2,7 +2,7 @@ import { assign, createActor, fromPromise, setup } from "xstate";
 import { backoffMs } from "../api/backoff.ts";
 import { isSessionRefusal } from "../api/create-api.ts";
 
-export type SyncEvent = "online" | "offline" | "wake";
+export type SyncEvent = "online" | "offline" | "wake" | "progress";
 
 interface SyncWork {
   /** Sends all that can be sent, and throws if something is left to retry. */
@@ -24,6 +24,8 @@ export function startSyncMachine({ drain, hasWork }: SyncWork): { send: (event: 
       offline: { entry: assign({ failures: 0 }), on: { online: "sending" } },
       idle: { entry: assign({ failures: 0 }), on: { wake: "sending" } },
       sending: {
+        // A poor connection that lets some writes through is no reason to wait longer and longer.
+        on: { progress: { actions: assign({ failures: 0 }) } },
         invoke: {
           src: "drain",
           onDone: [{ guard: hasWork, target: "sending", reenter: true }, { target: "idle" }],
