@@ -4,6 +4,7 @@ import { openDatabase } from "./database/database.ts";
 import { migrate } from "./database/migrate.ts";
 import { ecbRateFeed } from "./features/expenses/rates/rate-feed.ts";
 import { expoPush } from "./features/notifications/push/expo-push.ts";
+import { noPush } from "./features/notifications/push/no-push.ts";
 import { tesseractReader } from "./features/receipts/reader/receipt-reader.ts";
 import { httpTrackers } from "./features/timesheets/connectors/http-trackers.ts";
 import { checkWritable, diskFileStore } from "./files/file-store.ts";
@@ -31,7 +32,7 @@ async function main(): Promise<void> {
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     files,
     rateFeed: ecbRateFeed(settings.RATE_FEED_URL),
-    push: expoPush({ accessToken: settings.EXPO_ACCESS_TOKEN }, log),
+    push: settings.SEND_PUSH ? expoPush({ accessToken: settings.EXPO_ACCESS_TOKEN }, log) : noPush,
     log,
     receiptReader: tesseractReader(),
     trackers: httpTrackers({

@@ -31,6 +31,7 @@ export const settings = z.object({
   RATE_FEED_URL: z
     .url({ protocol: /^https?$/, error: "must be the address of the central bank's XML file" })
     .default("https://www.ecb.europa.eu/stats/eurofxref/eurofxref-hist-90d.xml"),
+  SEND_PUSH: z.stringbool("must be true or false").default(true),
   EXPO_ACCESS_TOKEN: z.string().optional(),
   PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(4000),
   HOST: z.string().default("0.0.0.0"),
