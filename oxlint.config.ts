@@ -111,7 +111,7 @@ export default defineConfig({
       },
     },
     {
-      files: ["**/*.test.*", "**/test/**", "e2e/**"],
+      files: ["**/*.test.*", "**/test/**", "e2e/**", "drills/**"],
       rules: {
         "no-restricted-globals": "off",
         "no-restricted-imports": "off",

@@ -1,0 +1,70 @@
+import { expect, onTestFinished } from "vitest";
+import { apiUser } from "../apps/server/test/api-user.ts";
+import { approve, aWorkflow, waitingFor } from "../apps/server/test/builders/approvals.ts";
+import { anExpense, submitExpense } from "../apps/server/test/builders/expenses.ts";
+import { followChanges } from "../packages/client/src/api/follow-changes.ts";
+import { testWithTwoServers as test } from "./rig/fixtures.ts";
+import { startProxy } from "./rig/loopback-proxy.ts";
+
+/** An inbox that, like the app's, loads only when the real subscription says so. */
+async function openInbox(server, person) {
+  const line = await startProxy(() => ({ host: "127.0.0.1", port: server.port }));
+  let shown;
+  const stop = followChanges(
+    { installation: { serverUrl: `http://127.0.0.1:${line.port}` }, network: { WebSocket } },
+    {
+      headers: () => ({ authorization: `Bearer ${person.token}` }),
+      onChange() {
+        shown = waitingFor(apiUser(server.url, person)).catch(() => "failed");
+      },
+      onEnd() {},
+    },
+  );
+  onTestFinished(() => {
+    stop();
+    return line.close();
+  });
+  await expect.poll(() => shown).toEqual([]);
+  return { line, shown: () => shown };
+}
+
+/** A report that goes to HR once the manager has approved it. HR is on the second server, the manager on the first. */
+async function aReportOnItsWay([first, second], { hr, manager, employee }) {
+  await aWorkflow(hr, "expense", [{ kind: "manager" }, { kind: "hr" }]);
+  const reportId = await submitExpense(employee, await anExpense(employee, { date: "2026-11-02" }));
+  return { reportId, inbox: await openInbox(second, hr), decide: () => approve(apiUser(first.url, manager), reportId) };
+}
+
+async function whileCut(proxy, work) {
+  proxy.down = true;
+  proxy.cutConnections();
+  await work();
+  proxy.down = false;
+}
+
+test("a decision on one server reaches an inbox on the other", async ({ servers, company }) => {
+  const { reportId, inbox, decide } = await aReportOnItsWay(servers, company);
+
+  await decide();
+
+  await expect.poll(inbox.shown).toEqual([reportId]);
+});
+
+test("a decision made while the inbox was cut off from its server reaches it", async ({ servers, company }) => {
+  const { reportId, inbox, decide } = await aReportOnItsWay(servers, company);
+
+  await whileCut(inbox.line, decide);
+
+  await expect.poll(inbox.shown).toEqual([reportId]);
+});
+
+test("a decision made while the inbox's server was cut off from the database reaches it", async ({
+  servers,
+  company,
+}) => {
+  const { reportId, inbox, decide } = await aReportOnItsWay(servers, company);
+
+  await whileCut(servers[1].databaseLine, decide);
+
+  await expect.poll(inbox.shown).toEqual([reportId]);
+});

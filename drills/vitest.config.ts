@@ -1,0 +1,15 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["drills/*.test.ts"],
+    globalSetup: "e2e/build-web-app.ts",
+    // One installation at a time: two servers take up to 36 database connections.
+    maxWorkers: 1,
+    isolate: false,
+    // These only bound a drill that has failed. One that passes waits for events, not for time.
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
+    expect: { poll: { timeout: 120_000, interval: 50 } },
+  },
+});
