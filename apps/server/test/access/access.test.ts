@@ -4,6 +4,7 @@ import { apiUser } from "../api-user.ts";
 import { aCompany, test } from "../fixtures.ts";
 import { subscribe } from "../subscribe.ts";
 import { CALLERS } from "./answers.ts";
+import { withEveryField } from "./every-field.ts";
 
 // Each file exports `operations`: by name, `{ answers, document, arrange?, variables? }`.
 // `arrange(company, server)` makes the records. `variables(arranged, caller)` defaults to what it returned.
@@ -17,6 +18,17 @@ test("every query, mutation and subscription has its answers stated", () => {
   expect(Object.keys(operations).toSorted()).toEqual(names.toSorted());
 });
 
+// A resolver could reach the database through its third parameter. `thumbnailLink` takes it only to sign a link.
+test("a nested field can show only what its operation has checked and loaded", () => {
+  const nestedTypes = Object.values(schema.getTypeMap()).filter(
+    ({ name }) => !/^(Query$|Mutation$|Subscription$|__)/.test(name),
+  );
+
+  const fields = nestedTypes.flatMap((type) => Object.values(type.getFields?.() ?? {}));
+
+  expect(fields.filter(({ resolve }) => resolve?.length > 2).map(({ name }) => name)).toEqual(["thumbnailLink"]);
+});
+
 describe.for(Object.entries(operations))("%s", ([, operation]) => {
   test("gives each caller the stated answer", async ({ server }) => {
     const outsider = (await aCompany(server, { name: "Elsewhere" })).hr;
@@ -28,7 +40,11 @@ describe.for(Object.entries(operations))("%s", ([, operation]) => {
       const { company, arranged } = scene;
       const caller = { ...company, anonymous: apiUser(server.url), owner: company.employee, outsider }[name];
       const variables = operation.variables ? await operation.variables(arranged, caller) : arranged;
-      answers[name] = await answerTo(call(server, caller, operation.document, variables), name, company);
+      answers[name] = await answerTo(
+        call(server, caller, withEveryField(operation.document), variables),
+        name,
+        company,
+      );
       // A mutation that went through has used its records up.
       if (answers[name] && operation.document.trim().startsWith("mutation")) scene = null;
     }

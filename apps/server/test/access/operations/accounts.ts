@@ -5,10 +5,12 @@ import {
   REGISTER_PUSH_TOKEN,
   SEND_CODE,
   SET_PASSWORD,
+  signInByCode,
   WITH_CODE,
   WITH_PASSWORD,
 } from "../../builders/accounts.ts";
 import { invite } from "../../builders/people.ts";
+import { aCompany } from "../../fixtures.ts";
 import { ANY_EMPLOYEE, ANY_MEMBER, ANYONE, only } from "../answers.ts";
 
 const password = "a long password";
@@ -30,12 +32,16 @@ export const operations = {
   signInWithCode: {
     answers: ANYONE,
     document: WITH_CODE,
-    arrange: async ({ employee }, server) => ({ email: employee.email, code: await aCodeFor(server, employee.email) }),
+    async arrange(_company, server) {
+      const { employee } = await aCompany(server);
+      return { email: employee.email, code: await aCodeFor(server, employee.email) };
+    },
   },
   signInWithPassword: {
     answers: ANYONE,
     document: WITH_PASSWORD,
-    async arrange({ employee }) {
+    async arrange(_company, server) {
+      const { employee } = await aCompany(server);
       await employee.send(SET_PASSWORD, { password });
       return { email: employee.email, password };
     },

@@ -3,12 +3,15 @@ import { sql } from "kysely";
 import { expect, onTestFinished } from "vitest";
 import { aPunch } from "../../../../test/builders/attendance.ts";
 import { anExpense, aSubmittedReport } from "../../../../test/builders/expenses.ts";
+import { CHANGE_ROLE } from "../../../../test/builders/people.ts";
 import { aReceipt } from "../../../../test/builders/receipts.ts";
 import { downloadExport } from "../../../../test/download-export.ts";
 import { START, test } from "../../../../test/fixtures.ts";
 
+const EXPORT = "mutation ($id: Id!) { exportPersonalData(id: $id) }";
+
 async function exportOf(server, hr, { id }) {
-  const exportId = await hr.send("mutation ($id: Id!) { exportPersonalData(id: $id) }", { id });
+  const exportId = await hr.send(EXPORT, { id });
   const files = unzipSync((await downloadExport(server, hr, exportId)).bytes);
   return { files, json: (name) => JSON.parse(strFromU8(files[`${name}.json`])) };
 }
@@ -72,6 +75,22 @@ test("the export is noted in the audit log, whose entries about the person it ho
   const { json } = await exportOf(server, company.hr, company.employee);
 
   expect(json("audit_entries").map(({ summary }) => summary.en)).toContain("Exported all data about Emma Employee");
+});
+
+test("someone who leaves HR before the job runs gets no file", async ({
+  server,
+  company: { hr, manager, employee },
+}) => {
+  const id = await hr.send(EXPORT, { id: employee.id });
+  await hr.send(CHANGE_ROLE, { id: manager.id, role: "hr" });
+  await manager.send(CHANGE_ROLE, { id: hr.id, role: "employee" });
+
+  await server.runJobs();
+
+  expect(await hr.send("query ($id: Id!) { export(id: $id) { status file { link } } }", { id })).toEqual({
+    status: "failed",
+    file: null,
+  });
 });
 
 test("a table that is added later is exported, without its secrets", async ({ server, company }) => {
