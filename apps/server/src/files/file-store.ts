@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { createReadStream } from "node:fs";
-import { glob, mkdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
+import { glob, mkdir, open, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { Readable } from "node:stream";
+import pLimit from "p-limit";
 import { StartupError } from "../startup-error.ts";
 
 /** A file's bytes, whole or piece by piece. */
@@ -20,6 +21,19 @@ export interface FileStore {
   removeOlderThan: (prefix: string, instant: Date) => Promise<void>;
 }
 
+// A flush blocks one of Node's four I/O threads, which checking a session token needs too.
+const twoAtOnce = pLimit(2);
+
+async function writeToDisk(path: string, content: FileContent): Promise<void> {
+  const file = await open(path, "w", 0o600);
+  try {
+    await writeFile(file, content);
+    await twoAtOnce(() => file.sync());
+  } finally {
+    await file.close();
+  }
+}
+
 function nullIfMissing(error: NodeJS.ErrnoException): null {
   if (error.code === "ENOENT") return null;
   throw error;
@@ -33,7 +47,7 @@ export function diskFileStore(folder: string): FileStore {
       await mkdir(dirname(path), { recursive: true });
       // A reader sees the whole file or none, also after a crash.
       try {
-        await writeFile(unfinished, content, { flush: true, mode: 0o600 });
+        await writeToDisk(unfinished, content);
         await rename(unfinished, path);
       } catch (error) {
         await rm(unfinished, { force: true });

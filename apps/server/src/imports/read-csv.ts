@@ -2,8 +2,10 @@ import type { ImportColumn } from "@hr/rules/imports/layout";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import Papa from "papaparse";
 import { findHeadings, ROWS_SEARCHED } from "./find-headings.ts";
+import { checkTableSize, countMatches } from "./table-size.ts";
 
 const SEPARATORS = [";", ",", "\t", "|"];
+const ANY_SEPARATOR = new RegExp(`[${SEPARATORS.join("")}]`, "g");
 
 export function readCsv(
   bytes: Uint8Array,
@@ -11,6 +13,7 @@ export function readCsv(
 ): { rows: string[][]; headingIndex: number } {
   const text = decode(bytes).replace(/\r\n?/g, "\n");
   if (text.includes("\0")) throw new Refusal("FILE_NOT_UTF8");
+  checkTableSize({ lines: countMatches(text, /\n/g), cells: countMatches(text, ANY_SEPARATOR) });
 
   // Papa's own guess at the separator is misled by a title row and by decimal commas.
   const tops = SEPARATORS.map((delimiter) => ({

@@ -55,6 +55,13 @@ test("more than 50,000 rows are refused", async () => {
   expect(await read(`Code;Name\n${"A;Apollo\n".repeat(50_001)}`)).toMatchObject({ code: "TABLE_TOO_LARGE" });
 });
 
+test.for([
+  ["200,000 lines", "\n".repeat(200_000)],
+  ["5,000,000 cells", ";".repeat(5_000_000)],
+])("more than %s are refused even if they are empty", async ([, padding]) => {
+  expect(await read(`Code;Name\nA;Apollo${padding}`)).toMatchObject({ code: "TABLE_TOO_LARGE" });
+});
+
 test("the sheet with the known headings is read, wherever it stands", async () => {
   const cover = { name: "Cover", headings: ["Made by", "On", "For"], rows: [["Anna", "Monday", "HR"]] };
 

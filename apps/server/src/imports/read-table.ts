@@ -6,7 +6,8 @@ import { offMainThread } from "../exports/off-main-thread.ts";
 import type { Runtime } from "../services.ts";
 import { findHeadings } from "./find-headings.ts";
 import { readCsv } from "./read-csv.ts";
-import { readWorkbook, tableTooLarge } from "./read-workbook.ts";
+import { readWorkbook } from "./read-workbook.ts";
+import { tableTooLarge } from "./table-size.ts";
 
 const MAX_COLUMNS = 500;
 const WORKBOOKS = new Set(["xlsx", "xlsm", "zip"]);

@@ -1,28 +1,24 @@
 import type { Cell } from "@hr/rules/imports/cells";
-import { MAX_IMPORT_ROWS } from "@hr/rules/imports/layout";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sumOf } from "@hr/rules/sum";
 import { strFromU8, unzipSync, zipSync, type Unzipped } from "fflate";
 import readExcelFile, { type CellValue } from "read-excel-file/node";
+import { checkTableSize, countMatches, tableTooLarge } from "./table-size.ts";
 
 const MAX_UNPACKED_BYTES = 60 * 1024 * 1024;
-const MAX_CELLS = 5_000_000;
 
 // Excel keeps a time or a duration as a moment just after day zero of its calendar, of which it has two.
 const DAY_ZEROS = [Date.parse("1899-12-30"), Date.parse("1904-01-01")];
 const LONGEST_DURATION_MS = 365 * 86_400_000;
 
 const ROW_OR_CELL_ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["']([^<>]{0,100}\/>)?/g;
-
-export function tableTooLarge(): Refusal {
-  return new Refusal("TABLE_TOO_LARGE", { values: { limit: MAX_IMPORT_ROWS } });
-}
+const END_OF_ROW = /<\/(\w+:)?row\s*>/g;
 
 /** The rows of each sheet. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Cell[][][]> {
   try {
     const parts = unpack(bytes);
-    if (sumOf(Object.values(parts), (part) => countCells(strFromU8(part))) > MAX_CELLS) throw tableTooLarge();
+    checkSize(parts);
     // The reader gets the parts that were measured: the original may hold more than it declares.
     const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
     return sheets.map(({ data }) => data.map((row) => row.map(cellOf)));
@@ -40,6 +36,11 @@ function unpack(bytes: Uint8Array): Unzipped {
       return /\.(xml|rels)$/.test(name);
     },
   });
+}
+
+function checkSize(parts: Unzipped): void {
+  const texts = Object.values(parts).map((part) => strFromU8(part));
+  checkTableSize({ lines: sumOf(texts, (xml) => countMatches(xml, END_OF_ROW)), cells: sumOf(texts, countCells) });
 }
 
 /** The reader fills in every gap, so a tiny sheet with one distant cell could exhaust the memory. */

@@ -115,3 +115,13 @@ test("a removed receipt's file is deleted", async ({ server, company: { employee
 
   expect((await fetch(`${server.url}${link}`)).status).toBe(404);
 });
+
+test("a progressive JPEG of over 25 megapixels is refused", async ({ server }) => {
+  const create = { width: 5001, height: 5000, channels: 3, background: "white" };
+  const photo = await sharp({ create }).jpeg({ progressive: true }).toBuffer();
+
+  await expect(prepareFile(server.runtime, photo)).rejects.toMatchObject({
+    code: "RECEIPT_TOO_MANY_PIXELS",
+    values: { limit: 25 },
+  });
+});

@@ -3,11 +3,13 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import sharp, { type Sharp } from "sharp";
 
 const MAX_MEGAPIXELS = 70;
+// A progressive JPEG or an interlaced PNG cannot be shrunk as it is read, so all of it is held in memory.
+const MAX_PROGRESSIVE_MEGAPIXELS = 25;
 const THUMBNAIL_EDGE = 240;
 
-function checkPixels({ width, height }: { width: number; height: number }): void {
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
-    throw new Refusal("RECEIPT_TOO_MANY_PIXELS", { values: { limit: MAX_MEGAPIXELS } });
+function checkPixels({ width, height }: { width: number; height: number }, limit = MAX_MEGAPIXELS): void {
+  if (width * height > limit * 1e6) {
+    throw new Refusal("RECEIPT_TOO_MANY_PIXELS", { values: { limit } });
   }
 }
 
@@ -27,7 +29,8 @@ async function openHeic(bytes: Uint8Array): Promise<Sharp> {
 
 async function openImage(bytes: Uint8Array): Promise<Sharp> {
   // This reads the header alone.
-  checkPixels(await sharp(bytes, { limitInputPixels: false }).metadata());
+  const header = await sharp(bytes, { limitInputPixels: false }).metadata();
+  checkPixels(header, header.isProgressive ? MAX_PROGRESSIVE_MEGAPIXELS : MAX_MEGAPIXELS);
   // Some cameras write JPEGs that draw well but raise warnings.
   return sharp(bytes, { autoOrient: true, failOn: "error" });
 }
