@@ -11,7 +11,7 @@ function aPhoneNotYetAsked(answer = "granted") {
 }
 
 async function switchOnReminder() {
-  await fireEvent(await screen.findByRole("switch", { name: "Remind me to clock in" }), "valueChange", true);
+  await fireEvent(await screen.findByLabelText("Remind me to clock in"), "valueChange", true);
 }
 
 async function aPhoneWithReminders() {
