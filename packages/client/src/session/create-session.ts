@@ -4,7 +4,7 @@ import { graphql } from "../api/graphql.ts";
 import type { Device } from "../device/device.ts";
 import { observable, type Observable } from "../observable.ts";
 import { takeTurns } from "../take-turns.ts";
-import { bearer, forgetOwedSignOut, oweSignOut, sendOwedSignOut } from "./owed-sign-out.ts";
+import { bearer, forgetOwedSignOut, oweSignOut, owesSignOut, sendOwedSignOut } from "./owed-sign-out.ts";
 import { eraseSession, readStoredSession, storeSession } from "./stored-session.ts";
 import { SIGNED_IN, VIEWER, type SignedIn } from "./viewer.ts";
 
@@ -89,8 +89,15 @@ export function createSession(device: Device): Session {
   }
 
   async function restore(): Promise<void> {
-    const signedIn = await readStoredSession(device);
+    const signedIn = (await readStoredSession(device)) ?? (await sessionOfCookie());
     state.set({ status: signedIn ? "signedIn" : "signedOut", signedIn });
+  }
+
+  /** A browser may clear a site's storage and keep its cookie, as Safari does after a week away. */
+  async function sessionOfCookie(): Promise<SignedIn | null> {
+    if (device.installation.client !== "web" || (await owesSignOut(device))) return null;
+    const answer = await api.request(LOAD_VIEWER, {}).catch(() => null);
+    return answer && { token: null, viewer: answer.viewer };
   }
 
   async function exchange(issue: (api: Api) => Promise<SignedIn>): Promise<void> {

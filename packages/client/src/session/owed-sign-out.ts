@@ -21,6 +21,10 @@ export function oweSignOut({ secrets }: Device, token: string | null): Promise<v
   return secrets.set(KEY, token ?? "");
 }
 
+export async function owesSignOut({ secrets }: Device): Promise<boolean> {
+  return (await secrets.get(KEY)) !== null;
+}
+
 export async function sendOwedSignOut(device: Device): Promise<void> {
   const token = await device.secrets.get(KEY);
   if (token === null) return;
