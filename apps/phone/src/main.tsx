@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules.
+import "intl-pluralrules";
 import { AppAtChosenServer } from "@hr/client/app-at-chosen-server.tsx";
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";

@@ -1,4 +1,4 @@
-import { createClient } from "graphql-ws";
+import { createClient } from "graphql-ws/client";
 import type { Device } from "../device/device.ts";
 import { backoffMs } from "./backoff.ts";
 

@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules.
-import "intl-pluralrules";
 import { formatDate, formatMonth } from "@hr/rules/calendar/format-dates";
 import { LANGUAGES, type Translated } from "@hr/rules/language";
 import { formatMoney } from "@hr/rules/money/currency";
