@@ -1,8 +1,14 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import type { PersistQueryClientProviderProps } from "@tanstack/react-query-persist-client";
+import type { InfiniteData } from "@tanstack/react-query";
+import type { PersistedClient, PersistQueryClientProviderProps } from "@tanstack/react-query-persist-client";
 import type { Device, DurableStore } from "../device/device.ts";
+import { KEEP } from "./keeping.ts";
 
 const PREFIX = "cache/";
+
+// Each save writes the whole cache, so it must not grow with the years.
+const MAX_ANSWERS = 200;
+const MAX_PAGES = 2;
 
 /** Keeps what a member has loaded on the device, for as long as `isSignedIn` holds. */
 export function savedCache(
@@ -14,6 +20,7 @@ export function savedCache(
     persister: createAsyncStoragePersister({
       key: `${PREFIX}${memberId}`,
       throttleTime: 250,
+      serialize: (cache) => JSON.stringify(withLatestAnswers(cache)),
       storage: {
         getItem: storage.get,
         // Saving is throttled, and a save that runs after sign-out must not bring the data back.
@@ -23,8 +30,24 @@ export function savedCache(
     }),
     maxAge: Infinity,
     buster: installation.release,
-    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, gcTime }) => state.data !== undefined && gcTime === KEEP.forGood,
+      serializeData: (answer: unknown) => (isPaged(answer) ? firstPages(answer) : answer),
+    },
   };
+}
+
+function withLatestAnswers(cache: PersistedClient): PersistedClient {
+  const latestFirst = [...cache.clientState.queries].sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  return { ...cache, clientState: { ...cache.clientState, queries: latestFirst.slice(0, MAX_ANSWERS) } };
+}
+
+function isPaged(answer: unknown): answer is InfiniteData<unknown> {
+  return typeof answer === "object" && answer !== null && "pageParams" in answer;
+}
+
+function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+  return { pages: pages.slice(0, MAX_PAGES), pageParams: pageParams.slice(0, MAX_PAGES) };
 }
 
 export async function eraseSavedCaches(storage: DurableStore): Promise<void> {

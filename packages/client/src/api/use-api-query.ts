@@ -1,6 +1,9 @@
 import { keepPreviousData, useQuery, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import type { TadaDocumentNode } from "gql.tada";
+import { useContext } from "react";
 import { useApi } from "./api-context.ts";
+import { KEEP, keepingTime } from "./keeping.ts";
+import { RestingTabContext } from "./resting-tab-context.ts";
 
 /** As much of a query's state as a screen needs. */
 export interface Loading<Data> {
@@ -13,8 +16,10 @@ export interface Loading<Data> {
 
 interface Options {
   enabled?: boolean;
-  /** Goes on showing the last answer while the next loads, as for a preview that follows typing. */
+  /** Goes on showing the last answer while the next loads. */
   keepPrevious?: boolean;
+  /** The same, for an answer that follows typing. It is not kept for use offline. */
+  preview?: boolean;
   /** Keeps no copy. For a form's first values, which must not be older than the record. */
   fresh?: boolean;
 }
@@ -43,15 +48,17 @@ export function cacheAnswer<Result, Variables extends object>(
 export function useApiQuery<Result, Variables extends object>(
   document: TadaDocumentNode<Result, Variables>,
   variables: NoInfer<Variables>,
-  { enabled = true, keepPrevious = false, fresh = false }: Options = {},
+  { enabled = true, keepPrevious = false, preview = false, fresh = false }: Options = {},
 ): Loading<Result> {
   const api = useApi();
+  const inRestingTab = useContext(RestingTabContext);
+  const keptFor = preview ? KEEP.briefly : keepingTime(variables);
   const { data, error, isPaused, refetch, isFetchedAfterMount } = useQuery({
     queryKey: cacheKey(document, variables, fresh),
     queryFn: () => api.request(document, variables),
-    enabled,
-    gcTime: fresh ? 0 : Infinity,
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    enabled: enabled && !inRestingTab,
+    gcTime: fresh ? KEEP.notAtAll : keptFor,
+    placeholderData: keepPrevious || preview ? keepPreviousData : undefined,
   });
   return { data: fresh && !isFetchedAfterMount ? undefined : data, error, isPaused, refetch };
 }

@@ -1,10 +1,14 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
 import type { TadaDocumentNode } from "gql.tada";
-import { useMemo } from "react";
+import { useContext, useMemo } from "react";
 import { useApi } from "./api-context.ts";
+import { keepingTime } from "./keeping.ts";
+import { RestingTabContext } from "./resting-tab-context.ts";
 import { operationName, type Loading } from "./use-api-query.ts";
 
-const PAGE_SIZE = 50;
+const FIRST_PAGE_SIZE = 50;
+// A list loads again one page after another, so a long one is quicker in few pages.
+const LATER_PAGE_SIZE = 200;
 
 export interface Paged<Item> extends Loading<Item[]> {
   loadMore?: () => void;
@@ -16,11 +20,14 @@ export function usePagedQuery<Item, Variables extends object, Answer>(
   variables: NoInfer<Variables>,
 ): Paged<Item> & { firstAnswer: Answer | undefined } {
   const api = useApi();
+  const inRestingTab = useContext(RestingTabContext);
   const { data, error, isPaused, isPlaceholderData, refetch, hasNextPage, isFetching, fetchNextPage } =
     useInfiniteQuery({
       queryKey: [operationName(document), variables],
-      queryFn: ({ pageParam }) =>
-        api.request(document, { ...variables, page: { offset: pageParam, limit: PAGE_SIZE } }),
+      queryFn: ({ pageParam: offset }) =>
+        api.request(document, { ...variables, page: { offset, limit: offset ? LATER_PAGE_SIZE : FIRST_PAGE_SIZE } }),
+      enabled: !inRestingTab,
+      gcTime: keepingTime(variables),
       initialPageParam: 0,
       getNextPageParam: ({ page }) => page.nextOffset,
       placeholderData: keepPreviousData,

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RestingTabContext } from "../api/resting-tab-context.ts";
 import type { MenuEntry } from "../navigation/define-screen.ts";
 import { tabRoute } from "../navigation/tabs.ts";
 import { useLocale } from "../text/locale.ts";
@@ -9,6 +10,7 @@ import { Icon } from "../ui/icon.tsx";
 import { useColours, useIsWide } from "../ui/theme.ts";
 import { Stack, stackScreen } from "./member-stack.tsx";
 import type { NamedScreen } from "./menu.ts";
+import { useIsResting } from "./use-is-resting.ts";
 
 const BAR_HEIGHT = 56;
 
@@ -39,10 +41,20 @@ export function MemberTabs({ tabs }: { tabs: NamedScreen[] }): ReactNode {
             tabBarIcon: ({ focused }) => screen.menu && <TabIcon menu={screen.menu} focused={focused} />,
           }}
         >
-          {() => <Stack.Navigator>{stackScreen(screen, { title: screen.title[language] })}</Stack.Navigator>}
+          {() => <TabContent screen={screen} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>
+  );
+}
+
+function TabContent({ screen }: { screen: NamedScreen }): ReactNode {
+  const { language } = useLocale();
+  const isResting = useIsResting(screen.name);
+  return (
+    <RestingTabContext value={isResting}>
+      <Stack.Navigator>{stackScreen(screen, { title: screen.title[language] })}</Stack.Navigator>
+    </RestingTabContext>
   );
 }
 

@@ -3,6 +3,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState, type ReactNode } from "react";
 import { useApi } from "../api/api-context.ts";
 import type { Api } from "../api/create-api.ts";
+import { keepingTime } from "../api/keeping.ts";
 import type { Loading } from "../api/use-api-query.ts";
 import { useCommonText } from "../text/common-text.ts";
 import { Field, FieldButton, type FieldProps } from "./field.tsx";
@@ -44,6 +45,7 @@ export function useChoices(lookup: Lookup, search = ""): Loading<Choice[]> {
   return useQuery({
     queryKey: ["lookup", lookup.name, search],
     queryFn: () => lookup.load(api, { search, page: PAGE }),
+    gcTime: keepingTime({ search }),
   });
 }
 

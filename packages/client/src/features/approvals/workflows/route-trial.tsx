@@ -69,7 +69,7 @@ export function RouteTrial({ readDraft, withAmount }: Props): ReactNode {
 
 function Route(trial: VariablesOf<typeof ROUTE_PREVIEW>): ReactNode {
   const t = useWorkflowText();
-  const query = useApiQuery(ROUTE_PREVIEW, trial, { keepPrevious: true });
+  const query = useApiQuery(ROUTE_PREVIEW, trial, { preview: true });
   return (
     <Loaded query={query}>
       {({ routePreview: stops }) =>

@@ -119,7 +119,7 @@ export function useLeaveForm({ person, categories, date }: LeaveFormStart): Leav
   const { data, error, isPaused } = useApiQuery(
     PREVIEW,
     { input },
-    { enabled: isComplete && !form.busy, keepPrevious: true },
+    { enabled: isComplete && !form.busy, preview: true },
   );
   return {
     form,

@@ -1,0 +1,58 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { anExpense } from "../../../../apps/server/test/builders/expenses.ts";
+import { fill, gone, openApp, press, server } from "../../test/phone-app.tsx";
+import { aPhone } from "../../test/test-phone.tsx";
+
+async function addHours(hours) {
+  await press("Add hours");
+  await fill("Hours", hours);
+  await press("Save");
+  await screen.findByRole("button", { name: /No project/ });
+}
+
+test("a write does not load the tabs behind the chosen one again", async () => {
+  const { employee } = await server.aCompany();
+  await anExpense(employee, { merchant: "Bar Centrale", date: "2026-10-12" });
+  const phone = aPhone();
+  const requests = jest.spyOn(phone.device.network, "fetch");
+  await openApp(employee, "/expenses", phone);
+  await screen.findByText("Bar Centrale");
+  await press(/^Timesheet/, /button|tab/);
+  requests.mockClear();
+
+  await addHours("8");
+  await gone("Pending sync");
+
+  const operations = requests.mock.calls.map(([, { body }]) => JSON.parse(body).operationName);
+  expect(operations).toContain("SaveTimeEntry");
+  expect(operations).not.toContain("Expenses");
+});
+
+test("a tab loads again when it is chosen again", async () => {
+  const { employee } = await server.aCompany();
+  await anExpense(employee, { merchant: "Bar Centrale", date: "2026-10-12" });
+  await openApp(employee, "/expenses");
+  await screen.findByText("Bar Centrale");
+  await press(/^Timesheet/, /button|tab/);
+  await anExpense(employee, { merchant: "Trattoria Rossi", date: "2026-10-12" });
+
+  await press(/^Expenses/, /button|tab/);
+
+  expect(await screen.findByText("Trattoria Rossi")).toBeOnTheScreen();
+});
+
+test("hours that were sent from behind another tab can still be read offline", async () => {
+  const { employee } = await server.aCompany();
+  const phone = await openApp(employee, "/timesheet");
+  await screen.findByText(/^of \d+ h$/);
+  await act(() => phone.setOnline(false));
+  await addHours("8");
+  await press(/^Expenses/, /button|tab/);
+  await act(() => phone.setOnline(true));
+  await waitFor(() => expect(screen.queryByText("Pending sync", { includeHiddenElements: true })).toBeNull());
+  await act(() => phone.setOnline(false));
+
+  await press(/^Timesheet/, /button|tab/);
+
+  expect(await screen.findByRole("button", { name: /No project.*8 h/ })).toBeOnTheScreen();
+});
