@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { dayOf, daysAgo } from "../../../../apps/server/test/builders/attendance.ts";
 import { categoryNamed, SAVE_CATEGORY } from "../../../../apps/server/test/builders/expenses.ts";
-import { fill, gone, openApp, press, restart, server, signIn } from "../../test/phone-app.tsx";
+import { fill, gone, launch, openApp, press, restart, server, signIn } from "../../test/phone-app.tsx";
+import { aPhone } from "../../test/test-phone.tsx";
 import { readStoredSession, storeSession } from "../session/stored-session.ts";
 
 async function addExpense(category, amount) {
@@ -57,7 +58,9 @@ test("after a lapsed session, a refused expense is shown for repair and the rest
 
 test("two punches left at sign-out are neither seen nor sent by a colleague, and then sync as their owner's", async () => {
   const { employee, colleague } = await server.aCompany();
-  const phone = await openApp(employee);
+  const phone = aPhone();
+  await launch(phone);
+  await signIn(employee.email);
   await screen.findByRole("button", { name: "Clock in" });
   phone.setOnline(false);
   await press("Clock in");
