@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { pino } from "pino";
 import { createThrowawayDatabase } from "../../apps/server/dev/local-database.ts";
 import { standIns } from "../../apps/server/dev/stand-ins.ts";
 import { onBehalfOf } from "../../apps/server/src/context/context.ts";
 import { createServer } from "../../apps/server/src/create-server.ts";
 import { openDatabase } from "../../apps/server/src/database/database.ts";
 import { invitePerson } from "../../apps/server/src/features/people/invite-person.ts";
+import { createLog } from "../../apps/server/src/log.ts";
 import { createCompany, signInOnPhone } from "../../apps/server/test/create-company.ts";
 import { SECRET } from "./installation.ts";
 
@@ -18,7 +18,7 @@ export async function startDatabase() {
     ...standIns(),
     database,
     secret: SECRET,
-    log: pino({ level: "error" }),
+    log: createLog(),
     publicUrl: "http://hr.example",
   });
   const rows = async (query: string, ...values) => (await database.ownerPool.query(query, values)).rows;
