@@ -35,6 +35,8 @@ function isDatabaseGuard(error: Error): boolean {
 }
 
 function isFaultOfRequest(error: Error): boolean {
+  // The caller hung up while its answer was being compressed.
+  if ("code" in error && error.code === "ERR_STREAM_PREMATURE_CLOSE") return true;
   return error instanceof GraphQLError || ("statusCode" in error && Number(error.statusCode) < 500);
 }
 
