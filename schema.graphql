@@ -119,6 +119,7 @@ type ApprovalHistory {
 
 type ApprovalRound implements Submission {
   amount: MinorUnits
+  days: Float
   end: Date!
   endedAt: Instant
   id: Id!
@@ -1111,6 +1112,7 @@ type InboxItem implements Submission {
   """Null when it waits for anyone in HR."""
   approverId: Id
   approverName: String
+  days: Float
   end: Date!
   minutes: Int
   requesterId: Id!
@@ -2772,6 +2774,7 @@ enum Subject {
 
 interface Submission {
   amount: MinorUnits
+  days: Float
   end: Date!
   minutes: Int
   requesterId: Id!

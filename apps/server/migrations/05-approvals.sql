@@ -62,6 +62,7 @@ create table approval_rounds (
   end_date date not null,
   amount bigint,
   minutes integer,
+  days double precision,
   warnings integer not null,
   unique (org_id, id),
   foreign key (org_id, requester_id) references members (org_id, id)

@@ -1,4 +1,4 @@
-import { useMemo, useState, useSyncExternalStore, type ReactNode } from "react";
+import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { DeviceContext } from "./device/device-context.ts";
 import type { Device } from "./device/device.ts";
@@ -19,6 +19,7 @@ export function App({ device }: { device: Device }): ReactNode {
   const language = viewer?.workplace?.member.language;
   const locale = useMemo(() => chooseLocale(device.region.languageTag, language), [device, language]);
   const started = useLifecycle(device, session, waitingLink);
+  useEffect(() => device.page?.setLanguage(locale.language), [device, locale]);
 
   return (
     <DeviceContext value={device}>

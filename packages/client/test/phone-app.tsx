@@ -7,6 +7,7 @@ import { LOAD_VIEWER } from "../src/session/create-session.ts";
 import { bearer } from "../src/session/owed-sign-out.ts";
 import { storeSession } from "../src/session/stored-session.ts";
 import { aPhone } from "./test-phone.tsx";
+import { unnamedControls } from "./unnamed-controls.ts";
 
 export const server = remoteServer(globalThis.nodeNetwork.fetch);
 
@@ -29,9 +30,11 @@ export async function restart(phone, path?) {
   await launch(phone, path);
 }
 
-/** Waits for a control with this name to be ready, and taps it. */
+/** Waits for a control with this name to be ready, and taps it. Every control beside it needs a role and a name. */
 export async function press(name, role = "button") {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
+  const control = await screen.findByRole(role, { name, disabled: false, busy: false });
+  expect(unnamedControls()).toEqual([]);
+  await userEvent.press(control);
 }
 
 /** Replaces the text of the field with this label. Dates are `YYYY-MM-DD` and times `HH:MM`. */

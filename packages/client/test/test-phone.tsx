@@ -90,6 +90,7 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
       },
       notifications: memoryNotifications(),
       systemDialog: null,
+      page: null,
       splash: null,
       region: { languageTag, country: "IT", currency: "EUR", timeZone: "Europe/Rome" },
       haptics: { confirm() {} },

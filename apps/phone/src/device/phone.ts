@@ -29,6 +29,7 @@ export const phone: Device = {
   sharing,
   notifications,
   systemDialog,
+  page: null,
   splash: { hide },
   region,
   haptics,

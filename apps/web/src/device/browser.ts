@@ -6,6 +6,7 @@ import { drops } from "./drops.ts";
 import { files } from "./files.ts";
 import { installation } from "./installation.ts";
 import { MomentInput } from "./moment-input.tsx";
+import { page } from "./page.ts";
 import { photos } from "./photos.ts";
 import { region } from "./region.ts";
 import { sharing } from "./sharing.ts";
@@ -27,6 +28,7 @@ export const browser: Device = {
   notifications: null,
   systemDialog: null,
   splash: null,
+  page,
   region,
   haptics: { confirm: () => navigator.vibrate?.(30) },
   newId: () => randomUuid(),

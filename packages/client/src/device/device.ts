@@ -1,4 +1,5 @@
 import type { Client } from "@hr/rules/accounts/inputs";
+import type { Language } from "@hr/rules/language";
 import type { ComponentType } from "react";
 import type { NamedTurns } from "../take-turns.ts";
 
@@ -131,6 +132,13 @@ export interface MomentInputProps {
 }
 
 /** All that differs between a phone and a browser. */
+/** The web page around the app. */
+export interface Page {
+  hasMouse: boolean;
+  /** Tells screen readers which voice to use. */
+  setLanguage: (language: Language) => void;
+}
+
 export interface Device {
   installation: Installation;
   network: Network;
@@ -149,6 +157,8 @@ export interface Device {
   /** Null where the app draws its own. */
   systemDialog: SystemDialog | null;
   splash: { hide: () => void } | null;
+  /** Null on a phone. */
+  page: Page | null;
   region: Region;
   haptics: { confirm: () => void };
   newId: () => string;

@@ -1,10 +1,8 @@
 import {
   CommonActions,
-  getFocusedRouteNameFromRoute,
   NavigationContainer,
   StackActions,
   useNavigationContainerRef,
-  type NavigationState,
   type ParamListBase,
 } from "@react-navigation/native";
 import { useMemo, type ReactNode } from "react";
@@ -21,6 +19,7 @@ import { Stack, stackScreen } from "./member-stack.tsx";
 import { MemberTabs } from "./member-tabs.tsx";
 import { isInSidebar, ScreensContext, type NamedScreen } from "./menu.ts";
 import { screens } from "./screens.ts";
+import { sectionOf } from "./sidebar-section.ts";
 import { Sidebar } from "./sidebar.tsx";
 import { useNavigationTheme } from "./use-navigation-theme.ts";
 
@@ -37,17 +36,6 @@ function useScreens(clockingOnly: boolean): { allowed: NamedScreen[]; tabs: Name
     const tabs = (clockingOnly ? ["clock"] : TABS[role]).flatMap((tab) => allowed.filter(({ name }) => name === tab));
     return { allowed, tabs, pushed: allowed.filter((screen) => !tabs.includes(screen)) };
   }, [role, clockingOnly]);
-}
-
-/** The sidebar's entry under which the screen in sight was opened. */
-function sectionOf(state: NavigationState, allowed: NamedScreen[], tabs: NamedScreen[]): string | undefined {
-  const pushed = state.routes.findLast((route) =>
-    allowed.some((screen) => screen.name === route.name && isInSidebar(screen)),
-  );
-  if (pushed) return pushed.name;
-  const [tabsRoute] = state.routes;
-  const focused = tabsRoute && getFocusedRouteNameFromRoute(tabsRoute);
-  return (tabs.find(({ name }) => tabRoute(name) === focused) ?? tabs[0])?.name;
 }
 
 export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): ReactNode {

@@ -23,6 +23,7 @@ import { MoreBadge } from "./more-badge.tsx";
 /** Every screen of a signed-in member. Menus list them in this order. */
 export const screens = {
   ...dashboardScreens,
+  ...organisationScreens,
   ...approvalsScreens,
   ...attendanceScreens,
   ...timesheetsScreens,
@@ -33,7 +34,6 @@ export const screens = {
   ...reimbursementsScreens,
   ...rechargeScreens,
   ...payrollScreens,
-  ...organisationScreens,
   ...peopleScreens,
   ...holidaysScreens,
   ...notificationsScreens,

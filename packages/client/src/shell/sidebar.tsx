@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { useDevice } from "../device/device-context.ts";
 import { SignOutButton } from "../features/accounts/sign-out-button.tsx";
 import { MAIN_GROUPS } from "../navigation/define-screen.ts";
 import { useWorkplace } from "../session/session-context.ts";
@@ -31,12 +32,12 @@ export function Sidebar(props: Props): ReactNode {
             {organisation.name}
           </Text>
         </Stack>
+        <SignOutButton asIcon />
       </View>
       <ScrollView contentContainerStyle={styles.groups}>
         {MAIN_GROUPS.map((group) => (
           <Group key={group} group={group} {...props} />
         ))}
-        <SignOutButton />
       </ScrollView>
     </SafeAreaView>
   );
@@ -46,6 +47,7 @@ function Group({ group, current, onOpen }: Props & { group: (typeof MAIN_GROUPS)
   const t = useMenuText();
   const styles = useStyles();
   const items = useMenuItems(group);
+  const hasMouse = useDevice().page?.hasMouse;
   if (items.length === 0) return null;
   return (
     <View>
@@ -59,7 +61,11 @@ function Group({ group, current, onOpen }: Props & { group: (typeof MAIN_GROUPS)
           key={name}
           role="button"
           onPress={() => onOpen(name)}
-          style={({ pressed }) => [styles.item, (pressed || name === current) && styles.current]}
+          style={({ pressed }) => [
+            styles.item,
+            hasMouse && styles.compact,
+            (pressed || name === current) && styles.current,
+          ]}
         >
           <Icon icon={icon} size={18} colour={name === current ? "accent" : "muted"} />
           <Stack grow>
@@ -75,18 +81,19 @@ function Group({ group, current, onOpen }: Props & { group: (typeof MAIN_GROUPS)
 }
 
 const useStyles = themedStyles((colours) => ({
-  sidebar: { width: 248, backgroundColor: colours.surface, borderRightWidth: 1, borderColor: colours.line },
+  sidebar: { width: 264, backgroundColor: colours.surface, borderRightWidth: 1, borderColor: colours.line },
   identity: {
     minHeight: 64,
     flexDirection: "row",
     alignItems: "center",
-    gap: space.m,
-    paddingHorizontal: space.l,
+    gap: space.s,
+    paddingLeft: space.m,
+    paddingRight: space.xs,
     borderBottomWidth: 1,
     borderColor: colours.line,
   },
-  groups: { padding: space.s, gap: space.s },
-  heading: { paddingHorizontal: space.m, paddingVertical: 6 },
+  groups: { padding: space.s, paddingTop: 0 },
+  heading: { paddingHorizontal: space.m, paddingTop: space.m, paddingBottom: 2 },
   item: {
     minHeight: TARGET,
     flexDirection: "row",
@@ -95,5 +102,7 @@ const useStyles = themedStyles((colours) => ({
     paddingHorizontal: space.m,
     borderRadius: radius.control,
   },
+  // All of HR's entries fit a window that is 900 points high.
+  compact: { minHeight: 32 },
   current: { backgroundColor: colours.accentSoft },
 }));

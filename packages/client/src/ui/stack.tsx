@@ -4,7 +4,7 @@ import { space } from "./theme.ts";
 
 interface StackProps {
   gap?: keyof typeof space | "none";
-  align?: "flex-start" | "center" | "flex-end" | "stretch";
+  align?: "flex-start" | "center" | "flex-end" | "stretch" | "baseline";
   /** Takes the room that is left. */
   grow?: boolean;
   children?: ReactNode;

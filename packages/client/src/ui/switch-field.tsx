@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, Switch } from "react-native";
+import { Platform, Pressable, StyleSheet, Switch } from "react-native";
 import { FieldNote, type FieldProps } from "./field.tsx";
 import { Inline } from "./stack.tsx";
 import { Text } from "./text.tsx";
@@ -33,10 +33,14 @@ export function SwitchField({ label, hint, error, value, disabled, onChange }: P
         value={value}
         disabled={disabled}
         onValueChange={onChange}
+        style={Platform.OS === "web" && styles.inBrowser}
         trackColor={{ true: colours.accent, false: colours.outline }}
       />
     </Inline>
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1, minHeight: TARGET, justifyContent: "center" } });
+const styles = StyleSheet.create({
+  label: { flex: 1, minHeight: TARGET, justifyContent: "center" },
+  inBrowser: { height: 28 },
+});

@@ -24,6 +24,7 @@ export interface Round extends Period {
   title: string;
   amount: MinorUnits | null;
   minutes: number | null;
+  days: number | null;
   warnings: number;
 }
 
@@ -40,7 +41,15 @@ export function selectRounds(db: Db) {
     .innerJoin("members as requester", "requester.id", "round.requesterId")
     .select(["round.id", "subject", "subjectId", "round.status", "submittedAt", "endedAt"])
     .select(["requesterId", "requester.name as requesterName", "requester.managerId as requesterManagerId"])
-    .select(["round.startDate as start", "round.endDate as end", "round.title", "amount", "minutes", "warnings"]);
+    .select([
+      "round.startDate as start",
+      "round.endDate as end",
+      "round.title",
+      "amount",
+      "minutes",
+      "days",
+      "warnings",
+    ]);
 }
 
 export function selectSteps(db: Db) {

@@ -19,19 +19,21 @@ export interface Submission {
   /** In the accounting currency. Steps with `amountOver` measure it. */
   amount?: MinorUnits;
   minutes?: number;
+  days?: number;
   /** How many things the approver should look at. An item with none is clean. */
   warnings?: number;
 }
 
-type InboxLine = Pick<ApprovalRounds, "title" | "startDate" | "endDate" | "amount" | "minutes" | "warnings">;
+type InboxLine = Pick<ApprovalRounds, "title" | "startDate" | "endDate" | "amount" | "minutes" | "days" | "warnings">;
 
-export function inboxLineOf({ period, title = "", amount, minutes, warnings = 0 }: Submission): InboxLine {
+export function inboxLineOf({ period, title = "", amount, minutes, days, warnings = 0 }: Submission): InboxLine {
   return {
     title,
     startDate: period.start,
     endDate: period.end,
     amount: amount ?? null,
     minutes: minutes ?? null,
+    days: days ?? null,
     warnings,
   };
 }

@@ -19,6 +19,7 @@ const SubmissionType = builder.simpleInterface("Submission", {
     end: t.field({ type: "Date" }),
     amount: t.field({ type: "MinorUnits", nullable: true }),
     minutes: t.int({ nullable: true }),
+    days: t.float({ nullable: true }),
     warnings: t.int(),
   }),
 });

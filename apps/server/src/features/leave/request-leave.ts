@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { totalOf } from "@hr/rules/leave/amounts";
 import { checkCertificate } from "@hr/rules/leave/check-request";
 import type { LeaveInput } from "@hr/rules/leave/inputs";
 import { sumOf } from "@hr/rules/sum";
@@ -39,6 +40,7 @@ async function askForApproval(context: MemberContext, leave: NewLeave, account: 
     period: leave,
     title: name,
     minutes: unit === "hours" ? sumOf(leave.days, ({ minutes }) => minutes) : undefined,
+    days: unit === "days" ? totalOf(leave.days, unit) : undefined,
     warnings: await countClashes(context.db, account, leave),
   });
 }

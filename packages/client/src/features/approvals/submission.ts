@@ -2,6 +2,7 @@ import type { ResultOf } from "gql.tada";
 import { graphql } from "../../api/graphql.ts";
 import { useWorkplace } from "../../session/session-context.ts";
 import { useFormat } from "../../text/use-format.ts";
+import { useLeaveFormat } from "../leave/use-leave-format.ts";
 import { useSubjectName } from "./subjects.ts";
 
 export const SUBMISSION = graphql(`
@@ -16,6 +17,7 @@ export const SUBMISSION = graphql(`
     end
     amount
     minutes
+    days
     warnings
   }
 `);
@@ -40,10 +42,12 @@ export function shortened(title: string): string {
 export function useSubmissionLine(): (submission: Submission) => { title: string; subtitle: string; value?: string } {
   const subjectName = useSubjectName();
   const format = useFormat();
+  const leaveFormat = useLeaveFormat();
   const { currency } = useWorkplace().organisation;
 
-  function figureOf({ amount, minutes }: Submission): string | undefined {
+  function figureOf({ amount, minutes, days }: Submission): string | undefined {
     if (amount !== null) return format.money(amount, currency);
+    if (days !== null) return leaveFormat.amount(days, "days");
     return minutes === null ? undefined : format.duration(minutes);
   }
 

@@ -16,7 +16,7 @@ export const useAttendanceText = defineText("attendance", {
 
   recorded: { en: "Recorded", it: "Registrata" },
   corrected: { en: "Corrected", it: "Rettificata" },
-  requested: { en: "Awaiting approval", it: "In approvazione" },
+  requested: { en: "Submitted", it: "Inviata" },
   declined: { en: "Not approved", it: "Non approvata" },
   toBeVoided: { en: "To be replaced", it: "Da sostituire" },
 

@@ -12,7 +12,7 @@ import { useExpenseText } from "./text.ts";
 
 const TONES: Record<ExpenseStatus, Tone> = {
   draft: "muted",
-  submitted: "accent",
+  submitted: "warning",
   approved: "good",
   rejected: "bad",
   reimbursed: "good",

@@ -14,7 +14,7 @@ test("three days' leave takes four taps", async () => {
   await press(dayName(thursday));
   await press("Send request");
 
-  expect(await screen.findByRole("button", { name: /3 days.*Waiting/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /3 days.*Submitted/ })).toBeOnTheScreen();
 });
 
 test("the balance afterwards follows a range of hours", async () => {

@@ -9,7 +9,7 @@ export const useLeaveText = defineText("leave", {
   afternoon: { en: "Afternoon", it: "Pomeriggio" },
   halfStart: { en: "Starts at midday", it: "Inizia a metà giornata" },
   halfEnd: { en: "Ends at midday", it: "Finisce a metà giornata" },
-  submitted: { en: "Waiting", it: "In attesa" },
+  submitted: { en: "Submitted", it: "Inviata" },
   approved: { en: "Approved", it: "Approvata" },
   rejected: { en: "Rejected", it: "Rifiutata" },
   cancelled: { en: "Cancelled", it: "Annullata" },

@@ -22,8 +22,8 @@ export function WeekSummary({ week, days }: { week: Week; days: TimesheetDay[] }
   return (
     <Stack gap="s">
       <Inline justify="space-between" wrap>
-        <Inline wrap>
-          <Text variant="figure">{format.number(allocated / 60)} h</Text>
+        <Inline gap="m" align="baseline" wrap>
+          <Text variant="figure">{format.duration(allocated)}</Text>
           {due > 0 && <Text colour="muted">{t("ofExpected", { duration: format.duration(due) })}</Text>}
         </Inline>
         <WeekBadge status={week.status} />

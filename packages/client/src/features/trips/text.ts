@@ -8,7 +8,7 @@ export const useTripsText = defineText("trips", {
     it: "Una volta approvata, la trasferta raccoglie ore, spese e diarie.",
   },
 
-  requested: { en: "Waiting", it: "In attesa" },
+  requested: { en: "Submitted", it: "Inviata" },
   approved: { en: "Approved", it: "Approvata" },
   in_progress: { en: "In progress", it: "In corso" },
   rejected: { en: "Rejected", it: "Rifiutata" },

@@ -6,7 +6,20 @@ import { gone, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 const MONDAY = "2026-03-02";
 
-test("two taps approve the clean requests that were shown, and no others", async () => {
+test("ten clean expenses are approved in two taps", async () => {
+  const { manager, employee } = await server.aCompany();
+  for (let day = 10; day < 20; day++)
+    await submitExpense(employee, await anExpense(employee, { date: `2026-03-${day}` }));
+  await openApp(manager, "/inbox");
+
+  await press("Approve 10 without warnings");
+  await press("Approve 10 requests");
+
+  await gone("Requests without warnings");
+  expect(await waitingFor(manager)).toEqual([]);
+});
+
+test("only the clean requests that were shown are approved together", async () => {
   const { hr, manager, employee, colleague } = await server.aCompany();
   await aSubmittedWeek(employee, MONDAY);
   await aSubmittedWeek(colleague, MONDAY);

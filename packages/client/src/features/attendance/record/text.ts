@@ -28,7 +28,7 @@ export const useRecordText = defineText("attendanceRecord", {
   notTracked: { en: "Not tracked", it: "Non rilevata" },
 
   requests: { en: "Requests", it: "Richieste" },
-  submitted: { en: "Awaiting approval", it: "In approvazione" },
+  submitted: { en: "Submitted", it: "Inviata" },
   approved: { en: "Approved", it: "Approvata" },
   rejected: { en: "Rejected", it: "Rifiutata" },
   withdrawn: { en: "Withdrawn", it: "Ritirata" },

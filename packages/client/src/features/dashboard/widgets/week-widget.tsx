@@ -35,7 +35,7 @@ export function WeekWidget({ dashboard }: WidgetProps): ReactNode {
     <>
       <Inline justify="space-between" align="flex-start" wrap>
         <Figure
-          value={`${format.number(totalMinutes(entries) / 60)} h`}
+          value={format.duration(totalMinutes(entries))}
           caption={due > 0 ? timesheets("ofExpected", { duration: format.duration(due) }) : format.period(thisWeek)}
         />
         <WeekBadge status={status} />
