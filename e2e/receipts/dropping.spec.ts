@@ -1,5 +1,5 @@
 import { expect, test } from "@playwright/test";
-import { PHOTO } from "../../apps/server/test/builders/receipts.ts";
+import { LUNCH_PHOTO, PHOTO } from "../../apps/server/test/builders/receipts.ts";
 import { server, shown, signIn } from "../web-app.ts";
 
 /** A file's content is its bytes, or how many zeros it holds. */
@@ -31,4 +31,14 @@ test("of the files dropped on an expense, the photo is attached and the others a
   expect(await employee.send("{ recentExpenses { amount receipts { mediaType } } }")).toEqual([
     { amount: 30_00, receipts: [{ mediaType: "image/jpeg" }] },
   ]);
+});
+
+test("a photo dropped on a new expense fills it in", async ({ page }) => {
+  const { employee } = await server.aCompany();
+  await signIn(page, employee, "/expense");
+
+  await drop(page, [{ name: "lunch.png", type: "image/png", content: [...LUNCH_PHOTO] }]);
+
+  await expect(page.getByLabel("Amount")).toHaveValue("23.50");
+  await expect(shown(page, "Receipt read. Check the details.")).toBeVisible();
 });

@@ -29,6 +29,14 @@ describe("the total", () => {
     expect(read("Total 72.50 | Cash 20.00 | Change 7.50").total).toBeNull();
   });
 
+  test("is left empty when net and tax show a misread digit", () => {
+    expect(read("Subtotal 50.00 | VAT 10% 5.00 | Total 65.00").total).toBeNull();
+  });
+
+  test("is left empty when every try repeats a disagreement", () => {
+    expect(read("Summe 19,16 | Karte 19,46", "Summe 19,16 | Karte 19,46").total).toBeNull();
+  });
+
   test("is never just the largest amount", () => {
     expect(read("Pizza 9,00 | Birra 5,00").total).toBeNull();
   });

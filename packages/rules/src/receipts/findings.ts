@@ -7,6 +7,7 @@ import { moneyLinesOf } from "./money-lines.ts";
 import type { ReadingState } from "./reading-state.ts";
 import { findTotal } from "./total.ts";
 import type { Transcript } from "./transcript.ts";
+import type { Winner } from "./votes.ts";
 
 /** What a receipt says. Whatever is unsure is null. */
 export interface Findings {
@@ -22,6 +23,13 @@ export const NOTHING_FOUND: Findings = { total: null, currency: null, date: null
 const LEAD_TO_SUGGEST = { total: 2, date: 1 };
 const LEAD_TO_SETTLE = { total: 5, date: 2 };
 
+/** Tries that repeat a disagreement widen the lead without settling it, so the lead must be this share of the weight too. */
+const LEAST_SHARE = 0.35;
+
+function isAhead<Value>(winner: Winner<Value> | null, lead: number): winner is Winner<Value> {
+  return winner !== null && winner.lead >= Math.max(lead, winner.weight * LEAST_SHARE);
+}
+
 function weigh(transcripts: Transcript[], today: CalendarDate) {
   const currency = findCurrency(transcripts);
   const date = findDate(transcripts, { today, isMonthFirst: currency === "USD" });
@@ -33,16 +41,16 @@ export function findingsIn(transcripts: Transcript[], today: CalendarDate): Find
   if (transcripts.flatMap(moneyLinesOf).length === 0) return NOTHING_FOUND;
   const { total, date, currency } = weigh(transcripts, today);
   return {
-    total: total && total.lead >= LEAD_TO_SUGGEST.total ? (total.value / 100).toFixed(2) : null,
+    total: isAhead(total, LEAD_TO_SUGGEST.total) ? (total.value / 100).toFixed(2) : null,
     currency,
-    date: date && date.lead >= LEAD_TO_SUGGEST.date ? date.value : null,
+    date: isAhead(date, LEAD_TO_SUGGEST.date) ? date.value : null,
     merchant: findMerchant(transcripts),
   };
 }
 
 export function isSettled(transcripts: Transcript[], today: CalendarDate): boolean {
   const { total, date } = weigh(transcripts, today);
-  return (total?.lead ?? 0) >= LEAD_TO_SETTLE.total && (date?.lead ?? 0) >= LEAD_TO_SETTLE.date;
+  return isAhead(total, LEAD_TO_SETTLE.total) && isAhead(date, LEAD_TO_SETTLE.date);
 }
 
 export function outcomeOf({ total, date, merchant }: Findings): ReadingState {

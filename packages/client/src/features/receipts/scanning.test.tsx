@@ -25,9 +25,9 @@ test("an expense with a receipt is submitted in three taps", async () => {
   await press("Submit");
 
   await screen.findByRole("button", { name: /Trattoria del Ponte.*Other.*€23\.50.*Submitted/ });
-  expect(await employee.send("{ recentExpenses { date receipts { mediaType } } }")).toEqual([
-    { date: "2026-03-14", receipts: [{ mediaType: "image/jpeg" }] },
-  ]);
+  expect(await employee.send("{ expenses { items { date receipts { mediaType } } } }")).toEqual({
+    items: [{ date: "2026-03-14", receipts: [{ mediaType: "image/jpeg" }] }],
+  });
 });
 
 test("a reading leaves alone what has been typed in the open form", async () => {
