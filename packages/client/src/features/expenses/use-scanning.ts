@@ -1,5 +1,4 @@
 import { SUGGESTED_FIELDS } from "@hr/rules/expenses/expense";
-import { useState } from "react";
 import { useDevice } from "../../device/device-context.ts";
 import type { KeptFile } from "../../device/device.ts";
 import { useWorkplace } from "../../session/session-context.ts";
@@ -7,6 +6,7 @@ import { useToday } from "../../session/use-site-clock.ts";
 import { useQueue } from "../../sync/queue-context.ts";
 import { acceptFiles } from "../receipts/accept-files.ts";
 import { attachReceiptCommand } from "../receipts/commands.ts";
+import { useCamera } from "../receipts/use-camera.ts";
 import { photographFor } from "./camera.ts";
 import { saveExpenseCommand, type Draft } from "./commands.ts";
 import { newExpense } from "./form/last-choices.ts";
@@ -25,14 +25,14 @@ export function useScanning(options: ExpenseOptions, open: (id: string) => void)
   const queue = useQueue();
   const today = useToday();
   const { member } = useWorkplace();
-  const [isCameraDenied, setCameraDenied] = useState(false);
+  const camera = useCamera(() => photographFor(newDraft(), device, member.id), startDrafts);
 
   function newDraft(): Draft {
     return { ...newExpense(options, today), id: device.newId(), editedFrom: null, untouched: [...SUGGESTED_FIELDS] };
   }
 
   function startDrafts(chosen: KeptFile[]): Promise<void> {
-    setCameraDenied(false);
+    camera.forgetDenial();
     return acceptFiles(device.files, chosen, async (files) => {
       for (const file of files) {
         const draft = newDraft();
@@ -43,11 +43,5 @@ export function useScanning(options: ExpenseOptions, open: (id: string) => void)
     });
   }
 
-  async function scan(): Promise<void> {
-    const taken = await photographFor(newDraft(), device, member.id);
-    if (taken === "denied") setCameraDenied(true);
-    else await startDrafts(taken);
-  }
-
-  return { isCameraDenied, scan, startDrafts };
+  return { isCameraDenied: camera.isDenied, scan: camera.photograph, startDrafts };
 }

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
 import Paperclip from "lucide-react-native/icons/paperclip";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Pressable } from "react-native";
 import { useDevice } from "../../device/device-context.ts";
 import type { KeptFile, Photos } from "../../device/device.ts";
@@ -14,6 +14,7 @@ import { radius, space, themedStyles, useIsWide } from "../../ui/theme.ts";
 import { usePress, type PressHandler } from "../../ui/use-press.ts";
 import { RECEIPT_MEDIA_TYPES } from "./receipt.ts";
 import { useReceiptsText } from "./text.ts";
+import { useCamera } from "./use-camera.ts";
 import { useDroppedFiles } from "./use-dropped-files.ts";
 
 type OnFiles = (files: KeptFile[]) => Promise<void>;
@@ -30,13 +31,7 @@ export function ReceiptSources({ takePhoto, onFiles }: { takePhoto: Photos["take
   const { photos, files } = useDevice();
   const isAtDesk = useIsAtDesk();
   const hovering = useDroppedFiles(onFiles);
-  const [denied, setDenied] = useState(false);
-
-  async function photograph(): Promise<void> {
-    const taken = await takePhoto();
-    setDenied(taken === "denied");
-    if (taken !== "denied") await onFiles(taken);
-  }
+  const camera = useCamera(takePhoto, onFiles);
   const pickFiles = async (): Promise<void> =>
     onFiles(await files.pick({ mediaTypes: RECEIPT_MEDIA_TYPES, multiple: true }));
 
@@ -50,11 +45,11 @@ export function ReceiptSources({ takePhoto, onFiles }: { takePhoto: Photos["take
   return (
     <Stack gap="s">
       <Inline align="stretch">
-        <Source icon={Camera} label={t("takePhoto")} onPress={photograph} />
+        <Source icon={Camera} label={t("takePhoto")} onPress={camera.photograph} />
         <Source icon={Images} label={t("library")} onPress={async () => onFiles(await photos.pick())} />
         <Source icon={Paperclip} label={t("file")} lit={hovering} onPress={pickFiles} />
       </Inline>
-      {denied && <CameraDenied onFiles={onFiles} />}
+      {camera.isDenied && <CameraDenied onFiles={onFiles} />}
     </Stack>
   );
 }

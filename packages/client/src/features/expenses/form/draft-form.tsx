@@ -63,10 +63,11 @@ export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartO
         />
       )}
       {expense && <DraftNotices expense={expense} writes={draft.writes} />}
-      {draft.awaitsSuggestions && <ReadingNotice receipts={receipts.all} options={options} saveThen={draft.saveThen} />}
+      {draft.awaitsSuggestions && <ReadingNotice receipts={receipts.all} options={options} draft={draft} />}
       {expense?.setByTrip && <ExpenseHeading expense={expense} footnote={t("setByTrip")} />}
 
       {!line.setByTrip && <CostFields {...fields} />}
+      {!line.setByTrip && <MerchantAndDate {...fields} />}
       {(line.category?.kind !== "mileage" || receipts.all.length > 0) && (
         <Stack gap="s">
           <DraftReceiptList receipts={receipts} />
@@ -76,7 +77,6 @@ export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartO
           )}
         </Stack>
       )}
-      {!line.setByTrip && <MerchantAndDate {...fields} />}
       <TripOffer form={form} options={options} />
       <Warnings warnings={warnings} />
       <form.Field name="note">{(field) => <field.Text kind="note" label={words("note")} hint={noteHint} />}</form.Field>

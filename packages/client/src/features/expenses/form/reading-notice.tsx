@@ -7,9 +7,11 @@ import { defineText } from "../../../text/define-text.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import type { Tone } from "../../../ui/theme.ts";
 import { CameraDenied, useIsAtDesk } from "../../receipts/receipt-sources.tsx";
+import { useCamera } from "../../receipts/use-camera.ts";
 import type { DraftReceipt } from "../../receipts/use-draft-receipts.ts";
 import type { ExpenseOptions } from "../use-expense-options.ts";
 import { useScanning } from "../use-scanning.ts";
+import type { DraftEditor } from "./use-draft.ts";
 
 const useText = defineText("receiptReading", {
   pending: { en: "Reading the receipt…", it: "Lettura della ricevuta…" },
@@ -20,6 +22,7 @@ const useText = defineText("receiptReading", {
     en: "This photo is blurred or not a receipt. Type the details, or take another.",
     it: "La foto è sfocata o non è una ricevuta. Inserisci i dati o scattane un'altra.",
   },
+  retake: { en: "Retake", it: "Ripeti" },
   scanNext: { en: "Scan next", it: "Prossima" },
 });
 
@@ -38,29 +41,35 @@ function readingOf(receipt: DraftReceipt): ReadingState | null {
 interface Props {
   receipts: DraftReceipt[];
   options: ExpenseOptions;
-  saveThen: (next: () => Promise<void>) => void;
+  draft: Pick<DraftEditor, "saveThen" | "takePhoto" | "addReceipts">;
 }
 
 /** How the reading of a draft's photo stands, and the way on to the next receipt. */
-export function ReadingNotice({ receipts, options, saveThen }: Props): ReactNode {
+export function ReadingNotice({ receipts, options, draft }: Props): ReactNode {
   const t = useText();
   const navigator = useNavigator();
   const online = useOnline();
   const isAtDesk = useIsAtDesk();
   const { isCameraDenied, scan, startDrafts } = useScanning(options, (id) => navigator.replace("expense", { id }));
+  const camera = useCamera(draft.takePhoto, draft.addReceipts);
   const reading = bestReading(receipts.map(readingOf));
   if (!reading) return null;
 
+  const action =
+    reading === "unreadable"
+      ? { label: t("retake"), onPress: camera.photograph }
+      : { label: t("scanNext"), onPress: () => draft.saveThen(scan) };
   return (
     <>
       <View aria-live="polite">
         <Banner
           tone={TONES[reading]}
           message={t(reading === "pending" && !online ? "offline" : reading)}
-          action={isAtDesk ? undefined : { label: t("scanNext"), onPress: () => saveThen(scan) }}
+          action={isAtDesk ? undefined : action}
         />
       </View>
       {isCameraDenied && <CameraDenied onFiles={startDrafts} />}
+      {camera.isDenied && <CameraDenied onFiles={draft.addReceipts} />}
     </>
   );
 }

@@ -41,7 +41,7 @@ export interface DraftSubject {
   options: ExpenseOptions;
 }
 
-interface DraftEditor {
+export interface DraftEditor {
   form: ExpenseForm;
   preview: Preview;
   writes: DraftWrites;
