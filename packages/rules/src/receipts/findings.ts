@@ -19,8 +19,7 @@ export interface Findings {
 
 export const NOTHING_FOUND: Findings = { total: null, currency: null, date: null, merchant: null };
 
-/** How far ahead of its rivals a value must be to be suggested, and for another try at the photo to be needless. */
-const LEAD_TO_SUGGEST = { total: 2, date: 1 };
+/** How far ahead of their rivals the values must be for another try at the photo to be needless. */
 const LEAD_TO_SETTLE = { total: 5, date: 2 };
 
 /** Tries that repeat a disagreement widen the lead without settling it, so the lead must be this share of the weight too. */
@@ -40,10 +39,12 @@ function weigh(transcripts: Transcript[], today: CalendarDate) {
 export function findingsIn(transcripts: Transcript[], today: CalendarDate): Findings {
   if (transcripts.flatMap(moneyLinesOf).length === 0) return NOTHING_FOUND;
   const { total, date, currency } = weigh(transcripts, today);
+  // A total that only one of several tries saw is likely misread.
+  const leadToSuggest = { total: 1 + transcripts.length, date: 1 };
   return {
-    total: isAhead(total, LEAD_TO_SUGGEST.total) ? (total.value / 100).toFixed(2) : null,
+    total: isAhead(total, leadToSuggest.total) ? (total.value / 100).toFixed(2) : null,
     currency,
-    date: isAhead(date, LEAD_TO_SUGGEST.date) ? date.value : null,
+    date: isAhead(date, leadToSuggest.date) ? date.value : null,
     merchant: findMerchant(transcripts),
   };
 }

@@ -65,7 +65,7 @@ function differsInOneDigit(one: number, other: number): boolean {
 /** Net and tax may cover only a part of the bill, so their sum speaks only where it mends one digit of a total. */
 function corrections(lines: MoneyLine[], claims: Vote<number>[]): Vote<number>[] {
   const pairs = [
-    ...amountsOf(lines, "subtotal").flatMap((net) => amountsOf(lines, "tax").map((tax) => [net, tax])),
+    ...lines.flatMap(({ amount }) => amountsOf(lines, "tax").map((tax) => [amount, tax])),
     ...lines.map(({ amounts }) => amounts.slice(-2)),
   ];
   const sums = new Set(pairs.flatMap(([net = 0, tax = 0]) => (isTaxOn(net, tax) ? net + tax : [])));

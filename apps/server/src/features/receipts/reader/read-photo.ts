@@ -11,13 +11,7 @@ const TRIES: (Rendering & { language: ReaderLanguage })[] = [
   { language: "ita", letterHeight: 30, blur: 1, widening: 1.2 },
 ];
 
-export default async function readPhoto({
-  photo,
-  today,
-}: {
-  photo: Uint8Array;
-  today: CalendarDate;
-}): Promise<Findings> {
+export async function readPhoto(photo: Uint8Array, today: CalendarDate): Promise<Findings> {
   const clean = await cleanPhoto(photo);
   if (!clean) return NOTHING_FOUND;
 

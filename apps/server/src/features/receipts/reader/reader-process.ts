@@ -1,0 +1,16 @@
+import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { readPhoto } from "./read-photo.ts";
+
+export interface ReadingRequest {
+  photo: Uint8Array;
+  today: CalendarDate;
+}
+
+// A failure ends this process, so the next photo gets a fresh one.
+process.on("message", ({ photo, today }: ReadingRequest) => {
+  void readPhoto(photo, today).then((findings) => process.send?.(findings));
+});
+
+// It ends with the server and not before, since a server that is stopping waits for the reading under way.
+process.on("disconnect", () => process.exit());
+for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {});
