@@ -3,8 +3,10 @@ import type { ExpenseInput } from "@hr/rules/expenses/expense";
 import { formatMoney } from "@hr/rules/money/currency";
 import sharp from "sharp";
 
+type Purchase = Pick<ExpenseInput, "merchant" | "date" | "amount" | "vat" | "currency" | "paymentMethod">;
+
 /** A picture of a till receipt lying on a table. */
-export function drawReceipt({ merchant, date, amount, vat, currency, paymentMethod }: ExpenseInput): Promise<Buffer> {
+export function drawReceipt({ merchant, date, amount, vat, currency, paymentMethod }: Purchase): Promise<Buffer> {
   const line = (y: number, label: string, value: number | null, weight = "normal"): string => `
     <g font-weight="${weight}">
       <text x="80" y="${y}">${label}</text>
