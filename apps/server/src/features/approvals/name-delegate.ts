@@ -5,11 +5,12 @@ import type { MemberContext } from "../../context/context.ts";
 import { lockMember } from "../../context/lock-member.ts";
 import { requireEmployee } from "../../context/permissions.ts";
 import { loadTimeZone } from "../../context/time-zone.ts";
+import { periodInWords } from "../../in-words.ts";
 import { notify } from "../notifications/notify.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import { WAITING } from "./deciders.ts";
 import { listDelegations } from "./delegations.ts";
-import { delegatedNotice, periodText } from "./notices.ts";
+import { delegatedNotice } from "./notices.ts";
 import { rerouteSteps, selectOpenSteps } from "./reroute-steps.ts";
 import { loadRoster, requireApprover } from "./roster.ts";
 
@@ -44,7 +45,7 @@ export async function nameDelegate(context: MemberContext, input: DelegationInpu
     .execute();
   await rerouteSteps(context, delegatesOwn, () => member.id);
 
-  const dates = periodText(input);
+  const dates = periodInWords(input);
   await notify(context, [delegateId], delegatedNotice(member.name, input));
   await recordAudit(context, {
     topic: "settings",

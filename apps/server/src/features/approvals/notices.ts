@@ -1,7 +1,6 @@
 import { SUBJECT_NAMES, type Subject } from "@hr/rules/approvals/subjects";
 import type { Period } from "@hr/rules/calendar/dates";
-import { formatPeriod } from "@hr/rules/calendar/format-dates";
-import { DEFAULT_LOCALES, type Translated } from "@hr/rules/language";
+import { periodInWords } from "../../in-words.ts";
 import type { Notice } from "../notifications/notify.ts";
 
 interface Request {
@@ -11,10 +10,6 @@ interface Request {
 
 export function requestPath({ subject, subjectId }: Request): string {
   return `/requests/${subject}/${subjectId}`;
-}
-
-export function periodText(period: Period): Translated {
-  return { en: formatPeriod(period, DEFAULT_LOCALES.en), it: formatPeriod(period, DEFAULT_LOCALES.it) };
 }
 
 export function waitingNotice(request: Request, requesterName: string): Notice {
@@ -39,7 +34,7 @@ export function decidedNotice(request: Request, decision: "approved" | "rejected
 }
 
 export function delegatedNotice(approverName: string, period: Period): Notice {
-  const dates = periodText(period);
+  const dates = periodInWords(period);
   return {
     topic: "approvals",
     text: {

@@ -9,7 +9,7 @@ import type { OrganisationContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
-import { periodText } from "./notices.ts";
+import { periodInWords } from "../../in-words.ts";
 
 export interface Round extends Period {
   id: string;
@@ -93,7 +93,7 @@ export async function endRound({ db, now }: OrganisationContext, round: Round, o
 
 /** How the audit record names a request. */
 export function describeRound(round: Round): Translated {
-  const [name, dates] = [SUBJECT_NAMES[round.subject], periodText(round)];
+  const [name, dates] = [SUBJECT_NAMES[round.subject], periodInWords(round)];
   return {
     en: `${name.en} from ${round.requesterName}, ${dates.en}`,
     it: `${name.it} di ${round.requesterName}, ${dates.it}`,

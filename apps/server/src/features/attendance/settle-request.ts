@@ -3,11 +3,10 @@ import { overlappedDate } from "@hr/rules/attendance/plan-correction";
 import { punchTimes } from "@hr/rules/attendance/punch-times";
 import { alternates } from "@hr/rules/attendance/request";
 import { countsIfApproved, isRecorded } from "@hr/rules/attendance/stored-punch";
-import { formatDate } from "@hr/rules/calendar/format-dates";
-import { DEFAULT_LOCALES } from "@hr/rules/language";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
+import { dateInWords } from "../../in-words.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import { loadPunchesWithNeighbours, updatePunchesOfDay, type MemberDay } from "./punches.ts";
 import { endRequest, selectRequests } from "./requests.ts";
@@ -42,11 +41,12 @@ async function applyChanges(context: MemberContext, day: MemberDay, name: string
     .execute();
   await updatePunchesOfDay(db, day).where("state", "=", "requested").set({ state: "recorded" }).execute();
 
+  const date = dateInWords(day.date);
   await recordAudit(context, {
     topic: "corrections",
     summary: {
-      en: `Corrected the punches of ${name} on ${formatDate(day.date, DEFAULT_LOCALES.en)}`,
-      it: `Ha corretto le timbrature di ${name} del ${formatDate(day.date, DEFAULT_LOCALES.it)}`,
+      en: `Corrected the punches of ${name} on ${date.en}`,
+      it: `Ha corretto le timbrature di ${name} del ${date.it}`,
     },
     changes: [
       {

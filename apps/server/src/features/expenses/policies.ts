@@ -1,5 +1,6 @@
 import type { Policy } from "@hr/rules/expenses/policy";
 import type { PolicyInput } from "@hr/rules/expenses/settings";
+import type { MinorUnits } from "@hr/rules/money/currency";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
@@ -7,8 +8,8 @@ import { notAllowed, requireHr } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { amountInWords } from "../../in-words.ts";
 import { changesOf, recordAudit, type AuditValue } from "../organisation/audit.ts";
-import { amountInWords } from "./amount-in-words.ts";
 
 const LABELS = {
   profileName: { en: "Profile", it: "Profilo" },
@@ -55,12 +56,14 @@ async function loadInWords(
 ): Promise<Record<keyof typeof LABELS, AuditValue> & { scope: string }> {
   const policy = await selectPolicies(db).where("policy.id", "=", id).executeTakeFirstOrThrow(notAllowed);
   const names = [policy.profileName, policy.categoryName].filter(Boolean).join(", ");
+  const limitInWords = (limit: MinorUnits | null): AuditValue =>
+    limit === null ? null : amountInWords(limit, organisation.currency);
   return {
     ...policy,
     scope: names && ` (${names})`,
-    itemLimit: amountInWords(policy.itemLimit, organisation.currency),
-    monthlyCap: amountInWords(policy.monthlyCap, organisation.currency),
-    receiptRequiredAbove: amountInWords(policy.receiptRequiredAbove, organisation.currency),
+    itemLimit: limitInWords(policy.itemLimit),
+    monthlyCap: limitInWords(policy.monthlyCap),
+    receiptRequiredAbove: limitInWords(policy.receiptRequiredAbove),
   };
 }
 

@@ -12,12 +12,13 @@ import type { MemberContext } from "../../context/context.ts";
 import { lockMembers } from "../../context/lock-member.ts";
 import { notAllowed, requireHr } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
+import { periodInWords } from "../../in-words.ts";
 import { loadWorkCalendars } from "../holidays/work-calendars.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import { loadAccounts, type MemberAccount } from "./accounts.ts";
 import { loadCategory } from "./category-queries.ts";
 import { insertLeave, loadBookedLeave, type NewLeave } from "./leave-records.ts";
-import { notifyOfLeave, periodText } from "./notices.ts";
+import { notifyOfLeave } from "./notices.ts";
 
 interface BookedShutdown {
   booked: number;
@@ -100,7 +101,7 @@ async function reportShutdown(
   input: ShutdownInput,
   leave: NewLeave[],
 ): Promise<void> {
-  const dates = periodText(input);
+  const dates = periodInWords(input);
   await notifyOfLeave(context, leave, {
     en: `${siteName} is closed for ${dates.en}, and leave was booked for you`,
     it: `La sede ${siteName} resta chiusa (${dates.it}): l'assenza è già stata inserita per te`,

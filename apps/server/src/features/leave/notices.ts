@@ -1,7 +1,6 @@
-import type { Period } from "@hr/rules/calendar/dates";
-import { formatPeriod } from "@hr/rules/calendar/format-dates";
-import { DEFAULT_LOCALES, type Translated } from "@hr/rules/language";
+import type { Translated } from "@hr/rules/language";
 import type { MemberContext } from "../../context/context.ts";
+import { periodInWords } from "../../in-words.ts";
 import { notify } from "../notifications/notify.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import type { Leave } from "./leave-records.ts";
@@ -12,10 +11,6 @@ const CHANGES = {
   cancelled: { en: "Cancelled", it: "annullato" },
 };
 
-export function periodText(period: Period): Translated {
-  return { en: formatPeriod(period, DEFAULT_LOCALES.en), it: formatPeriod(period, DEFAULT_LOCALES.it) };
-}
-
 /** A change to one's own leave is told to one's manager. HR's change is told to the owner, and audited. */
 export async function reportLeaveChange(
   context: MemberContext,
@@ -24,7 +19,7 @@ export async function reportLeaveChange(
 ): Promise<void> {
   const { member } = context;
   const verb = CHANGES[change];
-  const dates = periodText(leave);
+  const dates = periodInWords(leave);
   const isOwn = leave.memberId === member.id;
   const readerId = isOwn ? member.managerId : leave.memberId;
   const whose = isOwn ? { en: "their", it: "sua" } : { en: "your", it: "tua" };

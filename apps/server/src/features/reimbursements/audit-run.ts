@@ -1,7 +1,7 @@
 import type { Translated } from "@hr/rules/language";
 import type { RunStatus } from "@hr/rules/reimbursements/run";
 import type { MemberContext } from "../../context/context.ts";
-import { amountInWords } from "../expenses/amount-in-words.ts";
+import { amountInWords } from "../../in-words.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import { loadRun } from "./run-queries.ts";
 

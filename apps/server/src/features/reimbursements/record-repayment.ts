@@ -4,7 +4,7 @@ import { checkPaidOn } from "@hr/rules/reimbursements/run";
 import type { MemberContext } from "../../context/context.ts";
 import { lockMember } from "../../context/lock-member.ts";
 import { requireHr } from "../../context/permissions.ts";
-import { amountInWords } from "../expenses/amount-in-words.ts";
+import { amountInWords } from "../../in-words.ts";
 import { notify } from "../notifications/notify.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import { loadDuePayments } from "./due-payments.ts";

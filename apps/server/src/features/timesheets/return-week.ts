@@ -1,9 +1,8 @@
 import { weekOf } from "@hr/rules/calendar/dates";
-import { formatPeriod } from "@hr/rules/calendar/format-dates";
-import { DEFAULT_LOCALES } from "@hr/rules/language";
 import type { WeekReturnInput } from "@hr/rules/timesheets/week-lifecycle";
 import type { MemberContext } from "../../context/context.ts";
 import { requireHr } from "../../context/permissions.ts";
+import { periodInWords } from "../../in-words.ts";
 import { notify } from "../notifications/notify.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import { moveWeek } from "./move-week.ts";
@@ -17,21 +16,20 @@ export async function returnWeek(context: MemberContext, { id, reason }: WeekRet
   const { memberId, memberName, weekStart } = await findWeek(db, id);
   await moveWeek(db, await lockWeek(db, memberId, weekStart), "return", { returnReason: reason });
 
-  const en = formatPeriod(weekOf(weekStart), DEFAULT_LOCALES.en);
-  const it = formatPeriod(weekOf(weekStart), DEFAULT_LOCALES.it);
+  const dates = periodInWords(weekOf(weekStart));
   await recordAudit(context, {
     topic: "corrections",
     summary: {
-      en: `Returned the approved timesheet of ${memberName} to draft (${en})`,
-      it: `Ha riportato in bozza il foglio ore approvato di ${memberName} (${it})`,
+      en: `Returned the approved timesheet of ${memberName} to draft (${dates.en})`,
+      it: `Ha riportato in bozza il foglio ore approvato di ${memberName} (${dates.it})`,
     },
     changes: [{ label: { en: "Reason", it: "Motivo" }, before: null, after: reason }],
   });
   await notify(context, [memberId], {
     topic: "decisions",
     text: {
-      en: `${member.name} returned your timesheet to draft (${en}).`,
-      it: `${member.name} ha riportato in bozza il tuo foglio ore (${it}).`,
+      en: `${member.name} returned your timesheet to draft (${dates.en}).`,
+      it: `${member.name} ha riportato in bozza il tuo foglio ore (${dates.it}).`,
     },
     path: `/timesheet?weekStart=${weekStart}`,
   });

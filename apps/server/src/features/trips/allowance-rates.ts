@@ -1,12 +1,11 @@
-import { formatDate } from "@hr/rules/calendar/format-dates";
-import { DEFAULT_LOCALES, type Language } from "@hr/rules/language";
-import { formatMoney } from "@hr/rules/money/currency";
+import type { Translated } from "@hr/rules/language";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { AllowanceRateInput } from "@hr/rules/trips/allowance";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requireHr } from "../../context/permissions.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { amountInWords, dateInWords } from "../../in-words.ts";
 import { recordAudit } from "../organisation/audit.ts";
 
 type AllowanceRate = AllowanceRateInput & { id: string };
@@ -41,15 +40,15 @@ export async function removeAllowanceRate(context: MemberContext, id: string): P
   return id;
 }
 
-function auditRate(context: MemberContext, rate: AllowanceRate, verb: Record<Language, string>): Promise<void> {
-  const { en, it } = DEFAULT_LOCALES;
-  const amounts = (locale: string): string =>
-    [rate.home, rate.abroad].map((amount) => formatMoney(amount, context.organisation.currency, locale)).join(" / ");
+function auditRate(context: MemberContext, rate: AllowanceRate, verb: Translated): Promise<void> {
+  const from = dateInWords(rate.validFrom);
+  const home = amountInWords(rate.home, context.organisation.currency);
+  const abroad = amountInWords(rate.abroad, context.organisation.currency);
   return recordAudit(context, {
     topic: "settings",
     summary: {
-      en: `${verb.en} the daily allowances from ${formatDate(rate.validFrom, en)}: ${amounts(en)}`,
-      it: `${verb.it} le diarie con decorrenza ${formatDate(rate.validFrom, it)}: ${amounts(it)}`,
+      en: `${verb.en} the daily allowances from ${from.en}: ${home.en} / ${abroad.en}`,
+      it: `${verb.it} le diarie con decorrenza ${from.it}: ${home.it} / ${abroad.it}`,
     },
   });
 }

@@ -1,10 +1,9 @@
 import { checkSmartWorkingLeft, checkTakingBack } from "@hr/rules/attendance/smart-working";
 import { monthOf, type CalendarDate } from "@hr/rules/calendar/dates";
-import { formatDate } from "@hr/rules/calendar/format-dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
-import { DEFAULT_LOCALES } from "@hr/rules/language";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
+import { dateInWords } from "../../../in-words.ts";
 import { recordAudit } from "../../organisation/audit.ts";
 import { lockDayToChange } from "../day-to-change.ts";
 import { loadSettings } from "../settings-queries.ts";
@@ -48,11 +47,12 @@ export async function declareSmartWorking(context: MemberContext, input: Declara
 }
 
 function auditDeclaration(context: MemberContext, name: string, { date, declared }: Declaration): Promise<void> {
+  const day = dateInWords(date);
   return recordAudit(context, {
     topic: "corrections",
     summary: {
-      en: `Changed the smart working of ${name} on ${formatDate(date, DEFAULT_LOCALES.en)}`,
-      it: `Ha modificato lo smart working di ${name} del ${formatDate(date, DEFAULT_LOCALES.it)}`,
+      en: `Changed the smart working of ${name} on ${day.en}`,
+      it: `Ha modificato lo smart working di ${name} del ${day.it}`,
     },
     changes: [{ label: { en: "Smart working", it: "Smart working" }, before: !declared, after: declared }],
   });

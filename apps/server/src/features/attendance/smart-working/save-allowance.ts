@@ -1,9 +1,8 @@
 import type { SmartWorkingAllowance } from "@hr/rules/attendance/settings";
-import { formatMonth } from "@hr/rules/calendar/format-dates";
-import { DEFAULT_LOCALES } from "@hr/rules/language";
 import type { MemberContext } from "../../../context/context.ts";
 import { lockMember } from "../../../context/lock-member.ts";
 import { requireHr } from "../../../context/permissions.ts";
+import { monthInWords } from "../../../in-words.ts";
 import { recordAudit } from "../../organisation/audit.ts";
 import { loadPersonInSight } from "../people-in-sight.ts";
 
@@ -27,11 +26,12 @@ export async function saveAllowance(
     .executeTakeFirst();
   if (days !== null) await db.insertInto("smartWorkingAllowances").values({ memberId, fromMonth, days }).execute();
 
+  const month = monthInWords(fromMonth);
   await recordAudit(context, {
     topic: "people",
     summary: {
-      en: `Changed the smart-working allowance of ${name} from ${formatMonth(fromMonth, DEFAULT_LOCALES.en)}`,
-      it: `Ha modificato i giorni di smart working di ${name} da ${formatMonth(fromMonth, DEFAULT_LOCALES.it)}`,
+      en: `Changed the smart-working allowance of ${name} from ${month.en}`,
+      it: `Ha modificato i giorni di smart working di ${name} da ${month.it}`,
     },
     changes: [{ label: { en: "Days a month", it: "Giorni al mese" }, before: before?.days ?? null, after: days }],
   });

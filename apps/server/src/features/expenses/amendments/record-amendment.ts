@@ -1,9 +1,10 @@
 import type { ExpenseFacts } from "@hr/rules/expenses/expense";
+import { totalsOf } from "@hr/rules/expenses/price";
 import type { MemberContext } from "../../../context/context.ts";
 import { jsonb } from "../../../database/sql.ts";
+import { amountInWords } from "../../../in-words.ts";
 import { notify } from "../../notifications/notify.ts";
 import { recordAudit } from "../../organisation/audit.ts";
-import { amountInWords } from "../amount-in-words.ts";
 import type { ReportHeading } from "../expense-reports/report-queries.ts";
 
 interface NewAmendment {
@@ -44,8 +45,8 @@ export async function recordAmendment(
     changes: [
       {
         label: { en: "Amount", it: "Importo" },
-        before: amountInWords(before.amountBase, organisation.currency),
-        after: amountInWords(after.amountBase, organisation.currency),
+        before: amountInWords(totalsOf([before]).total, organisation.currency),
+        after: amountInWords(totalsOf([after]).total, organisation.currency),
       },
       { label: { en: "Reason", it: "Motivo" }, before: null, after: reason },
     ],

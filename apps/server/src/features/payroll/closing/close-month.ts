@@ -6,11 +6,11 @@ import type { MemberContext } from "../../../context/context.ts";
 import { requireHr } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { jsonb } from "../../../database/sql.ts";
+import { monthInWords } from "../../../in-words.ts";
 import { announceChange } from "../../../live/announce.ts";
 import { recordAudit } from "../../organisation/audit.ts";
 import { lockOrganisation } from "../../organisation/lock-organisation.ts";
 import { draftVersionInThread } from "../counting.ts";
-import { monthName } from "../month/month-name.ts";
 import { loadMonthFacts } from "../month/open-month.ts";
 import { loadClosedMonth } from "../month/versions.ts";
 import { notifyRole } from "../notify-role.ts";
@@ -46,7 +46,7 @@ export async function closeMonth(context: MemberContext, month: CalendarMonth): 
     .executeTakeFirstOrThrow();
   await storePeople(db, id, peopleJson);
 
-  const name = monthName(month);
+  const name = monthInWords(month);
   await recordAudit(context, {
     topic: "payroll",
     summary: { en: `Closed ${name.en} as version ${version}`, it: `Ha chiuso ${name.it} con la versione ${version}` },

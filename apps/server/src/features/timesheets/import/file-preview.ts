@@ -5,6 +5,7 @@ import type { ImportedWeek } from "@hr/rules/timesheets/imported-weeks";
 import type { NameBook } from "@hr/rules/timesheets/match-names";
 import { totalMinutes } from "@hr/rules/timesheets/time-entry";
 import type { ImportItem, ImportOutcome } from "../../../imports/define-import.ts";
+import { periodInWords } from "../../../in-words.ts";
 
 const NO_PROJECT: Translated = { en: "No project", it: "Nessun progetto" };
 const REPLACES: Translated = { en: "Replaces", it: "Sostituisce" };
@@ -35,9 +36,10 @@ function outcomeOf({ changes, replaced }: ImportedWeek): ImportOutcome {
 }
 
 export function notesOf(period: Period, rowsLeftOut: number): Translated[] {
+  const dates = periodInWords(period);
   const replacing = {
-    en: `The file replaces the hours imported earlier for ${formatPeriod(period, DEFAULT_LOCALES.en)}. Hours typed by hand stay. Each day and project is rounded to a quarter of an hour.`,
-    it: `Il file sostituisce le ore già importate per il periodo ${formatPeriod(period, DEFAULT_LOCALES.it)}. Le ore inserite a mano restano. Ogni giorno e progetto è arrotondato al quarto d'ora.`,
+    en: `The file replaces the hours imported earlier for ${dates.en}. Hours typed by hand stay. Each day and project is rounded to a quarter of an hour.`,
+    it: `Il file sostituisce le ore già importate per il periodo ${dates.it}. Le ore inserite a mano restano. Ogni giorno e progetto è arrotondato al quarto d'ora.`,
   };
   const leftOut = {
     en: `Rows left out because they are someone else's, or HR chose to ignore them: ${rowsLeftOut}.`,

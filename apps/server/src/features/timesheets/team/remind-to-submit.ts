@@ -1,10 +1,9 @@
 import { weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
-import { formatPeriod } from "@hr/rules/calendar/format-dates";
 import { addMinutes } from "@hr/rules/calendar/instants";
-import { DEFAULT_LOCALES } from "@hr/rules/language";
 import type { MemberContext } from "../../../context/context.ts";
 import { requireSightOf } from "../../../context/permissions.ts";
 import { batchesOf } from "../../../imports/batches.ts";
+import { periodInWords } from "../../../in-words.ts";
 import { notify } from "../../notifications/notify.ts";
 import { loadDueMinutes, NOT_SUBMITTED, selectTeamWeeks } from "./queries.ts";
 
@@ -32,11 +31,12 @@ export async function remindToSubmit(
     week.start,
   );
 
+  const dates = periodInWords(week);
   await notify(context, reminded, {
     topic: "reminders",
     text: {
-      en: `${member.name} asks you to submit your timesheet (${formatPeriod(week, DEFAULT_LOCALES.en)}).`,
-      it: `${member.name} ti chiede di inviare il foglio ore (${formatPeriod(week, DEFAULT_LOCALES.it)}).`,
+      en: `${member.name} asks you to submit your timesheet (${dates.en}).`,
+      it: `${member.name} ti chiede di inviare il foglio ore (${dates.it}).`,
     },
     path: `/timesheet?weekStart=${week.start}`,
   });
