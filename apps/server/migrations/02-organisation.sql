@@ -56,11 +56,14 @@ create table audit_entries (
   id bigint primary key generated always as identity,
   org_id uuid not null default current_org_id(),
   actor_id uuid not null,
+  -- The person whom the entry is about, if there is one.
+  member_id uuid,
   at timestamptz not null,
   topic text not null,
   summary jsonb not null,
   changes jsonb not null,
-  foreign key (org_id, actor_id) references members (org_id, id)
+  foreign key (org_id, actor_id) references members (org_id, id),
+  foreign key (org_id, member_id) references members (org_id, id)
 );
 create index on audit_entries (org_id, at, id);
 call keep_apart('audit_entries');

@@ -87,6 +87,7 @@ function auditDecision(
   const [verb, request] = [VERBS[decision], describeRound(round)];
   return recordAudit(context, {
     topic: "decisions",
+    memberId: round.requesterId,
     summary: { en: `${verb.en}: ${request.en}`, it: `${verb.it}: ${request.it}` },
     changes: [
       { label: { en: "On behalf of", it: "Per conto di" }, before: null, after: onBehalfOf?.name ?? null },

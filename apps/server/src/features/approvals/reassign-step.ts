@@ -31,6 +31,7 @@ export async function reassignStep(context: MemberContext, { stepId, approverId 
   const request = describeRound(round);
   await recordAudit(context, {
     topic: "decisions",
+    memberId: round.requesterId,
     summary: { en: `Reassigned: ${request.en}`, it: `Ha riassegnato: ${request.it}` },
     changes: [
       {

@@ -44,6 +44,7 @@ async function applyChanges(context: MemberContext, day: MemberDay, name: string
   const date = dateInWords(day.date);
   await recordAudit(context, {
     topic: "corrections",
+    memberId: day.memberId,
     summary: {
       en: `Corrected the punches of ${name} on ${date.en}`,
       it: `Ha corretto le timbrature di ${name} del ${date.it}`,

@@ -24,6 +24,7 @@ export async function adjustLeaveBalance(context: MemberContext, input: Adjustme
   });
   await recordAudit(context, {
     topic: "corrections",
+    memberId: account.memberId,
     summary: {
       en: `Adjusted the balance of ${account.memberName} in ${account.category.name}`,
       it: `Ha rettificato il saldo ${account.category.name} di ${account.memberName}`,

@@ -70,7 +70,8 @@ async function plan(context: MemberContext, rows: OpeningRow[], refuse: RefuseRo
   const distinct = refuseRepeats(rows, { field: "person", identityOf: ({ key }) => key }, refuse);
   const records = distinct.map(({ key, name, opening }) => {
     const before = amounts.get(key) ?? null;
-    return { name, opening, isNew: before === null, changes: [{ label: LABEL, before, after: opening.amount }] };
+    const changes = [{ label: LABEL, before, after: opening.amount }];
+    return { name, memberId: opening.memberId, opening, isNew: before === null, changes };
   });
 
   return {

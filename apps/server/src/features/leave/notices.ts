@@ -37,6 +37,7 @@ export async function reportLeaveChange(
   if (member.role === "hr") {
     await recordAudit(context, {
       topic: "corrections",
+      memberId: leave.memberId,
       summary: {
         en: `${verb.en} leave of ${leave.memberName} for ${dates.en}`,
         it: `Ha ${verb.it} un'assenza di ${leave.memberName}: ${dates.it}`,

@@ -27,6 +27,7 @@ export async function setLeaveAllowance(context: MemberContext, input: PersonalA
   });
   await recordAudit(context, {
     topic: "people",
+    memberId: account.memberId,
     summary: {
       en: `Set the allowance of ${memberName} in ${category.name}, from ${year}`,
       it: `Ha impostato la spettanza ${category.name} di ${memberName}, dal ${year}`,

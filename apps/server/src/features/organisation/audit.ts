@@ -15,6 +15,8 @@ export interface AuditChange {
 
 interface AuditEntry {
   topic: AuditTopic;
+  /** The person whom it is about. It goes into their data export, and into nobody else's. */
+  memberId?: string | null;
   summary: Translated;
   changes?: AuditChange[];
 }
@@ -29,8 +31,9 @@ export function recordAudit(context: MemberContext, entry: AuditEntry): Promise<
 }
 
 export async function recordAudits({ db, member, now }: MemberContext, entries: AuditEntry[]): Promise<void> {
-  const rows = entries.map(({ topic, summary, changes = [] }) => ({
+  const rows = entries.map(({ topic, memberId = null, summary, changes = [] }) => ({
     actorId: member.id,
+    memberId,
     at: now,
     topic,
     summary: jsonb(summary),

@@ -8,6 +8,8 @@ import { isChanged, recordAudits, type AuditChange } from "./audit.ts";
 /** What an import does to one record. Its preview and its audit entry both follow from this. */
 export interface ImportedRecord {
   name: string;
+  /** The person whom it is about, if there is one. */
+  memberId?: string;
   isNew: boolean;
   changes: AuditChange[];
 }
@@ -38,8 +40,9 @@ export function auditImport(
 ): Promise<void> {
   return recordAudits(
     context,
-    records.map(({ name, changes }) => ({
+    records.map(({ name, memberId, changes }) => ({
       topic,
+      memberId,
       summary: { en: `Imported ${noun.en} ${name}`, it: `Ha importato ${noun.it} ${name}` },
       changes,
     })),

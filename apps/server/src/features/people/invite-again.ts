@@ -16,6 +16,7 @@ export async function inviteAgain(context: MemberContext, id: string): Promise<v
   await mailJob.enqueue(context, invitationMail(context, person));
   await recordAudit(context, {
     topic: "people",
+    memberId: id,
     summary: { en: `Sent an invitation to ${person.name}`, it: `Ha inviato un invito a ${person.name}` },
   });
 }

@@ -58,6 +58,7 @@ export async function handOnTeam(context: MemberContext, leader: Person, success
   if (leader.teamSize === 0) return;
   await recordAudit(context, {
     topic: "people",
+    memberId: leader.id,
     summary: { en: `Handed on the team of ${leader.name}`, it: `Ha riassegnato il team di ${leader.name}` },
     changes: [{ label: PERSON_LABELS.managerName, before: leader.name, after: successorName }],
   });

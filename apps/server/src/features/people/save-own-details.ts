@@ -13,6 +13,7 @@ export async function saveOwnDetails(context: MemberContext, details: OwnDetails
   if (details.name === member.name) return;
   await recordAudit(context, {
     topic: "people",
+    memberId: member.id,
     summary: { en: "Changed their own name", it: "Ha cambiato il proprio nome" },
     changes: [{ label: PERSON_LABELS.name, before: member.name, after: details.name }],
   });

@@ -33,6 +33,7 @@ export async function savePerson(context: MemberContext, { id, email, ...details
 
   await recordAudit(context, {
     topic: "people",
+    memberId: id,
     summary: { en: `Changed the details of ${details.name}`, it: `Ha modificato i dati di ${details.name}` },
     changes: personChanges(before, await loadPerson(context, id)),
   });

@@ -19,6 +19,7 @@ export async function termsChanged(
   const after = termsOn(await listTerms(context, memberId), validFrom);
   await recordAudit(context, {
     topic: "people",
+    memberId,
     summary: { en: `Changed the site and hours of ${name}`, it: `Ha modificato sede e orario di ${name}` },
     changes: [
       { label: { en: "From", it: "Dal" }, before: null, after: validFrom === FROM_THE_START ? null : validFrom },

@@ -42,6 +42,7 @@ export async function saveBankAccount(context: MemberContext, input: BankAccount
   if (input.iban) await db.insertInto("bankAccounts").values(input).execute();
   await recordAudit(context, {
     topic: "people",
+    memberId,
     summary: { en: `Changed the bank account of ${before.name}`, it: `Ha modificato il conto di ${before.name}` },
     changes,
   });

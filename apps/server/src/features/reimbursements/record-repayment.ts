@@ -23,6 +23,7 @@ export async function recordRepayment(context: MemberContext, input: RepaymentIn
   const { id } = await db.insertInto("repayments").values(input).returning("id").executeTakeFirstOrThrow();
   await recordAudit(context, {
     topic: "payments",
+    memberId: input.memberId,
     summary: { en: `Recorded money paid back by ${name}`, it: `Ha registrato una restituzione di ${name}` },
     changes: [
       {

@@ -19,6 +19,7 @@ export async function returnWeek(context: MemberContext, { id, reason }: WeekRet
   const dates = periodInWords(weekOf(weekStart));
   await recordAudit(context, {
     topic: "corrections",
+    memberId,
     summary: {
       en: `Returned the approved timesheet of ${memberName} to draft (${dates.en})`,
       it: `Ha riportato in bozza il foglio ore approvato di ${memberName} (${dates.it})`,

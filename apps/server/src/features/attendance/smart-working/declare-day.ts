@@ -46,10 +46,15 @@ export async function declareSmartWorking(context: MemberContext, input: Declara
   return declared;
 }
 
-function auditDeclaration(context: MemberContext, name: string, { date, declared }: Declaration): Promise<void> {
+function auditDeclaration(
+  context: MemberContext,
+  name: string,
+  { memberId, date, declared }: Declaration,
+): Promise<void> {
   const day = dateInWords(date);
   return recordAudit(context, {
     topic: "corrections",
+    memberId,
     summary: {
       en: `Changed the smart working of ${name} on ${day.en}`,
       it: `Ha modificato lo smart working di ${name} del ${day.it}`,

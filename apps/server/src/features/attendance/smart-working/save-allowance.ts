@@ -29,6 +29,7 @@ export async function saveAllowance(
   const month = monthInWords(fromMonth);
   await recordAudit(context, {
     topic: "people",
+    memberId,
     summary: {
       en: `Changed the smart-working allowance of ${name} from ${month.en}`,
       it: `Ha modificato i giorni di smart working di ${name} da ${month.it}`,

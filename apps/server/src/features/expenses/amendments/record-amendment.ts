@@ -38,6 +38,7 @@ export async function recordAmendment(
 
   await recordAudit(context, {
     topic: "corrections",
+    memberId: report.memberId,
     summary: {
       en: `Amended an expense of ${report.memberName}`,
       it: `Ha rettificato una spesa di ${report.memberName}`,

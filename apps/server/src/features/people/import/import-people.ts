@@ -34,6 +34,7 @@ const peopleImport = defineImport({
       .map((one) => ({
         ...one,
         name: one.after.name,
+        memberId: one.after.id,
         isNew: !one.before,
         changes: personChanges(one.before, one.after),
       }))

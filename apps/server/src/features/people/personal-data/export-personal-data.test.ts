@@ -77,6 +77,37 @@ test("the export is noted in the audit log, whose entries about the person it ho
   expect(json("audit_entries").map(({ summary }) => summary.en)).toContain("Exported all data about Emma Employee");
 });
 
+test("audit entries about a namesake are not in the export", async ({
+  server,
+  company: { hr, employee, colleague },
+}) => {
+  await changePerson(hr, colleague, { name: "Emma Employee", payrollNumber: "NAMESAKE" });
+
+  const { json } = await exportOf(server, hr, employee);
+
+  expect(JSON.stringify(json("audit_entries"))).not.toContain("NAMESAKE");
+});
+
+test("audit entries under a former name are in the export", async ({ server, company: { hr, employee } }) => {
+  await changePerson(hr, employee, { payrollNumber: "0042" });
+  await changePerson(hr, employee, { name: "Emma Married" });
+
+  const { json } = await exportOf(server, hr, employee);
+
+  expect(json("audit_entries").map(({ summary }) => summary.en)).toContain("Changed the details of Emma Employee");
+});
+
+test("someone in HR does not get the details that they changed for others", async ({
+  server,
+  company: { hr, employee },
+}) => {
+  await changePerson(hr, employee, { payrollNumber: "NOT-THEIRS" });
+
+  const { json } = await exportOf(server, hr, hr);
+
+  expect(JSON.stringify(json("audit_entries"))).not.toContain("NOT-THEIRS");
+});
+
 test("someone who leaves HR before the job runs gets no file", async ({
   server,
   company: { hr, manager, employee },

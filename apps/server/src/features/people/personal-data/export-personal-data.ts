@@ -34,6 +34,7 @@ export async function exportPersonalData(context: MemberContext, id: string): Pr
   const { name } = await loadSubject(context, id);
   await recordAudit(context, {
     topic: "people",
+    memberId: id,
     summary: { en: `Exported all data about ${name}`, it: `Ha esportato tutti i dati di ${name}` },
   });
   return personalDataExport.start(context, { id });

@@ -75,10 +75,10 @@ function referringTo({ columns, parent, parentColumns }: ForeignKey, parentRows:
 
 /** Rows about the person that are no part of a record of theirs. */
 function mentionsOf({ id, name, email }: Subject): Record<string, Condition[]> {
-  const wholeName = `(^|\\W)${name.replace(/[^\p{L}\p{N}]/gu, "\\$&")}(\\W|$)`;
+  const hasNoNamesake = sql`not exists (select from members where lower(name) = lower(${name}) and id <> ${id})`;
   return {
     approval_steps: [sql`decided_by = ${id}`],
-    audit_entries: [sql`summary->>'en' ~ ${wholeName}`],
-    tracked_times: [sql`lower(email) = ${email}`, sql`(email = '' and person_name = ${name})`],
+    audit_entries: [sql`(actor_id = ${id} and member_id is null)`],
+    tracked_times: [sql`lower(email) = ${email}`, sql`(email = '' and person_name = ${name} and ${hasNoNamesake})`],
   };
 }

@@ -28,6 +28,7 @@ export async function matchTrackerName(context: MemberContext, input: NameMatchI
 
   await recordAudit(context, {
     topic: "settings",
+    memberId: answer.memberId,
     summary: { en: `Matched the time tracker's ${name}`, it: `Ha abbinato ${name} del time tracker` },
     changes: [
       {
