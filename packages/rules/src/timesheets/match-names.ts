@@ -65,7 +65,7 @@ function personFinder({ people }: NameBook, ownerId: string | null): (time: Trac
   return ({ email, personName }) => {
     if (email) return theOnly(byEmail.get(foldName(email)));
     if (!personName) return { targetId: ownerId };
-    return theOnly(byName.get(foldName(personName)) ?? byEmail.get(foldName(personName)));
+    return theOnly(byEmail.get(foldName(personName)) ?? byName.get(foldName(personName)));
   };
 }
 

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { expect, onTestFinished } from "vitest";
 import { aPunch } from "../../../../test/builders/attendance.ts";
 import { anExpense, aSubmittedReport } from "../../../../test/builders/expenses.ts";
-import { CHANGE_ROLE } from "../../../../test/builders/people.ts";
+import { CHANGE_ROLE, changePerson } from "../../../../test/builders/people.ts";
 import { aReceipt } from "../../../../test/builders/receipts.ts";
 import { downloadExport } from "../../../../test/download-export.ts";
 import { START, test } from "../../../../test/fixtures.ts";

@@ -15,10 +15,10 @@ function keysOf(times: TrackedTime[]): string[] {
   return [...new Set(NAME_KINDS.flatMap((kind) => times.map((time) => trackedKey(kind, time))))];
 }
 
-/** What these times can be matched with. Given a name, the book holds only the people who bear it. */
-export async function loadNameBook(db: Db, times: TrackedTime[], personName?: string): Promise<NameBook> {
+/** What these times can be matched with. Given a member, the book holds no other person. */
+export async function loadNameBook(db: Db, times: TrackedTime[], onlyMemberId?: string): Promise<NameBook> {
   const employees = db.selectFrom("members").select(["id", "name", "email"]).where("role", "!=", "payroll");
-  const people = personName ? employees.where("name", "=", personName) : employees;
+  const people = onlyMemberId ? employees.where("id", "=", onlyMemberId) : employees;
   const answers = await db
     .selectFrom("trackerNames")
     .select(["kind", "key", "state", "memberId", "projectId"])

@@ -3,6 +3,7 @@ import { describe, expect } from "vitest";
 import { refusalOf } from "../../../../test/api-user.ts";
 import { noticesOf } from "../../../../test/builders/notifications.ts";
 import { aProject } from "../../../../test/builders/organisation.ts";
+import { changePerson } from "../../../../test/builders/people.ts";
 import {
   aSubmittedWeek,
   aTimeEntry,
@@ -126,6 +127,22 @@ describe("importing a week", () => {
     await company.hr.send(MATCH_NAME, { kind: "person", name: "emma@home.example", targetId: company.employee.id });
 
     expect(await importWeek(server, company.employee)).toEqual({ hours: 1, lines: 1 });
+  });
+
+  test("taking a colleague's name, in capitals, does not bring their hours", async ({ server, company }) => {
+    await aTracker({ server, company }, [{ email: null, name: "Emma Employee" }]);
+
+    await changePerson(company.hr, company.colleague, { name: "EMMA EMPLOYEE" });
+
+    expect((await preview(server, company.colleague)).lines).toEqual([]);
+  });
+
+  test("taking a colleague's address as a name does not bring their hours", async ({ server, company }) => {
+    await aTracker({ server, company }, [{ email: null, name: company.employee.email }]);
+
+    await changePerson(company.hr, company.colleague, { name: company.employee.email });
+
+    expect((await preview(server, company.colleague)).lines).toEqual([]);
   });
 
   test("a week that was submitted after the preview is not changed", async ({ server, company }) => {
