@@ -4,14 +4,14 @@ import { join } from "node:path";
 import { runOnce } from "graphile-worker";
 import { pino } from "pino";
 import { createThrowawayDatabase } from "../dev/local-database.ts";
-import { memoryMailer } from "../dev/memory-mailer.ts";
+import { memoryMailer, type MemoryMailer } from "../dev/memory-mailer.ts";
 import { standIns } from "../dev/stand-ins.ts";
-import { createServer } from "../src/create-server.ts";
+import { createServer, type Server } from "../src/create-server.ts";
 import { openDatabase } from "../src/database/database.ts";
 import { diskFileStore } from "../src/files/file-store.ts";
 
 /** The real server on a throwaway database and a free port. `extend` may add routes before it listens. */
-export async function startTestServer(extend?) {
+export async function startTestServer(extend?: (server: Server & { mailer: MemoryMailer }) => Promise<void>) {
   const throwaway = await createThrowawayDatabase();
   const folder = await mkdtemp(join(tmpdir(), "hr-files-"));
   const mailer = memoryMailer();

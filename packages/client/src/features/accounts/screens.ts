@@ -16,6 +16,12 @@ export const accountsScreens = {
     roles: ROLES,
     load: () => import("./profile/devices-screen.tsx"),
   }),
+  credits: defineScreen({
+    path: "credits",
+    title: { en: "Credits", it: "Riconoscimenti" },
+    roles: ROLES,
+    load: () => import("./profile/credits-screen.tsx"),
+  }),
   password: defineScreen({
     path: "password",
     title: { en: "Password", it: "Password" },

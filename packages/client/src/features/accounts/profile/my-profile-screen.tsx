@@ -1,5 +1,6 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import BellRing from "lucide-react-native/icons/bell-ring";
+import Info from "lucide-react-native/icons/info";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Languages from "lucide-react-native/icons/languages";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
@@ -46,6 +47,9 @@ export default function MyProfileScreen(): ReactNode {
             onPress={() => navigator.open("organisations")}
           />
         )}
+      </Section>
+      <Section>
+        <Row icon={Info} title={t("credits")} onPress={() => navigator.open("credits")} />
       </Section>
       <DeleteAccountButton />
       {editing && <OwnDetailsSheet title={t("details")} onClose={() => setEditing(false)} />}
