@@ -60,6 +60,28 @@ test("deactivating can set the leaving date", async ({ company: { hr, employee }
   });
 });
 
+test("someone who is deactivated with no leaving date leaves today", async ({ company: { hr, employee } }) => {
+  await deactivate(hr, employee);
+
+  expect(await detailsOf(hr, employee, "leavingDate")).toEqual({ leavingDate: "2027-03-01" });
+});
+
+test("deactivating keeps a leaving date that was agreed before", async ({ company: { hr, employee } }) => {
+  await changePerson(hr, employee, { leavingDate: "2027-03-31" });
+
+  await deactivate(hr, employee);
+
+  expect(await detailsOf(hr, employee, "leavingDate")).toEqual({ leavingDate: "2027-03-31" });
+});
+
+test("someone who has not started yet can be deactivated", async ({ company: { hr } }) => {
+  const newcomer = { id: await invite(hr, { hireDate: "2027-04-01" }) };
+
+  await deactivate(hr, newcomer);
+
+  expect(await detailsOf(hr, newcomer, "leavingDate")).toEqual({ leavingDate: "2027-04-01" });
+});
+
 test("reactivation does not sign old devices in again", async ({ company: { hr, employee } }) => {
   await deactivate(hr, employee);
 

@@ -1,4 +1,5 @@
 import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
+import { defaultLeavingDate } from "@hr/rules/people/employment";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
@@ -21,10 +22,10 @@ export function DeactivateSheet({ person, onClose }: { person: Person; onClose: 
   const t = usePeopleText();
   const today = useToday();
   const deactivate = useApiMutation(DEACTIVATE);
-  const isEmployed = person.role !== "payroll" && person.hireDate <= today;
+  const suggestedDate = defaultLeavingDate(person, today);
   const form = useForm({
     initial: {
-      leavingDate: isEmployed ? (person.leavingDate ?? today) : "",
+      leavingDate: suggestedDate ?? "",
       successorId: choiceOf(person.managerId, person.managerName),
     },
     async save({ leavingDate, successorId }) {
@@ -41,9 +42,9 @@ export function DeactivateSheet({ person, onClose }: { person: Person; onClose: 
       onClose={onClose}
     >
       <Text colour="muted">{t("deactivateMessage")}</Text>
-      {isEmployed && (
+      {suggestedDate !== null && (
         <form.Field name="leavingDate">
-          {(field) => <field.Date optional label={t("leavingDate")} hint={t("leavingDateHint")} />}
+          {(field) => <field.Date label={t("leavingDate")} hint={t("leavingDateHint")} />}
         </form.Field>
       )}
       {MANAGING_ROLES.includes(person.role) && <form.Field name="successorId">{() => <SuccessorField />}</form.Field>}
