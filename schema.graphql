@@ -514,6 +514,7 @@ type Dashboard {
   clock: Clock!
   expenses: [ExpenseGroup!]
   rejections: [Rejection!]!
+  returnedWeeks: [ReturnedWeek!]!
 
   """At the member's site. The week and the month are those of this day."""
   today: Date!
@@ -643,6 +644,9 @@ type Expense implements ExpenseFacts {
   date: Date!
   id: Id!
   journey: Journey
+
+  """A prepaid item of a trip that was not cancelled. It cannot be deleted."""
+  keptByTrip: Boolean!
   memberId: Id!
   merchant: String!
 
@@ -1513,6 +1517,7 @@ type Mutation {
 
   """Gives the minutes that were added."""
   copyLastWeek(weekStart: Date!): Int!
+  correctInvoiceReference(id: Id!, invoiceReference: String!): Id!
   createCalendarFeed: String
   createImportTemplate(columns: [TemplateColumnInput!]!, name: String!): Download!
   createOrganisation(input: NewOrganisationInput!): SignedIn!
@@ -1568,6 +1573,7 @@ type Mutation {
 
   """Gives the id with which to follow `export`."""
   exportReport(format: ReportFileFormat!, query: ReportQueryInput!): Id!
+  extendTrip(end: Date!, id: Id!): Id!
 
   """Gives the minutes that were added."""
   fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
@@ -1663,6 +1669,11 @@ type Mutation {
   setFallbackApprover(approverId: Id): Id
   setLeaveAllowance(input: LeaveAllowanceInput!): Id!
   setPassword(currentPassword: String, password: String!): Boolean!
+
+  """
+  Shares what a payment run adds to each payslip, and gives the document's id.
+  """
+  shareRunTotals(runId: Id!): Id!
   shortenLeave(input: ShorterLeaveInput!): Id!
   signInWithCode(code: String!, device: DeviceInput!, email: String!): SignedIn!
   signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
@@ -2430,7 +2441,9 @@ type RechargeStatement implements RechargeHeading {
   customerName: String!
   end: Date!
 
-  """The period's approved billable hours. They are not part of the total."""
+  """
+  Approved billable hours that no other statement has. They are not part of the total.
+  """
   hours: [BillableProjectHours!]!
   invoiceReference: String
   start: Date!
@@ -2606,6 +2619,11 @@ enum ReportType {
   hours
   leave
   recharge
+}
+
+type ReturnedWeek {
+  reason: String!
+  weekStart: Date!
 }
 
 enum Role {

@@ -6,14 +6,13 @@ create table billed_statements (
   end_date date not null,
   invoice_reference text not null,
   billed_at timestamptz not null,
-  -- The period's approved billable hours, as they stood then.
-  hours jsonb not null,
   unique (org_id, id, customer_id),
   foreign key (org_id, customer_id) references customers (org_id, id)
 );
 create index on billed_statements (org_id, billed_at);
 call keep_apart('billed_statements');
 revoke update, delete on billed_statements from pg_database_owner;
+grant update (invoice_reference) on billed_statements to pg_database_owner;
 
 create table billed_lines (
   org_id uuid not null default current_org_id(),
@@ -38,6 +37,25 @@ create index on billed_lines (org_id, customer_id);
 create index on billed_lines (member_id);
 call keep_apart('billed_lines');
 revoke update, delete on billed_lines from pg_database_owner;
+
+create table billed_hours (
+  org_id uuid not null default current_org_id(),
+  statement_id uuid not null,
+  customer_id uuid not null,
+  project_id uuid not null,
+  member_id uuid not null,
+  date date not null,
+  -- For a day that was billed before, the difference.
+  minutes integer not null,
+  primary key (statement_id, project_id, member_id, date),
+  foreign key (org_id, statement_id, customer_id) references billed_statements (org_id, id, customer_id),
+  foreign key (org_id, project_id) references projects (org_id, id),
+  foreign key (org_id, member_id) references members (org_id, id)
+);
+create index on billed_hours (org_id, customer_id);
+create index on billed_hours (member_id);
+call keep_apart('billed_hours');
+revoke update, delete on billed_hours from pg_database_owner;
 
 -- A review is of one revision, so an amended expense needs another.
 create table recharge_reviews (

@@ -79,7 +79,10 @@ create table documents (
   title text not null,
   file_name text not null,
   shared_with_payroll boolean not null default false,
-  added_at timestamptz not null
+  added_at timestamptz not null,
+  -- The payment run whose totals it holds.
+  payment_run_id uuid unique,
+  foreign key (org_id, payment_run_id) references payment_runs (org_id, id)
 );
 create index on documents (org_id, added_at);
 call keep_apart('documents');

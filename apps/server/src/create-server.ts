@@ -4,6 +4,7 @@ import { Piscina } from "piscina";
 import { checkRowSecurity } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
 import { expiryJob } from "./expiry/expiry-job.ts";
+import { askNewHrMember } from "./features/approvals/ask-new-hr-member.ts";
 import { addDefaultWorkflows } from "./features/approvals/default-workflows.ts";
 import { handOnApprovals } from "./features/approvals/hand-on-approvals.ts";
 import { approvalsJobs } from "./features/approvals/jobs.ts";
@@ -22,6 +23,7 @@ import { recountLeave } from "./features/leave/recount-leave.ts";
 import { settleLeave } from "./features/leave/settle-leave.ts";
 import { pushJobs } from "./features/notifications/push/jobs.ts";
 import { organisationJobs } from "./features/organisation/jobs.ts";
+import { withdrawRunTotals } from "./features/payroll/documents/run-totals.ts";
 import { payrollJobs } from "./features/payroll/jobs.ts";
 import { personalDataExport } from "./features/people/personal-data/export-personal-data.ts";
 import { giveFounderTerms } from "./features/people/terms.ts";
@@ -55,9 +57,11 @@ const effects: Effects = {
   siteSaved: addCountryHolidays,
   calendarChanged: recountLeave,
   approverLeft: handOnApprovals,
+  hrJoined: askNewHrMember,
   loadWorkCalendars,
   receiptRead: fillFromReceipt,
   tripSpendChanged: watchBudget,
+  paymentRunCancelled: withdrawRunTotals,
   approvalEnded: {
     timesheet: settleWeek,
     expense: settleReport,

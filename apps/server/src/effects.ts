@@ -16,12 +16,16 @@ export interface Effects {
   calendarChanged: (context: MemberContext, memberIds: string[]) => Promise<void>;
   /** Someone can no longer approve. What waited for them goes to their successor, or with none to HR. */
   approverLeft: (context: MemberContext, memberId: string, successorId: string | null) => Promise<void>;
+  /** Someone was invited to HR, given that role, or reactivated in it. */
+  hrJoined: (context: MemberContext, memberId: string) => Promise<void>;
   /** Each person's calendar, with the holidays of the period. */
   loadWorkCalendars: (db: Db, memberIds: string[], period: Period) => Promise<Map<string, WorkCalendar>>;
   /** A receipt of this expense has been read. Its owner is locked. */
   receiptRead: (context: OrganisationContext, expenseId: string) => Promise<void>;
   /** An expense of this trip was saved, amended, repriced, removed or decided. */
   tripSpendChanged: (context: OrganisationContext, tripId: string) => Promise<void>;
+  /** Nobody is to pay this run any more. */
+  paymentRunCancelled: (context: MemberContext, runId: string) => Promise<void>;
   /** Applies the end of an approval to the record that it was about. */
   approvalEnded: Record<Subject, (context: MemberContext, id: string, outcome: Outcome) => Promise<void>>;
 }

@@ -11,6 +11,7 @@ export const ADD_DOCUMENT = `mutation ($uploadId: Id!, $fileName: String! = "con
 }`;
 export const SAVE_DOCUMENT = "mutation ($id: Id!, $input: DocumentInput!) { saveDocument(id: $id, input: $input) }";
 export const REMOVE_DOCUMENT = "mutation ($id: Id!) { removeDocument(id: $id) }";
+export const SHARE_RUN_TOTALS = "mutation ($id: Id!) { shareRunTotals(runId: $id) }";
 export const DOWNLOAD_DOCUMENT = "mutation ($id: Id!) { downloadDocument(id: $id) { name link } }";
 
 /** By default February 2027. Gives the version's number. */

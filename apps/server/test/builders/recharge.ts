@@ -4,6 +4,9 @@ import { approvedExpenses } from "./reimbursements.ts";
 export const BILL_STATEMENT = `mutation ($scope: RechargeScope!, $total: MinorUnits!, $invoiceReference: String! = "0042/A") {
   billStatement(scope: $scope, total: $total, invoiceReference: $invoiceReference)
 }`;
+export const CORRECT_REFERENCE = `mutation ($id: Id!, $invoiceReference: String! = "0043/A") {
+  correctInvoiceReference(id: $id, invoiceReference: $invoiceReference)
+}`;
 export const REVIEW_LINES = "mutation ($expenseIds: [Id!]!) { reviewRechargeLines(expenseIds: $expenseIds) }";
 export const EXPORT_DRAFT =
   "mutation ($scope: RechargeScope!, $format: RechargeFormat! = pdf) { exportDraftStatement(scope: $scope, format: $format) }";

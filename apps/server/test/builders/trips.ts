@@ -5,6 +5,7 @@ export const REQUEST_TRIP = "mutation ($input: TripInput!) { requestTrip(input: 
 export const RESUBMIT_TRIP = "mutation ($id: Id!, $input: TripInput!) { resubmitTrip(id: $id, input: $input) }";
 export const CANCEL_TRIP = "mutation ($id: Id!) { cancelTrip(id: $id) }";
 export const CLOSE_TRIP = `mutation ($id: Id!, $lastDay: Date! = "2027-03-01") { closeTrip(id: $id, lastDay: $lastDay) }`;
+export const EXTEND_TRIP = `mutation ($id: Id!, $end: Date! = "2027-03-05") { extendTrip(id: $id, end: $end) }`;
 export const REOPEN_TRIP = "mutation ($id: Id!) { reopenTrip(id: $id) }";
 export const MARK_ADVANCE_PAID = "mutation ($id: Id!) { markAdvancePaid(tripId: $id) }";
 export const CLAIM_ALLOWANCES =

@@ -40,6 +40,10 @@ export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
     en: "This has already been submitted. Withdraw its report, or ask HR to amend it.",
     it: "È già stata inviata. Ritira la nota spese, o chiedi una rettifica alle Risorse umane.",
   },
+  EXPENSE_KEPT_BY_TRIP: {
+    en: "The company prepaid this for a trip, so it cannot be deleted. If it is wrong, submit it and ask HR to amend it.",
+    it: "È una voce prepagata di una trasferta e non si può eliminare. Se è sbagliata, inviala e chiedi una rettifica alle Risorse umane.",
+  },
   EXPENSE_NOT_SUBMITTED: {
     en: "This expense is back with its owner, who can change it.",
     it: "La spesa è tornata a chi l'ha inserita, che può modificarla.",

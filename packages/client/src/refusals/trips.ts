@@ -14,6 +14,10 @@ export const tripsRefusals: Record<TripsRefusal, Translated> = {
     en: "A trip lasts at most {{limit}} days. Split it into several requests.",
     it: "Una trasferta dura al massimo {{limit}} giorni. Dividila in più richieste.",
   },
+  TRIP_NOT_LONGER: {
+    en: "The trip already runs until {{day, date}}. Choose a later day.",
+    it: "La trasferta dura già fino al giorno {{day, date}}. Scegli una data successiva.",
+  },
   TRIP_NOT_STARTED: {
     en: "This trip has not started. If it will not take place, cancel it.",
     it: "La trasferta non è ancora iniziata. Se non si farà, annullala.",

@@ -12,7 +12,9 @@ export type StatementScope = z.output<typeof statementScope>;
 
 export const reviewInput = z.object({ expenseIds: z.array(idField).min(1).max(5000) });
 
-export const invoiceInput = z.object({ invoiceReference: requiredText(60), total: z.int() });
+export const referenceInput = z.object({ invoiceReference: requiredText(60) });
+
+export const invoiceInput = referenceInput.extend({ total: z.int() });
 export type InvoiceInput = z.output<typeof invoiceInput>;
 
 /** The invoice was written from the total that HR saw, so nothing else may be billed under it. */

@@ -2,6 +2,7 @@ export type TripsRefusal =
   | "TRIP_NOT_OPEN"
   | "TRIP_HAS_MOVED_ON"
   | "TRIP_TOO_LONG"
+  | "TRIP_NOT_LONGER"
   | "TRIP_NOT_STARTED"
   | "TRIP_ALREADY_STARTED"
   | "NOT_A_PAST_TRIP_DAY"

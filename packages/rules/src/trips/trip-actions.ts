@@ -3,6 +3,7 @@ import type { CalendarDate, Period } from "../calendar/dates.ts";
 import type { MinorUnits } from "../money/currency.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { isOpenTrip, type TripStatus } from "./trip-lifecycle.ts";
+import { checkTripDates } from "./trip-request.ts";
 
 interface Trip {
   memberId: string;
@@ -22,6 +23,17 @@ export function oversees(person: Person, trip: Trip): boolean {
 
 export function travelsOrOversees(person: Person, trip: Trip): boolean {
   return person.id === trip.memberId || oversees(person, trip);
+}
+
+/** More days bring credited hours and allowances, so nobody grants them to themselves. */
+export function mayExtend(person: Person, trip: Trip): boolean {
+  return oversees(person, trip) && person.id !== trip.memberId;
+}
+
+export function checkExtension(trip: Trip & Period, end: CalendarDate): void {
+  if (!isOpenTrip(trip.status)) throw new Refusal("TRIP_HAS_MOVED_ON");
+  if (end <= trip.end) throw new Refusal("TRIP_NOT_LONGER", { field: "end", values: { day: trip.end } });
+  checkTripDates({ start: trip.start, end });
 }
 
 /** Once a trip has started, its days are part of the attendance record, which the traveller may not undo. */

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { checkPeriod, daysBetween } from "../calendar/dates.ts";
+import { checkPeriod, daysBetween, type Period } from "../calendar/dates.ts";
 import { dateField, idField, nameField, requiredText } from "../input/fields.ts";
 import { amountField } from "../money/typed-money.ts";
 import { Refusal } from "../refusals/refusal.ts";
@@ -33,11 +33,15 @@ export function checkPrepaidItem({ amount }: PrepaidItemInput): void {
   if (amount === 0) throw new Refusal("MUST_BE_ABOVE_ZERO", { field: "amount" });
 }
 
-export function checkTripRequest(trip: Pick<TripInput, "start" | "end" | "budget" | "prepaidItems">): void {
+export function checkTripDates(trip: Period): void {
   checkPeriod(trip);
   if (daysBetween(trip.start, trip.end) >= MAX_TRIP_DAYS) {
     throw new Refusal("TRIP_TOO_LONG", { field: "end", values: { limit: MAX_TRIP_DAYS } });
   }
+}
+
+export function checkTripRequest(trip: Pick<TripInput, "start" | "end" | "budget" | "prepaidItems">): void {
+  checkTripDates(trip);
   trip.prepaidItems.forEach(checkPrepaidItem);
   // The budget decides who approves, so it may not hide what the approval commits the company to.
   if (sumOf(trip.prepaidItems, ({ amount }) => amount) > trip.budget) {

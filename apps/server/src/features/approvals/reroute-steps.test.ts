@@ -11,7 +11,7 @@ import {
 } from "../../../test/builders/approvals.ts";
 import { aLeaveRequest } from "../../../test/builders/leave.ts";
 import { noticesOf } from "../../../test/builders/notifications.ts";
-import { changePerson, changeRole, deactivate } from "../../../test/builders/people.ts";
+import { changePerson, changeRole, deactivate, invite } from "../../../test/builders/people.ts";
 import { aSubmittedWeek } from "../../../test/builders/timesheets.ts";
 import { aTripRequest } from "../../../test/builders/trips.ts";
 import { test } from "../../../test/fixtures.ts";
@@ -48,6 +48,33 @@ test("naming a fallback gives them what waited for nobody", async ({ company: { 
   await hr.send(SET_FALLBACK, { approverId: otherManager.id });
 
   expect(await waitingFor(otherManager)).toEqual([week]);
+});
+
+test("someone who is given the HR role is told of what waited for nobody", async ({ company: { hr, colleague } }) => {
+  const week = await aSubmittedWeek(hr);
+
+  await changeRole(hr, colleague, "hr");
+
+  expect(await noticesOf(colleague)).toMatchObject([{ path: `/requests/timesheet/${week}` }]);
+});
+
+test("someone who is invited to HR is mailed what waited for nobody", async ({ server, company: { hr } }) => {
+  await aSubmittedWeek(hr);
+
+  await invite(hr, { email: "nina@example.com", role: "hr" });
+  await server.runJobs();
+
+  expect(server.mailer.sent).toContainEqual(
+    expect.objectContaining({ to: "nina@example.com", subject: `Timesheet from ${hr.name} is waiting for you` }),
+  );
+});
+
+test("a manager who joins HR is not told again of their team's requests", async ({ company }) => {
+  await aSubmittedWeek(company.employee);
+
+  await changeRole(company.hr, company.manager, "hr");
+
+  expect(await noticesOf(company.manager)).toHaveLength(1);
 });
 
 test("what waited for nobody reaches a new manager within the hour", async ({ server, company }) => {

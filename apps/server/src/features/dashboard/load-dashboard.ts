@@ -13,7 +13,7 @@ import { loadBalances } from "../leave/balances.ts";
 import { loadOwnWeek } from "../timesheets/queries.ts";
 import { loadTimesheetDays } from "../timesheets/week-hints.ts";
 import { listOwnTrips } from "../trips/trip-lists.ts";
-import { listRejections } from "./rejections.ts";
+import { listRejections, listReturnedWeeks } from "./rejections.ts";
 import type { Dashboard } from "./types.ts";
 
 const NEXT_TRIPS = { onlyOpen: true, page: { offset: 0, limit: 3 } };
@@ -31,6 +31,7 @@ export async function loadDashboard(context: MemberContext): Promise<Dashboard> 
     today,
     widgets,
     rejections: await listRejections(context),
+    returnedWeeks: await listReturnedWeeks(context),
     clock: await loadClock(context),
     week: await loadOwnWeek(context, today),
     approvals: await countInbox(context, "me"),

@@ -3,7 +3,7 @@ import { reject } from "../../../test/builders/approvals.ts";
 import { dashboardOf } from "../../../test/builders/dashboard.ts";
 import { anExpense, aSubmittedReport, DELETE_REPORT, SUBMIT_REPORT } from "../../../test/builders/expenses.ts";
 import { aLeaveRequest } from "../../../test/builders/leave.ts";
-import { aSubmittedWeek } from "../../../test/builders/timesheets.ts";
+import { anApprovedWeek, aSubmittedWeek, RETURN_WEEK } from "../../../test/builders/timesheets.ts";
 import { aTripRequest, CANCEL_TRIP } from "../../../test/builders/trips.ts";
 import { test } from "../../../test/fixtures.ts";
 
@@ -23,6 +23,22 @@ test("a rejected week is shown with the approver's comment", async ({ company: {
   expect(await rejectionsOf(employee, "subject start comment")).toEqual([
     { subject: "timesheet", start: "2027-03-01", comment: "Friday is missing." },
   ]);
+});
+
+test("a week that HR returns to draft is shown with the reason", async ({ company }) => {
+  await company.hr.send(RETURN_WEEK, { id: await anApprovedWeek(company), reason: "Wrong project." });
+
+  expect(await dashboardOf(company.employee, "returnedWeeks { weekStart reason }")).toEqual({
+    returnedWeeks: [{ weekStart: "2027-03-01", reason: "Wrong project." }],
+  });
+});
+
+test("a returned week goes when it is submitted again", async ({ company }) => {
+  await company.hr.send(RETURN_WEEK, { id: await anApprovedWeek(company), reason: "Wrong project." });
+
+  await aSubmittedWeek(company.employee);
+
+  expect(await dashboardOf(company.employee, "returnedWeeks { weekStart }")).toEqual({ returnedWeeks: [] });
 });
 
 test("a manager is not shown their team's rejections", async ({ company }) => {

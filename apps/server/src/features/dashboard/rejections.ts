@@ -1,6 +1,6 @@
 import type { Subject } from "@hr/rules/approvals/subjects";
-import type { Period } from "@hr/rules/calendar/dates";
-import { sql } from "kysely";
+import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
+import { sql, type NotNull } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 
 const MOST_SHOWN = 5;
@@ -21,6 +21,22 @@ const IS_FOLLOWED_UP = sql<boolean>`exists (
       else later.subject_id = round.subject_id
     end
 )`;
+
+/** The approved weeks that HR has returned to draft, until they are submitted again. */
+export function listReturnedWeeks({
+  db,
+  member,
+}: MemberContext): Promise<{ weekStart: CalendarDate; reason: string }[]> {
+  return db
+    .selectFrom("timesheetWeeks")
+    .select(["weekStart", "returnReason as reason"])
+    .where("memberId", "=", member.id)
+    .where("returnReason", "is not", null)
+    .$narrowType<{ reason: NotNull }>()
+    .orderBy("weekStart", "desc")
+    .limit(MOST_SHOWN)
+    .execute();
+}
 
 /** The member's latest rejections. A week or a report has to be mended, but a request may be left at "no". */
 export function listRejections({ db, member, now }: MemberContext): Promise<Rejection[]> {

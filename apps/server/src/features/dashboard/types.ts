@@ -20,6 +20,10 @@ const RejectionType = builder.simpleObject("Rejection", {
   }),
 });
 
+const ReturnedWeekType = builder.simpleObject("ReturnedWeek", {
+  fields: (t) => ({ weekStart: t.field({ type: "Date" }), reason: t.string() }),
+});
+
 export const DashboardType = builder.simpleObject("Dashboard", {
   description: "A nullable field is null when its widget is not shown.",
   fields: (t) => ({
@@ -29,6 +33,7 @@ export const DashboardType = builder.simpleObject("Dashboard", {
     }),
     widgets: t.field({ type: [WidgetType] }),
     rejections: t.field({ type: [RejectionType] }),
+    returnedWeeks: t.field({ type: [ReturnedWeekType] }),
     clock: t.field({ type: ClockType }),
     week: t.field({ type: WeekType }),
     approvals: t.field({ type: [InboxCountType] }),

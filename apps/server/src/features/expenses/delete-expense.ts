@@ -1,8 +1,10 @@
 import { checkEditable } from "@hr/rules/expenses/lifecycle";
+import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { anyOf } from "../../database/sql.ts";
 import { lockOwnDraft } from "../receipts/own-draft.ts";
 import { removeReceiptsOf } from "../receipts/remove-receipt.ts";
+import { findExpense } from "./select-expenses.ts";
 import { reportTripSpend } from "./trip-spend.ts";
 
 /** Refuses if one of them has been submitted. The caller has checked permission and locked their owner. */
@@ -22,5 +24,7 @@ export async function removeDrafts(context: MemberContext, ids: string[]): Promi
 
 export async function deleteExpense(context: MemberContext, id: string): Promise<void> {
   await lockOwnDraft(context, id);
+  const expense = await findExpense(context.db, id);
+  if (expense?.keptByTrip) throw new Refusal("EXPENSE_KEPT_BY_TRIP");
   await removeDrafts(context, [id]);
 }

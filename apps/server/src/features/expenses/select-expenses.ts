@@ -19,6 +19,7 @@ export interface Expense extends ExpenseLine {
   memberId: string;
   revision: string;
   missedTrip: boolean;
+  keptByTrip: boolean;
   untouched: SuggestedField[];
   warnings: ExpenseWarning[];
   receipts: Receipt[];
@@ -40,6 +41,8 @@ const customer = sql<Expense["customer"]>`case when customers.id is not null the
 const trip = sql<Expense["trip"]>`case when trips.id is not null then json_build_object(
   'id', trips.id, 'name', trips.destination, 'abroad', trips.abroad
 ) end`;
+
+const keptByTrip = sql<boolean>`set_by_trip and expenses.prepaid and coalesce(trips.status <> 'cancelled', false)`;
 
 const receipts = sql<Receipt[]>`(
   select coalesce(json_agg(${RECEIPT_AS_JSON} order by receipts.position), '[]')
@@ -70,7 +73,7 @@ export function selectExpenses(db: Db) {
     .select([sql<Expense["journey"]>`journey`.as("journey"), sql<ExpenseWarning[]>`warnings`.as("warnings")])
     .select(sql<SuggestedField[]>`untouched`.as("untouched"))
     .select([category.as("category"), project.as("project"), customer.as("customer"), trip.as("trip")])
-    .select([receipts.as("receipts"), amendments.as("amendments")]);
+    .select([receipts.as("receipts"), amendments.as("amendments"), keptByTrip.as("keptByTrip")]);
 }
 
 export function findExpense(db: Db, id: string): Promise<Expense | undefined> {

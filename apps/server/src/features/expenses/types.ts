@@ -97,6 +97,7 @@ export const ExpenseType = builder.simpleObject("Expense", {
     status: t.field({ type: ExpenseStatusType }),
     reportId: t.field({ type: "Id", nullable: true }),
     setByTrip: t.boolean({ description: "A trip's prepaid item or daily allowance." }),
+    keptByTrip: t.boolean({ description: "A prepaid item of a trip that was not cancelled. It cannot be deleted." }),
     missedTrip: t.boolean({ description: "It arrived for a trip that had been closed meanwhile." }),
     untouched: t.field({ type: [SuggestedFieldType], description: "The fields that its owner has not set." }),
     warnings: t.field({ type: [WarningType], description: "As they stood at submission." }),

@@ -21,6 +21,7 @@ export async function changeRole(
   await db.updateTable("members").set({ role }).where("id", "=", id).execute();
   await checkSomeoneStaysInHr(db);
   if (!MANAGING_ROLES.includes(role)) await handOnTeam(context, person, successorId);
+  if (role === "hr") await context.runtime.effects.hrJoined(context, id);
 
   await recordAudit(context, {
     topic: "people",

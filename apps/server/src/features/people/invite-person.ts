@@ -31,6 +31,7 @@ export async function invitePerson(
   );
   await giveFirstTerms(context, id, siteId);
   await mailJob.enqueue(context, invitationMail(context, person));
+  if (person.role === "hr") await context.runtime.effects.hrJoined(context, id);
   await recordAudit(context, {
     topic: "people",
     summary: { en: `Invited ${person.name}`, it: `Ha invitato ${person.name}` },

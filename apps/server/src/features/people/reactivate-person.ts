@@ -6,8 +6,9 @@ import { loadPerson } from "./queries.ts";
 export async function reactivatePerson(context: MemberContext, id: string): Promise<void> {
   requireHr(context.member);
 
-  const { name, status } = await loadPerson(context, id);
+  const { name, role, status } = await loadPerson(context, id);
   if (status !== "deactivated") return;
   await context.db.updateTable("members").set({ active: true }).where("id", "=", id).execute();
+  if (role === "hr") await context.runtime.effects.hrJoined(context, id);
   await recordAudit(context, { topic: "people", summary: { en: `Reactivated ${name}`, it: `Ha riattivato ${name}` } });
 }

@@ -1,11 +1,11 @@
 import { checkInvoice, type InvoiceInput, type StatementScope } from "@hr/rules/recharge/statement";
 import type { MemberContext } from "../../context/context.ts";
 import { requireHr } from "../../context/permissions.ts";
-import { jsonb } from "../../database/sql.ts";
 import { batchesOf } from "../../imports/batches.ts";
 import { amountInWords } from "../expenses/amount-in-words.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import { loadDraftStatement } from "./draft-statement.ts";
+import { selectUnbilledHours } from "./unbilled-hours.ts";
 
 export async function billStatement(
   context: MemberContext,
@@ -19,16 +19,20 @@ export async function billStatement(
 
   // Of two people who bill one customer at once, the second finds nothing left.
   await db.selectFrom("customers").select("id").where("id", "=", customerId).forNoKeyUpdate().execute();
-  const { customerName, total, lines, hours } = await loadDraftStatement(context, scope);
+  const { customerName, total, lines } = await loadDraftStatement(context, scope);
   checkInvoice(invoice, lines);
 
   const { id } = await db
     .insertInto("billedStatements")
-    .values({ customerId, startDate: start, endDate: end, invoiceReference, billedAt: now, hours: jsonb(hours) })
+    .values({ customerId, startDate: start, endDate: end, invoiceReference, billedAt: now })
     .returning("id")
     .executeTakeFirstOrThrow();
   const rows = lines.map(({ memberName: _member, reviewerName: _reviewer, ...line }) => ({ ...line, statementId: id }));
   for (const batch of batchesOf(rows)) await db.insertInto("billedLines").values(batch).execute();
+
+  const days = await selectUnbilledHours(context, scope).execute();
+  const hours = days.map((day) => ({ ...day, customerId, statementId: id }));
+  for (const batch of batchesOf(hours)) await db.insertInto("billedHours").values(batch).execute();
 
   await recordAudit(context, {
     topic: "payments",

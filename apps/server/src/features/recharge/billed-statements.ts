@@ -2,7 +2,13 @@ import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requireHr } from "../../context/permissions.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
-import type { BillableHours, Statement, StatementHeading } from "./draft-statement.ts";
+import type { Statement, StatementHeading } from "./draft-statement.ts";
+import { addUpHours } from "./unbilled-hours.ts";
+
+interface BilledHeading extends StatementHeading {
+  id: string;
+  invoiceReference: string;
+}
 
 function selectBilled({ db, member }: MemberContext) {
   requireHr(member);
@@ -14,19 +20,19 @@ function selectBilled({ db, member }: MemberContext) {
     .select(sql<number>`(select sum(amount)::bigint from billed_lines where statement_id = statement.id)`.as("total"));
 }
 
-export function listBilledStatements(
-  context: MemberContext,
-  page: PageRequest,
-): Promise<Page<StatementHeading & { id: string; invoiceReference: string }>> {
+export function listBilledStatements(context: MemberContext, page: PageRequest): Promise<Page<BilledHeading>> {
   return loadPage(selectBilled(context).orderBy("billedAt", "desc").orderBy("statement.id"), page);
 }
 
+/** Refuses all but HR. */
+export function loadBilledHeading(context: MemberContext, id: string): Promise<BilledHeading> {
+  return selectBilled(context).where("statement.id", "=", id).executeTakeFirstOrThrow(notAllowed);
+}
+
 export async function loadBilledStatement(context: MemberContext, id: string): Promise<Statement> {
-  const statement = await selectBilled(context)
-    .select(sql<BillableHours[]>`hours`.as("hours"))
-    .where("statement.id", "=", id)
-    .executeTakeFirstOrThrow(notAllowed);
-  const lines = await context.db
+  const { db } = context;
+  const statement = await loadBilledHeading(context, id);
+  const lines = await db
     .selectFrom("billedLines")
     .innerJoin("members", "members.id", "billedLines.memberId")
     .selectAll("billedLines")
@@ -35,5 +41,6 @@ export async function loadBilledStatement(context: MemberContext, id: string): P
     .orderBy("date")
     .orderBy("expenseId")
     .execute();
-  return { ...statement, lines };
+  const hours = await addUpHours(db, db.selectFrom("billedHours").selectAll().where("statementId", "=", id));
+  return { ...statement, lines, hours };
 }

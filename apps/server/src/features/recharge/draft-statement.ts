@@ -5,16 +5,10 @@ import type { StatementScope } from "@hr/rules/recharge/statement";
 import { sumOf } from "@hr/rules/sum";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { notAllowed, requireRole, visibleTo } from "../../context/permissions.ts";
+import { notAllowed, requireRole } from "../../context/permissions.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { addUpHours, selectUnbilledHours, type BillableHours } from "./unbilled-hours.ts";
 import { loadUnbilledLines, selectUnbilled, type StatementLine } from "./unbilled-lines.ts";
-
-export interface BillableHours {
-  projectCode: string;
-  projectName: string;
-  memberName: string;
-  minutes: number;
-}
 
 export interface StatementHeading extends Period {
   customerId: string;
@@ -27,25 +21,6 @@ export interface Statement extends StatementHeading {
   invoiceReference: string | null;
   lines: StatementLine[];
   hours: BillableHours[];
-}
-
-function loadBillableHours({ db, member }: MemberContext, scope: StatementScope): Promise<BillableHours[]> {
-  return db
-    .selectFrom("timeEntries")
-    .innerJoin("timesheetWeeks as week", "week.id", "timeEntries.weekId")
-    .innerJoin("projects", "projects.id", "timeEntries.projectId")
-    .innerJoin("members", "members.id", "timeEntries.memberId")
-    .select(["projects.code as projectCode", "projects.name as projectName", "members.name as memberName"])
-    .select(sql<number>`sum(minutes)`.as("minutes"))
-    .where("projects.customerId", "=", scope.customerId)
-    .where((eb) => eb.between("date", scope.start, scope.end))
-    .where("billable", "=", true)
-    .where("week.status", "=", "approved")
-    .where(visibleTo(member, "timeEntries.memberId"))
-    .groupBy(["projects.id", "members.id"])
-    .orderBy("projects.code")
-    .orderBy("members.name")
-    .execute();
 }
 
 /** What could be billed now. A manager gets their team's part of it. */
@@ -63,13 +38,12 @@ export async function loadDraftStatement(context: MemberContext, scope: Statemen
     total: sumOf(lines, ({ amount }) => amount),
     invoiceReference: null,
     lines,
-    hours: await loadBillableHours(context, scope),
+    hours: await addUpHours(context.db, selectUnbilledHours(context, scope)),
   };
 }
 
 /** Each customer with something to bill, and a period that holds all of it. */
 export function listUnbilledCustomers(context: MemberContext, page: PageRequest): Promise<Page<StatementHeading>> {
-  // A period that overlapped the last statement's would show the same hours again.
   const dayAfterLastStatement = sql`(
     select max(end_date) + 1 from billed_statements as billed
     where billed.customer_id = customers.id and end_date < min(line.date)

@@ -1,10 +1,11 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { invoiceInput, reviewInput, STATEMENT_FORMATS } from "@hr/rules/recharge/statement";
+import { invoiceInput, referenceInput, reviewInput, STATEMENT_FORMATS } from "@hr/rules/recharge/statement";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageOf, pageType } from "../../graphql/paging.ts";
 import { billStatement } from "./bill-statement.ts";
 import { listBilledStatements, loadBilledStatement } from "./billed-statements.ts";
+import { correctInvoiceReference } from "./correct-invoice-reference.ts";
 import { listUnbilledCustomers, loadDraftStatement } from "./draft-statement.ts";
 import { exportStatement } from "./export/export-statement.ts";
 import { reviewLines } from "./review-lines.ts";
@@ -71,6 +72,14 @@ builder.mutationFields((t) => ({
     },
     resolve: (_, { scope, ...invoice }, request) =>
       asMember(request, (context) => billStatement(context, scope, parseInput(invoiceInput, invoice))),
+  }),
+  correctInvoiceReference: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), invoiceReference: t.arg.string() },
+    resolve: (_, { id, ...input }, request) =>
+      asMember(request, (context) =>
+        correctInvoiceReference(context, id, parseInput(referenceInput, input).invoiceReference),
+      ),
   }),
   exportDraftStatement: t.field({
     type: "Id",

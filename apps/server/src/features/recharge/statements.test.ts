@@ -6,6 +6,7 @@ import { aCustomer, aProject } from "../../../test/builders/organisation.ts";
 import {
   aBilledTaxi,
   BILL_STATEMENT,
+  CORRECT_REFERENCE,
   draftLines,
   draftStatement,
   PREPAID_HOTEL,
@@ -85,6 +86,16 @@ test("only approved billable hours stand beside the expenses", async ({ company 
   await anApprovedWeek(company, "2026-11-02");
 
   expect(await draftStatement(company.hr, scope, "hours { minutes }")).toEqual({ hours: [{ minutes: 150 }] });
+});
+
+test("a mistyped invoice reference can be corrected", async ({ company }) => {
+  const { id } = await aBilledTaxi(company);
+
+  await company.hr.send(CORRECT_REFERENCE, { id, invoiceReference: "0024/A" });
+
+  expect(await company.hr.send("{ billedStatements { items { invoiceReference total } } }")).toEqual({
+    items: [{ invoiceReference: "0024/A", total: 38_50 }],
+  });
 });
 
 test("of two people who bill at once, one gets the lines", async ({ company }) => {

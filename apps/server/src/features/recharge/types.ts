@@ -33,7 +33,7 @@ export const StatementType = builder.objectRef<Statement>("RechargeStatement").i
     invoiceReference: t.exposeString("invoiceReference", { nullable: true }),
     hours: t.field({
       type: [ProjectHoursType],
-      description: "The period's approved billable hours. They are not part of the total.",
+      description: "Approved billable hours that no other statement has. They are not part of the total.",
       resolve: ({ hours }) =>
         [...groupBy(hours, ({ projectCode }) => projectCode).values()].map((people) => ({
           ...people[0],

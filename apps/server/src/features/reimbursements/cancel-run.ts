@@ -5,5 +5,6 @@ import { endRun } from "./end-run.ts";
 export async function cancelRun(context: MemberContext, id: string): Promise<string> {
   await endRun(context, id, "cancel");
   await context.db.deleteFrom("paymentLines").where("runId", "=", id).execute();
+  await context.runtime.effects.paymentRunCancelled(context, id);
   return id;
 }

@@ -4,6 +4,7 @@ import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { cancelTrip } from "./cancel-trip.ts";
 import { closeTrip } from "./close-trip.ts";
+import { extendTrip } from "./extend-trip.ts";
 import { markAdvancePaid } from "./mark-advance-paid.ts";
 import { reopenTrip } from "./reopen-trip.ts";
 import { requestTrip, resubmitTrip } from "./request-trip.ts";
@@ -49,6 +50,11 @@ builder.mutationFields((t) => ({
     type: "Id",
     args: { id: t.arg({ type: "Id" }) },
     resolve: (_, { id }, request) => asMember(request, (context) => cancelTrip(context, id)),
+  }),
+  extendTrip: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), end: t.arg({ type: "Date" }) },
+    resolve: (_, { id, end }, request) => asMember(request, (context) => extendTrip(context, id, end)),
   }),
   closeTrip: t.field({
     type: "Id",

@@ -5,6 +5,10 @@ import { recordAudit, type AuditChange } from "../organisation/audit.ts";
 import type { Trip } from "./load-trip.ts";
 
 const WORDS = {
+  extended: {
+    audit: { en: "Extended the trip", it: "Ha prolungato la trasferta" },
+    notice: { en: "extended your trip", it: "ha prolungato la tua trasferta" },
+  },
   closed: {
     audit: { en: "Closed the trip", it: "Ha chiuso la trasferta" },
     notice: { en: "closed your trip", it: "ha chiuso la tua trasferta" },

@@ -1,13 +1,14 @@
 import { expect } from "vitest";
 import { refusalOf } from "../../../test/api-user.ts";
 import { approve, aWorkflow, reject, waitingFor, withdraw } from "../../../test/builders/approvals.ts";
-import { categoryNamed } from "../../../test/builders/expenses.ts";
+import { categoryNamed, DELETE_EXPENSE } from "../../../test/builders/expenses.ts";
 import { aCustomer, aProject } from "../../../test/builders/organisation.ts";
 import {
   aClosedTrip,
   anApprovedTrip,
   aPrepaidHotel,
   aTripRequest,
+  CANCEL_TRIP,
   NEW_TRIP,
   readStatement,
   readTrip,
@@ -34,6 +35,27 @@ test("prepaid items become prepaid expenses on approval", async ({ company }) =>
   expect(await readTripExpenses(company.employee, id, "merchant date amountBase prepaid")).toEqual([
     { merchant: "Hotel Due Torri", date: "2027-03-01", amountBase: 420_00, prepaid: true },
   ]);
+});
+
+test("the traveller cannot lower a trip's spend by deleting a prepaid item", async ({ company }) => {
+  const { employee } = company;
+  const tripId = await anApprovedTrip(company, { prepaidItems: [await aPrepaidHotel(employee)] });
+  const [{ id }] = await readTripExpenses(employee, tripId, "id");
+
+  const refusal = await refusalOf(employee.send(DELETE_EXPENSE, { write: employee.newWrite(), id }));
+
+  expect(refusal).toMatchObject({ code: "EXPENSE_KEPT_BY_TRIP" });
+});
+
+test("a cancelled trip's prepaid item can be deleted", async ({ company }) => {
+  const { employee, manager } = company;
+  const tripId = await anApprovedTrip(company, { prepaidItems: [await aPrepaidHotel(employee)] });
+  const [{ id }] = await readTripExpenses(employee, tripId, "id");
+  await manager.send(CANCEL_TRIP, { id: tripId });
+
+  await employee.send(DELETE_EXPENSE, { write: employee.newWrite(), id });
+
+  expect(await readTripExpenses(employee, tripId, "id")).toEqual([]);
 });
 
 test("a rejected request is approved as it was sent again", async ({ company: { employee, manager } }) => {

@@ -11,7 +11,10 @@ import {
   REMOVE_DOCUMENT,
   SAVE_DOCUMENT,
   SAVE_PAY_CODES,
+  SHARE_RUN_TOTALS,
 } from "../../builders/payroll.ts";
+import { changePerson } from "../../builders/people.ts";
+import { approvedExpenses, aRun, savePayer } from "../../builders/reimbursements.ts";
 import { ANY_HR, ANY_HR_OR_CONSULTANT, ANY_MEMBER, only } from "../answers.ts";
 
 const FEBRUARY = `selection: { month: "2027-02" }`;
@@ -62,6 +65,16 @@ export const operations = {
     }),
   },
   saveDocument: { answers: only("hr"), document: SAVE_DOCUMENT, arrange: aSharedDocument },
+  shareRunTotals: {
+    answers: only("hr"),
+    document: SHARE_RUN_TOTALS,
+    async arrange(company) {
+      await savePayer(company.hr);
+      await changePerson(company.hr, company.employee, { payrollNumber: "007" });
+      await approvedExpenses(company, {});
+      return { id: await aRun(company.hr, { route: "payroll" }) };
+    },
+  },
   removeDocument: { answers: only("hr"), document: REMOVE_DOCUMENT, arrange: aSharedDocument },
   downloadDocument: { answers: only("hr", "consultant"), document: DOWNLOAD_DOCUMENT, arrange: aSharedDocument },
 };

@@ -1,6 +1,7 @@
 import {
   aBilledTaxi,
   BILL_STATEMENT,
+  CORRECT_REFERENCE,
   EXPORT_BILLED,
   EXPORT_DRAFT,
   rechargedToGlobex,
@@ -47,5 +48,6 @@ export const operations = {
     document: "query ($id: Id!) { billedStatementLines(id: $id) { items { amount } } }",
     arrange: aBilledTaxi,
   },
+  correctInvoiceReference: { answers: only("hr"), document: CORRECT_REFERENCE, arrange: aBilledTaxi },
   exportBilledStatement: { answers: only("hr"), document: EXPORT_BILLED, arrange: aBilledTaxi },
 };

@@ -7,6 +7,7 @@ import {
   CANCEL_TRIP,
   CLAIM_ALLOWANCES,
   CLOSE_TRIP,
+  EXTEND_TRIP,
   MARK_ADVANCE_PAID,
   NEW_TRIP,
   REOPEN_TRIP,
@@ -47,6 +48,7 @@ export const operations = {
     document: CANCEL_TRIP,
     arrange: async ({ employee }) => ({ id: await aTripRequest(employee) }),
   },
+  extendTrip: onApprovedTrip(only("manager", "hr"), EXTEND_TRIP),
   closeTrip: onApprovedTrip(OWNER_MANAGER_AND_HR, CLOSE_TRIP),
   reopenTrip: {
     answers: only("manager", "hr"),

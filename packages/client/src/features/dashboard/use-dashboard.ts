@@ -22,6 +22,10 @@ const DASHBOARD = graphql(
           end
           comment
         }
+        returnedWeeks {
+          weekStart
+          reason
+        }
         clock {
           ...LoadedClock
         }

@@ -56,6 +56,7 @@ export const EXPENSE = graphql(
       status
       reportId
       setByTrip
+      keptByTrip
       missedTrip
       untouched
       warnings {

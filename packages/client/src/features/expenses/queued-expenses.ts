@@ -13,6 +13,7 @@ const NEW_DRAFT = {
   status: "draft" as const,
   reportId: null,
   setByTrip: false,
+  keptByTrip: false,
   missedTrip: false,
   warnings: [],
   receipts: [],

@@ -5,6 +5,7 @@ import { useApiQuery } from "../../api/use-api-query.ts";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { Loaded } from "../../ui/loaded.tsx";
 import { Screen } from "../../ui/screen.tsx";
+import { CorrectReferenceButton } from "./correct-reference-button.tsx";
 import { StatementLines } from "./statement-lines.tsx";
 import { StatementSummary } from "./statement-summary.tsx";
 import { LINE_PAGE, STATEMENT } from "./statement.ts";
@@ -43,7 +44,11 @@ export default function BilledScreen({ id }: { id: string }): ReactNode {
   return (
     <Loaded query={useApiQuery(BILLED, { id })}>
       {({ statement }) => (
-        <Screen width="wide" scroll={false}>
+        <Screen
+          width="wide"
+          scroll={false}
+          footer={<CorrectReferenceButton id={id} invoiceReference={statement.invoiceReference ?? ""} />}
+        >
           <StatementLines lines={lines}>
             <StatementSummary statement={statement} startExport={(format) => exportBilled({ id, format })} />
           </StatementLines>

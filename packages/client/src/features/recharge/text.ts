@@ -34,8 +34,9 @@ export const useRechargeText = defineText("recharge", {
   confirm: { en: "Confirm", it: "Conferma" },
   invoiceReference: { en: "Invoice reference", it: "Numero della fattura" },
   invoiceHint: {
-    en: "These lines are not billed again, and this cannot be undone. A later amendment becomes a difference.",
-    it: "Queste voci non saranno più fatturate, e non si può annullare. Una rettifica successiva diventa una differenza.",
+    en: "These expenses and hours are not billed again, and this cannot be undone. A later amendment becomes a difference.",
+    it: "Queste spese e ore non saranno più fatturate, e non si può annullare. Una rettifica successiva diventa una differenza.",
   },
+  correctReference: { en: "Correct the invoice reference", it: "Correggi il numero della fattura" },
   invoice: { en: "Invoice {{reference}}", it: "Fattura {{reference}}" },
 });

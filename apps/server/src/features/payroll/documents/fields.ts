@@ -8,6 +8,7 @@ import { addDocument } from "./add-document.ts";
 import { downloadDocument } from "./download-document.ts";
 import { listDocuments } from "./queries.ts";
 import { removeDocument } from "./remove-document.ts";
+import { shareRunTotals } from "./run-totals.ts";
 import { saveDocument } from "./save-document.ts";
 
 const DocumentType = builder.simpleObject("Document", {
@@ -45,6 +46,12 @@ builder.mutationFields((t) => ({
     args: { id: t.arg({ type: "Id" }), input: t.arg({ type: DocumentInput }) },
     resolve: (_, { id, input }, request) =>
       asMember(request, (context) => saveDocument(context, id, parseInput(documentInput, input))),
+  }),
+  shareRunTotals: t.field({
+    type: "Id",
+    description: "Shares what a payment run adds to each payslip, and gives the document's id.",
+    args: { runId: t.arg({ type: "Id" }) },
+    resolve: (_, { runId }, request) => asMember(request, (context) => shareRunTotals(context, runId)),
   }),
   removeDocument: t.boolean({
     args: { id: t.arg({ type: "Id" }) },

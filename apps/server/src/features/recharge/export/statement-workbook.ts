@@ -4,7 +4,7 @@ import { sumOf } from "@hr/rules/sum";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
 import { moneyCell, type Cell } from "../../../exports/table.ts";
 import { writeWorkbook, type Sheet } from "../../../exports/workbook.ts";
-import type { BillableHours } from "../draft-statement.ts";
+import type { BillableHours } from "../unbilled-hours.ts";
 import type { StatementFacts } from "./statement-facts.ts";
 import { statementWords } from "./words.ts";
 

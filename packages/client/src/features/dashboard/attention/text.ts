@@ -11,6 +11,7 @@ export const useAttentionText = defineText("attention", {
   rejected_leave: { en: "Leave request rejected", it: "Richiesta di assenza rifiutata" },
   rejected_trip: { en: "Trip request rejected", it: "Richiesta di trasferta rifiutata" },
   rejected_attendance: { en: "Attendance request rejected", it: "Richiesta di correzione rifiutata" },
+  returnedWeek: { en: "Timesheet returned to draft", it: "Foglio ore riportato in bozza" },
   receiptFailed: { en: "A receipt was not uploaded", it: "Una ricevuta non è stata caricata" },
   receiptRefused: { en: "A receipt was refused", it: "Una ricevuta non è stata accettata" },
   toDecide_one: { en: "1 request waits for your decision", it: "1 richiesta attende la tua decisione" },

@@ -1,4 +1,4 @@
-import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { sumOf } from "@hr/rules/sum";
 import type { LucideIcon } from "lucide-react-native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -29,6 +29,7 @@ export function useNeeds({ dashboard, clock }: WidgetProps): Need[] {
   return [
     ...useMissingPunches(clock.loaded?.datesToMend ?? []),
     ...useRejections(dashboard?.rejections ?? []),
+    ...useReturnedWeeks(dashboard?.returnedWeeks ?? []),
     ...useStuckReceipts(),
     ...useUnshownApprovals(dashboard),
   ];
@@ -60,6 +61,20 @@ function useRejections(rejections: Dashboard["rejections"]): Need[] {
     title: t(`rejected_${rejection.subject}`),
     subtitle: `${format.period(rejection)} · ${shortened(rejection.comment)}`,
     onPress: () => navigator.openPath(recordPath(rejection)),
+  }));
+}
+
+function useReturnedWeeks(weeks: Dashboard["returnedWeeks"]): Need[] {
+  const t = useAttentionText();
+  const format = useFormat();
+  const navigator = useNavigator();
+  return weeks.map(({ weekStart, reason }) => ({
+    id: `week of ${weekStart}`,
+    icon: CircleAlert,
+    tone: "warning",
+    title: t("returnedWeek"),
+    subtitle: `${format.period(weekOf(weekStart))} · ${shortened(reason)}`,
+    onPress: () => navigator.open("timesheet", { weekStart }),
   }));
 }
 

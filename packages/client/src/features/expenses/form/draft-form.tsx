@@ -53,7 +53,9 @@ export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartO
     >
       <Header
         title={expense ? undefined : t("newExpense")}
-        actions={expense && [{ icon: Trash, label: t("deleteExpense"), onPress: askToDelete }]}
+        actions={
+          expense && !expense.keptByTrip ? [{ icon: Trash, label: t("deleteExpense"), onPress: askToDelete }] : []
+        }
       />
       {draft.isOutdated && (
         <Banner

@@ -2,10 +2,12 @@ import { filesOf, isJournal } from "@hr/rules/reimbursements/run";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { Button } from "../../../ui/button.tsx";
 import { ExportButton } from "../../../ui/export-button.tsx";
 import { Inline, Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useIsWide } from "../../../ui/theme.ts";
+import { showToast } from "../../../ui/toasts.tsx";
 import type { Run } from "./queries.ts";
 import { useRunsText } from "./text.ts";
 
@@ -15,12 +17,24 @@ const EXPORT_RUN = graphql(`
   }
 `);
 
+const SHARE_TOTALS = graphql(`
+  mutation ShareRunTotals($id: Id!) {
+    shareRunTotals(runId: $id)
+  }
+`);
+
 export function RunFiles({ run }: { run: Run }): ReactNode {
   const t = useRunsText();
   const exportRun = useApiMutation(EXPORT_RUN);
+  const shareTotals = useApiMutation(SHARE_TOTALS);
   const files = filesOf(run);
   const pairs = [files.filter((file) => !isJournal(file)), files.filter(isJournal)];
   const rows = useIsWide() ? [files] : pairs;
+
+  async function share(): Promise<void> {
+    await shareTotals({ id: run.id });
+    showToast(t("totalsShared"));
+  }
 
   return (
     <Stack gap="s">
@@ -37,6 +51,7 @@ export function RunFiles({ run }: { run: Run }): ReactNode {
           ))}
         </Inline>
       ))}
+      {files.includes("payrollXlsx") && <Button kind="secondary" label={t("shareTotals")} onPress={share} />}
       {run.status === "open" && run.total > 0 && (
         <Text variant="small" colour="muted" align="center">
           {t(run.route === "bank" ? "bankFilesHint" : "payrollFilesHint")}

@@ -51,6 +51,11 @@ export const useRunsText = defineText("paymentRuns", {
     en: "Give the bank the SEPA or the CBI file, never both. The journal goes to accounting.",
     it: "Carica in banca il file SEPA o il CBI, mai entrambi. La prima nota va alla contabilità.",
   },
+  shareTotals: { en: "Share the totals with payroll", it: "Condividi i totali con il consulente" },
+  totalsShared: {
+    en: "Your payroll consultant now has the totals under Documents",
+    it: "Il consulente ora trova i totali tra i Documenti",
+  },
   payrollFilesHint: {
     en: "The totals go to your payroll consultant, and the journal to accounting.",
     it: "I totali vanno al consulente del lavoro, la prima nota alla contabilità.",

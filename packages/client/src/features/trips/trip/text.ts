@@ -5,6 +5,12 @@ export const useTripText = defineText("trip", {
   addHours: { en: "Add hours", it: "Aggiungi ore" },
   edit: { en: "Edit and send again", it: "Modifica e invia di nuovo" },
 
+  extend: { en: "Extend trip", it: "Prolunga trasferta" },
+  extendNow: { en: "Extend it", it: "Conferma proroga" },
+  extendHint: {
+    en: "The new days count for attendance and allowances. The budget stays as it is.",
+    it: "I nuovi giorni valgono per presenze e diarie. Il budget resta invariato.",
+  },
   close: { en: "Close trip", it: "Chiudi trasferta" },
   closeNow: { en: "Close it", it: "Conferma chiusura" },
   closeHint: {
@@ -12,8 +18,8 @@ export const useTripText = defineText("trip", {
     it: "Una trasferta chiusa non accetta altre ore o spese. Un responsabile può riaprirla.",
   },
   lastDayHint: {
-    en: "If the trip ended early, choose the day of the return.",
-    it: "Se la trasferta è finita prima, scegli il giorno del rientro.",
+    en: "If the trip ended early, choose the day of the return. If it ran longer, a manager must extend it first.",
+    it: "Se la trasferta è finita prima, scegli il giorno del rientro. Se è durata di più, un responsabile deve prima prolungarla.",
   },
   ended: {
     en: "The trip is over. Add what is missing, then close it.",

@@ -1,5 +1,6 @@
 import { daysBetween } from "@hr/rules/calendar/dates";
-import { travelsOrOversees } from "@hr/rules/trips/trip-actions";
+import { mayExtend, travelsOrOversees } from "@hr/rules/trips/trip-actions";
+import { isOpenTrip } from "@hr/rules/trips/trip-lifecycle";
 import { useState, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
@@ -16,6 +17,7 @@ import { TripStatusBadge } from "../status-badge.tsx";
 import { useTripsText } from "../text.ts";
 import { TRIP, type Trip } from "../trip-query.ts";
 import { CloseTripSheet } from "./close-trip-sheet.tsx";
+import { ExtendTripButton } from "./extend-trip-button.tsx";
 import { useTripText } from "./text.ts";
 import { TripRecords } from "./trip-records.tsx";
 import { useTripActions } from "./use-trip-actions.ts";
@@ -40,6 +42,7 @@ function TripPage({ trip }: { trip: Trip }): ReactNode {
       {travelsOrOversees(member, trip) && <TripRecords trip={trip} />}
       <RequestFacts trip={trip} />
       <ApprovalTrail subjectId={trip.id} />
+      {isOpenTrip(trip.status) && mayExtend(member, trip) && <ExtendTripButton trip={trip} />}
       {cancel && <Button {...cancel} />}
       {closing && <CloseTripSheet trip={trip} onClose={() => setClosing(false)} />}
     </Screen>

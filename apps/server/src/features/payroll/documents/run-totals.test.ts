@@ -1,0 +1,62 @@
+import { readSheet } from "read-excel-file/node";
+import { expect } from "vitest";
+import { refusalOf } from "../../../../test/api-user.ts";
+import { noticesOf } from "../../../../test/builders/notifications.ts";
+import { DOWNLOAD_DOCUMENT, SHARE_RUN_TOTALS } from "../../../../test/builders/payroll.ts";
+import { changePerson } from "../../../../test/builders/people.ts";
+import { anOpenRun, approvedExpenses, aRun, CANCEL_RUN, savePayer } from "../../../../test/builders/reimbursements.ts";
+import { test } from "../../../../test/fixtures.ts";
+
+async function aSharedRun(company) {
+  const { hr, employee } = company;
+  await savePayer(hr);
+  await changePerson(hr, employee, { payrollNumber: "007" });
+  await approvedExpenses(company, { amount: 38_50 }, { amount: 61_20 });
+  const id = await aRun(hr, { route: "payroll" });
+  return { id, documentId: await hr.send(SHARE_RUN_TOTALS, { id }) };
+}
+
+async function documentsOf(user) {
+  return (await user.send("{ documents { items { title } } }")).items;
+}
+
+test("the consultant gets a shared run's total for each person, and none of its expenses", async ({ company }) => {
+  const { consultant } = company;
+  const { documentId } = await aSharedRun(company);
+
+  const { link } = await consultant.send(DOWNLOAD_DOCUMENT, { id: documentId });
+
+  const [, ...rows] = await readSheet(await consultant.download(link));
+  expect(rows).toEqual([["007", "Emma Employee", "0420", 99.7, "EUR", new Date("2099-03-02")]]);
+});
+
+test("a run that is shared twice is one document", async ({ company }) => {
+  const { id } = await aSharedRun(company);
+
+  await company.hr.send(SHARE_RUN_TOTALS, { id });
+
+  expect(await documentsOf(company.consultant)).toEqual([{ title: "Reimbursements, payment run 1" }]);
+});
+
+test("a run that the bank pays cannot go to payroll too", async ({ company }) => {
+  const id = await anOpenRun(company);
+
+  expect(await refusalOf(company.hr.send(SHARE_RUN_TOTALS, { id }))).toMatchObject({ code: "RUN_HAS_NO_SUCH_FILE" });
+});
+
+test("cancelling a shared run removes its totals", async ({ company }) => {
+  const { id } = await aSharedRun(company);
+
+  await company.hr.send(CANCEL_RUN, { id });
+
+  expect(await documentsOf(company.consultant)).toEqual([]);
+});
+
+test("the consultant is told that a shared run was cancelled", async ({ company }) => {
+  const { id } = await aSharedRun(company);
+
+  await company.hr.send(CANCEL_RUN, { id });
+
+  const texts = (await noticesOf(company.consultant)).map(({ text }) => text);
+  expect(texts).toContain("Acme has cancelled payment run 1. Leave its totals out of the payslips.");
+});

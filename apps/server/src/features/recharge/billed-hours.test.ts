@@ -1,0 +1,65 @@
+import { expect } from "vitest";
+import { aProject } from "../../../test/builders/organisation.ts";
+import { BILL_STATEMENT, draftStatement, rechargedToGlobex, TAXI } from "../../../test/builders/recharge.ts";
+import { anApprovedWeek, aTimeEntry, RETURN_WEEK } from "../../../test/builders/timesheets.ts";
+import { test } from "../../../test/fixtures.ts";
+
+/** November is billed with 150 minutes of 3 November. */
+async function billedNovember(company) {
+  const { scope: november } = await rechargedToGlobex(company, TAXI);
+  const projectId = await aProject(company.hr, { customerId: november.customerId });
+  const work = (date, minutes) => aTimeEntry(company.employee, { date, projectId, minutes, billable: true });
+  await work("2026-11-03", 150);
+  const weekId = await anApprovedWeek(company, "2026-11-02");
+  const id = await company.hr.send(BILL_STATEMENT, { scope: november, total: TAXI.amount });
+  return { id, weekId, work, november, december: { ...november, start: "2026-12-01", end: "2026-12-31" } };
+}
+
+async function hoursToBill(hr, scope) {
+  return (await draftStatement(hr, scope, "hours { minutes }")).hours;
+}
+
+test("billed hours are not on a statement whose period overlaps", async ({ company }) => {
+  const { november } = await billedNovember(company);
+
+  expect(await hoursToBill(company.hr, november)).toEqual([]);
+});
+
+test("hours that are approved after their period was billed go on the next statement", async ({ company }) => {
+  const { work, december } = await billedNovember(company);
+
+  await work("2026-11-10", 240);
+  await anApprovedWeek(company, "2026-11-09");
+
+  expect(await hoursToBill(company.hr, december)).toEqual([{ minutes: 240 }]);
+});
+
+test("a billed week that is back in draft is not credited", async ({ company }) => {
+  const { weekId, december } = await billedNovember(company);
+
+  await company.hr.send(RETURN_WEEK, { id: weekId, reason: "Tuesday is short." });
+
+  expect(await hoursToBill(company.hr, december)).toEqual([]);
+});
+
+test("a billed week that is approved again adds only its difference", async ({ company }) => {
+  const { weekId, work, december } = await billedNovember(company);
+  await company.hr.send(RETURN_WEEK, { id: weekId, reason: "Tuesday is short." });
+
+  await work("2026-11-03", 30);
+  await anApprovedWeek(company, "2026-11-02");
+
+  expect(await hoursToBill(company.hr, december)).toEqual([{ minutes: 30 }]);
+});
+
+test("a billed statement keeps the hours that it had", async ({ company }) => {
+  const { id, work } = await billedNovember(company);
+
+  await work("2026-11-10", 240);
+  await anApprovedWeek(company, "2026-11-09");
+
+  const statement = await company.hr.send("query ($id: Id!) { billedStatement(id: $id) { hours { minutes } } }", {
+    id,
+  });
+  expect(statement.hours).toEqual([{ minutes: 150 }]);
+});

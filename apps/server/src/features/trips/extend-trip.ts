@@ -1,0 +1,18 @@
+import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { checkExtension, mayExtend } from "@hr/rules/trips/trip-actions";
+import type { MemberContext } from "../../context/context.ts";
+import { notAllowed } from "../../context/permissions.ts";
+import { lockTrip } from "./load-trip.ts";
+import { recordTripChange } from "./record-trip-change.ts";
+
+export async function extendTrip(context: MemberContext, id: string, end: CalendarDate): Promise<string> {
+  const trip = await lockTrip(context, id);
+  if (!mayExtend(context.member, trip)) throw notAllowed();
+  checkExtension(trip, end);
+
+  await context.db.updateTable("trips").set({ endDate: end }).where("id", "=", id).execute();
+  await recordTripChange(context, trip, "extended", [
+    { label: { en: "Last day", it: "Ultimo giorno" }, before: trip.end, after: end },
+  ]);
+  return id;
+}

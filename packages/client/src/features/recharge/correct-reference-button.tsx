@@ -1,0 +1,54 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { referenceInput } from "@hr/rules/recharge/statement";
+import { useState, type ReactNode } from "react";
+import { graphql } from "../../api/graphql.ts";
+import { useApiMutation } from "../../api/use-api-mutation.ts";
+import { FormSheet } from "../../forms/form-frames.tsx";
+import { useForm } from "../../forms/use-form.ts";
+import { Button } from "../../ui/button.tsx";
+import { Actions } from "../../ui/screen.tsx";
+import { useRechargeText } from "./text.ts";
+
+const CORRECT_REFERENCE = graphql(`
+  mutation CorrectInvoiceReference($id: Id!, $invoiceReference: String!) {
+    correctInvoiceReference(id: $id, invoiceReference: $invoiceReference)
+  }
+`);
+
+interface Props {
+  id: string;
+  invoiceReference: string;
+}
+
+export function CorrectReferenceButton(statement: Props): ReactNode {
+  const t = useRechargeText();
+  const [correcting, setCorrecting] = useState(false);
+  return (
+    <>
+      <Actions>
+        <Button kind="secondary" label={t("correctReference")} onPress={() => setCorrecting(true)} />
+      </Actions>
+      {correcting && <ReferenceSheet {...statement} onClose={() => setCorrecting(false)} />}
+    </>
+  );
+}
+
+function ReferenceSheet({ id, invoiceReference, onClose }: Props & { onClose: () => void }): ReactNode {
+  const t = useRechargeText();
+  const correct = useApiMutation(CORRECT_REFERENCE);
+  const form = useForm({
+    initial: { invoiceReference },
+    async save(values) {
+      await correct({ id, ...parseInput(referenceInput, values) });
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet form={form} title={t("correctReference")} action={t("confirm")} onClose={onClose}>
+      <form.Field name="invoiceReference">
+        {(field) => <field.Text kind="code" label={t("invoiceReference")} />}
+      </form.Field>
+    </FormSheet>
+  );
+}
