@@ -9,3 +9,31 @@ test("texts stay as typed, and a negative amount stays a number", async () => {
 
   expect((await readSheet(bytes))[1]).toEqual(["=2+2", "+Plus Srl", "007", -12.5]);
 });
+
+async function readBack(rows) {
+  return (await readSheet(await writeWorkbook([{ name: "Lines", headings: ["First"], rows }]))).slice(1);
+}
+
+test("markup in a text stays text", async () => {
+  expect(await readBack([['R&D </t> "Però" 🙂']])).toEqual([['R&D </t> "Però" 🙂']]);
+});
+
+test("a character that XML cannot hold is left out", async () => {
+  expect(await readBack([["Ta\u0000x\u000Bi\uD83D"]])).toEqual([["Taxi"]]);
+});
+
+test("a date is written as a date", async () => {
+  expect(await readBack([[{ date: "2027-03-28" }]])).toEqual([[new Date("2027-03-28")]]);
+});
+
+test("a cell beyond column Z keeps its place", async () => {
+  const [row] = await readBack([[...Array(27).fill(null), "AB"]]);
+
+  expect(row.indexOf("AB")).toBe(27);
+});
+
+test("a long sheet keeps every row in order", async () => {
+  const rows = Array.from({ length: 1200 }, (_, index) => [`Row ${index}`]);
+
+  expect(await readBack(rows)).toEqual(rows);
+});
