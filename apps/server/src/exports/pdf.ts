@@ -1,6 +1,5 @@
 import { fileURLToPath } from "node:url";
 import type { Language } from "@hr/rules/language";
-import pdfmake from "pdfmake";
 import type { Content } from "pdfmake/interfaces.js";
 
 /** A4, in points. */
@@ -22,11 +21,13 @@ const ROBOTO = {
   bold: fileURLToPath(import.meta.resolve("pdfmake/fonts/Roboto/Roboto-Medium.ttf")),
 };
 
-pdfmake.setFonts({ Roboto: ROBOTO });
-pdfmake.setLocalAccessPolicy((path) => Object.values(ROBOTO).includes(path));
-pdfmake.setUrlAccessPolicy(() => false);
+export async function writePdf({ title, language, footer, content }: PdfDocument): Promise<Uint8Array> {
+  // The PDF libraries are large, so only a thread that writes a PDF loads them.
+  const { default: pdfmake } = await import("pdfmake");
+  pdfmake.setFonts({ Roboto: ROBOTO });
+  pdfmake.setLocalAccessPolicy((path) => Object.values(ROBOTO).includes(path));
+  pdfmake.setUrlAccessPolicy(() => false);
 
-export function writePdf({ title, language, footer, content }: PdfDocument): Promise<Uint8Array> {
   return pdfmake
     .createPdf({
       info: { title },

@@ -1,8 +1,8 @@
-import { PDFDocument, type PDFPage } from "@cantoo/pdf-lib";
+import type { PDFPage } from "@cantoo/pdf-lib";
 import type { Language, Translated } from "@hr/rules/language";
 import type { Content } from "pdfmake/interfaces.js";
 import { INKS, writePdf, type PdfDocument } from "./pdf.ts";
-import { receiptSheets, type ReceiptFile } from "./receipt-sheets.ts";
+import type { ReceiptFile } from "./receipt-sheets.ts";
 
 export interface AppendedReceipt extends ReceiptFile {
   /** Names the line that it proves. */
@@ -18,6 +18,9 @@ const UNREADABLE: Translated = {
 
 /** Writes the document, then a captioned page for each photo and for each page of a PDF receipt. */
 export async function writePdfWithReceipts(document: PdfDocument, receipts: AppendedReceipt[]): Promise<Uint8Array> {
+  const { PDFDocument } = await import("@cantoo/pdf-lib");
+  const { receiptSheets } = await import("./receipt-sheets.ts");
+
   const captions: Content[] = [];
   const sheetsOfReceipts: PDFPage[][] = [];
   for (const receipt of receipts) {

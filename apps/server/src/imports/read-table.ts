@@ -6,7 +6,6 @@ import { offMainThread } from "../exports/off-main-thread.ts";
 import type { Runtime } from "../services.ts";
 import { findHeadings } from "./find-headings.ts";
 import { readCsv } from "./read-csv.ts";
-import { readWorkbook } from "./read-workbook.ts";
 import { tableTooLarge } from "./table-size.ts";
 
 const MAX_COLUMNS = 500;
@@ -53,6 +52,7 @@ async function readRows({ bytes, columns }: TableFile): Promise<{ rows: Cell[][]
   const format = (await fileTypeFromBuffer(bytes))?.ext ?? "csv";
   if (OTHER_DOCUMENTS.has(format)) throw new Refusal("FILE_NOT_A_TABLE");
   if (!WORKBOOKS.has(format)) return readCsv(bytes, columns);
+  const { readWorkbook } = await import("./read-workbook.ts");
   const sheets = (await readWorkbook(bytes)).map((rows) => ({ rows }));
   return findHeadings(sheets, columns);
 }
