@@ -71,6 +71,27 @@ create table sessions (
 create index on sessions (account_id);
 call keep_apart('sessions');
 
+-- Every request starts with this: it names the organisation and checks the session in one round trip.
+create function enter_as_member(org uuid, session uuid, member uuid) returns setof json language plpgsql as $$
+begin
+  perform set_config('app.org_id', org::text, true);
+  return query
+    select json_build_object(
+      'client', client,
+      'member', json_build_object(
+        'id', members.id, 'name', members.name, 'role', role, 'language', language, 'managerId', manager_id
+      ),
+      'organisation', json_build_object(
+        'id', organisations.id, 'name', organisations.name, 'country', country, 'timeZone', time_zone,
+        'currency', currency, 'clocksPerDay', clocks_per_day
+      )
+    )
+    from sessions
+    join members on members.id = sessions.member_id
+    join organisations on organisations.id = members.org_id
+    where sessions.id = session and members.id = member and members.active;
+end $$;
+
 -- The ids of writes that devices queued and the server has applied.
 create table applied_writes (
   org_id uuid not null default current_org_id(),

@@ -25,6 +25,7 @@ create table trips (
   foreign key (org_id, customer_id) references customers (org_id, id)
 );
 create index on trips (member_id, end_date);
+create index on trips (org_id, end_date);
 create index on trips (org_id, status, start_date);
 call keep_apart('trips');
 

@@ -1,6 +1,7 @@
 import type { Client } from "@hr/rules/accounts/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import { enterOrganisation, type Member, type MemberContext, type Organisation } from "../context/context.ts";
+import { sql } from "kysely";
+import type { MemberContext } from "../context/context.ts";
 import { countUse, inTurn } from "../context/fair-share.ts";
 import { notAllowed } from "../context/permissions.ts";
 import { readSessionToken } from "../context/session-token.ts";
@@ -10,6 +11,8 @@ import { tokenOf, type ApiRequest } from "./request.ts";
 interface RequestContext extends MemberContext {
   client: Client;
 }
+
+type Caller = Pick<RequestContext, "client" | "member" | "organisation">;
 
 /**
  * Runs one root field in a transaction of its own, as the signed-in member. With one transaction
@@ -30,8 +33,7 @@ export async function asMember<Result>(
   await countUse("operations", membership.memberId);
   return inTurn(membership.memberId, () =>
     runtime.database.tenant.transaction().execute(async (db) => {
-      await enterOrganisation(db, membership.orgId);
-      const caller = await loadCaller(db, sessionId, membership.memberId);
+      const caller = await enterAsMember(db, sessionId, membership);
       return work({ db, now: runtime.clock(), runtime, ...caller });
     }),
   );
@@ -56,20 +58,13 @@ export function asQueuedWrite(
   });
 }
 
-async function loadCaller(
+async function enterAsMember(
   db: Db,
   sessionId: string,
-  memberId: string,
-): Promise<{ member: Member; organisation: Organisation; client: Client }> {
-  const { client, orgId, orgName, country, timeZone, currency, clocksPerDay, ...member } = await db
-    .selectFrom("sessions")
-    .innerJoin("members", "members.id", "sessions.memberId")
-    .innerJoin("organisations", "organisations.id", "members.orgId")
-    .select(["client", "members.id", "members.name", "role", "language", "managerId"])
-    .select(["members.orgId", "organisations.name as orgName", "country", "timeZone", "currency", "clocksPerDay"])
-    .where("sessions.id", "=", sessionId)
-    .where("members.id", "=", memberId)
-    .where("members.active", "=", true)
-    .executeTakeFirstOrThrow(() => new Refusal("SESSION_REVOKED"));
-  return { client, member, organisation: { id: orgId, name: orgName, country, timeZone, currency, clocksPerDay } };
+  { orgId, memberId }: { orgId: string; memberId: string },
+): Promise<Caller> {
+  const query = sql<{ caller: Caller }>`select enter_as_member(${orgId}, ${sessionId}, ${memberId}) as caller`;
+  const [row] = (await query.execute(db)).rows;
+  if (!row) throw new Refusal("SESSION_REVOKED");
+  return row.caller;
 }

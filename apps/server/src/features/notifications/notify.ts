@@ -43,6 +43,7 @@ export async function notifyEach(
   const { db, now } = context;
   if (notices.length === 0) return;
 
+  // Each reader is looked up. With a plain join, the planner may read every member for a single notice.
   const { rows: saved } = await sql<SavedNotice>`
     with saved as (
       insert into notices (member_id, topic, text, path, created_at)
@@ -54,7 +55,7 @@ export async function notifyEach(
     select member_id, topic, text ->> language::text as sentence, path, email,
       topic not in (select topic from muted_topics where member_id = members.id) as wants_email,
       sessions_to_push(members.id, ${now}) as phone_session_ids
-    from saved join members on members.id = saved.member_id
+    from saved, lateral (select id, email, language from members where id = saved.member_id limit 1) as members
   `.execute(db);
 
   await enqueueEmails(context, saved);
