@@ -42,11 +42,12 @@ async function aMonthOfWork(company) {
 
 async function filesOf(hr, { receiptId, reportId, runId }) {
   const exported = async (mutation, variables) => (await awaitExport(hr, await hr.send(mutation, variables))).bytes;
+  const report = await readPdf(await exported(EXPORT_REPORT, { id: reportId, format: "pdf" }));
   return {
     attendance: String(await exported(EXPORT_ATTENDANCE, { month: DATE.slice(0, 7) })),
     transfers: String(await exported(EXPORT_RUN, { id: runId, file: "sepa" })),
     // A PDF's bytes hold the time at which it was made.
-    reportPages: await readPdf(await exported(EXPORT_REPORT, { id: reportId, format: "pdf" })),
+    reportPages: report.map(({ lines }) => lines),
     receipt: (await hr.download(await hr.send(RECEIPT_LINK, { id: receiptId }))).toString("hex"),
   };
 }

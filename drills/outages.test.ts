@@ -1,4 +1,5 @@
-import { rename, rm, writeFile } from "node:fs/promises";
+import { randomUUID } from "node:crypto";
+import { rename, symlink, writeFile } from "node:fs/promises";
 import { expect } from "vitest";
 import { refusalOf } from "../apps/server/test/api-user.ts";
 import { SEND_CODE, WITH_CODE } from "../apps/server/test/builders/accounts.ts";
@@ -16,13 +17,15 @@ const UNSENT_MAIL = "select from graphile_worker.jobs where task_identifier = 's
 
 /** Puts a plain file in the folder's place. Permissions would not stop a server that runs as root. */
 async function whileUnwritable(folder: string, work) {
-  await rename(folder, `${folder}-away`);
+  const elsewhere = `${folder}-${randomUUID()}`;
+  await rename(folder, elsewhere);
   await writeFile(folder, "");
   try {
     return await work();
   } finally {
-    await rm(folder);
-    await rename(`${folder}-away`, folder);
+    // A link replaces the file in one step. In a gap between two, a retry could make a new, empty folder.
+    await symlink(elsewhere, `${folder}-link`);
+    await rename(`${folder}-link`, folder);
   }
 }
 

@@ -61,10 +61,10 @@ test("what two tabs save offline at the same moment is stored once each", async 
   await profile.setOffline(true);
 
   await inBoth((tab) => press(tab, "Save draft"));
-  await inBoth((tab) => press(tab, /changes? waiting/));
+  await inBoth((tab) => shown(tab, "Pending sync").first().waitFor());
   await profile.setOffline(false);
 
-  await inBoth(untilAllIsSent);
+  await inBoth((tab) => shown(tab, "Pending sync").first().waitFor({ state: "hidden" }));
   const stored = await company.employee.send("{ recentExpenses { amount } }");
   expect(stored.map(({ amount }) => amount).sort()).toEqual([1_00, 2_00]);
 });
