@@ -10,7 +10,7 @@ test("picked expenses are submitted as one report", async ({ page }) => {
   await anExpense(employee, { merchant: "Cinema", amount: 9_00 });
   await signIn(page, employee, "/expenses");
 
-  await press(page, "Make report");
+  await press(page, "Submit together");
   await page.getByRole("checkbox", { name: "Cinema" }).click();
   await press(page, "Review");
   await press(page, "Submit");

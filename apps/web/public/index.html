@@ -20,6 +20,19 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline: 2px solid light-dark(#1f44a3, #9db8ff);
+        outline-offset: -2px;
+      }
+      /* On a filled button the ring has the button's own colour. */
+      button:focus-visible {
+        box-shadow: inset 0 0 0 4px light-dark(#ffffff, #191c22);
+      }
+      @media (hover: hover) {
+        :is(button, [role="radio"], [role="checkbox"]):not([aria-disabled="true"]):hover {
+          background-image: linear-gradient(#8a92a11f 0 0);
+        }
+      }
     </style>
   </head>
   <body>

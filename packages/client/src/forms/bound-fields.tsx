@@ -64,7 +64,7 @@ function BoundSegments<Value>({ options, ...field }: Unbound<SelectFieldProps<Va
   const { error, ...binding } = useBinding<Value>();
   return (
     <Field {...field} error={error}>
-      <Segments label={field.label} options={options} {...binding} />
+      <Segments wrap label={field.label} options={options} {...binding} />
     </Field>
   );
 }

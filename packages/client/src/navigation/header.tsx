@@ -1,7 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useLayoutEffect, useRef, type ReactNode } from "react";
+import { Platform, StyleSheet, View } from "react-native";
 import { IconButton, type IconButtonProps } from "../ui/button.tsx";
-import { Inline } from "../ui/stack.tsx";
+import { space } from "../ui/theme.ts";
+
+const styles = StyleSheet.create({
+  // A native header has a margin of its own.
+  buttons: { flexDirection: "row", paddingRight: Platform.OS === "web" ? space.s : 0 },
+});
 
 /** Gives the screen's header a title of its own, or buttons at its right. */
 export function Header({ title, actions = [] }: { title?: string; actions?: IconButtonProps[] }): ReactNode {
@@ -22,7 +28,7 @@ export function Header({ title, actions = [] }: { title?: string; actions?: Icon
     const buttons = latest.current.map((action, index) => (
       <IconButton key={action.label} {...action} onPress={() => latest.current[index]?.onPress()} />
     ));
-    navigation.setOptions({ headerRight: () => <Inline gap="none">{buttons}</Inline> });
+    navigation.setOptions({ headerRight: () => <View style={styles.buttons}>{buttons}</View> });
     return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, look]);
 

@@ -59,16 +59,18 @@ function TabContent({ screen }: { screen: NamedScreen }): ReactNode {
 }
 
 function TabIcon({ menu: { icon, Badge }, focused }: { menu: MenuEntry; focused: boolean }): ReactNode {
+  const colours = useColours();
   return (
-    <>
-      <Icon icon={icon} size={23} colour={focused ? "accent" : "muted"} />
+    <View style={[styles.pill, focused && { backgroundColor: colours.accentSoft }]}>
+      <Icon icon={icon} size={22} colour={focused ? "accent" : "muted"} />
       <View style={styles.badge}>{Badge && <Badge />}</View>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   hidden: { display: "none" },
-  label: { fontSize: 11, lineHeight: 15, fontWeight: "600" },
-  badge: { position: "absolute", top: -3, left: 20, width: 44, alignItems: "flex-start" },
+  label: { marginTop: 2, fontSize: 11, lineHeight: 15, fontWeight: "600" },
+  pill: { width: 56, height: 28, borderRadius: 14, alignItems: "center", justifyContent: "center" },
+  badge: { position: "absolute", top: -3, left: 34, width: 44, alignItems: "flex-start" },
 });

@@ -23,6 +23,12 @@ export function ArchivedBadge(): ReactNode {
   return <Badge label={t("archived")} />;
 }
 
+/** Marks what is new, where a word would crowd the text. */
+export function Dot({ label }: { label: string }): ReactNode {
+  const colours = useColours();
+  return <View role="img" aria-label={label} style={[styles.dot, { backgroundColor: colours.accent }]} />;
+}
+
 /** How many things wait. Draws nothing for none. */
 export function Count({ count }: { count: number }): ReactNode {
   const colours = useColours();
@@ -39,5 +45,6 @@ export function Count({ count }: { count: number }): ReactNode {
 const styles = StyleSheet.create({
   line: { flexDirection: "row" },
   badge: { paddingHorizontal: space.s, paddingVertical: 3, borderRadius: 6, flexShrink: 1 },
+  dot: { width: 10, height: 10, borderRadius: radius.pill },
   count: { minWidth: 18, paddingHorizontal: 5, paddingVertical: 1, alignItems: "center", borderRadius: radius.pill },
 });

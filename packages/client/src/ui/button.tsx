@@ -88,7 +88,7 @@ const useStyles = themedStyles((colours) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: space.s,
-    paddingHorizontal: 20,
+    paddingHorizontal: space.l,
     paddingVertical: space.s,
     borderRadius: radius.control,
   },

@@ -1,10 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import type { Paged } from "../api/use-paged-query.ts";
 import { EmptyState, type EmptyStateProps } from "./empty-state.tsx";
 import { Loaded } from "./loaded.tsx";
 import { Row, useRowStyles, type RowProps } from "./row.tsx";
+import { SCROLLING } from "./scrolling.ts";
 import { Cells, Headings, type Column } from "./table.tsx";
 import { Text } from "./text.tsx";
 import { radius, space, themedStyles, useIsWide } from "./theme.ts";
@@ -34,12 +35,26 @@ interface Props<Item> {
   header?: ReactNode;
 }
 
+/** A list has no height of its own. In a wide window it asks for that of its content, so that a footer can follow it. */
+function useOwnHeight(loaded: boolean): { height: number; measure: (width: number, height: number) => void } {
+  const wide = useIsWide();
+  const windowHeight = useWindowDimensions().height;
+  const [shortHeight, setShortHeight] = useState<number | null>(null);
+  return {
+    height: wide ? (shortHeight ?? windowHeight) : 0,
+    measure(_width, height) {
+      if (wide && loaded) setShortHeight(height < windowHeight ? Math.ceil(height) : null);
+    },
+  };
+}
+
 /** A list of any length. It mounts only the rows in sight, and loads the next page near its end. */
 export function List<Item>({ query, keyOf, row, columns, groupOf, empty, header }: Props<Item>): ReactNode {
   const styles = useStyles();
   const refreshControl = usePullToRefresh();
   const table = useIsWide() ? columns : undefined;
   const items = query.data ?? [];
+  const { height, measure } = useOwnHeight(query.data !== undefined);
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const group = groupOf?.(item);
@@ -56,23 +71,26 @@ export function List<Item>({ query, keyOf, row, columns, groupOf, empty, header 
   }
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      onEndReached={query.loadMore}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={KEEP_POSITION}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <>
-          {header ? <View style={styles.header}>{header}</View> : null}
-          {table && items.length > 0 && <Headings columns={table} />}
-        </>
-      }
-      ListEmptyComponent={<Loaded query={query}>{() => <EmptyState {...empty} />}</Loaded>}
-    />
+    <View style={[styles.frame, { flexBasis: height }]}>
+      <FlashList
+        {...SCROLLING}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        onEndReached={query.loadMore}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={KEEP_POSITION}
+        onContentSizeChange={measure}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <>
+            {header ? <View style={styles.header}>{header}</View> : null}
+            {table && items.length > 0 && <Headings columns={table} />}
+          </>
+        }
+        ListEmptyComponent={<Loaded query={query}>{() => <EmptyState {...empty} />}</Loaded>}
+      />
+    </View>
   );
 }
 
@@ -107,6 +125,7 @@ function TableLine<Item>({ columns, item, row }: { columns: Column<Item>[]; item
 }
 
 const useStyles = themedStyles((colours) => ({
+  frame: { flexGrow: 1, flexShrink: 1 },
   content: { padding: space.l },
   header: { gap: space.m, paddingBottom: space.m },
   group: {

@@ -94,9 +94,11 @@ function Day({ date, description, mark, tone, rest, selected, isToday, onPress }
         {Number(date.slice(8))}
       </Text>
       {mark ? (
-        <Text variant="caption" colour={colour} lines={1}>
-          {mark}
-        </Text>
+        <View style={styles.mark}>
+          <Text variant="caption" colour={colour} lines={1}>
+            {mark}
+          </Text>
+        </View>
       ) : null}
     </Pressable>
   );
@@ -110,11 +112,13 @@ const useStyles = themedStyles((colours) => ({
     flexGrow: 1,
     minHeight: TARGET,
     alignItems: "center",
-    justifyContent: "center",
+    // Not centred, so that the numbers of a week stay level whether or not they have a mark.
+    paddingTop: 9,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: "transparent",
   },
+  mark: { marginTop: -5 },
   today: { borderColor: colours.accent },
   selected: { backgroundColor: colours.accent },
   pressed: { opacity: 0.5 },

@@ -11,6 +11,8 @@ import { usePress, type PressHandler } from "./use-press.ts";
 export interface RowProps {
   title: string;
   subtitle?: string | null;
+  /** Cuts each line of the subtitle short where it would wrap. The screen that the row opens shows it whole. */
+  brief?: boolean;
   /** Under the subtitle: a bar. */
   below?: ReactNode;
   icon?: LucideIcon;
@@ -27,6 +29,7 @@ export interface RowProps {
 export function Row({
   title,
   subtitle,
+  brief,
   below,
   icon,
   leading,
@@ -37,16 +40,17 @@ export function Row({
 }: RowProps): ReactNode {
   const styles = useRowStyles();
   const { press } = usePress(onPress);
+  const subtitles = brief ? subtitle?.split("\n") : [subtitle];
   const content = (
     <>
       {icon ? <Icon icon={icon} colour="accent" /> : leading}
       <Stack gap="none" grow>
         <Text>{title}</Text>
-        {subtitle ? (
-          <Text variant="small" colour="muted">
-            {subtitle}
+        {subtitles?.filter(Boolean).map((line) => (
+          <Text key={line} variant="small" colour="muted" lines={brief ? 1 : undefined}>
+            {line}
           </Text>
-        ) : null}
+        ))}
         {below ? <View style={styles.below}>{below}</View> : null}
       </Stack>
       <View style={styles.end}>
@@ -68,7 +72,9 @@ export function Row({
       style={({ pressed }) => [styles.row, (pressed || selected) && styles.pressed]}
     >
       {content}
-      <Icon icon={ChevronRight} size={16} />
+      <View style={styles.chevron}>
+        <Icon icon={ChevronRight} size={16} />
+      </View>
     </Pressable>
   );
 }
@@ -83,6 +89,8 @@ export const useRowStyles = themedStyles((colours) => ({
     paddingVertical: 10,
   },
   below: { paddingTop: space.s, paddingBottom: space.xs },
+  // Most of the icon's box is blank, and a small phone needs the room for words.
+  chevron: { marginHorizontal: -space.xs },
   end: { alignItems: "flex-end", gap: 2, maxWidth: "55%" },
   pressed: { backgroundColor: colours.accentSoft },
 }));

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { Children, useContext, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SCROLLING } from "./scrolling.ts";
 import { space, themedStyles, useIsWide, WIDTHS } from "./theme.ts";
 import { usePullToRefresh } from "./use-pull-to-refresh.tsx";
 
@@ -9,12 +10,14 @@ interface Props {
   width?: keyof typeof WIDTHS;
   /** False when the child is a `List`, which scrolls by itself. */
   scroll?: boolean;
-  /** Stays at the bottom, in reach of a thumb. Usually `Actions`. */
+  /** Usually `Actions`. At the bottom of a phone, in reach of a thumb. In a wide window it follows short content. */
   footer?: ReactNode;
+  /** Keeps the footer at the bottom of a wide window too, where content that grows would move it from under a click. */
+  pinFooter?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ width = "form", scroll = true, footer, children }: Props): ReactNode {
+export function Screen({ width = "form", scroll = true, footer, pinFooter, children }: Props): ReactNode {
   const styles = useStyles();
   const refreshControl = usePullToRefresh();
   const insets = useSafeAreaInsets();
@@ -22,23 +25,27 @@ export function Screen({ width = "form", scroll = true, footer, children }: Prop
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !wide;
   const bottom = aboveTabBar ? 0 : insets.bottom;
   const column = [styles.column, { maxWidth: WIDTHS[width] }];
+  const body = wide && footer && !pinFooter ? styles.fit : styles.fill;
 
   return (
     <View style={[styles.fill, !footer && { paddingBottom: bottom }]}>
       {scroll ? (
         <ScrollView
-          keyboardShouldPersistTaps="handled"
+          {...SCROLLING}
+          style={body}
           refreshControl={refreshControl}
           contentContainerStyle={[column, styles.content]}
         >
           {children}
         </ScrollView>
       ) : (
-        <View style={[column, styles.fill]}>{children}</View>
+        <View style={[column, body]}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottom }]}>
-          <View style={[column, styles.footerContent]}>{footer}</View>
+        <View style={[!wide && styles.bar, { paddingBottom: bottom }]}>
+          <View style={column}>
+            <View style={[styles.footer, wide && styles.ruled]}>{footer}</View>
+          </View>
         </View>
       ) : null}
     </View>
@@ -60,10 +67,12 @@ export function Actions({ children }: { children: ReactNode }): ReactNode {
 
 const useStyles = themedStyles((colours) => ({
   fill: { flex: 1 },
+  fit: { flexGrow: 0, flexShrink: 1 },
   column: { width: "100%", alignSelf: "center" },
   content: { padding: space.l, paddingBottom: space.xxl, gap: space.l },
-  footer: { backgroundColor: colours.surface, borderTopWidth: 1, borderColor: colours.line },
-  footerContent: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.s },
+  bar: { backgroundColor: colours.surface, borderTopWidth: 1, borderColor: colours.line },
+  footer: { marginHorizontal: space.l, paddingVertical: space.m, gap: space.s },
+  ruled: { borderTopWidth: 1, borderColor: colours.line },
   actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: space.s },
   narrowAction: { flexGrow: 1, maxWidth: "100%" },
   wideAction: { minWidth: 140 },

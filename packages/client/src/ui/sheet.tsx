@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleShee
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCommonText } from "../text/common-text.ts";
 import { IconButton } from "./button.tsx";
+import { SCROLLING } from "./scrolling.ts";
 import { Text } from "./text.tsx";
 import { space, themedStyles, useIsWide } from "./theme.ts";
 import { Toasts } from "./toasts.tsx";
@@ -48,7 +49,7 @@ export function Sheet({ title, onClose, scroll = true, footer, children }: Props
             <IconButton icon={X} label={t("close")} onPress={onClose} />
           </View>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView {...SCROLLING} contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
           ) : (

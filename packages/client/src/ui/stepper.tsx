@@ -16,6 +16,11 @@ interface Props {
   onStep: (step: -1 | 1) => void;
 }
 
+/** Italian writes months and weekdays with a small letter, but not at the start of a heading. */
+function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Steps through periods. */
 export function Stepper({ title, subtitle, previousLabel, nextLabel, onStep }: Props): ReactNode {
   return (
@@ -23,7 +28,7 @@ export function Stepper({ title, subtitle, previousLabel, nextLabel, onStep }: P
       <IconButton icon={ChevronLeft} label={previousLabel} onPress={() => onStep(-1)} />
       <Stack gap="none" align="center" grow>
         <Text variant="strong" role="heading" align="center">
-          {title}
+          {capitalised(title)}
         </Text>
         {subtitle ? (
           <Text variant="small" colour="muted" align="center">

@@ -1,8 +1,10 @@
+import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { useCommonText } from "../text/common-text.ts";
 import { Field, useFieldStyles, type FieldProps } from "./field.tsx";
-import { useColours } from "./theme.ts";
+import { Icon } from "./icon.tsx";
+import { space, TARGET, useColours } from "./theme.ts";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
 
@@ -67,16 +69,27 @@ export function SearchField({ value, onChange }: Pick<TextFieldProps, "value" | 
   const styles = useFieldStyles();
   const colours = useColours();
   return (
-    <TextInput
-      {...VERBATIM}
-      role="searchbox"
-      inputMode="search"
-      aria-label={t("search")}
-      placeholder={t("search")}
-      placeholderTextColor={colours.muted}
-      value={value}
-      onChangeText={onChange}
-      style={[styles.box, styles.typed]}
-    />
+    <View style={searchStyles.frame}>
+      <TextInput
+        {...VERBATIM}
+        role="searchbox"
+        inputMode="search"
+        aria-label={t("search")}
+        placeholder={t("search")}
+        placeholderTextColor={colours.muted}
+        value={value}
+        onChangeText={onChange}
+        style={[styles.box, styles.typed, searchStyles.input]}
+      />
+      <View style={searchStyles.icon}>
+        <Icon icon={Search} size={18} />
+      </View>
+    </View>
   );
 }
+
+const searchStyles = StyleSheet.create({
+  frame: { justifyContent: "center" },
+  input: { paddingLeft: TARGET - space.xs },
+  icon: { position: "absolute", left: space.m, pointerEvents: "none" },
+});

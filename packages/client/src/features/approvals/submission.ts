@@ -52,7 +52,9 @@ export function useSubmissionLine(): (submission: Submission) => { title: string
   }
 
   return (submission) => {
-    const lines = [subjectName(submission.subject), shortened(submission.title), format.period(submission)];
-    return { title: submission.requesterName, subtitle: lines.filter(Boolean).join("\n"), value: figureOf(submission) };
+    const { subject, title, requesterName } = submission;
+    // A leave request's title is its category, which says what it is.
+    const what = [subject !== "leave" && subjectName(subject), shortened(title)].filter(Boolean).join(" · ");
+    return { title: requesterName, subtitle: `${what}\n${format.period(submission)}`, value: figureOf(submission) };
   };
 }

@@ -46,7 +46,7 @@ export const useExpenseText = defineText("expense", {
   receipts: { en: "Receipts", it: "Ricevute" },
   noReceipt: { en: "No receipt", it: "Nessuna ricevuta" },
   yes: { en: "Yes", it: "Sì" },
-  openReport: { en: "Open report", it: "Apri nota spese" },
+  openReport: { en: "Open expense report", it: "Apri nota spese" },
   submit: { en: "Submit", it: "Invia" },
   sentForApproval: { en: "Sent for approval", it: "Inviata per l'approvazione" },
   keptAsDraft: { en: "Saved as a draft", it: "Salvata come bozza" },

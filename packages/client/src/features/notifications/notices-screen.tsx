@@ -13,7 +13,7 @@ import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { Header } from "../../navigation/header.tsx";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useFormat } from "../../text/use-format.ts";
-import { Badge } from "../../ui/badge.tsx";
+import { Dot } from "../../ui/badge.tsx";
 import { Button } from "../../ui/button.tsx";
 import { Icon } from "../../ui/icon.tsx";
 import { List } from "../../ui/list.tsx";
@@ -85,7 +85,7 @@ export default function NoticesScreen(): ReactNode {
           leading: <Icon icon={ICONS[notice.topic]} colour={notice.read ? "muted" : "accent"} />,
           title: notice.text,
           subtitle: format.moment(notice.createdAt),
-          trailing: !notice.read && <Badge tone="accent" label={t("unread")} />,
+          trailing: !notice.read && <Dot label={t("unread")} />,
           onPress: () => openNotice(notice),
         })}
       />

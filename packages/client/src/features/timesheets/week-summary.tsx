@@ -21,20 +21,20 @@ export function WeekSummary({ week, days }: { week: Week; days: TimesheetDay[] }
 
   return (
     <Stack gap="s">
-      <Inline justify="space-between" wrap>
-        <Inline gap="m" align="baseline" wrap>
-          <Text variant="figure">{format.duration(allocated)}</Text>
-          {due > 0 && <Text colour="muted">{t("ofExpected", { duration: format.duration(due) })}</Text>}
-        </Inline>
-        <WeekBadge status={week.status} />
+      <Inline gap="m" align="baseline" wrap>
+        <Text variant="figure">{format.duration(allocated)}</Text>
+        {due > 0 && <Text colour="muted">{t("ofExpected", { duration: format.duration(due) })}</Text>}
       </Inline>
       {week.returnReason !== null && <Banner tone="warning" title={t("returned")} message={week.returnReason} />}
       {due > 0 && <ProgressBar label={t("allocated")} share={allocated / due} />}
-      {clocked > 0 && (
-        <Text variant="small" colour="muted">
-          {t("clockedAndAllocated", { clocked: format.duration(clocked), allocated: format.duration(allocated) })}
-        </Text>
-      )}
+      <Inline justify="space-between">
+        {clocked > 0 && (
+          <Text variant="small" colour="muted">
+            {t("clockedAndAllocated", { clocked: format.duration(clocked), allocated: format.duration(allocated) })}
+          </Text>
+        )}
+        <WeekBadge status={week.status} />
+      </Inline>
     </Stack>
   );
 }

@@ -42,6 +42,7 @@ export function InboxList({ inbox, waitingFor, openId, onOpen, onApproved }: Pro
     return {
       ...row,
       subtitle: name ? `${row.subtitle}\n${t(isOwn ? "onBehalfOf" : "waitsFor", { name })}` : row.subtitle,
+      brief: true,
       selected: item.subjectId === openId,
       onPress: () => onOpen(item),
     };
@@ -59,7 +60,7 @@ export function InboxList({ inbox, waitingFor, openId, onOpen, onApproved }: Pro
   );
 
   return (
-    <Screen width="wide" scroll={false} footer={clean.length > 1 && approveClean}>
+    <Screen width="wide" scroll={false} pinFooter footer={clean.length > 1 && approveClean}>
       <List
         query={inbox}
         keyOf={({ stepId }) => stepId}

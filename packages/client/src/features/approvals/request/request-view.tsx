@@ -38,7 +38,7 @@ export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode
   }
 
   return (
-    <Screen footer={footer()}>
+    <Screen pinFooter footer={footer()}>
       <Loaded query={history}>
         {({ rounds }) => (
           <>

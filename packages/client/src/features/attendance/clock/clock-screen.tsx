@@ -30,7 +30,7 @@ export default function ClockScreen(): ReactNode {
   const clockingOnly = !useProvided(ScreensContext).some(({ name }) => name === "attendance");
 
   return (
-    <Screen footer={<PunchButtons clock={clock} />}>
+    <Screen pinFooter footer={<PunchButtons clock={clock} />}>
       {!loaded && outOfTouch && <Banner tone="muted" message={t("notLoaded")} />}
       {loaded && !clockingOnly && <ClockAlerts clock={loaded} />}
       <Section padded>

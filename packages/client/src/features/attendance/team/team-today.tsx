@@ -53,7 +53,7 @@ export function TeamToday({ views }: { views: ReactNode }): ReactNode {
   const [presence, setPresence] = useState<Presence | null>(null);
   const people = usePagedQuery(TEAM_PRESENCE, { presence, search });
   const counts = useApiQuery(PRESENCE_COUNTS, {}).data?.presenceCounts ?? [];
-  const filters = counts.map((count) => ({ value: count.presence, label: `${t(count.presence)} ${count.people}` }));
+  const filters = counts.map((count) => ({ value: count.presence, label: t(count.presence), count: count.people }));
 
   const badge = (person: Person): ReactNode => <Badge tone={TONES[person.presence]} label={t(person.presence)} />;
   const lastPunch = ({ lastPunch: punch }: Person): string | null =>

@@ -47,61 +47,79 @@ export function ReportLines({ report: { lines }, yardstick }: { report: Report; 
 
 function ReportLine({ line, yardstick }: { line: Expense; yardstick: Yardstick | undefined }): ReactNode {
   const navigator = useNavigator();
-  const failureText = useFailureText();
   const summary = useExpenseSummary()(line);
-  const mayAmend = useMayAmend(line);
-  const obstacle = yardstick && obstacleOf(line, yardstick);
+  const booking = [line.project?.name, line.trip?.name].filter(Boolean).join(" · ");
 
   return (
     <>
-      <Row {...summary} onPress={() => navigator.open("expense", { id: line.id })} />
-      <View style={styles.remarks}>
-        <Inline gap="m" align="flex-start">
-          <LineDetails line={line} />
-          <View style={styles.receipts}>
-            <ReceiptThumbnails receipts={line.receipts} />
-          </View>
-        </Inline>
-        <Warnings warnings={yardstick ? warningsOf(line, yardstick) : line.warnings} />
-        <OverriddenRate expense={line} />
-        {obstacle && <Banner tone="bad" message={failureText(obstacle)} />}
-        {mayAmend && (
-          <Inline>
-            <AmendButton expense={line} kind="plain" />
-          </Inline>
-        )}
-      </View>
+      <Row
+        {...summary}
+        subtitle={[summary.subtitle, booking].filter(Boolean).join("\n")}
+        onPress={() => navigator.open("expense", { id: line.id })}
+      />
+      <Evidence line={line} />
+      <Checks line={line} yardstick={yardstick} />
     </>
   );
 }
 
-function LineDetails({ line }: { line: Expense }): ReactNode {
+/** The receipts, and beside them the note and what sets the expense apart. */
+function Evidence({ line }: { line: Expense }): ReactNode {
   const t = useReportText();
   const words = useExpenseText();
-  const { note, project, trip, customer, category, receipts } = line;
-  const booking = [project?.name, trip?.name].filter(Boolean).join(" · ");
+  const mayAmend = useMayAmend(line);
+  const { note, customer, category, receipts } = line;
+  const badges = [
+    line.prepaid && t("prepaidBadge"),
+    line.rechargeable && customer && t("rechargeBadge", { name: customer.name }),
+    line.amendments.length > 0 && words("amended"),
+    category?.kind === "purchase" && !line.setByTrip && receipts.length === 0 && words("noReceipt"),
+  ].filter((label) => typeof label === "string");
+  if (receipts.length === 0 && !note && badges.length === 0 && !mayAmend) return null;
 
   return (
-    <Stack gap="xs" grow>
-      {booking ? (
-        <Text variant="small" colour="muted">
-          {booking}
-        </Text>
-      ) : null}
-      {note ? <Text variant="small">{note}</Text> : null}
-      <Inline gap="xs" wrap>
-        {line.prepaid && <Badge label={t("prepaidBadge")} />}
-        {line.rechargeable && customer && <Badge label={t("rechargeBadge", { name: customer.name })} />}
-        {line.amendments.length > 0 && <Badge tone="accent" label={words("amended")} />}
-        {category?.kind === "purchase" && !line.setByTrip && receipts.length === 0 && (
-          <Badge label={words("noReceipt")} />
+    <View style={styles.remarks}>
+      <Inline gap="m">
+        {receipts.length > 0 && (
+          <View style={styles.receipts}>
+            <ReceiptThumbnails receipts={receipts} />
+          </View>
         )}
+        <Stack gap="xs" grow>
+          {note ? <Text variant="small">{note}</Text> : null}
+          <Inline gap="xs" wrap>
+            {badges.map((label) => (
+              <Badge key={label} label={label} />
+            ))}
+            {mayAmend && (
+              <View style={styles.amend}>
+                <AmendButton expense={line} kind="plain" />
+              </View>
+            )}
+          </Inline>
+        </Stack>
       </Inline>
-    </Stack>
+    </View>
+  );
+}
+
+function Checks({ line, yardstick }: { line: Expense; yardstick: Yardstick | undefined }): ReactNode {
+  const failureText = useFailureText();
+  const warnings = yardstick ? warningsOf(line, yardstick) : line.warnings;
+  const obstacle = yardstick && obstacleOf(line, yardstick);
+  if (warnings.length === 0 && line.rateOverride === null && !obstacle) return null;
+
+  return (
+    <View style={styles.remarks}>
+      <Warnings warnings={warnings} />
+      <OverriddenRate expense={line} />
+      {obstacle && <Banner tone="bad" message={failureText(obstacle)} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   remarks: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.m },
   receipts: { maxWidth: "50%" },
+  amend: { marginLeft: "auto" },
 });

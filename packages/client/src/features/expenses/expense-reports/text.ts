@@ -1,14 +1,14 @@
 import { defineText } from "../../../text/define-text.ts";
 
 export const useReportText = defineText("expenseReports", {
-  newReport: { en: "New report", it: "Nuova nota spese" },
+  newReport: { en: "New expense report", it: "Nuova nota spese" },
   whose: { en: "Whose reports", it: "Di chi" },
   mine: { en: "Mine", it: "Le mie" },
   team: { en: "My team", it: "Il mio team" },
   everyoneElse: { en: "Everyone else", it: "Degli altri" },
-  empty: { en: "No reports here", it: "Nessuna nota spese" },
+  empty: { en: "No expense reports here", it: "Nessuna nota spese" },
   emptyHint: {
-    en: "A report gathers expenses and sends them for approval together.",
+    en: "An expense report gathers expenses and sends them for approval together.",
     it: "Una nota spese raccoglie più spese e le invia insieme per l'approvazione.",
   },
   title: { en: "Title", it: "Titolo" },
@@ -28,6 +28,6 @@ export const useReportText = defineText("expenseReports", {
   review: { en: "Review", it: "Rivedi" },
   edit: { en: "Edit", it: "Modifica" },
   deleteReport: { en: "Delete report", it: "Elimina nota spese" },
-  deleteTitle: { en: "Delete this report?", it: "Eliminare la nota spese?" },
+  deleteTitle: { en: "Delete this expense report?", it: "Eliminare la nota spese?" },
   deleteMessage: { en: "Its expenses stay, as drafts.", it: "Le sue spese restano, come bozze." },
 });

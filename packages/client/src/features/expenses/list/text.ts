@@ -9,7 +9,7 @@ export const useListText = defineText("expenseList", {
   filteredTotal: { en: "Matching expenses", it: "Spese trovate" },
   drafts_one: { en: "1 draft to submit", it: "1 bozza da inviare" },
   drafts_other: { en: "{{count}} drafts to submit", it: "{{count}} bozze da inviare" },
-  makeReport: { en: "Make report", it: "Crea nota" },
+  makeReport: { en: "Submit together", it: "Invia insieme" },
   groupBy: { en: "Group by", it: "Raggruppa per" },
   project: { en: "No project", it: "Senza progetto" },
   customer: { en: "No customer", it: "Senza cliente" },

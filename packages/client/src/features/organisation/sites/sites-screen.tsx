@@ -29,7 +29,9 @@ export default function SitesScreen(): ReactNode {
       document={SITES}
       empty={{ icon: MapPin, title: t("addSite") }}
       addLabel={t("addSite")}
-      subtitleOf={({ city, timeZone }) => `${city} · ${zoneName(timeZone)}`}
+      subtitleOf={({ name, city, timeZone }) =>
+        city === name ? zoneName(timeZone) : `${city} · ${zoneName(timeZone)}`
+      }
       onOpen={(params) => navigator.open("site", params)}
     />
   );

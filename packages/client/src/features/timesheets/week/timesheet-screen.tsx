@@ -43,7 +43,7 @@ export default function TimesheetScreen(params: { weekStart?: string }): ReactNo
 
   return (
     <GridCellsContext value={cells}>
-      <Screen width="wide" footer={query.data && <WeekFooter week={query.data} />}>
+      <Screen width="wide" pinFooter footer={query.data && <WeekFooter week={query.data} />}>
         <Header actions={isThisWeek ? [] : [toThisWeek]} />
         <WeekStepper weekStart={weekStart} onChange={(date) => navigator.setParams({ weekStart: date })} />
         <Loaded query={query}>
