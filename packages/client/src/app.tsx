@@ -6,6 +6,7 @@ import { createSession } from "./session/create-session.ts";
 import { SessionContext, ViewerContext, WaitingLinkContext } from "./session/session-context.ts";
 import { createWaitingLink } from "./session/waiting-link.ts";
 import { Gate } from "./shell/gate.tsx";
+import { ReleaseBanner } from "./shell/release-banner.tsx";
 import { useLifecycle } from "./shell/use-lifecycle.ts";
 import { chooseLocale, LocaleContext } from "./text/locale.ts";
 import { ConfirmProvider } from "./ui/confirm.tsx";
@@ -27,6 +28,7 @@ export function App({ device }: { device: Device }): ReactNode {
         <ViewerContext value={viewer}>
           <LocaleContext value={locale}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              {device.page && <ReleaseBanner releases={device.page.releases} />}
               <ConfirmProvider>
                 <WaitingLinkContext value={waitingLink}>
                   {started && <Gate viewer={viewer} lapsed={status === "lapsed"} />}

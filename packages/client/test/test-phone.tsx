@@ -44,7 +44,7 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
     device: {
       installation: {
         client: "mobile",
-        deviceName: "Test phone",
+        deviceName: async () => "Test phone",
         release: "test",
         serverUrl,
         linkPrefixes: ["hrtimesheet://"],

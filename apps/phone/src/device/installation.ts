@@ -16,7 +16,7 @@ function serverUrl(): string {
 
 export const installation: Installation = {
   client: "mobile",
-  deviceName: modelName ?? Platform.OS,
+  deviceName: async () => modelName ?? Platform.OS,
   release: String(extra?.builtAt),
   serverUrl: serverUrl(),
   linkPrefixes: [`${String(scheme)}://`],

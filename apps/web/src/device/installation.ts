@@ -1,11 +1,13 @@
 import type { Installation } from "@hr/client/device/device.ts";
-import Bowser from "bowser";
-
-const { browser, os } = Bowser.parse(navigator.userAgent);
 
 export const installation: Installation = {
   client: "web",
-  deviceName: [browser.name || "Browser", os.name].filter(Boolean).join(", "),
+  async deviceName() {
+    // Only signing in needs it.
+    const { default: Bowser } = await import("bowser");
+    const { browser, os } = Bowser.parse(navigator.userAgent);
+    return [browser.name || "Browser", os.name].filter(Boolean).join(", ");
+  },
   // The names of the page's scripts hold a hash of the build.
   release: Array.from(document.scripts, ({ src }) => src)
     .filter((src) => src.startsWith(location.origin))

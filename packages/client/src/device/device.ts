@@ -6,7 +6,7 @@ import type { NamedTurns } from "../take-turns.ts";
 export interface Installation {
   client: Client;
   /** As its owner would call it in a list of signed-in devices. */
-  deviceName: string;
+  deviceName: () => Promise<string>;
   /** Changes with every build. Loaded data of another release is dropped. */
   release: string;
   serverUrl: string;
@@ -122,6 +122,13 @@ export interface Region {
   timeZone: string;
 }
 
+export interface Releases {
+  /** Calls back when a newer release has been downloaded. Returns the function that stops it. */
+  watch: (onReady: () => void) => () => void;
+  /** Starts the app again, in the newest release at hand. */
+  reload: () => Promise<void>;
+}
+
 export interface MomentInputProps {
   mode: "date" | "time";
   label: string;
@@ -131,14 +138,15 @@ export interface MomentInputProps {
   onChange: (value: string) => void;
 }
 
-/** All that differs between a phone and a browser. */
 /** The web page around the app. */
 export interface Page {
+  releases: Releases;
   hasMouse: boolean;
   /** Tells screen readers which voice to use. */
   setLanguage: (language: Language) => void;
 }
 
+/** All that differs between a phone and a browser. */
 export interface Device {
   installation: Installation;
   network: Network;

@@ -32,10 +32,14 @@ export interface ScreenDefinition<Params> extends ScreenOutline {
   Component: ComponentType<Params>;
 }
 
+/** A browser fetches a screen with `load` when it is opened. A `Component` comes with the first script. */
+type ScreenCode<Params> =
+  | { load: () => Promise<{ default: ComponentType<Params> }> }
+  | { Component: ComponentType<Params> };
+
 /** A screen's parameters are its component's props. They travel in its address, so each is a string. */
-export function defineScreen<Params extends object>({
-  load,
-  ...outline
-}: ScreenOutline & { load: () => Promise<{ default: ComponentType<Params> }> }): ScreenDefinition<Params> {
-  return { ...outline, Component: lazy(load) };
+export function defineScreen<Params extends object>(
+  screen: ScreenOutline & ScreenCode<Params>,
+): ScreenDefinition<Params> {
+  return "load" in screen ? { ...screen, Component: lazy(screen.load) } : screen;
 }

@@ -3,6 +3,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { Suspense, useContext, type ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { KeyboardAvoidingView } from "react-native";
+import { useDevice } from "../device/device-context.ts";
 import { useFailureText } from "../refusals/use-failure-text.ts";
 import { useCommonText } from "../text/common-text.ts";
 import { EmptyState } from "../ui/empty-state.tsx";
@@ -27,11 +28,9 @@ export function ScreenFrame({ above, children }: { above?: ReactNode; children: 
 function Fault({ error, resetErrorBoundary }: FallbackProps): ReactNode {
   const t = useCommonText();
   const failureText = useFailureText();
+  // In a browser the screen's code may have failed to arrive, and React never asks for it twice.
+  const tryAgain = useDevice().page?.releases.reload ?? resetErrorBoundary;
   return (
-    <EmptyState
-      icon={CircleAlert}
-      title={failureText(error)}
-      action={{ label: t("tryAgain"), onPress: resetErrorBoundary }}
-    />
+    <EmptyState icon={CircleAlert} title={failureText(error)} action={{ label: t("tryAgain"), onPress: tryAgain }} />
   );
 }

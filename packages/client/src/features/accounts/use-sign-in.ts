@@ -50,17 +50,17 @@ export function useSignIn(): SignIn {
   const session = useSession();
   const { language } = useLocale();
   const { client, deviceName } = useDevice().installation;
-  const device = { client, name: deviceName };
   return {
     sendCode: (email) => session.api.request(SEND_CODE, { ...parseInput(codeRequestInput, { email }), language }),
     withCode: (input) =>
-      session.exchange(
-        async (api) => (await api.request(WITH_CODE, { ...parseInput(codeSignInInput, input), device })).signedIn,
-      ),
+      session.exchange(async (api) => {
+        const device = { client, name: await deviceName() };
+        return (await api.request(WITH_CODE, { ...parseInput(codeSignInInput, input), device })).signedIn;
+      }),
     withPassword: (input) =>
-      session.exchange(
-        async (api) =>
-          (await api.request(WITH_PASSWORD, { ...parseInput(passwordSignInInput, input), device })).signedIn,
-      ),
+      session.exchange(async (api) => {
+        const device = { client, name: await deviceName() };
+        return (await api.request(WITH_PASSWORD, { ...parseInput(passwordSignInInput, input), device })).signedIn;
+      }),
   };
 }

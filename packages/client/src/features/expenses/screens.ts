@@ -5,6 +5,7 @@ import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Scale from "lucide-react-native/icons/scale";
 import Tags from "lucide-react-native/icons/tags";
 import { defineScreen } from "../../navigation/define-screen.ts";
+import ExpensesScreen from "./list/expenses-screen.tsx";
 
 export const expensesScreens = {
   expenses: defineScreen({
@@ -12,7 +13,8 @@ export const expensesScreens = {
     title: { en: "Expenses", it: "Spese" },
     roles: EMPLOYEE_ROLES,
     menu: { group: "work", icon: ReceiptText },
-    load: () => import("./list/expenses-screen.tsx"),
+    // It also brings most of the ui kit into the first script, which saves other screens some twenty requests.
+    Component: ExpensesScreen,
   }),
   expense: defineScreen({
     path: "expense/:id?",
