@@ -17,9 +17,10 @@ execFileSync("expo", ["export", "--platform", "web"], {
   },
 });
 
+// The worker downloads every screen, so it gives the first one a head start.
 writeFileSync(
   "dist/register-worker.js",
-  'addEventListener("load", () => navigator.serviceWorker?.register("/service-worker.js"));\n',
+  'setTimeout(() => navigator.serviceWorker?.register("/service-worker.js"), 3000);\n',
 );
 const page = readFileSync("dist/index.html", "utf8");
 writeFileSync("dist/index.html", page.replace("</body>", '<script src="/register-worker.js" defer></script></body>'));
