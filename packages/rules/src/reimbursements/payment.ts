@@ -67,7 +67,7 @@ export function bookAmendment(expense: ExpenseFacts, paid: Booking | undefined):
 }
 
 /** Nobody is paid less than nothing: what is missing is owed, and comes off their next payment. */
-export function settle(bookings: readonly Booking[], owedBefore: MinorUnits): Settlement {
+export function settle(bookings: readonly Pick<Booking, "kind" | "amount">[], owedBefore: MinorUnits): Settlement {
   const sum = (...kinds: LineKind[]): MinorUnits =>
     sumOf(bookings, ({ kind, amount }) => (kinds.includes(kind) ? amount : 0));
   const balance = sum(...LINE_KINDS) - owedBefore;

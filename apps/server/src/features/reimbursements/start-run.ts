@@ -10,7 +10,7 @@ import type { Db } from "../../database/database.ts";
 import { batchesOf } from "../../imports/batches.ts";
 import { lockOrganisation } from "../organisation/lock-organisation.ts";
 import { auditRun } from "./audit-run.ts";
-import { hasLines, loadDuePayments, type DuePayment } from "./due-payments.ts";
+import { hasLines, loadDuePayments, loadItemisedPayments, type DuePayment } from "./due-payments.ts";
 import { loadPaymentSettings } from "./settings.ts";
 
 export async function startRun(context: MemberContext, { route, date, skipIncomplete }: RunInput): Promise<string> {
@@ -38,7 +38,7 @@ async function lockDuePayments(context: MemberContext): Promise<DuePayment[]> {
   await lockOrganisation(context.db);
   const memberIds = (await loadDuePayments(context)).map(({ memberId }) => memberId);
   await lockMembers(context.db, memberIds);
-  return (await loadDuePayments(context, memberIds)).filter(hasLines);
+  return (await loadItemisedPayments(context, memberIds)).filter(hasLines);
 }
 
 async function insertPayments(db: Db, runId: string, due: DuePayment[]): Promise<void> {

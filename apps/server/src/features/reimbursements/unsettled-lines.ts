@@ -17,10 +17,18 @@ export interface PaymentLine extends Booking {
   description: string;
 }
 
+export type UnsettledAmount = Pick<PaymentLine, "memberId" | "kind" | "amount">;
+
 /** A query for members' ids. */
 export type People = SelectQueryBuilder<DB, "members", { id: string }>;
 
 const NOT_AN_EXPENSE = { revision: null, categoryId: null, projectId: null, vat: 0 };
+
+const IS_TO_PAY = sql<boolean>`(expenses.status = 'approved' and not prepaid)`;
+const IS_AMENDED_SINCE_PAID = sql<boolean>`(expenses.status = 'reimbursed' and expenses.amended_by is not null)`;
+const REVISION_IS_IN_NO_RUN = sql<boolean>`not exists (
+  select from payment_lines as line where (source_id, line.revision) = (expenses.id, expenses.revision)
+)`;
 
 function isInNoRun(sourceColumn: string): Expression<boolean> {
   return sql`not exists (select from payment_lines where source_id = ${sql.ref(sourceColumn)})`;
@@ -39,14 +47,11 @@ async function loadLastPaid(db: Db, expenseIds: string[]): Promise<Map<string, B
   return new Map(lines.map(({ sourceId, ...booking }) => [sourceId, booking]));
 }
 
-async function loadExpenseLines(db: Db, people: People): Promise<PaymentLine[]> {
+async function loadExpenseLines(db: Db, people: People, wanted: Expression<boolean>): Promise<PaymentLine[]> {
   const expenses = await selectExpenses(db)
     .where("expenses.memberId", "in", people)
-    .where(
-      sql<boolean>`(
-        (expenses.status = 'approved' and not prepaid) or (expenses.status = 'reimbursed' and expenses.amended_by is not null)
-      ) and not exists (select from payment_lines as line where (source_id, line.revision) = (expenses.id, expenses.revision))`,
-    )
+    .where(wanted)
+    .where(REVISION_IS_IN_NO_RUN)
     .orderBy("date")
     .orderBy("expenses.id")
     .execute();
@@ -67,6 +72,17 @@ async function loadExpenseLines(db: Db, people: People): Promise<PaymentLine[]> 
       description: titleOf(expense),
     }));
   });
+}
+
+function loadExpenseTotals(db: Db, people: People): Promise<UnsettledAmount[]> {
+  return db
+    .selectFrom("expenses")
+    .select(["memberId", sql.lit("expense" as const).as("kind"), sql<number>`sum(amount_base)::bigint`.as("amount")])
+    .where("memberId", "in", people)
+    .where(IS_TO_PAY)
+    .where(REVISION_IS_IN_NO_RUN)
+    .groupBy("memberId")
+    .execute();
 }
 
 /** An advance is money to travel with, so it is not taken back until its trip is over or is being reimbursed. */
@@ -111,7 +127,17 @@ async function loadRepaymentLines(db: Db, people: People): Promise<PaymentLine[]
 /** All that no run has settled yet for these people. */
 export async function loadUnsettledLines(context: OrganisationContext, people: People): Promise<PaymentLine[]> {
   return [
-    ...(await loadExpenseLines(context.db, people)),
+    ...(await loadExpenseLines(context.db, people, sql`(${IS_TO_PAY} or ${IS_AMENDED_SINCE_PAID})`)),
+    ...(await loadAdvanceLines(context, people)),
+    ...(await loadRepaymentLines(context.db, people)),
+  ];
+}
+
+/** The same with each person's expenses added up, since a company may have thousands waiting. */
+export async function loadUnsettledAmounts(context: OrganisationContext, people: People): Promise<UnsettledAmount[]> {
+  return [
+    ...(await loadExpenseTotals(context.db, people)),
+    ...(await loadExpenseLines(context.db, people, IS_AMENDED_SINCE_PAID)),
     ...(await loadAdvanceLines(context, people)),
     ...(await loadRepaymentLines(context.db, people)),
   ];
