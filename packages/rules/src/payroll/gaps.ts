@@ -1,7 +1,7 @@
 import type { Translated } from "../language.ts";
 import { makesUpTheDay, SETTING_LABELS } from "./pay-codes.ts";
 import { payTotalsOf } from "./pay-lines.ts";
-import type { MonthHeader, PayrollMonth, PayrollPerson } from "./payroll-month.ts";
+import type { MonthHeader, Payee, PayrollMonth, PayrollPerson } from "./payroll-month.ts";
 import { PAYROLL_WORDS } from "./words.ts";
 
 export const GAP_KINDS = ["companyCode", "payrollNumber", "payCode"] as const;
@@ -22,6 +22,11 @@ export function gapsOf({ header, people }: PayrollMonth): Gap[] {
     { kind: "companyCode", personId: null, name: header.organisationName, what: SETTING_LABELS.companyCode },
     ...gaps,
   ];
+}
+
+/** Whether there may be a gap is known without counting the person's month. */
+export function mayHaveGaps({ payrollNumber }: Payee, { codes }: MonthHeader): boolean {
+  return payrollNumber === null || codes.some(({ item, code }) => makesUpTheDay(item) && code === "");
 }
 
 /** Someone with no time in the month is not sent to payroll software, and so needs nothing. */

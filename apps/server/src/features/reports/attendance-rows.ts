@@ -1,4 +1,5 @@
-import { attendanceDays, type AttendanceFacts, type PersonFacts } from "@hr/rules/attendance/attendance-days";
+import { attendanceDays, type PersonFacts } from "@hr/rules/attendance/attendance-days";
+import { unpackFacts, type PackedFacts } from "@hr/rules/attendance/packed-facts";
 import type { AttendanceDay } from "@hr/rules/attendance/work-day";
 import { offMainThread } from "../../exports/off-main-thread.ts";
 
@@ -9,7 +10,8 @@ function counts(day: AttendanceDay, { addedOn, today }: PersonFacts): boolean {
 }
 
 /** The days as JSON text for PostgreSQL. */
-export function attendanceRows(facts: AttendanceFacts): string {
+export function attendanceRows(packed: PackedFacts): string {
+  const facts = unpackFacts(packed);
   const days = attendanceDays(facts);
   const rows = facts.people.flatMap((person) =>
     (days.get(person.memberId) ?? [])
