@@ -2687,6 +2687,7 @@ interface Settlement {
 type Setup {
   hasConsultant: Boolean!
   hasLocalHoliday: Boolean!
+  hasMileageRate: Boolean!
   hasPeople: Boolean!
   hasProject: Boolean!
   hidden: Boolean!

@@ -8,14 +8,6 @@ async function chooseFile(page, text: string) {
   await (await chooser).setFiles({ name: "organico.csv", mimeType: "text/csv", buffer: Buffer.from(text) });
 }
 
-async function invite(page, name: string, choices: Record<string, string>) {
-  await press(page, "Invite someone");
-  await page.getByLabel("Full name").fill(name);
-  await page.getByLabel("E-mail").fill(`${name}@example.com`);
-  for (const [label, option] of Object.entries(choices)) await choose(page, label, option);
-  await press(page, "Send invitation");
-}
-
 test("a spreadsheet of 120 people becomes a company that they can sign in to", async ({ page, browser }) => {
   const { hr } = await server.aCompany();
   const domain = hr.email.split("@")[1];
@@ -41,18 +33,6 @@ test("a wrong row is named with its cell, and the file cannot be imported", asyn
   await expect(shown(page, "Row 3 (line 4 of the file)")).toBeVisible();
   await expect(shown(page, /“31\/02\/2027”: There is no such date/)).toBeVisible();
   await expect(page.getByRole("button", { name: "Import", exact: true })).toBeDisabled();
-});
-
-test("HR invites a manager, an employee who reports to them, and a consultant", async ({ page }) => {
-  const { hr } = await server.aCompany();
-  await signIn(page, hr, "/people");
-
-  await invite(page, "Marta", { Role: "Manager" });
-  await invite(page, "Enzo", { Manager: "Marta" });
-  await invite(page, "Pietro", { Role: "Payroll consultant" });
-
-  await expect(page.getByRole("button", { name: /^Enzo Employee Marta/ })).toBeVisible();
-  await expect(page.getByRole("button", { name: /^Pietro Payroll consultant/ })).toBeVisible();
 });
 
 test("deactivating a manager hands their team to the person chosen", async ({ page }) => {

@@ -50,8 +50,9 @@ test("leave is recounted when its site moves to another country", async ({ compa
 test("the set-up checklist follows what has been done", async ({ company: { hr } }) => {
   await aProject(hr);
 
-  expect(await hr.send("{ setup { hasProject hasLocalHoliday } }")).toEqual({
+  expect(await hr.send("{ setup { hasProject hasLocalHoliday hasMileageRate } }")).toEqual({
     hasProject: true,
     hasLocalHoliday: false,
+    hasMileageRate: false,
   });
 });

@@ -8,6 +8,7 @@ const SetupType = builder.simpleObject("Setup", {
     hasPeople: t.boolean(),
     hasProject: t.boolean(),
     hasLocalHoliday: t.boolean(),
+    hasMileageRate: t.boolean(),
     hasConsultant: t.boolean(),
   }),
 });

@@ -8,6 +8,7 @@ interface Setup {
   hasPeople: boolean;
   hasProject: boolean;
   hasLocalHoliday: boolean;
+  hasMileageRate: boolean;
   hasConsultant: boolean;
 }
 
@@ -26,6 +27,7 @@ export function loadSetup({ db, member }: MemberContext): Promise<Setup> {
       exists("hasConsultant", others.where("role", "=", "payroll")),
       exists("hasProject", db.selectFrom("projects").select("id")),
       exists("hasLocalHoliday", db.selectFrom("holidays").select("id")),
+      exists("hasMileageRate", db.selectFrom("mileageRates").select("id")),
     ])
     .executeTakeFirstOrThrow();
 }

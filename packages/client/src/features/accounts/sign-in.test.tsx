@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
 import { invite } from "../../../../../apps/server/test/builders/people.ts";
-import { fill, launch, openApp, press, restart, server, signIn } from "../../../test/phone-app.tsx";
+import { choose, fill, launch, openApp, press, restart, server, signIn } from "../../../test/phone-app.tsx";
 import { aPhone } from "../../../test/test-phone.tsx";
 import { readStoredSession, storeSession } from "../../session/stored-session.ts";
 
@@ -17,6 +17,16 @@ test("a newcomer signs in by code and creates an organisation", async () => {
   await press("Create organisation");
 
   expect(await screen.findByRole("button", { name: "Clock in" })).toBeOnTheScreen();
+});
+
+test("a founder who picks another country than the phone's is asked for the currency", async () => {
+  await launch(aPhone());
+  await signIn(`${randomUUID()}@example.com`);
+  await press("Create an organisation");
+
+  await choose("Country", "Albania");
+
+  expect(await screen.findByRole("button", { name: "Accounting currency: Choose" })).toBeOnTheScreen();
 });
 
 test("someone in two organisations picks one", async () => {

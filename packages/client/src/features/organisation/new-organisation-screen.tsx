@@ -58,11 +58,17 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
   });
   const { sites } = form.values;
 
+  function changePlace(field: "country" | "timeZone", value: string): void {
+    // The currency locks at the first expense, so the device's must not slip through for another country.
+    if (field === "country" && value !== form.values.country) form.set("currency", "");
+    form.set(field, value);
+  }
+
   return (
     <FormScreen form={form} action={t("create")}>
       <form.Field name="founderName">{(field) => <field.Text kind="name" label={t("founderName")} />}</form.Field>
       <form.Field name="name">{(field) => <field.Text kind="name" label={t("name")} />}</form.Field>
-      <PlaceFields regions={regions} place={form.values} onChange={form.set} />
+      <PlaceFields regions={regions} place={form.values} onChange={changePlace} />
       <form.Field name="currency">
         {(field) => <field.Select label={t("currency")} hint={t("currencyHint")} options={regions.currencies} />}
       </form.Field>

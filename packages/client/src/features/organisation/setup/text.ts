@@ -12,6 +12,8 @@ export const useSetupText = defineText("setup", {
   projectHint: { en: "Hours and expenses are booked to it", it: "Serve per imputare ore e spese" },
   holidays: { en: "Add local holidays", it: "Aggiungi le festività locali" },
   holidaysHint: { en: "Such as each site's patron saint day", it: "Per esempio il santo patrono di ogni sede" },
+  mileage: { en: "Set a mileage rate", it: "Imposta una tariffa chilometrica" },
+  mileageHint: { en: "Nobody can claim mileage without one", it: "Serve per chiedere i rimborsi chilometrici" },
   consultant: { en: "Invite your payroll consultant", it: "Invita il consulente del lavoro" },
   consultantHint: { en: "They download each month's attendance", it: "Scaricherà le presenze di ogni mese" },
   password: { en: "Set your password", it: "Imposta la tua password" },

@@ -11,13 +11,14 @@ const SETUP = graphql(`
       hasPeople
       hasProject
       hasLocalHoliday
+      hasMileageRate
       hasConsultant
     }
   }
 `);
 
 interface SetupStep {
-  name: "people" | "invitations" | "project" | "holidays" | "consultant" | "password";
+  name: "people" | "invitations" | "project" | "holidays" | "mileage" | "consultant" | "password";
   done: boolean;
   open: () => void;
 }
@@ -29,7 +30,7 @@ export function useSetupSteps(): SetupStep[] {
   const { data } = useApiQuery(SETUP, {});
   if (!data || data.setup.hidden) return [];
 
-  const { hasPeople, hasProject, hasLocalHoliday, hasConsultant } = data.setup;
+  const { hasPeople, hasProject, hasLocalHoliday, hasMileageRate, hasConsultant } = data.setup;
   return [
     { name: "password", done: hasPassword, open: () => open("password") },
     { name: "project", done: hasProject, open: () => open("projects") },
@@ -37,5 +38,6 @@ export function useSetupSteps(): SetupStep[] {
     { name: "invitations", done: hasPeople && data.uninvitedCount === 0, open: () => open("people") },
     { name: "consultant", done: hasConsultant, open: () => open("invitePerson", { role: "payroll" }) },
     { name: "holidays", done: hasLocalHoliday, open: () => openPath("/settings/holidays") },
+    { name: "mileage", done: hasMileageRate, open: () => open("mileageRates") },
   ];
 }

@@ -64,10 +64,13 @@ export function FillButtons({ week, hints }: Props): ReactNode {
   );
 }
 
-/** The lines that the person is working on, then every other project. */
+/** The lines that the person is working on, then every other project, billable and not. */
 function useLinesToFill({ week, hints }: Props, search: string): Line[] {
   const projects = useChoices(projectLookup, search).data ?? [];
   const usual = distinctLines([...week.entries, ...hints.usualLines.map(lineOf)]).filter(isOrdinaryWork);
-  const all = [...projects.map(({ id, name }) => lineOf({ projectId: id, projectName: name })), lineOf()];
+  const onProjects = projects.flatMap(({ id, name }) =>
+    [true, false].map((billable) => lineOf({ projectId: id, projectName: name, billable })),
+  );
+  const all = [...onProjects, lineOf()];
   return [...usual, ...all.filter(({ projectId }) => !usual.some((line) => line.projectId === projectId))];
 }

@@ -29,7 +29,7 @@ test("a usual week is filled from punches and submitted in three taps", async ()
   await openWeek(employee);
 
   await press("Fill from punches");
-  await press(/Apollo/, "radio");
+  await press(/Apollo.*Billable/, "radio");
   await screen.findByText("Clocked 8 h 5 min, allocated 8 h");
   await press("Submit week");
 

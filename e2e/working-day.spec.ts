@@ -1,0 +1,153 @@
+// One organisation, from empty to its payroll file, through the screens alone. Each test continues the one before it.
+import { randomUUID } from "node:crypto";
+import { readFile } from "node:fs/promises";
+import { expect, test } from "@playwright/test";
+import { PHOTO } from "../apps/server/test/builders/receipts.ts";
+import { choose, press, server, shown, signIn } from "./web-app.ts";
+
+const DOMAIN = `${randomUUID()}.example`;
+const [FOUNDER, MANAGER, EMPLOYEE, CONSULTANT] = ["Anna", "Marta", "Enzo", "Pietro"].map((name) => ({
+  name,
+  email: `${name.toLowerCase()}@${DOMAIN}`,
+}));
+
+const MINUTE = 60_000;
+const timeInRome = new Intl.DateTimeFormat("en-GB", { timeZone: "Europe/Rome", timeStyle: "short" });
+const monthInRome = new Intl.DateTimeFormat("en-CA", { timeZone: "Europe/Rome", year: "numeric", month: "2-digit" });
+
+let employee, manager, clockedInAt;
+
+async function searchAndChoose(page, label: string, option: string) {
+  await press(page, new RegExp(`^${label}: `));
+  const picker = page.getByRole("dialog", { name: label });
+  await picker.getByRole("searchbox").fill(option);
+  await picker.getByRole("radio", { name: option }).first().click();
+}
+
+async function createOrganisation(page) {
+  await press(page, "Create an organisation");
+  await page.getByLabel("Your name").fill(FOUNDER.name);
+  await page.getByLabel("Organisation name").fill("Officina");
+  await searchAndChoose(page, "Country", "Italy");
+  await searchAndChoose(page, "Accounting currency", "Euro");
+  await page.getByLabel("City").fill("Torino");
+  await press(page, "Create organisation");
+}
+
+async function invite(page, { name, email }, choices: Record<string, string>) {
+  await press(page, "Invite someone");
+  await page.getByLabel("Full name").fill(name);
+  await page.getByLabel("E-mail").fill(email);
+  for (const [label, option] of Object.entries(choices)) await choose(page, label, option);
+  await press(page, "Send invitation");
+}
+
+test.describe.configure({ mode: "serial" });
+
+test.beforeAll(async ({ browser }) => {
+  employee = await browser.newPage({ serviceWorkers: "allow" });
+  manager = await browser.newPage();
+});
+
+test.afterAll(() => Promise.all([employee.close(), manager.close()]));
+
+test("a founder sets up an organisation and invites a manager, an employee and a consultant", async ({ page }) => {
+  await signIn(page, FOUNDER);
+  await createOrganisation(page);
+
+  await press(page, /^Set your password/);
+  await page.getByLabel("New password").fill("a long enough password");
+  await press(page, "Save");
+
+  await press(page, /^Add a project/);
+  await press(page, "Add project");
+  await page.getByLabel("Code", { exact: true }).fill("APO");
+  await page.getByLabel("Name", { exact: true }).fill("Apollo");
+  await press(page, "Save");
+  await expect(shown(page, "Apollo")).toBeVisible();
+  await page.getByRole("link", { name: "Home, back" }).click();
+
+  await press(page, /^Add your people/);
+  await invite(page, MANAGER, { Role: "Manager" });
+  await invite(page, EMPLOYEE, { Manager: "Marta" });
+  await invite(page, CONSULTANT, { Role: "Payroll consultant" });
+
+  await expect(page.getByRole("button", { name: /Enzo Employee Marta/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Pietro Payroll consultant/ })).toBeVisible();
+});
+
+test("the employee's offline punch survives a restart, and is recorded at the time of the tap", async () => {
+  await signIn(employee, EMPLOYEE);
+  await employee.evaluate(() => navigator.serviceWorker.ready.then(() => true));
+  // The server trusts a device whose clock is under five minutes off, so the shift needs no waiting.
+  clockedInAt = Date.now() - 3 * MINUTE;
+  const clockedOutAt = clockedInAt + 2 * MINUTE;
+  await employee.clock.setFixedTime(clockedInAt);
+  await press(employee, "Clock in");
+  await employee.getByRole("link", { name: "Today's clocks" }).click();
+  await expect(shown(employee, "Recorded")).toBeVisible();
+
+  await employee.context().setOffline(true);
+  await employee.clock.setFixedTime(clockedOutAt);
+  await press(employee, "Clock out");
+  await expect(shown(employee, "Pending sync")).toBeVisible();
+  await employee.clock.setSystemTime(Date.now());
+  await employee.reload();
+  await employee.context().setOffline(false);
+
+  await expect(shown(employee, "Recorded")).toHaveCount(2);
+  await expect(shown(employee, timeInRome.format(clockedOutAt)).first()).toBeVisible();
+});
+
+test("the employee submits a week, and an expense with a photo of its receipt", async () => {
+  await signIn(manager, MANAGER, "/inbox");
+  await expect(shown(manager, "Nothing is waiting for you")).toBeVisible();
+
+  await press(employee, "Timesheet");
+  await press(employee, "Add row");
+  await choose(employee, "Project", "Apollo");
+  await press(employee, "Add");
+  await employee.getByRole("textbox", { name: /^Apollo, .*Monday/ }).fill("8");
+  await press(employee, "Submit week");
+  await expect(shown(employee, "Waiting for Marta")).toBeVisible();
+
+  await press(employee, "Expenses");
+  await press(employee, "Add expense");
+  await employee.getByLabel("Amount").fill("18.40");
+  const chooser = employee.waitForEvent("filechooser");
+  await press(employee, "Choose files");
+  await (await chooser).setFiles({ name: "lunch.png", mimeType: "image/png", buffer: Buffer.from(PHOTO) });
+  await expect(employee.getByRole("button", { name: /^Remove receipt/ })).toBeVisible();
+  await press(employee, "Submit");
+
+  await expect(employee.getByRole("button", { name: /Submitted.*€18\.40/ })).toBeVisible();
+});
+
+test("both reach the manager's open inbox, who approves the week and rejects the expense", async () => {
+  await expect
+    .poll(() => server.mailTo(MANAGER.email))
+    .toContainEqual(expect.objectContaining({ subject: "Timesheet from Enzo is waiting for you" }));
+
+  await press(manager, /Enzo Timesheet/);
+  await press(manager, "Approve");
+  await expect(manager.getByRole("button", { name: /Enzo Timesheet/ })).toBeHidden();
+  await press(manager, "Reject");
+  await manager.getByLabel("Comment").fill("This was a private lunch.");
+  await press(manager, "Reject request");
+
+  await press(employee, "Home");
+  await expect(shown(employee, /This was a private lunch\./)).toBeVisible();
+  await press(employee, "Timesheet");
+  await expect(shown(employee, "Approved by Marta")).toBeVisible();
+  await expect(shown(employee, "This week is locked.")).toBeVisible();
+});
+
+test("the consultant downloads the month's attendance, and has no expense screens", async ({ page }) => {
+  await signIn(page, CONSULTANT, `/payroll?month=${monthInRome.format(clockedInAt)}`);
+
+  const download = page.waitForEvent("download");
+  await press(page, "Download CSV");
+
+  expect(await readFile(await (await download).path(), "utf8")).toMatch(/Enzo,Torino,.*,0\.03,2\b/);
+  await expect(page.getByText(/expense/i)).toHaveCount(0);
+});
