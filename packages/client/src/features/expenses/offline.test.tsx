@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { anExpense, categoryNamed, SAVE_CATEGORY } from "../../../../../apps/server/test/builders/expenses.ts";
 import { PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
+import { anApprovedTrip, PAST_DAYS } from "../../../../../apps/server/test/builders/trips.ts";
 import { fill, openApp, press, restart, server } from "../../../test/phone-app.tsx";
 
 const onServer = (employee) => employee.send("{ recentExpenses { amount receipts { mediaType } } }");
@@ -35,6 +36,18 @@ test("an expense with a photo that was entered offline arrives after a restart",
   await waitFor(async () =>
     expect(await onServer(employee)).toEqual([{ amount: 18_40, receipts: [{ mediaType: "image/jpeg" }] }]),
   );
+});
+
+test("an expense that is started from a trip joins it, though the saved options are older than the trip", async () => {
+  const company = await server.aCompany();
+  const phone = await openListThenGoOffline(company.employee);
+  const tripId = await anApprovedTrip(company, { ...PAST_DAYS, destination: "Bologna" });
+  await restart(phone, `/expense?tripId=${tripId}`);
+  await fill("Amount", "38.50");
+
+  await act(() => phone.setOnline(true));
+
+  expect(await screen.findByRole("button", { name: /More details.*Bologna/ })).toBeOnTheScreen();
 });
 
 test("a refused expense holds back no other, and can be mended", async () => {

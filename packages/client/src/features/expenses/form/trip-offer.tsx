@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Banner } from "../../../ui/banner.tsx";
 import type { ExpenseOptions } from "../use-expense-options.ts";
+import { putOnTrip } from "./put-on-trip.ts";
 import { useFormText } from "./text.ts";
 import type { ExpenseForm } from "./values.ts";
 
@@ -11,10 +12,6 @@ export function TripOffer({ form, options }: { form: ExpenseForm; options: Expen
   const trip = options.trips.find(({ start, end }) => start <= date && date <= end);
   if (!trip || tripId) return null;
 
-  const accept = (): void => {
-    form.set("tripId", trip.id);
-    form.set("project", trip.project);
-    form.set("customer", trip.customer);
-  };
+  const accept = (): void => putOnTrip(form, trip);
   return <Banner message={t("tripOffer", { name: trip.name })} action={{ label: t("addToTrip"), onPress: accept }} />;
 }

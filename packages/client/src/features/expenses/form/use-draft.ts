@@ -22,6 +22,7 @@ import { untilSent } from "../queued-expenses.ts";
 import { useExpenseText } from "../text.ts";
 import type { ExpenseOptions } from "../use-expense-options.ts";
 import { lastVehicle, newExpense } from "./last-choices.ts";
+import { usePutOnTripOnceLoaded } from "./put-on-trip.ts";
 import { useDraftWrites, type DraftWrites } from "./use-draft-writes.ts";
 import { usePreview, type Preview } from "./use-preview.ts";
 import { useSuggestions } from "./use-suggestions.ts";
@@ -75,6 +76,8 @@ export function useDraft({ id, expense, tripId, options }: DraftSubject): DraftE
     values: valuesOf(expense ?? newExpense(options, today, tripId), { locale, vehicle: lastVehicle(options) }),
   }));
   const form = useForm({ initial: saved.values, save: saveAndSubmit });
+  const trip = options.trips.find((open) => open.id === tripId);
+  usePutOnTripOnceLoaded(form, trip);
   const preview = usePreview(form.values, options, expense);
   const untouched = useSuggestions(form, preview.facts, expense);
   const draft = { ...preview.facts, id, editedFrom: saved.revision, untouched };
