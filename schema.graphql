@@ -2685,6 +2685,7 @@ interface Settlement {
 }
 
 type Setup {
+  hasApprover: Boolean!
   hasConsultant: Boolean!
   hasLocalHoliday: Boolean!
   hasMileageRate: Boolean!

@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 import { refusalOf } from "../../../test/api-user.ts";
+import { SET_FALLBACK } from "../../../test/builders/approvals.ts";
 import { anExpense } from "../../../test/builders/expenses.ts";
 import { aLeaveRequest, leaveOf } from "../../../test/builders/leave.ts";
 import { aProject, aSite, changeOrganisation, settingsOf } from "../../../test/builders/organisation.ts";
@@ -45,6 +46,15 @@ test("leave is recounted when its site moves to another country", async ({ compa
   await aSite(hr, { id: siteIds.Milan, name: "Paris", country: "FR", timeZone: "Europe/Paris" });
 
   expect(await leaveOf(employee)).toMatchObject([{ counted: 4 }]);
+});
+
+test("the set-up checklist asks the only HR member for an approver until they name one", async ({ company }) => {
+  const { hr, manager } = company;
+  expect(await hr.send("{ setup { hasApprover } }")).toEqual({ hasApprover: false });
+
+  await hr.send(SET_FALLBACK, { approverId: manager.id });
+
+  expect(await hr.send("{ setup { hasApprover } }")).toEqual({ hasApprover: true });
 });
 
 test("the set-up checklist follows what has been done", async ({ company: { hr } }) => {

@@ -10,6 +10,7 @@ const SetupType = builder.simpleObject("Setup", {
     hasLocalHoliday: t.boolean(),
     hasMileageRate: t.boolean(),
     hasConsultant: t.boolean(),
+    hasApprover: t.boolean(),
   }),
 });
 

@@ -10,6 +10,8 @@ interface Setup {
   hasLocalHoliday: boolean;
   hasMileageRate: boolean;
   hasConsultant: boolean;
+  /** Someone can decide this HR member's own requests. */
+  hasApprover: boolean;
 }
 
 function exists<Name extends string>(name: Name, rows: Expression<unknown>): AliasedRawBuilder<boolean, Name> {
@@ -19,12 +21,20 @@ function exists<Name extends string>(name: Name, rows: Expression<unknown>): Ali
 export function loadSetup({ db, member }: MemberContext): Promise<Setup> {
   requireHr(member);
   const others = db.selectFrom("members").select("id").where("active", "=", true).where("id", "<>", member.id);
+  const approvers = others.where((eb) =>
+    eb.or([
+      eb("role", "=", "hr"),
+      eb("id", "=", member.managerId),
+      eb("id", "in", db.selectFrom("approvalSettings").select("fallbackId")),
+    ]),
+  );
   return db
     .selectFrom("organisationFlags")
     .select([
       "setupHidden as hidden",
       exists("hasPeople", others.where("role", "<>", "payroll")),
       exists("hasConsultant", others.where("role", "=", "payroll")),
+      exists("hasApprover", approvers),
       exists("hasProject", db.selectFrom("projects").select("id")),
       exists("hasLocalHoliday", db.selectFrom("holidays").select("id")),
       exists("hasMileageRate", db.selectFrom("mileageRates").select("id")),

@@ -1,6 +1,16 @@
 import { screen } from "@testing-library/react-native";
-import { aPattern, TERMS } from "../../../../../apps/server/test/builders/people.ts";
+import { aPattern, deactivate, TERMS } from "../../../../../apps/server/test/builders/people.ts";
 import { choose, fill, openApp, press, server } from "../../../test/phone-app.tsx";
+
+test("reactivating someone reminds HR of their leaving date", async () => {
+  const { hr, employee } = await server.aCompany();
+  await deactivate(hr, employee);
+  await openApp(hr, `/person/${employee.id}`);
+
+  await press("Reactivate");
+
+  expect(await screen.findByText(/clear the leaving date/)).toBeOnTheScreen();
+});
 
 test("an invited person is listed as invited", async () => {
   const { hr } = await server.aCompany();

@@ -59,6 +59,10 @@ export const usePeopleText = defineText("people", {
     en: "Their last day is {{leavingDate, date}}, and they can still sign in. Deactivate them, or clear the leaving date.",
     it: "L'ultimo giorno è il {{leavingDate, date}}, ma l'accesso è ancora possibile. Disattiva la persona o togli la data di cessazione.",
   },
+  stillLeft: {
+    en: "Their employment ended on {{day, date}}. If they work here again, clear the leaving date under Edit details.",
+    it: "Il rapporto di lavoro è cessato il giorno {{day, date}}. Se è ripreso, cancella la data di cessazione da Modifica i dati.",
+  },
   reactivate: { en: "Reactivate", it: "Riattiva" },
   successor: { en: "Who takes over", it: "Chi subentra" },
   successorHint: {

@@ -14,6 +14,11 @@ export const useSetupText = defineText("setup", {
   holidaysHint: { en: "Such as each site's patron saint day", it: "Per esempio il santo patrono di ogni sede" },
   mileage: { en: "Set a mileage rate", it: "Imposta una tariffa chilometrica" },
   mileageHint: { en: "Nobody can claim mileage without one", it: "Serve per chiedere i rimborsi chilometrici" },
+  approver: { en: "Choose who approves your requests", it: "Scegli chi approva le tue richieste" },
+  approverHint: {
+    en: "Name a fallback approver, or they wait",
+    it: "Senza un approvatore di riserva restano in attesa",
+  },
   consultant: { en: "Invite your payroll consultant", it: "Invita il consulente del lavoro" },
   consultantHint: { en: "They download each month's attendance", it: "Scaricherà le presenze di ogni mese" },
   password: { en: "Set your password", it: "Imposta la tua password" },

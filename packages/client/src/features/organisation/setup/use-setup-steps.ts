@@ -13,12 +13,13 @@ const SETUP = graphql(`
       hasLocalHoliday
       hasMileageRate
       hasConsultant
+      hasApprover
     }
   }
 `);
 
 interface SetupStep {
-  name: "people" | "invitations" | "project" | "holidays" | "mileage" | "consultant" | "password";
+  name: "people" | "invitations" | "project" | "holidays" | "mileage" | "approver" | "consultant" | "password";
   done: boolean;
   open: () => void;
 }
@@ -30,12 +31,13 @@ export function useSetupSteps(): SetupStep[] {
   const { data } = useApiQuery(SETUP, {});
   if (!data || data.setup.hidden) return [];
 
-  const { hasPeople, hasProject, hasLocalHoliday, hasMileageRate, hasConsultant } = data.setup;
+  const { hasPeople, hasProject, hasLocalHoliday, hasMileageRate, hasConsultant, hasApprover } = data.setup;
   return [
     { name: "password", done: hasPassword, open: () => open("password") },
     { name: "project", done: hasProject, open: () => open("projects") },
     { name: "people", done: hasPeople, open: () => open("people") },
     { name: "invitations", done: hasPeople && data.uninvitedCount === 0, open: () => open("people") },
+    { name: "approver", done: hasApprover, open: () => open("workflows") },
     { name: "consultant", done: hasConsultant, open: () => open("invitePerson", { role: "payroll" }) },
     { name: "holidays", done: hasLocalHoliday, open: () => openPath("/settings/holidays") },
     { name: "mileage", done: hasMileageRate, open: () => open("mileageRates") },

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Actions } from "../../../ui/screen.tsx";
 import { showToast } from "../../../ui/toasts.tsx";
@@ -20,9 +21,10 @@ const REACTIVATE = graphql(`
   }
 `);
 
-export function PersonActions({ person: { id, email, status } }: { person: Person }): ReactNode {
+export function PersonActions({ person: { id, email, status, leavingDate } }: { person: Person }): ReactNode {
   const t = usePeopleText();
   const navigator = useNavigator();
+  const today = useToday();
   const inviteAgain = useApiMutation(INVITE_AGAIN);
   const reactivate = useApiMutation(REACTIVATE);
 
@@ -31,13 +33,16 @@ export function PersonActions({ person: { id, email, status } }: { person: Perso
     showToast(t("invitationSent", { email }));
   }
 
+  async function letBackIn(): Promise<void> {
+    await reactivate({ id });
+    if (leavingDate && leavingDate <= today) showToast(t("stillLeft", { day: leavingDate }));
+  }
+
   return (
     <Actions>
       {status === "notInvited" && <Button kind="secondary" label={t("sendInvitation")} onPress={invite} />}
       {status === "invited" && <Button kind="secondary" label={t("inviteAgain")} onPress={invite} />}
-      {status === "deactivated" && (
-        <Button kind="secondary" label={t("reactivate")} onPress={() => reactivate({ id })} />
-      )}
+      {status === "deactivated" && <Button kind="secondary" label={t("reactivate")} onPress={letBackIn} />}
       <Button label={t("editDetails")} onPress={() => navigator.open("personDetails", { id })} />
     </Actions>
   );
