@@ -2,7 +2,7 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    include: ["packages/rules/**/*.test.ts", "apps/server/**/*.test.ts"],
+    include: ["packages/rules/**/*.test.ts", "apps/server/**/*.test.ts", "scripts/*.test.ts"],
     // Each worker keeps one server for all its files. Three of them stay under 50 connections.
     isolate: false,
     maxWorkers: 3,
