@@ -1,3 +1,4 @@
+import type { Language } from "@hr/rules/language";
 import Papa from "papaparse";
 import type { Cell, Table } from "./table.ts";
 
@@ -6,6 +7,10 @@ export type CsvDialect = (typeof CSV_DIALECTS)[number];
 
 const BYTE_ORDER_MARK = "\uFEFF";
 const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
+
+export function dialectFor(language: Language): CsvDialect {
+  return language === "it" ? "italian" : "international";
+}
 
 function cellText(cell: Cell, dialect: CsvDialect): string {
   if (cell === null) return "";

@@ -3,9 +3,10 @@ import { groupingsIn, type ReportQuery } from "@hr/rules/reports/query";
 import { billableShareOf, type Figures, type GroupName, type Report } from "@hr/rules/reports/report";
 import { OUTLINES, UNITS, type Dimension } from "@hr/rules/reports/report-types";
 import { labelOf, REPORT_WORDS, type Wording } from "@hr/rules/reports/words";
-import { writeCsv } from "../../exports/csv.ts";
+import { dialectFor, writeCsv } from "../../exports/csv.ts";
 import { offMainThread } from "../../exports/off-main-thread.ts";
 import { moneyCell, type Cell, type Table } from "../../exports/table.ts";
+import { defineWords } from "../../exports/words.ts";
 import { writeWorkbook } from "../../exports/workbook.ts";
 import type { ReportRecord } from "./records.ts";
 
@@ -26,7 +27,7 @@ interface FigureColumn {
   cell: (line: Figures) => Cell;
 }
 
-const WORDS = {
+const reportWords = defineWords({
   ...REPORT_WORDS,
   records: { en: "Records", it: "Dettaglio" },
   filters: { en: "Filters", it: "Filtri" },
@@ -34,10 +35,10 @@ const WORDS = {
     en: "There are too many records to list here. Export a shorter period to get them.",
     it: "Le voci sono troppe per elencarle qui. Per averle, esporta un periodo più breve.",
   },
-};
+});
 
-function wordsOf({ wording }: ReportFile): (word: keyof typeof WORDS) => string {
-  return (word) => WORDS[word][wording.language];
+function wordsOf({ wording }: ReportFile): ReturnType<typeof reportWords> {
+  return reportWords(wording.language);
 }
 
 /** Time is given in minutes too: rounded hours need not add up to their total. */
@@ -121,7 +122,7 @@ function filtersTable(file: ReportFile): Table {
 export async function reportFile(file: ReportFile): Promise<Uint8Array> {
   const t = wordsOf(file);
   if (file.format === "csv") {
-    return writeCsv(groupsTable(file), file.wording.language === "it" ? "italian" : "international");
+    return writeCsv(groupsTable(file), dialectFor(file.wording.language));
   }
   return writeWorkbook([
     { name: t(file.query.type), ...groupsTable(file) },

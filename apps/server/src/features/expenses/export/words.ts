@@ -1,13 +1,10 @@
-import type { Language, Translated } from "@hr/rules/language";
+import { COMMON_WORDS, defineWords } from "../../../exports/words.ts";
 import type { Expense } from "../select-expenses.ts";
 
-const WORDS = {
+export const wordsIn = defineWords({
+  ...COMMON_WORDS,
   report: { en: "Expense report", it: "Nota spese" },
-  expenses: { en: "Expenses", it: "Spese" },
-  summary: { en: "Summary", it: "Riepilogo" },
   company: { en: "Company", it: "Azienda" },
-  employee: { en: "Employee", it: "Dipendente" },
-  period: { en: "Period", it: "Periodo" },
   status: { en: "Status", it: "Stato" },
   exportedOn: { en: "Exported on", it: "Esportata il" },
 
@@ -18,12 +15,6 @@ const WORDS = {
   withdrawn: { en: "Withdrawn", it: "Ritirata" },
   reimbursed: { en: "Reimbursed", it: "Rimborsata" },
 
-  number: { en: "No.", it: "N." },
-  date: { en: "Date", it: "Data" },
-  category: { en: "Category", it: "Categoria" },
-  description: { en: "Description", it: "Descrizione" },
-  amount: { en: "Amount", it: "Importo" },
-  currency: { en: "Currency", it: "Valuta" },
   vat: { en: "VAT", it: "IVA" },
   rate: { en: "Rate", it: "Cambio" },
   ownRate: { en: "Own rate", it: "Cambio manuale" },
@@ -35,8 +26,6 @@ const WORDS = {
   transfer: { en: "Bank transfer", it: "Bonifico" },
   prepaid: { en: "Prepaid", it: "Prepagata" },
   rechargeable: { en: "Rechargeable", it: "Riaddebitabile" },
-  project: { en: "Project", it: "Progetto" },
-  projectCode: { en: "Project code", it: "Codice progetto" },
   customer: { en: "Customer", it: "Cliente" },
   trip: { en: "Trip", it: "Trasferta" },
   km: { en: "Km driven", it: "Km percorsi" },
@@ -44,7 +33,6 @@ const WORDS = {
   vehicle: { en: "Vehicle", it: "Veicolo" },
   roundTrip: { en: "Round trip", it: "Andata e ritorno" },
   receipts: { en: "Receipts", it: "Giustificativi" },
-  note: { en: "Note", it: "Nota" },
   amendedBy: { en: "Amended by", it: "Rettificata da" },
   was: { en: "was", it: "era" },
   yes: { en: "Yes", it: "Sì" },
@@ -60,13 +48,9 @@ const WORDS = {
   person: { en: "By", it: "Da" },
   onBehalfOf: { en: "On behalf of", it: "Per conto di" },
   comment: { en: "Comment", it: "Commento" },
-} satisfies Record<string, Translated>;
+});
 
-type Words = (word: keyof typeof WORDS) => string;
-
-export function wordsIn(language: Language): Words {
-  return (word) => WORDS[word][language];
-}
+type Words = ReturnType<typeof wordsIn>;
 
 /** How the employee paid. Nobody pays for mileage or an allowance, and a trip's prepaid item does not say how. */
 export function paymentOf({ category, setByTrip, paymentMethod }: Expense, t: Words): string | null {

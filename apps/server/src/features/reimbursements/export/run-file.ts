@@ -1,5 +1,5 @@
 import { isJournal, type RunFile } from "@hr/rules/reimbursements/run";
-import { writeCsv } from "../../../exports/csv.ts";
+import { dialectFor, writeCsv } from "../../../exports/csv.ts";
 import type { ExportedFile } from "../../../exports/define-export.ts";
 import { fileNameOf } from "../../../exports/file-name.ts";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
@@ -18,8 +18,7 @@ export async function runFile({ file, facts }: { file: RunFile; facts: RunFacts 
   if (file === "payrollXlsx" || file === "journalXlsx") {
     return { fileName: named(sheet.name, "xlsx"), bytes: await writeWorkbook([sheet]) };
   }
-  const dialect = facts.language === "it" ? "italian" : "international";
-  return { fileName: named(sheet.name, "csv"), bytes: writeCsv(sheet, dialect) };
+  return { fileName: named(sheet.name, "csv"), bytes: writeCsv(sheet, dialectFor(facts.language)) };
 }
 
 export const renderRunFile = offMainThread(import.meta.url, runFile);

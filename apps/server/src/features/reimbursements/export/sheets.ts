@@ -1,37 +1,33 @@
-import type { Translated } from "@hr/rules/language";
 import { postingsOf } from "@hr/rules/reimbursements/journal";
 import { LINE_KIND_NAMES } from "@hr/rules/reimbursements/payment";
 import { moneyCell, type Cell } from "../../../exports/table.ts";
+import { COMMON_WORDS, defineWords } from "../../../exports/words.ts";
 import type { Sheet } from "../../../exports/workbook.ts";
 import type { PaymentLine } from "../unsettled-lines.ts";
 import { payeesOf, type RunFacts } from "./run-facts.ts";
 
-const WORDS = {
+const runWords = defineWords({
+  ...COMMON_WORDS,
   reimbursements: { en: "Reimbursements", it: "Rimborsi" },
   journal: { en: "Journal", it: "Prima nota" },
   run: { en: "Payment run", it: "Distinta" },
-  date: { en: "Date", it: "Data" },
   reference: { en: "Reference", it: "Riferimento" },
   account: { en: "Account", it: "Conto" },
   accountName: { en: "Account name", it: "Nome del conto" },
   debit: { en: "Debit", it: "Dare" },
   credit: { en: "Credit", it: "Avere" },
-  currency: { en: "Currency", it: "Valuta" },
-  employee: { en: "Employee", it: "Dipendente" },
-  project: { en: "Project", it: "Progetto" },
-  description: { en: "Description", it: "Descrizione" },
   documentDate: { en: "Document date", it: "Data documento" },
   payrollNumber: { en: "Payroll number", it: "Matricola" },
   payCode: { en: "Pay code", it: "Voce paga" },
-  amount: { en: "Amount", it: "Importo" },
-} satisfies Record<string, Translated>;
+});
 
 export function payrollSheet(facts: RunFacts): Sheet {
   const { language, currency, run, settings } = facts;
+  const t = runWords(language);
   const columns = ["payrollNumber", "employee", "payCode", "amount", "currency", "date"] as const;
   return {
-    name: WORDS.reimbursements[language],
-    headings: columns.map((column) => WORDS[column][language]),
+    name: t("reimbursements"),
+    headings: columns.map(t),
     rows: payeesOf(facts).map(({ payrollNumber, name, amount }) => [
       payrollNumber,
       name,
@@ -45,6 +41,7 @@ export function payrollSheet(facts: RunFacts): Sheet {
 
 /** It has no row of totals, which an accounting program would import as a posting. */
 export function journalSheet({ language, currency, run, settings, payments, lines }: RunFacts): Sheet {
+  const t = runWords(language);
   const accounts = new Map(settings.accounts.map((account) => [account.key, account]));
   const linesOf = Map.groupBy(lines, ({ memberId }) => memberId);
   const describe = ({ kind, description }: PaymentLine): string =>
@@ -55,7 +52,7 @@ export function journalSheet({ language, currency, run, settings, payments, line
   const rows = payments.flatMap((payment) =>
     postingsOf(payment, linesOf.get(payment.memberId) ?? [], run.route).map(({ account, amount, line }): Cell[] => [
       { date: run.date },
-      `${WORDS.run[language]} ${run.number}`,
+      `${t("run")} ${run.number}`,
       accounts.get(account)?.code ?? null,
       accounts.get(account)?.name ?? null,
       moneyCell(amount > 0 ? amount : null, currency),
@@ -66,8 +63,8 @@ export function journalSheet({ language, currency, run, settings, payments, line
     ]),
   );
   return {
-    name: WORDS.journal[language],
-    headings: [...columns, ...details].map((column) => WORDS[column][language]),
+    name: t("journal"),
+    headings: [...columns, ...details].map(t),
     rows,
   };
 }
