@@ -1,8 +1,7 @@
-import { minutesBetween } from "../calendar/instants.ts";
+import { MINUTES_IN_A_DAY, minutesBetween } from "../calendar/instants.ts";
 import { sumOf } from "../sum.ts";
 import type { Tap } from "./punch.ts";
 
-const DAY_MINUTES = 24 * 60;
 const NIGHT_ENDS = 6 * 60;
 const NIGHT_STARTS = 22 * 60;
 const DAYTIME_MINUTES = NIGHT_STARTS - NIGHT_ENDS;
@@ -39,7 +38,7 @@ export function nightMinutes(punches: readonly Tap[]): number {
 
 function daytimeSinceEpoch({ at, offsetMinutes }: Tap): number {
   const wallMinutes = minutesBetween(EPOCH, at) + offsetMinutes;
-  const days = Math.floor(wallMinutes / DAY_MINUTES);
-  const sinceNightEnded = wallMinutes - days * DAY_MINUTES - NIGHT_ENDS;
+  const days = Math.floor(wallMinutes / MINUTES_IN_A_DAY);
+  const sinceNightEnded = wallMinutes - days * MINUTES_IN_A_DAY - NIGHT_ENDS;
   return days * DAYTIME_MINUTES + Math.min(Math.max(sinceNightEnded, 0), DAYTIME_MINUTES);
 }

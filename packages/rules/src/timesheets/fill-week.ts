@@ -1,5 +1,6 @@
 import { weekdayOf, type CalendarDate } from "../calendar/dates.ts";
-import { MINUTES_IN_A_DAY, roundToQuarterHour } from "./hours.ts";
+import { MINUTES_IN_A_DAY } from "../calendar/instants.ts";
+import { roundToQuarterHour } from "./hours.ts";
 import { minutesOn, totalMinutes, type DatedMinutes } from "./time-entry.ts";
 
 /** What attendance knows about one day of a timesheet. */

@@ -1,7 +1,6 @@
 import { Refusal } from "../refusals/refusal.ts";
 
 export const QUARTER_HOUR = 15;
-export const MINUTES_IN_A_DAY = 24 * 60;
 
 const DECIMAL_HOURS = /^(\d{1,4}[.,]?\d{0,4}|[.,]\d{1,4}) ?h?$/i;
 const HOURS_AND_MINUTES = /^(\d{0,4}) ?[:h] ?([0-5]\d)$/i;

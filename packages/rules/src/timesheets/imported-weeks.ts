@@ -1,8 +1,9 @@
 import { weekOf, type CalendarDate, type Period } from "../calendar/dates.ts";
+import { MINUTES_IN_A_DAY } from "../calendar/instants.ts";
 import { groupBy } from "../group-by.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { sumOf } from "../sum.ts";
-import { MINUTES_IN_A_DAY, roundToQuarterHour } from "./hours.ts";
+import { roundToQuarterHour } from "./hours.ts";
 import type { MatchedTime } from "./match-names.ts";
 import { minutesOn, type EntrySource } from "./time-entry.ts";
 import { isWeekOpen, type WeekStatus } from "./week-lifecycle.ts";

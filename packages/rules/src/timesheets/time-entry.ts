@@ -1,9 +1,10 @@
 import { z } from "zod";
 import type { CalendarDate } from "../calendar/dates.ts";
+import { MINUTES_IN_A_DAY } from "../calendar/instants.ts";
 import { dateField, idField, noteField } from "../input/fields.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { sumOf } from "../sum.ts";
-import { checkQuarterHours, MINUTES_IN_A_DAY } from "./hours.ts";
+import { checkQuarterHours } from "./hours.ts";
 import { checkWeekIsOpen, type WeekStatus } from "./week-lifecycle.ts";
 
 export const ENTRY_KINDS = ["work", "travel"] as const;

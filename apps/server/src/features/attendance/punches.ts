@@ -2,11 +2,9 @@ import { isSyncedLate } from "@hr/rules/attendance/judge-punch";
 import type { Punch } from "@hr/rules/attendance/punch";
 import type { PunchSource, StoredPunch } from "@hr/rules/attendance/stored-punch";
 import { addDays, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
-import { addMinutes } from "@hr/rules/calendar/instants";
+import { addMinutes, MINUTES_IN_A_DAY } from "@hr/rules/calendar/instants";
 import { sql } from "kysely";
 import type { Db } from "../../database/database.ts";
-
-const DAY_MINUTES = 24 * 60;
 
 /** One work day of one person. */
 export interface MemberDay {
@@ -44,7 +42,7 @@ export function loadPunchesAround(db: Db, memberId: string, at: Date): Promise<S
   )`;
   return selectPunches(db, memberId)
     .where("at", ">=", lastSettled)
-    .where("at", "<=", addMinutes(at, DAY_MINUTES))
+    .where("at", "<=", addMinutes(at, MINUTES_IN_A_DAY))
     .execute();
 }
 

@@ -1,5 +1,5 @@
 import { addDays, datesOf } from "@hr/rules/calendar/dates";
-import { minutesBetween } from "@hr/rules/calendar/instants";
+import { MINUTES_IN_A_DAY, minutesBetween } from "@hr/rules/calendar/instants";
 import type { NamedDate } from "@hr/rules/holidays/site-holidays";
 import type { Language } from "@hr/rules/language";
 import type { default as Holidays, HolidaysTypes } from "date-holidays";
@@ -15,8 +15,6 @@ export interface HolidayRegion {
   code: string;
   name: string;
 }
-
-const DAY_MINUTES = 24 * 60;
 
 // The library is slow both to load and to work out a year, so it loads on first use and its answers are kept.
 const knownYears = new Map<string, NamedDate[]>();
@@ -46,7 +44,7 @@ export async function bundledHolidays(
 function wholeDaysOf({ date: beginning, start, end, name }: HolidaysTypes.Holiday): NamedDate[] {
   if (!beginning.includes(" 00:00:00")) return [];
   const first = beginning.slice(0, 10);
-  const length = Math.round(minutesBetween(start, end) / DAY_MINUTES);
+  const length = Math.round(minutesBetween(start, end) / MINUTES_IN_A_DAY);
   return datesOf({ start: first, end: addDays(first, length - 1) }).map((date) => ({ date, name }));
 }
 

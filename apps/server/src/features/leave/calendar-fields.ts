@@ -50,10 +50,13 @@ builder.queryFields((t) => ({
     args: { month: t.arg({ type: "Month" }), everyone: t.arg.boolean({ defaultValue: false }) },
     resolve: (_, args, request) => asMember(request, (context) => countAbsentPeople(context, args)),
   }),
-  calendarFeed: t.string({ nullable: true, resolve: (_, __, request) => asMember(request, loadFeedAddress) }),
+  calendarFeed: t.string({ nullable: true, resolve: (_, _args, request) => asMember(request, loadFeedAddress) }),
 }));
 
 builder.mutationFields((t) => ({
-  createCalendarFeed: t.string({ nullable: true, resolve: (_, __, request) => asMember(request, createCalendarFeed) }),
-  revokeCalendarFeed: t.boolean({ resolve: (_, __, request) => asMember(request, revokeCalendarFeed) }),
+  createCalendarFeed: t.string({
+    nullable: true,
+    resolve: (_, _args, request) => asMember(request, createCalendarFeed),
+  }),
+  revokeCalendarFeed: t.boolean({ resolve: (_, _args, request) => asMember(request, revokeCalendarFeed) }),
 }));

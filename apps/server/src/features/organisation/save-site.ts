@@ -9,7 +9,7 @@ import { auditSetting } from "./audit.ts";
 import { NOUNS, SITE_LABELS } from "./labels.ts";
 import { lockOrganisation } from "./lock-organisation.ts";
 import { checkPlace } from "./regions.ts";
-import { loadSite } from "./site-queries.ts";
+import { loadSite, loadStaffIds } from "./site-queries.ts";
 
 export async function saveSite(context: MemberContext, { id, ...site }: SiteInput): Promise<string> {
   const { db, member, runtime } = context;
@@ -29,7 +29,7 @@ export async function saveSite(context: MemberContext, { id, ...site }: SiteInpu
   await auditSetting(context, { noun: NOUNS.sites, labels: SITE_LABELS }, before, site);
   await runtime.effects.siteSaved(context);
   if (before && (before.country !== site.country || before.timeZone !== site.timeZone)) {
-    const staff = await loadStaffIds(db, saved.id);
+    const staff = await loadStaffIds(db, [saved.id]);
     await runtime.effects.calendarChanged(context, staff);
     await announceChange(db, staff);
   }
@@ -42,10 +42,4 @@ async function checkSomeSiteStays(db: Db): Promise<void> {
     .select("id")
     .where("active", "=", true)
     .executeTakeFirstOrThrow(() => new Refusal("LAST_SITE", { field: "active" }));
-}
-
-/** Everyone who has worked or will work at the site. */
-async function loadStaffIds(db: Db, siteId: string): Promise<string[]> {
-  const rows = await db.selectFrom("terms").select("memberId").distinct().where("siteId", "=", siteId).execute();
-  return rows.map(({ memberId }) => memberId);
 }

@@ -22,7 +22,7 @@ const SettingsType = builder.simpleObject("PayrollSettings", { fields: (t) => se
 const SettingsInput = builder.inputType("PayrollSettingsInput", { fields: (t) => settingFields(() => t.string()) });
 
 builder.queryField("payrollSettings", (t) =>
-  t.field({ type: SettingsType, resolve: (_, __, request) => asMember(request, loadPayrollSettingsToEdit) }),
+  t.field({ type: SettingsType, resolve: (_, _args, request) => asMember(request, loadPayrollSettingsToEdit) }),
 );
 
 builder.mutationField("savePayrollSettings", (t) =>

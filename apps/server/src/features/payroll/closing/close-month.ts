@@ -8,12 +8,12 @@ import type { Db } from "../../../database/database.ts";
 import { jsonb } from "../../../database/sql.ts";
 import { monthInWords } from "../../../in-words.ts";
 import { announceChange } from "../../../live/announce.ts";
+import { notifyRole } from "../../notifications/notify-role.ts";
 import { recordAudit } from "../../organisation/audit.ts";
 import { lockOrganisation } from "../../organisation/lock-organisation.ts";
 import { draftVersionInThread } from "../counting.ts";
 import { loadMonthFacts } from "../month/open-month.ts";
 import { loadClosedMonth } from "../month/versions.ts";
-import { notifyRole } from "../notify-role.ts";
 import { closedNotice } from "./notices.ts";
 
 /** Stores the month as it stands, as its next version. Lines left on the board do not stop it: payday will not wait. */

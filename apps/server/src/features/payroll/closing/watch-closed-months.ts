@@ -2,10 +2,10 @@ import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import { z } from "zod";
 import { inOrganisation, type OrganisationContext } from "../../../context/context.ts";
 import { defineJob } from "../../../jobs/job.ts";
+import { notifyRole } from "../../notifications/notify-role.ts";
 import { draftVersionInThread } from "../counting.ts";
 import { loadMonthFacts } from "../month/open-month.ts";
 import { loadClosedMonth } from "../month/versions.ts";
-import { notifyRole } from "../notify-role.ts";
 import { differenceNotice } from "./notices.ts";
 
 const MONTHS_WATCHED = 3;

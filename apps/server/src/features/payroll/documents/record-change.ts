@@ -1,7 +1,7 @@
 import type { DocumentInput } from "@hr/rules/payroll/inputs";
 import type { MemberContext } from "../../../context/context.ts";
+import { notifyRole } from "../../notifications/notify-role.ts";
 import { changesOf, recordAudit } from "../../organisation/audit.ts";
-import { notifyRole } from "../notify-role.ts";
 
 const LABELS = {
   title: { en: "Title", it: "Titolo" },

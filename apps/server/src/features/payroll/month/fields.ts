@@ -24,7 +24,7 @@ const SelectionInput = builder.inputType("MonthSelection", {
 builder.queryFields((t) => ({
   payrollClients: t.field({
     type: [ClientType],
-    resolve: async (_, __, request) => listClients(request.runtime, (await sessionOf(request)).accountId),
+    resolve: async (_, _args, request) => listClients(request.runtime, (await sessionOf(request)).accountId),
   }),
   payrollMonth: t.field({
     type: OverviewType,

@@ -1,6 +1,6 @@
 import type { Translated } from "@hr/rules/language";
 import type { OrganisationContext } from "../../../context/context.ts";
-import { notify } from "../../notifications/notify.ts";
+import { notifyRole } from "../../notifications/notify-role.ts";
 
 export const NAMES_TO_MATCH: Translated = {
   en: "The time tracker has people or projects that need matching before their hours can be imported.",
@@ -12,11 +12,6 @@ export const NIGHTLY_IMPORT_FAILED: Translated = {
   it: "L'importazione notturna dal time tracker non è riuscita.",
 };
 
-export async function tellHr(context: OrganisationContext, text: Translated): Promise<void> {
-  const hr = await context.db.selectFrom("members").select("id").where("role", "=", "hr").execute();
-  await notify(
-    context,
-    hr.map(({ id }) => id),
-    { topic: "reminders", text, path: "/settings/time-tracker" },
-  );
+export function tellHr(context: OrganisationContext, text: Translated): Promise<void> {
+  return notifyRole(context, "hr", { topic: "reminders", text, path: "/settings/time-tracker" });
 }
