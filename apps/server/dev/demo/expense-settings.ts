@@ -1,7 +1,7 @@
-import { savePolicy } from "../../src/features/expenses/policies.ts";
 import { saveCurrencyRate } from "../../src/features/expenses/rates/currency-rates.ts";
 import { fetchRatesJob } from "../../src/features/expenses/rates/fetch-rates.ts";
 import { saveMileageRate } from "../../src/features/expenses/rates/mileage-rates.ts";
+import { savePolicy } from "../../src/features/expenses/save-policy.ts";
 import { FOUNDER } from "./cast.ts";
 import { act, localTime, personNamed, type Demo } from "./demo.ts";
 

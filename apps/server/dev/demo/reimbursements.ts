@@ -1,6 +1,6 @@
 import { addDays } from "@hr/rules/calendar/dates";
-import { saveBankAccount } from "../../src/features/reimbursements/bank-accounts.ts";
 import { markRunPaid } from "../../src/features/reimbursements/mark-run-paid.ts";
+import { saveBankAccount } from "../../src/features/reimbursements/save-bank-account.ts";
 import { loadPaymentSettings, savePaymentSettings } from "../../src/features/reimbursements/settings.ts";
 import { startRun } from "../../src/features/reimbursements/start-run.ts";
 import { FOUNDER } from "./cast.ts";

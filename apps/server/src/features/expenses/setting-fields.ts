@@ -4,7 +4,8 @@ import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
 import { listCategories, saveCategory } from "./categories.ts";
-import { deletePolicy, listPolicies, savePolicy } from "./policies.ts";
+import { listPolicies } from "./policies.ts";
+import { deletePolicy, savePolicy } from "./save-policy.ts";
 import { CategoryKindType } from "./types.ts";
 
 export const ExpenseCategoryType = builder.simpleObject("ExpenseCategory", {

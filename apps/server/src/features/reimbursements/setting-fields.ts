@@ -3,7 +3,8 @@ import { bankAccountInput } from "@hr/rules/reimbursements/bank-account";
 import { paymentSettingsInput } from "@hr/rules/reimbursements/settings";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
-import { loadBankAccount, saveBankAccount } from "./bank-accounts.ts";
+import { loadBankAccount } from "./bank-accounts.ts";
+import { saveBankAccount } from "./save-bank-account.ts";
 import { loadPaymentSettings, savePaymentSettings } from "./settings.ts";
 
 const BankAccountType = builder.simpleObject("BankAccount", {

@@ -5,9 +5,10 @@ import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
 import { deleteCurrencyRate, listCurrencyRates, saveCurrencyRate } from "./currency-rates.ts";
-import { loadFeedEnabled, switchRateFeed } from "./fetch-rates.ts";
+import { loadFeedEnabled } from "./fetch-rates.ts";
 import { deleteMileageRate, listMileageRates, saveMileageRate } from "./mileage-rates.ts";
 import { loadRate } from "./rate-tables.ts";
+import { switchRateFeed } from "./switch-rate-feed.ts";
 
 export const MileageRateType = builder.simpleObject("MileageRate", {
   fields: (t) => ({
