@@ -1,11 +1,11 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { defineText } from "../text/define-text.ts";
 import { Icon } from "./icon.tsx";
 import { Text } from "./text.tsx";
-import { space, TARGET, themedStyles } from "./theme.ts";
+import { space, TARGET } from "./theme.ts";
 
 const useText = defineText("table", {
   sortBy: { en: "Sort by {{heading}}", it: "Ordina per {{heading}}" },
@@ -37,12 +37,11 @@ function cellStyle({ share = 1, figure }: { share?: number; figure?: boolean }):
   return { flex: share, alignItems: figure ? "flex-end" : "stretch" };
 }
 
-export function Headings<Item>({ columns, inTable }: { columns: Column<Item>[]; inTable?: boolean }): ReactNode {
-  const styles = useStyles();
+export function Headings<Item>({ columns }: { columns: Column<Item>[] }): ReactNode {
   return (
-    <View role={inTable ? "row" : undefined} style={styles.line}>
+    <View style={styles.line}>
       {columns.map((column) => (
-        <View key={column.heading} role={inTable ? "columnheader" : undefined} style={cellStyle(column)}>
+        <View key={column.heading} style={cellStyle(column)}>
           {column.sorting ? (
             <SortButton heading={column.heading} figure={column.figure} {...column.sorting} />
           ) : (
@@ -64,7 +63,6 @@ function SortButton({
   onPress,
 }: Sorting & { heading: string; figure?: boolean }): ReactNode {
   const t = useText();
-  const styles = useStyles();
   const direction = descending ? "descending" : "ascending";
   return (
     <Pressable
@@ -81,51 +79,19 @@ function SortButton({
   );
 }
 
-export function Cells<Item>({
-  columns,
-  item,
-  inTable,
-}: {
-  columns: Column<Item>[];
-  item: Item;
-  inTable?: boolean;
-}): ReactNode {
+export function Cells<Item>({ columns, item }: { columns: Column<Item>[]; item: Item }): ReactNode {
   return columns.map((column) => {
     const content = column.cell(item);
     return (
-      <View key={column.heading} role={inTable ? "cell" : undefined} style={cellStyle(column)}>
+      <View key={column.heading} style={cellStyle(column)}>
         {typeof content === "string" || typeof content === "number" ? <Text variant="small">{content}</Text> : content}
       </View>
     );
   });
 }
 
-/** A few rows of figures, inside a `Section`. A table that can grow is a `List` with columns. */
-export function Table<Item>({
-  columns,
-  items,
-  keyOf,
-}: {
-  columns: Column<Item>[];
-  items: Item[];
-  keyOf: (item: Item) => string;
-}): ReactNode {
-  const styles = useStyles();
-  return (
-    <View role="table">
-      <Headings columns={columns} inTable />
-      {items.map((item) => (
-        <View key={keyOf(item)} role="row" style={[styles.line, styles.ruled]}>
-          <Cells columns={columns} item={item} inTable />
-        </View>
-      ))}
-    </View>
-  );
-}
-
-const useStyles = themedStyles((colours) => ({
+const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: space.m, paddingHorizontal: space.l, paddingVertical: 10 },
-  ruled: { borderTopWidth: 1, borderColor: colours.line },
   sortButton: {
     minHeight: TARGET,
     maxWidth: "100%",
@@ -135,4 +101,4 @@ const useStyles = themedStyles((colours) => ({
     gap: space.xs,
   },
   dimmed: { opacity: 0.5 },
-}));
+});
