@@ -44,19 +44,25 @@ test("a project's expenses come together, and those with none last", async ({ co
   expect(await merchants(employee, { groupBy: "project" })).toEqual(["Second", "First", "Loose"]);
 });
 
-test("each filter narrows the list", async ({ company: { employee } }) => {
+async function aDraftAtABarAndASubmittedCab(employee) {
   await anExpense(employee, { date: "2027-03-01", merchant: "Bar" });
-  const taxi = await anExpense(employee, {
-    date: "2027-03-05",
-    merchant: "Cab",
-    category: "Taxi",
-    note: "To the airport",
-  });
-  await submitExpense(employee, taxi);
+  const cab = { date: "2027-03-05", merchant: "Cab", category: "Taxi", note: "To the airport" };
+  await submitExpense(employee, await anExpense(employee, cab));
+}
 
-  expect(await merchants(employee, { filter: { search: "AIRPORT" } })).toEqual(["Cab"]);
-  expect(await merchants(employee, { filter: { status: "draft" } })).toEqual(["Bar"]);
+test.for([
+  [{ search: "AIRPORT" }, "Cab"],
+  [{ status: "draft" }, "Bar"],
+  [{ start: "2027-03-05" }, "Cab"],
+  [{ end: "2027-03-04" }, "Bar"],
+])("the filter %o leaves only the %s", async ([filter, merchant], { company: { employee } }) => {
+  await aDraftAtABarAndASubmittedCab(employee);
+
+  expect(await merchants(employee, { filter })).toEqual([merchant]);
+});
+
+test("a category narrows the list to its expenses", async ({ company: { employee } }) => {
+  await aDraftAtABarAndASubmittedCab(employee);
+
   expect(await merchants(employee, { filter: { categoryId: await categoryNamed(employee, "Taxi") } })).toEqual(["Cab"]);
-  expect(await merchants(employee, { filter: { start: "2027-03-05" } })).toEqual(["Cab"]);
-  expect(await merchants(employee, { filter: { end: "2027-03-04" } })).toEqual(["Bar"]);
 });

@@ -79,7 +79,7 @@ test("a day that moves to another site is one difference", async ({ server, comp
   ]);
 });
 
-test("closing again puts the differences into the next version, and keeps the first", async ({ server, company }) => {
+test("closing again moves the differences into the next version", async ({ server, company }) => {
   const { hr, employee, consultant } = company;
   await closeMonth(hr, MARCH);
   await aWorkDay(server, employee, "2027-03-02", MORNING);
@@ -88,6 +88,15 @@ test("closing again puts the differences into the next version, and keeps the fi
 
   expect(await boardLines(hr, "difference")).toEqual([]);
   expect(readCsv(await monthFile(server, consultant)).days).toMatchObject([{ Minutes: "210", Version: "v2" }]);
+});
+
+test("closing again leaves the first version as it was", async ({ server, company }) => {
+  const { hr, employee, consultant } = company;
+  await closeMonth(hr, MARCH);
+  await aWorkDay(server, employee, "2027-03-02", MORNING);
+
+  await closeMonth(hr, MARCH);
+
   expect(readCsv(await monthFile(server, consultant, { version: 1 })).days).toEqual([]);
 });
 

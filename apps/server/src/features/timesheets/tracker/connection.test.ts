@@ -1,0 +1,43 @@
+import { expect } from "vitest";
+import { refusalOf } from "../../../../test/api-user.ts";
+import { connectTracker, TRY_TRACKER } from "../../../../test/builders/timesheets.ts";
+import { aTracker, importWeek } from "../../../../test/builders/tracker.ts";
+import { test } from "../../../../test/fixtures.ts";
+import { startLoopbackTracker } from "../../../../test/loopback-tracker.ts";
+
+test("a test counts the entries and people that the token can see", async ({ company: { hr } }) => {
+  const tracker = await startLoopbackTracker([{}, { email: "carlo@example.com" }]);
+
+  expect(await hr.send(TRY_TRACKER, { input: tracker.connection("clockify") })).toEqual({ entries: 2, people: 2 });
+});
+
+test("the token is not stored as it was typed", async ({ server, company }) => {
+  await connectTracker(company.hr, { token: "plain-secret" });
+
+  const stored = await server.runtime.database.owner
+    .selectFrom("timeTrackers")
+    .selectAll()
+    .where("orgId", "=", company.id)
+    .executeTakeFirstOrThrow();
+
+  expect(JSON.stringify(stored)).not.toContain("plain-secret");
+});
+
+test("saving without a token keeps the stored one", async ({ server, company }) => {
+  const tracker = await aTracker({ server, company }, [{}]);
+
+  await connectTracker(company.hr, { ...tracker.connection("kimai"), token: "" });
+
+  expect(await importWeek(server, company.employee)).toEqual({ hours: 1, lines: 1 });
+});
+
+test("the stored token is not sent to a new address", async ({ server, company }) => {
+  await aTracker({ server, company }, []);
+  const elsewhere = await startLoopbackTracker();
+
+  const refusal = await refusalOf(
+    company.hr.send(TRY_TRACKER, { input: { ...elsewhere.connection("kimai"), token: "" } }),
+  );
+
+  expect(refusal).toMatchObject({ code: "REQUIRED", field: "token" });
+});

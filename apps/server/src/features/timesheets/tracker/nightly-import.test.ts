@@ -1,0 +1,57 @@
+import { expect } from "vitest";
+import { noticesOf } from "../../../../test/builders/notifications.ts";
+import { aSubmittedWeek, timesheetOf } from "../../../../test/builders/timesheets.ts";
+import { aTracker, summaryOf } from "../../../../test/builders/tracker.ts";
+import { test } from "../../../../test/fixtures.ts";
+import { nightlyImportJob } from "../jobs.ts";
+
+async function runNight({ server, company }) {
+  await nightlyImportJob.run({ runtime: server.runtime, orgId: company.id }, null);
+  await server.runJobs();
+}
+
+test("fills this week and the last for everyone", async ({ server, company }) => {
+  const entries = [{}, { email: company.colleague.email, start: "2027-02-26T09:00:00+01:00" }];
+  await aTracker({ server, company }, entries, { nightly: true });
+
+  await runNight({ server, company });
+
+  expect(await summaryOf(company.employee)).toEqual({ hours: 1, lines: 1 });
+  expect(await summaryOf(company.colleague, "2027-02-22")).toEqual({ hours: 1, lines: 1 });
+});
+
+test("does nothing unless HR has switched it on", async ({ server, company }) => {
+  const tracker = await aTracker({ server, company }, [{}]);
+
+  await runNight({ server, company });
+
+  expect(tracker.requests).toBe(0);
+});
+
+test("leaves a submitted week as it is", async ({ server, company }) => {
+  await aTracker({ server, company }, [{}], { nightly: true });
+  await aSubmittedWeek(company.employee);
+
+  await runNight({ server, company });
+
+  expect(await timesheetOf(company.employee)).toMatchObject({ status: "submitted", entries: [{ minutes: 480 }] });
+});
+
+test("imports no part of a week that has an unknown project", async ({ server, company }) => {
+  await aTracker({ server, company }, [{}, { project: "Zeus" }], { nightly: true });
+
+  await runNight({ server, company });
+
+  expect(await summaryOf(company.employee)).toEqual({ hours: 0, lines: 0 });
+});
+
+test("tells HR once when it fails", async ({ server, company }) => {
+  const tracker = await aTracker({ server, company }, [], { nightly: true });
+  tracker.misbehave = (reply) => reply.code(500).send();
+
+  await runNight({ server, company });
+
+  expect(await noticesOf(company.hr)).toMatchObject([
+    { text: "The nightly import from the time tracker did not succeed." },
+  ]);
+});
