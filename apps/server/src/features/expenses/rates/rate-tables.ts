@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate } from "@hr/rules/calendar/dates";
+import { dateInZone } from "@hr/rules/calendar/zones";
 import type { MileageRate, RateTables, Unpriced } from "@hr/rules/expenses/price";
 import type { Decimal } from "@hr/rules/input/typed-number";
 import { crossRate } from "@hr/rules/money/convert";
@@ -75,10 +76,19 @@ export async function loadRateTables(context: OrganisationContext, expenses: Unp
   };
 }
 
-/** Each currency's newest rate from HR, and the bank's last day. */
+/** The rates for an expense of today or later: each currency's current and coming ones from HR, and the bank's last day. */
 export async function loadLatestRates(context: OrganisationContext): Promise<CurrencyRate[]> {
+  const today = dateInZone(context.now, context.organisation.timeZone);
+  const isReplaced = sql`exists (
+    select from currency_rates as later
+    where later.currency = currency_rates.currency and later.date > currency_rates.date and later.date <= ${today}
+  )`;
   return [
-    ...(await selectHrRates(context.db).distinctOn("currency").orderBy("currency").orderBy("date", "desc").execute()),
+    ...(await selectHrRates(context.db)
+      .where(sql<boolean>`not ${isReplaced}`)
+      .orderBy("currency")
+      .orderBy("date")
+      .execute()),
     ...(await loadBankRates(context, sql`quote.date = (select max(date) from central_bank_rates)`)),
   ];
 }

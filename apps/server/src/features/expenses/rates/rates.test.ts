@@ -88,3 +88,11 @@ test("approved mileage keeps its amount when HR changes the rate", async ({ comp
 
   expect(await amountBaseOf(employee, expense)).toBe(96_00);
 });
+
+test("a device keeps today's rate, also when HR has entered next month's", async ({ company: { hr, employee } }) => {
+  for (const date of ["2027-02-01", "2027-03-01", "2027-04-01"]) await aCurrencyRate(hr, { date });
+
+  const { currencyRates } = await employee.send("{ expenseOptions { currencyRates { date } } }");
+
+  expect(currencyRates).toEqual([{ date: "2027-03-01" }, { date: "2027-04-01" }]);
+});
