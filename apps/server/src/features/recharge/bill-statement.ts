@@ -2,7 +2,7 @@ import { checkInvoice, type InvoiceInput, type StatementScope } from "@hr/rules/
 import type { MemberContext } from "../../context/context.ts";
 import { requireHr } from "../../context/permissions.ts";
 import { batchesOf } from "../../imports/batches.ts";
-import { amountInWords } from "../expenses/amount-in-words.ts";
+import { amountInWords } from "../../in-words.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import { loadDraftStatement } from "./draft-statement.ts";
 import { selectUnbilledHours } from "./unbilled-hours.ts";
