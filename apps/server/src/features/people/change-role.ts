@@ -25,6 +25,7 @@ export async function changeRole(
 
   await recordAudit(context, {
     topic: "people",
+    memberId: id,
     summary: { en: `Changed the role of ${person.name}`, it: `Ha cambiato il ruolo di ${person.name}` },
     changes: personChanges(person, { ...person, role }),
   });

@@ -34,6 +34,7 @@ export async function invitePerson(
   if (person.role === "hr") await context.runtime.effects.hrJoined(context, id);
   await recordAudit(context, {
     topic: "people",
+    memberId: id,
     summary: { en: `Invited ${person.name}`, it: `Ha invitato ${person.name}` },
     changes: personChanges(null, await loadPerson(context, id)),
   });

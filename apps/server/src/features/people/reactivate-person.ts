@@ -10,5 +10,9 @@ export async function reactivatePerson(context: MemberContext, id: string): Prom
   if (status !== "deactivated") return;
   await context.db.updateTable("members").set({ active: true }).where("id", "=", id).execute();
   if (role === "hr") await context.runtime.effects.hrJoined(context, id);
-  await recordAudit(context, { topic: "people", summary: { en: `Reactivated ${name}`, it: `Ha riattivato ${name}` } });
+  await recordAudit(context, {
+    topic: "people",
+    memberId: id,
+    summary: { en: `Reactivated ${name}`, it: `Ha riattivato ${name}` },
+  });
 }

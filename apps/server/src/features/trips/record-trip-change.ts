@@ -38,6 +38,7 @@ export async function recordTripChange(
   const { audit, notice } = WORDS[change];
   await recordAudit(context, {
     topic: "decisions",
+    memberId,
     summary: {
       en: `${audit.en} of ${travellerName} to ${destination}`,
       it: `${audit.it} di ${travellerName} (${destination})`,
