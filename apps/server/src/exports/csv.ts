@@ -1,5 +1,6 @@
 import type { Language } from "@hr/rules/language";
 import Papa from "papaparse";
+import { batchesOf } from "../imports/batches.ts";
 import type { Cell, Table } from "./table.ts";
 
 export const CSV_DIALECTS = ["international", "italian"] as const;
@@ -23,7 +24,10 @@ function cellText(cell: Cell, dialect: CsvDialect): string {
 
 /** Excel reads a CSV file as UTF-8 only if it starts with a byte order mark. */
 export function writeCsv({ headings, rows }: Table, dialect: CsvDialect): Uint8Array {
-  const lines = [headings, ...rows].map((row) => row.map((cell) => cellText(cell, dialect)));
-  const text = Papa.unparse(lines, { delimiter: dialect === "italian" ? ";" : "," });
-  return new TextEncoder().encode(`${BYTE_ORDER_MARK}${text}\r\n`);
+  // Papa adds to one string cell by cell, which for a whole large file takes twice the time and far more memory.
+  const pieces = batchesOf<Cell[]>([headings, ...rows]).map((batch) => {
+    const lines = batch.map((row) => row.map((cell) => cellText(cell, dialect)));
+    return Buffer.from(`${Papa.unparse(lines, { delimiter: dialect === "italian" ? ";" : "," })}\r\n`);
+  });
+  return Buffer.concat([Buffer.from(BYTE_ORDER_MARK), ...pieces]);
 }
