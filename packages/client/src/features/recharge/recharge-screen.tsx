@@ -4,11 +4,11 @@ import { graphql } from "../../api/graphql.ts";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../session/session-context.ts";
+import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { List } from "../../ui/list.tsx";
 import { Screen } from "../../ui/screen.tsx";
 import { Segments } from "../../ui/segments.tsx";
-import { useAccountingMoney } from "../trips/use-accounting-money.ts";
 import { useRechargeText } from "./text.ts";
 
 const VIEWS = ["unbilled", "billed"] as const;

@@ -2,11 +2,11 @@ import HandCoins from "lucide-react-native/icons/hand-coins";
 import type { ReactNode } from "react";
 import type { Paged } from "../../api/use-paged-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { List } from "../../ui/list.tsx";
 import { Text } from "../../ui/text.tsx";
-import { useAccountingMoney } from "../trips/use-accounting-money.ts";
 import type { StatementLine } from "./statement.ts";
 import { useRechargeText } from "./text.ts";
 

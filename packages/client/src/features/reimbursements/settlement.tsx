@@ -3,11 +3,11 @@ import type { RunStatus } from "@hr/rules/reimbursements/run";
 import type { ResultOf } from "gql.tada";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
+import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { Banner } from "../../ui/banner.tsx";
 import { Row } from "../../ui/row.tsx";
 import { Section } from "../../ui/section.tsx";
-import { useAccountingMoney } from "../trips/use-accounting-money.ts";
 import { useReimbursementsText } from "./text.ts";
 
 export const SETTLEMENT = graphql(`

@@ -1,8 +1,8 @@
 import type { MinorUnits } from "@hr/rules/money/currency";
 import type { ReactNode } from "react";
+import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { Stack } from "../../ui/stack.tsx";
 import { Text } from "../../ui/text.tsx";
-import { useAccountingMoney } from "../trips/use-accounting-money.ts";
 
 interface Props {
   total: MinorUnits;

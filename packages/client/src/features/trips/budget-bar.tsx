@@ -1,12 +1,12 @@
 import { budgetLevel, type Spending } from "@hr/rules/trips/budget";
 import type { ReactNode } from "react";
+import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { ProgressBar } from "../../ui/progress-bar.tsx";
 import { Section } from "../../ui/section.tsx";
 import { Inline, Stack } from "../../ui/stack.tsx";
 import { Text } from "../../ui/text.tsx";
 import { useTripsText } from "./text.ts";
-import { useAccountingMoney } from "./use-accounting-money.ts";
 
 const LOOKS = {
   within: { tone: "good", words: "left" },

@@ -1,5 +1,6 @@
 import { isAdvanceDue } from "@hr/rules/trips/trip-actions";
 import type { ReactNode } from "react";
+import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { Banner } from "../../ui/banner.tsx";
@@ -7,7 +8,6 @@ import { Row } from "../../ui/row.tsx";
 import { Section } from "../../ui/section.tsx";
 import { useTripsText } from "./text.ts";
 import type { Trip } from "./trip-query.ts";
-import { useAccountingMoney } from "./use-accounting-money.ts";
 
 /** What the request asks of the company. */
 export function RequestFacts({ trip }: { trip: Trip }): ReactNode {

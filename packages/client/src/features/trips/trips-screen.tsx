@@ -4,13 +4,13 @@ import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Button } from "../../ui/button.tsx";
 import { List } from "../../ui/list.tsx";
 import { Actions, Screen } from "../../ui/screen.tsx";
 import { TripStatusBadge } from "./status-badge.tsx";
 import { useTripsText } from "./text.ts";
-import { useAccountingMoney } from "./use-accounting-money.ts";
 
 const TRIPS = graphql(`
   query Trips($page: PageInput) {

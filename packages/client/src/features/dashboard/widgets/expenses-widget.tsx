@@ -3,13 +3,13 @@ import { sumOf } from "@hr/rules/sum";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Stack } from "../../../ui/stack.tsx";
 import { groupTotals } from "../../expenses/list/group-totals.ts";
 import { useListText } from "../../expenses/list/text.ts";
 import { useQueuedExpenses } from "../../expenses/queued-expenses.ts";
-import { useAccountingMoney } from "../../trips/use-accounting-money.ts";
 import { useWidgetText } from "./text.ts";
 import { Figure, Lines, NotLoaded, Start, type WidgetProps } from "./widget-parts.tsx";
 

@@ -9,10 +9,10 @@ import type { Paged } from "../../../api/use-paged-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Section } from "../../../ui/section.tsx";
-import { useAccountingMoney } from "../../trips/use-accounting-money.ts";
 import type { Payee } from "../settlement.tsx";
 import { useRunsText } from "./text.ts";
 

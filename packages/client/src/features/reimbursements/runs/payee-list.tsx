@@ -1,9 +1,9 @@
 import Banknote from "lucide-react-native/icons/banknote";
 import type { ReactNode } from "react";
 import type { Paged } from "../../../api/use-paged-query.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { List } from "../../../ui/list.tsx";
-import { useAccountingMoney } from "../../trips/use-accounting-money.ts";
 import { OwingBadge, type Payee } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { useRunsText } from "./text.ts";

@@ -1,9 +1,9 @@
 import Banknote from "lucide-react-native/icons/banknote";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { List } from "../../../ui/list.tsx";
-import { useAccountingMoney } from "../../trips/use-accounting-money.ts";
 import { RunStatusBadge } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { useRuns } from "./queries.ts";

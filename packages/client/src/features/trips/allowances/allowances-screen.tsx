@@ -10,6 +10,7 @@ import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { EmptyState } from "../../../ui/empty-state.tsx";
@@ -20,7 +21,6 @@ import { Section } from "../../../ui/section.tsx";
 import { Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { showToast } from "../../../ui/toasts.tsx";
-import { useAccountingMoney } from "../use-accounting-money.ts";
 import { useAllowancesText } from "./text.ts";
 
 const ALLOWANCE_DAYS = graphql(`

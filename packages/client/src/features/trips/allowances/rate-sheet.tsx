@@ -5,10 +5,10 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
-import { useAccountingMoney } from "../use-accounting-money.ts";
 import { useAllowancesText } from "./text.ts";
 
 const SAVE_RATE = graphql(`

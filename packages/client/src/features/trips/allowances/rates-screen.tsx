@@ -4,12 +4,12 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
 import { List } from "../../../ui/list.tsx";
 import { Actions, Screen } from "../../../ui/screen.tsx";
 import { Text } from "../../../ui/text.tsx";
-import { useAccountingMoney } from "../use-accounting-money.ts";
 import { RateSheet } from "./rate-sheet.tsx";
 import { useAllowancesText } from "./text.ts";
 

@@ -5,6 +5,7 @@ import { useApiQuery } from "../../../api/use-api-query.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { List } from "../../../ui/list.tsx";
@@ -15,7 +16,6 @@ import { SearchField } from "../../../ui/text-field.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { BudgetBadge, BudgetBar, BudgetFigure } from "../budget-bar.tsx";
 import { useTripsText } from "../text.ts";
-import { useAccountingMoney } from "../use-accounting-money.ts";
 import { useBudgetsText } from "./text.ts";
 
 const BUDGETS = graphql(`

@@ -5,11 +5,11 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
 import type { Lookup } from "../../../ui/lookup-field.tsx";
 import type { PrepaidItem } from "../trip-query.ts";
-import { useAccountingMoney } from "../use-accounting-money.ts";
 import { useTripRequestText } from "./text.ts";
 
 const CATEGORIES = graphql(`

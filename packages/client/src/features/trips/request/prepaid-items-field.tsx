@@ -1,12 +1,12 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { useBinding } from "../../../forms/bound-fields.tsx";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { Field } from "../../../ui/field.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { useTripsText } from "../text.ts";
 import type { PrepaidItem } from "../trip-query.ts";
-import { useAccountingMoney } from "../use-accounting-money.ts";
 import { PrepaidItemSheet } from "./prepaid-item-sheet.tsx";
 import { useTripRequestText } from "./text.ts";
 

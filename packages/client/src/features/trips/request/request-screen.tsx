@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { customerLookup, projectLookup } from "../../organisation/lookups.ts";
 import { useTripsText } from "../text.ts";
 import { TRIP, type Trip } from "../trip-query.ts";
-import { useAccountingMoney } from "../use-accounting-money.ts";
 import { PrepaidItemsField } from "./prepaid-items-field.tsx";
 import { useTripRequestText } from "./text.ts";
 import { useCustomerOf, useTripForm } from "./use-trip-form.ts";

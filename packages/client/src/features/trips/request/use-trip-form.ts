@@ -6,11 +6,11 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { choiceOf, type Choice } from "../../../ui/lookup-field.tsx";
 import { showToast } from "../../../ui/toasts.tsx";
 import type { PrepaidItem, Trip } from "../trip-query.ts";
-import { useAccountingMoney } from "../use-accounting-money.ts";
 import { useTripRequestText } from "./text.ts";
 
 const REQUEST_TRIP = graphql(`

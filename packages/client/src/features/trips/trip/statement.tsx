@@ -1,10 +1,10 @@
 import type { ResultOf } from "gql.tada";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { Row } from "../../../ui/row.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { Text } from "../../../ui/text.tsx";
-import { useAccountingMoney } from "../use-accounting-money.ts";
 import { useTripText } from "./text.ts";
 
 export const TRIP_STATEMENT = graphql(`

@@ -4,10 +4,10 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import type { ButtonProps } from "../../../ui/button.tsx";
 import { useConfirm } from "../../../ui/confirm.tsx";
 import type { Trip } from "../trip-query.ts";
-import { useAccountingMoney } from "../use-accounting-money.ts";
 import { useTripText } from "./text.ts";
 
 const CANCEL_TRIP = graphql(`

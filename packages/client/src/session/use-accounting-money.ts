@@ -1,8 +1,8 @@
 import type { MinorUnits } from "@hr/rules/money/currency";
 import { parseTypedMoney, toTypedMoney } from "@hr/rules/money/typed-money";
-import { useWorkplace } from "../../session/session-context.ts";
-import { useLocale } from "../../text/locale.ts";
-import { useFormat } from "../../text/use-format.ts";
+import { useLocale } from "../text/locale.ts";
+import { useFormat } from "../text/use-format.ts";
+import { useWorkplace } from "./session-context.ts";
 
 interface AccountingMoney {
   format: (amount: MinorUnits) => string;
