@@ -1,7 +1,7 @@
 import { expect } from "vitest";
 import { refusalOf } from "../../../test/api-user.ts";
 import { approve, reject } from "../../../test/builders/approvals.ts";
-import { DELETE_EXPENSE, readExpense } from "../../../test/builders/expenses.ts";
+import { anExpense, DELETE_EXPENSE, readExpense } from "../../../test/builders/expenses.ts";
 import { aCustomer, aProject } from "../../../test/builders/organisation.ts";
 import {
   aBilledTaxi,
@@ -74,6 +74,12 @@ test("a review lasts until the expense is amended", async ({ company }) => {
     { reviewerName: "Mara Manager" },
     { reviewerName: null },
   ]);
+});
+
+test("a manager cannot review their own expense", async ({ company: { manager } }) => {
+  const { id } = await anExpense(manager);
+
+  expect((await refusalOf(manager.send(REVIEW_LINES, { expenseIds: [id] }))).code).toBe("NOT_ALLOWED");
 });
 
 test("only approved billable hours stand beside the expenses", async ({ company }) => {
