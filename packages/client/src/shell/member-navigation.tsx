@@ -13,6 +13,7 @@ import { NoticeToasts } from "../features/notifications/notice-toasts.tsx";
 import { tabRoute, TABS, TABS_ROUTE } from "../navigation/tabs.ts";
 import { useWorkplace } from "../session/session-context.ts";
 import { useLinkSource } from "../session/use-link-source.ts";
+import { useCommonText } from "../text/common-text.ts";
 import { useLocale } from "../text/locale.ts";
 import { Inline, Stack as Column } from "../ui/stack.tsx";
 import { useIsWide } from "../ui/theme.ts";
@@ -42,6 +43,7 @@ function useScreens(clockingOnly: boolean): { allowed: NamedScreen[]; tabs: Name
 
 export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): ReactNode {
   const { linkPrefixes } = useDevice().installation;
+  const t = useCommonText();
   const { language } = useLocale();
   const theme = useNavigationTheme();
   const wide = useIsWide();
@@ -66,7 +68,7 @@ export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): R
     <ScreensContext value={allowed}>
       <NavigationContainer ref={navigation} theme={theme} linking={{ ...linking, ...links }} onReady={onReady}>
         <Stack.Navigator
-          screenOptions={{ headerBackButtonDisplayMode: "minimal" }}
+          screenOptions={{ headerBackButtonDisplayMode: "minimal", headerBackTitle: t("back") }}
           layout={({ state, children }) => (
             <Inline gap="none" align="stretch" grow>
               {wide && <Sidebar current={sectionOf(state, allowed, tabs)} onOpen={openSection} />}

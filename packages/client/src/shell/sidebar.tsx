@@ -60,6 +60,7 @@ function Group({ group, current, onOpen }: Props & { group: (typeof MAIN_GROUPS)
         <Pressable
           key={name}
           role="button"
+          aria-current={name === current && "page"}
           onPress={() => onOpen(name)}
           style={({ pressed }) => [
             styles.item,

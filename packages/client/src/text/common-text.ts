@@ -4,6 +4,7 @@ export const useCommonText = defineText("common", {
   save: { en: "Save", it: "Salva" },
   saved: { en: "Saved", it: "Salvato" },
   cancel: { en: "Cancel", it: "Annulla" },
+  back: { en: "Back", it: "Indietro" },
   close: { en: "Close", it: "Chiudi" },
   done: { en: "Done", it: "Fine" },
   clear: { en: "Clear {{label}}", it: "Svuota {{label}}" },

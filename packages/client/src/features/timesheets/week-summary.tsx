@@ -27,7 +27,7 @@ export function WeekSummary({ week, days }: { week: Week; days: TimesheetDay[] }
       </Inline>
       {week.returnReason !== null && <Banner tone="warning" title={t("returned")} message={week.returnReason} />}
       {due > 0 && <ProgressBar label={t("allocated")} share={allocated / due} />}
-      <Inline justify="space-between">
+      <Inline justify="space-between" wrap>
         {clocked > 0 && (
           <Text variant="small" colour="muted">
             {t("clockedAndAllocated", { clocked: format.duration(clocked), allocated: format.duration(allocated) })}

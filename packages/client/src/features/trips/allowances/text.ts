@@ -12,7 +12,7 @@ export const useAllowancesText = defineText("dailyAllowances", {
   meals: { en: "Meals covered", it: "Vitto pagato" },
   lodging: { en: "Lodging covered", it: "Alloggio pagato" },
   both: { en: "Meals and lodging covered", it: "Vitto e alloggio pagati" },
-  submitted: { en: "Submitted", it: "Inviata" },
+  submitted: { en: "Already sent", it: "Già inviata" },
   saved: {
     en: "Saved among your expenses, ready to submit",
     it: "Salvate tra le tue spese, pronte da inviare",

@@ -1,0 +1,68 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, test } from "@playwright/test";
+import { DEMO_PASSWORD, DEMO_SIGN_INS } from "../apps/server/dev/demo/cast.ts";
+import { seedDemoOnce } from "../apps/server/dev/demo/seed.ts";
+import { serveWebApp } from "../apps/server/src/web-app.ts";
+import { startTestServer } from "../apps/server/test/test-server.ts";
+import { screenAddresses } from "./screen-addresses.ts";
+import { press } from "./web-app.ts";
+
+// The demo company fills every screen, and it needs a database to itself.
+let demo;
+
+test.beforeAll(async () => {
+  demo = await startTestServer(({ app }) => serveWebApp(app));
+  await seedDemoOnce(demo.runtime);
+  await demo.startJobs();
+});
+
+test.afterAll(() => demo.close());
+
+async function signIn(page, role) {
+  await press(page, "Use a password");
+  await page.getByLabel("Work e-mail").fill(DEMO_SIGN_INS[role]);
+  await page.getByLabel("Password", { exact: true }).fill(DEMO_PASSWORD);
+  await press(page, "Sign in");
+  await expect(page.getByRole("navigation")).toBeVisible();
+}
+
+/** Moves as the browser's Back button does, which is much quicker than loading the app again. */
+async function moveTo(page, address) {
+  await page.evaluate(async (path) => {
+    history.pushState(null, "", path);
+    dispatchEvent(new PopStateEvent("popstate"));
+    await new Promise((resolve) => requestIdleCallback(resolve));
+  }, address);
+  await page.waitForFunction(() =>
+    Array.from(document.querySelectorAll("[aria-label=Loading]")).every((spinner) => !spinner.checkVisibility()),
+  );
+}
+
+async function seriousFaults(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ help, nodes }) => `${help}: ${nodes[0].html}`);
+}
+
+test("axe finds no serious fault on any screen", async ({ browser }) => {
+  test.slow();
+  const screens = await screenAddresses(demo.runtime.database.owner);
+
+  for (const [role, ownScreens] of Map.groupBy(screens, (screen) => screen.role)) {
+    const page = await browser.newPage();
+    await page.goto(demo.url);
+    await expect(page.getByLabel("Work e-mail")).toBeVisible();
+    expect.soft(await seriousFaults(page), "sign-in").toEqual([]);
+    await signIn(page, role);
+
+    for (const { address } of ownScreens) {
+      await moveTo(page, address);
+      expect.soft(await seriousFaults(page), address).toEqual([]);
+    }
+    await page.close();
+  }
+});

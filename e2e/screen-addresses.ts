@@ -1,0 +1,64 @@
+import { globSync, readFileSync } from "node:fs";
+import { sql } from "kysely";
+import { DEMO_SIGN_INS } from "../apps/server/dev/demo/cast.ts";
+
+const SCREEN_LISTS = "packages/client/src/**/screens.ts";
+
+const employee = sql`(select id from members where email = ${DEMO_SIGN_INS.employee})`;
+
+/** The screens that show the employee's own records. HR opens the others, but for the consultant's clients. */
+const EMPLOYEE_PATHS =
+  /^($|clock|attendance|timesheet|expenses|expense-reports|edit-expense|leave$|leave\/(new|requests)|trip|reimbursements)/;
+
+/** For each path that needs parameters, the query that finds them in the demo company, in the path's order. */
+const PARAMETERS = {
+  "requests/:subject/:id": sql`select subject, subject_id from approval_rounds where ended_at is null and subject = 'expense'`,
+  "inbox/settings/:subject": sql`select 'leave'`,
+  "settings/workflows/:subject": sql`select 'expense'`,
+  "team/attendance/:memberId": sql`select ${employee}`,
+  "team/timesheets/:id": sql`select id from timesheet_weeks where status = 'approved'`,
+  "expense/:id?": sql`select id from expenses where member_id = ${employee} and status = 'reimbursed'`,
+  "expense/:id/amend": sql`select id from expenses where member_id = ${employee} and status = 'reimbursed'`,
+  "expense-reports/:id": sql`select id from expense_reports where member_id = ${employee}`,
+  "leave/people/:memberId": sql`select ${employee}`,
+  "leave/requests/:id": sql`select id from leave_requests where member_id = ${employee}`,
+  "leave/ledger/:memberId/:categoryId": sql`select ${employee} as member, id from absence_categories order by position`,
+  "trips/:id": sql`select id from trips where member_id = ${employee} order by start_date`,
+  "trips/:tripId/allowances": sql`select id from trips where member_id = ${employee} order by start_date`,
+  "reimbursements/:id": sql`select id from payments where member_id = ${employee}`,
+  "payments/:id": sql`select id from payment_runs order by number desc`,
+  "recharge/:id": sql`select id from billed_statements`,
+  "recharge/:customerId/:start/:end": sql`select customer_id, start_date, current_date from billed_statements`,
+  "payroll/people/:month/:id": sql`select month, ${employee} from month_versions`,
+  "payroll/files/:month": sql`select month from month_versions`,
+  "payroll/changes/:month/:version": sql`select month, version from month_versions`,
+  "person/:id": sql`select ${employee}`,
+  "person/:id/details": sql`select ${employee}`,
+  "person/:id/terms/:from?": sql`select ${employee}`,
+};
+
+/** Read as text, since the lists import React Native. So a new screen is found without being named here. */
+function screenPaths() {
+  const lists = globSync(SCREEN_LISTS).map((file) => readFileSync(file, "utf8"));
+  return Array.from(lists.join().matchAll(/path: "(.*)"/g), ([, path]) => path);
+}
+
+function roleFor(path: string) {
+  if (path === "clients") return "payroll";
+  return EMPLOYEE_PATHS.test(path) ? "employee" : "hr";
+}
+
+async function addressOf(db, path: string) {
+  const rows = PARAMETERS[path] ? (await PARAMETERS[path].execute(db)).rows : [];
+  const values = Object.values(rows[0] ?? {});
+  return `/${path}`.replace(/\/:\w+\??/g, (parameter) => {
+    if (values.length > 0) return `/${String(values.shift())}`;
+    if (parameter.endsWith("?")) return "";
+    throw new Error(`PARAMETERS finds no record for ${path}.`);
+  });
+}
+
+/** Every screen's address in the demo company, with a role that may open it. */
+export function screenAddresses(db) {
+  return Promise.all(screenPaths().map(async (path) => ({ role: roleFor(path), address: await addressOf(db, path) })));
+}
