@@ -10,8 +10,11 @@ export function leavesBeforeHire(person: Employment): boolean {
   return person.leavingDate !== null && person.leavingDate < person.hireDate;
 }
 
-/** For someone who is deactivated today. With no leaving date they would go on owing hours and earning leave. */
-export function defaultLeavingDate(person: Employment & { role: Role }, today: CalendarDate): CalendarDate | null {
-  if (person.leavingDate !== null || person.role === "payroll") return person.leavingDate;
-  return person.hireDate > today ? person.hireDate : today;
+/** For someone who is deactivated today. Whoever never started gets none, and so counts in no month. */
+export function defaultLeavingDate(
+  person: Employment & { role: Role; status: string },
+  today: CalendarDate,
+): CalendarDate | null {
+  const hasStarted = person.role !== "payroll" && person.status === "joined" && person.hireDate <= today;
+  return person.leavingDate ?? (hasStarted ? today : null);
 }

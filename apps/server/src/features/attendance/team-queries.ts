@@ -9,18 +9,16 @@ import { requireRole } from "../../context/permissions.ts";
 import { anyOf } from "../../database/sql.ts";
 import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { loadAttendanceDays, loadAttendanceFacts } from "./attendance-days.ts";
-import { selectPeopleInSight, type Person } from "./people-in-sight.ts";
+import { selectEmployedInSight, type Person } from "./people-in-sight.ts";
 
 interface TeamFilter {
   search: string;
   page: PageRequest;
 }
 
-function selectTeam(context: MemberContext, { start, end }: Period, search: string) {
+function selectTeam(context: MemberContext, period: Period, search: string) {
   requireRole(context.member, MANAGING_ROLES);
-  return selectPeopleInSight(context)
-    .where("hireDate", "<=", end)
-    .where((eb) => eb("leavingDate", ">=", start).or(eb("leavingDate", "is", null).and("active", "=", true)))
+  return selectEmployedInSight(context, period)
     .where("name", "ilike", containing(search))
     .orderBy("name")
     .orderBy("id");

@@ -74,12 +74,12 @@ test("deactivating keeps a leaving date that was agreed before", async ({ compan
   expect(await detailsOf(hr, employee, "leavingDate")).toEqual({ leavingDate: "2027-03-31" });
 });
 
-test("someone who has not started yet can be deactivated", async ({ company: { hr } }) => {
+test("someone who is deactivated before they start gets no leaving date", async ({ company: { hr } }) => {
   const newcomer = { id: await invite(hr, { hireDate: "2027-04-01" }) };
 
   await deactivate(hr, newcomer);
 
-  expect(await detailsOf(hr, newcomer, "leavingDate")).toEqual({ leavingDate: "2027-04-01" });
+  expect(await detailsOf(hr, newcomer, "leavingDate")).toEqual({ leavingDate: null });
 });
 
 test("reactivation does not sign old devices in again", async ({ company: { hr, employee } }) => {

@@ -5,7 +5,7 @@ import type { ReportQuery } from "@hr/rules/reports/query";
 import { sql, type RawBuilder } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { loadPackedFacts } from "../attendance/attendance-days.ts";
-import { selectPeopleInSight } from "../attendance/people-in-sight.ts";
+import { selectEmployedInSight } from "../attendance/people-in-sight.ts";
 import { attendanceRows, attendanceRowsInThread } from "./attendance-rows.ts";
 import { matching } from "./filters.ts";
 
@@ -38,12 +38,10 @@ export async function attendanceSource(context: MemberContext, query: ReportQuer
 
 /** Those whose days the filters could match, so that a filter also makes the work smaller. */
 async function loadPeopleConcerned(context: MemberContext, { start, end, filters }: ReportQuery): Promise<string[]> {
-  const people = await selectPeopleInSight(context)
+  const people = await selectEmployedInSight(context, { start, end })
     .innerJoin("terms", "terms.memberId", "members.id")
     .distinct()
     .where(matching(filters))
-    .where("hireDate", "<=", end)
-    .where((eb) => eb("leavingDate", "is", null).or("leavingDate", ">=", start))
     .execute();
   return people.map(({ id }) => id);
 }

@@ -6,7 +6,7 @@ import { somePunches } from "../../../test/builders/attendance.ts";
 import { anExpense, aSubmittedReport, submitExpense } from "../../../test/builders/expenses.ts";
 import { aLeaveRequest, anApprovedLeave, CANCEL_LEAVE } from "../../../test/builders/leave.ts";
 import { aCustomer, aProject } from "../../../test/builders/organisation.ts";
-import { changeTerms, invite } from "../../../test/builders/people.ts";
+import { changeTerms, deactivate, invite } from "../../../test/builders/people.ts";
 import { reportOf } from "../../../test/builders/reports.ts";
 import { anApprovedWeek, aTimeEntry } from "../../../test/builders/timesheets.ts";
 import { START, test } from "../../../test/fixtures.ts";
@@ -124,6 +124,23 @@ test("attendance expects nothing of the days to come", async ({ company: { other
   const { figures } = await reportOf(otherManager, { type: "attendance", groupBy: "person" });
 
   expect(figures).toEqual([0, 480, 0, 0, 0]);
+});
+
+test("attendance expects nothing after the day on which someone was deactivated", async ({ server, company }) => {
+  await deactivate(company.hr, company.employee);
+  server.setTime("2027-03-05T18:00:00+01:00");
+
+  const people = await figuresByGroup(company.hr, { type: "attendance", groupBy: "person" });
+
+  expect(people["Emma Employee"]).toEqual([0, 480, 0, 0, 0]);
+});
+
+test("attendance leaves out someone who was invited by mistake and deactivated", async ({ company: { hr } }) => {
+  await deactivate(hr, { id: await invite(hr, { name: "Nina New" }) });
+
+  const people = await figuresByGroup(hr, { type: "attendance", groupBy: "person" });
+
+  expect(people).not.toHaveProperty("Nina New");
 });
 
 test("too much attendance is refused with the longest period that would do", async ({ company: { hr } }) => {

@@ -42,9 +42,11 @@ export function DeactivateSheet({ person, onClose }: { person: Person; onClose: 
       onClose={onClose}
     >
       <Text colour="muted">{t("deactivateMessage")}</Text>
-      {suggestedDate !== null && (
+      {person.role !== "payroll" && (
         <form.Field name="leavingDate">
-          {(field) => <field.Date label={t("leavingDate")} hint={t("leavingDateHint")} />}
+          {(field) => (
+            <field.Date optional={suggestedDate === null} label={t("leavingDate")} hint={t("leavingDateHint")} />
+          )}
         </form.Field>
       )}
       {MANAGING_ROLES.includes(person.role) && <form.Field name="successorId">{() => <SuccessorField />}</form.Field>}
