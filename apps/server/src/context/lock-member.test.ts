@@ -1,9 +1,9 @@
 import { sql } from "kysely";
 import { expect } from "vitest";
 import { test } from "../../test/fixtures.ts";
-import { lockOrganisation } from "../features/organisation/lock-organisation.ts";
 import { inOrganisation } from "./context.ts";
 import { lockMember, lockMembers } from "./lock-member.ts";
+import { lockOrganisation } from "./lock-organisation.ts";
 
 async function countWaiting({ database }) {
   const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;

@@ -1,6 +1,6 @@
 import type { Db } from "../database/database.ts";
 import { anyOf } from "../database/sql.ts";
-import { lockOrganisation } from "../features/organisation/lock-organisation.ts";
+import { lockOrganisation } from "./lock-organisation.ts";
 import { notAllowed } from "./permissions.ts";
 
 /** Makes writes to one person's time or money take turns, until the transaction ends. */

@@ -4,6 +4,7 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import { CUSTOMERS_LAYOUT } from "@hr/rules/organisation/import-layouts";
 import { namedRecordInput } from "@hr/rules/organisation/inputs";
 import type { MemberContext } from "../../context/context.ts";
+import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requireHr } from "../../context/permissions.ts";
 import { batchesOf } from "../../imports/batches.ts";
 import { defineImport } from "../../imports/define-import.ts";
@@ -12,7 +13,6 @@ import { runImport, type ImportReport, type ImportRequest } from "../../imports/
 import { changesOf } from "./audit.ts";
 import { auditImport, isTouched, previewItem } from "./imported-record.ts";
 import { NAMED_RECORD_LABELS, NOUNS } from "./labels.ts";
-import { lockOrganisation } from "./lock-organisation.ts";
 
 const customerRow = namedRecordInput.partial({ active: true });
 

@@ -5,6 +5,7 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import { PROJECTS_LAYOUT } from "@hr/rules/organisation/import-layouts";
 import { projectInput } from "@hr/rules/organisation/inputs";
 import type { MemberContext } from "../../context/context.ts";
+import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requireHr } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { batchesOf } from "../../imports/batches.ts";
@@ -14,7 +15,6 @@ import { runImport, type ImportReport, type ImportRequest } from "../../imports/
 import { changesOf } from "./audit.ts";
 import { auditImport, isTouched, previewItem } from "./imported-record.ts";
 import { NOUNS, PROJECT_LABELS } from "./labels.ts";
-import { lockOrganisation } from "./lock-organisation.ts";
 import { loadNamedList } from "./named-list.ts";
 import { selectProjects, type Project } from "./project-queries.ts";
 

@@ -1,13 +1,13 @@
 import type { SiteInput } from "@hr/rules/organisation/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
+import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requireHr } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import { announceChange } from "../../live/announce.ts";
 import { auditSetting } from "./audit.ts";
 import { NOUNS, SITE_LABELS } from "./labels.ts";
-import { lockOrganisation } from "./lock-organisation.ts";
 import { checkPlace } from "./regions.ts";
 import { loadSite, loadStaffIds } from "./site-queries.ts";
 

@@ -1,9 +1,9 @@
 import { MANAGING_ROLES, type Role } from "@hr/rules/accounts/roles";
 import type { MemberContext } from "../../context/context.ts";
+import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requireHr } from "../../context/permissions.ts";
 import { announceChange } from "../../live/announce.ts";
 import { recordAudit } from "../organisation/audit.ts";
-import { lockOrganisation } from "../organisation/lock-organisation.ts";
 import { personChanges } from "./person-changes.ts";
 import { loadPerson } from "./queries.ts";
 import { checkSomeoneStaysInHr, handOnTeam } from "./reporting-lines.ts";

@@ -1,10 +1,10 @@
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { InvitationInput } from "@hr/rules/people/inputs";
 import type { MemberContext } from "../../context/context.ts";
+import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requireHr } from "../../context/permissions.ts";
 import { mailJob } from "../../mail/mail-job.ts";
 import { recordAudit } from "../organisation/audit.ts";
-import { lockOrganisation } from "../organisation/lock-organisation.ts";
 import { invitationMail } from "./invitation-mail.ts";
 import { personChanges } from "./person-changes.ts";
 import { loadPerson } from "./queries.ts";

@@ -1,7 +1,7 @@
 import { nextRunStatus, type RunEvent } from "@hr/rules/reimbursements/run";
 import type { MemberContext } from "../../context/context.ts";
+import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requireHr } from "../../context/permissions.ts";
-import { lockOrganisation } from "../organisation/lock-organisation.ts";
 import { auditRun } from "./audit-run.ts";
 import { loadRun } from "./run-queries.ts";
 

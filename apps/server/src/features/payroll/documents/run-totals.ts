@@ -1,10 +1,10 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { filesOf } from "@hr/rules/reimbursements/run";
 import type { MemberContext } from "../../../context/context.ts";
+import { lockOrganisation } from "../../../context/lock-organisation.ts";
 import { requireHr } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { notifyRole } from "../../notifications/notify-role.ts";
-import { lockOrganisation } from "../../organisation/lock-organisation.ts";
 import { loadRunFacts } from "../../reimbursements/export/run-facts.ts";
 import { renderRunFile } from "../../reimbursements/export/run-file.ts";
 import { loadRun } from "../../reimbursements/run-queries.ts";
