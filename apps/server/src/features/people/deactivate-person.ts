@@ -47,6 +47,7 @@ export async function deactivatePerson(
 
   await recordAudit(context, {
     topic: "people",
+    memberId: id,
     summary: { en: `Deactivated ${person.name}`, it: `Ha disattivato ${person.name}` },
   });
   await announceChange(db, [id]);
