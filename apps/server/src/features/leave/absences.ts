@@ -83,8 +83,13 @@ export function selectAbsentPeople(db: Db, viewer: Member, period: Period) {
     .orderBy("members.id");
 }
 
+/** Looks the people up first. As a condition on the join, it would sift the whole company's absences. */
+export function isAbsenceOf(people: RawBuilder<boolean>): RawBuilder<boolean> {
+  return sql`absence.member_id = any(array(select id from members where ${people}))`;
+}
+
 function isTeammateOf({ memberId, managerId }: Requester): RawBuilder<boolean> {
-  return sql`members.manager_id = ${managerId} and members.id <> ${memberId}`;
+  return isAbsenceOf(sql`members.manager_id = ${managerId} and members.id <> ${memberId}`);
 }
 
 /** Those with the same manager as the requester who are away in the period too. */
