@@ -65,7 +65,7 @@ test("a founder sets up an organisation and invites a manager, an employee and a
   await page.getByLabel("Name", { exact: true }).fill("Apollo");
   await press(page, "Save");
   await expect(shown(page, "Apollo")).toBeVisible();
-  await page.getByRole("link", { name: "Home, back" }).click();
+  await press(page, "Home");
 
   await press(page, /^Add your people/);
   await invite(page, MANAGER, { Role: "Manager" });

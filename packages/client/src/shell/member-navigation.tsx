@@ -1,11 +1,9 @@
 import {
   CommonActions,
-  getFocusedRouteNameFromRoute,
   NavigationContainer,
   StackActions,
   useNavigationContainerRef,
   type ParamListBase,
-  type Route,
 } from "@react-navigation/native";
 import { useMemo, type ReactNode } from "react";
 import { useDevice } from "../device/device-context.ts";
@@ -58,12 +56,6 @@ export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): R
     else navigation.dispatch(CommonActions.reset({ index: 1, routes: [{ name: TABS_ROUTE }, { name }] }));
   }
 
-  /** A screen reader names the back button after it. */
-  function titleOfOpenTab(route: Route<string>): string | undefined {
-    const open = tabs.find(({ name }) => tabRoute(name) === getFocusedRouteNameFromRoute(route)) ?? tabs[0];
-    return open?.title[language];
-  }
-
   return (
     <ScreensContext value={allowed}>
       <NavigationContainer ref={navigation} theme={theme} linking={{ ...linking, ...links }} onReady={onReady}>
@@ -78,10 +70,7 @@ export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): R
             </Inline>
           )}
         >
-          <Stack.Screen
-            name={TABS_ROUTE}
-            options={({ route }) => ({ headerShown: false, title: titleOfOpenTab(route) })}
-          >
+          <Stack.Screen name={TABS_ROUTE} options={{ headerShown: false }}>
             {() => <MemberTabs tabs={tabs} />}
           </Stack.Screen>
           {pushed.map((screen) =>
