@@ -25,8 +25,6 @@ export async function startWorkers(runtime: Runtime, jobs: Job[]): Promise<() =>
         ...workerOptions(runtime, jobs, lane),
         concurrency: JOBS_AT_ONCE[lane],
         events,
-        // Only in batches does it retry recording a job's outcome over a cut connection.
-        preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
       });
       runners.set(lane, runner);
       const forget = (): boolean => runners.delete(lane);

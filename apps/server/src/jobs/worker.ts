@@ -36,6 +36,8 @@ export function workerOptions(runtime: Runtime, jobs: Job[], onlyLane?: Lane): R
     taskList,
     parsedCronItems: parseCronItems(cronItems),
     noHandleSignals: true,
+    // Only in batches does it retry recording a job's outcome over a cut connection, and wait for that when it stops.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     // Its own messages quote the error's, which may name a person.
     logger: new Logger(() => (level, _message, details) => {
       if (String(level) !== "error") return;
