@@ -1,6 +1,6 @@
 import { expect } from "vitest";
 import { aPatronDay, REMOVE_HOLIDAY } from "../../../test/builders/holidays.ts";
-import { anApprovedLeave, CANCEL_LEAVE, daysLeft } from "../../../test/builders/leave.ts";
+import { anApprovedLeave, CANCEL_LEAVE, daysLeft, SHORTEN_LEAVE } from "../../../test/builders/leave.ts";
 import { noticesOf } from "../../../test/builders/notifications.ts";
 import { closeMonth } from "../../../test/builders/payroll.ts";
 import { aPattern, changeTerms } from "../../../test/builders/people.ts";
@@ -64,4 +64,14 @@ test("days in a closed month are not recounted", async ({ company: { hr, manager
   await changeTerms(hr, employee, { pattern: aPattern(8, 8, 8) });
 
   expect(await daysLeft(employee)).toBe(18);
+});
+
+test("shortening leave does not recount its days in a closed month", async ({ company: { hr, manager, employee } }) => {
+  const id = await anApprovedLeave(employee, manager, { start: "2027-02-22", end: "2027-03-05" });
+  await closeMonth(hr, "2027-02");
+  await changeTerms(hr, employee, { pattern: aPattern(8, 8, 8) });
+
+  await hr.send(SHORTEN_LEAVE, { input: { id, start: "2027-02-22", end: "2027-03-01" } });
+
+  expect(await daysLeft(employee)).toBe(20);
 });

@@ -1,12 +1,13 @@
+import type { WorkCalendar } from "@hr/rules/holidays/work-calendar";
 import { checkCountsSomething } from "@hr/rules/leave/check-request";
-import { countLeaveDays } from "@hr/rules/leave/count-days";
+import { countLeaveDays, type LeaveDay } from "@hr/rules/leave/count-days";
 import type { ShorterLeaveInput } from "@hr/rules/leave/inputs";
 import { nextLeaveStatus } from "@hr/rules/leave/lifecycle";
 import { checkShorter } from "@hr/rules/leave/span";
 import type { MemberContext } from "../../context/context.ts";
 import { requireHr } from "../../context/permissions.ts";
 import { loadWorkCalendar } from "../holidays/work-calendars.ts";
-import { lockLeave, replaceDays } from "./leave-records.ts";
+import { lockLeave, replaceDays, type Leave } from "./leave-records.ts";
 import { reportLeaveChange } from "./notices.ts";
 
 export async function shortenLeave(context: MemberContext, input: ShorterLeaveInput): Promise<string> {
@@ -18,7 +19,7 @@ export async function shortenLeave(context: MemberContext, input: ShorterLeaveIn
 
   const shorter = { ...leave, ...input };
   checkShorter(shorter, leave);
-  const days = countLeaveDays(shorter, leave, await loadWorkCalendar(db, leave.memberId, shorter));
+  const days = remainingDays(shorter, await loadWorkCalendar(db, leave.memberId, shorter));
   checkCountsSomething(days);
 
   await db
@@ -29,4 +30,12 @@ export async function shortenLeave(context: MemberContext, input: ShorterLeaveIn
   await replaceDays(db, [{ id, days }]);
   await reportLeaveChange(context, leave, "shortened");
   return id;
+}
+
+/** Only a day that is halved is counted again. The others stay as they are, also in a closed month. */
+function remainingDays(shorter: Leave, calendar: WorkCalendar): LeaveDay[] {
+  const { start, end, halfStart, halfEnd } = shorter;
+  const isHalved = ({ date }: LeaveDay): boolean => (halfStart && date === start) || (halfEnd && date === end);
+  const whole = shorter.days.filter((day) => start <= day.date && day.date <= end && !isHalved(day));
+  return [...whole, ...countLeaveDays(shorter, shorter, calendar).filter(isHalved)];
 }
