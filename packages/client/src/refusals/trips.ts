@@ -34,6 +34,10 @@ export const tripsRefusals: Record<TripsRefusal, Translated> = {
     en: "The budget includes the prepaid items. Raise it to cover them.",
     it: "Il budget comprende le voci prepagate. Aumentalo in modo da coprirle.",
   },
+  ADVANCE_OVER_BUDGET: {
+    en: "The advance is above the budget. Lower it, or raise the budget.",
+    it: "L'anticipo supera il budget. Riducilo, oppure aumenta il budget.",
+  },
   ADVANCE_NOT_DUE: {
     en: "This trip has no advance waiting to be paid.",
     it: "Questa trasferta non ha un anticipo da pagare.",

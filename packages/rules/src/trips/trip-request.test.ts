@@ -21,3 +21,9 @@ test("the budget must cover the prepaid items", () => {
 
   expect(refusalOfTrip({ prepaidItems })).toMatchObject({ code: "BUDGET_TOO_SMALL", field: "budget" });
 });
+
+test("an advance above the budget is refused", () => {
+  const trip = { start: "2027-03-01", end: "2027-03-02", budget: 100_00, advance: 100_01, prepaidItems: [] };
+
+  expect(refusalOf(() => checkTripRequest(trip))).toMatchObject({ code: "ADVANCE_OVER_BUDGET", field: "advance" });
+});

@@ -40,11 +40,12 @@ export function checkTripDates(trip: Period): void {
   }
 }
 
-export function checkTripRequest(trip: Pick<TripInput, "start" | "end" | "budget" | "prepaidItems">): void {
+export function checkTripRequest(trip: Pick<TripInput, "start" | "end" | "budget" | "advance" | "prepaidItems">): void {
   checkTripDates(trip);
   trip.prepaidItems.forEach(checkPrepaidItem);
   // The budget decides who approves, so it may not hide what the approval commits the company to.
   if (sumOf(trip.prepaidItems, ({ amount }) => amount) > trip.budget) {
     throw new Refusal("BUDGET_TOO_SMALL", { field: "budget" });
   }
+  if (trip.advance > trip.budget) throw new Refusal("ADVANCE_OVER_BUDGET", { field: "advance" });
 }
