@@ -34,6 +34,7 @@ import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
 import { settleTrip } from "./features/trips/settle-trip.ts";
 import { watchBudget } from "./features/trips/watch-budget.ts";
+import { removeFilesJob } from "./files/remove-files-job.ts";
 import { fileRoutes } from "./files/routes.ts";
 import { graphqlRoutes } from "./graphql/routes.ts";
 import { createApp } from "./http/create-app.ts";
@@ -74,6 +75,7 @@ const effects: Effects = {
 const jobs: Job[] = [
   mailJob,
   expiryJob,
+  removeFilesJob,
   ...pushJobs,
   ...organisationJobs,
   personalDataExport,

@@ -1,7 +1,6 @@
 import type { Job } from "../../jobs/job.ts";
 import { readReceiptJob } from "../receipts/read-receipt.ts";
-import { removeReceiptFilesJob } from "../receipts/remove-receipt.ts";
 import { expenseReportExport } from "./export/export-report.ts";
 import { fetchRatesJob } from "./rates/fetch-rates.ts";
 
-export const expensesJobs: Job[] = [expenseReportExport, fetchRatesJob, readReceiptJob, removeReceiptFilesJob];
+export const expensesJobs: Job[] = [expenseReportExport, fetchRatesJob, readReceiptJob];

@@ -1,17 +1,7 @@
-import { z } from "zod";
 import type { MemberContext } from "../../context/context.ts";
 import { anyOf } from "../../database/sql.ts";
-import { defineJob } from "../../jobs/job.ts";
+import { removeFilesJob } from "../../files/remove-files-job.ts";
 import { lockOwnDraft } from "./own-draft.ts";
-
-/** A job, so that a file goes only once the removal of its row has committed. */
-export const removeReceiptFilesJob = defineJob({
-  name: "removeReceiptFiles",
-  payload: z.array(z.string()),
-  async run({ runtime }, keys) {
-    for (const key of keys) await runtime.files.remove(key);
-  },
-});
 
 async function removeFiles(
   context: MemberContext,
@@ -20,7 +10,7 @@ async function removeFiles(
   const keys = receipts
     .flatMap(({ storageKey, thumbnailKey }) => [storageKey, thumbnailKey])
     .filter((key) => key !== null);
-  if (keys.length > 0) await removeReceiptFilesJob.enqueue(context, keys);
+  if (keys.length > 0) await removeFilesJob.enqueue(context, keys);
 }
 
 /** A receipt that is gone already is no fault: two devices may remove the same one. */

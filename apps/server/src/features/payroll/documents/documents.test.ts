@@ -36,6 +36,7 @@ test("removing a document deletes its file", async ({ server, company: { hr } })
   const { link } = await hr.send(DOWNLOAD_DOCUMENT, { id });
 
   await hr.send(REMOVE_DOCUMENT, { id });
+  await server.runJobs();
 
   expect((await fetch(`${server.url}${link}`)).status).toBe(404);
 });
