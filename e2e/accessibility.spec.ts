@@ -5,7 +5,7 @@ import { seedDemoOnce } from "../apps/server/dev/demo/seed.ts";
 import { serveWebApp } from "../apps/server/src/web-app.ts";
 import { startTestServer } from "../apps/server/test/test-server.ts";
 import { screenAddresses } from "./screen-addresses.ts";
-import { press } from "./web-app.ts";
+import { press, shown } from "./web-app.ts";
 
 // The demo company fills every screen, and it needs a database to itself.
 let demo;
@@ -61,6 +61,7 @@ test("axe finds no serious fault on any screen", async ({ browser }) => {
 
     for (const { address } of ownScreens) {
       await moveTo(page, address);
+      await expect(shown(page, "Try again"), `${address} has loaded`).toBeHidden();
       expect.soft(await seriousFaults(page), address).toEqual([]);
     }
     await page.close();
