@@ -34,7 +34,8 @@ test("HR reassigns a request that waits for someone else", async ({ page }) => {
   await choose(page, "New approver", "Otto Other");
   await press(page, "Reassign step");
 
-  await expect(page.getByRole("button", { name: /Waiting for Otto Other/ })).toBeVisible();
+  // In the list, and in the request beside it.
+  await expect(shown(page, "Waiting for Otto Other")).toHaveCount(2);
 });
 
 test("a manager names a delegate, who gets what was waiting", async ({ page }) => {
