@@ -24,9 +24,6 @@ export interface BillableHours {
  * it covers the periods billed before, so that hours which were approved or changed since are not lost.
  */
 export function selectUnbilledHours({ db, member }: MemberContext, { customerId, start, end }: StatementScope) {
-  // These outer bounds change no result. They let PostgreSQL read those dates alone, and not every year.
-  const first = sql`(select least(min(start_date), ${start}) from billed_statements where customer_id = ${customerId})`;
-  const last = sql`(select greatest(max(end_date), ${end}) from billed_statements where customer_id = ${customerId})`;
   const unbilled = sql<DailyHours>`(
     select project_id, entry.member_id, date, sum(minutes)::integer as minutes
     from (
@@ -37,7 +34,7 @@ export function selectUnbilledHours({ db, member }: MemberContext, { customerId,
     ) as entry
     join timesheet_weeks as week
       on week.member_id = entry.member_id and week_start = date_trunc('week', date::timestamp)::date
-    where week.status = 'approved' and ${visibleTo(member, "entry.memberId")} and date between ${first} and ${last} and (
+    where week.status = 'approved' and ${visibleTo(member, "entry.memberId")} and (
       date between ${start} and ${end}
       or exists (select from billed_statements where customer_id = ${customerId} and date between start_date and end_date)
     )
