@@ -25,6 +25,14 @@ export async function openApp({ token }, path?, phone = aPhone()) {
   return phone;
 }
 
+/** Waits until the answers to these queries are on the phone's disk, which is a moment after they are shown. */
+export function untilSaved({ device }, person, queries) {
+  return waitFor(async () => {
+    const saved = await device.storage.get(`cache/${person.id}`);
+    for (const query of queries) expect(saved).toContain(query);
+  });
+}
+
 export async function restart(phone, path?) {
   await screen.unmount();
   await launch(phone, path);

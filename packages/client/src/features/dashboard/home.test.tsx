@@ -4,7 +4,7 @@ import { aPunch, daysAgo } from "../../../../../apps/server/test/builders/attend
 import { chooseWidgets } from "../../../../../apps/server/test/builders/dashboard.ts";
 import { PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
 import { aSubmittedWeek } from "../../../../../apps/server/test/builders/timesheets.ts";
-import { fill, gone, openApp, press, restart, server } from "../../../test/phone-app.tsx";
+import { fill, gone, openApp, press, restart, server, untilSaved } from "../../../test/phone-app.tsx";
 import { aPhone } from "../../../test/test-phone.tsx";
 import { readStoredSession, storeSession } from "../../session/stored-session.ts";
 
@@ -12,10 +12,7 @@ const widgetTitles = () => screen.getAllByRole("link");
 
 async function openHomeThenGoOffline(person) {
   const phone = await openApp(person);
-  await waitFor(async () => {
-    const saved = await phone.device.storage.get(`cache/${person.id}`);
-    for (const query of ["ExpenseOptions", "TimesheetHints", "Regions"]) expect(saved).toContain(query);
-  });
+  await untilSaved(phone, person, ["ExpenseOptions", "TimesheetHints", "Regions"]);
   await act(() => phone.setOnline(false));
   return phone;
 }

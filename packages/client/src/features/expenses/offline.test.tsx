@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { anExpense, categoryNamed, SAVE_CATEGORY } from "../../../../../apps/server/test/builders/expenses.ts";
 import { PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
 import { anApprovedTrip, PAST_DAYS } from "../../../../../apps/server/test/builders/trips.ts";
-import { fill, openApp, press, restart, server } from "../../../test/phone-app.tsx";
+import { fill, openApp, press, restart, server, untilSaved } from "../../../test/phone-app.tsx";
 
 const onServer = (employee) => employee.send("{ recentExpenses { amount receipts { mediaType } } }");
 
@@ -10,6 +10,7 @@ async function openListThenGoOffline(employee) {
   const phone = await openApp(employee, "/expenses");
   await screen.findByRole("button", { name: "Add expense" });
   await screen.findAllByText(/^€/);
+  await untilSaved(phone, employee, ["ExpenseOptions"]);
   await act(() => phone.setOnline(false));
   return phone;
 }
