@@ -1538,11 +1538,14 @@ type Mutation {
   Erases the caller's sign-in, confirmed by its address. The employers' records stay.
   """
   deleteAccount(email: String!): Boolean!
+  deleteAllowanceRate(id: Id!): Id!
   deleteCurrencyRate(id: Id!): Id!
+  deleteDocument(id: Id!): Boolean!
   deleteExpense(id: Id!, write: WriteInput!): Id!
   deleteExpensePolicy(id: Id!): Id!
   deleteExpenseReport(id: Id!): Id!
   deleteMileageRate(id: Id!): Id!
+  deleteSavedReport(id: Id!): Id!
   disconnectTracker: Boolean!
   downloadDocument(id: Id!): Download!
   editImportedHoliday(input: HolidayEditInput!): Date!
@@ -1620,12 +1623,9 @@ type Mutation {
   Reminds one person, or all who have not submitted the week. Gives how many were told.
   """
   remindToSubmit(memberId: Id, weekStart: Date!): Int!
-  removeAllowanceRate(id: Id!): Id!
-  removeDocument(id: Id!): Boolean!
   removeHoliday(id: Id!): Id!
   removeImportedHours(weekStart: Date!): Id!
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
-  removeSavedReport(id: Id!): Id!
   removeSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!

@@ -1,6 +1,6 @@
 import type { Language } from "@hr/rules/language";
 import Papa from "papaparse";
-import { batchesOf } from "../imports/batches.ts";
+import { batchesOf } from "../database/batches.ts";
 import type { Cell, Table } from "./table.ts";
 
 export const CSV_DIALECTS = ["international", "italian"] as const;

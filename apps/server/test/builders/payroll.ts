@@ -10,7 +10,7 @@ export const ADD_DOCUMENT = `mutation ($uploadId: Id!, $fileName: String! = "con
   addDocument(uploadId: $uploadId, fileName: $fileName, input: $input)
 }`;
 export const SAVE_DOCUMENT = "mutation ($id: Id!, $input: DocumentInput!) { saveDocument(id: $id, input: $input) }";
-export const REMOVE_DOCUMENT = "mutation ($id: Id!) { removeDocument(id: $id) }";
+export const DELETE_DOCUMENT = "mutation ($id: Id!) { deleteDocument(id: $id) }";
 export const SHARE_RUN_TOTALS = "mutation ($id: Id!) { shareRunTotals(runId: $id) }";
 export const DOWNLOAD_DOCUMENT = "mutation ($id: Id!) { downloadDocument(id: $id) { name link } }";
 

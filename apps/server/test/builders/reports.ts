@@ -14,7 +14,7 @@ export const REPORT_CHOICES = `query ($dimension: ReportDimension!) {
 export const EXPORT_FIGURES =
   "mutation ($query: ReportQueryInput!, $format: ReportFileFormat! = csv) { exportReport(query: $query, format: $format) }";
 export const SAVE_CUSTOM_REPORT = "mutation ($input: SavedReportInput!) { saveReport(input: $input) }";
-export const REMOVE_SAVED_REPORT = "mutation ($id: Id!) { removeSavedReport(id: $id) }";
+export const DELETE_SAVED_REPORT = "mutation ($id: Id!) { deleteSavedReport(id: $id) }";
 
 /** By default, the hours of March 2027 by project. */
 export function aQuery(query = {}) {

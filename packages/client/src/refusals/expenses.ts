@@ -54,7 +54,6 @@ export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
   },
   REPORT_EMPTY: { en: "Choose at least one expense.", it: "Scegli almeno una spesa." },
   NOTHING_AMENDED: { en: "You have not changed anything.", it: "Non hai modificato nulla." },
-  EXPENSE_CATEGORY_TAKEN: { en: "Another category has this name.", it: "Esiste già una categoria con questo nome." },
   POLICY_EXISTS: {
     en: "There is already a policy for this profile and category. Edit that one.",
     it: "Esiste già una regola per questo profilo e questa categoria. Modifica quella.",

@@ -66,7 +66,6 @@ export const leaveRefusals: Record<LeaveRefusal, Translated> = {
     en: "This category is no longer in use. Choose another.",
     it: "Questa causale non è più in uso. Scegline un'altra.",
   },
-  ABSENCE_CATEGORY_NAME_TAKEN: { en: "Another category has this name.", it: "Un'altra causale ha già questo nome." },
   ABSENCE_CATEGORY_IN_USE: {
     en: "Leave or balances are already counted in this unit. Archive the category and add a new one.",
     it: "Ci sono già assenze o saldi in questa unità. Archivia la causale e creane una nuova.",

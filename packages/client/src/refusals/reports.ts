@@ -15,7 +15,7 @@ export const reportsRefusals: Record<ReportsRefusal, Translated> = {
     it: "Per {{people, number}} persone, il report presenze copre al massimo {{limit, number}} giorni. Accorcia il periodo, oppure filtra per sede o team.",
   },
   TOO_MANY_SAVED_REPORTS: {
-    en: "You can keep {{limit}} saved reports. Remove one first.",
-    it: "Puoi tenere {{limit}} report salvati. Prima rimuovine uno.",
+    en: "You can keep {{limit}} saved reports. Delete one first.",
+    it: "Puoi tenere {{limit}} report salvati. Prima eliminane uno.",
   },
 };

@@ -54,8 +54,4 @@ export const tripsRefusals: Record<TripsRefusal, Translated> = {
     en: "The allowance for {{day, date}} has been submitted. Its expense report must be withdrawn or rejected first.",
     it: "La diaria del giorno {{day, date}} è già stata inviata. Prima va ritirata o rifiutata la sua nota spese.",
   },
-  ALLOWANCE_RATE_DATE_TAKEN: {
-    en: "Other rates already start on this date. Edit those instead.",
-    it: "Altri importi decorrono già da questa data. Modifica quelli.",
-  },
 };

@@ -8,6 +8,7 @@ export const useCommonText = defineText("common", {
   close: { en: "Close", it: "Chiudi" },
   done: { en: "Done", it: "Fine" },
   clear: { en: "Clear {{label}}", it: "Svuota {{label}}" },
+  delete: { en: "Delete", it: "Elimina" },
   remove: { en: "Remove", it: "Rimuovi" },
   discard: { en: "Discard", it: "Scarta" },
   search: { en: "Search", it: "Cerca" },

@@ -42,7 +42,7 @@ export async function saveCategory(
         .returning("id");
   const saved = await write
     .executeTakeFirstOrThrow(notAllowed)
-    .catch(refuseBreachOf("expense_categories_name", new Refusal("EXPENSE_CATEGORY_TAKEN", { field: "name" })));
+    .catch(refuseBreachOf("expense_categories_name", new Refusal("NAME_TAKEN", { field: "name" })));
 
   await auditSetting(context, CATEGORY, before, category);
   return saved.id;

@@ -8,17 +8,17 @@ import { findExpense } from "./select-expenses.ts";
 import { reportTripSpend } from "./trip-spend.ts";
 
 /** Refuses if one of them has been submitted. The caller has checked permission and locked their owner. */
-export async function removeDrafts(context: MemberContext, ids: string[]): Promise<void> {
+export async function deleteDrafts(context: MemberContext, ids: string[]): Promise<void> {
   await removeReceiptsOf(context, ids);
-  const removed = await context.db
+  const deleted = await context.db
     .deleteFrom("expenses")
     .where("id", "=", anyOf(ids))
     .returning(["status", "tripId"])
     .execute();
-  removed.forEach(checkEditable);
+  deleted.forEach(checkEditable);
   await reportTripSpend(
     context,
-    removed.map(({ tripId }) => tripId),
+    deleted.map(({ tripId }) => tripId),
   );
 }
 
@@ -26,5 +26,5 @@ export async function deleteExpense(context: MemberContext, id: string): Promise
   await lockOwnDraft(context, id);
   const expense = await findExpense(context.db, id);
   if (expense?.keptByTrip) throw new Refusal("EXPENSE_KEPT_BY_TRIP");
-  await removeDrafts(context, [id]);
+  await deleteDrafts(context, [id]);
 }

@@ -3,8 +3,8 @@ import { firstYearOf } from "@hr/rules/leave/account";
 import type { AbsenceCategory } from "@hr/rules/leave/category";
 import { sql } from "kysely";
 import { lockMembers } from "../../context/lock-member.ts";
+import { batchesOf } from "../../database/batches.ts";
 import type { Db } from "../../database/database.ts";
-import { batchesOf } from "../../imports/batches.ts";
 
 export interface OpeningBalance {
   memberId: string;

@@ -68,5 +68,5 @@ test("an archived category cannot be asked for", async ({ company: { hr, employe
 });
 
 test("two categories cannot share a name", async ({ company: { hr } }) => {
-  expect((await refusalOf(saveCategory(hr, { name: "unpaid leave" }))).code).toBe("ABSENCE_CATEGORY_NAME_TAKEN");
+  expect((await refusalOf(saveCategory(hr, { name: "unpaid leave" }))).code).toBe("NAME_TAKEN");
 });

@@ -37,7 +37,7 @@ export async function saveAbsenceCategory(context: MemberContext, input: Absence
     : db.insertInto("absenceCategories").values(row).returning("id");
   const saved = await write
     .executeTakeFirstOrThrow()
-    .catch(refuseBreachOf("absence_categories_name", new Refusal("ABSENCE_CATEGORY_NAME_TAKEN", { field: "name" })));
+    .catch(refuseBreachOf("absence_categories_name", new Refusal("NAME_TAKEN", { field: "name" })));
 
   if (input.countsCalendarDays !== before?.countsCalendarDays) await recountLeave(context, userIds);
   await auditCategory(context, before && { ...before, policy: policyIn(before.policies, year) }, input);

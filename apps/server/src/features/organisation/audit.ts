@@ -1,8 +1,8 @@
 import type { Translated } from "@hr/rules/language";
 import type { AuditTopic } from "@hr/rules/organisation/inputs";
 import type { MemberContext } from "../../context/context.ts";
+import { batchesOf } from "../../database/batches.ts";
 import { jsonb } from "../../database/sql.ts";
-import { batchesOf } from "../../imports/batches.ts";
 
 export type AuditValue = Translated | string | number | boolean | null;
 

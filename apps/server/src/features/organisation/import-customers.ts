@@ -6,7 +6,7 @@ import { namedRecordInput } from "@hr/rules/organisation/inputs";
 import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requireHr } from "../../context/permissions.ts";
-import { batchesOf } from "../../imports/batches.ts";
+import { batchesOf } from "../../database/batches.ts";
 import { defineImport } from "../../imports/define-import.ts";
 import { refuseRepeats } from "../../imports/refuse-repeats.ts";
 import { runImport, type ImportReport, type ImportRequest } from "../../imports/run-import.ts";

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { foldName } from "@hr/rules/imports/cells";
 import type { Translated } from "@hr/rules/language";
 import type { MemberContext } from "../../context/context.ts";
-import { batchesOf } from "../../imports/batches.ts";
+import { batchesOf } from "../../database/batches.ts";
 import { noteNaming } from "../../imports/note-naming.ts";
 import { changesOf } from "./audit.ts";
 import { auditImport } from "./imported-record.ts";

@@ -1,7 +1,7 @@
 import { checkInvoice, type InvoiceInput, type StatementScope } from "@hr/rules/recharge/statement";
 import type { MemberContext } from "../../context/context.ts";
 import { requireHr } from "../../context/permissions.ts";
-import { batchesOf } from "../../imports/batches.ts";
+import { batchesOf } from "../../database/batches.ts";
 import { amountInWords } from "../../in-words.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import { loadDraftStatement } from "./draft-statement.ts";

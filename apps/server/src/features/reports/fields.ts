@@ -4,9 +4,9 @@ import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
 import { findChoice, listChoices } from "./choices.ts";
+import { deleteSavedReport } from "./delete-saved-report.ts";
 import { exportReport, FILE_FORMATS } from "./export-report.ts";
 import { listRecords } from "./records.ts";
-import { removeSavedReport } from "./remove-saved-report.ts";
 import { runReport } from "./run-report.ts";
 import { saveReport } from "./save-report.ts";
 import { listSavedReports } from "./saved-reports.ts";
@@ -67,10 +67,10 @@ builder.mutationFields((t) => ({
     resolve: (_, { input }, request) =>
       asMember(request, (context) => saveReport(context, parseInput(savedReportInput, input))),
   }),
-  removeSavedReport: t.field({
+  deleteSavedReport: t.field({
     type: "Id",
     args: { id: t.arg({ type: "Id" }) },
-    resolve: (_, { id }, request) => asMember(request, (context) => removeSavedReport(context, id)),
+    resolve: (_, { id }, request) => asMember(request, (context) => deleteSavedReport(context, id)),
   }),
   exportReport: t.field({
     type: "Id",

@@ -7,7 +7,7 @@ import { daysSoFar } from "@hr/rules/trips/trip-actions";
 import type { NotNull } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
-import { removeDrafts } from "../expenses/delete-expense.ts";
+import { deleteDrafts } from "../expenses/delete-expense.ts";
 import { loadVisibleTrip, type Trip } from "./load-trip.ts";
 
 interface ClaimedDay {
@@ -55,7 +55,7 @@ export async function listAllowanceDays(context: MemberContext, tripId: string):
 export async function removeAllowances(context: MemberContext, days: ClaimedDay[]): Promise<void> {
   const submitted = days.find((day) => day.submitted);
   if (submitted) throw new Refusal("ALLOWANCE_SUBMITTED", { values: { day: submitted.date } });
-  await removeDrafts(
+  await deleteDrafts(
     context,
     days.map(({ expenseId }) => expenseId),
   );

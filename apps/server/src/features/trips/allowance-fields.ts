@@ -4,7 +4,7 @@ import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
 import { listAllowanceDays } from "./allowance-days.ts";
-import { listAllowanceRates, removeAllowanceRate, saveAllowanceRate } from "./allowance-rates.ts";
+import { listAllowanceRates, deleteAllowanceRate, saveAllowanceRate } from "./allowance-rates.ts";
 import { claimAllowances } from "./claim-allowances.ts";
 
 const CoverType = builder.enumType("AllowanceCover", { values: COVERS });
@@ -74,9 +74,9 @@ builder.mutationFields((t) => ({
     resolve: (_, { input }, request) =>
       asMember(request, (context) => saveAllowanceRate(context, parseInput(allowanceRateInput, input))),
   }),
-  removeAllowanceRate: t.field({
+  deleteAllowanceRate: t.field({
     type: "Id",
     args: { id: t.arg({ type: "Id" }) },
-    resolve: (_, { id }, request) => asMember(request, (context) => removeAllowanceRate(context, id)),
+    resolve: (_, { id }, request) => asMember(request, (context) => deleteAllowanceRate(context, id)),
   }),
 }));

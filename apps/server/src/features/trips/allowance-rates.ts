@@ -24,19 +24,19 @@ export async function saveAllowanceRate(context: MemberContext, { id, ...rate }:
     : db.insertInto("allowanceRates").values(rate).returningAll();
   const saved = await write
     .executeTakeFirstOrThrow(notAllowed)
-    .catch(refuseBreachOf("allowance_rates_date", new Refusal("ALLOWANCE_RATE_DATE_TAKEN", { field: "validFrom" })));
+    .catch(refuseBreachOf("allowance_rates_date", new Refusal("RATE_EXISTS", { field: "validFrom" })));
   await auditRate(context, saved, { en: "Saved", it: "Ha salvato" });
   return saved.id;
 }
 
-export async function removeAllowanceRate(context: MemberContext, id: string): Promise<string> {
+export async function deleteAllowanceRate(context: MemberContext, id: string): Promise<string> {
   requireHr(context.member);
-  const removed = await context.db
+  const deleted = await context.db
     .deleteFrom("allowanceRates")
     .where("id", "=", id)
     .returningAll()
     .executeTakeFirstOrThrow(notAllowed);
-  await auditRate(context, removed, { en: "Removed", it: "Ha rimosso" });
+  await auditRate(context, deleted, { en: "Deleted", it: "Ha eliminato" });
   return id;
 }
 

@@ -125,5 +125,5 @@ test("cancelling a trip removes its allowances", async ({ company }) => {
 test("two sets of rates cannot start on the same date", async ({ company: { hr } }) => {
   await anAllowanceRate(hr);
 
-  expect(await refusalOf(anAllowanceRate(hr))).toMatchObject({ code: "ALLOWANCE_RATE_DATE_TAKEN", field: "validFrom" });
+  expect(await refusalOf(anAllowanceRate(hr))).toMatchObject({ code: "RATE_EXISTS", field: "validFrom" });
 });

@@ -8,7 +8,7 @@ import {
   DOWNLOAD_DOCUMENT,
   EXPORT_ATTENDANCE,
   REMIND_ABOUT_MONTH,
-  REMOVE_DOCUMENT,
+  DELETE_DOCUMENT,
   SAVE_DOCUMENT,
   SAVE_PAY_CODES,
   SHARE_RUN_TOTALS,
@@ -75,6 +75,6 @@ export const operations = {
       return { id: await aRun(company.hr, { route: "payroll" }) };
     },
   },
-  removeDocument: { answers: only("hr"), document: REMOVE_DOCUMENT, arrange: aSharedDocument },
+  deleteDocument: { answers: only("hr"), document: DELETE_DOCUMENT, arrange: aSharedDocument },
   downloadDocument: { answers: only("hr", "consultant"), document: DOWNLOAD_DOCUMENT, arrange: aSharedDocument },
 };

@@ -2,7 +2,7 @@ import {
   aQuery,
   aSavedReport,
   EXPORT_FIGURES,
-  REMOVE_SAVED_REPORT,
+  DELETE_SAVED_REPORT,
   REPORT_CHOICES,
   REPORT_RECORDS,
   RUN_REPORT,
@@ -34,9 +34,9 @@ export const operations = {
     document: SAVE_CUSTOM_REPORT,
     arrange: async ({ manager }) => ({ input: { id: await aSavedReport(manager), name: "Renamed", query: aQuery() } }),
   },
-  removeSavedReport: {
+  deleteSavedReport: {
     answers: only("manager"),
-    document: REMOVE_SAVED_REPORT,
+    document: DELETE_SAVED_REPORT,
     arrange: async ({ manager }) => ({ id: await aSavedReport(manager) }),
   },
 };

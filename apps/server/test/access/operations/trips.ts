@@ -67,9 +67,9 @@ export const operations = {
       input: { id: await anAllowanceRate(hr), validFrom: "2027-01-01", home: 0, abroad: 0 },
     }),
   },
-  removeAllowanceRate: {
+  deleteAllowanceRate: {
     answers: only("hr"),
-    document: "mutation ($id: Id!) { removeAllowanceRate(id: $id) }",
+    document: "mutation ($id: Id!) { deleteAllowanceRate(id: $id) }",
     arrange: async ({ hr }) => ({ id: await anAllowanceRate(hr) }),
   },
 };

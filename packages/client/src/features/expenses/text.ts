@@ -50,7 +50,6 @@ export const useExpenseText = defineText("expense", {
   submit: { en: "Submit", it: "Invia" },
   sentForApproval: { en: "Sent for approval", it: "Inviata per l'approvazione" },
   keptAsDraft: { en: "Saved as a draft", it: "Salvata come bozza" },
-  delete: { en: "Delete", it: "Elimina" },
 
   overItemLimit: {
     en: "Over the limit of {{amount, money}} for one expense.",

@@ -43,14 +43,14 @@ test("a consultant goes from the board of clients to a closed month", async () =
   expect(await screen.findByText("Zenith · Version 1")).toBeOnTheScreen();
 });
 
-test("HR removes a document after a question", async () => {
+test("HR deletes a document after a question", async () => {
   const { hr } = await server.aCompany();
   await aDocument(hr);
   await openApp(hr, "/settings/documents");
 
   await press(/Contract/);
-  await press("Remove");
   await press("Delete");
+  await press("Delete for good");
 
   expect(await screen.findByText("No documents")).toBeOnTheScreen();
 });

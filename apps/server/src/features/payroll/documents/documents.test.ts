@@ -1,7 +1,7 @@
 import { expect } from "vitest";
 import { refusalOf } from "../../../../test/api-user.ts";
 import { noticesOf } from "../../../../test/builders/notifications.ts";
-import { aDocument, DOWNLOAD_DOCUMENT, REMOVE_DOCUMENT, SAVE_DOCUMENT } from "../../../../test/builders/payroll.ts";
+import { aDocument, DOWNLOAD_DOCUMENT, DELETE_DOCUMENT, SAVE_DOCUMENT } from "../../../../test/builders/payroll.ts";
 import { test } from "../../../../test/fixtures.ts";
 
 const DOCUMENTS = "{ documents { items { title } } }";
@@ -31,11 +31,11 @@ test("a download is audited", async ({ company: { hr, consultant } }) => {
   expect(items[0]).toEqual({ actorName: "Paola Payroll", summary: "Downloaded Contract" });
 });
 
-test("removing a document deletes its file", async ({ server, company: { hr } }) => {
+test("deleting a document removes its file", async ({ server, company: { hr } }) => {
   const id = await aDocument(hr);
   const { link } = await hr.send(DOWNLOAD_DOCUMENT, { id });
 
-  await hr.send(REMOVE_DOCUMENT, { id });
+  await hr.send(DELETE_DOCUMENT, { id });
   await server.runJobs();
 
   expect((await fetch(`${server.url}${link}`)).status).toBe(404);

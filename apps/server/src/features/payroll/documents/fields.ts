@@ -5,9 +5,9 @@ import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
 import { addDocument } from "./add-document.ts";
+import { deleteDocument } from "./delete-document.ts";
 import { downloadDocument } from "./download-document.ts";
 import { listDocuments } from "./queries.ts";
-import { removeDocument } from "./remove-document.ts";
 import { shareRunTotals } from "./run-totals.ts";
 import { saveDocument } from "./save-document.ts";
 
@@ -53,9 +53,9 @@ builder.mutationFields((t) => ({
     args: { runId: t.arg({ type: "Id" }) },
     resolve: (_, { runId }, request) => asMember(request, (context) => shareRunTotals(context, runId)),
   }),
-  removeDocument: t.boolean({
+  deleteDocument: t.boolean({
     args: { id: t.arg({ type: "Id" }) },
-    resolve: (_, { id }, request) => asMember(request, (context) => removeDocument(context, id)),
+    resolve: (_, { id }, request) => asMember(request, (context) => deleteDocument(context, id)),
   }),
   downloadDocument: t.field({
     type: DownloadType,

@@ -9,7 +9,7 @@ import { loadRunFacts } from "../../reimbursements/export/run-facts.ts";
 import { renderRunFile } from "../../reimbursements/export/run-file.ts";
 import { loadRun } from "../../reimbursements/run-queries.ts";
 import { storeDocument } from "./add-document.ts";
-import { removeDocument } from "./remove-document.ts";
+import { deleteDocument } from "./delete-document.ts";
 import { saveDocument } from "./save-document.ts";
 
 function findTotals(db: Db, runId: string): Promise<{ id: string; title: string } | undefined> {
@@ -55,5 +55,5 @@ export async function withdrawRunTotals(context: MemberContext, runId: string): 
     },
     path: "/documents",
   });
-  await removeDocument(context, stored.id);
+  await deleteDocument(context, stored.id);
 }

@@ -1,9 +1,9 @@
 import { weekOf, type Period } from "@hr/rules/calendar/dates";
 import { importIntoWeeks, weekKey, type ImportedWeek } from "@hr/rules/timesheets/imported-weeks";
 import type { MatchedTime } from "@hr/rules/timesheets/match-names";
+import { batchesOf } from "../../../database/batches.ts";
 import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
-import { batchesOf } from "../../../imports/batches.ts";
 import { announceChange } from "../../../live/announce.ts";
 
 /** What the times would do to these people's weeks in the period. */

@@ -2,7 +2,7 @@ import { weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { addMinutes } from "@hr/rules/calendar/instants";
 import type { MemberContext } from "../../../context/context.ts";
 import { requireSightOf } from "../../../context/permissions.ts";
-import { batchesOf } from "../../../imports/batches.ts";
+import { batchesOf } from "../../../database/batches.ts";
 import { periodInWords } from "../../../in-words.ts";
 import { notify } from "../../notifications/notify.ts";
 import { loadDueMinutes, NOT_SUBMITTED, selectTeamWeeks } from "./queries.ts";

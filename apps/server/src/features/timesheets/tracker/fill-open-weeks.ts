@@ -2,7 +2,7 @@ import type { Period } from "@hr/rules/calendar/dates";
 import type { Matching } from "@hr/rules/timesheets/match-names";
 import { inOrganisation } from "../../../context/context.ts";
 import { lockMembers } from "../../../context/lock-member.ts";
-import { batchesOf } from "../../../imports/batches.ts";
+import { batchesOf } from "../../../database/batches.ts";
 import type { JobContext } from "../../../jobs/job.ts";
 import { planWeeks, writeWeeks } from "../import/weeks.ts";
 

@@ -5,7 +5,7 @@ import { matchNames, type Matching } from "@hr/rules/timesheets/match-names";
 import { trackedKey, type TrackedTime } from "@hr/rules/timesheets/tracked-time";
 import { z } from "zod";
 import { inOrganisation, type OrganisationContext } from "../../../context/context.ts";
-import { batchesOf } from "../../../imports/batches.ts";
+import { batchesOf } from "../../../database/batches.ts";
 import { defineJob, type JobContext } from "../../../jobs/job.ts";
 import { announceChange } from "../../../live/announce.ts";
 import { loadNameBook, noteUnknownNames } from "../import/names.ts";

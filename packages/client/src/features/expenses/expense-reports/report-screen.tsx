@@ -8,6 +8,7 @@ import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useQueue } from "../../../sync/queue-context.ts";
+import { useCommonText } from "../../../text/common-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
 import { useConfirm } from "../../../ui/confirm.tsx";
@@ -70,6 +71,7 @@ function ReportView({ report }: { report: Report }): ReactNode {
 function OwnerActions({ report: { id, lines } }: { report: Report }): ReactNode {
   const t = useReportText();
   const words = useExpenseText();
+  const common = useCommonText();
   const queue = useQueue();
   const confirm = useConfirm();
   const navigator = useNavigator();
@@ -86,7 +88,7 @@ function OwnerActions({ report: { id, lines } }: { report: Report }): ReactNode 
   }
 
   async function askToDelete(): Promise<void> {
-    if (!(await confirm({ title: t("deleteTitle"), message: t("deleteMessage"), action: words("delete") }))) return;
+    if (!(await confirm({ title: t("deleteTitle"), message: t("deleteMessage"), action: common("delete") }))) return;
     await deleteReport({ id });
     navigator.back();
   }

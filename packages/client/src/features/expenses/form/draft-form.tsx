@@ -3,6 +3,7 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { Header } from "../../../navigation/header.tsx";
+import { useCommonText } from "../../../text/common-text.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { useConfirm } from "../../../ui/confirm.tsx";
@@ -25,6 +26,7 @@ import { useDraft, type DraftSubject } from "./use-draft.ts";
 export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartOver: () => void }): ReactNode {
   const t = useFormText();
   const words = useExpenseText();
+  const common = useCommonText();
   const confirm = useConfirm();
   const { id, expense, options } = subject;
   const { form, preview, receipts, ...draft } = useDraft(subject);
@@ -39,7 +41,7 @@ export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartO
     const question = {
       title: t("deleteTitle"),
       message: t("deleteMessage"),
-      action: words("delete"),
+      action: common("delete"),
       destructive: true,
     };
     if (await confirm(question)) draft.deleteAndLeave();

@@ -86,7 +86,7 @@ function RateSheet({ item, onClose }: SettingSheetProps<Rate>): ReactNode {
   });
 
   return (
-    <SettingSheet form={form} title={t("currencyRate")} onClose={onClose} item={item} remove={deleteRate}>
+    <SettingSheet form={form} title={t("currencyRate")} onClose={onClose} item={item} onDelete={deleteRate}>
       <form.Field name="currency">
         {(field) => <field.Select label={words("currency")} options={currencies} />}
       </form.Field>

@@ -83,7 +83,7 @@ function RateSheet({ item, onClose }: SettingSheetProps<Rate>): ReactNode {
   });
 
   return (
-    <SettingSheet form={form} title={t("mileageRate")} onClose={onClose} item={item} remove={deleteRate}>
+    <SettingSheet form={form} title={t("mileageRate")} onClose={onClose} item={item} onDelete={deleteRate}>
       <form.Field name="vehicle">{(field) => <field.Text label={words("vehicle")} />}</form.Field>
       <form.Field name="perKm">{(field) => <field.Text kind="decimal" label={t("perKm", { currency })} />}</form.Field>
       <form.Field name="validFrom">{(field) => <field.Date label={t("validFrom")} />}</form.Field>

@@ -101,7 +101,7 @@ function PolicySheet({ item, onClose }: SettingSheetProps<Policy>): ReactNode {
   });
 
   return (
-    <SettingSheet form={form} title={t("policy")} onClose={onClose} item={item} remove={deletePolicy}>
+    <SettingSheet form={form} title={t("policy")} onClose={onClose} item={item} onDelete={deletePolicy}>
       <form.Field name="profile">
         {(field) => <field.Lookup optional lookup={profileLookup} label={t("profile")} noneLabel={t("everyone")} />}
       </form.Field>

@@ -3,12 +3,12 @@ import { useState, type ReactNode } from "react";
 import type { Paged } from "../../../api/use-paged-query.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import type { FormStatus } from "../../../forms/use-form.ts";
+import { useCommonText } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
 import type { EmptyStateProps } from "../../../ui/empty-state.tsx";
 import { List } from "../../../ui/list.tsx";
 import type { RowProps } from "../../../ui/row.tsx";
 import { Actions, Screen } from "../../../ui/screen.tsx";
-import { useExpenseText } from "../text.ts";
 
 export interface SettingSheetProps<Item> {
   /** Null for a new one. */
@@ -46,15 +46,15 @@ export function SettingList<Item extends { id: string }>({ addLabel, row, sheet,
 interface SheetProps extends SettingSheetProps<{ id: string }> {
   form: FormStatus;
   title: string;
-  remove: (variables: { id: string }) => Promise<unknown>;
+  onDelete: (variables: { id: string }) => Promise<unknown>;
   children: ReactNode;
 }
 
 /** The form of a setting that can be deleted. */
-export function SettingSheet({ item, remove, ...sheet }: SheetProps): ReactNode {
-  const t = useExpenseText();
+export function SettingSheet({ item, onDelete, ...sheet }: SheetProps): ReactNode {
+  const common = useCommonText();
   const deleteButton = item && (
-    <Button kind="danger" label={t("delete")} onPress={() => remove({ id: item.id }).then(sheet.onClose)} />
+    <Button kind="danger" label={common("delete")} onPress={() => onDelete({ id: item.id }).then(sheet.onClose)} />
   );
   return <FormSheet {...sheet} otherActions={deleteButton} />;
 }

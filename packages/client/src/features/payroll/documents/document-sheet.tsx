@@ -19,7 +19,7 @@ interface Props {
 export function DocumentSheet({ edited, documents, onClose }: Props): ReactNode {
   const t = useDocumentsText();
   const common = useCommonText();
-  const [removing, setRemoving] = useState(false);
+  const [deleting, setDeleting] = useState(false);
   const storedId = "id" in edited ? edited.id : null;
   const form = useForm({
     initial: { title: edited.title, sharedWithPayroll: edited.sharedWithPayroll },
@@ -34,7 +34,7 @@ export function DocumentSheet({ edited, documents, onClose }: Props): ReactNode 
       form={form}
       title={edited.fileName}
       otherActions={
-        storedId !== null && <Button kind="danger" label={common("remove")} onPress={() => setRemoving(true)} />
+        storedId !== null && <Button kind="danger" label={common("delete")} onPress={() => setDeleting(true)} />
       }
       onClose={onClose}
     >
@@ -42,14 +42,14 @@ export function DocumentSheet({ edited, documents, onClose }: Props): ReactNode 
       <form.Field name="sharedWithPayroll">
         {(field) => <field.Switch label={t("share")} hint={t("shareHint")} />}
       </form.Field>
-      {storedId !== null && !removing && (
+      {storedId !== null && !deleting && (
         <Button kind="secondary" icon={Download} label={t("download")} onPress={() => documents.download(storedId)} />
       )}
-      {storedId !== null && removing && (
+      {storedId !== null && deleting && (
         <Banner
           tone="bad"
-          message={t("removeQuestion")}
-          action={{ label: t("delete"), onPress: () => documents.remove(storedId).then(onClose) }}
+          message={t("deleteQuestion")}
+          action={{ label: t("deleteForGood"), onPress: () => documents.delete(storedId).then(onClose) }}
         />
       )}
     </FormSheet>

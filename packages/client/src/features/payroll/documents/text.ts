@@ -11,8 +11,8 @@ export const useDocumentsText = defineText("documents", {
   shared: { en: "Shared", it: "Condiviso" },
   notShared: { en: "HR only", it: "Solo HR" },
   download: { en: "Download", it: "Scarica" },
-  removeQuestion: { en: "Delete this file for good?", it: "Eliminare definitivamente questo file?" },
-  delete: { en: "Delete", it: "Elimina" },
+  deleteQuestion: { en: "Delete this file for good?", it: "Eliminare definitivamente questo file?" },
+  deleteForGood: { en: "Delete for good", it: "Elimina definitivamente" },
   empty: { en: "No documents", it: "Nessun documento" },
   emptyForHr: {
     en: "Keep contracts and agreements here, up to 10 MB each. Only HR sees a document until you share it.",

@@ -33,9 +33,9 @@ const SAVE = graphql(`
   }
 `);
 
-const REMOVE = graphql(`
-  mutation RemoveDocument($id: Id!) {
-    removeDocument(id: $id)
+const DELETE = graphql(`
+  mutation DeleteDocument($id: Id!) {
+    deleteDocument(id: $id)
   }
 `);
 
@@ -63,7 +63,7 @@ export interface Documents {
   /** Null if the person chose no file. */
   pickAndUpload: () => Promise<NewDocument | null>;
   save: (edited: EditedDocument, input: DocumentInput) => Promise<unknown>;
-  remove: (id: string) => Promise<unknown>;
+  delete: (id: string) => Promise<unknown>;
   download: (id: string) => Promise<void>;
 }
 
@@ -72,7 +72,7 @@ export function useDocuments(search: string): Documents {
   const { files, sharing } = useDevice();
   const addDocument = useApiMutation(ADD);
   const saveDocument = useApiMutation(SAVE);
-  const removeDocument = useApiMutation(REMOVE);
+  const deleteDocument = useApiMutation(DELETE);
 
   return {
     list: usePagedQuery(DOCUMENTS, { search }),
@@ -86,7 +86,7 @@ export function useDocuments(search: string): Documents {
       "id" in edited
         ? saveDocument({ id: edited.id, input })
         : addDocument({ uploadId: edited.uploadId, fileName: edited.fileName, input }),
-    remove: (id) => removeDocument({ id }),
+    delete: (id) => deleteDocument({ id }),
     async download(id) {
       const { link, name } = (await api.request(DOWNLOAD, { id })).downloadDocument;
       await sharing.offerFile(api.urlOf(link), name);

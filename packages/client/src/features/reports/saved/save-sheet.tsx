@@ -19,9 +19,9 @@ const SAVE = graphql(`
   }
 `);
 
-const REMOVE = graphql(`
-  mutation RemoveSavedReport($id: Id!) {
-    removeSavedReport(id: $id)
+const DELETE = graphql(`
+  mutation DeleteSavedReport($id: Id!) {
+    deleteSavedReport(id: $id)
   }
 `);
 
@@ -38,7 +38,7 @@ export function SaveSheet({ setup, opened, onSaved, onClose }: Props): ReactNode
   const common = useCommonText();
   const format = useFormat();
   const saveReport = useApiMutation(SAVE);
-  const removeReport = useApiMutation(REMOVE);
+  const deleteReport = useApiMutation(DELETE);
   const { rolling } = setup;
   const hint = rolling ? t("rollsHint", { period: t(rolling) }) : t("fixedHint", { period: format.period(setup) });
 
@@ -53,11 +53,11 @@ export function SaveSheet({ setup, opened, onSaved, onClose }: Props): ReactNode
     },
   });
 
-  const remove = opened && (
-    <Button kind="danger" label={common("remove")} onPress={() => removeReport({ id: opened.id }).then(onClose)} />
+  const deleteButton = opened && (
+    <Button kind="danger" label={common("delete")} onPress={() => deleteReport({ id: opened.id }).then(onClose)} />
   );
   return (
-    <FormSheet form={form} title={t("saveReport")} otherActions={remove} onClose={onClose}>
+    <FormSheet form={form} title={t("saveReport")} otherActions={deleteButton} onClose={onClose}>
       <form.Field name="name">{(field) => <field.Text label={t("name")} hint={hint} />}</form.Field>
       {opened && <form.Field name="asNew">{(field) => <field.Switch label={t("saveAsNew")} />}</form.Field>}
     </FormSheet>

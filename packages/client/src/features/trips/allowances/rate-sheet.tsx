@@ -17,9 +17,9 @@ const SAVE_RATE = graphql(`
   }
 `);
 
-const REMOVE_RATE = graphql(`
-  mutation RemoveAllowanceRate($id: Id!) {
-    removeAllowanceRate(id: $id)
+const DELETE_RATE = graphql(`
+  mutation DeleteAllowanceRate($id: Id!) {
+    deleteAllowanceRate(id: $id)
   }
 `);
 
@@ -29,7 +29,7 @@ export function RateSheet({ rate, onClose }: { rate?: AllowanceRateInput; onClos
   const money = useAccountingMoney();
   const today = useToday();
   const saveRate = useApiMutation(SAVE_RATE);
-  const removeRate = useApiMutation(REMOVE_RATE);
+  const deleteRate = useApiMutation(DELETE_RATE);
   const id = rate?.id;
   const form = useForm({
     initial: {
@@ -49,7 +49,7 @@ export function RateSheet({ rate, onClose }: { rate?: AllowanceRateInput; onClos
       form={form}
       title={t("rates")}
       otherActions={
-        id ? <Button kind="danger" label={common("remove")} onPress={() => removeRate({ id }).then(onClose)} /> : null
+        id ? <Button kind="danger" label={common("delete")} onPress={() => deleteRate({ id }).then(onClose)} /> : null
       }
       onClose={onClose}
     >

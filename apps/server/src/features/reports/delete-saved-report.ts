@@ -1,7 +1,7 @@
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 
-export async function removeSavedReport({ db, member }: MemberContext, id: string): Promise<string> {
+export async function deleteSavedReport({ db, member }: MemberContext, id: string): Promise<string> {
   await db
     .deleteFrom("savedReports")
     .where("id", "=", id)
