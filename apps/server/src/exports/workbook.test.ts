@@ -1,3 +1,4 @@
+import { Workbook } from "@cj-tech-master/excelts";
 import { readSheet } from "read-excel-file/node";
 import { expect, test } from "vitest";
 import { writeWorkbook } from "./workbook.ts";
@@ -20,6 +21,20 @@ test("markup in a text stays text", async () => {
 
 test("a character that XML cannot hold is left out", async () => {
   expect(await readBack([["Ta\u0000x\u000Bi\uD83D"]])).toEqual([["Taxi"]]);
+});
+
+test("a text that looks like one of Excel's errors stays text", async () => {
+  expect(await readBack([["#N/A"]])).toEqual([["#N/A"]]);
+});
+
+test("a text column is marked as text down to its last empty cell", async () => {
+  const bytes = await writeWorkbook([
+    { name: "1", headings: ["Code"], columns: [{ width: 9, isText: true }], rows: [] },
+  ]);
+
+  const workbook = await new Workbook().xlsx.load(bytes);
+
+  expect(workbook.worksheets[0].getCell("A5000").numFmt).toBe("@");
 });
 
 test("a date is written as a date", async () => {
