@@ -1,6 +1,7 @@
 import type { FastifyInstance } from "fastify";
 import type { RunnerOptions } from "graphile-worker";
 import { Piscina } from "piscina";
+import { sessionTokens } from "./context/session-token.ts";
 import { checkRowSecurity } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
 import { expiryJob } from "./expiry/expiry-job.ts";
@@ -105,6 +106,7 @@ export async function createServer(services: Services): Promise<Server> {
     effects,
     live: await startLiveUpdates(database.ownerPool.options, log),
     threads: new Piscina({ minThreads: 0, maxThreads: 2, idleTimeout: 300_000 }),
+    tokens: sessionTokens(services),
   };
 
   const app = await createApp(services);

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from "fastify";
 import type { Piscina } from "piscina";
+import type { SessionTokens } from "./context/session-token.ts";
 import type { Database } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
 import type { RateFeed } from "./features/expenses/rates/rate-feed.ts";
@@ -35,4 +36,5 @@ export interface Runtime extends Services {
   effects: Effects;
   live: LiveUpdates;
   threads: Piscina;
+  tokens: SessionTokens;
 }

@@ -1,6 +1,6 @@
 import { ROLES } from "@hr/rules/accounts/roles";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import { errors, jwtVerify, SignJWT, type CryptoKey } from "jose";
+import { createSigner, createVerifier } from "fast-jwt";
 import { z } from "zod";
 import type { Services } from "../services.ts";
 import { keyFor } from "../signing.ts";
@@ -10,42 +10,36 @@ const sessionClaims = z.object({
   sub: z.string(),
   sessionId: z.string(),
   membership: z.object({ memberId: z.string(), orgId: z.string(), role: z.enum(ROLES) }).nullable(),
+  /** When it lapses, in seconds since 1970. */
+  exp: z.number(),
 });
-export type SessionClaims = z.output<typeof sessionClaims>;
+type SessionClaims = z.output<typeof sessionClaims>;
 
-// Given bare bytes, jose would import them as a key for every request.
-const keys = new Map<string, Promise<CryptoKey>>();
-
-function sessionKey(secret: string): Promise<CryptoKey> {
-  const key =
-    keys.get(secret) ??
-    crypto.subtle.importKey(
-      "raw",
-      new Uint8Array(keyFor(secret, "session")),
-      { name: "HMAC", hash: "SHA-256" },
-      false,
-      ["sign", "verify"],
-    );
-  keys.set(secret, key);
-  return key;
+export interface SessionTokens {
+  sign: (claims: Omit<SessionClaims, "exp">, expiresAt: Date) => string;
+  read: (token: string | undefined) => SessionClaims;
 }
 
-export async function signSessionToken({ secret }: Services, claims: SessionClaims, expiresAt: Date): Promise<string> {
-  return new SignJWT(claims)
-    .setProtectedHeader({ alg: "HS256" })
-    .setExpirationTime(expiresAt)
-    .sign(await sessionKey(secret));
-}
+export function sessionTokens({ secret, clock }: Services): SessionTokens {
+  const key = keyFor(secret, "session");
+  const sign = createSigner({ key, algorithm: "HS256", noTimestamp: true });
+  // The library would judge the expiry by the system's clock.
+  const verify = createVerifier({ key, algorithms: ["HS256"], ignoreExpiration: true });
 
-export async function readSessionToken({ secret, clock }: Services, token: string | undefined): Promise<SessionClaims> {
-  if (!token) throw new Refusal("NOT_SIGNED_IN");
-  try {
-    const { payload } = await jwtVerify(token, await sessionKey(secret), {
-      algorithms: ["HS256"],
-      currentDate: clock(),
-    });
-    return sessionClaims.parse(payload);
-  } catch (error) {
-    throw new Refusal(error instanceof errors.JWTExpired ? "SESSION_LAPSED" : "NOT_SIGNED_IN");
+  function claimsOf(token: string): SessionClaims {
+    try {
+      return sessionClaims.parse(verify(token));
+    } catch {
+      throw new Refusal("NOT_SIGNED_IN");
+    }
   }
+
+  return {
+    sign: (claims, expiresAt) => sign({ ...claims, exp: Math.floor(expiresAt.getTime() / 1000) }),
+    read(token = "") {
+      const claims = claimsOf(token);
+      if (claims.exp * 1000 <= clock().getTime()) throw new Refusal("SESSION_LAPSED");
+      return claims;
+    },
+  };
 }

@@ -1,10 +1,10 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { Db } from "../../database/database.ts";
-import type { Services } from "../../services.ts";
+import type { Runtime } from "../../services.ts";
 import { endSessions, type Session } from "./sessions.ts";
 
 /** Erases the sign-in, its password and its sessions. Members are the employers' records, and stay as invitations. */
-export async function deleteAccount({ database }: Services, session: Session, typedEmail: string): Promise<void> {
+export async function deleteAccount({ database }: Runtime, session: Session, typedEmail: string): Promise<void> {
   const { accountId, email } = session;
   if (typedEmail !== email) throw new Refusal("NOT_YOUR_EMAIL", { field: "email" });
 

@@ -2,7 +2,7 @@ import type { Client } from "@hr/rules/accounts/inputs";
 import { sql } from "kysely";
 import { notAllowed } from "../../context/permissions.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
-import type { Services } from "../../services.ts";
+import type { Runtime } from "../../services.ts";
 import { endSessions, type Session } from "./sessions.ts";
 
 interface SignedInDevice {
@@ -15,7 +15,7 @@ interface SignedInDevice {
 
 /** Where the account is signed in, whichever organisation each device shows. The caller's own comes first. */
 export function listDevices(
-  { database, clock }: Services,
+  { database, clock }: Runtime,
   session: Session,
   page: PageRequest,
 ): Promise<Page<SignedInDevice>> {
@@ -30,7 +30,7 @@ export function listDevices(
   return loadPage(query, page);
 }
 
-export async function signOutDevice({ database }: Services, { accountId }: Session, id: string): Promise<void> {
+export async function signOutDevice({ database }: Runtime, { accountId }: Session, id: string): Promise<void> {
   await database.owner
     .selectFrom("sessions")
     .select("id")

@@ -1,10 +1,10 @@
 import { notAllowed } from "../../context/permissions.ts";
 import { anyOf } from "../../database/sql.ts";
-import type { Services } from "../../services.ts";
+import type { Runtime } from "../../services.ts";
 import type { Session } from "./sessions.ts";
 
 /** A phone that signed out offline still has its token on the old session, which gives it up here. */
-export async function registerPushToken({ database }: Services, session: Session, pushToken: string): Promise<void> {
+export async function registerPushToken({ database }: Runtime, session: Session, pushToken: string): Promise<void> {
   if (session.client !== "mobile") throw notAllowed();
   await database.owner.transaction().execute(async (db) => {
     await db.updateTable("sessions").set({ pushToken: null }).where("pushToken", "=", pushToken).execute();
@@ -12,7 +12,7 @@ export async function registerPushToken({ database }: Services, session: Session
   });
 }
 
-export async function loadPushToken({ database }: Services, sessionId: string): Promise<string | null> {
+export async function loadPushToken({ database }: Runtime, sessionId: string): Promise<string | null> {
   const session = await database.owner
     .selectFrom("sessions")
     .select("pushToken")
@@ -21,7 +21,7 @@ export async function loadPushToken({ database }: Services, sessionId: string): 
   return session?.pushToken ?? null;
 }
 
-export async function dropPushTokens({ database }: Services, pushTokens: string[]): Promise<void> {
+export async function dropPushTokens({ database }: Runtime, pushTokens: string[]): Promise<void> {
   await database.owner
     .updateTable("sessions")
     .set({ pushToken: null })

@@ -4,34 +4,34 @@ import { addMinutes } from "@hr/rules/calendar/instants";
 import type { Language } from "@hr/rules/language";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { Mail } from "../../mail/mailer.ts";
-import type { Services } from "../../services.ts";
+import type { Runtime } from "../../services.ts";
 import { keyFor, sign } from "../../signing.ts";
 import { countTry } from "./throttle.ts";
 
 /** Keyed with the server's secret: a plain hash of six digits could be reversed from a copy of the table. */
-export function hashCode({ secret }: Services, email: string, code: string): string {
+export function hashCode({ secret }: Runtime, email: string, code: string): string {
   return sign(keyFor(secret, "code"), [email, code]);
 }
 
 /** Every address gets a code, so the answer does not tell who has an account. */
-export async function sendCode(services: Services, email: string, language: Language): Promise<void> {
-  await countTry(services, "codesPerEmail", email);
+export async function sendCode(runtime: Runtime, email: string, language: Language): Promise<void> {
+  await countTry(runtime, "codesPerEmail", email);
 
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
   const row = {
-    codeHash: hashCode(services, email, code),
+    codeHash: hashCode(runtime, email, code),
     tries: 0,
-    expiresAt: addMinutes(services.clock(), CODE_MINUTES),
+    expiresAt: addMinutes(runtime.clock(), CODE_MINUTES),
   };
-  await services.database.owner
+  await runtime.database.owner
     .insertInto("signInCodes")
     .values({ email, ...row })
     .onConflict((conflict) => conflict.column("email").doUpdateSet(row))
     .execute();
 
   // Sent directly: a job would keep the code readable in the database.
-  await services.mailer.send({ to: email, ...codeMail(code)[language] }).catch((error: Error) => {
-    services.log.error({ err: error }, "A sign-in code could not be sent.");
+  await runtime.mailer.send({ to: email, ...codeMail(code)[language] }).catch((error: Error) => {
+    runtime.log.error({ err: error }, "A sign-in code could not be sent.");
     throw new Refusal("CODE_NOT_SENT");
   });
 }

@@ -3,11 +3,10 @@ import { addMinutes } from "@hr/rules/calendar/instants";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import { notAllowed } from "../../context/permissions.ts";
-import { readSessionToken, signSessionToken } from "../../context/session-token.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { announceChange } from "../../live/announce.ts";
-import type { Services } from "../../services.ts";
+import type { Runtime } from "../../services.ts";
 import { acceptInvitation, loadMemberships } from "./memberships.ts";
 
 const SESSION_MINUTES = 30 * 24 * 60;
@@ -54,41 +53,41 @@ function loadSession(db: Db, id: string): Promise<Session> {
     .executeTakeFirstOrThrow(sessionRevoked);
 }
 
-export async function sessionOfToken(services: Services, token: string | undefined): Promise<Session> {
-  const { sessionId, membership } = await readSessionToken(services, token);
-  const session = await loadSession(services.database.owner, sessionId);
+export async function sessionOfToken(runtime: Runtime, token: string | undefined): Promise<Session> {
+  const { sessionId, membership } = runtime.tokens.read(token);
+  const session = await loadSession(runtime.database.owner, sessionId);
   if (session.memberId !== (membership?.memberId ?? null)) throw sessionRevoked();
   return session;
 }
 
 /** Someone with exactly one organisation goes straight into it. */
 export async function startSession(
-  services: Services,
+  runtime: Runtime,
   { accountId, device, provedByCode }: { accountId: string; device: DeviceInput; provedByCode: boolean },
 ): Promise<IssuedSession> {
-  const db = services.database.owner;
-  const now = services.clock();
+  const db = runtime.database.owner;
+  const now = runtime.clock();
   const { id } = await db
     .insertInto("sessions")
     .values({ accountId, client: device.client, deviceName: device.name, provedByCode, startedAt: now, expiresAt: now })
     .returning("id")
     .executeTakeFirstOrThrow();
   const [first, second] = await loadMemberships(db, accountId);
-  return renewSession(services, await loadSession(db, id), first && !second ? first.memberId : null);
+  return renewSession(runtime, await loadSession(db, id), first && !second ? first.memberId : null);
 }
 
 /** Issues a token for another 30 days, as the member named. Tokens that name another member stop working. */
 export async function renewSession(
-  services: Services,
+  runtime: Runtime,
   session: Session,
   memberId: string | null,
 ): Promise<IssuedSession> {
-  const db = services.database.owner;
+  const db = runtime.database.owner;
   const chosen = (await loadMemberships(db, session.accountId)).find((candidate) => candidate.memberId === memberId);
   if (memberId && !chosen) throw notAllowed();
   if (chosen) await acceptInvitation(db, session.accountId, chosen.memberId);
 
-  const expiresAt = addMinutes(services.clock(), SESSION_MINUTES);
+  const expiresAt = addMinutes(runtime.clock(), SESSION_MINUTES);
   await db
     .updateTable("sessions")
     .set({ memberId, orgId: chosen?.orgId ?? null, expiresAt })
@@ -96,11 +95,7 @@ export async function renewSession(
     .execute();
 
   const membership = chosen ? { memberId: chosen.memberId, orgId: chosen.orgId, role: chosen.role } : null;
-  const token = await signSessionToken(
-    services,
-    { sub: session.accountId, sessionId: session.id, membership },
-    expiresAt,
-  );
+  const token = runtime.tokens.sign({ sub: session.accountId, sessionId: session.id, membership }, expiresAt);
   return { token, session: { ...session, memberId, expiresAt } };
 }
 

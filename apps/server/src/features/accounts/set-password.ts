@@ -2,7 +2,7 @@ import type { PasswordInput } from "@hr/rules/accounts/inputs";
 import { minutesBetween } from "@hr/rules/calendar/instants";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { hash } from "@node-rs/argon2";
-import type { Services } from "../../services.ts";
+import type { Runtime } from "../../services.ts";
 import { endSessions, type Session } from "./sessions.ts";
 import { accountWithPassword } from "./sign-in-with-password.ts";
 
@@ -15,14 +15,14 @@ export function needsCurrentPassword(session: Session, now: Date): boolean {
 }
 
 /** Also signs the account out everywhere else. */
-export async function setPassword(services: Services, session: Session, input: PasswordInput): Promise<void> {
-  if (needsCurrentPassword(session, services.clock())) {
-    const known = await accountWithPassword(services, { email: session.email, password: input.currentPassword ?? "" });
+export async function setPassword(runtime: Runtime, session: Session, input: PasswordInput): Promise<void> {
+  if (needsCurrentPassword(session, runtime.clock())) {
+    const known = await accountWithPassword(runtime, { email: session.email, password: input.currentPassword ?? "" });
     if (!known) throw new Refusal("WRONG_PASSWORD", { field: "currentPassword" });
   }
 
   const passwordHash = await hash(input.password);
-  await services.database.owner.transaction().execute(async (db) => {
+  await runtime.database.owner.transaction().execute(async (db) => {
     await db.updateTable("accounts").set({ passwordHash }).where("id", "=", session.accountId).execute();
     const others = await db
       .selectFrom("sessions")

@@ -1,26 +1,26 @@
 import type { DeviceInput, PasswordSignInInput } from "@hr/rules/accounts/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { hash, verify } from "@node-rs/argon2";
-import type { Services } from "../../services.ts";
+import type { Runtime } from "../../services.ts";
 import { startSession, type IssuedSession } from "./sessions.ts";
 import { countTry, forgetTries } from "./throttle.ts";
 
 export async function signInWithPassword(
-  services: Services,
+  runtime: Runtime,
   input: PasswordSignInInput,
   device: DeviceInput,
 ): Promise<IssuedSession> {
-  const accountId = await accountWithPassword(services, input);
+  const accountId = await accountWithPassword(runtime, input);
   if (!accountId) throw new Refusal("WRONG_PASSWORD", { field: "password" });
-  return startSession(services, { accountId, device, provedByCode: false });
+  return startSession(runtime, { accountId, device, provedByCode: false });
 }
 
 export async function accountWithPassword(
-  services: Services,
+  runtime: Runtime,
   { email, password }: PasswordSignInInput,
 ): Promise<string | null> {
-  await countTry(services, "passwordsPerEmail", email);
-  const account = await services.database.owner
+  await countTry(runtime, "passwordsPerEmail", email);
+  const account = await runtime.database.owner
     .selectFrom("accounts")
     .selectAll()
     .where("email", "=", email)
@@ -31,6 +31,6 @@ export async function accountWithPassword(
     return null;
   }
   if (!(await verify(account.passwordHash, password))) return null;
-  await forgetTries(services, "passwordsPerEmail", email);
+  await forgetTries(runtime, "passwordsPerEmail", email);
   return account.id;
 }

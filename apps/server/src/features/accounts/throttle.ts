@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
 import { refuseOverRate } from "../../context/fair-share.ts";
-import type { Services } from "../../services.ts";
+import type { Runtime } from "../../services.ts";
 
 const WINDOW_SECONDS = 15 * 60;
 
@@ -10,7 +10,7 @@ const LIMITS = { codesPerEmail: 5, passwordsPerEmail: 10, signInsPerAddress: 500
 
 type Limit = keyof typeof LIMITS;
 
-function limiter({ database }: Services, limit: Limit): RateLimiterPostgres {
+function limiter({ database }: Runtime, limit: Limit): RateLimiterPostgres {
   return new RateLimiterPostgres({
     storeClient: database.ownerPool,
     storeType: "pool",
@@ -24,10 +24,10 @@ function limiter({ database }: Services, limit: Limit): RateLimiterPostgres {
 }
 
 /** Counts a try. It runs outside any transaction, which a refusal would roll back along with the count. */
-export async function countTry(services: Services, limit: Limit, who: string): Promise<void> {
-  await limiter(services, limit).consume(hash("sha256", who)).catch(refuseOverRate);
+export async function countTry(runtime: Runtime, limit: Limit, who: string): Promise<void> {
+  await limiter(runtime, limit).consume(hash("sha256", who)).catch(refuseOverRate);
 }
 
-export async function forgetTries(services: Services, limit: Limit, who: string): Promise<void> {
-  await limiter(services, limit).delete(hash("sha256", who));
+export async function forgetTries(runtime: Runtime, limit: Limit, who: string): Promise<void> {
+  await limiter(runtime, limit).delete(hash("sha256", who));
 }
