@@ -2,8 +2,9 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable } from "react-native";
 import { Icon } from "./icon.tsx";
+import { TapArea } from "./tap-area.tsx";
 import { Text } from "./text.tsx";
-import { radius, space, TARGET, themedStyles, useColours } from "./theme.ts";
+import { DIMMED, radius, space, TARGET, themedStyles, useColours } from "./theme.ts";
 import { usePress, type PressHandler } from "./use-press.ts";
 
 const TEXT_COLOURS = { primary: "onAccent", secondary: "accent", plain: "accent", danger: "bad" } as const;
@@ -39,12 +40,7 @@ export function Button({
       aria-busy={waiting}
       disabled={disabled}
       onPress={action.press}
-      style={({ pressed }) => [
-        styles.button,
-        styles[kind],
-        large && styles.large,
-        (pressed || disabled) && styles.dimmed,
-      ]}
+      style={({ pressed }) => [styles.button, styles[kind], large && styles.large, (pressed || disabled) && DIMMED]}
     >
       {waiting ? (
         <ActivityIndicator aria-hidden color={colours[colour]} />
@@ -67,17 +63,10 @@ export interface IconButtonProps {
 
 export function IconButton({ label, icon, onPress, disabled = false }: IconButtonProps): ReactNode {
   const styles = useStyles();
-  const { press, busy } = usePress(onPress);
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={press}
-      style={({ pressed }) => [styles.icon, (pressed || busy || disabled) && styles.dimmed]}
-    >
+    <TapArea label={label} disabled={disabled} style={[styles.icon, disabled && DIMMED]} onPress={onPress}>
       <Icon icon={icon} colour="accent" size={22} />
-    </Pressable>
+    </TapArea>
   );
 }
 
@@ -98,5 +87,4 @@ const useStyles = themedStyles((colours) => ({
   plain: { minHeight: TARGET, paddingHorizontal: space.m },
   danger: { backgroundColor: colours.badSoft },
   icon: { width: TARGET, height: TARGET, alignItems: "center", justifyContent: "center", borderRadius: radius.control },
-  dimmed: { opacity: 0.5 },
 }));

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
 import { Icon } from "./icon.tsx";
+import { TapArea } from "./tap-area.tsx";
 import { Text } from "./text.tsx";
 import { radius, space, TARGET, themedStyles } from "./theme.ts";
 
@@ -18,17 +18,12 @@ interface Props {
 export function Chip({ text, label = text, icon, highlighted, onPress }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      style={({ pressed }) => [styles.chip, highlighted && styles.highlighted, pressed && styles.dimmed]}
-    >
+    <TapArea label={label} style={[styles.chip, highlighted && styles.highlighted]} onPress={onPress}>
       <Text variant="label" colour={highlighted ? "accent" : "ink"}>
         {text}
       </Text>
       <Icon icon={icon} colour={highlighted ? "accent" : "muted"} size={16} />
-    </Pressable>
+    </TapArea>
   );
 }
 
@@ -47,5 +42,4 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.surface,
   },
   highlighted: { backgroundColor: colours.accentSoft, borderColor: colours.accent },
-  dimmed: { opacity: 0.5 },
 }));

@@ -1,15 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { Paged } from "../api/use-paged-query.ts";
 import { EmptyState, type EmptyStateProps } from "./empty-state.tsx";
 import { Loaded } from "./loaded.tsx";
-import { Row, useRowStyles, type RowProps } from "./row.tsx";
+import { Row, RowFrame, type RowProps } from "./row.tsx";
 import { SCROLLING } from "./scrolling.ts";
 import { Cells, Headings, type Column } from "./table.tsx";
 import { Text } from "./text.tsx";
 import { radius, space, themedStyles, useIsWide } from "./theme.ts";
-import { usePress } from "./use-press.ts";
 import { usePullToRefresh } from "./use-pull-to-refresh.tsx";
 
 // With this on, a row that is added at the top stays out of sight.
@@ -22,7 +21,7 @@ export interface ListGroup {
   value?: string;
 }
 
-interface Props<Item> {
+export interface ListProps<Item> {
   query: Paged<Item>;
   keyOf: (item: Item) => string;
   row: (item: Item) => RowProps;
@@ -49,7 +48,7 @@ function useOwnHeight(loaded: boolean): { height: number; measure: (width: numbe
 }
 
 /** A list of any length. It mounts only the rows in sight, and loads the next page near its end. */
-export function List<Item>({ query, keyOf, row, columns, groupOf, empty, header }: Props<Item>): ReactNode {
+export function List<Item>({ query, keyOf, row, columns, groupOf, empty, header }: ListProps<Item>): ReactNode {
   const styles = useStyles();
   const refreshControl = usePullToRefresh();
   const table = useIsWide() ? columns : undefined;
@@ -64,7 +63,13 @@ export function List<Item>({ query, keyOf, row, columns, groupOf, empty, header 
       <View>
         {group && isFirst && <GroupHeading group={group} />}
         <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
-          {table ? <TableLine columns={table} item={item} row={row(item)} /> : <Row {...row(item)} />}
+          {table ? (
+            <RowFrame {...row(item)}>
+              <Cells columns={table} item={item} />
+            </RowFrame>
+          ) : (
+            <Row {...row(item)} />
+          )}
         </View>
       </View>
     );
@@ -105,22 +110,6 @@ function GroupHeading({ group }: { group: ListGroup }): ReactNode {
         {group.value}
       </Text>
     </View>
-  );
-}
-
-function TableLine<Item>({ columns, item, row }: { columns: Column<Item>[]; item: Item; row: RowProps }): ReactNode {
-  const styles = useRowStyles();
-  const { press } = usePress(row.onPress);
-  const cells = <Cells columns={columns} item={item} />;
-  if (!row.onPress) return <View style={styles.row}>{cells}</View>;
-  return (
-    <Pressable
-      role="button"
-      onPress={press}
-      style={({ pressed }) => [styles.row, (pressed || row.selected) && styles.pressed]}
-    >
-      {cells}
-    </Pressable>
   );
 }
 

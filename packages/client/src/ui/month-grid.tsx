@@ -9,9 +9,10 @@ import {
   type CalendarMonth,
 } from "@hr/rules/calendar/dates";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { useToday } from "../session/use-site-clock.ts";
 import { useFormat } from "../text/use-format.ts";
+import { TapArea } from "./tap-area.tsx";
 import { Text } from "./text.tsx";
 import { radius, space, TARGET, themedStyles, useColours, type Tone } from "./theme.ts";
 
@@ -78,16 +79,14 @@ function Day({ date, description, mark, tone, rest, selected, isToday, onPress }
   const plainColour = tone ?? (rest ? "muted" : "ink");
   const colour = selected ? "onAccent" : plainColour;
   return (
-    <Pressable
-      role="button"
-      aria-label={[format.date(date, "longDay"), description].filter(Boolean).join(", ")}
+    <TapArea
+      label={[format.date(date, "longDay"), description].filter(Boolean).join(", ")}
       onPress={() => onPress(date)}
-      style={({ pressed }) => [
+      style={[
         styles.day,
         tone && { backgroundColor: colours[`${tone}Soft`] },
         isToday && styles.today,
         selected && styles.selected,
-        pressed && styles.pressed,
       ]}
     >
       <Text variant={rest ? "body" : "strong"} colour={colour}>
@@ -100,7 +99,7 @@ function Day({ date, description, mark, tone, rest, selected, isToday, onPress }
           </Text>
         </View>
       ) : null}
-    </Pressable>
+    </TapArea>
   );
 }
 
@@ -121,5 +120,4 @@ const useStyles = themedStyles((colours) => ({
   mark: { marginTop: -5 },
   today: { borderColor: colours.accent },
   selected: { backgroundColor: colours.accent },
-  pressed: { opacity: 0.5 },
 }));

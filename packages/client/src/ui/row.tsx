@@ -1,12 +1,13 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Icon } from "./icon.tsx";
 import { Stack } from "./stack.tsx";
+import { TapArea } from "./tap-area.tsx";
 import { Text } from "./text.tsx";
 import { space, themedStyles } from "./theme.ts";
-import { usePress, type PressHandler } from "./use-press.ts";
+import type { PressHandler } from "./use-press.ts";
 
 export interface RowProps {
   title: string;
@@ -39,10 +40,10 @@ export function Row({
   onPress,
 }: RowProps): ReactNode {
   const styles = useRowStyles();
-  const { press } = usePress(onPress);
   const subtitles = brief ? subtitle?.split("\n") : [subtitle];
-  const content = (
-    <>
+
+  return (
+    <RowFrame selected={selected} onPress={onPress}>
       {icon ? <Icon icon={icon} colour="accent" /> : leading}
       <Stack gap="none" grow>
         <Text>{title}</Text>
@@ -61,21 +62,26 @@ export function Row({
         ) : null}
         {trailing}
       </View>
-    </>
+      {onPress && (
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRight} size={16} />
+        </View>
+      )}
+    </RowFrame>
   );
+}
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+export function RowFrame({
+  selected,
+  onPress,
+  children,
+}: Pick<RowProps, "selected" | "onPress"> & { children: ReactNode }): ReactNode {
+  const styles = useRowStyles();
+  if (!onPress) return <View style={styles.row}>{children}</View>;
   return (
-    <Pressable
-      role="button"
-      onPress={press}
-      style={({ pressed }) => [styles.row, (pressed || selected) && styles.pressed]}
-    >
-      {content}
-      <View style={styles.chevron}>
-        <Icon icon={ChevronRight} size={16} />
-      </View>
-    </Pressable>
+    <TapArea style={[styles.row, selected && styles.pressed]} activeStyle={styles.pressed} onPress={onPress}>
+      {children}
+    </TapArea>
   );
 }
 

@@ -1,9 +1,10 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { defineText } from "../text/define-text.ts";
 import { Icon } from "./icon.tsx";
+import { TapArea } from "./tap-area.tsx";
 import { Text } from "./text.tsx";
 import { space, TARGET } from "./theme.ts";
 
@@ -65,17 +66,12 @@ function SortButton({
   const t = useText();
   const direction = descending ? "descending" : "ascending";
   return (
-    <Pressable
-      role="button"
-      aria-label={t(active ? direction : "sortBy", { heading })}
-      onPress={onPress}
-      style={({ pressed }) => [styles.sortButton, pressed && styles.dimmed]}
-    >
+    <TapArea label={t(active ? direction : "sortBy", { heading })} style={styles.sortButton} onPress={onPress}>
       <Text variant="caption" colour={active ? "accent" : "muted"} align={figure ? "right" : "left"}>
         {heading}
       </Text>
       {active && <Icon icon={descending ? ArrowDown : ArrowUp} colour="accent" size={14} />}
-    </Pressable>
+    </TapArea>
   );
 }
 
@@ -100,5 +96,4 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.xs,
   },
-  dimmed: { opacity: 0.5 },
 });

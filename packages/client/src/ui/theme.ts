@@ -68,6 +68,7 @@ export type Tone = "muted" | "accent" | "good" | "warning" | "bad";
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
 export const radius = { control: 10, group: 12, pill: 999 };
 export const TARGET = 44;
+export const DIMMED = { opacity: 0.5 };
 export const WIDTHS = { form: 680, wide: 1180 };
 
 const WIDE_FROM = 900;

@@ -1,11 +1,12 @@
 import { isOpenTrip } from "@hr/rules/trips/trip-lifecycle";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Inline, Stack } from "../../../ui/stack.tsx";
+import { TapArea } from "../../../ui/tap-area.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { space, TARGET } from "../../../ui/theme.ts";
 import { BudgetBar } from "../../trips/budget-bar.tsx";
@@ -43,11 +44,7 @@ function TripLine({ trip }: { trip: Trip }): ReactNode {
   const money = useAccountingMoney();
   const navigator = useNavigator();
   return (
-    <Pressable
-      role="button"
-      onPress={() => navigator.open("trip", { id: trip.id })}
-      style={({ pressed }) => [styles.trip, pressed && styles.pressed]}
-    >
+    <TapArea style={styles.trip} onPress={() => navigator.open("trip", { id: trip.id })}>
       <Inline justify="space-between" align="flex-start">
         <Stack gap="none" grow>
           <Text variant="strong" lines={2}>
@@ -67,11 +64,10 @@ function TripLine({ trip }: { trip: Trip }): ReactNode {
           </Text>
         </>
       )}
-    </Pressable>
+    </TapArea>
   );
 }
 
 const styles = StyleSheet.create({
   trip: { minHeight: TARGET, gap: space.xs },
-  pressed: { opacity: 0.5 },
 });

@@ -1,6 +1,5 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { Icon } from "../../../ui/icon.tsx";
@@ -8,6 +7,7 @@ import { ProgressBar } from "../../../ui/progress-bar.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { Inline, Stack } from "../../../ui/stack.tsx";
+import { TapArea } from "../../../ui/tap-area.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { space, themedStyles } from "../../../ui/theme.ts";
 import { useLeaveFormat } from "../use-leave-format.ts";
@@ -31,17 +31,13 @@ export function BalanceSummary({ memberId, balances }: { memberId: string; balan
 
   return (
     <Section>
-      <Pressable
-        role="button"
-        onPress={() => openLedger(main)}
-        style={({ pressed }) => [styles.main, pressed && styles.pressed]}
-      >
+      <TapArea style={styles.main} activeStyle={styles.pressed} onPress={() => openLedger(main)}>
         <Inline justify="space-between">
           <Text>{main.categoryName}</Text>
           <Icon icon={ChevronRight} size={16} />
         </Inline>
         <BalanceFigure balance={main} />
-      </Pressable>
+      </TapArea>
       {others.map((balance) => (
         <Row
           key={balance.categoryId}

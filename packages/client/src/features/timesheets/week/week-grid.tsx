@@ -2,10 +2,11 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { minutesOn, totalMinutes, type DatedMinutes } from "@hr/rules/timesheets/time-entry";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useFormat } from "../../../text/use-format.ts";
 import { Row } from "../../../ui/row.tsx";
 import { Section } from "../../../ui/section.tsx";
+import { TapArea } from "../../../ui/tap-area.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { TARGET } from "../../../ui/theme.ts";
 import { useLabels } from "../labels.tsx";
@@ -96,7 +97,7 @@ function DayHeadings({ hints, date, onSelect }: Pick<Props, "hints" | "date" | "
         </Text>
       }
       cell={(day, weekday) => (
-        <Pressable role="button" onPress={() => onSelect(day)} style={styles.dayHeading}>
+        <TapArea onPress={() => onSelect(day)} style={styles.dayHeading}>
           <Text variant="label" colour={day === date ? "accent" : "muted"} align="center">
             {format.date(day, "weekday")} {Number(day.slice(8))}
           </Text>
@@ -105,7 +106,7 @@ function DayHeadings({ hints, date, onSelect }: Pick<Props, "hints" | "date" | "
               {labels.timeOff(hints.days[weekday])}
             </Text>
           )}
-        </Pressable>
+        </TapArea>
       )}
       total={
         <Text variant="label" colour="muted">
