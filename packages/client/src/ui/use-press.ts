@@ -1,13 +1,12 @@
 import { useRef, useState } from "react";
-import { useFailureText } from "../refusals/use-failure-text.ts";
-import { showToast } from "./toasts.tsx";
+import { useShowFailure } from "./use-show-failure.ts";
 
 /** What a control does. If it returns a promise, the control waits for it and shows a failure as a toast. */
 export type PressHandler = () => unknown;
 
 /** A second press while the first is still running is ignored. */
 export function usePress(onPress: PressHandler | undefined): { press: () => void; busy: boolean } {
-  const failureText = useFailureText();
+  const showFailure = useShowFailure();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
@@ -21,7 +20,7 @@ export function usePress(onPress: PressHandler | undefined): { press: () => void
         await result;
       }
     } catch (failure) {
-      showToast(failureText(failure), { tone: "bad" });
+      showFailure(failure);
     } finally {
       running.current = false;
       setBusy(false);

@@ -2,18 +2,17 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useDevice } from "../../device/device-context.ts";
 import type { KeptFile } from "../../device/device.ts";
-import { useFailureText } from "../../refusals/use-failure-text.ts";
-import { showToast } from "../../ui/toasts.tsx";
+import { useShowFailure } from "../../ui/use-show-failure.ts";
 
 /** Takes the files that are dropped while this screen is in front. Tells whether some are held over it. */
 export function useDroppedFiles(onFiles: (files: KeptFile[]) => Promise<void>): boolean {
   const { drops } = useDevice();
   const isFocused = useIsFocused();
-  const failureText = useFailureText();
+  const showFailure = useShowFailure();
   const [hovering, setHovering] = useState(false);
 
   const take = useEffectEvent((files: Promise<KeptFile[]>) => {
-    files.then(onFiles).catch((failure: unknown) => showToast(failureText(failure), { tone: "bad" }));
+    files.then(onFiles).catch(showFailure);
   });
   useEffect(
     () => (isFocused ? drops?.watch({ onHover: setHovering, onDrop: (files) => take(files) }) : undefined),

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
-import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { LookupField, type Choice } from "../../../ui/lookup-field.tsx";
 import { Screen } from "../../../ui/screen.tsx";
 import { showToast } from "../../../ui/toasts.tsx";
+import { useShowFailure } from "../../../ui/use-show-failure.ts";
 import { colleagueLookup } from "../../people/lookups.ts";
 import { useWorkflowText } from "./text.ts";
 import { WorkflowList } from "./workflow-list.tsx";
@@ -39,16 +39,13 @@ export default function WorkflowsScreen(): ReactNode {
 function FallbackField(): ReactNode {
   const t = useWorkflowText();
   const common = useCommonText();
-  const failureText = useFailureText();
+  const showFailure = useShowFailure();
   const setFallback = useApiMutation(SET_FALLBACK);
   const { data } = useApiQuery(FALLBACK, {});
   if (!data) return null;
 
   function save(approver: Choice | null): void {
-    setFallback({ approverId: approver?.id }).then(
-      () => showToast(common("saved")),
-      (failure: unknown) => showToast(failureText(failure), { tone: "bad" }),
-    );
+    setFallback({ approverId: approver?.id }).then(() => showToast(common("saved")), showFailure);
   }
 
   return (

@@ -2,7 +2,6 @@ import type { PunchKind } from "@hr/rules/attendance/punch";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactNode } from "react";
 import { useDevice } from "../../../device/device-context.ts";
-import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { EmptyState } from "../../../ui/empty-state.tsx";
 import { MomentField } from "../../../ui/moment-field.tsx";
@@ -10,7 +9,7 @@ import { Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { Stack } from "../../../ui/stack.tsx";
 import { SwitchField } from "../../../ui/switch-field.tsx";
-import { showToast } from "../../../ui/toasts.tsx";
+import { useShowFailure } from "../../../ui/use-show-failure.ts";
 import { NotificationsDenied } from "./permission-banners.tsx";
 import { usePhoneNoticesText } from "./text.ts";
 import { useReminderTimes } from "./use-reminder-times.ts";
@@ -20,7 +19,7 @@ const USUAL_TIMES = { in: "09:00", out: "18:00" };
 /** The times are kept on the phone, so each change holds at once, offline too. */
 export default function RemindersScreen(): ReactNode {
   const t = usePhoneNoticesText();
-  const failureText = useFailureText();
+  const showFailure = useShowFailure();
   const { notifications } = useDevice();
   const { times, save } = useReminderTimes();
   const kinds: PunchKind[] = useWorkplace().organisation.clocksPerDay === 1 ? ["in"] : ["in", "out"];
@@ -28,7 +27,7 @@ export default function RemindersScreen(): ReactNode {
   if (!times) return null;
 
   const change = (kind: PunchKind, time: string | null): void =>
-    void save({ ...times, [kind]: time }).catch((failure) => showToast(failureText(failure), { tone: "bad" }));
+    void save({ ...times, [kind]: time }).catch(showFailure);
 
   return (
     <Screen>

@@ -3,13 +3,12 @@ import { isOrdinaryWork, minutesOn, totalMinutes } from "@hr/rules/timesheets/ti
 import Clock from "lucide-react-native/icons/clock";
 import Copy from "lucide-react-native/icons/copy";
 import { useState, type ReactNode } from "react";
-import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
 import { useChoices } from "../../../ui/lookup-field.tsx";
 import { OptionSheet } from "../../../ui/option-sheet.tsx";
 import { Actions } from "../../../ui/screen.tsx";
-import { showToast } from "../../../ui/toasts.tsx";
+import { useShowFailure } from "../../../ui/use-show-failure.ts";
 import { projectLookup } from "../../organisation/lookups.ts";
 import { useLabels } from "../labels.tsx";
 import { distinctLines, lineOf, type Line } from "../lines.ts";
@@ -28,7 +27,7 @@ export function FillButtons({ week, hints }: Props): ReactNode {
   const t = useTimesheetsText();
   const format = useFormat();
   const labels = useLabels();
-  const failureText = useFailureText();
+  const showFailure = useShowFailure();
   const { copyLastWeek, fillFromPunches } = useWeekActions(week.weekStart);
   const [search, setSearch] = useState<string | null>(null);
   const lines = useLinesToFill({ week, hints }, search ?? "");
@@ -39,7 +38,7 @@ export function FillButtons({ week, hints }: Props): ReactNode {
   if (!canCopy && unallocated === 0) return null;
 
   function fill(line: Line): void {
-    fillFromPunches(line).catch((failure: unknown) => showToast(failureText(failure), { tone: "bad" }));
+    fillFromPunches(line).catch(showFailure);
   }
 
   return (
