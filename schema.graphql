@@ -1546,6 +1546,7 @@ type Mutation {
   deleteExpenseReport(id: Id!): Id!
   deleteMileageRate(id: Id!): Id!
   deleteSavedReport(id: Id!): Id!
+  deleteSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
   disconnectTracker: Boolean!
   downloadDocument(id: Id!): Download!
   editImportedHoliday(input: HolidayEditInput!): Date!
@@ -1626,7 +1627,6 @@ type Mutation {
   removeHoliday(id: Id!): Id!
   removeImportedHours(weekStart: Date!): Id!
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
-  removeSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
   reopenTrip(id: Id!): Id!

@@ -38,8 +38,8 @@ export const SAVE_SMART_WORKING_ALLOWANCE = `mutation ($memberId: Id!, $fromMont
   saveSmartWorkingAllowance(memberId: $memberId, fromMonth: $fromMonth, days: $days)
 }`;
 
-export const REMOVE_SMART_WORKING_ALLOWANCE = `mutation ($memberId: Id!, $fromMonth: Month!) {
-  removeSmartWorkingAllowance(memberId: $memberId, fromMonth: $fromMonth)
+export const DELETE_SMART_WORKING_ALLOWANCE = `mutation ($memberId: Id!, $fromMonth: Month!) {
+  deleteSmartWorkingAllowance(memberId: $memberId, fromMonth: $fromMonth)
 }`;
 
 export const SAVE_ATTENDANCE_SETTINGS =

@@ -3,7 +3,7 @@ import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import type { ReactNode } from "react";
 import { useApi } from "../api/api-context.ts";
 import { graphql } from "../api/graphql.ts";
-import { useDevice } from "../device/device-context.ts";
+import { useDownload } from "../api/use-download.ts";
 import { useLocale } from "../text/locale.ts";
 import { Badge } from "../ui/badge.tsx";
 import { EmptyState } from "../ui/empty-state.tsx";
@@ -24,13 +24,13 @@ const CREATE_TEMPLATE = graphql(`
 export function ImportStart({ layout, intro }: { layout: ImportLayout; intro: string }): ReactNode {
   const t = useImportText();
   const api = useApi();
-  const { sharing } = useDevice();
+  const download = useDownload();
   const { language } = useLocale();
 
   async function downloadTemplate(): Promise<void> {
     const columns = layout.columns.map(({ heading, kind }) => ({ heading: heading[language], isText: !kind }));
     const { template } = await api.request(CREATE_TEMPLATE, { name: layout.name[language], columns });
-    await sharing.offerFile(api.urlOf(template.link), template.name);
+    await download(template);
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { MinorUnits } from "@hr/rules/money/currency";
-import { parseTypedMoney, toTypedMoney } from "@hr/rules/money/typed-money";
+import { parseOptionalMoney, parseTypedMoney, toTypedMoney } from "@hr/rules/money/typed-money";
 import { useLocale } from "../text/locale.ts";
 import { useFormat } from "../text/use-format.ts";
 import { useWorkplace } from "./session-context.ts";
@@ -8,8 +8,11 @@ interface AccountingMoney {
   format: (amount: MinorUnits) => string;
   /** A field's label, with the currency that it takes. */
   label: (name: string) => string;
-  toTyped: (amount: MinorUnits) => string;
+  /** Empty for no amount. */
+  toTyped: (amount: MinorUnits | null | undefined) => string;
   parse: (typed: string, field: string) => MinorUnits;
+  /** Null for an empty field. */
+  parseOptional: (typed: string, field: string) => MinorUnits | null;
 }
 
 /** Shows and reads amounts in the organisation's accounting currency. */
@@ -20,7 +23,8 @@ export function useAccountingMoney(): AccountingMoney {
   return {
     format: (amount) => money(amount, currency),
     label: (name) => `${name} (${currency})`,
-    toTyped: (amount) => toTypedMoney(amount, currency, locale),
+    toTyped: (amount) => toTypedMoney(amount ?? null, currency, locale),
     parse: (typed, field) => parseTypedMoney(typed, currency, { field, locale }),
+    parseOptional: (typed, field) => parseOptionalMoney(typed, currency, { field, locale }),
   };
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useApi } from "../api/api-context.ts";
 import { graphql } from "../api/graphql.ts";
 import { Outage } from "../api/outage.ts";
-import { useDevice } from "../device/device-context.ts";
+import { useDownload, type ServerFile } from "../api/use-download.ts";
 import { useCommonText } from "../text/common-text.ts";
 import { Button, type ButtonProps } from "./button.tsx";
 
@@ -33,10 +33,10 @@ interface Props extends Pick<ButtonProps, "label" | "kind" | "disabled"> {
 export function ExportButton({ label, start, ...button }: Props): ReactNode {
   const t = useCommonText();
   const api = useApi();
-  const { sharing } = useDevice();
+  const download = useDownload();
   const [progress, setProgress] = useState<number | null>(null);
 
-  async function waitForFile(id: string): Promise<{ name: string; link: string }> {
+  async function waitForFile(id: string): Promise<ServerFile> {
     for (let looks = 1; looks <= MAX_LOOKS; looks++) {
       await new Promise((resolve) => setTimeout(resolve, Math.min(LONGEST_WAIT_MS, looks * FIRST_WAIT_MS)));
       const job = (await api.request(EXPORT, { id })).export;
@@ -47,11 +47,11 @@ export function ExportButton({ label, start, ...button }: Props): ReactNode {
     throw new Outage("fault");
   }
 
-  async function download(): Promise<void> {
+  async function exportFile(): Promise<void> {
     const file = await waitForFile(await start()).finally(() => setProgress(null));
-    await sharing.offerFile(api.urlOf(file.link), file.name);
+    await download(file);
   }
 
   const shown = progress === null ? label : t("preparing", { percent: Math.round(progress * 100) });
-  return <Button {...button} icon={Download} label={shown} onPress={download} />;
+  return <Button {...button} icon={Download} label={shown} onPress={exportFile} />;
 }

@@ -48,7 +48,7 @@ builder.mutationFields((t) => ({
     resolve: (_, args, request) =>
       asMember(request, (context) => saveAllowance(context, parseInput(smartWorkingAllowanceInput, args))),
   }),
-  removeSmartWorkingAllowance: t.boolean({
+  deleteSmartWorkingAllowance: t.boolean({
     args: { memberId: t.arg({ type: "Id" }), fromMonth: t.arg({ type: "Month" }) },
     resolve: (_, args, request) => asMember(request, (context) => saveAllowance(context, { ...args, days: null })),
   }),

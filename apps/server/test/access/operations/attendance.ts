@@ -2,7 +2,7 @@ import {
   aCorrection,
   DECLARE_SMART_WORKING,
   PUNCH,
-  REMOVE_SMART_WORKING_ALLOWANCE,
+  DELETE_SMART_WORKING_ALLOWANCE,
   REQUEST_CORRECTION,
   SAVE_ATTENDANCE_SETTINGS,
   SAVE_SMART_WORKING_ALLOWANCE,
@@ -61,5 +61,5 @@ export const operations = {
     },
   },
   saveSmartWorkingAllowance: { answers: only("hr"), document: SAVE_SMART_WORKING_ALLOWANCE, arrange: ofEmployee },
-  removeSmartWorkingAllowance: { answers: only("hr"), document: REMOVE_SMART_WORKING_ALLOWANCE, arrange: ofEmployee },
+  deleteSmartWorkingAllowance: { answers: only("hr"), document: DELETE_SMART_WORKING_ALLOWANCE, arrange: ofEmployee },
 };

@@ -11,7 +11,7 @@ import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { Button } from "../../ui/button.tsx";
 import { useConfirm } from "../../ui/confirm.tsx";
-import { useChoices, type Choice } from "../../ui/lookup-field.tsx";
+import { choiceOf, useChoices, type Choice } from "../../ui/lookup-field.tsx";
 import { siteLookup } from "../organisation/lookups.ts";
 import { useHolidaysText } from "./text.ts";
 
@@ -46,7 +46,7 @@ interface Values extends Omit<HolidayInput, "siteId"> {
 }
 
 function valuesOf({ siteId, siteName, ...holiday }: ResultOf<typeof HOLIDAY>["record"]): Values {
-  return { ...holiday, siteId: siteId && siteName ? { id: siteId, name: siteName } : null };
+  return { ...holiday, siteId: choiceOf(siteId, siteName) };
 }
 
 export default function HolidayScreen({ id, siteId }: { id?: string; siteId?: string }): ReactNode {

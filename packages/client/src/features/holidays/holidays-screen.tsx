@@ -2,19 +2,19 @@ import { yearOf } from "@hr/rules/calendar/dates";
 import type { HolidayEditInput } from "@hr/rules/holidays/inputs";
 import type { SiteHoliday } from "@hr/rules/holidays/site-holidays";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
-import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useToday } from "../../session/use-site-clock.ts";
 import { useFormat } from "../../text/use-format.ts";
+import { AddFooter } from "../../ui/add-footer.tsx";
 import { Badge } from "../../ui/badge.tsx";
 import { Button } from "../../ui/button.tsx";
 import { List } from "../../ui/list.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { LookupField, useChoices, type Choice } from "../../ui/lookup-field.tsx";
-import { Actions, Screen } from "../../ui/screen.tsx";
+import { Screen } from "../../ui/screen.tsx";
 import { YearStepper } from "../../ui/stepper.tsx";
 import { siteLookup } from "../organisation/lookups.ts";
 import { ImportedHolidaySheet } from "./imported-holiday-sheet.tsx";
@@ -71,14 +71,13 @@ function SiteHolidays({ firstSite }: { firstSite: Choice }): ReactNode {
     </>
   );
   const actions = (
-    <Actions>
+    <AddFooter label={t("add")} onPress={() => navigator.open("holiday", { siteId: site.id })}>
       <Button
         kind="secondary"
         label={t("import")}
         onPress={() => navigator.open("importHolidays", { country: calendar?.country })}
       />
-      <Button icon={Plus} label={t("add")} onPress={() => navigator.open("holiday", { siteId: site.id })} />
-    </Actions>
+    </AddFooter>
   );
 
   return (

@@ -1,6 +1,5 @@
 import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
-import Plus from "lucide-react-native/icons/plus";
 import TreePalm from "lucide-react-native/icons/tree-palm";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
@@ -9,9 +8,9 @@ import { Header } from "../../navigation/header.tsx";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../session/session-context.ts";
 import { useToday } from "../../session/use-site-clock.ts";
-import { Button } from "../../ui/button.tsx";
+import { AddFooter } from "../../ui/add-footer.tsx";
 import { List } from "../../ui/list.tsx";
-import { Actions, Screen } from "../../ui/screen.tsx";
+import { Screen } from "../../ui/screen.tsx";
 import { BalanceSummary } from "./balances/balance-summary.tsx";
 import { useBalances } from "./balances/use-balances.ts";
 import { useLeaveText } from "./text.ts";
@@ -44,13 +43,10 @@ export default function LeaveScreen(params: { memberId?: string }): ReactNode {
   const requests = usePagedQuery(LEAVE_REQUESTS, { memberId });
 
   const addButton = (
-    <Actions>
-      <Button
-        icon={Plus}
-        label={t(isOwn ? "request" : "enter")}
-        onPress={() => navigator.open("newLeave", isOwn ? {} : { memberId })}
-      />
-    </Actions>
+    <AddFooter
+      label={t(isOwn ? "request" : "enter")}
+      onPress={() => navigator.open("newLeave", isOwn ? {} : { memberId })}
+    />
   );
 
   return (

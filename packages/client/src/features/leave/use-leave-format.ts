@@ -2,9 +2,21 @@ import { parseTypedNumber, toTypedNumber } from "@hr/rules/input/typed-number";
 import type { LeaveUnit } from "@hr/rules/leave/amounts";
 import type { BalancePolicy } from "@hr/rules/leave/category";
 import type { LeaveSpan } from "@hr/rules/leave/span";
+import { graphql } from "../../api/graphql.ts";
 import { useLocale } from "../../text/locale.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { useLeaveText } from "./text.ts";
+
+export const LEAVE_SPAN = graphql(`
+  fragment LeaveSpan on LeaveSpan {
+    start
+    end
+    halfStart
+    halfEnd
+    startTime
+    endTime
+  }
+`);
 
 interface LeaveFormat {
   /** As in `2.5 days` or `3 h 30 min`. */

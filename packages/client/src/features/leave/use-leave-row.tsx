@@ -5,23 +5,21 @@ import { Badge } from "../../ui/badge.tsx";
 import type { RowProps } from "../../ui/row.tsx";
 import type { Tone } from "../../ui/theme.ts";
 import { useLeaveText } from "./text.ts";
-import { useLeaveFormat } from "./use-leave-format.ts";
+import { LEAVE_SPAN, useLeaveFormat } from "./use-leave-format.ts";
 
-export const LEAVE_ROW = graphql(`
-  fragment LeaveRow on Leave {
-    id
-    categoryName
-    status
-    counted
-    unit
-    start
-    end
-    halfStart
-    halfEnd
-    startTime
-    endTime
-  }
-`);
+export const LEAVE_ROW = graphql(
+  `
+    fragment LeaveRow on Leave {
+      id
+      categoryName
+      status
+      counted
+      unit
+      ...LeaveSpan
+    }
+  `,
+  [LEAVE_SPAN],
+);
 
 export const STATUS_TONES: Record<LeaveStatus, Tone> = {
   submitted: "warning",

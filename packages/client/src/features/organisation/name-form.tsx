@@ -1,10 +1,10 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { namedRecordInput, type NamedRecordInput } from "@hr/rules/organisation/inputs";
 import type { ReactNode } from "react";
+import { ActiveSwitch } from "../../forms/active-switch.tsx";
 import { FormScreen } from "../../forms/form-frames.tsx";
 import { useForm } from "../../forms/use-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
-import { ActiveSwitch } from "./active-switch.tsx";
 import { useOrganisationText } from "./text.ts";
 
 interface Props {

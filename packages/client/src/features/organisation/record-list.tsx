@@ -1,15 +1,15 @@
 import type { TadaDocumentNode } from "gql.tada";
-import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactNode } from "react";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { useImportText } from "../../imports/text.ts";
 import { useCommonText } from "../../text/common-text.ts";
+import { AddFooter } from "../../ui/add-footer.tsx";
 import { ArchivedBadge } from "../../ui/badge.tsx";
 import { Button } from "../../ui/button.tsx";
 import type { EmptyStateProps } from "../../ui/empty-state.tsx";
 import { List } from "../../ui/list.tsx";
-import { Actions, Screen } from "../../ui/screen.tsx";
+import { Screen } from "../../ui/screen.tsx";
 import type { Column } from "../../ui/table.tsx";
 import { SearchField } from "../../ui/text-field.tsx";
 import { useOrganisationText } from "./text.ts";
@@ -47,10 +47,9 @@ export function RecordList<Item extends { id: string; name: string; active: bool
       width={columns ? "wide" : "form"}
       scroll={false}
       footer={
-        <Actions>
+        <AddFooter label={addLabel} onPress={() => onOpen({})}>
           {onImport && <Button kind="secondary" label={importText("import")} onPress={onImport} />}
-          <Button icon={Plus} label={addLabel} onPress={() => onOpen({})} />
-        </Actions>
+        </AddFooter>
       }
     >
       <List

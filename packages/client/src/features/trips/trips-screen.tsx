@@ -1,14 +1,13 @@
 import Luggage from "lucide-react-native/icons/luggage";
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useFormat } from "../../text/use-format.ts";
-import { Button } from "../../ui/button.tsx";
+import { AddFooter } from "../../ui/add-footer.tsx";
 import { List } from "../../ui/list.tsx";
-import { Actions, Screen } from "../../ui/screen.tsx";
+import { Screen } from "../../ui/screen.tsx";
 import { TripStatusBadge } from "./status-badge.tsx";
 import { useTripsText } from "./text.ts";
 
@@ -41,11 +40,7 @@ export default function TripsScreen(): ReactNode {
     <Screen
       width="wide"
       scroll={false}
-      footer={
-        <Actions>
-          <Button icon={Plus} label={t("request")} onPress={() => navigator.open("tripRequest")} />
-        </Actions>
-      }
+      footer={<AddFooter label={t("request")} onPress={() => navigator.open("tripRequest")} />}
     >
       <List
         query={trips}

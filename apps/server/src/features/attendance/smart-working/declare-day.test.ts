@@ -4,7 +4,7 @@ import {
   aSmartWorkingDay,
   changeAttendanceSettings,
   DECLARE_SMART_WORKING,
-  REMOVE_SMART_WORKING_ALLOWANCE,
+  DELETE_SMART_WORKING_ALLOWANCE,
   SAVE_SMART_WORKING_ALLOWANCE,
 } from "../../../../test/builders/attendance.ts";
 import { changeOrganisation } from "../../../../test/builders/organisation.ts";
@@ -74,7 +74,7 @@ test("without their own allowance a person has the organisation's again", async 
   const allowance = { memberId: employee.id, fromMonth: "2027-03" };
   await hr.send(SAVE_SMART_WORKING_ALLOWANCE, { ...allowance, days: 12 });
 
-  await hr.send(REMOVE_SMART_WORKING_ALLOWANCE, allowance);
+  await hr.send(DELETE_SMART_WORKING_ALLOWANCE, allowance);
 
   expect((await balanceOf(employee)).allowedDays).toBe(8);
 });

@@ -28,7 +28,7 @@ export default function MyProfileScreen(): ReactNode {
       <Section>
         <Row leading={<Avatar name={member.name} />} title={member.name} subtitle={email} />
         <Row icon={Languages} title={t("details")} onPress={() => setEditing(true)} />
-        <Row icon={BellRing} title={t("notices")} onPress={() => navigator.openPath("/notices/preferences")} />
+        <Row icon={BellRing} title={t("notices")} onPress={() => navigator.open("noticePreferences")} />
       </Section>
       {member.role !== "payroll" && <ReimbursementsSection memberId={member.id} />}
       <Section title={t("signIn")}>

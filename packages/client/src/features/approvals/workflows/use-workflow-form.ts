@@ -6,14 +6,12 @@ import {
   type WorkflowScope,
 } from "@hr/rules/approvals/workflow";
 import { parseInput } from "@hr/rules/input/parse-input";
-import { parseTypedMoney, toTypedMoney } from "@hr/rules/money/typed-money";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
-import { useLocale } from "../../../text/locale.ts";
-import type { Choice } from "../../../ui/lookup-field.tsx";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
+import { choiceOf, type Choice } from "../../../ui/lookup-field.tsx";
 import { stepsIn, type SavedStep, type Workflow } from "./workflows.ts";
 
 const SAVE_WORKFLOW = graphql(`
@@ -37,14 +35,13 @@ export function useWorkflowForm(
 ): { form: WorkflowForm; readDraft: () => WorkflowInput } {
   const navigator = useNavigator();
   const saveWorkflow = useApiMutation(SAVE_WORKFLOW);
-  const { currency } = useWorkplace().organisation;
-  const { tag: locale } = useLocale();
+  const money = useAccountingMoney();
 
   function toValues({ kind, personId, personName, amountOver }: SavedStep): StepValues {
     return {
       kind,
-      personId: personId && personName ? { id: personId, name: personName } : null,
-      amountOver: amountOver === null ? "" : toTypedMoney(amountOver, currency, locale),
+      personId: choiceOf(personId, personName),
+      amountOver: money.toTyped(amountOver),
     };
   }
 
@@ -52,9 +49,7 @@ export function useWorkflowForm(
     const steps = values.map(({ kind, personId, amountOver }, index) => ({
       kind,
       personId: personId?.id,
-      amountOver: amountOver.trim()
-        ? parseTypedMoney(amountOver, currency, { field: `steps[${index}].amountOver`, locale })
-        : null,
+      amountOver: money.parseOptional(amountOver, `steps[${index}].amountOver`),
     }));
     const input = parseInput(workflowInput, { subject: workflow.subject, scope, steps });
     checkWorkflow(input);

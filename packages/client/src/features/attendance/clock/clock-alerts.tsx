@@ -22,7 +22,10 @@ export function ClockAlerts({ clock }: { clock: LoadedClock }): ReactNode {
         <Banner
           title={t("held")}
           message={shared(held.cause)}
-          action={{ label: t("view"), onPress: () => navigator.openPath(`/requests/attendance/${held.id}`) }}
+          action={{
+            label: t("view"),
+            onPress: () => navigator.open("request", { subject: "attendance", id: held.id }),
+          }}
         />
       )}
       {date && (

@@ -116,7 +116,7 @@ function Requests({ day }: { day: ShownDay }): ReactNode {
           key={id}
           title={reason || shared(cause)}
           trailing={<Badge tone={TONES[status]} label={t(status)} />}
-          onPress={() => navigator.openPath(`/requests/attendance/${id}`)}
+          onPress={() => navigator.open("request", { subject: "attendance", id })}
         />
       ))}
     </Section>

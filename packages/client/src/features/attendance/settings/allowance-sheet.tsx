@@ -5,13 +5,12 @@ import { parseTypedNumber } from "@hr/rules/input/typed-number";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
-import { FormSheet } from "../../../forms/form-frames.tsx";
+import { SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
-import { useCommonText } from "../../../text/common-text.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { useFormat } from "../../../text/use-format.ts";
-import { Button } from "../../../ui/button.tsx";
+import { choiceOf } from "../../../ui/lookup-field.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { teamLookup } from "../../people/lookups.ts";
 import { useSettingsText } from "./text.ts";
@@ -22,33 +21,26 @@ const SAVE_ALLOWANCE = graphql(`
   }
 `);
 
-const REMOVE_ALLOWANCE = graphql(`
-  mutation RemoveSmartWorkingAllowance($memberId: Id!, $fromMonth: Month!) {
-    removeSmartWorkingAllowance(memberId: $memberId, fromMonth: $fromMonth)
+const DELETE_ALLOWANCE = graphql(`
+  mutation DeleteSmartWorkingAllowance($memberId: Id!, $fromMonth: Month!) {
+    deleteSmartWorkingAllowance(memberId: $memberId, fromMonth: $fromMonth)
   }
 `);
 
 /** From last month to a year ahead. */
 const MONTH_STEPS = Array.from({ length: 14 }, (_, index) => index - 1);
 
-export interface NamedAllowance extends SmartWorkingAllowance {
+interface NamedAllowance extends SmartWorkingAllowance {
   name: string;
 }
 
-export function AllowanceSheet({
-  allowance,
-  onClose,
-}: {
-  allowance: NamedAllowance | null;
-  onClose: () => void;
-}): ReactNode {
+export function AllowanceSheet({ item: allowance, onClose }: SettingSheetProps<NamedAllowance>): ReactNode {
   const t = useSettingsText();
-  const common = useCommonText();
   const format = useFormat();
   const locale = useLocale().tag;
   const thisMonth = monthOf(useToday());
   const saveAllowance = useApiMutation(SAVE_ALLOWANCE);
-  const removeAllowance = useApiMutation(REMOVE_ALLOWANCE);
+  const deleteAllowance = useApiMutation(DELETE_ALLOWANCE);
   const months = MONTH_STEPS.map((step) => addMonths(thisMonth, step)).map((value) => ({
     value,
     label: format.month(value),
@@ -56,7 +48,7 @@ export function AllowanceSheet({
 
   const form = useForm({
     initial: {
-      memberId: allowance && { id: allowance.memberId, name: allowance.name },
+      memberId: choiceOf(allowance?.memberId, allowance?.name),
       fromMonth: allowance?.fromMonth ?? thisMonth,
       days: String(allowance?.days ?? ""),
     },
@@ -67,17 +59,13 @@ export function AllowanceSheet({
     },
   });
 
-  async function remove({ memberId, fromMonth }: NamedAllowance): Promise<void> {
-    await removeAllowance({ memberId, fromMonth });
-    onClose();
-  }
-
   return (
-    <FormSheet
+    <SettingSheet
       form={form}
       title={allowance?.name ?? t("allowance")}
       onClose={onClose}
-      otherActions={allowance && <Button kind="danger" label={common("remove")} onPress={() => remove(allowance)} />}
+      item={allowance}
+      onDelete={({ memberId, fromMonth }) => deleteAllowance({ memberId, fromMonth })}
     >
       {allowance ? (
         <Text colour="muted">{t("from", { month: allowance.fromMonth })}</Text>
@@ -90,6 +78,6 @@ export function AllowanceSheet({
         </>
       )}
       <form.Field name="days">{(field) => <field.Text kind="whole" label={t("smartWorkingDays")} />}</form.Field>
-    </FormSheet>
+    </SettingSheet>
   );
 }

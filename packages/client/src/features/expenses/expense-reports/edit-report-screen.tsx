@@ -10,9 +10,9 @@ import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useQueue } from "../../../sync/queue-context.ts";
-import { useFormat } from "../../../text/use-format.ts";
 import { ChoiceRow } from "../../../ui/choice-row.tsx";
 import { EmptyState } from "../../../ui/empty-state.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
@@ -58,7 +58,7 @@ interface Values {
 
 function ReportForm({ report, options, tripId }: Props): ReactNode {
   const t = useReportText();
-  const format = useFormat();
+  const money = useAccountingMoney();
   const queue = useQueue();
   const today = useToday();
   const navigator = useNavigator();
@@ -98,7 +98,7 @@ function ReportForm({ report, options, tripId }: Props): ReactNode {
       <form.Field name="title">{(field) => <field.Text label={t("title")} placeholder={suggestedTitle} />}</form.Field>
       <Section
         title={t("count", { count: picked.length })}
-        aside={<Text variant="strong">{format.money(totalsOf(picked).total, options.accountingCurrency)}</Text>}
+        aside={<Text variant="strong">{money.format(totalsOf(picked).total)}</Text>}
       >
         {offered.map((expense) => (
           <ChoiceRow

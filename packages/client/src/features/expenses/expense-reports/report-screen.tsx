@@ -7,9 +7,9 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useQueue } from "../../../sync/queue-context.ts";
 import { useCommonText } from "../../../text/common-text.ts";
-import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
 import { useConfirm } from "../../../ui/confirm.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
@@ -45,15 +45,15 @@ export default function ReportScreen({ id }: { id: string }): ReactNode {
 }
 
 function ReportView({ report }: { report: Report }): ReactNode {
-  const format = useFormat();
-  const { member, organisation } = useWorkplace();
+  const money = useAccountingMoney();
+  const { member } = useWorkplace();
   const options = useExpenseOptions();
   const mayEdit = report.memberId === member.id && isEditable(report);
 
   return (
     <Screen footer={mayEdit && <OwnerActions report={report} />}>
       <Stack gap="xs" align="center">
-        <Text variant="figure">{format.money(totalsOf(report.lines).total, organisation.currency)}</Text>
+        <Text variant="figure">{money.format(totalsOf(report.lines).total)}</Text>
         <Text variant="strong" align="center">
           {report.title}
         </Text>
@@ -88,7 +88,8 @@ function OwnerActions({ report: { id, lines } }: { report: Report }): ReactNode 
   }
 
   async function askToDelete(): Promise<void> {
-    if (!(await confirm({ title: t("deleteTitle"), message: t("deleteMessage"), action: common("delete") }))) return;
+    const question = { title: t("deleteTitle"), message: t("deleteMessage"), action: common("delete") };
+    if (!(await confirm({ ...question, destructive: true }))) return;
     await deleteReport({ id });
     navigator.back();
   }

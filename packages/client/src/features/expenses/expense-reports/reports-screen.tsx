@@ -1,14 +1,14 @@
 import FileText from "lucide-react-native/icons/file-text";
-import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
-import { Button } from "../../../ui/button.tsx";
+import { AddFooter } from "../../../ui/add-footer.tsx";
 import { List } from "../../../ui/list.tsx";
-import { Actions, Screen } from "../../../ui/screen.tsx";
+import { Screen } from "../../../ui/screen.tsx";
 import { Segments } from "../../../ui/segments.tsx";
 import { SearchField } from "../../../ui/text-field.tsx";
 import { StatusBadge } from "../badges.tsx";
@@ -37,8 +37,9 @@ export default function ReportsScreen(): ReactNode {
   const t = useReportText();
   const words = useExpenseText();
   const format = useFormat();
+  const money = useAccountingMoney();
   const navigator = useNavigator();
-  const { member, organisation } = useWorkplace();
+  const { member } = useWorkplace();
   const [ofOthers, setOfOthers] = useState(false);
   const [search, setSearch] = useState("");
   const reports = usePagedQuery(EXPENSE_REPORTS, { ofOthers, search });
@@ -53,11 +54,7 @@ export default function ReportsScreen(): ReactNode {
     <Screen
       width="wide"
       scroll={false}
-      footer={
-        <Actions>
-          <Button icon={Plus} label={t("newReport")} onPress={() => navigator.open("editExpenseReport")} />
-        </Actions>
-      }
+      footer={<AddFooter label={t("newReport")} onPress={() => navigator.open("editExpenseReport")} />}
     >
       <List
         query={reports}
@@ -74,7 +71,7 @@ export default function ReportsScreen(): ReactNode {
         row={(report) => ({
           title: report.title,
           subtitle: `${ofOthers ? report.memberName : t("count", { count: report.count })} · ${periodOf(report)}`,
-          value: format.money(report.total, organisation.currency),
+          value: money.format(report.total),
           trailing: <StatusBadge status={report.status} />,
           onPress: () => navigator.open("expenseReport", { id: report.id }),
         })}
@@ -84,7 +81,7 @@ export default function ReportsScreen(): ReactNode {
           { heading: t("period"), cell: periodOf, share: 2 },
           { heading: t("expenses"), cell: ({ count }) => count },
           { heading: words("status"), cell: ({ status }) => <StatusBadge status={status} /> },
-          { heading: t("total"), cell: ({ total }) => format.money(total, organisation.currency), figure: true },
+          { heading: t("total"), cell: ({ total }) => money.format(total), figure: true },
         ]}
       />
     </Screen>

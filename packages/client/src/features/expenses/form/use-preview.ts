@@ -2,11 +2,13 @@ import type { ExpenseFacts } from "@hr/rules/expenses/expense";
 import { isEditable } from "@hr/rules/expenses/lifecycle";
 import { frozenRates, priceOf, ratesFor } from "@hr/rules/expenses/price";
 import { dateField } from "@hr/rules/input/fields";
+import { orRefusal } from "@hr/rules/refusals/or-refusal";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useLocale } from "../../../text/locale.ts";
+import { choiceOf } from "../../../ui/lookup-field.tsx";
 import type { Expense } from "../expense.ts";
 import type { ExpenseOptions } from "../use-expense-options.ts";
 import { NO_FIGURES, readFigures, type ExpenseValues, type Figures } from "./values.ts";
@@ -32,7 +34,7 @@ export function customerOfProject(
   project: ExpenseFacts["project"],
 ): ExpenseFacts["customer"] {
   const { customerId, customerName } = projects.find(({ id }) => id === project?.id) ?? {};
-  return customerId && customerName ? { id: customerId, name: customerName } : null;
+  return choiceOf(customerId, customerName);
 }
 
 /** Reads and prices the form as it is typed, by the rules that the server applies. */
@@ -60,11 +62,7 @@ export function usePreview(values: ExpenseValues, options: ExpenseOptions, store
     return { facts, fault, isForeign, isRateKnown: serverRate !== undefined };
   }
 
-  try {
-    const figures = readFigures(values, { locale, isMileage, isForeign });
-    return previewOf(figures, date === values.date ? null : new Refusal("INVALID_VALUE", { field: "date" }));
-  } catch (error) {
-    if (error instanceof Refusal) return previewOf(NO_FIGURES, error);
-    throw error;
-  }
+  const typed = orRefusal(() => readFigures(values, { locale, isMileage, isForeign }));
+  if (typed instanceof Refusal) return previewOf(NO_FIGURES, typed);
+  return previewOf(typed, date === values.date ? null : new Refusal("INVALID_VALUE", { field: "date" }));
 }

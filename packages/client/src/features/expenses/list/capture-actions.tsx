@@ -1,10 +1,9 @@
 import Camera from "lucide-react-native/icons/camera";
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { AddFooter } from "../../../ui/add-footer.tsx";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
-import { Actions } from "../../../ui/screen.tsx";
 import { CameraDenied, useIsAtDesk } from "../../receipts/receipt-sources.tsx";
 import { useDroppedFiles } from "../../receipts/use-dropped-files.ts";
 import { usePreloadedPickers } from "../form/use-preloaded-pickers.ts";
@@ -25,10 +24,9 @@ export function CaptureActions({ options }: { options: ExpenseOptions }): ReactN
     <>
       {hovering && <Banner message={t("dropHere")} />}
       {isCameraDenied && <CameraDenied onFiles={startDrafts} />}
-      <Actions>
+      <AddFooter label={t("add")} onPress={() => navigator.open("expense")}>
         {!isAtDesk && <Button kind="secondary" icon={Camera} label={t("scan")} onPress={scan} />}
-        <Button icon={Plus} label={t("add")} onPress={() => navigator.open("expense")} />
-      </Actions>
+      </AddFooter>
     </>
   );
 }

@@ -4,7 +4,7 @@ import { sumOf } from "@hr/rules/sum";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { List, type ListGroup } from "../../../ui/list.tsx";
 import { Screen } from "../../../ui/screen.tsx";
@@ -25,7 +25,7 @@ export default function ExpensesScreen(): ReactNode {
   const format = useFormat();
   const navigator = useNavigator();
   const summaryOf = useExpenseSummary();
-  const { currency } = useWorkplace().organisation;
+  const money = useAccountingMoney();
   const [groupBy, setGroupBy] = useState<ExpenseGrouping>("month");
   const [filter, setFilter] = useState<ExpenseFilter>({});
   const { expenses, totals } = useExpenseList(groupBy, filter);
@@ -35,7 +35,7 @@ export default function ExpensesScreen(): ReactNode {
   function groupOf(expense: Expense): ListGroup {
     const key = groupKeyOf(expense, groupBy);
     const title = groupBy === "month" ? format.month(key) : (expense[groupBy]?.name ?? t(groupBy));
-    return { key, title, value: totals && format.money(totals.get(key) ?? 0, currency) };
+    return { key, title, value: totals && money.format(totals.get(key) ?? 0) };
   }
 
   const empty = isFiltered
@@ -54,14 +54,7 @@ export default function ExpensesScreen(): ReactNode {
           <>
             <ListSummary
               isFiltered={isFiltered}
-              total={
-                totals
-                  ? format.money(
-                      sumOf([...totals], ([, total]) => total),
-                      currency,
-                    )
-                  : "—"
-              }
+              total={totals ? money.format(sumOf([...totals.values()], Number)) : "—"}
             />
             <ListControls groupBy={groupBy} filter={filter} onGroupBy={setGroupBy} onFilter={setFilter} />
           </>

@@ -4,12 +4,12 @@ import Tags from "lucide-react-native/icons/tags";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { ActiveSwitch } from "../../../forms/active-switch.tsx";
 import { FormSheet } from "../../../forms/form-frames.tsx";
+import { SettingList, type SettingSheetProps } from "../../../forms/setting-list.tsx";
 import { useForm } from "../../../forms/use-form.ts";
-import { useCommonText } from "../../../text/common-text.ts";
 import { ArchivedBadge } from "../../../ui/badge.tsx";
 import { useExpenseText } from "../text.ts";
-import { SettingList, type SettingSheetProps } from "./setting-list.tsx";
 import { useSettingsText } from "./text.ts";
 import { useCategories, type Category } from "./use-categories.ts";
 
@@ -32,6 +32,7 @@ export default function CategoriesScreen(): ReactNode {
       query={useCategories()}
       empty={{ icon: Tags, title: t("noCategories") }}
       addLabel={t("addCategory")}
+      keyOf={({ id }) => id}
       row={(category) => ({
         title: category.name,
         subtitle: describe(category),
@@ -45,7 +46,6 @@ export default function CategoriesScreen(): ReactNode {
 function CategorySheet({ item, onClose }: SettingSheetProps<Category>): ReactNode {
   const t = useSettingsText();
   const words = useExpenseText();
-  const common = useCommonText();
   const saveCategory = useApiMutation(SAVE_CATEGORY);
   const form = useForm({
     initial: { name: "", needsTraceablePayment: false, active: true, ...item, isMileage: item?.kind === "mileage" },
@@ -66,11 +66,7 @@ function CategorySheet({ item, onClose }: SettingSheetProps<Category>): ReactNod
           {(field) => <field.Switch label={t("traceable")} hint={t("traceableHint")} />}
         </form.Field>
       )}
-      {item && !isAllowance && (
-        <form.Field name="active">
-          {(field) => <field.Switch label={common("active")} hint={common("activeHint")} />}
-        </form.Field>
-      )}
+      {item && !isAllowance && <form.Field name="active">{() => <ActiveSwitch />}</form.Field>}
     </FormSheet>
   );
 }

@@ -9,6 +9,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { SettingList, SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
@@ -16,7 +17,6 @@ import { useLocale } from "../../../text/locale.ts";
 import { useRegions } from "../../organisation/use-regions.ts";
 import { useExpenseText } from "../text.ts";
 import { RateFeed } from "./rate-feed.tsx";
-import { SettingList, SettingSheet, type SettingSheetProps } from "./setting-list.tsx";
 import { useSettingsText } from "./text.ts";
 
 const CURRENCY_RATES = graphql(`
@@ -57,6 +57,7 @@ export default function CurrencyRatesScreen(): ReactNode {
       header={<RateFeed />}
       empty={{ icon: Coins, title: t("noCurrencyRates") }}
       addLabel={t("addRate")}
+      keyOf={({ id }) => id}
       row={({ currency, rate, date }) => ({
         title: `1 ${currency}`,
         subtitle: t("since", { date }),
@@ -86,7 +87,13 @@ function RateSheet({ item, onClose }: SettingSheetProps<Rate>): ReactNode {
   });
 
   return (
-    <SettingSheet form={form} title={t("currencyRate")} onClose={onClose} item={item} onDelete={deleteRate}>
+    <SettingSheet
+      form={form}
+      title={t("currencyRate")}
+      onClose={onClose}
+      item={item}
+      onDelete={({ id }) => deleteRate({ id })}
+    >
       <form.Field name="currency">
         {(field) => <field.Select label={words("currency")} options={currencies} />}
       </form.Field>

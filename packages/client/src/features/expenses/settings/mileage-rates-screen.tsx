@@ -1,3 +1,4 @@
+import { periodOfYear, yearOf } from "@hr/rules/calendar/dates";
 import { mileageRateInput } from "@hr/rules/expenses/settings";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { toTypedNumber } from "@hr/rules/input/typed-number";
@@ -8,13 +9,13 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { SettingList, SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { FieldNote } from "../../../ui/field.tsx";
 import { useExpenseText } from "../text.ts";
-import { SettingList, SettingSheet, type SettingSheetProps } from "./setting-list.tsx";
 import { useSettingsText } from "./text.ts";
 
 const MILEAGE_RATES = graphql(`
@@ -55,6 +56,7 @@ export default function MileageRatesScreen(): ReactNode {
       header={<FieldNote hint={t("mileageRatesHint")} />}
       empty={{ icon: Car, title: t("noMileageRates") }}
       addLabel={t("addRate")}
+      keyOf={({ id }) => id}
       row={({ vehicle, perKm, validFrom }) => ({
         title: vehicle,
         subtitle: t("since", { date: validFrom }),
@@ -70,7 +72,7 @@ function RateSheet({ item, onClose }: SettingSheetProps<Rate>): ReactNode {
   const words = useExpenseText();
   const locale = useLocale().tag;
   const { currency } = useWorkplace().organisation;
-  const newYear = `${useToday().slice(0, 4)}-01-01`;
+  const newYear = periodOfYear(yearOf(useToday())).start;
   const saveRate = useApiMutation(SAVE_RATE);
   const deleteRate = useApiMutation(DELETE_RATE);
   const form = useForm({
@@ -83,7 +85,13 @@ function RateSheet({ item, onClose }: SettingSheetProps<Rate>): ReactNode {
   });
 
   return (
-    <SettingSheet form={form} title={t("mileageRate")} onClose={onClose} item={item} onDelete={deleteRate}>
+    <SettingSheet
+      form={form}
+      title={t("mileageRate")}
+      onClose={onClose}
+      item={item}
+      onDelete={({ id }) => deleteRate({ id })}
+    >
       <form.Field name="vehicle">{(field) => <field.Text label={words("vehicle")} />}</form.Field>
       <form.Field name="perKm">{(field) => <field.Text kind="decimal" label={t("perKm", { currency })} />}</form.Field>
       <form.Field name="validFrom">{(field) => <field.Date label={t("validFrom")} />}</form.Field>

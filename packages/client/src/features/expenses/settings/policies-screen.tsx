@@ -1,23 +1,21 @@
-import { parseOptionalMoney, toTypedMoney } from "@hr/rules/money/typed-money";
 import type { ResultOf } from "gql.tada";
 import Scale from "lucide-react-native/icons/scale";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { SettingList, SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
-import { useLocale } from "../../../text/locale.ts";
-import { useFormat } from "../../../text/use-format.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { FieldNote } from "../../../ui/field.tsx";
+import { choiceOf } from "../../../ui/lookup-field.tsx";
 import { profileLookup } from "../../organisation/lookups.ts";
 import { useExpenseText } from "../text.ts";
-import { SettingList, SettingSheet, type SettingSheetProps } from "./setting-list.tsx";
 import { useSettingsText } from "./text.ts";
 import { useCategories } from "./use-categories.ts";
 
 const LIMITS = ["itemLimit", "monthlyCap", "receiptRequiredAbove"] as const;
-type Limit = (typeof LIMITS)[number];
 
 const POLICIES = graphql(`
   query ExpensePolicies($page: PageInput) {
@@ -53,10 +51,9 @@ type Policy = ResultOf<typeof POLICIES>["page"]["items"][number];
 
 export default function PoliciesScreen(): ReactNode {
   const t = useSettingsText();
-  const format = useFormat();
-  const { currency } = useWorkplace().organisation;
+  const money = useAccountingMoney();
   const limitsOf = (policy: Policy): string[] =>
-    LIMITS.flatMap((limit) => (policy[limit] === null ? [] : `${t(limit)} ${format.money(policy[limit], currency)}`));
+    LIMITS.flatMap((limit) => (policy[limit] === null ? [] : `${t(limit)} ${money.format(policy[limit])}`));
 
   return (
     <SettingList
@@ -64,6 +61,7 @@ export default function PoliciesScreen(): ReactNode {
       header={<FieldNote hint={t("policiesHint")} />}
       empty={{ icon: Scale, title: t("noPolicies") }}
       addLabel={t("addPolicy")}
+      keyOf={({ id }) => id}
       row={(policy) => ({
         title: `${policy.profileName ?? t("everyone")} · ${policy.categoryName ?? t("allCategories")}`,
         subtitle: limitsOf(policy).join("\n") || t("noLimit"),
@@ -76,7 +74,7 @@ export default function PoliciesScreen(): ReactNode {
 function PolicySheet({ item, onClose }: SettingSheetProps<Policy>): ReactNode {
   const t = useSettingsText();
   const words = useExpenseText();
-  const locale = useLocale().tag;
+  const money = useAccountingMoney();
   const { currency } = useWorkplace().organisation;
   const savePolicy = useApiMutation(SAVE_POLICY);
   const deletePolicy = useApiMutation(DELETE_POLICY);
@@ -84,24 +82,29 @@ function PolicySheet({ item, onClose }: SettingSheetProps<Policy>): ReactNode {
     .filter(({ kind }) => kind !== "allowance")
     .map(({ id, name }) => ({ value: id, label: name }));
 
-  const typed = (limit: Limit): string => toTypedMoney(item?.[limit] ?? null, currency, locale);
   const form = useForm({
     initial: {
-      profile: item?.profileId ? { id: item.profileId, name: item.profileName ?? "" } : null,
+      profile: choiceOf(item?.profileId, item?.profileName),
       categoryId: item?.categoryId ?? null,
-      itemLimit: typed("itemLimit"),
-      monthlyCap: typed("monthlyCap"),
-      receiptRequiredAbove: typed("receiptRequiredAbove"),
+      itemLimit: money.toTyped(item?.itemLimit),
+      monthlyCap: money.toTyped(item?.monthlyCap),
+      receiptRequiredAbove: money.toTyped(item?.receiptRequiredAbove),
     },
     async save({ profile, categoryId, ...values }) {
-      const limits = LIMITS.map((field) => [field, parseOptionalMoney(values[field], currency, { field, locale })]);
+      const limits = LIMITS.map((field) => [field, money.parseOptional(values[field], field)]);
       await savePolicy({ input: { id: item?.id, profileId: profile?.id, categoryId, ...Object.fromEntries(limits) } });
       onClose();
     },
   });
 
   return (
-    <SettingSheet form={form} title={t("policy")} onClose={onClose} item={item} onDelete={deletePolicy}>
+    <SettingSheet
+      form={form}
+      title={t("policy")}
+      onClose={onClose}
+      item={item}
+      onDelete={({ id }) => deletePolicy({ id })}
+    >
       <form.Field name="profile">
         {(field) => <field.Lookup optional lookup={profileLookup} label={t("profile")} noneLabel={t("everyone")} />}
       </form.Field>

@@ -1,5 +1,4 @@
 import type { ResultOf } from "gql.tada";
-import Plus from "lucide-react-native/icons/plus";
 import Scale from "lucide-react-native/icons/scale";
 import Upload from "lucide-react-native/icons/upload";
 import { useState, type ReactNode } from "react";
@@ -9,10 +8,11 @@ import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useCommonText } from "../../../text/common-text.ts";
+import { AddFooter } from "../../../ui/add-footer.tsx";
 import { Avatar } from "../../../ui/avatar.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { List } from "../../../ui/list.tsx";
-import { Actions, Screen } from "../../../ui/screen.tsx";
+import { Screen } from "../../../ui/screen.tsx";
 import { SearchField } from "../../../ui/text-field.tsx";
 import { useLeaveText } from "../text.ts";
 import { useLeaveFormat } from "../use-leave-format.ts";
@@ -55,10 +55,9 @@ export default function TeamBalancesScreen(): ReactNode {
   }));
 
   const hrActions = (
-    <Actions>
+    <AddFooter label={leaveText("enter")} onPress={() => navigator.open("newLeave")}>
       <Button kind="secondary" label={t("shutdown")} onPress={() => navigator.open("shutdown")} />
-      <Button icon={Plus} label={leaveText("enter")} onPress={() => navigator.open("newLeave")} />
-    </Actions>
+    </AddFooter>
   );
 
   return (

@@ -3,26 +3,24 @@ import { graphql } from "../../../api/graphql.ts";
 import { Avatar } from "../../../ui/avatar.tsx";
 import type { RowProps } from "../../../ui/row.tsx";
 import { useLeaveText } from "../text.ts";
-import { useLeaveFormat } from "../use-leave-format.ts";
+import { LEAVE_SPAN, useLeaveFormat } from "../use-leave-format.ts";
 import { useTeamCalendarText } from "./text.ts";
 
-export const ABSENT_PERSON = graphql(`
-  fragment AbsentPerson on AbsentPerson {
-    id
-    name
-    absences {
-      start
-      end
-      halfStart
-      halfEnd
-      startTime
-      endTime
-      pending
-      categoryName
-      destination
+export const ABSENT_PERSON = graphql(
+  `
+    fragment AbsentPerson on AbsentPerson {
+      id
+      name
+      absences {
+        ...LeaveSpan
+        pending
+        categoryName
+        destination
+      }
     }
-  }
-`);
+  `,
+  [LEAVE_SPAN],
+);
 
 export type AbsentPerson = ResultOf<typeof ABSENT_PERSON>;
 export type Absence = AbsentPerson["absences"][number];

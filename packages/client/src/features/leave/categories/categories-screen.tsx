@@ -1,11 +1,10 @@
-import Plus from "lucide-react-native/icons/plus";
 import TreePalm from "lucide-react-native/icons/tree-palm";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { AddFooter } from "../../../ui/add-footer.tsx";
 import { ArchivedBadge } from "../../../ui/badge.tsx";
-import { Button } from "../../../ui/button.tsx";
 import { List } from "../../../ui/list.tsx";
-import { Actions, Screen } from "../../../ui/screen.tsx";
+import { Screen } from "../../../ui/screen.tsx";
 import { useLeaveFormat } from "../use-leave-format.ts";
 import { useCategoriesText } from "./text.ts";
 import { useCategories, type Category } from "./use-categories.ts";
@@ -22,14 +21,7 @@ export default function CategoriesScreen(): ReactNode {
   }
 
   return (
-    <Screen
-      scroll={false}
-      footer={
-        <Actions>
-          <Button icon={Plus} label={t("add")} onPress={() => navigator.open("absenceCategory")} />
-        </Actions>
-      }
-    >
+    <Screen scroll={false} footer={<AddFooter label={t("add")} onPress={() => navigator.open("absenceCategory")} />}>
       <List
         query={{ ...query, data: query.data?.categories }}
         empty={{ icon: TreePalm, title: t("empty") }}

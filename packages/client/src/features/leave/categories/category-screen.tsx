@@ -4,10 +4,10 @@ import { ACCRUALS } from "@hr/rules/leave/category";
 import { monthsOfYear } from "@hr/rules/leave/grants";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
+import { ActiveSwitch } from "../../../forms/active-switch.tsx";
 import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useToday } from "../../../session/use-site-clock.ts";
-import { useCommonText } from "../../../text/common-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { useCategoriesText } from "./text.ts";
 import { ABSENCE_CATEGORY, type Category } from "./use-categories.ts";
@@ -34,7 +34,6 @@ export default function CategoryScreen({ id }: { id?: string }): ReactNode {
 
 function CategoryFields({ category }: { category: Category | null }): ReactNode {
   const t = useCategoriesText();
-  const common = useCommonText();
   const form = useCategoryForm(category);
   const units = LEAVE_UNITS.map((unit) => ({ value: unit, label: t(unit) }));
 
@@ -54,11 +53,7 @@ function CategoryFields({ category }: { category: Category | null }): ReactNode 
       <form.Field name="needsCertificate">{(field) => <field.Switch label={t("needsCertificate")} />}</form.Field>
       <form.Field name="deducts">{(field) => <field.Switch label={t("deducts")} />}</form.Field>
       {form.values.deducts && <PolicyFields form={form} />}
-      {category && (
-        <form.Field name="active">
-          {(field) => <field.Switch label={t("active")} hint={common("activeHint")} />}
-        </form.Field>
-      )}
+      {category && <form.Field name="active">{() => <ActiveSwitch />}</form.Field>}
     </FormScreen>
   );
 }

@@ -4,12 +4,12 @@ import type { ResultOf } from "gql.tada";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { ActiveSwitch } from "../../../forms/active-switch.tsx";
 import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { choiceOf } from "../../../ui/lookup-field.tsx";
-import { ActiveSwitch } from "../active-switch.tsx";
 import { customerLookup } from "../lookups.ts";
 import { useProjectsText } from "./text.ts";
 

@@ -26,7 +26,7 @@ interface SetupStep {
 
 /** None until they have loaded, and none once HR has hidden them. */
 export function useSetupSteps(): SetupStep[] {
-  const { open, openPath } = useNavigator();
+  const { open } = useNavigator();
   const { hasPassword } = useViewer();
   const { data } = useApiQuery(SETUP, {});
   if (!data || data.setup.hidden) return [];
@@ -39,7 +39,7 @@ export function useSetupSteps(): SetupStep[] {
     { name: "invitations", done: hasPeople && data.uninvitedCount === 0, open: () => open("people") },
     { name: "approver", done: hasApprover, open: () => open("workflows") },
     { name: "consultant", done: hasConsultant, open: () => open("invitePerson", { role: "payroll" }) },
-    { name: "holidays", done: hasLocalHoliday, open: () => openPath("/settings/holidays") },
+    { name: "holidays", done: hasLocalHoliday, open: () => open("holidays") },
     { name: "mileage", done: hasMileageRate, open: () => open("mileageRates") },
   ];
 }

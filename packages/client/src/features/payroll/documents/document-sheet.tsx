@@ -1,12 +1,12 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { documentInput } from "@hr/rules/payroll/inputs";
 import Download from "lucide-react-native/icons/download";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useCommonText } from "../../../text/common-text.ts";
-import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
+import { useConfirm } from "../../../ui/confirm.tsx";
 import { useDocumentsText } from "./text.ts";
 import type { Documents, EditedDocument } from "./use-documents.ts";
 
@@ -19,7 +19,7 @@ interface Props {
 export function DocumentSheet({ edited, documents, onClose }: Props): ReactNode {
   const t = useDocumentsText();
   const common = useCommonText();
-  const [deleting, setDeleting] = useState(false);
+  const confirm = useConfirm();
   const storedId = "id" in edited ? edited.id : null;
   const form = useForm({
     initial: { title: edited.title, sharedWithPayroll: edited.sharedWithPayroll },
@@ -29,12 +29,17 @@ export function DocumentSheet({ edited, documents, onClose }: Props): ReactNode 
     },
   });
 
+  async function askToDelete(id: string): Promise<void> {
+    const question = { title: t("deleteTitle"), message: t("deleteMessage"), action: t("deleteForGood") };
+    if (await confirm({ ...question, destructive: true })) await documents.delete(id).then(onClose);
+  }
+
   return (
     <FormSheet
       form={form}
       title={edited.fileName}
       otherActions={
-        storedId !== null && <Button kind="danger" label={common("delete")} onPress={() => setDeleting(true)} />
+        storedId !== null && <Button kind="danger" label={common("delete")} onPress={() => askToDelete(storedId)} />
       }
       onClose={onClose}
     >
@@ -42,15 +47,8 @@ export function DocumentSheet({ edited, documents, onClose }: Props): ReactNode 
       <form.Field name="sharedWithPayroll">
         {(field) => <field.Switch label={t("share")} hint={t("shareHint")} />}
       </form.Field>
-      {storedId !== null && !deleting && (
+      {storedId !== null && (
         <Button kind="secondary" icon={Download} label={t("download")} onPress={() => documents.download(storedId)} />
-      )}
-      {storedId !== null && deleting && (
-        <Banner
-          tone="bad"
-          message={t("deleteQuestion")}
-          action={{ label: t("deleteForGood"), onPress: () => documents.delete(storedId).then(onClose) }}
-        />
       )}
     </FormSheet>
   );

@@ -1,13 +1,12 @@
 import FileText from "lucide-react-native/icons/file-text";
 import Files from "lucide-react-native/icons/files";
-import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useFormat } from "../../../text/use-format.ts";
+import { AddFooter } from "../../../ui/add-footer.tsx";
 import { Badge } from "../../../ui/badge.tsx";
-import { Button } from "../../../ui/button.tsx";
 import { List } from "../../../ui/list.tsx";
-import { Actions, Screen } from "../../../ui/screen.tsx";
+import { Screen } from "../../../ui/screen.tsx";
 import { SearchField } from "../../../ui/text-field.tsx";
 import { DocumentSheet } from "./document-sheet.tsx";
 import { useDocumentsText } from "./text.ts";
@@ -24,13 +23,7 @@ export default function DocumentsScreen(): ReactNode {
   return (
     <Screen
       scroll={false}
-      footer={
-        isHr && (
-          <Actions>
-            <Button icon={Plus} label={t("add")} onPress={async () => edit(await documents.pickAndUpload())} />
-          </Actions>
-        )
-      }
+      footer={isHr && <AddFooter label={t("add")} onPress={async () => edit(await documents.pickAndUpload())} />}
     >
       <List
         query={documents.list}

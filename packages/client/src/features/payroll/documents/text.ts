@@ -11,7 +11,8 @@ export const useDocumentsText = defineText("documents", {
   shared: { en: "Shared", it: "Condiviso" },
   notShared: { en: "HR only", it: "Solo HR" },
   download: { en: "Download", it: "Scarica" },
-  deleteQuestion: { en: "Delete this file for good?", it: "Eliminare definitivamente questo file?" },
+  deleteTitle: { en: "Delete this document?", it: "Eliminare il documento?" },
+  deleteMessage: { en: "Its file is deleted with it.", it: "Verrà eliminato anche il suo file." },
   deleteForGood: { en: "Delete for good", it: "Elimina definitivamente" },
   empty: { en: "No documents", it: "Nessun documento" },
   emptyForHr: {

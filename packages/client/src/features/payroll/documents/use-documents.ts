@@ -3,6 +3,7 @@ import type { ResultOf } from "gql.tada";
 import { useApi } from "../../../api/api-context.ts";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { useDownload } from "../../../api/use-download.ts";
 import { usePagedQuery, type Paged } from "../../../api/use-paged-query.ts";
 import { useDevice } from "../../../device/device-context.ts";
 
@@ -21,25 +22,25 @@ const DOCUMENTS = graphql(`
   }
 `);
 
-const ADD = graphql(`
+const ADD_DOCUMENT = graphql(`
   mutation AddDocument($uploadId: Id!, $fileName: String!, $input: DocumentInput!) {
     addDocument(uploadId: $uploadId, fileName: $fileName, input: $input)
   }
 `);
 
-const SAVE = graphql(`
+const SAVE_DOCUMENT = graphql(`
   mutation SaveDocument($id: Id!, $input: DocumentInput!) {
     saveDocument(id: $id, input: $input)
   }
 `);
 
-const DELETE = graphql(`
+const DELETE_DOCUMENT = graphql(`
   mutation DeleteDocument($id: Id!) {
     deleteDocument(id: $id)
   }
 `);
 
-const DOWNLOAD = graphql(`
+const DOWNLOAD_DOCUMENT = graphql(`
   mutation DownloadDocument($id: Id!) {
     downloadDocument(id: $id) {
       name
@@ -69,10 +70,11 @@ export interface Documents {
 
 export function useDocuments(search: string): Documents {
   const api = useApi();
-  const { files, sharing } = useDevice();
-  const addDocument = useApiMutation(ADD);
-  const saveDocument = useApiMutation(SAVE);
-  const deleteDocument = useApiMutation(DELETE);
+  const { files } = useDevice();
+  const download = useDownload();
+  const addDocument = useApiMutation(ADD_DOCUMENT);
+  const saveDocument = useApiMutation(SAVE_DOCUMENT);
+  const deleteDocument = useApiMutation(DELETE_DOCUMENT);
 
   return {
     list: usePagedQuery(DOCUMENTS, { search }),
@@ -87,9 +89,6 @@ export function useDocuments(search: string): Documents {
         ? saveDocument({ id: edited.id, input })
         : addDocument({ uploadId: edited.uploadId, fileName: edited.fileName, input }),
     delete: (id) => deleteDocument({ id }),
-    async download(id) {
-      const { link, name } = (await api.request(DOWNLOAD, { id })).downloadDocument;
-      await sharing.offerFile(api.urlOf(link), name);
-    },
+    download: async (id) => download((await api.request(DOWNLOAD_DOCUMENT, { id })).downloadDocument),
   };
 }

@@ -3,23 +3,22 @@ import { savedReportInput } from "@hr/rules/reports/query";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
-import { FormSheet } from "../../../forms/form-frames.tsx";
+import { SettingSheet } from "../../../forms/setting-list.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
-import { Button } from "../../../ui/button.tsx";
 import { showToast } from "../../../ui/toasts.tsx";
 import { queryOf, type ReportSetup } from "../address.ts";
 import { useReportsText } from "../text.ts";
 import type { SavedReport } from "./use-saved-reports.ts";
 
-const SAVE = graphql(`
+const SAVE_REPORT = graphql(`
   mutation SaveCustomReport($input: SavedReportInput!) {
     id: saveReport(input: $input)
   }
 `);
 
-const DELETE = graphql(`
+const DELETE_REPORT = graphql(`
   mutation DeleteSavedReport($id: Id!) {
     deleteSavedReport(id: $id)
   }
@@ -37,8 +36,8 @@ export function SaveSheet({ setup, opened, onSaved, onClose }: Props): ReactNode
   const t = useReportsText();
   const common = useCommonText();
   const format = useFormat();
-  const saveReport = useApiMutation(SAVE);
-  const deleteReport = useApiMutation(DELETE);
+  const saveReport = useApiMutation(SAVE_REPORT);
+  const deleteReport = useApiMutation(DELETE_REPORT);
   const { rolling } = setup;
   const hint = rolling ? t("rollsHint", { period: t(rolling) }) : t("fixedHint", { period: format.period(setup) });
 
@@ -53,13 +52,16 @@ export function SaveSheet({ setup, opened, onSaved, onClose }: Props): ReactNode
     },
   });
 
-  const deleteButton = opened && (
-    <Button kind="danger" label={common("delete")} onPress={() => deleteReport({ id: opened.id }).then(onClose)} />
-  );
   return (
-    <FormSheet form={form} title={t("saveReport")} otherActions={deleteButton} onClose={onClose}>
+    <SettingSheet
+      form={form}
+      title={t("saveReport")}
+      onClose={onClose}
+      item={opened ?? null}
+      onDelete={({ id }) => deleteReport({ id })}
+    >
       <form.Field name="name">{(field) => <field.Text label={t("name")} hint={hint} />}</form.Field>
       {opened && <form.Field name="asNew">{(field) => <field.Switch label={t("saveAsNew")} />}</form.Field>}
-    </FormSheet>
+    </SettingSheet>
   );
 }

@@ -15,6 +15,7 @@ import { Badge } from "../../../ui/badge.tsx";
 import { Banner } from "../../../ui/banner.tsx";
 import { List } from "../../../ui/list.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
+import { choiceOf } from "../../../ui/lookup-field.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
@@ -74,10 +75,8 @@ export default function TrackerScreen(): ReactNode {
               trailing: state !== "matched" && (
                 <Badge tone={state === "unknown" ? "warning" : "muted"} label={words(state)} />
               ),
-              onPress() {
-                const target = targetId && targetName ? { id: targetId, name: targetName } : null;
-                setOpened({ kind, name, target, ignored: state === "ignored" });
-              },
+              onPress: () =>
+                setOpened({ kind, name, target: choiceOf(targetId, targetName), ignored: state === "ignored" }),
             })}
           />
         )}

@@ -3,12 +3,10 @@ import { allowanceRateInput, type AllowanceRateInput } from "@hr/rules/trips/all
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
-import { FormSheet } from "../../../forms/form-frames.tsx";
+import { SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
-import { useCommonText } from "../../../text/common-text.ts";
-import { Button } from "../../../ui/button.tsx";
 import { useAllowancesText } from "./text.ts";
 
 const SAVE_RATE = graphql(`
@@ -23,35 +21,33 @@ const DELETE_RATE = graphql(`
   }
 `);
 
-export function RateSheet({ rate, onClose }: { rate?: AllowanceRateInput; onClose: () => void }): ReactNode {
+export function RateSheet({ item: rate, onClose }: SettingSheetProps<AllowanceRateInput & { id: string }>): ReactNode {
   const t = useAllowancesText();
-  const common = useCommonText();
   const money = useAccountingMoney();
   const today = useToday();
   const saveRate = useApiMutation(SAVE_RATE);
   const deleteRate = useApiMutation(DELETE_RATE);
-  const id = rate?.id;
+
   const form = useForm({
     initial: {
       validFrom: rate?.validFrom ?? today,
-      home: rate ? money.toTyped(rate.home) : "",
-      abroad: rate ? money.toTyped(rate.abroad) : "",
+      home: money.toTyped(rate?.home),
+      abroad: money.toTyped(rate?.abroad),
     },
     async save({ validFrom, home, abroad }) {
       const amounts = { home: money.parse(home, "home"), abroad: money.parse(abroad, "abroad") };
-      await saveRate({ input: parseInput(allowanceRateInput, { id, validFrom, ...amounts }) });
+      await saveRate({ input: parseInput(allowanceRateInput, { id: rate?.id, validFrom, ...amounts }) });
       onClose();
     },
   });
 
   return (
-    <FormSheet
+    <SettingSheet
       form={form}
       title={t("rates")}
-      otherActions={
-        id ? <Button kind="danger" label={common("delete")} onPress={() => deleteRate({ id }).then(onClose)} /> : null
-      }
       onClose={onClose}
+      item={rate}
+      onDelete={({ id }) => deleteRate({ id })}
     >
       <form.Field name="validFrom">
         {(field) => <field.Date label={t("validFrom")} hint={t("claimedHint")} />}
@@ -60,6 +56,6 @@ export function RateSheet({ rate, onClose }: { rate?: AllowanceRateInput; onClos
         {(field) => <field.Text kind="decimal" label={money.label(t("home"))} hint={t("zeroHint")} />}
       </form.Field>
       <form.Field name="abroad">{(field) => <field.Text kind="decimal" label={money.label(t("abroad"))} />}</form.Field>
-    </FormSheet>
+    </SettingSheet>
   );
 }

@@ -8,7 +8,7 @@ import { useForm } from "../../../forms/use-form.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
-import type { Lookup } from "../../../ui/lookup-field.tsx";
+import { choiceOf, type Lookup } from "../../../ui/lookup-field.tsx";
 import type { PrepaidItem } from "../trip-query.ts";
 import { useTripRequestText } from "./text.ts";
 
@@ -42,8 +42,8 @@ export function PrepaidItemSheet({ item, onSave, onRemove, onClose }: Props): Re
   const money = useAccountingMoney();
   const form = useForm({
     initial: {
-      category: item ? { id: item.categoryId, name: item.categoryName } : null,
-      amount: item ? money.toTyped(item.amount) : "",
+      category: choiceOf(item?.categoryId, item?.categoryName),
+      amount: money.toTyped(item?.amount),
       description: item?.description ?? "",
     },
     async save({ category, amount, description }) {

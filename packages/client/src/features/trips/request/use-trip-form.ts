@@ -59,7 +59,7 @@ export function useTripForm(trip: Trip | null): Form<TripValues> {
       end: trip?.end ?? tomorrow,
       project: choiceOf(trip?.projectId, trip?.projectName),
       customer: choiceOf(trip?.customerId, trip?.customerName),
-      budget: trip ? money.toTyped(trip.budget) : "",
+      budget: money.toTyped(trip?.budget),
       advance: trip?.advance ? money.toTyped(trip.advance) : "",
       prepaidItems: trip?.prepaidItems ?? [],
     },
@@ -69,7 +69,7 @@ export function useTripForm(trip: Trip | null): Form<TripValues> {
         projectId: values.project?.id,
         customerId: values.customer?.id,
         budget: money.parse(values.budget, "budget"),
-        advance: values.advance.trim() === "" ? 0 : money.parse(values.advance, "advance"),
+        advance: money.parseOptional(values.advance, "advance") ?? 0,
         prepaidItems: values.prepaidItems,
       });
       checkTripRequest(input);

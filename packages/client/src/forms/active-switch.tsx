@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { useBinding } from "../../forms/bound-fields.tsx";
-import { useCommonText } from "../../text/common-text.ts";
-import { SwitchField } from "../../ui/switch-field.tsx";
+import { useCommonText } from "../text/common-text.ts";
+import { SwitchField } from "../ui/switch-field.tsx";
+import { useBinding } from "./bound-fields.tsx";
 
 /** The control of a form's `active` field. Records are archived with it, and never deleted. */
 export function ActiveSwitch(): ReactNode {

@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from "react";
+import { useCommonText } from "../text/common-text.ts";
+import { AddFooter } from "../ui/add-footer.tsx";
+import { Button } from "../ui/button.tsx";
+import { List, type ListProps } from "../ui/list.tsx";
+import { Screen } from "../ui/screen.tsx";
+import { FormSheet } from "./form-frames.tsx";
+import type { FormStatus } from "./use-form.ts";
+
+export interface SettingSheetProps<Item> {
+  /** Null for a new one. */
+  item: Item | null;
+  onClose: () => void;
+}
+
+interface Props<Item> extends ListProps<Item> {
+  addLabel: string;
+  sheet: (props: SettingSheetProps<Item>) => ReactNode;
+}
+
+/** A list of small settings, each edited in a sheet. */
+export function SettingList<Item>({ addLabel, row, sheet, ...list }: Props<Item>): ReactNode {
+  const [open, setOpen] = useState<{ item: Item | null } | null>(null);
+  return (
+    <Screen scroll={false} footer={<AddFooter label={addLabel} onPress={() => setOpen({ item: null })} />}>
+      <List {...list} row={(item) => ({ ...row(item), onPress: () => setOpen({ item }) })} />
+      {open && sheet({ item: open.item, onClose: () => setOpen(null) })}
+    </Screen>
+  );
+}
+
+interface SheetProps<Item> extends SettingSheetProps<Item> {
+  form: FormStatus;
+  title: string;
+  onDelete: (item: Item) => Promise<unknown>;
+  children: ReactNode;
+}
+
+/** The form of a setting that can be deleted. */
+export function SettingSheet<Item>({ item, onDelete, ...sheet }: SheetProps<Item>): ReactNode {
+  const common = useCommonText();
+  const deleteButton = item && (
+    <Button kind="danger" label={common("delete")} onPress={() => onDelete(item).then(sheet.onClose)} />
+  );
+  return <FormSheet {...sheet} otherActions={deleteButton} />;
+}
