@@ -1,10 +1,15 @@
 import type { Language } from "@hr/rules/language";
-import Papa from "papaparse";
-import { batchesOf } from "../database/batches.ts";
-import type { Cell, Table } from "./table.ts";
+import { dsvFormat } from "d3-dsv";
+import type { Cell } from "./table.ts";
 
 export const CSV_DIALECTS = ["international", "italian"] as const;
 export type CsvDialect = (typeof CSV_DIALECTS)[number];
+
+/** A large table can make its rows as they are written, so that they are never all in memory. */
+export interface CsvTable {
+  headings: string[];
+  rows: Iterable<Cell[]>;
+}
 
 const BYTE_ORDER_MARK = "\uFEFF";
 const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
@@ -15,7 +20,6 @@ export function dialectFor(language: Language): CsvDialect {
 
 function cellText(cell: Cell, dialect: CsvDialect): string {
   if (cell === null) return "";
-  // Papa's own escaping would also catch a negative number with a decimal comma.
   if (typeof cell === "string") return STARTS_A_FORMULA.test(cell) ? `'${cell}` : cell;
   if ("date" in cell) return cell.date;
   const text = cell.number.toFixed(cell.decimals);
@@ -23,11 +27,9 @@ function cellText(cell: Cell, dialect: CsvDialect): string {
 }
 
 /** Excel reads a CSV file as UTF-8 only if it starts with a byte order mark. */
-export function writeCsv({ headings, rows }: Table, dialect: CsvDialect): Uint8Array {
-  // Papa adds to one string cell by cell, which for a whole large file takes twice the time and far more memory.
-  const pieces = batchesOf<Cell[]>([headings, ...rows]).map((batch) => {
-    const lines = batch.map((row) => row.map((cell) => cellText(cell, dialect)));
-    return Buffer.from(`${Papa.unparse(lines, { delimiter: dialect === "italian" ? ";" : "," })}\r\n`);
-  });
-  return Buffer.concat([Buffer.from(BYTE_ORDER_MARK), ...pieces]);
+export function writeCsv({ headings, rows }: CsvTable, dialect: CsvDialect): Uint8Array {
+  const format = dsvFormat(dialect === "italian" ? ";" : ",");
+  const lineOf = (row: Cell[]): string => format.formatRow(row.map((cell) => cellText(cell, dialect)));
+  const lines = [lineOf(headings), ...Array.from(rows, lineOf)];
+  return Buffer.concat([Buffer.from(BYTE_ORDER_MARK), Buffer.from(`${lines.join("\r\n")}\r\n`)]);
 }

@@ -5,7 +5,8 @@ import { isCountedInDays, SETTING_LABELS } from "@hr/rules/payroll/pay-codes";
 import { payCodeOf, payTotalsOf, type PayTotal } from "@hr/rules/payroll/pay-lines";
 import { siteNameOf, type MonthHeader, type PayrollMonth, type PayrollPerson } from "@hr/rules/payroll/payroll-month";
 import { PAYROLL_WORDS } from "@hr/rules/payroll/words";
-import type { Cell, Table } from "../../../exports/table.ts";
+import type { CsvTable } from "../../../exports/csv.ts";
+import type { Cell } from "../../../exports/table.ts";
 import type { Sheet } from "../../../exports/workbook.ts";
 import { amountCells, countCell, headingsOf, hoursCell, personCells, versionMark } from "./cells.ts";
 
@@ -16,20 +17,22 @@ const TOTALS = ["totalHours", "totalMinutes", "totalDays"] as const;
 const NO_AMOUNTS = [null, null, null];
 
 /** Each person's days, then their totals. Totals have columns of their own, so that no sum counts a day twice. */
-export function csvTable({ header, people }: PayrollMonth, language: Language): Table {
+export function csvTable({ header, people }: PayrollMonth, language: Language): CsvTable {
   const version = versionMark(header, language);
-  const rows = people.flatMap((person) => [
-    ...detailRows(person, header, language).map((row) => row.concat(NO_AMOUNTS, version)),
-    ...totalsOf(person, header).map(({ code, name, item, minutes, days }) => [
-      ...personCells(person, header),
-      null,
-      code,
-      name[language],
-      ...NO_AMOUNTS,
-      ...amountCells(item, minutes, days),
-      version,
-    ]),
-  ]);
+  const rows = people
+    .values()
+    .flatMap((person) => [
+      ...detailRows(person, header, language).map((row) => row.concat(NO_AMOUNTS, version)),
+      ...totalsOf(person, header).map(({ code, name, item, minutes, days }) => [
+        ...personCells(person, header),
+        null,
+        code,
+        name[language],
+        ...NO_AMOUNTS,
+        ...amountCells(item, minutes, days),
+        version,
+      ]),
+    ]);
   return { headings: headingsOf([...DETAIL, ...TOTALS, "version"], language), rows };
 }
 

@@ -1,7 +1,7 @@
 import type { Translated } from "@hr/rules/language";
 import { toMajorUnits, type MinorUnits } from "@hr/rules/money/currency";
 import { holderForBank } from "@hr/rules/reimbursements/bank-account";
-import { create } from "xmlbuilder2";
+import { writeXml } from "../../../exports/xml.ts";
 import type { Payee } from "../due-payments.ts";
 import { payeesOf, type RunFacts } from "./run-facts.ts";
 
@@ -46,10 +46,6 @@ function credit({ language, run }: RunFacts, { amount, holder, name, iban }: Pay
     CdtrAcct: { Id: { IBAN: iban } },
     RmtInf: { Ustrd: `${REMITTANCE[language]} ${run.number}` },
   };
-}
-
-function writeXml(root: object): Uint8Array {
-  return new TextEncoder().encode(create({ version: "1.0", encoding: "UTF-8" }, root).end({ prettyPrint: true }));
 }
 
 export function sepaFile(facts: RunFacts): Uint8Array {

@@ -1,6 +1,6 @@
+import { XMLParser } from "fast-xml-parser";
 import { readSheet } from "read-excel-file/node";
 import { expect } from "vitest";
-import { convert } from "xmlbuilder2";
 import { refusalOf } from "../../../../test/api-user.ts";
 import { categoryNamed } from "../../../../test/builders/expenses.ts";
 import { aProject } from "../../../../test/builders/organisation.ts";
@@ -23,7 +23,13 @@ async function download(server, hr, id: string, file: string) {
 }
 
 async function downloadXml(server, hr, id: string, file: string) {
-  return convert(String(await download(server, hr, id, file)), { format: "object" });
+  const parser = new XMLParser({
+    ignoreAttributes: false,
+    attributeNamePrefix: "@",
+    textNodeName: "#",
+    parseTagValue: false,
+  });
+  return parser.parse(await download(server, hr, id, file));
 }
 
 const TRANSFER = {
