@@ -4,3 +4,8 @@ begin
   insert into applied_writes (member_id, id) values (member, write) on conflict do nothing;
   return found;
 end $$;
+
+-- A month's punches are read from this index alone. In the table, one person's lie on as many pages as there are punches.
+drop index punches_member_id_work_date_idx;
+create index punches_by_work_date on punches (member_id, work_date, at, arrival)
+  include (org_id, state, kind, offset_minutes);

@@ -1,30 +1,33 @@
+import { datesOf, type CalendarDate } from "../calendar/dates.ts";
 import { groupBy } from "../group-by.ts";
+import { unpack, type Packed } from "../packed.ts";
 import type { AttendanceFacts, PersonFacts } from "./attendance-days.ts";
 import type { Punch } from "./punch.ts";
 
+/** Numbers are written and read several times as quickly as words and dates. */
+export type PunchNumbers = [dayOfPeriod: number, isIn: 0 | 1, epochMilliseconds: number, offsetMinutes: number];
+
 interface PackedPerson extends Omit<PersonFacts, "punches"> {
-  /** In order of time and parted by commas, each as its kind, epoch milliseconds, offset and work date. */
-  punches: string;
+  /** Each day's are in order of time. */
+  punches: Packed<PunchNumbers[]>;
 }
 
-/**
- * Facts with each person's punches as one text. A company's month has tens of thousands, and as objects they take
- * longer to read from the database and to hand to a worker thread than to count.
- */
+/** A company's month has tens of thousands of punches. */
 export interface PackedFacts extends Omit<AttendanceFacts, "people"> {
   people: PackedPerson[];
 }
 
 export function unpackFacts({ people, ...facts }: PackedFacts): AttendanceFacts {
-  return { ...facts, people: people.map(unpackPerson) };
+  const dates = datesOf(facts.period);
+  return { ...facts, people: people.map((person) => unpackPerson(person, dates)) };
 }
 
-function unpackPerson(person: PackedPerson): PersonFacts {
-  const punches = person.punches === "" ? [] : person.punches.split(",").map(unpackPunch);
+function unpackPerson(person: PackedPerson, dates: CalendarDate[]): PersonFacts {
+  const punches = unpack(person.punches).map(([day, isIn, at, offsetMinutes]): Punch => ({
+    kind: isIn ? "in" : "out",
+    at: new Date(at),
+    offsetMinutes,
+    workDate: dates[day] ?? "",
+  }));
   return { ...person, punches: groupBy(punches, ({ workDate }) => workDate) };
-}
-
-function unpackPunch(text: string): Punch {
-  const [kind, at, offset, workDate = ""] = text.split(" ");
-  return { kind: kind === "in" ? "in" : "out", at: new Date(Number(at)), offsetMinutes: Number(offset), workDate };
 }

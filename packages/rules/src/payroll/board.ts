@@ -5,7 +5,14 @@ import { groupBy } from "../group-by.ts";
 import { differencesBetween, type Change } from "./differences.ts";
 import { gapsOf, type Gap } from "./gaps.ts";
 import type { LineKind } from "./line-kinds.ts";
-import { countMonth, daysOf, type MonthFacts, type PayrollMonth } from "./payroll-month.ts";
+import {
+  countMonth,
+  daysOf,
+  unpackMonth,
+  type MonthFacts,
+  type PayrollMonth,
+  type StoredMonth,
+} from "./payroll-month.ts";
 
 export interface WaitingRequest extends Period {
   id: string;
@@ -19,7 +26,7 @@ export interface BoardFacts {
   today: CalendarDate;
   month: MonthFacts;
   /** The newest version, if the month has been closed. */
-  closed: PayrollMonth | null;
+  closed: StoredMonth | null;
   requests: WaitingRequest[];
   /** The Mondays of each person's submitted weeks. Null where nobody keeps a timesheet. */
   submittedWeeks: Map<string, CalendarDate[]> | null;
@@ -44,7 +51,7 @@ type Finding = Pick<BoardLine, "kind" | "date">;
 export function boardLinesOf(facts: BoardFacts): BoardLine[] {
   const days = daysOf(facts.month);
   const now = countMonth(facts.month, days);
-  const differences = facts.closed ? differencesBetween(facts.closed, now) : [];
+  const differences = facts.closed ? differencesBetween(unpackMonth(facts.closed), now) : [];
 
   return [
     ...differences.map((difference): BoardLine => ({ ...difference, kind: "difference", ownerIds: [] })),

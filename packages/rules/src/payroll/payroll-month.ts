@@ -2,6 +2,7 @@ import { attendanceDays } from "../attendance/attendance-days.ts";
 import { unpackFacts, type PackedFacts } from "../attendance/packed-facts.ts";
 import type { AttendanceDay } from "../attendance/work-day.ts";
 import type { CalendarMonth } from "../calendar/dates.ts";
+import { unpack, type Packed } from "../packed.ts";
 import type { PayCode } from "./pay-codes.ts";
 import { payLinesOf, type PayLine } from "./pay-lines.ts";
 
@@ -27,10 +28,20 @@ export interface PayrollPerson extends Payee {
   lines: PayLine[];
 }
 
-/** All that a month's files need. A closed version stores exactly this. */
+/** All that a month's files need. */
 export interface PayrollMonth {
   header: MonthHeader;
   people: PayrollPerson[];
+}
+
+interface StoredPerson extends Omit<PayrollPerson, "lines"> {
+  lines: Packed<PayLine[]>;
+}
+
+/** A `PayrollMonth` as a closed version stores it. */
+export interface StoredMonth {
+  header: MonthHeader;
+  people: StoredPerson[];
 }
 
 /** The records as they stand now. Plain data, so that a worker thread can do the counting. */
@@ -41,7 +52,7 @@ export interface MonthFacts {
 }
 
 /** A closed version, or the facts of an open month. */
-export type MonthSource = PayrollMonth | MonthFacts;
+export type MonthSource = StoredMonth | MonthFacts;
 
 /** Every day of the month, by person. */
 export function daysOf({ attendance }: MonthFacts): Map<string, AttendanceDay[]> {
@@ -57,9 +68,13 @@ export function countMonth({ header, payees }: MonthFacts, daysById: Map<string,
   return { header, people };
 }
 
+export function unpackMonth({ header, people }: StoredMonth): PayrollMonth {
+  return { header, people: people.map((person) => ({ ...person, lines: unpack(person.lines) })) };
+}
+
 /** With a site, only the days worked there: someone who moved is split between the two. */
 export function payrollMonthOf(source: MonthSource, siteId?: string | null): PayrollMonth {
-  const { header, people } = "attendance" in source ? countMonth(source, daysOf(source)) : source;
+  const { header, people } = "attendance" in source ? countMonth(source, daysOf(source)) : unpackMonth(source);
   if (!siteId) return { header, people };
 
   return {

@@ -1,9 +1,10 @@
 import { attendanceDays, type AttendanceFacts } from "@hr/rules/attendance/attendance-days";
 import type { DayLeave } from "@hr/rules/attendance/day-facts";
-import { unpackFacts, type PackedFacts } from "@hr/rules/attendance/packed-facts";
+import { unpackFacts, type PackedFacts, type PunchNumbers } from "@hr/rules/attendance/packed-facts";
 import type { AttendanceDay } from "@hr/rules/attendance/work-day";
 import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
+import type { Packed } from "@hr/rules/packed";
 import { termsOn } from "@hr/rules/people/terms";
 import { sql } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
@@ -63,7 +64,7 @@ export async function loadPackedFacts(
     calendar,
     addedOn: addedOn.get(memberId) ?? calendar.hireDate,
     today: todayIn(termsOn(calendar.terms, todayIn(organisation.timeZone)).timeZone),
-    punches: punches.get(memberId) ?? "",
+    punches: punches.get(memberId) ?? "[]",
     leave: Map.groupBy(leave.get(memberId) ?? [], ({ date }) => date),
     trips: trips.get(memberId) ?? [],
     smartWorking: new Set(smartWorking.get(memberId)?.map(({ date }) => date)),
@@ -84,15 +85,14 @@ async function loadPackedPunches(
   db: Db,
   memberIds: string[],
   { start, end }: Period,
-): Promise<Map<string, string | null>> {
-  const { rows } = await sql<{ id: string; punches: string | null }>`
-    select person.id, (
-      select string_agg(
-        concat_ws(' ', kind, (date_part('epoch', at) * 1000)::bigint, offset_minutes, work_date), ',' order by at, arrival
-      )
+): Promise<Map<string, Packed<PunchNumbers[]>>> {
+  const { rows } = await sql<{ id: string; punches: Packed<PunchNumbers[]> }>`
+    select person.id, to_json(array(
+      select array[work_date - ${start}::date, (kind = 'in')::int, (date_part('epoch', at) * 1000)::bigint, offset_minutes]
       from punches
       where member_id = person.id and work_date between ${start} and ${end} and state = 'recorded'
-    ) as punches
+      order by work_date, at, arrival
+    ))::text as punches
     from unnest(${memberIds}::uuid[]) as person (id)
   `.execute(db);
   return new Map(rows.map(({ id, punches }) => [id, punches]));

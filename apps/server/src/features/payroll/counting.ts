@@ -3,7 +3,13 @@ import { boardLinesOf, type BoardFacts, type BoardLine } from "@hr/rules/payroll
 import { differencesBetween, type Difference } from "@hr/rules/payroll/differences";
 import { gapsOf, type Gap } from "@hr/rules/payroll/gaps";
 import type { MonthSelection } from "@hr/rules/payroll/inputs";
-import { payrollMonthOf, type MonthFacts, type MonthSource, type PayrollMonth } from "@hr/rules/payroll/payroll-month";
+import {
+  payrollMonthOf,
+  unpackMonth,
+  type MonthFacts,
+  type MonthSource,
+  type StoredMonth,
+} from "@hr/rules/payroll/payroll-month";
 import { offMainThread } from "../../exports/off-main-thread.ts";
 
 export function findBoardLines(facts: BoardFacts): BoardLine[] {
@@ -14,12 +20,15 @@ export function findGaps({ source, selection }: { source: MonthSource; selection
   return gapsOf(payrollMonthOf(source, selection.siteId));
 }
 
-export function draftVersion({ facts, closed }: { facts: MonthFacts; closed: PayrollMonth | null }): {
+export function draftVersion({ facts, closed }: { facts: MonthFacts; closed: StoredMonth | null }): {
   peopleJson: string;
   differences: Difference[];
 } {
   const now = payrollMonthOf(facts);
-  return { peopleJson: JSON.stringify(now.people), differences: closed ? differencesBetween(closed, now) : [] };
+  return {
+    peopleJson: JSON.stringify(now.people),
+    differences: closed ? differencesBetween(unpackMonth(closed), now) : [],
+  };
 }
 
 export const findBoardLinesInThread = offMainThread(import.meta.url, findBoardLines);

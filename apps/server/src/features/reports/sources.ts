@@ -7,6 +7,9 @@ import { anyOf } from "../../database/sql.ts";
 import { rechargeableExpenses } from "../recharge/rechargeable-expenses.ts";
 import { attendanceSource } from "./attendance-source.ts";
 
+// Few weeks are not approved, so it is quicker to look among those.
+const IN_APPROVED_WEEK = sql`not exists (select from timesheet_weeks where id = week_id and status <> 'approved')`;
+
 /**
  * The records of a report type. Each has `id`, `subject_id` (what it opens), `member_id`, `date` and `description`,
  * the ids of the things that it names, and a column for each of the type's measures.
@@ -36,7 +39,7 @@ function hoursSource({ approvedOnly, billableOnly }: ReportQuery): RawBuilder<un
       minutes as logged, case when billable then minutes else 0 end as billable
     from time_entries as entry
     left join projects on projects.id = project_id
-    where ${approvedOnly ? sql`week_id in (select id from timesheet_weeks where status = 'approved')` : sql`true`}
+    where ${approvedOnly ? IN_APPROVED_WEEK : sql`true`}
       and ${billableOnly ? sql`billable` : sql`true`}`;
 }
 

@@ -1,7 +1,8 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import type { Packed } from "@hr/rules/packed";
 import type { MonthSelection } from "@hr/rules/payroll/inputs";
 import type { PayLine } from "@hr/rules/payroll/pay-lines";
-import type { MonthHeader, PayrollMonth } from "@hr/rules/payroll/payroll-month";
+import type { MonthHeader, StoredMonth } from "@hr/rules/payroll/payroll-month";
 import { sql } from "kysely";
 import { notAllowed } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
@@ -40,13 +41,13 @@ export function findVersion(
 export function selectVersionPeople(db: Db, versionId: string) {
   return db
     .selectFrom("monthVersionPeople")
-    .select(["memberId as id", "name", "payrollNumber", "siteIds", sql<PayLine[]>`lines`.as("lines")])
+    .select(["memberId as id", "name", "payrollNumber", "siteIds", sql<Packed<PayLine[]>>`lines::text`.as("lines")])
     .where("versionId", "=", versionId)
     .orderBy("name")
     .orderBy("memberId");
 }
 
-export async function loadClosedMonth(db: Db, selection: MonthSelection): Promise<PayrollMonth | null> {
+export async function loadClosedMonth(db: Db, selection: MonthSelection): Promise<StoredMonth | null> {
   const version = await findVersion(db, selection);
   if (!version) return null;
   return { header: version.header, people: await selectVersionPeople(db, version.id).execute() };
