@@ -19,9 +19,24 @@ import { seedFirstPaymentRun } from "./reimbursements.ts";
 
 export async function seedExpenses(demo: Demo): Promise<void> {
   await seedExpenseSettings(demo);
-  for (const claim of PAID_CLAIMS) await seedReport(demo, claim, await seedLines(demo, claim));
+  const paid: ExpenseInput[] = [];
+  for (const claim of PAID_CLAIMS) {
+    const lines = await seedLines(demo, claim);
+    await seedReport(demo, claim, lines);
+    paid.push(...lines);
+  }
   await seedFirstPaymentRun(demo);
   for (const claim of CLAIMS) await seedReport(demo, claim, await seedLines(demo, claim));
+  await seedWaitingRaise(demo, paid);
+}
+
+async function seedWaitingRaise(demo: Demo, paid: ExpenseInput[]): Promise<void> {
+  const purchase = paid.find(({ journey }) => !journey);
+  if (!purchase?.amount) return;
+  const input = { ...purchase, amount: purchase.amount + 4_00 };
+  await act(demo, personNamed(demo, FOUNDER.name), localTime(addDays(demo.period.end, -1), "11:40"), (context) =>
+    amendExpense(context, { input, reason: "The card's fee was left out." }),
+  );
 }
 
 async function seedLines(

@@ -37,12 +37,26 @@ export async function approvedExpenses({ employee, manager }, ...lines) {
   return expenses;
 }
 
+/** The same, paid. */
+export async function paidExpenses(company, ...lines) {
+  await setUpPayments(company);
+  const expenses = await approvedExpenses(company, ...lines);
+  await payEveryone(company.hr);
+  return expenses;
+}
+
+/** Gives the id of the expense's report. */
 export async function amend(hr, expense, changes) {
-  const { revision } = await readExpense(hr, expense, "revision");
+  const { revision, reportId } = await readExpense(hr, expense, "revision reportId");
   await hr.send(AMEND_EXPENSE, {
     input: { ...expense, ...changes, editedFrom: revision },
     reason: "As on the receipt.",
   });
+  return reportId;
+}
+
+export async function raiseAndApprove({ hr, manager }, expense, amount: number) {
+  await approve(manager, await amend(hr, expense, { amount }));
 }
 
 /** Gives the id of the employee's trip. */

@@ -54,6 +54,10 @@ export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
   },
   REPORT_EMPTY: { en: "Choose at least one expense.", it: "Scegli almeno una spesa." },
   NOTHING_AMENDED: { en: "You have not changed anything.", it: "Non hai modificato nulla." },
+  RAISE_WAITING: {
+    en: "A raise of this expense is waiting for approval. Amend it once that is decided.",
+    it: "Un aumento di questa spesa è in attesa di approvazione. Rettificala dopo la decisione.",
+  },
   POLICY_EXISTS: {
     en: "There is already a policy for this profile and category. Edit that one.",
     it: "Esiste già una regola per questo profilo e questa categoria. Modifica quella.",

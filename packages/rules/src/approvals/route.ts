@@ -19,6 +19,15 @@ export interface Roster {
 
 const HR = null;
 
+/** As if these people had left, so that their steps go to someone else. */
+export function rosterWithout({ people, hrIds, fallbackId }: Roster, barredIds: string[]): Roster {
+  return {
+    people: new Map([...people].filter(([id]) => !barredIds.includes(id))),
+    hrIds: hrIds.filter((id) => !barredIds.includes(id)),
+    fallbackId,
+  };
+}
+
 /** Who decides a step that is meant for this approver. It is never the requester. */
 export function approverFor(meantFor: ApproverId, requester: Requester, roster: Roster): ApproverId {
   const canDecide = (id: ApproverId): id is string => id !== null && id !== requester.id && roster.people.has(id);

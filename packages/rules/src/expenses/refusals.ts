@@ -15,6 +15,7 @@ export type ExpensesRefusal =
   | "EXPENSE_IN_OTHER_REPORT"
   | "REPORT_EMPTY"
   | "NOTHING_AMENDED"
+  | "RAISE_WAITING"
   | "POLICY_EXISTS"
   | "RATE_EXISTS"
   | "RATE_FOR_OWN_CURRENCY";

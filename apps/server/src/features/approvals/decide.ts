@@ -1,5 +1,5 @@
 import { checkDecision, type DecisionInput } from "@hr/rules/approvals/decision";
-import { approverFor } from "@hr/rules/approvals/route";
+import { approverFor, rosterWithout } from "@hr/rules/approvals/route";
 import { nextStepStatus } from "@hr/rules/approvals/step-lifecycle";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requireEmployee } from "../../context/permissions.ts";
@@ -72,7 +72,7 @@ async function reachStep(context: MemberContext, round: Round, step: Step): Prom
     .updateTable("approvalSteps")
     .set({
       status: nextStepStatus(step.status, "reach"),
-      approverId: approverFor(step.approverId, requester, roster),
+      approverId: approverFor(step.approverId, requester, rosterWithout(roster, round.raiserIds)),
       reachedAt: context.now,
     })
     .where("id", "=", step.id)

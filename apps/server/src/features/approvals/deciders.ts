@@ -2,13 +2,14 @@ import { sql } from "kysely";
 import type { Member, OrganisationContext } from "../../context/context.ts";
 import { anyOf } from "../../database/sql.ts";
 import { selectDelegationsInForce } from "./roster.ts";
+import type { Round } from "./rounds.ts";
 
 /** A literal, so that a prepared statement can use the index of waiting steps. */
 export const WAITING = sql.lit("waiting" as const);
 
 /**
  * A row for each step and each person whom it is for: its approver or else everyone in HR, and today's delegates
- * of those. The requester is never one of them, and never acts through a delegate.
+ * of those. The requester and whoever raised the amount are never among them, and never act through a delegate.
  */
 export function selectDeciders(context: OrganisationContext) {
   const { db } = context;
@@ -24,7 +25,8 @@ export function selectDeciders(context: OrganisationContext) {
     .innerJoin(inPerson.unionAll(byDelegate).as("decider"), "decider.approverId", "approver.id")
     .where("approver.active", "=", true)
     .whereRef("approver.id", "!=", "round.requesterId")
-    .whereRef("decider.memberId", "!=", "round.requesterId");
+    .whereRef("decider.memberId", "!=", "round.requesterId")
+    .where(sql<boolean>`approver.id <> all(round.raiser_ids) and decider.member_id <> all(round.raiser_ids)`);
 }
 
 /** The ids of the steps that wait for this person now. */
@@ -48,7 +50,7 @@ export function loadDeciders(
     .execute();
 }
 
-/** HR may decide or reassign any step, whomever it waits for, unless the request is their own. */
-export function mayStepIn(member: Member, { requesterId }: { requesterId: string }): boolean {
-  return member.role === "hr" && requesterId !== member.id;
+/** HR may decide or reassign any step, whomever it waits for, unless they made the request or raised its amount. */
+export function mayStepIn(member: Member, { requesterId, raiserIds }: Round): boolean {
+  return member.role === "hr" && requesterId !== member.id && !raiserIds.includes(member.id);
 }

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { requireEmployee } from "../../context/permissions.ts";
 import { anyOf } from "../../database/sql.ts";
@@ -19,8 +20,12 @@ interface RecordedStep extends Step {
   comment: string;
 }
 
+interface RecordedRound extends Round {
+  raisedByName: string | null;
+}
+
 interface History {
-  rounds: (Round & { steps: (RecordedStep & { hasNobody: boolean })[] })[];
+  rounds: (RecordedRound & { steps: (RecordedStep & { hasNobody: boolean })[] })[];
   stepToDecide: string | null;
 }
 
@@ -43,7 +48,7 @@ export async function loadHistory(context: MemberContext, subjectId: string): Pr
   };
 }
 
-function loadRounds({ db }: MemberContext, subjectId: string): Promise<Round[]> {
+function loadRounds({ db }: MemberContext, subjectId: string): Promise<RecordedRound[]> {
   // Devices choose some records' ids. An id belongs to whoever submitted it first, so copying one reveals nothing.
   const owner = db
     .selectFrom("approvalRounds")
@@ -52,6 +57,8 @@ function loadRounds({ db }: MemberContext, subjectId: string): Promise<Round[]> 
     .orderBy("sequence")
     .limit(1);
   return selectRounds(db)
+    .leftJoin("members as raiser", (join) => join.on("raiser.id", "=", sql`raiser_ids[cardinality(raiser_ids)]`))
+    .select("raiser.name as raisedByName")
     .where("subjectId", "=", subjectId)
     .where("requesterId", "=", owner)
     .orderBy("sequence", "desc")

@@ -23,7 +23,8 @@ function selectInbox(context: MemberContext, scope: InboxScope) {
     .innerJoin("approvalSteps as step", "step.roundId", "round.id")
     .where("round.status", "=", WAITING)
     .where("step.status", "=", WAITING)
-    .where("requesterId", "!=", member.id);
+    .where("requesterId", "!=", member.id)
+    .where(sql<boolean>`${member.id} <> all(raiser_ids)`);
   const own = selectStepsWaitingFor(context, member.id);
   return waiting
     .$if(scope === "me" || member.role !== "hr", (items) => items.where("step.id", "in", own))

@@ -1,4 +1,5 @@
 import type { ReassignmentInput } from "@hr/rules/approvals/decision";
+import { rosterWithout } from "@hr/rules/approvals/route";
 import { nextStepStatus } from "@hr/rules/approvals/step-lifecycle";
 import { APPROVER_KIND_NAMES } from "@hr/rules/approvals/workflow-text";
 import { Refusal } from "@hr/rules/refusals/refusal";
@@ -18,7 +19,8 @@ export async function reassignStep(context: MemberContext, { stepId, approverId 
 
   const status = nextStepStatus(step.status, "reassign");
   if (approverId === round.requesterId) throw new Refusal("APPROVER_IS_REQUESTER", { field: "approverId" });
-  const approver = requireApprover(await loadRoster(context, [approverId]), approverId, "approverId");
+  const roster = rosterWithout(await loadRoster(context, [approverId]), round.raiserIds);
+  const approver = requireApprover(roster, approverId, "approverId");
 
   await releaseApprovers(context, [round]);
   await db

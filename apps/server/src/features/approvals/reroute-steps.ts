@@ -1,4 +1,4 @@
-import { approverFor, type ApproverId } from "@hr/rules/approvals/route";
+import { approverFor, rosterWithout, type ApproverId } from "@hr/rules/approvals/route";
 import { OPEN_STEP_STATUSES } from "@hr/rules/approvals/step-lifecycle";
 import { sql } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
@@ -35,7 +35,7 @@ export async function rerouteSteps(
   const moves = steps
     .map((step) => {
       const requester = { id: step.requesterId, managerId: step.requesterManagerId };
-      return { ...step, newApproverId: approverFor(meantFor(step), requester, roster) };
+      return { ...step, newApproverId: approverFor(meantFor(step), requester, rosterWithout(roster, step.raiserIds)) };
     })
     .filter(({ approverId, newApproverId }) => newApproverId !== approverId);
   if (moves.length === 0) return;

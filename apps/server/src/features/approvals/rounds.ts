@@ -19,6 +19,8 @@ export interface Round extends Period {
   requesterId: string;
   requesterName: string;
   requesterManagerId: string | null;
+  /** The HR members whose amendments raised the amount. */
+  raiserIds: string[];
   submittedAt: Date;
   endedAt: Date | null;
   title: string;
@@ -39,7 +41,7 @@ export function selectRounds(db: Db) {
   return db
     .selectFrom("approvalRounds as round")
     .innerJoin("members as requester", "requester.id", "round.requesterId")
-    .select(["round.id", "subject", "subjectId", "round.status", "submittedAt", "endedAt"])
+    .select(["round.id", "subject", "subjectId", "round.status", "submittedAt", "endedAt", "raiserIds"])
     .select(["requesterId", "requester.name as requesterName", "requester.managerId as requesterManagerId"])
     .select([
       "round.startDate as start",

@@ -1,4 +1,4 @@
-import { routeOf } from "@hr/rules/approvals/route";
+import { rosterWithout, routeOf } from "@hr/rules/approvals/route";
 import type { Subject } from "@hr/rules/approvals/subjects";
 import type { Period } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
@@ -39,18 +39,22 @@ export function inboxLineOf({ period, title = "", amount, minutes, days, warning
 }
 
 /** Starts a round. Its steps are copied from the workflow now, so later edits do not touch it. */
-export async function startApproval(context: MemberContext, submission: Submission): Promise<void> {
+export async function startApproval(
+  context: MemberContext,
+  submission: Submission,
+  raiserIds: string[] = [],
+): Promise<void> {
   const { db, member, now } = context;
   const { subject, id, requesterId, amount = 0 } = submission;
 
   const requester = requesterId === member.id ? member : await loadRequester(db, requesterId);
   const steps = await loadStepsFor(db, subject, requester);
   const roster = await loadRoster(context, [requester.managerId, ...steps.map(({ personId }) => personId)]);
-  const route = routeOf(steps, { requester, amount }, roster);
+  const route = routeOf(steps, { requester, amount }, rosterWithout(roster, raiserIds));
 
   const round = await db
     .insertInto("approvalRounds")
-    .values({ subject, subjectId: id, requesterId, submittedAt: now, ...inboxLineOf(submission) })
+    .values({ subject, subjectId: id, requesterId, raiserIds, submittedAt: now, ...inboxLineOf(submission) })
     .returning(["id", "subject", "subjectId", "requesterId"])
     .executeTakeFirstOrThrow();
   await db

@@ -4,7 +4,7 @@ import { SUBJECTS } from "@hr/rules/approvals/subjects";
 import { builder } from "../../graphql/builder.ts";
 
 export const SubjectType = builder.enumType("Subject", { values: SUBJECTS });
-const RoundStatusType = builder.enumType("ApprovalRoundStatus", { values: ROUND_STATUSES });
+export const RoundStatusType = builder.enumType("ApprovalRoundStatus", { values: ROUND_STATUSES });
 const StepStatusType = builder.enumType("ApprovalStepStatus", { values: STEP_STATUSES });
 
 const SubmissionType = builder.simpleInterface("Submission", {
@@ -54,6 +54,7 @@ const RoundType = builder.simpleObject("ApprovalRound", {
   fields: (t) => ({
     id: t.field({ type: "Id" }),
     status: t.field({ type: RoundStatusType }),
+    raisedByName: t.string({ nullable: true, description: "The HR member whose amendment started the round." }),
     endedAt: t.field({ type: "Instant", nullable: true }),
     steps: t.field({ type: [StepType] }),
   }),

@@ -1,3 +1,4 @@
+import type { RoundStatus } from "@hr/rules/approvals/round-lifecycle";
 import type { ExpenseFacts, SuggestedField } from "@hr/rules/expenses/expense";
 import type { ExpenseLine, ExpenseWarning } from "@hr/rules/expenses/review";
 import { sql } from "kysely";
@@ -8,6 +9,7 @@ export interface Amendment {
   at: string;
   amendedByName: string;
   reason: string;
+  approval: RoundStatus | null;
   before: ExpenseFacts;
   after: ExpenseFacts;
   /** The receipt that was replaced. */
@@ -51,7 +53,7 @@ const receipts = sql<Receipt[]>`(
 
 const amendments = sql<Amendment[]>`case when expenses.amended_by is null then '[]' else (
   select json_agg(json_build_object(
-    'at', at, 'amendedByName', members.name, 'reason', reason, 'before', before, 'after', after,
+    'at', at, 'amendedByName', members.name, 'reason', reason, 'approval', approval, 'before', before, 'after', after,
     'oldReceipt', (select ${RECEIPT_AS_JSON} from receipts where receipts.id = old_receipt_id),
     'newReceiptId', new_receipt_id
   ) order by amendment.id)

@@ -3,6 +3,7 @@ import { EXPENSE_STATUSES } from "@hr/rules/expenses/lifecycle";
 import { WARNING_KINDS } from "@hr/rules/expenses/review";
 import { builder } from "../../graphql/builder.ts";
 import { pageType } from "../../graphql/paging.ts";
+import { RoundStatusType } from "../approvals/types.ts";
 import { ReceiptType } from "../receipts/types.ts";
 import type { Amendment } from "./select-expenses.ts";
 
@@ -81,6 +82,11 @@ const AmendmentType = builder.objectRef<Amendment>("ExpenseAmendment").implement
     at: t.field({ type: "Instant", resolve: ({ at }) => new Date(at) }),
     amendedByName: t.exposeString("amendedByName"),
     reason: t.exposeString("reason"),
+    approval: t.expose("approval", {
+      type: RoundStatusType,
+      nullable: true,
+      description: "A raise of a paid expense counts only once approved. Null for what took effect at once.",
+    }),
     before: t.expose("before", { type: ExpenseVersionType }),
     after: t.expose("after", { type: ExpenseVersionType }),
     oldReceipt: t.expose("oldReceipt", { type: ReceiptType, nullable: true }),

@@ -7,7 +7,9 @@ import {
   aRun,
   duePayments,
   MARK_RUN_PAID,
+  paidExpenses,
   payEveryone,
+  raiseAndApprove,
   RECORD_REPAYMENT,
   setUpPayments,
 } from "../../../test/builders/reimbursements.ts";
@@ -20,13 +22,6 @@ async function aTripWithAdvance(company, advance: number) {
   const tripId = await aPaidAdvance(company, advance);
   await approvedExpenses(company, { amount: 878_00, tripId });
   return tripId;
-}
-
-async function aPaidExpense(company, amount: number) {
-  await setUpPayments(company);
-  const [expense] = await approvedExpenses(company, { amount });
-  await payEveryone(company.hr);
-  return expense;
 }
 
 function payBack({ hr, employee }, amount: number) {
@@ -105,17 +100,19 @@ test("nobody pays back more than they still owe", async ({ company }) => {
 });
 
 test("lowering a paid expense leaves the difference owing", async ({ company }) => {
-  await amend(company.hr, await aPaidExpense(company, 50_00), { amount: 45_00 });
+  const [expense] = await paidExpenses(company, { amount: 50_00 });
+
+  await amend(company.hr, expense, { amount: 45_00 });
 
   expect(await duePayments(company.hr, "corrections owedAfter")).toEqual([{ corrections: -5_00, owedAfter: 5_00 }]);
 });
 
 test("a second correction starts from the first", async ({ company }) => {
-  const expense = await aPaidExpense(company, 50_00);
-  await amend(company.hr, expense, { amount: 60_00 });
+  const [expense] = await paidExpenses(company, { amount: 50_00 });
+  await raiseAndApprove(company, expense, 60_00);
   await payEveryone(company.hr);
 
-  await amend(company.hr, expense, { amount: 62_00 });
+  await raiseAndApprove(company, expense, 62_00);
 
   expect(await duePayments(company.hr, "amount")).toEqual([{ amount: 2_00 }]);
 });

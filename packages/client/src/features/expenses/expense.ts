@@ -70,6 +70,7 @@ export const EXPENSE = graphql(
         at
         amendedByName
         reason
+        approval
         before {
           ...ExpenseFacts
         }

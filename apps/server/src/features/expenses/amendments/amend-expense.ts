@@ -1,5 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
+import { waitingRaiseOf } from "@hr/rules/expenses/amendments";
 import { expenseFacts, type ExpenseFacts, type ExpenseInput } from "@hr/rules/expenses/expense";
 import { isEditable } from "@hr/rules/expenses/lifecycle";
 import { frozenRates, isRaise } from "@hr/rules/expenses/price";
@@ -9,18 +9,17 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
 import { lockMember } from "../../../context/lock-member.ts";
 import { notAllowed, requireHr } from "../../../context/permissions.ts";
-import { dropApproval } from "../../approvals/drop-approval.ts";
+import { restartApproval } from "../../approvals/restart-approval.ts";
 import { reviseApproval } from "../../approvals/revise-approval.ts";
-import { startApproval } from "../../approvals/start-approval.ts";
 import type { PreparedFile } from "../../receipts/prepare-file.ts";
 import { replaceReceipt } from "../../receipts/store-receipt.ts";
 import { moveReport } from "../expense-reports/move-report.ts";
 import { checkNotBeingPaid } from "../expense-reports/reimburse-reports.ts";
 import { loadHeading, type ReportHeading } from "../expense-reports/report-queries.ts";
 import { reviewReport } from "../expense-reports/review-report.ts";
-import { columnsOf, resolveInput } from "../resolve-input.ts";
+import { resolveInput } from "../resolve-input.ts";
 import { findExpense, type Expense } from "../select-expenses.ts";
-import { reportTripSpend } from "../trip-spend.ts";
+import { applyAmendment } from "./apply-amendment.ts";
 import { recordAmendment } from "./record-amendment.ts";
 
 interface AmendmentRequest {
@@ -39,19 +38,23 @@ export async function amendExpense(
   requireHr(context.member);
 
   const { expense, report } = await lockSubmitted(context, expenseId);
+  if (waitingRaiseOf(expense)) throw new Refusal("RAISE_WAITING");
   const before = expenseFacts.parse(expense);
   const after = await resolveAmended(context, expense, input);
   if (!file && isDeepStrictEqual(before, after)) throw new Refusal("NOTHING_AMENDED");
 
-  await context.db
-    .updateTable("expenses")
-    .set({ ...columnsOf(after), amendedBy: context.member.id, revision: randomUUID() })
-    .where("id", "=", expenseId)
-    .execute();
   const newReceiptId = file && (await replaceReceipt(context, { expenseId, oldReceiptId }, file));
-  await recordAmendment(context, report, { expenseId, reason, before, after, oldReceiptId, newReceiptId });
-  await reportTripSpend(context, [before.trip?.id, after.trip?.id]);
-  await updateApproval(context, report, isRaise(before, after));
+  const amendment = { expenseId, reason, before, after, oldReceiptId, newReceiptId };
+  const isRaised = isRaise(before, after);
+  if (isRaised && report.status === "reimbursed") {
+    // A paid report cannot go back to its owner, so the raise waits alone and a rejection undoes nothing.
+    await recordAmendment(context, report, { ...amendment, approval: "waiting" });
+    await restartApproval(context, (await reviewReport(context, report)).submission);
+  } else {
+    await applyAmendment(context, expenseId, amendment);
+    await recordAmendment(context, report, { ...amendment, approval: null });
+    await updateApproval(context, report, isRaised);
+  }
   return expenseId;
 }
 
@@ -87,15 +90,14 @@ async function resolveAmended(context: MemberContext, stored: Expense, input: Ex
 }
 
 async function updateApproval(context: MemberContext, report: ReportHeading, isRaised: boolean): Promise<void> {
-  // A paid report stays paid: the amendment's row carries the difference.
+  // A paid report stays paid: the next run carries the difference.
   if (report.status === "reimbursed") return;
 
   const { submission } = await reviewReport(context, report);
   if (isRaised) {
     await checkNotBeingPaid(context.db, report.id);
-    await dropApproval(context, report.id);
     await moveReport(context, report, "raise");
-    await startApproval(context, submission);
+    await restartApproval(context, submission);
   } else {
     await reviseApproval(context, submission);
   }

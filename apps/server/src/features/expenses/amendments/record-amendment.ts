@@ -14,7 +14,18 @@ interface NewAmendment {
   after: ExpenseFacts;
   oldReceiptId: string | null;
   newReceiptId: string | null;
+  approval: "waiting" | null;
 }
+
+const AMENDED = {
+  audit: { en: "Amended an expense of", it: "Ha rettificato una spesa di" },
+  notice: { en: "amended one of your expenses", it: "ha rettificato una tua spesa" },
+};
+
+const ASKED_TO_RAISE = {
+  audit: { en: "Asked to raise a paid expense of", it: "Ha chiesto di aumentare una spesa già pagata di" },
+  notice: { en: "asked to raise one of your paid expenses", it: "ha chiesto di aumentare una tua spesa già pagata" },
+};
 
 /** Keeps what the expense was, who changed it and why, and tells its owner. */
 export async function recordAmendment(
@@ -23,7 +34,9 @@ export async function recordAmendment(
   amendment: NewAmendment,
 ): Promise<void> {
   const { db, member, now, organisation } = context;
-  const { expenseId, reason, before, after } = amendment;
+  const { expenseId, reason, before, after, approval } = amendment;
+  const { audit, notice } = approval === "waiting" ? ASKED_TO_RAISE : AMENDED;
+  await db.updateTable("expenses").set({ amendedBy: member.id }).where("id", "=", expenseId).execute();
   await db
     .insertInto("expenseAmendments")
     .values({
@@ -39,10 +52,7 @@ export async function recordAmendment(
   await recordAudit(context, {
     topic: "corrections",
     memberId: report.memberId,
-    summary: {
-      en: `Amended an expense of ${report.memberName}`,
-      it: `Ha rettificato una spesa di ${report.memberName}`,
-    },
+    summary: { en: `${audit.en} ${report.memberName}`, it: `${audit.it} ${report.memberName}` },
     changes: [
       {
         label: { en: "Amount", it: "Importo" },
@@ -54,7 +64,7 @@ export async function recordAmendment(
   });
   await notify(context, [report.memberId], {
     topic: "changes",
-    text: { en: `${member.name} amended one of your expenses`, it: `${member.name} ha rettificato una tua spesa` },
+    text: { en: `${member.name} ${notice.en}`, it: `${member.name} ${notice.it}` },
     path: `/expense/${expenseId}`,
   });
 }

@@ -1,4 +1,5 @@
 import { monthOf, periodOfMonth } from "@hr/rules/calendar/dates";
+import { waitingRaiseOf } from "@hr/rules/expenses/amendments";
 import { totalsOf } from "@hr/rules/expenses/price";
 import { warningsOf, type Yardstick } from "@hr/rules/expenses/review";
 import { Refusal } from "@hr/rules/refusals/refusal";
@@ -17,13 +18,17 @@ interface Review {
   submission: Submission;
 }
 
-/** Measures a report's lines against their owner's policies, and stores the warnings for its approvers. */
+/**
+ * Measures a report's lines against their owner's policies, and stores the warnings for its approvers.
+ * A line with a waiting raise is measured as it would be once raised.
+ */
 export async function reviewReport(
   { db, organisation }: OrganisationContext,
   { id, memberId, title }: ReportHeading,
 ): Promise<Review> {
-  const lines = await loadLines(db, id);
-  const [start, end] = [lines.at(0)?.date, lines.at(-1)?.date];
+  const lines = (await loadLines(db, id)).map((line) => ({ ...line, ...waitingRaiseOf(line)?.after }));
+  const dates = lines.map(({ date }) => date).toSorted();
+  const [start, end] = [dates.at(0), dates.at(-1)];
   if (!start || !end) throw new Refusal("REPORT_EMPTY");
 
   const yardstick = {
@@ -43,6 +48,7 @@ export async function reviewReport(
   `.execute(db);
 
   const overrides = lines.filter(({ rateOverride }) => rateOverride !== null);
+  const raises = lines.filter(waitingRaiseOf);
   const submission: Submission = {
     subject: "expense",
     id,
@@ -50,7 +56,7 @@ export async function reviewReport(
     title,
     period: { start, end },
     amount: totalsOf(lines).total,
-    warnings: sumOf(reviewed, ({ warnings }) => warnings.length) + overrides.length,
+    warnings: sumOf(reviewed, ({ warnings }) => warnings.length) + overrides.length + raises.length,
   };
   return { lines, yardstick, submission };
 }

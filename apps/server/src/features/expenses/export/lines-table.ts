@@ -1,4 +1,5 @@
 import { formatDate } from "@hr/rules/calendar/format-dates";
+import { amendmentsInForce } from "@hr/rules/expenses/amendments";
 import { titleOf } from "@hr/rules/expenses/expense";
 import type { Decimal } from "@hr/rules/input/typed-number";
 import { DEFAULT_LOCALES } from "@hr/rules/language";
@@ -23,7 +24,7 @@ export function linesTable({ language, currency, report }: ReportFacts): Content
     amount === null ? t("unpriced") : formatMoney(amount, unit, locale);
 
   function particulars(line: Expense): Detail[] {
-    const { category, journey, receipts, project, customer, trip, amendments } = line;
+    const { category, journey, receipts, project, customer, trip } = line;
     return [
       joined([
         category?.name !== titleOf(line) && category?.name,
@@ -39,7 +40,7 @@ export function linesTable({ language, currency, report }: ReportFacts): Content
         trip && `${t("trip")}: ${trip.name}`,
       ]),
       line.note,
-      ...amendments.map(
+      ...amendmentsInForce(line).map(
         ({ amendedByName, before, reason }) =>
           `${t("amendedBy")} ${amendedByName} (${t("was")} ${money(before.amountBase, currency)}): ${reason}`,
       ),

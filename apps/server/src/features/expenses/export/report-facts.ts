@@ -63,7 +63,8 @@ async function loadApprovals(context: MemberContext, report: ExpenseReport): Pro
 
   const events: ApprovalEvent[] = [];
   for (const round of rounds.toReversed()) {
-    events.push({ kind: "submitted", date: dateOf(round.submittedAt), ...byOwner });
+    const name = round.raisedByName ?? report.memberName;
+    events.push({ kind: "submitted", date: dateOf(round.submittedAt), ...byOwner, name });
     for (const { status, decidedAt, decidedByName, onBehalfOfName, comment } of round.steps) {
       if (!decidedAt || !decidedByName) continue;
       const kind = status === "approved" ? "approved" : "rejected";

@@ -1,3 +1,4 @@
+import { amendmentsInForce } from "@hr/rules/expenses/amendments";
 import { titleOf } from "@hr/rules/expenses/expense";
 import { totalsOf } from "@hr/rules/expenses/price";
 import type { Decimal } from "@hr/rules/input/typed-number";
@@ -56,7 +57,7 @@ function expenseColumns({ language, currency, report, projectCodes }: ReportFact
     { heading: t("vehicle"), cell: ({ journey }) => journey?.vehicle },
     { heading: t("tableRate"), cell: ({ tableRate }) => decimalCell(tableRate) },
     { heading: t("receipts"), cell: ({ receipts }) => decimalCell(receipts.length) },
-    { heading: t("amendedBy"), cell: ({ amendments }) => amendments.at(-1)?.amendedByName },
+    { heading: t("amendedBy"), cell: (line) => amendmentsInForce(line).at(-1)?.amendedByName },
     { heading: t("note"), cell: ({ note }) => note },
   ];
 }

@@ -31,7 +31,9 @@ function RoundSection({ round, isLatest }: { round: Round; isLatest: boolean }):
     <Section title={isLatest ? t("latestRound") : t("earlierRound")}>
       <Row
         leading={<Icon icon={Send} />}
-        title={t("sent", { name: round.requesterName })}
+        title={
+          round.raisedByName ? t("raised", { name: round.raisedByName }) : t("sent", { name: round.requesterName })
+        }
         subtitle={format.moment(round.submittedAt)}
       />
       {steps.map((step) => (

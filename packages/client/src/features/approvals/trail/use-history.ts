@@ -12,6 +12,7 @@ const HISTORY = graphql(
           ...Submission
           id
           status
+          raisedByName
           endedAt
           steps {
             id

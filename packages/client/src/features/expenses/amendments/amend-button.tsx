@@ -1,3 +1,4 @@
+import { waitingRaiseOf } from "@hr/rules/expenses/amendments";
 import { isEditable } from "@hr/rules/expenses/lifecycle";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
@@ -9,7 +10,7 @@ import { useAmendmentText } from "./text.ts";
 
 export function useMayAmend(expense: Expense): boolean {
   const { member } = useWorkplace();
-  return member.role === "hr" && member.id !== expense.memberId && !isEditable(expense);
+  return member.role === "hr" && member.id !== expense.memberId && !isEditable(expense) && !waitingRaiseOf(expense);
 }
 
 export function AmendButton({ expense: { id }, kind }: { expense: Expense; kind: ButtonProps["kind"] }): ReactNode {

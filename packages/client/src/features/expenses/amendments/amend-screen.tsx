@@ -38,7 +38,9 @@ function AmendForm({ expense, options }: { expense: Expense; options: ExpenseOpt
       {isPaid && <Banner message={t("alreadyPaid")} />}
       <form.Field name="reason">{(field) => <field.Text label={t("reason")} hint={t("reasonHint")} />}</form.Field>
       <CostFields {...fields} />
-      {!isPaid && isRaise(expense, preview.facts) && <Banner tone="warning" message={t("needsApproval")} />}
+      {isRaise(expense, preview.facts) && (
+        <Banner tone="warning" message={t(isPaid ? "raiseWaits" : "needsApproval")} />
+      )}
       <ReceiptChangeField receipts={expense.receipts} change={receiptChange} onChange={setReceiptChange} />
       <MerchantAndDate {...fields} />
       <DetailFields {...fields} stored={{ ...expense, setByTrip: false }} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useFormat } from "../../../text/use-format.ts";
+import { Badge } from "../../../ui/badge.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { Inline } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
@@ -8,12 +9,19 @@ import { Changes } from "../detail/facts.tsx";
 import type { Expense } from "../expense.ts";
 import { useAmendmentText } from "./text.ts";
 
+const TONES = { waiting: "warning", approved: "good", rejected: "bad", withdrawn: "muted" } as const;
+
 /** What HR changed and why, with the original values and receipts. */
 export function Amendments({ expense }: { expense: Expense }): ReactNode {
   const t = useAmendmentText();
   const format = useFormat();
-  return expense.amendments.map(({ at, amendedByName, reason, before, after, oldReceipt, newReceiptId }) => (
+  return expense.amendments.map(({ at, amendedByName, reason, approval, before, after, oldReceipt, newReceiptId }) => (
     <Section key={at} padded title={t("amendedBy", { name: amendedByName, moment: format.moment(at) })}>
+      {approval && (
+        <Inline>
+          <Badge tone={TONES[approval]} label={t(approval)} />
+        </Inline>
+      )}
       <Text>{reason}</Text>
       <Changes before={before} after={after} />
       {newReceiptId ? (

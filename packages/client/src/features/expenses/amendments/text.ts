@@ -9,9 +9,21 @@ export const useAmendmentText = defineText("expenseAmendments", {
     it: "Il dipendente viene avvisato e l'originale resta consultabile.",
   },
   needsApproval: {
-    en: "This raises the amount, so the report goes through approval again.",
-    it: "L'importo aumenta, quindi la nota spese torna in approvazione.",
+    en: "This raises the amount, so someone else has to approve the report again.",
+    it: "L'importo aumenta, quindi un'altra persona deve approvare di nuovo la nota spese.",
   },
+  raiseWaits: {
+    en: "This raises the amount, so it counts only once someone else has approved it.",
+    it: "L'importo aumenta, quindi la rettifica vale solo dopo l'approvazione di un'altra persona.",
+  },
+  asksToRaise: {
+    en: "{{name}} asks to raise this paid expense",
+    it: "{{name}} chiede di aumentare questa spesa già pagata",
+  },
+  waiting: { en: "Waiting for approval", it: "In attesa di approvazione" },
+  approved: { en: "Approved", it: "Approvata" },
+  rejected: { en: "Rejected, so not applied", it: "Rifiutata, quindi non applicata" },
+  withdrawn: { en: "Withdrawn, so not applied", it: "Ritirata, quindi non applicata" },
   alreadyPaid: {
     en: "This has been paid. Any difference goes into the next payment run.",
     it: "È già stata pagata. L'eventuale differenza entra nel prossimo pagamento.",

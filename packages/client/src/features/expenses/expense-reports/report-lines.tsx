@@ -1,3 +1,4 @@
+import { amendmentsInForce, waitingRaiseOf } from "@hr/rules/expenses/amendments";
 import { totalsOf } from "@hr/rules/expenses/price";
 import { obstacleOf, warningsOf, type Yardstick } from "@hr/rules/expenses/review";
 import type { ReactNode } from "react";
@@ -15,6 +16,7 @@ import { Text } from "../../../ui/text.tsx";
 import { space } from "../../../ui/theme.ts";
 import { ReceiptThumbnails } from "../../receipts/thumbnails.tsx";
 import { AmendButton, useMayAmend } from "../amendments/amend-button.tsx";
+import { WaitingRaise } from "../amendments/waiting-raise.tsx";
 import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
 import { useExpenseSummary } from "../use-expense-summary.ts";
@@ -72,7 +74,7 @@ function Evidence({ line }: { line: Expense }): ReactNode {
   const badges = [
     line.prepaid && t("prepaidBadge"),
     line.rechargeable && customer && t("rechargeBadge", { name: customer.name }),
-    line.amendments.length > 0 && words("amended"),
+    amendmentsInForce(line).length > 0 && words("amended"),
     category?.kind === "purchase" && !line.setByTrip && receipts.length === 0 && words("noReceipt"),
   ].filter((label) => typeof label === "string");
   if (receipts.length === 0 && !note && badges.length === 0 && !mayAmend) return null;
@@ -107,10 +109,12 @@ function Checks({ line, yardstick }: { line: Expense; yardstick: Yardstick | und
   const failureText = useFailureText();
   const warnings = yardstick ? warningsOf(line, yardstick) : line.warnings;
   const obstacle = yardstick && obstacleOf(line, yardstick);
-  if (warnings.length === 0 && line.rateOverride === null && !obstacle) return null;
+  const raise = waitingRaiseOf(line);
+  if (warnings.length === 0 && line.rateOverride === null && !obstacle && !raise) return null;
 
   return (
     <View style={styles.remarks}>
+      {raise && <WaitingRaise raise={raise} />}
       <Warnings warnings={warnings} />
       <OverriddenRate expense={line} />
       {obstacle && <Banner tone="bad" message={failureText(obstacle)} />}
