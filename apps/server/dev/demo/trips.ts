@@ -5,6 +5,7 @@ import { saveAllowanceRate } from "../../src/features/trips/allowance-rates.ts";
 import { claimAllowances } from "../../src/features/trips/claim-allowances.ts";
 import { closeTrip } from "../../src/features/trips/close-trip.ts";
 import { markAdvancePaid } from "../../src/features/trips/mark-advance-paid.ts";
+import { requestTripChange } from "../../src/features/trips/request-trip-change.ts";
 import { requestTrip } from "../../src/features/trips/request-trip.ts";
 import { FOUNDER } from "./cast.ts";
 import { decideRequest } from "./decide-request.ts";
@@ -24,6 +25,8 @@ interface DemoTrip {
   /** A hotel that the company pays for. */
   hotel?: { description: string; amount: number };
   claimsAllowances?: boolean;
+  /** One more day and this budget, still to be approved. */
+  change?: { budget: number; reason: string };
   stage?: "waiting" | "closed";
 }
 
@@ -61,6 +64,7 @@ const TRIPS: DemoTrip[] = [
     to: 1,
     budget: 1000_00,
     hotel: { description: "Hotel am Ostbahnhof, three nights", amount: 447_00 },
+    change: { budget: 1250_00, reason: "The second shuttle failed its test, which is repeated a day later." },
     claimsAllowances: true,
   },
   {
@@ -110,6 +114,12 @@ async function seedTrip(demo: Demo, trip: DemoTrip): Promise<void> {
   if (trip.advance) {
     await act(demo, personNamed(demo, FOUNDER.name), localTime(askedOn, "16:30"), (context) =>
       markAdvancePaid(context, id),
+    );
+  }
+  if (trip.change) {
+    const change = { ...trip.change, start: period.start, end: addDays(period.end, 1) };
+    await act(demo, traveller, localTime(addDays(today, -1), "17:20"), (context) =>
+      requestTripChange(context, id, change),
     );
   }
   if (trip.claimsAllowances) {

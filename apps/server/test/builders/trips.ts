@@ -3,6 +3,8 @@ import { categoryNamed } from "./expenses.ts";
 
 export const REQUEST_TRIP = "mutation ($input: TripInput!) { requestTrip(input: $input) }";
 export const RESUBMIT_TRIP = "mutation ($id: Id!, $input: TripInput!) { resubmitTrip(id: $id, input: $input) }";
+export const REQUEST_TRIP_CHANGE =
+  "mutation ($id: Id!, $input: TripChangeInput!) { requestTripChange(id: $id, input: $input) }";
 export const CANCEL_TRIP = "mutation ($id: Id!) { cancelTrip(id: $id) }";
 export const CLOSE_TRIP = `mutation ($id: Id!, $lastDay: Date! = "2027-03-01") { closeTrip(id: $id, lastDay: $lastDay) }`;
 export const EXTEND_TRIP = `mutation ($id: Id!, $end: Date! = "2027-03-05") { extendTrip(id: $id, end: $end) }`;
@@ -20,6 +22,8 @@ export const NEW_TRIP = {
   budget: 600_00,
 };
 
+export const TRIP_CHANGE = { start: NEW_TRIP.start, end: "2027-03-05", budget: 900_00, reason: "A second site." };
+
 /** For tests on the real clock: a trip on these two days is in progress until it is closed. */
 export const PAST_DAYS = { start: "2026-11-02", end: "2026-11-03" };
 
@@ -33,6 +37,11 @@ export async function anApprovedTrip({ employee, manager }, trip = {}) {
   const id = await aTripRequest(employee, trip);
   await approve(manager, id);
   return id;
+}
+
+/** Gives the trip's id. */
+export function aTripChange(traveller, id: string) {
+  return traveller.send(REQUEST_TRIP_CHANGE, { id, input: TRIP_CHANGE });
 }
 
 /** The employee's trip, closed on its first day. Gives its id. */

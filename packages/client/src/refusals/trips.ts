@@ -18,6 +18,16 @@ export const tripsRefusals: Record<TripsRefusal, Translated> = {
     en: "The trip already runs until {{day, date}}. Choose a later day.",
     it: "La trasferta dura già fino al giorno {{day, date}}. Scegli una data successiva.",
   },
+  TRIP_CHANGE_WAITING: {
+    en: "A change to this trip is waiting for approval. It has to be decided or withdrawn first.",
+    it: "Una modifica di questa trasferta è in attesa di approvazione. Prima va decisa o ritirata.",
+  },
+  TRIP_DAYS_REMOVED: {
+    en: "Keep all the approved days. To end the trip early, close it on its last day.",
+    it: "Mantieni tutti i giorni approvati. Per finire prima, chiudi la trasferta il giorno del rientro.",
+  },
+  TRIP_UNCHANGED: { en: "Add days, or raise the budget.", it: "Aggiungi dei giorni o aumenta il budget." },
+  BUDGET_LOWERED: { en: "Enter at least the approved budget.", it: "Inserisci almeno il budget già approvato." },
   TRIP_NOT_STARTED: {
     en: "This trip has not started. If it will not take place, cancel it.",
     it: "La trasferta non è ancora iniziata. Se non si farà, annullala.",

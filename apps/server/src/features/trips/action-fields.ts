@@ -1,4 +1,5 @@
 import { parseInput } from "@hr/rules/input/parse-input";
+import { tripChangeInput } from "@hr/rules/trips/trip-change";
 import { tripInput } from "@hr/rules/trips/trip-request";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
@@ -7,6 +8,7 @@ import { closeTrip } from "./close-trip.ts";
 import { extendTrip } from "./extend-trip.ts";
 import { markAdvancePaid } from "./mark-advance-paid.ts";
 import { reopenTrip } from "./reopen-trip.ts";
+import { requestTripChange } from "./request-trip-change.ts";
 import { requestTrip, resubmitTrip } from "./request-trip.ts";
 
 const PrepaidItemInput = builder.inputType("PrepaidItemInput", {
@@ -33,6 +35,16 @@ const TripInput = builder.inputType("TripInput", {
   }),
 });
 
+const TripChangeInput = builder.inputType("TripChangeInput", {
+  description: "The whole trip as it is to be. It keeps all of its days, and at least its budget.",
+  fields: (t) => ({
+    start: t.field({ type: "Date" }),
+    end: t.field({ type: "Date" }),
+    budget: t.field({ type: "MinorUnits" }),
+    reason: t.string(),
+  }),
+});
+
 builder.mutationFields((t) => ({
   requestTrip: t.field({
     type: "Id",
@@ -45,6 +57,12 @@ builder.mutationFields((t) => ({
     args: { id: t.arg({ type: "Id" }), input: t.arg({ type: TripInput }) },
     resolve: (_, { id, input }, request) =>
       asMember(request, (context) => resubmitTrip(context, id, parseInput(tripInput, input))),
+  }),
+  requestTripChange: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), input: t.arg({ type: TripChangeInput }) },
+    resolve: (_, { id, input }, request) =>
+      asMember(request, (context) => requestTripChange(context, id, parseInput(tripChangeInput, input))),
   }),
   cancelTrip: t.field({
     type: "Id",

@@ -6,6 +6,7 @@ import { loadClaimedDays, removeAllowances } from "./allowance-days.ts";
 import { lockTrip } from "./load-trip.ts";
 import { moveTrip } from "./move-trip.ts";
 import { recordTripChange } from "./record-trip-change.ts";
+import { forgetWaitingChange } from "./settle-trip-change.ts";
 
 /** Its expenses and a paid advance stay: that money has changed hands whether or not anyone travels. */
 export async function cancelTrip(context: MemberContext, id: string): Promise<string> {
@@ -15,6 +16,7 @@ export async function cancelTrip(context: MemberContext, id: string): Promise<st
 
   await moveTrip(db, trip, "cancel");
   await dropApproval(context, id);
+  await forgetWaitingChange(db, id);
   await removeAllowances(context, await loadClaimedDays(db, id));
   await recordTripChange(context, trip, "cancelled");
   return id;

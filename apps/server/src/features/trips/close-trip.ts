@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { checkLastDay } from "@hr/rules/trips/trip-actions";
+import { checkNoChangeWaits } from "@hr/rules/trips/trip-change";
 import type { MemberContext } from "../../context/context.ts";
 import { loadClaimedDays, removeAllowances } from "./allowance-days.ts";
 import { lockTrip } from "./load-trip.ts";
@@ -10,6 +11,7 @@ import { recordTripChange } from "./record-trip-change.ts";
 export async function closeTrip(context: MemberContext, id: string, lastDay: CalendarDate): Promise<string> {
   const { db } = context;
   const trip = await lockTrip(context, id);
+  checkNoChangeWaits(trip);
   await moveTrip(db, trip, "close");
   checkLastDay(trip, lastDay, trip.today);
 

@@ -1,6 +1,8 @@
 import type { Period, CalendarDate } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
+import type { TripChange } from "@hr/rules/trips/trip-change";
 import { tripStatusOn, type TripStatus } from "@hr/rules/trips/trip-lifecycle";
+import { sql } from "kysely";
 import type { MemberContext, OrganisationContext } from "../../context/context.ts";
 import { lockMember } from "../../context/lock-member.ts";
 import { notAllowed, requireSightOf, visibleTo } from "../../context/permissions.ts";
@@ -27,7 +29,13 @@ export interface Trip extends Period {
   status: TripStatus;
   /** At the traveller's site. */
   today: CalendarDate;
+  waitingChange: TripChange | null;
 }
+
+const WAITING_CHANGE = sql<TripChange | null>`(
+  select json_build_object('start', start_date, 'end', end_date, 'budget', budget, 'reason', reason)
+  from trip_changes where trip_id = trips.id
+)`;
 
 /** Checks no permission. */
 export async function loadTrip(context: OrganisationContext, id: string): Promise<Trip> {
@@ -39,7 +47,7 @@ export async function loadTrip(context: OrganisationContext, id: string): Promis
     .select(["trips.id", "memberId", "members.managerId", "members.name as travellerName", "trips.status"])
     .select(["destination", "abroad", "purpose", "startDate as start", "endDate as end"])
     .select(["projectId", "projects.name as projectName", "trips.customerId", "customers.name as customerName"])
-    .select(["trips.budget", "advance", "advancePaidAt"])
+    .select(["trips.budget", "advance", "advancePaidAt", WAITING_CHANGE.as("waitingChange")])
     .where("trips.id", "=", id)
     .executeTakeFirstOrThrow(notAllowed);
   const today = await loadToday(context, trip.memberId);
@@ -80,7 +88,11 @@ export async function loadTripRequest(
   const { db } = context;
   const trip = await loadTrip(context, id);
   await requireSightOfRequest(context, trip);
-  return { ...trip, prepaidItems: await loadPrepaidItems(db, id), overlapsAnother: await overlapsAnother(db, trip) };
+  return {
+    ...trip,
+    prepaidItems: await loadPrepaidItems(db, id),
+    overlapsAnother: await overlapsAnother(db, { ...trip, ...trip.waitingChange }),
+  };
 }
 
 /** Coming back from one trip on the day of leaving for the next is no overlap. */

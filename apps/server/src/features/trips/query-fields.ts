@@ -19,6 +19,15 @@ const PrepaidItemType = builder.simpleObject("PrepaidItem", {
   }),
 });
 
+const TripChangeType = builder.simpleObject("TripChange", {
+  fields: (t) => ({
+    start: t.field({ type: "Date" }),
+    end: t.field({ type: "Date" }),
+    budget: t.field({ type: "MinorUnits" }),
+    reason: t.string(),
+  }),
+});
+
 const TripOutlineType = builder.simpleInterface("TripOutline", {
   fields: (t) => ({
     id: t.field({ type: "Id" }),
@@ -51,7 +60,8 @@ const TripType = builder.simpleObject("Trip", {
     customerName: t.string({ nullable: true }),
     advancePaidAt: t.field({ type: "Instant", nullable: true }),
     prepaidItems: t.field({ type: [PrepaidItemType] }),
-    overlapsAnother: t.boolean(),
+    waitingChange: t.field({ type: TripChangeType, nullable: true }),
+    overlapsAnother: t.boolean({ description: "On the dates of its waiting change, if it has one." }),
     today: t.field({ type: "Date", description: "At the traveller's site." }),
   }),
 });

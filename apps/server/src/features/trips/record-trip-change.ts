@@ -9,6 +9,10 @@ const WORDS = {
     audit: { en: "Extended the trip", it: "Ha prolungato la trasferta" },
     notice: { en: "extended your trip", it: "ha prolungato la tua trasferta" },
   },
+  changed: {
+    audit: { en: "Added days or budget to the trip", it: "Ha aggiunto giorni o budget alla trasferta" },
+    notice: { en: "added days or budget to your trip", it: "ha aggiunto giorni o budget alla tua trasferta" },
+  },
   closed: {
     audit: { en: "Closed the trip", it: "Ha chiuso la trasferta" },
     notice: { en: "closed your trip", it: "ha chiuso la tua trasferta" },

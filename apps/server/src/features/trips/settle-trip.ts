@@ -6,10 +6,17 @@ import { notify } from "../notifications/notify.ts";
 import { loadTrip, type Trip } from "./load-trip.ts";
 import { moveTrip } from "./move-trip.ts";
 import { loadPrepaidItems } from "./prepaid-items.ts";
+import { applyTripChange, forgetWaitingChange } from "./settle-trip-change.ts";
 
 export async function settleTrip(context: MemberContext, id: string, outcome: Outcome): Promise<void> {
   const { db } = context;
   const trip = await loadTrip(context, id);
+  if (trip.waitingChange) {
+    await forgetWaitingChange(db, id);
+    if (outcome === "approved") await applyTripChange(context, trip, trip.waitingChange);
+    return;
+  }
+
   await moveTrip(db, trip, outcome);
   if (outcome !== "approved") return;
 

@@ -12,8 +12,10 @@ import {
   NEW_TRIP,
   REOPEN_TRIP,
   REQUEST_TRIP,
+  REQUEST_TRIP_CHANGE,
   RESUBMIT_TRIP,
   SAVE_ALLOWANCE_RATE,
+  TRIP_CHANGE,
 } from "../../builders/trips.ts";
 import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OWNER_MANAGER_AND_HR } from "../answers.ts";
 
@@ -42,6 +44,11 @@ export const operations = {
       await reject(manager, id);
       return { id, input: NEW_TRIP };
     },
+  },
+  requestTripChange: {
+    answers: only("owner"),
+    document: REQUEST_TRIP_CHANGE,
+    arrange: async (company) => ({ id: await anApprovedTrip(company), input: TRIP_CHANGE }),
   },
   cancelTrip: {
     answers: OWNER_MANAGER_AND_HR,

@@ -23,6 +23,12 @@ export const TRIP = graphql(`
       advance
       advancePaidAt
       overlapsAnother
+      waitingChange {
+        start
+        end
+        budget
+        reason
+      }
       prepaidItems {
         description
         categoryId

@@ -18,8 +18,8 @@ export const useTripText = defineText("trip", {
     it: "Una trasferta chiusa non accetta altre ore o spese. Un responsabile può riaprirla.",
   },
   lastDayHint: {
-    en: "If the trip ended early, choose the day of the return. If it ran longer, a manager must extend it first.",
-    it: "Se la trasferta è finita prima, scegli il giorno del rientro. Se è durata di più, un responsabile deve prima prolungarla.",
+    en: "If the trip ended early, choose the day of the return. If it ran longer, ask for more days first.",
+    it: "Se la trasferta è finita prima, scegli il giorno del rientro. Se è durata di più, chiedi prima altri giorni.",
   },
   ended: {
     en: "The trip is over. Add what is missing, then close it.",

@@ -12,6 +12,8 @@ import { Actions, Screen } from "../../../ui/screen.tsx";
 import { Inline, Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { ApprovalTrail } from "../../approvals/approval-trail.tsx";
+import { ChangeButton } from "../change/change-button.tsx";
+import { WaitingChange } from "../change/waiting-change.tsx";
 import { RequestFacts } from "../request-facts.tsx";
 import { TripStatusBadge } from "../status-badge.tsx";
 import { useTripsText } from "../text.ts";
@@ -33,16 +35,19 @@ function TripPage({ trip }: { trip: Trip }): ReactNode {
   const [closing, setClosing] = useState(false);
   const { main, cancel } = useTripActions(trip, () => setClosing(true));
   const isOwn = member.id === trip.memberId;
+  const isOver = trip.status === "in_progress" && trip.end < trip.today && !trip.waitingChange;
   const buttons = main.map((action) => <Button key={action.label} {...action} />);
 
   return (
     <Screen footer={buttons.length > 0 && <Actions>{buttons}</Actions>}>
       <Heading trip={trip} withTraveller={!isOwn} />
-      {isOwn && trip.status === "in_progress" && trip.end < trip.today && <Banner message={t("ended")} />}
+      {isOwn && isOver && <Banner message={t("ended")} />}
+      <WaitingChange trip={trip} />
       {travelsOrOversees(member, trip) && <TripRecords trip={trip} />}
       <RequestFacts trip={trip} />
       <ApprovalTrail subjectId={trip.id} />
-      {isOpenTrip(trip.status) && mayExtend(member, trip) && <ExtendTripButton trip={trip} />}
+      {isOpenTrip(trip.status) && isOwn && <ChangeButton trip={trip} />}
+      {isOpenTrip(trip.status) && mayExtend(member, trip) && !trip.waitingChange && <ExtendTripButton trip={trip} />}
       {cancel && <Button {...cancel} />}
       {closing && <CloseTripSheet trip={trip} onClose={() => setClosing(false)} />}
     </Screen>

@@ -1,0 +1,34 @@
+import type { TripChange } from "@hr/rules/trips/trip-change";
+import { sql } from "kysely";
+import type { MemberContext } from "../../context/context.ts";
+import type { Db } from "../../database/database.ts";
+import { amountInWords } from "../../in-words.ts";
+import type { Trip } from "./load-trip.ts";
+import { recordTripChange } from "./record-trip-change.ts";
+import { SPENT } from "./trip-lists.ts";
+
+export async function forgetWaitingChange(db: Db, tripId: string): Promise<void> {
+  await db.deleteFrom("tripChanges").where("tripId", "=", tripId).execute();
+}
+
+export async function applyTripChange(context: MemberContext, trip: Trip, change: TripChange): Promise<void> {
+  const { currency } = context.organisation;
+  const { start, end, budget, reason } = change;
+  // A trip that is back within its budget alerts the manager anew when it next goes over.
+  const overBudgetAt = sql<Date | null>`case when ${SPENT} > ${budget} then over_budget_at end`;
+  await context.db
+    .updateTable("trips")
+    .set({ startDate: start, endDate: end, budget, overBudgetAt })
+    .where("id", "=", trip.id)
+    .execute();
+  await recordTripChange(context, trip, "changed", [
+    { label: { en: "First day", it: "Primo giorno" }, before: trip.start, after: start },
+    { label: { en: "Last day", it: "Ultimo giorno" }, before: trip.end, after: end },
+    {
+      label: { en: "Budget", it: "Budget" },
+      before: amountInWords(trip.budget, currency),
+      after: amountInWords(budget, currency),
+    },
+    { label: { en: "Reason", it: "Motivo" }, before: null, after: reason },
+  ]);
+}
