@@ -124,6 +124,9 @@ type ApprovalRound implements Submission {
   endedAt: Instant
   id: Id!
   minutes: Int
+
+  """The HR member whose amendment started the round."""
+  raisedByName: String
   requesterId: Id!
   requesterName: String!
   start: Date!
@@ -370,10 +373,12 @@ type BilledHeading implements RechargeHeading {
   customerId: Id!
   customerName: String!
   end: Date!
+  hoursOnly: Boolean!
   id: Id!
   invoiceReference: String!
   start: Date!
   total: MinorUnits!
+  undo: StatementUndo
 }
 
 type BilledHeadingPage {
@@ -680,6 +685,11 @@ type Expense implements ExpenseFacts {
 type ExpenseAmendment {
   after: ExpenseVersion!
   amendedByName: String!
+
+  """
+  A raise of a paid expense counts only once approved. Null for what took effect at once.
+  """
+  approval: ApprovalRoundStatus
   at: Instant!
   before: ExpenseVersion!
   newReceiptId: Id
@@ -1486,6 +1496,9 @@ type Mutation {
   attachReceipt(expenseId: Id!, uploadId: Id!, write: WriteInput!): Id!
   billStatement(
     invoiceReference: String!
+
+    """The same for its hours. Without it, they are not compared."""
+    minutes: Int
     scope: RechargeScope!
 
     """As the caller saw it. Any other total is refused."""
@@ -1634,6 +1647,7 @@ type Mutation {
   requestAttendanceCorrection(input: AttendanceCorrectionInput!): Id!
   requestLeave(input: LeaveInput!): Id!
   requestTrip(input: TripInput!): Id!
+  requestTripChange(id: Id!, input: TripChangeInput!): Id!
   resubmitTrip(id: Id!, input: TripInput!): Id!
   returnWeek(id: Id!, reason: String!): Id!
   reviewRechargeLines(expenseIds: [Id!]!): Int!
@@ -1689,6 +1703,7 @@ type Mutation {
   submitWeek(weekStart: Date!): Id!
   switchRateFeed(enabled: Boolean!): Boolean!
   tryTracker(input: TrackerInput!): TrackerTrial!
+  undoStatement(id: Id!, reason: String!): Id!
   withdrawRequest(subjectId: Id!): Id!
 }
 
@@ -2448,6 +2463,7 @@ type RechargeStatement implements RechargeHeading {
   invoiceReference: String
   start: Date!
   total: MinorUnits!
+  undo: StatementUndo
 }
 
 type Regions {
@@ -2784,6 +2800,12 @@ type SmartWorkingBalance {
   usedDays: Int!
 }
 
+type StatementUndo {
+  at: Instant!
+  byName: String!
+  reason: String!
+}
+
 enum Subject {
   attendance
   expense
@@ -3046,6 +3068,8 @@ type Trip implements TripOutline {
   id: Id!
   managerId: Id
   memberId: Id!
+
+  """On the dates of its waiting change, if it has one."""
   overlapsAnother: Boolean!
   prepaidItems: [PrepaidItem!]!
   projectId: Id
@@ -3057,6 +3081,24 @@ type Trip implements TripOutline {
   """At the traveller's site."""
   today: Date!
   travellerName: String!
+  waitingChange: TripChange
+}
+
+type TripChange {
+  budget: MinorUnits!
+  end: Date!
+  reason: String!
+  start: Date!
+}
+
+"""
+The whole trip as it is to be. It keeps all of its days, and at least its budget.
+"""
+input TripChangeInput {
+  budget: MinorUnits!
+  end: Date!
+  reason: String!
+  start: Date!
 }
 
 type TripForHours {
@@ -3160,6 +3202,7 @@ type UnbilledCustomer implements RechargeHeading {
   customerId: Id!
   customerName: String!
   end: Date!
+  hoursOnly: Boolean!
   start: Date!
   total: MinorUnits!
 }

@@ -1,9 +1,11 @@
-import { aCustomer } from "./organisation.ts";
+import { aCustomer, aProject } from "./organisation.ts";
 import { approvedExpenses } from "./reimbursements.ts";
+import { anApprovedWeek, aTimeEntry } from "./timesheets.ts";
 
-export const BILL_STATEMENT = `mutation ($scope: RechargeScope!, $total: MinorUnits!, $invoiceReference: String! = "0042/A") {
-  billStatement(scope: $scope, total: $total, invoiceReference: $invoiceReference)
+export const BILL_STATEMENT = `mutation ($scope: RechargeScope!, $total: MinorUnits!, $minutes: Int, $invoiceReference: String! = "0042/A") {
+  billStatement(scope: $scope, total: $total, minutes: $minutes, invoiceReference: $invoiceReference)
 }`;
+export const UNDO_STATEMENT = `mutation ($id: Id!, $reason: String! = "Wrong customer.") { undoStatement(id: $id, reason: $reason) }`;
 export const CORRECT_REFERENCE = `mutation ($id: Id!, $invoiceReference: String! = "0043/A") {
   correctInvoiceReference(id: $id, invoiceReference: $invoiceReference)
 }`;
@@ -24,6 +26,15 @@ export async function rechargedToGlobex(company, ...lines) {
     ...lines.map((line) => ({ customerId, rechargeable: true, ...line })),
   );
   return { expenses, scope: { customerId, start: "2026-11-01", end: "2026-11-30" } };
+}
+
+/** The employee's approved, billable minutes for Globex on one day. Gives the scope of their month. */
+export async function hoursForGlobex(company, minutes: number) {
+  const customerId = await aCustomer(company.hr);
+  const projectId = await aProject(company.hr, { customerId });
+  await aTimeEntry(company.employee, { date: "2026-11-03", projectId, minutes, billable: true });
+  await anApprovedWeek(company, "2026-11-02");
+  return { customerId, start: "2026-11-01", end: "2026-11-30" };
 }
 
 /** A taxi of 38.50, billed to Globex. `id` is the statement's. */

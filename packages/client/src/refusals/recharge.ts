@@ -7,7 +7,15 @@ export const rechargeRefusals: Record<RechargeRefusal, Translated> = {
     it: "In questo periodo non resta nulla da fatturare. Guarda in Fatturati: forse qualcuno l'ha appena fatto.",
   },
   STATEMENT_CHANGED: {
-    en: "The total has changed meanwhile. Check it against the invoice, then try again.",
-    it: "Nel frattempo il totale è cambiato. Confrontalo con la fattura, poi riprova.",
+    en: "The total or the hours have changed meanwhile. Check them against the invoice, then try again.",
+    it: "Nel frattempo il totale o le ore sono cambiati. Confrontali con la fattura, poi riprova.",
+  },
+  STATEMENT_UNDONE: {
+    en: "This statement has been undone. Look for its expenses and hours under To bill.",
+    it: "Questo prospetto è stato annullato. Cerca le sue spese e le sue ore in Da fatturare.",
+  },
+  STATEMENT_CORRECTED_SINCE: {
+    en: "Invoice {{reference}} corrects one of these expenses. Undo that statement first.",
+    it: "La fattura {{reference}} corregge una di queste spese. Annulla prima quel prospetto.",
   },
 };

@@ -1,1 +1,5 @@
-export type RechargeRefusal = "NOTHING_TO_BILL" | "STATEMENT_CHANGED";
+export type RechargeRefusal =
+  | "NOTHING_TO_BILL"
+  | "STATEMENT_CHANGED"
+  | "STATEMENT_UNDONE"
+  | "STATEMENT_CORRECTED_SINCE";

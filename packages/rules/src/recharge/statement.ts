@@ -14,11 +14,19 @@ export const reviewInput = z.object({ expenseIds: z.array(idField).min(1).max(50
 
 export const referenceInput = z.object({ invoiceReference: requiredText(60) });
 
-export const invoiceInput = referenceInput.extend({ total: z.int() });
+export const undoInput = z.object({ reason: requiredText(500) });
+
+export const invoiceInput = referenceInput.extend({ total: z.int(), minutes: z.int().nullish() });
 export type InvoiceInput = z.output<typeof invoiceInput>;
 
-/** The invoice was written from the total that HR saw, so nothing else may be billed under it. */
-export function checkInvoice({ total }: InvoiceInput, lines: readonly { amount: MinorUnits }[]): void {
-  if (lines.length === 0) throw new Refusal("NOTHING_TO_BILL");
-  if (sumOf(lines, ({ amount }) => amount) !== total) throw new Refusal("STATEMENT_CHANGED");
+/** The invoice was written from the total and the hours that HR saw, so nothing else may be billed under it. */
+export function checkInvoice(
+  invoice: InvoiceInput,
+  lines: readonly { amount: MinorUnits }[],
+  hours: readonly { minutes: number }[],
+): void {
+  if (lines.length === 0 && hours.length === 0) throw new Refusal("NOTHING_TO_BILL");
+  const total = sumOf(lines, (line) => line.amount);
+  const minutes = sumOf(hours, (day) => day.minutes);
+  if (invoice.total !== total || (invoice.minutes ?? minutes) !== minutes) throw new Refusal("STATEMENT_CHANGED");
 }

@@ -4,7 +4,8 @@ import { requireHr } from "../../context/permissions.ts";
 import { batchesOf } from "../../database/batches.ts";
 import { amountInWords } from "../../in-words.ts";
 import { recordAudit } from "../organisation/audit.ts";
-import { loadDraftStatement } from "./draft-statement.ts";
+import { loadDraftExpenses } from "./draft-statement.ts";
+import { lockCustomer } from "./lock-customer.ts";
 import { selectUnbilledHours } from "./unbilled-hours.ts";
 
 export async function billStatement(
@@ -18,9 +19,10 @@ export async function billStatement(
   requireHr(member);
 
   // Of two people who bill one customer at once, the second finds nothing left.
-  await db.selectFrom("customers").select("id").where("id", "=", customerId).forNoKeyUpdate().execute();
-  const { customerName, total, lines } = await loadDraftStatement(context, scope);
-  checkInvoice(invoice, lines);
+  await lockCustomer(db, customerId);
+  const { customerName, total, lines } = await loadDraftExpenses(context, scope);
+  const days = await selectUnbilledHours(context, scope).execute();
+  checkInvoice(invoice, lines, days);
 
   const { id } = await db
     .insertInto("billedStatements")
@@ -30,13 +32,12 @@ export async function billStatement(
   const rows = lines.map(({ memberName: _member, reviewerName: _reviewer, ...line }) => ({ ...line, statementId: id }));
   for (const batch of batchesOf(rows)) await db.insertInto("billedLines").values(batch).execute();
 
-  const days = await selectUnbilledHours(context, scope).execute();
   const hours = days.map((day) => ({ ...day, customerId, statementId: id }));
   for (const batch of batchesOf(hours)) await db.insertInto("billedHours").values(batch).execute();
 
   await recordAudit(context, {
     topic: "payments",
-    summary: { en: `Billed expenses to ${customerName}`, it: `Ha fatturato spese a ${customerName}` },
+    summary: { en: `Billed a statement to ${customerName}`, it: `Ha fatturato un prospetto a ${customerName}` },
     changes: [
       { label: { en: "Invoice", it: "Fattura" }, before: null, after: invoiceReference },
       { label: { en: "Total", it: "Totale" }, before: null, after: amountInWords(total, organisation.currency) },

@@ -1,6 +1,13 @@
 import { expect } from "vitest";
+import { refusalOf } from "../../../test/api-user.ts";
 import { aProject } from "../../../test/builders/organisation.ts";
-import { BILL_STATEMENT, draftStatement, rechargedToGlobex, TAXI } from "../../../test/builders/recharge.ts";
+import {
+  BILL_STATEMENT,
+  draftStatement,
+  hoursForGlobex,
+  rechargedToGlobex,
+  TAXI,
+} from "../../../test/builders/recharge.ts";
 import { anApprovedWeek, aTimeEntry, RETURN_WEEK } from "../../../test/builders/timesheets.ts";
 import { test } from "../../../test/fixtures.ts";
 
@@ -18,6 +25,32 @@ async function billedNovember(company) {
 async function hoursToBill(hr, scope) {
   return (await draftStatement(hr, scope, "hours { minutes }")).hours;
 }
+
+async function customersToBill(hr) {
+  return (await hr.send("{ unbilledCustomers { items { start end hoursOnly } } }")).items;
+}
+
+test("a customer with hours and no expenses is listed to bill", async ({ company }) => {
+  await hoursForGlobex(company, 150);
+
+  expect(await customersToBill(company.hr)).toEqual([{ start: "2026-11-01", end: "2026-11-30", hoursOnly: true }]);
+});
+
+test("billing hours alone takes their customer off the list", async ({ company }) => {
+  const scope = await hoursForGlobex(company, 150);
+
+  await company.hr.send(BILL_STATEMENT, { scope, total: 0, minutes: 150 });
+
+  expect(await customersToBill(company.hr)).toEqual([]);
+});
+
+test("billing is refused if the hours are not those that HR saw", async ({ company }) => {
+  const scope = await hoursForGlobex(company, 150);
+
+  const refusal = await refusalOf(company.hr.send(BILL_STATEMENT, { scope, total: 0, minutes: 120 }));
+
+  expect(refusal.code).toBe("STATEMENT_CHANGED");
+});
 
 test("billed hours are not on a statement whose period overlaps", async ({ company }) => {
   const { november } = await billedNovember(company);

@@ -2,13 +2,21 @@ import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requireHr } from "../../context/permissions.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
-import type { Statement, StatementHeading } from "./draft-statement.ts";
+import type { Statement, StatementHeading, Undo } from "./draft-statement.ts";
 import { addUpHours } from "./unbilled-hours.ts";
 
 interface BilledHeading extends StatementHeading {
   id: string;
   invoiceReference: string;
+  hoursOnly: boolean;
+  undo: Undo | null;
 }
+
+const TOTAL = sql<number>`(select coalesce(sum(amount), 0)::bigint from billed_lines where statement_id = statement.id)`;
+const HOURS_ONLY = sql<boolean>`not exists (select from billed_lines where statement_id = statement.id)`;
+const UNDO = sql<Undo | null>`(
+  select json_build_object('at', undone_at, 'byName', name, 'reason', undo_reason) from members where id = undone_by
+)`;
 
 function selectBilled({ db, member }: MemberContext) {
   requireHr(member);
@@ -17,7 +25,7 @@ function selectBilled({ db, member }: MemberContext) {
     .innerJoin("customers", "customers.id", "statement.customerId")
     .select(["statement.id", "customerId", "customers.name as customerName", "invoiceReference"])
     .select(["startDate as start", "endDate as end"])
-    .select(sql<number>`(select sum(amount)::bigint from billed_lines where statement_id = statement.id)`.as("total"));
+    .select([TOTAL.as("total"), HOURS_ONLY.as("hoursOnly"), UNDO.as("undo")]);
 }
 
 export function listBilledStatements(context: MemberContext, page: PageRequest): Promise<Page<BilledHeading>> {

@@ -1,15 +1,16 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { invoiceInput, referenceInput, reviewInput, STATEMENT_FORMATS } from "@hr/rules/recharge/statement";
+import { invoiceInput, referenceInput, reviewInput, STATEMENT_FORMATS, undoInput } from "@hr/rules/recharge/statement";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageOf, pageType } from "../../graphql/paging.ts";
 import { billStatement } from "./bill-statement.ts";
 import { listBilledStatements, loadBilledStatement } from "./billed-statements.ts";
 import { correctInvoiceReference } from "./correct-invoice-reference.ts";
-import { listUnbilledCustomers, loadDraftStatement } from "./draft-statement.ts";
+import { listUnbilledCustomers, loadDraftExpenses, loadDraftStatement } from "./draft-statement.ts";
 import { exportStatement } from "./export/export-statement.ts";
 import { reviewLines } from "./review-lines.ts";
 import { BilledHeadingType, StatementLineType, StatementType, UnbilledCustomerType } from "./types.ts";
+import { undoStatement } from "./undo-statement.ts";
 
 const FormatType = builder.enumType("RechargeFormat", { values: STATEMENT_FORMATS });
 const LinePageType = pageType(StatementLineType);
@@ -37,7 +38,7 @@ builder.queryFields((t) => ({
     type: LinePageType,
     args: { scope: t.arg({ type: ScopeInput }), page: t.arg(PAGE_ARGUMENT) },
     resolve: (_, { scope, page }, request) =>
-      asMember(request, async (context) => pageOf((await loadDraftStatement(context, scope)).lines, page)),
+      asMember(request, async (context) => pageOf((await loadDraftExpenses(context, scope)).lines, page)),
   }),
   billedStatements: t.field({
     type: pageType(BilledHeadingType),
@@ -69,9 +70,19 @@ builder.mutationFields((t) => ({
       scope: t.arg({ type: ScopeInput }),
       invoiceReference: t.arg.string(),
       total: t.arg({ type: "MinorUnits", description: "As the caller saw it. Any other total is refused." }),
+      minutes: t.arg.int({
+        required: false,
+        description: "The same for its hours. Without it, they are not compared.",
+      }),
     },
     resolve: (_, { scope, ...invoice }, request) =>
       asMember(request, (context) => billStatement(context, scope, parseInput(invoiceInput, invoice))),
+  }),
+  undoStatement: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), reason: t.arg.string() },
+    resolve: (_, { id, ...input }, request) =>
+      asMember(request, (context) => undoStatement(context, id, parseInput(undoInput, input).reason)),
   }),
   correctInvoiceReference: t.field({
     type: "Id",

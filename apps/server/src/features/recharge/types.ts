@@ -1,7 +1,7 @@
 import { groupBy } from "@hr/rules/group-by";
 import { sumOf } from "@hr/rules/sum";
 import { builder } from "../../graphql/builder.ts";
-import type { Statement } from "./draft-statement.ts";
+import type { Statement, Undo } from "./draft-statement.ts";
 
 const HeadingType = builder.simpleInterface("RechargeHeading", {
   fields: (t) => ({
@@ -13,14 +13,27 @@ const HeadingType = builder.simpleInterface("RechargeHeading", {
   }),
 });
 
+const UndoType = builder.objectRef<Undo>("StatementUndo").implement({
+  fields: (t) => ({
+    at: t.field({ type: "Instant", resolve: ({ at }) => new Date(at) }),
+    byName: t.exposeString("byName"),
+    reason: t.exposeString("reason"),
+  }),
+});
+
 export const UnbilledCustomerType = builder.simpleObject("UnbilledCustomer", {
   interfaces: [HeadingType],
-  fields: () => ({}),
+  fields: (t) => ({ hoursOnly: t.boolean() }),
 });
 
 export const BilledHeadingType = builder.simpleObject("BilledHeading", {
   interfaces: [HeadingType],
-  fields: (t) => ({ id: t.field({ type: "Id" }), invoiceReference: t.string() }),
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    invoiceReference: t.string(),
+    hoursOnly: t.boolean(),
+    undo: t.field({ type: UndoType, nullable: true }),
+  }),
 });
 
 const ProjectHoursType = builder.simpleObject("BillableProjectHours", {
@@ -31,6 +44,7 @@ export const StatementType = builder.objectRef<Statement>("RechargeStatement").i
   interfaces: [HeadingType],
   fields: (t) => ({
     invoiceReference: t.exposeString("invoiceReference", { nullable: true }),
+    undo: t.expose("undo", { type: UndoType, nullable: true }),
     hours: t.field({
       type: [ProjectHoursType],
       description: "Approved billable hours that no other statement has. They are not part of the total.",

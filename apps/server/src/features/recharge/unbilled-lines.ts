@@ -52,7 +52,7 @@ export function selectUnbilled({ db, member }: MemberContext) {
       ${owed}
       union all
       select expense_id, customer_id, member_id, date, -amount, 1 from billed_lines
-      where not exists (select from expenses where id = expense_id and status = 'submitted')
+      where not undone and not exists (select from expenses where id = expense_id and status = 'submitted')
     ) as entry (expense_id, customer_id, member_id, date, amount, billed)
     where ${visibleTo(member, "entry.memberId")}
     group by expense_id, customer_id, member_id
@@ -69,6 +69,7 @@ async function loadWordings(db: Db, customerId: string, expenseIds: string[]): P
     .select(["expenseId", "description", "categoryName", "projectName"])
     .where("expenseId", "=", anyOf(expenseIds))
     .where("customerId", "=", customerId)
+    .where("undone", "=", false)
     .execute();
   const current = expenses.map((expense) => ({
     expenseId: expense.id,

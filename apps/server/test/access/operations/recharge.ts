@@ -7,6 +7,7 @@ import {
   rechargedToGlobex,
   REVIEW_LINES,
   TAXI,
+  UNDO_STATEMENT,
 } from "../../builders/recharge.ts";
 import { ANY_HR, ANY_MANAGER_OR_HR, only } from "../answers.ts";
 
@@ -49,5 +50,6 @@ export const operations = {
     arrange: aBilledTaxi,
   },
   correctInvoiceReference: { answers: only("hr"), document: CORRECT_REFERENCE, arrange: aBilledTaxi },
+  undoStatement: { answers: only("hr"), document: UNDO_STATEMENT, arrange: aBilledTaxi },
   exportBilledStatement: { answers: only("hr"), document: EXPORT_BILLED, arrange: aBilledTaxi },
 };

@@ -10,18 +10,20 @@ import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Button } from "../../ui/button.tsx";
 import { Actions } from "../../ui/screen.tsx";
+import { Text } from "../../ui/text.tsx";
 import { TotalHeading } from "../reimbursements/total-heading.tsx";
 import { useRechargeText } from "./text.ts";
 
 const BILL_STATEMENT = graphql(`
-  mutation BillStatement($scope: RechargeScope!, $invoiceReference: String!, $total: MinorUnits!) {
-    id: billStatement(scope: $scope, invoiceReference: $invoiceReference, total: $total)
+  mutation BillStatement($scope: RechargeScope!, $invoiceReference: String!, $total: MinorUnits!, $minutes: Int) {
+    id: billStatement(scope: $scope, invoiceReference: $invoiceReference, total: $total, minutes: $minutes)
   }
 `);
 
 interface Props {
   scope: StatementScope;
   total: MinorUnits;
+  minutes: number;
 }
 
 export function BillButton(statement: Props): ReactNode {
@@ -37,7 +39,7 @@ export function BillButton(statement: Props): ReactNode {
   );
 }
 
-function InvoiceSheet({ scope, total, onClose }: Props & { onClose: () => void }): ReactNode {
+function InvoiceSheet({ scope, total, minutes, onClose }: Props & { onClose: () => void }): ReactNode {
   const t = useRechargeText();
   const format = useFormat();
   const navigator = useNavigator();
@@ -45,7 +47,7 @@ function InvoiceSheet({ scope, total, onClose }: Props & { onClose: () => void }
   const form = useForm({
     initial: { invoiceReference: "" },
     async save({ invoiceReference }) {
-      const billed = await bill({ scope, ...parseInput(invoiceInput, { invoiceReference, total }) });
+      const billed = await bill({ scope, ...parseInput(invoiceInput, { invoiceReference, total, minutes }) });
       onClose();
       navigator.replace("billedStatement", billed);
     },
@@ -53,7 +55,9 @@ function InvoiceSheet({ scope, total, onClose }: Props & { onClose: () => void }
 
   return (
     <FormSheet form={form} title={t("markBilled")} action={t("confirm")} onClose={onClose}>
-      <TotalHeading total={total} caption={format.period(scope)} />
+      <TotalHeading total={total} caption={format.period(scope)}>
+        {minutes !== 0 && <Text>{t("andHours", { hours: format.duration(minutes) })}</Text>}
+      </TotalHeading>
       <form.Field name="invoiceReference">
         {(field) => <field.Text kind="code" label={t("invoiceReference")} hint={t("invoiceHint")} />}
       </form.Field>

@@ -4,11 +4,12 @@ import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { Loaded } from "../../ui/loaded.tsx";
-import { Screen } from "../../ui/screen.tsx";
+import { Actions, Screen } from "../../ui/screen.tsx";
 import { CorrectReferenceButton } from "./correct-reference-button.tsx";
 import { StatementLines } from "./statement-lines.tsx";
 import { StatementSummary } from "./statement-summary.tsx";
 import { LINE_PAGE, STATEMENT } from "./statement.ts";
+import { UndoButton } from "./undo-button.tsx";
 
 const BILLED = graphql(
   `
@@ -47,7 +48,14 @@ export default function BilledScreen({ id }: { id: string }): ReactNode {
         <Screen
           width="wide"
           scroll={false}
-          footer={<CorrectReferenceButton id={id} invoiceReference={statement.invoiceReference ?? ""} />}
+          footer={
+            !statement.undo && (
+              <Actions>
+                <UndoButton id={id} />
+                <CorrectReferenceButton id={id} invoiceReference={statement.invoiceReference ?? ""} />
+              </Actions>
+            )
+          }
         >
           <StatementLines lines={lines}>
             <StatementSummary statement={statement} startExport={(format) => exportBilled({ id, format })} />

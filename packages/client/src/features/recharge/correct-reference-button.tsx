@@ -6,7 +6,6 @@ import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { FormSheet } from "../../forms/form-frames.tsx";
 import { useForm } from "../../forms/use-form.ts";
 import { Button } from "../../ui/button.tsx";
-import { Actions } from "../../ui/screen.tsx";
 import { useRechargeText } from "./text.ts";
 
 const CORRECT_REFERENCE = graphql(`
@@ -25,9 +24,7 @@ export function CorrectReferenceButton(statement: Props): ReactNode {
   const [correcting, setCorrecting] = useState(false);
   return (
     <>
-      <Actions>
-        <Button kind="secondary" label={t("correctReference")} onPress={() => setCorrecting(true)} />
-      </Actions>
+      <Button kind="secondary" label={t("correctReference")} onPress={() => setCorrecting(true)} />
       {correcting && <ReferenceSheet {...statement} onClose={() => setCorrecting(false)} />}
     </>
   );

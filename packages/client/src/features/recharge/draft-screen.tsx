@@ -1,4 +1,5 @@
 import type { StatementScope } from "@hr/rules/recharge/statement";
+import { sumOf } from "@hr/rules/sum";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
@@ -52,8 +53,12 @@ export default function DraftScreen({ customerId, start, end }: StatementScope):
   const exportDraft = useApiMutation(EXPORT_DRAFT);
 
   function mainAction(): ReactNode {
-    if (!statement || !lines.data?.length) return null;
-    if (member.role === "hr") return <BillButton scope={scope} total={statement.total} />;
+    if (!statement || !lines.data) return null;
+    const { total, hours } = statement;
+    if (lines.data.length === 0 && hours.length === 0) return null;
+    if (member.role === "hr") {
+      return <BillButton scope={scope} total={total} minutes={sumOf(hours, ({ minutes }) => minutes)} />;
+    }
     const unreviewed = lines.data.filter((line) => line.reviewerName === null && line.memberId !== member.id);
     return unreviewed.length > 0 && <ReviewButton expenseIds={unreviewed.map(({ expenseId }) => expenseId)} />;
   }

@@ -1,3 +1,4 @@
+import { monthOf, periodOfMonth } from "@hr/rules/calendar/dates";
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
@@ -5,10 +6,14 @@ import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../session/session-context.ts";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
+import { useToday } from "../../session/use-site-clock.ts";
 import { useFormat } from "../../text/use-format.ts";
+import { Badge } from "../../ui/badge.tsx";
 import { List } from "../../ui/list.tsx";
+import { LookupField } from "../../ui/lookup-field.tsx";
 import { Screen } from "../../ui/screen.tsx";
 import { Segments } from "../../ui/segments.tsx";
+import { customerLookup } from "../organisation/lookups.ts";
 import { useRechargeText } from "./text.ts";
 
 const VIEWS = ["unbilled", "billed"] as const;
@@ -18,6 +23,7 @@ const UNBILLED = graphql(`
     page: unbilledCustomers(page: $page) {
       items {
         customerId
+        hoursOnly
         customerName
         start
         end
@@ -35,6 +41,10 @@ const BILLED = graphql(`
         id
         customerName
         invoiceReference
+        hoursOnly
+        undo {
+          at
+        }
         start
         end
         total
@@ -48,7 +58,8 @@ export default function RechargeScreen({ view = "unbilled" }: { view?: string })
   const t = useRechargeText();
   const navigator = useNavigator();
   const options = VIEWS.map((value) => ({ value, label: t(value) }));
-  const views = useWorkplace().member.role === "hr" && (
+  const isHr = useWorkplace().member.role === "hr";
+  const views = isHr && (
     <Segments
       label={t("show")}
       options={options}
@@ -58,8 +69,36 @@ export default function RechargeScreen({ view = "unbilled" }: { view?: string })
   );
   return (
     <Screen scroll={false}>
-      {view === "billed" ? <BilledList header={views} /> : <UnbilledList header={views} />}
+      {view === "billed" ? (
+        <BilledList header={views} />
+      ) : (
+        <UnbilledList
+          header={
+            isHr && (
+              <>
+                {views}
+                <AnyCustomerField />
+              </>
+            )
+          }
+        />
+      )}
     </Screen>
+  );
+}
+
+/** Reaches a customer who is not listed, because all that they owe is a difference in hours that were billed. */
+function AnyCustomerField(): ReactNode {
+  const t = useRechargeText();
+  const navigator = useNavigator();
+  const month = periodOfMonth(monthOf(useToday()));
+  return (
+    <LookupField
+      label={t("anyCustomer")}
+      lookup={customerLookup}
+      value={null}
+      onChange={(customer) => customer && navigator.open("draftStatement", { customerId: customer.id, ...month })}
+    />
   );
 }
 
@@ -74,10 +113,10 @@ function UnbilledList({ header }: { header: ReactNode }): ReactNode {
       header={header}
       empty={{ icon: HandCoins, title: t("nothingToBill"), message: t("nothingToBillHint") }}
       keyOf={({ customerId }) => customerId}
-      row={({ customerName, total, ...scope }) => ({
+      row={({ customerName, total, hoursOnly, ...scope }) => ({
         title: customerName,
         subtitle: period(scope),
-        value: money.format(total),
+        value: hoursOnly ? t("hoursOnly") : money.format(total),
         onPress: () => navigator.open("draftStatement", scope),
       })}
     />
@@ -99,7 +138,8 @@ function BilledList({ header }: { header: ReactNode }): ReactNode {
       row={(statement) => ({
         title: statement.customerName,
         subtitle: `${t("invoice", { reference: statement.invoiceReference })} · ${period(statement)}`,
-        value: money.format(statement.total),
+        value: statement.hoursOnly ? t("hoursOnly") : money.format(statement.total),
+        trailing: statement.undo && <Badge label={t("undone")} />,
         onPress: () => navigator.open("billedStatement", { id: statement.id }),
       })}
     />

@@ -4,6 +4,7 @@ import { Header } from "../../navigation/header.tsx";
 import { useWorkplace } from "../../session/session-context.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
+import { Banner } from "../../ui/banner.tsx";
 import { ExportButton } from "../../ui/export-button.tsx";
 import { Row } from "../../ui/row.tsx";
 import { Section } from "../../ui/section.tsx";
@@ -19,18 +20,27 @@ interface Props {
 
 export function StatementSummary({ statement, startExport }: Props): ReactNode {
   const t = useRechargeText();
-  const { duration, period } = useFormat();
+  const { duration, moment, period } = useFormat();
   const isHr = useWorkplace().member.role === "hr";
-  const { customerName, total, invoiceReference, hours } = statement;
+  const { customerName, total, invoiceReference, undo, hours } = statement;
   const draftCaption = t(isHr ? "toRecharge" : "teamsPart");
 
   return (
     <>
       <Header title={customerName} />
       <TotalHeading total={total} caption={invoiceReference === null ? draftCaption : period(statement)}>
-        {invoiceReference !== null && <Badge tone="good" label={t("invoice", { reference: invoiceReference })} />}
+        {invoiceReference !== null && (
+          <Badge tone={undo ? "muted" : "good"} label={t("invoice", { reference: invoiceReference })} />
+        )}
       </TotalHeading>
-      {isHr && (
+      {undo && (
+        <Banner
+          tone="warning"
+          title={t("undoneBy", { name: undo.byName, moment: moment(undo.at) })}
+          message={undo.reason}
+        />
+      )}
+      {isHr && !undo && (
         <Inline wrap justify="center">
           {STATEMENT_FORMATS.map((format) => (
             <ExportButton

@@ -8,6 +8,11 @@ export const STATEMENT = graphql(`
     end
     total
     invoiceReference
+    undo {
+      at
+      byName
+      reason
+    }
     hours {
       projectCode
       projectName

@@ -1,5 +1,6 @@
 import { idField } from "@hr/rules/input/fields";
 import { STATEMENT_FORMATS, statementScope } from "@hr/rules/recharge/statement";
+import { Refusal } from "@hr/rules/refusals/refusal";
 import { z } from "zod";
 import type { MemberContext } from "../../../context/context.ts";
 import { requireHr } from "../../../context/permissions.ts";
@@ -20,9 +21,13 @@ const exportRequest = z.object({
 });
 type ExportRequest = z.output<typeof exportRequest>;
 
-function loadStatement(context: MemberContext, source: ExportRequest["source"]): Promise<Statement> {
+async function loadStatement(context: MemberContext, source: ExportRequest["source"]): Promise<Statement> {
   requireHr(context.member);
-  return typeof source === "string" ? loadBilledStatement(context, source) : loadDraftStatement(context, source);
+  if (typeof source !== "string") return loadDraftStatement(context, source);
+
+  const statement = await loadBilledStatement(context, source);
+  if (statement.undo) throw new Refusal("STATEMENT_UNDONE");
+  return statement;
 }
 
 export const statementExport = defineExport({

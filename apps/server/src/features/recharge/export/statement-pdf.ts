@@ -10,7 +10,8 @@ import { writePdfWithReceipts, type AppendedReceipt } from "../../../exports/rec
 import type { StatementFacts } from "./statement-facts.ts";
 import { statementWords } from "./words.ts";
 
-function expenses({ language, currency, lines, total }: StatementFacts): Content {
+function expenses({ language, currency, lines, total, hours }: StatementFacts): Content {
+  if (lines.length === 0 && hours.length > 0) return [];
   const t = statementWords(language);
   const locale = DEFAULT_LOCALES[language];
   const numbered = lines.map((line, index) => ({ ...line, number: String(index + 1) }));
