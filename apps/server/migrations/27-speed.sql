@@ -9,3 +9,7 @@ end $$;
 drop index punches_member_id_work_date_idx;
 create index punches_by_work_date on punches (member_id, work_date, at, arrival)
   include (org_id, state, kind, offset_minutes);
+
+-- For the export of one person's data.
+create index on approval_steps (decided_by) where decided_by is not null;
+create index on audit_entries (member_id, actor_id);

@@ -21,10 +21,12 @@ export async function loadPersonalData(db: Db, person: Subject): Promise<Persona
     const conditions = conditionsFor(catalogue, name, person);
     if (conditions.length === 0) continue;
     const secrets = columns.filter((column) => SECRET_COLUMN.test(column));
-    const { rows } = await sql<{ stored: StoredRow }>`
-      select to_jsonb(own_row) - ${secrets}::text[] as stored
-      from ${sql.id(name)} as own_row where ${sql.join(conditions, sql` or `)}
-    `.execute(db);
+    // In a union each condition can use its own index. With `or`, the whole table would be read.
+    const selects = conditions.map(
+      (condition) =>
+        sql`select to_jsonb(own_row) - ${secrets}::text[] as stored from ${sql.id(name)} as own_row where ${condition}`,
+    );
+    const { rows } = await sql<{ stored: StoredRow }>`${sql.join(selects, sql` union `)}`.execute(db);
     const storedRows = rows.map(({ stored }) => stored);
     if (storedRows.length > 0) rowsByTable.set(name, storedRows);
   }
