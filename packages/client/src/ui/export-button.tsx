@@ -7,7 +7,7 @@ import { useDownload, type ServerFile } from "../api/use-download.ts";
 import { useCommonText } from "../text/common-text.ts";
 import { Button, type ButtonProps } from "./button.tsx";
 
-const FIRST_WAIT_MS = 100;
+const FIRST_WAIT_MS = 25;
 const LONGEST_WAIT_MS = 1000;
 const MAX_LOOKS = 600;
 
