@@ -433,8 +433,10 @@ type Clock {
 type ClockDay {
   date: Date!
   employed: Boolean!
+  exemptFromClocking: Boolean!
   expected: ExpectedMinutes!
   holiday: String
+  holidayMinutes: Int!
   leave: [AttendanceLeave!]!
   siteId: Id!
   smartWorking: Boolean!
@@ -465,6 +467,7 @@ input ColumnMappingInput {
 enum Completeness {
   complete
   dayOff
+  exempt
   extraPunches
   leave
   missingPunches
@@ -1817,12 +1820,15 @@ input PageInput {
 enum PayItem {
   absence
   credited
+  holiday
   night
   ordinary
   overtime
   restDayOvertime
+  shortfall
   smartWorking
   trip
+  unexplained
   voucher
 }
 
@@ -2039,24 +2045,30 @@ type PayrollPersonPage {
 
 type PayrollSettings {
   companyCode: String!
+  holiday: String!
   night: String!
   ordinary: String!
   overtime: String!
   restDayOvertime: String!
+  shortfall: String!
   smartWorking: String!
   trip: String!
+  unexplained: String!
   voucher: String!
 }
 
 input PayrollSettingsInput {
-  companyCode: String!
-  night: String!
-  ordinary: String!
-  overtime: String!
-  restDayOvertime: String!
-  smartWorking: String!
-  trip: String!
-  voucher: String!
+  companyCode: String! = ""
+  holiday: String! = "FS"
+  night: String! = "MN"
+  ordinary: String! = "01"
+  overtime: String! = "ST"
+  restDayOvertime: String! = "SF"
+  shortfall: String! = "OM"
+  smartWorking: String! = "SW"
+  trip: String! = "TR"
+  unexplained: String! = "AI"
+  voucher: String! = "BP"
 }
 
 type PayrollSite {
@@ -2143,6 +2155,7 @@ input PrepaidItemInput {
 
 enum Presence {
   away
+  exempt
   in
   notIn
   remote
@@ -2871,6 +2884,8 @@ input TemplateColumnInput {
 }
 
 type Terms {
+  exemptFromClocking: Boolean!
+
   """Seven days, Monday first."""
   pattern: [DayPattern!]!
   siteId: Id!
@@ -2881,6 +2896,7 @@ type Terms {
 }
 
 input TermsInput {
+  exemptFromClocking: Boolean! = false
   memberId: Id!
   pattern: [DayPatternInput!]!
   siteId: Id!

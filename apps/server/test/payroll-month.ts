@@ -2,9 +2,11 @@
 import Papa from "papaparse";
 import { somePunches } from "./builders/attendance.ts";
 import { EXPORT_ATTENDANCE } from "./builders/payroll.ts";
+import { aPattern, changePerson, changeTerms } from "./builders/people.ts";
 import { downloadExport } from "./download-export.ts";
 
 export const MARCH = "2027-03";
+export const ORDINARY = "01";
 export const FIRST_OF_APRIL = "2027-04-01T09:00:00+02:00";
 
 /** In and Out at these times of a day in Italian winter time. The server's clock moves on to 1 April. */
@@ -14,15 +16,23 @@ export function aWorkDay(server, user, date: string, times = ["09:00", "17:00"])
   return somePunches(user, instants, FIRST_OF_APRIL);
 }
 
+/** Only the employee is expected at work, and only on these dates, so that no other day counts as an absence. */
+export async function employOnly(company, start: string, end = start) {
+  const { hr, manager, otherManager, colleague, employee } = company;
+  for (const person of [hr, manager, otherManager, colleague]) await changeTerms(hr, person, { pattern: aPattern() });
+  await changePerson(hr, employee, { hireDate: start, leavingDate: end });
+}
+
 /** By default March, as CSV. */
 export async function monthFile(server, user, request = {}) {
   return downloadExport(server, user, await user.send(EXPORT_ATTENDANCE, { month: MARCH, ...request }));
 }
 
-/** The rows of an international CSV file, by heading: those of days, and those of totals. */
-export function readCsv({ bytes }) {
+/** The rows of an international CSV file, or of one pay code in it, by heading: those of days, and those of totals. */
+export function readCsv({ bytes }, payCode?: string) {
   const { data } = Papa.parse(bytes.toString(), { header: true, skipEmptyLines: true });
-  return { days: data.filter((row) => row.Date !== ""), totals: data.filter((row) => row.Date === "") };
+  const rows = data.filter((row) => !payCode || row["Pay code"] === payCode);
+  return { days: rows.filter((row) => row.Date !== ""), totals: rows.filter((row) => row.Date === "") };
 }
 
 export async function boardLines(hr, kind: string) {

@@ -71,7 +71,7 @@ async function seedPerson(demo: Demo, person: DemoPerson, days: AttendanceDay[])
 
 function minutesToWork({ name }: DemoPerson, day: AttendanceDay): number {
   const isExtraSaturday = name === WORKS_SOME_SATURDAYS && weekdayOf(day.date) === SATURDAY && roll(2, day.date) === 0;
-  if (day.trip || day.holiday) return 0;
+  if (day.trip || day.holiday || day.completeness === "exempt") return 0;
   return isExtraSaturday && day.leave.length === 0 ? HALF_DAY : day.dueMinutes;
 }
 

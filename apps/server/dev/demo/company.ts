@@ -26,8 +26,11 @@ const INTERNAL_PROJECT = { code: "INT-01", name: "Training and internal work" };
 
 const PROFILES_BY_ROLE = { employee: "Engineers", manager: "Team leads", hr: "Office staff" };
 
-const PART_TIMER = "Irene Sala";
 const MORNINGS = DEFAULT_PATTERN.map(({ morning }) => ({ morning, afternoon: 0 }));
+const UNUSUAL_TERMS = new Map([
+  ["Irene Sala", { pattern: MORNINGS, exemptFromClocking: false }],
+  ["Stefano Ferrero", { pattern: DEFAULT_PATTERN, exemptFromClocking: true }],
+]);
 
 const HIRE_DATE = "2023-03-01";
 
@@ -101,9 +104,8 @@ async function seedPeople(context: MemberContext, demo: Demo): Promise<void> {
       payrollNumber: person.role === "payroll" ? null : payrollNumber(demo.people.length + 1),
       hireDate: HIRE_DATE,
     });
-    if (siteId && person.name === PART_TIMER) {
-      await saveTerms(context, { memberId: id, validFrom: FROM_THE_START, siteId, pattern: MORNINGS });
-    }
+    const terms = UNUSUAL_TERMS.get(person.name);
+    if (siteId && terms) await saveTerms(context, { memberId: id, validFrom: FROM_THE_START, siteId, ...terms });
     demo.people.push({ ...person, id });
   }
 }

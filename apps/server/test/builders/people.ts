@@ -8,7 +8,8 @@ export const DEACTIVATE =
   "mutation ($id: Id!, $successorId: Id) { deactivatePerson(id: $id, successorId: $successorId) }";
 export const REACTIVATE = "mutation ($id: Id!) { reactivatePerson(id: $id) }";
 export const INVITE_AGAIN = "mutation ($id: Id!) { inviteAgain(id: $id) }";
-export const TERMS = "query ($id: Id!) { terms(memberId: $id) { validFrom siteId pattern { morning afternoon } } }";
+export const TERMS =
+  "query ($id: Id!) { terms(memberId: $id) { validFrom siteId exemptFromClocking pattern { morning afternoon } } }";
 
 export function invite(hr, person = {}) {
   return hr.send(INVITE_PERSON, {
@@ -46,7 +47,7 @@ export function aPattern(...hours: number[]) {
   });
 }
 
-/** Changes `siteId` or `pattern` from `validFrom`. Without that date it rewrites the latest terms. */
+/** Changes `siteId`, `pattern` or `exemptFromClocking` from `validFrom`, or without it in the latest terms. */
 export async function changeTerms(hr, person, changes) {
   const history = await hr.send(TERMS, { id: person.id });
   await hr.send(SAVE_TERMS, { input: { memberId: person.id, ...history.at(-1), ...changes } });

@@ -51,13 +51,18 @@ export function attendanceDays({
 }
 
 export function dayFactsOf(person: PersonFacts, date: CalendarDate): DayFacts {
-  const { siteId, employed, holiday, expected } = calendarDay(person.calendar, date);
+  const { siteId, employed, holiday, expected, holidayMinutes, exemptFromClocking } = calendarDay(
+    person.calendar,
+    date,
+  );
   return {
     date,
     siteId,
     employed,
     holiday,
     expected,
+    holidayMinutes,
+    exemptFromClocking,
     punches: person.punches.get(date) ?? [],
     leave: person.leave.get(date) ?? [],
     trip: person.trips.some(({ start, end }) => start <= date && date <= end),

@@ -10,6 +10,7 @@ export const COMPLETENESS = [
   "extraPunches",
   "leave",
   "trip",
+  "exempt",
   "dayOff",
   "notTracked",
   "notOver",
@@ -18,17 +19,20 @@ export type Completeness = (typeof COMPLETENESS)[number];
 
 export function completenessOf(day: DayFacts, clocksPerDay: number, present: Present): Completeness {
   const { punches } = day;
-  const unexplained = isOver(day, present) ? "missingPunches" : "notOver";
-
-  if (punches.length === 0) return reasonForNoPunches(day) ?? unexplained;
+  if (punches.length === 0) return reasonForNoPunches(day) ?? lackOfPunches(day, present);
   if (isLoneIn(punches, clocksPerDay)) return "complete";
-  if (punches.length !== 2 * pairsOf(punches).length) return unexplained;
+  if (punches.length !== 2 * pairsOf(punches).length) return lackOfPunches(day, present);
   if (punches.length === clocksPerDay) return "complete";
   if (punches.length > clocksPerDay) return "extraPunches";
-  return reasonForOnePair(day) ?? unexplained;
+  return reasonForOnePair(day) ?? lackOfPunches(day, present);
 }
 
-function isOver({ date, punches }: DayFacts, { now, today }: Present): boolean {
+function lackOfPunches(day: DayFacts, present: Present): Completeness {
+  if (day.exemptFromClocking) return "exempt";
+  return isOver(day, present) ? "missingPunches" : "notOver";
+}
+
+export function isOver({ date, punches }: DayFacts, { now, today }: Present): boolean {
   const last = punches.at(-1) ?? null;
   return date < today && !isOpenIn(last, now) && !isOnBreak(last, now);
 }

@@ -3,7 +3,7 @@ import type { DayFacts } from "./day-facts.ts";
 import { isClockedIn, type Punch } from "./punch.ts";
 
 /** `away` never says why. */
-export const PRESENCES = ["in", "remote", "away", "notIn"] as const;
+export const PRESENCES = ["in", "remote", "away", "notIn", "exempt"] as const;
 export type Presence = (typeof PRESENCES)[number];
 
 export interface Whereabouts {
@@ -22,5 +22,6 @@ export function whereaboutsOf(yesterday: DayFacts, today: DayFacts, clocksPerDay
   const lastPunch = today.punches.at(-1) ?? null;
   if (today.leave.length > 0 || today.trip) return { presence: "away", lastPunch };
   if (today.smartWorking) return { presence: "remote", lastPunch };
-  return { presence: expectedMinutes(today) === 0 ? "away" : "notIn", lastPunch };
+  if (expectedMinutes(today) === 0) return { presence: "away", lastPunch };
+  return { presence: today.exemptFromClocking ? "exempt" : "notIn", lastPunch };
 }

@@ -27,6 +27,12 @@ test("on a break, the voucher needs the time that is left", () => {
   });
 });
 
+test("no time runs on top of the credit of someone exempt who has clocked in", () => {
+  const day = aDay({ exemptFromClocking: true, punches: punchesAt("09:00") });
+
+  expect(runningDay(day, RULES, presentAt("2027-02-01T11:00"))).toMatchObject({ phase: "atWork", workedMinutes: 480 });
+});
+
 test("with two punches a day, an Out ends the day", () => {
   expect(seenAt("17:05", punchesAt("09:00", "17:00"), 2)).toMatchObject({ phase: "complete", workedMinutes: 480 });
 });

@@ -69,6 +69,39 @@ describe("meal voucher", () => {
   });
 });
 
+describe("exempt from clocking", () => {
+  const exempt = { exemptFromClocking: true };
+
+  test("a working day is credited with the expected minutes less leave", () => {
+    expect(summarise({ ...exempt, leave: HALF_DAY_LEAVE }).creditedMinutes).toBe(240);
+  });
+
+  test("a day is not credited before it comes", () => {
+    expect(summarise(exempt, {}, "2027-01-31T09:00").creditedMinutes).toBe(0);
+  });
+
+  test.for([
+    ["no punches", []],
+    ["an In that was never closed", punchesAt("09:00")],
+  ])("a day with %s needs no chasing", ([, punches]) => {
+    expect(summarise({ ...exempt, punches }).completeness).toBe("exempt");
+  });
+
+  test("time clocked beyond the expected is still overtime", () => {
+    const day = summarise({ ...exempt, punches: punchesAt("09:00", "19:00") });
+
+    expect(day).toMatchObject({ creditedMinutes: 0, overtimeMinutes: 120 });
+  });
+
+  test.for([
+    ["a full day", true, {}],
+    ["half a day", false, { leave: HALF_DAY_LEAVE }],
+    ["a smart-working day", false, { smartWorking: true }],
+  ])("%s earns a voucher: %s", ([, voucher, day]) => {
+    expect(summarise({ ...exempt, ...day }).voucher).toBe(voucher);
+  });
+});
+
 describe("with four punches a day", () => {
   const onePair = punchesAt("09:00", "13:00");
 

@@ -1,6 +1,6 @@
 import type { CalendarDate } from "../calendar/dates.ts";
 import { expectedMinutes } from "../holidays/work-calendar.ts";
-import { completenessOf, type Completeness } from "./completeness.ts";
+import { completenessOf, isOver, type Completeness } from "./completeness.ts";
 import {
   dueMinutes,
   leaveMinutes,
@@ -24,6 +24,8 @@ export interface AttendanceDay {
   smartWorking: boolean;
   /** By the work pattern, before leave. */
   expectedMinutes: number;
+  /** What would be expected but for the holiday. */
+  holidayMinutes: number;
   leaveMinutes: number;
   /** Expected, less leave. */
   dueMinutes: number;
@@ -33,6 +35,8 @@ export interface AttendanceDay {
   workedMinutes: number;
   /** Worked time up to what was due. Extra minutes within the tolerance are neither ordinary nor overtime. */
   ordinaryMinutes: number;
+  /** Due and not worked, once the day is over. */
+  unworkedMinutes: number;
   /** On a working day. */
   overtimeMinutes: number;
   /** On a rest day or holiday. */
@@ -48,9 +52,10 @@ export function summariseDay(day: DayFacts, rules: AttendanceRules, present: Pre
   const expected = expectedMinutes(day);
   const due = dueMinutes(day);
   const clocked = clockedMinutes(punches);
-  const credited = isCredited(day, rules, present) ? due : 0;
+  const credited = isCredited(day, rules, present) ? Math.max(0, due - clocked) : 0;
   const worked = clocked + credited;
   const extra = Math.max(0, worked - due);
+  const completeness = completenessOf(day, rules.clocksPerDay, present);
 
   return {
     date,
@@ -62,20 +67,24 @@ export function summariseDay(day: DayFacts, rules: AttendanceRules, present: Pre
     trip,
     smartWorking,
     expectedMinutes: expected,
+    holidayMinutes: day.tracked ? day.holidayMinutes : 0,
     leaveMinutes: leaveMinutes(day),
     dueMinutes: due,
     clockedMinutes: clocked,
     creditedMinutes: credited,
     workedMinutes: worked,
     ordinaryMinutes: worked - extra,
+    unworkedMinutes: worked < due && completeness !== "notTracked" && isOver(day, present) ? due - worked : 0,
     overtimeMinutes: expected > 0 && extra > rules.overtimeToleranceMinutes ? extra : 0,
     restDayOvertimeMinutes: expected === 0 ? extra : 0,
     nightMinutes: nightMinutes(punches),
     voucher: earnsVoucher({ workedMinutes: worked, smartWorking }, rules.voucherMinutes),
-    completeness: completenessOf(day, rules.clocksPerDay, present),
+    completeness,
   };
 }
 
-function isCredited({ date, punches, trip }: DayFacts, { clocksPerDay }: AttendanceRules, { today }: Present): boolean {
-  return isLoneIn(punches, clocksPerDay) || (trip && punches.length === 0 && date <= today);
+function isCredited(day: DayFacts, { clocksPerDay }: AttendanceRules, { today }: Present): boolean {
+  if (isLoneIn(day.punches, clocksPerDay)) return true;
+  if (day.date > today) return false;
+  return (day.trip && day.punches.length === 0) || (day.exemptFromClocking && day.tracked);
 }

@@ -17,14 +17,25 @@ export interface CalendarDay {
   holiday: string | null;
   /** Nothing is expected on a holiday or outside employment. */
   expected: DayPattern;
+  /** The minutes that would be expected but for the holiday. */
+  holidayMinutes: number;
+  exemptFromClocking: boolean;
 }
 
 export function calendarDay(calendar: WorkCalendar, date: CalendarDate): CalendarDay {
-  const { siteId, pattern } = termsOn(calendar.terms, date);
+  const { siteId, pattern, exemptFromClocking } = termsOn(calendar.terms, date);
   const employed = date >= calendar.hireDate && (calendar.leavingDate === null || date <= calendar.leavingDate);
   const holiday = calendar.holidays.get(siteId)?.get(date) ?? null;
-  const usual = pattern[weekdayOf(date)] ?? REST_DAY;
-  return { date, siteId, employed, holiday, expected: employed && holiday === null ? usual : REST_DAY };
+  const usual = employed ? (pattern[weekdayOf(date)] ?? REST_DAY) : REST_DAY;
+  return {
+    date,
+    siteId,
+    employed,
+    holiday,
+    expected: holiday === null ? usual : REST_DAY,
+    holidayMinutes: holiday === null ? 0 : usual.morning + usual.afternoon,
+    exemptFromClocking,
+  };
 }
 
 export function expectedMinutes({ expected }: CalendarDay): number {

@@ -27,6 +27,7 @@ test.for([
   ["a holiday or day off", { expected: { morning: 0, afternoon: 0 } }],
   ["a day with leave", { leave: [{ minutes: 240 }] }],
   ["a day on a trip", { trip: true }],
+  ["a day exempt from clocking", { exemptFromClocking: true }],
 ])("%s is silent", ([, day]) => {
   expect(remindersOn({ day })).toEqual([]);
 });

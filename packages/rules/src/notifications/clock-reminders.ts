@@ -6,7 +6,7 @@ import { addMinutes, offsetAt, type ZoneOffsets } from "../calendar/instants.ts"
 /** `HH:MM` on the site's clock, or null for no reminder. */
 export type ReminderTimes = Record<PunchKind, string | null>;
 
-interface Day extends Pick<DayFacts, "date" | "expected" | "trip"> {
+interface Day extends Pick<DayFacts, "date" | "expected" | "trip" | "exemptFromClocking"> {
   leave: { minutes: number }[];
 }
 
@@ -41,8 +41,8 @@ export function clockReminders(times: ReminderTimes, facts: ReminderFacts, now: 
 }
 
 /** Even an hour of leave moves the usual times, so such a day is silent as a whole. */
-function punchesDue({ expected, leave, trip }: Day, clocksPerDay: number): number {
-  if (leave.length > 0 || trip) return 0;
+function punchesDue({ expected, leave, trip, exemptFromClocking }: Day, clocksPerDay: number): number {
+  if (leave.length > 0 || trip || exemptFromClocking) return 0;
   const halvesToWork = [expected.morning, expected.afternoon].filter((minutes) => minutes > 0).length;
   return Math.min(clocksPerDay, 2 * halvesToWork);
 }

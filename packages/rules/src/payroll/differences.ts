@@ -33,13 +33,21 @@ export function differencesBetween(closed: PayrollMonth, now: PayrollMonth): Dif
     .filter(isChange)
     .map((change) => ({ personId: null, name: header.organisationName, date: null, change }));
 
+  const comparable = comparableKeys(closed.header, header);
   const ofPeople = pairUp(closed.people, now.people, ({ id }) => id).flatMap(({ before, after, either }) => {
     const details = detailChanges(before, after).map((change) => ({ date: null, change }));
-    return [...details, ...lineChanges(before?.lines ?? [], after?.lines ?? [], header)]
+    const lines = after?.lines.filter(({ key }) => comparable.has(key)) ?? [];
+    return [...details, ...lineChanges(before?.lines ?? [], lines, header)]
       .filter(({ change }) => isChange(change))
       .map((dated) => ({ personId: either.id, name: either.name, ...dated }));
   });
   return [...ofCodes, ...ofPeople];
+}
+
+/** A version from a release that did not count an item has no code for it, and says nothing about it. */
+function comparableKeys(closed: MonthHeader, now: MonthHeader): Set<string> {
+  const absences = now.codes.filter(({ item }) => item === "absence");
+  return new Set([...closed.codes, ...absences].map(({ key }) => key));
 }
 
 function isChange({ before, after }: Change): boolean {

@@ -19,20 +19,26 @@ export interface PayTotal extends PayCode {
   lines: PayLine[];
 }
 
+/** Ordinary time, the holiday, leave and unworked time add up to the work pattern's minutes for the day. */
 export function payLinesOf(day: AttendanceDay): PayLine[] {
   const lines: PayLine[] = [];
   function add(key: string, minutes = 0): void {
     lines.push({ date: day.date, siteId: day.siteId, key, minutes });
   }
 
-  // A day is credited or clocked, never both. A punched day that counts no time still shows, as zero.
+  // A punched day that counts no time still shows, as zero.
   const punchedInVain = day.punches.length > 0 && day.workedMinutes === 0;
+  const clocked = day.ordinaryMinutes - day.creditedMinutes;
+  if (clocked > 0 || punchedInVain) add("ordinary", clocked);
   if (day.creditedMinutes > 0) add("credited", day.creditedMinutes);
-  else if (day.ordinaryMinutes > 0 || punchedInVain) add("ordinary", day.ordinaryMinutes);
 
   if (day.overtimeMinutes > 0) add("overtime", day.overtimeMinutes);
   if (day.restDayOvertimeMinutes > 0) add("restDayOvertime", day.restDayOvertimeMinutes);
+  if (day.holidayMinutes > 0) add("holiday", day.holidayMinutes);
   for (const { categoryId, minutes } of day.leave) add(categoryId, minutes);
+  if (day.unworkedMinutes > 0) {
+    add(day.completeness === "missingPunches" ? "unexplained" : "shortfall", day.unworkedMinutes);
+  }
   if (day.nightMinutes > 0) add("night", day.nightMinutes);
   if (day.trip && day.employed) add("trip");
   if (day.smartWorking) add("smartWorking");

@@ -80,5 +80,11 @@ export const PEOPLE_LAYOUT = defineLayout({
       aliases: ["End date", "Termination date", "Data cessazione", "Cessazione", "Fine rapporto"],
       kind: "date",
     },
+    {
+      key: "exemptFromClocking",
+      heading: PERSON_LABELS.exemptFromClocking,
+      aliases: ["Does not clock", "Esente timbratura", "Esonero timbratura", "Non timbra"],
+      hint: { en: "Yes or No", it: "Sì o No" },
+    },
   ],
 });

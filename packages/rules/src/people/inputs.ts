@@ -42,5 +42,6 @@ export const termsInput = z.object({
   validFrom: dateField,
   siteId: idField,
   pattern: z.array(z.object({ morning: halfDayMinutes, afternoon: halfDayMinutes })).length(7),
+  exemptFromClocking: z.boolean(),
 });
 export type TermsInput = z.output<typeof termsInput>;

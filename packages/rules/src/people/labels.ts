@@ -12,6 +12,7 @@ export const PERSON_LABELS = {
   language: { en: "Language", it: "Lingua" },
   hireDate: { en: "Hire date", it: "Data di assunzione" },
   leavingDate: { en: "Leaving date", it: "Data di cessazione" },
+  exemptFromClocking: { en: "Exempt from clocking", it: "Esente da timbratura" },
 };
 
 export const ROLE_NAMES: Record<Role, Translated> = {

@@ -20,6 +20,7 @@ const personRow = z.object({
   language: z.enum(LANGUAGES).nullable(),
   hireDate: dateField.nullable(),
   leavingDate: dateField.nullable(),
+  exemptFromClocking: z.boolean().nullable(),
 });
 
 /** Null stands for an empty cell. */
@@ -37,6 +38,7 @@ export function readPersonRow(row: TableRow<Column>): PersonRow {
     language: row.has("language") ? row.choice("language", LANGUAGE_CHOICES) : null,
     hireDate: row.has("hireDate") ? row.date("hireDate") : null,
     leavingDate: row.has("leavingDate") ? row.date("leavingDate") : null,
+    exemptFromClocking: row.has("exemptFromClocking") ? row.yesNo("exemptFromClocking") : null,
   });
 }
 

@@ -15,6 +15,8 @@ export interface Terms {
   siteId: string;
   timeZone: string;
   pattern: WorkPattern;
+  /** Their working days are credited without punches. */
+  exemptFromClocking: boolean;
 }
 
 /** The date of a person's first terms, which is before any hire date. */

@@ -1,6 +1,7 @@
 import { expect } from "vitest";
 import { aPunch, aSmartWorkingDay, somePunches } from "../../../test/builders/attendance.ts";
 import { anApprovedLeave } from "../../../test/builders/leave.ts";
+import { changeTerms } from "../../../test/builders/people.ts";
 import { START, test } from "../../../test/fixtures.ts";
 
 test("a manager sees who of their team is in, remote or away", async ({
@@ -36,7 +37,16 @@ test("another team's people are in none of a manager's counts", async ({ company
     { presence: "remote", people: 0 },
     { presence: "away", people: 0 },
     { presence: "notIn", people: 1 },
+    { presence: "exempt", people: 0 },
   ]);
+});
+
+test("someone exempt from clocking is not shown as not in", async ({ company: { hr, manager, employee } }) => {
+  await changeTerms(hr, employee, { exemptFromClocking: true });
+
+  const { items } = await manager.send(`{ teamPresence(search: "Emma") { items { presence } } }`);
+
+  expect(items).toEqual([{ presence: "exempt" }]);
 });
 
 test("the team's month adds up each person's days", async ({ server, company: { manager, employee } }) => {

@@ -1,25 +1,30 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { payrollSettingsInput } from "@hr/rules/payroll/inputs";
-import type { PayrollSettings } from "@hr/rules/payroll/pay-codes";
+import { DEFAULT_PAYROLL_SETTINGS, type PayrollSettings } from "@hr/rules/payroll/pay-codes";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { loadPayrollSettingsToEdit, savePayrollSettings } from "./settings.ts";
 
-function settingFields<Field>(text: () => Field): Record<keyof PayrollSettings, Field> {
+function settingFields<Field>(text: (key: keyof PayrollSettings) => Field): Record<keyof PayrollSettings, Field> {
   return {
-    companyCode: text(),
-    ordinary: text(),
-    overtime: text(),
-    restDayOvertime: text(),
-    night: text(),
-    trip: text(),
-    smartWorking: text(),
-    voucher: text(),
+    companyCode: text("companyCode"),
+    ordinary: text("ordinary"),
+    overtime: text("overtime"),
+    restDayOvertime: text("restDayOvertime"),
+    holiday: text("holiday"),
+    unexplained: text("unexplained"),
+    shortfall: text("shortfall"),
+    night: text("night"),
+    trip: text("trip"),
+    smartWorking: text("smartWorking"),
+    voucher: text("voucher"),
   };
 }
 
 const SettingsType = builder.simpleObject("PayrollSettings", { fields: (t) => settingFields(() => t.string()) });
-const SettingsInput = builder.inputType("PayrollSettingsInput", { fields: (t) => settingFields(() => t.string()) });
+const SettingsInput = builder.inputType("PayrollSettingsInput", {
+  fields: (t) => settingFields((key) => t.string({ defaultValue: DEFAULT_PAYROLL_SETTINGS[key] })),
+});
 
 builder.queryField("payrollSettings", (t) =>
   t.field({ type: SettingsType, resolve: (_, _args, request) => asMember(request, loadPayrollSettingsToEdit) }),

@@ -5,7 +5,13 @@ import type { Person } from "./queries.ts";
 type Audited = keyof typeof PERSON_LABELS;
 
 function inWords(person: Pick<Person, Audited>): Record<Audited, AuditValue> {
-  return { ...person, role: ROLE_NAMES[person.role], language: LANGUAGE_NAMES[person.language] };
+  return {
+    ...person,
+    role: ROLE_NAMES[person.role],
+    language: LANGUAGE_NAMES[person.language],
+    // Nearly everyone clocks, so a newcomer's entry does not say so.
+    exemptFromClocking: person.exemptFromClocking || null,
+  };
 }
 
 export function personChanges(before: Pick<Person, Audited> | null, after: Pick<Person, Audited>): AuditChange[] {

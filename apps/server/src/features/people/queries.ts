@@ -25,8 +25,9 @@ export interface Person {
   payrollNumber: string | null;
   hireDate: CalendarDate;
   leavingDate: CalendarDate | null;
-  /** Where they work today. */
+  /** These two are from today's terms. */
   siteName: string | null;
+  exemptFromClocking: boolean | null;
   teamSize: number;
 }
 
@@ -51,21 +52,23 @@ export function selectPeople({ db, now, organisation }: MemberContext) {
     .selectFrom("members")
     .leftJoin("members as manager", "manager.id", "members.managerId")
     .leftJoin("profiles", "profiles.id", "members.profileId")
+    .leftJoinLateral(
+      (eb) =>
+        eb
+          .selectFrom("terms")
+          .innerJoin("sites", "sites.id", "terms.siteId")
+          .select(["sites.name as siteName", "exemptFromClocking"])
+          .whereRef("terms.memberId", "=", "members.id")
+          .where("validFrom", "<=", dateInZone(now, organisation.timeZone))
+          .orderBy("validFrom", "desc")
+          .limit(1)
+          .as("today"),
+      (join) => join.onTrue(),
+    )
     .select(["members.id", "members.name", "members.email", "members.role", "members.language"])
     .select(["members.managerId", "manager.name as managerName", "members.profileId", "profiles.name as profileName"])
     .select(["members.payrollNumber", "members.hireDate", "members.leavingDate"])
-    .select([STATUS.as("status"), TEAM_SIZE.as("teamSize")])
-    .select((eb) =>
-      eb
-        .selectFrom("terms")
-        .innerJoin("sites", "sites.id", "terms.siteId")
-        .select("sites.name")
-        .whereRef("terms.memberId", "=", "members.id")
-        .where("validFrom", "<=", dateInZone(now, organisation.timeZone))
-        .orderBy("validFrom", "desc")
-        .limit(1)
-        .as("siteName"),
-    );
+    .select([STATUS.as("status"), TEAM_SIZE.as("teamSize"), "today.siteName", "today.exemptFromClocking"]);
 }
 
 export function listPeople(

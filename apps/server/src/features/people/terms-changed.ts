@@ -24,6 +24,7 @@ export async function termsChanged(
     changes: [
       { label: { en: "From", it: "Dal" }, before: null, after: validFrom === FROM_THE_START ? null : validFrom },
       { label: PERSON_LABELS.siteName, before: before.siteName, after: after.siteName },
+      { label: PERSON_LABELS.exemptFromClocking, before: before.exemptFromClocking, after: after.exemptFromClocking },
       ...after.pattern.map((day, weekday) => dayChange(weekday, before.pattern[weekday], day)),
     ],
   });

@@ -17,6 +17,7 @@ const TermsType = builder.simpleObject("Terms", {
     siteId: t.field({ type: "Id" }),
     siteName: t.string(),
     pattern: t.field({ type: [DayPatternType], description: "Seven days, Monday first." }),
+    exemptFromClocking: t.boolean(),
   }),
 });
 
@@ -30,6 +31,7 @@ const TermsInput = builder.inputType("TermsInput", {
     validFrom: t.field({ type: "Date" }),
     siteId: t.field({ type: "Id" }),
     pattern: t.field({ type: [DayPatternInput] }),
+    exemptFromClocking: t.boolean({ defaultValue: false }),
   }),
 });
 

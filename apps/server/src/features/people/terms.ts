@@ -14,7 +14,7 @@ export async function loadTerms(db: Db, memberIds: string[]): Promise<Map<string
   const rows = await db
     .selectFrom("terms")
     .innerJoin("sites", "sites.id", "terms.siteId")
-    .select(["memberId", "validFrom", "siteId", "sites.name as siteName", "timeZone"])
+    .select(["memberId", "validFrom", "siteId", "sites.name as siteName", "timeZone", "exemptFromClocking"])
     .select(sql<WorkPattern>`pattern`.as("pattern"))
     .where("memberId", "=", anyOf(memberIds))
     .orderBy("validFrom")

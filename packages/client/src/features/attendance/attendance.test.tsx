@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { aPunch, dayOf, daysAgo } from "../../../../../apps/server/test/builders/attendance.ts";
+import { changeTerms } from "../../../../../apps/server/test/builders/people.ts";
 import { fill, gone, openApp, press, server } from "../../../test/phone-app.tsx";
 
 test("a double tap is one punch", async () => {
@@ -36,6 +37,16 @@ test("a smart-working day takes one of the days left, and earns no voucher", asy
 
   expect(await screen.findByText(/^7 days left/)).toBeOnTheScreen();
   expect(screen.getByText("No meal voucher on a smart-working day")).toBeOnTheScreen();
+});
+
+test.each(["/", "/clock"])("someone exempt from clocking is offered no punch at %s", async (path) => {
+  const { hr, employee } = await server.aCompany();
+  await changeTerms(hr, employee, { exemptFromClocking: true });
+
+  await openApp(employee, path);
+
+  expect(await screen.findByText(/^You need not clock/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Clock in" })).not.toBeOnTheScreen();
 });
 
 test("a forgotten Out is asked for from the clock", async () => {

@@ -29,7 +29,7 @@ export default function HomeScreen(): ReactNode {
 
   // A phone keeps the punch under the thumb, however far down the clock's widget is.
   const punchIsInWidget = useIsWide() && widgets.includes("clock");
-  const footer = !punchIsInWidget && (
+  const footer = !punchIsInWidget && clock.phase !== "exempt" && (
     <Actions>
       <PunchButtons compact clock={clock} />
     </Actions>

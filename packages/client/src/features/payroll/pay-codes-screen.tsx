@@ -26,6 +26,9 @@ const SETTINGS = graphql(`
       ordinary
       overtime
       restDayOvertime
+      holiday
+      unexplained
+      shortfall
       night
       trip
       smartWorking

@@ -6,6 +6,7 @@ export const usePayrollText = defineText("payroll", {
   ...PAYROLL_WORDS,
   ...SETTING_LABELS,
   absences: { en: "Absences", it: "Assenze" },
+  unworked: { en: "Not explained", it: "Non giustificate" },
   open: { en: "Open", it: "Aperto" },
   closed: { en: "Closed", it: "Chiuso" },
   downloaded: { en: "Downloaded", it: "Scaricato" },

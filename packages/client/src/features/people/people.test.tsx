@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { aPattern, deactivate, TERMS } from "../../../../../apps/server/test/builders/people.ts";
 import { choose, fill, openApp, press, server } from "../../../test/phone-app.tsx";
 
@@ -40,6 +40,17 @@ test("part-time hours are set from a date", async () => {
     validFrom: "2030-03-01",
     pattern: aPattern(5.5, 5.5, 5.5, 5.5, 5.5),
   });
+});
+
+test("someone is made exempt from clocking in their terms", async () => {
+  const { hr, employee } = await server.aCompany();
+  await openApp(hr, `/person/${employee.id}`);
+
+  await press("Change from a date");
+  await fireEvent(await screen.findByLabelText("Exempt from clocking"), "valueChange", true);
+  await press("Save");
+
+  expect(await screen.findByText(/^From .* · Exempt from clocking$/)).toBeOnTheScreen();
 });
 
 test("an import asks for the column that it cannot find and for the day, then previews", async () => {

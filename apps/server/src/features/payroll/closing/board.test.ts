@@ -4,9 +4,10 @@ import { anExpense, submitExpense } from "../../../../test/builders/expenses.ts"
 import { aLeaveRequest, anApprovedLeave } from "../../../../test/builders/leave.ts";
 import { noticesOf } from "../../../../test/builders/notifications.ts";
 import { changePayCodes, REMIND_ABOUT_MONTH } from "../../../../test/builders/payroll.ts";
+import { changeTerms } from "../../../../test/builders/people.ts";
 import { aSubmittedWeek } from "../../../../test/builders/timesheets.ts";
 import { test } from "../../../../test/fixtures.ts";
-import { aWorkDay, boardLines } from "../../../../test/payroll-month.ts";
+import { aWorkDay, boardLines, employOnly } from "../../../../test/payroll-month.ts";
 
 const TUESDAY = "2027-03-02T09:00:00+01:00";
 const NEXT_MONDAY = "2027-03-08T09:00:00+01:00";
@@ -33,6 +34,15 @@ test("a past working day with no punches and no leave is an absence", async ({ s
     "Mara Manager",
     "Otto Other",
   ]);
+});
+
+test("someone is chased only for the days before their exemption from clocking", async ({ server, company }) => {
+  await changeTerms(company.hr, company.employee, { validFrom: "2027-03-02", exemptFromClocking: true });
+  server.setTime(NEXT_MONDAY);
+
+  const absences = await boardLines(company.hr, "absence");
+
+  expect(absences.filter(({ name }) => name === "Emma Employee")).toMatchObject([{ date: "2027-03-01" }]);
 });
 
 test("a day that a waiting request may explain is listed once, for its approver", async ({ server, company }) => {
@@ -66,10 +76,9 @@ test("no week is owed where nobody keeps a timesheet", async ({ server, company:
   expect(await boardLines(hr, "week")).toEqual([]);
 });
 
-test("missing payroll numbers are listed once there is a company code", async ({
-  server,
-  company: { hr, employee },
-}) => {
+test("missing payroll numbers are listed once there is a company code", async ({ server, company }) => {
+  const { hr, employee } = company;
+  await employOnly(company, "2027-03-02");
   await aWorkDay(server, employee, "2027-03-02");
   expect(await boardLines(hr, "gap")).toEqual([]);
 

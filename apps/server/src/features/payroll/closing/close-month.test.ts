@@ -6,7 +6,16 @@ import { aSite, changeOrganisation } from "../../../../test/builders/organisatio
 import { changePayCodes, closeMonth } from "../../../../test/builders/payroll.ts";
 import { changePerson, changeTerms } from "../../../../test/builders/people.ts";
 import { test } from "../../../../test/fixtures.ts";
-import { aWorkDay, boardLines, MARCH, monthFile, readCsv } from "../../../../test/payroll-month.ts";
+import {
+  aWorkDay,
+  boardLines,
+  employOnly,
+  FIRST_OF_APRIL,
+  MARCH,
+  monthFile,
+  ORDINARY,
+  readCsv,
+} from "../../../../test/payroll-month.ts";
 import { inOrganisation } from "../../../context/context.ts";
 
 const MORNING = ["09:00", "12:30"];
@@ -27,6 +36,7 @@ test.for(["csv", "zucchetti"])(
   "a closed month's %s file is the same after later edits",
   async (format, { server, company }) => {
     const { hr, employee, consultant, siteIds } = company;
+    await employOnly(company, "2027-03-02", "2027-03-03");
     await changePayCodes(hr, { companyCode: "000145" });
     await changePerson(hr, employee, { payrollNumber: "007" });
     await aWorkDay(server, employee, "2027-03-02");
@@ -56,19 +66,26 @@ test("the database lets no request change a version", async ({ server, company }
   await expect(rename).rejects.toThrow("permission denied");
 });
 
-test("what arrives after closing shows as a difference", async ({ server, company: { hr, employee } }) => {
+test("what arrives after closing shows as a difference", async ({ server, company }) => {
+  const { hr, employee } = company;
+  await employOnly(company, "2027-03-02");
+  server.setTime(FIRST_OF_APRIL);
   await closeMonth(hr, MARCH);
 
-  await aWorkDay(server, employee, "2027-03-02", MORNING);
+  await aWorkDay(server, employee, "2027-03-02");
   await changePerson(hr, employee, { payrollNumber: "007" });
 
   expect(await boardLines(hr, "difference")).toMatchObject([
     { name: "Emma Employee", date: null, change: { what: "Payroll number", before: null, after: "007" } },
-    { date: "2027-03-02", change: { what: "Ordinary hours (clocked)", before: null, after: "3:30" } },
+    { date: "2027-03-02", change: { what: "Ordinary hours (clocked)", before: null, after: "8:00" } },
+    { date: "2027-03-02", change: { what: "Meal vouchers", before: null, after: "1" } },
+    { date: "2027-03-02", change: { what: "Unexplained absence", before: "8:00", after: null } },
   ]);
 });
 
-test("a day that moves to another site is one difference", async ({ server, company: { hr, employee, siteIds } }) => {
+test("a day that moves to another site is one difference", async ({ server, company }) => {
+  const { hr, employee, siteIds } = company;
+  await employOnly(company, "2027-03-02");
   await aWorkDay(server, employee, "2027-03-02");
   await closeMonth(hr, MARCH);
 
@@ -87,7 +104,9 @@ test("closing again moves the differences into the next version", async ({ serve
   expect(await closeMonth(hr, MARCH)).toBe(2);
 
   expect(await boardLines(hr, "difference")).toEqual([]);
-  expect(readCsv(await monthFile(server, consultant)).days).toMatchObject([{ Minutes: "210", Version: "v2" }]);
+  expect(readCsv(await monthFile(server, consultant), ORDINARY).days).toMatchObject([
+    { Minutes: "210", Version: "v2" },
+  ]);
 });
 
 test("closing again leaves the first version as it was", async ({ server, company }) => {
@@ -97,7 +116,7 @@ test("closing again leaves the first version as it was", async ({ server, compan
 
   await closeMonth(hr, MARCH);
 
-  expect(readCsv(await monthFile(server, consultant, { version: 1 })).days).toEqual([]);
+  expect(readCsv(await monthFile(server, consultant, { version: 1 }), ORDINARY).days).toEqual([]);
 });
 
 test("the consultant is told of each version", async ({ server, company: { hr, employee, consultant } }) => {

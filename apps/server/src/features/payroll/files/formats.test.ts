@@ -5,9 +5,11 @@ import { anApprovedLeave } from "../../../../test/builders/leave.ts";
 import { changePayCodes, closeMonth } from "../../../../test/builders/payroll.ts";
 import { changePerson } from "../../../../test/builders/people.ts";
 import { test } from "../../../../test/fixtures.ts";
-import { aWorkDay, MARCH, monthFile, readCsv } from "../../../../test/payroll-month.ts";
+import { aWorkDay, employOnly, FIRST_OF_APRIL, MARCH, monthFile, readCsv } from "../../../../test/payroll-month.ts";
 
-async function setUpZucchetti({ hr, employee }) {
+async function setUpZucchetti(company, start = "2027-03-02", end = "2027-03-03") {
+  const { hr, employee } = company;
+  await employOnly(company, start, end);
   await changePayCodes(hr, { companyCode: "000145" });
   await changePerson(hr, employee, { payrollNumber: "0000123" });
 }
@@ -17,6 +19,7 @@ test("in Excel a payroll number keeps its zeros, and a name that looks like a fo
   company,
 }) => {
   const { hr, employee } = company;
+  await employOnly(company, "2027-03-02");
   await changePerson(hr, employee, { name: "=2+2", payrollNumber: "007" });
   await aWorkDay(server, employee, "2027-03-02", ["09:00", "12:30"]);
 
@@ -37,6 +40,7 @@ test("in Excel a payroll number keeps its zeros, and a name that looks like a fo
 });
 
 test("the workbook's first sheet sets people against the days of the month", async ({ server, company }) => {
+  await employOnly(company, "2027-03-02");
   await aWorkDay(server, company.employee, "2027-03-02", ["09:00", "12:30"]);
 
   const { bytes } = await monthFile(server, company.hr, { format: "workbook" });
@@ -60,8 +64,8 @@ test("the voucher order counts the days that earned one", async ({ server, compa
 });
 
 test("the Zucchetti file has a movement for each day's time, with leading zeros", async ({ server, company }) => {
-  await setUpZucchetti(company);
   await anApprovedLeave(company.employee, company.manager, { start: "2027-03-03" });
+  await setUpZucchetti(company);
   await aWorkDay(server, company.employee, "2027-03-02", ["09:00", "16:05"]);
 
   const { bytes } = await monthFile(server, company.consultant, { format: "zucchetti" });
@@ -77,6 +81,12 @@ test("the Zucchetti file has a movement for each day's time, with leading zeros"
         <NumMinuti>05</NumMinuti>
       </Movimento>
       <Movimento>
+        <CodGiustificativoUfficiale>OM</CodGiustificativoUfficiale>
+        <Data>2027-03-02</Data>
+        <NumOre>00</NumOre>
+        <NumMinuti>55</NumMinuti>
+      </Movimento>
+      <Movimento>
         <CodGiustificativoUfficiale>FE</CodGiustificativoUfficiale>
         <Data>2027-03-03</Data>
         <NumOre>08</NumOre>
@@ -86,7 +96,19 @@ test("the Zucchetti file has a movement for each day's time, with leading zeros"
 </Fornitura>`);
 });
 
-test("missing numbers and codes are listed by person", async ({ server, company: { hr, employee, consultant } }) => {
+test("the Zucchetti file has movements for a holiday and an unexplained absence", async ({ server, company }) => {
+  await setUpZucchetti(company, "2027-03-28", "2027-03-30");
+  server.setTime(FIRST_OF_APRIL);
+
+  const xml = (await monthFile(server, company.consultant, { format: "zucchetti" })).bytes.toString();
+
+  const values = xml.match(/(?<=>)[\w-]+(?=<)/g);
+  expect(values).toEqual(["FS", "2027-03-29", "08", "AI", "2027-03-30", "08"]);
+});
+
+test("missing numbers and codes are listed by person", async ({ server, company }) => {
+  const { hr, employee, consultant } = company;
+  await employOnly(company, "2027-03-02");
   await changePayCodes(hr, { overtime: "" });
   await aWorkDay(server, employee, "2027-03-02", ["09:00", "19:00"]);
 
@@ -121,7 +143,7 @@ test("screen, CSV, Excel and XML agree to the minute", async ({ server, company 
   const csv = readCsv(await monthFile(server, consultant));
   const excel = await readSheet((await monthFile(server, consultant, { format: "workbook" })).bytes, "Totals");
   const xml = (await monthFile(server, consultant, { format: "zucchetti" })).bytes.toString();
-  const movements = [...xml.matchAll(/<NumOre>(\d+)<\/NumOre>\s*<NumMinuti>(\d+)/g)];
+  const movements = [...xml.matchAll(/>01<.*?<NumOre>(\d+)<\/NumOre>\s*<NumMinuti>(\d+)/gs)];
 
   expect({
     screen: screen.items[0].totals[0].minutes,

@@ -36,6 +36,30 @@ test("the answer about the day decides the date", async ({ company: { hr } }) =>
   expect(await newcomers(hr, "hireDate")).toEqual([{ hireDate: "2027-03-04" }]);
 });
 
+test("a newcomer can be exempt from clocking from the start", async ({ company: { hr } }) => {
+  await importPeople(hr, ["Nome,E-mail,Non timbra", "Anna,a@x.it,SÌ"]);
+
+  const [{ id }] = await newcomers(hr, "id");
+  expect(await hr.send(TERMS, { id })).toMatchObject([{ validFrom: "1900-01-01", exemptFromClocking: true }]);
+});
+
+test("someone who is already here becomes exempt from today", async ({ company: { hr, employee } }) => {
+  await importPeople(hr, ["Name,E-mail,Exempt from clocking", `Emma Employee,${employee.email},Yes`]);
+
+  expect(await hr.send(TERMS, { id: employee.id })).toMatchObject([
+    { exemptFromClocking: false },
+    { validFrom: "2027-03-01", exemptFromClocking: true },
+  ]);
+});
+
+test("an imported move to another site keeps an exemption", async ({ company: { hr, employee } }) => {
+  await changeTerms(hr, employee, { exemptFromClocking: true });
+
+  await importPeople(hr, ["Name,E-mail,Site", `Emma Employee,${employee.email},Turin`]);
+
+  expect((await hr.send(TERMS, { id: employee.id }))[1].exemptFromClocking).toBe(true);
+});
+
 test("a column with an unknown heading can be matched by hand", async ({ company: { hr } }) => {
   await importPeople(hr, ["Chi,E-mail", "Anna,a@x.it"], { mapping: [{ key: "name", position: 0 }] });
 

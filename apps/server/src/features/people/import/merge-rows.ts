@@ -52,6 +52,7 @@ export function mergeRows(company: Company, rows: PersonRow[], refuse: RefuseRow
       payrollNumber: payrollNumberOf(row, person),
       hireDate: row.hireDate ?? person.hireDate,
       leavingDate: row.leavingDate ?? person.leavingDate,
+      exemptFromClocking: row.exemptFromClocking ?? person.exemptFromClocking,
     };
     byEmail.set(row.email, { row, before, after });
   }
@@ -74,6 +75,7 @@ function newcomer({ sites, today, language }: Company, { name, email, role }: Pe
     hireDate: today,
     leavingDate: null,
     siteName: sites[0]?.name ?? null,
+    exemptFromClocking: false,
     teamSize: 0,
   };
 }

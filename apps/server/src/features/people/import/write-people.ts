@@ -11,10 +11,10 @@ import type { Company, Merged } from "./merge-rows.ts";
 export async function writePeople(context: MemberContext, company: Company, people: Merged[]): Promise<void> {
   const { db, runtime } = context;
   await writeMembers(db, company.today, people);
-  await writeTerms(db, company, people.filter(hasNewSite));
+  await writeTerms(db, company, people.filter(hasNewTerms));
 
   const known = people.filter(({ before }) => before);
-  await runtime.effects.calendarChanged(context, idsOf(known.filter((one) => hasNewSite(one) || hasNewDates(one))));
+  await runtime.effects.calendarChanged(context, idsOf(known.filter((one) => hasNewTerms(one) || hasNewDates(one))));
   await announceChange(db, idsOf(known));
 }
 
@@ -22,8 +22,8 @@ function idsOf(people: Merged[]): string[] {
   return people.map(({ after }) => after.id);
 }
 
-function hasNewSite({ before, after }: Merged): boolean {
-  return before?.siteName !== after.siteName;
+function hasNewTerms({ before, after }: Merged): boolean {
+  return before?.siteName !== after.siteName || before.exemptFromClocking !== after.exemptFromClocking;
 }
 
 function hasNewDates({ before, after }: Merged): boolean {
@@ -46,7 +46,7 @@ async function writeMembers(db: Db, today: CalendarDate, people: Merged[]): Prom
   `.execute(db);
 }
 
-/** A newcomer gets the ordinary week. Anyone else moves from today, and keeps their hours. */
+/** A newcomer gets the ordinary week. Anyone else's terms change from today, and keep their hours. */
 async function writeTerms(db: Db, { sites, today }: Company, people: Merged[]): Promise<void> {
   const histories = await loadTerms(db, idsOf(people));
   const terms = people.map(({ after }) => {
@@ -56,11 +56,14 @@ async function writeTerms(db: Db, { sites, today }: Company, people: Merged[]): 
       validFrom: history ? today : FROM_THE_START,
       siteId: sites.find(({ name }) => name === after.siteName)?.id,
       pattern: history ? termsOn(history, today).pattern : DEFAULT_PATTERN,
+      exempt: after.exemptFromClocking,
     };
   });
   await sql`
-    insert into terms (member_id, valid_from, site_id, pattern)
-    select * from jsonb_to_recordset(${jsonb(terms)}) as ("memberId" uuid, "validFrom" date, "siteId" uuid, pattern jsonb)
-    on conflict (member_id, valid_from) do update set site_id = excluded.site_id
+    insert into terms (member_id, valid_from, site_id, pattern, exempt_from_clocking)
+    select * from jsonb_to_recordset(${jsonb(terms)})
+      as ("memberId" uuid, "validFrom" date, "siteId" uuid, pattern jsonb, exempt boolean)
+    on conflict (member_id, valid_from) do update set
+      site_id = excluded.site_id, exempt_from_clocking = excluded.exempt_from_clocking
   `.execute(db);
 }

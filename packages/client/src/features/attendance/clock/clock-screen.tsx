@@ -26,24 +26,25 @@ export default function ClockScreen(): ReactNode {
   const clock = useClock();
   const { day, loaded, outOfTouch } = clock;
   const { date } = day;
+  const isExempt = clock.phase === "exempt";
   // A lapsed session may clock, and open nothing else.
   const clockingOnly = !useProvided(ScreensContext).some(({ name }) => name === "attendance");
 
   return (
-    <Screen pinFooter footer={<PunchButtons clock={clock} />}>
+    <Screen pinFooter footer={!isExempt && <PunchButtons clock={clock} />}>
       {!loaded && outOfTouch && <Banner tone="muted" message={t("notLoaded")} />}
       {loaded && !clockingOnly && <ClockAlerts clock={loaded} />}
-      <Section padded>
+      <Section padded footnote={isExempt ? t("noNeedToClock") : undefined}>
         <TodayFigures clock={clock} />
       </Section>
-      <TodaysPunches clock={clock} />
+      {!isExempt && <TodaysPunches clock={clock} />}
       {loaded && !clockingOnly && (
         <>
           <SmartWorkingSwitch key={date} date={date} declared={day.smartWorking} balance={loaded.smartWorking} />
           <Section>
             <Row
               icon={Pencil}
-              title={shared("correct")}
+              title={isExempt ? t("recordExtra") : shared("correct")}
               onPress={() => navigator.open("attendanceCorrection", { date })}
             />
             <Row icon={CalendarCheck} title={t("month")} onPress={() => navigator.open("attendance")} />

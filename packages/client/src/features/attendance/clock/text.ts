@@ -1,3 +1,4 @@
+import { PERSON_LABELS } from "@hr/rules/people/labels";
 import { defineText } from "../../../text/define-text.ts";
 
 export const useClockText = defineText("clock", {
@@ -21,6 +22,11 @@ export const useClockText = defineText("clock", {
   onBreak: { en: "On a break", it: "In pausa" },
   complete: { en: "Day complete", it: "Giornata completa" },
   clockedOut: { en: "Clocked out", it: "Fuori servizio" },
+  exempt: PERSON_LABELS.exemptFromClocking,
+  noNeedToClock: {
+    en: "You need not clock. Each working day is credited with your usual hours, less any leave.",
+    it: "Non devi timbrare. Per ogni giorno lavorativo ti viene accreditato il tuo orario, meno le assenze.",
+  },
 
   voucherEarned: { en: "Meal voucher earned", it: "Buono pasto maturato" },
   voucherDueAt: { en: "Meal voucher at {{time}}", it: "Buono pasto alle {{time}}" },
@@ -31,6 +37,7 @@ export const useClockText = defineText("clock", {
   daysToMend: { en: "{{days}} days to correct", it: "{{days}} giorni da correggere" },
   missing: { en: "Punches are missing on {{day}}.", it: "Mancano timbrature di {{day}}." },
   mend: { en: "Correct", it: "Correggi" },
+  recordExtra: { en: "Record extra hours", it: "Registra ore in più" },
   view: { en: "View", it: "Apri" },
   month: { en: "My month", it: "Il mio mese" },
 });

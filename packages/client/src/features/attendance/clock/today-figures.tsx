@@ -20,6 +20,7 @@ const TONES: Record<DayPhase, Tone> = {
   onBreak: "muted",
   complete: "good",
   clockedOut: "muted",
+  exempt: "muted",
 };
 
 export function TodayFigures({ clock }: { clock: Clock }): ReactNode {

@@ -35,7 +35,9 @@ export const LOADED_CLOCK = graphql(
           morning
           afternoon
         }
+        exemptFromClocking
         holiday
+        holidayMinutes
         leave {
           categoryId
           categoryName
@@ -149,7 +151,9 @@ function usualDay(date: CalendarDate): Omit<DayFacts, "punches"> {
     employed: true,
     tracked: true,
     expected: DEFAULT_PATTERN[weekdayOf(date)] ?? REST_DAY,
+    exemptFromClocking: false,
     holiday: null,
+    holidayMinutes: 0,
     leave: [],
     trip: false,
     smartWorking: false,

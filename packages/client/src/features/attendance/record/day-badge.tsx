@@ -10,6 +10,7 @@ const TONES = {
   extraPunches: "muted",
   leave: "accent",
   trip: "accent",
+  exempt: "muted",
   dayOff: "muted",
   notTracked: "muted",
 } as const;

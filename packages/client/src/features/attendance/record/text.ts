@@ -24,6 +24,7 @@ export const useRecordText = defineText("attendanceRecord", {
   extraPunches: { en: "Extra punches", it: "Timbrature in più" },
   leave: { en: "On leave", it: "Assenza" },
   trip: { en: "On a trip", it: "In trasferta" },
+  exempt: { en: "Exempt", it: "Esente" },
   dayOff: { en: "Day off", it: "Riposo" },
   notTracked: { en: "Not tracked", it: "Non rilevata" },
 

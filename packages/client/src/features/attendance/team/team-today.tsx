@@ -44,7 +44,13 @@ const PRESENCE_COUNTS = graphql(`
 
 type Person = ResultOf<typeof TEAM_PRESENCE>["page"]["items"][number];
 
-const TONES: Record<Presence, Tone> = { in: "good", remote: "accent", away: "warning", notIn: "muted" };
+const TONES: Record<Presence, Tone> = {
+  in: "good",
+  remote: "accent",
+  away: "warning",
+  notIn: "muted",
+  exempt: "muted",
+};
 
 export function TeamToday({ views }: { views: ReactNode }): ReactNode {
   const t = useTeamText();
@@ -53,7 +59,9 @@ export function TeamToday({ views }: { views: ReactNode }): ReactNode {
   const [presence, setPresence] = useState<Presence | null>(null);
   const people = usePagedQuery(TEAM_PRESENCE, { presence, search });
   const counts = useApiQuery(PRESENCE_COUNTS, {}).data?.presenceCounts ?? [];
-  const filters = counts.map((count) => ({ value: count.presence, label: t(count.presence), count: count.people }));
+  const filters = counts
+    .filter((count) => count.presence !== "exempt" || count.people > 0)
+    .map((count) => ({ value: count.presence, label: t(count.presence), count: count.people }));
 
   const badge = (person: Person): ReactNode => <Badge tone={TONES[person.presence]} label={t(person.presence)} />;
   const lastPunch = ({ lastPunch: punch }: Person): string | null =>

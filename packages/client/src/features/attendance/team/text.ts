@@ -16,6 +16,7 @@ export const useTeamText = defineText("teamAttendance", {
   remote: { en: "Remote", it: "Da remoto" },
   away: { en: "Away", it: "Assente" },
   notIn: { en: "Not in", it: "Non in servizio" },
+  exempt: { en: "Does not clock", it: "Non timbra" },
   lastPunch: { en: "Last punch", it: "Ultima timbratura" },
   last_in: { en: "Clocked in at {{time}}", it: "Entrata alle {{time}}" },
   last_out: { en: "Clocked out at {{time}}", it: "Uscita alle {{time}}" },

@@ -5,6 +5,7 @@ import { Inline, Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { radius, space, themedStyles, useIsWide } from "../../../ui/theme.ts";
 import { PunchButtons } from "../../attendance/clock/punch-buttons.tsx";
+import { useClockText } from "../../attendance/clock/text.ts";
 import { TodayFigures } from "../../attendance/clock/today-figures.tsx";
 import type { Clock } from "../../attendance/clock/use-clock.ts";
 import { PunchState } from "../../attendance/punch-row.tsx";
@@ -14,8 +15,20 @@ import type { WidgetProps } from "./widget-parts.tsx";
 const SLOT_WIDTH = 60;
 
 export function ClockWidget({ clock }: WidgetProps): ReactNode {
+  const t = useClockText();
   const styles = useStyles();
-  if (!useIsWide()) {
+  const isWide = useIsWide();
+  if (clock.phase === "exempt") {
+    return (
+      <>
+        <TodayFigures clock={clock} />
+        <Text variant="small" colour="muted">
+          {t("noNeedToClock")}
+        </Text>
+      </>
+    );
+  }
+  if (!isWide) {
     return (
       <>
         <TodayFigures clock={clock} />

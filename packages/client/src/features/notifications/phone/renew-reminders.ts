@@ -20,6 +20,7 @@ const DAYS_AHEAD = graphql(`
           minutes
         }
         trip
+        exemptFromClocking
       }
     }
   }

@@ -99,7 +99,9 @@ function useFigures(): { ordinary: Figure; others: Figure[] } {
     ordinary: figure(t("ordinary"), "minutes", ["ordinary", "credited"]),
     others: [
       figure(t("overtime"), "minutes", ["overtime", "restDayOvertime"]),
+      figure(t("holiday"), "minutes", ["holiday"]),
       figure(t("absences"), "minutes", ["absence"]),
+      figure(t("unworked"), "minutes", ["unexplained", "shortfall"]),
       figure(t("trip"), "days", ["trip"]),
       figure(t("smartWorking"), "days", ["smartWorking"]),
       figure(t("voucher"), "days", ["voucher"]),

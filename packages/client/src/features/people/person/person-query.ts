@@ -23,6 +23,7 @@ export const PERSON = graphql(`
       validFrom
       siteId
       siteName
+      exemptFromClocking
       pattern {
         morning
         afternoon

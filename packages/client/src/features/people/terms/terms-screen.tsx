@@ -59,6 +59,9 @@ function TermsForm({ person, history, from }: { person: Person; history: Terms[]
         <Banner title={isFirst ? t("fromTheStart") : t("fromDate", { date: validFrom })} message={t("rewrites")} />
       )}
       <form.Field name="siteId">{(field) => <field.Lookup label={t("site")} lookup={siteLookup} />}</form.Field>
+      <form.Field name="exemptFromClocking">
+        {(field) => <field.Switch label={t("exempt")} hint={t("exemptHint")} />}
+      </form.Field>
       <WeekFields form={form} />
     </FormScreen>
   );

@@ -20,13 +20,14 @@ export function TermsSection({ personId, history }: { personId: string; history:
   return (
     <Section title={t("title")}>
       {history.map((terms) => {
-        const { validFrom, siteName, pattern } = terms;
+        const { validFrom, siteName, pattern, exemptFromClocking } = terms;
+        const since = validFrom === FROM_THE_START ? t("fromTheStart") : t("fromDate", { date: validFrom });
         const hours = format.duration(sumOf(pattern, ({ morning, afternoon }) => morning + afternoon));
         return (
           <Row
             key={validFrom}
             title={t("summary", { site: siteName, hours })}
-            subtitle={validFrom === FROM_THE_START ? t("fromTheStart") : t("fromDate", { date: validFrom })}
+            subtitle={exemptFromClocking ? `${since} · ${t("exempt")}` : since}
             trailing={history.length > 1 && terms === inForce && <Badge tone="good" label={t("inForce")} />}
             onPress={() => navigator.open("personTerms", { id: personId, from: validFrom })}
           />

@@ -1,3 +1,4 @@
+import { PERSON_LABELS } from "@hr/rules/people/labels";
 import { defineText } from "../../../text/define-text.ts";
 
 export const useTermsText = defineText("terms", {
@@ -14,6 +15,11 @@ export const useTermsText = defineText("terms", {
     it: "La correzione vale per tutti i giorni del periodo, anche quelli passati.",
   },
   site: { en: "Site", it: "Sede" },
+  exempt: PERSON_LABELS.exemptFromClocking,
+  exemptHint: {
+    en: "Each working day is credited with the hours below, less any leave.",
+    it: "Per ogni giorno lavorativo vengono accreditate le ore qui sotto, meno le assenze.",
+  },
   hours: { en: "Hours of work", it: "Ore di lavoro" },
   hoursHint: {
     en: "Write 4, 3:30 or 3.5. Empty means no work.",

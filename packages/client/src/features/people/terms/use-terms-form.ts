@@ -23,6 +23,7 @@ const REMOVE_TERMS = graphql(`
 export interface TermsValues {
   validFrom: string;
   siteId: Choice | null;
+  exemptFromClocking: boolean;
   pattern: { morning: string; afternoon: string }[];
 }
 
@@ -38,14 +39,15 @@ export function useTermsForm(memberId: string, terms: Terms): { form: Form<Terms
     initial: {
       validFrom: terms.validFrom,
       siteId: choiceOf(terms.siteId, terms.siteName),
+      exemptFromClocking: terms.exemptFromClocking,
       pattern: terms.pattern.map((day) => ({ morning: hoursText(day.morning), afternoon: hoursText(day.afternoon) })),
     },
-    async save({ validFrom, siteId, pattern: typed }) {
-      const pattern = typed.map((day, weekday) => ({
+    async save(values) {
+      const pattern = values.pattern.map((day, weekday) => ({
         morning: parseHalfDay(day.morning, `pattern[${weekday}].morning`),
         afternoon: parseHalfDay(day.afternoon, `pattern[${weekday}].afternoon`),
       }));
-      await saveTerms({ input: parseInput(termsInput, { memberId, validFrom, siteId: siteId?.id, pattern }) });
+      await saveTerms({ input: parseInput(termsInput, { ...values, memberId, siteId: values.siteId?.id, pattern }) });
       navigator.back();
     },
   });

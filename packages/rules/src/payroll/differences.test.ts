@@ -1,0 +1,28 @@
+import { expect, test } from "vitest";
+import { differencesBetween } from "./differences.ts";
+import { DEFAULT_PAYROLL_SETTINGS, payCodesOf } from "./pay-codes.ts";
+
+const CODES = payCodesOf(DEFAULT_PAYROLL_SETTINGS, [{ id: "study", name: "Study leave", payCode: "PS" }]);
+
+function aMonth(codes, keys) {
+  const lines = keys.map((key) => ({ date: "2027-03-01", siteId: "milan", key, minutes: 480 }));
+  return {
+    header: { organisationName: "Acme", companyCode: "", sites: [], codes },
+    people: [{ id: "emma", name: "Emma", payrollNumber: null, lines }],
+  };
+}
+
+function closedWithout(unknownKey) {
+  const codes = CODES.filter(({ key }) => key !== unknownKey);
+  return aMonth(codes, []);
+}
+
+test("an item that a version did not count is no difference from it", () => {
+  expect(differencesBetween(closedWithout("holiday"), aMonth(CODES, ["holiday"]))).toEqual([]);
+});
+
+test("leave in a category that was added after closing is a difference", () => {
+  expect(differencesBetween(closedWithout("study"), aMonth(CODES, ["study"]))).toMatchObject([
+    { date: "2027-03-01", change: { before: null, after: "8:00" } },
+  ]);
+});
