@@ -1,3 +1,4 @@
+import { distance } from "fastest-levenshtein";
 import { plainCapitals, type Transcript, type TranscriptLine } from "./transcript.ts";
 
 const HEADING_LINES = 8;
@@ -40,8 +41,8 @@ export function findMerchant(transcripts: Transcript[]): string | null {
   return line ? nameIn(line.text) : null;
 }
 
-/** Case, accents, spaces, punctuation and the legal form make no difference. */
+/** Case, accents, spaces, punctuation and the legal form make no difference, nor does one misread letter in eight. */
 export function isSameMerchant(one: string, other: string): boolean {
   const keyOf = (name: string): string => plainCapitals(nameIn(name)).replace(/\W/g, "");
-  return keyOf(one) === keyOf(other);
+  return distance(keyOf(one), keyOf(other)) <= keyOf(one).length / 8;
 }
