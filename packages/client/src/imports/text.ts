@@ -26,10 +26,10 @@ export const useImportText = defineText("imports", {
   whichNumber: { en: "Which number is {{cell}}?", it: "Che numero è {{cell}}?" },
   comma: { en: "Decimals follow a comma", it: "I decimali seguono la virgola" },
   dot: { en: "Decimals follow a dot", it: "I decimali seguono il punto" },
-  problems_one: { en: "1 problem to mend", it: "1 errore da correggere" },
-  problems_other: { en: "{{count, number}} problems to mend", it: "{{count, number}} errori da correggere" },
+  problems_one: { en: "1 problem to correct", it: "1 errore da correggere" },
+  problems_other: { en: "{{count, number}} problems to correct", it: "{{count, number}} errori da correggere" },
   problemsHint: {
-    en: "Nothing has changed. Mend the file and choose it again.",
+    en: "Nothing has changed. Correct the file and choose it again.",
     it: "Non è stato modificato nulla. Correggi il file e sceglilo di nuovo.",
   },
   place: { en: "Row {{row}} (line {{line}} of the file)", it: "Voce {{row}} (riga {{line}} del file)" },

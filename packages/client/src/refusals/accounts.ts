@@ -31,7 +31,7 @@ export const accountsRefusals: Record<AccountsRefusal, Translated> = {
   },
   ONLY_HR_ACCOUNT: {
     en: "You are the only one in HR at {{organisation}}. First give that role to someone who has signed in.",
-    it: "Sei l'unica persona con il ruolo HR in {{organisation}}. Prima assegnalo a qualcuno che ha già effettuato l'accesso.",
+    it: "Sei l'unica persona con il ruolo Risorse umane in {{organisation}}. Prima assegnalo a qualcuno che ha già effettuato l'accesso.",
   },
   NOT_A_SERVER_ADDRESS: {
     en: "Type an address such as hr.example.com.",

@@ -40,7 +40,7 @@ export const attendanceRefusals: Record<AttendanceRefusal, Translated> = {
   },
   REQUESTED_DAY_IS_BROKEN: {
     en: "With this request, Ins and Outs would not alternate. The person or HR must change it before it can be approved.",
-    it: "Con questa richiesta entrate e uscite non si alternano. Prima di approvarla, la persona o le risorse umane devono modificarla.",
+    it: "Con questa richiesta entrate e uscite non si alternano. Prima di approvarla, la persona o le Risorse umane devono modificarla.",
   },
   DAY_OUTSIDE_EMPLOYMENT: {
     en: "This day is outside the dates of employment. Choose another.",
@@ -48,14 +48,14 @@ export const attendanceRefusals: Record<AttendanceRefusal, Translated> = {
   },
   SMART_WORKING_OFF: {
     en: "Smart working is switched off in this organisation. Ask HR.",
-    it: "Lo smart working non è attivo in questa organizzazione. Chiedi alle risorse umane.",
+    it: "Lo smart working non è attivo in questa organizzazione. Chiedi alle Risorse umane.",
   },
   SMART_WORKING_USED_UP: {
     en: "No smart-working days are left for {{month, month}}. Take back another day, or ask HR.",
-    it: "I giorni di smart working di {{month, month}} sono finiti. Annullane un altro o chiedi alle risorse umane.",
+    it: "I giorni di smart working di {{month, month}} sono finiti. Annullane un altro o chiedi alle Risorse umane.",
   },
   SMART_WORKING_DAY_PASSED: {
     en: "This day has passed. Ask HR to take it back.",
-    it: "Il giorno è passato. Chiedi alle risorse umane di annullarlo.",
+    it: "Il giorno è passato. Chiedi alle Risorse umane di annullarlo.",
   },
 };

@@ -19,7 +19,7 @@ export const importsRefusals: Record<ImportsRefusal, Translated> = {
     it: "Il file contiene troppi dati. Tieni solo il foglio che serve, con al massimo {{limit, number}} righe.",
   },
   QUOTE_NOT_CLOSED: {
-    en: "A quotation mark on line {{line}} is out of place or never closed. Mend it and choose the file again.",
+    en: "A quotation mark on line {{line}} is out of place or never closed. Correct it and choose the file again.",
     it: "Alla riga {{line}} ci sono virgolette fuori posto o non chiuse. Correggi e scegli di nuovo il file.",
   },
   ROW_TOO_LONG: {

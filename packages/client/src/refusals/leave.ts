@@ -44,11 +44,11 @@ export const leaveRefusals: Record<LeaveRefusal, Translated> = {
   },
   LEAVE_HAS_BEGUN: {
     en: "This leave has begun. Ask HR to change it.",
-    it: "L'assenza è già iniziata. Chiedi alle risorse umane di modificarla.",
+    it: "L'assenza è già iniziata. Chiedi alle Risorse umane di modificarla.",
   },
   LEAVE_IS_SHUTDOWN: {
     en: "This leave is part of a shutdown. Ask HR to change it.",
-    it: "L'assenza fa parte di una chiusura aziendale. Chiedi alle risorse umane di modificarla.",
+    it: "L'assenza fa parte di una chiusura aziendale. Chiedi alle Risorse umane di modificarla.",
   },
   LEAVE_STATUS_CHANGED: {
     en: "The status of this leave does not allow that. Open it again to see where it stands.",

@@ -16,7 +16,7 @@ export const payrollRefusals: Record<PayrollRefusal, Translated> = {
   },
   PAYROLL_DETAILS_MISSING: {
     en: "This file needs the numbers and codes that are listed as missing. HR can add them.",
-    it: "Per questo file servono le matricole e i codici indicati come mancanti. Può aggiungerli l'ufficio del personale.",
+    it: "Per questo file servono le matricole e i codici indicati come mancanti. Possono aggiungerli le Risorse umane.",
   },
   DOCUMENT_EMPTY: { en: "This file is empty. Choose another.", it: "Questo file è vuoto. Scegline un altro." },
 };

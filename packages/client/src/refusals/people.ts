@@ -13,7 +13,7 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
   },
   NOT_A_MANAGER: {
     en: "Choose another active manager or HR member.",
-    it: "Scegli un altro responsabile o membro HR attivo.",
+    it: "Scegli un altro responsabile attivo, o qualcuno delle Risorse umane.",
   },
   MANAGER_CYCLE: {
     en: "This person would end up reporting to themselves. Choose another manager.",
@@ -21,7 +21,7 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
   },
   LAST_HR_MEMBER: {
     en: "This is the last HR member. First give the role to someone else who has signed in.",
-    it: "È l'ultimo membro HR. Prima assegna il ruolo a un'altra persona che abbia già effettuato l'accesso.",
+    it: "È l'ultima persona delle Risorse umane. Prima assegna il ruolo a qualcun altro che abbia già effettuato l'accesso.",
   },
   LEAVING_BEFORE_HIRE: {
     en: "The leaving date is before the hire date.",
@@ -32,7 +32,7 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
     it: "La sede e l'orario iniziali si possono modificare, ma non rimuovere.",
   },
   UNKNOWN_SITE: {
-    en: "No site has this name. Mend it, or first add the site in Settings.",
+    en: "No site has this name. Correct it, or first add the site in Settings.",
     it: "Nessuna sede ha questo nome. Correggilo, oppure aggiungi prima la sede nelle Impostazioni.",
   },
   UNKNOWN_MANAGER: {

@@ -31,7 +31,7 @@ export const timesheetsRefusals: Record<TimesheetsRefusal, Translated> = {
     it: "Nel frattempo lo stato della settimana è cambiato. Ricontrollala.",
   },
   WEEK_HAS_REFUSED_HOURS: {
-    en: "Some hours of this week were refused. Mend or remove them first.",
+    en: "Some hours of this week were refused. Correct or remove them first.",
     it: "Alcune ore di questa settimana non sono state accettate. Prima correggile o rimuovile.",
   },
   NOTHING_TO_COPY: {

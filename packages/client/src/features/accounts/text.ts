@@ -38,7 +38,7 @@ export const useAccountsText = defineText("accounts", {
   },
   whatStays: {
     en: "Your employer keeps its records of you, such as hours, leave and expenses. Until HR deactivates you, you can join again with a code.",
-    it: "Il datore di lavoro conserva i dati che ti riguardano, come ore, assenze e spese. Finché HR non ti disattiva, puoi rientrare con un codice.",
+    it: "Il datore di lavoro conserva i dati che ti riguardano, come ore, assenze e spese. Finché le Risorse umane non ti disattivano, puoi rientrare con un codice.",
   },
   confirmEmail: { en: "Type your e-mail to confirm", it: "Scrivi la tua e-mail per confermare" },
   deleteForGood: { en: "Delete account", it: "Elimina account" },

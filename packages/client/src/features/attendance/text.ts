@@ -35,7 +35,7 @@ export const useAttendanceText = defineText("attendance", {
 
   worked: { en: "Worked", it: "Lavorate" },
   ofExpected: { en: "of {{duration}} expected", it: "su {{duration}} previste" },
-  trip: { en: "Business trip", it: "Trasferta" },
+  trip: { en: "Trip", it: "Trasferta" },
   smartWorking: { en: "Smart working", it: "Smart working" },
   daysLeft_one: { en: "{{count}} day left in {{month, month}}", it: "Resta {{count}} giorno per {{month, month}}" },
   daysLeft_other: {

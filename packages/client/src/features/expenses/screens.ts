@@ -69,7 +69,7 @@ export const expensesScreens = {
   }),
   currencyRates: defineScreen({
     path: "settings/currency-rates",
-    title: { en: "Currency rates", it: "Cambi" },
+    title: { en: "Exchange rates", it: "Cambi" },
     roles: HR_ROLES,
     menu: { group: "moneySettings", icon: Coins },
     load: () => import("./settings/currency-rates-screen.tsx"),

@@ -68,7 +68,7 @@ export const useExpenseText = defineText("expense", {
     it: "Possibile doppione: un'altra spesa ha la stessa data e lo stesso importo.",
   },
   paidInCash: {
-    en: "Paid in cash. This category needs a traceable payment, or the refund may be taxed.",
+    en: "Paid in cash. This category needs a traceable payment, or the reimbursement may be taxed.",
     it: "Pagata in contanti. Questa categoria richiede un pagamento tracciabile, altrimenti il rimborso può essere tassato.",
   },
   ownRate: {

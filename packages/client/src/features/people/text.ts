@@ -36,7 +36,7 @@ export const usePeopleText = defineText("people", {
   managerHint: { en: "Also approves for their team", it: "In più approva le richieste del suo team" },
   hrHint: { en: "Sees and sets up everything", it: "Vede e configura tutto" },
   payrollHint: { en: "Only downloads attendance and documents", it: "Scarica soltanto presenze e documenti" },
-  noManager: { en: "Nobody: HR approves", it: "Nessuno: approva HR" },
+  noManager: { en: "Nobody: HR approves", it: "Nessuno: approvano le Risorse umane" },
 
   fullName: { en: "Full name", it: "Nome e cognome" },
   hireDateHint: { en: "Leave is earned from this day.", it: "Le ferie maturano da questo giorno." },

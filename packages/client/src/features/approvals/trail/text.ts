@@ -5,7 +5,7 @@ export const useTrailText = defineText("approvalTrail", {
   earlierRound: { en: "Earlier submission", it: "Invio precedente" },
   sent: { en: "Sent by {{name}}", it: "Inviata da {{name}}" },
   raised: { en: "Amount raised by {{name}}", it: "Importo aumentato da {{name}}" },
-  withdrawn: { en: "Taken back before a decision", it: "Ritirata prima della decisione" },
+  withdrawn: { en: "Withdrawn before a decision", it: "Ritirata prima della decisione" },
   approved: { en: "Approved by {{name}}", it: "Approvata da {{name}}" },
   rejected: { en: "Rejected by {{name}}", it: "Rifiutata da {{name}}" },
   waiting: { en: "Waiting for {{name}}", it: "In attesa di {{name}}" },

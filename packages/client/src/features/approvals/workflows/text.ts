@@ -20,7 +20,7 @@ export const useWorkflowText = defineText("workflows", {
   amountOver: { en: "Only from this amount ({{currency}})", it: "Solo a partire da ({{currency}})" },
   anyAmount: { en: "Any amount", it: "Qualsiasi importo" },
   addStep: { en: "Add step", it: "Aggiungi passaggio" },
-  moveUp: { en: "Move step {{number}} up", it: "Sposta in su il passaggio {{number}}" },
+  moveUp: { en: "Move step {{number}} up", it: "Sposta su il passaggio {{number}}" },
   removeStep: { en: "Remove step {{number}}", it: "Rimuovi il passaggio {{number}}" },
   companySteps: { en: "Then the company's steps", it: "Poi i passaggi aziendali" },
   companyStepsHint: { en: "HR sets these for everyone.", it: "Li stabiliscono le Risorse umane per tutti." },

@@ -2,7 +2,7 @@ import { defineText } from "../../../text/define-text.ts";
 
 export const useCorrectionText = defineText("attendanceCorrection", {
   date: { en: "Date", it: "Data" },
-  forPerson: { en: "For {{name}}, who will be told.", it: "Per {{name}}, che riceverà un avviso." },
+  forPerson: { en: "For {{name}}, who will be told.", it: "Per {{name}}, che riceverà una notifica." },
   times: { en: "The day as it should be", it: "La giornata come dovrebbe essere" },
   timesHint: {
     en: "Add, change or clear a time. The original punches are kept.",
@@ -23,7 +23,7 @@ export const useCorrectionText = defineText("attendanceCorrection", {
   before: { en: "Before", it: "Prima" },
   after: { en: "After", it: "Dopo" },
   added: { en: "Added", it: "Aggiunta" },
-  removed: { en: "Removed", it: "Tolta" },
+  removed: { en: "Removed", it: "Rimossa" },
   replaced: {
     en: "A newer request for this day took the place of this one.",
     it: "Questa richiesta è stata sostituita da una più recente per lo stesso giorno.",

@@ -24,7 +24,7 @@ export const useFormText = defineText("expenseForm", {
   moreDetailsHint: { en: "Project, customer, trip, payment, VAT", it: "Progetto, cliente, trasferta, pagamento, IVA" },
   projectsCustomer: { en: "Customer: {{name}}", it: "Cliente: {{name}}" },
   noTrip: { en: "No trip", it: "Nessuna trasferta" },
-  prepaidHint: { en: "It is not refunded to you.", it: "Non ti viene rimborsata." },
+  prepaidHint: { en: "It is not reimbursed to you.", it: "Non ti viene rimborsata." },
   noteNeeded: { en: "Say why it is over the limit.", it: "Spiega perché supera il limite." },
   receiptNeeded: {
     en: "Above {{amount, money}} this needs a receipt.",

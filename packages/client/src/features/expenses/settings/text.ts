@@ -9,7 +9,7 @@ export const useSettingsText = defineText("expenseSettings", {
   allowance: { en: "Filled in by trips", it: "Compilata dalle trasferte" },
   traceable: { en: "Warn of cash payments", it: "Avvisa se pagata in contanti" },
   traceableHint: {
-    en: "In Italy, cash for meals, lodging and taxis at home makes the refund taxable.",
+    en: "In Italy, cash for meals, lodging and taxis at home makes the reimbursement taxable.",
     it: "In Italia il rimborso di vitto, alloggio e taxi pagati in contanti è imponibile.",
   },
 
@@ -44,7 +44,7 @@ export const useSettingsText = defineText("expenseSettings", {
   car: { en: "Car", it: "Auto" },
   perKm: { en: "{{currency}} per km", it: "{{currency}} al km" },
 
-  currencyRate: { en: "Currency rate", it: "Cambio" },
+  currencyRate: { en: "Exchange rate", it: "Cambio" },
   valueOfOne: { en: "Value of one unit, in {{currency}}", it: "Valore di un'unità, in {{currency}}" },
   noCurrencyRates: { en: "No rates of your own", it: "Nessun cambio aziendale" },
   currencyRatesHint: {

@@ -53,7 +53,7 @@ export const useClosingText = defineText("monthClose", {
   closeTitle: { en: "Close {{month, month}}?", it: "Chiudere {{month, month}}?" },
   closeMessage: {
     en: "Version {{version}} will never change, and your payroll consultant is told. What arrives later goes into the next one.",
-    it: "La versione {{version}} non cambierà più e il consulente del lavoro riceverà un avviso. Ciò che arriva dopo entrerà nella successiva.",
+    it: "La versione {{version}} non cambierà più e il consulente del lavoro riceverà una notifica. Ciò che arriva dopo entrerà nella successiva.",
   },
   notOver: { en: "The month is not over yet.", it: "Il mese non è ancora finito." },
   unsettled_one: { en: "1 thing is still unsettled.", it: "C'è ancora 1 cosa da sistemare." },

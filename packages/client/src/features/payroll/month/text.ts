@@ -43,11 +43,11 @@ export const useMonthText = defineText("payrollMonth", {
   noGaps: { en: "No number or code is missing", it: "Non manca nessuna matricola né codice" },
   gapsBlock: {
     en: "This file needs what is listed below. HR can add it.",
-    it: "Per questo file servono i dati elencati sotto. Può aggiungerli l'ufficio del personale.",
+    it: "Per questo file servono i dati elencati sotto. Possono aggiungerli le Risorse umane.",
   },
   gapsBlockClosed: {
     en: "This file needs what is listed below. HR can add it, then close the month again.",
-    it: "Per questo file servono i dati elencati sotto. L'ufficio del personale può aggiungerli e chiudere di nuovo il mese.",
+    it: "Per questo file servono i dati elencati sotto. Le Risorse umane possono aggiungerli e chiudere di nuovo il mese.",
   },
   gapsAllowed: {
     en: "This file can be made without what is listed below.",

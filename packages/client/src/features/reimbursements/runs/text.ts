@@ -71,7 +71,7 @@ export const useRunsText = defineText("paymentRuns", {
   paidOn: { en: "Paid on", it: "Pagata il" },
   markPaidHint: {
     en: "The reports become reimbursed and everyone is told. This cannot be undone.",
-    it: "Le note spese diventano rimborsate e ognuno riceve un avviso. Non si può annullare.",
+    it: "Le note spese diventano rimborsate e ognuno riceve una notifica. Non si può annullare.",
   },
   cancelRun: { en: "Cancel run", it: "Annulla distinta" },
   cancelTitle: { en: "Cancel this run?", it: "Annullare questa distinta?" },

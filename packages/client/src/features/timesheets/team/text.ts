@@ -32,7 +32,7 @@ export const useTeamText = defineText("teamTimesheets", {
   },
   nobody: { en: "Nobody to show for this week", it: "Nessuno da mostrare per questa settimana" },
   return: { en: "Return to draft", it: "Riporta in bozza" },
-  confirmReturn: { en: "Return week", it: "Riapri settimana" },
+  confirmReturn: { en: "Return week", it: "Riporta la settimana in bozza" },
   reason: { en: "Reason", it: "Motivo" },
   reasonHint: {
     en: "{{name}} sees this, and must submit the week again.",

@@ -3,7 +3,7 @@ import { defineText } from "../../../text/define-text.ts";
 export const useTrackerText = defineText("timeTracker", {
   connect: { en: "Connect a time tracker", it: "Collega un time tracker" },
   services: { en: "Kimai, Clockify, Toggl Track or Harvest", it: "Kimai, Clockify, Toggl Track o Harvest" },
-  running: { en: "Reading…", it: "Lettura…" },
+  running: { en: "Reading…", it: "In lettura…" },
   ready: { en: "Connected", it: "Collegato" },
   failed: { en: "Failing", it: "In errore" },
   everyNight: { en: "Imports every night", it: "Importa ogni notte" },

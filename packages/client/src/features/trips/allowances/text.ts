@@ -3,7 +3,7 @@ import { defineText } from "../../../text/define-text.ts";
 export const useAllowancesText = defineText("dailyAllowances", {
   total: { en: "Allowances for this trip", it: "Diarie di questa trasferta" },
   rule: {
-    en: "A third less when meals or lodging are paid or refunded by the company, and two thirds less for both.",
+    en: "A third less when meals or lodging are paid or reimbursed by the company, and two thirds less for both.",
     it: "Un terzo in meno se l'azienda paga o rimborsa il vitto o l'alloggio, due terzi in meno se entrambi.",
   },
   allDays: { en: "All days", it: "Tutti i giorni" },
@@ -12,7 +12,7 @@ export const useAllowancesText = defineText("dailyAllowances", {
   meals: { en: "Meals covered", it: "Vitto pagato" },
   lodging: { en: "Lodging covered", it: "Alloggio pagato" },
   both: { en: "Meals and lodging covered", it: "Vitto e alloggio pagati" },
-  submitted: { en: "Already sent", it: "Già inviata" },
+  submitted: { en: "Submitted", it: "Inviata" },
   saved: {
     en: "Saved among your expenses, ready to submit",
     it: "Salvate tra le tue spese, pronte da inviare",
@@ -30,8 +30,8 @@ export const useAllowancesText = defineText("dailyAllowances", {
     en: "Add rates, and people can claim a flat amount for each day of a trip.",
     it: "Aggiungi gli importi e si potrà richiedere un forfait per ogni giorno di trasferta.",
   },
-  validFrom: { en: "Valid from", it: "Decorrenza" },
-  from: { en: "From {{day, date}}", it: "Decorrenza {{day, date}}" },
+  validFrom: { en: "Valid from", it: "In vigore dal" },
+  from: { en: "From {{day, date}}", it: "Dal {{day, date}}" },
   home: { en: "At home", it: "Nazionale" },
   abroad: { en: "Abroad", it: "Estero" },
   zeroHint: { en: "Enter 0 to pay none.", it: "Inserisci 0 per non prevederla." },

@@ -9,7 +9,7 @@ export const useTripRequestText = defineText("tripRequest", {
     it: "Il costo totale previsto, comprese le voci prepagate.",
   },
   advanceHint: {
-    en: "Optional. It is deducted from what you are refunded.",
+    en: "Optional. It is deducted from what you are reimbursed.",
     it: "Facoltativo. Viene scalato dal tuo rimborso.",
   },
   addPrepaid: { en: "Add prepaid item", it: "Aggiungi voce prepagata" },

@@ -1,7 +1,7 @@
 import { defineText } from "../../../text/define-text.ts";
 
 export const useTripText = defineText("trip", {
-  addExpense: { en: "Add expense", it: "Aggiungi spesa" },
+  addExpense: { en: "Add expense", it: "Nuova spesa" },
   addHours: { en: "Add hours", it: "Aggiungi ore" },
   edit: { en: "Edit and send again", it: "Modifica e invia di nuovo" },
 
@@ -36,7 +36,7 @@ export const useTripText = defineText("trip", {
   markPaid: { en: "Mark advance as paid", it: "Segna l'anticipo come pagato" },
   markPaidTitle: { en: "Has {{name}} received {{amount}}?", it: "{{name}} ha ricevuto {{amount}}?" },
   markPaidMessage: {
-    en: "It will be deducted from their refunds. This cannot be undone.",
+    en: "It will be deducted from their reimbursements. This cannot be undone.",
     it: "L'importo verrà scalato dai suoi rimborsi. Non si può tornare indietro.",
   },
   markPaidNow: { en: "Yes, it is paid", it: "Sì, è pagato" },
@@ -62,8 +62,8 @@ export const useTripText = defineText("trip", {
   spent: { en: "Total spent", it: "Totale speso" },
   prepaid: { en: "Less prepaid", it: "Meno prepagato" },
   paidAdvance: { en: "Less advance paid", it: "Meno anticipo pagato" },
-  toRefund: { en: "To be refunded", it: "Da rimborsare" },
-  refunded: { en: "Refunded", it: "Rimborsato" },
+  toRefund: { en: "To be reimbursed", it: "Da rimborsare" },
+  refunded: { en: "Reimbursed", it: "Rimborsato" },
   leftOfAdvance: { en: "Unspent advance", it: "Anticipo non speso" },
   leftOfAdvanceHint: {
     en: "The advance went into a payment run. The traveller's reimbursements show whether any of it is still owed.",
