@@ -1,6 +1,7 @@
 import {
   addDays,
   datesOf,
+  dayOfMonth,
   monthOf,
   periodOfMonth,
   weekdayOf,
@@ -90,7 +91,7 @@ function Day({ date, description, mark, tone, rest, selected, isToday, onPress }
       ]}
     >
       <Text variant={rest ? "body" : "strong"} colour={colour}>
-        {Number(date.slice(8))}
+        {dayOfMonth(date)}
       </Text>
       {mark ? (
         <View style={styles.mark}>

@@ -71,3 +71,7 @@ export function datesOf({ start, end }: Period): CalendarDate[] {
 export function checkPeriod({ start, end }: Period): void {
   if (end < start) throw new Refusal("END_BEFORE_START", { field: "end" });
 }
+
+export function dayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8));
+}

@@ -2,7 +2,7 @@ import { COMPLETENESS } from "@hr/rules/attendance/completeness";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { loadDayRecord, loadMonthRecord } from "./record-queries.ts";
-import { DayLeaveType, PunchType, RequestType, SmartWorkingBalanceType, TotalsType } from "./types.ts";
+import { DayLeaveType, MinutesType, PunchType, RequestType, SmartWorkingBalanceType, TotalsType } from "./types.ts";
 
 const CompletenessType = builder.enumType("Completeness", { values: COMPLETENESS });
 
@@ -11,6 +11,7 @@ const PersonType = builder.simpleObject("AttendancePerson", {
 });
 
 const DayType = builder.simpleObject("AttendanceDay", {
+  interfaces: [MinutesType],
   fields: (t) => ({
     date: t.field({ type: "Date" }),
     completeness: t.field({ type: CompletenessType }),
@@ -19,13 +20,6 @@ const DayType = builder.simpleObject("AttendanceDay", {
     trip: t.boolean(),
     smartWorking: t.boolean(),
     voucher: t.boolean(),
-    dueMinutes: t.int({ description: "Expected by the work pattern, less leave." }),
-    workedMinutes: t.int({ description: "Clocked and credited together." }),
-    creditedMinutes: t.int(),
-    leaveMinutes: t.int(),
-    overtimeMinutes: t.int(),
-    restDayOvertimeMinutes: t.int(),
-    nightMinutes: t.int(),
     punches: t.field({ type: [PunchType] }),
     requests: t.field({ type: [RequestType] }),
   }),

@@ -51,15 +51,21 @@ export const SmartWorkingBalanceType = builder.simpleObject("SmartWorkingBalance
   fields: (t) => ({ month: t.field({ type: "Month" }), allowedDays: t.int(), usedDays: t.int() }),
 });
 
-export const TotalsType = builder.simpleObject("AttendanceTotals", {
+export const MinutesType = builder.simpleInterface("AttendanceMinutes", {
   fields: (t) => ({
-    dueMinutes: t.int(),
-    workedMinutes: t.int(),
+    dueMinutes: t.int({ description: "Expected by the work pattern, less leave." }),
+    workedMinutes: t.int({ description: "Clocked and credited together." }),
     creditedMinutes: t.int(),
     leaveMinutes: t.int(),
     overtimeMinutes: t.int(),
     restDayOvertimeMinutes: t.int(),
     nightMinutes: t.int(),
+  }),
+});
+
+export const TotalsType = builder.simpleObject("AttendanceTotals", {
+  interfaces: [MinutesType],
+  fields: (t) => ({
     vouchers: t.int(),
     smartWorkingDays: t.int(),
     daysToMend: t.int(),

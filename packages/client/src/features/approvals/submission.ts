@@ -1,9 +1,5 @@
 import type { ResultOf } from "gql.tada";
 import { graphql } from "../../api/graphql.ts";
-import { useWorkplace } from "../../session/session-context.ts";
-import { useFormat } from "../../text/use-format.ts";
-import { useLeaveFormat } from "../leave/use-leave-format.ts";
-import { useSubjectName } from "./subjects.ts";
 
 export const SUBMISSION = graphql(`
   fragment Submission on Submission {
@@ -23,38 +19,3 @@ export const SUBMISSION = graphql(`
 `);
 
 export type Submission = Omit<ResultOf<typeof SUBMISSION>, "__typename">;
-
-export const DECIDE = graphql(`
-  mutation Decide($stepId: Id!, $decision: Decision!, $comment: String! = "") {
-    decide(stepId: $stepId, decision: $decision, comment: $comment)
-  }
-`);
-
-const MAX_TITLE_LENGTH = 60;
-
-/** A title may be a whole note, which the request's detail shows in full. */
-export function shortened(title: string): string {
-  const characters = Array.from(title.replace(/\s+/g, " "));
-  return characters.slice(0, MAX_TITLE_LENGTH).join("") + (characters.length > MAX_TITLE_LENGTH ? "…" : "");
-}
-
-/** A request as a row shows it: whose it is, what it is, and its figure. */
-export function useSubmissionLine(): (submission: Submission) => { title: string; subtitle: string; value?: string } {
-  const subjectName = useSubjectName();
-  const format = useFormat();
-  const leaveFormat = useLeaveFormat();
-  const { currency } = useWorkplace().organisation;
-
-  function figureOf({ amount, minutes, days }: Submission): string | undefined {
-    if (amount !== null) return format.money(amount, currency);
-    if (days !== null) return leaveFormat.amount(days, "days");
-    return minutes === null ? undefined : format.duration(minutes);
-  }
-
-  return (submission) => {
-    const { subject, title, requesterName } = submission;
-    // A leave request's title is its category, which says what it is.
-    const what = [subject !== "leave" && subjectName(subject), shortened(title)].filter(Boolean).join(" · ");
-    return { title: requesterName, subtitle: `${what}\n${format.period(submission)}`, value: figureOf(submission) };
-  };
-}

@@ -51,7 +51,7 @@ export default function RequestDetail({ id }: { id: string }): ReactNode {
 
 function BeforeAndAfter({ request }: ResultOf<typeof REQUEST>): ReactNode {
   const t = useCorrectionText();
-  const shared = useAttendanceText();
+  const words = useAttendanceText();
   const failureText = useFailureText();
   const navigator = useNavigator();
   const { member } = useWorkplace();
@@ -65,7 +65,7 @@ function BeforeAndAfter({ request }: ResultOf<typeof REQUEST>): ReactNode {
       {waiting && !alternates(after) && (
         <Banner tone="warning" message={failureText(new Refusal("REQUESTED_DAY_IS_BROKEN"))} />
       )}
-      {cause !== "correction" && <Banner message={shared(cause)} />}
+      {cause !== "correction" && <Banner message={words(cause)} />}
       {raisedByName && <Banner message={t("raisedBy", { name: raisedByName })} />}
       <DayVersion title={t("before")} punches={before} other={after} mark={<Badge tone="bad" label={t("removed")} />} />
       <DayVersion title={t("after")} punches={after} other={before} mark={<Badge tone="accent" label={t("added")} />} />
@@ -73,7 +73,7 @@ function BeforeAndAfter({ request }: ResultOf<typeof REQUEST>): ReactNode {
         <Button
           kind="secondary"
           icon={Pencil}
-          label={shared("changeRequest")}
+          label={words("changeRequest")}
           onPress={() => navigator.open("attendanceCorrection", { memberId, date })}
         />
       )}

@@ -1,9 +1,5 @@
 import { isEditable } from "@hr/rules/expenses/lifecycle";
-import { Refusal } from "@hr/rules/refusals/refusal";
-import { onlineManager } from "@tanstack/react-query";
-import { Outage } from "../../api/outage.ts";
 import { useWorkplace } from "../../session/session-context.ts";
-import type { Queue } from "../../sync/create-queue.ts";
 import { useQueuedWrites } from "../../sync/queue-context.ts";
 import type { QueuedWrite } from "../../sync/queued-write.ts";
 import { deleteExpenseCommand, saveExpenseCommand, type Draft } from "./commands.ts";
@@ -55,13 +51,4 @@ export function useQueuedExpenses(): QueuedExpenses {
 /** Whether a write is about this expense or one of its receipts. */
 export function concerns({ plan }: QueuedWrite, expenseId: string): boolean {
   return plan.changes === expenseId || plan.needs?.includes(expenseId) === true;
-}
-
-/** Sends what is queued for these expenses, and fails if any of it is refused or does not arrive. */
-export async function untilSent(queue: Queue, expenseIds: string[]): Promise<void> {
-  if (!onlineManager.isOnline()) throw new Outage("offline");
-  const left = await queue.flush((write) => expenseIds.some((id) => concerns(write, id)));
-  const refusal = left.find((write) => write.refusal)?.refusal;
-  if (refusal) throw new Refusal(refusal.code, refusal);
-  if (left.length > 0) throw new Outage("unreachable");
 }

@@ -15,6 +15,7 @@ import { Loaded } from "../../ui/loaded.tsx";
 import { Section } from "../../ui/section.tsx";
 import { ClocksField } from "./clocks-field.tsx";
 import { PlaceFields } from "./place-fields.tsx";
+import { siteNameOf } from "./site-name.ts";
 import { useOrganisationText } from "./text.ts";
 import { useRegions, zoneFor, type Regions } from "./use-regions.ts";
 
@@ -51,7 +52,7 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
       sites: [newSite()],
     },
     async save(values) {
-      const sites = values.sites.map(({ city, name }) => ({ city, name: name.trim() || city }));
+      const sites = values.sites.map((site) => ({ city: site.city, name: siteNameOf(site) }));
       const input = parseInput(newOrganisationInput, { ...values, sites, language });
       await session.exchange(async (api) => (await api.request(CREATE, { input })).createOrganisation);
     },

@@ -9,10 +9,10 @@ import { Header } from "../../navigation/header.tsx";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { List } from "../../ui/list.tsx";
+import { MainFigure } from "../../ui/main-figure.tsx";
 import { Screen } from "../../ui/screen.tsx";
-import { Inline, Stack } from "../../ui/stack.tsx";
+import { Inline } from "../../ui/stack.tsx";
 import type { Column } from "../../ui/table.tsx";
-import { Text } from "../../ui/text.tsx";
 import { queryOf, type ReportParams } from "./address.ts";
 import { FilterChips } from "./controls/filter-chips.tsx";
 import { useReportsText } from "./text.ts";
@@ -75,12 +75,7 @@ export default function RecordsScreen(params: ReportParams): ReactNode {
 
   const header = (
     <>
-      <Stack gap="none">
-        <Text variant="label" colour="muted">
-          {format.period(setup)}
-        </Text>
-        {total && <Text variant="figure">{figures.main(mainFigureOf(total))}</Text>}
-      </Stack>
+      <MainFigure label={format.period(setup)} value={total && figures.main(mainFigureOf(total))} />
       <Inline wrap>
         <FilterChips setup={setup} onChange={change} />
       </Inline>

@@ -6,7 +6,8 @@ import { Loaded } from "../../ui/loaded.tsx";
 import { Row } from "../../ui/row.tsx";
 import { Section } from "../../ui/section.tsx";
 import { useTimesheetsText } from "./text.ts";
-import { useWeekReview, WeekReview } from "./week-review.tsx";
+import { useWeekReview } from "./use-week-review.ts";
+import { WeekReview } from "./week-review.tsx";
 
 export default function RequestDetail({ id }: { id: string }): ReactNode {
   const t = useTimesheetsText();

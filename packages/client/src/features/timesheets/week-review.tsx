@@ -1,9 +1,6 @@
 import { minutesOn, totalMinutes } from "@hr/rules/timesheets/time-entry";
 import { weekWarnings } from "@hr/rules/timesheets/week-warnings";
-import type { ResultOf } from "gql.tada";
 import type { ReactNode } from "react";
-import { graphql } from "../../api/graphql.ts";
-import { useApiQuery, type Loading } from "../../api/use-api-query.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { Row } from "../../ui/row.tsx";
@@ -12,31 +9,7 @@ import { DayEntries } from "./day-entries.tsx";
 import { useLabels } from "./labels.tsx";
 import { distinctLines, keyOf } from "./lines.ts";
 import { useTimesheetsText } from "./text.ts";
-import { TIMESHEET_DAY, WEEK } from "./week.ts";
-
-const TIMESHEET_REVIEW = graphql(
-  `
-    query TimesheetReview($id: Id!) {
-      review: timesheetReview(id: $id) {
-        memberId
-        memberName
-        week {
-          ...Week
-        }
-        days {
-          ...TimesheetDay
-        }
-      }
-    }
-  `,
-  [WEEK, TIMESHEET_DAY],
-);
-
-export type Review = ResultOf<typeof TIMESHEET_REVIEW>["review"];
-
-export function useWeekReview(id: string): Loading<{ review: Review }> {
-  return useApiQuery(TIMESHEET_REVIEW, { id });
-}
+import type { Review } from "./use-week-review.ts";
 
 /** Someone's week for reading: what looks odd, the total of each project, and every entry. */
 export function WeekReview({ week, days }: Review): ReactNode {

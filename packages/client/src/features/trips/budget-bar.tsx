@@ -2,9 +2,10 @@ import { budgetLevel, type Spending } from "@hr/rules/trips/budget";
 import type { ReactNode } from "react";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { Badge } from "../../ui/badge.tsx";
+import { MainFigure } from "../../ui/main-figure.tsx";
 import { ProgressBar } from "../../ui/progress-bar.tsx";
 import { Section } from "../../ui/section.tsx";
-import { Inline, Stack } from "../../ui/stack.tsx";
+import { Inline } from "../../ui/stack.tsx";
 import { Text } from "../../ui/text.tsx";
 import { useTripsText } from "./text.ts";
 
@@ -33,12 +34,7 @@ export function BudgetFigure({ label, spending }: { label: string; spending: Spe
   const money = useAccountingMoney();
   return (
     <Section padded>
-      <Stack gap="none">
-        <Text variant="label" colour="muted">
-          {label}
-        </Text>
-        <Text variant="figure">{money.format(spending.spent)}</Text>
-      </Stack>
+      <MainFigure label={label} value={money.format(spending.spent)} />
       <BudgetBar spending={spending} />
       <Inline justify="space-between" wrap>
         <Text variant="small" colour="muted">

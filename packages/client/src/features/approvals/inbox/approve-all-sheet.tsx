@@ -7,7 +7,7 @@ import { ChoiceRow } from "../../../ui/choice-row.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { Sheet } from "../../../ui/sheet.tsx";
 import { useSubjectName } from "../subjects.ts";
-import { useSubmissionLine } from "../submission.ts";
+import { useSubmissionLine } from "../submission-line.ts";
 import { useInboxText } from "./text.ts";
 import { useApproveAll, type Tally } from "./use-approve-all.ts";
 import type { InboxItem } from "./use-inbox.ts";

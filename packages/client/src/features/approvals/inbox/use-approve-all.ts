@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useApi } from "../../../api/api-context.ts";
 import { reloadAfterWrite } from "../../../api/query-client.ts";
-import { DECIDE } from "../submission.ts";
+import { DECIDE } from "../decide.ts";
 import type { InboxItem } from "./use-inbox.ts";
 
 export interface Tally {

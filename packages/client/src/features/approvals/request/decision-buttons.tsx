@@ -9,7 +9,7 @@ import { Button } from "../../../ui/button.tsx";
 import { Actions } from "../../../ui/screen.tsx";
 import { useIsWide } from "../../../ui/theme.ts";
 import { showToast } from "../../../ui/toasts.tsx";
-import { DECIDE } from "../submission.ts";
+import { DECIDE } from "../decide.ts";
 import type { Round } from "../trail/use-history.ts";
 import { useRequestText } from "./text.ts";
 

@@ -2,7 +2,8 @@ import { Avatar } from "../../../ui/avatar.tsx";
 import { Badge } from "../../../ui/badge.tsx";
 import type { RowProps } from "../../../ui/row.tsx";
 import { useIsWide } from "../../../ui/theme.ts";
-import { useSubmissionLine, type Submission } from "../submission.ts";
+import { useSubmissionLine } from "../submission-line.ts";
+import type { Submission } from "../submission.ts";
 import { useRequestText } from "./text.ts";
 
 export function useRequestRow(): (submission: Submission) => RowProps {

@@ -9,7 +9,7 @@ import type { LoadedClock } from "./use-clock.ts";
 /** The latest punch that became a request, and the latest day that lacks a punch. */
 export function ClockAlerts({ clock }: { clock: LoadedClock }): ReactNode {
   const t = useClockText();
-  const shared = useAttendanceText();
+  const words = useAttendanceText();
   const format = useFormat();
   const navigator = useNavigator();
   const held = clock.waitingRequests.findLast(({ cause }) => cause !== "correction");
@@ -21,7 +21,7 @@ export function ClockAlerts({ clock }: { clock: LoadedClock }): ReactNode {
       {held && (
         <Banner
           title={t("held")}
-          message={shared(held.cause)}
+          message={words(held.cause)}
           action={{
             label: t("view"),
             onPress: () => navigator.open("request", { subject: "attendance", id: held.id }),

@@ -13,7 +13,7 @@ import { typedPair, type CorrectionForm } from "./use-correction-form.ts";
 
 export function PunchTimeFields({ form, date }: { form: CorrectionForm; date: CalendarDate }): ReactNode {
   const t = useCorrectionText();
-  const shared = useAttendanceText();
+  const words = useAttendanceText();
   const { punches } = form.values;
   const dates = datesOfTypedPunches(date, punches);
 
@@ -22,7 +22,7 @@ export function PunchTimeFields({ form, date }: { form: CorrectionForm; date: Ca
       <View style={styles.fields}>
         {punches.map((punch, index) => {
           const pair = Math.floor(index / 2) + 1;
-          const label = pair === 1 ? shared(punch.kind) : `${shared(punch.kind)} ${pair}`;
+          const label = pair === 1 ? words(punch.kind) : `${words(punch.kind)} ${pair}`;
           const hint = dates[index] === date ? undefined : t("nextDay");
           return (
             <View key={label} style={styles.field}>

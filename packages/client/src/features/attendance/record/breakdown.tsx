@@ -4,15 +4,8 @@ import { useFormat } from "../../../text/use-format.ts";
 import { Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { space } from "../../../ui/theme.ts";
+import type { AttendanceMinutes } from "./documents.ts";
 import { useRecordText } from "./text.ts";
-
-interface Minutes {
-  overtimeMinutes: number;
-  restDayOvertimeMinutes: number;
-  nightMinutes: number;
-  creditedMinutes: number;
-  leaveMinutes: number;
-}
 
 interface Figure {
   label: string;
@@ -20,7 +13,7 @@ interface Figure {
 }
 
 /** The kinds of time that a day or a month has any of, followed by its counts. */
-export function Breakdown({ minutes, counts = [] }: { minutes: Minutes; counts?: Figure[] }): ReactNode {
+export function Breakdown({ minutes, counts = [] }: { minutes: AttendanceMinutes; counts?: Figure[] }): ReactNode {
   const t = useRecordText();
   const format = useFormat();
   const durations = [

@@ -36,7 +36,7 @@ const TONES = {
 
 export default function DayScreen(params: { memberId?: string; date?: CalendarDate }): ReactNode {
   const t = useRecordText();
-  const shared = useAttendanceText();
+  const words = useAttendanceText();
   const format = useFormat();
   const navigator = useNavigator();
   const { member } = useWorkplace();
@@ -50,7 +50,7 @@ export default function DayScreen(params: { memberId?: string; date?: CalendarDa
     <Actions>
       <Button
         icon={Pencil}
-        label={shared(hasWaitingRequest(record.day) ? "changeRequest" : "correct")}
+        label={words(hasWaitingRequest(record.day) ? "changeRequest" : "correct")}
         onPress={() => navigator.open("attendanceCorrection", { memberId, date })}
       />
     </Actions>
@@ -70,7 +70,7 @@ export default function DayScreen(params: { memberId?: string; date?: CalendarDa
           <>
             <DayFigures day={day} />
             <Section title={t("punches")}>
-              {day.punches.length === 0 && <Row title={shared("noPunches")} />}
+              {day.punches.length === 0 && <Row title={words("noPunches")} />}
               {day.punches.map(readPunch).map((punch) => (
                 <PunchRow key={punch.id} punch={punch} badge={<PunchState punch={punch} />} />
               ))}
@@ -107,14 +107,14 @@ function DayFigures({ day }: { day: ShownDay }): ReactNode {
 
 function Requests({ day }: { day: ShownDay }): ReactNode {
   const t = useRecordText();
-  const shared = useAttendanceText();
+  const words = useAttendanceText();
   const navigator = useNavigator();
   return (
     <Section title={t("requests")}>
       {day.requests.map(({ id, cause, reason, status }) => (
         <Row
           key={id}
-          title={reason || shared(cause)}
+          title={reason || words(cause)}
           trailing={<Badge tone={TONES[status]} label={t(status)} />}
           onPress={() => navigator.open("request", { subject: "attendance", id })}
         />

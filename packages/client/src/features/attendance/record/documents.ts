@@ -2,6 +2,18 @@ import type { ResultOf } from "gql.tada";
 import { graphql } from "../../../api/graphql.ts";
 import { SHOWN_PUNCH } from "../shown-punch.ts";
 
+const MINUTES = graphql(`
+  fragment AttendanceMinutes on AttendanceMinutes {
+    dueMinutes
+    workedMinutes
+    creditedMinutes
+    leaveMinutes
+    overtimeMinutes
+    restDayOvertimeMinutes
+    nightMinutes
+  }
+`);
+
 const SHOWN_DAY = graphql(
   `
     fragment ShownAttendanceDay on AttendanceDay {
@@ -14,13 +26,7 @@ const SHOWN_DAY = graphql(
       trip
       smartWorking
       voucher
-      dueMinutes
-      workedMinutes
-      creditedMinutes
-      leaveMinutes
-      overtimeMinutes
-      restDayOvertimeMinutes
-      nightMinutes
+      ...AttendanceMinutes
       punches {
         ...ShownPunch
       }
@@ -32,7 +38,7 @@ const SHOWN_DAY = graphql(
       }
     }
   `,
-  [SHOWN_PUNCH],
+  [MINUTES, SHOWN_PUNCH],
 );
 
 export const MONTH_RECORD = graphql(
@@ -47,13 +53,7 @@ export const MONTH_RECORD = graphql(
           usedDays
         }
         totals {
-          dueMinutes
-          workedMinutes
-          creditedMinutes
-          leaveMinutes
-          overtimeMinutes
-          restDayOvertimeMinutes
-          nightMinutes
+          ...AttendanceMinutes
           vouchers
         }
         days {
@@ -62,7 +62,7 @@ export const MONTH_RECORD = graphql(
       }
     }
   `,
-  [SHOWN_DAY],
+  [MINUTES, SHOWN_DAY],
 );
 
 export const DAY_RECORD = graphql(
@@ -87,6 +87,7 @@ export const DAY_RECORD = graphql(
   [SHOWN_DAY],
 );
 
+export type AttendanceMinutes = ResultOf<typeof MINUTES>;
 export type ShownDay = ResultOf<typeof SHOWN_DAY>;
 export type MonthRecord = ResultOf<typeof MONTH_RECORD>["record"];
 export type DayRecord = ResultOf<typeof DAY_RECORD>["record"];

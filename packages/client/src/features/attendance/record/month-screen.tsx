@@ -20,7 +20,7 @@ import { useRecordText } from "./text.ts";
 
 export default function MonthScreen(params: { memberId?: string; month?: CalendarMonth }): ReactNode {
   const t = useRecordText();
-  const shared = useAttendanceText();
+  const words = useAttendanceText();
   const format = useFormat();
   const navigator = useNavigator();
   const remarksOf = useDayRemarks();
@@ -49,7 +49,7 @@ export default function MonthScreen(params: { memberId?: string; month?: Calenda
       <List
         query={{ ...query, data: record?.days }}
         header={header}
-        empty={{ icon: CalendarCheck, title: shared("noPunches") }}
+        empty={{ icon: CalendarCheck, title: words("noPunches") }}
         keyOf={({ date }) => date}
         row={(day) => ({
           title: format.date(day.date, "day"),
@@ -64,7 +64,7 @@ export default function MonthScreen(params: { memberId?: string; month?: Calenda
           { heading: t("notes"), cell: remarksOf, share: 2 },
           { heading: t("status"), cell: (day) => <DayBadge day={day} />, share: 1.5 },
           { heading: t("expected"), cell: (day) => duration(day.dueMinutes), figure: true, share: 0.8 },
-          { heading: shared("worked"), cell: (day) => duration(day.workedMinutes), figure: true },
+          { heading: words("worked"), cell: (day) => duration(day.workedMinutes), figure: true },
           {
             heading: t("overtime"),
             cell: (day) => duration(day.overtimeMinutes + day.restDayOvertimeMinutes),

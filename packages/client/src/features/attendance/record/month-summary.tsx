@@ -19,13 +19,13 @@ interface Props {
 
 export function MonthSummary({ record: { totals, smartWorking, days }, onMend }: Props): ReactNode {
   const t = useRecordText();
-  const shared = useAttendanceText();
+  const words = useAttendanceText();
   const format = useFormat();
   const { mealVouchersEnabled, smartWorkingEnabled } = useWorkplace().flags;
   const toMend = days.filter((day) => day.completeness === "missingPunches");
   const counts = [
     ...(mealVouchersEnabled ? [{ label: t("vouchers"), value: String(totals.vouchers) }] : []),
-    ...(smartWorkingEnabled ? [{ label: shared("smartWorking"), value: t("usedOf", smartWorking) }] : []),
+    ...(smartWorkingEnabled ? [{ label: words("smartWorking"), value: t("usedOf", smartWorking) }] : []),
   ];
 
   return (
@@ -40,7 +40,7 @@ export function MonthSummary({ record: { totals, smartWorking, days }, onMend }:
             <Row
               key={day.date}
               title={format.date(day.date, "day")}
-              subtitle={recordedTimes(day) || shared("noPunches")}
+              subtitle={recordedTimes(day) || words("noPunches")}
               trailing={<DayBadge day={day} />}
               onPress={() => onMend(day.date)}
             />

@@ -17,14 +17,14 @@ export function recordedTimes({ punches }: ShownDay): string {
 /** All there is to say about a day besides its times, on one line. */
 export function useDayRemarks(): (day: ShownDay) => string {
   const t = useRecordText();
-  const shared = useAttendanceText();
+  const words = useAttendanceText();
   const notesOf = useDayNotes();
   return (day) =>
     [
       ...notesOf(day),
-      day.smartWorking && shared("smartWorking"),
+      day.smartWorking && words("smartWorking"),
       day.voucher && t("voucher"),
-      day.punches.some((punch) => isRecorded(punch) && punch.syncedLate) && shared("syncedLate"),
+      day.punches.some((punch) => isRecorded(punch) && punch.syncedLate) && words("syncedLate"),
     ]
       .filter(Boolean)
       .join(" · ");

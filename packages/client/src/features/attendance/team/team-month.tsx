@@ -80,7 +80,7 @@ function DaysToMend({ count }: { count: number }): ReactNode {
 function useColumns(): Column<Person>[] {
   const t = useTeamText();
   const record = useRecordText();
-  const shared = useAttendanceText();
+  const words = useAttendanceText();
   const format = useFormat();
   const { mealVouchersEnabled, smartWorkingEnabled } = useWorkplace().flags;
 
@@ -96,10 +96,10 @@ function useColumns(): Column<Person>[] {
     { heading: t("person"), cell: ({ name }) => name, share: 1.6 },
     { heading: record("status"), cell: ({ totals }) => <DaysToMend count={totals.daysToMend} />, share: 1.2 },
     hours(record("expected"), (totals) => totals.dueMinutes),
-    hours(shared("worked"), (totals) => totals.workedMinutes),
+    hours(words("worked"), (totals) => totals.workedMinutes),
     hours(record("overtime"), (totals) => totals.overtimeMinutes + totals.restDayOvertimeMinutes),
     hours(record("leaveHours"), (totals) => totals.leaveMinutes),
     ...(mealVouchersEnabled ? [count(record("vouchers"), "vouchers")] : []),
-    ...(smartWorkingEnabled ? [count(shared("smartWorking"), "smartWorkingDays")] : []),
+    ...(smartWorkingEnabled ? [count(words("smartWorking"), "smartWorkingDays")] : []),
   ];
 }

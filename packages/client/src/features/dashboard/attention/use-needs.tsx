@@ -12,7 +12,7 @@ import { Button } from "../../../ui/button.tsx";
 import type { RowProps } from "../../../ui/row.tsx";
 import type { Tone } from "../../../ui/theme.ts";
 import { recordPath } from "../../approvals/record-path.ts";
-import { shortened } from "../../approvals/submission.ts";
+import { shortened } from "../../approvals/submission-line.ts";
 import { attachReceiptCommand } from "../../receipts/commands.ts";
 import { useReceiptsText } from "../../receipts/text.ts";
 import type { Dashboard } from "../use-dashboard.ts";

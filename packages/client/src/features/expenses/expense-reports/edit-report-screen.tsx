@@ -19,7 +19,7 @@ import { Loaded } from "../../../ui/loaded.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { Text } from "../../../ui/text.tsx";
 import type { Expense } from "../expense.ts";
-import { untilSent } from "../queued-expenses.ts";
+import { untilSent } from "../until-sent.ts";
 import { useExpenseOptions, type ExpenseOptions } from "../use-expense-options.ts";
 import { useExpenseSummary } from "../use-expense-summary.ts";
 import { useReportText } from "./text.ts";

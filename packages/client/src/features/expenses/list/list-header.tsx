@@ -6,10 +6,10 @@ import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
+import { MainFigure } from "../../../ui/main-figure.tsx";
 import { Segments } from "../../../ui/segments.tsx";
 import { Inline, Stack } from "../../../ui/stack.tsx";
 import { SearchField } from "../../../ui/text-field.tsx";
-import { Text } from "../../../ui/text.tsx";
 import { useIsWide } from "../../../ui/theme.ts";
 import { useExpenseText } from "../text.ts";
 import { useExpenseOptions } from "../use-expense-options.ts";
@@ -23,12 +23,7 @@ export function ListSummary({ total, isFiltered }: { total: string; isFiltered: 
   return (
     <>
       <Inline justify="space-between" align="flex-end" wrap>
-        <Stack gap="none">
-          <Text variant="label" colour="muted">
-            {t(isFiltered ? "filteredTotal" : "total")}
-          </Text>
-          <Text variant="figure">{total}</Text>
-        </Stack>
+        <MainFigure label={t(isFiltered ? "filteredTotal" : "total")} value={total} />
         <Button kind="plain" icon={FileText} label={t("reports")} onPress={() => navigator.open("expenseReports")} />
       </Inline>
       {count > 0 && (

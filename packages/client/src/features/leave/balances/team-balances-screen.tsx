@@ -39,7 +39,7 @@ type Person = ResultOf<typeof TEAM_BALANCES>["page"]["items"][number];
 
 export default function TeamBalancesScreen(): ReactNode {
   const t = useBalancesText();
-  const leaveText = useLeaveText();
+  const words = useLeaveText();
   const common = useCommonText();
   const format = useLeaveFormat();
   const navigator = useNavigator();
@@ -55,7 +55,7 @@ export default function TeamBalancesScreen(): ReactNode {
   }));
 
   const hrActions = (
-    <AddFooter label={leaveText("enter")} onPress={() => navigator.open("newLeave")}>
+    <AddFooter label={words("enter")} onPress={() => navigator.open("newLeave")}>
       <Button kind="secondary" label={t("shutdown")} onPress={() => navigator.open("shutdown")} />
     </AddFooter>
   );
@@ -78,7 +78,7 @@ export default function TeamBalancesScreen(): ReactNode {
           subtitle: categories.map(({ heading, cell }) => `${heading}: ${cell(person)}`).join("\n"),
           onPress: () => navigator.open("personLeave", { memberId: person.id }),
         })}
-        columns={[{ heading: leaveText("person"), cell: ({ name }) => name, share: 2 }, ...categories]}
+        columns={[{ heading: words("person"), cell: ({ name }) => name, share: 2 }, ...categories]}
       />
     </Screen>
   );

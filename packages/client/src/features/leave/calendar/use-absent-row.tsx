@@ -27,13 +27,13 @@ export type Absence = AbsentPerson["absences"][number];
 
 export function useAbsentRow(): (person: AbsentPerson) => RowProps {
   const t = useTeamCalendarText();
-  const leaveText = useLeaveText();
+  const words = useLeaveText();
   const format = useLeaveFormat();
 
   function describe(absence: Absence): string {
     const { categoryName, destination, pending } = absence;
     const reason = destination ? t("tripTo", { destination }) : (categoryName ?? t("away"));
-    return [format.span(absence), reason, pending && leaveText("submitted")].filter(Boolean).join(" · ");
+    return [format.span(absence), reason, pending && words("submitted")].filter(Boolean).join(" · ");
   }
 
   return ({ name, absences }) => ({

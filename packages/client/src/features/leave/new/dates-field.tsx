@@ -41,7 +41,7 @@ function markOf(status: LeaveStatus): string {
 /** The first tap chooses one day, a tap on a later day ends the period there, and a third starts again. */
 export function DatesField({ form, objection }: { form: Form<LeaveValues>; objection: Error | null }): ReactNode {
   const t = useNewLeaveText();
-  const leaveText = useLeaveText();
+  const words = useLeaveText();
   const failureText = useFailureText();
   const format = useFormat();
   const today = useToday();
@@ -58,7 +58,7 @@ export function DatesField({ form, objection }: { form: Form<LeaveValues>; objec
   function lookOf(date: CalendarDate): DayLook {
     const { working = true, holiday, leave } = days.find((day) => day.date === date) ?? {};
     const selected = date >= start && date <= end;
-    const description = [holiday, leave && leaveText(leave), selected && t("chosen")].filter(Boolean).join(", ");
+    const description = [holiday, leave && words(leave), selected && t("chosen")].filter(Boolean).join(", ");
     const look = { selected, description, rest: !working };
     if (holiday) return { ...look, tone: "bad", mark: "•" };
     return leave ? { ...look, tone: STATUS_TONES[leave], mark: markOf(leave) } : look;

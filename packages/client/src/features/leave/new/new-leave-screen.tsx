@@ -34,7 +34,7 @@ export default function NewLeaveScreen({ memberId, date }: { memberId?: string; 
 
 function LeaveForm(start: LeaveFormStart): ReactNode {
   const t = useNewLeaveText();
-  const leaveText = useLeaveText();
+  const words = useLeaveText();
   const format = useLeaveFormat();
   const isHr = useWorkplace().member.role === "hr";
   const { form, category, needsApproval, preview, objection } = useLeaveForm(start);
@@ -57,21 +57,19 @@ function LeaveForm(start: LeaveFormStart): ReactNode {
       otherActions={preview && <Count {...preview} />}
     >
       {isHr && (
-        <form.Field name="person">
-          {(field) => <field.Lookup label={leaveText("person")} lookup={teamLookup} />}
-        </form.Field>
+        <form.Field name="person">{(field) => <field.Lookup label={words("person")} lookup={teamLookup} />}</form.Field>
       )}
       <form.Field name="categoryId" listeners={{ onChange: dropHoursUnlessOffered }}>
-        {(field) => <field.Select label={leaveText("category")} options={categories} />}
+        {(field) => <field.Select label={words("category")} options={categories} />}
       </form.Field>
       <DatesField form={form} objection={objection} />
       <PartOfDayFields form={form} byTheHour={category?.unit === "hours"} />
       {category?.needsCertificate && (
         <form.Field name="certificate">
-          {(field) => <field.Text kind="code" label={leaveText("certificate")} hint={t("certificateHint")} />}
+          {(field) => <field.Text kind="code" label={words("certificate")} hint={t("certificateHint")} />}
         </form.Field>
       )}
-      <form.Field name="note">{(field) => <field.Text kind="note" label={leaveText("note")} />}</form.Field>
+      <form.Field name="note">{(field) => <field.Text kind="note" label={words("note")} />}</form.Field>
     </FormScreen>
   );
 }

@@ -8,22 +8,22 @@ import type { LeaveValues } from "./use-leave-form.ts";
 /** One day is all day, a half or some hours. Several days may start or end at midday. */
 export function PartOfDayFields({ form, byTheHour }: { form: Form<LeaveValues>; byTheHour: boolean }): ReactNode {
   const t = useNewLeaveText();
-  const leaveText = useLeaveText();
+  const words = useLeaveText();
   const { start, end, part } = form.values;
 
   if (start !== end) {
     return (
       <Stack gap="none">
-        <form.Field name="halfStart">{(field) => <field.Switch label={leaveText("halfStart")} />}</form.Field>
-        <form.Field name="halfEnd">{(field) => <field.Switch label={leaveText("halfEnd")} />}</form.Field>
+        <form.Field name="halfStart">{(field) => <field.Switch label={words("halfStart")} />}</form.Field>
+        <form.Field name="halfEnd">{(field) => <field.Switch label={words("halfEnd")} />}</form.Field>
       </Stack>
     );
   }
 
   const parts = [
     { value: "allDay", label: t("allDay") },
-    { value: "morning", label: leaveText("morning") },
-    { value: "afternoon", label: leaveText("afternoon") },
+    { value: "morning", label: words("morning") },
+    { value: "afternoon", label: words("afternoon") },
     ...(byTheHour ? [{ value: "hours", label: t("hours") }] : []),
   ];
   return (

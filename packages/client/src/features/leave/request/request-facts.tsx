@@ -11,7 +11,7 @@ import type { LeaveRequest } from "./use-leave-request.ts";
 /** A request's balance, note and clashes, under a first row that the screen chooses. */
 export function RequestFacts({ request, firstRow }: { request: LeaveRequest; firstRow: RowProps }): ReactNode {
   const t = useLeaveRequestText();
-  const leaveText = useLeaveText();
+  const words = useLeaveText();
   const format = useLeaveFormat();
   const absentRow = useAbsentRow();
   const { leave, charges, clashes } = request;
@@ -27,8 +27,8 @@ export function RequestFacts({ request, firstRow }: { request: LeaveRequest; fir
             value={format.amount(left, leave.unit)}
           />
         ))}
-        {leave.certificate !== "" && <Row title={leaveText("certificate")} value={leave.certificate} />}
-        {leave.note !== "" && <Row title={leaveText("note")} subtitle={leave.note} />}
+        {leave.certificate !== "" && <Row title={words("certificate")} value={leave.certificate} />}
+        {leave.note !== "" && <Row title={words("note")} subtitle={leave.note} />}
       </Section>
       {BOOKED_STATUSES.includes(leave.status) && (
         <Section title={t("clashes")}>

@@ -38,7 +38,7 @@ export default function ShutdownScreen(): ReactNode {
 
 function ShutdownForm({ categories }: { categories: Category[] }): ReactNode {
   const t = useShutdownText();
-  const leaveText = useLeaveText();
+  const words = useLeaveText();
   const navigator = useNavigator();
   const bookShutdown = useApiMutation(BOOK_SHUTDOWN);
   const [incomplete, setIncomplete] = useState<Outcome | null>(null);
@@ -59,15 +59,15 @@ function ShutdownForm({ categories }: { categories: Category[] }): ReactNode {
     <FormScreen form={form} action={t("book")}>
       <Text colour="muted">{t("intro")}</Text>
       <form.Field name="siteId">{(field) => <field.Lookup label={t("site")} lookup={siteLookup} />}</form.Field>
-      <form.Field name="start">{(field) => <field.Date label={leaveText("start")} />}</form.Field>
-      <form.Field name="end">{(field) => <field.Date label={leaveText("end")} />}</form.Field>
+      <form.Field name="start">{(field) => <field.Date label={words("start")} />}</form.Field>
+      <form.Field name="end">{(field) => <field.Date label={words("end")} />}</form.Field>
       <form.Field name="categoryId">
-        {(field) => <field.Select label={leaveText("category")} options={options} />}
+        {(field) => <field.Select label={words("category")} options={options} />}
       </form.Field>
       <form.Field name="allowOverdraft">
         {(field) => <field.Switch label={t("allowOverdraft")} hint={t("overdraftHint")} />}
       </form.Field>
-      <form.Field name="note">{(field) => <field.Text label={leaveText("note")} />}</form.Field>
+      <form.Field name="note">{(field) => <field.Text label={words("note")} />}</form.Field>
       {incomplete && (
         <Sheet title={t("booked", { count: incomplete.booked })} onClose={() => setIncomplete(null)}>
           <Text>{t("short", { names: incomplete.short.join(", ") })}</Text>

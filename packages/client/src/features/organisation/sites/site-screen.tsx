@@ -11,6 +11,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useSession, useWorkplace } from "../../../session/session-context.ts";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { PlaceFields } from "../place-fields.tsx";
+import { siteNameOf } from "../site-name.ts";
 import { useOrganisationText } from "../text.ts";
 import { useRegions, type Regions } from "../use-regions.ts";
 
@@ -51,7 +52,7 @@ function SiteForm({ site, regions }: { site: SiteInput | null; regions: Regions 
   const form = useForm({
     initial: site ?? { city: "", name: "", country, timeZone, active: true },
     async save(values) {
-      await saveSite({ input: parseInput(siteInput, { ...values, name: values.name.trim() || values.city }) });
+      await saveSite({ input: parseInput(siteInput, { ...values, name: siteNameOf(values) }) });
       await session.refresh();
       navigator.back();
     },

@@ -1,4 +1,4 @@
-import { datesOf, weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { datesOf, dayOfMonth, weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import type { TimesheetDay } from "@hr/rules/timesheets/fill-week";
 import { minutesOn } from "@hr/rules/timesheets/time-entry";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
@@ -48,7 +48,7 @@ export function DayStrip({ week, days, date: chosenDate, onSelect }: Props): Rea
                 {format.date(date, "weekday")}
               </Text>
               <Text variant="strong" colour={chosen ? "onAccent" : "ink"}>
-                {Number(date.slice(8))}
+                {dayOfMonth(date)}
               </Text>
               {timeOff !== null && minutes === 0 ? (
                 <Icon icon={CalendarOff} colour={quiet} size={16} />

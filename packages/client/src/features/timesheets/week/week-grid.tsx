@@ -1,4 +1,4 @@
-import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { dayOfMonth, type CalendarDate } from "@hr/rules/calendar/dates";
 import { minutesOn, totalMinutes, type DatedMinutes } from "@hr/rules/timesheets/time-entry";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
@@ -99,7 +99,7 @@ function DayHeadings({ hints, date, onSelect }: Pick<Props, "hints" | "date" | "
       cell={(day, weekday) => (
         <TapArea onPress={() => onSelect(day)} style={styles.dayHeading}>
           <Text variant="label" colour={day === date ? "accent" : "muted"} align="center">
-            {format.date(day, "weekday")} {Number(day.slice(8))}
+            {format.date(day, "weekday")} {dayOfMonth(day)}
           </Text>
           {labels.timeOff(hints.days[weekday]) !== null && (
             <Text variant="caption" colour="warning" align="center" lines={2}>

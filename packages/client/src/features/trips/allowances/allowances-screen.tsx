@@ -15,11 +15,10 @@ import { useFormat } from "../../../text/use-format.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { EmptyState } from "../../../ui/empty-state.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
+import { MainFigure } from "../../../ui/main-figure.tsx";
 import { OptionSheet } from "../../../ui/option-sheet.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Section } from "../../../ui/section.tsx";
-import { Stack } from "../../../ui/stack.tsx";
-import { Text } from "../../../ui/text.tsx";
 import { showToast } from "../../../ui/toasts.tsx";
 import { useAllowancesText } from "./text.ts";
 
@@ -100,12 +99,7 @@ function AllowancesForm({ tripId, saved }: { tripId: string; saved: Day[] }): Re
 
   return (
     <FormScreen form={form}>
-      <Stack gap="none">
-        <Text variant="label" colour="muted">
-          {t("total")}
-        </Text>
-        <Text variant="figure">{money.format(sumOf(days, ({ claim }) => claim?.amount ?? 0))}</Text>
-      </Stack>
+      <MainFigure label={t("total")} value={money.format(sumOf(days, ({ claim }) => claim?.amount ?? 0))} />
       <Section footnote={t("rule")}>
         {days.length > 1 && (
           <Row icon={CalendarDays} title={t("allDays")} onPress={() => setChoosing({ title: t("allDays"), days })} />

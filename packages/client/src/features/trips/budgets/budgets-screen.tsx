@@ -51,7 +51,7 @@ type View = ReturnType<typeof graphql.scalar<"BudgetView">>;
 
 export default function BudgetsScreen(): ReactNode {
   const t = useBudgetsText();
-  const labels = useTripsText();
+  const words = useTripsText();
   const format = useFormat();
   const money = useAccountingMoney();
   const navigator = useNavigator();
@@ -84,7 +84,7 @@ export default function BudgetsScreen(): ReactNode {
               <BudgetBar spending={trip} />
               <Inline justify="space-between" wrap>
                 <Text variant="small">
-                  {money.format(trip.spent)} {labels("ofBudget", { budget: money.format(trip.budget) })}
+                  {money.format(trip.spent)} {words("ofBudget", { budget: money.format(trip.budget) })}
                 </Text>
                 {badgeOf(trip)}
               </Inline>
@@ -93,11 +93,11 @@ export default function BudgetsScreen(): ReactNode {
           onPress: () => navigator.open("trip", { id: trip.id }),
         })}
         columns={[
-          { heading: labels("traveller"), cell: ({ travellerName }) => travellerName, share: 4 },
-          { heading: labels("destination"), cell: ({ destination }) => destination, share: 4 },
-          { heading: labels("dates"), cell: format.period, share: 5 },
+          { heading: words("traveller"), cell: ({ travellerName }) => travellerName, share: 4 },
+          { heading: words("destination"), cell: ({ destination }) => destination, share: 4 },
+          { heading: words("dates"), cell: format.period, share: 5 },
           {
-            heading: labels("status"),
+            heading: words("status"),
             cell: (trip) => (
               <Stack gap="s">
                 <BudgetBar spending={trip} />
@@ -106,8 +106,8 @@ export default function BudgetsScreen(): ReactNode {
             ),
             share: 7,
           },
-          { heading: labels("spent"), cell: ({ spent }) => money.format(spent), share: 4, figure: true },
-          { heading: labels("budget"), cell: ({ budget }) => money.format(budget), share: 4, figure: true },
+          { heading: words("spent"), cell: ({ spent }) => money.format(spent), share: 4, figure: true },
+          { heading: words("budget"), cell: ({ budget }) => money.format(budget), share: 4, figure: true },
         ]}
       />
     </Screen>

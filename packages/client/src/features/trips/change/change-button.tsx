@@ -32,7 +32,7 @@ export function ChangeButton({ trip }: { trip: Trip }): ReactNode {
 
 function ChangeSheet({ trip, onClose }: { trip: Trip; onClose: () => void }): ReactNode {
   const t = useTripChangeText();
-  const labels = useTripsText();
+  const words = useTripsText();
   const requestText = useTripRequestText();
   const money = useAccountingMoney();
   const requestChange = useApiMutation(REQUEST_CHANGE);
@@ -49,8 +49,8 @@ function ChangeSheet({ trip, onClose }: { trip: Trip; onClose: () => void }): Re
 
   return (
     <FormSheet form={form} title={t("ask")} action={t("send")} onClose={onClose}>
-      <form.Field name="start">{(field) => <field.Date label={labels("start")} />}</form.Field>
-      <form.Field name="end">{(field) => <field.Date label={labels("end")} />}</form.Field>
+      <form.Field name="start">{(field) => <field.Date label={words("start")} />}</form.Field>
+      <form.Field name="end">{(field) => <field.Date label={words("end")} />}</form.Field>
       <form.Field name="budget">{(field) => <field.Text kind="decimal" label={money.label(t("budget"))} />}</form.Field>
       <form.Field name="reason">{(field) => <field.Text label={t("reason")} hint={t("reasonHint")} />}</form.Field>
     </FormSheet>

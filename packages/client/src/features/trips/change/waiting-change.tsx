@@ -11,7 +11,7 @@ import { useTripChangeText } from "./text.ts";
 /** What was approved, beside what is asked for. Draws nothing unless a change waits. */
 export function WaitingChange({ trip }: { trip: Trip }): ReactNode {
   const t = useTripChangeText();
-  const labels = useTripsText();
+  const words = useTripsText();
   const { period } = useFormat();
   const money = useAccountingMoney();
   const change = trip.waitingChange;
@@ -19,13 +19,13 @@ export function WaitingChange({ trip }: { trip: Trip }): ReactNode {
 
   return (
     <>
-      {trip.overlapsAnother && <Banner tone="warning" message={labels("overlap")} />}
+      {trip.overlapsAnother && <Banner tone="warning" message={words("overlap")} />}
       <Section title={t("waiting")}>
         {(change.start !== trip.start || change.end !== trip.end) && (
-          <Row title={labels("dates")} subtitle={`${period(trip)} → ${period(change)}`} />
+          <Row title={words("dates")} subtitle={`${period(trip)} → ${period(change)}`} />
         )}
         {change.budget !== trip.budget && (
-          <Row title={labels("budget")} subtitle={`${money.format(trip.budget)} → ${money.format(change.budget)}`} />
+          <Row title={words("budget")} subtitle={`${money.format(trip.budget)} → ${money.format(change.budget)}`} />
         )}
         <Row title={t("reason")} subtitle={change.reason} />
       </Section>

@@ -12,7 +12,7 @@ import { useTripRequestText } from "./text.ts";
 
 export function PrepaidItemsField(): ReactNode {
   const t = useTripRequestText();
-  const labels = useTripsText();
+  const words = useTripsText();
   const money = useAccountingMoney();
   const { value: items, onChange, error } = useBinding<PrepaidItem[]>();
   // The position after the last item stands for a new one.
@@ -24,7 +24,7 @@ export function PrepaidItemsField(): ReactNode {
   }
 
   return (
-    <Field label={labels("prepaidItems")} hint={t("prepaidHint")} error={error}>
+    <Field label={words("prepaidItems")} hint={t("prepaidHint")} error={error}>
       <Section>
         {items.map(({ description, categoryName, amount }, position) => (
           <Row

@@ -19,7 +19,7 @@ export default function TripRequestScreen({ id }: { id?: string }): ReactNode {
 
 function TripForm({ trip }: { trip: Trip | null }): ReactNode {
   const t = useTripRequestText();
-  const labels = useTripsText();
+  const words = useTripsText();
   const money = useAccountingMoney();
   const form = useTripForm(trip);
   const projectCustomer = useCustomerOf(form.values.project);
@@ -30,34 +30,34 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
 
   return (
     <FormScreen form={form} action={t("send")}>
-      <form.Field name="destination">{(field) => <field.Text kind="name" label={labels("destination")} />}</form.Field>
-      <form.Field name="abroad">{(field) => <field.Switch label={labels("abroad")} />}</form.Field>
-      <form.Field name="purpose">{(field) => <field.Text label={labels("purpose")} />}</form.Field>
+      <form.Field name="destination">{(field) => <field.Text kind="name" label={words("destination")} />}</form.Field>
+      <form.Field name="abroad">{(field) => <field.Switch label={words("abroad")} />}</form.Field>
+      <form.Field name="purpose">{(field) => <field.Text label={words("purpose")} />}</form.Field>
       <form.Field name="start" listeners={{ onChange: keepEndAfterStart }}>
-        {(field) => <field.Date label={labels("start")} />}
+        {(field) => <field.Date label={words("start")} />}
       </form.Field>
-      <form.Field name="end">{(field) => <field.Date label={labels("end")} />}</form.Field>
+      <form.Field name="end">{(field) => <field.Date label={words("end")} />}</form.Field>
       <form.Field name="budget">
-        {(field) => <field.Text kind="decimal" label={money.label(labels("budget"))} hint={t("budgetHint")} />}
+        {(field) => <field.Text kind="decimal" label={money.label(words("budget"))} hint={t("budgetHint")} />}
       </form.Field>
       <form.Field name="project">
         {(field) => (
           <field.Lookup
             optional
             lookup={projectLookup}
-            label={labels("project")}
+            label={words("project")}
             hint={projectCustomer ? t("forCustomer", { name: projectCustomer }) : undefined}
           />
         )}
       </form.Field>
       {projectCustomer === null && (
         <form.Field name="customer">
-          {(field) => <field.Lookup optional lookup={customerLookup} label={labels("customer")} />}
+          {(field) => <field.Lookup optional lookup={customerLookup} label={words("customer")} />}
         </form.Field>
       )}
       <form.Field name="prepaidItems">{() => <PrepaidItemsField />}</form.Field>
       <form.Field name="advance">
-        {(field) => <field.Text kind="decimal" label={money.label(labels("advance"))} hint={t("advanceHint")} />}
+        {(field) => <field.Text kind="decimal" label={money.label(words("advance"))} hint={t("advanceHint")} />}
       </form.Field>
     </FormScreen>
   );

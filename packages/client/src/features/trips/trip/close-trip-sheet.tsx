@@ -21,7 +21,7 @@ const CLOSE_TRIP = graphql(`
 
 export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => void }): ReactNode {
   const t = useTripText();
-  const labels = useTripsText();
+  const words = useTripsText();
   const query = useApiQuery(TRIP_STATEMENT, { tripId: trip.id });
   const queue = useQueue();
   const closeTrip = useApiMutation(CLOSE_TRIP);
@@ -40,7 +40,7 @@ export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
     <FormSheet form={form} title={t("close")} action={t("closeNow")} onClose={onClose}>
       <Text colour="muted">{t("closeHint")}</Text>
       <Loaded query={query}>{({ statement }) => <Statement statement={statement} />}</Loaded>
-      <form.Field name="lastDay">{(field) => <field.Date label={labels("end")} hint={t("lastDayHint")} />}</form.Field>
+      <form.Field name="lastDay">{(field) => <field.Date label={words("end")} hint={t("lastDayHint")} />}</form.Field>
     </FormSheet>
   );
 }

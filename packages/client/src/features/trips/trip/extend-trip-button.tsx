@@ -29,7 +29,7 @@ export function ExtendTripButton({ trip }: { trip: Trip }): ReactNode {
 
 function ExtensionSheet({ trip, onClose }: { trip: Trip; onClose: () => void }): ReactNode {
   const t = useTripText();
-  const labels = useTripsText();
+  const words = useTripsText();
   const extendTrip = useApiMutation(EXTEND_TRIP);
   const form = useForm({
     initial: { end: addDays(trip.end, 1) },
@@ -42,7 +42,7 @@ function ExtensionSheet({ trip, onClose }: { trip: Trip; onClose: () => void }):
 
   return (
     <FormSheet form={form} title={t("extend")} action={t("extendNow")} onClose={onClose}>
-      <form.Field name="end">{(field) => <field.Date label={labels("end")} hint={t("extendHint")} />}</form.Field>
+      <form.Field name="end">{(field) => <field.Date label={words("end")} hint={t("extendHint")} />}</form.Field>
     </FormSheet>
   );
 }

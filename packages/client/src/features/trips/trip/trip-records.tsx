@@ -25,7 +25,7 @@ export function TripRecords({ trip }: { trip: Trip }): ReactNode {
 
 function Records({ trip, statement }: { trip: Trip; statement: TripStatement }): ReactNode {
   const t = useTripText();
-  const labels = useTripsText();
+  const words = useTripsText();
   const format = useFormat();
   const navigator = useNavigator();
   const mayAdd = useWorkplace().member.id === trip.memberId && isOpenTrip(trip.status);
@@ -35,7 +35,7 @@ function Records({ trip, statement }: { trip: Trip; statement: TripStatement }):
 
   return (
     <>
-      <BudgetFigure label={labels("spent")} spending={{ budget: trip.budget, spent: statement.spent }} />
+      <BudgetFigure label={words("spent")} spending={{ budget: trip.budget, spent: statement.spent }} />
       {mayAdd && statement.allowanceDays > 0 && (
         <Section>
           <Row
