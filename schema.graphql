@@ -189,7 +189,7 @@ input AttendanceCorrectionInput {
   replacesIds: [Id!]! = []
 }
 
-type AttendanceDay {
+type AttendanceDay implements AttendanceMinutes {
   completeness: Completeness!
   creditedMinutes: Int!
   date: Date!
@@ -223,6 +223,20 @@ type AttendanceLeave {
   categoryName: String!
   minutes: Int!
   payCode: String!
+}
+
+interface AttendanceMinutes {
+  creditedMinutes: Int!
+
+  """Expected by the work pattern, less leave."""
+  dueMinutes: Int!
+  leaveMinutes: Int!
+  nightMinutes: Int!
+  overtimeMinutes: Int!
+  restDayOvertimeMinutes: Int!
+
+  """Clocked and credited together."""
+  workedMinutes: Int!
 }
 
 type AttendanceMonthRecord {
@@ -289,9 +303,11 @@ input AttendanceSettingsInput {
   voucherHours: Float!
 }
 
-type AttendanceTotals {
+type AttendanceTotals implements AttendanceMinutes {
   creditedMinutes: Int!
   daysToMend: Int!
+
+  """Expected by the work pattern, less leave."""
   dueMinutes: Int!
   leaveMinutes: Int!
   nightMinutes: Int!
@@ -299,6 +315,8 @@ type AttendanceTotals {
   restDayOvertimeMinutes: Int!
   smartWorkingDays: Int!
   vouchers: Int!
+
+  """Clocked and credited together."""
   workedMinutes: Int!
 }
 

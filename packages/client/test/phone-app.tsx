@@ -56,6 +56,15 @@ export async function choose(label, option) {
   await press(new RegExp(option), "radio");
 }
 
+export async function switchOn(label) {
+  await fireEvent(await screen.findByLabelText(label), "valueChange", true);
+}
+
+/** A tab has the role of a button on iOS. */
+export function openTab(title) {
+  return press(new RegExp(`^${title}`), /^(button|tab)$/);
+}
+
 /** Waits until the text has left the screen. */
 export function gone(text) {
   return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());

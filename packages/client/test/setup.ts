@@ -1,3 +1,4 @@
+import { timeoutManager } from "@tanstack/react-query";
 import "@shopify/flash-list/jestSetup";
 import { configure } from "@testing-library/react-native";
 
@@ -9,6 +10,14 @@ jest.mock(
 // A real server answers whenever it likes, so React cannot expect every update inside `act`.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+// The query cache sets timers of a minute, which would keep Jest waiting after the last test.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
 });
 
 configure({ asyncUtilTimeout: 20_000 });

@@ -1,6 +1,6 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { anExpense } from "../../../../apps/server/test/builders/expenses.ts";
-import { fill, gone, openApp, press, server } from "../../test/phone-app.tsx";
+import { fill, gone, openApp, openTab, press, server } from "../../test/phone-app.tsx";
 import { aPhone } from "../../test/test-phone.tsx";
 
 async function addHours(hours) {
@@ -17,7 +17,7 @@ test("a write does not load the tabs behind the chosen one again", async () => {
   const requests = jest.spyOn(phone.device.network, "fetch");
   await openApp(employee, "/expenses", phone);
   await screen.findByText("Bar Centrale");
-  await press(/^Timesheet/, /button|tab/);
+  await openTab("Timesheet");
   requests.mockClear();
 
   await addHours("8");
@@ -33,10 +33,10 @@ test("a tab loads again when it is chosen again", async () => {
   await anExpense(employee, { merchant: "Bar Centrale", date: "2026-10-12" });
   await openApp(employee, "/expenses");
   await screen.findByText("Bar Centrale");
-  await press(/^Timesheet/, /button|tab/);
+  await openTab("Timesheet");
   await anExpense(employee, { merchant: "Trattoria Rossi", date: "2026-10-12" });
 
-  await press(/^Expenses/, /button|tab/);
+  await openTab("Expenses");
 
   expect(await screen.findByText("Trattoria Rossi")).toBeOnTheScreen();
 });
@@ -45,14 +45,14 @@ test("hours that were sent from behind another tab can still be read offline", a
   const { employee } = await server.aCompany();
   const phone = await openApp(employee, "/timesheet");
   await screen.findByText(/^of \d+ h$/);
-  await act(() => phone.setOnline(false));
+  phone.setOnline(false);
   await addHours("8");
-  await press(/^Expenses/, /button|tab/);
-  await act(() => phone.setOnline(true));
+  await openTab("Expenses");
+  phone.setOnline(true);
   await waitFor(() => expect(screen.queryByText("Pending sync", { includeHiddenElements: true })).toBeNull());
-  await act(() => phone.setOnline(false));
+  phone.setOnline(false);
 
-  await press(/^Timesheet/, /button|tab/);
+  await openTab("Timesheet");
 
   expect(await screen.findByRole("button", { name: /No project.*8 h/ })).toBeOnTheScreen();
 });

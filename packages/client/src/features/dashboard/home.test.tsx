@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { reject } from "../../../../../apps/server/test/builders/approvals.ts";
 import { aPunch, daysAgo } from "../../../../../apps/server/test/builders/attendance.ts";
 import { chooseWidgets } from "../../../../../apps/server/test/builders/dashboard.ts";
@@ -13,7 +13,7 @@ const widgetTitles = () => screen.getAllByRole("link");
 async function openHomeThenGoOffline(person) {
   const phone = await openApp(person);
   await untilSaved(phone, person, ["ExpenseOptions", "TimesheetHints", "Regions"]);
-  await act(() => phone.setOnline(false));
+  phone.setOnline(false);
   return phone;
 }
 

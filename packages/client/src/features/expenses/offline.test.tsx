@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { anExpense, categoryNamed, SAVE_CATEGORY } from "../../../../../apps/server/test/builders/expenses.ts";
-import { PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
 import { anApprovedTrip, PAST_DAYS } from "../../../../../apps/server/test/builders/trips.ts";
+import { addExpense, aimAt } from "../../../test/expense-steps.ts";
 import { fill, openApp, press, restart, server, untilSaved } from "../../../test/phone-app.tsx";
 
 const onServer = (employee) => employee.send("{ recentExpenses { amount receipts { mediaType } } }");
@@ -11,28 +11,21 @@ async function openListThenGoOffline(employee) {
   await screen.findByRole("button", { name: "Add expense" });
   await screen.findAllByText(/^€/);
   await untilSaved(phone, employee, ["ExpenseOptions"]);
-  await act(() => phone.setOnline(false));
+  phone.setOnline(false);
   return phone;
-}
-
-async function addExpense(category, amount) {
-  await press("Add expense");
-  await press(category, "radio");
-  await fill("Amount", amount);
-  await press("Save draft");
 }
 
 test("an expense with a photo that was entered offline arrives after a restart", async () => {
   const { employee } = await server.aCompany();
   const phone = await openListThenGoOffline(employee);
-  phone.chosenFiles = [{ name: "photo.png", mediaType: "image/png", bytes: PHOTO }];
+  aimAt(phone);
   await press("Scan");
   await fill("Amount", "18,40");
   await press("Save draft");
   await screen.findByRole("button", { name: /€18\.40.*Pending sync/ });
 
   await restart(phone);
-  await act(() => phone.setOnline(true));
+  phone.setOnline(true);
 
   await waitFor(async () =>
     expect(await onServer(employee)).toEqual([{ amount: 18_40, receipts: [{ mediaType: "image/jpeg" }] }]),
@@ -46,7 +39,7 @@ test("an expense that is started from a trip joins it, though the saved options 
   await restart(phone, `/expense?tripId=${tripId}`);
   await fill("Amount", "38.50");
 
-  await act(() => phone.setOnline(true));
+  phone.setOnline(true);
 
   expect(await screen.findByRole("button", { name: /More details.*Bologna/ })).toBeOnTheScreen();
 });
@@ -58,7 +51,7 @@ test("a refused expense holds back no other, and can be mended", async () => {
   await addExpense("Meals", "30");
   await hr.send(SAVE_CATEGORY, { input: { id: await categoryNamed(hr, "Taxi"), name: "Taxi", active: false } });
 
-  await act(() => phone.setOnline(true));
+  phone.setOnline(true);
   await screen.findByRole("button", { name: /€30\.00.*Draft/ });
   await press(/€20\.00.*Refused/);
   await screen.findByText("Taxi has been archived. Choose another.");
@@ -77,7 +70,7 @@ test("an offline edit that meets a newer one shows the difference before it repl
   await press("Save draft");
   await anExpense(employee, { ...expense, amount: 25_00 });
 
-  await act(() => phone.setOnline(true));
+  phone.setOnline(true);
   await press(/€20\.00.*Refused/);
 
   expect(await screen.findByText("€25.00 → €20.00")).toBeOnTheScreen();

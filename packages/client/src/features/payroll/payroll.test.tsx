@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { aPunch, daysAgo } from "../../../../../apps/server/test/builders/attendance.ts";
 import { aDocument, closeMonth } from "../../../../../apps/server/test/builders/payroll.ts";
 import { invite } from "../../../../../apps/server/test/builders/people.ts";
-import { openApp, press, server } from "../../../test/phone-app.tsx";
+import { openApp, openTab, press, server } from "../../../test/phone-app.tsx";
 
 const DAY = daysAgo(3);
 const MONTH = DAY.slice(0, 7);
@@ -37,7 +37,7 @@ test("a consultant goes from the board of clients to a closed month", async () =
   await closeMonth(hr, (await hr.send("{ payrollMonth { month } }")).month);
   await openApp(consultant);
 
-  await press(/Clients/, /^(button|tab)$/);
+  await openTab("Clients");
   await press(/Zenith.*ready to download/);
 
   expect(await screen.findByText("Zenith · Version 1")).toBeOnTheScreen();

@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { LUNCH_PHOTO, PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
+import { aimAt } from "../../../test/expense-steps.ts";
 import { fill, openApp, press, server } from "../../../test/phone-app.tsx";
 
 async function openExpenses({ online }) {
@@ -7,12 +8,8 @@ async function openExpenses({ online }) {
   const phone = await openApp(employee, "/expenses");
   await screen.findByRole("button", { name: "Scan" });
   await screen.findAllByText(/^€/);
-  await act(() => phone.setOnline(online));
+  phone.setOnline(online);
   return { employee, phone };
-}
-
-function aimAt(phone, bytes) {
-  phone.chosenFiles = [{ name: "photo.png", mediaType: "image/png", bytes }];
 }
 
 test("an expense with a receipt is submitted in three taps", async () => {
@@ -36,7 +33,7 @@ test("a reading leaves alone what has been typed in the open form", async () => 
   await press("Scan");
   await fill("Amount", "20");
 
-  await act(() => phone.setOnline(true));
+  phone.setOnline(true);
   await screen.findByDisplayValue("Trattoria del Ponte");
   await press("Save draft");
 
@@ -51,7 +48,7 @@ test("photos that are taken in a row offline are each read after sync", async ()
   aimAt(phone, LUNCH_PHOTO);
   await press("Scan next");
 
-  await act(() => phone.setOnline(true));
+  phone.setOnline(true);
 
   await waitFor(async () =>
     expect(await employee.send("{ recentExpenses { amount } }")).toEqual([{ amount: 23_50 }, { amount: 23_50 }]),

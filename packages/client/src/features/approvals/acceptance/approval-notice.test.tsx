@@ -33,7 +33,7 @@ test("a submitted week reaches the manager's inbox and e-mail, and is locked aft
   );
 });
 
-test("requests appear in an open inbox, and a rejection's comment reaches the requester", async () => {
+test("requests appear in an open inbox", async () => {
   const { employee, manager } = await server.aCompany();
   await openApp(manager, "/inbox");
   await screen.findByText("Nothing is waiting for you");
@@ -41,6 +41,14 @@ test("requests appear in an open inbox, and a rejection's comment reaches the re
   await aSubmittedWeek(employee, "2026-03-02");
   await submitExpense(employee, await anExpense(employee, { date: "2026-03-02" }));
   expect(await screen.findByRole("button", { name: /Emma Employee.*Timesheet/ })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /Emma Employee.*Expense report/ })).toBeOnTheScreen();
+});
+
+test("a rejection's comment reaches the requester", async () => {
+  const { employee, manager } = await server.aCompany();
+  await submitExpense(employee, await anExpense(employee, { date: "2026-03-02" }));
+  await openApp(manager, "/inbox");
+
   await press(/Emma Employee.*Expense report/);
   await press("Reject");
   await fill("Comment", "This was a private lunch.");

@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { aDelegation, waitingFor, withdraw } from "../../../../../../apps/server/test/builders/approvals.ts";
 import { anExpense, aPolicy, submitExpense } from "../../../../../../apps/server/test/builders/expenses.ts";
 import { aSubmittedWeek } from "../../../../../../apps/server/test/builders/timesheets.ts";
@@ -55,12 +55,12 @@ test("an approval made offline is refused, and is not sent later", async () => {
   const week = await aSubmittedWeek(employee, MONDAY);
   const phone = await openApp(manager, `/requests/timesheet/${week}`);
   await screen.findByText("Waiting for Mara Manager");
-  await act(() => phone.setOnline(false));
+  phone.setOnline(false);
 
   await press("Approve");
 
   expect(await screen.findByRole("alert", { name: "You're offline. Connect and try again." })).toBeOnTheScreen();
-  await act(() => phone.setOnline(true));
+  phone.setOnline(true);
   expect(await waitingFor(manager)).toEqual([week]);
 });
 

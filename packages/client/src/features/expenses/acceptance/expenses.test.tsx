@@ -1,6 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { aCurrencyRate, aMileageRate, aPolicy } from "../../../../../../apps/server/test/builders/expenses.ts";
-import { fill, openApp, press, server } from "../../../../test/phone-app.tsx";
+import { fill, openApp, press, server, switchOn } from "../../../../test/phone-app.tsx";
 
 test("120 km there and back at 0.40 come to 96.00", async () => {
   const { hr, employee } = await server.aCompany();
@@ -10,7 +10,7 @@ test("120 km there and back at 0.40 come to 96.00", async () => {
   await press("Add expense");
   await press("Mileage", "radio");
   await fill("Km, one way", "120");
-  await fireEvent(screen.getByLabelText("Round trip"), "valueChange", true);
+  await switchOn("Round trip");
 
   expect(screen.getByText("€96.00")).toBeOnTheScreen();
   await press("Save draft");

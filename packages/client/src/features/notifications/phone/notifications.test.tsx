@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { aPattern, changeTerms } from "../../../../../../apps/server/test/builders/people.ts";
-import { openApp, press, server } from "../../../../test/phone-app.tsx";
+import { openApp, press, server, switchOn } from "../../../../test/phone-app.tsx";
 import { aPhone } from "../../../../test/test-phone.tsx";
 import { workInBackground } from "../../../shell/work-in-background.ts";
 
@@ -10,15 +10,11 @@ function aPhoneNotYetAsked(answer = "granted") {
   return phone;
 }
 
-async function switchOnReminder() {
-  await fireEvent(await screen.findByLabelText("Remind me to clock in"), "valueChange", true);
-}
-
 async function aPhoneWithReminders() {
   const { hr, employee } = await server.aCompany();
   await changeTerms(hr, employee, { pattern: aPattern(8, 8, 8, 8, 8, 8, 8) });
   const phone = await openApp(employee, "/notices/reminders", aPhoneNotYetAsked());
-  await switchOnReminder();
+  await switchOn("Remind me to clock in");
   await waitFor(() => expect(phone.device.notifications.scheduled).not.toEqual([]));
   return { employee, device: phone.device };
 }
@@ -39,7 +35,7 @@ test("saying no to notifications shows the way to the system's settings", async 
   const { employee } = await server.aCompany();
   await openApp(employee, "/notices/reminders", aPhoneNotYetAsked("denied"));
 
-  await switchOnReminder();
+  await switchOn("Remind me to clock in");
 
   expect(await screen.findByRole("button", { name: "Settings" })).toBeOnTheScreen();
 });

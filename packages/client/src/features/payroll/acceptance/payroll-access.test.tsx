@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { openApp, press, server } from "../../../../test/phone-app.tsx";
+import { openApp, openTab, press, server } from "../../../../test/phone-app.tsx";
 
 test("a consultant downloads the month's attendance and sees no expense screens", async () => {
   const { consultant } = await server.aCompany();
@@ -7,7 +7,7 @@ test("a consultant downloads the month's attendance and sees no expense screens"
 
   await press("Download CSV");
   await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
-  await press(/More/, /^(button|tab)$/);
+  await openTab("More");
   await screen.findByText("My profile");
 
   expect(phone.sharedFiles[0].bytes.toString()).toContain("Emma Employee,Milan");

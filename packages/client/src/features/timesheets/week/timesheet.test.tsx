@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { reject } from "../../../../../../apps/server/test/builders/approvals.ts";
 import { somePunches } from "../../../../../../apps/server/test/builders/attendance.ts";
 import { aProject } from "../../../../../../apps/server/test/builders/organisation.ts";
@@ -39,12 +39,12 @@ test("a usual week is filled from punches and submitted in three taps", async ()
 test("hours entered and edited offline reach the server later", async () => {
   const { employee } = await server.aCompany();
   const phone = await openWeek(employee);
-  await act(() => phone.setOnline(false));
+  phone.setOnline(false);
 
   await saveHours("Add hours", "7:30");
   await saveHours(/No project/, "6,25");
   await screen.findByRole("button", { name: /6 h 15 min.*Pending sync/ });
-  await act(() => phone.setOnline(true));
+  phone.setOnline(true);
 
   await gone("Pending sync");
   expect(await storedMinutes(employee)).toEqual([375]);
@@ -54,7 +54,7 @@ test("25 hours in a day are refused without a connection, and stay in the field"
   const { employee } = await server.aCompany();
   await aTimeEntry(employee, { date: MONDAY, minutes: 480 });
   const phone = await openWeek(employee);
-  await act(() => phone.setOnline(false));
+  phone.setOnline(false);
 
   await saveHours("Add hours", "17");
 
@@ -65,10 +65,10 @@ test("25 hours in a day are refused without a connection, and stay in the field"
 test("hours that the server refuses can be mended", async () => {
   const { employee } = await server.aCompany();
   const phone = await openWeek(employee);
-  await act(() => phone.setOnline(false));
+  phone.setOnline(false);
   await saveHours("Add hours", "8");
   await aTimeEntry(employee, { date: MONDAY, minutes: 1200 });
-  await act(() => phone.setOnline(true));
+  phone.setOnline(true);
 
   await saveHours(/8 h.*Refused/, "4");
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { aTimeEntry } from "../../../../../../apps/server/test/builders/timesheets.ts";
 import { openApp, server } from "../../../../test/phone-app.tsx";
@@ -14,7 +14,7 @@ test("typing in one cell draws none of the other six again", async () => {
   await aTimeEntry(employee, { date: "2026-10-12" });
   const phone = await openApp(employee, "/timesheet?weekStart=2026-10-12");
   await screen.findByText(/^of \d+ h$/);
-  await act(() => phone.setOnline(false));
+  phone.setOnline(false);
   const [monday] = await screen.findAllByLabelText(/^No project, /);
   const before = drawings();
 
