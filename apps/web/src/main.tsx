@@ -12,3 +12,4 @@ function WebApp(): ReactNode {
 }
 
 registerRootComponent(WebApp);
+void import("@hr/client/sync/remove-stray-files.ts").then(({ removeStrayFiles }) => removeStrayFiles(browser));

@@ -75,6 +75,7 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
           ).status;
         },
         remove: async ({ key }) => void keptBytes.delete(key),
+        keys: async () => [...keptBytes.keys()],
       },
       photos: {
         take: async () => (phone.cameraDenied ? "denied" : keepChosenFiles()),

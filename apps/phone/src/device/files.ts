@@ -33,4 +33,5 @@ export const files: Files = {
     return status;
   },
   remove: async ({ key }) => new File(folder, key).delete(),
+  keys: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),
 };

@@ -34,4 +34,5 @@ export const files: Files = {
     return (await fetch(url, { method: "PUT", headers, body: await read(file), signal })).status;
   },
   remove: async ({ key }) => (await database).delete("files", key),
+  keys: async () => (await database).getAllKeys("files"),
 };

@@ -53,7 +53,9 @@ export interface Files {
   uriOf: (file: KeptFile) => Promise<string>;
   /** Sends the bytes by PUT, and gives the HTTP status. */
   upload: (file: KeptFile, url: string, signal: AbortSignal) => Promise<number>;
-  remove: (file: KeptFile) => Promise<void>;
+  remove: (file: Pick<KeptFile, "key">) => Promise<void>;
+  /** Of every kept file. */
+  keys: () => Promise<string[]>;
 }
 
 /** Photos come back compressed and kept. Each list is empty if the person cancels. */
