@@ -15,6 +15,7 @@ export function aServer(failures = {}) {
     failures,
     tries: [],
     received: [],
+    isServing: async () => true,
     async request(name, write) {
       this.tries.push(write.id);
       if (this.failures[name]) throw this.failures[name];

@@ -22,6 +22,13 @@ const CREATE_UPLOAD = graphql(`
   }
 `);
 
+/** Any small question would do that the server answers from its database, and for every role. */
+const PROBE = graphql(`
+  query Probe {
+    emailTopics
+  }
+`);
+
 export const refusalDetails = z.object({
   code: z.custom<RefusalCode>((code) => typeof code === "string" && code !== "SERVER_FAULT"),
   field: z.string().optional(),
@@ -37,6 +44,8 @@ export interface Api {
   ) => Promise<Result>;
   /** Gives the id by which a mutation names the file. */
   upload: (file: KeptFile) => Promise<string>;
+  /** Whether the server can do anything for this member just now. */
+  isServing: () => Promise<boolean>;
   /** The full address of a link that the server gave. */
   urlOf: (link: string) => string;
 }
@@ -89,7 +98,9 @@ export function createApi(
     return createUpload.id;
   }
 
-  return { request, upload, urlOf };
+  const isServing = (): Promise<boolean> => request(PROBE, {}).then(Boolean, () => false);
+
+  return { request, upload, isServing, urlOf };
 }
 
 function failureOf(cause: unknown): Refusal | Outage {

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useNavigator } from "../navigation/use-navigator.ts";
 import { useFailureText } from "../refusals/use-failure-text.ts";
 import { useQueue, useUnsentWrites } from "../sync/queue-context.ts";
-import type { QueuedWrite } from "../sync/queued-write.ts";
+import { isStuck, type QueuedWrite } from "../sync/queued-write.ts";
 import { WriteBadge } from "../sync/write-badge.tsx";
 import { useCommonText } from "../text/common-text.ts";
 import { useLocale } from "../text/locale.ts";
@@ -25,7 +25,8 @@ export default function SyncScreen(): ReactNode {
   const { language } = useLocale();
   const queue = useQueue();
   const writes = useUnsentWrites();
-  const waiting = writes.filter(({ refusal }) => refusal === null);
+  const failed = writes.filter((write) => write.refusal !== null || isStuck(write));
+  const waiting = writes.filter((write) => !failed.includes(write));
   const describe = (write: QueuedWrite): string => write.plan.describe(format)[language];
 
   return (
@@ -39,17 +40,9 @@ export default function SyncScreen(): ReactNode {
       }
     >
       {writes.length === 0 && <EmptyState icon={CloudCheck} title={t("allSent")} />}
-      {writes.map(
-        (write) =>
-          write.refusal && (
-            <RefusedWrite
-              key={write.id}
-              write={write}
-              title={describe(write)}
-              refusal={new Refusal(write.refusal.code, write.refusal)}
-            />
-          ),
-      )}
+      {failed.map((write) => (
+        <FailedWrite key={write.id} write={write} title={describe(write)} />
+      ))}
       {waiting.length > 0 && (
         <Section footnote={t("kept")}>
           {waiting.map((write) => (
@@ -61,14 +54,15 @@ export default function SyncScreen(): ReactNode {
   );
 }
 
-function RefusedWrite({ write, title, refusal }: { write: QueuedWrite; title: string; refusal: Refusal }): ReactNode {
+function FailedWrite({ write, title }: { write: QueuedWrite; title: string }): ReactNode {
   const t = useSyncText();
   const common = useCommonText();
   const failureText = useFailureText();
   const confirm = useConfirm();
   const navigator = useNavigator();
   const queue = useQueue();
-  const { path } = write.plan;
+  const { refusal } = write;
+  const path = refusal && write.plan.path;
 
   async function discard(): Promise<void> {
     const question = {
@@ -83,7 +77,7 @@ function RefusedWrite({ write, title, refusal }: { write: QueuedWrite; title: st
   return (
     <Section padded>
       <Text variant="strong">{title}</Text>
-      <Banner tone="bad" message={failureText(refusal)} />
+      <Banner tone="bad" message={refusal ? failureText(new Refusal(refusal.code, refusal)) : t("keepsFailing")} />
       <Actions>
         <Button kind="danger" label={common("discard")} onPress={discard} />
         <Button kind="secondary" label={common("tryAgain")} onPress={() => queue.resend(write)} />

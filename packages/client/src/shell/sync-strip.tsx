@@ -5,6 +5,7 @@ import { Pressable, StyleSheet } from "react-native";
 import { useOnline } from "../api/use-online.ts";
 import { useNavigator } from "../navigation/use-navigator.ts";
 import { useUnsentWrites } from "../sync/queue-context.ts";
+import { isStuck } from "../sync/queued-write.ts";
 import { Icon } from "../ui/icon.tsx";
 import { Text } from "../ui/text.tsx";
 import { space, TARGET, useColours } from "../ui/theme.ts";
@@ -17,6 +18,8 @@ export function SyncStrip(): ReactNode {
   const writes = useUnsentWrites();
   const refused = writes.filter(({ state }) => state === "refused").length;
   if (refused > 0) return <Strip tone="bad" message={t("refused", { count: refused })} />;
+  const stuck = writes.filter(isStuck).length;
+  if (online && stuck > 0) return <Strip tone="bad" message={t("stuck", { count: stuck })} />;
   if (online && !writes.some(({ state }) => state === "retrying")) return null;
 
   const cause = t(online ? "unreachable" : "offline");

@@ -10,6 +10,15 @@ export const useSyncText = defineText("sync", {
     en: "{{count}} changes were refused. Review them",
     it: "{{count}} modifiche non sono state accettate. Controllale",
   },
+  stuck_one: { en: "1 change keeps failing. Review it", it: "1 modifica continua a dare errore. Controllala" },
+  stuck_other: {
+    en: "{{count}} changes keep failing. Review them",
+    it: "{{count}} modifiche continuano a dare errore. Controllale",
+  },
+  keepsFailing: {
+    en: "The server is working, but this change fails every time. The app keeps trying, and sends unrelated changes meanwhile.",
+    it: "Il server funziona, ma questa modifica dà sempre errore. L'app continua a riprovare e intanto invia quelle che non ne dipendono.",
+  },
   allSent: { en: "Everything has been sent", it: "È stato inviato tutto" },
   kept: {
     en: "These changes are safe on this device, and are sent as soon as the server can be reached.",

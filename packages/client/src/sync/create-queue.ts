@@ -5,7 +5,7 @@ import { Outage } from "../api/outage.ts";
 import type { Device } from "../device/device.ts";
 import { observable, type Observable } from "../observable.ts";
 import type { Command } from "./command.ts";
-import { heldBack, type QueuedWrite, type WriteState } from "./queued-write.ts";
+import { heldBack, isStuck, type QueuedWrite, type WriteState } from "./queued-write.ts";
 import { startSyncMachine } from "./sync-machine.ts";
 import { writeStore, type PlannedWrite } from "./write-store.ts";
 
@@ -82,8 +82,10 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
 
   function nextToSend(skipped = new Set<string>()): QueuedWrite | undefined {
     const held = heldBack(unsent, ({ id, state }) => state === "refused" || skipped.has(id));
-    const candidates = showResults ? unsent : unsent.filter(({ delivered }) => !delivered);
-    return machine ? candidates.find((write) => !held.has(write)) : undefined;
+    const candidates = unsent.filter((write) => !held.has(write) && (showResults || !write.delivered));
+    // A stuck write goes last: it may use up its timeout, or bring the server down.
+    const stuck = heldBack(unsent, isStuck);
+    return machine ? (candidates.find((write) => !stuck.has(write)) ?? candidates[0]) : undefined;
   }
 
   async function deliver({ id, plan }: QueuedWrite): Promise<void> {
@@ -91,6 +93,11 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
       if (!(await device.files.has(file))) throw new Refusal("KEPT_FILE_GONE");
     }
     await plan.send(api, { id, memberId });
+  }
+
+  async function countIfOwnFailure(write: QueuedWrite): Promise<void> {
+    if (isStuck(write) || !(await api.isServing())) return;
+    await update(write, () => store.amend(write, { ownFailures: (write.ownFailures ?? 0) + 1 }));
   }
 
   /** Tells whether the write has had its answer, yes or no. */
@@ -103,6 +110,7 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
       const refusal = failure instanceof Refusal && failure.code !== "TOO_MANY_TRIES" ? failure : null;
       if (!refusal) failed.add(write.id);
       await update(write, refusal ? () => store.amend(write, { refusal }) : undefined);
+      if (!(failure instanceof Refusal)) await countIfOwnFailure(write);
       return refusal !== null;
     }
     await update(write, async () => {
@@ -123,7 +131,7 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
           await onDisk(catchUp);
         } else if (!(await send(write))) {
           skipped.add(write.id);
-          if (!write.plan.mayFallBehind) break;
+          if (!write.plan.mayFallBehind && !isStuck(write)) break;
         }
       }
     } finally {

@@ -49,6 +49,55 @@ test("a write whose file is gone is parked, so that it can be discarded", async 
   expect(queue.get()).toMatchObject([{ state: "refused", refusal: { code: "KEPT_FILE_GONE" } }]);
 });
 
+const TEN_MINUTES = 600_000;
+
+test("a write that alone fails every time ends up holding back only what depends on it", async () => {
+  const server = aServer({ taxi: new Outage("fault") });
+  const phone = await aPhoneWith({ name: "taxi", changes: "a" }, { name: "tip", changes: "a" }, { name: "in" });
+
+  startQueue(phone, server);
+  await jest.advanceTimersByTimeAsync(TEN_MINUTES);
+
+  expect(server.received).toEqual(["in"]);
+});
+
+test("writes keep their order however long the server fails for all", async () => {
+  const server = { ...aServer({ in: new Outage("fault") }), isServing: async () => false };
+
+  startQueue(await aPhoneWith({ name: "in" }, { name: "out" }), server);
+  await jest.advanceTimersByTimeAsync(TEN_MINUTES);
+
+  expect(server.received).toEqual([]);
+});
+
+async function aPhoneWithAStuckTaxi() {
+  const phone = await aPhoneWith({ name: "taxi" });
+  const queue = startQueue(phone, aServer({ taxi: new Outage("fault") }));
+  await jest.advanceTimersByTimeAsync(TEN_MINUTES);
+  queue.stop();
+  return phone;
+}
+
+test("after a restart, a punch does not wait for a stuck write", async () => {
+  const server = aServer({ taxi: new Outage("fault") });
+  const queue = startQueue(await aPhoneWithAStuckTaxi(), server);
+  await settle();
+
+  await queue.add(note, { name: "in" });
+  await settle();
+
+  expect(server.received).toEqual(["in"]);
+});
+
+test("a stuck write arrives once the server is mended", async () => {
+  const server = aServer();
+
+  startQueue(await aPhoneWithAStuckTaxi(), server);
+  await settle();
+
+  expect(server.received).toEqual(["taxi"]);
+});
+
 test("a write that is discarded on its way is not brought back by its refusal", async () => {
   const queue = startQueue(await aPhoneWith({ name: "photo" }), {
     async request(_name, { id }) {
@@ -115,6 +164,7 @@ test("a long queue reads each record three times, not once for every step", asyn
 test("on a connection that fails every other time, the waits do not grow", async () => {
   let tries = 0;
   const queue = startQueue(await aPhoneWith(...manyNotes(10)), {
+    isServing: async () => true,
     async request() {
       if (++tries % 2 === 1) throw new Outage("unreachable");
     },

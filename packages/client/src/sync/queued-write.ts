@@ -11,6 +11,14 @@ export interface QueuedWrite<Payload = unknown> extends PlannedWrite {
   state: WriteState;
 }
 
+/** Too many for a poor connection's bad luck. With the waits between them they take a minute or two. */
+const FAILURES_UNTIL_STUCK = 8;
+
+/** The fault lies with this write, and not with the server or the connection. It is still retried. */
+export function isStuck({ state, ownFailures = 0 }: QueuedWrite): boolean {
+  return (state === "pending" || state === "retrying") && ownFailures >= FAILURES_UNTIL_STUCK;
+}
+
 /** The writes that are stopped, and every later one that depends on them. */
 export function heldBack(writes: QueuedWrite[], isStopped: (write: QueuedWrite) => boolean): Set<QueuedWrite> {
   const records = new Set<string>();

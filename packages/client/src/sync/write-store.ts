@@ -11,6 +11,8 @@ const storedWrite = z.object({
   refusal: refusalDetails.nullable(),
   /** The server took it in the background. It stays until the screens can load its result. */
   delivered: z.boolean().optional(),
+  /** How often it has failed while the server was answering other requests. */
+  ownFailures: z.number().optional(),
 });
 type StoredWrite = z.output<typeof storedWrite>;
 type Place = Pick<StoredWrite, "id" | "position">;
