@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withInfoPlist } from "expo/config-plugins";
 
 const { SERVER_URL, APP_IDENTIFIER = "app.hrtimesheetexpense", EAS_PROJECT_ID, GOOGLE_SERVICES_JSON } = process.env;
 const ACCENT = "#1F44A3";
@@ -41,8 +42,11 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_IDENTIFIER,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    // Plain HTTP only on the local network, which is where a development server is.
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      // Plain HTTP only on the local network, which is where a development server is.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: "The app connects to your company's server on this network.",
+    },
   },
   android: {
     package: APP_IDENTIFIER,
@@ -85,4 +89,8 @@ const config: ExpoConfig = {
   extra: { serverUrl: SERVER_URL, builtAt: new Date().toISOString(), eas: { projectId: EAS_PROJECT_ID } },
 };
 
-export default config;
+// The task manager also asks for the mode "fetch", which the background task does not use.
+export default withInfoPlist(config, (plist) => {
+  plist.modResults.UIBackgroundModes = ["processing"];
+  return plist;
+});

@@ -12,7 +12,7 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import { useState, type ReactNode } from "react";
-import { Keyboard, Platform } from "react-native";
+import { Platform } from "react-native";
 
 /** The picker runs in UTC, so that a date or a time of day never passes through the phone's zone. */
 export function MomentInput({ mode, label, value, invalid, onChange }: MomentInputProps): ReactNode {
@@ -24,7 +24,6 @@ export function MomentInput({ mode, label, value, invalid, onChange }: MomentInp
 
   function open(): void {
     const start = new Date(mode === "date" ? `${value || today}T12:00:00Z` : `${today}T${value || "09:00"}:00Z`);
-    Keyboard.dismiss();
     if (Platform.OS === "ios") return setPicked(start);
 
     // As a component, Android's dialog would jump back to `start` whenever the form draws again.

@@ -9,8 +9,11 @@ import {
   type ImagePickerAsset,
   type ImagePickerResult,
 } from "expo-image-picker";
+import { PermissionsAndroid, Platform } from "react-native";
 import { Image } from "react-native-compressor";
 import { keepFile } from "./files.ts";
+
+const ANDROID_9 = 28;
 
 async function keepPhoto({ uri, mimeType = "image/jpeg" }: ImagePickerAsset): Promise<KeptFile> {
   const original = new File(uri);
@@ -35,11 +38,15 @@ async function keepPhotos({ assets }: ImagePickerResult): Promise<KeptFile[]> {
   return kept;
 }
 
+/** Up to Android 9 the camera also needs storage, and fails if that is denied. */
+async function mayUseCamera(): Promise<boolean> {
+  if (!(await requestCameraPermissionsAsync()).granted) return false;
+  if (Platform.OS !== "android" || Platform.Version > ANDROID_9) return true;
+  return (await PermissionsAndroid.request("android.permission.WRITE_EXTERNAL_STORAGE")) === "granted";
+}
+
 export const photos: Photos = {
-  async take() {
-    const { granted } = await requestCameraPermissionsAsync();
-    return granted ? keepPhotos(await launchCameraAsync({ mediaTypes: "images" })) : "denied";
-  },
+  take: async () => ((await mayUseCamera()) ? keepPhotos(await launchCameraAsync({ mediaTypes: "images" })) : "denied"),
   // The system's own picker needs no permission.
   pick: async () => keepPhotos(await launchImageLibraryAsync({ mediaTypes: "images", allowsMultipleSelection: true })),
   async recover() {
