@@ -1,7 +1,9 @@
 import { isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 
+/** They ignore `aria-label`. */
+const SWITCHES = new Set(["RCTSwitch", "AndroidSwitch"]);
 /** Their role comes from the system. */
-const NATIVE_CONTROLS = new Set(["TextInput", "RCTSwitch", "AndroidSwitch"]);
+const NATIVE_CONTROLS = new Set(["TextInput", ...SWITCHES]);
 
 function isControl({ type, props }) {
   return NATIVE_CONTROLS.has(type) || (props.accessible && props.onClick !== undefined);
@@ -13,6 +15,7 @@ function hasRole({ type, props }) {
 
 function nameOf(node) {
   if (typeof node === "string") return node;
+  if (SWITCHES.has(node.type)) return node.props.accessibilityLabel ?? "";
   return node.props["aria-label"] ?? node.props.accessibilityLabel ?? node.children.map(nameOf).join("");
 }
 

@@ -7,6 +7,7 @@ import { Button } from "../ui/button.tsx";
 import { useConfirm } from "../ui/confirm.tsx";
 import { Actions, Screen } from "../ui/screen.tsx";
 import { Sheet } from "../ui/sheet.tsx";
+import { useAnnouncement } from "../ui/use-announcement.ts";
 import { FailureContext } from "./bound-fields.tsx";
 import type { FormStatus } from "./use-form.ts";
 
@@ -24,8 +25,10 @@ interface Props {
 export function FormFailure({ form }: { form: FormStatus }): ReactNode {
   const t = useCommonText();
   const failureText = useFailureText();
+  const message = form.failure === null || form.failureHasField ? undefined : failureText(form.failure);
+  useAnnouncement(message);
   if (form.failure === null) return null;
-  return <Banner tone="bad" message={form.failureHasField ? t("checkField") : failureText(form.failure)} />;
+  return <Banner tone="bad" message={message ?? t("checkField")} />;
 }
 
 function FormFooter({ form, action, destructive, otherActions }: Omit<Props, "children">): ReactNode {

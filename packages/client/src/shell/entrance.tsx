@@ -8,6 +8,7 @@ import { useSession } from "../session/session-context.ts";
 import { defineText } from "../text/define-text.ts";
 import { ScreenFrame } from "./screen-frame.tsx";
 import { useNavigationTheme } from "./use-navigation-theme.ts";
+import { useStackOptions } from "./use-stack-options.tsx";
 
 const SignInScreen = lazy(() => import("../features/accounts/sign-in-screen.tsx"));
 const WelcomeScreen = lazy(() => import("../features/accounts/welcome-screen.tsx"));
@@ -26,13 +27,14 @@ export function Entrance({ stage }: { stage: "signedOut" | "lapsed" | "noOrganis
   const t = useText();
   const { api } = useSession();
   const theme = useNavigationTheme();
+  const stackOptions = useStackOptions();
   const [queryClient] = useState(createQueryClient);
   return (
     <ApiContext value={api}>
       <QueryClientProvider client={queryClient}>
         <NavigationContainer theme={theme}>
           <Stack.Navigator
-            screenOptions={{ headerBackButtonDisplayMode: "minimal" }}
+            screenOptions={stackOptions}
             screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
           >
             {stage === "noOrganisation" ? (

@@ -11,7 +11,6 @@ import { NoticeToasts } from "../features/notifications/notice-toasts.tsx";
 import { tabRoute, TABS, TABS_ROUTE } from "../navigation/tabs.ts";
 import { useWorkplace } from "../session/session-context.ts";
 import { useLinkSource } from "../session/use-link-source.ts";
-import { useCommonText } from "../text/common-text.ts";
 import { useLocale } from "../text/locale.ts";
 import { Inline, Stack as Column } from "../ui/stack.tsx";
 import { useIsWide } from "../ui/theme.ts";
@@ -23,6 +22,7 @@ import { screens } from "./screens.ts";
 import { sectionOf } from "./sidebar-section.ts";
 import { Sidebar } from "./sidebar.tsx";
 import { useNavigationTheme } from "./use-navigation-theme.ts";
+import { useStackOptions } from "./use-stack-options.tsx";
 
 /** All that a session past its date may open while the server cannot be reached. */
 const CLOCKING_ONLY = new Set(["clock", "sync"]);
@@ -41,7 +41,7 @@ function useScreens(clockingOnly: boolean): { allowed: NamedScreen[]; tabs: Name
 
 export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): ReactNode {
   const { linkPrefixes } = useDevice().installation;
-  const t = useCommonText();
+  const stackOptions = useStackOptions();
   const { language } = useLocale();
   const theme = useNavigationTheme();
   const wide = useIsWide();
@@ -60,7 +60,7 @@ export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): R
     <ScreensContext value={allowed}>
       <NavigationContainer ref={navigation} theme={theme} linking={{ ...linking, ...links }} onReady={onReady}>
         <Stack.Navigator
-          screenOptions={{ headerBackButtonDisplayMode: "minimal", headerBackTitle: t("back") }}
+          screenOptions={stackOptions}
           layout={({ state, children }) => (
             <Inline gap="none" align="stretch" grow>
               {wide && <Sidebar current={sectionOf(state, allowed, tabs)} onOpen={openSection} />}

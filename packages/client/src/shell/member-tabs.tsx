@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RestingTabContext } from "../api/resting-tab-context.ts";
 import type { MenuEntry } from "../navigation/define-screen.ts";
 import { tabRoute } from "../navigation/tabs.ts";
+import { defineText } from "../text/define-text.ts";
 import { useLocale } from "../text/locale.ts";
 import { Icon } from "../ui/icon.tsx";
 import { useColours, useIsWide } from "../ui/theme.ts";
@@ -16,7 +17,13 @@ const BAR_HEIGHT = 56;
 
 const Tabs = createBottomTabNavigator();
 
+// VoiceOver learns that a button is a tab from its label, which the navigator would write in English.
+const useText = defineText("tabs", {
+  tab: { en: "{{title}}, tab, {{place}} of {{total}}", it: "{{title}}, scheda, {{place}} di {{total}}" },
+});
+
 export function MemberTabs({ tabs }: { tabs: NamedScreen[] }): ReactNode {
+  const t = useText();
   const { language } = useLocale();
   const colours = useColours();
   const { bottom } = useSafeAreaInsets();
@@ -28,16 +35,21 @@ export function MemberTabs({ tabs }: { tabs: NamedScreen[] }): ReactNode {
         headerShown: false,
         tabBarStyle,
         tabBarInactiveTintColor: colours.muted,
+        // Five labels have no room to grow.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: styles.label,
       }}
     >
-      {tabs.map((screen) => (
+      {tabs.map((screen, index) => (
         <Tabs.Screen
           key={screen.name}
           name={tabRoute(screen.name)}
           options={{
             title: screen.title[language],
+            tabBarAccessibilityLabel: Platform.select({
+              ios: t("tab", { title: screen.title[language], place: index + 1, total: tabs.length }),
+            }),
             tabBarIcon: ({ focused }) => screen.menu && <TabIcon menu={screen.menu} focused={focused} />,
           }}
         >

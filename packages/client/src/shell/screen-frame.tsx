@@ -8,15 +8,15 @@ import { useFailureText } from "../refusals/use-failure-text.ts";
 import { useCommonText } from "../text/common-text.ts";
 import { EmptyState } from "../ui/empty-state.tsx";
 import { Spinner } from "../ui/loaded.tsx";
+import { useBottomInset } from "../ui/screen.tsx";
 
 /** Around every screen: keeps it above the keyboard, waits for its code, and contains its faults. */
 export function ScreenFrame({ above, children }: { above?: ReactNode; children: ReactNode }): ReactNode {
+  const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  // The keyboard covers the home bar, so it may cover the room left for it too.
+  const offset = headerHeight - useBottomInset();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={useContext(HeaderHeightContext)}
-      style={{ flex: 1 }}
-    >
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={offset} style={{ flex: 1 }}>
       {above}
       <ErrorBoundary FallbackComponent={Fault}>
         <Suspense fallback={<Spinner />}>{children}</Suspense>

@@ -11,6 +11,7 @@ export const useCommonText = defineText("common", {
   delete: { en: "Delete", it: "Elimina" },
   remove: { en: "Remove", it: "Rimuovi" },
   discard: { en: "Discard", it: "Scarta" },
+  settings: { en: "Settings", it: "Impostazioni" },
   search: { en: "Search", it: "Cerca" },
   choose: { en: "Choose", it: "Scegli" },
   none: { en: "None", it: "Nessuno" },

@@ -12,7 +12,7 @@ export function Avatar({ name }: { name: string }): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.avatar}>
-      <Text variant="label" colour="accent">
+      <Text variant="label" colour="accent" tight>
         {initialsOf(name)}
       </Text>
     </View>

@@ -35,7 +35,7 @@ export function Count({ count }: { count: number }): ReactNode {
   if (count === 0) return null;
   return (
     <View style={[styles.count, { backgroundColor: colours.accent }]}>
-      <Text variant="caption" colour="onAccent" lines={1}>
+      <Text variant="caption" colour="onAccent" lines={1} tight>
         {count > 99 ? "99+" : count}
       </Text>
     </View>

@@ -1,11 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
+import { Keyboard, Pressable } from "react-native";
 import { useCommonText } from "../text/common-text.ts";
 import { Icon } from "./icon.tsx";
 import { Stack } from "./stack.tsx";
 import { Text } from "./text.tsx";
 import { radius, space, themedStyles } from "./theme.ts";
+import { useAnnouncement } from "./use-announcement.ts";
 
 export interface FieldProps {
   label: string;
@@ -15,6 +16,7 @@ export interface FieldProps {
 
 /** A control's label above it, and its refusal or hint below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Stack gap="xs">
       <Text variant="label">{label}</Text>
@@ -53,11 +55,18 @@ export function FieldButton({ label, text, placeholder, icon, invalid, onPress }
   const t = useCommonText();
   const styles = useFieldStyles();
   const shown = text || (placeholder ?? t("choose"));
+
+  function open(): void {
+    // A keyboard that is already open would cover the picker.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={`${label}: ${shown}`}
-      onPress={onPress}
+      onPress={open}
       style={({ pressed }) => [styles.box, styles.button, invalid && styles.invalid, pressed && styles.pressed]}
     >
       <Text colour={text ? "ink" : "muted"}>{shown}</Text>

@@ -12,7 +12,14 @@ import { space, useColours } from "./theme.ts";
 
 export function Spinner(): ReactNode {
   const t = useCommonText();
-  return <ActivityIndicator aria-label={t("loading")} color={useColours().accent} style={{ margin: space.xxl }} />;
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t("loading")}
+      color={useColours().accent}
+      style={{ margin: space.xxl }}
+    />
+  );
 }
 
 interface Props<Data> {

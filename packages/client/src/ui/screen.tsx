@@ -1,8 +1,8 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { Children, useContext, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SCROLLING } from "./scrolling.ts";
+import { Scroller } from "./scroller.tsx";
 import { space, themedStyles, useIsWide, WIDTHS } from "./theme.ts";
 import { usePullToRefresh } from "./use-pull-to-refresh.tsx";
 
@@ -17,27 +17,28 @@ interface Props {
   children: ReactNode;
 }
 
+/** The room that a screen leaves for the home bar. None above the tabs, which leave it themselves. */
+export function useBottomInset(): number {
+  const { bottom } = useSafeAreaInsets();
+  const wide = useIsWide();
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !wide;
+  return aboveTabBar ? 0 : bottom;
+}
+
 export function Screen({ width = "form", scroll = true, footer, pinFooter, children }: Props): ReactNode {
   const styles = useStyles();
   const refreshControl = usePullToRefresh();
-  const insets = useSafeAreaInsets();
   const wide = useIsWide();
-  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !wide;
-  const bottom = aboveTabBar ? 0 : insets.bottom;
+  const bottom = useBottomInset();
   const column = [styles.column, { maxWidth: WIDTHS[width] }];
   const body = wide && footer && !pinFooter ? styles.fit : styles.fill;
 
   return (
     <View style={[styles.fill, !footer && { paddingBottom: bottom }]}>
       {scroll ? (
-        <ScrollView
-          {...SCROLLING}
-          style={body}
-          refreshControl={refreshControl}
-          contentContainerStyle={[column, styles.content]}
-        >
+        <Scroller style={body} refreshControl={refreshControl} contentContainerStyle={[column, styles.content]}>
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         <View style={[column, body]}>{children}</View>
       )}
@@ -73,7 +74,7 @@ const useStyles = themedStyles((colours) => ({
   bar: { backgroundColor: colours.surface, borderTopWidth: 1, borderColor: colours.line },
   footer: { marginHorizontal: space.l, paddingVertical: space.m, gap: space.s },
   ruled: { borderTopWidth: 1, borderColor: colours.line },
-  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", gap: space.s },
+  actions: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end", gap: space.s },
   narrowAction: { flexGrow: 1, maxWidth: "100%" },
   wideAction: { minWidth: 140 },
 }));

@@ -1,16 +1,14 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCommonText } from "../text/common-text.ts";
 import { IconButton } from "./button.tsx";
-import { SCROLLING } from "./scrolling.ts";
+import { Overlay } from "./overlay.tsx";
+import { Scroller } from "./scroller.tsx";
 import { Text } from "./text.tsx";
 import { space, themedStyles, useIsWide } from "./theme.ts";
 import { Toasts } from "./toasts.tsx";
-
-// iOS drops a modal or a picker that opens while another is still fading, and can then ignore all touches.
-const ANIMATION = Platform.OS === "ios" ? "none" : "fade";
 
 interface Props {
   title: string;
@@ -28,16 +26,10 @@ export function Sheet({ title, onClose, scroll = true, footer, children }: Props
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={ANIMATION}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + space.xl }]}
       >
         <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -48,18 +40,12 @@ export function Sheet({ title, onClose, scroll = true, footer, children }: Props
             </Text>
             <IconButton icon={X} label={t("close")} onPress={onClose} />
           </View>
-          {scroll ? (
-            <ScrollView {...SCROLLING} contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+          {scroll ? <Scroller contentContainerStyle={styles.content}>{children}</Scroller> : children}
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
       <Toasts />
-    </Modal>
+    </Overlay>
   );
 }
 

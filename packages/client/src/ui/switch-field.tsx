@@ -29,11 +29,12 @@ export function SwitchField({ label, hint, error, value, disabled, onChange }: P
       </Pressable>
       <Switch
         {...thumb}
-        aria-label={label}
+        // A phone's switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         disabled={disabled}
         onValueChange={onChange}
-        style={Platform.OS === "web" && styles.inBrowser}
+        style={[styles.centred, Platform.OS === "web" && styles.inBrowser]}
         trackColor={{ true: colours.accent, false: colours.outline }}
       />
     </Inline>
@@ -42,5 +43,6 @@ export function SwitchField({ label, hint, error, value, disabled, onChange }: P
 
 const styles = StyleSheet.create({
   label: { flex: 1, minHeight: TARGET, justifyContent: "center" },
+  centred: { alignSelf: "center" },
   inBrowser: { height: 28 },
 });

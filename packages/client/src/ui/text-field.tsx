@@ -4,6 +4,8 @@ import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { useCommonText } from "../text/common-text.ts";
 import { Field, useFieldStyles, type FieldProps } from "./field.tsx";
 import { Icon } from "./icon.tsx";
+import { useKeptInSight } from "./scroller.tsx";
+import { MAX_TEXT_SCALE } from "./text.tsx";
 import { space, TARGET, useColours } from "./theme.ts";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
@@ -47,10 +49,13 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useFieldStyles();
   const colours = useColours();
+  const keptInSight = useKeptInSight();
   return (
     <Field {...field}>
       <TextInput
         {...KINDS[kind]}
+        {...keptInSight}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         aria-label={field.label}
         placeholder={placeholder}
         placeholderTextColor={colours.muted}
@@ -72,6 +77,7 @@ export function SearchField({ value, onChange }: Pick<TextFieldProps, "value" | 
     <View style={searchStyles.frame}>
       <TextInput
         {...VERBATIM}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         role="searchbox"
         inputMode="search"
         aria-label={t("search")}

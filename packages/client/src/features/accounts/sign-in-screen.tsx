@@ -1,11 +1,13 @@
 import { CODE_MINUTES } from "@hr/rules/accounts/inputs";
 import { useState, type ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { FailureContext } from "../../forms/bound-fields.tsx";
 import { FormFailure } from "../../forms/form-frames.tsx";
 import { useForm } from "../../forms/use-form.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
+import { Scroller } from "../../ui/scroller.tsx";
 import { Stack } from "../../ui/stack.tsx";
 import { Text } from "../../ui/text.tsx";
 import { space } from "../../ui/theme.ts";
@@ -37,7 +39,7 @@ export default function SignInScreen({ lapsed }: { lapsed: boolean }): ReactNode
 
   return (
     <SafeAreaView style={styles.page}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <Scroller contentContainerStyle={styles.content}>
         <Logo />
         <Stack gap="xs">
           <Text variant="title" role="heading">
@@ -46,29 +48,31 @@ export default function SignInScreen({ lapsed }: { lapsed: boolean }): ReactNode
           <Text colour="muted">{t("tagline")}</Text>
         </Stack>
         {lapsed && <Banner tone="warning" message={t("lapsed")} />}
-        {step !== "code" && (
-          <form.Field name="email">
-            {(field) => <field.Text kind="email" label={t("email")} onSubmit={form.submit} />}
-          </form.Field>
-        )}
-        {step === "password" && (
-          <form.Field name="password">
-            {(field) => <field.Text kind="password" label={t("password")} onSubmit={form.submit} />}
-          </form.Field>
-        )}
-        {step === "code" && (
-          <form.Field name="code">
-            {(field) => (
-              <field.Text
-                kind="oneTimeCode"
-                label={t("code")}
-                hint={t("codeSent", { email: form.values.email, minutes: CODE_MINUTES })}
-                autoFocus
-                onSubmit={form.submit}
-              />
-            )}
-          </form.Field>
-        )}
+        <FailureContext value={form.failure}>
+          {step !== "code" && (
+            <form.Field name="email">
+              {(field) => <field.Text kind="email" label={t("email")} onSubmit={form.submit} />}
+            </form.Field>
+          )}
+          {step === "password" && (
+            <form.Field name="password">
+              {(field) => <field.Text kind="password" label={t("password")} onSubmit={form.submit} />}
+            </form.Field>
+          )}
+          {step === "code" && (
+            <form.Field name="code">
+              {(field) => (
+                <field.Text
+                  kind="oneTimeCode"
+                  label={t("code")}
+                  hint={t("codeSent", { email: form.values.email, minutes: CODE_MINUTES })}
+                  autoFocus
+                  onSubmit={form.submit}
+                />
+              )}
+            </form.Field>
+          )}
+        </FailureContext>
         {!form.failureHasField && <FormFailure form={form} />}
         <Stack gap="xs">
           <Button label={t(step === "email" ? "sendCode" : "signIn")} busy={form.busy} onPress={form.submit} />
@@ -83,7 +87,7 @@ export default function SignInScreen({ lapsed }: { lapsed: boolean }): ReactNode
           )}
           {step !== "code" && !lapsed && <ServerButton />}
         </Stack>
-      </ScrollView>
+      </Scroller>
     </SafeAreaView>
   );
 }

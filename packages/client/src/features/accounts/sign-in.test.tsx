@@ -29,6 +29,18 @@ test("a founder who picks another country than the phone's is asked for the curr
   expect(await screen.findByRole("button", { name: "Accounting currency: Choose" })).toBeOnTheScreen();
 });
 
+test("a wrong password is refused in words", async () => {
+  const { employee } = await server.aCompany();
+  await launch(aPhone());
+  await press("Use a password");
+
+  await fill("Work e-mail", employee.email);
+  await fill("Password", "not the password");
+  await press("Sign in");
+
+  expect(await screen.findByText("The e-mail or password is not right.")).toBeOnTheScreen();
+});
+
 test("someone in two organisations picks one", async () => {
   const [{ employee }, beta] = await Promise.all([server.aCompany(), server.aCompany({ name: "Beta" })]);
   await invite(beta.hr, { email: employee.email });

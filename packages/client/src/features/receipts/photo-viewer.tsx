@@ -2,10 +2,11 @@ import X from "lucide-react-native/icons/x";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { useRef, useState, type ComponentRef, type ReactNode } from "react";
-import { Image, Modal, ScrollView, View } from "react-native";
+import { Image, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCommonText } from "../../text/common-text.ts";
 import { IconButton } from "../../ui/button.tsx";
+import { Overlay } from "../../ui/overlay.tsx";
 import { Stack } from "../../ui/stack.tsx";
 import { Text } from "../../ui/text.tsx";
 import { space, themedStyles } from "../../ui/theme.ts";
@@ -25,13 +26,7 @@ export function PhotoViewer({ title, uri, onClose }: { title: string; uri: strin
   const centre = (width: number): void => sideways.current?.scrollTo({ x: (width - frame.width) / 2, animated: false });
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={styles.bar}>
           <Stack grow>
@@ -63,7 +58,7 @@ export function PhotoViewer({ title, uri, onClose }: { title: string; uri: strin
           </ScrollView>
         </ScrollView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

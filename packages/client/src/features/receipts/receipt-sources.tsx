@@ -3,9 +3,10 @@ import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
+import { Linking, Pressable } from "react-native";
 import { useDevice } from "../../device/device-context.ts";
 import type { KeptFile, Photos } from "../../device/device.ts";
+import { useCommonText } from "../../text/common-text.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { Icon } from "../../ui/icon.tsx";
 import { Inline, Stack } from "../../ui/stack.tsx";
@@ -56,9 +57,11 @@ export function ReceiptSources({ takePhoto, onFiles }: { takePhoto: Photos["take
 
 export function CameraDenied({ onFiles }: { onFiles: OnFiles }): ReactNode {
   const t = useReceiptsText();
+  const common = useCommonText();
   const { photos } = useDevice();
+  const openSettings = { label: common("settings"), onPress: () => Linking.openSettings() };
   const openLibrary = { label: t("openLibrary"), onPress: async () => onFiles(await photos.pick()) };
-  return <Banner tone="warning" message={t("cameraDenied")} action={openLibrary} />;
+  return <Banner tone="warning" message={t("cameraDenied")} action={openLibrary} otherAction={openSettings} />;
 }
 
 interface SourceProps {

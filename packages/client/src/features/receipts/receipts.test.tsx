@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
 import { fill, openApp, press, restart, server } from "../../../test/phone-app.tsx";
 
@@ -29,6 +30,17 @@ test("the library is offered when the camera is denied", async () => {
   await press("Submit");
 
   await arrivesWithItsReceipt(employee, "submitted");
+});
+
+test("the system's settings are offered when the camera is denied", async () => {
+  const { phone } = await startExpenseWithPhotoAtHand();
+  phone.cameraDenied = true;
+  const openSettings = jest.spyOn(Linking, "openSettings");
+
+  await press("Take photo");
+  await press("Settings");
+
+  expect(openSettings).toHaveBeenCalled();
 });
 
 test("a failed upload keeps the expense and marks the receipt for a retry", async () => {

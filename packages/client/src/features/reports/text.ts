@@ -42,7 +42,7 @@ export const useReportsText = defineText("reports", {
   },
   changePeriod: { en: "Change the period", it: "Cambia periodo" },
 
-  hoursCounted: { en: "Timesheet hours, drafts included", it: "Ore dei timesheet, bozze incluse" },
+  hoursCounted: { en: "Timesheet hours, drafts included", it: "Fogli ore, bozze incluse" },
   expensesCounted: { en: "Submitted and approved expenses", it: "Spese inviate e approvate" },
   rechargeCounted: { en: "Approved rechargeable expenses", it: "Spese riaddebitabili approvate" },
   attendanceCounted: { en: "Time worked, clocked or credited", it: "Ore lavorate, timbrate o riconosciute" },

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Linking } from "react-native";
+import { useCommonText } from "../../../text/common-text.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { usePhoneNoticesText } from "./text.ts";
 import { usePermission } from "./use-permission.ts";
@@ -14,12 +15,13 @@ export function PushInvitation({ about }: { about: "approvals" | "decisions" }):
 
 export function NotificationsDenied(): ReactNode {
   const t = usePhoneNoticesText();
+  const common = useCommonText();
   if (usePermission().permission !== "denied") return null;
   return (
     <Banner
       tone="warning"
       message={t("denied")}
-      action={{ label: t("settings"), onPress: () => Linking.openSettings() }}
+      action={{ label: common("settings"), onPress: () => Linking.openSettings() }}
     />
   );
 }

@@ -14,7 +14,6 @@ export const usePhoneNoticesText = defineText("phoneNotices", {
     en: "Notifications are off, so this phone stays silent. Notices still appear in the app.",
     it: "Le notifiche sono disattivate, quindi il telefono non ti avvisa. Le trovi comunque nell'app.",
   },
-  settings: { en: "Settings", it: "Impostazioni" },
   onThisPhone: { en: "On this phone", it: "Su questo telefono" },
   reminders: { en: "Clocking reminders", it: "Promemoria di timbratura" },
   in: { en: "Remind me to clock in", it: "Ricordami di timbrare l'entrata" },
