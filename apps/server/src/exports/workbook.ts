@@ -49,6 +49,7 @@ function fittedColumns({ headings, rows }: Table): Column[] {
 }
 
 function writeRow(row: Row, cells: Cell[]): void {
+  row.style = PLAIN;
   for (const [index, cell] of cells.entries()) {
     if (cell === null) continue;
     const target = row.getCell(index + 1);
@@ -72,7 +73,7 @@ export async function writeWorkbook(sheets: Sheet[]): Promise<Uint8Array> {
     worksheet.columns = columns.map(({ width, isText }) => ({ width, style: isText ? { numFmt: "@" } : PLAIN }));
 
     const headings = worksheet.addRow(sheet.headings);
-    headings.font = { bold: true };
+    headings.font = { name: "Calibri", size: 11, bold: true };
     headings.commit();
     for (const cells of sheet.rows) writeRow(worksheet.addRow([]), cells);
     worksheet.commit();
