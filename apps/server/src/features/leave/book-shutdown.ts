@@ -44,7 +44,7 @@ export async function bookShutdown(context: MemberContext, input: ShutdownInput)
   checkLength(input, MAX_SHUTDOWN_DAYS);
   checkSpan(wholeDays(input), category, today);
 
-  const memberIds = await loadStaffIds(db, input.siteId);
+  const memberIds = await loadActiveStaffIds(db, input.siteId);
   await lockMembers(db, memberIds);
   const plans = await planShutdown(db, memberIds, input, category);
   if (plans.length === 0) throw new Refusal("SHUTDOWN_BOOKS_NOTHING", { field: "end" });
@@ -62,7 +62,7 @@ export async function bookShutdown(context: MemberContext, input: ShutdownInput)
 }
 
 /** Everyone who has ever had terms at the site. Their calendars tell on which days they belong to it. */
-async function loadStaffIds(db: Db, siteId: string): Promise<string[]> {
+async function loadActiveStaffIds(db: Db, siteId: string): Promise<string[]> {
   const staff = await db
     .selectFrom("members")
     .select("id")
