@@ -1,16 +1,17 @@
 import type { Subject } from "../approvals/subjects.ts";
 import type { AttendanceDay } from "../attendance/work-day.ts";
-import { datesOf, weekOf, type CalendarDate, type Period } from "../calendar/dates.ts";
+import { weekOf, type CalendarDate, type Period } from "../calendar/dates.ts";
 import { groupBy } from "../group-by.ts";
 import { differencesBetween, type Change } from "./differences.ts";
 import { gapsOf, type Gap } from "./gaps.ts";
 import type { LineKind } from "./line-kinds.ts";
 import {
-  countMonth,
   daysOf,
+  payrollPersonOf,
   unpackMonth,
   type MonthFacts,
   type PayrollMonth,
+  type PayrollPerson,
   type StoredMonth,
 } from "./payroll-month.ts";
 
@@ -49,33 +50,41 @@ type Finding = Pick<BoardLine, "kind" | "date">;
 
 /** All that stands in the way of closing a month, and what has changed since it was closed. */
 export function boardLinesOf(facts: BoardFacts): BoardLine[] {
-  const days = daysOf(facts.month);
-  const now = countMonth(facts.month, days);
+  const { people, toChase } = goThroughPeople(facts);
+  const now = { header: facts.month.header, people };
   const differences = facts.closed ? differencesBetween(unpackMonth(facts.closed), now) : [];
 
   return [
     ...differences.map((difference): BoardLine => ({ ...difference, kind: "difference", ownerIds: [] })),
-    ...linesOfPeople(facts, days),
+    ...toChase,
     ...facts.requests.map(requestLine),
     ...gapLines(now),
   ];
 }
 
-function linesOfPeople(facts: BoardFacts, daysById: Map<string, AttendanceDay[]>): BoardLine[] {
+/** Counts each person's month, and notes the days and weeks for which they must be chased. */
+function goThroughPeople(facts: BoardFacts): { people: PayrollPerson[]; toChase: BoardLine[] } {
   const { month, today, submittedWeeks, deactivatedIds } = facts;
   const requests = groupBy(facts.requests, ({ personId }) => personId);
-  const mondays = new Set(datesOf(month.attendance.period).map((date) => weekOf(date).start));
+  const mondays = new Set(month.attendance.dates.map((date) => weekOf(date).start));
   const endedWeeks = [...mondays].map(weekOf).filter(({ end }) => end < today);
 
-  return month.payees.flatMap(({ id, name }) => {
-    const days = daysById.get(id) ?? [];
+  const people: PayrollPerson[] = [];
+  const toChase: BoardLine[] = [];
+  for (const payee of month.payees) {
+    const { id, name } = payee;
+    const days = daysOf(payee, month);
     const canAct = !deactivatedIds.has(id);
     const findings = [
       ...daysToMend(days, requests.get(id) ?? []),
       ...(submittedWeeks && canAct ? weeksOwed(days, endedWeeks, submittedWeeks.get(id) ?? []) : []),
     ];
-    return findings.map(({ kind, date }) => ({ kind, date, personId: id, name, ownerIds: canAct ? [id] : [] }));
-  });
+    people.push(payrollPersonOf(payee, days));
+    toChase.push(
+      ...findings.map(({ kind, date }) => ({ kind, date, personId: id, name, ownerIds: canAct ? [id] : [] })),
+    );
+  }
+  return { people, toChase };
 }
 
 /** A day that a waiting request may explain is its approver's to settle, so it is not listed twice. */

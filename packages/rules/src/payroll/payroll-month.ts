@@ -1,5 +1,5 @@
 import { attendanceDays } from "../attendance/attendance-days.ts";
-import { unpackFacts, type PackedFacts } from "../attendance/packed-facts.ts";
+import { personFacts, type AttendanceFacts } from "../attendance/attendance-facts.ts";
 import type { AttendanceDay } from "../attendance/work-day.ts";
 import type { CalendarMonth } from "../calendar/dates.ts";
 import { unpack, type Packed } from "../packed.ts";
@@ -48,24 +48,23 @@ export interface StoredMonth {
 export interface MonthFacts {
   header: MonthHeader;
   payees: Payee[];
-  attendance: PackedFacts;
+  attendance: AttendanceFacts;
 }
 
 /** A closed version, or the facts of an open month. */
 export type MonthSource = StoredMonth | MonthFacts;
 
-/** Every day of the month, by person. */
-export function daysOf({ attendance }: MonthFacts): Map<string, AttendanceDay[]> {
-  return attendanceDays(unpackFacts(attendance));
+export function daysOf({ id }: Payee, { attendance }: MonthFacts): AttendanceDay[] {
+  return attendanceDays(attendance, personFacts(attendance, id));
 }
 
-export function countMonth({ header, payees }: MonthFacts, daysById: Map<string, AttendanceDay[]>): PayrollMonth {
-  const people = payees.map(({ id, name, payrollNumber }) => {
-    const days = daysById.get(id) ?? [];
-    const siteIds = [...new Set(days.map(({ siteId }) => siteId))];
-    return { id, name, payrollNumber, siteIds, lines: days.flatMap(payLinesOf) };
-  });
-  return { header, people };
+export function payrollPersonOf({ id, name, payrollNumber }: Payee, days: AttendanceDay[]): PayrollPerson {
+  const siteIds = [...new Set(days.map(({ siteId }) => siteId))];
+  return { id, name, payrollNumber, siteIds, lines: days.flatMap(payLinesOf) };
+}
+
+function countMonth(facts: MonthFacts): PayrollMonth {
+  return { header: facts.header, people: facts.payees.map((payee) => payrollPersonOf(payee, daysOf(payee, facts))) };
 }
 
 export function unpackMonth({ header, people }: StoredMonth): PayrollMonth {
@@ -74,7 +73,7 @@ export function unpackMonth({ header, people }: StoredMonth): PayrollMonth {
 
 /** With a site, only the days worked there: someone who moved is split between the two. */
 export function payrollMonthOf(source: MonthSource, siteId?: string | null): PayrollMonth {
-  const { header, people } = "attendance" in source ? countMonth(source, daysOf(source)) : unpackMonth(source);
+  const { header, people } = "attendance" in source ? countMonth(source) : unpackMonth(source);
   if (!siteId) return { header, people };
 
   return {

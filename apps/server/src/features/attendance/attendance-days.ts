@@ -1,8 +1,8 @@
-import { attendanceDays, type AttendanceFacts } from "@hr/rules/attendance/attendance-days";
+import { attendanceDays } from "@hr/rules/attendance/attendance-days";
+import { personFacts, type AttendanceFacts, type PunchNumbers } from "@hr/rules/attendance/attendance-facts";
 import type { DayLeave } from "@hr/rules/attendance/day-facts";
-import { unpackFacts, type PackedFacts, type PunchNumbers } from "@hr/rules/attendance/packed-facts";
 import type { AttendanceDay } from "@hr/rules/attendance/work-day";
-import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
+import { datesOf, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { Packed } from "@hr/rules/packed";
 import { termsOn } from "@hr/rules/people/terms";
@@ -23,7 +23,8 @@ export async function loadAttendanceDays(
   memberIds: string[],
   period: Period,
 ): Promise<Map<string, AttendanceDay[]>> {
-  return attendanceDays(await loadAttendanceFacts(context, memberIds, period));
+  const facts = await loadAttendanceFacts(context, memberIds, period);
+  return new Map(facts.people.keys().map((id) => [id, attendanceDays(facts, personFacts(facts, id))]));
 }
 
 /** Takes the same number of queries for any number of people. */
@@ -32,15 +33,6 @@ export async function loadAttendanceFacts(
   memberIds: string[],
   period: Period,
 ): Promise<AttendanceFacts> {
-  return unpackFacts(await loadPackedFacts(context, memberIds, period));
-}
-
-/** For handing to a worker thread, which unpacks them. */
-export async function loadPackedFacts(
-  context: OrganisationContext,
-  memberIds: string[],
-  period: Period,
-): Promise<PackedFacts> {
   const { db, now, organisation } = context;
   const rules = await loadAttendanceRules(context);
   const formerRules = await loadFormerRules(db, period);
@@ -59,17 +51,19 @@ export async function loadPackedFacts(
     return today;
   }
 
-  const people = [...calendars].map(([memberId, calendar]) => ({
-    memberId,
-    calendar,
-    addedOn: addedOn.get(memberId) ?? calendar.hireDate,
-    today: todayIn(termsOn(calendar.terms, todayIn(organisation.timeZone)).timeZone),
-    punches: punches.get(memberId) ?? "[]",
-    leave: Map.groupBy(leave.get(memberId) ?? [], ({ date }) => date),
-    trips: trips.get(memberId) ?? [],
-    smartWorking: new Set(smartWorking.get(memberId)?.map(({ date }) => date)),
-  }));
-  return { period, now, rules, formerRules, people };
+  const people: AttendanceFacts["people"] = new Map();
+  for (const [memberId, calendar] of calendars) {
+    people.set(memberId, {
+      calendar,
+      addedOn: addedOn.get(memberId) ?? calendar.hireDate,
+      today: todayIn(termsOn(calendar.terms, todayIn(organisation.timeZone)).timeZone),
+      punches: punches.get(memberId) ?? "[]",
+      leave: Map.groupBy(leave.get(memberId) ?? [], ({ date }) => date),
+      trips: trips.get(memberId) ?? [],
+      smartWorking: new Set(smartWorking.get(memberId)?.map(({ date }) => date)),
+    });
+  }
+  return { dates: datesOf(period), now, rules, formerRules, people };
 }
 
 function byMember<Row extends { memberId: string }>(rows: Row[]): Map<string, Row[]> {

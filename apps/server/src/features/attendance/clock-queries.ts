@@ -1,4 +1,5 @@
 import { attendanceDays, dayFactsOf } from "@hr/rules/attendance/attendance-days";
+import { personFacts } from "@hr/rules/attendance/attendance-facts";
 import type { AttendanceRules, DayFacts } from "@hr/rules/attendance/day-facts";
 import type { SmartWorkingBalance } from "@hr/rules/attendance/smart-working";
 import { countsIfApproved } from "@hr/rules/attendance/stored-punch";
@@ -34,19 +35,20 @@ export async function loadClock(context: MemberContext): Promise<Clock> {
   const period = { start: addDays(today, -DAYS_CHASED), end: addDays(today, DAYS_AHEAD) };
 
   const facts = await loadAttendanceFacts(context, [member.id], period);
+  const person = personFacts(facts, member.id);
   const punches = (await loadPunches(db, member.id, period)).filter(countsIfApproved);
   const waitingRequests = (await loadRequests(db, member.id, period)).filter(({ status }) => status === "submitted");
 
   const since = punches.findLast(({ workDate }) => workDate < today)?.workDate ?? today;
   const dates = datesOf({ start: addDays(today, -1), end: period.end });
-  const datesToMend = (attendanceDays(facts).get(member.id) ?? [])
+  const datesToMend = attendanceDays(facts, person)
     .filter((day) => day.completeness === "missingPunches" && !waitingRequests.some(({ date }) => date === day.date))
     .map(({ date }) => date);
 
   return {
     rules: facts.rules,
     punches: punches.filter(({ workDate }) => workDate >= since),
-    days: facts.people.flatMap((person) => dates.map((date) => dayFactsOf(person, date))),
+    days: dates.map((date) => dayFactsOf(person, date)),
     smartWorking: await loadSmartWorkingBalance(db, member.id, monthOf(today)),
     waitingRequests,
     datesToMend,

@@ -1,4 +1,4 @@
-import type { FormerRules } from "@hr/rules/attendance/attendance-days";
+import type { FormerRules } from "@hr/rules/attendance/attendance-facts";
 import { addDays, type Period } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { OrganisationContext } from "../../context/context.ts";

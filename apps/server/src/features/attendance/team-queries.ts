@@ -1,5 +1,6 @@
 import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import { dayFactsOf } from "@hr/rules/attendance/attendance-days";
+import { personFacts } from "@hr/rules/attendance/attendance-facts";
 import { PRESENCES, whereaboutsOf, type Presence, type Whereabouts } from "@hr/rules/attendance/presence";
 import { totalsOf, type AttendanceTotals } from "@hr/rules/attendance/totals";
 import { addDays, periodOfMonth, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
@@ -69,11 +70,9 @@ async function withWhereabouts(context: MemberContext, people: Person[]): Promis
   // Every site's today is within a day of the date in UTC.
   const date = dateInZone(now, "UTC");
   const facts = await loadAttendanceFacts(context, idsOf(people), { start: addDays(date, -2), end: addDays(date, 1) });
-  const factsById = new Map(facts.people.map((person) => [person.memberId, person]));
 
-  return people.flatMap((person) => {
-    const own = factsById.get(person.id);
-    if (!own) return [];
+  return people.map((person) => {
+    const own = personFacts(facts, person.id);
     const yesterday = dayFactsOf(own, addDays(own.today, -1));
     return { ...person, ...whereaboutsOf(yesterday, dayFactsOf(own, own.today), organisation.clocksPerDay, now) };
   });

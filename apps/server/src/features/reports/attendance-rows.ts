@@ -1,5 +1,5 @@
-import { attendanceDays, type PersonFacts } from "@hr/rules/attendance/attendance-days";
-import { unpackFacts, type PackedFacts } from "@hr/rules/attendance/packed-facts";
+import { attendanceDays } from "@hr/rules/attendance/attendance-days";
+import { personFacts, type AttendanceFacts, type PersonFacts } from "@hr/rules/attendance/attendance-facts";
 import type { AttendanceDay } from "@hr/rules/attendance/work-day";
 import { offMainThread } from "../../exports/off-main-thread.ts";
 
@@ -10,22 +10,21 @@ function counts(day: AttendanceDay, { addedOn, today }: PersonFacts): boolean {
 }
 
 /** The days as JSON text for PostgreSQL. */
-export function attendanceRows(packed: PackedFacts): string {
-  const facts = unpackFacts(packed);
-  const days = attendanceDays(facts);
-  const rows = facts.people.flatMap((person) =>
-    (days.get(person.memberId) ?? [])
+export function attendanceRows(facts: AttendanceFacts): string {
+  const rows = [...facts.people.keys()].flatMap((memberId) => {
+    const person = personFacts(facts, memberId);
+    return attendanceDays(facts, person)
       .filter((day) => counts(day, person))
       .map((day) => ({
-        member_id: person.memberId,
+        member_id: memberId,
         date: day.date,
         worked: day.workedMinutes,
         due: day.dueMinutes,
         overtime: day.overtimeMinutes + day.restDayOvertimeMinutes,
         vouchers: Number(day.voucher),
         smart_working: Number(day.smartWorking),
-      })),
-  );
+      }));
+  });
   return JSON.stringify(rows);
 }
 

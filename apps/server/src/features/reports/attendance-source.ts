@@ -4,7 +4,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import type { ReportQuery } from "@hr/rules/reports/query";
 import { sql, type RawBuilder } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { loadPackedFacts } from "../attendance/attendance-days.ts";
+import { loadAttendanceFacts } from "../attendance/attendance-days.ts";
 import { selectEmployedInSight } from "../attendance/people-in-sight.ts";
 import { attendanceRows, attendanceRowsInThread } from "./attendance-rows.ts";
 import { matching } from "./filters.ts";
@@ -26,7 +26,7 @@ export async function attendanceSource(context: MemberContext, query: ReportQuer
     throw new Refusal("TOO_MANY_ATTENDANCE_DAYS", { values });
   }
 
-  const facts = await loadPackedFacts(context, memberIds, period);
+  const facts = await loadAttendanceFacts(context, memberIds, period);
   const rows =
     personDays > MAX_ON_MAIN_THREAD ? await attendanceRowsInThread(context.runtime, facts) : attendanceRows(facts);
   return sql`

@@ -6,7 +6,7 @@ import { sql, type RawBuilder } from "kysely";
 import type { OrganisationContext } from "../../../context/context.ts";
 import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
-import { loadPackedFacts } from "../../attendance/attendance-days.ts";
+import { loadAttendanceFacts } from "../../attendance/attendance-days.ts";
 import { loadPayrollSettings } from "../settings.ts";
 
 /** Those employed in the month, and anyone else with punches or leave in it, so that no time goes unpaid. */
@@ -73,7 +73,7 @@ export async function loadFactsOf(
   payees: Payee[],
 ): Promise<MonthFacts> {
   const memberIds = payees.map(({ id }) => id);
-  const attendance = await loadPackedFacts(context, memberIds, periodOfMonth(month));
+  const attendance = await loadAttendanceFacts(context, memberIds, periodOfMonth(month));
   return { header: await loadOpenHeader(context, month), payees, attendance };
 }
 
