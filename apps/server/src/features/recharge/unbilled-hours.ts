@@ -19,10 +19,10 @@ export interface BillableHours {
   minutes: number;
 }
 
-const WEEK_IS_APPROVED = sql<boolean>`exists (
-  select from timesheet_weeks as week
+// As `exists` this would become a join, in which row-level security keeps `date_trunc` from using the weeks' index.
+const WEEK_IS_APPROVED = sql<boolean>`(
+  select status = 'approved' from timesheet_weeks as week
   where week.member_id = entry.member_id and week_start = date_trunc('week', entry.date::timestamp)::date
-    and status = 'approved'
 )`;
 
 /** The periods of a customer's statements, as a set of dates. */
@@ -40,16 +40,14 @@ function billedDays(customerId: Expression<unknown>): Expression<unknown> {
 export function selectUnbilledHours({ db, member }: MemberContext, { customerId, start, end }: StatementScope) {
   const days = sql`(${billedDays(sql.val(customerId))} + datemultirange(daterange(${start}, ${end}, '[]')))`;
   const differences = sql<DailyHours>`(
+    with span as materialized (select lower(dates) as first_day, upper(dates) - 1 as last_day from unnest(${days}) as dates)
     select project_id, member_id, date, sum(minutes)::integer as minutes
     from (
-      select project_id, member_id, date, minutes
-      from projects, unnest(${days}) as span, time_entries
-      where customer_id = ${customerId} and project_id = projects.id and time_entries.billable
-        and date >= lower(span) and date < upper(span)
+      select project_id, member_id, date, minutes from time_entries join span on date between first_day and last_day
+      where billable and project_id = any(array(select id from projects where customer_id = ${customerId}))
       union all
-      select project_id, member_id, date, -minutes
-      from billed_statements as statement join billed_hours on statement_id = statement.id
-      where statement.customer_id = ${customerId} and undone_at is null and date <@ ${days}
+      select project_id, member_id, date, -minutes from billed_hours join span on date between first_day and last_day
+      where statement_id = any(array(select id from billed_statements where customer_id = ${customerId} and undone_at is null))
     ) as hours
     where ${visibleTo(member, "hours.memberId")}
     group by project_id, member_id, date
