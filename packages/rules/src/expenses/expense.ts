@@ -91,7 +91,11 @@ export function checkExpense({ amount, vat, journey }: Pick<ExpenseFacts, "amoun
 }
 
 /** The route, the merchant or the category. Empty for a draft that has none of them. */
-export function titleOf({ journey, merchant, category }: ExpenseFacts): string {
+export function titleOf({
+  journey,
+  merchant,
+  category,
+}: Pick<ExpenseFacts, "journey" | "merchant"> & { category: { name: string } | null }): string {
   const route = [journey?.from, journey?.to].filter(Boolean).join(" – ");
   return route || merchant || (category?.name ?? "");
 }

@@ -4,7 +4,7 @@ import { sumOf } from "../sum.ts";
 import { postingsOf } from "./journal.ts";
 import { bookAmendment, bookExpense, settle } from "./payment.ts";
 
-const MEAL = { category: { id: "meals" }, amount: 22_00, vat: 2_00, amountBase: 22_00, prepaid: false };
+const MEAL = { categoryId: "meals", projectId: null, amount: 22_00, vat: 2_00, amountBase: 22_00, prepaid: false };
 
 function journal(bookings, owedBefore = 0) {
   return postingsOf(settle(bookings, owedBefore), bookings, "bank").map(({ account, amount }) => [account, amount]);
@@ -39,7 +39,7 @@ test("an advance above the expenses is booked as owed, and nothing leaves the ba
 test("a new category moves a paid expense between accounts", () => {
   const meal = { ...MEAL, vat: null };
 
-  const bookings = bookAmendment({ ...meal, category: { id: "taxi" } }, bookExpense(meal));
+  const bookings = bookAmendment({ ...meal, categoryId: "taxi" }, bookExpense(meal));
 
   expect(journal(bookings)).toEqual([
     ["meals", -22_00],
@@ -54,7 +54,7 @@ test("an amendment that changes nothing for accounting books nothing", () => {
 const anyAmount = fc.integer({ min: 1, max: 10_000_000 });
 const anyExpense = fc
   .record({
-    category: fc.constantFrom({ id: "meals" }, { id: "taxi" }),
+    categoryId: fc.constantFrom("meals", "taxi"),
     amount: anyAmount,
     vat: anyAmount,
     amountBase: anyAmount,

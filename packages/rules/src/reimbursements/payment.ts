@@ -42,21 +42,24 @@ export interface Settlement {
   owedAfter: MinorUnits;
 }
 
-export function bookExpense(expense: ExpenseFacts): Booking {
+type ExpenseToBook = Pick<ExpenseFacts, "amount" | "vat" | "amountBase" | "prepaid"> &
+  Pick<Booking, "categoryId" | "projectId">;
+
+export function bookExpense(expense: ExpenseToBook): Booking {
   const { due } = totalsOf([expense]);
   // VAT is entered in the expense's own currency, and is the same share of the converted amount.
-  const vat = expense.vat && expense.amount ? Big(due).times(expense.vat).div(expense.amount) : Big(0);
+  const vat = expense.vat && expense.amount ? Big(due).times(expense.vat).div(expense.amount) : null;
   return {
     kind: "expense",
-    categoryId: expense.category?.id ?? null,
-    projectId: expense.project?.id ?? null,
+    categoryId: expense.categoryId,
+    projectId: expense.projectId,
     amount: due,
-    vat: vat.round(0, Big.roundHalfUp).toNumber(),
+    vat: vat?.round(0, Big.roundHalfUp).toNumber() ?? 0,
   };
 }
 
 /** Takes back what was paid and books the expense anew, so that a new category or project reaches the ledger too. */
-export function bookAmendment(expense: ExpenseFacts, paid: Booking | undefined): Booking[] {
+export function bookAmendment(expense: ExpenseToBook, paid: Booking | undefined): Booking[] {
   const correction: Booking = { ...bookExpense(expense), kind: "correction" };
   if (!paid) return correction.amount === 0 ? [] : [correction];
 

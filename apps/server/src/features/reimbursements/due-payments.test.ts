@@ -57,6 +57,14 @@ test("a trip's statement says when its advance has been deducted", async ({ comp
   expect(await readStatement(company.employee, tripId, "advanceDeducted")).toEqual({ advanceDeducted: true });
 });
 
+test("a trip's statement says when its expenses have been paid", async ({ company }) => {
+  const tripId = await aTripWithAdvance(company, 500_00);
+
+  await payEveryone(company.hr);
+
+  expect(await readStatement(company.employee, tripId, "reimbursed")).toEqual({ reimbursed: true });
+});
+
 test("the advance for a trip still to come is not taken from other expenses", async ({ company }) => {
   await aPaidAdvance(company, 500_00, { start: "2027-04-01", end: "2027-04-02" });
   await approvedExpenses(company, { amount: 30_00 });

@@ -38,20 +38,11 @@ export async function markRunPaid(context: MemberContext, id: string, date: Cale
   await db.updateTable("paymentRuns").set({ date }).where("id", "=", id).execute();
 
   const payments = await selectPaymentsOfRun(db, id).execute();
-  const expenses = await db
-    .selectFrom("paymentLines")
-    .select("sourceId")
-    .where("runId", "=", id)
-    .where("kind", "=", "expense")
-    .execute();
   await lockMembers(
     db,
     payments.map(({ memberId }) => memberId),
   );
-  await reimburseReportsOf(
-    db,
-    expenses.map(({ sourceId }) => sourceId),
-  );
+  await reimburseReportsOf(db, id);
   await notifyEach(
     context,
     payments.map((payment) => ({

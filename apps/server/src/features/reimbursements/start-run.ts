@@ -4,13 +4,10 @@ import { checkPayees, lacksDetails, type RunInput } from "@hr/rules/reimbursemen
 import { checkRoute } from "@hr/rules/reimbursements/settings";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { lockMembers } from "../../context/lock-member.ts";
-import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requireHr } from "../../context/permissions.ts";
-import { batchesOf } from "../../database/batches.ts";
 import type { Db } from "../../database/database.ts";
 import { auditRun } from "./audit-run.ts";
-import { hasLines, loadDuePayments, loadItemisedPayments, type DuePayment } from "./due-payments.ts";
+import { lockDuePayments, type DuePayment } from "./due-payments.ts";
 import { loadPaymentSettings } from "./settings.ts";
 
 export async function startRun(context: MemberContext, { route, date, skipIncomplete }: RunInput): Promise<string> {
@@ -33,17 +30,28 @@ export async function startRun(context: MemberContext, { route, date, skipIncomp
   return id;
 }
 
-/** Two starts take turns. The payments are read again once their people are locked, in case one was being amended. */
-async function lockDuePayments(context: MemberContext): Promise<DuePayment[]> {
-  await lockOrganisation(context.db);
-  const memberIds = (await loadDuePayments(context)).map(({ memberId }) => memberId);
-  await lockMembers(context.db, memberIds);
-  return (await loadItemisedPayments(context, memberIds)).filter(hasLines);
-}
-
 async function insertPayments(db: Db, runId: string, due: DuePayment[]): Promise<void> {
-  const payments = due.map(({ lines: _lines, ...payment }) => ({ ...payment, runId }));
-  const lines = due.flatMap((payment) => payment.lines).map((line) => ({ ...line, runId }));
-  for (const batch of batchesOf(payments)) await db.insertInto("payments").values(batch).execute();
-  for (const batch of batchesOf(lines)) await db.insertInto("paymentLines").values(batch).execute();
+  const payments = due.map(({ lines: _lines, ...payment }) => payment);
+  await sql`
+    insert into payments (
+      run_id, member_id, name, payroll_number, holder, iban,
+      expenses, corrections, advances, repayments, owed_before, amount, owed_after
+    )
+    select ${runId}, * from json_to_recordset(${JSON.stringify(payments)}) as payment (
+      "memberId" uuid, name text, "payrollNumber" text, holder text, iban text,
+      expenses bigint, corrections bigint, advances bigint, repayments bigint,
+      "owedBefore" bigint, amount bigint, "owedAfter" bigint
+    )
+  `.execute(db);
+
+  const lines = due.flatMap((payment) => payment.lines);
+  await sql`
+    insert into payment_lines (
+      run_id, member_id, kind, source_id, revision, date, description, category_id, project_id, amount, vat
+    )
+    select ${runId}, * from json_to_recordset(${JSON.stringify(lines)}) as line (
+      "memberId" uuid, kind payment_line_kind, "sourceId" uuid, revision uuid, date date, description text,
+      "categoryId" uuid, "projectId" uuid, amount bigint, vat bigint
+    )
+  `.execute(db);
 }

@@ -1,13 +1,12 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
-import { titleOf } from "@hr/rules/expenses/expense";
+import { titleOf, type Journey } from "@hr/rules/expenses/expense";
 import { bookAmendment, bookExpense, type Booking } from "@hr/rules/reimbursements/payment";
 import { sql, type Expression, type NotNull, type SelectQueryBuilder } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import type { DB } from "../../database/tables.generated.ts";
-import { selectExpenses } from "../expenses/select-expenses.ts";
 
 export interface PaymentLine extends Booking {
   memberId: string;
@@ -24,8 +23,8 @@ export type People = SelectQueryBuilder<DB, "members", { id: string }>;
 
 const NOT_AN_EXPENSE = { revision: null, categoryId: null, projectId: null, vat: 0 };
 
-const IS_TO_PAY = sql<boolean>`(expenses.status = 'approved' and not prepaid)`;
-const IS_AMENDED_SINCE_PAID = sql<boolean>`(expenses.status = 'reimbursed' and expenses.amended_by is not null)`;
+const IS_TO_PAY = sql<boolean>`report.status = 'approved' and not prepaid`;
+const IS_AMENDED_SINCE_PAID = sql<boolean>`report.status = 'reimbursed' and amended_by is not null`;
 const REVISION_IS_IN_NO_RUN = sql<boolean>`not exists (
   select from payment_lines as line where (source_id, line.revision) = (expenses.id, expenses.revision)
 )`;
@@ -47,41 +46,57 @@ async function loadLastPaid(db: Db, expenseIds: string[]): Promise<Map<string, B
   return new Map(lines.map(({ sourceId, ...booking }) => [sourceId, booking]));
 }
 
-async function loadExpenseLines(db: Db, people: People, wanted: Expression<boolean>): Promise<PaymentLine[]> {
-  const expenses = await selectExpenses(db)
-    .where("expenses.memberId", "in", people)
+function selectUnsettled(db: Db, people: People) {
+  return db
+    .selectFrom("expenses")
+    .innerJoin("expenseReports as report", "report.id", "expenses.reportId")
+    .where("report.memberId", "in", people)
+    .where(REVISION_IS_IN_NO_RUN);
+}
+
+/** Only what a line needs. Whole expenses, with their receipts and amendments, take several times as long to read. */
+function loadExpensesToBook(db: Db, people: People, wanted: Expression<boolean>) {
+  return selectUnsettled(db, people)
+    .innerJoin("expenseCategories as category", "category.id", "expenses.categoryId")
+    .select(["expenses.id", "expenses.memberId", "revision", "date", "merchant", "category.name as categoryName"])
+    .select(["categoryId", "projectId", "amount", "vat", "amountBase", "prepaid"])
+    .select(sql<Journey | null>`journey`.as("journey"))
     .where(wanted)
-    .where(REVISION_IS_IN_NO_RUN)
     .orderBy("date")
     .orderBy("expenses.id")
     .execute();
+}
+
+type ExpenseToBook = Awaited<ReturnType<typeof loadExpensesToBook>>[number];
+
+function lineOf(expense: ExpenseToBook, booking: Booking): PaymentLine {
+  const { id, memberId, revision, date, journey, merchant, categoryName } = expense;
+  const description = titleOf({ journey, merchant, category: { name: categoryName } });
+  return { memberId, sourceId: id, revision, date, description, ...booking };
+}
+
+async function loadExpenseLines(db: Db, people: People): Promise<PaymentLine[]> {
+  const expenses = await loadExpensesToBook(db, people, IS_TO_PAY);
+  return expenses.map((expense) => lineOf(expense, bookExpense(expense)));
+}
+
+async function loadCorrectionLines(db: Db, people: People): Promise<PaymentLine[]> {
+  const expenses = await loadExpensesToBook(db, people, IS_AMENDED_SINCE_PAID);
   const lastPaid = await loadLastPaid(
     db,
     expenses.map(({ id }) => id),
   );
-
-  return expenses.flatMap((expense) => {
-    const { id, memberId, revision, date, status } = expense;
-    const bookings = status === "approved" ? [bookExpense(expense)] : bookAmendment(expense, lastPaid.get(id));
-    return bookings.map((booking) => ({
-      ...booking,
-      memberId,
-      sourceId: id,
-      revision,
-      date,
-      description: titleOf(expense),
-    }));
-  });
+  return expenses.flatMap((expense) =>
+    bookAmendment(expense, lastPaid.get(expense.id)).map((booking) => lineOf(expense, booking)),
+  );
 }
 
 function loadExpenseTotals(db: Db, people: People): Promise<UnsettledAmount[]> {
-  return db
-    .selectFrom("expenses")
-    .select(["memberId", sql.lit("expense" as const).as("kind"), sql<number>`sum(amount_base)::bigint`.as("amount")])
-    .where("memberId", "in", people)
+  return selectUnsettled(db, people)
+    .select(["report.memberId", sql.lit("expense" as const).as("kind")])
+    .select(sql<number>`sum(amount_base)::bigint`.as("amount"))
     .where(IS_TO_PAY)
-    .where(REVISION_IS_IN_NO_RUN)
-    .groupBy("memberId")
+    .groupBy("report.memberId")
     .execute();
 }
 
@@ -127,7 +142,8 @@ async function loadRepaymentLines(db: Db, people: People): Promise<PaymentLine[]
 /** All that no run has settled yet for these people. */
 export async function loadUnsettledLines(context: OrganisationContext, people: People): Promise<PaymentLine[]> {
   return [
-    ...(await loadExpenseLines(context.db, people, sql`(${IS_TO_PAY} or ${IS_AMENDED_SINCE_PAID})`)),
+    ...(await loadExpenseLines(context.db, people)),
+    ...(await loadCorrectionLines(context.db, people)),
     ...(await loadAdvanceLines(context, people)),
     ...(await loadRepaymentLines(context.db, people)),
   ];
@@ -137,7 +153,7 @@ export async function loadUnsettledLines(context: OrganisationContext, people: P
 export async function loadUnsettledAmounts(context: OrganisationContext, people: People): Promise<UnsettledAmount[]> {
   return [
     ...(await loadExpenseTotals(context.db, people)),
-    ...(await loadExpenseLines(context.db, people, IS_AMENDED_SINCE_PAID)),
+    ...(await loadCorrectionLines(context.db, people)),
     ...(await loadAdvanceLines(context, people)),
     ...(await loadRepaymentLines(context.db, people)),
   ];

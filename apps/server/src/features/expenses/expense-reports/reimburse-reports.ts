@@ -1,24 +1,24 @@
 import { nextReportStatus } from "@hr/rules/expenses/lifecycle";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { Db } from "../../../database/database.ts";
-import { anyOf } from "../../../database/sql.ts";
 
-/** Marks the approved reports of these expenses as paid, with all their lines. The caller has locked their owners. */
-export async function reimburseReportsOf(db: Db, expenseIds: string[]): Promise<void> {
+/**
+ * Marks the approved reports of a run's expenses as paid. Their lines follow through `EXPENSE_STATUS`.
+ * The caller has locked their owners.
+ */
+export async function reimburseReportsOf(db: Db, runId: string): Promise<void> {
   const status = nextReportStatus("approved", "pay");
-  const reportIds = db.selectFrom("expenses").select("reportId").where("id", "=", anyOf(expenseIds));
+  const reportIds = db
+    .selectFrom("paymentLines")
+    .innerJoin("expenses", "expenses.id", "paymentLines.sourceId")
+    .select("reportId")
+    .where("runId", "=", runId)
+    .where("kind", "=", "expense");
   await db
-    .with("paid", (query) =>
-      query
-        .updateTable("expenseReports")
-        .set({ status })
-        .where("id", "in", reportIds)
-        .where("status", "=", "approved")
-        .returning("id"),
-    )
-    .updateTable("expenses")
+    .updateTable("expenseReports")
     .set({ status })
-    .where("reportId", "in", (eb) => eb.selectFrom("paid").select("paid.id"))
+    .where("id", "in", reportIds)
+    .where("status", "=", "approved")
     .execute();
 }
 
