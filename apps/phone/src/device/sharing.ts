@@ -5,12 +5,17 @@ import { shareAsync } from "expo-sharing";
 // On Android the receiving app reads a file after the share sheet has closed, so it cannot be deleted then.
 const folder = new Directory(Paths.cache, "offered");
 
+/** Android's file addresses also refuse `^` and square brackets. */
+const UNFIT_FOR_A_NAME = /[\\/:*?"<>|#%^[\]]/g;
+
 export const sharing: Sharing = {
   async offerFile(url, name) {
     folder.create({ idempotent: true });
-    const target = new File(folder, name.replace(/[\\/:*?"<>|#%]/g, "-"));
+    const target = new File(folder, name.replace(UNFIT_FOR_A_NAME, "-"));
     const file = await File.downloadFileAsync(url, target, { idempotent: true });
-    await shareAsync(file.uri);
+    // A share sheet only passes a file on, and an approver has to read a receipt.
+    if (file.extension.toLowerCase() === ".pdf" && (await file.canPreview())) await file.preview();
+    else await shareAsync(file.uri);
   },
   async eraseCopies() {
     if (folder.exists) folder.delete();

@@ -75,7 +75,7 @@ export interface Drops {
 }
 
 export interface Sharing {
-  /** A download in a browser; the share sheet on a phone. */
+  /** A download in a browser. A phone opens a PDF in its viewer, and anything else in the share sheet. */
   offerFile: (url: string, name: string) => Promise<void>;
   /** Erases the app's own copies of the files that it has offered. */
   eraseCopies: () => Promise<void>;
