@@ -12,6 +12,16 @@ test("the page's language follows the member's", async ({ page }) => {
   await expect(page.locator("html")).toHaveAttribute("lang", "it");
 });
 
+test("the back arrow has the app's own label, and leads back", async ({ page }) => {
+  const { employee } = await server.aCompany();
+  await signIn(page, employee, "/profile");
+  await press(page, "Notice preferences");
+
+  await page.getByRole("link", { name: "Back", exact: true }).click();
+
+  await expect(page).toHaveURL(/\/profile$/);
+});
+
 test("a screen opened by its address marks its section, within sight", async ({ page }) => {
   const { hr } = await server.aCompany();
 

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import type { Paged } from "../api/use-paged-query.ts";
+import { capitalised } from "../text/capitalised.ts";
 import { EmptyState, type EmptyStateProps } from "./empty-state.tsx";
 import { Loaded } from "./loaded.tsx";
 import { Row, RowFrame, type RowProps } from "./row.tsx";
@@ -104,7 +105,7 @@ function GroupHeading({ group }: { group: ListGroup }): ReactNode {
   return (
     <View style={styles.group}>
       <Text variant="label" colour="muted" role="heading">
-        {group.title}
+        {capitalised(group.title)}
       </Text>
       <Text variant="label" colour="muted">
         {group.value}

@@ -47,7 +47,7 @@ export function MonthGrid({ month, lookOf, onPress }: Props): ReactNode {
       <View aria-hidden style={styles.week}>
         {datesOf(weekOf(start)).map((date) => (
           <View key={date} style={styles.cell}>
-            <Text variant="caption" colour="muted" align="center" lines={1}>
+            <Text variant="caption" colour="muted" align="center" lines={1} tight>
               {format.date(date, "weekday")}
             </Text>
           </View>
@@ -90,7 +90,7 @@ function Day({ date, description, mark, tone, rest, selected, isToday, onPress }
         selected && styles.selected,
       ]}
     >
-      <Text variant={rest ? "body" : "strong"} colour={colour}>
+      <Text variant={rest ? "body" : "strong"} colour={colour} tight>
         {dayOfMonth(date)}
       </Text>
       {mark ? (

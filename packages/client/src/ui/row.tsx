@@ -1,13 +1,16 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Icon } from "./icon.tsx";
 import { Stack } from "./stack.tsx";
 import { TapArea } from "./tap-area.tsx";
 import { Text } from "./text.tsx";
 import { space, themedStyles } from "./theme.ts";
 import type { PressHandler } from "./use-press.ts";
+
+/** From this text size on, a figure beside the words would leave them a few letters a line. */
+const STACKED_FROM_SCALE = 1.4;
 
 export interface RowProps {
   title: string;
@@ -41,6 +44,17 @@ export function Row({
 }: RowProps): ReactNode {
   const styles = useRowStyles();
   const subtitles = brief ? subtitle?.split("\n") : [subtitle];
+  const stacked = useWindowDimensions().fontScale >= STACKED_FROM_SCALE;
+  const end = (
+    <View style={stacked ? styles.endBelow : styles.end}>
+      {value ? (
+        <Text variant="strong" align={stacked ? "left" : "right"}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </View>
+  );
 
   return (
     <RowFrame selected={selected} onPress={onPress}>
@@ -53,15 +67,9 @@ export function Row({
           </Text>
         ))}
         {below ? <View style={styles.below}>{below}</View> : null}
+        {stacked && end}
       </Stack>
-      <View style={styles.end}>
-        {value ? (
-          <Text variant="strong" align="right">
-            {value}
-          </Text>
-        ) : null}
-        {trailing}
-      </View>
+      {!stacked && end}
       {onPress && (
         <View style={styles.chevron}>
           <Icon icon={ChevronRight} size={16} />
@@ -97,6 +105,7 @@ export const useRowStyles = themedStyles((colours) => ({
   below: { paddingTop: space.s, paddingBottom: space.xs },
   // Most of the icon's box is blank, and a small phone needs the room for words.
   chevron: { marginHorizontal: -space.xs },
+  endBelow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.s },
   end: { alignItems: "flex-end", gap: 2, maxWidth: "55%" },
   pressed: { backgroundColor: colours.accentSoft },
 }));

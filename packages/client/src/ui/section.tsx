@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from "react";
 import { View } from "react-native";
+import { capitalised } from "../text/capitalised.ts";
 import { Text } from "./text.tsx";
 import { radius, space, themedStyles } from "./theme.ts";
 
@@ -20,7 +21,7 @@ export function Section({ title, aside, footnote, padded, children }: Props): Re
       {title ? (
         <View style={styles.heading}>
           <Text variant="label" colour="muted" role="heading">
-            {title}
+            {capitalised(title)}
           </Text>
           {aside}
         </View>

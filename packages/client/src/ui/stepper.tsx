@@ -2,6 +2,7 @@ import { addMonths, type CalendarMonth } from "@hr/rules/calendar/dates";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
+import { capitalised } from "../text/capitalised.ts";
 import { useCommonText } from "../text/common-text.ts";
 import { useFormat } from "../text/use-format.ts";
 import { IconButton } from "./button.tsx";
@@ -14,11 +15,6 @@ interface Props {
   previousLabel: string;
   nextLabel: string;
   onStep: (step: -1 | 1) => void;
-}
-
-/** Italian writes months and weekdays with a small letter, but not at the start of a heading. */
-function capitalised(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Steps through periods. */

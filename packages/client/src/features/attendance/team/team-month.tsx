@@ -7,6 +7,7 @@ import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useFormat } from "../../../text/use-format.ts";
+import { Avatar } from "../../../ui/avatar.tsx";
 import { Badge } from "../../../ui/badge.tsx";
 import { List } from "../../../ui/list.tsx";
 import { MonthStepper } from "../../../ui/stepper.tsx";
@@ -61,6 +62,7 @@ export function TeamMonth({ month, views }: { month: CalendarMonth; views: React
       empty={{ icon: UserCheck, title: t("nobody"), message: t("nobodyHint") }}
       keyOf={({ id }) => id}
       row={({ id, name, totals }) => ({
+        leading: <Avatar name={name} />,
         title: name,
         subtitle: t("expected", { duration: format.duration(totals.dueMinutes) }),
         value: format.duration(totals.workedMinutes),

@@ -1,8 +1,10 @@
+import { weekOf } from "@hr/rules/calendar/dates";
 import { isWeekOpen } from "@hr/rules/timesheets/week-lifecycle";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import Users from "lucide-react-native/icons/users";
 import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Avatar } from "../../../ui/avatar.tsx";
 import { Badge } from "../../../ui/badge.tsx";
@@ -28,6 +30,7 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
   const remind = useRemind();
   const [search, setSearch] = useState("");
   const { weekStart, weeks, count } = useTeamWeeks(params.weekStart, search);
+  const isOver = weekOf(weekStart).end < useToday();
 
   async function askToRemind(message: string, memberId?: string): Promise<void> {
     if (await confirm({ title: t("notSubmitted"), message, action: t("remind") })) await remind(weekStart, memberId);
@@ -78,12 +81,12 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
           leading: <Avatar name={week.name} />,
           title: week.name,
           subtitle: describe(week),
-          trailing: <Standing week={week} />,
+          trailing: <Standing week={week} isOver={isOver} />,
           onPress: () => open(week),
         })}
         columns={[
           { heading: t("person"), cell: ({ name }) => name, share: 2 },
-          { heading: t("status"), cell: (week) => <Standing week={week} />, share: 1.5 },
+          { heading: t("status"), cell: (week) => <Standing week={week} isOver={isOver} />, share: 1.5 },
           { heading: t("lastReminder"), cell: ({ remindedAt }) => remindedAt && format.moment(remindedAt), share: 1.5 },
           { heading: t("allocated"), cell: ({ minutes }) => format.duration(minutes), figure: true },
           { heading: t("expected"), cell: ({ dueMinutes }) => format.duration(dueMinutes), figure: true },
@@ -93,12 +96,12 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
   );
 }
 
-function Standing({ week: { status, minutes, dueMinutes } }: { week: TeamWeek }): ReactNode {
+function Standing({ week: { status, minutes, dueMinutes }, isOver }: { week: TeamWeek; isOver: boolean }): ReactNode {
   const t = useTeamText();
   if (status !== "draft") return <WeekBadge status={status} />;
   return dueMinutes === 0 && minutes === 0 ? (
     <Badge label={t("nothingDue")} />
   ) : (
-    <Badge tone="bad" label={t("notSubmitted")} />
+    <Badge tone={isOver ? "bad" : "muted"} label={t("notSubmitted")} />
   );
 }
