@@ -3,6 +3,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { Editor } from "../../../forms/editor.tsx";
 import { NameForm } from "../name-form.tsx";
+import { SAVE_CUSTOMER } from "./save-customer.ts";
 
 const CUSTOMER = graphql(`
   query Customer($id: Id!) {
@@ -11,12 +12,6 @@ const CUSTOMER = graphql(`
       name
       active
     }
-  }
-`);
-
-const SAVE_CUSTOMER = graphql(`
-  mutation SaveCustomer($input: NamedRecordInput!) {
-    saveCustomer(input: $input)
   }
 `);
 

@@ -2,6 +2,8 @@ import { defineText } from "../../../text/define-text.ts";
 
 export const useCustomersText = defineText("customers", {
   add: { en: "Add customer", it: "Aggiungi cliente" },
+  new: { en: "New customer", it: "Nuovo cliente" },
+  name: { en: "Customer's name", it: "Nome del cliente" },
   empty: { en: "No customers yet", it: "Ancora nessun cliente" },
   emptyHint: {
     en: "Projects belong to customers, and expenses can be recharged to them.",

@@ -1,7 +1,8 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { projectInput } from "@hr/rules/organisation/inputs";
 import type { ResultOf } from "gql.tada";
-import type { ReactNode } from "react";
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { ActiveSwitch } from "../../../forms/active-switch.tsx";
@@ -9,7 +10,10 @@ import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { Button } from "../../../ui/button.tsx";
 import { choiceOf } from "../../../ui/lookup-field.tsx";
+import { NewCustomerSheet } from "../customers/new-customer-sheet.tsx";
+import { useCustomersText } from "../customers/text.ts";
 import { customerLookup } from "../lookups.ts";
 import { useProjectsText } from "./text.ts";
 
@@ -44,7 +48,9 @@ export default function ProjectScreen({ id }: { id?: string }): ReactNode {
 
 function ProjectForm({ project }: { project: Project | null }): ReactNode {
   const t = useProjectsText();
+  const customers = useCustomersText();
   const navigator = useNavigator();
+  const [addingCustomer, setAddingCustomer] = useState(false);
   const saveProject = useApiMutation(SAVE_PROJECT);
   const form = useForm({
     initial: {
@@ -68,7 +74,14 @@ function ProjectForm({ project }: { project: Project | null }): ReactNode {
       <form.Field name="customerId">
         {(field) => <field.Lookup optional label={t("customer")} lookup={customerLookup} />}
       </form.Field>
+      <Button kind="plain" icon={Plus} label={customers("new")} onPress={() => setAddingCustomer(true)} />
       {project && <form.Field name="active">{() => <ActiveSwitch />}</form.Field>}
+      {addingCustomer && (
+        <NewCustomerSheet
+          onAdded={(customer) => form.set("customerId", customer)}
+          onClose={() => setAddingCustomer(false)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -18,6 +18,22 @@ test("a new project appears in the list", async () => {
   expect(await screen.findByRole("button", { name: /Gemini/ })).toBeOnTheScreen();
 });
 
+test("a customer is added without leaving the project's form", async () => {
+  const { hr } = await server.aCompany();
+  await openApp(hr, "/settings/projects");
+  await press("Add project");
+  await fill("Code", "GEM");
+  await fill("Name", "Gemini");
+
+  await press("New customer");
+  await fill("Customer's name", "Orbit");
+  await press("Add customer");
+  await screen.findByText("Orbit");
+  await press("Save");
+
+  expect(await screen.findByRole("button", { name: /Gemini.*Orbit/ })).toBeOnTheScreen();
+});
+
 test("a refusal stands beside its field and keeps what was typed", async () => {
   const { hr } = await server.aCompany();
   await aProject(hr, { code: "GEM" });
