@@ -1548,6 +1548,7 @@ type Mutation {
   """Gives the number of the new version."""
   closeMonth(month: Month!): Int!
   closeTrip(id: Id!, lastDay: Date!): Id!
+  confirmTrackerNames(matches: [TrackerNameMatchInput!]!): Boolean!
 
   """Gives the minutes that were added."""
   copyLastWeek(weekStart: Date!): Int!
@@ -2400,6 +2401,9 @@ type Query {
   timesheetHints(weekStart: Date!): TimesheetHints!
   timesheetReview(id: Id!): TimesheetReview!
   timesheetWeek(weekStart: Date!): TimesheetWeek!
+
+  """The first 200."""
+  trackerNameSuggestions: [TrackerNameSuggestion!]!
   trackerNames(page: PageInput! = {limit: 50, offset: 0}): TrackerNamePage!
   trackerPreview(weekStart: Date!): TrackerPreview
   trip(id: Id!): Trip!
@@ -3036,6 +3040,11 @@ enum TrackerNameKind {
   project
 }
 
+input TrackerNameMatchInput {
+  name: String!
+  targetId: Id!
+}
+
 type TrackerNamePage {
   items: [TrackerName!]!
   nextOffset: Int
@@ -3045,6 +3054,13 @@ enum TrackerNameState {
   ignored
   matched
   unknown
+}
+
+"""An unmatched name, and the one person here who bears it."""
+type TrackerNameSuggestion {
+  email: String!
+  name: String!
+  targetId: Id!
 }
 
 type TrackerPreview {

@@ -5,8 +5,11 @@ import { httpTrackers } from "../src/features/timesheets/connectors/http-tracker
 import type { Trackers } from "../src/features/timesheets/connectors/trackers.ts";
 import { emailOf } from "./demo/cast.ts";
 
-/** The last person and the last project are unknown to the demo company, so HR has something to match. */
+const WITHOUT_ADDRESS = "Sara Colombo";
+
+/** HR has something to match: a name without an address, and a person and a project that the demo company lacks. */
 const DAILY_WORK = [
+  { personName: WITHOUT_ADDRESS, projectName: "Alpina maintenance", minutes: 460, note: "Spare parts" },
   { personName: "Giulia Rossi", projectName: "Alpina warehouse automation", minutes: 200, note: "PLC logic" },
   { personName: "Giulia Rossi", projectName: "Alpina warehouse automation", minutes: 155, note: "Line tests" },
   { personName: "Giulia Rossi", projectName: "Alpina maintenance", minutes: 110, note: "Support calls" },
@@ -35,7 +38,7 @@ function workOn(date: string): TrackedTime[] {
     ...work,
     date,
     seconds: minutes * 60,
-    email: emailOf(work.personName),
+    email: work.personName === WITHOUT_ADDRESS ? "" : emailOf(work.personName),
     projectCode: "",
     customerName: "",
     billable: !work.projectName.includes("internal"),

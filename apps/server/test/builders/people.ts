@@ -31,6 +31,10 @@ export async function changePerson(hr, person, changes) {
   await hr.send(SAVE_PERSON, { input: { ...(await detailsOf(hr, person)), ...changes } });
 }
 
+export function renameSelf(person, name: string) {
+  return person.send("mutation ($name: String!) { saveOwnDetails(name: $name, language: en) }", { name });
+}
+
 export function changeRole(hr, person, role: string, successor?) {
   return hr.send(CHANGE_ROLE, { id: person.id, role, successorId: successor?.id });
 }

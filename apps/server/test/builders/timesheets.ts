@@ -49,6 +49,9 @@ export const IMPORT_WEEK = `mutation ($pullId: Id!) { importTrackerWeek(weekStar
 export const MATCH_NAME = `mutation ($kind: TrackerNameKind!, $name: String!, $targetId: Id, $ignored: Boolean! = false) {
   matchTrackerName(kind: $kind, name: $name, targetId: $targetId, ignored: $ignored)
 }`;
+export const NAME_SUGGESTIONS = "{ trackerNameSuggestions { name targetId } }";
+export const CONFIRM_NAMES =
+  "mutation ($matches: [TrackerNameMatchInput!]!) { confirmTrackerNames(matches: $matches) }";
 export const REMIND = `mutation ($memberId: Id) { remindToSubmit(weekStart: "2027-03-01", memberId: $memberId) }`;
 
 /** At this address the sample tracker answers. */
@@ -56,4 +59,9 @@ export const SAMPLE_TRACKER = { service: "kimai", address: "https://time.example
 
 export function connectTracker(hr, tracker = {}) {
   return hr.send(SAVE_TRACKER, { input: { ...SAMPLE_TRACKER, ...tracker } });
+}
+
+/** Hours under each person's own name are then theirs. */
+export function confirmNamesOf(hr, ...people) {
+  return hr.send(CONFIRM_NAMES, { matches: people.map(({ id, name }) => ({ name, targetId: id })) });
 }

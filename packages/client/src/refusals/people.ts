@@ -40,8 +40,8 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
     it: "Nessun dipendente attivo ha questo nome o indirizzo, né qui né nel file.",
   },
   MANAGER_AMBIGUOUS: {
-    en: "Two people have this name. Write the manager's e-mail instead.",
-    it: "Due persone hanno questo nome. Scrivi l'e-mail del responsabile.",
+    en: "Two people have this name, or someone has renamed themselves to it. Write the manager's e-mail instead.",
+    it: "Due persone hanno questo nome, oppure qualcuno lo ha scelto da sé. Scrivi l'e-mail del responsabile.",
   },
   NOT_INVITABLE: {
     en: "This person has already joined, or is deactivated.",

@@ -35,7 +35,7 @@ interface Match {
   targetId: string | null;
 }
 
-/** Finds each entry's person and project, and never guesses. Entries that name nobody are the given member's. */
+/** Finds each entry's person and project, and never guesses. A file's owner is the member who uploaded it. */
 export function matchNames(times: readonly TrackedTime[], book: NameBook, ownerId: string | null = null): Matching {
   const answers = new Map(book.answers.map((answer) => [`${answer.kind} ${answer.key}`, answer]));
   const answerFor = (kind: NameKind, time: TrackedTime): Match | undefined =>
@@ -58,14 +58,18 @@ export function matchNames(times: readonly TrackedTime[], book: NameBook, ownerI
   return { matched, unknown };
 }
 
-/** By e-mail address, or by name where the source has no addresses. */
+/**
+ * By e-mail address. A name proves nothing, since anyone can take one, so it needs HR's answer.
+ * Only a file's owner is known by name, or by none: they can read all of it anyway.
+ */
 function personFinder({ people }: NameBook, ownerId: string | null): (time: TrackedTime) => Match | undefined {
   const byEmail = groupBy(people, ({ email }) => foldName(email));
   const byName = groupBy(people, ({ name }) => foldName(name));
   return ({ email, personName }) => {
     if (email) return theOnly(byEmail.get(foldName(email)));
     if (!personName) return { targetId: ownerId };
-    return theOnly(byEmail.get(foldName(personName)) ?? byName.get(foldName(personName)));
+    const bearer = theOnly(byName.get(foldName(personName)));
+    return theOnly(byEmail.get(foldName(personName))) ?? (bearer?.targetId === ownerId ? bearer : undefined);
   };
 }
 

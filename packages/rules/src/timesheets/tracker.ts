@@ -45,3 +45,10 @@ export const nameMatchInput = z.object({
   targetId: idField.nullable().default(null),
 });
 export type NameMatchInput = z.output<typeof nameMatchInput>;
+
+export const MOST_NAMES_AT_ONCE = 200;
+
+export const confirmedNamesInput = z.object({
+  matches: z.array(z.object({ name: requiredText(MAX_NAME_LENGTH), targetId: idField })).max(MOST_NAMES_AT_ONCE),
+});
+export type ConfirmedNamesInput = z.output<typeof confirmedNamesInput>;

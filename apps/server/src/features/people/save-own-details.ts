@@ -11,6 +11,7 @@ export async function saveOwnDetails(context: MemberContext, details: OwnDetails
   await announceChange(db, [member.id]);
 
   if (details.name === member.name) return;
+  await db.updateTable("members").set({ chosenName: details.name }).where("id", "=", member.id).execute();
   await recordAudit(context, {
     topic: "people",
     memberId: member.id,

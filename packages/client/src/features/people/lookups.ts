@@ -13,6 +13,19 @@ const DIRECTORY = graphql(`
   }
 `);
 
+const ADDRESSES = graphql(`
+  query PeopleAddresses($search: String!, $page: PageInput!) {
+    people(search: $search, page: $page) {
+      items {
+        id
+        name
+        role
+        detail: email
+      }
+    }
+  }
+`);
+
 function directoryLookup(name: string, roles: readonly Role[], inSight: boolean): Lookup {
   return {
     name,
@@ -26,3 +39,10 @@ export const managerLookup = directoryLookup("managers", MANAGING_ROLES, false);
 
 /** The people whose records the member may see: their team, or everyone for HR. */
 export const teamLookup = directoryLookup("team", EMPLOYEE_ROLES, true);
+
+/** For HR, where a name is not enough: every employee with their e-mail address. */
+export const addressLookup: Lookup = {
+  name: "addresses",
+  load: async (api, variables) =>
+    (await api.request(ADDRESSES, variables)).people.items.filter(({ role }) => role !== "payroll"),
+};

@@ -1,7 +1,7 @@
 import { expect } from "vitest";
 import { importFile } from "../../../../test/builders/imports.ts";
 import { auditOf } from "../../../../test/builders/organisation.ts";
-import { aPattern, changePerson, changeTerms, detailsOf, TERMS } from "../../../../test/builders/people.ts";
+import { aPattern, changePerson, changeTerms, detailsOf, renameSelf, TERMS } from "../../../../test/builders/people.ts";
 import { test } from "../../../../test/fixtures.ts";
 
 function importPeople(hr, lines, answers?) {
@@ -34,6 +34,14 @@ test("the answer about the day decides the date", async ({ company: { hr } }) =>
   await importPeople(hr, ["Name,E-mail,Hire date", "A,a@x.it,03/04/2027"], { dateOrder: "monthFirst" });
 
   expect(await newcomers(hr, "hireDate")).toEqual([{ hireDate: "2027-03-04" }]);
+});
+
+test("taking the name that a file gives as a manager's brings no team", async ({ company: { hr, employee } }) => {
+  await renameSelf(employee, "Bruno Boss");
+
+  const report = await importPeople(hr, ["Name,E-mail,Manager", "Anna,a@x.it,Bruno Boss"]);
+
+  expect(report.problems).toMatchObject([{ row: 1, code: "MANAGER_AMBIGUOUS" }]);
 });
 
 test("a newcomer can be exempt from clocking from the start", async ({ company: { hr } }) => {

@@ -13,6 +13,7 @@ import { auditImport, isTouched, previewItem } from "../../organisation/imported
 import { loadNamedList } from "../../organisation/named-list.ts";
 import { personChanges } from "../person-changes.ts";
 import { selectPeople } from "../queries.ts";
+import { loadSelfNamedIds } from "../self-named.ts";
 import { checkCompany } from "./check-company.ts";
 import { linkManagers } from "./link-managers.ts";
 import { mergeRows, type Company, type Merged } from "./merge-rows.ts";
@@ -27,7 +28,7 @@ const peopleImport = defineImport({
     const company = await loadCompany(context);
 
     const distinct = refuseRepeats(rows, { field: "email", identityOf: ({ email }) => email }, refuse);
-    const everyone = linkManagers(mergeRows(company, distinct, refuse), refuse);
+    const everyone = linkManagers(mergeRows(company, distinct, refuse), await loadSelfNamedIds(context.db), refuse);
     checkCompany(everyone, refuse);
 
     const records = everyone

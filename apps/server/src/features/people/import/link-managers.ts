@@ -6,18 +6,24 @@ import type { Person } from "../queries.ts";
 import type { Merged } from "./merge-rows.ts";
 
 /** Gives each person the manager that their row names. An employee who is named becomes a manager. */
-export function linkManagers(everyone: Merged[], refuse: RefuseRow<PersonRow>): Merged[] {
+export function linkManagers(everyone: Merged[], selfNamedIds: Set<string>, refuse: RefuseRow<PersonRow>): Merged[] {
   const candidates = everyone
     .map(({ after }) => after)
     .filter(({ status, role }) => status !== "deactivated" && role !== "payroll");
   const byEmail = Map.groupBy(candidates, ({ email }) => email);
   const byName = Map.groupBy(candidates, ({ name }) => inAnyOrder(name));
+  // Someone who is in the file bears the name that it gives them.
+  const unprovenIds = new Set(
+    everyone.filter(({ row, after }) => !row && selfNamedIds.has(after.id)).map(({ after }) => after.id),
+  );
 
   function managerIn(row: PersonRow | null): Person | null {
     if (!row?.manager) return null;
-    const [manager, namesake] = byEmail.get(row.manager.toLowerCase()) ?? byName.get(inAnyOrder(row.manager)) ?? [];
-    if (manager && !namesake) return manager;
-    refuse(row, new Refusal(namesake ? "MANAGER_AMBIGUOUS" : "UNKNOWN_MANAGER", { field: "manager" }));
+    const [addressed] = byEmail.get(row.manager.toLowerCase()) ?? [];
+    if (addressed) return addressed;
+    const [named, namesake] = byName.get(inAnyOrder(row.manager)) ?? [];
+    if (named && !namesake && !unprovenIds.has(named.id)) return named;
+    refuse(row, new Refusal(named ? "MANAGER_AMBIGUOUS" : "UNKNOWN_MANAGER", { field: "manager" }));
     return null;
   }
 

@@ -1,14 +1,16 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { NAME_KINDS } from "@hr/rules/timesheets/tracked-time";
-import { NAME_STATES, nameMatchInput } from "@hr/rules/timesheets/tracker";
+import { confirmedNamesInput, NAME_STATES, nameMatchInput } from "@hr/rules/timesheets/tracker";
 import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
 import { addImportMutation } from "../../../imports/fields.ts";
+import { confirmTrackerNames } from "./confirm-names.ts";
 import { importHours } from "./import-file.ts";
 import { matchTrackerName } from "./match-name.ts";
 import { listTrackerNames } from "./names.ts";
 import { removeImportedHours } from "./remove-imported-hours.ts";
+import { listNameSuggestions } from "./suggestions.ts";
 
 const KindType = builder.enumType("TrackerNameKind", { values: NAME_KINDS });
 const StateType = builder.enumType("TrackerNameState", { values: NAME_STATES });
@@ -24,15 +26,34 @@ const NameType = builder.simpleObject("TrackerName", {
   }),
 });
 
-builder.queryField("trackerNames", (t) =>
-  t.field({
+const SuggestionType = builder.simpleObject("TrackerNameSuggestion", {
+  description: "An unmatched name, and the one person here who bears it.",
+  fields: (t) => ({ name: t.string(), targetId: t.field({ type: "Id" }), email: t.string() }),
+});
+
+const MatchInput = builder.inputType("TrackerNameMatchInput", {
+  fields: (t) => ({ name: t.string(), targetId: t.field({ type: "Id" }) }),
+});
+
+builder.queryFields((t) => ({
+  trackerNames: t.field({
     type: pageType(NameType),
     args: { page: t.arg(PAGE_ARGUMENT) },
     resolve: (_, { page }, request) => asMember(request, (context) => listTrackerNames(context, page)),
   }),
-);
+  trackerNameSuggestions: t.field({
+    type: [SuggestionType],
+    description: "The first 200.",
+    resolve: (_, _args, request) => asMember(request, listNameSuggestions),
+  }),
+}));
 
 builder.mutationFields((t) => ({
+  confirmTrackerNames: t.boolean({
+    args: { matches: t.arg({ type: [MatchInput] }) },
+    resolve: (_, args, request) =>
+      asMember(request, (context) => confirmTrackerNames(context, parseInput(confirmedNamesInput, args))),
+  }),
   matchTrackerName: t.boolean({
     args: {
       kind: t.arg({ type: KindType }),

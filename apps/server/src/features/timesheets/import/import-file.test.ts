@@ -2,7 +2,7 @@ import { describe, expect } from "vitest";
 import { refusalOf } from "../../../../test/api-user.ts";
 import { importFile } from "../../../../test/builders/imports.ts";
 import { aProject } from "../../../../test/builders/organisation.ts";
-import { aSubmittedWeek, MATCH_NAME, timesheetOf } from "../../../../test/builders/timesheets.ts";
+import { aSubmittedWeek, confirmNamesOf, MATCH_NAME, timesheetOf } from "../../../../test/builders/timesheets.ts";
 import { test } from "../../../../test/fixtures.ts";
 
 const importHours = (user, lines, answers?) => importFile(user, "importHours", lines.join("\n"), answers);
@@ -43,6 +43,7 @@ describe("the same entry", () => {
     ["a plain table", "Person,Date,Project,Hours,Billable,Note", "emma employee,2027-03-02,apo,3.5,yes,Added tests"],
   ])("is read from %s", async ([, headings, row], { company: { hr, employee } }) => {
     await aProject(hr, { code: "APO", name: "Apollo" });
+    await confirmNamesOf(hr, employee);
 
     await importHours(hr, [headings, row.replace("EMAIL", employee.email)], { dateOrder: "monthFirst" });
 
@@ -94,7 +95,14 @@ test("each unknown person and project is named once", async ({ company: { hr } }
   ]);
 });
 
+test("HR's file gives nobody hours by a name that HR has not confirmed", async ({ company: { hr } }) => {
+  const report = await importHours(hr, ["Person,Date,Hours", "Emma Employee,2027-03-01,8"]);
+
+  expect(report.problems).toMatchObject([{ row: 1, code: "TRACKED_PERSON_UNKNOWN" }]);
+});
+
 test("the rows of a person whom HR ignores are left out", async ({ company: { hr, employee } }) => {
+  await confirmNamesOf(hr, employee);
   await hr.send(MATCH_NAME, { kind: "person", name: "Zoe", ignored: true });
 
   await importHours(hr, ["Person,Date,Hours", "Zoe,2027-03-01,8", "Emma Employee,2027-03-01,4"]);
@@ -103,6 +111,7 @@ test("the rows of a person whom HR ignores are left out", async ({ company: { hr
 });
 
 test("one locked week stops the whole file", async ({ company: { hr, employee, colleague } }) => {
+  await confirmNamesOf(hr, employee, colleague);
   await aSubmittedWeek(colleague);
 
   const report = await importHours(hr, [
@@ -128,7 +137,7 @@ test("a file with none of the employee's rows says so", async ({ company: { empl
 });
 
 test("a nameless row among named ones is not taken for the importer's", async ({ company: { hr } }) => {
-  const report = await importHours(hr, ["Person,Date,Hours", "Emma Employee,2027-03-01,8", ",2027-03-02,8"]);
+  const report = await importHours(hr, ["Person,Date,Hours", "Hanna Human,2027-03-01,8", ",2027-03-02,8"]);
 
   expect(report.problems).toMatchObject([{ row: 2, code: "ROW_WITHOUT_PERSON" }]);
 });

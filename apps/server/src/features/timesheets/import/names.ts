@@ -1,6 +1,7 @@
 import { foldName } from "@hr/rules/imports/cells";
 import { distinctNames, type Matching, type NameBook } from "@hr/rules/timesheets/match-names";
 import { NAME_KINDS, trackedKey, type NameKind, type TrackedTime } from "@hr/rules/timesheets/tracked-time";
+import { MOST_NAMES_AT_ONCE } from "@hr/rules/timesheets/tracker";
 import type { MemberContext } from "../../../context/context.ts";
 import { requireHr } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
@@ -9,7 +10,9 @@ import type { NameState } from "../../../database/tables.generated.ts";
 import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { selectProjects } from "../../organisation/project-queries.ts";
 
-const MOST_NOTED_AT_ONCE = 200;
+export function selectEmployees(db: Db) {
+  return db.selectFrom("members").select(["id", "name", "email"]).where("role", "!=", "payroll");
+}
 
 function keysOf(times: TrackedTime[]): string[] {
   return [...new Set(NAME_KINDS.flatMap((kind) => times.map((time) => trackedKey(kind, time))))];
@@ -17,7 +20,7 @@ function keysOf(times: TrackedTime[]): string[] {
 
 /** What these times can be matched with. Given a member, the book holds no other person. */
 export async function loadNameBook(db: Db, times: TrackedTime[], onlyMemberId?: string): Promise<NameBook> {
-  const employees = db.selectFrom("members").select(["id", "name", "email"]).where("role", "!=", "payroll");
+  const employees = selectEmployees(db);
   const people = onlyMemberId ? employees.where("id", "=", onlyMemberId) : employees;
   const answers = await db
     .selectFrom("trackerNames")
@@ -44,7 +47,7 @@ export async function noteUnknownNames(db: Db, { matched, unknown }: Matching): 
 
   const names = distinctNames(unknown)
     .filter(({ name }) => name !== "")
-    .slice(0, MOST_NOTED_AT_ONCE)
+    .slice(0, MOST_NAMES_AT_ONCE)
     .map(({ kind, name }) => ({ kind, name, key: foldName(name) }))
     // Two readings that insert in the same order cannot each wait for the other.
     .toSorted((a, b) => a.key.localeCompare(b.key));

@@ -13,6 +13,7 @@ import { Badge } from "../../../ui/badge.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { MatchNameSheet, type NameToMatch } from "./match-name-sheet.tsx";
+import { SuggestedNames } from "./suggested-names.tsx";
 import { useHoursImportText } from "./text.ts";
 
 const IMPORT_HOURS = graphql(
@@ -65,6 +66,7 @@ function UnknownNames({ names, onMatched }: { names: NameToMatch[]; onMatched: (
   const [opened, setOpened] = useState<NameToMatch | null>(null);
   return (
     <>
+      <SuggestedNames onSaved={onMatched} />
       <Section title={t("names")}>
         {names.map(({ kind, name }) => (
           <Row

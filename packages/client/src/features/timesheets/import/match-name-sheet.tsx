@@ -8,7 +8,7 @@ import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import type { Choice } from "../../../ui/lookup-field.tsx";
 import { projectLookup } from "../../organisation/lookups.ts";
-import { teamLookup } from "../../people/lookups.ts";
+import { addressLookup } from "../../people/lookups.ts";
 import { useTimesheetsText } from "../text.ts";
 import { useHoursImportText } from "./text.ts";
 
@@ -44,7 +44,7 @@ export function MatchNameSheet({ kind, name, target = null, ignored = false, onS
   });
   const choices =
     kind === "person"
-      ? { lookup: teamLookup }
+      ? { lookup: addressLookup }
       : { lookup: projectLookup, optional: true, noneLabel: timesheets("noProject") };
 
   return (

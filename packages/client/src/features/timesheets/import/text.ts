@@ -20,8 +20,8 @@ export const useHoursImportText = defineText("hoursImport", {
   unchanged: { en: "Your week has not changed.", it: "La tua settimana non è stata modificata." },
   nothingFound: { en: "No hours of yours this week", it: "Nessuna tua ora in questa settimana" },
   nothingFoundHint: {
-    en: "If the time tracker knows you by another e-mail address, ask HR to match it.",
-    it: "Se nel time tracker usi un'altra e-mail, chiedi alle Risorse umane di abbinarla.",
+    en: "If the time tracker knows you only by name, or by another e-mail address, ask HR to match it.",
+    it: "Se nel time tracker compari solo per nome o con un'altra e-mail, chiedi l'abbinamento alle Risorse umane.",
   },
   upToDate: { en: "Your week already has these hours.", it: "La tua settimana contiene già queste ore." },
   replaces: {
@@ -42,5 +42,20 @@ export const useHoursImportText = defineText("hoursImport", {
   unknown: { en: "To match", it: "Da abbinare" },
   ignored: { en: "Left out", it: "Ignorato" },
   ignore: { en: "Leave these hours out", it: "Ignora queste ore" },
+  suggested_one: {
+    en: "{{count}} name matches one of your people.",
+    it: "{{count}} nome corrisponde a una persona in azienda.",
+  },
+  suggested_other: {
+    en: "{{count}} names match your people.",
+    it: "{{count}} nomi corrispondono a persone in azienda.",
+  },
+  review: { en: "Review", it: "Verifica" },
+  samePeople: { en: "Are these the same people?", it: "Sono le stesse persone?" },
+  samePeopleHint: {
+    en: "Hours under each name will go to the person with that address. Switch off any that is someone else.",
+    it: "Le ore di ogni nome andranno alla persona con quell'indirizzo. Disattiva gli omonimi.",
+  },
+  confirm: { en: "Confirm", it: "Conferma" },
   matchHint: { en: "Every later import goes by this.", it: "Vale per tutte le prossime importazioni." },
 });

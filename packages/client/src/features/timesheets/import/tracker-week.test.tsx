@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { aProject } from "../../../../../../apps/server/test/builders/organisation.ts";
+import { changePerson } from "../../../../../../apps/server/test/builders/people.ts";
 import { connectTracker, MATCH_NAME } from "../../../../../../apps/server/test/builders/timesheets.ts";
 import { choose, fill, openApp, press, server } from "../../../../test/phone-app.tsx";
 
@@ -21,6 +22,19 @@ test("HR connects a tracker and matches a person whom it names", async () => {
   await press("Save");
 
   expect(await screen.findByText("→ Emma Employee")).toBeOnTheScreen();
+});
+
+test("HR confirms a name that the tracker gives without an address", async () => {
+  const { hr, employee } = await server.aCompany();
+  await changePerson(hr, employee, { name: "Sara Colombo" });
+  await connectTracker(hr);
+  await openApp(hr, "/settings/time-tracker");
+
+  await press("Review");
+  await screen.findByText(employee.email);
+  await press("Confirm");
+
+  expect(await screen.findByText("→ Sara Colombo")).toBeOnTheScreen();
 });
 
 test("a week is previewed and imported from the tracker", async () => {

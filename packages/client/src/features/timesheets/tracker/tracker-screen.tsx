@@ -22,6 +22,7 @@ import { Section } from "../../../ui/section.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { MatchNameSheet, type NameToMatch } from "../import/match-name-sheet.tsx";
 import { refusalOf } from "../import/refusal-of.ts";
+import { SuggestedNames } from "../import/suggested-names.tsx";
 import { useHoursImportText } from "../import/text.ts";
 import { useLabels } from "../labels.tsx";
 import { useTrackerText } from "./text.ts";
@@ -61,6 +62,7 @@ export default function TrackerScreen(): ReactNode {
             header={
               <>
                 <Sources tracker={tracker} />
+                <SuggestedNames />
                 <Text variant="label" colour="muted" role="heading">
                   {words("names")}
                 </Text>

@@ -1,0 +1,12 @@
+import type { Db } from "../../database/database.ts";
+
+/** Anyone can rename themselves, so the names of these people may be somebody else's. HR's word is trusted. */
+export async function loadSelfNamedIds(db: Db): Promise<Set<string>> {
+  const people = await db
+    .selectFrom("members")
+    .select("id")
+    .whereRef("name", "=", "chosenName")
+    .where("role", "!=", "hr")
+    .execute();
+  return new Set(people.map(({ id }) => id));
+}
