@@ -15,7 +15,7 @@ test("HR approves a late correction from the board, and closes it into the next 
   await press(page, "Close again");
   await press(page, "Make version 2");
   await press(page, "See the figures");
-  await press(page, "1 change from version 1");
+  await press(page, "2 changes from version 1");
 
   await expect(shown(page, "Ordinary hours (clocked): 3:30 (new)")).toBeVisible();
 });

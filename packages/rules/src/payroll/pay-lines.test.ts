@@ -15,6 +15,10 @@ test("a holiday has the hours that it takes the place of", () => {
   expect(minutesByCode(HOLIDAY)).toEqual({ holiday: 480 });
 });
 
+test("hours that are still charged as leave are not a holiday's too", () => {
+  expect(minutesByCode({ ...HOLIDAY, leave: HALF_DAY_LEAVE })).toEqual({ holiday: 240, ferie: 240 });
+});
+
 test("work on a holiday comes on top of the holiday", () => {
   expect(minutesByCode({ ...HOLIDAY, punches: punchesAt("09:00", "12:00") })).toEqual({
     holiday: 480,

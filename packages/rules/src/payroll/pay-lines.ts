@@ -34,7 +34,8 @@ export function payLinesOf(day: AttendanceDay): PayLine[] {
 
   if (day.overtimeMinutes > 0) add("overtime", day.overtimeMinutes);
   if (day.restDayOvertimeMinutes > 0) add("restDayOvertime", day.restDayOvertimeMinutes);
-  if (day.holidayMinutes > 0) add("holiday", day.holidayMinutes);
+  // Leave in a closed month is not recounted, so it keeps its hours on a day that becomes a holiday afterwards.
+  if (day.holidayMinutes > day.leaveMinutes) add("holiday", day.holidayMinutes - day.leaveMinutes);
   for (const { categoryId, minutes } of day.leave) add(categoryId, minutes);
   if (day.unworkedMinutes > 0) {
     add(day.completeness === "missingPunches" ? "unexplained" : "shortfall", day.unworkedMinutes);

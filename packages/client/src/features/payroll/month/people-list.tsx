@@ -32,6 +32,8 @@ const PEOPLE = graphql(`
   }
 `);
 
+const NO_BREAK_SPACE = "\u00A0";
+
 type Person = ResultOf<typeof PEOPLE>["page"]["items"][number];
 
 interface Figure {
@@ -52,7 +54,7 @@ export function PeopleList({ selection, children }: { selection: MonthSelection;
 
   function summaryOf(person: Person): string {
     const filled = others.filter(({ cell }) => cell(person) !== "");
-    return filled.map(({ heading, cell }) => `${heading} ${cell(person)}`).join(" · ");
+    return filled.map(({ heading, cell }) => `${heading} ${cell(person).replaceAll(" ", NO_BREAK_SPACE)}`).join(" · ");
   }
 
   return (
