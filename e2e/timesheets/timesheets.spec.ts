@@ -54,7 +54,7 @@ test("a cell with 25 hours keeps them, says why, and holds the week back", async
   await press(page, "Submit week");
 
   await expect(shown(page, "A day holds at most 24 hours.")).toBeVisible();
-  await expect(shown(page, /Mend or remove them first/)).toBeVisible();
+  await expect(shown(page, /Correct or remove them first/)).toBeVisible();
   await expect(cell(page, "No project", "Monday")).toHaveValue("25");
 });
 
