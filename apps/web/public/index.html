@@ -20,6 +20,15 @@
       #root {
         display: flex;
       }
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        justify-items: center;
+        gap: 16px;
+        font: 600 16px system-ui;
+      }
       :focus-visible {
         outline: 2px solid light-dark(#1f44a3, #9db8ff);
         outline-offset: -2px;
@@ -37,6 +46,7 @@
   </head>
   <body>
     <noscript>This app needs JavaScript. Questa app richiede JavaScript.</noscript>
+    <div id="splash"><img src="/icon.svg" alt="" width="56" height="56" />HR Timesheet Expense</div>
     <div id="root"></div>
   </body>
 </html>

@@ -27,7 +27,7 @@ export const browser: Device = {
   sharing,
   notifications: null,
   systemDialog: null,
-  splash: null,
+  splash: { hide: () => document.querySelector("#splash")?.remove() },
   page,
   region,
   haptics: { confirm: () => navigator.vibrate?.(30) },
