@@ -1,15 +1,12 @@
-import { App } from "@hr/client/app.tsx";
+import { createSession } from "@hr/client/session/create-session.ts";
 import { registerRootComponent } from "expo";
-import type { ReactNode } from "react";
-import { enableScreens } from "react-native-screens";
+import { lazy } from "react";
 import { browser } from "./device/browser.ts";
 
-// Hides the tabs that are not in sight, so that the keyboard does not wander into them.
-enableScreens();
+// The server says who is signed in while the app's larger script is still on its way.
+const session = createSession(browser);
+void session.restore();
 
-function WebApp(): ReactNode {
-  return <App device={browser} />;
-}
+const WebApp = lazy(() => import("./web-app.tsx"));
 
-registerRootComponent(WebApp);
-void import("@hr/client/sync/remove-stray-files.ts").then(({ removeStrayFiles }) => removeStrayFiles(browser));
+registerRootComponent(() => <WebApp session={session} />);

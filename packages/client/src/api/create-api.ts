@@ -4,7 +4,6 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { onlineManager } from "@tanstack/react-query";
 import type { TadaDocumentNode } from "gql.tada";
 import { ClientError, GraphQLClient } from "graphql-request";
-import { z } from "zod";
 import type { Device, KeptFile } from "../device/device.ts";
 import { graphql } from "./graphql.ts";
 import { Outage } from "./outage.ts";
@@ -28,12 +27,6 @@ const PROBE = graphql(`
     emailTopics
   }
 `);
-
-export const refusalDetails = z.object({
-  code: z.custom<RefusalCode>((code) => typeof code === "string" && code !== "SERVER_FAULT"),
-  field: z.string().optional(),
-  values: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
-});
 
 /** Every call throws either a `Refusal` or an `Outage`. */
 export interface Api {
@@ -103,9 +96,17 @@ export function createApi(
   return { request, upload, isServing, urlOf };
 }
 
+export function isRefusalCode(code: unknown): code is RefusalCode {
+  return typeof code === "string" && code !== "SERVER_FAULT";
+}
+
+function describesRefusal(extensions?: { code?: unknown }): extensions is Pick<Refusal, "code" | "field" | "values"> {
+  return isRefusalCode(extensions?.code);
+}
+
 function failureOf(cause: unknown): Refusal | Outage {
   const error = cause instanceof ClientError ? cause.response.errors?.[0] : undefined;
   if (!error) return new Outage(onlineManager.isOnline() ? "unreachable" : "offline", { cause });
-  const { data } = refusalDetails.safeParse(error.extensions);
-  return data ? new Refusal(data.code, data) : new Outage("fault", { cause });
+  const { extensions } = error;
+  return describesRefusal(extensions) ? new Refusal(extensions.code, extensions) : new Outage("fault", { cause });
 }

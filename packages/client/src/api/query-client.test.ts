@@ -1,5 +1,5 @@
-import { QueryObserver } from "@tanstack/react-query";
-import { createQueryClient, reloadAfterChange } from "./query-client.ts";
+import { dehydrate, hydrate, QueryObserver } from "@tanstack/react-query";
+import { createQueryClient, reloadAfterChange, reloadAfterRestore } from "./query-client.ts";
 
 test("a change that is announced during a screen's first load is not missed", async () => {
   const queryClient = createQueryClient();
@@ -10,4 +10,16 @@ test("a change that is announced during a screen's first load is not missed", as
   await reloadAfterChange(queryClient);
 
   expect(inbox.getCurrentResult().data).toBe("after the change");
+});
+
+test("a list that began to load before the saved cache was read keeps all its saved pages", async () => {
+  const list = { queryKey: ["list"], initialPageParam: 0, getNextPageParam: (_page, pages) => pages.length };
+  const [lastVisit, queryClient] = [createQueryClient(), createQueryClient()];
+  await lastVisit.prefetchInfiniteQuery({ ...list, queryFn: async () => "old", pages: 2 });
+  void queryClient.prefetchInfiniteQuery({ ...list, queryFn: async () => "new" });
+  hydrate(queryClient, dehydrate(lastVisit));
+
+  await reloadAfterRestore(queryClient);
+
+  expect(queryClient.getQueryData(["list"]).pages).toEqual(["new", "new"]);
 });

@@ -30,6 +30,13 @@ export async function reloadAfterChange(queryClient: QueryClient): Promise<void>
   await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
 }
 
+/** A list that began to load before the saved cache was read knows nothing of its saved pages, so it starts over. */
+export function reloadAfterRestore(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries({
+    predicate: ({ state }) => state.fetchStatus !== "idle" && state.data !== undefined,
+  });
+}
+
 /** Resolves once all that is on screen has been answered by the server, however long an outage delays that. */
 export function untilUpToDate(queryClient: QueryClient): Promise<void> {
   const cache = queryClient.getQueryCache();

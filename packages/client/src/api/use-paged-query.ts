@@ -1,4 +1,9 @@
-import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  usePrefetchInfiniteQuery,
+} from "@tanstack/react-query";
 import type { TadaDocumentNode } from "gql.tada";
 import { useContext, useMemo } from "react";
 import { useApi } from "./api-context.ts";
@@ -21,17 +26,18 @@ export function usePagedQuery<Item, Variables extends object, Answer>(
 ): Paged<Item> & { firstAnswer: Answer | undefined } {
   const api = useApi();
   const inRestingTab = useContext(RestingTabContext);
+  const options = infiniteQueryOptions({
+    queryKey: [operationName(document), variables],
+    queryFn: ({ pageParam: offset }) =>
+      api.request(document, { ...variables, page: { offset, limit: offset ? LATER_PAGE_SIZE : FIRST_PAGE_SIZE } }),
+    gcTime: keepingTime(variables),
+    initialPageParam: 0,
+    getNextPageParam: ({ page }) => page.nextOffset,
+  });
+  // The first page sets off while the screen is being drawn, and not after.
+  usePrefetchInfiniteQuery(options);
   const { data, error, isPaused, isPlaceholderData, refetch, hasNextPage, isFetching, fetchNextPage } =
-    useInfiniteQuery({
-      queryKey: [operationName(document), variables],
-      queryFn: ({ pageParam: offset }) =>
-        api.request(document, { ...variables, page: { offset, limit: offset ? LATER_PAGE_SIZE : FIRST_PAGE_SIZE } }),
-      enabled: !inRestingTab,
-      gcTime: keepingTime(variables),
-      initialPageParam: 0,
-      getNextPageParam: ({ page }) => page.nextOffset,
-      placeholderData: keepPreviousData,
-    });
+    useInfiniteQuery({ ...options, enabled: !inRestingTab, placeholderData: keepPreviousData });
   const items = useMemo(() => data?.pages.flatMap(({ page }) => page.items), [data]);
 
   function loadMore(): void {

@@ -1,7 +1,7 @@
 import type { ImportLayout } from "@hr/rules/imports/layout";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { ReactNode } from "react";
-import { refusalDetails } from "../api/create-api.ts";
+import { refusalDetails } from "../api/refusal-details.ts";
 import { useFailureText } from "../refusals/use-failure-text.ts";
 import { useLocale } from "../text/locale.ts";
 import { Banner } from "../ui/banner.tsx";

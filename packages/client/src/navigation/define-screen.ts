@@ -1,7 +1,7 @@
 import type { Role } from "@hr/rules/accounts/roles";
 import type { Translated } from "@hr/rules/language";
 import type { LucideIcon } from "lucide-react-native";
-import { lazy, type ComponentType } from "react";
+import type { ComponentType } from "react";
 
 /** Listed in the sidebar, or on a phone under More. */
 export const MAIN_GROUPS = ["work", "team", "company", "account"] as const;
@@ -28,18 +28,7 @@ export interface ScreenOutline {
   menu?: MenuEntry;
 }
 
-export interface ScreenDefinition<Params> extends ScreenOutline {
-  Component: ComponentType<Params>;
-}
-
-/** A browser fetches a screen with `load` when it is opened. A `Component` comes with the first script. */
-type ScreenCode<Params> =
-  | { load: () => Promise<{ default: ComponentType<Params> }> }
-  | { Component: ComponentType<Params> };
-
-/** A screen's parameters are its component's props. They travel in its address, so each is a string. */
-export function defineScreen<Params extends object>(
-  screen: ScreenOutline & ScreenCode<Params>,
-): ScreenDefinition<Params> {
-  return "load" in screen ? { ...screen, Component: lazy(screen.load) } : screen;
+/** Its component is listed under the same name in `shell/screen-components.tsx`, which a browser fetches later. */
+export function defineScreen(screen: ScreenOutline): ScreenOutline {
+  return screen;
 }

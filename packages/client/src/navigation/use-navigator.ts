@@ -1,6 +1,7 @@
 import { CommonActions, StackActions, useLinkTo, useNavigation } from "@react-navigation/native";
 import { useWorkplace } from "../session/session-context.ts";
-import type { ScreenName, ScreenParams } from "../shell/screens.ts";
+import type { ScreenParams } from "../shell/screen-components.tsx";
+import type { ScreenName } from "../shell/screens.ts";
 import { tabRoute, TABS, TABS_ROUTE } from "./tabs.ts";
 
 type Open = <Name extends ScreenName>(

@@ -41,6 +41,7 @@ export interface Session extends Observable<SessionState> {
   /** For the account, whichever member it is. */
   api: Api;
   headers: () => Record<string, string>;
+  /** Does nothing a second time. */
   restore: () => Promise<void>;
   /** Asks the server who we are now. It changes nothing if the server cannot be reached. */
   refresh: () => Promise<void>;
@@ -89,6 +90,7 @@ export function createSession(device: Device): Session {
   }
 
   async function restore(): Promise<void> {
+    if (state.get().status !== "starting") return;
     const signedIn = (await readStoredSession(device)) ?? (await sessionOfCookie());
     state.set({ status: signedIn ? "signedIn" : "signedOut", signedIn });
   }

@@ -1,13 +1,12 @@
-import { focusManager } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { lazy, Suspense, useEffect, useState, type ReactNode } from "react";
 import { ApiContext } from "../api/api-context.ts";
+import { reloadAfterRestore } from "../api/query-client.ts";
 import { useOnline } from "../api/use-online.ts";
 import { useDevice } from "../device/device-context.ts";
-import { recoverDraftAtCamera } from "../features/expenses/camera.ts";
 import { useSession, WorkplaceContext } from "../session/session-context.ts";
 import type { Workplace } from "../session/viewer.ts";
-import { QueueContext } from "../sync/queue-context.ts";
+import { QueueProvider } from "../sync/queue-provider.tsx";
 import { MemberNavigation } from "./member-navigation.tsx";
 import { createWorkspace } from "./workspace.ts";
 
@@ -22,20 +21,21 @@ export function MemberApp({ workplace, clockingOnly }: { workplace: Workplace; c
     createWorkspace(device, session, workplace.member.id),
   );
 
-  useEffect(() => queue.start(), [queue]);
-  useEffect(() => void recoverDraftAtCamera(queue, device, workplace.member.id), [queue, device, workplace.member.id]);
-  useEffect(() => focusManager.subscribe(queue.wake), [queue]);
   useEffect(() => (online ? followChanges() : undefined), [online, followChanges]);
 
   return (
     <WorkplaceContext value={workplace}>
       <ApiContext value={api}>
-        <QueueContext value={queue}>
-          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <QueueProvider queue={queue}>
+          <PersistQueryClientProvider
+            client={queryClient}
+            persistOptions={persistOptions}
+            onSuccess={() => void reloadAfterRestore(queryClient)}
+          >
             <MemberNavigation clockingOnly={clockingOnly} />
             <Suspense>{device.notifications && !clockingOnly && <PhoneNotifications />}</Suspense>
           </PersistQueryClientProvider>
-        </QueueContext>
+        </QueueProvider>
       </ApiContext>
     </WorkplaceContext>
   );

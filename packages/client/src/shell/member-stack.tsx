@@ -1,8 +1,12 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { lazy, type ReactElement } from "react";
+import ExpensesScreen from "../features/expenses/list/expenses-screen.tsx";
 import type { NamedScreen } from "./menu.ts";
 import { ScreenFrame } from "./screen-frame.tsx";
 import { SyncStrip } from "./sync-strip.tsx";
+
+/** Every screen waits for the queue's script, but for the expense list, which can be read without it. */
+const ScreenByName = lazy(async () => (await import("./writing.ts")).loadScreens());
 
 export const Stack = createNativeStackNavigator();
 
@@ -12,12 +16,16 @@ function recordOf(params: object = {}): string | undefined {
 }
 
 /** A function, not a component: a navigator takes only its own `Screen` elements as children. */
-export function stackScreen({ name, Component }: NamedScreen, options: NativeStackNavigationOptions): ReactElement {
+export function stackScreen({ name }: NamedScreen, options: NativeStackNavigationOptions): ReactElement {
   return (
     <Stack.Screen key={name} name={name} options={options}>
       {({ route }) => (
         <ScreenFrame above={name !== "sync" && <SyncStrip />}>
-          <Component key={recordOf(route.params)} {...route.params} />
+          {name === "expenses" ? (
+            <ExpensesScreen {...route.params} />
+          ) : (
+            <ScreenByName key={recordOf(route.params)} name={name} params={route.params} />
+          )}
         </ScreenFrame>
       )}
     </Stack.Screen>

@@ -1,4 +1,4 @@
-import { createContext, type ElementType } from "react";
+import { createContext } from "react";
 import { useWaitingCount } from "../features/approvals/inbox/inbox-counts.tsx";
 import { MAIN_GROUPS, type MenuEntry, type MenuGroup, type ScreenOutline } from "../navigation/define-screen.ts";
 import { useWorkplace } from "../session/session-context.ts";
@@ -8,7 +8,6 @@ import { useProvided } from "../use-provided.ts";
 
 export interface NamedScreen extends ScreenOutline {
   name: string;
-  Component: ElementType;
 }
 
 export interface MenuItem extends MenuEntry {

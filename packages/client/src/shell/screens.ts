@@ -17,7 +17,7 @@ import { reimbursementsScreens } from "../features/reimbursements/screens.ts";
 import { reportsScreens } from "../features/reports/screens.ts";
 import { timesheetsScreens } from "../features/timesheets/screens.ts";
 import { tripsScreens } from "../features/trips/screens.ts";
-import { defineScreen, type ScreenDefinition } from "../navigation/define-screen.ts";
+import { defineScreen } from "../navigation/define-screen.ts";
 import { MoreBadge } from "./more-badge.tsx";
 
 /** Every screen of a signed-in member. Menus list them in this order. */
@@ -43,23 +43,18 @@ export const screens = {
     title: { en: "Settings", it: "Impostazioni" },
     roles: HR_ROLES,
     menu: { group: "company", icon: Settings },
-    load: () => import("./settings-screen.tsx"),
   }),
   more: defineScreen({
     path: "more",
     title: { en: "More", it: "Altro" },
     roles: ROLES,
     menu: { group: null, icon: Ellipsis, Badge: MoreBadge },
-    load: () => import("./more-screen.tsx"),
   }),
   sync: defineScreen({
     path: "sync",
     title: { en: "Not yet sent", it: "Non ancora inviato" },
     roles: ROLES,
-    load: () => import("./sync-screen.tsx"),
   }),
 };
 
 export type ScreenName = keyof typeof screens;
-export type ScreenParams<Name extends ScreenName> =
-  (typeof screens)[Name] extends ScreenDefinition<infer Params extends object> ? Params : never;

@@ -6,15 +6,14 @@ import { createQueryClient, reloadAfterChange, reloadAfterWrite, untilUpToDate }
 import { savedCache } from "../api/saved-cache.ts";
 import type { Device } from "../device/device.ts";
 import type { Session } from "../session/create-session.ts";
-import { createQueue, type Queue } from "../sync/create-queue.ts";
-import { commands } from "./commands.ts";
+import { loadingQueue, type LoadingQueue } from "../sync/loading-queue.ts";
 
 /** All that belongs to one member on this device. Nothing in it is shared with the next person to sign in. */
 export interface Workspace {
   api: Api;
   queryClient: QueryClient;
   persistOptions: PersistQueryClientProviderProps["persistOptions"];
-  queue: Queue;
+  queue: LoadingQueue;
   /** Returns the function that stops it. */
   followChanges: () => () => void;
 }
@@ -25,18 +24,16 @@ export function createWorkspace(device: Device, session: Session, memberId: stri
   const isSignedIn = (): boolean => session.get().signedIn?.viewer.workplace?.member.id === memberId;
   const api = createApi(device, { headers, onSessionRefused: checkSession });
   const queryClient = createQueryClient();
+  const showResults = (): Promise<void> => reloadAfterWrite(queryClient).then(() => untilUpToDate(queryClient));
+  const queue = import("./writing.ts").then(({ createMemberQueue }) =>
+    createMemberQueue(device, api, memberId, showResults),
+  );
 
   return {
     api,
     queryClient,
     persistOptions: savedCache(device, memberId, isSignedIn),
-    queue: createQueue({
-      device,
-      api,
-      memberId,
-      commands,
-      showResults: () => reloadAfterWrite(queryClient).then(() => untilUpToDate(queryClient)),
-    }),
+    queue: loadingQueue(queue),
     followChanges: () =>
       followChanges(device, { headers, onChange: () => void reloadAfterChange(queryClient), onEnd: checkSession }),
   };

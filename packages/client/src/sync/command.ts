@@ -24,7 +24,7 @@ export interface Command<Payload> {
   /** Stored with each write. A payload of a new shape takes a new name, as in `punch.2`, and the old one stays. */
   name: string;
   payload: z.ZodType<Payload>;
-  plan: (stored: unknown) => WritePlan;
+  plan(payload: Payload): WritePlan;
 }
 
 export function defineCommand<Payload>(
@@ -32,5 +32,5 @@ export function defineCommand<Payload>(
   payload: z.ZodType<Payload>,
   plan: (payload: Payload) => WritePlan,
 ): Command<Payload> {
-  return { name, payload, plan: (stored) => plan(payload.parse(stored)) };
+  return { name, payload, plan };
 }

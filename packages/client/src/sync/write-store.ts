@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { refusalDetails } from "../api/create-api.ts";
+import { refusalDetails } from "../api/refusal-details.ts";
 import type { DurableStore } from "../device/device.ts";
 import type { Command, WritePlan } from "./command.ts";
 
@@ -58,7 +58,8 @@ export function writeStore(storage: DurableStore, memberId: string, commands: Co
   function withPlan(write: StoredWrite): PlannedWrite {
     const command = commands.find(({ name }) => name === write.command);
     if (!command) throw new Error(`The command ${write.command} is not in the list of commands.`);
-    return { ...write, plan: command.plan(write.payload) };
+    const payload = command.payload.parse(write.payload);
+    return { ...write, payload, plan: command.plan(payload) };
   }
 
   async function read(place: Place): Promise<PlannedWrite | null> {

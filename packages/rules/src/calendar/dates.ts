@@ -12,6 +12,9 @@ export interface Period {
   end: CalendarDate;
 }
 
+/** Matches a date in the years that the app takes, 1900 to 2199. */
+export const IN_KNOWN_YEARS = /^(19|20|21)\d\d-/;
+
 const DAY_MS = 86_400_000;
 
 export function addDays(date: CalendarDate, days: number): CalendarDate {

@@ -6,8 +6,6 @@ import { Refusal } from "../refusals/refusal.ts";
 
 export const CATEGORY_KINDS = ["purchase", "mileage", "allowance"] as const;
 export const PAYMENT_METHODS = ["card", "cash", "transfer"] as const;
-export const EXPENSE_GROUPINGS = ["month", "project", "customer", "trip"] as const;
-export type ExpenseGrouping = (typeof EXPENSE_GROUPINGS)[number];
 
 /** What a receipt can fill in. */
 export const SUGGESTED_FIELDS = ["amount", "currency", "date", "merchant", "categoryId"] as const;
@@ -88,16 +86,6 @@ export function checkExpense({ amount, vat, journey }: Pick<ExpenseFacts, "amoun
   }
   if (!journey && amount === 0) throw new Refusal("MUST_BE_ABOVE_ZERO", { field: "amount" });
   if (amount !== null && vat !== null && vat > amount) throw new Refusal("VAT_ABOVE_AMOUNT", { field: "vat" });
-}
-
-/** The route, the merchant or the category. Empty for a draft that has none of them. */
-export function titleOf({
-  journey,
-  merchant,
-  category,
-}: Pick<ExpenseFacts, "journey" | "merchant"> & { category: { name: string } | null }): string {
-  const route = [journey?.from, journey?.to].filter(Boolean).join(" – ");
-  return route || merchant || (category?.name ?? "");
 }
 
 export const reportInput = z.object({

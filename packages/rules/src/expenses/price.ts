@@ -49,14 +49,6 @@ export function priceOf(expense: Unpriced, { tableRate, perKm }: AppliedRates, a
   };
 }
 
-export function isRateMissing({
-  amount,
-  journey,
-  amountBase,
-}: Pick<ExpenseFacts, "amount" | "journey" | "amountBase">): boolean {
-  return amountBase === null && (amount !== null || journey !== null);
-}
-
 type Line = Pick<ExpenseFacts, "amountBase" | "prepaid">;
 
 /** A total is the sum of its printed lines. What the company paid itself is not due to the employee. */

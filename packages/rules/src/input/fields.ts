@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { IN_KNOWN_YEARS } from "../calendar/dates.ts";
 
 /** PostgreSQL cannot store the NUL character, so no text may hold one. */
 export function optionalText(maxLength: number): z.ZodString {
@@ -17,6 +18,6 @@ export const nameField = requiredText(120);
 export const noteField = optionalText(2000);
 export const idField = z.guid();
 export const emailField = z.string().trim().toLowerCase().max(254).pipe(z.email());
-export const dateField = z.iso.date().regex(/^(19|20|21)/);
+export const dateField = z.iso.date().regex(IN_KNOWN_YEARS);
 export const monthField = z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/);
 export const yearField = z.int().min(1900).max(2199);

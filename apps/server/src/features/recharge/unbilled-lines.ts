@@ -1,6 +1,6 @@
 import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import { checkPeriod, type CalendarDate } from "@hr/rules/calendar/dates";
-import { titleOf } from "@hr/rules/expenses/expense";
+import { titleOf } from "@hr/rules/expenses/listing";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import type { StatementScope } from "@hr/rules/recharge/statement";
 import { sql } from "kysely";

@@ -1,6 +1,7 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
-import { titleOf, type Journey } from "@hr/rules/expenses/expense";
+import type { Journey } from "@hr/rules/expenses/expense";
+import { titleOf } from "@hr/rules/expenses/listing";
 import { bookAmendment, bookExpense, type Booking } from "@hr/rules/reimbursements/payment";
 import { sql, type Expression, type NotNull, type SelectQueryBuilder } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";

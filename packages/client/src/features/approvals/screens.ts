@@ -10,38 +10,32 @@ export const approvalsScreens = {
     title: { en: "Inbox", it: "Richieste" },
     roles: EMPLOYEE_ROLES,
     menu: { group: "team", icon: Inbox, roles: MANAGING_ROLES, Badge: InboxBadge },
-    load: () => import("./inbox/inbox-screen.tsx"),
   }),
   request: defineScreen({
     path: "requests/:subject/:id",
     title: { en: "Request", it: "Richiesta" },
     roles: EMPLOYEE_ROLES,
-    load: () => import("./request/request-screen.tsx"),
   }),
   approvalSettings: defineScreen({
     path: "inbox/settings",
     title: { en: "Delegates and steps", it: "Deleghe e passaggi" },
     roles: EMPLOYEE_ROLES,
     menu: { group: "account", icon: Workflow, roles: ["manager"] },
-    load: () => import("./settings/approval-settings-screen.tsx"),
   }),
   teamWorkflow: defineScreen({
     path: "inbox/settings/:subject",
     title: { en: "Steps for your team", it: "Passaggi del tuo team" },
     roles: MANAGING_ROLES,
-    load: () => import("./workflows/team-workflow-screen.tsx"),
   }),
   workflows: defineScreen({
     path: "settings/workflows",
     title: { en: "Approval workflows", it: "Flussi di approvazione" },
     roles: HR_ROLES,
     menu: { group: "companySettings", icon: Workflow },
-    load: () => import("./workflows/workflows-screen.tsx"),
   }),
   workflow: defineScreen({
     path: "settings/workflows/:subject",
     title: { en: "Approval workflow", it: "Flusso di approvazione" },
     roles: HR_ROLES,
-    load: () => import("./workflows/workflow-screen.tsx"),
   }),
 };

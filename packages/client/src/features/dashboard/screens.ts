@@ -8,12 +8,10 @@ export const dashboardScreens = {
     title: { en: "Home", it: "Home" },
     roles: EMPLOYEE_ROLES,
     menu: { group: "work", icon: House },
-    load: () => import("./home-screen.tsx"),
   }),
   editHome: defineScreen({
     path: "widgets",
     title: { en: "Edit widgets", it: "Modifica i widget" },
     roles: EMPLOYEE_ROLES,
-    load: () => import("./edit/edit-screen.tsx"),
   }),
 };

@@ -1,5 +1,5 @@
 import { isEditable, type ExpenseStatus } from "@hr/rules/expenses/lifecycle";
-import { isRateMissing } from "@hr/rules/expenses/price";
+import { isRateMissing } from "@hr/rules/expenses/listing";
 import { bestReading } from "@hr/rules/receipts/reading-state";
 import type { ReactNode } from "react";
 import { useUnsentWrites } from "../../sync/queue-context.ts";

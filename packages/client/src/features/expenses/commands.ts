@@ -1,7 +1,9 @@
-import { expenseFacts, inputOf, titleOf, untouchedFields } from "@hr/rules/expenses/expense";
+import { expenseFacts, inputOf, untouchedFields } from "@hr/rules/expenses/expense";
+import { titleOf } from "@hr/rules/expenses/listing";
 import { z } from "zod";
 import { graphql } from "../../api/graphql.ts";
 import { defineCommand } from "../../sync/command.ts";
+import { DELETE_EXPENSE_NAME, SAVE_EXPENSE_NAME } from "./command-names.ts";
 
 const SAVE_EXPENSE = graphql(`
   mutation SaveExpense($write: WriteInput!, $input: ExpenseInput!) {
@@ -19,7 +21,7 @@ const DELETE_EXPENSE = graphql(`
 const draft = expenseFacts.extend({ id: z.string(), editedFrom: z.string().nullable(), untouched: untouchedFields });
 export type Draft = z.output<typeof draft>;
 
-export const saveExpenseCommand = defineCommand("saveExpense.1", draft, (expense) => ({
+export const saveExpenseCommand = defineCommand(SAVE_EXPENSE_NAME, draft, (expense) => ({
   send: (api, write) => api.request(SAVE_EXPENSE, { write, input: inputOf(expense) }),
   describe(format) {
     const amount = expense.amount === null ? "" : format.money(expense.amount, expense.currency);
@@ -30,7 +32,7 @@ export const saveExpenseCommand = defineCommand("saveExpense.1", draft, (expense
   path: `/expense/${expense.id}`,
 }));
 
-export const deleteExpenseCommand = defineCommand("deleteExpense.1", z.object({ id: z.string() }), ({ id }) => ({
+export const deleteExpenseCommand = defineCommand(DELETE_EXPENSE_NAME, z.object({ id: z.string() }), ({ id }) => ({
   send: (api, write) => api.request(DELETE_EXPENSE, { write, id }),
   describe: () => ({ en: "Deleting an expense", it: "Eliminazione di una spesa" }),
   changes: id,

@@ -5,7 +5,6 @@ import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Scale from "lucide-react-native/icons/scale";
 import Tags from "lucide-react-native/icons/tags";
 import { defineScreen } from "../../navigation/define-screen.ts";
-import ExpensesScreen from "./list/expenses-screen.tsx";
 
 export const expensesScreens = {
   expenses: defineScreen({
@@ -13,65 +12,54 @@ export const expensesScreens = {
     title: { en: "Expenses", it: "Spese" },
     roles: EMPLOYEE_ROLES,
     menu: { group: "work", icon: ReceiptText },
-    // It also brings most of the ui kit into the first script, which saves other screens some twenty requests.
-    Component: ExpensesScreen,
   }),
   expense: defineScreen({
     path: "expense/:id?",
     title: { en: "Expense", it: "Spesa" },
     roles: EMPLOYEE_ROLES,
-    load: () => import("./expense-screen.tsx"),
   }),
   amendExpense: defineScreen({
     path: "expense/:id/amend",
     title: { en: "Amend expense", it: "Rettifica spesa" },
     roles: HR_ROLES,
-    load: () => import("./amendments/amend-screen.tsx"),
   }),
   expenseReports: defineScreen({
     path: "expense-reports",
     title: { en: "Expense reports", it: "Note spese" },
     roles: EMPLOYEE_ROLES,
-    load: () => import("./expense-reports/reports-screen.tsx"),
   }),
   expenseReport: defineScreen({
     path: "expense-reports/:id",
     title: { en: "Expense report", it: "Nota spese" },
     roles: EMPLOYEE_ROLES,
-    load: () => import("./expense-reports/report-screen.tsx"),
   }),
   editExpenseReport: defineScreen({
     path: "edit-expense-report/:id?",
     title: { en: "Pick expenses", it: "Scegli le spese" },
     roles: EMPLOYEE_ROLES,
-    load: () => import("./expense-reports/edit-report-screen.tsx"),
   }),
   expenseCategories: defineScreen({
     path: "settings/expense-categories",
     title: { en: "Expense categories", it: "Categorie di spesa" },
     roles: HR_ROLES,
     menu: { group: "moneySettings", icon: Tags },
-    load: () => import("./settings/categories-screen.tsx"),
   }),
   expensePolicies: defineScreen({
     path: "settings/expense-policies",
     title: { en: "Expense policies", it: "Regole di spesa" },
     roles: HR_ROLES,
     menu: { group: "moneySettings", icon: Scale },
-    load: () => import("./settings/policies-screen.tsx"),
   }),
   mileageRates: defineScreen({
     path: "settings/mileage-rates",
     title: { en: "Mileage rates", it: "Tariffe chilometriche" },
     roles: HR_ROLES,
     menu: { group: "moneySettings", icon: Car },
-    load: () => import("./settings/mileage-rates-screen.tsx"),
   }),
   currencyRates: defineScreen({
     path: "settings/currency-rates",
     title: { en: "Exchange rates", it: "Cambi" },
     roles: HR_ROLES,
     menu: { group: "moneySettings", icon: Coins },
-    load: () => import("./settings/currency-rates-screen.tsx"),
   }),
 };

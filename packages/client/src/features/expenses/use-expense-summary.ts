@@ -1,4 +1,5 @@
-import { titleOf, type ExpenseFacts } from "@hr/rules/expenses/expense";
+import type { ExpenseFacts } from "@hr/rules/expenses/expense";
+import { titleOf } from "@hr/rules/expenses/listing";
 import { useWorkplace } from "../../session/session-context.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { useExpenseText } from "./text.ts";

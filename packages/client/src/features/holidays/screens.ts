@@ -8,18 +8,15 @@ export const holidaysScreens = {
     title: { en: "Holidays", it: "Festività" },
     roles: HR_ROLES,
     menu: { group: "timeSettings", icon: CalendarHeart },
-    load: () => import("./holidays-screen.tsx"),
   }),
   holiday: defineScreen({
     path: "settings/holiday/:id?",
     title: { en: "Holiday", it: "Festività" },
     roles: HR_ROLES,
-    load: () => import("./holiday-screen.tsx"),
   }),
   importHolidays: defineScreen({
     path: "settings/holidays/import",
     title: { en: "Import public holidays", it: "Importa le festività" },
     roles: HR_ROLES,
-    load: () => import("./import-holidays-screen.tsx"),
   }),
 };

@@ -9,18 +9,15 @@ export const notificationsScreens = {
     title: { en: "Notices", it: "Notifiche" },
     roles: ROLES,
     menu: { group: "work", icon: Bell, Badge: UnreadBadge },
-    load: () => import("./notices-screen.tsx"),
   }),
   clockReminders: defineScreen({
     path: "notices/reminders",
     title: { en: "Clocking reminders", it: "Promemoria di timbratura" },
     roles: EMPLOYEE_ROLES,
-    load: () => import("./phone/reminders-screen.tsx"),
   }),
   noticePreferences: defineScreen({
     path: "notices/preferences",
     title: { en: "Notice preferences", it: "Preferenze di notifica" },
     roles: ROLES,
-    load: () => import("./preferences-screen.tsx"),
   }),
 };

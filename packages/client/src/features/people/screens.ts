@@ -8,36 +8,30 @@ export const peopleScreens = {
     title: { en: "People", it: "Persone" },
     roles: HR_ROLES,
     menu: { group: "company", icon: Users },
-    load: () => import("./people-screen.tsx"),
   }),
   invitePerson: defineScreen({
     path: "people/invite",
     title: { en: "Invite someone", it: "Invita una persona" },
     roles: HR_ROLES,
-    load: () => import("./invite-screen.tsx"),
   }),
   importPeople: defineScreen({
     path: "people/import",
     title: { en: "Import people", it: "Importa persone" },
     roles: HR_ROLES,
-    load: () => import("./import-people-screen.tsx"),
   }),
   person: defineScreen({
     path: "person/:id",
     title: { en: "Person", it: "Scheda persona" },
     roles: HR_ROLES,
-    load: () => import("./person/person-screen.tsx"),
   }),
   personDetails: defineScreen({
     path: "person/:id/details",
     title: { en: "Edit details", it: "Modifica i dati" },
     roles: HR_ROLES,
-    load: () => import("./person/details-screen.tsx"),
   }),
   personTerms: defineScreen({
     path: "person/:id/terms/:from?",
     title: { en: "Site and hours", it: "Sede e orario" },
     roles: HR_ROLES,
-    load: () => import("./terms/terms-screen.tsx"),
   }),
 };

@@ -8,18 +8,15 @@ export const rechargeScreens = {
     title: { en: "Recharge", it: "Riaddebiti" },
     roles: MANAGING_ROLES,
     menu: { group: "team", icon: HandCoins },
-    load: () => import("./recharge-screen.tsx"),
   }),
   draftStatement: defineScreen({
     path: "recharge/:customerId/:start/:end",
     title: { en: "To bill", it: "Da fatturare" },
     roles: MANAGING_ROLES,
-    load: () => import("./draft-screen.tsx"),
   }),
   billedStatement: defineScreen({
     path: "recharge/:id",
     title: { en: "Statement", it: "Prospetto" },
     roles: HR_ROLES,
-    load: () => import("./billed-screen.tsx"),
   }),
 };

@@ -9,43 +9,36 @@ export const reimbursementsScreens = {
     title: { en: "Payments", it: "Pagamenti" },
     roles: HR_ROLES,
     menu: { group: "company", icon: Banknote },
-    load: () => import("./runs/payments-screen.tsx"),
   }),
   newPaymentRun: defineScreen({
     path: "new-payment-run",
     title: { en: "New payment run", it: "Nuova distinta" },
     roles: HR_ROLES,
-    load: () => import("./runs/new-run-screen.tsx"),
   }),
   paymentRun: defineScreen({
     path: "payments/:id",
     title: { en: "Payment run", it: "Distinta" },
     roles: HR_ROLES,
-    load: () => import("./runs/run-screen.tsx"),
   }),
   paymentSettings: defineScreen({
     path: "settings/payments",
     title: { en: "Bank and accounting", it: "Banca e contabilità" },
     roles: HR_ROLES,
     menu: { group: "moneySettings", icon: Landmark },
-    load: () => import("./settings/payment-settings-screen.tsx"),
   }),
   bankAccount: defineScreen({
     path: "bank-account/:memberId?",
     title: { en: "Bank account", it: "Conto bancario" },
     roles: EMPLOYEE_ROLES,
-    load: () => import("./settings/bank-account-screen.tsx"),
   }),
   reimbursements: defineScreen({
     path: "reimbursements",
     title: { en: "Reimbursements", it: "Rimborsi" },
     roles: EMPLOYEE_ROLES,
-    load: () => import("./reimbursements-screen.tsx"),
   }),
   reimbursement: defineScreen({
     path: "reimbursements/:id",
     title: { en: "Reimbursement", it: "Rimborso" },
     roles: EMPLOYEE_ROLES,
-    load: () => import("./reimbursement-screen.tsx"),
   }),
 };

@@ -8,12 +8,10 @@ export const reportsScreens = {
     title: { en: "Reports", it: "Report" },
     roles: MANAGING_ROLES,
     menu: { group: "team", icon: ChartColumn },
-    load: () => import("./reports-screen.tsx"),
   }),
   reportRecords: defineScreen({
     path: "reports/records",
     title: { en: "Records", it: "Dettaglio" },
     roles: MANAGING_ROLES,
-    load: () => import("./records-screen.tsx"),
   }),
 };

@@ -1,4 +1,5 @@
-import { nextReportStatus, type ExpenseStatus, type ReportEvent } from "@hr/rules/expenses/lifecycle";
+import type { ExpenseStatus } from "@hr/rules/expenses/lifecycle";
+import { nextReportStatus, type ReportEvent } from "@hr/rules/expenses/report-lifecycle";
 import type { OrganisationContext } from "../../../context/context.ts";
 import { reportTripSpend } from "../trip-spend.ts";
 

@@ -1,4 +1,4 @@
-import { nextReportStatus } from "@hr/rules/expenses/lifecycle";
+import { nextReportStatus } from "@hr/rules/expenses/report-lifecycle";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { Db } from "../../../database/database.ts";
 

@@ -1,4 +1,4 @@
-import { titleOf } from "@hr/rules/expenses/expense";
+import { titleOf } from "@hr/rules/expenses/listing";
 import { obstacleOf } from "@hr/rules/expenses/review";
 import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed } from "../../../context/permissions.ts";

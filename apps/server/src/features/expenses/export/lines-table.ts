@@ -1,6 +1,6 @@
 import { formatDate } from "@hr/rules/calendar/format-dates";
 import { amendmentsInForce } from "@hr/rules/expenses/amendments";
-import { titleOf } from "@hr/rules/expenses/expense";
+import { titleOf } from "@hr/rules/expenses/listing";
 import type { Decimal } from "@hr/rules/input/typed-number";
 import { DEFAULT_LOCALES } from "@hr/rules/language";
 import { formatMoney, type MinorUnits } from "@hr/rules/money/currency";

@@ -1,5 +1,5 @@
 import { formatDate, formatPeriod } from "@hr/rules/calendar/format-dates";
-import { titleOf } from "@hr/rules/expenses/expense";
+import { titleOf } from "@hr/rules/expenses/listing";
 import { totalsOf } from "@hr/rules/expenses/price";
 import { DEFAULT_LOCALES } from "@hr/rules/language";
 import { formatMoney, type MinorUnits } from "@hr/rules/money/currency";

@@ -1,5 +1,5 @@
 import { amendmentsInForce } from "@hr/rules/expenses/amendments";
-import { titleOf } from "@hr/rules/expenses/expense";
+import { titleOf } from "@hr/rules/expenses/listing";
 import { totalsOf } from "@hr/rules/expenses/price";
 import type { Decimal } from "@hr/rules/input/typed-number";
 import { offMainThread } from "../../../exports/off-main-thread.ts";

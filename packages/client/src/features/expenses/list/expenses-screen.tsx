@@ -1,10 +1,10 @@
-import type { ExpenseGrouping } from "@hr/rules/expenses/expense";
-import { groupKeyOf, type ExpenseFilter } from "@hr/rules/expenses/filter";
+import type { ExpenseFilter } from "@hr/rules/expenses/filter";
+import { groupKeyOf, type ExpenseGrouping } from "@hr/rules/expenses/listing";
 import { sumOf } from "@hr/rules/sum";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
-import { useState, type ReactNode } from "react";
+import { lazy, useDeferredValue, useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { List, type ListGroup } from "../../../ui/list.tsx";
 import { Screen } from "../../../ui/screen.tsx";
@@ -14,10 +14,12 @@ import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
 import { useExpenseOptions } from "../use-expense-options.ts";
 import { useExpenseSummary } from "../use-expense-summary.ts";
-import { CaptureActions } from "./capture-actions.tsx";
 import { ListControls, ListSummary } from "./list-header.tsx";
 import { useListText } from "./text.ts";
 import { useExpenseList } from "./use-expense-list.ts";
+
+// This screen comes with the shell. Its footer queues writes, so that comes with the queue.
+const CaptureActions = lazy(async () => ({ default: (await import("../../../shell/writing.ts")).CaptureActions }));
 
 export default function ExpensesScreen(): ReactNode {
   const t = useListText();
@@ -25,17 +27,18 @@ export default function ExpensesScreen(): ReactNode {
   const format = useFormat();
   const navigator = useNavigator();
   const summaryOf = useExpenseSummary();
-  const money = useAccountingMoney();
+  const { currency } = useWorkplace().organisation;
   const [groupBy, setGroupBy] = useState<ExpenseGrouping>("month");
   const [filter, setFilter] = useState<ExpenseFilter>({});
   const { expenses, totals } = useExpenseList(groupBy, filter);
-  const options = useExpenseOptions().data;
+  // Deferred, so that the rows do not wait for the footer.
+  const options = useDeferredValue(useExpenseOptions().data ?? null, null);
   const isFiltered = Object.values(filter).some(Boolean);
 
   function groupOf(expense: Expense): ListGroup {
     const key = groupKeyOf(expense, groupBy);
     const title = groupBy === "month" ? format.month(key) : (expense[groupBy]?.name ?? t(groupBy));
-    return { key, title, value: totals && money.format(totals.get(key) ?? 0) };
+    return { key, title, value: totals && format.money(totals.get(key) ?? 0, currency) };
   }
 
   const empty = isFiltered
@@ -54,7 +57,7 @@ export default function ExpensesScreen(): ReactNode {
           <>
             <ListSummary
               isFiltered={isFiltered}
-              total={totals ? money.format(sumOf([...totals.values()], Number)) : "—"}
+              total={totals ? format.money(sumOf([...totals.values()], Number), currency) : "—"}
             />
             <ListControls groupBy={groupBy} filter={filter} onGroupBy={setGroupBy} onFilter={setFilter} />
           </>

@@ -1,6 +1,6 @@
+import { IN_KNOWN_YEARS } from "@hr/rules/calendar/dates";
 import type { ExpenseFilter } from "@hr/rules/expenses/filter";
 import { EXPENSE_STATUSES } from "@hr/rules/expenses/lifecycle";
-import { dateField } from "@hr/rules/input/fields";
 import { useState, type ReactNode } from "react";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
@@ -18,6 +18,11 @@ interface Props {
   onClose: () => void;
 }
 
+/** A picker gives nothing or a real date, but its year may be half typed. */
+function dateOrNone(picked: ExpenseFilter["start"]): string | undefined {
+  return picked && IN_KNOWN_YEARS.test(picked) ? picked : undefined;
+}
+
 export function FilterSheet({ filter: initial, onChange, onClose }: Props): ReactNode {
   const t = useListText();
   const words = useExpenseText();
@@ -27,7 +32,7 @@ export function FilterSheet({ filter: initial, onChange, onClose }: Props): Reac
   const any = { value: null, label: t("any") };
 
   function apply({ start, end, ...rest }: ExpenseFilter): void {
-    onChange({ ...rest, start: dateField.safeParse(start).data, end: dateField.safeParse(end).data });
+    onChange({ ...rest, start: dateOrNone(start), end: dateOrNone(end) });
     onClose();
   }
 

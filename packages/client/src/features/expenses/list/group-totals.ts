@@ -1,5 +1,4 @@
-import type { ExpenseGrouping } from "@hr/rules/expenses/expense";
-import { groupKeyOf } from "@hr/rules/expenses/filter";
+import { groupKeyOf, type ExpenseGrouping } from "@hr/rules/expenses/listing";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import { sumOf } from "@hr/rules/sum";
 import type { ResultOf } from "gql.tada";

@@ -1,5 +1,5 @@
-import { EXPENSE_GROUPINGS, type ExpenseGrouping } from "@hr/rules/expenses/expense";
 import type { ExpenseFilter } from "@hr/rules/expenses/filter";
+import { EXPENSE_GROUPINGS, type ExpenseGrouping } from "@hr/rules/expenses/listing";
 import FileText from "lucide-react-native/icons/file-text";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { useState, type ReactNode } from "react";

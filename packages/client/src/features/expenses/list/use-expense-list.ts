@@ -1,5 +1,5 @@
-import type { ExpenseGrouping } from "@hr/rules/expenses/expense";
-import { groupKeyOf, matchesFilter, type ExpenseFilter } from "@hr/rules/expenses/filter";
+import type { ExpenseFilter } from "@hr/rules/expenses/filter";
+import { groupKeyOf, matchesFilter, type ExpenseGrouping } from "@hr/rules/expenses/listing";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";

@@ -1,0 +1,47 @@
+// What a list of expenses needs. The web app loads it before zod, so it imports no schema.
+import { monthOf } from "../calendar/dates.ts";
+import type { ExpenseFacts } from "./expense.ts";
+import type { ExpenseFilter } from "./filter.ts";
+import type { ExpenseLine } from "./review.ts";
+
+export const EXPENSE_GROUPINGS = ["month", "project", "customer", "trip"] as const;
+export type ExpenseGrouping = (typeof EXPENSE_GROUPINGS)[number];
+
+/** The month or the id that an expense is listed under. Empty for one with no project, customer or trip. */
+export function groupKeyOf(expense: ExpenseLine, grouping: ExpenseGrouping): string {
+  return grouping === "month" ? monthOf(expense.date) : (expense[grouping]?.id ?? "");
+}
+
+/** For expenses that have not reached the server, whose query filters the rest. */
+export function matchesFilter(
+  expense: ExpenseLine,
+  { search, status, categoryId, start, end }: ExpenseFilter,
+): boolean {
+  const { date, merchant, note, journey, category, project, customer, trip } = expense;
+  const words = [merchant, note, journey?.from, journey?.to, category?.name, project?.name, customer?.name, trip?.name];
+  return (
+    (!search || words.join(" ").toLowerCase().includes(search.trim().toLowerCase())) &&
+    (!status || expense.status === status) &&
+    (!categoryId || category?.id === categoryId) &&
+    (!start || date >= start) &&
+    (!end || date <= end)
+  );
+}
+
+/** The route, the merchant or the category. Empty for a draft that has none of them. */
+export function titleOf({
+  journey,
+  merchant,
+  category,
+}: Pick<ExpenseFacts, "journey" | "merchant"> & { category: { name: string } | null }): string {
+  const route = [journey?.from, journey?.to].filter(Boolean).join(" – ");
+  return route || merchant || (category?.name ?? "");
+}
+
+export function isRateMissing({
+  amount,
+  journey,
+  amountBase,
+}: Pick<ExpenseFacts, "amount" | "journey" | "amountBase">): boolean {
+  return amountBase === null && (amount !== null || journey !== null);
+}
