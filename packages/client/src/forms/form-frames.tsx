@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useFailureText } from "../refusals/use-failure-text.ts";
 import { useCommonText } from "../text/common-text.ts";
 import { Banner } from "../ui/banner.tsx";
@@ -49,21 +49,21 @@ function FormFooter({ form, action, destructive, otherActions }: Omit<Props, "ch
   );
 }
 
-/** A form that fills a screen. Leaving it with unsaved changes asks first. */
-export function FormScreen({ children, ...footer }: Props): ReactNode {
+function useConfirmDiscard(): () => Promise<boolean> {
   const t = useCommonText();
   const confirm = useConfirm();
+  return () =>
+    confirm({ title: t("discardTitle"), message: t("discardMessage"), action: t("discard"), destructive: true });
+}
+
+/** A form that fills a screen. Leaving it with unsaved changes asks first. */
+export function FormScreen({ children, ...footer }: Props): ReactNode {
+  const confirmDiscard = useConfirmDiscard();
   const navigation = useNavigation();
   const { form } = footer;
 
   usePreventRemove(form.unsaved && !form.busy, ({ data }) => {
-    const question = {
-      title: t("discardTitle"),
-      message: t("discardMessage"),
-      action: t("discard"),
-      destructive: true,
-    };
-    void confirm(question).then((yes) => yes && navigation.dispatch(data.action));
+    void confirmDiscard().then((yes) => yes && navigation.dispatch(data.action));
   });
 
   return (
@@ -80,24 +80,15 @@ export function FormSheet({
   children,
   ...footer
 }: Props & { title: string; onClose: () => void }): ReactNode {
-  const t = useCommonText();
-  const [asking, setAsking] = useState(false);
+  const confirmDiscard = useConfirmDiscard();
   const { form } = footer;
-  const question = (
-    <>
-      <Banner tone="warning" title={t("discardTitle")} message={t("discardMessage")} />
-      <Actions>
-        <Button kind="secondary" label={t("cancel")} onPress={() => setAsking(false)} />
-        <Button kind="danger" label={t("discard")} onPress={onClose} />
-      </Actions>
-    </>
-  );
+
+  function askToClose(): void {
+    void confirmDiscard().then((yes) => yes && onClose());
+  }
+
   return (
-    <Sheet
-      title={title}
-      onClose={form.unsaved ? () => setAsking(true) : onClose}
-      footer={asking ? question : <FormFooter {...footer} />}
-    >
+    <Sheet title={title} onClose={form.unsaved ? askToClose : onClose} footer={<FormFooter {...footer} />}>
       <FailureContext value={form.failure}>{children}</FailureContext>
     </Sheet>
   );
