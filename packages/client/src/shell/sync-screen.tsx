@@ -77,7 +77,7 @@ function FailedWrite({ write, title }: { write: QueuedWrite; title: string }): R
   return (
     <Section padded>
       <Text variant="strong">{title}</Text>
-      <Banner tone="bad" message={refusal ? failureText(new Refusal(refusal.code, refusal)) : t("keepsFailing")} />
+      <Banner tone="bad" message={refusal ? failureText(Refusal.from(refusal)) : t("keepsFailing")} />
       <Actions>
         <Button kind="danger" label={common("discard")} onPress={discard} />
         <Button kind="secondary" label={common("tryAgain")} onPress={() => queue.resend(write)} />

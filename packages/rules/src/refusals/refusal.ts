@@ -15,6 +15,11 @@ export class Refusal extends Error {
   readonly field: string | undefined;
   readonly values: RefusalValues;
 
+  /** Rebuilds one that was sent or stored as plain data. */
+  static from(details: RefusalDetails & { code: RefusalCode }): Refusal {
+    return new Refusal(details.code, details);
+  }
+
   constructor(code: RefusalCode, { field, values = {} }: RefusalDetails = {}) {
     super(code);
     this.name = "Refusal";

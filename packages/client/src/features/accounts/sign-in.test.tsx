@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { screen, waitFor } from "@testing-library/react-native";
 import { invite } from "../../../../../apps/server/test/builders/people.ts";
-import { choose, fill, launch, openApp, press, restart, server, signIn } from "../../../test/phone-app.tsx";
+import { choose, fill, launch, openApp, openTab, press, restart, server, signIn } from "../../../test/phone-app.tsx";
 import { aPhone } from "../../../test/test-phone.tsx";
 import { readStoredSession, storeSession } from "../../session/stored-session.ts";
 
@@ -69,7 +69,7 @@ test("signing out with an unsent punch warns, and erases all but that punch", as
   await screen.findByRole("button", { name: "Clock in" });
   phone.setOnline(false);
   await press("Clock in");
-  await press(/More/, /^(button|tab)$/);
+  await openTab("More");
 
   await press("Sign out");
   await screen.findByText("1 change has not been sent");

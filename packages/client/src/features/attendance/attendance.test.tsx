@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { aPunch, dayOf, daysAgo } from "../../../../../apps/server/test/builders/attendance.ts";
 import { changeTerms } from "../../../../../apps/server/test/builders/people.ts";
-import { fill, gone, openApp, press, server } from "../../../test/phone-app.tsx";
+import { fill, gone, openApp, press, server, switchOn } from "../../../test/phone-app.tsx";
 
 test("a double tap is one punch", async () => {
   const { employee } = await server.aCompany();
@@ -33,7 +33,7 @@ test("a smart-working day takes one of the days left, and earns no voucher", asy
   const { employee } = await server.aCompany();
   await openApp(employee, "/clock");
 
-  await fireEvent(await screen.findByLabelText("Smart working"), "valueChange", true);
+  await switchOn("Smart working");
 
   expect(await screen.findByText(/^7 days left/)).toBeOnTheScreen();
   expect(screen.getByText("No meal voucher on a smart-working day")).toBeOnTheScreen();

@@ -9,6 +9,6 @@ export async function untilSent(queue: Queue, expenseIds: string[]): Promise<voi
   if (!onlineManager.isOnline()) throw new Outage("offline");
   const left = await queue.flush((write) => expenseIds.some((id) => concerns(write, id)));
   const refusal = left.find((write) => write.refusal)?.refusal;
-  if (refusal) throw new Refusal(refusal.code, refusal);
+  if (refusal) throw Refusal.from(refusal);
   if (left.length > 0) throw new Outage("unreachable");
 }

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { aPattern, deactivate, TERMS } from "../../../../../apps/server/test/builders/people.ts";
-import { choose, fill, openApp, press, server } from "../../../test/phone-app.tsx";
+import { choose, fill, openApp, press, server, switchOn } from "../../../test/phone-app.tsx";
 
 test("reactivating someone reminds HR of their leaving date", async () => {
   const { hr, employee } = await server.aCompany();
@@ -47,7 +47,7 @@ test("someone is made exempt from clocking in their terms", async () => {
   await openApp(hr, `/person/${employee.id}`);
 
   await press("Change from a date");
-  await fireEvent(await screen.findByLabelText("Exempt from clocking"), "valueChange", true);
+  await switchOn("Exempt from clocking");
   await press("Save");
 
   expect(await screen.findByText(/^From .* · Exempt from clocking$/)).toBeOnTheScreen();

@@ -76,6 +76,6 @@ function ReceiptRow({
 function UploadState({ write: { state, refusal } }: { write: QueuedWrite }): ReactNode {
   const t = useReceiptsText();
   const failureText = useFailureText();
-  if (refusal) return <FieldNote error={failureText(new Refusal(refusal.code, refusal))} />;
+  if (refusal) return <FieldNote error={failureText(Refusal.from(refusal))} />;
   return state === "retrying" ? <FieldNote hint={t("uploadFailed")} /> : <WriteBadge state={state} />;
 }

@@ -3,16 +3,17 @@ import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import type { ReactNode } from "react";
-import { Linking, Pressable } from "react-native";
+import { Linking } from "react-native";
 import { useDevice } from "../../device/device-context.ts";
 import type { KeptFile, Photos } from "../../device/device.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { Icon } from "../../ui/icon.tsx";
 import { Inline, Stack } from "../../ui/stack.tsx";
+import { TapArea } from "../../ui/tap-area.tsx";
 import { Text } from "../../ui/text.tsx";
 import { radius, space, themedStyles, useIsWide } from "../../ui/theme.ts";
-import { usePress, type PressHandler } from "../../ui/use-press.ts";
+import type { PressHandler } from "../../ui/use-press.ts";
 import { RECEIPT_MEDIA_TYPES } from "./receipt.ts";
 import { useReceiptsText } from "./text.ts";
 import { useCamera } from "./use-camera.ts";
@@ -74,14 +75,8 @@ interface SourceProps {
 
 function Source({ icon, label, hint, lit, onPress }: SourceProps): ReactNode {
   const styles = useStyles();
-  const { press, busy } = usePress(onPress);
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={press}
-      style={({ pressed }) => [styles.source, (pressed || busy || lit) && styles.lit]}
-    >
+    <TapArea label={label} style={[styles.source, lit && styles.lit]} activeStyle={styles.lit} onPress={onPress}>
       <Icon icon={icon} colour="accent" size={22} />
       <Text variant="label" colour="accent" align="center">
         {label}
@@ -91,7 +86,7 @@ function Source({ icon, label, hint, lit, onPress }: SourceProps): ReactNode {
           {hint}
         </Text>
       ) : null}
-    </Pressable>
+    </TapArea>
   );
 }
 

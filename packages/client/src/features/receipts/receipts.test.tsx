@@ -1,12 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
+import { aimAt } from "../../../test/expense-steps.ts";
 import { fill, openApp, press, restart, server } from "../../../test/phone-app.tsx";
 
 async function startExpenseWithPhotoAtHand() {
   const { employee } = await server.aCompany();
   const phone = await openApp(employee, "/expenses");
-  phone.chosenFiles = [{ name: "photo.png", mediaType: "image/png", bytes: PHOTO }];
+  aimAt(phone);
   await press("Add expense");
   await fill("Amount", "30");
   return { employee, phone };

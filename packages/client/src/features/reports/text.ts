@@ -22,7 +22,7 @@ export const useReportsText = defineText("reports", {
   thenGroupedBy: { en: "Then by {{grouping}}", it: "Poi per {{grouping}}" },
   noSecondGrouping: { en: "No second grouping", it: "Nessun secondo raggruppamento" },
   filter: { en: "Filter", it: "Filtra" },
-  removeFilter: { en: "Remove filter {{filter}}", it: "Togli il filtro {{filter}}" },
+  removeFilter: { en: "Remove filter {{filter}}", it: "Rimuovi il filtro {{filter}}" },
   archivedName: { en: "{{name}} (archived)", it: "{{name}} (in archivio)" },
   outOfSight: { en: "not in your team", it: "fuori dal tuo team" },
 
@@ -45,7 +45,7 @@ export const useReportsText = defineText("reports", {
   hoursCounted: { en: "Timesheet hours, drafts included", it: "Fogli ore, bozze incluse" },
   expensesCounted: { en: "Submitted and approved expenses", it: "Spese inviate e approvate" },
   rechargeCounted: { en: "Approved rechargeable expenses", it: "Spese riaddebitabili approvate" },
-  attendanceCounted: { en: "Time worked, clocked or credited", it: "Ore lavorate, timbrate o riconosciute" },
+  attendanceCounted: { en: "Time worked, clocked or credited", it: "Ore lavorate, timbrate o accreditate" },
   leaveCounted: { en: "Approved and pending leave", it: "Assenze approvate e in attesa" },
 
   saveReport: { en: "Save report", it: "Salva report" },

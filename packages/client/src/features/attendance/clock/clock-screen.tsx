@@ -21,7 +21,7 @@ import { useClock, type Clock } from "./use-clock.ts";
 
 export default function ClockScreen(): ReactNode {
   const t = useClockText();
-  const shared = useAttendanceText();
+  const words = useAttendanceText();
   const navigator = useNavigator();
   const clock = useClock();
   const { day, loaded, outOfTouch } = clock;
@@ -44,7 +44,7 @@ export default function ClockScreen(): ReactNode {
           <Section>
             <Row
               icon={Pencil}
-              title={isExempt ? t("recordExtra") : shared("correct")}
+              title={isExempt ? t("recordExtra") : words("correct")}
               onPress={() => navigator.open("attendanceCorrection", { date })}
             />
             <Row icon={CalendarCheck} title={t("month")} onPress={() => navigator.open("attendance")} />

@@ -5,8 +5,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
-import { useFormat } from "../../../text/use-format.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { Banner } from "../../../ui/banner.tsx";
 import { Row } from "../../../ui/row.tsx";
@@ -27,8 +26,7 @@ import type { Report } from "./use-report.ts";
 /** With a yardstick the lines are checked as they stand now. Without one they show the warnings of their submission. */
 export function ReportLines({ report: { lines }, yardstick }: { report: Report; yardstick?: Yardstick }): ReactNode {
   const t = useReportText();
-  const format = useFormat();
-  const { currency } = useWorkplace().organisation;
+  const money = useAccountingMoney();
   const { total, due } = totalsOf(lines);
 
   return (
@@ -39,9 +37,9 @@ export function ReportLines({ report: { lines }, yardstick }: { report: Report; 
         ))}
       </Section>
       <Section>
-        {due !== total && <Row title={t("total")} value={format.money(total, currency)} />}
-        {due !== total && <Row title={t("prepaid")} value={format.money(due - total, currency)} />}
-        <Row title={t("due")} value={format.money(due, currency)} />
+        {due !== total && <Row title={t("total")} value={money.format(total)} />}
+        {due !== total && <Row title={t("prepaid")} value={money.format(due - total)} />}
+        <Row title={t("due")} value={money.format(due)} />
       </Section>
     </>
   );

@@ -47,6 +47,6 @@ export function useDraftWrites(id: string): DraftWrites {
     if (!neverArrived) await queue.add(deleteExpenseCommand, { id });
   }
 
-  const refusal = refused?.refusal ? new Refusal(refused.refusal.code, refused.refusal) : null;
+  const refusal = refused?.refusal ? Refusal.from(refused.refusal) : null;
   return { isQueued: saves.length > 0, refusal, newer, save, remove };
 }

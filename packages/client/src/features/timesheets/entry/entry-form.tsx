@@ -34,7 +34,7 @@ export function EntryForm({ entry, isNew = false, onTouched }: Props): ReactNode
 
   return (
     <FormScreen form={form} otherActions={!isNew && <Button kind="danger" label={common("remove")} onPress={remove} />}>
-      {refusal && <Banner tone="bad" message={failureText(new Refusal(refusal.code, refusal))} />}
+      {refusal && <Banner tone="bad" message={failureText(Refusal.from(refusal))} />}
       <form.Field name="hours">
         {(field) => <field.Text kind="figure" label={t("hours")} hint={t("hoursHint")} onSubmit={form.submit} />}
       </form.Field>
