@@ -108,5 +108,5 @@ function failureOf(cause: unknown): Refusal | Outage {
   const error = cause instanceof ClientError ? cause.response.errors?.[0] : undefined;
   if (!error) return new Outage(onlineManager.isOnline() ? "unreachable" : "offline", { cause });
   const { extensions } = error;
-  return describesRefusal(extensions) ? new Refusal(extensions.code, extensions) : new Outage("fault", { cause });
+  return describesRefusal(extensions) ? Refusal.from(extensions) : new Outage("fault", { cause });
 }

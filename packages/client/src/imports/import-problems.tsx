@@ -18,7 +18,7 @@ export function ImportProblems({ layout, report }: { layout: ImportLayout; repor
 
   function explain({ column, cell, code, values }: ImportReport["problems"][number]): string {
     const details = refusalDetails.parse({ code, values: JSON.parse(values) });
-    const reason = failureText(new Refusal(details.code, details));
+    const reason = failureText(Refusal.from(details));
     const heading = layout.columns.find(({ key }) => key === column)?.heading[language];
     if (!heading) return reason;
     return cell ? `${heading} “${cell}”: ${reason}` : `${heading}: ${reason}`;

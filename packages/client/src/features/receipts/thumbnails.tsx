@@ -1,13 +1,15 @@
 import FileText from "lucide-react-native/icons/file-text";
 import { useEffect, useState, type ReactNode } from "react";
-import { Image, Pressable, StyleSheet, View } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
 import { useApi } from "../../api/api-context.ts";
 import { graphql } from "../../api/graphql.ts";
+import { useDownload } from "../../api/use-download.ts";
 import { useDevice } from "../../device/device-context.ts";
 import type { KeptFile } from "../../device/device.ts";
 import { Icon } from "../../ui/icon.tsx";
+import { TapArea } from "../../ui/tap-area.tsx";
 import { radius, space, themedStyles } from "../../ui/theme.ts";
-import { usePress, type PressHandler } from "../../ui/use-press.ts";
+import type { PressHandler } from "../../ui/use-press.ts";
 import { PhotoViewer } from "./photo-viewer.tsx";
 import type { Receipt } from "./receipt.ts";
 import { useReceiptsText } from "./text.ts";
@@ -33,14 +35,14 @@ export function ReceiptThumbnails({ receipts }: { receipts: Receipt[] }): ReactN
 /** A receipt on the server. A photo opens in the viewer, and a PDF in the system's. */
 export function ReceiptThumbnail({ receipt, label }: { receipt: Receipt; label: string }): ReactNode {
   const api = useApi();
-  const { sharing } = useDevice();
+  const download = useDownload();
   const [shownUri, setShownUri] = useState<string | null>(null);
 
   // Links expire, so the one to the whole file is asked for only now.
   async function open(): Promise<void> {
     const { receiptLink } = await api.request(RECEIPT_LINK, { id: receipt.id });
     if (receipt.thumbnailLink) setShownUri(api.urlOf(receiptLink));
-    else await sharing.offerFile(api.urlOf(receiptLink), `${label}.pdf`);
+    else await download({ link: receiptLink, name: `${label}.pdf` });
   }
 
   return (
@@ -72,18 +74,11 @@ export function FileThumbnail({ file, label }: { file: KeptFile; label: string }
 
 function Thumbnail({ label, uri, onPress }: { label: string; uri: string | null; onPress?: PressHandler }): ReactNode {
   const styles = useStyles();
-  const { press, busy } = usePress(onPress);
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={!onPress}
-      onPress={press}
-      style={({ pressed }) => [styles.thumbnail, (pressed || busy) && styles.dimmed]}
-    >
+    <TapArea label={label} disabled={!onPress} style={styles.thumbnail} onPress={onPress}>
       <Icon icon={FileText} size={24} />
       {uri ? <Image source={{ uri }} style={StyleSheet.absoluteFill} /> : null}
-    </Pressable>
+    </TapArea>
   );
 }
 
@@ -100,5 +95,4 @@ const useStyles = themedStyles((colours) => ({
     backgroundColor: colours.mutedSoft,
     overflow: "hidden",
   },
-  dimmed: { opacity: 0.5 },
 }));

@@ -1,19 +1,8 @@
 import type { TimesheetDay } from "@hr/rules/timesheets/fill-week";
-import type { WeekStatus } from "@hr/rules/timesheets/week-lifecycle";
-import type { ReactNode } from "react";
 import { useFormat } from "../../text/use-format.ts";
-import { Badge } from "../../ui/badge.tsx";
 import type { RowProps } from "../../ui/row.tsx";
-import type { Tone } from "../../ui/theme.ts";
 import type { Line } from "./lines.ts";
 import { useTimesheetsText } from "./text.ts";
-
-const TONES: Record<WeekStatus, Tone> = { draft: "muted", submitted: "warning", approved: "good", rejected: "bad" };
-
-export function WeekBadge({ status }: { status: WeekStatus }): ReactNode {
-  const t = useTimesheetsText();
-  return <Badge label={t(status)} tone={TONES[status]} />;
-}
 
 interface Labels {
   /** As in `7.5`, and empty for no time. */

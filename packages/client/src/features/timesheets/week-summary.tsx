@@ -7,8 +7,8 @@ import { Banner } from "../../ui/banner.tsx";
 import { ProgressBar } from "../../ui/progress-bar.tsx";
 import { Inline, Stack } from "../../ui/stack.tsx";
 import { Text } from "../../ui/text.tsx";
-import { WeekBadge } from "./labels.tsx";
 import { useTimesheetsText } from "./text.ts";
+import { WeekBadge } from "./week-badge.tsx";
 import type { Week } from "./week.ts";
 
 /** The week's total against what is expected and what was clocked. */

@@ -3,6 +3,5 @@ import { refusalDetails } from "../../../api/refusal-details.ts";
 
 /** A refusal that the server has put inside an answer. */
 export function refusalOf(json: string): Refusal {
-  const details = refusalDetails.parse(JSON.parse(json));
-  return new Refusal(details.code, details);
+  return Refusal.from(refusalDetails.parse(JSON.parse(json)));
 }

@@ -10,7 +10,7 @@ export const useHoursImportText = defineText("hoursImport", {
     it: "Un'esportazione dettagliata di Kimai, Clockify, Toggl Track o Harvest, oppure una tabella con date, progetti e ore. Vengono importate solo le tue righe.",
   },
   fromFile: { en: "Import from a file", it: "Importa da un file" },
-  importHours: { en: "Import hours", it: "Importa le ore" },
+  importHours: { en: "Import hours", it: "Importa ore" },
   imported: { en: "Imported {{duration}}", it: "Ore importate: {{duration}}" },
   reading: { en: "Reading the time tracker…", it: "Lettura del time tracker…" },
   read: { en: "Read the time tracker", it: "Leggi il time tracker" },

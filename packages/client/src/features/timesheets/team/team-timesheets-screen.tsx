@@ -16,7 +16,7 @@ import { Actions, Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { SearchField } from "../../../ui/text-field.tsx";
 import { Text } from "../../../ui/text.tsx";
-import { WeekBadge } from "../labels.tsx";
+import { WeekBadge } from "../week-badge.tsx";
 import { WeekStepper } from "../week-stepper.tsx";
 import { useTeamText } from "./text.ts";
 import { useRemind } from "./use-remind.ts";
