@@ -7,6 +7,10 @@ import type { FileContent } from "../files/file-store.ts";
 import { defineJob, type Job } from "../jobs/job.ts";
 import type { Runtime } from "../services.ts";
 
+const ATTEMPTS_TO_PRODUCE = 3;
+/** A worker that is killed, or cut off from the database, cannot record its own failure. */
+const ATTEMPTS_TO_RECORD_FAILURE = 5;
+
 export interface ExportedFile {
   fileName: string;
   bytes: Uint8Array;
@@ -45,11 +49,18 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
     name: definition.name,
     lane: "exports",
     payload: z.object({ id: z.string(), memberId: z.string(), request: z.unknown() }),
-    async run({ runtime, orgId, isLastAttempt }, { id, memberId, request }) {
+    maxAttempts: ATTEMPTS_TO_PRODUCE + ATTEMPTS_TO_RECORD_FAILURE,
+    async run({ runtime, orgId, attempt = 1 }, { id, memberId, request }) {
       const update = (change: { status?: ExportStatus; progress?: number; fileName?: string }): Promise<void> =>
         inOrganisation(runtime, orgId, async ({ db }) => {
           await db.updateTable("exports").set(change).where("id", "=", id).execute();
         });
+      if (attempt > ATTEMPTS_TO_PRODUCE) {
+        runtime.log.error({ export: definition.name }, "An export was given up: no worker lived to finish it.");
+        await update({ status: "failed" });
+        return;
+      }
+
       const task: ExportTask = {
         runtime,
         load: (work) => onBehalfOf(runtime, { orgId, memberId }, work),
@@ -62,7 +73,7 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
         await update({ status: "ready", progress: 1, fileName });
       } catch (error) {
         // A fault may pass before the next attempt, and a refusal will not.
-        if (!isLastAttempt && !(error instanceof Refusal)) throw error;
+        if (attempt < ATTEMPTS_TO_PRODUCE && !(error instanceof Refusal)) throw error;
         runtime.log.error({ err: error }, "An export failed.");
         await update({ status: "failed" });
       }
@@ -76,7 +87,7 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
       await countUse("exports", member.id);
       const { id } = await db
         .insertInto("exports")
-        .values({ memberId: member.id, requestedAt: now })
+        .values({ memberId: member.id, role: member.role, requestedAt: now })
         .returning("id")
         .executeTakeFirstOrThrow();
       await job.enqueue(context, { id, memberId: member.id, request });

@@ -40,6 +40,7 @@ async function loadExport({ db, member, organisation, runtime }: MemberContext, 
     .select(["status", "progress", "fileName"])
     .where("id", "=", id)
     .where("memberId", "=", member.id)
+    .where("role", "=", member.role)
     .executeTakeFirstOrThrow(notAllowed);
   if (fileName === null) return { status, progress, file: null };
   return {

@@ -6,7 +6,8 @@ import type { Runtime } from "../services.ts";
 export interface JobContext {
   runtime: Runtime;
   orgId: string;
-  isLastAttempt?: boolean;
+  /** From 1. An attempt whose worker was killed counts too. */
+  attempt?: number;
 }
 
 /** Each lane has workers of its own, so that long exports keep no mail waiting. */

@@ -25,7 +25,7 @@ export function workerOptions(runtime: Runtime, jobs: Job[], onlyLane?: Lane): R
   for (const job of jobs.filter(({ lane }) => serves(lane))) {
     taskList[job.name] = (stored, helpers) => {
       const { orgId, payload } = envelope.parse(stored);
-      return job.run({ runtime, orgId, isLastAttempt: helpers.job.attempts >= helpers.job.max_attempts }, payload);
+      return job.run({ runtime, orgId, attempt: helpers.job.attempts }, payload);
     };
     if (job.schedule) addScheduled(`${job.name}Everywhere`, job.schedule, () => enqueueEverywhere(runtime, job));
   }
