@@ -30,6 +30,7 @@ export async function startTestServer(extend?: (server: Server & { mailer: Memor
   const testServer = {
     ...server,
     url: "",
+    filesFolder: folder,
     mailer,
     /** Stops the server's clock at an instant. */
     setTime(instant: string) {

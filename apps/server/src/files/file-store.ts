@@ -1,13 +1,18 @@
 import { randomUUID } from "node:crypto";
-import { createReadStream } from "node:fs";
+import { createReadStream, type Stats } from "node:fs";
 import { glob, mkdir, open, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
-import { dirname, join } from "node:path";
+import { dirname, join, sep } from "node:path";
 import type { Readable } from "node:stream";
 import pLimit from "p-limit";
 import { StartupError } from "../startup-error.ts";
 
 /** A file's bytes, whole or piece by piece. */
 export type FileContent = Uint8Array | AsyncIterable<Uint8Array>;
+
+interface StoredFile {
+  key: string;
+  writtenAt: Date;
+}
 
 /** Keys are made by the server from ids, never from what a person typed. */
 export interface FileStore {
@@ -16,6 +21,9 @@ export interface FileStore {
   read: (key: string) => Promise<Buffer | null>;
   /** Like `read`, without holding the file in memory. */
   open: (key: string) => Promise<{ size: number; stream: Readable } | null>;
+  sizeOf: (key: string) => Promise<number | null>;
+  /** The files under a prefix, oldest first. */
+  list: (prefix: string) => Promise<StoredFile[]>;
   remove: (key: string) => Promise<void>;
   /** Removes the files under a prefix that were written before that instant. */
   removeOlderThan: (prefix: string, instant: Date) => Promise<void>;
@@ -40,6 +48,18 @@ function nullIfMissing(error: NodeJS.ErrnoException): null {
 }
 
 export function diskFileStore(folder: string): FileStore {
+  const entryOf = (key: string): Promise<Stats | null> => stat(join(folder, key)).catch(nullIfMissing);
+  const remove = (key: string): Promise<void> => rm(join(folder, key), { force: true });
+
+  async function list(prefix: string): Promise<StoredFile[]> {
+    const files: StoredFile[] = [];
+    for await (const key of glob(`${prefix}/**/*`, { cwd: folder })) {
+      const entry = await entryOf(key);
+      if (entry?.isFile()) files.push({ key: key.replaceAll(sep, "/"), writtenAt: entry.mtime });
+    }
+    return files.sort((a, b) => a.writtenAt.getTime() - b.writtenAt.getTime());
+  }
+
   return {
     async write(key, content) {
       const path = join(folder, key);
@@ -56,14 +76,15 @@ export function diskFileStore(folder: string): FileStore {
     },
     read: (key) => readFile(join(folder, key)).catch(nullIfMissing),
     async open(key) {
-      const entry = await stat(join(folder, key)).catch(nullIfMissing);
+      const entry = await entryOf(key);
       return entry && { size: entry.size, stream: createReadStream(join(folder, key)) };
     },
-    remove: (key) => rm(join(folder, key), { force: true }),
+    sizeOf: async (key) => (await entryOf(key))?.size ?? null,
+    list,
+    remove,
     async removeOlderThan(prefix, instant) {
-      for await (const key of glob(`${prefix}/**/*`, { cwd: folder })) {
-        const entry = await stat(join(folder, key)).catch(nullIfMissing);
-        if (entry?.isFile() && entry.mtime < instant) await rm(join(folder, key), { force: true });
+      for (const { key, writtenAt } of await list(prefix)) {
+        if (writtenAt < instant) await remove(key);
       }
     },
   };

@@ -5,6 +5,10 @@ import { notAllowed } from "../../context/permissions.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import type { PreparedFile } from "./prepare-file.ts";
 
+export function receiptsFolder(orgId: string): string {
+  return `org/${orgId}/receipts`;
+}
+
 export async function storeReceipt(
   { db, organisation, runtime }: MemberContext,
   { id, expenseId }: { id: string; expenseId: string },
@@ -18,7 +22,7 @@ export async function storeReceipt(
     .execute();
   checkReceiptCount(others.length + 1);
 
-  const stem = `org/${organisation.id}/receipts/${expenseId}/${randomUUID()}`;
+  const stem = `${receiptsFolder(organisation.id)}/${expenseId}/${randomUUID()}`;
   const storageKey = `${stem}.${mediaType === "image/jpeg" ? "jpg" : "pdf"}`;
   const thumbnailKey = `${stem}.small.jpg`;
   await db

@@ -1,5 +1,5 @@
 import { PAYROLL_ROLES } from "@hr/rules/accounts/roles";
-import type { MemberContext } from "../../../context/context.ts";
+import type { MemberContext, OrganisationContext } from "../../../context/context.ts";
 import { notAllowed, requireRole } from "../../../context/permissions.ts";
 import { containing, loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 
@@ -11,8 +11,12 @@ interface CompanyDocument {
   addedAt: Date;
 }
 
-export function documentKey({ organisation }: MemberContext, id: string): string {
-  return `org/${organisation.id}/documents/${id}`;
+export function documentsFolder(orgId: string): string {
+  return `org/${orgId}/documents`;
+}
+
+export function documentKey({ organisation }: OrganisationContext, id: string): string {
+  return `${documentsFolder(organisation.id)}/${id}`;
 }
 
 /** HR sees them all, and a consultant those shared with payroll. */
