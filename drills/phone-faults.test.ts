@@ -2,7 +2,9 @@ import { once } from "node:events";
 import { globSync } from "node:fs";
 import { request } from "node:http";
 import { expect } from "vitest";
+import { refusalOf } from "../apps/server/test/api-user.ts";
 import { daysAgo } from "../apps/server/test/builders/attendance.ts";
+import { anExpense } from "../apps/server/test/builders/expenses.ts";
 import { expectAllStored } from "./rig/compare.ts";
 import { testWithOneServer } from "./rig/fixtures.ts";
 import { aSimulatedPhone } from "./rig/simulated-phone.ts";
@@ -120,5 +122,34 @@ test("a write whose commit the server never heard confirmed is stored once", asy
   await expect.poll(app.states).toEqual(["retrying"]);
   server.databaseLine.dropsReply = () => false;
 
+  await expectAllStored({ database, installation }, phone);
+});
+
+test("a database connection that hangs in mid-write holds up only that person, until it breaks", async ({
+  server,
+  database,
+  installation,
+  company,
+  phone,
+}) => {
+  const app = phone.openApp();
+  await punch(app, "in", DATE, "08:00");
+  await database.rows(`
+    create function say_stored() returns trigger language plpgsql as 'begin raise notice $$Stored.$$; return new; end';
+    create trigger say_stored after insert on punches for each row execute function say_stored()`);
+  const hung = Promise.withResolvers();
+  server.databaseLine.hangsAtReply = (reply) => {
+    if (reply.includes("Stored.")) hung.resolve();
+    return reply.includes("Stored.");
+  };
+  app.goOnline();
+  await hung.promise;
+
+  await anExpense(company.colleague, { date: DATE });
+  const afterWaitingForTheLock = await refusalOf(anExpense(company.employee, { date: DATE }));
+  server.databaseLine.hangsAtReply = () => false;
+  server.databaseLine.cutConnections();
+
+  expect(afterWaitingForTheLock.code).toBe("SERVER_FAULT");
   await expectAllStored({ database, installation }, phone);
 });

@@ -18,7 +18,11 @@ export async function startProxy(nextTarget) {
     connections.add(cut);
     caller.on("error", cut).on("close", cut).pipe(target);
     target.on("error", cut).on("end", () => caller.end());
-    target.on("data", (reply) => (proxy.dropsReply(reply) ? cut() : caller.write(reply)));
+    target.on("data", (reply) => {
+      if (proxy.dropsReply(reply)) cut();
+      else if (proxy.hangsAtReply(reply)) target.pause();
+      else caller.write(reply);
+    });
   });
   await once(listener.listen(0, "127.0.0.1"), "listening");
 
@@ -28,6 +32,8 @@ export async function startProxy(nextTarget) {
     down: false,
     /** Asked about each piece of a reply. Yes cuts the connection, so the work is done and the caller never hears. */
     dropsReply: (_reply: Buffer) => false,
+    /** Likewise, but yes leaves the connection open, and no further reply comes. */
+    hangsAtReply: (_reply: Buffer) => false,
     cutConnections() {
       for (const cut of connections) cut();
     },

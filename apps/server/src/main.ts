@@ -1,4 +1,3 @@
-import { once } from "node:events";
 import { createServer } from "./create-server.ts";
 import { openDatabase } from "./database/database.ts";
 import { migrate } from "./database/migrate.ts";
@@ -12,10 +11,9 @@ import { listen } from "./http/listen.ts";
 import { createLog } from "./log.ts";
 import { smtpMailer } from "./mail/mailer.ts";
 import { readSettings } from "./settings.ts";
+import { shutDown } from "./shut-down.ts";
 import { exitWithReason } from "./startup-error.ts";
 import { serveWebApp } from "./web-app.ts";
-
-const SHUTDOWN_MS = 25_000;
 
 const log = createLog();
 
@@ -44,7 +42,8 @@ async function main(): Promise<void> {
     openSignUp: settings.OPEN_SIGN_UP,
     trustedProxies: settings.TRUSTED_PROXIES,
   });
-  const stopSignal = Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")]);
+  // The listeners stay, since a signal may come twice: once directly and once passed on by npm.
+  const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
   process.on("uncaughtException", crash);
 
   if (settings.ROLE !== "worker") {
@@ -55,19 +54,12 @@ async function main(): Promise<void> {
   log.info({ role: settings.ROLE, address: server.app.server.address() }, "Ready.");
 
   await stopSignal;
-  setTimeout(stopWaiting, SHUTDOWN_MS).unref();
-  await server.close().catch(crash);
-  log.info("Stopped.");
+  await shutDown(server.close, log).catch(crash);
 }
 
 /** Node's own report would print the error's message, and with it maybe somebody's data. */
 function crash(error: unknown): never {
   log.fatal({ err: error }, "The server crashed.");
-  process.exit(1);
-}
-
-function stopWaiting(): never {
-  log.warn("Stopped with work under way. Unfinished jobs will run again.");
   process.exit(1);
 }
 

@@ -7,11 +7,17 @@ const MISSING_DATABASE = "3D000";
 /** Connects once, and turns a failure into a sentence with the command that mends it. */
 export async function checkConnection(url: string): Promise<void> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 8000 });
-  try {
-    await client.connect();
-    await client.end();
-  } catch (error) {
+  await client.connect().catch((error: unknown) => {
     throw new StartupError(explain(error, client), { cause: error });
+  });
+  const owner = await client
+    .query("select where pg_has_role('pg_database_owner', 'usage')")
+    .finally(() => client.end());
+  if (owner.rowCount === 0) {
+    const { user, database } = client;
+    throw new StartupError(
+      `The role "${user}" does not own the database "${database}": name one that it owns in DATABASE_URL.`,
+    );
   }
 }
 

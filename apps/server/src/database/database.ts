@@ -1,3 +1,4 @@
+import { Socket } from "node:net";
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
 import { StartupError } from "../startup-error.ts";
@@ -34,6 +35,15 @@ const TENANT_OPTIONS = [
   "idle_in_transaction_session_timeout=120s",
 ];
 
+/** Longer than any statement or pause that PostgreSQL allows a request. */
+const LONGEST_SILENCE_MS = 125_000;
+
+/** A connection that hangs would otherwise keep its place in the pool, and its member's turn. */
+function socketThatGivesUp(afterMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(afterMs, () => socket.destroy());
+}
+
 function openPool(config: pg.PoolConfig): pg.Pool {
   const pool = new pg.Pool({
     ...config,
@@ -55,13 +65,18 @@ function queryBuilder(pool: pg.Pool): Db {
   });
 }
 
-export async function openDatabase(url: string, requestConnections = 10): Promise<Database> {
+export async function openDatabase(
+  url: string,
+  requestConnections = 10,
+  silenceMs = LONGEST_SILENCE_MS,
+): Promise<Database> {
   await checkConnection(url);
   // Each lane of jobs keeps one of these to itself.
   const ownerPool = openPool({ connectionString: url, max: 8 });
   const tenantPool = openPool({
     connectionString: url,
     max: requestConnections,
+    stream: () => socketThatGivesUp(silenceMs),
     options: TENANT_OPTIONS.map((option) => `-c ${option}`).join(" "),
   });
   return {

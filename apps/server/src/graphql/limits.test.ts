@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import { globSync, readFileSync } from "node:fs";
 import { getIntrospectionQuery, parse, print, separateOperations } from "graphql";
 import { createClient } from "graphql-ws";
@@ -87,4 +88,13 @@ test("a socket's eleventh subscription is refused", async ({ server, company: { 
   await Promise.all(Array.from({ length: 10 }, subscribe));
 
   await expect(subscribe()).rejects.toMatchObject([{ message: "A socket may start at most 10 subscriptions." }]);
+});
+
+test("a socket that sends a message of over 4 kB is closed as too big", async ({ server }) => {
+  const socket = new WebSocket(`${server.url.replace("http", "ws")}/graphql`, "graphql-transport-ws");
+  await once(socket, "open");
+
+  socket.send(JSON.stringify({ type: "connection_init", payload: { note: "x".repeat(4096) } }));
+
+  expect((await once(socket, "close"))[0].code).toBe(1009);
 });

@@ -52,6 +52,23 @@ test("a port that is taken is reported with what to do", async ({ server }) => {
   );
 });
 
+test("a request has 150 seconds to arrive", ({ server }) => {
+  expect(server.app.server.requestTimeout).toBe(150_000);
+});
+
+test("a request that does not arrive in time is answered with 408", async ({ server }) => {
+  const app = await createApp(server.runtime);
+  onTestFinished(() => app.close());
+  Object.assign(app.server, { requestTimeout: 50, headersTimeout: 50, connectionsCheckingInterval: 10 });
+  app.post("/", () => "Received.");
+  const headers = { "content-type": "application/json", "content-length": 100 };
+
+  const unfinished = request(await app.listen(FREE_PORT), { method: "POST", headers }).on("error", () => {});
+  unfinished.write("{");
+
+  expect((await once(unfinished, "response"))[0].statusCode).toBe(408);
+});
+
 test("a shutdown answers the request that is under way, and then ends", { timeout: 20_000 }, async ({ server }) => {
   const app = await createApp(server.runtime);
   const [arrived, closing] = [Promise.withResolvers(), Promise.withResolvers()];

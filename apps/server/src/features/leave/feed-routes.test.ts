@@ -33,6 +33,12 @@ test("a feed leaves out waiting requests", async ({ server, company: { employee,
   expect(await eventLinesOf(await aFeed(server, manager))).toEqual([]);
 });
 
+test("a feed leaves out other teams", async ({ server, company: { employee, manager, otherManager } }) => {
+  await anApprovedLeave(employee, manager);
+
+  expect(await eventLinesOf(await aFeed(server, otherManager))).toEqual([]);
+});
+
 test("a revoked address stays dead when a new one is made", async ({ server, company: { employee } }) => {
   const revoked = await aFeed(server, employee);
   await employee.send("mutation { revokeCalendarFeed }");
