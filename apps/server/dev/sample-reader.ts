@@ -11,5 +11,6 @@ export function sampleReader(): ReceiptReader {
       const { width, height } = await sharp(photo).metadata();
       return width > height ? LUNCH : NOTHING_FOUND;
     },
+    rest() {},
   };
 }

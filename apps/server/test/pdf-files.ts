@@ -1,3 +1,4 @@
+import { deflateSync } from "node:zlib";
 import { PDFDocument } from "@cantoo/pdf-lib";
 
 /** A document with one text on each page. `save` gives its bytes. */
@@ -5,6 +6,14 @@ export async function aPdfSaying(...texts: string[]) {
   const pdf = await PDFDocument.create();
   for (const text of texts) pdf.addPage().drawText(text, { x: 50, y: 700 });
   return pdf;
+}
+
+/** A small file whose one page is drawn by this many bytes of blanks. */
+export async function aPdfThatUnpacksTo(bytes: number) {
+  const pdf = await PDFDocument.create();
+  const drawing = pdf.context.stream(deflateSync(Buffer.alloc(bytes, " ")), { Filter: "FlateDecode" });
+  pdf.addPage().node.addContentStream(pdf.context.register(drawing));
+  return pdf.save();
 }
 
 /** Each page's lines of text, from the top, and the pictures on it. */

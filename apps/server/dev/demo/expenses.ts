@@ -68,7 +68,7 @@ async function saveWithReceipt(context: MemberContext, input: ExpenseInput): Pro
   const revision = randomUUID();
   await saveExpense(context, input, revision);
   if (!input.journey) {
-    const file = await prepareFile(context.runtime, await drawReceipt(input));
+    const file = await prepareFile(context.runtime, () => drawReceipt(input));
     await storeReceipt(context, { id: randomUUID(), expenseId: input.id }, file);
   }
   return { ...input, editedFrom: revision };

@@ -5,12 +5,15 @@ import { countUse } from "../context/fair-share.ts";
 import { requireEmployee } from "../context/permissions.ts";
 import { uploadLink } from "./signed-links.ts";
 
+/** It has no `db`, and so may outlast the transaction that it came from. */
+export type Uploader = Pick<MemberContext, "runtime" | "organisation" | "member">;
+
 export function uploadsFolder(orgId: string): string {
   return `org/${orgId}/uploads`;
 }
 
 // The key holds the member, so nobody can use another person's upload.
-function uploadKey({ organisation, member }: MemberContext, uploadId: string): string {
+function uploadKey({ organisation, member }: Uploader, uploadId: string): string {
   return `${uploadsFolder(organisation.id)}/${member.id}/${uploadId}`;
 }
 
@@ -22,12 +25,12 @@ export async function createUpload(context: MemberContext): Promise<{ id: string
   return { id, link: uploadLink(context.runtime, uploadKey(context, id)) };
 }
 
-export async function readUpload(context: MemberContext, uploadId: string): Promise<Buffer> {
+export async function readUpload(context: Uploader, uploadId: string): Promise<Buffer> {
   const bytes = await context.runtime.files.read(uploadKey(context, uploadId));
   if (!bytes) throw new Refusal("UPLOAD_MISSING");
   return bytes;
 }
 
-export function removeUpload(context: MemberContext, uploadId: string): Promise<void> {
+export function removeUpload(context: Uploader, uploadId: string): Promise<void> {
   return context.runtime.files.remove(uploadKey(context, uploadId));
 }

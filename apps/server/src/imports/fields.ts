@@ -2,12 +2,19 @@ import { DATE_ORDERS } from "@hr/rules/imports/date-cells";
 import { DECIMAL_MARKS } from "@hr/rules/imports/number-cells";
 import { parseInput } from "@hr/rules/input/parse-input";
 import type { MemberContext } from "../context/context.ts";
+import { requireEmployee } from "../context/permissions.ts";
 import { DownloadType } from "../exports/fields.ts";
+import { readUpload } from "../files/uploads.ts";
 import { asMember } from "../graphql/as-member.ts";
 import { builder } from "../graphql/builder.ts";
+import { asHeavyWork } from "../heavy-work.ts";
+import type { Runtime } from "../services.ts";
 import { IMPORT_OUTCOMES } from "./define-import.ts";
 import type { ImportReport, ImportRequest } from "./run-import.ts";
 import { createTemplate, templateInput } from "./template.ts";
+import { checkUnpackedSize } from "./unpacked-size.ts";
+
+const HEAVY_FROM_BYTES = 200_000;
 
 const DateOrderType = builder.enumType("DateOrder", { values: DATE_ORDERS });
 const DecimalMarkType = builder.enumType("DecimalMark", { values: DECIMAL_MARKS });
@@ -81,6 +88,11 @@ builder.mutationField("createImportTemplate", (t) =>
   }),
 );
 
+async function isHeavy(context: MemberContext, uploadId: string): Promise<boolean> {
+  requireEmployee(context.member);
+  return checkUnpackedSize(await readUpload(context, uploadId)) >= HEAVY_FROM_BYTES;
+}
+
 /** Adds the mutation `name(input: ImportInput!): ImportReport!`. */
 export function addImportMutation(
   name: string,
@@ -90,7 +102,12 @@ export function addImportMutation(
     t.field({
       type: ImportReportType,
       args: { input: t.arg({ type: ImportInput }) },
-      resolve: (_, { input }, request) => asMember(request, (context) => action(context, input)),
+      async resolve(_, { input }, request) {
+        const run = (runtime: Runtime): Promise<ImportReport> =>
+          asMember(request, (context) => action({ ...context, runtime }, input));
+        const mustWait = await asMember(request, (context) => isHeavy(context, input.uploadId));
+        return mustWait ? asHeavyWork(request.runtime, run) : run(request.runtime);
+      },
     }),
   );
 }

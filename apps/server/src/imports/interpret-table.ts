@@ -4,7 +4,10 @@ import { DATE_ORDERS, parseDateCell, type DateOrder } from "@hr/rules/imports/da
 import { findColumn, type ImportColumn } from "@hr/rules/imports/layout";
 import { DECIMAL_MARKS, parseNumberCell, type DecimalMark } from "@hr/rules/imports/number-cells";
 import type { Conventions } from "@hr/rules/imports/table-row";
-import type { FileTable, TableLine } from "./read-table.ts";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { offMainThread } from "../exports/off-main-thread.ts";
+import type { Runtime } from "../services.ts";
+import { readTableInThread, type FileTable, type TableFile } from "./read-table.ts";
 
 /** What the person has said about the file. */
 export interface Answers {
@@ -12,6 +15,15 @@ export interface Answers {
   mapping?: { key: string; position?: number | null }[] | null;
   dateOrder?: DateOrder | null;
   decimalMark?: DecimalMark | null;
+}
+
+export interface MappedLine {
+  /** The row's number in a spreadsheet program. */
+  line: number;
+  /** By the column's key. */
+  cells: Record<string, Cell>;
+  /** It holds something beyond the last heading. */
+  isTooLong: boolean;
 }
 
 export interface Interpretation {
@@ -22,11 +34,24 @@ export interface Interpretation {
   /** Every required column is found and every question is answered. */
   isSettled: boolean;
   conventions: Conventions;
-  cellOf: (line: TableLine, key: string) => Cell;
+  lines: MappedLine[];
 }
 
 /** Works out which column is which, and how the file writes its dates and numbers. */
-export function interpretTable(
+export async function interpretFile(runtime: Runtime, file: TableFile & Answers): Promise<Interpretation> {
+  const result = await offMainThread(import.meta.url, interpretFileInThread)(runtime, file);
+  if ("code" in result) throw new Refusal(result.code, result);
+  return result;
+}
+
+export async function interpretFileInThread(
+  file: TableFile & Answers,
+): Promise<Interpretation | Pick<Refusal, "code" | "values">> {
+  const table = await readTableInThread(file);
+  return "code" in table ? table : interpretTable(table, file.columns, file);
+}
+
+function interpretTable(
   { headings, lines }: FileTable,
   columns: readonly ImportColumn[],
   { mapping: byHand, dateOrder, decimalMark }: Answers,
@@ -36,9 +61,15 @@ export function interpretTable(
     return { key: column.key, position: chosen ? (chosen.position ?? null) : findColumn(column, headings) };
   });
   const positions = new Map(mapping.map(({ key, position }) => [key, position]));
-  const cellOf = ({ cells }: TableLine, key: string): Cell => cells[positions.get(key) ?? -1] ?? "";
+  const mappedLines = lines.map(({ line, cells }) => ({
+    line,
+    cells: Object.fromEntries(mapping.map(({ key, position }) => [key, cells[position ?? -1] ?? ""])),
+    isTooLong: cells.slice(headings.length).some((cell) => textOf(cell) !== ""),
+  }));
   const cellsOfKind = (wanted: ImportColumn["kind"]): Cell[] =>
-    columns.filter(({ kind }) => kind === wanted).flatMap(({ key }) => lines.map((line) => cellOf(line, key)));
+    columns
+      .filter(({ kind }) => kind === wanted)
+      .flatMap(({ key }) => mappedLines.map(({ cells }) => cells[key] ?? ""));
 
   const dates = findConvention(cellsOfKind("date"), DATE_ORDERS, parseDateCell);
   const numbers = findConvention(cellsOfKind("number"), DECIMAL_MARKS, parseNumberCell);
@@ -51,6 +82,6 @@ export function interpretTable(
     ambiguousNumber: numbers.doubt,
     isSettled: !lacksColumn && !lacksAnswer,
     conventions: { dateOrder: dateOrder ?? dates.convention, decimalMark: decimalMark ?? numbers.convention },
-    cellOf,
+    lines: mappedLines,
   };
 }

@@ -2,7 +2,7 @@ import type { ImportColumn } from "@hr/rules/imports/layout";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import Papa from "papaparse";
 import { findHeadings, ROWS_SEARCHED } from "./find-headings.ts";
-import { checkTableSize, countMatches } from "./table-size.ts";
+import { countWithin, MAX_CELLS, MAX_LINES } from "./table-size.ts";
 
 const SEPARATORS = [";", ",", "\t", "|"];
 const ANY_SEPARATOR = new RegExp(`[${SEPARATORS.join("")}]`, "g");
@@ -13,7 +13,8 @@ export function readCsv(
 ): { rows: string[][]; headingIndex: number } {
   const text = decode(bytes).replace(/\r\n?/g, "\n");
   if (text.includes("\0")) throw new Refusal("FILE_NOT_UTF8");
-  checkTableSize({ lines: countMatches(text, /\n/g), cells: countMatches(text, ANY_SEPARATOR) });
+  countWithin(MAX_LINES, text, /\n/g);
+  countWithin(MAX_CELLS, text, ANY_SEPARATOR);
 
   // Papa's own guess at the separator is misled by a title row and by decimal commas.
   const tops = SEPARATORS.map((delimiter) => ({

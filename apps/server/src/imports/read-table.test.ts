@@ -94,8 +94,17 @@ test("a workbook that was cut short is refused", async () => {
   expect(await read(whole.subarray(0, whole.length / 2))).toMatchObject({ code: "FILE_NOT_A_TABLE" });
 });
 
-test("a small workbook that unpacks to over 60 MB is refused", async () => {
-  const workbook = await aWorkbookWithSheet((xml) => xml + " ".repeat(61 * 1024 * 1024));
+test("rows that are formatted but empty do not count towards the 50,000", async () => {
+  const emptyRow = (n) => `<row r="${n}"><c r="A${n}" s="0"/><c r="B${n}" t="str"><v></v></c></row>`;
+  const empty = Array.from({ length: 60_000 }, (_, index) => emptyRow(index + 3)).join("");
+
+  const { lines } = await read(await aWorkbookWithSheet((xml) => xml.replace("</sheetData>", `${empty}$&`)));
+
+  expect(lines).toHaveLength(1);
+});
+
+test("a small workbook that unpacks to over 40 MB is refused", async () => {
+  const workbook = await aWorkbookWithSheet((xml) => xml + " ".repeat(41 * 1024 * 1024));
 
   expect(await read(workbook)).toMatchObject({ code: "TABLE_TOO_LARGE" });
 });

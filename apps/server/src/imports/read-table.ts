@@ -2,8 +2,6 @@ import { textOf, type Cell } from "@hr/rules/imports/cells";
 import { MAX_IMPORT_ROWS, type ImportColumn } from "@hr/rules/imports/layout";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { fileTypeFromBuffer } from "file-type";
-import { offMainThread } from "../exports/off-main-thread.ts";
-import type { Runtime } from "../services.ts";
 import { findHeadings } from "./find-headings.ts";
 import { readCsv } from "./read-csv.ts";
 import { tableTooLarge } from "./table-size.ts";
@@ -14,7 +12,7 @@ const WORKBOOKS = new Set(["xlsx", "xlsm", "zip"]);
 // `cfb` is the container of the old .xls format, and of a workbook that has a password.
 const OTHER_DOCUMENTS = new Set(["cfb", "ods", "pdf", "docx", "jpg", "png"]);
 
-export interface TableLine {
+interface TableLine {
   /** The row's number in a spreadsheet program. */
   line: number;
   cells: Cell[];
@@ -25,20 +23,16 @@ export interface FileTable {
   lines: TableLine[];
 }
 
-interface TableFile {
+export interface TableFile {
   bytes: Uint8Array;
   /** Their names show which sheet, separator and heading row are meant. */
   columns: readonly ImportColumn[];
 }
 
-/** Reads a CSV or Excel file, leaving out titles, empty rows and repeats of the heading row. */
-export async function readTable(runtime: Runtime, file: TableFile): Promise<FileTable> {
-  const result = await offMainThread(import.meta.url, readTableInThread)(runtime, file);
-  if ("code" in result) throw new Refusal(result.code, result);
-  return result;
-}
-
-/** A refusal would lose its class between threads, so it returns as plain data. */
+/**
+ * Reads a CSV or Excel file, leaving out titles, empty rows and repeats of the heading row. A refusal would lose its
+ * class between threads, so it returns as plain data.
+ */
 export async function readTableInThread(file: TableFile): Promise<FileTable | Pick<Refusal, "code" | "values">> {
   try {
     return tableOf(await readRows(file));

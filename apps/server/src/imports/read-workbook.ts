@@ -1,11 +1,14 @@
 import type { Cell } from "@hr/rules/imports/cells";
+import { MAX_IMPORT_ROWS } from "@hr/rules/imports/layout";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sumOf } from "@hr/rules/sum";
 import { strFromU8, unzipSync, zipSync, type Unzipped } from "fflate";
 import readExcelFile, { type CellValue } from "read-excel-file/node";
-import { checkTableSize, countMatches, tableTooLarge } from "./table-size.ts";
+import { ROWS_SEARCHED } from "./find-headings.ts";
+import { countWithin, MAX_CELLS, MAX_LINES, tableTooLarge } from "./table-size.ts";
+import { checkUnpackedSize } from "./unpacked-size.ts";
 
-const MAX_UNPACKED_BYTES = 60 * 1024 * 1024;
+const MAX_FILLED_ROWS = MAX_IMPORT_ROWS + ROWS_SEARCHED;
 
 // Excel keeps a time or a duration as a moment just after day zero of its calendar, of which it has two.
 const DAY_ZEROS = [Date.parse("1899-12-30"), Date.parse("1904-01-01")];
@@ -13,34 +16,31 @@ const LONGEST_DURATION_MS = 365 * 86_400_000;
 
 const ROW_OR_CELL_ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["']([^<>]{0,100}\/>)?/g;
 const END_OF_ROW = /<\/(\w+:)?row\s*>/g;
+const FROM_VALUE_TO_END_OF_ROW = /[^>]<\/(\w+:)?[vt]>.*?(row\s*>|$)/gs;
 
 /** The rows of each sheet. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Cell[][][]> {
   try {
-    const parts = unpack(bytes);
-    checkSize(parts);
-    // The reader gets the parts that were measured: the original may hold more than it declares.
-    const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
+    const sheets = await readExcelFile(measuredParts(bytes));
     return sheets.map(({ data }) => data.map((row) => row.map(cellOf)));
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal("FILE_NOT_A_TABLE");
   }
 }
 
-function unpack(bytes: Uint8Array): Unzipped {
-  let unpackedBytes = 0;
-  return unzipSync(bytes, {
-    filter({ name, size, originalSize }) {
-      unpackedBytes += Math.max(size, originalSize);
-      if (unpackedBytes > MAX_UNPACKED_BYTES) throw tableTooLarge();
-      return /\.(xml|rels)$/.test(name);
-    },
-  });
+/** A workbook of only what was measured: the original may hold more than it declares. */
+function measuredParts(bytes: Uint8Array): Buffer {
+  checkUnpackedSize(bytes);
+  const parts = unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });
+  checkSize(parts);
+  return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
 
 function checkSize(parts: Unzipped): void {
   const texts = Object.values(parts).map((part) => strFromU8(part));
-  checkTableSize({ lines: sumOf(texts, (xml) => countMatches(xml, END_OF_ROW)), cells: sumOf(texts, countCells) });
+  for (const xml of texts) countWithin(MAX_FILLED_ROWS, xml, FROM_VALUE_TO_END_OF_ROW);
+  if (sumOf(texts, (xml) => countWithin(MAX_LINES, xml, END_OF_ROW)) > MAX_LINES) throw tableTooLarge();
+  if (sumOf(texts, countCells) > MAX_CELLS) throw tableTooLarge();
 }
 
 /** The reader fills in every gap, so a tiny sheet with one distant cell could exhaust the memory. */

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { textOf } from "@hr/rules/imports/cells";
 import { tableRow } from "@hr/rules/imports/table-row";
 import { Refusal } from "@hr/rules/refusals/refusal";
@@ -10,9 +11,9 @@ import {
   type ImportPlan,
   type TableImport,
 } from "./define-import.ts";
-import { interpretTable, type Answers, type Interpretation } from "./interpret-table.ts";
-import { readTable, type FileTable, type TableLine } from "./read-table.ts";
+import { interpretFile, type Answers, type Interpretation, type MappedLine } from "./interpret-table.ts";
 
+const LINES_BETWEEN_PAUSES = 1000;
 const MOST_SHOWN = 50;
 const LONGEST_CELL_SHOWN = 120;
 
@@ -23,7 +24,7 @@ export interface ImportRequest extends Answers {
 }
 
 interface Fault {
-  line: TableLine;
+  line: MappedLine;
   refusal: Refusal;
 }
 
@@ -55,15 +56,15 @@ export async function runImport<Key extends string, Row extends object>(
   request: ImportRequest,
 ): Promise<ImportReport> {
   const { columns } = definition.layout;
-  const table = await readTable(context.runtime, { bytes: await readUpload(context, request.uploadId), columns });
-  const interpretation = interpretTable(table, columns, request);
+  const bytes = await readUpload(context, request.uploadId);
+  const interpretation = await interpretFile(context.runtime, { ...request, bytes, columns });
   const report = { ...interpretation, problemCount: 0, problems: [], notes: [], ...summarise([]) };
   if (!interpretation.isSettled) return { ...report, status: "unsettled" };
 
-  const { plan, faults } = await planImport(context, definition, table, interpretation);
+  const { plan, faults } = await planImport(context, definition, interpretation);
   if (faults.length > 0) {
     const firstFaults = faults.toSorted((a, b) => a.line.line - b.line.line).slice(0, MOST_SHOWN);
-    const problems = firstFaults.map((fault) => problemOf(fault, table, interpretation));
+    const problems = firstFaults.map((fault) => problemOf(fault, interpretation));
     return { ...report, status: "faulty", problemCount: faults.length, problems };
   }
 
@@ -75,20 +76,21 @@ export async function runImport<Key extends string, Row extends object>(
 async function planImport<Key extends string, Row extends object>(
   context: MemberContext,
   { layout, readRow, plan }: TableImport<Key, Row>,
-  { headings, lines }: FileTable,
-  { cellOf, conventions }: Interpretation,
+  { lines, conventions }: Interpretation,
 ): Promise<{ plan: ImportPlan; faults: Fault[] }> {
-  function readLine(line: TableLine): Row | null {
-    if (line.cells.slice(headings.length).some((cell) => textOf(cell) !== "")) throw new Refusal("ROW_TOO_LONG");
-    const cells = tableRow<Key>((key) => cellOf(line, key), conventions);
+  function readLine(line: MappedLine): Row | null {
+    if (line.isTooLong) throw new Refusal("ROW_TOO_LONG");
+    const cells = tableRow<Key>((key) => line.cells[key] ?? "", conventions);
     const unfilled = layout.columns.find(({ key, required }) => required && !cells.has(key));
     if (unfilled) throw new Refusal("REQUIRED", { field: unfilled.key });
     return readRow(cells);
   }
 
   const faults: Fault[] = [];
-  const lineByRow = new Map<Row, TableLine>();
-  for (const line of lines) {
+  const lineByRow = new Map<Row, MappedLine>();
+  for (const [index, line] of lines.entries()) {
+    // Other requests are answered in the pauses.
+    if (index % LINES_BETWEEN_PAUSES === 0) await setImmediate();
     try {
       const row = readLine(line);
       if (row) lineByRow.set(row, line);
@@ -106,12 +108,12 @@ async function planImport<Key extends string, Row extends object>(
   return { plan: await plan(context, [...lineByRow.keys()], refuse), faults };
 }
 
-function problemOf({ line, refusal }: Fault, table: FileTable, { cellOf }: Interpretation): ImportProblem {
+function problemOf({ line, refusal }: Fault, { lines }: Interpretation): ImportProblem {
   return {
-    row: table.lines.indexOf(line) + 1,
+    row: lines.indexOf(line) + 1,
     line: line.line,
     column: refusal.field ?? null,
-    cell: textOf(cellOf(line, refusal.field ?? "")).slice(0, LONGEST_CELL_SHOWN),
+    cell: textOf(line.cells[refusal.field ?? ""]).slice(0, LONGEST_CELL_SHOWN),
     code: refusal.code,
     values: JSON.stringify(refusal.values),
   };

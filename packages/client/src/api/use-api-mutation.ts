@@ -6,9 +6,10 @@ import { reloadAfterWrite } from "./query-client.ts";
 /** An action that needs a connection. Offline it fails at once, and never fires later. */
 export function useApiMutation<Result, Variables extends object>(
   document: TadaDocumentNode<Result, Variables>,
+  timeoutMs?: number,
 ): (variables: Variables) => Promise<Result> {
   const api = useApi();
   const queryClient = useQueryClient();
   // A refusal reloads too: it often means that the screen was out of date.
-  return (variables) => api.request(document, variables).finally(() => void reloadAfterWrite(queryClient));
+  return (variables) => api.request(document, variables, timeoutMs).finally(() => void reloadAfterWrite(queryClient));
 }

@@ -22,6 +22,10 @@ export const receiptsRefusals: Record<ReceiptsRefusal, Translated> = {
     en: "This PDF has over {{limit}} pages. Attach only the receipt.",
     it: "Il PDF supera le {{limit}} pagine. Allega solo la ricevuta.",
   },
+  RECEIPT_TOO_COMPLEX: {
+    en: "This file holds too much to be opened. Attach a photo or a screenshot of the receipt.",
+    it: "Il file contiene troppi dati per essere aperto. Allega una foto o uno screenshot della ricevuta.",
+  },
   RECEIPT_TOO_SLOW: {
     en: "This file takes too long to open. Attach a photo or a screenshot of the receipt.",
     it: "Il file impiega troppo ad aprirsi. Allega una foto o uno screenshot della ricevuta.",

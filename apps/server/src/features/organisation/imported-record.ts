@@ -18,7 +18,19 @@ export function isTouched({ changes }: ImportedRecord): boolean {
   return changes.some(isChanged);
 }
 
-export function previewItem({ name, isNew, changes }: ImportedRecord, language: Language): ImportItem {
+export function previewItem(record: ImportedRecord, language: Language): ImportItem {
+  const outcomeIfKnown = isTouched(record) ? "changed" : "unchanged";
+  return {
+    title: record.name,
+    outcome: record.isNew ? "added" : outcomeIfKnown,
+    // A preview shows 50 of up to 50,000.
+    get detail() {
+      return detailOf(record, language);
+    },
+  };
+}
+
+function detailOf({ name, isNew, changes }: ImportedRecord, language: Language): string {
   const shown = changes.filter(isChanged).map(({ label, before, after }) => ({
     label: label[language],
     before: auditText(before, language) ?? "–",
@@ -26,10 +38,9 @@ export function previewItem({ name, isNew, changes }: ImportedRecord, language: 
   }));
   if (isNew) {
     const facts = shown.filter(({ after }) => after !== name).map(({ label, after }) => `${label}: ${after}`);
-    return { title: name, detail: facts.join(" · "), outcome: "added" };
+    return facts.join(" · ");
   }
-  const detail = shown.map(({ label, before, after }) => `${label}: ${before} → ${after}`).join(" · ");
-  return { title: name, detail, outcome: shown.length > 0 ? "changed" : "unchanged" };
+  return shown.map(({ label, before, after }) => `${label}: ${before} → ${after}`).join(" · ");
 }
 
 /** The noun leads up to a record's name, as in "the project". */

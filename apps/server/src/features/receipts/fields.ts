@@ -2,10 +2,9 @@ import { asMember, asQueuedWrite } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { WriteInput } from "../../graphql/common-types.ts";
 import { attachReceipt } from "./attach-receipt.ts";
-import { prepareFile } from "./prepare-file.ts";
 import { loadReceiptLink } from "./receipt-link.ts";
 import { removeReceipt } from "./remove-receipt.ts";
-import { takeUploadOfWrite } from "./take-upload.ts";
+import { takeUpload, uploaderOfWrite } from "./take-upload.ts";
 
 builder.queryField("receiptLink", (t) =>
   t.string({
@@ -21,9 +20,9 @@ builder.mutationFields((t) => ({
     description: "The write's id becomes the receipt's.",
     args: { write: t.arg({ type: WriteInput }), expenseId: t.arg({ type: "Id" }), uploadId: t.arg({ type: "Id" }) },
     async resolve(_, { write, expenseId, uploadId }, request) {
-      const upload = await asMember(request, (context) => takeUploadOfWrite(context, write, uploadId));
-      if (!upload) return write.id;
-      const file = await prepareFile(request.runtime, upload);
+      const uploader = await asMember(request, (context) => uploaderOfWrite(context, write));
+      if (!uploader) return write.id;
+      const file = await takeUpload(uploader, uploadId);
       return asQueuedWrite(request, write, (context) => attachReceipt(context, { id: write.id, expenseId }, file));
     },
   }),

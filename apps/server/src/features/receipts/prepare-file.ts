@@ -1,66 +1,67 @@
-import { MessageChannel, type MessagePort } from "node:worker_threads";
+import { MessageChannel } from "node:worker_threads";
 import { DECODING_LIMIT_MS } from "@hr/rules/receipts/decoding-time";
-import { Refusal, type RefusalValues } from "@hr/rules/refusals/refusal";
-import { fileTypeFromBuffer } from "file-type";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import pLimit from "p-limit";
+import { asHeavyWork } from "../../heavy-work.ts";
 import type { Runtime } from "../../services.ts";
+import { examineFile, type Examination, type PreparedFile, type Verdict } from "./examine-file.ts";
 
-export interface PreparedFile {
-  mediaType: "image/jpeg" | "application/pdf";
-  bytes: Uint8Array;
-  thumbnail: Uint8Array | null;
+export type { PreparedFile };
+
+/** Nothing in a PDF says how far it unpacks, so the thread is watched. Node's own limits leave buffers out. */
+const MAX_THREAD_BYTES = 200 * 1024 * 1024;
+const WATCH_MS = 10;
+
+const EXAMINE_FILE = { filename: new URL("examine-file.ts", import.meta.url).href, name: examineFile.name };
+
+const oneAtATime = pLimit(1);
+
+async function isOverMemory({ threads: pool }: Runtime): Promise<boolean> {
+  const heap = await pool.threads[0]?.getHeapStatistics().catch(() => undefined);
+  return heap !== undefined && heap.used_heap_size + heap.external_memory > MAX_THREAD_BYTES;
 }
 
-type Verdict = PreparedFile | { code: Refusal["code"]; values?: RefusalValues };
-
-const PHOTO_TYPES = ["jpg", "png", "webp", "heic"];
-
-// The decoders are large, so only a thread that needs one loads it.
-async function prepareByContent(bytes: Uint8Array): Promise<PreparedFile> {
-  const type = (await fileTypeFromBuffer(bytes))?.ext ?? "";
-  if (type === "pdf") {
-    const { preparePdf } = await import("./prepare-pdf.ts");
-    return { mediaType: "application/pdf", bytes: await preparePdf(bytes), thumbnail: null };
-  }
-  if (!PHOTO_TYPES.includes(type)) throw new Refusal("RECEIPT_WRONG_TYPE");
-  const { preparePhoto } = await import("./prepare-photo.ts");
-  return { mediaType: "image/jpeg", ...(await preparePhoto(bytes, { isHeic: type === "heic" })) };
-}
-
-/** Runs in a thread. Gives a refusal as plain data, since an error loses its class between threads. */
-export function examineFile({ bytes, onStart }: { bytes: Uint8Array; onStart: MessagePort }): Promise<Verdict> {
-  onStart.postMessage(null);
-  return prepareByContent(bytes).catch((error: unknown) =>
-    error instanceof Refusal ? { code: error.code, values: error.values } : { code: "RECEIPT_BROKEN" },
-  );
-}
-
-/** The limit ends the thread. It counts from when one takes the file, since waiting behind exports is not its fault. */
-async function examineInTime({ threads }: Runtime, bytes: Uint8Array, limitMs: number): Promise<Verdict> {
+/** A limit ends the thread. Time counts from when one takes the file, since waiting behind exports is not its fault. */
+async function examineWithinLimits(runtime: Runtime, examination: Examination, limitMs: number): Promise<Verdict> {
   const { port1: start, port2: onStart } = new MessageChannel();
   const limit = new AbortController();
-  let timer: NodeJS.Timeout | undefined;
-  start.once("message", () => (timer = setTimeout(() => limit.abort(), limitMs)));
+  const timers: NodeJS.Timeout[] = [];
+
+  async function checkMemory(): Promise<void> {
+    if (await isOverMemory(runtime)) limit.abort(new Refusal("RECEIPT_TOO_COMPLEX"));
+  }
+
+  start.once("message", () => {
+    timers.push(setTimeout(() => limit.abort(new Refusal("RECEIPT_TOO_SLOW")), limitMs));
+    if (examination.isHeavy) timers.push(setInterval(() => void checkMemory(), WATCH_MS));
+  });
   try {
-    const options = { filename: import.meta.url, name: examineFile.name, signal: limit.signal };
-    return await threads.run({ bytes, onStart }, { ...options, transferList: [onStart] });
+    const options = { ...EXAMINE_FILE, signal: limit.signal, transferList: [onStart] };
+    return await runtime.threads.run({ ...examination, onStart }, options);
   } catch (error) {
-    throw limit.signal.aborted ? new Refusal("RECEIPT_TOO_SLOW") : error;
+    limit.signal.throwIfAborted();
+    throw error;
   } finally {
-    clearTimeout(timer);
+    timers.forEach(clearTimeout);
     start.close();
   }
 }
 
 /**
- * Tells a photo from a PDF by its content, and makes it fit to store. Refuses anything else.
- * Call it outside a transaction: files that wait their turn must not hold the database's connections.
+ * Tells a photo from a PDF by its content, and makes it fit to store. Refuses anything else. It reads the file only
+ * when its turn has come. Call it outside a transaction: files that wait must not hold the database's connections.
  */
 export async function prepareFile(
   runtime: Runtime,
-  bytes: Uint8Array,
+  read: () => Promise<Uint8Array>,
   limitMs = DECODING_LIMIT_MS,
 ): Promise<PreparedFile> {
-  const verdict = await examineInTime(runtime, bytes, limitMs);
+  const examine = async (own: Runtime, isHeavy: boolean): Promise<Verdict> =>
+    examineWithinLimits(own, { bytes: await read(), isHeavy }, limitMs);
+
+  const verdict =
+    (await oneAtATime(() => examine(runtime, false))) ?? (await asHeavyWork(runtime, (own) => examine(own, true)));
+  if (!verdict) throw new Error("Heavy work left a file unopened.");
   if ("code" in verdict) throw new Refusal(verdict.code, verdict);
   return verdict;
 }

@@ -1,5 +1,6 @@
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { receiptSheets } from "../../exports/receipt-sheets.ts";
 
 const MAX_PAGES = 50;
 
@@ -22,5 +23,9 @@ export async function preparePdf(bytes: Uint8Array): Promise<Uint8Array> {
 
   const copy = await PDFDocument.create();
   for (const page of await copy.copyPages(source, source.getPageIndices())) copy.addPage(page);
-  return found.isEncrypted ? copy.save() : bytes;
+  const prepared = found.isEncrypted ? await copy.save() : bytes;
+
+  // Only printing unpacks the pages. A file that takes too much memory for it must fail here, and not in an export.
+  await receiptSheets({ mediaType: "application/pdf", bytes: prepared });
+  return prepared;
 }

@@ -4,7 +4,7 @@ import { requireHr } from "../../../context/permissions.ts";
 import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import type { ApiRequest } from "../../../graphql/request.ts";
-import { prepareFile, type PreparedFile } from "../../receipts/prepare-file.ts";
+import type { PreparedFile } from "../../receipts/prepare-file.ts";
 import { takeUpload } from "../../receipts/take-upload.ts";
 import { ExpenseInputType } from "../input-types.ts";
 import { amendExpense } from "./amend-expense.ts";
@@ -21,11 +21,9 @@ const ReceiptChangeInput = builder.inputType("ReceiptChangeInput", {
 });
 
 async function prepareUpload(request: ApiRequest, uploadId: string): Promise<PreparedFile> {
-  const upload = await asMember(request, (context) => {
-    requireHr(context.member);
-    return takeUpload(context, uploadId);
-  });
-  return prepareFile(request.runtime, upload);
+  const uploader = await asMember(request, async (context) => context);
+  requireHr(uploader.member);
+  return takeUpload(uploader, uploadId);
 }
 
 builder.mutationField("amendExpense", (t) =>

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { MemberContext } from "../../../context/context.ts";
 import { defineExport } from "../../../exports/define-export.ts";
 import { fileNameOf } from "../../../exports/file-name.ts";
-import { readReceipts } from "../../../exports/read-receipts.ts";
+import { withReceiptFiles } from "../../../exports/read-receipts.ts";
 import { requireSightOfRequest } from "../../approvals/sight.ts";
 import { loadHeading } from "../expense-reports/report-queries.ts";
 import { loadReportFacts } from "./report-facts.ts";
@@ -25,12 +25,12 @@ export const expenseReportExport = defineExport({
     await task.reportProgress(0.2);
     if (format === "xlsx") return { fileName, bytes: await renderReportWorkbook(task.runtime, facts) };
 
-    const files = await readReceipts(
-      task.runtime.files,
-      lines.flatMap(({ receipts }) => receipts),
-    );
-    await task.reportProgress(0.6);
-    return { fileName, bytes: await renderReportPdf(task.runtime, { facts, files }) };
+    const receipts = lines.flatMap((line) => line.receipts);
+    const bytes = await withReceiptFiles(task.runtime, receipts, async (runtime, files) => {
+      await task.reportProgress(0.6);
+      return renderReportPdf(runtime, { facts, files });
+    });
+    return { fileName, bytes };
   },
 });
 

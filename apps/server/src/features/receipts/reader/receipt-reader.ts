@@ -6,6 +6,8 @@ import type { ReadingRequest } from "./reader-process.ts";
 export interface ReceiptReader {
   /** Takes one stored photo at a time. No date after `today` is believed. */
   read: (photo: Uint8Array, today: CalendarDate) => Promise<Findings>;
+  /** Between readings: gives its memory back now. */
+  rest: () => void;
 }
 
 const TIME_LIMIT_MS = 60_000;
@@ -42,5 +44,6 @@ export function tesseractReader(): ReceiptReader {
       endAfter(TIME_LIMIT_MS);
       return ask(child, { photo, today }).finally(() => endAfter(IDLE_MS).unref());
     },
+    rest: () => void child?.kill("SIGKILL"),
   };
 }

@@ -6,7 +6,7 @@ import type { MemberContext } from "../../../context/context.ts";
 import { requireHr } from "../../../context/permissions.ts";
 import { defineExport } from "../../../exports/define-export.ts";
 import { fileNameOf } from "../../../exports/file-name.ts";
-import { readReceipts } from "../../../exports/read-receipts.ts";
+import { withReceiptFiles } from "../../../exports/read-receipts.ts";
 import { loadBilledStatement } from "../billed-statements.ts";
 import { loadDraftStatement, type Statement } from "../draft-statement.ts";
 import { loadStatementFacts } from "./statement-facts.ts";
@@ -39,9 +39,11 @@ export const statementExport = defineExport({
     const fileName = fileNameOf([kind, facts.customerName, facts.invoiceReference ?? facts.end], format);
     if (format === "xlsx") return { fileName, bytes: await renderStatementWorkbook(runtime, facts) };
 
-    const files = await readReceipts(runtime.files, facts.receipts);
-    await reportProgress(0.5);
-    return { fileName, bytes: await renderStatementPdf(runtime, { facts, files }) };
+    const bytes = await withReceiptFiles(runtime, facts.receipts, async (own, files) => {
+      await reportProgress(0.5);
+      return renderStatementPdf(own, { facts, files });
+    });
+    return { fileName, bytes };
   },
 });
 
