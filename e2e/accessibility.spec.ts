@@ -1,5 +1,5 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test } from "@playwright/test";
+import axe from "axe-core";
 import { DEMO_PASSWORD, DEMO_SIGN_INS } from "../apps/server/dev/demo/cast.ts";
 import { seedDemoOnce } from "../apps/server/dev/demo/seed.ts";
 import { serveWebApp } from "../apps/server/src/web-app.ts";
@@ -39,10 +39,7 @@ async function moveTo(page, address) {
 }
 
 async function seriousFaults(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ["violations"] })
-    .analyze();
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ["violations"] }));
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .map(({ help, nodes }) => `${help}: ${nodes[0].html}`);
@@ -55,6 +52,8 @@ test("axe finds no serious fault on any screen", async ({ browser }) => {
   for (const [role, ownScreens] of Map.groupBy(screens, (screen) => screen.role)) {
     const page = await browser.newPage();
     await page.goto(demo.url);
+    // Loading axe takes longer than running it, so it is loaded once for all the screens.
+    await page.evaluate(axe.source);
     await expect(page.getByLabel("Work e-mail")).toBeVisible();
     expect.soft(await seriousFaults(page), "sign-in").toEqual([]);
     await signIn(page, role);
