@@ -23,9 +23,10 @@ const FORMATS = [
   new RegExp(String.raw`\b${MONTH}\.? ?(?<day>\d\d?)(?:ST|ND|RD|TH)?[ ,.]{1,2}(?<year>20\d\d)`, "g"),
 ];
 
+const MISREAD_CENTURY = /(?<=\d[/.-] ?\d\d[/.-] ?)2[689U](?=\d\d\b)/;
 const SAYS_WHEN = /\b(DATE|DATUM|DATA)\b|\d:\s?\d\d/;
 const ANOTHER_DAY = /VALID|EXPIR|UNTIL|\bDUE\b|GULTIG|\bBIS\b|SCADENZA|\bENTRO\b|\bFINO\b|ARRIV|ANREISE|CHECK.?IN/;
-const CLEARLY_READ = 85;
+const CLEARLY_READ = 88;
 
 function datesIn(words: string, isMonthFirst: boolean): string[] {
   return FORMATS.flatMap((format) => [...words.matchAll(format)]).map(({ 0: printed, groups = {} }) => {
@@ -38,15 +39,23 @@ function datesIn(words: string, isMonthFirst: boolean): string[] {
   });
 }
 
+/** Whether the line looks as if it had the date, even if that was not made out. */
+export function mayHoldDate(text: string): boolean {
+  const words = plainCapitals(text);
+  return (
+    SAYS_WHEN.test(words) || /\d([/.-]) ?\w\w\1 ?\d|[/. -]20\d\d\b/.test(words) || datesIn(words, false).length > 0
+  );
+}
+
 /** The day of the purchase. Figures are read day first, unless `isMonthFirst` or only the other order is a date. */
 export function findDate(
   transcripts: Transcript[],
   { today, isMonthFirst }: { today: CalendarDate; isMonthFirst: boolean },
 ): Winner<CalendarDate> | null {
   const votes = transcripts.flat().flatMap(({ text, confidence }) => {
-    const words = plainCapitals(withZerosMended(text));
+    const words = plainCapitals(withZerosMended(text)).replace(MISREAD_CENTURY, "20");
     if (ANOTHER_DAY.test(words)) return [];
-    const weight = 1 + Number(SAYS_WHEN.test(words)) + Number(confidence >= CLEARLY_READ);
+    const weight = (SAYS_WHEN.test(words) ? 4 : 1.5) * (confidence / CLEARLY_READ);
     return [...new Set(datesIn(words, isMonthFirst))]
       .filter((date) => dateField.safeParse(date).success && date <= today)
       .map((value) => ({ value, weight }));

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { findingsIn, isSettled } from "./findings.ts";
+import { findingsIn, linesInDoubt } from "./findings.ts";
 
 const TODAY = "2027-03-01";
 
@@ -17,12 +17,46 @@ describe("the total", () => {
     ["is worked out from cash and change", "T#?@L 1?.5? | Cash 20.00 | Change 7.50"],
     ["may stand below its label", "TOTALE | € 12,50"],
     ["survives misread letters", "T0TAL 12.5O"],
+    ["survives a misspelt label", "Sunme 12,50"],
+    ["is not a count of items", "Total 12.50 | Total Qty 3.00 | Total Items 2.00"],
+    ["is not the savings", "Total 12.50 | Total Savings 4.10"],
+    ["is not the total of a tax summary", "Total 12.50 | GST Summary | SR 6% 11.79 0.71 | Total 11.79"],
+    ["is not the tax under a bare Total", "Total 12.50 | Cash 20.00 | VAT A 20% | Total 2.08"],
+    ["is not a total that tax is added to", "Net Total 10.42 | VAT 20% 2.08 | Total 12.50"],
+    ["comes after a discount", "Total 14.50 | Discount 2.00 | Total 12.50"],
+    ["includes the service charge", "Soup 5.00 | Fish 6.50 | Subtotal 11.50 | Service charge 1.00 | Total 12.50"],
+    ["includes the tip", "Amount due 10.00 | Tip 2.50 | Total 12.50"],
+    ["is not a suggested tip", "Total 12.50 | Suggested gratuity | 20% Tip 2.50 Total 15.00"],
+    ["includes bottle deposits", "Bier 13,00 | Pfand 1,00 | Leergut -1,50 | Summe 12,50"],
+    ["is not what remains after a deposit", "Total 12.50 | Deposit paid 5.00 | Balance due 7.50"],
+    ["is not a settled balance", "Total 12.50 | Visa 12.50 | Balance due 0.00"],
+    ["is not one part of a split payment", "Total 12.50 | Cash 5.00 | Visa 7.50 | Change 0.00"],
+    ["leaves out cash that was drawn", "Summe 12,50 | Girocard 62,50 | Auszahlung 50,00"],
+    ["is not an item named like a label", "Colgate Total 3.40 | Shampoo 9.10 | Total 12.50"],
+    ["is not an item named like a payment", "CARTA A4 9,50 | Reparto BAR 3,00 | TOTALE 12,50"],
+    [
+      "is found on a documento commerciale",
+      "TOTALE COMPLESSIVO 12,50 | di cui IVA 1,14 | Pagamento contante 20,00 | Pagamento elettronico 0,00 | Non riscosso 0,00 | Resto 7,50 | Importo pagato 12,50",
+    ],
+    ["is found on a card slip", "ACQUISTO | PAGOBANCOMAT | IMPORTO EUR 12,50"],
+    ["is mended by the items and the tax table", "Tee 4,00 | Brot 8,50 | Summe 72,50 | EC 12,50 | 7% 11,68 0,82 12,50"],
   ])("%s", ([, receipt]) => {
     expect(read(receipt).total).toBe("12.50");
   });
 
   test("may be grouped in thousands", () => {
     expect(read("Gesamtbetrag 1.234,56 EUR").total).toBe("1234.56");
+  });
+
+  test.for([
+    ["Total JPY 1,280", "1280"],
+    ["Total KWD 3.250", "3.250"],
+  ])("has its currency's decimals in %s", ([receipt, total]) => {
+    expect(read(receipt).total).toBe(total);
+  });
+
+  test("is left empty when the amount to pay is illegible", () => {
+    expect(read("Total food 9.00 | Total drinks 3.50 | Amount due ##").total).toBeNull();
   });
 
   test("is left empty when the payment contradicts it", () => {
@@ -41,8 +75,8 @@ describe("the total", () => {
     expect(read("Pizza 9,00 | Birra 5,00").total).toBeNull();
   });
 
-  test("that two tries agree on wins over a third", () => {
-    expect(read("To pay 72.50", "To pay 12.50", "To pay 12.50").total).toBe("12.50");
+  test("that three tries agree on wins over a fourth", () => {
+    expect(read("To pay 72.50", "To pay 12.50", "To pay 12.50", "To pay 12.50").total).toBe("12.50");
   });
 });
 
@@ -85,6 +119,15 @@ describe("the merchant", () => {
     expect(read("Willkommen | Bäckerei Huber | 80331 München | Summe 9,00").merchant).toBe("Bäckerei Huber");
   });
 
+  test("is spelt as most tries read it", () => {
+    const tries = ["OSTERTA DEL BORGO", "OSTERIA DEL BORGO", "OSTERIA DEL BORGO"];
+    expect(read(...tries.map((name) => `${name} | Via Roma 1 | Totale 9,00`)).merchant).toBe("OSTERIA DEL BORGO");
+  });
+
+  test("is not the street", () => {
+    expect(read("Lange StraBe 12 | 80331 München | Summe 9,00").merchant).toBeNull();
+  });
+
   test("is left empty when only a logo names it", () => {
     expect(read("=%/ [m] | Via Roma 1 | Totale 9,00").merchant).toBeNull();
   });
@@ -99,6 +142,8 @@ test("a letter is not a receipt", () => {
   });
 });
 
-test("a total that nothing bears out calls for another try", () => {
-  expect(isSettled([transcriptOf("Total 12.50 | 05/02/2027 13:05")], TODAY)).toBe(false);
+test("only the lines of a value that nothing bears out are read again", () => {
+  const first = ["Da Mario", "Via Roma 1", "Total 12.50", "05/02/2027 13:05"].map((text) => ({ text, confidence: 95 }));
+
+  expect(linesInDoubt(first, [], TODAY)).toEqual([{ text: "Total 12.50", confidence: 95 }]);
 });

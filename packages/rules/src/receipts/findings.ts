@@ -1,12 +1,13 @@
 import type { CalendarDate } from "../calendar/dates.ts";
 import type { Decimal } from "../input/typed-number.ts";
+import { decimalsOf } from "../money/currency.ts";
 import { findCurrency } from "./currency.ts";
-import { findDate } from "./date.ts";
-import { findMerchant } from "./merchant.ts";
-import { moneyLinesOf } from "./money-lines.ts";
+import { findDate, mayHoldDate } from "./date.ts";
+import { findMerchant, headingOf } from "./merchant.ts";
+import { isAboutMoney, moneyLinesOf } from "./money-lines.ts";
 import type { ReadingState } from "./reading-state.ts";
 import { findTotal } from "./total.ts";
-import type { Transcript } from "./transcript.ts";
+import type { Transcript, TranscriptLine } from "./transcript.ts";
 import type { Winner } from "./votes.ts";
 
 /** What a receipt says. Whatever is unsure is null. */
@@ -19,39 +20,56 @@ export interface Findings {
 
 export const NOTHING_FOUND: Findings = { total: null, currency: null, date: null, merchant: null };
 
-/** How far ahead of their rivals the values must be for another try at the photo to be needless. */
-const LEAD_TO_SETTLE = { total: 5, date: 2 };
+/** How far ahead of its rivals a value must be to be suggested, and for another try at the photo to be needless. */
+const LEAD_TO_SUGGEST = { total: 1.5, date: 0.5, merchant: 2 };
+const LEAD_AFTER_ONE_TRY = { total: 5, date: 3.6, merchant: 2 };
+const LEAD_AFTER_MORE_TRIES = { total: 3, date: 2, merchant: 3 };
 
-/** Tries that repeat a disagreement widen the lead without settling it, so the lead must be this share of the weight too. */
+/** A strong rival leaves doubt however strong the winner is, so the lead must be this share of the weight too. */
 const LEAST_SHARE = 0.35;
 
-function isAhead<Value>(winner: Winner<Value> | null, lead: number): winner is Winner<Value> {
-  return winner !== null && winner.lead >= Math.max(lead, winner.weight * LEAST_SHARE);
+function ifAhead<Value>(winner: Winner<Value> | null, lead: number): Value | null {
+  return winner && winner.lead >= Math.max(lead, winner.weight * LEAST_SHARE) ? winner.value : null;
 }
 
-function weigh(transcripts: Transcript[], today: CalendarDate) {
+function weigh(transcripts: Transcript[], today: CalendarDate, leads: typeof LEAD_TO_SUGGEST): Findings {
   const currency = findCurrency(transcripts);
-  const date = findDate(transcripts, { today, isMonthFirst: currency === "USD" });
-  return { currency, date, total: findTotal(transcripts) };
-}
+  const decimals = currency ? decimalsOf(currency) : 2;
+  const tries = transcripts
+    .map((lines) => moneyLinesOf(lines, decimals))
+    .filter((lines) => lines.some(({ amount }) => amount > 0));
+  // Text with no amount in it is not a receipt.
+  if (tries.length === 0) return NOTHING_FOUND;
 
-/** Takes every try at reading one photo. Text with no amount in it is not a receipt. */
-export function findingsIn(transcripts: Transcript[], today: CalendarDate): Findings {
-  if (transcripts.flatMap(moneyLinesOf).length === 0) return NOTHING_FOUND;
-  const { total, date, currency } = weigh(transcripts, today);
-  // A total that only one of several tries saw is likely misread.
-  const leadToSuggest = { total: 1 + transcripts.length, date: 1 };
+  const total = ifAhead(findTotal(tries), leads.total);
   return {
-    total: isAhead(total, leadToSuggest.total) ? (total.value / 100).toFixed(2) : null,
+    total: total === null ? null : (total / 10 ** decimals).toFixed(decimals),
     currency,
-    date: isAhead(date, leadToSuggest.date) ? date.value : null,
-    merchant: findMerchant(transcripts),
+    date: ifAhead(findDate(transcripts, { today, isMonthFirst: currency === "USD" }), leads.date),
+    merchant: ifAhead(findMerchant(transcripts), leads.merchant),
   };
 }
 
-export function isSettled(transcripts: Transcript[], today: CalendarDate): boolean {
-  const { total, date } = weigh(transcripts, today);
-  return isAhead(total, LEAD_TO_SETTLE.total) && isAhead(date, LEAD_TO_SETTLE.date);
+/** Takes every try at reading one photo. */
+export function findingsIn(transcripts: Transcript[], today: CalendarDate): Findings {
+  return weigh(transcripts, today, LEAD_TO_SUGGEST);
+}
+
+/** The lines of the first try that bear on a value which the tries so far have not settled. */
+export function linesInDoubt<Line extends TranscriptLine>(
+  first: Line[],
+  later: Transcript[],
+  today: CalendarDate,
+): Line[] {
+  const isFirst = later.length === 0;
+  const leads = isFirst ? LEAD_AFTER_ONE_TRY : LEAD_AFTER_MORE_TRIES;
+  const { total, date, merchant } = weigh([first, ...later], today, leads);
+  // A name alone is not worth a third try.
+  if (total && date && !isFirst) return [];
+  const heading = merchant ? [] : first.slice(0, headingOf(first).length + 1);
+  return first.filter(
+    (line) => heading.includes(line) || (!total && isAboutMoney(line.text)) || (!date && mayHoldDate(line.text)),
+  );
 }
 
 export function outcomeOf({ total, date, merchant }: Findings): ReadingState {

@@ -1,48 +1,87 @@
 import { distance } from "fastest-levenshtein";
 import { plainCapitals, type Transcript, type TranscriptLine } from "./transcript.ts";
+import { countVotes, type Vote, type Winner } from "./votes.ts";
 
-const HEADING_LINES = 8;
+const MAX_HEADING_LINES = 10;
+const LINES_WITHOUT_ADDRESS = 3;
 const MAX_NAME_LENGTH = 60;
-const LEAST_CONFIDENCE = 65;
+const CONFIDENCE = { least: 45, fair: 65, clear: 85 };
 
 const LEGAL_FORM =
-  /\s(S\.? ?R\.? ?L\.?S?|S\.P\.A|S\.?N\.?C|S\.?A\.?S|GMBH|AG|KG|OHG|LTD|LIMITED|PLC|LLC|INC|(S\wN\W+)?BHD|S\/B)\b\.?/i;
-const ADDRESS = /\d{4}|\b(VIA|VIALE|PIAZZA|CORSO|STREET|ROAD|AVENUE|JALAN|LOT|NO|TEL)\b|(STRASSE|STR\.|WEG|PLATZ) ?\d/;
+  /(^|[\s.)])(S\.? ?R\.? ?L\.?S?|S\.P\.A|S\.?N\.?C|S\.?A\.?S|G?MBH|AG|KG|OHG|E\.K|LTD|LIMITED|PLC|LLC|INC|(S\wN\W*)?[B8]HD|S[DO]N\W+\w{3}|SDN|S\/B)\b/i;
+const ADDRESS =
+  /\d{5},? ?[A-Z]{3}|\b(VIA|VIALE|PIAZZA|P\.ZZA|CORSO|STREET|ROAD|AVENUE|JALAN|JLN|LOT|NO|TEL)\b.*\d|\d.*\b(STREET|ROAD|AVENUE|JALAN|FLOOR)\b|^\W*\d+, |(STRA\w{1,2}E|STR\.|WEG|PLATZ|RING|ALLEE) ?\d/;
 const NOT_A_NAME =
-  /INVOICE|RECEIPT|WELCOME|THANK|DOCUMENTO|SCONTRINO|RICEVUTA|FATTURA|BENVENUT|RECHNUNG|QUITTUNG|BELEG|WILLKOMMEN/;
+  /INVOICE|RECEIPT|WELCOME|THANK|\bCOPY\b|DOCUMENTO|SCONTRINO|RICEVUTA|FATTURA|BENVENUT|GRAZIE|RECHNUNG|QUITTUNG|BELEG|KASSENBON|WILLKOMMEN|\bDANK/;
 
 /** The line without its legal form, what follows that, and the specks at its ends. */
 function nameIn(text: string): string {
-  const [name = ""] = text.split(LEGAL_FORM);
-  return name.replace(/^[^A-Za-zÀ-ÿ0-9]+|[^A-Za-zÀ-ÿ0-9.)]+$/g, "");
+  const legalForm = text.search(LEGAL_FORM);
+  return text
+    .slice(0, legalForm < 0 ? undefined : legalForm + 1)
+    .replace(/\(?\d{5}.*/, "")
+    .replace(/^([a-z]\s+|[^A-Za-zÀ-ÿ0-9])+|(\s[a-z]|[^A-Za-zÀ-ÿ0-9.)]|\s[.)])+$/g, "");
+}
+
+function keyOf(name: string): string {
+  return plainCapitals(nameIn(name)).replace(/\W/g, "");
 }
 
 function isName({ text, confidence }: TranscriptLine): boolean {
   const name = plainCapitals(nameIn(text));
-  const isWords = /^[A-Z0-9 &'’.,()+-]+$/.test(name) && /[A-Z]{3}/.test(name);
-  return confidence >= LEAST_CONFIDENCE && isWords && name.length <= MAX_NAME_LENGTH && !NOT_A_NAME.test(name);
+  const isWords = /^[A-Z0-9 &'’.,()+-]+$/.test(name) && /[A-Z]{4}|[A-Z]{3} [A-Z]{3}|([A-Z]\.){3}/.test(name);
+  return confidence >= CONFIDENCE.least && isWords && name.length <= MAX_NAME_LENGTH && !NOT_A_NAME.test(name);
 }
 
-function companyLine(transcript: Transcript): TranscriptLine | undefined {
-  return transcript.slice(0, HEADING_LINES).find((line) => LEGAL_FORM.test(line.text) && isName(line));
+function endsHeading({ text }: TranscriptLine): boolean {
+  return !LEGAL_FORM.test(text) && (ADDRESS.test(plainCapitals(text)) || /\d[.,]\d\d/.test(text));
 }
 
-function lineAboveAddress(transcript: Transcript): TranscriptLine | undefined {
-  const heading = transcript.slice(0, HEADING_LINES);
-  const end = heading.findIndex(({ text }) => ADDRESS.test(plainCapitals(text)) || /\d[.,]\d\d/.test(text));
-  return heading.slice(0, end < 0 ? 1 : end).find(isName);
+/** The lines above the address or the first price. */
+export function headingOf(transcript: Transcript): Transcript {
+  const top = transcript.slice(0, MAX_HEADING_LINES);
+  const end = top.findIndex(endsHeading);
+  return top.slice(0, end < 0 ? LINES_WITHOUT_ADDRESS : end);
 }
 
-/** The company that the heading names, or else the name above the address. Of several tries, the clearest. */
-export function findMerchant(transcripts: Transcript[]): string | null {
-  const clearest = (find: (transcript: Transcript) => TranscriptLine | undefined): TranscriptLine | undefined =>
-    transcripts.flatMap((transcript) => find(transcript) ?? []).sort((a, b) => b.confidence - a.confidence)[0];
-  const line = clearest(companyLine) ?? clearest(lineAboveAddress);
-  return line ? nameIn(line.text) : null;
+function companyIn(lines: Transcript): TranscriptLine | undefined {
+  const at = lines.findIndex(({ text }) => LEGAL_FORM.test(text));
+  const line = lines[at];
+  // A long name leaves its legal form for the next line.
+  return line && [line, { ...line, text: `${lines[at - 1]?.text ?? ""} ${line.text}` }].find(isName);
+}
+
+/** The company above the address, or else the first name there, or else a company just below. */
+function nameLine(transcript: Transcript): TranscriptLine | undefined {
+  const heading = headingOf(transcript);
+  return (
+    companyIn(heading) ??
+    heading.find((line) => line.confidence >= CONFIDENCE.fair && isName(line)) ??
+    companyIn(transcript.slice(0, MAX_HEADING_LINES))
+  );
+}
+
+/** A later try may have left out the top of the receipt. One that has it agrees with the first on some line there. */
+function triesWithHeading([first = [], ...later]: Transcript[]): Transcript[] {
+  const top = first.slice(0, headingOf(first).length + 1).map(({ text }) => text);
+  const isAtTop = ({ text }: TranscriptLine): boolean => top.some((line) => distance(line, text) < line.length / 3);
+  return [first, ...later.filter((transcript) => transcript.some(isAtTop))];
+}
+
+function voteFor({ text, confidence }: TranscriptLine): Vote<string> {
+  return { value: nameIn(text), weight: Object.values(CONFIDENCE).filter((level) => confidence >= level).length };
+}
+
+/** Each try votes by how clearly it read the name. Near spellings count for the one with the most votes. */
+export function findMerchant(transcripts: Transcript[]): Winner<string> | null {
+  const lines = triesWithHeading(transcripts).flatMap((transcript) => nameLine(transcript) ?? []);
+  const companies = lines.filter(({ text }) => LEGAL_FORM.test(text));
+  const votes = (companies.length > 0 ? companies : lines).sort((a, b) => b.confidence - a.confidence).map(voteFor);
+  const best = countVotes(votes)?.value ?? "";
+  return countVotes(votes.map((vote) => (isSameMerchant(best, vote.value) ? { ...vote, value: best } : vote)));
 }
 
 /** Case, accents, spaces, punctuation and the legal form make no difference, nor does one misread letter in eight. */
 export function isSameMerchant(one: string, other: string): boolean {
-  const keyOf = (name: string): string => plainCapitals(nameIn(name)).replace(/\W/g, "");
   return distance(keyOf(one), keyOf(other)) <= keyOf(one).length / 8;
 }

@@ -1,114 +1,118 @@
-import { moneyLinesOf, type MoneyLine, type Role } from "./money-lines.ts";
-import type { Transcript } from "./transcript.ts";
+import { distance } from "fastest-levenshtein";
+import { sumOf } from "../sum.ts";
+import { adjustedSums, includesTax, sumOfItems, taxTableSums, withRolesChecked } from "./arithmetic.ts";
+import { amountsOf, type MoneyLine } from "./money-lines.ts";
 import { countVotes, type Vote, type Winner } from "./votes.ts";
 
-const WEIGHTS = {
-  payable: 4,
-  total: 3,
-  earlierTotal: 1,
-  netPlusTax: 3,
-  cashLessChange: 3,
-  card: 2,
-  exactCash: 1,
-  echo: 1,
-};
+/** For lines that say what the total is. */
+const CLAIMS = { lastTotal: 3, otherTotal: 1, paidLessChange: 3, payment: 2 };
+/** For what bears a total out without naming it. */
+const PROOFS = { items: 2, adjustments: 2, taxTable: 2, tax: 1, echo: 1 };
 
 /** Cash is rounded to five cents at most. */
 const MAX_ROUNDING = 4;
-const MAX_TAX_RATE = 27;
 
-function amountsOf(lines: MoneyLine[], role: Role): number[] {
-  return lines.filter((line) => line.role === role).map(({ amount }) => amount);
+function isTotal({ role, amount }: MoneyLine): boolean {
+  return amount > MAX_ROUNDING && (role === "total" || role === "payable");
 }
 
-/** A receipt works towards its total, and then turns to the payment. A total below that sums up a table of taxes. */
+function isPayment({ role, amount }: MoneyLine): boolean {
+  return role === "change" || (amount > 0 && (role === "tendered" || role === "charged"));
+}
+
+function isOneDigitApart(one: number, other: number): boolean {
+  return distance(String(one), String(other)) === 1;
+}
+
+/** A receipt works towards its total, and then turns to the payment. A total below that mostly sums up something else. */
 function printedTotals(lines: MoneyLine[]): Vote<number>[] {
-  const firstTotal = lines.findIndex(({ role }) => role === "total" || role === "payable");
-  const payment = lines.findIndex(({ role }, at) => at > firstTotal && ["tendered", "card", "change"].includes(role));
+  const firstTotal = lines.findIndex(isTotal);
+  const payment = lines.findIndex((line, at) => at > firstTotal && isPayment(line));
   const bill = payment < 0 ? lines : lines.slice(0, payment);
-  const last = bill.filter(({ role, amount }) => amount > 0 && (role === "total" || role === "payable")).at(-1);
-  return lines.flatMap((line) => {
-    if (line.role === "payable") return { value: line.amount, weight: WEIGHTS.payable };
-    if (line.role !== "total") return [];
-    return { value: line.amount, weight: line === last ? WEIGHTS.total : WEIGHTS.earlierTotal };
-  });
+  // After the amount to pay, a smaller total is a part of it, and a larger one adds a tip.
+  const least = (amountsOf(bill, "payable").at(-1) ?? 0) - MAX_ROUNDING;
+  const last = bill.filter((line) => isTotal(line) && line.amount >= least).at(-1);
+  if (!last) return [];
+
+  const isFinal = bill.slice(bill.indexOf(last)).every(({ amounts }) => amounts.length > 0);
+  const isWorkedOut = adjustedSums(lines).includes(last.amount);
+  const isStepTowardsIt = (line: MoneyLine): boolean =>
+    bill.includes(line) &&
+    line.amount !== last.amount &&
+    (isWorkedOut || (last.role === "payable" && !isOneDigitApart(line.amount, last.amount)));
+  return lines
+    .filter((line) => isTotal(line) && !isStepTowardsIt(line))
+    .map((line) => ({ value: line.amount, weight: line === last && isFinal ? CLAIMS.lastTotal : CLAIMS.otherTotal }));
 }
 
-/** With no change given, cash that repeats another line's amount was the exact sum. */
-function exactCash(lines: MoneyLine[]): Vote<number>[] {
-  return amountsOf(lines, "tendered")
-    .filter((cash) => lines.some(({ role, amount }) => role !== "tendered" && amount === cash))
-    .map((value) => ({ value, weight: WEIGHTS.exactCash }));
-}
-
+/** What was paid, less the change. Several payments may be parts of the sum, or the same one named twice. */
 function payments(lines: MoneyLine[]): Vote<number>[] {
-  const cards = amountsOf(lines, "card").map((value) => ({ value, weight: WEIGHTS.card }));
-  const changeAt = lines.findIndex(({ role }) => role === "change");
-  const change = lines[changeAt]?.amount;
-  const tendered = amountsOf(lines.slice(0, changeAt), "tendered").at(-1);
-  if (change === undefined) return [...cards, ...exactCash(lines)];
-  if (tendered === undefined) return cards;
-  return [...cards, { value: tendered - change, weight: WEIGHTS.cashLessChange }];
+  const sums = amountsOf(lines, "subtotal", "total", "payable");
+  const belowItems = lines.slice(lines.findIndex((line) => isTotal(line) || line.role === "subtotal") + 1);
+  const paid = amountsOf(belowItems.filter(isPayment), "tendered", "charged");
+  const [change] = amountsOf(belowItems, "change");
+  const together = paid.map((_, at) => sumOf(paid.slice(0, at + 1), (amount) => amount));
+  const options = [...new Set([...paid, ...together])].map((amount) => amount - (change ?? 0));
+
+  const matching = options.find((option) => sums.some((sum) => Math.abs(sum - option) <= MAX_ROUNDING));
+  // Without the change, cash says nothing: it may be a banknote.
+  const isTelling =
+    new Set(paid).size === 1 && (change !== undefined || amountsOf(belowItems, "charged").some(Boolean));
+  const value = matching ?? (isTelling ? options[0] : undefined);
+  return value && value > 0 ? [{ value, weight: change ? CLAIMS.paidLessChange : CLAIMS.payment }] : [];
 }
 
-/** Whether the tax is a whole percentage of the net amount, to the cent. */
-function isTaxOn(net: number, tax: number): boolean {
-  const rate = Math.round((100 * tax) / net);
-  return rate >= 1 && rate <= MAX_TAX_RATE && Math.abs((net * rate) / 100 - tax) < 1;
-}
-
-function differsInOneDigit(one: number, other: number): boolean {
-  const [digits, others] = [String(one), String(other)];
-  return digits.length === others.length && digits.split("").filter((digit, at) => digit !== others[at]).length === 1;
-}
-
-/** Net and tax may cover only a part of the bill, so their sum speaks only where it mends one digit of a total. */
-function corrections(lines: MoneyLine[], claims: Vote<number>[]): Vote<number>[] {
-  const pairs = [
-    ...lines.flatMap(({ amount }) => amountsOf(lines, "tax").map((tax) => [amount, tax])),
-    ...lines.map(({ amounts }) => amounts.slice(-2)),
+/** A proof counts in full if any try saw it, since misread figures do not agree by chance. */
+function proofsOf(tries: MoneyLine[][], value: number): Vote<number>[] {
+  const proofs: [number, (lines: MoneyLine[]) => boolean][] = [
+    [PROOFS.items, (lines) => sumOfItems(lines).includes(value)],
+    [PROOFS.adjustments, (lines) => adjustedSums(lines).includes(value)],
+    [PROOFS.taxTable, (lines) => taxTableSums(lines).includes(value)],
+    [PROOFS.tax, (lines) => includesTax(lines, value)],
+    [PROOFS.echo, (lines) => amountsOf(lines, "other").includes(value)],
+    [PROOFS.echo, (lines) => amountsOf(lines, "subtotal").includes(value)],
   ];
-  const sums = new Set(pairs.flatMap(([net = 0, tax = 0]) => (isTaxOn(net, tax) ? net + tax : [])));
-  return [...sums]
-    .filter((sum) => claims.some(({ value }) => differsInOneDigit(value, sum) && Math.abs(value - sum) >= 10))
-    .map((value) => ({ value, weight: WEIGHTS.netPlusTax }));
+  return proofs.filter(([, holds]) => tries.some(holds)).map(([weight]) => ({ value, weight }));
 }
 
-/** What bears out a total without naming it: the same amount on another line, or net and tax that add up to it. */
-function echoes(lines: MoneyLine[], value: number): Vote<number>[] {
-  const isSum = ({ amounts }: MoneyLine): boolean =>
-    amounts.length > 1 && amounts.some((amount, at) => amount + (amounts[at + 1] ?? 0) === value);
-  const signs = [
-    amountsOf(lines, "tendered").includes(value),
-    amountsOf(lines, "subtotal").some((net) => [0, ...amountsOf(lines, "tax")].includes(value - net)),
-    lines.some(isSum) || amountsOf(lines, "other").includes(value),
-  ];
-  return signs.filter(Boolean).map(() => ({ value, weight: WEIGHTS.echo }));
+/** The values with a claim of some weight, and those that one of them may be a misreading of. */
+function candidates(tries: MoneyLine[][], claims: Vote<number>[]): number[] {
+  const claimed = claims.map(({ value }) => value);
+  const weightOf = (value: number): number => sumOf(claims, (claim) => (claim.value === value ? claim.weight : 0));
+  const explained = amountsOf(tries.flat(), "tax", "adjustment", "rounding");
+  const mayBeMisread = (value: number): boolean =>
+    claimed.some((claim) => isOneDigitApart(value, claim) && !explained.includes(Math.abs(value - claim)));
+  const sums = tries.flatMap((lines) => [...sumOfItems(lines), ...taxTableSums(lines), ...adjustedSums(lines)]);
+  return [...new Set([...claimed, ...sums])].filter(
+    (value) => weightOf(value) >= CLAIMS.otherTotal || mayBeMisread(value),
+  );
 }
 
-/** The cents that a line adds or takes off, or by which one total differs from the one before. */
-function roundingsOf(lines: MoneyLine[]): number[] {
-  const totals = printedTotals(lines).map(({ value }) => value);
-  const steps = totals.map((total, at) => Math.abs(total - (totals[at - 1] ?? total)));
-  return [...steps, ...amountsOf(lines, "rounding")].filter((cents) => cents > 0 && cents <= MAX_ROUNDING);
+/** Whether a line says so, or one total follows another that is a cent or two off a multiple of five. */
+function isRounded(lines: MoneyLine[]): boolean {
+  const totals = amountsOf(lines, "subtotal", "total", "payable");
+  const roundsTo = (next: number, total: number): boolean => total !== next && Math.round(total / 5) * 5 === next;
+  return amountsOf(lines, "rounding").some(Boolean) || totals.some((total, at) => roundsTo(totals[at + 1] ?? 0, total));
 }
 
 /** Amounts that differ by rounding are no rivals. They count as the rounded one, unless that is printed nowhere. */
 function afterRounding(tries: MoneyLine[][], value: number): number {
-  const roundings = [0, ...tries.flatMap(roundingsOf)];
-  const printed = tries.flat().flatMap(({ amount }) => (roundings.includes(Math.abs(amount - value)) ? amount : []));
-  const unrounded = printed.includes(value) ? value : printed[0];
-  return printed.find((amount) => amount % 5 === 0) ?? unrounded ?? value;
+  if (!tries.some(isRounded)) return value;
+  const near = tries.flat().filter(({ amount }) => Math.abs(amount - value) <= MAX_ROUNDING);
+  return (near.find(({ amount }) => amount % 5 === 0) ?? near.find(isTotal))?.amount ?? value;
 }
 
-/** The amount that was paid, in hundredths. */
-export function findTotal(transcripts: Transcript[]): Winner<number> | null {
-  const tries = transcripts.map(moneyLinesOf);
-  const claims = tries
-    .flatMap((lines) => [...printedTotals(lines), ...payments(lines)])
-    .filter(({ value }) => value > 0);
-  const corrected = [...claims, ...tries.flatMap((lines) => corrections(lines, claims))];
-  const candidates = [...new Set(corrected.map(({ value }) => value))];
-  const votes = [...corrected, ...tries.flatMap((lines) => candidates.flatMap((value) => echoes(lines, value)))];
-  return countVotes(votes.map(({ value, weight }) => ({ value: afterRounding(tries, value), weight })));
+/** The amount that was paid, in minor units. */
+export function findTotal(readings: MoneyLine[][]): Winner<number> | null {
+  const tries = readings.map(withRolesChecked);
+  const ballots = tries
+    .map((lines) => [...printedTotals(lines), ...payments(lines)])
+    .filter(({ length }) => length > 0);
+  // The tries share one voice. A total that only one of several saw is likely misread, and gets only a part of it.
+  const voices = Math.max(ballots.length, Math.min(3, tries.length));
+  const claims = ballots.flat().map(({ value, weight }) => ({ value, weight: weight / voices }));
+  const proofs = candidates(tries, claims).flatMap((value) => proofsOf(tries, value));
+  return countVotes(
+    [...claims, ...proofs].map(({ value, weight }) => ({ value: afterRounding(tries, value), weight })),
+  );
 }

@@ -1,64 +1,57 @@
-import sharp, { type Sharp } from "sharp";
-import { findPrint, type GreyImage, type Print } from "./find-print.ts";
+import sharp, { type Region } from "sharp";
+import { evenOutLight } from "./even-out-light.ts";
+import { findLetters, type Letter } from "./find-letters.ts";
+import type { Mark } from "./find-marks.ts";
+import { greysOf, open, WHITE, type GreyImage } from "./grey-image.ts";
+import { tiltOf, levelLines } from "./level-lines.ts";
+import { quantile } from "./quantile.ts";
 
-interface CleanPhoto {
-  page: GreyImage;
-  print: Print;
+/** In pixels, on a clean page. */
+const LETTER_HEIGHT = 28;
+const FEWEST_LETTERS = 20;
+/** Bounds Tesseract's time and memory. */
+const MAX_PIXELS = 4e6;
+const MARGIN_IN_LETTERS = 6;
+/** This share of the outermost letters is taken for specks. The margin wins back those that were not. */
+const STRAY_SHARE = 0.01;
+/** In degrees. Levelling the lines mends this much, and turning a picture softens it. */
+const HARMLESS_TILT = 2;
+
+function measure(letters: Letter[], property: keyof Mark, share: number): number {
+  return Math.round(quantile(letters, share, (letter) => letter[property]));
 }
 
-/** How a photo is drawn for one try at reading it. */
-export interface Rendering {
-  letterHeight: number;
-  /** Joins the dots of a dot-matrix printer and the gaps of a worn thermal one. */
-  blur: number;
-  /** Above 1, brings a till's narrow letters closer to those that Tesseract was trained on. */
-  widening: number;
+function regionAround(letters: Letter[], margin: number, page: GreyImage): Region {
+  const left = Math.max(0, measure(letters, "x", STRAY_SHARE) - margin);
+  const right = Math.min(page.width, measure(letters, "x", 1 - STRAY_SHARE) + margin);
+  // No strays are cut from the top or bottom: a lone line there is often the date.
+  const top = Math.max(0, measure(letters, "y", 0) - margin);
+  const bottom = Math.min(page.height, measure(letters, "y", 1) + margin);
+  return { left, top, width: right - left, height: bottom - top };
 }
 
-const PAPER_SHRINK = 8;
-const MAX_ENLARGEMENT = 3;
-/** In degrees. Tesseract follows such lines by itself, and turning a picture softens it. */
-const HARMLESS_TILT = 1.5;
-
-function open({ pixels, width, height }: GreyImage): Sharp {
-  return sharp(pixels, { raw: { width, height, channels: 1 } }).greyscale();
-}
-
-async function greysOf(image: Sharp): Promise<GreyImage> {
-  const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
-  return { pixels: data, width: info.width, height: info.height };
-}
-
-/** Measures each pixel against the paper around it, so that shadows, tinted paper and the table all turn white. */
-async function evenOutLight(photo: GreyImage): Promise<GreyImage> {
-  const { width, height } = photo;
-  const small = await greysOf(open(photo).resize(Math.ceil(width / PAPER_SHRINK)));
-  const withoutInk = await greysOf(open(small).median(7));
-  const paper = await greysOf(open(withoutInk).resize(width, height, { fit: "fill" }));
-  const pixels = photo.pixels.map((grey, at) => Math.min(255, (255 * (grey + 16)) / ((paper.pixels[at] ?? 0) + 16)));
-  return { pixels, width, height };
-}
-
-/** The photo as level print on white. Null if it shows no text. */
-export async function cleanPhoto(photo: Uint8Array): Promise<CleanPhoto | null> {
-  let page = await evenOutLight(await greysOf(sharp(photo)));
-  let print = findPrint(page);
-  if (print && Math.abs(print.tilt) > HARMLESS_TILT) {
-    page = await greysOf(open(page).rotate(-print.tilt, { background: "white" }));
-    print = findPrint(page);
-  }
-  return print && { page, print };
-}
-
-/** The text alone, at a set size. */
-export function render({ page, print }: CleanPhoto, { letterHeight, blur, widening }: Rendering): Promise<Buffer> {
-  const { region } = print;
-  const scale = Math.min(MAX_ENLARGEMENT, letterHeight / print.letterHeight);
-  return open(page)
+async function cutOutPrint(page: GreyImage, letters: Letter[]): Promise<GreyImage> {
+  // Above the median, since small letters and broken ones outnumber capitals and figures.
+  const letterHeight = measure(letters, "height", 0.7);
+  const region = regionAround(letters, letterHeight * MARGIN_IN_LETTERS, page);
+  const scale = Math.min(LETTER_HEIGHT / letterHeight, Math.sqrt(MAX_PIXELS / (region.width * region.height)));
+  const contrast = WHITE / measure(letters, "darkness", 0.7);
+  const print = open(page)
     .extract(region)
-    .resize(Math.ceil(region.width * scale * widening), Math.ceil(region.height * scale), { fit: "fill" })
-    .blur(blur)
-    .toColourspace("b-w")
-    .png({ compressionLevel: 0 })
-    .toBuffer();
+    .resize(Math.ceil(region.width * scale))
+    .linear(contrast, WHITE * (1 - contrast));
+  const points = letters.map(({ x, y }) => ({ x: (x - region.left) * scale, y: (y - region.top) * scale }));
+  return levelLines(await greysOf(print), points, letterHeight * scale);
+}
+
+/** The print alone: black on white, at a set size and level, but maybe upside down. Null if the photo shows no text. */
+export async function cleanPhoto(photo: Uint8Array): Promise<GreyImage | null> {
+  let page = await evenOutLight(await greysOf(sharp(photo)));
+  let letters = await findLetters(page);
+  const tilt = tiltOf(letters);
+  if (Math.abs(tilt) > HARMLESS_TILT) {
+    page = await greysOf(open(page).rotate(-tilt, { background: "white" }));
+    letters = await findLetters(page);
+  }
+  return letters.length < FEWEST_LETTERS ? null : cutOutPrint(page, letters);
 }

@@ -39,6 +39,13 @@ test("an Italian receipt is read from its photo", { timeout: 60_000 }, async () 
   });
 });
 
+test.for([90, 180, 270])("a photo turned by %i° is read", { timeout: 60_000 }, async (degrees) => {
+  const upright = await (await aPhoto()).png().toBuffer();
+  const photo = await sharp(upright).rotate(degrees).jpeg().toBuffer();
+
+  expect(await reader.read(photo, "2027-03-01")).toMatchObject({ total: "31.40", date: "2027-02-26" });
+});
+
 test("a blurred photo gives nothing", { timeout: 60_000 }, async () => {
   const photo = await (await aPhoto()).blur(7).jpeg().toBuffer();
 

@@ -14,7 +14,12 @@ const TIME_LIMIT_MS = 60_000;
 const IDLE_MS = 30_000;
 
 function startProcess(): ChildProcess {
-  const child = fork(new URL("reader-process.ts", import.meta.url), { serialization: "advanced", execArgv: [] });
+  const child = fork(new URL("reader-process.ts", import.meta.url), {
+    serialization: "advanced",
+    // Both make it give back the memory of a picture soon after its use.
+    execArgv: ["--max-semi-space-size=2"],
+    env: { ...process.env, MALLOC_MMAP_THRESHOLD_: "131072" },
+  });
   child.unref();
   child.channel?.unref();
   return child;
