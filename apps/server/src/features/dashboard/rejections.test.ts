@@ -3,6 +3,7 @@ import { reject } from "../../../test/builders/approvals.ts";
 import { dashboardOf } from "../../../test/builders/dashboard.ts";
 import { anExpense, aSubmittedReport, DELETE_REPORT, SUBMIT_REPORT } from "../../../test/builders/expenses.ts";
 import { aLeaveRequest } from "../../../test/builders/leave.ts";
+import { amend, paidExpenses } from "../../../test/builders/reimbursements.ts";
 import { anApprovedWeek, aSubmittedWeek, RETURN_WEEK } from "../../../test/builders/timesheets.ts";
 import { aTripRequest, CANCEL_TRIP } from "../../../test/builders/trips.ts";
 import { test } from "../../../test/fixtures.ts";
@@ -59,6 +60,14 @@ test("a rejected report goes when it is deleted", async ({ company }) => {
   const id = await aRejectedReport(company);
 
   await company.employee.send(DELETE_REPORT, { id });
+
+  expect(await rejectionsOf(company.employee)).toEqual([]);
+});
+
+test("a rejected raise of a paid expense leaves its owner nothing to mend", async ({ company }) => {
+  const [expense] = await paidExpenses(company, { amount: 50_00 });
+
+  await reject(company.manager, await amend(company.hr, expense, { amount: 60_00 }));
 
   expect(await rejectionsOf(company.employee)).toEqual([]);
 });

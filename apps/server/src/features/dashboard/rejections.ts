@@ -43,7 +43,7 @@ export function listRejections({ db, member, now }: MemberContext): Promise<Reje
   const isRecent = sql<boolean>`round.ended_at + make_interval(days => ${DAYS_SHOWN}) > ${now}`;
   const stillMatters = sql<boolean>`case round.subject
     when 'timesheet' then true
-    when 'expense' then exists (select from expense_reports where id = round.subject_id)
+    when 'expense' then exists (select from expense_reports where id = round.subject_id and status = 'rejected')
     when 'trip' then ${isRecent} and exists (select from trips where id = round.subject_id and status = 'rejected')
     else ${isRecent}
   end`;
