@@ -1,4 +1,5 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { amountInWords } from "../../in-words.ts";
@@ -45,7 +46,7 @@ async function checkNotCorrectedSince(db: Db, statementId: string): Promise<void
     .innerJoin("billedStatements", "billedStatements.id", "difference.statementId")
     .select("invoiceReference as reference")
     .where("line.statementId", "=", statementId)
-    .where("difference.undone", "=", false)
+    .where("difference.undone", "=", sql.lit(false))
     .whereRef("difference.customerId", "=", "line.customerId")
     .whereRef("difference.timesBilled", ">", "line.timesBilled")
     .orderBy("difference.timesBilled", "desc")
