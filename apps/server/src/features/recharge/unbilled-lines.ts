@@ -1,5 +1,6 @@
 import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import { checkPeriod, type CalendarDate } from "@hr/rules/calendar/dates";
+import type { Journey } from "@hr/rules/expenses/expense";
 import { titleOf } from "@hr/rules/expenses/listing";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import type { StatementScope } from "@hr/rules/recharge/statement";
@@ -8,7 +9,6 @@ import type { MemberContext } from "../../context/context.ts";
 import { requireRole, visibleTo } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
-import { selectExpenses } from "../expenses/select-expenses.ts";
 import { rechargeableExpenses } from "./rechargeable-expenses.ts";
 
 interface Unbilled {
@@ -63,19 +63,26 @@ export function selectUnbilled({ db, member }: MemberContext) {
 
 /** A difference repeats the words that the customer has already read. Its expense may by now be another customer's. */
 async function loadWordings(db: Db, customerId: string, expenseIds: string[]): Promise<Map<string, Wording>> {
-  const expenses = await selectExpenses(db).where("expenses.id", "=", anyOf(expenseIds)).execute();
+  const expenses = await db
+    .selectFrom("expenses")
+    .innerJoin("expenseCategories as category", "category.id", "expenses.categoryId")
+    .leftJoin("projects", "projects.id", "expenses.projectId")
+    .select(["expenses.id", "merchant", "category.name as categoryName", "projects.name as projectName"])
+    .select(sql<Journey | null>`journey`.as("journey"))
+    .where("expenses.id", "=", anyOf(expenseIds))
+    .execute();
   const billed = await db
     .selectFrom("billedLines")
     .select(["expenseId", "description", "categoryName", "projectName"])
     .where("expenseId", "=", anyOf(expenseIds))
     .where("customerId", "=", customerId)
-    .where("undone", "=", false)
+    .where("undone", "=", sql.lit(false))
     .execute();
-  const current = expenses.map((expense) => ({
-    expenseId: expense.id,
-    description: titleOf(expense),
-    categoryName: expense.category?.name ?? "",
-    projectName: expense.project?.name ?? "",
+  const current = expenses.map(({ id, journey, merchant, categoryName, projectName }) => ({
+    expenseId: id,
+    description: titleOf({ journey, merchant, category: { name: categoryName } }),
+    categoryName,
+    projectName: projectName ?? "",
   }));
   return new Map([...current, ...billed].map(({ expenseId, ...wording }) => [expenseId, wording]));
 }
