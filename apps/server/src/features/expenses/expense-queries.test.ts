@@ -1,6 +1,7 @@
 import { expect } from "vitest";
 import { anExpense, categoryNamed, submitExpense } from "../../../test/builders/expenses.ts";
 import { aProject } from "../../../test/builders/organisation.ts";
+import { approvedExpenses, paidExpenses } from "../../../test/builders/reimbursements.ts";
 import { anApprovedTrip } from "../../../test/builders/trips.ts";
 import { test } from "../../../test/fixtures.ts";
 
@@ -22,6 +23,16 @@ test("each month has its total, of the member's own expenses", async ({ company:
     { key: "2027-02", total: 1000 },
     { key: "2027-03", total: 5000 },
   ]);
+});
+
+test.for([
+  ["approved", "Due"],
+  ["reimbursed", "Paid"],
+])("the filter for %s expenses tells paid from unpaid", async ([status, merchant], { company }) => {
+  await paidExpenses(company, { merchant: "Paid" });
+  await approvedExpenses(company, { merchant: "Due" });
+
+  expect(await merchants(company.employee, { filter: { status } })).toEqual([merchant]);
 });
 
 test("expenses without a trip have a total of their own", async ({ company }) => {
