@@ -1,17 +1,14 @@
 import type { Outcome } from "@hr/rules/approvals/subjects";
 import type { MemberContext } from "../../context/context.ts";
-import { settleRaises } from "./amendments/apply-amendment.ts";
+import { settleRaises } from "./amendments/settle-raises.ts";
 import { moveReport } from "./expense-reports/move-report.ts";
 import { loadHeading } from "./expense-reports/report-queries.ts";
-import { reviewReport } from "./expense-reports/review-report.ts";
 import { repriceDrafts } from "./rates/reprice-drafts.ts";
 
 export async function settleReport(context: MemberContext, id: string, outcome: Outcome): Promise<void> {
   const report = await loadHeading(context.db, id);
   if (report.status === "reimbursed") {
-    await settleRaises(context, id, outcome);
-    // Its warnings were those of the raised amounts.
-    if (outcome !== "approved") await reviewReport(context, report);
+    await settleRaises(context, report, outcome);
     return;
   }
 

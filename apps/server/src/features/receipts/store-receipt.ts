@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { checkReceiptCount } from "@hr/rules/receipts/receipt-count";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
+import type { Db } from "../../database/database.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import type { PreparedFile } from "./prepare-file.ts";
 
@@ -54,4 +55,10 @@ export async function replaceReceipt(
   const id = randomUUID();
   await storeReceipt(context, { id, expenseId }, file);
   return id;
+}
+
+/** Undoes `replaceReceipt`. The new receipt is kept too, out of use. */
+export async function restoreReceipt(db: Db, oldReceiptId: string | undefined, newReceiptId: string): Promise<void> {
+  await db.updateTable("receipts").set({ replaced: true }).where("id", "=", newReceiptId).execute();
+  if (oldReceiptId) await db.updateTable("receipts").set({ replaced: false }).where("id", "=", oldReceiptId).execute();
 }

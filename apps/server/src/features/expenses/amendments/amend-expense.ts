@@ -90,9 +90,6 @@ async function resolveAmended(context: MemberContext, stored: Expense, input: Ex
 }
 
 async function updateApproval(context: MemberContext, report: ReportHeading, isRaised: boolean): Promise<void> {
-  // A paid report stays paid: the next run carries the difference.
-  if (report.status === "reimbursed") return;
-
   const { submission } = await reviewReport(context, report);
   if (isRaised) {
     await checkNotBeingPaid(context.db, report.id);

@@ -1,8 +1,17 @@
 import { expect } from "vitest";
 import { refusalOf } from "../../../../test/api-user.ts";
-import { aDelegation, aWorkflow, DECIDE, reject, roundsOf, waitingFor } from "../../../../test/builders/approvals.ts";
-import { readExpense } from "../../../../test/builders/expenses.ts";
+import {
+  aDelegation,
+  aWorkflow,
+  DECIDE,
+  reject,
+  roundsOf,
+  waitingFor,
+  withdraw,
+} from "../../../../test/builders/approvals.ts";
+import { AMEND_EXPENSE, aPolicy, readExpense } from "../../../../test/builders/expenses.ts";
 import { CHANGE_ROLE } from "../../../../test/builders/people.ts";
+import { PHOTO } from "../../../../test/builders/receipts.ts";
 import {
   amend,
   approvedExpenses,
@@ -16,6 +25,17 @@ import { test } from "../../../../test/fixtures.ts";
 async function aWaitingRaise(company) {
   const [expense] = await paidExpenses(company, { amount: 50_00 });
   return { expense, reportId: await amend(company.hr, expense, { amount: 60_00 }) };
+}
+
+/** Replaces the expense's receipt, or adds its first. Gives the report's id and the new receipt's. */
+async function amendWithReceipt(hr, expense, changes = {}) {
+  const { revision, receipts, reportId } = await readExpense(hr, expense, "revision reportId receipts { id }");
+  await hr.send(AMEND_EXPENSE, {
+    input: { ...expense, ...changes, editedFrom: revision },
+    receipt: { oldReceiptId: receipts[0]?.id, uploadId: await hr.upload(PHOTO) },
+    reason: "As on the receipt.",
+  });
+  return { reportId, receiptId: (await readExpense(hr, expense, "receipts { id }")).receipts[0].id };
 }
 
 async function stepIn(hr, reportId) {
@@ -37,6 +57,26 @@ test("the approver is asked about the raised total, which is not a clean item", 
   expect(items).toEqual([{ amount: 60_00, warnings: 1 }]);
 });
 
+test("the approver's total follows another line that is lowered while a raise waits", async ({ company }) => {
+  const [lunch, dinner] = await paidExpenses(company, { amount: 20_00 }, { amount: 50_00 });
+  await amend(company.hr, dinner, { amount: 60_00 });
+
+  await amend(company.hr, lunch, { amount: 15_00 });
+
+  expect(await company.manager.send("{ inbox { items { amount } } }")).toEqual({ items: [{ amount: 75_00 }] });
+});
+
+test("waiting raises count together towards the monthly cap", async ({ company }) => {
+  const [lunch, dinner] = await paidExpenses(company, { amount: 20_00 }, { amount: 50_00 });
+  await aPolicy(company.hr, { monthlyCap: 85_00 });
+  await amend(company.hr, lunch, { amount: 30_00 });
+
+  await amend(company.hr, dinner, { amount: 60_00 });
+
+  const { warnings } = await readExpense(company.manager, dinner, "warnings { kind }");
+  expect(warnings).toEqual([{ kind: "overMonthlyCap" }]);
+});
+
 test("an approved raise makes the difference due", async ({ company }) => {
   const [expense] = await paidExpenses(company, { amount: 50_00 });
 
@@ -55,6 +95,25 @@ test("a rejected raise leaves the expense as it was paid", async ({ company }) =
     amount: 50_00,
     amendments: [{ approval: "rejected" }],
   });
+});
+
+test("a rejected raise gives the expense its own receipt back", async ({ company }) => {
+  const [expense] = await paidExpenses(company, { amount: 50_00 });
+  const { receiptId } = await amendWithReceipt(company.hr, expense);
+  const { reportId } = await amendWithReceipt(company.hr, expense, { amount: 60_00 });
+
+  await reject(company.manager, reportId);
+
+  expect(await readExpense(company.hr, expense, "receipts { id }")).toEqual({ receipts: [{ id: receiptId }] });
+});
+
+test("a withdrawn raise takes the receipt that it added with it", async ({ company }) => {
+  const [expense] = await paidExpenses(company, { amount: 50_00 });
+  const { reportId } = await amendWithReceipt(company.hr, expense, { amount: 60_00 });
+
+  await withdraw(company.employee, reportId);
+
+  expect(await readExpense(company.hr, expense, "receipts { id }")).toEqual({ receipts: [] });
 });
 
 test("a prepaid line of a paid report becomes due only with approval", async ({ company }) => {

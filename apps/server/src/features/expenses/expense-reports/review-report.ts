@@ -26,19 +26,20 @@ export async function reviewReport(
   { db, organisation }: OrganisationContext,
   { id, memberId, title }: ReportHeading,
 ): Promise<Review> {
-  const lines = (await loadLines(db, id)).map((line) => ({ ...line, ...waitingRaiseOf(line)?.after }));
+  const lines = (await loadLines(db, id)).map(onceRaised);
   const dates = lines.map(({ date }) => date).toSorted();
   const [start, end] = [dates.at(0), dates.at(-1)];
   if (!start || !end) throw new Refusal("REPORT_EMPTY");
 
+  const ofSameMonths = await selectExpenses(db)
+    .where("expenses.memberId", "=", memberId)
+    .where("date", ">=", periodOfMonth(monthOf(start)).start)
+    .where("date", "<=", periodOfMonth(monthOf(end)).end)
+    .execute();
   const yardstick = {
     accountingCurrency: organisation.currency,
     policies: await loadPoliciesOf(db, memberId),
-    expenses: await selectExpenses(db)
-      .where("expenses.memberId", "=", memberId)
-      .where("date", ">=", periodOfMonth(monthOf(start)).start)
-      .where("date", "<=", periodOfMonth(monthOf(end)).end)
-      .execute(),
+    expenses: ofSameMonths.map(onceRaised),
   };
   const reviewed = lines.map((line) => ({ id: line.id, warnings: warningsOf(line, yardstick) }));
   await sql`
@@ -59,4 +60,8 @@ export async function reviewReport(
     warnings: sumOf(reviewed, ({ warnings }) => warnings.length) + overrides.length + raises.length,
   };
   return { lines, yardstick, submission };
+}
+
+function onceRaised(expense: Expense): Expense {
+  return { ...expense, ...waitingRaiseOf(expense)?.after };
 }
