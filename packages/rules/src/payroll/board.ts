@@ -89,10 +89,15 @@ function goThroughPeople(facts: BoardFacts): { people: PayrollPerson[]; toChase:
 
 /** A day that a waiting request may explain is its approver's to settle, so it is not listed twice. */
 function daysToMend(days: AttendanceDay[], requests: WaitingRequest[]): Finding[] {
-  const explanations = requests.filter(({ subject }) => subject !== "timesheet");
   return days
-    .filter((day) => day.completeness === "missingPunches" && !explanations.some((period) => isWithin(day, period)))
+    .filter((day) => day.completeness === "missingPunches" && !requests.some((request) => mayExplain(request, day)))
     .map(({ date, punches }) => ({ kind: punches.length > 0 ? "missingPunch" : "absence", date }));
+}
+
+/** A change to a trip spans the days that are already approved, and approving it mends none of those. */
+function mayExplain(request: WaitingRequest, day: AttendanceDay): boolean {
+  if (request.subject === "timesheet" || (request.subject === "trip" && day.trip)) return false;
+  return isWithin(day, request);
 }
 
 function weeksOwed(days: AttendanceDay[], weeks: Period[], submitted: CalendarDate[]): Finding[] {

@@ -6,6 +6,7 @@ import { noticesOf } from "../../../../test/builders/notifications.ts";
 import { changePayCodes, REMIND_ABOUT_MONTH } from "../../../../test/builders/payroll.ts";
 import { changeTerms } from "../../../../test/builders/people.ts";
 import { aSubmittedWeek } from "../../../../test/builders/timesheets.ts";
+import { anApprovedTrip, aTripChange } from "../../../../test/builders/trips.ts";
 import { test } from "../../../../test/fixtures.ts";
 import { aWorkDay, boardLines, employOnly } from "../../../../test/payroll-month.ts";
 
@@ -52,6 +53,21 @@ test("a day that a waiting request may explain is listed once, for its approver"
   expect(await boardLines(company.hr, "request")).toMatchObject([
     { name: "Emma Employee", owners: ["Mara Manager"], request: { subject: "leave", id } },
   ]);
+  expect(await namesUnder(company.hr, "absence")).not.toContain("Emma Employee");
+});
+
+test("a waiting change to a trip does not hide a missing punch on its approved days", async ({ server, company }) => {
+  await aTripChange(company.employee, await anApprovedTrip(company));
+
+  await aWorkDay(server, company.employee, "2027-03-02", ["09:00"]);
+
+  expect(await boardLines(company.hr, "missingPunch")).toMatchObject([{ name: "Emma Employee", date: "2027-03-02" }]);
+});
+
+test("a waiting change to a trip may explain the days that it adds", async ({ server, company }) => {
+  await aTripChange(company.employee, await anApprovedTrip(company));
+  server.setTime(NEXT_MONDAY);
+
   expect(await namesUnder(company.hr, "absence")).not.toContain("Emma Employee");
 });
 
