@@ -2973,6 +2973,7 @@ type TimeTracker {
 }
 
 type TimesheetDay {
+  creditedMinutes: Int!
   date: Date!
   expectedMinutes: Int!
   holiday: String

@@ -5,7 +5,7 @@ import { weekWarnings } from "./week-warnings.ts";
 const [LAST_MONDAY, MONDAY] = ["2027-02-22", "2027-03-01"];
 
 const aMonday = (day = {}) => [
-  { date: MONDAY, holiday: null, expectedMinutes: 480, leaveMinutes: 0, workedMinutes: 0, ...day },
+  { date: MONDAY, holiday: null, expectedMinutes: 480, leaveMinutes: 0, workedMinutes: 0, creditedMinutes: 0, ...day },
 ];
 const entriesOn = (date, ...durations) => durations.map((minutes) => ({ date, minutes }));
 
@@ -43,4 +43,8 @@ test("over an hour more than was clocked is pointed out", () => {
 
 test("a day without punches is not compared with them", () => {
   expect(weekWarnings(aMonday(), entriesOn(MONDAY, 480))).toEqual([]);
+});
+
+test("a credited day is not compared with punches", () => {
+  expect(weekWarnings(aMonday({ workedMinutes: 480, creditedMinutes: 480 }), entriesOn(MONDAY, 600))).toEqual([]);
 });

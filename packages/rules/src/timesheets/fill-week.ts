@@ -10,6 +10,8 @@ export interface TimesheetDay {
   expectedMinutes: number;
   leaveMinutes: number;
   workedMinutes: number;
+  /** The part of the worked time that was not clocked. */
+  creditedMinutes: number;
 }
 
 /** The time that is left to work once leave is taken off. */

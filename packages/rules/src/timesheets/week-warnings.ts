@@ -9,13 +9,13 @@ interface WeekWarning {
   reason: "hoursOnLeave" | "moreThanClocked";
 }
 
-/** The days that an approver should look at. A day without punches is not compared: not everyone clocks. */
+/** The days that an approver should look at. Only a wholly clocked day is compared: not everyone clocks. */
 export function weekWarnings(days: readonly TimesheetDay[], entries: readonly DatedMinutes[]): WeekWarning[] {
   return days.flatMap((day): WeekWarning[] => {
-    const { date, leaveMinutes, workedMinutes } = day;
+    const { date, leaveMinutes, workedMinutes, creditedMinutes } = day;
     const allocated = minutesOn(date, entries);
     if (allocated <= workedMinutes + TOLERATED_MINUTES) return [];
     if (leaveMinutes > 0 && allocated > minutesDue(day)) return [{ date, reason: "hoursOnLeave" }];
-    return workedMinutes > 0 ? [{ date, reason: "moreThanClocked" }] : [];
+    return workedMinutes > 0 && creditedMinutes === 0 ? [{ date, reason: "moreThanClocked" }] : [];
   });
 }

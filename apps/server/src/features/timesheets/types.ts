@@ -41,6 +41,7 @@ export const DayType = builder.simpleObject("TimesheetDay", {
     expectedMinutes: t.int(),
     leaveMinutes: t.int(),
     workedMinutes: t.int({ description: "Clocked or credited." }),
+    creditedMinutes: t.int(),
   }),
 });
 

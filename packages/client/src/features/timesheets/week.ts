@@ -35,6 +35,7 @@ export const TIMESHEET_DAY = graphql(`
     expectedMinutes
     leaveMinutes
     workedMinutes
+    creditedMinutes
   }
 `);
 
