@@ -3,8 +3,10 @@ import { sql } from "kysely";
 import { expect, onTestFinished } from "vitest";
 import { aPunch } from "../../../../test/builders/attendance.ts";
 import { anExpense, aSubmittedReport } from "../../../../test/builders/expenses.ts";
-import { CHANGE_ROLE, changePerson } from "../../../../test/builders/people.ts";
+import { CHANGE_ROLE, changePerson, renameSelf } from "../../../../test/builders/people.ts";
 import { aReceipt } from "../../../../test/builders/receipts.ts";
+import { MATCH_NAME } from "../../../../test/builders/timesheets.ts";
+import { aTracker } from "../../../../test/builders/tracker.ts";
 import { downloadExport } from "../../../../test/download-export.ts";
 import { START, test } from "../../../../test/fixtures.ts";
 
@@ -69,6 +71,24 @@ test("someone who started a reading of the tracker does not get everyone's hours
   const { json } = await exportOf(server, company.hr, company.employee);
 
   expect(json("tracked_times")).toMatchObject([{ email: company.employee.email }]);
+});
+
+test("taking the name of someone in the tracker does not bring their hours", async ({ server, company }) => {
+  await aTracker({ server, company }, [{ email: null, name: "Oscar Contractor" }]);
+  await renameSelf(company.employee, "Oscar Contractor");
+
+  const { files } = await exportOf(server, company.hr, company.employee);
+
+  expect(Object.keys(files)).not.toContain("tracked_times.json");
+});
+
+test("tracked hours under a name that HR has matched are in the export", async ({ server, company }) => {
+  await aTracker({ server, company }, [{ email: null, name: "E. Employee" }]);
+  await company.hr.send(MATCH_NAME, { kind: "person", name: "E. Employee", targetId: company.employee.id });
+
+  const { json } = await exportOf(server, company.hr, company.employee);
+
+  expect(json("tracked_times")).toMatchObject([{ person_name: "E. Employee" }]);
 });
 
 test("the export is noted in the audit log, whose entries about the person it holds", async ({ server, company }) => {

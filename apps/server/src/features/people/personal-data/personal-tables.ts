@@ -74,11 +74,11 @@ function referringTo({ columns, parent, parentColumns }: ForeignKey, parentRows:
 }
 
 /** Rows about the person that are no part of a record of theirs. */
-function mentionsOf({ id, name, email }: Subject): Record<string, Condition[]> {
-  const hasNoNamesake = sql`not exists (select from members where lower(name) = lower(${name}) and id <> ${id})`;
+function mentionsOf({ id, email }: Subject): Record<string, Condition[]> {
+  const namesMatchedByHr = sql`select key from tracker_names where member_id = ${id}`;
   return {
     approval_steps: [sql`decided_by = ${id}`],
     audit_entries: [sql`(actor_id = ${id} and member_id is null)`],
-    tracked_times: [sql`lower(email) = ${email}`, sql`(email = '' and person_name = ${name} and ${hasNoNamesake})`],
+    tracked_times: [sql`lower(email) = ${email}`, sql`person_key in (${namesMatchedByHr})`],
   };
 }
