@@ -3,6 +3,7 @@ import type { PayrollFormat } from "@hr/rules/payroll/inputs";
 import { payrollMonthOf, siteNameOf, type MonthSource, type PayrollMonth } from "@hr/rules/payroll/payroll-month";
 import { writeCsv } from "../../../exports/csv.ts";
 import type { ExportedFile } from "../../../exports/define-export.ts";
+import { fileNameOf } from "../../../exports/file-name.ts";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
 import { writeWorkbook } from "../../../exports/workbook.ts";
 import { versionMark } from "./cells.ts";
@@ -53,10 +54,8 @@ export async function monthFile({ source, siteId, format, language }: FileOrder)
   const { header } = source;
   const { title, extension, write } = WRITERS[format];
   const site = siteId ? siteNameOf(header, siteId) : "";
-  const name = `${header.organisationName} ${site} ${title[language]} ${header.month} ${versionMark(header, language)}`;
-  const words = name.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
-
-  return { fileName: `${words.join("-")}.${extension}`, bytes: await write(payrollMonthOf(source, siteId), language) };
+  const parts = [header.organisationName, site, title[language], header.month, versionMark(header, language)];
+  return { fileName: fileNameOf(parts, extension), bytes: await write(payrollMonthOf(source, siteId), language) };
 }
 
 export const renderMonthFile = offMainThread(import.meta.url, monthFile);
