@@ -3,6 +3,7 @@ import type { Period } from "@hr/rules/calendar/dates";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, visibleTo } from "../../context/permissions.ts";
 import { anyOf } from "../../database/sql.ts";
+import { employedIn } from "../people/employed-in.ts";
 
 export interface Person {
   id: string;
@@ -18,11 +19,8 @@ export function selectPeopleInSight({ db, member }: MemberContext) {
     .where(visibleTo(member, "members.id"));
 }
 
-/** Someone who was deactivated with no leaving date never worked here. */
-export function selectEmployedInSight(context: MemberContext, { start, end }: Period) {
-  return selectPeopleInSight(context)
-    .where("hireDate", "<=", end)
-    .where((eb) => eb("leavingDate", ">=", start).or(eb("leavingDate", "is", null).and("active", "=", true)));
+export function selectEmployedInSight(context: MemberContext, period: Period) {
+  return selectPeopleInSight(context).where(employedIn(period));
 }
 
 export function loadPersonInSight(context: MemberContext, memberId: string): Promise<Person> {

@@ -1,12 +1,13 @@
 import { expect } from "vitest";
 import { refusalOf } from "../../../test/api-user.ts";
-import { aProject } from "../../../test/builders/organisation.ts";
+import { aCustomer, aProject } from "../../../test/builders/organisation.ts";
 import {
   BILL_STATEMENT,
   draftStatement,
   hoursForGlobex,
   rechargedToGlobex,
   TAXI,
+  UNDO_STATEMENT,
 } from "../../../test/builders/recharge.ts";
 import { anApprovedWeek, aTimeEntry, RETURN_WEEK } from "../../../test/builders/timesheets.ts";
 import { test } from "../../../test/fixtures.ts";
@@ -19,7 +20,16 @@ async function billedNovember(company) {
   await work("2026-11-03", 150);
   const weekId = await anApprovedWeek(company, "2026-11-02");
   const id = await company.hr.send(BILL_STATEMENT, { scope: november, total: TAXI.amount });
-  return { id, weekId, work, november, december: { ...november, start: "2026-12-01", end: "2026-12-31" } };
+  return { id, projectId, weekId, work, november, december: { ...november, start: "2026-12-01", end: "2026-12-31" } };
+}
+
+/** November's project moves to another customer, and a second statement credits its hours. */
+async function creditedNovember(company) {
+  const { hr } = company;
+  const { id, projectId, december } = await billedNovember(company);
+  await aProject(hr, { id: projectId, customerId: await aCustomer(hr, { name: "Initech" }) });
+  const credit = { scope: december, total: 0, minutes: -150, invoiceReference: "NC 7" };
+  return { id, creditId: await hr.send(BILL_STATEMENT, credit) };
 }
 
 async function hoursToBill(hr, scope) {
@@ -95,4 +105,21 @@ test("a billed statement keeps the hours that it had", async ({ company }) => {
     id,
   });
   expect(statement.hours).toEqual([{ minutes: 150 }]);
+});
+
+test("a statement cannot be undone while a later one credits its hours", async ({ company }) => {
+  const { id } = await creditedNovember(company);
+
+  expect(await refusalOf(company.hr.send(UNDO_STATEMENT, { id }))).toMatchObject({
+    code: "STATEMENT_CORRECTED_SINCE",
+    values: { reference: "NC 7" },
+  });
+});
+
+test("a statement can be undone after the one that credited its hours", async ({ company }) => {
+  const { id, creditId } = await creditedNovember(company);
+
+  await company.hr.send(UNDO_STATEMENT, { id: creditId });
+
+  expect(await company.hr.send(UNDO_STATEMENT, { id })).toBe(id);
 });

@@ -140,22 +140,20 @@ async function loadRepaymentLines(db: Db, people: People): Promise<PaymentLine[]
   return repayments.map((repayment) => ({ ...repayment, ...NOT_AN_EXPENSE, kind: "repayment", description: "" }));
 }
 
-/** All that no run has settled yet for these people. */
-export async function loadUnsettledLines(context: OrganisationContext, people: People): Promise<PaymentLine[]> {
+async function loadOtherLines(context: OrganisationContext, people: People): Promise<PaymentLine[]> {
   return [
-    ...(await loadExpenseLines(context.db, people)),
     ...(await loadCorrectionLines(context.db, people)),
     ...(await loadAdvanceLines(context, people)),
     ...(await loadRepaymentLines(context.db, people)),
   ];
 }
 
+/** All that no run has settled yet for these people. */
+export async function loadUnsettledLines(context: OrganisationContext, people: People): Promise<PaymentLine[]> {
+  return [...(await loadExpenseLines(context.db, people)), ...(await loadOtherLines(context, people))];
+}
+
 /** The same with each person's expenses added up, since a company may have thousands waiting. */
 export async function loadUnsettledAmounts(context: OrganisationContext, people: People): Promise<UnsettledAmount[]> {
-  return [
-    ...(await loadExpenseTotals(context.db, people)),
-    ...(await loadCorrectionLines(context.db, people)),
-    ...(await loadAdvanceLines(context, people)),
-    ...(await loadRepaymentLines(context.db, people)),
-  ];
+  return [...(await loadExpenseTotals(context.db, people)), ...(await loadOtherLines(context, people))];
 }

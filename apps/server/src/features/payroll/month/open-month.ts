@@ -1,20 +1,16 @@
-import { EMPLOYEE_ROLES } from "@hr/rules/accounts/roles";
 import { periodOfMonth, type CalendarMonth } from "@hr/rules/calendar/dates";
 import { payCodesOf } from "@hr/rules/payroll/pay-codes";
 import type { MonthFacts, MonthHeader, Payee } from "@hr/rules/payroll/payroll-month";
 import { sql, type RawBuilder } from "kysely";
 import type { OrganisationContext } from "../../../context/context.ts";
 import type { Db } from "../../../database/database.ts";
-import { anyOf } from "../../../database/sql.ts";
 import { loadAttendanceFacts } from "../../attendance/attendance-days.ts";
+import { employedIn } from "../../people/employed-in.ts";
 import { loadPayrollSettings } from "../settings.ts";
 
 /** Those employed in the month, and anyone else with punches or leave in it, so that no time goes unpaid. */
 export function selectPayees(db: Db, month: CalendarMonth) {
   const { start, end } = periodOfMonth(month);
-  const employed = sql<boolean>`
-    role = ${anyOf(EMPLOYEE_ROLES)} and hire_date <= ${end} and coalesce(leaving_date >= ${start}, active)
-  `;
   // A subquery with a limit is looked up for the few who need it. With `exists`, the planner may read every punch.
   const punched = sql<boolean>`(
     select true from punches
@@ -28,7 +24,7 @@ export function selectPayees(db: Db, month: CalendarMonth) {
   return db
     .selectFrom("members")
     .select(["id", "name", "payrollNumber"])
-    .where((eb) => eb.or([employed, punched, wasOnLeave]))
+    .where((eb) => eb.or([employedIn({ start, end }), punched, wasOnLeave]))
     .orderBy("name")
     .orderBy("id");
 }

@@ -9,6 +9,7 @@ import { requireRole, visibleTo } from "../../../context/permissions.ts";
 import { anyOf } from "../../../database/sql.ts";
 import { containing, loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { loadAttendanceDays } from "../../attendance/attendance-days.ts";
+import { employedIn } from "../../people/employed-in.ts";
 
 interface TeamWeek {
   memberId: string;
@@ -33,9 +34,7 @@ export function selectTeamWeeks({ db, member }: MemberContext, { start, end }: P
     )
     .where(visibleTo(member, "members.id"))
     .where("members.active", "=", true)
-    .where("role", "!=", "payroll")
-    .where("hireDate", "<=", end)
-    .where((eb) => eb("leavingDate", "is", null).or("leavingDate", ">=", start));
+    .where(employedIn({ start, end }));
 }
 
 /** The time that each person is expected to work in the week, less leave. */
