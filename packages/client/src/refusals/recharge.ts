@@ -15,7 +15,7 @@ export const rechargeRefusals: Record<RechargeRefusal, Translated> = {
     it: "Questo prospetto è stato annullato. Cerca le sue spese e le sue ore in Da fatturare.",
   },
   STATEMENT_CORRECTED_SINCE: {
-    en: "Invoice {{reference}} corrects one of these expenses. Undo that statement first.",
-    it: "La fattura {{reference}} corregge una di queste spese. Annulla prima quel prospetto.",
+    en: "Invoice {{reference}} corrects some of these expenses or hours. Undo that statement first.",
+    it: "La fattura {{reference}} corregge alcune di queste spese o ore. Annulla prima quel prospetto.",
   },
 };

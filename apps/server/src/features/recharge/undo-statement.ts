@@ -20,7 +20,9 @@ export async function undoStatement(context: MemberContext, id: string, reason: 
     .where("undoneAt", "is", null)
     .returning("id")
     .executeTakeFirstOrThrow(() => new Refusal("STATEMENT_UNDONE"));
-  await checkNotCorrectedSince(db, id);
+  // A difference means nothing without the charge that it corrects.
+  const later = (await findCorrectionOfLines(db, id)) ?? (await findCreditOfHours(db, id));
+  if (later) throw new Refusal("STATEMENT_CORRECTED_SINCE", { values: later });
   await db.updateTable("billedLines").set({ undone: true }).where("statementId", "=", id).execute();
 
   await recordAudit(context, {
@@ -38,9 +40,8 @@ export async function undoStatement(context: MemberContext, id: string, reason: 
   return id;
 }
 
-/** A difference means nothing without the line that it corrects. */
-async function checkNotCorrectedSince(db: Db, statementId: string): Promise<void> {
-  const later = await db
+function findCorrectionOfLines(db: Db, statementId: string): Promise<{ reference: string } | undefined> {
+  return db
     .selectFrom("billedLines as line")
     .innerJoin("billedLines as difference", "difference.expenseId", "line.expenseId")
     .innerJoin("billedStatements", "billedStatements.id", "difference.statementId")
@@ -51,5 +52,21 @@ async function checkNotCorrectedSince(db: Db, statementId: string): Promise<void
     .whereRef("difference.timesBilled", ">", "line.timesBilled")
     .orderBy("difference.timesBilled", "desc")
     .executeTakeFirst();
-  if (later) throw new Refusal("STATEMENT_CORRECTED_SINCE", { values: later });
+}
+
+/** A statement that, now that this one is undone, credits more of one of its days than stands billed. */
+function findCreditOfHours(db: Db, statementId: string): Promise<{ reference: string } | undefined> {
+  return db
+    .selectFrom("billedHours as hours")
+    .innerJoin("billedStatements", "billedStatements.id", "hours.statementId")
+    .select(sql<string>`min(invoice_reference) filter (where minutes < 0)`.as("reference"))
+    .where("undoneAt", "is", null)
+    .where(
+      sql<boolean>`(hours.customer_id, project_id, member_id, date) in (
+        select customer_id, project_id, member_id, date from billed_hours where statement_id = ${statementId}
+      )`,
+    )
+    .groupBy(["projectId", "memberId", "date"])
+    .having(sql`sum(minutes)`, "<", 0)
+    .executeTakeFirst();
 }
