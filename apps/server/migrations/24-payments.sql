@@ -6,16 +6,10 @@ alter table expense_amendments add column approval round_status;
 create unique index on expense_amendments (expense_id) where approval = 'waiting';
 grant update (approval) on expense_amendments to pg_database_owner;
 
--- Paying a report leaves its lines' rows as they are, so only the report says whether they are still to pay.
+-- What is still to pay is found through its reports, which are fewer than their lines.
 drop index expenses_to_pay;
 create index expense_reports_to_pay on expense_reports (org_id, member_id) where status = 'approved';
 create index expenses_amended on expenses (org_id, member_id) where amended_by is not null;
-
--- A run writes a line for every expense due, and each key costs it a look-up. These two ids are copied from the expense,
--- whose own keys have checked them, and neither a category nor a project is ever deleted.
-alter table payment_lines
-  drop constraint payment_lines_org_id_category_id_fkey,
-  drop constraint payment_lines_org_id_project_id_fkey;
 
 -- Each source is settled once, and each of its revisions is corrected once.
 drop index payment_lines_settled_once, payment_lines_corrected_once;

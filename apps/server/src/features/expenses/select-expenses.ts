@@ -28,14 +28,6 @@ export interface Expense extends ExpenseLine {
   amendments: Amendment[];
 }
 
-/**
- * An expense's own `status` column stays `approved` when it is paid, because rewriting every line of a run would take
- * most of the time that paying it does. Use this wherever approved and reimbursed differ.
- */
-export const EXPENSE_STATUS = sql<Expense["status"]>`coalesce(
-  (select status from expense_reports where id = expenses.report_id), expenses.status
-)`;
-
 const category = sql<Expense["category"]>`case when category.id is not null then json_build_object(
   'id', category.id, 'name', category.name, 'kind', category.kind, 'needsTraceablePayment', needs_traceable_payment
 ) end`;
@@ -77,8 +69,7 @@ export function selectExpenses(db: Db) {
     .leftJoin("projects", "projects.id", "expenses.projectId")
     .leftJoin("customers", "customers.id", "expenses.customerId")
     .leftJoin("trips", "trips.id", "expenses.tripId")
-    .select(["expenses.id", "expenses.memberId", "revision", "reportId", "setByTrip", "missedTrip"])
-    .select(EXPENSE_STATUS.as("status"))
+    .select(["expenses.id", "expenses.memberId", "expenses.status", "revision", "reportId", "setByTrip", "missedTrip"])
     .select(["date", "amount", "currency", "vat", "tableRate", "rateOverride", "perKm", "amountBase"])
     .select(["merchant", "paymentMethod", "expenses.note", "rechargeable", "prepaid"])
     .select([sql<Expense["journey"]>`journey`.as("journey"), sql<ExpenseWarning[]>`warnings`.as("warnings")])

@@ -2,7 +2,7 @@ import { sumOf } from "@hr/rules/sum";
 import { tripAccount, type TripAccount } from "@hr/rules/trips/statement";
 import type { MemberContext } from "../../context/context.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
-import { EXPENSE_STATUS, selectExpenses, type Expense } from "../expenses/select-expenses.ts";
+import { selectExpenses, type Expense } from "../expenses/select-expenses.ts";
 import { loadAllowanceDays } from "./allowance-days.ts";
 import { loadVisibleTrip } from "./load-trip.ts";
 
@@ -21,7 +21,7 @@ export async function loadTripStatement(context: MemberContext, id: string): Pro
   const trip = await loadVisibleTrip(context, id);
   const expenses = await db
     .selectFrom("expenses")
-    .select(["amountBase", "prepaid", EXPENSE_STATUS.as("status")])
+    .select(["amountBase", "prepaid", "status"])
     .where("tripId", "=", id)
     .execute();
   const entries = await db.selectFrom("timeEntries").select(["kind", "minutes"]).where("tripId", "=", id).execute();

@@ -2,10 +2,7 @@ import { nextReportStatus } from "@hr/rules/expenses/report-lifecycle";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { Db } from "../../../database/database.ts";
 
-/**
- * Marks the approved reports of a run's expenses as paid. Their lines follow through `EXPENSE_STATUS`.
- * The caller has locked their owners.
- */
+/** Marks the approved reports of a run's expenses as paid, with all their lines. The caller has locked their owners. */
 export async function reimburseReportsOf(db: Db, runId: string): Promise<void> {
   const status = nextReportStatus("approved", "pay");
   const reportIds = db
@@ -14,11 +11,17 @@ export async function reimburseReportsOf(db: Db, runId: string): Promise<void> {
     .select("reportId")
     .where("runId", "=", runId)
     .where("kind", "=", "expense");
-  await db
+  const paidReports = db
     .updateTable("expenseReports")
     .set({ status })
     .where("id", "in", reportIds)
     .where("status", "=", "approved")
+    .returning("id");
+  await db
+    .with("paid", () => paidReports)
+    .updateTable("expenses")
+    .set({ status })
+    .where("reportId", "in", (eb) => eb.selectFrom("paid").select("paid.id"))
     .execute();
 }
 
