@@ -1,5 +1,4 @@
 import type { MomentInputProps } from "@hr/client/device/device.ts";
-import { useToday } from "@hr/client/session/use-site-clock.ts";
 import { useCommonText } from "@hr/client/text/common-text.ts";
 import { useLocale } from "@hr/client/text/locale.ts";
 import { useFormat } from "@hr/client/text/use-format.ts";
@@ -19,10 +18,12 @@ export function MomentInput({ mode, label, value, invalid, onChange }: MomentInp
   const t = useCommonText();
   const format = useFormat();
   const { tag } = useLocale();
-  const today = useToday();
   const [picked, setPicked] = useState<Date | null>(null);
 
   function open(): void {
+    // An empty field opens on the phone's own date, since a founder has no site yet.
+    const now = new Date();
+    const today = dateAtOffset(now, -now.getTimezoneOffset());
     const start = new Date(mode === "date" ? `${value || today}T12:00:00Z` : `${today}T${value || "09:00"}:00Z`);
     if (Platform.OS === "ios") return setPicked(start);
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idField, nameField, requiredText } from "../input/fields.ts";
+import { dateField, idField, nameField, requiredText } from "../input/fields.ts";
 import { LANGUAGES } from "../language.ts";
 
 export const CLOCKS_PER_DAY = [1, 2, 4] as const;
@@ -12,6 +12,7 @@ const settings = { name: nameField, ...place, currency: requiredText(3), clocksP
 
 export const newOrganisationInput = z.object({
   founderName: nameField,
+  founderHireDate: dateField.nullish(),
   language: z.enum(LANGUAGES),
   ...settings,
   sites: z

@@ -14,7 +14,7 @@ export function createOrganisation(
   { accountId, email }: { accountId: string; email: string },
   input: NewOrganisationInput,
 ): Promise<{ orgId: string; memberId: string }> {
-  const { founderName, language, sites, ...settings } = input;
+  const { founderName, founderHireDate, language, sites, ...settings } = input;
   const { country, timeZone } = settings;
   checkPlace(settings);
   checkCurrency(settings.currency);
@@ -31,6 +31,7 @@ export function createOrganisation(
 
     const now = runtime.clock();
     const today = dateInZone(now, timeZone);
+    const hireDate = founderHireDate ?? today;
     await db.insertInto("organisationFlags").defaultValues().execute();
     await db
       .insertInto("sites")
@@ -39,7 +40,7 @@ export function createOrganisation(
       .catch(refuseBreachOf("sites_name", new Refusal("SITE_NAMES_ALIKE")));
     const member = await db
       .insertInto("members")
-      .values({ accountId, email, name: founderName, role: "hr", language, addedOn: today, hireDate: today })
+      .values({ accountId, email, name: founderName, role: "hr", language, addedOn: today, hireDate })
       .returningAll()
       .executeTakeFirstOrThrow();
     await runtime.effects.organisationCreated({ db, now, organisation, member, runtime });

@@ -34,6 +34,7 @@ const NewSiteInput = builder.inputType("NewSiteInput", { fields: (t) => ({ name:
 const NewOrganisationInput = builder.inputType("NewOrganisationInput", {
   fields: (t) => ({
     founderName: t.string(),
+    founderHireDate: t.field({ type: "Date", required: false }),
     language: t.field({ type: LanguageType }),
     name: t.string(),
     country: t.string(),

@@ -44,6 +44,7 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
   const form = useForm({
     initial: {
       founderName: "",
+      founderHireDate: "",
       name: "",
       country: region.country,
       timeZone: zoneFor(regions, region.country, region.timeZone),
@@ -53,7 +54,8 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
     },
     async save(values) {
       const sites = values.sites.map((site) => ({ city: site.city, name: siteNameOf(site) }));
-      const input = parseInput(newOrganisationInput, { ...values, sites, language });
+      const founderHireDate = values.founderHireDate || null;
+      const input = parseInput(newOrganisationInput, { ...values, founderHireDate, sites, language });
       await session.exchange(async (api) => (await api.request(CREATE, { input })).createOrganisation);
     },
   });
@@ -68,6 +70,9 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
   return (
     <FormScreen form={form} action={t("create")}>
       <form.Field name="founderName">{(field) => <field.Text kind="name" label={t("founderName")} />}</form.Field>
+      <form.Field name="founderHireDate">
+        {(field) => <field.Date optional label={t("founderHireDate")} hint={t("founderHireDateHint")} />}
+      </form.Field>
       <form.Field name="name">{(field) => <field.Text kind="name" label={t("name")} />}</form.Field>
       <PlaceFields regions={regions} place={form.values} onChange={changePlace} />
       <form.Field name="currency">

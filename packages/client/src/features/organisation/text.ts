@@ -2,6 +2,11 @@ import { defineText } from "../../text/define-text.ts";
 
 export const useOrganisationText = defineText("organisation", {
   founderName: { en: "Your name", it: "Il tuo nome" },
+  founderHireDate: { en: "Your hire date", it: "La tua data di assunzione" },
+  founderHireDateHint: {
+    en: "Your leave is earned from this day. Leave it empty for today.",
+    it: "Le tue ferie maturano da questo giorno. Se è vuota, vale oggi.",
+  },
   name: { en: "Organisation name", it: "Nome dell'organizzazione" },
   country: { en: "Country", it: "Paese" },
   countryHint: {
@@ -30,8 +35,8 @@ export const useOrganisationText = defineText("organisation", {
   status: { en: "Status", it: "Stato" },
   clocksPerDay: { en: "Clock-ins a day", it: "Timbrature al giorno" },
   clocksHint: {
-    en: "1: only In. 2: In and Out. 4: also Out and In around lunch.",
-    it: "1: solo entrata. 2: entrata e uscita. 4: anche uscita e rientro per il pranzo.",
+    en: "1: only In. 2: In and Out, so lunch counts as work. 4: also Out and In around lunch.",
+    it: "1: solo entrata. 2: entrata e uscita, e il pranzo conta come lavoro. 4: anche uscita e rientro per il pranzo.",
   },
   site: { en: "Site {{number}}", it: "Sede {{number}}" },
   city: { en: "City", it: "Città" },

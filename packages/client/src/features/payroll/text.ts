@@ -13,4 +13,13 @@ export const usePayrollText = defineText("payroll", {
   changed: { en: "Changed", it: "Modificato" },
   numberedVersion: { en: "Version {{version}}", it: "Versione {{version}}" },
   closedBy: { en: "Closed by {{name}}, {{moment}}", it: "Chiuso da {{name}}, {{moment}}" },
+  partlyTracked_one: { en: "This month is incomplete for 1 person", it: "Questo mese è incompleto per 1 persona" },
+  partlyTracked_other: {
+    en: "This month is incomplete for {{count}} people",
+    it: "Questo mese è incompleto per {{count}} persone",
+  },
+  partlyTrackedHint: {
+    en: "The days before someone was added to the app count only the punches, leave and trips entered for them. Payroll needs the rest from the earlier records.",
+    it: "Prima dell'inserimento di una persona nell'app contano solo le timbrature, le assenze e le trasferte registrate. Per le paghe, il resto va preso dai registri precedenti.",
+  },
 });

@@ -8,6 +8,7 @@ const PAYROLL_MONTH = graphql(`
     overview: payrollMonth(month: $month) {
       month
       state
+      partlyTrackedCount
       versions {
         version
         closedAt

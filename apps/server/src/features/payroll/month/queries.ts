@@ -1,12 +1,13 @@
 import { PAYROLL_ROLES } from "@hr/rules/accounts/roles";
-import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import { periodOfMonth, type CalendarMonth } from "@hr/rules/calendar/dates";
 import type { Difference } from "@hr/rules/payroll/differences";
 import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed, requireRole } from "../../../context/permissions.ts";
+import type { Db } from "../../../database/database.ts";
 import { pageOf, type Page, type PageRequest } from "../../../graphql/paging.ts";
-import { loadOpenHeader } from "./open-month.ts";
+import { loadOpenHeader, selectPayees } from "./open-month.ts";
 import { loadStanding, type Standing } from "./standing.ts";
 import { listVersions, type MonthVersion } from "./versions.ts";
 import { worded, type Worded } from "./worded.ts";
@@ -14,6 +15,7 @@ import { worded, type Worded } from "./worded.ts";
 interface MonthOverview extends Standing {
   versions: MonthVersion[];
   sites: MonthHeader["sites"];
+  partlyTrackedCount: number;
 }
 
 interface ShownDifference extends Omit<Difference, "change"> {
@@ -25,7 +27,20 @@ export async function loadMonthOverview(context: MemberContext, asked?: Calendar
 
   const standing = await loadStanding(context, asked);
   const { sites } = await loadOpenHeader(context, standing.month);
-  return { ...standing, sites, versions: await listVersions(context.db, standing.month) };
+  return {
+    ...standing,
+    sites,
+    versions: await listVersions(context.db, standing.month),
+    partlyTrackedCount: await countPartlyTracked(context.db, standing.month),
+  };
+}
+
+async function countPartlyTracked(db: Db, month: CalendarMonth): Promise<number> {
+  const addedLate = await selectPayees(db, month)
+    .where("addedOn", ">", periodOfMonth(month).start)
+    .whereRef("addedOn", ">", "hireDate")
+    .execute();
+  return addedLate.length;
 }
 
 /** What a version changed from the one before. */

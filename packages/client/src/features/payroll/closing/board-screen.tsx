@@ -7,6 +7,7 @@ import { Loaded } from "../../../ui/loaded.tsx";
 import { Screen } from "../../../ui/screen.tsx";
 import { Segments } from "../../../ui/segments.tsx";
 import { MonthStepper } from "../../../ui/stepper.tsx";
+import { PartlyTracked } from "../partly-tracked.tsx";
 import { usePayrollText } from "../text.ts";
 import { usePayrollMonth, type MonthOverview } from "../use-payroll-month.ts";
 import { AbsenceSheet, type AbsentDay } from "./absence-sheet.tsx";
@@ -46,6 +47,7 @@ function Board({ overview }: { overview: MonthOverview }): ReactNode {
           <>
             <MonthStepper month={overview.month} onChange={(month) => navigator.setParams({ month })} />
             {summary && <BoardFigure overview={overview} summary={summary} />}
+            <PartlyTracked overview={overview} />
             {kinds.length > 1 && (
               <Segments
                 label={t("show")}

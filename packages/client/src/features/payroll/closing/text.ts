@@ -22,8 +22,8 @@ export const useClosingText = defineText("monthClose", {
   remindedAt: { en: "Last reminder: {{moment}}", it: "Ultimo sollecito: {{moment}}" },
   clear: { en: "Nothing stands in the way", it: "Non c'è nulla in sospeso" },
   clearHint: {
-    en: "Every past day is explained, and no request waits.",
-    it: "Tutte le giornate trascorse sono giustificate e nessuna richiesta è in attesa.",
+    en: "No day needs mending, and no request waits.",
+    it: "Nessuna giornata è da sistemare e nessuna richiesta è in attesa.",
   },
   unchanged: { en: "Nothing has changed since closing", it: "Nessuna novità dalla chiusura" },
   unchangedHint: {

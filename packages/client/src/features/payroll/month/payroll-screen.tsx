@@ -7,6 +7,7 @@ import { Loaded } from "../../../ui/loaded.tsx";
 import { Actions, Screen } from "../../../ui/screen.tsx";
 import { Segments } from "../../../ui/segments.tsx";
 import { MonthStepper } from "../../../ui/stepper.tsx";
+import { PartlyTracked } from "../partly-tracked.tsx";
 import { usePayrollText } from "../text.ts";
 import { usePayrollMonth, type MonthOverview } from "../use-payroll-month.ts";
 import { DownloadButton } from "./download-button.tsx";
@@ -64,6 +65,7 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
       <PeopleList selection={selection}>
         <MonthStepper month={month} onChange={(other) => navigator.setParams({ month: other })} />
         <VersionCard overview={overview} shown={shown} onChoose={chooseVersion} />
+        <PartlyTracked overview={overview} />
         {sites.length > 1 && (
           <Segments label={words("site")} options={siteOptions} value={siteId} onChange={setSiteId} />
         )}

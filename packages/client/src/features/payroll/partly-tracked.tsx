@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+import { Banner } from "../../ui/banner.tsx";
+import { usePayrollText } from "./text.ts";
+import type { MonthOverview } from "./use-payroll-month.ts";
+
+/** Keeps a first month in the app from passing for a whole one. */
+export function PartlyTracked({ overview: { partlyTrackedCount } }: { overview: MonthOverview }): ReactNode {
+  const words = usePayrollText();
+  if (!partlyTrackedCount) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={words("partlyTracked", { count: partlyTrackedCount })}
+      message={words("partlyTrackedHint")}
+    />
+  );
+}
