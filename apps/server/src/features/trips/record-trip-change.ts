@@ -11,7 +11,8 @@ const WORDS = {
   },
   changed: {
     audit: { en: "Added days or budget to the trip", it: "Ha aggiunto giorni o budget alla trasferta" },
-    notice: { en: "added days or budget to your trip", it: "ha aggiunto giorni o budget alla tua trasferta" },
+    // The traveller asked for it, and is told of its approval.
+    notice: null,
   },
   closed: {
     audit: { en: "Closed the trip", it: "Ha chiuso la trasferta" },
@@ -29,7 +30,7 @@ const WORDS = {
     audit: { en: "Paid the advance for the trip", it: "Ha pagato l'anticipo per la trasferta" },
     notice: { en: "paid the advance for your trip", it: "ha pagato l'anticipo per la tua trasferta" },
   },
-} satisfies Record<string, Record<"audit" | "notice", Translated>>;
+} satisfies Record<string, { audit: Translated; notice: Translated | null }>;
 
 /** Audits a change to a trip, and tells the traveller if someone else made it. */
 export async function recordTripChange(
@@ -49,7 +50,7 @@ export async function recordTripChange(
     },
     changes,
   });
-  if (member.id === memberId) return;
+  if (!notice || member.id === memberId) return;
 
   await notify(context, [memberId], {
     topic: "changes",

@@ -43,6 +43,15 @@ test("an approved change gives the trip its new days and budget", async ({ compa
   });
 });
 
+test("the traveller is told once of an approved change", async ({ company }) => {
+  const id = await aWaitingChange(company);
+  const earlier = await noticesOf(company.employee);
+
+  await approve(company.manager, id);
+
+  expect(await noticesOf(company.employee)).toHaveLength(earlier.length + 1);
+});
+
 test("a rejected change leaves the trip approved", async ({ company }) => {
   const id = await aWaitingChange(company);
 

@@ -36,7 +36,7 @@ export function ReportLines({ report: { lines }, yardstick }: { report: Report; 
           <ReportLine key={line.id} line={line} yardstick={yardstick} />
         ))}
       </Section>
-      <Section>
+      <Section footnote={lines.some(({ trip }) => trip) ? t("advanceHint") : undefined}>
         {due !== total && <Row title={t("total")} value={money.format(total)} />}
         {due !== total && <Row title={t("prepaid")} value={money.format(due - total)} />}
         <Row title={t("due")} value={money.format(due)} />

@@ -21,6 +21,10 @@ export const useReportText = defineText("expenseReports", {
   total: { en: "Total", it: "Totale" },
   prepaid: { en: "Prepaid by the company", it: "Prepagato dall'azienda" },
   due: { en: "Due to the employee", it: "Da rimborsare" },
+  advanceHint: {
+    en: "Any cash advance for the trip is deducted at payment.",
+    it: "L'eventuale anticipo per la trasferta viene trattenuto al pagamento.",
+  },
   prepaidBadge: { en: "Prepaid", it: "Prepagata" },
   rechargeBadge: { en: "Recharge to {{name}}", it: "Riaddebito a {{name}}" },
   nothingToPick: { en: "No drafts to pick", it: "Nessuna bozza da scegliere" },

@@ -79,7 +79,8 @@ function AllowancesForm({ tripId, saved }: { tripId: string; saved: Day[] }): Re
         tripId,
         days: days.flatMap(({ date, claim }) => (claim ? { date, cover: claim.cover } : [])),
       });
-      showToast(t("saved"));
+      const hasDrafts = days.some(({ claim }) => claim && !claim.submitted);
+      showToast(t(hasDrafts ? "saved" : "savedNone"));
       navigator.back();
     },
   });

@@ -17,6 +17,7 @@ export const useAllowancesText = defineText("dailyAllowances", {
     en: "Saved among your expenses, ready to submit",
     it: "Salvate tra le tue spese, pronte da inviare",
   },
+  savedNone: { en: "You have no allowance to submit", it: "Non hai diarie da inviare" },
   nothingToClaim: { en: "Nothing to claim yet", it: "Ancora nulla da richiedere" },
   nothingToClaimHint: {
     en: "A day can be claimed once it has begun, if HR has set a rate for it.",

@@ -1,5 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { anApprovedTrip, PAST_DAYS } from "../../../../../../apps/server/test/builders/trips.ts";
+import {
+  anApprovedTrip,
+  PAST_DAYS,
+  REQUEST_TRIP_CHANGE,
+  TRIP_CHANGE,
+} from "../../../../../../apps/server/test/builders/trips.ts";
 import { fill, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 test("a traveller asks for a larger budget", async () => {
@@ -12,4 +17,15 @@ test("a traveller asks for a larger budget", async () => {
   await press("Send for approval");
 
   expect(await screen.findByText("€600.00 → €750.00")).toBeOnTheScreen();
+});
+
+test("closing is not offered while a change waits", async () => {
+  const company = await server.aCompany();
+  const id = await anApprovedTrip(company, PAST_DAYS);
+  await company.employee.send(REQUEST_TRIP_CHANGE, { id, input: { ...TRIP_CHANGE, ...PAST_DAYS } });
+
+  await openApp(company.employee, `/trips/${id}`);
+
+  await screen.findByText("Change waiting for approval");
+  expect(screen.queryByRole("button", { name: "Close trip" })).toBeNull();
 });

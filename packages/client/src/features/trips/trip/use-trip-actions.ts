@@ -59,7 +59,7 @@ export function useTripActions(trip: Trip, startClosing: () => void): TripAction
   }
 
   const main: ButtonProps[] = [];
-  if (status === "in_progress" && travelsOrOversees(member, trip)) {
+  if (status === "in_progress" && !trip.waitingChange && travelsOrOversees(member, trip)) {
     main.push({ kind: "secondary", label: t("close"), onPress: startClosing });
   }
   if (tripAllows(status, "reopen") && oversees(member, trip)) {
