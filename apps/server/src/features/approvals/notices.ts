@@ -24,13 +24,23 @@ export function waitingNotice(request: Request, requesterName: string): Notice {
   };
 }
 
-export function decidedNotice(request: Request, decision: "approved" | "rejected", deciderName: string): Notice {
+export function decidedNotice(
+  request: Request & Period,
+  decision: "approved" | "rejected",
+  deciderName: string,
+): Notice {
   const name = SUBJECT_NAMES[request.subject];
+  const dates = periodInWords(request);
   const texts = {
     approved: { en: `${name.en}: ${deciderName} approved it`, it: `${name.it}: ${deciderName} ha approvato` },
     rejected: { en: `${name.en}: ${deciderName} rejected it`, it: `${name.it}: ${deciderName} ha rifiutato` },
   };
-  return { topic: "decisions", text: texts[decision], path: requestPath(request) };
+  const { en, it } = texts[decision];
+  return {
+    topic: "decisions",
+    text: { en: `${en} (${dates.en})`, it: `${it} (${dates.it})` },
+    path: requestPath(request),
+  };
 }
 
 export function delegatedNotice(approverName: string, period: Period): Notice {

@@ -44,7 +44,7 @@ test("e-mails about leave carry neither its category nor a comment", async ({ se
 
   expect(mail.map(({ text }) => text)).toEqual([
     `Leave request from Emma Employee is waiting for you\n\nhttp://hr.example/requests/leave/${leave}#member=${manager.id}`,
-    `Leave request: Mara Manager rejected it\n\nhttp://hr.example/requests/leave/${leave}#member=${employee.id}`,
+    `Leave request: Mara Manager rejected it (8 Mar 2027)\n\nhttp://hr.example/requests/leave/${leave}#member=${employee.id}`,
   ]);
 });
 
