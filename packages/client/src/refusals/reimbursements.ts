@@ -31,16 +31,16 @@ export const reimbursementsRefusals: Record<ReimbursementsRefusal, Translated> =
     it: "I bonifici SEPA sono in euro, ma la contabilità è in un'altra valuta. Paga in busta paga.",
   },
   COMPANY_IBAN_MISSING: {
-    en: "Enter the company's IBAN in the payment settings.",
-    it: "Inserisci l'IBAN dell'azienda nelle impostazioni dei pagamenti.",
+    en: "Enter the company's IBAN under Settings, Bank and accounting.",
+    it: "Inserisci l'IBAN dell'azienda in Impostazioni, Banca e contabilità.",
   },
   CBI_DETAILS_MISSING: {
-    en: "A CBI file needs an Italian company IBAN and a CUC. Enter them in the payment settings.",
-    it: "Per il file CBI servono un IBAN aziendale italiano e il CUC. Inseriscili nelle impostazioni dei pagamenti.",
+    en: "A CBI file needs an Italian company IBAN and a CUC. Enter them under Settings, Bank and accounting.",
+    it: "Per il file CBI servono un IBAN aziendale italiano e il CUC. Inseriscili in Impostazioni, Banca e contabilità.",
   },
   REIMBURSEMENT_CODE_MISSING: {
-    en: "Enter the pay code for reimbursements in the payment settings.",
-    it: "Inserisci la voce paga dei rimborsi nelle impostazioni dei pagamenti.",
+    en: "Enter the pay code for reimbursements under Settings, Bank and accounting.",
+    it: "Inserisci la voce paga dei rimborsi in Impostazioni, Banca e contabilità.",
   },
   PAYEES_WITHOUT_IBAN: {
     en: "No IBAN for: {{names}}. Add it, or start without them.",

@@ -19,5 +19,5 @@ export const useInboxText = defineText("inbox", {
   approveChosen_one: { en: "Approve 1 request", it: "Approva 1 richiesta" },
   approveChosen_other: { en: "Approve {{count}} requests", it: "Approva {{count}} richieste" },
   partlyApproved: { en: "Approved {{approved}} of {{total}}", it: "Approvate: {{approved}} su {{total}}" },
-  settings: { en: "Approval settings", it: "Impostazioni di approvazione" },
+  settings: { en: "Delegates and steps", it: "Deleghe e passaggi" },
 });

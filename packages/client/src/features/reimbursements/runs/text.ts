@@ -6,8 +6,8 @@ export const useRunsText = defineText("paymentRuns", {
   runs: { en: "Runs", it: "Distinte" },
   run: { en: "Run {{number}}", it: "Distinta {{number}}" },
   runNumber: { en: "Run", it: "Distinta" },
-  readyFor_one: { en: "Ready for {{count}} person", it: "Da pagare a {{count}} persona" },
-  readyFor_other: { en: "Ready for {{count}} people", it: "Da pagare a {{count}} persone" },
+  readyFor_one: { en: "Due to {{count}} person", it: "Da pagare a {{count}} persona" },
+  readyFor_other: { en: "Due to {{count}} people", it: "Da pagare a {{count}} persone" },
   nothingDue: { en: "Nothing to pay", it: "Nulla da pagare" },
   nothingDueHint: {
     en: "Expense reports appear here once they are approved.",
