@@ -1751,6 +1751,7 @@ input NewOrganisationInput {
   clocksPerDay: Int!
   country: String!
   currency: String!
+  founderHireDate: Date
   founderName: String!
   language: Language!
   name: String!
@@ -2043,6 +2044,9 @@ type PayrollGapPage {
 
 type PayrollMonth {
   month: Month!
+
+  """People who were employed in the month before they were added here."""
+  partlyTrackedCount: Int!
   sites: [PayrollSite!]!
   state: MonthState!
 
