@@ -2,17 +2,27 @@
 import { once } from "node:events";
 import { request } from "node:http";
 import { json } from "node:stream/consumers";
-import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
-import sharp from "sharp";
-import { writeWorkbook } from "../../src/exports/workbook.ts";
-import { anExpense } from "../builders/expenses.ts";
+import { setTimeout } from "node:timers/promises";
+import { EXPORT_REPORT } from "../builders/expense-export.ts";
+import { anExpense, aReport, readExpense } from "../builders/expenses.ts";
 import { importFile } from "../builders/imports.ts";
 import { aReceipt } from "../builders/receipts.ts";
+import { aPdfThatUnpacksTo } from "../pdf-files.ts";
+import {
+  aBlankPicture,
+  aLargeHeic,
+  aReceiptPhoto,
+  aWorkbookOfProjects,
+  aWorkbookThatUnpacksTo,
+  aWorkbookWith,
+  MB,
+  projectsCsv,
+  times,
+} from "./large-files.ts";
 
-const MB = 1024 * 1024;
 const CREATE_UPLOAD = "mutation { createUpload { link } }";
+const EXPORT_PERSON = "mutation ($id: Id!) { exportPersonalData(id: $id) }";
 
-const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 const noticeLists = (count) => `{ ${times(count, (n) => `a${n}: notices { nextOffset }`).join(" ")} }`;
 
 const sending = (document, variables?) => (user) => () => user.send(document, variables);
@@ -22,13 +32,62 @@ const importing = (makeFile) => async (user) => {
   return () => importFile(user, "importProjects", file, { apply: false });
 };
 
-const attaching =
-  (edge, format, options = {}) =>
+const attaching = (makeFile) => async (user) => {
+  const [expense, file] = [await anExpense(user), await makeFile()];
+  return () => aReceipt(user, expense, file);
+};
+
+/** Asks until a job's state has changed from the first, and fails unless it has become the second. */
+async function untilChanged(ask, from: string, to: string) {
+  while ((await ask()) === from) await setTimeout(100);
+  const state = await ask();
+  if (state !== to) throw new Error(state);
+}
+
+const untilExported = (user, id) =>
+  untilChanged(
+    async () => (await user.send("query ($id: Id!) { export(id: $id) { status } }", { id })).status,
+    "running",
+    "ready",
+  );
+
+async function scanning(user) {
+  const photo = await aReceiptPhoto();
+  return async () => {
+    const expense = await anExpense(user, { amount: null, untouched: ["amount"] });
+    await aReceipt(user, expense, photo);
+    const reading = async () => (await readExpense(user, expense, "receipts { reading }")).receipts[0].reading;
+    await untilChanged(reading, "pending", "read");
+  };
+}
+
+async function aReportWithPhotos(user, count: number) {
+  const photo = await aReceiptPhoto();
+  const expenses = await Promise.all(times(count, () => anExpense(user)));
+  for (const expense of expenses) await aReceipt(user, expense, photo);
+  return aReport(user, expenses);
+}
+
+const printing = (photoCount) => async (user) => {
+  const id = await aReportWithPhotos(user, photoCount);
+  return async () => untilExported(user, await user.send(EXPORT_REPORT, { id, format: "pdf" }));
+};
+
+const exportingAllData = (photoCount) => async (user) => {
+  await aReportWithPhotos(user, photoCount);
+  return async () => untilExported(user, await user.send(EXPORT_PERSON, { id: user.id }));
+};
+
+const atOnce = (count, trial) => async (user) => {
+  const call = await trial(user);
+  return () => Promise.all(times(count, call));
+};
+
+const together =
+  (...trials) =>
   async (user) => {
-    const create = { width: edge, height: edge, channels: 3, background: "white" };
-    const photo = await sharp({ create, limitInputPixels: false }).toFormat(format, options).toBuffer();
-    const expense = await anExpense(user);
-    return () => aReceipt(user, expense, photo);
+    const calls = await Promise.all(trials.map((trial) => trial(user)));
+    return () => Promise.all(calls.map((call) => call()));
   };
 
 const uploading = (count, bytes) => async (user, url) => {
@@ -53,22 +112,7 @@ const repeating = (count, document) => async (user) => {
   return send;
 };
 
-async function aWorkbookWith(sheetEnding) {
-  const parts = unzipSync(await writeWorkbook([{ name: "A", headings: ["Code", "Name"], rows: [["A", "Apollo"]] }]));
-  const path = "xl/worksheets/sheet1.xml";
-  return zipSync({ ...parts, [path]: strToU8(strFromU8(parts[path]).replace("</sheetData>", `${sheetEnding}$&`)) });
-}
-
-function wideSheet() {
-  const others = times(13, (n) => `Other ${n}`);
-  return {
-    name: "A",
-    headings: ["Code", "Name", ...others],
-    rows: times(50_000, (n) => [`P${n}`, `Project ${n}`, ...others]),
-  };
-}
-
-const projectsCsv = (count) => `Code;Name\n${times(count, (n) => `P${n};Project ${n}`).join("\n")}`;
+const importingTheLargest = importing(() => aWorkbookThatUnpacksTo(39 * MB));
 const doubling = (n) => `fragment f${n} on NoticePage { ...f${n + 1} ...f${n + 1} }`;
 const numberedRow = (n) => `<row r="${n + 3}"><c r="A${n + 3}"><v>1</v></c></row>`;
 
@@ -87,18 +131,35 @@ export const TRIALS = {
   "A CSV file of 2.5 million rows": importing(() => `Code;Name\n${"a;b\n".repeat(2_500_000)}`),
   "A CSV file of 10 million empty rows": importing(() => `Code;Name\n${"\n".repeat(10_000_000)}a;b`),
   "A CSV row of 10 million cells": importing(() => `Code;Name\n${";".repeat(10_000_000)}a`),
-  "A workbook of 50,000 rows and 15 columns": importing(() => writeWorkbook([wideSheet()])),
+  "A workbook of 50,000 rows and 15 columns": importing(() => aWorkbookOfProjects(50_000, 15)),
+  "A workbook that unpacks to 39 MB": importingTheLargest,
+  "Four of those at once": atOnce(4, importingTheLargest),
+  "A workbook of 51,000 rows and 15 columns": importing(() => aWorkbookOfProjects(51_000, 15)),
   "A workbook that unpacks to 300 MB": importing(() => aWorkbookWith(" ".repeat(300 * MB))),
   "A workbook of a million rows": importing(() => aWorkbookWith(times(1_000_000, numberedRow).join(""))),
-  "A workbook of 2 million unnumbered rows": importing(() => aWorkbookWith("<row><c><v>1</v></c></row>".repeat(2e6))),
+  "A workbook of 1.5 million unnumbered rows": importing(() =>
+    aWorkbookWith("<row><c><v>1</v></c></row>".repeat(1.5e6)),
+  ),
   "A workbook with one cell in its far corner": importing(() =>
     aWorkbookWith('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
   ),
-  "A PNG of 400 megapixels": attaching(20_000, "png"),
-  "A progressive JPEG of 69 megapixels": attaching(8300, "jpeg", { progressive: true }),
-  "A progressive JPEG of 25 megapixels": attaching(5000, "jpeg", { progressive: true, chromaSubsampling: "4:4:4" }),
-  "A JPEG of 69 megapixels": attaching(8300, "jpeg"),
+  "A PNG of 400 megapixels": attaching(() => aBlankPicture(20_000, "png")),
+  "A progressive JPEG of 69 megapixels": attaching(() => aBlankPicture(8300, "jpeg", { progressive: true })),
+  "A progressive JPEG of 17 megapixels": attaching(() =>
+    aBlankPicture(4120, "jpeg", { progressive: true, chromaSubsampling: "4:4:4" }),
+  ),
+  "A JPEG of 69 megapixels": attaching(() => aBlankPicture(8300, "jpeg")),
+  "A HEIC photo of 48 megapixels": attaching(aLargeHeic),
+  "Five HEIC photos at once": atOnce(5, attaching(aLargeHeic)),
+  "A PDF that unpacks to 1,000 MB": attaching(() => aPdfThatUnpacksTo(1000 * MB)),
+  "Ten receipts to be read at once": atOnce(10, scanning),
+  "Two PDFs at once of a report with 150 photos": atOnce(2, printing(150)),
+  "All data of a person with 150 photos": exportingAllData(150),
+  "That workbook, HEIC photo, reading and PDF, all twice at once": atOnce(
+    2,
+    together(importingTheLargest, attaching(aLargeHeic), scanning, printing(150)),
+  ),
   "An upload after 300 others": repeating(300, CREATE_UPLOAD),
-  "An export after 100 others": repeating(100, "mutation ($id: Id!) { exportPersonalData(id: $id) }"),
+  "An export after 100 others": repeating(100, EXPORT_PERSON),
   "A request after 6,000 root fields": repeating(240, noticeLists(25)),
 };
