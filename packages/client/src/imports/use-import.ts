@@ -15,9 +15,6 @@ const MEDIA_TYPES = [
   "text/plain",
 ];
 
-/** A large file waits its turn on the server, and then takes longer than other requests may. */
-export const IMPORT_TIMEOUT_MS = 120_000;
-
 /** The feature's mutation, which gives its report the alias `report`. */
 export type SendImport = (variables: { input: ImportInput }) => Promise<{ report: ImportReport }>;
 

@@ -1,10 +1,9 @@
 import { OPENING_BALANCES_LAYOUT } from "@hr/rules/leave/import-layout";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
-import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { ImportScreen } from "../../../imports/import-screen.tsx";
 import { IMPORT_REPORT } from "../../../imports/report.ts";
-import { IMPORT_TIMEOUT_MS } from "../../../imports/use-import.ts";
+import { useImportMutation } from "../../../imports/use-import-mutation.ts";
 import { useBalancesText } from "./text.ts";
 
 const IMPORT_BALANCES = graphql(
@@ -21,10 +20,6 @@ const IMPORT_BALANCES = graphql(
 export default function ImportOpeningBalancesScreen(): ReactNode {
   const t = useBalancesText();
   return (
-    <ImportScreen
-      layout={OPENING_BALANCES_LAYOUT}
-      intro={t("importIntro")}
-      send={useApiMutation(IMPORT_BALANCES, IMPORT_TIMEOUT_MS)}
-    />
+    <ImportScreen layout={OPENING_BALANCES_LAYOUT} intro={t("importIntro")} send={useImportMutation(IMPORT_BALANCES)} />
   );
 }

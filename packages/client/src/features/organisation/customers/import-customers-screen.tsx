@@ -1,10 +1,9 @@
 import { CUSTOMERS_LAYOUT } from "@hr/rules/organisation/import-layouts";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
-import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { ImportScreen } from "../../../imports/import-screen.tsx";
 import { IMPORT_REPORT } from "../../../imports/report.ts";
-import { IMPORT_TIMEOUT_MS } from "../../../imports/use-import.ts";
+import { useImportMutation } from "../../../imports/use-import-mutation.ts";
 import { useCustomersText } from "./text.ts";
 
 const IMPORT_CUSTOMERS = graphql(
@@ -20,11 +19,5 @@ const IMPORT_CUSTOMERS = graphql(
 
 export default function ImportCustomersScreen(): ReactNode {
   const t = useCustomersText();
-  return (
-    <ImportScreen
-      layout={CUSTOMERS_LAYOUT}
-      intro={t("importIntro")}
-      send={useApiMutation(IMPORT_CUSTOMERS, IMPORT_TIMEOUT_MS)}
-    />
-  );
+  return <ImportScreen layout={CUSTOMERS_LAYOUT} intro={t("importIntro")} send={useImportMutation(IMPORT_CUSTOMERS)} />;
 }

@@ -4,9 +4,9 @@ import { NAME_KINDS } from "@hr/rules/timesheets/tracked-time";
 import { useState, type ReactNode } from "react";
 import { z } from "zod";
 import { graphql } from "../../../api/graphql.ts";
-import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { ImportScreen } from "../../../imports/import-screen.tsx";
 import { IMPORT_REPORT, type ImportReport } from "../../../imports/report.ts";
+import { useImportMutation } from "../../../imports/use-import-mutation.ts";
 import type { SendImport } from "../../../imports/use-import.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { Badge } from "../../../ui/badge.tsx";
@@ -40,7 +40,7 @@ function unknownNamesIn({ problems }: ImportReport): NameToMatch[] {
 export default function ImportHoursScreen(): ReactNode {
   const t = useHoursImportText();
   const isHr = useWorkplace().member.role === "hr";
-  const importHours = useApiMutation(IMPORT_HOURS);
+  const importHours = useImportMutation(IMPORT_HOURS);
   const [unknownNames, setUnknownNames] = useState<NameToMatch[]>([]);
 
   const send: SendImport = async (variables) => {
