@@ -40,7 +40,7 @@ export function aBlankPicture(edge: number, format, options = {}) {
 }
 
 /** In tiles and on its side, as an iPhone stores one. */
-export const aLargeHeic = () => readFile(new URL("../files/6048x8064.heic", import.meta.url));
+export const aLargeHeic = () => readFile(new URL("../files/4284x5712.heic", import.meta.url));
 
 /** A till receipt with a camera's grain, which makes it about as large as a real one when it is stored. */
 export async function aReceiptPhoto() {

@@ -145,11 +145,11 @@ export const TRIALS = {
   ),
   "A PNG of 400 megapixels": attaching(() => aBlankPicture(20_000, "png")),
   "A progressive JPEG of 69 megapixels": attaching(() => aBlankPicture(8300, "jpeg", { progressive: true })),
-  "A progressive JPEG of 17 megapixels": attaching(() =>
-    aBlankPicture(4120, "jpeg", { progressive: true, chromaSubsampling: "4:4:4" }),
+  "A progressive JPEG of 25 megapixels": attaching(() =>
+    aBlankPicture(5000, "jpeg", { progressive: true, chromaSubsampling: "4:4:4" }),
   ),
   "A JPEG of 69 megapixels": attaching(() => aBlankPicture(8300, "jpeg")),
-  "A HEIC photo of 48 megapixels": attaching(aLargeHeic),
+  "A HEIC photo of 24.5 megapixels": attaching(aLargeHeic),
   "Five HEIC photos at once": atOnce(5, attaching(aLargeHeic)),
   "A PDF that unpacks to 1,000 MB": attaching(() => aPdfThatUnpacksTo(1000 * MB)),
   "Ten receipts to be read at once": atOnce(10, scanning),

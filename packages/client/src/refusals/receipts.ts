@@ -15,8 +15,8 @@ export const receiptsRefusals: Record<ReceiptsRefusal, Translated> = {
     it: "Il PDF è protetto da password. Allega una copia non protetta.",
   },
   RECEIPT_TOO_MANY_PIXELS: {
-    en: "This image has over {{limit}} megapixels. Choose a smaller one.",
-    it: "L'immagine supera i {{limit}} megapixel. Scegline una più piccola.",
+    en: "This image has over {{limit}} megapixels. Attach a screenshot of it, or take the photo in the app.",
+    it: "L'immagine supera i {{limit}} megapixel. Allegane uno screenshot, oppure scatta la foto dall'app.",
   },
   RECEIPT_TOO_MANY_PAGES: {
     en: "This PDF has over {{limit}} pages. Attach only the receipt.",

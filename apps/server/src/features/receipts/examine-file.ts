@@ -1,7 +1,6 @@
 // Runs in a thread. The decoders are large, so only a thread that needs one loads it.
 import type { MessagePort } from "node:worker_threads";
 import { Refusal, type RefusalValues } from "@hr/rules/refusals/refusal";
-import { fileTypeFromBuffer } from "file-type";
 
 export interface PreparedFile {
   mediaType: "image/jpeg" | "application/pdf";
@@ -11,6 +10,8 @@ export interface PreparedFile {
 
 export interface Examination {
   bytes: Uint8Array;
+  /** The extension that its content calls for. */
+  type: string;
   /** Whether it runs as heavy work, and so may open a file that takes much memory. */
   isHeavy: boolean;
 }
@@ -20,9 +21,7 @@ export type Verdict = PreparedFile | { code: Refusal["code"]; values?: RefusalVa
 
 const PHOTO_TYPES = ["jpg", "png", "webp", "heic"];
 
-async function prepareByContent({ bytes, isHeavy }: Examination): Promise<PreparedFile | null> {
-  const type = (await fileTypeFromBuffer(bytes))?.ext ?? "";
-  if (!isHeavy && (type === "pdf" || type === "heic")) return null;
+async function prepareByContent({ bytes, type, isHeavy }: Examination): Promise<PreparedFile | null> {
   if (type === "pdf") {
     const { preparePdf } = await import("./prepare-pdf.ts");
     return { mediaType: "application/pdf", bytes: await preparePdf(bytes), thumbnail: null };

@@ -1,6 +1,7 @@
 import { MessageChannel } from "node:worker_threads";
 import { DECODING_LIMIT_MS } from "@hr/rules/receipts/decoding-time";
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { fileTypeFromBuffer } from "file-type";
 import pLimit from "p-limit";
 import { asHeavyWork } from "../../heavy-work.ts";
 import type { Runtime } from "../../services.ts";
@@ -13,6 +14,8 @@ const MAX_THREAD_BYTES = 200 * 1024 * 1024;
 const WATCH_MS = 10;
 
 const EXAMINE_FILE = { filename: new URL("examine-file.ts", import.meta.url).href, name: examineFile.name };
+
+const ALWAYS_HEAVY = ["pdf", "heic"];
 
 const oneAtATime = pLimit(1);
 
@@ -33,7 +36,7 @@ async function examineWithinLimits(runtime: Runtime, examination: Examination, l
 
   start.once("message", () => {
     timers.push(setTimeout(() => limit.abort(new Refusal("RECEIPT_TOO_SLOW")), limitMs));
-    if (examination.isHeavy) timers.push(setInterval(() => void checkMemory(), WATCH_MS));
+    if (examination.type === "pdf") timers.push(setInterval(() => void checkMemory(), WATCH_MS));
   });
   try {
     const options = { ...EXAMINE_FILE, signal: limit.signal, transferList: [onStart] };
@@ -56,8 +59,12 @@ export async function prepareFile(
   read: () => Promise<Uint8Array>,
   limitMs = DECODING_LIMIT_MS,
 ): Promise<PreparedFile> {
-  const examine = async (own: Runtime, isHeavy: boolean): Promise<Verdict> =>
-    examineWithinLimits(own, { bytes: await read(), isHeavy }, limitMs);
+  async function examine(own: Runtime, isHeavy: boolean): Promise<Verdict> {
+    const bytes = await read();
+    const type = (await fileTypeFromBuffer(bytes))?.ext ?? "";
+    if (ALWAYS_HEAVY.includes(type) && !isHeavy) return null;
+    return examineWithinLimits(own, { bytes, type, isHeavy }, limitMs);
+  }
 
   const verdict =
     (await oneAtATime(() => examine(runtime, false))) ?? (await asHeavyWork(runtime, (own) => examine(own, true)));
