@@ -123,3 +123,11 @@ test("a statement can be undone after the one that credited its hours", async ({
 
   expect(await company.hr.send(UNDO_STATEMENT, { id })).toBe(id);
 });
+
+test("undoing a statement of hours alone puts its customer back on the list", async ({ company }) => {
+  const id = await company.hr.send(BILL_STATEMENT, { scope: await hoursForGlobex(company, 150), total: 0 });
+
+  await company.hr.send(UNDO_STATEMENT, { id });
+
+  expect(await customersToBill(company.hr)).toEqual([{ start: "2026-11-01", end: "2026-11-30", hoursOnly: true }]);
+});

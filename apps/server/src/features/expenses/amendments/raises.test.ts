@@ -4,6 +4,7 @@ import {
   aDelegation,
   aWorkflow,
   DECIDE,
+  REASSIGN_STEP,
   reject,
   roundsOf,
   waitingFor,
@@ -171,4 +172,15 @@ test("a step for HR goes to the manager when the only HR member raised the amoun
   const reportId = await amend(company.hr, expense, { amount: 60_00 });
 
   expect(await waitingFor(company.manager)).toEqual([reportId]);
+});
+
+test("a raise cannot be reassigned to its author", async ({ company }) => {
+  const { hr, colleague } = company;
+  const { reportId } = await aWaitingRaise(company);
+  await hr.send(CHANGE_ROLE, { id: colleague.id, role: "hr" });
+  const [{ steps }] = await roundsOf(colleague, reportId);
+
+  const refusal = await refusalOf(colleague.send(REASSIGN_STEP, { stepId: steps[0].id, approverId: hr.id }));
+
+  expect(refusal.code).toBe("CANNOT_APPROVE");
 });
