@@ -5,7 +5,7 @@ import { dropApproval } from "../approvals/drop-approval.ts";
 import { loadClaimedDays, removeAllowances } from "./allowance-days.ts";
 import { lockTrip } from "./load-trip.ts";
 import { moveTrip } from "./move-trip.ts";
-import { recordTripChange } from "./record-trip-change.ts";
+import { recordTripAction } from "./record-trip-action.ts";
 import { forgetWaitingChange } from "./settle-trip-change.ts";
 
 /** Its expenses and a paid advance stay: that money has changed hands whether or not anyone travels. */
@@ -18,6 +18,6 @@ export async function cancelTrip(context: MemberContext, id: string): Promise<st
   await dropApproval(context, id);
   await forgetWaitingChange(db, id);
   await removeAllowances(context, await loadClaimedDays(db, id));
-  await recordTripChange(context, trip, "cancelled");
+  await recordTripAction(context, trip, "cancelled");
   return id;
 }

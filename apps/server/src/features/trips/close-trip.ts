@@ -5,7 +5,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { loadClaimedDays, removeAllowances } from "./allowance-days.ts";
 import { lockTrip } from "./load-trip.ts";
 import { moveTrip } from "./move-trip.ts";
-import { recordTripChange } from "./record-trip-change.ts";
+import { recordTripAction } from "./record-trip-action.ts";
 
 /** A trip that was cut short ends on its real last day, so that the days after it stop counting as trip days. */
 export async function closeTrip(context: MemberContext, id: string, lastDay: CalendarDate): Promise<string> {
@@ -21,7 +21,7 @@ export async function closeTrip(context: MemberContext, id: string, lastDay: Cal
     claimed.filter(({ date }) => date > lastDay),
   );
   await db.updateTable("trips").set({ endDate: lastDay }).where("id", "=", id).execute();
-  await recordTripChange(context, trip, "closed", [
+  await recordTripAction(context, trip, "closed", [
     { label: { en: "Last day", it: "Ultimo giorno" }, before: trip.end, after: lastDay },
   ]);
   return id;

@@ -4,7 +4,7 @@ import { checkNoChangeWaits } from "@hr/rules/trips/trip-change";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { lockTrip } from "./load-trip.ts";
-import { recordTripChange } from "./record-trip-change.ts";
+import { recordTripAction } from "./record-trip-action.ts";
 
 export async function extendTrip(context: MemberContext, id: string, end: CalendarDate): Promise<string> {
   const trip = await lockTrip(context, id);
@@ -13,7 +13,7 @@ export async function extendTrip(context: MemberContext, id: string, end: Calend
   checkExtension(trip, end);
 
   await context.db.updateTable("trips").set({ endDate: end }).where("id", "=", id).execute();
-  await recordTripChange(context, trip, "extended", [
+  await recordTripAction(context, trip, "extended", [
     { label: { en: "Last day", it: "Ultimo giorno" }, before: trip.end, after: end },
   ]);
   return id;

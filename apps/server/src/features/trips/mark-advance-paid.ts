@@ -3,7 +3,7 @@ import { isAdvanceDue } from "@hr/rules/trips/trip-actions";
 import type { MemberContext } from "../../context/context.ts";
 import { requireHr } from "../../context/permissions.ts";
 import { lockTrip } from "./load-trip.ts";
-import { recordTripChange } from "./record-trip-change.ts";
+import { recordTripAction } from "./record-trip-action.ts";
 
 export async function markAdvancePaid(context: MemberContext, id: string): Promise<string> {
   const { db, member, now } = context;
@@ -12,6 +12,6 @@ export async function markAdvancePaid(context: MemberContext, id: string): Promi
   if (!isAdvanceDue(trip)) throw new Refusal("ADVANCE_NOT_DUE");
 
   await db.updateTable("trips").set({ advancePaidAt: now }).where("id", "=", id).execute();
-  await recordTripChange(context, trip, "advancePaid");
+  await recordTripAction(context, trip, "advancePaid");
   return id;
 }

@@ -3,13 +3,13 @@ import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { lockTrip } from "./load-trip.ts";
 import { moveTrip } from "./move-trip.ts";
-import { recordTripChange } from "./record-trip-change.ts";
+import { recordTripAction } from "./record-trip-action.ts";
 
 export async function reopenTrip(context: MemberContext, id: string): Promise<string> {
   const trip = await lockTrip(context, id);
   if (!oversees(context.member, trip)) throw notAllowed();
 
   await moveTrip(context.db, trip, "reopen");
-  await recordTripChange(context, trip, "reopened");
+  await recordTripAction(context, trip, "reopened");
   return id;
 }

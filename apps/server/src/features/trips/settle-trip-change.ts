@@ -4,7 +4,7 @@ import type { MemberContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { amountInWords } from "../../in-words.ts";
 import type { Trip } from "./load-trip.ts";
-import { recordTripChange } from "./record-trip-change.ts";
+import { recordTripAction } from "./record-trip-action.ts";
 import { SPENT } from "./trip-lists.ts";
 
 export async function forgetWaitingChange(db: Db, tripId: string): Promise<void> {
@@ -21,7 +21,7 @@ export async function applyTripChange(context: MemberContext, trip: Trip, change
     .set({ startDate: start, endDate: end, budget, overBudgetAt })
     .where("id", "=", trip.id)
     .execute();
-  await recordTripChange(context, trip, "changed", [
+  await recordTripAction(context, trip, "changed", [
     { label: { en: "First day", it: "Primo giorno" }, before: trip.start, after: start },
     { label: { en: "Last day", it: "Ultimo giorno" }, before: trip.end, after: end },
     {

@@ -32,15 +32,15 @@ const WORDS = {
   },
 } satisfies Record<string, { audit: Translated; notice: Translated | null }>;
 
-/** Audits a change to a trip, and tells the traveller if someone else made it. */
-export async function recordTripChange(
+/** Audits what was done to a trip, and tells the traveller if someone else did it. */
+export async function recordTripAction(
   context: MemberContext,
   { id, memberId, travellerName, destination }: Trip,
-  change: keyof typeof WORDS,
+  action: keyof typeof WORDS,
   changes: AuditChange[] = [],
 ): Promise<void> {
   const { member } = context;
-  const { audit, notice } = WORDS[change];
+  const { audit, notice } = WORDS[action];
   await recordAudit(context, {
     topic: "decisions",
     memberId,
