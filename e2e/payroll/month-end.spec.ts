@@ -17,7 +17,7 @@ test("HR approves a late correction from the board, and closes it into the next 
   await press(page, "See the figures");
   await press(page, "2 changes from version 1");
 
-  await expect(shown(page, "Ordinary hours (clocked): 3:30 (new)")).toBeVisible();
+  await expect(shown(page, "Ordinary hours (clocked): 3 h 30 min (new)")).toBeVisible();
 });
 
 test("a consultant signs in to a board of clients, and switches between them", async ({ page }) => {

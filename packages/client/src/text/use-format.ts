@@ -1,5 +1,5 @@
 import type { CalendarDate, CalendarMonth, Period } from "@hr/rules/calendar/dates";
-import { formatDate, formatMonth, formatPeriod, type DateStyle } from "@hr/rules/calendar/format-dates";
+import { formatDate, formatDuration, formatMonth, formatPeriod, type DateStyle } from "@hr/rules/calendar/format-dates";
 import { formatMoney, type MinorUnits } from "@hr/rules/money/currency";
 import { useLocale } from "./locale.ts";
 
@@ -14,13 +14,6 @@ export interface Format {
   /** With up to two decimals. */
   number: (value: number) => string;
   money: (amount: MinorUnits, currency: string) => string;
-}
-
-function formatDuration(minutes: number, numbers: Intl.NumberFormat): string {
-  if (minutes < 0) return `−${formatDuration(-minutes, numbers)}`;
-  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
-  if (rest === 0) return `${numbers.format(hours)} h`;
-  return hours === 0 ? `${rest} min` : `${numbers.format(hours)} h ${rest} min`;
 }
 
 const formats = new Map<string, Format>();
@@ -40,7 +33,7 @@ function createFormat(tag: string): Format {
     month: (month) => formatMonth(month, tag),
     period: (period) => formatPeriod(period, tag),
     moment: (instant) => moments.format(new Date(instant)),
-    duration: (minutes) => formatDuration(minutes, numbers),
+    duration: (minutes) => formatDuration(minutes, (hours) => numbers.format(hours)),
     number: (value) => numbers.format(value),
     money: (amount, currency) => formatMoney(amount, currency, tag),
   };

@@ -32,3 +32,11 @@ export function formatPeriod({ start, end }: Period, locale: string): string {
   const sameYear = start.slice(0, 4) === end.slice(0, 4);
   return `${formatDate(start, locale, sameYear ? "dayAndMonth" : "date")} – ${formatDate(end, locale)}`;
 }
+
+/** As in `7 h 30 min`, in either language. `writeHours` may group thousands. */
+export function formatDuration(minutes: number, writeHours: (hours: number) => string = String): string {
+  if (minutes < 0) return `−${formatDuration(-minutes, writeHours)}`;
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  if (rest === 0) return `${writeHours(hours)} h`;
+  return hours === 0 ? `${rest} min` : `${writeHours(hours)} h ${rest} min`;
+}

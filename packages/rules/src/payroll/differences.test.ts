@@ -23,6 +23,6 @@ test("an item that a version did not count is no difference from it", () => {
 
 test("leave in a category that was added after closing is a difference", () => {
   expect(differencesBetween(closedWithout("study"), aMonth(CODES, ["study"]))).toMatchObject([
-    { date: "2027-03-01", change: { before: null, after: "8:00" } },
+    { date: "2027-03-01", change: { before: null, after: "8 h" } },
   ]);
 });

@@ -1,12 +1,12 @@
 import type { CalendarDate } from "../calendar/dates.ts";
+import { formatDuration } from "../calendar/format-dates.ts";
 import type { Translated } from "../language.ts";
-import { formatHours } from "../people/hours.ts";
 import { isCountedInDays, SETTING_LABELS, type PayCode } from "./pay-codes.ts";
 import { payCodeOf, type PayLine } from "./pay-lines.ts";
 import { siteNameOf, type MonthHeader, type PayrollMonth, type PayrollPerson } from "./payroll-month.ts";
 import { PAYROLL_WORDS } from "./words.ts";
 
-/** A time reads as in `7:30`, a day as `1`, and null stands for nothing. */
+/** A time reads as in `7 h 30 min`, a day as `1`, and null stands for nothing. A closed month keeps its own wording. */
 export interface Change {
   what: Translated;
   before: string | null;
@@ -105,7 +105,7 @@ function isSameLine({ date, key, siteId, minutes }: PayLine, other: PayLine | un
 
 function amountOf(line: PayLine | undefined, { item }: PayCode): string | null {
   if (!line) return null;
-  return isCountedInDays(item) ? "1" : formatHours(line.minutes);
+  return isCountedInDays(item) ? "1" : formatDuration(line.minutes);
 }
 
 /** Matches the items of two lists by key. An item that only one list has is paired with nothing. */

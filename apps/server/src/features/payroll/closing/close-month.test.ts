@@ -77,9 +77,9 @@ test("what arrives after closing shows as a difference", async ({ server, compan
 
   expect(await boardLines(hr, "difference")).toMatchObject([
     { name: "Emma Employee", date: null, change: { what: "Payroll number", before: null, after: "007" } },
-    { date: "2027-03-02", change: { what: "Ordinary hours (clocked)", before: null, after: "8:00" } },
+    { date: "2027-03-02", change: { what: "Ordinary hours (clocked)", before: null, after: "8 h" } },
     { date: "2027-03-02", change: { what: "Meal vouchers", before: null, after: "1" } },
-    { date: "2027-03-02", change: { what: "Unexplained absence", before: "8:00", after: null } },
+    { date: "2027-03-02", change: { what: "Unexplained absence", before: "8 h", after: null } },
   ]);
 });
 

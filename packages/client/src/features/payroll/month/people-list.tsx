@@ -54,7 +54,7 @@ export function PeopleList({ selection, children }: { selection: MonthSelection;
 
   function summaryOf(person: Person): string {
     const filled = others.filter(({ cell }) => cell(person) !== "");
-    return filled.map(({ heading, cell }) => `${heading} ${cell(person).replaceAll(" ", NO_BREAK_SPACE)}`).join(" · ");
+    return filled.map(({ heading, cell }) => `${heading} ${cell(person)}`.replaceAll(" ", NO_BREAK_SPACE)).join(" · ");
   }
 
   return (

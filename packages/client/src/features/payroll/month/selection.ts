@@ -1,5 +1,6 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import type { MonthSelection } from "@hr/rules/payroll/inputs";
+import { capitalised } from "../../../text/capitalised.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { usePayrollText } from "../text.ts";
 import { usePayrollMonth } from "../use-payroll-month.ts";
@@ -24,10 +25,11 @@ export function useSelectionText({ month, version, siteId }: MonthSelection): st
   const t = usePayrollText();
   const format = useFormat();
   const overview = usePayrollMonth(month).data?.overview;
-  if (!overview) return format.month(month);
+  const monthName = capitalised(format.month(month));
+  if (!overview) return monthName;
 
   const number = version ?? overview.versions[0]?.version;
   const site = overview.sites.find(({ id }) => id === siteId);
   const status = number ? t("numberedVersion", { version: number }) : t("provisional");
-  return [format.month(month), status, site?.name].filter(Boolean).join(" · ");
+  return [monthName, status, site?.name].filter(Boolean).join(" · ");
 }
