@@ -28,6 +28,10 @@ export const generalRefusals: Record<GeneralRefusal, Translated> = {
   NUMBER_TOO_SMALL: { en: "The least allowed is {{limit, number}}.", it: "Il minimo consentito è {{limit, number}}." },
   NUMBER_TOO_BIG: { en: "The most allowed is {{limit, number}}.", it: "Il massimo consentito è {{limit, number}}." },
   TOO_MANY_ITEMS: { en: "Choose at most {{limit, number}}.", it: "Scegline al massimo {{limit, number}}." },
+  YEAR_OUT_OF_RANGE: {
+    en: "Check the year. It needs four digits, from 1900 to 2199.",
+    it: "Controlla l'anno. Servono quattro cifre, dal 1900 al 2199.",
+  },
   END_BEFORE_START: { en: "The end is before the start.", it: "La fine precede l'inizio." },
   STALE_EDIT: {
     en: "This was changed elsewhere in the meantime. Check it and save again.",

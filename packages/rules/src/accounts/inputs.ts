@@ -14,7 +14,14 @@ export type DeviceInput = z.output<typeof deviceInput>;
 
 export const codeRequestInput = z.object({ email: emailField });
 
-export const codeSignInInput = z.object({ email: emailField, code: z.string().trim().min(1).max(20) });
+/** A code typed as `123 456` must not use up one of its few tries. */
+const codeField = z
+  .string()
+  .overwrite((code) => code.replace(/\s/g, ""))
+  .min(1)
+  .max(20);
+
+export const codeSignInInput = z.object({ email: emailField, code: codeField });
 export type CodeSignInInput = z.output<typeof codeSignInInput>;
 
 export const passwordSignInInput = z.object({

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { IN_KNOWN_YEARS } from "../calendar/dates.ts";
+import { parseInput } from "./parse-input.ts";
 
 /** PostgreSQL cannot store the NUL character, so no text may hold one. */
 export function optionalText(maxLength: number): z.ZodString {
@@ -21,3 +22,10 @@ export const emailField = z.string().trim().toLowerCase().max(254).pipe(z.email(
 export const dateField = z.iso.date().regex(IN_KNOWN_YEARS);
 export const monthField = z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/);
 export const yearField = z.int().min(1900).max(2199);
+
+const namedDates = z.record(z.string(), dateField);
+
+/** For a form's date that is part of no larger input. */
+export function checkDate(date: string, field: string): void {
+  parseInput(namedDates, { [field]: date });
+}

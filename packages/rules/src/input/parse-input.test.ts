@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { z } from "zod";
 import { refusalOf } from "../../test/refusal-of.ts";
-import { dateField, emailField, nameField } from "./fields.ts";
+import { checkDate, dateField, emailField, nameField } from "./fields.ts";
 import { parseInput } from "./parse-input.ts";
 
 test("an e-mail address is trimmed and put in lower case", () => {
@@ -28,4 +28,11 @@ test("text with a NUL character is refused", () => {
 
 test("a date that does not exist is refused", () => {
   expect(refusalOf(() => parseInput(dateField, "2027-02-31")).code).toBe("INVALID_VALUE");
+});
+
+test.for([
+  ["0027-01-08", "YEAR_OUT_OF_RANGE"],
+  ["", "REQUIRED"],
+])("the date “%s” is refused beside its field as %s", ([date, code]) => {
+  expect(refusalOf(() => checkDate(date, "end"))).toMatchObject({ code, field: "end" });
 });

@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { IN_KNOWN_YEARS } from "../calendar/dates.ts";
 import { Refusal } from "../refusals/refusal.ts";
 
 /** Checks input against its declared rules, and refuses the first fault by field. */
@@ -24,6 +25,10 @@ function refusalOf(issue: z.core.$ZodIssue): Refusal {
   }
   if (issue.code === "invalid_format" && issue.format === "email") {
     return new Refusal("INVALID_EMAIL", { field });
+  }
+  // A browser's date field takes a year typed as 27 for 0027.
+  if (issue.code === "invalid_format" && issue.pattern === String(IN_KNOWN_YEARS)) {
+    return new Refusal("YEAR_OUT_OF_RANGE", { field });
   }
   return new Refusal("INVALID_VALUE", { field });
 }

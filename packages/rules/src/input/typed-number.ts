@@ -38,7 +38,7 @@ export function parseTypedNumber(
   const text = signed.replace(/^[-−+]/, "");
 
   const digits = withoutGrouping(text);
-  if (digits === null) throw new Refusal("NOT_A_NUMBER", { field });
+  if (digits === null) throw new Refusal(maxDecimals === 0 ? "NOT_A_WHOLE_NUMBER" : "NOT_A_NUMBER", { field });
 
   if (THOUSANDS_OR_DECIMALS.test(text) && (maxDecimals < 3 || !text.includes(decimalMarkOf(locale)))) {
     // A fourth decimal settles it with whichever mark the keypad has.

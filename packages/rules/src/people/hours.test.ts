@@ -13,8 +13,8 @@ test.for([
 });
 
 test.for([
-  ["9-13", "INVALID_VALUE"],
-  ["3:75", "INVALID_VALUE"],
+  ["9-13", "HOURS_UNREADABLE"],
+  ["3:75", "HOURS_UNREADABLE"],
   ["13", "NUMBER_TOO_BIG"],
 ])("a half day typed as “%s” is refused", ([text, code]) => {
   expect(refusalOf(() => parseHalfDay(text, "morning"))).toMatchObject({ code, field: "morning" });

@@ -19,7 +19,7 @@ export function formatHours(minutes: number): string {
 /** Reads `4`, `3:30`, `3.5` or `3,5` as minutes. Nothing is no work. */
 export function parseHalfDay(text: string, field: string): number {
   const match = /^(\d*)(?::([0-5]\d)|[.,](\d+))?$/.exec(text.trim());
-  if (!match) throw new Refusal("INVALID_VALUE", { field });
+  if (!match) throw new Refusal("HOURS_UNREADABLE", { field });
   const [, hours, minutes = "0", fraction = "0"] = match;
   const total = Math.round(Number(`0${hours}.${fraction}`) * 60) + Number(minutes);
   if (total > MAX_HALF_DAY_HOURS * 60) {

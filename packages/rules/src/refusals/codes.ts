@@ -30,6 +30,7 @@ export type GeneralRefusal =
   | "NUMBER_TOO_SMALL"
   | "NUMBER_TOO_BIG"
   | "TOO_MANY_ITEMS"
+  | "YEAR_OUT_OF_RANGE"
   | "END_BEFORE_START"
   | "STALE_EDIT"
   | "FILE_TOO_LARGE"

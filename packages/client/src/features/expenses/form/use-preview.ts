@@ -1,7 +1,7 @@
 import type { ExpenseFacts } from "@hr/rules/expenses/expense";
 import { isEditable } from "@hr/rules/expenses/lifecycle";
 import { frozenRates, priceOf, ratesFor } from "@hr/rules/expenses/price";
-import { dateField } from "@hr/rules/input/fields";
+import { checkDate, dateField } from "@hr/rules/input/fields";
 import { orRefusal } from "@hr/rules/refusals/or-refusal";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { graphql } from "../../../api/graphql.ts";
@@ -64,5 +64,6 @@ export function usePreview(values: ExpenseValues, options: ExpenseOptions, store
 
   const typed = orRefusal(() => readFigures(values, { locale, isMileage, isForeign }));
   if (typed instanceof Refusal) return previewOf(NO_FIGURES, typed);
-  return previewOf(typed, date === values.date ? null : new Refusal("INVALID_VALUE", { field: "date" }));
+  const dateFault = orRefusal(() => checkDate(values.date, "date"));
+  return previewOf(typed, dateFault instanceof Refusal ? dateFault : null);
 }

@@ -1,6 +1,7 @@
 import { periodOfYear, yearOf } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { adjustmentInput } from "@hr/rules/leave/inputs";
+import { Refusal } from "@hr/rules/refusals/refusal";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
@@ -32,6 +33,7 @@ export function AdjustmentSheet({ memberId, ledger, onClose }: LedgerSheetProps)
     },
     async save(values) {
       const typed = format.fromTyped(values.amount, "amount");
+      if (typed === 0) throw new Refusal("MUST_BE_ABOVE_ZERO", { field: "amount" });
       const amount = values.adds ? typed : -Math.abs(typed);
       await adjust({ input: parseInput(adjustmentInput, { ...values, memberId, categoryId, amount }) });
       onClose();

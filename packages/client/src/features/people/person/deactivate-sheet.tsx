@@ -1,4 +1,5 @@
 import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
+import { checkDate } from "@hr/rules/input/fields";
 import { defaultLeavingDate } from "@hr/rules/people/employment";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
@@ -29,6 +30,7 @@ export function DeactivateSheet({ person, onClose }: { person: Person; onClose: 
       successorId: choiceOf(person.managerId, person.managerName),
     },
     async save({ leavingDate, successorId }) {
+      if (leavingDate) checkDate(leavingDate, "leavingDate");
       await deactivate({ id: person.id, leavingDate: leavingDate || null, successorId: successorId?.id });
       onClose();
     },
