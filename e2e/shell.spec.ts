@@ -47,3 +47,39 @@ test.describe(() => {
     await expect(page.getByRole("button", { name: "Name and language" })).toBeVisible();
   });
 });
+
+async function typeInSheet(page) {
+  const { hr } = await server.aCompany();
+  await signIn(page, hr, "/settings");
+  await press(page, "Expense categories");
+  await press(page, "Add category");
+  await page.getByLabel("Name").fill("Fuel");
+}
+
+test("the browser's Back asks before a half-filled sheet is lost", async ({ page }) => {
+  await typeInSheet(page);
+
+  await page.goBack();
+  await press(page, "Cancel");
+
+  await expect(page.getByLabel("Name")).toHaveValue("Fuel");
+});
+
+test("closing the tab asks before a half-filled form is lost", async ({ page }) => {
+  await typeInSheet(page);
+  const question = page.waitForEvent("dialog");
+
+  await page.close({ runBeforeUnload: true });
+
+  expect((await question).type()).toBe("beforeunload");
+});
+
+test("signing out leaves no address for the next person to land on", async ({ page }) => {
+  const { hr } = await server.aCompany();
+  await signIn(page, hr, "/people");
+
+  await press(page, "Sign out");
+
+  await expect(page.getByLabel("Work e-mail")).toBeVisible();
+  await expect(page).toHaveURL(`${server.url}/`);
+});

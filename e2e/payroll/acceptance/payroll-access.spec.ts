@@ -25,6 +25,6 @@ test("a consultant has no expense screens, even by address", async ({ page }) =>
 
   await signIn(page, consultant, "/expenses");
 
-  await expect(shown(page, "Acme · Provisional")).toBeVisible();
+  await expect(shown(page, "This link can't be opened")).toBeVisible();
   await expect(page.getByText(/expense/i)).toHaveCount(0);
 });

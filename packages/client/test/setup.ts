@@ -1,11 +1,17 @@
 import { timeoutManager } from "@tanstack/react-query";
 import "@shopify/flash-list/jestSetup";
 import { configure } from "@testing-library/react-native";
+import { ScrollView, View } from "react-native";
 
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+
+// React Native's stand-ins for its views cannot be measured.
+for (const { prototype } of [View, ScrollView]) {
+  Object.assign(prototype, { getBoundingClientRect: () => ({ top: 0, bottom: 0 }) });
+}
 
 // A real server answers whenever it likes, so React cannot expect every update inside `act`.
 beforeEach(() => {

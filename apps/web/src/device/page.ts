@@ -5,4 +5,10 @@ export const page: Page = {
   releases,
   hasMouse: matchMedia("(pointer: fine)").matches,
   setLanguage: (language) => document.documentElement.setAttribute("lang", language),
+  askBeforeClosing() {
+    const asking = new AbortController();
+    window.addEventListener("beforeunload", (event) => event.preventDefault(), { signal: asking.signal });
+    return () => asking.abort();
+  },
+  forgetAddress: () => history.replaceState(null, "", "/"),
 };

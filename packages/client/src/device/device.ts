@@ -146,6 +146,10 @@ export interface Page {
   hasMouse: boolean;
   /** Tells screen readers which voice to use. */
   setLanguage: (language: Language) => void;
+  /** Has the browser ask before the tab is closed or reloaded. Returns the function that stops it. */
+  askBeforeClosing: () => () => void;
+  /** So that whoever signs in next starts at their own first screen. */
+  forgetAddress: () => void;
 }
 
 /** All that differs between a phone and a browser. */

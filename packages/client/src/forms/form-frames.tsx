@@ -1,15 +1,14 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useFailureText } from "../refusals/use-failure-text.ts";
 import { useCommonText } from "../text/common-text.ts";
 import { Banner } from "../ui/banner.tsx";
 import { Button } from "../ui/button.tsx";
-import { useConfirm } from "../ui/confirm.tsx";
 import { Actions, Screen } from "../ui/screen.tsx";
 import { Sheet } from "../ui/sheet.tsx";
 import { useAnnouncement } from "../ui/use-announcement.ts";
 import { FailureContext } from "./bound-fields.tsx";
 import type { FormStatus } from "./use-form.ts";
+import { useLeaveGuard } from "./use-leave-guard.ts";
 
 interface Props {
   form: FormStatus;
@@ -49,23 +48,10 @@ function FormFooter({ form, action, destructive, otherActions }: Omit<Props, "ch
   );
 }
 
-function useConfirmDiscard(): () => Promise<boolean> {
-  const t = useCommonText();
-  const confirm = useConfirm();
-  return () =>
-    confirm({ title: t("discardTitle"), message: t("discardMessage"), action: t("discard"), destructive: true });
-}
-
 /** A form that fills a screen. Leaving it with unsaved changes asks first. */
 export function FormScreen({ children, ...footer }: Props): ReactNode {
-  const confirmDiscard = useConfirmDiscard();
-  const navigation = useNavigation();
   const { form } = footer;
-
-  usePreventRemove(form.unsaved && !form.busy, ({ data }) => {
-    void confirmDiscard().then((yes) => yes && navigation.dispatch(data.action));
-  });
-
+  useLeaveGuard(form);
   return (
     <Screen footer={<FormFooter {...footer} />}>
       <FailureContext value={form.failure}>{children}</FailureContext>
@@ -80,15 +66,10 @@ export function FormSheet({
   children,
   ...footer
 }: Props & { title: string; onClose: () => void }): ReactNode {
-  const confirmDiscard = useConfirmDiscard();
   const { form } = footer;
-
-  function askToClose(): void {
-    void confirmDiscard().then((yes) => yes && onClose());
-  }
-
+  const askThen = useLeaveGuard(form);
   return (
-    <Sheet title={title} onClose={form.unsaved ? askToClose : onClose} footer={<FormFooter {...footer} />}>
+    <Sheet title={title} onClose={() => askThen(onClose)} footer={<FormFooter {...footer} />}>
       <FailureContext value={form.failure}>{children}</FailureContext>
     </Sheet>
   );

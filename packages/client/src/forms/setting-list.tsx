@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useCommonText } from "../text/common-text.ts";
 import { AddFooter } from "../ui/add-footer.tsx";
 import { Button } from "../ui/button.tsx";
+import { useConfirm } from "../ui/confirm.tsx";
 import { List, type ListProps } from "../ui/list.tsx";
 import { Screen } from "../ui/screen.tsx";
 import { FormSheet } from "./form-frames.tsx";
@@ -39,8 +40,19 @@ interface SheetProps<Item> extends SettingSheetProps<Item> {
 /** The form of a setting that can be deleted. */
 export function SettingSheet<Item>({ item, onDelete, ...sheet }: SheetProps<Item>): ReactNode {
   const common = useCommonText();
-  const deleteButton = item && (
-    <Button kind="danger" label={common("delete")} onPress={() => onDelete(item).then(sheet.onClose)} />
-  );
+  const confirm = useConfirm();
+
+  async function askToDelete(stored: Item): Promise<void> {
+    const question = {
+      title: common("deleteTitle"),
+      message: common("deleteMessage"),
+      action: common("deleteForGood"),
+    };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await onDelete(stored);
+    sheet.onClose();
+  }
+
+  const deleteButton = item && <Button kind="danger" label={common("delete")} onPress={() => askToDelete(item)} />;
   return <FormSheet {...sheet} otherActions={deleteButton} />;
 }

@@ -1,6 +1,7 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { createFormHook, useStore, type DeepKeys } from "@tanstack/react-form";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import { useShowFailure } from "../ui/use-show-failure.ts";
 import { boundFields, fieldContext, formContext } from "./bound-fields.tsx";
 
 const { useAppForm } = createFormHook({ fieldContext, formContext, fieldComponents: boundFields, formComponents: {} });
@@ -25,8 +26,22 @@ export interface FormStatus {
 
 export type Form<Values> = ReturnType<typeof useForm<Values>>;
 
-export function useForm<Values>({ initial, save }: Options<Values>) {
+/** A form can be left while its save is still under way. A failure then comes as a toast. */
+function useFailure(): [unknown, (failure: unknown) => void] {
   const [failure, setFailure] = useState<unknown>(null);
+  const showFailure = useShowFailure();
+  const wasLeft = useRef(false);
+  useEffect(() => {
+    wasLeft.current = false;
+    return () => {
+      wasLeft.current = true;
+    };
+  }, []);
+  return [failure, (next) => (wasLeft.current && next !== null ? showFailure(next) : setFailure(next))];
+}
+
+export function useForm<Values>({ initial, save }: Options<Values>) {
+  const [failure, setFailure] = useFailure();
   // Later loads of the record must not replace what is being typed.
   const [saved, setSaved] = useState(initial);
 

@@ -1,4 +1,4 @@
-import { CommonActions, StackActions, useLinkTo, useNavigation } from "@react-navigation/native";
+import { CommonActions, StackActions, useLinkTo, useNavigation, type NavigationAction } from "@react-navigation/native";
 import { useWorkplace } from "../session/session-context.ts";
 import type { ScreenParams } from "../shell/screen-components.tsx";
 import type { ScreenName } from "../shell/screens.ts";
@@ -25,9 +25,14 @@ export function useNavigator(): Navigator {
   const openPath = useLinkTo();
   const tabs = TABS[useWorkplace().member.role];
 
+  // A second tap, or an answer that comes after the screen was left, must not move the screen that is now in sight.
+  function leaveBy(action: NavigationAction): void {
+    if (navigation.isFocused()) navigation.dispatch(action);
+  }
+
   function go(move: "push" | "replace", name: ScreenName, params: object | undefined): void {
     const toTab = StackActions.popTo(TABS_ROUTE, { screen: tabRoute(name), params: { screen: name, params } });
-    navigation.dispatch(tabs.includes(name) ? toTab : StackActions[move](name, params));
+    leaveBy(tabs.includes(name) ? toTab : StackActions[move](name, params));
   }
 
   return {
@@ -35,6 +40,6 @@ export function useNavigator(): Navigator {
     replace: (name, ...[params]) => go("replace", name, params),
     openPath,
     setParams: (params) => navigation.dispatch(CommonActions.setParams(params)),
-    back: () => navigation.goBack(),
+    back: () => leaveBy(CommonActions.goBack()),
   };
 }

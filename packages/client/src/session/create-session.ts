@@ -111,6 +111,7 @@ export function createSession(device: Device): Session {
   async function signOut(): Promise<void> {
     await oweSignOut(device, state.get().signedIn?.token ?? null);
     await forget();
+    device.page?.forgetAddress();
     await sendOwedSignOut(device);
   }
 

@@ -1,6 +1,8 @@
 import { createElement, lazy, type ComponentProps, type ElementType, type ReactNode } from "react";
 import HomeScreen from "../features/dashboard/home-screen.tsx";
 import ExpensesScreen from "../features/expenses/list/expenses-screen.tsx";
+import { areWellFormed } from "../navigation/parameters.ts";
+import NotFoundScreen from "./not-found-screen.tsx";
 import type { ScreenName } from "./screens.ts";
 
 /** Home comes with this list. It uses a little of most features, which saves other screens many requests. */
@@ -111,6 +113,7 @@ const components = {
   settings: lazy(() => import("./settings-screen.tsx")),
   more: lazy(() => import("./more-screen.tsx")),
   sync: lazy(() => import("./sync-screen.tsx")),
+  notFound: NotFoundScreen,
 } satisfies Record<ScreenName, ElementType>;
 
 const componentByName = new Map<string, ElementType>(Object.entries(components));
@@ -119,6 +122,7 @@ const componentByName = new Map<string, ElementType>(Object.entries(components))
 export type ScreenParams<Name extends ScreenName> = ComponentProps<(typeof components)[Name]> & object;
 
 export default function ScreenByName({ name, params }: { name: string; params: object | undefined }): ReactNode {
+  if (!areWellFormed(params)) return <NotFoundScreen />;
   const component = componentByName.get(name);
   return component && createElement(component, params);
 }

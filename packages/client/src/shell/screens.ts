@@ -55,6 +55,11 @@ export const screens = {
     title: { en: "Not yet sent", it: "Non ancora inviato" },
     roles: ROLES,
   }),
+  notFound: defineScreen({
+    path: "*",
+    title: { en: "Not found", it: "Pagina non trovata" },
+    roles: ROLES,
+  }),
 };
 
 export type ScreenName = keyof typeof screens;

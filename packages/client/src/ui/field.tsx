@@ -1,9 +1,9 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { Keyboard, Pressable } from "react-native";
+import { Keyboard, Pressable, View } from "react-native";
 import { useCommonText } from "../text/common-text.ts";
 import { Icon } from "./icon.tsx";
-import { Stack } from "./stack.tsx";
+import { useShownWhenRefused } from "./scroller.tsx";
 import { Text } from "./text.tsx";
 import { radius, space, themedStyles } from "./theme.ts";
 import { useAnnouncement } from "./use-announcement.ts";
@@ -17,12 +17,13 @@ export interface FieldProps {
 /** A control's label above it, and its refusal or hint below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
   useAnnouncement(error && `${label}: ${error}`);
+  const ref = useShownWhenRefused(error);
   return (
-    <Stack gap="xs">
+    <View ref={ref} style={{ gap: space.xs }}>
       <Text variant="label">{label}</Text>
       {children}
       <FieldNote hint={hint} error={error} />
-    </Stack>
+    </View>
   );
 }
 

@@ -35,6 +35,8 @@ export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
 
   if (data !== undefined && !(error instanceof Refusal)) return children(data);
   if (isPaused) return <EmptyState icon={CloudOff} title={failureText(new Outage("offline"))} />;
+  if (error instanceof Refusal && error.code === "NOT_ALLOWED")
+    return <EmptyState icon={CircleAlert} title={failureText(error)} message={t("goneOrNotYours")} />;
   if (error)
     return (
       <EmptyState icon={CircleAlert} title={failureText(error)} action={{ label: t("tryAgain"), onPress: refetch }} />

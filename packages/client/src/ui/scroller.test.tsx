@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { Platform, ScrollView, TextInput } from "react-native";
+import { Platform, ScrollView, TextInput, View } from "react-native";
 import { Scroller } from "./scroller.tsx";
 import { TextField } from "./text-field.tsx";
 
@@ -31,4 +31,31 @@ test("a field above the keyboard stays where it is", async () => {
   const scrollTo = await openKeyboard({ fieldEnd: 300, frameEnd: 400 });
 
   expect(scrollTo).not.toHaveBeenCalled();
+});
+
+/** The form shows what lies between 50 and 400, and is already scrolled by 500. */
+async function refuseFieldAt(edges) {
+  const scrollTo = jest.fn();
+  const frame = { getBoundingClientRect: () => ({ top: 50, bottom: 400 }), scrollTop: 500, scrollTo };
+  Object.assign(ScrollView.prototype, frame);
+  Object.assign(View.prototype, { getBoundingClientRect: () => edges });
+  const form = (error?) => (
+    <Scroller>
+      <TextField label="Name" value="" error={error} onChange={() => {}} />
+    </Scroller>
+  );
+  await render(form());
+  await screen.rerender(form("Fill this in."));
+  return scrollTo;
+}
+
+test.each([
+  ["above", { top: -200, bottom: -110 }, 234],
+  ["below", { top: 600, bottom: 690 }, 806],
+])("a refused field %s the part in sight is scrolled to", async (_, edges, y) => {
+  expect(await refuseFieldAt(edges)).toHaveBeenCalledWith({ y });
+});
+
+test("a refused field that is in sight stays where it is", async () => {
+  expect(await refuseFieldAt({ top: 100, bottom: 190 })).not.toHaveBeenCalled();
 });

@@ -1,18 +1,21 @@
-import { createContext, useContext, useRef, type ComponentRef, type ReactNode, type RefObject } from "react";
-import { Platform, ScrollView, type ScrollViewProps, type TextInput } from "react-native";
+import { createContext, useContext, useEffect, useRef, type ComponentRef, type ReactNode, type RefObject } from "react";
+import { Platform, ScrollView, type ScrollViewProps, type TextInput, type View } from "react-native";
 import { SCROLLING } from "./scrolling.ts";
 import { space } from "./theme.ts";
 
 type Input = ComponentRef<typeof TextInput>;
+type Frame = ComponentRef<typeof ScrollView>;
+type Box = ComponentRef<typeof View>;
 
 /** Under the field, for its hint or refusal. */
 const ROOM_BELOW = space.xxl;
 
 const FocusContext = createContext<(input: Input | null) => void>(() => {});
+const FrameContext = createContext<RefObject<Frame | null>>({ current: null });
 
 /** A scroll view that keeps the field being typed in above the keyboard. Android and browsers do so themselves. */
 export function Scroller({ children, ...props }: ScrollViewProps): ReactNode {
-  const frame = useRef<ComponentRef<typeof ScrollView>>(null);
+  const frame = useRef<Frame>(null);
   const field = useRef<Input>(null);
 
   function showField(): void {
@@ -24,7 +27,9 @@ export function Scroller({ children, ...props }: ScrollViewProps): ReactNode {
 
   return (
     <ScrollView {...SCROLLING} {...props} ref={frame} onLayout={Platform.OS === "ios" ? showField : undefined}>
-      <FocusContext value={(input) => (field.current = input)}>{children}</FocusContext>
+      <FrameContext value={frame}>
+        <FocusContext value={(input) => (field.current = input)}>{children}</FocusContext>
+      </FrameContext>
     </ScrollView>
   );
 }
@@ -34,4 +39,19 @@ export function useKeptInSight(): { ref: RefObject<Input | null>; onFocus: () =>
   const ref = useRef<Input>(null);
   const follow = useContext(FocusContext);
   return { ref, onFocus: () => follow(ref.current) };
+}
+
+/** The ref of a field that the nearest `Scroller` brings into sight once it is refused. */
+export function useShownWhenRefused(error: string | undefined): RefObject<Box | null> {
+  const field = useRef<Box>(null);
+  const frame = useContext(FrameContext);
+  useEffect(() => {
+    if (!error || !frame.current || !field.current) return;
+    const sight = frame.current.getBoundingClientRect();
+    const { top, bottom } = field.current.getBoundingClientRect();
+    if (top >= sight.top && bottom <= sight.bottom) return;
+    const distance = top < sight.top ? top - sight.top - space.l : bottom - sight.bottom + space.l;
+    frame.current.scrollTo({ y: frame.current.scrollTop + distance });
+  }, [error, frame]);
+  return field;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Platform, Pressable, StyleSheet, Switch } from "react-native";
 import { FieldNote, type FieldProps } from "./field.tsx";
+import { useShownWhenRefused } from "./scroller.tsx";
 import { Inline } from "./stack.tsx";
 import { Text } from "./text.tsx";
 import { TARGET, useColours } from "./theme.ts";
@@ -13,11 +14,13 @@ interface Props extends FieldProps {
 
 export function SwitchField({ label, hint, error, value, disabled, onChange }: Props): ReactNode {
   const colours = useColours();
+  const ref = useShownWhenRefused(error);
   // The browser's switch has a colour of its own for the thumb when it is on.
   const thumb = { thumbColor: "#FFFFFF", activeThumbColor: "#FFFFFF" };
   return (
     <Inline gap="m">
       <Pressable
+        ref={ref}
         accessible={false}
         tabIndex={-1}
         disabled={disabled}

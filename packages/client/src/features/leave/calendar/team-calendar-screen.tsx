@@ -1,5 +1,4 @@
 import { monthOf, type CalendarDate, type CalendarMonth } from "@hr/rules/calendar/dates";
-import { monthField } from "@hr/rules/input/fields";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import CalendarSync from "lucide-react-native/icons/calendar-sync";
 import { useState, type ReactNode } from "react";
@@ -51,7 +50,8 @@ export default function TeamCalendarScreen(params: { month?: string }): ReactNod
   const navigator = useNavigator();
   const rowOf = useAbsentRow();
   const wide = useIsWide();
-  const month = monthField.catch(monthOf(useToday())).parse(params.month);
+  const today = useToday();
+  const { month = monthOf(today) } = params;
   const [everyone, setEveryone] = useState(useWorkplace().member.role === "hr");
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
   const date = !wide && chosenDate?.startsWith(month) ? chosenDate : null;

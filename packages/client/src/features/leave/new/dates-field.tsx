@@ -2,6 +2,7 @@ import { monthOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { BOOKED_STATUSES, type LeaveStatus } from "@hr/rules/leave/lifecycle";
 import type { ResultOf } from "gql.tada";
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useBinding } from "../../../forms/bound-fields.tsx";
@@ -12,6 +13,7 @@ import { useFormat } from "../../../text/use-format.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { Field, FieldNote } from "../../../ui/field.tsx";
 import { MonthGrid, type DayLook } from "../../../ui/month-grid.tsx";
+import { useShownWhenRefused } from "../../../ui/scroller.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { Inline } from "../../../ui/stack.tsx";
 import { MonthStepper } from "../../../ui/stepper.tsx";
@@ -82,7 +84,15 @@ export function DatesField({ form, objection }: { form: Form<LeaveValues>; objec
 }
 
 function RefusalOfField(): ReactNode {
-  return <FieldNote error={useBinding().error} />;
+  const { error } = useBinding();
+  const ref = useShownWhenRefused(error);
+  return (
+    error && (
+      <View ref={ref}>
+        <FieldNote error={error} />
+      </View>
+    )
+  );
 }
 
 function Legend({ days }: { days: Day[] }): ReactNode {

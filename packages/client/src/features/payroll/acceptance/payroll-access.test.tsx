@@ -5,6 +5,7 @@ test("a consultant downloads the month's attendance and sees no expense screens"
   const { consultant } = await server.aCompany();
   const phone = await openApp(consultant, "/expenses");
 
+  await press("Go to the start");
   await press("Download CSV");
   await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
   await openTab("More");

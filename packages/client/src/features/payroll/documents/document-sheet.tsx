@@ -30,7 +30,7 @@ export function DocumentSheet({ edited, documents, onClose }: Props): ReactNode 
   });
 
   async function askToDelete(id: string): Promise<void> {
-    const question = { title: t("deleteTitle"), message: t("deleteMessage"), action: t("deleteForGood") };
+    const question = { title: t("deleteTitle"), message: t("deleteMessage"), action: common("deleteForGood") };
     if (await confirm({ ...question, destructive: true })) await documents.delete(id).then(onClose);
   }
 

@@ -13,7 +13,6 @@ export const useDocumentsText = defineText("documents", {
   download: { en: "Download", it: "Scarica" },
   deleteTitle: { en: "Delete this document?", it: "Eliminare il documento?" },
   deleteMessage: { en: "Its file is deleted with it.", it: "Verrà eliminato anche il suo file." },
-  deleteForGood: { en: "Delete for good", it: "Elimina definitivamente" },
   empty: { en: "No documents", it: "Nessun documento" },
   emptyForHr: {
     en: "Keep contracts and agreements here, up to 10 MB each. Only HR sees a document until you share it.",

@@ -1,10 +1,10 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import { useState, type ReactNode } from "react";
+import { useToday } from "../../../session/use-site-clock.ts";
 import { EmptyState } from "../../../ui/empty-state.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { useTimesheetsText } from "../text.ts";
-import { useDateOrToday } from "../use-date-or-today.ts";
 import { useWeek } from "../use-week.ts";
 import type { Entry, Week } from "../week.ts";
 import { EntryForm } from "./entry-form.tsx";
@@ -20,7 +20,8 @@ export default function EntryScreen({
   date?: string;
   tripId?: string;
 }): ReactNode {
-  const date = useDateOrToday(params.date);
+  const today = useToday();
+  const { date = today } = params;
   return (
     <Loaded query={useWeek(date).query}>
       {(week) =>

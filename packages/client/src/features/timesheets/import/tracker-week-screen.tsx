@@ -7,6 +7,7 @@ import Timer from "lucide-react-native/icons/timer";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
@@ -19,7 +20,6 @@ import { Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useLabels } from "../labels.tsx";
 import { lineOf } from "../lines.ts";
-import { useDateOrToday } from "../use-date-or-today.ts";
 import { refusalOf } from "./refusal-of.ts";
 import { useHoursImportText } from "./text.ts";
 import { useTrackerWeek, type Preview } from "./use-tracker-week.ts";
@@ -28,7 +28,8 @@ export default function TrackerWeekScreen({ weekStart }: { weekStart?: string })
   const t = useHoursImportText();
   const format = useFormat();
   const navigator = useNavigator();
-  const week = weekOf(useDateOrToday(weekStart));
+  const today = useToday();
+  const week = weekOf(weekStart ?? today);
   const { query, readAgain, apply } = useTrackerWeek(week.start);
 
   return (

@@ -3,7 +3,7 @@ import type { ResultOf } from "gql.tada";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { usePagedQuery, type Paged } from "../../../api/use-paged-query.ts";
-import { useDateOrToday } from "../use-date-or-today.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
 
 const TEAM_WEEKS = graphql(`
   query TeamWeeks($weekStart: Date!, $search: String!, $page: PageInput) {
@@ -40,9 +40,9 @@ interface TeamWeeks {
 }
 
 export function useTeamWeeks(chosenWeek: string | undefined, search: string): TeamWeeks {
-  const date = useDateOrToday(chosenWeek);
+  const today = useToday();
   // Until Friday, the week that is due is the last one.
-  const weekStart = weekOf(chosenWeek ? date : addDays(date, -4)).start;
+  const weekStart = weekOf(chosenWeek ?? addDays(today, -4)).start;
   return {
     weekStart,
     weeks: usePagedQuery(TEAM_WEEKS, { weekStart, search }),

@@ -14,7 +14,6 @@ import { useIsWide } from "../../../ui/theme.ts";
 import { ApprovalTrail } from "../../approvals/approval-trail.tsx";
 import { DayEntries } from "../day-entries.tsx";
 import { useTimesheetsText } from "../text.ts";
-import { useDateOrToday } from "../use-date-or-today.ts";
 import { useWeekHints, type WeekHints } from "../use-week-hints.ts";
 import { useWeek, type OwnWeek } from "../use-week.ts";
 import { WeekStepper } from "../week-stepper.tsx";
@@ -30,7 +29,7 @@ export default function TimesheetScreen(params: { weekStart?: string }): ReactNo
   const t = useTimesheetsText();
   const navigator = useNavigator();
   const today = useToday();
-  const weekStart = weekOf(useDateOrToday(params.weekStart)).start;
+  const weekStart = weekOf(params.weekStart ?? today).start;
   const { query } = useWeek(weekStart);
   const hints = useWeekHints(weekStart);
   const [cells] = useState<GridCells>(() => new Set());
