@@ -37,6 +37,12 @@ export default function SignInScreen({ lapsed }: { lapsed: boolean }): ReactNode
     showToast(t("sentAgain"));
   }
 
+  /** Emptying the step's field also takes its refusal away. */
+  function leaveStep(field: "code" | "password"): void {
+    form.set(field, "");
+    setStep("email");
+  }
+
   return (
     <SafeAreaView style={styles.page}>
       <Scroller contentContainerStyle={styles.content}>
@@ -82,7 +88,7 @@ export default function SignInScreen({ lapsed }: { lapsed: boolean }): ReactNode
             <Button
               kind="plain"
               label={t(step === "code" ? "otherEmail" : "useCode")}
-              onPress={() => setStep("email")}
+              onPress={() => leaveStep(step)}
             />
           )}
           {step !== "code" && !lapsed && <ServerButton />}

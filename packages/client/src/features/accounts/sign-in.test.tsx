@@ -55,6 +55,18 @@ test("a wrong password is refused in words", async () => {
   expect(await screen.findByText("The e-mail or password is not right.")).toBeOnTheScreen();
 });
 
+test("a password's refusal does not follow to the next way of signing in", async () => {
+  await launch(aPhone());
+  await fill("Work e-mail", "ada@example.com");
+  await press("Use a password");
+  await press("Sign in");
+  await screen.findByText("Fill this in.");
+
+  await press("Forgot it? Use a code");
+
+  expect(screen.queryByText("Fill this in.")).not.toBeOnTheScreen();
+});
+
 test("someone in two organisations picks one", async () => {
   const [{ employee }, beta] = await Promise.all([server.aCompany(), server.aCompany({ name: "Beta" })]);
   await invite(beta.hr, { email: employee.email });
