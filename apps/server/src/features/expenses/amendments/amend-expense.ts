@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
-import { waitingRaiseOf } from "@hr/rules/expenses/amendments";
+import { obstacleToAmending } from "@hr/rules/expenses/amendments";
 import { expenseFacts, type ExpenseFacts, type ExpenseInput } from "@hr/rules/expenses/expense";
-import { isEditable } from "@hr/rules/expenses/lifecycle";
 import { frozenRates, isRaise } from "@hr/rules/expenses/price";
 import { gapOf } from "@hr/rules/expenses/review";
 import { checkRevision } from "@hr/rules/input/revision";
@@ -37,8 +36,7 @@ export async function amendExpense(
   const expenseId = input.id;
   requireHr(context.member);
 
-  const { expense, report } = await lockSubmitted(context, expenseId);
-  if (waitingRaiseOf(expense)) throw new Refusal("RAISE_WAITING");
+  const { expense, report } = await lockAmendable(context, expenseId);
   const before = expenseFacts.parse(expense);
   const after = await resolveAmended(context, expense, input);
   if (!file && isDeepStrictEqual(before, after)) throw new Refusal("NOTHING_AMENDED");
@@ -58,8 +56,7 @@ export async function amendExpense(
   return expenseId;
 }
 
-/** HR amends what someone else has submitted. Until then it is its owner's to change. */
-async function lockSubmitted(
+async function lockAmendable(
   { db, member }: MemberContext,
   id: string,
 ): Promise<{ expense: Expense; report: ReportHeading }> {
@@ -67,12 +64,13 @@ async function lockSubmitted(
     .selectFrom("expenses")
     .select("memberId")
     .where("id", "=", id)
-    .where("memberId", "!=", member.id)
     .executeTakeFirstOrThrow(notAllowed);
   await lockMember(db, memberId);
 
   const expense = await findExpense(db, id);
-  if (!expense?.reportId || isEditable(expense)) throw new Refusal("EXPENSE_NOT_SUBMITTED");
+  const obstacle = expense && obstacleToAmending(expense, member);
+  if (obstacle) throw obstacle;
+  if (!expense?.reportId) throw notAllowed();
   return { expense, report: await loadHeading(db, expense.reportId) };
 }
 

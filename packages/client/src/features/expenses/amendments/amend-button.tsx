@@ -1,5 +1,4 @@
-import { waitingRaiseOf } from "@hr/rules/expenses/amendments";
-import { isEditable } from "@hr/rules/expenses/lifecycle";
+import { obstacleToAmending } from "@hr/rules/expenses/amendments";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
@@ -9,8 +8,7 @@ import type { Expense } from "../expense.ts";
 import { useAmendmentText } from "./text.ts";
 
 export function useMayAmend(expense: Expense): boolean {
-  const { member } = useWorkplace();
-  return member.role === "hr" && member.id !== expense.memberId && !isEditable(expense) && !waitingRaiseOf(expense);
+  return obstacleToAmending(expense, useWorkplace().member) === null;
 }
 
 export function AmendButton({ expense: { id }, kind }: { expense: Expense; kind: ButtonProps["kind"] }): ReactNode {
