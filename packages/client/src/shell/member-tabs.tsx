@@ -75,7 +75,10 @@ function TabIcon({ menu: { icon, Badge }, focused }: { menu: MenuEntry; focused:
   return (
     <View style={[styles.pill, focused && { backgroundColor: colours.accentSoft }]}>
       <Icon icon={icon} size={22} colour={focused ? "accent" : "muted"} />
-      <View style={styles.badge}>{Badge && <Badge />}</View>
+      {/* The tab bar draws each icon twice, chosen and not, and only one count is to be read out. */}
+      <View aria-hidden={focused} style={styles.badge}>
+        {Badge && <Badge />}
+      </View>
     </View>
   );
 }
