@@ -1,15 +1,9 @@
 import type { Language } from "@hr/rules/language";
 import { dsvFormat } from "d3-dsv";
-import type { Cell } from "./table.ts";
+import type { Cell, LongTable } from "./table.ts";
 
 export const CSV_DIALECTS = ["international", "italian"] as const;
 export type CsvDialect = (typeof CSV_DIALECTS)[number];
-
-/** A large table can make its rows as they are written, so that they are never all in memory. */
-export interface CsvTable {
-  headings: string[];
-  rows: Iterable<Cell[]>;
-}
 
 const BYTE_ORDER_MARK = "\uFEFF";
 const STARTS_A_FORMULA = /^[=+\-@\t\r]/;
@@ -27,7 +21,7 @@ function cellText(cell: Cell, dialect: CsvDialect): string {
 }
 
 /** Excel reads a CSV file as UTF-8 only if it starts with a byte order mark. */
-export function writeCsv({ headings, rows }: CsvTable, dialect: CsvDialect): Uint8Array {
+export function writeCsv({ headings, rows }: LongTable, dialect: CsvDialect): Uint8Array {
   const format = dsvFormat(dialect === "italian" ? ";" : ",");
   const lineOf = (row: Cell[]): string => format.formatRow(row.map((cell) => cellText(cell, dialect)));
   const lines = [lineOf(headings), ...Array.from(rows, lineOf)];

@@ -19,6 +19,12 @@ export interface Table {
   rows: Cell[][];
 }
 
+/** A table that may make its rows as they are written, so that they are never all in memory. */
+export interface LongTable {
+  headings: string[];
+  rows: Iterable<Cell[]>;
+}
+
 export function moneyCell(amount: MinorUnits | null, currency: string): Cell {
   return amount === null ? null : { number: toMajorUnits(amount, currency), decimals: decimalsOf(currency) };
 }

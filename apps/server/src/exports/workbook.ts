@@ -1,7 +1,7 @@
 import { PassThrough } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import type { Row, Style } from "@cj-tech-master/excelts";
-import type { Cell, Table } from "./table.ts";
+import type { Cell, LongTable, Table } from "./table.ts";
 
 interface Column {
   width: number;
@@ -9,11 +9,14 @@ interface Column {
   isText?: boolean;
 }
 
+/** Each of its columns is as wide as its cells. */
 export interface Sheet extends Table {
   /** At most 31 characters. */
   name: string;
-  /** Without these, each column is as wide as its cells. */
-  columns?: Column[];
+}
+
+export interface SheetWithColumns extends LongTable, Pick<Sheet, "name"> {
+  columns: Column[];
 }
 
 const MAX_COLUMN_WIDTH = 48;
@@ -41,7 +44,7 @@ function widthOf(cell: Cell | undefined): number {
   return "date" in cell ? cell.date.length : cell.number.toFixed(cell.decimals).length + 2;
 }
 
-function fittedColumns({ headings, rows }: Table): Column[] {
+export function fittedColumns({ headings, rows }: Table): Column[] {
   const measured = [headings, ...rows.slice(0, ROWS_MEASURED), ...rows.slice(-1)];
   return headings.map((_, column) => ({
     width: Math.min(MAX_COLUMN_WIDTH, 2 + Math.max(...measured.map((row) => widthOf(row[column])))),
@@ -60,7 +63,7 @@ function writeRow(row: Row, cells: Cell[]): void {
 }
 
 /** Each row is compressed as it is written, so a large workbook takes little memory beyond its rows. */
-export async function writeWorkbook(sheets: Sheet[]): Promise<Uint8Array> {
+export async function writeWorkbook(sheets: (Sheet | SheetWithColumns)[]): Promise<Uint8Array> {
   // Only the threads that write a workbook load the library.
   const { WorkbookWriter } = await import("@cj-tech-master/excelts");
   const stream = new PassThrough();
@@ -69,7 +72,7 @@ export async function writeWorkbook(sheets: Sheet[]): Promise<Uint8Array> {
 
   for (const sheet of sheets) {
     const worksheet = workbook.addWorksheet(sheet.name, { views: [{ state: "frozen", ySplit: 1 }] });
-    const columns = sheet.columns ?? fittedColumns(sheet);
+    const columns = "columns" in sheet ? sheet.columns : fittedColumns(sheet);
     worksheet.columns = columns.map(({ width, isText }) => ({ width, style: isText ? { numFmt: "@" } : PLAIN }));
 
     const headings = worksheet.addRow(sheet.headings);

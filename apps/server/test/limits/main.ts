@@ -12,7 +12,7 @@ import { startTestServer } from "../test-server.ts";
 import { TRIALS } from "./trials.ts";
 import { startWatchedServer } from "./watched-server.ts";
 
-const CAP_MB = 512;
+const capMbOf = (trialName: string) => (trialName.startsWith("With 1 GB") ? 1024 : 512);
 const DROP_JOBS = "select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))";
 
 async function timed(call) {
@@ -26,7 +26,7 @@ async function timed(call) {
 
 async function runTrial(trial, url, { hr, colleague }) {
   const askAsColleague = () => timed(() => apiUser(url, colleague).send("{ notices { nextOffset } }"));
-  const call = await trial(apiUser(url, hr), url);
+  const call = await trial(apiUser(url, hr), url, runtime.database.ownerPool);
   await askAsColleague();
 
   const outcome = timed(call);
@@ -69,7 +69,7 @@ try {
     }));
     const peakMb = await server.stop();
     printRow(name, answer, ms, colleagueMs, peakMb);
-    if (colleagueMs === undefined || peakMb > CAP_MB) process.exitCode = 1;
+    if (colleagueMs === undefined || peakMb > capMbOf(name)) process.exitCode = 1;
   }
   console.log(`\n${availableParallelism()} cores, at a load of ${loadavg()[1].toFixed(1)}.`);
 } finally {

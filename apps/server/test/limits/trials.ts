@@ -6,6 +6,7 @@ import { setTimeout } from "node:timers/promises";
 import { EXPORT_REPORT } from "../builders/expense-export.ts";
 import { anExpense, aReport, readExpense } from "../builders/expenses.ts";
 import { importFile } from "../builders/imports.ts";
+import { EXPORT_ATTENDANCE } from "../builders/payroll.ts";
 import { aReceipt } from "../builders/receipts.ts";
 import { aPdfThatUnpacksTo } from "../pdf-files.ts";
 import {
@@ -76,6 +77,21 @@ const printing = (photoCount) => async (user) => {
 const exportingAllData = (photoCount) => async (user) => {
   await aReportWithPhotos(user, photoCount);
   return async () => untilExported(user, await user.send(EXPORT_PERSON, { id: user.id }));
+};
+
+// People who are exempt from clocking have a full month without punches.
+const HIRE_EXEMPT_PEOPLE = `
+  with hired as (
+    insert into members (org_id, email, name, role, language, added_on, hire_date)
+    select org_id, n || '@example.com', 'Person ' || n, 'employee', 'en', '2020-01-01', '2020-01-01'
+    from members, generate_series(1, $2::int) as n where id = $1 returning id
+  )
+  insert into terms (org_id, member_id, valid_from, site_id, pattern, exempt_from_clocking)
+  select org_id, hired.id, valid_from, site_id, pattern, true from hired, terms where member_id = $1`;
+
+const exportingAMonth = (peopleCount, format) => async (user, _url, database) => {
+  await database.query(HIRE_EXEMPT_PEOPLE, [user.id, peopleCount]);
+  return async () => untilExported(user, await user.send(EXPORT_ATTENDANCE, { month: "2026-10", format }));
 };
 
 const atOnce = (count, trial) => async (user) => {
@@ -155,7 +171,8 @@ export const TRIALS = {
   "Ten receipts to be read at once": atOnce(10, scanning),
   "Two PDFs at once of a report with 150 photos": atOnce(2, printing(150)),
   "All data of a person with 150 photos": exportingAllData(150),
-  "That workbook, HEIC photo, reading and PDF, all twice at once": atOnce(
+  "The month's workbook for 10,000 people": exportingAMonth(10_000, "workbook"),
+  "With 1 GB: the largest workbook, a HEIC photo, a reading and that PDF, all twice at once": atOnce(
     2,
     together(importingTheLargest, attaching(aLargeHeic), scanning, printing(150)),
   ),

@@ -5,9 +5,8 @@ import { isCountedInDays, SETTING_LABELS } from "@hr/rules/payroll/pay-codes";
 import { payCodeOf, payTotalsOf, type PayTotal } from "@hr/rules/payroll/pay-lines";
 import { siteNameOf, type MonthHeader, type PayrollMonth, type PayrollPerson } from "@hr/rules/payroll/payroll-month";
 import { PAYROLL_WORDS } from "@hr/rules/payroll/words";
-import type { CsvTable } from "../../../exports/csv.ts";
-import type { Cell } from "../../../exports/table.ts";
-import type { Sheet } from "../../../exports/workbook.ts";
+import type { Cell, LongTable } from "../../../exports/table.ts";
+import { fittedColumns, type Sheet, type SheetWithColumns } from "../../../exports/workbook.ts";
 import { amountCells, countCell, headingsOf, hoursCell, personCells, versionMark } from "./cells.ts";
 
 const PERSON = ["payrollNumber", "name", "site"] as const;
@@ -15,9 +14,10 @@ const CODE = ["payCode", "description"] as const;
 const DETAIL = [...PERSON, "date", ...CODE, "hours", "minutes", "days"] as const;
 const TOTALS = ["totalHours", "totalMinutes", "totalDays"] as const;
 const NO_AMOUNTS = [null, null, null];
+const PEOPLE_MEASURED = 10;
 
 /** Each person's days, then their totals. Totals have columns of their own, so that no sum counts a day twice. */
-export function csvTable({ header, people }: PayrollMonth, language: Language): CsvTable {
+export function csvTable({ header, people }: PayrollMonth, language: Language): LongTable {
   const version = versionMark(header, language);
   const rows = people
     .values()
@@ -36,13 +36,8 @@ export function csvTable({ header, people }: PayrollMonth, language: Language): 
   return { headings: headingsOf([...DETAIL, ...TOTALS, "version"], language), rows };
 }
 
-export function workbookSheets(month: PayrollMonth, language: Language): Sheet[] {
-  const detail = {
-    name: PAYROLL_WORDS.detail[language],
-    headings: headingsOf(DETAIL, language),
-    rows: month.people.flatMap((person) => detailRows(person, month.header, language)),
-  };
-  return [daysSheet(month, language), detail, totalsSheet(month, language)];
+export function workbookSheets(month: PayrollMonth, language: Language): (Sheet | SheetWithColumns)[] {
+  return [daysSheet(month, language), detailSheet(month, language), totalsSheet(month, language)];
 }
 
 /** Only those who earned a voucher. */
@@ -80,6 +75,17 @@ function dayCell({ item, lines }: PayTotal, date: CalendarDate): Cell {
   const line = lines.find((candidate) => candidate.date === date);
   if (!line) return null;
   return isCountedInDays(item) ? countCell(1) : hoursCell(line.minutes);
+}
+
+function detailSheet({ header, people }: PayrollMonth, language: Language): SheetWithColumns {
+  const headings = headingsOf(DETAIL, language);
+  const rowsOf = (person: PayrollPerson): Cell[][] => detailRows(person, header, language);
+  return {
+    name: PAYROLL_WORDS.detail[language],
+    headings,
+    columns: fittedColumns({ headings, rows: people.slice(0, PEOPLE_MEASURED).flatMap(rowsOf) }),
+    rows: people.values().flatMap(rowsOf),
+  };
 }
 
 function totalsSheet({ header, people }: PayrollMonth, language: Language): Sheet {
