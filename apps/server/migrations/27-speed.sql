@@ -1,6 +1,8 @@
--- Says whether a device's write is new, and remembers it. As a function it shares a round trip with enter_as_member.
+-- Locks the member, says whether their device's write is new, and remembers it.
+-- As a function it shares a round trip with enter_as_member.
 create function claim_write(member uuid, write uuid) returns boolean language plpgsql strict as $$
 begin
+  perform from members where id = member for no key update;
   insert into applied_writes (member_id, id) values (member, write) on conflict do nothing;
   return found;
 end $$;

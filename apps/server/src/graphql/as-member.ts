@@ -3,6 +3,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import type { MemberContext } from "../context/context.ts";
 import { countUse, inTurn } from "../context/fair-share.ts";
+import { noteLockedOnEntry } from "../context/lock-member.ts";
 import { notAllowed } from "../context/permissions.ts";
 import { tokenOf, type ApiRequest } from "./request.ts";
 
@@ -62,6 +63,7 @@ async function inTransaction<Result>(
       `.execute(db);
       const [entry] = rows;
       if (!entry) throw new Refusal("SESSION_REVOKED");
+      if (writeId !== null) noteLockedOnEntry(db, memberId);
       return work({ db, now: runtime.clock(), runtime, ...entry.caller }, entry.isNewWrite);
     }),
   );
