@@ -7,6 +7,10 @@ import { recordAudit } from "../organisation/audit.ts";
 import { loadBilledHeading } from "./billed-statements.ts";
 import { lockCustomer } from "./lock-customer.ts";
 
+interface Correction {
+  reference: string;
+}
+
 /** Its lines and hours can be billed again. The statement stays on record. */
 export async function undoStatement(context: MemberContext, id: string, reason: string): Promise<string> {
   const { db, member, now, organisation } = context;
@@ -21,8 +25,8 @@ export async function undoStatement(context: MemberContext, id: string, reason: 
     .returning("id")
     .executeTakeFirstOrThrow(() => new Refusal("STATEMENT_UNDONE"));
   // A difference means nothing without the charge that it corrects.
-  const later = (await findCorrectionOfLines(db, id)) ?? (await findCreditOfHours(db, id));
-  if (later) throw new Refusal("STATEMENT_CORRECTED_SINCE", { values: later });
+  const later = (await findCorrectionOfLines(db, id, customerId)) ?? (await findCreditOfHours(db, id, customerId));
+  if (later) throw new Refusal("STATEMENT_CORRECTED_SINCE", { values: { reference: later.reference } });
   await db.updateTable("billedLines").set({ undone: true }).where("statementId", "=", id).execute();
 
   await recordAudit(context, {
@@ -40,33 +44,29 @@ export async function undoStatement(context: MemberContext, id: string, reason: 
   return id;
 }
 
-function findCorrectionOfLines(db: Db, statementId: string): Promise<{ reference: string } | undefined> {
+// These two group the customer's rows in one pass. Joined to themselves, a large new statement's rows take minutes.
+
+function findCorrectionOfLines(db: Db, statementId: string, customerId: string): Promise<Correction | undefined> {
   return db
-    .selectFrom("billedLines as line")
-    .innerJoin("billedLines as difference", "difference.expenseId", "line.expenseId")
-    .innerJoin("billedStatements", "billedStatements.id", "difference.statementId")
-    .select("invoiceReference as reference")
-    .where("line.statementId", "=", statementId)
-    .where("difference.undone", "=", sql.lit(false))
-    .whereRef("difference.customerId", "=", "line.customerId")
-    .whereRef("difference.timesBilled", ">", "line.timesBilled")
-    .orderBy("difference.timesBilled", "desc")
+    .selectFrom("billedStatements as statement")
+    .innerJoin("billedLines", "billedLines.statementId", "statement.id")
+    .select(sql<string>`(array_agg(invoice_reference order by times_billed desc))[1]`.as("reference"))
+    .where("statement.customerId", "=", customerId)
+    .where("undone", "=", false)
+    .groupBy("expenseId")
+    .having(sql<boolean>`max(times_billed) > max(times_billed) filter (where statement_id = ${statementId})`)
+    .orderBy(sql`max(times_billed)`, "desc")
     .executeTakeFirst();
 }
 
 /** A statement that, now that this one is undone, credits more of one of its days than stands billed. */
-function findCreditOfHours(db: Db, statementId: string): Promise<{ reference: string } | undefined> {
+function findCreditOfHours(db: Db, statementId: string, customerId: string): Promise<Correction | undefined> {
   return db
-    .selectFrom("billedHours as hours")
-    .innerJoin("billedStatements", "billedStatements.id", "hours.statementId")
-    .select(sql<string>`min(invoice_reference) filter (where minutes < 0)`.as("reference"))
-    .where("undoneAt", "is", null)
-    .where(
-      sql<boolean>`(hours.customer_id, project_id, member_id, date) in (
-        select customer_id, project_id, member_id, date from billed_hours where statement_id = ${statementId}
-      )`,
-    )
+    .selectFrom("billedStatements as statement")
+    .innerJoin("billedHours", "billedHours.statementId", "statement.id")
+    .select(sql<string>`min(invoice_reference) filter (where minutes < 0 and undone_at is null)`.as("reference"))
+    .where("statement.customerId", "=", customerId)
     .groupBy(["projectId", "memberId", "date"])
-    .having(sql`sum(minutes)`, "<", 0)
+    .having(sql<boolean>`bool_or(statement_id = ${statementId}) and sum(minutes) filter (where undone_at is null) < 0`)
     .executeTakeFirst();
 }
