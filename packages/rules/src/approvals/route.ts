@@ -20,7 +20,11 @@ export interface Roster {
 const HR = null;
 
 /** As if these people had left, so that their steps go to someone else. */
-export function rosterWithout({ people, hrIds, fallbackId }: Roster, barredIds: string[]): Roster {
+export function rosterWithout(roster: Roster, barredIds: string[]): Roster {
+  // Rerouting asks this for every waiting step of the company, and hardly any bars someone.
+  if (barredIds.length === 0) return roster;
+
+  const { people, hrIds, fallbackId } = roster;
   return {
     people: new Map([...people].filter(([id]) => !barredIds.includes(id))),
     hrIds: hrIds.filter((id) => !barredIds.includes(id)),
