@@ -65,13 +65,16 @@ test("the browser's Back asks before a half-filled sheet is lost", async ({ page
   await expect(page.getByLabel("Name")).toHaveValue("Fuel");
 });
 
-test("closing the tab asks before a half-filled form is lost", async ({ page }) => {
+test("reloading the tab asks before a half-filled form is lost", async ({ page }) => {
   await typeInSheet(page);
   const question = page.waitForEvent("dialog");
 
-  await page.close({ runBeforeUnload: true });
+  // From within the page: the browser itself learns of a new listener only a moment later.
+  await page.evaluate("void requestAnimationFrame(() => location.reload())");
 
-  expect((await question).type()).toBe("beforeunload");
+  const dialog = await question;
+  expect(dialog.type()).toBe("beforeunload");
+  await dialog.dismiss();
 });
 
 test("signing out leaves no address for the next person to land on", async ({ page }) => {
