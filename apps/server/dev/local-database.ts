@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { userInfo } from "node:os";
 import pg from "pg";
-import { checkConnection } from "../src/database/check-connection.ts";
+import { connect } from "../src/database/check-connection.ts";
 import { openDatabase } from "../src/database/database.ts";
 import { migrate } from "../src/database/migrate.ts";
 import { StartupError } from "../src/startup-error.ts";
@@ -21,10 +21,7 @@ export function databaseUrl(name: string): string {
 }
 
 async function administer(statement: string, values: string[] = []): Promise<pg.QueryResult> {
-  const url = databaseUrl("postgres");
-  await checkConnection(url);
-  const client = new pg.Client(url);
-  await client.connect();
+  const client = await connect(databaseUrl("postgres"));
   try {
     return await client.query(statement, values);
   } catch (error) {
@@ -43,19 +40,38 @@ export async function createDatabaseIfMissing(name: string): Promise<void> {
     await administer(`create database ${pg.escapeIdentifier(name)} template template0 encoding 'UTF8'`);
 }
 
-/** A new, migrated database for one run of something. */
-export async function createThrowawayDatabase(): Promise<{ url: string; drop: () => Promise<unknown> }> {
+/** `drop database … with (force)` is refused to an ordinary role while autovacuum works in the database. */
+async function dropDatabase(name: string): Promise<void> {
+  await administer(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = session_user",
+    [name],
+  );
+  await administer(`drop database ${pg.escapeIdentifier(name)}`);
+}
+
+interface ThrowawayDatabase {
+  url: string;
+  drop: () => Promise<void>;
+}
+
+/** A new database with no tables, for one run of something. */
+export async function createEmptyDatabase(): Promise<ThrowawayDatabase> {
   const name = `hr_throwaway_${randomUUID().replaceAll("-", "")}`;
-  const drop = (): Promise<unknown> => administer(`drop database ${name} with (force)`);
   await createDatabaseIfMissing(name);
-  const database = await openDatabase(databaseUrl(name));
+  return { url: databaseUrl(name), drop: () => dropDatabase(name) };
+}
+
+/** A new, migrated database for one run of something. */
+export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+  const throwaway = await createEmptyDatabase();
+  const database = await openDatabase(throwaway.url);
   try {
     await migrate(database);
   } catch (error) {
-    await drop();
+    await throwaway.drop();
     throw error;
   } finally {
     await database.close();
   }
-  return { url: databaseUrl(name), drop };
+  return throwaway;
 }

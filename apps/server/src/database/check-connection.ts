@@ -4,12 +4,18 @@ import { StartupError } from "../startup-error.ts";
 const MISSING_ROLE = "28000";
 const MISSING_DATABASE = "3D000";
 
-/** Connects once, and turns a failure into a sentence with the command that mends it. */
-export async function checkConnection(url: string): Promise<void> {
+/** Opens one connection, and turns a failure into a sentence with the command that fixes it. */
+export async function connect(url: string): Promise<pg.Client> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 8000 });
   await client.connect().catch((error: unknown) => {
     throw new StartupError(explain(error, client), { cause: error });
   });
+  return client;
+}
+
+/** The server needs a database that answers, and a role that owns it. */
+export async function checkConnection(url: string): Promise<void> {
+  const client = await connect(url);
   const owner = await client
     .query("select where pg_has_role('pg_database_owner', 'usage')")
     .finally(() => client.end());
