@@ -8,6 +8,7 @@ const FEATURES = [
   "notifications",
   "approvals",
   "holidays",
+  "schedules",
   "leave",
   "receipts",
   "expenses",

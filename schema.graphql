@@ -329,6 +329,11 @@ type AuditChange {
 type AuditEntry {
   actorName: String!
   at: Instant!
+
+  """
+  The device that acted for them. Empty if it is unknown, or was the server.
+  """
+  callerName: String!
   changes: [AuditChange!]!
   id: String!
   summary: String!
@@ -639,6 +644,11 @@ type DuePayment implements Settlement {
 type DuePaymentPage {
   items: [DuePayment!]!
   nextOffset: Int
+}
+
+type Employment {
+  hireDate: Date!
+  leavingDate: Date
 }
 
 enum EntryKind {
@@ -1177,8 +1187,14 @@ scalar Instant
 
 input InvitationInput {
   email: String!
+
+  """For Finance. By default true."""
+  employed: Boolean
   hireDate: Date
   language: Language!
+
+  """For site HR."""
+  managedSiteIds: [Id!]
   managerId: Id
   name: String!
   payrollNumber: String
@@ -1404,8 +1420,10 @@ enum LedgerLineKind {
 }
 
 type Member {
+  employed: Boolean!
   id: Id!
   language: Language!
+  managedSiteIds: [Id!]!
   name: String!
   role: Role!
 }
@@ -1531,7 +1549,12 @@ type Mutation {
   cancelShutdown(id: Id!): Id!
   cancelTrip(id: Id!): Id!
   changeRole(
+    """For Finance. By default it stays as it is."""
+    employed: Boolean
     id: Id!
+
+    """For site HR."""
+    managedSiteIds: [Id!]
     role: Role!
 
     """
@@ -2101,10 +2124,22 @@ type PayrollSite {
 
 type Person {
   email: String!
+
+  """False for someone from outside the company, such as a consultant."""
+  employed: Boolean!
+
+  """In order of date."""
+  employments: [Employment!]!
+
+  """Of the latest employment, or with none the day they were added."""
   hireDate: Date!
   id: Id!
   language: Language!
   leavingDate: Date
+  managedSiteIds: [Id!]!
+
+  """Their names, as one text."""
+  managedSites: String
   managerId: Id
   managerName: String
   name: String!
@@ -2276,7 +2311,14 @@ type Query {
   """The caller's own delegations that have not ended."""
   delegations: [Delegation!]!
   devices(page: PageInput! = {limit: 50, offset: 0}): SignedInDevicePage!
-  directory(inSight: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, roles: [Role!]! = [employee, manager, hr], search: String! = ""): ColleaguePage!
+  directory(
+    inSight: Boolean! = false
+    page: PageInput! = {limit: 50, offset: 0}
+
+    """By default, whoever is employed."""
+    roles: [Role!]
+    search: String! = ""
+  ): ColleaguePage!
   documents(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): DocumentPage!
   draftStatement(scope: RechargeScope!): RechargeStatement!
   draftStatementLines(page: PageInput! = {limit: 50, offset: 0}, scope: RechargeScope!): RechargeLinePage!
@@ -2365,6 +2407,9 @@ type Query {
   payrollPerson(id: Id!, selection: MonthSelection!): PayrollPerson!
   payrollSettings: PayrollSettings!
   people(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated]): PersonPage!
+
+  """What the caller may do with one person's records."""
+  permissionsOver(memberId: Id!): [String!]!
   person(id: Id!): Person!
   presenceCounts: [PresenceCount!]!
   profile(id: Id!): NamedRecord!
@@ -2383,7 +2428,7 @@ type Query {
   regions(language: Language!): Regions!
   report(query: ReportQueryInput!): Report!
 
-  """What a filter names, unless it is outside the caller's sight."""
+  """What a filter names, if the caller may see it."""
   reportChoice(dimension: ReportDimension!, id: Id!, type: ReportType!): ReportChoice
 
   """What the caller may filter a report by."""
@@ -2683,9 +2728,11 @@ type ReturnedWeek {
 
 enum Role {
   employee
+  finance
   hr
   manager
   payroll
+  siteHr
 }
 
 enum RollingPeriod {

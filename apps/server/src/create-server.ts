@@ -5,8 +5,8 @@ import { sessionTokens } from "./context/session-token.ts";
 import { checkRowSecurity } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
 import { expiryJob } from "./expiry/expiry-job.ts";
-import { askNewHrMember } from "./features/approvals/ask-new-hr-member.ts";
 import { addDefaultWorkflows } from "./features/approvals/default-workflows.ts";
+import { followRightsChange } from "./features/approvals/follow-rights-change.ts";
 import { handOnApprovals } from "./features/approvals/hand-on-approvals.ts";
 import { approvalsJobs } from "./features/approvals/jobs.ts";
 import { keepRulesOfPastDays } from "./features/attendance/former-rules.ts";
@@ -17,7 +17,6 @@ import { expensesJobs } from "./features/expenses/jobs.ts";
 import { fetchRatesJob } from "./features/expenses/rates/fetch-rates.ts";
 import { settleReport } from "./features/expenses/settle-report.ts";
 import { addCountryHolidays } from "./features/holidays/country-holidays.ts";
-import { loadWorkCalendars } from "./features/holidays/work-calendars.ts";
 import { addDefaultAbsenceCategories } from "./features/leave/default-categories.ts";
 import { feedRoutes } from "./features/leave/feed-routes.ts";
 import { recountLeave } from "./features/leave/recount-leave.ts";
@@ -26,11 +25,12 @@ import { pushJobs } from "./features/notifications/push/jobs.ts";
 import { organisationJobs } from "./features/organisation/jobs.ts";
 import { withdrawRunTotals } from "./features/payroll/documents/run-totals.ts";
 import { payrollJobs } from "./features/payroll/jobs.ts";
+import { employFounder } from "./features/people/employments.ts";
 import { personalDataExport } from "./features/people/personal-data/export-personal-data.ts";
-import { giveFounderTerms } from "./features/people/terms.ts";
 import { statementExport } from "./features/recharge/export/export-statement.ts";
 import { paymentRunExport } from "./features/reimbursements/export/export-run.ts";
 import { reportExport } from "./features/reports/export-report.ts";
+import { loadWorkCalendars } from "./features/schedules/work-calendars.ts";
 import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
 import { settleTrip } from "./features/trips/settle-trip.ts";
@@ -47,8 +47,8 @@ import { mailJob } from "./mail/mail-job.ts";
 import type { Runtime, Services } from "./services.ts";
 
 const effects: Effects = {
-  async organisationCreated(context) {
-    await giveFounderTerms(context);
+  async organisationCreated(context, founderHireDate) {
+    await employFounder(context, founderHireDate);
     await addDefaultWorkflows(context);
     await addCountryHolidays(context);
     await addDefaultAbsenceCategories(context);
@@ -59,7 +59,7 @@ const effects: Effects = {
   siteSaved: addCountryHolidays,
   calendarChanged: recountLeave,
   approverLeft: handOnApprovals,
-  hrJoined: askNewHrMember,
+  rightsChanged: followRightsChange,
   loadWorkCalendars,
   receiptRead: fillFromReceipt,
   tripSpendChanged: watchBudget,
@@ -106,7 +106,7 @@ export async function createServer(services: Services): Promise<Server> {
     effects,
     live: await startLiveUpdates(database.ownerPool.options, log),
     threads: new Piscina({ minThreads: 0, maxThreads: 2, idleTimeout: 300_000 }),
-    tokens: sessionTokens(services),
+    tokens: await sessionTokens(services),
   };
 
   const app = await createApp(services);

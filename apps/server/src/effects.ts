@@ -1,13 +1,13 @@
 import type { Outcome, Subject } from "@hr/rules/approvals/subjects";
-import type { Period } from "@hr/rules/calendar/dates";
-import type { WorkCalendar } from "@hr/rules/holidays/work-calendar";
+import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
+import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext, OrganisationContext } from "./context/context.ts";
 import type { Db } from "./database/database.ts";
 
 /** How a feature reaches one that comes after it. Each effect runs in its caller's transaction. */
 export interface Effects {
   /** Makes a new organisation usable. The context's member is its founder. */
-  organisationCreated: (context: MemberContext) => Promise<void>;
+  organisationCreated: (context: MemberContext, founderHireDate: CalendarDate) => Promise<void>;
   /** Its settings and flags still hold their old values. */
   beforeOrganisationChanges: (context: MemberContext) => Promise<void>;
   /** A site was added or changed, and may be the first in its country. */
@@ -16,8 +16,8 @@ export interface Effects {
   calendarChanged: (context: MemberContext, memberIds: string[]) => Promise<void>;
   /** Someone can no longer approve. What waited for them goes to their successor, or with none to HR. */
   approverLeft: (context: MemberContext, memberId: string, successorId: string | null) => Promise<void>;
-  /** Someone was invited to HR, given that role, or reactivated in it. */
-  hrJoined: (context: MemberContext, memberId: string) => Promise<void>;
+  /** Someone was invited, reactivated or given other rights, and so may now get steps that wait for HR. */
+  rightsChanged: (context: MemberContext, memberId: string) => Promise<void>;
   /** Each person's calendar, with the holidays of the period. */
   loadWorkCalendars: (db: Db, memberIds: string[], period: Period) => Promise<Map<string, WorkCalendar>>;
   /** A receipt of this expense has been read. Its owner is locked. */

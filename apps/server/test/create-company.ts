@@ -34,6 +34,7 @@ export async function createCompany(runtime, { language = "en", ...settings } = 
     { accountId: await ensureAccount(runtime, hr.email), email: hr.email },
     {
       founderName: hr.name,
+      founderHireDate: HIRE_DATE,
       language,
       name: "Acme",
       country: "IT",
@@ -50,7 +51,6 @@ export async function createCompany(runtime, { language = "en", ...settings } = 
 
   const people = { hr: { ...hr, id: memberId } };
   const sites = await onBehalfOf(runtime, { orgId, memberId }, async (context) => {
-    await context.db.updateTable("members").set({ hireDate: HIRE_DATE }).execute();
     for (const [key, { name, role, reportsTo }] of Object.entries(INVITED)) {
       const email = `${key.toLowerCase()}@${domain}`;
       const id = await invitePerson(context, {

@@ -1,12 +1,16 @@
-import { createSession } from "@hr/client/session/create-session.ts";
+import "./configure-zod.ts";
+import { App } from "@hr/client/app.tsx";
+import { removeStrayFiles } from "@hr/client/sync/remove-stray-files.ts";
 import { registerRootComponent } from "expo";
-import { lazy } from "react";
+import { enableScreens } from "react-native-screens";
 import { browser } from "./device/browser.ts";
 
-// The server says who is signed in while the app's larger script is still on its way.
-const session = createSession(browser);
-void session.restore();
+const WORKER_DELAY_MS = 3000;
 
-const WebApp = lazy(() => import("./web-app.tsx"));
+// Hides the tabs that are not shown, so that the keyboard does not wander into them.
+enableScreens();
+registerRootComponent(() => <App device={browser} />);
 
-registerRootComponent(() => <WebApp session={session} />);
+void removeStrayFiles(browser);
+// The worker downloads every screen, so the first one gets a head start. A page that did not come by HTTPS has none.
+setTimeout(() => void navigator.serviceWorker?.register("/service-worker.js"), WORKER_DELAY_MS);

@@ -2,24 +2,20 @@ import { useEffect, useMemo, useState, useSyncExternalStore, type ReactNode } fr
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { DeviceContext } from "./device/device-context.ts";
 import type { Device } from "./device/device.ts";
-import { createSession, type Session } from "./session/create-session.ts";
+import { createSession } from "./session/create-session.ts";
 import { SessionContext, ViewerContext, WaitingLinkContext } from "./session/session-context.ts";
 import { createWaitingLink } from "./session/waiting-link.ts";
 import { Gate } from "./shell/gate.tsx";
 import { ReleaseBanner } from "./shell/release-banner.tsx";
+import { slots } from "./shell/slots.ts";
 import { useLifecycle } from "./shell/use-lifecycle.ts";
+import { SlotsContext } from "./slots.ts";
 import { chooseLocale, LocaleContext } from "./text/locale.ts";
 import { ConfirmProvider } from "./ui/confirm.tsx";
 import { Toasts } from "./ui/toasts.tsx";
 
-interface Props {
-  device: Device;
-  /** A browser makes the session before the app's own code has arrived. */
-  session?: Session;
-}
-
-export function App({ device, session: madeEarlier }: Props): ReactNode {
-  const [session] = useState(() => madeEarlier ?? createSession(device));
+export function App({ device }: { device: Device }): ReactNode {
+  const [session] = useState(() => createSession(device));
   const [waitingLink] = useState(() => createWaitingLink(device));
   const { status, signedIn } = useSyncExternalStore(session.subscribe, session.get);
   const viewer = signedIn?.viewer ?? null;
@@ -37,7 +33,9 @@ export function App({ device, session: madeEarlier }: Props): ReactNode {
               {device.page && <ReleaseBanner releases={device.page.releases} />}
               <ConfirmProvider>
                 <WaitingLinkContext value={waitingLink}>
-                  {started && <Gate viewer={viewer} lapsed={status === "lapsed"} />}
+                  <SlotsContext value={slots}>
+                    {started && <Gate viewer={viewer} lapsed={status === "lapsed"} />}
+                  </SlotsContext>
                 </WaitingLinkContext>
               </ConfirmProvider>
               <Toasts />

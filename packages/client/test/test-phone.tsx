@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { TextInput } from "react-native";
-import { takeTurnsByName } from "../src/take-turns.ts";
+import { namedLocks } from "../src/named-locks.ts";
 import { memoryNotifications } from "./memory-notifications.ts";
 import { memoryStore } from "./memory-store.ts";
 
@@ -59,7 +59,7 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
       },
       secrets: memoryStore(),
       storage: memoryStore(),
-      inTurn: takeTurnsByName(),
+      withLock: namedLocks(),
       files: {
         pick: keepChosenFiles,
         has: async ({ key }) => keptBytes.has(key),

@@ -4,8 +4,7 @@ import { DEFAULT_PATTERN } from "../src/people/terms.ts";
 /** `patterns` gives the work pattern from each date on. */
 export function aLeaveCalendar({ holidays = [], patterns = { "2020-01-01": DEFAULT_PATTERN }, ...employment } = {}) {
   return {
-    hireDate: "2020-01-01",
-    leavingDate: null,
+    employments: [{ hireDate: "2020-01-01", leavingDate: null }],
     ...employment,
     terms: Object.entries(patterns).map(([validFrom, pattern]) => ({ validFrom, pattern, siteId: "milan" })),
     holidays: new Map([["milan", new Map(holidays.map((date) => [date, "Holiday"]))]]),
@@ -38,8 +37,7 @@ export function anAccount({ policy = {}, opening = 0, taken = [], ...account } =
   return {
     category: aCategory({ policies: [aPolicy(policy)] }),
     addedOn: "2027-01-01",
-    hireDate: "2020-01-01",
-    leavingDate: null,
+    employments: [{ hireDate: "2020-01-01", leavingDate: null }],
     allowances: [],
     adjustments: [{ kind: "opening", date: "2027-01-01", amount: opening }],
     booked: daysOn(...taken).map((day) => ({ ...day, request: "approved request", pending: false })),

@@ -1,8 +1,8 @@
 import type { Notifications, Reminder } from "@hr/client/device/device.ts";
-import { takeTurns } from "@hr/client/take-turns.ts";
 import { chooseLocale } from "@hr/client/text/locale.ts";
 import { PUSH_CHANNEL } from "@hr/rules/notifications/topics";
 import * as System from "expo-notifications";
+import pLimit from "p-limit";
 import { region } from "./region.ts";
 import { storage } from "./storage.ts";
 
@@ -42,7 +42,7 @@ async function replaceReminders(reminders: Reminder[]): Promise<void> {
   }
 }
 
-const inTurn = takeTurns();
+const withLock = pLimit(1);
 
 export const notifications: Notifications = {
   async permission() {
@@ -70,9 +70,9 @@ export const notifications: Notifications = {
     open(System.getLastNotificationResponse());
     return () => taps.remove();
   },
-  schedule: (reminders) => inTurn(() => replaceReminders(reminders)),
+  schedule: (reminders) => withLock(() => replaceReminders(reminders)),
   async clear() {
-    await inTurn(System.cancelAllScheduledNotificationsAsync);
+    await withLock(System.cancelAllScheduledNotificationsAsync);
     await System.dismissAllNotificationsAsync();
   },
 };

@@ -1,5 +1,5 @@
 import type { Device } from "@hr/client/device/device.ts";
-import { takeTurnsByName } from "@hr/client/take-turns.ts";
+import { namedLocks } from "@hr/client/named-locks.ts";
 import { randomUUID } from "expo-crypto";
 import { hide } from "expo-splash-screen";
 import { connectivity } from "./connectivity.ts";
@@ -22,7 +22,7 @@ export const phone: Device = {
   secrets,
   storage,
   // The background task runs in the app's own JavaScript runtime.
-  inTurn: takeTurnsByName(),
+  withLock: namedLocks(),
   files,
   photos,
   drops: null,

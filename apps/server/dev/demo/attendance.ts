@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { AttendanceDay } from "@hr/rules/attendance/work-day";
 import { monthOf, weekdayOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { addMinutes } from "@hr/rules/calendar/instants";
+import { isEmployedAs } from "@hr/rules/people/role-choice";
 import type { MemberContext } from "../../src/context/context.ts";
 import { loadAttendanceDays } from "../../src/features/attendance/attendance-days.ts";
 import { recordPunch } from "../../src/features/attendance/record-punch.ts";
@@ -38,7 +39,7 @@ const UNRECORDED_OUTS: Record<string, UnrecordedOut[] | undefined> = {
 
 export async function seedAttendance(demo: Demo): Promise<void> {
   const { period } = demo;
-  const people = demo.people.filter(({ role }) => role !== "payroll");
+  const people = demo.people.filter(isEmployedAs);
   const days = await act(demo, personNamed(demo, FOUNDER.name), localTime(period.start, "07:00"), async (context) => {
     const memberId = personNamed(demo, MOSTLY_REMOTE).id;
     await saveAllowance(context, { memberId, fromMonth: monthOf(period.start), days: 15 });

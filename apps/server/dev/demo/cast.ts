@@ -8,6 +8,7 @@ export interface CastMember {
   role: Role;
   city: (typeof CITIES)[number];
   manager?: string;
+  employed?: boolean;
 }
 
 export const FOUNDER: CastMember = { name: "Elena Conti", role: "hr", city: "Milano" };
@@ -45,6 +46,8 @@ export const CAST: CastMember[] = [
     "Simone Martino",
     "Beatrice Gatti",
   ]),
+  { name: "Laura Ricci", role: "siteHr", city: "Roma", manager: FOUNDER.name },
+  { name: "Carla Neri", role: "finance", city: "Milano", employed: false },
   { name: "Roberto Fontana", role: "payroll", city: "Milano" },
 ];
 
@@ -56,9 +59,11 @@ export function emailOf(name: string): string {
   return `${letters.toLowerCase().replace(" ", ".").replaceAll(" ", "")}@aurora.example`;
 }
 
-export const DEMO_SIGN_INS: Record<Role, string> = {
+export const DEMO_SIGN_INS = {
   employee: emailOf("Giulia Rossi"),
   manager: emailOf("Marco Bianchi"),
   hr: emailOf(FOUNDER.name),
+  siteHr: emailOf("Laura Ricci"),
+  finance: emailOf("Carla Neri"),
   payroll: emailOf("Roberto Fontana"),
 };

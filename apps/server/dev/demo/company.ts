@@ -1,5 +1,6 @@
 import { addMonths, monthOf } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
+import { isEmployedAs } from "@hr/rules/people/role-choice";
 import { DEFAULT_PATTERN, FROM_THE_START } from "@hr/rules/people/terms";
 import type { MemberContext } from "../../src/context/context.ts";
 import { acceptInvitation } from "../../src/features/accounts/memberships.ts";
@@ -97,11 +98,13 @@ async function seedPeople(context: MemberContext, demo: Demo): Promise<void> {
       name: person.name,
       email: emailOf(person.name),
       role: person.role,
+      employed: person.employed,
+      managedSiteIds: siteId ? [siteId] : [],
       language: Object.values(DEMO_SIGN_INS).includes(emailOf(person.name)) ? "en" : "it",
       managerId: person.manager && personNamed(demo, person.manager).id,
       siteId,
       profileId: profileIds.get(person.role),
-      payrollNumber: person.role === "payroll" ? null : payrollNumber(demo.people.length + 1),
+      payrollNumber: isEmployedAs(person) ? payrollNumber(demo.people.length + 1) : null,
       hireDate: HIRE_DATE,
     });
     const terms = UNUSUAL_TERMS.get(person.name);

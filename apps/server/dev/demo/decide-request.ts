@@ -1,3 +1,4 @@
+import { rolesWith } from "@hr/rules/accounts/access";
 import { decide } from "../../src/features/approvals/decide.ts";
 import { act, type Demo } from "./demo.ts";
 
@@ -11,7 +12,9 @@ export async function decideRequest(demo: Demo, subjectId: string, at: Date, rej
     .where("approvalSteps.status", "=", "waiting")
     .executeTakeFirst();
   const approver = demo.people.find(({ id, role }) =>
-    step?.approverId ? id === step.approverId : role === "hr" && id !== step?.requesterId,
+    step?.approverId
+      ? id === step.approverId
+      : rolesWith("approvals.decideAny", "everyone").includes(role) && id !== step?.requesterId,
   );
   if (!step || !approver) return;
 

@@ -8,7 +8,7 @@ import { saveReport } from "../../src/features/expenses/expense-reports/save-rep
 import { submitReport } from "../../src/features/expenses/expense-reports/submit-report.ts";
 import { saveExpense } from "../../src/features/expenses/save-expense.ts";
 import { prepareFile } from "../../src/features/receipts/prepare-file.ts";
-import { storeReceipt } from "../../src/features/receipts/store-receipt.ts";
+import { insertReceipt, storeReceiptFile } from "../../src/features/receipts/store-receipt.ts";
 import { FOUNDER } from "./cast.ts";
 import { decideRequest } from "./decide-request.ts";
 import { act, localTime, personNamed, type Demo } from "./demo.ts";
@@ -69,7 +69,8 @@ async function saveWithReceipt(context: MemberContext, input: ExpenseInput): Pro
   await saveExpense(context, input, revision);
   if (!input.journey) {
     const file = await prepareFile(context.runtime, () => drawReceipt(input));
-    await storeReceipt(context, { id: randomUUID(), expenseId: input.id }, file);
+    const receipt = { id: randomUUID(), expenseId: input.id };
+    await storeReceiptFile(context, { ...receipt, file }, (stored) => insertReceipt(context.db, receipt, stored));
   }
   return { ...input, editedFrom: revision };
 }

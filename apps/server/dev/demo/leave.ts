@@ -1,16 +1,17 @@
 import { addDays, datesOf, yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
-import { calendarDay, expectedMinutes } from "@hr/rules/holidays/work-calendar";
 import { policyIn, type AbsenceCategory } from "@hr/rules/leave/category";
 import { leaveInput, type LeaveInput } from "@hr/rules/leave/inputs";
+import { isEmployedAs } from "@hr/rules/people/role-choice";
+import { calendarDay, expectedMinutes } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext } from "../../src/context/context.ts";
 import { saveHoliday } from "../../src/features/holidays/save-holiday.ts";
-import { loadWorkCalendar } from "../../src/features/holidays/work-calendars.ts";
 import { adjustLeaveBalance } from "../../src/features/leave/adjust-balance.ts";
 import { selectCategories } from "../../src/features/leave/category-queries.ts";
 import { saveOpeningBalances } from "../../src/features/leave/opening-balances.ts";
 import { requestLeave } from "../../src/features/leave/request-leave.ts";
 import { saveAbsenceCategory } from "../../src/features/leave/save-category.ts";
 import { setLeaveAllowance } from "../../src/features/leave/set-allowance.ts";
+import { loadWorkCalendar } from "../../src/features/schedules/work-calendars.ts";
 import { FOUNDER } from "./cast.ts";
 import { decideRequest } from "./decide-request.ts";
 import { act, localTime, personNamed, roll, type Demo } from "./demo.ts";
@@ -86,12 +87,10 @@ async function seedBalances(context: MemberContext, demo: Demo): Promise<void> {
 
   // An opening balance is net of what was taken in the months before the company came here.
   const monthsBefore = Number(addedOn.slice(5, 7)) - 1;
-  const openings = demo.people
-    .filter(({ role }) => role !== "payroll")
-    .flatMap(({ id, name }) => [
-      { memberId: id, addedOn, category: ferie, amount: 2 + roll(6, name, "ferie") - 1.5 * monthsBefore },
-      { memberId: id, addedOn, category: rol, amount: 20 + roll(16, name, "rol") - 6 * monthsBefore },
-    ]);
+  const openings = demo.people.filter(isEmployedAs).flatMap(({ id, name }) => [
+    { memberId: id, addedOn, category: ferie, amount: 2 + roll(6, name, "ferie") - 1.5 * monthsBefore },
+    { memberId: id, addedOn, category: rol, amount: 20 + roll(16, name, "rol") - 6 * monthsBefore },
+  ]);
   await saveOpeningBalances(context.db, openings);
   await adjustLeaveBalance(context, {
     memberId: personNamed(demo, "Giulia Rossi").id,

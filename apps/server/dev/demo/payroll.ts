@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { addDays, monthOf, periodOfMonth, weekOf, type Period } from "@hr/rules/calendar/dates";
 import { DEFAULT_PAYROLL_SETTINGS } from "@hr/rules/payroll/pay-codes";
 import type { MemberContext } from "../../src/context/context.ts";
@@ -5,7 +6,8 @@ import { writePdf } from "../../src/exports/pdf.ts";
 import { loadPunches } from "../../src/features/attendance/punches.ts";
 import { requestCorrection } from "../../src/features/attendance/request-correction.ts";
 import { closeMonth } from "../../src/features/payroll/closing/close-month.ts";
-import { storeDocument } from "../../src/features/payroll/documents/add-document.ts";
+import { insertDocument } from "../../src/features/payroll/documents/add-document.ts";
+import { documentKey } from "../../src/features/payroll/documents/queries.ts";
 import { savePayrollSettings } from "../../src/features/payroll/settings.ts";
 import { FOUNDER } from "./cast.ts";
 import { decideRequest } from "./decide-request.ts";
@@ -40,7 +42,8 @@ export async function seedPayroll(demo: Demo): Promise<void> {
     await seedDocuments(context);
   });
   await leaveADayUnexplained(demo, { start, end });
-  await act(demo, hr, localTime(addDays(end, 4), "11:00"), (context) => closeMonth(context, month));
+  const closedAt = localTime(addDays(end, 4), "11:00");
+  await closeMonth({ runtime: demo.runtime, inTransaction: (work) => act(demo, hr, closedAt, work) }, month);
 
   const saturday = addDays(weekOf(addDays(start, 10)).start, 5);
   const requestId = await act(demo, personNamed(demo, "Sara Colombo"), localTime(addDays(end, 5), "09:00"), (context) =>
@@ -83,6 +86,8 @@ async function seedDocuments(context: MemberContext): Promise<void> {
   for (const { title, text, sharedWithPayroll } of DOCUMENTS) {
     const content = [{ text: title, fontSize: 18, bold: true }, text];
     const bytes = await writePdf({ title, language: "en", footer: context.organisation.name, content });
-    await storeDocument(context, { fileName: `${title}.pdf`, bytes }, { title, sharedWithPayroll });
+    const id = randomUUID();
+    await context.runtime.files.write(documentKey(context, id), bytes);
+    await insertDocument(context, { id, fileName: `${title}.pdf` }, { title, sharedWithPayroll });
   }
 }

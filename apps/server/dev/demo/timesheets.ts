@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { rolesWith } from "@hr/rules/accounts/access";
 import { addDays, daysBetween, weekdayOf, weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { isEmployedAs } from "@hr/rules/people/role-choice";
 import { minutesDue, type TimesheetDay } from "@hr/rules/timesheets/fill-week";
 import { roundToQuarterHour } from "@hr/rules/timesheets/hours";
 import type { TimeEntryInput } from "@hr/rules/timesheets/time-entry";
@@ -32,7 +34,7 @@ type Hours = Omit<TimeEntryInput, "id" | "editedFrom">;
 
 export async function seedTimesheets(demo: Demo): Promise<void> {
   const founder = personNamed(demo, FOUNDER.name);
-  const people = demo.people.filter(({ role }) => role !== "payroll");
+  const people = demo.people.filter(isEmployedAs);
   const facts = await act(demo, founder, demo.runtime.clock(), (context) => loadFacts(context, demo));
 
   await Promise.all(
@@ -86,7 +88,8 @@ function hoursOf(person: DemoPerson, day: TimesheetDay, { projectIds, trips }: F
   const projectId = trip?.projectId ?? projectIds.get(MAIN_PROJECTS[person.city]) ?? null;
   const main: Hours = { date, minutes, projectId, tripId: trip?.id ?? null, billable: true, kind: "work", note: "" };
   if (minutes === 0) return [];
-  if (person.role === "hr") return [{ ...main, projectId: projectIds.get("INT-01") ?? null, billable: false }];
+  if (rolesWith("people.manage").includes(person.role))
+    return [{ ...main, projectId: projectIds.get("INT-01") ?? null, billable: false }];
 
   const job = SIDE_JOBS.get(weekdayOf(date));
   if (trip) return split(main, { ...main, minutes: 120, kind: "travel" });

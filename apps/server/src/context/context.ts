@@ -1,4 +1,5 @@
-import type { Role } from "@hr/rules/accounts/roles";
+import type { Rights } from "@hr/rules/accounts/access";
+import type { Client } from "@hr/rules/accounts/inputs";
 import type { Language } from "@hr/rules/language";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
@@ -14,24 +15,46 @@ export interface Organisation {
   clocksPerDay: number;
 }
 
-export interface Member {
+export interface Member extends Rights {
   id: string;
   name: string;
-  role: Role;
   language: Language;
   managerId: string | null;
 }
+
+/** Who is calling: a signed-in device, or the server itself, as in a job. */
+export type Caller = SessionCaller | { kind: "server"; name: "" };
+
+export interface SessionCaller {
+  kind: "session";
+  /** The device's. */
+  name: string;
+  client: Client;
+}
+
+export const SERVER: Caller = { kind: "server", name: "" };
 
 /** One transaction, which sees the rows of one organisation. */
 export interface OrganisationContext {
   db: Db;
   now: Date;
+  caller: Caller;
   organisation: Organisation;
   runtime: Runtime;
 }
 
 export interface MemberContext extends OrganisationContext {
+  /** The person whom the caller acts for. Permissions and locks are theirs. */
   member: Member;
+}
+
+/**
+ * A member's work that has slow parts, such as waiting for a thread or a file. Those run between its transactions,
+ * so that they hold no connection and no lock.
+ */
+export interface Task {
+  runtime: Runtime;
+  inTransaction: <Result>(work: (context: MemberContext) => Promise<Result>) => Promise<Result>;
 }
 
 export async function enterOrganisation(db: Db, orgId: string): Promise<void> {
@@ -47,7 +70,7 @@ export function inOrganisation<Result>(
   return runtime.database.tenant.transaction().execute(async (db) => {
     await enterOrganisation(db, orgId);
     const organisation = await db.selectFrom("organisations").selectAll().executeTakeFirstOrThrow();
-    return work({ db, now: runtime.clock(), organisation, runtime });
+    return work({ db, now: runtime.clock(), caller: SERVER, organisation, runtime });
   });
 }
 
@@ -60,7 +83,7 @@ export function onBehalfOf<Result>(
   return inOrganisation(runtime, orgId, async (context) => {
     const member = await context.db
       .selectFrom("members")
-      .select(["id", "name", "role", "language", "managerId"])
+      .select(["id", "name", "language", "managerId", "role", "employed", "managedSiteIds"])
       .where("id", "=", memberId)
       .where("active", "=", true)
       .executeTakeFirstOrThrow(() => new Refusal("NOT_ALLOWED"));

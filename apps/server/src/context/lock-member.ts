@@ -3,16 +3,8 @@ import { anyOf } from "../database/sql.ts";
 import { lockOrganisation } from "./lock-organisation.ts";
 import { notAllowed } from "./permissions.ts";
 
-const lockedOnEntry = new WeakMap<Db, string>();
-
-/** A queued write's transaction locks its member as it starts, which saves `lockMember` a round trip. */
-export function noteLockedOnEntry(db: Db, memberId: string): void {
-  lockedOnEntry.set(db, memberId);
-}
-
 /** Makes writes to one person's time or money take turns, until the transaction ends. */
 export async function lockMember(db: Db, memberId: string): Promise<void> {
-  if (lockedOnEntry.get(db) === memberId) return;
   await db
     .selectFrom("members")
     .select("id")

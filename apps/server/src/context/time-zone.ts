@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
-import { dateInZone } from "@hr/rules/calendar/zones";
+import { dateInZone, datesAt } from "@hr/rules/calendar/zones";
+import { termsAt } from "@hr/rules/people/terms";
 import type { OrganisationContext } from "./context.ts";
 
 /** The zone of the site where a person works at that instant. */
@@ -15,10 +16,7 @@ export async function loadTimeZone(
     .where("memberId", "=", memberId)
     .orderBy("validFrom")
     .execute();
-  const terms = history.findLast(
-    ({ validFrom, timeZone }, index) => index === 0 || validFrom <= dateInZone(at, timeZone),
-  );
-  return terms?.timeZone ?? organisation.timeZone;
+  return history.length === 0 ? organisation.timeZone : termsAt(history, datesAt(at)).timeZone;
 }
 
 /** Today at the person's site. */

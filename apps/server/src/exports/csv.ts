@@ -1,5 +1,5 @@
 import type { Language } from "@hr/rules/language";
-import { dsvFormat } from "d3-dsv";
+import Papa from "papaparse";
 import type { Cell, LongTable } from "./table.ts";
 
 export const CSV_DIALECTS = ["international", "italian"] as const;
@@ -22,8 +22,7 @@ function cellText(cell: Cell, dialect: CsvDialect): string {
 
 /** Excel reads a CSV file as UTF-8 only if it starts with a byte order mark. */
 export function writeCsv({ headings, rows }: LongTable, dialect: CsvDialect): Uint8Array {
-  const format = dsvFormat(dialect === "italian" ? ";" : ",");
-  const lineOf = (row: Cell[]): string => format.formatRow(row.map((cell) => cellText(cell, dialect)));
-  const lines = [lineOf(headings), ...Array.from(rows, lineOf)];
-  return Buffer.concat([Buffer.from(BYTE_ORDER_MARK), Buffer.from(`${lines.join("\r\n")}\r\n`)]);
+  const cells = [headings, ...rows].map((row) => row.map((cell) => cellText(cell, dialect)));
+  const text = Papa.unparse(cells, { delimiter: dialect === "italian" ? ";" : "," });
+  return Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`);
 }

@@ -1,11 +1,11 @@
+import { rightsKey } from "@hr/rules/accounts/access";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { z } from "zod";
-import { inOrganisation, onBehalfOf, type MemberContext } from "../context/context.ts";
-import { countUse } from "../context/fair-share.ts";
+import { inOrganisation, onBehalfOf, type MemberContext, type Task } from "../context/context.ts";
+import { countUse } from "../context/rate-limits.ts";
 import type { ExportStatus } from "../database/tables.generated.ts";
 import type { FileContent } from "../files/file-store.ts";
 import { defineJob, type Job } from "../jobs/job.ts";
-import type { Runtime } from "../services.ts";
 
 const ATTEMPTS_TO_PRODUCE = 3;
 /** A worker that is killed, or cut off from the database, cannot record its own failure. */
@@ -16,10 +16,7 @@ export interface ExportedFile {
   bytes: Uint8Array;
 }
 
-export interface ExportTask {
-  runtime: Runtime;
-  /** One transaction, as the member who asked for the export. */
-  load: <Facts>(work: (context: MemberContext) => Promise<Facts>) => Promise<Facts>;
+export interface ExportTask extends Task {
   /** From 0 to 1. */
   reportProgress: (progress: number) => Promise<void>;
 }
@@ -63,7 +60,7 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
 
       const task: ExportTask = {
         runtime,
-        load: (work) => onBehalfOf(runtime, { orgId, memberId }, work),
+        inTransaction: (work) => onBehalfOf(runtime, { orgId, memberId }, work),
         reportProgress: (progress) => update({ progress }),
       };
 
@@ -87,7 +84,7 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
       await countUse("exports", member.id);
       const { id } = await db
         .insertInto("exports")
-        .values({ memberId: member.id, role: member.role, requestedAt: now })
+        .values({ memberId: member.id, rightsKey: rightsKey(member), requestedAt: now })
         .returning("id")
         .executeTakeFirstOrThrow();
       await job.enqueue(context, { id, memberId: member.id, request });

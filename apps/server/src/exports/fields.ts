@@ -1,3 +1,4 @@
+import { rightsKey } from "@hr/rules/accounts/access";
 import type { MemberContext } from "../context/context.ts";
 import { notAllowed } from "../context/permissions.ts";
 import type { ExportStatus } from "../database/tables.generated.ts";
@@ -40,7 +41,7 @@ async function loadExport({ db, member, organisation, runtime }: MemberContext, 
     .select(["status", "progress", "fileName"])
     .where("id", "=", id)
     .where("memberId", "=", member.id)
-    .where("role", "=", member.role)
+    .where("rightsKey", "=", rightsKey(member))
     .executeTakeFirstOrThrow(notAllowed);
   if (fileName === null) return { status, progress, file: null };
   return {

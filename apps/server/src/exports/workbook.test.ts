@@ -1,7 +1,8 @@
-import { Workbook } from "@cj-tech-master/excelts";
+import { XMLParser } from "fast-xml-parser";
+import { strFromU8, unzipSync } from "fflate";
 import { readSheet } from "read-excel-file/node";
 import { expect, test } from "vitest";
-import { writeWorkbook } from "./workbook.ts";
+import { writeEmptyWorkbook, writeWorkbook } from "./workbook.ts";
 
 test("texts stay as typed, and a negative amount stays a number", async () => {
   const row = ["=2+2", "+Plus Srl", "007", { number: -12.5, decimals: 2 }];
@@ -28,13 +29,20 @@ test("a text that looks like one of Excel's errors stays text", async () => {
 });
 
 test("a text column is marked as text down to its last empty cell", async () => {
-  const bytes = await writeWorkbook([
-    { name: "1", headings: ["Code"], columns: [{ width: 9, isText: true }], rows: [] },
-  ]);
+  const files = unzipSync(
+    await writeEmptyWorkbook([
+      { heading: "Date", isText: false },
+      { heading: "Code", isText: true },
+    ]),
+  );
 
-  const workbook = await new Workbook().xlsx.load(bytes);
+  const read = (path) =>
+    new XMLParser({ ignoreAttributes: false, attributeNamePrefix: "" }).parse(strFromU8(files[path]));
+  const formats = read("xl/styles.xml").styleSheet.cellXfs.xf;
+  const columns = read("xl/worksheets/sheet1.xml").worksheet.cols.col;
 
-  expect(workbook.worksheets[0].getCell("A5000").numFmt).toBe("@");
+  // 49 is Excel's own number for the format "@".
+  expect(columns.map(({ style }) => formats[style]?.numFmtId)).toEqual([undefined, "49"]);
 });
 
 test("a date is written as a date", async () => {

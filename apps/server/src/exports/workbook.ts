@@ -1,13 +1,5 @@
-import { PassThrough } from "node:stream";
-import { buffer } from "node:stream/consumers";
-import type { Row, Style } from "@cj-tech-master/excelts";
-import type { Cell, LongTable, Table } from "./table.ts";
-
-interface Column {
-  width: number;
-  /** What is typed into the column stays text, so that Excel does not turn `007` into 7. */
-  isText?: boolean;
-}
+import type { Cell as ExcelCell, Feature, FileContent } from "write-excel-file/node";
+import type { Cell, Table } from "./table.ts";
 
 /** Each of its columns is as wide as its cells. */
 export interface Sheet extends Table {
@@ -15,27 +7,18 @@ export interface Sheet extends Table {
   name: string;
 }
 
-export interface SheetWithColumns extends LongTable, Pick<Sheet, "name"> {
-  columns: Column[];
-}
-
 const MAX_COLUMN_WIDTH = 48;
+const TEMPLATE_COLUMN_WIDTH = 24;
 const ROWS_MEASURED = 200;
 
-// The library knows a style again only if it is the same object, and works a new one out slowly.
-const PLAIN: Partial<Style> = {};
-const DATE: Partial<Style> = { numFmt: "yyyy-mm-dd" };
-const numberStyles: Partial<Style>[] = [];
-
-function styleOf(cell: Cell): Partial<Style> {
-  if (cell === null || typeof cell === "string") return PLAIN;
-  if ("date" in cell) return DATE;
-  return (numberStyles[cell.decimals] ??= { numFmt: `#,##${(0).toFixed(cell.decimals)}` });
+function excelCell(cell: Cell): ExcelCell {
+  if (cell === null || typeof cell === "string") return cell;
+  if ("date" in cell) return { value: new Date(cell.date), format: "yyyy-mm-dd" };
+  return { value: cell.number, format: `#,##${(0).toFixed(cell.decimals)}` };
 }
 
-function valueOf(cell: Cell): string | number | Date | null {
-  if (cell === null || typeof cell === "string") return cell;
-  return "date" in cell ? new Date(cell.date) : cell.number;
+function headingCell(value: string): ExcelCell {
+  return { value, fontWeight: "bold" };
 }
 
 function widthOf(cell: Cell | undefined): number {
@@ -44,43 +27,56 @@ function widthOf(cell: Cell | undefined): number {
   return "date" in cell ? cell.date.length : cell.number.toFixed(cell.decimals).length + 2;
 }
 
-export function fittedColumns({ headings, rows }: Table): Column[] {
+function fittedColumns({ headings, rows }: Table): { width: number }[] {
   const measured = [headings, ...rows.slice(0, ROWS_MEASURED), ...rows.slice(-1)];
   return headings.map((_, column) => ({
     width: Math.min(MAX_COLUMN_WIDTH, 2 + Math.max(...measured.map((row) => widthOf(row[column])))),
   }));
 }
 
-function writeRow(row: Row, cells: Cell[]): void {
-  row.style = PLAIN;
-  for (const [index, cell] of cells.entries()) {
-    if (cell === null) continue;
-    const target = row.getCell(index + 1);
-    target.value = valueOf(cell);
-    target.style = styleOf(cell);
-  }
-  row.commit();
+/** Only the threads that write a workbook load the library. */
+async function loadWriter() {
+  return (await import("write-excel-file/node")).default;
 }
 
-/** Each row is compressed as it is written, so a large workbook takes little memory beyond its rows. */
-export async function writeWorkbook(sheets: (Sheet | SheetWithColumns)[]): Promise<Uint8Array> {
-  // Only the threads that write a workbook load the library.
-  const { WorkbookWriter } = await import("@cj-tech-master/excelts");
-  const stream = new PassThrough();
-  const bytes = buffer(stream);
-  const workbook = new WorkbookWriter({ stream, useStyles: true, useSharedStrings: true, zip: { zlib: { level: 1 } } });
+export async function writeWorkbook(sheets: Sheet[]): Promise<Uint8Array> {
+  const write = await loadWriter();
+  return write(
+    sheets.map((sheet) => ({
+      sheet: sheet.name,
+      columns: fittedColumns(sheet),
+      stickyRowsCount: 1,
+      data: [sheet.headings.map(headingCell), ...sheet.rows.map((row) => row.map(excelCell))],
+    })),
+  ).toBuffer();
+}
 
-  for (const sheet of sheets) {
-    const worksheet = workbook.addWorksheet(sheet.name, { views: [{ state: "frozen", ySplit: 1 }] });
-    const columns = "columns" in sheet ? sheet.columns : fittedColumns(sheet);
-    worksheet.columns = columns.map(({ width, isText }) => ({ width, style: isText ? { numFmt: "@" } : PLAIN }));
+/** A workbook with headings only. What is typed into a text column stays text, so that `007` does not become 7. */
+export async function writeEmptyWorkbook(columns: { heading: string; isText: boolean }[]): Promise<Uint8Array> {
+  // The library styles cells only. It numbers their styles as it meets them: none, the headings', the empty text cell's.
+  const textStyle = 2;
+  const emptyRow = columns.map(({ isText }): ExcelCell => (isText ? { value: "", type: String, format: "@" } : null));
+  const textColumns: Feature<FileContent | string> = {
+    files: {
+      transform: {
+        "xl/worksheets/sheet{id}.xml": {
+          transformElementAttributes: (tag, attributes, index = 0) =>
+            tag === "col" && columns[index]?.isText ? { ...attributes, style: textStyle } : attributes,
+        },
+      },
+    },
+  };
 
-    const headings = worksheet.addRow(sheet.headings);
-    headings.font = { name: "Calibri", size: 11, bold: true };
-    headings.commit();
-    for (const cells of sheet.rows) writeRow(worksheet.addRow([]), cells);
-    worksheet.commit();
-  }
-  await workbook.commit();
-  return bytes;
+  const write = await loadWriter();
+  return write(
+    [
+      {
+        sheet: "Import",
+        columns: columns.map(() => ({ width: TEMPLATE_COLUMN_WIDTH })),
+        stickyRowsCount: 1,
+        data: [columns.map(({ heading }) => headingCell(heading)), emptyRow],
+      },
+    ],
+    { features: [textColumns] },
+  ).toBuffer();
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
+import type { Permission } from "@hr/rules/accounts/permissions";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import type { MemberContext } from "../context/context.ts";
-import { countUse } from "../context/fair-share.ts";
-import { requireEmployee } from "../context/permissions.ts";
+import type { MemberContext, Task } from "../context/context.ts";
+import { requirePermission } from "../context/permissions.ts";
+import { countUse } from "../context/rate-limits.ts";
 import { uploadLink } from "./signed-links.ts";
 
 /** It has no `db`, and so may outlast the transaction that it came from. */
@@ -19,10 +20,18 @@ function uploadKey({ organisation, member }: Uploader, uploadId: string): string
 
 /** A place to put a file, which the action that needs it then names by its id. */
 export async function createUpload(context: MemberContext): Promise<{ id: string; link: string }> {
-  requireEmployee(context.member);
+  requirePermission(context.member, "files.upload");
   await countUse("uploads", context.member.id);
   const id = randomUUID();
   return { id, link: uploadLink(context.runtime, uploadKey(context, id)) };
+}
+
+/** Checks a permission before an upload is opened, which is slow and so happens outside a transaction. */
+export function uploaderWith(task: Task, permission: Permission): Promise<Uploader> {
+  return task.inTransaction(async (context) => {
+    requirePermission(context.member, permission);
+    return context;
+  });
 }
 
 export async function readUpload(context: Uploader, uploadId: string): Promise<Buffer> {

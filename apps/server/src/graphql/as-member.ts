@@ -1,52 +1,24 @@
-import type { Client } from "@hr/rules/accounts/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
-import type { MemberContext } from "../context/context.ts";
-import { countUse, inTurn } from "../context/fair-share.ts";
-import { noteLockedOnEntry } from "../context/lock-member.ts";
+import type { MemberContext, SessionCaller, Task } from "../context/context.ts";
 import { notAllowed } from "../context/permissions.ts";
+import { countUse, withConnectionLimit } from "../context/rate-limits.ts";
 import { tokenOf, type ApiRequest } from "./request.ts";
 
 interface RequestContext extends MemberContext {
-  client: Client;
-}
-
-interface Entry {
-  caller: Pick<RequestContext, "client" | "member" | "organisation">;
-  isNewWrite: boolean;
+  caller: SessionCaller;
 }
 
 /**
  * Runs one root field in a transaction of its own, as the signed-in member. With one transaction
  * per request, GraphQL would swallow a refusal and half a write would commit.
  */
-export function asMember<Result>(
+export async function asMember<Result>(
   request: ApiRequest,
   work: (context: RequestContext) => Promise<Result>,
 ): Promise<Result> {
-  return inTransaction(request, null, (context) => work(context));
-}
-
-/** Applies a write from a device's queue at most once, and answers with its id every time. */
-export function asQueuedWrite(
-  request: ApiRequest,
-  write: { id: string; memberId: string },
-  work: (context: RequestContext) => Promise<unknown>,
-): Promise<string> {
-  return inTransaction(request, write.id, async (context, isNewWrite) => {
-    if (write.memberId !== context.member.id) throw new Refusal("WRONG_MEMBER");
-    if (isNewWrite) await work(context);
-    return write.id;
-  });
-}
-
-async function inTransaction<Result>(
-  request: ApiRequest,
-  writeId: string | null,
-  work: (context: RequestContext, isNewWrite: boolean) => Promise<Result>,
-): Promise<Result> {
   const { runtime } = request;
-  const { sessionId, membership } = runtime.tokens.read(tokenOf(request));
+  const { sessionId, membership } = await runtime.tokens.read(tokenOf(request));
   if (!membership) throw notAllowed();
   const { orgId, memberId } = membership;
 
@@ -55,16 +27,39 @@ async function inTransaction<Result>(
   if (shownMemberId && shownMemberId !== memberId) throw new Refusal("WRONG_MEMBER");
 
   await countUse("operations", memberId);
-  return inTurn(memberId, () =>
+  return withConnectionLimit(memberId, () =>
     runtime.database.tenant.transaction().execute(async (db) => {
-      const { rows } = await sql<Entry>`
-        select caller, claim_write(${memberId}, ${writeId}) is true as is_new_write
-        from enter_as_member(${orgId}, ${sessionId}, ${memberId}) as caller
+      const { rows } = await sql<{ entry: Pick<RequestContext, "caller" | "member" | "organisation"> }>`
+        select enter_as_member(${orgId}, ${sessionId}, ${memberId}) as entry
       `.execute(db);
-      const [entry] = rows;
-      if (!entry) throw new Refusal("SESSION_REVOKED");
-      if (writeId !== null) noteLockedOnEntry(db, memberId);
-      return work({ db, now: runtime.clock(), runtime, ...entry.caller }, entry.isNewWrite);
+      if (!rows[0]) throw new Refusal("SESSION_REVOKED");
+      return work({ db, now: runtime.clock(), runtime, ...rows[0].entry });
     }),
   );
+}
+
+/** Applies a write from a device's queue at most once, and answers with its id every time. */
+export function asQueuedWrite(
+  request: ApiRequest,
+  write: { id: string; memberId: string },
+  work: (context: RequestContext) => Promise<unknown>,
+): Promise<string> {
+  return asMember(request, async (context) => {
+    if (write.memberId !== context.member.id) throw new Refusal("WRONG_MEMBER");
+
+    // A repeat that arrives at the same moment waits here until the first has committed or failed.
+    const isNew = await context.db
+      .insertInto("appliedWrites")
+      .values(write)
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("id")
+      .executeTakeFirst();
+    if (isNew) await work(context);
+    return write.id;
+  });
+}
+
+/** For a root field with slow work, which opens its transactions itself. */
+export function taskOf(request: ApiRequest): Task {
+  return { runtime: request.runtime, inTransaction: (work) => asMember(request, work) };
 }

@@ -4,13 +4,16 @@ import { GraphQLError, Kind, type GraphQLFormattedError } from "graphql";
 import pg from "pg";
 import { notAllowed } from "../context/permissions.ts";
 
-// Foreign keys and row policies are the second guard against naming another organisation's record.
 const FOREIGN_KEY_BREACH = "23503";
-const ROW_POLICY_BREACH = "42501";
+const NO_PRIVILEGE = "42501";
 
 /** Refusals and faults in the request reach the caller. Anything else is logged and masked. */
 export function formatError(error: GraphQLError, log: FastifyBaseLogger): GraphQLFormattedError {
   const cause = error.originalError ?? error;
+  const logged = { err: cause, field: error.nodes?.find((node) => node.kind === Kind.FIELD)?.name.value };
+  // It may also be a fault of ours, such as a row deleted too early, so it leaves a trace.
+  if (isDatabaseGuard(cause)) log.warn(logged, "The database refused a request.");
+
   const refusal = isDatabaseGuard(cause) ? notAllowed() : cause;
   if (refusal instanceof Refusal) {
     const { code, field, values } = refusal;
@@ -19,10 +22,7 @@ export function formatError(error: GraphQLError, log: FastifyBaseLogger): GraphQ
   if (isFaultOfRequest(cause)) {
     return { message: messageOf(cause), extensions: { code: "BAD_REQUEST" } };
   }
-  log.error(
-    { err: cause, field: error.nodes?.find((node) => node.kind === Kind.FIELD)?.name.value },
-    "A request failed.",
-  );
+  log.error(logged, "A request failed.");
   return {
     message: "The server could not finish this request.",
     path: error.path,
@@ -30,8 +30,13 @@ export function formatError(error: GraphQLError, log: FastifyBaseLogger): GraphQ
   };
 }
 
+/**
+ * Foreign keys and row policies are the second guard against naming another organisation's record. A forgotten grant
+ * has the code of a row policy's refusal, but comes from another routine, and is a fault.
+ */
 function isDatabaseGuard(error: Error): boolean {
-  return error instanceof pg.DatabaseError && (error.code === FOREIGN_KEY_BREACH || error.code === ROW_POLICY_BREACH);
+  if (!(error instanceof pg.DatabaseError)) return false;
+  return error.code === FOREIGN_KEY_BREACH || (error.code === NO_PRIVILEGE && error.routine === "ExecWithCheckOptions");
 }
 
 function isFaultOfRequest(error: Error): boolean {

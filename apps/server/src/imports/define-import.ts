@@ -1,3 +1,4 @@
+import type { Permission } from "@hr/rules/accounts/permissions";
 import type { ImportLayout } from "@hr/rules/imports/layout";
 import type { TableRow } from "@hr/rules/imports/table-row";
 import type { Translated } from "@hr/rules/language";
@@ -27,6 +28,7 @@ export interface ImportPlan {
 export type RefuseRow<Row> = (row: Row, refusal: Refusal) => void;
 
 export interface TableImport<Key extends string, Row extends object> {
+  permission: Permission;
   layout: ImportLayout<Key>;
   /** Reads one row by itself. It throws a refusal for a wrong row, and returns null for one to pass over. */
   readRow: (row: TableRow<Key>) => Row | null;

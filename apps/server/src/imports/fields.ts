@@ -1,20 +1,11 @@
 import { DATE_ORDERS } from "@hr/rules/imports/date-cells";
 import { DECIMAL_MARKS } from "@hr/rules/imports/number-cells";
-import { parseInput } from "@hr/rules/input/parse-input";
-import type { MemberContext } from "../context/context.ts";
-import { requireEmployee } from "../context/permissions.ts";
 import { DownloadType } from "../exports/fields.ts";
-import { readUpload } from "../files/uploads.ts";
-import { asMember } from "../graphql/as-member.ts";
+import { taskOf } from "../graphql/as-member.ts";
 import { builder } from "../graphql/builder.ts";
-import { asHeavyWork } from "../heavy-work.ts";
-import type { Runtime } from "../services.ts";
-import { IMPORT_OUTCOMES } from "./define-import.ts";
-import type { ImportReport, ImportRequest } from "./run-import.ts";
-import { createTemplate, templateInput } from "./template.ts";
-import { checkUnpackedSize } from "./unpacked-size.ts";
-
-const HEAVY_FROM_BYTES = 200_000;
+import { IMPORT_OUTCOMES, type TableImport } from "./define-import.ts";
+import { runImport } from "./run-import.ts";
+import { createTemplate } from "./template.ts";
 
 const DateOrderType = builder.enumType("DateOrder", { values: DATE_ORDERS });
 const DecimalMarkType = builder.enumType("DecimalMark", { values: DECIMAL_MARKS });
@@ -83,31 +74,20 @@ builder.mutationField("createImportTemplate", (t) =>
   t.field({
     type: DownloadType,
     args: { name: t.arg.string(), columns: t.arg({ type: [TemplateColumnInput] }) },
-    resolve: (_, args, request) =>
-      asMember(request, (context) => createTemplate(context, parseInput(templateInput, args))),
+    resolve: (_, args, request) => createTemplate(taskOf(request), args),
   }),
 );
 
-async function isHeavy(context: MemberContext, uploadId: string): Promise<boolean> {
-  requireEmployee(context.member);
-  return checkUnpackedSize(await readUpload(context, uploadId)) >= HEAVY_FROM_BYTES;
-}
-
 /** Adds the mutation `name(input: ImportInput!): ImportReport!`. */
-export function addImportMutation(
+export function addImportMutation<Key extends string, Row extends object>(
   name: string,
-  action: (context: MemberContext, request: ImportRequest) => Promise<ImportReport>,
+  definition: TableImport<Key, Row>,
 ): void {
   builder.mutationField(name, (t) =>
     t.field({
       type: ImportReportType,
       args: { input: t.arg({ type: ImportInput }) },
-      async resolve(_, { input }, request) {
-        const run = (runtime: Runtime): Promise<ImportReport> =>
-          asMember(request, (context) => action({ ...context, runtime }, input));
-        const mustWait = await asMember(request, (context) => isHeavy(context, input.uploadId));
-        return mustWait ? asHeavyWork(request.runtime, run) : run(request.runtime);
-      },
+      resolve: (_, { input }, request) => runImport(taskOf(request), definition, input),
     }),
   );
 }

@@ -1,7 +1,7 @@
-import { Workbook } from "@cj-tech-master/excelts";
 import { PROJECTS_LAYOUT } from "@hr/rules/organisation/import-layouts";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { expect, test } from "vitest";
+import writeExcelFile from "write-excel-file/node";
 import { writeWorkbook } from "../exports/workbook.ts";
 import { readTableInThread } from "./read-table.ts";
 
@@ -72,18 +72,14 @@ test("the sheet with the known headings is read, wherever it stands", async () =
 
 test("Excel's dates, times and durations arrive as text, and its numbers as numbers", async () => {
   const cells = [
-    { value: 46450, numFmt: "dd/mm/yyyy" },
-    { value: 46450 + 8.5 / 24, numFmt: "dd/mm/yyyy hh:mm" },
-    { value: 20 / 60 / 24, numFmt: "h:mm" },
-    { value: 26 / 24, numFmt: "[h]:mm:ss" },
+    { value: 46450, format: "dd/mm/yyyy" },
+    { value: 46450 + 8.5 / 24, format: "dd/mm/yyyy hh:mm" },
+    { value: 20 / 60 / 24, format: "h:mm" },
+    { value: 26 / 24, format: "[h]:mm:ss" },
     { value: 1.234 },
   ];
-  const workbook = new Workbook();
-  const sheet = workbook.addWorksheet();
-  sheet.addRow(["Code"]);
-  cells.forEach((cell, index) => Object.assign(sheet.getCell(2, index + 1), cell));
 
-  const { lines } = await read(await workbook.xlsx.writeBuffer());
+  const { lines } = await read(await writeExcelFile([["Code"], cells]).toBuffer());
 
   expect(lines[0].cells).toEqual(["2027-03-04", "2027-03-04 08:30:00", "0:20:00", "26:00:00", 1.234]);
 });

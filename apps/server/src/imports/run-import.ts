@@ -2,8 +2,10 @@ import { setImmediate } from "node:timers/promises";
 import { textOf } from "@hr/rules/imports/cells";
 import { tableRow } from "@hr/rules/imports/table-row";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import type { MemberContext } from "../context/context.ts";
-import { readUpload } from "../files/uploads.ts";
+import type { MemberContext, Task } from "../context/context.ts";
+import { readUpload, uploaderWith } from "../files/uploads.ts";
+import { asHeavyWork } from "../heavy-work.ts";
+import type { Runtime } from "../services.ts";
 import {
   IMPORT_OUTCOMES,
   type ImportItem,
@@ -12,7 +14,9 @@ import {
   type TableImport,
 } from "./define-import.ts";
 import { interpretFile, type Answers, type Interpretation, type MappedLine } from "./interpret-table.ts";
+import { checkUnpackedSize } from "./unpacked-size.ts";
 
+const HEAVY_FROM_BYTES = 200_000;
 const LINES_BETWEEN_PAUSES = 1000;
 const MOST_SHOWN = 50;
 const LONGEST_CELL_SHOWN = 120;
@@ -49,15 +53,35 @@ export interface ImportReport
   notes: string[];
 }
 
-/** Previews an uploaded table, or applies all of it if no row is wrong. The caller has checked permission. */
+/** Previews an uploaded table, or applies all of it if no row is wrong. */
 export async function runImport<Key extends string, Row extends object>(
-  context: MemberContext,
+  task: Task,
   definition: TableImport<Key, Row>,
   request: ImportRequest,
 ): Promise<ImportReport> {
-  const { columns } = definition.layout;
-  const bytes = await readUpload(context, request.uploadId);
-  const interpretation = await interpretFile(context.runtime, { ...request, bytes, columns });
+  const uploader = await uploaderWith(task, definition.permission);
+  const read = (): Promise<Buffer> => readUpload(uploader, request.uploadId);
+
+  async function run(runtime: Runtime): Promise<ImportReport> {
+    const interpretation = await interpretFile(runtime, {
+      ...request,
+      bytes: await read(),
+      columns: definition.layout.columns,
+    });
+    return task.inTransaction((context) => importTable(context, definition, interpretation, request));
+  }
+
+  // A large file is read again when it may start, so that those that wait take no memory.
+  const isHeavy = checkUnpackedSize(await read()) >= HEAVY_FROM_BYTES;
+  return isHeavy ? asHeavyWork(task.runtime, run) : run(task.runtime);
+}
+
+async function importTable<Key extends string, Row extends object>(
+  context: MemberContext,
+  definition: TableImport<Key, Row>,
+  interpretation: Interpretation,
+  request: ImportRequest,
+): Promise<ImportReport> {
   const report = { ...interpretation, problemCount: 0, problems: [], notes: [], ...summarise([]) };
   if (!interpretation.isSettled) return { ...report, status: "unsettled" };
 

@@ -5,7 +5,7 @@ export const CHANNEL = "changes";
 
 /**
  * Tells open apps to load again what they show, once the transaction commits. An audience is a member's id,
- * or an organisation's id for everyone in its HR. Nothing else travels, so an event cannot leak a record.
+ * or an organisation's id for its HR and Finance. Nothing else travels, so an event cannot leak a record.
  */
 export async function announceChange(db: Db, audiences: string[]): Promise<void> {
   await sql`select pg_notify(${CHANNEL}, audience) from unnest(${audiences}::text[]) as audience`.execute(db);

@@ -1,17 +1,18 @@
 import { EventEmitter, on } from "node:events";
+import { can, rightsKey } from "@hr/rules/accounts/access";
 import type { MemberContext } from "../context/context.ts";
 import { asMember } from "../graphql/as-member.ts";
 import { builder } from "../graphql/builder.ts";
 import type { ApiRequest } from "../graphql/request.ts";
 
-type Caller = Omit<MemberContext, "db">;
+type Subscriber = Omit<MemberContext, "db">;
 
 builder.subscriptionField("changes", (t) =>
   t.field({
     description: "Fires once when it starts, then whenever the member's inbox, notices or records change.",
     type: "Instant",
     subscribe: (_, _args, request): Promise<AsyncIterable<Date | Error>> =>
-      callerOf(request).then((caller) => followChanges(request, caller), failureAsEvent),
+      subscriberOf(request).then((subscriber) => followChanges(request, subscriber), failureAsEvent),
     resolve(event) {
       if (event instanceof Error) throw event;
       return event;
@@ -19,7 +20,7 @@ builder.subscriptionField("changes", (t) =>
   }),
 );
 
-function callerOf(request: ApiRequest): Promise<Caller> {
+function subscriberOf(request: ApiRequest): Promise<Subscriber> {
   return asMember(request, async (context) => context);
 }
 
@@ -29,10 +30,11 @@ async function* failureAsEvent(failure: Error): AsyncIterable<Error> {
 }
 
 // Not a generator: one that is waiting for the next change cannot be stopped when its socket closes.
-function followChanges(request: ApiRequest, { member, organisation }: Caller): AsyncIterable<Date> {
+function followChanges(request: ApiRequest, { member, organisation }: Subscriber): AsyncIterable<Date> {
   const emitter = new EventEmitter();
   const changes = on(emitter, "change");
-  const audiences = member.role === "hr" ? [member.id, organisation.id] : [member.id];
+  const followsCompany = can(member, "approvals.decideAny") || can(member, "payments.manage");
+  const audiences = followsCompany ? [member.id, organisation.id] : [member.id];
   const stopListening = request.runtime.live.listen(audiences, () => emitter.emit("change"));
   emitter.emit("change");
 
@@ -44,8 +46,8 @@ function followChanges(request: ApiRequest, { member, organisation }: Caller): A
 
   async function next(): Promise<IteratorResult<Date>> {
     if ((await changes.next()).done) return end();
-    const caller = await callerOf(request).catch(() => null);
-    return caller?.member.role === member.role ? { done: false, value: caller.now } : end();
+    const current = await subscriberOf(request).catch(() => null);
+    return current && rightsKey(current.member) === rightsKey(member) ? { done: false, value: current.now } : end();
   }
 
   return { [Symbol.asyncIterator]: () => ({ next, return: end }) };

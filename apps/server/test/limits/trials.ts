@@ -82,9 +82,11 @@ const exportingAllData = (photoCount) => async (user) => {
 // People who are exempt from clocking have a full month without punches.
 const HIRE_EXEMPT_PEOPLE = `
   with hired as (
-    insert into members (org_id, email, name, role, language, added_on, hire_date)
-    select org_id, n || '@example.com', 'Person ' || n, 'employee', 'en', '2020-01-01', '2020-01-01'
-    from members, generate_series(1, $2::int) as n where id = $1 returning id
+    insert into members (org_id, email, name, role, language, added_on)
+    select org_id, n || '@example.com', 'Person ' || n, 'employee', 'en', '2020-01-01'
+    from members, generate_series(1, $2::int) as n where id = $1 returning org_id as company_id, id
+  ), employed as (
+    insert into employments (org_id, member_id, hire_date) select company_id, id, '2020-01-01' from hired
   )
   insert into terms (org_id, member_id, valid_from, site_id, pattern, exempt_from_clocking)
   select org_id, hired.id, valid_from, site_id, pattern, true from hired, terms where member_id = $1`;

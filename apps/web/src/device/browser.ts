@@ -1,5 +1,5 @@
 import type { Device } from "@hr/client/device/device.ts";
-import { takeTurnsByName } from "@hr/client/take-turns.ts";
+import { namedLocks } from "@hr/client/named-locks.ts";
 import { v4 as randomUuid } from "uuid";
 import { connectivity } from "./connectivity.ts";
 import { drops } from "./drops.ts";
@@ -20,7 +20,7 @@ export const browser: Device = {
   secrets: storage,
   storage,
   // A page that is served over plain HTTP gets no locks across tabs.
-  inTurn: isSecureContext ? (name, work) => navigator.locks.request(name, work) : takeTurnsByName(),
+  withLock: isSecureContext ? (name, work) => navigator.locks.request(name, work) : namedLocks(),
   files,
   photos,
   drops,

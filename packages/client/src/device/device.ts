@@ -1,7 +1,7 @@
 import type { Client } from "@hr/rules/accounts/inputs";
 import type { Language } from "@hr/rules/language";
 import type { ComponentType } from "react";
-import type { NamedTurns } from "../take-turns.ts";
+import type { WithLock } from "../named-locks.ts";
 
 export interface Installation {
   client: Client;
@@ -160,7 +160,7 @@ export interface Device {
   secrets: SecretStore;
   storage: DurableStore;
   /** Runs the work of one name one piece at a time, across all tabs and background tasks. */
-  inTurn: NamedTurns;
+  withLock: WithLock;
   files: Files;
   photos: Photos;
   /** Null where files cannot be dragged. */

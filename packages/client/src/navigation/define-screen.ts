@@ -1,7 +1,8 @@
-import type { Role } from "@hr/rules/accounts/roles";
+import { can, canForOthers, type Rights } from "@hr/rules/accounts/access";
+import type { Permission } from "@hr/rules/accounts/permissions";
 import type { Translated } from "@hr/rules/language";
 import type { LucideIcon } from "lucide-react-native";
-import type { ComponentType } from "react";
+import type { ComponentType, ElementType } from "react";
 
 /** Listed in the sidebar, or on a phone under More. */
 export const MAIN_GROUPS = ["work", "team", "company", "account"] as const;
@@ -15,20 +16,29 @@ export interface MenuEntry {
   group: MenuGroup | null;
   icon: LucideIcon;
   /** Who is offered it, if fewer than may open it. */
-  roles?: readonly Role[];
+  isOffered?: (member: Rights) => boolean;
   /** Draws a `Count` beside the entry. */
   Badge?: ComponentType;
 }
 
-export interface ScreenOutline {
+export interface ScreenDefinition<Component = ElementType> {
   /** Its address. Parameters that the path does not name go in the query. */
   path: string;
   title: Translated;
-  roles: readonly Role[];
+  /** What it takes to open it. Null opens it to every member. */
+  permission: Permission | null;
+  /** The permission must be over more than oneself. */
+  forOthers?: boolean;
+  /** Always `lazy`, so that a screen's code runs only once it is opened. */
+  component: Component;
   menu?: MenuEntry;
 }
 
-/** Its component is listed under the same name in `shell/screen-components.tsx`, which a browser fetches later. */
-export function defineScreen(screen: ScreenOutline): ScreenOutline {
+export function defineScreen<Component>(screen: ScreenDefinition<Component>): ScreenDefinition<Component> {
   return screen;
+}
+
+export function mayOpen(member: Rights, { permission, forOthers }: ScreenDefinition): boolean {
+  if (permission === null) return true;
+  return forOthers ? canForOthers(member, permission) : can(member, permission);
 }

@@ -1,12 +1,11 @@
 import { CommonActions, StackActions, useLinkTo, useNavigation, type NavigationAction } from "@react-navigation/native";
-import { useWorkplace } from "../session/session-context.ts";
-import type { ScreenParams } from "../shell/screen-components.tsx";
-import type { ScreenName } from "../shell/screens.ts";
-import { tabRoute, TABS, TABS_ROUTE } from "./tabs.ts";
+import type { ScreenName, ScreenParams } from "./screen-params.ts";
+import { isAmong, useScreens } from "./screens-context.ts";
+import { tabRoute, TABS_ROUTE } from "./tabs.ts";
 
 type Open = <Name extends ScreenName>(
   name: Name,
-  ...params: object extends ScreenParams<Name> ? [params?: ScreenParams<Name>] : [params: ScreenParams<Name>]
+  ...params: object extends ScreenParams[Name] ? [params?: ScreenParams[Name]] : [params: ScreenParams[Name]]
 ) => void;
 
 interface Navigator {
@@ -23,16 +22,16 @@ interface Navigator {
 export function useNavigator(): Navigator {
   const navigation = useNavigation();
   const openPath = useLinkTo();
-  const tabs = TABS[useWorkplace().member.role];
+  const { tabs } = useScreens();
 
-  // A second tap, or an answer that comes after the screen was left, must not move the screen that is now in sight.
+  // A second tap, or an answer that comes after the screen was left, must not move the screen that is now shown.
   function leaveBy(action: NavigationAction): void {
     if (navigation.isFocused()) navigation.dispatch(action);
   }
 
   function go(move: "push" | "replace", name: ScreenName, params: object | undefined): void {
     const toTab = StackActions.popTo(TABS_ROUTE, { screen: tabRoute(name), params: { screen: name, params } });
-    leaveBy(tabs.includes(name) ? toTab : StackActions[move](name, params));
+    leaveBy(isAmong(tabs, name) ? toTab : StackActions[move](name, params));
   }
 
   return {

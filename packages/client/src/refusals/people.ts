@@ -27,6 +27,23 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
     en: "The leaving date is before the hire date.",
     it: "La data di cessazione precede quella di assunzione.",
   },
+  EMPLOYMENTS_OVERLAP: {
+    en: "Their previous employment lasted until {{date, date}}. Choose a later day.",
+    it: "Il rapporto precedente è durato fino al {{date, date}}. Scegli un giorno successivo.",
+  },
+  ROLE_NEEDS_SITES: { en: "Choose at least one site.", it: "Scegli almeno una sede." },
+  ROLE_NOT_IMPORTED: {
+    en: "This role needs a choice of sites. Import the person as an employee, then change the role on their page.",
+    it: "Questo ruolo richiede di scegliere le sedi. Importa la persona come dipendente, poi cambia il ruolo dalla sua scheda.",
+  },
+  SITE_NOT_MANAGED: {
+    en: "This concerns a site that is not one of yours. Ask the company's HR.",
+    it: "Riguarda una sede che non è di tua competenza. Rivolgiti alle Risorse umane dell'azienda.",
+  },
+  TEAM_AT_OTHER_SITES: {
+    en: "Their team has people at other sites. Ask the company's HR to make this change.",
+    it: "Nel suo team ci sono persone di altre sedi. Chiedi la modifica alle Risorse umane dell'azienda.",
+  },
   FIRST_TERMS_STAY: {
     en: "The first site and hours can be changed, but not removed.",
     it: "La sede e l'orario iniziali si possono modificare, ma non rimuovere.",

@@ -1,9 +1,9 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
+import pLimit from "p-limit";
 import { createApi, isSessionRefusal, type Api } from "../api/create-api.ts";
 import { graphql } from "../api/graphql.ts";
 import type { Device } from "../device/device.ts";
 import { observable, type Observable } from "../observable.ts";
-import { takeTurns } from "../take-turns.ts";
 import { bearer, forgetOwedSignOut, oweSignOut, owesSignOut, sendOwedSignOut } from "./owed-sign-out.ts";
 import { eraseSession, readStoredSession, storeSession } from "./stored-session.ts";
 import { SIGNED_IN, VIEWER, type SignedIn } from "./viewer.ts";
@@ -56,7 +56,7 @@ export function createSession(device: Device): Session {
   const headers = (): Record<string, string> => bearer(state.get().signedIn?.token);
   const api = createApi(device, { headers });
   // An exchange ends the old token, so a refresh that overlapped it would look like a revocation.
-  const inTurn = takeTurns();
+  const withLock = pLimit(1);
 
   async function adopt(signedIn: SignedIn): Promise<void> {
     const before = state.get().signedIn;
@@ -120,10 +120,10 @@ export function createSession(device: Device): Session {
     subscribe: state.subscribe,
     api,
     headers,
-    restore: () => inTurn(restore),
-    refresh: () => inTurn(refresh),
-    exchange: (issue) => inTurn(() => exchange(issue)),
-    enterOrganisation: (memberId) => inTurn(() => enter(memberId)),
-    signOut: () => inTurn(signOut),
+    restore: () => withLock(restore),
+    refresh: () => withLock(refresh),
+    exchange: (issue) => withLock(() => exchange(issue)),
+    enterOrganisation: (memberId) => withLock(() => enter(memberId)),
+    signOut: () => withLock(signOut),
   };
 }

@@ -1,6 +1,7 @@
+import { rightsOf } from "@hr/rules/people/role-choice";
 import { eraseSavedCaches } from "../api/saved-cache.ts";
 import type { Device } from "../device/device.ts";
-import type { SignedIn } from "./viewer.ts";
+import type { SignedIn, Viewer } from "./viewer.ts";
 
 type Stores = Pick<Device, "secrets" | "storage">;
 
@@ -9,7 +10,14 @@ const VIEWER = "viewer";
 
 export async function readStoredSession({ secrets, storage }: Stores): Promise<SignedIn | null> {
   const viewer = await storage.get(VIEWER);
-  return viewer === null ? null : { token: await secrets.get(TOKEN), viewer: JSON.parse(viewer) };
+  return viewer === null ? null : { token: await secrets.get(TOKEN), viewer: upgraded(JSON.parse(viewer)) };
+}
+
+/** Version 1 stored a member's role, and none of their other rights. */
+function upgraded(viewer: Viewer): Viewer {
+  const { workplace } = viewer;
+  if (!workplace) return viewer;
+  return { ...viewer, workplace: { ...workplace, member: { ...workplace.member, ...rightsOf(workplace.member) } } };
 }
 
 export async function storeSession({ secrets, storage }: Stores, { token, viewer }: SignedIn): Promise<void> {

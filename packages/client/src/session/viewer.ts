@@ -18,6 +18,8 @@ export const VIEWER = graphql(`
         id
         name
         role
+        employed
+        managedSiteIds
         language
       }
       organisation {

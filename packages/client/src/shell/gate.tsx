@@ -1,3 +1,4 @@
+import { can, rightsKey } from "@hr/rules/accounts/access";
 import { useSyncExternalStore, type ReactNode } from "react";
 import { useOnline } from "../api/use-online.ts";
 import { EnteringOrganisation } from "../features/accounts/entering-organisation.tsx";
@@ -18,14 +19,14 @@ export function Gate({ viewer, lapsed }: { viewer: Viewer | null; lapsed: boolea
   if (!viewer) return <Entrance stage="signedOut" />;
   const { workplace } = viewer;
   const over = lapsed || pastItsDate;
-  const canClock = workplace !== null && workplace.member.role !== "payroll";
+  const canClock = workplace !== null && can(workplace.member, "attendance.clock");
   if ((lapsed && online) || (over && !canClock)) return <Entrance stage="lapsed" />;
   const toEnter = over ? undefined : membershipToEnter(link, viewer);
   if (toEnter) return <EnteringOrganisation key={toEnter.memberId} {...toEnter} />;
   if (!workplace) return <Entrance stage="noOrganisation" />;
   return (
     <MemberApp
-      key={`${workplace.member.id} ${workplace.member.role} ${over}`}
+      key={`${workplace.member.id} ${rightsKey(workplace.member)} ${over}`}
       workplace={workplace}
       clockingOnly={over}
     />

@@ -1,6 +1,6 @@
 import type { LinkingOptions, ParamListBase } from "@react-navigation/native";
+import type { NamedScreen } from "../navigation/screens-context.ts";
 import { tabRoute, TABS_ROUTE } from "../navigation/tabs.ts";
-import type { NamedScreen } from "./menu.ts";
 
 /** Each screen's address. One opened by its address has the tabs beneath it, so Back always leads somewhere. */
 export function linkingOf(

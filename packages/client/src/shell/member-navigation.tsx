@@ -5,39 +5,27 @@ import {
   useNavigationContainerRef,
   type ParamListBase,
 } from "@react-navigation/native";
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useDevice } from "../device/device-context.ts";
 import { NoticeToasts } from "../features/notifications/notice-toasts.tsx";
-import { tabRoute, TABS, TABS_ROUTE } from "../navigation/tabs.ts";
+import { ScreensContext } from "../navigation/screens-context.ts";
+import { tabRoute, TABS_ROUTE } from "../navigation/tabs.ts";
 import { useWorkplace } from "../session/session-context.ts";
 import { useLinkSource } from "../session/use-link-source.ts";
 import { useLocale } from "../text/locale.ts";
-import { Inline, Stack as Column } from "../ui/stack.tsx";
+import { Stack as Column, Inline } from "../ui/stack.tsx";
 import { useIsWide } from "../ui/theme.ts";
 import { linkingOf } from "./linking.ts";
+import { screensOf } from "./member-screens.ts";
 import { Stack, stackScreen } from "./member-stack.tsx";
 import { MemberTabs } from "./member-tabs.tsx";
-import { isInSidebar, ScreensContext, type NamedScreen } from "./menu.ts";
-import { screens } from "./screens.ts";
+import { isInSidebar } from "./menu.ts";
 import { sectionOf } from "./sidebar-section.ts";
 import { Sidebar } from "./sidebar.tsx";
 import { useNavigationTheme } from "./use-navigation-theme.ts";
 import { useStackOptions } from "./use-stack-options.tsx";
 
-/** All that a session past its date may open while the server cannot be reached. */
-const CLOCKING_ONLY = new Set(["clock", "sync"]);
-
 const WITHOUT_BACK = { headerBackVisible: false, headerLeft: () => null };
-
-function useScreens(clockingOnly: boolean): { allowed: NamedScreen[]; tabs: NamedScreen[]; pushed: NamedScreen[] } {
-  const { role } = useWorkplace().member;
-  return useMemo(() => {
-    const all: NamedScreen[] = Object.entries(screens).map(([name, screen]) => ({ ...screen, name }));
-    const allowed = all.filter(({ name, roles }) => roles.includes(role) && (!clockingOnly || CLOCKING_ONLY.has(name)));
-    const tabs = (clockingOnly ? ["clock"] : TABS[role]).flatMap((tab) => allowed.filter(({ name }) => name === tab));
-    return { allowed, tabs, pushed: allowed.filter((screen) => !tabs.includes(screen)) };
-  }, [role, clockingOnly]);
-}
 
 export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): ReactNode {
   const { linkPrefixes } = useDevice().installation;
@@ -46,7 +34,11 @@ export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): R
   const theme = useNavigationTheme();
   const wide = useIsWide();
   const navigation = useNavigationContainerRef<ParamListBase>();
-  const { allowed, tabs, pushed } = useScreens(clockingOnly);
+  const { member } = useWorkplace();
+  // The app is mounted anew when the member's rights change.
+  const [memberScreens] = useState(() => screensOf(member, clockingOnly));
+  const { allowed, tabs } = memberScreens;
+  const pushed = useMemo(() => allowed.filter((screen) => !tabs.includes(screen)), [allowed, tabs]);
   const linking = useMemo(() => linkingOf(linkPrefixes, tabs, pushed), [linkPrefixes, tabs, pushed]);
   const { links, onReady } = useLinkSource(!clockingOnly);
 
@@ -57,7 +49,7 @@ export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): R
   }
 
   return (
-    <ScreensContext value={allowed}>
+    <ScreensContext value={memberScreens}>
       <NavigationContainer ref={navigation} theme={theme} linking={{ ...linking, ...links }} onReady={onReady}>
         <Stack.Navigator
           screenOptions={stackOptions}

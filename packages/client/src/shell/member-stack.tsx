@@ -1,12 +1,10 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from "@react-navigation/native-stack";
-import { lazy, type ReactElement } from "react";
-import ExpensesScreen from "../features/expenses/list/expenses-screen.tsx";
-import type { NamedScreen } from "./menu.ts";
+import { createElement, type ReactElement } from "react";
+import { areWellFormed } from "../navigation/parameters.ts";
+import type { NamedScreen } from "../navigation/screens-context.ts";
 import { ScreenFrame } from "./screen-frame.tsx";
+import { screens } from "./screens.ts";
 import { SyncStrip } from "./sync-strip.tsx";
-
-/** Every screen waits for the queue's script, but for the expense list, which can be read without it. */
-const ScreenByName = lazy(async () => (await import("./writing.ts")).loadScreens());
 
 export const Stack = createNativeStackNavigator();
 
@@ -16,16 +14,14 @@ function recordOf(params: object = {}): string | undefined {
 }
 
 /** A function, not a component: a navigator takes only its own `Screen` elements as children. */
-export function stackScreen({ name }: NamedScreen, options: NativeStackNavigationOptions): ReactElement {
+export function stackScreen({ name, component }: NamedScreen, options: NativeStackNavigationOptions): ReactElement {
   return (
     <Stack.Screen key={name} name={name} options={options}>
       {({ route }) => (
         <ScreenFrame above={name !== "sync" && <SyncStrip />}>
-          {name === "expenses" ? (
-            <ExpensesScreen {...route.params} />
-          ) : (
-            <ScreenByName key={recordOf(route.params)} name={name} params={route.params} />
-          )}
+          {areWellFormed(route.params)
+            ? createElement(component, { ...route.params, key: recordOf(route.params) })
+            : createElement(screens.notFound.component)}
         </ScreenFrame>
       )}
     </Stack.Screen>

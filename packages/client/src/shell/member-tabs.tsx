@@ -4,13 +4,13 @@ import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RestingTabContext } from "../api/resting-tab-context.ts";
 import type { MenuEntry } from "../navigation/define-screen.ts";
+import type { NamedScreen } from "../navigation/screens-context.ts";
 import { tabRoute } from "../navigation/tabs.ts";
 import { defineText } from "../text/define-text.ts";
 import { useLocale } from "../text/locale.ts";
 import { Icon } from "../ui/icon.tsx";
 import { useColours, useIsWide } from "../ui/theme.ts";
 import { Stack, stackScreen } from "./member-stack.tsx";
-import type { NamedScreen } from "./menu.ts";
 import { useIsResting } from "./use-is-resting.ts";
 
 const BAR_HEIGHT = 56;

@@ -1,8 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import type { MenuGroup } from "../navigation/define-screen.ts";
-import { TABS } from "../navigation/tabs.ts";
-import { useWorkplace } from "../session/session-context.ts";
+import { isAmong, useScreens } from "../navigation/screens-context.ts";
 import { Row } from "../ui/row.tsx";
 import { Section } from "../ui/section.tsx";
 import { useMenuItems } from "./menu.ts";
@@ -10,8 +9,8 @@ import { useMenuItems } from "./menu.ts";
 /** A group's screens, less those that have a tab. */
 export function MenuSection({ group, title }: { group: MenuGroup; title?: string }): ReactNode {
   const navigation = useNavigation();
-  const tabs: string[] = TABS[useWorkplace().member.role];
-  const items = useMenuItems(group).filter(({ name }) => !tabs.includes(name));
+  const { tabs } = useScreens();
+  const items = useMenuItems(group).filter(({ name }) => !isAmong(tabs, name));
   if (items.length === 0) return null;
   return (
     <Section title={title}>

@@ -1,24 +1,16 @@
-import { createContext } from "react";
 import { useWaitingCount } from "../features/approvals/inbox/inbox-counts.tsx";
-import { MAIN_GROUPS, type MenuEntry, type MenuGroup, type ScreenOutline } from "../navigation/define-screen.ts";
+import { MAIN_GROUPS, type MenuEntry, type MenuGroup, type ScreenDefinition } from "../navigation/define-screen.ts";
+import { useScreens } from "../navigation/screens-context.ts";
 import { useWorkplace } from "../session/session-context.ts";
 import { defineText } from "../text/define-text.ts";
 import { useLocale } from "../text/locale.ts";
-import { useProvided } from "../use-provided.ts";
-
-export interface NamedScreen extends ScreenOutline {
-  name: string;
-}
 
 export interface MenuItem extends MenuEntry {
   name: string;
   title: string;
 }
 
-/** The screens that the member may open. */
-export const ScreensContext = createContext<NamedScreen[] | null>(null);
-
-export function isInSidebar({ menu }: ScreenOutline): boolean {
+export function isInSidebar({ menu }: ScreenDefinition): boolean {
   return MAIN_GROUPS.some((group) => group === menu?.group);
 }
 
@@ -33,17 +25,17 @@ export const useMenuText = defineText("menu", {
 });
 
 export function useMenuItems(group: MenuGroup): MenuItem[] {
-  const { role } = useWorkplace().member;
+  const { member } = useWorkplace();
   const { language } = useLocale();
   const waiting = useWaitingCount();
 
-  function isOffered(name: string, { roles }: MenuEntry): boolean {
+  function isOffered(name: string, menu: MenuEntry): boolean {
     // Any employee may be named as an approver or a delegate.
     if (name === "inbox" && waiting > 0) return true;
-    return roles?.includes(role) ?? true;
+    return menu.isOffered?.(member) ?? true;
   }
 
-  return useProvided(ScreensContext).flatMap(({ name, title, menu }) =>
+  return useScreens().allowed.flatMap(({ name, title, menu }) =>
     menu?.group === group && isOffered(name, menu) ? [{ ...menu, name, title: title[language] }] : [],
   );
 }

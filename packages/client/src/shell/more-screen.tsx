@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { SignOutButton } from "../features/accounts/sign-out-button.tsx";
 import { MAIN_GROUPS } from "../navigation/define-screen.ts";
 import { useWorkplace } from "../session/session-context.ts";
-import { useCommonText } from "../text/common-text.ts";
+import { useRoleName } from "../text/common-text.ts";
 import { Avatar } from "../ui/avatar.tsx";
 import { Row } from "../ui/row.tsx";
 import { Screen } from "../ui/screen.tsx";
@@ -12,7 +12,7 @@ import { useMenuText } from "./menu.ts";
 
 export default function MoreScreen(): ReactNode {
   const t = useMenuText();
-  const common = useCommonText();
+  const roleName = useRoleName();
   const { member, organisation } = useWorkplace();
   return (
     <Screen>
@@ -20,7 +20,7 @@ export default function MoreScreen(): ReactNode {
         <Row
           leading={<Avatar name={member.name} />}
           title={member.name}
-          subtitle={`${common(member.role)} · ${organisation.name}`}
+          subtitle={`${roleName(member.role)} · ${organisation.name}`}
         />
       </Section>
       {MAIN_GROUPS.map((group) => (

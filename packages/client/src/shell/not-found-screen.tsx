@@ -1,8 +1,8 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import Unlink from "lucide-react-native/icons/unlink";
 import type { ReactNode } from "react";
-import { TABS } from "../navigation/tabs.ts";
-import { useNavigator } from "../navigation/use-navigator.ts";
-import { useWorkplace } from "../session/session-context.ts";
+import { useScreens } from "../navigation/screens-context.ts";
+import { tabRoute, TABS_ROUTE } from "../navigation/tabs.ts";
 import { defineText } from "../text/define-text.ts";
 import { EmptyState } from "../ui/empty-state.tsx";
 
@@ -17,8 +17,11 @@ const useText = defineText("notFound", {
 
 export default function NotFoundScreen(): ReactNode {
   const t = useText();
-  const navigator = useNavigator();
-  const [firstTab] = TABS[useWorkplace().member.role];
-  const action = firstTab && { label: t("toStart"), onPress: () => navigator.open(firstTab) };
+  const navigation = useNavigation();
+  const [firstTab] = useScreens().tabs;
+  const action = firstTab && {
+    label: t("toStart"),
+    onPress: () => navigation.dispatch(StackActions.popTo(TABS_ROUTE, { screen: tabRoute(firstTab.name) })),
+  };
   return <EmptyState icon={Unlink} title={t("title")} message={t("message")} action={action} />;
 }

@@ -1,6 +1,7 @@
-import { HR_ROLES, ROLES } from "@hr/rules/accounts/roles";
+import type { Rights } from "@hr/rules/accounts/access";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Settings from "lucide-react-native/icons/settings";
+import { lazy, type ComponentType } from "react";
 import { accountsScreens } from "../features/accounts/screens.ts";
 import { approvalsScreens } from "../features/approvals/screens.ts";
 import { attendanceScreens } from "../features/attendance/screens.ts";
@@ -17,7 +18,8 @@ import { reimbursementsScreens } from "../features/reimbursements/screens.ts";
 import { reportsScreens } from "../features/reports/screens.ts";
 import { timesheetsScreens } from "../features/timesheets/screens.ts";
 import { tripsScreens } from "../features/trips/screens.ts";
-import { defineScreen } from "../navigation/define-screen.ts";
+import { defineScreen, mayOpen, SETTINGS_GROUPS, type ScreenDefinition } from "../navigation/define-screen.ts";
+import type { ScreenName, ScreenParams } from "../navigation/screen-params.ts";
 import { MoreBadge } from "./more-badge.tsx";
 
 /** Every screen of a signed-in member. Menus list them in this order. */
@@ -41,25 +43,32 @@ export const screens = {
   settings: defineScreen({
     path: "settings",
     title: { en: "Settings", it: "Impostazioni" },
-    roles: HR_ROLES,
-    menu: { group: "company", icon: Settings },
+    permission: null,
+    component: lazy(() => import("./settings-screen.tsx")),
+    menu: { group: "company", icon: Settings, isOffered: hasSettings },
   }),
   more: defineScreen({
     path: "more",
     title: { en: "More", it: "Altro" },
-    roles: ROLES,
+    permission: null,
+    component: lazy(() => import("./more-screen.tsx")),
     menu: { group: null, icon: Ellipsis, Badge: MoreBadge },
   }),
   sync: defineScreen({
     path: "sync",
     title: { en: "Not yet sent", it: "Non ancora inviato" },
-    roles: ROLES,
+    permission: null,
+    component: lazy(() => import("./sync-screen.tsx")),
   }),
   notFound: defineScreen({
     path: "*",
     title: { en: "Not found", it: "Pagina non trovata" },
-    roles: ROLES,
+    permission: null,
+    component: lazy(() => import("./not-found-screen.tsx")),
   }),
-};
+} satisfies { [Name in ScreenName]: ScreenDefinition<ComponentType<ScreenParams[Name]>> };
 
-export type ScreenName = keyof typeof screens;
+function hasSettings(member: Rights): boolean {
+  const all: ScreenDefinition[] = Object.values(screens);
+  return all.some((screen) => SETTINGS_GROUPS.some((group) => group === screen.menu?.group) && mayOpen(member, screen));
+}

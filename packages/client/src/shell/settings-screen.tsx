@@ -1,15 +1,22 @@
+import { can } from "@hr/rules/accounts/access";
 import type { ReactNode } from "react";
 import { SetupChecklist } from "../features/organisation/setup/setup-checklist.tsx";
 import { SETTINGS_GROUPS } from "../navigation/define-screen.ts";
+import { useWorkplace } from "../session/session-context.ts";
 import { Screen } from "../ui/screen.tsx";
 import { Inline, Stack } from "../ui/stack.tsx";
 import { useIsWide } from "../ui/theme.ts";
 import { MenuSection } from "./menu-section.tsx";
-import { useMenuText } from "./menu.ts";
+import { useMenuItems, useMenuText } from "./menu.ts";
+import NotFoundScreen from "./not-found-screen.tsx";
 
 export default function SettingsScreen(): ReactNode {
   const t = useMenuText();
   const wide = useIsWide();
+  const { member } = useWorkplace();
+  const hasSettings = useMenuItems("company").some(({ name }) => name === "settings");
+  if (!hasSettings) return <NotFoundScreen />;
+
   const groups = SETTINGS_GROUPS.map((group) => (
     <Stack key={group} grow={wide}>
       <MenuSection group={group} title={t(group)} />
@@ -17,7 +24,7 @@ export default function SettingsScreen(): ReactNode {
   ));
   return (
     <Screen width="wide">
-      <SetupChecklist />
+      {can(member, "organisation.manage") && <SetupChecklist />}
       {wide ? (
         <Inline gap="l" align="flex-start">
           {groups}

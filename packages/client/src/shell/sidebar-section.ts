@@ -1,7 +1,8 @@
 import { getFocusedRouteNameFromRoute, type NavigationState } from "@react-navigation/native";
+import type { ScreenName } from "../navigation/screen-params.ts";
+import type { NamedScreen } from "../navigation/screens-context.ts";
 import { tabRoute } from "../navigation/tabs.ts";
-import { isInSidebar, type NamedScreen } from "./menu.ts";
-import type { ScreenName } from "./screens.ts";
+import { isInSidebar } from "./menu.ts";
 
 /** The screens whose address does not begin with that of their section. */
 const SECTIONS = new Map(

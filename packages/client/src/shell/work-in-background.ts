@@ -1,6 +1,6 @@
 import { createApi } from "../api/create-api.ts";
 import type { Device } from "../device/device.ts";
-import { renewReminders } from "../features/notifications/phone/renew-reminders.ts";
+import { renewReminders } from "../features/attendance/reminders/renew-reminders.ts";
 import { bearer, sendOwedSignOut } from "../session/owed-sign-out.ts";
 import { readStoredSession } from "../session/stored-session.ts";
 import { createQueue } from "../sync/create-queue.ts";

@@ -6,14 +6,15 @@ import { createQueryClient, reloadAfterChange, reloadAfterWrite, untilUpToDate }
 import { savedCache } from "../api/saved-cache.ts";
 import type { Device } from "../device/device.ts";
 import type { Session } from "../session/create-session.ts";
-import { loadingQueue, type LoadingQueue } from "../sync/loading-queue.ts";
+import { createQueue, type Queue } from "../sync/create-queue.ts";
+import { commands } from "./commands.ts";
 
 /** All that belongs to one member on this device. Nothing in it is shared with the next person to sign in. */
 export interface Workspace {
   api: Api;
   queryClient: QueryClient;
   persistOptions: PersistQueryClientProviderProps["persistOptions"];
-  queue: LoadingQueue;
+  queue: Queue;
   /** Returns the function that stops it. */
   followChanges: () => () => void;
 }
@@ -25,15 +26,12 @@ export function createWorkspace(device: Device, session: Session, memberId: stri
   const api = createApi(device, { headers, onSessionRefused: checkSession });
   const queryClient = createQueryClient();
   const showResults = (): Promise<void> => reloadAfterWrite(queryClient).then(() => untilUpToDate(queryClient));
-  const queue = import("./writing.ts").then(({ createMemberQueue }) =>
-    createMemberQueue(device, api, memberId, showResults),
-  );
 
   return {
     api,
     queryClient,
     persistOptions: savedCache(device, memberId, isSignedIn),
-    queue: loadingQueue(queue),
+    queue: createQueue({ device, api, memberId, commands, showResults }),
     followChanges: () =>
       followChanges(device, { headers, onChange: () => void reloadAfterChange(queryClient), onEnd: checkSession }),
   };

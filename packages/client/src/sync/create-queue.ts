@@ -18,13 +18,15 @@ export interface Queue extends Observable<QueuedWrite[]> {
   discard: (id: string) => Promise<void>;
   /** For an action that must follow certain writes: tries to send them now, and gives those that are left. */
   flush: (isWanted: (write: QueuedWrite) => boolean) => Promise<QueuedWrite[]>;
+  /** Takes in the writes that are on disk. */
+  read: () => Promise<void>;
   wake: () => void;
   /** Returns the function that stops it. */
   start: () => () => void;
 }
 
 interface QueueOptions {
-  device: Pick<Device, "storage" | "files" | "connectivity" | "inTurn" | "newId">;
+  device: Pick<Device, "storage" | "files" | "connectivity" | "withLock" | "newId">;
   api: Api;
   memberId: string;
   commands: Command<unknown>[];
@@ -44,8 +46,8 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
   let sent: QueuedWrite[] = [];
   let machine: ReturnType<typeof startSyncMachine> | null = null;
 
-  const onDisk = (work: () => Promise<void>): Promise<void> => device.inTurn(`queue of ${memberId}`, work);
-  const drainInTurn = (): Promise<void> => device.inTurn(`sender for ${memberId}`, drain);
+  const onDisk = (work: () => Promise<void>): Promise<void> => device.withLock(`queue of ${memberId}`, work);
+  const drainWithLock = (): Promise<void> => device.withLock(`sender for ${memberId}`, drain);
   const wake = (): void => machine?.send("wake");
 
   function stateOf({ id, refusal, delivered }: PlannedWrite): WriteState {
@@ -151,6 +153,7 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
   return {
     get: visible.get,
     subscribe: visible.subscribe,
+    read: () => onDisk(catchUp),
     wake,
     async add(command, payload) {
       const write = { id: device.newId(), command: command.name, payload: parseInput(command.payload, payload) };
@@ -178,11 +181,11 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
       }),
     async flush(isWanted) {
       await onDisk(catchUp);
-      if (unsent.some(isWanted)) await Promise.allSettled([drainInTurn()]);
+      if (unsent.some(isWanted)) await Promise.allSettled([drainWithLock()]);
       return unsent.filter(isWanted);
     },
     start() {
-      const running = startSyncMachine({ drain: drainInTurn, hasWork: () => nextToSend() !== undefined });
+      const running = startSyncMachine({ drain: drainWithLock, hasWork: () => nextToSend() !== undefined });
       machine = running;
       void onDisk(catchUp);
       const stopWatching = device.connectivity.watch((online) => running.send(online ? "online" : "offline"));

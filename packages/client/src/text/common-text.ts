@@ -1,4 +1,6 @@
+import { ROLE_TABLE, type Role } from "@hr/rules/accounts/roles";
 import { defineText } from "./define-text.ts";
+import { useLocale } from "./locale.ts";
 
 export const useCommonText = defineText("common", {
   save: { en: "Save", it: "Salva" },
@@ -40,8 +42,11 @@ export const useCommonText = defineText("common", {
   discardTitle: { en: "Discard your changes?", it: "Scartare le modifiche?" },
   discardMessage: { en: "What you entered has not been saved.", it: "I dati inseriti non sono stati salvati." },
   preparing: { en: "Preparing… {{percent}}%", it: "Preparazione… {{percent}}%" },
-  employee: { en: "Employee", it: "Dipendente" },
-  manager: { en: "Manager", it: "Responsabile" },
-  hr: { en: "HR", it: "Risorse umane" },
-  payroll: { en: "Payroll consultant", it: "Consulente del lavoro" },
+  days_one: { en: "{{amount}} day", it: "{{amount}} giorno" },
+  days_other: { en: "{{amount}} days", it: "{{amount}} giorni" },
 });
+
+export function useRoleName(): (role: Role) => string {
+  const { language } = useLocale();
+  return (role) => ROLE_TABLE[role].name[language];
+}

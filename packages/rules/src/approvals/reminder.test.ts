@@ -3,8 +3,7 @@ import { DEFAULT_PATTERN } from "../people/terms.ts";
 import { countOverdue } from "./reminder.ts";
 
 const MONDAY_TO_FRIDAY = {
-  hireDate: "2020-01-01",
-  leavingDate: null,
+  employments: [{ hireDate: "2020-01-01", leavingDate: null }],
   terms: [{ validFrom: "2020-01-01", siteId: "milan", timeZone: "Europe/Rome", pattern: DEFAULT_PATTERN }],
   holidays: new Map(),
 };

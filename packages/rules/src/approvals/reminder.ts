@@ -1,5 +1,5 @@
 import { addDays, datesOf, type CalendarDate, type Period } from "../calendar/dates.ts";
-import { calendarDay, expectedMinutes, type WorkCalendar } from "../holidays/work-calendar.ts";
+import { calendarDay, expectedMinutes, type WorkCalendar } from "../schedules/work-calendar.ts";
 
 const WORKING_DAYS_TO_DECIDE = 3;
 

@@ -1,21 +1,23 @@
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
-import { hasNobody, routeOf } from "./route.ts";
+import { ANYONE_IN_HR, hasNobody, routeOf } from "./route.ts";
 
-const HR = null;
-const EMMA = { id: "emma", managerId: "mara" };
+const HR = "anyone in HR";
+const EMMA = { id: "emma", managerId: "mara", siteId: "milan" };
 
 function aStep(kind, step = {}) {
   return { kind, personId: null, amountOver: null, ...step };
 }
 
-function aRoster({ active = ["emma", "mara", "otto", "hanna"], delegates = {}, ...roster } = {}) {
+const HANNA = { id: "hanna", managerId: null, siteId: "milan", role: "hr", employed: true, managedSiteIds: [] };
+
+function someCandidates({ active = ["emma", "mara", "otto", "hanna"], delegates = {}, ...candidates } = {}) {
   const people = new Map(active.map((id) => [id, { name: id, delegateId: delegates[id] ?? null }]));
-  return { people, hrIds: ["hanna"], fallbackId: null, ...roster };
+  return { people, hr: [HANNA], fallbackId: null, ...candidates };
 }
 
-function route(steps, { requester = EMMA, amount = 0, ...roster } = {}) {
-  return routeOf(steps, { requester, amount }, aRoster(roster));
+function route(steps, { requester = EMMA, amount = 0, ...candidates } = {}) {
+  return routeOf(steps, { requester, amount }, someCandidates(candidates)).map(({ id }) => id ?? HR);
 }
 
 test("steps run in order", () => {
@@ -58,8 +60,17 @@ test("the only HR member's HR step goes to the fallback if they have no manager"
 });
 
 test("a step for HR has nobody only when the requester is all of HR", () => {
-  expect(hasNobody(HR, "hanna", aRoster())).toBe(true);
-  expect(hasNobody(HR, "hanna", aRoster({ hrIds: ["hanna", "otto"] }))).toBe(false);
+  expect(hasNobody(ANYONE_IN_HR, HANNA, someCandidates())).toBe(true);
+  expect(hasNobody(ANYONE_IN_HR, HANNA, someCandidates({ hr: [HANNA, { ...HANNA, id: "otto" }] }))).toBe(false);
+});
+
+test.for([
+  ["milan", false],
+  ["turin", true],
+])("with HR for %s beside her, the HR step of Hanna in Milan has nobody: %s", ([site, expected]) => {
+  const siteHr = { id: "otto", role: "siteHr", employed: true, managedSiteIds: [site] };
+
+  expect(hasNobody(ANYONE_IN_HR, HANNA, someCandidates({ hr: [HANNA, siteHr] }))).toBe(expected);
 });
 
 test("nobody is asked twice in a row", () => {

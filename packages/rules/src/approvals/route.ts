@@ -1,59 +1,77 @@
+import { canFor, type Placement, type Rights } from "../accounts/access.ts";
 import type { MinorUnits } from "../money/currency.ts";
 import type { WorkflowStep } from "./workflow.ts";
 
-/** A person's id, or null for anyone in HR. */
-export type ApproverId = string | null;
+/** A step is for one person, or for anyone in the requester's HR. */
+export type Approver = { kind: "person"; id: string } | { kind: "hr" };
 
-export interface Requester {
+export const ANYONE_IN_HR: Approver = { kind: "hr" };
+
+export interface Candidate extends Rights {
   id: string;
-  managerId: string | null;
+  name: string;
+  /** Who stands in for them today. */
+  delegateId: string | null;
 }
 
 /** Who can approve today. */
-export interface Roster {
-  /** Active employees by id, each with their delegate if one stands in. */
-  people: Map<string, { name: string; delegateId: string | null }>;
-  hrIds: string[];
+export interface Candidates {
+  /** Active employees by id. */
+  people: Map<string, Candidate>;
+  /** Those among them who get the HR steps of at least some people. */
+  hr: Candidate[];
   fallbackId: string | null;
 }
 
-const HR = null;
+/** The step of a person who may be missing, as the manager of someone who has none. */
+export function personOrHr(id: string | null | undefined): Approver {
+  return id ? { kind: "person", id } : ANYONE_IN_HR;
+}
+
+export function isSameApprover(one: Approver, other: Approver | undefined): boolean {
+  return one.kind === "person" && other?.kind === "person" ? one.id === other.id : one.kind === other?.kind;
+}
 
 /** As if these people had left, so that their steps go to someone else. */
-export function rosterWithout(roster: Roster, barredIds: string[]): Roster {
+export function candidatesWithout(candidates: Candidates, barredIds: string[]): Candidates {
   // Rerouting asks this for every waiting step of the company, and hardly any bars someone.
-  if (barredIds.length === 0) return roster;
-
-  const { people, hrIds, fallbackId } = roster;
+  if (barredIds.length === 0) return candidates;
+  const { people, hr, fallbackId } = candidates;
   return {
     people: new Map([...people].filter(([id]) => !barredIds.includes(id))),
-    hrIds: hrIds.filter((id) => !barredIds.includes(id)),
+    hr: hr.filter(({ id }) => !barredIds.includes(id)),
     fallbackId,
   };
 }
 
 /** Who decides a step that is meant for this approver. It is never the requester. */
-export function approverFor(meantFor: ApproverId, requester: Requester, roster: Roster): ApproverId {
-  const canDecide = (id: ApproverId): id is string => id !== null && id !== requester.id && roster.people.has(id);
+export function approverFor(meantFor: Approver, requester: Placement, candidates: Candidates): Approver {
+  const { people, fallbackId } = candidates;
+  const canDecide = (id: string | null): boolean => id !== null && id !== requester.id && people.has(id);
 
-  if (canDecide(meantFor) && roster.people.get(meantFor)?.delegateId !== requester.id) return meantFor;
-  if (!hasNobody(HR, requester.id, roster)) return HR;
-  return [requester.managerId, roster.fallbackId].find(canDecide) ?? HR;
+  if (meantFor.kind === "person" && canDecide(meantFor.id) && people.get(meantFor.id)?.delegateId !== requester.id) {
+    return meantFor;
+  }
+  if (!hasNobody(ANYONE_IN_HR, requester, candidates)) return ANYONE_IN_HR;
+  return personOrHr([requester.managerId, fallbackId].find(canDecide));
 }
 
-/** True of a step for HR when the requester is all of HR. */
-export function hasNobody(approverId: ApproverId, requesterId: string, { hrIds }: Roster): boolean {
-  return approverId === HR && hrIds.every((id) => id === requesterId);
+/** True of a step for HR when the requester is all of their own HR. */
+export function hasNobody(approver: Approver, requester: Placement, { hr }: Candidates): boolean {
+  const decides = (person: Candidate): boolean =>
+    person.id !== requester.id && canFor(person, "approvals.decideAny", requester);
+  return approver.kind === "hr" && !hr.some(decides);
 }
 
 /** The approvers of a request, in order. Nobody is asked twice in a row. */
 export function routeOf(
   steps: WorkflowStep[],
-  { requester, amount }: { requester: Requester; amount: MinorUnits },
-  roster: Roster,
-): ApproverId[] {
+  { requester, amount }: { requester: Placement; amount: MinorUnits },
+  candidates: Candidates,
+): Approver[] {
+  const manager = personOrHr(requester.managerId);
   const running = steps.filter(({ amountOver }) => amountOver === null || amount >= amountOver);
-  const meantFor = running.map(({ kind, personId }) => (kind === "manager" ? requester.managerId : personId));
-  const route = (running.length > 0 ? meantFor : [requester.managerId]).map((id) => approverFor(id, requester, roster));
-  return route.filter((approverId, index) => approverId !== route[index - 1]);
+  const meantFor = running.map(({ kind, personId }) => (kind === "manager" ? manager : personOrHr(personId)));
+  const route = (running.length > 0 ? meantFor : [manager]).map((each) => approverFor(each, requester, candidates));
+  return route.filter((approver, index) => !isSameApprover(approver, route[index - 1]));
 }

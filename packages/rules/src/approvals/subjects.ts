@@ -1,3 +1,4 @@
+import type { Permission } from "../accounts/permissions.ts";
 import type { Translated } from "../language.ts";
 
 export const SUBJECTS = ["timesheet", "expense", "leave", "trip", "attendance"] as const;
@@ -18,3 +19,12 @@ export const SUBJECT_NAMES: Record<Subject, Translated> = {
 export function hasAmount(subject: Subject): boolean {
   return subject === "expense" || subject === "trip";
 }
+
+/** What it takes to see a request without being its approver. */
+export const VIEW_PERMISSIONS: Record<Subject, Permission> = {
+  timesheet: "timesheets.view",
+  expense: "expenses.view",
+  leave: "leave.view",
+  trip: "trips.view",
+  attendance: "attendance.view",
+};

@@ -1,14 +1,11 @@
 import type { CalendarDate } from "../calendar/dates.ts";
-import { calendarDay } from "../holidays/work-calendar.ts";
-import type { AttendanceFacts, PersonFacts } from "./attendance-facts.ts";
+import { calendarDay } from "../schedules/work-calendar.ts";
+import type { PeriodFacts, PersonFacts } from "./attendance-facts.ts";
 import type { DayFacts } from "./day-facts.ts";
 import { summariseDay, type AttendanceDay } from "./work-day.ts";
 
 /** Every day of the period, for one person. */
-export function attendanceDays(
-  { dates, now, rules, formerRules }: AttendanceFacts,
-  person: PersonFacts,
-): AttendanceDay[] {
+export function attendanceDays({ dates, now, rules, formerRules }: PeriodFacts, person: PersonFacts): AttendanceDay[] {
   const present = { now, today: person.today };
   return dates.map((date) => {
     const rulesOfDay = formerRules.find(({ lastDate }) => date <= lastDate) ?? rules;

@@ -1,4 +1,4 @@
-import { expectedMinutes } from "../holidays/work-calendar.ts";
+import { expectedMinutes } from "../schedules/work-calendar.ts";
 import { dueMinutes, leaveMinutes, type DayFacts, type Present } from "./day-facts.ts";
 import { isLoneIn, isOnBreak, isOpenIn } from "./punch.ts";
 import { pairsOf } from "./worked-time.ts";

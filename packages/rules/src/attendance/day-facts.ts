@@ -1,5 +1,5 @@
 import type { CalendarDate } from "../calendar/dates.ts";
-import { expectedMinutes, type CalendarDay } from "../holidays/work-calendar.ts";
+import { expectedMinutes, type CalendarDay } from "../schedules/work-calendar.ts";
 import { sumOf } from "../sum.ts";
 import type { Punch } from "./punch.ts";
 

@@ -1,4 +1,4 @@
-import { expectedMinutes } from "../holidays/work-calendar.ts";
+import { expectedMinutes } from "../schedules/work-calendar.ts";
 import type { DayFacts } from "./day-facts.ts";
 import { isClockedIn, type Punch } from "./punch.ts";
 

@@ -1,4 +1,4 @@
-import type { Role } from "../accounts/roles.ts";
+import type { Access } from "../accounts/access.ts";
 import type { CalendarDate, CalendarMonth } from "../calendar/dates.ts";
 import { Refusal } from "../refusals/refusal.ts";
 
@@ -18,6 +18,6 @@ export function checkSmartWorkingLeft(balance: SmartWorkingBalance): void {
 }
 
 /** Taking back a past day would earn its voucher and free a day of the allowance, so only HR may. */
-export function checkTakingBack(date: CalendarDate, today: CalendarDate, role: Role): void {
-  if (date < today && role !== "hr") throw new Refusal("SMART_WORKING_DAY_PASSED");
+export function checkTakingBack(date: CalendarDate, today: CalendarDate, { permissions }: Access): void {
+  if (date < today && !permissions.includes("attendance.manage")) throw new Refusal("SMART_WORKING_DAY_PASSED");
 }

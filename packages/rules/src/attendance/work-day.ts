@@ -1,5 +1,5 @@
 import type { CalendarDate } from "../calendar/dates.ts";
-import { expectedMinutes } from "../holidays/work-calendar.ts";
+import { expectedMinutes } from "../schedules/work-calendar.ts";
 import { completenessOf, isOver, type Completeness } from "./completeness.ts";
 import {
   dueMinutes,

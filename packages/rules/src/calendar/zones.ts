@@ -17,6 +17,16 @@ export function dateInZone(instant: Date, timeZone: string): CalendarDate {
   return dateAtOffset(instant, offsetInZone(instant, timeZone));
 }
 
+/** `dateInZone` for one instant and many people. Reading a zone is slow, and thousands of people share a few. */
+export function datesAt(instant: Date): (timeZone: string) => CalendarDate {
+  const dates = new Map<string, CalendarDate>();
+  return (timeZone) => {
+    const date = dates.get(timeZone) ?? dateInZone(instant, timeZone);
+    dates.set(timeZone, date);
+    return date;
+  };
+}
+
 export function startOfDayInZone(date: CalendarDate, timeZone: string): Date {
   return new Date(Temporal.PlainDate.from(date).toZonedDateTime(timeZone).epochMilliseconds);
 }

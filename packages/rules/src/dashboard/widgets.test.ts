@@ -5,19 +5,21 @@ const ALL_ON = { mealVouchersEnabled: true, smartWorkingEnabled: true };
 const ALL_OFF = { mealVouchersEnabled: false, smartWorkingEnabled: false };
 
 test("a manager starts with the clock and their approvals", () => {
-  expect(shownWidgets(null, "manager", ALL_ON).slice(0, 2)).toEqual(["clock", "approvals"]);
+  expect(shownWidgets(null, { role: "manager", employed: true }, ALL_ON).slice(0, 2)).toEqual(["clock", "approvals"]);
 });
 
 test("a manager who becomes an employee loses the approvals widget", () => {
-  expect(shownWidgets(["approvals", "week"], "employee", ALL_ON)).toEqual(["week"]);
+  expect(shownWidgets(["approvals", "week"], { role: "employee", employed: true }, ALL_ON)).toEqual(["week"]);
 });
 
 test("widgets of what the organisation has switched off are left out", () => {
-  expect(shownWidgets(["vouchers", "leave", "smartWorking"], "employee", ALL_OFF)).toEqual(["leave"]);
+  expect(shownWidgets(["vouchers", "leave", "smartWorking"], { role: "employee", employed: true }, ALL_OFF)).toEqual([
+    "leave",
+  ]);
 });
 
 test("someone who removed every widget does not get the starting ones back", () => {
-  expect(shownWidgets([], "employee", ALL_ON)).toEqual([]);
+  expect(shownWidgets([], { role: "employee", employed: true }, ALL_ON)).toEqual([]);
 });
 
 test("moving a widget keeps the order of the others", () => {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MANAGING_ROLES, type Role } from "../accounts/roles.ts";
+import { can, type Rights } from "../accounts/access.ts";
 
 export const WIDGETS = [
   "clock",
@@ -13,12 +13,13 @@ export const WIDGETS = [
 ] as const;
 export type Widget = (typeof WIDGETS)[number];
 
-const STARTING_WIDGETS: Record<Role, Widget[]> = {
-  employee: ["clock", "week", "leave", "expenses", "trips", "vouchers", "smartWorking"],
-  manager: ["clock", "approvals", "week", "expenses", "trips", "leave", "vouchers", "smartWorking"],
-  hr: ["clock", "approvals", "week", "leave", "expenses"],
-  payroll: [],
-};
+function startingWidgets(member: Rights): Widget[] {
+  if (can(member, "people.manage")) return ["clock", "approvals", "week", "leave", "expenses"];
+  if (can(member, "team.lead")) {
+    return ["clock", "approvals", "week", "expenses", "trips", "leave", "vouchers", "smartWorking"];
+  }
+  return ["clock", "week", "leave", "expenses", "trips", "vouchers", "smartWorking"];
+}
 
 export const widgetChoiceInput = z.object({
   widgets: z
@@ -32,19 +33,19 @@ interface Flags {
   smartWorkingEnabled: boolean;
 }
 
-export function offeredWidgets(role: Role, flags: Flags): Widget[] {
+export function offeredWidgets(member: Rights, flags: Flags): Widget[] {
   const conditions: Partial<Record<Widget, boolean>> = {
-    approvals: MANAGING_ROLES.includes(role),
+    approvals: can(member, "team.lead"),
     vouchers: flags.mealVouchersEnabled,
     smartWorking: flags.smartWorkingEnabled,
   };
   return WIDGETS.filter((widget) => conditions[widget] ?? true);
 }
 
-/** A person's choice, or without one their role's, less what they are not offered today. */
-export function shownWidgets(chosen: Widget[] | null, role: Role, flags: Flags): Widget[] {
-  const offered = offeredWidgets(role, flags);
-  return (chosen ?? STARTING_WIDGETS[role]).filter((widget) => offered.includes(widget));
+/** A person's choice, or else the usual one for their work, less what they are not offered today. */
+export function shownWidgets(chosen: Widget[] | null, member: Rights, flags: Flags): Widget[] {
+  const offered = offeredWidgets(member, flags);
+  return (chosen ?? startingWidgets(member)).filter((widget) => offered.includes(widget));
 }
 
 export function moveWidget(widgets: Widget[], widget: Widget, toIndex: number): Widget[] {

@@ -1,4 +1,4 @@
-import type { Role } from "../accounts/roles.ts";
+import type { Access } from "../accounts/access.ts";
 import type { RoundStatus } from "../approvals/round-lifecycle.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { isEditable, type ExpenseStatus } from "./lifecycle.ts";
@@ -14,10 +14,10 @@ export function waitingRaiseOf<Kept extends Amendment>({ amendments }: { amendme
 
 /** Why this member may not amend the expense, or null if they may. Until it is submitted, it is its owner's to change. */
 export function obstacleToAmending(
-  expense: { memberId: string; status: ExpenseStatus; amendments: Amendment[] },
-  member: { id: string; role: Role },
+  expense: { status: ExpenseStatus; amendments: Amendment[] },
+  { isOwn, permissions }: Access,
 ): Refusal | null {
-  if (member.role !== "hr" || member.id === expense.memberId) return new Refusal("NOT_ALLOWED");
+  if (!permissions.includes("expenses.amend") || isOwn) return new Refusal("NOT_ALLOWED");
   if (isEditable(expense)) return new Refusal("EXPENSE_NOT_SUBMITTED");
   return waitingRaiseOf(expense) ? new Refusal("RAISE_WAITING") : null;
 }

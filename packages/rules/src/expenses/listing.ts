@@ -1,4 +1,3 @@
-// What a list of expenses needs. The web app loads it before zod, so it imports no schema.
 import { monthOf } from "../calendar/dates.ts";
 import type { ExpenseFacts } from "./expense.ts";
 import type { ExpenseFilter } from "./filter.ts";
@@ -12,7 +11,7 @@ export function groupKeyOf(expense: ExpenseLine, grouping: ExpenseGrouping): str
   return grouping === "month" ? monthOf(expense.date) : (expense[grouping]?.id ?? "");
 }
 
-/** For expenses that have not reached the server, whose query filters the rest. */
+/** For expenses that have not reached the server, whose query filters the rest. A test holds the two together. */
 export function matchesFilter(
   expense: ExpenseLine,
   { search, status, categoryId, start, end }: ExpenseFilter,

@@ -1,4 +1,5 @@
 import { yearOf, type CalendarDate } from "../calendar/dates.ts";
+import type { Employment } from "../people/employment.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { policyIn, type AbsenceCategory } from "./category.ts";
 import type { LeaveDay } from "./count-days.ts";
@@ -7,8 +8,7 @@ import type { LeaveDay } from "./count-days.ts";
 export interface LeaveAccount {
   category: AbsenceCategory;
   addedOn: CalendarDate;
-  hireDate: CalendarDate;
-  leavingDate: CalendarDate | null;
+  employments: Employment[];
   /** In order of year. Each holds until the next, and null goes back to the category's. */
   allowances: { year: number; allowance: number | null }[];
   adjustments: { kind: "opening" | "adjustment"; date: CalendarDate; amount: number; reason: string }[];

@@ -42,7 +42,10 @@ test.for([
   ["2027-08-01", 2.17],
   ["2028-01-01", 13],
 ])("someone hired on 1 July who earns 26 days by the month has, on %s, %s days", ([date, left]) => {
-  const account = anAccount({ hireDate: "2027-07-01", policy: { accrual: "earnedMonthly" } });
+  const account = anAccount({
+    employments: [{ hireDate: "2027-07-01", leavingDate: null }],
+    policy: { accrual: "earnedMonthly" },
+  });
 
   expect(balanceOn(account, date).left).toBe(left);
 });
@@ -55,11 +58,15 @@ test("the forecast includes what is still to be earned", () => {
 });
 
 test("the allowance is prorated in the year of hire", () => {
-  expect(balanceOn(anAccount({ hireDate: "2027-11-16" }), "2027-12-01").left).toBe(3.25);
+  expect(
+    balanceOn(anAccount({ employments: [{ hireDate: "2027-11-16", leavingDate: null }] }), "2027-12-01").left,
+  ).toBe(3.25);
 });
 
 test("the allowance is prorated in the year of leaving", () => {
-  expect(balanceOn(anAccount({ leavingDate: "2027-03-31" }), "2027-03-01").left).toBe(6.5);
+  expect(
+    balanceOn(anAccount({ employments: [{ hireDate: "2020-01-01", leavingDate: "2027-03-31" }] }), "2027-03-01").left,
+  ).toBe(6.5);
 });
 
 test("an allowance that lapses monthly starts afresh each month", () => {

@@ -33,13 +33,17 @@ test("a category in days is not taken by the hour", () => {
 });
 
 test("leave before the hire date is refused", () => {
-  const refusal = refusalOf(() => checkEmployment(MORNING, aLeaveCalendar({ hireDate: "2027-03-01" })));
+  const refusal = refusalOf(() =>
+    checkEmployment(MORNING, aLeaveCalendar({ employments: [{ hireDate: "2027-03-01", leavingDate: null }] })),
+  );
 
   expect(refusal).toMatchObject({ code: "LEAVE_BEFORE_HIRE", field: "start", values: { date: "2027-03-01" } });
 });
 
 test("leave after the leaving date is refused", () => {
-  const refusal = refusalOf(() => checkEmployment(MORNING, aLeaveCalendar({ leavingDate: "2027-02-17" })));
+  const refusal = refusalOf(() =>
+    checkEmployment(MORNING, aLeaveCalendar({ employments: [{ hireDate: "2020-01-01", leavingDate: "2027-02-17" }] })),
+  );
 
   expect(refusal).toMatchObject({ code: "LEAVE_AFTER_LEAVING", field: "end" });
 });

@@ -1,6 +1,7 @@
+import type { Access } from "../accounts/access.ts";
 import { yearOf, type CalendarDate } from "../calendar/dates.ts";
-import { calendarDay, expectedMinutes, type WorkCalendar } from "../holidays/work-calendar.ts";
 import { Refusal } from "../refusals/refusal.ts";
+import { calendarDay, expectedMinutes, type WorkCalendar } from "../schedules/work-calendar.ts";
 import { sumOf } from "../sum.ts";
 import type { AbsenceCategory } from "./category.ts";
 import { coveredMinutes, type LeaveDay } from "./count-days.ts";
@@ -27,11 +28,24 @@ function checkHours({ start, end, startTime, endTime }: LeaveSpan, { unit }: Abs
   if (endTime <= startTime) throw new Refusal("END_BEFORE_START", { field: "endTime" });
 }
 
-export function checkEmployment({ start, end }: LeaveSpan, { hireDate, leavingDate }: WorkCalendar): void {
+/** Leave lies within one employment: the last that has begun by its start, or else the first. */
+export function checkEmployment({ start, end }: LeaveSpan, { employments }: WorkCalendar): void {
+  const employment = employments.findLast(({ hireDate }) => hireDate <= start) ?? employments[0];
+  if (!employment) throw new Refusal("NOT_ALLOWED");
+
+  const { hireDate, leavingDate } = employment;
   if (start < hireDate) throw new Refusal("LEAVE_BEFORE_HIRE", { field: "start", values: { date: hireDate } });
   if (leavingDate !== null && end > leavingDate) {
     throw new Refusal("LEAVE_AFTER_LEAVING", { field: "end", values: { date: leavingDate } });
   }
+}
+
+/** Whoever may enter leave for somebody else could also approve it, so it needs no second step. */
+export function needsApproval(
+  category: Pick<AbsenceCategory, "needsApproval">,
+  { isOwn }: Pick<Access, "isOwn">,
+): boolean {
+  return category.needsApproval && isOwn;
 }
 
 export function checkCountsSomething(days: LeaveDay[]): void {

@@ -1,5 +1,5 @@
 import { datesOf, type CalendarDate } from "../calendar/dates.ts";
-import { calendarDay, expectedMinutes, type CalendarDay, type WorkCalendar } from "../holidays/work-calendar.ts";
+import { calendarDay, expectedMinutes, type CalendarDay, type WorkCalendar } from "../schedules/work-calendar.ts";
 import { sumOf } from "../sum.ts";
 import type { AbsenceCategory } from "./category.ts";
 import type { LeaveSpan } from "./span.ts";

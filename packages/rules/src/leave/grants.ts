@@ -1,4 +1,5 @@
 import { addMonths, daysBetween, periodOfMonth, type CalendarDate, type Period } from "../calendar/dates.ts";
+import { employedParts } from "../people/employment.ts";
 import { sumOf } from "../sum.ts";
 import { allowanceIn, type LeaveAccount } from "./account.ts";
 import { roundAmount } from "./amounts.ts";
@@ -41,11 +42,14 @@ export function monthsOfYear(year: number): Period[] {
   return months;
 }
 
-function employedMonths({ hireDate, leavingDate }: LeaveAccount, year: number): EmployedMonth[] {
+function employedMonths({ employments }: LeaveAccount, year: number): EmployedMonth[] {
   return monthsOfYear(year).flatMap((month) => {
-    const start = hireDate > month.start ? hireDate : month.start;
-    const end = leavingDate !== null && leavingDate < month.end ? leavingDate : month.end;
-    if (end < start) return [];
-    return { start, end, share: (daysBetween(start, end) + 1) / (daysBetween(month.start, month.end) + 1) };
+    const parts = employedParts(employments, month);
+    const [first, last] = [parts[0], parts.at(-1)];
+    return first && last ? { start: first.start, end: last.end, share: sumOf(parts, lengthOf) / lengthOf(month) } : [];
   });
+}
+
+function lengthOf({ start, end }: Period): number {
+  return daysBetween(start, end) + 1;
 }

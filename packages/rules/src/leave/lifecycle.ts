@@ -1,5 +1,5 @@
 import { setup } from "xstate";
-import type { Role } from "../accounts/roles.ts";
+import type { Access } from "../accounts/access.ts";
 import type { Outcome } from "../approvals/subjects.ts";
 import type { CalendarDate } from "../calendar/dates.ts";
 import { nextStatus } from "../lifecycle.ts";
@@ -28,7 +28,6 @@ export function nextLeaveStatus(status: LeaveStatus, event: Outcome | "cancel" |
 }
 
 interface Leave {
-  memberId: string;
   status: LeaveStatus;
   start: CalendarDate;
   shutdownId: string | null;
@@ -37,12 +36,13 @@ interface Leave {
 /** Why this member may not cancel the leave, or null if they may. */
 export function obstacleToCancelling(
   leave: Leave,
-  member: { id: string; role: Role },
+  { isOwn, permissions }: Access,
   today: CalendarDate,
 ): Refusal | null {
-  if (member.role !== "hr" && member.id !== leave.memberId) return new Refusal("NOT_ALLOWED");
+  const manages = permissions.includes("leave.manage");
+  if (!manages && !isOwn) return new Refusal("NOT_ALLOWED");
   if (!nextStatus(leaveLifecycle, leave.status, { type: "cancel" })) return new Refusal("LEAVE_STATUS_CHANGED");
-  if (member.role === "hr" || leave.status === "submitted") return null;
+  if (manages || leave.status === "submitted") return null;
   if (leave.shutdownId !== null) return new Refusal("LEAVE_IS_SHUTDOWN");
   return leave.start > today ? null : new Refusal("LEAVE_HAS_BEGUN");
 }

@@ -1,5 +1,5 @@
 import { datesOf, type Period } from "../calendar/dates.ts";
-import { calendarDay, type WorkCalendar } from "../holidays/work-calendar.ts";
+import { calendarDay, type WorkCalendar } from "../schedules/work-calendar.ts";
 import { overlap, wholeDays, type LeaveSpan } from "./span.ts";
 
 export const MAX_SHUTDOWN_DAYS = 62;

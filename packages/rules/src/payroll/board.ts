@@ -1,18 +1,16 @@
 import type { Subject } from "../approvals/subjects.ts";
 import type { AttendanceDay } from "../attendance/work-day.ts";
-import { weekOf, type CalendarDate, type Period } from "../calendar/dates.ts";
+import { datesOf, periodOfMonth, weekOf, type CalendarDate, type Period } from "../calendar/dates.ts";
 import { groupBy } from "../group-by.ts";
 import { differencesBetween, type Change } from "./differences.ts";
 import { gapsOf, type Gap } from "./gaps.ts";
 import type { LineKind } from "./line-kinds.ts";
 import {
-  daysOf,
   payrollPersonOf,
-  unpackMonth,
-  type MonthFacts,
+  type MonthHeader,
+  type Payee,
   type PayrollMonth,
   type PayrollPerson,
-  type StoredMonth,
 } from "./payroll-month.ts";
 
 export interface WaitingRequest extends Period {
@@ -25,9 +23,11 @@ export interface WaitingRequest extends Period {
 
 export interface BoardFacts {
   today: CalendarDate;
-  month: MonthFacts;
+  header: MonthHeader;
+  /** Gone through once, so each person's days may be made as they are needed. */
+  payees: Iterable<Payee & { days: AttendanceDay[] }>;
   /** The newest version, if the month has been closed. */
-  closed: StoredMonth | null;
+  closed: PayrollMonth | null;
   requests: WaitingRequest[];
   /** The Mondays of each person's submitted weeks. Null where nobody keeps a timesheet. */
   submittedWeeks: Map<string, CalendarDate[]> | null;
@@ -51,8 +51,8 @@ type Finding = Pick<BoardLine, "kind" | "date">;
 /** All that stands in the way of closing a month, and what has changed since it was closed. */
 export function boardLinesOf(facts: BoardFacts): BoardLine[] {
   const { people, toChase } = goThroughPeople(facts);
-  const now = { header: facts.month.header, people };
-  const differences = facts.closed ? differencesBetween(unpackMonth(facts.closed), now) : [];
+  const now = { header: facts.header, people };
+  const differences = facts.closed ? differencesBetween(facts.closed, now) : [];
 
   return [
     ...differences.map((difference): BoardLine => ({ ...difference, kind: "difference", ownerIds: [] })),
@@ -64,16 +64,15 @@ export function boardLinesOf(facts: BoardFacts): BoardLine[] {
 
 /** Counts each person's month, and notes the days and weeks for which they must be chased. */
 function goThroughPeople(facts: BoardFacts): { people: PayrollPerson[]; toChase: BoardLine[] } {
-  const { month, today, submittedWeeks, deactivatedIds } = facts;
+  const { header, payees, today, submittedWeeks, deactivatedIds } = facts;
   const requests = groupBy(facts.requests, ({ personId }) => personId);
-  const mondays = new Set(month.attendance.dates.map((date) => weekOf(date).start));
+  const mondays = new Set(datesOf(periodOfMonth(header.month)).map((date) => weekOf(date).start));
   const endedWeeks = [...mondays].map(weekOf).filter(({ end }) => end < today);
 
   const people: PayrollPerson[] = [];
   const toChase: BoardLine[] = [];
-  for (const payee of month.payees) {
-    const { id, name } = payee;
-    const days = daysOf(payee, month);
+  for (const payee of payees) {
+    const { id, name, days } = payee;
     const canAct = !deactivatedIds.has(id);
     const findings = [
       ...daysToMend(days, requests.get(id) ?? []),

@@ -1,20 +1,62 @@
-import type { Role } from "../accounts/roles.ts";
-import type { CalendarDate } from "../calendar/dates.ts";
+import type { CalendarDate, Period } from "../calendar/dates.ts";
+import { Refusal } from "../refusals/refusal.ts";
 
-interface Employment {
+/** A person's employments are in order of date, and never overlap. */
+export interface Employment {
   hireDate: CalendarDate;
   leavingDate: CalendarDate | null;
 }
 
-export function leavesBeforeHire(person: Employment): boolean {
-  return person.leavingDate !== null && person.leavingDate < person.hireDate;
+export function employmentOn(employments: Employment[], date: CalendarDate): Employment | undefined {
+  return employments.find(({ hireDate, leavingDate }) => hireDate <= date && date <= (leavingDate ?? date));
 }
 
-/** For someone who is deactivated today. Whoever never started gets none, and so counts in no month. */
+/** The parts of a period in which the person is employed. */
+export function employedParts(employments: Employment[], period: Period): Period[] {
+  return employments
+    .map(({ hireDate, leavingDate }) => ({
+      start: hireDate > period.start ? hireDate : period.start,
+      end: leavingDate !== null && leavingDate < period.end ? leavingDate : period.end,
+    }))
+    .filter(({ start, end }) => start <= end);
+}
+
+/** Checks new dates for the latest of a person's employments. */
+export function checkLatestEmployment({ hireDate, leavingDate }: Employment, stored: Employment[]): void {
+  if (leavingDate !== null && leavingDate < hireDate)
+    throw new Refusal("LEAVING_BEFORE_HIRE", { field: "leavingDate" });
+
+  const date = stored.at(-2)?.leavingDate;
+  if (date && hireDate <= date) throw new Refusal("EMPLOYMENTS_OVERLAP", { field: "hireDate", values: { date } });
+}
+
+/** The list with new dates for its latest employment. */
+export function withLatest(stored: Employment[], { hireDate, leavingDate }: Employment): Employment[] {
+  return [...stored.slice(0, -1), { hireDate, leavingDate }];
+}
+
+/** For someone who leaves today. Whoever never started gets none, and so counts in no month. */
 export function defaultLeavingDate(
-  person: Employment & { role: Role; status: string },
+  person: Employment & { employed: boolean; status: string },
   today: CalendarDate,
 ): CalendarDate | null {
-  const hasStarted = person.role !== "payroll" && person.status === "joined" && person.hireDate <= today;
+  const hasStarted = person.employed && person.status === "joined" && person.hireDate <= today;
   return person.leavingDate ?? (hasStarted ? today : null);
+}
+
+/** For someone who becomes an outsider today. An employment that starts today or later is taken to be a mistake. */
+export function endedToday(employments: Employment[], today: CalendarDate): Employment[] {
+  return employments
+    .filter(({ hireDate }) => hireDate < today)
+    .map(({ hireDate, leavingDate }) => ({
+      hireDate,
+      leavingDate: leavingDate && leavingDate < today ? leavingDate : today,
+    }));
+}
+
+/** For an outsider who is taken on today. On the day of `endedToday`, it takes that back. */
+export function startedToday(employments: Employment[], today: CalendarDate): Employment[] {
+  const current = employmentOn(employments, today);
+  const earlier = employments.filter((employment) => employment !== current);
+  return [...earlier, { hireDate: current?.hireDate ?? today, leavingDate: null }];
 }

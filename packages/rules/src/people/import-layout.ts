@@ -1,15 +1,20 @@
-import type { Role } from "../accounts/roles.ts";
+import { ROLE_TABLE, ROLES, type Role } from "../accounts/roles.ts";
 import type { CellChoice } from "../imports/cells.ts";
 import { defineLayout } from "../imports/layout.ts";
 import type { Language } from "../language.ts";
-import { LANGUAGE_NAMES, PERSON_LABELS, ROLE_NAMES } from "./labels.ts";
+import { LANGUAGE_NAMES, PERSON_LABELS } from "./labels.ts";
 
-export const ROLE_CHOICES: CellChoice<Role>[] = [
-  { value: "employee", name: ROLE_NAMES.employee, aliases: ["Impiegato", "Impiegata", "Operaio", "Operaia"] },
-  { value: "manager", name: ROLE_NAMES.manager },
-  { value: "hr", name: ROLE_NAMES.hr, aliases: ["Human resources"] },
-  { value: "payroll", name: ROLE_NAMES.payroll, aliases: ["Payroll", "Consulente paghe"] },
-];
+const ROLE_ALIASES: Partial<Record<Role, string[]>> = {
+  employee: ["Impiegato", "Impiegata", "Operaio", "Operaia"],
+  hr: ["Human resources"],
+  payroll: ["Payroll", "Consulente paghe"],
+};
+
+export const ROLE_CHOICES: CellChoice<Role>[] = ROLES.map((role) => ({
+  value: role,
+  name: ROLE_TABLE[role].name,
+  aliases: ROLE_ALIASES[role],
+}));
 
 export const LANGUAGE_CHOICES: CellChoice<Language>[] = [
   { value: "en", name: LANGUAGE_NAMES.en, aliases: ["en", "eng"] },
@@ -41,8 +46,8 @@ export const PEOPLE_LAYOUT = defineLayout({
       key: "role",
       heading: PERSON_LABELS.role,
       hint: {
-        en: "Employee, Manager, HR or Payroll consultant",
-        it: "Dipendente, Responsabile, Risorse umane o Consulente del lavoro",
+        en: "Employee, Manager, HR, Finance or Payroll consultant",
+        it: "Dipendente, Responsabile, Risorse umane, Contabilità o Consulente del lavoro",
       },
     },
     {

@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { ROLES } from "../accounts/roles.ts";
 import { dateField, emailField, idField, nameField, requiredText } from "../input/fields.ts";
 import { LANGUAGES } from "../language.ts";
+import { roleChoice } from "./role-choice.ts";
 
 export const MAX_HALF_DAY_HOURS = 12;
 
@@ -12,7 +12,7 @@ export type OwnDetailsInput = z.output<typeof ownDetailsInput>;
 
 export const invitationInput = ownDetailsInput.extend({
   email: emailField,
-  role: z.enum(ROLES),
+  ...roleChoice.shape,
   managerId: idField.nullish(),
   siteId: idField.nullish(),
   profileId: idField.nullish(),

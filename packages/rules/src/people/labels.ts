@@ -1,10 +1,11 @@
-import type { Role } from "../accounts/roles.ts";
 import type { Language, Translated } from "../language.ts";
 
 export const PERSON_LABELS = {
   name: { en: "Name", it: "Nome" },
   email: { en: "E-mail", it: "E-mail" },
   role: { en: "Role", it: "Ruolo" },
+  employed: { en: "Employed by the company", it: "Dipendente dell'azienda" },
+  managedSites: { en: "HR for these sites", it: "Sedi di competenza" },
   managerName: { en: "Manager", it: "Responsabile" },
   siteName: { en: "Site", it: "Sede" },
   profileName: { en: "Profile", it: "Profilo" },
@@ -13,13 +14,6 @@ export const PERSON_LABELS = {
   hireDate: { en: "Hire date", it: "Data di assunzione" },
   leavingDate: { en: "Leaving date", it: "Data di cessazione" },
   exemptFromClocking: { en: "Exempt from clocking", it: "Esente da timbratura" },
-};
-
-export const ROLE_NAMES: Record<Role, Translated> = {
-  employee: { en: "Employee", it: "Dipendente" },
-  manager: { en: "Manager", it: "Responsabile" },
-  hr: { en: "HR", it: "Risorse umane" },
-  payroll: { en: "Payroll consultant", it: "Consulente del lavoro" },
 };
 
 export const LANGUAGE_NAMES: Record<Language, Translated> = {

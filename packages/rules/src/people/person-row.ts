@@ -1,11 +1,13 @@
 import { z } from "zod";
-import { ROLES } from "../accounts/roles.ts";
+import { ROLES, type Role } from "../accounts/roles.ts";
 import type { TableRow } from "../imports/table-row.ts";
 import { dateField, emailField, nameField, requiredText } from "../input/fields.ts";
 import { parseInput } from "../input/parse-input.ts";
 import { LANGUAGES } from "../language.ts";
+import { Refusal } from "../refusals/refusal.ts";
 import { LANGUAGE_CHOICES, ROLE_CHOICES, type PEOPLE_LAYOUT } from "./import-layout.ts";
 import { payrollNumberField } from "./inputs.ts";
+import { asksForSites } from "./role-choice.ts";
 
 type Column = (typeof PEOPLE_LAYOUT.columns)[number]["key"];
 
@@ -30,7 +32,7 @@ export function readPersonRow(row: TableRow<Column>): PersonRow {
   return parseInput(personRow, {
     name: [row.text("name"), row.text("surname")].map(capitalise).join(" ").replace(/\s+/g, " "),
     email: row.text("email"),
-    role: row.has("role") ? row.choice("role", ROLE_CHOICES) : null,
+    role: row.has("role") ? readRole(row) : null,
     manager: row.text("manager") || null,
     site: row.text("site") || null,
     profile: row.text("profile") || null,
@@ -40,6 +42,12 @@ export function readPersonRow(row: TableRow<Column>): PersonRow {
     leavingDate: row.has("leavingDate") ? row.date("leavingDate") : null,
     exemptFromClocking: row.has("exemptFromClocking") ? row.yesNo("exemptFromClocking") : null,
   });
+}
+
+function readRole(row: TableRow<Column>): Role {
+  const role = row.choice("role", ROLE_CHOICES);
+  if (asksForSites(role)) throw new Refusal("ROLE_NOT_IMPORTED", { field: "role" });
+  return role;
 }
 
 /** Payroll programs write names in capitals. A name in mixed case, such as `de Vries`, is left as it is. */

@@ -26,9 +26,22 @@ const FULL_DAY: DayPattern = { morning: 240, afternoon: 240 };
 export const REST_DAY: DayPattern = { morning: 0, afternoon: 0 };
 export const DEFAULT_PATTERN: WorkPattern = [FULL_DAY, FULL_DAY, FULL_DAY, FULL_DAY, FULL_DAY, REST_DAY, REST_DAY];
 
-/** Takes terms in order of date. The first terms also cover every earlier day. */
+/** Takes terms in order of date. The view `terms_in_force` says the same in SQL, and a test holds the two together. */
 export function termsOn<Dated extends Pick<Terms, "validFrom">>(history: Dated[], date: CalendarDate): Dated {
-  const terms = history.findLast(({ validFrom }) => validFrom <= date) ?? history[0];
-  if (!terms) throw new Error("Every member has terms.");
-  return terms;
+  return latestBegun(history, ({ validFrom }) => validFrom <= date);
+}
+
+/** The terms at an instant, whose date in a zone `dateIn` gives. New terms begin at midnight at their own site. */
+export function termsAt<Dated extends Pick<Terms, "validFrom" | "timeZone">>(
+  history: Dated[],
+  dateIn: (timeZone: string) => CalendarDate,
+): Dated {
+  return latestBegun(history, ({ validFrom, timeZone }) => validFrom <= dateIn(timeZone));
+}
+
+/** The first terms also cover every earlier day. */
+function latestBegun<Dated>(history: Dated[], hasBegun: (terms: Dated) => boolean): Dated {
+  const [first, ...later] = history;
+  if (!first) throw new Error("Every member has terms.");
+  return later.findLast(hasBegun) ?? first;
 }

@@ -1,3 +1,6 @@
+import { can, canForOthers, type Rights } from "../accounts/access.ts";
+import type { Permission } from "../accounts/permissions.ts";
+
 export const REPORT_TYPES = ["hours", "expenses", "recharge", "attendance", "leave"] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 
@@ -27,6 +30,8 @@ export type Measure = keyof typeof UNITS;
 export type Restriction = "approvedOnly" | "billableOnly";
 
 interface Outline {
+  /** The report counts the records of those over whom its reader has this. */
+  permission: Permission;
   /** The first is the one that a new report is grouped by. */
   dimensions: readonly [Dimension, ...Dimension[]];
   /** The first is the one that is charted and compared. */
@@ -36,31 +41,41 @@ interface Outline {
 
 export const OUTLINES: Record<ReportType, Outline> = {
   hours: {
+    permission: "timesheets.view",
     dimensions: ["project", "customer", "person", "team", "site", "trip"],
     measures: ["logged", "billable"],
     restrictions: ["approvedOnly", "billableOnly"],
   },
   expenses: {
+    permission: "expenses.view",
     dimensions: ["category", "project", "customer", "person", "team", "site", "trip"],
     measures: ["amount", "prepaid"],
     restrictions: ["approvedOnly"],
   },
   recharge: {
+    permission: "expenses.view",
     dimensions: ["customer", "project", "category", "person", "team", "site", "trip"],
     measures: ["amount"],
     restrictions: [],
   },
   attendance: {
+    permission: "attendance.view",
     dimensions: ["person", "team", "site"],
     measures: ["worked", "due", "overtime", "vouchers", "smartWorking"],
     restrictions: [],
   },
   leave: {
+    permission: "leave.view",
     dimensions: ["category", "person", "team", "site"],
     measures: ["away", "days"],
     restrictions: ["approvedOnly"],
   },
 };
+
+export function reportTypesOf(member: Rights): ReportType[] {
+  if (!can(member, "reports.run")) return [];
+  return REPORT_TYPES.filter((type) => canForOthers(member, OUTLINES[type].permission));
+}
 
 export function groupingsOf(type: ReportType): Grouping[] {
   return [...OUTLINES[type].dimensions, "week", "month"];

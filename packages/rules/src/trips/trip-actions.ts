@@ -1,4 +1,4 @@
-import type { Role } from "../accounts/roles.ts";
+import type { Access } from "../accounts/access.ts";
 import type { CalendarDate, Period } from "../calendar/dates.ts";
 import type { MinorUnits } from "../money/currency.ts";
 import { Refusal } from "../refusals/refusal.ts";
@@ -6,28 +6,21 @@ import { isOpenTrip, type TripStatus } from "./trip-lifecycle.ts";
 import { checkTripDates } from "./trip-request.ts";
 
 interface Trip {
-  memberId: string;
-  managerId: string | null;
   status: TripStatus;
 }
 
-interface Person {
-  id: string;
-  role: Role;
+/** Only those who manage a trip reopen it. */
+export function managesTrip({ permissions }: Access): boolean {
+  return permissions.includes("trips.manage");
 }
 
-/** The traveller's manager and HR oversee a trip. Only they reopen it. */
-export function oversees(person: Person, trip: Trip): boolean {
-  return person.role === "hr" || (person.role === "manager" && person.id === trip.managerId);
-}
-
-export function travelsOrOversees(person: Person, trip: Trip): boolean {
-  return person.id === trip.memberId || oversees(person, trip);
+export function mayChangeTrip(access: Access): boolean {
+  return access.permissions.includes("trips.request") || managesTrip(access);
 }
 
 /** More days bring credited hours and allowances, so nobody grants them to themselves. */
-export function mayExtend(person: Person, trip: Trip): boolean {
-  return oversees(person, trip) && person.id !== trip.memberId;
+export function mayExtend(access: Access): boolean {
+  return managesTrip(access) && !access.isOwn;
 }
 
 export function checkExtension(trip: Trip & Period, end: CalendarDate): void {
@@ -37,8 +30,8 @@ export function checkExtension(trip: Trip & Period, end: CalendarDate): void {
 }
 
 /** Once a trip has started, its days are part of the attendance record, which the traveller may not undo. */
-export function isTooLateToCancel(person: Person, trip: Trip): boolean {
-  return trip.status === "in_progress" && !oversees(person, trip);
+export function isTooLateToCancel(access: Access, trip: Trip): boolean {
+  return trip.status === "in_progress" && !managesTrip(access);
 }
 
 export function isAdvanceDue(trip: {

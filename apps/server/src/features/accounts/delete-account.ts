@@ -1,3 +1,4 @@
+import { rolesWith } from "@hr/rules/accounts/access";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { Db } from "../../database/database.ts";
 import type { Runtime } from "../../services.ts";
@@ -28,7 +29,7 @@ function lockOrganisationsRunBy(db: Db, accountId: string): Promise<{ id: string
     .selectFrom("members")
     .select("orgId")
     .where("accountId", "=", accountId)
-    .where("role", "=", "hr")
+    .where("role", "in", rolesWith("organisation.manage"))
     .where("active", "=", true);
   return db
     .selectFrom("organisations")
@@ -48,6 +49,9 @@ async function checkOthersKeepHr(db: Db, organisation: { id: string; name: strin
     .where("accountId", "is distinct from", accountId)
     .limit(1);
   const someone = await others.executeTakeFirst();
-  const someoneInHr = await others.where("role", "=", "hr").where("accountId", "is not", null).executeTakeFirst();
+  const someoneInHr = await others
+    .where("role", "in", rolesWith("organisation.manage"))
+    .where("accountId", "is not", null)
+    .executeTakeFirst();
   if (someone && !someoneInHr) throw new Refusal("ONLY_HR_ACCOUNT", { values: { organisation: organisation.name } });
 }

@@ -1,4 +1,4 @@
-import { countUse } from "../../context/fair-share.ts";
+import { countUse } from "../../context/rate-limits.ts";
 import { SESSION_COOKIE, tokenOf, type ApiRequest } from "../../graphql/request.ts";
 import { sessionOfToken, type IssuedSession, type Session } from "./sessions.ts";
 import { loadViewer, type Viewer } from "./viewer.ts";

@@ -54,7 +54,7 @@ function loadSession(db: Db, id: string): Promise<Session> {
 }
 
 export async function sessionOfToken(runtime: Runtime, token: string | undefined): Promise<Session> {
-  const { sessionId, membership } = runtime.tokens.read(token);
+  const { sessionId, membership } = await runtime.tokens.read(token);
   const session = await loadSession(runtime.database.owner, sessionId);
   if (session.memberId !== (membership?.memberId ?? null)) throw sessionRevoked();
   return session;
@@ -95,7 +95,7 @@ export async function renewSession(
     .execute();
 
   const membership = chosen ? { memberId: chosen.memberId, orgId: chosen.orgId, role: chosen.role } : null;
-  const token = runtime.tokens.sign({ sub: session.accountId, sessionId: session.id, membership }, expiresAt);
+  const token = await runtime.tokens.sign({ sub: session.accountId, sessionId: session.id, membership }, expiresAt);
   return { token, session: { ...session, memberId, expiresAt } };
 }
 

@@ -1,6 +1,6 @@
 import { hash } from "node:crypto";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
-import { refuseOverRate } from "../../context/fair-share.ts";
+import { refuseOverRate } from "../../context/rate-limits.ts";
 import type { Runtime } from "../../services.ts";
 
 const WINDOW_SECONDS = 15 * 60;

@@ -18,6 +18,8 @@ const MemberType = builder.simpleObject("Member", {
     id: t.field({ type: "Id" }),
     name: t.string(),
     role: t.field({ type: RoleType }),
+    employed: t.boolean(),
+    managedSiteIds: t.field({ type: ["Id"] }),
     language: t.field({ type: LanguageType }),
   }),
 });

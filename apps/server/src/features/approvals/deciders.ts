@@ -1,14 +1,17 @@
+import { canFor } from "@hr/rules/accounts/access";
 import { sql } from "kysely";
-import type { Member, OrganisationContext } from "../../context/context.ts";
+import type { MemberContext, OrganisationContext } from "../../context/context.ts";
+import { loadPlacement } from "../../context/permissions.ts";
+import { roleGrants } from "../../context/scopes.ts";
 import { anyOf } from "../../database/sql.ts";
-import { selectDelegationsInForce } from "./roster.ts";
+import { selectDelegationsInForce } from "./candidates.ts";
 import type { Round } from "./rounds.ts";
 
 /** A literal, so that a prepared statement can use the index of waiting steps. */
 export const WAITING = sql.lit("waiting" as const);
 
 /**
- * A row for each step and each person whom it is for: its approver or else everyone in HR, and today's delegates
+ * A row for each step and each person whom it is for: its approver or the requester's HR, and today's delegates
  * of those. The requester and whoever raised the amount are never among them, and never act through a delegate.
  */
 export function selectDeciders(context: OrganisationContext) {
@@ -16,17 +19,21 @@ export function selectDeciders(context: OrganisationContext) {
   const inPerson = db.selectFrom("members").select(["id as approverId", "id as memberId"]);
   const byDelegate = selectDelegationsInForce(context).clearSelect().select(["approverId", "delegateId as memberId"]);
 
+  const isTheirHr = roleGrants(context, "approvals.decideAny", { holder: "approver", person: "requester" });
   return db
     .selectFrom("approvalSteps as step")
     .innerJoin("approvalRounds as round", "round.id", "step.roundId")
+    .innerJoin("members as requester", "requester.id", "round.requesterId")
     .innerJoin("members as approver", (join) =>
-      join.on(sql<boolean>`approver.id = step.approver_id or (step.approver_id is null and approver.role = 'hr')`),
+      join.on(sql<boolean>`approver.id = step.approver_id or (step.approver_kind = 'hr' and ${isTheirHr})`),
     )
     .innerJoin(inPerson.unionAll(byDelegate).as("decider"), "decider.approverId", "approver.id")
     .where("approver.active", "=", true)
     .whereRef("approver.id", "!=", "round.requesterId")
     .whereRef("decider.memberId", "!=", "round.requesterId")
-    .where(sql<boolean>`approver.id <> all(round.raiser_ids) and decider.member_id <> all(round.raiser_ids)`);
+    .where(
+      sql<boolean>`approver.id <> all(round.increased_by_ids) and decider.member_id <> all(round.increased_by_ids)`,
+    );
 }
 
 /** The ids of the steps that wait for this person now. */
@@ -50,7 +57,9 @@ export function loadDeciders(
     .execute();
 }
 
-/** HR may decide or reassign any step, whomever it waits for, unless they made the request or raised its amount. */
-export function mayStepIn(member: Member, { requesterId, raiserIds }: Round): boolean {
-  return member.role === "hr" && requesterId !== member.id && !raiserIds.includes(member.id);
+/** HR may decide or reassign any step of their people, unless they made the request or increased its amount. */
+export async function mayStepIn(context: MemberContext, { requesterId, increasedByIds }: Round): Promise<boolean> {
+  const { member } = context;
+  if (requesterId === member.id || increasedByIds.includes(member.id)) return false;
+  return canFor(member, "approvals.decideAny", await loadPlacement(context, requesterId));
 }

@@ -1,7 +1,8 @@
 import { SUBJECTS, type Subject } from "@hr/rules/approvals/subjects";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { requireEmployee } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
+import { inScope } from "../../context/scopes.ts";
 import { anyOf } from "../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { selectStepsWaitingFor, WAITING } from "./deciders.ts";
@@ -24,11 +25,13 @@ function selectInbox(context: MemberContext, scope: InboxScope) {
     .where("round.status", "=", WAITING)
     .where("step.status", "=", WAITING)
     .where("requesterId", "!=", member.id)
-    .where(sql<boolean>`${member.id} <> all(raiser_ids)`);
+    .where(sql<boolean>`${member.id} <> all(increased_by_ids)`);
   const own = selectStepsWaitingFor(context, member.id);
-  return waiting
-    .$if(scope === "me" || member.role !== "hr", (items) => items.where("step.id", "in", own))
-    .$if(scope === "others", (items) => items.where("step.id", "not in", own));
+  if (scope === "me") return waiting.where("step.id", "in", own);
+
+  const isTheirHr = inScope(context, "approvals.decideAny", "round.requesterId");
+  if (scope === "others") return waiting.where(isTheirHr).where("step.id", "not in", own);
+  return waiting.where((eb) => eb.or([isTheirHr, eb("step.id", "in", own)]));
 }
 
 /** The longest wait comes first. */
@@ -36,7 +39,7 @@ export function listInbox(
   context: MemberContext,
   { waitingFor, subject, page }: { waitingFor: InboxScope; subject?: Subject | null; page: PageRequest },
 ): Promise<Page<InboxItem>> {
-  requireEmployee(context.member);
+  requirePermission(context.member, "approvals.takePart");
   const items = selectInbox(context, waitingFor)
     .leftJoin("members as approver", "approver.id", "step.approverId")
     .select(["step.id as stepId", "approverId", "approver.name as approverName"])
@@ -51,7 +54,7 @@ export function countInbox(
   context: MemberContext,
   waitingFor: InboxScope,
 ): Promise<{ subject: Subject; count: number }[]> {
-  requireEmployee(context.member);
+  requirePermission(context.member, "approvals.takePart");
   return selectInbox(context, waitingFor)
     .clearSelect()
     .select(["subject", sql<number>`count(*)`.as("count")])

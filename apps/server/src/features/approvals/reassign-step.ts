@@ -1,31 +1,31 @@
 import type { ReassignmentInput } from "@hr/rules/approvals/decision";
-import { rosterWithout } from "@hr/rules/approvals/route";
+import { candidatesWithout } from "@hr/rules/approvals/route";
 import { nextStepStatus } from "@hr/rules/approvals/step-lifecycle";
 import { APPROVER_KIND_NAMES } from "@hr/rules/approvals/workflow-text";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
-import { notAllowed, requireHr } from "../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import { askApprovers, releaseApprovers } from "./ask-approvers.ts";
+import { loadCandidates, requireApprover } from "./candidates.ts";
 import { mayStepIn } from "./deciders.ts";
-import { loadRoster, requireApprover } from "./roster.ts";
 import { describeRound, lockStep } from "./rounds.ts";
 
 export async function reassignStep(context: MemberContext, { stepId, approverId }: ReassignmentInput): Promise<string> {
   const { db, member, now } = context;
-  requireHr(member);
+  requirePermission(member, "approvals.decideAny");
   const { round, step } = await lockStep(db, stepId);
-  if (!mayStepIn(member, round)) throw notAllowed();
+  if (!(await mayStepIn(context, round))) throw notAllowed();
 
   const status = nextStepStatus(step.status, "reassign");
   if (approverId === round.requesterId) throw new Refusal("APPROVER_IS_REQUESTER", { field: "approverId" });
-  const roster = rosterWithout(await loadRoster(context, [approverId]), round.raiserIds);
-  const approver = requireApprover(roster, approverId, "approverId");
+  const candidates = candidatesWithout(await loadCandidates(context, [approverId]), round.increasedByIds);
+  const approver = requireApprover(candidates, approverId, "approverId");
 
   await releaseApprovers(context, [round]);
   await db
     .updateTable("approvalSteps")
-    .set({ status, approverId, reassignedBy: member.id, reachedAt: now })
+    .set({ status, approverKind: "person", approverId, reassignedBy: member.id, reachedAt: now })
     .where("id", "=", stepId)
     .execute();
   await askApprovers(context, [round]);

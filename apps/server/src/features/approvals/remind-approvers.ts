@@ -1,17 +1,17 @@
 import { countOverdue, reminderPeriod } from "@hr/rules/approvals/reminder";
 import { addDays, type CalendarDate } from "@hr/rules/calendar/dates";
 import { timeAtOffset } from "@hr/rules/calendar/instants";
-import { dateInZone, offsetInZone } from "@hr/rules/calendar/zones";
-import type { WorkCalendar } from "@hr/rules/holidays/work-calendar";
-import { termsOn } from "@hr/rules/people/terms";
+import { dateInZone, datesAt, offsetInZone } from "@hr/rules/calendar/zones";
+import { termsAt } from "@hr/rules/people/terms";
+import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
 import { sql, type NotNull } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { jsonb } from "../../database/sql.ts";
 import { notifyEach } from "../notifications/notify.ts";
+import { selectDelegationsInForce } from "./candidates.ts";
 import { selectDeciders, WAITING } from "./deciders.ts";
 import { overdueNotice } from "./notices.ts";
-import { selectDelegationsInForce } from "./roster.ts";
 
 const REMINDER_TIME = "08:00";
 
@@ -33,7 +33,7 @@ export async function remindApprovers(context: OrganisationContext): Promise<voi
   const calendars = await runtime.effects.loadWorkCalendars(db, [...waiting.keys()], period);
 
   const due = [...calendars].flatMap(([memberId, calendar]) => {
-    const reminder = reminderDue(waiting.get(memberId) ?? [], calendar, { now, today });
+    const reminder = reminderDue(waiting.get(memberId) ?? [], calendar, now);
     return reminder ? [{ ...reminder, memberId }] : [];
   });
   const unsent = await recordAsSent(db, due);
@@ -57,10 +57,9 @@ function loadWaiting(context: OrganisationContext): Promise<{ memberId: string; 
 function reminderDue(
   steps: { reachedAt: Date }[],
   calendar: WorkCalendar,
-  organisation: { now: Date; today: CalendarDate },
+  now: Date,
 ): Omit<Reminder, "memberId"> | null {
-  const { now } = organisation;
-  const { timeZone } = termsOn(calendar.terms, organisation.today);
+  const { timeZone } = termsAt(calendar.terms, datesAt(now));
   if (timeAtOffset(now, offsetInZone(now, timeZone)) < REMINDER_TIME) return null;
 
   const today = dateInZone(now, timeZone);

@@ -1,25 +1,27 @@
-import { approverFor, rosterWithout, type ApproverId } from "@hr/rules/approvals/route";
+import type { Placement } from "@hr/rules/accounts/access";
+import { approverFor, candidatesWithout, isSameApprover, type Approver } from "@hr/rules/approvals/route";
 import { OPEN_STEP_STATUSES } from "@hr/rules/approvals/step-lifecycle";
 import { sql } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
+import { selectPlacements } from "../../context/scopes.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf, jsonb } from "../../database/sql.ts";
 import { askApprovers, releaseApprovers } from "./ask-approvers.ts";
+import { loadCandidates } from "./candidates.ts";
 import { WAITING } from "./deciders.ts";
-import { loadRoster } from "./roster.ts";
-import { selectRounds, type Round } from "./rounds.ts";
+import { APPROVER, approverColumns, selectRounds, type Round } from "./rounds.ts";
 
 /** A round beside one of its undecided steps. */
 interface OpenStep extends Round {
   stepId: string;
-  approverId: ApproverId;
+  approver: Approver;
   reachedAt: Date | null;
 }
 
 export function selectOpenSteps(db: Db) {
   return selectRounds(db)
     .innerJoin("approvalSteps as step", "step.roundId", "round.id")
-    .select(["step.id as stepId", "approverId", "reachedAt"])
+    .select(["step.id as stepId", APPROVER.as("approver"), "reachedAt"])
     .where("round.status", "=", WAITING)
     .where("step.status", "=", anyOf(OPEN_STEP_STATUSES));
 }
@@ -28,16 +30,27 @@ export function selectOpenSteps(db: Db) {
 export async function rerouteSteps(
   context: OrganisationContext,
   steps: OpenStep[],
-  meantFor: (step: OpenStep) => ApproverId,
+  meantFor: (step: OpenStep, requester: Placement) => Approver,
 ): Promise<void> {
-  const namedIds = steps.flatMap((step) => [meantFor(step), step.requesterManagerId]);
-  const roster = await loadRoster(context, namedIds);
-  const moves = steps
-    .map((step) => {
-      const requester = { id: step.requesterId, managerId: step.requesterManagerId };
-      return { ...step, newApproverId: approverFor(meantFor(step), requester, rosterWithout(roster, step.raiserIds)) };
-    })
-    .filter(({ approverId, newApproverId }) => newApproverId !== approverId);
+  const stepsOf = Map.groupBy(steps, ({ requesterId }) => requesterId);
+  const requesters = await selectPlacements(context)
+    .where("id", "=", anyOf([...stepsOf.keys()]))
+    .execute();
+  const wanted = requesters.flatMap((requester) =>
+    (stepsOf.get(requester.id) ?? []).map((step) => ({ step, requester, approver: meantFor(step, requester) })),
+  );
+  const namedIds = wanted.flatMap(({ approver, requester }) => [
+    approverColumns(approver).approverId,
+    requester.managerId,
+  ]);
+  const candidates = await loadCandidates(context, namedIds);
+
+  const moves = wanted
+    .map(({ step, requester, approver }) => ({
+      ...step,
+      next: approverFor(approver, requester, candidatesWithout(candidates, step.increasedByIds)),
+    }))
+    .filter(({ approver, next }) => !isSameApprover(approver, next));
   if (moves.length === 0) return;
 
   const waiting = moves.filter(({ reachedAt }) => reachedAt !== null);
@@ -45,9 +58,11 @@ export async function rerouteSteps(
   // No requester is locked, so a step that was decided or reassigned in the meantime is left as it is.
   await sql`
     update approval_steps
-    set approver_id = "newApproverId", reached_at = case when status = 'waiting' then ${context.now}::timestamptz end
-    from jsonb_to_recordset(${jsonb(moves)}) as move ("stepId" uuid, "approverId" uuid, "newApproverId" uuid)
-    where id = "stepId" and status = ${anyOf(OPEN_STEP_STATUSES)} and approver_id is not distinct from "approverId"
+    set approver_kind = (next ->> 'kind')::approver_kind, approver_id = (next ->> 'id')::uuid,
+      reached_at = case when status = 'waiting' then ${context.now}::timestamptz end
+    from jsonb_to_recordset(${jsonb(moves)}) as move ("stepId" uuid, approver jsonb, next jsonb)
+    where id = "stepId" and status = ${anyOf(OPEN_STEP_STATUSES)}
+      and approver_id is not distinct from (approver ->> 'id')::uuid
   `.execute(context.db);
   await askApprovers(context, waiting);
 }
@@ -55,5 +70,5 @@ export async function rerouteSteps(
 /** Moves on whatever waits for somebody who cannot decide it, now that people, roles or delegates have changed. */
 export async function rerouteStalledSteps(context: OrganisationContext): Promise<void> {
   const waiting = await selectOpenSteps(context.db).where("step.status", "=", WAITING).execute();
-  await rerouteSteps(context, waiting, ({ approverId }) => approverId);
+  await rerouteSteps(context, waiting, ({ approver }) => approver);
 }

@@ -1,10 +1,11 @@
 import { nextRoundStatus, type RoundStatus } from "@hr/rules/approvals/round-lifecycle";
-import type { ApproverId } from "@hr/rules/approvals/route";
+import type { Approver } from "@hr/rules/approvals/route";
 import { OPEN_STEP_STATUSES, type StepStatus } from "@hr/rules/approvals/step-lifecycle";
 import { SUBJECT_NAMES, type Outcome, type Subject } from "@hr/rules/approvals/subjects";
 import type { Period } from "@hr/rules/calendar/dates";
 import type { Translated } from "@hr/rules/language";
 import type { MinorUnits } from "@hr/rules/money/currency";
+import { sql } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
@@ -18,9 +19,9 @@ export interface Round extends Period {
   status: RoundStatus;
   requesterId: string;
   requesterName: string;
-  requesterManagerId: string | null;
+
   /** The HR members whose amendments raised the amount. */
-  raiserIds: string[];
+  increasedByIds: string[];
   submittedAt: Date;
   endedAt: Date | null;
   title: string;
@@ -32,17 +33,24 @@ export interface Round extends Period {
 
 export interface Step {
   id: string;
-  approverId: ApproverId;
+  approver: Approver;
   approverName: string | null;
   status: StepStatus;
+}
+
+/** The approver of the row named `step`. */
+export const APPROVER = sql<Approver>`json_strip_nulls(json_build_object('kind', step.approver_kind, 'id', step.approver_id))`;
+
+export function approverColumns(approver: Approver): { approverKind: Approver["kind"]; approverId: string | null } {
+  return { approverKind: approver.kind, approverId: approver.kind === "person" ? approver.id : null };
 }
 
 export function selectRounds(db: Db) {
   return db
     .selectFrom("approvalRounds as round")
     .innerJoin("members as requester", "requester.id", "round.requesterId")
-    .select(["round.id", "subject", "subjectId", "round.status", "submittedAt", "endedAt", "raiserIds"])
-    .select(["requesterId", "requester.name as requesterName", "requester.managerId as requesterManagerId"])
+    .select(["round.id", "subject", "subjectId", "round.status", "submittedAt", "endedAt", "increasedByIds"])
+    .select(["requesterId", "requester.name as requesterName"])
     .select([
       "round.startDate as start",
       "round.endDate as end",
@@ -58,7 +66,7 @@ export function selectSteps(db: Db) {
   return db
     .selectFrom("approvalSteps as step")
     .leftJoin("members as approver", "approver.id", "step.approverId")
-    .select(["step.id", "step.approverId", "approver.name as approverName", "step.status"])
+    .select(["step.id", APPROVER.as("approver"), "approver.name as approverName", "step.status"])
     .orderBy("position");
 }
 

@@ -4,7 +4,7 @@ import { describeWorkflow } from "@hr/rules/approvals/workflow-text";
 import { DEFAULT_LOCALES, type Translated } from "@hr/rules/language";
 import type { MemberContext } from "../../context/context.ts";
 import { recordAudit } from "../organisation/audit.ts";
-import { loadRoster, requireApprover } from "./roster.ts";
+import { loadCandidates, requireApprover } from "./candidates.ts";
 import { loadStepsFor, requireWorkflowEditor } from "./workflow-queries.ts";
 
 const SUMMARIES = {
@@ -40,9 +40,9 @@ export async function saveWorkflow(context: MemberContext, input: WorkflowInput)
 
 async function requireApprovers(context: MemberContext, { steps }: WorkflowInput): Promise<void> {
   const namedIds = steps.map(({ personId }) => personId);
-  const roster = await loadRoster(context, namedIds);
+  const candidates = await loadCandidates(context, namedIds);
   for (const [index, id] of namedIds.entries()) {
-    if (id) requireApprover(roster, id, `steps[${index}].personId`);
+    if (id) requireApprover(candidates, id, `steps[${index}].personId`);
   }
 }
 

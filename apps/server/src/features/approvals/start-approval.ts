@@ -1,12 +1,14 @@
-import { rosterWithout, routeOf } from "@hr/rules/approvals/route";
+import { candidatesWithout, routeOf } from "@hr/rules/approvals/route";
 import type { Subject } from "@hr/rules/approvals/subjects";
 import type { Period } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import type { MemberContext } from "../../context/context.ts";
+import { loadPlacement } from "../../context/permissions.ts";
 import type { ApprovalRounds } from "../../database/tables.generated.ts";
 import { askApprovers } from "./ask-approvers.ts";
-import { loadRoster } from "./roster.ts";
-import { loadRequester, loadStepsFor } from "./workflow-queries.ts";
+import { loadCandidates } from "./candidates.ts";
+import { approverColumns } from "./rounds.ts";
+import { loadStepsFor } from "./workflow-queries.ts";
 
 /** A record that asks for approval, and what its line in the inbox shows. */
 export interface Submission {
@@ -42,28 +44,28 @@ export function inboxLineOf({ period, title = "", amount, minutes, days, warning
 export async function startApproval(
   context: MemberContext,
   submission: Submission,
-  raiserIds: string[] = [],
+  increasedByIds: string[] = [],
 ): Promise<void> {
-  const { db, member, now } = context;
+  const { db, now } = context;
   const { subject, id, requesterId, amount = 0 } = submission;
 
-  const requester = requesterId === member.id ? member : await loadRequester(db, requesterId);
+  const requester = await loadPlacement(context, requesterId);
   const steps = await loadStepsFor(db, subject, requester);
-  const roster = await loadRoster(context, [requester.managerId, ...steps.map(({ personId }) => personId)]);
-  const route = routeOf(steps, { requester, amount }, rosterWithout(roster, raiserIds));
+  const candidates = await loadCandidates(context, [requester.managerId, ...steps.map(({ personId }) => personId)]);
+  const route = routeOf(steps, { requester, amount }, candidatesWithout(candidates, increasedByIds));
 
   const round = await db
     .insertInto("approvalRounds")
-    .values({ subject, subjectId: id, requesterId, raiserIds, submittedAt: now, ...inboxLineOf(submission) })
+    .values({ subject, subjectId: id, requesterId, increasedByIds, submittedAt: now, ...inboxLineOf(submission) })
     .returning(["id", "subject", "subjectId", "requesterId"])
     .executeTakeFirstOrThrow();
   await db
     .insertInto("approvalSteps")
     .values(
-      route.map((approverId, index) => ({
+      route.map((approver, index) => ({
         roundId: round.id,
         position: index + 1,
-        approverId,
+        ...approverColumns(approver),
         status: index === 0 ? "waiting" : "upcoming",
         reachedAt: index === 0 ? now : null,
       })),

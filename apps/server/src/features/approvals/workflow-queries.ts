@@ -1,9 +1,8 @@
-import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
-import type { Requester } from "@hr/rules/approvals/route";
+import type { Placement } from "@hr/rules/accounts/access";
 import { SUBJECTS, type Subject } from "@hr/rules/approvals/subjects";
 import type { WorkflowScope, WorkflowStep } from "@hr/rules/approvals/workflow";
 import type { Member, MemberContext } from "../../context/context.ts";
-import { notAllowed, requireHr, requireRole } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 
 interface StoredStep extends WorkflowStep {
@@ -32,30 +31,22 @@ function selectWorkflowSteps(db: Db, teamManagerId: string | null) {
 export function loadStepsFor(
   db: Db,
   subject: Subject,
-  { managerId }: Pick<Requester, "managerId">,
+  { managerId }: Pick<Placement, "managerId">,
 ): Promise<StoredStep[]> {
   return selectWorkflowSteps(db, managerId).where("subject", "=", subject).execute();
 }
 
-export function loadRequester(db: Db, id: string): Promise<Requester & { name: string }> {
-  return db
-    .selectFrom("members")
-    .select(["id", "name", "managerId"])
-    .where("id", "=", id)
-    .executeTakeFirstOrThrow(notAllowed);
-}
-
 /** Refuses unless the member may edit this scope's steps. Gives their `teamManagerId`. */
 export function requireWorkflowEditor(member: Member, scope: WorkflowScope): string | null {
-  requireRole(member, MANAGING_ROLES);
+  requirePermission(member, "team.lead");
   if (scope === "team") return member.id;
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   return null;
 }
 
 /** The organisation's steps for each subject, and those that the member has added for their own team. */
 export async function listWorkflows({ db, member }: MemberContext): Promise<Workflow[]> {
-  requireRole(member, MANAGING_ROLES);
+  requirePermission(member, "team.lead");
   const steps = await selectWorkflowSteps(db, member.id).execute();
   return SUBJECTS.map((subject) => ({
     subject,

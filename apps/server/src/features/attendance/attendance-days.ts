@@ -1,16 +1,15 @@
 import { attendanceDays } from "@hr/rules/attendance/attendance-days";
-import { personFacts, type AttendanceFacts, type PunchNumbers } from "@hr/rules/attendance/attendance-facts";
 import type { DayLeave } from "@hr/rules/attendance/day-facts";
 import type { AttendanceDay } from "@hr/rules/attendance/work-day";
 import { datesOf, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
-import { dateInZone } from "@hr/rules/calendar/zones";
-import type { Packed } from "@hr/rules/packed";
-import { termsOn } from "@hr/rules/people/terms";
+import { datesAt } from "@hr/rules/calendar/zones";
+import { termsAt } from "@hr/rules/people/terms";
 import { sql } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
-import { loadWorkCalendars } from "../holidays/work-calendars.ts";
+import { loadWorkCalendars } from "../schedules/work-calendars.ts";
+import { personFacts, type AttendanceFacts } from "./attendance-facts.ts";
 import { loadFormerRules } from "./former-rules.ts";
 import { loadAttendanceRules } from "./settings-queries.ts";
 
@@ -33,31 +32,25 @@ export async function loadAttendanceFacts(
   memberIds: string[],
   period: Period,
 ): Promise<AttendanceFacts> {
-  const { db, now, organisation } = context;
+  const { db, now } = context;
   const rules = await loadAttendanceRules(context);
   const formerRules = await loadFormerRules(db, period);
   const calendars = await loadWorkCalendars(db, memberIds, period);
   const addedOn = await loadDatesAdded(db, memberIds);
-  const punches = await loadPackedPunches(db, memberIds, period);
+  const punches = await loadPunchesJson(db, memberIds, period);
   const leave = byMember(await loadApprovedLeave(db, memberIds, period));
   const trips = byMember(await loadApprovedTrips(db, memberIds, period));
   const smartWorking = byMember(await loadSmartWorkingDays(db, memberIds, period));
 
-  // Reading a zone is slow, and thousands of people share a few.
-  const dates = new Map<string, CalendarDate>();
-  function todayIn(timeZone: string): CalendarDate {
-    const today = dates.get(timeZone) ?? dateInZone(now, timeZone);
-    dates.set(timeZone, today);
-    return today;
-  }
+  const todayIn = datesAt(now);
 
   const people: AttendanceFacts["people"] = new Map();
   for (const [memberId, calendar] of calendars) {
     people.set(memberId, {
       calendar,
-      addedOn: addedOn.get(memberId) ?? calendar.hireDate,
-      today: todayIn(termsOn(calendar.terms, todayIn(organisation.timeZone)).timeZone),
-      punches: punches.get(memberId) ?? "[]",
+      addedOn: addedOn.get(memberId) ?? period.start,
+      today: todayIn(termsAt(calendar.terms, todayIn).timeZone),
+      punchesJson: punches.get(memberId) ?? "[]",
       leave: Map.groupBy(leave.get(memberId) ?? [], ({ date }) => date),
       trips: trips.get(memberId) ?? [],
       smartWorking: new Set(smartWorking.get(memberId)?.map(({ date }) => date)),
@@ -75,12 +68,8 @@ async function loadDatesAdded(db: Db, memberIds: string[]): Promise<Map<string, 
   return new Map(members.map(({ id, addedOn }) => [id, addedOn]));
 }
 
-async function loadPackedPunches(
-  db: Db,
-  memberIds: string[],
-  { start, end }: Period,
-): Promise<Map<string, Packed<PunchNumbers[]>>> {
-  const { rows } = await sql<{ id: string; punches: Packed<PunchNumbers[]> }>`
+async function loadPunchesJson(db: Db, memberIds: string[], { start, end }: Period): Promise<Map<string, string>> {
+  const { rows } = await sql<{ id: string; punches: string }>`
     select person.id, to_json(array(
       select array[work_date - ${start}::date, (kind = 'in')::int, (date_part('epoch', at) * 1000)::bigint, offset_minutes]
       from punches

@@ -60,7 +60,7 @@ builder.mutationFields((t) => ({
     },
     resolve: (_, { write, ...tap }, request) =>
       asQueuedWrite(request, write, (context) =>
-        recordPunch(context, { ...tap, id: write.id, source: context.client }),
+        recordPunch(context, { ...tap, id: write.id, source: context.caller.client }),
       ),
   }),
   declareSmartWorking: t.boolean({

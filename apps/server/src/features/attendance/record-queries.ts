@@ -6,10 +6,10 @@ import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { loadAttendanceDays } from "./attendance-days.ts";
-import { loadPersonInSight, type Person } from "./people-in-sight.ts";
 import { loadPunches, type PunchRecord } from "./punches.ts";
 import { selectRequests, type AttendanceRequest } from "./requests.ts";
 import { loadSmartWorkingBalance } from "./smart-working/queries.ts";
+import { loadVisiblePerson, type Person } from "./visible-people.ts";
 
 /** A day with its history: its punches in every state, and its requests. */
 interface DayRecord extends AttendanceDay {
@@ -45,7 +45,7 @@ export async function loadDayRecord(
 
 async function loadPersonRecord(context: MemberContext, memberId: string, period: Period): Promise<PersonRecord> {
   const { db } = context;
-  const person = await loadPersonInSight(context, memberId);
+  const person = await loadVisiblePerson(context, memberId);
   const days = (await loadAttendanceDays(context, [memberId], period)).get(memberId) ?? [];
   const punches = await loadPunches(db, memberId, period);
   const requests = await loadRequests(db, memberId, period);

@@ -1,7 +1,7 @@
 import { countsIfApproved, isRecorded } from "@hr/rules/attendance/stored-punch";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
-import { requireSightOfRequest } from "../approvals/sight.ts";
+import { requireViewOfRequest } from "../approvals/require-view.ts";
 import { loadPunchesOfDay, type PunchRecord } from "./punches.ts";
 import { selectRequests, type AttendanceRequest } from "./requests.ts";
 
@@ -21,7 +21,7 @@ export async function loadRequestDetail(context: MemberContext, id: string): Pro
     .select(["raiser.name as raisedByName", "punchIdsBefore", "punchIdsAfter"])
     .where("request.id", "=", id)
     .executeTakeFirstOrThrow(notAllowed);
-  await requireSightOfRequest(context, request);
+  await requireViewOfRequest(context, "attendance", request);
 
   const punches = await loadPunchesOfDay(db, request);
   if (request.status === "submitted") {

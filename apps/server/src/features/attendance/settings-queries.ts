@@ -1,7 +1,7 @@
 import type { AttendanceRules } from "@hr/rules/attendance/day-facts";
 import { DEFAULT_SETTINGS, type AttendanceSettings } from "@hr/rules/attendance/settings";
 import type { MemberContext, OrganisationContext } from "../../context/context.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 
 interface SettingsAndFlags extends AttendanceSettings {
@@ -25,7 +25,7 @@ export async function loadSettings(db: Db): Promise<SettingsAndFlags> {
 }
 
 export function loadSettingsToEdit({ db, member }: MemberContext): Promise<AttendanceSettings> {
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   return loadSettings(db);
 }
 

@@ -1,16 +1,15 @@
-import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import { dayFactsOf } from "@hr/rules/attendance/attendance-days";
-import { personFacts } from "@hr/rules/attendance/attendance-facts";
 import { PRESENCES, whereaboutsOf, type Presence, type Whereabouts } from "@hr/rules/attendance/presence";
 import { totalsOf, type AttendanceTotals } from "@hr/rules/attendance/totals";
 import { addDays, periodOfMonth, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { MemberContext } from "../../context/context.ts";
-import { requireRole } from "../../context/permissions.ts";
+import { requirePermissionForOthers } from "../../context/permissions.ts";
 import { anyOf } from "../../database/sql.ts";
 import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { loadAttendanceDays, loadAttendanceFacts } from "./attendance-days.ts";
-import { selectEmployedInSight, type Person } from "./people-in-sight.ts";
+import { personFacts } from "./attendance-facts.ts";
+import { selectVisibleEmployees, type Person } from "./visible-people.ts";
 
 interface TeamFilter {
   search: string;
@@ -18,8 +17,8 @@ interface TeamFilter {
 }
 
 function selectTeam(context: MemberContext, period: Period, search: string) {
-  requireRole(context.member, MANAGING_ROLES);
-  return selectEmployedInSight(context, period)
+  requirePermissionForOthers(context.member, "attendance.view");
+  return selectVisibleEmployees(context, period)
     .where("name", "ilike", containing(search))
     .orderBy("name")
     .orderBy("id");

@@ -1,7 +1,7 @@
 import type { Policy } from "@hr/rules/expenses/policy";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 
@@ -29,7 +29,7 @@ export function loadPoliciesOf(db: Db, memberId: string): Promise<NamedPolicy[]>
 }
 
 export function listPolicies({ db, member }: MemberContext, page: PageRequest): Promise<Page<NamedPolicy>> {
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   return loadPage(
     selectPolicies(db).orderBy(sql`profiles.name nulls first, category.name nulls first, policy.id`),
     page,

@@ -2,7 +2,7 @@ import { periodOfYear, type CalendarDate } from "@hr/rules/calendar/dates";
 import type { HolidayKind } from "@hr/rules/holidays/inputs";
 import type { SiteHoliday } from "@hr/rules/holidays/site-holidays";
 import type { MemberContext } from "../../context/context.ts";
-import { notAllowed, requireHr } from "../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { bundledRegions, type HolidayRegion } from "./bundled-holidays.ts";
 import { loadSiteHolidays } from "./site-holidays.ts";
 
@@ -23,7 +23,7 @@ interface HolidayYear {
 }
 
 export function loadHoliday({ db, member }: MemberContext, id: string): Promise<Holiday> {
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   return db
     .selectFrom("holidays")
     .leftJoin("sites", "sites.id", "holidays.siteId")
@@ -37,7 +37,7 @@ export async function loadHolidayYear(
   siteId: string,
   year: number,
 ): Promise<HolidayYear> {
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   const { country, region } = await db
     .selectFrom("holidayImports")
     .select(["country", "region"])
@@ -49,6 +49,6 @@ export async function loadHolidayYear(
 }
 
 export function listHolidayRegions({ member }: MemberContext, country: string): Promise<HolidayRegion[]> {
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   return bundledRegions(country, member.language);
 }

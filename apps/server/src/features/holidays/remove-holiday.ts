@@ -1,10 +1,10 @@
 import type { MemberContext } from "../../context/context.ts";
-import { notAllowed, requireHr } from "../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import { enteredHolidayChanged } from "./holidays-changed.ts";
 
 export async function removeHoliday(context: MemberContext, id: string): Promise<string> {
-  requireHr(context.member);
+  requirePermission(context.member, "organisation.manage");
   const holiday = await context.db
     .deleteFrom("holidays")
     .where("id", "=", id)

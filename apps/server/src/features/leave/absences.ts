@@ -2,8 +2,8 @@ import type { Period } from "@hr/rules/calendar/dates";
 import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import type { LeaveSpan } from "@hr/rules/leave/span";
 import { sql, type RawBuilder } from "kysely";
-import type { Member } from "../../context/context.ts";
-import { visibleTo } from "../../context/permissions.ts";
+import type { MemberContext } from "../../context/context.ts";
+import { inScope } from "../../context/scopes.ts";
 import type { Db } from "../../database/database.ts";
 
 /** Leave or a trip. Why someone is away is empty for those who may not see their records. */
@@ -62,21 +62,23 @@ function selectAbsences(db: Db, { start, end }: Period) {
 }
 
 /** Colleagues learn of leave only once it is approved. */
-export function selectAbsencesSeenBy(db: Db, viewer: Member, period: Period) {
-  return selectAbsences(db, period).where((eb) => eb.or([eb("pending", "=", false), visibleTo(viewer, "members.id")]));
+export function selectVisibleAbsences(context: MemberContext, period: Period) {
+  return selectAbsences(context.db, period).where((eb) =>
+    eb.or([eb("pending", "=", false), inScope(context, "leave.view", "members.id")]),
+  );
 }
 
-/** Everyone who is away in the period, by name. A reason that the viewer may not see never leaves the database. */
-export function selectAbsentPeople(db: Db, viewer: Member, period: Period) {
+/** Everyone who is away in the period, by name. A reason that the member may not see never leaves the database. */
+export function selectAbsentPeople(context: MemberContext, period: Period) {
   const absences = sql<Absence[]>`jsonb_agg(
     jsonb_build_object(
       'start', start_date, 'end', end_date, 'halfStart', half_start, 'halfEnd', half_end,
       'startTime', start_time, 'endTime', end_time, 'pending', pending,
       'leaveId', null, 'categoryName', null, 'destination', null
-    ) || case when ${visibleTo(viewer, "members.id")} then reason else '{}' end
+    ) || case when ${inScope(context, "leave.view", "members.id")} then reason else '{}' end
     order by start_date, half_start, start_time
   )`;
-  return selectAbsencesSeenBy(db, viewer, period)
+  return selectVisibleAbsences(context, period)
     .select(["members.id", "members.name", absences.as("absences")])
     .groupBy("members.id")
     .orderBy("members.name")
@@ -93,8 +95,8 @@ function isTeammateOf({ memberId, managerId }: Requester): RawBuilder<boolean> {
 }
 
 /** Those with the same manager as the requester who are away in the period too. */
-export function loadClashes(db: Db, viewer: Member, requester: Requester, period: Period): Promise<AbsentPerson[]> {
-  return selectAbsentPeople(db, viewer, period).where(isTeammateOf(requester)).limit(MAX_CLASHES_SHOWN).execute();
+export function loadClashes(context: MemberContext, requester: Requester, period: Period): Promise<AbsentPerson[]> {
+  return selectAbsentPeople(context, period).where(isTeammateOf(requester)).limit(MAX_CLASHES_SHOWN).execute();
 }
 
 export async function countClashes(db: Db, requester: Requester, period: Period): Promise<number> {

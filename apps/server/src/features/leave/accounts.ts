@@ -7,6 +7,7 @@ import { lockMember } from "../../context/lock-member.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
+import { EMPLOYMENTS } from "../people/employments.ts";
 import { loadCategory } from "./category-queries.ts";
 
 export interface MemberAccount extends LeaveAccount {
@@ -15,7 +16,7 @@ export interface MemberAccount extends LeaveAccount {
   managerId: string | null;
 }
 
-/** Each person's account in each category, in one query. Payroll consultants have none. */
+/** Each person's account in each category, in one query. Only those who are employed have any. */
 export async function loadAccounts(
   db: Db,
   memberIds: string[],
@@ -24,7 +25,7 @@ export async function loadAccounts(
   const rows = await db
     .selectFrom(["members", "absenceCategories as category"])
     .select(["members.id as memberId", "members.name as memberName", "managerId", "category.id as categoryId"])
-    .select(["addedOn", "hireDate", "leavingDate"])
+    .select(["addedOn", EMPLOYMENTS.as("employments")])
     .select((eb) => [
       jsonArrayFrom(
         eb
@@ -58,7 +59,7 @@ export async function loadAccounts(
       ).as("booked"),
     ])
     .where("members.id", "=", anyOf(memberIds))
-    .where("role", "!=", "payroll")
+    .where("employed", "=", true)
     .where("category.id", "=", anyOf(categories.map(({ id }) => id)))
     .execute();
 

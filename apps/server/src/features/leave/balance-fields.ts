@@ -9,7 +9,7 @@ import { addImportMutation } from "../../imports/fields.ts";
 import { adjustLeaveBalance } from "./adjust-balance.ts";
 import { listTeamBalances, loadBalances, loadLedger } from "./balances.ts";
 import { BalancePolicyType, LeaveUnitType } from "./category-fields.ts";
-import { importOpeningBalances } from "./import-opening-balances.ts";
+import { openingBalancesImport } from "./import-opening-balances.ts";
 import { setLeaveAllowance } from "./set-allowance.ts";
 
 const LedgerLineKindType = builder.enumType("LedgerLineKind", { values: LINE_KINDS });
@@ -119,4 +119,4 @@ builder.mutationFields((t) => ({
   }),
 }));
 
-addImportMutation("importOpeningBalances", importOpeningBalances);
+addImportMutation("importOpeningBalances", openingBalancesImport);

@@ -1,13 +1,12 @@
-import { EMPLOYEE_ROLES, MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import { yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
-import { dateInZone } from "@hr/rules/calendar/zones";
+import { datesAt } from "@hr/rules/calendar/zones";
 import { firstYearOf, personalAllowanceIn } from "@hr/rules/leave/account";
 import type { LeaveUnit } from "@hr/rules/leave/amounts";
 import { balanceOn, statementOf, type Balance, type StatementLine } from "@hr/rules/leave/balance";
 import { policyIn, type BalancePolicy } from "@hr/rules/leave/category";
-import { termsOn } from "@hr/rules/people/terms";
+import { termsAt } from "@hr/rules/people/terms";
 import type { MemberContext } from "../../context/context.ts";
-import { notAllowed, requireRole, requireSightOf } from "../../context/permissions.ts";
+import { notAllowed, requirePermissionFor, requirePermissionForOthers } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
 import type { Page, PageRequest } from "../../graphql/paging.ts";
 import { listDirectory } from "../people/queries.ts";
@@ -40,7 +39,7 @@ interface LeaveLedger {
 /** Today's balance in each category that keeps one. */
 export async function loadBalances(context: MemberContext, memberId: string): Promise<PersonBalances> {
   const { db } = context;
-  await requireSightOf(context, memberId);
+  await requirePermissionFor(context, "leave.view", memberId);
   const person = await db
     .selectFrom("members")
     .select(["id", "name"])
@@ -54,20 +53,20 @@ export async function listTeamBalances(
   context: MemberContext,
   filter: { search: string; page: PageRequest },
 ): Promise<Page<PersonBalances>> {
-  const { db, member, now, organisation } = context;
-  requireRole(member, MANAGING_ROLES);
-  const people = await listDirectory(context, { ...filter, roles: [...EMPLOYEE_ROLES], inSight: true });
+  const { db, member, now } = context;
+  requirePermissionForOthers(member, "leave.view");
+  const people = await listDirectory(context, { ...filter, inSight: true });
   const memberIds = people.items.map(({ id }) => id);
   const accounts = Map.groupBy(
     await loadAccounts(db, memberIds, await loadBalanceCategories(db)),
     ({ memberId }) => memberId,
   );
   const terms = await loadTerms(db, memberIds);
-  const today = dateInZone(now, organisation.timeZone);
+  const todayIn = datesAt(now);
 
   const items = people.items.map((person) => {
-    const { timeZone } = termsOn(terms.get(person.id) ?? [], today);
-    return { ...person, balances: balancesOn(accounts.get(person.id) ?? [], dateInZone(now, timeZone)) };
+    const { timeZone } = termsAt(terms.get(person.id) ?? [], todayIn);
+    return { ...person, balances: balancesOn(accounts.get(person.id) ?? [], todayIn(timeZone)) };
   });
   return { ...people, items };
 }
@@ -78,7 +77,7 @@ export async function loadLedger(
   wanted: { categoryId: string; year?: number | null },
 ): Promise<LeaveLedger> {
   const { db } = context;
-  await requireSightOf(context, memberId);
+  await requirePermissionFor(context, "leave.view", memberId);
   const account = await loadAccount(db, memberId, await loadCategory(db, wanted.categoryId));
   const today = await loadToday(context, memberId);
   const year = wanted.year ?? yearOf(today);

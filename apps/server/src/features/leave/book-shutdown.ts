@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { canAtSite } from "@hr/rules/accounts/access";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { AbsenceCategory } from "@hr/rules/leave/category";
 import { checkSpan } from "@hr/rules/leave/check-request";
@@ -10,11 +11,11 @@ import { checkLength, wholeDays } from "@hr/rules/leave/span";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { lockMembers } from "../../context/lock-member.ts";
-import { notAllowed, requireHr } from "../../context/permissions.ts";
+import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { periodInWords } from "../../in-words.ts";
-import { loadWorkCalendars } from "../holidays/work-calendars.ts";
 import { recordAudit } from "../organisation/audit.ts";
+import { loadWorkCalendars } from "../schedules/work-calendars.ts";
 import { loadAccounts, type MemberAccount } from "./accounts.ts";
 import { loadCategory } from "./category-queries.ts";
 import { insertLeave, loadBookedLeave, type NewLeave } from "./leave-records.ts";
@@ -33,7 +34,7 @@ interface PersonalPlan {
 
 export async function bookShutdown(context: MemberContext, input: ShutdownInput): Promise<BookedShutdown> {
   const { db, member, now } = context;
-  requireHr(member);
+  if (!canAtSite(member, "leave.manage", input.siteId)) throw notAllowed();
   const site = await db
     .selectFrom("sites")
     .select(["name", "timeZone"])

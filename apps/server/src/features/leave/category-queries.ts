@@ -3,7 +3,7 @@ import { dateInZone } from "@hr/rules/calendar/zones";
 import { policyIn, type AbsenceCategory, type BalancePolicy, type DatedPolicy } from "@hr/rules/leave/category";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { notAllowed, requireEmployee } from "../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 
 /** A category with the policy of the current year. */
@@ -30,7 +30,7 @@ export function loadBalanceCategories(db: Db): Promise<AbsenceCategory[]> {
 }
 
 export async function listCategories(context: MemberContext, includeArchived: boolean): Promise<CurrentCategory[]> {
-  requireEmployee(context.member);
+  requirePermission(context.member, "leave.request");
   const categories = await selectCategories(context.db)
     .$if(!includeArchived, (inUse) => inUse.where("active", "=", true))
     .execute();
@@ -38,7 +38,7 @@ export async function listCategories(context: MemberContext, includeArchived: bo
 }
 
 export async function showCategory(context: MemberContext, id: string): Promise<CurrentCategory> {
-  requireEmployee(context.member);
+  requirePermission(context.member, "leave.request");
   return asCurrent(context, await loadCategory(context.db, id));
 }
 

@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from "node:util";
 import { monthOf, type CalendarMonth } from "@hr/rules/calendar/dates";
-import type { WorkCalendar } from "@hr/rules/holidays/work-calendar";
 import { countLeaveDays, type LeaveDay } from "@hr/rules/leave/count-days";
 import { periodAround } from "@hr/rules/leave/span";
+import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { lockMembers } from "../../context/lock-member.ts";
-import { loadWorkCalendars } from "../holidays/work-calendars.ts";
+import { loadWorkCalendars } from "../schedules/work-calendars.ts";
 import { replaceDays, selectBookedLeave, type Leave } from "./leave-records.ts";
 import { notifyOfLeave } from "./notices.ts";
 

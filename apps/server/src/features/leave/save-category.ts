@@ -3,7 +3,7 @@ import { dateInZone } from "@hr/rules/calendar/zones";
 import { policyIn, withPolicy, type AbsenceCategoryInput } from "@hr/rules/leave/category";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
-import { notAllowed, requireHr } from "../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { jsonb, refuseBreachOf } from "../../database/sql.ts";
 import { auditCategory } from "./audit-category.ts";
@@ -16,7 +16,7 @@ const MAX_CATEGORIES = 200;
 export async function saveAbsenceCategory(context: MemberContext, input: AbsenceCategoryInput): Promise<string> {
   const { db, member, now, organisation } = context;
   const { id, policy, ...settings } = input;
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
 
   const categories = await selectCategories(db).execute();
   const before = categories.find((category) => category.id === id);

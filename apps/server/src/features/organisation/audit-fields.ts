@@ -15,6 +15,7 @@ const AuditEntryType = builder.simpleObject("AuditEntry", {
     id: t.string(),
     at: t.field({ type: "Instant" }),
     actorName: t.string(),
+    callerName: t.string({ description: "The device that acted for them. Empty if it is unknown, or was the server." }),
     summary: t.string(),
     changes: t.field({ type: [AuditChangeType] }),
   }),

@@ -2,7 +2,7 @@ import type { Translated } from "@hr/rules/language";
 import type { AuditTopic } from "@hr/rules/organisation/inputs";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import { anyOf } from "../../database/sql.ts";
 import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { auditText } from "./audit-text.ts";
@@ -12,6 +12,7 @@ interface ShownEntry {
   id: string;
   at: Date;
   actorName: string;
+  callerName: string;
   summary: string;
   changes: { label: string; before: string | null; after: string | null }[];
 }
@@ -21,13 +22,13 @@ export async function listAuditEntries(
   { db, member }: MemberContext,
   { topics, search, page }: { topics: AuditTopic[]; search: string; page: PageRequest },
 ): Promise<Page<ShownEntry>> {
-  requireHr(member);
+  requirePermission(member, "audit.view");
   const { language } = member;
   const text = containing(search);
   const query = db
     .selectFrom("auditEntries")
     .innerJoin("members", "members.id", "auditEntries.actorId")
-    .select(["auditEntries.id", "at", "members.name as actorName"])
+    .select(["auditEntries.id", "at", "members.name as actorName", "callerName"])
     .select([sql<Translated>`summary`.as("summary"), sql<AuditChange[]>`changes`.as("changes")])
     .where("topic", "=", anyOf(topics))
     .where((eb) => eb("members.name", "ilike", text).or(sql`summary ->> ${language}`, "ilike", text))

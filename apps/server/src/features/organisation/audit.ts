@@ -30,9 +30,11 @@ export function recordAudit(context: MemberContext, entry: AuditEntry): Promise<
   return recordAudits(context, [entry]);
 }
 
-export async function recordAudits({ db, member, now }: MemberContext, entries: AuditEntry[]): Promise<void> {
+export async function recordAudits({ db, caller, member, now }: MemberContext, entries: AuditEntry[]): Promise<void> {
   const rows = entries.map(({ topic, memberId = null, summary, changes = [] }) => ({
     actorId: member.id,
+    callerKind: caller.kind,
+    callerName: caller.name,
     memberId,
     at: now,
     topic,

@@ -2,7 +2,7 @@ import { dateInZone } from "@hr/rules/calendar/zones";
 import type { NewOrganisationInput } from "@hr/rules/organisation/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
-import { enterOrganisation } from "../../context/context.ts";
+import { enterOrganisation, SERVER } from "../../context/context.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import type { Runtime } from "../../services.ts";
 import { mayCreateOrganisation } from "../accounts/memberships.ts";
@@ -31,7 +31,7 @@ export function createOrganisation(
 
     const now = runtime.clock();
     const today = dateInZone(now, timeZone);
-    const hireDate = founderHireDate ?? today;
+
     await db.insertInto("organisationFlags").defaultValues().execute();
     await db
       .insertInto("sites")
@@ -40,10 +40,13 @@ export function createOrganisation(
       .catch(refuseBreachOf("sites_name", new Refusal("SITE_NAMES_ALIKE")));
     const member = await db
       .insertInto("members")
-      .values({ accountId, email, name: founderName, role: "hr", language, addedOn: today, hireDate })
+      .values({ accountId, email, name: founderName, role: "hr", language, addedOn: today })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await runtime.effects.organisationCreated({ db, now, organisation, member, runtime });
+    await runtime.effects.organisationCreated(
+      { db, now, caller: SERVER, organisation, member, runtime },
+      founderHireDate ?? today,
+    );
     return { orgId: organisation.id, memberId: member.id };
   });
 }

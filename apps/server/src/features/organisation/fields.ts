@@ -13,8 +13,8 @@ import { handOver, sessionOf } from "../accounts/hand-over.ts";
 import { renewSession } from "../accounts/sessions.ts";
 import { SignedInType } from "../accounts/types.ts";
 import { createOrganisation } from "./create-organisation.ts";
-import { importCustomers } from "./import-customers.ts";
-import { importProjects } from "./import-projects.ts";
+import { customersImport } from "./import-customers.ts";
+import { projectsImport } from "./import-projects.ts";
 import { listRegions } from "./regions.ts";
 import { saveOrganisation } from "./save-organisation.ts";
 import { loadSettings } from "./settings.ts";
@@ -107,5 +107,5 @@ builder.mutationField("createOrganisation", (t) =>
   }),
 );
 
-addImportMutation("importCustomers", importCustomers);
-addImportMutation("importProjects", importProjects);
+addImportMutation("importCustomers", customersImport);
+addImportMutation("importProjects", projectsImport);

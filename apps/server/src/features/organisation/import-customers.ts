@@ -3,20 +3,19 @@ import { foldName } from "@hr/rules/imports/cells";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { CUSTOMERS_LAYOUT } from "@hr/rules/organisation/import-layouts";
 import { namedRecordInput } from "@hr/rules/organisation/inputs";
-import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
-import { requireHr } from "../../context/permissions.ts";
 import { batchesOf } from "../../database/batches.ts";
 import { defineImport } from "../../imports/define-import.ts";
 import { refuseRepeats } from "../../imports/refuse-repeats.ts";
-import { runImport, type ImportReport, type ImportRequest } from "../../imports/run-import.ts";
 import { changesOf } from "./audit.ts";
 import { auditImport, isTouched, previewItem } from "./imported-record.ts";
 import { NAMED_RECORD_LABELS, NOUNS } from "./labels.ts";
 
 const customerRow = namedRecordInput.partial({ active: true });
 
-const customersImport = defineImport({
+/** A customer is known by name, so a second run adds nothing. */
+export const customersImport = defineImport({
+  permission: "organisation.manage",
   layout: CUSTOMERS_LAYOUT,
   readRow: (row) =>
     parseInput(customerRow, { name: row.text("name"), active: row.has("active") ? row.yesNo("active") : undefined }),
@@ -52,9 +51,3 @@ const customersImport = defineImport({
     };
   },
 });
-
-/** A customer is known by name, so a second run adds nothing. */
-export function importCustomers(context: MemberContext, request: ImportRequest): Promise<ImportReport> {
-  requireHr(context.member);
-  return runImport(context, customersImport, request);
-}

@@ -4,14 +4,11 @@ import { nameField } from "@hr/rules/input/fields";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { PROJECTS_LAYOUT } from "@hr/rules/organisation/import-layouts";
 import { projectInput } from "@hr/rules/organisation/inputs";
-import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
-import { requireHr } from "../../context/permissions.ts";
 import { batchesOf } from "../../database/batches.ts";
 import type { Db } from "../../database/database.ts";
 import { defineImport } from "../../imports/define-import.ts";
 import { refuseRepeats } from "../../imports/refuse-repeats.ts";
-import { runImport, type ImportReport, type ImportRequest } from "../../imports/run-import.ts";
 import { changesOf } from "./audit.ts";
 import { auditImport, isTouched, previewItem } from "./imported-record.ts";
 import { NOUNS, PROJECT_LABELS } from "./labels.ts";
@@ -20,7 +17,9 @@ import { selectProjects, type Project } from "./project-queries.ts";
 
 const projectRow = projectInput.partial({ active: true }).extend({ customerName: nameField.optional() });
 
-const projectsImport = defineImport({
+/** A project is known by its code, so a second run adds nothing. An empty cell leaves what is stored. */
+export const projectsImport = defineImport({
+  permission: "organisation.manage",
   layout: PROJECTS_LAYOUT,
   readRow: (row) =>
     parseInput(projectRow, {
@@ -63,12 +62,6 @@ const projectsImport = defineImport({
     };
   },
 });
-
-/** A project is known by its code, so a second run adds nothing. An empty cell leaves what is stored. */
-export function importProjects(context: MemberContext, request: ImportRequest): Promise<ImportReport> {
-  requireHr(context.member);
-  return runImport(context, projectsImport, request);
-}
 
 async function writeProjects(db: Db, projects: Project[]): Promise<void> {
   await db

@@ -2,7 +2,7 @@ import type { SiteInput } from "@hr/rules/organisation/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import { announceChange } from "../../live/announce.ts";
@@ -13,7 +13,7 @@ import { loadSite, loadStaffIds } from "./site-queries.ts";
 
 export async function saveSite(context: MemberContext, { id, ...site }: SiteInput): Promise<string> {
   const { db, member, runtime } = context;
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   checkPlace(site);
   await lockOrganisation(db);
 

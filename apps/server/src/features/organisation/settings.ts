@@ -1,5 +1,5 @@
 import type { MemberContext, Organisation } from "../../context/context.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 
 interface Settings extends Organisation {
   mealVouchersEnabled: boolean;
@@ -9,7 +9,7 @@ interface Settings extends Organisation {
 }
 
 export async function loadSettings({ db, member, organisation }: MemberContext): Promise<Settings> {
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   const flags = await db.selectFrom("organisationFlags").selectAll().executeTakeFirstOrThrow();
   const expense = await db.selectFrom("expenses").select("id").limit(1).executeTakeFirst();
   return { ...organisation, ...flags, currencyLocked: expense !== undefined };

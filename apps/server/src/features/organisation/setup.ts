@@ -1,6 +1,7 @@
+import { rolesWith } from "@hr/rules/accounts/access";
 import { sql, type AliasedRawBuilder, type Expression } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 
 /** How far a new organisation has come. Each step is read from the data, so none is ever ticked by hand. */
 interface Setup {
@@ -19,11 +20,11 @@ function exists<Name extends string>(name: Name, rows: Expression<unknown>): Ali
 }
 
 export function loadSetup({ db, member }: MemberContext): Promise<Setup> {
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   const others = db.selectFrom("members").select("id").where("active", "=", true).where("id", "<>", member.id);
   const approvers = others.where((eb) =>
     eb.or([
-      eb("role", "=", "hr"),
+      eb("role", "in", rolesWith("approvals.decideAny", "everyone")),
       eb("id", "=", member.managerId),
       eb("id", "in", db.selectFrom("approvalSettings").select("fallbackId")),
     ]),
@@ -32,8 +33,8 @@ export function loadSetup({ db, member }: MemberContext): Promise<Setup> {
     .selectFrom("organisationFlags")
     .select([
       "setupHidden as hidden",
-      exists("hasPeople", others.where("role", "<>", "payroll")),
-      exists("hasConsultant", others.where("role", "=", "payroll")),
+      exists("hasPeople", others.where("employed", "=", true)),
+      exists("hasConsultant", others.where("role", "in", rolesWith("payroll.receive"))),
       exists("hasApprover", approvers),
       exists("hasProject", db.selectFrom("projects").select("id")),
       exists("hasLocalHoliday", db.selectFrom("holidays").select("id")),
@@ -43,6 +44,6 @@ export function loadSetup({ db, member }: MemberContext): Promise<Setup> {
 }
 
 export async function hideSetup({ db, member }: MemberContext): Promise<void> {
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   await db.updateTable("organisationFlags").set({ setupHidden: true }).execute();
 }

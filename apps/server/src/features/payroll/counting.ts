@@ -3,31 +3,36 @@ import { boardLinesOf, type BoardFacts, type BoardLine } from "@hr/rules/payroll
 import { differencesBetween, type Difference } from "@hr/rules/payroll/differences";
 import { gapsOf, type Gap } from "@hr/rules/payroll/gaps";
 import type { MonthSelection } from "@hr/rules/payroll/inputs";
-import {
-  payrollMonthOf,
-  unpackMonth,
-  type MonthFacts,
-  type MonthSource,
-  type StoredMonth,
-} from "@hr/rules/payroll/payroll-month";
 import { offMainThread } from "../../exports/off-main-thread.ts";
+import { daysOf, payrollMonthOf, type MonthFacts, type MonthSource, type StoredMonth } from "./month/count-month.ts";
 
-export function findBoardLines(facts: BoardFacts): BoardLine[] {
-  return boardLinesOf(facts);
+/** A month as its records stand now, and its newest version if it has been closed. */
+export interface MonthAndVersion {
+  facts: MonthFacts;
+  closed: StoredMonth | null;
+}
+
+export type LoadedBoard = MonthAndVersion & Omit<BoardFacts, "header" | "payees" | "closed">;
+
+export function findBoardLines({ facts, closed, ...rest }: LoadedBoard): BoardLine[] {
+  const payees = facts.payees.values().map((payee) => ({ ...payee, days: daysOf(payee, facts) }));
+  return boardLinesOf({ ...rest, header: facts.header, payees, closed: closed && payrollMonthOf(closed) });
 }
 
 export function findGaps({ source, selection }: { source: MonthSource; selection: MonthSelection }): Gap[] {
   return gapsOf(payrollMonthOf(source, selection.siteId));
 }
 
-export function draftVersion({ facts, closed }: { facts: MonthFacts; closed: StoredMonth | null }): {
+export interface VersionDraft {
   peopleJson: string;
   differences: Difference[];
-} {
+}
+
+export function draftVersion({ facts, closed }: MonthAndVersion): VersionDraft {
   const now = payrollMonthOf(facts);
   return {
     peopleJson: JSON.stringify(now.people),
-    differences: closed ? differencesBetween(unpackMonth(closed), now) : [],
+    differences: closed ? differencesBetween(payrollMonthOf(closed), now) : [],
   };
 }
 

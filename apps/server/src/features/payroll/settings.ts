@@ -1,6 +1,6 @@
 import { DEFAULT_PAYROLL_SETTINGS, SETTING_LABELS, type PayrollSettings } from "@hr/rules/payroll/pay-codes";
 import type { MemberContext } from "../../context/context.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { changesOf, recordAudit } from "../organisation/audit.ts";
 
@@ -9,7 +9,7 @@ export async function loadPayrollSettings(db: Db): Promise<PayrollSettings> {
 }
 
 export function loadPayrollSettingsToEdit({ db, member }: MemberContext): Promise<PayrollSettings> {
-  requireHr(member);
+  requirePermission(member, "payroll.manage");
   return loadPayrollSettings(db);
 }
 

@@ -1,9 +1,10 @@
 import "./invitation-fields.ts";
 import "./personal-data/fields.ts";
 import "./terms-fields.ts";
-import { EMPLOYEE_ROLES } from "@hr/rules/accounts/roles";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { ownDetailsInput, personInput } from "@hr/rules/people/inputs";
+import { roleChoice } from "@hr/rules/people/role-choice";
+import { loadAccess } from "../../context/permissions.ts";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType, RoleType } from "../../graphql/common-types.ts";
@@ -21,12 +22,19 @@ const ColleagueType = builder.simpleObject("Colleague", {
 
 const PersonStatusType = builder.enumType("PersonStatus", { values: PERSON_STATUSES });
 
+const EmploymentType = builder.simpleObject("Employment", {
+  fields: (t) => ({ hireDate: t.field({ type: "Date" }), leavingDate: t.field({ type: "Date", nullable: true }) }),
+});
+
 const PersonType = builder.simpleObject("Person", {
   fields: (t) => ({
     id: t.field({ type: "Id" }),
     name: t.string(),
     email: t.string(),
     role: t.field({ type: RoleType }),
+    employed: t.boolean({ description: "False for someone from outside the company, such as a consultant." }),
+    managedSiteIds: t.field({ type: ["Id"] }),
+    managedSites: t.string({ nullable: true, description: "Their names, as one text." }),
     language: t.field({ type: LanguageType }),
     status: t.field({ type: PersonStatusType }),
     managerId: t.field({ type: "Id", nullable: true }),
@@ -34,7 +42,8 @@ const PersonType = builder.simpleObject("Person", {
     profileId: t.field({ type: "Id", nullable: true }),
     profileName: t.string({ nullable: true }),
     payrollNumber: t.string({ nullable: true }),
-    hireDate: t.field({ type: "Date" }),
+    employments: t.field({ type: [EmploymentType], description: "In order of date." }),
+    hireDate: t.field({ type: "Date", description: "Of the latest employment, or with none the day they were added." }),
     leavingDate: t.field({ type: "Date", nullable: true }),
     siteName: t.string({ nullable: true }),
     teamSize: t.int(),
@@ -69,7 +78,7 @@ builder.queryFields((t) => ({
     type: pageType(ColleagueType),
     args: {
       search: t.arg.string({ defaultValue: "" }),
-      roles: t.arg({ type: [RoleType], defaultValue: [...EMPLOYEE_ROLES] }),
+      roles: t.arg({ type: [RoleType], required: false, description: "By default, whoever is employed." }),
       inSight: t.arg.boolean({ defaultValue: false }),
       page: t.arg(PAGE_ARGUMENT),
     },
@@ -83,6 +92,12 @@ builder.queryFields((t) => ({
       page: t.arg(PAGE_ARGUMENT),
     },
     resolve: (_, args, request) => asMember(request, (context) => listPeople(context, args)),
+  }),
+  permissionsOver: t.stringList({
+    description: "What the caller may do with one person's records.",
+    args: { memberId: t.arg({ type: "Id" }) },
+    resolve: async (_, { memberId }, request) =>
+      (await asMember(request, (context) => loadAccess(context, memberId))).permissions,
   }),
   person: t.field({
     type: PersonType,
@@ -107,9 +122,14 @@ builder.mutationFields((t) => ({
     },
   }),
   changeRole: t.boolean({
-    args: { ...HANDOVER, role: t.arg({ type: RoleType }) },
+    args: {
+      ...HANDOVER,
+      role: t.arg({ type: RoleType }),
+      employed: t.arg.boolean({ required: false, description: "For Finance. By default it stays as it is." }),
+      managedSiteIds: t.arg({ type: ["Id"], required: false, description: "For site HR." }),
+    },
     async resolve(_, args, request) {
-      await asMember(request, (context) => changeRole(context, args));
+      await asMember(request, (context) => changeRole(context, { ...args, ...parseInput(roleChoice, args) }));
       return true;
     },
   }),

@@ -4,7 +4,7 @@ import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType, RoleType } from "../../graphql/common-types.ts";
 import { addImportMutation } from "../../imports/fields.ts";
-import { importPeople } from "./import/import-people.ts";
+import { peopleImport } from "./import/import-people.ts";
 import { inviteAgain } from "./invite-again.ts";
 import { countUninvited, inviteEveryone } from "./invite-everyone.ts";
 import { invitePerson } from "./invite-person.ts";
@@ -14,6 +14,8 @@ const InvitationInput = builder.inputType("InvitationInput", {
     name: t.string(),
     email: t.string(),
     role: t.field({ type: RoleType }),
+    employed: t.boolean({ required: false, description: "For Finance. By default true." }),
+    managedSiteIds: t.field({ type: ["Id"], required: false, description: "For site HR." }),
     language: t.field({ type: LanguageType }),
     managerId: t.field({ type: "Id", required: false }),
     siteId: t.field({ type: "Id", required: false }),
@@ -47,4 +49,4 @@ builder.mutationFields((t) => ({
   }),
 }));
 
-addImportMutation("importPeople", importPeople);
+addImportMutation("importPeople", peopleImport);

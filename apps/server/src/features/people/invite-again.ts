@@ -1,16 +1,14 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
-import { requireHr } from "../../context/permissions.ts";
 import { mailJob } from "../../mail/mail-job.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import { invitationMail } from "./invitation-mail.ts";
-import { loadPerson } from "./queries.ts";
+import { loadPersonToChange } from "./queries.ts";
 
 export async function inviteAgain(context: MemberContext, id: string): Promise<void> {
-  const { db, member, now } = context;
-  requireHr(member);
+  const { db, now } = context;
 
-  const person = await loadPerson(context, id);
+  const person = await loadPersonToChange(context, id);
   if (person.status === "joined" || person.status === "deactivated") throw new Refusal("NOT_INVITABLE");
   await db.updateTable("members").set({ invitedAt: now }).where("id", "=", id).execute();
   await mailJob.enqueue(context, invitationMail(context, person));

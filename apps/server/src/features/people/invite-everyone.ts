@@ -2,20 +2,21 @@ import { dateInZone } from "@hr/rules/calendar/zones";
 import { sql, type RawBuilder } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import { mailJob } from "../../mail/mail-job.ts";
 import { recordAudit } from "../organisation/audit.ts";
+import { employedIn } from "./employments.ts";
 import { invitationMail } from "./invitation-mail.ts";
 import { STATUS } from "./queries.ts";
 
 /** Staff lists often include people who have left, and they should get no e-mail. */
 function awaitsInvitation({ now, organisation }: MemberContext): RawBuilder<boolean> {
   const today = dateInZone(now, organisation.timeZone);
-  return sql`${STATUS} = 'notInvited' and (leaving_date is null or leaving_date >= ${today})`;
+  return sql`${STATUS} = 'notInvited' and (not employed or ${employedIn({ start: today, end: "infinity" })})`;
 }
 
 export async function countUninvited(context: MemberContext): Promise<number> {
-  requireHr(context.member);
+  requirePermission(context.member, "people.import");
   const { count } = await context.db
     .selectFrom("members")
     .select(sql<number>`count(*)::int`.as("count"))
@@ -27,7 +28,7 @@ export async function countUninvited(context: MemberContext): Promise<number> {
 /** Invites all who have never been invited, and gives their number. */
 export async function inviteEveryone(context: MemberContext): Promise<number> {
   const { db, member, now } = context;
-  requireHr(member);
+  requirePermission(member, "people.import");
   await lockOrganisation(db);
 
   const people = await db

@@ -1,37 +1,44 @@
+import { can } from "@hr/rules/accounts/access";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { InvitationInput } from "@hr/rules/people/inputs";
 import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import { mailJob } from "../../mail/mail-job.ts";
 import { recordAudit } from "../organisation/audit.ts";
+import { saveEmployments } from "./employments.ts";
 import { invitationMail } from "./invitation-mail.ts";
 import { personChanges } from "./person-changes.ts";
 import { loadPerson } from "./queries.ts";
 import { checkManager } from "./reporting-lines.ts";
+import { resolveRole } from "./resolve-role.ts";
 import { unlessTaken } from "./taken.ts";
-import { giveFirstTerms } from "./terms.ts";
+import { chooseSite, giveFirstTerms } from "./terms.ts";
 
 export async function invitePerson(
   context: MemberContext,
-  { siteId, hireDate, ...person }: InvitationInput,
+  { siteId: chosenSiteId, hireDate, ...person }: InvitationInput,
 ): Promise<string> {
   const { db, member, now, organisation } = context;
-  requireHr(member);
+  requirePermission(member, "people.manage");
   await lockOrganisation(db);
+  const rights = await resolveRole(context, person);
+  const siteId = await chooseSite(context, chosenSiteId);
   if (person.managerId) await checkManager(db, person.managerId, "managerId");
 
   const today = dateInZone(now, organisation.timeZone);
   const { id } = await unlessTaken(
     db
       .insertInto("members")
-      .values({ ...person, addedOn: today, hireDate: hireDate ?? today, invitedAt: now })
+      .values({ ...person, ...rights, addedOn: today, invitedAt: now })
       .returning("id")
       .executeTakeFirstOrThrow(),
   );
+  if (rights.employed)
+    await saveEmployments(db, [{ id, employments: [{ hireDate: hireDate ?? today, leavingDate: null }] }]);
   await giveFirstTerms(context, id, siteId);
   await mailJob.enqueue(context, invitationMail(context, person));
-  if (person.role === "hr") await context.runtime.effects.hrJoined(context, id);
+  if (can(rights, "approvals.decideAny")) await context.runtime.effects.rightsChanged(context, id);
   await recordAudit(context, {
     topic: "people",
     memberId: id,

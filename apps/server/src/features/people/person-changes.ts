@@ -1,4 +1,6 @@
-import { LANGUAGE_NAMES, PERSON_LABELS, ROLE_NAMES } from "@hr/rules/people/labels";
+import { ROLE_TABLE } from "@hr/rules/accounts/roles";
+import { LANGUAGE_NAMES, PERSON_LABELS } from "@hr/rules/people/labels";
+import { asksIfEmployed } from "@hr/rules/people/role-choice";
 import { changesOf, type AuditChange, type AuditValue } from "../organisation/audit.ts";
 import type { Person } from "./queries.ts";
 
@@ -7,9 +9,11 @@ type Audited = keyof typeof PERSON_LABELS;
 function inWords(person: Pick<Person, Audited>): Record<Audited, AuditValue> {
   return {
     ...person,
-    role: ROLE_NAMES[person.role],
+    role: ROLE_TABLE[person.role].name,
     language: LANGUAGE_NAMES[person.language],
-    // Nearly everyone clocks, so a newcomer's entry does not say so.
+    hireDate: person.employed || person.leavingDate ? person.hireDate : null,
+    // Most roles say by themselves whether one is employed, and nearly everyone clocks.
+    employed: asksIfEmployed(person.role) ? person.employed : null,
     exemptFromClocking: person.exemptFromClocking || null,
   };
 }

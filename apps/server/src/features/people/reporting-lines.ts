@@ -1,8 +1,9 @@
-import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
+import { rolesWith } from "@hr/rules/accounts/access";
 import { PERSON_LABELS } from "@hr/rules/people/labels";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
+import { inScope } from "../../context/scopes.ts";
 import type { Db } from "../../database/database.ts";
 import { recordAudit } from "../organisation/audit.ts";
 import type { Person } from "./queries.ts";
@@ -14,7 +15,7 @@ export async function checkManager(db: Db, id: string, field: string): Promise<s
     .select("name")
     .where("id", "=", id)
     .where("active", "=", true)
-    .where("role", "in", MANAGING_ROLES)
+    .where("role", "in", rolesWith("team.lead"))
     .executeTakeFirstOrThrow(() => new Refusal("NOT_A_MANAGER", { field }));
   return name;
 }
@@ -36,7 +37,7 @@ export async function checkSomeoneStaysInHr(db: Db): Promise<void> {
   await db
     .selectFrom("members")
     .select("id")
-    .where("role", "=", "hr")
+    .where("role", "in", rolesWith("organisation.manage"))
     .where("active", "=", true)
     .where("accountId", "is not", null)
     .limit(1)
@@ -46,6 +47,7 @@ export async function checkSomeoneStaysInHr(db: Db): Promise<void> {
 /** Gives a former leader's team and waiting approvals to their successor, or with none to HR. */
 export async function handOnTeam(context: MemberContext, leader: Person, successorId: string | null): Promise<void> {
   const { db, runtime } = context;
+  await checkWholeTeamIsManaged(context, leader.id);
   const successorName = successorId && (await checkManager(db, successorId, "successorId"));
 
   // A successor from within the team takes the leader's place, or they would end up under themselves.
@@ -62,4 +64,15 @@ export async function handOnTeam(context: MemberContext, leader: Person, success
     summary: { en: `Handed on the team of ${leader.name}`, it: `Ha riassegnato il team di ${leader.name}` },
     changes: [{ label: PERSON_LABELS.managerName, before: leader.name, after: successorName }],
   });
+}
+
+/** Otherwise HR of one site could take over people at another. */
+async function checkWholeTeamIsManaged(context: MemberContext, leaderId: string): Promise<void> {
+  const elsewhere = await context.db
+    .selectFrom("members")
+    .select("id")
+    .where("managerId", "=", leaderId)
+    .where((eb) => eb.not(inScope(context, "people.manage", "members.id")))
+    .executeTakeFirst();
+  if (elsewhere) throw new Refusal("TEAM_AT_OTHER_SITES");
 }

@@ -1,25 +1,28 @@
-import { leavesBeforeHire } from "@hr/rules/people/employment";
+import { checkLatestEmployment, withLatest } from "@hr/rules/people/employment";
 import type { PersonInput } from "@hr/rules/people/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { announceChange } from "../../live/announce.ts";
 import { recordAudit } from "../organisation/audit.ts";
+import { saveEmployments } from "./employments.ts";
 import { personChanges } from "./person-changes.ts";
-import { loadPerson } from "./queries.ts";
+import { loadPerson, loadPersonToChange } from "./queries.ts";
 import { checkManager, isAtOrAbove } from "./reporting-lines.ts";
 import { unlessTaken } from "./taken.ts";
 
-export async function savePerson(context: MemberContext, { id, email, ...details }: PersonInput): Promise<void> {
+export async function savePerson(
+  context: MemberContext,
+  { id, email, hireDate, leavingDate, ...details }: PersonInput,
+): Promise<void> {
   const { db, member, runtime } = context;
-  requireHr(member);
-  if (leavesBeforeHire(details)) throw new Refusal("LEAVING_BEFORE_HIRE", { field: "leavingDate" });
+  requirePermission(member, "people.manage");
 
   // Two changes at once must not each close half of a cycle.
   await lockOrganisation(db);
-  const before = await loadPerson(context, id);
+  const before = await loadPersonToChange(context, id);
   if (details.managerId) {
     if (await isAtOrAbove(db, id, details.managerId)) throw new Refusal("MANAGER_CYCLE", { field: "managerId" });
     await checkManager(db, details.managerId, "managerId");
@@ -27,7 +30,9 @@ export async function savePerson(context: MemberContext, { id, email, ...details
 
   if (email !== before.email) await correctEmail(db, id, email);
   await unlessTaken(db.updateTable("members").set(details).where("id", "=", id).execute());
-  if (details.hireDate !== before.hireDate || details.leavingDate !== before.leavingDate) {
+  if (before.employed && (hireDate !== before.hireDate || leavingDate !== before.leavingDate)) {
+    checkLatestEmployment({ hireDate, leavingDate }, before.employments);
+    await saveEmployments(db, [{ id, employments: withLatest(before.employments, { hireDate, leavingDate }) }]);
     await runtime.effects.calendarChanged(context, [id]);
   }
 

@@ -1,3 +1,4 @@
+import { rolesWith } from "@hr/rules/accounts/access";
 import type { Db } from "../../database/database.ts";
 
 /** Anyone can rename themselves, so the names of these people may be somebody else's. HR's word is trusted. */
@@ -6,7 +7,7 @@ export async function loadSelfNamedIds(db: Db): Promise<Set<string>> {
     .selectFrom("members")
     .select("id")
     .whereRef("name", "=", "chosenName")
-    .where("role", "!=", "hr")
+    .where("role", "not in", rolesWith("people.manage", "everyone"))
     .execute();
   return new Set(people.map(({ id }) => id));
 }

@@ -5,18 +5,20 @@ import { FROM_THE_START, termsOn, type DayPattern } from "@hr/rules/people/terms
 import type { MemberContext } from "../../context/context.ts";
 import { announceChange } from "../../live/announce.ts";
 import { recordAudit, type AuditChange } from "../organisation/audit.ts";
-import { loadPerson } from "./queries.ts";
-import { listTerms, type NamedTerms } from "./terms.ts";
+import { loadPersonToChange } from "./queries.ts";
+import { listTerms, requireManagedSite, type NamedTerms } from "./terms.ts";
 
-/** Records how a person's terms on a date differ from their earlier history, and has their leave recounted. */
+/** Checks and records how a person's terms on a date differ from their earlier history, and has their leave recounted. */
 export async function termsChanged(
   context: MemberContext,
   { memberId, validFrom }: { memberId: string; validFrom: CalendarDate },
   earlierHistory: NamedTerms[],
 ): Promise<void> {
-  const { name } = await loadPerson(context, memberId);
+  const { name } = await loadPersonToChange(context, memberId);
   const before = termsOn(earlierHistory, validFrom);
   const after = termsOn(await listTerms(context, memberId), validFrom);
+  for (const { siteId } of [before, after]) requireManagedSite(context.member, siteId);
+
   await recordAudit(context, {
     topic: "people",
     memberId,

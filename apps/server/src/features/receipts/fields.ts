@@ -4,6 +4,7 @@ import { WriteInput } from "../../graphql/common-types.ts";
 import { attachReceipt } from "./attach-receipt.ts";
 import { loadReceiptLink } from "./receipt-link.ts";
 import { removeReceipt } from "./remove-receipt.ts";
+import { storeReceiptFile } from "./store-receipt.ts";
 import { takeUpload, uploaderOfWrite } from "./take-upload.ts";
 
 builder.queryField("receiptLink", (t) =>
@@ -23,7 +24,9 @@ builder.mutationFields((t) => ({
       const uploader = await asMember(request, (context) => uploaderOfWrite(context, write));
       if (!uploader) return write.id;
       const file = await takeUpload(uploader, uploadId);
-      return asQueuedWrite(request, write, (context) => attachReceipt(context, { id: write.id, expenseId }, file));
+      return storeReceiptFile(uploader, { expenseId, file }, (stored) =>
+        asQueuedWrite(request, write, (context) => attachReceipt(context, { id: write.id, expenseId }, stored)),
+      );
     },
   }),
   removeReceipt: t.field({

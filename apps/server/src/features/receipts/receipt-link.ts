@@ -2,7 +2,7 @@ import { extname } from "node:path";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { downloadLink } from "../../files/signed-links.ts";
-import { requireSightOfRequest } from "../approvals/sight.ts";
+import { requireViewOfRequest } from "../approvals/require-view.ts";
 
 export async function loadReceiptLink(context: MemberContext, id: string): Promise<string> {
   const { storageKey, expenseId, reportId, memberId, date } = await context.db
@@ -11,6 +11,6 @@ export async function loadReceiptLink(context: MemberContext, id: string): Promi
     .select(["storageKey", "expenseId", "reportId", "memberId", "date"])
     .where("receipts.id", "=", id)
     .executeTakeFirstOrThrow(notAllowed);
-  await requireSightOfRequest(context, { id: reportId ?? expenseId, memberId });
+  await requireViewOfRequest(context, "expense", { id: reportId ?? expenseId, memberId });
   return downloadLink(context.runtime, storageKey, `receipt-${date}${extname(storageKey)}`);
 }

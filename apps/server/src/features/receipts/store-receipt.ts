@@ -4,16 +4,39 @@ import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
+import { storeThen } from "../../files/store-then.ts";
+import type { Uploader } from "../../files/uploads.ts";
 import type { PreparedFile } from "./prepare-file.ts";
 
 export function receiptsFolder(orgId: string): string {
   return `org/${orgId}/receipts`;
 }
 
-export async function storeReceipt(
-  { db, organisation, runtime }: MemberContext,
+export interface StoredFile {
+  storageKey: string;
+  thumbnailKey: string | null;
+  mediaType: PreparedFile["mediaType"];
+  bytes: number;
+}
+
+/** Stores a receipt's file, and then calls `save`, whose transaction adds the receipt. */
+export function storeReceiptFile<Result>(
+  { organisation, runtime }: Uploader,
+  { expenseId, file: { mediaType, bytes, thumbnail } }: { expenseId: string; file: PreparedFile },
+  save: (stored: StoredFile) => Promise<Result>,
+): Promise<Result> {
+  const stem = `${receiptsFolder(organisation.id)}/${expenseId}/${randomUUID()}`;
+  const whole = { key: `${stem}.${mediaType === "image/jpeg" ? "jpg" : "pdf"}`, bytes };
+  const small = thumbnail && { key: `${stem}.small.jpg`, bytes: thumbnail };
+  return storeThen(runtime.files, small ? [whole, small] : [whole], () =>
+    save({ storageKey: whole.key, thumbnailKey: small?.key ?? null, mediaType, bytes: bytes.length }),
+  );
+}
+
+export async function insertReceipt(
+  db: Db,
   { id, expenseId }: { id: string; expenseId: string },
-  { mediaType, bytes, thumbnail }: PreparedFile,
+  file: StoredFile,
 ): Promise<void> {
   const others = await db
     .selectFrom("receipts")
@@ -23,24 +46,18 @@ export async function storeReceipt(
     .execute();
   checkReceiptCount(others.length + 1);
 
-  const stem = `${receiptsFolder(organisation.id)}/${expenseId}/${randomUUID()}`;
-  const storageKey = `${stem}.${mediaType === "image/jpeg" ? "jpg" : "pdf"}`;
-  const thumbnailKey = `${stem}.small.jpg`;
   await db
     .insertInto("receipts")
-    .values({ id, expenseId, storageKey, thumbnailKey: thumbnail && thumbnailKey, mediaType, bytes: bytes.length })
+    .values({ id, expenseId, ...file })
     .execute()
     .catch(refuseBreachOf("receipts_pkey", notAllowed()));
-
-  await runtime.files.write(storageKey, bytes);
-  if (thumbnail) await runtime.files.write(thumbnailKey, thumbnail);
 }
 
 /** Stores a receipt, and keeps the old one, if there is one, as its original. Gives the new id. */
 export async function replaceReceipt(
   context: MemberContext,
   { expenseId, oldReceiptId }: { expenseId: string; oldReceiptId: string | null },
-  file: PreparedFile,
+  file: StoredFile,
 ): Promise<string> {
   if (oldReceiptId) {
     await context.db
@@ -53,7 +70,7 @@ export async function replaceReceipt(
       .executeTakeFirstOrThrow(notAllowed);
   }
   const id = randomUUID();
-  await storeReceipt(context, { id, expenseId }, file);
+  await insertReceipt(context.db, { id, expenseId }, file);
   return id;
 }
 

@@ -1,12 +1,12 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
-import { requireEmployee } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import { readUpload, removeUpload, type Uploader } from "../../files/uploads.ts";
 import { prepareFile, type PreparedFile } from "./prepare-file.ts";
 
 /** Call it outside a transaction. The upload itself is not kept: a photo may hold a location. */
 export async function takeUpload(uploader: Uploader, uploadId: string): Promise<PreparedFile> {
-  requireEmployee(uploader.member);
+  requirePermission(uploader.member, "expenses.claim");
   try {
     return await prepareFile(uploader.runtime, () => readUpload(uploader, uploadId));
   } finally {

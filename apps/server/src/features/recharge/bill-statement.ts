@@ -1,6 +1,6 @@
 import { checkInvoice, type InvoiceInput, type StatementScope } from "@hr/rules/recharge/statement";
 import type { MemberContext } from "../../context/context.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import { batchesOf } from "../../database/batches.ts";
 import { amountInWords } from "../../in-words.ts";
 import { recordAudit } from "../organisation/audit.ts";
@@ -16,7 +16,7 @@ export async function billStatement(
   const { db, member, now, organisation } = context;
   const { customerId, start, end } = scope;
   const { invoiceReference } = invoice;
-  requireHr(member);
+  requirePermission(member, "recharge.bill");
 
   // Of two people who bill one customer at once, the second finds nothing left.
   await lockCustomer(db, customerId);

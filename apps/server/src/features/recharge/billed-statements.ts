@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { notAllowed, requireHr } from "../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import type { Statement, StatementHeading, Undo } from "./draft-statement.ts";
 import { addUpHours } from "./unbilled-hours.ts";
@@ -19,7 +19,7 @@ const UNDO = sql<Undo | null>`(
 )`;
 
 function selectBilled({ db, member }: MemberContext) {
-  requireHr(member);
+  requirePermission(member, "recharge.bill");
   return db
     .selectFrom("billedStatements as statement")
     .innerJoin("customers", "customers.id", "statement.customerId")
@@ -32,7 +32,7 @@ export function listBilledStatements(context: MemberContext, page: PageRequest):
   return loadPage(selectBilled(context).orderBy("billedAt", "desc").orderBy("statement.id"), page);
 }
 
-/** Refuses all but HR. */
+/** Refuses whoever may not bill. */
 export function loadBilledHeading(context: MemberContext, id: string): Promise<BilledHeading> {
   return selectBilled(context).where("statement.id", "=", id).executeTakeFirstOrThrow(notAllowed);
 }

@@ -1,11 +1,11 @@
-import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
+import { can } from "@hr/rules/accounts/access";
 import type { Period } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import type { StatementScope } from "@hr/rules/recharge/statement";
 import { sumOf } from "@hr/rules/sum";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { notAllowed, requireRole } from "../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { addUpHours, EDGES_OF_UNBILLED_HOURS, selectUnbilledHours, type BillableHours } from "./unbilled-hours.ts";
 import { loadUnbilledLines, selectUnbilled, type StatementLine } from "./unbilled-lines.ts";
@@ -40,7 +40,7 @@ export async function loadDraftExpenses(
   context: MemberContext,
   scope: StatementScope,
 ): Promise<Omit<Statement, "hours">> {
-  requireRole(context.member, MANAGING_ROLES);
+  requirePermission(context.member, "recharge.review");
   const customer = await context.db
     .selectFrom("customers")
     .select("name")
@@ -67,7 +67,7 @@ export function listUnbilledCustomers(
   const unbilled = sql<{ customerId: string }>`(
     ${selectUnbilled(context).select(["customerId", "date", "amount"])}
     union all
-    select customer_id, date, null from (${EDGES_OF_UNBILLED_HOURS}) as hours where ${member.role === "hr"}
+    select customer_id, date, null from (${EDGES_OF_UNBILLED_HOURS}) as hours where ${can(member, "recharge.bill")}
   )`;
   const dayAfterLastStatement = sql`(
     select max(end_date) + 1 from billed_statements as billed

@@ -2,7 +2,7 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { StatementScope } from "@hr/rules/recharge/statement";
 import { sql, type AliasableExpression, type Expression } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { visibleTo } from "../../context/permissions.ts";
+import { inScope } from "../../context/scopes.ts";
 import type { Db } from "../../database/database.ts";
 
 interface DailyHours {
@@ -34,10 +34,11 @@ function billedDays(customerId: Expression<unknown>): Expression<unknown> {
 }
 
 /**
- * The billable hours of approved weeks that the member may see, less those already billed. Besides the scope's period
+ * The billable hours of approved weeks, less those already billed, of the people whose expenses the member may see.
+ * Besides the scope's period
  * it covers the periods billed before, so that hours which were approved or changed since are not lost.
  */
-export function selectUnbilledHours({ db, member }: MemberContext, { customerId, start, end }: StatementScope) {
+export function selectUnbilledHours(context: MemberContext, { customerId, start, end }: StatementScope) {
   const days = sql`(${billedDays(sql.val(customerId))} + datemultirange(daterange(${start}, ${end}, '[]')))`;
   const differences = sql<DailyHours>`(
     with span as materialized (select lower(dates) as first_day, upper(dates) - 1 as last_day from unnest(${days}) as dates)
@@ -49,11 +50,11 @@ export function selectUnbilledHours({ db, member }: MemberContext, { customerId,
       select project_id, member_id, date, -minutes from billed_hours join span on date between first_day and last_day
       where statement_id = any(array(select id from billed_statements where customer_id = ${customerId} and undone_at is null))
     ) as hours
-    where ${visibleTo(member, "hours.memberId")}
+    where ${inScope(context, "expenses.view", "hours.memberId")}
     group by project_id, member_id, date
     having sum(minutes) <> 0
   )`;
-  return db.selectFrom(differences.as("entry")).selectAll().where(WEEK_IS_APPROVED);
+  return context.db.selectFrom(differences.as("entry")).selectAll().where(WEEK_IS_APPROVED);
 }
 
 function edgeOfUnbilledHours(direction: "asc" | "desc"): Expression<unknown> {

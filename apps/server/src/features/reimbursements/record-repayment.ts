@@ -3,7 +3,7 @@ import { checkRepayment, type RepaymentInput } from "@hr/rules/reimbursements/pa
 import { checkPaidOn } from "@hr/rules/reimbursements/run";
 import type { MemberContext } from "../../context/context.ts";
 import { lockMember } from "../../context/lock-member.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import { amountInWords } from "../../in-words.ts";
 import { notify } from "../notifications/notify.ts";
 import { recordAudit } from "../organisation/audit.ts";
@@ -12,7 +12,7 @@ import { loadDuePayments } from "./due-payments.ts";
 /** It lowers the debt at once, and reaches the journal with the next run. */
 export async function recordRepayment(context: MemberContext, input: RepaymentInput): Promise<string> {
   const { db, member, now, organisation } = context;
-  requireHr(member);
+  requirePermission(member, "payments.manage");
   await lockMember(db, input.memberId);
 
   const [due] = await loadDuePayments(context, [input.memberId]);

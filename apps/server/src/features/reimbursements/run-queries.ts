@@ -3,7 +3,7 @@ import type { MinorUnits } from "@hr/rules/money/currency";
 import type { PaymentRoute, RunStatus } from "@hr/rules/reimbursements/run";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { notAllowed, requireHr } from "../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 
 export interface Run {
@@ -18,7 +18,7 @@ export interface Run {
 }
 
 function selectRuns({ db, member }: MemberContext) {
-  requireHr(member);
+  requirePermission(member, "payments.manage");
   return db
     .selectFrom("paymentRuns as run")
     .select(["id", "number", "route", "status", "date", "startedAt"])

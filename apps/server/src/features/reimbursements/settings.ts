@@ -8,7 +8,7 @@ import {
 } from "@hr/rules/reimbursements/settings";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import { jsonb } from "../../database/sql.ts";
 import { changesOf, recordAudit } from "../organisation/audit.ts";
 
@@ -27,7 +27,7 @@ const LABELS: Record<keyof Payer, Translated> = {
 export const BANK_ACCOUNT_LABELS = { holder: LABELS.holder, iban: LABELS.iban };
 
 export async function loadPaymentSettings({ db, member, organisation }: MemberContext): Promise<PaymentSettings> {
-  requireHr(member);
+  requirePermission(member, "payments.manage");
   const stored = await db
     .selectFrom("paymentSettings")
     .select(["holder", "iban", "bic", "cuc", "payCode", sql<Record<string, string>>`account_codes`.as("codes")])
@@ -48,7 +48,7 @@ export async function savePaymentSettings(
   context: MemberContext,
   { accounts, ...payer }: PaymentSettingsInput,
 ): Promise<boolean> {
-  requireHr(context.member);
+  requirePermission(context.member, "payments.manage");
   checkPayer(payer);
   const before = await loadPaymentSettings(context);
 

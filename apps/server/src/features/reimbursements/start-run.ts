@@ -4,7 +4,7 @@ import { checkPayees, lacksDetails, type RunInput } from "@hr/rules/reimbursemen
 import { checkRoute } from "@hr/rules/reimbursements/settings";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { requireHr } from "../../context/permissions.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { auditRun } from "./audit-run.ts";
 import { lockDuePayments, type DuePayment } from "./due-payments.ts";
@@ -12,7 +12,7 @@ import { loadPaymentSettings } from "./settings.ts";
 
 export async function startRun(context: MemberContext, { route, date, skipIncomplete }: RunInput): Promise<string> {
   const { db, member, now, organisation } = context;
-  requireHr(member);
+  requirePermission(member, "payments.manage");
   if (date < dateInZone(now, organisation.timeZone)) throw new Refusal("PAYMENT_DATE_PASSED", { field: "date" });
   checkRoute(route, await loadPaymentSettings(context), organisation.currency);
 

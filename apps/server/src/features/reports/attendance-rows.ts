@@ -1,7 +1,8 @@
 import { attendanceDays } from "@hr/rules/attendance/attendance-days";
-import { personFacts, type AttendanceFacts, type PersonFacts } from "@hr/rules/attendance/attendance-facts";
+import type { PersonFacts } from "@hr/rules/attendance/attendance-facts";
 import type { AttendanceDay } from "@hr/rules/attendance/work-day";
 import { offMainThread } from "../../exports/off-main-thread.ts";
+import { personFacts, type AttendanceFacts } from "../attendance/attendance-facts.ts";
 
 /** Nothing is expected of a day that is still to come, or on which the person could not yet punch here. */
 function counts(day: AttendanceDay, { addedOn, today }: PersonFacts): boolean {

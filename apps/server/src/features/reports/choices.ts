@@ -1,8 +1,9 @@
-import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
-import type { Dimension, ReportType } from "@hr/rules/reports/report-types";
+import { rolesWith } from "@hr/rules/accounts/access";
+import { OUTLINES, reportTypesOf, type Dimension, type ReportType } from "@hr/rules/reports/report-types";
 import { sql, type RawBuilder } from "kysely";
 import type { Member, MemberContext } from "../../context/context.ts";
-import { requireRole, visibleTo } from "../../context/permissions.ts";
+import { notAllowed } from "../../context/permissions.ts";
+import { hasRole, inScope } from "../../context/scopes.ts";
 import { anyOf } from "../../database/sql.ts";
 import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 
@@ -20,15 +21,16 @@ interface ChoiceList {
 }
 
 /** All that the member's reports may name, archived things too: they still have a past. */
-function choicesOf(member: Member, { type, dimension }: ChoiceList): RawBuilder<Choice> {
+function choicesOf(context: MemberContext, { type, dimension }: ChoiceList): RawBuilder<Choice> {
+  const isVisible = (column: string): RawBuilder<boolean> => inScope(context, OUTLINES[type].permission, column);
   const plain = sql`id, name, null::text as detail, active`;
   switch (dimension) {
     case "person":
-      return sql`select ${plain} from members where ${visibleTo(member, "members.id")}`;
+      return sql`select ${plain} from members where ${isVisible("members.id")}`;
     case "team":
       return sql`select ${plain} from members
-        where id in (select manager_id from members as managed where ${visibleTo(member, "managed.id")})
-          or (role = 'manager' and ${member.role === "hr" ? sql`true` : sql`id = ${member.id}`})`;
+        where id in (select manager_id from members as managed where ${isVisible("managed.id")})
+          or (${hasRole("members", rolesWith("team.lead"))} and ${isVisible("members.id")})`;
     case "site":
       return sql`select ${plain} from sites`;
     case "project":
@@ -39,19 +41,23 @@ function choicesOf(member: Member, { type, dimension }: ChoiceList): RawBuilder<
       return sql`select ${plain} from ${sql.table(type === "leave" ? "absenceCategories" : "expenseCategories")}`;
     case "trip":
       return sql`select trips.id, destination || ' · ' || members.name as name, start_date::text as detail, true as active
-        from trips join members on members.id = trips.member_id where ${visibleTo(member, "members.id")}`;
+        from trips join members on members.id = trips.member_id where ${isVisible("members.id")}`;
   }
 }
 
-function selectChoices({ db, member }: MemberContext, list: ChoiceList) {
-  return db.selectFrom(sql<Choice>`(${choicesOf(member, list)})`.as("choice")).selectAll();
+export function requireReportType(member: Member, type: ReportType): void {
+  if (!reportTypesOf(member).includes(type)) throw notAllowed();
+}
+
+function selectChoices(context: MemberContext, list: ChoiceList) {
+  requireReportType(context.member, list.type);
+  return context.db.selectFrom(sql<Choice>`(${choicesOf(context, list)})`.as("choice")).selectAll();
 }
 
 export function listChoices(
   context: MemberContext,
   { search, page, ...list }: ChoiceList & { search: string; page: PageRequest },
 ): Promise<Page<Choice>> {
-  requireRole(context.member, MANAGING_ROLES);
   const choices = selectChoices(context, list)
     .where(sql`concat_ws(' ', name, detail)`, "ilike", containing(search))
     .orderBy("active", "desc")
@@ -64,7 +70,6 @@ export function findChoice(
   context: MemberContext,
   { id, ...list }: ChoiceList & { id: string },
 ): Promise<Choice | undefined> {
-  requireRole(context.member, MANAGING_ROLES);
   return selectChoices(context, list).where("id", "=", id).executeTakeFirst();
 }
 

@@ -8,7 +8,7 @@ import { defineExport } from "../../exports/define-export.ts";
 import { fileNameOf } from "../../exports/file-name.ts";
 import { loadNames } from "./choices.ts";
 import { checkMayReport } from "./filters.ts";
-import { recordsOf, selectNewestFirst } from "./records.ts";
+import { selectNewestFirst, withRecords, type Records } from "./records.ts";
 import { MAX_RECORDS_IN_WORKBOOK, renderReportFile, type ReportFile } from "./report-file.ts";
 import { addUp } from "./run-report.ts";
 
@@ -20,8 +20,9 @@ type ExportRequest = z.output<typeof exportRequest>;
 export const reportExport = defineExport({
   name: "exportReport",
   request: exportRequest,
-  async produce({ runtime, load, reportProgress }, request) {
-    const file = await load((context) => loadFile(context, request));
+  async produce(task, request) {
+    const { runtime, reportProgress } = task;
+    const file = await withRecords(task, request.query, (context, records) => loadFile(context, request, records));
     await reportProgress(0.5);
     const { type, start, end } = request.query;
     const fileName = fileNameOf([REPORT_WORDS[type][file.wording.language], start, end], request.format);
@@ -34,9 +35,13 @@ export async function exportReport(context: MemberContext, request: ExportReques
   return reportExport.start(context, request);
 }
 
-async function loadFile(context: MemberContext, { query, format }: ExportRequest): Promise<ReportFile> {
+async function loadFile(
+  context: MemberContext,
+  { query, format }: ExportRequest,
+  records: Records,
+): Promise<ReportFile> {
   const { db, member, organisation } = context;
-  const records = await recordsOf(context, query);
+
   const listed = selectNewestFirst(db, query.type, records).limit(MAX_RECORDS_IN_WORKBOOK + 1);
   return {
     format,

@@ -1,6 +1,6 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { reportQuery, savedReportInput } from "@hr/rules/reports/query";
-import { asMember } from "../../graphql/as-member.ts";
+import { asMember, taskOf } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
 import { findChoice, listChoices } from "./choices.ts";
@@ -32,14 +32,12 @@ builder.queryFields((t) => ({
   report: t.field({
     type: ReportResultType,
     args: { query: t.arg({ type: QueryInput }) },
-    resolve: (_, { query }, request) =>
-      asMember(request, (context) => runReport(context, parseInput(reportQuery, query))),
+    resolve: (_, { query }, request) => runReport(taskOf(request), parseInput(reportQuery, query)),
   }),
   reportRecords: t.field({
     type: pageType(RecordType),
     args: { query: t.arg({ type: QueryInput }), page: t.arg(PAGE_ARGUMENT) },
-    resolve: (_, { query, page }, request) =>
-      asMember(request, (context) => listRecords(context, parseInput(reportQuery, query), page)),
+    resolve: (_, { query, page }, request) => listRecords(taskOf(request), parseInput(reportQuery, query), page),
   }),
   reportChoices: t.field({
     type: pageType(ChoiceType),
@@ -50,7 +48,7 @@ builder.queryFields((t) => ({
   reportChoice: t.field({
     type: ChoiceType,
     nullable: true,
-    description: "What a filter names, unless it is outside the caller's sight.",
+    description: "What a filter names, if the caller may see it.",
     args: { ...CHOICE_LIST, id: t.arg({ type: "Id" }) },
     resolve: (_, args, request) => asMember(request, (context) => findChoice(context, args)),
   }),

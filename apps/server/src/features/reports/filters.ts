@@ -1,11 +1,10 @@
-import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import { checkReportQuery, type ReportFilter, type ReportQuery } from "@hr/rules/reports/query";
 import type { Dimension } from "@hr/rules/reports/report-types";
 import { sql, type RawBuilder } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
-import { notAllowed, requireRole } from "../../context/permissions.ts";
+import { notAllowed } from "../../context/permissions.ts";
 import { anyOf } from "../../database/sql.ts";
-import { loadNames } from "./choices.ts";
+import { loadNames, requireReportType } from "./choices.ts";
 
 /** Where a record names each dimension. A team is known by its manager. */
 export const COLUMNS: Record<Dimension, RawBuilder<string | null>> = {
@@ -33,9 +32,9 @@ export function matching(filters: ReportFilter[]): RawBuilder<boolean> {
   return sql`${sql.join([sql`true`, ...conditions], sql` and `)}`;
 }
 
-/** Refuses a query that breaks the rules, or that names a person, team or trip outside the member's sight. */
+/** Refuses a query that breaks the rules, or that names a person, team or trip that the member may not see. */
 export async function checkMayReport(context: MemberContext, query: ReportQuery): Promise<void> {
-  requireRole(context.member, MANAGING_ROLES);
+  requireReportType(context.member, query.type);
   checkReportQuery(query);
   for (const { dimension, ids } of idsByDimension(query.filters)) {
     const names = await loadNames(context, { type: query.type, dimension }, ids);

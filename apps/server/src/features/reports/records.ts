@@ -3,8 +3,8 @@ import { usedBy, type ReportQuery } from "@hr/rules/reports/query";
 import type { Figures } from "@hr/rules/reports/report";
 import { OUTLINES, type ReportType } from "@hr/rules/reports/report-types";
 import { sql, type RawBuilder } from "kysely";
-import type { MemberContext } from "../../context/context.ts";
-import { visibleTo } from "../../context/permissions.ts";
+import type { MemberContext, Task } from "../../context/context.ts";
+import { inScope } from "../../context/scopes.ts";
 import type { Db } from "../../database/database.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { checkMayReport, matching } from "./filters.ts";
@@ -23,11 +23,8 @@ export type Records = RawBuilder<RecordFacts & { memberId: string }>;
 const JOIN_TEAM = sql`join (select id as managed_id, manager_id from members) as team on managed_id = member_id`;
 
 const JOIN_SITE_OF_THE_DAY = sql`
-  join (
-    select member_id as placed_id, site_id, valid_from,
-      lead(valid_from, 1, 'infinity') over (partition by member_id order by valid_from) as replaced_on
-    from terms
-  ) as terms on placed_id = member_id and date >= valid_from and date < replaced_on`;
+  join (select member_id as placed_id, site_id, days as placed_on from terms_in_force) as terms
+  on placed_id = member_id and placed_on @> date`;
 
 // One statement may read a day or five years, so a plan kept from an earlier run would often be the wrong one. At the
 // default page cost, which is a spinning disk's, a team's year would be read from the whole table and not its index.
@@ -36,17 +33,27 @@ const PLAN_FOR_A_REPORT = sql`select
   set_config('random_page_cost', '1.1', true),
   set_config('work_mem', '32MB', true)`;
 
-/** Totals, lists and exports all read these records, so they agree, and none reaches beyond the member's sight. */
-export async function recordsOf(context: MemberContext, query: ReportQuery): Promise<Records> {
-  await checkMayReport(context, query);
-  const source = await sourceOf(context, query);
-  await PLAN_FOR_A_REPORT.execute(context.db);
+/** Totals, lists and exports all read these records, so they agree, and none reaches beyond the member's scope. */
+export async function withRecords<Result>(
+  task: Task,
+  query: ReportQuery,
+  read: (context: MemberContext, records: Records) => Promise<Result>,
+): Promise<Result> {
+  const source = await sourceOf(task, query);
+  return task.inTransaction(async (context) => {
+    await checkMayReport(context, query);
+    await PLAN_FOR_A_REPORT.execute(context.db);
+    return read(context, recordsOf(context, query, source));
+  });
+}
+
+function recordsOf(context: MemberContext, query: ReportQuery, source: RawBuilder<unknown>): Records {
   return sql`(
     select * from (${source}) as source
     ${usedBy(query).includes("team") ? JOIN_TEAM : sql``}
     ${usedBy(query).includes("site") ? JOIN_SITE_OF_THE_DAY : sql``}
     where date between ${query.start} and ${query.end}
-      and ${visibleTo(context.member, "source.memberId")}
+      and ${inScope(context, OUTLINES[query.type].permission, "source.memberId")}
       and ${matching(query.filters)}
   )`;
 }
@@ -63,10 +70,6 @@ export function selectNewestFirst(db: Db, type: ReportType, records: Records) {
     .orderBy("record.id");
 }
 
-export async function listRecords(
-  context: MemberContext,
-  query: ReportQuery,
-  page: PageRequest,
-): Promise<Page<ReportRecord>> {
-  return loadPage(selectNewestFirst(context.db, query.type, await recordsOf(context, query)), page);
+export function listRecords(task: Task, query: ReportQuery, page: PageRequest): Promise<Page<ReportRecord>> {
+  return withRecords(task, query, ({ db }, records) => loadPage(selectNewestFirst(db, query.type, records), page));
 }

@@ -3,11 +3,11 @@ import { groupingsIn, type ReportQuery } from "@hr/rules/reports/query";
 import type { Figures, Report } from "@hr/rules/reports/report";
 import { isTime, OUTLINES, type Grouping } from "@hr/rules/reports/report-types";
 import { sql, type RawBuilder } from "kysely";
-import type { MemberContext } from "../../context/context.ts";
+import type { MemberContext, Task } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { loadNames } from "./choices.ts";
 import { COLUMNS } from "./filters.ts";
-import { recordsOf, type Records } from "./records.ts";
+import { withRecords, type Records } from "./records.ts";
 
 const MAX_ROWS = 20_000;
 
@@ -17,8 +17,8 @@ interface Sum extends Figures {
   partKey: string | null;
 }
 
-export async function runReport(context: MemberContext, query: ReportQuery): Promise<Report> {
-  return addUp(context, query, await recordsOf(context, query));
+export function runReport(task: Task, query: ReportQuery): Promise<Report> {
+  return withRecords(task, query, (context, records) => addUp(context, query, records));
 }
 
 export async function addUp(context: MemberContext, query: ReportQuery, records: Records): Promise<Report> {

@@ -1,7 +1,7 @@
 import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import type { ReportQuery } from "@hr/rules/reports/query";
 import { sql, type Expression, type RawBuilder } from "kysely";
-import type { MemberContext } from "../../context/context.ts";
+import type { Task } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { rechargeableExpenses } from "../recharge/rechargeable-expenses.ts";
@@ -16,16 +16,18 @@ const IN_APPROVED_WEEK = sql`not exists (select from timesheet_weeks where id = 
  *
  * Names come through left joins, which PostgreSQL drops when it is only asked for totals.
  */
-export async function sourceOf(context: MemberContext, query: ReportQuery): Promise<RawBuilder<unknown>> {
+export async function sourceOf(task: Task, query: ReportQuery): Promise<RawBuilder<unknown>> {
+  // It only builds subqueries here. They run in the report's transaction.
+  const db = task.runtime.database.tenant;
   switch (query.type) {
     case "hours":
       return hoursSource(query);
     case "expenses":
-      return expenseSource(claimedExpenses(context.db, query));
+      return expenseSource(claimedExpenses(db, query));
     case "recharge":
-      return expenseSource(rechargeableExpenses(context.db).selectAll("expenses"));
+      return expenseSource(rechargeableExpenses(db).selectAll("expenses"));
     case "attendance":
-      return attendanceSource(context, query);
+      return attendanceSource(task, query);
     case "leave":
       return leaveSource(query);
   }

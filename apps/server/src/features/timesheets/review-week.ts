@@ -1,6 +1,6 @@
 import type { TimesheetDay } from "@hr/rules/timesheets/fill-week";
 import type { MemberContext } from "../../context/context.ts";
-import { requireSightOfRequest } from "../approvals/sight.ts";
+import { requireViewOfRequest } from "../approvals/require-view.ts";
 import { findWeek, loadWeek, type Week } from "./queries.ts";
 import { loadTimesheetDays } from "./week-hints.ts";
 
@@ -14,7 +14,7 @@ interface WeekReview {
 /** Someone's week beside their attendance, for their approver, their manager or HR. */
 export async function loadWeekReview(context: MemberContext, id: string): Promise<WeekReview> {
   const { memberId, memberName, weekStart } = await findWeek(context.db, id);
-  await requireSightOfRequest(context, { id, memberId });
+  await requireViewOfRequest(context, "timesheet", { id, memberId });
   return {
     memberId,
     memberName,

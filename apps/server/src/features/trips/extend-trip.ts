@@ -8,7 +8,7 @@ import { recordTripAction } from "./record-trip-action.ts";
 
 export async function extendTrip(context: MemberContext, id: string, end: CalendarDate): Promise<string> {
   const trip = await lockTrip(context, id);
-  if (!mayExtend(context.member, trip)) throw notAllowed();
+  if (!mayExtend(trip.access)) throw notAllowed();
   checkNoChangeWaits(trip);
   checkExtension(trip, end);
 

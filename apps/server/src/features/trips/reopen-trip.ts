@@ -1,4 +1,4 @@
-import { oversees } from "@hr/rules/trips/trip-actions";
+import { managesTrip } from "@hr/rules/trips/trip-actions";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { lockTrip } from "./load-trip.ts";
@@ -7,7 +7,7 @@ import { recordTripAction } from "./record-trip-action.ts";
 
 export async function reopenTrip(context: MemberContext, id: string): Promise<string> {
   const trip = await lockTrip(context, id);
-  if (!oversees(context.member, trip)) throw notAllowed();
+  if (!managesTrip(trip.access)) throw notAllowed();
 
   await moveTrip(context.db, trip, "reopen");
   await recordTripAction(context, trip, "reopened");

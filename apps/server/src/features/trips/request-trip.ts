@@ -3,7 +3,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { checkTripRequest, type TripInput } from "@hr/rules/trips/trip-request";
 import type { MemberContext } from "../../context/context.ts";
 import { lockMember } from "../../context/lock-member.ts";
-import { notAllowed, requireEmployee } from "../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { startApproval } from "../approvals/start-approval.ts";
 import { lockOwnTrip, overlapsAnother, type Trip } from "./load-trip.ts";
@@ -11,7 +11,7 @@ import { moveTrip } from "./move-trip.ts";
 import { replacePrepaidItems } from "./prepaid-items.ts";
 
 export async function requestTrip(context: MemberContext, input: TripInput): Promise<string> {
-  requireEmployee(context.member);
+  requirePermission(context.member, "trips.request");
   await lockMember(context.db, context.member.id);
   return submit(context, randomUUID(), input);
 }

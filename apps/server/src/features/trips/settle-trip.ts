@@ -1,8 +1,7 @@
 import type { Outcome } from "@hr/rules/approvals/subjects";
 import type { MemberContext } from "../../context/context.ts";
-import { loadRoster } from "../approvals/roster.ts";
 import { addTripExpenses } from "../expenses/add-trip-expenses.ts";
-import { notify } from "../notifications/notify.ts";
+import { notifyHolders } from "../notifications/notify-holders.ts";
 import { loadTrip, type Trip } from "./load-trip.ts";
 import { moveTrip } from "./move-trip.ts";
 import { loadPrepaidItems } from "./prepaid-items.ts";
@@ -30,8 +29,7 @@ export async function settleTrip(context: MemberContext, id: string, outcome: Ou
 }
 
 async function askForAdvance(context: MemberContext, { id, travellerName, destination }: Trip): Promise<void> {
-  const { hrIds } = await loadRoster(context, []);
-  await notify(context, hrIds, {
+  await notifyHolders(context, "payments.manage", {
     topic: "approvals",
     text: {
       en: `${travellerName}'s trip to ${destination} has a cash advance to pay`,

@@ -1,5 +1,7 @@
+import { canFor } from "@hr/rules/accounts/access";
 import type { OrganisationContext } from "../../context/context.ts";
-import { loadRoster } from "../approvals/roster.ts";
+import { loadPlacement } from "../../context/permissions.ts";
+import { loadCandidates } from "../approvals/candidates.ts";
 import { notify } from "../notifications/notify.ts";
 import { loadTrip } from "./load-trip.ts";
 import { SPENT } from "./trip-lists.ts";
@@ -17,8 +19,10 @@ export async function watchBudget(context: OrganisationContext, tripId: string):
     .executeTakeFirst();
   if (!hasJustGoneOver) return;
 
-  const { managerId, travellerName, destination } = await loadTrip(context, tripId);
-  const { people, hrIds } = await loadRoster(context, [managerId]);
+  const { memberId, managerId, travellerName, destination } = await loadTrip(context, tripId);
+  const traveller = await loadPlacement(context, memberId);
+  const { people, hr } = await loadCandidates(context, [managerId]);
+  const hrIds = hr.filter((person) => canFor(person, "approvals.decideAny", traveller)).map(({ id }) => id);
   await notify(context, managerId && people.has(managerId) ? [managerId] : hrIds, {
     topic: "approvals",
     text: {

@@ -1,6 +1,6 @@
 import { useWorkplace } from "../../session/session-context.ts";
+import { useCommonText } from "../../text/common-text.ts";
 import { useFormat } from "../../text/use-format.ts";
-import { useLeaveFormat } from "../leave/use-leave-format.ts";
 import { useSubjectName } from "./subjects.ts";
 import type { Submission } from "./submission.ts";
 
@@ -16,12 +16,12 @@ export function shortened(title: string): string {
 export function useSubmissionLine(): (submission: Submission) => { title: string; subtitle: string; value?: string } {
   const subjectName = useSubjectName();
   const format = useFormat();
-  const leaveFormat = useLeaveFormat();
+  const common = useCommonText();
   const { currency } = useWorkplace().organisation;
 
   function figureOf({ amount, minutes, days }: Submission): string | undefined {
     if (amount !== null) return format.money(amount, currency);
-    if (days !== null) return leaveFormat.amount(days, "days");
+    if (days !== null) return common("days", { count: days, amount: format.number(days) });
     return minutes === null ? undefined : format.duration(minutes);
   }
 

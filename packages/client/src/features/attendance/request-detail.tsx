@@ -1,4 +1,3 @@
-import { mayChangeDaysOf } from "@hr/rules/attendance/permission";
 import { alternates } from "@hr/rules/attendance/request";
 import { clockedMinutes } from "@hr/rules/attendance/worked-time";
 import { Refusal } from "@hr/rules/refusals/refusal";
@@ -9,7 +8,7 @@ import { graphql } from "../../api/graphql.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useFailureText } from "../../refusals/use-failure-text.ts";
-import { useWorkplace } from "../../session/session-context.ts";
+import { useAccessTo } from "../../session/use-access.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { Banner } from "../../ui/banner.tsx";
@@ -54,7 +53,7 @@ function BeforeAndAfter({ request }: ResultOf<typeof REQUEST>): ReactNode {
   const words = useAttendanceText();
   const failureText = useFailureText();
   const navigator = useNavigator();
-  const { member } = useWorkplace();
+  const { permissions } = useAccessTo(request);
   const { memberId, raisedByName, date, status, cause } = request;
   const [before, after] = [request.before.map(readPunch), request.after.map(readPunch)];
   const waiting = status === "submitted";
@@ -69,7 +68,7 @@ function BeforeAndAfter({ request }: ResultOf<typeof REQUEST>): ReactNode {
       {raisedByName && <Banner message={t("raisedBy", { name: raisedByName })} />}
       <DayVersion title={t("before")} punches={before} other={after} mark={<Badge tone="bad" label={t("removed")} />} />
       <DayVersion title={t("after")} punches={after} other={before} mark={<Badge tone="accent" label={t("added")} />} />
-      {waiting && mayChangeDaysOf(member, memberId) && (
+      {waiting && permissions.includes("attendance.correct") && (
         <Button
           kind="secondary"
           icon={Pencil}

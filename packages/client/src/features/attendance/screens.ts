@@ -1,52 +1,68 @@
-import { EMPLOYEE_ROLES, HR_ROLES, MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Clock from "lucide-react-native/icons/clock";
 import UserCheck from "lucide-react-native/icons/user-check";
+import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
 
 export const attendanceScreens = {
   clock: defineScreen({
     path: "clock",
     title: { en: "Clock", it: "Timbra" },
-    roles: EMPLOYEE_ROLES,
+    permission: "attendance.clock",
+    component: lazy(() => import("./clock/clock-screen.tsx")),
     menu: { group: "work", icon: Clock },
+  }),
+  clockReminders: defineScreen({
+    path: "notices/reminders",
+    title: { en: "Clocking reminders", it: "Promemoria di timbratura" },
+    permission: "attendance.clock",
+    component: lazy(() => import("./reminders/reminders-screen.tsx")),
   }),
   attendance: defineScreen({
     path: "attendance",
     title: { en: "Attendance", it: "Presenze" },
-    roles: EMPLOYEE_ROLES,
+    permission: "attendance.clock",
+    component: lazy(() => import("./record/month-screen.tsx")),
     menu: { group: "work", icon: CalendarCheck },
   }),
   attendanceDay: defineScreen({
     path: "attendance/day",
     title: { en: "Work day", it: "Giornata" },
-    roles: EMPLOYEE_ROLES,
+    permission: "attendance.view",
+    component: lazy(() => import("./record/day-screen.tsx")),
   }),
   attendanceCorrection: defineScreen({
     path: "attendance/request",
     title: { en: "Attendance request", it: "Richiesta di correzione" },
-    roles: EMPLOYEE_ROLES,
+    permission: "attendance.correct",
+    component: lazy(() => import("./correction/correction-screen.tsx")),
   }),
   teamAttendance: defineScreen({
     path: "team/attendance",
     title: { en: "Team attendance", it: "Presenze del team" },
-    roles: MANAGING_ROLES,
+    permission: "attendance.view",
+    forOthers: true,
+    component: lazy(() => import("./team/team-screen.tsx")),
     menu: { group: "team", icon: UserCheck },
   }),
   personAttendance: defineScreen({
     path: "team/attendance/:memberId",
     title: { en: "Attendance", it: "Presenze" },
-    roles: MANAGING_ROLES,
+    permission: "attendance.view",
+    forOthers: true,
+    component: lazy(() => import("./record/month-screen.tsx")),
   }),
   attendanceSettings: defineScreen({
     path: "settings/attendance",
     title: { en: "Attendance rules", it: "Regole delle presenze" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./settings/settings-screen.tsx")),
     menu: { group: "timeSettings", icon: Clock },
   }),
   smartWorkingAllowances: defineScreen({
     path: "settings/smart-working",
     title: { en: "Smart working by person", it: "Smart working per persona" },
-    roles: HR_ROLES,
+    permission: "attendance.manage",
+    component: lazy(() => import("./settings/allowances-screen.tsx")),
   }),
 };

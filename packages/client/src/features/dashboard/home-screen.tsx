@@ -6,7 +6,7 @@ import type { Loading } from "../../api/use-api-query.ts";
 import { Header } from "../../navigation/header.tsx";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useFailureText } from "../../refusals/use-failure-text.ts";
-import { useWorkplace } from "../../session/session-context.ts";
+import { useCan } from "../../session/use-access.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
 import { Actions, Screen } from "../../ui/screen.tsx";
@@ -22,7 +22,7 @@ import { WidgetGrid } from "./widget-grid.tsx";
 export default function HomeScreen(): ReactNode {
   const t = useHomeText();
   const navigator = useNavigator();
-  const isHr = useWorkplace().member.role === "hr";
+  const setsUp = useCan("organisation.manage");
   const { query, clock, widgets } = useHome();
   const dashboard = query.data;
   const edit = (): void => navigator.open("editHome");
@@ -40,7 +40,7 @@ export default function HomeScreen(): ReactNode {
       <Header actions={[{ label: t("edit"), icon: SlidersHorizontal, onPress: edit }]} />
       <LoadFailure query={query} />
       <NeedsAttention dashboard={dashboard} clock={clock} />
-      {dashboard && isHr && <SetupChecklist />}
+      {dashboard && setsUp && <SetupChecklist />}
       <WidgetGrid widgets={widgets} dashboard={dashboard} clock={clock} />
       {widgets.length === 0 && (
         <EmptyState icon={LayoutGrid} title={t("noWidgets")} action={{ label: t("addWidgets"), onPress: edit }} />

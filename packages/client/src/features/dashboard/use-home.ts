@@ -18,5 +18,5 @@ export function useHome(): Home {
   const inSight = useIsFocused();
   const query = useDashboard({ enabled: inSight });
   const clock = useClock({ loadedBy: inSight ? query : undefined });
-  return { query, clock, widgets: query.data?.widgets ?? shownWidgets(null, member.role, flags) };
+  return { query, clock, widgets: query.data?.widgets ?? shownWidgets(null, member, flags) };
 }

@@ -3,7 +3,6 @@ import { titleOf } from "@hr/rules/expenses/listing";
 import { z } from "zod";
 import { graphql } from "../../api/graphql.ts";
 import { defineCommand } from "../../sync/command.ts";
-import { DELETE_EXPENSE_NAME, SAVE_EXPENSE_NAME } from "./command-names.ts";
 
 const SAVE_EXPENSE = graphql(`
   mutation SaveExpense($write: WriteInput!, $input: ExpenseInput!) {
@@ -21,7 +20,7 @@ const DELETE_EXPENSE = graphql(`
 const draft = expenseFacts.extend({ id: z.string(), editedFrom: z.string().nullable(), untouched: untouchedFields });
 export type Draft = z.output<typeof draft>;
 
-export const saveExpenseCommand = defineCommand(SAVE_EXPENSE_NAME, draft, (expense) => ({
+export const saveExpenseCommand = defineCommand("saveExpense.1", draft, (expense) => ({
   send: (api, write) => api.request(SAVE_EXPENSE, { write, input: inputOf(expense) }),
   describe(format) {
     const amount = expense.amount === null ? "" : format.money(expense.amount, expense.currency);
@@ -32,7 +31,7 @@ export const saveExpenseCommand = defineCommand(SAVE_EXPENSE_NAME, draft, (expen
   path: `/expense/${expense.id}`,
 }));
 
-export const deleteExpenseCommand = defineCommand(DELETE_EXPENSE_NAME, z.object({ id: z.string() }), ({ id }) => ({
+export const deleteExpenseCommand = defineCommand("deleteExpense.1", z.object({ id: z.string() }), ({ id }) => ({
   send: (api, write) => api.request(DELETE_EXPENSE, { write, id }),
   describe: () => ({ en: "Deleting an expense", it: "Eliminazione di una spesa" }),
   changes: id,

@@ -1,9 +1,8 @@
 import { isEditable } from "@hr/rules/expenses/lifecycle";
 import { useWorkplace } from "../../session/session-context.ts";
-import { useWrites } from "../../sync/queue-context.ts";
+import { useQueuedWrites } from "../../sync/queue-context.ts";
 import type { QueuedWrite } from "../../sync/queued-write.ts";
-import { DELETE_EXPENSE_NAME, SAVE_EXPENSE_NAME } from "./command-names.ts";
-import type { Draft } from "./commands.ts";
+import { deleteExpenseCommand, saveExpenseCommand, type Draft } from "./commands.ts";
 import type { Expense } from "./expense.ts";
 
 const NEW_DRAFT = {
@@ -24,19 +23,11 @@ interface QueuedExpenses {
   layOver: (stored: Expense[]) => Expense[];
 }
 
-function isSave(write: QueuedWrite): write is QueuedWrite<Draft> {
-  return write.command === SAVE_EXPENSE_NAME;
-}
-
-function isDeletion(write: QueuedWrite): write is QueuedWrite<Pick<Draft, "id">> {
-  return write.command === DELETE_EXPENSE_NAME;
-}
-
 export function useQueuedExpenses(): QueuedExpenses {
   const memberId = useWorkplace().member.id;
-  const writes = useWrites();
-  const lastSaves = new Map(writes.filter(isSave).map((write) => [write.payload.id, write]));
-  const deletions = writes.filter(isDeletion).filter(({ state }) => state !== "refused");
+
+  const lastSaves = new Map(useQueuedWrites(saveExpenseCommand).map((write) => [write.payload.id, write]));
+  const deletions = useQueuedWrites(deleteExpenseCommand).filter(({ state }) => state !== "refused");
   const deletedIds = new Set(deletions.map(({ payload }) => payload.id));
 
   function afterSave({ id: revision, payload }: QueuedWrite<Draft>, stored: Expense | undefined): Expense {

@@ -7,6 +7,7 @@ import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { Header } from "../../navigation/header.tsx";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../session/session-context.ts";
+import { useAccessTo } from "../../session/use-access.ts";
 import { useToday } from "../../session/use-site-clock.ts";
 import { AddFooter } from "../../ui/add-footer.tsx";
 import { List } from "../../ui/list.tsx";
@@ -38,7 +39,7 @@ export default function LeaveScreen(params: { memberId?: string }): ReactNode {
   const today = useToday();
   const { member } = useWorkplace();
   const memberId = params.memberId ?? member.id;
-  const isOwn = memberId === member.id;
+  const { isOwn, permissions } = useAccessTo({ memberId });
   const person = useBalances(memberId).data?.person;
   const requests = usePagedQuery(LEAVE_REQUESTS, { memberId });
 
@@ -50,7 +51,7 @@ export default function LeaveScreen(params: { memberId?: string }): ReactNode {
   );
 
   return (
-    <Screen scroll={false} footer={(isOwn || member.role === "hr") && addButton}>
+    <Screen scroll={false} footer={permissions.includes("leave.request") && addButton}>
       <Header
         title={isOwn ? undefined : person?.name}
         actions={[{ icon: CalendarRange, label: t("whoIsAway"), onPress: () => navigator.open("teamCalendar") }]}

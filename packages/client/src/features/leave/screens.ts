@@ -1,72 +1,86 @@
-import { EMPLOYEE_ROLES, HR_ROLES, MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import Scale from "lucide-react-native/icons/scale";
 import TreePalm from "lucide-react-native/icons/tree-palm";
+import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
 
 export const leaveScreens = {
   leave: defineScreen({
     path: "leave",
     title: { en: "Leave", it: "Assenze" },
-    roles: EMPLOYEE_ROLES,
+    permission: "leave.request",
+    component: lazy(() => import("./leave-screen.tsx")),
     menu: { group: "work", icon: TreePalm },
   }),
   personLeave: defineScreen({
     path: "leave/people/:memberId",
     title: { en: "Leave", it: "Assenze" },
-    roles: MANAGING_ROLES,
+    permission: "leave.view",
+    forOthers: true,
+    component: lazy(() => import("./leave-screen.tsx")),
   }),
   newLeave: defineScreen({
     path: "leave/new",
     title: { en: "New leave", it: "Nuova assenza" },
-    roles: EMPLOYEE_ROLES,
+    permission: "leave.request",
+    component: lazy(() => import("./new/new-leave-screen.tsx")),
   }),
   leaveRequest: defineScreen({
     path: "leave/requests/:id",
     title: { en: "Leave request", it: "Richiesta di assenza" },
-    roles: EMPLOYEE_ROLES,
+    permission: "leave.view",
+    component: lazy(() => import("./request/request-screen.tsx")),
   }),
   leaveLedger: defineScreen({
     path: "leave/ledger/:memberId/:categoryId",
     title: { en: "Balance", it: "Saldo" },
-    roles: EMPLOYEE_ROLES,
+    permission: "leave.view",
+    component: lazy(() => import("./balances/ledger-screen.tsx")),
   }),
   teamCalendar: defineScreen({
     path: "leave/calendar",
     title: { en: "Team calendar", it: "Calendario del team" },
-    roles: EMPLOYEE_ROLES,
+    permission: "calendar.view",
+    component: lazy(() => import("./calendar/team-calendar-screen.tsx")),
     menu: { group: "team", icon: CalendarRange },
   }),
   calendarFeed: defineScreen({
     path: "leave/calendar-feed",
     title: { en: "Calendar feed", it: "Link al calendario" },
-    roles: EMPLOYEE_ROLES,
+    permission: "calendar.view",
+    component: lazy(() => import("./calendar/feed-screen.tsx")),
   }),
   leaveBalances: defineScreen({
     path: "leave/balances",
     title: { en: "Leave balances", it: "Saldi ferie e permessi" },
-    roles: MANAGING_ROLES,
+    permission: "leave.view",
+    forOthers: true,
+    component: lazy(() => import("./balances/team-balances-screen.tsx")),
     menu: { group: "team", icon: Scale },
   }),
   importOpeningBalances: defineScreen({
     path: "leave/opening-balances",
     title: { en: "Import opening balances", it: "Importa i saldi iniziali" },
-    roles: HR_ROLES,
+    permission: "people.import",
+    component: lazy(() => import("./balances/import-screen.tsx")),
   }),
   shutdown: defineScreen({
     path: "leave/shutdown",
     title: { en: "Shutdown", it: "Chiusura aziendale" },
-    roles: HR_ROLES,
+    permission: "leave.manage",
+    component: lazy(() => import("./shutdown/shutdown-screen.tsx")),
   }),
   absenceCategories: defineScreen({
     path: "settings/absence-categories",
     title: { en: "Absence categories", it: "Causali di assenza" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./categories/categories-screen.tsx")),
     menu: { group: "timeSettings", icon: TreePalm },
   }),
   absenceCategory: defineScreen({
     path: "settings/absence-category/:id?",
     title: { en: "Absence category", it: "Causale di assenza" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./categories/category-screen.tsx")),
   }),
 };

@@ -1,8 +1,6 @@
 import { defineText } from "../../text/define-text.ts";
 
 export const useLeaveText = defineText("leave", {
-  days_one: { en: "{{amount}} day", it: "{{amount}} giorno" },
-  days_other: { en: "{{amount}} days", it: "{{amount}} giorni" },
   aYear: { en: "{{amount}} a year", it: "{{amount}} all'anno" },
   aMonth: { en: "{{amount}} a month", it: "{{amount}} al mese" },
   morning: { en: "Morning", it: "Mattina" },

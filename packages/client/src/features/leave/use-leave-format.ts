@@ -3,6 +3,7 @@ import type { LeaveUnit } from "@hr/rules/leave/amounts";
 import type { BalancePolicy } from "@hr/rules/leave/category";
 import type { LeaveSpan } from "@hr/rules/leave/span";
 import { graphql } from "../../api/graphql.ts";
+import { useCommonText } from "../../text/common-text.ts";
 import { useLocale } from "../../text/locale.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { useLeaveText } from "./text.ts";
@@ -32,13 +33,14 @@ interface LeaveFormat {
 
 export function useLeaveFormat(): LeaveFormat {
   const t = useLeaveText();
+  const common = useCommonText();
   const format = useFormat();
   const locale = useLocale().tag;
 
   function amount(value: number, unit: LeaveUnit): string {
     if (unit === "hours") return format.duration(Math.round(value * 60));
     const count = Math.abs(value);
-    return t("days", { count, amount: `${value < 0 ? "−" : ""}${format.number(count)}` });
+    return common("days", { count, amount: `${value < 0 ? "−" : ""}${format.number(count)}` });
   }
 
   function partOfDay({ start, end, halfStart, halfEnd, startTime, endTime }: LeaveSpan): (string | false)[] {

@@ -1,3 +1,4 @@
+import { can } from "@hr/rules/accounts/access";
 import { NOTICE_TOPICS, type NoticeTopic } from "@hr/rules/notifications/topics";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
@@ -37,8 +38,8 @@ function PreferencesForm({ saved }: { saved: NoticeTopic[] }): ReactNode {
   const t = useNoticesText();
   const navigator = useNavigator();
   const chooseEmailTopics = useApiMutation(CHOOSE_EMAIL_TOPICS);
-  const isConsultant = useWorkplace().member.role === "payroll";
-  const offered = isConsultant ? CONSULTANT_TOPICS : NOTICE_TOPICS;
+  const { member } = useWorkplace();
+  const offered = can(member, "payroll.receive") ? CONSULTANT_TOPICS : NOTICE_TOPICS;
   const form = useForm({
     initial: { topics: saved },
     async save(values) {
@@ -55,7 +56,7 @@ function PreferencesForm({ saved }: { saved: NoticeTopic[] }): ReactNode {
 
   return (
     <FormScreen form={form}>
-      {!isConsultant && <PhonePreferences />}
+      {member.employed && <PhonePreferences />}
       <Section padded title={t("byEmail")} footnote={t("byEmailHint")}>
         {offered.map((topic) => (
           <SwitchField

@@ -1,5 +1,5 @@
-import { EMPLOYEE_ROLES, ROLES } from "@hr/rules/accounts/roles";
 import Bell from "lucide-react-native/icons/bell";
+import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
 import { UnreadBadge } from "./notice-summary.tsx";
 
@@ -7,17 +7,14 @@ export const notificationsScreens = {
   notices: defineScreen({
     path: "notices",
     title: { en: "Notices", it: "Notifiche" },
-    roles: ROLES,
+    permission: null,
+    component: lazy(() => import("./notices-screen.tsx")),
     menu: { group: "work", icon: Bell, Badge: UnreadBadge },
-  }),
-  clockReminders: defineScreen({
-    path: "notices/reminders",
-    title: { en: "Clocking reminders", it: "Promemoria di timbratura" },
-    roles: EMPLOYEE_ROLES,
   }),
   noticePreferences: defineScreen({
     path: "notices/preferences",
     title: { en: "Notice preferences", it: "Preferenze di notifica" },
-    roles: ROLES,
+    permission: null,
+    component: lazy(() => import("./preferences-screen.tsx")),
   }),
 };

@@ -1,82 +1,95 @@
-import { HR_ROLES, ROLES } from "@hr/rules/accounts/roles";
 import Building from "lucide-react-native/icons/building";
 import FolderKanban from "lucide-react-native/icons/folder-kanban";
 import Handshake from "lucide-react-native/icons/handshake";
 import IdCard from "lucide-react-native/icons/id-card";
 import MapPin from "lucide-react-native/icons/map-pin";
 import ScrollText from "lucide-react-native/icons/scroll-text";
+import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
 
 export const organisationScreens = {
   newOrganisation: defineScreen({
     path: "organisations/new",
     title: { en: "New organisation", it: "Nuova organizzazione" },
-    roles: ROLES,
+    permission: null,
+    component: lazy(() => import("./new-organisation-screen.tsx")),
   }),
   organisation: defineScreen({
     path: "settings/organisation",
     title: { en: "Organisation", it: "Organizzazione" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./organisation-screen.tsx")),
     menu: { group: "companySettings", icon: Building },
   }),
   sites: defineScreen({
     path: "settings/sites",
     title: { en: "Sites", it: "Sedi" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./sites/sites-screen.tsx")),
     menu: { group: "companySettings", icon: MapPin },
   }),
   site: defineScreen({
     path: "settings/site/:id?",
     title: { en: "Site", it: "Sede" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./sites/site-screen.tsx")),
   }),
   profiles: defineScreen({
     path: "settings/profiles",
     title: { en: "Profiles", it: "Profili" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./profiles/profiles-screen.tsx")),
     menu: { group: "companySettings", icon: IdCard },
   }),
   profile: defineScreen({
     path: "settings/profile/:id?",
     title: { en: "Profile", it: "Profilo" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./profiles/profile-screen.tsx")),
   }),
   customers: defineScreen({
     path: "settings/customers",
     title: { en: "Customers", it: "Clienti" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./customers/customers-screen.tsx")),
     menu: { group: "companySettings", icon: Handshake },
   }),
   customer: defineScreen({
     path: "settings/customer/:id?",
     title: { en: "Customer", it: "Cliente" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./customers/customer-screen.tsx")),
   }),
   importCustomers: defineScreen({
     path: "settings/customers/import",
     title: { en: "Import customers", it: "Importa clienti" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./customers/import-customers-screen.tsx")),
   }),
   projects: defineScreen({
     path: "settings/projects",
     title: { en: "Projects", it: "Progetti" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./projects/projects-screen.tsx")),
     menu: { group: "companySettings", icon: FolderKanban },
   }),
   project: defineScreen({
     path: "settings/project/:id?",
     title: { en: "Project", it: "Progetto" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./projects/project-screen.tsx")),
   }),
   importProjects: defineScreen({
     path: "settings/projects/import",
     title: { en: "Import projects", it: "Importa progetti" },
-    roles: HR_ROLES,
+    permission: "organisation.manage",
+    component: lazy(() => import("./projects/import-projects-screen.tsx")),
   }),
   audit: defineScreen({
     path: "settings/audit",
     title: { en: "Audit log", it: "Registro delle modifiche" },
-    roles: HR_ROLES,
+    permission: "audit.view",
+    component: lazy(() => import("./audit/audit-screen.tsx")),
     menu: { group: "companySettings", icon: ScrollText },
   }),
 };

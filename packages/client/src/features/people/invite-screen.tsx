@@ -1,20 +1,31 @@
-import { ROLES, type Role } from "@hr/rules/accounts/roles";
+import { canAtSite } from "@hr/rules/accounts/access";
+import type { Role } from "@hr/rules/accounts/roles";
 import { parseInput } from "@hr/rules/input/parse-input";
 import type { Language } from "@hr/rules/language";
 import { invitationInput } from "@hr/rules/people/inputs";
+import { asksForSites, asksIfEmployed, isEmployedAs, rolesManagedBy } from "@hr/rules/people/role-choice";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { FormScreen } from "../../forms/form-frames.tsx";
 import { useForm } from "../../forms/use-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../session/session-context.ts";
 import { useToday } from "../../session/use-site-clock.ts";
 import { useLocale } from "../../text/locale.ts";
 import { Loaded } from "../../ui/loaded.tsx";
 import { useChoices, type Choice } from "../../ui/lookup-field.tsx";
 import { showToast } from "../../ui/toasts.tsx";
 import { siteLookup } from "../organisation/lookups.ts";
-import { LanguageField, ManagerField, ProfileField, RoleField } from "./person-fields.tsx";
+import {
+  EmployedField,
+  LanguageField,
+  ManagedSitesField,
+  ManagerField,
+  ProfileField,
+  RoleField,
+  type RoleValues,
+} from "./person-fields.tsx";
 import { usePeopleText } from "./text.ts";
 
 const INVITE_PERSON = graphql(`
@@ -23,10 +34,9 @@ const INVITE_PERSON = graphql(`
   }
 `);
 
-interface Values {
+interface Values extends RoleValues {
   name: string;
   email: string;
-  role: Role;
   language: Language;
   managerId: Choice | null;
   siteId: Choice | null;
@@ -35,13 +45,27 @@ interface Values {
   hireDate: string;
 }
 
-const BLANK = { name: "", email: "", managerId: null, profileId: null, payrollNumber: "" };
+const BLANK = {
+  name: "",
+  email: "",
+  employed: true,
+  managedSiteIds: [],
+  managerId: null,
+  profileId: null,
+  payrollNumber: "",
+};
 
 export default function InviteScreen({ role }: { role?: string }): ReactNode {
-  const firstRole = ROLES.find((known) => known === role) ?? "employee";
+  const { member } = useWorkplace();
+  const firstRole = rolesManagedBy(member).find((known) => known === role) ?? "employee";
   return (
     <Loaded query={useChoices(siteLookup)}>
-      {([firstSite = null]) => <InviteForm firstRole={firstRole} firstSite={firstSite} />}
+      {(sites) => (
+        <InviteForm
+          firstRole={firstRole}
+          firstSite={sites.find(({ id }) => canAtSite(member, "people.manage", id)) ?? null}
+        />
+      )}
     </Loaded>
   );
 }
@@ -62,7 +86,7 @@ function InviteForm({ firstRole, firstSite }: { firstRole: Role; firstSite: Choi
         payrollNumber: payrollNumber.trim() || null,
         hireDate,
       };
-      const input = parseInput(invitationInput, person.role === "payroll" ? person : { ...person, ...employment });
+      const input = parseInput(invitationInput, isEmployedAs(person) ? { ...person, ...employment } : person);
       await invitePerson({ input });
       showToast(t("invitationSent", { email: input.email }));
       navigator.back();
@@ -74,7 +98,9 @@ function InviteForm({ firstRole, firstSite }: { firstRole: Role; firstSite: Choi
       <form.Field name="name">{(field) => <field.Text kind="name" label={t("fullName")} />}</form.Field>
       <form.Field name="email">{(field) => <field.Text kind="email" label={t("email")} />}</form.Field>
       <form.Field name="role">{() => <RoleField />}</form.Field>
-      {form.values.role !== "payroll" && (
+      {asksForSites(form.values.role) && <form.Field name="managedSiteIds">{() => <ManagedSitesField />}</form.Field>}
+      {asksIfEmployed(form.values.role) && <form.Field name="employed">{() => <EmployedField />}</form.Field>}
+      {isEmployedAs(form.values) && (
         <>
           <form.Field name="managerId">{() => <ManagerField />}</form.Field>
           <form.Field name="siteId">{(field) => <field.Lookup label={t("siteName")} lookup={siteLookup} />}</form.Field>

@@ -1,9 +1,10 @@
-import { EMPLOYEE_ROLES, MANAGING_ROLES, type Role } from "@hr/rules/accounts/roles";
+import { rolesWith } from "@hr/rules/accounts/access";
+import type { Role } from "@hr/rules/accounts/roles";
 import { graphql } from "../../api/graphql.ts";
 import type { Lookup } from "../../ui/lookup-field.tsx";
 
 const DIRECTORY = graphql(`
-  query Directory($search: String!, $roles: [Role!]!, $inSight: Boolean!, $page: PageInput!) {
+  query Directory($search: String!, $roles: [Role!], $inSight: Boolean!, $page: PageInput!) {
     directory(search: $search, roles: $roles, inSight: $inSight, page: $page) {
       items {
         id
@@ -19,30 +20,29 @@ const ADDRESSES = graphql(`
       items {
         id
         name
-        role
+        employed
         detail: email
       }
     }
   }
 `);
 
-function directoryLookup(name: string, roles: readonly Role[], inSight: boolean): Lookup {
+function directoryLookup(name: string, roles: Role[] | null, inSight: boolean): Lookup {
   return {
     name,
-    load: async (api, variables) =>
-      (await api.request(DIRECTORY, { ...variables, roles: [...roles], inSight })).directory.items,
+    load: async (api, variables) => (await api.request(DIRECTORY, { ...variables, roles, inSight })).directory.items,
   };
 }
 
-export const colleagueLookup = directoryLookup("colleagues", EMPLOYEE_ROLES, false);
-export const managerLookup = directoryLookup("managers", MANAGING_ROLES, false);
+export const colleagueLookup = directoryLookup("colleagues", null, false);
+export const managerLookup = directoryLookup("managers", rolesWith("team.lead"), false);
 
-/** The people whose records the member may see: their team, or everyone for HR. */
-export const teamLookup = directoryLookup("team", EMPLOYEE_ROLES, true);
+/** The people whose leave the member may see. */
+export const teamLookup = directoryLookup("team", null, true);
 
 /** For HR, where a name is not enough: every employee with their e-mail address. */
 export const addressLookup: Lookup = {
   name: "addresses",
   load: async (api, variables) =>
-    (await api.request(ADDRESSES, variables)).people.items.filter(({ role }) => role !== "payroll"),
+    (await api.request(ADDRESSES, variables)).people.items.filter(({ employed }) => employed),
 };

@@ -5,7 +5,8 @@ import { graphql } from "../../api/graphql.ts";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { useImportText } from "../../imports/text.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
-import { useCommonText } from "../../text/common-text.ts";
+import { useCan } from "../../session/use-access.ts";
+import { useRoleName } from "../../text/common-text.ts";
 import { Avatar } from "../../ui/avatar.tsx";
 import { Button } from "../../ui/button.tsx";
 import { List } from "../../ui/list.tsx";
@@ -23,6 +24,7 @@ const PEOPLE = graphql(`
         id
         name
         role
+        employed
         status
         managerName
         siteName
@@ -43,7 +45,8 @@ const STATUSES = {
 
 export default function PeopleScreen(): ReactNode {
   const t = usePeopleText();
-  const common = useCommonText();
+  const roleName = useRoleName();
+  const imports = useCan("people.import");
   const importText = useImportText();
   const navigator = useNavigator();
   const [search, setSearch] = useState("");
@@ -57,7 +60,9 @@ export default function PeopleScreen(): ReactNode {
       scroll={false}
       footer={
         <Actions>
-          <Button kind="secondary" label={importText("import")} onPress={() => navigator.open("importPeople")} />
+          {imports && (
+            <Button kind="secondary" label={importText("import")} onPress={() => navigator.open("importPeople")} />
+          )}
           <Button icon={UserPlus} label={t("invite")} onPress={() => navigator.open("invitePerson")} />
         </Actions>
       }
@@ -66,26 +71,26 @@ export default function PeopleScreen(): ReactNode {
         query={people}
         header={
           <>
-            <UninvitedBanner />
+            {imports && <UninvitedBanner />}
             <SearchField value={search} onChange={setSearch} />
             <Segments label={t("status")} options={filters} value={filter} onChange={setFilter} />
           </>
         }
         empty={{ icon: Users, title: t("nobody"), message: t("nobodyHint") }}
         keyOf={({ id }) => id}
-        row={({ id, name, role, status, siteName }) => ({
+        row={({ id, name, role, employed, status, siteName }) => ({
           leading: <Avatar name={name} />,
           title: name,
-          subtitle: role === "payroll" ? common(role) : `${common(role)} · ${siteName}`,
+          subtitle: employed ? `${roleName(role)} · ${siteName}` : roleName(role),
           trailing: status !== "joined" && <StatusBadge status={status} />,
           onPress: () => navigator.open("person", { id }),
         })}
         columns={[
           { heading: t("name"), cell: ({ name }) => name, share: 3 },
           { heading: t("payrollNumber"), cell: ({ payrollNumber }) => payrollNumber, share: 2 },
-          { heading: t("role"), cell: ({ role }) => common(role), share: 2 },
+          { heading: t("role"), cell: ({ role }) => roleName(role), share: 2 },
           { heading: t("managerName"), cell: ({ managerName }) => managerName, share: 3 },
-          { heading: t("siteName"), cell: ({ role, siteName }) => role !== "payroll" && siteName, share: 2 },
+          { heading: t("siteName"), cell: ({ employed, siteName }) => employed && siteName, share: 2 },
           { heading: t("status"), cell: ({ status }) => <StatusBadge status={status} />, share: 2 },
         ]}
       />

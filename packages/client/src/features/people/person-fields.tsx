@@ -1,12 +1,32 @@
-import { ROLES } from "@hr/rules/accounts/roles";
+import { ROLE_TABLE, type Role } from "@hr/rules/accounts/roles";
 import { LANGUAGES } from "@hr/rules/language";
 import { LANGUAGE_NAMES } from "@hr/rules/people/labels";
+import { rolesManagedBy } from "@hr/rules/people/role-choice";
 import type { ReactNode } from "react";
-import { boundFields } from "../../forms/bound-fields.tsx";
-import { useCommonText } from "../../text/common-text.ts";
+import { graphql } from "../../api/graphql.ts";
+import { useApiQuery } from "../../api/use-api-query.ts";
+import { boundFields, useBinding } from "../../forms/bound-fields.tsx";
+import { useWorkplace } from "../../session/session-context.ts";
+import { useLocale } from "../../text/locale.ts";
+import { ChoiceRow } from "../../ui/choice-row.tsx";
+import { Field } from "../../ui/field.tsx";
+import { Loaded } from "../../ui/loaded.tsx";
+import { Section } from "../../ui/section.tsx";
 import { profileLookup } from "../organisation/lookups.ts";
 import { managerLookup } from "./lookups.ts";
 import { usePeopleText } from "./text.ts";
+
+const ALL_SITES = graphql(`
+  query AllSites {
+    page: sites(includeArchived: true, page: { limit: 200 }) {
+      items {
+        id
+        name
+        active
+      }
+    }
+  }
+`);
 
 // Each language goes by its own name, so that anyone can find theirs.
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value][value] }));
@@ -16,10 +36,19 @@ export function LanguageField(): ReactNode {
   return <boundFields.Segments label={t("language")} options={LANGUAGE_OPTIONS} />;
 }
 
+/** The roles that the member may give. */
+export function useRoleOptions(): { value: Role; label: string; detail: string }[] {
+  const { language } = useLocale();
+  return rolesManagedBy(useWorkplace().member).map((value) => ({
+    value,
+    label: ROLE_TABLE[value].name[language],
+    detail: ROLE_TABLE[value].description[language],
+  }));
+}
+
 export function RoleField(): ReactNode {
   const t = usePeopleText();
-  const common = useCommonText();
-  const options = ROLES.map((value) => ({ value, label: common(value), detail: t(`${value}Hint`) }));
+  const options = useRoleOptions();
   return <boundFields.Select label={t("role")} options={options} />;
 }
 
@@ -44,4 +73,43 @@ export function SuccessorField(): ReactNode {
 export function ProfileField(): ReactNode {
   const t = usePeopleText();
   return <boundFields.Lookup label={t("profileName")} lookup={profileLookup} optional />;
+}
+export interface RoleValues {
+  role: Role;
+  employed: boolean;
+  managedSiteIds: string[];
+}
+
+export function EmployedField(): ReactNode {
+  const t = usePeopleText();
+  return <boundFields.Switch label={t("employed")} hint={t("employedHint")} />;
+}
+
+export function ManagedSitesField(): ReactNode {
+  const t = usePeopleText();
+  const { value, onChange, error } = useBinding<string[]>();
+  const sites = useApiQuery(ALL_SITES, {});
+  const toggle = (id: string): void =>
+    onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
+  return (
+    <Field label={t("managedSites")} error={error}>
+      <Loaded query={sites}>
+        {({ page }) => (
+          <Section>
+            {page.items
+              .filter(({ id, active }) => active || value.includes(id))
+              .map(({ id, name }) => (
+                <ChoiceRow
+                  key={id}
+                  role="checkbox"
+                  title={name}
+                  checked={value.includes(id)}
+                  onPress={() => toggle(id)}
+                />
+              ))}
+          </Section>
+        )}
+      </Loaded>
+    </Field>
+  );
 }

@@ -32,10 +32,16 @@ export const usePeopleText = defineText("people", {
     it: "Ogni persona è riconosciuta dall'e-mail: puoi reimportare lo stesso elenco per aggiornarlo. Gli inviti partono solo quando lo decidi tu.",
   },
 
-  employeeHint: { en: "Clocks, claims and takes leave", it: "Timbra, inserisce spese e chiede ferie" },
-  managerHint: { en: "Also approves for their team", it: "In più approva le richieste del suo team" },
-  hrHint: { en: "Sees and sets up everything", it: "Vede e configura tutto" },
-  payrollHint: { en: "Only downloads attendance and documents", it: "Scarica soltanto presenze e documenti" },
+  employedHint: {
+    en: "Switch this off for an outside accountant, who does not clock, claim or take leave here.",
+    it: "Disattivalo per un commercialista esterno, che qui non timbra, non inserisce spese e non chiede ferie.",
+  },
+  endsEmployment: { en: "Their employment ends today.", it: "Il rapporto di lavoro termina oggi." },
+  startsEmployment: {
+    en: "Their employment starts today. You can change the date under Edit details.",
+    it: "Il rapporto di lavoro inizia oggi. Puoi cambiare la data da Modifica i dati.",
+  },
+  earlierEmployment: { en: "Employed before", it: "Rapporto precedente" },
   noManager: { en: "Nobody: HR approves", it: "Nessuno: approvano le Risorse umane" },
 
   fullName: { en: "Full name", it: "Nome e cognome" },

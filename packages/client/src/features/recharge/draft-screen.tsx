@@ -1,3 +1,4 @@
+import { can } from "@hr/rules/accounts/access";
 import type { StatementScope } from "@hr/rules/recharge/statement";
 import { sumOf } from "@hr/rules/sum";
 import type { ReactNode } from "react";
@@ -56,7 +57,7 @@ export default function DraftScreen({ customerId, start, end }: StatementScope):
     if (!statement || !lines.data) return null;
     const { total, hours } = statement;
     if (lines.data.length === 0 && hours.length === 0) return null;
-    if (member.role === "hr") {
+    if (can(member, "recharge.bill")) {
       return <BillButton scope={scope} total={total} minutes={sumOf(hours, ({ minutes }) => minutes)} />;
     }
     const unreviewed = lines.data.filter((line) => line.reviewerName === null && line.memberId !== member.id);

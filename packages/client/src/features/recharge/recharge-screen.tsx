@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
-import { useWorkplace } from "../../session/session-context.ts";
+import { useCan } from "../../session/use-access.ts";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useToday } from "../../session/use-site-clock.ts";
 import { useFormat } from "../../text/use-format.ts";
@@ -58,8 +58,8 @@ export default function RechargeScreen({ view = "unbilled" }: { view?: string })
   const t = useRechargeText();
   const navigator = useNavigator();
   const options = VIEWS.map((value) => ({ value, label: t(value) }));
-  const isHr = useWorkplace().member.role === "hr";
-  const views = isHr && (
+  const bills = useCan("recharge.bill");
+  const views = bills && (
     <Segments
       label={t("show")}
       options={options}
@@ -74,7 +74,7 @@ export default function RechargeScreen({ view = "unbilled" }: { view?: string })
       ) : (
         <UnbilledList
           header={
-            isHr && (
+            bills && (
               <>
                 {views}
                 <AnyCustomerField />

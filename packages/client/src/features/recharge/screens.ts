@@ -1,22 +1,25 @@
-import { HR_ROLES, MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import HandCoins from "lucide-react-native/icons/hand-coins";
+import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
 
 export const rechargeScreens = {
   recharge: defineScreen({
     path: "recharge",
     title: { en: "Recharge", it: "Riaddebiti" },
-    roles: MANAGING_ROLES,
+    permission: "recharge.review",
+    component: lazy(() => import("./recharge-screen.tsx")),
     menu: { group: "team", icon: HandCoins },
   }),
   draftStatement: defineScreen({
     path: "recharge/:customerId/:start/:end",
     title: { en: "To bill", it: "Da fatturare" },
-    roles: MANAGING_ROLES,
+    permission: "recharge.review",
+    component: lazy(() => import("./draft-screen.tsx")),
   }),
   billedStatement: defineScreen({
     path: "recharge/:id",
     title: { en: "Statement", it: "Prospetto" },
-    roles: HR_ROLES,
+    permission: "recharge.bill",
+    component: lazy(() => import("./billed-screen.tsx")),
   }),
 };

@@ -1,7 +1,7 @@
 import { STATEMENT_FORMATS, type StatementFormat } from "@hr/rules/recharge/statement";
 import type { ReactNode } from "react";
 import { Header } from "../../navigation/header.tsx";
-import { useWorkplace } from "../../session/session-context.ts";
+import { useCan } from "../../session/use-access.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { Banner } from "../../ui/banner.tsx";
@@ -21,9 +21,9 @@ interface Props {
 export function StatementSummary({ statement, startExport }: Props): ReactNode {
   const t = useRechargeText();
   const { duration, moment, period } = useFormat();
-  const isHr = useWorkplace().member.role === "hr";
+  const bills = useCan("recharge.bill");
   const { customerName, total, invoiceReference, undo, hours } = statement;
-  const draftCaption = t(isHr ? "toRecharge" : "teamsPart");
+  const draftCaption = t(bills ? "toRecharge" : "teamsPart");
 
   return (
     <>
@@ -40,7 +40,7 @@ export function StatementSummary({ statement, startExport }: Props): ReactNode {
           message={undo.reason}
         />
       )}
-      {isHr && !undo && (
+      {bills && !undo && (
         <Inline wrap justify="center">
           {STATEMENT_FORMATS.map((format) => (
             <ExportButton

@@ -1,44 +1,51 @@
-import { EMPLOYEE_ROLES, HR_ROLES } from "@hr/rules/accounts/roles";
 import Banknote from "lucide-react-native/icons/banknote";
 import Landmark from "lucide-react-native/icons/landmark";
+import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
 
 export const reimbursementsScreens = {
   payments: defineScreen({
     path: "payments",
     title: { en: "Payments", it: "Pagamenti" },
-    roles: HR_ROLES,
+    permission: "payments.manage",
+    component: lazy(() => import("./runs/payments-screen.tsx")),
     menu: { group: "company", icon: Banknote },
   }),
   newPaymentRun: defineScreen({
     path: "new-payment-run",
     title: { en: "New payment run", it: "Nuova distinta" },
-    roles: HR_ROLES,
+    permission: "payments.manage",
+    component: lazy(() => import("./runs/new-run-screen.tsx")),
   }),
   paymentRun: defineScreen({
     path: "payments/:id",
     title: { en: "Payment run", it: "Distinta" },
-    roles: HR_ROLES,
+    permission: "payments.manage",
+    component: lazy(() => import("./runs/run-screen.tsx")),
   }),
   paymentSettings: defineScreen({
     path: "settings/payments",
     title: { en: "Bank and accounting", it: "Banca e contabilità" },
-    roles: HR_ROLES,
+    permission: "payments.manage",
+    component: lazy(() => import("./settings/payment-settings-screen.tsx")),
     menu: { group: "moneySettings", icon: Landmark },
   }),
   bankAccount: defineScreen({
     path: "bank-account/:memberId?",
     title: { en: "Bank account", it: "Conto bancario" },
-    roles: EMPLOYEE_ROLES,
+    permission: "bankAccounts.manage",
+    component: lazy(() => import("./settings/bank-account-screen.tsx")),
   }),
   reimbursements: defineScreen({
     path: "reimbursements",
     title: { en: "Reimbursements", it: "Rimborsi" },
-    roles: EMPLOYEE_ROLES,
+    permission: "payments.view",
+    component: lazy(() => import("./reimbursements-screen.tsx")),
   }),
   reimbursement: defineScreen({
     path: "reimbursements/:id",
     title: { en: "Reimbursement", it: "Rimborso" },
-    roles: EMPLOYEE_ROLES,
+    permission: "payments.view",
+    component: lazy(() => import("./reimbursement-screen.tsx")),
   }),
 };

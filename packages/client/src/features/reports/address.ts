@@ -1,7 +1,8 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { periodOn, ROLLING_PERIODS, type RollingPeriod } from "@hr/rules/reports/periods";
 import { reportPeriod, type ReportFilter, type ReportQuery } from "@hr/rules/reports/query";
-import { groupingsOf, OUTLINES, REPORT_TYPES, type ReportType, type Restriction } from "@hr/rules/reports/report-types";
+import { groupingsOf, OUTLINES, type ReportType, type Restriction } from "@hr/rules/reports/report-types";
+import type { ReportParams } from "../../navigation/screen-params.ts";
 
 const NOTHING = "none";
 
@@ -9,9 +10,6 @@ const NOTHING = "none";
 export interface ReportSetup extends ReportQuery {
   rolling: RollingPeriod | null;
 }
-
-/** The setup travels in the screen's address, so that a report can be reloaded, or sent to a colleague as a link. */
-export type ReportParams = Partial<Record<keyof ReportSetup, string>>;
 
 export function toParams(setup: ReportSetup): ReportParams {
   const { type, rolling, start, end, groupBy, thenBy, filters, approvedOnly, billableOnly } = setup;
@@ -29,8 +27,8 @@ export function toParams(setup: ReportSetup): ReportParams {
 }
 
 /** Whatever is missing, or does not suit the report's type, takes its usual value. */
-export function fromParams(params: ReportParams, today: CalendarDate): ReportSetup {
-  const type = among(REPORT_TYPES, params.type) ?? "hours";
+export function fromParams(params: ReportParams, today: CalendarDate, types: ReportType[]): ReportSetup {
+  const type = among(types, params.type) ?? types[0] ?? "hours";
   const { dimensions, restrictions } = OUTLINES[type];
   const groupBy = among(groupingsOf(type), params.groupBy) ?? dimensions[0];
   const dates = reportPeriod.safeParse(params).data;

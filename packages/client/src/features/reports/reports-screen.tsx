@@ -1,11 +1,12 @@
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import { useState, type ReactNode } from "react";
+import type { ReportParams } from "../../navigation/screen-params.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { List } from "../../ui/list.tsx";
 import { Screen } from "../../ui/screen.tsx";
 import { Inline } from "../../ui/stack.tsx";
 import { useIsWide } from "../../ui/theme.ts";
-import { queryOf, toParams, type ReportParams } from "./address.ts";
+import { queryOf, toParams } from "./address.ts";
 import { PeriodSheet } from "./controls/period-sheet.tsx";
 import { SetupControls } from "./controls/setup-controls.tsx";
 import { ReportActions } from "./report-actions.tsx";

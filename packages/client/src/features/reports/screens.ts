@@ -1,17 +1,19 @@
-import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import ChartColumn from "lucide-react-native/icons/chart-column";
+import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
 
 export const reportsScreens = {
   reports: defineScreen({
     path: "reports",
     title: { en: "Reports", it: "Report" },
-    roles: MANAGING_ROLES,
+    permission: "reports.run",
+    component: lazy(() => import("./reports-screen.tsx")),
     menu: { group: "team", icon: ChartColumn },
   }),
   reportRecords: defineScreen({
     path: "reports/records",
     title: { en: "Records", it: "Dettaglio" },
-    roles: MANAGING_ROLES,
+    permission: "reports.run",
+    component: lazy(() => import("./records-screen.tsx")),
   }),
 };

@@ -1,7 +1,9 @@
-import { OUTLINES, type ReportType } from "@hr/rules/reports/report-types";
+import { OUTLINES, reportTypesOf, type ReportType } from "@hr/rules/reports/report-types";
+import type { ReportParams } from "../../navigation/screen-params.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../session/session-context.ts";
 import { useToday } from "../../session/use-site-clock.ts";
-import { fromParams, toParams, type ReportParams, type ReportSetup } from "./address.ts";
+import { fromParams, toParams, type ReportSetup } from "./address.ts";
 
 interface Setup {
   setup: ReportSetup;
@@ -12,7 +14,7 @@ interface Setup {
 
 export function useSetup(params: ReportParams): Setup {
   const { setParams } = useNavigator();
-  const setup = fromParams(params, useToday());
+  const setup = fromParams(params, useToday(), reportTypesOf(useWorkplace().member));
   return {
     setup,
     change: (change) => setParams(toParams({ ...setup, ...change })),

@@ -3,6 +3,7 @@ import { monthOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
+import { loadAccess } from "../../../context/permissions.ts";
 import { dateInWords } from "../../../in-words.ts";
 import { recordAudit } from "../../organisation/audit.ts";
 import { lockDayToChange } from "../day-to-change.ts";
@@ -35,7 +36,7 @@ export async function declareSmartWorking(context: MemberContext, input: Declara
     checkSmartWorkingLeft(await loadSmartWorkingBalance(db, day.memberId, monthOf(date)));
     await db.insertInto("smartWorkingDays").values(day).execute();
   } else {
-    checkTakingBack(date, dateInZone(now, timeZone), member.role);
+    checkTakingBack(date, dateInZone(now, timeZone), await loadAccess(context, day.memberId));
     await db
       .deleteFrom("smartWorkingDays")
       .where((eb) => eb.and(day))

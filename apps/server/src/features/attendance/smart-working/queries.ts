@@ -2,7 +2,8 @@ import type { SmartWorkingAllowance } from "@hr/rules/attendance/settings";
 import type { SmartWorkingBalance } from "@hr/rules/attendance/smart-working";
 import { periodOfMonth, type CalendarMonth } from "@hr/rules/calendar/dates";
 import type { MemberContext } from "../../../context/context.ts";
-import { requireHr } from "../../../context/permissions.ts";
+import { requirePermission } from "../../../context/permissions.ts";
+import { inScope } from "../../../context/scopes.ts";
 import type { Db } from "../../../database/database.ts";
 import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { loadSettings } from "../settings-queries.ts";
@@ -31,14 +32,15 @@ export async function loadSmartWorkingBalance(
 }
 
 export function listAllowances(
-  { db, member }: MemberContext,
+  context: MemberContext,
   page: PageRequest,
 ): Promise<Page<SmartWorkingAllowance & { name: string }>> {
-  requireHr(member);
-  const query = db
+  requirePermission(context.member, "attendance.manage");
+  const query = context.db
     .selectFrom("smartWorkingAllowances")
     .innerJoin("members", "members.id", "memberId")
     .select(["memberId", "name", "fromMonth", "days"])
+    .where(inScope(context, "attendance.manage", "members.id"))
     .orderBy("name")
     .orderBy("memberId")
     .orderBy("fromMonth");

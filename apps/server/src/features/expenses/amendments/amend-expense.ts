@@ -7,11 +7,10 @@ import { checkRevision } from "@hr/rules/input/revision";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
 import { lockMember } from "../../../context/lock-member.ts";
-import { notAllowed, requireHr } from "../../../context/permissions.ts";
+import { loadAccess, notAllowed, requirePermission } from "../../../context/permissions.ts";
 import { restartApproval } from "../../approvals/restart-approval.ts";
 import { reviseApproval } from "../../approvals/revise-approval.ts";
-import type { PreparedFile } from "../../receipts/prepare-file.ts";
-import { replaceReceipt } from "../../receipts/store-receipt.ts";
+import { replaceReceipt, type StoredFile } from "../../receipts/store-receipt.ts";
 import { moveReport } from "../expense-reports/move-report.ts";
 import { checkNotBeingPaid } from "../expense-reports/reimburse-reports.ts";
 import { loadHeading, type ReportHeading } from "../expense-reports/report-queries.ts";
@@ -25,7 +24,7 @@ interface AmendmentRequest {
   input: ExpenseInput;
   reason: string;
   /** A file to put in place of a receipt, or with no `oldReceiptId` to add. */
-  file?: PreparedFile | null;
+  file?: StoredFile | null;
   oldReceiptId?: string | null;
 }
 
@@ -34,7 +33,7 @@ export async function amendExpense(
   { input, reason, file = null, oldReceiptId = null }: AmendmentRequest,
 ): Promise<string> {
   const expenseId = input.id;
-  requireHr(context.member);
+  requirePermission(context.member, "expenses.amend");
 
   const { expense, report } = await lockAmendable(context, expenseId);
   const before = expenseFacts.parse(expense);
@@ -56,10 +55,8 @@ export async function amendExpense(
   return expenseId;
 }
 
-async function lockAmendable(
-  { db, member }: MemberContext,
-  id: string,
-): Promise<{ expense: Expense; report: ReportHeading }> {
+async function lockAmendable(context: MemberContext, id: string): Promise<{ expense: Expense; report: ReportHeading }> {
+  const { db } = context;
   const { memberId } = await db
     .selectFrom("expenses")
     .select("memberId")
@@ -68,7 +65,7 @@ async function lockAmendable(
   await lockMember(db, memberId);
 
   const expense = await findExpense(db, id);
-  const obstacle = expense && obstacleToAmending(expense, member);
+  const obstacle = expense && obstacleToAmending(expense, await loadAccess(context, memberId));
   if (obstacle) throw obstacle;
   if (!expense?.reportId) throw notAllowed();
   return { expense, report: await loadHeading(db, expense.reportId) };

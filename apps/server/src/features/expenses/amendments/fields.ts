@@ -1,10 +1,9 @@
 import { amendmentReason, expenseInput } from "@hr/rules/expenses/expense";
 import { parseInput } from "@hr/rules/input/parse-input";
-import { requireHr } from "../../../context/permissions.ts";
-import { asMember } from "../../../graphql/as-member.ts";
+import { uploaderWith } from "../../../files/uploads.ts";
+import { asMember, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
-import type { ApiRequest } from "../../../graphql/request.ts";
-import type { PreparedFile } from "../../receipts/prepare-file.ts";
+import { storeReceiptFile } from "../../receipts/store-receipt.ts";
 import { takeUpload } from "../../receipts/take-upload.ts";
 import { ExpenseInputType } from "../input-types.ts";
 import { amendExpense } from "./amend-expense.ts";
@@ -20,12 +19,6 @@ const ReceiptChangeInput = builder.inputType("ReceiptChangeInput", {
   }),
 });
 
-async function prepareUpload(request: ApiRequest, uploadId: string): Promise<PreparedFile> {
-  const uploader = await asMember(request, async (context) => context);
-  requireHr(uploader.member);
-  return takeUpload(uploader, uploadId);
-}
-
 builder.mutationField("amendExpense", (t) =>
   t.field({
     type: "Id",
@@ -35,14 +28,15 @@ builder.mutationField("amendExpense", (t) =>
       receipt: t.arg({ type: ReceiptChangeInput, required: false }),
     },
     async resolve(_, { input, reason, receipt }, request) {
-      const file = receipt ? await prepareUpload(request, receipt.uploadId) : null;
-      return asMember(request, (context) =>
-        amendExpense(context, {
-          ...parseInput(amendmentReason, { reason }),
-          input: parseInput(expenseInput, input),
-          file,
-          oldReceiptId: receipt?.oldReceiptId,
-        }),
+      const amendment = { ...parseInput(amendmentReason, { reason }), input: parseInput(expenseInput, input) };
+      if (!receipt) return asMember(request, (context) => amendExpense(context, amendment));
+
+      const uploader = await uploaderWith(taskOf(request), "expenses.amend");
+      const file = await takeUpload(uploader, receipt.uploadId);
+      return storeReceiptFile(uploader, { expenseId: input.id, file }, (stored) =>
+        asMember(request, (context) =>
+          amendExpense(context, { ...amendment, file: stored, oldReceiptId: receipt.oldReceiptId }),
+        ),
       );
     },
   }),

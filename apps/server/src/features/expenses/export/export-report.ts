@@ -4,7 +4,7 @@ import type { MemberContext } from "../../../context/context.ts";
 import { defineExport } from "../../../exports/define-export.ts";
 import { fileNameOf } from "../../../exports/file-name.ts";
 import { withReceiptFiles } from "../../../exports/read-receipts.ts";
-import { requireSightOfRequest } from "../../approvals/sight.ts";
+import { requireViewOfRequest } from "../../approvals/require-view.ts";
 import { loadHeading } from "../expense-reports/report-queries.ts";
 import { loadReportFacts } from "./report-facts.ts";
 import { renderReportPdf } from "./report-pdf.ts";
@@ -19,7 +19,7 @@ export const expenseReportExport = defineExport({
   name: "exportExpenseReport",
   request: exportRequest,
   async produce(task, { id, format }) {
-    const facts = await task.load((context) => loadReportFacts(context, id));
+    const facts = await task.inTransaction((context) => loadReportFacts(context, id));
     const { memberName, lines } = facts.report;
     const fileName = fileNameOf([wordsIn(facts.language)("report"), memberName, lines[0]?.date], format);
     await task.reportProgress(0.2);
@@ -35,6 +35,6 @@ export const expenseReportExport = defineExport({
 });
 
 export async function exportReport(context: MemberContext, request: z.output<typeof exportRequest>): Promise<string> {
-  await requireSightOfRequest(context, await loadHeading(context.db, request.id));
+  await requireViewOfRequest(context, "expense", await loadHeading(context.db, request.id));
   return expenseReportExport.start(context, request);
 }

@@ -3,7 +3,7 @@ import type { CurrencyRateInput } from "@hr/rules/expenses/settings";
 import type { Decimal } from "@hr/rules/input/typed-number";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
-import { notAllowed, requireHr } from "../../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import { refuseBreachOf } from "../../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { recordAudit } from "../../organisation/audit.ts";
@@ -14,7 +14,7 @@ export function listCurrencyRates(
   { db, member }: MemberContext,
   page: PageRequest,
 ): Promise<Page<{ id: string; currency: string; date: CalendarDate; rate: Decimal }>> {
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   const rates = db.selectFrom("currencyRates").select(["id", "currency", "date", "rate"]);
   return loadPage(rates.orderBy("date", "desc").orderBy("currency"), page);
 }
@@ -22,7 +22,7 @@ export function listCurrencyRates(
 export async function saveCurrencyRate(context: MemberContext, { id, ...entry }: CurrencyRateInput): Promise<string> {
   const { db, member, organisation } = context;
   const { currency, rate, date } = entry;
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   checkCurrency(currency);
   if (currency === organisation.currency) throw new Refusal("RATE_FOR_OWN_CURRENCY", { field: "currency" });
 
@@ -45,7 +45,7 @@ export async function saveCurrencyRate(context: MemberContext, { id, ...entry }:
 }
 
 export async function deleteCurrencyRate(context: MemberContext, id: string): Promise<string> {
-  requireHr(context.member);
+  requirePermission(context.member, "organisation.manage");
   const { currency, date } = await context.db
     .deleteFrom("currencyRates")
     .where("id", "=", id)

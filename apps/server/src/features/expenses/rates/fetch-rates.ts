@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { z } from "zod";
 import { inOrganisation, type MemberContext } from "../../../context/context.ts";
-import { requireHr } from "../../../context/permissions.ts";
+import { requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { jsonb } from "../../../database/sql.ts";
 import { defineJob } from "../../../jobs/job.ts";
@@ -41,6 +41,6 @@ export const fetchRatesJob = defineJob({
 });
 
 export function loadFeedEnabled({ db, member }: MemberContext): Promise<boolean> {
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   return isFeedEnabled(db);
 }

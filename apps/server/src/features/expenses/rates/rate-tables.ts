@@ -6,7 +6,7 @@ import { crossRate } from "@hr/rules/money/convert";
 import { CENTRAL_BANK_RATE_DAYS, rateOn, type CurrencyRate } from "@hr/rules/money/rates";
 import { sql, type Expression, type SqlBool } from "kysely";
 import type { MemberContext, OrganisationContext } from "../../../context/context.ts";
-import { requireEmployee } from "../../../context/permissions.ts";
+import { requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
 
@@ -94,6 +94,6 @@ export async function loadLatestRates(context: OrganisationContext): Promise<Cur
 }
 
 export async function loadRate(context: MemberContext, currency: string, date: CalendarDate): Promise<Decimal | null> {
-  requireEmployee(context.member);
+  requirePermission(context.member, "expenses.claim");
   return rateOn(await loadCurrencyRates(context, [{ currency, date }]), currency, date);
 }

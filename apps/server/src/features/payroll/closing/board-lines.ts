@@ -3,26 +3,31 @@ import { dateInZone } from "@hr/rules/calendar/zones";
 import type { BoardFacts, BoardLine, WaitingRequest } from "@hr/rules/payroll/board";
 import { OPEN_WEEK_STATUSES } from "@hr/rules/timesheets/week-lifecycle";
 import { sql } from "kysely";
-import type { OrganisationContext } from "../../../context/context.ts";
+import type { MemberContext, OrganisationContext, Task } from "../../../context/context.ts";
+import { requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { loadDeciders, WAITING } from "../../approvals/deciders.ts";
-import { findBoardLinesInThread } from "../counting.ts";
-import { loadMonthFacts } from "../month/open-month.ts";
-import { loadClosedMonth } from "../month/versions.ts";
+import { findBoardLinesInThread, type LoadedBoard } from "../counting.ts";
+import { loadMonthAndVersion } from "../month/source.ts";
 
-export async function loadBoardLines(context: OrganisationContext, month: CalendarMonth): Promise<BoardLine[]> {
-  const { db, now, organisation, runtime } = context;
+export async function loadBoardLines(task: Task, month: CalendarMonth): Promise<BoardLine[]> {
+  return findBoardLinesInThread(task.runtime, await task.inTransaction((context) => loadBoardFacts(context, month)));
+}
+
+async function loadBoardFacts(context: MemberContext, month: CalendarMonth): Promise<LoadedBoard> {
+  const { db, member, now, organisation } = context;
+  requirePermission(member, "payroll.manage");
+
   const period = periodOfMonth(month);
   const deactivated = await db.selectFrom("members").select("id").where("active", "=", false).execute();
 
-  return findBoardLinesInThread(runtime, {
+  return {
     today: dateInZone(now, organisation.timeZone),
-    month: await loadMonthFacts(context, month),
-    closed: await loadClosedMonth(db, { month }),
+    ...(await loadMonthAndVersion(context, month)),
     requests: await loadWaitingRequests(context, period),
     submittedWeeks: await loadSubmittedWeeks(db, period),
     deactivatedIds: new Set(deactivated.map(({ id }) => id)),
-  });
+  };
 }
 
 /** Expenses are paid in runs of their own, so they hold up no month. */

@@ -1,37 +1,46 @@
 import { monthOf, type CalendarMonth } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
+import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
-import type { MemberContext } from "../../../context/context.ts";
-import { lockOrganisation } from "../../../context/lock-organisation.ts";
-import { requireHr } from "../../../context/permissions.ts";
+import type { MemberContext, Task } from "../../../context/context.ts";
+import { requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
-import { jsonb } from "../../../database/sql.ts";
+import { jsonb, refuseBreachOf } from "../../../database/sql.ts";
 import { monthInWords } from "../../../in-words.ts";
 import { announceChange } from "../../../live/announce.ts";
-import { notifyRole } from "../../notifications/notify-role.ts";
+import { notifyHolders } from "../../notifications/notify-holders.ts";
 import { recordAudit } from "../../organisation/audit.ts";
-import { draftVersionInThread } from "../counting.ts";
-import { loadMonthFacts } from "../month/open-month.ts";
-import { loadClosedMonth } from "../month/versions.ts";
+import { draftVersionInThread, type MonthAndVersion, type VersionDraft } from "../counting.ts";
+import { loadMonthAndVersion } from "../month/source.ts";
 import { closedNotice } from "./notices.ts";
 
 /** Stores the month as it stands, as its next version. Lines left on the board do not stop it: payday will not wait. */
-export async function closeMonth(context: MemberContext, month: CalendarMonth): Promise<number> {
-  const { db, member, now, organisation, runtime } = context;
-  requireHr(member);
+export async function closeMonth(task: Task, month: CalendarMonth): Promise<number> {
+  const { facts, closed } = await task.inTransaction((context) => loadMonthToClose(context, month));
+  const draft = await draftVersionInThread(task.runtime, { facts, closed });
+  if (closed && draft.differences.length === 0) throw new Refusal("MONTH_UNCHANGED");
+
+  const header = { ...facts.header, version: (closed?.header.version ?? 0) + 1 };
+  return task.inTransaction((context) => storeVersion(context, header, draft));
+}
+
+function loadMonthToClose(context: MemberContext, month: CalendarMonth): Promise<MonthAndVersion> {
+  const { member, now, organisation } = context;
+  requirePermission(member, "payroll.manage");
   if (month > monthOf(dateInZone(now, organisation.timeZone))) throw new Refusal("MONTH_NOT_BEGUN");
+  return loadMonthAndVersion(context, month);
+}
 
-  // Two people who close at once must make one version.
-  await lockOrganisation(db);
-
-  const closed = await loadClosedMonth(db, { month });
-  const facts = await loadMonthFacts(context, month);
-  const { peopleJson, differences } = await draftVersionInThread(runtime, { facts, closed });
-  if (closed && differences.length === 0) throw new Refusal("MONTH_UNCHANGED");
-
-  const version = (closed?.header.version ?? 0) + 1;
-  const header = { ...facts.header, version };
+/** Two people who close at once count the same version. The second is refused, as if they had come later. */
+async function storeVersion(
+  context: MemberContext,
+  header: MonthHeader & { version: number },
+  { peopleJson, differences }: VersionDraft,
+): Promise<number> {
+  const { db, member, now, organisation } = context;
+  const { month, version } = header;
+  requirePermission(member, "payroll.manage");
   const { id } = await db
     .insertInto("monthVersions")
     .values({
@@ -43,7 +52,8 @@ export async function closeMonth(context: MemberContext, month: CalendarMonth): 
       differences: jsonb(differences),
     })
     .returning("id")
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow()
+    .catch(refuseBreachOf("month_versions_org_id_month_version_key", new Refusal("MONTH_UNCHANGED")));
   await storePeople(db, id, peopleJson);
 
   const name = monthInWords(month);
@@ -51,7 +61,7 @@ export async function closeMonth(context: MemberContext, month: CalendarMonth): 
     topic: "payroll",
     summary: { en: `Closed ${name.en} as version ${version}`, it: `Ha chiuso ${name.it} con la versione ${version}` },
   });
-  await notifyRole(context, "payroll", closedNotice(header));
+  await notifyHolders(context, "payroll.receive", closedNotice(header));
   await announceChange(db, [organisation.id]);
   return version;
 }

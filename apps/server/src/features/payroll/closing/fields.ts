@@ -1,5 +1,5 @@
 import { LINE_KINDS } from "@hr/rules/payroll/line-kinds";
-import { asMember } from "../../../graphql/as-member.ts";
+import { taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT } from "../../../graphql/paging.ts";
 import { SubjectType } from "../../approvals/types.ts";
@@ -54,7 +54,7 @@ builder.queryField("monthBoard", (t) =>
       kind: t.arg({ type: KindType, required: false }),
       page: t.arg(PAGE_ARGUMENT),
     },
-    resolve: (_, args, request) => asMember(request, (context) => loadBoard(context, args)),
+    resolve: (_, args, request) => loadBoard(taskOf(request), args),
   }),
 );
 
@@ -62,11 +62,11 @@ builder.mutationFields((t) => ({
   closeMonth: t.int({
     description: "Gives the number of the new version.",
     args: { month: t.arg({ type: "Month" }) },
-    resolve: (_, { month }, request) => asMember(request, (context) => closeMonth(context, month)),
+    resolve: (_, { month }, request) => closeMonth(taskOf(request), month),
   }),
   remindAboutMonth: t.int({
     description: "Gives how many people were told.",
     args: { month: t.arg({ type: "Month" }) },
-    resolve: (_, { month }, request) => asMember(request, (context) => remindEveryone(context, month)),
+    resolve: (_, { month }, request) => remindEveryone(taskOf(request), month),
   }),
 }));

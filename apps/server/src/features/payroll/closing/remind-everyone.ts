@@ -2,8 +2,7 @@ import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import { addMinutes } from "@hr/rules/calendar/instants";
 import type { BoardLine } from "@hr/rules/payroll/board";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import type { Member, MemberContext } from "../../../context/context.ts";
-import { requireHr } from "../../../context/permissions.ts";
+import type { Member, MemberContext, Task } from "../../../context/context.ts";
 import { notifyEach } from "../../notifications/notify.ts";
 import { loadBoardLines } from "./board-lines.ts";
 import { reminderNotice } from "./notices.ts";
@@ -11,10 +10,13 @@ import { reminderNotice } from "./notices.ts";
 const MINUTES_BETWEEN_REMINDERS = 60;
 
 /** Sends one notice to each owner of a line on the board. Gives how many were told. */
-export async function remindEveryone(context: MemberContext, month: CalendarMonth): Promise<number> {
-  requireHr(context.member);
+export async function remindEveryone(task: Task, month: CalendarMonth): Promise<number> {
+  const lines = await loadBoardLines(task, month);
+  return task.inTransaction((context) => remindOwners(context, month, lines));
+}
 
-  const byOwner = linesToChase(await loadBoardLines(context, month), context.member);
+async function remindOwners(context: MemberContext, month: CalendarMonth, board: BoardLine[]): Promise<number> {
+  const byOwner = linesToChase(board, context.member);
   if (byOwner.size === 0) return 0;
 
   await recordReminder(context, month);

@@ -2,10 +2,9 @@ import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import { z } from "zod";
 import { inOrganisation, type OrganisationContext } from "../../../context/context.ts";
 import { defineJob } from "../../../jobs/job.ts";
-import { notifyRole } from "../../notifications/notify-role.ts";
+import { notifyHolders } from "../../notifications/notify-holders.ts";
 import { draftVersionInThread } from "../counting.ts";
-import { loadMonthFacts } from "../month/open-month.ts";
-import { loadClosedMonth } from "../month/versions.ts";
+import { loadMonthAndVersion } from "../month/source.ts";
 import { differenceNotice } from "./notices.ts";
 
 const MONTHS_WATCHED = 3;
@@ -17,6 +16,9 @@ export const watchClosedMonths = defineJob({
   payload: z.null(),
   async run({ runtime, orgId }) {
     for (const { id, month } of await inOrganisation(runtime, orgId, loadWatchedVersions)) {
+      const loaded = await inOrganisation(runtime, orgId, (context) => loadMonthAndVersion(context, month));
+      const { differences } = await draftVersionInThread(runtime, loaded);
+      if (differences.every(({ date }) => date === null)) continue;
       await inOrganisation(runtime, orgId, (context) => tellOfDifferences(context, id, month));
     }
   },
@@ -36,13 +38,6 @@ async function loadWatchedVersions({ db }: OrganisationContext): Promise<{ id: s
 }
 
 async function tellOfDifferences(context: OrganisationContext, versionId: string, month: CalendarMonth): Promise<void> {
-  const { db, runtime } = context;
-  const { differences } = await draftVersionInThread(runtime, {
-    facts: await loadMonthFacts(context, month),
-    closed: await loadClosedMonth(db, { month }),
-  });
-  if (differences.every(({ date }) => date === null)) return;
-
-  await db.insertInto("outdatedVersions").values({ versionId }).execute();
-  await notifyRole(context, "hr", differenceNotice(month));
+  await context.db.insertInto("outdatedVersions").values({ versionId }).execute();
+  await notifyHolders(context, "payroll.manage", differenceNotice(month));
 }

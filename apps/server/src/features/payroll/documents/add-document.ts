@@ -1,8 +1,9 @@
+import { randomUUID } from "node:crypto";
 import type { DocumentFile, DocumentInput } from "@hr/rules/payroll/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import type { MemberContext } from "../../../context/context.ts";
-import { requireHr } from "../../../context/permissions.ts";
-import { readUpload, removeUpload } from "../../../files/uploads.ts";
+import type { MemberContext, Task } from "../../../context/context.ts";
+import { storeThen } from "../../../files/store-then.ts";
+import { readUpload, removeUpload, uploaderWith } from "../../../files/uploads.ts";
 import { documentKey } from "./queries.ts";
 import { recordDocumentChange } from "./record-change.ts";
 
@@ -10,31 +11,31 @@ import { recordDocumentChange } from "./record-change.ts";
 const UNFIT_FOR_A_FILE_NAME = /[\\/:*?"<>|\p{Cc}]/gu;
 
 export async function addDocument(
-  context: MemberContext,
+  task: Task,
   { uploadId, fileName }: DocumentFile,
   input: DocumentInput,
 ): Promise<string> {
-  requireHr(context.member);
+  const uploader = await uploaderWith(task, "payroll.manage");
+  const bytes = await readUpload(uploader, uploadId);
+  if (bytes.length === 0) throw new Refusal("DOCUMENT_EMPTY");
 
-  const id = await storeDocument(context, { fileName, bytes: await readUpload(context, uploadId) }, input);
-  await removeUpload(context, uploadId);
+  const id = randomUUID();
+  await storeThen(task.runtime.files, [{ key: documentKey(uploader, id), bytes }], () =>
+    task.inTransaction((context) => insertDocument(context, { id, fileName }, input)),
+  );
+  await removeUpload(uploader, uploadId);
   return id;
 }
 
-export async function storeDocument(
+/** Its file is already stored. */
+export async function insertDocument(
   context: MemberContext,
-  { fileName, bytes }: { fileName: string; bytes: Uint8Array },
+  { fileName, ...ids }: { id: string; fileName: string; paymentRunId?: string },
   input: DocumentInput,
-): Promise<string> {
-  const { db, now, runtime } = context;
-  if (bytes.length === 0) throw new Refusal("DOCUMENT_EMPTY");
-
-  const { id } = await db
+): Promise<void> {
+  await context.db
     .insertInto("documents")
-    .values({ ...input, fileName: fileName.replace(UNFIT_FOR_A_FILE_NAME, "_"), addedAt: now })
-    .returning("id")
-    .executeTakeFirstOrThrow();
+    .values({ ...input, ...ids, fileName: fileName.replace(UNFIT_FOR_A_FILE_NAME, "_"), addedAt: context.now })
+    .execute();
   await recordDocumentChange(context, null, input);
-  await runtime.files.write(documentKey(context, id), bytes);
-  return id;
 }

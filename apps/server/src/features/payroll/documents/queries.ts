@@ -1,6 +1,6 @@
-import { PAYROLL_ROLES } from "@hr/rules/accounts/roles";
+import { can } from "@hr/rules/accounts/access";
 import type { MemberContext, OrganisationContext } from "../../../context/context.ts";
-import { notAllowed, requireRole } from "../../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import { containing, loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 
 interface CompanyDocument {
@@ -15,25 +15,25 @@ export function documentsFolder(orgId: string): string {
   return `org/${orgId}/documents`;
 }
 
-export function documentKey({ organisation }: OrganisationContext, id: string): string {
+export function documentKey({ organisation }: Pick<OrganisationContext, "organisation">, id: string): string {
   return `${documentsFolder(organisation.id)}/${id}`;
 }
 
 /** HR sees them all, and a consultant those shared with payroll. */
-function selectDocumentsInSight({ db, member }: MemberContext) {
-  requireRole(member, PAYROLL_ROLES);
+function selectVisibleDocuments({ db, member }: MemberContext) {
+  requirePermission(member, "payroll.view");
   const documents = db.selectFrom("documents").select(["id", "title", "fileName", "sharedWithPayroll", "addedAt"]);
-  return member.role === "hr" ? documents : documents.where("sharedWithPayroll", "=", true);
+  return can(member, "payroll.manage") ? documents : documents.where("sharedWithPayroll", "=", true);
 }
 
 export function listDocuments(
   context: MemberContext,
   { search, page }: { search: string; page: PageRequest },
 ): Promise<Page<CompanyDocument>> {
-  const matching = selectDocumentsInSight(context).where("title", "ilike", containing(search));
+  const matching = selectVisibleDocuments(context).where("title", "ilike", containing(search));
   return loadPage(matching.orderBy("addedAt", "desc").orderBy("id"), page);
 }
 
 export function loadDocument(context: MemberContext, id: string): Promise<CompanyDocument> {
-  return selectDocumentsInSight(context).where("id", "=", id).executeTakeFirstOrThrow(notAllowed);
+  return selectVisibleDocuments(context).where("id", "=", id).executeTakeFirstOrThrow(notAllowed);
 }

@@ -1,6 +1,6 @@
 import type { DocumentInput } from "@hr/rules/payroll/inputs";
 import type { MemberContext } from "../../../context/context.ts";
-import { notifyRole } from "../../notifications/notify-role.ts";
+import { notifyHolders } from "../../notifications/notify-holders.ts";
 import { changesOf, recordAudit } from "../../organisation/audit.ts";
 
 const LABELS = {
@@ -26,7 +26,7 @@ export async function recordDocumentChange(
   if (!after.sharedWithPayroll || before?.sharedWithPayroll) return;
   // A title may say why someone was away, so it stays out of the e-mail.
   const { name } = context.organisation;
-  await notifyRole(context, "payroll", {
+  await notifyHolders(context, "payroll.receive", {
     topic: "changes",
     text: { en: `${name} has shared a document with you.`, it: `${name} ha condiviso un documento con te.` },
     path: "/documents",

@@ -1,14 +1,21 @@
 import type { DocumentInput } from "@hr/rules/payroll/inputs";
 import type { MemberContext } from "../../../context/context.ts";
-import { requireHr } from "../../../context/permissions.ts";
+import { requirePermission } from "../../../context/permissions.ts";
 import { loadDocument } from "./queries.ts";
 import { recordDocumentChange } from "./record-change.ts";
 
 export async function saveDocument(context: MemberContext, id: string, input: DocumentInput): Promise<boolean> {
-  requireHr(context.member);
+  requirePermission(context.member, "payroll.manage");
 
-  const before = await loadDocument(context, id);
-  await context.db.updateTable("documents").set(input).where("id", "=", id).execute();
-  await recordDocumentChange(context, before, input);
+  await updateDocument(context, await loadDocument(context, id), input);
   return true;
+}
+
+export async function updateDocument(
+  context: MemberContext,
+  before: DocumentInput & { id: string },
+  input: DocumentInput,
+): Promise<void> {
+  await context.db.updateTable("documents").set(input).where("id", "=", before.id).execute();
+  await recordDocumentChange(context, before, input);
 }

@@ -1,11 +1,12 @@
 import type { Language, Translated } from "@hr/rules/language";
 import type { PayrollFormat } from "@hr/rules/payroll/inputs";
-import { payrollMonthOf, siteNameOf, type MonthSource, type PayrollMonth } from "@hr/rules/payroll/payroll-month";
+import { siteNameOf, type PayrollMonth } from "@hr/rules/payroll/payroll-month";
 import { writeCsv } from "../../../exports/csv.ts";
 import type { ExportedFile } from "../../../exports/define-export.ts";
 import { fileNameOf } from "../../../exports/file-name.ts";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
 import { writeWorkbook } from "../../../exports/workbook.ts";
+import { payrollMonthOf, type MonthSource } from "../month/count-month.ts";
 import { versionMark } from "./cells.ts";
 import { csvTable, voucherOrder, workbookSheets } from "./tables.ts";
 import { writeZucchetti } from "./zucchetti.ts";

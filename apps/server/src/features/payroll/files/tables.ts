@@ -6,7 +6,7 @@ import { payCodeOf, payTotalsOf, type PayTotal } from "@hr/rules/payroll/pay-lin
 import { siteNameOf, type MonthHeader, type PayrollMonth, type PayrollPerson } from "@hr/rules/payroll/payroll-month";
 import { PAYROLL_WORDS } from "@hr/rules/payroll/words";
 import type { Cell, LongTable } from "../../../exports/table.ts";
-import { fittedColumns, type Sheet, type SheetWithColumns } from "../../../exports/workbook.ts";
+import type { Sheet } from "../../../exports/workbook.ts";
 import { amountCells, countCell, headingsOf, hoursCell, personCells, versionMark } from "./cells.ts";
 
 const PERSON = ["payrollNumber", "name", "site"] as const;
@@ -14,7 +14,6 @@ const CODE = ["payCode", "description"] as const;
 const DETAIL = [...PERSON, "date", ...CODE, "hours", "minutes", "days"] as const;
 const TOTALS = ["totalHours", "totalMinutes", "totalDays"] as const;
 const NO_AMOUNTS = [null, null, null];
-const PEOPLE_MEASURED = 10;
 
 /** Each person's days, then their totals. Totals have columns of their own, so that no sum counts a day twice. */
 export function csvTable({ header, people }: PayrollMonth, language: Language): LongTable {
@@ -36,7 +35,7 @@ export function csvTable({ header, people }: PayrollMonth, language: Language): 
   return { headings: headingsOf([...DETAIL, ...TOTALS, "version"], language), rows };
 }
 
-export function workbookSheets(month: PayrollMonth, language: Language): (Sheet | SheetWithColumns)[] {
+export function workbookSheets(month: PayrollMonth, language: Language): Sheet[] {
   return [daysSheet(month, language), detailSheet(month, language), totalsSheet(month, language)];
 }
 
@@ -77,14 +76,14 @@ function dayCell({ item, lines }: PayTotal, date: CalendarDate): Cell {
   return isCountedInDays(item) ? countCell(1) : hoursCell(line.minutes);
 }
 
-function detailSheet({ header, people }: PayrollMonth, language: Language): SheetWithColumns {
+function detailSheet({ header, people }: PayrollMonth, language: Language): Sheet {
   const headings = headingsOf(DETAIL, language);
   const rowsOf = (person: PayrollPerson): Cell[][] => detailRows(person, header, language);
   return {
     name: PAYROLL_WORDS.detail[language],
     headings,
-    columns: fittedColumns({ headings, rows: people.slice(0, PEOPLE_MEASURED).flatMap(rowsOf) }),
-    rows: people.values().flatMap(rowsOf),
+
+    rows: people.flatMap(rowsOf),
   };
 }
 

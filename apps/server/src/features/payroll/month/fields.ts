@@ -1,10 +1,10 @@
 import { PAYROLL_FORMATS } from "@hr/rules/payroll/inputs";
-import { asMember } from "../../../graphql/as-member.ts";
+import { asMember, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
-import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
+import { PAGE_ARGUMENT, pageOf, pageType } from "../../../graphql/paging.ts";
 import { sessionOf } from "../../accounts/hand-over.ts";
 import { exportMonth } from "../files/export-month.ts";
-import { listGaps } from "./gaps.ts";
+import { loadGaps } from "./gaps.ts";
 import { listPayrollPeople, loadPayrollPerson } from "./people-queries.ts";
 import { listVersionDifferences, loadMonthOverview } from "./queries.ts";
 import { listClients } from "./standing.ts";
@@ -49,7 +49,7 @@ builder.queryFields((t) => ({
   payrollGaps: t.field({
     type: pageType(GapType),
     args: { selection: t.arg({ type: SelectionInput }), page: t.arg(PAGE_ARGUMENT) },
-    resolve: (_, { selection, page }, request) => asMember(request, (context) => listGaps(context, selection, page)),
+    resolve: async (_, { selection, page }, request) => pageOf(await loadGaps(taskOf(request), selection), page),
   }),
   payrollDifferences: t.field({
     type: pageType(DifferenceType),
@@ -62,6 +62,6 @@ builder.mutationField("exportAttendance", (t) =>
   t.field({
     type: "Id",
     args: { selection: t.arg({ type: SelectionInput }), format: t.arg({ type: FormatType }) },
-    resolve: (_, args, request) => asMember(request, (context) => exportMonth(context, args)),
+    resolve: (_, args, request) => exportMonth(taskOf(request), args),
   }),
 );

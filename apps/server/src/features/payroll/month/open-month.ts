@@ -1,12 +1,13 @@
 import { periodOfMonth, type CalendarMonth } from "@hr/rules/calendar/dates";
 import { payCodesOf } from "@hr/rules/payroll/pay-codes";
-import type { MonthFacts, MonthHeader, Payee } from "@hr/rules/payroll/payroll-month";
+import type { MonthHeader, Payee } from "@hr/rules/payroll/payroll-month";
 import { sql, type RawBuilder } from "kysely";
 import type { OrganisationContext } from "../../../context/context.ts";
 import type { Db } from "../../../database/database.ts";
 import { loadAttendanceFacts } from "../../attendance/attendance-days.ts";
-import { employedIn } from "../../people/employed-in.ts";
+import { employedIn } from "../../people/employments.ts";
 import { loadPayrollSettings } from "../settings.ts";
+import type { MonthFacts } from "./count-month.ts";
 
 /** Those employed in the month, and anyone else with punches or leave in it, so that no time goes unpaid. */
 export function selectPayees(db: Db, month: CalendarMonth) {
@@ -33,11 +34,8 @@ export function selectPayees(db: Db, month: CalendarMonth) {
 export function workedAt(siteId: string, month: CalendarMonth): RawBuilder<boolean> {
   const { start, end } = periodOfMonth(month);
   return sql`exists (
-    select from terms
-    where member_id = members.id and site_id = ${siteId} and valid_from <= ${end} and not exists (
-      select from terms as later
-      where later.member_id = members.id and later.valid_from > terms.valid_from and later.valid_from <= ${start}
-    )
+    select from terms_in_force
+    where member_id = members.id and site_id = ${siteId} and days && daterange(${start}, ${end}, '[]')
   )`;
 }
 

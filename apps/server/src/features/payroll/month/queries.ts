@@ -1,10 +1,9 @@
-import { PAYROLL_ROLES } from "@hr/rules/accounts/roles";
 import { periodOfMonth, type CalendarMonth } from "@hr/rules/calendar/dates";
 import type { Difference } from "@hr/rules/payroll/differences";
 import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
-import { notAllowed, requireRole } from "../../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { pageOf, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { loadOpenHeader, selectPayees } from "./open-month.ts";
@@ -23,7 +22,7 @@ interface ShownDifference extends Omit<Difference, "change"> {
 }
 
 export async function loadMonthOverview(context: MemberContext, asked?: CalendarMonth | null): Promise<MonthOverview> {
-  requireRole(context.member, PAYROLL_ROLES);
+  requirePermission(context.member, "payroll.view");
 
   const standing = await loadStanding(context, asked);
   const { sites } = await loadOpenHeader(context, standing.month);
@@ -36,11 +35,14 @@ export async function loadMonthOverview(context: MemberContext, asked?: Calendar
 }
 
 async function countPartlyTracked(db: Db, month: CalendarMonth): Promise<number> {
-  const addedLate = await selectPayees(db, month)
+  const { count } = await selectPayees(db, month)
+    .clearSelect()
+    .clearOrderBy()
+    .select(db.fn.countAll<number>().as("count"))
     .where("addedOn", ">", periodOfMonth(month).start)
-    .whereRef("addedOn", ">", "hireDate")
-    .execute();
-  return addedLate.length;
+    .where("addedOn", ">", sql<string>`(select min(hire_date) from employments where member_id = members.id)`)
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 /** What a version changed from the one before. */
@@ -48,7 +50,7 @@ export async function listVersionDifferences(
   { db, member }: MemberContext,
   { month, version, page }: { month: CalendarMonth; version: number; page: PageRequest },
 ): Promise<Page<ShownDifference>> {
-  requireRole(member, PAYROLL_ROLES);
+  requirePermission(member, "payroll.view");
 
   const { differences } = await db
     .selectFrom("monthVersions")

@@ -1,3 +1,4 @@
+import { rolesWith } from "@hr/rules/accounts/access";
 import { monthOf, type CalendarMonth } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import { monthAtHand, stateOf, type ClosedMonth, type MonthState } from "@hr/rules/payroll/standing";
@@ -21,7 +22,7 @@ export async function loadStanding(context: MemberContext, asked?: CalendarMonth
 export async function listClients(runtime: Runtime, accountId: string): Promise<(Standing & { memberId: string })[]> {
   const memberships = await loadMemberships(runtime.database.owner, accountId);
   const clients = [];
-  for (const membership of memberships.filter(({ role }) => role === "payroll")) {
+  for (const membership of memberships.filter(({ role }) => rolesWith("payroll.receive").includes(role))) {
     clients.push({ memberId: membership.memberId, ...(await onBehalfOf(runtime, membership, loadStanding)) });
   }
   return clients;

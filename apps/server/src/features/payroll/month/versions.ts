@@ -1,11 +1,10 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
-import type { Packed } from "@hr/rules/packed";
 import type { MonthSelection } from "@hr/rules/payroll/inputs";
-import type { PayLine } from "@hr/rules/payroll/pay-lines";
-import type { MonthHeader, StoredMonth } from "@hr/rules/payroll/payroll-month";
+import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
 import { sql } from "kysely";
 import { notAllowed } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
+import type { StoredMonth } from "./count-month.ts";
 
 export interface MonthVersion {
   version: number;
@@ -41,7 +40,7 @@ export function findVersion(
 export function selectVersionPeople(db: Db, versionId: string) {
   return db
     .selectFrom("monthVersionPeople")
-    .select(["memberId as id", "name", "payrollNumber", "siteIds", sql<Packed<PayLine[]>>`lines::text`.as("lines")])
+    .select(["memberId as id", "name", "payrollNumber", "siteIds", sql<string>`lines::text`.as("linesJson")])
     .where("versionId", "=", versionId)
     .orderBy("name")
     .orderBy("memberId");

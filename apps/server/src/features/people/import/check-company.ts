@@ -1,6 +1,7 @@
-import { leavesBeforeHire } from "@hr/rules/people/employment";
+import { checkLatestEmployment } from "@hr/rules/people/employment";
 import { findManagerCycles } from "@hr/rules/people/manager-cycles";
 import type { PersonRow } from "@hr/rules/people/person-row";
+import { orRefusal } from "@hr/rules/refusals/or-refusal";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { RefuseRow } from "../../../imports/define-import.ts";
 import type { Merged } from "./merge-rows.ts";
@@ -13,7 +14,8 @@ export function checkCompany(everyone: Merged[], refuse: RefuseRow<PersonRow>): 
   for (const { row, after } of everyone) {
     if (!row) continue;
     if (row.manager && inCycle.has(after.id)) refuse(row, new Refusal("MANAGER_CYCLE", { field: "manager" }));
-    if (leavesBeforeHire(after)) refuse(row, new Refusal("LEAVING_BEFORE_HIRE", { field: "leavingDate" }));
+    const dates = orRefusal(() => checkLatestEmployment(after, after.employments));
+    if (dates instanceof Refusal) refuse(row, dates);
     if (row.payrollNumber && byPayrollNumber.get(after.payrollNumber)?.length !== 1) {
       refuse(row, new Refusal("PAYROLL_NUMBER_TAKEN", { field: "payrollNumber" }));
     }

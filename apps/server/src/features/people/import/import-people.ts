@@ -4,11 +4,9 @@ import { PEOPLE_LAYOUT } from "@hr/rules/people/import-layout";
 import { readPersonRow } from "@hr/rules/people/person-row";
 import type { MemberContext } from "../../../context/context.ts";
 import { lockOrganisation } from "../../../context/lock-organisation.ts";
-import { requireHr } from "../../../context/permissions.ts";
 import { defineImport } from "../../../imports/define-import.ts";
 import { noteNaming } from "../../../imports/note-naming.ts";
 import { refuseRepeats } from "../../../imports/refuse-repeats.ts";
-import { runImport, type ImportReport, type ImportRequest } from "../../../imports/run-import.ts";
 import { auditImport, isTouched, previewItem } from "../../organisation/imported-record.ts";
 import { loadNamedList } from "../../organisation/named-list.ts";
 import { personChanges } from "../person-changes.ts";
@@ -19,7 +17,9 @@ import { linkManagers } from "./link-managers.ts";
 import { mergeRows, type Company, type Merged } from "./merge-rows.ts";
 import { writePeople } from "./write-people.ts";
 
-const peopleImport = defineImport({
+/** A person is known by their address, so a second run adds nobody twice. Nobody is invited yet. */
+export const peopleImport = defineImport({
+  permission: "people.import",
   layout: PEOPLE_LAYOUT,
   readRow: readPersonRow,
 
@@ -52,12 +52,6 @@ const peopleImport = defineImport({
     };
   },
 });
-
-/** A person is known by their address, so a second run adds nobody twice. Nobody is invited yet. */
-export function importPeople(context: MemberContext, request: ImportRequest): Promise<ImportReport> {
-  requireHr(context.member);
-  return runImport(context, peopleImport, request);
-}
 
 async function loadCompany(context: MemberContext): Promise<Company> {
   const { db, member, now, organisation } = context;

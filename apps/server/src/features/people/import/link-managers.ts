@@ -1,5 +1,7 @@
+import { can } from "@hr/rules/accounts/access";
 import { foldName } from "@hr/rules/imports/cells";
 import type { PersonRow } from "@hr/rules/people/person-row";
+import { roleAsLeader } from "@hr/rules/people/role-choice";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { RefuseRow } from "../../../imports/define-import.ts";
 import type { Person } from "../queries.ts";
@@ -9,7 +11,7 @@ import type { Merged } from "./merge-rows.ts";
 export function linkManagers(everyone: Merged[], selfNamedIds: Set<string>, refuse: RefuseRow<PersonRow>): Merged[] {
   const candidates = everyone
     .map(({ after }) => after)
-    .filter(({ status, role }) => status !== "deactivated" && role !== "payroll");
+    .filter((person) => person.status !== "deactivated" && can(promoted(person), "team.lead"));
   const byEmail = Map.groupBy(candidates, ({ email }) => email);
   const byName = Map.groupBy(candidates, ({ name }) => inAnyOrder(name));
   // Someone who is in the file bears the name that it gives them.
@@ -32,11 +34,11 @@ export function linkManagers(everyone: Merged[], selfNamedIds: Set<string>, refu
     return manager ? { ...one, after: { ...one.after, managerId: manager.id, managerName: manager.name } } : one;
   });
   const leaderIds = new Set(linked.map(({ after }) => after.managerId));
-  return linked.map((one) =>
-    one.after.role === "employee" && leaderIds.has(one.after.id)
-      ? { ...one, after: { ...one.after, role: "manager" } }
-      : one,
-  );
+  return linked.map((one) => (leaderIds.has(one.after.id) ? { ...one, after: promoted(one.after) } : one));
+}
+
+function promoted(person: Person): Person {
+  return { ...person, role: roleAsLeader(person.role) };
 }
 
 /** Lists say both "Anna Rossi" and "Rossi Anna". */

@@ -3,6 +3,7 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { foldName } from "@hr/rules/imports/cells";
 import type { Language } from "@hr/rules/language";
 import type { PersonRow } from "@hr/rules/people/person-row";
+import { rightsOf } from "@hr/rules/people/role-choice";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { RefuseRow } from "../../../imports/define-import.ts";
 import type { NamedList } from "../../organisation/named-list.ts";
@@ -64,7 +65,8 @@ function newcomer({ sites, today, language }: Company, { name, email, role }: Pe
     id: randomUUID(),
     name,
     email,
-    role: role ?? "employee",
+    ...rightsOf({ role: role ?? "employee" }),
+    managedSites: null,
     language,
     status: "notInvited",
     managerId: null,
@@ -72,6 +74,7 @@ function newcomer({ sites, today, language }: Company, { name, email, role }: Pe
     profileId: null,
     profileName: null,
     payrollNumber: null,
+    employments: [],
     hireDate: today,
     leavingDate: null,
     siteName: sites[0]?.name ?? null,

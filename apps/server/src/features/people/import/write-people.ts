@@ -1,16 +1,19 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { withLatest } from "@hr/rules/people/employment";
 import { DEFAULT_PATTERN, FROM_THE_START, termsOn } from "@hr/rules/people/terms";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import type { Db } from "../../../database/database.ts";
 import { jsonb } from "../../../database/sql.ts";
 import { announceChange } from "../../../live/announce.ts";
+import { saveEmployments } from "../employments.ts";
 import { loadTerms } from "../terms.ts";
 import type { Company, Merged } from "./merge-rows.ts";
 
 export async function writePeople(context: MemberContext, company: Company, people: Merged[]): Promise<void> {
   const { db, runtime } = context;
   await writeMembers(db, company.today, people);
+  await writeEmployments(db, people.filter(hasNewDates));
   await writeTerms(db, company, people.filter(hasNewTerms));
 
   const known = people.filter(({ before }) => before);
@@ -34,16 +37,23 @@ function hasNewDates({ before, after }: Merged): boolean {
 async function writeMembers(db: Db, today: CalendarDate, people: Merged[]): Promise<void> {
   await sql`
     insert into members
-      (id, name, email, role, language, manager_id, profile_id, payroll_number, hire_date, leaving_date, added_on)
+      (id, name, email, role, language, manager_id, profile_id, payroll_number, employed, added_on)
     select person.*, ${today}::date from jsonb_to_recordset(${jsonb(people.map(({ after }) => after))}) as person (
-      id uuid, name text, email text, role member_role, language member_language,
-      "managerId" uuid, "profileId" uuid, "payrollNumber" text, "hireDate" date, "leavingDate" date
+      id uuid, name text, email text, role text, language member_language,
+      "managerId" uuid, "profileId" uuid, "payrollNumber" text, employed boolean
     )
     on conflict (id) do update set
       name = excluded.name, role = excluded.role, language = excluded.language,
-      manager_id = excluded.manager_id, profile_id = excluded.profile_id, payroll_number = excluded.payroll_number,
-      hire_date = excluded.hire_date, leaving_date = excluded.leaving_date
+      manager_id = excluded.manager_id, profile_id = excluded.profile_id, payroll_number = excluded.payroll_number
   `.execute(db);
+}
+
+function writeEmployments(db: Db, people: Merged[]): Promise<void> {
+  const employees = people.map(({ after }) => after).filter(({ employed }) => employed);
+  return saveEmployments(
+    db,
+    employees.map((person) => ({ id: person.id, employments: withLatest(person.employments, person) })),
+  );
 }
 
 /** A newcomer gets the ordinary week. Anyone else's terms change from today, and keep their hours. */

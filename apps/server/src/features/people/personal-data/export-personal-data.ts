@@ -2,7 +2,7 @@ import { strToU8 } from "fflate";
 import mime from "mime";
 import { z } from "zod";
 import type { MemberContext } from "../../../context/context.ts";
-import { notAllowed, requireHr } from "../../../context/permissions.ts";
+import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import { defineExport } from "../../../exports/define-export.ts";
 import { fileNameOf } from "../../../exports/file-name.ts";
 import { writeZip, type ZipEntry } from "../../../exports/zip.ts";
@@ -18,8 +18,8 @@ const rowWithFile = z.object({ id: z.coerce.string(), storage_key: z.string(), m
 export const personalDataExport = defineExport({
   name: "exportPersonalData",
   request: z.object({ id: z.string() }),
-  produce: ({ runtime, load }, { id }) =>
-    load(async (context) => {
+  produce: ({ runtime, inTransaction }, { id }) =>
+    inTransaction(async (context) => {
       const person = await loadSubject(context, id);
       const data = await loadPersonalData(context.db, person);
       return {
@@ -41,7 +41,7 @@ export async function exportPersonalData(context: MemberContext, id: string): Pr
 }
 
 function loadSubject({ db, member }: MemberContext, id: string): Promise<Subject> {
-  requireHr(member);
+  requirePermission(member, "people.export");
   return db
     .selectFrom("members")
     .select(["id", "name", "email"])

@@ -1,9 +1,4 @@
-// The tables are found in the database's own catalogue, so one that is added later is exported with no change here.
 import { sql, type RawBuilder } from "kysely";
-import type { Db } from "../../../database/database.ts";
-
-/** A row with one of these belongs to that member, whoever else it names. */
-const OWNER_COLUMNS = ["member_id", "requester_id", "owner_id"];
 
 export interface Subject {
   id: string;
@@ -11,74 +6,114 @@ export interface Subject {
   email: string;
 }
 
-interface ForeignKey {
-  columns: string[];
-  parent: string;
-  parentColumns: string[];
-}
+/** A row of these is about the person in its `member_id`, whoever else it names. */
+const OWN_TABLES = [
+  "allowance_days",
+  "applied_writes",
+  "approval_reminders",
+  "attendance_requests",
+  "bank_accounts",
+  "billed_hours",
+  "billed_lines",
+  "calendar_feeds",
+  "employments",
+  "expense_reports",
+  "expenses",
+  "exports",
+  "leave_adjustments",
+  "leave_requests",
+  "month_downloads",
+  "month_version_people",
+  "muted_topics",
+  "notices",
+  "payment_lines",
+  "payments",
+  "personal_allowances",
+  "punches",
+  "repayments",
+  "saved_reports",
+  "sessions",
+  "smart_working_allowances",
+  "smart_working_days",
+  "terms",
+  "time_entries",
+  "timesheet_weeks",
+  "tracker_names",
+  "trips",
+  "widget_choices",
+];
 
-export interface CatalogueTable {
-  name: string;
-  columns: string[];
-  foreignKeys: ForeignKey[];
-}
+/** These are about the company. A test fails for a table that is neither here nor in `personalRows`. */
+export const COMPANY_TABLES = [
+  "absence_categories",
+  "allowance_rates",
+  "attendance_settings",
+  "central_bank_rates",
+  "currency_rates",
+  "customers",
+  "documents",
+  "expense_categories",
+  "expense_policies",
+  "expense_settings",
+  "former_attendance_rules",
+  "holiday_edits",
+  "holiday_imports",
+  "holidays",
+  "mileage_rates",
+  "month_reminders",
+  "month_versions",
+  "organisation_flags",
+  "organisations",
+  "outdated_versions",
+  "payment_runs",
+  "payment_settings",
+  "payroll_settings",
+  "profiles",
+  "projects",
+  "push_tickets",
+  "sites",
+  "time_trackers",
+];
 
-type Condition = RawBuilder<unknown>;
+export const SECRET_COLUMNS = ["push_token"];
 
-/** The tables that hold an organisation's data. */
-export async function loadCatalogue(db: Db): Promise<CatalogueTable[]> {
-  const { rows } = await sql<CatalogueTable>`
-    select relname as name,
-      array(select attname::text from pg_attribute where attrelid = pg_class.oid and attnum > 0) as columns,
-      array(
-        select json_build_object(
-          'parent', confrelid::regclass,
-          'columns', array(
-            select attname from pg_attribute where attrelid = conrelid and attnum = any(conkey)
-            order by array_position(conkey, attnum)),
-          'parentColumns', array(
-            select attname from pg_attribute where attrelid = confrelid and attnum = any(confkey)
-            order by array_position(confkey, attnum)))
-        from pg_constraint where conrelid = pg_class.oid and contype = 'f'
-      ) as foreign_keys
-    from pg_class
-    where relnamespace = 'public'::regnamespace and relrowsecurity
-    order by relname
-  `.execute(db);
-  return rows;
-}
+/** The tables whose names explain the ids in a person's rows. */
+export const NAMED_TABLES = [
+  "absence_categories",
+  "customers",
+  "expense_categories",
+  "members",
+  "profiles",
+  "projects",
+  "sites",
+];
 
-/** Each condition picks rows of the table that are about the person. A table with nothing personal has none. */
-export function conditionsFor(catalogue: CatalogueTable[], tableName: string, person: Subject): Condition[] {
-  function ownRows(name: string, path: string[]): Condition[] {
-    const table = catalogue.find((candidate) => candidate.name === name);
-    if (!table || path.includes(name)) return [];
-
-    const owner = name === "members" ? "id" : OWNER_COLUMNS.find((column) => table.columns.includes(column));
-    if (owner) return [sql`${sql.id(owner)} = ${person.id}`];
-
-    const through = (keys: ForeignKey[]): Condition[] =>
-      keys.flatMap((key) => ownRows(key.parent, [...path, name]).map((parentRows) => referringTo(key, parentRows)));
-    // An amendment is about the owner of its expense, and not about whoever made it. A row that is part of nobody's
-    // record is about those whom it names, but its own parts are not: a reading of the tracker holds everyone's hours.
-    const asPartOfRecord = through(table.foreignKeys.filter(({ parent }) => parent !== "members"));
-    return asPartOfRecord.length > 0 || path.length > 0 ? asPartOfRecord : through(table.foreignKeys);
-  }
-
-  return [...ownRows(tableName, []), ...(mentionsOf(person)[tableName] ?? [])];
-}
-
-function referringTo({ columns, parent, parentColumns }: ForeignKey, parentRows: Condition): Condition {
-  const list = (names: string[]): Condition => sql.join(names.map((name) => sql.id(name)));
-  return sql`(${list(columns)}) in (select ${list(parentColumns)} from ${sql.id(parent)} where ${parentRows})`;
-}
-
-/** Rows about the person that are no part of a record of theirs. */
-function mentionsOf({ id, email }: Subject): Record<string, Condition[]> {
-  const namesMatchedByHr = sql`select key from tracker_names where member_id = ${id}`;
+/** By table, the conditions that each pick rows about the person. */
+export function personalRows({ id, email }: Subject): Record<string, RawBuilder<unknown>[]> {
+  const own = (table: string): RawBuilder<unknown> => sql`(select id from ${sql.id(table)} where member_id = ${id})`;
   return {
-    approval_steps: [sql`decided_by = ${id}`],
-    audit_entries: [sql`(actor_id = ${id} and member_id is null)`],
-    tracked_times: [sql`lower(email) = ${email}`, sql`person_key in (${namesMatchedByHr})`],
+    ...Object.fromEntries(OWN_TABLES.map((table) => [table, [sql`member_id = ${id}`]])),
+    approval_rounds: [sql`requester_id = ${id}`],
+    approval_settings: [sql`fallback_id = ${id}`],
+    approval_steps: [
+      sql`round_id in (select id from approval_rounds where requester_id = ${id})`,
+      sql`decided_by = ${id}`,
+    ],
+    audit_entries: [sql`member_id = ${id}`, sql`actor_id = ${id} and member_id is null`],
+    billed_statements: [sql`undone_by = ${id}`],
+    delegations: [sql`approver_id = ${id}`, sql`delegate_id = ${id}`],
+    expense_amendments: [sql`expense_id in ${own("expenses")}`],
+    leave_days: [sql`request_id in ${own("leave_requests")}`],
+    members: [sql`id = ${id}`],
+    receipts: [sql`expense_id in ${own("expenses")}`],
+    recharge_reviews: [sql`expense_id in ${own("expenses")}`],
+    tracked_times: [
+      sql`lower(email) = ${email}`,
+      sql`person_key in (select key from tracker_names where member_id = ${id})`,
+    ],
+    tracker_pulls: [sql`requested_by = ${id}`],
+    trip_changes: [sql`trip_id in ${own("trips")}`],
+    trip_prepaid_items: [sql`trip_id in ${own("trips")}`],
+    workflow_steps: [sql`team_manager_id = ${id}`, sql`person_id = ${id}`],
   };
 }

@@ -3,7 +3,7 @@ import { STATEMENT_FORMATS, statementScope } from "@hr/rules/recharge/statement"
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { z } from "zod";
 import type { MemberContext } from "../../../context/context.ts";
-import { requireHr } from "../../../context/permissions.ts";
+import { requirePermission } from "../../../context/permissions.ts";
 import { defineExport } from "../../../exports/define-export.ts";
 import { fileNameOf } from "../../../exports/file-name.ts";
 import { withReceiptFiles } from "../../../exports/read-receipts.ts";
@@ -22,7 +22,7 @@ const exportRequest = z.object({
 type ExportRequest = z.output<typeof exportRequest>;
 
 async function loadStatement(context: MemberContext, source: ExportRequest["source"]): Promise<Statement> {
-  requireHr(context.member);
+  requirePermission(context.member, "recharge.bill");
   if (typeof source !== "string") return loadDraftStatement(context, source);
 
   const statement = await loadBilledStatement(context, source);
@@ -33,8 +33,10 @@ async function loadStatement(context: MemberContext, source: ExportRequest["sour
 export const statementExport = defineExport({
   name: "exportRechargeStatement",
   request: exportRequest,
-  async produce({ runtime, load, reportProgress }, { source, format }) {
-    const facts = await load(async (context) => loadStatementFacts(context, await loadStatement(context, source)));
+  async produce({ runtime, inTransaction, reportProgress }, { source, format }) {
+    const facts = await inTransaction(async (context) =>
+      loadStatementFacts(context, await loadStatement(context, source)),
+    );
     const kind = statementWords(facts.language)("statement");
     const fileName = fileNameOf([kind, facts.customerName, facts.invoiceReference ?? facts.end], format);
     if (format === "xlsx") return { fileName, bytes: await renderStatementWorkbook(runtime, facts) };

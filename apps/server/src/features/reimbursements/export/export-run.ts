@@ -16,7 +16,7 @@ export const paymentRunExport = defineExport({
   name: "exportPaymentRun",
   request: exportRequest,
   async produce(task, { id, file }) {
-    const facts = await task.load((context) => loadRunFacts(context, id));
+    const facts = await task.inTransaction((context) => loadRunFacts(context, id));
     await task.reportProgress(0.5);
     return renderRunFile(task.runtime, { file, facts });
   },

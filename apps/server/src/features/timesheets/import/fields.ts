@@ -6,7 +6,7 @@ import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
 import { addImportMutation } from "../../../imports/fields.ts";
 import { confirmTrackerNames } from "./confirm-names.ts";
-import { importHours } from "./import-file.ts";
+import { hoursImport } from "./import-file.ts";
 import { matchTrackerName } from "./match-name.ts";
 import { listTrackerNames } from "./names.ts";
 import { removeImportedHours } from "./remove-imported-hours.ts";
@@ -71,4 +71,4 @@ builder.mutationFields((t) => ({
   }),
 }));
 
-addImportMutation("importHours", importHours);
+addImportMutation("importHours", hoursImport);

@@ -1,3 +1,4 @@
+import { canForEveryone } from "@hr/rules/accounts/access";
 import { daysBetween, type Period } from "@hr/rules/calendar/dates";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { HOURS_LAYOUT } from "@hr/rules/timesheets/hours-layout";
@@ -13,9 +14,7 @@ import {
 import { trackedName, type TrackedTime } from "@hr/rules/timesheets/tracked-time";
 import type { Member, MemberContext } from "../../../context/context.ts";
 import { lockMembers } from "../../../context/lock-member.ts";
-import { requireEmployee } from "../../../context/permissions.ts";
 import { defineImport, type RefuseRow } from "../../../imports/define-import.ts";
-import { runImport, type ImportReport, type ImportRequest } from "../../../imports/run-import.ts";
 import { recordAudit } from "../../organisation/audit.ts";
 import { describeWeeks, notesOf } from "./file-preview.ts";
 import { loadNameBook, noteUnknownNames } from "./names.ts";
@@ -23,7 +22,9 @@ import { planWeeks, writeWeeks } from "./weeks.ts";
 
 const LONGEST_PERIOD_DAYS = 366;
 
-const hoursImport = defineImport({
+/** HR imports everyone's rows. Anyone else imports their own, and the rest of the file is left out. */
+export const hoursImport = defineImport({
+  permission: "timesheets.import",
   layout: HOURS_LAYOUT,
   readRow: readHoursRow,
 
@@ -54,12 +55,6 @@ const hoursImport = defineImport({
   },
 });
 
-/** HR imports everyone's rows. Anyone else imports their own, and the rest of the file is left out. */
-export function importHours(context: MemberContext, request: ImportRequest): Promise<ImportReport> {
-  requireEmployee(context.member);
-  return runImport(context, hoursImport, request);
-}
-
 /** From the file's first day to its last. A mistyped year would replace all that lies between, hence the limit. */
 function periodOf(times: TrackedTime[]): Period | null {
   const dates = times.map(({ date }) => date).toSorted();
@@ -78,7 +73,7 @@ function refuseNamelessRows(times: TrackedTime[], refuse: RefuseRow<TrackedTime>
 }
 
 function withinReachOf(member: Member, names: Matching): Matching {
-  if (member.role === "hr") return names;
+  if (canForEveryone(member, "timesheets.import")) return names;
   const matched = names.matched.filter(({ memberId }) => memberId === member.id);
   const unknown = names.unknown.filter(({ memberId }) => memberId === member.id);
   if (matched.length === 0 && unknown.length === 0) throw new Refusal("NO_HOURS_OF_YOURS");

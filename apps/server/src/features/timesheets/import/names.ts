@@ -3,7 +3,7 @@ import { distinctNames, type Matching, type NameBook } from "@hr/rules/timesheet
 import { NAME_KINDS, trackedKey, type NameKind, type TrackedTime } from "@hr/rules/timesheets/tracked-time";
 import { MOST_NAMES_AT_ONCE } from "@hr/rules/timesheets/tracker";
 import type { MemberContext } from "../../../context/context.ts";
-import { requireHr } from "../../../context/permissions.ts";
+import { requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
 import type { NameState } from "../../../database/tables.generated.ts";
@@ -11,7 +11,7 @@ import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.t
 import { selectProjects } from "../../organisation/project-queries.ts";
 
 export function selectEmployees(db: Db) {
-  return db.selectFrom("members").select(["id", "name", "email"]).where("role", "!=", "payroll");
+  return db.selectFrom("members").select(["id", "name", "email"]).where("employed", "=", true);
 }
 
 function keysOf(times: TrackedTime[]): string[] {
@@ -71,7 +71,7 @@ interface TrackerName {
 
 /** Those that wait for an answer come first. */
 export function listTrackerNames({ db, member }: MemberContext, page: PageRequest): Promise<Page<TrackerName>> {
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   const query = db
     .selectFrom("trackerNames")
     .leftJoin("members", "members.id", "memberId")

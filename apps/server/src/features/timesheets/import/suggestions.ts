@@ -1,7 +1,7 @@
 import { foldName } from "@hr/rules/imports/cells";
 import { MOST_NAMES_AT_ONCE } from "@hr/rules/timesheets/tracker";
 import type { MemberContext } from "../../../context/context.ts";
-import { requireHr } from "../../../context/permissions.ts";
+import { requirePermission } from "../../../context/permissions.ts";
 import { loadSelfNamedIds } from "../../people/self-named.ts";
 import { selectEmployees } from "./names.ts";
 
@@ -13,7 +13,7 @@ interface Suggestion {
 
 /** Each unmatched name that HR has given to exactly one person here. */
 export async function listNameSuggestions({ db, member }: MemberContext): Promise<Suggestion[]> {
-  requireHr(member);
+  requirePermission(member, "organisation.manage");
   const unknown = await db
     .selectFrom("trackerNames")
     .select(["key", "name"])

@@ -1,7 +1,7 @@
 import { weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { addMinutes } from "@hr/rules/calendar/instants";
 import type { MemberContext } from "../../../context/context.ts";
-import { requireSightOf } from "../../../context/permissions.ts";
+import { requirePermissionFor } from "../../../context/permissions.ts";
 import { batchesOf } from "../../../database/batches.ts";
 import { periodInWords } from "../../../in-words.ts";
 import { notify } from "../../notifications/notify.ts";
@@ -21,7 +21,7 @@ export async function remindToSubmit(
     .select("members.id")
     .where(NOT_SUBMITTED)
     .where("members.id", "!=", member.id);
-  if (onlyId) await requireSightOf(context, onlyId);
+  if (onlyId) await requirePermissionFor(context, "timesheets.view", onlyId);
 
   const late = (await (onlyId ? team.where("members.id", "=", onlyId) : team).execute()).map(({ id }) => id);
   const due = await loadDueMinutes(context, late, week);

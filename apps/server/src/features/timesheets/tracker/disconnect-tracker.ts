@@ -1,11 +1,11 @@
 import { TRACKER_NAMES } from "@hr/rules/timesheets/tracker";
 import type { MemberContext } from "../../../context/context.ts";
-import { requireHr } from "../../../context/permissions.ts";
+import { requirePermission } from "../../../context/permissions.ts";
 import { recordAudit } from "../../organisation/audit.ts";
 
 /** Erases the token. Imported hours and matched names stay. */
 export async function disconnectTracker(context: MemberContext): Promise<boolean> {
-  requireHr(context.member);
+  requirePermission(context.member, "organisation.manage");
   const tracker = await context.db.deleteFrom("timeTrackers").returning("service").executeTakeFirst();
   if (!tracker) return false;
 

@@ -1,6 +1,6 @@
 import type { Translated } from "@hr/rules/language";
 import type { OrganisationContext } from "../../../context/context.ts";
-import { notifyRole } from "../../notifications/notify-role.ts";
+import { notifyHolders } from "../../notifications/notify-holders.ts";
 
 export const NAMES_TO_MATCH: Translated = {
   en: "The time tracker has people or projects that need matching before their hours can be imported.",
@@ -13,5 +13,5 @@ export const NIGHTLY_IMPORT_FAILED: Translated = {
 };
 
 export function tellHr(context: OrganisationContext, text: Translated): Promise<void> {
-  return notifyRole(context, "hr", { topic: "reminders", text, path: "/settings/time-tracker" });
+  return notifyHolders(context, "organisation.manage", { topic: "reminders", text, path: "/settings/time-tracker" });
 }

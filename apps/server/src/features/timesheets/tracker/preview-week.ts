@@ -6,7 +6,7 @@ import { distinctNames, matchNames, unknownNameRefusal, type NameBook } from "@h
 import { totalMinutes } from "@hr/rules/timesheets/time-entry";
 import type { TrackedTime } from "@hr/rules/timesheets/tracked-time";
 import type { MemberContext } from "../../../context/context.ts";
-import { requireEmployee } from "../../../context/permissions.ts";
+import { requirePermission } from "../../../context/permissions.ts";
 import { anyOf } from "../../../database/sql.ts";
 import { loadNameBook } from "../import/names.ts";
 import { planWeeks } from "../import/weeks.ts";
@@ -23,7 +23,7 @@ interface TrackerPreview {
 
 /** What importing the latest reading would do to the member's week. Null if the week has not been read. */
 export async function previewTrackerWeek(context: MemberContext, date: CalendarDate): Promise<TrackerPreview | null> {
-  requireEmployee(context.member);
+  requirePermission(context.member, "timesheets.import");
   const pull = await findPull(context, weekOf(date).start);
   if (!pull) return null;
 

@@ -2,7 +2,7 @@ import { addDays } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import { trackedKey } from "@hr/rules/timesheets/tracked-time";
 import type { TrackerInput } from "@hr/rules/timesheets/tracker";
-import { requireHr } from "../../../context/permissions.ts";
+import { requirePermission } from "../../../context/permissions.ts";
 import { asMember } from "../../../graphql/as-member.ts";
 import type { ApiRequest } from "../../../graphql/request.ts";
 import { connectionOf } from "./connection.ts";
@@ -18,7 +18,7 @@ export async function tryTracker(
 ): Promise<{ entries: number; people: number }> {
   const { trackers, clock } = request.runtime;
   const { connection, timeZone } = await asMember(request, async (context) => {
-    requireHr(context.member);
+    requirePermission(context.member, "organisation.manage");
     return { connection: await connectionOf(context, input), timeZone: context.organisation.timeZone };
   });
 

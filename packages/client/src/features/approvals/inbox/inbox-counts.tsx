@@ -1,10 +1,10 @@
-import { EMPLOYEE_ROLES, HR_ROLES } from "@hr/rules/accounts/roles";
+import type { Permission } from "@hr/rules/accounts/permissions";
 import type { Subject } from "@hr/rules/approvals/subjects";
 import { sumOf } from "@hr/rules/sum";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useCan } from "../../../session/use-access.ts";
 import { Count } from "../../../ui/badge.tsx";
 
 const INBOX_COUNTS = graphql(`
@@ -18,11 +18,11 @@ const INBOX_COUNTS = graphql(`
 
 export type InboxScope = "me" | "others";
 
-const ROLES_WITH_ITEMS = { me: EMPLOYEE_ROLES, others: HR_ROLES };
+const NEEDED: Record<InboxScope, Permission> = { me: "approvals.takePart", others: "approvals.decideAny" };
 
 /** Gives how many requests of a subject wait, or with null how many in all. */
 export function useInboxCounts(waitingFor: InboxScope): (subject: Subject | null) => number {
-  const enabled = ROLES_WITH_ITEMS[waitingFor].includes(useWorkplace().member.role);
+  const enabled = useCan(NEEDED[waitingFor]);
   const counts = useApiQuery(INBOX_COUNTS, { waitingFor }, { enabled }).data?.inboxCounts ?? [];
   return (subject) => sumOf(counts, (row) => (subject === null || row.subject === subject ? row.count : 0));
 }

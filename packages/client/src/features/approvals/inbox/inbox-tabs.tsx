@@ -1,7 +1,7 @@
 import { SUBJECTS } from "@hr/rules/approvals/subjects";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useCan } from "../../../session/use-access.ts";
 import { Segments } from "../../../ui/segments.tsx";
 import { space, themedStyles, useIsWide } from "../../../ui/theme.ts";
 import { useSubjectHeading } from "../subjects.ts";
@@ -21,12 +21,12 @@ export function InboxTabs({ filter, onChange }: Props): ReactNode {
   const heading = useSubjectHeading();
   const styles = useStyles();
   const wide = useIsWide();
-  const { role } = useWorkplace().member;
+  const decidesAny = useCan("approvals.decideAny");
   const counts = { me: useInboxCounts("me"), others: useInboxCounts("others") };
 
   return (
     <View style={[styles.tabs, wide && styles.bar]}>
-      {role === "hr" && (
+      {decidesAny && (
         <Segments
           label={t("scope")}
           options={SCOPES.map((scope) => ({ value: scope, label: t(scope), count: counts[scope](null) }))}

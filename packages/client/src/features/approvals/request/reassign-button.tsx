@@ -5,6 +5,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
+import { useAccessTo } from "../../../session/use-access.ts";
 import { Button } from "../../../ui/button.tsx";
 import type { Choice } from "../../../ui/lookup-field.tsx";
 import { Actions } from "../../../ui/screen.tsx";
@@ -17,9 +18,11 @@ const REASSIGN = graphql(`
   }
 `);
 
-export function ReassignButton({ stepId }: { stepId: string }): ReactNode {
+export function ReassignButton({ stepId, requesterId }: { stepId: string; requesterId: string }): ReactNode {
   const t = useRequestText();
   const [open, setOpen] = useState(false);
+  if (!useAccessTo({ memberId: requesterId }).permissions.includes("approvals.decideAny")) return null;
+
   return (
     <>
       <Actions>

@@ -2,13 +2,13 @@ import type { Subject } from "@hr/rules/approvals/subjects";
 import { Suspense, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useSlots } from "../../../slots.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Loaded, Spinner } from "../../../ui/loaded.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Actions, Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { recordPath } from "../record-path.ts";
-import { REQUEST_DETAILS } from "../request-details.ts";
 import { RejectionBanner, Rounds } from "../trail/rounds.tsx";
 import { useHistory, type Round } from "../trail/use-history.ts";
 import { WithdrawButton } from "../trail/withdraw-button.tsx";
@@ -28,7 +28,7 @@ export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode
   const rowOf = useRequestRow();
   const { member } = useWorkplace();
   const history = useHistory(subjectId);
-  const Detail = REQUEST_DETAILS[subject];
+  const Detail = useSlots().requestDetails[subject];
   const round = history.data?.rounds[0];
   const stepId = history.data?.stepToDecide;
 
@@ -53,7 +53,7 @@ export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode
             </Suspense>
             <Rounds rounds={rounds} />
             {round && <WithdrawButton round={round} />}
-            {stepId && member.role === "hr" ? <ReassignButton key={stepId} stepId={stepId} /> : null}
+            {stepId && round ? <ReassignButton key={stepId} stepId={stepId} requesterId={round.requesterId} /> : null}
           </>
         )}
       </Loaded>

@@ -1,11 +1,10 @@
-import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
 import Plus from "lucide-react-native/icons/plus";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useCan } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Avatar } from "../../../ui/avatar.tsx";
 import { IconButton } from "../../../ui/button.tsx";
@@ -38,7 +37,7 @@ const END_DELEGATION = graphql(`
 export default function ApprovalSettingsScreen(): ReactNode {
   const t = useSettingsText();
   const format = useFormat();
-  const { role } = useWorkplace().member;
+  const leadsTeam = useCan("team.lead");
   const query = useApiQuery(DELEGATIONS, {});
   const [naming, setNaming] = useState(false);
 
@@ -59,9 +58,7 @@ export default function ApprovalSettingsScreen(): ReactNode {
               ))}
               <Row icon={Plus} title={t("nameDelegate")} onPress={() => setNaming(true)} />
             </Section>
-            {MANAGING_ROLES.includes(role) && (
-              <WorkflowList scope="team" title={t("teamSteps")} footnote={t("teamStepsHint")} />
-            )}
+            {leadsTeam && <WorkflowList scope="team" title={t("teamSteps")} footnote={t("teamStepsHint")} />}
           </>
         )}
       </Loaded>

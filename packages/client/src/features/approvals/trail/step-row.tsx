@@ -4,7 +4,7 @@ import CircleX from "lucide-react-native/icons/circle-x";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
-import { useCommonText } from "../../../text/common-text.ts";
+import { useRoleName } from "../../../text/common-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Icon } from "../../../ui/icon.tsx";
 import { Row } from "../../../ui/row.tsx";
@@ -20,7 +20,7 @@ const MARKS = {
 
 export function StepRow({ step, withComment }: { step: Step; withComment: boolean }): ReactNode {
   const t = useTrailText();
-  const common = useCommonText();
+  const roleName = useRoleName();
   const format = useFormat();
   const { status, comment, onBehalfOfName, delegateName, reassignedByName, decidedAt } = step;
   if (status === "dropped") return null;
@@ -40,7 +40,7 @@ export function StepRow({ step, withComment }: { step: Step; withComment: boolea
   return (
     <Row
       leading={<Icon {...MARKS[status]} />}
-      title={t(status, { name: step.decidedByName ?? step.approverName ?? common("hr") })}
+      title={t(status, { name: step.decidedByName ?? step.approverName ?? roleName("hr") })}
       subtitle={notes.filter(Boolean).join("\n")}
     />
   );

@@ -1,15 +1,14 @@
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
+import { isAmong, useScreens } from "../../../navigation/screens-context.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { ScreensContext } from "../../../shell/menu.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Spinner } from "../../../ui/loaded.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { Text } from "../../../ui/text.tsx";
-import { useProvided } from "../../../use-provided.ts";
 import { PunchRow, PunchState } from "../punch-row.tsx";
 import { SmartWorkingSwitch } from "../smart-working-switch.tsx";
 import { useAttendanceText } from "../text.ts";
@@ -28,7 +27,7 @@ export default function ClockScreen(): ReactNode {
   const { date } = day;
   const isExempt = clock.phase === "exempt";
   // A lapsed session may clock, and open nothing else.
-  const clockingOnly = !useProvided(ScreensContext).some(({ name }) => name === "attendance");
+  const clockingOnly = !isAmong(useScreens().allowed, "attendance");
 
   return (
     <Screen pinFooter footer={!isExempt && <PunchButtons clock={clock} />}>

@@ -1,10 +1,10 @@
-import { mayChangeDaysOf } from "@hr/rules/attendance/permission";
 import { addDays, type CalendarDate } from "@hr/rules/calendar/dates";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccessTo } from "../../../session/use-access.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Badge } from "../../../ui/badge.tsx";
@@ -44,7 +44,7 @@ export default function DayScreen(params: { memberId?: string; date?: CalendarDa
   const { memberId = member.id, date = today } = params;
   const query = useApiQuery(DAY_RECORD, { memberId, date });
   const record = query.data?.record;
-  const mayChange = mayChangeDaysOf(member, memberId);
+  const mayChange = useAccessTo({ memberId }).permissions.includes("attendance.correct");
 
   const footer = record && mayChange && date <= today && (
     <Actions>

@@ -1,10 +1,10 @@
-import { mayChangeDaysOf } from "@hr/rules/attendance/permission";
 import { monthOf, type CalendarMonth } from "@hr/rules/calendar/dates";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import type { ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccessTo } from "../../../session/use-access.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { List } from "../../../ui/list.tsx";
@@ -29,7 +29,8 @@ export default function MonthScreen(params: { memberId?: string; month?: Calenda
   const { memberId = member.id, month = monthOf(today) } = params;
   const query = useApiQuery(MONTH_RECORD, { memberId, month });
   const record = query.data?.record;
-  const mendScreen = mayChangeDaysOf(member, memberId) ? "attendanceCorrection" : "attendanceDay";
+  const mayCorrect = useAccessTo({ memberId }).permissions.includes("attendance.correct");
+  const mendScreen = mayCorrect ? "attendanceCorrection" : "attendanceDay";
   const duration = (minutes: number): string => (minutes > 0 ? format.duration(minutes) : "");
 
   const header = (

@@ -56,10 +56,10 @@ export function useWidgetForm(saved: Widget[]): WidgetForm {
   return {
     form,
     shown,
-    others: offeredWidgets(member.role, flags).filter((widget) => !shown.includes(widget)),
+    others: offeredWidgets(member, flags).filter((widget) => !shown.includes(widget)),
     lastChange,
     place,
     remove,
-    reset: () => change(shownWidgets(null, member.role, flags), t("wasReset")),
+    reset: () => change(shownWidgets(null, member, flags), t("wasReset")),
   };
 }

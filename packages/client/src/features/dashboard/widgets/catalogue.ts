@@ -8,7 +8,7 @@ import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Table from "lucide-react-native/icons/table";
 import TreePalm from "lucide-react-native/icons/tree-palm";
 import Utensils from "lucide-react-native/icons/utensils";
-import type { ScreenName } from "../../../shell/screens.ts";
+import type { ScreenName } from "../../../navigation/screen-params.ts";
 
 /** Each widget's icon, and the screen that it leads to. */
 export const CATALOGUE = {

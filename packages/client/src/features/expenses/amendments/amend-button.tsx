@@ -2,13 +2,13 @@ import { obstacleToAmending } from "@hr/rules/expenses/amendments";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccessTo } from "../../../session/use-access.ts";
 import { Button, type ButtonProps } from "../../../ui/button.tsx";
 import type { Expense } from "../expense.ts";
 import { useAmendmentText } from "./text.ts";
 
 export function useMayAmend(expense: Expense): boolean {
-  return obstacleToAmending(expense, useWorkplace().member) === null;
+  return obstacleToAmending(expense, useAccessTo(expense)) === null;
 }
 
 export function AmendButton({ expense: { id }, kind }: { expense: Expense; kind: ButtonProps["kind"] }): ReactNode {

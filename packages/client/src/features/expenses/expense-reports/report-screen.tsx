@@ -8,6 +8,7 @@ import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
+import { useSlots } from "../../../slots.ts";
 import { useQueue } from "../../../sync/queue-context.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
@@ -18,7 +19,6 @@ import { Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { showToast } from "../../../ui/toasts.tsx";
 import { ApprovalTrail } from "../../approvals/approval-trail.tsx";
-import { ReportPayments } from "../../reimbursements/report-payments.tsx";
 import { StatusBadge } from "../badges.tsx";
 import { ReportExportButtons } from "../export/report-export-buttons.tsx";
 import { useExpenseText } from "../text.ts";
@@ -47,6 +47,7 @@ export default function ReportScreen({ id }: { id: string }): ReactNode {
 function ReportView({ report }: { report: Report }): ReactNode {
   const money = useAccountingMoney();
   const { member } = useWorkplace();
+  const { ReportPayments } = useSlots();
   const options = useExpenseOptions();
   const mayEdit = report.memberId === member.id && isEditable(report);
 

@@ -1,3 +1,4 @@
+import { can, canForEveryone, canForOthers } from "@hr/rules/accounts/access";
 import FileText from "lucide-react-native/icons/file-text";
 import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
@@ -40,12 +41,14 @@ export default function ReportsScreen(): ReactNode {
   const money = useAccountingMoney();
   const navigator = useNavigator();
   const { member } = useWorkplace();
-  const [ofOthers, setOfOthers] = useState(false);
+  const claims = can(member, "expenses.claim");
+  const [ofOthers, setOfOthers] = useState(!claims);
   const [search, setSearch] = useState("");
   const reports = usePagedQuery(EXPENSE_REPORTS, { ofOthers, search });
+  const seesBeyondTeam = canForEveryone(member, "expenses.view") || member.managedSiteIds.length > 0;
   const owners = [
     { value: false, label: t("mine") },
-    { value: true, label: t(member.role === "hr" ? "everyoneElse" : "team") },
+    { value: true, label: t(seesBeyondTeam ? "everyoneElse" : "team") },
   ];
   const periodOf = ({ start, end }: { start: string | null; end: string | null }): string =>
     start && end ? format.period({ start, end }) : "";
@@ -54,19 +57,19 @@ export default function ReportsScreen(): ReactNode {
     <Screen
       width="wide"
       scroll={false}
-      footer={<AddFooter label={t("newReport")} onPress={() => navigator.open("editExpenseReport")} />}
+      footer={claims && <AddFooter label={t("newReport")} onPress={() => navigator.open("editExpenseReport")} />}
     >
       <List
         query={reports}
         header={
           <>
-            {member.role !== "employee" && (
+            {claims && canForOthers(member, "expenses.view") && (
               <Segments label={t("whose")} options={owners} value={ofOthers} onChange={setOfOthers} />
             )}
             <SearchField value={search} onChange={setSearch} />
           </>
         }
-        empty={{ icon: FileText, title: t("empty"), message: t("emptyHint") }}
+        empty={{ icon: FileText, title: t("empty"), message: ofOthers ? undefined : t("emptyHint") }}
         keyOf={({ id }) => id}
         row={(report) => ({
           title: report.title,

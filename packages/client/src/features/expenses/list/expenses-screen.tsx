@@ -2,7 +2,7 @@ import type { ExpenseFilter } from "@hr/rules/expenses/filter";
 import { groupKeyOf, type ExpenseGrouping } from "@hr/rules/expenses/listing";
 import { sumOf } from "@hr/rules/sum";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
-import { lazy, useDeferredValue, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useFormat } from "../../../text/use-format.ts";
@@ -14,12 +14,10 @@ import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
 import { useExpenseOptions } from "../use-expense-options.ts";
 import { useExpenseSummary } from "../use-expense-summary.ts";
+import { CaptureActions } from "./capture-actions.tsx";
 import { ListControls, ListSummary } from "./list-header.tsx";
 import { useListText } from "./text.ts";
 import { useExpenseList } from "./use-expense-list.ts";
-
-// This screen comes with the shell. Its footer queues writes, so that comes with the queue.
-const CaptureActions = lazy(async () => ({ default: (await import("../../../shell/writing.ts")).CaptureActions }));
 
 export default function ExpensesScreen(): ReactNode {
   const t = useListText();
@@ -31,8 +29,7 @@ export default function ExpensesScreen(): ReactNode {
   const [groupBy, setGroupBy] = useState<ExpenseGrouping>("month");
   const [filter, setFilter] = useState<ExpenseFilter>({});
   const { expenses, totals } = useExpenseList(groupBy, filter);
-  // Deferred, so that the rows do not wait for the footer.
-  const options = useDeferredValue(useExpenseOptions().data ?? null, null);
+  const options = useExpenseOptions().data;
   const isFiltered = Object.values(filter).some(Boolean);
 
   function groupOf(expense: Expense): ListGroup {

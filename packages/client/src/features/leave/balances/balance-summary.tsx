@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useCan } from "../../../session/use-access.ts";
 import { Icon } from "../../../ui/icon.tsx";
 import { ProgressBar } from "../../../ui/progress-bar.tsx";
 import { Row } from "../../../ui/row.tsx";
@@ -21,8 +21,8 @@ export function BalanceSummary({ memberId, balances }: { memberId: string; balan
   const navigator = useNavigator();
   const remarksOn = useRemarks();
   // HR needs the empty ledgers too, to give someone an allowance of their own.
-  const isHr = useWorkplace().member.role === "hr";
-  const [main, ...others] = isHr ? balances : balances.filter(isInUse);
+  const managesLeave = useCan("leave.manage");
+  const [main, ...others] = managesLeave ? balances : balances.filter(isInUse);
   if (!main) return null;
 
   function openLedger({ categoryId }: LeaveBalance): void {

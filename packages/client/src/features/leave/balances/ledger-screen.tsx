@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { Header } from "../../../navigation/header.tsx";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccessTo } from "../../../session/use-access.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { Actions, Screen } from "../../../ui/screen.tsx";
@@ -16,6 +17,7 @@ import { useLedger } from "./use-ledger.ts";
 export default function LedgerScreen({ memberId, categoryId }: { memberId: string; categoryId: string }): ReactNode {
   const t = useBalancesText();
   const { member } = useWorkplace();
+  const { permissions } = useAccessTo({ memberId });
   const [year, setYear] = useState<number | null>(null);
   const [sheet, setSheet] = useState<"allowance" | "adjustment" | null>(null);
   const query = useLedger({ memberId, categoryId, year });
@@ -28,7 +30,7 @@ export default function LedgerScreen({ memberId, categoryId }: { memberId: strin
   );
 
   return (
-    <Screen footer={member.role === "hr" && query.data && hrActions}>
+    <Screen footer={permissions.includes("leave.manage") && query.data && hrActions}>
       <Loaded query={query}>
         {({ ledger }) => (
           <>

@@ -6,7 +6,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useCan } from "../../../session/use-access.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { AddFooter } from "../../../ui/add-footer.tsx";
 import { Avatar } from "../../../ui/avatar.tsx";
@@ -43,7 +43,8 @@ export default function TeamBalancesScreen(): ReactNode {
   const common = useCommonText();
   const format = useLeaveFormat();
   const navigator = useNavigator();
-  const isHr = useWorkplace().member.role === "hr";
+  const manages = useCan("leave.manage");
+  const imports = useCan("people.import");
   const [search, setSearch] = useState("");
   const people = usePagedQuery(TEAM_BALANCES, { search });
 
@@ -61,8 +62,8 @@ export default function TeamBalancesScreen(): ReactNode {
   );
 
   return (
-    <Screen width="wide" scroll={false} footer={isHr && hrActions}>
-      {isHr && (
+    <Screen width="wide" scroll={false} footer={manages && hrActions}>
+      {imports && (
         <Header
           actions={[{ icon: Upload, label: t("import"), onPress: () => navigator.open("importOpeningBalances") }]}
         />

@@ -7,7 +7,7 @@ import { useApiQuery } from "../../../api/use-api-query.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useCan } from "../../../session/use-access.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { List } from "../../../ui/list.tsx";
 import { MonthGrid, type DayLook } from "../../../ui/month-grid.tsx";
@@ -52,7 +52,7 @@ export default function TeamCalendarScreen(params: { month?: string }): ReactNod
   const wide = useIsWide();
   const today = useToday();
   const { month = monthOf(today) } = params;
-  const [everyone, setEveryone] = useState(useWorkplace().member.role === "hr");
+  const [everyone, setEveryone] = useState(useCan("leave.manage"));
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
   const date = !wide && chosenDate?.startsWith(month) ? chosenDate : null;
   const people = usePagedQuery(ABSENT_PEOPLE, { month, date, everyone });

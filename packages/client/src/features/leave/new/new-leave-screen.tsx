@@ -1,3 +1,4 @@
+import { canForOthers } from "@hr/rules/accounts/access";
 import { dateField } from "@hr/rules/input/fields";
 import type { ReactNode } from "react";
 import { FormScreen } from "../../../forms/form-frames.tsx";
@@ -36,7 +37,7 @@ function LeaveForm(start: LeaveFormStart): ReactNode {
   const t = useNewLeaveText();
   const words = useLeaveText();
   const format = useLeaveFormat();
-  const isHr = useWorkplace().member.role === "hr";
+  const entersForOthers = canForOthers(useWorkplace().member, "leave.request");
   const { form, category, needsApproval, preview, objection } = useLeaveForm(start);
   const balances = useBalances(form.values.person.id).data?.person.balances ?? [];
 
@@ -56,7 +57,7 @@ function LeaveForm(start: LeaveFormStart): ReactNode {
       action={needsApproval ? t("send") : undefined}
       otherActions={preview && <Count {...preview} />}
     >
-      {isHr && (
+      {entersForOthers && (
         <form.Field name="person">{(field) => <field.Lookup label={words("person")} lookup={teamLookup} />}</form.Field>
       )}
       <form.Field name="categoryId" listeners={{ onChange: dropHoursUnlessOffered }}>

@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
+import { needsApproval } from "@hr/rules/leave/check-request";
 import { leaveInput } from "@hr/rules/leave/inputs";
 import { wholeDays, type LeaveSpan } from "@hr/rules/leave/span";
 import type { ResultOf } from "gql.tada";
@@ -88,8 +89,8 @@ export function useLeaveForm({ person, categories, date }: LeaveFormStart): Leav
     return categories.find(({ id }) => id === categoryId);
   }
 
-  function needsApproval(values: LeaveValues): boolean {
-    return values.person.id === member.id && categoryOf(values)?.needsApproval !== false;
+  function goesToApprover(values: LeaveValues): boolean {
+    return needsApproval(categoryOf(values) ?? { needsApproval: true }, { isOwn: values.person.id === member.id });
   }
 
   const form = useForm<LeaveValues>({
@@ -109,7 +110,7 @@ export function useLeaveForm({ person, categories, date }: LeaveFormStart): Leav
     async save(values) {
       const certificate = categoryOf(values)?.needsCertificate ? values.certificate : "";
       await requestLeave({ input: parseInput(leaveInput, { ...requestOf(values), certificate, note: values.note }) });
-      showToast(t(needsApproval(values) ? "sent" : "entered"));
+      showToast(t(goesToApprover(values) ? "sent" : "entered"));
       navigator.back();
     },
   });
@@ -124,7 +125,7 @@ export function useLeaveForm({ person, categories, date }: LeaveFormStart): Leav
   return {
     form,
     category: categoryOf(form.values),
-    needsApproval: needsApproval(form.values),
+    needsApproval: goesToApprover(form.values),
     preview: isComplete && !error && !isPaused ? data?.preview : undefined,
     objection: error,
   };

@@ -3,6 +3,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { Header } from "../../../navigation/header.tsx";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccessTo } from "../../../session/use-access.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { useConfirm } from "../../../ui/confirm.tsx";
@@ -58,7 +59,7 @@ export default function RequestScreen({ id }: { id: string }): ReactNode {
 function RequestActions({ leave }: Pick<LeaveRequest, "leave">): ReactNode {
   const t = useLeaveRequestText();
   const confirm = useConfirm();
-  const isHr = useWorkplace().member.role === "hr";
+  const manages = useAccessTo(leave).permissions.includes("leave.manage");
   const cancelLeave = useApiMutation(CANCEL_LEAVE);
   const cancelShutdown = useApiMutation(CANCEL_SHUTDOWN);
   const [shortening, setShortening] = useState(false);
@@ -72,7 +73,7 @@ function RequestActions({ leave }: Pick<LeaveRequest, "leave">): ReactNode {
   return (
     <>
       <Actions>
-        {isHr && status === "approved" && startTime === null && (
+        {manages && status === "approved" && startTime === null && (
           <Button kind="secondary" label={t("shorten")} onPress={() => setShortening(true)} />
         )}
         <Button
@@ -80,7 +81,7 @@ function RequestActions({ leave }: Pick<LeaveRequest, "leave">): ReactNode {
           label={t("cancel")}
           onPress={() => afterAsking(t("cancelTitle"), () => cancelLeave({ id }))}
         />
-        {isHr && shutdownId !== null && (
+        {manages && shutdownId !== null && (
           <Button
             kind="danger"
             label={t("cancelShutdown")}

@@ -21,6 +21,7 @@ const AUDIT_ENTRIES = graphql(`
         id
         at
         actorName
+        callerName
         summary
         changes {
           label
@@ -85,7 +86,7 @@ export default function AuditScreen(): ReactNode {
       />
       {opened && (
         <Sheet title={opened.summary} onClose={() => setOpened(null)}>
-          <Text colour="muted">{whoAndWhen(opened)}</Text>
+          <Text colour="muted">{[whoAndWhen(opened), opened.callerName].filter(Boolean).join(" · ")}</Text>
           {opened.changes.map((change, index) => (
             <Field key={index} label={change.label}>
               <Text selectable>{changeText(change)}</Text>

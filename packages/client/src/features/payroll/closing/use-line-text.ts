@@ -1,5 +1,5 @@
 import { weekNumberOf, weekOf, type Period } from "@hr/rules/calendar/dates";
-import { useCommonText } from "../../../text/common-text.ts";
+import { useRoleName } from "../../../text/common-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { useSubjectName } from "../../approvals/subjects.ts";
 import { useChangeText } from "../change-text.ts";
@@ -8,7 +8,7 @@ import type { Line } from "./use-board.ts";
 
 export function useLineText(): Record<"what" | "when" | "owners" | "summary", (line: Line) => string> {
   const t = useClosingText();
-  const common = useCommonText();
+  const roleName = useRoleName();
   const subjectName = useSubjectName();
   const format = useFormat();
   const changeText = useChangeText();
@@ -32,7 +32,7 @@ export function useLineText(): Record<"what" | "when" | "owners" | "summary", (l
   }
 
   function owners(line: Line): string {
-    return line.owners.join(", ") || common("hr");
+    return line.owners.join(", ") || roleName("hr");
   }
 
   /** Stands under the person's name, so it names the owner only if that is someone else. */

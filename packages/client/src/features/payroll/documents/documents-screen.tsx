@@ -1,7 +1,7 @@
 import FileText from "lucide-react-native/icons/file-text";
 import Files from "lucide-react-native/icons/files";
 import { useState, type ReactNode } from "react";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useCan } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { AddFooter } from "../../../ui/add-footer.tsx";
 import { Badge } from "../../../ui/badge.tsx";
@@ -15,7 +15,7 @@ import { useDocuments, type EditedDocument } from "./use-documents.ts";
 export default function DocumentsScreen(): ReactNode {
   const t = useDocumentsText();
   const format = useFormat();
-  const isHr = useWorkplace().member.role === "hr";
+  const manages = useCan("payroll.manage");
   const [search, setSearch] = useState("");
   const [edited, edit] = useState<EditedDocument | null>(null);
   const documents = useDocuments(search);
@@ -23,19 +23,19 @@ export default function DocumentsScreen(): ReactNode {
   return (
     <Screen
       scroll={false}
-      footer={isHr && <AddFooter label={t("add")} onPress={async () => edit(await documents.pickAndUpload())} />}
+      footer={manages && <AddFooter label={t("add")} onPress={async () => edit(await documents.pickAndUpload())} />}
     >
       <List
         query={documents.list}
         header={<SearchField value={search} onChange={setSearch} />}
-        empty={{ icon: Files, title: t("empty"), message: t(isHr ? "emptyForHr" : "emptyForConsultant") }}
+        empty={{ icon: Files, title: t("empty"), message: t(manages ? "emptyForHr" : "emptyForConsultant") }}
         keyOf={({ id }) => id}
         row={(stored) => ({
           icon: FileText,
           title: stored.title,
           subtitle: format.moment(stored.addedAt),
-          trailing: isHr && <SharingBadge shared={stored.sharedWithPayroll} />,
-          onPress: () => (isHr ? edit(stored) : documents.download(stored.id)),
+          trailing: manages && <SharingBadge shared={stored.sharedWithPayroll} />,
+          onPress: () => (manages ? edit(stored) : documents.download(stored.id)),
         })}
       />
       {edited && <DocumentSheet edited={edited} documents={documents} onClose={() => edit(null)} />}

@@ -1,8 +1,10 @@
+import { can } from "@hr/rules/accounts/access";
 import { PAYROLL_FORMATS, type PayrollFormat } from "@hr/rules/payroll/inputs";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import type { SelectionParams } from "../../../navigation/screen-params.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { ChoiceRow } from "../../../ui/choice-row.tsx";
@@ -11,7 +13,7 @@ import { Actions, Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { GAP, useMendGap } from "../use-mend-gap.ts";
 import { DownloadButton } from "./download-button.tsx";
-import { selectionOf, useSelectionText, type SelectionParams } from "./selection.ts";
+import { selectionOf, useSelectionText } from "./selection.ts";
 import { useMonthText } from "./text.ts";
 
 const GAPS = graphql(
@@ -76,7 +78,7 @@ export default function FilesScreen(params: SelectionParams): ReactNode {
         row={(gap) => ({
           title: gap.name,
           subtitle: gap.what,
-          onPress: member.role === "hr" ? () => mendGap(gap) : undefined,
+          onPress: can(member, "payroll.manage") ? () => mendGap(gap) : undefined,
         })}
       />
     </Screen>

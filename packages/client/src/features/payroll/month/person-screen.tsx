@@ -5,6 +5,7 @@ import CalendarOff from "lucide-react-native/icons/calendar-off";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
+import type { SelectionParams } from "../../../navigation/screen-params.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { EmptyState } from "../../../ui/empty-state.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
@@ -14,7 +15,7 @@ import { Section } from "../../../ui/section.tsx";
 import { Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { usePayrollText } from "../text.ts";
-import { selectionOf, useSelectionText, type SelectionParams } from "./selection.ts";
+import { selectionOf, useSelectionText } from "./selection.ts";
 import { useMonthText } from "./text.ts";
 
 const PERSON = graphql(`

@@ -1,16 +1,11 @@
-import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import type { MonthSelection } from "@hr/rules/payroll/inputs";
+import type { SelectionParams } from "../../../navigation/screen-params.ts";
 import { capitalised } from "../../../text/capitalised.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { usePayrollText } from "../text.ts";
 import { usePayrollMonth } from "../use-payroll-month.ts";
 
 /** A selection as it travels in a screen's address. */
-export interface SelectionParams {
-  month: CalendarMonth;
-  version?: string;
-  siteId?: string;
-}
 
 export function selectionOf({ month, version, siteId }: SelectionParams): MonthSelection {
   return { month, version: version ? Number(version) : null, siteId };

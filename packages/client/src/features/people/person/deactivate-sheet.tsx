@@ -1,4 +1,4 @@
-import { MANAGING_ROLES } from "@hr/rules/accounts/roles";
+import { can } from "@hr/rules/accounts/access";
 import { checkDate } from "@hr/rules/input/fields";
 import { defaultLeavingDate } from "@hr/rules/people/employment";
 import type { ReactNode } from "react";
@@ -44,14 +44,14 @@ export function DeactivateSheet({ person, onClose }: { person: Person; onClose: 
       onClose={onClose}
     >
       <Text colour="muted">{t("deactivateMessage")}</Text>
-      {person.role !== "payroll" && (
+      {person.employed && (
         <form.Field name="leavingDate">
           {(field) => (
             <field.Date optional={suggestedDate === null} label={t("leavingDate")} hint={t("leavingDateHint")} />
           )}
         </form.Field>
       )}
-      {MANAGING_ROLES.includes(person.role) && <form.Field name="successorId">{() => <SuccessorField />}</form.Field>}
+      {can(person, "team.lead") && <form.Field name="successorId">{() => <SuccessorField />}</form.Field>}
     </FormSheet>
   );
 }

@@ -58,7 +58,7 @@ function DetailsForm({ person }: { person: Person }): ReactNode {
       {person.status !== "joined" && (
         <form.Field name="email">{(field) => <field.Text kind="email" label={t("email")} />}</form.Field>
       )}
-      {person.role !== "payroll" && (
+      {person.employed && (
         <>
           <form.Field name="managerId">{() => <ManagerField />}</form.Field>
           <form.Field name="payrollNumber">

@@ -8,6 +8,9 @@ export const PERSON = graphql(`
       name
       email
       role
+      employed
+      managedSiteIds
+      managedSites
       language
       status
       managerId
@@ -17,6 +20,10 @@ export const PERSON = graphql(`
       payrollNumber
       hireDate
       leavingDate
+      employments {
+        hireDate
+        leavingDate
+      }
       teamSize
     }
     terms(memberId: $id) {

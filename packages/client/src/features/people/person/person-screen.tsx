@@ -1,8 +1,12 @@
+import { can, canForOthers } from "@hr/rules/accounts/access";
+import { rolesManagedBy } from "@hr/rules/people/role-choice";
 import { useState, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
-import { useCommonText } from "../../../text/common-text.ts";
+import { useSlots } from "../../../slots.ts";
+import { useRoleName } from "../../../text/common-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
@@ -12,7 +16,6 @@ import { Screen } from "../../../ui/screen.tsx";
 import { Section } from "../../../ui/section.tsx";
 import { Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
-import { ReimbursementsSection } from "../../reimbursements/reimbursements-section.tsx";
 import { StatusBadge } from "../status-badge.tsx";
 import { TermsSection } from "../terms/terms-section.tsx";
 import { usePeopleText } from "../text.ts";
@@ -28,11 +31,14 @@ export default function PersonScreen({ id }: { id: string }): ReactNode {
 
 function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): ReactNode {
   const t = usePeopleText();
-  const common = useCommonText();
+  const roleName = useRoleName();
+  const { member } = useWorkplace();
+  const { ReimbursementsSection } = useSlots();
+  const mayChange = rolesManagedBy(member).includes(person.role);
   const [sheet, setSheet] = useState<"role" | "deactivate" | null>(null);
 
   return (
-    <Screen footer={<PersonActions person={person} />}>
+    <Screen footer={mayChange && <PersonActions person={person} />}>
       <Stack gap="xs">
         <Text variant="title" role="heading">
           {person.name}
@@ -44,18 +50,19 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
       </Stack>
       <LeaverWarning person={person} />
       <Section>
-        <Row title={t("role")} value={common(person.role)} onPress={() => setSheet("role")} />
+        <Row title={t("role")} value={roleName(person.role)} onPress={mayChange ? () => setSheet("role") : undefined} />
+        {person.managedSites !== null && <Row title={t("managedSites")} subtitle={person.managedSites} />}
         <Row title={t("language")} value={t(person.language)} />
       </Section>
-      {person.role !== "payroll" && (
+      {person.employed && (
         <>
           <Employment person={person} />
-          <TermsSection personId={person.id} history={terms} />
-          <ReimbursementsSection memberId={person.id} />
+          {mayChange && <TermsSection personId={person.id} history={terms} />}
+          {canForOthers(member, "bankAccounts.manage") && <ReimbursementsSection memberId={person.id} />}
         </>
       )}
-      <ExportDataButton personId={person.id} />
-      {person.status !== "deactivated" && (
+      {can(member, "people.export") && <ExportDataButton personId={person.id} />}
+      {mayChange && person.status !== "deactivated" && (
         <Button kind="danger" label={t("deactivate")} onPress={() => setSheet("deactivate")} />
       )}
       {sheet === "role" && <RoleSheet person={person} onClose={() => setSheet(null)} />}
@@ -83,6 +90,13 @@ function Employment({ person }: { person: Person }): ReactNode {
       <Row title={t("profileName")} value={person.profileName ?? "–"} />
       <Row title={t("hireDate")} value={format.date(person.hireDate)} />
       {person.leavingDate !== null && <Row title={t("leavingDate")} value={format.date(person.leavingDate)} />}
+      {person.employments.slice(0, -1).map(({ hireDate, leavingDate }) => (
+        <Row
+          key={hireDate}
+          title={t("earlierEmployment")}
+          value={format.period({ start: hireDate, end: leavingDate ?? hireDate })}
+        />
+      ))}
       <Row title={t("leave")} onPress={() => navigator.open("personLeave", { memberId: person.id })} />
     </Section>
   );

@@ -1,54 +1,65 @@
-import { MANAGING_ROLES, ROLES, type Role } from "@hr/rules/accounts/roles";
+import { asksForSites, asksIfEmployed, isEmployedAs, stopsApproving } from "@hr/rules/people/role-choice";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useSession } from "../../../session/session-context.ts";
-import { useCommonText } from "../../../text/common-text.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { ChoiceRow } from "../../../ui/choice-row.tsx";
 import type { Choice } from "../../../ui/lookup-field.tsx";
 import { Section } from "../../../ui/section.tsx";
-import { SuccessorField } from "../person-fields.tsx";
+import {
+  EmployedField,
+  ManagedSitesField,
+  SuccessorField,
+  useRoleOptions,
+  type RoleValues,
+} from "../person-fields.tsx";
 import { usePeopleText } from "../text.ts";
 import type { Person } from "./person-query.ts";
 
 const CHANGE_ROLE = graphql(`
-  mutation ChangeRole($id: Id!, $role: Role!, $successorId: Id) {
-    changeRole(id: $id, role: $role, successorId: $successorId)
+  mutation ChangeRole($id: Id!, $role: Role!, $employed: Boolean, $managedSiteIds: [Id!], $successorId: Id) {
+    changeRole(id: $id, role: $role, employed: $employed, managedSiteIds: $managedSiteIds, successorId: $successorId)
   }
 `);
 
 export function RoleSheet({ person, onClose }: { person: Person; onClose: () => void }): ReactNode {
   const t = usePeopleText();
-  const common = useCommonText();
+  const options = useRoleOptions();
   const session = useSession();
   const changeRole = useApiMutation(CHANGE_ROLE);
-  const form = useForm<{ role: Role; successorId: Choice | null }>({
-    initial: { role: person.role, successorId: null },
-    async save({ role, successorId }) {
-      await changeRole({ id: person.id, role, successorId: successorId?.id });
+  const form = useForm<RoleValues & { successorId: Choice | null }>({
+    initial: { role: person.role, employed: person.employed, managedSiteIds: person.managedSiteIds, successorId: null },
+    async save({ successorId, ...choice }) {
+      await changeRole({ id: person.id, ...choice, successorId: successorId?.id });
       await session.refresh();
       onClose();
     },
   });
-  const stopsApproving = MANAGING_ROLES.includes(person.role) && !MANAGING_ROLES.includes(form.values.role);
+  const chosen = { role: form.values.role, employed: isEmployedAs(form.values) };
 
   return (
     <FormSheet form={form} title={t("changeRole")} onClose={onClose}>
       <Section>
-        {ROLES.map((role) => (
+        {options.map(({ value: role, label, detail }) => (
           <ChoiceRow
             key={role}
             role="radio"
-            title={common(role)}
-            subtitle={t(`${role}Hint`)}
+            title={label}
+            subtitle={detail}
             checked={role === form.values.role}
             onPress={() => form.set("role", role)}
           />
         ))}
       </Section>
-      {stopsApproving && <form.Field name="successorId">{() => <SuccessorField />}</form.Field>}
+      {asksForSites(chosen.role) && <form.Field name="managedSiteIds">{() => <ManagedSitesField />}</form.Field>}
+      {asksIfEmployed(chosen.role) && <form.Field name="employed">{() => <EmployedField />}</form.Field>}
+      {chosen.employed !== person.employed && (
+        <Banner tone="warning" message={t(chosen.employed ? "startsEmployment" : "endsEmployment")} />
+      )}
+      {stopsApproving(person, chosen) && <form.Field name="successorId">{() => <SuccessorField />}</form.Field>}
     </FormSheet>
   );
 }

@@ -1,7 +1,8 @@
-import { groupingsOf, REPORT_TYPES, type Grouping, type ReportType } from "@hr/rules/reports/report-types";
+import { groupingsOf, reportTypesOf, type Grouping, type ReportType } from "@hr/rules/reports/report-types";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { useState, type ReactNode } from "react";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Chip } from "../../../ui/chip.tsx";
 import { Segments } from "../../../ui/segments.tsx";
@@ -28,7 +29,7 @@ export function SetupControls({ setup, onChange, onChangeType, onChoosePeriod }:
   const { groupBy, thenBy } = setup;
   const period = setup.rolling ? t(setup.rolling) : format.period(setup);
   const groupings = groupingsOf(setup.type).map((value) => ({ value, label: t(value) }));
-  const types = REPORT_TYPES.map((value) => ({ value, label: t(value) }));
+  const types = reportTypesOf(useWorkplace().member).map((value) => ({ value, label: t(value) }));
   const typeChoice = { label: t("type"), options: types, value: setup.type, onChange: onChangeType };
 
   return (

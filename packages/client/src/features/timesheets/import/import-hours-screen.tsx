@@ -1,3 +1,4 @@
+import { canForEveryone } from "@hr/rules/accounts/access";
 import { HOURS_LAYOUT } from "@hr/rules/timesheets/hours-layout";
 import { UNKNOWN_NAME_CODES } from "@hr/rules/timesheets/match-names";
 import { NAME_KINDS } from "@hr/rules/timesheets/tracked-time";
@@ -39,7 +40,7 @@ function unknownNamesIn({ problems }: ImportReport): NameToMatch[] {
 
 export default function ImportHoursScreen(): ReactNode {
   const t = useHoursImportText();
-  const isHr = useWorkplace().member.role === "hr";
+  const importsAll = canForEveryone(useWorkplace().member, "timesheets.import");
   const importHours = useImportMutation(IMPORT_HOURS);
   const [unknownNames, setUnknownNames] = useState<NameToMatch[]>([]);
 
@@ -52,10 +53,10 @@ export default function ImportHoursScreen(): ReactNode {
   return (
     <ImportScreen
       layout={HOURS_LAYOUT}
-      intro={t(isHr ? "introForHr" : "intro")}
+      intro={t(importsAll ? "introForHr" : "intro")}
       send={send}
       questions={(checkAgain) =>
-        isHr && unknownNames.length > 0 && <UnknownNames names={unknownNames} onMatched={checkAgain} />
+        importsAll && unknownNames.length > 0 && <UnknownNames names={unknownNames} onMatched={checkAgain} />
       }
     />
   );

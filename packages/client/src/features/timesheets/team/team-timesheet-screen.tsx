@@ -2,7 +2,7 @@ import { weekOf } from "@hr/rules/calendar/dates";
 import { isWeekOpen } from "@hr/rules/timesheets/week-lifecycle";
 import { useState, type ReactNode } from "react";
 import { Header } from "../../../navigation/header.tsx";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccessTo } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
@@ -25,11 +25,11 @@ function TeamTimesheet({ id, review }: { id: string; review: Review }): ReactNod
   const t = useTeamText();
   const format = useFormat();
   const remind = useRemind();
-  const { member } = useWorkplace();
+  const { isOwn, permissions } = useAccessTo(review);
   const [returning, setReturning] = useState(false);
   const { memberId, memberName, week, days } = review;
-  const mayReturn = member.role === "hr" && week.status === "approved";
-  const mayRemind = memberId !== member.id && isWeekOpen(week.status);
+  const mayReturn = permissions.includes("timesheets.manage") && week.status === "approved";
+  const mayRemind = !isOwn && isWeekOpen(week.status);
 
   return (
     <Screen

@@ -4,7 +4,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useCan } from "../../../session/use-access.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Badge } from "../../../ui/badge.tsx";
@@ -116,7 +116,7 @@ export default function BudgetsScreen(): ReactNode {
 
 function Overview({ view, onChange }: { view: View; onChange: (view: View) => void }): ReactNode {
   const t = useBudgetsText();
-  const paysAdvances = useWorkplace().member.role === "hr";
+  const paysAdvances = useCan("payments.manage");
   const totals = useApiQuery(BUDGET_TOTALS, {}).data?.tripBudgetTotals;
   const counts: Partial<Record<View, number>> = { over: totals?.overBudget, advances: totals?.advancesDue };
   const views: View[] = paysAdvances ? ["open", "over", "advances", "closed"] : ["open", "over", "closed"];

@@ -1,9 +1,9 @@
 import { daysBetween } from "@hr/rules/calendar/dates";
-import { mayExtend, travelsOrOversees } from "@hr/rules/trips/trip-actions";
+import { mayExtend } from "@hr/rules/trips/trip-actions";
 import { isOpenTrip } from "@hr/rules/trips/trip-lifecycle";
 import { useState, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccessTo } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
@@ -31,10 +31,10 @@ export default function TripScreen({ id }: { id: string }): ReactNode {
 
 function TripPage({ trip }: { trip: Trip }): ReactNode {
   const t = useTripText();
-  const { member } = useWorkplace();
+  const access = useAccessTo(trip);
   const [closing, setClosing] = useState(false);
   const { main, cancel } = useTripActions(trip, () => setClosing(true));
-  const isOwn = member.id === trip.memberId;
+  const { isOwn, permissions } = access;
   const isOver = trip.status === "in_progress" && trip.end < trip.today && !trip.waitingChange;
   const buttons = main.map((action) => <Button key={action.label} {...action} />);
 
@@ -43,11 +43,11 @@ function TripPage({ trip }: { trip: Trip }): ReactNode {
       <Heading trip={trip} withTraveller={!isOwn} />
       {isOwn && isOver && <Banner message={t("ended")} />}
       <WaitingChange trip={trip} />
-      {travelsOrOversees(member, trip) && <TripRecords trip={trip} />}
+      {permissions.includes("trips.view") && <TripRecords trip={trip} />}
       <RequestFacts trip={trip} />
       <ApprovalTrail subjectId={trip.id} />
       {isOpenTrip(trip.status) && isOwn && <ChangeButton trip={trip} />}
-      {isOpenTrip(trip.status) && mayExtend(member, trip) && !trip.waitingChange && <ExtendTripButton trip={trip} />}
+      {isOpenTrip(trip.status) && mayExtend(access) && !trip.waitingChange && <ExtendTripButton trip={trip} />}
       {cancel && <Button {...cancel} />}
       {closing && <CloseTripSheet trip={trip} onClose={() => setClosing(false)} />}
     </Screen>

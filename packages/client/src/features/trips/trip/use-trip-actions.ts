@@ -1,9 +1,9 @@
-import { isAdvanceDue, isTooLateToCancel, oversees, travelsOrOversees } from "@hr/rules/trips/trip-actions";
+import { isAdvanceDue, isTooLateToCancel, managesTrip, mayChangeTrip } from "@hr/rules/trips/trip-actions";
 import { isOpenTrip, tripAllows } from "@hr/rules/trips/trip-lifecycle";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccessTo } from "../../../session/use-access.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import type { ButtonProps } from "../../../ui/button.tsx";
 import { useConfirm } from "../../../ui/confirm.tsx";
@@ -40,12 +40,12 @@ export function useTripActions(trip: Trip, startClosing: () => void): TripAction
   const money = useAccountingMoney();
   const navigator = useNavigator();
   const confirm = useConfirm();
-  const { member } = useWorkplace();
+  const access = useAccessTo(trip);
   const cancelTrip = useApiMutation(CANCEL_TRIP);
   const reopenTrip = useApiMutation(REOPEN_TRIP);
   const markAdvancePaid = useApiMutation(MARK_ADVANCE_PAID);
   const { id, status } = trip;
-  const isOwn = member.id === trip.memberId;
+  const { isOwn, permissions } = access;
 
   async function askToCancel(): Promise<void> {
     const question = { title: t("cancelTitle"), message: t("cancelMessage"), action: t("cancelNow") };
@@ -59,13 +59,13 @@ export function useTripActions(trip: Trip, startClosing: () => void): TripAction
   }
 
   const main: ButtonProps[] = [];
-  if (status === "in_progress" && !trip.waitingChange && travelsOrOversees(member, trip)) {
+  if (status === "in_progress" && !trip.waitingChange && mayChangeTrip(access)) {
     main.push({ kind: "secondary", label: t("close"), onPress: startClosing });
   }
-  if (tripAllows(status, "reopen") && oversees(member, trip)) {
+  if (tripAllows(status, "reopen") && managesTrip(access)) {
     main.push({ kind: "secondary", label: t("reopen"), onPress: () => reopenTrip({ id }) });
   }
-  if (isAdvanceDue(trip) && member.role === "hr") {
+  if (isAdvanceDue(trip) && permissions.includes("payments.manage")) {
     main.push({ kind: isOwn ? "secondary" : "primary", label: t("markPaid"), onPress: askToMarkPaid });
   }
   if (tripAllows(status, "resubmit") && isOwn) {
@@ -75,6 +75,6 @@ export function useTripActions(trip: Trip, startClosing: () => void): TripAction
     main.push({ label: t("addExpense"), onPress: () => navigator.open("expense", { tripId: id }) });
   }
 
-  const mayCancel = tripAllows(status, "cancel") && travelsOrOversees(member, trip) && !isTooLateToCancel(member, trip);
+  const mayCancel = tripAllows(status, "cancel") && mayChangeTrip(access) && !isTooLateToCancel(access, trip);
   return { main, cancel: mayCancel ? { kind: "plain", label: t("cancel"), onPress: askToCancel } : null };
 }

@@ -1,0 +1,143 @@
+import type { CalendarDate, CalendarMonth } from "@hr/rules/calendar/dates";
+import type { StatementScope } from "@hr/rules/recharge/statement";
+import type { ReportQuery } from "@hr/rules/reports/query";
+
+type None = Record<never, never>;
+
+/** A report's setup travels in its address, so that it can be reloaded, or sent to a colleague as a link. */
+export type ReportParams = Partial<Record<keyof ReportQuery | "rolling", string>>;
+
+export interface SelectionParams {
+  month: CalendarMonth;
+  version?: string;
+  siteId?: string;
+}
+
+/** Every screen, with its parameters. They are its component's props and travel in its address, so each is a string. */
+export interface ScreenParams {
+  myProfile: None;
+  devices: None;
+  credits: None;
+  password: None;
+  organisations: None;
+
+  newOrganisation: None;
+  organisation: None;
+  sites: None;
+  site: { id?: string };
+  profiles: None;
+  profile: { id?: string };
+  customers: None;
+  customer: { id?: string };
+  importCustomers: None;
+  projects: None;
+  project: { id?: string };
+  importProjects: None;
+  audit: None;
+
+  people: None;
+  invitePerson: { role?: string };
+  importPeople: None;
+  person: { id: string };
+  personDetails: { id: string };
+  personTerms: { id: string; from?: string };
+
+  notices: None;
+  clockReminders: None;
+  noticePreferences: None;
+
+  inbox: None;
+  request: { subject: string; id: string };
+  approvalSettings: None;
+  teamWorkflow: { subject: string };
+  workflows: None;
+  workflow: { subject: string };
+
+  holidays: None;
+  holiday: { id?: string; siteId?: string };
+  importHolidays: { country?: string };
+
+  leave: { memberId?: string };
+  personLeave: { memberId?: string };
+  newLeave: { memberId?: string; date?: string };
+  leaveRequest: { id: string };
+  leaveLedger: { memberId: string; categoryId: string };
+  teamCalendar: { month?: string };
+  calendarFeed: None;
+  leaveBalances: None;
+  importOpeningBalances: None;
+  shutdown: None;
+  absenceCategories: None;
+  absenceCategory: { id?: string };
+
+  expenses: None;
+  expense: { id?: string; tripId?: string };
+  amendExpense: { id: string };
+  expenseReports: None;
+  expenseReport: { id: string };
+  editExpenseReport: { id?: string; tripId?: string };
+  expenseCategories: None;
+  expensePolicies: None;
+  mileageRates: None;
+  currencyRates: None;
+
+  trips: None;
+  trip: { id: string };
+  tripRequest: { id?: string };
+  tripAllowances: { tripId: string };
+  budgets: None;
+  allowanceRates: None;
+
+  clock: None;
+  attendance: { memberId?: string; month?: CalendarMonth };
+  attendanceDay: { memberId?: string; date?: CalendarDate };
+  attendanceCorrection: { memberId?: string; date?: CalendarDate };
+  teamAttendance: { month?: CalendarMonth };
+  personAttendance: { memberId?: string; month?: CalendarMonth };
+  attendanceSettings: None;
+  smartWorkingAllowances: None;
+
+  timesheet: { weekStart?: string };
+  timeEntry: { id?: string; date?: string; tripId?: string };
+  importTrackerWeek: { weekStart?: string };
+  importHours: None;
+  teamTimesheets: { weekStart?: string };
+  teamTimesheet: { id: string };
+  timeTracker: None;
+  trackerConnection: None;
+
+  payments: { view?: string };
+  newPaymentRun: None;
+  paymentRun: { id: string };
+  paymentSettings: None;
+  bankAccount: { memberId?: string };
+  reimbursements: None;
+  reimbursement: { id: string };
+
+  recharge: { view?: string };
+  draftStatement: StatementScope;
+  billedStatement: { id: string };
+
+  monthClose: { month?: CalendarMonth };
+  payroll: { month?: CalendarMonth };
+  payrollPerson: SelectionParams & { id: string };
+  payrollFiles: SelectionParams;
+  payrollChanges: { month: CalendarMonth; version: string };
+  documents: None;
+  clients: None;
+  payCodes: None;
+  documentSettings: None;
+
+  reports: ReportParams & { savedId?: string };
+  reportRecords: ReportParams;
+
+  home: None;
+  editHome: None;
+
+  settings: None;
+  more: None;
+  sync: None;
+  notFound: None;
+}
+
+export type ScreenName = keyof ScreenParams;

@@ -1,0 +1,18 @@
+import { lazy } from "react";
+import { ClientRow } from "../features/payroll/clients/client-row.tsx";
+import { ReimbursementsSection } from "../features/reimbursements/reimbursements-section.tsx";
+import { ReportPayments } from "../features/reimbursements/report-payments.tsx";
+import type { Slots } from "../slots.ts";
+
+export const slots: Slots = {
+  requestDetails: {
+    timesheet: lazy(() => import("../features/timesheets/request-detail.tsx")),
+    expense: lazy(() => import("../features/expenses/request-detail.tsx")),
+    leave: lazy(() => import("../features/leave/request-detail.tsx")),
+    trip: lazy(() => import("../features/trips/request-detail.tsx")),
+    attendance: lazy(() => import("../features/attendance/request-detail.tsx")),
+  },
+  MembershipRow: ClientRow,
+  ReimbursementsSection,
+  ReportPayments,
+};

@@ -1,0 +1,20 @@
+import type { Subject } from "@hr/rules/approvals/subjects";
+import { createContext, type ComponentType } from "react";
+import type { RowProps } from "./ui/row.tsx";
+import { useProvided } from "./use-provided.ts";
+
+/** What a feature shows of one that comes after it. The shell fills these in. */
+export interface Slots {
+  /** For each subject, all that a decision needs to see of the record. */
+  requestDetails: Record<Subject, ComponentType<{ id: string }>>;
+  /** A row of the organisation picker. For a consultant's client it tells how the month stands. */
+  MembershipRow: ComponentType<RowProps & { memberId: string }>;
+  ReimbursementsSection: ComponentType<{ memberId: string }>;
+  ReportPayments: ComponentType<{ reportId: string }>;
+}
+
+export const SlotsContext = createContext<Slots | null>(null);
+
+export function useSlots(): Slots {
+  return useProvided(SlotsContext);
+}
