@@ -1,11 +1,10 @@
 import { execFile } from "node:child_process";
-import { randomUUID } from "node:crypto";
 import { mkdtemp, readFile, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { expect, onTestFinished } from "vitest";
-import { createDatabaseIfMissing, databaseUrl } from "../apps/server/dev/local-database.ts";
+import { createEmptyDatabase } from "../apps/server/dev/local-database.ts";
 import { apiUser } from "../apps/server/test/api-user.ts";
 import { approve } from "../apps/server/test/builders/approvals.ts";
 import { daysAgo, somePunches } from "../apps/server/test/builders/attendance.ts";
@@ -52,11 +51,10 @@ async function filesOf(hr, { receiptId, reportId, runId }) {
   };
 }
 
-async function anEmptyDatabase(database) {
-  const name = `hr_throwaway_${randomUUID().replaceAll("-", "")}`;
-  await createDatabaseIfMissing(name);
-  onTestFinished(() => database.rows(`drop database ${name} with (force)`));
-  return databaseUrl(name);
+async function anEmptyDatabase(): Promise<string> {
+  const { url, drop } = await createEmptyDatabase();
+  onTestFinished(drop);
+  return url;
 }
 
 test("the documented backup, restored elsewhere, gives the same exports and receipts", async ({
@@ -68,7 +66,7 @@ test("the documented backup, restored elsewhere, gives the same exports and rece
   const originals = await filesOf(company.hr, records);
   const backups = await mkdtemp(join(tmpdir(), "hr-backup-"));
   onTestFinished(() => rm(backups, { recursive: true }));
-  const emptyDatabase = await anEmptyDatabase(database);
+  const emptyDatabase = await anEmptyDatabase();
   const restored = await startInstallation(emptyDatabase);
   onTestFinished(() => restored.close());
 
