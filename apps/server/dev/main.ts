@@ -14,15 +14,15 @@ import { createDatabaseIfMissing, databaseUrl } from "./local-database.ts";
 import { mailAsText, serveMailPage } from "./mail-page.ts";
 import { memoryMailer } from "./memory-mailer.ts";
 import { startMetro } from "./metro.ts";
+import { checkPortsAreFree, readPorts } from "./ports.ts";
 import { standIns } from "./stand-ins.ts";
 
-const API_PORT = Number(process.env.PORT ?? 4000);
-const WEB_PORT = 8080;
-const PHONE_METRO_PORT = 8081;
-const WEB_METRO_PORT = 8082;
-const WEB_URL = `http://localhost:${WEB_PORT}`;
-
 async function main(): Promise<void> {
+  const ports = readPorts(process.env);
+  await checkPortsAreFree(ports);
+  const { PORT: API_PORT, WEB_PORT, PHONE_METRO_PORT, WEB_METRO_PORT } = ports;
+  const webUrl = `http://localhost:${WEB_PORT}`;
+
   const name = URL.parse(process.env.DATABASE_URL ?? "")?.pathname.slice(1) || "hr_dev";
   await createDatabaseIfMissing(name);
   const database = await openDatabase(databaseUrl(name));
@@ -36,7 +36,7 @@ async function main(): Promise<void> {
     receiptReader: tesseractReader(),
     files: diskFileStore(join(import.meta.dirname, "../../../.data/files")),
     log: pino({ level: "warn" }),
-    publicUrl: WEB_URL,
+    publicUrl: webUrl,
   });
   serveMailPage(server.app, mailer);
   await seedDemoOnce(server.runtime);
@@ -52,8 +52,8 @@ async function main(): Promise<void> {
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => process.exit());
 
   console.log(`
-  Web app   ${WEB_URL}
-  Mail      ${WEB_URL}/dev/mail
+  Web app   ${webUrl}
+  Mail      ${webUrl}/dev/mail
   API       http://localhost:${API_PORT}/graphql
   Phone     Metro on port ${PHONE_METRO_PORT}, for a development build
 

@@ -1,11 +1,18 @@
 import type { FastifyInstance } from "fastify";
 import { StartupError } from "../startup-error.ts";
 
+/** What to say for each error code when the port that a setting names cannot be opened. */
+export function portFailures(port: number, setting: string): Record<string, string> {
+  return {
+    EADDRINUSE: `Port ${port} is taken: stop what uses it, or change ${setting}.`,
+    EACCES: `This user may not open port ${port}: choose a ${setting} above 1023.`,
+  };
+}
+
 export async function listen(app: FastifyInstance, host: string, port: number): Promise<void> {
   const notOurs = `${host} is not an address of this machine: change HOST.`;
   const reasons: Record<string, string> = {
-    EADDRINUSE: `Port ${port} is taken: stop what uses it, or change PORT.`,
-    EACCES: `This user may not open port ${port}: choose a PORT above 1023.`,
+    ...portFailures(port, "PORT"),
     EADDRNOTAVAIL: notOurs,
     ENOTFOUND: notOurs,
   };
