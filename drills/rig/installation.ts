@@ -38,6 +38,7 @@ export async function startInstallation(databaseUrl: string) {
     PORT: "0",
     SMTP_URL: mail.url,
     MAIL_FROM: "hr@example.com",
+    FOUNDER_EMAIL: "founder@example.com",
     // With these two, a server calls no address outside the drill.
     RATE_FEED_URL: `${url}/no-rates`,
     SEND_PUSH: "false",

@@ -13,6 +13,7 @@ const SETTINGS = {
   SMTP_URL: "smtp://127.0.0.1:1",
   MAIL_FROM: "hr@example.com",
   FILES_FOLDER: tmpdir(),
+  FOUNDER_EMAIL: "fay@example.com",
 };
 
 function start(settings) {
@@ -37,6 +38,15 @@ test("two processes that start together on an empty database both come up, and s
   });
 
   expect(await Promise.all(endings)).toMatchObject([{ code: 0 }, { code: 0 }]);
+});
+
+test("a new server with no founder stops with the setting that names one", async () => {
+  const { ended } = start({ DATABASE_URL: await anEmptyDatabase(), FOUNDER_EMAIL: "" });
+
+  expect(await ended).toEqual({
+    code: 1,
+    said: "This server has no organisation yet: set FOUNDER_EMAIL to the e-mail address of the person who will create it.\n",
+  });
 });
 
 test("a folder that cannot be written to stops the start with one sentence", async () => {

@@ -1,6 +1,7 @@
 import { createServer } from "./create-server.ts";
 import { openDatabase } from "./database/database.ts";
 import { migrate } from "./database/migrate.ts";
+import { checkFounderIsNamed } from "./features/accounts/founder.ts";
 import { ecbRateFeed } from "./features/expenses/rates/rate-feed.ts";
 import { expoPush } from "./features/notifications/push/expo-push.ts";
 import { noPush } from "./features/notifications/push/no-push.ts";
@@ -23,6 +24,8 @@ async function main(): Promise<void> {
   await checkWritable(files);
   const database = await openDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS);
   await migrate(database);
+  const signUp = { openSignUp: settings.OPEN_SIGN_UP, founderEmail: settings.FOUNDER_EMAIL };
+  await checkFounderIsNamed(database.owner, signUp);
 
   const server = await createServer({
     database,
@@ -39,7 +42,7 @@ async function main(): Promise<void> {
     }),
     secret: settings.SECRET,
     publicUrl: settings.PUBLIC_URL,
-    openSignUp: settings.OPEN_SIGN_UP,
+    ...signUp,
     trustedProxies: settings.TRUSTED_PROXIES,
   });
   // The listeners stay, since a signal may come twice: once directly and once passed on by npm.

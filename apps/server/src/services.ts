@@ -27,6 +27,8 @@ export interface Services {
   /** Where people open the web app, for links in e-mails. */
   publicUrl: string;
   openSignUp: boolean;
+  /** Who may create the first organisation while sign-up is closed. In lower case, like an account's address. */
+  founderEmail?: string;
   /** The addresses and ranges whose `X-Forwarded-For` is believed. */
   trustedProxies?: string[];
 }

@@ -27,6 +27,16 @@ test.for([
   expect(() => readSettings({ ...GOOD, SECRET })).toThrow(/^SECRET must .* `openssl rand -base64 32`/);
 });
 
+test("the founder's address is read in lower case, as accounts store it", () => {
+  const { FOUNDER_EMAIL } = readSettings({ ...GOOD, FOUNDER_EMAIL: " Fay.Founder@Example.com " });
+
+  expect(FOUNDER_EMAIL).toBe("fay.founder@example.com");
+});
+
+test.for(["fay", "fay@example.com,sam@example.com"])("the founder %j is refused", (FOUNDER_EMAIL) => {
+  expect(() => readSettings({ ...GOOD, FOUNDER_EMAIL })).toThrow("FOUNDER_EMAIL must be one e-mail address.");
+});
+
 test("proxies are named by address or range", () => {
   const { TRUSTED_PROXIES } = readSettings({ ...GOOD, TRUSTED_PROXIES: "::1, 10.0.0.0/8" });
 

@@ -1,3 +1,4 @@
+import { emailField } from "@hr/rules/input/fields";
 import { z } from "zod";
 import { StartupError } from "./startup-error.ts";
 
@@ -44,6 +45,12 @@ export const settings = z.object({
       "must be like 127.0.0.1,10.0.0.0/8",
     ),
   TRACKERS_ON_PRIVATE_NETWORKS: z.stringbool("must be true or false").default(false),
+  FOUNDER_EMAIL: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .refine((email) => email === "" || emailField.safeParse(email).success, "must be one e-mail address")
+    .optional(),
   OPEN_SIGN_UP: z.stringbool("must be true or false").default(false),
 });
 

@@ -36,7 +36,3 @@ export async function acceptInvitation(db: Db, accountId: string, memberId: stri
     .where("accountId", "is", null)
     .execute();
 }
-
-export async function mayCreateOrganisation(db: Db, openSignUp: boolean): Promise<boolean> {
-  return openSignUp || !(await db.selectFrom("organisations").select("id").limit(1).executeTakeFirst());
-}

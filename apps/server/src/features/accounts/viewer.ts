@@ -3,7 +3,8 @@ import { zoneOffsets } from "@hr/rules/calendar/zones";
 import { onBehalfOf, type Member, type MemberContext, type Organisation } from "../../context/context.ts";
 import { loadTimeZone } from "../../context/time-zone.ts";
 import type { Runtime } from "../../services.ts";
-import { loadMemberships, mayCreateOrganisation, type Membership } from "./memberships.ts";
+import { mayCreateOrganisation } from "./founder.ts";
+import { loadMemberships, type Membership } from "./memberships.ts";
 import type { Session } from "./sessions.ts";
 import { needsCurrentPassword } from "./set-password.ts";
 
@@ -32,7 +33,7 @@ export async function loadViewer(runtime: Runtime, session: Session): Promise<Vi
     email: session.email,
     hasPassword: session.hasPassword,
     needsCurrentPassword: needsCurrentPassword(session, runtime.clock()),
-    mayCreateOrganisation: await mayCreateOrganisation(runtime.database.owner, runtime.openSignUp),
+    mayCreateOrganisation: await mayCreateOrganisation(runtime.database.owner, runtime, session.email),
     expiresAt: session.expiresAt,
     memberships,
     workplace: current ? await onBehalfOf(runtime, current, loadWorkplace) : null,

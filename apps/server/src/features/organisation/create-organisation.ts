@@ -5,7 +5,7 @@ import { sql } from "kysely";
 import { enterOrganisation, SERVER } from "../../context/context.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import type { Runtime } from "../../services.ts";
-import { mayCreateOrganisation } from "../accounts/memberships.ts";
+import { mayCreateOrganisation } from "../accounts/founder.ts";
 import { checkCurrency, checkPlace } from "./regions.ts";
 
 /** The account becomes the organisation's first HR member. */
@@ -20,9 +20,9 @@ export function createOrganisation(
   checkCurrency(settings.currency);
 
   return runtime.database.owner.transaction().execute(async (db) => {
-    // Two people must not both be the first on a new server.
+    // Two requests at once must not both create the first organisation.
     if (!runtime.openSignUp) await sql`select pg_advisory_xact_lock(hashtext('first organisation'))`.execute(db);
-    if (!(await mayCreateOrganisation(db, runtime.openSignUp))) throw new Refusal("SIGN_UP_CLOSED");
+    if (!(await mayCreateOrganisation(db, runtime, email))) throw new Refusal("SIGN_UP_CLOSED");
     const organisation = await db.insertInto("organisations").values(settings).returningAll().executeTakeFirstOrThrow();
 
     // From here on the transaction sees only the new organisation, like any request.
