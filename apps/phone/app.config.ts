@@ -84,7 +84,6 @@ const config: ExpoConfig = {
     "@react-native-community/datetimepicker",
     "expo-background-task",
     "expo-sqlite",
-    "react-native-compressor",
   ],
   extra: { serverUrl: SERVER_URL, builtAt: new Date().toISOString(), eas: { projectId: EAS_PROJECT_ID } },
 };

@@ -1,6 +1,7 @@
 import type { KeptFile, Photos } from "@hr/client/device/device.ts";
 import { PHOTO_LONG_EDGE } from "@hr/rules/receipts/photo-size";
 import { File } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -10,24 +11,25 @@ import {
   type ImagePickerResult,
 } from "expo-image-picker";
 import { PermissionsAndroid, Platform } from "react-native";
-import { Image } from "react-native-compressor";
 import { keepFile } from "./files.ts";
 
 const ANDROID_9 = 28;
 
+/** Writes an upright JPEG with no location to the cache folder, and gives its address. A small photo is not enlarged. */
+async function compress(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri, { maxWidth: PHOTO_LONG_EDGE, maxHeight: PHOTO_LONG_EDGE });
+  // Unless they are released, the context and the image hold the pixels until the next garbage collection.
+  const image = await context.renderAsync().finally(() => context.release());
+  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 }).finally(() => image.release());
+  return jpeg.uri;
+}
+
+/** A picture that this phone cannot read, such as HEIC on an old Android, goes to the server as it is. */
 async function keepPhoto({ uri, mimeType = "image/jpeg" }: ImagePickerAsset): Promise<KeptFile> {
   const original = new File(uri);
-  // The "manual" method would also enlarge a small photo.
-  const compressed = await Image.compress(uri, {
-    compressionMethod: "auto",
-    maxWidth: PHOTO_LONG_EDGE,
-    maxHeight: PHOTO_LONG_EDGE,
-    quality: 0.8,
-    output: "jpg",
-  });
+  const compressed = await compress(uri).catch(() => null);
+  if (compressed === null) return keepFile(uri, `photo${original.extension}`, mimeType);
 
-  // When a JPEG would be larger, the compressor hands back the original, whatever its format.
-  if (new File(compressed).name === original.name) return keepFile(uri, `photo${original.extension}`, mimeType);
   original.delete();
   return keepFile(compressed, "photo.jpg", "image/jpeg");
 }
