@@ -80,7 +80,8 @@ const config: ExpoConfig = {
         dark: { image: "./assets/splash-dark.png", backgroundColor: "#0D0F13" },
       },
     ],
-    ["react-native-localize", { locales: ["en", "it"] }],
+    // On a phone set to Arabic or Hebrew the app speaks English, which must not be mirrored.
+    ["expo-localization", { supportedLocales: ["en", "it"], supportsRTL: false }],
     "@react-native-community/datetimepicker",
     "expo-background-task",
     "expo-sqlite",

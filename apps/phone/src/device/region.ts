@@ -1,9 +1,12 @@
 import type { Region } from "@hr/client/device/device.ts";
-import { getCountry, getCurrencies, getLocales, getTimeZone } from "react-native-localize";
+import { getCalendars, getLocales } from "expo-localization";
+
+const [locale] = getLocales();
+const [calendar] = getCalendars();
 
 export const region: Region = {
-  languageTag: getLocales()[0]?.languageTag ?? "en-GB",
-  country: getCountry(),
-  currency: getCurrencies()[0] ?? "EUR",
-  timeZone: getTimeZone(),
+  languageTag: locale.languageTag,
+  country: locale.regionCode ?? "IT",
+  currency: locale.currencyCode ?? "EUR",
+  timeZone: calendar.timeZone ?? "Europe/Rome",
 };
