@@ -9,6 +9,13 @@ const UNUSED_PERMISSIONS = [
   "android.permission.ACCESS_WIFI_STATE",
   "android.permission.READ_EXTERNAL_STORAGE",
   "android.permission.SYSTEM_ALERT_WINDOW",
+  // For long background work. The task that sends the queue is short.
+  "android.permission.FOREGROUND_SERVICE",
+  // For secrets that only a fingerprint or a face unlocks. The session token is not stored that way.
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  // For asking Google Play which advertisement led to the installation.
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
   // For a number on the app's icon, on each maker's home screen.
   "android.permission.READ_APP_BADGE",
   "com.anddoes.launcher.permission.UPDATE_COUNT",
