@@ -26,8 +26,13 @@ System.setNotificationHandler({
 /** Android wants them before it asks for permission or gives a token. On iOS this does nothing. */
 async function createChannels(): Promise<void> {
   const { language } = chooseLocale(region.languageTag);
-  for (const [id, name] of Object.entries(CHANNEL_NAMES)) {
-    await System.setNotificationChannelAsync(id, { name: name[language], importance: System.AndroidImportance.HIGH });
+  try {
+    for (const [id, name] of Object.entries(CHANNEL_NAMES)) {
+      await System.setNotificationChannelAsync(id, { name: name[language], importance: System.AndroidImportance.HIGH });
+    }
+  } catch (failure) {
+    // Expo Go may refuse. A notification whose channel is missing is shown in a general one.
+    console.warn("The notification channels could not be created.", failure);
   }
 }
 
