@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { networkInterfaces } from "node:os";
 import { join } from "node:path";
 import { pino } from "pino";
 import { createServer } from "../src/create-server.ts";
@@ -15,6 +16,7 @@ import { mailAsText, serveMailPage } from "./mail-page.ts";
 import { memoryMailer } from "./memory-mailer.ts";
 import { startMetro } from "./metro.ts";
 import { checkPortsAreFree, readPorts } from "./ports.ts";
+import { phoneInstructions } from "./phone-instructions.ts";
 import { standIns } from "./stand-ins.ts";
 
 async function main(): Promise<void> {
@@ -46,7 +48,7 @@ async function main(): Promise<void> {
   await once(createFrontDoor({ apiPort: API_PORT, metroPort: WEB_METRO_PORT }).listen(WEB_PORT), "listening");
 
   startMetro("web", ["--port", String(WEB_METRO_PORT)]);
-  startMetro("phone", ["--dev-client", "--port", String(PHONE_METRO_PORT)], {
+  startMetro("phone", ["--go", "--port", String(PHONE_METRO_PORT)], {
     SERVER_URL: `http://localhost:${API_PORT}`,
   });
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => process.exit());
@@ -55,7 +57,7 @@ async function main(): Promise<void> {
   Web app   ${webUrl}
   Mail      ${webUrl}/dev/mail
   API       http://localhost:${API_PORT}/graphql
-  Phone     Metro on port ${PHONE_METRO_PORT}, for a development build
+  Phone     ${phoneInstructions(networkInterfaces(), PHONE_METRO_PORT)}
 
   Demo sign-ins, with the password ${DEMO_PASSWORD}
 ${Object.entries(DEMO_SIGN_INS)
