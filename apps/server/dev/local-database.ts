@@ -61,11 +61,22 @@ export async function createEmptyDatabase(): Promise<ThrowawayDatabase> {
   return { url: databaseUrl(name), drop: () => dropDatabase(name) };
 }
 
-/** A new, migrated database for one run of something. */
-export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+/** A dump changes the settings of its connection, so it gets one of its own. */
+async function loadDump(url: string, dump: string): Promise<void> {
+  const client = await connect(url);
+  try {
+    await client.query(dump);
+  } finally {
+    await client.end();
+  }
+}
+
+/** A new, migrated database for one run of something. The SQL in `dump` is loaded before the migrations run. */
+export async function createThrowawayDatabase(dump?: string): Promise<ThrowawayDatabase> {
   const throwaway = await createEmptyDatabase();
   const database = await openDatabase(throwaway.url);
   try {
+    if (dump) await loadDump(throwaway.url, dump);
     await migrate(database);
   } catch (error) {
     await throwaway.drop();

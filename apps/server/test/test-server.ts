@@ -10,9 +10,15 @@ import { createServer, type Server } from "../src/create-server.ts";
 import { openDatabase } from "../src/database/database.ts";
 import { diskFileStore } from "../src/files/file-store.ts";
 
-/** The real server on a throwaway database and a free port. `extend` may add routes before it listens. */
-export async function startTestServer(extend?: (server: Server & { mailer: MemoryMailer }) => Promise<void>) {
-  const throwaway = await createThrowawayDatabase();
+/**
+ * The real server on a throwaway database and a free port. `extend` may add routes before it listens.
+ * The database starts from the SQL in `dump`, or empty.
+ */
+export async function startTestServer(
+  extend?: (server: Server & { mailer: MemoryMailer }) => Promise<void>,
+  dump?: string,
+) {
+  const throwaway = await createThrowawayDatabase(dump);
   const folder = await mkdtemp(join(tmpdir(), "hr-files-"));
   const mailer = memoryMailer();
   let time: Date | null = null;

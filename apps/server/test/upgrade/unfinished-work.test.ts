@@ -1,0 +1,43 @@
+import { expect } from "vitest";
+import { refusalOf } from "../api-user.ts";
+import { test } from "./upgraded-server.ts";
+
+const LEAVE = "query ($id: Id!) { leaveRequest(id: $id) { leave { status } } }";
+const REPORT = "query ($id: Id!) { expenseReport(id: $id) { status } }";
+
+async function approve(approver, id) {
+  const { items } = await approver.send("{ inbox(waitingFor: me) { items { stepId subjectId } } }");
+  const { stepId } = items.find(({ subjectId }) => subjectId === id);
+  await approver.send("mutation ($stepId: Id!) { decide(stepId: $stepId, decision: approved) }", { stepId });
+}
+
+test("a mail that was waiting in the job queue is sent", async ({ server }) => {
+  await server.runJobs();
+
+  const mails = server.mailer.sent.filter(({ subject }) => subject.startsWith("Leave request from Tina Parttime"));
+  expect(mails).toMatchObject([{ to: "mara@acme.example" }]);
+});
+
+test("a manager can approve leave that was waiting", async ({ company: { emma, mara, waiting } }) => {
+  await approve(mara, waiting.forManager);
+
+  expect(await emma.send(LEAVE, { id: waiting.forManager })).toEqual({ leave: { status: "approved" } });
+});
+
+test("a delegate can approve leave that was waiting", async ({ company: { nico, mara, waiting } }) => {
+  await approve(mara, waiting.forDelegate);
+
+  expect(await nico.send(LEAVE, { id: waiting.forDelegate })).toEqual({ leave: { status: "approved" } });
+});
+
+test("anyone in HR can approve a report that was waiting for HR", async ({ company: { emma, rita, waiting } }) => {
+  await approve(rita, waiting.forHr);
+
+  expect(await emma.send(REPORT, { id: waiting.forHr })).toEqual({ status: "approved" });
+});
+
+test("an upgrade gives a closed month no new version", async ({ company: { hanna } }) => {
+  const refusal = await refusalOf(hanna.send(`mutation { closeMonth(month: "2026-03") }`));
+
+  expect(refusal).toMatchObject({ code: "MONTH_UNCHANGED" });
+});
