@@ -1,0 +1,3369 @@
+"""
+Leave or a trip. Which of the two, and why, is told only to those who may see the person's records.
+"""
+type Absence implements LeaveSpan {
+  categoryName: String
+  destination: String
+  end: Date!
+  endTime: String
+  halfEnd: Boolean!
+  halfStart: Boolean!
+  leaveId: Id
+  pending: Boolean!
+  start: Date!
+  startTime: String
+}
+
+type AbsenceCategory {
+  active: Boolean!
+  countsCalendarDays: Boolean!
+  deducts: Boolean!
+  id: Id!
+  name: String!
+  needsApproval: Boolean!
+  needsCertificate: Boolean!
+  payCode: String!
+
+  """That of the current year."""
+  policy: BalancePolicy!
+  unit: LeaveUnit!
+}
+
+input AbsenceCategoryInput {
+  active: Boolean! = true
+  countsCalendarDays: Boolean! = false
+  deducts: Boolean! = true
+  id: Id
+  name: String!
+  needsApproval: Boolean! = true
+  needsCertificate: Boolean! = false
+  payCode: String! = ""
+  policy: BalancePolicyInput!
+  unit: LeaveUnit! = days
+}
+
+type AbsenceCount {
+  count: Int!
+  date: Date!
+}
+
+type AbsentPerson {
+  absences: [Absence!]!
+  id: Id!
+  name: String!
+}
+
+type AbsentPersonPage {
+  items: [AbsentPerson!]!
+  nextOffset: Int
+}
+
+enum Accrual {
+  earnedMonthly
+  grantedYearly
+  lapsesMonthly
+}
+
+type AllowanceClaim {
+  amount: MinorUnits!
+  cover: AllowanceCover!
+  submitted: Boolean!
+}
+
+enum AllowanceCover {
+  both
+  lodging
+  meals
+  nothing
+}
+
+type AllowanceDay {
+  claim: AllowanceClaim
+  date: Date!
+
+  """Zero where no allowance is paid."""
+  fullRate: MinorUnits!
+}
+
+input AllowanceDayInput {
+  cover: AllowanceCover!
+  date: Date!
+}
+
+type AllowanceRate {
+  abroad: MinorUnits!
+  home: MinorUnits!
+  id: Id!
+  validFrom: Date!
+}
+
+input AllowanceRateInput {
+  abroad: MinorUnits!
+  home: MinorUnits!
+  id: Id
+  validFrom: Date!
+}
+
+type AllowanceRatePage {
+  items: [AllowanceRate!]!
+  nextOffset: Int
+}
+
+type ApprovalHistory {
+  """Newest first. A record never submitted has none."""
+  rounds: [ApprovalRound!]!
+
+  """The waiting step, if the caller may decide it."""
+  stepToDecide: Id
+}
+
+type ApprovalRound implements Submission {
+  amount: MinorUnits
+  days: Float
+  end: Date!
+  endedAt: Instant
+  id: Id!
+  minutes: Int
+
+  """The HR member whose amendment started the round."""
+  raisedByName: String
+  requesterId: Id!
+  requesterName: String!
+  start: Date!
+  status: ApprovalRoundStatus!
+  steps: [ApprovalStep!]!
+  subject: Subject!
+  subjectId: Id!
+  submittedAt: Instant!
+  title: String!
+  warnings: Int!
+}
+
+enum ApprovalRoundStatus {
+  approved
+  rejected
+  waiting
+  withdrawn
+}
+
+type ApprovalStep {
+  """Null when it is for anyone in HR."""
+  approverName: String
+  comment: String!
+  decidedAt: Instant
+  decidedByName: String
+
+  """Who stands in for the approver today."""
+  delegateName: String
+
+  """It waits, and there is nobody who may decide it."""
+  hasNobody: Boolean!
+  id: Id!
+  onBehalfOfName: String
+  reachedAt: Instant
+  reassignedByName: String
+  status: ApprovalStepStatus!
+}
+
+enum ApprovalStepStatus {
+  approved
+  dropped
+  rejected
+  upcoming
+  waiting
+}
+
+enum ApproverKind {
+  hr
+  manager
+  person
+}
+
+input AttendanceCorrectionInput {
+  date: Date!
+  memberId: Id
+  punches: [TypedPunchInput!]!
+  reason: String!
+
+  """The punches that the typed ones stand in for."""
+  replacesIds: [Id!]! = []
+}
+
+type AttendanceDay implements AttendanceMinutes {
+  completeness: Completeness!
+  creditedMinutes: Int!
+  date: Date!
+
+  """Expected by the work pattern, less leave."""
+  dueMinutes: Int!
+  holiday: String
+  leave: [AttendanceLeave!]!
+  leaveMinutes: Int!
+  nightMinutes: Int!
+  overtimeMinutes: Int!
+  punches: [Punch!]!
+  requests: [AttendanceRequest!]!
+  restDayOvertimeMinutes: Int!
+  smartWorking: Boolean!
+  trip: Boolean!
+  voucher: Boolean!
+
+  """Clocked and credited together."""
+  workedMinutes: Int!
+}
+
+type AttendanceDayRecord {
+  day: AttendanceDay!
+  person: AttendancePerson!
+  smartWorking: SmartWorkingBalance!
+}
+
+type AttendanceLeave {
+  categoryId: Id!
+  categoryName: String!
+  minutes: Int!
+  payCode: String!
+}
+
+interface AttendanceMinutes {
+  creditedMinutes: Int!
+
+  """Expected by the work pattern, less leave."""
+  dueMinutes: Int!
+  leaveMinutes: Int!
+  nightMinutes: Int!
+  overtimeMinutes: Int!
+  restDayOvertimeMinutes: Int!
+
+  """Clocked and credited together."""
+  workedMinutes: Int!
+}
+
+type AttendanceMonthRecord {
+  days: [AttendanceDay!]!
+  person: AttendancePerson!
+  smartWorking: SmartWorkingBalance!
+  totals: AttendanceTotals!
+}
+
+type AttendancePerson {
+  id: Id!
+  name: String!
+}
+
+type AttendanceRequest {
+  cause: AttendanceRequestCause!
+  date: Date!
+  id: Id!
+  reason: String!
+  status: AttendanceRequestStatus!
+}
+
+enum AttendanceRequestCause {
+  correction
+  lateOut
+  outOfTurn
+  wrongClock
+}
+
+type AttendanceRequestDetail {
+  after: [Punch!]!
+  before: [Punch!]!
+  cause: AttendanceRequestCause!
+  date: Date!
+  memberId: Id!
+  raisedByName: String
+  reason: String!
+  status: AttendanceRequestStatus!
+}
+
+enum AttendanceRequestStatus {
+  approved
+  rejected
+  replaced
+  submitted
+  withdrawn
+}
+
+type AttendanceRules {
+  clocksPerDay: Int!
+  overtimeToleranceMinutes: Int!
+  voucherMinutes: Int
+}
+
+type AttendanceSettings {
+  overtimeToleranceMinutes: Int!
+  smartWorkingDays: Int!
+  voucherHours: Float!
+}
+
+input AttendanceSettingsInput {
+  overtimeToleranceMinutes: Int!
+  smartWorkingDays: Int!
+  voucherHours: Float!
+}
+
+type AttendanceTotals implements AttendanceMinutes {
+  creditedMinutes: Int!
+  daysToMend: Int!
+
+  """Expected by the work pattern, less leave."""
+  dueMinutes: Int!
+  leaveMinutes: Int!
+  nightMinutes: Int!
+  overtimeMinutes: Int!
+  restDayOvertimeMinutes: Int!
+  smartWorkingDays: Int!
+  vouchers: Int!
+
+  """Clocked and credited together."""
+  workedMinutes: Int!
+}
+
+type AuditChange {
+  after: String
+  before: String
+  label: String!
+}
+
+type AuditEntry {
+  actorName: String!
+  at: Instant!
+  changes: [AuditChange!]!
+  id: String!
+  summary: String!
+}
+
+type AuditEntryPage {
+  items: [AuditEntry!]!
+  nextOffset: Int
+}
+
+enum AuditTopic {
+  corrections
+  decisions
+  payments
+  payroll
+  people
+  settings
+}
+
+type BalancePolicy {
+  accrual: Accrual!
+  allowance: Float!
+  carryOverLimit: Float
+  expiryMonth: Int
+}
+
+"""
+Holds from the current year on. Earlier years keep the policy that they had.
+"""
+input BalancePolicyInput {
+  accrual: Accrual! = grantedYearly
+  allowance: Float!
+  carryOverLimit: Float
+  expiryMonth: Int
+}
+
+type BankAccount {
+  holder: String!
+
+  """Empty if there is none."""
+  iban: String!
+  name: String!
+}
+
+input BankAccountInput {
+  holder: String!
+
+  """Empty to remove the account."""
+  iban: String!
+  memberId: Id!
+}
+
+type BillableProjectHours {
+  minutes: Int!
+  projectCode: String!
+  projectName: String!
+}
+
+type BilledHeading implements RechargeHeading {
+  customerId: Id!
+  customerName: String!
+  end: Date!
+  hoursOnly: Boolean!
+  id: Id!
+  invoiceReference: String!
+  start: Date!
+  total: MinorUnits!
+  undo: StatementUndo
+}
+
+type BilledHeadingPage {
+  items: [BilledHeading!]!
+  nextOffset: Int
+}
+
+type BookedShutdown {
+  """For how many people leave was booked."""
+  booked: Int!
+
+  """Who was passed over, because they have too little left."""
+  short: [String!]!
+}
+
+"""Of the trips that are approved and not yet closed."""
+type BudgetTotals {
+  advancesDue: Int!
+  budget: MinorUnits!
+  overBudget: Int!
+  spent: MinorUnits!
+}
+
+enum BudgetView {
+  advances
+  closed
+  open
+  over
+}
+
+type CategoryOfExpense {
+  id: Id!
+  kind: ExpenseCategoryKind!
+  name: String!
+  needsTraceablePayment: Boolean!
+}
+
+enum Client {
+  mobile
+  web
+}
+
+type Clock {
+  datesToMend: [Date!]!
+  days: [ClockDay!]!
+  punches: [Punch!]!
+  rules: AttendanceRules!
+  smartWorking: SmartWorkingBalance!
+  waitingRequests: [AttendanceRequest!]!
+}
+
+type ClockDay {
+  date: Date!
+  employed: Boolean!
+  exemptFromClocking: Boolean!
+  expected: ExpectedMinutes!
+  holiday: String
+  holidayMinutes: Int!
+  leave: [AttendanceLeave!]!
+  siteId: Id!
+  smartWorking: Boolean!
+  tracked: Boolean!
+  trip: Boolean!
+}
+
+type Colleague {
+  id: Id!
+  name: String!
+}
+
+type ColleaguePage {
+  items: [Colleague!]!
+  nextOffset: Int
+}
+
+type ColumnMapping {
+  key: String!
+  position: Int
+}
+
+input ColumnMappingInput {
+  key: String!
+  position: Int
+}
+
+enum Completeness {
+  complete
+  dayOff
+  exempt
+  extraPunches
+  leave
+  missingPunches
+  notOver
+  notTracked
+  trip
+}
+
+type CountedExpense {
+  amountBase: MinorUnits
+  id: Id!
+}
+
+type Country {
+  code: String!
+  name: String!
+  timeZones: [String!]!
+}
+
+type Currency {
+  code: String!
+  name: String!
+}
+
+type CurrencyRate {
+  currency: String!
+  date: Date!
+  id: Id!
+
+  """
+  What one unit is worth in the accounting currency, as a decimal with a dot.
+  """
+  rate: String!
+}
+
+input CurrencyRateInput {
+  currency: String!
+  date: Date!
+  id: Id
+  rate: String!
+}
+
+type CurrencyRatePage {
+  items: [CurrencyRate!]!
+  nextOffset: Int
+}
+
+"""A nullable field is null when its widget is not shown."""
+type Dashboard {
+  approvals: [InboxCount!]!
+  balances: [LeaveBalance!]
+  clock: Clock!
+  expenses: [ExpenseGroup!]
+  rejections: [Rejection!]!
+  returnedWeeks: [ReturnedWeek!]!
+
+  """At the member's site. The week and the month are those of this day."""
+  today: Date!
+  trips: TripSummaryPage
+  vouchers: Int
+  week: TimesheetWeek!
+  weekDays: [TimesheetDay!]
+  widgets: [Widget!]!
+}
+
+"""A calendar date, as in 2027-03-01."""
+scalar Date
+
+enum DateOrder {
+  dayFirst
+  monthFirst
+}
+
+"""The minutes expected in each half of a day."""
+type DayPattern {
+  afternoon: Int!
+  morning: Int!
+}
+
+input DayPatternInput {
+  afternoon: Int!
+  morning: Int!
+}
+
+enum DecimalMark {
+  comma
+  dot
+}
+
+enum Decision {
+  approved
+  rejected
+}
+
+type Delegation {
+  delegateName: String!
+  end: Date!
+  id: Id!
+  start: Date!
+}
+
+input DelegationInput {
+  delegateId: Id!
+  end: Date!
+  start: Date!
+}
+
+input DeviceInput {
+  client: Client!
+  name: String!
+}
+
+type Document {
+  addedAt: Instant!
+  fileName: String!
+  id: Id!
+  sharedWithPayroll: Boolean!
+  title: String!
+}
+
+input DocumentInput {
+  sharedWithPayroll: Boolean! = false
+  title: String!
+}
+
+type DocumentPage {
+  items: [Document!]!
+  nextOffset: Int
+}
+
+type Download {
+  """A path that gives the file for 15 minutes."""
+  link: String!
+  name: String!
+}
+
+type DuePayment implements Settlement {
+  advances: MinorUnits!
+  amount: MinorUnits!
+  corrections: MinorUnits!
+  expenses: MinorUnits!
+  iban: String
+  memberId: Id!
+  name: String!
+  owedAfter: MinorUnits!
+  owedBefore: MinorUnits!
+  payrollNumber: String
+  repayments: MinorUnits!
+}
+
+type DuePaymentPage {
+  items: [DuePayment!]!
+  nextOffset: Int
+}
+
+enum EntryKind {
+  travel
+  work
+}
+
+enum EntrySource {
+  import
+  manual
+}
+
+type ExpectedMinutes {
+  afternoon: Int!
+  morning: Int!
+}
+
+type Expense implements ExpenseFacts {
+  amendments: [ExpenseAmendment!]!
+  amount: MinorUnits
+
+  """
+  In the accounting currency. Null while the amount or the rate is missing.
+  """
+  amountBase: MinorUnits
+  category: CategoryOfExpense
+  currency: String!
+  customer: ExpenseLink
+  date: Date!
+  id: Id!
+  journey: Journey
+
+  """A prepaid item of a trip that was not cancelled. It cannot be deleted."""
+  keptByTrip: Boolean!
+  memberId: Id!
+  merchant: String!
+
+  """It arrived for a trip that had been closed meanwhile."""
+  missedTrip: Boolean!
+  note: String!
+  paymentMethod: PaymentMethod!
+  perKm: String
+  prepaid: Boolean!
+  project: ExpenseLink
+  rateOverride: String
+  receipts: [Receipt!]!
+  rechargeable: Boolean!
+  reportId: Id
+  revision: Id!
+
+  """A trip's prepaid item or daily allowance."""
+  setByTrip: Boolean!
+  status: ExpenseStatus!
+  tableRate: String
+  trip: TripOfExpense
+
+  """The fields that its owner has not set."""
+  untouched: [SuggestedField!]!
+  vat: MinorUnits
+
+  """As they stood at submission."""
+  warnings: [ExpenseWarning!]!
+}
+
+type ExpenseAmendment {
+  after: ExpenseVersion!
+  amendedByName: String!
+
+  """
+  A raise of a paid expense counts only once approved. Null for what took effect at once.
+  """
+  approval: ApprovalRoundStatus
+  at: Instant!
+  before: ExpenseVersion!
+  newReceiptId: Id
+  oldReceipt: Receipt
+  reason: String!
+}
+
+type ExpenseCategory {
+  active: Boolean!
+  id: Id!
+  kind: ExpenseCategoryKind!
+  name: String!
+  needsTraceablePayment: Boolean!
+}
+
+input ExpenseCategoryInput {
+  active: Boolean! = true
+  id: Id
+
+  """Read only for a new category."""
+  isMileage: Boolean! = false
+  name: String!
+  needsTraceablePayment: Boolean! = false
+}
+
+enum ExpenseCategoryKind {
+  allowance
+  mileage
+  purchase
+}
+
+interface ExpenseFacts {
+  amount: MinorUnits
+
+  """
+  In the accounting currency. Null while the amount or the rate is missing.
+  """
+  amountBase: MinorUnits
+  category: CategoryOfExpense
+  currency: String!
+  customer: ExpenseLink
+  date: Date!
+  journey: Journey
+  merchant: String!
+  note: String!
+  paymentMethod: PaymentMethod!
+  perKm: String
+  prepaid: Boolean!
+  project: ExpenseLink
+  rateOverride: String
+  rechargeable: Boolean!
+  tableRate: String
+  trip: TripOfExpense
+  vat: MinorUnits
+}
+
+input ExpenseFilter {
+  categoryId: Id
+  end: Date
+  search: String
+  start: Date
+  status: ExpenseStatus
+}
+
+type ExpenseGroup {
+  """The part of the total that a device may have changed while offline."""
+  editable: [CountedExpense!]!
+
+  """
+  A month or an id. Empty for expenses with no project, customer or trip.
+  """
+  key: String!
+  total: MinorUnits!
+}
+
+enum ExpenseGrouping {
+  customer
+  month
+  project
+  trip
+}
+
+input ExpenseInput {
+  amount: MinorUnits
+  categoryId: Id
+  currency: String!
+  customerId: Id
+  date: Date!
+
+  """The revision that was edited; null for a new expense."""
+  editedFrom: Id
+  id: Id!
+
+  """For mileage, in place of an amount."""
+  journey: JourneyInput
+  merchant: String! = ""
+  note: String! = ""
+  paymentMethod: PaymentMethod! = card
+  prepaid: Boolean! = false
+  projectId: Id
+
+  """A decimal with a dot, as in 0.92."""
+  rateOverride: String
+  rechargeable: Boolean! = false
+  tripId: Id
+
+  """
+  The fields that the person has not set. A receipt fills in these, and no other.
+  """
+  untouched: [SuggestedField!]! = []
+  vat: MinorUnits
+}
+
+"""The project or customer that an expense is booked to."""
+type ExpenseLink {
+  id: Id!
+  name: String!
+}
+
+type ExpenseOptions {
+  categories: [ExpenseCategory!]!
+  currencyRates: [LatestRate!]!
+  mileageRates: [MileageRate!]!
+
+  """Those that apply to the member."""
+  policies: [ExpensePolicy!]!
+
+  """The member's trips that take expenses."""
+  trips: [ExpenseTripOption!]!
+}
+
+type ExpensePage {
+  items: [Expense!]!
+  nextOffset: Int
+}
+
+type ExpensePolicy {
+  categoryId: Id
+  categoryName: String
+  id: Id!
+  itemLimit: MinorUnits
+  monthlyCap: MinorUnits
+  profileId: Id
+  profileName: String
+  receiptRequiredAbove: MinorUnits
+}
+
+input ExpensePolicyInput {
+  """Null is every category."""
+  categoryId: Id
+  id: Id
+  itemLimit: MinorUnits
+  monthlyCap: MinorUnits
+
+  """Null is everyone."""
+  profileId: Id
+  receiptRequiredAbove: MinorUnits
+}
+
+type ExpensePolicyPage {
+  items: [ExpensePolicy!]!
+  nextOffset: Int
+}
+
+type ExpenseReport implements ExpenseReportHeading {
+  """The total, less what the company paid itself."""
+  due: MinorUnits!
+  id: Id!
+  lines: [Expense!]!
+  memberId: Id!
+  memberName: String!
+  status: ExpenseStatus!
+  title: String!
+  total: MinorUnits!
+}
+
+enum ExpenseReportFormat {
+  pdf
+  xlsx
+}
+
+interface ExpenseReportHeading {
+  id: Id!
+  memberId: Id!
+  memberName: String!
+  status: ExpenseStatus!
+  title: String!
+  total: MinorUnits!
+}
+
+input ExpenseReportInput {
+  expenseIds: [Id!]!
+  id: Id
+  title: String!
+}
+
+type ExpenseReportSummary implements ExpenseReportHeading {
+  count: Int!
+  end: Date
+  id: Id!
+  memberId: Id!
+  memberName: String!
+  start: Date
+  status: ExpenseStatus!
+  title: String!
+  total: MinorUnits!
+}
+
+type ExpenseReportSummaryPage {
+  items: [ExpenseReportSummary!]!
+  nextOffset: Int
+}
+
+enum ExpenseStatus {
+  approved
+  draft
+  reimbursed
+  rejected
+  submitted
+}
+
+type ExpenseTripOption {
+  abroad: Boolean!
+  customer: ExpenseLink
+  end: Date!
+  id: Id!
+  name: String!
+  project: ExpenseLink
+  start: Date!
+}
+
+type ExpenseVersion implements ExpenseFacts {
+  amount: MinorUnits
+
+  """
+  In the accounting currency. Null while the amount or the rate is missing.
+  """
+  amountBase: MinorUnits
+  category: CategoryOfExpense
+  currency: String!
+  customer: ExpenseLink
+  date: Date!
+  journey: Journey
+  merchant: String!
+  note: String!
+  paymentMethod: PaymentMethod!
+  perKm: String
+  prepaid: Boolean!
+  project: ExpenseLink
+  rateOverride: String
+  rechargeable: Boolean!
+  tableRate: String
+  trip: TripOfExpense
+  vat: MinorUnits
+}
+
+type ExpenseWarning {
+  kind: ExpenseWarningKind!
+  limit: MinorUnits
+}
+
+enum ExpenseWarningKind {
+  likelyDuplicate
+  overCategoryCap
+  overItemLimit
+  overMonthlyCap
+  paidInCash
+}
+
+type Export {
+  file: Download
+  progress: Float!
+  status: ExportStatus!
+}
+
+enum ExportStatus {
+  failed
+  ready
+  running
+}
+
+type FallbackApprover {
+  id: Id!
+  name: String!
+}
+
+type FileColumn {
+  example: String!
+  heading: String!
+}
+
+type Flags {
+  mealVouchersEnabled: Boolean!
+  smartWorkingEnabled: Boolean!
+}
+
+"""A holiday that HR entered."""
+type Holiday {
+  date: Date!
+  id: Id!
+  kind: HolidayKind!
+  name: String!
+  siteId: Id
+  siteName: String
+  yearly: Boolean!
+}
+
+input HolidayEditInput {
+  country: String!
+  date: Date!
+  name: String!
+  original: Date!
+  removed: Boolean! = false
+}
+
+input HolidayImportInput {
+  country: String!
+  region: String
+
+  """Without it, all of the country's sites."""
+  siteId: Id
+}
+
+input HolidayInput {
+  date: Date!
+  id: Id
+  kind: HolidayKind!
+  name: String!
+
+  """Without it, the holiday holds at every site."""
+  siteId: Id
+
+  """A patron saint's day always is."""
+  yearly: Boolean! = false
+}
+
+enum HolidayKind {
+  patron
+  public
+}
+
+type HolidayRegion {
+  code: String!
+  name: String!
+}
+
+type HolidayYear {
+  country: String!
+  holidays: [SiteHoliday!]!
+  region: HolidayRegion
+}
+
+"""A UUID."""
+scalar Id
+
+input ImportInput {
+  """False for a preview."""
+  apply: Boolean!
+  dateOrder: DateOrder
+  decimalMark: DecimalMark
+  mapping: [ColumnMappingInput!]
+  uploadId: Id!
+}
+
+type ImportItem {
+  detail: String!
+  outcome: ImportOutcome!
+  title: String!
+}
+
+enum ImportOutcome {
+  added
+  changed
+  unchanged
+}
+
+type ImportProblem {
+  cell: String!
+  code: String!
+  column: String
+
+  """The row's number in a spreadsheet program."""
+  line: Int!
+
+  """Counts only the rows that hold data."""
+  row: Int!
+
+  """The refusal's values, as JSON."""
+  values: String!
+}
+
+type ImportReport {
+  added: Int!
+  ambiguousDate: String
+  ambiguousNumber: String
+  changed: Int!
+  fileColumns: [FileColumn!]!
+
+  """The first 50."""
+  items: [ImportItem!]!
+  mapping: [ColumnMapping!]!
+  notes: [String!]!
+  problemCount: Int!
+
+  """The first 50."""
+  problems: [ImportProblem!]!
+  status: ImportStatus!
+  unchanged: Int!
+}
+
+enum ImportStatus {
+  applied
+  faulty
+  ready
+  unsettled
+}
+
+type ImportedLine {
+  billable: Boolean!
+  date: Date!
+  minutes: Int!
+  note: String!
+  projectName: String
+}
+
+type InboxCount {
+  count: Int!
+  subject: Subject!
+}
+
+type InboxItem implements Submission {
+  amount: MinorUnits
+
+  """Null when it waits for anyone in HR."""
+  approverId: Id
+  approverName: String
+  days: Float
+  end: Date!
+  minutes: Int
+  requesterId: Id!
+  requesterName: String!
+  start: Date!
+  stepId: Id!
+  subject: Subject!
+  subjectId: Id!
+  submittedAt: Instant!
+  title: String!
+  warnings: Int!
+}
+
+type InboxItemPage {
+  items: [InboxItem!]!
+  nextOffset: Int
+}
+
+enum InboxScope {
+  anyone
+  me
+  others
+}
+
+"""A moment with its offset, as in 2027-03-01T08:30:00Z."""
+scalar Instant
+
+input InvitationInput {
+  email: String!
+  hireDate: Date
+  language: Language!
+  managerId: Id
+  name: String!
+  payrollNumber: String
+  profileId: Id
+  role: Role!
+  siteId: Id
+}
+
+type Journey {
+  from: String!
+
+  """One way."""
+  km: Float!
+  roundTrip: Boolean!
+  to: String!
+  vehicle: String!
+}
+
+input JourneyInput {
+  from: String!
+  km: Float!
+  roundTrip: Boolean!
+  to: String!
+  vehicle: String!
+}
+
+enum Language {
+  en
+  it
+}
+
+type LastPunch {
+  at: Instant!
+  kind: PunchKind!
+  offsetMinutes: Int!
+}
+
+type LatestRate {
+  currency: String!
+  date: Date!
+  rate: String!
+  source: RateSource!
+}
+
+type Leave implements LeaveSpan {
+  categoryName: String!
+  certificate: String!
+  counted: Float!
+  end: Date!
+  endTime: String
+  halfEnd: Boolean!
+  halfStart: Boolean!
+  id: Id!
+  memberId: Id!
+  memberName: String!
+  note: String!
+  shutdownId: Id
+  start: Date!
+  startTime: String
+  status: LeaveStatus!
+  unit: LeaveUnit!
+}
+
+input LeaveAdjustmentInput {
+  amount: Float!
+  categoryId: Id!
+  date: Date!
+  memberId: Id!
+  reason: String!
+}
+
+input LeaveAllowanceInput {
+  """Without it, the category's applies again."""
+  allowance: Float
+  categoryId: Id!
+  memberId: Id!
+  year: Int!
+}
+
+"""
+The parts, from `carried` to `pending`, have their sign and add up to `left`.
+"""
+type LeaveBalance {
+  adjusted: Float!
+  carried: Float!
+  categoryId: Id!
+  categoryName: String!
+  expired: Float!
+
+  """What will be left at the year's end, if nothing more is booked."""
+  forecast: Float!
+  granted: Float!
+  left: Float!
+  nextExpiry: LeaveExpiry
+  pending: Float!
+  taken: Float!
+  unit: LeaveUnit!
+}
+
+type LeaveCalendarDay {
+  date: Date!
+  holiday: String
+  leave: LeaveStatus
+  working: Boolean!
+}
+
+"""
+What leave takes from one year's balance, and what is left once it has been taken.
+"""
+type LeaveCharge {
+  amount: Float!
+  left: Float!
+  year: Int!
+}
+
+type LeaveDetail {
+  charges: [LeaveCharge!]!
+  clashes: [AbsentPerson!]!
+  leave: Leave!
+  mayCancel: Boolean!
+}
+
+type LeaveExpiry {
+  amount: Float!
+  date: Date!
+}
+
+input LeaveInput {
+  categoryId: Id!
+  certificate: String! = ""
+  end: Date!
+  endTime: String
+
+  """It ends at midday."""
+  halfEnd: Boolean! = false
+
+  """It begins at midday."""
+  halfStart: Boolean! = false
+
+  """For HR, entering someone else's leave."""
+  memberId: Id
+  note: String! = ""
+  start: Date!
+
+  """HH:MM, for a range of hours on one day."""
+  startTime: String
+}
+
+type LeaveLedger {
+  balance: LeaveBalance!
+  firstYear: Int!
+  lines: [LedgerLine!]!
+  memberName: String!
+  personalAllowance: Float
+  policy: BalancePolicy!
+  year: Int!
+}
+
+type LeavePage {
+  items: [Leave!]!
+  nextOffset: Int
+}
+
+type LeavePreview {
+  charges: [LeaveCharge!]!
+  counted: Float!
+  unit: LeaveUnit!
+}
+
+interface LeaveSpan {
+  end: Date!
+  endTime: String
+  halfEnd: Boolean!
+  halfStart: Boolean!
+  start: Date!
+  startTime: String
+}
+
+enum LeaveStatus {
+  approved
+  cancelled
+  rejected
+  submitted
+}
+
+enum LeaveUnit {
+  days
+  hours
+}
+
+type LedgerAccount {
+  code: String!
+  key: String!
+  name: String!
+}
+
+input LedgerAccountInput {
+  code: String!
+  key: String!
+}
+
+type LedgerLine {
+  amount: Float!
+  date: Date!
+  end: Date!
+  kind: LedgerLineKind!
+  reason: String
+  requestId: Id
+
+  """In the forecast, and not yet in the balance."""
+  upcoming: Boolean!
+}
+
+enum LedgerLineKind {
+  adjustment
+  carryOver
+  earned
+  expiry
+  grant
+  opening
+  pending
+  taken
+}
+
+type Member {
+  id: Id!
+  language: Language!
+  name: String!
+  role: Role!
+}
+
+type Membership {
+  memberId: Id!
+  organisationName: String!
+  role: Role!
+}
+
+type MileageRate {
+  id: Id!
+
+  """In the accounting currency, as a decimal with a dot."""
+  perKm: String!
+  validFrom: Date!
+  vehicle: String!
+}
+
+input MileageRateInput {
+  id: Id
+  perKm: String!
+  validFrom: Date!
+  vehicle: String!
+}
+
+type MileageRatePage {
+  items: [MileageRate!]!
+  nextOffset: Int
+}
+
+"""A whole number of a currency's smallest unit, such as cents."""
+scalar MinorUnits
+
+"""A calendar month, as in 2027-03."""
+scalar Month
+
+type MonthBoard {
+  counts: [MonthLineCount!]!
+  items: [MonthLine!]!
+  nextOffset: Int
+  peopleToRemind: Int!
+  remindedAt: Instant
+}
+
+type MonthLine {
+  change: PayrollChange
+  date: Date
+  gap: PayrollGap
+  kind: MonthLineKind!
+  name: String!
+
+  """Who must act. With nobody, it is HR's."""
+  owners: [String!]!
+  personId: Id
+  request: MonthRequest
+}
+
+type MonthLineCount {
+  count: Int!
+  kind: MonthLineKind!
+}
+
+enum MonthLineKind {
+  absence
+  difference
+  gap
+  missingPunch
+  request
+  week
+}
+
+type MonthRequest {
+  end: Date!
+  id: Id!
+  start: Date!
+  subject: Subject!
+}
+
+"""
+Without a version it means the newest, or the provisional figures of an open month.
+"""
+input MonthSelection {
+  month: Month!
+  siteId: Id
+  version: Int
+}
+
+enum MonthState {
+  changed
+  closed
+  downloaded
+  open
+}
+
+type MonthVersion {
+  closedAt: Instant!
+  closedBy: String!
+  differenceCount: Int!
+  version: Int!
+}
+
+type Mutation {
+  addDocument(fileName: String!, input: DocumentInput!, uploadId: Id!): Id!
+  adjustLeaveBalance(input: LeaveAdjustmentInput!): Id!
+  amendExpense(input: ExpenseInput!, reason: String!, receipt: ReceiptChangeInput): Id!
+
+  """The write's id becomes the receipt's."""
+  attachReceipt(expenseId: Id!, uploadId: Id!, write: WriteInput!): Id!
+  billStatement(
+    invoiceReference: String!
+
+    """The same for its hours. Without it, they are not compared."""
+    minutes: Int
+    scope: RechargeScope!
+
+    """As the caller saw it. Any other total is refused."""
+    total: MinorUnits!
+  ): Id!
+  bookShutdown(input: ShutdownInput!): BookedShutdown!
+  cancelLeave(id: Id!): Id!
+  cancelPaymentRun(id: Id!): Id!
+  cancelShutdown(id: Id!): Id!
+  cancelTrip(id: Id!): Id!
+  changeRole(
+    id: Id!
+    role: Role!
+
+    """
+    Takes over the team and waiting approvals of someone who can no longer approve. By default HR does.
+    """
+    successorId: Id
+  ): Boolean!
+  chooseEmailTopics(topics: [NoticeTopic!]!): [NoticeTopic!]!
+  chooseWidgets(widgets: [Widget!]!): Boolean!
+
+  """Replaces the trip's daily allowances with these."""
+  claimAllowances(days: [AllowanceDayInput!]!, tripId: Id!): Id!
+
+  """Gives the number of the new version."""
+  closeMonth(month: Month!): Int!
+  closeTrip(id: Id!, lastDay: Date!): Id!
+  confirmTrackerNames(matches: [TrackerNameMatchInput!]!): Boolean!
+
+  """Gives the minutes that were added."""
+  copyLastWeek(weekStart: Date!): Int!
+  correctInvoiceReference(id: Id!, invoiceReference: String!): Id!
+  createCalendarFeed: String
+  createImportTemplate(columns: [TemplateColumnInput!]!, name: String!): Download!
+  createOrganisation(input: NewOrganisationInput!): SignedIn!
+  createUpload: Upload!
+  deactivatePerson(
+    id: Id!
+    leavingDate: Date
+
+    """
+    Takes over the team and waiting approvals of someone who can no longer approve. By default HR does.
+    """
+    successorId: Id
+  ): Boolean!
+  decide(comment: String! = "", decision: Decision!, stepId: Id!): Id!
+  declareSmartWorking(date: Date!, declared: Boolean! = true, memberId: Id): Boolean!
+
+  """
+  Erases the caller's sign-in, confirmed by its address. The employers' records stay.
+  """
+  deleteAccount(email: String!): Boolean!
+  deleteAllowanceRate(id: Id!): Id!
+  deleteCurrencyRate(id: Id!): Id!
+  deleteDocument(id: Id!): Boolean!
+  deleteExpense(id: Id!, write: WriteInput!): Id!
+  deleteExpensePolicy(id: Id!): Id!
+  deleteExpenseReport(id: Id!): Id!
+  deleteMileageRate(id: Id!): Id!
+  deleteSavedReport(id: Id!): Id!
+  deleteSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
+  disconnectTracker: Boolean!
+  downloadDocument(id: Id!): Download!
+  editImportedHoliday(input: HolidayEditInput!): Date!
+  endDelegation(id: Id!): Id!
+
+  """
+  Exchanges the token for one that names this membership and lasts another 30 days.
+  """
+  enterOrganisation(memberId: Id!): SignedIn!
+  exportAttendance(format: PayrollFormat!, selection: MonthSelection!): Id!
+  exportBilledStatement(format: RechargeFormat!, id: Id!): Id!
+  exportDraftStatement(format: RechargeFormat!, scope: RechargeScope!): Id!
+
+  """
+  Starts making the file, in the caller's language. Follow it with `export`.
+  """
+  exportExpenseReport(format: ExpenseReportFormat!, id: Id!): Id!
+
+  """
+  Starts making one of the run's files. Follow it with `export`. The run stays as it is.
+  """
+  exportPaymentRun(file: PaymentRunFile!, id: Id!): Id!
+
+  """
+  Starts the export of all that is held about one person, and gives the export's id.
+  """
+  exportPersonalData(id: Id!): Id!
+
+  """Gives the id with which to follow `export`."""
+  exportReport(format: ReportFileFormat!, query: ReportQueryInput!): Id!
+  extendTrip(end: Date!, id: Id!): Id!
+
+  """Gives the minutes that were added."""
+  fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
+  hideSetup: Boolean!
+  importCustomers(input: ImportInput!): ImportReport!
+  importHolidays(input: HolidayImportInput!): Int!
+  importHours(input: ImportInput!): ImportReport!
+  importOpeningBalances(input: ImportInput!): ImportReport!
+  importPeople(input: ImportInput!): ImportReport!
+  importProjects(input: ImportInput!): ImportReport!
+
+  """Gives the minutes that were imported."""
+  importTrackerWeek(pullId: Id!, weekStart: Date!): Int!
+  inviteAgain(id: Id!): Boolean!
+
+  """Invites all who have never been invited, and gives their number."""
+  inviteEveryone: Int!
+  invitePerson(input: InvitationInput!): Id!
+  markAdvancePaid(tripId: Id!): Id!
+  markNoticeRead(id: Id!): Id!
+  markNoticesRead(upTo: Instant!): Int!
+  markPaymentRunPaid(date: Date!, id: Id!): Id!
+  matchTrackerName(ignored: Boolean! = false, kind: TrackerNameKind!, name: String!, targetId: Id): Boolean!
+  nameDelegate(input: DelegationInput!): Id!
+
+  """
+  Starts a reading for `trackerPreview`. False if no tracker is connected.
+  """
+  pullTrackerWeek(again: Boolean! = false, weekStart: Date!): Boolean!
+  punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
+  reactivatePerson(id: Id!): Boolean!
+  reassignStep(approverId: Id!, stepId: Id!): Id!
+  recordRepayment(input: RepaymentInput!): Id!
+
+  """
+  Sends the account's approvals and decisions to this phone, until its session ends.
+  """
+  registerPushToken(token: String!): Boolean!
+
+  """Gives how many people were told."""
+  remindAboutMonth(month: Month!): Int!
+
+  """
+  Reminds one person, or all who have not submitted the week. Gives how many were told.
+  """
+  remindToSubmit(memberId: Id, weekStart: Date!): Int!
+  removeHoliday(id: Id!): Id!
+  removeImportedHours(weekStart: Date!): Id!
+  removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
+  removeTerms(memberId: Id!, validFrom: Date!): Boolean!
+  removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
+  reopenTrip(id: Id!): Id!
+  reopenWeek(weekStart: Date!): Id!
+  requestAttendanceCorrection(input: AttendanceCorrectionInput!): Id!
+  requestLeave(input: LeaveInput!): Id!
+  requestTrip(input: TripInput!): Id!
+  requestTripChange(id: Id!, input: TripChangeInput!): Id!
+  resubmitTrip(id: Id!, input: TripInput!): Id!
+  returnWeek(id: Id!, reason: String!): Id!
+  reviewRechargeLines(expenseIds: [Id!]!): Int!
+  revokeCalendarFeed: Boolean!
+  saveAbsenceCategory(input: AbsenceCategoryInput!): Id!
+  saveAllowanceRate(input: AllowanceRateInput!): Id!
+  saveAttendanceSettings(input: AttendanceSettingsInput!): Boolean!
+  saveBankAccount(input: BankAccountInput!): Id!
+  saveCurrencyRate(input: CurrencyRateInput!): Id!
+  saveCustomer(input: NamedRecordInput!): Id!
+  saveDocument(id: Id!, input: DocumentInput!): Boolean!
+  saveExpense(input: ExpenseInput!, write: WriteInput!): Id!
+  saveExpenseCategory(input: ExpenseCategoryInput!): Id!
+  saveExpensePolicy(input: ExpensePolicyInput!): Id!
+  saveExpenseReport(input: ExpenseReportInput!): Id!
+  saveHoliday(input: HolidayInput!): Id!
+  saveMileageRate(input: MileageRateInput!): Id!
+  saveOrganisation(input: OrganisationInput!): Boolean!
+  saveOwnDetails(language: Language!, name: String!): Boolean!
+  savePaymentSettings(input: PaymentSettingsInput!): Boolean!
+  savePayrollSettings(input: PayrollSettingsInput!): Boolean!
+  savePerson(input: PersonInput!): Boolean!
+  saveProfile(input: NamedRecordInput!): Id!
+  saveProject(input: ProjectInput!): Id!
+  saveReport(input: SavedReportInput!): Id!
+  saveSite(input: SiteInput!): Id!
+  saveSmartWorkingAllowance(days: Int!, fromMonth: Month!, memberId: Id!): Boolean!
+  saveTerms(input: TermsInput!): Boolean!
+  saveTimeEntry(input: TimeEntryInput!, write: WriteInput!): Id!
+  saveTracker(input: TrackerInput!): Boolean!
+  saveWorkflow(input: WorkflowInput!): Subject!
+  sendCode(email: String!, language: Language!): Boolean!
+  setFallbackApprover(approverId: Id): Id
+  setLeaveAllowance(input: LeaveAllowanceInput!): Id!
+  setPassword(currentPassword: String, password: String!): Boolean!
+
+  """
+  Shares what a payment run adds to each payslip, and gives the document's id.
+  """
+  shareRunTotals(runId: Id!): Id!
+  shortenLeave(input: ShorterLeaveInput!): Id!
+  signInWithCode(code: String!, device: DeviceInput!, email: String!): SignedIn!
+  signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
+  signOut: Boolean!
+  signOutDevice(id: Id!): Boolean!
+  startPaymentRun(input: PaymentRunInput!): Id!
+
+  """
+  Submits the expense's report, which is made for a lone expense. Gives the report's id.
+  """
+  submitExpense(id: Id!): Id!
+  submitExpenseReport(id: Id!): Id!
+  submitWeek(weekStart: Date!): Id!
+  switchRateFeed(enabled: Boolean!): Boolean!
+  tryTracker(input: TrackerInput!): TrackerTrial!
+  undoStatement(id: Id!, reason: String!): Id!
+  withdrawRequest(subjectId: Id!): Id!
+}
+
+"""A customer or a profile."""
+type NamedRecord {
+  active: Boolean!
+  id: Id!
+  name: String!
+}
+
+input NamedRecordInput {
+  active: Boolean! = true
+  id: Id
+  name: String!
+}
+
+type NamedRecordPage {
+  items: [NamedRecord!]!
+  nextOffset: Int
+}
+
+input NewOrganisationInput {
+  clocksPerDay: Int!
+  country: String!
+  currency: String!
+  founderHireDate: Date
+  founderName: String!
+  language: Language!
+  name: String!
+  sites: [NewSiteInput!]!
+  timeZone: String!
+}
+
+input NewSiteInput {
+  city: String!
+  name: String!
+}
+
+type NextPaymentRun {
+  people: Int!
+  total: MinorUnits!
+}
+
+type Notice {
+  createdAt: Instant!
+  id: Id!
+  path: String!
+  read: Boolean!
+
+  """In the reader's language."""
+  text: String!
+  topic: NoticeTopic!
+}
+
+type NoticePage {
+  items: [Notice!]!
+  nextOffset: Int
+}
+
+type NoticeSummary {
+  latest: Notice
+  unread: Int!
+}
+
+enum NoticeTopic {
+  approvals
+  changes
+  decisions
+  reminders
+}
+
+type OffsetChange {
+  at: Instant!
+  offsetMinutes: Int!
+}
+
+type Organisation {
+  clocksPerDay: Int!
+  country: String!
+  currency: String!
+  id: Id!
+  name: String!
+  timeZone: String!
+}
+
+input OrganisationInput {
+  clocksPerDay: Int!
+  country: String!
+  currency: String!
+  mealVouchersEnabled: Boolean!
+  name: String!
+  smartWorkingEnabled: Boolean!
+  timeZone: String!
+}
+
+type OrganisationSettings {
+  clocksPerDay: Int!
+  country: String!
+  currency: String!
+  currencyLocked: Boolean!
+  mealVouchersEnabled: Boolean!
+  name: String!
+  smartWorkingEnabled: Boolean!
+  timeZone: String!
+}
+
+input PageInput {
+  limit: Int! = 50
+  offset: Int! = 0
+}
+
+enum PayItem {
+  absence
+  credited
+  holiday
+  night
+  ordinary
+  overtime
+  restDayOvertime
+  shortfall
+  smartWorking
+  trip
+  unexplained
+  voucher
+}
+
+type PayLine {
+  date: Date!
+  minutes: Int!
+}
+
+type PayTotal {
+  code: String!
+  days: Int!
+  item: PayItem!
+  key: String!
+  lines: [PayLine!]!
+  minutes: Int!
+  name: String!
+}
+
+type Payment implements PaymentStage & Settlement {
+  advances: MinorUnits!
+  amount: MinorUnits!
+  corrections: MinorUnits!
+
+  """When it is to be paid, and then when it was."""
+  date: Date!
+  expenses: MinorUnits!
+  iban: String
+  id: Id!
+  memberId: Id!
+  name: String!
+  owedAfter: MinorUnits!
+  owedBefore: MinorUnits!
+  payrollNumber: String
+  repayments: MinorUnits!
+  route: PaymentRoute!
+  status: PaymentRunStatus!
+}
+
+type PaymentLine {
+  amount: MinorUnits!
+  date: Date!
+  description: String!
+  id: ID!
+  kind: PaymentLineKind!
+
+  """The expense, the trip of the advance, or the repayment."""
+  sourceId: Id!
+}
+
+enum PaymentLineKind {
+  advance
+  correction
+  expense
+  repayment
+  reversal
+}
+
+type PaymentLinePage {
+  items: [PaymentLine!]!
+  nextOffset: Int
+}
+
+enum PaymentMethod {
+  card
+  cash
+  transfer
+}
+
+type PaymentPage {
+  items: [Payment!]!
+  nextOffset: Int
+}
+
+enum PaymentRoute {
+  bank
+  payroll
+}
+
+type PaymentRun implements PaymentStage {
+  """When it is to be paid, and then when it was."""
+  date: Date!
+  id: Id!
+  number: Int!
+  people: Int!
+  route: PaymentRoute!
+  status: PaymentRunStatus!
+  total: MinorUnits!
+}
+
+enum PaymentRunFile {
+  cbi
+  journalCsv
+  journalXlsx
+  payrollCsv
+  payrollXlsx
+  sepa
+}
+
+input PaymentRunInput {
+  date: Date!
+  route: PaymentRoute!
+
+  """Leaves those who lack an IBAN or a payroll number for a later run."""
+  skipIncomplete: Boolean! = false
+}
+
+type PaymentRunPage {
+  items: [PaymentRun!]!
+  nextOffset: Int
+}
+
+enum PaymentRunStatus {
+  cancelled
+  open
+  paid
+}
+
+type PaymentSettings {
+  accounts: [LedgerAccount!]!
+  bic: String!
+  cuc: String!
+  holder: String!
+  iban: String!
+  payCode: String!
+}
+
+input PaymentSettingsInput {
+  accounts: [LedgerAccountInput!]! = []
+  bic: String! = ""
+  cuc: String! = ""
+  holder: String!
+  iban: String! = ""
+  payCode: String! = ""
+}
+
+interface PaymentStage {
+  """When it is to be paid, and then when it was."""
+  date: Date!
+  id: Id!
+  route: PaymentRoute!
+  status: PaymentRunStatus!
+}
+
+type PayrollChange {
+  after: String
+  before: String
+  what: String!
+}
+
+type PayrollClient {
+  memberId: Id!
+  month: Month!
+  state: MonthState!
+}
+
+type PayrollDifference {
+  change: PayrollChange!
+  date: Date
+  name: String!
+  personId: Id
+}
+
+type PayrollDifferencePage {
+  items: [PayrollDifference!]!
+  nextOffset: Int
+}
+
+enum PayrollFormat {
+  csv
+  italianCsv
+  vouchers
+  workbook
+  zucchetti
+}
+
+type PayrollGap {
+  kind: PayrollGapKind!
+  name: String!
+  personId: Id
+  what: String!
+}
+
+enum PayrollGapKind {
+  companyCode
+  payCode
+  payrollNumber
+}
+
+type PayrollGapPage {
+  items: [PayrollGap!]!
+  nextOffset: Int
+}
+
+type PayrollMonth {
+  month: Month!
+
+  """People who were employed in the month before they were added here."""
+  partlyTrackedCount: Int!
+  sites: [PayrollSite!]!
+  state: MonthState!
+
+  """Newest first."""
+  versions: [MonthVersion!]!
+}
+
+type PayrollPerson {
+  id: Id!
+  name: String!
+  payrollNumber: String
+  totals: [PayTotal!]!
+}
+
+type PayrollPersonPage {
+  items: [PayrollPerson!]!
+  nextOffset: Int
+}
+
+type PayrollSettings {
+  companyCode: String!
+  holiday: String!
+  night: String!
+  ordinary: String!
+  overtime: String!
+  restDayOvertime: String!
+  shortfall: String!
+  smartWorking: String!
+  trip: String!
+  unexplained: String!
+  voucher: String!
+}
+
+input PayrollSettingsInput {
+  companyCode: String! = ""
+  holiday: String! = "FS"
+  night: String! = "MN"
+  ordinary: String! = "01"
+  overtime: String! = "ST"
+  restDayOvertime: String! = "SF"
+  shortfall: String! = "OM"
+  smartWorking: String! = "SW"
+  trip: String! = "TR"
+  unexplained: String! = "AI"
+  voucher: String! = "BP"
+}
+
+type PayrollSite {
+  id: Id!
+  name: String!
+}
+
+type Person {
+  email: String!
+  hireDate: Date!
+  id: Id!
+  language: Language!
+  leavingDate: Date
+  managerId: Id
+  managerName: String
+  name: String!
+  payrollNumber: String
+  profileId: Id
+  profileName: String
+  role: Role!
+  siteName: String
+  status: PersonStatus!
+  teamSize: Int!
+}
+
+type PersonAttendance {
+  id: Id!
+  name: String!
+  totals: AttendanceTotals!
+}
+
+type PersonAttendancePage {
+  items: [PersonAttendance!]!
+  nextOffset: Int
+}
+
+type PersonBalances {
+  balances: [LeaveBalance!]!
+  id: Id!
+  name: String!
+}
+
+type PersonBalancesPage {
+  items: [PersonBalances!]!
+  nextOffset: Int
+}
+
+input PersonInput {
+  email: String!
+  hireDate: Date!
+  id: Id!
+  language: Language!
+  leavingDate: Date
+  managerId: Id
+  name: String!
+  payrollNumber: String
+  profileId: Id
+}
+
+type PersonPage {
+  items: [Person!]!
+  nextOffset: Int
+}
+
+enum PersonStatus {
+  deactivated
+  invited
+  joined
+  notInvited
+}
+
+type PrepaidItem {
+  amount: MinorUnits!
+  categoryId: Id!
+  categoryName: String!
+  description: String!
+}
+
+input PrepaidItemInput {
+  amount: MinorUnits!
+  categoryId: Id!
+  description: String!
+}
+
+enum Presence {
+  away
+  exempt
+  in
+  notIn
+  remote
+}
+
+type PresenceCount {
+  people: Int!
+  presence: Presence!
+}
+
+type Project {
+  active: Boolean!
+  code: String!
+  customerId: Id
+  customerName: String
+  id: Id!
+  name: String!
+}
+
+input ProjectInput {
+  active: Boolean! = true
+  code: String!
+  customerId: Id
+  id: Id
+  name: String!
+}
+
+type ProjectPage {
+  items: [Project!]!
+  nextOffset: Int
+}
+
+type Punch {
+  at: Instant!
+
+  """What the device's clock said, if it was wrong."""
+  deviceAt: Instant
+  id: Id!
+  kind: PunchKind!
+  offsetMinutes: Int!
+  source: PunchSource!
+  state: PunchState!
+  syncedLate: Boolean!
+
+  """A waiting request would mark it as corrected."""
+  toBeVoided: Boolean!
+  workDate: Date!
+}
+
+enum PunchKind {
+  in
+  out
+}
+
+enum PunchSource {
+  correction
+  import
+  mobile
+  web
+}
+
+enum PunchState {
+  corrected
+  declined
+  recorded
+  requested
+}
+
+type Query {
+  absenceCategories(includeArchived: Boolean! = false): [AbsenceCategory!]!
+  absenceCategory(id: Id!): AbsenceCategory!
+  absenceCounts(everyone: Boolean! = false, month: Month!): [AbsenceCount!]!
+  absentPeople(date: Date, everyone: Boolean! = false, month: Month!, page: PageInput! = {limit: 50, offset: 0}): AbsentPersonPage!
+  allowanceDays(tripId: Id!): [AllowanceDay!]!
+  allowanceRates(page: PageInput! = {limit: 50, offset: 0}): AllowanceRatePage!
+  approvalHistory(subjectId: Id!): ApprovalHistory!
+  attendanceDay(date: Date!, memberId: Id): AttendanceDayRecord!
+  attendanceMonth(memberId: Id, month: Month!): AttendanceMonthRecord!
+  attendanceRequest(id: Id!): AttendanceRequestDetail!
+  attendanceSettings: AttendanceSettings!
+  auditEntries(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", topics: [AuditTopic!]! = [settings, people, decisions, corrections, payments, payroll]): AuditEntryPage!
+  bankAccount(memberId: Id!): BankAccount!
+  billedStatement(id: Id!): RechargeStatement!
+  billedStatementLines(id: Id!, page: PageInput! = {limit: 50, offset: 0}): RechargeLinePage!
+  billedStatements(page: PageInput! = {limit: 50, offset: 0}): BilledHeadingPage!
+  calendarFeed: String
+  clock: Clock!
+
+  """HR's own rates."""
+  currencyRates(page: PageInput! = {limit: 50, offset: 0}): CurrencyRatePage!
+  customer(id: Id!): NamedRecord!
+  customers(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
+  dashboard: Dashboard!
+
+  """The caller's own delegations that have not ended."""
+  delegations: [Delegation!]!
+  devices(page: PageInput! = {limit: 50, offset: 0}): SignedInDevicePage!
+  directory(inSight: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, roles: [Role!]! = [employee, manager, hr], search: String! = ""): ColleaguePage!
+  documents(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): DocumentPage!
+  draftStatement(scope: RechargeScope!): RechargeStatement!
+  draftStatementLines(page: PageInput! = {limit: 50, offset: 0}, scope: RechargeScope!): RechargeLinePage!
+
+  """
+  What a run would pay now, and who owes. People in an unpaid run are left out.
+  """
+  duePayments(
+    """Only those who cannot be paid this way."""
+    incompleteFor: PaymentRoute
+    page: PageInput! = {limit: 50, offset: 0}
+  ): DuePaymentPage!
+
+  """The topics that the member also gets by e-mail."""
+  emailTopics: [NoticeTopic!]!
+
+  """The rate that an expense of this currency and date would get."""
+  exchangeRate(currency: String!, date: Date!): String
+  expense(id: Id!): Expense!
+  expenseCategories: [ExpenseCategory!]!
+
+  """
+  The totals of `expenses` over all its pages, in the accounting currency.
+  """
+  expenseGroups(filter: ExpenseFilter! = {}, groupBy: ExpenseGrouping! = month): [ExpenseGroup!]!
+
+  """All that the expense form needs to work offline."""
+  expenseOptions: ExpenseOptions!
+  expensePolicies(page: PageInput! = {limit: 50, offset: 0}): ExpensePolicyPage!
+  expenseReport(id: Id!): ExpenseReport!
+  expenseReports(
+    """For a manager their team's, for HR everyone's."""
+    ofOthers: Boolean! = false
+    page: PageInput! = {limit: 50, offset: 0}
+    search: String! = ""
+  ): ExpenseReportSummaryPage!
+
+  """The member's own, group by group."""
+  expenses(filter: ExpenseFilter! = {}, groupBy: ExpenseGrouping! = month, page: PageInput! = {limit: 50, offset: 0}): ExpensePage!
+  export(id: Id!): Export!
+  fallbackApprover: FallbackApprover
+  holiday(id: Id!): Holiday!
+  holidayRegions(country: String!): [HolidayRegion!]!
+  holidayYear(siteId: Id!, year: Int!): HolidayYear!
+
+  """
+  What the caller may decide now. For HR that includes what waits for others.
+  """
+  inbox(page: PageInput! = {limit: 50, offset: 0}, subject: Subject, waitingFor: InboxScope! = anyone): InboxItemPage!
+  inboxCounts(waitingFor: InboxScope! = anyone): [InboxCount!]!
+  leaveBalances(memberId: Id!): PersonBalances!
+  leaveCalendar(memberId: Id!, month: Month!): [LeaveCalendarDay!]!
+  leaveLedger(categoryId: Id!, memberId: Id!, year: Int): LeaveLedger!
+
+  """
+  Counts a request without making it. It is refused as the request would be.
+  """
+  leavePreview(input: LeaveInput!): LeavePreview!
+  leaveRequest(id: Id!): LeaveDetail!
+  leaveRequests(memberId: Id!, page: PageInput! = {limit: 50, offset: 0}): LeavePage!
+  mileageRates(page: PageInput! = {limit: 50, offset: 0}): MileageRatePage!
+  monthBoard(kind: MonthLineKind, month: Month!, page: PageInput! = {limit: 50, offset: 0}): MonthBoard!
+  myDebt: MinorUnits!
+  myPayments(page: PageInput! = {limit: 50, offset: 0}, reportId: Id): PaymentPage!
+  nextPaymentRun(
+    """Only those who can be paid this way."""
+    completeFor: PaymentRoute
+  ): NextPaymentRun!
+  noticeSummary: NoticeSummary!
+  notices(page: PageInput! = {limit: 50, offset: 0}): NoticePage!
+  organisationSettings: OrganisationSettings!
+  payment(id: Id!): Payment!
+  paymentLines(page: PageInput! = {limit: 50, offset: 0}, paymentId: Id!): PaymentLinePage!
+  paymentRun(id: Id!): PaymentRun!
+  paymentRuns(page: PageInput! = {limit: 50, offset: 0}): PaymentRunPage!
+  paymentSettings: PaymentSettings!
+  paymentsOfRun(page: PageInput! = {limit: 50, offset: 0}, runId: Id!): PaymentPage!
+  payrollClients: [PayrollClient!]!
+  payrollDifferences(month: Month!, page: PageInput! = {limit: 50, offset: 0}, version: Int!): PayrollDifferencePage!
+  payrollGaps(page: PageInput! = {limit: 50, offset: 0}, selection: MonthSelection!): PayrollGapPage!
+  payrollMonth(
+    """By default, the one to look at first."""
+    month: Month
+  ): PayrollMonth!
+  payrollPeople(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", selection: MonthSelection!): PayrollPersonPage!
+  payrollPerson(id: Id!, selection: MonthSelection!): PayrollPerson!
+  payrollSettings: PayrollSettings!
+  people(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated]): PersonPage!
+  person(id: Id!): Person!
+  presenceCounts: [PresenceCount!]!
+  profile(id: Id!): NamedRecord!
+  profiles(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
+  project(id: Id!): Project!
+  projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): ProjectPage!
+  rateFeedEnabled: Boolean!
+
+  """A path that gives the receipt's file for 15 minutes."""
+  receiptLink(id: Id!): String!
+
+  """
+  The member's editable expenses and those of the last three months, the last entered first.
+  """
+  recentExpenses: [Expense!]!
+  regions(language: Language!): Regions!
+  report(query: ReportQueryInput!): Report!
+
+  """What a filter names, unless it is outside the caller's sight."""
+  reportChoice(dimension: ReportDimension!, id: Id!, type: ReportType!): ReportChoice
+
+  """What the caller may filter a report by."""
+  reportChoices(dimension: ReportDimension!, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", type: ReportType!): ReportChoicePage!
+  reportRecords(page: PageInput! = {limit: 50, offset: 0}, query: ReportQueryInput!): ReportRecordPage!
+  routePreview(amount: MinorUnits! = 0, draft: WorkflowInput!, requesterId: Id!): [RouteStop!]!
+  savedReports: [SavedReport!]!
+  setup: Setup!
+  site(id: Id!): Site!
+  sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
+  smartWorkingAllowances(page: PageInput! = {limit: 50, offset: 0}): SmartWorkingAllowancePage!
+  teamAttendance(month: Month!, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonAttendancePage!
+  teamLeaveBalances(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonBalancesPage!
+  teamPresence(page: PageInput! = {limit: 50, offset: 0}, presence: Presence, search: String! = ""): WhereaboutsPage!
+  teamWeekCount(weekStart: Date!): TeamWeekCount!
+  teamWeeks(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", weekStart: Date!): TeamWeekPage!
+  terms(memberId: Id!): [Terms!]!
+  timeTracker: TimeTracker
+  timesheetHints(weekStart: Date!): TimesheetHints!
+  timesheetReview(id: Id!): TimesheetReview!
+  timesheetWeek(weekStart: Date!): TimesheetWeek!
+
+  """The first 200."""
+  trackerNameSuggestions: [TrackerNameSuggestion!]!
+  trackerNames(page: PageInput! = {limit: 50, offset: 0}): TrackerNamePage!
+  trackerPreview(weekStart: Date!): TrackerPreview
+  trip(id: Id!): Trip!
+  tripBudgetTotals: BudgetTotals!
+  tripBudgets(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", view: BudgetView! = open): TripSummaryPage!
+  tripExpenses(page: PageInput! = {limit: 50, offset: 0}, tripId: Id!): ExpensePage!
+  tripForHours(id: Id!): TripForHours!
+  tripStatement(tripId: Id!): TripStatement!
+  trips(onlyOpen: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}): TripSummaryPage!
+  unbilledCustomers(page: PageInput! = {limit: 50, offset: 0}): UnbilledCustomerPage!
+  uninvitedCount: Int!
+  viewer: Viewer!
+  workflows: [Workflow!]!
+}
+
+enum RateSource {
+  centralBank
+  hr
+}
+
+type Receipt {
+  id: Id!
+  mediaType: String!
+
+  """Null if it is not to be read."""
+  reading: ReceiptReading
+
+  """A path that works for 15 minutes. Null for a PDF."""
+  thumbnailLink: String
+}
+
+input ReceiptChangeInput {
+  """It is kept as the original. Null adds the file."""
+  oldReceiptId: Id
+  uploadId: Id!
+}
+
+enum ReceiptReading {
+  no_total
+  pending
+  read
+  unreadable
+}
+
+enum RechargeFormat {
+  pdf
+  xlsx
+}
+
+interface RechargeHeading {
+  customerId: Id!
+  customerName: String!
+  end: Date!
+  start: Date!
+  total: MinorUnits!
+}
+
+type RechargeLine {
+  amount: MinorUnits!
+  date: Date!
+  description: String!
+  expenseId: Id!
+  memberId: Id!
+  memberName: String!
+  projectName: String!
+  reviewerName: String
+
+  """Above zero, the amount is a difference from what was billed before."""
+  timesBilled: Int!
+}
+
+type RechargeLinePage {
+  items: [RechargeLine!]!
+  nextOffset: Int
+}
+
+input RechargeScope {
+  customerId: Id!
+  end: Date!
+  start: Date!
+}
+
+type RechargeStatement implements RechargeHeading {
+  customerId: Id!
+  customerName: String!
+  end: Date!
+
+  """
+  Approved billable hours that no other statement has. They are not part of the total.
+  """
+  hours: [BillableProjectHours!]!
+  invoiceReference: String
+  start: Date!
+  total: MinorUnits!
+  undo: StatementUndo
+}
+
+type Regions {
+  countries: [Country!]!
+  currencies: [Currency!]!
+}
+
+type Rejection {
+  comment: String!
+  end: Date!
+  start: Date!
+  subject: Subject!
+  subjectId: Id!
+}
+
+input RepaymentInput {
+  amount: MinorUnits!
+  date: Date!
+  memberId: Id!
+}
+
+type Report {
+  """
+  In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
+  Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  """
+  figures: [Float!]!
+  groups: [ReportGroup!]!
+}
+
+type ReportChoice {
+  active: Boolean!
+
+  """A project's code, or a trip's first day."""
+  detail: String
+  id: Id!
+  name: String!
+}
+
+type ReportChoicePage {
+  items: [ReportChoice!]!
+  nextOffset: Int
+}
+
+enum ReportDimension {
+  category
+  customer
+  person
+  project
+  site
+  team
+  trip
+}
+
+enum ReportFileFormat {
+  csv
+  xlsx
+}
+
+type ReportFilter {
+  dimension: ReportDimension!
+  id: Id
+}
+
+input ReportFilterInput {
+  dimension: ReportDimension!
+
+  """Left out, it matches the records that name nothing."""
+  id: Id
+}
+
+type ReportGroup implements ReportLine {
+  """
+  In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
+  Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  """
+  figures: [Float!]!
+
+  """An id, or the first day of a week or month."""
+  key: String
+  name: String
+
+  """By the second grouping."""
+  parts: [ReportPart!]!
+}
+
+enum ReportGrouping {
+  category
+  customer
+  month
+  person
+  project
+  site
+  team
+  trip
+  week
+}
+
+interface ReportLine {
+  """
+  In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
+  Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  """
+  figures: [Float!]!
+
+  """An id, or the first day of a week or month."""
+  key: String
+  name: String
+}
+
+type ReportPart implements ReportLine {
+  """
+  In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
+  Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  """
+  figures: [Float!]!
+
+  """An id, or the first day of a week or month."""
+  key: String
+  name: String
+}
+
+type ReportQuery {
+  approvedOnly: Boolean!
+  billableOnly: Boolean!
+  end: Date!
+  filters: [ReportFilter!]!
+  groupBy: ReportGrouping!
+  start: Date!
+  thenBy: ReportGrouping
+  type: ReportType!
+}
+
+input ReportQueryInput {
+  approvedOnly: Boolean! = false
+  billableOnly: Boolean! = false
+  end: Date!
+  filters: [ReportFilterInput!]! = []
+  groupBy: ReportGrouping!
+  start: Date!
+  thenBy: ReportGrouping
+  type: ReportType!
+}
+
+type ReportRecord {
+  date: Date!
+  description: String!
+
+  """
+  In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
+  Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  """
+  figures: [Float!]!
+  id: String!
+  personName: String!
+
+  """Its timesheet week, expense or leave request, or a day's person."""
+  subjectId: Id!
+}
+
+type ReportRecordPage {
+  items: [ReportRecord!]!
+  nextOffset: Int
+}
+
+enum ReportType {
+  attendance
+  expenses
+  hours
+  leave
+  recharge
+}
+
+type ReturnedWeek {
+  reason: String!
+  weekStart: Date!
+}
+
+enum Role {
+  employee
+  hr
+  manager
+  payroll
+}
+
+enum RollingPeriod {
+  last30Days
+  lastMonth
+  lastQuarter
+  lastWeek
+  lastYear
+  thisMonth
+  thisQuarter
+  thisWeek
+  thisYear
+}
+
+type RouteStop {
+  """Null for anyone in HR."""
+  approverName: String
+  hasNobody: Boolean!
+}
+
+type SavedReport {
+  id: Id!
+  name: String!
+  query: ReportQuery!
+
+  """If set, it replaces the query's dates."""
+  rolling: RollingPeriod
+}
+
+input SavedReportInput {
+  id: Id
+  name: String!
+  query: ReportQueryInput!
+  rolling: RollingPeriod
+}
+
+"""
+What one person is paid, and why. The four sums are in their favour, so advances are negative.
+"""
+interface Settlement {
+  advances: MinorUnits!
+  amount: MinorUnits!
+  corrections: MinorUnits!
+  expenses: MinorUnits!
+  iban: String
+  memberId: Id!
+  name: String!
+  owedAfter: MinorUnits!
+  owedBefore: MinorUnits!
+  payrollNumber: String
+  repayments: MinorUnits!
+}
+
+type Setup {
+  hasApprover: Boolean!
+  hasConsultant: Boolean!
+  hasLocalHoliday: Boolean!
+  hasMileageRate: Boolean!
+  hasPeople: Boolean!
+  hasProject: Boolean!
+  hidden: Boolean!
+}
+
+input ShorterLeaveInput {
+  end: Date!
+  halfEnd: Boolean! = false
+  halfStart: Boolean! = false
+  id: Id!
+  start: Date!
+}
+
+input ShutdownInput {
+  allowOverdraft: Boolean! = false
+  categoryId: Id!
+  end: Date!
+  note: String! = ""
+  siteId: Id!
+  start: Date!
+}
+
+type SignedIn {
+  """Null for the web client, which gets an HttpOnly cookie."""
+  token: String
+  viewer: Viewer!
+}
+
+type SignedInDevice {
+  client: Client!
+  current: Boolean!
+  id: Id!
+  name: String!
+  startedAt: Instant!
+}
+
+type SignedInDevicePage {
+  items: [SignedInDevice!]!
+  nextOffset: Int
+}
+
+type Site {
+  active: Boolean!
+  city: String!
+  country: String!
+  id: Id!
+  name: String!
+  timeZone: String!
+}
+
+type SiteHoliday {
+  date: Date!
+
+  """Set for a holiday that HR entered."""
+  id: Id
+  kind: HolidayKind!
+  name: String!
+
+  """Set for an imported one: its bundled date."""
+  original: Date
+  removed: Boolean!
+}
+
+input SiteInput {
+  active: Boolean! = true
+  city: String!
+  country: String!
+  id: Id
+  name: String!
+  timeZone: String!
+}
+
+type SitePage {
+  items: [Site!]!
+  nextOffset: Int
+}
+
+type SmartWorkingAllowance {
+  days: Int!
+  fromMonth: Month!
+  memberId: Id!
+  name: String!
+}
+
+type SmartWorkingAllowancePage {
+  items: [SmartWorkingAllowance!]!
+  nextOffset: Int
+}
+
+type SmartWorkingBalance {
+  allowedDays: Int!
+  month: Month!
+  usedDays: Int!
+}
+
+type StatementUndo {
+  at: Instant!
+  byName: String!
+  reason: String!
+}
+
+enum Subject {
+  attendance
+  expense
+  leave
+  timesheet
+  trip
+}
+
+interface Submission {
+  amount: MinorUnits
+  days: Float
+  end: Date!
+  minutes: Int
+  requesterId: Id!
+  requesterName: String!
+  start: Date!
+  subject: Subject!
+  subjectId: Id!
+  submittedAt: Instant!
+  title: String!
+  warnings: Int!
+}
+
+type Subscription {
+  """
+  Fires once when it starts, then whenever the member's inbox, notices or records change.
+  """
+  changes: Instant!
+}
+
+enum SuggestedField {
+  amount
+  categoryId
+  currency
+  date
+  merchant
+}
+
+type TeamWeek {
+  """Expected, less leave."""
+  dueMinutes: Int!
+  memberId: Id!
+  minutes: Int!
+  name: String!
+  remindedAt: Instant
+  status: WeekStatus!
+  weekId: Id
+}
+
+type TeamWeekCount {
+  people: Int!
+  submitted: Int!
+}
+
+type TeamWeekPage {
+  items: [TeamWeek!]!
+  nextOffset: Int
+}
+
+input TemplateColumnInput {
+  heading: String!
+  isText: Boolean!
+}
+
+type Terms {
+  exemptFromClocking: Boolean!
+
+  """Seven days, Monday first."""
+  pattern: [DayPattern!]!
+  siteId: Id!
+  siteName: String!
+
+  """1900-01-01 for a person's first terms."""
+  validFrom: Date!
+}
+
+input TermsInput {
+  exemptFromClocking: Boolean! = false
+  memberId: Id!
+  pattern: [DayPatternInput!]!
+  siteId: Id!
+  validFrom: Date!
+}
+
+type TimeEntry {
+  billable: Boolean!
+  date: Date!
+  id: Id!
+  kind: EntryKind!
+  minutes: Int!
+  note: String!
+  projectId: Id
+  projectName: String
+  revision: Id!
+  source: EntrySource!
+  tripDestination: String
+  tripId: Id
+}
+
+input TimeEntryInput {
+  billable: Boolean! = false
+  date: Date!
+
+  """The revision that was edited; null for a new entry."""
+  editedFrom: Id
+  id: Id!
+  kind: EntryKind! = work
+  minutes: Int!
+  note: String! = ""
+
+  """Without one, a trip's hours take its project."""
+  projectId: Id
+  tripId: Id
+}
+
+"""
+Which of the two is meant, when the clocks go back and show a time twice.
+"""
+enum TimeOccurrence {
+  first
+  second
+}
+
+type TimeTracker {
+  address: String!
+  lastPull: TrackerPull
+  nightly: Boolean!
+  service: TrackerService!
+  workspace: String!
+}
+
+type TimesheetDay {
+  creditedMinutes: Int!
+  date: Date!
+  expectedMinutes: Int!
+  holiday: String
+  leaveMinutes: Int!
+
+  """Clocked or credited."""
+  workedMinutes: Int!
+}
+
+type TimesheetHints {
+  days: [TimesheetDay!]!
+
+  """What the person last booked hours on."""
+  usualLines: [TimesheetLine!]!
+}
+
+type TimesheetLine {
+  billable: Boolean!
+  kind: EntryKind!
+  projectId: Id
+  projectName: String
+}
+
+type TimesheetReview {
+  days: [TimesheetDay!]!
+  memberId: Id!
+  memberName: String!
+  week: TimesheetWeek!
+}
+
+type TimesheetWeek {
+  entries: [TimeEntry!]!
+  everSubmitted: Boolean!
+
+  """Null until something is stored for the week."""
+  id: Id
+
+  """Why HR returned the week to draft."""
+  returnReason: String
+  status: WeekStatus!
+  weekStart: Date!
+}
+
+input TrackerInput {
+  address: String! = ""
+  nightly: Boolean! = false
+  service: TrackerService!
+
+  """Empty to keep the stored one."""
+  token: String! = ""
+  workspace: String! = ""
+}
+
+"""What a time tracker or a file calls a person or a project."""
+type TrackerName {
+  kind: TrackerNameKind!
+  name: String!
+  state: TrackerNameState!
+  targetId: Id
+  targetName: String
+}
+
+enum TrackerNameKind {
+  person
+  project
+}
+
+input TrackerNameMatchInput {
+  name: String!
+  targetId: Id!
+}
+
+type TrackerNamePage {
+  items: [TrackerName!]!
+  nextOffset: Int
+}
+
+enum TrackerNameState {
+  ignored
+  matched
+  unknown
+}
+
+"""An unmatched name, and the one person here who bears it."""
+type TrackerNameSuggestion {
+  email: String!
+  name: String!
+  targetId: Id!
+}
+
+type TrackerPreview {
+  changes: Boolean!
+
+  """Typed by hand."""
+  keptMinutes: Int!
+  lines: [ImportedLine!]!
+
+  """What stands in the way: each a code and its values, as JSON."""
+  problems: [String!]!
+  pull: TrackerPull!
+
+  """Imported earlier."""
+  replacedMinutes: Int!
+}
+
+"""One reading of a week from the time tracker."""
+type TrackerPull {
+  id: Id!
+
+  """Why it failed: a code and its values, as JSON."""
+  refusal: String
+  requestedAt: Instant!
+  state: TrackerPullState!
+}
+
+enum TrackerPullState {
+  failed
+  ready
+  running
+}
+
+enum TrackerService {
+  clockify
+  harvest
+  kimai
+  toggl
+}
+
+type TrackerTrial {
+  entries: Int!
+  people: Int!
+}
+
+type Trip implements TripOutline {
+  abroad: Boolean!
+  advance: MinorUnits!
+  advancePaidAt: Instant
+  budget: MinorUnits!
+  customerId: Id
+  customerName: String
+  destination: String!
+  end: Date!
+  id: Id!
+  managerId: Id
+  memberId: Id!
+
+  """On the dates of its waiting change, if it has one."""
+  overlapsAnother: Boolean!
+  prepaidItems: [PrepaidItem!]!
+  projectId: Id
+  projectName: String
+  purpose: String!
+  start: Date!
+  status: TripStatus!
+
+  """At the traveller's site."""
+  today: Date!
+  travellerName: String!
+  waitingChange: TripChange
+}
+
+type TripChange {
+  budget: MinorUnits!
+  end: Date!
+  reason: String!
+  start: Date!
+}
+
+"""
+The whole trip as it is to be. It keeps all of its days, and at least its budget.
+"""
+input TripChangeInput {
+  budget: MinorUnits!
+  end: Date!
+  reason: String!
+  start: Date!
+}
+
+type TripForHours {
+  destination: String!
+  projectId: Id
+  projectName: String
+}
+
+"""Amounts are in the accounting currency."""
+input TripInput {
+  abroad: Boolean! = false
+  advance: MinorUnits! = 0
+  budget: MinorUnits!
+  customerId: Id
+  destination: String!
+  end: Date!
+  prepaidItems: [PrepaidItemInput!]! = []
+  projectId: Id
+  purpose: String!
+  start: Date!
+}
+
+type TripOfExpense {
+  abroad: Boolean!
+  id: Id!
+  name: String!
+}
+
+interface TripOutline {
+  advance: MinorUnits!
+  budget: MinorUnits!
+  destination: String!
+  end: Date!
+  id: Id!
+  purpose: String!
+  start: Date!
+  status: TripStatus!
+  travellerName: String!
+}
+
+"""Rejected expenses are in none of its amounts."""
+type TripStatement {
+  advanceDeducted: Boolean!
+
+  """The days so far for which an allowance can be claimed."""
+  allowanceDays: Int!
+
+  """In the traveller's favour. Below zero, they owe it."""
+  balance: MinorUnits!
+  claimedAllowanceDays: Int!
+  expenseCount: Int!
+  notYetApproved: MinorUnits!
+  paidAdvance: MinorUnits!
+  prepaid: MinorUnits!
+  reimbursed: Boolean!
+  spent: MinorUnits!
+  travelMinutes: Int!
+
+  """How many expenses lack an amount or a rate."""
+  unpriced: Int!
+  workMinutes: Int!
+}
+
+enum TripStatus {
+  approved
+  cancelled
+  closed
+  in_progress
+  rejected
+  requested
+  withdrawn
+}
+
+type TripSummary implements TripOutline {
+  advance: MinorUnits!
+  budget: MinorUnits!
+  destination: String!
+  end: Date!
+  id: Id!
+  purpose: String!
+  spent: MinorUnits!
+  start: Date!
+  status: TripStatus!
+  travellerName: String!
+}
+
+type TripSummaryPage {
+  items: [TripSummary!]!
+  nextOffset: Int
+}
+
+input TypedPunchInput {
+  kind: PunchKind!
+  occurrence: TimeOccurrence
+
+  """`HH:MM` at the person's site."""
+  time: String!
+}
+
+type UnbilledCustomer implements RechargeHeading {
+  customerId: Id!
+  customerName: String!
+  end: Date!
+  hoursOnly: Boolean!
+  start: Date!
+  total: MinorUnits!
+}
+
+type UnbilledCustomerPage {
+  items: [UnbilledCustomer!]!
+  nextOffset: Int
+}
+
+type Upload {
+  id: Id!
+
+  """A path that takes the file by PUT for 15 minutes."""
+  link: String!
+}
+
+type Viewer {
+  email: String!
+  expiresAt: Instant!
+  hasPassword: Boolean!
+  mayCreateOrganisation: Boolean!
+  memberships: [Membership!]!
+  needsCurrentPassword: Boolean!
+  workplace: Workplace
+}
+
+enum WeekStatus {
+  approved
+  draft
+  rejected
+  submitted
+}
+
+type Whereabouts {
+  id: Id!
+  lastPunch: LastPunch
+  name: String!
+  presence: Presence!
+}
+
+type WhereaboutsPage {
+  items: [Whereabouts!]!
+  nextOffset: Int
+}
+
+enum Widget {
+  approvals
+  clock
+  expenses
+  leave
+  smartWorking
+  trips
+  vouchers
+  week
+}
+
+type Workflow {
+  organisationSteps: [WorkflowStep!]!
+  subject: Subject!
+
+  """Added by the caller for their own team. They run first."""
+  teamSteps: [WorkflowStep!]!
+}
+
+input WorkflowInput {
+  scope: WorkflowScope!
+  steps: [WorkflowStepInput!]!
+  subject: Subject!
+}
+
+enum WorkflowScope {
+  organisation
+  team
+}
+
+type WorkflowStep {
+  amountOver: MinorUnits
+  kind: ApproverKind!
+  personId: Id
+  personName: String
+}
+
+input WorkflowStepInput {
+  """The step is skipped below this."""
+  amountOver: MinorUnits
+  kind: ApproverKind!
+  personId: Id
+}
+
+type Workplace {
+  flags: Flags!
+  member: Member!
+  organisation: Organisation!
+  zone: Zone!
+}
+
+"""
+Identifies a write that a device may send more than once. A repeat changes nothing.
+"""
+input WriteInput {
+  id: Id!
+  memberId: Id!
+}
+
+"""The UTC offset of the member's site, now and after its next change."""
+type Zone {
+  nextChange: OffsetChange
+  offsetMinutes: Int!
+}
