@@ -15,8 +15,8 @@ import { createDatabaseIfMissing, databaseUrl } from "./local-database.ts";
 import { mailAsText, serveMailPage } from "./mail-page.ts";
 import { memoryMailer } from "./memory-mailer.ts";
 import { startMetro } from "./metro.ts";
-import { checkPortsAreFree, readPorts } from "./ports.ts";
 import { phoneInstructions } from "./phone-instructions.ts";
+import { checkPortsAreFree, readPorts } from "./ports.ts";
 import { standIns } from "./stand-ins.ts";
 
 async function main(): Promise<void> {

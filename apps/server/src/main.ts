@@ -1,7 +1,7 @@
 import { createServer } from "./create-server.ts";
 import { openDatabase } from "./database/database.ts";
 import { migrate } from "./database/migrate.ts";
-import { checkFounderIsNamed } from "./features/accounts/founder.ts";
+import { lacksFounder } from "./features/accounts/founder.ts";
 import { ecbRateFeed } from "./features/expenses/rates/rate-feed.ts";
 import { expoPush } from "./features/notifications/push/expo-push.ts";
 import { noPush } from "./features/notifications/push/no-push.ts";
@@ -25,7 +25,11 @@ async function main(): Promise<void> {
   const database = await openDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS);
   await migrate(database);
   const signUp = { openSignUp: settings.OPEN_SIGN_UP, founderEmail: settings.FOUNDER_EMAIL };
-  await checkFounderIsNamed(database.owner, signUp);
+  if (await lacksFounder(database.owner, signUp)) {
+    log.warn(
+      "This server has no organisation yet: set FOUNDER_EMAIL to the e-mail address of the person who will create it.",
+    );
+  }
 
   const server = await createServer({
     database,

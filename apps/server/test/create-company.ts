@@ -73,3 +73,18 @@ export async function createCompany(runtime, { language = "en", ...settings } = 
   );
   return { id: orgId, people, siteIds: Object.fromEntries(sites.map(({ id, name }) => [name, id])) };
 }
+
+/** Adds and signs in someone with one of the roles that the usual company lacks: `siteHr`, `otherSiteHr` or `finance`. */
+export async function addMember(runtime, { id: orgId, hrId, siteIds }, key: string) {
+  const hrAt = (siteId) => ({ role: "siteHr", siteId, managedSiteIds: [siteId] });
+  const person = {
+    siteHr: { name: "Silvia Site", ...hrAt(siteIds.Milan) },
+    otherSiteHr: { name: "Tina Turin", ...hrAt(siteIds.Turin) },
+    finance: { name: "Fabio Finance", role: "finance", employed: false },
+  }[key];
+  const email = `${randomUUID()}@example.com`;
+  const id = await onBehalfOf(runtime, { orgId, memberId: hrId }, (context) =>
+    invitePerson(context, { ...person, email, language: "en", hireDate: HIRE_DATE }),
+  );
+  return { id, name: person.name, email, token: await signInOnPhone(runtime, email) };
+}

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { test as base } from "vitest";
-import { withApiUsers } from "./api-user.ts";
-import { createCompany } from "./create-company.ts";
+import { apiUser, withApiUsers } from "./api-user.ts";
+import { addMember, createCompany } from "./create-company.ts";
 import { startTestServer } from "./test-server.ts";
 
 /** Each test starts on this Monday morning. */
@@ -10,6 +10,10 @@ export const START = "2027-03-01T09:00:00+01:00";
 /** A company of the test's own. The settings replace those of `createCompany`. */
 export async function aCompany(server, settings = {}) {
   return withApiUsers(server.url, await createCompany(server.runtime, settings));
+}
+
+export async function aMember(server, company, key: string) {
+  return apiUser(server.url, await addMember(server.runtime, { ...company, hrId: company.hr.id }, key));
 }
 
 export const test = base.extend({

@@ -1,4 +1,4 @@
-import { withApiUsers } from "./api-user.ts";
+import { apiUser, withApiUsers } from "./api-user.ts";
 
 /** How a phone or web test arranges things on the server that `launchServer` started. */
 export function remoteServer(request = fetch) {
@@ -8,19 +8,20 @@ export function remoteServer(request = fetch) {
     return JSON.parse(await (await request(`${url}/test/mail/${email}`)).text());
   }
 
+  async function post(path: string, body) {
+    const headers = { "content-type": "application/json" };
+    return (await request(`${url}${path}`, { method: "POST", headers, body: JSON.stringify(body) })).json();
+  }
+
   return {
     url,
     mailTo,
     lastCodeTo: async (email: string) =>
       (await mailTo(email)).flatMap(({ subject }) => subject.match(/^\d{6}/) ?? []).at(-1),
     aLapsedToken: async ({ email }) => (await request(`${url}/test/lapsed-tokens/${email}`, { method: "POST" })).text(),
-    async aCompany(settings = {}) {
-      const response = await request(`${url}/test/companies`, {
-        method: "POST",
-        headers: { "content-type": "application/json" },
-        body: JSON.stringify(settings),
-      });
-      return withApiUsers(url, await response.json(), request);
-    },
+    aCompany: async (settings = {}) => withApiUsers(url, await post("/test/companies", settings), request),
+    /** Adds a `siteHr`, an `otherSiteHr` or a `finance`. */
+    aMember: async ({ id, hr, siteIds }, key: string) =>
+      apiUser(url, await post(`/test/members/${key}`, { id, hrId: hr.id, siteIds }), request),
   };
 }

@@ -1,7 +1,7 @@
 import { describe, expect } from "vitest";
 import { schema } from "../../src/schema.ts";
 import { apiUser } from "../api-user.ts";
-import { aCompany, test } from "../fixtures.ts";
+import { aCompany, aMember, test } from "../fixtures.ts";
 import { subscribe } from "../subscribe.ts";
 import { CALLERS } from "./answers.ts";
 import { withEveryField } from "./every-field.ts";
@@ -38,7 +38,8 @@ describe.for(Object.entries(operations))("%s", ([, operation]) => {
     for (const name of CALLERS) {
       scene ??= await arrange(server, operation);
       const { company, arranged } = scene;
-      const caller = { ...company, anonymous: apiUser(server.url), owner: company.employee, outsider }[name];
+      const usual = { ...company, anonymous: apiUser(server.url), owner: company.employee, outsider };
+      const caller = usual[name] ?? (await aMember(server, company, name));
       const variables = operation.variables ? await operation.variables(arranged, caller) : arranged;
       answers[name] = await answerTo(
         call(server, caller, withEveryField(operation.document), variables),

@@ -2,8 +2,9 @@ export const INVITE_PERSON = "mutation ($input: InvitationInput!) { invitePerson
 export const SAVE_PERSON = "mutation ($input: PersonInput!) { savePerson(input: $input) }";
 export const SAVE_TERMS = "mutation ($input: TermsInput!) { saveTerms(input: $input) }";
 export const REMOVE_TERMS = "mutation ($id: Id!, $from: Date!) { removeTerms(memberId: $id, validFrom: $from) }";
-export const CHANGE_ROLE =
-  "mutation ($id: Id!, $role: Role!, $successorId: Id) { changeRole(id: $id, role: $role, successorId: $successorId) }";
+export const CHANGE_ROLE = `mutation ($id: Id!, $role: Role!, $employed: Boolean, $managedSiteIds: [Id!], $successorId: Id) {
+  changeRole(id: $id, role: $role, employed: $employed, managedSiteIds: $managedSiteIds, successorId: $successorId)
+}`;
 export const DEACTIVATE =
   "mutation ($id: Id!, $successorId: Id) { deactivatePerson(id: $id, successorId: $successorId) }";
 export const REACTIVATE = "mutation ($id: Id!) { reactivatePerson(id: $id) }";

@@ -1,17 +1,16 @@
 /**
  * Where today's server is meant to differ from version 1. A correction quotes its sentence from CHANGELOG.md,
- * names the recorded answers that it applies to, and edits each of them:
- *
- *   {
- *     changelog: "A day of a trip no longer earns a meal voucher.",
- *     appliesTo: ["Emma's days in March"],
- *     correct(answer) {
- *       for (const day of answer.days.filter(({ trip }) => trip)) day.voucher = false;
- *       answer.totals.vouchers -= 3;
- *     },
- *   }
+ * names the recorded answers that it applies to, and edits each of them.
  */
-export const CORRECTIONS = [];
+export const CORRECTIONS = [
+  {
+    changelog: "A consultant has no employment, so their `hireDate` is the day on which they were added.",
+    appliesTo: ["the list of people"],
+    correct({ items }) {
+      items.find(({ role }) => role === "payroll").hireDate = "2025-12-01";
+    },
+  },
+];
 
 /** What version 1 answered, with its corrections. */
 export function expectedAnswer({ name, answer }) {

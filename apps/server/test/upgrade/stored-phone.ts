@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from "node:fs";
+import { namedLocks } from "../../../../packages/client/src/named-locks.ts";
 import { atChosenServer } from "../../../../packages/client/src/session/chosen-server.ts";
 import { workInBackground } from "../../../../packages/client/src/shell/work-in-background.ts";
-import { takeTurnsByName } from "../../../../packages/client/src/take-turns.ts";
 import { memoryStore } from "../../../../packages/client/test/memory-store.ts";
 import { storedJson, storedPath } from "./upgraded-server.ts";
 
@@ -30,7 +30,7 @@ async function storedPhone(server) {
     },
     secrets: await aStoreWith(secrets),
     storage: await aStoreWith(storage),
-    inTurn: takeTurnsByName(),
+    withLock: namedLocks(),
     files: {
       has: async (file) => existsSync(keptFile(file)),
       async upload(file, url) {

@@ -19,7 +19,7 @@ export function matchesFilter(
   const { date, merchant, note, journey, category, project, customer, trip } = expense;
   const words = [merchant, note, journey?.from, journey?.to, category?.name, project?.name, customer?.name, trip?.name];
   return (
-    (!search || words.join(" ").toLowerCase().includes(search.trim().toLowerCase())) &&
+    (!search || words.filter(Boolean).join(" ").toLowerCase().includes(search.trim().toLowerCase())) &&
     (!status || expense.status === status) &&
     (!categoryId || category?.id === categoryId) &&
     (!start || date >= start) &&

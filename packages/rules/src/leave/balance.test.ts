@@ -100,3 +100,12 @@ test("hours are exact to the minute", () => {
 
   expect(balanceOn(anAccount({ category: aCategory({ unit: "hours" }), booked }), "2027-03-04").left).toBe(25);
 });
+
+test("two employments in one year each earn their months", () => {
+  const employments = [
+    { hireDate: "2020-01-01", leavingDate: "2027-03-31" },
+    { hireDate: "2027-10-01", leavingDate: null },
+  ];
+
+  expect(balanceOn(anAccount({ employments }), "2027-12-01").left).toBe(13);
+});

@@ -4,7 +4,7 @@ import { signInByCode } from "../../../test/builders/accounts.ts";
 import { CREATE_ORGANISATION, NEW_ORGANISATION } from "../../../test/builders/organisation.ts";
 import { createCompany } from "../../../test/create-company.ts";
 import { startTestServer } from "../../../test/test-server.ts";
-import { checkFounderIsNamed, type SignUp } from "./founder.ts";
+import { lacksFounder, type SignUp } from "./founder.ts";
 
 const FOUNDER = "fay@example.com";
 const STRANGER = "sam@example.com";
@@ -65,15 +65,15 @@ test("with open sign-up, anyone creates an organisation", async () => {
   expect((await stranger.send(CREATE_ORGANISATION, NOVA)).viewer.workplace.member.role).toBe("hr");
 });
 
-test("a server with open sign-up starts without a founder", async () => {
+test("a server with open sign-up needs no founder", async () => {
   const { runtime } = await aNewServer({ openSignUp: true });
 
-  await expect(checkFounderIsNamed(runtime.database.owner, runtime)).resolves.toBeUndefined();
+  await expect(lacksFounder(runtime.database.owner, runtime)).resolves.toBe(false);
 });
 
-test("a server that has an organisation starts without a founder", async () => {
+test("a server that has an organisation needs no founder", async () => {
   const { runtime } = await aNewServer({ openSignUp: true });
   await createCompany(runtime);
 
-  await expect(checkFounderIsNamed(runtime.database.owner, { openSignUp: false })).resolves.toBeUndefined();
+  await expect(lacksFounder(runtime.database.owner, { openSignUp: false })).resolves.toBe(false);
 });

@@ -28,7 +28,8 @@ const GROUPS: Record<ExpenseGrouping, { key: RawBuilder<string>; order: RawBuild
   trip: { key: sql`coalesce(trips.id::text, '')`, order: sql`trips.start_date desc nulls last, trips.id` },
 };
 
-const SEARCHED_TEXT = sql<string>`concat_ws(' ', merchant, expenses.note, journey->>'from', journey->>'to',
+const SEARCHED_TEXT = sql<string>`concat_ws(' ', nullif(merchant, ''), nullif(expenses.note, ''),
+ journey->>'from', journey->>'to',
   category.name, projects.name, customers.name, trips.destination)`;
 
 /** The SQL twin of `matchesFilter`. A test holds the two together. */

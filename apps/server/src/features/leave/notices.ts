@@ -1,3 +1,4 @@
+import { can } from "@hr/rules/accounts/access";
 import type { Translated } from "@hr/rules/language";
 import type { MemberContext } from "../../context/context.ts";
 import { periodInWords } from "../../in-words.ts";
@@ -34,7 +35,7 @@ export async function reportLeaveChange(
       path: `/leave/requests/${leave.id}`,
     });
   }
-  if (member.role === "hr") {
+  if (can(member, "leave.manage")) {
     await recordAudit(context, {
       topic: "corrections",
       memberId: leave.memberId,

@@ -4,12 +4,14 @@ import { lockMember } from "../../context/lock-member.ts";
 import { requirePermissionFor } from "../../context/permissions.ts";
 import { jsonb } from "../../database/sql.ts";
 import { termsChanged } from "./terms-changed.ts";
-import { listTerms } from "./terms.ts";
+import { listTerms, requireManagedSite } from "./terms.ts";
 
 /** Sets a person's site and work pattern from a date, in place of any that start on that date. */
 export async function saveTerms(context: MemberContext, input: TermsInput): Promise<void> {
   const { db } = context;
   await requirePermissionFor(context, "people.manage", input.memberId);
+  requireManagedSite(context.member, input.siteId);
+
   await lockMember(db, input.memberId);
 
   const history = await listTerms(context, input.memberId);

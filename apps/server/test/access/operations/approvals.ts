@@ -34,12 +34,12 @@ export const operations = {
     arrange: aWaitingRequest,
   },
   decide: {
-    answers: only("manager", "hr"),
+    answers: only("manager", "hr", "siteHr"),
     document: DECIDE,
     arrange: async (company) => ({ stepId: await aWaitingStep(company), decision: "approved" }),
   },
   reassignStep: {
-    answers: only("hr"),
+    answers: only("hr", "siteHr"),
     document: REASSIGN_STEP,
     arrange: async (company) => ({ stepId: await aWaitingStep(company), approverId: company.otherManager.id }),
   },
@@ -47,7 +47,7 @@ export const operations = {
   workflows: { answers: ANY_MANAGER_OR_HR, document: "{ workflows { subject } }" },
   saveWorkflow: { answers: ANY_HR, document: SAVE_WORKFLOW, arrange: () => ({ input: WORKFLOW }) },
   routePreview: {
-    answers: only("manager", "hr"),
+    answers: only("manager", "hr", "siteHr"),
     document: ROUTE_PREVIEW,
     arrange: ({ employee }) => ({ draft: { ...WORKFLOW, scope: "team" }, requesterId: employee.id }),
   },

@@ -1,15 +1,15 @@
 import {
   aCorrection,
   DECLARE_SMART_WORKING,
-  PUNCH,
   DELETE_SMART_WORKING_ALLOWANCE,
+  PUNCH,
   REQUEST_CORRECTION,
   SAVE_ATTENDANCE_SETTINGS,
   SAVE_SMART_WORKING_ALLOWANCE,
   USUAL_SETTINGS,
 } from "../../builders/attendance.ts";
 import { START } from "../../fixtures.ts";
-import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OWNER_MANAGER_AND_HR } from "../answers.ts";
+import { ANY_EMPLOYEE, ANY_HR, ANY_HR_OR_SITE_HR, ANY_MANAGER_OR_HR, only, OWNER_MANAGER_AND_HR } from "../answers.ts";
 
 const ofEmployee = ({ employee }) => ({ memberId: employee.id, date: "2027-03-01", fromMonth: "2027-03", days: 4 });
 
@@ -37,13 +37,13 @@ export const operations = {
     arrange: async ({ employee }) => ({ id: await aCorrection(employee) }),
   },
   requestAttendanceCorrection: {
-    answers: only("owner", "hr"),
+    answers: only("owner", "hr", "siteHr"),
     document: REQUEST_CORRECTION,
     arrange: ({ employee }) => ({
       input: { memberId: employee.id, date: "2027-03-01", punches: [{ kind: "in", time: "08:00" }], reason: "Forgot." },
     }),
   },
-  declareSmartWorking: { answers: only("owner", "hr"), document: DECLARE_SMART_WORKING, arrange: ofEmployee },
+  declareSmartWorking: { answers: only("owner", "hr", "siteHr"), document: DECLARE_SMART_WORKING, arrange: ofEmployee },
   teamPresence: { answers: ANY_MANAGER_OR_HR, document: "{ teamPresence { items { id } } }" },
   presenceCounts: { answers: ANY_MANAGER_OR_HR, document: "{ presenceCounts { people } }" },
   teamAttendance: { answers: ANY_MANAGER_OR_HR, document: `{ teamAttendance(month: "2027-03") { items { id } } }` },
@@ -54,12 +54,20 @@ export const operations = {
     arrange: () => ({ input: USUAL_SETTINGS }),
   },
   smartWorkingAllowances: {
-    answers: ANY_HR,
+    answers: ANY_HR_OR_SITE_HR,
     document: "{ smartWorkingAllowances { items { memberId } } }",
     async arrange(company) {
       await company.hr.send(SAVE_SMART_WORKING_ALLOWANCE, ofEmployee(company));
     },
   },
-  saveSmartWorkingAllowance: { answers: only("hr"), document: SAVE_SMART_WORKING_ALLOWANCE, arrange: ofEmployee },
-  deleteSmartWorkingAllowance: { answers: only("hr"), document: DELETE_SMART_WORKING_ALLOWANCE, arrange: ofEmployee },
+  saveSmartWorkingAllowance: {
+    answers: only("hr", "siteHr"),
+    document: SAVE_SMART_WORKING_ALLOWANCE,
+    arrange: ofEmployee,
+  },
+  deleteSmartWorkingAllowance: {
+    answers: only("hr", "siteHr"),
+    document: DELETE_SMART_WORKING_ALLOWANCE,
+    arrange: ofEmployee,
+  },
 };

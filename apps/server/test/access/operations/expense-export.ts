@@ -1,10 +1,10 @@
 import { EXPORT_REPORT } from "../../builders/expense-export.ts";
 import { anExpense, aSubmittedReport } from "../../builders/expenses.ts";
-import { OWNER_MANAGER_AND_HR } from "../answers.ts";
+import { OWNER_MANAGER_AND_HR, withFinance } from "../answers.ts";
 
 export const operations = {
   exportExpenseReport: {
-    answers: OWNER_MANAGER_AND_HR,
+    answers: withFinance(OWNER_MANAGER_AND_HR),
     document: EXPORT_REPORT,
     arrange: async ({ employee }) => ({
       id: await aSubmittedReport(employee, [await anExpense(employee)]),

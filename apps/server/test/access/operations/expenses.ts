@@ -19,7 +19,7 @@ import {
   SUBMIT_REPORT,
   submitExpense,
 } from "../../builders/expenses.ts";
-import { ANY_EMPLOYEE, ANY_HR, only, OWNER_MANAGER_AND_HR } from "../answers.ts";
+import { ANY_EMPLOYEE, ANY_HR, only, OWNER_MANAGER_AND_HR, withFinance } from "../answers.ts";
 
 const aDraft = async ({ employee }) => ({ id: (await anExpense(employee)).id });
 const aDraftReport = async ({ employee }) => ({ id: await aReport(employee, [await anExpense(employee)]) });
@@ -31,7 +31,7 @@ export const operations = {
   recentExpenses: { answers: ANY_EMPLOYEE, document: "{ recentExpenses { memberId } }", arrange: aDraft },
   expenseOptions: { answers: ANY_EMPLOYEE, document: "{ expenseOptions { trips { id } } }" },
   expense: {
-    answers: OWNER_MANAGER_AND_HR,
+    answers: withFinance(OWNER_MANAGER_AND_HR),
     document: "query ($id: Id!) { expense(id: $id) { amount } }",
     arrange: aDraft,
   },
@@ -53,7 +53,7 @@ export const operations = {
   },
   submitExpense: { answers: only("owner"), document: SUBMIT_EXPENSE, arrange: aDraft },
   amendExpense: {
-    answers: only("hr"),
+    answers: only("hr", "siteHr"),
     document: AMEND_EXPENSE,
     async arrange({ employee }) {
       const expense = await anExpense(employee);
@@ -63,12 +63,12 @@ export const operations = {
   },
 
   expenseReports: {
-    answers: ANY_EMPLOYEE,
+    answers: withFinance(ANY_EMPLOYEE),
     document: "{ expenseReports(ofOthers: true) { items { memberId } } }",
     arrange: aWaitingReport,
   },
   expenseReport: {
-    answers: OWNER_MANAGER_AND_HR,
+    answers: withFinance(OWNER_MANAGER_AND_HR),
     document: "query ($id: Id!) { expenseReport(id: $id) { total } }",
     arrange: aWaitingReport,
   },
@@ -81,7 +81,7 @@ export const operations = {
   submitExpenseReport: { answers: only("owner"), document: SUBMIT_REPORT, arrange: aDraftReport },
   deleteExpenseReport: { answers: only("owner"), document: DELETE_REPORT, arrange: aDraftReport },
 
-  expenseCategories: { answers: ANY_EMPLOYEE, document: "{ expenseCategories { id } }" },
+  expenseCategories: { answers: withFinance(ANY_EMPLOYEE), document: "{ expenseCategories { id } }" },
   saveExpenseCategory: {
     answers: only("hr"),
     document: SAVE_CATEGORY,

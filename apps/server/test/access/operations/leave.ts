@@ -40,15 +40,15 @@ export const operations = {
     document: `mutation ($id: Id!) { saveAbsenceCategory(input: { id: $id, name: "Renamed", policy: { allowance: 20 } }) }`,
     arrange: aCategory,
   },
-  requestLeave: { answers: only("owner", "hr"), document: REQUEST_LEAVE, arrange: aDayOff },
+  requestLeave: { answers: only("owner", "hr", "siteHr"), document: REQUEST_LEAVE, arrange: aDayOff },
   leavePreview: {
-    answers: only("owner", "hr"),
+    answers: only("owner", "hr", "siteHr"),
     document: "query ($input: LeaveInput!) { leavePreview(input: $input) { counted } }",
     arrange: aDayOff,
   },
-  cancelLeave: { answers: only("owner", "hr"), document: CANCEL_LEAVE, arrange: aRequest },
+  cancelLeave: { answers: only("owner", "hr", "siteHr"), document: CANCEL_LEAVE, arrange: aRequest },
   shortenLeave: {
-    answers: only("hr"),
+    answers: only("hr", "siteHr"),
     document: SHORTEN_LEAVE,
     async arrange({ employee, manager }) {
       const id = await anApprovedLeave(employee, manager, { start: "2027-03-08", end: "2027-03-09" });
@@ -56,12 +56,12 @@ export const operations = {
     },
   },
   bookShutdown: {
-    answers: only("hr"),
+    answers: only("hr", "siteHr"),
     document: BOOK_SHUTDOWN,
     arrange: async (company) => ({ input: await shutdownOf(company) }),
   },
   cancelShutdown: {
-    answers: only("hr"),
+    answers: only("hr", "siteHr"),
     document: CANCEL_SHUTDOWN,
     async arrange(company) {
       await aShutdown(company);
@@ -97,12 +97,12 @@ export const operations = {
     arrange: ({ employee }) => ferieAccountOf(employee),
   },
   adjustLeaveBalance: {
-    answers: only("hr"),
+    answers: only("hr", "siteHr"),
     document: ADJUST_BALANCE,
     arrange: inputWith({ amount: 1, date: "2027-03-01", reason: "Worked on a holiday" }),
   },
   setLeaveAllowance: {
-    answers: only("hr"),
+    answers: only("hr", "siteHr"),
     document: SET_ALLOWANCE,
     arrange: inputWith({ year: 2027, allowance: 30 }),
   },

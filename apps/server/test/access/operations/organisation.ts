@@ -13,7 +13,7 @@ import {
   SAVE_SITE,
   settingsOf,
 } from "../../builders/organisation.ts";
-import { ANY_EMPLOYEE, ANY_HR, ANY_MEMBER, only, OUR_EMPLOYEES } from "../answers.ts";
+import { ANY_EMPLOYEE, ANY_HR, ANY_MEMBER, only, OUR_EMPLOYEES, withFinance } from "../answers.ts";
 
 export const operations = {
   regions: { answers: ANY_MEMBER, document: "{ regions(language: en) { countries { code } } }" },
@@ -31,9 +31,9 @@ export const operations = {
   setup: { answers: ANY_HR, document: "{ setup { hidden } }" },
   hideSetup: { answers: ANY_HR, document: "mutation { hideSetup }" },
   auditEntries: { answers: ANY_HR, document: "{ auditEntries { items { summary } } }" },
-  sites: { answers: ANY_EMPLOYEE, document: "{ sites { items { id } } }" },
+  sites: { answers: withFinance(ANY_EMPLOYEE), document: "{ sites { items { id } } }" },
   site: {
-    answers: OUR_EMPLOYEES,
+    answers: withFinance(OUR_EMPLOYEES),
     document: "query ($id: Id!) { site(id: $id) { name } }",
     arrange: ({ siteIds }) => ({ id: siteIds.Milan }),
   },
@@ -42,9 +42,9 @@ export const operations = {
     document: SAVE_SITE,
     arrange: ({ siteIds }) => ({ input: { id: siteIds.Turin, ...ROME } }),
   },
-  customers: { answers: ANY_EMPLOYEE, document: "{ customers { items { id } } }" },
+  customers: { answers: withFinance(ANY_EMPLOYEE), document: "{ customers { items { id } } }" },
   customer: {
-    answers: OUR_EMPLOYEES,
+    answers: withFinance(OUR_EMPLOYEES),
     document: "query ($id: Id!) { customer(id: $id) { name } }",
     arrange: async ({ hr }) => ({ id: await aCustomer(hr) }),
   },
@@ -53,9 +53,9 @@ export const operations = {
     document: SAVE_CUSTOMER,
     arrange: async ({ hr }) => ({ input: { id: await aCustomer(hr), name: "Renamed" } }),
   },
-  profiles: { answers: ANY_EMPLOYEE, document: "{ profiles { items { id } } }" },
+  profiles: { answers: withFinance(ANY_EMPLOYEE), document: "{ profiles { items { id } } }" },
   profile: {
-    answers: OUR_EMPLOYEES,
+    answers: withFinance(OUR_EMPLOYEES),
     document: "query ($id: Id!) { profile(id: $id) { name } }",
     arrange: async ({ hr }) => ({ id: await aProfile(hr) }),
   },
@@ -70,9 +70,9 @@ export const operations = {
   },
   importCustomers: { answers: ANY_HR, ...importOperation("importCustomers", "Customer\nGlobex") },
   importProjects: { answers: ANY_HR, ...importOperation("importProjects", "Code,Name\nAPO,Apollo") },
-  projects: { answers: ANY_EMPLOYEE, document: "{ projects { items { id } } }" },
+  projects: { answers: withFinance(ANY_EMPLOYEE), document: "{ projects { items { id } } }" },
   project: {
-    answers: OUR_EMPLOYEES,
+    answers: withFinance(OUR_EMPLOYEES),
     document: "query ($id: Id!) { project(id: $id) { name } }",
     arrange: async ({ hr }) => ({ id: await aProject(hr) }),
   },

@@ -66,7 +66,7 @@ export const operations = {
   },
   saveDocument: { answers: only("hr"), document: SAVE_DOCUMENT, arrange: aSharedDocument },
   shareRunTotals: {
-    answers: only("hr"),
+    answers: only("hr", "finance"),
     document: SHARE_RUN_TOTALS,
     async arrange(company) {
       await savePayer(company.hr);

@@ -3,27 +3,36 @@ import {
   aPattern,
   CHANGE_ROLE,
   changeTerms,
-  DEACTIVATE,
   deactivate,
+  DEACTIVATE,
   detailsOf,
+  invite,
   INVITE_AGAIN,
   INVITE_PERSON,
-  invite,
   REACTIVATE,
   REMOVE_TERMS,
   SAVE_PERSON,
   SAVE_TERMS,
   TERMS,
 } from "../../builders/people.ts";
-import { ANY_EMPLOYEE, ANY_HR, ANY_MEMBER, only } from "../answers.ts";
+import { ANY_EMPLOYEE, ANY_HR, ANY_HR_OR_SITE_HR, ANY_MEMBER, only, OUR_MEMBERS, withFinance } from "../answers.ts";
 
 const theEmployee = ({ employee }) => ({ id: employee.id });
 
 export const operations = {
-  directory: { answers: ANY_EMPLOYEE, document: "{ directory { items { id } } }" },
-  people: { answers: ANY_HR, document: "{ people { items { id } } }" },
-  person: { answers: only("hr"), document: "query ($id: Id!) { person(id: $id) { email } }", arrange: theEmployee },
-  terms: { answers: only("hr"), document: TERMS, arrange: theEmployee },
+  directory: { answers: withFinance(ANY_EMPLOYEE), document: "{ directory { items { id } } }" },
+  people: { answers: ANY_HR_OR_SITE_HR, document: "{ people { items { id } } }" },
+  person: {
+    answers: only("hr", "siteHr"),
+    document: "query ($id: Id!) { person(id: $id) { email } }",
+    arrange: theEmployee,
+  },
+  permissionsOver: {
+    answers: OUR_MEMBERS,
+    document: "query ($id: Id!) { permissionsOver(memberId: $id) }",
+    arrange: theEmployee,
+  },
+  terms: { answers: only("hr", "siteHr"), document: TERMS, arrange: theEmployee },
   invitePerson: {
     answers: only("hr"),
     document: INVITE_PERSON,
@@ -31,12 +40,16 @@ export const operations = {
       input: { name: "Nina", email: "nina@example.com", role: "hr", language: "en", siteId: siteIds.Milan },
     }),
   },
-  inviteAgain: { answers: only("hr"), document: INVITE_AGAIN, arrange: async ({ hr }) => ({ id: await invite(hr) }) },
+  inviteAgain: {
+    answers: only("hr", "siteHr"),
+    document: INVITE_AGAIN,
+    arrange: async ({ hr }) => ({ id: await invite(hr) }),
+  },
   uninvitedCount: { answers: ANY_HR, document: "{ uninvitedCount }" },
   inviteEveryone: { answers: ANY_HR, document: "mutation { inviteEveryone }" },
   importPeople: { answers: ANY_HR, ...importOperation("importPeople", "Name,E-mail\nNina,nina@example.com") },
   savePerson: {
-    answers: only("hr"),
+    answers: only("hr", "siteHr"),
     document: SAVE_PERSON,
     arrange: async ({ hr, employee }) => ({ input: await detailsOf(hr, employee) }),
   },
@@ -46,14 +59,14 @@ export const operations = {
     document: CHANGE_ROLE,
     arrange: ({ employee }) => ({ id: employee.id, role: "hr" }),
   },
-  deactivatePerson: { answers: only("hr"), document: DEACTIVATE, arrange: theEmployee },
+  deactivatePerson: { answers: only("hr", "siteHr"), document: DEACTIVATE, arrange: theEmployee },
   exportPersonalData: {
     answers: only("hr"),
     document: "mutation ($id: Id!) { exportPersonalData(id: $id) }",
     arrange: theEmployee,
   },
   reactivatePerson: {
-    answers: only("hr"),
+    answers: only("hr", "siteHr"),
     document: REACTIVATE,
     async arrange({ hr }) {
       const person = { id: await invite(hr) };
@@ -62,14 +75,14 @@ export const operations = {
     },
   },
   saveTerms: {
-    answers: only("hr"),
+    answers: only("hr", "siteHr"),
     document: SAVE_TERMS,
     arrange: ({ employee, siteIds }) => ({
-      input: { memberId: employee.id, validFrom: "2027-04-01", siteId: siteIds.Turin, pattern: aPattern(8) },
+      input: { memberId: employee.id, validFrom: "2027-04-01", siteId: siteIds.Milan, pattern: aPattern(8) },
     }),
   },
   removeTerms: {
-    answers: only("hr"),
+    answers: only("hr", "siteHr"),
     document: REMOVE_TERMS,
     async arrange({ hr, employee }) {
       await changeTerms(hr, employee, { validFrom: "2027-04-01" });

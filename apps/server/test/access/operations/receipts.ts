@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { anExpense } from "../../builders/expenses.ts";
 import { aReceipt, ATTACH_RECEIPT, PHOTO, RECEIPT_LINK, REMOVE_RECEIPT } from "../../builders/receipts.ts";
-import { only, OWNER_MANAGER_AND_HR } from "../answers.ts";
+import { only, OWNER_MANAGER_AND_HR, withFinance } from "../answers.ts";
 
 async function aDraftWithReceipt({ employee }) {
   const expense = await anExpense(employee);
@@ -12,7 +12,7 @@ async function aDraftWithReceipt({ employee }) {
 const uploadOf = (caller) => caller.upload(PHOTO).catch(() => randomUUID());
 
 export const operations = {
-  receiptLink: { answers: OWNER_MANAGER_AND_HR, document: RECEIPT_LINK, arrange: aDraftWithReceipt },
+  receiptLink: { answers: withFinance(OWNER_MANAGER_AND_HR), document: RECEIPT_LINK, arrange: aDraftWithReceipt },
   attachReceipt: {
     answers: only("owner"),
     document: ATTACH_RECEIPT,

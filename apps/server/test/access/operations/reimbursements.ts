@@ -16,7 +16,7 @@ import {
   START_RUN,
 } from "../../builders/reimbursements.ts";
 import { PAST_DAYS } from "../../builders/trips.ts";
-import { ANY_EMPLOYEE, ANY_HR, only } from "../answers.ts";
+import { ANY_EMPLOYEE, ANY_HR_OR_FINANCE, only, withFinance } from "../answers.ts";
 
 const aRunId = async (company) => ({ id: await anOpenRun(company) });
 const aPaymentId = async (company) => (await paymentsOfRun(company.hr, await anOpenRun(company), "id"))[0];
@@ -29,53 +29,69 @@ async function somethingDue(company) {
 
 export const operations = {
   bankAccount: {
-    answers: only("owner", "hr"),
+    answers: only("owner", "hr", "finance"),
     document: "query ($id: Id!) { bankAccount(memberId: $id) { iban } }",
     arrange: ({ employee }) => ({ id: employee.id }),
   },
   saveBankAccount: {
-    answers: only("owner", "hr"),
+    answers: only("owner", "hr", "finance"),
     document: SAVE_BANK_ACCOUNT,
     arrange: ({ employee }) => ({ input: { memberId: employee.id, holder: employee.name, iban: IBAN } }),
   },
-  paymentSettings: { answers: ANY_HR, document: "{ paymentSettings { holder iban } }", arrange: somethingDue },
-  savePaymentSettings: { answers: ANY_HR, document: SAVE_PAYMENT_SETTINGS, arrange: () => ({ input: PAYER }) },
-  nextPaymentRun: { answers: ANY_HR, document: "{ nextPaymentRun { total } }" },
-  duePayments: { answers: ANY_HR, document: "{ duePayments { items { memberId } } }", arrange: somethingDue },
-  paymentRuns: { answers: ANY_HR, document: "{ paymentRuns { items { id } } }" },
-  paymentRun: { answers: only("hr"), document: "query ($id: Id!) { paymentRun(id: $id) { total } }", arrange: aRunId },
+  paymentSettings: {
+    answers: ANY_HR_OR_FINANCE,
+    document: "{ paymentSettings { holder iban } }",
+    arrange: somethingDue,
+  },
+  savePaymentSettings: {
+    answers: ANY_HR_OR_FINANCE,
+    document: SAVE_PAYMENT_SETTINGS,
+    arrange: () => ({ input: PAYER }),
+  },
+  nextPaymentRun: { answers: ANY_HR_OR_FINANCE, document: "{ nextPaymentRun { total } }" },
+  duePayments: {
+    answers: ANY_HR_OR_FINANCE,
+    document: "{ duePayments { items { memberId } } }",
+    arrange: somethingDue,
+  },
+  paymentRuns: { answers: ANY_HR_OR_FINANCE, document: "{ paymentRuns { items { id } } }" },
+  paymentRun: {
+    answers: only("hr", "finance"),
+    document: "query ($id: Id!) { paymentRun(id: $id) { total } }",
+    arrange: aRunId,
+  },
   paymentsOfRun: {
-    answers: only("hr"),
+    answers: only("hr", "finance"),
     document: "query ($id: Id!) { paymentsOfRun(runId: $id) { items { iban } } }",
     arrange: aRunId,
   },
-  myDebt: { answers: ANY_EMPLOYEE, document: "{ myDebt }" },
-  myPayments: { answers: ANY_EMPLOYEE, document: "{ myPayments { items { memberId } } }" },
+  myDebt: { answers: withFinance(ANY_EMPLOYEE), document: "{ myDebt }" },
+  myPayments: { answers: withFinance(ANY_EMPLOYEE), document: "{ myPayments { items { memberId } } }" },
   payment: {
-    answers: only("owner", "hr"),
+    answers: only("owner", "hr", "finance"),
     document: "query ($id: Id!) { payment(id: $id) { iban } }",
     arrange: aPaymentId,
   },
   paymentLines: {
-    answers: only("owner", "hr"),
+    answers: only("owner", "hr", "finance"),
     document: "query ($id: Id!) { paymentLines(paymentId: $id) { items { amount } } }",
     arrange: aPaymentId,
   },
   // The outsider starts a run of their own company, which is not set up for one.
   startPaymentRun: {
-    answers: { ...only("hr"), outsider: "COMPANY_IBAN_MISSING" },
+    answers: { ...only("hr", "finance"), outsider: "COMPANY_IBAN_MISSING" },
     document: START_RUN,
     arrange: somethingDue,
   },
-  markPaymentRunPaid: { answers: only("hr"), document: MARK_RUN_PAID, arrange: aRunId },
-  cancelPaymentRun: { answers: only("hr"), document: CANCEL_RUN, arrange: aRunId },
+  markPaymentRunPaid: { answers: only("hr", "finance"), document: MARK_RUN_PAID, arrange: aRunId },
+  cancelPaymentRun: { answers: only("hr", "finance"), document: CANCEL_RUN, arrange: aRunId },
   exportPaymentRun: {
-    answers: only("hr"),
+    answers: only("hr", "finance"),
     document: EXPORT_RUN,
     arrange: async (company) => ({ id: await anOpenRun(company), file: "sepa" }),
   },
   recordRepayment: {
-    answers: only("hr"),
+    answers: only("hr", "finance"),
     document: RECORD_REPAYMENT,
     async arrange(company) {
       await aPaidAdvance(company, 100_00, PAST_DAYS);

@@ -1,18 +1,18 @@
 import {
   aQuery,
   aSavedReport,
-  EXPORT_FIGURES,
   DELETE_SAVED_REPORT,
+  EXPORT_FIGURES,
   REPORT_CHOICES,
   REPORT_RECORDS,
   RUN_REPORT,
   SAVE_CUSTOM_REPORT,
 } from "../../builders/reports.ts";
-import { ANY_MANAGER_OR_HR, only } from "../answers.ts";
+import { ANY_MANAGER_OR_HR, only, withFinance } from "../answers.ts";
 
 function aboutTheEmployee(document: string) {
   return {
-    answers: only("manager", "hr"),
+    answers: only("manager", "hr", "siteHr"),
     document,
     arrange: ({ employee }) => ({ query: aQuery({ filters: [{ dimension: "person", id: employee.id }] }) }),
   };
@@ -28,7 +28,7 @@ export const operations = {
     document: "query ($id: Id!) { reportChoice(type: hours, dimension: person, id: $id) { id } }",
     arrange: ({ employee }) => ({ id: employee.id }),
   },
-  savedReports: { answers: ANY_MANAGER_OR_HR, document: "{ savedReports { id } }" },
+  savedReports: { answers: withFinance(ANY_MANAGER_OR_HR), document: "{ savedReports { id } }" },
   saveReport: {
     answers: only("manager"),
     document: SAVE_CUSTOM_REPORT,

@@ -78,14 +78,14 @@ export const operations = {
   },
   reopenWeek: { answers: ANY_EMPLOYEE, document: `mutation { reopenWeek(weekStart: "2027-03-01") }` },
   returnWeek: {
-    answers: only("hr"),
+    answers: only("hr", "siteHr"),
     document: RETURN_WEEK,
     arrange: async (company) => ({ id: await anApprovedWeek(company), reason: "Wrong project." }),
   },
   teamWeeks: { answers: ANY_MANAGER_OR_HR, document: `{ teamWeeks(weekStart: "2027-03-01") { items { memberId } } }` },
   teamWeekCount: { answers: ANY_MANAGER_OR_HR, document: `{ teamWeekCount(weekStart: "2027-03-01") { people } }` },
   remindToSubmit: {
-    answers: only("manager", "hr"),
+    answers: only("manager", "hr", "siteHr"),
     document: REMIND,
     arrange: ({ employee }) => ({ memberId: employee.id }),
   },

@@ -17,7 +17,7 @@ import {
   SAVE_ALLOWANCE_RATE,
   TRIP_CHANGE,
 } from "../../builders/trips.ts";
-import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OWNER_MANAGER_AND_HR } from "../answers.ts";
+import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OWNER_MANAGER_AND_HR, withFinance } from "../answers.ts";
 
 function onApprovedTrip(answers, document: string) {
   return {
@@ -29,11 +29,17 @@ function onApprovedTrip(answers, document: string) {
 
 export const operations = {
   trips: { answers: ANY_EMPLOYEE, document: "{ trips { items { id } } }" },
-  trip: onApprovedTrip(OWNER_MANAGER_AND_HR, "query ($id: Id!) { trip(id: $id) { memberId } }"),
-  tripStatement: onApprovedTrip(OWNER_MANAGER_AND_HR, "query ($id: Id!) { tripStatement(tripId: $id) { spent } }"),
-  tripExpenses: onApprovedTrip(OWNER_MANAGER_AND_HR, "query ($id: Id!) { tripExpenses(tripId: $id) { nextOffset } }"),
-  tripBudgets: { answers: ANY_MANAGER_OR_HR, document: "{ tripBudgets { items { id } } }" },
-  tripBudgetTotals: { answers: ANY_MANAGER_OR_HR, document: "{ tripBudgetTotals { spent } }" },
+  trip: onApprovedTrip(withFinance(OWNER_MANAGER_AND_HR), "query ($id: Id!) { trip(id: $id) { memberId } }"),
+  tripStatement: onApprovedTrip(
+    withFinance(OWNER_MANAGER_AND_HR),
+    "query ($id: Id!) { tripStatement(tripId: $id) { spent } }",
+  ),
+  tripExpenses: onApprovedTrip(
+    withFinance(OWNER_MANAGER_AND_HR),
+    "query ($id: Id!) { tripExpenses(tripId: $id) { nextOffset } }",
+  ),
+  tripBudgets: { answers: withFinance(ANY_MANAGER_OR_HR), document: "{ tripBudgets { items { id } } }" },
+  tripBudgetTotals: { answers: withFinance(ANY_MANAGER_OR_HR), document: "{ tripBudgetTotals { spent } }" },
 
   requestTrip: { answers: ANY_EMPLOYEE, document: REQUEST_TRIP, arrange: () => ({ input: NEW_TRIP }) },
   resubmitTrip: {
@@ -55,16 +61,19 @@ export const operations = {
     document: CANCEL_TRIP,
     arrange: async ({ employee }) => ({ id: await aTripRequest(employee) }),
   },
-  extendTrip: onApprovedTrip(only("manager", "hr"), EXTEND_TRIP),
+  extendTrip: onApprovedTrip(only("manager", "hr", "siteHr"), EXTEND_TRIP),
   closeTrip: onApprovedTrip(OWNER_MANAGER_AND_HR, CLOSE_TRIP),
   reopenTrip: {
-    answers: only("manager", "hr"),
+    answers: only("manager", "hr", "siteHr"),
     document: REOPEN_TRIP,
     arrange: async (company) => ({ id: await aClosedTrip(company) }),
   },
-  markAdvancePaid: onApprovedTrip(only("hr"), MARK_ADVANCE_PAID),
+  markAdvancePaid: onApprovedTrip(only("hr", "finance"), MARK_ADVANCE_PAID),
 
-  allowanceDays: onApprovedTrip(OWNER_MANAGER_AND_HR, "query ($id: Id!) { allowanceDays(tripId: $id) { date } }"),
+  allowanceDays: onApprovedTrip(
+    withFinance(OWNER_MANAGER_AND_HR),
+    "query ($id: Id!) { allowanceDays(tripId: $id) { date } }",
+  ),
   claimAllowances: onApprovedTrip(only("owner"), CLAIM_ALLOWANCES),
   allowanceRates: { answers: ANY_HR, document: "{ allowanceRates { items { id } } }" },
   saveAllowanceRate: {

@@ -117,9 +117,11 @@ test("an export holds all of 2,000 people, and a punch does not wait for it", as
   await inOrganisation(server.runtime, company.id, ({ db }) =>
     sql`
       with hired as (
-        insert into members (email, name, role, language, added_on, hire_date)
-        select n || '@example.com', 'Person ' || n, 'employee', 'en', '2027-03-01', '2020-01-01'
+        insert into members (email, name, role, language, added_on)
+        select n || '@example.com', 'Person ' || n, 'employee', 'en', '2027-03-01'
         from generate_series(1, 1995) as n returning id
+      ), employed as (
+        insert into employments (member_id, hire_date) select id, '2020-01-01' from hired
       )
       insert into terms (member_id, valid_from, site_id, pattern)
       select hired.id, valid_from, site_id, pattern from hired, terms where member_id = ${employee.id}
