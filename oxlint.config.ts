@@ -1,6 +1,6 @@
 import { defineConfig, type OxlintOverride } from "oxlint";
 
-/** A server feature imports only those before it. */
+/** On the server and in the client, a feature imports only those before it. */
 const FEATURES = [
   "accounts",
   "organisation",
@@ -22,15 +22,46 @@ const FEATURES = [
   "dashboard",
 ];
 
-const NOT_FOR_THE_SERVER = ["**/dev/**", "**/test/**", "@hr/client/**"];
+/** The same holds for the client's folders. */
+const CLIENT_LAYERS = [
+  "device",
+  "text",
+  "api",
+  "refusals",
+  "session",
+  "ui",
+  "sync",
+  "forms",
+  "navigation",
+  "imports",
+  "features",
+  "shell",
+];
+
+const NOT_FOR_THE_SERVER = ["**/dev/**", "**/test/**", "@hr/client/**", "@hr/testing/**"];
+const NOT_FOR_THE_CLIENT = [
+  "**/apps/**",
+  "**/test/**",
+  "@hr/server/**",
+  "@hr/testing/**",
+  "node:*",
+  "expo",
+  "expo-*",
+  "@hr/rules/calendar/zones",
+];
 
 function forbidImports(files: string, group: string[]): OxlintOverride {
   return { files: [files], rules: { "no-restricted-imports": ["error", { patterns: [{ group }] }] } };
 }
 
-function featureOrder(feature: string, position: number): OxlintOverride {
-  const later = FEATURES.slice(position + 1).flatMap((name) => [`../${name}/**`, `../../${name}/**`]);
-  return forbidImports(`apps/server/src/features/${feature}/**`, [...NOT_FOR_THE_SERVER, ...later]);
+/** Keeps each of a parent's folders from importing those after it. */
+function inOrder(parent: string, folders: string[], alsoForbidden: string[]): OxlintOverride[] {
+  return folders.map((folder, position) => {
+    const later = folders
+      .slice(position + 1)
+      .flatMap((name) => [1, 2, 3, 4].map((depth) => `${"../".repeat(depth)}${name}/**`));
+    return forbidImports(`${parent}/${folder}/**`, [...alsoForbidden, ...later]);
+  });
 }
 
 export default defineConfig({
@@ -51,7 +82,7 @@ export default defineConfig({
   },
   overrides: [
     forbidImports("apps/server/src/**", NOT_FOR_THE_SERVER),
-    ...FEATURES.map(featureOrder),
+    ...inOrder("apps/server/src/features", FEATURES, NOT_FOR_THE_SERVER),
     forbidImports("packages/rules/src/**", [
       "**/apps/**",
       "**/test/**",
@@ -62,17 +93,12 @@ export default defineConfig({
       "kysely",
       "pg",
     ]),
-    forbidImports("packages/client/src/**", [
-      "**/apps/**",
-      "**/test/**",
-      "node:*",
-      "expo",
-      "expo-*",
-      "@hr/rules/calendar/zones",
-    ]),
+    forbidImports("packages/client/src/**", NOT_FOR_THE_CLIENT),
+    ...inOrder("packages/client/src", CLIENT_LAYERS, NOT_FOR_THE_CLIENT),
+    ...inOrder("packages/client/src/features", FEATURES, [...NOT_FOR_THE_CLIENT, "**/shell/**"]),
     {
       // This code runs on Hermes, and neither Node nor Chromium would show what that lacks.
-      files: ["packages/*/src/**", "apps/phone/src/**"],
+      files: ["packages/{rules,client}/src/**", "apps/phone/src/**"],
       rules: {
         "no-restricted-globals": [
           "error",
@@ -125,7 +151,7 @@ export default defineConfig({
       },
     },
     {
-      files: ["**/*.test.*", "**/test/**", "e2e/**", "drills/**"],
+      files: ["**/*.test.*", "**/test/**", "packages/testing/**", "e2e/**", "drills/**"],
       rules: {
         "no-restricted-globals": "off",
         "no-restricted-imports": "off",

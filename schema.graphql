@@ -305,7 +305,8 @@ input AttendanceSettingsInput {
 
 type AttendanceTotals implements AttendanceMinutes {
   creditedMinutes: Int!
-  daysToMend: Int!
+  daysToCorrect: Int!
+  daysToMend: Int! @deprecated(reason: "Use daysToCorrect.")
 
   """Expected by the work pattern, less leave."""
   dueMinutes: Int!
@@ -413,7 +414,7 @@ type BookedShutdown {
   """For how many people leave was booked."""
   booked: Int!
 
-  """Who was passed over, because they have too little left."""
+  """Who was skipped, because they have too little left."""
   short: [String!]!
 }
 
@@ -445,7 +446,8 @@ enum Client {
 }
 
 type Clock {
-  datesToMend: [Date!]!
+  datesToCorrect: [Date!]!
+  datesToMend: [Date!]! @deprecated(reason: "Use datesToCorrect.")
   days: [ClockDay!]!
   punches: [Punch!]!
   rules: AttendanceRules!
@@ -718,7 +720,7 @@ type ExpenseAmendment {
   amendedByName: String!
 
   """
-  A raise of a paid expense counts only once approved. Null for what took effect at once.
+  An increase of a paid expense counts only once approved. Null for what took effect at once.
   """
   approval: ApprovalRoundStatus
   at: Instant!
@@ -3122,7 +3124,7 @@ type TrackerPreview {
   keptMinutes: Int!
   lines: [ImportedLine!]!
 
-  """What stands in the way: each a code and its values, as JSON."""
+  """What blocks it: each a code and its values, as JSON."""
   problems: [String!]!
   pull: TrackerPull!
 

@@ -1,9 +1,8 @@
-import { expect } from "vitest";
-import { apiUser } from "../apps/server/test/api-user.ts";
-import { SEND_CODE, WITH_CODE } from "../apps/server/test/builders/accounts.ts";
-import { DECIDE, stepOf } from "../apps/server/test/builders/approvals.ts";
-import { anExpense, readExpense, submitExpense } from "../apps/server/test/builders/expenses.ts";
-import { absenceCategoryId, leaveOf, REQUEST_LEAVE } from "../apps/server/test/builders/leave.ts";
+import { SEND_CODE, WITH_CODE } from "@hr/testing/accounts";
+import { apiUser } from "@hr/testing/api-user";
+import { DECIDE, stepOf } from "@hr/testing/approvals";
+import { anExpense, readExpense, submitExpense } from "@hr/testing/expenses";
+import { absenceCategoryId, leaveOf, REQUEST_LEAVE } from "@hr/testing/leave";
 import {
   anOpenRun,
   approvedExpenses,
@@ -12,7 +11,8 @@ import {
   NEW_RUN,
   setUpPayments,
   START_RUN,
-} from "../apps/server/test/builders/reimbursements.ts";
+} from "@hr/testing/reimbursements";
+import { expect } from "vitest";
 import { testWithTwoServers as test } from "./rig/fixtures.ts";
 
 const inRotation = (choices, index: number) => choices[index % choices.length];

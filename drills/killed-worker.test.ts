@@ -1,6 +1,6 @@
+import { aReportOfThree, EXPORT_REPORT } from "@hr/testing/expense-export";
+import { readPdf } from "@hr/testing/pdf-files";
 import { expect } from "vitest";
-import { aReportOfThree, EXPORT_REPORT } from "../apps/server/test/builders/expense-export.ts";
-import { readPdf } from "../apps/server/test/pdf-files.ts";
 import { awaitExport } from "./rig/exports.ts";
 import { test } from "./rig/fixtures.ts";
 

@@ -1,8 +1,8 @@
+import { followChanges } from "@hr/client/api/follow-changes.ts";
+import { apiUser } from "@hr/testing/api-user";
+import { approve, aWorkflow, waitingFor } from "@hr/testing/approvals";
+import { anExpense, submitExpense } from "@hr/testing/expenses";
 import { expect, onTestFinished } from "vitest";
-import { apiUser } from "../apps/server/test/api-user.ts";
-import { approve, aWorkflow, waitingFor } from "../apps/server/test/builders/approvals.ts";
-import { anExpense, submitExpense } from "../apps/server/test/builders/expenses.ts";
-import { followChanges } from "../packages/client/src/api/follow-changes.ts";
 import { testWithTwoServers as test } from "./rig/fixtures.ts";
 import { startProxy } from "./rig/loopback-proxy.ts";
 

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { rename, symlink, writeFile } from "node:fs/promises";
+import { SEND_CODE, WITH_CODE } from "@hr/testing/accounts";
+import { refusalOf } from "@hr/testing/api-user";
+import { waitingFor } from "@hr/testing/approvals";
+import { aReportOfThree, EXPORT_REPORT } from "@hr/testing/expense-export";
+import { anExpense, submitExpense } from "@hr/testing/expenses";
 import { expect } from "vitest";
-import { refusalOf } from "../apps/server/test/api-user.ts";
-import { SEND_CODE, WITH_CODE } from "../apps/server/test/builders/accounts.ts";
-import { waitingFor } from "../apps/server/test/builders/approvals.ts";
-import { aReportOfThree, EXPORT_REPORT } from "../apps/server/test/builders/expense-export.ts";
-import { anExpense, submitExpense } from "../apps/server/test/builders/expenses.ts";
 import { expectAllStored } from "./rig/compare.ts";
 import { awaitExport } from "./rig/exports.ts";
 import { testWithOneServer as test } from "./rig/fixtures.ts";

@@ -1,10 +1,10 @@
 import { once } from "node:events";
 import { globSync } from "node:fs";
 import { request } from "node:http";
+import { refusalOf } from "@hr/testing/api-user";
+import { daysAgo } from "@hr/testing/attendance";
+import { anExpense } from "@hr/testing/expenses";
 import { expect } from "vitest";
-import { refusalOf } from "../apps/server/test/api-user.ts";
-import { daysAgo } from "../apps/server/test/builders/attendance.ts";
-import { anExpense } from "../apps/server/test/builders/expenses.ts";
 import { expectAllStored } from "./rig/compare.ts";
 import { testWithOneServer } from "./rig/fixtures.ts";
 import { aSimulatedPhone } from "./rig/simulated-phone.ts";

@@ -1,5 +1,5 @@
+import { daysAgo } from "@hr/testing/attendance";
 import { expect } from "vitest";
-import { daysAgo } from "../apps/server/test/builders/attendance.ts";
 import { expectAllStored } from "./rig/compare.ts";
 import { test } from "./rig/fixtures.ts";
 import { aSimulatedPhone } from "./rig/simulated-phone.ts";

@@ -1,7 +1,7 @@
+import { anExpense, readExpense } from "@hr/testing/expenses";
+import { PHOTO } from "@hr/testing/receipts";
 import { chromium } from "@playwright/test";
 import { expect } from "vitest";
-import { anExpense, readExpense } from "../apps/server/test/builders/expenses.ts";
-import { PHOTO } from "../apps/server/test/builders/receipts.ts";
 import { press, shown } from "../e2e/web-app.ts";
 import { findChromium } from "../scripts/find-chromium.ts";
 import { testWithOneServer } from "./rig/fixtures.ts";

@@ -1,9 +1,9 @@
+import { DEMO_PASSWORD, DEMO_SIGN_INS } from "@hr/server/dev/demo/cast.ts";
+import { seedDemoOnce } from "@hr/server/dev/demo/seed.ts";
+import { serveWebApp } from "@hr/server/src/web-app.ts";
+import { startTestServer } from "@hr/server/test/test-server.ts";
 import { expect, test } from "@playwright/test";
 import axe from "axe-core";
-import { DEMO_PASSWORD, DEMO_SIGN_INS } from "../apps/server/dev/demo/cast.ts";
-import { seedDemoOnce } from "../apps/server/dev/demo/seed.ts";
-import { serveWebApp } from "../apps/server/src/web-app.ts";
-import { startTestServer } from "../apps/server/test/test-server.ts";
 import { screenAddresses } from "./screen-addresses.ts";
 import { press, shown } from "./web-app.ts";
 

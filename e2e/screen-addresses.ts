@@ -1,6 +1,6 @@
 import { globSync, readFileSync } from "node:fs";
+import { DEMO_SIGN_INS } from "@hr/server/dev/demo/cast.ts";
 import { sql } from "kysely";
-import { DEMO_SIGN_INS } from "../apps/server/dev/demo/cast.ts";
 
 const SCREEN_LISTS = "packages/client/src/**/screens.ts";
 

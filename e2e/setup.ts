@@ -1,4 +1,4 @@
-import { launchServer } from "../apps/server/test/launch-server.ts";
+import { launchServer } from "@hr/testing/launch-server";
 import buildWebApp from "./build-web-app.ts";
 
 export default function setup() {

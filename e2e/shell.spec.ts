@@ -22,7 +22,7 @@ test("the back arrow has the app's own label, and leads back", async ({ page }) 
   await expect(page).toHaveURL(/\/profile$/);
 });
 
-test("a screen opened by its address marks its section, within sight", async ({ page }) => {
+test("a screen opened by its address marks its section, in view", async ({ page }) => {
   const { hr } = await server.aCompany();
 
   await signIn(page, hr, "/settings/projects");

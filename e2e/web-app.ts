@@ -1,5 +1,5 @@
+import { remoteServer } from "@hr/testing/remote-server";
 import { expect } from "@playwright/test";
-import { remoteServer } from "../apps/server/test/remote-server.ts";
 
 export const server = remoteServer();
 
@@ -20,7 +20,7 @@ export function press(page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true }).click();
 }
 
-/** Text that is in sight. Screens beneath the current one stay in the page, hidden. */
+/** Text that is in view. Screens beneath the current one stay in the page, hidden. */
 export function shown(page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }

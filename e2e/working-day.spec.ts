@@ -1,8 +1,8 @@
 // One organisation, from empty to its payroll file, through the screens alone. Each test continues the one before it.
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
+import { PHOTO } from "@hr/testing/receipts";
 import { expect, test } from "@playwright/test";
-import { PHOTO } from "../apps/server/test/builders/receipts.ts";
 import { choose, press, server, shown, signIn } from "./web-app.ts";
 
 const DOMAIN = `${randomUUID()}.example`;

@@ -1,10 +1,10 @@
 // Writes the files that follow from the migrations and the GraphQL fields. With --check, fails if any was out of date.
 import { execFileSync } from "node:child_process";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { createThrowawayDatabase } from "@hr/server/dev/local-database.ts";
+import { schema } from "@hr/server/src/schema.ts";
+import { exitWithReason } from "@hr/server/src/startup-error.ts";
 import { printSchema } from "graphql";
-import { createThrowawayDatabase } from "../apps/server/dev/local-database.ts";
-import { schema } from "../apps/server/src/schema.ts";
-import { exitWithReason } from "../apps/server/src/startup-error.ts";
 
 const TABLES = "apps/server/src/database/tables.generated.ts";
 const SCHEMA = "schema.graphql";

@@ -1,11 +1,11 @@
 // Remakes the README's pictures from the built web app, with the demo company in a throwaway database.
 import type { Role } from "@hr/rules/accounts/roles";
+import { DEMO_PASSWORD, DEMO_SIGN_INS } from "@hr/server/dev/demo/cast.ts";
+import { seedDemoOnce } from "@hr/server/dev/demo/seed.ts";
+import { exitWithReason } from "@hr/server/src/startup-error.ts";
+import { serveWebApp } from "@hr/server/src/web-app.ts";
+import { startTestServer } from "@hr/server/test/test-server.ts";
 import { chromium, type Page, type ViewportSize } from "@playwright/test";
-import { DEMO_PASSWORD, DEMO_SIGN_INS } from "../apps/server/dev/demo/cast.ts";
-import { seedDemoOnce } from "../apps/server/dev/demo/seed.ts";
-import { exitWithReason } from "../apps/server/src/startup-error.ts";
-import { serveWebApp } from "../apps/server/src/web-app.ts";
-import { startTestServer } from "../apps/server/test/test-server.ts";
 import { findChromium } from "./find-chromium.ts";
 
 interface Screenshot {

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { createThrowawayDatabase } from "../../apps/server/dev/local-database.ts";
-import { standIns } from "../../apps/server/dev/stand-ins.ts";
-import { onBehalfOf } from "../../apps/server/src/context/context.ts";
-import { createServer } from "../../apps/server/src/create-server.ts";
-import { openDatabase } from "../../apps/server/src/database/database.ts";
-import { invitePerson } from "../../apps/server/src/features/people/invite-person.ts";
-import { createLog } from "../../apps/server/src/log.ts";
-import { createCompany, signInOnPhone } from "../../apps/server/test/create-company.ts";
+import { createThrowawayDatabase } from "@hr/server/dev/local-database.ts";
+import { standIns } from "@hr/server/dev/stand-ins.ts";
+import { onBehalfOf } from "@hr/server/src/context/context.ts";
+import { createServer } from "@hr/server/src/create-server.ts";
+import { openDatabase } from "@hr/server/src/database/database.ts";
+import { invitePerson } from "@hr/server/src/features/people/invite-person.ts";
+import { createLog } from "@hr/server/src/log.ts";
+import { createCompany, signInOnPhone } from "@hr/server/test/create-company.ts";
 import { SECRET } from "./installation.ts";
 
 /** A throwaway database, and the drill's own way into it: for arranging people and for reading what is stored. */

@@ -1,5 +1,5 @@
+import { withApiUsers } from "@hr/testing/api-user";
 import { test as base } from "vitest";
-import { withApiUsers } from "../../apps/server/test/api-user.ts";
 import { startDatabase } from "./database.ts";
 import { startInstallation } from "./installation.ts";
 

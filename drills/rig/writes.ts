@@ -1,10 +1,10 @@
 // What a person does in the app, as the commands that its screens queue.
 import { randomUUID } from "node:crypto";
-import { PHOTO } from "../../apps/server/test/builders/receipts.ts";
-import { punchCommand } from "../../packages/client/src/features/attendance/commands.ts";
-import { saveExpenseCommand } from "../../packages/client/src/features/expenses/commands.ts";
-import { attachReceiptCommand } from "../../packages/client/src/features/receipts/commands.ts";
-import { entryCommand } from "../../packages/client/src/features/timesheets/commands.ts";
+import { punchCommand } from "@hr/client/features/attendance/commands.ts";
+import { saveExpenseCommand } from "@hr/client/features/expenses/commands.ts";
+import { attachReceiptCommand } from "@hr/client/features/receipts/commands.ts";
+import { entryCommand } from "@hr/client/features/timesheets/commands.ts";
+import { PHOTO } from "@hr/testing/receipts";
 
 const NO_LINKS = { category: null, project: null, customer: null, trip: null };
 const NO_PRICE = { tableRate: null, perKm: null, amountBase: null };

@@ -1,5 +1,5 @@
+import { invite } from "@hr/testing/people";
 import { expect, test } from "@playwright/test";
-import { invite } from "../../apps/server/test/builders/people.ts";
 import { press, server, shown, signIn } from "../web-app.ts";
 
 async function deleteAccount(page, person) {

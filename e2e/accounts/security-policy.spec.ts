@@ -1,5 +1,5 @@
+import { PHOTO } from "@hr/testing/receipts";
 import { expect, test } from "@playwright/test";
-import { PHOTO } from "../../apps/server/test/builders/receipts.ts";
 import { press, server, signIn } from "../web-app.ts";
 
 test("a script that gets into the page does not run", async ({ page }) => {

@@ -1,7 +1,7 @@
+import { roundsOf, waitingFor } from "@hr/testing/approvals";
+import { anExpense, submitExpense } from "@hr/testing/expenses";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { expect, test } from "@playwright/test";
-import { roundsOf, waitingFor } from "../../apps/server/test/builders/approvals.ts";
-import { anExpense, submitExpense } from "../../apps/server/test/builders/expenses.ts";
-import { aSubmittedWeek } from "../../apps/server/test/builders/timesheets.ts";
 import { choose, press, server, shown, signIn } from "../web-app.ts";
 
 const MONDAY = "2026-03-02";

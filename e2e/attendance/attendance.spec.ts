@@ -1,5 +1,5 @@
+import { aCorrection, dayOf, daysAgo } from "@hr/testing/attendance";
 import { expect, test } from "@playwright/test";
-import { aCorrection, dayOf, daysAgo } from "../../apps/server/test/builders/attendance.ts";
 import { choose, press, server, shown, signIn } from "../web-app.ts";
 
 test("HR raises a correction from someone's day", async ({ page }) => {

@@ -1,6 +1,6 @@
+import { chooseWidgets } from "@hr/testing/dashboard";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { expect, test } from "@playwright/test";
-import { chooseWidgets } from "../../apps/server/test/builders/dashboard.ts";
-import { aSubmittedWeek } from "../../apps/server/test/builders/timesheets.ts";
 import { press, server, shown, signIn } from "../web-app.ts";
 
 test("a small phone clocks in without scrolling, with the clock's widget last", async ({ page }) => {

@@ -1,7 +1,7 @@
+import { anExpense } from "@hr/testing/expenses";
+import { aCustomer, aProject } from "@hr/testing/organisation";
+import { anApprovedTrip, PAST_DAYS } from "@hr/testing/trips";
 import { expect, test } from "@playwright/test";
-import { anExpense } from "../../apps/server/test/builders/expenses.ts";
-import { aCustomer, aProject } from "../../apps/server/test/builders/organisation.ts";
-import { anApprovedTrip, PAST_DAYS } from "../../apps/server/test/builders/trips.ts";
 import { press, server, shown, signIn } from "../web-app.ts";
 
 test("an expense dated inside a trip is offered the trip, its project and its customer", async ({ page }) => {

@@ -1,6 +1,6 @@
+import { anExpense, submitExpense } from "@hr/testing/expenses";
+import { aReceipt, PHOTO } from "@hr/testing/receipts";
 import { expect, test } from "@playwright/test";
-import { anExpense, submitExpense } from "../../apps/server/test/builders/expenses.ts";
-import { aReceipt, PHOTO } from "../../apps/server/test/builders/receipts.ts";
 import { press, server, shown, signIn } from "../web-app.ts";
 
 test("picked expenses are submitted as one report", async ({ page }) => {
@@ -19,7 +19,7 @@ test("picked expenses are submitted as one report", async ({ page }) => {
   await expect(shown(page, "€99.70").first()).toBeVisible();
 });
 
-test("HR amends an expense and its receipt from the request, and the originals stay in sight", async ({ page }) => {
+test("HR amends an expense and its receipt from the request, and the originals stay in view", async ({ page }) => {
   const { hr, employee } = await server.aCompany();
   const expense = await anExpense(employee, { merchant: "Trattoria", amount: 81_40 });
   await aReceipt(employee, expense);

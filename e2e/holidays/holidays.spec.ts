@@ -1,5 +1,5 @@
+import { aPatronDay } from "@hr/testing/holidays";
 import { expect, test } from "@playwright/test";
-import { aPatronDay } from "../../apps/server/test/builders/holidays.ts";
 import { press, server, shown, signIn } from "../web-app.ts";
 
 test("HR adds a site's patron saint day", async ({ page }) => {

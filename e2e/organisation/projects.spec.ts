@@ -1,5 +1,5 @@
+import { aProject } from "@hr/testing/organisation";
 import { expect, test } from "@playwright/test";
-import { aProject } from "../../apps/server/test/builders/organisation.ts";
 import { press, server, shown, signIn } from "../web-app.ts";
 
 test("the list shows a project's new name after saving", async ({ page }) => {

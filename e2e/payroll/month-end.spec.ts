@@ -1,7 +1,7 @@
+import { aCorrection } from "@hr/testing/attendance";
+import { closeMonth } from "@hr/testing/payroll";
+import { invite } from "@hr/testing/people";
 import { expect, test } from "@playwright/test";
-import { aCorrection } from "../../apps/server/test/builders/attendance.ts";
-import { closeMonth } from "../../apps/server/test/builders/payroll.ts";
-import { invite } from "../../apps/server/test/builders/people.ts";
 import { press, server, shown, signIn } from "../web-app.ts";
 
 test("HR approves a late correction from the board, and closes it into the next version", async ({ page }) => {

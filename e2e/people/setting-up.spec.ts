@@ -1,5 +1,5 @@
+import { italianCsv, staffRows } from "@hr/testing/staff-list";
 import { expect, test } from "@playwright/test";
-import { italianCsv, staffRows } from "../../apps/server/test/builders/staff-list.ts";
 import { choose, press, server, shown, signIn } from "../web-app.ts";
 
 async function chooseFile(page, text: string) {

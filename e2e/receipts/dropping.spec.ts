@@ -1,5 +1,5 @@
+import { LUNCH_PHOTO, PHOTO } from "@hr/testing/receipts";
 import { expect, test } from "@playwright/test";
-import { LUNCH_PHOTO, PHOTO } from "../../apps/server/test/builders/receipts.ts";
 import { server, shown, signIn } from "../web-app.ts";
 
 /** A file's content is its bytes, or how many zeros it holds. */

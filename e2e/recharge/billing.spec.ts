@@ -1,5 +1,5 @@
+import { rechargedToGlobex, TAXI } from "@hr/testing/recharge";
 import { expect, test } from "@playwright/test";
-import { rechargedToGlobex, TAXI } from "../../apps/server/test/builders/recharge.ts";
 import { press, server, shown, signIn } from "../web-app.ts";
 
 test("HR bills one period under an invoice, and the rest stays to bill", async ({ page }) => {

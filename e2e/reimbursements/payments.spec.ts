@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
+import { anOpenRun, approvedExpenses, IBAN, savePayer } from "@hr/testing/reimbursements";
 import { expect, test } from "@playwright/test";
-import { anOpenRun, approvedExpenses, IBAN, savePayer } from "../../apps/server/test/builders/reimbursements.ts";
 import { press, server, shown, signIn } from "../web-app.ts";
 
 test("HR adds a missing IBAN, starts a run and downloads the bank's file", async ({ page }) => {

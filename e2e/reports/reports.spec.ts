@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
+import { someRecentHours } from "@hr/testing/reports";
 import { expect, test } from "@playwright/test";
 import { readSheet } from "read-excel-file/node";
-import { someRecentHours } from "../../apps/server/test/builders/reports.ts";
 import { choose, press, server, shown, signIn } from "../web-app.ts";
 
 test.beforeEach(async ({ page }) => {

@@ -1,6 +1,6 @@
+import { aProject } from "@hr/testing/organisation";
+import { anApprovedWeek, aTimeEntry, timesheetOf } from "@hr/testing/timesheets";
 import { expect, test } from "@playwright/test";
-import { aProject } from "../../apps/server/test/builders/organisation.ts";
-import { anApprovedWeek, aTimeEntry, timesheetOf } from "../../apps/server/test/builders/timesheets.ts";
 import { choose, press, server, shown, signIn } from "../web-app.ts";
 
 const MONDAY = "2026-10-12";

@@ -1,13 +1,7 @@
+import { anExpense } from "@hr/testing/expenses";
+import { aCustomer, aProject } from "@hr/testing/organisation";
+import { aClosedTrip, anApprovedTrip, aPrepaidHotel, aTripRequest, PAST_DAYS } from "@hr/testing/trips";
 import { expect, test } from "@playwright/test";
-import { anExpense } from "../../apps/server/test/builders/expenses.ts";
-import { aCustomer, aProject } from "../../apps/server/test/builders/organisation.ts";
-import {
-  aClosedTrip,
-  anApprovedTrip,
-  aPrepaidHotel,
-  aTripRequest,
-  PAST_DAYS,
-} from "../../apps/server/test/builders/trips.ts";
 import { choose, press, server, shown, signIn } from "../web-app.ts";
 
 test("a trip that is requested for a project takes its customer", async ({ page }) => {
@@ -68,7 +62,7 @@ test("HR sets daily allowances for home and abroad", async ({ page }) => {
   await signIn(page, hr, "/settings/daily-allowances");
 
   await press(page, "Add rates");
-  await page.getByLabel("At home (EUR)").fill("46.48");
+  await page.getByLabel("Domestic (EUR)").fill("46.48");
   await page.getByLabel("Abroad (EUR)").fill("77.47");
   await press(page, "Save");
 

@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import "intl-pluralrules";
 import { AppAtChosenServer } from "@hr/client/app-at-chosen-server.tsx";
-import { removeStrayFiles } from "@hr/client/sync/remove-stray-files.ts";
+import { removeOrphanedFiles } from "@hr/client/sync/remove-orphaned-files.ts";
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -21,4 +21,4 @@ function PhoneApp(): ReactNode {
 void preventAutoHideAsync();
 startBackgroundTask();
 registerRootComponent(PhoneApp);
-void removeStrayFiles(phone);
+void removeOrphanedFiles(phone);

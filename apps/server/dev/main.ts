@@ -10,7 +10,7 @@ import { diskFileStore } from "../src/files/file-store.ts";
 import { exitWithReason } from "../src/startup-error.ts";
 import { DEMO_PASSWORD, DEMO_SIGN_INS } from "./demo/cast.ts";
 import { seedDemoOnce } from "./demo/seed.ts";
-import { createFrontDoor } from "./front-door.ts";
+import { createDevProxy } from "./dev-proxy.ts";
 import { createDatabaseIfMissing, databaseUrl } from "./local-database.ts";
 import { mailAsText, serveMailPage } from "./mail-page.ts";
 import { memoryMailer } from "./memory-mailer.ts";
@@ -45,7 +45,7 @@ async function main(): Promise<void> {
   await server.startJobs();
   // Open to the local network, so that a real phone can reach it.
   await server.app.listen({ host: "0.0.0.0", port: API_PORT });
-  await once(createFrontDoor({ apiPort: API_PORT, metroPort: WEB_METRO_PORT }).listen(WEB_PORT), "listening");
+  await once(createDevProxy({ apiPort: API_PORT, metroPort: WEB_METRO_PORT }).listen(WEB_PORT), "listening");
 
   startMetro("web", ["--port", String(WEB_METRO_PORT)]);
   startMetro("phone", ["--go", "--port", String(PHONE_METRO_PORT)], {

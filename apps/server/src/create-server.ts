@@ -5,10 +5,10 @@ import { sessionTokens } from "./context/session-token.ts";
 import { checkRowSecurity } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
 import { expiryJob } from "./expiry/expiry-job.ts";
-import { addDefaultWorkflows } from "./features/approvals/default-workflows.ts";
-import { followRightsChange } from "./features/approvals/follow-rights-change.ts";
-import { handOnApprovals } from "./features/approvals/hand-on-approvals.ts";
 import { approvalsJobs } from "./features/approvals/jobs.ts";
+import { followRightsChange } from "./features/approvals/routing/follow-rights-change.ts";
+import { transferApprovals } from "./features/approvals/routing/transfer-approvals.ts";
+import { addDefaultWorkflows } from "./features/approvals/workflows/default-workflows.ts";
 import { keepRulesOfPastDays } from "./features/attendance/former-rules.ts";
 import { settleAttendanceRequest } from "./features/attendance/settle-request.ts";
 import { addDefaultExpenseCategories } from "./features/expenses/default-categories.ts";
@@ -17,8 +17,8 @@ import { expensesJobs } from "./features/expenses/jobs.ts";
 import { fetchRatesJob } from "./features/expenses/rates/fetch-rates.ts";
 import { settleReport } from "./features/expenses/settle-report.ts";
 import { addCountryHolidays } from "./features/holidays/country-holidays.ts";
-import { addDefaultAbsenceCategories } from "./features/leave/default-categories.ts";
-import { feedRoutes } from "./features/leave/feed-routes.ts";
+import { feedRoutes } from "./features/leave/calendar/feed-routes.ts";
+import { addDefaultAbsenceCategories } from "./features/leave/categories/default-categories.ts";
 import { recountLeave } from "./features/leave/recount-leave.ts";
 import { settleLeave } from "./features/leave/settle-leave.ts";
 import { pushJobs } from "./features/notifications/push/jobs.ts";
@@ -58,7 +58,7 @@ const effects: Effects = {
   beforeOrganisationChanges: keepRulesOfPastDays,
   siteSaved: addCountryHolidays,
   calendarChanged: recountLeave,
-  approverLeft: handOnApprovals,
+  approverLeft: transferApprovals,
   rightsChanged: followRightsChange,
   loadWorkCalendars,
   receiptRead: fillFromReceipt,

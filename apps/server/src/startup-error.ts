@@ -1,4 +1,4 @@
-/** A fault that the operator can mend. Its message is one plain sentence, shown without a stack. */
+/** A fault that the operator can fix. Its message is one plain sentence, shown without a stack. */
 export class StartupError extends Error {}
 
 export function exitWithReason(error: unknown): never {

@@ -1,6 +1,6 @@
+import { apiUser, withApiUsers } from "@hr/testing/api-user";
 import { sql } from "kysely";
 import { test as base } from "vitest";
-import { apiUser, withApiUsers } from "./api-user.ts";
 import { addMember, createCompany } from "./create-company.ts";
 import { startTestServer } from "./test-server.ts";
 

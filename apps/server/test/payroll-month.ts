@@ -1,8 +1,8 @@
+import { somePunches } from "@hr/testing/attendance";
+import { EXPORT_ATTENDANCE } from "@hr/testing/payroll";
+import { aPattern, changePerson, changeTerms } from "@hr/testing/people";
 // What the server's payroll tests share. Their company is founded on 1 March 2027, and March is the month they pay.
 import Papa from "papaparse";
-import { somePunches } from "./builders/attendance.ts";
-import { EXPORT_ATTENDANCE } from "./builders/payroll.ts";
-import { aPattern, changePerson, changeTerms } from "./builders/people.ts";
 import { downloadExport } from "./download-export.ts";
 
 export const MARCH = "2027-03";

@@ -1,6 +1,6 @@
 import "./configure-zod.ts";
 import { App } from "@hr/client/app.tsx";
-import { removeStrayFiles } from "@hr/client/sync/remove-stray-files.ts";
+import { removeOrphanedFiles } from "@hr/client/sync/remove-orphaned-files.ts";
 import { registerRootComponent } from "expo";
 import { enableScreens } from "react-native-screens";
 import { browser } from "./device/browser.ts";
@@ -11,6 +11,6 @@ const WORKER_DELAY_MS = 3000;
 enableScreens();
 registerRootComponent(() => <App device={browser} />);
 
-void removeStrayFiles(browser);
+void removeOrphanedFiles(browser);
 // The worker downloads every screen, so the first one gets a head start. A page that did not come by HTTPS has none.
 setTimeout(() => void navigator.serviceWorker?.register("/service-worker.js"), WORKER_DELAY_MS);

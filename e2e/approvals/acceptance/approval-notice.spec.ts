@@ -1,5 +1,5 @@
+import { aTimeEntry } from "@hr/testing/timesheets";
 import { expect, test } from "@playwright/test";
-import { aTimeEntry } from "../../../apps/server/test/builders/timesheets.ts";
 import { press, server, shown, signIn } from "../../web-app.ts";
 
 test("a submitted week reaches the open inbox and e-mail, and is locked after approval", async ({ page, browser }) => {

@@ -1,5 +1,5 @@
+import { aMileageRate } from "@hr/testing/expenses";
 import { expect, test } from "@playwright/test";
-import { aMileageRate } from "../../../apps/server/test/builders/expenses.ts";
 import { choose, press, server, shown, signIn } from "../../web-app.ts";
 
 async function chooseDollars(page) {

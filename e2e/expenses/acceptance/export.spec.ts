@@ -1,8 +1,8 @@
 import { readFile } from "node:fs/promises";
+import { aReportOfThree } from "@hr/testing/expense-export";
+import { readPdf } from "@hr/testing/pdf-files";
 import { expect, test } from "@playwright/test";
 import { readSheet } from "read-excel-file/node";
-import { aReportOfThree } from "../../../apps/server/test/builders/expense-export.ts";
-import { readPdf } from "../../../apps/server/test/pdf-files.ts";
 import { press, server, shown, signIn } from "../../web-app.ts";
 
 async function download(page, button: string) {

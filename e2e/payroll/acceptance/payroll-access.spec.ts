@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
+import { approve } from "@hr/testing/approvals";
+import { aCorrection } from "@hr/testing/attendance";
 import { expect, test } from "@playwright/test";
-import { approve } from "../../../apps/server/test/builders/approvals.ts";
-import { aCorrection } from "../../../apps/server/test/builders/attendance.ts";
 import { press, server, shown, signIn } from "../../web-app.ts";
 
 test.use({ timezoneId: "America/Sao_Paulo" });

@@ -1,5 +1,5 @@
+import { PREPAID_HOTEL, rechargedToGlobex, TAXI } from "@hr/testing/recharge";
 import { expect, test } from "@playwright/test";
-import { PREPAID_HOTEL, rechargedToGlobex, TAXI } from "../../../apps/server/test/builders/recharge.ts";
 import { press, server, shown, signIn } from "../../web-app.ts";
 
 test("of two rechargeable expenses, only the one that is not prepaid is recharged", async ({ page }) => {

@@ -11,8 +11,8 @@ import { slots } from "./shell/slots.ts";
 import { useLifecycle } from "./shell/use-lifecycle.ts";
 import { SlotsContext } from "./slots.ts";
 import { chooseLocale, LocaleContext } from "./text/locale.ts";
-import { ConfirmProvider } from "./ui/confirm.tsx";
-import { Toasts } from "./ui/toasts.tsx";
+import { ConfirmProvider } from "./ui/overlays/confirm.tsx";
+import { Toasts } from "./ui/overlays/toasts.tsx";
 
 export function App({ device }: { device: Device }): ReactNode {
   const [session] = useState(() => createSession(device));

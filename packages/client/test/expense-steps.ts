@@ -1,4 +1,4 @@
-import { PHOTO } from "../../../apps/server/test/builders/receipts.ts";
+import { PHOTO } from "@hr/testing/receipts";
 import { fill, press } from "./phone-app.tsx";
 
 /** Saves a draft, starting from the list of expenses. */

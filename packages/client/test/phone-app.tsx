@@ -1,6 +1,6 @@
+import { remoteServer } from "@hr/testing/remote-server";
 import { fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { remoteServer } from "../../../apps/server/test/remote-server.ts";
 import { createApi } from "../src/api/create-api.ts";
 import { App } from "../src/app.tsx";
 import { LOAD_VIEWER } from "../src/session/create-session.ts";

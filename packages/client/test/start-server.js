@@ -1,4 +1,4 @@
-import { launchServer } from "../../../apps/server/test/launch-server.ts";
+import { launchServer } from "@hr/testing/launch-server";
 
 export default async function startServer() {
   // Not the company's zone, so that a date that passes through the phone's shows.

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { memoryStore } from "@hr/testing/memory-store";
 import { TextInput } from "react-native";
 import { namedLocks } from "../src/named-locks.ts";
 import { memoryNotifications } from "./memory-notifications.ts";
-import { memoryStore } from "./memory-store.ts";
 
 function MomentInput({ label, value, onChange }) {
   return <TextInput aria-label={label} value={value} onChangeText={onChange} />;

@@ -1,5 +1,5 @@
 import type { KeptFile, Photos } from "@hr/client/device/device.ts";
-import { PHOTO_LONG_EDGE } from "@hr/rules/receipts/photo-size";
+import { PHOTO_LONG_EDGE } from "@hr/rules/receipts/limits";
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {

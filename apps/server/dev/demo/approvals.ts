@@ -1,8 +1,8 @@
 import type { WorkflowStep } from "@hr/rules/approvals/workflow";
 import { addDays } from "@hr/rules/calendar/dates";
-import { setFallbackApprover } from "../../src/features/approvals/fallback-approver.ts";
-import { nameDelegate } from "../../src/features/approvals/name-delegate.ts";
-import { saveWorkflow } from "../../src/features/approvals/save-workflow.ts";
+import { nameDelegate } from "../../src/features/approvals/delegations/name-delegate.ts";
+import { setFallbackApprover } from "../../src/features/approvals/routing/fallback-approver.ts";
+import { saveWorkflow } from "../../src/features/approvals/workflows/save-workflow.ts";
 import { FOUNDER } from "./cast.ts";
 import { act, localTime, personNamed, type Demo } from "./demo.ts";
 

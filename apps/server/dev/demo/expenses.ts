@@ -27,10 +27,10 @@ export async function seedExpenses(demo: Demo): Promise<void> {
   }
   await seedFirstPaymentRun(demo);
   for (const claim of CLAIMS) await seedReport(demo, claim, await seedLines(demo, claim));
-  await seedWaitingRaise(demo, paid);
+  await seedWaitingIncrease(demo, paid);
 }
 
-async function seedWaitingRaise(demo: Demo, paid: ExpenseInput[]): Promise<void> {
+async function seedWaitingIncrease(demo: Demo, paid: ExpenseInput[]): Promise<void> {
   const purchase = paid.find(({ journey }) => !journey);
   if (!purchase?.amount) return;
   const input = { ...purchase, amount: purchase.amount + 4_00 };

@@ -1,9 +1,9 @@
+import { signInByCode } from "@hr/testing/accounts";
+import { refusalOf } from "@hr/testing/api-user";
+import { aPunch } from "@hr/testing/attendance";
+import { invite } from "@hr/testing/people";
 import { sql } from "kysely";
 import { expect } from "vitest";
-import { refusalOf } from "../../test/api-user.ts";
-import { signInByCode } from "../../test/builders/accounts.ts";
-import { aPunch } from "../../test/builders/attendance.ts";
-import { invite } from "../../test/builders/people.ts";
 import { START, test } from "../../test/fixtures.ts";
 import { countUse } from "./rate-limits.ts";
 

@@ -1,9 +1,9 @@
 import { canFor } from "@hr/rules/accounts/access";
 import { PERMISSIONS } from "@hr/rules/accounts/permissions";
 import { termsOn } from "@hr/rules/people/terms";
+import { changePerson, changeTerms } from "@hr/testing/people";
 import { sql } from "kysely";
 import { expect } from "vitest";
-import { changePerson, changeTerms } from "../../test/builders/people.ts";
 import { aMember, test } from "../../test/fixtures.ts";
 import { loadTerms } from "../features/people/terms.ts";
 import { inOrganisation, onBehalfOf } from "./context.ts";

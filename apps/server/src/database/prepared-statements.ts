@@ -1,4 +1,3 @@
-import { text } from "node:stream/consumers";
 import type { PostgresCursor, PostgresPool, PostgresPoolClient, PostgresQueryResult } from "kysely";
 import type pg from "pg";
 

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { inOrganisation } from "../context/context.ts";
 import { exportsFolder } from "../exports/define-export.ts";
 import { defineJob } from "../jobs/job.ts";
-import { removeStrayFiles } from "./stray-files.ts";
+import { removeOrphanedFiles } from "./orphaned-files.ts";
 
 const EXPORT_MINUTES = 24 * 60;
 const NOTICE_MINUTES = 365 * 24 * 60;
@@ -20,6 +20,6 @@ export const expiryJob = defineJob({
       await db.deleteFrom("notices").where("createdAt", "<", addMinutes(now, -NOTICE_MINUTES)).execute();
     });
     await runtime.files.removeOlderThan(exportsFolder(orgId), oldestExport);
-    await removeStrayFiles(runtime, orgId);
+    await removeOrphanedFiles(runtime, orgId);
   },
 });

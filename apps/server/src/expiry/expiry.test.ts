@@ -1,10 +1,10 @@
+import { aCodeFor, signInByCode } from "@hr/testing/accounts";
+import { refusalOf } from "@hr/testing/api-user";
+import { PUNCH } from "@hr/testing/attendance";
+import { anExpense, aSubmittedReport } from "@hr/testing/expenses";
+import { noticesOf } from "@hr/testing/notifications";
 import { sql } from "kysely";
 import { expect } from "vitest";
-import { refusalOf } from "../../test/api-user.ts";
-import { aCodeFor, signInByCode } from "../../test/builders/accounts.ts";
-import { PUNCH } from "../../test/builders/attendance.ts";
-import { anExpense, aSubmittedReport } from "../../test/builders/expenses.ts";
-import { noticesOf } from "../../test/builders/notifications.ts";
 import { START, test } from "../../test/fixtures.ts";
 import { exportKey } from "../exports/define-export.ts";
 import { expiryJob } from "./expiry-job.ts";

@@ -1,11 +1,11 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { refusalOf } from "@hr/testing/api-user";
+import { changeRole, deactivate } from "@hr/testing/people";
 import { runOnce } from "graphile-worker";
 import { sql } from "kysely";
 import { pino } from "pino";
 import { expect } from "vitest";
 import { z } from "zod";
-import { refusalOf } from "../../test/api-user.ts";
-import { changeRole, deactivate } from "../../test/builders/people.ts";
 import { test } from "../../test/fixtures.ts";
 import { onBehalfOf } from "../context/context.ts";
 import { workerOptions } from "../jobs/worker.ts";

@@ -1,5 +1,5 @@
+import { readPdf } from "@hr/testing/pdf-files";
 import { expect, test } from "vitest";
-import { readPdf } from "../../test/pdf-files.ts";
 import { pdfTable } from "./pdf-parts.ts";
 import { writePdf } from "./pdf.ts";
 

@@ -1,5 +1,5 @@
+import { aPdfSaying, readPdf } from "@hr/testing/pdf-files";
 import { expect, test } from "vitest";
-import { aPdfSaying, readPdf } from "../../test/pdf-files.ts";
 import { writePdfWithReceipts } from "./receipts-appendix.ts";
 
 const NOT_PRINTED = "This receipt could not be printed. Open it from its expense in the app.";

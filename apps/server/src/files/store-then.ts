@@ -3,7 +3,7 @@ import type { FileStore } from "./file-store.ts";
 
 /**
  * Stores files, and then runs the transaction that names them, so that a slow disk holds no lock. A refusal removes them
- * again. After a fault the transaction may still have committed, so they are left to `removeStrayFiles`.
+ * again. After a fault the transaction may still have committed, so they are left to `removeOrphanedFiles`.
  */
 export async function storeThen<Result>(
   store: FileStore,

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { refusalOf } from "@hr/testing/api-user";
+import { SAVE_TIME_ENTRY } from "@hr/testing/timesheets";
 import { expect } from "vitest";
-import { refusalOf } from "../../test/api-user.ts";
-import { SAVE_TIME_ENTRY } from "../../test/builders/timesheets.ts";
 import { test } from "../../test/fixtures.ts";
 
 const WEEK = `{ timesheetWeek(weekStart: "2027-03-01") { entries { minutes } } }`;
@@ -16,7 +16,7 @@ test("a queued write that arrives five times at once is applied once", async ({ 
   expect(await employee.send(WEEK)).toEqual({ entries: [{ minutes: 60 }] });
 });
 
-test("a refused write can be mended under the same id", async ({ company: { employee } }) => {
+test("a refused write can be fixed under the same id", async ({ company: { employee } }) => {
   const write = employee.newWrite();
   await refusalOf(employee.send(SAVE_TIME_ENTRY, { write, input: anEntry(25 * 60) }));
 

@@ -1,9 +1,9 @@
 import { once } from "node:events";
 import { globSync, readFileSync } from "node:fs";
+import { apiUser, refusalOf } from "@hr/testing/api-user";
 import { getIntrospectionQuery, parse, print, separateOperations } from "graphql";
 import { createClient } from "graphql-ws";
 import { expect, onTestFinished } from "vitest";
-import { apiUser, refusalOf } from "../../test/api-user.ts";
 import { test } from "../../test/fixtures.ts";
 
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index)).join(" ");

@@ -30,7 +30,7 @@ export type RefuseRow<Row> = (row: Row, refusal: Refusal) => void;
 export interface TableImport<Key extends string, Row extends object> {
   permission: Permission;
   layout: ImportLayout<Key>;
-  /** Reads one row by itself. It throws a refusal for a wrong row, and returns null for one to pass over. */
+  /** Reads one row by itself. It throws a refusal for a wrong row, and returns null for one to skip. */
   readRow: (row: TableRow<Key>) => Row | null;
   /** Compares the rows with each other and with what is stored. It writes nothing until `apply`. */
   plan: (context: MemberContext, rows: Row[], refuse: RefuseRow<Row>) => Promise<ImportPlan>;

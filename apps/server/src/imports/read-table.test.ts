@@ -21,7 +21,7 @@ test.for([";", ",", "\t", "|"])("cells may be separated by %j", async (separator
   expect(lines).toEqual([{ line: 2, cells: ["A", "Apollo"] }]);
 });
 
-test("a title, empty rows and a repeated heading row are passed over, and rows keep their numbers", async () => {
+test("a title, empty rows and a repeated heading row are skipped, and rows keep their numbers", async () => {
   const { lines } = await read("Projects, by code, 2027\n\nCode;Name\nA;Apollo\n;\nCode;Name\nB;Gemini");
 
   expect(lines).toEqual([

@@ -1,9 +1,9 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { deactivate } from "@hr/testing/people";
 import { createClient } from "graphql-ws";
 import { sql } from "kysely";
 import { WebSocket } from "undici";
 import { expect, onTestFinished } from "vitest";
-import { refusalOf } from "../../test/api-user.ts";
-import { deactivate } from "../../test/builders/people.ts";
 import { test } from "../../test/fixtures.ts";
 import { subscribe } from "../../test/subscribe.ts";
 import { announceChange } from "./announce.ts";

@@ -1,6 +1,6 @@
+import { apiUser } from "@hr/testing/api-user";
 import { describe, expect } from "vitest";
 import { schema } from "../../src/schema.ts";
-import { apiUser } from "../api-user.ts";
 import { aCompany, aMember, test } from "../fixtures.ts";
 import { subscribe } from "../subscribe.ts";
 import { CALLERS } from "./answers.ts";

@@ -1,12 +1,12 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { roundsOf } from "@hr/testing/approvals";
+import { anExpense, aSubmittedReport, submitExpense } from "@hr/testing/expenses";
+import { anApprovedLeave } from "@hr/testing/leave";
+import { noticesOf } from "@hr/testing/notifications";
+import { CHANGE_ROLE } from "@hr/testing/people";
+import { reportOf } from "@hr/testing/reports";
+import { anApprovedTrip } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { refusalOf } from "../api-user.ts";
-import { roundsOf } from "../builders/approvals.ts";
-import { anExpense, aSubmittedReport, submitExpense } from "../builders/expenses.ts";
-import { anApprovedLeave } from "../builders/leave.ts";
-import { noticesOf } from "../builders/notifications.ts";
-import { CHANGE_ROLE } from "../builders/people.ts";
-import { reportOf } from "../builders/reports.ts";
-import { anApprovedTrip } from "../builders/trips.ts";
 import { aMember, test as base } from "../fixtures.ts";
 
 const test = base.extend({

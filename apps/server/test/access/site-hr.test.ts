@@ -1,12 +1,12 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { aWorkflow, waitingFor } from "@hr/testing/approvals";
+import { SAVE_SMART_WORKING_ALLOWANCE } from "@hr/testing/attendance";
+import { anExpense, submitExpense } from "@hr/testing/expenses";
+import { aLeaveRequest } from "@hr/testing/leave";
+import { CHANGE_ROLE, changePerson, changeRole, changeTerms, deactivate, invite } from "@hr/testing/people";
+import { aQuery, EXPORT_FIGURES } from "@hr/testing/reports";
+import { anApprovedTrip } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { refusalOf } from "../api-user.ts";
-import { aWorkflow, waitingFor } from "../builders/approvals.ts";
-import { SAVE_SMART_WORKING_ALLOWANCE } from "../builders/attendance.ts";
-import { anExpense, submitExpense } from "../builders/expenses.ts";
-import { aLeaveRequest } from "../builders/leave.ts";
-import { CHANGE_ROLE, changePerson, changeRole, changeTerms, deactivate, invite } from "../builders/people.ts";
-import { aQuery, EXPORT_FIGURES } from "../builders/reports.ts";
-import { anApprovedTrip } from "../builders/trips.ts";
 import { aMember, test as base } from "../fixtures.ts";
 
 /** She is HR for Milan, where everyone works but Carlo Colleague. */

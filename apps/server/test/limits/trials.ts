@@ -3,12 +3,12 @@ import { once } from "node:events";
 import { request } from "node:http";
 import { json } from "node:stream/consumers";
 import { setTimeout } from "node:timers/promises";
-import { EXPORT_REPORT } from "../builders/expense-export.ts";
-import { anExpense, aReport, readExpense } from "../builders/expenses.ts";
-import { importFile } from "../builders/imports.ts";
-import { EXPORT_ATTENDANCE } from "../builders/payroll.ts";
-import { aReceipt } from "../builders/receipts.ts";
-import { aPdfThatUnpacksTo } from "../pdf-files.ts";
+import { EXPORT_REPORT } from "@hr/testing/expense-export";
+import { anExpense, aReport, readExpense } from "@hr/testing/expenses";
+import { importFile } from "@hr/testing/imports";
+import { EXPORT_ATTENDANCE } from "@hr/testing/payroll";
+import { aPdfThatUnpacksTo } from "@hr/testing/pdf-files";
+import { aReceipt } from "@hr/testing/receipts";
 import {
   aBlankPicture,
   aLargeHeic,

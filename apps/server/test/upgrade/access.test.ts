@@ -1,5 +1,5 @@
+import { apiUser, refusalOf } from "@hr/testing/api-user";
 import { expect } from "vitest";
-import { apiUser, refusalOf } from "../api-user.ts";
 import { test } from "./upgraded-server.ts";
 
 const VIEWER = "viewer { workplace { member { name } } }";

@@ -15,8 +15,8 @@ export const CORRECTIONS = [
 /** What version 1 answered, with its corrections. */
 export function expectedAnswer({ name, answer }) {
   const expected = structuredClone(answer);
-  for (const { appliesTo, correct } of CORRECTIONS) {
-    if (appliesTo.includes(name)) correct(expected);
+  for (const correction of CORRECTIONS) {
+    if (correction.appliesTo.includes(name)) correction.correct(expected);
   }
   return expected;
 }

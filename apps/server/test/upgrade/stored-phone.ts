@@ -1,8 +1,8 @@
 import { existsSync, readFileSync } from "node:fs";
-import { namedLocks } from "../../../../packages/client/src/named-locks.ts";
-import { atChosenServer } from "../../../../packages/client/src/session/chosen-server.ts";
-import { workInBackground } from "../../../../packages/client/src/shell/work-in-background.ts";
-import { memoryStore } from "../../../../packages/client/test/memory-store.ts";
+import { namedLocks } from "@hr/client/named-locks.ts";
+import { atChosenServer } from "@hr/client/session/chosen-server.ts";
+import { workInBackground } from "@hr/client/shell/work-in-background.ts";
+import { memoryStore } from "@hr/testing/memory-store";
 import { storedJson, storedPath } from "./upgraded-server.ts";
 
 const keptFile = ({ key }) => storedPath(`phone/files/${key}`);

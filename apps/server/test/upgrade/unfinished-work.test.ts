@@ -1,5 +1,5 @@
+import { refusalOf } from "@hr/testing/api-user";
 import { expect } from "vitest";
-import { refusalOf } from "../api-user.ts";
 import { test } from "./upgraded-server.ts";
 
 const LEAVE = "query ($id: Id!) { leaveRequest(id: $id) { leave { status } } }";

@@ -2,8 +2,8 @@
 import { readFileSync } from "node:fs";
 import { cp } from "node:fs/promises";
 import { join } from "node:path";
+import { withApiUsers } from "@hr/testing/api-user";
 import { test as base } from "vitest";
-import { withApiUsers } from "../api-user.ts";
 import { startTestServer } from "../test-server.ts";
 
 export const storedPath = (name: string) => join(import.meta.dirname, "version-1", name);

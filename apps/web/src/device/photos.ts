@@ -1,5 +1,5 @@
 import type { KeptFile, Photos } from "@hr/client/device/device.ts";
-import { PHOTO_LONG_EDGE } from "@hr/rules/receipts/photo-size";
+import { PHOTO_LONG_EDGE } from "@hr/rules/receipts/limits";
 import { chooseFiles, keepFile } from "./files.ts";
 
 async function compress(photo: File): Promise<File> {

@@ -2,13 +2,13 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { createFormHookContexts } from "@tanstack/react-form";
 import { createContext, useContext, type ReactNode } from "react";
 import { useFailureText } from "../refusals/use-failure-text.ts";
-import { Field, type FieldProps } from "../ui/field.tsx";
-import { LookupField, type Choice, type LookupFieldProps } from "../ui/lookup-field.tsx";
-import { MomentField, type MomentFieldProps } from "../ui/moment-field.tsx";
-import { Segments } from "../ui/segments.tsx";
-import { SelectField, type SelectFieldProps } from "../ui/select-field.tsx";
-import { SwitchField } from "../ui/switch-field.tsx";
-import { TextField, type TextFieldProps } from "../ui/text-field.tsx";
+import { Field, type FieldProps } from "../ui/fields/field.tsx";
+import { LookupField, type Choice, type LookupFieldProps } from "../ui/fields/lookup-field.tsx";
+import { MomentField, type MomentFieldProps } from "../ui/fields/moment-field.tsx";
+import { Segments } from "../ui/fields/segments.tsx";
+import { SelectField, type SelectFieldProps } from "../ui/fields/select-field.tsx";
+import { SwitchField } from "../ui/fields/switch-field.tsx";
+import { TextField, type TextFieldProps } from "../ui/fields/text-field.tsx";
 
 export const { fieldContext, formContext, useFieldContext } = createFormHookContexts();
 

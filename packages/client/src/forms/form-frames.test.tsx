@@ -1,5 +1,5 @@
+import { aMileageRate } from "@hr/testing/expenses";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { aMileageRate } from "../../../../apps/server/test/builders/expenses.ts";
 import { fill, gone, openApp, press, server } from "../../test/phone-app.tsx";
 import { aPhone } from "../../test/test-phone.tsx";
 

@@ -3,8 +3,8 @@ import { useFailureText } from "../refusals/use-failure-text.ts";
 import { useCommonText } from "../text/common-text.ts";
 import { Banner } from "../ui/banner.tsx";
 import { Button } from "../ui/button.tsx";
-import { Actions, Screen } from "../ui/screen.tsx";
-import { Sheet } from "../ui/sheet.tsx";
+import { Actions, Screen } from "../ui/layout/screen.tsx";
+import { Sheet } from "../ui/overlays/sheet.tsx";
 import { useAnnouncement } from "../ui/use-announcement.ts";
 import { FailureContext } from "./bound-fields.tsx";
 import type { FormStatus } from "./use-form.ts";
@@ -20,7 +20,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The form's failure. For one beside a field, which may be out of sight, it only points there. */
+/** The form's failure. For one beside a field, which may be out of view, it only points there. */
 export function FormFailure({ form }: { form: FormStatus }): ReactNode {
   const t = useCommonText();
   const failureText = useFailureText();

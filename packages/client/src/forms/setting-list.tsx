@@ -2,9 +2,9 @@ import { useState, type ReactNode } from "react";
 import { useCommonText } from "../text/common-text.ts";
 import { AddFooter } from "../ui/add-footer.tsx";
 import { Button } from "../ui/button.tsx";
-import { useConfirm } from "../ui/confirm.tsx";
+import { Screen } from "../ui/layout/screen.tsx";
 import { List, type ListProps } from "../ui/list.tsx";
-import { Screen } from "../ui/screen.tsx";
+import { useConfirm } from "../ui/overlays/confirm.tsx";
 import { FormSheet } from "./form-frames.tsx";
 import type { FormStatus } from "./use-form.ts";
 

@@ -1,7 +1,7 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { createFormHook, useStore, type DeepKeys } from "@tanstack/react-form";
 import { useEffect, useRef, useState } from "react";
-import { useShowFailure } from "../ui/use-show-failure.ts";
+import { useShowFailure } from "../ui/overlays/use-show-failure.ts";
 import { boundFields, fieldContext, formContext } from "./bound-fields.tsx";
 
 const { useAppForm } = createFormHook({ fieldContext, formContext, fieldComponents: boundFields, formComponents: {} });

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useDevice } from "../device/device-context.ts";
 import { useCommonText } from "../text/common-text.ts";
-import { useConfirm } from "../ui/confirm.tsx";
+import { useConfirm } from "../ui/overlays/confirm.tsx";
 import type { FormStatus } from "./use-form.ts";
 
 /**

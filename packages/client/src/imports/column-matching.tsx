@@ -4,9 +4,9 @@ import { useState, type ReactNode } from "react";
 import { useLocale } from "../text/locale.ts";
 import { Banner } from "../ui/banner.tsx";
 import { Button } from "../ui/button.tsx";
+import { SelectField } from "../ui/fields/select-field.tsx";
+import { Section } from "../ui/layout/section.tsx";
 import { Row } from "../ui/row.tsx";
-import { Section } from "../ui/section.tsx";
-import { SelectField } from "../ui/select-field.tsx";
 import { useImportText } from "./text.ts";
 import type { Answers, CheckedFile } from "./use-import.ts";
 

@@ -5,8 +5,8 @@ import { refusalDetails } from "../api/refusal-details.ts";
 import { useFailureText } from "../refusals/use-failure-text.ts";
 import { useLocale } from "../text/locale.ts";
 import { Banner } from "../ui/banner.tsx";
+import { Section } from "../ui/layout/section.tsx";
 import { Row } from "../ui/row.tsx";
-import { Section } from "../ui/section.tsx";
 import type { ImportReport } from "./report.ts";
 import { useImportText } from "./text.ts";
 

@@ -4,8 +4,8 @@ import { toTypedNumber } from "@hr/rules/input/typed-number";
 import type { ReactNode } from "react";
 import { useLocale } from "../text/locale.ts";
 import { useFormat } from "../text/use-format.ts";
-import { ChoiceRow } from "../ui/choice-row.tsx";
-import { Section } from "../ui/section.tsx";
+import { ChoiceRow } from "../ui/fields/choice-row.tsx";
+import { Section } from "../ui/layout/section.tsx";
 import { useImportText } from "./text.ts";
 import type { Answers, CheckedFile } from "./use-import.ts";
 

@@ -6,7 +6,7 @@ import { useFailureText } from "../refusals/use-failure-text.ts";
 import { useCommonText } from "../text/common-text.ts";
 import { Banner } from "../ui/banner.tsx";
 import { Button } from "../ui/button.tsx";
-import { Actions, Screen } from "../ui/screen.tsx";
+import { Actions, Screen } from "../ui/layout/screen.tsx";
 import { ColumnMatching } from "./column-matching.tsx";
 import { ImportCounts, ImportPreview } from "./import-preview.tsx";
 import { ImportProblems } from "./import-problems.tsx";

@@ -7,8 +7,8 @@ import { useDownload } from "../api/use-download.ts";
 import { useLocale } from "../text/locale.ts";
 import { Badge } from "../ui/badge.tsx";
 import { EmptyState } from "../ui/empty-state.tsx";
+import { Section } from "../ui/layout/section.tsx";
 import { Row } from "../ui/row.tsx";
-import { Section } from "../ui/section.tsx";
 import { useImportText } from "./text.ts";
 
 const CREATE_TEMPLATE = graphql(`

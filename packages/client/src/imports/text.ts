@@ -5,7 +5,7 @@ export const useImportText = defineText("imports", {
   otherFile: { en: "Another file", it: "Altro file" },
   import: { en: "Import", it: "Importa" },
   template: { en: "Download the template", it: "Scarica il modello" },
-  startTitle: { en: "Bring an Excel or CSV file", it: "Parti da un file Excel o CSV" },
+  startTitle: { en: "Upload an Excel or CSV file", it: "Parti da un file Excel o CSV" },
   columns: { en: "Columns", it: "Colonne" },
   columnsNote: {
     en: "Headings can be in English or Italian, in any order. You see a preview before anything changes.",

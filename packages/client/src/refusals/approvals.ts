@@ -11,7 +11,7 @@ export const approvalsRefusals: Record<ApprovalsRefusal, Translated> = {
     en: "An earlier step has to be approved first.",
     it: "Prima va approvato il passaggio precedente.",
   },
-  COMMENT_REQUIRED: { en: "Say why, so that it can be put right.", it: "Indica il motivo, così si potrà correggere." },
+  COMMENT_REQUIRED: { en: "Say why, so that it can be corrected.", it: "Indica il motivo, così si potrà correggere." },
   WORKFLOW_EMPTY: {
     en: "A workflow needs at least one step. Add one.",
     it: "Un flusso deve avere almeno un passaggio. Aggiungine uno.",

@@ -55,7 +55,7 @@ export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
   REPORT_EMPTY: { en: "Choose at least one expense.", it: "Scegli almeno una spesa." },
   NOTHING_AMENDED: { en: "You have not changed anything.", it: "Non hai modificato nulla." },
   RAISE_WAITING: {
-    en: "A raise of this expense is waiting for approval. Amend it once that is decided.",
+    en: "An increase of this expense is waiting for approval. Amend it once that is decided.",
     it: "Un aumento di questa spesa è in attesa di approvazione. Rettificala dopo la decisione.",
   },
   POLICY_EXISTS: {

@@ -61,7 +61,7 @@ export const reimbursementsRefusals: Record<ReimbursementsRefusal, Translated> =
     it: "Questa distinta non prevede questo file. Scegline uno tra quelli proposti.",
   },
   REPORT_BEING_PAID: {
-    en: "This report is in payment run {{number}}. Mark that as paid, or cancel it, before raising an amount.",
+    en: "This report is in payment run {{number}}. Mark that as paid, or cancel it, before increasing an amount.",
     it: "Questa nota spese è nella distinta {{number}}. Segnala come pagata, o annullala, prima di aumentare un importo.",
   },
   MORE_THAN_OWED: {

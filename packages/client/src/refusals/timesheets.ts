@@ -107,7 +107,7 @@ export const timesheetsRefusals: Record<TimesheetsRefusal, Translated> = {
     it: "Il time tracker non è raggiungibile. Riprova più tardi, o fai controllare l'indirizzo.",
   },
   TRACKER_DOWN: {
-    en: "The time tracker is out of order (error {{status}}). Try again later.",
+    en: "The time tracker is not working (error {{status}}). Try again later.",
     it: "Il time tracker non funziona (errore {{status}}). Riprova più tardi.",
   },
   TRACKER_BUSY: {

@@ -26,7 +26,7 @@ export const tripsRefusals: Record<TripsRefusal, Translated> = {
     en: "Keep all the approved days. To end the trip early, close it on its last day.",
     it: "Mantieni tutti i giorni approvati. Per finire prima, chiudi la trasferta il giorno del rientro.",
   },
-  TRIP_UNCHANGED: { en: "Add days, or raise the budget.", it: "Aggiungi dei giorni o aumenta il budget." },
+  TRIP_UNCHANGED: { en: "Add days, or increase the budget.", it: "Aggiungi dei giorni o aumenta il budget." },
   BUDGET_LOWERED: { en: "Enter at least the approved budget.", it: "Inserisci almeno il budget già approvato." },
   TRIP_NOT_STARTED: {
     en: "This trip has not started. If it will not take place, cancel it.",
@@ -41,11 +41,11 @@ export const tripsRefusals: Record<TripsRefusal, Translated> = {
     it: "Scegli un giorno della trasferta, non oltre oggi.",
   },
   BUDGET_TOO_SMALL: {
-    en: "The budget includes the prepaid items. Raise it to cover them.",
+    en: "The budget includes the prepaid items. Increase it to cover them.",
     it: "Il budget comprende le voci prepagate. Aumentalo in modo da coprirle.",
   },
   ADVANCE_OVER_BUDGET: {
-    en: "The advance is above the budget. Lower it, or raise the budget.",
+    en: "The advance is above the budget. Lower it, or increase the budget.",
     it: "L'anticipo supera il budget. Riducilo, oppure aumenta il budget.",
   },
   ADVANCE_NOT_DUE: {

@@ -40,7 +40,7 @@ export function createWaitingLink({ installation, notifications }: Device): Wait
   };
 }
 
-/** The organisation to enter before a link can be opened, if it is not the one in sight. */
+/** The organisation to enter before a link can be opened, if it is not the one that is shown. */
 export function membershipToEnter(link: Link | null, viewer: Viewer): Membership | undefined {
   if (link?.memberId === viewer.workplace?.member.id) return undefined;
   return viewer.memberships.find(({ memberId }) => memberId === link?.memberId);

@@ -6,8 +6,8 @@ import { useWaitingLink } from "../session/session-context.ts";
 import { useHasPassed } from "../session/use-site-clock.ts";
 import type { Viewer } from "../session/viewer.ts";
 import { membershipToEnter } from "../session/waiting-link.ts";
-import { Entrance } from "./entrance.tsx";
 import { MemberApp } from "./member-app.tsx";
+import { SignInStack } from "./sign-in-stack.tsx";
 
 /** Chooses between signing in, choosing an organisation, and a member's app. */
 export function Gate({ viewer, lapsed }: { viewer: Viewer | null; lapsed: boolean }): ReactNode {
@@ -16,14 +16,14 @@ export function Gate({ viewer, lapsed }: { viewer: Viewer | null; lapsed: boolea
   const waitingLink = useWaitingLink();
   const link = useSyncExternalStore(waitingLink.subscribe, waitingLink.get);
 
-  if (!viewer) return <Entrance stage="signedOut" />;
+  if (!viewer) return <SignInStack stage="signedOut" />;
   const { workplace } = viewer;
   const over = lapsed || pastItsDate;
   const canClock = workplace !== null && can(workplace.member, "attendance.clock");
-  if ((lapsed && online) || (over && !canClock)) return <Entrance stage="lapsed" />;
+  if ((lapsed && online) || (over && !canClock)) return <SignInStack stage="lapsed" />;
   const toEnter = over ? undefined : membershipToEnter(link, viewer);
   if (toEnter) return <EnteringOrganisation key={toEnter.memberId} {...toEnter} />;
-  if (!workplace) return <Entrance stage="noOrganisation" />;
+  if (!workplace) return <SignInStack stage="noOrganisation" />;
   return (
     <MemberApp
       key={`${workplace.member.id} ${rightsKey(workplace.member)} ${over}`}

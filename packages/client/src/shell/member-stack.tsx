@@ -4,7 +4,7 @@ import { areWellFormed } from "../navigation/parameters.ts";
 import type { NamedScreen } from "../navigation/screens-context.ts";
 import { ScreenFrame } from "./screen-frame.tsx";
 import { screens } from "./screens.ts";
-import { SyncStrip } from "./sync-strip.tsx";
+import { SyncStrip } from "./sync-status/sync-strip.tsx";
 
 export const Stack = createNativeStackNavigator();
 

@@ -1,5 +1,5 @@
+import { anExpense } from "@hr/testing/expenses";
 import { screen, waitFor } from "@testing-library/react-native";
-import { anExpense } from "../../../../apps/server/test/builders/expenses.ts";
 import { fill, gone, openApp, openTab, press, server } from "../../test/phone-app.tsx";
 import { aPhone } from "../../test/test-phone.tsx";
 

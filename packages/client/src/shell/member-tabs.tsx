@@ -1,17 +1,18 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import type { ReactNode } from "react";
+import { useNavigationState } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RestingTabContext } from "../api/resting-tab-context.ts";
 import type { MenuEntry } from "../navigation/define-screen.ts";
 import type { NamedScreen } from "../navigation/screens-context.ts";
 import { tabRoute } from "../navigation/tabs.ts";
+import { useIsQueueEmpty } from "../sync/queue-context.ts";
 import { defineText } from "../text/define-text.ts";
 import { useLocale } from "../text/locale.ts";
 import { Icon } from "../ui/icon.tsx";
 import { useColours, useIsWide } from "../ui/theme.ts";
 import { Stack, stackScreen } from "./member-stack.tsx";
-import { useIsResting } from "./use-is-resting.ts";
 
 const BAR_HEIGHT = 56;
 
@@ -89,3 +90,15 @@ const styles = StyleSheet.create({
   pill: { width: 56, height: 28, borderRadius: 14, alignItems: "center", justifyContent: "center" },
   badge: { position: "absolute", top: -3, left: 34, width: 44, alignItems: "flex-start" },
 });
+
+/** Whether a tab may stop loading. One that was left with writes queued first loads their results, to show offline. */
+function useIsResting(tab: string): boolean {
+  const isQueueEmpty = useIsQueueEmpty();
+  // Not `useIsFocused`: the list beneath a form goes on loading, so that Back finds it up to date.
+  const isChosen = useNavigationState(({ routes, index }) => routes[index]?.name === tabRoute(tab));
+  const [isResting, setIsResting] = useState(false);
+
+  if (isResting && isChosen) setIsResting(false);
+  if (!isResting && !isChosen && isQueueEmpty) setIsResting(true);
+  return isResting;
+}

@@ -7,8 +7,8 @@ import { useDevice } from "../device/device-context.ts";
 import { useFailureText } from "../refusals/use-failure-text.ts";
 import { useCommonText } from "../text/common-text.ts";
 import { EmptyState } from "../ui/empty-state.tsx";
+import { useBottomInset } from "../ui/layout/screen.tsx";
 import { Spinner } from "../ui/loaded.tsx";
-import { useBottomInset } from "../ui/screen.tsx";
 
 /** Around every screen: keeps it above the keyboard, waits for its code, and contains its faults. */
 export function ScreenFrame({ above, children }: { above?: ReactNode; children: ReactNode }): ReactNode {

@@ -20,7 +20,7 @@ import { timesheetsScreens } from "../features/timesheets/screens.ts";
 import { tripsScreens } from "../features/trips/screens.ts";
 import { defineScreen, mayOpen, SETTINGS_GROUPS, type ScreenDefinition } from "../navigation/define-screen.ts";
 import type { ScreenName, ScreenParams } from "../navigation/screen-params.ts";
-import { MoreBadge } from "./more-badge.tsx";
+import { MoreBadge } from "./menus/more-badge.tsx";
 
 /** Every screen of a signed-in member. Menus list them in this order. */
 export const screens = {
@@ -44,21 +44,21 @@ export const screens = {
     path: "settings",
     title: { en: "Settings", it: "Impostazioni" },
     permission: null,
-    component: lazy(() => import("./settings-screen.tsx")),
+    component: lazy(() => import("./menus/settings-screen.tsx")),
     menu: { group: "company", icon: Settings, isOffered: hasSettings },
   }),
   more: defineScreen({
     path: "more",
     title: { en: "More", it: "Altro" },
     permission: null,
-    component: lazy(() => import("./more-screen.tsx")),
+    component: lazy(() => import("./menus/more-screen.tsx")),
     menu: { group: null, icon: Ellipsis, Badge: MoreBadge },
   }),
   sync: defineScreen({
     path: "sync",
     title: { en: "Not yet sent", it: "Non ancora inviato" },
     permission: null,
-    component: lazy(() => import("./sync-screen.tsx")),
+    component: lazy(() => import("./sync-status/sync-screen.tsx")),
   }),
   notFound: defineScreen({
     path: "*",

@@ -6,7 +6,7 @@ import { readStoredSession } from "../session/stored-session.ts";
 import { createQueue } from "../sync/create-queue.ts";
 import { commands } from "./commands.ts";
 
-/** What a phone does when the system wakes it with no screen in sight. It reads the session, and never changes it. */
+/** What a phone does when the system wakes it with no screen that is shown. It reads the session, and never changes it. */
 export async function workInBackground(device: Device): Promise<void> {
   const signedIn = await readStoredSession(device);
   const workplace = signedIn?.viewer.workplace;

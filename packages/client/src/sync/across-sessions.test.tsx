@@ -1,6 +1,6 @@
+import { dayOf, daysAgo } from "@hr/testing/attendance";
+import { categoryNamed, SAVE_CATEGORY } from "@hr/testing/expenses";
 import { screen, waitFor } from "@testing-library/react-native";
-import { dayOf, daysAgo } from "../../../../apps/server/test/builders/attendance.ts";
-import { categoryNamed, SAVE_CATEGORY } from "../../../../apps/server/test/builders/expenses.ts";
 import { addExpense } from "../../test/expense-steps.ts";
 import { fill, gone, launch, openApp, openTab, press, restart, server, signIn } from "../../test/phone-app.tsx";
 import { aPhone } from "../../test/test-phone.tsx";

@@ -15,7 +15,7 @@ export interface WritePlan {
   files?: KeptFile[];
   /** When it fails, later writes that do not depend on it go ahead. A slow photo must not hold back a punch. */
   mayFallBehind?: boolean;
-  /** The screen on which it can be mended. */
+  /** The screen on which it can be fixed. */
   path?: string;
 }
 

@@ -89,7 +89,7 @@ test("a refused write keeps its reason over a restart", async () => {
   expect(queue.get()).toMatchObject([{ state: "refused", refusal: { code: "STALE_EDIT" } }]);
 });
 
-test("a mended write goes before the writes that waited for it", async () => {
+test("a fixed write goes before the writes that waited for it", async () => {
   const server = aServer({ taxi: new Refusal("STALE_EDIT") });
   const queue = startQueue(
     await aPhoneWith({ name: "taxi", changes: "taxi" }, { name: "receipt", needs: ["taxi"] }),
@@ -97,10 +97,10 @@ test("a mended write goes before the writes that waited for it", async () => {
   );
   await settle();
 
-  await queue.resend(queue.get()[0], { name: "mended taxi", changes: "taxi" });
+  await queue.resend(queue.get()[0], { name: "fixed taxi", changes: "taxi" });
   await settle();
 
-  expect(server.received).toEqual(["mended taxi", "receipt"]);
+  expect(server.received).toEqual(["fixed taxi", "receipt"]);
 });
 
 test("discarding a write also drops those that depend on it", async () => {
@@ -160,7 +160,7 @@ test("the app and the background task together send each write once, in order", 
   expect(server.received).toEqual(["in", "out"]);
 });
 
-test("a write sent in the background stays in sight while the app is offline", async () => {
+test("a write sent in the background stays in view while the app is offline", async () => {
   const phone = await aPhoneWith({ name: "in" });
   startInBackground(phone, aServer());
   await settle();

@@ -12,7 +12,7 @@ import { writeStore, type PlannedWrite } from "./write-store.ts";
 export interface Queue extends Observable<QueuedWrite[]> {
   /** Resolves, with the write's id, once the write is on disk. */
   add: <Payload>(command: Command<Payload>, payload: NoInfer<Payload>) => Promise<string>;
-  /** Sends a refused write again, in its old place and under its old id, with a mended payload if one is given. */
+  /** Sends a refused write again, in its old place and under its old id, with a fixed payload if one is given. */
   resend: <Payload>(write: QueuedWrite<Payload>, payload?: NoInfer<Payload>) => Promise<void>;
   /** Drops a write, and the later ones that depend on it. */
   discard: (id: string) => Promise<void>;
@@ -137,12 +137,12 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
         }
       }
     } finally {
-      void retireSent();
+      void clearSent();
     }
     if (skipped.size > 0) throw new Outage("unreachable");
   }
 
-  async function retireSent(): Promise<void> {
+  async function clearSent(): Promise<void> {
     const retiring = new Set(sent);
     if (retiring.size === 0) return;
     await showResults?.();
@@ -161,13 +161,13 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
       wake();
       return write.id;
     },
-    async resend(shown, mended) {
+    async resend(shown, fixed) {
       await update(shown, async () => {
         await catchUp();
         const write = unsent.find(({ id }) => id === shown.id);
-        if (write) await store.amend(write, { payload: mended ?? write.payload, refusal: null });
+        if (write) await store.amend(write, { payload: fixed ?? write.payload, refusal: null });
         // Another tab has sent or discarded it, so the repair has nowhere to go.
-        else if (mended !== undefined) throw new Refusal("STALE_EDIT");
+        else if (fixed !== undefined) throw new Refusal("STALE_EDIT");
       });
       wake();
     },

@@ -89,7 +89,7 @@ test("after a restart, a punch does not wait for a stuck write", async () => {
   expect(server.received).toEqual(["in"]);
 });
 
-test("a stuck write arrives once the server is mended", async () => {
+test("a stuck write arrives once the server is fixed", async () => {
   const server = aServer();
 
   startQueue(await aPhoneWithAStuckTaxi(), server);
@@ -128,24 +128,24 @@ test("trying again in one tab does not bring back what another has discarded", a
   expect(await phone.device.storage.keys("")).toEqual([]);
 });
 
-test("mending what another tab has discarded is refused, not dropped in silence", async () => {
+test("fixing what another tab has discarded is refused, not dropped in silence", async () => {
   const { first, second, refused } = await twoTabsShowingARefusal();
 
   await first.discard(refused.id);
 
-  await expect(second.resend(refused, { name: "mended taxi" })).rejects.toMatchObject({ code: "STALE_EDIT" });
+  await expect(second.resend(refused, { name: "fixed taxi" })).rejects.toMatchObject({ code: "STALE_EDIT" });
 });
 
 test("trying again in one tab does not undo another's repair", async () => {
   const { phone, server, first, second, refused } = await twoTabsShowingARefusal();
   phone.setOnline(false);
 
-  await first.resend(refused, { name: "mended taxi" });
+  await first.resend(refused, { name: "fixed taxi" });
   await second.resend(refused);
   phone.setOnline(true);
   await settle();
 
-  expect(server.received).toEqual(["mended taxi"]);
+  expect(server.received).toEqual(["fixed taxi"]);
 });
 
 test("a long queue reads each record three times, not once for every step", async () => {

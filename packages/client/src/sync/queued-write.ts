@@ -1,7 +1,7 @@
 import type { PlannedWrite } from "./write-store.ts";
 
 /**
- * `retrying` has failed at least once and will be sent again. `sent` is with the server, and stays in sight
+ * `retrying` has failed at least once and will be sent again. `sent` is with the server, and stays in view
  * only until the screens have loaded its result.
  */
 export type WriteState = "pending" | "retrying" | "refused" | "sent";

@@ -36,7 +36,7 @@ export interface WriteStore {
   /** Oldest first. Writes that the caller already has are not read again. */
   list: (known: PlannedWrite[]) => Promise<PlannedWrite[]>;
   append: (write: Pick<StoredWrite, "id" | "command" | "payload">) => Promise<void>;
-  /** False if the write has been mended or removed since it was read, in this tab or another. */
+  /** False if the write has been fixed or removed since it was read, in this tab or another. */
   isCurrent: (write: StoredWrite) => Promise<boolean>;
   /** Does nothing to a write that is not current, so it neither undoes a repair nor brings a write back. */
   amend: (write: StoredWrite, changes: Partial<StoredWrite>) => Promise<void>;

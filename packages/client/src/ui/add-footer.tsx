@@ -1,7 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { Button, type ButtonProps } from "./button.tsx";
-import { Actions } from "./screen.tsx";
+import { Actions } from "./layout/screen.tsx";
 
 interface Props extends Pick<ButtonProps, "label" | "onPress"> {
   /** More buttons, before the main one. */

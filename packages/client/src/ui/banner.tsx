@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Button, type ButtonProps } from "./button.tsx";
 import { Icon } from "./icon.tsx";
-import { Inline } from "./stack.tsx";
+import { Inline } from "./layout/stack.tsx";
 import { Text } from "./text.tsx";
 import { radius, space, useColours, type Tone } from "./theme.ts";
 

@@ -4,15 +4,15 @@ import { useWindowDimensions, View } from "react-native";
 import type { Paged } from "../api/use-paged-query.ts";
 import { capitalised } from "../text/capitalised.ts";
 import { EmptyState, type EmptyStateProps } from "./empty-state.tsx";
+import { SCROLLING } from "./layout/scrolling.ts";
+import { usePullToRefresh } from "./layout/use-pull-to-refresh.tsx";
 import { Loaded } from "./loaded.tsx";
 import { Row, RowFrame, type RowProps } from "./row.tsx";
-import { SCROLLING } from "./scrolling.ts";
 import { Cells, Headings, type Column } from "./table.tsx";
 import { Text } from "./text.tsx";
 import { radius, space, themedStyles, useIsWide } from "./theme.ts";
-import { usePullToRefresh } from "./use-pull-to-refresh.tsx";
 
-// With this on, a row that is added at the top stays out of sight.
+// With this on, a row that is added at the top stays out of view.
 const KEEP_POSITION = { disabled: true };
 
 export interface ListGroup {
@@ -48,7 +48,7 @@ function useOwnHeight(loaded: boolean): { height: number; measure: (width: numbe
   };
 }
 
-/** A list of any length. It mounts only the rows in sight, and loads the next page near its end. */
+/** A list of any length. It mounts only the rows in view, and loads the next page near its end. */
 export function List<Item>({ query, keyOf, row, columns, groupOf, empty, header }: ListProps<Item>): ReactNode {
   const styles = useStyles();
   const refreshControl = usePullToRefresh();

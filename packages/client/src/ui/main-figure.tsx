@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Stack } from "./stack.tsx";
+import { Stack } from "./layout/stack.tsx";
 import { Text } from "./text.tsx";
 
 /** A screen's one large figure, under what it stands for. */

@@ -3,7 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Icon } from "./icon.tsx";
-import { Stack } from "./stack.tsx";
+import { Stack } from "./layout/stack.tsx";
 import { TapArea } from "./tap-area.tsx";
 import { Text } from "./text.tsx";
 import { space, themedStyles } from "./theme.ts";

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { useShowFailure } from "./use-show-failure.ts";
+import { useShowFailure } from "./overlays/use-show-failure.ts";
 
 /** What a control does. If it returns a promise, the control waits for it and shows a failure as a toast. */
 export type PressHandler = () => unknown;

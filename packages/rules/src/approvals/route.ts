@@ -33,13 +33,13 @@ export function isSameApprover(one: Approver, other: Approver | undefined): bool
 }
 
 /** As if these people had left, so that their steps go to someone else. */
-export function candidatesWithout(candidates: Candidates, barredIds: string[]): Candidates {
+export function candidatesWithout(candidates: Candidates, excludedIds: string[]): Candidates {
   // Rerouting asks this for every waiting step of the company, and hardly any bars someone.
-  if (barredIds.length === 0) return candidates;
+  if (excludedIds.length === 0) return candidates;
   const { people, hr, fallbackId } = candidates;
   return {
-    people: new Map([...people].filter(([id]) => !barredIds.includes(id))),
-    hr: hr.filter(({ id }) => !barredIds.includes(id)),
+    people: new Map([...people].filter(([id]) => !excludedIds.includes(id))),
+    hr: hr.filter(({ id }) => !excludedIds.includes(id)),
     fallbackId,
   };
 }

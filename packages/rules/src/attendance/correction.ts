@@ -11,7 +11,7 @@ export const OCCURRENCES = ["first", "second"] as const;
 
 const typedPunch = z.object({
   kind: z.enum(PUNCH_KINDS),
-  /** `HH:MM`. An empty one is passed over, so that positions stay those of the form. */
+  /** `HH:MM`. An empty one is skipped, so that positions stay those of the form. */
   time: z.iso.time({ precision: -1 }).or(z.literal("")),
   occurrence: z.enum(OCCURRENCES).nullish(),
 });

@@ -15,17 +15,17 @@ export interface StoredPunch extends Punch {
   toBeVoided: boolean;
 }
 
-type Standing = Pick<StoredPunch, "state" | "toBeVoided">;
+type MonthStatus = Pick<StoredPunch, "state" | "toBeVoided">;
 
-export function isRecorded({ state }: Standing): boolean {
+export function isRecorded({ state }: MonthStatus): boolean {
   return state === "recorded";
 }
 
-export function isRequested({ state }: Standing): boolean {
+export function isRequested({ state }: MonthStatus): boolean {
   return state === "requested";
 }
 
 /** Whether a punch will count once what is waiting has been approved. */
-export function countsIfApproved(punch: Standing): boolean {
+export function countsIfApproved(punch: MonthStatus): boolean {
   return isRequested(punch) || (isRecorded(punch) && !punch.toBeVoided);
 }

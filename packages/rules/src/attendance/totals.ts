@@ -11,7 +11,7 @@ export interface AttendanceTotals {
   nightMinutes: number;
   vouchers: number;
   smartWorkingDays: number;
-  daysToMend: number;
+  daysToCorrect: number;
 }
 
 export function totalsOf(days: readonly AttendanceDay[]): AttendanceTotals {
@@ -25,6 +25,6 @@ export function totalsOf(days: readonly AttendanceDay[]): AttendanceTotals {
     nightMinutes: sumOf(days, (day) => day.nightMinutes),
     vouchers: days.filter((day) => day.voucher).length,
     smartWorkingDays: days.filter((day) => day.smartWorking).length,
-    daysToMend: days.filter((day) => day.completeness === "missingPunches").length,
+    daysToCorrect: days.filter((day) => day.completeness === "missingPunches").length,
   };
 }

@@ -1,3 +1,6 @@
+import { setup } from "xstate";
+import type { Outcome } from "../approvals/subjects.ts";
+import { nextStatus } from "../lifecycle.ts";
 import { Refusal } from "../refusals/refusal.ts";
 
 export const EXPENSE_STATUSES = ["draft", "submitted", "approved", "rejected", "reimbursed"] as const;
@@ -11,4 +14,23 @@ export function isEditable({ status }: { status: ExpenseStatus }): boolean {
 
 export function checkEditable(record: { status: ExpenseStatus }): void {
   if (!isEditable(record)) throw new Refusal("EXPENSE_LOCKED");
+}
+
+export type ReportEvent = "submit" | "increase" | "pay" | Outcome;
+
+const reportLifecycle = setup({}).createMachine({
+  initial: "draft",
+  states: {
+    draft: { on: { submit: "submitted" } },
+    submitted: { on: { approved: "approved", rejected: "rejected", withdrawn: "draft", increase: "submitted" } },
+    approved: { on: { increase: "submitted", pay: "reimbursed" } },
+    rejected: { on: { submit: "submitted" } },
+    reimbursed: {},
+  },
+});
+
+export function nextReportStatus(status: ExpenseStatus, event: ReportEvent): ExpenseStatus {
+  const next = nextStatus(reportLifecycle, status, { type: event });
+  if (!next) throw new Refusal("EXPENSE_LOCKED");
+  return next;
 }

@@ -1,6 +1,8 @@
+import { z } from "zod";
 import { monthOf } from "../calendar/dates.ts";
+import { dateField, idField, optionalText } from "../input/fields.ts";
 import type { ExpenseFacts } from "./expense.ts";
-import type { ExpenseFilter } from "./filter.ts";
+import { EXPENSE_STATUSES } from "./lifecycle.ts";
 import type { ExpenseLine } from "./review.ts";
 
 export const EXPENSE_GROUPINGS = ["month", "project", "customer", "trip"] as const;
@@ -44,3 +46,12 @@ export function isRateMissing({
 }: Pick<ExpenseFacts, "amount" | "journey" | "amountBase">): boolean {
   return amountBase === null && (amount !== null || journey !== null);
 }
+
+export const expenseFilter = z.object({
+  search: optionalText(200).nullish(),
+  status: z.enum(EXPENSE_STATUSES).nullish(),
+  categoryId: idField.nullish(),
+  start: dateField.nullish(),
+  end: dateField.nullish(),
+});
+export type ExpenseFilter = z.output<typeof expenseFilter>;

@@ -4,7 +4,7 @@ import { refusalOf } from "../../test/refusal-of.ts";
 import { parseTypedNumber } from "../input/typed-number.ts";
 import { parseTypedRate } from "../money/rates.ts";
 import { checkExpense } from "./expense.ts";
-import { isRaise, priceOf, ratesFor, totalsOf } from "./price.ts";
+import { isIncrease, priceOf, ratesFor, totalsOf } from "./price.ts";
 
 function mileage(journey, perKm) {
   return priceOf(aLine({ journey: { ...JOURNEY, ...journey } }), { perKm, tableRate: null }, "EUR").amountBase;
@@ -63,6 +63,6 @@ test("a prepaid line counts in the total but is not due", () => {
   expect(totalsOf(lines)).toEqual({ total: 519_70, due: 99_70 });
 });
 
-test("a line that is no longer prepaid is a raise", () => {
-  expect(isRaise(aLine({ prepaid: true }), aLine({ prepaid: false }))).toBe(true);
+test("a line that is no longer prepaid is an increase", () => {
+  expect(isIncrease(aLine({ prepaid: true }), aLine({ prepaid: false }))).toBe(true);
 });

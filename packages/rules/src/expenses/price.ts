@@ -60,7 +60,7 @@ export function totalsOf(lines: readonly Line[]): { total: MinorUnits; due: Mino
 }
 
 /** Whether an amendment makes the line cost more, or owes the employee more. */
-export function isRaise(before: Line, after: Line): boolean {
+export function isIncrease(before: Line, after: Line): boolean {
   const [old, amended] = [totalsOf([before]), totalsOf([after])];
   return amended.total > old.total || amended.due > old.due;
 }

@@ -1,14 +1,14 @@
 import { expect, test } from "vitest";
 import { aLine, BOOKS, JOURNEY, MILEAGE } from "../../test/expense-line.ts";
-import { obstacleOf, warningsOf } from "./review.ts";
+import { blockerOf, warningsOf } from "./review.ts";
 
-function yardstick(policies = [], expenses = []) {
+function policyFacts(policies = [], expenses = []) {
   const open = { profileId: null, categoryId: null, itemLimit: null, monthlyCap: null, receiptRequiredAbove: null };
   return { accountingCurrency: "EUR", policies: policies.map((policy) => ({ ...open, ...policy })), expenses };
 }
 
 const another = (line) => aLine({ id: "other", date: "2027-03-02", status: "approved", ...line });
-const kindsOf = (line, policies, expenses) => warningsOf(line, yardstick(policies, expenses)).map(({ kind }) => kind);
+const kindsOf = (line, policies, expenses) => warningsOf(line, policyFacts(policies, expenses)).map(({ kind }) => kind);
 
 test("an amount exactly at the limit is not above it", () => {
   expect(kindsOf(aLine({ amount: 50_00 }), [{ itemLimit: 50_00 }])).toEqual([]);
@@ -53,17 +53,17 @@ test.for([
 });
 
 test("an expense over a limit needs a note", () => {
-  const limits = yardstick([{ itemLimit: 10_00 }]);
+  const limits = policyFacts([{ itemLimit: 10_00 }]);
 
-  expect(obstacleOf(aLine(), limits)).toMatchObject({ code: "POLICY_NOTE_REQUIRED", field: "note" });
-  expect(obstacleOf(aLine({ note: "Two guests" }), limits)).toBeNull();
+  expect(blockerOf(aLine(), limits)).toMatchObject({ code: "POLICY_NOTE_REQUIRED", field: "note" });
+  expect(blockerOf(aLine({ note: "Two guests" }), limits)).toBeNull();
 });
 
 test("the same amount on the same day is a likely duplicate, and can be submitted", () => {
   const twin = another({ date: "2027-03-10" });
 
   expect(kindsOf(aLine(), [], [twin])).toEqual(["likelyDuplicate"]);
-  expect(obstacleOf(aLine(), yardstick([], [twin]))).toBeNull();
+  expect(blockerOf(aLine(), policyFacts([], [twin]))).toBeNull();
 });
 
 test("cash is warned of at home, where the category needs a traceable payment", () => {
@@ -73,19 +73,19 @@ test("cash is warned of at home, where the category needs a traceable payment", 
 });
 
 test("a receipt is required only above the threshold", () => {
-  const limits = yardstick([{ receiptRequiredAbove: 25_00 }]);
+  const limits = policyFacts([{ receiptRequiredAbove: 25_00 }]);
 
-  expect(obstacleOf(aLine({ amount: 25_00 }), limits)).toBeNull();
-  expect(obstacleOf(aLine({ amount: 25_01 }), limits).code).toBe("RECEIPT_REQUIRED");
+  expect(blockerOf(aLine({ amount: 25_00 }), limits)).toBeNull();
+  expect(blockerOf(aLine({ amount: 25_01 }), limits).code).toBe("RECEIPT_REQUIRED");
 });
 
 test("mileage and what a trip has set need no receipt", () => {
-  const limits = yardstick([{ receiptRequiredAbove: 0 }]);
+  const limits = policyFacts([{ receiptRequiredAbove: 0 }]);
 
-  expect(obstacleOf(aLine({ category: MILEAGE, journey: JOURNEY }), limits)).toBeNull();
-  expect(obstacleOf(aLine({ setByTrip: true }), limits)).toBeNull();
+  expect(blockerOf(aLine({ category: MILEAGE, journey: JOURNEY }), limits)).toBeNull();
+  expect(blockerOf(aLine({ setByTrip: true }), limits)).toBeNull();
 });
 
 test("a rechargeable line needs a customer", () => {
-  expect(obstacleOf(aLine({ rechargeable: true }), yardstick()).code).toBe("RECHARGE_NEEDS_CUSTOMER");
+  expect(blockerOf(aLine({ rechargeable: true }), policyFacts()).code).toBe("RECHARGE_NEEDS_CUSTOMER");
 });

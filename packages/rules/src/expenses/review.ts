@@ -28,7 +28,7 @@ export interface ExpenseLine extends ExpenseFacts {
 }
 
 /** What one person's expense is measured against. */
-export interface Yardstick {
+export interface PolicyFacts {
   accountingCurrency: string;
   policies: readonly Policy[];
   /** Their expenses of at least the same month. */
@@ -67,7 +67,10 @@ function policyWarnings(line: ExpenseLine, others: ExpenseLine[], policies: read
   ];
 }
 
-export function warningsOf(line: ExpenseLine, { accountingCurrency, policies, expenses }: Yardstick): ExpenseWarning[] {
+export function warningsOf(
+  line: ExpenseLine,
+  { accountingCurrency, policies, expenses }: PolicyFacts,
+): ExpenseWarning[] {
   // These amounts were approved with the trip, or come from HR's own rates.
   if (line.setByTrip) return [];
 
@@ -103,15 +106,18 @@ export function receiptThresholdPassed(line: ExpenseLine, policies: readonly Pol
 }
 
 /** The first thing that keeps an expense from being submitted. */
-export function obstacleOf(line: ExpenseLine & { receipts: readonly unknown[] }, yardstick: Yardstick): Refusal | null {
+export function blockerOf(
+  line: ExpenseLine & { receipts: readonly unknown[] },
+  policyFacts: PolicyFacts,
+): Refusal | null {
   const gap = gapOf(line);
   if (gap) return gap;
 
-  const threshold = receiptThresholdPassed(line, yardstick.policies);
+  const threshold = receiptThresholdPassed(line, policyFacts.policies);
   if (threshold !== null && line.receipts.length === 0) {
-    const values = { amount: threshold, currency: yardstick.accountingCurrency };
+    const values = { amount: threshold, currency: policyFacts.accountingCurrency };
     return new Refusal("RECEIPT_REQUIRED", { values });
   }
-  const needsNote = warningsOf(line, yardstick).some(({ limit }) => limit !== null);
+  const needsNote = warningsOf(line, policyFacts).some(({ limit }) => limit !== null);
   return needsNote && line.note === "" ? new Refusal("POLICY_NOTE_REQUIRED", { field: "note" }) : null;
 }

@@ -48,52 +48,52 @@ export interface BoardLine {
 
 type Finding = Pick<BoardLine, "kind" | "date">;
 
-/** All that stands in the way of closing a month, and what has changed since it was closed. */
+/** All that is to resolve before closing a month, and what has changed since it was closed. */
 export function boardLinesOf(facts: BoardFacts): BoardLine[] {
-  const { people, toChase } = goThroughPeople(facts);
+  const { people, openItems } = goThroughPeople(facts);
   const now = { header: facts.header, people };
   const differences = facts.closed ? differencesBetween(facts.closed, now) : [];
 
   return [
     ...differences.map((difference): BoardLine => ({ ...difference, kind: "difference", ownerIds: [] })),
-    ...toChase,
+    ...openItems,
     ...facts.requests.map(requestLine),
     ...gapLines(now),
   ];
 }
 
-/** Counts each person's month, and notes the days and weeks for which they must be chased. */
-function goThroughPeople(facts: BoardFacts): { people: PayrollPerson[]; toChase: BoardLine[] } {
+/** Counts each person's month, and notes the days and weeks for which they must be reminded. */
+function goThroughPeople(facts: BoardFacts): { people: PayrollPerson[]; openItems: BoardLine[] } {
   const { header, payees, today, submittedWeeks, deactivatedIds } = facts;
   const requests = groupBy(facts.requests, ({ personId }) => personId);
   const mondays = new Set(datesOf(periodOfMonth(header.month)).map((date) => weekOf(date).start));
   const endedWeeks = [...mondays].map(weekOf).filter(({ end }) => end < today);
 
   const people: PayrollPerson[] = [];
-  const toChase: BoardLine[] = [];
+  const openItems: BoardLine[] = [];
   for (const payee of payees) {
     const { id, name, days } = payee;
     const canAct = !deactivatedIds.has(id);
     const findings = [
-      ...daysToMend(days, requests.get(id) ?? []),
+      ...daysToCorrect(days, requests.get(id) ?? []),
       ...(submittedWeeks && canAct ? weeksOwed(days, endedWeeks, submittedWeeks.get(id) ?? []) : []),
     ];
     people.push(payrollPersonOf(payee, days));
-    toChase.push(
+    openItems.push(
       ...findings.map(({ kind, date }) => ({ kind, date, personId: id, name, ownerIds: canAct ? [id] : [] })),
     );
   }
-  return { people, toChase };
+  return { people, openItems };
 }
 
 /** A day that a waiting request may explain is its approver's to settle, so it is not listed twice. */
-function daysToMend(days: AttendanceDay[], requests: WaitingRequest[]): Finding[] {
+function daysToCorrect(days: AttendanceDay[], requests: WaitingRequest[]): Finding[] {
   return days
     .filter((day) => day.completeness === "missingPunches" && !requests.some((request) => mayExplain(request, day)))
     .map(({ date, punches }) => ({ kind: punches.length > 0 ? "missingPunch" : "absence", date }));
 }
 
-/** A change to a trip spans the days that are already approved, and approving it mends none of those. */
+/** A change to a trip spans the days that are already approved, and approving it fixes none of those. */
 function mayExplain(request: WaitingRequest, day: AttendanceDay): boolean {
   if (request.subject === "timesheet" || (request.subject === "trip" && day.trip)) return false;
   return isWithin(day, request);
@@ -115,7 +115,7 @@ function requestLine(request: WaitingRequest): BoardLine {
   return { kind: "request", personId, name, date: start, ownerIds: deciderIds, request };
 }
 
-/** Without a company code no file needs numbers or codes, so nobody is chased for them. */
+/** Without a company code no file needs numbers or codes, so nobody is reminded for them. */
 function gapLines(month: PayrollMonth): BoardLine[] {
   if (month.header.companyCode === "") return [];
   return gapsOf(month).map((gap) => ({

@@ -1,6 +1,6 @@
 import type { CalendarDate } from "../calendar/dates.ts";
 import { dateField } from "../input/fields.ts";
-import { plainCapitals, withZerosMended, type Transcript } from "./transcript.ts";
+import { plainCapitals, withZerosCorrected, type Transcript } from "./transcript.ts";
 import { countVotes, type Winner } from "./votes.ts";
 
 // How each month starts in English, Italian and German.
@@ -53,7 +53,7 @@ export function findDate(
   { today, isMonthFirst }: { today: CalendarDate; isMonthFirst: boolean },
 ): Winner<CalendarDate> | null {
   const votes = transcripts.flat().flatMap(({ text, confidence }) => {
-    const words = plainCapitals(withZerosMended(text)).replace(MISREAD_CENTURY, "20");
+    const words = plainCapitals(withZerosCorrected(text)).replace(MISREAD_CENTURY, "20");
     if (ANOTHER_DAY.test(words)) return [];
     const weight = (SAYS_WHEN.test(words) ? 4 : 1.5) * (confidence / CLEARLY_READ);
     return [...new Set(datesIn(words, isMonthFirst))]

@@ -39,7 +39,7 @@ describe("the total", () => {
       "TOTALE COMPLESSIVO 12,50 | di cui IVA 1,14 | Pagamento contante 20,00 | Pagamento elettronico 0,00 | Non riscosso 0,00 | Resto 7,50 | Importo pagato 12,50",
     ],
     ["is found on a card slip", "ACQUISTO | PAGOBANCOMAT | IMPORTO EUR 12,50"],
-    ["is mended by the items and the tax table", "Tee 4,00 | Brot 8,50 | Summe 72,50 | EC 12,50 | 7% 11,68 0,82 12,50"],
+    ["is fixed by the items and the tax table", "Tee 4,00 | Brot 8,50 | Summe 72,50 | EC 12,50 | 7% 11,68 0,82 12,50"],
   ])("%s", ([, receipt]) => {
     expect(read(receipt).total).toBe("12.50");
   });

@@ -1,5 +1,5 @@
-import { roleOf, withLabelsMended, type Role } from "./roles.ts";
-import { plainCapitals, withZerosMended, type Transcript } from "./transcript.ts";
+import { roleOf, withLabelsCorrected, type Role } from "./roles.ts";
+import { plainCapitals, withZerosCorrected, type Transcript } from "./transcript.ts";
 
 export interface MoneyLine {
   role: Role;
@@ -36,7 +36,7 @@ function figuresIn(words: string, decimals: number): string[] {
 }
 
 function wordsOf(text: string): string {
-  return withLabelsMended(plainCapitals(withZerosMended(text)).replace(DOT_LEADER, " "));
+  return withLabelsCorrected(plainCapitals(withZerosCorrected(text)).replace(DOT_LEADER, " "));
 }
 
 /** Whether the line may bear on the total, even if its amount was not made out. */

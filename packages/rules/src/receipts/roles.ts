@@ -46,7 +46,7 @@ const ROLES: [Role, RegExp][] = [
   ["tendered", /CONTANT|PAGAMENTO|PAGATO|NON RISCOSSO|BUON[OI]\b|VOUCHER|GUTSCHEIN|DEPOSIT|ACCONTO|CAPARRA|ANZAHLUNG/],
 ];
 
-export function withLabelsMended(words: string): string {
+export function withLabelsCorrected(words: string): string {
   return words.replace(/[A-Z][A-Z0-9]{4,}/g, (word) =>
     VOCABULARY.includes(word) ? word : (VOCABULARY.find((known) => distance(known, word) === 1) ?? word),
   );

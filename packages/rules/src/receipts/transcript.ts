@@ -8,7 +8,7 @@ export interface TranscriptLine {
 export type Transcript = TranscriptLine[];
 
 /** Among figures, these were a till's slashed or dotted zero. */
-export function withZerosMended(text: string): string {
+export function withZerosCorrected(text: string): string {
   return text.replace(/(?<=\d[.,/]?)[OQ@©](?![A-Za-z])|(?<![A-Za-z])[OQ@©](?=[.,/]?\d)/g, "0");
 }
 

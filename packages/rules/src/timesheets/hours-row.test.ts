@@ -34,6 +34,6 @@ test("a row with neither hours nor times is refused", () => {
   expect(refusalOf(() => read({ startTime: "09:00" })).code).toBe("ROW_WITHOUT_HOURS");
 });
 
-test("a break is passed over", () => {
+test("a break is skipped", () => {
   expect(read({ hours: "0:30", type: "Break" })).toBeNull();
 });

@@ -4,7 +4,7 @@ import { Refusal } from "../refusals/refusal.ts";
 import { trackedKey, trackedName, type NameKind, type TrackedTime } from "./tracked-time.ts";
 
 /** All that a tracker's names can be matched with. */
-export interface NameBook {
+export interface NameIndex {
   people: { id: string; name: string; email: string }[];
   projects: { id: string; code: string; name: string; customerName: string | null }[];
   /** HR's answers, which win over anything else. */
@@ -36,7 +36,7 @@ interface Match {
 }
 
 /** Finds each entry's person and project, and never guesses. A file's owner is the member who uploaded it. */
-export function matchNames(times: readonly TrackedTime[], book: NameBook, ownerId: string | null = null): Matching {
+export function matchNames(times: readonly TrackedTime[], book: NameIndex, ownerId: string | null = null): Matching {
   const answers = new Map(book.answers.map((answer) => [`${answer.kind} ${answer.key}`, answer]));
   const answerFor = (kind: NameKind, time: TrackedTime): Match | undefined =>
     answers.get(`${kind} ${trackedKey(kind, time)}`);
@@ -62,7 +62,7 @@ export function matchNames(times: readonly TrackedTime[], book: NameBook, ownerI
  * By e-mail address. A name proves nothing, since anyone can take one, so it needs HR's answer.
  * Only a file's owner is known by name, or by none: they can read all of it anyway.
  */
-function personFinder({ people }: NameBook, ownerId: string | null): (time: TrackedTime) => Match | undefined {
+function personFinder({ people }: NameIndex, ownerId: string | null): (time: TrackedTime) => Match | undefined {
   const byEmail = groupBy(people, ({ email }) => foldName(email));
   const byName = groupBy(people, ({ name }) => foldName(name));
   return ({ email, personName }) => {
@@ -74,7 +74,7 @@ function personFinder({ people }: NameBook, ownerId: string | null): (time: Trac
 }
 
 /** By code, or by name unless the two sides name different customers. */
-function projectFinder({ projects }: NameBook): (time: TrackedTime) => Match | undefined {
+function projectFinder({ projects }: NameIndex): (time: TrackedTime) => Match | undefined {
   const byCode = groupBy(projects, ({ code }) => foldName(code));
   const byName = groupBy(projects, ({ name }) => foldName(name));
   return ({ projectCode, projectName, customerName }) => {

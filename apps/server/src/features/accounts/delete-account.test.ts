@@ -1,10 +1,10 @@
+import { DELETE_ACCOUNT, SET_PASSWORD, signInByCode, WITH_PASSWORD } from "@hr/testing/accounts";
+import { apiUser, refusalOf } from "@hr/testing/api-user";
+import { approve } from "@hr/testing/approvals";
+import { noticesOf } from "@hr/testing/notifications";
+import { changeRole, deactivate } from "@hr/testing/people";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { expect } from "vitest";
-import { apiUser, refusalOf } from "../../../test/api-user.ts";
-import { DELETE_ACCOUNT, SET_PASSWORD, signInByCode, WITH_PASSWORD } from "../../../test/builders/accounts.ts";
-import { approve } from "../../../test/builders/approvals.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
-import { changeRole, deactivate } from "../../../test/builders/people.ts";
-import { aSubmittedWeek } from "../../../test/builders/timesheets.ts";
 import { test } from "../../../test/fixtures.ts";
 
 function deleteAccount(user) {

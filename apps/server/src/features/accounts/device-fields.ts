@@ -2,8 +2,8 @@ import { pushTokenInput } from "@hr/rules/accounts/inputs";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
+import { sessionOf } from "./deliver-token.ts";
 import { listDevices, signOutDevice } from "./devices.ts";
-import { sessionOf } from "./hand-over.ts";
 import { registerPushToken } from "./push-tokens.ts";
 import { ClientType } from "./types.ts";
 

@@ -12,7 +12,7 @@ import { builder } from "../../graphql/builder.ts";
 import { LanguageType } from "../../graphql/common-types.ts";
 import { SESSION_COOKIE } from "../../graphql/request.ts";
 import { deleteAccount } from "./delete-account.ts";
-import { handOver, sessionOf } from "./hand-over.ts";
+import { deliverToken, sessionOf } from "./deliver-token.ts";
 import { sendCode } from "./send-code.ts";
 import { endSessions, renewSession } from "./sessions.ts";
 import { setPassword } from "./set-password.ts";
@@ -47,7 +47,7 @@ builder.mutationFields((t) => ({
     args: { email: t.arg.string(), code: t.arg.string(), device: t.arg({ type: DeviceInput }) },
     async resolve(_, args, request) {
       const device = parseInput(deviceInput, args.device);
-      return handOver(request, await signInWithCode(request.runtime, parseInput(codeSignInInput, args), device));
+      return deliverToken(request, await signInWithCode(request.runtime, parseInput(codeSignInInput, args), device));
     },
   }),
   signInWithPassword: t.field({
@@ -56,7 +56,7 @@ builder.mutationFields((t) => ({
     async resolve(_, args, request) {
       await countTry(request.runtime, "signInsPerAddress", request.http.ip);
       const device = parseInput(deviceInput, args.device);
-      return handOver(
+      return deliverToken(
         request,
         await signInWithPassword(request.runtime, parseInput(passwordSignInInput, args), device),
       );
@@ -67,7 +67,7 @@ builder.mutationFields((t) => ({
     type: SignedInType,
     args: { memberId: t.arg({ type: "Id" }) },
     resolve: async (_, { memberId }, request) =>
-      handOver(request, await renewSession(request.runtime, await sessionOf(request), memberId)),
+      deliverToken(request, await renewSession(request.runtime, await sessionOf(request), memberId)),
   }),
   setPassword: t.boolean({
     args: { password: t.arg.string(), currentPassword: t.arg.string({ required: false }) },

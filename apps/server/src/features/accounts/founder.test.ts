@@ -1,7 +1,7 @@
+import { signInByCode } from "@hr/testing/accounts";
+import { refusalOf } from "@hr/testing/api-user";
+import { CREATE_ORGANISATION, NEW_ORGANISATION } from "@hr/testing/organisation";
 import { expect, onTestFinished, test } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { signInByCode } from "../../../test/builders/accounts.ts";
-import { CREATE_ORGANISATION, NEW_ORGANISATION } from "../../../test/builders/organisation.ts";
 import { createCompany } from "../../../test/create-company.ts";
 import { startTestServer } from "../../../test/test-server.ts";
 import { lacksFounder, type SignUp } from "./founder.ts";

@@ -1,7 +1,7 @@
+import { aCodeFor, signInByCode } from "@hr/testing/accounts";
+import { apiUser, refusalOf } from "@hr/testing/api-user";
+import { invite } from "@hr/testing/people";
 import { expect } from "vitest";
-import { apiUser, refusalOf } from "../../../test/api-user.ts";
-import { aCodeFor, signInByCode } from "../../../test/builders/accounts.ts";
-import { invite } from "../../../test/builders/people.ts";
 import { aCompany, test } from "../../../test/fixtures.ts";
 
 const PROJECTS = "{ projects { nextOffset } }";

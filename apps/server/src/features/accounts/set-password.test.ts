@@ -1,6 +1,6 @@
+import { SET_PASSWORD, signInByCode, WITH_PASSWORD } from "@hr/testing/accounts";
+import { apiUser, refusalOf } from "@hr/testing/api-user";
 import { expect } from "vitest";
-import { apiUser, refusalOf } from "../../../test/api-user.ts";
-import { SET_PASSWORD, signInByCode, WITH_PASSWORD } from "../../../test/builders/accounts.ts";
 import { test } from "../../../test/fixtures.ts";
 
 async function signInByPassword(server, email, password) {

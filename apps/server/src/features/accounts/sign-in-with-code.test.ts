@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { aCodeFor, signInByCode, WITH_CODE } from "@hr/testing/accounts";
+import { apiUser, refusalOf } from "@hr/testing/api-user";
+import { invite } from "@hr/testing/people";
 import { expect } from "vitest";
-import { apiUser, refusalOf } from "../../../test/api-user.ts";
-import { aCodeFor, signInByCode, WITH_CODE } from "../../../test/builders/accounts.ts";
-import { invite } from "../../../test/builders/people.ts";
 import { test } from "../../../test/fixtures.ts";
 
 const anAddress = () => `${randomUUID()}@example.com`;

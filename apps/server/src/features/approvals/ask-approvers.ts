@@ -1,6 +1,6 @@
 import type { OrganisationContext } from "../../context/context.ts";
 import { announceChange } from "../../live/announce.ts";
-import { retireApprovalNotices } from "../notifications/mark-read.ts";
+import { markApprovalNoticesRead } from "../notifications/mark-read.ts";
 import { notifyEach } from "../notifications/notify.ts";
 import { loadDeciders } from "./deciders.ts";
 import { requestPath, waitingNotice } from "./notices.ts";
@@ -21,6 +21,6 @@ export async function askApprovers(context: OrganisationContext, rounds: AskedRo
 /** Clears the rounds from the inboxes and unread notices of those who were asked. Call it before their steps change. */
 export async function releaseApprovers(context: OrganisationContext, rounds: AskedRound[]): Promise<void> {
   const deciders = await loadDeciders(context, rounds);
-  await retireApprovalNotices(context, rounds.map(requestPath));
+  await markApprovalNoticesRead(context, rounds.map(requestPath));
   await announceChange(context.db, [context.organisation.id, ...deciders.map(({ memberId }) => memberId)]);
 }

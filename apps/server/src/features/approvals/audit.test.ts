@@ -1,6 +1,6 @@
+import { aDelegation, aWorkflow, REASSIGN_STEP, reject, stepOf } from "@hr/testing/approvals";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { expect } from "vitest";
-import { aDelegation, aWorkflow, REASSIGN_STEP, reject, stepOf } from "../../../test/builders/approvals.ts";
-import { aSubmittedWeek } from "../../../test/builders/timesheets.ts";
 import { test } from "../../../test/fixtures.ts";
 
 function lastEntry(server, company) {

@@ -1,18 +1,9 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { approve, aWorkflow, DECIDE, reject, roundsOf, stepOf, waitingFor, withdraw } from "@hr/testing/approvals";
+import { noticesOf } from "@hr/testing/notifications";
+import { changeRole } from "@hr/testing/people";
+import { aSubmittedWeek, timesheetOf } from "@hr/testing/timesheets";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import {
-  approve,
-  aWorkflow,
-  DECIDE,
-  reject,
-  roundsOf,
-  stepOf,
-  waitingFor,
-  withdraw,
-} from "../../../test/builders/approvals.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
-import { changeRole } from "../../../test/builders/people.ts";
-import { aSubmittedWeek, timesheetOf } from "../../../test/builders/timesheets.ts";
 import { test } from "../../../test/fixtures.ts";
 
 const MANAGER_THEN_HR = [{ kind: "manager" }, { kind: "hr" }];

@@ -4,12 +4,12 @@ import { nextStepStatus } from "@hr/rules/approvals/step-lifecycle";
 import type { MemberContext } from "../../context/context.ts";
 import { loadPlacement, notAllowed, requirePermission } from "../../context/permissions.ts";
 import { notify } from "../notifications/notify.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { askApprovers, releaseApprovers } from "./ask-approvers.ts";
-import { loadCandidates } from "./candidates.ts";
 import { mayStepIn, selectDeciders } from "./deciders.ts";
 import { decidedNotice } from "./notices.ts";
 import { approverColumns, describeRound, endRound, lockStep, type Round, type Step } from "./rounds.ts";
+import { loadCandidates } from "./routing/candidates.ts";
 
 interface Person {
   id: string;

@@ -4,15 +4,15 @@ import type { MemberContext, OrganisationContext } from "../../context/context.t
 import { loadPlacement } from "../../context/permissions.ts";
 import { roleGrants } from "../../context/scopes.ts";
 import { anyOf } from "../../database/sql.ts";
-import { selectDelegationsInForce } from "./candidates.ts";
 import type { Round } from "./rounds.ts";
+import { selectDelegationsInForce } from "./routing/candidates.ts";
 
 /** A literal, so that a prepared statement can use the index of waiting steps. */
 export const WAITING = sql.lit("waiting" as const);
 
 /**
  * A row for each step and each person whom it is for: its approver or the requester's HR, and today's delegates
- * of those. The requester and whoever raised the amount are never among them, and never act through a delegate.
+ * of those. The requester and whoever increased the amount are never among them, and never act through a delegate.
  */
 export function selectDeciders(context: OrganisationContext) {
   const { db } = context;

@@ -4,13 +4,13 @@ import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
 import { decide } from "./decide.ts";
-import "./delegation-fields.ts";
+import "./delegations/delegation-fields.ts";
 import { loadHistory } from "./history.ts";
 import { countInbox, INBOX_SCOPES, listInbox } from "./inbox.ts";
-import { reassignStep } from "./reassign-step.ts";
+import { reassignStep } from "./routing/reassign-step.ts";
 import { HistoryType, InboxItemType, SubjectType } from "./types.ts";
 import { withdrawRequest } from "./withdraw-request.ts";
-import "./workflow-fields.ts";
+import "./workflows/workflow-fields.ts";
 
 const DecisionType = builder.enumType("Decision", { values: DECISIONS });
 const InboxScopeType = builder.enumType("InboxScope", { values: INBOX_SCOPES });

@@ -4,10 +4,10 @@ import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { anyOf } from "../../database/sql.ts";
-import { selectDelegationsInForce } from "./candidates.ts";
 import { loadDeciders, mayStepIn } from "./deciders.ts";
 import { requireViewOfRequest } from "./require-view.ts";
 import { selectRounds, selectSteps, type Round, type Step } from "./rounds.ts";
+import { selectDelegationsInForce } from "./routing/candidates.ts";
 
 const MAX_ROUNDS_SHOWN = 100;
 
@@ -60,10 +60,10 @@ function loadRounds({ db }: MemberContext, subjectId: string): Promise<RecordedR
     .orderBy("sequence")
     .limit(1);
   return selectRounds(db)
-    .leftJoin("members as raiser", (join) =>
-      join.on("raiser.id", "=", sql`increased_by_ids[cardinality(increased_by_ids)]`),
+    .leftJoin("members as increaser", (join) =>
+      join.on("increaser.id", "=", sql`increased_by_ids[cardinality(increased_by_ids)]`),
     )
-    .select("raiser.name as raisedByName")
+    .select("increaser.name as raisedByName")
     .where("subjectId", "=", subjectId)
     .where("requesterId", "=", owner)
     .orderBy("sequence", "desc")

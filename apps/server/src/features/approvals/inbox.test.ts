@@ -1,7 +1,7 @@
+import { approve, aWorkflow, roundsOf } from "@hr/testing/approvals";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
+import { aTripRequest } from "@hr/testing/trips";
 import { expect, vi } from "vitest";
-import { approve, aWorkflow, roundsOf } from "../../../test/builders/approvals.ts";
-import { aSubmittedWeek } from "../../../test/builders/timesheets.ts";
-import { aTripRequest } from "../../../test/builders/trips.ts";
 import { aCompany, test } from "../../../test/fixtures.ts";
 import { announceChange } from "../../live/announce.ts";
 
@@ -69,7 +69,7 @@ test.for(["me", "others", "anyone"])(
   },
 );
 
-test("another team's week raises no event for a manager", async ({ server, company }) => {
+test("another team's week sends no event for a manager", async ({ server, company }) => {
   const { manager, otherManager, employee, colleague } = company;
 
   const names = await whoHears(server, [manager, otherManager, employee, colleague], async () =>

@@ -2,10 +2,10 @@ import { z } from "zod";
 import { inOrganisation } from "../../context/context.ts";
 import { defineJob, type Job } from "../../jobs/job.ts";
 import { remindApprovers } from "./remind-approvers.ts";
-import { rerouteStalledSteps } from "./reroute-steps.ts";
+import { rerouteStalledSteps } from "./routing/reroute-steps.ts";
 
 /** Hourly, because each site has its own morning, and its own midnight at which a delegation starts. */
-export const chaseApprovalsJob = defineJob({
+export const approvalRemindersJob = defineJob({
   name: "chaseApprovals",
   schedule: "5 * * * *",
   payload: z.null(),
@@ -16,4 +16,4 @@ export const chaseApprovalsJob = defineJob({
     }),
 });
 
-export const approvalsJobs: Job[] = [chaseApprovalsJob];
+export const approvalsJobs: Job[] = [approvalRemindersJob];

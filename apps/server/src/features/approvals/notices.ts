@@ -1,6 +1,6 @@
 import { SUBJECT_NAMES, type Subject } from "@hr/rules/approvals/subjects";
 import type { Period } from "@hr/rules/calendar/dates";
-import { periodInWords } from "../../in-words.ts";
+import { translatedPeriod } from "../../translated.ts";
 import type { Notice } from "../notifications/notify.ts";
 
 interface Request {
@@ -30,7 +30,7 @@ export function decidedNotice(
   deciderName: string,
 ): Notice {
   const name = SUBJECT_NAMES[request.subject];
-  const dates = periodInWords(request);
+  const dates = translatedPeriod(request);
   const texts = {
     approved: { en: `${name.en}: ${deciderName} approved it`, it: `${name.it}: ${deciderName} ha approvato` },
     rejected: { en: `${name.en}: ${deciderName} rejected it`, it: `${name.it}: ${deciderName} ha rifiutato` },
@@ -44,7 +44,7 @@ export function decidedNotice(
 }
 
 export function delegatedNotice(approverName: string, period: Period): Notice {
-  const dates = periodInWords(period);
+  const dates = translatedPeriod(period);
   return {
     topic: "approvals",
     text: {

@@ -1,15 +1,15 @@
+import { aDelegation } from "@hr/testing/approvals";
+import { noticesOf } from "@hr/testing/notifications";
+import { aSite } from "@hr/testing/organisation";
+import { changeTerms } from "@hr/testing/people";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { expect } from "vitest";
-import { aDelegation } from "../../../test/builders/approvals.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
-import { aSite } from "../../../test/builders/organisation.ts";
-import { changeTerms } from "../../../test/builders/people.ts";
-import { aSubmittedWeek } from "../../../test/builders/timesheets.ts";
 import { test } from "../../../test/fixtures.ts";
-import { chaseApprovalsJob } from "./jobs.ts";
+import { approvalRemindersJob } from "./jobs.ts";
 
-async function chaseAt(server, company, time) {
+async function remindAt(server, company, time) {
   server.setTime(time);
-  await chaseApprovalsJob.run({ runtime: server.runtime, orgId: company.id }, null);
+  await approvalRemindersJob.run({ runtime: server.runtime, orgId: company.id }, null);
 }
 
 async function remindersOf(user) {
@@ -20,7 +20,7 @@ test("one reminder counts all that has waited three working days", async ({ serv
   await aSubmittedWeek(company.employee);
   await aSubmittedWeek(company.colleague);
 
-  await chaseAt(server, company, "2027-03-04T08:05:00+01:00");
+  await remindAt(server, company, "2027-03-04T08:05:00+01:00");
 
   expect(await remindersOf(company.manager)).toEqual(["2 requests have waited for you for three working days or more"]);
 });
@@ -28,9 +28,9 @@ test("one reminder counts all that has waited three working days", async ({ serv
 test("an approver is reminded once a day", async ({ server, company }) => {
   await aSubmittedWeek(company.employee);
 
-  await chaseAt(server, company, "2027-03-04T08:05:00+01:00");
-  await chaseAt(server, company, "2027-03-04T09:05:00+01:00");
-  await chaseAt(server, company, "2027-03-05T08:05:00+01:00");
+  await remindAt(server, company, "2027-03-04T08:05:00+01:00");
+  await remindAt(server, company, "2027-03-04T09:05:00+01:00");
+  await remindAt(server, company, "2027-03-05T08:05:00+01:00");
 
   expect(await remindersOf(company.manager)).toHaveLength(2);
 });
@@ -39,10 +39,10 @@ test("Easter Monday at the approver's site is not a day of waiting", async ({ se
   server.setTime("2027-03-25T09:00:00+01:00");
   await aSubmittedWeek(company.employee);
 
-  await chaseAt(server, company, "2027-03-30T09:05:00+02:00");
+  await remindAt(server, company, "2027-03-30T09:05:00+02:00");
   expect(await remindersOf(company.manager)).toHaveLength(0);
 
-  await chaseAt(server, company, "2027-03-31T09:05:00+02:00");
+  await remindAt(server, company, "2027-03-31T09:05:00+02:00");
   expect(await remindersOf(company.manager)).toHaveLength(1);
 });
 
@@ -52,10 +52,10 @@ test("a reminder waits for the morning at the approver's own site", async ({ ser
   await changeTerms(hr, manager, { siteId });
   await aSubmittedWeek(employee);
 
-  await chaseAt(server, company, "2027-03-04T07:05:00-05:00");
+  await remindAt(server, company, "2027-03-04T07:05:00-05:00");
   expect(await remindersOf(manager)).toHaveLength(0);
 
-  await chaseAt(server, company, "2027-03-04T08:05:00-05:00");
+  await remindAt(server, company, "2027-03-04T08:05:00-05:00");
   expect(await remindersOf(manager)).toHaveLength(1);
 });
 
@@ -63,7 +63,7 @@ test("the delegate is reminded in place of an approver who is away", async ({ se
   await aDelegation(company.manager, company.colleague);
   await aSubmittedWeek(company.employee);
 
-  await chaseAt(server, company, "2027-03-04T08:05:00+01:00");
+  await remindAt(server, company, "2027-03-04T08:05:00+01:00");
 
   expect(await remindersOf(company.manager)).toEqual([]);
   expect(await remindersOf(company.colleague)).toEqual(["A request has waited for you for three working days or more"]);

@@ -9,9 +9,9 @@ import type { OrganisationContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { jsonb } from "../../database/sql.ts";
 import { notifyEach } from "../notifications/notify.ts";
-import { selectDelegationsInForce } from "./candidates.ts";
 import { selectDeciders, WAITING } from "./deciders.ts";
 import { overdueNotice } from "./notices.ts";
+import { selectDelegationsInForce } from "./routing/candidates.ts";
 
 const REMINDER_TIME = "08:00";
 

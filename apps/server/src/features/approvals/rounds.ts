@@ -10,7 +10,7 @@ import type { OrganisationContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
-import { periodInWords } from "../../in-words.ts";
+import { translatedPeriod } from "../../translated.ts";
 
 export interface Round extends Period {
   id: string;
@@ -20,7 +20,7 @@ export interface Round extends Period {
   requesterId: string;
   requesterName: string;
 
-  /** The HR members whose amendments raised the amount. */
+  /** The HR members whose amendments increased the amount. */
   increasedByIds: string[];
   submittedAt: Date;
   endedAt: Date | null;
@@ -103,7 +103,7 @@ export async function endRound({ db, now }: OrganisationContext, round: Round, o
 
 /** How the audit record names a request. */
 export function describeRound(round: Round): Translated {
-  const [name, dates] = [SUBJECT_NAMES[round.subject], periodInWords(round)];
+  const [name, dates] = [SUBJECT_NAMES[round.subject], translatedPeriod(round)];
   return {
     en: `${name.en} from ${round.requesterName}, ${dates.en}`,
     it: `${name.it} di ${round.requesterName}, ${dates.it}`,

@@ -6,9 +6,10 @@ import type { MemberContext } from "../../context/context.ts";
 import { loadPlacement } from "../../context/permissions.ts";
 import type { ApprovalRounds } from "../../database/tables.generated.ts";
 import { askApprovers } from "./ask-approvers.ts";
-import { loadCandidates } from "./candidates.ts";
+import { dropApproval } from "./drop-approval.ts";
 import { approverColumns } from "./rounds.ts";
-import { loadStepsFor } from "./workflow-queries.ts";
+import { loadCandidates } from "./routing/candidates.ts";
+import { loadStepsFor } from "./workflows/workflow-queries.ts";
 
 /** A record that asks for approval, and what its line in the inbox shows. */
 export interface Submission {
@@ -73,4 +74,10 @@ export async function startApproval(
     .execute();
 
   await askApprovers(context, [{ ...round, requesterName: requester.name }]);
+}
+
+/** Starts a new round for a record whose amount the member has increased. Nobody who increased it may decide that round. */
+export async function restartApproval(context: MemberContext, submission: Submission): Promise<void> {
+  const dropped = await dropApproval(context, submission.id);
+  await startApproval(context, submission, [...(dropped?.increasedByIds ?? []), context.member.id]);
 }

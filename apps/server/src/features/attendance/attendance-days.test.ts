@@ -1,9 +1,9 @@
+import { aPunch, changeAttendanceSettings, dayOf, somePunches } from "@hr/testing/attendance";
+import { aLeaveRequest, anApprovedLeave } from "@hr/testing/leave";
+import { aSite, changeOrganisation } from "@hr/testing/organisation";
+import { changeTerms } from "@hr/testing/people";
+import { anApprovedTrip } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { aPunch, changeAttendanceSettings, dayOf, somePunches } from "../../../test/builders/attendance.ts";
-import { aLeaveRequest, anApprovedLeave } from "../../../test/builders/leave.ts";
-import { aSite, changeOrganisation } from "../../../test/builders/organisation.ts";
-import { changeTerms } from "../../../test/builders/people.ts";
-import { anApprovedTrip } from "../../../test/builders/trips.ts";
 import { aCompany, START, test } from "../../../test/fixtures.ts";
 
 const APRIL = "2027-04-01T09:00:00+02:00";

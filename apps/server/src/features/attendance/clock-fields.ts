@@ -34,16 +34,26 @@ const ClockDayType = builder.simpleObject("ClockDay", {
   }),
 });
 
-export const ClockType = builder.simpleObject("Clock", {
-  fields: (t) => ({
-    rules: t.field({ type: RulesType }),
-    punches: t.field({ type: [PunchType] }),
-    days: t.field({ type: [ClockDayType] }),
-    smartWorking: t.field({ type: SmartWorkingBalanceType }),
-    waitingRequests: t.field({ type: [RequestType] }),
-    datesToMend: t.field({ type: ["Date"] }),
+export const ClockType = builder.simpleObject(
+  "Clock",
+  {
+    fields: (t) => ({
+      rules: t.field({ type: RulesType }),
+      punches: t.field({ type: [PunchType] }),
+      days: t.field({ type: [ClockDayType] }),
+      smartWorking: t.field({ type: SmartWorkingBalanceType }),
+      waitingRequests: t.field({ type: [RequestType] }),
+      datesToCorrect: t.field({ type: ["Date"] }),
+    }),
+  },
+  (t) => ({
+    datesToMend: t.field({
+      type: ["Date"],
+      deprecationReason: "Use datesToCorrect.",
+      resolve: (clock) => clock.datesToCorrect,
+    }),
   }),
-});
+);
 
 builder.queryField("clock", (t) =>
   t.field({ type: ClockType, resolve: (_, _args, request) => asMember(request, loadClock) }),

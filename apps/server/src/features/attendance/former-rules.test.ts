@@ -1,6 +1,6 @@
+import { aPunch, changeAttendanceSettings, dayOf, somePunches } from "@hr/testing/attendance";
+import { changeOrganisation } from "@hr/testing/organisation";
 import { expect } from "vitest";
-import { aPunch, changeAttendanceSettings, dayOf, somePunches } from "../../../test/builders/attendance.ts";
-import { changeOrganisation } from "../../../test/builders/organisation.ts";
 import { aCompany, START, test } from "../../../test/fixtures.ts";
 
 test("a day credited under one clock-in stays credited after a change to two", async ({ server }) => {

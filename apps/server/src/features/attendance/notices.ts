@@ -25,7 +25,7 @@ export function heldPunchNotice(requestId: string, cause: HoldCause): Notice {
   return requestNotice(requestId, HELD_TEXTS[cause]);
 }
 
-export function raisedForYouNotice(requestId: string, raisedByName: string): Notice {
+export function requestedForYouNotice(requestId: string, raisedByName: string): Notice {
   return requestNotice(requestId, {
     en: `${raisedByName} asked for a correction to your punches`,
     it: `${raisedByName} ha chiesto una correzione delle tue timbrature`,

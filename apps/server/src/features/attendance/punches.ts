@@ -1,4 +1,4 @@
-import { isSyncedLate } from "@hr/rules/attendance/judge-punch";
+import { isSyncedLate } from "@hr/rules/attendance/classify-punch";
 import type { Punch } from "@hr/rules/attendance/punch";
 import type { PunchSource, StoredPunch } from "@hr/rules/attendance/stored-punch";
 import { addDays, type CalendarDate, type Period } from "@hr/rules/calendar/dates";

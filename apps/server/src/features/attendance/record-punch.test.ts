@@ -1,7 +1,7 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { approve } from "@hr/testing/approvals";
+import { aCorrection, aPunch, dayOf, PUNCH, somePunches } from "@hr/testing/attendance";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { approve } from "../../../test/builders/approvals.ts";
-import { aCorrection, aPunch, dayOf, PUNCH, somePunches } from "../../../test/builders/attendance.ts";
 import { START, test } from "../../../test/fixtures.ts";
 
 const onFriday = (time) => `2027-02-26T${time}:00+01:00`;

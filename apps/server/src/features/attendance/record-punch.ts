@@ -1,5 +1,5 @@
 import type { Client } from "@hr/rules/accounts/inputs";
-import { isSyncedLate, judgePunch, timeOfTap, type DeviceTimes } from "@hr/rules/attendance/judge-punch";
+import { isSyncedLate, classifyPunch, timeOfTap, type DeviceTimes } from "@hr/rules/attendance/classify-punch";
 import type { PunchKind } from "@hr/rules/attendance/punch";
 import { offsetInZone } from "@hr/rules/calendar/zones";
 import type { MemberContext } from "../../context/context.ts";
@@ -27,7 +27,7 @@ export async function recordPunch(context: MemberContext, input: PunchInput): Pr
   const offsetMinutes = offsetInZone(at, await loadTimeZone(context, member.id, at));
   const around = await loadPunchesAround(db, member.id, at);
   const arrival = { clocksPerDay: organisation.clocksPerDay, late: isSyncedLate(at, now), wrongClock };
-  const { punch, heldFor } = judgePunch(around, { kind, at, offsetMinutes }, arrival);
+  const { punch, heldFor } = classifyPunch(around, { kind, at, offsetMinutes }, arrival);
 
   const row = { ...punch, id, memberId: member.id, source, receivedAt: now, deviceAt: wrongClock ? input.at : null };
   if (heldFor) await holdPunch(context, row, heldFor);

@@ -1,7 +1,7 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { approve, reject } from "@hr/testing/approvals";
+import { aCorrection, aPunch, dayOf, somePunches } from "@hr/testing/attendance";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { approve, reject } from "../../../test/builders/approvals.ts";
-import { aCorrection, aPunch, dayOf, somePunches } from "../../../test/builders/attendance.ts";
 import { START, test } from "../../../test/fixtures.ts";
 
 const REQUEST = "query ($id: Id!) { attendanceRequest(id: $id) { status raisedByName before { at } after { at } } }";

@@ -4,7 +4,7 @@ import { planCorrection } from "@hr/rules/attendance/plan-correction";
 import type { MemberContext } from "../../context/context.ts";
 import { notify } from "../notifications/notify.ts";
 import { lockDayToChange } from "./day-to-change.ts";
-import { raisedForYouNotice } from "./notices.ts";
+import { requestedForYouNotice } from "./notices.ts";
 import { loadPunchesWithNeighbours, type NewPunch } from "./punches.ts";
 import { markForRemoval, replaceWaitingRequest, requestPunches, submitRequest } from "./requests.ts";
 
@@ -30,6 +30,6 @@ export async function requestCorrection(context: MemberContext, input: Correctio
   await markForRemoval(db, day, removedIds);
   const id = await submitRequest(context, day, { cause: "correction", reason: input.reason });
 
-  if (memberId !== member.id) await notify(context, [memberId], raisedForYouNotice(id, member.name));
+  if (memberId !== member.id) await notify(context, [memberId], requestedForYouNotice(id, member.name));
   return id;
 }

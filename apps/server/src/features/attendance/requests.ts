@@ -9,12 +9,12 @@ import { dropApproval } from "../approvals/drop-approval.ts";
 import { startApproval } from "../approvals/start-approval.ts";
 import { loadPunchesOfDay, updatePunchesOfDay, type MemberDay, type NewPunch } from "./punches.ts";
 
-interface Grounds {
+interface RequestReason {
   cause: RequestCause;
   reason: string;
 }
 
-export interface AttendanceRequest extends MemberDay, Grounds {
+export interface AttendanceRequest extends MemberDay, RequestReason {
   id: string;
   status: RequestStatus;
 }
@@ -50,7 +50,7 @@ export async function markForRemoval(db: Db, day: MemberDay, punchIds: string[])
 export async function submitRequest(
   context: MemberContext,
   { memberId, date }: MemberDay,
-  { cause, reason }: Grounds,
+  { cause, reason }: RequestReason,
 ): Promise<string> {
   const { db, member, now } = context;
   const { id } = await db

@@ -1,7 +1,7 @@
 import type { AttendanceSettings } from "@hr/rules/attendance/settings";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
-import { changesOf, recordAudit } from "../organisation/audit.ts";
+import { changesOf, recordAudit } from "../organisation/audit/audit.ts";
 import { keepRulesOfPastDays } from "./former-rules.ts";
 import { loadSettings } from "./settings-queries.ts";
 

@@ -6,8 +6,8 @@ import { countsIfApproved, isRecorded } from "@hr/rules/attendance/stored-punch"
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
-import { dateInWords } from "../../in-words.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { translatedDate } from "../../translated.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { loadPunchesWithNeighbours, updatePunchesOfDay, type MemberDay } from "./punches.ts";
 import { endRequest, selectRequests } from "./requests.ts";
 
@@ -41,7 +41,7 @@ async function applyChanges(context: MemberContext, day: MemberDay, name: string
     .execute();
   await updatePunchesOfDay(db, day).where("state", "=", "requested").set({ state: "recorded" }).execute();
 
-  const date = dateInWords(day.date);
+  const date = translatedDate(day.date);
   await recordAudit(context, {
     topic: "corrections",
     memberId: day.memberId,

@@ -1,7 +1,7 @@
+import { aPunch, aSmartWorkingDay, somePunches } from "@hr/testing/attendance";
+import { anApprovedLeave } from "@hr/testing/leave";
+import { changeTerms } from "@hr/testing/people";
 import { expect } from "vitest";
-import { aPunch, aSmartWorkingDay, somePunches } from "../../../test/builders/attendance.ts";
-import { anApprovedLeave } from "../../../test/builders/leave.ts";
-import { changeTerms } from "../../../test/builders/people.ts";
 import { START, test } from "../../../test/fixtures.ts";
 
 test("a manager sees who of their team is in, remote or away", async ({

@@ -63,11 +63,17 @@ export const MinutesType = builder.simpleInterface("AttendanceMinutes", {
   }),
 });
 
-export const TotalsType = builder.simpleObject("AttendanceTotals", {
-  interfaces: [MinutesType],
-  fields: (t) => ({
-    vouchers: t.int(),
-    smartWorkingDays: t.int(),
-    daysToMend: t.int(),
+export const TotalsType = builder.simpleObject(
+  "AttendanceTotals",
+  {
+    interfaces: [MinutesType],
+    fields: (t) => ({
+      vouchers: t.int(),
+      smartWorkingDays: t.int(),
+      daysToCorrect: t.int(),
+    }),
+  },
+  (t) => ({
+    daysToMend: t.int({ deprecationReason: "Use daysToCorrect.", resolve: (totals) => totals.daysToCorrect }),
   }),
-});
+);

@@ -1,11 +1,11 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { somePunches } from "@hr/testing/attendance";
+import { chooseWidgets, dashboardOf } from "@hr/testing/dashboard";
+import { anExpense } from "@hr/testing/expenses";
+import { changeOrganisation } from "@hr/testing/organisation";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
+import { aClosedTrip, aTripRequest } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { somePunches } from "../../../test/builders/attendance.ts";
-import { chooseWidgets, dashboardOf } from "../../../test/builders/dashboard.ts";
-import { anExpense } from "../../../test/builders/expenses.ts";
-import { changeOrganisation } from "../../../test/builders/organisation.ts";
-import { aSubmittedWeek } from "../../../test/builders/timesheets.ts";
-import { aClosedTrip, aTripRequest } from "../../../test/builders/trips.ts";
 import { test } from "../../../test/fixtures.ts";
 
 test("the widgets come back in the order last chosen", async ({ company: { employee } }) => {

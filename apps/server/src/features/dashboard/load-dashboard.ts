@@ -9,7 +9,7 @@ import { loadAttendanceDays } from "../attendance/attendance-days.ts";
 import { loadClock } from "../attendance/clock-queries.ts";
 import { loadSettings } from "../attendance/settings-queries.ts";
 import { listExpenseGroups } from "../expenses/expense-queries.ts";
-import { loadBalances } from "../leave/balances.ts";
+import { loadBalances } from "../leave/balances/balances.ts";
 import { loadOwnWeek } from "../timesheets/queries.ts";
 import { loadTimesheetDays } from "../timesheets/week-hints.ts";
 import { listOwnTrips } from "../trips/trip-lists.ts";

@@ -1,11 +1,11 @@
+import { reject } from "@hr/testing/approvals";
+import { dashboardOf } from "@hr/testing/dashboard";
+import { anExpense, aSubmittedReport, DELETE_REPORT, SUBMIT_REPORT } from "@hr/testing/expenses";
+import { aLeaveRequest } from "@hr/testing/leave";
+import { amend, paidExpenses } from "@hr/testing/reimbursements";
+import { anApprovedWeek, aSubmittedWeek, RETURN_WEEK } from "@hr/testing/timesheets";
+import { aTripRequest, CANCEL_TRIP } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { reject } from "../../../test/builders/approvals.ts";
-import { dashboardOf } from "../../../test/builders/dashboard.ts";
-import { anExpense, aSubmittedReport, DELETE_REPORT, SUBMIT_REPORT } from "../../../test/builders/expenses.ts";
-import { aLeaveRequest } from "../../../test/builders/leave.ts";
-import { amend, paidExpenses } from "../../../test/builders/reimbursements.ts";
-import { anApprovedWeek, aSubmittedWeek, RETURN_WEEK } from "../../../test/builders/timesheets.ts";
-import { aTripRequest, CANCEL_TRIP } from "../../../test/builders/trips.ts";
 import { test } from "../../../test/fixtures.ts";
 
 async function rejectionsOf(user, fields = "subject") {
@@ -64,7 +64,7 @@ test("a rejected report goes when it is deleted", async ({ company }) => {
   expect(await rejectionsOf(company.employee)).toEqual([]);
 });
 
-test("a rejected raise of a paid expense leaves its owner nothing to mend", async ({ company }) => {
+test("a rejected raise of a paid expense leaves its owner nothing to fix", async ({ company }) => {
   const [expense] = await paidExpenses(company, { amount: 50_00 });
 
   await reject(company.manager, await amend(company.hr, expense, { amount: 60_00 }));

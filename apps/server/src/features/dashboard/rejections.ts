@@ -38,7 +38,7 @@ export function listReturnedWeeks({
     .execute();
 }
 
-/** The member's latest rejections. A week or a report has to be mended, but a request may be left at "no". */
+/** The member's latest rejections. A week or a report has to be fixed, but a request may be left at "no". */
 export function listRejections({ db, member, now }: MemberContext): Promise<Rejection[]> {
   const isRecent = sql<boolean>`round.ended_at + make_interval(days => ${DAYS_SHOWN}) > ${now}`;
   const stillMatters = sql<boolean>`case round.subject

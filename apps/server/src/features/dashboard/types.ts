@@ -4,7 +4,7 @@ import { InboxCountType } from "../approvals/fields.ts";
 import { SubjectType } from "../approvals/types.ts";
 import { ClockType } from "../attendance/clock-fields.ts";
 import { ExpenseGroupType } from "../expenses/expense-fields.ts";
-import { LeaveBalanceType } from "../leave/balance-fields.ts";
+import { LeaveBalanceType } from "../leave/balances/balance-fields.ts";
 import { DayType, WeekType } from "../timesheets/types.ts";
 import { TripPageType } from "../trips/query-fields.ts";
 

@@ -4,7 +4,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
-import { auditSetting } from "../organisation/audit.ts";
+import { auditSetting } from "../organisation/audit/audit.ts";
 import { ACTIVE, NAME } from "../organisation/labels.ts";
 
 const CATEGORY = {

@@ -1,6 +1,5 @@
 import { expenseInput } from "@hr/rules/expenses/expense";
-import { expenseFilter } from "@hr/rules/expenses/filter";
-import { EXPENSE_GROUPINGS } from "@hr/rules/expenses/listing";
+import { EXPENSE_GROUPINGS, expenseFilter } from "@hr/rules/expenses/listing";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { asMember, asQueuedWrite } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";

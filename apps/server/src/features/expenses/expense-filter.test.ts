@@ -1,8 +1,8 @@
 import { matchesFilter } from "@hr/rules/expenses/listing";
+import { aMileageRate, anExpense, submitExpense, JOURNEY } from "@hr/testing/expenses";
+import { aCustomer, aProject } from "@hr/testing/organisation";
+import { anApprovedTrip } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { aMileageRate, anExpense, submitExpense, JOURNEY } from "../../../test/builders/expenses.ts";
-import { aCustomer, aProject } from "../../../test/builders/organisation.ts";
-import { anApprovedTrip } from "../../../test/builders/trips.ts";
 import { test } from "../../../test/fixtures.ts";
 
 const EXPENSES = `query ($filter: ExpenseFilterInput!) {

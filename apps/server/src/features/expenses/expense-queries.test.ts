@@ -1,8 +1,8 @@
+import { anExpense, categoryNamed, submitExpense } from "@hr/testing/expenses";
+import { aProject } from "@hr/testing/organisation";
+import { approvedExpenses, paidExpenses } from "@hr/testing/reimbursements";
+import { anApprovedTrip } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { anExpense, categoryNamed, submitExpense } from "../../../test/builders/expenses.ts";
-import { aProject } from "../../../test/builders/organisation.ts";
-import { approvedExpenses, paidExpenses } from "../../../test/builders/reimbursements.ts";
-import { anApprovedTrip } from "../../../test/builders/trips.ts";
 import { test } from "../../../test/fixtures.ts";
 
 const EXPENSES = `query ($groupBy: ExpenseGrouping! = month, $filter: ExpenseFilter! = {}) {

@@ -1,6 +1,5 @@
-import type { ExpenseFilter } from "@hr/rules/expenses/filter";
 import { EDITABLE_STATUSES } from "@hr/rules/expenses/lifecycle";
-import type { ExpenseGrouping } from "@hr/rules/expenses/listing";
+import type { ExpenseFilter, ExpenseGrouping } from "@hr/rules/expenses/listing";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import { sql, type RawBuilder } from "kysely";
 import type { MemberContext } from "../../context/context.ts";

@@ -1,7 +1,7 @@
 import { SUGGESTED_FIELDS } from "@hr/rules/expenses/expense";
+import { anExpense, readExpense, submitExpense } from "@hr/testing/expenses";
+import { aReceipt, LUNCH_PHOTO, PHOTO } from "@hr/testing/receipts";
 import { expect, vi } from "vitest";
-import { anExpense, readExpense, submitExpense } from "../../../test/builders/expenses.ts";
-import { aReceipt, LUNCH_PHOTO, PHOTO } from "../../../test/builders/receipts.ts";
 import { test } from "../../../test/fixtures.ts";
 
 const allBut = (typed) => SUGGESTED_FIELDS.filter((field) => field !== typed);

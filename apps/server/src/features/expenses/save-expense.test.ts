@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
+import { refusalOf } from "@hr/testing/api-user";
 import {
   anExpense,
   categoryNamed,
@@ -9,10 +8,11 @@ import {
   SAVE_CATEGORY,
   SAVE_EXPENSE,
   submitExpense,
-} from "../../../test/builders/expenses.ts";
-import { aCustomer, aProject } from "../../../test/builders/organisation.ts";
-import { aReceipt } from "../../../test/builders/receipts.ts";
-import { aClosedTrip, anApprovedTrip, aPrepaidHotel, aTripRequest } from "../../../test/builders/trips.ts";
+} from "@hr/testing/expenses";
+import { aCustomer, aProject } from "@hr/testing/organisation";
+import { aReceipt } from "@hr/testing/receipts";
+import { aClosedTrip, anApprovedTrip, aPrepaidHotel, aTripRequest } from "@hr/testing/trips";
+import { expect } from "vitest";
 import { aCompany, test } from "../../../test/fixtures.ts";
 
 test("a repeated write makes one expense, and an identical one entered on purpose a second", async ({

@@ -1,6 +1,6 @@
 import type { Outcome } from "@hr/rules/approvals/subjects";
 import type { MemberContext } from "../../context/context.ts";
-import { settleRaises } from "./amendments/settle-raises.ts";
+import { settleIncreases } from "./amendments/settle-increases.ts";
 import { moveReport } from "./expense-reports/move-report.ts";
 import { loadHeading } from "./expense-reports/report-queries.ts";
 import { repriceDrafts } from "./rates/reprice-drafts.ts";
@@ -8,7 +8,7 @@ import { repriceDrafts } from "./rates/reprice-drafts.ts";
 export async function settleReport(context: MemberContext, id: string, outcome: Outcome): Promise<void> {
   const report = await loadHeading(context.db, id);
   if (report.status === "reimbursed") {
-    await settleRaises(context, report, outcome);
+    await settleIncreases(context, report, outcome);
     return;
   }
 

@@ -85,7 +85,7 @@ const AmendmentType = builder.objectRef<Amendment>("ExpenseAmendment").implement
     approval: t.expose("approval", {
       type: RoundStatusType,
       nullable: true,
-      description: "A raise of a paid expense counts only once approved. Null for what took effect at once.",
+      description: "An increase of a paid expense counts only once approved. Null for what took effect at once.",
     }),
     before: t.expose("before", { type: ExpenseVersionType }),
     after: t.expose("after", { type: ExpenseVersionType }),

@@ -3,7 +3,7 @@ import type { HolidayEditInput } from "@hr/rules/holidays/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { holidaysChangedAt } from "./holidays-changed.ts";
 
 /** Renames, moves, removes or puts back one imported holiday, at every site of the country that keeps it. */

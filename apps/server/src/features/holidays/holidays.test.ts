@@ -1,13 +1,7 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { aPatronDay, EDIT_IMPORTED_HOLIDAY, IMPORT_HOLIDAYS, REPUBLIC_DAY, SAVE_HOLIDAY } from "@hr/testing/holidays";
+import { aSite } from "@hr/testing/organisation";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import {
-  aPatronDay,
-  EDIT_IMPORTED_HOLIDAY,
-  IMPORT_HOLIDAYS,
-  REPUBLIC_DAY,
-  SAVE_HOLIDAY,
-} from "../../../test/builders/holidays.ts";
-import { aSite } from "../../../test/builders/organisation.ts";
 import { test } from "../../../test/fixtures.ts";
 
 const MUNICH = { name: "Munich", city: "Munich", country: "DE", timeZone: "Europe/Berlin" };

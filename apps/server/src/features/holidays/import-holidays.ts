@@ -2,7 +2,7 @@ import type { HolidayImportInput } from "@hr/rules/holidays/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { bundledRegions, hasBundledHolidays } from "./bundled-holidays.ts";
 import { holidaysChangedAt } from "./holidays-changed.ts";
 

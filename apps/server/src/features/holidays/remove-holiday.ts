@@ -1,6 +1,6 @@
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { enteredHolidayChanged } from "./holidays-changed.ts";
 
 export async function removeHoliday(context: MemberContext, id: string): Promise<string> {

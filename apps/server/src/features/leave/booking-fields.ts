@@ -2,11 +2,11 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import { leaveInput, shorterLeaveInput, shutdownInput } from "@hr/rules/leave/inputs";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
-import { bookShutdown } from "./book-shutdown.ts";
 import { cancelLeave } from "./cancel-leave.ts";
-import { cancelShutdown } from "./cancel-shutdown.ts";
 import { requestLeave } from "./request-leave.ts";
 import { shortenLeave } from "./shorten-leave.ts";
+import { bookShutdown } from "./shutdowns/book-shutdown.ts";
+import { cancelShutdown } from "./shutdowns/cancel-shutdown.ts";
 
 export const LeaveInput = builder.inputType("LeaveInput", {
   fields: (t) => ({
@@ -47,7 +47,7 @@ const ShutdownInput = builder.inputType("ShutdownInput", {
 const BookedShutdownType = builder.simpleObject("BookedShutdown", {
   fields: (t) => ({
     booked: t.int({ description: "For how many people leave was booked." }),
-    short: t.stringList({ description: "Who was passed over, because they have too little left." }),
+    short: t.stringList({ description: "Who was skipped, because they have too little left." }),
   }),
 });
 

@@ -1,7 +1,7 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { waitingFor } from "@hr/testing/approvals";
+import { aLeaveRequest, anApprovedLeave, CANCEL_LEAVE, daysLeft, SHORTEN_LEAVE } from "@hr/testing/leave";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { waitingFor } from "../../../test/builders/approvals.ts";
-import { aLeaveRequest, anApprovedLeave, CANCEL_LEAVE, daysLeft, SHORTEN_LEAVE } from "../../../test/builders/leave.ts";
 import { test } from "../../../test/fixtures.ts";
 
 const THIS_WEEK = { start: "2027-03-01", end: "2027-03-05" };

@@ -1,5 +1,5 @@
-import "./balance-fields.ts";
+import "./balances/balance-fields.ts";
 import "./booking-fields.ts";
-import "./calendar-fields.ts";
-import "./category-fields.ts";
+import "./calendar/calendar-fields.ts";
+import "./categories/category-fields.ts";
 import "./request-fields.ts";

@@ -1,9 +1,9 @@
 import { can } from "@hr/rules/accounts/access";
 import type { Translated } from "@hr/rules/language";
 import type { MemberContext } from "../../context/context.ts";
-import { periodInWords } from "../../in-words.ts";
+import { translatedPeriod } from "../../translated.ts";
 import { notify } from "../notifications/notify.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import type { Leave } from "./leave-records.ts";
 
 const CHANGES = {
@@ -20,7 +20,7 @@ export async function reportLeaveChange(
 ): Promise<void> {
   const { member } = context;
   const verb = CHANGES[change];
-  const dates = periodInWords(leave);
+  const dates = translatedPeriod(leave);
   const isOwn = leave.memberId === member.id;
   const readerId = isOwn ? member.managerId : leave.memberId;
   const whose = isOwn ? { en: "their", it: "sua" } : { en: "your", it: "tua" };

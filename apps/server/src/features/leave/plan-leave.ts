@@ -9,8 +9,8 @@ import type { MemberContext } from "../../context/context.ts";
 import { requirePermissionFor } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
 import { loadWorkCalendar } from "../schedules/work-calendars.ts";
-import { loadAccount, type MemberAccount } from "./accounts.ts";
-import { loadCategory } from "./category-queries.ts";
+import { loadAccount, type MemberAccount } from "./balances/accounts.ts";
+import { loadCategory } from "./categories/category-queries.ts";
 import { loadBookedLeave } from "./leave-records.ts";
 
 interface LeavePlan {

@@ -1,9 +1,9 @@
+import { aPatronDay, REMOVE_HOLIDAY } from "@hr/testing/holidays";
+import { anApprovedLeave, CANCEL_LEAVE, daysLeft, SHORTEN_LEAVE } from "@hr/testing/leave";
+import { noticesOf } from "@hr/testing/notifications";
+import { closeMonth } from "@hr/testing/payroll";
+import { aPattern, changeTerms } from "@hr/testing/people";
 import { expect } from "vitest";
-import { aPatronDay, REMOVE_HOLIDAY } from "../../../test/builders/holidays.ts";
-import { anApprovedLeave, CANCEL_LEAVE, daysLeft, SHORTEN_LEAVE } from "../../../test/builders/leave.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
-import { closeMonth } from "../../../test/builders/payroll.ts";
-import { aPattern, changeTerms } from "../../../test/builders/people.ts";
 import { test } from "../../../test/fixtures.ts";
 
 const MIDSUMMER = { start: "2027-06-21", end: "2027-06-25" };

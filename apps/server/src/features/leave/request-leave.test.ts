@@ -1,15 +1,8 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { reject, waitingFor, withdraw } from "@hr/testing/approvals";
+import { aLeaveRequest, daysLeft, ferieAccountOf, leaveOf, ledgerOf, setAllowance } from "@hr/testing/leave";
+import { noticesOf } from "@hr/testing/notifications";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { reject, waitingFor, withdraw } from "../../../test/builders/approvals.ts";
-import {
-  aLeaveRequest,
-  daysLeft,
-  ferieAccountOf,
-  leaveOf,
-  ledgerOf,
-  setAllowance,
-} from "../../../test/builders/leave.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
 import { aCompany, test } from "../../../test/fixtures.ts";
 
 const SICK = { category: "malattia", start: "2027-03-05", end: "2027-03-08", certificate: "418276305" };

@@ -1,5 +1,5 @@
 import { datesOf, periodOfMonth, type CalendarDate, type CalendarMonth } from "@hr/rules/calendar/dates";
-import { BOOKED_STATUSES, obstacleToCancelling, type LeaveStatus } from "@hr/rules/leave/lifecycle";
+import { BOOKED_STATUSES, refusalToCancel, type LeaveStatus } from "@hr/rules/leave/lifecycle";
 import { chargesOf, type Charge } from "@hr/rules/leave/overdraft";
 import { calendarDay, expectedMinutes } from "@hr/rules/schedules/work-calendar";
 import { sql } from "kysely";
@@ -9,9 +9,9 @@ import { loadToday } from "../../context/time-zone.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { requireViewOfRequest } from "../approvals/require-view.ts";
 import { loadWorkCalendar } from "../schedules/work-calendars.ts";
-import { loadClashes, type AbsentPerson } from "./absences.ts";
-import { loadAccount } from "./accounts.ts";
-import { loadCategory } from "./category-queries.ts";
+import { loadAccount } from "./balances/accounts.ts";
+import { loadClashes, type AbsentPerson } from "./calendar/absences.ts";
+import { loadCategory } from "./categories/category-queries.ts";
 import { loadBookedLeave, loadLeave, selectLeave, type Leave } from "./leave-records.ts";
 
 interface LeaveDetail {
@@ -54,7 +54,7 @@ export async function loadLeaveDetail(context: MemberContext, id: string): Promi
     leave,
     charges: isBooked ? chargesOf(account, leave.days, today) : [],
     clashes: isBooked ? await loadClashes(context, account, leave) : [],
-    mayCancel: obstacleToCancelling(leave, await loadAccess(context, leave.memberId), today) === null,
+    mayCancel: refusalToCancel(leave, await loadAccess(context, leave.memberId), today) === null,
   };
 }
 

@@ -30,7 +30,7 @@ export async function markNoticesRead({ db, member, now }: MemberContext, upTo: 
 }
 
 /** A request that has moved on is no news to those who were asked about it. */
-export async function retireApprovalNotices({ db, now }: OrganisationContext, paths: string[]): Promise<void> {
+export async function markApprovalNoticesRead({ db, now }: OrganisationContext, paths: string[]): Promise<void> {
   await db
     .updateTable("notices")
     .set({ readAt: now })

@@ -1,14 +1,9 @@
+import { approve, reject } from "@hr/testing/approvals";
+import { aLeaveRequest } from "@hr/testing/leave";
+import { CHOOSE_EMAIL_TOPICS, MARK_NOTICE_READ, MARK_NOTICES_READ, noticesOf } from "@hr/testing/notifications";
+import { changePerson, deactivate } from "@hr/testing/people";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { expect } from "vitest";
-import { approve, reject } from "../../../test/builders/approvals.ts";
-import { aLeaveRequest } from "../../../test/builders/leave.ts";
-import {
-  CHOOSE_EMAIL_TOPICS,
-  MARK_NOTICE_READ,
-  MARK_NOTICES_READ,
-  noticesOf,
-} from "../../../test/builders/notifications.ts";
-import { changePerson, deactivate } from "../../../test/builders/people.ts";
-import { aSubmittedWeek } from "../../../test/builders/timesheets.ts";
 import { START, test } from "../../../test/fixtures.ts";
 
 /** The e-mails about requests that have gone to a person. */

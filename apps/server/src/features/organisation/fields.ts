@@ -1,6 +1,6 @@
-import "./audit-fields.ts";
+import "./audit/audit-fields.ts";
 import "./named-record-fields.ts";
-import "./project-fields.ts";
+import "./projects/project-fields.ts";
 import "./setup-fields.ts";
 import "./site-fields.ts";
 import { parseInput } from "@hr/rules/input/parse-input";
@@ -9,12 +9,12 @@ import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType } from "../../graphql/common-types.ts";
 import { addImportMutation } from "../../imports/fields.ts";
-import { handOver, sessionOf } from "../accounts/hand-over.ts";
+import { deliverToken, sessionOf } from "../accounts/deliver-token.ts";
 import { renewSession } from "../accounts/sessions.ts";
 import { SignedInType } from "../accounts/types.ts";
 import { createOrganisation } from "./create-organisation.ts";
-import { customersImport } from "./import-customers.ts";
-import { projectsImport } from "./import-projects.ts";
+import { customersImport } from "./projects/import-customers.ts";
+import { projectsImport } from "./projects/import-projects.ts";
 import { listRegions } from "./regions.ts";
 import { saveOrganisation } from "./save-organisation.ts";
 import { loadSettings } from "./settings.ts";
@@ -102,7 +102,7 @@ builder.mutationField("createOrganisation", (t) =>
     async resolve(_, { input }, request) {
       const session = await sessionOf(request);
       const { memberId } = await createOrganisation(request.runtime, session, parseInput(newOrganisationInput, input));
-      return handOver(request, await renewSession(request.runtime, session, memberId));
+      return deliverToken(request, await renewSession(request.runtime, session, memberId));
     },
   }),
 );

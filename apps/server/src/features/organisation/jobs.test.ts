@@ -1,7 +1,7 @@
 import { addMinutes } from "@hr/rules/calendar/instants";
+import { refusalOf } from "@hr/testing/api-user";
+import { importDocument } from "@hr/testing/imports";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { importDocument } from "../../../test/builders/imports.ts";
 import { test } from "../../../test/fixtures.ts";
 import { organisationJobs } from "./jobs.ts";
 

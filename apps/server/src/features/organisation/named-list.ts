@@ -4,8 +4,8 @@ import type { Translated } from "@hr/rules/language";
 import type { MemberContext } from "../../context/context.ts";
 import { batchesOf } from "../../database/batches.ts";
 import { noteNaming } from "../../imports/note-naming.ts";
-import { changesOf } from "./audit.ts";
-import { auditImport } from "./imported-record.ts";
+import { changesOf } from "./audit/audit.ts";
+import { auditImport } from "./audit/imported-record.ts";
 import { NAME, NOUNS } from "./labels.ts";
 import type { NamedTable } from "./named-record-queries.ts";
 

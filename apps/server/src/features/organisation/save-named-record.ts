@@ -3,7 +3,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
-import { auditSetting } from "./audit.ts";
+import { auditSetting } from "./audit/audit.ts";
 import { NAMED_RECORD_LABELS, NOUNS } from "./labels.ts";
 import { loadNamedRecord, type NamedTable } from "./named-record-queries.ts";
 

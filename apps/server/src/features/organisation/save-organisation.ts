@@ -2,7 +2,7 @@ import type { OrganisationInput } from "@hr/rules/organisation/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
-import { auditSetting } from "./audit.ts";
+import { auditSetting } from "./audit/audit.ts";
 import { NOUNS, ORGANISATION_LABELS } from "./labels.ts";
 import { checkCurrency, checkPlace } from "./regions.ts";
 import { loadSettings } from "./settings.ts";

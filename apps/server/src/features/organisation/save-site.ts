@@ -6,7 +6,7 @@ import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import { announceChange } from "../../live/announce.ts";
-import { auditSetting } from "./audit.ts";
+import { auditSetting } from "./audit/audit.ts";
 import { NOUNS, SITE_LABELS } from "./labels.ts";
 import { checkPlace } from "./regions.ts";
 import { loadSite, loadStaffIds } from "./site-queries.ts";

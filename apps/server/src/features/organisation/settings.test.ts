@@ -1,9 +1,9 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { SET_FALLBACK } from "@hr/testing/approvals";
+import { anExpense } from "@hr/testing/expenses";
+import { aLeaveRequest, leaveOf } from "@hr/testing/leave";
+import { aProject, aSite, changeOrganisation, settingsOf } from "@hr/testing/organisation";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { SET_FALLBACK } from "../../../test/builders/approvals.ts";
-import { anExpense } from "../../../test/builders/expenses.ts";
-import { aLeaveRequest, leaveOf } from "../../../test/builders/leave.ts";
-import { aProject, aSite, changeOrganisation, settingsOf } from "../../../test/builders/organisation.ts";
 import { test } from "../../../test/fixtures.ts";
 
 test("the currency can change before the first expense", async ({ company: { hr } }) => {

@@ -2,7 +2,7 @@ import { DEFAULT_PAYROLL_SETTINGS, SETTING_LABELS, type PayrollSettings } from "
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
-import { changesOf, recordAudit } from "../organisation/audit.ts";
+import { changesOf, recordAudit } from "../organisation/audit/audit.ts";
 
 export async function loadPayrollSettings(db: Db): Promise<PayrollSettings> {
   return (await db.selectFrom("payrollSettings").selectAll().executeTakeFirst()) ?? DEFAULT_PAYROLL_SETTINGS;

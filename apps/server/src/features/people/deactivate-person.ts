@@ -8,9 +8,9 @@ import { requirePermission } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
 import { announceChange } from "../../live/announce.ts";
 import { endSessions } from "../accounts/sessions.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { loadPersonToChange } from "./queries.ts";
-import { checkSomeoneStaysInHr, handOnTeam } from "./reporting-lines.ts";
+import { checkSomeoneStaysInHr, transferTeam } from "./reporting-lines.ts";
 import { savePerson } from "./save-person.ts";
 
 interface Deactivation {
@@ -36,7 +36,7 @@ export async function deactivatePerson(
   }
   await db.updateTable("members").set({ active: false }).where("id", "=", id).execute();
   await checkSomeoneStaysInHr(db);
-  await handOnTeam(context, person, successorId);
+  await transferTeam(context, person, successorId);
 
   // Otherwise reactivating them would sign their old devices in again.
   const sessions = await db.selectFrom("sessions").select("id").where("memberId", "=", id).execute();

@@ -1,6 +1,6 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { changePerson, changeRole } from "@hr/testing/people";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { changePerson, changeRole } from "../../../test/builders/people.ts";
 import { test } from "../../../test/fixtures.ts";
 
 async function employmentsOf(hr, { id }) {

@@ -1,10 +1,10 @@
+import { signInByCode } from "@hr/testing/accounts";
+import { refusalOf } from "@hr/testing/api-user";
+import { waitingFor } from "@hr/testing/approvals";
+import { aLeaveRequest } from "@hr/testing/leave";
+import { auditOf } from "@hr/testing/organisation";
+import { changePerson, changeRole, deactivate, detailsOf, invite, REACTIVATE } from "@hr/testing/people";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { signInByCode } from "../../../test/builders/accounts.ts";
-import { waitingFor } from "../../../test/builders/approvals.ts";
-import { aLeaveRequest } from "../../../test/builders/leave.ts";
-import { auditOf } from "../../../test/builders/organisation.ts";
-import { changePerson, changeRole, deactivate, detailsOf, invite, REACTIVATE } from "../../../test/builders/people.ts";
 import { test } from "../../../test/fixtures.ts";
 
 const DIRECTORY = "{ directory { items { name } } }";

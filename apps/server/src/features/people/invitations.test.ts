@@ -1,8 +1,8 @@
+import { signInByCode } from "@hr/testing/accounts";
+import { refusalOf } from "@hr/testing/api-user";
+import { importFile } from "@hr/testing/imports";
+import { changePerson, detailsOf, invite, INVITE_AGAIN } from "@hr/testing/people";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { signInByCode } from "../../../test/builders/accounts.ts";
-import { importFile } from "../../../test/builders/imports.ts";
-import { changePerson, detailsOf, invite, INVITE_AGAIN } from "../../../test/builders/people.ts";
 import { test } from "../../../test/fixtures.ts";
 
 const INVITE_EVERYONE = "mutation { inviteEveryone }";

@@ -1,7 +1,7 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { mailJob } from "../../mail/mail-job.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { invitationMail } from "./invitation-mail.ts";
 import { loadPersonToChange } from "./queries.ts";
 

@@ -5,7 +5,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { mailJob } from "../../mail/mail-job.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { saveEmployments } from "./employments.ts";
 import { invitationMail } from "./invitation-mail.ts";
 import { personChanges } from "./person-changes.ts";

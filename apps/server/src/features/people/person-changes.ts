@@ -1,7 +1,7 @@
 import { ROLE_TABLE } from "@hr/rules/accounts/roles";
 import { LANGUAGE_NAMES, PERSON_LABELS } from "@hr/rules/people/labels";
 import { asksIfEmployed } from "@hr/rules/people/role-choice";
-import { changesOf, type AuditChange, type AuditValue } from "../organisation/audit.ts";
+import { changesOf, type AuditChange, type AuditValue } from "../organisation/audit/audit.ts";
 import type { Person } from "./queries.ts";
 
 type Audited = keyof typeof PERSON_LABELS;

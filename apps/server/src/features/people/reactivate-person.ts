@@ -1,5 +1,5 @@
 import type { MemberContext } from "../../context/context.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { loadPersonToChange } from "./queries.ts";
 
 export async function reactivatePerson(context: MemberContext, id: string): Promise<void> {

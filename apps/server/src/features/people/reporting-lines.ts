@@ -5,7 +5,7 @@ import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { inScope } from "../../context/scopes.ts";
 import type { Db } from "../../database/database.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import type { Person } from "./queries.ts";
 
 /** Refuses anyone who cannot lead a team, and gives the name of one who can. */
@@ -45,7 +45,7 @@ export async function checkSomeoneStaysInHr(db: Db): Promise<void> {
 }
 
 /** Gives a former leader's team and waiting approvals to their successor, or with none to HR. */
-export async function handOnTeam(context: MemberContext, leader: Person, successorId: string | null): Promise<void> {
+export async function transferTeam(context: MemberContext, leader: Person, successorId: string | null): Promise<void> {
   const { db, runtime } = context;
   await checkWholeTeamIsManaged(context, leader.id);
   const successorName = successorId && (await checkManager(db, successorId, "successorId"));
@@ -61,7 +61,7 @@ export async function handOnTeam(context: MemberContext, leader: Person, success
   await recordAudit(context, {
     topic: "people",
     memberId: leader.id,
-    summary: { en: `Handed on the team of ${leader.name}`, it: `Ha riassegnato il team di ${leader.name}` },
+    summary: { en: `Transferred the team of ${leader.name}`, it: `Ha riassegnato il team di ${leader.name}` },
     changes: [{ label: PERSON_LABELS.managerName, before: leader.name, after: successorName }],
   });
 }

@@ -2,7 +2,7 @@ import type { OwnDetailsInput } from "@hr/rules/people/inputs";
 import { PERSON_LABELS } from "@hr/rules/people/labels";
 import type { MemberContext } from "../../context/context.ts";
 import { announceChange } from "../../live/announce.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 
 /** Open to every role: it reaches only the caller's own name and language. */
 export async function saveOwnDetails(context: MemberContext, details: OwnDetailsInput): Promise<void> {

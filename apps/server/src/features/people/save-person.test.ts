@@ -1,7 +1,7 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { aProfile, auditOf } from "@hr/testing/organisation";
+import { changePerson, detailsOf } from "@hr/testing/people";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { aProfile, auditOf } from "../../../test/builders/organisation.ts";
-import { changePerson, detailsOf } from "../../../test/builders/people.ts";
 import { aCompany, test } from "../../../test/fixtures.ts";
 
 test("a manager cycle is refused, and the rest of the change with it", async ({ company }) => {

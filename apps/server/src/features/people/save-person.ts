@@ -6,7 +6,7 @@ import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { announceChange } from "../../live/announce.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { saveEmployments } from "./employments.ts";
 import { personChanges } from "./person-changes.ts";
 import { loadPerson, loadPersonToChange } from "./queries.ts";

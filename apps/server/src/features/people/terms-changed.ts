@@ -4,7 +4,7 @@ import { PERSON_LABELS } from "@hr/rules/people/labels";
 import { FROM_THE_START, termsOn, type DayPattern } from "@hr/rules/people/terms";
 import type { MemberContext } from "../../context/context.ts";
 import { announceChange } from "../../live/announce.ts";
-import { recordAudit, type AuditChange } from "../organisation/audit.ts";
+import { recordAudit, type AuditChange } from "../organisation/audit/audit.ts";
 import { loadPersonToChange } from "./queries.ts";
 import { listTerms, requireManagedSite, type NamedTerms } from "./terms.ts";
 

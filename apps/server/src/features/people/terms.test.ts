@@ -1,7 +1,7 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { auditOf } from "@hr/testing/organisation";
+import { aPattern, changeTerms, detailsOf, REMOVE_TERMS } from "@hr/testing/people";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { auditOf } from "../../../test/builders/organisation.ts";
-import { aPattern, changeTerms, detailsOf, REMOVE_TERMS } from "../../../test/builders/people.ts";
 import { test } from "../../../test/fixtures.ts";
 
 test("a move to another site takes effect on its date", async ({ server, company: { hr, employee, siteIds } }) => {

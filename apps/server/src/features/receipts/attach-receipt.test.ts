@@ -1,13 +1,13 @@
 import { readFile } from "node:fs/promises";
 import { crc32 } from "node:zlib";
 import { PDFDocument } from "@cantoo/pdf-lib";
+import { refusalOf } from "@hr/testing/api-user";
+import { anExpense, readExpense, submitExpense } from "@hr/testing/expenses";
+import { aPdfThatUnpacksTo } from "@hr/testing/pdf-files";
+import { aReceipt, ATTACH_RECEIPT, PHOTO, RECEIPT_LINK, REMOVE_RECEIPT } from "@hr/testing/receipts";
 import sharp from "sharp";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { anExpense, readExpense, submitExpense } from "../../../test/builders/expenses.ts";
-import { aReceipt, ATTACH_RECEIPT, PHOTO, RECEIPT_LINK, REMOVE_RECEIPT } from "../../../test/builders/receipts.ts";
 import { test } from "../../../test/fixtures.ts";
-import { aPdfThatUnpacksTo } from "../../../test/pdf-files.ts";
 import { prepareFile } from "./prepare-file.ts";
 
 const HEIC = new URL("../../../test/files/4032x3024.heic", import.meta.url);

@@ -1,5 +1,5 @@
 import { MessageChannel } from "node:worker_threads";
-import { DECODING_LIMIT_MS } from "@hr/rules/receipts/decoding-time";
+import { DECODING_LIMIT_MS } from "@hr/rules/receipts/limits";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { fileTypeFromBuffer } from "file-type";
 import pLimit from "p-limit";

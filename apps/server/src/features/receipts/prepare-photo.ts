@@ -1,4 +1,4 @@
-import { PHOTO_LONG_EDGE } from "@hr/rules/receipts/photo-size";
+import { PHOTO_LONG_EDGE } from "@hr/rules/receipts/limits";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import sharp, { type Sharp } from "sharp";
 

@@ -6,7 +6,7 @@ import { inOrganisation, type OrganisationContext } from "../../context/context.
 import { lockMember } from "../../context/lock-member.ts";
 import type { Db } from "../../database/database.ts";
 import { jsonb } from "../../database/sql.ts";
-import { inHeavyTurn } from "../../heavy-work.ts";
+import { withHeavyWorkLock } from "../../heavy-work.ts";
 import { defineJob } from "../../jobs/job.ts";
 import { announceChange } from "../../live/announce.ts";
 import type { Runtime } from "../../services.ts";
@@ -40,7 +40,7 @@ export const readReceiptJob = defineJob({
   async run({ runtime, orgId }, id) {
     const receipt = await inOrganisation(runtime, orgId, ({ db }) => findUnread(db, id));
     if (!receipt) return;
-    const findings = await inHeavyTurn(() => readStoredPhoto(runtime, receipt.storageKey));
+    const findings = await withHeavyWorkLock(() => readStoredPhoto(runtime, receipt.storageKey));
 
     await inOrganisation(runtime, orgId, async (context) => {
       const { db } = context;

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { checkReceiptCount } from "@hr/rules/receipts/receipt-count";
+import { checkReceiptCount } from "@hr/rules/receipts/limits";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";

@@ -2,8 +2,8 @@ import { checkInvoice, type InvoiceInput, type StatementScope } from "@hr/rules/
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { batchesOf } from "../../database/batches.ts";
-import { amountInWords } from "../../in-words.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { translatedAmount } from "../../translated.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { loadDraftExpenses } from "./draft-statement.ts";
 import { lockCustomer } from "./lock-customer.ts";
 import { selectUnbilledHours } from "./unbilled-hours.ts";
@@ -40,7 +40,7 @@ export async function billStatement(
     summary: { en: `Billed a statement to ${customerName}`, it: `Ha fatturato un prospetto a ${customerName}` },
     changes: [
       { label: { en: "Invoice", it: "Fattura" }, before: null, after: invoiceReference },
-      { label: { en: "Total", it: "Totale" }, before: null, after: amountInWords(total, organisation.currency) },
+      { label: { en: "Total", it: "Totale" }, before: null, after: translatedAmount(total, organisation.currency) },
     ],
   });
   return id;

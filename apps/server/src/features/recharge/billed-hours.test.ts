@@ -1,6 +1,5 @@
-import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { aCustomer, aProject } from "../../../test/builders/organisation.ts";
+import { refusalOf } from "@hr/testing/api-user";
+import { aCustomer, aProject } from "@hr/testing/organisation";
 import {
   BILL_STATEMENT,
   draftStatement,
@@ -8,8 +7,9 @@ import {
   rechargedToGlobex,
   TAXI,
   UNDO_STATEMENT,
-} from "../../../test/builders/recharge.ts";
-import { anApprovedWeek, aTimeEntry, RETURN_WEEK } from "../../../test/builders/timesheets.ts";
+} from "@hr/testing/recharge";
+import { anApprovedWeek, aTimeEntry, RETURN_WEEK } from "@hr/testing/timesheets";
+import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
 /** November is billed with 150 minutes of 3 November. */

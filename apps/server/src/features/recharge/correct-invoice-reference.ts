@@ -1,5 +1,5 @@
 import type { MemberContext } from "../../context/context.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { loadBilledHeading } from "./billed-statements.ts";
 
 export async function correctInvoiceReference(

@@ -1,8 +1,7 @@
-import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { approve, reject } from "../../../test/builders/approvals.ts";
-import { anExpense, DELETE_EXPENSE, readExpense } from "../../../test/builders/expenses.ts";
-import { aCustomer, aProject } from "../../../test/builders/organisation.ts";
+import { refusalOf } from "@hr/testing/api-user";
+import { approve, reject } from "@hr/testing/approvals";
+import { anExpense, DELETE_EXPENSE, readExpense } from "@hr/testing/expenses";
+import { aCustomer, aProject } from "@hr/testing/organisation";
 import {
   aBilledTaxi,
   BILL_STATEMENT,
@@ -13,9 +12,10 @@ import {
   rechargedToGlobex,
   REVIEW_LINES,
   TAXI,
-} from "../../../test/builders/recharge.ts";
-import { amend, payEveryone, setUpPayments } from "../../../test/builders/reimbursements.ts";
-import { anApprovedWeek, aTimeEntry } from "../../../test/builders/timesheets.ts";
+} from "@hr/testing/recharge";
+import { amend, payEveryone, setUpPayments } from "@hr/testing/reimbursements";
+import { anApprovedWeek, aTimeEntry } from "@hr/testing/timesheets";
+import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
 const DINNER = { amount: 61_20 };
@@ -133,7 +133,7 @@ test("an amendment to a billed line is a difference on the next statement, whate
   expect(await draftLines(company.hr, march, "amount timesBilled")).toEqual([{ amount: -3_50, timesBilled: 1 }]);
 });
 
-test("a raise to a billed line is billed only once it is approved", async ({ company }) => {
+test("an increase to a billed line is billed only once it is approved", async ({ company }) => {
   const { taxi } = await aBilledTaxi(company);
   await amend(company.hr, taxi, { amount: 40_00 });
   expect(await unbilled(company.hr)).toEqual([]);

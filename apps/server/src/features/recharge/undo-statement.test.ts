@@ -1,5 +1,4 @@
-import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
+import { refusalOf } from "@hr/testing/api-user";
 import {
   aBilledTaxi,
   BILL_STATEMENT,
@@ -8,8 +7,9 @@ import {
   EXPORT_BILLED,
   hoursForGlobex,
   UNDO_STATEMENT,
-} from "../../../test/builders/recharge.ts";
-import { amend } from "../../../test/builders/reimbursements.ts";
+} from "@hr/testing/recharge";
+import { amend } from "@hr/testing/reimbursements";
+import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
 async function anUndoneTaxi(company) {

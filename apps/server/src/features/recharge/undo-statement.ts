@@ -2,8 +2,8 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
-import { amountInWords } from "../../in-words.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { translatedAmount } from "../../translated.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { loadBilledHeading } from "./billed-statements.ts";
 import { lockCustomer } from "./lock-customer.ts";
 
@@ -37,7 +37,7 @@ export async function undoStatement(context: MemberContext, id: string, reason: 
     },
     changes: [
       { label: { en: "Invoice", it: "Fattura" }, before: invoiceReference, after: null },
-      { label: { en: "Total", it: "Totale" }, before: amountInWords(total, organisation.currency), after: null },
+      { label: { en: "Total", it: "Totale" }, before: translatedAmount(total, organisation.currency), after: null },
       { label: { en: "Reason", it: "Motivo" }, before: null, after: reason },
     ],
   });

@@ -1,8 +1,8 @@
 import type { Translated } from "@hr/rules/language";
 import type { RunStatus } from "@hr/rules/reimbursements/run";
 import type { MemberContext } from "../../context/context.ts";
-import { amountInWords } from "../../in-words.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { translatedAmount } from "../../translated.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { loadRun } from "./run-queries.ts";
 
 /** Records that the run has reached its present status. */
@@ -20,7 +20,7 @@ export async function auditRun(context: MemberContext, id: string): Promise<void
       {
         label: { en: "Total", it: "Totale" },
         before: null,
-        after: amountInWords(total, context.organisation.currency),
+        after: translatedAmount(total, context.organisation.currency),
       },
     ],
   });

@@ -1,8 +1,8 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { noticesOf } from "@hr/testing/notifications";
+import { auditOf } from "@hr/testing/organisation";
+import { aBankAccount, anOpenRun, paymentsOfRun } from "@hr/testing/reimbursements";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
-import { auditOf } from "../../../test/builders/organisation.ts";
-import { aBankAccount, anOpenRun, paymentsOfRun } from "../../../test/builders/reimbursements.ts";
 import { test } from "../../../test/fixtures.ts";
 
 test("a mistyped IBAN is refused beside its field", async ({ company: { employee } }) => {

@@ -1,5 +1,4 @@
-import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
+import { refusalOf } from "@hr/testing/api-user";
 import {
   amend,
   aPaidAdvance,
@@ -9,11 +8,12 @@ import {
   MARK_RUN_PAID,
   paidExpenses,
   payEveryone,
-  raiseAndApprove,
+  increaseAndApprove,
   RECORD_REPAYMENT,
   setUpPayments,
-} from "../../../test/builders/reimbursements.ts";
-import { readStatement } from "../../../test/builders/trips.ts";
+} from "@hr/testing/reimbursements";
+import { readStatement } from "@hr/testing/trips";
+import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
 /** 878.00 is approved for a trip with this advance. Gives the trip's id. */
@@ -117,10 +117,10 @@ test("lowering a paid expense leaves the difference owing", async ({ company }) 
 
 test("a second correction starts from the first", async ({ company }) => {
   const [expense] = await paidExpenses(company, { amount: 50_00 });
-  await raiseAndApprove(company, expense, 60_00);
+  await increaseAndApprove(company, expense, 60_00);
   await payEveryone(company.hr);
 
-  await raiseAndApprove(company, expense, 62_00);
+  await increaseAndApprove(company, expense, 62_00);
 
   expect(await duePayments(company.hr, "amount")).toEqual([{ amount: 2_00 }]);
 });
@@ -136,7 +136,7 @@ test("an expense lowered while its run is unpaid is corrected in the next", asyn
   expect(await duePayments(company.hr, "corrections")).toEqual([{ corrections: -5_00 }]);
 });
 
-test("an expense cannot be raised while its run is unpaid", async ({ company }) => {
+test("an expense cannot be increased while its run is unpaid", async ({ company }) => {
   await setUpPayments(company);
   const [expense] = await approvedExpenses(company, { amount: 50_00 });
   await aRun(company.hr);

@@ -4,9 +4,9 @@ import { checkPaidOn } from "@hr/rules/reimbursements/run";
 import type { MemberContext } from "../../context/context.ts";
 import { lockMember } from "../../context/lock-member.ts";
 import { requirePermission } from "../../context/permissions.ts";
-import { amountInWords } from "../../in-words.ts";
+import { translatedAmount } from "../../translated.ts";
 import { notify } from "../notifications/notify.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { loadDuePayments } from "./due-payments.ts";
 
 /** It lowers the debt at once, and reaches the journal with the next run. */
@@ -29,7 +29,7 @@ export async function recordRepayment(context: MemberContext, input: RepaymentIn
       {
         label: { en: "Amount", it: "Importo" },
         before: null,
-        after: amountInWords(input.amount, organisation.currency),
+        after: translatedAmount(input.amount, organisation.currency),
       },
     ],
   });

@@ -1,9 +1,8 @@
-import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { approve } from "../../../test/builders/approvals.ts";
-import { aReportOfThree } from "../../../test/builders/expense-export.ts";
-import { anExpense, readExpense, submitExpense } from "../../../test/builders/expenses.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
+import { refusalOf } from "@hr/testing/api-user";
+import { approve } from "@hr/testing/approvals";
+import { aReportOfThree } from "@hr/testing/expense-export";
+import { anExpense, readExpense, submitExpense } from "@hr/testing/expenses";
+import { noticesOf } from "@hr/testing/notifications";
 import {
   anOpenRun,
   approvedExpenses,
@@ -15,7 +14,8 @@ import {
   paymentsOfRun,
   savePayer,
   setUpPayments,
-} from "../../../test/builders/reimbursements.ts";
+} from "@hr/testing/reimbursements";
+import { expect } from "vitest";
 import { aCompany, test } from "../../../test/fixtures.ts";
 
 test("three expenses of USD 10.05 at 0.9 are paid as 27.15", async ({ company }) => {

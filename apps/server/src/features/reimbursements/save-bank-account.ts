@@ -3,7 +3,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { lockMember } from "../../context/lock-member.ts";
 import { requirePermissionFor } from "../../context/permissions.ts";
 import { notify } from "../notifications/notify.ts";
-import { changesOf, isChanged, recordAudit } from "../organisation/audit.ts";
+import { changesOf, isChanged, recordAudit } from "../organisation/audit/audit.ts";
 import { loadBankAccount } from "./bank-accounts.ts";
 import { BANK_ACCOUNT_LABELS } from "./settings.ts";
 

@@ -10,7 +10,7 @@ import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { jsonb } from "../../database/sql.ts";
-import { changesOf, recordAudit } from "../organisation/audit.ts";
+import { changesOf, recordAudit } from "../organisation/audit/audit.ts";
 
 export interface PaymentSettings extends Payer {
   accounts: { key: string; name: string; code: string }[];

@@ -1,9 +1,9 @@
+import { anExpense, submitExpense } from "@hr/testing/expenses";
+import { aProject } from "@hr/testing/organisation";
+import { aQuery, EXPORT_FIGURES } from "@hr/testing/reports";
+import { aTimeEntry } from "@hr/testing/timesheets";
 import { readSheet } from "read-excel-file/node";
 import { expect } from "vitest";
-import { anExpense, submitExpense } from "../../../test/builders/expenses.ts";
-import { aProject } from "../../../test/builders/organisation.ts";
-import { aQuery, EXPORT_FIGURES } from "../../../test/builders/reports.ts";
-import { aTimeEntry } from "../../../test/builders/timesheets.ts";
 import { downloadExport } from "../../../test/download-export.ts";
 import { aCompany, test } from "../../../test/fixtures.ts";
 

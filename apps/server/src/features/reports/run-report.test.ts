@@ -1,14 +1,14 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { approve, reject } from "@hr/testing/approvals";
+import { somePunches } from "@hr/testing/attendance";
+import { anExpense, aSubmittedReport, submitExpense } from "@hr/testing/expenses";
+import { aLeaveRequest, anApprovedLeave, CANCEL_LEAVE } from "@hr/testing/leave";
+import { aCustomer, aProject } from "@hr/testing/organisation";
+import { changeTerms, deactivate, invite } from "@hr/testing/people";
+import { reportOf } from "@hr/testing/reports";
+import { anApprovedWeek, aTimeEntry } from "@hr/testing/timesheets";
 import { sql } from "kysely";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { approve, reject } from "../../../test/builders/approvals.ts";
-import { somePunches } from "../../../test/builders/attendance.ts";
-import { anExpense, aSubmittedReport, submitExpense } from "../../../test/builders/expenses.ts";
-import { aLeaveRequest, anApprovedLeave, CANCEL_LEAVE } from "../../../test/builders/leave.ts";
-import { aCustomer, aProject } from "../../../test/builders/organisation.ts";
-import { changeTerms, deactivate, invite } from "../../../test/builders/people.ts";
-import { reportOf } from "../../../test/builders/reports.ts";
-import { anApprovedWeek, aTimeEntry } from "../../../test/builders/timesheets.ts";
 import { START, test } from "../../../test/fixtures.ts";
 
 async function figuresByGroup(user, query) {

@@ -1,8 +1,8 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { aProject } from "@hr/testing/organisation";
+import { aSavedReport, reportOf } from "@hr/testing/reports";
+import { aTimeEntry } from "@hr/testing/timesheets";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { aProject } from "../../../test/builders/organisation.ts";
-import { aSavedReport, reportOf } from "../../../test/builders/reports.ts";
-import { aTimeEntry } from "../../../test/builders/timesheets.ts";
 import { test } from "../../../test/fixtures.ts";
 
 const SAVED = "{ savedReports { name rolling query { groupBy filters { dimension id } } } }";

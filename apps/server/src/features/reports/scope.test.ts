@@ -1,8 +1,8 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { aQuery, EXPORT_FIGURES, recordsBehind, REPORT_CHOICES, reportOf } from "@hr/testing/reports";
+import { aSubmittedWeek, aTimeEntry } from "@hr/testing/timesheets";
+import { anApprovedTrip } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { aQuery, EXPORT_FIGURES, recordsBehind, REPORT_CHOICES, reportOf } from "../../../test/builders/reports.ts";
-import { aSubmittedWeek, aTimeEntry } from "../../../test/builders/timesheets.ts";
-import { anApprovedTrip } from "../../../test/builders/trips.ts";
 import { downloadExport } from "../../../test/download-export.ts";
 import { aCompany, test } from "../../../test/fixtures.ts";
 

@@ -2,9 +2,9 @@ import { weekOf } from "@hr/rules/calendar/dates";
 import type { WeekReturnInput } from "@hr/rules/timesheets/week-lifecycle";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermissionFor } from "../../context/permissions.ts";
-import { periodInWords } from "../../in-words.ts";
+import { translatedPeriod } from "../../translated.ts";
 import { notify } from "../notifications/notify.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 import { moveWeek } from "./move-week.ts";
 import { findWeek, lockWeek } from "./queries.ts";
 
@@ -16,7 +16,7 @@ export async function returnWeek(context: MemberContext, { id, reason }: WeekRet
   await requirePermissionFor(context, "timesheets.manage", memberId);
   await moveWeek(db, await lockWeek(db, memberId, weekStart), "return", { returnReason: reason });
 
-  const dates = periodInWords(weekOf(weekStart));
+  const dates = translatedPeriod(weekOf(weekStart));
   await recordAudit(context, {
     topic: "corrections",
     memberId,

@@ -1,14 +1,8 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { aProject } from "@hr/testing/organisation";
+import { aSubmittedWeek, aTimeEntry, REMOVE_TIME_ENTRY, SUBMIT_WEEK, timesheetOf } from "@hr/testing/timesheets";
+import { anApprovedTrip, aTripRequest, CLOSE_TRIP } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { aProject } from "../../../test/builders/organisation.ts";
-import {
-  aSubmittedWeek,
-  aTimeEntry,
-  REMOVE_TIME_ENTRY,
-  SUBMIT_WEEK,
-  timesheetOf,
-} from "../../../test/builders/timesheets.ts";
-import { anApprovedTrip, aTripRequest, CLOSE_TRIP } from "../../../test/builders/trips.ts";
 import { aCompany, test } from "../../../test/fixtures.ts";
 
 function remove(user, { id, date, revision }) {

@@ -1,11 +1,10 @@
 import { totalMinutes } from "@hr/rules/timesheets/time-entry";
-import { describe, expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { reject, withdraw } from "../../../test/builders/approvals.ts";
-import { somePunches } from "../../../test/builders/attendance.ts";
-import { anApprovedLeave } from "../../../test/builders/leave.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
-import { aProject } from "../../../test/builders/organisation.ts";
+import { refusalOf } from "@hr/testing/api-user";
+import { reject, withdraw } from "@hr/testing/approvals";
+import { somePunches } from "@hr/testing/attendance";
+import { anApprovedLeave } from "@hr/testing/leave";
+import { noticesOf } from "@hr/testing/notifications";
+import { aProject } from "@hr/testing/organisation";
 import {
   anApprovedWeek,
   aSubmittedWeek,
@@ -13,7 +12,8 @@ import {
   RETURN_WEEK,
   SUBMIT_WEEK,
   timesheetOf,
-} from "../../../test/builders/timesheets.ts";
+} from "@hr/testing/timesheets";
+import { describe, expect } from "vitest";
 import { START, test } from "../../../test/fixtures.ts";
 
 const COPY = "mutation ($weekStart: Date!) { copyLastWeek(weekStart: $weekStart) }";

@@ -5,8 +5,8 @@ import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
-import { amountInWords, dateInWords } from "../../in-words.ts";
-import { recordAudit } from "../organisation/audit.ts";
+import { translatedAmount, translatedDate } from "../../translated.ts";
+import { recordAudit } from "../organisation/audit/audit.ts";
 
 type AllowanceRate = AllowanceRateInput & { id: string };
 
@@ -41,9 +41,9 @@ export async function deleteAllowanceRate(context: MemberContext, id: string): P
 }
 
 function auditRate(context: MemberContext, rate: AllowanceRate, verb: Translated): Promise<void> {
-  const from = dateInWords(rate.validFrom);
-  const home = amountInWords(rate.home, context.organisation.currency);
-  const abroad = amountInWords(rate.abroad, context.organisation.currency);
+  const from = translatedDate(rate.validFrom);
+  const home = translatedAmount(rate.home, context.organisation.currency);
+  const abroad = translatedAmount(rate.abroad, context.organisation.currency);
   return recordAudit(context, {
     topic: "settings",
     summary: {

@@ -1,8 +1,8 @@
+import { reject } from "@hr/testing/approvals";
+import { anExpense, submitExpense } from "@hr/testing/expenses";
+import { noticesOf } from "@hr/testing/notifications";
+import { aClosedTrip, anApprovedTrip, aPrepaidHotel, aTripRequest } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { reject } from "../../../test/builders/approvals.ts";
-import { anExpense, submitExpense } from "../../../test/builders/expenses.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
-import { aClosedTrip, anApprovedTrip, aPrepaidHotel, aTripRequest } from "../../../test/builders/trips.ts";
 import { test } from "../../../test/fixtures.ts";
 
 const TOTALS = "{ tripBudgetTotals { budget spent } }";
@@ -34,7 +34,7 @@ test("a rejected expense is not spent", async ({ company }) => {
   expect(await budgetsOf(manager)).toEqual([{ destination: "Bologna", spent: 0 }]);
 });
 
-test("spending exactly the budget raises no alert", async ({ company }) => {
+test("spending exactly the budget increases no alert", async ({ company }) => {
   await anExpense(company.employee, { tripId: await anApprovedTrip(company), amount: 600_00 });
 
   expect(await alertsOf(company.manager)).toEqual([]);

@@ -1,6 +1,5 @@
-import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { DELETE_EXPENSE, submitExpense } from "../../../test/builders/expenses.ts";
+import { refusalOf } from "@hr/testing/api-user";
+import { DELETE_EXPENSE, submitExpense } from "@hr/testing/expenses";
 import {
   anAllowanceRate,
   anApprovedTrip,
@@ -9,7 +8,8 @@ import {
   claimAllowances,
   CLOSE_TRIP,
   readTripExpenses,
-} from "../../../test/builders/trips.ts";
+} from "@hr/testing/trips";
+import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
 const [YESTERDAY, TODAY, TOMORROW] = ["2027-02-28", "2027-03-01", "2027-03-02"];

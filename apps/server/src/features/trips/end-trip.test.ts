@@ -1,8 +1,7 @@
-import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { waitingFor } from "../../../test/builders/approvals.ts";
-import { anExpense } from "../../../test/builders/expenses.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
+import { refusalOf } from "@hr/testing/api-user";
+import { waitingFor } from "@hr/testing/approvals";
+import { anExpense } from "@hr/testing/expenses";
+import { noticesOf } from "@hr/testing/notifications";
 import {
   aClosedTrip,
   anApprovedTrip,
@@ -12,7 +11,8 @@ import {
   readStatement,
   readTrip,
   REOPEN_TRIP,
-} from "../../../test/builders/trips.ts";
+} from "@hr/testing/trips";
+import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
 test("a trip that is closed early ends on the day of the return", async ({ company }) => {

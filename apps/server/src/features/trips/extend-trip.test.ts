@@ -1,8 +1,8 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { noticesOf } from "@hr/testing/notifications";
+import { changePerson } from "@hr/testing/people";
+import { anApprovedTrip, aTripRequest, EXTEND_TRIP, readTrip } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
-import { changePerson } from "../../../test/builders/people.ts";
-import { anApprovedTrip, aTripRequest, EXTEND_TRIP, readTrip } from "../../../test/builders/trips.ts";
 import { test } from "../../../test/fixtures.ts";
 
 test("a manager gives an approved trip a later last day", async ({ company }) => {

@@ -1,7 +1,7 @@
 import type { Translated } from "@hr/rules/language";
 import type { MemberContext } from "../../context/context.ts";
 import { notify } from "../notifications/notify.ts";
-import { recordAudit, type AuditChange } from "../organisation/audit.ts";
+import { recordAudit, type AuditChange } from "../organisation/audit/audit.ts";
 import type { Trip } from "./load-trip.ts";
 
 const WORDS = {

@@ -1,8 +1,7 @@
-import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { approve, aWorkflow, reject, waitingFor } from "../../../test/builders/approvals.ts";
-import { anExpense } from "../../../test/builders/expenses.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
+import { refusalOf } from "@hr/testing/api-user";
+import { approve, aWorkflow, reject, waitingFor } from "@hr/testing/approvals";
+import { anExpense } from "@hr/testing/expenses";
+import { noticesOf } from "@hr/testing/notifications";
 import {
   anApprovedTrip,
   aPrepaidHotel,
@@ -13,7 +12,8 @@ import {
   EXTEND_TRIP,
   readStatement,
   readTrip,
-} from "../../../test/builders/trips.ts";
+} from "@hr/testing/trips";
+import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
 const STANDING = "status end budget waitingChange { budget }";
@@ -85,7 +85,7 @@ test("new days that overlap another trip are flagged", async ({ company }) => {
   expect(await readTrip(company.manager, id, "overlapsAnother")).toEqual({ overlapsAnother: true });
 });
 
-test("the manager is alerted again when a raised budget is passed", async ({ company }) => {
+test("the manager is alerted again when an increased budget is passed", async ({ company }) => {
   const tripId = await aWaitingChange(company);
   await anExpense(company.employee, { tripId, amount: 700_00 });
   await approve(company.manager, tripId);

@@ -1,8 +1,7 @@
-import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { approve, aWorkflow, reject, waitingFor, withdraw } from "../../../test/builders/approvals.ts";
-import { categoryNamed, DELETE_EXPENSE } from "../../../test/builders/expenses.ts";
-import { aCustomer, aProject } from "../../../test/builders/organisation.ts";
+import { refusalOf } from "@hr/testing/api-user";
+import { approve, aWorkflow, reject, waitingFor, withdraw } from "@hr/testing/approvals";
+import { categoryNamed, DELETE_EXPENSE } from "@hr/testing/expenses";
+import { aCustomer, aProject } from "@hr/testing/organisation";
 import {
   aClosedTrip,
   anApprovedTrip,
@@ -14,7 +13,8 @@ import {
   readTrip,
   readTripExpenses,
   RESUBMIT_TRIP,
-} from "../../../test/builders/trips.ts";
+} from "@hr/testing/trips";
+import { expect } from "vitest";
 import { aCompany, test } from "../../../test/fixtures.ts";
 
 test("an approved trip is in progress from midnight of its first day at the traveller's site", async ({

@@ -2,7 +2,7 @@ import type { TripChange } from "@hr/rules/trips/trip-change";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
-import { amountInWords } from "../../in-words.ts";
+import { translatedAmount } from "../../translated.ts";
 import type { Trip } from "./load-trip.ts";
 import { recordTripAction } from "./record-trip-action.ts";
 import { SPENT } from "./trip-lists.ts";
@@ -26,8 +26,8 @@ export async function applyTripChange(context: MemberContext, trip: Trip, change
     { label: { en: "Last day", it: "Ultimo giorno" }, before: trip.end, after: end },
     {
       label: { en: "Budget", it: "Budget" },
-      before: amountInWords(trip.budget, currency),
-      after: amountInWords(budget, currency),
+      before: translatedAmount(trip.budget, currency),
+      after: translatedAmount(budget, currency),
     },
     { label: { en: "Reason", it: "Motivo" }, before: null, after: reason },
   ]);

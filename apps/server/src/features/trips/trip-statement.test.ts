@@ -1,9 +1,9 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { anExpense } from "@hr/testing/expenses";
+import { noticesOf } from "@hr/testing/notifications";
+import { aTimeEntry } from "@hr/testing/timesheets";
+import { anApprovedTrip, aTripRequest, MARK_ADVANCE_PAID, readStatement } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { refusalOf } from "../../../test/api-user.ts";
-import { anExpense } from "../../../test/builders/expenses.ts";
-import { noticesOf } from "../../../test/builders/notifications.ts";
-import { aTimeEntry } from "../../../test/builders/timesheets.ts";
-import { anApprovedTrip, aTripRequest, MARK_ADVANCE_PAID, readStatement } from "../../../test/builders/trips.ts";
 import { test } from "../../../test/fixtures.ts";
 
 test("a trip's work and travel hours are added up apart", async ({ company }) => {

@@ -1,7 +1,7 @@
 import { canFor } from "@hr/rules/accounts/access";
 import type { OrganisationContext } from "../../context/context.ts";
 import { loadPlacement } from "../../context/permissions.ts";
-import { loadCandidates } from "../approvals/candidates.ts";
+import { loadCandidates } from "../approvals/routing/candidates.ts";
 import { notify } from "../notifications/notify.ts";
 import { loadTrip } from "./load-trip.ts";
 import { SPENT } from "./trip-lists.ts";

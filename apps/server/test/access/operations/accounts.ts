@@ -8,8 +8,8 @@ import {
   signInByCode,
   WITH_CODE,
   WITH_PASSWORD,
-} from "../../builders/accounts.ts";
-import { invite } from "../../builders/people.ts";
+} from "@hr/testing/accounts";
+import { invite } from "@hr/testing/people";
 import { aCompany } from "../../fixtures.ts";
 import { ANY_EMPLOYEE, ANY_MEMBER, ANYONE, only } from "../answers.ts";
 

@@ -9,9 +9,9 @@ import {
   SET_FALLBACK,
   stepOf,
   WITHDRAW_REQUEST,
-} from "../../builders/approvals.ts";
-import { invite } from "../../builders/people.ts";
-import { aSubmittedWeek } from "../../builders/timesheets.ts";
+} from "@hr/testing/approvals";
+import { invite } from "@hr/testing/people";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OWNER_MANAGER_AND_HR } from "../answers.ts";
 
 const WORKFLOW = { subject: "leave", scope: "organisation", steps: [{ kind: "hr" }] };

@@ -7,7 +7,7 @@ import {
   SAVE_ATTENDANCE_SETTINGS,
   SAVE_SMART_WORKING_ALLOWANCE,
   USUAL_SETTINGS,
-} from "../../builders/attendance.ts";
+} from "@hr/testing/attendance";
 import { START } from "../../fixtures.ts";
 import { ANY_EMPLOYEE, ANY_HR, ANY_HR_OR_SITE_HR, ANY_MANAGER_OR_HR, only, OWNER_MANAGER_AND_HR } from "../answers.ts";
 

@@ -1,4 +1,4 @@
-import { CHOOSE_WIDGETS } from "../../builders/dashboard.ts";
+import { CHOOSE_WIDGETS } from "@hr/testing/dashboard";
 import { ANY_EMPLOYEE } from "../answers.ts";
 
 export const operations = {

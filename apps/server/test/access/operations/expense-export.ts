@@ -1,5 +1,5 @@
-import { EXPORT_REPORT } from "../../builders/expense-export.ts";
-import { anExpense, aSubmittedReport } from "../../builders/expenses.ts";
+import { EXPORT_REPORT } from "@hr/testing/expense-export";
+import { anExpense, aSubmittedReport } from "@hr/testing/expenses";
 import { OWNER_MANAGER_AND_HR, withFinance } from "../answers.ts";
 
 export const operations = {

@@ -18,7 +18,7 @@ import {
   SUBMIT_EXPENSE,
   SUBMIT_REPORT,
   submitExpense,
-} from "../../builders/expenses.ts";
+} from "@hr/testing/expenses";
 import { ANY_EMPLOYEE, ANY_HR, only, OWNER_MANAGER_AND_HR, withFinance } from "../answers.ts";
 
 const aDraft = async ({ employee }) => ({ id: (await anExpense(employee)).id });

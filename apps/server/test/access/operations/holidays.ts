@@ -5,7 +5,7 @@ import {
   REMOVE_HOLIDAY,
   REPUBLIC_DAY,
   SAVE_HOLIDAY,
-} from "../../builders/holidays.ts";
+} from "@hr/testing/holidays";
 import { ANY_HR, only } from "../answers.ts";
 
 async function aHoliday({ hr, siteIds }) {

@@ -1,4 +1,4 @@
-import { importOperation } from "../../builders/imports.ts";
+import { importOperation } from "@hr/testing/imports";
 import {
   absenceCategoryId,
   ADJUST_BALANCE,
@@ -14,7 +14,7 @@ import {
   SET_ALLOWANCE,
   SHORTEN_LEAVE,
   shutdownOf,
-} from "../../builders/leave.ts";
+} from "@hr/testing/leave";
 import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OUR_EMPLOYEES, OWNER_MANAGER_AND_HR } from "../answers.ts";
 
 const theOwner = ({ employee }) => ({ id: employee.id });

@@ -1,5 +1,5 @@
-import { CHOOSE_EMAIL_TOPICS, MARK_NOTICE_READ, MARK_NOTICES_READ, noticesOf } from "../../builders/notifications.ts";
-import { aSubmittedWeek } from "../../builders/timesheets.ts";
+import { CHOOSE_EMAIL_TOPICS, MARK_NOTICE_READ, MARK_NOTICES_READ, noticesOf } from "@hr/testing/notifications";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { ANY_MEMBER, only } from "../answers.ts";
 
 export const operations = {

@@ -1,4 +1,4 @@
-import { importOperation } from "../../builders/imports.ts";
+import { importOperation } from "@hr/testing/imports";
 import {
   aCustomer,
   aProfile,
@@ -12,7 +12,7 @@ import {
   SAVE_PROJECT,
   SAVE_SITE,
   settingsOf,
-} from "../../builders/organisation.ts";
+} from "@hr/testing/organisation";
 import { ANY_EMPLOYEE, ANY_HR, ANY_MEMBER, only, OUR_EMPLOYEES, withFinance } from "../answers.ts";
 
 export const operations = {

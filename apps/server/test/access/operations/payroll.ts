@@ -12,9 +12,9 @@ import {
   SAVE_DOCUMENT,
   SAVE_PAY_CODES,
   SHARE_RUN_TOTALS,
-} from "../../builders/payroll.ts";
-import { changePerson } from "../../builders/people.ts";
-import { approvedExpenses, aRun, savePayer } from "../../builders/reimbursements.ts";
+} from "@hr/testing/payroll";
+import { changePerson } from "@hr/testing/people";
+import { approvedExpenses, aRun, savePayer } from "@hr/testing/reimbursements";
 import { ANY_HR, ANY_HR_OR_CONSULTANT, ANY_MEMBER, only } from "../answers.ts";
 
 const FEBRUARY = `selection: { month: "2027-02" }`;

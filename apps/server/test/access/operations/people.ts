@@ -1,4 +1,4 @@
-import { importOperation } from "../../builders/imports.ts";
+import { importOperation } from "@hr/testing/imports";
 import {
   aPattern,
   CHANGE_ROLE,
@@ -14,7 +14,7 @@ import {
   SAVE_PERSON,
   SAVE_TERMS,
   TERMS,
-} from "../../builders/people.ts";
+} from "@hr/testing/people";
 import { ANY_EMPLOYEE, ANY_HR, ANY_HR_OR_SITE_HR, ANY_MEMBER, only, OUR_MEMBERS, withFinance } from "../answers.ts";
 
 const theEmployee = ({ employee }) => ({ id: employee.id });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { anExpense } from "../../builders/expenses.ts";
-import { aReceipt, ATTACH_RECEIPT, PHOTO, RECEIPT_LINK, REMOVE_RECEIPT } from "../../builders/receipts.ts";
+import { anExpense } from "@hr/testing/expenses";
+import { aReceipt, ATTACH_RECEIPT, PHOTO, RECEIPT_LINK, REMOVE_RECEIPT } from "@hr/testing/receipts";
 import { only, OWNER_MANAGER_AND_HR, withFinance } from "../answers.ts";
 
 async function aDraftWithReceipt({ employee }) {

@@ -8,7 +8,7 @@ import {
   REVIEW_LINES,
   TAXI,
   UNDO_STATEMENT,
-} from "../../builders/recharge.ts";
+} from "@hr/testing/recharge";
 import { ANY_HR_OR_FINANCE, ANY_MANAGER_OR_HR, only, withFinance } from "../answers.ts";
 
 // Each manager gets their own team's part of a draft.

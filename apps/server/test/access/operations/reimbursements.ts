@@ -14,8 +14,8 @@ import {
   SAVE_PAYMENT_SETTINGS,
   setUpPayments,
   START_RUN,
-} from "../../builders/reimbursements.ts";
-import { PAST_DAYS } from "../../builders/trips.ts";
+} from "@hr/testing/reimbursements";
+import { PAST_DAYS } from "@hr/testing/trips";
 import { ANY_EMPLOYEE, ANY_HR_OR_FINANCE, only, withFinance } from "../answers.ts";
 
 const aRunId = async (company) => ({ id: await anOpenRun(company) });

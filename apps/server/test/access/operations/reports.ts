@@ -7,7 +7,7 @@ import {
   REPORT_RECORDS,
   RUN_REPORT,
   SAVE_CUSTOM_REPORT,
-} from "../../builders/reports.ts";
+} from "@hr/testing/reports";
 import { ANY_MANAGER_OR_HR, only, withFinance } from "../answers.ts";
 
 function aboutTheEmployee(document: string) {

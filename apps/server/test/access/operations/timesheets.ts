@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { somePunches } from "../../builders/attendance.ts";
-import { importOperation } from "../../builders/imports.ts";
+import { somePunches } from "@hr/testing/attendance";
+import { importOperation } from "@hr/testing/imports";
 import {
   anApprovedWeek,
   aSubmittedWeek,
@@ -20,8 +20,8 @@ import {
   SUBMIT_WEEK,
   TRACKER_PREVIEW,
   TRY_TRACKER,
-} from "../../builders/timesheets.ts";
-import { anApprovedTrip } from "../../builders/trips.ts";
+} from "@hr/testing/timesheets";
+import { anApprovedTrip } from "@hr/testing/trips";
 import { START } from "../../fixtures.ts";
 import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OWNER_MANAGER_AND_HR } from "../answers.ts";
 

@@ -1,4 +1,4 @@
-import { reject } from "../../builders/approvals.ts";
+import { reject } from "@hr/testing/approvals";
 import {
   aClosedTrip,
   anAllowanceRate,
@@ -16,7 +16,7 @@ import {
   RESUBMIT_TRIP,
   SAVE_ALLOWANCE_RATE,
   TRIP_CHANGE,
-} from "../../builders/trips.ts";
+} from "@hr/testing/trips";
 import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OWNER_MANAGER_AND_HR, withFinance } from "../answers.ts";
 
 function onApprovedTrip(answers, document: string) {

@@ -7,8 +7,8 @@ import { useForm } from "../../forms/use-form.ts";
 import { useSession, useViewer } from "../../session/session-context.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
+import { showToast } from "../../ui/overlays/toasts.tsx";
 import { Text } from "../../ui/text.tsx";
-import { showToast } from "../../ui/toasts.tsx";
 import { useAccountsText } from "./text.ts";
 
 const DELETE_ACCOUNT = graphql(`

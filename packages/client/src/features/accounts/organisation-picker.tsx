@@ -4,7 +4,7 @@ import { useSession, useViewer } from "../../session/session-context.ts";
 import { useSlots } from "../../slots.ts";
 import { useRoleName } from "../../text/common-text.ts";
 import { Badge } from "../../ui/badge.tsx";
-import { Section } from "../../ui/section.tsx";
+import { Section } from "../../ui/layout/section.tsx";
 import { useAccountsText } from "./text.ts";
 
 /** For a payroll consultant it is also a board of how each client's month stands. */

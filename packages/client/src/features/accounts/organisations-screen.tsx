@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useViewer } from "../../session/session-context.ts";
 import { Button } from "../../ui/button.tsx";
-import { Screen } from "../../ui/screen.tsx";
+import { Screen } from "../../ui/layout/screen.tsx";
 import { OrganisationPicker } from "./organisation-picker.tsx";
 import { useAccountsText } from "./text.ts";
 

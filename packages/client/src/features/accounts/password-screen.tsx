@@ -8,7 +8,7 @@ import { FormScreen } from "../../forms/form-frames.tsx";
 import { useForm } from "../../forms/use-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useSession } from "../../session/session-context.ts";
-import { showToast } from "../../ui/toasts.tsx";
+import { showToast } from "../../ui/overlays/toasts.tsx";
 import { useAccountsText } from "./text.ts";
 
 const PASSWORD_STATE = graphql(`

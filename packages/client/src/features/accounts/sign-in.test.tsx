@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { invite } from "@hr/testing/people";
 import { screen, waitFor } from "@testing-library/react-native";
-import { invite } from "../../../../../apps/server/test/builders/people.ts";
 import { choose, fill, launch, openApp, openTab, press, restart, server, signIn } from "../../../test/phone-app.tsx";
 import { aPhone } from "../../../test/test-phone.tsx";
 import { readStoredSession, storeSession } from "../../session/stored-session.ts";

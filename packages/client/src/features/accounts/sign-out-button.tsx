@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useSession } from "../../session/session-context.ts";
 import { useUnsentWrites } from "../../sync/queue-context.ts";
 import { Button, IconButton } from "../../ui/button.tsx";
-import { useConfirm } from "../../ui/confirm.tsx";
+import { useConfirm } from "../../ui/overlays/confirm.tsx";
 import { useAccountsText } from "./text.ts";
 
 export function SignOutButton({ asIcon }: { asIcon?: boolean }): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useSession, useViewer } from "../../session/session-context.ts";
 import { Button } from "../../ui/button.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
-import { Actions, Screen } from "../../ui/screen.tsx";
+import { Actions, Screen } from "../../ui/layout/screen.tsx";
 import { DeleteAccountButton } from "./delete-account-button.tsx";
 import { OrganisationPicker } from "./organisation-picker.tsx";
 import { useAccountsText } from "./text.ts";

@@ -1,6 +1,6 @@
+import { aPunch, dayOf, daysAgo } from "@hr/testing/attendance";
+import { changeTerms } from "@hr/testing/people";
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
-import { aPunch, dayOf, daysAgo } from "../../../../../apps/server/test/builders/attendance.ts";
-import { changeTerms } from "../../../../../apps/server/test/builders/people.ts";
 import { fill, gone, openApp, press, server, switchOn } from "../../../test/phone-app.tsx";
 
 test("a double tap is one punch", async () => {

@@ -5,8 +5,8 @@ import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { useFailureText } from "../../refusals/use-failure-text.ts";
 import { useWorkplace } from "../../session/session-context.ts";
-import { Section } from "../../ui/section.tsx";
-import { SwitchField } from "../../ui/switch-field.tsx";
+import { SwitchField } from "../../ui/fields/switch-field.tsx";
+import { Section } from "../../ui/layout/section.tsx";
 import { useAttendanceText } from "./text.ts";
 
 const DECLARE = graphql(`

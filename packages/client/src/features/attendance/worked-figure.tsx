@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useFormat } from "../../text/use-format.ts";
+import { Stack } from "../../ui/layout/stack.tsx";
 import { ProgressBar } from "../../ui/progress-bar.tsx";
-import { Stack } from "../../ui/stack.tsx";
 import { Text } from "../../ui/text.tsx";
 import { useAttendanceText } from "./text.ts";
 

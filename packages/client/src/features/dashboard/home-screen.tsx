@@ -9,7 +9,7 @@ import { useFailureText } from "../../refusals/use-failure-text.ts";
 import { useCan } from "../../session/use-access.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
-import { Actions, Screen } from "../../ui/screen.tsx";
+import { Actions, Screen } from "../../ui/layout/screen.tsx";
 import { useIsWide } from "../../ui/theme.ts";
 import { PunchButtons } from "../attendance/clock/punch-buttons.tsx";
 import { SetupChecklist } from "../organisation/setup/setup-checklist.tsx";

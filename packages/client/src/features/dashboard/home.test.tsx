@@ -1,9 +1,9 @@
+import { reject } from "@hr/testing/approvals";
+import { aPunch, daysAgo } from "@hr/testing/attendance";
+import { chooseWidgets } from "@hr/testing/dashboard";
+import { PHOTO } from "@hr/testing/receipts";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { screen, waitFor } from "@testing-library/react-native";
-import { reject } from "../../../../../apps/server/test/builders/approvals.ts";
-import { aPunch, daysAgo } from "../../../../../apps/server/test/builders/attendance.ts";
-import { chooseWidgets } from "../../../../../apps/server/test/builders/dashboard.ts";
-import { PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
-import { aSubmittedWeek } from "../../../../../apps/server/test/builders/timesheets.ts";
 import { fill, gone, openApp, press, restart, server, untilSaved } from "../../../test/phone-app.tsx";
 import { aPhone } from "../../../test/test-phone.tsx";
 import { readStoredSession, storeSession } from "../../session/stored-session.ts";

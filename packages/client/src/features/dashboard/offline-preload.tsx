@@ -11,10 +11,10 @@ import { useWeekHints } from "../timesheets/use-week-hints.ts";
 /** Loads what expenses and the timesheet need offline. It then leaves, so that a punch does not load it all again. */
 export function OfflinePreload({ today }: { today: CalendarDate }): ReactNode {
   const [done, finish] = useReducer(() => true, false);
-  const inSight = useIsFocused();
+  const isFocused = useIsFocused();
   const online = useOnline();
   const restoring = useIsRestoring();
-  return inSight && online && !restoring && !done && <Loads today={today} onDone={finish} />;
+  return isFocused && online && !restoring && !done && <Loads today={today} onDone={finish} />;
 }
 
 function Loads({ today, onDone }: { today: CalendarDate; onDone: () => void }): ReactNode {

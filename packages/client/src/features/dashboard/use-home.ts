@@ -15,8 +15,8 @@ interface Home {
 export function useHome(): Home {
   const { member, flags } = useWorkplace();
   // Home stays mounted beneath other screens. Their writes reload only its clock, which the next punch depends on.
-  const inSight = useIsFocused();
-  const query = useDashboard({ enabled: inSight });
-  const clock = useClock({ loadedBy: inSight ? query : undefined });
+  const isFocused = useIsFocused();
+  const query = useDashboard({ enabled: isFocused });
+  const clock = useClock({ loadedBy: isFocused ? query : undefined });
   return { query, clock, widgets: query.data?.widgets ?? shownWidgets(null, member, flags) };
 }

@@ -1,6 +1,6 @@
+import { anExpense, categoryNamed, SAVE_CATEGORY } from "@hr/testing/expenses";
+import { anApprovedTrip, PAST_DAYS } from "@hr/testing/trips";
 import { screen, waitFor } from "@testing-library/react-native";
-import { anExpense, categoryNamed, SAVE_CATEGORY } from "../../../../../apps/server/test/builders/expenses.ts";
-import { anApprovedTrip, PAST_DAYS } from "../../../../../apps/server/test/builders/trips.ts";
 import { addExpense, aimAt } from "../../../test/expense-steps.ts";
 import { fill, openApp, press, restart, server, untilSaved } from "../../../test/phone-app.tsx";
 
@@ -44,7 +44,7 @@ test("an expense that is started from a trip joins it, though the saved options 
   expect(await screen.findByRole("button", { name: /More details.*Bologna/ })).toBeOnTheScreen();
 });
 
-test("a refused expense holds back no other, and can be mended", async () => {
+test("a refused expense holds back no other, and can be fixed", async () => {
   const { hr, employee } = await server.aCompany();
   const phone = await openListThenGoOffline(employee);
   await addExpense("Taxi", "20");

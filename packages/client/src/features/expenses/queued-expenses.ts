@@ -20,7 +20,7 @@ interface QueuedExpenses {
   /** Whether the queue saves or deletes this expense. */
   has: (id: string) => boolean;
   /** The expenses as they will be once the queue has been sent, the queued ones first. */
-  layOver: (stored: Expense[]) => Expense[];
+  applyTo: (stored: Expense[]) => Expense[];
 }
 
 export function useQueuedExpenses(): QueuedExpenses {
@@ -37,7 +37,7 @@ export function useQueuedExpenses(): QueuedExpenses {
 
   return {
     has: (id) => lastSaves.has(id) || deletedIds.has(id),
-    layOver(stored) {
+    applyTo(stored) {
       const queued = [...lastSaves].reverse().map(([id, write]) =>
         afterSave(
           write,

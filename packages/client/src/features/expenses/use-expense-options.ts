@@ -86,7 +86,7 @@ export function useExpenseOptions(): Loading<ExpenseOptions> {
       ...data.expenseOptions,
       accountingCurrency: currency,
       projects: data.projects.items,
-      expenses: queued.layOver(data.recentExpenses),
+      expenses: queued.applyTo(data.recentExpenses),
     },
   };
 }

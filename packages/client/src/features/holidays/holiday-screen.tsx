@@ -10,8 +10,8 @@ import { useForm } from "../../forms/use-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { Button } from "../../ui/button.tsx";
-import { useConfirm } from "../../ui/confirm.tsx";
-import { choiceOf, useChoices, type Choice } from "../../ui/lookup-field.tsx";
+import { choiceOf, useChoices, type Choice } from "../../ui/fields/lookup-field.tsx";
+import { useConfirm } from "../../ui/overlays/confirm.tsx";
 import { siteLookup } from "../organisation/lookups.ts";
 import { useHolidaysText } from "./text.ts";
 

@@ -27,7 +27,7 @@ export const useHolidaysText = defineText("holidays", {
   putBack: { en: "Put back", it: "Ripristina" },
   publicHoliday: { en: "Public holiday", it: "Festività ufficiale" },
   editHint: {
-    en: "A change holds for this year, at every site of the country that keeps this holiday.",
+    en: "A change applies for this year, at every site of the country that keeps this holiday.",
     it: "La modifica vale per questo anno, in tutte le sedi del Paese che osservano la festività.",
   },
   importIntro: {

@@ -1,6 +1,6 @@
+import { aLeaveRequest, anApprovedLeave } from "@hr/testing/leave";
+import { aWeekInFebruary, dayName, threeDaysThisMonth } from "@hr/testing/leave-dates";
 import { screen } from "@testing-library/react-native";
-import { aWeekInFebruary, dayName, threeDaysThisMonth } from "../../../../../apps/server/test/builders/leave-dates.ts";
-import { aLeaveRequest, anApprovedLeave } from "../../../../../apps/server/test/builders/leave.ts";
 import { choose, fill, openApp, press, server } from "../../../test/phone-app.tsx";
 
 const { tuesday, thursday } = threeDaysThisMonth();
@@ -26,7 +26,7 @@ test("the balance afterwards follows a range of hours", async () => {
   await fill("From", "09:00");
   await fill("Until", "10:30");
 
-  expect(await screen.findByText("Leaves 70 h 30 min")).toBeOnTheScreen();
+  expect(await screen.findByText("Balance afterwards: 70 h 30 min")).toBeOnTheScreen();
 });
 
 test("an overlap is pointed out before the request is sent", async () => {

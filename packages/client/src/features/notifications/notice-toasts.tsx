@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
-import { showToast } from "../../ui/toasts.tsx";
+import { showToast } from "../../ui/overlays/toasts.tsx";
 import { useNoticeSummary } from "./notice-summary.tsx";
 import { useOpenNotice } from "./use-open-notice.ts";
 

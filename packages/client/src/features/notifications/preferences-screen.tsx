@@ -8,9 +8,9 @@ import { FormScreen } from "../../forms/form-frames.tsx";
 import { useForm } from "../../forms/use-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../session/session-context.ts";
+import { SwitchField } from "../../ui/fields/switch-field.tsx";
+import { Section } from "../../ui/layout/section.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
-import { Section } from "../../ui/section.tsx";
-import { SwitchField } from "../../ui/switch-field.tsx";
 import { PhonePreferences } from "./phone/phone-preferences.tsx";
 import { useNoticesText } from "./text.ts";
 

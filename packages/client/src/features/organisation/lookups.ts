@@ -1,5 +1,5 @@
 import { graphql } from "../../api/graphql.ts";
-import type { Lookup } from "../../ui/lookup-field.tsx";
+import type { Lookup } from "../../ui/fields/lookup-field.tsx";
 
 const PROJECTS = graphql(`
   query ProjectChoices($search: String!, $page: PageInput!) {

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { SelectField } from "../../ui/select-field.tsx";
+import { SelectField } from "../../ui/fields/select-field.tsx";
 import { useOrganisationText } from "./text.ts";
 import { zoneFor, type Regions } from "./use-regions.ts";
 

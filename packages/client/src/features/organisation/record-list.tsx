@@ -8,10 +8,10 @@ import { AddFooter } from "../../ui/add-footer.tsx";
 import { ArchivedBadge } from "../../ui/badge.tsx";
 import { Button } from "../../ui/button.tsx";
 import type { EmptyStateProps } from "../../ui/empty-state.tsx";
+import { SearchField } from "../../ui/fields/text-field.tsx";
+import { Screen } from "../../ui/layout/screen.tsx";
 import { List } from "../../ui/list.tsx";
-import { Screen } from "../../ui/screen.tsx";
 import type { Column } from "../../ui/table.tsx";
-import { SearchField } from "../../ui/text-field.tsx";
 import { useOrganisationText } from "./text.ts";
 
 interface Props<Item> {

@@ -1,7 +1,7 @@
 import { graphql } from "../../api/graphql.ts";
 import { useApiQuery, type Loading } from "../../api/use-api-query.ts";
 import { useLocale } from "../../text/locale.ts";
-import type { Option } from "../../ui/option-sheet.tsx";
+import type { Option } from "../../ui/fields/option-sheet.tsx";
 
 const REGIONS = graphql(`
   query Regions($language: Language!) {

@@ -11,11 +11,11 @@ import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { defineText } from "../../text/define-text.ts";
 import { Badge } from "../../ui/badge.tsx";
+import { Section } from "../../ui/layout/section.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
+import { showToast } from "../../ui/overlays/toasts.tsx";
 import { Row } from "../../ui/row.tsx";
-import { Section } from "../../ui/section.tsx";
 import { Text } from "../../ui/text.tsx";
-import { showToast } from "../../ui/toasts.tsx";
 import { useCategories } from "../leave/categories/use-categories.ts";
 import { usePayrollText } from "./text.ts";
 

@@ -1,7 +1,7 @@
+import { aPunch, daysAgo } from "@hr/testing/attendance";
+import { aDocument, closeMonth } from "@hr/testing/payroll";
+import { invite } from "@hr/testing/people";
 import { screen, waitFor } from "@testing-library/react-native";
-import { aPunch, daysAgo } from "../../../../../apps/server/test/builders/attendance.ts";
-import { aDocument, closeMonth } from "../../../../../apps/server/test/builders/payroll.ts";
-import { invite } from "../../../../../apps/server/test/builders/people.ts";
 import { openApp, openTab, press, server } from "../../../test/phone-app.tsx";
 
 const DAY = daysAgo(3);
@@ -13,7 +13,7 @@ test("HR is told what is unsettled, and closes the month", async () => {
   await openApp(hr, `/month-close?month=${MONTH}`);
 
   await press("Close month");
-  await screen.findByText(/1 thing is still unsettled/);
+  await screen.findByText(/1 item is still to resolve/);
   await press("Make version 1");
 
   expect(await screen.findByText(/Version 1 · Closed by Hanna Human/)).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import type { MonthState } from "@hr/rules/payroll/standing";
+import type { MonthState } from "@hr/rules/payroll/month-state";
 import type { ReactNode } from "react";
 import { Badge } from "../../ui/badge.tsx";
 import type { Tone } from "../../ui/theme.ts";

@@ -13,9 +13,9 @@ import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../session/session-context.ts";
 import { useToday } from "../../session/use-site-clock.ts";
 import { useLocale } from "../../text/locale.ts";
+import { useChoices, type Choice } from "../../ui/fields/lookup-field.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
-import { useChoices, type Choice } from "../../ui/lookup-field.tsx";
-import { showToast } from "../../ui/toasts.tsx";
+import { showToast } from "../../ui/overlays/toasts.tsx";
 import { siteLookup } from "../organisation/lookups.ts";
 import {
   EmployedField,

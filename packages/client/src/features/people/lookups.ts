@@ -1,7 +1,7 @@
 import { rolesWith } from "@hr/rules/accounts/access";
 import type { Role } from "@hr/rules/accounts/roles";
 import { graphql } from "../../api/graphql.ts";
-import type { Lookup } from "../../ui/lookup-field.tsx";
+import type { Lookup } from "../../ui/fields/lookup-field.tsx";
 
 const DIRECTORY = graphql(`
   query Directory($search: String!, $roles: [Role!], $inSight: Boolean!, $page: PageInput!) {

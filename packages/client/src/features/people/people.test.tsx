@@ -1,5 +1,5 @@
+import { aPattern, deactivate, TERMS } from "@hr/testing/people";
 import { screen } from "@testing-library/react-native";
-import { aPattern, deactivate, TERMS } from "../../../../../apps/server/test/builders/people.ts";
 import { choose, fill, openApp, press, server, switchOn } from "../../../test/phone-app.tsx";
 
 test("reactivating someone reminds HR of their leaving date", async () => {

@@ -1,6 +1,6 @@
+import { approve } from "@hr/testing/approvals";
+import { anExpense, aSubmittedReport } from "@hr/testing/expenses";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { approve } from "../../../../../apps/server/test/builders/approvals.ts";
-import { anExpense, aSubmittedReport } from "../../../../../apps/server/test/builders/expenses.ts";
 import { choose, fill, launch, openApp, openTab, press, server } from "../../../test/phone-app.tsx";
 
 test("HR makes someone HR for one site", async () => {

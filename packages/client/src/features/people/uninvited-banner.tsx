@@ -3,7 +3,7 @@ import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { Banner } from "../../ui/banner.tsx";
-import { showToast } from "../../ui/toasts.tsx";
+import { showToast } from "../../ui/overlays/toasts.tsx";
 import { usePeopleText } from "./text.ts";
 
 const UNINVITED = graphql(`

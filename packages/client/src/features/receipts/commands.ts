@@ -1,4 +1,4 @@
-import { DECODING_LIMIT_MS } from "@hr/rules/receipts/decoding-time";
+import { DECODING_LIMIT_MS } from "@hr/rules/receipts/limits";
 import { z } from "zod";
 import { REQUEST_TIMEOUT_MS } from "../../api/create-api.ts";
 import { graphql } from "../../api/graphql.ts";

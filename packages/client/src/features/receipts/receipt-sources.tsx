@@ -9,7 +9,7 @@ import type { KeptFile, Photos } from "../../device/device.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { Icon } from "../../ui/icon.tsx";
-import { Inline, Stack } from "../../ui/stack.tsx";
+import { Inline, Stack } from "../../ui/layout/stack.tsx";
 import { TapArea } from "../../ui/tap-area.tsx";
 import { Text } from "../../ui/text.tsx";
 import { radius, space, themedStyles, useIsWide } from "../../ui/theme.ts";

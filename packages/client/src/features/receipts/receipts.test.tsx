@@ -3,7 +3,7 @@ import { Linking } from "react-native";
 import { aimAt } from "../../../test/expense-steps.ts";
 import { fill, openApp, press, restart, server } from "../../../test/phone-app.tsx";
 
-async function startExpenseWithPhotoAtHand() {
+async function startExpenseWithPhotoReady() {
   const { employee } = await server.aCompany();
   const phone = await openApp(employee, "/expenses");
   aimAt(phone);
@@ -21,7 +21,7 @@ function arrivesWithItsReceipt(employee, status) {
 }
 
 test("the library is offered when the camera is denied", async () => {
-  const { employee, phone } = await startExpenseWithPhotoAtHand();
+  const { employee, phone } = await startExpenseWithPhotoReady();
   phone.cameraDenied = true;
 
   await press("Take photo");
@@ -33,7 +33,7 @@ test("the library is offered when the camera is denied", async () => {
 });
 
 test("the system's settings are offered when the camera is denied", async () => {
-  const { phone } = await startExpenseWithPhotoAtHand();
+  const { phone } = await startExpenseWithPhotoReady();
   phone.cameraDenied = true;
   const openSettings = jest.spyOn(Linking, "openSettings");
 
@@ -44,7 +44,7 @@ test("the system's settings are offered when the camera is denied", async () => 
 });
 
 test("a failed upload keeps the expense and marks the receipt for a retry", async () => {
-  const { employee, phone } = await startExpenseWithPhotoAtHand();
+  const { employee, phone } = await startExpenseWithPhotoReady();
   phone.uploadsFail = true;
 
   await press("Take photo");
@@ -55,7 +55,7 @@ test("a failed upload keeps the expense and marks the receipt for a retry", asyn
 });
 
 test("the draft and its photo survive the app being stopped at the camera", async () => {
-  const { employee, phone } = await startExpenseWithPhotoAtHand();
+  const { employee, phone } = await startExpenseWithPhotoReady();
   const { photos } = phone.device;
   Object.assign(photos, { take: () => new Promise(() => {}), recover: photos.take });
   await press("Take photo");

@@ -1,5 +1,5 @@
+import { LUNCH_PHOTO, PHOTO } from "@hr/testing/receipts";
 import { screen, waitFor } from "@testing-library/react-native";
-import { LUNCH_PHOTO, PHOTO } from "../../../../../apps/server/test/builders/receipts.ts";
 import { aimAt } from "../../../test/expense-steps.ts";
 import { fill, openApp, press, server } from "../../../test/phone-app.tsx";
 

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useDevice } from "../../device/device-context.ts";
 import type { KeptFile } from "../../device/device.ts";
-import { useShowFailure } from "../../ui/use-show-failure.ts";
+import { useShowFailure } from "../../ui/overlays/use-show-failure.ts";
 
 /** Takes the files that are dropped while this screen is in front. Tells whether some are held over it. */
 export function useDroppedFiles(onFiles: (files: KeptFile[]) => Promise<void>): boolean {

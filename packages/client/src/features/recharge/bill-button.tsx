@@ -9,7 +9,7 @@ import { useForm } from "../../forms/use-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Button } from "../../ui/button.tsx";
-import { Actions } from "../../ui/screen.tsx";
+import { Actions } from "../../ui/layout/screen.tsx";
 import { Text } from "../../ui/text.tsx";
 import { TotalHeading } from "../reimbursements/total-heading.tsx";
 import { useRechargeText } from "./text.ts";

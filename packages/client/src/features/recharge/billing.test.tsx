@@ -1,5 +1,5 @@
+import { aBilledTaxi, hoursForGlobex } from "@hr/testing/recharge";
 import { screen } from "@testing-library/react-native";
-import { aBilledTaxi, hoursForGlobex } from "../../../../../apps/server/test/builders/recharge.ts";
 import { fill, openApp, press, server } from "../../../test/phone-app.tsx";
 
 test("HR bills a customer who has only hours", async () => {

@@ -9,10 +9,10 @@ import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useToday } from "../../session/use-site-clock.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
+import { LookupField } from "../../ui/fields/lookup-field.tsx";
+import { Segments } from "../../ui/fields/segments.tsx";
+import { Screen } from "../../ui/layout/screen.tsx";
 import { List } from "../../ui/list.tsx";
-import { LookupField } from "../../ui/lookup-field.tsx";
-import { Screen } from "../../ui/screen.tsx";
-import { Segments } from "../../ui/segments.tsx";
 import { customerLookup } from "../organisation/lookups.ts";
 import { useRechargeText } from "./text.ts";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { Button } from "../../ui/button.tsx";
-import { Actions } from "../../ui/screen.tsx";
+import { Actions } from "../../ui/layout/screen.tsx";
 import { useRechargeText } from "./text.ts";
 
 const REVIEW_LINES = graphql(`

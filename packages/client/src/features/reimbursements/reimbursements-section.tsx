@@ -5,8 +5,8 @@ import type { ReactNode } from "react";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../session/session-context.ts";
+import { Section } from "../../ui/layout/section.tsx";
 import { Row } from "../../ui/row.tsx";
-import { Section } from "../../ui/section.tsx";
 import { BANK_ACCOUNT } from "./settings/bank-account-query.ts";
 import { useReimbursementsText } from "./text.ts";
 

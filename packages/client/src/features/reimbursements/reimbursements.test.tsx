@@ -1,6 +1,6 @@
+import { anOpenRun, aPaidAdvance, MARK_RUN_PAID } from "@hr/testing/reimbursements";
+import { PAST_DAYS } from "@hr/testing/trips";
 import { screen } from "@testing-library/react-native";
-import { anOpenRun, aPaidAdvance, MARK_RUN_PAID } from "../../../../../apps/server/test/builders/reimbursements.ts";
-import { PAST_DAYS } from "../../../../../apps/server/test/builders/trips.ts";
 import { fill, openApp, press, server } from "../../../test/phone-app.tsx";
 
 test("an employee enters their IBAN from their profile", async () => {

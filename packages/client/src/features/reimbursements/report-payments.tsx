@@ -1,8 +1,8 @@
 import Banknote from "lucide-react-native/icons/banknote";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../navigation/use-navigator.ts";
+import { Section } from "../../ui/layout/section.tsx";
 import { Row } from "../../ui/row.tsx";
-import { Section } from "../../ui/section.tsx";
 import { useReimbursementsText } from "./text.ts";
 import { useMyPayments } from "./use-my-payments.ts";
 

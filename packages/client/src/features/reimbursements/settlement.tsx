@@ -6,8 +6,8 @@ import { graphql } from "../../api/graphql.ts";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { Banner } from "../../ui/banner.tsx";
+import { Section } from "../../ui/layout/section.tsx";
 import { Row } from "../../ui/row.tsx";
-import { Section } from "../../ui/section.tsx";
 import { useReimbursementsText } from "./text.ts";
 
 export const SETTLEMENT = graphql(`

@@ -1,7 +1,7 @@
 import type { MinorUnits } from "@hr/rules/money/currency";
 import type { ReactNode } from "react";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
-import { Stack } from "../../ui/stack.tsx";
+import { Stack } from "../../ui/layout/stack.tsx";
 import { Text } from "../../ui/text.tsx";
 
 interface Props {

@@ -4,7 +4,7 @@ import { useApi } from "../../api/api-context.ts";
 import { graphql } from "../../api/graphql.ts";
 import { Button } from "../../ui/button.tsx";
 import { ExportButton } from "../../ui/export-button.tsx";
-import { Actions } from "../../ui/screen.tsx";
+import { Actions } from "../../ui/layout/screen.tsx";
 import { useReportsText } from "./text.ts";
 
 const EXPORT = graphql(`

@@ -1,7 +1,7 @@
+import { aProject } from "@hr/testing/organisation";
+import { changePerson } from "@hr/testing/people";
+import { aSavedReport, someRecentHours } from "@hr/testing/reports";
 import { screen } from "@testing-library/react-native";
-import { aProject } from "../../../../../apps/server/test/builders/organisation.ts";
-import { changePerson } from "../../../../../apps/server/test/builders/people.ts";
-import { aSavedReport, someRecentHours } from "../../../../../apps/server/test/builders/reports.ts";
 import { choose, fill, openApp, press, server } from "../../../test/phone-app.tsx";
 
 async function aCompanyWithHours() {

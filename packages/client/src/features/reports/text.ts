@@ -24,7 +24,7 @@ export const useReportsText = defineText("reports", {
   filter: { en: "Filter", it: "Filtra" },
   removeFilter: { en: "Remove filter {{filter}}", it: "Rimuovi il filtro {{filter}}" },
   archivedName: { en: "{{name}} (archived)", it: "{{name}} (in archivio)" },
-  outOfSight: { en: "not in your team", it: "fuori dal tuo team" },
+  notVisible: { en: "not in your team", it: "fuori dal tuo team" },
 
   previous: { en: "Previous period", it: "Periodo precedente" },
   change: { en: "Change", it: "Variazione" },

@@ -23,7 +23,7 @@ const entryChange = timeEntryInput.extend({
 });
 export type EntryChange = z.output<typeof entryChange>;
 
-/** Saving and removing are one command, so that a refused save can be mended into a removal. */
+/** Saving and removing are one command, so that a refused save can be fixed into a removal. */
 export const entryCommand = defineCommand("timeEntry.1", entryChange, (change) => {
   const { id, date, editedFrom, minutes, removed } = change;
   return {

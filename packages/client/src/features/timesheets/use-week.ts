@@ -52,10 +52,10 @@ export function useWeek(date: CalendarDate): { week: OwnWeek; query: Loading<Own
     }
 
     // This write takes the place of the refused one, and of those that waited behind it.
-    const mended = parseInput(entryCommand.payload, { ...entry, removed, editedFrom: storedRevision });
+    const fixed = parseInput(entryCommand.payload, { ...entry, removed, editedFrom: storedRevision });
     const waiting = earlier[earlier.indexOf(refused) + 1];
     if (waiting) await queue.discard(waiting.id);
-    await queue.resend(refused, mended);
+    await queue.resend(refused, fixed);
   }
 
   async function save(entry: EntryDraft): Promise<void> {

@@ -1,7 +1,7 @@
 import { addDays, weekNumberOf, weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import type { ReactNode } from "react";
 import { useFormat } from "../../text/use-format.ts";
-import { Stepper } from "../../ui/stepper.tsx";
+import { Stepper } from "../../ui/fields/stepper.tsx";
 import { useTimesheetsText } from "./text.ts";
 
 interface Props {

@@ -2,10 +2,10 @@ import { budgetLevel, type Spending } from "@hr/rules/trips/budget";
 import type { ReactNode } from "react";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { Badge } from "../../ui/badge.tsx";
+import { Section } from "../../ui/layout/section.tsx";
+import { Inline } from "../../ui/layout/stack.tsx";
 import { MainFigure } from "../../ui/main-figure.tsx";
 import { ProgressBar } from "../../ui/progress-bar.tsx";
-import { Section } from "../../ui/section.tsx";
-import { Inline } from "../../ui/stack.tsx";
 import { Text } from "../../ui/text.tsx";
 import { useTripsText } from "./text.ts";
 

@@ -4,8 +4,8 @@ import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { Banner } from "../../ui/banner.tsx";
+import { Section } from "../../ui/layout/section.tsx";
 import { Row } from "../../ui/row.tsx";
-import { Section } from "../../ui/section.tsx";
 import { useTripsText } from "./text.ts";
 import type { Trip } from "./trip-query.ts";
 

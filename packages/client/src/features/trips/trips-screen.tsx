@@ -6,8 +6,8 @@ import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { AddFooter } from "../../ui/add-footer.tsx";
+import { Screen } from "../../ui/layout/screen.tsx";
 import { List } from "../../ui/list.tsx";
-import { Screen } from "../../ui/screen.tsx";
 import { TripStatusBadge } from "./status-badge.tsx";
 import { useTripsText } from "./text.ts";
 

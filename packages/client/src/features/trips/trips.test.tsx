@@ -1,12 +1,7 @@
+import { reject } from "@hr/testing/approvals";
+import { anExpense } from "@hr/testing/expenses";
+import { anAllowanceRate, anApprovedTrip, aTripRequest, PAST_DAYS } from "@hr/testing/trips";
 import { screen } from "@testing-library/react-native";
-import { reject } from "../../../../../apps/server/test/builders/approvals.ts";
-import { anExpense } from "../../../../../apps/server/test/builders/expenses.ts";
-import {
-  anAllowanceRate,
-  anApprovedTrip,
-  aTripRequest,
-  PAST_DAYS,
-} from "../../../../../apps/server/test/builders/trips.ts";
 import { choose, fill, openApp, press, server } from "../../../test/phone-app.tsx";
 
 async function requestLyonWithHotel() {

@@ -2,7 +2,7 @@ import { sumOf } from "@hr/rules/sum";
 import { scaleLinear } from "d3-scale";
 import type { ReactNode } from "react";
 import Svg, { Rect } from "react-native-svg";
-import { Inline, Stack } from "../stack.tsx";
+import { Inline, Stack } from "../layout/stack.tsx";
 import { Text } from "../text.tsx";
 import { useColours } from "../theme.ts";
 import { ChartFrame } from "./chart-frame.tsx";

@@ -1,7 +1,7 @@
 import { sumOf } from "@hr/rules/sum";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Inline } from "../stack.tsx";
+import { Inline } from "../layout/stack.tsx";
 import { Text } from "../text.tsx";
 import { space } from "../theme.ts";
 import { useSeriesColours, type ChartProps, type Series } from "./chart.ts";

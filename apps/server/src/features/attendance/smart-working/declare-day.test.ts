@@ -1,13 +1,13 @@
-import { expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
+import { refusalOf } from "@hr/testing/api-user";
 import {
   aSmartWorkingDay,
   changeAttendanceSettings,
   DECLARE_SMART_WORKING,
   DELETE_SMART_WORKING_ALLOWANCE,
   SAVE_SMART_WORKING_ALLOWANCE,
-} from "../../../../test/builders/attendance.ts";
-import { changeOrganisation } from "../../../../test/builders/organisation.ts";
+} from "@hr/testing/attendance";
+import { changeOrganisation } from "@hr/testing/organisation";
+import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
 
 const BALANCE = "query ($month: Month!) { attendanceMonth(month: $month) { smartWorking { allowedDays usedDays } } }";

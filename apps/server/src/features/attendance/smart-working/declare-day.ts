@@ -4,8 +4,8 @@ import { dateInZone } from "@hr/rules/calendar/zones";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
 import { loadAccess } from "../../../context/permissions.ts";
-import { dateInWords } from "../../../in-words.ts";
-import { recordAudit } from "../../organisation/audit.ts";
+import { translatedDate } from "../../../translated.ts";
+import { recordAudit } from "../../organisation/audit/audit.ts";
 import { lockDayToChange } from "../day-to-change.ts";
 import { loadSettings } from "../settings-queries.ts";
 import { loadSmartWorkingBalance } from "./queries.ts";
@@ -52,7 +52,7 @@ function auditDeclaration(
   name: string,
   { memberId, date, declared }: Declaration,
 ): Promise<void> {
-  const day = dateInWords(date);
+  const day = translatedDate(date);
   return recordAudit(context, {
     topic: "corrections",
     memberId,

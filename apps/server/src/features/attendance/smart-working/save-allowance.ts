@@ -2,8 +2,8 @@ import type { SmartWorkingAllowance } from "@hr/rules/attendance/settings";
 import type { MemberContext } from "../../../context/context.ts";
 import { lockMember } from "../../../context/lock-member.ts";
 import { requirePermissionFor } from "../../../context/permissions.ts";
-import { monthInWords } from "../../../in-words.ts";
-import { recordAudit } from "../../organisation/audit.ts";
+import { translatedMonth } from "../../../translated.ts";
+import { recordAudit } from "../../organisation/audit/audit.ts";
 import { loadVisiblePerson } from "../visible-people.ts";
 
 type AllowanceKey = Omit<SmartWorkingAllowance, "days">;
@@ -26,7 +26,7 @@ export async function saveAllowance(
     .executeTakeFirst();
   if (days !== null) await db.insertInto("smartWorkingAllowances").values({ memberId, fromMonth, days }).execute();
 
-  const month = monthInWords(fromMonth);
+  const month = translatedMonth(fromMonth);
   await recordAudit(context, {
     topic: "people",
     memberId,

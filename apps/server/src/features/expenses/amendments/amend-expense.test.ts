@@ -1,15 +1,9 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { approve, waitingFor } from "@hr/testing/approvals";
+import { aCurrencyRate, AMEND_EXPENSE, anExpense, readExpense, submitExpense } from "@hr/testing/expenses";
+import { noticesOf } from "@hr/testing/notifications";
+import { aReceipt, PHOTO } from "@hr/testing/receipts";
 import { expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { approve, waitingFor } from "../../../../test/builders/approvals.ts";
-import {
-  aCurrencyRate,
-  AMEND_EXPENSE,
-  anExpense,
-  readExpense,
-  submitExpense,
-} from "../../../../test/builders/expenses.ts";
-import { noticesOf } from "../../../../test/builders/notifications.ts";
-import { aReceipt, PHOTO } from "../../../../test/builders/receipts.ts";
 import { test } from "../../../../test/fixtures.ts";
 
 const amend = (hr, input, receipt?) => hr.send(AMEND_EXPENSE, { input, receipt, reason: "As on the receipt" });
@@ -41,7 +35,7 @@ test("the employee is told of an amendment", async ({ company }) => {
   expect(notices.map(({ text }) => text)).toContain("Hanna Human amended one of your expenses");
 });
 
-test("raising an approved amount needs approval again", async ({ company }) => {
+test("increasing an approved amount needs approval again", async ({ company }) => {
   const expense = await anApprovedExpense(company);
 
   await amend(company.hr, { ...expense, amount: 8140 });

@@ -1,15 +1,15 @@
 import { isDeepStrictEqual } from "node:util";
-import { obstacleToAmending } from "@hr/rules/expenses/amendments";
+import { refusalToAmend } from "@hr/rules/expenses/amendments";
 import { expenseFacts, type ExpenseFacts, type ExpenseInput } from "@hr/rules/expenses/expense";
-import { frozenRates, isRaise } from "@hr/rules/expenses/price";
+import { frozenRates, isIncrease } from "@hr/rules/expenses/price";
 import { gapOf } from "@hr/rules/expenses/review";
 import { checkRevision } from "@hr/rules/input/revision";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
 import { lockMember } from "../../../context/lock-member.ts";
 import { loadAccess, notAllowed, requirePermission } from "../../../context/permissions.ts";
-import { restartApproval } from "../../approvals/restart-approval.ts";
 import { reviseApproval } from "../../approvals/revise-approval.ts";
+import { restartApproval } from "../../approvals/start-approval.ts";
 import { replaceReceipt, type StoredFile } from "../../receipts/store-receipt.ts";
 import { moveReport } from "../expense-reports/move-report.ts";
 import { checkNotBeingPaid } from "../expense-reports/reimburse-reports.ts";
@@ -42,15 +42,15 @@ export async function amendExpense(
 
   const newReceiptId = file && (await replaceReceipt(context, { expenseId, oldReceiptId }, file));
   const amendment = { expenseId, reason, before, after, oldReceiptId, newReceiptId };
-  const isRaised = isRaise(before, after);
-  if (isRaised && report.status === "reimbursed") {
-    // A paid report cannot go back to its owner, so the raise waits alone and a rejection undoes nothing.
+  const isIncreased = isIncrease(before, after);
+  if (isIncreased && report.status === "reimbursed") {
+    // A paid report cannot go back to its owner, so the increase waits alone and a rejection undoes nothing.
     await recordAmendment(context, report, { ...amendment, approval: "waiting" });
     await restartApproval(context, (await reviewReport(context, report)).submission);
   } else {
     await applyAmendment(context, expenseId, amendment);
     await recordAmendment(context, report, { ...amendment, approval: null });
-    await updateApproval(context, report, isRaised);
+    await updateApproval(context, report, isIncreased);
   }
   return expenseId;
 }
@@ -65,8 +65,8 @@ async function lockAmendable(context: MemberContext, id: string): Promise<{ expe
   await lockMember(db, memberId);
 
   const expense = await findExpense(db, id);
-  const obstacle = expense && obstacleToAmending(expense, await loadAccess(context, memberId));
-  if (obstacle) throw obstacle;
+  const blocker = expense && refusalToAmend(expense, await loadAccess(context, memberId));
+  if (blocker) throw blocker;
   if (!expense?.reportId) throw notAllowed();
   return { expense, report: await loadHeading(db, expense.reportId) };
 }
@@ -84,11 +84,11 @@ async function resolveAmended(context: MemberContext, stored: Expense, input: Ex
   return amended;
 }
 
-async function updateApproval(context: MemberContext, report: ReportHeading, isRaised: boolean): Promise<void> {
+async function updateApproval(context: MemberContext, report: ReportHeading, isIncreased: boolean): Promise<void> {
   const { submission } = await reviewReport(context, report);
-  if (isRaised) {
+  if (isIncreased) {
     await checkNotBeingPaid(context.db, report.id);
-    await moveReport(context, report, "raise");
+    await moveReport(context, report, "increase");
     await restartApproval(context, submission);
   } else {
     await reviseApproval(context, submission);

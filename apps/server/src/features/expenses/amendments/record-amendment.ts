@@ -2,9 +2,9 @@ import type { ExpenseFacts } from "@hr/rules/expenses/expense";
 import { totalsOf } from "@hr/rules/expenses/price";
 import type { MemberContext } from "../../../context/context.ts";
 import { jsonb } from "../../../database/sql.ts";
-import { amountInWords } from "../../../in-words.ts";
+import { translatedAmount } from "../../../translated.ts";
 import { notify } from "../../notifications/notify.ts";
-import { recordAudit } from "../../organisation/audit.ts";
+import { recordAudit } from "../../organisation/audit/audit.ts";
 import type { ReportHeading } from "../expense-reports/report-queries.ts";
 
 interface NewAmendment {
@@ -22,9 +22,9 @@ const AMENDED = {
   notice: { en: "amended one of your expenses", it: "ha rettificato una tua spesa" },
 };
 
-const ASKED_TO_RAISE = {
-  audit: { en: "Asked to raise a paid expense of", it: "Ha chiesto di aumentare una spesa già pagata di" },
-  notice: { en: "asked to raise one of your paid expenses", it: "ha chiesto di aumentare una tua spesa già pagata" },
+const ASKED_TO_INCREASE = {
+  audit: { en: "Asked to increase a paid expense of", it: "Ha chiesto di aumentare una spesa già pagata di" },
+  notice: { en: "asked to increase one of your paid expenses", it: "ha chiesto di aumentare una tua spesa già pagata" },
 };
 
 /** Keeps what the expense was, who changed it and why, and tells its owner. */
@@ -35,7 +35,7 @@ export async function recordAmendment(
 ): Promise<void> {
   const { db, member, now, organisation } = context;
   const { expenseId, reason, before, after, approval } = amendment;
-  const { audit, notice } = approval === "waiting" ? ASKED_TO_RAISE : AMENDED;
+  const { audit, notice } = approval === "waiting" ? ASKED_TO_INCREASE : AMENDED;
   await db.updateTable("expenses").set({ amendedBy: member.id }).where("id", "=", expenseId).execute();
   await db
     .insertInto("expenseAmendments")
@@ -56,8 +56,8 @@ export async function recordAmendment(
     changes: [
       {
         label: { en: "Amount", it: "Importo" },
-        before: amountInWords(totalsOf([before]).total, organisation.currency),
-        after: amountInWords(totalsOf([after]).total, organisation.currency),
+        before: translatedAmount(totalsOf([before]).total, organisation.currency),
+        after: translatedAmount(totalsOf([after]).total, organisation.currency),
       },
       { label: { en: "Reason", it: "Motivo" }, before: null, after: reason },
     ],

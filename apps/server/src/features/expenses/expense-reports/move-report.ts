@@ -1,5 +1,4 @@
-import type { ExpenseStatus } from "@hr/rules/expenses/lifecycle";
-import { nextReportStatus, type ReportEvent } from "@hr/rules/expenses/report-lifecycle";
+import { nextReportStatus, type ExpenseStatus, type ReportEvent } from "@hr/rules/expenses/lifecycle";
 import type { OrganisationContext } from "../../../context/context.ts";
 import { reportTripSpend } from "../trip-spend.ts";
 

@@ -1,8 +1,8 @@
-import { nextReportStatus } from "@hr/rules/expenses/report-lifecycle";
+import { nextReportStatus } from "@hr/rules/expenses/lifecycle";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { Db } from "../../../database/database.ts";
 
-/** Marks the approved reports of a run's expenses as paid, with all their lines. The caller has locked their owners. */
+/** Marks the approved reports of a run's expenses as paid, with all their open items. The caller has locked their owners. */
 export async function reimburseReportsOf(db: Db, runId: string): Promise<void> {
   const status = nextReportStatus("approved", "pay");
   const reportIds = db

@@ -1,7 +1,7 @@
 import { monthOf, periodOfMonth } from "@hr/rules/calendar/dates";
-import { waitingRaiseOf } from "@hr/rules/expenses/amendments";
+import { waitingIncreaseOf } from "@hr/rules/expenses/amendments";
 import { totalsOf } from "@hr/rules/expenses/price";
-import { warningsOf, type Yardstick } from "@hr/rules/expenses/review";
+import { warningsOf, type PolicyFacts } from "@hr/rules/expenses/review";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sumOf } from "@hr/rules/sum";
 import { sql } from "kysely";
@@ -14,19 +14,19 @@ import { loadLines, type ReportHeading } from "./report-queries.ts";
 
 interface Review {
   lines: Expense[];
-  yardstick: Yardstick;
+  policyFacts: PolicyFacts;
   submission: Submission;
 }
 
 /**
  * Measures a report's lines against their owner's policies, and stores the warnings for its approvers.
- * A line with a waiting raise is measured as it would be once raised.
+ * A line with a waiting increase is measured as it would be once increased.
  */
 export async function reviewReport(
   { db, organisation }: OrganisationContext,
   { id, memberId, title }: ReportHeading,
 ): Promise<Review> {
-  const lines = (await loadLines(db, id)).map(onceRaised);
+  const lines = (await loadLines(db, id)).map(onceIncreased);
   const dates = lines.map(({ date }) => date).toSorted();
   const [start, end] = [dates.at(0), dates.at(-1)];
   if (!start || !end) throw new Refusal("REPORT_EMPTY");
@@ -36,12 +36,12 @@ export async function reviewReport(
     .where("date", ">=", periodOfMonth(monthOf(start)).start)
     .where("date", "<=", periodOfMonth(monthOf(end)).end)
     .execute();
-  const yardstick = {
+  const policyFacts = {
     accountingCurrency: organisation.currency,
     policies: await loadPoliciesOf(db, memberId),
-    expenses: ofSameMonths.map(onceRaised),
+    expenses: ofSameMonths.map(onceIncreased),
   };
-  const reviewed = lines.map((line) => ({ id: line.id, warnings: warningsOf(line, yardstick) }));
+  const reviewed = lines.map((line) => ({ id: line.id, warnings: warningsOf(line, policyFacts) }));
   await sql`
     update expenses set warnings = reviewed.warnings
     from jsonb_to_recordset(${jsonb(reviewed)}) as reviewed (id uuid, warnings jsonb)
@@ -49,7 +49,7 @@ export async function reviewReport(
   `.execute(db);
 
   const overrides = lines.filter(({ rateOverride }) => rateOverride !== null);
-  const raises = lines.filter(waitingRaiseOf);
+  const increases = lines.filter(waitingIncreaseOf);
   const submission: Submission = {
     subject: "expense",
     id,
@@ -57,11 +57,11 @@ export async function reviewReport(
     title,
     period: { start, end },
     amount: totalsOf(lines).total,
-    warnings: sumOf(reviewed, ({ warnings }) => warnings.length) + overrides.length + raises.length,
+    warnings: sumOf(reviewed, ({ warnings }) => warnings.length) + overrides.length + increases.length,
   };
-  return { lines, yardstick, submission };
+  return { lines, policyFacts, submission };
 }
 
-function onceRaised(expense: Expense): Expense {
-  return { ...expense, ...waitingRaiseOf(expense)?.after };
+function onceIncreased(expense: Expense): Expense {
+  return { ...expense, ...waitingIncreaseOf(expense)?.after };
 }

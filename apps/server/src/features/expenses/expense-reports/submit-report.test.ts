@@ -1,6 +1,5 @@
-import { expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { approve, aWorkflow, reject, waitingFor, withdraw } from "../../../../test/builders/approvals.ts";
+import { refusalOf } from "@hr/testing/api-user";
+import { approve, aWorkflow, reject, waitingFor, withdraw } from "@hr/testing/approvals";
 import {
   aCurrencyRate,
   anExpense,
@@ -10,10 +9,11 @@ import {
   DELETE_REPORT,
   readExpense,
   submitExpense,
-} from "../../../../test/builders/expenses.ts";
-import { aProfile } from "../../../../test/builders/organisation.ts";
-import { changePerson } from "../../../../test/builders/people.ts";
-import { aReceipt, RECEIPT_LINK } from "../../../../test/builders/receipts.ts";
+} from "@hr/testing/expenses";
+import { aProfile } from "@hr/testing/organisation";
+import { changePerson } from "@hr/testing/people";
+import { aReceipt, RECEIPT_LINK } from "@hr/testing/receipts";
+import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
 
 const readReport = (user, id, fields) => user.send(`query ($id: Id!) { expenseReport(id: $id) { ${fields} } }`, { id });
@@ -89,7 +89,7 @@ test("a withdrawn report's lines are drafts again", async ({ company: { employee
   expect(await readExpense(employee, expense, "status")).toEqual({ status: "draft" });
 });
 
-test("a rejected report can be mended and submitted again", async ({ company: { employee, manager } }) => {
+test("a rejected report can be fixed and submitted again", async ({ company: { employee, manager } }) => {
   const expense = await anExpense(employee);
   const id = await submitExpense(employee, expense);
   await reject(manager, id);

@@ -1,5 +1,5 @@
 import { titleOf } from "@hr/rules/expenses/listing";
-import { obstacleOf } from "@hr/rules/expenses/review";
+import { blockerOf } from "@hr/rules/expenses/review";
 import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed } from "../../../context/permissions.ts";
 import { startApproval } from "../../approvals/start-approval.ts";
@@ -15,10 +15,10 @@ export async function submitReport(context: MemberContext, id: string): Promise<
 
   // This is the last time that its rates change.
   await repriceDrafts(context, id);
-  const { lines, yardstick, submission } = await reviewReport(context, report);
+  const { lines, policyFacts, submission } = await reviewReport(context, report);
   for (const line of lines) {
-    const obstacle = obstacleOf(line, yardstick);
-    if (obstacle) throw obstacle;
+    const blocker = blockerOf(line, policyFacts);
+    if (blocker) throw blocker;
   }
 
   await moveReport(context, report, "submit");

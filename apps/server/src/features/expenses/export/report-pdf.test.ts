@@ -1,20 +1,13 @@
+import { approve, reject } from "@hr/testing/approvals";
+import { aReportOfThree, EXPORT_REPORT } from "@hr/testing/expense-export";
+import { AMEND_EXPENSE, anExpense, aReport, aSubmittedReport, readExpense, SUBMIT_REPORT } from "@hr/testing/expenses";
+import { aPdfSaying, readPdf } from "@hr/testing/pdf-files";
+import { changePerson } from "@hr/testing/people";
+import { aReceipt } from "@hr/testing/receipts";
+import { anApprovedTrip, MARK_ADVANCE_PAID } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { approve, reject } from "../../../../test/builders/approvals.ts";
-import { aReportOfThree, EXPORT_REPORT } from "../../../../test/builders/expense-export.ts";
-import {
-  AMEND_EXPENSE,
-  anExpense,
-  aReport,
-  aSubmittedReport,
-  readExpense,
-  SUBMIT_REPORT,
-} from "../../../../test/builders/expenses.ts";
-import { changePerson } from "../../../../test/builders/people.ts";
-import { aReceipt } from "../../../../test/builders/receipts.ts";
-import { anApprovedTrip, MARK_ADVANCE_PAID } from "../../../../test/builders/trips.ts";
 import { downloadExport } from "../../../../test/download-export.ts";
 import { test } from "../../../../test/fixtures.ts";
-import { aPdfSaying, readPdf } from "../../../../test/pdf-files.ts";
 
 async function exportedPdf(server, reader, id) {
   const file = await downloadExport(server, reader, await reader.send(EXPORT_REPORT, { id, format: "pdf" }));

@@ -1,9 +1,9 @@
+import { approve } from "@hr/testing/approvals";
+import { aReportOfThree, EXPORT_REPORT } from "@hr/testing/expense-export";
+import { aCurrencyRate, anExpense, aReport, aSubmittedReport } from "@hr/testing/expenses";
+import { aCustomer, aProject } from "@hr/testing/organisation";
 import { readSheet } from "read-excel-file/node";
 import { expect } from "vitest";
-import { approve } from "../../../../test/builders/approvals.ts";
-import { aReportOfThree, EXPORT_REPORT } from "../../../../test/builders/expense-export.ts";
-import { aCurrencyRate, anExpense, aReport, aSubmittedReport } from "../../../../test/builders/expenses.ts";
-import { aCustomer, aProject } from "../../../../test/builders/organisation.ts";
 import { downloadExport } from "../../../../test/download-export.ts";
 import { test } from "../../../../test/fixtures.ts";
 

@@ -6,7 +6,7 @@ import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import { refuseBreachOf } from "../../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
-import { recordAudit } from "../../organisation/audit.ts";
+import { recordAudit } from "../../organisation/audit/audit.ts";
 import { checkCurrency } from "../../organisation/regions.ts";
 import { repriceDrafts } from "./reprice-drafts.ts";
 

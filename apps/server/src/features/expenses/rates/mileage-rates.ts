@@ -4,7 +4,7 @@ import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import { refuseBreachOf } from "../../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
-import { recordAudit } from "../../organisation/audit.ts";
+import { recordAudit } from "../../organisation/audit/audit.ts";
 import { selectMileageRates, type StoredMileageRate } from "./rate-tables.ts";
 import { repriceDrafts } from "./reprice-drafts.ts";
 

@@ -1,14 +1,7 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { approve } from "@hr/testing/approvals";
+import { aCurrencyRate, aMileageRate, anExpense, JOURNEY, readExpense, submitExpense } from "@hr/testing/expenses";
 import { expect, onTestFinished, vi } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { approve } from "../../../../test/builders/approvals.ts";
-import {
-  aCurrencyRate,
-  aMileageRate,
-  anExpense,
-  JOURNEY,
-  readExpense,
-  submitExpense,
-} from "../../../../test/builders/expenses.ts";
 import { aCompany, test } from "../../../../test/fixtures.ts";
 
 const FIFTY_DOLLARS = { amount: 50_00, currency: "USD" };

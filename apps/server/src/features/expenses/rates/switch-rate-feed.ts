@@ -1,6 +1,6 @@
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
-import { recordAudit } from "../../organisation/audit.ts";
+import { recordAudit } from "../../organisation/audit/audit.ts";
 import { fetchRatesJob } from "./fetch-rates.ts";
 import { repriceDrafts } from "./reprice-drafts.ts";
 

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { REGISTER_PUSH_TOKEN, signInByCode } from "@hr/testing/accounts";
+import { refusalOf } from "@hr/testing/api-user";
+import { approve } from "@hr/testing/approvals";
+import { changePerson, invite } from "@hr/testing/people";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { sql } from "kysely";
 import { expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { REGISTER_PUSH_TOKEN, signInByCode } from "../../../../test/builders/accounts.ts";
-import { approve } from "../../../../test/builders/approvals.ts";
-import { changePerson, invite } from "../../../../test/builders/people.ts";
-import { aSubmittedWeek } from "../../../../test/builders/timesheets.ts";
 import { aCompany, test } from "../../../../test/fixtures.ts";
 import { dropDeadTokensJob } from "./jobs.ts";
 

@@ -1,12 +1,12 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { anExpense, submitExpense } from "@hr/testing/expenses";
+import { aLeaveRequest, anApprovedLeave } from "@hr/testing/leave";
+import { noticesOf } from "@hr/testing/notifications";
+import { changePayCodes, REMIND_ABOUT_MONTH } from "@hr/testing/payroll";
+import { changeTerms } from "@hr/testing/people";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
+import { anApprovedTrip, aTripChange } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { anExpense, submitExpense } from "../../../../test/builders/expenses.ts";
-import { aLeaveRequest, anApprovedLeave } from "../../../../test/builders/leave.ts";
-import { noticesOf } from "../../../../test/builders/notifications.ts";
-import { changePayCodes, REMIND_ABOUT_MONTH } from "../../../../test/builders/payroll.ts";
-import { changeTerms } from "../../../../test/builders/people.ts";
-import { aSubmittedWeek } from "../../../../test/builders/timesheets.ts";
-import { anApprovedTrip, aTripChange } from "../../../../test/builders/trips.ts";
 import { test } from "../../../../test/fixtures.ts";
 import { aWorkDay, boardLines, employOnly } from "../../../../test/payroll-month.ts";
 
@@ -17,7 +17,7 @@ async function namesUnder(hr, kind) {
   return (await boardLines(hr, kind)).map(({ name }) => name);
 }
 
-test("a day with no Out is its employee's to mend", async ({ server, company: { hr, employee } }) => {
+test("a day with no Out is its employee's to fix", async ({ server, company: { hr, employee } }) => {
   await aWorkDay(server, employee, "2027-03-02", ["09:00"]);
 
   expect(await boardLines(hr, "missingPunch")).toMatchObject([
@@ -37,7 +37,7 @@ test("a past working day with no punches and no leave is an absence", async ({ s
   ]);
 });
 
-test("someone is chased only for the days before their exemption from clocking", async ({ server, company }) => {
+test("someone is reminded only for the days before their exemption from clocking", async ({ server, company }) => {
   await changeTerms(company.hr, company.employee, { validFrom: "2027-03-02", exemptFromClocking: true });
   server.setTime(NEXT_MONDAY);
 
@@ -103,7 +103,7 @@ test("missing payroll numbers are listed once there is a company code", async ({
   expect(await boardLines(hr, "gap")).toMatchObject([{ name: "Emma Employee", gap: { what: "Payroll number" } }]);
 });
 
-test("one action sends each owner one reminder of all their lines", async ({
+test("one action sends each owner one reminder of all their open items", async ({
   server,
   company: { hr, manager, employee },
 }) => {

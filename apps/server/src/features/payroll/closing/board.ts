@@ -6,14 +6,14 @@ import { LINE_KINDS, type LineKind } from "@hr/rules/payroll/line-kinds";
 import type { MemberContext, Task } from "../../../context/context.ts";
 import { anyOf } from "../../../database/sql.ts";
 import { pageOf, type Page, type PageRequest } from "../../../graphql/paging.ts";
-import { worded, type Worded } from "../month/worded.ts";
+import { inLanguage, type InLanguage } from "../month/worded.ts";
 import { loadBoardLines } from "./board-lines.ts";
-import { linesToChase } from "./remind-everyone.ts";
+import { linesByOwner } from "./remind-everyone.ts";
 
 interface ShownLine extends Omit<BoardLine, "gap" | "change"> {
   owners: string[];
-  gap?: Worded<Gap>;
-  change?: Worded<Change>;
+  gap?: InLanguage<Gap>;
+  change?: InLanguage<Change>;
 }
 
 interface Board extends Page<ShownLine> {
@@ -43,7 +43,7 @@ export async function loadBoard(
       items: await show(context, items),
       nextOffset,
       counts: LINE_KINDS.map((each) => ({ kind: each, count: byKind.get(each)?.length ?? 0 })),
-      peopleToRemind: linesToChase(lines, member).size,
+      peopleToRemind: linesByOwner(lines, member).size,
       remindedAt: reminder?.sentAt,
     };
   });
@@ -60,7 +60,7 @@ async function show({ db, member }: MemberContext, lines: BoardLine[]): Promise<
   return lines.map(({ gap, change, ...line }) => ({
     ...line,
     owners: owners.filter(({ id }) => line.ownerIds.includes(id)).map(({ name }) => name),
-    gap: gap && worded(gap, member.language),
-    change: change && worded(change, member.language),
+    gap: gap && inLanguage(gap, member.language),
+    change: change && inLanguage(change, member.language),
   }));
 }

@@ -1,10 +1,10 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { changeAttendanceSettings } from "@hr/testing/attendance";
+import { noticesOf } from "@hr/testing/notifications";
+import { aSite, changeOrganisation } from "@hr/testing/organisation";
+import { changePayCodes, closeMonth } from "@hr/testing/payroll";
+import { changePerson, changeTerms } from "@hr/testing/people";
 import { expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { changeAttendanceSettings } from "../../../../test/builders/attendance.ts";
-import { noticesOf } from "../../../../test/builders/notifications.ts";
-import { aSite, changeOrganisation } from "../../../../test/builders/organisation.ts";
-import { changePayCodes, closeMonth } from "../../../../test/builders/payroll.ts";
-import { changePerson, changeTerms } from "../../../../test/builders/people.ts";
 import { test } from "../../../../test/fixtures.ts";
 import {
   aWorkDay,

@@ -7,10 +7,10 @@ import type { MemberContext, Task } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { jsonb, refuseBreachOf } from "../../../database/sql.ts";
-import { monthInWords } from "../../../in-words.ts";
 import { announceChange } from "../../../live/announce.ts";
+import { translatedMonth } from "../../../translated.ts";
 import { notifyHolders } from "../../notifications/notify-holders.ts";
-import { recordAudit } from "../../organisation/audit.ts";
+import { recordAudit } from "../../organisation/audit/audit.ts";
 import { draftVersionInThread, type MonthAndVersion, type VersionDraft } from "../counting.ts";
 import { loadMonthAndVersion } from "../month/source.ts";
 import { closedNotice } from "./notices.ts";
@@ -56,7 +56,7 @@ async function storeVersion(
     .catch(refuseBreachOf("month_versions_org_id_month_version_key", new Refusal("MONTH_UNCHANGED")));
   await storePeople(db, id, peopleJson);
 
-  const name = monthInWords(month);
+  const name = translatedMonth(month);
   await recordAudit(context, {
     topic: "payroll",
     summary: { en: `Closed ${name.en} as version ${version}`, it: `Ha chiuso ${name.it} con la versione ${version}` },

@@ -2,7 +2,7 @@ import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import type { Language, Translated } from "@hr/rules/language";
 import type { BoardLine } from "@hr/rules/payroll/board";
 import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
-import { monthInWords } from "../../../in-words.ts";
+import { translatedMonth } from "../../../translated.ts";
 import type { Notice } from "../../notifications/notify.ts";
 
 const MEND_DAYS = { en: "complete your attendance", it: "completa le tue presenze" };
@@ -19,7 +19,7 @@ function taskOf({ kind, date }: BoardLine, month: CalendarMonth): { text: Transl
 
 /** One sentence for all of a person's lines. It opens the screen of the first. */
 export function reminderNotice(month: CalendarMonth, lines: [BoardLine, ...BoardLine[]]): Notice {
-  const name = monthInWords(month);
+  const name = translatedMonth(month);
   const tasks = (language: Language): string =>
     LISTS[language].format(new Set(lines.map((line) => taskOf(line, month).text[language])));
 
@@ -34,7 +34,7 @@ export function reminderNotice(month: CalendarMonth, lines: [BoardLine, ...Board
 }
 
 export function differenceNotice(month: CalendarMonth): Notice {
-  const name = monthInWords(month);
+  const name = translatedMonth(month);
   return {
     topic: "changes",
     text: {
@@ -46,7 +46,7 @@ export function differenceNotice(month: CalendarMonth): Notice {
 }
 
 export function closedNotice({ month, version, organisationName }: MonthHeader): Notice {
-  const name = monthInWords(month);
+  const name = translatedMonth(month);
   const first = {
     en: `${organisationName} has closed ${name.en}. It is ready to download.`,
     it: `${organisationName} ha chiuso ${name.it}. Puoi scaricare le presenze.`,

@@ -16,7 +16,7 @@ export async function remindEveryone(task: Task, month: CalendarMonth): Promise<
 }
 
 async function remindOwners(context: MemberContext, month: CalendarMonth, board: BoardLine[]): Promise<number> {
-  const byOwner = linesToChase(board, context.member);
+  const byOwner = linesByOwner(board, context.member);
   if (byOwner.size === 0) return 0;
 
   await recordReminder(context, month);
@@ -27,8 +27,8 @@ async function remindOwners(context: MemberContext, month: CalendarMonth, board:
   return byOwner.size;
 }
 
-/** The lines by owner, leaving out the one who does the chasing. */
-export function linesToChase(lines: BoardLine[], chaser: Member): Map<string, [BoardLine, ...BoardLine[]]> {
+/** The lines by owner, leaving out the one who sends the reminders. */
+export function linesByOwner(lines: BoardLine[], sender: Member): Map<string, [BoardLine, ...BoardLine[]]> {
   const byOwner = new Map<string, [BoardLine, ...BoardLine[]]>();
   for (const line of lines) {
     for (const ownerId of line.ownerIds) {
@@ -37,7 +37,7 @@ export function linesToChase(lines: BoardLine[], chaser: Member): Map<string, [B
       else byOwner.set(ownerId, [line]);
     }
   }
-  byOwner.delete(chaser.id);
+  byOwner.delete(sender.id);
   return byOwner;
 }
 

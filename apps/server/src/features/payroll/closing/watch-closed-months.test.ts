@@ -1,7 +1,7 @@
+import { noticesOf } from "@hr/testing/notifications";
+import { closeMonth } from "@hr/testing/payroll";
+import { changePerson } from "@hr/testing/people";
 import { expect } from "vitest";
-import { noticesOf } from "../../../../test/builders/notifications.ts";
-import { closeMonth } from "../../../../test/builders/payroll.ts";
-import { changePerson } from "../../../../test/builders/people.ts";
 import { test } from "../../../../test/fixtures.ts";
 import { aWorkDay, MARCH } from "../../../../test/payroll-month.ts";
 import { watchClosedMonths } from "./watch-closed-months.ts";

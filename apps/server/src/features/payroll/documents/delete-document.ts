@@ -1,7 +1,7 @@
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
 import { removeFilesJob } from "../../../files/remove-files-job.ts";
-import { recordAudit } from "../../organisation/audit.ts";
+import { recordAudit } from "../../organisation/audit/audit.ts";
 import { documentKey, loadDocument } from "./queries.ts";
 
 export async function deleteDocument(context: MemberContext, id: string): Promise<boolean> {

@@ -1,7 +1,7 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { noticesOf } from "@hr/testing/notifications";
+import { aDocument, DOWNLOAD_DOCUMENT, DELETE_DOCUMENT, SAVE_DOCUMENT } from "@hr/testing/payroll";
 import { expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { noticesOf } from "../../../../test/builders/notifications.ts";
-import { aDocument, DOWNLOAD_DOCUMENT, DELETE_DOCUMENT, SAVE_DOCUMENT } from "../../../../test/builders/payroll.ts";
 import { test } from "../../../../test/fixtures.ts";
 
 const DOCUMENTS = "{ documents { items { title } } }";

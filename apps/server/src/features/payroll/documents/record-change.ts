@@ -1,7 +1,7 @@
 import type { DocumentInput } from "@hr/rules/payroll/inputs";
 import type { MemberContext } from "../../../context/context.ts";
 import { notifyHolders } from "../../notifications/notify-holders.ts";
-import { changesOf, recordAudit } from "../../organisation/audit.ts";
+import { changesOf, recordAudit } from "../../organisation/audit/audit.ts";
 
 const LABELS = {
   title: { en: "Title", it: "Titolo" },

@@ -1,10 +1,10 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { noticesOf } from "@hr/testing/notifications";
+import { DOWNLOAD_DOCUMENT, SHARE_RUN_TOTALS } from "@hr/testing/payroll";
+import { changePerson } from "@hr/testing/people";
+import { anOpenRun, approvedExpenses, aRun, CANCEL_RUN, savePayer } from "@hr/testing/reimbursements";
 import { readSheet } from "read-excel-file/node";
 import { expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { noticesOf } from "../../../../test/builders/notifications.ts";
-import { DOWNLOAD_DOCUMENT, SHARE_RUN_TOTALS } from "../../../../test/builders/payroll.ts";
-import { changePerson } from "../../../../test/builders/people.ts";
-import { anOpenRun, approvedExpenses, aRun, CANCEL_RUN, savePayer } from "../../../../test/builders/reimbursements.ts";
 import { test } from "../../../../test/fixtures.ts";
 
 async function aSharedRun(company) {

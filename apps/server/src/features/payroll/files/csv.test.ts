@@ -1,10 +1,10 @@
+import { aPunch, aSmartWorkingDay, somePunches } from "@hr/testing/attendance";
+import { anApprovedLeave } from "@hr/testing/leave";
+import { EXPORT_ATTENDANCE } from "@hr/testing/payroll";
+import { changePerson, changeTerms, deactivate } from "@hr/testing/people";
+import { anApprovedTrip } from "@hr/testing/trips";
 import { sql } from "kysely";
 import { expect } from "vitest";
-import { aPunch, aSmartWorkingDay, somePunches } from "../../../../test/builders/attendance.ts";
-import { anApprovedLeave } from "../../../../test/builders/leave.ts";
-import { EXPORT_ATTENDANCE } from "../../../../test/builders/payroll.ts";
-import { changePerson, changeTerms, deactivate } from "../../../../test/builders/people.ts";
-import { anApprovedTrip } from "../../../../test/builders/trips.ts";
 import { downloadExport } from "../../../../test/download-export.ts";
 import { START, test } from "../../../../test/fixtures.ts";
 import { aWorkDay, employOnly, MARCH, monthFile, ORDINARY, readCsv } from "../../../../test/payroll-month.ts";

@@ -1,9 +1,9 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { anApprovedLeave } from "@hr/testing/leave";
+import { changePayCodes, closeMonth } from "@hr/testing/payroll";
+import { changePerson } from "@hr/testing/people";
 import { readSheet } from "read-excel-file/node";
 import { expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { anApprovedLeave } from "../../../../test/builders/leave.ts";
-import { changePayCodes, closeMonth } from "../../../../test/builders/payroll.ts";
-import { changePerson } from "../../../../test/builders/people.ts";
 import { test } from "../../../../test/fixtures.ts";
 import { aWorkDay, employOnly, FIRST_OF_APRIL, MARCH, monthFile, readCsv } from "../../../../test/payroll-month.ts";
 

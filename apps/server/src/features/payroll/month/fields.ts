@@ -2,12 +2,12 @@ import { PAYROLL_FORMATS } from "@hr/rules/payroll/inputs";
 import { asMember, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageOf, pageType } from "../../../graphql/paging.ts";
-import { sessionOf } from "../../accounts/hand-over.ts";
+import { sessionOf } from "../../accounts/deliver-token.ts";
 import { exportMonth } from "../files/export-month.ts";
 import { loadGaps } from "./gaps.ts";
+import { listClients } from "./month-status.ts";
 import { listPayrollPeople, loadPayrollPerson } from "./people-queries.ts";
 import { listVersionDifferences, loadMonthOverview } from "./queries.ts";
-import { listClients } from "./standing.ts";
 import { ClientType, DifferenceType, GapType, OverviewType, PersonType } from "./types.ts";
 
 const FormatType = builder.enumType("PayrollFormat", { values: PAYROLL_FORMATS });

@@ -7,19 +7,22 @@ import { findGapsInThread } from "../counting.ts";
 import type { MonthFacts } from "./count-month.ts";
 import { loadFactsOf, loadOpenHeader, selectPayees } from "./open-month.ts";
 import { loadClosedMonth } from "./versions.ts";
-import { worded, type Worded } from "./worded.ts";
+import { inLanguage, type InLanguage } from "./worded.ts";
 
-export async function loadGaps(task: Task, selection: MonthSelection): Promise<Worded<Gap>[]> {
+export async function loadGaps(task: Task, selection: MonthSelection): Promise<InLanguage<Gap>[]> {
   const { source, language } = await task.inTransaction(async (context) => {
     requirePermission(context.member, "payroll.view");
     const closed = await loadClosedMonth(context.db, selection);
-    return { source: closed ?? (await loadFactsInDoubt(context, selection.month)), language: context.member.language };
+    return {
+      source: closed ?? (await loadFactsWithPossibleGaps(context, selection.month)),
+      language: context.member.language,
+    };
   });
   const gaps = await findGapsInThread(task.runtime, { source, selection });
-  return gaps.map((gap) => worded(gap, language));
+  return gaps.map((gap) => inLanguage(gap, language));
 }
 
-async function loadFactsInDoubt(context: MemberContext, month: CalendarMonth): Promise<MonthFacts> {
+async function loadFactsWithPossibleGaps(context: MemberContext, month: CalendarMonth): Promise<MonthFacts> {
   const header = await loadOpenHeader(context, month);
   const payees = await selectPayees(context.db, month).execute();
   const inDoubt = payees.filter((payee) => mayHaveGaps(payee, header));

@@ -1,6 +1,6 @@
+import { closeMonth } from "@hr/testing/payroll";
+import { changePerson, changeTerms } from "@hr/testing/people";
 import { expect } from "vitest";
-import { closeMonth } from "../../../../test/builders/payroll.ts";
-import { changePerson, changeTerms } from "../../../../test/builders/people.ts";
 import { test } from "../../../../test/fixtures.ts";
 import { MARCH } from "../../../../test/payroll-month.ts";
 

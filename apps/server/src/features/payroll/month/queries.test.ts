@@ -1,5 +1,5 @@
+import { invite } from "@hr/testing/people";
 import { expect } from "vitest";
-import { invite } from "../../../../test/builders/people.ts";
 import { test } from "../../../../test/fixtures.ts";
 import { MARCH } from "../../../../test/payroll-month.ts";
 

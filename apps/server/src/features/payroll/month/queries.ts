@@ -6,25 +6,25 @@ import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { pageOf, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import { loadMonthStatus, type MonthStatus } from "./month-status.ts";
 import { loadOpenHeader, selectPayees } from "./open-month.ts";
-import { loadStanding, type Standing } from "./standing.ts";
 import { listVersions, type MonthVersion } from "./versions.ts";
-import { worded, type Worded } from "./worded.ts";
+import { inLanguage, type InLanguage } from "./worded.ts";
 
-interface MonthOverview extends Standing {
+interface MonthOverview extends MonthStatus {
   versions: MonthVersion[];
   sites: MonthHeader["sites"];
   partlyTrackedCount: number;
 }
 
 interface ShownDifference extends Omit<Difference, "change"> {
-  change: Worded<Difference["change"]>;
+  change: InLanguage<Difference["change"]>;
 }
 
 export async function loadMonthOverview(context: MemberContext, asked?: CalendarMonth | null): Promise<MonthOverview> {
   requirePermission(context.member, "payroll.view");
 
-  const standing = await loadStanding(context, asked);
+  const standing = await loadMonthStatus(context, asked);
   const { sites } = await loadOpenHeader(context, standing.month);
   return {
     ...standing,
@@ -60,5 +60,5 @@ export async function listVersionDifferences(
     .executeTakeFirstOrThrow(notAllowed);
 
   const { items, nextOffset } = pageOf(differences, page);
-  return { items: items.map((item) => ({ ...item, change: worded(item.change, member.language) })), nextOffset };
+  return { items: items.map((item) => ({ ...item, change: inLanguage(item.change, member.language) })), nextOffset };
 }

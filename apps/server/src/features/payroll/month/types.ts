@@ -1,6 +1,6 @@
 import { GAP_KINDS } from "@hr/rules/payroll/gaps";
+import { MONTH_STATES } from "@hr/rules/payroll/month-state";
 import { PAY_ITEMS } from "@hr/rules/payroll/pay-codes";
-import { MONTH_STATES } from "@hr/rules/payroll/standing";
 import { builder } from "../../../graphql/builder.ts";
 
 const MonthStateType = builder.enumType("MonthState", { values: MONTH_STATES });

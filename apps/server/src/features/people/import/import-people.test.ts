@@ -1,7 +1,7 @@
+import { importFile } from "@hr/testing/imports";
+import { auditOf } from "@hr/testing/organisation";
+import { aPattern, changePerson, changeTerms, detailsOf, renameSelf, TERMS } from "@hr/testing/people";
 import { expect } from "vitest";
-import { importFile } from "../../../../test/builders/imports.ts";
-import { auditOf } from "../../../../test/builders/organisation.ts";
-import { aPattern, changePerson, changeTerms, detailsOf, renameSelf, TERMS } from "../../../../test/builders/people.ts";
 import { test } from "../../../../test/fixtures.ts";
 
 function importPeople(hr, lines, answers?) {

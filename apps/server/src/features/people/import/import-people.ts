@@ -7,7 +7,7 @@ import { lockOrganisation } from "../../../context/lock-organisation.ts";
 import { defineImport } from "../../../imports/define-import.ts";
 import { noteNaming } from "../../../imports/note-naming.ts";
 import { refuseRepeats } from "../../../imports/refuse-repeats.ts";
-import { auditImport, isTouched, previewItem } from "../../organisation/imported-record.ts";
+import { auditImport, isTouched, previewItem } from "../../organisation/audit/imported-record.ts";
 import { loadNamedList } from "../../organisation/named-list.ts";
 import { personChanges } from "../person-changes.ts";
 import { selectPeople } from "../queries.ts";

@@ -1,6 +1,6 @@
+import { importFile } from "@hr/testing/imports";
+import { italianCsv, staffRows } from "@hr/testing/staff-list";
 import { expect } from "vitest";
-import { importFile } from "../../../../test/builders/imports.ts";
-import { italianCsv, staffRows } from "../../../../test/builders/staff-list.ts";
 import { aCompany, test } from "../../../../test/fixtures.ts";
 import { writeWorkbook } from "../../../exports/workbook.ts";
 

@@ -1,12 +1,12 @@
+import { aPunch } from "@hr/testing/attendance";
+import { anExpense, aSubmittedReport } from "@hr/testing/expenses";
+import { changePerson, renameSelf } from "@hr/testing/people";
+import { aReceipt } from "@hr/testing/receipts";
+import { MATCH_NAME } from "@hr/testing/timesheets";
+import { aTracker } from "@hr/testing/tracker";
 import { strFromU8, unzipSync } from "fflate";
 import { sql } from "kysely";
 import { expect } from "vitest";
-import { aPunch } from "../../../../test/builders/attendance.ts";
-import { anExpense, aSubmittedReport } from "../../../../test/builders/expenses.ts";
-import { changePerson, renameSelf } from "../../../../test/builders/people.ts";
-import { aReceipt } from "../../../../test/builders/receipts.ts";
-import { MATCH_NAME } from "../../../../test/builders/timesheets.ts";
-import { aTracker } from "../../../../test/builders/tracker.ts";
 import { downloadExport } from "../../../../test/download-export.ts";
 import { START, test } from "../../../../test/fixtures.ts";
 import { COMPANY_TABLES, personalRows, SECRET_COLUMNS } from "./personal-tables.ts";

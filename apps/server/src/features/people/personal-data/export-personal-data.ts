@@ -7,7 +7,7 @@ import { defineExport } from "../../../exports/define-export.ts";
 import { fileNameOf } from "../../../exports/file-name.ts";
 import { writeZip, type ZipEntry } from "../../../exports/zip.ts";
 import type { FileStore } from "../../../files/file-store.ts";
-import { recordAudit } from "../../organisation/audit.ts";
+import { recordAudit } from "../../organisation/audit/audit.ts";
 import { loadPersonalData, type PersonalData } from "./load-personal-data.ts";
 import type { Subject } from "./personal-tables.ts";
 

@@ -14,7 +14,7 @@ const MAX_PIXELS = 4e6;
 const MARGIN_IN_LETTERS = 6;
 /** This share of the outermost letters is taken for specks. The margin wins back those that were not. */
 const STRAY_SHARE = 0.01;
-/** In degrees. Levelling the lines mends this much, and turning a picture softens it. */
+/** In degrees. Levelling the lines fixes this much, and turning a picture softens it. */
 const HARMLESS_TILT = 2;
 
 function measure(letters: Letter[], property: keyof Mark, share: number): number {
@@ -24,7 +24,7 @@ function measure(letters: Letter[], property: keyof Mark, share: number): number
 function regionAround(letters: Letter[], margin: number, page: GreyImage): Region {
   const left = Math.max(0, measure(letters, "x", STRAY_SHARE) - margin);
   const right = Math.min(page.width, measure(letters, "x", 1 - STRAY_SHARE) + margin);
-  // No strays are cut from the top or bottom: a lone line there is often the date.
+  // No orphans are cut from the top or bottom: a lone line there is often the date.
   const top = Math.max(0, measure(letters, "y", 0) - margin);
   const bottom = Math.min(page.height, measure(letters, "y", 1) + margin);
   return { left, top, width: right - left, height: bottom - top };

@@ -1,14 +1,14 @@
+import { approve } from "@hr/testing/approvals";
+import { anExpense, submitExpense } from "@hr/testing/expenses";
+import { aCustomer } from "@hr/testing/organisation";
+import { readPdf } from "@hr/testing/pdf-files";
+import { aReceipt } from "@hr/testing/receipts";
+import { aBilledTaxi, EXPORT_BILLED, EXPORT_DRAFT, TAXI } from "@hr/testing/recharge";
+import { amend } from "@hr/testing/reimbursements";
 import { readSheet } from "read-excel-file/node";
 import { expect } from "vitest";
-import { approve } from "../../../../test/builders/approvals.ts";
-import { anExpense, submitExpense } from "../../../../test/builders/expenses.ts";
-import { aCustomer } from "../../../../test/builders/organisation.ts";
-import { aReceipt } from "../../../../test/builders/receipts.ts";
-import { aBilledTaxi, EXPORT_BILLED, EXPORT_DRAFT, TAXI } from "../../../../test/builders/recharge.ts";
-import { amend } from "../../../../test/builders/reimbursements.ts";
 import { downloadExport } from "../../../../test/download-export.ts";
 import { test } from "../../../../test/fixtures.ts";
-import { readPdf } from "../../../../test/pdf-files.ts";
 
 test("the PDF has the total, and then each receipt", async ({ server, company: { hr, manager, employee } }) => {
   const customerId = await aCustomer(hr);

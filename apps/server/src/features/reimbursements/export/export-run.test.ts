@@ -1,10 +1,7 @@
-import { XMLParser } from "fast-xml-parser";
-import { readSheet } from "read-excel-file/node";
-import { expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { categoryNamed } from "../../../../test/builders/expenses.ts";
-import { aProject } from "../../../../test/builders/organisation.ts";
-import { changePerson } from "../../../../test/builders/people.ts";
+import { refusalOf } from "@hr/testing/api-user";
+import { categoryNamed } from "@hr/testing/expenses";
+import { aProject } from "@hr/testing/organisation";
+import { changePerson } from "@hr/testing/people";
 import {
   anOpenRun,
   aPaidAdvance,
@@ -13,8 +10,11 @@ import {
   EXPORT_RUN,
   savePayer,
   setUpPayments,
-} from "../../../../test/builders/reimbursements.ts";
-import { PAST_DAYS } from "../../../../test/builders/trips.ts";
+} from "@hr/testing/reimbursements";
+import { PAST_DAYS } from "@hr/testing/trips";
+import { XMLParser } from "fast-xml-parser";
+import { readSheet } from "read-excel-file/node";
+import { expect } from "vitest";
 import { downloadExport } from "../../../../test/download-export.ts";
 import { test } from "../../../../test/fixtures.ts";
 

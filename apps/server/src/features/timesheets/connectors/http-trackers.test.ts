@@ -1,7 +1,7 @@
 import { TRACKER_SERVICES } from "@hr/rules/timesheets/tracker";
+import { refusalOf } from "@hr/testing/api-user";
+import { startLoopbackTracker } from "@hr/testing/loopback-tracker";
 import { describe, expect, test } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { startLoopbackTracker } from "../../../../test/loopback-tracker.ts";
 import { httpTrackers } from "./http-trackers.ts";
 
 async function readWeek(

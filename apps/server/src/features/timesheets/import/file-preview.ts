@@ -2,16 +2,20 @@ import { weekOf, type Period } from "@hr/rules/calendar/dates";
 import { formatPeriod } from "@hr/rules/calendar/format-dates";
 import { DEFAULT_LOCALES, type Language, type Translated } from "@hr/rules/language";
 import type { ImportedWeek } from "@hr/rules/timesheets/imported-weeks";
-import type { NameBook } from "@hr/rules/timesheets/match-names";
+import type { NameIndex } from "@hr/rules/timesheets/match-names";
 import { totalMinutes } from "@hr/rules/timesheets/time-entry";
 import type { ImportItem, ImportOutcome } from "../../../imports/define-import.ts";
-import { periodInWords } from "../../../in-words.ts";
+import { translatedPeriod } from "../../../translated.ts";
 
 const NO_PROJECT: Translated = { en: "No project", it: "Nessun progetto" };
 const REPLACES: Translated = { en: "Replaces", it: "Sostituisce" };
 
 /** An item for each person and week, with its hours by project. */
-export function describeWeeks(weeks: ImportedWeek[], { people, projects }: NameBook, language: Language): ImportItem[] {
+export function describeWeeks(
+  weeks: ImportedWeek[],
+  { people, projects }: NameIndex,
+  language: Language,
+): ImportItem[] {
   const locale = DEFAULT_LOCALES[language];
   const numbers = new Intl.NumberFormat(locale);
   const names = new Map<string | null, string>([...people, ...projects].map(({ id, name }) => [id, name]));
@@ -36,7 +40,7 @@ function outcomeOf({ changes, replaced }: ImportedWeek): ImportOutcome {
 }
 
 export function notesOf(period: Period, rowsLeftOut: number): Translated[] {
-  const dates = periodInWords(period);
+  const dates = translatedPeriod(period);
   const replacing = {
     en: `The file replaces the hours imported earlier for ${dates.en}. Hours typed by hand stay. Each day and project is rounded to a quarter of an hour.`,
     it: `Il file sostituisce le ore già importate per il periodo ${dates.it}. Le ore inserite a mano restano. Ogni giorno e progetto è arrotondato al quarto d'ora.`,

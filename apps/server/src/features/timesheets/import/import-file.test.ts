@@ -1,8 +1,8 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { importFile } from "@hr/testing/imports";
+import { aProject } from "@hr/testing/organisation";
+import { aSubmittedWeek, confirmNamesOf, MATCH_NAME, timesheetOf } from "@hr/testing/timesheets";
 import { describe, expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { importFile } from "../../../../test/builders/imports.ts";
-import { aProject } from "../../../../test/builders/organisation.ts";
-import { aSubmittedWeek, confirmNamesOf, MATCH_NAME, timesheetOf } from "../../../../test/builders/timesheets.ts";
 import { test } from "../../../../test/fixtures.ts";
 
 const importHours = (user, lines, answers?) => importFile(user, "importHours", lines.join("\n"), answers);

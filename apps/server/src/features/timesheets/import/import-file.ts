@@ -15,9 +15,9 @@ import { trackedName, type TrackedTime } from "@hr/rules/timesheets/tracked-time
 import type { Member, MemberContext } from "../../../context/context.ts";
 import { lockMembers } from "../../../context/lock-member.ts";
 import { defineImport, type RefuseRow } from "../../../imports/define-import.ts";
-import { recordAudit } from "../../organisation/audit.ts";
+import { recordAudit } from "../../organisation/audit/audit.ts";
 import { describeWeeks, notesOf } from "./file-preview.ts";
-import { loadNameBook, noteUnknownNames } from "./names.ts";
+import { loadNameIndex, noteUnknownNames } from "./names.ts";
 import { planWeeks, writeWeeks } from "./weeks.ts";
 
 const LONGEST_PERIOD_DAYS = 366;
@@ -34,8 +34,8 @@ export const hoursImport = defineImport({
     if (!period) return { items: [], apply: async () => {} };
     refuseNamelessRows(times, refuse);
 
-    const book = await loadNameBook(db, times);
-    const names = withinReachOf(member, matchNames(times, book, member.id));
+    const book = await loadNameIndex(db, times);
+    const names = importableBy(member, matchNames(times, book, member.id));
     await noteUnknownNames(db, names);
     for (const unknown of distinctNames(names.unknown)) refuse(unknown.time, unknownNameRefusal(unknown));
 
@@ -72,7 +72,7 @@ function refuseNamelessRows(times: TrackedTime[], refuse: RefuseRow<TrackedTime>
   for (const time of nameless) refuse(time, new Refusal("ROW_WITHOUT_PERSON"));
 }
 
-function withinReachOf(member: Member, names: Matching): Matching {
+function importableBy(member: Member, names: Matching): Matching {
   if (canForEveryone(member, "timesheets.import")) return names;
   const matched = names.matched.filter(({ memberId }) => memberId === member.id);
   const unknown = names.unknown.filter(({ memberId }) => memberId === member.id);

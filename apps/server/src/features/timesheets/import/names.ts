@@ -1,5 +1,5 @@
 import { foldName } from "@hr/rules/imports/cells";
-import { distinctNames, type Matching, type NameBook } from "@hr/rules/timesheets/match-names";
+import { distinctNames, type Matching, type NameIndex } from "@hr/rules/timesheets/match-names";
 import { NAME_KINDS, trackedKey, type NameKind, type TrackedTime } from "@hr/rules/timesheets/tracked-time";
 import { MOST_NAMES_AT_ONCE } from "@hr/rules/timesheets/tracker";
 import type { MemberContext } from "../../../context/context.ts";
@@ -8,7 +8,7 @@ import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
 import type { NameState } from "../../../database/tables.generated.ts";
 import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
-import { selectProjects } from "../../organisation/project-queries.ts";
+import { selectProjects } from "../../organisation/projects/project-queries.ts";
 
 export function selectEmployees(db: Db) {
   return db.selectFrom("members").select(["id", "name", "email"]).where("employed", "=", true);
@@ -19,7 +19,7 @@ function keysOf(times: TrackedTime[]): string[] {
 }
 
 /** What these times can be matched with. Given a member, the book holds no other person. */
-export async function loadNameBook(db: Db, times: TrackedTime[], onlyMemberId?: string): Promise<NameBook> {
+export async function loadNameIndex(db: Db, times: TrackedTime[], onlyMemberId?: string): Promise<NameIndex> {
   const employees = selectEmployees(db);
   const people = onlyMemberId ? employees.where("id", "=", onlyMemberId) : employees;
   const answers = await db

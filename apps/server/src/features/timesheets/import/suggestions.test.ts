@@ -1,7 +1,7 @@
+import { changePerson, renameSelf } from "@hr/testing/people";
+import { CONFIRM_NAMES, NAME_SUGGESTIONS } from "@hr/testing/timesheets";
+import { aTracker, importWeek, previewWeek } from "@hr/testing/tracker";
 import { expect } from "vitest";
-import { changePerson, renameSelf } from "../../../../test/builders/people.ts";
-import { CONFIRM_NAMES, NAME_SUGGESTIONS } from "../../../../test/builders/timesheets.ts";
-import { aTracker, importWeek, previewWeek } from "../../../../test/builders/tracker.ts";
 import { test } from "../../../../test/fixtures.ts";
 
 test("taking the name of someone in the tracker does not bring their hours", async ({ server, company }) => {

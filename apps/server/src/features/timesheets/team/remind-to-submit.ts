@@ -3,13 +3,13 @@ import { addMinutes } from "@hr/rules/calendar/instants";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermissionFor } from "../../../context/permissions.ts";
 import { batchesOf } from "../../../database/batches.ts";
-import { periodInWords } from "../../../in-words.ts";
+import { translatedPeriod } from "../../../translated.ts";
 import { notify } from "../../notifications/notify.ts";
 import { loadDueMinutes, NOT_SUBMITTED, selectTeamWeeks } from "./queries.ts";
 
 const MINUTES_BETWEEN_REMINDERS = 12 * 60;
 
-/** Reminds one person, or all who owe the week. Nobody is chased for a week off. Gives how many were told. */
+/** Reminds one person, or all who owe the week. Nobody is reminded for a week off. Gives how many were told. */
 export async function remindToSubmit(
   context: MemberContext,
   date: CalendarDate,
@@ -31,7 +31,7 @@ export async function remindToSubmit(
     week.start,
   );
 
-  const dates = periodInWords(week);
+  const dates = translatedPeriod(week);
   await notify(context, reminded, {
     topic: "reminders",
     text: {

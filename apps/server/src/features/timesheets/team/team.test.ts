@@ -1,7 +1,7 @@
+import { anApprovedLeave } from "@hr/testing/leave";
+import { noticesOf } from "@hr/testing/notifications";
+import { aSubmittedWeek, REMIND } from "@hr/testing/timesheets";
 import { expect } from "vitest";
-import { anApprovedLeave } from "../../../../test/builders/leave.ts";
-import { noticesOf } from "../../../../test/builders/notifications.ts";
-import { aSubmittedWeek, REMIND } from "../../../../test/builders/timesheets.ts";
 import { test } from "../../../../test/fixtures.ts";
 
 test("a manager sees their own team, with those who have not submitted first", async ({

@@ -1,9 +1,9 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { startLoopbackTracker } from "@hr/testing/loopback-tracker";
+import { connectTracker, TRY_TRACKER } from "@hr/testing/timesheets";
+import { aTracker, importWeek } from "@hr/testing/tracker";
 import { expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { connectTracker, TRY_TRACKER } from "../../../../test/builders/timesheets.ts";
-import { aTracker, importWeek } from "../../../../test/builders/tracker.ts";
 import { test } from "../../../../test/fixtures.ts";
-import { startLoopbackTracker } from "../../../../test/loopback-tracker.ts";
 
 test("a test counts the entries and people that the token can see", async ({ company: { hr } }) => {
   const tracker = await startLoopbackTracker([{}, { email: "carlo@example.com" }]);

@@ -1,7 +1,7 @@
 import { TRACKER_NAMES } from "@hr/rules/timesheets/tracker";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
-import { recordAudit } from "../../organisation/audit.ts";
+import { recordAudit } from "../../organisation/audit/audit.ts";
 
 /** Erases the token. Imported hours and matched names stay. */
 export async function disconnectTracker(context: MemberContext): Promise<boolean> {

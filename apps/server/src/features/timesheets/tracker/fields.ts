@@ -50,7 +50,7 @@ const PreviewType = builder.simpleObject("TrackerPreview", {
     replacedMinutes: t.int({ description: "Imported earlier." }),
     keptMinutes: t.int({ description: "Typed by hand." }),
     changes: t.boolean(),
-    problems: t.stringList({ description: "What stands in the way: each a code and its values, as JSON." }),
+    problems: t.stringList({ description: "What blocks it: each a code and its values, as JSON." }),
   }),
 });
 

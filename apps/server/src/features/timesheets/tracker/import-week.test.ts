@@ -1,8 +1,8 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { changePerson } from "@hr/testing/people";
+import { aSubmittedWeek, aTimeEntry, IMPORT_WEEK, MATCH_NAME } from "@hr/testing/timesheets";
+import { aTracker, importWeek, previewWeek, summaryOf } from "@hr/testing/tracker";
 import { expect } from "vitest";
-import { refusalOf } from "../../../../test/api-user.ts";
-import { changePerson } from "../../../../test/builders/people.ts";
-import { aSubmittedWeek, aTimeEntry, IMPORT_WEEK, MATCH_NAME } from "../../../../test/builders/timesheets.ts";
-import { aTracker, importWeek, previewWeek, summaryOf } from "../../../../test/builders/tracker.ts";
 import { test } from "../../../../test/fixtures.ts";
 
 test("imported lines replace earlier imported lines and keep manual ones", async ({ server, company }) => {

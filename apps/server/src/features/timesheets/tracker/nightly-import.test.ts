@@ -1,7 +1,7 @@
+import { noticesOf } from "@hr/testing/notifications";
+import { aSubmittedWeek, timesheetOf } from "@hr/testing/timesheets";
+import { aTracker, summaryOf } from "@hr/testing/tracker";
 import { expect } from "vitest";
-import { noticesOf } from "../../../../test/builders/notifications.ts";
-import { aSubmittedWeek, timesheetOf } from "../../../../test/builders/timesheets.ts";
-import { aTracker, summaryOf } from "../../../../test/builders/tracker.ts";
 import { test } from "../../../../test/fixtures.ts";
 import { nightlyImportJob } from "../jobs.ts";
 

@@ -1,5 +1,6 @@
 import { weekOf } from "@hr/rules/calendar/dates";
 import { addMinutes, minutesBetween } from "@hr/rules/calendar/instants";
+import type { Translated } from "@hr/rules/language";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { matchNames, type Matching } from "@hr/rules/timesheets/match-names";
 import { trackedKey, type TrackedTime } from "@hr/rules/timesheets/tracked-time";
@@ -8,10 +9,10 @@ import { inOrganisation, type OrganisationContext } from "../../../context/conte
 import { batchesOf } from "../../../database/batches.ts";
 import { defineJob, type JobContext } from "../../../jobs/job.ts";
 import { announceChange } from "../../../live/announce.ts";
-import { loadNameBook, noteUnknownNames } from "../import/names.ts";
+import { notifyHolders } from "../../notifications/notify-holders.ts";
+import { loadNameIndex, noteUnknownNames } from "../import/names.ts";
 import { findTracker, openConnection } from "./connection.ts";
 import { fillOpenWeeks } from "./fill-open-weeks.ts";
-import { NIGHTLY_IMPORT_FAILED, NAMES_TO_MATCH, tellHr } from "./notices.ts";
 import { findPull, LONGEST_PULL_MINUTES, refusalAsJson } from "./pulls.ts";
 
 const pullPayload = z.object({ id: z.string(), weekStart: z.string(), nightly: z.boolean() });
@@ -68,7 +69,7 @@ async function storeTimes(context: OrganisationContext, { id }: PullPayload, tim
     for (const batch of batchesOf(rows)) await db.insertInto("trackedTimes").values(batch).execute();
   }
 
-  const names = matchNames(times, await loadNameBook(db, times));
+  const names = matchNames(times, await loadNameIndex(db, times));
   const newNames = await noteUnknownNames(db, names);
   if (newNames > 0) await tellHr(context, NAMES_TO_MATCH);
   await announceChange(db, [organisation.id]);
@@ -101,4 +102,18 @@ async function storeFailure(
     .where("state", "=", "failed")
     .execute();
   if (tonight.length === 1) await tellHr(context, NIGHTLY_IMPORT_FAILED);
+}
+
+const NAMES_TO_MATCH: Translated = {
+  en: "The time tracker has people or projects that need matching before their hours can be imported.",
+  it: "Nel time tracker ci sono persone o progetti da abbinare prima di poterne importare le ore.",
+};
+
+const NIGHTLY_IMPORT_FAILED: Translated = {
+  en: "The nightly import from the time tracker did not succeed.",
+  it: "L'importazione notturna dal time tracker non è riuscita.",
+};
+
+function tellHr(context: OrganisationContext, text: Translated): Promise<void> {
+  return notifyHolders(context, "organisation.manage", { topic: "reminders", text, path: "/settings/time-tracker" });
 }

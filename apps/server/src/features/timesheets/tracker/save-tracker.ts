@@ -1,7 +1,7 @@
 import { TRACKER_NAMES, type TrackerInput } from "@hr/rules/timesheets/tracker";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
-import { changesOf, recordAudit } from "../../organisation/audit.ts";
+import { changesOf, recordAudit } from "../../organisation/audit/audit.ts";
 import { connectionOf, findTracker, sealToken } from "./connection.ts";
 import { pullRecentWeeks } from "./start-pull.ts";
 

@@ -2,9 +2,9 @@ import ScrollText from "lucide-react-native/icons/scroll-text";
 import type { ReactNode } from "react";
 import { Linking } from "react-native";
 import { useDevice } from "../../../device/device-context.ts";
+import { Screen } from "../../../ui/layout/screen.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Screen } from "../../../ui/screen.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { useCreditsText } from "./text.ts";
 
 export default function CreditsScreen(): ReactNode {

@@ -8,9 +8,9 @@ import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { IconButton } from "../../../ui/button.tsx";
+import { Screen } from "../../../ui/layout/screen.tsx";
 import { List } from "../../../ui/list.tsx";
-import { Screen } from "../../../ui/screen.tsx";
-import { showToast } from "../../../ui/toasts.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { useMyProfileText } from "./text.ts";
 
 const DEVICES = graphql(`

@@ -1,6 +1,6 @@
+import { anExpense, submitExpense } from "@hr/testing/expenses";
+import { aSubmittedWeek, aTimeEntry } from "@hr/testing/timesheets";
 import { screen, waitFor } from "@testing-library/react-native";
-import { anExpense, submitExpense } from "../../../../../../apps/server/test/builders/expenses.ts";
-import { aSubmittedWeek, aTimeEntry } from "../../../../../../apps/server/test/builders/timesheets.ts";
 import { fill, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 const WEEK = "/timesheet?weekStart=2026-03-02";

@@ -2,7 +2,7 @@ import Settings2 from "lucide-react-native/icons/settings-2";
 import { useState, type ReactNode } from "react";
 import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { SplitView } from "../../../ui/split-view.tsx";
+import { SplitView } from "../../../ui/layout/split-view.tsx";
 import { useIsWide } from "../../../ui/theme.ts";
 import { RequestView } from "../request/request-view.tsx";
 import { InboxList } from "./inbox-list.tsx";

@@ -2,7 +2,7 @@ import { SUBJECTS } from "@hr/rules/approvals/subjects";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useCan } from "../../../session/use-access.ts";
-import { Segments } from "../../../ui/segments.tsx";
+import { Segments } from "../../../ui/fields/segments.tsx";
 import { space, themedStyles, useIsWide } from "../../../ui/theme.ts";
 import { useSubjectHeading } from "../subjects.ts";
 import { useInboxCounts, type InboxScope } from "./inbox-counts.tsx";

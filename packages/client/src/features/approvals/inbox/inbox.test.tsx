@@ -1,7 +1,7 @@
+import { aDelegation, waitingFor, withdraw } from "@hr/testing/approvals";
+import { anExpense, aPolicy, submitExpense } from "@hr/testing/expenses";
+import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { screen } from "@testing-library/react-native";
-import { aDelegation, waitingFor, withdraw } from "../../../../../../apps/server/test/builders/approvals.ts";
-import { anExpense, aPolicy, submitExpense } from "../../../../../../apps/server/test/builders/expenses.ts";
-import { aSubmittedWeek } from "../../../../../../apps/server/test/builders/timesheets.ts";
 import { gone, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 const MONDAY = "2026-03-02";
@@ -77,7 +77,7 @@ test("an employee finds the inbox under More once something there is theirs", as
   expect(await screen.findByText(/On behalf of Mara Manager/)).toBeOnTheScreen();
 });
 
-test("a new request raises a toast on any screen, and a tap on it opens the request", async () => {
+test("a new request shows a toast on any screen, and a tap on it opens the request", async () => {
   const { manager, employee } = await server.aCompany();
   await openApp(manager, "/notices");
   await screen.findByText("No notices yet");

@@ -7,8 +7,8 @@ import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useAccessTo } from "../../../session/use-access.ts";
 import { Button } from "../../../ui/button.tsx";
-import type { Choice } from "../../../ui/lookup-field.tsx";
-import { Actions } from "../../../ui/screen.tsx";
+import type { Choice } from "../../../ui/fields/lookup-field.tsx";
+import { Actions } from "../../../ui/layout/screen.tsx";
 import { colleagueLookup } from "../../people/lookups.ts";
 import { useRequestText } from "./text.ts";
 

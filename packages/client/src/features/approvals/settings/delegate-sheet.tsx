@@ -7,7 +7,7 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
-import type { Choice } from "../../../ui/lookup-field.tsx";
+import type { Choice } from "../../../ui/fields/lookup-field.tsx";
 import { colleagueLookup } from "../../people/lookups.ts";
 import { useSettingsText } from "./text.ts";
 

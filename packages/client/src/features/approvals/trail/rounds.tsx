@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { useFormat } from "../../../text/use-format.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Icon } from "../../../ui/icon.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { StepRow } from "./step-row.tsx";
 import { useTrailText } from "./text.ts";
 import type { Round } from "./use-history.ts";
@@ -32,7 +32,7 @@ function RoundSection({ round, isLatest }: { round: Round; isLatest: boolean }):
       <Row
         leading={<Icon icon={Send} />}
         title={
-          round.raisedByName ? t("raised", { name: round.raisedByName }) : t("sent", { name: round.requesterName })
+          round.raisedByName ? t("increased", { name: round.raisedByName }) : t("sent", { name: round.requesterName })
         }
         subtitle={format.moment(round.submittedAt)}
       />

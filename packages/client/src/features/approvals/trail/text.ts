@@ -4,7 +4,7 @@ export const useTrailText = defineText("approvalTrail", {
   latestRound: { en: "Approval", it: "Approvazione" },
   earlierRound: { en: "Earlier submission", it: "Invio precedente" },
   sent: { en: "Sent by {{name}}", it: "Inviata da {{name}}" },
-  raised: { en: "Amount raised by {{name}}", it: "Importo aumentato da {{name}}" },
+  increased: { en: "Amount increased by {{name}}", it: "Importo aumentato da {{name}}" },
   withdrawn: { en: "Withdrawn before a decision", it: "Ritirata prima della decisione" },
   approved: { en: "Approved by {{name}}", it: "Approvata da {{name}}" },
   rejected: { en: "Rejected by {{name}}", it: "Rifiutata da {{name}}" },
@@ -12,7 +12,7 @@ export const useTrailText = defineText("approvalTrail", {
   upcoming: { en: "Then {{name}}", it: "Poi {{name}}" },
   nobody: { en: "Nobody can decide this yet", it: "Per ora nessuno può decidere" },
   nobodyHint: {
-    en: "Nobody approves their own request or raise. Name a fallback approver in Settings, under Approval workflows.",
+    en: "Nobody approves their own request or increase. Name a fallback approver in Settings, under Approval workflows.",
     it: "Nessuno approva le proprie richieste o i propri aumenti. Indica un approvatore di riserva in Impostazioni, alla voce Flussi di approvazione.",
   },
   onBehalfOf: { en: "On behalf of {{name}}", it: "Per conto di {{name}}" },

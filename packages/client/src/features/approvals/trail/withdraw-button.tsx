@@ -4,8 +4,8 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { Button } from "../../../ui/button.tsx";
-import { useConfirm } from "../../../ui/confirm.tsx";
-import { Actions } from "../../../ui/screen.tsx";
+import { Actions } from "../../../ui/layout/screen.tsx";
+import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { useTrailText } from "./text.ts";
 import type { Round } from "./use-history.ts";
 

@@ -10,10 +10,10 @@ import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { Banner } from "../../../ui/banner.tsx";
+import { LookupField, type Choice } from "../../../ui/fields/lookup-field.tsx";
+import { TextField } from "../../../ui/fields/text-field.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
-import { LookupField, type Choice } from "../../../ui/lookup-field.tsx";
-import { Section } from "../../../ui/section.tsx";
-import { TextField } from "../../../ui/text-field.tsx";
 import { teamLookup } from "../../people/lookups.ts";
 import { useWorkflowText } from "./text.ts";
 

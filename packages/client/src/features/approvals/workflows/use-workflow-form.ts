@@ -11,7 +11,7 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
-import { choiceOf, type Choice } from "../../../ui/lookup-field.tsx";
+import { choiceOf, type Choice } from "../../../ui/fields/lookup-field.tsx";
 import { stepsIn, type SavedStep, type Workflow } from "./workflows.ts";
 
 const SAVE_WORKFLOW = graphql(`

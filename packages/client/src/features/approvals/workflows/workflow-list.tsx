@@ -2,9 +2,9 @@ import type { WorkflowScope } from "@hr/rules/approvals/workflow";
 import type { ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { useSubjectHeading } from "../subjects.ts";
 import { stepsIn, useWorkflowSummary, WORKFLOWS } from "./workflows.ts";
 

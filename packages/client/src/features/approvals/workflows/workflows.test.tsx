@@ -1,5 +1,5 @@
+import { aWorkflow } from "@hr/testing/approvals";
 import { screen } from "@testing-library/react-native";
-import { aWorkflow } from "../../../../../../apps/server/test/builders/approvals.ts";
 import { choose, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 test("a manager adds, moves and removes steps for their team", async () => {

@@ -13,8 +13,8 @@ export function ClockAlerts({ clock }: { clock: LoadedClock }): ReactNode {
   const format = useFormat();
   const navigator = useNavigator();
   const held = clock.waitingRequests.findLast(({ cause }) => cause !== "correction");
-  const date = clock.datesToMend.at(-1);
-  const count = clock.datesToMend.length;
+  const date = clock.datesToCorrect.at(-1);
+  const count = clock.datesToCorrect.length;
 
   return (
     <>
@@ -31,9 +31,9 @@ export function ClockAlerts({ clock }: { clock: LoadedClock }): ReactNode {
       {date && (
         <Banner
           tone="warning"
-          title={count > 1 ? t("daysToMend", { days: count }) : undefined}
+          title={count > 1 ? t("daysToCorrect", { days: count }) : undefined}
           message={t("missing", { day: format.date(date, "longDay") })}
-          action={{ label: t("mend"), onPress: () => navigator.open("attendanceCorrection", { date }) }}
+          action={{ label: t("fix"), onPress: () => navigator.open("attendanceCorrection", { date }) }}
         />
       )}
     </>

@@ -4,10 +4,10 @@ import type { ReactNode } from "react";
 import { isAmong, useScreens } from "../../../navigation/screens-context.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { Banner } from "../../../ui/banner.tsx";
+import { Screen } from "../../../ui/layout/screen.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Spinner } from "../../../ui/loaded.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Screen } from "../../../ui/screen.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { PunchRow, PunchState } from "../punch-row.tsx";
 import { SmartWorkingSwitch } from "../smart-working-switch.tsx";
@@ -23,7 +23,7 @@ export default function ClockScreen(): ReactNode {
   const words = useAttendanceText();
   const navigator = useNavigator();
   const clock = useClock();
-  const { day, loaded, outOfTouch } = clock;
+  const { day, loaded, isUnreachable } = clock;
   const { date } = day;
   const isExempt = clock.phase === "exempt";
   // A lapsed session may clock, and open nothing else.
@@ -31,7 +31,7 @@ export default function ClockScreen(): ReactNode {
 
   return (
     <Screen pinFooter footer={!isExempt && <PunchButtons clock={clock} />}>
-      {!loaded && outOfTouch && <Banner tone="muted" message={t("notLoaded")} />}
+      {!loaded && isUnreachable && <Banner tone="muted" message={t("notLoaded")} />}
       {loaded && !clockingOnly && <ClockAlerts clock={loaded} />}
       <Section padded footnote={isExempt ? t("noNeedToClock") : undefined}>
         <TodayFigures clock={clock} />
@@ -56,7 +56,7 @@ export default function ClockScreen(): ReactNode {
 
 function TodaysPunches({ clock }: { clock: Clock }): ReactNode {
   const t = useClockText();
-  const { punches, clocksPerDay, loaded, outOfTouch } = clock;
+  const { punches, clocksPerDay, loaded, isUnreachable } = clock;
   const count = (
     <Text variant="small" colour="muted">
       {t("punchCount", { made: punches.length, expected: clocksPerDay })}
@@ -64,7 +64,7 @@ function TodaysPunches({ clock }: { clock: Clock }): ReactNode {
   );
   return (
     <Section title={t("punches")} aside={count}>
-      {punches.length === 0 && (loaded || outOfTouch ? <Row title={t("noPunches")} /> : <Spinner />)}
+      {punches.length === 0 && (loaded || isUnreachable ? <Row title={t("noPunches")} /> : <Spinner />)}
       {punches.map((punch) => (
         <PunchRow key={punch.id} punch={punch} badge={<PunchState punch={punch} />} />
       ))}

@@ -2,7 +2,7 @@ import { timeAtOffset } from "@hr/rules/calendar/instants";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { Button, type ButtonProps } from "../../../ui/button.tsx";
-import { Stack } from "../../../ui/stack.tsx";
+import { Stack } from "../../../ui/layout/stack.tsx";
 import { PUNCH_ICONS } from "../punch-row.tsx";
 import { useClockText } from "./text.ts";
 import type { Clock } from "./use-clock.ts";

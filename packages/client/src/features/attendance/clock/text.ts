@@ -34,9 +34,9 @@ export const useClockText = defineText("clock", {
   noVoucher: { en: "No meal voucher on a smart-working day", it: "In smart working non matura il buono pasto" },
 
   held: { en: "A punch was sent for approval", it: "Una timbratura è in approvazione" },
-  daysToMend: { en: "{{days}} days to correct", it: "{{days}} giorni da correggere" },
+  daysToCorrect: { en: "{{days}} days to correct", it: "{{days}} giorni da correggere" },
   missing: { en: "Punches are missing on {{day}}.", it: "Mancano timbrature di {{day}}." },
-  mend: { en: "Correct", it: "Correggi" },
+  fix: { en: "Correct", it: "Correggi" },
   recordExtra: { en: "Record extra hours", it: "Registra ore in più" },
   view: { en: "View", it: "Apri" },
   month: { en: "My month", it: "Il mio mese" },

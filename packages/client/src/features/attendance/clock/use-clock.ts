@@ -56,7 +56,7 @@ export const LOADED_CLOCK = graphql(
         id
         cause
       }
-      datesToMend
+      datesToCorrect
     }
   `,
   [SHOWN_PUNCH],
@@ -85,7 +85,7 @@ export interface Clock extends RunningDay {
   /** Missing on a device that has only its cached session. */
   loaded: LoadedClock | undefined;
   /** The server cannot be asked about punches from other devices. */
-  outOfTouch: boolean;
+  isUnreachable: boolean;
 }
 
 /**
@@ -123,7 +123,7 @@ export function useClock({ loadedBy }: { loadedBy?: Loading<unknown> } = {}): Cl
     expected,
     clocksPerDay,
     loaded,
-    outOfTouch: !online || (loadedBy ?? query).error !== null,
+    isUnreachable: !online || (loadedBy ?? query).error !== null,
   };
 }
 

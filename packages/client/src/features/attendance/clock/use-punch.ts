@@ -6,7 +6,7 @@ import { useDevice } from "../../../device/device-context.ts";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useSiteOffset } from "../../../session/use-site-clock.ts";
 import { useQueue } from "../../../sync/queue-context.ts";
-import { useConfirm } from "../../../ui/confirm.tsx";
+import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { punchCommand } from "../commands.ts";
 import { useClockText } from "./text.ts";
 import type { Clock } from "./use-clock.ts";
@@ -19,7 +19,7 @@ interface Punching {
   justMade: Tap | null;
 }
 
-export function usePunch({ last, loaded, clocksPerDay, outOfTouch }: Clock): Punching {
+export function usePunch({ last, loaded, clocksPerDay, isUnreachable }: Clock): Punching {
   const t = useClockText();
   const failureText = useFailureText();
   const { haptics } = useDevice();
@@ -41,7 +41,7 @@ export function usePunch({ last, loaded, clocksPerDay, outOfTouch }: Clock): Pun
 
     const refusal = new Refusal(fault);
     // The missing punch may have been made on another device since this one last loaded.
-    if (outOfTouch && !last?.queued) {
+    if (isUnreachable && !last?.queued) {
       return confirm({ title: t("otherDevice"), message: failureText(refusal), action: t("punchAnyway") });
     }
     void queryClient.invalidateQueries();

@@ -5,7 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../../ui/button.tsx";
-import { Section } from "../../../ui/section.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { space } from "../../../ui/theme.ts";
 import { useAttendanceText } from "../text.ts";
 import { useCorrectionText } from "./text.ts";

@@ -19,7 +19,7 @@ export const useCorrectionText = defineText("attendanceCorrection", {
   send: { en: "Send request", it: "Invia richiesta" },
   sent: { en: "Request sent for approval", it: "Richiesta inviata in approvazione" },
 
-  raisedBy: { en: "Raised by {{name}}", it: "Inserita da {{name}}" },
+  raisedBy: { en: "Entered by {{name}}", it: "Inserita da {{name}}" },
   before: { en: "Before", it: "Prima" },
   after: { en: "After", it: "Dopo" },
   added: { en: "Added", it: "Aggiunta" },

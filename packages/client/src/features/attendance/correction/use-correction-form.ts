@@ -9,7 +9,7 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
-import { showToast } from "../../../ui/toasts.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import type { DayRecord } from "../record/documents.ts";
 import { readPunch } from "../shown-punch.ts";
 import { useCorrectionText } from "./text.ts";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormat } from "../../../text/use-format.ts";
-import { Stack } from "../../../ui/stack.tsx";
+import { Stack } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { space } from "../../../ui/theme.ts";
 import type { AttendanceMinutes } from "./documents.ts";

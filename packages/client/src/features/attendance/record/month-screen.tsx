@@ -7,9 +7,9 @@ import { useWorkplace } from "../../../session/session-context.ts";
 import { useAccessTo } from "../../../session/use-access.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useFormat } from "../../../text/use-format.ts";
+import { MonthStepper } from "../../../ui/fields/stepper.tsx";
+import { Screen } from "../../../ui/layout/screen.tsx";
 import { List } from "../../../ui/list.tsx";
-import { Screen } from "../../../ui/screen.tsx";
-import { MonthStepper } from "../../../ui/stepper.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useAttendanceText } from "../text.ts";
 import { DayBadge } from "./day-badge.tsx";
@@ -30,7 +30,7 @@ export default function MonthScreen(params: { memberId?: string; month?: Calenda
   const query = useApiQuery(MONTH_RECORD, { memberId, month });
   const record = query.data?.record;
   const mayCorrect = useAccessTo({ memberId }).permissions.includes("attendance.correct");
-  const mendScreen = mayCorrect ? "attendanceCorrection" : "attendanceDay";
+  const correctionScreen = mayCorrect ? "attendanceCorrection" : "attendanceDay";
   const duration = (minutes: number): string => (minutes > 0 ? format.duration(minutes) : "");
 
   const header = (
@@ -41,7 +41,9 @@ export default function MonthScreen(params: { memberId?: string; month?: Calenda
         </Text>
       )}
       <MonthStepper month={month} onChange={(other) => navigator.setParams({ month: other })} />
-      {record && <MonthSummary record={record} onMend={(date) => navigator.open(mendScreen, { memberId, date })} />}
+      {record && (
+        <MonthSummary record={record} onFix={(date) => navigator.open(correctionScreen, { memberId, date })} />
+      )}
     </>
   );
 

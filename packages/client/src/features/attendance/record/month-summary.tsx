@@ -2,8 +2,8 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { ReactNode } from "react";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useFormat } from "../../../text/use-format.ts";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { useAttendanceText } from "../text.ts";
 import { WorkedFigure } from "../worked-figure.tsx";
 import { Breakdown } from "./breakdown.tsx";
@@ -14,15 +14,15 @@ import { useRecordText } from "./text.ts";
 
 interface Props {
   record: MonthRecord;
-  onMend: (date: CalendarDate) => void;
+  onFix: (date: CalendarDate) => void;
 }
 
-export function MonthSummary({ record: { totals, smartWorking, days }, onMend }: Props): ReactNode {
+export function MonthSummary({ record: { totals, smartWorking, days }, onFix }: Props): ReactNode {
   const t = useRecordText();
   const words = useAttendanceText();
   const format = useFormat();
   const { mealVouchersEnabled, smartWorkingEnabled } = useWorkplace().flags;
-  const toMend = days.filter((day) => day.completeness === "missingPunches");
+  const toFix = days.filter((day) => day.completeness === "missingPunches");
   const counts = [
     ...(mealVouchersEnabled ? [{ label: t("vouchers"), value: String(totals.vouchers) }] : []),
     ...(smartWorkingEnabled ? [{ label: words("smartWorking"), value: t("usedOf", smartWorking) }] : []),
@@ -34,15 +34,15 @@ export function MonthSummary({ record: { totals, smartWorking, days }, onMend }:
         <WorkedFigure workedMinutes={totals.workedMinutes} dueMinutes={totals.dueMinutes} />
         <Breakdown minutes={totals} counts={counts} />
       </Section>
-      {toMend.length > 0 && (
-        <Section title={t("toMend")}>
-          {toMend.map((day) => (
+      {toFix.length > 0 && (
+        <Section title={t("toFix")}>
+          {toFix.map((day) => (
             <Row
               key={day.date}
               title={format.date(day.date, "day")}
               subtitle={recordedTimes(day) || words("noPunches")}
               trailing={<DayBadge day={day} />}
-              onPress={() => onMend(day.date)}
+              onPress={() => onFix(day.date)}
             />
           ))}
         </Section>

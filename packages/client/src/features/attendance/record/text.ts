@@ -7,7 +7,7 @@ export const useRecordText = defineText("attendanceRecord", {
   status: { en: "Status", it: "Stato" },
   previousDay: { en: "Previous day", it: "Giorno precedente" },
   nextDay: { en: "Next day", it: "Giorno successivo" },
-  toMend: { en: "To correct", it: "Da correggere" },
+  toFix: { en: "To correct", it: "Da correggere" },
 
   expected: { en: "Expected", it: "Previste" },
   overtime: { en: "Overtime", it: "Straordinario" },

@@ -10,7 +10,7 @@ import { useForm } from "../../../forms/use-form.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { useFormat } from "../../../text/use-format.ts";
-import { choiceOf } from "../../../ui/lookup-field.tsx";
+import { choiceOf } from "../../../ui/fields/lookup-field.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { teamLookup } from "../../people/lookups.ts";
 import { useSettingsText } from "./text.ts";

@@ -12,10 +12,10 @@ import { useWorkplace } from "../../../session/session-context.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { Banner } from "../../../ui/banner.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
-import { showToast } from "../../../ui/toasts.tsx";
 import { useSettingsText } from "./text.ts";
 
 const SETTINGS = graphql(`

@@ -9,10 +9,10 @@ import { useWorkplace } from "../../../session/session-context.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Avatar } from "../../../ui/avatar.tsx";
 import { Badge } from "../../../ui/badge.tsx";
+import { MonthStepper } from "../../../ui/fields/stepper.tsx";
+import { SearchField } from "../../../ui/fields/text-field.tsx";
 import { List } from "../../../ui/list.tsx";
-import { MonthStepper } from "../../../ui/stepper.tsx";
 import type { Column } from "../../../ui/table.tsx";
-import { SearchField } from "../../../ui/text-field.tsx";
 import { useRecordText } from "../record/text.ts";
 import { useAttendanceText } from "../text.ts";
 import { useTeamText } from "./text.ts";
@@ -31,7 +31,7 @@ const TEAM_ATTENDANCE = graphql(`
           restDayOvertimeMinutes
           vouchers
           smartWorkingDays
-          daysToMend
+          daysToCorrect
         }
       }
       nextOffset
@@ -66,7 +66,7 @@ export function TeamMonth({ month, views }: { month: CalendarMonth; views: React
         title: name,
         subtitle: t("expected", { duration: format.duration(totals.dueMinutes) }),
         value: format.duration(totals.workedMinutes),
-        trailing: <DaysToMend count={totals.daysToMend} />,
+        trailing: <DaysToCorrect count={totals.daysToCorrect} />,
         onPress: () => navigator.open("personAttendance", { memberId: id, month }),
       })}
       columns={columns}
@@ -74,9 +74,9 @@ export function TeamMonth({ month, views }: { month: CalendarMonth; views: React
   );
 }
 
-function DaysToMend({ count }: { count: number }): ReactNode {
+function DaysToCorrect({ count }: { count: number }): ReactNode {
   const t = useTeamText();
-  return count > 0 && <Badge tone="bad" label={t("toMend", { days: count })} />;
+  return count > 0 && <Badge tone="bad" label={t("toFix", { days: count })} />;
 }
 
 function useColumns(): Column<Person>[] {
@@ -96,7 +96,7 @@ function useColumns(): Column<Person>[] {
 
   return [
     { heading: t("person"), cell: ({ name }) => name, share: 1.6 },
-    { heading: record("status"), cell: ({ totals }) => <DaysToMend count={totals.daysToMend} />, share: 1.2 },
+    { heading: record("status"), cell: ({ totals }) => <DaysToCorrect count={totals.daysToCorrect} />, share: 1.2 },
     hours(record("expected"), (totals) => totals.dueMinutes),
     hours(words("worked"), (totals) => totals.workedMinutes),
     hours(record("overtime"), (totals) => totals.overtimeMinutes + totals.restDayOvertimeMinutes),

@@ -9,9 +9,9 @@ import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { Avatar } from "../../../ui/avatar.tsx";
 import { Badge } from "../../../ui/badge.tsx";
+import { Segments } from "../../../ui/fields/segments.tsx";
+import { SearchField } from "../../../ui/fields/text-field.tsx";
 import { List } from "../../../ui/list.tsx";
-import { Segments } from "../../../ui/segments.tsx";
-import { SearchField } from "../../../ui/text-field.tsx";
 import type { Tone } from "../../../ui/theme.ts";
 import { useTeamText } from "./text.ts";
 

@@ -6,7 +6,7 @@ export const useTeamText = defineText("teamAttendance", {
   month: { en: "Month", it: "Mese" },
   person: { en: "Person", it: "Persona" },
   expected: { en: "{{duration}} expected", it: "{{duration}} previste" },
-  toMend: { en: "{{days}} to correct", it: "{{days}} da correggere" },
+  toFix: { en: "{{days}} to correct", it: "{{days}} da correggere" },
   nobody: { en: "Nobody here", it: "Nessuno" },
   nobodyHint: { en: "Try another filter or name.", it: "Prova con un altro filtro o un altro nome." },
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Icon } from "../../../ui/icon.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
 import type { WidgetProps } from "../widgets/widget-parts.tsx";
 import { useAttentionText } from "./text.ts";
 import { useNeeds } from "./use-needs.tsx";

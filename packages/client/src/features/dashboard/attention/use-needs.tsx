@@ -27,7 +27,7 @@ interface Need extends RowProps {
 
 export function useNeeds({ dashboard, clock }: WidgetProps): Need[] {
   return [
-    ...useMissingPunches(clock.loaded?.datesToMend ?? []),
+    ...useMissingPunches(clock.loaded?.datesToCorrect ?? []),
     ...useRejections(dashboard?.rejections ?? []),
     ...useReturnedWeeks(dashboard?.returnedWeeks ?? []),
     ...useStuckReceipts(),

@@ -2,7 +2,7 @@ import { sumOf } from "@hr/rules/sum";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useFormat } from "../../../text/use-format.ts";
-import { Inline, Stack } from "../../../ui/stack.tsx";
+import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { useSubjectHeading } from "../../approvals/subjects.ts";
 import { useWidgetText } from "./text.ts";
 import { Figure, Lines, NotLoaded, Start, type WidgetProps } from "./widget-parts.tsx";

@@ -1,7 +1,7 @@
 import { timeAtOffset } from "@hr/rules/calendar/instants";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { Inline, Stack } from "../../../ui/stack.tsx";
+import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { radius, space, themedStyles, useIsWide } from "../../../ui/theme.ts";
 import { PunchButtons } from "../../attendance/clock/punch-buttons.tsx";

@@ -6,7 +6,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { Button } from "../../../ui/button.tsx";
-import { Stack } from "../../../ui/stack.tsx";
+import { Stack } from "../../../ui/layout/stack.tsx";
 import { groupTotals } from "../../expenses/list/group-totals.ts";
 import { useListText } from "../../expenses/list/text.ts";
 import { useQueuedExpenses } from "../../expenses/queued-expenses.ts";
@@ -23,7 +23,7 @@ export function ExpensesWidget({ dashboard }: WidgetProps): ReactNode {
   const add = (): void => navigator.open("expense");
   if (!dashboard?.expenses || monthOf(dashboard.today) !== month) return <NotLoaded />;
 
-  const inQueue = queued.layOver([]).filter(({ date }) => monthOf(date) === month);
+  const inQueue = queued.applyTo([]).filter(({ date }) => monthOf(date) === month);
   const total = groupTotals(dashboard.expenses, { expenses: inQueue, groupBy: "month", isQueued: queued.has }).get(
     month,
   );

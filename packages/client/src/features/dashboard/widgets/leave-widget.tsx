@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { Stack } from "../../../ui/stack.tsx";
+import { Stack } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { BalanceFigure, isInUse } from "../../leave/balances/balance-summary.tsx";
 import { useLeaveText } from "../../leave/text.ts";

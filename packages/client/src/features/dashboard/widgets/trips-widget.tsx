@@ -5,7 +5,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
-import { Inline, Stack } from "../../../ui/stack.tsx";
+import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { TapArea } from "../../../ui/tap-area.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { space, TARGET } from "../../../ui/theme.ts";

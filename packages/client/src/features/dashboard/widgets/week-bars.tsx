@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useFormat } from "../../../text/use-format.ts";
-import { Inline } from "../../../ui/stack.tsx";
+import { Inline } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { space, themedStyles } from "../../../ui/theme.ts";
 

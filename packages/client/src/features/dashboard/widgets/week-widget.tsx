@@ -7,7 +7,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useQueuedWrites } from "../../../sync/queue-context.ts";
 import { useFormat } from "../../../text/use-format.ts";
-import { Inline } from "../../../ui/stack.tsx";
+import { Inline } from "../../../ui/layout/stack.tsx";
 import { entryCommand } from "../../timesheets/commands.ts";
 import { useTimesheetsText } from "../../timesheets/text.ts";
 import { WeekBadge } from "../../timesheets/week-badge.tsx";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button, type ButtonProps } from "../../../ui/button.tsx";
-import { Stack } from "../../../ui/stack.tsx";
+import { Stack } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { radius, space, themedStyles } from "../../../ui/theme.ts";
 import type { Clock } from "../../attendance/clock/use-clock.ts";

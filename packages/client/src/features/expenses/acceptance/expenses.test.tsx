@@ -1,5 +1,5 @@
+import { aCurrencyRate, aMileageRate, aPolicy } from "@hr/testing/expenses";
 import { screen } from "@testing-library/react-native";
-import { aCurrencyRate, aMileageRate, aPolicy } from "../../../../../../apps/server/test/builders/expenses.ts";
 import { fill, openApp, press, server, switchOn } from "../../../../test/phone-app.tsx";
 
 test("120 km there and back at 0.40 come to 96.00", async () => {

@@ -1,7 +1,7 @@
+import { aReportOfThree } from "@hr/testing/expense-export";
+import { readPdf } from "@hr/testing/pdf-files";
 import { screen, waitFor } from "@testing-library/react-native";
 import { readSheet } from "read-excel-file/node";
-import { aReportOfThree } from "../../../../../../apps/server/test/builders/expense-export.ts";
-import { readPdf } from "../../../../../../apps/server/test/pdf-files.ts";
 import { openApp, press, server } from "../../../../test/phone-app.tsx";
 
 async function openReportOfThree() {

@@ -1,4 +1,4 @@
-import { obstacleToAmending } from "@hr/rules/expenses/amendments";
+import { refusalToAmend } from "@hr/rules/expenses/amendments";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
@@ -8,7 +8,7 @@ import type { Expense } from "../expense.ts";
 import { useAmendmentText } from "./text.ts";
 
 export function useMayAmend(expense: Expense): boolean {
-  return obstacleToAmending(expense, useAccessTo(expense)) === null;
+  return refusalToAmend(expense, useAccessTo(expense)) === null;
 }
 
 export function AmendButton({ expense: { id }, kind }: { expense: Expense; kind: ButtonProps["kind"] }): ReactNode {

@@ -1,4 +1,4 @@
-import { isRaise } from "@hr/rules/expenses/price";
+import { isIncrease } from "@hr/rules/expenses/price";
 import type { ReactNode } from "react";
 import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
@@ -38,8 +38,8 @@ function AmendForm({ expense, options }: { expense: Expense; options: ExpenseOpt
       {isPaid && <Banner message={t("alreadyPaid")} />}
       <form.Field name="reason">{(field) => <field.Text label={t("reason")} hint={t("reasonHint")} />}</form.Field>
       <CostFields {...fields} />
-      {isRaise(expense, preview.facts) && (
-        <Banner tone="warning" message={t(isPaid ? "raiseWaits" : "needsApproval")} />
+      {isIncrease(expense, preview.facts) && (
+        <Banner tone="warning" message={t(isPaid ? "increaseWaits" : "needsApproval")} />
       )}
       <ReceiptChangeField receipts={expense.receipts} change={receiptChange} onChange={setReceiptChange} />
       <MerchantAndDate {...fields} />

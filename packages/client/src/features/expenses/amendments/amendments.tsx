@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useFormat } from "../../../text/use-format.ts";
 import { Badge } from "../../../ui/badge.tsx";
-import { Section } from "../../../ui/section.tsx";
-import { Inline } from "../../../ui/stack.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
+import { Inline } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { ReceiptThumbnail } from "../../receipts/thumbnails.tsx";
 import { Changes } from "../detail/facts.tsx";

@@ -9,15 +9,15 @@ export const useAmendmentText = defineText("expenseAmendments", {
     it: "Il dipendente viene avvisato e l'originale resta consultabile.",
   },
   needsApproval: {
-    en: "This raises the amount, so someone else has to approve the report again.",
+    en: "This increases the amount, so someone else has to approve the report again.",
     it: "L'importo aumenta, quindi un'altra persona deve approvare di nuovo la nota spese.",
   },
-  raiseWaits: {
-    en: "This raises the amount, so it counts only once someone else has approved it.",
+  increaseWaits: {
+    en: "This increases the amount, so it counts only once someone else has approved it.",
     it: "L'importo aumenta, quindi la rettifica vale solo dopo l'approvazione di un'altra persona.",
   },
-  asksToRaise: {
-    en: "{{name}} asks to raise this paid expense",
+  asksToIncrease: {
+    en: "{{name}} asks to increase this paid expense",
     it: "{{name}} chiede di aumentare questa spesa già pagata",
   },
   waiting: { en: "Waiting for approval", it: "In attesa di approvazione" },

@@ -1,9 +1,9 @@
 import FileText from "lucide-react-native/icons/file-text";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { Actions, Screen } from "../../../ui/layout/screen.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Actions, Screen } from "../../../ui/screen.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { ReceiptThumbnails } from "../../receipts/thumbnails.tsx";
 import { AmendButton, useMayAmend } from "../amendments/amend-button.tsx";
 import { Amendments } from "../amendments/amendments.tsx";

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Stack } from "../../../ui/stack.tsx";
+import { Stack } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { ExpenseBadge } from "../badges.tsx";
 import type { Expense } from "../expense.ts";

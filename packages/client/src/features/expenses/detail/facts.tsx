@@ -5,14 +5,14 @@ import type { ReactNode } from "react";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { useFormat } from "../../../text/use-format.ts";
-import { Section } from "../../../ui/section.tsx";
-import { Inline, Stack } from "../../../ui/stack.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
+import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useExpenseText } from "../text.ts";
 import { useExpenseSummary } from "../use-expense-summary.ts";
 
 /** Each fact in words, by its label. It is empty where it does not apply. */
-function useFactsInWords(expense: ExpenseFacts): Record<string, string | null | undefined | false> {
+function useFactTexts(expense: ExpenseFacts): Record<string, string | null | undefined | false> {
   const t = useExpenseText();
   const format = useFormat();
   const { tag } = useLocale();
@@ -57,7 +57,7 @@ function Fact({ label, value }: { label: string; value: string }): ReactNode {
 }
 
 export function Facts({ expense }: { expense: ExpenseFacts }): ReactNode {
-  const facts = Object.entries(useFactsInWords(expense));
+  const facts = Object.entries(useFactTexts(expense));
   return (
     <Section padded>
       {facts.map(([label, value]) => (value ? <Fact key={label} label={label} value={value} /> : null))}
@@ -67,8 +67,8 @@ export function Facts({ expense }: { expense: ExpenseFacts }): ReactNode {
 
 /** The facts that differ between two versions of an expense. */
 export function Changes({ before, after }: { before: ExpenseFacts; after: ExpenseFacts }): ReactNode {
-  const old = useFactsInWords(before);
-  return Object.entries(useFactsInWords(after)).map(([label, value]) => {
+  const old = useFactTexts(before);
+  return Object.entries(useFactTexts(after)).map(([label, value]) => {
     const [was, is] = [old[label] || "—", value || "—"];
     return was !== is && <Fact key={label} label={label} value={`${was} → ${is}`} />;
   });

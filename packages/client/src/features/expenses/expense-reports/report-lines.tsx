@@ -1,6 +1,6 @@
-import { amendmentsInForce, waitingRaiseOf } from "@hr/rules/expenses/amendments";
+import { amendmentsInForce, waitingIncreaseOf } from "@hr/rules/expenses/amendments";
 import { totalsOf } from "@hr/rules/expenses/price";
-import { obstacleOf, warningsOf, type Yardstick } from "@hr/rules/expenses/review";
+import { blockerOf, warningsOf, type PolicyFacts } from "@hr/rules/expenses/review";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
@@ -8,14 +8,15 @@ import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { Banner } from "../../../ui/banner.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
+import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
-import { Inline, Stack } from "../../../ui/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { space } from "../../../ui/theme.ts";
 import { ReceiptThumbnails } from "../../receipts/thumbnails.tsx";
 import { AmendButton, useMayAmend } from "../amendments/amend-button.tsx";
-import { WaitingRaise } from "../amendments/waiting-raise.tsx";
+import { useAmendmentText } from "../amendments/text.ts";
+import { Changes } from "../detail/facts.tsx";
 import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
 import { useExpenseSummary } from "../use-expense-summary.ts";
@@ -23,8 +24,14 @@ import { OverriddenRate, Warnings } from "../warnings.tsx";
 import { useReportText } from "./text.ts";
 import type { Report } from "./use-report.ts";
 
-/** With a yardstick the lines are checked as they stand now. Without one they show the warnings of their submission. */
-export function ReportLines({ report: { lines }, yardstick }: { report: Report; yardstick?: Yardstick }): ReactNode {
+/** With a policyFacts the lines are checked as they stand now. Without one they show the warnings of their submission. */
+export function ReportLines({
+  report: { lines },
+  policyFacts,
+}: {
+  report: Report;
+  policyFacts?: PolicyFacts;
+}): ReactNode {
   const t = useReportText();
   const money = useAccountingMoney();
   const { total, due } = totalsOf(lines);
@@ -33,7 +40,7 @@ export function ReportLines({ report: { lines }, yardstick }: { report: Report; 
     <>
       <Section title={t("count", { count: lines.length })}>
         {lines.map((line) => (
-          <ReportLine key={line.id} line={line} yardstick={yardstick} />
+          <ReportLine key={line.id} line={line} policyFacts={policyFacts} />
         ))}
       </Section>
       <Section footnote={lines.some(({ trip }) => trip) ? t("advanceHint") : undefined}>
@@ -45,7 +52,7 @@ export function ReportLines({ report: { lines }, yardstick }: { report: Report; 
   );
 }
 
-function ReportLine({ line, yardstick }: { line: Expense; yardstick: Yardstick | undefined }): ReactNode {
+function ReportLine({ line, policyFacts }: { line: Expense; policyFacts: PolicyFacts | undefined }): ReactNode {
   const navigator = useNavigator();
   const summary = useExpenseSummary()(line);
   const booking = [line.project?.name, line.trip?.name].filter(Boolean).join(" · ");
@@ -58,7 +65,7 @@ function ReportLine({ line, yardstick }: { line: Expense; yardstick: Yardstick |
         onPress={() => navigator.open("expense", { id: line.id })}
       />
       <Evidence line={line} />
-      <Checks line={line} yardstick={yardstick} />
+      <Checks line={line} policyFacts={policyFacts} />
     </>
   );
 }
@@ -103,19 +110,19 @@ function Evidence({ line }: { line: Expense }): ReactNode {
   );
 }
 
-function Checks({ line, yardstick }: { line: Expense; yardstick: Yardstick | undefined }): ReactNode {
+function Checks({ line, policyFacts }: { line: Expense; policyFacts: PolicyFacts | undefined }): ReactNode {
   const failureText = useFailureText();
-  const warnings = yardstick ? warningsOf(line, yardstick) : line.warnings;
-  const obstacle = yardstick && obstacleOf(line, yardstick);
-  const raise = waitingRaiseOf(line);
-  if (warnings.length === 0 && line.rateOverride === null && !obstacle && !raise) return null;
+  const warnings = policyFacts ? warningsOf(line, policyFacts) : line.warnings;
+  const blocker = policyFacts && blockerOf(line, policyFacts);
+  const increase = waitingIncreaseOf(line);
+  if (warnings.length === 0 && line.rateOverride === null && !blocker && !increase) return null;
 
   return (
     <View style={styles.remarks}>
-      {raise && <WaitingRaise raise={raise} />}
+      {increase && <WaitingIncrease increase={increase} />}
       <Warnings warnings={warnings} />
       <OverriddenRate expense={line} />
-      {obstacle && <Banner tone="bad" message={failureText(obstacle)} />}
+      {blocker && <Banner tone="bad" message={failureText(blocker)} />}
     </View>
   );
 }
@@ -125,3 +132,16 @@ const styles = StyleSheet.create({
   receipts: { maxWidth: "50%" },
   amend: { marginLeft: "auto" },
 });
+
+type Amendment = Expense["amendments"][number];
+
+/** What an approver is asked to allow on a line that has been paid. */
+function WaitingIncrease({ increase: { amendedByName, reason, before, after } }: { increase: Amendment }): ReactNode {
+  const t = useAmendmentText();
+  return (
+    <>
+      <Banner tone="warning" title={t("asksToIncrease", { name: amendedByName })} message={reason} />
+      <Changes before={before} after={after} />
+    </>
+  );
+}

@@ -12,12 +12,12 @@ import { useSlots } from "../../../slots.ts";
 import { useQueue } from "../../../sync/queue-context.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
-import { useConfirm } from "../../../ui/confirm.tsx";
+import { Actions, Screen } from "../../../ui/layout/screen.tsx";
+import { Stack } from "../../../ui/layout/stack.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
-import { Actions, Screen } from "../../../ui/screen.tsx";
-import { Stack } from "../../../ui/stack.tsx";
+import { useConfirm } from "../../../ui/overlays/confirm.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { Text } from "../../../ui/text.tsx";
-import { showToast } from "../../../ui/toasts.tsx";
 import { ApprovalTrail } from "../../approvals/approval-trail.tsx";
 import { StatusBadge } from "../badges.tsx";
 import { ReportExportButtons } from "../export/report-export-buttons.tsx";
@@ -63,7 +63,7 @@ function ReportView({ report }: { report: Report }): ReactNode {
       </Stack>
       {report.status === "reimbursed" && report.memberId === member.id && <ReportPayments reportId={report.id} />}
       <ApprovalTrail subjectId={report.id} />
-      <ReportLines report={report} yardstick={mayEdit ? options.data : undefined} />
+      <ReportLines report={report} policyFacts={mayEdit ? options.data : undefined} />
       <ReportExportButtons reportId={report.id} />
     </Screen>
   );

@@ -30,7 +30,7 @@ export function useReport(id: string): Loading<Report> {
   const stored = data?.record.lines ?? [];
   const latest = new Map(
     useQueuedExpenses()
-      .layOver(stored)
+      .applyTo(stored)
       .map((line) => [line.id, line]),
   );
   return { ...query, data: data && { ...data.record, lines: stored.flatMap((line) => latest.get(line.id) ?? []) } };

@@ -3,7 +3,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { defineText } from "../../../text/define-text.ts";
 import { ExportButton } from "../../../ui/export-button.tsx";
-import { Actions } from "../../../ui/screen.tsx";
+import { Actions } from "../../../ui/layout/screen.tsx";
 
 const EXPORT_REPORT = graphql(`
   mutation ExportExpenseReport($id: Id!, $format: ExpenseReportFormat!) {

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { Inline, Stack } from "../../../ui/stack.tsx";
+import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { useRegions } from "../../organisation/use-regions.ts";
 import { useExpenseText } from "../text.ts";
 import type { ExpenseOptions } from "../use-expense-options.ts";
@@ -37,7 +37,7 @@ export function CostFields(props: FieldsProps): ReactNode {
 
 function CategoryField({ form, options }: FieldsProps): ReactNode {
   const t = useExpenseText();
-  // The first choice leads, so that it is in sight on a narrow screen.
+  // The first choice leads, so that it is in view on a narrow screen.
   const [firstId] = useState(form.values.categoryId);
   const choices = [
     ...options.categories.filter(({ id }) => id === firstId),

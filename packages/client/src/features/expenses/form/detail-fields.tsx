@@ -1,8 +1,8 @@
 import { PAYMENT_METHODS } from "@hr/rules/expenses/expense";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { useState, type ReactNode } from "react";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { customerLookup, projectLookup } from "../../organisation/lookups.ts";
 import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";

@@ -6,22 +6,24 @@ import { Header } from "../../../navigation/header.tsx";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
-import { useConfirm } from "../../../ui/confirm.tsx";
-import { FieldNote } from "../../../ui/field.tsx";
-import { Stack } from "../../../ui/stack.tsx";
+import { FieldNote } from "../../../ui/fields/field.tsx";
+import { Stack } from "../../../ui/layout/stack.tsx";
+import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { DraftReceiptList } from "../../receipts/draft-receipt-list.tsx";
 import { ReceiptSources } from "../../receipts/receipt-sources.tsx";
 import { Amendments } from "../amendments/amendments.tsx";
 import { ExpenseHeading } from "../detail/expense-heading.tsx";
 import { useExpenseText } from "../text.ts";
+import type { ExpenseOptions } from "../use-expense-options.ts";
 import { Warnings } from "../warnings.tsx";
 import { CostFields, MerchantAndDate } from "./cost-fields.tsx";
 import { DetailFields } from "./detail-fields.tsx";
 import { DraftNotices } from "./draft-notices.tsx";
+import { putOnTrip } from "./put-on-trip.ts";
 import { ReadingNotice } from "./reading-notice.tsx";
 import { useFormText } from "./text.ts";
-import { TripOffer } from "./trip-offer.tsx";
 import { useDraft, type DraftSubject } from "./use-draft.ts";
+import type { ExpenseForm } from "./values.ts";
 
 export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartOver: () => void }): ReactNode {
   const t = useFormText();
@@ -88,4 +90,15 @@ export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartO
       {expense && <Amendments expense={expense} />}
     </FormScreen>
   );
+}
+
+/** Offers the trip that the expense's date falls in, with its project and customer. */
+function TripOffer({ form, options }: { form: ExpenseForm; options: ExpenseOptions }): ReactNode {
+  const t = useFormText();
+  const { date, tripId } = form.values;
+  const trip = options.trips.find(({ start, end }) => start <= date && date <= end);
+  if (!trip || tripId) return null;
+
+  const accept = (): void => putOnTrip(form, trip);
+  return <Banner message={t("tripOffer", { name: trip.name })} action={{ label: t("addToTrip"), onPress: accept }} />;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { Banner } from "../../../ui/banner.tsx";
-import { Section } from "../../../ui/section.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Changes } from "../detail/facts.tsx";
 import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";

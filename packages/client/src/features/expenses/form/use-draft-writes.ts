@@ -8,7 +8,7 @@ import { concerns } from "../queued-expenses.ts";
 
 export interface DraftWrites {
   isQueued: boolean;
-  /** Why the server refused a queued save. The next save mends it. */
+  /** Why the server refused a queued save. The next save fixes it. */
   refusal: Refusal | null;
   /** The version on the server, if the refused save was stale. */
   newer: Expense | undefined;
@@ -31,11 +31,11 @@ export function useDraftWrites(id: string): DraftWrites {
     if (!refused) return queue.add(saveExpenseCommand, draft);
 
     // The refused write keeps its place, since receipts wait for it. Saves behind it must not undo the repair.
-    const mended = parseInput(saveExpenseCommand.payload, draft);
+    const fixed = parseInput(saveExpenseCommand.payload, draft);
     const behind = saves.slice(saves.indexOf(refused) + 1);
-    for (const write of behind) await queue.resend(write, { ...mended, editedFrom: write.payload.editedFrom });
+    for (const write of behind) await queue.resend(write, { ...fixed, editedFrom: write.payload.editedFrom });
     const editedFrom = isStale ? (newer?.revision ?? null) : refused.payload.editedFrom;
-    await queue.resend(refused, { ...mended, editedFrom });
+    await queue.resend(refused, { ...fixed, editedFrom });
     return (behind.at(-1) ?? refused).id;
   }
 

@@ -12,7 +12,7 @@ import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useQueue } from "../../../sync/queue-context.ts";
 import { useLocale } from "../../../text/locale.ts";
-import { showToast } from "../../../ui/toasts.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { acceptFiles } from "../../receipts/accept-files.ts";
 import { attachReceiptCommand } from "../../receipts/commands.ts";
 import { useDraftReceipts, type DraftReceipts } from "../../receipts/use-draft-receipts.ts";

@@ -1,5 +1,5 @@
 import type { Loading } from "../../../api/use-api-query.ts";
-import { useChoices } from "../../../ui/lookup-field.tsx";
+import { useChoices } from "../../../ui/fields/lookup-field.tsx";
 import { customerLookup, projectLookup } from "../../organisation/lookups.ts";
 import { useRegions } from "../../organisation/use-regions.ts";
 

@@ -8,7 +8,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useLocale } from "../../../text/locale.ts";
-import { choiceOf } from "../../../ui/lookup-field.tsx";
+import { choiceOf } from "../../../ui/fields/lookup-field.tsx";
 import type { Expense } from "../expense.ts";
 import type { ExpenseOptions } from "../use-expense-options.ts";
 import { NO_FIGURES, readFigures, type ExpenseValues, type Figures } from "./values.ts";

@@ -78,7 +78,7 @@ function readPurchase(
   };
 }
 
-/** Reads the typed numbers that are in sight, and refuses the first that is wrong. */
+/** Reads the typed numbers that are in view, and refuses the first that is wrong. */
 export function readFigures(
   values: ExpenseValues,
   { locale, isMileage, isForeign }: { locale: string; isMileage: boolean; isForeign: boolean },

@@ -1,13 +1,12 @@
-import type { ExpenseFilter } from "@hr/rules/expenses/filter";
-import { groupKeyOf, type ExpenseGrouping } from "@hr/rules/expenses/listing";
+import { groupKeyOf, type ExpenseFilter, type ExpenseGrouping } from "@hr/rules/expenses/listing";
 import { sumOf } from "@hr/rules/sum";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useFormat } from "../../../text/use-format.ts";
+import { Screen } from "../../../ui/layout/screen.tsx";
 import { List, type ListGroup } from "../../../ui/list.tsx";
-import { Screen } from "../../../ui/screen.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { ExpenseBadge } from "../badges.tsx";
 import type { Expense } from "../expense.ts";

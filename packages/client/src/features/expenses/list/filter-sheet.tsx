@@ -1,13 +1,13 @@
 import { IN_KNOWN_YEARS } from "@hr/rules/calendar/dates";
-import type { ExpenseFilter } from "@hr/rules/expenses/filter";
 import { EXPENSE_STATUSES } from "@hr/rules/expenses/lifecycle";
+import type { ExpenseFilter } from "@hr/rules/expenses/listing";
 import { useState, type ReactNode } from "react";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
-import { MomentField } from "../../../ui/moment-field.tsx";
-import { Actions } from "../../../ui/screen.tsx";
-import { SelectField } from "../../../ui/select-field.tsx";
-import { Sheet } from "../../../ui/sheet.tsx";
+import { MomentField } from "../../../ui/fields/moment-field.tsx";
+import { SelectField } from "../../../ui/fields/select-field.tsx";
+import { Actions } from "../../../ui/layout/screen.tsx";
+import { Sheet } from "../../../ui/overlays/sheet.tsx";
 import { useExpenseText } from "../text.ts";
 import { useExpenseOptions } from "../use-expense-options.ts";
 import { useListText } from "./text.ts";

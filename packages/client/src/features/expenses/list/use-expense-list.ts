@@ -1,5 +1,4 @@
-import type { ExpenseFilter } from "@hr/rules/expenses/filter";
-import { groupKeyOf, matchesFilter, type ExpenseGrouping } from "@hr/rules/expenses/listing";
+import { groupKeyOf, matchesFilter, type ExpenseFilter, type ExpenseGrouping } from "@hr/rules/expenses/listing";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
@@ -45,7 +44,7 @@ export function useExpenseList(groupBy: ExpenseGrouping, filter: ExpenseFilter):
   const stored = usePagedQuery(EXPENSES, { groupBy, filter });
   const groups = useApiQuery(EXPENSE_GROUPS, { groupBy, filter }).data?.expenseGroups;
   const expenses = queued
-    .layOver(stored.data ?? [])
+    .applyTo(stored.data ?? [])
     .filter((expense) => !queued.has(expense.id) || matchesFilter(expense, filter));
   const keyOf = (expense: Expense): string => groupKeyOf(expense, groupBy);
 

@@ -14,7 +14,7 @@ import { useForm } from "../../../forms/use-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useLocale } from "../../../text/locale.ts";
-import { FieldNote } from "../../../ui/field.tsx";
+import { FieldNote } from "../../../ui/fields/field.tsx";
 import { useExpenseText } from "../text.ts";
 import { useSettingsText } from "./text.ts";
 

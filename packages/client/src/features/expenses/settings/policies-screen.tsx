@@ -8,8 +8,8 @@ import { SettingList, SettingSheet, type SettingSheetProps } from "../../../form
 import { useForm } from "../../../forms/use-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
-import { FieldNote } from "../../../ui/field.tsx";
-import { choiceOf } from "../../../ui/lookup-field.tsx";
+import { FieldNote } from "../../../ui/fields/field.tsx";
+import { choiceOf } from "../../../ui/fields/lookup-field.tsx";
 import { profileLookup } from "../../organisation/lookups.ts";
 import { useExpenseText } from "../text.ts";
 import { useSettingsText } from "./text.ts";

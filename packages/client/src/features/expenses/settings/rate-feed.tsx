@@ -7,10 +7,10 @@ import { useWorkplace } from "../../../session/session-context.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
+import { SwitchField } from "../../../ui/fields/switch-field.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
+import { Sheet } from "../../../ui/overlays/sheet.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
-import { Sheet } from "../../../ui/sheet.tsx";
-import { SwitchField } from "../../../ui/switch-field.tsx";
 import { usePress } from "../../../ui/use-press.ts";
 import { useSettingsText } from "./text.ts";
 

@@ -9,7 +9,7 @@ export const useSettingsText = defineText("expenseSettings", {
   allowance: { en: "Filled in by trips", it: "Compilata dalle trasferte" },
   traceable: { en: "Warn of cash payments", it: "Avvisa se pagata in contanti" },
   traceableHint: {
-    en: "In Italy, cash for meals, lodging and taxis at home makes the reimbursement taxable.",
+    en: "In Italy, cash for meals, lodging and taxis within the country makes the reimbursement taxable.",
     it: "In Italia il rimborso di vitto, alloggio e taxi pagati in contanti è imponibile.",
   },
 

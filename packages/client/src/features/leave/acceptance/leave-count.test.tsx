@@ -1,7 +1,7 @@
+import { approve, waitingFor } from "@hr/testing/approvals";
+import { aPatronDay } from "@hr/testing/holidays";
+import { aWeekInFebruary, dayName } from "@hr/testing/leave-dates";
 import { screen } from "@testing-library/react-native";
-import { approve, waitingFor } from "../../../../../../apps/server/test/builders/approvals.ts";
-import { aPatronDay } from "../../../../../../apps/server/test/builders/holidays.ts";
-import { aWeekInFebruary, dayName } from "../../../../../../apps/server/test/builders/leave-dates.ts";
 import { gone, openApp, press, restart, server } from "../../../../test/phone-app.tsx";
 
 test("a week with a patron day on Wednesday counts four days, and the balance drops by four", async () => {

@@ -14,7 +14,7 @@ function stateOf(absences: Absence[]): keyof typeof TEXT_COLOURS {
   return absences.every(({ pending }) => pending) ? "pending" : "away";
 }
 
-/** One person's month in a line. It repeats what the row says in words, so a screen reader passes over it. */
+/** One person's month in a line. It repeats what the row says in words, so a screen reader skips it. */
 export function AbsenceStrip({ month, absences }: { month: CalendarMonth; absences: Absence[] }): ReactNode {
   const styles = useStyles();
   const today = useToday();

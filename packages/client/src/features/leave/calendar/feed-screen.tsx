@@ -5,13 +5,13 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { Button } from "../../../ui/button.tsx";
-import { useConfirm } from "../../../ui/confirm.tsx";
 import { EmptyState } from "../../../ui/empty-state.tsx";
+import { Actions, Screen } from "../../../ui/layout/screen.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
-import { Actions, Screen } from "../../../ui/screen.tsx";
-import { Section } from "../../../ui/section.tsx";
+import { useConfirm } from "../../../ui/overlays/confirm.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { Text } from "../../../ui/text.tsx";
-import { showToast } from "../../../ui/toasts.tsx";
 import { useTeamCalendarText } from "./text.ts";
 
 const FEED = graphql(`

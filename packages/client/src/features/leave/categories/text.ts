@@ -18,7 +18,7 @@ export const useCategoriesText = defineText("absenceCategories", {
   earnedMonthlyHint: { en: "A twelfth at each month's end", it: "Un dodicesimo a ogni fine mese" },
   lapsesMonthlyHint: { en: "What is not used in its month is lost", it: "Ciò che non si usa nel mese si perde" },
   policyHint: {
-    en: "A change holds from 1 January {{year}}. Earlier years stay as they were.",
+    en: "A change applies from 1 January {{year}}. Earlier years stay as they were.",
     it: "Le modifiche valgono dal 1° gennaio {{year}}. Gli anni precedenti non cambiano.",
   },
   carryOverHint: { en: "Leave it empty to carry everything over.", it: "Lascia vuoto per riportare tutto il residuo." },

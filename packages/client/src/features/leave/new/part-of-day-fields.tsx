@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { Form } from "../../../forms/use-form.ts";
-import { Inline, Stack } from "../../../ui/stack.tsx";
+import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { useLeaveText } from "../text.ts";
 import { useNewLeaveText } from "./text.ts";
 import type { LeaveValues } from "./use-leave-form.ts";

@@ -11,8 +11,11 @@ export const useNewLeaveText = defineText("newLeave", {
   endTime: { en: "Until", it: "Alle" },
   certificateHint: { en: "Your doctor gives it to you.", it: "È il numero di protocollo che ti dà il medico." },
   left: { en: "{{amount}} left", it: "Saldo: {{amount}}" },
-  leftAfter: { en: "Leaves {{left}}", it: "Saldo dopo: {{left}}" },
-  chargedTo: { en: "{{amount}} in {{year}} · leaves {{left}}", it: "{{amount}} nel {{year}} · saldo dopo: {{left}}" },
+  leftAfter: { en: "Balance afterwards: {{left}}", it: "Saldo dopo: {{left}}" },
+  chargedTo: {
+    en: "{{amount}} in {{year}} · balance afterwards: {{left}}",
+    it: "{{amount}} nel {{year}} · saldo dopo: {{left}}",
+  },
   noBalance: { en: "Not taken from a balance", it: "Non scala da un saldo" },
   send: { en: "Send request", it: "Invia richiesta" },
   sent: { en: "Request sent", it: "Richiesta inviata" },

@@ -10,8 +10,8 @@ import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
-import type { Choice } from "../../../ui/lookup-field.tsx";
-import { showToast } from "../../../ui/toasts.tsx";
+import type { Choice } from "../../../ui/fields/lookup-field.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import type { Category } from "../categories/use-categories.ts";
 import { useNewLeaveText } from "./text.ts";
 

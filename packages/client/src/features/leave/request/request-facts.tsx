@@ -1,7 +1,7 @@
 import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import type { ReactNode } from "react";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Row, type RowProps } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { useAbsentRow } from "../calendar/use-absent-row.tsx";
 import { useLeaveText } from "../text.ts";
 import { useLeaveFormat } from "../use-leave-format.ts";

@@ -8,7 +8,7 @@ export const useShutdownText = defineText("shutdown", {
   site: { en: "Site", it: "Sede" },
   allowOverdraft: { en: "Let balances go below zero", it: "Consenti saldi negativi" },
   overdraftHint: {
-    en: "Otherwise anyone with too little left is passed over, and named.",
+    en: "Otherwise anyone with too little left is skipped, and named.",
     it: "Altrimenti chi non ha saldo sufficiente viene escluso e segnalato.",
   },
   book: { en: "Book shutdown", it: "Inserisci chiusura" },

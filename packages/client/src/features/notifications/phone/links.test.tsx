@@ -1,5 +1,5 @@
+import { invite } from "@hr/testing/people";
 import { screen } from "@testing-library/react-native";
-import { invite } from "../../../../../../apps/server/test/builders/people.ts";
 import { launch, openApp, press, server, signIn } from "../../../../test/phone-app.tsx";
 import { aPhone } from "../../../../test/test-phone.tsx";
 

@@ -1,5 +1,5 @@
+import { aPattern, changeTerms } from "@hr/testing/people";
 import { screen, waitFor } from "@testing-library/react-native";
-import { aPattern, changeTerms } from "../../../../../../apps/server/test/builders/people.ts";
 import { openApp, press, server, switchOn } from "../../../../test/phone-app.tsx";
 import { aPhone } from "../../../../test/test-phone.tsx";
 import { workInBackground } from "../../../shell/work-in-background.ts";

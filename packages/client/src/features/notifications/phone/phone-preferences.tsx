@@ -2,8 +2,8 @@ import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import type { ReactNode } from "react";
 import { useDevice } from "../../../device/device-context.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { NotificationsDenied, PushInvitation } from "./permission-banners.tsx";
 import { usePhoneNoticesText } from "./text.ts";
 

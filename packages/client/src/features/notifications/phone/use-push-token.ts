@@ -23,11 +23,11 @@ export function usePushToken(allowed: boolean): void {
       if (token) await api.request(REGISTER_PUSH_TOKEN, { token });
     }
 
-    function registerIfInSight(inSight: boolean): void {
-      if (inSight && allowed && online) register().catch((failure) => console.warn("Push is not set up.", failure));
+    function registerIfFocused(isFocused: boolean): void {
+      if (isFocused && allowed && online) register().catch((failure) => console.warn("Push is not set up.", failure));
     }
 
-    registerIfInSight(true);
-    return focusManager.subscribe(registerIfInSight);
+    registerIfFocused(true);
+    return focusManager.subscribe(registerIfFocused);
   }, [api, notifications, allowed, online]);
 }

@@ -5,12 +5,12 @@ import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { useFormat } from "../../../text/use-format.ts";
-import { Field } from "../../../ui/field.tsx";
+import { Field } from "../../../ui/fields/field.tsx";
+import { Segments } from "../../../ui/fields/segments.tsx";
+import { SearchField } from "../../../ui/fields/text-field.tsx";
+import { Screen } from "../../../ui/layout/screen.tsx";
 import { List } from "../../../ui/list.tsx";
-import { Screen } from "../../../ui/screen.tsx";
-import { Segments } from "../../../ui/segments.tsx";
-import { Sheet } from "../../../ui/sheet.tsx";
-import { SearchField } from "../../../ui/text-field.tsx";
+import { Sheet } from "../../../ui/overlays/sheet.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useAuditText } from "./text.ts";
 

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
-import type { Choice } from "../../../ui/lookup-field.tsx";
+import type { Choice } from "../../../ui/fields/lookup-field.tsx";
 import { SAVE_CUSTOMER } from "./save-customer.ts";
 import { useCustomersText } from "./text.ts";
 

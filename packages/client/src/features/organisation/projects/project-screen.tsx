@@ -11,7 +11,7 @@ import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { Button } from "../../../ui/button.tsx";
-import { choiceOf } from "../../../ui/lookup-field.tsx";
+import { choiceOf } from "../../../ui/fields/lookup-field.tsx";
 import { NewCustomerSheet } from "../customers/new-customer-sheet.tsx";
 import { useCustomersText } from "../customers/text.ts";
 import { customerLookup } from "../lookups.ts";

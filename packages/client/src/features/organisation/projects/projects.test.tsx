@@ -1,5 +1,5 @@
+import { aProject } from "@hr/testing/organisation";
 import { screen } from "@testing-library/react-native";
-import { aProject } from "../../../../../../apps/server/test/builders/organisation.ts";
 import { fill, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 async function addProject(code, name) {

@@ -6,8 +6,8 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { Icon } from "../../../ui/icon.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { useSetupText } from "./text.ts";
 import { useSetupSteps } from "./use-setup-steps.ts";
 

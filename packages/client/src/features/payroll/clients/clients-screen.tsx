@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { Screen } from "../../../ui/screen.tsx";
+import { Screen } from "../../../ui/layout/screen.tsx";
 import { OrganisationPicker } from "../../accounts/organisation-picker.tsx";
 
 export default function ClientsScreen(): ReactNode {

@@ -4,9 +4,9 @@ import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useFormat } from "../../../text/use-format.ts";
+import { Section } from "../../../ui/layout/section.tsx";
+import { Sheet } from "../../../ui/overlays/sheet.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
-import { Sheet } from "../../../ui/sheet.tsx";
 import { useClosingText } from "./text.ts";
 
 export interface AbsentDay {
@@ -21,7 +21,7 @@ export function AbsenceSheet({ day, onClose }: { day: AbsentDay; onClose: () => 
   const navigator = useNavigator();
   const { memberId, name, date } = day;
 
-  function mendOn(screen: "attendanceCorrection" | "newLeave"): void {
+  function correctOn(screen: "attendanceCorrection" | "newLeave"): void {
     onClose();
     navigator.open(screen, { memberId, date });
   }
@@ -33,13 +33,13 @@ export function AbsenceSheet({ day, onClose }: { day: AbsentDay; onClose: () => 
           icon={Clock}
           title={t("addPunches")}
           subtitle={t("addPunchesHint")}
-          onPress={() => mendOn("attendanceCorrection")}
+          onPress={() => correctOn("attendanceCorrection")}
         />
         <Row
           icon={CalendarOff}
           title={t("recordLeave")}
           subtitle={t("recordLeaveHint")}
-          onPress={() => mendOn("newLeave")}
+          onPress={() => correctOn("newLeave")}
         />
       </Section>
     </Sheet>

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useFormat } from "../../../text/use-format.ts";
-import { Section } from "../../../ui/section.tsx";
-import { Inline, Stack } from "../../../ui/stack.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
+import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { StateBadge } from "../state-badge.tsx";
 import { usePayrollText } from "../text.ts";

@@ -2,11 +2,11 @@ import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { Segments } from "../../../ui/fields/segments.tsx";
+import { MonthStepper } from "../../../ui/fields/stepper.tsx";
+import { Screen } from "../../../ui/layout/screen.tsx";
 import { List } from "../../../ui/list.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
-import { Screen } from "../../../ui/screen.tsx";
-import { Segments } from "../../../ui/segments.tsx";
-import { MonthStepper } from "../../../ui/stepper.tsx";
 import { PartlyTracked } from "../partly-tracked.tsx";
 import { usePayrollText } from "../text.ts";
 import { usePayrollMonth, type MonthOverview } from "../use-payroll-month.ts";
@@ -15,8 +15,8 @@ import { BoardActions } from "./board-actions.tsx";
 import { BoardFigure } from "./board-figure.tsx";
 import { useClosingText, useKindHeading } from "./text.ts";
 import { useBoard } from "./use-board.ts";
+import { useFixLine } from "./use-fix-line.ts";
 import { useLineText } from "./use-line-text.ts";
-import { useMendLine } from "./use-mend-line.ts";
 
 export default function BoardScreen({ month }: { month?: CalendarMonth }): ReactNode {
   const query = usePayrollMonth(month);
@@ -30,7 +30,7 @@ function Board({ overview }: { overview: MonthOverview }): ReactNode {
   const navigator = useNavigator();
   const lineText = useLineText();
   const [absentDay, setAbsentDay] = useState<AbsentDay | null>(null);
-  const mend = useMendLine(setAbsentDay);
+  const fix = useFixLine(setAbsentDay);
   const { lines, summary, kind, setKind } = useBoard(overview.month);
   const kinds = (summary?.counts ?? []).map((each) => ({
     value: each.kind,
@@ -64,7 +64,7 @@ function Board({ overview }: { overview: MonthOverview }): ReactNode {
         row={(line) => ({
           title: line.name,
           subtitle: lineText.summary(line),
-          onPress: () => mend(line),
+          onPress: () => fix(line),
         })}
         columns={[
           { heading: words("name"), cell: ({ name }) => name },

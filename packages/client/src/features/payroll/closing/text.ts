@@ -12,17 +12,17 @@ export const useKindHeading = defineText("monthLineKinds", {
 export const useClosingText = defineText("monthClose", {
   show: { en: "Show", it: "Mostra" },
   all: { en: "All", it: "Tutto" },
-  toSettle_one: { en: "thing to settle", it: "cosa da sistemare" },
-  toSettle_other: { en: "things to settle", it: "cose da sistemare" },
+  toSettle_one: { en: "item to resolve", it: "cosa da sistemare" },
+  toSettle_other: { en: "items to resolve", it: "cose da sistemare" },
   differences_one: { en: "difference from version {{version}}", it: "differenza rispetto alla versione {{version}}" },
   differences_other: {
     en: "differences from version {{version}}",
     it: "differenze rispetto alla versione {{version}}",
   },
   remindedAt: { en: "Last reminder: {{moment}}", it: "Ultimo sollecito: {{moment}}" },
-  clear: { en: "Nothing stands in the way", it: "Non c'è nulla in sospeso" },
+  clear: { en: "Nothing is left to resolve", it: "Non c'è nulla in sospeso" },
   clearHint: {
-    en: "No day needs mending, and no request waits.",
+    en: "No day needs a correction, and no request waits.",
     it: "Nessuna giornata è da sistemare e nessuna richiesta è in attesa.",
   },
   unchanged: { en: "Nothing has changed since closing", it: "Nessuna novità dalla chiusura" },
@@ -56,8 +56,8 @@ export const useClosingText = defineText("monthClose", {
     it: "La versione {{version}} non cambierà più e il consulente del lavoro riceverà una notifica. Ciò che arriva dopo entrerà nella successiva.",
   },
   notOver: { en: "The month is not over yet.", it: "Il mese non è ancora finito." },
-  unsettled_one: { en: "1 thing is still unsettled.", it: "C'è ancora 1 cosa da sistemare." },
-  unsettled_other: { en: "{{count}} things are still unsettled.", it: "Ci sono ancora {{count}} cose da sistemare." },
+  unsettled_one: { en: "1 item is still to resolve.", it: "C'è ancora 1 cosa da sistemare." },
+  unsettled_other: { en: "{{count}} items are still to resolve.", it: "Ci sono ancora {{count}} cose da sistemare." },
   makeVersion: { en: "Make version {{version}}", it: "Crea la versione {{version}}" },
   closedAs: { en: "Closed as version {{version}}", it: "Mese chiuso con la versione {{version}}" },
 });

@@ -6,7 +6,7 @@ import { useState } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { usePagedQuery, type Paged } from "../../../api/use-paged-query.ts";
 import { CHANGE } from "../change-text.ts";
-import { GAP } from "../use-mend-gap.ts";
+import { GAP } from "../use-fix-gap.ts";
 
 const BOARD = graphql(
   `
@@ -66,7 +66,7 @@ export function useBoard(month: CalendarMonth): Board {
   const lines = usePagedQuery(BOARD, { month, kind });
   const summary = lines.firstAnswer && summaryOf(lines.firstAnswer.page);
 
-  // Once the last line of a kind is mended, the others come back into sight.
+  // Once the last line of a kind is fixed, the others come back into view.
   if (kind && summary?.counts.every((count) => count.kind !== kind)) setKind(null);
   return { lines, summary, kind, setKind };
 }

@@ -6,7 +6,7 @@ import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
-import { useConfirm } from "../../../ui/confirm.tsx";
+import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { useDocumentsText } from "./text.ts";
 import type { Documents, EditedDocument } from "./use-documents.ts";
 

@@ -7,11 +7,11 @@ import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import type { SelectionParams } from "../../../navigation/screen-params.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { Banner } from "../../../ui/banner.tsx";
-import { ChoiceRow } from "../../../ui/choice-row.tsx";
+import { ChoiceRow } from "../../../ui/fields/choice-row.tsx";
+import { Actions, Screen } from "../../../ui/layout/screen.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { List } from "../../../ui/list.tsx";
-import { Actions, Screen } from "../../../ui/screen.tsx";
-import { Section } from "../../../ui/section.tsx";
-import { GAP, useMendGap } from "../use-mend-gap.ts";
+import { GAP, useFixGap } from "../use-fix-gap.ts";
 import { DownloadButton } from "./download-button.tsx";
 import { selectionOf, useSelectionText } from "./selection.ts";
 import { useMonthText } from "./text.ts";
@@ -33,7 +33,7 @@ const GAPS = graphql(
 export default function FilesScreen(params: SelectionParams): ReactNode {
   const t = useMonthText();
   const { member, flags } = useWorkplace();
-  const mendGap = useMendGap();
+  const fixGap = useFixGap();
   const selection = selectionOf(params);
   const selectionText = useSelectionText(selection);
   const gaps = usePagedQuery(GAPS, { selection });
@@ -78,7 +78,7 @@ export default function FilesScreen(params: SelectionParams): ReactNode {
         row={(gap) => ({
           title: gap.name,
           subtitle: gap.what,
-          onPress: can(member, "payroll.manage") ? () => mendGap(gap) : undefined,
+          onPress: can(member, "payroll.manage") ? () => fixGap(gap) : undefined,
         })}
       />
     </Screen>

@@ -7,7 +7,7 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
-import { choiceOf } from "../../../ui/lookup-field.tsx";
+import { choiceOf } from "../../../ui/fields/lookup-field.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { SuccessorField } from "../person-fields.tsx";
 import { usePeopleText } from "../text.ts";

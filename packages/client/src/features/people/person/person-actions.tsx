@@ -4,8 +4,8 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { Button } from "../../../ui/button.tsx";
-import { Actions } from "../../../ui/screen.tsx";
-import { showToast } from "../../../ui/toasts.tsx";
+import { Actions } from "../../../ui/layout/screen.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { usePeopleText } from "../text.ts";
 import type { Person } from "./person-query.ts";
 

@@ -6,9 +6,9 @@ import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useSession } from "../../../session/session-context.ts";
 import { Banner } from "../../../ui/banner.tsx";
-import { ChoiceRow } from "../../../ui/choice-row.tsx";
-import type { Choice } from "../../../ui/lookup-field.tsx";
-import { Section } from "../../../ui/section.tsx";
+import { ChoiceRow } from "../../../ui/fields/choice-row.tsx";
+import type { Choice } from "../../../ui/fields/lookup-field.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import {
   EmployedField,
   ManagedSitesField,

@@ -5,7 +5,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { choiceOf, type Choice } from "../../../ui/lookup-field.tsx";
+import { choiceOf, type Choice } from "../../../ui/fields/lookup-field.tsx";
 import type { Terms } from "../person/person-query.ts";
 
 const SAVE_TERMS = graphql(`

@@ -1,5 +1,5 @@
+import { PREPAID_HOTEL, rechargedToGlobex, TAXI } from "@hr/testing/recharge";
 import { screen } from "@testing-library/react-native";
-import { PREPAID_HOTEL, rechargedToGlobex, TAXI } from "../../../../../../apps/server/test/builders/recharge.ts";
 import { openApp, press, server } from "../../../../test/phone-app.tsx";
 
 test("of two rechargeable expenses, only the one that is not prepaid is recharged", async () => {

@@ -11,8 +11,8 @@ import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { Banner } from "../../../ui/banner.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
 import type { Payee } from "../settlement.tsx";
 import { useRunsText } from "./text.ts";
 
@@ -44,13 +44,13 @@ export function MissingSettings({ route }: { route: PaymentRoute }): ReactNode {
   );
 }
 
-/** The first page of those who cannot be paid this way. Each opens where it is mended, and makes room for the next. */
+/** The first page of those who cannot be paid this way. Each opens where it is fixed, and makes room for the next. */
 export function MissingDetails({ route, people }: { route: PaymentRoute; people: Paged<Payee> }): ReactNode {
   const t = useRunsText();
   const money = useAccountingMoney();
   const navigator = useNavigator();
 
-  function mend(memberId: string): void {
+  function fix(memberId: string): void {
     if (route === "bank") navigator.open("bankAccount", { memberId });
     else navigator.open("personDetails", { id: memberId });
   }
@@ -58,7 +58,7 @@ export function MissingDetails({ route, people }: { route: PaymentRoute; people:
   return (
     <Section title={t(route === "bank" ? "withoutIban" : "withoutNumber")}>
       {people.data?.map(({ memberId, name, amount }) => (
-        <Row key={memberId} title={name} value={money.format(amount)} onPress={() => mend(memberId)} />
+        <Row key={memberId} title={name} value={money.format(amount)} onPress={() => fix(memberId)} />
       ))}
     </Section>
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { Button } from "../../../ui/button.tsx";
-import { Actions, Screen } from "../../../ui/screen.tsx";
-import { Segments } from "../../../ui/segments.tsx";
+import { Segments } from "../../../ui/fields/segments.tsx";
+import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { DueList } from "./due-list.tsx";
 import { useNextRun } from "./queries.ts";
 import { RunList } from "./run-list.tsx";

@@ -7,8 +7,8 @@ import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { Button } from "../../../ui/button.tsx";
-import { useConfirm } from "../../../ui/confirm.tsx";
-import { Actions } from "../../../ui/screen.tsx";
+import { Actions } from "../../../ui/layout/screen.tsx";
+import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import type { Run } from "./queries.ts";
 import { useRunsText } from "./text.ts";
 

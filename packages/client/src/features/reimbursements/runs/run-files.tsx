@@ -4,10 +4,10 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { Button } from "../../../ui/button.tsx";
 import { ExportButton } from "../../../ui/export-button.tsx";
-import { Inline, Stack } from "../../../ui/stack.tsx";
+import { Inline, Stack } from "../../../ui/layout/stack.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useIsWide } from "../../../ui/theme.ts";
-import { showToast } from "../../../ui/toasts.tsx";
 import type { Run } from "./queries.ts";
 import { useRunsText } from "./text.ts";
 

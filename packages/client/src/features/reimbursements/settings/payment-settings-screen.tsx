@@ -9,8 +9,8 @@ import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { useBankText } from "./text.ts";
 
 const SETTINGS = graphql(`

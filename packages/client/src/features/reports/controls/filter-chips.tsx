@@ -71,7 +71,7 @@ function useFilterName(type: ReportType, { dimension, id }: ReportFilter): strin
   const { data } = useApiQuery(CHOICE, { type, dimension, id: id ?? "" }, { enabled: id !== null });
   if (id === null) return labelOf(dimension, { key: null, name: null }, locale);
   if (!data) return "…";
-  if (!data.choice) return t("outOfSight");
+  if (!data.choice) return t("notVisible");
   const { name, active } = data.choice;
   return active ? name : t("archivedName", { name });
 }

@@ -8,9 +8,9 @@ import { useForm } from "../../../forms/use-form.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
-import { ChoiceRow } from "../../../ui/choice-row.tsx";
-import { Actions } from "../../../ui/screen.tsx";
-import { Sheet } from "../../../ui/sheet.tsx";
+import { ChoiceRow } from "../../../ui/fields/choice-row.tsx";
+import { Actions } from "../../../ui/layout/screen.tsx";
+import { Sheet } from "../../../ui/overlays/sheet.tsx";
 import type { ReportSetup } from "../address.ts";
 import { useReportsText } from "../text.ts";
 

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState, type ReactNode } from "react";
 import { Chip } from "../../../ui/chip.tsx";
-import { OptionSheet, type Option } from "../../../ui/option-sheet.tsx";
+import { OptionSheet, type Option } from "../../../ui/fields/option-sheet.tsx";
 
 interface Props<Value> {
   label: string;

@@ -7,7 +7,7 @@ import { SettingSheet } from "../../../forms/setting-list.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
-import { showToast } from "../../../ui/toasts.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { queryOf, type ReportSetup } from "../address.ts";
 import { useReportsText } from "../text.ts";
 import type { SavedReport } from "./use-saved-reports.ts";

@@ -2,7 +2,7 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { Chip } from "../../../ui/chip.tsx";
-import { Inline } from "../../../ui/stack.tsx";
+import { Inline } from "../../../ui/layout/stack.tsx";
 import type { SavedReport } from "./use-saved-reports.ts";
 
 interface Props {

@@ -6,7 +6,7 @@ import type { EntryKind } from "@hr/rules/timesheets/time-entry";
 import { useState } from "react";
 import { useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import type { Choice } from "../../../ui/lookup-field.tsx";
+import type { Choice } from "../../../ui/fields/lookup-field.tsx";
 import { useLabels } from "../labels.tsx";
 import { useWeek, type EntryDraft } from "../use-week.ts";
 import type { Entry } from "../week.ts";

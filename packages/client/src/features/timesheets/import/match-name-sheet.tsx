@@ -6,7 +6,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
-import type { Choice } from "../../../ui/lookup-field.tsx";
+import type { Choice } from "../../../ui/fields/lookup-field.tsx";
 import { projectLookup } from "../../organisation/lookups.ts";
 import { addressLookup } from "../../people/lookups.ts";
 import { useTimesheetsText } from "../text.ts";

@@ -57,5 +57,5 @@ export const useHoursImportText = defineText("hoursImport", {
     it: "Le ore di ogni nome andranno alla persona con quell'indirizzo. Disattiva gli omonimi.",
   },
   confirm: { en: "Confirm", it: "Conferma" },
-  matchHint: { en: "Every later import goes by this.", it: "Vale per tutte le prossime importazioni." },
+  matchHint: { en: "Every later import uses this.", it: "Vale per tutte le prossime importazioni." },
 });

@@ -1,7 +1,7 @@
+import { aProject } from "@hr/testing/organisation";
+import { changePerson } from "@hr/testing/people";
+import { connectTracker, MATCH_NAME } from "@hr/testing/timesheets";
 import { screen } from "@testing-library/react-native";
-import { aProject } from "../../../../../../apps/server/test/builders/organisation.ts";
-import { changePerson } from "../../../../../../apps/server/test/builders/people.ts";
-import { connectTracker, MATCH_NAME } from "../../../../../../apps/server/test/builders/timesheets.ts";
 import { choose, fill, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 // In the sample tracker, this person works four hours on each weekday.

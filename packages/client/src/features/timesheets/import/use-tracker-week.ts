@@ -7,7 +7,7 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { operationName, type Loading } from "../../../api/use-api-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useFormat } from "../../../text/use-format.ts";
-import { showToast } from "../../../ui/toasts.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { useHoursImportText } from "./text.ts";
 import { usePull } from "./use-pull.ts";
 

@@ -9,12 +9,12 @@ import { useFormat } from "../../../text/use-format.ts";
 import { Avatar } from "../../../ui/avatar.tsx";
 import { Badge } from "../../../ui/badge.tsx";
 import { Button } from "../../../ui/button.tsx";
-import { useConfirm } from "../../../ui/confirm.tsx";
+import { SearchField } from "../../../ui/fields/text-field.tsx";
+import { Actions, Screen } from "../../../ui/layout/screen.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { List } from "../../../ui/list.tsx";
+import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { ProgressBar } from "../../../ui/progress-bar.tsx";
-import { Actions, Screen } from "../../../ui/screen.tsx";
-import { Section } from "../../../ui/section.tsx";
-import { SearchField } from "../../../ui/text-field.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { WeekBadge } from "../week-badge.tsx";
 import { WeekStepper } from "../week-stepper.tsx";
@@ -81,12 +81,12 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
           leading: <Avatar name={week.name} />,
           title: week.name,
           subtitle: describe(week),
-          trailing: <Standing week={week} isOver={isOver} />,
+          trailing: <MonthStatus week={week} isOver={isOver} />,
           onPress: () => open(week),
         })}
         columns={[
           { heading: t("person"), cell: ({ name }) => name, share: 2 },
-          { heading: t("status"), cell: (week) => <Standing week={week} isOver={isOver} />, share: 1.5 },
+          { heading: t("status"), cell: (week) => <MonthStatus week={week} isOver={isOver} />, share: 1.5 },
           { heading: t("lastReminder"), cell: ({ remindedAt }) => remindedAt && format.moment(remindedAt), share: 1.5 },
           { heading: t("allocated"), cell: ({ minutes }) => format.duration(minutes), figure: true },
           { heading: t("expected"), cell: ({ dueMinutes }) => format.duration(dueMinutes), figure: true },
@@ -96,7 +96,13 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
   );
 }
 
-function Standing({ week: { status, minutes, dueMinutes }, isOver }: { week: TeamWeek; isOver: boolean }): ReactNode {
+function MonthStatus({
+  week: { status, minutes, dueMinutes },
+  isOver,
+}: {
+  week: TeamWeek;
+  isOver: boolean;
+}): ReactNode {
   const t = useTeamText();
   if (status !== "draft") return <WeekBadge status={status} />;
   return dueMinutes === 0 && minutes === 0 ? (

@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
-import { showToast } from "../../../ui/toasts.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { useTeamText } from "./text.ts";
 
 const REMIND_TO_SUBMIT = graphql(`

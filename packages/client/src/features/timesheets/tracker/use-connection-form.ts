@@ -5,7 +5,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useConfirm } from "../../../ui/confirm.tsx";
+import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { useTrackerText } from "./text.ts";
 import type { Tracker } from "./time-tracker.ts";
 

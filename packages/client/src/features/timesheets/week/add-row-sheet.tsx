@@ -2,7 +2,7 @@ import { checkBillable, ENTRY_KINDS, type EntryKind } from "@hr/rules/timesheets
 import type { ReactNode } from "react";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
-import type { Choice } from "../../../ui/lookup-field.tsx";
+import type { Choice } from "../../../ui/fields/lookup-field.tsx";
 import { projectLookup } from "../../organisation/lookups.ts";
 import { lineOf, type Line } from "../lines.ts";
 import { useTimesheetsText } from "../text.ts";

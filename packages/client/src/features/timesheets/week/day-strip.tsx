@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { Pressable, ScrollView } from "react-native";
 import { useFormat } from "../../../text/use-format.ts";
 import { Icon } from "../../../ui/icon.tsx";
-import { Section } from "../../../ui/section.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { space, TARGET, themedStyles } from "../../../ui/theme.ts";
 import { useLabels } from "../labels.tsx";

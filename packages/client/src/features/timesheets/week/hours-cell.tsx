@@ -2,7 +2,7 @@ import { parseHours } from "@hr/rules/timesheets/hours";
 import { useEffect, useRef, useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputInstance, type TextInputKeyPressEvent } from "react-native";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
-import { FieldNote } from "../../../ui/field.tsx";
+import { FieldNote } from "../../../ui/fields/field.tsx";
 import { radius, space, TARGET, themedStyles } from "../../../ui/theme.ts";
 import { useProvided } from "../../../use-provided.ts";
 import { useLabels } from "../labels.tsx";

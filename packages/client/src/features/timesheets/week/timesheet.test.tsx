@@ -1,9 +1,9 @@
+import { reject } from "@hr/testing/approvals";
+import { somePunches } from "@hr/testing/attendance";
+import { aProject } from "@hr/testing/organisation";
+import { aSubmittedWeek, aTimeEntry, timesheetOf } from "@hr/testing/timesheets";
+import { anApprovedTrip } from "@hr/testing/trips";
 import { screen, waitFor } from "@testing-library/react-native";
-import { reject } from "../../../../../../apps/server/test/builders/approvals.ts";
-import { somePunches } from "../../../../../../apps/server/test/builders/attendance.ts";
-import { aProject } from "../../../../../../apps/server/test/builders/organisation.ts";
-import { aSubmittedWeek, aTimeEntry, timesheetOf } from "../../../../../../apps/server/test/builders/timesheets.ts";
-import { anApprovedTrip } from "../../../../../../apps/server/test/builders/trips.ts";
 import { fill, gone, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 const MONDAY = "2026-10-12";
@@ -62,7 +62,7 @@ test("25 hours in a day are refused without a connection, and stay in the field"
   expect(screen.getByLabelText("Hours")).toHaveDisplayValue("17");
 });
 
-test("hours that the server refuses can be mended", async () => {
+test("hours that the server refuses can be fixed", async () => {
   const { employee } = await server.aCompany();
   const phone = await openWeek(employee);
   phone.setOnline(false);

@@ -1,6 +1,6 @@
+import { aTimeEntry } from "@hr/testing/timesheets";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
-import { aTimeEntry } from "../../../../../../apps/server/test/builders/timesheets.ts";
 import { openApp, server } from "../../../../test/phone-app.tsx";
 
 const TABLET = { width: 1366, height: 1024, scale: 2, fontScale: 1 };

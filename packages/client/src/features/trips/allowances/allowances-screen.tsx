@@ -14,12 +14,12 @@ import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { EmptyState } from "../../../ui/empty-state.tsx";
+import { OptionSheet } from "../../../ui/fields/option-sheet.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { MainFigure } from "../../../ui/main-figure.tsx";
-import { OptionSheet } from "../../../ui/option-sheet.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
-import { showToast } from "../../../ui/toasts.tsx";
 import { useAllowancesText } from "./text.ts";
 
 const ALLOWANCE_DAYS = graphql(`

@@ -5,7 +5,7 @@ import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { SettingList } from "../../../forms/setting-list.tsx";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
-import { FieldNote } from "../../../ui/field.tsx";
+import { FieldNote } from "../../../ui/fields/field.tsx";
 import { RateSheet } from "./rate-sheet.tsx";
 import { useAllowancesText } from "./text.ts";
 

@@ -33,7 +33,7 @@ export const useAllowancesText = defineText("dailyAllowances", {
   },
   validFrom: { en: "Valid from", it: "In vigore dal" },
   from: { en: "From {{day, date}}", it: "Dal {{day, date}}" },
-  home: { en: "At home", it: "Nazionale" },
+  home: { en: "Domestic", it: "Nazionale" },
   abroad: { en: "Abroad", it: "Estero" },
   zeroHint: { en: "Enter 0 to pay none.", it: "Inserisci 0 per non prevederla." },
   claimedHint: {

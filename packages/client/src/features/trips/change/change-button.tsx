@@ -7,7 +7,7 @@ import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { Button } from "../../../ui/button.tsx";
-import { showToast } from "../../../ui/toasts.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { useTripRequestText } from "../request/text.ts";
 import { useTripsText } from "../text.ts";
 import type { Trip } from "../trip-query.ts";

@@ -1,10 +1,5 @@
+import { anApprovedTrip, PAST_DAYS, REQUEST_TRIP_CHANGE, TRIP_CHANGE } from "@hr/testing/trips";
 import { screen } from "@testing-library/react-native";
-import {
-  anApprovedTrip,
-  PAST_DAYS,
-  REQUEST_TRIP_CHANGE,
-  TRIP_CHANGE,
-} from "../../../../../../apps/server/test/builders/trips.ts";
 import { fill, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 test("a traveller asks for a larger budget", async () => {

@@ -8,7 +8,7 @@ import { useForm } from "../../../forms/use-form.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
-import { choiceOf, type Lookup } from "../../../ui/lookup-field.tsx";
+import { choiceOf, type Lookup } from "../../../ui/fields/lookup-field.tsx";
 import type { PrepaidItem } from "../trip-query.ts";
 import { useTripRequestText } from "./text.ts";
 

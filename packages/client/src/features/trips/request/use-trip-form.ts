@@ -8,8 +8,8 @@ import { useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
-import { choiceOf, type Choice } from "../../../ui/lookup-field.tsx";
-import { showToast } from "../../../ui/toasts.tsx";
+import { choiceOf, type Choice } from "../../../ui/fields/lookup-field.tsx";
+import { showToast } from "../../../ui/overlays/toasts.tsx";
 import type { PrepaidItem, Trip } from "../trip-query.ts";
 import { useTripRequestText } from "./text.ts";
 

@@ -2,8 +2,8 @@ import type { ResultOf } from "gql.tada";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useTripText } from "./text.ts";
 

@@ -27,7 +27,7 @@ export const useTripText = defineText("trip", {
   },
   reopen: { en: "Reopen trip", it: "Riapri trasferta" },
   cancel: { en: "Cancel trip", it: "Annulla trasferta" },
-  cancelTitle: { en: "Call this trip off?", it: "Rinunciare alla trasferta?" },
+  cancelTitle: { en: "Cancel this trip?", it: "Rinunciare alla trasferta?" },
   cancelMessage: {
     en: "This cannot be undone. Its expenses and a paid advance stay on record.",
     it: "Non si può tornare indietro. Le spese e l'eventuale anticipo pagato restano registrati.",

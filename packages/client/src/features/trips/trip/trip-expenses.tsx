@@ -4,9 +4,9 @@ import { graphql } from "../../../api/graphql.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Section } from "../../../ui/section.tsx";
 import { ExpenseBadge } from "../../expenses/badges.tsx";
 import { EXPENSE, type Expense } from "../../expenses/expense.ts";
 import { useQueuedExpenses } from "../../expenses/queued-expenses.ts";
@@ -33,11 +33,11 @@ export function TripExpenses({ tripId, count }: { tripId: string; count: number 
   const navigator = useNavigator();
   const summaryOf = useExpenseSummary();
   const { member } = useWorkplace();
-  const { layOver } = useQueuedExpenses();
+  const { applyTo } = useQueuedExpenses();
   const query = usePagedQuery(TRIP_EXPENSES, { tripId });
 
   function section(loaded: Expense[]): ReactNode {
-    const expenses = layOver(loaded).filter(({ trip }) => trip?.id === tripId);
+    const expenses = applyTo(loaded).filter(({ trip }) => trip?.id === tripId);
     const hasUnreported = expenses.some(({ memberId, reportId }) => memberId === member.id && reportId === null);
     if (expenses.length === 0) return null;
     return (

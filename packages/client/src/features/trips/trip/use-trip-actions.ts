@@ -6,7 +6,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useAccessTo } from "../../../session/use-access.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import type { ButtonProps } from "../../../ui/button.tsx";
-import { useConfirm } from "../../../ui/confirm.tsx";
+import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import type { Trip } from "../trip-query.ts";
 import { useTripText } from "./text.ts";
 

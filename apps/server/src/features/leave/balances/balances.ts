@@ -1,0 +1,102 @@
+import { yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { datesAt } from "@hr/rules/calendar/zones";
+import { firstYearOf, personalAllowanceIn } from "@hr/rules/leave/account";
+import type { LeaveUnit } from "@hr/rules/leave/amounts";
+import { balanceOn, statementOf, type Balance, type StatementLine } from "@hr/rules/leave/balance";
+import { policyIn, type BalancePolicy } from "@hr/rules/leave/category";
+import { termsAt } from "@hr/rules/people/terms";
+import type { MemberContext } from "../../../context/context.ts";
+import { notAllowed, requirePermissionFor, requirePermissionForOthers } from "../../../context/permissions.ts";
+import { loadToday } from "../../../context/time-zone.ts";
+import type { Page, PageRequest } from "../../../graphql/paging.ts";
+import { listDirectory } from "../../people/queries.ts";
+import { loadTerms } from "../../people/terms.ts";
+import { loadBalanceCategories, loadCategory } from "../categories/category-queries.ts";
+import { loadAccount, loadAccounts, type MemberAccount } from "./accounts.ts";
+
+interface LeaveBalance extends Balance {
+  categoryId: string;
+  categoryName: string;
+  unit: LeaveUnit;
+}
+
+interface PersonBalances {
+  id: string;
+  name: string;
+  balances: LeaveBalance[];
+}
+
+interface LeaveLedger {
+  memberName: string;
+  year: number;
+  firstYear: number;
+  policy: BalancePolicy;
+  personalAllowance: number | null;
+  balance: LeaveBalance;
+  lines: StatementLine[];
+}
+
+/** Today's balance in each category that keeps one. */
+export async function loadBalances(context: MemberContext, memberId: string): Promise<PersonBalances> {
+  const { db } = context;
+  await requirePermissionFor(context, "leave.view", memberId);
+  const person = await db
+    .selectFrom("members")
+    .select(["id", "name"])
+    .where("id", "=", memberId)
+    .executeTakeFirstOrThrow(notAllowed);
+  const accounts = await loadAccounts(db, [memberId], await loadBalanceCategories(db));
+  return { ...person, balances: balancesOn(accounts, await loadToday(context, memberId)) };
+}
+
+export async function listTeamBalances(
+  context: MemberContext,
+  filter: { search: string; page: PageRequest },
+): Promise<Page<PersonBalances>> {
+  const { db, member, now } = context;
+  requirePermissionForOthers(member, "leave.view");
+  const people = await listDirectory(context, { ...filter, inSight: true });
+  const memberIds = people.items.map(({ id }) => id);
+  const accounts = Map.groupBy(
+    await loadAccounts(db, memberIds, await loadBalanceCategories(db)),
+    ({ memberId }) => memberId,
+  );
+  const terms = await loadTerms(db, memberIds);
+  const todayIn = datesAt(now);
+
+  const items = people.items.map((person) => {
+    const { timeZone } = termsAt(terms.get(person.id) ?? [], todayIn);
+    return { ...person, balances: balancesOn(accounts.get(person.id) ?? [], todayIn(timeZone)) };
+  });
+  return { ...people, items };
+}
+
+export async function loadLedger(
+  context: MemberContext,
+  memberId: string,
+  wanted: { categoryId: string; year?: number | null },
+): Promise<LeaveLedger> {
+  const { db } = context;
+  await requirePermissionFor(context, "leave.view", memberId);
+  const account = await loadAccount(db, memberId, await loadCategory(db, wanted.categoryId));
+  const today = await loadToday(context, memberId);
+  const year = wanted.year ?? yearOf(today);
+  const { balance, lines } = statementOf(account, year, today);
+  return {
+    memberName: account.memberName,
+    year,
+    firstYear: firstYearOf(account),
+    policy: policyIn(account.category.policies, year),
+    personalAllowance: personalAllowanceIn(account, year),
+    balance: named(balance, account),
+    lines,
+  };
+}
+
+function balancesOn(accounts: MemberAccount[], today: CalendarDate): LeaveBalance[] {
+  return accounts.map((account) => named(balanceOn(account, today), account));
+}
+
+function named(balance: Balance, { category }: MemberAccount): LeaveBalance {
+  return { ...balance, categoryId: category.id, categoryName: category.name, unit: category.unit };
+}

@@ -1,0 +1,108 @@
+import type { Period } from "@hr/rules/calendar/dates";
+import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
+import type { LeaveSpan } from "@hr/rules/leave/span";
+import { sql, type RawBuilder } from "kysely";
+import type { MemberContext } from "../../../context/context.ts";
+import { inScope } from "../../../context/scopes.ts";
+import type { Db } from "../../../database/database.ts";
+
+/** Leave or a trip. Why someone is away is empty for those who may not see their records. */
+export interface Absence extends LeaveSpan {
+  pending: boolean;
+  leaveId: string | null;
+  categoryName: string | null;
+  destination: string | null;
+}
+
+export interface AbsentPerson {
+  id: string;
+  name: string;
+  absences: Absence[];
+}
+
+interface Requester {
+  memberId: string;
+  managerId: string | null;
+}
+
+const MAX_CLASHES_SHOWN = 50;
+
+/** All booked leave and approved trips that touch the period, as `absence`, joined to `members`. */
+function selectAbsences(db: Db, { start, end }: Period) {
+  const none = sql<string | null>`null`;
+  const no = sql<boolean>`false`;
+  const leave = db
+    .selectFrom("leaveRequests")
+    .innerJoin("absenceCategories as category", "category.id", "leaveRequests.categoryId")
+    .select(["memberId", "startDate", "endDate", "halfStart", "halfEnd", "startTime", "endTime"])
+    .select(sql<boolean>`status = 'submitted'`.as("pending"))
+    .select(sql<object>`jsonb_build_object('leaveId', leave_requests.id, 'categoryName', category.name)`.as("reason"))
+    .where("status", "in", BOOKED_STATUSES);
+  const trips = db
+    .selectFrom("trips")
+    .select([
+      "memberId",
+      "startDate",
+      "endDate",
+      no.as("halfStart"),
+      no.as("halfEnd"),
+      none.as("startTime"),
+      none.as("endTime"),
+    ])
+    .select(no.as("pending"))
+    .select(sql<object>`jsonb_build_object('destination', destination)`.as("reason"))
+    .where("status", "in", ["approved", "closed"]);
+
+  return db
+    .selectFrom(leave.unionAll(trips).as("absence"))
+    .innerJoin("members", "members.id", "absence.memberId")
+    .where("members.active", "=", true)
+    .where("endDate", ">=", start)
+    .where("startDate", "<=", end);
+}
+
+/** Colleagues learn of leave only once it is approved. */
+export function selectVisibleAbsences(context: MemberContext, period: Period) {
+  return selectAbsences(context.db, period).where((eb) =>
+    eb.or([eb("pending", "=", false), inScope(context, "leave.view", "members.id")]),
+  );
+}
+
+/** Everyone who is away in the period, by name. A reason that the member may not see never leaves the database. */
+export function selectAbsentPeople(context: MemberContext, period: Period) {
+  const absences = sql<Absence[]>`jsonb_agg(
+    jsonb_build_object(
+      'start', start_date, 'end', end_date, 'halfStart', half_start, 'halfEnd', half_end,
+      'startTime', start_time, 'endTime', end_time, 'pending', pending,
+      'leaveId', null, 'categoryName', null, 'destination', null
+    ) || case when ${inScope(context, "leave.view", "members.id")} then reason else '{}' end
+    order by start_date, half_start, start_time
+  )`;
+  return selectVisibleAbsences(context, period)
+    .select(["members.id", "members.name", absences.as("absences")])
+    .groupBy("members.id")
+    .orderBy("members.name")
+    .orderBy("members.id");
+}
+
+/** Looks the people up first. As a condition on the join, it would sift the whole company's absences. */
+export function isAbsenceOf(people: RawBuilder<boolean>): RawBuilder<boolean> {
+  return sql`absence.member_id = any(array(select id from members where ${people}))`;
+}
+
+function isTeammateOf({ memberId, managerId }: Requester): RawBuilder<boolean> {
+  return isAbsenceOf(sql`members.manager_id = ${managerId} and members.id <> ${memberId}`);
+}
+
+/** Those with the same manager as the requester who are away in the period too. */
+export function loadClashes(context: MemberContext, requester: Requester, period: Period): Promise<AbsentPerson[]> {
+  return selectAbsentPeople(context, period).where(isTeammateOf(requester)).limit(MAX_CLASHES_SHOWN).execute();
+}
+
+export async function countClashes(db: Db, requester: Requester, period: Period): Promise<number> {
+  const { count } = await selectAbsences(db, period)
+    .select((eb) => eb.fn.count<number>("members.id").distinct().as("count"))
+    .where(isTeammateOf(requester))
+    .executeTakeFirstOrThrow();
+  return count;
+}

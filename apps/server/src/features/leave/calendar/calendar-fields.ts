@@ -1,0 +1,62 @@
+import { asMember } from "../../../graphql/as-member.ts";
+import { builder } from "../../../graphql/builder.ts";
+import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
+import { createCalendarFeed, loadFeedAddress, revokeCalendarFeed } from "./calendar-feeds.ts";
+import { countAbsentPeople, listAbsentPeople } from "./team-calendar.ts";
+
+export const LeaveSpanType = builder.simpleInterface("LeaveSpan", {
+  fields: (t) => ({
+    start: t.field({ type: "Date" }),
+    end: t.field({ type: "Date" }),
+    halfStart: t.boolean(),
+    halfEnd: t.boolean(),
+    startTime: t.string({ nullable: true }),
+    endTime: t.string({ nullable: true }),
+  }),
+});
+
+const AbsenceType = builder.simpleObject("Absence", {
+  description: "Leave or a trip. Which of the two, and why, is told only to those who may see the person's records.",
+  interfaces: [LeaveSpanType],
+  fields: (t) => ({
+    pending: t.boolean(),
+    leaveId: t.field({ type: "Id", nullable: true }),
+    categoryName: t.string({ nullable: true }),
+    destination: t.string({ nullable: true }),
+  }),
+});
+
+export const AbsentPersonType = builder.simpleObject("AbsentPerson", {
+  fields: (t) => ({ id: t.field({ type: "Id" }), name: t.string(), absences: t.field({ type: [AbsenceType] }) }),
+});
+
+const AbsenceCountType = builder.simpleObject("AbsenceCount", {
+  fields: (t) => ({ date: t.field({ type: "Date" }), count: t.int() }),
+});
+
+builder.queryFields((t) => ({
+  absentPeople: t.field({
+    type: pageType(AbsentPersonType),
+    args: {
+      month: t.arg({ type: "Month" }),
+      date: t.arg({ type: "Date", required: false }),
+      everyone: t.arg.boolean({ defaultValue: false }),
+      page: t.arg(PAGE_ARGUMENT),
+    },
+    resolve: (_, args, request) => asMember(request, (context) => listAbsentPeople(context, args)),
+  }),
+  absenceCounts: t.field({
+    type: [AbsenceCountType],
+    args: { month: t.arg({ type: "Month" }), everyone: t.arg.boolean({ defaultValue: false }) },
+    resolve: (_, args, request) => asMember(request, (context) => countAbsentPeople(context, args)),
+  }),
+  calendarFeed: t.string({ nullable: true, resolve: (_, _args, request) => asMember(request, loadFeedAddress) }),
+}));
+
+builder.mutationFields((t) => ({
+  createCalendarFeed: t.string({
+    nullable: true,
+    resolve: (_, _args, request) => asMember(request, createCalendarFeed),
+  }),
+  revokeCalendarFeed: t.boolean({ resolve: (_, _args, request) => asMember(request, revokeCalendarFeed) }),
+}));

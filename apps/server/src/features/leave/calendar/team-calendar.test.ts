@@ -1,0 +1,67 @@
+import { aLeaveRequest, anApprovedLeave } from "@hr/testing/leave";
+import { anApprovedTrip } from "@hr/testing/trips";
+import { expect } from "vitest";
+import { test } from "../../../../test/fixtures.ts";
+
+const NO_REASON = { leaveId: null, categoryName: null, destination: null };
+
+async function absencesSeenBy(viewer, everyone = false) {
+  const { items } = await viewer.send(
+    `query ($everyone: Boolean!) {
+      absentPeople(month: "2027-03", everyone: $everyone) { items { absences { start leaveId categoryName destination } } }
+    }`,
+    { everyone },
+  );
+  return items.flatMap(({ absences }) => absences);
+}
+
+test("a colleague sees that someone is away, never why", async ({ company: { employee, manager, colleague } }) => {
+  await anApprovedLeave(employee, manager);
+
+  expect(await absencesSeenBy(colleague)).toEqual([{ start: "2027-03-08", ...NO_REASON }]);
+});
+
+test("to a colleague, a trip looks like any other absence", async ({ company }) => {
+  await anApprovedTrip(company, { start: "2027-03-08", end: "2027-03-09" });
+
+  expect(await absencesSeenBy(company.colleague)).toEqual([{ start: "2027-03-08", ...NO_REASON }]);
+});
+
+test("a manager sees why their report is away", async ({ company: { employee, manager } }) => {
+  await aLeaveRequest(employee);
+
+  expect(await absencesSeenBy(manager)).toMatchObject([{ categoryName: "Annual leave (ferie)" }]);
+});
+
+test("a colleague does not see a waiting request", async ({ company: { employee, colleague } }) => {
+  await aLeaveRequest(employee);
+
+  expect(await absencesSeenBy(colleague)).toEqual([]);
+});
+
+test("another team's absences show only among everyone's", async ({ company: { employee, manager, otherManager } }) => {
+  await anApprovedLeave(employee, manager);
+
+  expect(await absencesSeenBy(otherManager)).toEqual([]);
+  expect(await absencesSeenBy(otherManager, true)).toEqual([{ start: "2027-03-08", ...NO_REASON }]);
+});
+
+test("a day's count takes each person once", async ({ company: { employee, manager } }) => {
+  await aLeaveRequest(employee, { halfEnd: true });
+  await aLeaveRequest(employee, { halfStart: true });
+
+  expect(await manager.send(`{ absenceCounts(month: "2027-03") { date count } }`)).toEqual([
+    { date: "2027-03-08", count: 1 },
+  ]);
+});
+
+test("the approver sees the teammates that a request clashes with", async ({ company }) => {
+  const { employee, colleague, manager, otherManager } = company;
+  await aLeaveRequest(colleague);
+  await aLeaveRequest(otherManager);
+  const id = await aLeaveRequest(employee);
+
+  const { clashes } = await manager.send("query ($id: Id!) { leaveRequest(id: $id) { clashes { name } } }", { id });
+
+  expect(clashes).toEqual([{ name: "Carlo Colleague" }]);
+});

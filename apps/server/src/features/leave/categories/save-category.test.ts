@@ -1,0 +1,72 @@
+import { refusalOf } from "@hr/testing/api-user";
+import { absenceCategoryId, aLeaveRequest, daysLeft } from "@hr/testing/leave";
+import { expect } from "vitest";
+import { test } from "../../../../test/fixtures.ts";
+
+function saveCategory(hr, category) {
+  const input = { name: "Ferie", policy: { allowance: 26 }, ...category };
+  return hr.send("mutation ($input: AbsenceCategoryInput!) { saveAbsenceCategory(input: $input) }", { input });
+}
+
+async function changeFerie(hr, changes) {
+  return saveCategory(hr, { id: await absenceCategoryId(hr), ...changes });
+}
+
+test("an Italian organisation starts with five categories", async ({ company: { employee } }) => {
+  const categories = await employee.send("{ absenceCategories { name } }");
+
+  expect(categories.map(({ name }) => name)).toEqual([
+    "Annual leave (ferie)",
+    "Time off (ROL)",
+    "Sickness (malattia)",
+    "Care leave (L.104)",
+    "Unpaid leave",
+  ]);
+});
+
+test("a new allowance leaves earlier years as they were", async ({ server, company: { hr, employee } }) => {
+  server.setTime("2028-02-01T09:00:00+01:00");
+
+  await changeFerie(hr, { policy: { allowance: 30 } });
+
+  expect(await daysLeft(employee)).toBe(56);
+});
+
+test("a new category grants nothing for earlier years", async ({ server, company: { hr } }) => {
+  server.setTime("2028-02-01T09:00:00+01:00");
+
+  await saveCategory(hr, { name: "Study", policy: { allowance: 5 } });
+
+  const { balances } = await hr.send(
+    "query ($id: Id!) { leaveBalances(memberId: $id) { balances { categoryName left } } }",
+    { id: hr.id },
+  );
+  expect(balances).toContainEqual({ categoryName: "Study", left: 5 });
+});
+
+test("a category with leave in it keeps its unit", async ({ company: { hr, employee } }) => {
+  await aLeaveRequest(employee);
+
+  expect(await refusalOf(changeFerie(hr, { unit: "hours" }))).toMatchObject({
+    code: "ABSENCE_CATEGORY_IN_USE",
+    field: "unit",
+  });
+});
+
+test("a change to calendar days recounts booked leave", async ({ company: { hr, employee } }) => {
+  await aLeaveRequest(employee, { start: "2027-03-05", end: "2027-03-08" });
+
+  await changeFerie(hr, { countsCalendarDays: true });
+
+  expect(await daysLeft(employee)).toBe(22);
+});
+
+test("an archived category cannot be asked for", async ({ company: { hr, employee } }) => {
+  const categoryId = await saveCategory(hr, { name: "Study", active: false });
+
+  expect((await refusalOf(aLeaveRequest(employee, { categoryId }))).code).toBe("ABSENCE_CATEGORY_ARCHIVED");
+});
+
+test("two categories cannot share a name", async ({ company: { hr } }) => {
+  expect((await refusalOf(saveCategory(hr, { name: "unpaid leave" }))).code).toBe("NAME_TAKEN");
+});

@@ -1,0 +1,74 @@
+import { yearOf } from "@hr/rules/calendar/dates";
+import { dateInZone } from "@hr/rules/calendar/zones";
+import { policyIn, withPolicy, type AbsenceCategoryInput } from "@hr/rules/leave/category";
+import { CATEGORY_LABELS, CATEGORY_WORDS } from "@hr/rules/leave/category-words";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { MemberContext } from "../../../context/context.ts";
+import { notAllowed, requirePermission } from "../../../context/permissions.ts";
+import type { Db } from "../../../database/database.ts";
+import { jsonb, refuseBreachOf } from "../../../database/sql.ts";
+import { auditSetting, type AuditValue } from "../../organisation/audit/audit.ts";
+import { recountLeave } from "../recount-leave.ts";
+import { selectCategories } from "./category-queries.ts";
+
+// Categories are always listed whole.
+const MAX_CATEGORIES = 200;
+
+export async function saveAbsenceCategory(context: MemberContext, input: AbsenceCategoryInput): Promise<string> {
+  const { db, member, now, organisation } = context;
+  const { id, policy, ...settings } = input;
+  requirePermission(member, "organisation.manage");
+
+  const categories = await selectCategories(db).execute();
+  const before = categories.find((category) => category.id === id);
+  if (id && !before) throw notAllowed();
+  if (!id && categories.length >= MAX_CATEGORIES)
+    throw new Refusal("TOO_MANY_ITEMS", { values: { limit: MAX_CATEGORIES } });
+  const userIds = before ? await loadUserIds(db, before.id) : [];
+  if (userIds.length > 0 && input.unit !== before?.unit)
+    throw new Refusal("ABSENCE_CATEGORY_IN_USE", { field: "unit" });
+
+  const year = yearOf(dateInZone(now, organisation.timeZone));
+  const row = {
+    ...settings,
+    policies: jsonb(withPolicy(before?.policies ?? [], { ...policy, year, deducts: input.deducts })),
+  };
+  const write = id
+    ? db.updateTable("absenceCategories").set(row).where("id", "=", id).returning("id")
+    : db.insertInto("absenceCategories").values(row).returning("id");
+  const saved = await write
+    .executeTakeFirstOrThrow()
+    .catch(refuseBreachOf("absence_categories_name", new Refusal("NAME_TAKEN", { field: "name" })));
+
+  if (input.countsCalendarDays !== before?.countsCalendarDays) await recountLeave(context, userIds);
+  await auditCategory(context, before && { ...before, policy: policyIn(before.policies, year) }, input);
+  return saved.id;
+}
+
+/** Everyone who has leave, an adjustment or an allowance of their own in the category. */
+async function loadUserIds(db: Db, categoryId: string): Promise<string[]> {
+  const users = await db
+    .selectFrom("leaveRequests")
+    .select("memberId")
+    .where("categoryId", "=", categoryId)
+    .union(db.selectFrom("leaveAdjustments").select("memberId").where("categoryId", "=", categoryId))
+    .union(db.selectFrom("personalAllowances").select("memberId").where("categoryId", "=", categoryId))
+    .execute();
+  return users.map(({ memberId }) => memberId);
+}
+
+const CATEGORY = { noun: { en: "the absence category", it: "la causale di assenza" }, labels: CATEGORY_LABELS };
+
+type AuditedCategory = Record<keyof typeof CATEGORY_LABELS, AuditValue> & { name: string };
+
+function inWords({ policy, ...category }: AbsenceCategoryInput): AuditedCategory {
+  return { ...category, ...policy, unit: CATEGORY_WORDS[category.unit], accrual: CATEGORY_WORDS[policy.accrual] };
+}
+
+function auditCategory(
+  context: MemberContext,
+  before: AbsenceCategoryInput | undefined,
+  after: AbsenceCategoryInput,
+): Promise<void> {
+  return auditSetting(context, CATEGORY, before ? inWords(before) : null, inWords(after));
+}

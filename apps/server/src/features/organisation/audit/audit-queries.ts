@@ -1,0 +1,50 @@
+import type { Translated } from "@hr/rules/language";
+import type { AuditTopic } from "@hr/rules/organisation/inputs";
+import { sql } from "kysely";
+import type { MemberContext } from "../../../context/context.ts";
+import { requirePermission } from "../../../context/permissions.ts";
+import { anyOf } from "../../../database/sql.ts";
+import { containing, loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import { auditText } from "./audit-text.ts";
+import type { AuditChange } from "./audit.ts";
+
+interface ShownEntry {
+  id: string;
+  at: Date;
+  actorName: string;
+  callerName: string;
+  summary: string;
+  changes: { label: string; before: string | null; after: string | null }[];
+}
+
+/** Newest first, in the reader's language. */
+export async function listAuditEntries(
+  { db, member }: MemberContext,
+  { topics, search, page }: { topics: AuditTopic[]; search: string; page: PageRequest },
+): Promise<Page<ShownEntry>> {
+  requirePermission(member, "audit.view");
+  const { language } = member;
+  const text = containing(search);
+  const query = db
+    .selectFrom("auditEntries")
+    .innerJoin("members", "members.id", "auditEntries.actorId")
+    .select(["auditEntries.id", "at", "members.name as actorName", "callerName"])
+    .select([sql<Translated>`summary`.as("summary"), sql<AuditChange[]>`changes`.as("changes")])
+    .where("topic", "=", anyOf(topics))
+    .where((eb) => eb("members.name", "ilike", text).or(sql`summary ->> ${language}`, "ilike", text))
+    .orderBy("at", "desc")
+    .orderBy("auditEntries.id", "desc");
+
+  const { items, nextOffset } = await loadPage(query, page);
+  const shown = items.map(({ id, summary, changes, ...entry }) => ({
+    ...entry,
+    id: String(id),
+    summary: summary[language],
+    changes: changes.map(({ label, before, after }) => ({
+      label: label[language],
+      before: auditText(before, language),
+      after: auditText(after, language),
+    })),
+  }));
+  return { items: shown, nextOffset };
+}

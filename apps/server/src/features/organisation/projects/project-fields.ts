@@ -1,0 +1,51 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { projectInput } from "@hr/rules/organisation/inputs";
+import { asMember } from "../../../graphql/as-member.ts";
+import { builder } from "../../../graphql/builder.ts";
+import { pageType } from "../../../graphql/paging.ts";
+import { LIST_FILTER } from "../list-filter.ts";
+import { listProjects, loadProject } from "./project-queries.ts";
+import { saveProject } from "./save-project.ts";
+
+const ProjectType = builder.simpleObject("Project", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    code: t.string(),
+    name: t.string(),
+    active: t.boolean(),
+    customerId: t.field({ type: "Id", nullable: true }),
+    customerName: t.string({ nullable: true }),
+  }),
+});
+
+const ProjectInput = builder.inputType("ProjectInput", {
+  fields: (t) => ({
+    id: t.field({ type: "Id", required: false }),
+    code: t.string(),
+    name: t.string(),
+    customerId: t.field({ type: "Id", required: false }),
+    active: t.boolean({ defaultValue: true }),
+  }),
+});
+
+builder.queryFields((t) => ({
+  projects: t.field({
+    type: pageType(ProjectType),
+    args: LIST_FILTER,
+    resolve: (_, args, request) => asMember(request, (context) => listProjects(context, args)),
+  }),
+  project: t.field({
+    type: ProjectType,
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => loadProject(context, id)),
+  }),
+}));
+
+builder.mutationField("saveProject", (t) =>
+  t.field({
+    type: "Id",
+    args: { input: t.arg({ type: ProjectInput }) },
+    resolve: (_, { input }, request) =>
+      asMember(request, (context) => saveProject(context, parseInput(projectInput, input))),
+  }),
+);

@@ -1,0 +1,19 @@
+import type { ResultOf } from "gql.tada";
+import { graphql } from "../../api/graphql.ts";
+import { useNavigator } from "../../navigation/use-navigator.ts";
+
+export const GAP = graphql(`
+  fragment PayrollGap on PayrollGap {
+    kind
+    personId
+    name
+    what
+  }
+`);
+
+/** Opens the screen on which HR sets what is missing. */
+export function useFixGap(): (gap: ResultOf<typeof GAP>) => void {
+  const { open } = useNavigator();
+  return ({ kind, personId }) =>
+    kind === "payrollNumber" && personId ? open("personDetails", { id: personId }) : open("payCodes");
+}

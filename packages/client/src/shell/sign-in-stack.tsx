@@ -1,0 +1,61 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { lazy, useState, type ReactNode } from "react";
+import { ApiContext } from "../api/api-context.ts";
+import { createQueryClient } from "../api/query-client.ts";
+import { useSession } from "../session/session-context.ts";
+import { defineText } from "../text/define-text.ts";
+import { ScreenFrame } from "./screen-frame.tsx";
+import { useNavigationTheme } from "./use-navigation-theme.ts";
+import { useStackOptions } from "./use-stack-options.tsx";
+
+const SignInScreen = lazy(() => import("../features/accounts/sign-in-screen.tsx"));
+const WelcomeScreen = lazy(() => import("../features/accounts/welcome-screen.tsx"));
+const NewOrganisationScreen = lazy(() => import("../features/organisation/new-organisation-screen.tsx"));
+
+const Stack = createNativeStackNavigator();
+
+const useText = defineText("entrance", {
+  signIn: { en: "Sign in", it: "Accedi" },
+  welcome: { en: "Your organisations", it: "Le tue organizzazioni" },
+  newOrganisation: { en: "New organisation", it: "Nuova organizzazione" },
+});
+
+/** The screens before there is a member. They leave the address alone, so a link still opens its screen afterwards. */
+export function SignInStack({ stage }: { stage: "signedOut" | "lapsed" | "noOrganisation" }): ReactNode {
+  const t = useText();
+  const { api } = useSession();
+  const theme = useNavigationTheme();
+  const stackOptions = useStackOptions();
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <ApiContext value={api}>
+      <QueryClientProvider client={queryClient}>
+        <NavigationContainer theme={theme}>
+          <Stack.Navigator
+            screenOptions={stackOptions}
+            screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+          >
+            {stage === "noOrganisation" ? (
+              <>
+                <Stack.Screen name="welcome" options={{ title: t("welcome") }}>
+                  {({ navigation }) => <WelcomeScreen onCreate={() => navigation.navigate("newOrganisation")} />}
+                </Stack.Screen>
+                <Stack.Screen
+                  name="newOrganisation"
+                  component={NewOrganisationScreen}
+                  options={{ title: t("newOrganisation") }}
+                />
+              </>
+            ) : (
+              <Stack.Screen name="signIn" options={{ title: t("signIn"), headerShown: false }}>
+                {() => <SignInScreen lapsed={stage === "lapsed"} />}
+              </Stack.Screen>
+            )}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </QueryClientProvider>
+    </ApiContext>
+  );
+}
