@@ -15,17 +15,17 @@ export interface StoredPunch extends Punch {
   toBeVoided: boolean;
 }
 
-type MonthStatus = Pick<StoredPunch, "state" | "toBeVoided">;
+type PunchStatus = Pick<StoredPunch, "state" | "toBeVoided">;
 
-export function isRecorded({ state }: MonthStatus): boolean {
+export function isRecorded({ state }: PunchStatus): boolean {
   return state === "recorded";
 }
 
-export function isRequested({ state }: MonthStatus): boolean {
+export function isRequested({ state }: PunchStatus): boolean {
   return state === "requested";
 }
 
 /** Whether a punch will count once what is waiting has been approved. */
-export function countsIfApproved(punch: MonthStatus): boolean {
+export function countsIfApproved(punch: PunchStatus): boolean {
   return isRequested(punch) || (isRecorded(punch) && !punch.toBeVoided);
 }

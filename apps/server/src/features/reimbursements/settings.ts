@@ -21,7 +21,7 @@ const LABELS: Record<keyof Payer, Translated> = {
   iban: { en: "IBAN", it: "IBAN" },
   bic: { en: "BIC", it: "BIC" },
   cuc: { en: "CUC", it: "CUC" },
-  payCode: { en: "Pay code", it: "Voce paga" },
+  payCode: { en: "Pay code", it: "Codice paghe" },
 };
 
 export const BANK_ACCOUNT_LABELS = { holder: LABELS.holder, iban: LABELS.iban };

@@ -14,7 +14,7 @@ export const useBankText = defineText("bankDetails", {
     it: "Solo per i file CBI: il codice di 8 caratteri assegnato dalla banca.",
   },
   payroll: { en: "Paying through payroll", it: "Rimborsi in busta paga" },
-  payCode: { en: "Pay code", it: "Voce paga" },
+  payCode: { en: "Pay code", it: "Codice paghe" },
   payCodeHint: { en: "Ask your payroll consultant.", it: "Chiedila al consulente del lavoro." },
   ledger: { en: "Account codes for the journal", it: "Codici conto per la prima nota" },
   ledgerHint: {
