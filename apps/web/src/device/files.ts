@@ -3,12 +3,16 @@ import { v4 as randomUuid } from "uuid";
 import { database, putDurably } from "./storage.ts";
 
 export function chooseFiles(options: { accept: string; multiple: boolean; capture?: string }): Promise<File[]> {
-  const input = Object.assign(document.createElement("input"), { type: "file", ...options });
-  return new Promise((resolve) => {
+  const input = Object.assign(document.createElement("input"), { type: "file", hidden: true, ...options });
+  // While the picker is open, WebKit may garbage-collect an input that is not in the document.
+  document.body.append(input);
+  return new Promise<File[]>((resolve) => {
     input.addEventListener("change", () => resolve([...(input.files ?? [])]));
     input.addEventListener("cancel", () => resolve([]));
-    input.click();
-  });
+    // WebKit ignores `click()` once the press has waited for anything, such as saving a draft.
+    // This works for about five seconds after the press, and throws after that.
+    input.showPicker();
+  }).finally(() => input.remove());
 }
 
 export async function keepFile(file: File): Promise<KeptFile> {
