@@ -1,6 +1,9 @@
 import type { Files, KeptFile } from "@hr/client/device/device.ts";
 import { v4 as randomUuid } from "uuid";
-import { database, putDurably } from "./storage.ts";
+import { openStore } from "./database.ts";
+
+/** Files are kept as bytes, because WebKit stores no Blob in a private window. An earlier release kept Blobs. */
+const contents = openStore<ArrayBuffer | Blob>("files");
 
 export function chooseFiles(options: { accept: string; multiple: boolean; capture?: string }): Promise<File[]> {
   const input = Object.assign(document.createElement("input"), { type: "file", hidden: true, ...options });
@@ -18,25 +21,25 @@ export function chooseFiles(options: { accept: string; multiple: boolean; captur
 export async function keepFile(file: File): Promise<KeptFile> {
   const key = randomUuid();
   // A File only points at the original, which its owner may move or delete.
-  await putDurably("files", key, new Blob([await file.arrayBuffer()], { type: file.type }));
+  await contents.set(key, await file.arrayBuffer());
   return { key, name: file.name, mediaType: file.type, bytes: file.size };
 }
 
-async function read({ key, name }: KeptFile): Promise<Blob> {
-  const blob = await (await database).get("files", key);
-  if (!blob) throw new Error(`The browser no longer holds ${name}.`);
-  return blob;
+async function read({ key, name, mediaType }: KeptFile): Promise<Blob> {
+  const content = await contents.get(key);
+  if (!content) throw new Error(`The browser no longer holds ${name}.`);
+  return new Blob([content], { type: mediaType });
 }
 
 export const files: Files = {
   pick: async ({ mediaTypes, multiple }) =>
     Promise.all((await chooseFiles({ accept: mediaTypes.join(), multiple })).map(keepFile)),
-  has: async ({ key }) => (await (await database).count("files", key)) > 0,
+  has: ({ key }) => contents.has(key),
   uriOf: async (file) => URL.createObjectURL(await read(file)),
   async upload(file, url, signal) {
     const headers = { "content-type": "application/octet-stream" };
     return (await fetch(url, { method: "PUT", headers, body: await read(file), signal })).status;
   },
-  remove: async ({ key }) => (await database).delete("files", key),
-  keys: async () => (await database).getAllKeys("files"),
+  remove: ({ key }) => contents.remove(key),
+  keys: () => contents.keys(""),
 };

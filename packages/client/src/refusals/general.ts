@@ -46,6 +46,10 @@ export const generalRefusals: Record<GeneralRefusal, Translated> = {
     en: "This file is no longer on this device. Remove it, and add it again.",
     it: "Questo file non è più su questo dispositivo. Rimuovilo e aggiungilo di nuovo.",
   },
+  BROWSER_STORAGE_FAILED: {
+    en: "This was not saved: the browser could not store it. Free some space or reload the page, and try again.",
+    it: "Non salvato: il browser non è riuscito a memorizzare i dati. Libera spazio o ricarica la pagina, e riprova.",
+  },
   WRITE_UNREADABLE: {
     en: "This version of the app cannot read this change. Update the app, or discard the change.",
     it: "Questa versione dell'app non riesce a leggere la modifica. Aggiorna l'app oppure scarta la modifica.",

@@ -36,6 +36,7 @@ export type GeneralRefusal =
   | "FILE_TOO_LARGE"
   | "UPLOAD_MISSING"
   | "KEPT_FILE_GONE"
+  | "BROWSER_STORAGE_FAILED"
   | "WRITE_UNREADABLE"
   | "LINK_EXPIRED";
 
