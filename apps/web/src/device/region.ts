@@ -1,9 +1,11 @@
 import type { Region } from "@hr/client/device/device.ts";
-import { getCountry, getCurrencies, getTimeZone } from "react-native-localize";
+import { getCountry, getCurrencies } from "react-native-localize";
+
+const { locale, timeZone } = new Intl.DateTimeFormat().resolvedOptions();
 
 export const region: Region = {
-  languageTag: new Intl.DateTimeFormat().resolvedOptions().locale,
+  languageTag: locale,
   country: getCountry(),
   currency: getCurrencies()[0] ?? "EUR",
-  timeZone: getTimeZone(),
+  timeZone,
 };
