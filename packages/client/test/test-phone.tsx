@@ -31,7 +31,6 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
 
   const phone = {
     reachesServer: true,
-    uploadsFail: false,
     cameraDenied: false,
     /** What the camera or a picker gives next, each as `{ name, mediaType, bytes }`. */
     chosenFiles: [],
@@ -65,7 +64,6 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
         has: async ({ key }) => keptBytes.has(key),
         uriOf: async ({ key }) => `file:///${key}`,
         async upload({ key }, url) {
-          if (phone.uploadsFail) throw new Error("The upload broke off.");
           return (
             await request(url, {
               method: "PUT",

@@ -4,6 +4,7 @@ import { chooseWidgets } from "@hr/testing/dashboard";
 import { PHOTO } from "@hr/testing/receipts";
 import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { screen, waitFor } from "@testing-library/react-native";
+import { aimAt, failSevenUploads, pressRetryUntilItGoes } from "../../../test/expense-steps.ts";
 import { fill, gone, openApp, press, restart, server, untilSaved } from "../../../test/phone-app.tsx";
 import { aPhone } from "../../../test/test-phone.tsx";
 import { readStoredSession, storeSession } from "../../session/stored-session.ts";
@@ -59,15 +60,15 @@ test("an expense entered offline from Home counts in the month's total", async (
 test("a receipt that failed to upload is retried from Home", async () => {
   const { employee } = await server.aCompany();
   const phone = await openApp(employee);
-  Object.assign(phone, { uploadsFail: true, chosenFiles: [{ name: "bar.png", mediaType: "image/png", bytes: PHOTO }] });
+  aimAt(phone);
+  failSevenUploads(phone);
   await press("Log your first expense");
   await press("Take photo");
   await screen.findByText("Receipt 1");
   await press("Save draft");
   await screen.findByText("A receipt was not uploaded");
 
-  await press("Retry");
-  phone.uploadsFail = false;
+  await pressRetryUntilItGoes();
 
   await gone("A receipt was not uploaded");
   expect(await employee.send("{ recentExpenses { receipts { mediaType } } }")).toEqual([

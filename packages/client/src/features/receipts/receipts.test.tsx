@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { aimAt } from "../../../test/expense-steps.ts";
+import { aimAt, failSevenUploads, pressRetryUntilItGoes } from "../../../test/expense-steps.ts";
 import { fill, openApp, press, restart, server } from "../../../test/phone-app.tsx";
 
 async function startExpenseWithPhotoReady() {
@@ -45,11 +45,10 @@ test("the system's settings are offered when the camera is denied", async () => 
 
 test("a failed upload keeps the expense and marks the receipt for a retry", async () => {
   const { employee, phone } = await startExpenseWithPhotoReady();
-  phone.uploadsFail = true;
+  failSevenUploads(phone);
 
   await press("Take photo");
-  await press("Retry");
-  phone.uploadsFail = false;
+  await pressRetryUntilItGoes();
 
   await arrivesWithItsReceipt(employee, "draft");
 });
