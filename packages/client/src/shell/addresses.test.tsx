@@ -16,6 +16,7 @@ test.each([
   await press("Go to the start");
 
   await gone(REFUSED_LINK);
+  expect(await screen.findByRole("button", { name: "Clock in" })).toBeOnTheScreen();
 });
 
 test("a record that does not exist is explained", async () => {

@@ -2,7 +2,7 @@ import { aProject } from "@hr/testing/organisation";
 import { changePerson } from "@hr/testing/people";
 import { aSavedReport, someRecentHours } from "@hr/testing/reports";
 import { screen } from "@testing-library/react-native";
-import { choose, fill, openApp, press, server } from "../../../test/phone-app.tsx";
+import { choose, fill, gone, openApp, press, server } from "../../../test/phone-app.tsx";
 
 async function aCompanyWithHours() {
   const company = await server.aCompany();
@@ -41,6 +41,7 @@ test("a filter narrows the report to one person", async () => {
   await press("Emma Employee", "checkbox");
   await press("Done");
 
+  await gone("Done");
   expect(await findChart("Apollo: 6 h")).toBeOnTheScreen();
 });
 
