@@ -159,5 +159,16 @@ export default defineConfig({
         "typescript/require-array-sort-compare": "off",
       },
     },
+    {
+      files: ["**/*.test.*"],
+      plugins: ["jest"],
+      rules: {
+        "jest/require-to-throw-message": "error",
+        "jest/valid-expect": ["error", { maxArgs: 2 }],
+        // These know neither a `test` that has fixtures nor a shared step that asserts.
+        "jest/expect-expect": "off",
+        "jest/no-standalone-expect": "off",
+      },
+    },
   ],
 });
