@@ -7,6 +7,10 @@ import axe from "axe-core";
 import { screenAddresses } from "./screen-addresses.ts";
 import { press, shown } from "./web-app.ts";
 
+const NOT_FOUND = "This link can't be opened";
+const FAILURES = new RegExp(`^(${NOT_FOUND}|Not allowed|Try again|You're offline.*)$`);
+const LOADING = "[aria-label=Loading], [aria-label='Not loaded yet']";
+
 // The demo company fills every screen, and it needs a database to itself.
 let demo;
 
@@ -28,14 +32,28 @@ async function signIn(page, role) {
 
 /** Moves as the browser's Back button does, which is much quicker than loading the app again. */
 async function moveTo(page, address) {
-  await page.evaluate(async (path) => {
+  const lastScreen = await page.evaluate(async (path) => {
+    const text = document.body.innerText;
     history.pushState(null, "", path);
     dispatchEvent(new PopStateEvent("popstate"));
     await new Promise((resolve) => requestIdleCallback(resolve));
+    return text;
   }, address);
-  await page.waitForFunction(() =>
-    Array.from(document.querySelectorAll("[aria-label=Loading]")).every((spinner) => !spinner.checkVisibility()),
+  await page.waitForFunction((text) => document.body.innerText !== text, lastScreen);
+  await page.waitForFunction(
+    (selector) => Array.from(document.querySelectorAll(selector)).every((element) => !element.checkVisibility()),
+    LOADING,
   );
+}
+
+/** The API requests that have no answer yet. Some screens load a part of their content without a spinner. */
+function watchOpenRequests(page) {
+  const open = new Set();
+  page.on("request", (request) => {
+    if (request.url().endsWith("/graphql")) open.add(request);
+  });
+  page.on("requestfinished", (request) => open.delete(request));
+  return open;
 }
 
 async function seriousFaults(page) {
@@ -51,6 +69,7 @@ test("axe finds no serious fault on any screen", async ({ browser }) => {
 
   for (const [role, ownScreens] of Map.groupBy(screens, (screen) => screen.role)) {
     const page = await browser.newPage();
+    const openRequests = watchOpenRequests(page);
     await page.goto(demo.url);
     // Loading axe takes longer than running it, so it is loaded once for all the screens.
     await page.evaluate(axe.source);
@@ -60,7 +79,8 @@ test("axe finds no serious fault on any screen", async ({ browser }) => {
 
     for (const { address } of ownScreens) {
       await moveTo(page, address);
-      await expect(shown(page, "Try again"), `${address} has loaded`).toBeHidden();
+      await expect.poll(() => openRequests.size, { message: `${address} has loaded`, intervals: [20] }).toBe(0);
+      expect.soft(await shown(page, FAILURES).allTextContents(), address).toEqual(address === "/*" ? [NOT_FOUND] : []);
       expect.soft(await seriousFaults(page), address).toEqual([]);
     }
     await page.close();

@@ -40,7 +40,10 @@ const PARAMETERS = {
 /** Read as text, since the lists import React Native. So a new screen is found without being named here. */
 function screenPaths() {
   const lists = globSync(SCREEN_LISTS).map((file) => readFileSync(file, "utf8"));
-  return Array.from(lists.join().matchAll(/path: "(.*)"/g), ([, path]) => path);
+  const paths = Array.from(lists.join().matchAll(/path: "(.*)"/g), ([, path]) => path);
+  const missing = Object.keys(PARAMETERS).filter((path) => !paths.includes(path));
+  if (missing.length > 0) throw new Error(`${SCREEN_LISTS} has no screen at ${missing.join(", ")}.`);
+  return paths;
 }
 
 function roleFor(path: string) {
