@@ -1,4 +1,4 @@
-// One organisation, from empty to its payroll file, through the screens alone. Each test continues the one before it.
+// One organisation, from empty to its payroll file, through the screens alone.
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { PHOTO } from "@hr/testing/receipts";
@@ -14,8 +14,6 @@ const [FOUNDER, MANAGER, EMPLOYEE, CONSULTANT] = ["Anna", "Marta", "Enzo", "Piet
 const MINUTE = 60_000;
 const timeInRome = new Intl.DateTimeFormat("en-GB", { timeZone: "Europe/Rome", timeStyle: "short" });
 const monthInRome = new Intl.DateTimeFormat("en-CA", { timeZone: "Europe/Rome", year: "numeric", month: "2-digit" });
-
-let employee, manager, clockedInAt;
 
 async function searchAndChoose(page, label: string, option: string) {
   await press(page, new RegExp(`^${label}: `));
@@ -42,112 +40,113 @@ async function invite(page, { name, email }, choices: Record<string, string>) {
   await press(page, "Send invitation");
 }
 
-test.describe.configure({ mode: "serial" });
+test("a new organisation goes through a working day, up to its payroll file", async ({ page: founder, browser }) => {
+  test.slow();
+  const employee = await browser.newPage({ serviceWorkers: "allow" });
+  const manager = await browser.newPage();
+  const consultant = await browser.newPage();
+  let clockedInAt;
 
-test.beforeAll(async ({ browser }) => {
-  employee = await browser.newPage({ serviceWorkers: "allow" });
-  manager = await browser.newPage();
-});
+  await test.step("a founder sets up an organisation and invites a manager, an employee and a consultant", async () => {
+    await signIn(founder, FOUNDER);
+    await createOrganisation(founder);
 
-test.afterAll(() => Promise.all([employee.close(), manager.close()]));
+    await press(founder, /^Set your password/);
+    await founder.getByLabel("New password").fill("a long enough password");
+    await press(founder, "Save");
 
-test("a founder sets up an organisation and invites a manager, an employee and a consultant", async ({ page }) => {
-  await signIn(page, FOUNDER);
-  await createOrganisation(page);
+    await press(founder, /^Add a project/);
+    await press(founder, "Add project");
+    await founder.getByLabel("Code", { exact: true }).fill("APO");
+    await founder.getByLabel("Name", { exact: true }).fill("Apollo");
+    await press(founder, "Save");
+    await expect(shown(founder, "Apollo")).toBeVisible();
+    await press(founder, "Home");
 
-  await press(page, /^Set your password/);
-  await page.getByLabel("New password").fill("a long enough password");
-  await press(page, "Save");
+    await press(founder, /^Add your people/);
+    await invite(founder, MANAGER, { Role: "Manager" });
+    await invite(founder, EMPLOYEE, { Manager: "Marta" });
+    await invite(founder, CONSULTANT, { Role: "Payroll consultant" });
 
-  await press(page, /^Add a project/);
-  await press(page, "Add project");
-  await page.getByLabel("Code", { exact: true }).fill("APO");
-  await page.getByLabel("Name", { exact: true }).fill("Apollo");
-  await press(page, "Save");
-  await expect(shown(page, "Apollo")).toBeVisible();
-  await press(page, "Home");
+    await expect(founder.getByRole("button", { name: /Enzo Employee Marta/ })).toBeVisible();
+    await expect(founder.getByRole("button", { name: /Pietro Payroll consultant/ })).toBeVisible();
+  });
 
-  await press(page, /^Add your people/);
-  await invite(page, MANAGER, { Role: "Manager" });
-  await invite(page, EMPLOYEE, { Manager: "Marta" });
-  await invite(page, CONSULTANT, { Role: "Payroll consultant" });
+  await test.step("the employee's offline punch survives a restart, and is recorded at the time of the tap", async () => {
+    await signIn(employee, EMPLOYEE);
+    await employee.evaluate(() => navigator.serviceWorker.ready.then(() => true));
+    // The server trusts a device whose clock is under five minutes off, so the shift needs no waiting.
+    clockedInAt = Date.now() - 3 * MINUTE;
+    const clockedOutAt = clockedInAt + 2 * MINUTE;
+    await employee.clock.setFixedTime(clockedInAt);
+    await press(employee, "Clock in");
+    await employee.getByRole("link", { name: "Today's clocks" }).click();
+    await expect(shown(employee, "Recorded")).toBeVisible();
 
-  await expect(page.getByRole("button", { name: /Enzo Employee Marta/ })).toBeVisible();
-  await expect(page.getByRole("button", { name: /Pietro Payroll consultant/ })).toBeVisible();
-});
+    await employee.context().setOffline(true);
+    await employee.clock.setFixedTime(clockedOutAt);
+    await press(employee, "Clock out");
+    await expect(shown(employee, "Pending sync")).toBeVisible();
+    await employee.clock.setSystemTime(Date.now());
+    await employee.reload();
+    await employee.context().setOffline(false);
 
-test("the employee's offline punch survives a restart, and is recorded at the time of the tap", async () => {
-  await signIn(employee, EMPLOYEE);
-  await employee.evaluate(() => navigator.serviceWorker.ready.then(() => true));
-  // The server trusts a device whose clock is under five minutes off, so the shift needs no waiting.
-  clockedInAt = Date.now() - 3 * MINUTE;
-  const clockedOutAt = clockedInAt + 2 * MINUTE;
-  await employee.clock.setFixedTime(clockedInAt);
-  await press(employee, "Clock in");
-  await employee.getByRole("link", { name: "Today's clocks" }).click();
-  await expect(shown(employee, "Recorded")).toBeVisible();
+    await expect(shown(employee, "Recorded")).toHaveCount(2);
+    await expect(shown(employee, timeInRome.format(clockedOutAt)).first()).toBeVisible();
+  });
 
-  await employee.context().setOffline(true);
-  await employee.clock.setFixedTime(clockedOutAt);
-  await press(employee, "Clock out");
-  await expect(shown(employee, "Pending sync")).toBeVisible();
-  await employee.clock.setSystemTime(Date.now());
-  await employee.reload();
-  await employee.context().setOffline(false);
+  await test.step("the employee submits a week, and an expense with a photo of its receipt", async () => {
+    await signIn(manager, MANAGER, "/inbox");
+    await expect(shown(manager, "Nothing is waiting for you")).toBeVisible();
 
-  await expect(shown(employee, "Recorded")).toHaveCount(2);
-  await expect(shown(employee, timeInRome.format(clockedOutAt)).first()).toBeVisible();
-});
+    await press(employee, "Timesheet");
+    await press(employee, "Add row");
+    await choose(employee, "Project", "Apollo");
+    await press(employee, "Add");
+    await employee.getByRole("textbox", { name: /^Apollo, .*Monday/ }).fill("8");
+    await press(employee, "Submit week");
+    await expect(shown(employee, "Waiting for Marta")).toBeVisible();
 
-test("the employee submits a week, and an expense with a photo of its receipt", async () => {
-  await signIn(manager, MANAGER, "/inbox");
-  await expect(shown(manager, "Nothing is waiting for you")).toBeVisible();
+    await press(employee, "Expenses");
+    await press(employee, "Add expense");
+    await employee.getByLabel("Amount").fill("18.40");
+    const chooser = employee.waitForEvent("filechooser");
+    await press(employee, "Choose files");
+    await (await chooser).setFiles({ name: "lunch.png", mimeType: "image/png", buffer: Buffer.from(PHOTO) });
+    await expect(employee.getByRole("button", { name: /^Remove receipt/ })).toBeVisible();
+    await press(employee, "Submit");
 
-  await press(employee, "Timesheet");
-  await press(employee, "Add row");
-  await choose(employee, "Project", "Apollo");
-  await press(employee, "Add");
-  await employee.getByRole("textbox", { name: /^Apollo, .*Monday/ }).fill("8");
-  await press(employee, "Submit week");
-  await expect(shown(employee, "Waiting for Marta")).toBeVisible();
+    await expect(employee.getByRole("button", { name: /Submitted.*€18\.40/ })).toBeVisible();
+  });
 
-  await press(employee, "Expenses");
-  await press(employee, "Add expense");
-  await employee.getByLabel("Amount").fill("18.40");
-  const chooser = employee.waitForEvent("filechooser");
-  await press(employee, "Choose files");
-  await (await chooser).setFiles({ name: "lunch.png", mimeType: "image/png", buffer: Buffer.from(PHOTO) });
-  await expect(employee.getByRole("button", { name: /^Remove receipt/ })).toBeVisible();
-  await press(employee, "Submit");
+  await test.step("both reach the manager's open inbox, who approves the week and rejects the expense", async () => {
+    await expect
+      .poll(() => server.mailTo(MANAGER.email))
+      .toContainEqual(expect.objectContaining({ subject: "Timesheet from Enzo is waiting for you" }));
 
-  await expect(employee.getByRole("button", { name: /Submitted.*€18\.40/ })).toBeVisible();
-});
+    await press(manager, /Enzo Timesheet/);
+    await press(manager, "Approve");
+    await expect(manager.getByRole("button", { name: /Enzo Timesheet/ })).toBeHidden();
+    await press(manager, "Reject");
+    await manager.getByLabel("Comment").fill("This was a private lunch.");
+    await press(manager, "Reject request");
 
-test("both reach the manager's open inbox, who approves the week and rejects the expense", async () => {
-  await expect
-    .poll(() => server.mailTo(MANAGER.email))
-    .toContainEqual(expect.objectContaining({ subject: "Timesheet from Enzo is waiting for you" }));
+    await press(employee, "Home");
+    await expect(shown(employee, /This was a private lunch\./)).toBeVisible();
+    await press(employee, "Timesheet");
+    await expect(shown(employee, "Approved by Marta")).toBeVisible();
+    await expect(shown(employee, "This week is locked.")).toBeVisible();
+  });
 
-  await press(manager, /Enzo Timesheet/);
-  await press(manager, "Approve");
-  await expect(manager.getByRole("button", { name: /Enzo Timesheet/ })).toBeHidden();
-  await press(manager, "Reject");
-  await manager.getByLabel("Comment").fill("This was a private lunch.");
-  await press(manager, "Reject request");
+  await test.step("the consultant downloads the month's attendance, and has no expense screens", async () => {
+    await signIn(consultant, CONSULTANT, `/payroll?month=${monthInRome.format(clockedInAt)}`);
 
-  await press(employee, "Home");
-  await expect(shown(employee, /This was a private lunch\./)).toBeVisible();
-  await press(employee, "Timesheet");
-  await expect(shown(employee, "Approved by Marta")).toBeVisible();
-  await expect(shown(employee, "This week is locked.")).toBeVisible();
-});
+    const download = consultant.waitForEvent("download");
+    await press(consultant, "Download CSV");
 
-test("the consultant downloads the month's attendance, and has no expense screens", async ({ page }) => {
-  await signIn(page, CONSULTANT, `/payroll?month=${monthInRome.format(clockedInAt)}`);
+    expect(await readFile(await (await download).path(), "utf8")).toMatch(/Enzo,Torino,.*,0\.03,2\b/);
+    await expect(consultant.getByText(/expense/i)).toHaveCount(0);
+  });
 
-  const download = page.waitForEvent("download");
-  await press(page, "Download CSV");
-
-  expect(await readFile(await (await download).path(), "utf8")).toMatch(/Enzo,Torino,.*,0\.03,2\b/);
-  await expect(page.getByText(/expense/i)).toHaveCount(0);
+  await Promise.all([employee.close(), manager.close(), consultant.close()]);
 });
