@@ -1,5 +1,5 @@
 import { expect, test } from "@playwright/test";
-import { press, server, signIn } from "./web-app.ts";
+import { press, server, shown, signIn } from "./web-app.ts";
 
 test("the page's language follows the member's", async ({ page }) => {
   const { employee } = await server.aCompany();
@@ -62,6 +62,7 @@ test("the browser's Back asks before a half-filled sheet is lost", async ({ page
   await page.goBack();
   await press(page, "Cancel");
 
+  await expect(shown(page, "Discard your changes?")).toBeHidden();
   await expect(page.getByLabel("Name")).toHaveValue("Fuel");
 });
 
