@@ -1,10 +1,10 @@
 import { mkdtempDisposable, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { LUNCH_PHOTO } from "@hr/testing/receipts";
+import { remoteServer } from "@hr/testing/remote-server";
 import type { WebDriver } from "selenium-webdriver";
 import { expect, onTestFinished, test } from "vitest";
-import { LUNCH_PHOTO } from "../apps/server/test/builders/receipts.ts";
-import { remoteServer } from "../apps/server/test/remote-server.ts";
 import { startProxy } from "../drills/rig/loopback-proxy.ts";
 import { launchFirefox, launchWebKit } from "./launch.ts";
 import { chooseFile, fill, press, visibleText } from "./steps.ts";

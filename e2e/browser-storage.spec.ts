@@ -1,5 +1,5 @@
+import { PHOTO } from "@hr/testing/receipts";
 import { expect, test, type Page } from "@playwright/test";
-import { PHOTO } from "../apps/server/test/builders/receipts.ts";
 import { press, server, shown, signIn } from "./web-app.ts";
 
 async function openClock(page: Page): Promise<void> {

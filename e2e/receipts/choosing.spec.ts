@@ -1,5 +1,5 @@
+import { PHOTO } from "@hr/testing/receipts";
 import { expect, test } from "@playwright/test";
-import { PHOTO } from "../../apps/server/test/builders/receipts.ts";
 import { press, server, shown, signIn } from "../web-app.ts";
 
 const FILE = { name: "lunch.png", mimeType: "image/png", buffer: PHOTO };

@@ -5,7 +5,7 @@ import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
 import { translatedMonth } from "../../../translated.ts";
 import type { Notice } from "../../notifications/notify.ts";
 
-const MEND_DAYS = { en: "complete your attendance", it: "completa le tue presenze" };
+const CORRECT_DAYS = { en: "complete your attendance", it: "completa le tue presenze" };
 const DECIDE = { en: "decide the requests that wait for you", it: "valuta le richieste in attesa" };
 const SUBMIT_WEEKS = { en: "submit your timesheets", it: "invia i tuoi fogli ore" };
 
@@ -14,7 +14,7 @@ const LISTS = { en: new Intl.ListFormat("en-GB"), it: new Intl.ListFormat("it") 
 function taskOf({ kind, date }: BoardLine, month: CalendarMonth): { text: Translated; path: string } {
   if (kind === "request") return { text: DECIDE, path: "/inbox" };
   if (kind === "week") return { text: SUBMIT_WEEKS, path: `/timesheet?weekStart=${date}` };
-  return { text: MEND_DAYS, path: `/attendance?month=${month}` };
+  return { text: CORRECT_DAYS, path: `/attendance?month=${month}` };
 }
 
 /** One sentence for all of a person's lines. It opens the screen of the first. */
