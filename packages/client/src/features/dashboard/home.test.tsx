@@ -1,7 +1,6 @@
 import { reject } from "@hr/testing/approvals";
 import { aPunch, daysAgo } from "@hr/testing/attendance";
 import { chooseWidgets } from "@hr/testing/dashboard";
-import { PHOTO } from "@hr/testing/receipts";
 import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { screen, waitFor } from "@testing-library/react-native";
 import { aimAt, failSevenUploads, pressRetryUntilItGoes } from "../../../test/expense-steps.ts";

@@ -81,12 +81,12 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
           leading: <Avatar name={week.name} />,
           title: week.name,
           subtitle: describe(week),
-          trailing: <MonthStatus week={week} isOver={isOver} />,
+          trailing: <WeekState week={week} isOver={isOver} />,
           onPress: () => open(week),
         })}
         columns={[
           { heading: t("person"), cell: ({ name }) => name, share: 2 },
-          { heading: t("status"), cell: (week) => <MonthStatus week={week} isOver={isOver} />, share: 1.5 },
+          { heading: t("status"), cell: (week) => <WeekState week={week} isOver={isOver} />, share: 1.5 },
           { heading: t("lastReminder"), cell: ({ remindedAt }) => remindedAt && format.moment(remindedAt), share: 1.5 },
           { heading: t("allocated"), cell: ({ minutes }) => format.duration(minutes), figure: true },
           { heading: t("expected"), cell: ({ dueMinutes }) => format.duration(dueMinutes), figure: true },
@@ -96,7 +96,7 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
   );
 }
 
-function MonthStatus({
+function WeekState({
   week: { status, minutes, dueMinutes },
   isOver,
 }: {
