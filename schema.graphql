@@ -190,22 +190,36 @@ input AttendanceCorrectionInput {
 }
 
 type AttendanceDay implements AttendanceMinutes {
+  """The time between punches."""
+  clockedMinutes: Int!
   completeness: Completeness!
+
+  """What payroll counts of that: ordinary and extra time."""
+  countedMinutes: Int!
   creditedMinutes: Int!
   date: Date!
 
-  """Expected by the work pattern, less leave."""
+  """Expected by the plan, less leave."""
   dueMinutes: Int!
+  extraTime: ExtraTime!
   holiday: String
   leave: [AttendanceLeave!]!
   leaveMinutes: Int!
   nightMinutes: Int!
+  ordinaryMinutes: Int!
+
+  """Extra time on a working day, whatever becomes of it."""
   overtimeMinutes: Int!
+  plan: PlannedDay!
   punches: [Punch!]!
   requests: [AttendanceRequest!]!
+
+  """The same on a day off."""
   restDayOvertimeMinutes: Int!
+  shortMinutes: Int!
   smartWorking: Boolean!
   trip: Boolean!
+  unexplainedMinutes: Int!
   voucher: Boolean!
 
   """Clocked and credited together."""
@@ -226,14 +240,27 @@ type AttendanceLeave {
 }
 
 interface AttendanceMinutes {
+  """The time between punches."""
+  clockedMinutes: Int!
+
+  """What payroll counts of that: ordinary and extra time."""
+  countedMinutes: Int!
   creditedMinutes: Int!
 
-  """Expected by the work pattern, less leave."""
+  """Expected by the plan, less leave."""
   dueMinutes: Int!
+  extraTime: ExtraTime!
   leaveMinutes: Int!
   nightMinutes: Int!
+  ordinaryMinutes: Int!
+
+  """Extra time on a working day, whatever becomes of it."""
   overtimeMinutes: Int!
+
+  """The same on a day off."""
   restDayOvertimeMinutes: Int!
+  shortMinutes: Int!
+  unexplainedMinutes: Int!
 
   """Clocked and credited together."""
   workedMinutes: Int!
@@ -256,13 +283,19 @@ type AttendanceRequest {
   date: Date!
   id: Id!
   reason: String!
+
+  """It asks for the day to be smart working."""
+  smartWorking: Boolean!
   status: AttendanceRequestStatus!
 }
 
 enum AttendanceRequestCause {
   correction
+  forgottenOut
   lateOut
   outOfTurn
+  outsideEmployment
+  smartWorking
   wrongClock
 }
 
@@ -274,6 +307,7 @@ type AttendanceRequestDetail {
   memberId: Id!
   raisedByName: String
   reason: String!
+  smartWorking: Boolean!
   status: AttendanceRequestStatus!
 }
 
@@ -294,27 +328,44 @@ type AttendanceRules {
 type AttendanceSettings {
   overtimeToleranceMinutes: Int!
   smartWorkingDays: Int!
+
+  """Without it, the day on which each person was added."""
+  trackedFrom: Date
   voucherHours: Float!
 }
 
 input AttendanceSettingsInput {
   overtimeToleranceMinutes: Int!
   smartWorkingDays: Int!
+  trackedFrom: Date
   voucherHours: Float!
 }
 
 type AttendanceTotals implements AttendanceMinutes {
+  """The time between punches."""
+  clockedMinutes: Int!
+
+  """What payroll counts of that: ordinary and extra time."""
+  countedMinutes: Int!
   creditedMinutes: Int!
   daysToCorrect: Int!
   daysToMend: Int! @deprecated(reason: "Use daysToCorrect.")
 
-  """Expected by the work pattern, less leave."""
+  """Expected by the plan, less leave."""
   dueMinutes: Int!
+  extraTime: ExtraTime!
   leaveMinutes: Int!
   nightMinutes: Int!
+  ordinaryMinutes: Int!
+
+  """Extra time on a working day, whatever becomes of it."""
   overtimeMinutes: Int!
+
+  """The same on a day off."""
   restDayOvertimeMinutes: Int!
+  shortMinutes: Int!
   smartWorkingDays: Int!
+  unexplainedMinutes: Int!
   vouchers: Int!
 
   """Clocked and credited together."""
@@ -369,6 +420,23 @@ input BalancePolicyInput {
   allowance: Float!
   carryOverLimit: Float
   expiryMonth: Int
+}
+
+enum BandDay {
+  dayOff
+  free
+  holiday
+  rest
+  saturday
+  sunday
+  weekday
+}
+
+enum BandTime {
+  extra
+  ordinary
+  overtime
+  supplementary
 }
 
 type BankAccount {
@@ -456,17 +524,36 @@ type Clock {
 }
 
 type ClockDay {
+  counting: CountingRules!
   date: Date!
   employed: Boolean!
   exemptFromClocking: Boolean!
   expected: ExpectedMinutes!
   holiday: String
   holidayMinutes: Int!
+  hours: ShiftHours!
+  intervals: [Stretch!]!
+  kind: DayKind!
   leave: [AttendanceLeave!]!
+  leaveIntervals: [Stretch!]!
+  rules: AttendanceRules!
+  shift: ShiftName
   siteId: Id!
   smartWorking: Boolean!
   tracked: Boolean!
   trip: Boolean!
+  zone: Zone!
+}
+
+"""Minutes from the day's midnight, so 22:00 to 06:00 is 1320 to 1800."""
+type ClockRange {
+  end: Int!
+  start: Int!
+}
+
+input ClockRangeInput {
+  end: Int!
+  start: Int!
 }
 
 type Colleague {
@@ -501,9 +588,97 @@ enum Completeness {
   trip
 }
 
+type Contract {
+  active: Boolean!
+  id: Id!
+  isDefault: Boolean!
+  name: String!
+  versions: [ContractVersion!]!
+}
+
+type ContractAllowance {
+  allowance: Float!
+  categoryId: Id!
+}
+
+input ContractAllowanceInput {
+  allowance: Float!
+  categoryId: Id!
+}
+
+input ContractInput {
+  active: Boolean! = true
+  id: Id
+  isDefault: Boolean! = false
+  name: String!
+  rules: ContractRulesInput!
+  validFrom: Date!
+}
+
+type ContractRules {
+  allowances: [ContractAllowance!]!
+  averageWeekMinutes: Int
+  averagedWeeks: Int!
+  bands: [PayBand!]!
+  countedBy: CountingPeriod!
+  creditsPunchedTrips: Boolean!
+  creditsSmartWorking: Boolean!
+  dailyRestMinutes: Int
+  edgeMinutes: Int!
+  extraTime: ExtraTimePolicy!
+  fullTimeDayMinutes: Int!
+  fullTimeWeekMinutes: Int!
+  graceMinutes: Int!
+  lateSmartWorkingNeedsApproval: Boolean!
+  lunchMinutes: Int!
+  premiumsOnExtraTime: Boolean!
+  weeklyRestMinutes: Int
+  yearlyOvertimeMinutes: Int
+}
+
+input ContractRulesInput {
+  allowances: [ContractAllowanceInput!]!
+  averageWeekMinutes: Int
+  averagedWeeks: Int!
+  bands: [PayBandInput!]!
+  countedBy: CountingPeriod!
+  creditsPunchedTrips: Boolean!
+  creditsSmartWorking: Boolean!
+  dailyRestMinutes: Int
+  edgeMinutes: Int!
+  extraTime: ExtraTimePolicy!
+  fullTimeDayMinutes: Int!
+  fullTimeWeekMinutes: Int!
+  graceMinutes: Int!
+  lateSmartWorkingNeedsApproval: Boolean!
+  lunchMinutes: Int!
+  premiumsOnExtraTime: Boolean!
+  weeklyRestMinutes: Int
+  yearlyOvertimeMinutes: Int
+}
+
+type ContractVersion {
+  rules: ContractRules!
+  validFrom: Date!
+}
+
 type CountedExpense {
   amountBase: MinorUnits
   id: Id!
+}
+
+enum CountingPeriod {
+  day
+  week
+}
+
+type CountingRules {
+  creditsPunchedTrips: Boolean!
+  creditsSmartWorking: Boolean!
+  edgeMinutes: Int!
+  graceMinutes: Int!
+  lateSmartWorkingNeedsApproval: Boolean!
+  lunchMinutes: Int!
 }
 
 type Country {
@@ -540,6 +715,11 @@ type CurrencyRatePage {
   nextOffset: Int
 }
 
+input CycleInput {
+  days: [String!]!
+  worksHolidays: Boolean! = false
+}
+
 """A nullable field is null when its widget is not shown."""
 type Dashboard {
   approvals: [InboxCount!]!
@@ -564,6 +744,12 @@ scalar Date
 enum DateOrder {
   dayFirst
   monthFirst
+}
+
+enum DayKind {
+  free
+  rest
+  work
 }
 
 """The minutes expected in each half of a day."""
@@ -1004,6 +1190,24 @@ enum ExportStatus {
   running
 }
 
+"""
+Time beyond what is due, and what becomes of it. The four parts add up to `minutes`.
+"""
+type ExtraTime {
+  bankedMinutes: Int!
+  minutes: Int!
+  paidMinutes: Int!
+  refusedMinutes: Int!
+  undecidedMinutes: Int!
+}
+
+enum ExtraTimePolicy {
+  bank
+  pay
+  refuse
+  wait
+}
+
 type FallbackApprover {
   id: Id!
   name: String!
@@ -1232,6 +1436,7 @@ type LastPunch {
   at: Instant!
   kind: PunchKind!
   offsetMinutes: Int!
+  workDate: Date!
 }
 
 type LatestRate {
@@ -1592,6 +1797,10 @@ type Mutation {
     successorId: Id
   ): Boolean!
   decide(comment: String! = "", decision: Decision!, stepId: Id!): Id!
+
+  """
+  Gives whether the day now is smart working. One that is declared late waits for approval.
+  """
   declareSmartWorking(date: Date!, declared: Boolean! = true, memberId: Id): Boolean!
 
   """
@@ -1667,7 +1876,17 @@ type Mutation {
   Starts a reading for `trackerPreview`. False if no tracker is connected.
   """
   pullTrackerWeek(again: Boolean! = false, weekStart: Date!): Boolean!
-  punch(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
+  punch(
+    at: Instant!
+
+    """
+    With an In: asks for an Out at this time for the In that is still open.
+    """
+    forgottenOutAt: Instant
+    kind: PunchKind!
+    sentAt: Instant!
+    write: WriteInput!
+  ): Id!
   reactivatePerson(id: Id!): Boolean!
   reassignStep(approverId: Id!, stepId: Id!): Id!
   recordRepayment(input: RepaymentInput!): Id!
@@ -1703,6 +1922,7 @@ type Mutation {
   saveAllowanceRate(input: AllowanceRateInput!): Id!
   saveAttendanceSettings(input: AttendanceSettingsInput!): Boolean!
   saveBankAccount(input: BankAccountInput!): Id!
+  saveContract(input: ContractInput!): Id!
   saveCurrencyRate(input: CurrencyRateInput!): Id!
   saveCustomer(input: NamedRecordInput!): Id!
   saveDocument(id: Id!, input: DocumentInput!): Boolean!
@@ -1720,6 +1940,8 @@ type Mutation {
   saveProfile(input: NamedRecordInput!): Id!
   saveProject(input: ProjectInput!): Id!
   saveReport(input: SavedReportInput!): Id!
+  saveSchedule(input: ScheduleInput!): Id!
+  saveShift(input: ShiftInput!): Id!
   saveSite(input: SiteInput!): Id!
   saveSmartWorkingAllowance(days: Int!, fromMonth: Month!, memberId: Id!): Boolean!
   saveTerms(input: TermsInput!): Boolean!
@@ -1862,17 +2084,39 @@ input PageInput {
   offset: Int! = 0
 }
 
+type PayBand {
+  afterMinutes: Int!
+  clock: ClockRange
+  days: [BandDay!]!
+  itemKey: String!
+  time: BandTime!
+  within: CountingPeriod!
+}
+
+input PayBandInput {
+  afterMinutes: Int! = 0
+  clock: ClockRangeInput
+  days: [BandDay!]! = []
+  itemKey: String!
+  time: BandTime!
+  within: CountingPeriod! = day
+}
+
 enum PayItem {
   absence
+  banked
   credited
   holiday
   night
   ordinary
   overtime
+  premium
   restDayOvertime
   shortfall
   smartWorking
+  supplementary
   trip
+  undecided
   unexplained
   voucher
 }
@@ -2125,6 +2369,7 @@ type PayrollSite {
 }
 
 type Person {
+  contractName: String
   email: String!
 
   """False for someone from outside the company, such as a consultant."""
@@ -2149,6 +2394,7 @@ type Person {
   profileId: Id
   profileName: String
   role: Role!
+  scheduleName: String
   siteName: String
   status: PersonStatus!
   teamSize: Int!
@@ -2198,6 +2444,21 @@ enum PersonStatus {
   invited
   joined
   notInvited
+}
+
+type PlannedDay {
+  date: Date!
+  holiday: String
+
+  """
+  The hours that a holiday takes the place of. Zero if the holiday is worked.
+  """
+  holidayMinutes: Int!
+  hours: ShiftHours!
+  kind: DayKind!
+
+  """Empty on a day off, and for a person's own hours."""
+  shift: ShiftName
 }
 
 type PrepaidItem {
@@ -2251,6 +2512,9 @@ type ProjectPage {
 type Punch {
   at: Instant!
 
+  """The organisation's, when it was tapped."""
+  clocksPerDay: Int
+
   """What the device's clock said, if it was wrong."""
   deviceAt: Instant
   id: Id!
@@ -2303,6 +2567,7 @@ type Query {
   billedStatements(page: PageInput! = {limit: 50, offset: 0}): BilledHeadingPage!
   calendarFeed: String
   clock: Clock!
+  contracts: [Contract!]!
 
   """HR's own rates."""
   currencyRates(page: PageInput! = {limit: 50, offset: 0}): CurrencyRatePage!
@@ -2438,7 +2703,9 @@ type Query {
   reportRecords(page: PageInput! = {limit: 50, offset: 0}, query: ReportQueryInput!): ReportRecordPage!
   routePreview(amount: MinorUnits! = 0, draft: WorkflowInput!, requesterId: Id!): [RouteStop!]!
   savedReports: [SavedReport!]!
+  schedules: [Schedule!]!
   setup: Setup!
+  shifts: [Shift!]!
   site(id: Id!): Site!
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
   smartWorkingAllowances(page: PageInput! = {limit: 50, offset: 0}): SmartWorkingAllowancePage!
@@ -2771,6 +3038,32 @@ input SavedReportInput {
   rolling: RollingPeriod
 }
 
+type Schedule {
+  active: Boolean!
+  id: Id!
+  isDefault: Boolean!
+  name: String!
+  versions: [ScheduleVersion!]!
+}
+
+input ScheduleInput {
+  active: Boolean! = true
+  cycle: CycleInput!
+  id: Id
+  isDefault: Boolean! = false
+  name: String!
+  validFrom: Date!
+}
+
+type ScheduleVersion {
+  """
+  Each is a shift's id, `free` or `rest`. A cycle of seven starts on Monday.
+  """
+  days: [String!]!
+  validFrom: Date!
+  worksHolidays: Boolean!
+}
+
 """
 What one person is paid, and why. The four sums are in their favour, so advances are negative.
 """
@@ -2796,6 +3089,75 @@ type Setup {
   hasPeople: Boolean!
   hasProject: Boolean!
   hidden: Boolean!
+}
+
+type Shift {
+  active: Boolean!
+  colour: ShiftColour!
+  id: Id!
+  label: String!
+  name: String!
+
+  """In order of date. The first is from 1900-01-01."""
+  versions: [ShiftVersion!]!
+}
+
+enum ShiftColour {
+  amber
+  blue
+  green
+  grey
+  pink
+  purple
+  red
+  teal
+}
+
+"""
+A timed shift has intervals. A flexible one has only the minutes of its two halves.
+"""
+type ShiftHours {
+  afternoon: Int!
+  clocksPerDay: Int
+  entryWindow: ClockRange
+  graceMinutes: Int
+  intervals: [ClockRange!]!
+  morning: Int!
+  paidBreakMinutes: Int!
+  roundingMinutes: Int!
+}
+
+input ShiftHoursInput {
+  afternoon: Int! = 0
+  clocksPerDay: Int
+  entryWindow: ClockRangeInput
+  graceMinutes: Int
+  intervals: [ClockRangeInput!]! = []
+  morning: Int! = 0
+  paidBreakMinutes: Int! = 0
+  roundingMinutes: Int! = 0
+}
+
+input ShiftInput {
+  active: Boolean! = true
+  colour: ShiftColour!
+  hours: ShiftHoursInput!
+  id: Id
+  label: String!
+  name: String!
+  validFrom: Date!
+}
+
+type ShiftName {
+  colour: ShiftColour!
+  id: Id!
+  label: String!
+  name: String!
+}
+
+type ShiftVersion {
+  hours: ShiftHours!
+  validFrom: Date!
 }
 
 input ShorterLeaveInput {
@@ -2894,6 +3256,12 @@ type StatementUndo {
   reason: String!
 }
 
+"""Two instants, in whole minutes since 1970."""
+type Stretch {
+  end: Int!
+  start: Int!
+}
+
 enum Subject {
   attendance
   expense
@@ -2959,10 +3327,17 @@ input TemplateColumnInput {
 }
 
 type Terms {
+  contractId: Id!
+  contractName: String!
+
+  """A date on which the person is on the first day of the cycle."""
+  cycleStart: Date!
   exemptFromClocking: Boolean!
 
-  """Seven days, Monday first."""
+  """Seven days, Monday first. With a schedule, its first seven."""
   pattern: [DayPattern!]!
+  scheduleId: Id
+  scheduleName: String
   siteId: Id!
   siteName: String!
 
@@ -2971,9 +3346,14 @@ type Terms {
 }
 
 input TermsInput {
+  contractId: Id
+  cycleStart: Date
   exemptFromClocking: Boolean! = false
   memberId: Id!
-  pattern: [DayPatternInput!]!
+  pattern: [DayPatternInput!]
+
+  """Left out, it stays unless the pattern changes."""
+  scheduleId: Id
   siteId: Id!
   validFrom: Date!
 }

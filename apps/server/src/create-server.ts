@@ -10,6 +10,7 @@ import { followRightsChange } from "./features/approvals/routing/follow-rights-c
 import { transferApprovals } from "./features/approvals/routing/transfer-approvals.ts";
 import { addDefaultWorkflows } from "./features/approvals/workflows/default-workflows.ts";
 import { keepRulesOfPastDays } from "./features/attendance/former-rules.ts";
+import { followNewShifts } from "./features/attendance/reassign-work-days.ts";
 import { settleAttendanceRequest } from "./features/attendance/settle-request.ts";
 import { addDefaultExpenseCategories } from "./features/expenses/default-categories.ts";
 import { fillFromReceipt } from "./features/expenses/fill-from-receipt.ts";
@@ -30,6 +31,7 @@ import { personalDataExport } from "./features/people/personal-data/export-perso
 import { statementExport } from "./features/recharge/export/export-statement.ts";
 import { paymentRunExport } from "./features/reimbursements/export/export-run.ts";
 import { reportExport } from "./features/reports/export-report.ts";
+import { addStandardContract } from "./features/schedules/contracts/save-contract.ts";
 import { loadWorkCalendars } from "./features/schedules/work-calendars.ts";
 import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
@@ -42,12 +44,14 @@ import { createApp } from "./http/create-app.ts";
 import type { Job } from "./jobs/job.ts";
 import { startWorkers } from "./jobs/start-workers.ts";
 import { workerOptions } from "./jobs/worker.ts";
+import { announceChange } from "./live/announce.ts";
 import { startLiveUpdates } from "./live/live-updates.ts";
 import { mailJob } from "./mail/mail-job.ts";
 import type { Runtime, Services } from "./services.ts";
 
 const effects: Effects = {
   async organisationCreated(context, founderHireDate) {
+    await addStandardContract(context);
     await employFounder(context, founderHireDate);
     await addDefaultWorkflows(context);
     await addCountryHolidays(context);
@@ -58,6 +62,11 @@ const effects: Effects = {
   beforeOrganisationChanges: keepRulesOfPastDays,
   siteSaved: addCountryHolidays,
   calendarChanged: recountLeave,
+  async shiftsChanged(context, memberIds, from) {
+    await recountLeave(context, memberIds);
+    await followNewShifts(context, memberIds, from);
+    await announceChange(context.db, memberIds);
+  },
   approverLeft: transferApprovals,
   rightsChanged: followRightsChange,
   loadWorkCalendars,

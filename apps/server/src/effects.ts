@@ -14,6 +14,8 @@ export interface Effects {
   siteSaved: (context: MemberContext) => Promise<void>;
   /** These people's terms, dates of employment or holidays have changed. */
   calendarChanged: (context: MemberContext, memberIds: string[]) => Promise<void>;
+  /** These people's shifts have changed from a date on. It includes all that `calendarChanged` does. */
+  shiftsChanged: (context: MemberContext, memberIds: string[], from: CalendarDate) => Promise<void>;
   /** Someone can no longer approve. What waited for them goes to their successor, or with none to HR. */
   approverLeft: (context: MemberContext, memberId: string, successorId: string | null) => Promise<void>;
   /** Someone was invited, reactivated or given other rights, and so may now get steps that wait for HR. */

@@ -6,6 +6,7 @@ import "./features/people/fields.ts";
 import "./features/notifications/fields.ts";
 import "./features/approvals/fields.ts";
 import "./features/holidays/fields.ts";
+import "./features/schedules/fields.ts";
 import "./features/leave/fields.ts";
 import "./features/receipts/fields.ts";
 import "./features/expenses/fields.ts";

@@ -1,15 +1,4 @@
 import { wholeDays } from "../src/leave/span.ts";
-import { DEFAULT_PATTERN } from "../src/people/terms.ts";
-
-/** `patterns` gives the work pattern from each date on. */
-export function aLeaveCalendar({ holidays = [], patterns = { "2020-01-01": DEFAULT_PATTERN }, ...employment } = {}) {
-  return {
-    employments: [{ hireDate: "2020-01-01", leavingDate: null }],
-    ...employment,
-    terms: Object.entries(patterns).map(([validFrom, pattern]) => ({ validFrom, pattern, siteId: "milan" })),
-    holidays: new Map([["milan", new Map(holidays.map((date) => [date, "Holiday"]))]]),
-  };
-}
 
 export function aSpan({ start, end = start, ...parts }) {
   return { ...wholeDays({ start, end }), ...parts };

@@ -1,3 +1,6 @@
+import { plannedDay } from "../src/schedules/planned-day.ts";
+import { aCalendar, MONDAY, RULES } from "./working-time.ts";
+
 /** A recorded punch at a time in Rome's winter, given as `2027-02-01T09:00`. Its id is that text. */
 export function aPunch(kind: string, time: string, changes = {}) {
   return {
@@ -18,21 +21,15 @@ export function punchesAt(...times: string[]) {
   return times.map((time, index) => aPunch(index % 2 ? "out" : "in", `2027-02-01T${time}`));
 }
 
-export const RULES = { clocksPerDay: 2, voucherMinutes: 360, overtimeToleranceMinutes: 15 };
-
 /** Monday 1 February 2027, with eight hours expected. */
-export function aDay(changes = {}) {
+export function aDay({ shift, rules = {}, ...changes } = {}) {
   return {
-    date: "2027-02-01",
-    siteId: "milan",
-    employed: true,
+    ...plannedDay(aCalendar({ shift }), MONDAY),
+    rules: { ...RULES, ...rules },
     tracked: true,
-    exemptFromClocking: false,
-    holiday: null,
-    holidayMinutes: 0,
-    expected: { morning: 240, afternoon: 240 },
     punches: [],
     leave: [],
+    leaveIntervals: [],
     trip: false,
     smartWorking: false,
     ...changes,

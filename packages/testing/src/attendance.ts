@@ -1,5 +1,5 @@
-export const PUNCH = `mutation ($write: WriteInput!, $kind: PunchKind!, $at: Instant!, $sentAt: Instant!) {
-  punch(write: $write, kind: $kind, at: $at, sentAt: $sentAt)
+export const PUNCH = `mutation ($write: WriteInput!, $kind: PunchKind!, $at: Instant!, $sentAt: Instant!, $forgottenOutAt: Instant) {
+  punch(write: $write, kind: $kind, at: $at, sentAt: $sentAt, forgottenOutAt: $forgottenOutAt)
 }`;
 
 /**
@@ -55,7 +55,7 @@ const DAY = `query ($date: Date!, $memberId: Id) {
   attendanceDay(date: $date, memberId: $memberId) {
     day {
       completeness holiday trip smartWorking voucher
-      dueMinutes workedMinutes creditedMinutes overtimeMinutes restDayOvertimeMinutes nightMinutes
+      dueMinutes workedMinutes countedMinutes creditedMinutes overtimeMinutes restDayOvertimeMinutes nightMinutes
       leave { categoryName minutes }
       punches { id kind at source state syncedLate deviceAt }
       requests { id cause reason status }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { AttendanceDay } from "@hr/rules/attendance/work-day";
+import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
 import { monthOf, weekdayOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { addMinutes } from "@hr/rules/calendar/instants";
 import { isEmployedAs } from "@hr/rules/people/role-choice";

@@ -1,7 +1,8 @@
+import { FROM_THE_START } from "@hr/rules/calendar/dated";
 import { addMonths, monthOf } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import { isEmployedAs } from "@hr/rules/people/role-choice";
-import { DEFAULT_PATTERN, FROM_THE_START } from "@hr/rules/people/terms";
+import { DEFAULT_PATTERN } from "@hr/rules/people/terms";
 import type { MemberContext } from "../../src/context/context.ts";
 import { acceptInvitation } from "../../src/features/accounts/memberships.ts";
 import { ensureAccount } from "../../src/features/accounts/sign-in-with-code.ts";

@@ -2,7 +2,7 @@ import { addDays, datesOf, yearOf, type CalendarDate } from "@hr/rules/calendar/
 import { policyIn, type AbsenceCategory } from "@hr/rules/leave/category";
 import { leaveInput, type LeaveInput } from "@hr/rules/leave/inputs";
 import { isEmployedAs } from "@hr/rules/people/role-choice";
-import { calendarDay, expectedMinutes } from "@hr/rules/schedules/work-calendar";
+import { expectedMinutes, plannedDay } from "@hr/rules/schedules/planned-day";
 import type { MemberContext } from "../../src/context/context.ts";
 import { saveHoliday } from "../../src/features/holidays/save-holiday.ts";
 import { adjustLeaveBalance } from "../../src/features/leave/balances/adjust-balance.ts";
@@ -132,5 +132,5 @@ async function seedRequest(demo: Demo, leave: DemoLeave): Promise<void> {
 async function workingDatesFrom({ db, member }: MemberContext, start: CalendarDate): Promise<CalendarDate[]> {
   const period = { start, end: addDays(start, 30) };
   const calendar = await loadWorkCalendar(db, member.id, period);
-  return datesOf(period).filter((date) => expectedMinutes(calendarDay(calendar, date)) > 0);
+  return datesOf(period).filter((date) => expectedMinutes(plannedDay(calendar, date)) > 0);
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { addDays, monthOf, periodOfMonth, weekOf, type Period } from "@hr/rules/calendar/dates";
-import { DEFAULT_PAYROLL_SETTINGS } from "@hr/rules/payroll/pay-codes";
 import type { MemberContext } from "../../src/context/context.ts";
 import { writePdf } from "../../src/exports/pdf.ts";
 import { loadPunches } from "../../src/features/attendance/punches.ts";
@@ -38,7 +37,7 @@ export async function seedPayroll(demo: Demo): Promise<void> {
   const { start, end } = periodOfMonth(month);
 
   await act(demo, hr, localTime(start, "10:00"), async (context) => {
-    await savePayrollSettings(context, { ...DEFAULT_PAYROLL_SETTINGS, companyCode: "000145" });
+    await savePayrollSettings(context, { companyCode: "000145" });
     await seedDocuments(context);
   });
   await leaveADayUnexplained(demo, { start, end });

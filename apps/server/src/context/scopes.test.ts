@@ -1,6 +1,6 @@
 import { canFor } from "@hr/rules/accounts/access";
 import { PERMISSIONS } from "@hr/rules/accounts/permissions";
-import { termsOn } from "@hr/rules/people/terms";
+import { inForceOn } from "@hr/rules/calendar/dated";
 import { changePerson, changeTerms } from "@hr/testing/people";
 import { sql } from "kysely";
 import { expect } from "vitest";
@@ -46,7 +46,7 @@ test("SQL and the rules agree on the terms in force on a date", async ({ server,
     for (const date of ["1899-12-31", "2027-03-09", "2027-03-10", "2027-03-11", "2199-12-31"]) {
       const terms = termsOnDate(sql.val(employee.id), sql.val(date)).as("terms");
       expect(await db.selectFrom(terms).select("validFrom").execute()).toEqual([
-        { validFrom: termsOn(history, date).validFrom },
+        { validFrom: inForceOn(history, date).validFrom },
       ]);
     }
   });

@@ -8,9 +8,12 @@ export function jsonb(value: unknown): RawBuilder<Json> {
   return sql`${JSON.stringify(value)}::jsonb`;
 }
 
-/** For `where(column, "=", anyOf(ids))`: one statement for any number of values, none included. */
+/**
+ * For `where(column, "=", anyOf(ids))`, with any number of values, none included.
+ * PostgreSQL plans a statement with a list afresh each time, so a single value is sent as itself.
+ */
 export function anyOf<Value extends string>(values: readonly Value[]): RawBuilder<Value> {
-  return sql`any(${values})`;
+  return values.length === 1 ? sql`${values[0]}` : sql`any(${values})`;
 }
 
 /** For `.catch`: turns a breach of the named constraint into a refusal. */

@@ -88,8 +88,8 @@ const HIRE_EXEMPT_PEOPLE = `
   ), employed as (
     insert into employments (org_id, member_id, hire_date) select company_id, id, '2020-01-01' from hired
   )
-  insert into terms (org_id, member_id, valid_from, site_id, pattern, exempt_from_clocking)
-  select org_id, hired.id, valid_from, site_id, pattern, true from hired, terms where member_id = $1`;
+  insert into terms (org_id, member_id, valid_from, site_id, pattern, contract_id, exempt_from_clocking)
+  select org_id, hired.id, valid_from, site_id, pattern, contract_id, true from hired, terms where member_id = $1`;
 
 const exportingAMonth = (peopleCount, format) => async (user, _url, database) => {
   await database.query(HIRE_EXEMPT_PEOPLE, [user.id, peopleCount]);

@@ -54,6 +54,10 @@ export const attendanceRefusals: Record<AttendanceRefusal, Translated> = {
     en: "No smart-working days are left for {{month, month}}. Take back another day, or ask HR.",
     it: "I giorni di smart working di {{month, month}} sono finiti. Annullane un altro o chiedi alle Risorse umane.",
   },
+  SMART_WORKING_ON_DAY_OFF: {
+    en: "No work is due on this day, so it cannot be smart working.",
+    it: "In questo giorno non è previsto lavoro, quindi non può essere in smart working.",
+  },
   SMART_WORKING_DAY_PASSED: {
     en: "This day has passed. Ask HR to take it back.",
     it: "Il giorno è passato. Chiedi alle Risorse umane di annullarlo.",

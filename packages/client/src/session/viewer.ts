@@ -62,6 +62,6 @@ export type SignedIn = ResultOf<typeof SIGNED_IN>;
 export type Membership = Viewer["memberships"][number];
 export type Workplace = NonNullable<Viewer["workplace"]>;
 
-export function zoneOf({ zone: { offsetMinutes, nextChange } }: Workplace): ZoneOffsets {
+export function zoneOf({ zone: { offsetMinutes, nextChange } }: Pick<Workplace, "zone">): ZoneOffsets {
   return { offsetMinutes, nextChange: nextChange && { ...nextChange, at: new Date(nextChange.at) } };
 }

@@ -27,6 +27,11 @@ export const PERMISSIONS = [
   /** Set smart-working allowances, and take back a past day of smart working. */
   "attendance.manage",
 
+  /** Decide what becomes of other people's extra time. */
+  "extraTime.decide",
+  /** Change and publish other people's shifts. */
+  "roster.plan",
+
   "timesheets.enter",
   "timesheets.view",
   "timesheets.import",

@@ -38,6 +38,8 @@ export const OWN_WORK: Permission[] = [
 
 const SUPERVISION: Permission[] = [
   "attendance.view",
+  "extraTime.decide",
+  "roster.plan",
   "timesheets.view",
   "leave.view",
   "expenses.view",

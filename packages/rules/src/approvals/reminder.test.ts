@@ -1,12 +1,8 @@
 import { expect, test } from "vitest";
-import { DEFAULT_PATTERN } from "../people/terms.ts";
+import { aCalendar } from "../../test/working-time.ts";
 import { countOverdue } from "./reminder.ts";
 
-const MONDAY_TO_FRIDAY = {
-  employments: [{ hireDate: "2020-01-01", leavingDate: null }],
-  terms: [{ validFrom: "2020-01-01", siteId: "milan", timeZone: "Europe/Rome", pattern: DEFAULT_PATTERN }],
-  holidays: new Map(),
-};
+const MONDAY_TO_FRIDAY = aCalendar();
 
 test("Monday's request is overdue from Thursday", () => {
   expect(countOverdue(["2027-03-01"], MONDAY_TO_FRIDAY, "2027-03-03")).toBe(0);

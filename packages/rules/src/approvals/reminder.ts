@@ -1,5 +1,6 @@
 import { addDays, datesOf, type CalendarDate, type Period } from "../calendar/dates.ts";
-import { calendarDay, expectedMinutes, type WorkCalendar } from "../schedules/work-calendar.ts";
+import { expectedMinutes, plannedDay } from "../schedules/planned-day.ts";
+import type { WorkCalendar } from "../schedules/work-calendar.ts";
 
 const WORKING_DAYS_TO_DECIDE = 3;
 
@@ -15,7 +16,7 @@ export function reminderPeriod(today: CalendarDate): Period {
  * on Monday has waited three working days on Thursday. Nobody is reminded on a day off.
  */
 export function countOverdue(arrivals: CalendarDate[], calendar: WorkCalendar, today: CalendarDate): number {
-  const workingDays = datesOf(reminderPeriod(today)).filter((date) => expectedMinutes(calendarDay(calendar, date)) > 0);
+  const workingDays = datesOf(reminderPeriod(today)).filter((date) => expectedMinutes(plannedDay(calendar, date)) > 0);
   const firstCounted = workingDays.at(-WORKING_DAYS_TO_DECIDE);
   if (firstCounted === undefined || workingDays.at(-1) !== today) return 0;
   return arrivals.filter((date) => date < firstCounted).length;

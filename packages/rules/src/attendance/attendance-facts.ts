@@ -1,17 +1,29 @@
 import type { CalendarDate, Period } from "../calendar/dates.ts";
+import { offsetAt, type ZoneOffsets } from "../calendar/instants.ts";
+import { intersect, merge } from "../calendar/stretches.ts";
+import { groupBy } from "../group-by.ts";
+import { coveredStretch } from "../leave/cover.ts";
+import type { LeaveSpan } from "../leave/span.ts";
+import { plannedDay, type PlannedDay } from "../schedules/planned-day.ts";
 import type { WorkCalendar } from "../schedules/work-calendar.ts";
-import type { AttendanceRules, DayLeave } from "./day-facts.ts";
-import type { Punch } from "./punch.ts";
+import { sumOf } from "../sum.ts";
+import type { AttendanceRules, DayFacts, DayLeave } from "./day-facts.ts";
+import type { ExtraTimeDecision } from "./extra-time.ts";
+import { clocksPerDayOf, type Punch } from "./punch.ts";
+
+/** What one request takes of one day. */
+export interface RequestedLeave extends DayLeave, LeaveSpan {}
 
 export interface PersonFacts {
   /** At the person's site. */
   today: CalendarDate;
-  addedOn: CalendarDate;
+  trackedFrom: CalendarDate;
   calendar: WorkCalendar;
   punches: Map<CalendarDate, Punch[]>;
-  leave: Map<CalendarDate, DayLeave[]>;
+  leave: Map<CalendarDate, RequestedLeave[]>;
   trips: Period[];
   smartWorking: Set<CalendarDate>;
+  decisions: Map<CalendarDate, ExtraTimeDecision>;
 }
 
 /** Rules that held up to a date, and were then changed. */
@@ -21,9 +33,53 @@ export interface FormerRules extends AttendanceRules {
 
 /** What holds for everyone in a period. */
 export interface PeriodFacts {
-  dates: CalendarDate[];
+  period: Period;
+  /** The dates of each week that the period touches. A day's figures can depend on the rest of its week. */
+  weeks: CalendarDate[][];
+  /** The dates before the first week whose punches are known. */
+  earlierDates: CalendarDate[];
   now: Date;
   rules: AttendanceRules;
   /** In order of date. */
   formerRules: FormerRules[];
+}
+
+export function dayFactsOf(facts: PeriodFacts, person: PersonFacts, date: CalendarDate): DayFacts {
+  const planned = plannedDay(person.calendar, date);
+  const punches = person.punches.get(date) ?? [];
+  const requested = person.leave.get(date);
+  const { clocksPerDay, voucherMinutes, overtimeToleranceMinutes } =
+    facts.formerRules.find(({ lastDate }) => date <= lastDate) ?? facts.rules;
+
+  return Object.assign(planned, {
+    zone: zoneShownTo(punches[0], planned.zone),
+    rules: {
+      clocksPerDay: clocksPerDayOf(planned, punches[0], clocksPerDay),
+      voucherMinutes,
+      overtimeToleranceMinutes,
+    },
+    punches,
+    leave: requested ? byCategory(requested) : [],
+    leaveIntervals: requested ? intervalsCoveredBy(requested, planned) : [],
+    trip: person.trips.some(({ start, end }) => start <= date && date <= end),
+    smartWorking: person.smartWorking.has(date),
+    tracked: date >= person.trackedFrom,
+  });
+}
+
+/** A site's time zone can be corrected. A day is still read on the clock that its punches showed. */
+function zoneShownTo(punch: Punch | undefined, zone: ZoneOffsets): ZoneOffsets {
+  if (!punch || offsetAt(zone, punch.at) === punch.offsetMinutes) return zone;
+  return { offsetMinutes: punch.offsetMinutes, nextChange: null };
+}
+
+function byCategory(requested: RequestedLeave[]): DayLeave[] {
+  return [...groupBy(requested, ({ categoryId }) => categoryId).values()].map((group) => ({
+    ...group[0],
+    minutes: sumOf(group, ({ minutes }) => minutes),
+  }));
+}
+
+function intervalsCoveredBy(spans: LeaveSpan[], day: PlannedDay): DayFacts["leaveIntervals"] {
+  return intersect(day.intervals, merge(spans.flatMap((span) => coveredStretch(span, day) ?? [])));
 }

@@ -2,11 +2,22 @@ import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { aPunch, punchesAt } from "../../test/punches.ts";
 import { refusalOf } from "../../test/refusal-of.ts";
+import { aCalendar, NIGHT, timed } from "../../test/working-time.ts";
+import { datesOf } from "../calendar/dates.ts";
+import { plannedDay } from "../schedules/planned-day.ts";
 import { classifyPunch, timeOfTap } from "./classify-punch.ts";
-import { clockedMinutes, pairsOf } from "./worked-time.ts";
+import { clockedMinutes, pairsOf } from "./pairs.ts";
 
-function judge(around, kind, time, arrival = {}) {
-  return classifyPunch(around, aPunch(kind, time), { clocksPerDay: 2, late: false, wrongClock: false, ...arrival });
+function judge(around, kind, time, { clocksPerDay = 2, shift, ...arrival } = {}) {
+  const calendar = aCalendar({ shift });
+  const days = datesOf({ start: "2027-01-31", end: "2027-02-03" }).map((date) => plannedDay(calendar, date));
+  return classifyPunch(around, aPunch(kind, time), {
+    plan: { clocksPerDay, days },
+    employments: calendar.employments,
+    late: false,
+    wrongClock: false,
+    ...arrival,
+  });
 }
 
 test("In after In is refused", () => {
@@ -123,5 +134,49 @@ test("in whatever order late punches arrive, each recorded Out closes an In of i
       expect(sound).toHaveLength(recorded.filter(({ kind }) => kind === "out").length);
     }),
     { seed: 1, numRuns: 500 },
+  );
+});
+
+test.for([
+  ["2027-01-31T20:59", "2027-01-31"],
+  ["2027-01-31T21:00", "2027-02-01"],
+  ["2027-01-31T23:55", "2027-02-01"],
+])("for Monday's shift from midnight, an In at %s belongs to %s", ([time, workDate]) => {
+  expect(judge([], "in", time, { shift: timed("00:00-08:00") }).punch.workDate).toBe(workDate);
+});
+
+test("a late arrival after midnight belongs to its night shift", () => {
+  expect(judge([], "in", "2027-02-02T00:30", { shift: NIGHT }).punch.workDate).toBe("2027-02-01");
+});
+
+test("with one clock-in a day, a second In during the same night shift is refused", () => {
+  const secondIn = () => judge(punchesAt("22:00"), "in", "2027-02-02T01:00", { shift: NIGHT, clocksPerDay: 1 });
+
+  expect(refusalOf(secondIn).code).toBe("IN_AFTER_IN");
+});
+
+test.for([false, true])(
+  "an Out that awaits approval does not take the next In into its day (synced late: %s)",
+  (late) => {
+    const out = aPunch("out", "2027-02-02T08:29", { workDate: "2027-02-01", state: "requested" });
+
+    expect(judge([...punchesAt("17:00"), out], "in", "2027-02-02T08:30", { late })).toMatchObject({
+      punch: { workDate: "2027-02-02" },
+      heldFor: null,
+    });
+  },
+);
+
+const HIRED_ON_TUESDAY = [{ hireDate: "2027-02-02", leavingDate: null }];
+
+test("a punch before the hire date is refused", () => {
+  expect(refusalOf(() => judge([], "in", "2027-02-01T09:00", { employments: HIRED_ON_TUESDAY })).code).toBe(
+    "DAY_OUTSIDE_EMPLOYMENT",
+  );
+});
+
+test("a queued punch before the hire date becomes a request", () => {
+  expect(judge([], "in", "2027-02-01T09:00", { employments: HIRED_ON_TUESDAY, late: true }).heldFor).toBe(
+    "outsideEmployment",
   );
 });

@@ -1,5 +1,6 @@
+import { employmentOn, type Employment } from "../people/employment.ts";
 import { Refusal } from "../refusals/refusal.ts";
-import { isLapsedIn, turnFault, workDateOf, type Punch, type Tap } from "./punch.ts";
+import { isLapsedIn, turnFault, workDateOf, type Punch, type PunchPlan, type Tap } from "./punch.ts";
 import type { AttendanceRefusal } from "./refusals.ts";
 import type { HoldCause } from "./request.ts";
 import { countsIfApproved, isRecorded, type StoredPunch } from "./stored-punch.ts";
@@ -28,7 +29,8 @@ export function isSyncedLate(at: Date, receivedAt: Date): boolean {
 }
 
 interface Arrival {
-  clocksPerDay: number;
+  plan: PunchPlan;
+  employments: Employment[];
   late: boolean;
   wrongClock: boolean;
 }
@@ -43,31 +45,41 @@ interface Verdict {
  * Places a tap among the punches around it. Only a tap that was just made is refused, since the person is there
  * to be told. Such a tap may follow a requested punch: whoever asked to add their In can still clock out.
  */
-export function classifyPunch(around: StoredPunch[], tap: Tap, { clocksPerDay, late, wrongClock }: Arrival): Verdict {
+export function classifyPunch(
+  around: StoredPunch[],
+  tap: Tap,
+  { plan, employments, late, wrongClock }: Arrival,
+): Verdict {
   const ifApproved = around.filter(countsIfApproved);
   const recorded = around.filter(isRecorded);
-  const punch = { ...tap, workDate: workDateOf(lastBefore(ifApproved, tap), tap, clocksPerDay) };
+  const punch = { ...tap, workDate: workDateOf(lastBefore(ifApproved, tap), tap, plan) };
+  if (!employmentOn(employments, punch.workDate)) {
+    if (!late) throw new Refusal("DAY_OUTSIDE_EMPLOYMENT");
+    return { punch, heldFor: "outsideEmployment" };
+  }
   if (wrongClock) return { punch, heldFor: "wrongClock" };
 
-  const fault = faultAmong(ifApproved, punch, clocksPerDay);
-  if (late && (fault || faultAmong(recorded, punch, clocksPerDay))) return { punch, heldFor: "outOfTurn" };
+  const fault = faultAmong(ifApproved, punch, plan);
+  // Whatever is decided about an earlier day, this one stands.
+  const fromItsDay = recorded.filter(({ workDate }) => workDate >= punch.workDate);
+  if (late && (fault || faultAmong(fromItsDay, punch, plan))) return { punch, heldFor: "outOfTurn" };
   if (fault) throw new Refusal(fault);
 
   const isLateOut = closesLapsedIn(ifApproved, punch) || closesLapsedIn(recorded, punch);
   return { punch, heldFor: isLateOut ? "lateOut" : null };
 }
 
-function lastBefore(punches: Punch[], tap: Tap): Punch | null {
+function lastBefore<Item extends Punch>(punches: Item[], tap: Tap): Item | null {
   return punches.findLast(({ at }) => at <= tap.at) ?? null;
 }
 
-function faultAmong(punches: Punch[], punch: Punch, clocksPerDay: number): AttendanceRefusal | null {
-  const fault = turnFault(lastBefore(punches, punch), punch, clocksPerDay);
+function faultAmong(punches: Punch[], punch: Punch, plan: PunchPlan): AttendanceRefusal | null {
+  const fault = turnFault(lastBefore(punches, punch), punch, plan);
   const next = punches.find(({ at }) => at > punch.at);
   if (fault || !next) return fault;
 
   const nextStillFits =
-    !turnFault(punch, next, clocksPerDay) && workDateOf(punch, next, clocksPerDay) === next.workDate;
+    !turnFault(punch, next, plan) && workDateOf({ ...punch, state: "recorded" }, next, plan) === next.workDate;
   return nextStillFits ? null : "PUNCH_OUT_OF_ORDER";
 }
 

@@ -1,7 +1,9 @@
-import { expectedMinutes } from "../schedules/work-calendar.ts";
-import { dueMinutes, leaveMinutes, type DayFacts, type Present } from "./day-facts.ts";
+import { epochMinuteOf } from "../calendar/site-clock.ts";
+import { expectedMinutes } from "../schedules/planned-day.ts";
+import { isUnpunchedSmartWorking } from "./counting/credit.ts";
+import { areBothHalvesDue, dueMinutes, type DayFacts, type Present } from "./day-facts.ts";
+import { pairsOf } from "./pairs.ts";
 import { isLoneIn, isOnBreak, isOpenIn } from "./punch.ts";
-import { pairsOf } from "./worked-time.ts";
 
 /** Whether a day is complete, and if not, why. Only `missingPunches` needs chasing. */
 export const COMPLETENESS = [
@@ -17,9 +19,10 @@ export const COMPLETENESS = [
 ] as const;
 export type Completeness = (typeof COMPLETENESS)[number];
 
-export function completenessOf(day: DayFacts, clocksPerDay: number, present: Present): Completeness {
+export function completenessOf(day: DayFacts, present: Present): Completeness {
   const { punches } = day;
-  if (punches.length === 0) return reasonForNoPunches(day) ?? lackOfPunches(day, present);
+  const { clocksPerDay } = day.rules;
+  if (punches.length === 0) return reasonForNoPunches(day, present) ?? lackOfPunches(day, present);
   if (isLoneIn(punches, clocksPerDay)) return "complete";
   if (punches.length !== 2 * pairsOf(punches).length) return lackOfPunches(day, present);
   if (punches.length === clocksPerDay) return "complete";
@@ -32,22 +35,24 @@ function lackOfPunches(day: DayFacts, present: Present): Completeness {
   return isOver(day, present) ? "missingPunches" : "notOver";
 }
 
-export function isOver({ date, punches }: DayFacts, { now, today }: Present): boolean {
+export function isOver({ date, punches, intervals }: DayFacts, { now, today }: Present): boolean {
   const last = punches.at(-1) ?? null;
-  return date < today && !isOpenIn(last, now) && !isOnBreak(last, now);
+  const hasShiftEnded = intervals.every(({ end }) => end <= epochMinuteOf(now));
+  return date < today && hasShiftEnded && !isOpenIn(last, now) && !isOnBreak(last, now);
 }
 
-function reasonForNoPunches(day: DayFacts): Completeness | null {
+function reasonForNoPunches(day: DayFacts, { today }: Present): Completeness | null {
   if (expectedMinutes(day) === 0) return "dayOff";
   if (dueMinutes(day) === 0) return "leave";
   if (day.trip) return "trip";
+  if (isUnpunchedSmartWorking(day) && day.date <= today) return "complete";
   return day.tracked ? null : "notTracked";
 }
 
 /** Four punches mark a break between two halves, so a day with only one half to work needs only two. */
 function reasonForOnePair(day: DayFacts): Completeness | null {
-  const shorterHalf = Math.min(day.expected.morning, day.expected.afternoon);
-  if (shorterHalf === 0) return "complete";
-  if (leaveMinutes(day) >= shorterHalf) return "leave";
+  const { expected, intervals } = day;
+  if (expected.morning === 0 || expected.afternoon === 0 || intervals.length === 1) return "complete";
+  if (!areBothHalvesDue(day)) return "leave";
   return day.trip ? "trip" : null;
 }

@@ -1,8 +1,10 @@
 import { z } from "zod";
 import { addDays, type CalendarDate } from "../calendar/dates.ts";
-import { minutesBetween } from "../calendar/instants.ts";
+import { MINUTES_IN_A_DAY, minutesBetween } from "../calendar/instants.ts";
+import { clockMinuteOf } from "../calendar/site-clock.ts";
+import { spanOf, type Stretch } from "../calendar/stretches.ts";
 import { dateField, idField, requiredText } from "../input/fields.ts";
-import { LONGEST_BREAK_MINUTES, PUNCH_KINDS } from "./punch.ts";
+import { isInForShift, LONGEST_BREAK_MINUTES, PUNCH_KINDS, type Tap } from "./punch.ts";
 
 const MAX_PUNCHES = 48;
 
@@ -27,23 +29,39 @@ export const correctionInput = z.object({
 });
 export type CorrectionInput = z.output<typeof correctionInput>;
 
-/**
- * The calendar date of each typed time of a work day. An Out that is earlier than its In falls on the next date,
- * and so does an In that would then end a break.
- */
-export function datesOfTypedPunches(workDate: CalendarDate, punches: readonly TypedPunch[]): CalendarDate[] {
-  const nextDate = addDays(workDate, 1);
-  let previous: Date | null = null;
+/** The day that is being corrected. */
+export interface CorrectedDay {
+  date: CalendarDate;
+  /** Of its shift, in clock minutes. */
+  intervals: readonly Stretch[];
+  punches: readonly Tap[];
+}
 
-  return punches.map(({ kind, time }) => {
-    if (time === "") return workDate;
-    const wallClock = (date: CalendarDate): Date => new Date(`${date}T${time}Z`);
-    const afterMidnight =
-      previous !== null &&
-      wallClock(workDate) < previous &&
-      (kind === "out" || minutesBetween(previous, wallClock(nextDate)) <= LONGEST_BREAK_MINUTES);
-    const date = afterMidnight ? nextDate : workDate;
-    previous = wallClock(date);
-    return date;
+/** The calendar date of each typed time of a work day. */
+export function datesOfTypedPunches(day: CorrectedDay, punches: readonly TypedPunch[]): CalendarDate[] {
+  let previous = -Infinity;
+  return punches.map((typed) => {
+    if (typed.time === "") return day.date;
+    previous = clockMinuteMeant(typed, previous, day);
+    return addDays(day.date, Math.floor(previous / MINUTES_IN_A_DAY));
   });
+}
+
+/**
+ * A punch that was not touched keeps its date, and an In falls within its shift if it can. Otherwise an Out that is
+ * earlier than its In falls on the next date, and so does an In that would then end a break.
+ */
+function clockMinuteMeant({ kind, time }: TypedPunch, previous: number, day: CorrectedDay): number {
+  const sameDay = clockMinuteOf(time);
+  const nextDay = sameDay + MINUTES_IN_A_DAY;
+  const candidates = [sameDay - MINUTES_IN_A_DAY, sameDay, nextDay].filter((minute) => minute >= previous);
+  const stored = day.punches
+    .filter((punch) => punch.kind === kind)
+    .map(({ at, offsetMinutes }) => minutesBetween(new Date(day.date), at) + offsetMinutes);
+  const shift = kind === "in" ? spanOf(day.intervals) : null;
+
+  const untouched = candidates.find((minute) => stored.includes(minute));
+  const withinShift = candidates.find((minute) => shift && isInForShift(minute, shift));
+  const isAfterMidnight = sameDay < previous && (kind === "out" || nextDay - previous <= LONGEST_BREAK_MINUTES);
+  return untouched ?? withinShift ?? (isAfterMidnight ? nextDay : sameDay);
 }

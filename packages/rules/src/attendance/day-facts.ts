@@ -1,9 +1,10 @@
 import type { CalendarDate } from "../calendar/dates.ts";
-import { expectedMinutes, type CalendarDay } from "../schedules/work-calendar.ts";
+import type { Stretch } from "../calendar/stretches.ts";
+import { expectedMinutes, type PlannedDay } from "../schedules/planned-day.ts";
 import { sumOf } from "../sum.ts";
 import type { Punch } from "./punch.ts";
 
-/** How an organisation counts its days. */
+/** How an organisation counts its days, whatever their contract. */
 export interface AttendanceRules {
   clocksPerDay: number;
   /** Null where meal vouchers are switched off. */
@@ -20,13 +21,17 @@ export interface DayLeave {
 }
 
 /** All that is known about one person's work day. */
-export interface DayFacts extends CalendarDay {
+export interface DayFacts extends PlannedDay {
+  /** As they hold on this day, for this person. */
+  rules: AttendanceRules;
   /** The recorded ones, in order of time. */
   punches: Punch[];
   leave: DayLeave[];
+  /** The parts of a timed shift's intervals that the leave covers. */
+  leaveIntervals: Stretch[];
   trip: boolean;
   smartWorking: boolean;
-  /** False before the person was added here, when they could not have punched. */
+  /** False before the day from which the person had to punch here. */
   tracked: boolean;
 }
 
@@ -43,4 +48,12 @@ export function leaveMinutes({ leave }: DayFacts): number {
 /** The expected minutes that leave does not cover. */
 export function dueMinutes(day: DayFacts): number {
   return Math.max(0, expectedMinutes(day) - leaveMinutes(day));
+}
+
+export function areBothHalvesDue(day: DayFacts): boolean {
+  return leaveMinutes(day) < Math.min(day.expected.morning, day.expected.afternoon);
+}
+
+export function graceMinutes({ hours, counting }: DayFacts): number {
+  return hours.graceMinutes ?? counting.graceMinutes;
 }

@@ -10,7 +10,10 @@ function plan(
 ) {
   const typed = times.map((time, index) => ({ kind: index % 2 ? "out" : "in", time, occurrence }));
   const now = new Date("2027-04-01T12:00+02:00");
-  return planCorrection({ date, punches: typed, replacesIds }, { punches, timeZone: "Europe/Rome", now });
+  return planCorrection(
+    { date, punches: typed, replacesIds },
+    { punches, intervals: [], timeZone: "Europe/Rome", now },
+  );
 }
 
 const instantsOf = ({ added }) => added.map(({ at }) => at.toISOString());

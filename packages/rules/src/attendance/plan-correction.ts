@@ -1,6 +1,7 @@
 // For the server only, as it reads time zones.
 import type { CalendarDate } from "../calendar/dates.ts";
 import { minutesBetween } from "../calendar/instants.ts";
+import type { Stretch } from "../calendar/stretches.ts";
 import { instantsShowing, offsetInZone } from "../calendar/zones.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { datesOfTypedPunches, type CorrectionInput, type TypedPunch } from "./correction.ts";
@@ -11,6 +12,8 @@ import { countsIfApproved, isRecorded, isRequested, type StoredPunch } from "./s
 interface CorrectionFacts {
   /** Of the day and of the days beside it, in order of time. */
   punches: StoredPunch[];
+  /** Of the day's shift, in clock minutes. */
+  intervals: Stretch[];
   timeZone: string;
   now: Date;
 }
@@ -51,9 +54,9 @@ export function overlappedDate(day: Tap[], date: CalendarDate, around: Punch[]):
 function compareWithTyped(
   replaced: StoredPunch[],
   { date: workDate, punches }: CorrectionInput,
-  { timeZone, now }: CorrectionFacts,
+  { intervals, timeZone, now }: CorrectionFacts,
 ): { added: Punch[]; removed: StoredPunch[] } {
-  const dates = datesOfTypedPunches(workDate, punches);
+  const dates = datesOfTypedPunches({ date: workDate, intervals, punches: replaced }, punches);
   const added: Punch[] = [];
   let removed = replaced;
 

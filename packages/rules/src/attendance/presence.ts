@@ -1,4 +1,4 @@
-import { expectedMinutes } from "../schedules/work-calendar.ts";
+import { expectedMinutes } from "../schedules/planned-day.ts";
 import type { DayFacts } from "./day-facts.ts";
 import { isClockedIn, type Punch } from "./punch.ts";
 
@@ -11,11 +11,13 @@ export interface Whereabouts {
   lastPunch: Punch | null;
 }
 
-/** Where a person is now. Yesterday matters for a night shift that is still running. */
-export function whereaboutsOf(yesterday: DayFacts, today: DayFacts, clocksPerDay: number, now: Date): Whereabouts {
-  const day = today.punches.length > 0 ? today : yesterday;
+/** Where a person is now. The days beside today matter for a shift that runs over midnight. */
+export function whereaboutsOf(days: [DayFacts, DayFacts, DayFacts], now: Date): Whereabouts {
+  const [, today] = days;
+  const day = days.findLast(({ punches }) => punches.length > 0) ?? today;
   const last = day.punches.at(-1);
-  if (last && isClockedIn(last, { at: now, offsetMinutes: last.offsetMinutes }, clocksPerDay)) {
+  const plan = { clocksPerDay: day.rules.clocksPerDay, days };
+  if (last && isClockedIn(last, { at: now, offsetMinutes: last.offsetMinutes }, plan)) {
     return { presence: day.smartWorking ? "remote" : "in", lastPunch: last };
   }
 

@@ -1,12 +1,20 @@
+import { pairsOf } from "./pairs.ts";
 import { isLapsedIn, type Tap } from "./punch.ts";
 import { isRecorded, isRequested, type StoredPunch } from "./stored-punch.ts";
-import { pairsOf } from "./worked-time.ts";
 
-export const REQUEST_CAUSES = ["correction", "wrongClock", "outOfTurn", "lateOut"] as const;
+export const REQUEST_CAUSES = [
+  "correction",
+  "wrongClock",
+  "outOfTurn",
+  "lateOut",
+  "forgottenOut",
+  "outsideEmployment",
+  "smartWorking",
+] as const;
 export type RequestCause = (typeof REQUEST_CAUSES)[number];
 
-/** Why a punch became a request without anyone asking. */
-export type HoldCause = Exclude<RequestCause, "correction">;
+/** Why a punch became a request. */
+export type HoldCause = Exclude<RequestCause, "correction" | "smartWorking">;
 
 export const REQUEST_STATUSES = ["submitted", "approved", "rejected", "withdrawn", "replaced"] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];

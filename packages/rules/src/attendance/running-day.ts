@@ -1,8 +1,7 @@
-import { addMinutes, minutesBetween } from "../calendar/instants.ts";
-import type { AttendanceRules, DayFacts, Present } from "./day-facts.ts";
-import { earnsVoucher } from "./meal-voucher.ts";
-import { isLoneIn, isOnBreak, isOpenIn } from "./punch.ts";
-import { summariseDay, type AttendanceDay } from "./work-day.ts";
+import { addMinutes } from "../calendar/instants.ts";
+import { countDay, type CountedDay, minutesToVoucher } from "./counting/count-day.ts";
+import { type DayFacts, dueMinutes, type Present } from "./day-facts.ts";
+import { isLoneIn, isOnBreak, isOpenIn, type Punch } from "./punch.ts";
 
 export type DayPhase = "notIn" | "atWork" | "onBreak" | "complete" | "clockedOut" | "exempt";
 
@@ -11,38 +10,48 @@ export type VoucherOutlook =
   | { state: "dueAt"; at: Date }
   | { state: "needsMore"; minutes: number };
 
-/** A work day as its owner sees it while it runs. */
+/** A work day as its owner sees it while it runs: as if they clocked out now. */
 export interface RunningDay {
   phase: DayPhase;
-  /** With the time since an open In. */
-  workedMinutes: number;
+  clockedMinutes: number;
+  countedMinutes: number;
   dueMinutes: number;
   /** Null where meal vouchers are switched off, or the day's credit is all there will be and earns none. */
   voucher: VoucherOutlook | null;
 }
 
-export function runningDay(facts: DayFacts, rules: AttendanceRules, present: Present): RunningDay {
-  const { now } = present;
-  const day = summariseDay(facts, rules, present);
-  const last = day.punches.at(-1) ?? null;
-  const openIn = isOpenIn(last, now) && !isLoneIn(day.punches, rules.clocksPerDay) ? last : null;
-  const clockedMinutes = day.clockedMinutes + (openIn ? minutesBetween(openIn.at, now) : 0);
-  const workedMinutes = Math.max(day.workedMinutes, clockedMinutes);
-  const phase = openIn ? "atWork" : phaseAtRest(facts, day, now);
+export function runningDay(facts: DayFacts, present: Present): RunningDay {
+  const { punches, rules } = facts;
+  const last = punches.at(-1) ?? null;
+  const openIn = isOpenIn(last, present.now) && !isLoneIn(punches, rules.clocksPerDay) ? last : null;
+  const day = countDay(openIn ? withOut(facts, openIn, present.now) : facts, present);
+  const phase = openIn ? "atWork" : phaseAtRest(day, present.now);
 
   function voucher(): VoucherOutlook | null {
-    if (rules.voucherMinutes === null) return null;
-    if (day.smartWorking) return { state: "smartWorking" };
-    if (earnsVoucher({ ...day, workedMinutes }, rules.voucherMinutes)) return { state: "earned" };
-    if (openIn) return { state: "dueAt", at: addMinutes(now, rules.voucherMinutes - clockedMinutes) };
-    return phase === "exempt" ? null : { state: "needsMore", minutes: rules.voucherMinutes - workedMinutes };
+    const minutes = minutesToVoucher(day);
+    if (minutes === null) return rules.voucherMinutes === null ? null : { state: "smartWorking" };
+    if (minutes === 0) return { state: "earned" };
+    if (openIn) return { state: "dueAt", at: voucherTime(facts, openIn, present) };
+    return phase === "exempt" ? null : { state: "needsMore", minutes };
   }
 
-  return { phase, workedMinutes, dueMinutes: day.dueMinutes, voucher: voucher() };
+  const { clockedMinutes, countedMinutes } = day;
+  return { phase, clockedMinutes, countedMinutes, dueMinutes: dueMinutes(facts), voucher: voucher() };
 }
 
-function phaseAtRest({ punches, exemptFromClocking }: DayFacts, { completeness }: AttendanceDay, now: Date): DayPhase {
+function withOut(facts: DayFacts, openIn: Punch, at: Date): DayFacts {
+  return { ...facts, punches: [...facts.punches, { ...openIn, kind: "out", at: at > openIn.at ? at : openIn.at }] };
+}
+
+/** A break may lie ahead, so the time that is missing now can take longer than that to work. */
+function voucherTime(facts: DayFacts, openIn: Punch, present: Present): Date {
+  const missing = minutesToVoucher(countDay(withOut(facts, openIn, present.now), present));
+  return missing ? voucherTime(facts, openIn, { ...present, now: addMinutes(present.now, missing) }) : present.now;
+}
+
+function phaseAtRest({ facts: { punches, exemptFromClocking }, completeness }: CountedDay, now: Date): DayPhase {
+  if (punches.length === 0 && exemptFromClocking) return "exempt";
   if (completeness === "complete") return "complete";
-  if (punches.length === 0) return exemptFromClocking ? "exempt" : "notIn";
+  if (punches.length === 0) return "notIn";
   return completeness === "notOver" && isOnBreak(punches.at(-1) ?? null, now) ? "onBreak" : "clockedOut";
 }

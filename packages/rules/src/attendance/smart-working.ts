@@ -1,6 +1,8 @@
 import type { Access } from "../accounts/access.ts";
 import type { CalendarDate, CalendarMonth } from "../calendar/dates.ts";
+import { epochMinuteOf, toEpochMinute } from "../calendar/site-clock.ts";
 import { Refusal } from "../refusals/refusal.ts";
+import type { PlannedDay } from "../schedules/planned-day.ts";
 
 export interface SmartWorkingBalance {
   month: CalendarMonth;
@@ -20,4 +22,11 @@ export function checkSmartWorkingLeft(balance: SmartWorkingBalance): void {
 /** Taking back a past day would earn its voucher and free a day of the allowance, so only HR may. */
 export function checkTakingBack(date: CalendarDate, today: CalendarDate, { permissions }: Access): void {
   if (date < today && !permissions.includes("attendance.manage")) throw new Refusal("SMART_WORKING_DAY_PASSED");
+}
+
+const NOON = 12 * 60;
+
+/** A day that is declared after its planned start, or after noon if it has no times, needs approval. */
+export function isDeclaredLate(day: PlannedDay, now: Date): boolean {
+  return epochMinuteOf(now) > (day.intervals[0]?.start ?? toEpochMinute(day, NOON));
 }

@@ -78,3 +78,8 @@ export function checkPeriod({ start, end }: Period): void {
 export function dayOfMonth(date: CalendarDate): number {
   return Number(date.slice(8));
 }
+
+/** The period with the day before it and the day after it. */
+export function withNeighbours({ start, end }: Period): Period {
+  return { start: addDays(start, -1), end: addDays(end, 1) };
+}

@@ -1,7 +1,7 @@
 import type { CalendarDate } from "./dates.ts";
 
 export const MINUTES_IN_A_DAY = 24 * 60;
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
 
 /** What a device needs to read a site's clock without knowing the zone's name. */
 export interface ZoneOffsets {

@@ -1,6 +1,6 @@
 // For the server only: iOS rejects some zone names, so devices are sent offsets instead.
 import { Temporal } from "temporal-polyfill";
-import type { CalendarDate } from "./dates.ts";
+import { yearsOf, type CalendarDate, type Period } from "./dates.ts";
 import { dateAtOffset, type ZoneOffsets } from "./instants.ts";
 
 const MINUTE_NS = 60e9;
@@ -51,4 +51,23 @@ export function instantsShowing(date: CalendarDate, time: string, timeZone: stri
   return (earlier.equals(later) ? [earlier] : [earlier, later]).map(
     ({ epochMilliseconds }) => new Date(epochMilliseconds),
   );
+}
+
+// Finding a change of offset takes milliseconds, and every calendar asks for the same few years.
+const offsetsByYear = new Map<string, ZoneOffsets[]>();
+
+/** Each offset that holds in the years of a period, in order, with the change that ends it. */
+export function offsetsDuring(period: Period, timeZone: string): ZoneOffsets[] {
+  return yearsOf(period).flatMap((year) => {
+    const key = `${timeZone} ${year}`;
+    const offsets = offsetsByYear.get(key) ?? offsetsFrom(new Date(`${year - 1}-12-30`), year, timeZone);
+    offsetsByYear.set(key, offsets);
+    return offsets;
+  });
+}
+
+function offsetsFrom(instant: Date, lastYear: number, timeZone: string): ZoneOffsets[] {
+  const offsets = zoneOffsets(instant, timeZone);
+  const next = offsets.nextChange?.at;
+  return next && next.getUTCFullYear() <= lastYear ? [offsets, ...offsetsFrom(next, lastYear, timeZone)] : [offsets];
 }

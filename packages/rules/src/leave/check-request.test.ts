@@ -1,7 +1,8 @@
 import { expect, test } from "vitest";
-import { aCategory, aLeaveCalendar, aSpan } from "../../test/leave.ts";
+import { aCategory, aSpan } from "../../test/leave.ts";
 import { refusalOf } from "../../test/refusal-of.ts";
-import { checkEmployment, checkNoOverlap, checkSpan } from "./check-request.ts";
+import { aCalendar, NIGHT, OFFICE } from "../../test/working-time.ts";
+import { checkEmployment, checkMidnight, checkNoOverlap, checkSpan } from "./check-request.ts";
 
 const TODAY = "2027-02-01";
 const MORNING = aSpan({ start: "2027-02-18", halfEnd: true });
@@ -16,7 +17,7 @@ test.for([
   ["one day from midday to midday", { ...MORNING, halfStart: true }, "LEAVE_COUNTS_NOTHING", "end"],
   ["more than two years at once", { start: "2027-03-01", end: "2029-03-01" }, "LEAVE_TOO_LONG", "end"],
   ["leave more than five years ahead", { start: "2033-03-01" }, "LEAVE_TOO_FAR_AHEAD", "end"],
-  ["a range of hours that ends before it starts", hours("11:00", "09:00"), "END_BEFORE_START", "endTime"],
+  ["a range of hours that ends as it starts", hours("11:00", "11:00"), "END_BEFORE_START", "endTime"],
   ["a range of hours with no end", hours("11:00", null), "REQUIRED", "endTime"],
   [
     "a range of hours over two days",
@@ -34,7 +35,7 @@ test("a category in days is not taken by the hour", () => {
 
 test("leave before the hire date is refused", () => {
   const refusal = refusalOf(() =>
-    checkEmployment(MORNING, aLeaveCalendar({ employments: [{ hireDate: "2027-03-01", leavingDate: null }] })),
+    checkEmployment(MORNING, aCalendar({ employments: [{ hireDate: "2027-03-01", leavingDate: null }] })),
   );
 
   expect(refusal).toMatchObject({ code: "LEAVE_BEFORE_HIRE", field: "start", values: { date: "2027-03-01" } });
@@ -42,24 +43,22 @@ test("leave before the hire date is refused", () => {
 
 test("leave after the leaving date is refused", () => {
   const refusal = refusalOf(() =>
-    checkEmployment(MORNING, aLeaveCalendar({ employments: [{ hireDate: "2020-01-01", leavingDate: "2027-02-17" }] })),
+    checkEmployment(MORNING, aCalendar({ employments: [{ hireDate: "2020-01-01", leavingDate: "2027-02-17" }] })),
   );
 
   expect(refusal).toMatchObject({ code: "LEAVE_AFTER_LEAVING", field: "end" });
 });
 
 test("ranges of hours that only touch do not overlap", () => {
-  expect(() => checkNoOverlap(hours("09:00", "11:00"), [hours("11:00", "12:00")], aLeaveCalendar())).not.toThrow();
+  expect(() => checkNoOverlap(hours("09:00", "11:00"), [hours("11:00", "12:00")], aCalendar())).not.toThrow();
 });
 
 test("a range of hours overlaps the half day that it falls in", () => {
-  expect(refusalOf(() => checkNoOverlap(hours("09:00", "11:00"), [MORNING], aLeaveCalendar())).code).toBe(
-    "LEAVE_OVERLAPS",
-  );
+  expect(refusalOf(() => checkNoOverlap(hours("09:00", "11:00"), [MORNING], aCalendar())).code).toBe("LEAVE_OVERLAPS");
 });
 
 test("a day's leave cannot add up to more than its work", () => {
-  expect(refusalOf(() => checkNoOverlap(hours("08:00", "13:00"), [AFTERNOON], aLeaveCalendar())).code).toBe(
+  expect(refusalOf(() => checkNoOverlap(hours("08:00", "13:00"), [AFTERNOON], aCalendar())).code).toBe(
     "LEAVE_OVERLAPS",
   );
 });
@@ -67,5 +66,19 @@ test("a day's leave cannot add up to more than its work", () => {
 test("an overlap names its first date", () => {
   const week = aSpan({ start: "2027-02-15", end: "2027-02-19" });
 
-  expect(refusalOf(() => checkNoOverlap(week, [MORNING], aLeaveCalendar())).values).toEqual({ date: "2027-02-18" });
+  expect(refusalOf(() => checkNoOverlap(week, [MORNING], aCalendar())).values).toEqual({ date: "2027-02-18" });
+});
+
+test("a range of hours does not pass midnight on a day shift", () => {
+  expect(refusalOf(() => checkMidnight(hours("11:00", "09:00"), aCalendar({ shift: OFFICE }))).code).toBe(
+    "END_BEFORE_START",
+  );
+});
+
+test("the last hours of Wednesday's night overlap leave for Wednesday, and not for Thursday", () => {
+  const calendar = aCalendar({ shift: NIGHT });
+  const beside = (start) => () => checkNoOverlap(hours("04:00", "06:00"), [aSpan({ start })], calendar);
+
+  expect(refusalOf(beside("2027-02-17")).code).toBe("LEAVE_OVERLAPS");
+  expect(beside("2027-02-18")).not.toThrow();
 });

@@ -1,11 +1,15 @@
 import type { Access } from "../accounts/access.ts";
 import { yearOf, type CalendarDate } from "../calendar/dates.ts";
+import { MINUTES_IN_A_DAY } from "../calendar/instants.ts";
+import { intersect, spanOf, type Stretch } from "../calendar/stretches.ts";
 import { Refusal } from "../refusals/refusal.ts";
-import { calendarDay, expectedMinutes, type WorkCalendar } from "../schedules/work-calendar.ts";
+import { expectedMinutes, plannedDay } from "../schedules/planned-day.ts";
+import type { WorkCalendar } from "../schedules/work-calendar.ts";
 import { sumOf } from "../sum.ts";
 import type { AbsenceCategory } from "./category.ts";
-import { coveredMinutes, type LeaveDay } from "./count-days.ts";
-import { checkLength, overlap, type LeaveSpan } from "./span.ts";
+import type { LeaveDay } from "./count-days.ts";
+import { coveredDays, coveredMinutes, coveredStretch } from "./cover.ts";
+import { checkLength, type LeaveSpan } from "./span.ts";
 
 const MAX_DAYS = 731;
 const MAX_YEARS_AHEAD = 5;
@@ -25,7 +29,15 @@ function checkHours({ start, end, startTime, endTime }: LeaveSpan, { unit }: Abs
   if (start !== end) throw new Refusal("LEAVE_HOURS_NEED_ONE_DAY", { field: "end" });
   if (!startTime) throw new Refusal("REQUIRED", { field: "startTime" });
   if (!endTime) throw new Refusal("REQUIRED", { field: "endTime" });
-  if (endTime <= startTime) throw new Refusal("END_BEFORE_START", { field: "endTime" });
+  if (endTime === startTime) throw new Refusal("END_BEFORE_START", { field: "endTime" });
+}
+
+/** A range of hours may pass midnight only within a shift that does. */
+export function checkMidnight(span: LeaveSpan, calendar: WorkCalendar): void {
+  if (!span.startTime || !span.endTime || span.startTime < span.endTime) return;
+
+  const shift = spanOf(plannedDay(calendar, span.start).hours.intervals);
+  if (!shift || shift.end < MINUTES_IN_A_DAY) throw new Refusal("END_BEFORE_START", { field: "endTime" });
 }
 
 /** Leave lies within one employment: the last that has begun by its start, or else the first. */
@@ -57,13 +69,13 @@ function countsNothing(): Refusal {
 }
 
 export function checkNoOverlap(span: LeaveSpan, booked: LeaveSpan[], calendar: WorkCalendar): void {
-  const other = booked.find((candidate) => overlap(span, candidate));
-  if (other) throw overlapOn(other.start > span.start ? other.start : span.start);
+  for (const day of coveredDays(span, calendar)) {
+    const stretchesOf = (spans: LeaveSpan[]): Stretch[] => spans.flatMap((each) => coveredStretch(each, day) ?? []);
+    if (intersect(stretchesOf([span]), stretchesOf(booked)).length > 0) throw overlapOn(day.date);
 
-  // Ranges of hours can stay clear of each other and still add up to more than the working day.
-  for (const date of [span.start, span.end]) {
-    const day = calendarDay(calendar, date);
-    if (sumOf([span, ...booked], (leave) => coveredMinutes(leave, day)) > expectedMinutes(day)) throw overlapOn(date);
+    // On a flexible day, ranges of hours can stay clear of each other and still add up to more than is expected.
+    if (sumOf([span, ...booked], (leave) => coveredMinutes(leave, day)) > expectedMinutes(day))
+      throw overlapOn(day.date);
   }
 }
 

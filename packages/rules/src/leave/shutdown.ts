@@ -1,5 +1,6 @@
 import { datesOf, type Period } from "../calendar/dates.ts";
-import { calendarDay, type WorkCalendar } from "../schedules/work-calendar.ts";
+import { plannedDay } from "../schedules/planned-day.ts";
+import type { WorkCalendar } from "../schedules/work-calendar.ts";
 import { overlap, wholeDays, type LeaveSpan } from "./span.ts";
 
 export const MAX_SHUTDOWN_DAYS = 62;
@@ -14,7 +15,7 @@ export function stretchesToBook(shutdown: Shutdown, booked: LeaveSpan[], calenda
   let current: LeaveSpan | null = null;
 
   for (const half of halfDaysOf(shutdown)) {
-    const { employed, siteId } = calendarDay(calendar, half.start);
+    const { employed, siteId } = plannedDay(calendar, half.start);
     if (!employed || siteId !== shutdown.siteId || booked.some((leave) => overlap(leave, half))) {
       current = null;
     } else if (current) {

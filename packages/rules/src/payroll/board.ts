@@ -1,5 +1,5 @@
 import type { Subject } from "../approvals/subjects.ts";
-import type { AttendanceDay } from "../attendance/work-day.ts";
+import type { AttendanceDay } from "../attendance/attendance-day.ts";
 import { datesOf, periodOfMonth, weekOf, type CalendarDate, type Period } from "../calendar/dates.ts";
 import { groupBy } from "../group-by.ts";
 import { differencesBetween, type Change } from "./differences.ts";

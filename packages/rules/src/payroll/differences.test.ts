@@ -1,8 +1,9 @@
 import { expect, test } from "vitest";
+import { BUILT_IN_ITEMS } from "../schedules/pay-items.ts";
 import { differencesBetween } from "./differences.ts";
-import { DEFAULT_PAYROLL_SETTINGS, payCodesOf } from "./pay-codes.ts";
+import { payCodesOf } from "./pay-codes.ts";
 
-const CODES = payCodesOf(DEFAULT_PAYROLL_SETTINGS, [{ id: "study", name: "Study leave", payCode: "PS" }]);
+const CODES = payCodesOf(BUILT_IN_ITEMS, [{ id: "study", name: "Study leave", payCode: "PS" }]);
 
 function aMonth(codes, keys) {
   const lines = keys.map((key) => ({ date: "2027-03-01", siteId: "milan", key, minutes: 480 }));

@@ -1,7 +1,8 @@
 import type { CalendarDate } from "../calendar/dates.ts";
 import { formatDuration } from "../calendar/format-dates.ts";
 import type { Translated } from "../language.ts";
-import { isCountedInDays, SETTING_LABELS, type PayCode } from "./pay-codes.ts";
+import type { PayItem } from "../schedules/pay-items.ts";
+import { isCountedInDays, SETTING_ITEMS } from "./pay-codes.ts";
 import { payCodeOf, type PayLine } from "./pay-lines.ts";
 import { siteNameOf, type MonthHeader, type PayrollMonth, type PayrollPerson } from "./payroll-month.ts";
 import { PAYROLL_WORDS } from "./words.ts";
@@ -33,10 +34,10 @@ export function differencesBetween(closed: PayrollMonth, now: PayrollMonth): Dif
     .filter(isChange)
     .map((change) => ({ personId: null, name: header.organisationName, date: null, change }));
 
-  const comparable = comparableKeys(closed.header, header);
+  const uncounted = uncountedKeys(closed.header);
   const ofPeople = pairUp(closed.people, now.people, ({ id }) => id).flatMap(({ before, after, either }) => {
     const details = detailChanges(before, after).map((change) => ({ date: null, change }));
-    const lines = after?.lines.filter(({ key }) => comparable.has(key)) ?? [];
+    const lines = after?.lines.filter(({ key }) => !uncounted.has(key)) ?? [];
     return [...details, ...lineChanges(before?.lines ?? [], lines, header)]
       .filter(({ change }) => isChange(change))
       .map((dated) => ({ personId: either.id, name: either.name, ...dated }));
@@ -45,9 +46,8 @@ export function differencesBetween(closed: PayrollMonth, now: PayrollMonth): Dif
 }
 
 /** A version from a release that did not count an item has no code for it, and says nothing about it. */
-function comparableKeys(closed: MonthHeader, now: MonthHeader): Set<string> {
-  const absences = now.codes.filter(({ item }) => item === "absence");
-  return new Set([...closed.codes, ...absences].map(({ key }) => key));
+function uncountedKeys({ codes }: MonthHeader): Set<string> {
+  return new Set(SETTING_ITEMS.filter((item) => !codes.some(({ key }) => key === item)));
 }
 
 function isChange({ before, after }: Change): boolean {
@@ -64,7 +64,7 @@ function codeChanges({ header: old, people }: PayrollMonth, { header }: PayrollM
       after: after?.code || null,
     }));
   return [
-    { what: SETTING_LABELS.companyCode, before: old.companyCode || null, after: header.companyCode || null },
+    { what: PAYROLL_WORDS.companyCode, before: old.companyCode || null, after: header.companyCode || null },
     ...codes,
   ];
 }
@@ -103,7 +103,7 @@ function isSameLine({ date, key, siteId, minutes }: PayLine, other: PayLine | un
   return date === other?.date && key === other.key && siteId === other.siteId && minutes === other.minutes;
 }
 
-function amountOf(line: PayLine | undefined, { item }: PayCode): string | null {
+function amountOf(line: PayLine | undefined, { item }: PayItem): string | null {
   if (!line) return null;
   return isCountedInDays(item) ? "1" : formatDuration(line.minutes);
 }

@@ -1,5 +1,5 @@
 import type { Translated } from "../language.ts";
-import { makesUpTheDay, SETTING_LABELS } from "./pay-codes.ts";
+import { makesUpTheDay } from "./pay-codes.ts";
 import { payTotalsOf } from "./pay-lines.ts";
 import type { MonthHeader, Payee, PayrollMonth, PayrollPerson } from "./payroll-month.ts";
 import { PAYROLL_WORDS } from "./words.ts";
@@ -19,7 +19,7 @@ export function gapsOf({ header, people }: PayrollMonth): Gap[] {
   const gaps = people.flatMap((person) => gapsOfPerson(person, header));
   if (header.companyCode !== "") return gaps;
   return [
-    { kind: "companyCode", personId: null, name: header.organisationName, what: SETTING_LABELS.companyCode },
+    { kind: "companyCode", personId: null, name: header.organisationName, what: PAYROLL_WORDS.companyCode },
     ...gaps,
   ];
 }

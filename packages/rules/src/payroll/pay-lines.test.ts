@@ -1,13 +1,18 @@
 import { expect, test } from "vitest";
-import { aDay, presentAt, punchesAt, RULES } from "../../test/punches.ts";
-import { summariseDay } from "../attendance/work-day.ts";
+import { aDay, presentAt, punchesAt } from "../../test/punches.ts";
+import { aCalendar } from "../../test/working-time.ts";
+import { summariseDay } from "../attendance/attendance-day.ts";
+import { countDay } from "../attendance/counting/count-day.ts";
+import { payOf } from "../attendance/counting/day-pay.ts";
 import { payLinesOf } from "./pay-lines.ts";
 
 const HOLIDAY = { holiday: "Patron day", holidayMinutes: 480, expected: { morning: 0, afternoon: 0 } };
 const HALF_DAY_LEAVE = [{ categoryId: "ferie", minutes: 240 }];
 
 function minutesByCode(facts, now = "2027-02-08T09:00") {
-  const day = summariseDay(aDay(facts), { ...RULES, voucherMinutes: null }, presentAt(now));
+  const counted = countDay(aDay({ ...facts, rules: { voucherMinutes: null } }), presentAt(now));
+  const person = { calendar: aCalendar({ contract: { extraTime: "pay" } }), decisions: new Map() };
+  const day = summariseDay(counted, payOf(counted, [], person), []);
   return Object.fromEntries(payLinesOf(day).map(({ key, minutes }) => [key, minutes]));
 }
 

@@ -1,25 +1,25 @@
-import type { AttendanceDay } from "../attendance/work-day.ts";
+import type { AttendanceDay } from "../attendance/attendance-day.ts";
 import type { CalendarDate } from "../calendar/dates.ts";
 import { groupBy } from "../group-by.ts";
+import type { PayItem } from "../schedules/pay-items.ts";
 import { sumOf } from "../sum.ts";
-import type { PayCode } from "./pay-codes.ts";
 
 /** One person, day and pay code. Every screen and file of payroll is drawn from these. */
 export interface PayLine {
   date: CalendarDate;
   siteId: string;
-  key: PayCode["key"];
+  key: PayItem["key"];
   /** Zero for an item that is counted in days. */
   minutes: number;
 }
 
-export interface PayTotal extends PayCode {
+export interface PayTotal extends PayItem {
   minutes: number;
   days: number;
   lines: PayLine[];
 }
 
-/** Ordinary time, the holiday, leave and unworked time add up to the work pattern's minutes for the day. */
+/** Ordinary time, the holiday, leave and unworked time add up to the plan: for the day, or for a week that is counted as one. */
 export function payLinesOf(day: AttendanceDay): PayLine[] {
   const lines: PayLine[] = [];
   function add(key: string, minutes = 0): void {
@@ -27,20 +27,20 @@ export function payLinesOf(day: AttendanceDay): PayLine[] {
   }
 
   // A punched day that counts no time still shows, as zero.
-  const punchedInVain = day.punches.length > 0 && day.workedMinutes === 0;
+  const punchedInVain = day.punches.length > 0 && day.countedMinutes === 0;
   const clocked = day.ordinaryMinutes - day.creditedMinutes;
   if (clocked > 0 || punchedInVain) add("ordinary", clocked);
   if (day.creditedMinutes > 0) add("credited", day.creditedMinutes);
 
-  if (day.overtimeMinutes > 0) add("overtime", day.overtimeMinutes);
-  if (day.restDayOvertimeMinutes > 0) add("restDayOvertime", day.restDayOvertimeMinutes);
+  for (const { key, minutes } of day.paidExtra) add(key, minutes);
+  if (day.extraTime.bankedMinutes > 0) add("banked", day.extraTime.bankedMinutes);
+  if (day.extraTime.undecidedMinutes > 0) add("undecided", day.extraTime.undecidedMinutes);
   // Leave in a closed month is not recounted, so it keeps its hours on a day that becomes a holiday afterwards.
   if (day.holidayMinutes > day.leaveMinutes) add("holiday", day.holidayMinutes - day.leaveMinutes);
   for (const { categoryId, minutes } of day.leave) add(categoryId, minutes);
-  if (day.unworkedMinutes > 0) {
-    add(day.completeness === "missingPunches" ? "unexplained" : "shortfall", day.unworkedMinutes);
-  }
-  if (day.nightMinutes > 0) add("night", day.nightMinutes);
+  if (day.unexplainedMinutes > 0) add("unexplained", day.unexplainedMinutes);
+  if (day.shortMinutes > 0) add("shortfall", day.shortMinutes);
+  for (const { key, minutes } of day.premiums) add(key, minutes);
   if (day.trip && day.employed) add("trip");
   if (day.smartWorking) add("smartWorking");
   if (day.voucher) add("voucher");
@@ -48,7 +48,7 @@ export function payLinesOf(day: AttendanceDay): PayLine[] {
 }
 
 /** A total for each code that the lines use. It adds minutes, never rounded hours. */
-export function payTotalsOf(lines: readonly PayLine[], codes: readonly PayCode[]): PayTotal[] {
+export function payTotalsOf(lines: readonly PayLine[], codes: readonly PayItem[]): PayTotal[] {
   const byKey = groupBy(lines, ({ key }) => key);
   return codes.flatMap((code) => {
     const own = byKey.get(code.key);
@@ -56,7 +56,7 @@ export function payTotalsOf(lines: readonly PayLine[], codes: readonly PayCode[]
   });
 }
 
-export function payCodeOf({ key }: PayLine, codes: readonly PayCode[]): PayCode {
+export function payCodeOf({ key }: PayLine, codes: readonly PayItem[]): PayItem {
   const code = codes.find((candidate) => candidate.key === key);
   if (!code) throw new Error("Every line has a pay code.");
   return code;

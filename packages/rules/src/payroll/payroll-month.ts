@@ -1,6 +1,6 @@
-import type { AttendanceDay } from "../attendance/work-day.ts";
+import type { AttendanceDay } from "../attendance/attendance-day.ts";
 import type { CalendarMonth } from "../calendar/dates.ts";
-import type { PayCode } from "./pay-codes.ts";
+import type { PayItem } from "../schedules/pay-items.ts";
 import { payLinesOf, type PayLine } from "./pay-lines.ts";
 
 export interface MonthHeader {
@@ -10,7 +10,7 @@ export interface MonthHeader {
   organisationName: string;
   companyCode: string;
   sites: { id: string; name: string }[];
-  codes: PayCode[];
+  codes: PayItem[];
 }
 
 export interface Payee {

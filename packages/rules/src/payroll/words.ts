@@ -1,5 +1,7 @@
 /** The screens and the files use the same words. */
 export const PAYROLL_WORDS = {
+  companyCode: { en: "Company code", it: "Codice azienda" },
+
   payrollNumber: { en: "Payroll number", it: "Matricola" },
   name: { en: "Name", it: "Nome" },
   site: { en: "Site", it: "Sede" },

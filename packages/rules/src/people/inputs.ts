@@ -32,16 +32,23 @@ export const personInput = ownDetailsInput.extend({
 });
 export type PersonInput = z.output<typeof personInput>;
 
-const halfDayMinutes = z
+export const halfDayMinutes = z
   .int()
   .min(0)
   .max(MAX_HALF_DAY_HOURS * 60);
 
+/** Whatever is left out stays as it is on that date. A new pattern takes the place of a schedule that is not named. */
 export const termsInput = z.object({
   memberId: idField,
   validFrom: dateField,
   siteId: idField,
-  pattern: z.array(z.object({ morning: halfDayMinutes, afternoon: halfDayMinutes })).length(7),
+  pattern: z
+    .array(z.object({ morning: halfDayMinutes, afternoon: halfDayMinutes }))
+    .length(7)
+    .nullish(),
+  scheduleId: idField.nullish(),
+  cycleStart: dateField.nullish(),
+  contractId: idField.nullish(),
   exemptFromClocking: z.boolean(),
 });
 export type TermsInput = z.output<typeof termsInput>;

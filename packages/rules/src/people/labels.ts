@@ -8,6 +8,8 @@ export const PERSON_LABELS = {
   managedSites: { en: "HR for these sites", it: "Sedi di competenza" },
   managerName: { en: "Manager", it: "Responsabile" },
   siteName: { en: "Site", it: "Sede" },
+  scheduleName: { en: "Schedule", it: "Orario" },
+  contractName: { en: "Contract", it: "Contratto" },
   profileName: { en: "Profile", it: "Profilo" },
   payrollNumber: { en: "Payroll number", it: "Matricola" },
   language: { en: "Language", it: "Lingua" },

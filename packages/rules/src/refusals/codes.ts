@@ -12,6 +12,7 @@ import type { ReceiptsRefusal } from "../receipts/refusals.ts";
 import type { RechargeRefusal } from "../recharge/refusals.ts";
 import type { ReimbursementsRefusal } from "../reimbursements/refusals.ts";
 import type { ReportsRefusal } from "../reports/refusals.ts";
+import type { SchedulesRefusal } from "../schedules/refusals.ts";
 import type { TimesheetsRefusal } from "../timesheets/refusals.ts";
 import type { TripsRefusal } from "../trips/refusals.ts";
 
@@ -48,6 +49,7 @@ export type RefusalCode =
   | PeopleRefusal
   | ApprovalsRefusal
   | HolidaysRefusal
+  | SchedulesRefusal
   | LeaveRefusal
   | ReceiptsRefusal
   | ExpensesRefusal

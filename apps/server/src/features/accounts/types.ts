@@ -8,7 +8,7 @@ const OffsetChangeType = builder.simpleObject("OffsetChange", {
   fields: (t) => ({ at: t.field({ type: "Instant" }), offsetMinutes: t.int() }),
 });
 
-const ZoneType = builder.simpleObject("Zone", {
+export const ZoneType = builder.simpleObject("Zone", {
   description: "The UTC offset of the member's site, now and after its next change.",
   fields: (t) => ({ offsetMinutes: t.int(), nextChange: t.field({ type: OffsetChangeType, nullable: true }) }),
 });

@@ -1,20 +1,20 @@
-import { attendanceDays } from "@hr/rules/attendance/attendance-days";
-import type { DayLeave } from "@hr/rules/attendance/day-facts";
-import type { AttendanceDay } from "@hr/rules/attendance/work-day";
-import { datesOf, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
+import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
+import { attendanceDays, datesNeededFor } from "@hr/rules/attendance/attendance-days";
+import type { RequestedLeave } from "@hr/rules/attendance/attendance-facts";
+import type { ExtraTimeDecision } from "@hr/rules/attendance/extra-time";
+import { addDays, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
 import { datesAt } from "@hr/rules/calendar/zones";
 import { termsAt } from "@hr/rules/people/terms";
 import { sql } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
-import { loadWorkCalendars } from "../schedules/work-calendars.ts";
+import { calendarOf, loadWorkCalendars } from "../schedules/work-calendars.ts";
 import { personFacts, type AttendanceFacts } from "./attendance-facts.ts";
 import { loadFormerRules } from "./former-rules.ts";
 import { loadAttendanceRules } from "./settings-queries.ts";
 
-type Owned<Row> = Row & { memberId: string };
-type Dated<Row> = Row & { date: CalendarDate };
+type OnDate<Row> = Row & { date: CalendarDate };
 
 /** Every day of the period, by member id. The caller checks who may see these people. */
 export async function loadAttendanceDays(
@@ -33,93 +33,77 @@ export async function loadAttendanceFacts(
   period: Period,
 ): Promise<AttendanceFacts> {
   const { db, now } = context;
-  const rules = await loadAttendanceRules(context);
-  const formerRules = await loadFormerRules(db, period);
-  const calendars = await loadWorkCalendars(db, memberIds, period);
-  const addedOn = await loadDatesAdded(db, memberIds);
-  const punches = await loadPunchesJson(db, memberIds, period);
-  const leave = byMember(await loadApprovedLeave(db, memberIds, period));
-  const trips = byMember(await loadApprovedTrips(db, memberIds, period));
-  const smartWorking = byMember(await loadSmartWorkingDays(db, memberIds, period));
-
+  const { earlierDates, weeks, ...needed } = datesNeededFor(period);
+  const { trackedFrom, ...rules } = await loadAttendanceRules(context);
+  const formerRules = await loadFormerRules(db, needed);
+  const calendars = await loadWorkCalendars(db, memberIds, needed);
+  const leave = Map.groupBy(await loadApprovedLeave(db, memberIds, needed), ({ memberId }) => memberId);
   const todayIn = datesAt(now);
 
   const people: AttendanceFacts["people"] = new Map();
-  for (const [memberId, calendar] of calendars) {
-    people.set(memberId, {
+  for (const { id, addedOn, punchesJson, trips, smartWorking, decisions } of await loadRecords(db, memberIds, needed)) {
+    const calendar = calendarOf(calendars, id);
+    people.set(id, {
       calendar,
-      addedOn: addedOn.get(memberId) ?? period.start,
+      trackedFrom: trackedFrom ?? addedOn,
       today: todayIn(termsAt(calendar.terms, todayIn).timeZone),
-      punchesJson: punches.get(memberId) ?? "[]",
-      leave: Map.groupBy(leave.get(memberId) ?? [], ({ date }) => date),
-      trips: trips.get(memberId) ?? [],
-      smartWorking: new Set(smartWorking.get(memberId)?.map(({ date }) => date)),
+      punchesJson,
+      leave: Map.groupBy(leave.get(id) ?? [], ({ date }) => date),
+      trips,
+      smartWorking: new Set(smartWorking),
+      decisions: new Map(decisions.map((decision) => [decision.date, decision])),
     });
   }
-  return { dates: datesOf(period), now, rules, formerRules, people };
+  return { period, earlierDates, weeks, now, rules, formerRules, people };
 }
 
-function byMember<Row extends { memberId: string }>(rows: Row[]): Map<string, Row[]> {
-  return Map.groupBy(rows, ({ memberId }) => memberId);
+function loadRecords(db: Db, memberIds: string[], { start, end }: Period) {
+  const punchesJson = sql<string>`to_json(array(
+    select array[
+      work_date - ${start}::date, (kind = 'in')::int, (date_part('epoch', at) * 1000)::bigint, offset_minutes, clocks_per_day
+    ]
+    from punches where member_id = members.id and work_date between ${start} and ${end} and state = 'recorded'
+    order by work_date, at, arrival
+  ))::text`;
+  const trips = sql<Period[]>`to_json(array(
+    select json_build_object('start', start_date, 'end', end_date) from trips
+    where member_id = members.id and status in ('approved', 'closed') and end_date >= ${start} and start_date <= ${end}
+  ))`;
+  const smartWorking = sql<CalendarDate[]>`to_json(array(
+    select date from smart_working_days where member_id = members.id and date between ${start} and ${end}
+  ))`;
+  const decisions = sql<OnDate<ExtraTimeDecision>[]>`to_json(array(
+    select json_build_object(
+      'date', date, 'paidMinutes', paid_minutes, 'bankedMinutes', banked_minutes, 'refusedMinutes', refused_minutes
+    )
+    from extra_time_decisions where member_id = members.id and date between ${start} and ${end}
+  ))`;
+
+  return db
+    .selectFrom("members")
+    .select(["id", "addedOn", punchesJson.as("punchesJson"), trips.as("trips")])
+    .select([smartWorking.as("smartWorking"), decisions.as("decisions")])
+    .where("id", "=", anyOf(memberIds))
+    .execute();
 }
 
-async function loadDatesAdded(db: Db, memberIds: string[]): Promise<Map<string, CalendarDate>> {
-  const members = await db.selectFrom("members").select(["id", "addedOn"]).where("id", "=", anyOf(memberIds)).execute();
-  return new Map(members.map(({ id, addedOn }) => [id, addedOn]));
-}
-
-async function loadPunchesJson(db: Db, memberIds: string[], { start, end }: Period): Promise<Map<string, string>> {
-  const { rows } = await sql<{ id: string; punches: string }>`
-    select person.id, to_json(array(
-      select array[work_date - ${start}::date, (kind = 'in')::int, (date_part('epoch', at) * 1000)::bigint, offset_minutes]
-      from punches
-      where member_id = person.id and work_date between ${start} and ${end} and state = 'recorded'
-      order by work_date, at, arrival
-    ))::text as punches
-    from unnest(${memberIds}::uuid[]) as person (id)
-  `.execute(db);
-  return new Map(rows.map(({ id, punches }) => [id, punches]));
-}
-
-function loadApprovedLeave(db: Db, memberIds: string[], { start, end }: Period): Promise<Owned<Dated<DayLeave>>[]> {
+function loadApprovedLeave(
+  db: Db,
+  memberIds: string[],
+  { start, end }: Period,
+): Promise<OnDate<RequestedLeave & { memberId: string }>[]> {
   return db
     .selectFrom("leaveRequests as request")
     .innerJoin("leaveDays as day", "day.requestId", "request.id")
     .innerJoin("absenceCategories as category", "category.id", "request.categoryId")
-    .select(["request.memberId", "day.date"])
+    .select(["request.memberId", "day.date", "day.minutes"])
     .select(["category.id as categoryId", "category.name as categoryName", "category.payCode"])
-    .select((eb) => eb.fn.sum<number>("day.minutes").as("minutes"))
+    .select(["startDate as start", "endDate as end", "halfStart", "halfEnd", "startTime", "endTime"])
     .where("request.memberId", "=", anyOf(memberIds))
     .where("request.status", "=", "approved")
-    .where("request.endDate", ">=", start)
+    .where("request.endDate", ">=", addDays(start, -1))
     .where("day.date", ">=", start)
     .where("day.date", "<=", end)
-    .groupBy(["request.memberId", "day.date", "category.id"])
     .orderBy("category.name")
-    .execute();
-}
-
-function loadApprovedTrips(db: Db, memberIds: string[], { start, end }: Period): Promise<Owned<Period>[]> {
-  return db
-    .selectFrom("trips")
-    .select(["memberId", "startDate as start", "endDate as end"])
-    .where("memberId", "=", anyOf(memberIds))
-    .where("status", "in", ["approved", "closed"])
-    .where("endDate", ">=", start)
-    .where("startDate", "<=", end)
-    .execute();
-}
-
-function loadSmartWorkingDays(
-  db: Db,
-  memberIds: string[],
-  { start, end }: Period,
-): Promise<Owned<{ date: CalendarDate }>[]> {
-  return db
-    .selectFrom("smartWorkingDays")
-    .select(["memberId", "date"])
-    .where("memberId", "=", anyOf(memberIds))
-    .where("date", ">=", start)
-    .where("date", "<=", end)
     .execute();
 }

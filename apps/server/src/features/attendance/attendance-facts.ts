@@ -1,7 +1,13 @@
 import type { PeriodFacts, PersonFacts } from "@hr/rules/attendance/attendance-facts";
 import type { Punch } from "@hr/rules/attendance/punch";
 
-type PunchRow = [dayOfPeriod: number, isIn: 0 | 1, epochMilliseconds: number, offsetMinutes: number];
+type PunchRow = [
+  dayOfPeriod: number,
+  isIn: 0 | 1,
+  epochMilliseconds: number,
+  offsetMinutes: number,
+  clocksPerDay: number | null,
+];
 
 interface LoadedPerson extends Omit<PersonFacts, "punches"> {
   /**
@@ -17,16 +23,18 @@ export interface AttendanceFacts extends PeriodFacts {
   people: Map<string, LoadedPerson>;
 }
 
-export function personFacts({ dates, people }: AttendanceFacts, memberId: string): PersonFacts {
+export function personFacts({ earlierDates, weeks, people }: AttendanceFacts, memberId: string): PersonFacts {
   const person = people.get(memberId);
   if (!person) throw new Error("The facts were loaded for other people.");
 
+  const dates = earlierDates.concat(...weeks);
   const rows: PunchRow[] = JSON.parse(person.punchesJson);
-  const punches = rows.map(([day, isIn, at, offsetMinutes]): Punch => ({
+  const punches = rows.map(([day, isIn, at, offsetMinutes, clocksPerDay]): Punch => ({
     kind: isIn ? "in" : "out",
     at: new Date(at),
     offsetMinutes,
     workDate: dates[day] ?? "",
+    clocksPerDay,
   }));
   return { ...person, punches: Map.groupBy(punches, ({ workDate }) => workDate) };
 }

@@ -1,6 +1,8 @@
 import { asMember, asQueuedWrite } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { WriteInput } from "../../graphql/common-types.ts";
+import { ZoneType } from "../accounts/types.ts";
+import { CountingRulesType, DayKindType, ShiftHoursType, ShiftNameType, StretchType } from "../schedules/types.ts";
 import { loadClock } from "./clock-queries.ts";
 import { recordPunch } from "./record-punch.ts";
 import { declareSmartWorking } from "./smart-working/declare-day.ts";
@@ -24,6 +26,14 @@ const ClockDayType = builder.simpleObject("ClockDay", {
     siteId: t.field({ type: "Id" }),
     employed: t.boolean(),
     tracked: t.boolean(),
+    zone: t.field({ type: ZoneType }),
+    kind: t.field({ type: DayKindType }),
+    shift: t.field({ type: ShiftNameType, nullable: true }),
+    hours: t.field({ type: ShiftHoursType }),
+    intervals: t.field({ type: [StretchType] }),
+    leaveIntervals: t.field({ type: [StretchType] }),
+    rules: t.field({ type: RulesType }),
+    counting: t.field({ type: CountingRulesType }),
     expected: t.field({ type: ExpectedMinutesType }),
     exemptFromClocking: t.boolean(),
     holiday: t.string({ nullable: true }),
@@ -67,6 +77,11 @@ builder.mutationFields((t) => ({
       kind: t.arg({ type: PunchKindType }),
       at: t.arg({ type: "Instant" }),
       sentAt: t.arg({ type: "Instant" }),
+      forgottenOutAt: t.arg({
+        type: "Instant",
+        required: false,
+        description: "With an In: asks for an Out at this time for the In that is still open.",
+      }),
     },
     resolve: (_, { write, ...tap }, request) =>
       asQueuedWrite(request, write, (context) =>
@@ -74,6 +89,7 @@ builder.mutationFields((t) => ({
       ),
   }),
   declareSmartWorking: t.boolean({
+    description: "Gives whether the day now is smart working. One that is declared late waits for approval.",
     args: {
       memberId: t.arg({ type: "Id", required: false }),
       date: t.arg({ type: "Date" }),

@@ -1,4 +1,5 @@
-import { attendanceDays, dayFactsOf } from "@hr/rules/attendance/attendance-days";
+import { attendanceDays } from "@hr/rules/attendance/attendance-days";
+import { dayFactsOf } from "@hr/rules/attendance/attendance-facts";
 import type { AttendanceRules, DayFacts } from "@hr/rules/attendance/day-facts";
 import type { SmartWorkingBalance } from "@hr/rules/attendance/smart-working";
 import { countsIfApproved } from "@hr/rules/attendance/stored-punch";
@@ -40,7 +41,8 @@ export async function loadClock(context: MemberContext): Promise<Clock> {
   const waitingRequests = (await loadRequests(db, member.id, period)).filter(({ status }) => status === "submitted");
 
   const since = punches.findLast(({ workDate }) => workDate < today)?.workDate ?? today;
-  const dates = datesOf({ start: addDays(today, -1), end: period.end });
+  const comingDates = datesOf({ start: addDays(today, -1), end: period.end });
+  const dates = comingDates.includes(since) ? comingDates : [since, ...comingDates];
   const datesToCorrect = attendanceDays(facts, person)
     .filter((day) => day.completeness === "missingPunches" && !waitingRequests.some(({ date }) => date === day.date))
     .map(({ date }) => date);
@@ -48,7 +50,7 @@ export async function loadClock(context: MemberContext): Promise<Clock> {
   return {
     rules: facts.rules,
     punches: punches.filter(({ workDate }) => workDate >= since),
-    days: dates.map((date) => dayFactsOf(person, date)),
+    days: dates.map((date) => dayFactsOf(facts, person, date)),
     smartWorking: await loadSmartWorkingBalance(db, member.id, monthOf(today)),
     waitingRequests,
     datesToCorrect,

@@ -19,6 +19,10 @@ export async function holdPunch(context: MemberContext, punch: NewPunch, cause: 
     await markForRemoval(db, day, displacedIds);
   }
 
-  const id = await submitRequest(context, day, correction ?? { cause, reason: "" });
+  const id = await submitRequest(
+    context,
+    day,
+    correction ?? { cause, reason: "", smartWorking: waiting?.smartWorking ?? false },
+  );
   await notify(context, [punch.memberId], heldPunchNotice(id, cause));
 }

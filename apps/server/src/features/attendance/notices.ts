@@ -11,6 +11,14 @@ const HELD_TEXTS: Record<HoldCause, Translated> = {
     en: "A punch that synced late did not fit your day, so it was sent for approval",
     it: "Una timbratura sincronizzata in ritardo non quadra con le altre: è stata inviata in approvazione",
   },
+  forgottenOut: {
+    en: "The Out that you forgot was sent for approval",
+    it: "L'uscita che avevi dimenticato è stata inviata in approvazione",
+  },
+  outsideEmployment: {
+    en: "A punch lies outside your employment, so it was sent for approval",
+    it: "Una timbratura è fuori dal tuo rapporto di lavoro: è stata inviata in approvazione",
+  },
   lateOut: {
     en: "Your Out came 16 hours or more after your In, so it was sent for approval",
     it: "Hai timbrato l'uscita almeno 16 ore dopo l'entrata: è stata inviata in approvazione",

@@ -28,7 +28,7 @@ export interface PunchRecord extends StoredPunch {
 function selectPunches(db: Db, memberId: string) {
   return db
     .selectFrom("punches")
-    .select(["id", "kind", "at", "offsetMinutes", "workDate", "source", "state", "toBeVoided"])
+    .select(["id", "kind", "at", "offsetMinutes", "workDate", "source", "state", "toBeVoided", "clocksPerDay"])
     .where("memberId", "=", memberId)
     .orderBy("at")
     .orderBy("arrival");

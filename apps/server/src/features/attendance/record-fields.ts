@@ -1,6 +1,7 @@
 import { COMPLETENESS } from "@hr/rules/attendance/completeness";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
+import { PlannedDayType } from "../schedules/types.ts";
 import { loadDayRecord, loadMonthRecord } from "./record-queries.ts";
 import { DayLeaveType, MinutesType, PunchType, RequestType, SmartWorkingBalanceType, TotalsType } from "./types.ts";
 
@@ -15,6 +16,7 @@ const DayType = builder.simpleObject("AttendanceDay", {
   fields: (t) => ({
     date: t.field({ type: "Date" }),
     completeness: t.field({ type: CompletenessType }),
+    plan: t.field({ type: PlannedDayType }),
     holiday: t.string({ nullable: true }),
     leave: t.field({ type: [DayLeaveType] }),
     trip: t.boolean(),

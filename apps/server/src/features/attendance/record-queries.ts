@@ -1,6 +1,6 @@
+import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
 import type { SmartWorkingBalance } from "@hr/rules/attendance/smart-working";
 import { totalsOf, type AttendanceTotals } from "@hr/rules/attendance/totals";
-import type { AttendanceDay } from "@hr/rules/attendance/work-day";
 import { monthOf, periodOfMonth, type CalendarDate, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";

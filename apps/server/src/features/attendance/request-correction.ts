@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { CorrectionInput } from "@hr/rules/attendance/correction";
 import { planCorrection } from "@hr/rules/attendance/plan-correction";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import { plannedDay } from "@hr/rules/schedules/planned-day";
 import type { MemberContext } from "../../context/context.ts";
 import { notify } from "../notifications/notify.ts";
 import { lockDayToChange } from "./day-to-change.ts";
@@ -12,10 +14,13 @@ export async function requestCorrection(context: MemberContext, input: Correctio
   const { db, member, now } = context;
   const memberId = input.memberId ?? member.id;
   const day = { memberId, date: input.date };
-  const { timeZone } = await lockDayToChange(context, day);
+  const { timeZone, calendar } = await lockDayToChange(context, day);
+  const { employed, hours } = plannedDay(calendar, day.date);
+  // Outside employment, punches can only be taken away.
+  if (!employed && input.punches.some(({ time }) => time !== "")) throw new Refusal("DAY_OUTSIDE_EMPLOYMENT");
 
   const punches = await loadPunchesWithNeighbours(db, day);
-  const { added, removedIds } = planCorrection(input, { punches, timeZone, now });
+  const { added, removedIds } = planCorrection(input, { punches, intervals: hours.intervals, timeZone, now });
   const rows = added.map((punch): NewPunch => ({
     ...punch,
     id: randomUUID(),
@@ -25,10 +30,14 @@ export async function requestCorrection(context: MemberContext, input: Correctio
     deviceAt: null,
   }));
 
-  await replaceWaitingRequest(context, day);
+  const waiting = await replaceWaitingRequest(context, day);
   await requestPunches(db, rows);
   await markForRemoval(db, day, removedIds);
-  const id = await submitRequest(context, day, { cause: "correction", reason: input.reason });
+  const id = await submitRequest(context, day, {
+    cause: "correction",
+    reason: input.reason,
+    smartWorking: waiting?.smartWorking ?? false,
+  });
 
   if (memberId !== member.id) await notify(context, [memberId], requestedForYouNotice(id, member.name));
   return id;

@@ -41,6 +41,7 @@ const RequestDetailType = builder.simpleObject("AttendanceRequestDetail", {
     status: t.field({ type: StatusType }),
     cause: t.field({ type: CauseType }),
     reason: t.string(),
+    smartWorking: t.boolean(),
     before: t.field({ type: [PunchType] }),
     after: t.field({ type: [PunchType] }),
   }),

@@ -2,7 +2,7 @@ import { countsIfApproved, isRecorded } from "@hr/rules/attendance/stored-punch"
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { requireViewOfRequest } from "../approvals/require-view.ts";
-import { loadPunchesOfDay, type PunchRecord } from "./punches.ts";
+import { loadPunchesOfDay, loadPunchesWithNeighbours, type PunchRecord } from "./punches.ts";
 import { selectRequests, type AttendanceRequest } from "./requests.ts";
 
 interface RequestDetail extends AttendanceRequest {
@@ -23,10 +23,13 @@ export async function loadRequestDetail(context: MemberContext, id: string): Pro
     .executeTakeFirstOrThrow(notAllowed);
   await requireViewOfRequest(context, "attendance", request);
 
-  const punches = await loadPunchesOfDay(db, request);
   if (request.status === "submitted") {
-    return { ...request, before: punches.filter(isRecorded), after: punches.filter(countsIfApproved) };
+    const ofDay = await loadPunchesOfDay(db, request);
+    return { ...request, before: ofDay.filter(isRecorded), after: ofDay.filter(countsIfApproved) };
   }
+
+  // A punch may have passed to another work day since.
+  const punches = await loadPunchesWithNeighbours(db, request);
   return {
     ...request,
     before: punches.filter((punch) => punchIdsBefore.includes(punch.id)),

@@ -1,7 +1,7 @@
+import { clockedMinutes } from "@hr/rules/attendance/pairs";
 import { needsCloserLook, type RequestCause, type RequestStatus } from "@hr/rules/attendance/request";
 import { nextRequestStatus, type RequestEnd } from "@hr/rules/attendance/request-lifecycle";
 import { countsIfApproved, isRecorded } from "@hr/rules/attendance/stored-punch";
-import { clockedMinutes } from "@hr/rules/attendance/worked-time";
 import type { MemberContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
@@ -12,6 +12,8 @@ import { loadPunchesOfDay, updatePunchesOfDay, type MemberDay, type NewPunch } f
 interface RequestReason {
   cause: RequestCause;
   reason: string;
+  /** It also asks for the day to be smart working. */
+  smartWorking: boolean;
 }
 
 export interface AttendanceRequest extends MemberDay, RequestReason {
@@ -22,7 +24,7 @@ export interface AttendanceRequest extends MemberDay, RequestReason {
 export function selectRequests(db: Db) {
   return db
     .selectFrom("attendanceRequests as request")
-    .select(["request.id", "memberId", "date", "cause", "reason", "status"]);
+    .select(["request.id", "memberId", "date", "cause", "reason", "smartWorking", "status"]);
 }
 
 export async function requestPunches(db: Db, punches: NewPunch[]): Promise<void> {
@@ -50,12 +52,12 @@ export async function markForRemoval(db: Db, day: MemberDay, punchIds: string[])
 export async function submitRequest(
   context: MemberContext,
   { memberId, date }: MemberDay,
-  { cause, reason }: RequestReason,
+  { cause, reason, smartWorking }: RequestReason,
 ): Promise<string> {
   const { db, member, now } = context;
   const { id } = await db
     .insertInto("attendanceRequests")
-    .values({ memberId, date, cause, reason, raisedBy: member.id, raisedAt: now })
+    .values({ memberId, date, cause, reason, smartWorking, raisedBy: member.id, raisedAt: now })
     .returning("id")
     .executeTakeFirstOrThrow();
 
@@ -72,19 +74,20 @@ export async function submitRequest(
   return id;
 }
 
-/**
- * Ends the day's waiting request, if there is one, and leaves its changes marked for the next. A request is
- * never changed in place, or an approver could approve what they have not seen.
- */
-export async function replaceWaitingRequest(
-  context: MemberContext,
-  { memberId, date }: MemberDay,
-): Promise<AttendanceRequest | null> {
-  const waiting = await selectRequests(context.db)
+export function findWaitingRequest(db: Db, { memberId, date }: MemberDay): Promise<AttendanceRequest | undefined> {
+  return selectRequests(db)
     .where("memberId", "=", memberId)
     .where("date", "=", date)
     .where("status", "=", "submitted")
     .executeTakeFirst();
+}
+
+/**
+ * Ends the day's waiting request, if there is one, and leaves its changes marked for the next. A request is
+ * never changed in place, or an approver could approve what they have not seen.
+ */
+export async function replaceWaitingRequest(context: MemberContext, day: MemberDay): Promise<AttendanceRequest | null> {
+  const waiting = await findWaitingRequest(context.db, day);
   if (!waiting) return null;
 
   await endRequest(context.db, waiting, "replaced");

@@ -9,11 +9,25 @@ import { listAllowances } from "./smart-working/queries.ts";
 import { saveAllowance } from "./smart-working/save-allowance.ts";
 
 const SettingsType = builder.simpleObject("AttendanceSettings", {
-  fields: (t) => ({ voucherHours: t.float(), overtimeToleranceMinutes: t.int(), smartWorkingDays: t.int() }),
+  fields: (t) => ({
+    voucherHours: t.float(),
+    overtimeToleranceMinutes: t.int(),
+    smartWorkingDays: t.int(),
+    trackedFrom: t.field({
+      type: "Date",
+      nullable: true,
+      description: "Without it, the day on which each person was added.",
+    }),
+  }),
 });
 
 const SettingsInput = builder.inputType("AttendanceSettingsInput", {
-  fields: (t) => ({ voucherHours: t.float(), overtimeToleranceMinutes: t.int(), smartWorkingDays: t.int() }),
+  fields: (t) => ({
+    voucherHours: t.float(),
+    overtimeToleranceMinutes: t.int(),
+    smartWorkingDays: t.int(),
+    trackedFrom: t.field({ type: "Date", required: false }),
+  }),
 });
 
 const AllowanceType = builder.simpleObject("SmartWorkingAllowance", {

@@ -14,7 +14,7 @@ export async function loadSettings(db: Db): Promise<SettingsAndFlags> {
     .selectFrom("organisationFlags")
     .leftJoin("attendanceSettings", "attendanceSettings.orgId", "organisationFlags.orgId")
     .select(["mealVouchersEnabled", "smartWorkingEnabled"])
-    .select(["voucherHours", "overtimeToleranceMinutes", "smartWorkingDays"])
+    .select(["voucherHours", "overtimeToleranceMinutes", "smartWorkingDays", "trackedFrom"])
     .executeTakeFirstOrThrow();
   return {
     ...saved,
@@ -29,11 +29,17 @@ export function loadSettingsToEdit({ db, member }: MemberContext): Promise<Atten
   return loadSettings(db);
 }
 
-export async function loadAttendanceRules({ db, organisation }: OrganisationContext): Promise<AttendanceRules> {
-  const { mealVouchersEnabled, voucherHours, overtimeToleranceMinutes } = await loadSettings(db);
+export async function loadAttendanceRules({
+  db,
+  organisation,
+}: OrganisationContext): Promise<AttendanceRules & Pick<AttendanceSettings, "smartWorkingDays" | "trackedFrom">> {
+  const { mealVouchersEnabled, voucherHours, overtimeToleranceMinutes, smartWorkingDays, trackedFrom } =
+    await loadSettings(db);
   return {
     clocksPerDay: organisation.clocksPerDay,
     voucherMinutes: mealVouchersEnabled ? Math.round(voucherHours * 60) : null,
     overtimeToleranceMinutes,
+    smartWorkingDays,
+    trackedFrom,
   };
 }

@@ -8,7 +8,12 @@ import { PunchKindType, TotalsType } from "./types.ts";
 const PresenceType = builder.enumType("Presence", { values: PRESENCES });
 
 const LastPunchType = builder.simpleObject("LastPunch", {
-  fields: (t) => ({ kind: t.field({ type: PunchKindType }), at: t.field({ type: "Instant" }), offsetMinutes: t.int() }),
+  fields: (t) => ({
+    kind: t.field({ type: PunchKindType }),
+    at: t.field({ type: "Instant" }),
+    offsetMinutes: t.int(),
+    workDate: t.field({ type: "Date" }),
+  }),
 });
 
 const WhereaboutsType = builder.simpleObject("Whereabouts", {

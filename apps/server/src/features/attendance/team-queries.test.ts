@@ -52,7 +52,7 @@ test("someone exempt from clocking is not shown as not in", async ({ company: { 
 test("the team's month adds up each person's days", async ({ server, company: { manager, employee } }) => {
   const wednesday = "2027-03-03T09:00:00+01:00";
   server.setTime(wednesday);
-  await somePunches(employee, [START, "2027-03-01T18:00:00+01:00"], wednesday);
+  await somePunches(employee, [START, "2027-03-01T19:00:00+01:00"], wednesday);
 
   const { items } = await manager.send(`{
     teamAttendance(month: "2027-03", search: "Emma") {
@@ -61,6 +61,6 @@ test("the team's month adds up each person's days", async ({ server, company: { 
   }`);
 
   expect(items).toEqual([
-    { totals: { dueMinutes: 10560, workedMinutes: 540, overtimeMinutes: 60, vouchers: 1, daysToMend: 1 } },
+    { totals: { dueMinutes: 10560, workedMinutes: 600, overtimeMinutes: 60, vouchers: 1, daysToMend: 1 } },
   ]);
 });

@@ -1,4 +1,5 @@
-import { dayFactsOf } from "@hr/rules/attendance/attendance-days";
+import { dayFactsOf } from "@hr/rules/attendance/attendance-facts";
+import type { DayFacts } from "@hr/rules/attendance/day-facts";
 import { PRESENCES, whereaboutsOf, type Presence, type Whereabouts } from "@hr/rules/attendance/presence";
 import { totalsOf, type AttendanceTotals } from "@hr/rules/attendance/totals";
 import { addDays, periodOfMonth, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
@@ -65,14 +66,14 @@ export async function countPresence(context: MemberContext): Promise<{ presence:
 }
 
 async function withWhereabouts(context: MemberContext, people: Person[]): Promise<(Person & Whereabouts)[]> {
-  const { now, organisation } = context;
+  const { now } = context;
   // Every site's today is within a day of the date in UTC.
   const date = dateInZone(now, "UTC");
-  const facts = await loadAttendanceFacts(context, idsOf(people), { start: addDays(date, -2), end: addDays(date, 1) });
+  const facts = await loadAttendanceFacts(context, idsOf(people), { start: addDays(date, -2), end: addDays(date, 2) });
 
   return people.map((person) => {
     const own = personFacts(facts, person.id);
-    const yesterday = dayFactsOf(own, addDays(own.today, -1));
-    return { ...person, ...whereaboutsOf(yesterday, dayFactsOf(own, own.today), organisation.clocksPerDay, now) };
+    const dayAfter = (days: number): DayFacts => dayFactsOf(facts, own, addDays(own.today, days));
+    return { ...person, ...whereaboutsOf([dayAfter(-1), dayAfter(0), dayAfter(1)], now) };
   });
 }

@@ -19,6 +19,7 @@ export const PunchType = builder.simpleObject("Punch", {
     source: t.field({ type: PunchSourceType }),
     state: t.field({ type: PunchStateType }),
     toBeVoided: t.boolean({ description: "A waiting request would mark it as corrected." }),
+    clocksPerDay: t.int({ nullable: true, description: "The organisation's, when it was tapped." }),
     syncedLate: t.boolean(),
     deviceAt: t.field({
       type: "Instant",
@@ -34,6 +35,7 @@ export const RequestType = builder.simpleObject("AttendanceRequest", {
     date: t.field({ type: "Date" }),
     cause: t.field({ type: CauseType }),
     reason: t.string(),
+    smartWorking: t.boolean({ description: "It asks for the day to be smart working." }),
     status: t.field({ type: StatusType }),
   }),
 });
@@ -51,14 +53,31 @@ export const SmartWorkingBalanceType = builder.simpleObject("SmartWorkingBalance
   fields: (t) => ({ month: t.field({ type: "Month" }), allowedDays: t.int(), usedDays: t.int() }),
 });
 
+export const ExtraTimeType = builder.simpleObject("ExtraTime", {
+  description: "Time beyond what is due, and what becomes of it. The four parts add up to `minutes`.",
+  fields: (t) => ({
+    minutes: t.int(),
+    paidMinutes: t.int(),
+    bankedMinutes: t.int(),
+    refusedMinutes: t.int(),
+    undecidedMinutes: t.int(),
+  }),
+});
+
 export const MinutesType = builder.simpleInterface("AttendanceMinutes", {
   fields: (t) => ({
-    dueMinutes: t.int({ description: "Expected by the work pattern, less leave." }),
+    dueMinutes: t.int({ description: "Expected by the plan, less leave." }),
+    clockedMinutes: t.int({ description: "The time between punches." }),
     workedMinutes: t.int({ description: "Clocked and credited together." }),
     creditedMinutes: t.int(),
+    countedMinutes: t.int({ description: "What payroll counts of that: ordinary and extra time." }),
+    ordinaryMinutes: t.int(),
+    extraTime: t.field({ type: ExtraTimeType }),
+    shortMinutes: t.int(),
+    unexplainedMinutes: t.int(),
     leaveMinutes: t.int(),
-    overtimeMinutes: t.int(),
-    restDayOvertimeMinutes: t.int(),
+    overtimeMinutes: t.int({ description: "Extra time on a working day, whatever becomes of it." }),
+    restDayOvertimeMinutes: t.int({ description: "The same on a day off." }),
     nightMinutes: t.int(),
   }),
 });

@@ -5,7 +5,7 @@ import { anApprovedTrip } from "@hr/testing/trips";
 import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
-const EXPENSES = `query ($filter: ExpenseFilterInput!) {
+const EXPENSES = `query ($filter: ExpenseFilter!) {
   expenses(filter: $filter) {
     items {
       date status merchant note journey { from to } category { id name } project { name } customer { name } trip { name }

@@ -1,7 +1,13 @@
-import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { withNeighbours, type CalendarDate } from "@hr/rules/calendar/dates";
 import { withRequested } from "@hr/rules/leave/account";
 import { totalOf, type LeaveUnit } from "@hr/rules/leave/amounts";
-import { checkCountsSomething, checkEmployment, checkNoOverlap, checkSpan } from "@hr/rules/leave/check-request";
+import {
+  checkCountsSomething,
+  checkEmployment,
+  checkMidnight,
+  checkNoOverlap,
+  checkSpan,
+} from "@hr/rules/leave/check-request";
 import { countLeaveDays, type LeaveDay } from "@hr/rules/leave/count-days";
 import type { LeaveInput } from "@hr/rules/leave/inputs";
 import { chargesOf, checkNoOverdraft, type Charge } from "@hr/rules/leave/overdraft";
@@ -40,11 +46,12 @@ export async function planLeave(context: MemberContext, memberId: string, input:
   const today = await loadToday(context, memberId);
   checkSpan(input, category, today);
 
-  const calendar = await loadWorkCalendar(db, memberId, input);
+  const calendar = await loadWorkCalendar(db, memberId, withNeighbours(input));
+  checkMidnight(input, calendar);
   const days = countLeaveDays(input, category, calendar);
   checkEmployment(input, calendar);
   checkCountsSomething(days);
-  checkNoOverlap(input, await loadBookedLeave(db, [memberId], input), calendar);
+  checkNoOverlap(input, await loadBookedLeave(db, [memberId], withNeighbours(input)), calendar);
   checkNoOverdraft(account, days, today);
   return { account, days, today };
 }

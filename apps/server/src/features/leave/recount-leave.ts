@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { monthOf, type CalendarMonth } from "@hr/rules/calendar/dates";
+import { monthOf, withNeighbours, type CalendarMonth } from "@hr/rules/calendar/dates";
 import { countLeaveDays, type LeaveDay } from "@hr/rules/leave/count-days";
 import { periodAround } from "@hr/rules/leave/span";
 import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
@@ -24,7 +24,7 @@ export async function recountLeave(context: MemberContext, memberIds: string[]):
     .execute();
   if (booked.length === 0) return;
 
-  const calendars = await loadWorkCalendars(db, memberIds, periodAround(booked));
+  const calendars = await loadWorkCalendars(db, memberIds, withNeighbours(periodAround(booked)));
   const changed = booked.flatMap((leave) => {
     const calendar = calendars.get(leave.memberId);
     const days = calendar ? recount(leave, calendar, closedMonths) : leave.days;

@@ -1,7 +1,7 @@
 import { datesOf, periodOfMonth, type CalendarDate, type CalendarMonth } from "@hr/rules/calendar/dates";
 import { BOOKED_STATUSES, refusalToCancel, type LeaveStatus } from "@hr/rules/leave/lifecycle";
 import { chargesOf, type Charge } from "@hr/rules/leave/overdraft";
-import { calendarDay, expectedMinutes } from "@hr/rules/schedules/work-calendar";
+import { expectedMinutes, plannedDay } from "@hr/rules/schedules/planned-day";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { loadAccess, requirePermissionFor } from "../../context/permissions.ts";
@@ -70,7 +70,7 @@ export async function loadLeaveCalendar(
   const booked = await loadBookedLeave(context.db, [memberId], period);
 
   return datesOf(period).map((date) => {
-    const day = calendarDay(calendar, date);
+    const day = plannedDay(calendar, date);
     const leave = booked.find(({ days }) => days.some((counted) => counted.date === date));
     return { date, working: expectedMinutes(day) > 0, holiday: day.holiday, leave: leave?.status ?? null };
   });

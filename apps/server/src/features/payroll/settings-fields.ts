@@ -3,7 +3,7 @@ import { payrollSettingsInput } from "@hr/rules/payroll/inputs";
 import { DEFAULT_PAYROLL_SETTINGS } from "@hr/rules/payroll/pay-codes";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
-import { loadPayrollSettingsToEdit, savePayrollSettings } from "./settings.ts";
+import { loadPayrollSettings, savePayrollSettings } from "./settings.ts";
 
 function settingFields<Field>(fieldFor: (defaultValue: string) => Field): Record<string, Field> {
   return Object.fromEntries(Object.entries(DEFAULT_PAYROLL_SETTINGS).map(([key, code]) => [key, fieldFor(code)]));
@@ -15,7 +15,7 @@ const SettingsInput = builder.inputType("PayrollSettingsInput", {
 });
 
 builder.queryField("payrollSettings", (t) =>
-  t.field({ type: SettingsType, resolve: (_, _args, request) => asMember(request, loadPayrollSettingsToEdit) }),
+  t.field({ type: SettingsType, resolve: (_, _args, request) => asMember(request, loadPayrollSettings) }),
 );
 
 builder.mutationField("savePayrollSettings", (t) =>

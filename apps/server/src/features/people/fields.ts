@@ -46,6 +46,8 @@ const PersonType = builder.simpleObject("Person", {
     hireDate: t.field({ type: "Date", description: "Of the latest employment, or with none the day they were added." }),
     leavingDate: t.field({ type: "Date", nullable: true }),
     siteName: t.string({ nullable: true }),
+    scheduleName: t.string({ nullable: true }),
+    contractName: t.string({ nullable: true }),
     teamSize: t.int(),
   }),
 });

@@ -33,8 +33,10 @@ export interface Person extends Rights {
   /** These two are the latest employment's. With none, the hire date is the day on which they were added. */
   hireDate: CalendarDate;
   leavingDate: CalendarDate | null;
-  /** These two are from today's terms. */
+  /** These four are from today's terms. */
   siteName: string | null;
+  scheduleName: string | null;
+  contractName: string | null;
   exemptFromClocking: boolean | null;
   teamSize: number;
 }
@@ -68,6 +70,8 @@ export function selectPeople({ db, now, organisation }: MemberContext) {
     .leftJoin("profiles", "profiles.id", "members.profileId")
     .leftJoinLateral(todaysTerms.as("today"), (join) => join.onTrue())
     .leftJoin("sites as site", "site.id", "today.siteId")
+    .leftJoin("schedules", "schedules.id", "today.scheduleId")
+    .leftJoin("contracts", "contracts.id", "today.contractId")
     .leftJoinLateral(
       (eb) =>
         eb
@@ -84,7 +88,8 @@ export function selectPeople({ db, now, organisation }: MemberContext) {
     .select(["members.managerId", "manager.name as managerName", "members.profileId", "profiles.name as profileName"])
     .select(({ fn }) => fn.coalesce("latest.hireDate", "members.addedOn").as("hireDate"))
     .select(["latest.leavingDate", EMPLOYMENTS.as("employments")])
-    .select([STATUS.as("status"), TEAM_SIZE.as("teamSize"), "site.name as siteName", "today.exemptFromClocking"]);
+    .select([STATUS.as("status"), TEAM_SIZE.as("teamSize"), "site.name as siteName", "today.exemptFromClocking"])
+    .select(["schedules.name as scheduleName", "contracts.name as contractName"]);
 }
 
 export function listPeople(

@@ -1,5 +1,5 @@
+import { FROM_THE_START } from "@hr/rules/calendar/dated";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
-import { FROM_THE_START } from "@hr/rules/people/terms";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { lockMember } from "../../context/lock-member.ts";

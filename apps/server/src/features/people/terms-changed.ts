@@ -1,7 +1,8 @@
+import { FROM_THE_START, inForceOn } from "@hr/rules/calendar/dated";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { formatHours, weekdayName } from "@hr/rules/people/hours";
 import { PERSON_LABELS } from "@hr/rules/people/labels";
-import { FROM_THE_START, termsOn, type DayPattern } from "@hr/rules/people/terms";
+import type { DayPattern } from "@hr/rules/people/terms";
 import type { MemberContext } from "../../context/context.ts";
 import { announceChange } from "../../live/announce.ts";
 import { recordAudit, type AuditChange } from "../organisation/audit/audit.ts";
@@ -15,8 +16,8 @@ export async function termsChanged(
   earlierHistory: NamedTerms[],
 ): Promise<void> {
   const { name } = await loadPersonToChange(context, memberId);
-  const before = termsOn(earlierHistory, validFrom);
-  const after = termsOn(await listTerms(context, memberId), validFrom);
+  const before = inForceOn(earlierHistory, validFrom);
+  const after = inForceOn(await listTerms(context, memberId), validFrom);
   for (const { siteId } of [before, after]) requireManagedSite(context.member, siteId);
 
   await recordAudit(context, {
@@ -26,11 +27,20 @@ export async function termsChanged(
     changes: [
       { label: { en: "From", it: "Dal" }, before: null, after: validFrom === FROM_THE_START ? null : validFrom },
       { label: PERSON_LABELS.siteName, before: before.siteName, after: after.siteName },
+      { label: PERSON_LABELS.scheduleName, before: before.scheduleName, after: after.scheduleName },
+      { label: PERSON_LABELS.contractName, before: before.contractName, after: after.contractName },
+      {
+        label: { en: "First day of the cycle", it: "Primo giorno del ciclo" },
+        before: before.cycleStart,
+        after: after.cycleStart,
+      },
       { label: PERSON_LABELS.exemptFromClocking, before: before.exemptFromClocking, after: after.exemptFromClocking },
       ...after.pattern.map((day, weekday) => dayChange(weekday, before.pattern[weekday], day)),
     ],
   });
-  await context.runtime.effects.calendarChanged(context, [memberId]);
+  const { effects } = context.runtime;
+  if (before.scheduleId || after.scheduleId) await effects.shiftsChanged(context, [memberId], validFrom);
+  else await effects.calendarChanged(context, [memberId]);
   await announceChange(context.db, [memberId]);
 }
 

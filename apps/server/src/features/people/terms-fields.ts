@@ -16,7 +16,15 @@ const TermsType = builder.simpleObject("Terms", {
     validFrom: t.field({ type: "Date", description: "1900-01-01 for a person's first terms." }),
     siteId: t.field({ type: "Id" }),
     siteName: t.string(),
-    pattern: t.field({ type: [DayPatternType], description: "Seven days, Monday first." }),
+    scheduleId: t.field({ type: "Id", nullable: true }),
+    scheduleName: t.string({ nullable: true }),
+    cycleStart: t.field({ type: "Date", description: "A date on which the person is on the first day of the cycle." }),
+    pattern: t.field({
+      type: [DayPatternType],
+      description: "Seven days, Monday first. With a schedule, its first seven.",
+    }),
+    contractId: t.field({ type: "Id" }),
+    contractName: t.string(),
     exemptFromClocking: t.boolean(),
   }),
 });
@@ -30,7 +38,10 @@ const TermsInput = builder.inputType("TermsInput", {
     memberId: t.field({ type: "Id" }),
     validFrom: t.field({ type: "Date" }),
     siteId: t.field({ type: "Id" }),
-    pattern: t.field({ type: [DayPatternInput] }),
+    scheduleId: t.field({ type: "Id", required: false, description: "Left out, it stays unless the pattern changes." }),
+    cycleStart: t.field({ type: "Date", required: false }),
+    pattern: t.field({ type: [DayPatternInput], required: false }),
+    contractId: t.field({ type: "Id", required: false }),
     exemptFromClocking: t.boolean({ defaultValue: false }),
   }),
 });

@@ -1,6 +1,7 @@
 import { refusalOf } from "@hr/testing/api-user";
 import { auditOf } from "@hr/testing/organisation";
 import { aPattern, changeTerms, detailsOf, REMOVE_TERMS } from "@hr/testing/people";
+import { giveShift } from "@hr/testing/schedules";
 import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
@@ -37,4 +38,21 @@ test("the audit shows the days whose hours changed", async ({ company: { hr, emp
     { label: "From", before: null, after: "1 Apr 2027" },
     { label: "Fri", before: "4:00 + 4:00", after: "4:00 + 1:30" },
   ]);
+});
+
+test("terms that are saved with an unchanged pattern keep their schedule", async ({ company }) => {
+  const { hr, employee, siteIds } = company;
+  await giveShift(hr, employee);
+
+  await changeTerms(hr, employee, { validFrom: "2027-03-01", siteId: siteIds.Turin });
+
+  expect(await detailsOf(hr, employee, "scheduleName")).toEqual({ scheduleName: "Early" });
+});
+
+test("a new pattern takes the place of the schedule", async ({ company: { hr, employee } }) => {
+  await giveShift(hr, employee);
+
+  await changeTerms(hr, employee, { pattern: aPattern(4, 4, 4) });
+
+  expect(await detailsOf(hr, employee, "scheduleName")).toEqual({ scheduleName: null });
 });

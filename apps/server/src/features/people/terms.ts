@@ -1,6 +1,9 @@
 import { canAtSite } from "@hr/rules/accounts/access";
-import { DEFAULT_PATTERN, FROM_THE_START, type Terms, type WorkPattern } from "@hr/rules/people/terms";
+import { FROM_THE_START } from "@hr/rules/calendar/dated";
+import { dateInZone } from "@hr/rules/calendar/zones";
+import { DEFAULT_PATTERN, type Terms } from "@hr/rules/people/terms";
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { usualDays } from "@hr/rules/schedules/work-calendar";
 import { sql } from "kysely";
 import type { Member, MemberContext, OrganisationContext } from "../../context/context.ts";
 import { notAllowed, requirePermissionFor } from "../../context/permissions.ts";
@@ -9,26 +12,51 @@ import { anyOf, jsonb } from "../../database/sql.ts";
 
 export interface NamedTerms extends Terms {
   siteName: string;
+  scheduleName: string | null;
+  contractName: string;
 }
 
-/** Each person's terms, in order of date. */
-export async function loadTerms(db: Db, memberIds: string[]): Promise<Map<string, NamedTerms[]>> {
-  const rows = await db
-    .selectFrom("terms")
-    .innerJoin("sites", "sites.id", "terms.siteId")
-    .select(["memberId", "validFrom", "siteId", "sites.name as siteName", "timeZone", "exemptFromClocking"])
-    .select(sql<WorkPattern>`pattern`.as("pattern"))
-    .where("memberId", "=", anyOf(memberIds))
-    .orderBy("validFrom")
+/** The terms of the person in a row of `members`, in order of date. */
+export const TERMS = sql<(Terms & { siteName: string })[]>`to_json(array(
+  select json_build_object(
+    'validFrom', valid_from, 'siteId', site_id, 'siteName', sites.name, 'timeZone', time_zone,
+    'scheduleId', schedule_id, 'cycleStart', cycle_start, 'pattern', pattern, 'contractId', contract_id,
+    'exemptFromClocking', exempt_from_clocking
+  )
+  from terms join sites on sites.id = terms.site_id where terms.member_id = members.id order by valid_from
+))`;
+
+/** Each person's terms, as they are stored. */
+export async function loadTerms(db: Db, memberIds: string[]): Promise<Map<string, (Terms & { siteName: string })[]>> {
+  const people = await db
+    .selectFrom("members")
+    .select(["id", TERMS.as("terms")])
+    .where("id", "=", anyOf(memberIds))
     .execute();
-  return Map.groupBy(rows, ({ memberId }) => memberId);
+  return new Map(people.map(({ id, terms }) => [id, terms]));
 }
 
+/** A person's terms as HR reads them. With a schedule, the pattern is the first week of its cycle. */
 export async function listTerms(context: MemberContext, memberId: string): Promise<NamedTerms[]> {
+  const { db, now, organisation, runtime } = context;
   await requirePermissionFor(context, "people.manage", memberId);
-  const history = (await loadTerms(context.db, [memberId])).get(memberId);
-  if (!history) throw notAllowed();
-  return history;
+
+  const today = dateInZone(now, organisation.timeZone);
+  const history = (await loadTerms(db, [memberId])).get(memberId);
+  const calendar = (await runtime.effects.loadWorkCalendars(db, [memberId], { start: today, end: today })).get(
+    memberId,
+  );
+  if (!history || !calendar) throw notAllowed();
+
+  return history.map((terms) => {
+    const days = usualDays(calendar, terms, today);
+    return {
+      ...terms,
+      pattern: terms.pattern.map((own, weekday) => days[weekday % days.length] ?? own),
+      scheduleName: calendar.schedules.get(terms.scheduleId ?? "")?.name ?? null,
+      contractName: calendar.contracts.get(terms.contractId)?.name ?? "",
+    };
+  });
 }
 
 export function requireManagedSite(member: Member, siteId: string): void {
@@ -44,10 +72,40 @@ export async function chooseSite({ db, member }: MemberContext, siteId: string |
   return site.id;
 }
 
-/** A newcomer works the ordinary week. */
+/** What a newcomer gets: the default schedule and contract. With no default schedule they work the ordinary week. */
+export async function loadUsualTerms(db: Db): Promise<Omit<Terms, "siteId" | "timeZone">> {
+  const { contractId, scheduleId } = await db
+    .selectFrom("contracts")
+    .select((eb) => [
+      "id as contractId",
+      eb.selectFrom("schedules").select("id").where("isDefault", "=", true).as("scheduleId"),
+    ])
+    .where("isDefault", "=", true)
+    .executeTakeFirstOrThrow();
+  return {
+    validFrom: FROM_THE_START,
+    scheduleId,
+    cycleStart: FROM_THE_START,
+    pattern: DEFAULT_PATTERN,
+    contractId,
+    exemptFromClocking: false,
+  };
+}
+
 export async function giveFirstTerms({ db }: OrganisationContext, memberId: string, siteId: string): Promise<void> {
-  await db
-    .insertInto("terms")
-    .values({ memberId, validFrom: FROM_THE_START, siteId, pattern: jsonb(DEFAULT_PATTERN) })
-    .execute();
+  await writeTerms(db, [{ ...(await loadUsualTerms(db)), memberId, siteId }]);
+}
+
+/** Each takes the place of any terms of that person that start on the same date. */
+export async function writeTerms(db: Db, terms: (Omit<Terms, "timeZone"> & { memberId: string })[]): Promise<void> {
+  await sql`
+    insert into terms (member_id, valid_from, site_id, schedule_id, cycle_start, pattern, contract_id, exempt_from_clocking)
+    select * from jsonb_to_recordset(${jsonb(terms)}) as (
+      "memberId" uuid, "validFrom" date, "siteId" uuid, "scheduleId" uuid, "cycleStart" date, pattern jsonb,
+      "contractId" uuid, "exemptFromClocking" boolean
+    )
+    on conflict (member_id, valid_from) do update set
+      site_id = excluded.site_id, schedule_id = excluded.schedule_id, cycle_start = excluded.cycle_start,
+      pattern = excluded.pattern, contract_id = excluded.contract_id, exempt_from_clocking = excluded.exempt_from_clocking
+  `.execute(db);
 }

@@ -1,13 +1,13 @@
+import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
 import { attendanceDays } from "@hr/rules/attendance/attendance-days";
 import type { PersonFacts } from "@hr/rules/attendance/attendance-facts";
-import type { AttendanceDay } from "@hr/rules/attendance/work-day";
 import { offMainThread } from "../../exports/off-main-thread.ts";
 import { personFacts, type AttendanceFacts } from "../attendance/attendance-facts.ts";
 
 /** Nothing is expected of a day that is still to come, or on which the person could not yet punch here. */
-function counts(day: AttendanceDay, { addedOn, today }: PersonFacts): boolean {
+function counts(day: AttendanceDay, { trackedFrom, today }: PersonFacts): boolean {
   if (!day.employed || day.date > today) return false;
-  return day.workedMinutes > 0 || day.smartWorking || (day.dueMinutes > 0 && day.date >= addedOn);
+  return day.workedMinutes > 0 || day.smartWorking || (day.dueMinutes > 0 && day.date >= trackedFrom);
 }
 
 /** The days as JSON text for PostgreSQL. */

@@ -33,7 +33,7 @@ async function loadFacts(context: MemberContext, query: ReportQuery): Promise<At
 /** Days are not stored. The attendance rule works them out, and PostgreSQL groups them like any other records. */
 export async function attendanceSource(task: Task, query: ReportQuery): Promise<RawBuilder<unknown>> {
   const facts = await task.inTransaction((context) => loadFacts(context, query));
-  const personDays = facts.people.size * facts.dates.length;
+  const personDays = facts.people.size * facts.weeks.length * 7;
   const rows =
     personDays > MAX_ON_MAIN_THREAD ? await attendanceRowsInThread(task.runtime, facts) : attendanceRows(facts);
   return sql`

@@ -107,7 +107,7 @@ test("cancelled leave is not counted", async ({ company: { employee, manager } }
 });
 
 test("attendance has the day's worked time, overtime and voucher", async ({ company: { employee, manager } }) => {
-  await somePunches(employee, ["2027-02-26T08:00:00Z", "2027-02-26T17:00:00Z"], START);
+  await somePunches(employee, ["2027-02-26T08:00:00Z", "2027-02-26T18:00:00Z"], START);
 
   // Three people over five years are enough for a worker thread.
   const people = await figuresByGroup(manager, {
@@ -117,7 +117,7 @@ test("attendance has the day's worked time, overtime and voucher", async ({ comp
     end: "2027-02-28",
   });
 
-  expect(people).toEqual({ "Emma Employee": [540, 480, 60, 1, 0] });
+  expect(people).toEqual({ "Emma Employee": [600, 480, 60, 1, 0] });
 });
 
 test("attendance expects nothing of the days to come", async ({ company: { otherManager } }) => {

@@ -1,5 +1,5 @@
+import { clockedMinutes } from "@hr/rules/attendance/pairs";
 import { alternates } from "@hr/rules/attendance/request";
-import { clockedMinutes } from "@hr/rules/attendance/worked-time";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { ResultOf } from "gql.tada";
 import Pencil from "lucide-react-native/icons/pencil";

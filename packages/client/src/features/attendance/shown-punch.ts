@@ -12,6 +12,7 @@ export const SHOWN_PUNCH = graphql(`
     source
     state
     toBeVoided
+    clocksPerDay
     syncedLate
     deviceAt
   }

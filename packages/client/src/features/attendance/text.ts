@@ -28,6 +28,14 @@ export const useAttendanceText = defineText("attendance", {
     en: "A punch synced late and did not fit among the others.",
     it: "Una timbratura è arrivata in ritardo e non quadra con le altre.",
   },
+  forgottenOut: {
+    en: "The Out was forgotten, and its time was given at the next In.",
+    it: "L'uscita è stata dimenticata: l'orario è stato indicato all'entrata successiva.",
+  },
+  outsideEmployment: {
+    en: "The punch lies outside the dates of employment.",
+    it: "La timbratura è fuori dalle date del rapporto di lavoro.",
+  },
   lateOut: {
     en: "The Out came 16 hours or more after the In.",
     it: "L'uscita è stata timbrata almeno 16 ore dopo l'entrata.",

@@ -1,6 +1,7 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { payrollSettingsInput } from "@hr/rules/payroll/inputs";
-import { CODED_ITEMS, type PayrollSettings } from "@hr/rules/payroll/pay-codes";
+import { SETTING_ITEMS } from "@hr/rules/payroll/pay-codes";
+import type { ResultOf } from "gql.tada";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
@@ -57,10 +58,11 @@ export default function PayCodesScreen(): ReactNode {
   return <Loaded query={query}>{({ payrollSettings }) => <PayCodesForm settings={payrollSettings} />}</Loaded>;
 }
 
-function PayCodesForm({ settings }: { settings: PayrollSettings }): ReactNode {
+function PayCodesForm({ settings }: { settings: ResultOf<typeof SETTINGS>["payrollSettings"] }): ReactNode {
   const t = useText();
   const words = usePayrollText();
   const common = useCommonText();
+
   const saveSettings = useApiMutation(SAVE_SETTINGS);
   const form = useForm({
     initial: settings,
@@ -76,7 +78,7 @@ function PayCodesForm({ settings }: { settings: PayrollSettings }): ReactNode {
       <form.Field name="companyCode">
         {(field) => <field.Text kind="code" label={words("companyCode")} hint={t("companyCodeHint")} />}
       </form.Field>
-      {CODED_ITEMS.map((item) => (
+      {SETTING_ITEMS.map((item) => (
         <form.Field key={item} name={item}>
           {(field) => <field.Text kind="code" label={words(item)} />}
         </form.Field>

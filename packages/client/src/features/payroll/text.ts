@@ -1,10 +1,11 @@
-import { SETTING_LABELS } from "@hr/rules/payroll/pay-codes";
 import { PAYROLL_WORDS } from "@hr/rules/payroll/words";
+import { BUILT_IN_NAMES } from "@hr/rules/schedules/pay-items";
 import { defineText } from "../../text/define-text.ts";
 
 export const usePayrollText = defineText("payroll", {
   ...PAYROLL_WORDS,
-  ...SETTING_LABELS,
+  ...BUILT_IN_NAMES,
+
   absences: { en: "Absences", it: "Assenze" },
   unworked: { en: "Not explained", it: "Non giustificate" },
   open: { en: "Open", it: "Aperto" },

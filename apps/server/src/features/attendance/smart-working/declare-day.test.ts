@@ -1,7 +1,10 @@
 import { refusalOf } from "@hr/testing/api-user";
+import { approve, waitingFor } from "@hr/testing/approvals";
 import {
+  aCorrection,
   aSmartWorkingDay,
   changeAttendanceSettings,
+  dayOf,
   DECLARE_SMART_WORKING,
   DELETE_SMART_WORKING_ALLOWANCE,
   SAVE_SMART_WORKING_ALLOWANCE,
@@ -48,7 +51,7 @@ test("a day that is taken back is free again", async ({ company: { employee } })
 
 test("only HR takes back a day that has passed", async ({ company: { hr, employee } }) => {
   const takingBack = { memberId: employee.id, date: "2027-02-26", declared: false };
-  await aSmartWorkingDay(employee, "2027-02-26");
+  await hr.send(DECLARE_SMART_WORKING, { ...takingBack, declared: true });
 
   const refusal = await refusalOf(employee.send(DECLARE_SMART_WORKING, takingBack));
   await hr.send(DECLARE_SMART_WORKING, takingBack);
@@ -77,4 +80,52 @@ test("without their own allowance a person has the organisation's again", async 
   await hr.send(DELETE_SMART_WORKING_ALLOWANCE, allowance);
 
   expect((await balanceOf(employee)).allowedDays).toBe(8);
+});
+
+test("a lower allowance leaves past months as they were", async ({ company: { hr, employee } }) => {
+  await changeAttendanceSettings(hr, { smartWorkingDays: 2 });
+
+  expect((await balanceOf(employee, "2027-02")).allowedDays).toBe(8);
+});
+
+test("a day off cannot be declared", async ({ company: { employee } }) => {
+  expect((await refusalOf(aSmartWorkingDay(employee, "2027-03-06"))).code).toBe("SMART_WORKING_ON_DAY_OFF");
+});
+
+test("a past day that is declared twice waits as one request", async ({ company: { employee } }) => {
+  await aSmartWorkingDay(employee, "2027-02-26");
+  await aSmartWorkingDay(employee, "2027-02-26");
+
+  expect(await dayOf(employee, "2027-02-26")).toMatchObject({
+    smartWorking: false,
+    requests: [{ cause: "smartWorking", status: "submitted" }],
+  });
+});
+
+test("a past day is credited once its declaration is approved", async ({ company: { employee, manager } }) => {
+  await aSmartWorkingDay(employee, "2027-02-26");
+
+  await approve(manager, (await waitingFor(manager))[0]);
+
+  expect(await dayOf(employee, "2027-02-26")).toMatchObject({ smartWorking: true, creditedMinutes: 480 });
+});
+
+test("taking back a declaration that waits ends its request", async ({ company: { employee, manager } }) => {
+  await aSmartWorkingDay(employee, "2027-02-26");
+
+  await employee.send(DECLARE_SMART_WORKING, { date: "2027-02-26", declared: false });
+
+  expect(await waitingFor(manager)).toEqual([]);
+});
+
+test("a correction and a declaration for one day are approved together", async ({ company: { employee, manager } }) => {
+  await aSmartWorkingDay(employee, "2027-02-26");
+
+  await approve(manager, await aCorrection(employee));
+
+  expect(await dayOf(employee, "2027-02-26")).toMatchObject({
+    smartWorking: true,
+    workedMinutes: 480,
+    creditedMinutes: 0,
+  });
 });

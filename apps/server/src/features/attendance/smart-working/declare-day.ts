@@ -1,12 +1,17 @@
-import { checkSmartWorkingLeft, checkTakingBack } from "@hr/rules/attendance/smart-working";
+import { checkSmartWorkingLeft, checkTakingBack, isDeclaredLate } from "@hr/rules/attendance/smart-working";
 import { monthOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { plannedDay } from "@hr/rules/schedules/planned-day";
+import { contractOn } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext } from "../../../context/context.ts";
 import { loadAccess } from "../../../context/permissions.ts";
 import { translatedDate } from "../../../translated.ts";
 import { recordAudit } from "../../organisation/audit/audit.ts";
+import { loadAttendanceDays } from "../attendance-days.ts";
 import { lockDayToChange } from "../day-to-change.ts";
+import type { MemberDay } from "../punches.ts";
+import { findWaitingRequest, replaceWaitingRequest, submitRequest } from "../requests.ts";
 import { loadSettings } from "../settings-queries.ts";
 import { loadSmartWorkingBalance } from "./queries.ts";
 
@@ -17,13 +22,17 @@ interface Declaration {
   declared: boolean;
 }
 
+/** Gives whether the day now is smart working. One that waits for approval is not yet. */
 export async function declareSmartWorking(context: MemberContext, input: Declaration): Promise<boolean> {
   const { db, member, now } = context;
   const { date, declared } = input;
   const day = { memberId: input.memberId ?? member.id, date };
+  const isOwn = day.memberId === member.id;
 
   // Two declarations at once must not both take the last day.
-  const { name, timeZone } = await lockDayToChange(context, day);
+  const { name, timeZone, calendar } = await lockDayToChange(context, day);
+  const today = dateInZone(now, timeZone);
+  if (!declared || !isOwn) await dropSmartWorkingRequest(context, day);
   const existing = await db
     .selectFrom("smartWorkingDays")
     .select("date")
@@ -32,19 +41,51 @@ export async function declareSmartWorking(context: MemberContext, input: Declara
   if (declared === Boolean(existing)) return declared;
 
   if (declared) {
-    if (!(await loadSettings(db)).smartWorkingEnabled) throw new Refusal("SMART_WORKING_OFF");
-    checkSmartWorkingLeft(await loadSmartWorkingBalance(db, day.memberId, monthOf(date)));
+    await checkDeclaration(context, day);
+    const isLate =
+      contractOn(calendar, today).lateSmartWorkingNeedsApproval && isDeclaredLate(plannedDay(calendar, date), now);
+    if (isLate && isOwn) {
+      await requestSmartWorking(context, day);
+      return false;
+    }
     await db.insertInto("smartWorkingDays").values(day).execute();
   } else {
-    checkTakingBack(date, dateInZone(now, timeZone), await loadAccess(context, day.memberId));
+    checkTakingBack(date, today, await loadAccess(context, day.memberId));
     await db
       .deleteFrom("smartWorkingDays")
       .where((eb) => eb.and(day))
       .execute();
   }
 
-  if (day.memberId !== member.id) await auditDeclaration(context, name, input);
+  if (!isOwn) await auditDeclaration(context, name, input);
   return declared;
+}
+
+export async function checkDeclaration(context: MemberContext, { memberId, date }: MemberDay): Promise<void> {
+  const { db } = context;
+  if (!(await loadSettings(db)).smartWorkingEnabled) throw new Refusal("SMART_WORKING_OFF");
+
+  const [day] = (await loadAttendanceDays(context, [memberId], { start: date, end: date })).get(memberId) ?? [];
+  if (!day?.employed) throw new Refusal("DAY_OUTSIDE_EMPLOYMENT");
+  if (day.dueMinutes === 0) throw new Refusal("SMART_WORKING_ON_DAY_OFF");
+  checkSmartWorkingLeft(await loadSmartWorkingBalance(db, memberId, monthOf(date)));
+}
+
+/** It joins whatever already waits for that day. */
+async function requestSmartWorking(context: MemberContext, day: MemberDay): Promise<void> {
+  if ((await findWaitingRequest(context.db, day))?.smartWorking) return;
+
+  const waiting = await replaceWaitingRequest(context, day);
+  await submitRequest(context, day, { cause: "smartWorking", reason: "", ...waiting, smartWorking: true });
+}
+
+/** Changes to the day's punches go on waiting. */
+async function dropSmartWorkingRequest(context: MemberContext, day: MemberDay): Promise<void> {
+  const waiting = await findWaitingRequest(context.db, day);
+  if (!waiting?.smartWorking) return;
+
+  await replaceWaitingRequest(context, day);
+  if (waiting.cause !== "smartWorking") await submitRequest(context, day, { ...waiting, smartWorking: false });
 }
 
 function auditDeclaration(

@@ -21,14 +21,28 @@ export async function loadSmartWorkingBalance(
     .where("fromMonth", "<=", month)
     .orderBy("fromMonth", "desc")
     .limit(1);
-  const { ownDays, usedDays } = await db
+  const formerAllowance = db
+    .selectFrom("formerAttendanceRules")
+    .select("smartWorkingDays")
+    .where("lastDate", ">=", end)
+    .where("smartWorkingDays", "is not", null)
+    .orderBy("lastDate")
+    .limit(1);
+  const { ownDays, formerDays, usedDays } = await db
     .selectFrom("smartWorkingDays")
-    .select((eb) => [ownAllowance.as("ownDays"), eb.fn.countAll<number>().as("usedDays")])
+    .select((eb) => [
+      ownAllowance.as("ownDays"),
+      formerAllowance.as("formerDays"),
+      eb.fn.countAll<number>().as("usedDays"),
+    ])
     .where("memberId", "=", memberId)
     .where("date", ">=", start)
     .where("date", "<=", end)
     .executeTakeFirstOrThrow();
-  return { month, usedDays, allowedDays: ownDays ?? (await loadSettings(db)).smartWorkingDays };
+
+  const allowance = ownDays ?? formerDays ?? (await loadSettings(db)).smartWorkingDays;
+  // Days that were declared before the allowance was lowered stay allowed.
+  return { month, usedDays, allowedDays: Math.max(allowance, usedDays) };
 }
 
 export function listAllowances(

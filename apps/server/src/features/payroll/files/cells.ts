@@ -1,7 +1,8 @@
 import type { Language } from "@hr/rules/language";
-import { isCountedInDays, type PayItem } from "@hr/rules/payroll/pay-codes";
+import { isCountedInDays } from "@hr/rules/payroll/pay-codes";
 import { siteNameOf, type MonthHeader, type PayrollPerson } from "@hr/rules/payroll/payroll-month";
 import { PAYROLL_WORDS } from "@hr/rules/payroll/words";
+import type { PayItemKind } from "@hr/rules/schedules/pay-items";
 import type { Cell, NumberCell } from "../../../exports/table.ts";
 
 export function headingsOf(words: readonly (keyof typeof PAYROLL_WORDS)[], language: Language): string[] {
@@ -22,7 +23,7 @@ export function hoursCell(minutes: number): NumberCell {
 }
 
 /** Hours, minutes and days. An item fills either the first two or the last. */
-export function amountCells(item: PayItem, minutes: number, days: number): Cell[] {
+export function amountCells(item: PayItemKind, minutes: number, days: number): Cell[] {
   return isCountedInDays(item) ? [null, null, countCell(days)] : [hoursCell(minutes), countCell(minutes), null];
 }
 

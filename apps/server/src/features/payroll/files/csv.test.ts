@@ -2,6 +2,7 @@ import { aPunch, aSmartWorkingDay, somePunches } from "@hr/testing/attendance";
 import { anApprovedLeave } from "@hr/testing/leave";
 import { EXPORT_ATTENDANCE } from "@hr/testing/payroll";
 import { changePerson, changeTerms, deactivate } from "@hr/testing/people";
+import { changeStandardRules } from "@hr/testing/schedules";
 import { anApprovedTrip } from "@hr/testing/trips";
 import { sql } from "kysely";
 import { expect } from "vitest";
@@ -32,8 +33,9 @@ test("there is a row for each day and pay code, and credited time is told from c
   await anApprovedLeave(employee, manager, { start: "2027-03-03" });
   await employOnly(company, "2027-03-02", "2027-03-06");
   await anApprovedTrip(company, { start: "2027-03-04", end: "2027-03-04" });
+  await changeStandardRules(company.hr, { extraTime: "pay" });
   await aSmartWorkingDay(employee, "2027-03-02");
-  await aWorkDay(server, employee, "2027-03-02", ["09:00", "18:30"]);
+  await aWorkDay(server, employee, "2027-03-02", ["09:00", "19:30"]);
   await aWorkDay(server, employee, "2027-03-06", ["21:00", "23:00"]);
 
   const { days } = readCsv(await monthFile(server, consultant));
@@ -123,8 +125,8 @@ test("an export holds all of 2,000 people, and a punch does not wait for it", as
       ), employed as (
         insert into employments (member_id, hire_date) select id, '2020-01-01' from hired
       )
-      insert into terms (member_id, valid_from, site_id, pattern)
-      select hired.id, valid_from, site_id, pattern from hired, terms where member_id = ${employee.id}
+      insert into terms (member_id, valid_from, site_id, pattern, contract_id)
+      select hired.id, valid_from, site_id, pattern, contract_id from hired, terms where member_id = ${employee.id}
     `.execute(db),
   );
 

@@ -2,6 +2,7 @@ import { refusalOf } from "@hr/testing/api-user";
 import { anApprovedLeave } from "@hr/testing/leave";
 import { changePayCodes, closeMonth } from "@hr/testing/payroll";
 import { changePerson } from "@hr/testing/people";
+import { changeStandardRules } from "@hr/testing/schedules";
 import { readSheet } from "read-excel-file/node";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
@@ -109,6 +110,7 @@ test("the Zucchetti file has movements for a holiday and an unexplained absence"
 test("missing numbers and codes are listed by person", async ({ server, company }) => {
   const { hr, employee, consultant } = company;
   await employOnly(company, "2027-03-02");
+  await changeStandardRules(hr, { extraTime: "pay" });
   await changePayCodes(hr, { overtime: "" });
   await aWorkDay(server, employee, "2027-03-02", ["09:00", "19:00"]);
 
@@ -123,6 +125,7 @@ test("missing numbers and codes are listed by person", async ({ server, company 
 
 test("no Zucchetti file is made while someone in it has no payroll number", async ({ server, company }) => {
   await setUpZucchetti(company);
+  await changeStandardRules(company.hr, { extraTime: "pay" });
   await aWorkDay(server, company.colleague, "2027-03-02");
 
   const refusal = await refusalOf(monthFile(server, company.consultant, { format: "zucchetti" }));

@@ -1,10 +1,11 @@
 import { datesOf, periodOfMonth, type CalendarDate } from "@hr/rules/calendar/dates";
 import { formatDate } from "@hr/rules/calendar/format-dates";
 import { DEFAULT_LOCALES, type Language } from "@hr/rules/language";
-import { isCountedInDays, SETTING_LABELS } from "@hr/rules/payroll/pay-codes";
+import { isCountedInDays } from "@hr/rules/payroll/pay-codes";
 import { payCodeOf, payTotalsOf, type PayTotal } from "@hr/rules/payroll/pay-lines";
 import { siteNameOf, type MonthHeader, type PayrollMonth, type PayrollPerson } from "@hr/rules/payroll/payroll-month";
 import { PAYROLL_WORDS } from "@hr/rules/payroll/words";
+import { BUILT_IN_NAMES } from "@hr/rules/schedules/pay-items";
 import type { Cell, LongTable } from "../../../exports/table.ts";
 import type { Sheet } from "../../../exports/workbook.ts";
 import { amountCells, countCell, headingsOf, hoursCell, personCells, versionMark } from "./cells.ts";
@@ -41,7 +42,7 @@ export function workbookSheets(month: PayrollMonth, language: Language): Sheet[]
 
 /** Only those who earned a voucher. */
 export function voucherOrder({ header, people }: PayrollMonth, language: Language): Sheet {
-  const name = SETTING_LABELS.voucher[language];
+  const name = BUILT_IN_NAMES.voucher[language];
   const rows = people.flatMap((person) => {
     const count = person.lines.filter(({ key }) => key === "voucher").length;
     return count > 0 ? [[...personCells(person, header), countCell(count), versionMark(header, language)]] : [];

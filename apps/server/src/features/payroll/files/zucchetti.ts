@@ -1,15 +1,16 @@
 import { gapsOf } from "@hr/rules/payroll/gaps";
-import { makesUpTheDay, type PayCode } from "@hr/rules/payroll/pay-codes";
+import { makesUpTheDay } from "@hr/rules/payroll/pay-codes";
 import { payCodeOf, type PayLine } from "@hr/rules/payroll/pay-lines";
 import type { PayrollMonth } from "@hr/rules/payroll/payroll-month";
 import { Refusal } from "@hr/rules/refusals/refusal";
+import type { PayItem } from "@hr/rules/schedules/pay-items";
 import { writeXml } from "../../../exports/xml.ts";
 
 function twoDigits(value: number): string {
   return String(value).padStart(2, "0");
 }
 
-function movementOf(line: PayLine, codes: PayCode[]): object {
+function movementOf(line: PayLine, codes: PayItem[]): object {
   const minutes = line.minutes % 60;
   return {
     CodGiustificativoUfficiale: payCodeOf(line, codes).code,

@@ -1,5 +1,5 @@
+import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
 import { attendanceDays } from "@hr/rules/attendance/attendance-days";
-import type { AttendanceDay } from "@hr/rules/attendance/work-day";
 import {
   monthAtSite,
   payrollPersonOf,

@@ -6,7 +6,8 @@ import type { OrganisationContext } from "../../../context/context.ts";
 import type { Db } from "../../../database/database.ts";
 import { loadAttendanceFacts } from "../../attendance/attendance-days.ts";
 import { employedIn } from "../../people/employments.ts";
-import { loadPayrollSettings } from "../settings.ts";
+import { loadPayItems } from "../../schedules/contracts/pay-items.ts";
+import { loadCompanyCode } from "../settings.ts";
 import type { MonthFacts } from "./count-month.ts";
 
 /** Those employed in the month, and anyone else with punches or leave in it, so that no time goes unpaid. */
@@ -43,7 +44,6 @@ export async function loadOpenHeader(
   { db, organisation }: OrganisationContext,
   month: CalendarMonth,
 ): Promise<MonthHeader> {
-  const settings = await loadPayrollSettings(db);
   const sites = await db.selectFrom("sites").select(["id", "name"]).orderBy("name").execute();
   const categories = await db
     .selectFrom("absenceCategories")
@@ -55,9 +55,9 @@ export async function loadOpenHeader(
     month,
     version: null,
     organisationName: organisation.name,
-    companyCode: settings.companyCode,
+    companyCode: await loadCompanyCode(db),
     sites,
-    codes: payCodesOf(settings, categories),
+    codes: payCodesOf(await loadPayItems(db), categories),
   };
 }
 

@@ -1,9 +1,9 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { Language } from "@hr/rules/language";
 import type { MonthSelection } from "@hr/rules/payroll/inputs";
-import type { PayItem } from "@hr/rules/payroll/pay-codes";
 import { payTotalsOf } from "@hr/rules/payroll/pay-lines";
 import type { Payee } from "@hr/rules/payroll/payroll-month";
+import type { PayItemKind } from "@hr/rules/schedules/pay-items";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
@@ -14,7 +14,7 @@ import { findVersion, selectVersionPeople } from "./versions.ts";
 
 interface ShownTotal {
   key: string;
-  item: PayItem;
+  item: PayItemKind;
   code: string;
   name: string;
   minutes: number;

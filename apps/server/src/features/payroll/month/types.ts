@@ -1,10 +1,10 @@
 import { GAP_KINDS } from "@hr/rules/payroll/gaps";
 import { MONTH_STATES } from "@hr/rules/payroll/month-state";
-import { PAY_ITEMS } from "@hr/rules/payroll/pay-codes";
+import { PAY_ITEM_KINDS } from "@hr/rules/schedules/pay-items";
 import { builder } from "../../../graphql/builder.ts";
 
 const MonthStateType = builder.enumType("MonthState", { values: MONTH_STATES });
-const PayItemType = builder.enumType("PayItem", { values: PAY_ITEMS });
+const PayItemType = builder.enumType("PayItem", { values: PAY_ITEM_KINDS });
 const GapKindType = builder.enumType("PayrollGapKind", { values: GAP_KINDS });
 
 const VersionType = builder.simpleObject("MonthVersion", {

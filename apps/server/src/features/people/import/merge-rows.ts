@@ -78,6 +78,8 @@ function newcomer({ sites, today, language }: Company, { name, email, role }: Pe
     hireDate: today,
     leavingDate: null,
     siteName: sites[0]?.name ?? null,
+    scheduleName: null,
+    contractName: null,
     exemptFromClocking: false,
     teamSize: 0,
   };

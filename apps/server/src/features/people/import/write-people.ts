@@ -1,20 +1,20 @@
+import { inForceOn } from "@hr/rules/calendar/dated";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { withLatest } from "@hr/rules/people/employment";
-import { DEFAULT_PATTERN, FROM_THE_START, termsOn } from "@hr/rules/people/terms";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import type { Db } from "../../../database/database.ts";
 import { jsonb } from "../../../database/sql.ts";
 import { announceChange } from "../../../live/announce.ts";
 import { saveEmployments } from "../employments.ts";
-import { loadTerms } from "../terms.ts";
+import { loadTerms, loadUsualTerms, writeTerms } from "../terms.ts";
 import type { Company, Merged } from "./merge-rows.ts";
 
 export async function writePeople(context: MemberContext, company: Company, people: Merged[]): Promise<void> {
   const { db, runtime } = context;
   await writeMembers(db, company.today, people);
   await writeEmployments(db, people.filter(hasNewDates));
-  await writeTerms(db, company, people.filter(hasNewTerms));
+  await changeTerms(db, company, people.filter(hasNewTerms));
 
   const known = people.filter(({ before }) => before);
   await runtime.effects.calendarChanged(context, idsOf(known.filter((one) => hasNewTerms(one) || hasNewDates(one))));
@@ -56,24 +56,17 @@ function writeEmployments(db: Db, people: Merged[]): Promise<void> {
   );
 }
 
-/** A newcomer gets the ordinary week. Anyone else's terms change from today, and keep their hours. */
-async function writeTerms(db: Db, { sites, today }: Company, people: Merged[]): Promise<void> {
-  const histories = await loadTerms(db, idsOf(people));
-  const terms = people.map(({ after }) => {
+/** A newcomer gets the usual terms. Anyone else's change from today, and keep their hours. */
+async function changeTerms(db: Db, { sites, today }: Company, people: Merged[]): Promise<void> {
+  const histories = await loadTerms(db, idsOf(people.filter(({ before }) => before)));
+  const usual = await loadUsualTerms(db);
+  const terms = people.flatMap(({ after }) => {
     const history = histories.get(after.id);
-    return {
-      memberId: after.id,
-      validFrom: history ? today : FROM_THE_START,
-      siteId: sites.find(({ name }) => name === after.siteName)?.id,
-      pattern: history ? termsOn(history, today).pattern : DEFAULT_PATTERN,
-      exempt: after.exemptFromClocking,
-    };
+    const site = sites.find(({ name }) => name === after.siteName);
+    const current = history ? { ...inForceOn(history, today), validFrom: today } : usual;
+    return site
+      ? { ...current, memberId: after.id, siteId: site.id, exemptFromClocking: after.exemptFromClocking ?? false }
+      : [];
   });
-  await sql`
-    insert into terms (member_id, valid_from, site_id, pattern, exempt_from_clocking)
-    select * from jsonb_to_recordset(${jsonb(terms)})
-      as ("memberId" uuid, "validFrom" date, "siteId" uuid, pattern jsonb, exempt boolean)
-    on conflict (member_id, valid_from) do update set
-      site_id = excluded.site_id, exempt_from_clocking = excluded.exempt_from_clocking
-  `.execute(db);
+  await writeTerms(db, terms);
 }

@@ -56,10 +56,10 @@ export default function ClockScreen(): ReactNode {
 
 function TodaysPunches({ clock }: { clock: Clock }): ReactNode {
   const t = useClockText();
-  const { punches, clocksPerDay, loaded, isUnreachable } = clock;
+  const { punches, day, loaded, isUnreachable } = clock;
   const count = (
     <Text variant="small" colour="muted">
-      {t("punchCount", { made: punches.length, expected: clocksPerDay })}
+      {t("punchCount", { made: punches.length, expected: day.rules.clocksPerDay })}
     </Text>
   );
   return (

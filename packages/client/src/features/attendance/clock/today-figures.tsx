@@ -27,14 +27,14 @@ export function TodayFigures({ clock }: { clock: Clock }): ReactNode {
   const t = useClockText();
   const format = useFormat();
   const notesOf = useDayNotes();
-  const { day, phase, workedMinutes, dueMinutes, voucher, loaded } = clock;
+  const { day, phase, countedMinutes, dueMinutes, voucher, loaded } = clock;
   return (
     <Stack>
       <Inline justify="space-between" wrap>
         <Text colour="muted">{[format.date(day.date, "longDay"), ...notesOf(day)].join(" · ")}</Text>
         <Badge tone={TONES[phase]} label={t(phase)} />
       </Inline>
-      <WorkedFigure workedMinutes={workedMinutes} dueMinutes={loaded ? dueMinutes : 0} />
+      <WorkedFigure workedMinutes={countedMinutes} dueMinutes={loaded ? dueMinutes : 0} />
       {voucher && <Voucher outlook={voucher} />}
     </Stack>
   );

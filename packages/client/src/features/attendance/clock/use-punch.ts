@@ -19,7 +19,7 @@ interface Punching {
   justMade: Tap | null;
 }
 
-export function usePunch({ last, loaded, clocksPerDay, isUnreachable }: Clock): Punching {
+export function usePunch({ last, loaded, plan, isUnreachable }: Clock): Punching {
   const t = useClockText();
   const failureText = useFailureText();
   const { haptics } = useDevice();
@@ -36,7 +36,7 @@ export function usePunch({ last, loaded, clocksPerDay, isUnreachable }: Clock): 
 
   async function mayPunch(tap: Tap): Promise<boolean> {
     // A device that knows of no punches cannot judge, and leaves that to the server.
-    const fault = loaded || last ? turnFault(last, tap, clocksPerDay) : null;
+    const fault = loaded || last ? turnFault(last, tap, plan) : null;
     if (!fault) return true;
 
     const refusal = new Refusal(fault);

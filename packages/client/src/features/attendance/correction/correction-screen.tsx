@@ -64,7 +64,7 @@ function DayForm({ record, reason, onChangeDate }: Props): ReactNode {
         value={day.date}
         onChange={(date) => onChangeDate(date, form.values.reason)}
       />
-      <PunchTimeFields form={form} date={day.date} />
+      <PunchTimeFields form={form} day={day} />
       <form.Field name="reason">{(field) => <field.Text label={t("reason")} />}</form.Field>
       {form.values.reason === "" && (
         <Inline wrap>

@@ -1,5 +1,5 @@
 import { datesOfTypedPunches, OCCURRENCES, type TypedPunch } from "@hr/rules/attendance/correction";
-import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { countsIfApproved } from "@hr/rules/attendance/stored-punch";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
@@ -7,15 +7,19 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../../ui/button.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { space } from "../../../ui/theme.ts";
+import type { ShownDay } from "../record/documents.ts";
+import { readPunch } from "../shown-punch.ts";
 import { useAttendanceText } from "../text.ts";
 import { useCorrectionText } from "./text.ts";
 import { typedPair, type CorrectionForm } from "./use-correction-form.ts";
 
-export function PunchTimeFields({ form, date }: { form: CorrectionForm; date: CalendarDate }): ReactNode {
+export function PunchTimeFields({ form, day }: { form: CorrectionForm; day: ShownDay }): ReactNode {
   const t = useCorrectionText();
   const words = useAttendanceText();
   const { punches } = form.values;
-  const dates = datesOfTypedPunches(date, punches);
+  const { date, plan } = day;
+  const stored = day.punches.filter(countsIfApproved).map(readPunch);
+  const dates = datesOfTypedPunches({ date, intervals: plan.hours.intervals, punches: stored }, punches);
 
   return (
     <Section padded title={t("times")} footnote={t("timesHint")}>

@@ -19,6 +19,14 @@ const SHOWN_DAY = graphql(
     fragment ShownAttendanceDay on AttendanceDay {
       date
       completeness
+      plan {
+        hours {
+          intervals {
+            start
+            end
+          }
+        }
+      }
       holiday
       leave {
         categoryName

@@ -53,7 +53,7 @@ function SettingsForm({ settings }: { settings: AttendanceSettings }): ReactNode
       smartWorkingDays: String(settings.smartWorkingDays),
     },
     async save(values) {
-      const read = (field: keyof AttendanceSettings, maxDecimals: number): number =>
+      const read = (field: keyof typeof values, maxDecimals: number): number =>
         Number(parseTypedNumber(values[field], { field, locale, maxDecimals }));
       const input = parseInput(attendanceSettingsInput, {
         voucherHours: read("voucherHours", 2),

@@ -50,12 +50,12 @@ export function ClockWidget({ clock }: WidgetProps): ReactNode {
 }
 
 /** A time card: the punches made, and a blank for each one still expected. */
-function PunchTimes({ clock: { punches, clocksPerDay } }: { clock: Clock }): ReactNode {
+function PunchTimes({ clock: { punches, day } }: { clock: Clock }): ReactNode {
   const t = useAttendanceText();
   const styles = useStyles();
   const minWidth = SLOT_WIDTH * useWindowDimensions().fontScale;
   const unsettled = punches.findLast(({ queued, state }) => queued || state === "requested");
-  const slots = Array.from({ length: Math.max(clocksPerDay, punches.length) }, (_, place) => ({
+  const slots = Array.from({ length: Math.max(day.rules.clocksPerDay, punches.length) }, (_, place) => ({
     place,
     punch: punches[place],
   }));

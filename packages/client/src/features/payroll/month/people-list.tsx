@@ -1,5 +1,5 @@
 import type { MonthSelection } from "@hr/rules/payroll/inputs";
-import type { PayItem } from "@hr/rules/payroll/pay-codes";
+import type { PayItemKind } from "@hr/rules/schedules/pay-items";
 import { sumOf } from "@hr/rules/sum";
 import type { ResultOf } from "gql.tada";
 import Users from "lucide-react-native/icons/users";
@@ -88,7 +88,7 @@ function useFigures(): { ordinary: Figure; others: Figure[] } {
   const t = usePayrollText();
   const format = useFormat();
 
-  function figure(heading: string, unit: "minutes" | "days", items: PayItem[]): Figure {
+  function figure(heading: string, unit: "minutes" | "days", items: PayItemKind[]): Figure {
     function cell({ totals }: Person): string {
       const sum = sumOf(totals, (total) => (items.includes(total.item) ? total[unit] : 0));
       if (sum === 0) return "";

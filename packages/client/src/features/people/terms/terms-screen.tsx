@@ -1,5 +1,5 @@
+import { FROM_THE_START, inForceOn } from "@hr/rules/calendar/dated";
 import { weekdayName } from "@hr/rules/people/hours";
-import { FROM_THE_START, termsOn } from "@hr/rules/people/terms";
 import { Fragment, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
@@ -36,7 +36,7 @@ function TermsForm({ person, history, from }: { person: Person; history: Terms[]
   const confirm = useConfirm();
   const today = useToday();
   const validFrom = history.find((terms) => terms.validFrom === from)?.validFrom ?? today;
-  const { form, remove } = useTermsForm(person.id, { ...termsOn(history, validFrom), validFrom });
+  const { form, remove } = useTermsForm(person.id, { ...inForceOn(history, validFrom), validFrom });
   const isNew = validFrom !== from;
   const isFirst = validFrom === FROM_THE_START;
 

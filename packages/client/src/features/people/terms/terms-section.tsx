@@ -1,4 +1,4 @@
-import { FROM_THE_START, termsOn } from "@hr/rules/people/terms";
+import { FROM_THE_START, inForceOn } from "@hr/rules/calendar/dated";
 import { sumOf } from "@hr/rules/sum";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import type { ReactNode } from "react";
@@ -15,7 +15,7 @@ export function TermsSection({ personId, history }: { personId: string; history:
   const t = useTermsText();
   const format = useFormat();
   const navigator = useNavigator();
-  const inForce = termsOn(history, useToday());
+  const inForce = inForceOn(history, useToday());
 
   return (
     <Section title={t("title")}>

@@ -96,13 +96,7 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
   );
 }
 
-function WeekState({
-  week: { status, minutes, dueMinutes },
-  isOver,
-}: {
-  week: TeamWeek;
-  isOver: boolean;
-}): ReactNode {
+function WeekState({ week: { status, minutes, dueMinutes }, isOver }: { week: TeamWeek; isOver: boolean }): ReactNode {
   const t = useTeamText();
   if (status !== "draft") return <WeekBadge status={status} />;
   return dueMinutes === 0 && minutes === 0 ? (

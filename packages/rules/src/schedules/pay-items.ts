@@ -1,0 +1,79 @@
+import type { Translated } from "../language.ts";
+
+/** In the order in which screens and files list them. */
+export const PAY_ITEM_KINDS = [
+  "ordinary",
+  "credited",
+  "supplementary",
+  "overtime",
+  "restDayOvertime",
+  "banked",
+  "undecided",
+  "holiday",
+  "absence",
+  "unexplained",
+  "shortfall",
+  "night",
+  "premium",
+  "trip",
+  "smartWorking",
+  "voucher",
+] as const;
+export type PayItemKind = (typeof PAY_ITEM_KINDS)[number];
+
+/** Something that payroll gets a line for. An organisation starts with the built-in ones, and its contracts add more. */
+export interface PayItem {
+  /** What a pay band and a line name. It outlives a change of code. */
+  key: string;
+  item: PayItemKind;
+  /** Text, so that leading zeros survive. Empty if HR has set none. */
+  code: string;
+  name: Translated;
+}
+
+export const BUILT_IN_NAMES = {
+  ordinary: { en: "Ordinary hours", it: "Ore ordinarie" },
+  supplementary: { en: "Supplementary hours", it: "Ore supplementari" },
+  overtime: { en: "Overtime", it: "Straordinario" },
+  restDayOvertime: { en: "Rest-day overtime", it: "Straordinario festivo" },
+  banked: { en: "Hours banked", it: "Ore accantonate in banca ore" },
+  holiday: { en: "Public holidays", it: "Festività" },
+  unexplained: { en: "Unexplained absence", it: "Assenza non giustificata" },
+  shortfall: { en: "Hours short", it: "Ore mancanti" },
+  night: { en: "Night hours", it: "Ore notturne" },
+  holidayNight: { en: "Holiday night work", it: "Lavoro notturno festivo" },
+  holidayWork: { en: "Holiday work", it: "Lavoro festivo" },
+  trip: { en: "Trip days", it: "Giorni di trasferta" },
+  smartWorking: { en: "Smart working", it: "Smart working" },
+  voucher: { en: "Meal vouchers", it: "Buoni pasto" },
+};
+
+function builtIn(key: keyof typeof BUILT_IN_NAMES, item: PayItemKind, code: string): PayItem {
+  return { key, item, code, name: BUILT_IN_NAMES[key] };
+}
+
+export const BUILT_IN_ITEMS: PayItem[] = [
+  builtIn("ordinary", "ordinary", "01"),
+  builtIn("supplementary", "supplementary", "ST"),
+  builtIn("overtime", "overtime", "ST"),
+  builtIn("restDayOvertime", "restDayOvertime", "SF"),
+  builtIn("banked", "banked", "BO"),
+  builtIn("holiday", "holiday", "FS"),
+  builtIn("unexplained", "unexplained", "AI"),
+  builtIn("shortfall", "shortfall", "OM"),
+  builtIn("night", "night", "MN"),
+  builtIn("holidayNight", "premium", "MN"),
+  builtIn("holidayWork", "premium", "LF"),
+  builtIn("trip", "trip", "TR"),
+  builtIn("smartWorking", "smartWorking", "SW"),
+  builtIn("voucher", "voucher", "BP"),
+];
+
+/** A premium's minutes are a part of the worked ones, never more time. */
+export function isPremium(kind: PayItemKind): boolean {
+  return kind === "night" || kind === "premium";
+}
+
+export function isPaidExtraTime(kind: PayItemKind): boolean {
+  return kind === "supplementary" || kind === "overtime" || kind === "restDayOvertime";
+}
