@@ -2,6 +2,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { createFormHookContexts } from "@tanstack/react-form";
 import { createContext, useContext, type ReactNode } from "react";
 import { useFailureText } from "../refusals/use-failure-text.ts";
+import { DurationField, type DurationFieldProps } from "../ui/fields/duration-field.tsx";
 import { Field, type FieldProps } from "../ui/fields/field.tsx";
 import { LookupField, type Choice, type LookupFieldProps } from "../ui/fields/lookup-field.tsx";
 import { MomentField, type MomentFieldProps } from "../ui/fields/moment-field.tsx";
@@ -40,6 +41,10 @@ function BoundText(props: Unbound<TextFieldProps>): ReactNode {
   return <TextField {...props} {...useBinding<string>()} />;
 }
 
+function BoundDuration(props: Unbound<DurationFieldProps>): ReactNode {
+  return <DurationField {...props} {...useBinding<string>()} />;
+}
+
 function BoundSwitch(props: Unbound<FieldProps>): ReactNode {
   return <SwitchField {...props} {...useBinding<boolean>()} />;
 }
@@ -71,6 +76,7 @@ function BoundSegments<Value>({ options, ...field }: Unbound<SelectFieldProps<Va
 
 export const boundFields = {
   Text: BoundText,
+  Duration: BoundDuration,
   Switch: BoundSwitch,
   Date: BoundDate,
   Time: BoundTime,

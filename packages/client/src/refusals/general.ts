@@ -21,6 +21,11 @@ export const generalRefusals: Record<GeneralRefusal, Translated> = {
     en: "Too many decimals: use at most {{limit}}.",
     it: "Troppi decimali: usane al massimo {{limit}}.",
   },
+  HOURS_UNREADABLE: { en: "Write the hours as 7.5 or 7:30.", it: "Scrivi le ore come 7,5 oppure 7:30." },
+  AMBIGUOUS_DURATION: {
+    en: "Do you mean {{minutes}} or {{decimals}}? Write it with a colon.",
+    it: "Intendi {{minutes}} o {{decimals}}? Scrivilo con i due punti.",
+  },
   AMBIGUOUS_NUMBER: {
     en: "Do you mean {{large}} or {{small}}? Type it that way.",
     it: "Intendi {{large}} oppure {{small}}? Scrivilo così.",

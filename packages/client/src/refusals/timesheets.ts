@@ -2,7 +2,6 @@ import type { Translated } from "@hr/rules/language";
 import type { TimesheetsRefusal } from "@hr/rules/timesheets/refusals";
 
 export const timesheetsRefusals: Record<TimesheetsRefusal, Translated> = {
-  HOURS_UNREADABLE: { en: "Write the hours as 7.5 or 7:30.", it: "Scrivi le ore come 7,5 oppure 7:30." },
   DAY_OVER_24_HOURS: { en: "A day holds at most 24 hours.", it: "Un giorno può contenere al massimo 24 ore." },
   NOT_QUARTER_HOURS: {
     en: "Use quarters of an hour, as in 7.25 or 7:15.",

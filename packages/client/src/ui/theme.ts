@@ -32,6 +32,15 @@ const LIGHT = {
   chart4: "#3D97D3",
   chart5: "#8F2D5B",
   chartRest: "#8A92A1",
+  // A shift's colour stands behind its label, which is written in ink.
+  blueShift: "#CFDEFC",
+  greenShift: "#C6EBD3",
+  amberShift: "#FADFA8",
+  purpleShift: "#E0D3FA",
+  tealShift: "#BDE9EC",
+  pinkShift: "#FAD1E6",
+  redShift: "#FACCC6",
+  greyShift: "#DADDE4",
 };
 
 export type Colours = typeof LIGHT;
@@ -60,6 +69,14 @@ const DARK: Colours = {
   chart4: "#2F80D0",
   chart5: "#F2DC5D",
   chartRest: "#6B7383",
+  blueShift: "#28417A",
+  greenShift: "#1D5237",
+  amberShift: "#644711",
+  purpleShift: "#49357A",
+  tealShift: "#14505A",
+  pinkShift: "#6A2A4D",
+  redShift: "#702B25",
+  greyShift: "#3D434F",
 };
 
 /** Each tone has a colour for text, and a soft one to stand behind it. */

@@ -1,5 +1,4 @@
 export type TimesheetsRefusal =
-  | "HOURS_UNREADABLE"
   | "DAY_OVER_24_HOURS"
   | "NOT_QUARTER_HOURS"
   | "BILLABLE_NEEDS_PROJECT"
