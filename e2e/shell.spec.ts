@@ -66,6 +66,17 @@ test("the browser's Back asks before a half-filled sheet is lost", async ({ page
   await expect(page.getByLabel("Name")).toHaveValue("Fuel");
 });
 
+test("a double click that closes a dialog presses nothing behind it", async ({ page }) => {
+  const { hr } = await server.aCompany();
+  await signIn(page, hr, "/settings");
+  await press(page, "Expense categories");
+  await press(page, "Add category");
+
+  await page.getByRole("button", { name: "Close" }).dblclick();
+
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
 test("reloading the tab asks before a half-filled form is lost", async ({ page }) => {
   await typeInSheet(page);
   const question = page.waitForEvent("dialog");

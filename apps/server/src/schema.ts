@@ -23,5 +23,6 @@ import "./imports/fields.ts";
 import "./live/fields.ts";
 import type { GraphQLSchema } from "graphql";
 import { builder } from "./graphql/builder.ts";
+import { wrapRootFields } from "./graphql/root-fields.ts";
 
-export const schema: GraphQLSchema = builder.toSchema();
+export const schema: GraphQLSchema = wrapRootFields(builder.toSchema());

@@ -4,11 +4,13 @@ import { removeOrphanedFiles } from "@hr/client/sync/remove-orphaned-files.ts";
 import { registerRootComponent } from "expo";
 import { enableScreens } from "react-native-screens";
 import { browser } from "./device/browser.ts";
+import { guardDoubleClicks } from "./double-clicks.ts";
 
 const WORKER_DELAY_MS = 3000;
 
 // Hides the tabs that are not shown, so that the keyboard does not wander into them.
 enableScreens();
+guardDoubleClicks();
 registerRootComponent(() => <App device={browser} />);
 
 void removeOrphanedFiles(browser);

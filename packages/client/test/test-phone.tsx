@@ -15,10 +15,13 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
   const keptBytes = new Map();
   let online = true;
 
-  function request(url, init) {
-    return online && phone.reachesServer
-      ? realFetch(String(url), init)
-      : Promise.reject(new TypeError("Network request failed"));
+  async function request(url, init) {
+    if (!online || !phone.reachesServer) throw new TypeError("Network request failed");
+
+    const response = await realFetch(String(url), init);
+    if (!phone.losesReplyTo || !init.body.includes(`${phone.losesReplyTo}(`)) return response;
+    phone.losesReplyTo = null;
+    throw new TypeError("Network request failed");
   }
 
   async function keepChosenFiles() {
@@ -31,6 +34,8 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
 
   const phone = {
     reachesServer: true,
+    /** The next reply to this mutation does not arrive. */
+    losesReplyTo: null,
     cameraDenied: false,
     /** What the camera or a picker gives next, each as `{ name, mediaType, bytes }`. */
     chosenFiles: [],

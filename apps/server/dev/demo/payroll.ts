@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { addDays, monthOf, periodOfMonth, weekOf, type Period } from "@hr/rules/calendar/dates";
-import type { MemberContext } from "../../src/context/context.ts";
+import type { MemberContext, Task } from "../../src/context/context.ts";
 import { writePdf } from "../../src/exports/pdf.ts";
 import { loadPunches } from "../../src/features/attendance/punches.ts";
 import { requestCorrection } from "../../src/features/attendance/request-correction.ts";
@@ -42,7 +42,8 @@ export async function seedPayroll(demo: Demo): Promise<void> {
   });
   await leaveADayUnexplained(demo, { start, end });
   const closedAt = localTime(addDays(end, 4), "11:00");
-  await closeMonth({ runtime: demo.runtime, inTransaction: (work) => act(demo, hr, closedAt, work) }, month);
+  const inTransaction: Task["inTransaction"] = (work) => act(demo, hr, closedAt, work);
+  await closeMonth({ runtime: demo.runtime, inTransaction, commit: inTransaction }, month);
 
   const saturday = addDays(weekOf(addDays(start, 10)).start, 5);
   const requestId = await act(demo, personNamed(demo, "Sara Colombo"), localTime(addDays(end, 5), "09:00"), (context) =>

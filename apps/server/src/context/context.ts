@@ -57,6 +57,11 @@ export interface Task {
   inTransaction: <Result>(work: (context: MemberContext) => Promise<Result>) => Promise<Result>;
 }
 
+export interface WritingTask extends Task {
+  /** The one transaction that writes. Its result is the task's answer, which a repeat of the task gets too. */
+  commit: Task["inTransaction"];
+}
+
 export async function enterOrganisation(db: Db, orgId: string): Promise<void> {
   await sql`select set_config('app.org_id', ${orgId}, true)`.execute(db);
 }

@@ -1,6 +1,7 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
-import type { MemberContext, SessionCaller, Task } from "../context/context.ts";
+import { findAttempt, onlyOnce } from "../context/attempts.ts";
+import type { MemberContext, SessionCaller, Task, WritingTask } from "../context/context.ts";
 import { notAllowed } from "../context/permissions.ts";
 import { countUse, withConnectionLimit } from "../context/rate-limits.ts";
 import { tokenOf, type ApiRequest } from "./request.ts";
@@ -13,7 +14,17 @@ interface RequestContext extends MemberContext {
  * Runs one root field in a transaction of its own, as the signed-in member. With one transaction
  * per request, GraphQL would swallow a refusal and half a write would commit.
  */
-export async function asMember<Result>(
+export function asMember<Result>(
+  request: ApiRequest,
+  work: (context: RequestContext) => Promise<Result>,
+): Promise<Result> {
+  const { attemptId } = request;
+  return inTransaction(request, (context) =>
+    attemptId ? onlyOnce(context, attemptId, () => work(context)) : work(context),
+  );
+}
+
+async function inTransaction<Result>(
   request: ApiRequest,
   work: (context: RequestContext) => Promise<Result>,
 ): Promise<Result> {
@@ -59,7 +70,17 @@ export function asQueuedWrite(
   });
 }
 
-/** For a root field with slow work, which opens its transactions itself. */
+/** For a query with slow work, which opens its transactions itself. */
 export function taskOf(request: ApiRequest): Task {
-  return { runtime: request.runtime, inTransaction: (work) => asMember(request, work) };
+  return { runtime: request.runtime, inTransaction: (work) => inTransaction(request, work) };
+}
+
+/** The same for a mutation. A repeat is answered before the slow work, whose input may be gone by then. */
+export async function asWritingTask<Result>(
+  request: ApiRequest,
+  work: (task: WritingTask) => Promise<Result>,
+): Promise<Result> {
+  const { attemptId } = request;
+  const earlier = attemptId && (await inTransaction(request, (context) => findAttempt<Result>(context, attemptId)));
+  return earlier ? earlier.answer : work({ ...taskOf(request), commit: (write) => asMember(request, write) });
 }

@@ -9,6 +9,8 @@ export interface ApiRequest {
   http: FastifyRequest;
   /** A subscription has none. */
   reply?: FastifyReply;
+  /** Set for a mutation that came with an `Idempotency-Key`. */
+  attemptId?: string;
 }
 
 /** The phone sends its token in a header. The browser's cookie counts only on requests from our own pages. */

@@ -1,7 +1,7 @@
 import { DATE_ORDERS } from "@hr/rules/imports/date-cells";
 import { DECIMAL_MARKS } from "@hr/rules/imports/number-cells";
 import { DownloadType } from "../exports/fields.ts";
-import { taskOf } from "../graphql/as-member.ts";
+import { asWritingTask, taskOf } from "../graphql/as-member.ts";
 import { builder } from "../graphql/builder.ts";
 import { IMPORT_OUTCOMES, type TableImport } from "./define-import.ts";
 import { runImport } from "./run-import.ts";
@@ -87,7 +87,7 @@ export function addImportMutation<Key extends string, Row extends object>(
     t.field({
       type: ImportReportType,
       args: { input: t.arg({ type: ImportInput }) },
-      resolve: (_, { input }, request) => runImport(taskOf(request), definition, input),
+      resolve: (_, { input }, request) => asWritingTask(request, (task) => runImport(task, definition, input)),
     }),
   );
 }

@@ -2,7 +2,7 @@ import { setImmediate } from "node:timers/promises";
 import { textOf } from "@hr/rules/imports/cells";
 import { tableRow } from "@hr/rules/imports/table-row";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import type { MemberContext, Task } from "../context/context.ts";
+import type { MemberContext, WritingTask } from "../context/context.ts";
 import { readUpload, uploaderWith } from "../files/uploads.ts";
 import { asHeavyWork } from "../heavy-work.ts";
 import type { Runtime } from "../services.ts";
@@ -55,7 +55,7 @@ export interface ImportReport
 
 /** Previews an uploaded table, or applies all of it if no row is wrong. */
 export async function runImport<Key extends string, Row extends object>(
-  task: Task,
+  task: WritingTask,
   definition: TableImport<Key, Row>,
   request: ImportRequest,
 ): Promise<ImportReport> {
@@ -68,7 +68,8 @@ export async function runImport<Key extends string, Row extends object>(
       bytes: await read(),
       columns: definition.layout.columns,
     });
-    return task.inTransaction((context) => importTable(context, definition, interpretation, request));
+    const transact = request.apply ? task.commit : task.inTransaction;
+    return transact((context) => importTable(context, definition, interpretation, request));
   }
 
   // A large file is read again when it may start, so that those that wait take no memory.
@@ -82,7 +83,8 @@ async function importTable<Key extends string, Row extends object>(
   interpretation: Interpretation,
   request: ImportRequest,
 ): Promise<ImportReport> {
-  const report = { ...interpretation, problemCount: 0, problems: [], notes: [], ...summarise([]) };
+  const { lines: _lines, ...reading } = interpretation;
+  const report = { ...reading, problemCount: 0, problems: [], notes: [], ...summarise([]) };
   if (!interpretation.isSettled) return { ...report, status: "unsettled" };
 
   const { plan, faults } = await planImport(context, definition, interpretation);

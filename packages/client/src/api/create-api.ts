@@ -35,6 +35,8 @@ export interface Api {
     variables: NoInfer<Variables>,
     timeoutMs?: number,
   ) => Promise<Result>;
+  /** The same for a mutation. If its answer is lost and the person tries again, the server does it only once. */
+  mutate: Api["request"];
   /** Gives the id by which a mutation names the file. */
   upload: (file: KeptFile) => Promise<string>;
   /** Whether the server can do anything for this member just now. */
@@ -53,7 +55,7 @@ export function isSessionRefusal(failure: unknown): failure is Refusal {
 }
 
 export function createApi(
-  { installation, network, files }: Pick<Device, "installation" | "network" | "files">,
+  { installation, network, files, newId }: Pick<Device, "installation" | "network" | "files" | "newId">,
   caller: Caller,
 ): Api {
   const urlOf = (link: string): string => `${installation.serverUrl}${link}`;
@@ -77,9 +79,28 @@ export function createApi(
     document: TadaDocumentNode<Result, Variables>,
     variables: object,
     timeoutMs = REQUEST_TIMEOUT_MS,
+    requestHeaders?: Record<string, string>,
   ): Promise<Result> {
     const { kind, definitions } = document;
-    return send(timeoutMs, (signal) => client.request<Result>({ document: { kind, definitions }, variables, signal }));
+    return send(timeoutMs, (signal) =>
+      client.request<Result>({ document: { kind, definitions }, variables, signal, requestHeaders }),
+    );
+  }
+
+  // The keys of the attempts that got no answer. After any success, the same action is meant as a new one.
+  const unanswered = new Map<string, string>();
+
+  async function mutate<Result, Variables extends object>(
+    document: TadaDocumentNode<Result, Variables>,
+    variables: object,
+    timeoutMs?: number,
+  ): Promise<Result> {
+    const attempt = describeAttempt(document, variables);
+    const key = unanswered.get(attempt) ?? newId();
+    unanswered.set(attempt, key);
+    const result = await request(document, variables, timeoutMs, { "idempotency-key": key });
+    unanswered.clear();
+    return result;
   }
 
   async function upload(file: KeptFile): Promise<string> {
@@ -93,7 +114,12 @@ export function createApi(
 
   const isServing = (): Promise<boolean> => request(PROBE, {}).then(Boolean, () => false);
 
-  return { request, upload, isServing, urlOf };
+  return { request, mutate, upload, isServing, urlOf };
+}
+
+/** A second try uploads its file again, so the upload's id is left out. */
+function describeAttempt({ definitions }: Pick<TadaDocumentNode, "definitions">, variables: object): string {
+  return JSON.stringify([definitions, variables], (name, value) => (name === "uploadId" ? undefined : value));
 }
 
 export function isRefusalCode(code: unknown): code is RefusalCode {

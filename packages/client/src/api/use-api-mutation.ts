@@ -11,5 +11,5 @@ export function useApiMutation<Result, Variables extends object>(
   const api = useApi();
   const queryClient = useQueryClient();
   // A refusal reloads too: it often means that the screen was out of date.
-  return (variables) => api.request(document, variables, timeoutMs).finally(() => void reloadAfterWrite(queryClient));
+  return (variables) => api.mutate(document, variables, timeoutMs).finally(() => void reloadAfterWrite(queryClient));
 }

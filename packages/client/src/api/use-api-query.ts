@@ -22,7 +22,11 @@ interface Options {
   preview?: boolean;
   /** Keeps no copy. For a form's first values, which must not be older than the record. */
   fresh?: boolean;
+  /** Loads again every few seconds, for what changes too often to be announced. */
+  polled?: boolean;
 }
+
+export const POLL_MS = 5000;
 
 export function operationName({ definitions }: Pick<TadaDocumentNode, "definitions">): string {
   const [operation] = definitions;
@@ -48,7 +52,7 @@ export function cacheAnswer<Result, Variables extends object>(
 export function useApiQuery<Result, Variables extends object>(
   document: TadaDocumentNode<Result, Variables>,
   variables: NoInfer<Variables>,
-  { enabled = true, keepPrevious = false, preview = false, fresh = false }: Options = {},
+  { enabled = true, keepPrevious = false, preview = false, fresh = false, polled = false }: Options = {},
 ): Loading<Result> {
   const api = useApi();
   const inRestingTab = useContext(RestingTabContext);
@@ -58,6 +62,7 @@ export function useApiQuery<Result, Variables extends object>(
     queryFn: () => api.request(document, variables),
     enabled: enabled && !inRestingTab,
     gcTime: fresh ? KEEP.notAtAll : keptFor,
+    refetchInterval: polled && POLL_MS,
     placeholderData: keepPrevious || preview ? keepPreviousData : undefined,
   });
   return { data: fresh && !isFetchedAfterMount ? undefined : data, error, isPaused, refetch };

@@ -9,7 +9,7 @@ import { useContext, useMemo } from "react";
 import { useApi } from "./api-context.ts";
 import { keepingTime } from "./keeping.ts";
 import { RestingTabContext } from "./resting-tab-context.ts";
-import { operationName, type Loading } from "./use-api-query.ts";
+import { operationName, POLL_MS, type Loading } from "./use-api-query.ts";
 
 const FIRST_PAGE_SIZE = 50;
 // A list loads again one page after another, so a long one is quicker in few pages.
@@ -23,6 +23,7 @@ export interface Paged<Item> extends Loading<Item[]> {
 export function usePagedQuery<Item, Variables extends object, Answer>(
   document: TadaDocumentNode<Answer & { page: { items: Item[]; nextOffset: number | null } }, Variables>,
   variables: NoInfer<Variables>,
+  { polled = false }: { polled?: boolean } = {},
 ): Paged<Item> & { firstAnswer: Answer | undefined } {
   const api = useApi();
   const inRestingTab = useContext(RestingTabContext);
@@ -37,7 +38,12 @@ export function usePagedQuery<Item, Variables extends object, Answer>(
   // The first page sets off while the screen is being drawn, and not after.
   usePrefetchInfiniteQuery(options);
   const { data, error, isPaused, isPlaceholderData, refetch, hasNextPage, isFetching, fetchNextPage } =
-    useInfiniteQuery({ ...options, enabled: !inRestingTab, placeholderData: keepPreviousData });
+    useInfiniteQuery({
+      ...options,
+      enabled: !inRestingTab,
+      refetchInterval: polled && POLL_MS,
+      placeholderData: keepPreviousData,
+    });
   const items = useMemo(() => data?.pages.flatMap(({ page }) => page.items), [data]);
 
   function loadMore(): void {

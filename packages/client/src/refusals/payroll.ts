@@ -6,6 +6,10 @@ export const payrollRefusals: Record<PayrollRefusal, Translated> = {
     en: "This month has not begun. Choose an earlier one.",
     it: "Questo mese non è ancora iniziato. Scegline uno precedente.",
   },
+  MONTH_HAS_NOBODY: {
+    en: "Nobody was employed in this month, so there is nothing to close. Check the year.",
+    it: "In questo mese non c'era nessun dipendente, quindi non c'è nulla da chiudere. Controlla l'anno.",
+  },
   MONTH_UNCHANGED: {
     en: "This month is already closed, and nothing has changed since.",
     it: "Questo mese è già chiuso e da allora non è cambiato nulla.",

@@ -1,5 +1,6 @@
 export type PayrollRefusal =
   | "MONTH_NOT_BEGUN"
+  | "MONTH_HAS_NOBODY"
   | "MONTH_UNCHANGED"
   | "MONTH_REMINDED_LATELY"
   | "PAYROLL_DETAILS_MISSING"

@@ -27,7 +27,7 @@ export function trackedName(kind: NameKind, time: TrackedTime): string {
     person: time.email || time.personName,
     project: project && time.customerName ? `${project} (${time.customerName})` : project,
   };
-  return names[kind].slice(0, MAX_NAME_LENGTH).trim();
+  return Array.from(names[kind]).slice(0, MAX_NAME_LENGTH).join("").trim();
 }
 
 /** The same for every spelling of the name. */

@@ -30,7 +30,7 @@ export function ReportActions({ query, hasFigures, onSave }: Props): ReactNode {
           kind="plain"
           label={t(format)}
           disabled={!hasFigures}
-          start={async () => (await api.request(EXPORT, { query, format })).id}
+          start={async () => (await api.mutate(EXPORT, { query, format })).id}
         />
       ))}
       <Button label={t("saveReport")} onPress={onSave} />

@@ -60,6 +60,20 @@ test.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
+test("a saved report that is saved under a new name stays beside the new one", async () => {
+  const { manager } = await aCompanyWithHours();
+  await aSavedReport(manager, { name: "Moon", rolling: "last30Days" });
+  await openApp(manager, "/reports");
+  await press("Moon");
+
+  await press("Save report");
+  await fill("Name", "Mars");
+  await press("Save");
+
+  expect(await screen.findByRole("button", { name: "Mars" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Moon" })).toBeOnTheScreen();
+});
+
 test("a saved report says that its project is archived", async () => {
   const { hr, manager, apollo } = await aCompanyWithHours();
   const filters = [{ dimension: "project", id: apollo }];

@@ -49,7 +49,7 @@ export const useReportsText = defineText("reports", {
   leaveCounted: { en: "Approved and pending leave", it: "Assenze approvate e in attesa" },
 
   saveReport: { en: "Save report", it: "Salva report" },
-  saveAsNew: { en: "Save as new", it: "Salva come nuovo" },
+  replaces: { en: "Replace “{{name}}”", it: "Sostituisci “{{name}}”" },
   name: { en: "Name", it: "Nome" },
   rollsHint: {
     en: "“{{period}}” follows the calendar, so the report stays up to date.",

@@ -1,4 +1,4 @@
-import { reject } from "@hr/testing/approvals";
+import { reject, waitingFor } from "@hr/testing/approvals";
 import { anExpense } from "@hr/testing/expenses";
 import { anAllowanceRate, anApprovedTrip, aTripRequest, PAST_DAYS } from "@hr/testing/trips";
 import { screen } from "@testing-library/react-native";
@@ -26,6 +26,19 @@ test("a trip that is requested with a prepaid hotel waits for the manager", asyn
 
   expect(await screen.findByText("Waiting for Mara Manager")).toBeOnTheScreen();
   expect(screen.getByText("€420.00")).toBeOnTheScreen();
+});
+
+test("a request that is sent again after a lost reply is one trip", async () => {
+  const { employee, manager } = await server.aCompany();
+  const phone = await openApp(employee, "/trips");
+  phone.losesReplyTo = "requestTrip";
+  await requestLyonWithHotel();
+  await screen.findByText(/^The server can't be reached/);
+
+  await press("Send request");
+
+  await screen.findByText("Waiting for Mara Manager");
+  expect(await waitingFor(manager)).toHaveLength(1);
 });
 
 test("a rejected request is edited and sent again", async () => {

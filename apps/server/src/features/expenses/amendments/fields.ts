@@ -1,7 +1,7 @@
 import { amendmentReason, expenseInput } from "@hr/rules/expenses/expense";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { uploaderWith } from "../../../files/uploads.ts";
-import { asMember, taskOf } from "../../../graphql/as-member.ts";
+import { asMember, asWritingTask } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { storeReceiptFile } from "../../receipts/store-receipt.ts";
 import { takeUpload } from "../../receipts/take-upload.ts";
@@ -31,13 +31,15 @@ builder.mutationField("amendExpense", (t) =>
       const amendment = { ...parseInput(amendmentReason, { reason }), input: parseInput(expenseInput, input) };
       if (!receipt) return asMember(request, (context) => amendExpense(context, amendment));
 
-      const uploader = await uploaderWith(taskOf(request), "expenses.amend");
-      const file = await takeUpload(uploader, receipt.uploadId);
-      return storeReceiptFile(uploader, { expenseId: input.id, file }, (stored) =>
-        asMember(request, (context) =>
-          amendExpense(context, { ...amendment, file: stored, oldReceiptId: receipt.oldReceiptId }),
-        ),
-      );
+      return asWritingTask(request, async (task) => {
+        const uploader = await uploaderWith(task, "expenses.amend");
+        const file = await takeUpload(uploader, receipt.uploadId);
+        return storeReceiptFile(uploader, { expenseId: input.id, file }, (stored) =>
+          task.commit((context) =>
+            amendExpense(context, { ...amendment, file: stored, oldReceiptId: receipt.oldReceiptId }),
+          ),
+        );
+      });
     },
   }),
 );

@@ -1,4 +1,4 @@
-import { asMember } from "../../../graphql/as-member.ts";
+import { asMember, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
 import { createCalendarFeed, loadFeedAddress, revokeCalendarFeed } from "./calendar-feeds.ts";
@@ -56,7 +56,8 @@ builder.queryFields((t) => ({
 builder.mutationFields((t) => ({
   createCalendarFeed: t.string({
     nullable: true,
-    resolve: (_, _args, request) => asMember(request, createCalendarFeed),
+    // A repeat changes nothing anyway, and the address must not be stored as an attempt's answer.
+    resolve: (_, _args, request) => taskOf(request).inTransaction(createCalendarFeed),
   }),
   revokeCalendarFeed: t.boolean({ resolve: (_, _args, request) => asMember(request, revokeCalendarFeed) }),
 }));

@@ -139,3 +139,7 @@ test("two people who close at once make one version", async ({ company: { hr } }
 test("a month that has not begun cannot be closed", async ({ company: { hr } }) => {
   expect(await refusalOf(closeMonth(hr, "2027-04"))).toMatchObject({ code: "MONTH_NOT_BEGUN" });
 });
+
+test("a month in which nobody was employed cannot be closed", async ({ company: { hr } }) => {
+  expect((await refusalOf(closeMonth(hr, "1900-01"))).code).toBe("MONTH_HAS_NOBODY");
+});

@@ -3,7 +3,7 @@ import { dateInZone } from "@hr/rules/calendar/zones";
 import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
-import type { MemberContext, Task } from "../../../context/context.ts";
+import type { MemberContext, WritingTask } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { jsonb, refuseBreachOf } from "../../../database/sql.ts";
@@ -16,13 +16,14 @@ import { loadMonthAndVersion } from "../month/source.ts";
 import { closedNotice } from "./notices.ts";
 
 /** Stores the month as it stands, as its next version. Lines left on the board do not stop it: payday will not wait. */
-export async function closeMonth(task: Task, month: CalendarMonth): Promise<number> {
+export async function closeMonth(task: WritingTask, month: CalendarMonth): Promise<number> {
   const { facts, closed } = await task.inTransaction((context) => loadMonthToClose(context, month));
   const draft = await draftVersionInThread(task.runtime, { facts, closed });
+  if (facts.payees.length === 0 && !closed) throw new Refusal("MONTH_HAS_NOBODY");
   if (closed && draft.differences.length === 0) throw new Refusal("MONTH_UNCHANGED");
 
   const header = { ...facts.header, version: (closed?.header.version ?? 0) + 1 };
-  return task.inTransaction((context) => storeVersion(context, header, draft));
+  return task.commit((context) => storeVersion(context, header, draft));
 }
 
 function loadMonthToClose(context: MemberContext, month: CalendarMonth): Promise<MonthAndVersion> {

@@ -1,5 +1,5 @@
 import { LINE_KINDS } from "@hr/rules/payroll/line-kinds";
-import { taskOf } from "../../../graphql/as-member.ts";
+import { asWritingTask, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT } from "../../../graphql/paging.ts";
 import { SubjectType } from "../../approvals/types.ts";
@@ -62,11 +62,11 @@ builder.mutationFields((t) => ({
   closeMonth: t.int({
     description: "Gives the number of the new version.",
     args: { month: t.arg({ type: "Month" }) },
-    resolve: (_, { month }, request) => closeMonth(taskOf(request), month),
+    resolve: (_, { month }, request) => asWritingTask(request, (task) => closeMonth(task, month)),
   }),
   remindAboutMonth: t.int({
     description: "Gives how many people were told.",
     args: { month: t.arg({ type: "Month" }) },
-    resolve: (_, { month }, request) => remindEveryone(taskOf(request), month),
+    resolve: (_, { month }, request) => asWritingTask(request, (task) => remindEveryone(task, month)),
   }),
 }));

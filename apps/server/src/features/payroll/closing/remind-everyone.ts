@@ -2,7 +2,7 @@ import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import { addMinutes } from "@hr/rules/calendar/instants";
 import type { BoardLine } from "@hr/rules/payroll/board";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import type { Member, MemberContext, Task } from "../../../context/context.ts";
+import type { Member, MemberContext, WritingTask } from "../../../context/context.ts";
 import { notifyEach } from "../../notifications/notify.ts";
 import { loadBoardLines } from "./board-lines.ts";
 import { reminderNotice } from "./notices.ts";
@@ -10,9 +10,9 @@ import { reminderNotice } from "./notices.ts";
 const MINUTES_BETWEEN_REMINDERS = 60;
 
 /** Sends one notice to each owner of a line on the board. Gives how many were told. */
-export async function remindEveryone(task: Task, month: CalendarMonth): Promise<number> {
+export async function remindEveryone(task: WritingTask, month: CalendarMonth): Promise<number> {
   const lines = await loadBoardLines(task, month);
-  return task.inTransaction((context) => remindOwners(context, month, lines));
+  return task.commit((context) => remindOwners(context, month, lines));
 }
 
 async function remindOwners(context: MemberContext, month: CalendarMonth, board: BoardLine[]): Promise<number> {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { DocumentFile, DocumentInput } from "@hr/rules/payroll/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import type { MemberContext, Task } from "../../../context/context.ts";
+import type { MemberContext, WritingTask } from "../../../context/context.ts";
 import { storeThen } from "../../../files/store-then.ts";
 import { readUpload, removeUpload, uploaderWith } from "../../../files/uploads.ts";
 import { documentKey } from "./queries.ts";
@@ -11,7 +11,7 @@ import { recordDocumentChange } from "./record-change.ts";
 const UNFIT_FOR_A_FILE_NAME = /[\\/:*?"<>|\p{Cc}]/gu;
 
 export async function addDocument(
-  task: Task,
+  task: WritingTask,
   { uploadId, fileName }: DocumentFile,
   input: DocumentInput,
 ): Promise<string> {
@@ -20,11 +20,11 @@ export async function addDocument(
   if (bytes.length === 0) throw new Refusal("DOCUMENT_EMPTY");
 
   const id = randomUUID();
-  await storeThen(task.runtime.files, [{ key: documentKey(uploader, id), bytes }], () =>
-    task.inTransaction((context) => insertDocument(context, { id, fileName }, input)),
+  const documentId = await storeThen(task.runtime.files, [{ key: documentKey(uploader, id), bytes }], () =>
+    task.commit((context) => insertDocument(context, { id, fileName }, input)),
   );
   await removeUpload(uploader, uploadId);
-  return id;
+  return documentId;
 }
 
 /** Its file is already stored. */
@@ -32,10 +32,11 @@ export async function insertDocument(
   context: MemberContext,
   { fileName, ...ids }: { id: string; fileName: string; paymentRunId?: string },
   input: DocumentInput,
-): Promise<void> {
+): Promise<string> {
   await context.db
     .insertInto("documents")
     .values({ ...input, ...ids, fileName: fileName.replace(UNFIT_FOR_A_FILE_NAME, "_"), addedAt: context.now })
     .execute();
   await recordDocumentChange(context, null, input);
+  return ids.id;
 }

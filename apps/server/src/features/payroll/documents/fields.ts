@@ -1,7 +1,7 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { documentFile, documentInput } from "@hr/rules/payroll/inputs";
 import { DownloadType } from "../../../exports/fields.ts";
-import { asMember, taskOf } from "../../../graphql/as-member.ts";
+import { asMember, asWritingTask } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
 import { addDocument } from "./add-document.ts";
@@ -38,7 +38,9 @@ builder.mutationFields((t) => ({
     type: "Id",
     args: { uploadId: t.arg({ type: "Id" }), fileName: t.arg.string(), input: t.arg({ type: DocumentInput }) },
     resolve: (_, { input, ...file }, request) =>
-      addDocument(taskOf(request), parseInput(documentFile, file), parseInput(documentInput, input)),
+      asWritingTask(request, (task) =>
+        addDocument(task, parseInput(documentFile, file), parseInput(documentInput, input)),
+      ),
   }),
   saveDocument: t.boolean({
     args: { id: t.arg({ type: "Id" }), input: t.arg({ type: DocumentInput }) },
@@ -49,7 +51,7 @@ builder.mutationFields((t) => ({
     type: "Id",
     description: "Shares what a payment run adds to each payslip, and gives the document's id.",
     args: { runId: t.arg({ type: "Id" }) },
-    resolve: (_, { runId }, request) => shareRunTotals(taskOf(request), runId),
+    resolve: (_, { runId }, request) => asWritingTask(request, (task) => shareRunTotals(task, runId)),
   }),
   deleteDocument: t.boolean({
     args: { id: t.arg({ type: "Id" }) },

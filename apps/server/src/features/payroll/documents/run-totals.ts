@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { DocumentInput } from "@hr/rules/payroll/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { filesOf } from "@hr/rules/reimbursements/run";
-import type { MemberContext, Task } from "../../../context/context.ts";
+import type { MemberContext, WritingTask } from "../../../context/context.ts";
 import { lockOrganisation } from "../../../context/lock-organisation.ts";
 import type { Db } from "../../../database/database.ts";
 import { removeFilesJob } from "../../../files/remove-files-job.ts";
@@ -25,7 +25,7 @@ function findTotals(db: Db, runId: string): Promise<(DocumentInput & { id: strin
 }
 
 /** Consultants see no expenses, so what to add to each payslip reaches them as a document. A run has only one. */
-export async function shareRunTotals(task: Task, runId: string): Promise<string> {
+export async function shareRunTotals(task: WritingTask, runId: string): Promise<string> {
   const id = randomUUID();
   const { facts, key } = await task.inTransaction(async (context) => ({
     facts: await loadRunFacts(context, runId),
@@ -33,7 +33,7 @@ export async function shareRunTotals(task: Task, runId: string): Promise<string>
   }));
   const { fileName, bytes } = await renderRunFile(task.runtime, { file: "payrollXlsx", facts });
   return storeThen(task.runtime.files, [{ key, bytes }], () =>
-    task.inTransaction((context) => shareStoredTotals(context, runId, { id, fileName })),
+    task.commit((context) => shareStoredTotals(context, runId, { id, fileName })),
   );
 }
 

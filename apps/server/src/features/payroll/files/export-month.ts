@@ -2,7 +2,7 @@ import { monthSelection, PAYROLL_FORMATS, type MonthSelection } from "@hr/rules/
 import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { z } from "zod";
-import type { MemberContext, Task } from "../../../context/context.ts";
+import type { MemberContext, WritingTask } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import { defineExport } from "../../../exports/define-export.ts";
 import { announceChange } from "../../../live/announce.ts";
@@ -33,13 +33,13 @@ export const monthExport = defineExport({
   },
 });
 
-export async function exportMonth(task: Task, request: z.output<typeof exportRequest>): Promise<string> {
+export async function exportMonth(task: WritingTask, request: z.output<typeof exportRequest>): Promise<string> {
   const { selection, format } = request;
   await task.inTransaction((context) => checkSelection(context, selection));
   if (format === "zucchetti" && (await loadGaps(task, selection)).length > 0) {
     throw new Refusal("PAYROLL_DETAILS_MISSING");
   }
-  return task.inTransaction((context) => monthExport.start(context, request));
+  return task.commit((context) => monthExport.start(context, request));
 }
 
 async function checkSelection({ db, member }: MemberContext, selection: MonthSelection): Promise<void> {

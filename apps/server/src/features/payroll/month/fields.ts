@@ -1,5 +1,5 @@
 import { PAYROLL_FORMATS } from "@hr/rules/payroll/inputs";
-import { asMember, taskOf } from "../../../graphql/as-member.ts";
+import { asMember, asWritingTask, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageOf, pageType } from "../../../graphql/paging.ts";
 import { sessionOf } from "../../accounts/deliver-token.ts";
@@ -62,6 +62,6 @@ builder.mutationField("exportAttendance", (t) =>
   t.field({
     type: "Id",
     args: { selection: t.arg({ type: SelectionInput }), format: t.arg({ type: FormatType }) },
-    resolve: (_, args, request) => exportMonth(taskOf(request), args),
+    resolve: (_, args, request) => asWritingTask(request, (task) => exportMonth(task, args)),
   }),
 );

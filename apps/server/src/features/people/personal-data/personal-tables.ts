@@ -11,6 +11,7 @@ const OWN_TABLES = [
   "allowance_days",
   "applied_writes",
   "approval_reminders",
+  "attempts",
   "attendance_requests",
   "bank_accounts",
   "billed_hours",
@@ -81,7 +82,7 @@ export const COMPANY_TABLES = [
   "time_trackers",
 ];
 
-export const SECRET_COLUMNS = ["push_token"];
+export const SECRET_COLUMNS = ["push_token", "answer"];
 
 /** The tables whose names explain the ids in a person's rows. */
 export const NAMED_TABLES = [

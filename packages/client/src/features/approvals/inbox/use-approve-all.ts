@@ -18,7 +18,7 @@ export function useApproveAll(): (items: InboxItem[]) => Promise<Tally> {
     const tally: Tally = { approved: [], failed: [] };
     await Promise.all(
       items.map((item) =>
-        api.request(DECIDE, { stepId: item.stepId, decision: "approved" }).then(
+        api.mutate(DECIDE, { stepId: item.stepId, decision: "approved" }).then(
           () => tally.approved.push(item),
           (failure: unknown) => tally.failed.push({ item, failure }),
         ),

@@ -1,5 +1,6 @@
 import type { Presence } from "@hr/rules/attendance/presence";
 import { timeAtOffset } from "@hr/rules/calendar/instants";
+import { useIsFocused } from "@react-navigation/native";
 import type { ResultOf } from "gql.tada";
 import UserCheck from "lucide-react-native/icons/user-check";
 import { useState, type ReactNode } from "react";
@@ -57,8 +58,9 @@ export function TeamToday({ views }: { views: ReactNode }): ReactNode {
   const navigator = useNavigator();
   const [search, setSearch] = useState("");
   const [presence, setPresence] = useState<Presence | null>(null);
-  const people = usePagedQuery(TEAM_PRESENCE, { presence, search });
-  const counts = useApiQuery(PRESENCE_COUNTS, {}).data?.presenceCounts ?? [];
+  const polled = useIsFocused();
+  const people = usePagedQuery(TEAM_PRESENCE, { presence, search }, { polled });
+  const counts = useApiQuery(PRESENCE_COUNTS, {}, { polled }).data?.presenceCounts ?? [];
   const filters = counts
     .filter((count) => count.presence !== "exempt" || count.people > 0)
     .map((count) => ({ value: count.presence, label: t(count.presence), count: count.people }));

@@ -41,10 +41,11 @@ export function SaveSheet({ setup, opened, onSaved, onClose }: Props): ReactNode
   const { rolling } = setup;
   const hint = rolling ? t("rollsHint", { period: t(rolling) }) : t("fixedHint", { period: format.period(setup) });
 
+  const keepsName = (name: string): boolean => name.trim().toLowerCase() === opened?.name.toLowerCase();
   const form = useForm({
-    initial: { name: opened?.name ?? "", asNew: false },
-    async save({ name, asNew }) {
-      const input = { id: asNew ? null : opened?.id, name, rolling, query: queryOf(setup) };
+    initial: { name: opened?.name ?? "", replaces: false },
+    async save({ name, replaces }) {
+      const input = { id: replaces || keepsName(name) ? opened?.id : null, name, rolling, query: queryOf(setup) };
       const { id } = await saveReport({ input: parseInput(savedReportInput, input) });
       onClose();
       onSaved(id);
@@ -61,7 +62,11 @@ export function SaveSheet({ setup, opened, onSaved, onClose }: Props): ReactNode
       onDelete={({ id }) => deleteReport({ id })}
     >
       <form.Field name="name">{(field) => <field.Text label={t("name")} hint={hint} />}</form.Field>
-      {opened && <form.Field name="asNew">{(field) => <field.Switch label={t("saveAsNew")} />}</form.Field>}
+      {opened && !keepsName(form.values.name) && (
+        <form.Field name="replaces">
+          {(field) => <field.Switch label={t("replaces", { name: opened.name })} />}
+        </form.Field>
+      )}
     </SettingSheet>
   );
 }

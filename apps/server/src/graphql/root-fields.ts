@@ -1,0 +1,36 @@
+import { hash } from "node:crypto";
+import { defaultFieldResolver, type GraphQLObjectType, type GraphQLResolveInfo, type GraphQLSchema } from "graphql";
+import type { ApiRequest } from "./request.ts";
+
+const KEY_HEADER = "idempotency-key";
+
+/** Prepares what every query and mutation is given: its arguments, and for a mutation the id of its attempt. */
+export function wrapRootFields(schema: GraphQLSchema): GraphQLSchema {
+  wrapFields(schema.getQueryType(), (request) => request);
+  wrapFields(schema.getMutationType(), (request, info) => ({ ...request, attemptId: attemptIdOf(request, info) }));
+  return schema;
+}
+
+function wrapFields(
+  type: GraphQLObjectType | null | undefined,
+  prepare: (request: ApiRequest, info: GraphQLResolveInfo) => ApiRequest,
+): void {
+  for (const field of Object.values(type?.getFields() ?? {})) {
+    const { resolve = defaultFieldResolver } = field;
+    field.resolve = (root, args, request, info) => resolve(root, wellFormed(args), prepare(request, info), info);
+  }
+}
+
+/** One key serves all the mutations of a request, so each field has an attempt of its own. */
+function attemptIdOf({ http }: ApiRequest, { fieldName, path }: GraphQLResolveInfo): string | undefined {
+  const key = http.headers[KEY_HEADER];
+  return key ? hash("sha256", JSON.stringify([key, fieldName, path.key])) : undefined;
+}
+
+/** Half an emoji cannot be stored, so it becomes the replacement character. The rest of the text is kept. */
+function wellFormed(value: unknown): unknown {
+  if (typeof value === "string") return value.toWellFormed();
+  if (Array.isArray(value)) return value.map(wellFormed);
+  if (typeof value !== "object" || value === null || value instanceof Date) return value;
+  return Object.fromEntries(Object.entries(value).map(([key, each]) => [key, wellFormed(each)]));
+}
