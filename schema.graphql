@@ -746,6 +746,14 @@ enum DateOrder {
   monthFirst
 }
 
+type DayCover {
+  away: Int!
+  date: Date!
+  holidays: [String!]!
+  shifts: [ShiftCover!]!
+  shortRests: Int!
+}
+
 enum DayKind {
   free
   rest
@@ -1219,8 +1227,13 @@ type FileColumn {
 }
 
 type Flags {
+  """It works shifts, and the member has a schedule or a day in the roster."""
+  hasOwnShifts: Boolean!
   mealVouchersEnabled: Boolean!
   smartWorkingEnabled: Boolean!
+
+  """The organisation has more than one active shift."""
+  worksShifts: Boolean!
 }
 
 """A holiday that HR entered."""
@@ -1782,6 +1795,11 @@ type Mutation {
 
   """Gives the minutes that were added."""
   copyLastWeek(weekStart: Date!): Int!
+
+  """
+  Drafts the days of the view as a copy of those that start at `from`. Gives the number of drafts.
+  """
+  copyRoster(from: Date!, view: RosterViewInput!): Int!
   correctInvoiceReference(id: Id!, invoiceReference: String!): Id!
   createCalendarFeed: String
   createImportTemplate(columns: [TemplateColumnInput!]!, name: String!): Download!
@@ -1816,8 +1834,12 @@ type Mutation {
   deleteMileageRate(id: Id!): Id!
   deleteSavedReport(id: Id!): Id!
   deleteSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
+  discardRosterDrafts(revision: String!, view: RosterViewInput!): Int!
   disconnectTracker: Boolean!
   downloadDocument(id: Id!): Download!
+
+  """Gives how many of these days now differ from what is published."""
+  draftRoster(changes: [RosterChangeInput!]!): Int!
   editImportedHoliday(input: HolidayEditInput!): Date!
   endDelegation(id: Id!): Id!
 
@@ -1871,6 +1893,7 @@ type Mutation {
   markPaymentRunPaid(date: Date!, id: Id!): Id!
   matchTrackerName(ignored: Boolean! = false, kind: TrackerNameKind!, name: String!, targetId: Id): Boolean!
   nameDelegate(input: DelegationInput!): Id!
+  publishRoster(revision: String!, view: RosterViewInput!): Int!
 
   """
   Starts a reading for `trackerPreview`. False if no tracker is connected.
@@ -2650,6 +2673,7 @@ type Query {
   monthBoard(kind: MonthLineKind, month: Month!, page: PageInput! = {limit: 50, offset: 0}): MonthBoard!
   myDebt: MinorUnits!
   myPayments(page: PageInput! = {limit: 50, offset: 0}, reportId: Id): PaymentPage!
+  myShifts(month: Month!): [RosterDay!]!
   nextPaymentRun(
     """Only those who can be paid this way."""
     completeFor: PaymentRoute
@@ -2701,6 +2725,9 @@ type Query {
   """What the caller may filter a report by."""
   reportChoices(dimension: ReportDimension!, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", type: ReportType!): ReportChoicePage!
   reportRecords(page: PageInput! = {limit: 50, offset: 0}, query: ReportQueryInput!): ReportRecordPage!
+  roster(page: PageInput! = {limit: 50, offset: 0}, view: RosterViewInput!): RosterPersonPage!
+  rosterCover(view: RosterViewInput!): [DayCover!]!
+  rosterDrafts(view: RosterViewInput!): RosterDrafts!
   routePreview(amount: MinorUnits! = 0, draft: WorkflowInput!, requesterId: Id!): [RouteStop!]!
   savedReports: [SavedReport!]!
   schedules: [Schedule!]!
@@ -3016,6 +3043,75 @@ enum RollingPeriod {
   thisYear
 }
 
+enum RosterAbsence {
+  leave
+  partLeave
+  requestedLeave
+  trip
+}
+
+input RosterChangeInput {
+  date: Date!
+
+  """
+  A shift's id, `free`, `rest`, or `usual` for what the person's schedule says.
+  """
+  entry: String!
+  memberId: Id!
+}
+
+type RosterDay {
+  absence: RosterAbsence
+  date: Date!
+  employed: Boolean!
+  expectedMinutes: Int!
+  holiday: String
+  kind: DayKind!
+  shift: ShiftName
+
+  """
+  The rest before or after this shift, if it is shorter than the contract allows.
+  """
+  shortRestMinutes: Int
+  state: RosterState!
+  times: [ClockRange!]!
+}
+
+type RosterDrafts {
+  count: Int!
+
+  """The first date outside the view on which its people have a draft."""
+  otherDate: Date
+  people: Int!
+
+  """Names exactly these drafts, to publish or discard them."""
+  revision: String!
+}
+
+type RosterPerson {
+  days: [RosterDay!]!
+  id: Id!
+  name: String!
+}
+
+type RosterPersonPage {
+  items: [RosterPerson!]!
+  nextOffset: Int
+}
+
+enum RosterState {
+  changed
+  draft
+  usual
+}
+
+input RosterViewInput {
+  end: Date!
+  search: String! = ""
+  siteId: Id
+  start: Date!
+}
+
 type RouteStop {
   """Null for anyone in HR."""
   approverName: String
@@ -3111,6 +3207,11 @@ enum ShiftColour {
   purple
   red
   teal
+}
+
+type ShiftCover {
+  people: Int!
+  shift: ShiftName!
 }
 
 """

@@ -48,6 +48,7 @@ function screenPaths() {
 
 function roleFor(path: string) {
   if (path === "clients") return "payroll";
+  if (path === "my-shifts") return "worker";
   return EMPLOYEE_PATHS.test(path) ? "employee" : "hr";
 }
 

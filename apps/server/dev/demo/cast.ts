@@ -6,7 +6,7 @@ export const CITIES = ["Milano", "Roma", "Torino"] as const;
 export interface CastMember {
   name: string;
   role: Role;
-  city: (typeof CITIES)[number];
+  city: (typeof CITIES)[number] | "Verona";
   manager?: string;
   employed?: boolean;
 }
@@ -66,4 +66,6 @@ export const DEMO_SIGN_INS = {
   siteHr: emailOf("Laura Ricci"),
   finance: emailOf("Carla Neri"),
   payroll: emailOf("Roberto Fontana"),
+  worker: emailOf("Anna Zanetti"),
+  shiftLead: emailOf("Giorgio Moretti"),
 };

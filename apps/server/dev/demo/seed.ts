@@ -12,6 +12,7 @@ import { seedExpenses } from "./expenses.ts";
 import { seedLeave } from "./leave.ts";
 import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
+import { seedPlant } from "./plant.ts";
 import { seedRecharge } from "./recharge.ts";
 import { seedReports } from "./reports.ts";
 import { seedTimesheets } from "./timesheets.ts";
@@ -32,6 +33,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedTimesheets(demo);
   await closeOldTrips(demo);
   await seedRecharge(demo);
+  await seedPlant(demo);
   await seedPayroll(demo);
   await seedReports(demo);
   await readOldNotices(demo);

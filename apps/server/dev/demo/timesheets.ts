@@ -14,7 +14,7 @@ import { FOUNDER } from "./cast.ts";
 import { decideRequest } from "./decide-request.ts";
 import { act, localTime, personNamed, roll, type Demo, type DemoPerson } from "./demo.ts";
 
-const MAIN_PROJECTS = { Milano: "ALP-01", Roma: "TEV-01", Torino: "MOL-01" };
+const MAIN_PROJECTS = { Milano: "ALP-01", Roma: "TEV-01", Torino: "MOL-01", Verona: "INT-01" };
 
 /** By weekday. */
 const SIDE_JOBS = new Map([

@@ -3,6 +3,7 @@ import type { Permission } from "@hr/rules/accounts/permissions";
 import type { Translated } from "@hr/rules/language";
 import type { LucideIcon } from "lucide-react-native";
 import type { ComponentType, ElementType } from "react";
+import type { Workplace } from "../session/viewer.ts";
 
 /** Listed in the sidebar, or on a phone under More. */
 export const MAIN_GROUPS = ["work", "team", "company", "account"] as const;
@@ -17,6 +18,8 @@ export interface MenuEntry {
   icon: LucideIcon;
   /** Who is offered it, if fewer than may open it. */
   isOffered?: (member: Rights) => boolean;
+  /** It is offered only where this is on. */
+  flag?: keyof Workplace["flags"];
   /** Draws a `Count` beside the entry. */
   Badge?: ComponentType;
 }

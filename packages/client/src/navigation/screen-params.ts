@@ -57,6 +57,9 @@ export interface ScreenParams {
   holiday: { id?: string; siteId?: string };
   importHolidays: { country?: string };
 
+  roster: { date?: CalendarDate };
+  myShifts: { date?: CalendarDate };
+
   leave: { memberId?: string };
   personLeave: { memberId?: string };
   newLeave: { memberId?: string; date?: string };

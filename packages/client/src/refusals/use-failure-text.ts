@@ -18,6 +18,7 @@ import { receiptsRefusals } from "./receipts.ts";
 import { rechargeRefusals } from "./recharge.ts";
 import { reimbursementsRefusals } from "./reimbursements.ts";
 import { reportsRefusals } from "./reports.ts";
+import { rosterRefusals } from "./roster.ts";
 import { schedulesRefusals } from "./schedules.ts";
 import { timesheetsRefusals } from "./timesheets.ts";
 import { tripsRefusals } from "./trips.ts";
@@ -31,6 +32,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...approvalsRefusals,
   ...holidaysRefusals,
   ...schedulesRefusals,
+  ...rosterRefusals,
   ...leaveRefusals,
   ...receiptsRefusals,
   ...expensesRefusals,

@@ -7,17 +7,19 @@ type Stores = Pick<Device, "secrets" | "storage">;
 
 const TOKEN = "token";
 const VIEWER = "viewer";
+const NO_SHIFTS = { worksShifts: false, hasOwnShifts: false };
 
 export async function readStoredSession({ secrets, storage }: Stores): Promise<SignedIn | null> {
   const viewer = await storage.get(VIEWER);
   return viewer === null ? null : { token: await secrets.get(TOKEN), viewer: upgraded(JSON.parse(viewer)) };
 }
 
-/** Version 1 stored a member's role, and none of their other rights. */
+/** Version 1 stored a member's role, and none of their other rights. It had no shifts. */
 function upgraded(viewer: Viewer): Viewer {
   const { workplace } = viewer;
   if (!workplace) return viewer;
-  return { ...viewer, workplace: { ...workplace, member: { ...workplace.member, ...rightsOf(workplace.member) } } };
+  const member = { ...workplace.member, ...rightsOf(workplace.member) };
+  return { ...viewer, workplace: { ...workplace, member, flags: { ...NO_SHIFTS, ...workplace.flags } } };
 }
 
 export async function storeSession({ secrets, storage }: Stores, { token, viewer }: SignedIn): Promise<void> {

@@ -33,6 +33,8 @@ export const VIEWER = graphql(`
       flags {
         mealVouchersEnabled
         smartWorkingEnabled
+        worksShifts
+        hasOwnShifts
       }
       zone {
         offsetMinutes

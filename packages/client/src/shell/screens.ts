@@ -16,6 +16,7 @@ import { peopleScreens } from "../features/people/screens.ts";
 import { rechargeScreens } from "../features/recharge/screens.ts";
 import { reimbursementsScreens } from "../features/reimbursements/screens.ts";
 import { reportsScreens } from "../features/reports/screens.ts";
+import { rosterScreens } from "../features/schedules/roster/screens.ts";
 import { timesheetsScreens } from "../features/timesheets/screens.ts";
 import { tripsScreens } from "../features/trips/screens.ts";
 import { defineScreen, mayOpen, SETTINGS_GROUPS, type ScreenDefinition } from "../navigation/define-screen.ts";
@@ -28,6 +29,7 @@ export const screens = {
   ...organisationScreens,
   ...approvalsScreens,
   ...attendanceScreens,
+  ...rosterScreens,
   ...timesheetsScreens,
   ...expensesScreens,
   ...leaveScreens,

@@ -22,6 +22,8 @@ export interface DayLook {
   description?: string;
   /** Under the number: a count or a sign. */
   mark?: string;
+  /** Under the number, in place of a mark. */
+  below?: ReactNode;
   tone?: Tone;
   /** No work is expected. */
   rest?: boolean;
@@ -73,7 +75,7 @@ interface DayProps extends DayLook, Pick<Props, "onPress"> {
   isToday: boolean;
 }
 
-function Day({ date, description, mark, tone, rest, selected, isToday, onPress }: DayProps): ReactNode {
+function Day({ date, description, mark, below, tone, rest, selected, isToday, onPress }: DayProps): ReactNode {
   const styles = useStyles();
   const colours = useColours();
   const format = useFormat();
@@ -99,7 +101,9 @@ function Day({ date, description, mark, tone, rest, selected, isToday, onPress }
             {mark}
           </Text>
         </View>
-      ) : null}
+      ) : (
+        below
+      )}
     </TapArea>
   );
 }

@@ -13,6 +13,7 @@ import type { RechargeRefusal } from "../recharge/refusals.ts";
 import type { ReimbursementsRefusal } from "../reimbursements/refusals.ts";
 import type { ReportsRefusal } from "../reports/refusals.ts";
 import type { SchedulesRefusal } from "../schedules/refusals.ts";
+import type { RosterRefusal } from "../schedules/roster/refusals.ts";
 import type { TimesheetsRefusal } from "../timesheets/refusals.ts";
 import type { TripsRefusal } from "../trips/refusals.ts";
 
@@ -52,6 +53,7 @@ export type RefusalCode =
   | ApprovalsRefusal
   | HolidaysRefusal
   | SchedulesRefusal
+  | RosterRefusal
   | LeaveRefusal
   | ReceiptsRefusal
   | ExpensesRefusal

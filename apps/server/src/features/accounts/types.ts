@@ -36,7 +36,12 @@ const OrganisationType = builder.simpleObject("Organisation", {
 });
 
 const FlagsType = builder.simpleObject("Flags", {
-  fields: (t) => ({ mealVouchersEnabled: t.boolean(), smartWorkingEnabled: t.boolean() }),
+  fields: (t) => ({
+    mealVouchersEnabled: t.boolean(),
+    smartWorkingEnabled: t.boolean(),
+    worksShifts: t.boolean({ description: "The organisation has more than one active shift." }),
+    hasOwnShifts: t.boolean({ description: "It works shifts, and the member has a schedule or a day in the roster." }),
+  }),
 });
 
 const WorkplaceType = builder.simpleObject("Workplace", {

@@ -7,11 +7,12 @@ import { mayCreateOrganisation } from "./founder.ts";
 import { loadMemberships, type Membership } from "./memberships.ts";
 import type { Session } from "./sessions.ts";
 import { needsCurrentPassword } from "./set-password.ts";
+import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
 
 interface Workplace {
   member: Member;
   organisation: Organisation;
-  flags: { mealVouchersEnabled: boolean; smartWorkingEnabled: boolean };
+  flags: { mealVouchersEnabled: boolean; smartWorkingEnabled: boolean } & ShiftFlags;
   zone: ZoneOffsets;
 }
 
@@ -44,5 +45,10 @@ async function loadWorkplace(context: MemberContext): Promise<Workplace> {
   const { db, member, organisation, now } = context;
   const flags = await db.selectFrom("organisationFlags").selectAll().executeTakeFirstOrThrow();
   const timeZone = await loadTimeZone(context, member.id, now);
-  return { member, organisation, flags, zone: zoneOffsets(now, timeZone) };
+  return {
+    member,
+    organisation,
+    flags: { ...flags, ...(await loadShiftFlags(context)) },
+    zone: zoneOffsets(now, timeZone),
+  };
 }

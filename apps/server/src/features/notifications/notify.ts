@@ -35,10 +35,14 @@ export function notify(context: OrganisationContext, memberIds: string[], notice
   );
 }
 
-/** As `notify`, with a notice of their own for each reader. Four statements serve any number. */
+/**
+ * As `notify`, with a notice of their own for each reader. Four statements serve any number.
+ * Urgent notices are pushed whatever their topic.
+ */
 export async function notifyEach(
   context: OrganisationContext,
   notices: (Notice & { memberId: string })[],
+  { urgent = false }: { urgent?: boolean } = {},
 ): Promise<void> {
   const { db, now } = context;
   if (notices.length === 0) return;
@@ -59,7 +63,10 @@ export async function notifyEach(
   `.execute(db);
 
   await enqueueEmails(context, saved);
-  await enqueuePushes(context, saved);
+  await enqueuePushes(
+    context,
+    saved.filter(({ topic }) => urgent || PUSHED_TOPICS.includes(topic)),
+  );
   await announceChange(
     db,
     notices.map(({ memberId }) => memberId),
@@ -79,10 +86,8 @@ async function enqueueEmails(context: OrganisationContext, notices: SavedNotice[
 
 async function enqueuePushes(context: OrganisationContext, notices: SavedNotice[]): Promise<void> {
   const title = context.organisation.name;
-  const pushes = notices
-    .filter(({ topic }) => PUSHED_TOPICS.includes(topic))
-    .flatMap(({ phoneSessionIds, sentence, path, memberId }) =>
-      phoneSessionIds.map((sessionId) => ({ sessionId, title, body: sentence, path: memberLink(path, memberId) })),
-    );
+  const pushes = notices.flatMap(({ phoneSessionIds, sentence, path, memberId }) =>
+    phoneSessionIds.map((sessionId) => ({ sessionId, title, body: sentence, path: memberLink(path, memberId) })),
+  );
   if (pushes.length > 0) await pushJob.enqueueEach(context, pushes);
 }

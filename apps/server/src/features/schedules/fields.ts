@@ -1,4 +1,5 @@
 import "./contracts/fields.ts";
+import "./roster/fields.ts";
 import type { Dated } from "@hr/rules/calendar/dated";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { scheduleInput } from "@hr/rules/schedules/schedule";

@@ -13,6 +13,7 @@ import { Actions, Screen } from "../../ui/layout/screen.tsx";
 import { useIsWide } from "../../ui/theme.ts";
 import { PunchButtons } from "../attendance/clock/punch-buttons.tsx";
 import { SetupChecklist } from "../organisation/setup/setup-checklist.tsx";
+import { NextShift } from "../schedules/roster/own/next-shift.tsx";
 import { NeedsAttention } from "./attention/needs-attention.tsx";
 import { OfflinePreload } from "./offline-preload.tsx";
 import { useHomeText } from "./text.ts";
@@ -41,6 +42,7 @@ export default function HomeScreen(): ReactNode {
       <LoadFailure query={query} />
       <NeedsAttention dashboard={dashboard} clock={clock} />
       {dashboard && setsUp && <SetupChecklist />}
+      <NextShift />
       <WidgetGrid widgets={widgets} dashboard={dashboard} clock={clock} />
       {widgets.length === 0 && (
         <EmptyState icon={LayoutGrid} title={t("noWidgets")} action={{ label: t("addWidgets"), onPress: edit }} />

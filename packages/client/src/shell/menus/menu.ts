@@ -25,13 +25,14 @@ export const useMenuText = defineText("menu", {
 });
 
 export function useMenuItems(group: MenuGroup): MenuItem[] {
-  const { member } = useWorkplace();
+  const { member, flags } = useWorkplace();
   const { language } = useLocale();
   const waiting = useWaitingCount();
 
   function isOffered(name: string, menu: MenuEntry): boolean {
     // Any employee may be named as an approver or a delegate.
     if (name === "inbox" && waiting > 0) return true;
+    if (menu.flag && !flags[menu.flag]) return false;
     return menu.isOffered?.(member) ?? true;
   }
 

@@ -104,6 +104,6 @@ const useStyles = themedStyles((colours) => ({
     borderRadius: radius.control,
   },
   // All of HR's entries fit a window that is 900 points high.
-  compact: { minHeight: 32 },
+  compact: { minHeight: 30 },
   current: { backgroundColor: colours.accentSoft },
 }));

@@ -33,6 +33,7 @@ const OWN_TABLES = [
   "punches",
   "repayments",
   "roster_days",
+  "roster_drafts",
   "saved_reports",
   "sessions",
   "smart_working_allowances",

@@ -22,8 +22,8 @@ function ClockReminders({ times }: { times: ReminderTimes }): ReactNode {
   const { loaded, punches } = useClock();
   if (!loaded) return null;
 
-  const known = [...loaded.punches, ...punches.filter(({ queued }) => queued)];
-  return <Scheduled reminders={remindersFor(workplace, times, { days: loaded.days, punches: known })} />;
+  const unsent = punches.filter(({ queued }) => queued);
+  return <Scheduled reminders={remindersFor(workplace, times, loaded, unsent)} />;
 }
 
 function Scheduled({ reminders }: { reminders: Reminder[] }): ReactNode {

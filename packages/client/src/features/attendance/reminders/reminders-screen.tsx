@@ -3,6 +3,7 @@ import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactNode } from "react";
 import { useDevice } from "../../../device/device-context.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { EmptyState } from "../../../ui/empty-state.tsx";
 import { MomentField } from "../../../ui/fields/moment-field.tsx";
 import { SwitchField } from "../../../ui/fields/switch-field.tsx";
@@ -12,6 +13,7 @@ import { Stack } from "../../../ui/layout/stack.tsx";
 import { useShowFailure } from "../../../ui/overlays/use-show-failure.ts";
 import { NotificationsDenied } from "../../notifications/phone/permission-banners.tsx";
 import { usePhoneNoticesText } from "../../notifications/phone/text.ts";
+import { useClock } from "../clock/use-clock.ts";
 import { useReminderTimes } from "./use-reminder-times.ts";
 
 const USUAL_TIMES = { in: "09:00", out: "18:00" };
@@ -22,7 +24,7 @@ export default function RemindersScreen(): ReactNode {
   const showFailure = useShowFailure();
   const { notifications } = useDevice();
   const { times, save } = useReminderTimes();
-  const kinds: PunchKind[] = useWorkplace().organisation.clocksPerDay === 1 ? ["in"] : ["in", "out"];
+  const { kinds, hasTimedDays, needsTimes } = useComingDays();
   if (!notifications) return <EmptyState icon={Smartphone} title={t("phoneOnly")} />;
   if (!times) return null;
 
@@ -32,6 +34,7 @@ export default function RemindersScreen(): ReactNode {
   return (
     <Screen>
       <NotificationsDenied />
+      {hasTimedDays && <Banner tone="muted" message={t("timedDays")} />}
       <Section padded footnote={t("silentDays")}>
         {kinds.map((kind) => (
           <Stack key={kind}>
@@ -40,7 +43,7 @@ export default function RemindersScreen(): ReactNode {
               value={times[kind] !== null}
               onChange={(on) => change(kind, on ? USUAL_TIMES[kind] : null)}
             />
-            {times[kind] !== null && (
+            {needsTimes && times[kind] !== null && (
               <MomentField
                 mode="time"
                 label={t(`${kind}Time`)}
@@ -53,4 +56,17 @@ export default function RemindersScreen(): ReactNode {
       </Section>
     </Screen>
   );
+}
+
+/** Which of the settings mean something for the person's coming week. */
+function useComingDays(): { kinds: PunchKind[]; hasTimedDays: boolean; needsTimes: boolean } {
+  const { organisation } = useWorkplace();
+  const days = useClock().loaded?.days.filter(({ kind }) => kind === "work") ?? [];
+  const clocksOut = organisation.clocksPerDay > 1 || days.some(({ rules }) => rules.clocksPerDay > 1);
+  const hasTimedDays = days.some(({ intervals }) => intervals.length > 0);
+  return {
+    kinds: clocksOut ? ["in", "out"] : ["in"],
+    hasTimedDays,
+    needsTimes: !hasTimedDays || days.some(({ intervals }) => intervals.length === 0),
+  };
 }

@@ -1,9 +1,11 @@
-import type { PunchKind } from "@hr/rules/attendance/punch";
+import type { Punch, PunchKind } from "@hr/rules/attendance/punch";
 import type { Translated } from "@hr/rules/language";
-import { clockReminders, type ReminderFacts, type ReminderTimes } from "@hr/rules/notifications/clock-reminders";
+import { clockReminders, type ReminderTimes } from "@hr/rules/notifications/clock-reminders";
 import { memberLink } from "@hr/rules/notifications/member-link";
 import type { DurableStore, Reminder } from "../../../device/device.ts";
 import { zoneOf, type Workplace } from "../../../session/viewer.ts";
+import type { LoadedClock } from "../clock/use-clock.ts";
+import { readPunch } from "../shown-punch.ts";
 
 const TITLES: Record<PunchKind, Translated> = {
   in: { en: "Time to clock in", it: "È ora di timbrare l'entrata" },
@@ -28,10 +30,14 @@ export function wantsReminders(times: ReminderTimes): boolean {
 export function remindersFor(
   workplace: Workplace,
   times: ReminderTimes,
-  { days, punches }: Pick<ReminderFacts, "days" | "punches">,
+  { days, punches }: LoadedClock,
+  queued: Punch[] = [],
 ): Reminder[] {
   const { member, organisation } = workplace;
-  const facts = { days, punches, zone: zoneOf(workplace), clocksPerDay: organisation.clocksPerDay };
+  const facts = {
+    days: days.map((day) => ({ ...day, zone: zoneOf(day) })),
+    punches: [...punches.map(readPunch), ...queued],
+  };
   return clockReminders(times, facts, new Date()).map(({ kind, at }) => ({
     at,
     title: TITLES[kind][member.language],

@@ -1,32 +1,10 @@
 import type { Api } from "../../../api/create-api.ts";
-import { graphql } from "../../../api/graphql.ts";
 import type { Device } from "../../../device/device.ts";
 import type { Workplace } from "../../../session/viewer.ts";
+import { CLOCK } from "../clock/use-clock.ts";
 import { readReminderTimes, remindersFor, wantsReminders } from "./reminders.ts";
 
-const DAYS_AHEAD = graphql(`
-  query DaysToRemindOn {
-    clock {
-      punches {
-        workDate
-      }
-      days {
-        date
-        expected {
-          morning
-          afternoon
-        }
-        leave {
-          minutes
-        }
-        trip
-        exemptFromClocking
-      }
-    }
-  }
-`);
-
-/** While the app stays closed, this takes in new leave and punches from other devices, and plans another week. */
+/** While the app stays closed, this takes in new shifts, leave and punches, and plans another week. */
 export async function renewReminders(
   { storage, notifications }: Device,
   api: Api,
@@ -34,6 +12,6 @@ export async function renewReminders(
 ): Promise<void> {
   const times = await readReminderTimes(storage, workplace.member.id);
   if (!wantsReminders(times)) return;
-  const { clock } = await api.request(DAYS_AHEAD, {});
+  const { clock } = await api.request(CLOCK, {});
   await notifications?.schedule(remindersFor(workplace, times, clock));
 }

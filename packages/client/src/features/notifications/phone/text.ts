@@ -21,6 +21,10 @@ export const usePhoneNoticesText = defineText("phoneNotices", {
   phoneOnly: { en: "Set reminders in the phone app", it: "Imposta i promemoria nell'app per telefono" },
   inTime: { en: "Clock in at", it: "Orario di entrata" },
   outTime: { en: "Clock out at", it: "Orario di uscita" },
+  timedDays: {
+    en: "On a day with set hours, reminders come when those hours start and end.",
+    it: "Nei giorni con un orario stabilito, i promemoria arrivano all'inizio e alla fine di quell'orario.",
+  },
   silentDays: {
     en: "Reminders are silent on days off, holidays, leave and trips, and once you have clocked.",
     it: "Nessun promemoria nei giorni di riposo, festivi, di assenza o di trasferta, né se hai già timbrato.",

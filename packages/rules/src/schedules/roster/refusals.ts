@@ -1,0 +1,5 @@
+export type RosterRefusal =
+  | "OWN_ROSTER"
+  | "ROSTER_OUTSIDE_EMPLOYMENT"
+  | "ROSTER_PERIOD_TOO_LONG"
+  | "ROSTER_DRAFTS_CHANGED";
