@@ -18,6 +18,8 @@ import { Text } from "./text.tsx";
 import { radius, space, TARGET, themedStyles, useColours, type Tone } from "./theme.ts";
 
 export interface DayLook {
+  /** What a screen reader calls the day, if not by its whole date. */
+  name?: string;
   /** What the look means, for a screen reader. */
   description?: string;
   /** Under the number: a count or a sign. */
@@ -75,7 +77,7 @@ interface DayProps extends DayLook, Pick<Props, "onPress"> {
   isToday: boolean;
 }
 
-function Day({ date, description, mark, below, tone, rest, selected, isToday, onPress }: DayProps): ReactNode {
+function Day({ date, name, description, mark, below, tone, rest, selected, isToday, onPress }: DayProps): ReactNode {
   const styles = useStyles();
   const colours = useColours();
   const format = useFormat();
@@ -83,7 +85,7 @@ function Day({ date, description, mark, below, tone, rest, selected, isToday, on
   const colour = selected ? "onAccent" : plainColour;
   return (
     <TapArea
-      label={[format.date(date, "longDay"), description].filter(Boolean).join(", ")}
+      label={[name ?? format.date(date, "longDay"), description].filter(Boolean).join(", ")}
       onPress={() => onPress(date)}
       style={[
         styles.day,

@@ -1,5 +1,4 @@
 import { addMonths, monthOf } from "@hr/rules/calendar/dates";
-import { dateInZone } from "@hr/rules/calendar/zones";
 import { ownShiftOn, workShifts } from "@hr/testing/roster";
 import { giveShift, OFFICE } from "@hr/testing/schedules";
 import { screen } from "@testing-library/react-native";
@@ -22,7 +21,7 @@ test("a manager changes one person's shift and publishes it", async () => {
 test("one visit to Home keeps the next shift and next month's shifts for offline", async () => {
   const company = await server.aCompany();
   await workShifts(company);
-  const month = monthOf(dateInZone(new Date(), "Europe/Rome"));
+  const month = monthOf((await company.employee.send("{ dashboard { today } }")).today);
   const phone = await openApp(company.employee);
   await untilSaved(
     phone,
@@ -33,10 +32,10 @@ test("one visit to Home keeps the next shift and next month's shifts for offline
   await restart(phone);
 
   await press(/Next shift/);
-  expect(await screen.findAllByRole("button", { name: /Early, 06:00–14:00/ })).not.toEqual([]);
+  expect(await screen.findAllByRole("button", { name: /06:00–14:00, Early/ })).not.toEqual([]);
 
   await restart(phone, `/my-shifts?date=${addMonths(month, 1)}-01`);
-  expect(await screen.findAllByRole("button", { name: /Early, 06:00–14:00/ })).not.toEqual([]);
+  expect(await screen.findAllByRole("button", { name: /06:00–14:00, Early/ })).not.toEqual([]);
 });
 
 test("an office with one set of usual hours is offered no shifts and no roster", async () => {

@@ -17,15 +17,11 @@ export const useRosterDayText = defineText("rosterDay", {
 });
 
 interface DayWords {
-  /** The shift, or why there is none to work. */
-  title: string;
-  /** Null unless the day is worked. */
-  hours: string | null;
-  /** What a planner must not miss, the most pressing first. */
-  warnings: string[];
-  /** All of these in a line. */
+  /** All about the day, in a line. */
   line: string;
-  /** The same for a screen reader, with whether it is a draft or a change. */
+  /** For a cell: the shift's label, and then its hours or a warning in their place. */
+  short: string;
+  /** For a screen reader. It begins with `short`, so that voice control finds a day by what it shows. */
   spoken: string;
 }
 
@@ -34,6 +30,7 @@ export function useDayWords(): (day: RosterDay) => DayWords {
   const format = useFormat();
   const { language } = useLocale();
 
+  /** The shift, or why there is none to work. */
   function titleOf(day: RosterDay): string {
     if (!day.employed) return t("notEmployed");
     if (day.absence && isAway(day)) return t(day.absence);
@@ -59,7 +56,10 @@ export function useDayWords(): (day: RosterDay) => DayWords {
     const hours = hoursOf(day);
     const warnings = warningsOf(day);
     const parts = [title, hours, day.holiday, isAway(day) && day.shift?.name, ...warnings].filter(Boolean);
+    const main = warnings[0] ?? hours ?? title;
+    const short = day.shift ? `${day.shift.label} · ${main}` : main;
     const state = day.state === "usual" ? [] : [t(day.state)];
-    return { title, hours, warnings, line: parts.join(" · "), spoken: [...parts, ...state].join(", ") };
+    const spoken = [short, ...parts.filter((part) => part !== main), ...state].join(", ");
+    return { line: parts.join(" · "), short, spoken };
   };
 }

@@ -5,12 +5,13 @@ import { useState, type ReactNode } from "react";
 import { graphql } from "../../../../api/graphql.ts";
 import { useApiMutation } from "../../../../api/use-api-mutation.ts";
 import { useFormat } from "../../../../text/use-format.ts";
-import { Button } from "../../../../ui/button.tsx";
+import { Button, IconButton } from "../../../../ui/button.tsx";
 import { OptionSheet } from "../../../../ui/fields/option-sheet.tsx";
 import { useConfirm } from "../../../../ui/overlays/confirm.tsx";
 import { showToast } from "../../../../ui/overlays/toasts.tsx";
 import { useShowFailure } from "../../../../ui/overlays/use-show-failure.ts";
 import { useRosterText } from "../text.ts";
+import { useIsRoomy } from "./columns.ts";
 
 const WEEKS_BACK = 8;
 
@@ -27,6 +28,8 @@ export function CopyWeekButton({ view, draftCount }: { view: RosterView; draftCo
   const showFailure = useShowFailure();
   const send = useApiMutation(COPY_ROSTER);
   const [open, setOpen] = useState(false);
+  const roomy = useIsRoomy();
+  const button = { icon: Copy, label: t("copy"), onPress: () => setOpen(true) };
   const weeks = Array.from({ length: WEEKS_BACK }, (_, index) => weekOf(addDays(view.start, -7 * (index + 1))));
 
   async function copy(from: CalendarDate): Promise<void> {
@@ -43,7 +46,7 @@ export function CopyWeekButton({ view, draftCount }: { view: RosterView; draftCo
 
   return (
     <>
-      <Button kind="secondary" icon={Copy} label={t("copy")} onPress={() => setOpen(true)} />
+      {roomy ? <Button kind="secondary" {...button} /> : <IconButton {...button} />}
       {open && (
         <OptionSheet
           title={t("copyTitle", { number: weekNumberOf(view.start) })}

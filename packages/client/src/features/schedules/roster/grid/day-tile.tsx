@@ -9,15 +9,17 @@ import { Stack } from "../../../../ui/layout/stack.tsx";
 import { Text } from "../../../../ui/text.tsx";
 import { space, themedStyles, useColours } from "../../../../ui/theme.ts";
 import { useDayWords } from "../use-day-words.ts";
+import { useIsRoomy } from "./columns.ts";
 
 export const STATE_ICONS = { draft: Pencil, changed: ArrowLeftRight };
 
-/** What a cell shows of its day. A warning takes the place of the hours. */
 export function DayTile({ day, selected }: { day: RosterDay; selected: boolean }): ReactNode {
   const styles = useStyles();
   const colours = useColours();
-  const { title, hours, warnings } = useDayWords()(day);
+  const wordsOf = useDayWords();
+  const roomy = useIsRoomy();
   const shift = isAtWork(day) ? day.shift : null;
+  const text = shift && !day.absence && !roomy ? shift.label : wordsOf(day).short;
 
   return (
     <View
@@ -31,8 +33,8 @@ export function DayTile({ day, selected }: { day: RosterDay; selected: boolean }
     >
       {day.shortRestMinutes !== null && <Icon icon={TriangleAlert} colour="bad" size={14} />}
       <Stack grow>
-        <Text variant="caption" colour={hours ? "ink" : "muted"} lines={1}>
-          {[day.shift?.label, warnings[0] ?? hours ?? title].filter(Boolean).join(" · ")}
+        <Text variant="caption" colour={isAtWork(day) ? "ink" : "muted"} lines={1}>
+          {text}
         </Text>
       </Stack>
       {day.state !== "usual" && <Icon icon={STATE_ICONS[day.state]} colour="ink" size={12} />}

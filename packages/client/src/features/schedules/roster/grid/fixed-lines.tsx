@@ -1,4 +1,4 @@
-import { datesOf, weekNumberOf, type Period } from "@hr/rules/calendar/dates";
+import { datesOf, dayOfMonth, weekNumberOf, type Period } from "@hr/rules/calendar/dates";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useToday } from "../../../../session/use-site-clock.ts";
@@ -33,7 +33,7 @@ export function DayHeadings({ week, width, coverOn }: Props): ReactNode {
         <View key={date} style={columns.day}>
           <View style={styles.heading}>
             <Text variant="caption" colour={date === today ? "accent" : "ink"} lines={1}>
-              {format.date(date, "day")}
+              {format.date(date, "weekday")} {dayOfMonth(date)}
             </Text>
             {coverOn(date)?.holidays.map((holiday) => (
               <Text key={holiday} variant="caption" colour="muted" lines={1}>

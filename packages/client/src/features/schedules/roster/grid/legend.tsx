@@ -5,6 +5,7 @@ import { Inline } from "../../../../ui/layout/stack.tsx";
 import { Text } from "../../../../ui/text.tsx";
 import { useRosterText } from "../text.ts";
 import { useRosterDayText } from "../use-day-words.ts";
+import { useIsRoomy } from "./columns.ts";
 import { STATE_ICONS } from "./day-tile.tsx";
 
 const STATES = ["draft", "changed"] as const;
@@ -13,6 +14,7 @@ export function Legend(): ReactNode {
   const t = useRosterText();
   const words = useRosterDayText();
   const hasMouse = useDevice().page?.hasMouse;
+  const roomy = useIsRoomy();
   return (
     <Inline gap="m">
       {STATES.map((state) => (
@@ -21,7 +23,7 @@ export function Legend(): ReactNode {
           <Text variant="caption">{words(state)}</Text>
         </Inline>
       ))}
-      {hasMouse && (
+      {hasMouse && roomy && (
         <Text variant="caption" colour="muted">
           {t("keys")}
         </Text>

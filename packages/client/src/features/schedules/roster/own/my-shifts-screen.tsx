@@ -1,4 +1,11 @@
-import { monthOf, weekNumberOf, weekOf, type CalendarDate, type CalendarMonth } from "@hr/rules/calendar/dates";
+import {
+  dayOfMonth,
+  monthOf,
+  weekNumberOf,
+  weekOf,
+  type CalendarDate,
+  type CalendarMonth,
+} from "@hr/rules/calendar/dates";
 import { isAtWork, type RosterDay } from "@hr/rules/schedules/roster/roster-days";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -53,12 +60,14 @@ interface MonthProps {
 
 function ShiftCalendar({ days, date: chosen }: MonthProps): ReactNode {
   const navigator = useNavigator();
+  const format = useFormat();
   const wordsOf = useDayWords();
 
   function lookOf(date: CalendarDate): DayLook {
     const day = days.find((each) => each.date === date);
     if (!day) return {};
     return {
+      name: `${format.date(date, "weekday")} ${dayOfMonth(date)}`,
       description: wordsOf(day).spoken,
       below: (
         <View style={styles.label}>
