@@ -9,3 +9,16 @@ alter table members
 alter table members add constraint members_payroll_number exclude (org_id with =, payroll_number with =) deferrable;
 create unique index members_email_org_id_key on members (email, org_id) where email is not null;
 create unique index members_account_id_org_id_key on members (account_id, org_id) where account_id is not null;
+
+-- It comes with PostgreSQL, and a database's owner may add it.
+create extension if not exists unaccent;
+
+create function fold_text(text) returns text language sql stable parallel safe
+  return translate(lower(unaccent($1)), '''`´', '');
+
+-- A `like` pattern for each word of a search, in which the word stands for itself.
+create function search_patterns(search text) returns text[] language sql stable parallel safe
+  return array(
+    select distinct '%' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%'
+    from regexp_split_to_table(fold_text(search), '[\s,]+') as word
+  );

@@ -49,11 +49,3 @@ export function pageOf<Item>(all: readonly Item[], page: PageRequest): Page<Item
   const end = offset + limit;
   return { items: all.slice(offset, end), nextOffset: end < all.length ? end : null };
 }
-
-/** A pattern for `ilike` in which the text stands for itself. */
-export function containing(text: string): string {
-  return `%${text
-    .trim()
-    .replaceAll("\0", "")
-    .replace(/[\\%_]/g, "\\$&")}%`;
-}

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { monthOf } from "../calendar/dates.ts";
 import { dateField, idField, optionalText } from "../input/fields.ts";
+import { matchesSearch } from "../search.ts";
 import type { ExpenseFacts } from "./expense.ts";
 import { EXPENSE_STATUSES } from "./lifecycle.ts";
 import type { ExpenseLine } from "./review.ts";
@@ -21,7 +22,7 @@ export function matchesFilter(
   const { date, merchant, note, journey, category, project, customer, trip } = expense;
   const words = [merchant, note, journey?.from, journey?.to, category?.name, project?.name, customer?.name, trip?.name];
   return (
-    (!search || words.filter(Boolean).join(" ").toLowerCase().includes(search.trim().toLowerCase())) &&
+    (!search || matchesSearch(search, ...words)) &&
     (!status || expense.status === status) &&
     (!categoryId || category?.id === categoryId) &&
     (!start || date >= start) &&

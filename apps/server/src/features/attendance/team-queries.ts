@@ -6,8 +6,9 @@ import { addDays, periodOfMonth, type CalendarMonth, type Period } from "@hr/rul
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermissionForOthers } from "../../context/permissions.ts";
+import { containsWords } from "../../database/search.ts";
 import { anyOf } from "../../database/sql.ts";
-import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { loadAttendanceDays, loadAttendanceFacts } from "./attendance-days.ts";
 import { personFacts } from "./attendance-facts.ts";
 import { selectVisibleEmployees, type Person } from "./visible-people.ts";
@@ -19,10 +20,7 @@ interface TeamFilter {
 
 function selectTeam(context: MemberContext, period: Period, search: string) {
   requirePermissionForOthers(context.member, "attendance.view");
-  return selectVisibleEmployees(context, period)
-    .where("name", "ilike", containing(search))
-    .orderBy("name")
-    .orderBy("id");
+  return selectVisibleEmployees(context, period).where(containsWords(search, "name")).orderBy("name").orderBy("id");
 }
 
 function selectTodaysTeam(context: MemberContext, search: string) {

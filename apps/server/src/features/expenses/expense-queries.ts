@@ -4,8 +4,9 @@ import type { MinorUnits } from "@hr/rules/money/currency";
 import { sql, type RawBuilder } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
+import { containsWords } from "../../database/search.ts";
 import { anyOf } from "../../database/sql.ts";
-import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { requireViewOfRequest } from "../approvals/require-view.ts";
 import { findExpense, selectExpenses, type Expense } from "./select-expenses.ts";
 
@@ -35,7 +36,7 @@ const SEARCHED_TEXT = sql<string>`concat_ws(' ', nullif(merchant, ''), nullif(ex
 function selectOwn({ db, member }: MemberContext, { search, status, categoryId, start, end }: ExpenseFilter) {
   requirePermission(member, "expenses.claim");
   let query = selectExpenses(db).where("expenses.memberId", "=", member.id);
-  if (search) query = query.where(SEARCHED_TEXT, "ilike", containing(search));
+  if (search) query = query.where(containsWords(search, SEARCHED_TEXT));
   if (status) query = query.where("expenses.status", "=", status);
   if (categoryId) query = query.where("expenses.categoryId", "=", categoryId);
   if (start) query = query.where("date", ">=", start);

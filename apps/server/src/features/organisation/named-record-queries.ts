@@ -1,6 +1,7 @@
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
-import { containing, loadPage, type Page } from "../../graphql/paging.ts";
+import { containsWords } from "../../database/search.ts";
+import { loadPage, type Page } from "../../graphql/paging.ts";
 import type { ListFilter } from "./list-filter.ts";
 
 /** The lists whose records are a name and no more. */
@@ -22,7 +23,7 @@ export function listNamedRecords(
     .selectFrom(table)
     .select(["id", "name", "active"])
     .$if(!includeArchived, (active) => active.where("active", "=", true))
-    .where("name", "ilike", containing(search))
+    .where(containsWords(search, "name"))
     .orderBy("active", "desc")
     .orderBy("name");
   return loadPage(query, page);

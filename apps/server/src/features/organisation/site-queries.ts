@@ -1,8 +1,9 @@
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
+import { containsWords } from "../../database/search.ts";
 import { anyOf } from "../../database/sql.ts";
-import { containing, loadPage, type Page } from "../../graphql/paging.ts";
+import { loadPage, type Page } from "../../graphql/paging.ts";
 import type { ListFilter } from "./list-filter.ts";
 
 interface Site {
@@ -23,7 +24,7 @@ export function listSites(
     .selectFrom("sites")
     .selectAll()
     .$if(!includeArchived, (active) => active.where("active", "=", true))
-    .where((eb) => eb("name", "ilike", containing(search)).or("city", "ilike", containing(search)))
+    .where(containsWords(search, "name", "city"))
     .orderBy("active", "desc")
     .orderBy("name");
   return loadPage(query, page);

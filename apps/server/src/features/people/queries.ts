@@ -9,8 +9,9 @@ import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { inScope, termsOnDate } from "../../context/scopes.ts";
+import { containsWords } from "../../database/search.ts";
 import { anyOf } from "../../database/sql.ts";
-import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { EMPLOYMENTS } from "./employments.ts";
 
 export const PERSON_STATUSES = ["notInvited", "invited", "joined", "deactivated"] as const;
@@ -97,13 +98,10 @@ export function listPeople(
   { search, statuses, page }: { search: string; statuses: PersonStatus[]; page: PageRequest },
 ): Promise<Page<Person>> {
   requirePermission(context.member, "people.manage");
-  const text = containing(search);
   const query = selectPeople(context)
     .where(inScope(context, "people.manage", "members.id"))
     .where(STATUS, "=", anyOf(statuses))
-    .where((eb) =>
-      eb("members.name", "ilike", text).or("members.email", "ilike", text).or("members.payrollNumber", "ilike", text),
-    )
+    .where(containsWords(search, "members.name", "members.email", "members.payrollNumber"))
     .orderBy("members.name")
     .orderBy("members.id");
   return loadPage(query, page);
@@ -133,7 +131,7 @@ export function listDirectory(
     .select(["id", "name"])
     .where("active", "=", true)
     .where((eb) => (roles ? eb("role", "=", anyOf(roles)) : eb("employed", "=", true)))
-    .where("name", "ilike", containing(search))
+    .where(containsWords(search, "name"))
     .$if(inSight, (visible) => visible.where(inScope(context, "leave.view", "members.id")))
     .orderBy("name")
     .orderBy("id");

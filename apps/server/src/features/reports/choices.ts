@@ -4,8 +4,9 @@ import { sql, type RawBuilder } from "kysely";
 import type { Member, MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { hasRole, inScope } from "../../context/scopes.ts";
+import { containsWords } from "../../database/search.ts";
 import { anyOf } from "../../database/sql.ts";
-import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 
 interface Choice {
   id: string;
@@ -59,7 +60,7 @@ export function listChoices(
   { search, page, ...list }: ChoiceList & { search: string; page: PageRequest },
 ): Promise<Page<Choice>> {
   const choices = selectChoices(context, list)
-    .where(sql`concat_ws(' ', name, detail)`, "ilike", containing(search))
+    .where(containsWords(search, "name", "detail"))
     .orderBy("active", "desc")
     .orderBy("name")
     .orderBy("id");

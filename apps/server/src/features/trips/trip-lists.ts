@@ -7,7 +7,8 @@ import { requirePermission, requirePermissionForOthers } from "../../context/per
 import { inScope } from "../../context/scopes.ts";
 import { loadToday } from "../../context/time-zone.ts";
 import type { Db } from "../../database/database.ts";
-import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { containsWords } from "../../database/search.ts";
+import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import type { Trip } from "./load-trip.ts";
 
 export const BUDGET_VIEWS = ["open", "over", "advances", "closed"] as const;
@@ -74,7 +75,7 @@ export function listBudgets(
   const query = selectTrips(db)
     .where(inScope(context, "trips.view", "trips.memberId"))
     .where(IS_IN_VIEW[view])
-    .where((eb) => eb("members.name", "ilike", containing(search)).or("destination", "ilike", containing(search)))
+    .where(containsWords(search, "members.name", "destination"))
     .orderBy("startDate", view === "closed" ? "desc" : "asc");
   return loadTripPage(context, query, page);
 }

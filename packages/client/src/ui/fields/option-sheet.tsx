@@ -1,3 +1,4 @@
+import { matchesSearch } from "@hr/rules/search";
 import { useState, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useCommonText } from "../../text/common-text.ts";
@@ -26,14 +27,6 @@ interface Props<Value> {
   onClose: () => void;
 }
 
-function withoutAccents(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase()
-    .trim();
-}
-
 export function OptionSheet<Value>({
   title,
   options,
@@ -45,9 +38,7 @@ export function OptionSheet<Value>({
 }: Props<Value>): ReactNode {
   const t = useCommonText();
   const [search, setSearch] = useState("");
-  const matches = options.filter(({ label, detail }) =>
-    withoutAccents(`${label} ${detail ?? ""}`).includes(withoutAccents(search)),
-  );
+  const matches = options.filter(({ label, detail }) => matchesSearch(search, label, detail));
 
   function changeSearch(text: string): void {
     setSearch(text);

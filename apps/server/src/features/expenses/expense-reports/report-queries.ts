@@ -7,7 +7,8 @@ import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import { inScope } from "../../../context/scopes.ts";
 import type { Db } from "../../../database/database.ts";
-import { containing, loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import { containsWords } from "../../../database/search.ts";
+import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { requireViewOfRequest } from "../../approvals/require-view.ts";
 import { selectExpenses, type Expense } from "../select-expenses.ts";
 
@@ -81,7 +82,7 @@ export function listReports(
     .$if(ofOthers, (others) =>
       others.where(inScope(context, "expenses.view", "report.memberId")).where("status", "!=", "draft"),
     )
-    .where((eb) => eb("title", "ilike", containing(search)).or("members.name", "ilike", containing(search)))
+    .where(containsWords(search, "title", "members.name"))
     .orderBy("report.createdAt", "desc")
     .orderBy("report.id");
   return loadPage(query, page);

@@ -3,8 +3,9 @@ import type { AuditTopic } from "@hr/rules/organisation/inputs";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
+import { containsWords } from "../../../database/search.ts";
 import { anyOf } from "../../../database/sql.ts";
-import { containing, loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { auditText } from "./audit-text.ts";
 import type { AuditChange } from "./audit.ts";
 
@@ -24,14 +25,13 @@ export async function listAuditEntries(
 ): Promise<Page<ShownEntry>> {
   requirePermission(member, "audit.view");
   const { language } = member;
-  const text = containing(search);
   const query = db
     .selectFrom("auditEntries")
     .innerJoin("members", "members.id", "auditEntries.actorId")
     .select(["auditEntries.id", "at", "members.name as actorName", "callerName"])
     .select([sql<Translated>`summary`.as("summary"), sql<AuditChange[]>`changes`.as("changes")])
     .where("topic", "=", anyOf(topics))
-    .where((eb) => eb("members.name", "ilike", text).or(sql`summary ->> ${language}`, "ilike", text))
+    .where(containsWords(search, "members.name", sql`summary ->> ${language}`))
     .orderBy("at", "desc")
     .orderBy("auditEntries.id", "desc");
 

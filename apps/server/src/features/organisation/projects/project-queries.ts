@@ -1,7 +1,8 @@
 import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
-import { containing, loadPage, type Page } from "../../../graphql/paging.ts";
+import { containsWords } from "../../../database/search.ts";
+import { loadPage, type Page } from "../../../graphql/paging.ts";
 import type { ListFilter } from "../list-filter.ts";
 
 export interface Project {
@@ -34,7 +35,7 @@ export function listProjects(
   requirePermission(member, "directory.view");
   const query = selectProjects(db)
     .$if(!includeArchived, (active) => active.where("projects.active", "=", true))
-    .where((eb) => eb("projects.name", "ilike", containing(search)).or("code", "ilike", containing(search)))
+    .where(containsWords(search, "projects.name", "code"))
     .orderBy("projects.active", "desc")
     .orderBy("code");
   return loadPage(query, page);

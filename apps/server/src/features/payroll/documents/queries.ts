@@ -1,7 +1,8 @@
 import { can } from "@hr/rules/accounts/access";
 import type { MemberContext, OrganisationContext } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
-import { containing, loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import { containsWords } from "../../../database/search.ts";
+import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 
 interface CompanyDocument {
   id: string;
@@ -30,7 +31,7 @@ export function listDocuments(
   context: MemberContext,
   { search, page }: { search: string; page: PageRequest },
 ): Promise<Page<CompanyDocument>> {
-  const matching = selectVisibleDocuments(context).where("title", "ilike", containing(search));
+  const matching = selectVisibleDocuments(context).where(containsWords(search, "title"));
   return loadPage(matching.orderBy("addedAt", "desc").orderBy("id"), page);
 }
 

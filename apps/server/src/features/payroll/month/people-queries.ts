@@ -7,7 +7,8 @@ import type { PayItemKind } from "@hr/rules/schedules/pay-items";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
-import { containing, loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import { containsWords } from "../../../database/search.ts";
+import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { payrollMonthOf, type MonthSource } from "./count-month.ts";
 import { loadFactsOf, selectPayees, workedAt } from "./open-month.ts";
 import { findVersion, selectVersionPeople } from "./versions.ts";
@@ -35,7 +36,7 @@ export async function listPayrollPeople(
   requirePermission(member, "payroll.view");
 
   const { month, siteId } = selection;
-  const matches = sql<boolean>`(name ilike ${containing(search)} or payroll_number ilike ${containing(search)})`;
+  const matches = containsWords(search, "name", "payrollNumber");
   const version = await findVersion(db, selection);
 
   if (version) {

@@ -6,8 +6,9 @@ import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermissionForOthers } from "../../../context/permissions.ts";
 import { inScope } from "../../../context/scopes.ts";
+import { containsWords } from "../../../database/search.ts";
 import { anyOf } from "../../../database/sql.ts";
-import { containing, loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { loadAttendanceDays } from "../../attendance/attendance-days.ts";
 import { employedIn } from "../../people/employments.ts";
 
@@ -57,7 +58,7 @@ export async function listTeamWeeks(
   const query = selectTeamWeeks(context, week)
     .select(["members.id as memberId", "name", "week.id as weekId", "week.remindedAt", STATUS.as("status")])
     .select(sql<number>`(select coalesce(sum(minutes), 0) from time_entries where week_id = week.id)`.as("minutes"))
-    .where("name", "ilike", containing(search))
+    .where(containsWords(search, "name"))
     .orderBy(NOT_SUBMITTED, "desc")
     .orderBy("name")
     .orderBy("members.id");
