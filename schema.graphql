@@ -839,6 +839,11 @@ type Employment {
   leavingDate: Date
 }
 
+type EncodingChoice {
+  encoding: FileEncoding!
+  example: String!
+}
+
 enum EntryKind {
   travel
   work
@@ -1218,6 +1223,12 @@ type FileColumn {
   heading: String!
 }
 
+enum FileEncoding {
+  macWestern
+  windowsCentralEuropean
+  windowsWestern
+}
+
 type Flags {
   mealVouchersEnabled: Boolean!
   smartWorkingEnabled: Boolean!
@@ -1279,6 +1290,11 @@ type HolidayYear {
   region: HolidayRegion
 }
 
+enum HourFraction {
+  decimals
+  minutes
+}
+
 """A UUID."""
 scalar Id
 
@@ -1287,6 +1303,10 @@ input ImportInput {
   apply: Boolean!
   dateOrder: DateOrder
   decimalMark: DecimalMark
+
+  """For a text file that is not UTF-8."""
+  encoding: FileEncoding
+  hourFraction: HourFraction
   mapping: [ColumnMappingInput!]
   uploadId: Id!
 }
@@ -1321,9 +1341,16 @@ type ImportProblem {
 type ImportReport {
   added: Int!
   ambiguousDate: String
+  ambiguousHours: String
   ambiguousNumber: String
   changed: Int!
+
+  """None unless the file needs `encoding`."""
+  encodingChoices: [EncodingChoice!]!
   fileColumns: [FileColumn!]!
+
+  """Null while it needs an answer."""
+  hourFraction: HourFraction
 
   """The first 50."""
   items: [ImportItem!]!

@@ -1,6 +1,6 @@
 export function importDocument(mutation: string) {
   return `mutation ($input: ImportInput!) { ${mutation}(input: $input) {
-    status ambiguousDate ambiguousNumber added changed unchanged notes problemCount
+    status ambiguousDate ambiguousNumber ambiguousHours added changed unchanged notes problemCount
     problems { row line column cell code } items { title detail outcome }
   } }`;
 }

@@ -1,4 +1,6 @@
 import { DATE_ORDERS } from "@hr/rules/imports/date-cells";
+import { FILE_ENCODINGS } from "@hr/rules/imports/encodings";
+import { HOUR_FRACTIONS } from "@hr/rules/imports/hours-cells";
 import { DECIMAL_MARKS } from "@hr/rules/imports/number-cells";
 import { DownloadType } from "../exports/fields.ts";
 import { taskOf } from "../graphql/as-member.ts";
@@ -9,6 +11,8 @@ import { createTemplate } from "./template.ts";
 
 const DateOrderType = builder.enumType("DateOrder", { values: DATE_ORDERS });
 const DecimalMarkType = builder.enumType("DecimalMark", { values: DECIMAL_MARKS });
+const HourFractionType = builder.enumType("HourFraction", { values: HOUR_FRACTIONS });
+const EncodingType = builder.enumType("FileEncoding", { values: FILE_ENCODINGS });
 const OutcomeType = builder.enumType("ImportOutcome", { values: IMPORT_OUTCOMES });
 const StatusType = builder.enumType("ImportStatus", { values: ["unsettled", "faulty", "ready", "applied"] as const });
 
@@ -22,6 +26,8 @@ export const ImportInput = builder.inputType("ImportInput", {
     mapping: t.field({ type: [MappingInput], required: false }),
     dateOrder: t.field({ type: DateOrderType, required: false }),
     decimalMark: t.field({ type: DecimalMarkType, required: false }),
+    hourFraction: t.field({ type: HourFractionType, required: false }),
+    encoding: t.field({ type: EncodingType, required: false, description: "For a text file that is not UTF-8." }),
     apply: t.boolean({ description: "False for a preview." }),
   }),
 });
@@ -32,6 +38,10 @@ const FileColumnType = builder.simpleObject("FileColumn", {
 
 const MappingType = builder.simpleObject("ColumnMapping", {
   fields: (t) => ({ key: t.string(), position: t.int({ nullable: true }) }),
+});
+
+const EncodingChoiceType = builder.simpleObject("EncodingChoice", {
+  fields: (t) => ({ encoding: t.field({ type: EncodingType }), example: t.string() }),
 });
 
 const ProblemType = builder.simpleObject("ImportProblem", {
@@ -56,6 +66,9 @@ export const ImportReportType = builder.simpleObject("ImportReport", {
     mapping: t.field({ type: [MappingType] }),
     ambiguousDate: t.string({ nullable: true }),
     ambiguousNumber: t.string({ nullable: true }),
+    ambiguousHours: t.string({ nullable: true }),
+    hourFraction: t.field({ type: HourFractionType, nullable: true, description: "Null while it needs an answer." }),
+    encodingChoices: t.field({ type: [EncodingChoiceType], description: "None unless the file needs `encoding`." }),
     problemCount: t.int(),
     problems: t.field({ type: [ProblemType], description: "The first 50." }),
     added: t.int(),

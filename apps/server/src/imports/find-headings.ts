@@ -1,6 +1,7 @@
 import { textOf, type Cell } from "@hr/rules/imports/cells";
 import { findColumn, type ImportColumn } from "@hr/rules/imports/layout";
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { MAX_COLUMNS } from "./table-size.ts";
 
 export const ROWS_SEARCHED = 30;
 
@@ -14,7 +15,10 @@ export function findHeadings<Reading extends { rows: Cell[][] }>(
 ): Reading & { headingIndex: number } {
   const candidates = readings.flatMap((reading) =>
     reading.rows.slice(0, ROWS_SEARCHED).map((row, headingIndex) => {
-      const texts = row.map(textOf).filter((text) => text !== "");
+      const texts = row
+        .slice(0, MAX_COLUMNS)
+        .map(textOf)
+        .filter((text) => text !== "");
       const known = columns.filter((column) => findColumn(column, texts) !== null).length;
       return { reading, headingIndex, known, filled: texts.length };
     }),

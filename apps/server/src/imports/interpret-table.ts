@@ -1,7 +1,9 @@
 import { textOf, type Cell } from "@hr/rules/imports/cells";
 import { findConvention } from "@hr/rules/imports/convention";
 import { DATE_ORDERS, parseDateCell, type DateOrder } from "@hr/rules/imports/date-cells";
-import { findColumn, type ImportColumn } from "@hr/rules/imports/layout";
+import type { FileEncoding } from "@hr/rules/imports/encodings";
+import { findHourFraction, type HourFraction } from "@hr/rules/imports/hours-cells";
+import { findColumn, missingColumns, type ImportColumn } from "@hr/rules/imports/layout";
 import { DECIMAL_MARKS, parseNumberCell, type DecimalMark } from "@hr/rules/imports/number-cells";
 import type { Conventions } from "@hr/rules/imports/table-row";
 import { Refusal } from "@hr/rules/refusals/refusal";
@@ -15,6 +17,8 @@ export interface Answers {
   mapping?: { key: string; position?: number | null }[] | null;
   dateOrder?: DateOrder | null;
   decimalMark?: DecimalMark | null;
+  hourFraction?: HourFraction | null;
+  encoding?: FileEncoding | null;
 }
 
 export interface MappedLine {
@@ -26,11 +30,14 @@ export interface MappedLine {
   isTooLong: boolean;
 }
 
-export interface Interpretation {
+export interface Interpretation extends Pick<FileTable, "totalLines" | "encodingChoices"> {
   fileColumns: { heading: string; example: string }[];
   mapping: { key: string; position: number | null }[];
   ambiguousDate: string | null;
   ambiguousNumber: string | null;
+  ambiguousHours: string | null;
+  /** Null until the file or the person has settled it. */
+  hourFraction: HourFraction | null;
   /** Every required column is found and every question is answered. */
   isSettled: boolean;
   conventions: Conventions;
@@ -52,9 +59,9 @@ export async function interpretFileInThread(
 }
 
 function interpretTable(
-  { headings, lines }: FileTable,
+  { headings, lines, totalLines, encodingChoices }: FileTable,
   columns: readonly ImportColumn[],
-  { mapping: byHand, dateOrder, decimalMark }: Answers,
+  { mapping: byHand, dateOrder, decimalMark, hourFraction: chosenFraction, encoding }: Answers,
 ): Interpretation {
   const mapping = columns.map((column) => {
     const chosen = byHand?.find(({ key }) => key === column.key);
@@ -72,16 +79,27 @@ function interpretTable(
       .flatMap(({ key }) => mappedLines.map(({ cells }) => cells[key] ?? ""));
 
   const dates = findConvention(cellsOfKind("date"), DATE_ORDERS, parseDateCell);
-  const numbers = findConvention(cellsOfKind("number"), DECIMAL_MARKS, parseNumberCell);
-  const lacksColumn = columns.some(({ key, required }) => required && positions.get(key) === null);
+  const numbers = findConvention([...cellsOfKind("number"), ...cellsOfKind("hours")], DECIMAL_MARKS, parseNumberCell);
+  const hours = findHourFraction(cellsOfKind("hours"));
+  const hourFraction = chosenFraction ?? hours.convention;
+  const lacksColumn = missingColumns(columns, (key) => positions.get(key) !== null).length > 0;
+  const lacksEncoding = encodingChoices.length > 0 && !encoding;
   const lacksAnswer = (dates.doubt !== null && !dateOrder) || (numbers.doubt !== null && !decimalMark);
   return {
     fileColumns: headings.map((heading, position) => ({ heading, example: textOf(lines[0]?.cells[position]) })),
     mapping,
     ambiguousDate: dates.doubt,
     ambiguousNumber: numbers.doubt,
-    isSettled: !lacksColumn && !lacksAnswer,
-    conventions: { dateOrder: dateOrder ?? dates.convention, decimalMark: decimalMark ?? numbers.convention },
+    ambiguousHours: hours.doubt,
+    hourFraction,
+    encodingChoices,
+    totalLines,
+    isSettled: !lacksColumn && !lacksEncoding && !lacksAnswer && hourFraction !== null,
+    conventions: {
+      dateOrder: dateOrder ?? dates.convention,
+      decimalMark: decimalMark ?? numbers.convention,
+      hourFraction: hourFraction ?? "decimals",
+    },
     lines: mappedLines,
   };
 }

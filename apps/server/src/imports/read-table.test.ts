@@ -36,8 +36,32 @@ test("with no known heading, the first full row is taken for the headings", asyn
   expect(headings).toEqual(["Sigla", "Titolo"]);
 });
 
-test.for(["latin1", "utf16le"])("text in %s is refused and never garbled", async (encoding) => {
-  expect(await read(Buffer.from("Code;Name\nA;Città", encoding))).toMatchObject({ code: "FILE_NOT_UTF8" });
+test("text in UTF-16 is refused and never garbled", async () => {
+  expect(await read(Buffer.from("Code;Name\nA;Città", "utf16le"))).toMatchObject({ code: "FILE_NOT_UTF8" });
+});
+
+test("text that is not UTF-8 is shown as each encoding would read it", async () => {
+  const { encodingChoices } = await read(Buffer.from("Code;Name\nA;Niccol\xF2 D\x92Angelo", "latin1"));
+
+  expect(encodingChoices).toEqual([
+    { encoding: "windowsWestern", example: "Niccolò D’Angelo" },
+    { encoding: "windowsCentralEuropean", example: "Niccolň D’Angelo" },
+    { encoding: "macWestern", example: "NiccolÚ DíAngelo" },
+  ]);
+});
+
+test("a number that Excel shows as a code arrives as it is shown", async () => {
+  const cells = [
+    { value: 5, format: "00000" },
+    { value: 123_456, format: "0000" },
+    { value: 2705, format: '"P"00\\-000' },
+    { value: 5, format: "0.00" },
+    { value: 2.5, format: "00" },
+  ];
+
+  const { lines } = await read(await writeExcelFile([["Code"], cells]).toBuffer());
+
+  expect(lines[0].cells).toEqual(["00005", "123456", "P02-705", 5, 2.5]);
 });
 
 test("a quotation mark that is never closed is refused with its line", async () => {

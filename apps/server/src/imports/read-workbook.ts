@@ -5,6 +5,7 @@ import { sumOf } from "@hr/rules/sum";
 import { strFromU8, unzipSync, zipSync, type Unzipped } from "fflate";
 import readExcelFile, { type CellValue } from "read-excel-file/node";
 import { ROWS_SEARCHED } from "./find-headings.ts";
+import { withShownCodes } from "./shown-codes.ts";
 import { countWithin, MAX_CELLS, MAX_LINES, tableTooLarge } from "./table-size.ts";
 import { checkUnpackedSize } from "./unpacked-size.ts";
 
@@ -33,7 +34,7 @@ function measuredParts(bytes: Uint8Array): Buffer {
   checkUnpackedSize(bytes);
   const parts = unzipSync(bytes, { filter: ({ name }) => /\.(xml|rels)$/.test(name) });
   checkSize(parts);
-  return Buffer.from(zipSync(parts, { level: 0 }).buffer);
+  return Buffer.from(zipSync(withShownCodes(parts), { level: 0 }).buffer);
 }
 
 function checkSize(parts: Unzipped): void {

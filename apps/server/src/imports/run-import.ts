@@ -1,5 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 import { textOf } from "@hr/rules/imports/cells";
+import { missingColumns } from "@hr/rules/imports/layout";
 import { tableRow } from "@hr/rules/imports/table-row";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext, Task } from "../context/context.ts";
@@ -14,12 +15,14 @@ import {
   type TableImport,
 } from "./define-import.ts";
 import { interpretFile, type Answers, type Interpretation, type MappedLine } from "./interpret-table.ts";
+import { noteNaming } from "./note-naming.ts";
 import { checkUnpackedSize } from "./unpacked-size.ts";
 
 const HEAVY_FROM_BYTES = 200_000;
 const LINES_BETWEEN_PAUSES = 1000;
 const MOST_SHOWN = 50;
 const LONGEST_CELL_SHOWN = 120;
+const TOTALS_LEFT_OUT = { en: "Lines left out as totals", it: "Righe escluse perché sono totali" };
 
 export interface ImportRequest extends Answers {
   uploadId: string;
@@ -45,6 +48,7 @@ interface ImportProblem {
 export interface ImportReport
   extends
     Pick<Interpretation, "fileColumns" | "mapping" | "ambiguousDate" | "ambiguousNumber">,
+    Pick<Interpretation, "ambiguousHours" | "hourFraction" | "encodingChoices">,
     Record<ImportOutcome, number> {
   status: "unsettled" | "faulty" | "ready" | "applied";
   problemCount: number;
@@ -93,7 +97,8 @@ async function importTable<Key extends string, Row extends object>(
   }
 
   if (request.apply) await plan.apply();
-  const notes = (plan.notes ?? []).map((note) => note[context.member.language]);
+  const totals = noteNaming(TOTALS_LEFT_OUT, interpretation.totalLines.map(String));
+  const notes = [...(plan.notes ?? []), ...totals].map((note) => note[context.member.language]);
   return { ...report, ...summarise(plan.items), notes, status: request.apply ? "applied" : "ready" };
 }
 
@@ -105,7 +110,7 @@ async function planImport<Key extends string, Row extends object>(
   function readLine(line: MappedLine): Row | null {
     if (line.isTooLong) throw new Refusal("ROW_TOO_LONG");
     const cells = tableRow<Key>((key) => line.cells[key] ?? "", conventions);
-    const unfilled = layout.columns.find(({ key, required }) => required && !cells.has(key));
+    const [unfilled] = missingColumns(layout.columns, cells.has);
     if (unfilled) throw new Refusal("REQUIRED", { field: unfilled.key });
     return readRow(cells);
   }

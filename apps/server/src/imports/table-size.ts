@@ -4,6 +4,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 // Empty rows, other sheets and line breaks within a cell count too, so this lies well above the limit on rows.
 export const MAX_LINES = 200_000;
 export const MAX_CELLS = 5_000_000;
+export const MAX_COLUMNS = 500;
 
 export function tableTooLarge(): Refusal {
   return new Refusal("TABLE_TOO_LARGE", { values: { limit: MAX_IMPORT_ROWS } });

@@ -1,4 +1,4 @@
-import type { ImportLayout } from "@hr/rules/imports/layout";
+import { missingColumns, type ImportLayout } from "@hr/rules/imports/layout";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import { useState, type ReactNode } from "react";
 import { useLocale } from "../text/locale.ts";
@@ -21,7 +21,7 @@ export function ColumnMatching({ layout, file: { name, input, report }, onAnswer
   const t = useImportText();
   const { language } = useLocale();
   const positionOf = (key: string): number | null => report.mapping.find((one) => one.key === key)?.position ?? null;
-  const missing = layout.columns.filter(({ key, required }) => required && positionOf(key) === null);
+  const missing = missingColumns(layout.columns, (key) => positionOf(key) !== null);
   const [open, setOpen] = useState(missing.length > 0);
 
   const fileColumns = report.fileColumns.map(({ heading, example }, position) => ({

@@ -1,4 +1,5 @@
 import { DATE_ORDERS, parseDateCell } from "@hr/rules/imports/date-cells";
+import { HOUR_FRACTIONS, readingsOfHours } from "@hr/rules/imports/hours-cells";
 import { DECIMAL_MARKS, parseNumberCell } from "@hr/rules/imports/number-cells";
 import { toTypedNumber } from "@hr/rules/input/typed-number";
 import type { ReactNode } from "react";
@@ -14,15 +15,30 @@ interface Props {
   onAnswer: (answers: Answers) => void;
 }
 
-/** Asks about a date or number that reads two ways, showing each reading. */
+/** Asks about whatever in the file reads in several ways, showing each reading. */
 export function ImportQuestions({ file: { input, report }, onAnswer }: Props): ReactNode {
   const t = useImportText();
   const format = useFormat();
   const { tag } = useLocale();
-  const { ambiguousDate, ambiguousNumber } = report;
+  const { ambiguousDate, ambiguousNumber, ambiguousHours, encodingChoices } = report;
+  const hours = readingsOfHours(ambiguousHours ?? "");
 
   return (
     <>
+      {encodingChoices.length > 0 && (
+        <Section title={t("whichLetters")} footnote={t("whichLettersNote")}>
+          {encodingChoices.map(({ encoding, example }) => (
+            <ChoiceRow
+              key={encoding}
+              role="radio"
+              title={t(encoding)}
+              subtitle={example}
+              checked={input.encoding === encoding}
+              onPress={() => onAnswer({ encoding })}
+            />
+          ))}
+        </Section>
+      )}
       {ambiguousDate !== null && (
         <Section title={t("whichDay", { cell: ambiguousDate })}>
           {DATE_ORDERS.map((dateOrder) => {
@@ -50,6 +66,20 @@ export function ImportQuestions({ file: { input, report }, onAnswer }: Props): R
               subtitle={toTypedNumber(parseNumberCell(ambiguousNumber, decimalMark) ?? "", tag)}
               checked={input.decimalMark === decimalMark}
               onPress={() => onAnswer({ decimalMark })}
+            />
+          ))}
+        </Section>
+      )}
+      {ambiguousHours !== null && hours && (
+        <Section title={t("whichHours", { cell: ambiguousHours })}>
+          {HOUR_FRACTIONS.map((hourFraction) => (
+            <ChoiceRow
+              key={hourFraction}
+              role="radio"
+              title={t(hourFraction)}
+              subtitle={format.duration(hours[hourFraction])}
+              checked={(input.hourFraction ?? report.hourFraction) === hourFraction}
+              onPress={() => onAnswer({ hourFraction })}
             />
           ))}
         </Section>

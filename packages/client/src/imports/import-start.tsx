@@ -26,9 +26,10 @@ export function ImportStart({ layout, intro }: { layout: ImportLayout; intro: st
   const api = useApi();
   const download = useDownload();
   const { language } = useLocale();
+  const listed = layout.columns.filter(({ unlisted }) => !unlisted);
 
   async function downloadTemplate(): Promise<void> {
-    const columns = layout.columns.map(({ heading, kind }) => ({ heading: heading[language], isText: !kind }));
+    const columns = listed.map(({ heading, kind }) => ({ heading: heading[language], isText: !kind }));
     const { template } = await api.request(CREATE_TEMPLATE, { name: layout.name[language], columns });
     await download(template);
   }
@@ -42,7 +43,7 @@ export function ImportStart({ layout, intro }: { layout: ImportLayout; intro: st
         action={{ label: t("template"), onPress: downloadTemplate }}
       />
       <Section title={t("columns")} footnote={t("columnsNote")}>
-        {layout.columns.map(({ key, heading, hint, required }) => (
+        {listed.map(({ key, heading, hint, required }) => (
           <Row
             key={key}
             title={heading[language]}

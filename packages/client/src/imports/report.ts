@@ -14,6 +14,12 @@ export const IMPORT_REPORT = graphql(`
     }
     ambiguousDate
     ambiguousNumber
+    ambiguousHours
+    hourFraction
+    encodingChoices {
+      encoding
+      example
+    }
     problemCount
     problems {
       row

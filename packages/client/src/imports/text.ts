@@ -26,6 +26,17 @@ export const useImportText = defineText("imports", {
   whichNumber: { en: "Which number is {{cell}}?", it: "Che numero è {{cell}}?" },
   comma: { en: "Decimals follow a comma", it: "I decimali seguono la virgola" },
   dot: { en: "Decimals follow a dot", it: "I decimali seguono il punto" },
+  whichHours: { en: "How long is {{cell}}?", it: "Quanto vale {{cell}}?" },
+  minutes: { en: "Hours and minutes", it: "Ore e minuti" },
+  decimals: { en: "Decimal hours", it: "Ore e centesimi" },
+  whichLetters: { en: "Which spelling is right?", it: "Quale testo è scritto correttamente?" },
+  whichLettersNote: {
+    en: "If several are right, choose the first. If none is, save the file as “CSV UTF-8” and choose it again.",
+    it: "Se più di uno è corretto, scegli il primo. Se nessuno lo è, salva il file come «CSV UTF-8» e sceglilo di nuovo.",
+  },
+  windowsWestern: { en: "Windows, Western Europe", it: "Windows, Europa occidentale" },
+  windowsCentralEuropean: { en: "Windows, Central Europe", it: "Windows, Europa centrale" },
+  macWestern: { en: "Mac", it: "Mac" },
   problems_one: { en: "1 problem to correct", it: "1 errore da correggere" },
   problems_other: { en: "{{count, number}} problems to correct", it: "{{count, number}} errori da correggere" },
   problemsHint: {

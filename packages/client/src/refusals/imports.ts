@@ -30,6 +30,14 @@ export const importsRefusals: Record<ImportsRefusal, Translated> = {
     en: "An earlier row has this too. Keep one.",
     it: "Compare già in una riga precedente. Tienine una.",
   },
+  NAME_ARCHIVED: {
+    en: "This is archived. Name another, or first put it back in use in Settings.",
+    it: "Questa voce è archiviata. Indicane un'altra, oppure rimettila prima in uso nelle Impostazioni.",
+  },
+  NAME_AMBIGUOUS: {
+    en: "Several have this name. Add the code or the customer, to say which one you mean.",
+    it: "Più voci hanno questo nome. Aggiungi il codice o il cliente per indicare quale intendi.",
+  },
   NOT_A_DATE: {
     en: "There is no such date. Write it like 2027-03-31.",
     it: "Questa data non esiste. Scrivila come 31/03/2027.",

@@ -52,6 +52,18 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
     en: "No site has this name. Correct it, or first add the site in Settings.",
     it: "Nessuna sede ha questo nome. Correggilo, oppure aggiungi prima la sede nelle Impostazioni.",
   },
+  UNKNOWN_SCHEDULE: {
+    en: "No schedule has this name. Correct it, add the schedule in Settings, or leave the column out under Columns.",
+    it: "Nessun orario ha questo nome. Correggilo, aggiungi l'orario nelle Impostazioni o escludi la colonna in Colonne.",
+  },
+  UNKNOWN_CONTRACT: {
+    en: "No contract has this name. Correct it, add the contract in Settings, or leave the column out under Columns.",
+    it: "Nessun contratto ha questo nome. Correggilo, aggiungi il contratto nelle Impostazioni o escludi la colonna in Colonne.",
+  },
+  CYCLE_DAY_NEEDED: {
+    en: "This schedule rotates. Say on which of its days the person starts, from 1 to {{days}}.",
+    it: "Questo orario è a rotazione. Indica da quale giorno inizia la persona, da 1 a {{days}}.",
+  },
   UNKNOWN_MANAGER: {
     en: "No active employee has this name or address, here or in the file.",
     it: "Nessun dipendente attivo ha questo nome o indirizzo, né qui né nel file.",

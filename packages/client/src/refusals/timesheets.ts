@@ -65,6 +65,10 @@ export const timesheetsRefusals: Record<TimesheetsRefusal, Translated> = {
     en: "Unknown project: {{name}}. HR can match it under Settings, Time tracker.",
     it: "Progetto sconosciuto: {{name}}. Le Risorse umane possono abbinarlo in Impostazioni, Time tracker.",
   },
+  IMPORTED_PROJECT_ARCHIVED: {
+    en: "The project {{name}} is archived, so it cannot take the hours of {{date, date}}.",
+    it: "Il progetto {{name}} è archiviato e non può ricevere le ore del giorno {{date, date}}.",
+  },
   IMPORTED_WEEK_LOCKED: {
     en: "The week of {{weekStart, date}} has been submitted, and this would change it. Leave it out, or have it reopened.",
     it: "La settimana del {{weekStart, date}} è già stata inviata e verrebbe modificata. Escludila, oppure falla riaprire.",

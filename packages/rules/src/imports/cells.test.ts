@@ -4,7 +4,7 @@ import { refusalOf } from "../../test/refusal-of.ts";
 import { addDays } from "../calendar/dates.ts";
 import { parseChoiceCell, YES_OR_NO } from "./cells.ts";
 import { findConvention } from "./convention.ts";
-import { DATE_ORDERS, parseDateCell } from "./date-cells.ts";
+import { DATE_ORDERS, isNoDate, parseDateCell } from "./date-cells.ts";
 import { DECIMAL_MARKS, parseNumberCell } from "./number-cells.ts";
 
 test.for([
@@ -26,6 +26,38 @@ test.for([
 test.for(["31/02/2027", "13/15/2027", "04/03", "04/03/202", "March 2027", "soon", "", 7])("“%s” is no date", (cell) => {
   expect(parseDateCell(cell, "dayFirst")).toBeNull();
 });
+
+test.for([
+  "",
+  "-",
+  "N/A",
+  "NULL",
+  "Never",
+  "In forza",
+  "  /  /  ",
+  0,
+  "0000-00-00",
+  "00/00/0000",
+  "0001-01-01T00:00:00",
+  "1/1/1601 1:00:00 AM",
+  "30/12/1899",
+  "00/01/1900",
+  "1970-01-01",
+  "31/12/2099",
+  "12/31/9999",
+  "99991231",
+  "99/99/9999",
+  "31-DEC-4712",
+])("“%s” stands for an empty date", (cell) => {
+  expect(isNoDate(cell)).toBe(true);
+});
+
+test.for(["2027-12-31", "01/01/2000", "31/02/2027", "04/03/3027", "soon"])(
+  "“%s” is not taken for an empty date",
+  (cell) => {
+    expect(isNoDate(cell)).toBe(false);
+  },
+);
 
 test("Tuesday in Italian is not taken for March", () => {
   expect(parseDateCell("mar 1 giu 2027", "dayFirst")).toBe("2027-06-01");
@@ -63,6 +95,10 @@ test.for([
   ["1,234.56", "dot", 1234.56],
   ["1 234,5", "comma", 1234.5],
   ["-12.50", "dot", -12.5],
+  ["2.5-", "dot", -2.5],
+  ["(1.002,5)", "comma", -1002.5],
+  ["-2.5-", "dot", null],
+  ["(-2.5)", "dot", null],
   ["7 days", "dot", null],
   ["-", "dot", null],
 ])("%s with a decimal %s is %s", ([cell, mark, number]) => {

@@ -1,5 +1,6 @@
 import type { Translated } from "../language.ts";
 import { Refusal } from "../refusals/refusal.ts";
+import { foldText } from "../search.ts";
 
 /** Only a workbook has number cells. Its dates, times and durations arrive as `2027-03-01` and `8:30:00`. */
 export type Cell = string | number;
@@ -19,6 +20,9 @@ export const YES_OR_NO: CellChoice<boolean>[] = [
 // CSV files put an apostrophe before such text, so that a spreadsheet does not run it.
 const FORMULA_GUARD = /^'(?=[=+\-@])/;
 
+const SPACES_AND_PUNCTUATION = /[\s!-/:-@[-`{-¿\u2000-\u206F]/g;
+const PLACEHOLDER = /^([-–—]+|#?n\/[ad]|n\.[ad]\.?|null|\((none|blank|vuoto)\))$/i;
+
 export function textOf(cell: Cell | undefined): string {
   return String(cell ?? "")
     .normalize("NFC")
@@ -27,12 +31,14 @@ export function textOf(cell: Cell | undefined): string {
     .replace(FORMULA_GUARD, "");
 }
 
+/** The text, or none where a program has written a dash, `N/A` or the like for an empty cell. */
+export function contentOf(cell: Cell | undefined): string {
+  return textOf(cell).replace(PLACEHOLDER, "");
+}
+
 /** Makes the spellings of a heading or keyword equal: letter case, accents, spaces and punctuation are dropped. */
 export function foldWord(text: string): string {
-  return text
-    .normalize("NFD")
-    .toLowerCase()
-    .replace(/[^a-z0-9]/g, "");
+  return foldText(text).replace(SPACES_AND_PUNCTUATION, "");
 }
 
 /** Makes the spellings of a name equal: only letter case and repeated spaces are dropped. */

@@ -10,8 +10,12 @@ export interface ImportColumn<Key extends string = string> {
   aliases?: readonly string[];
   /** The file must have the column, and every row must fill it in. */
   required?: boolean;
+  /** The key of a column that will do in place of this required one. */
+  alternative?: NoInfer<Key>;
+  /** Only other programs' lists have it, so the template leaves it out. */
+  unlisted?: boolean;
   /** Such columns show how the file writes its dates and numbers. */
-  kind?: "date" | "number";
+  kind?: "date" | "number" | "hours";
   /** What to write in it, where the heading does not say. */
   hint?: Translated;
 }
@@ -29,7 +33,23 @@ export function defineLayout<const Key extends string>(layout: ImportLayout<Key>
 
 /** Where the column stands among a file's headings. Of two with the same heading, the first counts. */
 export function findColumn({ heading, aliases = [] }: ImportColumn, headings: string[]): number | null {
-  const folded = headings.map(foldWord);
-  const positions = [heading.en, heading.it, ...aliases].map((name) => folded.indexOf(foldWord(name)));
+  const spellings = headings.map(spellingsOf);
+  // A column may rank its own headings among its aliases.
+  const names = [...[heading.en, heading.it].filter((own) => !aliases.includes(own)), ...aliases].map(foldWord);
+  const positions = names.map((name) => spellings.findIndex((ofHeading) => ofHeading.includes(name)));
   return positions.find((position) => position >= 0) ?? null;
+}
+
+/** Directories add to a heading: `First Name [Required]`, `User name [userPrincipalName] Required`, `Employee #`. */
+function spellingsOf(heading: string): string[] {
+  const plain = heading.replace(/\((required|optional|obbligatori[oa]|facoltativ[oa])\)/i, "").replace(/#$/, "number");
+  return [plain, ...plain.split(/[[\]]/, 2)].map(foldWord);
+}
+
+/** The required columns that are not there, and whose alternative is not there either. */
+export function missingColumns<Key extends string>(
+  columns: readonly ImportColumn<Key>[],
+  isThere: (key: Key) => boolean,
+): ImportColumn<Key>[] {
+  return columns.filter(({ key, required, alternative = key }) => required && !isThere(key) && !isThere(alternative));
 }

@@ -6,5 +6,7 @@ export type ImportsRefusal =
   | "QUOTE_NOT_CLOSED"
   | "ROW_TOO_LONG"
   | "ROW_REPEATED"
+  | "NAME_ARCHIVED"
+  | "NAME_AMBIGUOUS"
   | "NOT_A_DATE"
   | "NOT_A_CHOICE";

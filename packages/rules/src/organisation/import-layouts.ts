@@ -1,4 +1,7 @@
+import { CUSTOMER_HEADINGS } from "../imports/headings.ts";
+import { ARCHIVED_COLUMN, isInactive, STATUS_COLUMN } from "../imports/inactive-rows.ts";
 import { defineLayout } from "../imports/layout.ts";
+import type { TableRow } from "../imports/table-row.ts";
 
 const ACTIVE = {
   key: "active",
@@ -13,10 +16,12 @@ export const CUSTOMERS_LAYOUT = defineLayout({
     {
       key: "name",
       heading: { en: "Customer", it: "Cliente" },
-      aliases: ["Customer name", "Client", "Company", "Ragione sociale", "Denominazione", "Azienda", "Name", "Nome"],
+      aliases: [...CUSTOMER_HEADINGS, "Company", "Company name", "Denominazione", "Azienda", "Name", "Nome"],
       required: true,
     },
     ACTIVE,
+    STATUS_COLUMN,
+    ARCHIVED_COLUMN,
   ],
 });
 
@@ -27,7 +32,7 @@ export const PROJECTS_LAYOUT = defineLayout({
       key: "code",
       heading: { en: "Project code", it: "Codice progetto" },
       aliases: ["Project number", "Codice commessa", "Code", "Codice"],
-      required: true,
+      hint: { en: "Without one, a new project gets a number", it: "Se manca, un nuovo progetto riceve un numero" },
     },
     {
       key: "name",
@@ -38,9 +43,17 @@ export const PROJECTS_LAYOUT = defineLayout({
     {
       key: "customerName",
       heading: { en: "Customer", it: "Cliente" },
-      aliases: ["Customer name", "Client", "Ragione sociale"],
+      aliases: CUSTOMER_HEADINGS,
       hint: { en: "A new name adds that customer", it: "Un nome nuovo aggiunge il cliente" },
     },
     ACTIVE,
+    STATUS_COLUMN,
+    ARCHIVED_COLUMN,
   ],
 });
+
+/** Whether the row's record is in use, if the row says. */
+export function readActive(row: TableRow<"active" | "status" | "archived">): boolean | undefined {
+  if (row.has("active")) return row.yesNo("active");
+  return isInactive(row) ? false : undefined;
+}

@@ -1,5 +1,13 @@
 import { ROLE_TABLE, ROLES, type Role } from "../accounts/roles.ts";
 import type { CellChoice } from "../imports/cells.ts";
+import {
+  EMAIL_HEADINGS,
+  FULL_NAME_HEADINGS,
+  GIVEN_NAME_HEADINGS,
+  PAYROLL_NUMBER_HEADINGS,
+  SURNAME_HEADINGS,
+} from "../imports/headings.ts";
+import { ARCHIVED_COLUMN, STATUS_COLUMN } from "../imports/inactive-rows.ts";
 import { defineLayout } from "../imports/layout.ts";
 import type { Language } from "../language.ts";
 import { LANGUAGE_NAMES, PERSON_LABELS } from "./labels.ts";
@@ -21,26 +29,40 @@ export const LANGUAGE_CHOICES: CellChoice<Language>[] = [
   { value: "it", name: LANGUAGE_NAMES.it, aliases: ["it", "ita"] },
 ];
 
+export const CYCLE_DAY = { en: "Day of the cycle", it: "Giorno del ciclo" };
+export const TERMS_FROM = { en: "Changes from", it: "Modifiche dal" };
+
 export const PEOPLE_LAYOUT = defineLayout({
   name: { en: "people", it: "persone" },
   columns: [
     {
       key: "name",
       heading: PERSON_LABELS.name,
-      aliases: ["First name", "Full name", "Employee", "Nominativo", "Nome e cognome", "Cognome e nome", "Dipendente"],
+      aliases: GIVEN_NAME_HEADINGS,
       required: true,
+      alternative: "fullName",
     },
     {
       key: "surname",
       heading: { en: "Surname", it: "Cognome" },
-      aliases: ["Last name", "Family name"],
+      aliases: SURNAME_HEADINGS,
       hint: { en: "If it is not with the name", it: "Se non è insieme al nome" },
     },
+    { key: "fullName", heading: { en: "Full name", it: "Nominativo" }, aliases: FULL_NAME_HEADINGS, unlisted: true },
+    { key: "email", heading: PERSON_LABELS.email, aliases: EMAIL_HEADINGS, required: true, alternative: "userName" },
     {
-      key: "email",
-      heading: PERSON_LABELS.email,
-      aliases: ["Work e-mail", "E-mail address", "E-mail aziendale", "Indirizzo e-mail", "Posta elettronica", "Mail"],
-      required: true,
+      key: "userName",
+      heading: { en: "Sign-in address", it: "Indirizzo di accesso" },
+      aliases: [
+        "User principal name",
+        "Nome dell'entità utente",
+        "Nome entità utente",
+        "UPN",
+        "User name",
+        "Nome utente",
+        "Login",
+      ],
+      unlisted: true,
     },
     {
       key: "role",
@@ -53,13 +75,28 @@ export const PEOPLE_LAYOUT = defineLayout({
     {
       key: "manager",
       heading: PERSON_LABELS.managerName,
-      aliases: ["Manager e-mail", "Line manager", "Reports to", "E-mail responsabile", "Responsabile diretto"],
-      hint: { en: "Their e-mail or full name", it: "La sua e-mail, oppure nome e cognome" },
+      aliases: [
+        "Manager e-mail",
+        "Supervisor e-mail",
+        "E-mail responsabile",
+        "Manager",
+        "Responsabile",
+        "Manager name",
+        "Line manager",
+        "Reports to",
+        "Reporting to",
+        "Supervisor",
+        "Responsabile diretto",
+      ],
+      hint: {
+        en: "Their e-mail, payroll number or full name",
+        it: "La sua e-mail, la matricola, oppure nome e cognome",
+      },
     },
     {
       key: "site",
       heading: PERSON_LABELS.siteName,
-      aliases: ["Location", "Office", "Sede di lavoro", "Filiale"],
+      aliases: ["Location", "Work location", "Office", "Workplace", "Sede di lavoro", "Filiale"],
       hint: { en: "The name or city of one of your sites", it: "Il nome o la città di una delle tue sedi" },
     },
     {
@@ -70,19 +107,42 @@ export const PEOPLE_LAYOUT = defineLayout({
     {
       key: "payrollNumber",
       heading: PERSON_LABELS.payrollNumber,
-      aliases: ["Staff number", "Employee number", "Employee ID", "N. matricola", "Matr.", "Codice dipendente"],
+      aliases: PAYROLL_NUMBER_HEADINGS,
     },
-    { key: "language", heading: PERSON_LABELS.language, hint: { en: "English or Italian", it: "Italiano o Inglese" } },
+    {
+      key: "language",
+      heading: PERSON_LABELS.language,
+      aliases: ["Preferred language", "Lingua preferita"],
+      hint: { en: "English or Italian", it: "Italiano o Inglese" },
+    },
     {
       key: "hireDate",
       heading: PERSON_LABELS.hireDate,
-      aliases: ["Start date", "Hired", "Data assunzione", "Assunzione", "Assunto il"],
+      aliases: [
+        "Employee hire date",
+        "Date of hire",
+        "Employment start date",
+        "Start date",
+        "Hired",
+        "Data assunzione",
+        "Assunzione",
+        "Assunto il",
+      ],
       kind: "date",
     },
     {
       key: "leavingDate",
       heading: PERSON_LABELS.leavingDate,
-      aliases: ["End date", "Termination date", "Data cessazione", "Cessazione", "Fine rapporto"],
+      aliases: [
+        "End date",
+        "Termination date",
+        "Employment end date",
+        "Employee leave date time",
+        "Data cessazione",
+        "Cessazione",
+        "Fine rapporto",
+        "Data fine rapporto",
+      ],
       kind: "date",
     },
     {
@@ -91,5 +151,36 @@ export const PEOPLE_LAYOUT = defineLayout({
       aliases: ["Does not clock", "Esente timbratura", "Esonero timbratura", "Non timbra"],
       hint: { en: "Yes or No", it: "Sì o No" },
     },
+    {
+      key: "schedule",
+      heading: PERSON_LABELS.scheduleName,
+      aliases: ["Work schedule", "Orario di lavoro"],
+      hint: { en: "The name of one of your schedules", it: "Il nome di uno dei tuoi orari" },
+    },
+    {
+      key: "cycleDay",
+      heading: CYCLE_DAY,
+      aliases: ["Day of cycle", "Cycle day", "Giorno ciclo"],
+      hint: {
+        en: "Where they start in a rotating schedule, from 1",
+        it: "Da dove inizia in un orario a rotazione, a partire da 1",
+      },
+    },
+    {
+      key: "contract",
+      heading: PERSON_LABELS.contractName,
+      hint: { en: "The name of one of your contracts", it: "Il nome di uno dei tuoi contratti" },
+    },
+    {
+      key: "termsFrom",
+      heading: TERMS_FROM,
+      kind: "date",
+      hint: {
+        en: "If the site, schedule or contract does not start today",
+        it: "Se sede, orario o contratto non decorrono da oggi",
+      },
+    },
+    { ...STATUS_COLUMN, aliases: ["Employee status", "Account enabled", "Enabled", "Active", "Attivo"] },
+    ARCHIVED_COLUMN,
   ],
 });

@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { ROLES, type Role } from "../accounts/roles.ts";
+import { isInactive } from "../imports/inactive-rows.ts";
 import type { TableRow } from "../imports/table-row.ts";
 import { dateField, emailField, nameField, requiredText } from "../input/fields.ts";
 import { parseInput } from "../input/parse-input.ts";
-import { LANGUAGES } from "../language.ts";
+import { LANGUAGES, type Language } from "../language.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { LANGUAGE_CHOICES, ROLE_CHOICES, type PEOPLE_LAYOUT } from "./import-layout.ts";
 import { payrollNumberField } from "./inputs.ts";
@@ -11,8 +12,14 @@ import { asksForSites } from "./role-choice.ts";
 
 type Column = (typeof PEOPLE_LAYOUT.columns)[number]["key"];
 
+const MICROSOFT_GUEST = "#EXT#";
+const SURNAME_FIRST = /^([^,]*[^, ]), ?(?!(?:jr|sr|ii|iii|phd|mba)\b)([^, ][^,]*)$/i;
+
 const personRow = z.object({
   name: nameField,
+  /** These two are there only where the file keeps them apart. */
+  givenName: nameField.nullable(),
+  surname: nameField.nullable(),
   email: emailField,
   role: z.enum(ROLES).nullable(),
   manager: requiredText(254).nullable(),
@@ -23,25 +30,65 @@ const personRow = z.object({
   hireDate: dateField.nullable(),
   leavingDate: dateField.nullable(),
   exemptFromClocking: z.boolean().nullable(),
+  schedule: nameField.nullable(),
+  cycleDay: z.int().min(1).nullable(),
+  contract: nameField.nullable(),
+  termsFrom: dateField.nullable(),
 });
 
 /** Null stands for an empty cell. */
 export type PersonRow = z.output<typeof personRow>;
+type Names = Pick<PersonRow, "name" | "givenName" | "surname">;
 
-export function readPersonRow(row: TableRow<Column>): PersonRow {
+/** A directory also lists guests, and the blocked accounts of people who left on a day that it does not give. */
+export interface LeftOutRow {
+  leftOut: string;
+}
+
+export function readPersonRow(row: TableRow<Column>): PersonRow | LeftOutRow {
+  const names = readNames(row);
+  const leavingDate = row.optionalDate("leavingDate");
+  if (row.text("userName").includes(MICROSOFT_GUEST) || (isInactive(row) && !leavingDate))
+    return { leftOut: names.name };
+
   return parseInput(personRow, {
-    name: [row.text("name"), row.text("surname")].map(capitalise).join(" ").replace(/\s+/g, " "),
-    email: row.text("email"),
+    ...names,
+    email: row.text("email") || row.text("userName"),
     role: row.has("role") ? readRole(row) : null,
     manager: row.text("manager") || null,
     site: row.text("site") || null,
     profile: row.text("profile") || null,
     payrollNumber: row.text("payrollNumber") || null,
-    language: row.has("language") ? row.choice("language", LANGUAGE_CHOICES) : null,
-    hireDate: row.has("hireDate") ? row.date("hireDate") : null,
-    leavingDate: row.has("leavingDate") ? row.date("leavingDate") : null,
+    language: row.has("language") ? readLanguage(row) : null,
+    hireDate: row.optionalDate("hireDate"),
+    leavingDate,
     exemptFromClocking: row.has("exemptFromClocking") ? row.yesNo("exemptFromClocking") : null,
+    schedule: row.text("schedule") || null,
+    cycleDay: row.has("cycleDay") ? row.number("cycleDay") : null,
+    contract: row.text("contract") || null,
+    termsFrom: row.optionalDate("termsFrom"),
   });
+}
+
+function readNames(row: TableRow<Column>): Names {
+  const tidy = (key: Column): string => capitalise(row.text(key)).replace(/\s+/g, " ");
+  if (row.has("name") && row.has("surname")) return namesOf(tidy("name"), tidy("surname"));
+
+  // A directory's display name may be a nickname, and a lone "Name" may be only the given one.
+  const name = tidy(row.text("fullName").length > row.text("name").length ? "fullName" : "name");
+  const [, surname, givenName] = SURNAME_FIRST.exec(name) ?? [];
+  return surname && givenName ? namesOf(givenName, surname) : { name, givenName: null, surname: null };
+}
+
+function namesOf(givenName: string, surname: string): Names {
+  return { name: `${givenName} ${surname}`, givenName, surname };
+}
+
+/** A directory gives a tag such as `it-IT`, and may have one that the app does not speak. */
+function readLanguage(row: TableRow<Column>): Language | null {
+  const [, tagged] = /^([a-z]{2})[-_][a-z]{2}$/.exec(row.text("language").toLowerCase()) ?? [];
+  if (!tagged) return row.choice("language", LANGUAGE_CHOICES);
+  return LANGUAGES.find((language) => language === tagged) ?? null;
 }
 
 function readRole(row: TableRow<Column>): Role {

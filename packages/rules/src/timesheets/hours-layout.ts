@@ -1,4 +1,13 @@
+import {
+  CUSTOMER_HEADINGS,
+  EMAIL_HEADINGS,
+  FULL_NAME_HEADINGS,
+  GIVEN_NAME_HEADINGS,
+  PAYROLL_NUMBER_HEADINGS,
+  SURNAME_HEADINGS,
+} from "../imports/headings.ts";
 import { defineLayout } from "../imports/layout.ts";
+import { PERSON_LABELS } from "../people/labels.ts";
 
 /** A plain table of hours. The aliases are the headings that Kimai, Clockify, Toggl Track and Harvest export. */
 export const HOURS_LAYOUT = defineLayout({
@@ -31,7 +40,7 @@ export const HOURS_LAYOUT = defineLayout({
         "Duration (decimal)",
         "Ore lavorate",
       ],
-      kind: "number",
+      kind: "hours",
       hint: { en: "As in 7.5 or 7:30", it: "Ad esempio 7,5 oppure 7:30" },
     },
     {
@@ -48,7 +57,7 @@ export const HOURS_LAYOUT = defineLayout({
     {
       key: "email",
       heading: { en: "E-mail", it: "E-mail" },
-      aliases: ["E-mail address", "Indirizzo e-mail"],
+      aliases: EMAIL_HEADINGS,
       hint: {
         en: "Without an e-mail or a person, the hours are yours",
         it: "Senza e-mail né persona, le ore sono tue",
@@ -58,10 +67,11 @@ export const HOURS_LAYOUT = defineLayout({
       key: "personName",
       heading: { en: "Person", it: "Persona" },
       // Harvest has a yes-or-no column called "Employee?", so its "First Name" must win.
-      aliases: ["First name", "Name", "Nome", "Member", "User", "Utente", "Benutzer", "Employee", "Dipendente"],
+      aliases: [...GIVEN_NAME_HEADINGS, "Member", "User", "Utente", "Benutzer", ...FULL_NAME_HEADINGS],
     },
-    { key: "lastName", heading: { en: "Last name", it: "Cognome" }, aliases: ["Surname"] },
-    { key: "customerName", heading: { en: "Customer", it: "Cliente" }, aliases: ["Client", "Kunde"] },
+    { key: "lastName", heading: { en: "Last name", it: "Cognome" }, aliases: SURNAME_HEADINGS },
+    { key: "payrollNumber", heading: PERSON_LABELS.payrollNumber, aliases: PAYROLL_NUMBER_HEADINGS },
+    { key: "customerName", heading: { en: "Customer", it: "Cliente" }, aliases: CUSTOMER_HEADINGS },
     { key: "projectCode", heading: { en: "Project code", it: "Codice progetto" }, aliases: ["Codice commessa"] },
     {
       key: "startTime",
@@ -78,6 +88,7 @@ export const HOURS_LAYOUT = defineLayout({
     {
       key: "type",
       heading: { en: "Type", it: "Tipo" },
+      aliases: ["Time type", "Entry type", "Tipo ore", "Tipologia", "Causale", "Giustificativo"],
       hint: { en: "Breaks and time off are left out", it: "Pause e assenze vengono ignorate" },
     },
   ],

@@ -1,15 +1,21 @@
 import { groupBy } from "../group-by.ts";
 import { foldName } from "../imports/cells.ts";
+import { indexPeople, personKey, type ListedPerson, type PeopleIndex } from "../imports/find-person.ts";
+import { theOnly } from "../imports/finders.ts";
+import { indexProjects, type ProjectIndex } from "../organisation/listed-projects.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { trackedKey, trackedName, type NameKind, type TrackedTime } from "./tracked-time.ts";
 
 /** All that a tracker's names can be matched with. */
 export interface NameIndex {
-  people: { id: string; name: string; email: string }[];
+  people: (ListedPerson & { id: string })[];
   projects: { id: string; code: string; name: string; customerName: string | null }[];
-  /** HR's answers, which win over anything else. */
+  /** HR's answers, which win over anything but a payroll number. */
   answers: { kind: NameKind; key: string; ignored: boolean; targetId: string | null }[];
 }
+
+type People = PeopleIndex<NameIndex["people"][number]>;
+type Projects = ProjectIndex<NameIndex["projects"][number]>;
 
 export interface MatchedTime {
   time: TrackedTime;
@@ -40,14 +46,14 @@ export function matchNames(times: readonly TrackedTime[], book: NameIndex, owner
   const answers = new Map(book.answers.map((answer) => [`${answer.kind} ${answer.key}`, answer]));
   const answerFor = (kind: NameKind, time: TrackedTime): Match | undefined =>
     answers.get(`${kind} ${trackedKey(kind, time)}`);
-  const findPerson = personFinder(book, ownerId);
-  const findProject = projectFinder(book);
+  const people = indexPeople(book.people);
+  const projects = indexProjects(book.projects);
 
   const matched: MatchedTime[] = [];
   const unknown: UnknownName[] = [];
   for (const time of times) {
-    const person = answerFor("person", time) ?? findPerson(time);
-    const project = answerFor("project", time) ?? findProject(time);
+    const person = numberedPerson(people, time) ?? answerFor("person", time) ?? namedPerson(people, time, ownerId);
+    const project = answerFor("project", time) ?? findProject(projects, time);
     if (person?.ignored || project?.ignored) continue;
 
     const memberId = person?.targetId ?? null;
@@ -58,36 +64,34 @@ export function matchNames(times: readonly TrackedTime[], book: NameIndex, owner
   return { matched, unknown };
 }
 
+/** Another program may number people in its own way, so a name beside the number must be that person's. */
+function numberedPerson(people: People, { email, personName, payrollNumber }: TrackedTime): Match | undefined {
+  if (email || !payrollNumber) return undefined;
+  const numbered = people.byPayrollNumber(payrollNumber);
+  return matchOf(numbered.filter(({ name }) => !personName || personKey(name) === personKey(personName)));
+}
+
 /**
  * By e-mail address. A name proves nothing, since anyone can take one, so it needs HR's answer.
  * Only a file's owner is known by name, or by none: they can read all of it anyway.
  */
-function personFinder({ people }: NameIndex, ownerId: string | null): (time: TrackedTime) => Match | undefined {
-  const byEmail = groupBy(people, ({ email }) => foldName(email));
-  const byName = groupBy(people, ({ name }) => foldName(name));
-  return ({ email, personName }) => {
-    if (email) return theOnly(byEmail.get(foldName(email)));
-    if (!personName) return { targetId: ownerId };
-    const bearer = theOnly(byName.get(foldName(personName)));
-    return theOnly(byEmail.get(foldName(personName))) ?? (bearer?.targetId === ownerId ? bearer : undefined);
-  };
+function namedPerson(people: People, time: TrackedTime, ownerId: string | null): Match | undefined {
+  const name = trackedName("person", time);
+  if (!name) return { targetId: ownerId };
+  const addressed = matchOf(people.byEmail(name));
+  if (addressed || time.email) return addressed;
+  const bearer = matchOf(people.byName(name));
+  return bearer?.targetId === ownerId ? bearer : undefined;
 }
 
-/** By code, or by name unless the two sides name different customers. */
-function projectFinder({ projects }: NameIndex): (time: TrackedTime) => Match | undefined {
-  const byCode = groupBy(projects, ({ code }) => foldName(code));
-  const byName = groupBy(projects, ({ name }) => foldName(name));
-  return ({ projectCode, projectName, customerName }) => {
-    if (!projectCode && !projectName) return { targetId: null };
-    const namesakes = byName
-      .get(foldName(projectName))
-      ?.filter((ours) => !customerName || !ours.customerName || foldName(ours.customerName) === foldName(customerName));
-    return theOnly(byCode.get(foldName(projectCode || projectName))) ?? theOnly(namesakes);
-  };
+function findProject(projects: Projects, { projectCode, projectName, customerName }: TrackedTime): Match | undefined {
+  if (!projectCode && !projectName) return { targetId: null };
+  return matchOf(projects.byCode(projectCode || projectName)) ?? matchOf(projects.byName(projectName, customerName));
 }
 
-function theOnly([first, second]: { id: string }[] = []): Match | undefined {
-  return first && !second ? { targetId: first.id } : undefined;
+function matchOf(found: { id: string }[]): Match | undefined {
+  const only = theOnly(found);
+  return only && { targetId: only.id };
 }
 
 /** The first use of each name. */

@@ -18,13 +18,16 @@ export interface TrackedTime {
   customerName: string;
   billable: boolean;
   note: string;
+  /** Only a file gives these two. */
+  payrollNumber?: string;
+  type?: string;
 }
 
 /** What the entry's person or project is called. Two customers' projects may share a name, so it includes the customer. */
 export function trackedName(kind: NameKind, time: TrackedTime): string {
   const project = time.projectName || time.projectCode;
   const names = {
-    person: time.email || time.personName,
+    person: time.email || time.personName || (time.payrollNumber ?? ""),
     project: project && time.customerName ? `${project} (${time.customerName})` : project,
   };
   return names[kind].slice(0, MAX_NAME_LENGTH).trim();

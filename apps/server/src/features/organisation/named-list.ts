@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { foldName } from "@hr/rules/imports/cells";
+import { finder, nameKey } from "@hr/rules/imports/finders";
 import type { Translated } from "@hr/rules/language";
 import type { MemberContext } from "../../context/context.ts";
 import { batchesOf } from "../../database/batches.ts";
@@ -17,6 +17,7 @@ const NEW_RECORDS = {
 interface Named {
   id: string;
   name: string;
+  active: boolean;
 }
 
 /** The customers or profiles that an import refers to by name. */
@@ -28,30 +29,35 @@ export interface NamedList {
 }
 
 export async function loadNamedList(context: MemberContext, table: NamedTable): Promise<NamedList> {
-  const stored = await context.db.selectFrom(table).select(["id", "name"]).execute();
-  const byName = new Map(stored.map((record) => [foldName(record.name), record]));
-  const missing: Named[] = [];
+  const stored = await context.db
+    .selectFrom(table)
+    .select(["id", "name", "active"])
+    .orderBy("active", "desc")
+    .orderBy("name")
+    .execute();
+  const byName = finder(stored, ({ name }) => name);
+  const missing = new Map<string, Named>();
 
   return {
     find(name) {
-      const known = byName.get(foldName(name));
+      const known = byName(name)[0] ?? missing.get(nameKey(name));
       if (known) return known;
-      const record = { id: randomUUID(), name };
-      byName.set(foldName(name), record);
-      missing.push(record);
+      const record = { id: randomUUID(), name, active: true };
+      missing.set(nameKey(name), record);
       return record;
     },
     notes: () =>
       noteNaming(
         NEW_RECORDS[table],
-        missing.map(({ name }) => name),
+        [...missing.values()].map(({ name }) => name),
       ),
     async addMissing() {
-      for (const batch of batchesOf(missing)) await context.db.insertInto(table).values(batch).execute();
+      const added = [...missing.values()];
+      for (const batch of batchesOf(added)) await context.db.insertInto(table).values(batch).execute();
       await auditImport(
         context,
         { topic: "settings", noun: NOUNS[table] },
-        missing.map(({ name }) => ({ name, isNew: true, changes: changesOf({ name: NAME }, null, { name }) })),
+        added.map(({ name }) => ({ name, isNew: true, changes: changesOf({ name: NAME }, null, { name }) })),
       );
     },
   };

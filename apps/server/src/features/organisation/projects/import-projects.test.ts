@@ -59,3 +59,49 @@ test("importing customers again adds nobody twice", async ({ company: { hr } }) 
     { name: "Rossi, Bianchi & C.", active: true },
   ]);
 });
+
+test("projects without codes get numbers, and a second run adds none", async ({ company: { hr } }) => {
+  const file = "Project,Client,Status\nWebsite,Globex,Active\nWebsite,Initech,Archived";
+  await importFile(hr, "importProjects", file);
+
+  await importFile(hr, "importProjects", file);
+
+  expect((await hr.send(PROJECTS)).items).toEqual([
+    { code: "#001", name: "Website", customerName: "Globex", active: true },
+    { code: "#002", name: "Website", customerName: "Initech", active: false },
+  ]);
+});
+
+test("a project that came without a code takes one from a later list", async ({ company: { hr } }) => {
+  await importFile(hr, "importProjects", "Project\nApollo");
+
+  await importFile(hr, "importProjects", "Code,Project\nAPO,Apollo");
+
+  expect((await hr.send(PROJECTS)).items).toMatchObject([{ code: "APO", name: "Apollo" }]);
+});
+
+test("a name that two projects bear needs a code", async ({ company: { hr } }) => {
+  await importFile(hr, "importProjects", "Code,Project\nA1,Apollo\nA2,Apollo");
+
+  const report = await importFile(hr, "importProjects", "Project,Active\nApollo,No");
+
+  expect(report.problems).toMatchObject([{ code: "NAME_AMBIGUOUS" }]);
+});
+
+test.for([
+  ["importCustomers", "Cliente\nSOCIETA' ALFA SRL"],
+  ["importProjects", "Progetto;Cliente\nApollo;Societa Alfa srl"],
+])("%s knows a customer without its accents and dots", async ([mutation, file], { company: { hr } }) => {
+  await aCustomer(hr, { name: "Società Alfa S.r.l." });
+
+  expect(await importFile(hr, mutation, file)).toMatchObject({ status: "applied" });
+  expect((await hr.send(CUSTOMERS)).items).toEqual([{ name: "Società Alfa S.r.l.", active: true }]);
+});
+
+test("an archived customer gets no new project", async ({ company: { hr } }) => {
+  await aCustomer(hr, { name: "Globex", active: false });
+
+  const report = await importFile(hr, "importProjects", "Project,Customer\nApollo,Globex");
+
+  expect(report.problems).toMatchObject([{ column: "customerName", code: "NAME_ARCHIVED" }]);
+});

@@ -15,7 +15,13 @@ import { loadSelfNamedIds } from "../self-named.ts";
 import { checkCompany } from "./check-company.ts";
 import { linkManagers } from "./link-managers.ts";
 import { mergeRows, type Company, type Merged } from "./merge-rows.ts";
+import { loadTermsFacts, planTerms, termsNotes } from "./plan-terms.ts";
 import { writePeople } from "./write-people.ts";
+
+const LEFT_OUT = {
+  en: "Left out, since the file shows them as guests, or as not active with no leaving date",
+  it: "Esclusi, perché nel file risultano ospiti, oppure non attivi e senza data di cessazione",
+};
 
 /** A person is known by their address, so a second run adds nobody twice. Nobody is invited yet. */
 export const peopleImport = defineImport({
@@ -23,26 +29,35 @@ export const peopleImport = defineImport({
   layout: PEOPLE_LAYOUT,
   readRow: readPersonRow,
 
-  async plan(context, rows, refuse) {
+  async plan(context, listed, refuse) {
     await lockOrganisation(context.db);
     const company = await loadCompany(context);
 
+    const rows = listed.filter((row) => "email" in row);
+    const leftOut = listed.flatMap((row) => ("leftOut" in row ? row.leftOut : []));
     const distinct = refuseRepeats(rows, { field: "email", identityOf: ({ email }) => email }, refuse);
     const everyone = linkManagers(mergeRows(company, distinct, refuse), await loadSelfNamedIds(context.db), refuse);
     checkCompany(everyone, refuse);
+    const termsFacts = await loadTermsFacts(context, everyone, company.today);
 
     const records = everyone
+      .map((one) => ({ ...one, ...planTerms(termsFacts, one, refuse) }))
       .map((one) => ({
         ...one,
         name: one.after.name,
         memberId: one.after.id,
         isNew: !one.before,
-        changes: personChanges(one.before, one.after),
+        changes: [...personChanges(one.before, one.after), ...one.termsChanges],
       }))
       .filter((record) => record.row || isTouched(record));
     return {
       items: records.map((record) => previewItem(record, context.member.language)),
-      notes: [...company.profiles.notes(), ...roleNotes(everyone)],
+      notes: [
+        ...company.profiles.notes(),
+        ...roleNotes(everyone),
+        ...termsNotes(termsFacts, records),
+        ...noteNaming(LEFT_OUT, leftOut),
+      ],
       async apply() {
         const touched = records.filter(isTouched);
         await company.profiles.addMissing();
@@ -54,10 +69,9 @@ export const peopleImport = defineImport({
 });
 
 async function loadCompany(context: MemberContext): Promise<Company> {
-  const { db, member, now, organisation } = context;
+  const { member, now, organisation } = context;
   return {
     people: await selectPeople(context).execute(),
-    sites: await db.selectFrom("sites").selectAll().orderBy("active", "desc").orderBy("name").execute(),
     profiles: await loadNamedList(context, "profiles"),
     today: dateInZone(now, organisation.timeZone),
     language: member.language,

@@ -1,5 +1,5 @@
 import { can } from "@hr/rules/accounts/access";
-import { foldName } from "@hr/rules/imports/cells";
+import { findPerson, indexPeople } from "@hr/rules/imports/find-person";
 import type { PersonRow } from "@hr/rules/people/person-row";
 import { roleAsLeader } from "@hr/rules/people/role-choice";
 import { Refusal } from "@hr/rules/refusals/refusal";
@@ -12,8 +12,7 @@ export function linkManagers(everyone: Merged[], selfNamedIds: Set<string>, refu
   const candidates = everyone
     .map(({ after }) => after)
     .filter((person) => person.status !== "deactivated" && can(promoted(person), "team.lead"));
-  const byEmail = Map.groupBy(candidates, ({ email }) => email);
-  const byName = Map.groupBy(candidates, ({ name }) => inAnyOrder(name));
+  const people = indexPeople(candidates);
   // Someone who is in the file bears the name that it gives them.
   const unprovenIds = new Set(
     everyone.filter(({ row, after }) => !row && selfNamedIds.has(after.id)).map(({ after }) => after.id),
@@ -21,11 +20,9 @@ export function linkManagers(everyone: Merged[], selfNamedIds: Set<string>, refu
 
   function managerIn(row: PersonRow | null): Person | null {
     if (!row?.manager) return null;
-    const [addressed] = byEmail.get(row.manager.toLowerCase()) ?? [];
-    if (addressed) return addressed;
-    const [named, namesake] = byName.get(inAnyOrder(row.manager)) ?? [];
-    if (named && !namesake && !unprovenIds.has(named.id)) return named;
-    refuse(row, new Refusal(named ? "MANAGER_AMBIGUOUS" : "UNKNOWN_MANAGER", { field: "manager" }));
+    const found = findPerson(people, row.manager, ({ id }) => !unprovenIds.has(id));
+    if (found !== "unknown" && found !== "ambiguous") return found;
+    refuse(row, new Refusal(found === "unknown" ? "UNKNOWN_MANAGER" : "MANAGER_AMBIGUOUS", { field: "manager" }));
     return null;
   }
 
@@ -39,9 +36,4 @@ export function linkManagers(everyone: Merged[], selfNamedIds: Set<string>, refu
 
 function promoted(person: Person): Person {
   return { ...person, role: roleAsLeader(person.role) };
-}
-
-/** Lists say both "Anna Rossi" and "Rossi Anna". */
-function inAnyOrder(name: string): string {
-  return foldName(name).split(/[ ,]+/).toSorted().join(" ");
 }

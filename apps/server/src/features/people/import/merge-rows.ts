@@ -1,19 +1,15 @@
 import { randomUUID } from "node:crypto";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
-import { foldName } from "@hr/rules/imports/cells";
+import { personKey } from "@hr/rules/imports/find-person";
+import { betterSpelling } from "@hr/rules/imports/finders";
 import type { Language } from "@hr/rules/language";
 import type { PersonRow } from "@hr/rules/people/person-row";
 import { rightsOf } from "@hr/rules/people/role-choice";
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { foldText } from "@hr/rules/search";
 import type { RefuseRow } from "../../../imports/define-import.ts";
 import type { NamedList } from "../../organisation/named-list.ts";
 import type { Person } from "../queries.ts";
-
-interface Site {
-  id: string;
-  name: string;
-  city: string;
-}
 
 /** Someone in the company as the import would leave it. They are in the file, already here, or both. */
 export interface Merged {
@@ -24,8 +20,6 @@ export interface Merged {
 
 export interface Company {
   people: Person[];
-  /** The first is where newcomers work unless their row says otherwise. */
-  sites: Site[];
   profiles: NamedList;
   today: CalendarDate;
   language: Language;
@@ -40,27 +34,27 @@ export function mergeRows(company: Company, rows: PersonRow[], refuse: RefuseRow
     const before = byEmail.get(row.email)?.before ?? null;
     const person = before ?? newcomer(company, row);
     const profile = row.profile ? company.profiles.find(row.profile) : null;
-    const site = row.site ? findSite(company.sites, row.site) : null;
-    if (row.site && !site) refuse(row, new Refusal("UNKNOWN_SITE", { field: "site" }));
+    if (profile && !profile.active && profile.id !== person.profileId) {
+      refuse(row, new Refusal("NAME_ARCHIVED", { field: "profile" }));
+    }
 
     const after: Person = {
       ...person,
-      name: foldName(row.name) === foldName(person.name) ? person.name : row.name,
+      // Only a list that keeps the surname apart knows the order of a name.
+      name: betterSpelling(person.name, row.name, row.surname ? foldText : personKey),
       language: row.language ?? person.language,
-      siteName: site?.name ?? person.siteName,
       profileId: profile?.id ?? person.profileId,
       profileName: profile?.name ?? person.profileName,
       payrollNumber: payrollNumberOf(row, person),
       hireDate: row.hireDate ?? person.hireDate,
       leavingDate: row.leavingDate ?? person.leavingDate,
-      exemptFromClocking: row.exemptFromClocking ?? person.exemptFromClocking,
     };
     byEmail.set(row.email, { row, before, after });
   }
   return [...byEmail.values()];
 }
 
-function newcomer({ sites, today, language }: Company, { name, email, role }: PersonRow): Person {
+function newcomer({ today, language }: Company, { name, email, role }: PersonRow): Person {
   return {
     id: randomUUID(),
     name,
@@ -77,18 +71,12 @@ function newcomer({ sites, today, language }: Company, { name, email, role }: Pe
     employments: [],
     hireDate: today,
     leavingDate: null,
-    siteName: sites[0]?.name ?? null,
+    siteName: null,
     scheduleName: null,
     contractName: null,
     exemptFromClocking: false,
     teamSize: 0,
   };
-}
-
-function findSite(sites: Site[], text: string): Site | null {
-  const named = sites.find(({ name }) => foldName(name) === foldName(text));
-  const [inCity, another] = sites.filter(({ city }) => foldName(city) === foldName(text));
-  return named ?? (inCity && !another ? inCity : null);
 }
 
 /** Excel drops leading zeros when it opens a CSV file, and that must not rewrite a stored `00042`. */

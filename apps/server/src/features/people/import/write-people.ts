@@ -1,4 +1,3 @@
-import { inForceOn } from "@hr/rules/calendar/dated";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { withLatest } from "@hr/rules/people/employment";
 import { sql } from "kysely";
@@ -7,26 +6,39 @@ import type { Db } from "../../../database/database.ts";
 import { jsonb } from "../../../database/sql.ts";
 import { announceChange } from "../../../live/announce.ts";
 import { saveEmployments } from "../employments.ts";
-import { loadTerms, loadUsualTerms, writeTerms } from "../terms.ts";
+import { writeTerms } from "../terms.ts";
 import type { Company, Merged } from "./merge-rows.ts";
+import type { TermsPlan } from "./plan-terms.ts";
 
-export async function writePeople(context: MemberContext, company: Company, people: Merged[]): Promise<void> {
+export async function writePeople(
+  context: MemberContext,
+  company: Company,
+  people: (Merged & TermsPlan)[],
+): Promise<void> {
   const { db, runtime } = context;
   await writeMembers(db, company.today, people);
   await writeEmployments(db, people.filter(hasNewDates));
-  await changeTerms(db, company, people.filter(hasNewTerms));
+  await writeTerms(
+    db,
+    people.flatMap(({ terms }) => terms ?? []),
+  );
 
   const known = people.filter(({ before }) => before);
-  await runtime.effects.calendarChanged(context, idsOf(known.filter((one) => hasNewTerms(one) || hasNewDates(one))));
+  const onShifts = known.flatMap(({ terms, hasShifts }) => (terms && hasShifts ? terms : []));
+  for (const [from, terms] of Map.groupBy(onShifts, ({ validFrom }) => validFrom)) {
+    await runtime.effects.shiftsChanged(
+      context,
+      terms.map(({ memberId }) => memberId),
+      from,
+    );
+  }
+  const others = known.filter((one) => !one.hasShifts && (one.terms || hasNewDates(one)));
+  await runtime.effects.calendarChanged(context, idsOf(others));
   await announceChange(db, idsOf(known));
 }
 
 function idsOf(people: Merged[]): string[] {
   return people.map(({ after }) => after.id);
-}
-
-function hasNewTerms({ before, after }: Merged): boolean {
-  return before?.siteName !== after.siteName || before.exemptFromClocking !== after.exemptFromClocking;
 }
 
 function hasNewDates({ before, after }: Merged): boolean {
@@ -54,19 +66,4 @@ function writeEmployments(db: Db, people: Merged[]): Promise<void> {
     db,
     employees.map((person) => ({ id: person.id, employments: withLatest(person.employments, person) })),
   );
-}
-
-/** A newcomer gets the usual terms. Anyone else's change from today, and keep their hours. */
-async function changeTerms(db: Db, { sites, today }: Company, people: Merged[]): Promise<void> {
-  const histories = await loadTerms(db, idsOf(people.filter(({ before }) => before)));
-  const usual = await loadUsualTerms(db);
-  const terms = people.flatMap(({ after }) => {
-    const history = histories.get(after.id);
-    const site = sites.find(({ name }) => name === after.siteName);
-    const current = history ? { ...inForceOn(history, today), validFrom: today } : usual;
-    return site
-      ? { ...current, memberId: after.id, siteId: site.id, exemptFromClocking: after.exemptFromClocking ?? false }
-      : [];
-  });
-  await writeTerms(db, terms);
 }

@@ -4,7 +4,9 @@ import { DEFAULT_LOCALES, type Language, type Translated } from "@hr/rules/langu
 import type { ImportedWeek } from "@hr/rules/timesheets/imported-weeks";
 import type { NameIndex } from "@hr/rules/timesheets/match-names";
 import { totalMinutes } from "@hr/rules/timesheets/time-entry";
+import type { TrackedTime } from "@hr/rules/timesheets/tracked-time";
 import type { ImportItem, ImportOutcome } from "../../../imports/define-import.ts";
+import { noteNaming } from "../../../imports/note-naming.ts";
 import { translatedPeriod } from "../../../translated.ts";
 
 const NO_PROJECT: Translated = { en: "No project", it: "Nessun progetto" };
@@ -50,4 +52,10 @@ export function notesOf(period: Period, rowsLeftOut: number): Translated[] {
     it: `Righe escluse perché di altre persone o ignorate dalle Risorse umane: ${rowsLeftOut}.`,
   };
   return rowsLeftOut > 0 ? [replacing, leftOut] : [replacing];
+}
+
+/** No list holds every word for an absence, so the preview shows which types were not taken for one. */
+export function typesNote(times: TrackedTime[]): Translated[] {
+  const types = new Set(times.flatMap(({ type }) => type || []));
+  return noteNaming({ en: "Types that count as work", it: "Tipi conteggiati come lavoro" }, [...types]);
 }

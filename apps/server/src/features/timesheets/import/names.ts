@@ -11,7 +11,7 @@ import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.t
 import { selectProjects } from "../../organisation/projects/project-queries.ts";
 
 export function selectEmployees(db: Db) {
-  return db.selectFrom("members").select(["id", "name", "email"]).where("employed", "=", true);
+  return db.selectFrom("members").select(["id", "name", "email", "payrollNumber"]).where("employed", "=", true);
 }
 
 function keysOf(times: TrackedTime[]): string[] {

@@ -1,4 +1,4 @@
-import { foldName } from "@hr/rules/imports/cells";
+import { findPerson, indexPeople } from "@hr/rules/imports/find-person";
 import { MOST_NAMES_AT_ONCE } from "@hr/rules/timesheets/tracker";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
@@ -16,19 +16,19 @@ export async function listNameSuggestions({ db, member }: MemberContext): Promis
   requirePermission(member, "organisation.manage");
   const unknown = await db
     .selectFrom("trackerNames")
-    .select(["key", "name"])
+    .select("name")
     .where("kind", "=", "person")
     .where("state", "=", "unknown")
     .orderBy("key")
     .execute();
   if (unknown.length === 0) return [];
 
-  const byName = Map.groupBy(await selectEmployees(db).execute(), ({ name }) => foldName(name));
+  const people = indexPeople(await selectEmployees(db).execute());
   const selfNamedIds = await loadSelfNamedIds(db);
   return unknown
-    .flatMap(({ key, name }) => {
-      const [person, namesake] = byName.get(key) ?? [];
-      if (!person || namesake || selfNamedIds.has(person.id)) return [];
+    .flatMap(({ name }) => {
+      const person = findPerson(people, name, ({ id }) => !selfNamedIds.has(id));
+      if (person === "unknown" || person === "ambiguous") return [];
       return { name, targetId: person.id, email: person.email };
     })
     .slice(0, MOST_NAMES_AT_ONCE);

@@ -5,6 +5,7 @@ import { batchesOf } from "../../../database/batches.ts";
 import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
 import { announceChange } from "../../../live/announce.ts";
+import { refuseArchivedProjects } from "./archived-projects.ts";
 
 /** What the times would do to these people's weeks in the period. */
 export async function planWeeks(
@@ -25,7 +26,7 @@ export async function planWeeks(
     .execute();
   const entriesByWeek = Map.groupBy(entries, ({ weekId }) => weekId);
   const stored = weeks.map((week) => ({ ...week, entries: entriesByWeek.get(week.id) ?? [] }));
-  return importIntoWeeks(times, stored, period);
+  return refuseArchivedProjects(db, importIntoWeeks(times, stored, period));
 }
 
 /** Writes weeks that were planned without a refusal, under their members' locks. */
