@@ -80,7 +80,7 @@ function interpretTable(
 
   const dates = findConvention(cellsOfKind("date"), DATE_ORDERS, parseDateCell);
   const numbers = findConvention([...cellsOfKind("number"), ...cellsOfKind("hours")], DECIMAL_MARKS, parseNumberCell);
-  const hours = findHourFraction(cellsOfKind("hours"));
+  const hours = findHourFraction(cellsOfKind("hours"), headings);
   const hourFraction = chosenFraction ?? hours.convention;
   const lacksColumn = missingColumns(columns, (key) => positions.get(key) !== null).length > 0;
   const lacksEncoding = encodingChoices.length > 0 && !encoding;

@@ -3,15 +3,19 @@ import { refusalOf } from "../../test/refusal-of.ts";
 import { findHourFraction, parseMinutesCell } from "./hours-cells.ts";
 
 test.for(["6.30", "6,30", "6.30 h", 6.3, "8.07"])("%s hours reads two ways, also beside 7.75", (cell) => {
-  expect(findHourFraction(["8", "7.75", cell])).toEqual({ doubt: String(cell), convention: null });
+  expect(findHourFraction(["8", "7.75", cell], ["Hours"])).toEqual({ doubt: String(cell), convention: null });
 });
 
 test("quarters of an hour raise no question", () => {
-  expect(findHourFraction(["8.00", "7.25", "7,5", "7.50", 7.75, "6:30", ""]).doubt).toBeNull();
+  expect(findHourFraction(["8.00", "7.25", "7,5", "7.50", 7.75, "6:30", ""], ["Hours"]).doubt).toBeNull();
 });
 
 test("a tracker's 0.83 shows that its 6.30 is decimal", () => {
-  expect(findHourFraction(["0.83", "6.30"])).toEqual({ doubt: "6.30", convention: "decimals" });
+  expect(findHourFraction(["0.83", "6.30"], ["Hours"])).toEqual({ doubt: "6.30", convention: "decimals" });
+});
+
+test("Harvest's headings show that its 6.30 is decimal", () => {
+  expect(findHourFraction(["6.30"], ["Hours", "Invoiced?"]).convention).toBe("decimals");
 });
 
 test.for([

@@ -11,6 +11,9 @@ const WITH_FRACTION = /^(-?)(\d*)[.,](\d+) ?h?$/i;
 // People type these for quarters of an hour, also beside `6.30`, so they show nothing about a file.
 const QUARTERS = ["00", "25", "50", "75"];
 
+// Only Harvest, Kimai and Clockify write these, and their hours are always decimal.
+const HEADINGS_OF_TRACKERS = ["Invoiced?", "Employee?", "VAT-ID", "Prezzo fisso", "Duration (decimal)"];
+
 /** Excel drops the zero of a typed `6.30`, so `6.3` counts as that. */
 function fractionOf(cell: Cell): string {
   return (WITH_FRACTION.exec(textOf(cell))?.[3] ?? "").padEnd(2, "0");
@@ -20,12 +23,16 @@ function couldBeMinutes(cell: Cell): boolean {
   return /^[0-5]\d$/.test(fractionOf(cell));
 }
 
-/** A cell that reads two ways, and how to read it if another cell, such as `0.83`, can only be decimal. */
-export function findHourFraction(cells: Cell[]): { doubt: string | null; convention: HourFraction | null } {
+/** A cell that reads two ways, and how to read it if the headings or a cell such as `0.83` show that. */
+export function findHourFraction(
+  cells: Cell[],
+  headings: string[],
+): { doubt: string | null; convention: HourFraction | null } {
   const telling = [...new Set(cells)].filter((cell) => !QUARTERS.includes(fractionOf(cell)));
   const twoWayCell = telling.find(couldBeMinutes);
   if (twoWayCell === undefined) return { doubt: null, convention: "decimals" };
-  return { doubt: textOf(twoWayCell), convention: telling.every(couldBeMinutes) ? null : "decimals" };
+  const isDecimal = !telling.every(couldBeMinutes) || headings.some((text) => HEADINGS_OF_TRACKERS.includes(text));
+  return { doubt: textOf(twoWayCell), convention: isDecimal ? "decimals" : null };
 }
 
 /** The minutes in a cell such as `6.30`, for each way of reading it. Null if it has only one. */
