@@ -87,6 +87,7 @@ export function onBehalfOf<Result>(
       .where("id", "=", memberId)
       .where("active", "=", true)
       .executeTakeFirstOrThrow(() => new Refusal("NOT_ALLOWED"));
+    await sql`select set_config('app.language', ${member.language}, true)`.execute(context.db);
     return work({ ...context, member });
   });
 }

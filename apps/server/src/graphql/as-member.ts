@@ -30,7 +30,8 @@ export async function asMember<Result>(
   return withConnectionLimit(memberId, () =>
     runtime.database.tenant.transaction().execute(async (db) => {
       const { rows } = await sql<{ entry: Pick<RequestContext, "caller" | "member" | "organisation"> }>`
-        select enter_as_member(${orgId}, ${sessionId}, ${memberId}) as entry
+        select entry, set_config('app.language', entry -> 'member' ->> 'language', true)
+        from enter_as_member(${orgId}, ${sessionId}, ${memberId}) as entry
       `.execute(db);
       if (!rows[0]) throw new Refusal("SESSION_REVOKED");
       return work({ db, now: runtime.clock(), runtime, ...rows[0].entry });

@@ -10,6 +10,14 @@ export const CORRECTIONS = [
       items.find(({ role }) => role === "payroll").hireDate = "2025-12-01";
     },
   },
+  {
+    changelog: "Built-in categories and holidays come in the caller's language until HR renames them",
+    appliesTo: ["Tina's leave requests"],
+    correct({ items }) {
+      const italian = { "Annual leave (ferie)": "Ferie", "Time off (ROL)": "ROL" };
+      for (const item of items) item.categoryName = italian[item.categoryName];
+    },
+  },
 ];
 
 /** What version 1 answered, with its corrections. */

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idField, nameField, optionalText } from "../input/fields.ts";
+import type { Translated } from "../language.ts";
 import { LEAVE_UNITS } from "./amounts.ts";
 
 /** Granted on 1 January; earned in twelfths, at each month's end; or granted for each month and lost at its end. */
@@ -41,6 +42,8 @@ export type AbsenceCategoryInput = z.output<typeof absenceCategoryInput>;
 
 export interface AbsenceCategory extends Omit<AbsenceCategoryInput, "id" | "policy"> {
   id: string;
+  /** In every language. `name` is in the reader's. */
+  names: Translated;
   /** In order of year. */
   policies: DatedPolicy[];
 }

@@ -3,7 +3,9 @@ import { BUILT_IN_ITEMS } from "../schedules/pay-items.ts";
 import { differencesBetween } from "./differences.ts";
 import { payCodesOf } from "./pay-codes.ts";
 
-const CODES = payCodesOf(BUILT_IN_ITEMS, [{ id: "study", name: "Study leave", payCode: "PS" }]);
+const CODES = payCodesOf(BUILT_IN_ITEMS, [
+  { id: "study", name: { en: "Study leave", it: "Permesso studio" }, payCode: "PS" },
+]);
 
 function aMonth(codes, keys) {
   const lines = keys.map((key) => ({ date: "2027-03-01", siteId: "milan", key, minutes: 480 }));

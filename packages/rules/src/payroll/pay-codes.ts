@@ -37,7 +37,7 @@ const UNDECIDED: PayItem = {
  */
 export function payCodesOf(
   items: PayItem[],
-  categories: readonly { id: string; name: string; payCode: string }[],
+  categories: readonly { id: string; name: Translated; payCode: string }[],
 ): PayItem[] {
   const own = items.flatMap((item): PayItem[] =>
     item.key === "ordinary"
@@ -51,7 +51,7 @@ export function payCodesOf(
     key: id,
     item: "absence",
     code: payCode,
-    name: { en: name, it: name },
+    name,
   }));
   return [...own, UNDECIDED, ...absences].sort(
     (one, other) => PAY_ITEM_KINDS.indexOf(one.item) - PAY_ITEM_KINDS.indexOf(other.item),

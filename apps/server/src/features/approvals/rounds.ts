@@ -8,6 +8,7 @@ import type { MinorUnits } from "@hr/rules/money/currency";
 import { sql } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
+import { READER_LANGUAGE } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { translatedPeriod } from "../../translated.ts";
@@ -41,6 +42,13 @@ export interface Step {
 /** The approver of the row named `step`. */
 export const APPROVER = sql<Approver>`json_strip_nulls(json_build_object('kind', step.approver_kind, 'id', step.approver_id))`;
 
+/** A leave request's title is its category. */
+const TITLE = sql<string>`coalesce((
+  select translations ->> ${READER_LANGUAGE}
+  from leave_requests join absence_categories on absence_categories.id = category_id
+  where round.subject = 'leave' and leave_requests.id = round.subject_id
+), round.title)`;
+
 export function approverColumns(approver: Approver): { approverKind: Approver["kind"]; approverId: string | null } {
   return { approverKind: approver.kind, approverId: approver.kind === "person" ? approver.id : null };
 }
@@ -54,7 +62,7 @@ export function selectRounds(db: Db) {
     .select([
       "round.startDate as start",
       "round.endDate as end",
-      "round.title",
+      TITLE.as("title"),
       "amount",
       "minutes",
       "days",

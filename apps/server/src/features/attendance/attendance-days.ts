@@ -7,6 +7,7 @@ import { datesAt } from "@hr/rules/calendar/zones";
 import { termsAt } from "@hr/rules/people/terms";
 import { sql } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
+import { shownName } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { calendarOf, loadWorkCalendars } from "../schedules/work-calendars.ts";
@@ -97,7 +98,7 @@ function loadApprovedLeave(
     .innerJoin("leaveDays as day", "day.requestId", "request.id")
     .innerJoin("absenceCategories as category", "category.id", "request.categoryId")
     .select(["request.memberId", "day.date", "day.minutes"])
-    .select(["category.id as categoryId", "category.name as categoryName", "category.payCode"])
+    .select(["category.id as categoryId", shownName("category").as("categoryName"), "category.payCode"])
     .select(["startDate as start", "endDate as end", "halfStart", "halfEnd", "startTime", "endTime"])
     .where("request.memberId", "=", anyOf(memberIds))
     .where("request.status", "=", "approved")

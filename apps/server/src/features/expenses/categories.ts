@@ -3,8 +3,10 @@ import type { ExpenseCategoryInput } from "@hr/rules/expenses/settings";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
+import { shownName } from "../../context/reader-language.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import { auditSetting } from "../organisation/audit/audit.ts";
+import { nameToSave } from "../organisation/category-name.ts";
 import { ACTIVE, NAME } from "../organisation/labels.ts";
 
 const CATEGORY = {
@@ -18,7 +20,7 @@ export function listCategories({ db, member }: MemberContext): Promise<ExpenseCa
   requirePermission(member, "directory.view");
   return db
     .selectFrom("expenseCategories")
-    .select(["id", "name", "kind", "needsTraceablePayment", "active"])
+    .select(["id", shownName("expenseCategories").as("name"), "kind", "needsTraceablePayment", "active"])
     .orderBy("active", "desc")
     .orderBy("position")
     .execute();
@@ -34,11 +36,12 @@ export async function saveCategory(
 
   const before = (await listCategories(context)).find((stored) => stored.id === id) ?? null;
   const kind = isMileage ? "mileage" : "purchase";
+  const row = { ...category, ...(await nameToSave(context, "expenseCategories", { id, name: category.name })) };
   const write = id
-    ? db.updateTable("expenseCategories").set(category).where("id", "=", id).returning("id")
+    ? db.updateTable("expenseCategories").set(row).where("id", "=", id).returning("id")
     : db
         .insertInto("expenseCategories")
-        .values({ ...category, kind })
+        .values({ ...row, kind })
         .returning("id");
   const saved = await write
     .executeTakeFirstOrThrow(notAllowed)

@@ -1,5 +1,6 @@
 import type { Translated } from "@hr/rules/language";
 import type { MemberContext } from "../../context/context.ts";
+import { jsonb } from "../../database/sql.ts";
 import type { ExpenseCategoryKind } from "../../database/tables.generated.ts";
 
 interface DefaultCategory {
@@ -23,6 +24,7 @@ const CATEGORIES: DefaultCategory[] = [
 export async function addDefaultExpenseCategories({ db, member, organisation }: MemberContext): Promise<void> {
   const categories = CATEGORIES.map(({ name, kind = "purchase", traceableInItaly = false }) => ({
     name: name[member.language],
+    translations: jsonb(name),
     kind,
     needsTraceablePayment: traceableInItaly && organisation.country === "IT",
   }));

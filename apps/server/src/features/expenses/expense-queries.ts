@@ -4,6 +4,7 @@ import type { MinorUnits } from "@hr/rules/money/currency";
 import { sql, type RawBuilder } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
+import { shownName } from "../../context/reader-language.ts";
 import { containsWords } from "../../database/search.ts";
 import { anyOf } from "../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
@@ -30,7 +31,7 @@ const GROUPS: Record<ExpenseGrouping, { key: RawBuilder<string>; order: RawBuild
 
 const SEARCHED_TEXT = sql<string>`concat_ws(' ', nullif(merchant, ''), nullif(expenses.note, ''),
  journey->>'from', journey->>'to',
-  category.name, projects.name, customers.name, trips.destination)`;
+  ${shownName("category")}, projects.name, customers.name, trips.destination)`;
 
 /** The SQL twin of `matchesFilter`. A test holds the two together. */
 function selectOwn({ db, member }: MemberContext, { search, status, categoryId, start, end }: ExpenseFilter) {

@@ -2,6 +2,7 @@ import type { Policy } from "@hr/rules/expenses/policy";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
+import { shownName } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 
@@ -17,7 +18,7 @@ export function selectPolicies(db: Db) {
     .leftJoin("profiles", "profiles.id", "policy.profileId")
     .leftJoin("expenseCategories as category", "category.id", "policy.categoryId")
     .select(["policy.id", "profileId", "categoryId", "itemLimit", "monthlyCap", "receiptRequiredAbove"])
-    .select(["profiles.name as profileName", "category.name as categoryName"]);
+    .select(["profiles.name as profileName", shownName("category").as("categoryName")]);
 }
 
 /** Those for everyone, and those for the person's profile. */
@@ -31,7 +32,7 @@ export function loadPoliciesOf(db: Db, memberId: string): Promise<NamedPolicy[]>
 export function listPolicies({ db, member }: MemberContext, page: PageRequest): Promise<Page<NamedPolicy>> {
   requirePermission(member, "organisation.manage");
   return loadPage(
-    selectPolicies(db).orderBy(sql`profiles.name nulls first, category.name nulls first, policy.id`),
+    selectPolicies(db).orderBy(sql`profiles.name nulls first, ${shownName("category")} nulls first, policy.id`),
     page,
   );
 }

@@ -1,7 +1,8 @@
 import type { RoundStatus } from "@hr/rules/approvals/round-lifecycle";
 import type { ExpenseFacts, SuggestedField } from "@hr/rules/expenses/expense";
 import type { ExpenseLine, ExpenseWarning } from "@hr/rules/expenses/review";
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
+import { READER_LANGUAGE, shownName } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { RECEIPT_AS_JSON, type Receipt } from "../receipts/types.ts";
 
@@ -29,7 +30,8 @@ export interface Expense extends ExpenseLine {
 }
 
 const category = sql<Expense["category"]>`case when category.id is not null then json_build_object(
-  'id', category.id, 'name', category.name, 'kind', category.kind, 'needsTraceablePayment', needs_traceable_payment
+  'id', category.id, 'name', ${shownName("category")}, 'kind', category.kind,
+  'needsTraceablePayment', needs_traceable_payment
 ) end`;
 
 const project = sql<Expense["project"]>`case when projects.id is not null then json_build_object(
@@ -51,9 +53,19 @@ const receipts = sql<Receipt[]>`(
   from receipts where expense_id = expenses.id and not replaced
 )`;
 
+/** An amendment stores its expense as HR read it. */
+function withShownCategory(column: "before" | "after"): RawBuilder<unknown> {
+  const facts = sql.ref(column);
+  const name = sql`(
+    select translations -> ${READER_LANGUAGE} from expense_categories where id = (${facts} -> 'category' ->> 'id')::uuid
+  )`;
+  return sql`coalesce(jsonb_set(${facts}, '{category,name}', ${name}), ${facts})`;
+}
+
 const amendments = sql<Amendment[]>`case when expenses.amended_by is null then '[]' else (
   select json_agg(json_build_object(
-    'at', at, 'amendedByName', members.name, 'reason', reason, 'approval', approval, 'before', before, 'after', after,
+    'at', at, 'amendedByName', members.name, 'reason', reason, 'approval', approval,
+    'before', ${withShownCategory("before")}, 'after', ${withShownCategory("after")},
     'oldReceipt', (select ${RECEIPT_AS_JSON} from receipts where receipts.id = old_receipt_id),
     'newReceiptId', new_receipt_id
   ) order by amendment.id)

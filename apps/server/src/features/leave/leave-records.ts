@@ -6,6 +6,7 @@ import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import { lockMember } from "../../context/lock-member.ts";
 import { notAllowed } from "../../context/permissions.ts";
+import { shownName } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf, jsonb } from "../../database/sql.ts";
 
@@ -35,7 +36,7 @@ export function selectLeave(db: Db) {
     .select(["leaveRequests.id", "leaveRequests.status", "note", "certificate", "shutdownId"])
     .select(["startDate as start", "endDate as end", "halfStart", "halfEnd", "startTime", "endTime"])
     .select(["memberId", "members.name as memberName"])
-    .select(["categoryId", "category.name as categoryName", "unit", "countsCalendarDays"])
+    .select(["categoryId", shownName("category").as("categoryName"), "unit", "countsCalendarDays"])
     .select((eb) =>
       jsonArrayFrom(
         eb

@@ -6,6 +6,7 @@ import type { StatementScope } from "@hr/rules/recharge/statement";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
+import { shownName } from "../../context/reader-language.ts";
 import { inScope } from "../../context/scopes.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
@@ -68,7 +69,7 @@ async function loadWordings(db: Db, customerId: string, expenseIds: string[]): P
     .selectFrom("expenses")
     .innerJoin("expenseCategories as category", "category.id", "expenses.categoryId")
     .leftJoin("projects", "projects.id", "expenses.projectId")
-    .select(["expenses.id", "merchant", "category.name as categoryName", "projects.name as projectName"])
+    .select(["expenses.id", "merchant", shownName("category").as("categoryName"), "projects.name as projectName"])
     .select(sql<Journey | null>`journey`.as("journey"))
     .where("expenses.id", "=", anyOf(expenseIds))
     .execute();

@@ -9,6 +9,7 @@ import {
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
+import { shownName } from "../../context/reader-language.ts";
 import { jsonb } from "../../database/sql.ts";
 import { changesOf, recordAudit } from "../organisation/audit/audit.ts";
 
@@ -34,7 +35,7 @@ export async function loadPaymentSettings({ db, member, organisation }: MemberCo
     .executeTakeFirst();
   const categories = await db
     .selectFrom("expenseCategories")
-    .select(["id as key", "name"])
+    .select(["id as key", shownName("expenseCategories").as("name")])
     .orderBy("position")
     .execute();
   const fixed = FIXED_ACCOUNTS.map((key) => ({ key, name: FIXED_ACCOUNT_NAMES[key][member.language] }));

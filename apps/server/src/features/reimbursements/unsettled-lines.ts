@@ -5,6 +5,7 @@ import { titleOf } from "@hr/rules/expenses/listing";
 import { bookAmendment, bookExpense, type Booking } from "@hr/rules/reimbursements/payment";
 import { sql, type Expression, type NotNull, type SelectQueryBuilder } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
+import { shownName } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import type { DB } from "../../database/tables.generated.ts";
@@ -59,7 +60,8 @@ function selectUnsettled(db: Db, people: People) {
 function loadExpensesToBook(db: Db, people: People, wanted: Expression<boolean>) {
   return selectUnsettled(db, people)
     .innerJoin("expenseCategories as category", "category.id", "expenses.categoryId")
-    .select(["expenses.id", "expenses.memberId", "revision", "date", "merchant", "category.name as categoryName"])
+    .select(["expenses.id", "expenses.memberId", "revision", "date", "merchant"])
+    .select(shownName("category").as("categoryName"))
     .select(["categoryId", "projectId", "amount", "vat", "amountBase", "prepaid"])
     .select(sql<Journey | null>`journey`.as("journey"))
     .where(wanted)

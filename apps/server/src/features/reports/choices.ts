@@ -3,6 +3,7 @@ import { OUTLINES, reportTypesOf, type Dimension, type ReportType } from "@hr/ru
 import { sql, type RawBuilder } from "kysely";
 import type { Member, MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
+import { shownName } from "../../context/reader-language.ts";
 import { hasRole, inScope } from "../../context/scopes.ts";
 import { containsWords } from "../../database/search.ts";
 import { anyOf } from "../../database/sql.ts";
@@ -39,7 +40,8 @@ function choicesOf(context: MemberContext, { type, dimension }: ChoiceList): Raw
     case "customer":
       return sql`select ${plain} from customers`;
     case "category":
-      return sql`select ${plain} from ${sql.table(type === "leave" ? "absenceCategories" : "expenseCategories")}`;
+      return sql`select id, ${shownName("category")} as name, null::text as detail, active
+        from ${sql.table(type === "leave" ? "absenceCategories" : "expenseCategories")} as category`;
     case "trip":
       return sql`select trips.id, destination || ' · ' || members.name as name, start_date::text as detail, true as active
         from trips join members on members.id = trips.member_id where ${isVisible("members.id")}`;

@@ -2,6 +2,7 @@ import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import type { ReportQuery } from "@hr/rules/reports/query";
 import { sql, type Expression, type RawBuilder } from "kysely";
 import type { Task } from "../../context/context.ts";
+import { shownName } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { rechargeableExpenses } from "../recharge/rechargeable-expenses.ts";
@@ -55,7 +56,7 @@ function claimedExpenses(db: Db, { approvedOnly }: ReportQuery): Expression<unkn
 function expenseSource(expenses: Expression<unknown>): RawBuilder<unknown> {
   return sql`
     select expense.id, expense.id as subject_id, member_id, date,
-      concat_ws(' · ', category.name, nullif(merchant, ''), journey->>'to') as description,
+      concat_ws(' · ', ${shownName("category")}, nullif(merchant, ''), journey->>'to') as description,
       project_id, customer_id, category_id, trip_id,
       amount_base as amount, case when prepaid then amount_base else 0 end as prepaid
     from ${expenses} as expense
@@ -66,7 +67,7 @@ function expenseSource(expenses: Expression<unknown>): RawBuilder<unknown> {
 function leaveSource({ approvedOnly }: ReportQuery): RawBuilder<unknown> {
   return sql`
     select concat(request.id, '/', date) as id, request.id as subject_id, member_id, date,
-      category.name as description, category_id,
+      ${shownName("category")} as description, category_id,
       minutes as away, case when unit = 'days' then amount::numeric else 0 end as days
     from leave_days
     join leave_requests as request on request.id = request_id

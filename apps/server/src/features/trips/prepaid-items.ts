@@ -1,5 +1,6 @@
 import type { PrepaidItemInput } from "@hr/rules/trips/trip-request";
 import { notAllowed } from "../../context/permissions.ts";
+import { shownName } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 
 export interface PrepaidItem extends PrepaidItemInput {
@@ -10,7 +11,7 @@ export function loadPrepaidItems(db: Db, tripId: string): Promise<PrepaidItem[]>
   return db
     .selectFrom("tripPrepaidItems")
     .innerJoin("expenseCategories", "expenseCategories.id", "tripPrepaidItems.categoryId")
-    .select(["description", "categoryId", "expenseCategories.name as categoryName", "amount"])
+    .select(["description", "categoryId", shownName("expenseCategories").as("categoryName"), "amount"])
     .where("tripId", "=", tripId)
     .orderBy("tripPrepaidItems.position")
     .execute();

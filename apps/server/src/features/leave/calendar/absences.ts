@@ -3,6 +3,7 @@ import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import type { LeaveSpan } from "@hr/rules/leave/span";
 import { sql, type RawBuilder } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
+import { shownName } from "../../../context/reader-language.ts";
 import { inScope } from "../../../context/scopes.ts";
 import type { Db } from "../../../database/database.ts";
 
@@ -36,7 +37,11 @@ function selectAbsences(db: Db, { start, end }: Period) {
     .innerJoin("absenceCategories as category", "category.id", "leaveRequests.categoryId")
     .select(["memberId", "startDate", "endDate", "halfStart", "halfEnd", "startTime", "endTime"])
     .select(sql<boolean>`status = 'submitted'`.as("pending"))
-    .select(sql<object>`jsonb_build_object('leaveId', leave_requests.id, 'categoryName', category.name)`.as("reason"))
+    .select(
+      sql<object>`jsonb_build_object('leaveId', leave_requests.id, 'categoryName', ${shownName("category")})`.as(
+        "reason",
+      ),
+    )
     .where("status", "in", BOOKED_STATUSES);
   const trips = db
     .selectFrom("trips")

@@ -4,6 +4,7 @@ import { policyIn, type AbsenceCategory, type BalancePolicy, type DatedPolicy } 
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
+import { everyName, shownName } from "../../../context/reader-language.ts";
 import type { Db } from "../../../database/database.ts";
 
 /** A category with the policy of the current year. */
@@ -14,7 +15,8 @@ interface CurrentCategory extends AbsenceCategory {
 export function selectCategories(db: Db) {
   return db
     .selectFrom("absenceCategories")
-    .select(["id", "name", "payCode", "unit", "deducts", "active", sql<DatedPolicy[]>`policies`.as("policies")])
+    .select([shownName("absenceCategories").as("name"), everyName("absenceCategories").as("names")])
+    .select(["id", "payCode", "unit", "deducts", "active", sql<DatedPolicy[]>`policies`.as("policies")])
     .select(["countsCalendarDays", "needsApproval", "needsCertificate"])
     .orderBy("active", "desc")
     .orderBy("position");

@@ -62,6 +62,7 @@ export async function addDefaultAbsenceCategories({ db, member, now, organisatio
       categories.map(({ name, policy, ...category }) => ({
         ...category,
         name: name[member.language],
+        translations: jsonb(name),
         policies: jsonb([{ ...policy, year, deducts: category.deducts }]),
       })),
     )

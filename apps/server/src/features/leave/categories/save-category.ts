@@ -8,6 +8,7 @@ import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { jsonb, refuseBreachOf } from "../../../database/sql.ts";
 import { auditSetting, type AuditValue } from "../../organisation/audit/audit.ts";
+import { nameToSave } from "../../organisation/category-name.ts";
 import { recountLeave } from "../recount-leave.ts";
 import { selectCategories } from "./category-queries.ts";
 
@@ -31,6 +32,7 @@ export async function saveAbsenceCategory(context: MemberContext, input: Absence
   const year = yearOf(dateInZone(now, organisation.timeZone));
   const row = {
     ...settings,
+    ...(await nameToSave(context, "absenceCategories", input)),
     policies: jsonb(withPolicy(before?.policies ?? [], { ...policy, year, deducts: input.deducts })),
   };
   const write = id

@@ -1,6 +1,6 @@
 import { aPunch, aSmartWorkingDay, somePunches } from "@hr/testing/attendance";
 import { anApprovedLeave } from "@hr/testing/leave";
-import { EXPORT_ATTENDANCE } from "@hr/testing/payroll";
+import { closeMonth, EXPORT_ATTENDANCE } from "@hr/testing/payroll";
 import { changePerson, changeTerms, deactivate } from "@hr/testing/people";
 import { changeStandardRules } from "@hr/testing/schedules";
 import { anApprovedTrip } from "@hr/testing/trips";
@@ -23,6 +23,17 @@ test("a shift that starts just after midnight is in the site's month, whatever t
 
   expect(march.days[0]).toMatchObject({ Name: "Emma Employee", Date: "2027-03-01", Minutes: "480" });
   expect(february.days).toEqual([]);
+});
+
+test("a closed month names an absence in its reader's language", async ({ server, company }) => {
+  const { hr, employee, manager, consultant } = company;
+  await anApprovedLeave(employee, manager, { start: "2027-02-10" });
+  await changePerson(hr, hr, { language: "it" });
+  await closeMonth(hr);
+
+  const { days } = readCsv(await monthFile(server, consultant, { month: "2027-02" }));
+
+  expect(days.find((row) => row["Pay code"] === "FE").Description).toBe("Annual leave (ferie)");
 });
 
 test("there is a row for each day and pay code, and credited time is told from clocked", async ({

@@ -3,6 +3,7 @@ import { payCodesOf } from "@hr/rules/payroll/pay-codes";
 import type { MonthHeader, Payee } from "@hr/rules/payroll/payroll-month";
 import { sql, type RawBuilder } from "kysely";
 import type { OrganisationContext } from "../../../context/context.ts";
+import { everyName } from "../../../context/reader-language.ts";
 import type { Db } from "../../../database/database.ts";
 import { loadAttendanceFacts } from "../../attendance/attendance-days.ts";
 import { employedIn } from "../../people/employments.ts";
@@ -47,7 +48,7 @@ export async function loadOpenHeader(
   const sites = await db.selectFrom("sites").select(["id", "name"]).orderBy("name").execute();
   const categories = await db
     .selectFrom("absenceCategories")
-    .select(["id", "name", "payCode"])
+    .select(["id", everyName("absenceCategories").as("name"), "payCode"])
     .orderBy("position")
     .execute();
 
