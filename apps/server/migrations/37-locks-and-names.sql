@@ -70,3 +70,9 @@ with categories as (
   update absence_categories set translations = built_in.translations from built_in where built_in.id = absence_categories.id
 )
 update expense_categories set translations = built_in.translations from built_in where built_in.id = expense_categories.id;
+
+-- The language in which HR read the holiday. An edit that kept its bundled name in that language is no rename.
+alter table holiday_edits add language member_language not null default 'en';
+update holiday_edits set language = imports.language
+from holiday_imports as imports where (imports.org_id, imports.country) = (holiday_edits.org_id, holiday_edits.country);
+alter table holiday_edits alter language drop default;

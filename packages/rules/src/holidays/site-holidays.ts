@@ -6,8 +6,11 @@ export interface NamedDate {
   name: string;
 }
 
-interface HolidayEdit extends NamedDate {
+interface HolidayEdit {
   original: CalendarDate;
+  date: CalendarDate;
+  /** Null unless HR renamed it. */
+  name: string | null;
   removed: boolean;
 }
 
@@ -45,7 +48,8 @@ export function siteHolidays({ imported, edits, entered }: HolidaySources, perio
 
 function asEdited(holiday: NamedDate, edits: HolidayEdit[]): SiteHoliday {
   const edit = edits.find(({ original }) => original === holiday.date);
-  return { ...holiday, kind: "public", id: null, original: holiday.date, removed: false, ...edit };
+  const name = edit?.name ?? holiday.name;
+  return { ...holiday, kind: "public", id: null, original: holiday.date, removed: false, ...edit, name };
 }
 
 function occurrencesOf({ id, kind, name, date: entered, yearly }: EnteredHoliday, period: Period): SiteHoliday[] {

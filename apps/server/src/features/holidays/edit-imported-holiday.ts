@@ -15,10 +15,13 @@ export async function editImportedHoliday(context: MemberContext, edit: HolidayE
   const sites = await db.selectFrom("holidayImports").select("siteId").where("country", "=", country).execute();
   if (sites.length === 0) throw new Refusal("NO_SITE_IN_COUNTRY");
 
+  const { language } = member;
   await db
     .insertInto("holidayEdits")
-    .values(edit)
-    .onConflict((conflict) => conflict.columns(["orgId", "country", "original"]).doUpdateSet({ name, date, removed }))
+    .values({ ...edit, language })
+    .onConflict((conflict) =>
+      conflict.columns(["orgId", "country", "original"]).doUpdateSet({ name, date, removed, language }),
+    )
     .execute();
 
   await holidaysChangedAt(context, sites);

@@ -1,6 +1,7 @@
 import { refusalOf } from "@hr/testing/api-user";
 import { aPatronDay, EDIT_IMPORTED_HOLIDAY, IMPORT_HOLIDAYS, REPUBLIC_DAY, SAVE_HOLIDAY } from "@hr/testing/holidays";
 import { aSite } from "@hr/testing/organisation";
+import { changePerson } from "@hr/testing/people";
 import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
@@ -82,6 +83,22 @@ test("an imported holiday can be moved", async ({ company: { hr, siteIds } }) =>
 
   const inJune = (await holidaysAt(hr, siteIds.Turin)).filter((day) => day.startsWith("06"));
   expect(inJune).toEqual(["06-04"]);
+});
+
+test.for([
+  ["is left alone", null, "Festa della Repubblica"],
+  ["is only moved", { name: "Republic Day", date: "2027-06-04" }, "Festa della Repubblica"],
+  ["is renamed", { name: "Day of the Republic" }, "Day of the Republic"],
+])("an Italian's name for a holiday that %s in English", async ([, edit, name], { company: { hr, siteIds } }) => {
+  if (edit) await hr.send(EDIT_IMPORTED_HOLIDAY, { input: { ...REPUBLIC_DAY, ...edit } });
+  await changePerson(hr, hr, { language: "it" });
+
+  const { holidays } = await hr.send(
+    "query ($siteId: Id!) { holidayYear(siteId: $siteId, year: 2027) { holidays { original name } } }",
+    { siteId: siteIds.Milan },
+  );
+
+  expect(holidays).toContainEqual({ original: "2027-06-02", name });
 });
 
 test("importing a country with no site is refused", async ({ company: { hr } }) => {
