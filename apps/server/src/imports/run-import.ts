@@ -22,7 +22,10 @@ const HEAVY_FROM_BYTES = 200_000;
 const LINES_BETWEEN_PAUSES = 1000;
 const MOST_SHOWN = 50;
 const LONGEST_CELL_SHOWN = 120;
-const TOTALS_LEFT_OUT = { en: "Lines left out as totals", it: "Righe escluse perché sono totali" };
+const TOTALS_LEFT_OUT = {
+  en: "The totals on these lines of the file are left out",
+  it: "Sono esclusi i totali in queste righe del file",
+};
 
 export interface ImportRequest extends Answers {
   uploadId: string;

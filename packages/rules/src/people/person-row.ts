@@ -48,8 +48,8 @@ export interface LeftOutRow {
 export function readPersonRow(row: TableRow<Column>): PersonRow | LeftOutRow {
   const names = readNames(row);
   const leavingDate = row.optionalDate("leavingDate");
-  if (row.text("userName").includes(MICROSOFT_GUEST) || (isInactive(row) && !leavingDate))
-    return { leftOut: names.name };
+  const isGuest = row.text("userName").includes(MICROSOFT_GUEST);
+  if (isGuest || (isInactive(row) && !leavingDate)) return { leftOut: names.name };
 
   return parseInput(personRow, {
     ...names,

@@ -53,14 +53,15 @@ test("someone is made exempt from clocking in their terms", async () => {
   expect(await screen.findByText(/^From .* · Exempt from clocking$/)).toBeOnTheScreen();
 });
 
-test("an import asks for the column that it cannot find and for the day, then previews", async () => {
+test("an import asks for the column that it cannot find, the letters and the day, then previews", async () => {
   const { hr } = await server.aCompany();
   const phone = await openApp(hr, "/people/import");
-  const bytes = Buffer.from("Who,E-mail,Hire date\nAnna New,anna@example.com,03/04/2027");
+  const bytes = Buffer.from("Who,E-mail,Hire date\nNiccolò New,n@example.com,03/04/2027", "latin1");
   phone.chosenFiles.push({ name: "staff.csv", mediaType: "text/csv", bytes });
 
   await press("Choose a file");
   await choose("Name", "Who");
+  await press(/Windows, Western Europe/, "radio");
   await press(/The day comes first/, "radio");
 
   expect(await screen.findByText(/Hire date: 3 Apr 2027/)).toBeOnTheScreen();

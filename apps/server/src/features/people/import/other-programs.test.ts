@@ -63,7 +63,7 @@ test("the preview names the people and the lines that are left out", async ({ co
 
   expect(notes).toEqual([
     "Left out, since the file shows them as guests, or as not active with no leaving date: Bruno Gone",
-    "Lines left out as totals: 3",
+    "The totals on these lines of the file are left out: 3",
   ]);
 });
 
