@@ -847,6 +847,11 @@ type Employment {
   leavingDate: Date
 }
 
+type EncodingChoice {
+  encoding: FileEncoding!
+  example: String!
+}
+
 enum EntryKind {
   travel
   work
@@ -1226,6 +1231,12 @@ type FileColumn {
   heading: String!
 }
 
+enum FileEncoding {
+  macWestern
+  windowsCentralEuropean
+  windowsWestern
+}
+
 type Flags {
   """It works shifts, and the member has a schedule or a day in the roster."""
   hasOwnShifts: Boolean!
@@ -1292,6 +1303,11 @@ type HolidayYear {
   region: HolidayRegion
 }
 
+enum HourFraction {
+  decimals
+  minutes
+}
+
 """A UUID."""
 scalar Id
 
@@ -1300,6 +1316,10 @@ input ImportInput {
   apply: Boolean!
   dateOrder: DateOrder
   decimalMark: DecimalMark
+
+  """For a text file that is not UTF-8."""
+  encoding: FileEncoding
+  hourFraction: HourFraction
   mapping: [ColumnMappingInput!]
   uploadId: Id!
 }
@@ -1334,9 +1354,16 @@ type ImportProblem {
 type ImportReport {
   added: Int!
   ambiguousDate: String
+  ambiguousHours: String
   ambiguousNumber: String
   changed: Int!
+
+  """None unless the file needs `encoding`."""
+  encodingChoices: [EncodingChoice!]!
   fileColumns: [FileColumn!]!
+
+  """Null while it needs an answer."""
+  hourFraction: HourFraction
 
   """The first 50."""
   items: [ImportItem!]!

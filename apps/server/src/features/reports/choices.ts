@@ -3,9 +3,11 @@ import { OUTLINES, reportTypesOf, type Dimension, type ReportType } from "@hr/ru
 import { sql, type RawBuilder } from "kysely";
 import type { Member, MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
+import { shownName } from "../../context/reader-language.ts";
 import { hasRole, inScope } from "../../context/scopes.ts";
+import { containsWords } from "../../database/search.ts";
 import { anyOf } from "../../database/sql.ts";
-import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 
 interface Choice {
   id: string;
@@ -38,7 +40,8 @@ function choicesOf(context: MemberContext, { type, dimension }: ChoiceList): Raw
     case "customer":
       return sql`select ${plain} from customers`;
     case "category":
-      return sql`select ${plain} from ${sql.table(type === "leave" ? "absenceCategories" : "expenseCategories")}`;
+      return sql`select id, ${shownName("category")} as name, null::text as detail, active
+        from ${sql.table(type === "leave" ? "absenceCategories" : "expenseCategories")} as category`;
     case "trip":
       return sql`select trips.id, destination || ' · ' || members.name as name, start_date::text as detail, true as active
         from trips join members on members.id = trips.member_id where ${isVisible("members.id")}`;
@@ -59,7 +62,7 @@ export function listChoices(
   { search, page, ...list }: ChoiceList & { search: string; page: PageRequest },
 ): Promise<Page<Choice>> {
   const choices = selectChoices(context, list)
-    .where(sql`concat_ws(' ', name, detail)`, "ilike", containing(search))
+    .where(containsWords(search, "name", "detail"))
     .orderBy("active", "desc")
     .orderBy("name")
     .orderBy("id");

@@ -2,7 +2,7 @@ import type { RosterView } from "@hr/rules/schedules/roster/view";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { inScope } from "../../../context/scopes.ts";
-import { containing } from "../../../graphql/paging.ts";
+import { containsWords } from "../../../database/search.ts";
 import { employedIn } from "../../people/employments.ts";
 
 /** Those of the member's people who fit the view, by name. */
@@ -15,7 +15,7 @@ export function selectPeopleInView(context: MemberContext, { start, end, search,
     .select("members.id")
     .where(inScope(context, "roster.plan", "members.id"))
     .where(employedIn({ start, end }))
-    .where("members.name", "ilike", containing(search))
+    .where(containsWords(search, "members.name"))
     .$if(Boolean(siteId), (people) => people.where(isAtSite))
     .orderBy("members.name")
     .orderBy("members.id");

@@ -31,7 +31,7 @@ export function usePainting(): { unsaved: Stroke[]; paint: (stroke: Stroke) => v
   /** Strokes are sent in turn, so that of two on the same day the later holds. */
   function save({ brush, days }: Stroke): Promise<unknown> {
     const changes = days.map((day) => ({ ...day, entry: brush.entry }));
-    lastSave.current = Promise.allSettled([lastSave.current]).then(() => api.request(DRAFT_ROSTER, { changes }));
+    lastSave.current = Promise.allSettled([lastSave.current]).then(() => api.mutate(DRAFT_ROSTER, { changes }));
     return lastSave.current;
   }
 
