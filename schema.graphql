@@ -2752,6 +2752,11 @@ type Query {
   """What the caller may filter a report by."""
   reportChoices(dimension: ReportDimension!, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", type: ReportType!): ReportChoicePage!
   reportRecords(page: PageInput! = {limit: 50, offset: 0}, query: ReportQueryInput!): ReportRecordPage!
+
+  """
+  For the header `X-Revision`, which keeps a save from overwriting a newer one.
+  """
+  revision: Int!
   roster(page: PageInput! = {limit: 50, offset: 0}, view: RosterViewInput!): RosterPersonPage!
   rosterCover(view: RosterViewInput!): [DayCover!]!
   rosterDrafts(view: RosterViewInput!): RosterDrafts!

@@ -2,6 +2,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import { findAttempt, onlyOnce } from "../context/attempts.ts";
 import type { MemberContext, SessionCaller, Task, WritingTask } from "../context/context.ts";
+import { lockRevision } from "../context/lock-organisation.ts";
 import { notAllowed } from "../context/permissions.ts";
 import { countUse, withConnectionLimit } from "../context/rate-limits.ts";
 import { tokenOf, type ApiRequest } from "./request.ts";
@@ -18,9 +19,15 @@ export function asMember<Result>(
   request: ApiRequest,
   work: (context: RequestContext) => Promise<Result>,
 ): Promise<Result> {
-  const { attemptId } = request;
+  const { attemptId, revision } = request;
+
+  async function workUnlessStale(context: RequestContext): Promise<Result> {
+    if (revision !== undefined) await lockRevision(context.db, revision);
+    return work(context);
+  }
+
   return inTransaction(request, (context) =>
-    attemptId ? onlyOnce(context, attemptId, () => work(context)) : work(context),
+    attemptId ? onlyOnce(context, attemptId, () => workUnlessStale(context)) : workUnlessStale(context),
   );
 }
 

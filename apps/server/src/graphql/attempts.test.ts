@@ -2,18 +2,12 @@ import { daysLeft, ferieAccountOf } from "@hr/testing/leave";
 import { changePerson, detailsOf } from "@hr/testing/people";
 import { expect } from "vitest";
 import { test } from "../../test/fixtures.ts";
+import { sendWithHeaders } from "../../test/send-with-headers.ts";
 
 const ADJUST = "mutation ($input: LeaveAdjustmentInput!) { adjustLeaveBalance(input: $input) }";
 
-/** Gives the data, or else the refusal's code. */
-async function sendWithKey(server, user, key, query, variables = {}) {
-  const response = await fetch(`${server.url}/graphql`, {
-    method: "POST",
-    headers: { "content-type": "application/json", authorization: `Bearer ${user.token}`, "idempotency-key": key },
-    body: JSON.stringify({ query, variables }),
-  });
-  const { data, errors } = await response.json();
-  return data ?? errors[0].extensions.code;
+function sendWithKey(server, user, key, query, variables) {
+  return sendWithHeaders(server, user, { "idempotency-key": key }, query, variables);
 }
 
 async function addADay(server, { hr, employee }, key, date = "2027-03-01") {

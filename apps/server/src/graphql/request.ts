@@ -11,6 +11,8 @@ export interface ApiRequest {
   reply?: FastifyReply;
   /** Set for a mutation that came with an `Idempotency-Key`. */
   attemptId?: string;
+  /** Set for a mutation that came with an `X-Revision`. */
+  revision?: number;
 }
 
 /** The phone sends its token in a header. The browser's cookie counts only on requests from our own pages. */

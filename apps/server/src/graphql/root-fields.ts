@@ -3,11 +3,16 @@ import { defaultFieldResolver, type GraphQLObjectType, type GraphQLResolveInfo, 
 import type { ApiRequest } from "./request.ts";
 
 const KEY_HEADER = "idempotency-key";
+const REVISION_HEADER = "x-revision";
 
-/** Prepares what every query and mutation is given: its arguments, and for a mutation the id of its attempt. */
+/** Prepares what every query and mutation is given: its arguments, and for a mutation its attempt and revision. */
 export function wrapRootFields(schema: GraphQLSchema): GraphQLSchema {
   wrapFields(schema.getQueryType(), (request) => request);
-  wrapFields(schema.getMutationType(), (request, info) => ({ ...request, attemptId: attemptIdOf(request, info) }));
+  wrapFields(schema.getMutationType(), (request, info) => ({
+    ...request,
+    attemptId: attemptIdOf(request, info),
+    revision: revisionOf(request),
+  }));
   return schema;
 }
 
@@ -25,6 +30,11 @@ function wrapFields(
 function attemptIdOf({ http }: ApiRequest, { fieldName, path }: GraphQLResolveInfo): string | undefined {
   const key = http.headers[KEY_HEADER];
   return key ? hash("sha256", JSON.stringify([key, fieldName, path.key])) : undefined;
+}
+
+function revisionOf({ http }: ApiRequest): number | undefined {
+  const revision = http.headers[REVISION_HEADER];
+  return revision ? Number(revision) : undefined;
 }
 
 /** Half an emoji cannot be stored, so it becomes the replacement character. The rest of the text is kept. */

@@ -28,6 +28,12 @@ const PROBE = graphql(`
   }
 `);
 
+interface MutationOptions {
+  timeoutMs?: number;
+  /** The organisation's revision that an edit was made from. */
+  revision?: number;
+}
+
 /** Every call throws either a `Refusal` or an `Outage`. */
 export interface Api {
   request: <Result, Variables extends object>(
@@ -36,7 +42,11 @@ export interface Api {
     timeoutMs?: number,
   ) => Promise<Result>;
   /** The same for a mutation. If its answer is lost and the person tries again, the server does it only once. */
-  mutate: Api["request"];
+  mutate: <Result, Variables extends object>(
+    document: TadaDocumentNode<Result, Variables>,
+    variables: NoInfer<Variables>,
+    options?: MutationOptions,
+  ) => Promise<Result>;
   /** Gives the id by which a mutation names the file. */
   upload: (file: KeptFile) => Promise<string>;
   /** Whether the server can do anything for this member just now. */
@@ -93,12 +103,13 @@ export function createApi(
   async function mutate<Result, Variables extends object>(
     document: TadaDocumentNode<Result, Variables>,
     variables: object,
-    timeoutMs?: number,
+    { timeoutMs, revision }: MutationOptions = {},
   ): Promise<Result> {
     const attempt = describeAttempt(document, variables);
     const key = unanswered.get(attempt) ?? newId();
     unanswered.set(attempt, key);
-    const result = await request(document, variables, timeoutMs, { "idempotency-key": key });
+    const headers = { "idempotency-key": key, ...(revision !== undefined && { "x-revision": String(revision) }) };
+    const result = await request(document, variables, timeoutMs, headers);
     unanswered.clear();
     return result;
   }

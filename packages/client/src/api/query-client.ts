@@ -37,18 +37,27 @@ export function reloadAfterRestore(queryClient: QueryClient): Promise<void> {
   });
 }
 
+/** Loads again all that is on screen, and resolves once the screens have it. In an outage it fails. */
+export async function reloadNow(queryClient: QueryClient): Promise<void> {
+  await reloadAfterWrite(queryClient);
+  if (isCutOff(queryClient)) throw new Outage("unreachable");
+  await untilUpToDate(queryClient);
+}
+
+function isCutOff(queryClient: QueryClient): boolean {
+  return queryClient
+    .getQueryCache()
+    .findAll({ type: "active" })
+    .some(({ state }) => state.fetchStatus === "paused" || state.error instanceof Outage);
+}
+
 /** Resolves once all that is on screen has been answered by the server, however long an outage delays that. */
 export function untilUpToDate(queryClient: QueryClient): Promise<void> {
   const cache = queryClient.getQueryCache();
   return new Promise((resolve) => {
     const unsubscribe = cache.subscribe(check);
     function check(): void {
-      if (
-        cache
-          .findAll({ type: "active" })
-          .some(({ state }) => state.fetchStatus !== "idle" || state.error instanceof Outage)
-      )
-        return;
+      if (queryClient.isFetching({ type: "active" }) > 0 || isCutOff(queryClient)) return;
       unsubscribe();
       // Screens hear of new data through this scheduler, so by then they have it.
       notifyManager.schedule(resolve);

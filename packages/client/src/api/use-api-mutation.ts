@@ -7,9 +7,10 @@ import { reloadAfterWrite } from "./query-client.ts";
 export function useApiMutation<Result, Variables extends object>(
   document: TadaDocumentNode<Result, Variables>,
   timeoutMs?: number,
-): (variables: Variables) => Promise<Result> {
+): (variables: Variables, revision?: number) => Promise<Result> {
   const api = useApi();
   const queryClient = useQueryClient();
   // A refusal reloads too: it often means that the screen was out of date.
-  return (variables) => api.mutate(document, variables, timeoutMs).finally(() => void reloadAfterWrite(queryClient));
+  return (variables, revision) =>
+    api.mutate(document, variables, { timeoutMs, revision }).finally(() => void reloadAfterWrite(queryClient));
 }

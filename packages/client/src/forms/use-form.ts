@@ -3,6 +3,7 @@ import { createFormHook, useStore, type DeepKeys } from "@tanstack/react-form";
 import { useEffect, useRef, useState } from "react";
 import { useShowFailure } from "../ui/overlays/use-show-failure.ts";
 import { boundFields, fieldContext, formContext } from "./bound-fields.tsx";
+import { isSame } from "./merge-edits.ts";
 
 const { useAppForm } = createFormHook({ fieldContext, formContext, fieldComponents: boundFields, formComponents: {} });
 
@@ -72,12 +73,13 @@ export function useForm<Values>({ initial, save }: Options<Values>) {
     Field: form.AppField,
     values,
     set: form.setFieldValue,
+    replace: (next: Values): void => form.reset(next, { keepDefaultValues: true }),
     /** True from a field's first change on, even if that left its value as it was. */
     isEdited: (name: DeepKeys<Values>): boolean => fieldStates[name]?.isDirty === true,
     failure,
     failureHasField: failure instanceof Refusal && Boolean(fields[failure.field ?? ""]?.instance),
     busy,
-    unsaved: JSON.stringify(values) !== JSON.stringify(saved),
+    unsaved: !isSame(values, saved),
     submit: (): void => submitWith(save),
     /** For a second button, such as Submit beside Save. */
     submitWith,

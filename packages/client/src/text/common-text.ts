@@ -25,6 +25,12 @@ export const useCommonText = defineText("common", {
     it: "Forse è stato eliminato, oppure non hai il permesso di vederlo.",
   },
   checkField: { en: "Check the marked field.", it: "Controlla il campo evidenziato." },
+  clashTitle: { en: "Someone else has changed this", it: "Un'altra persona ha modificato questi dati" },
+  clashMessage: {
+    en: "Nothing has been saved. You both changed the same thing, so see their version first. It replaces what you entered there, and your other changes stay.",
+    it: "Non è stato salvato nulla. Avete modificato lo stesso dato: guarda prima la sua versione. Sostituisce ciò che hai inserito lì, e le altre tue modifiche restano.",
+  },
+  showTheirs: { en: "Show their version", it: "Mostra la sua versione" },
   loading: { en: "Loading", it: "Caricamento" },
   previousMonth: { en: "Previous month", it: "Mese precedente" },
   nextMonth: { en: "Next month", it: "Mese successivo" },

@@ -5,6 +5,7 @@ import "./setup-fields.ts";
 import "./site-fields.ts";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { newOrganisationInput, organisationInput } from "@hr/rules/organisation/inputs";
+import { loadRevision } from "../../context/lock-organisation.ts";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType } from "../../graphql/common-types.ts";
@@ -72,6 +73,13 @@ const SettingsType = builder.simpleObject("OrganisationSettings", {
 
 builder.queryField("organisationSettings", (t) =>
   t.field({ type: SettingsType, resolve: (_, _args, request) => asMember(request, loadSettings) }),
+);
+
+builder.queryField("revision", (t) =>
+  t.int({
+    description: "For the header `X-Revision`, which keeps a save from overwriting a newer one.",
+    resolve: (_, _args, request) => asMember(request, ({ db }) => loadRevision(db)),
+  }),
 );
 
 builder.queryField("regions", (t) =>
