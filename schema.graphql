@@ -179,6 +179,21 @@ enum ApproverKind {
   person
 }
 
+input AssignedGroupInput {
+  """A date on which they are on the cycle's first day."""
+  cycleStart: Date
+  memberIds: [Id!]!
+}
+
+input AssignmentInput {
+  contractId: Id
+  groups: [AssignedGroupInput!]!
+
+  """Left out, it stays. Null gives people their own hours."""
+  scheduleId: Id
+  validFrom: Date!
+}
+
 input AttendanceCorrectionInput {
   date: Date!
   memberId: Id
@@ -608,10 +623,17 @@ input ContractAllowanceInput {
 
 input ContractInput {
   active: Boolean! = true
+
+  """
+  Whatever starts later takes over each changed value, until one has a value of its own.
+  """
+  carryForward: Boolean! = false
   id: Id
   isDefault: Boolean! = false
   name: String!
-  rules: ContractRulesInput!
+
+  """Left out, the versions stay."""
+  rules: ContractRulesInput
   validFrom: Date!
 }
 
@@ -1738,6 +1760,11 @@ type Mutation {
   adjustLeaveBalance(input: LeaveAdjustmentInput!): Id!
   amendExpense(input: ExpenseInput!, reason: String!, receipt: ReceiptChangeInput): Id!
 
+  """
+  Gives many people a schedule or a contract. Answers for how many of them something changed.
+  """
+  assignTerms(input: AssignmentInput!): Int!
+
   """The write's id becomes the receipt's."""
   attachReceipt(expenseId: Id!, uploadId: Id!, write: WriteInput!): Id!
   billStatement(
@@ -1903,9 +1930,12 @@ type Mutation {
   Reminds one person, or all who have not submitted the week. Gives how many were told.
   """
   remindToSubmit(memberId: Id, weekStart: Date!): Int!
+  removeContractVersion(id: Id!, validFrom: Date!): Id!
   removeHoliday(id: Id!): Id!
   removeImportedHours(weekStart: Date!): Id!
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
+  removeScheduleVersion(id: Id!, validFrom: Date!): Id!
+  removeShiftVersion(id: Id!, validFrom: Date!): Id!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
   reopenTrip(id: Id!): Id!
@@ -1934,6 +1964,9 @@ type Mutation {
   saveMileageRate(input: MileageRateInput!): Id!
   saveOrganisation(input: OrganisationInput!): Boolean!
   saveOwnDetails(language: Language!, name: String!): Boolean!
+
+  """Whatever is not named stays as it is."""
+  savePayItems(input: PayItemsInput!): Boolean!
   savePaymentSettings(input: PaymentSettingsInput!): Boolean!
   savePayrollSettings(input: PayrollSettingsInput!): Boolean!
   savePerson(input: PersonInput!): Boolean!
@@ -2004,6 +2037,11 @@ input NewOrganisationInput {
   name: String!
   sites: [NewSiteInput!]!
   timeZone: String!
+
+  """
+  From Monday to Friday. Without them, people work a flexible 4 + 4 hours.
+  """
+  usualHours: [TimeRangeInput!]
 }
 
 input NewSiteInput {
@@ -2121,9 +2159,53 @@ enum PayItem {
   voucher
 }
 
+input PayItemInput {
+  code: String!
+  item: PayItem!
+
+  """For a new item, a UUID that the caller makes."""
+  key: String!
+  name: PayItemNameInput!
+}
+
+type PayItemName {
+  en: String!
+  it: String!
+}
+
+input PayItemNameInput {
+  en: String!
+  it: String!
+}
+
+type PayItemRow {
+  code: String!
+  item: PayItem!
+  key: String!
+  name: PayItemName!
+}
+
+input PayItemsInput {
+  companyCode: String
+  deletedKeys: [String!]! = []
+  items: [PayItemInput!]! = []
+}
+
 type PayLine {
   date: Date!
   minutes: Int!
+}
+
+type PayMove {
+  """Minutes, or days for trips, smart working and meal vouchers."""
+  amount: Int!
+
+  """Empty for what was not counted."""
+  from: PayItemRow
+  people: Int!
+
+  """Empty for what would no longer count."""
+  to: PayItemRow
 }
 
 type PayTotal {
@@ -2657,6 +2739,7 @@ type Query {
   noticeSummary: NoticeSummary!
   notices(page: PageInput! = {limit: 50, offset: 0}): NoticePage!
   organisationSettings: OrganisationSettings!
+  payItems: [PayItemRow!]!
   payment(id: Id!): Payment!
   paymentLines(page: PageInput! = {limit: 50, offset: 0}, paymentId: Id!): PaymentLinePage!
   paymentRun(id: Id!): PaymentRun!
@@ -2679,6 +2762,11 @@ type Query {
   permissionsOver(memberId: Id!): [String!]!
   person(id: Id!): Person!
   presenceCounts: [PresenceCount!]!
+  previewAssignment(input: AssignmentInput!): RulePreview!
+  previewContract(input: ContractInput!): RulePreview!
+  previewSchedule(input: ScheduleInput!): RulePreview!
+  previewShift(input: ShiftInput!): RulePreview!
+  previewTerms(input: TermsInput!): RulePreview!
   profile(id: Id!): NamedRecord!
   profiles(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   project(id: Id!): Project!
@@ -3022,6 +3110,15 @@ type RouteStop {
   hasNobody: Boolean!
 }
 
+"""What a change would have done to last month, had it been in force."""
+type RulePreview {
+  month: Month!
+  moves: [PayMove!]!
+
+  """How many people's totals would differ."""
+  people: Int!
+}
+
 type SavedReport {
   id: Id!
   name: String!
@@ -3048,7 +3145,14 @@ type Schedule {
 
 input ScheduleInput {
   active: Boolean! = true
-  cycle: CycleInput!
+
+  """
+  Whatever starts later takes over each changed value, until one has a value of its own.
+  """
+  carryForward: Boolean! = false
+
+  """Left out, the versions stay."""
+  cycle: CycleInput
   id: Id
   isDefault: Boolean! = false
   name: String!
@@ -3140,8 +3244,15 @@ input ShiftHoursInput {
 
 input ShiftInput {
   active: Boolean! = true
+
+  """
+  Whatever starts later takes over each changed value, until one has a value of its own.
+  """
+  carryForward: Boolean! = false
   colour: ShiftColour!
-  hours: ShiftHoursInput!
+
+  """Left out, the versions stay."""
+  hours: ShiftHoursInput
   id: Id
   label: String!
   name: String!
@@ -3346,6 +3457,10 @@ type Terms {
 }
 
 input TermsInput {
+  """
+  Whatever starts later takes over each changed value, until one has a value of its own.
+  """
+  carryForward: Boolean! = false
   contractId: Id
   cycleStart: Date
   exemptFromClocking: Boolean! = false
@@ -3395,6 +3510,12 @@ Which of the two is meant, when the clocks go back and show a time twice.
 enum TimeOccurrence {
   first
   second
+}
+
+"""Two times of day, as in 09:00."""
+input TimeRangeInput {
+  end: String!
+  start: String!
 }
 
 type TimeTracker {

@@ -32,6 +32,7 @@ import { statementExport } from "./features/recharge/export/export-statement.ts"
 import { paymentRunExport } from "./features/reimbursements/export/export-run.ts";
 import { reportExport } from "./features/reports/export-report.ts";
 import { addStandardContract } from "./features/schedules/contracts/save-contract.ts";
+import { addUsualHours } from "./features/schedules/usual-hours.ts";
 import { loadWorkCalendars } from "./features/schedules/work-calendars.ts";
 import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
@@ -50,8 +51,9 @@ import { mailJob } from "./mail/mail-job.ts";
 import type { Runtime, Services } from "./services.ts";
 
 const effects: Effects = {
-  async organisationCreated(context, founderHireDate) {
+  async organisationCreated(context, founderHireDate, usualHours) {
     await addStandardContract(context);
+    if (usualHours) await addUsualHours(context, usualHours);
     await employFounder(context, founderHireDate);
     await addDefaultWorkflows(context);
     await addCountryHolidays(context);

@@ -1,5 +1,6 @@
 import type { Outcome, Subject } from "@hr/rules/approvals/subjects";
 import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
+import type { TimeRange } from "@hr/rules/calendar/site-clock";
 import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext, OrganisationContext } from "./context/context.ts";
 import type { Db } from "./database/database.ts";
@@ -7,7 +8,11 @@ import type { Db } from "./database/database.ts";
 /** How a feature reaches one that comes after it. Each effect runs in its caller's transaction. */
 export interface Effects {
   /** Makes a new organisation usable. The context's member is its founder. */
-  organisationCreated: (context: MemberContext, founderHireDate: CalendarDate) => Promise<void>;
+  organisationCreated: (
+    context: MemberContext,
+    founderHireDate: CalendarDate,
+    usualHours: TimeRange[] | null,
+  ) => Promise<void>;
   /** Its settings and flags still hold their old values. */
   beforeOrganisationChanges: (context: MemberContext) => Promise<void>;
   /** A site was added or changed, and may be the first in its country. */

@@ -5,6 +5,20 @@ import { changeTerms } from "./people.ts";
 export const SAVE_SHIFT = "mutation ($input: ShiftInput!) { saveShift(input: $input) }";
 export const SAVE_SCHEDULE = "mutation ($input: ScheduleInput!) { saveSchedule(input: $input) }";
 export const SAVE_CONTRACT = "mutation ($input: ContractInput!) { saveContract(input: $input) }";
+export const ASSIGN_TERMS = "mutation ($input: AssignmentInput!) { assignTerms(input: $input) }";
+export const SAVE_PAY_ITEMS = "mutation ($input: PayItemsInput!) { savePayItems(input: $input) }";
+
+/** For a `Shift`, `Schedule` or `Contract`. */
+export function removeVersionOf(kind: string) {
+  return `mutation ($id: Id!, $validFrom: Date!) { remove${kind}Version(id: $id, validFrom: $validFrom) }`;
+}
+
+/** The same, and for an `Assignment` or `Terms`. */
+export function previewOf(kind: string) {
+  return `query ($input: ${kind}Input!) {
+    preview${kind}(input: $input) { month people moves { from { code } to { code } amount people } }
+  }`;
+}
 
 const FROM_THE_START = "1900-01-01";
 
@@ -41,6 +55,11 @@ export async function giveShift(hr, person, shift = EARLY, terms = {}) {
 
 export function contractInput({ rules = {}, ...contract } = {}) {
   return { name: "Plant", validFrom: FROM_THE_START, rules: { ...STANDARD_RULES, ...rules }, ...contract };
+}
+
+/** Gives its id. */
+export function aContract(hr, contract = {}) {
+  return hr.send(SAVE_CONTRACT, { input: contractInput(contract) });
 }
 
 /** Changes the rules of the contract that everyone starts with. */

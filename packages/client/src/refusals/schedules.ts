@@ -39,6 +39,20 @@ export const schedulesRefusals: Record<SchedulesRefusal, Translated> = {
     en: "The first version can be changed, but not removed.",
     it: "La prima versione si può modificare, ma non rimuovere.",
   },
+  TOO_MANY_RECORDS: {
+    en: "There can be at most {{limit}} of these. Change one that you no longer need.",
+    it: "Puoi averne al massimo {{limit}}. Modificane uno che non serve più.",
+  },
+  TOO_MANY_VERSIONS: {
+    en: "There can be at most {{limit}} versions. Remove or correct one.",
+    it: "Le versioni possono essere al massimo {{limit}}. Rimuovine o correggine una.",
+  },
+  NOTHING_TO_ASSIGN: { en: "Choose a schedule, a contract or both.", it: "Scegli un orario, un contratto o entrambi." },
+  PERSON_IN_TWO_GROUPS: { en: "A person can be in one group only.", it: "Una persona può stare in una sola squadra." },
+  PAY_ITEM_IN_USE: {
+    en: "{{name}} cannot be deleted, because a contract or a closed month uses it.",
+    it: "La voce {{name}} non si può eliminare, perché è usata da un contratto o da un mese chiuso.",
+  },
   BAND_ITEM_DOES_NOT_FIT: {
     en: "Choose a premium for ordinary time, and an overtime or supplementary item for extra time.",
     it: "Scegli una maggiorazione per le ore ordinarie, e una voce di straordinario o supplementare per le ore in più.",

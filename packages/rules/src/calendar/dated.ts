@@ -26,3 +26,26 @@ export function withDated<Item extends Dated>(history: Item[], item: Item): Item
     ...history.filter(({ validFrom }) => validFrom > item.validFrom),
   ];
 }
+
+/**
+ * The list with a change carried into its later items, so that a planned one does not undo it. Each changed field goes
+ * on until an item has a value of its own for it. The linked fields count as one.
+ */
+export function carriedForward<Item extends Dated>(history: Item[], change: Item, linked: (keyof Item)[] = []): Item[] {
+  const before = inForceOn(history, change.validFrom);
+  const isAsBefore = (item: Item, field: keyof Item): boolean =>
+    (linked.includes(field) ? linked : [field]).every(
+      (name) => JSON.stringify(item[name]) === JSON.stringify(before[name]),
+    );
+
+  return history.map((item) => {
+    if (item.validFrom <= change.validFrom) return item;
+
+    const since = history.filter(({ validFrom }) => change.validFrom < validFrom && validFrom <= item.validFrom);
+    const carried = { ...item };
+    for (const field in change) {
+      if (since.every((each) => isAsBefore(each, field))) carried[field] = change[field];
+    }
+    return carried;
+  });
+}

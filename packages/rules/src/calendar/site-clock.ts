@@ -48,6 +48,25 @@ export function clockRangeOf(startTime: string, endTime: string): Stretch {
   return { start, end: end > start ? end : end + MINUTES_IN_A_DAY };
 }
 
+/** From one `HH:MM` to another. */
+export interface TimeRange {
+  start: string;
+  end: string;
+}
+
+/** The parts of one working day. A part that starts earlier than the first is on the next day. */
+export function intervalsOf(times: TimeRange[]): Stretch[] {
+  return times.map((range) => {
+    const { start, end } = clockRangeOf(range.start, range.end);
+    const later = range.start < (times[0]?.start ?? "") ? MINUTES_IN_A_DAY : 0;
+    return { start: start + later, end: end + later };
+  });
+}
+
+export function timeRangeOf({ start, end }: Stretch): TimeRange {
+  return { start: clockTimeOf(start), end: clockTimeOf(end) };
+}
+
 /** `HH:MM`, on whichever day the minute falls. */
 export function clockTimeOf(clockMinute: number): string {
   return instantOf(clockMinute).toISOString().slice(11, 16);

@@ -10,6 +10,10 @@ const place = { country: requiredText(2), timeZone: requiredText(60) };
 
 const settings = { name: nameField, ...place, currency: requiredText(3), clocksPerDay: z.literal(CLOCKS_PER_DAY) };
 
+const clockTime = z.iso.time({ precision: -1 });
+export const timeRange = z.object({ start: clockTime, end: clockTime });
+export const MAX_INTERVALS = 4;
+
 export const newOrganisationInput = z.object({
   founderName: nameField,
   founderHireDate: dateField.nullish(),
@@ -19,6 +23,8 @@ export const newOrganisationInput = z.object({
     .array(z.object({ city: nameField, name: nameField }))
     .min(1)
     .max(100),
+  /** From Monday to Friday. Without them, people work a flexible 4 + 4 hours. */
+  usualHours: z.array(timeRange).min(1).max(MAX_INTERVALS).nullish(),
 });
 export type NewOrganisationInput = z.output<typeof newOrganisationInput>;
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { idField, monthField, optionalText, requiredText } from "../input/fields.ts";
+import { idField, monthField, nameField, optionalText, requiredText } from "../input/fields.ts";
+import { PAY_ITEM_KINDS } from "../schedules/pay-items.ts";
 
 export const PAYROLL_FORMATS = ["csv", "italianCsv", "workbook", "zucchetti", "vouchers"] as const;
 
@@ -29,6 +30,26 @@ export const payrollSettingsInput = z.object({
   smartWorking: codeField,
   voucher: codeField,
 });
+
+export const MAX_PAY_ITEMS = 200;
+
+const itemKey = requiredText(60);
+
+export const payItemInput = z.object({
+  key: itemKey,
+  item: z.enum(PAY_ITEM_KINDS),
+  name: z.object({ en: nameField, it: nameField }),
+  code: codeField,
+});
+
+export const payItemsInput = z.object({
+  /** Left out, it stays. */
+  companyCode: codeField.nullish(),
+  items: z.array(payItemInput).max(MAX_PAY_ITEMS),
+  deletedKeys: z.array(itemKey).max(MAX_PAY_ITEMS).default([]),
+});
+
+export type PayItemsInput = z.output<typeof payItemsInput>;
 
 export const documentInput = z.object({ title: requiredText(200), sharedWithPayroll: z.boolean() });
 

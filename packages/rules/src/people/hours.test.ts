@@ -7,6 +7,7 @@ test.for([
   ["3:36", 216],
   ["3,5", 210],
   ["3.5", 210],
+  ["3.30", 210],
   ["", 0],
 ])("a half day typed as “%s” has %i minutes", ([text, minutes]) => {
   expect(parseHalfDay(text, "morning")).toBe(minutes);
@@ -15,6 +16,7 @@ test.for([
 test.for([
   ["9-13", "HOURS_UNREADABLE"],
   ["3:75", "HOURS_UNREADABLE"],
+  ["-1", "NUMBER_TOO_SMALL"],
   ["13", "NUMBER_TOO_BIG"],
 ])("a half day typed as “%s” is refused", ([text, code]) => {
   expect(refusalOf(() => parseHalfDay(text, "morning"))).toMatchObject({ code, field: "morning" });

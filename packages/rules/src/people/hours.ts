@@ -1,5 +1,6 @@
 import { addDays } from "../calendar/dates.ts";
 import { formatDate } from "../calendar/format-dates.ts";
+import { parseDuration } from "../input/typed-duration.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { MAX_HALF_DAY_HOURS } from "./inputs.ts";
 
@@ -16,14 +17,15 @@ export function formatHours(minutes: number): string {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, "0")}`;
 }
 
-/** Reads `4`, `3:30`, `3.5` or `3,5` as minutes. Nothing is no work. */
+/** The minutes in a typed duration. A refusal gives its limit in hours, as they are typed. */
+export function parseHoursUpTo(maxHours: number, text: string, field: string): number {
+  const minutes = parseDuration(text, field);
+  if (minutes < 0) throw new Refusal("NUMBER_TOO_SMALL", { field, values: { limit: 0 } });
+  if (minutes > maxHours * 60) throw new Refusal("NUMBER_TOO_BIG", { field, values: { limit: maxHours } });
+  return minutes;
+}
+
+/** Nothing is no work. */
 export function parseHalfDay(text: string, field: string): number {
-  const match = /^(\d*)(?::([0-5]\d)|[.,](\d+))?$/.exec(text.trim());
-  if (!match) throw new Refusal("HOURS_UNREADABLE", { field });
-  const [, hours, minutes = "0", fraction = "0"] = match;
-  const total = Math.round(Number(`0${hours}.${fraction}`) * 60) + Number(minutes);
-  if (total > MAX_HALF_DAY_HOURS * 60) {
-    throw new Refusal("NUMBER_TOO_BIG", { field, values: { limit: MAX_HALF_DAY_HOURS } });
-  }
-  return total;
+  return text.trim() === "" ? 0 : parseHoursUpTo(MAX_HALF_DAY_HOURS, text, field);
 }

@@ -50,5 +50,21 @@ export const termsInput = z.object({
   cycleStart: dateField.nullish(),
   contractId: idField.nullish(),
   exemptFromClocking: z.boolean(),
+  /** See `carriedForward`. */
+  carryForward: z.boolean().optional(),
 });
 export type TermsInput = z.output<typeof termsInput>;
+
+export const MAX_GROUPS = 20;
+
+/** A schedule or a contract that is left out stays. A schedule of null gives people their own hours back. */
+export const assignmentInput = z.object({
+  validFrom: dateField,
+  scheduleId: idField.nullish(),
+  contractId: idField.nullish(),
+  groups: z
+    .array(z.object({ memberIds: z.array(idField).min(1).max(5000), cycleStart: dateField.nullish() }))
+    .min(1)
+    .max(MAX_GROUPS),
+});
+export type AssignmentInput = z.output<typeof assignmentInput>;

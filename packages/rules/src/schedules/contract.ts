@@ -24,6 +24,17 @@ export type BandDay = (typeof BAND_DAYS)[number];
 
 export const NIGHT = { start: 22 * 60, end: 30 * 60 };
 
+/** For the rules that are typed in hours. */
+export const MAX_HOURS = {
+  fullTimeWeekMinutes: 84,
+  fullTimeDayMinutes: 24,
+  dailyRestMinutes: 24,
+  weeklyRestMinutes: 48,
+  averageWeekMinutes: 168,
+  yearlyOvertimeMinutes: 2000,
+  afterMinutes: 168,
+};
+
 function minutesUpTo(hours: number): z.ZodInt {
   return z
     .int()
@@ -32,13 +43,13 @@ function minutesUpTo(hours: number): z.ZodInt {
 }
 
 /** Tests a minute. The first band that fits gives an extra minute its pay item, and an ordinary one its premium. */
-const payBand = z.object({
+export const payBand = z.object({
   time: z.enum(BAND_TIMES),
   /** Any one of them must fit. With none, every day does. */
   days: z.array(z.enum(BAND_DAYS)).max(BAND_DAYS.length).default([]),
   clock: clockRange.nullable().default(null),
   /** It fits only once the day or week has had this much paid time of the minute's own kind. */
-  afterMinutes: minutesUpTo(168).default(0),
+  afterMinutes: minutesUpTo(MAX_HOURS.afterMinutes).default(0),
   within: z.enum(COUNTING_PERIODS).default("day"),
   itemKey: requiredText(60),
 });
@@ -60,19 +71,19 @@ const countingRules = z.object({
 export type CountingRules = z.output<typeof countingRules>;
 
 export const contractRules = countingRules.extend({
-  fullTimeWeekMinutes: minutesUpTo(84),
-  fullTimeDayMinutes: minutesUpTo(24),
+  fullTimeWeekMinutes: minutesUpTo(MAX_HOURS.fullTimeWeekMinutes).min(1),
+  fullTimeDayMinutes: minutesUpTo(MAX_HOURS.fullTimeDayMinutes).min(1),
   countedBy: z.enum(COUNTING_PERIODS),
   extraTime: z.enum(EXTRA_TIME_POLICIES),
   bands: z.array(payBand).max(50),
   /** For bands whose overtime has no night of its own: its minutes carry the premiums too. */
   premiumsOnExtraTime: z.boolean(),
   // The legal limits. One that is null is not watched.
-  dailyRestMinutes: minutesUpTo(24).nullable().default(null),
-  weeklyRestMinutes: minutesUpTo(48).nullable().default(null),
-  averageWeekMinutes: minutesUpTo(168).nullable().default(null),
+  dailyRestMinutes: minutesUpTo(MAX_HOURS.dailyRestMinutes).nullable().default(null),
+  weeklyRestMinutes: minutesUpTo(MAX_HOURS.weeklyRestMinutes).nullable().default(null),
+  averageWeekMinutes: minutesUpTo(MAX_HOURS.averageWeekMinutes).nullable().default(null),
   averagedWeeks: z.int().min(1).max(52),
-  yearlyOvertimeMinutes: minutesUpTo(2000).nullable().default(null),
+  yearlyOvertimeMinutes: minutesUpTo(MAX_HOURS.yearlyOvertimeMinutes).nullable().default(null),
   /** In place of these categories' own allowances. */
   allowances: z.array(z.object({ categoryId: idField, allowance: allowanceField })).max(50),
 });
@@ -86,7 +97,10 @@ export const contractInput = z.object({
   isDefault: z.boolean(),
   /** A new contract's rules hold from the start. */
   validFrom: dateField,
-  rules: contractRules,
+  /** See `carriedForward`. */
+  carryForward: z.boolean().optional(),
+  /** Left out, the versions stay as they are. */
+  rules: contractRules.nullish(),
 });
 export type ContractInput = z.output<typeof contractInput>;
 
@@ -131,12 +145,20 @@ export const STANDARD_RULES: ContractRules = {
 };
 
 /** An ordinary minute can only gain a premium, and an extra one needs an item that pays it. */
+export function itemsFor(time: PayBand["time"], items: PayItem[]): PayItem[] {
+  return items.filter(({ item }) => (time === "ordinary" ? isPremium(item) : isPaidExtraTime(item)));
+}
+
 export function checkBands(bands: PayBand[], items: PayItem[]): void {
-  for (const [index, { time, clock, itemKey }] of bands.entries()) {
+  for (const [index, { time, clock, itemKey, afterMinutes, within }] of bands.entries()) {
     const field = `rules.bands[${index}]`;
-    const kind = items.find(({ key }) => key === itemKey)?.item;
-    const fits = time === "ordinary" ? isPremium : isPaidExtraTime;
-    if (!kind || !fits(kind)) throw new Refusal("BAND_ITEM_DOES_NOT_FIT", { field: `${field}.itemKey` });
+    if (!itemsFor(time, items).some(({ key }) => key === itemKey)) {
+      throw new Refusal("BAND_ITEM_DOES_NOT_FIT", { field: `${field}.itemKey` });
+    }
+    // Ordinary minutes are placed within their day only.
+    if (time === "ordinary" && afterMinutes > 0 && within === "week") {
+      throw new Refusal("INVALID_VALUE", { field: `${field}.within` });
+    }
     if (clock && (clock.end <= clock.start || clock.start >= MINUTES_IN_A_DAY)) {
       throw new Refusal("END_BEFORE_START", { field: `${field}.clock.end` });
     }

@@ -1,4 +1,6 @@
+import { idField } from "../input/fields.ts";
 import type { Translated } from "../language.ts";
+import { Refusal } from "../refusals/refusal.ts";
 
 /** In the order in which screens and files list them. */
 export const PAY_ITEM_KINDS = [
@@ -68,6 +70,23 @@ export const BUILT_IN_ITEMS: PayItem[] = [
   builtIn("smartWorking", "smartWorking", "SW"),
   builtIn("voucher", "voucher", "BP"),
 ];
+
+export function isBuiltIn(key: string): boolean {
+  return BUILT_IN_ITEMS.some((item) => item.key === key);
+}
+
+/** The kinds of item that HR can add. */
+export const OWN_ITEM_KINDS = ["overtime", "supplementary", "premium"] as const;
+
+/** An item never changes its kind, nor a built-in one its name. A new one has a UUID for a key. */
+export function checkedPayItem(item: PayItem, stored: PayItem | undefined, field: string): PayItem {
+  if (stored) return { ...stored, code: item.code, name: isBuiltIn(stored.key) ? stored.name : item.name };
+
+  if (!idField.safeParse(item.key).success) throw new Refusal("INVALID_VALUE", { field: `${field}.key` });
+  if (!OWN_ITEM_KINDS.some((kind) => kind === item.item))
+    throw new Refusal("INVALID_VALUE", { field: `${field}.item` });
+  return item;
+}
 
 /** A premium's minutes are a part of the worked ones, never more time. */
 export function isPremium(kind: PayItemKind): boolean {

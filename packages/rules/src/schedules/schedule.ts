@@ -2,10 +2,12 @@ import { z } from "zod";
 import type { Dated } from "../calendar/dated.ts";
 import { daysBetween, weekdayOf, type CalendarDate } from "../calendar/dates.ts";
 import { dateField, idField, nameField } from "../input/fields.ts";
+import type { Language } from "../language.ts";
 import { Refusal } from "../refusals/refusal.ts";
+import { DAY_OFF_NAMES } from "./labels.ts";
 import type { Shift } from "./shift.ts";
 
-const MAX_CYCLE_DAYS = 366;
+export const MAX_CYCLE_DAYS = 366;
 
 /** A shift's id, a free day (as Saturday is in an office) or the weekly rest. */
 export const scheduleEntry = z.union([z.enum(["free", "rest"]), idField.toLowerCase()]);
@@ -26,7 +28,10 @@ export const scheduleInput = z.object({
   isDefault: z.boolean(),
   /** A new schedule's cycle holds from the start. */
   validFrom: dateField,
-  cycle,
+  /** See `carriedForward`. */
+  carryForward: z.boolean().optional(),
+  /** Left out, the versions stay as they are. */
+  cycle: cycle.nullish(),
 });
 export type ScheduleInput = z.output<typeof scheduleInput>;
 
@@ -35,9 +40,29 @@ export interface Schedule extends Pick<ScheduleInput, "name" | "active" | "isDef
   versions: Dated<Cycle>[];
 }
 
+/** In any cycle but a week, it matters where each person starts. */
+export function rotates({ days }: Pick<Cycle, "days">): boolean {
+  return days.length !== 7;
+}
+
+/** The day of the cycle that a date falls on. The first is 0. */
+export function positionOn({ days }: Pick<Cycle, "days">, cycleStart: CalendarDate, date: CalendarDate): number {
+  if (!rotates({ days })) return weekdayOf(date);
+  return ((daysBetween(cycleStart, date) % days.length) + days.length) % days.length;
+}
+
 export function entryOn({ days }: Cycle, cycleStart: CalendarDate, date: CalendarDate): ScheduleEntry {
-  const position = days.length === 7 ? weekdayOf(date) : daysBetween(cycleStart, date) % days.length;
-  return days.at(position) ?? "free";
+  return days[positionOn({ days }, cycleStart, date)] ?? "free";
+}
+
+/** The entry from Monday to Friday, then a free day and the weekly rest. */
+export function workingWeek(entry: ScheduleEntry): ScheduleEntry[] {
+  return [entry, entry, entry, entry, entry, "free", "rest"];
+}
+
+export function entryName(entry: ScheduleEntry, shifts: Pick<Shift, "id" | "name">[], language: Language): string {
+  if (entry === "free" || entry === "rest") return DAY_OFF_NAMES[entry][language];
+  return shifts.find(({ id }) => id === entry)?.name ?? "";
 }
 
 /** Refuses a shift that is unknown or archived. */

@@ -3,12 +3,14 @@ import type { Dated } from "../calendar/dated.ts";
 import { MINUTES_IN_A_DAY } from "../calendar/instants.ts";
 import { minutesIn, type Stretch } from "../calendar/stretches.ts";
 import { dateField, idField, nameField, requiredText } from "../input/fields.ts";
-import { CLOCKS_PER_DAY } from "../organisation/inputs.ts";
+import { CLOCKS_PER_DAY, MAX_INTERVALS } from "../organisation/inputs.ts";
 import { halfDayMinutes } from "../people/inputs.ts";
 import type { DayPattern } from "../people/terms.ts";
 import { Refusal } from "../refusals/refusal.ts";
 
 export const SHIFT_COLOURS = ["blue", "green", "amber", "purple", "teal", "pink", "red", "grey"] as const;
+
+export const ROUNDING_STEPS = [0, 5, 6, 10, 15, 30, 60] as const;
 
 /** An In lapses after 16 hours, so a longer shift could not be clocked. */
 const LONGEST_SHIFT_HOURS = 15;
@@ -28,16 +30,16 @@ export const clockRange = z.object({
 });
 
 /** A shift with intervals is timed. One without is flexible, and has only its two halves. */
-const shiftHours = z.object({
+export const shiftHours = z.object({
   morning: halfDayMinutes.default(0),
   afternoon: halfDayMinutes.default(0),
-  intervals: z.array(clockRange).max(4).default([]),
+  intervals: z.array(clockRange).max(MAX_INTERVALS).default([]),
   /** An In within it moves the shift's start and end. */
   entryWindow: clockRange.nullable().default(null),
   /** Null for the contract's. */
   graceMinutes: z.int().min(0).max(60).nullable().default(null),
   /** Zero for none. */
-  roundingMinutes: z.literal([0, 5, 6, 10, 15, 30, 60]).default(0),
+  roundingMinutes: z.literal(ROUNDING_STEPS).default(0),
   paidBreakMinutes: z.int().min(0).max(120).default(0),
   /** Null for the organisation's. */
   clocksPerDay: z.literal(CLOCKS_PER_DAY).nullable().default(null),
@@ -60,7 +62,10 @@ export const shiftInput = z.object({
   active: z.boolean(),
   /** A new shift's hours hold from the start. */
   validFrom: dateField,
-  hours: shiftHours,
+  /** See `carriedForward`. */
+  carryForward: z.boolean().optional(),
+  /** Left out, the versions stay as they are. */
+  hours: shiftHours.nullish(),
 });
 export type ShiftInput = z.output<typeof shiftInput>;
 
@@ -95,16 +100,17 @@ export function checkedHours(hours: ShiftHours): ShiftHours {
     return { ...flexibleHours(hours), roundingMinutes, clocksPerDay };
   }
 
-  checkIntervals(intervals, first.start);
+  checkIntervals(intervals, "hours.intervals");
   if (entryWindow) checkEntryWindow(entryWindow, first, last);
   return { ...hours, morning: 0, afternoon: 0 };
 }
 
-function checkIntervals(intervals: Stretch[], shiftStart: number): void {
-  if (shiftStart >= MINUTES_IN_A_DAY) throw new Refusal("INVALID_VALUE", { field: "hours.intervals[0].start" });
+export function checkIntervals(intervals: Stretch[], list: string): void {
+  const shiftStart = intervals[0]?.start ?? 0;
+  if (shiftStart >= MINUTES_IN_A_DAY) throw new Refusal("INVALID_VALUE", { field: `${list}[0].start` });
 
   for (const [index, { start, end }] of intervals.entries()) {
-    const field = `hours.intervals[${index}].end`;
+    const field = `${list}[${index}].end`;
     if (end <= start) throw new Refusal("END_BEFORE_START", { field });
     if (start <= (intervals[index - 1]?.end ?? -1)) throw new Refusal("SHIFT_INTERVALS_OVERLAP", { field });
     if (end - shiftStart > LONGEST_SHIFT_HOURS * 60) {

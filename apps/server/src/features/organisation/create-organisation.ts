@@ -14,7 +14,7 @@ export function createOrganisation(
   { accountId, email }: { accountId: string; email: string },
   input: NewOrganisationInput,
 ): Promise<{ orgId: string; memberId: string }> {
-  const { founderName, founderHireDate, language, sites, ...settings } = input;
+  const { founderName, founderHireDate, language, sites, usualHours, ...settings } = input;
   const { country, timeZone } = settings;
   checkPlace(settings);
   checkCurrency(settings.currency);
@@ -46,6 +46,7 @@ export function createOrganisation(
     await runtime.effects.organisationCreated(
       { db, now, caller: SERVER, organisation, member, runtime },
       founderHireDate ?? today,
+      usualHours ?? null,
     );
     return { orgId: organisation.id, memberId: member.id };
   });

@@ -31,6 +31,11 @@ const RegionsType = builder.simpleObject("Regions", {
 
 const NewSiteInput = builder.inputType("NewSiteInput", { fields: (t) => ({ name: t.string(), city: t.string() }) });
 
+const TimeRangeInput = builder.inputType("TimeRangeInput", {
+  description: "Two times of day, as in 09:00.",
+  fields: (t) => ({ start: t.string(), end: t.string() }),
+});
+
 const NewOrganisationInput = builder.inputType("NewOrganisationInput", {
   fields: (t) => ({
     founderName: t.string(),
@@ -42,6 +47,11 @@ const NewOrganisationInput = builder.inputType("NewOrganisationInput", {
     currency: t.string(),
     clocksPerDay: t.int(),
     sites: t.field({ type: [NewSiteInput] }),
+    usualHours: t.field({
+      type: [TimeRangeInput],
+      required: false,
+      description: "From Monday to Friday. Without them, people work a flexible 4 + 4 hours.",
+    }),
   }),
 });
 

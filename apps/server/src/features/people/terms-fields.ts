@@ -1,7 +1,8 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { termsInput } from "@hr/rules/people/inputs";
+import { assignmentInput, termsInput } from "@hr/rules/people/inputs";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
+import { assignTerms } from "./assign-terms.ts";
 import { removeTerms } from "./remove-terms.ts";
 import { saveTerms } from "./save-terms.ts";
 import { listTerms } from "./terms.ts";
@@ -33,7 +34,12 @@ const DayPatternInput = builder.inputType("DayPatternInput", {
   fields: (t) => ({ morning: t.int(), afternoon: t.int() }),
 });
 
-const TermsInput = builder.inputType("TermsInput", {
+export const CARRY_FORWARD = {
+  defaultValue: false,
+  description: "Whatever starts later takes over each changed value, until one has a value of its own.",
+};
+
+export const TermsInputType = builder.inputType("TermsInput", {
   fields: (t) => ({
     memberId: t.field({ type: "Id" }),
     validFrom: t.field({ type: "Date" }),
@@ -43,6 +49,31 @@ const TermsInput = builder.inputType("TermsInput", {
     pattern: t.field({ type: [DayPatternInput], required: false }),
     contractId: t.field({ type: "Id", required: false }),
     exemptFromClocking: t.boolean({ defaultValue: false }),
+    carryForward: t.boolean(CARRY_FORWARD),
+  }),
+});
+
+const GroupInput = builder.inputType("AssignedGroupInput", {
+  fields: (t) => ({
+    memberIds: t.field({ type: ["Id"] }),
+    cycleStart: t.field({
+      type: "Date",
+      required: false,
+      description: "A date on which they are on the cycle's first day.",
+    }),
+  }),
+});
+
+export const AssignmentInputType = builder.inputType("AssignmentInput", {
+  fields: (t) => ({
+    validFrom: t.field({ type: "Date" }),
+    scheduleId: t.field({
+      type: "Id",
+      required: false,
+      description: "Left out, it stays. Null gives people their own hours.",
+    }),
+    contractId: t.field({ type: "Id", required: false }),
+    groups: t.field({ type: [GroupInput] }),
   }),
 });
 
@@ -50,17 +81,26 @@ builder.queryField("terms", (t) =>
   t.field({
     type: [TermsType],
     args: { memberId: t.arg({ type: "Id" }) },
-    resolve: (_, { memberId }, request) => asMember(request, (context) => listTerms(context, memberId)),
+    async resolve(_, { memberId }, request) {
+      const history = await asMember(request, (context) => listTerms(context, memberId));
+      return history.map((terms) => ({ ...terms, pattern: terms.week }));
+    },
   }),
 );
 
 builder.mutationFields((t) => ({
   saveTerms: t.boolean({
-    args: { input: t.arg({ type: TermsInput }) },
+    args: { input: t.arg({ type: TermsInputType }) },
     async resolve(_, { input }, request) {
       await asMember(request, (context) => saveTerms(context, parseInput(termsInput, input)));
       return true;
     },
+  }),
+  assignTerms: t.int({
+    description: "Gives many people a schedule or a contract. Answers for how many of them something changed.",
+    args: { input: t.arg({ type: AssignmentInputType }) },
+    resolve: (_, { input }, request) =>
+      asMember(request, (context) => assignTerms(context, parseInput(assignmentInput, input))),
   }),
   removeTerms: t.boolean({
     args: { memberId: t.arg({ type: "Id" }), validFrom: t.arg({ type: "Date" }) },

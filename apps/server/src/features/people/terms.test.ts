@@ -1,6 +1,6 @@
 import { refusalOf } from "@hr/testing/api-user";
 import { auditOf } from "@hr/testing/organisation";
-import { aPattern, changeTerms, detailsOf, REMOVE_TERMS } from "@hr/testing/people";
+import { aPattern, changeTerms, detailsOf, REMOVE_TERMS, TERMS } from "@hr/testing/people";
 import { giveShift } from "@hr/testing/schedules";
 import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
@@ -55,4 +55,21 @@ test("a new pattern takes the place of the schedule", async ({ company: { hr, em
   await changeTerms(hr, employee, { pattern: aPattern(4, 4, 4) });
 
   expect(await detailsOf(hr, employee, "scheduleName")).toEqual({ scheduleName: null });
+});
+
+test("a move that is carried forward is not undone by planned part time", async ({ company }) => {
+  const { hr, employee, siteIds } = company;
+  await changeTerms(hr, employee, { validFrom: "2027-06-01", pattern: aPattern(4, 4, 4) });
+
+  await changeTerms(hr, employee, {
+    validFrom: "2027-04-01",
+    siteId: siteIds.Turin,
+    pattern: null,
+    carryForward: true,
+  });
+
+  expect((await hr.send(TERMS, { id: employee.id })).slice(1)).toMatchObject([
+    { validFrom: "2027-04-01", siteId: siteIds.Turin, pattern: aPattern(8, 8, 8, 8, 8) },
+    { validFrom: "2027-06-01", siteId: siteIds.Turin, pattern: aPattern(4, 4, 4) },
+  ]);
 });

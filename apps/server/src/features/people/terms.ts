@@ -1,9 +1,9 @@
 import { canAtSite } from "@hr/rules/accounts/access";
 import { FROM_THE_START } from "@hr/rules/calendar/dated";
 import { dateInZone } from "@hr/rules/calendar/zones";
-import { DEFAULT_PATTERN, type Terms } from "@hr/rules/people/terms";
+import { DEFAULT_PATTERN, type Terms, type WorkPattern } from "@hr/rules/people/terms";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import { usualDays } from "@hr/rules/schedules/work-calendar";
+import { usualDays, type WorkRules } from "@hr/rules/schedules/work-calendar";
 import { sql } from "kysely";
 import type { Member, MemberContext, OrganisationContext } from "../../context/context.ts";
 import { notAllowed, requirePermissionFor } from "../../context/permissions.ts";
@@ -11,6 +11,8 @@ import type { Db } from "../../database/database.ts";
 import { anyOf, jsonb } from "../../database/sql.ts";
 
 export interface NamedTerms extends Terms {
+  /** Their own hours, or with a schedule the first week of its cycle. */
+  week: WorkPattern;
   siteName: string;
   scheduleName: string | null;
   contractName: string;
@@ -36,27 +38,34 @@ export async function loadTerms(db: Db, memberIds: string[]): Promise<Map<string
   return new Map(people.map(({ id, terms }) => [id, terms]));
 }
 
-/** A person's terms as HR reads them. With a schedule, the pattern is the first week of its cycle. */
 export async function listTerms(context: MemberContext, memberId: string): Promise<NamedTerms[]> {
-  const { db, now, organisation, runtime } = context;
   await requirePermissionFor(context, "people.manage", memberId);
+  const history = (await loadNamedTerms(context, [memberId])).get(memberId);
+  if (!history) throw notAllowed();
+  return history;
+}
 
+/** Each person's terms, as HR reads them. */
+export async function loadNamedTerms(
+  { db, now, organisation, runtime }: OrganisationContext,
+  memberIds: string[],
+): Promise<Map<string, NamedTerms[]>> {
   const today = dateInZone(now, organisation.timeZone);
-  const history = (await loadTerms(db, [memberId])).get(memberId);
-  const calendar = (await runtime.effects.loadWorkCalendars(db, [memberId], { start: today, end: today })).get(
-    memberId,
-  );
-  if (!history || !calendar) throw notAllowed();
+  const histories = await loadTerms(db, memberIds);
+  const calendars = await runtime.effects.loadWorkCalendars(db, memberIds, { start: today, end: today });
 
-  return history.map((terms) => {
-    const days = usualDays(calendar, terms, today);
+  function named(terms: Terms & { siteName: string }, rules: WorkRules): NamedTerms {
+    const days = usualDays(rules, terms, today);
     return {
       ...terms,
-      pattern: terms.pattern.map((own, weekday) => days[weekday % days.length] ?? own),
-      scheduleName: calendar.schedules.get(terms.scheduleId ?? "")?.name ?? null,
-      contractName: calendar.contracts.get(terms.contractId)?.name ?? "",
+      week: terms.pattern.map((own, weekday) => days[weekday % days.length] ?? own),
+      scheduleName: rules.schedules.get(terms.scheduleId ?? "")?.name ?? null,
+      contractName: rules.contracts.get(terms.contractId)?.name ?? "",
     };
-  });
+  }
+  return new Map(
+    calendars.entries().map(([id, rules]) => [id, (histories.get(id) ?? []).map((terms) => named(terms, rules))]),
+  );
 }
 
 export function requireManagedSite(member: Member, siteId: string): void {

@@ -5,9 +5,10 @@ import { scheduleInput } from "@hr/rules/schedules/schedule";
 import { shiftInput, type ShiftHours } from "@hr/rules/schedules/shift";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
+import { CARRY_FORWARD } from "../people/terms-fields.ts";
 import { listSchedules, listShifts } from "./queries.ts";
-import { saveSchedule } from "./save-schedule.ts";
-import { saveShift } from "./save-shift.ts";
+import { removeScheduleVersion, saveSchedule } from "./save-schedule.ts";
+import { removeShiftVersion, saveShift } from "./save-shift.ts";
 import { ClockRangeInput, ShiftColourType, ShiftHoursType } from "./types.ts";
 
 const ShiftVersionType = builder.objectRef<Dated<ShiftHours>>("ShiftVersion").implement({
@@ -41,7 +42,7 @@ const ShiftHoursInput = builder.inputType("ShiftHoursInput", {
   }),
 });
 
-const ShiftInput = builder.inputType("ShiftInput", {
+export const ShiftInputType = builder.inputType("ShiftInput", {
   fields: (t) => ({
     id: t.field({ type: "Id", required: false }),
     name: t.string(),
@@ -49,7 +50,8 @@ const ShiftInput = builder.inputType("ShiftInput", {
     colour: t.field({ type: ShiftColourType }),
     active: t.boolean({ defaultValue: true }),
     validFrom: t.field({ type: "Date" }),
-    hours: t.field({ type: ShiftHoursInput }),
+    carryForward: t.boolean(CARRY_FORWARD),
+    hours: t.field({ type: ShiftHoursInput, required: false, description: "Left out, the versions stay." }),
   }),
 });
 
@@ -75,14 +77,15 @@ const CycleInput = builder.inputType("CycleInput", {
   fields: (t) => ({ days: t.stringList(), worksHolidays: t.boolean({ defaultValue: false }) }),
 });
 
-const ScheduleInput = builder.inputType("ScheduleInput", {
+export const ScheduleInputType = builder.inputType("ScheduleInput", {
   fields: (t) => ({
     id: t.field({ type: "Id", required: false }),
     name: t.string(),
     active: t.boolean({ defaultValue: true }),
     isDefault: t.boolean({ defaultValue: false }),
     validFrom: t.field({ type: "Date" }),
-    cycle: t.field({ type: CycleInput }),
+    carryForward: t.boolean(CARRY_FORWARD),
+    cycle: t.field({ type: CycleInput, required: false, description: "Left out, the versions stay." }),
   }),
 });
 
@@ -94,14 +97,24 @@ builder.queryFields((t) => ({
 builder.mutationFields((t) => ({
   saveShift: t.field({
     type: "Id",
-    args: { input: t.arg({ type: ShiftInput }) },
+    args: { input: t.arg({ type: ShiftInputType }) },
     resolve: (_, { input }, request) =>
       asMember(request, (context) => saveShift(context, parseInput(shiftInput, input))),
   }),
   saveSchedule: t.field({
     type: "Id",
-    args: { input: t.arg({ type: ScheduleInput }) },
+    args: { input: t.arg({ type: ScheduleInputType }) },
     resolve: (_, { input }, request) =>
       asMember(request, (context) => saveSchedule(context, parseInput(scheduleInput, input))),
+  }),
+  removeShiftVersion: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), validFrom: t.arg({ type: "Date" }) },
+    resolve: (_, args, request) => asMember(request, (context) => removeShiftVersion(context, args)),
+  }),
+  removeScheduleVersion: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), validFrom: t.arg({ type: "Date" }) },
+    resolve: (_, args, request) => asMember(request, (context) => removeScheduleVersion(context, args)),
   }),
 }));

@@ -4,7 +4,7 @@ import { PAY_ITEM_KINDS } from "@hr/rules/schedules/pay-items";
 import { builder } from "../../../graphql/builder.ts";
 
 const MonthStateType = builder.enumType("MonthState", { values: MONTH_STATES });
-const PayItemType = builder.enumType("PayItem", { values: PAY_ITEM_KINDS });
+export const PayItemType = builder.enumType("PayItem", { values: PAY_ITEM_KINDS });
 const GapKindType = builder.enumType("PayrollGapKind", { values: GAP_KINDS });
 
 const VersionType = builder.simpleObject("MonthVersion", {

@@ -10,9 +10,10 @@ import {
 } from "@hr/rules/schedules/contract";
 import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
+import { CARRY_FORWARD } from "../../people/terms-fields.ts";
 import { listContracts } from "../queries.ts";
 import { ClockRangeInput, ClockRangeType } from "../types.ts";
-import { saveContract } from "./save-contract.ts";
+import { removeContractVersion, saveContract } from "./save-contract.ts";
 
 const PeriodType = builder.enumType("CountingPeriod", { values: COUNTING_PERIODS });
 const PolicyType = builder.enumType("ExtraTimePolicy", { values: EXTRA_TIME_POLICIES });
@@ -112,14 +113,15 @@ const ContractType = builder.simpleObject("Contract", {
   }),
 });
 
-const ContractInput = builder.inputType("ContractInput", {
+export const ContractInputType = builder.inputType("ContractInput", {
   fields: (t) => ({
     id: t.field({ type: "Id", required: false }),
     name: t.string(),
     active: t.boolean({ defaultValue: true }),
     isDefault: t.boolean({ defaultValue: false }),
     validFrom: t.field({ type: "Date" }),
-    rules: t.field({ type: RulesInput }),
+    carryForward: t.boolean(CARRY_FORWARD),
+    rules: t.field({ type: RulesInput, required: false, description: "Left out, the versions stay." }),
   }),
 });
 
@@ -130,8 +132,16 @@ builder.queryField("contracts", (t) =>
 builder.mutationField("saveContract", (t) =>
   t.field({
     type: "Id",
-    args: { input: t.arg({ type: ContractInput }) },
+    args: { input: t.arg({ type: ContractInputType }) },
     resolve: (_, { input }, request) =>
       asMember(request, (context) => saveContract(context, parseInput(contractInput, input))),
+  }),
+);
+
+builder.mutationField("removeContractVersion", (t) =>
+  t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), validFrom: t.arg({ type: "Date" }) },
+    resolve: (_, args, request) => asMember(request, (context) => removeContractVersion(context, args)),
   }),
 );

@@ -21,6 +21,15 @@ export async function addPayItems(db: Db, items: PayItem[]): Promise<void> {
     .execute();
 }
 
-export async function setPayCode(db: Db, key: string, code: string): Promise<void> {
-  await db.updateTable("payItems").set({ code }).where("key", "=", key).execute();
+export async function writePayItem(db: Db, item: PayItem): Promise<void> {
+  const row = { ...item, name: jsonb(item.name) };
+  await db
+    .insertInto("payItems")
+    .values(row)
+    .onConflict((conflict) => conflict.columns(["orgId", "key"]).doUpdateSet(row))
+    .execute();
+}
+
+export async function deletePayItem(db: Db, key: string): Promise<void> {
+  await db.deleteFrom("payItems").where("key", "=", key).execute();
 }
