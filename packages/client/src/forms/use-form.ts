@@ -6,6 +6,9 @@ import { boundFields, fieldContext, formContext } from "./bound-fields.tsx";
 
 const { useAppForm } = createFormHook({ fieldContext, formContext, fieldComponents: boundFields, formComponents: {} });
 
+/** What a save answers when a question of its own was declined. The changes then still count as unsaved. */
+export const NOT_SAVED = Symbol("not saved");
+
 type Save<Values> = (values: Values) => Promise<unknown>;
 
 interface Options<Values> {
@@ -52,8 +55,7 @@ export function useForm<Values>({ initial, save }: Options<Values>) {
     async onSubmit({ value, meta }) {
       setFailure(null);
       try {
-        await meta.save(value);
-        setSaved(value);
+        if ((await meta.save(value)) !== NOT_SAVED) setSaved(value);
       } catch (error) {
         setFailure(error);
       }

@@ -57,6 +57,14 @@ export interface ScreenParams {
   holiday: { id?: string; siteId?: string };
   importHolidays: { country?: string };
 
+  shifts: None;
+  shift: { id?: string; from?: string };
+  schedules: None;
+  schedule: { id?: string; from?: string };
+  contracts: None;
+  contract: { id?: string; from?: string };
+  assignTerms: None;
+
   leave: { memberId?: string };
   personLeave: { memberId?: string };
   newLeave: { memberId?: string; date?: string };

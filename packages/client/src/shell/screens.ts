@@ -16,6 +16,7 @@ import { peopleScreens } from "../features/people/screens.ts";
 import { rechargeScreens } from "../features/recharge/screens.ts";
 import { reimbursementsScreens } from "../features/reimbursements/screens.ts";
 import { reportsScreens } from "../features/reports/screens.ts";
+import { schedulesScreens } from "../features/schedules/screens.ts";
 import { timesheetsScreens } from "../features/timesheets/screens.ts";
 import { tripsScreens } from "../features/trips/screens.ts";
 import { defineScreen, mayOpen, SETTINGS_GROUPS, type ScreenDefinition } from "../navigation/define-screen.ts";
@@ -38,6 +39,7 @@ export const screens = {
   ...payrollScreens,
   ...peopleScreens,
   ...holidaysScreens,
+  ...schedulesScreens,
   ...notificationsScreens,
   ...accountsScreens,
   settings: defineScreen({

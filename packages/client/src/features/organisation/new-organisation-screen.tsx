@@ -14,6 +14,7 @@ import { Button } from "../../ui/button.tsx";
 import { Section } from "../../ui/layout/section.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { ClocksField } from "./clocks-field.tsx";
+import { IntervalsField, OFFICE_HOURS } from "./intervals-field.tsx";
 import { PlaceFields } from "./place-fields.tsx";
 import { siteNameOf } from "./site-name.ts";
 import { useOrganisationText } from "./text.ts";
@@ -50,16 +51,23 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
       timeZone: zoneFor(regions, region.country, region.timeZone),
       currency: region.currency,
       clocksPerDay: 2,
+      hasFixedTimes: true,
+      usualHours: OFFICE_HOURS,
       sites: [newSite()],
     },
     async save(values) {
       const sites = values.sites.map((site) => ({ city: site.city, name: siteNameOf(site) }));
       const founderHireDate = values.founderHireDate || null;
-      const input = parseInput(newOrganisationInput, { ...values, founderHireDate, sites, language });
+      const usualHours = values.hasFixedTimes ? values.usualHours : null;
+      const input = parseInput(newOrganisationInput, { ...values, founderHireDate, sites, usualHours, language });
       await session.exchange(async (api) => (await api.request(CREATE, { input })).createOrganisation);
     },
   });
-  const { sites } = form.values;
+  const { sites, hasFixedTimes } = form.values;
+  const kindsOfHours = [
+    { value: true, label: t("fixedTimes") },
+    { value: false, label: t("flexibleHours") },
+  ];
 
   function changePlace(field: "country" | "timeZone", value: string): void {
     // The currency locks at the first expense, so the device's must not slip through for another country.
@@ -78,6 +86,12 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
       <form.Field name="currency">
         {(field) => <field.Select label={t("currency")} hint={t("currencyHint")} options={regions.currencies} />}
       </form.Field>
+      <Section padded>
+        <form.Field name="hasFixedTimes">
+          {(field) => <field.Segments label={t("usualHours")} hint={t("usualHoursHint")} options={kindsOfHours} />}
+        </form.Field>
+        {hasFixedTimes && <form.Field name="usualHours">{() => <IntervalsField />}</form.Field>}
+      </Section>
       <form.Field name="clocksPerDay">{() => <ClocksField />}</form.Field>
       {sites.map((site, index) => (
         <Section key={site.key} title={t("site", { number: index + 1 })} padded>

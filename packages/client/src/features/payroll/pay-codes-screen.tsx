@@ -1,8 +1,9 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { payrollSettingsInput } from "@hr/rules/payroll/inputs";
-import { SETTING_ITEMS } from "@hr/rules/payroll/pay-codes";
+import { payItemsInput } from "@hr/rules/payroll/inputs";
+import { isBuiltIn, type PayItem } from "@hr/rules/schedules/pay-items";
 import type { ResultOf } from "gql.tada";
-import type { ReactNode } from "react";
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
@@ -11,6 +12,7 @@ import { useForm } from "../../forms/use-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { defineText } from "../../text/define-text.ts";
+import { useLocale } from "../../text/locale.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { Section } from "../../ui/layout/section.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
@@ -18,29 +20,23 @@ import { showToast } from "../../ui/overlays/toasts.tsx";
 import { Row } from "../../ui/row.tsx";
 import { Text } from "../../ui/text.tsx";
 import { useCategories } from "../leave/categories/use-categories.ts";
+import { PayItemSheet, SAVE_PAY_ITEMS } from "./pay-item-sheet.tsx";
 import { usePayrollText } from "./text.ts";
 
-const SETTINGS = graphql(`
-  query PayrollSettings {
+const PAY_CODES = graphql(`
+  query PayCodes {
     payrollSettings {
       companyCode
-      ordinary
-      overtime
-      restDayOvertime
-      holiday
-      unexplained
-      shortfall
-      night
-      trip
-      smartWorking
-      voucher
     }
-  }
-`);
-
-const SAVE_SETTINGS = graphql(`
-  mutation SavePayrollSettings($input: PayrollSettingsInput!) {
-    savePayrollSettings(input: $input)
+    payItems {
+      key
+      item
+      code
+      name {
+        en
+        it
+      }
+    }
   }
 `);
 
@@ -50,24 +46,27 @@ const useText = defineText("payCodes", {
     it: "Chiedi questi codici al consulente del lavoro e scrivili con gli zeri iniziali. I mesi chiusi mantengono i codici che avevano.",
   },
   companyCodeHint: { en: "Only the Zucchetti file needs it.", it: "Serve solo per il file Zucchetti." },
+  add: { en: "Add a pay item", it: "Aggiungi una voce paga" },
+  ownItems: { en: "More overtime and premiums", it: "Altri straordinari e maggiorazioni" },
   noCode: { en: "No code", it: "Senza codice" },
 });
 
 export default function PayCodesScreen(): ReactNode {
-  const query = useApiQuery(SETTINGS, {}, { fresh: true });
-  return <Loaded query={query}>{({ payrollSettings }) => <PayCodesForm settings={payrollSettings} />}</Loaded>;
+  const query = useApiQuery(PAY_CODES, {}, { fresh: true });
+  return <Loaded query={query}>{(loaded) => <PayCodesForm {...loaded} />}</Loaded>;
 }
 
-function PayCodesForm({ settings }: { settings: ResultOf<typeof SETTINGS>["payrollSettings"] }): ReactNode {
+function PayCodesForm({ payrollSettings, payItems }: ResultOf<typeof PAY_CODES>): ReactNode {
   const t = useText();
   const words = usePayrollText();
   const common = useCommonText();
+  const { language } = useLocale();
 
-  const saveSettings = useApiMutation(SAVE_SETTINGS);
+  const savePayItems = useApiMutation(SAVE_PAY_ITEMS);
   const form = useForm({
-    initial: settings,
+    initial: { companyCode: payrollSettings.companyCode, items: payItems.filter(({ key }) => isBuiltIn(key)) },
     async save(values) {
-      await saveSettings({ input: parseInput(payrollSettingsInput, values) });
+      await savePayItems({ input: parseInput(payItemsInput, values) });
       showToast(common("saved"));
     },
   });
@@ -78,18 +77,48 @@ function PayCodesForm({ settings }: { settings: ResultOf<typeof SETTINGS>["payro
       <form.Field name="companyCode">
         {(field) => <field.Text kind="code" label={words("companyCode")} hint={t("companyCodeHint")} />}
       </form.Field>
-      {SETTING_ITEMS.map((item) => (
-        <form.Field key={item} name={item}>
-          {(field) => <field.Text kind="code" label={words(item)} />}
+      {form.values.items.map(({ key, name }, index) => (
+        <form.Field key={key} name={`items[${index}].code`}>
+          {(field) => <field.Text kind="code" label={name[language]} />}
         </form.Field>
       ))}
+      <OwnItems items={payItems.filter(({ key }) => !isBuiltIn(key))} />
       <AbsenceCodes />
     </FormScreen>
   );
 }
 
-function AbsenceCodes(): ReactNode {
+function OwnItems({ items }: { items: PayItem[] }): ReactNode {
   const t = useText();
+  const { language } = useLocale();
+  const [open, setOpen] = useState<{ item: PayItem | null } | null>(null);
+
+  return (
+    <>
+      <Section title={t("ownItems")}>
+        {items.map((item) => (
+          <CodeRow key={item.key} name={item.name[language]} code={item.code} onPress={() => setOpen({ item })} />
+        ))}
+        <Row icon={Plus} title={t("add")} onPress={() => setOpen({ item: null })} />
+      </Section>
+      {open && <PayItemSheet item={open.item} onClose={() => setOpen(null)} />}
+    </>
+  );
+}
+
+function CodeRow({ name, code, onPress }: { name: string; code: string; onPress: () => void }): ReactNode {
+  const t = useText();
+  return (
+    <Row
+      title={name}
+      value={code}
+      trailing={code === "" && <Badge tone="warning" label={t("noCode")} />}
+      onPress={onPress}
+    />
+  );
+}
+
+function AbsenceCodes(): ReactNode {
   const words = usePayrollText();
   const navigator = useNavigator();
 
@@ -98,13 +127,7 @@ function AbsenceCodes(): ReactNode {
       {({ categories }) => (
         <Section title={words("absences")}>
           {categories.map(({ id, name, payCode }) => (
-            <Row
-              key={id}
-              title={name}
-              value={payCode}
-              trailing={payCode === "" && <Badge tone="warning" label={t("noCode")} />}
-              onPress={() => navigator.open("absenceCategory", { id })}
-            />
+            <CodeRow key={id} name={name} code={payCode} onPress={() => navigator.open("absenceCategory", { id })} />
           ))}
         </Section>
       )}

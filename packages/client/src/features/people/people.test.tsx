@@ -1,4 +1,4 @@
-import { aPattern, deactivate, TERMS } from "@hr/testing/people";
+import { aPattern, changeTerms, deactivate, TERMS } from "@hr/testing/people";
 import { screen } from "@testing-library/react-native";
 import { choose, fill, openApp, press, server, switchOn } from "../../../test/phone-app.tsx";
 
@@ -40,6 +40,19 @@ test("part-time hours are set from a date", async () => {
     validFrom: "2030-03-01",
     pattern: aPattern(5.5, 5.5, 5.5, 5.5, 5.5),
   });
+});
+
+test("a second change from the same date, of the site only, keeps the planned part time", async () => {
+  const { hr, employee } = await server.aCompany();
+  await changeTerms(hr, employee, { validFrom: "2030-03-01", pattern: aPattern(4, 4, 4) });
+  await openApp(hr, `/person/${employee.id}`);
+
+  await press("Change from a date");
+  await choose("Site", "Turin");
+  await fill("Applies from", "2030-03-01");
+  await press("Save");
+
+  expect(await screen.findByText("Turin · 12 h a week")).toBeOnTheScreen();
 });
 
 test("someone is made exempt from clocking in their terms", async () => {

@@ -26,7 +26,7 @@ interface Props<Value> {
   onClose: () => void;
 }
 
-function withoutAccents(text: string): string {
+export function withoutAccents(text: string): string {
   return text
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")

@@ -30,6 +30,11 @@ export const PERSON = graphql(`
       validFrom
       siteId
       siteName
+      scheduleId
+      scheduleName
+      cycleStart
+      contractId
+      contractName
       exemptFromClocking
       pattern {
         morning

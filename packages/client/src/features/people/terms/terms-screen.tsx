@@ -1,10 +1,9 @@
-import { FROM_THE_START, inForceOn } from "@hr/rules/calendar/dated";
+import { FROM_THE_START } from "@hr/rules/calendar/dated";
 import { weekdayName } from "@hr/rules/people/hours";
 import { Fragment, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import type { Form } from "../../../forms/use-form.ts";
-import { useToday } from "../../../session/use-site-clock.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { Banner } from "../../../ui/banner.tsx";
@@ -16,7 +15,9 @@ import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { siteLookup } from "../../organisation/lookups.ts";
 import { PERSON, type Person, type Terms } from "../person/person-query.ts";
+import { CycleStartField } from "./cycle-start-field.tsx";
 import { useTermsText } from "./text.ts";
+import { optionsOf, rotationOn, useTermsChoices, type TermsChoices } from "./use-terms-choices.ts";
 import { useTermsForm, type TermsValues } from "./use-terms-form.ts";
 
 const HALVES = ["morning", "afternoon"] as const;
@@ -25,20 +26,35 @@ const FRIDAY = 4;
 /** Corrects the terms that start on the date given, or without one adds new terms. */
 export default function TermsScreen({ id, from }: { id: string; from?: string }): ReactNode {
   const query = useApiQuery(PERSON, { id }, { fresh: true });
+  const choicesQuery = useTermsChoices();
   return (
-    <Loaded query={query}>{({ person, terms }) => <TermsForm person={person} history={terms} from={from} />}</Loaded>
+    <Loaded query={query}>
+      {({ person, terms }) => (
+        <Loaded query={choicesQuery}>
+          {(choices) => <TermsForm person={person} history={terms} choices={choices} from={from} />}
+        </Loaded>
+      )}
+    </Loaded>
   );
 }
 
-function TermsForm({ person, history, from }: { person: Person; history: Terms[]; from?: string }): ReactNode {
+interface Props {
+  person: Person;
+  history: Terms[];
+  choices: TermsChoices;
+  from: string | undefined;
+}
+
+function TermsForm({ person, history, choices, from }: Props): ReactNode {
   const t = useTermsText();
   const common = useCommonText();
   const confirm = useConfirm();
-  const today = useToday();
-  const validFrom = history.find((terms) => terms.validFrom === from)?.validFrom ?? today;
-  const { form, remove } = useTermsForm(person.id, { ...inForceOn(history, validFrom), validFrom });
-  const isNew = validFrom !== from;
+  const { form, corrects, previewSheet, followDate, remove } = useTermsForm(person.id, history, from);
+  const { validFrom, scheduleId, contractId } = form.values;
   const isFirst = validFrom === FROM_THE_START;
+  const schedules = [...optionsOf(choices.schedules, scheduleId), { value: null, label: t("ownHours") }];
+  const contracts = optionsOf(choices.contracts, contractId);
+  const rotation = rotationOn(choices, scheduleId, validFrom);
 
   async function askToRemove(): Promise<void> {
     const question = { title: t("removeTitle"), message: t("removeMessage"), action: common("remove") };
@@ -48,21 +64,37 @@ function TermsForm({ person, history, from }: { person: Person; history: Terms[]
   return (
     <FormScreen
       form={form}
-      otherActions={!isNew && !isFirst && <Button kind="danger" label={common("remove")} onPress={askToRemove} />}
+      otherActions={corrects && !isFirst && <Button kind="danger" label={common("remove")} onPress={askToRemove} />}
     >
       <Text variant="title">{person.name}</Text>
-      {isNew ? (
-        <form.Field name="validFrom">
+      {corrects ? (
+        <Banner title={isFirst ? t("fromTheStart") : t("fromDate", { date: validFrom })} message={t("rewrites")} />
+      ) : (
+        <form.Field name="validFrom" listeners={{ onChange: ({ value }) => followDate(value) }}>
           {(field) => <field.Date label={t("validFrom")} hint={t("validFromHint")} />}
         </form.Field>
-      ) : (
-        <Banner title={isFirst ? t("fromTheStart") : t("fromDate", { date: validFrom })} message={t("rewrites")} />
       )}
       <form.Field name="siteId">{(field) => <field.Lookup label={t("site")} lookup={siteLookup} />}</form.Field>
+      {contracts.length > 1 && (
+        <form.Field name="contractId">
+          {(field) => <field.Select label={t("contract")} options={contracts} />}
+        </form.Field>
+      )}
+      {schedules.length > 1 && (
+        <form.Field name="scheduleId">
+          {(field) => <field.Select<string | null> label={t("schedule")} options={schedules} />}
+        </form.Field>
+      )}
+      {rotation && (
+        <form.Field name="cycleStart">
+          {() => <CycleStartField days={rotation} shifts={choices.shifts} date={validFrom} />}
+        </form.Field>
+      )}
       <form.Field name="exemptFromClocking">
         {(field) => <field.Switch label={t("exempt")} hint={t("exemptHint")} />}
       </form.Field>
-      <WeekFields form={form} />
+      {scheduleId === null && <WeekFields form={form} />}
+      {previewSheet}
     </FormScreen>
   );
 }
@@ -90,7 +122,7 @@ function WeekFields({ form }: { form: Form<TermsValues> }): ReactNode {
             {HALVES.map((half) => (
               <Stack key={half} grow>
                 <form.Field name={`pattern[${weekday}].${half}`}>
-                  {(field) => <field.Text kind="figure" label={t(half, { day: weekdayName(weekday, tag) })} />}
+                  {(field) => <field.Duration label={t(half, { day: weekdayName(weekday, tag) })} />}
                 </form.Field>
               </Stack>
             ))}

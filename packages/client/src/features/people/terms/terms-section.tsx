@@ -1,6 +1,7 @@
 import { FROM_THE_START, inForceOn } from "@hr/rules/calendar/dated";
 import { sumOf } from "@hr/rules/sum";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
@@ -20,20 +21,21 @@ export function TermsSection({ personId, history }: { personId: string; history:
   return (
     <Section title={t("title")}>
       {history.map((terms) => {
-        const { validFrom, siteName, pattern, exemptFromClocking } = terms;
+        const { validFrom, siteName, scheduleName, contractName, pattern, exemptFromClocking } = terms;
         const since = validFrom === FROM_THE_START ? t("fromTheStart") : t("fromDate", { date: validFrom });
         const hours = format.duration(sumOf(pattern, ({ morning, afternoon }) => morning + afternoon));
         return (
           <Row
             key={validFrom}
-            title={t("summary", { site: siteName, hours })}
-            subtitle={exemptFromClocking ? `${since} · ${t("exempt")}` : since}
+            title={scheduleName ? `${siteName} · ${scheduleName}` : t("summary", { site: siteName, hours })}
+            subtitle={[since, contractName, exemptFromClocking && t("exempt")].filter(Boolean).join(" · ")}
             trailing={history.length > 1 && terms === inForce && <Badge tone="good" label={t("inForce")} />}
             onPress={() => navigator.open("personTerms", { id: personId, from: validFrom })}
           />
         );
       })}
       <Row icon={CalendarPlus} title={t("add")} onPress={() => navigator.open("personTerms", { id: personId })} />
+      <Row icon={Users} title={t("assign")} onPress={() => navigator.open("assignTerms")} />
     </Section>
   );
 }

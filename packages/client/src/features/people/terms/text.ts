@@ -4,6 +4,7 @@ import { defineText } from "../../../text/define-text.ts";
 export const useTermsText = defineText("terms", {
   title: { en: "Site and hours", it: "Sede e orario" },
   add: { en: "Change from a date", it: "Cambia da una data" },
+  assign: { en: "Change for many people", it: "Cambia per più persone" },
   summary: { en: "{{site}} · {{hours}} a week", it: "{{site}} · {{hours}} a settimana" },
   fromTheStart: { en: "From the start", it: "Dall'inizio" },
   fromDate: { en: "From {{date, date}}", it: "Dal {{date, date}}" },
@@ -15,10 +16,17 @@ export const useTermsText = defineText("terms", {
     it: "La correzione vale per tutti i giorni del periodo, anche quelli passati.",
   },
   site: { en: "Site", it: "Sede" },
+  schedule: PERSON_LABELS.scheduleName,
+  ownHours: { en: "Flexible hours of their own", it: "Ore flessibili personali" },
+  placeInCycle: { en: "Place in the cycle", it: "Posizione nel ciclo" },
+  placeInCycleHint: { en: "Where they are on {{date, date}}.", it: "Alla data del {{date, date}}." },
+  cycleWeek: { en: "Week {{number}}: {{name}}", it: "Settimana {{number}}: {{name}}" },
+  cycleDay: { en: "Day {{number}}: {{name}}", it: "Giorno {{number}}: {{name}}" },
+  contract: PERSON_LABELS.contractName,
   exempt: PERSON_LABELS.exemptFromClocking,
   exemptHint: {
-    en: "Each working day is credited with the hours below, less any leave.",
-    it: "Per ogni giorno lavorativo vengono accreditate le ore qui sotto, meno le assenze.",
+    en: "Each working day is credited with its hours, less any leave.",
+    it: "Per ogni giorno lavorativo vengono accreditate le ore previste, meno le assenze.",
   },
   hours: { en: "Hours of work", it: "Ore di lavoro" },
   hoursHint: {

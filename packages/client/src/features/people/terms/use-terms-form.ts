@@ -1,12 +1,19 @@
+import { inForceOn } from "@hr/rules/calendar/dated";
+import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
-import { formatHours, parseHalfDay } from "@hr/rules/people/hours";
+import { toTypedDuration } from "@hr/rules/input/typed-duration";
+import { parseHalfDay } from "@hr/rules/people/hours";
 import { termsInput } from "@hr/rules/people/inputs";
+import type { WorkPattern } from "@hr/rules/people/terms";
+import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
-import { useForm, type Form } from "../../../forms/use-form.ts";
+import { useDatedValues } from "../../../forms/use-dated-values.ts";
+import { NOT_SAVED, useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { choiceOf, type Choice } from "../../../ui/fields/lookup-field.tsx";
 import type { Terms } from "../person/person-query.ts";
+import { RULE_PREVIEW, useRulePreview } from "./rule-preview.tsx";
 
 const SAVE_TERMS = graphql(`
   mutation SaveTerms($input: TermsInput!) {
@@ -14,50 +21,104 @@ const SAVE_TERMS = graphql(`
   }
 `);
 
+const PREVIEW_TERMS = graphql(
+  `
+    query PreviewTerms($input: TermsInput!) {
+      preview: previewTerms(input: $input) {
+        ...RulePreview
+      }
+    }
+  `,
+  [RULE_PREVIEW],
+);
+
 const REMOVE_TERMS = graphql(`
   mutation RemoveTerms($memberId: Id!, $validFrom: Date!) {
     removeTerms(memberId: $memberId, validFrom: $validFrom)
   }
 `);
 
-export interface TermsValues {
-  validFrom: string;
+const DATED_FIELDS = ["siteId", "scheduleId", "cycleStart", "pattern", "contractId", "exemptFromClocking"] as const;
+
+export interface TermsValues extends Pick<
+  Terms,
+  "validFrom" | "scheduleId" | "cycleStart" | "contractId" | "exemptFromClocking"
+> {
   siteId: Choice | null;
-  exemptFromClocking: boolean;
   pattern: { morning: string; afternoon: string }[];
 }
 
-function hoursText(minutes: number): string {
-  return minutes === 0 ? "" : formatHours(minutes);
+interface TermsForm {
+  form: Form<TermsValues>;
+  corrects: boolean;
+  previewSheet: ReactNode;
+  /** Fills the fields that were not edited with what holds on this date. */
+  followDate: (date: CalendarDate) => void;
+  remove: () => void;
 }
 
-export function useTermsForm(memberId: string, terms: Terms): { form: Form<TermsValues>; remove: () => void } {
+function hoursText(minutes: number): string {
+  return minutes === 0 ? "" : toTypedDuration(minutes);
+}
+
+function valuesOf(terms: Terms): Omit<TermsValues, "validFrom"> {
+  return {
+    siteId: choiceOf(terms.siteId, terms.siteName),
+    scheduleId: terms.scheduleId,
+    cycleStart: terms.cycleStart,
+    pattern: terms.pattern.map((day) => ({ morning: hoursText(day.morning), afternoon: hoursText(day.afternoon) })),
+    contractId: terms.contractId,
+    exemptFromClocking: terms.exemptFromClocking,
+  };
+}
+
+function patternOf({ pattern }: TermsValues): WorkPattern {
+  return pattern.map((day, weekday) => ({
+    morning: parseHalfDay(day.morning, `pattern[${weekday}].morning`),
+    afternoon: parseHalfDay(day.afternoon, `pattern[${weekday}].afternoon`),
+  }));
+}
+
+export function useTermsForm(memberId: string, history: Terms[], from: CalendarDate | undefined): TermsForm {
   const navigator = useNavigator();
   const saveTerms = useApiMutation(SAVE_TERMS);
   const removeTerms = useApiMutation(REMOVE_TERMS);
+  const preview = useRulePreview();
+  const { validFrom, corrects, initial, moveTo } = useDatedValues(history, from, valuesOf);
+
   const form = useForm<TermsValues>({
-    initial: {
-      validFrom: terms.validFrom,
-      siteId: choiceOf(terms.siteId, terms.siteName),
-      exemptFromClocking: terms.exemptFromClocking,
-      pattern: terms.pattern.map((day) => ({ morning: hoursText(day.morning), afternoon: hoursText(day.afternoon) })),
-    },
+    initial: { ...initial, validFrom },
     async save(values) {
-      const pattern = values.pattern.map((day, weekday) => ({
-        morning: parseHalfDay(day.morning, `pattern[${weekday}].morning`),
-        afternoon: parseHalfDay(day.afternoon, `pattern[${weekday}].afternoon`),
-      }));
-      await saveTerms({ input: parseInput(termsInput, { ...values, memberId, siteId: values.siteId?.id, pattern }) });
-      navigator.back();
+      const input = parseInput(termsInput, {
+        ...values,
+        memberId,
+        siteId: values.siteId?.id,
+        pattern: values.scheduleId ? null : patternOf(values),
+        carryForward: !corrects,
+      });
+      const before = inForceOn(history, input.validFrom);
+      const isReassigned =
+        input.scheduleId !== before.scheduleId ||
+        input.cycleStart !== before.cycleStart ||
+        input.contractId !== before.contractId;
+      if (isReassigned && !(await preview.approve(PREVIEW_TERMS, input))) return NOT_SAVED;
+
+      await saveTerms({ input });
+      return navigator.back();
     },
   });
 
+  function followDate(date: CalendarDate): void {
+    const values = moveTo(date, form.values);
+    for (const field of DATED_FIELDS) form.set(field, values[field]);
+  }
+
   function remove(): void {
     form.submitWith(async () => {
-      await removeTerms({ memberId, validFrom: terms.validFrom });
+      await removeTerms({ memberId, validFrom });
       navigator.back();
     });
   }
 
-  return { form, remove };
+  return { form, corrects, previewSheet: preview.sheet, followDate, remove };
 }

@@ -1,0 +1,121 @@
+import { COUNTING_PERIODS, EXTRA_TIME_POLICIES } from "@hr/rules/schedules/contract";
+import type { ReactNode } from "react";
+import { Fold } from "../../../forms/fold.tsx";
+import type { Form } from "../../../forms/use-form.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { FieldNote } from "../../../ui/fields/field.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
+import { Inline, Stack } from "../../../ui/layout/stack.tsx";
+import type { LeaveCategory } from "./documents.ts";
+import { useContractText } from "./text.ts";
+import type { ContractValues } from "./use-contract-form.ts";
+
+interface Props {
+  form: Form<ContractValues>;
+}
+
+export const SMART_WORKING_RULES = ["creditsSmartWorking", "lateSmartWorkingNeedsApproval"] as const;
+const FULL_TIME = ["fullTimeWeekMinutes", "fullTimeDayMinutes"] as const;
+const LIMITS = ["dailyRestMinutes", "weeklyRestMinutes", "yearlyOvertimeMinutes", "averageWeekMinutes"] as const;
+
+export function ExtraTimeFields({ form }: Props): ReactNode {
+  const t = useContractText();
+  const policies = EXTRA_TIME_POLICIES.map((value) => ({ value, label: t(value) }));
+  const periods = COUNTING_PERIODS.map((value) => ({ value, label: t(value) }));
+
+  return (
+    <Section padded>
+      <form.Field name="rules.extraTime">
+        {(field) => <field.Select label={t("extraTime")} options={policies} />}
+      </form.Field>
+      <form.Field name="rules.countedBy">
+        {(field) => <field.Segments label={t("countedBy")} hint={t("countedByHint")} options={periods} />}
+      </form.Field>
+      <Inline align="flex-start">
+        {FULL_TIME.map((name) => (
+          <Stack key={name} grow>
+            <form.Field name={`rules.${name}`}>{(field) => <field.Duration label={t(name)} />}</form.Field>
+          </Stack>
+        ))}
+      </Inline>
+      <FieldNote hint={t("fullTimeHint")} />
+    </Section>
+  );
+}
+
+export function AllowanceFields({ form }: Props): ReactNode {
+  const t = useContractText();
+
+  function hintOf({ unit, policy }: LeaveCategory): string {
+    const period = policy.accrual === "lapsesMonthly" ? "Month" : "Year";
+    return t(`${unit}A${period}`, { usual: policy.allowance });
+  }
+
+  return (
+    <Fold title={t("allowances")} summary={t("allowancesSummary")} fields={["rules.allowances"]}>
+      {form.values.rules.allowances.map(({ category }, index) => (
+        <form.Field key={category.id} name={`rules.allowances[${index}].allowance`}>
+          {(field) =>
+            category.unit === "hours" ? (
+              <field.Duration label={category.name} hint={hintOf(category)} />
+            ) : (
+              <field.Text kind="decimal" label={category.name} hint={hintOf(category)} />
+            )
+          }
+        </form.Field>
+      ))}
+    </Fold>
+  );
+}
+
+export function CountingFields({ form }: Props): ReactNode {
+  const t = useContractText();
+  const { smartWorkingEnabled } = useWorkplace().flags;
+
+  return (
+    <Fold
+      title={t("clocking")}
+      summary={t("clockingSummary")}
+      fields={["rules.edgeMinutes", "rules.graceMinutes", "rules.lunchMinutes"]}
+    >
+      <form.Field name="rules.edgeMinutes">
+        {(field) => <field.Text kind="whole" label={t("edgeMinutes")} hint={t("edgeHint")} />}
+      </form.Field>
+      <form.Field name="rules.graceMinutes">
+        {(field) => <field.Text kind="whole" label={t("graceMinutes")} hint={t("graceHint")} />}
+      </form.Field>
+      <form.Field name="rules.lunchMinutes">
+        {(field) => <field.Text kind="whole" label={t("lunchMinutes")} hint={t("lunchHint")} />}
+      </form.Field>
+      <form.Field name="rules.creditsPunchedTrips">
+        {(field) => <field.Switch label={t("creditsPunchedTrips")} hint={t("tripsHint")} />}
+      </form.Field>
+      {smartWorkingEnabled &&
+        SMART_WORKING_RULES.map((name) => (
+          <form.Field key={name} name={`rules.${name}`}>
+            {(field) => <field.Switch label={t(name)} />}
+          </form.Field>
+        ))}
+    </Fold>
+  );
+}
+
+export function LimitFields({ form }: Props): ReactNode {
+  const t = useContractText();
+  return (
+    <Fold
+      title={t("limits")}
+      summary={t("limitsSummary")}
+      fields={[...LIMITS, "averagedWeeks"].map((name) => `rules.${name}`)}
+    >
+      {LIMITS.map((name) => (
+        <form.Field key={name} name={`rules.${name}`}>
+          {(field) => <field.Duration label={t(name)} placeholder={t("noLimit")} />}
+        </form.Field>
+      ))}
+      <form.Field name="rules.averagedWeeks">
+        {(field) => <field.Text kind="whole" label={t("averagedWeeks")} />}
+      </form.Field>
+    </Fold>
+  );
+}
