@@ -49,7 +49,7 @@ export const RULE_LABELS = {
     en: "Extra time also gets the night premium",
     it: "Maggiorazione notturna anche sulle ore in più",
   },
-  edgeMinutes: { en: "Minutes outside a shift that count nothing", it: "Minuti fuori turno che non contano" },
+  edgeMinutes: { en: "Minutes outside a shift that do not count", it: "Minuti fuori turno che non contano" },
   graceMinutes: SHIFT_LABELS.graceMinutes,
   lunchMinutes: { en: "Minutes of lunch on a flexible day", it: "Minuti di pranzo con orario flessibile" },
   creditsPunchedTrips: {

@@ -49,7 +49,10 @@ type Preview = ResultOf<typeof RULE_PREVIEW>;
 type Move = Preview["moves"][number];
 
 const useText = defineText("rulePreview", {
-  title: { en: "What this would have done to {{month, month}}", it: "Cosa sarebbe cambiato in {{month, month}}" },
+  title: {
+    en: "What this would have done to {{month, month}}",
+    it: "Cosa sarebbe cambiato nel mese di {{month, month}}",
+  },
   intro_one: {
     en: "Had it applied all that month, the totals of 1 person would differ.",
     it: "Se fosse stato in vigore per tutto quel mese, cambierebbero i totali di 1 persona.",
@@ -58,7 +61,7 @@ const useText = defineText("rulePreview", {
     en: "Had it applied all that month, the totals of {{count, number}} people would differ.",
     it: "Se fosse stato in vigore per tutto quel mese, cambierebbero i totali di {{count, number}} persone.",
   },
-  moved: { en: "{{from}} → {{to}}", it: "{{from}} → {{to}}" },
+  moved: { en: "From: {{from}}\nTo: {{to}}", it: "Da: {{from}}\nA: {{to}}" },
   added: { en: "More: {{to}}", it: "In più: {{to}}" },
   dropped: { en: "Less: {{from}}", it: "In meno: {{from}}" },
   people_one: { en: "1 person", it: "1 persona" },
@@ -66,7 +69,7 @@ const useText = defineText("rulePreview", {
   confirm: { en: "Save the change", it: "Salva la modifica" },
   nothing: {
     en: "This would have changed nothing in {{month, month}}",
-    it: "In {{month, month}} non sarebbe cambiato nulla",
+    it: "Nel mese di {{month, month}} non sarebbe cambiato nulla",
   },
 });
 
@@ -131,7 +134,7 @@ function MoveRow({ move: { from, to, amount, people } }: { move: Move }): ReactN
 
   function nameOf(item: Move["from"]): string {
     if (!item) return "";
-    return item.code ? `${item.code} ${item.name[language]}` : item.name[language];
+    return item.code ? `${item.code} · ${item.name[language]}` : item.name[language];
   }
 
   const oneSided = from ? "dropped" : "added";

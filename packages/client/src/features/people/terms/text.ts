@@ -19,7 +19,7 @@ export const useTermsText = defineText("terms", {
   schedule: PERSON_LABELS.scheduleName,
   ownHours: { en: "Flexible hours of their own", it: "Ore flessibili personali" },
   placeInCycle: { en: "Place in the cycle", it: "Posizione nel ciclo" },
-  placeInCycleHint: { en: "Where they are on {{date, date}}.", it: "Alla data del {{date, date}}." },
+  placeInCycleHint: { en: "Where they are on {{date, date}}.", it: "Riferita al giorno {{date, date}}." },
   cycleWeek: { en: "Week {{number}}: {{name}}", it: "Settimana {{number}}: {{name}}" },
   cycleDay: { en: "Day {{number}}: {{name}}", it: "Giorno {{number}}: {{name}}" },
   contract: PERSON_LABELS.contractName,

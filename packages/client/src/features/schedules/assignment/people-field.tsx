@@ -103,4 +103,4 @@ function PeopleSheet({ staff, chosen, onChange, onClose }: SheetProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ inset: { paddingHorizontal: space.l, gap: space.xs } });
+const styles = StyleSheet.create({ inset: { paddingHorizontal: space.l, paddingBottom: space.s, gap: space.xs } });

@@ -1,4 +1,5 @@
 import { contractRules } from "@hr/rules/schedules/contract";
+import { RULE_LABELS } from "@hr/rules/schedules/labels";
 import { describeRules, type DescribedRules } from "@hr/rules/schedules/rule-words";
 import type { ReactNode } from "react";
 import type { Form } from "../../../forms/use-form.ts";
@@ -45,14 +46,19 @@ export function ChangedRules({
 
   function textOf(value: DescribedRules[keyof DescribedRules]): string {
     if (typeof value === "boolean") return t(value ? "yes" : "no");
-    return typeof value === "object" ? (value?.[language] ?? "–") : String(value);
+    if (typeof value !== "object") return String(value);
+
+    const text = value?.[language] ?? "–";
+    return text.includes("\n") ? `\n${text}`.replaceAll("\n", "\n• ") : text;
   }
 
   const { rules } = form.values;
+  const formOrder = Object.keys(RULE_LABELS);
   const changed = contractRules
     .keyof()
     .options.filter((name) => textOf(before.words[name]) !== textOf(after.words[name]))
-    .filter((name) => smartWorkingEnabled || !SMART_WORKING_RULES.some((rule) => rule === name));
+    .filter((name) => smartWorkingEnabled || !SMART_WORKING_RULES.some((rule) => rule === name))
+    .sort((one, other) => formOrder.indexOf(one) - formOrder.indexOf(other));
   if (changed.length === 0) return null;
 
   return (

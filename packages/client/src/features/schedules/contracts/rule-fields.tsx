@@ -5,7 +5,6 @@ import type { Form } from "../../../forms/use-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { FieldNote } from "../../../ui/fields/field.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
-import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import type { LeaveCategory } from "./documents.ts";
 import { useContractText } from "./text.ts";
 import type { ContractValues } from "./use-contract-form.ts";
@@ -31,13 +30,11 @@ export function ExtraTimeFields({ form }: Props): ReactNode {
       <form.Field name="rules.countedBy">
         {(field) => <field.Segments label={t("countedBy")} hint={t("countedByHint")} options={periods} />}
       </form.Field>
-      <Inline align="flex-start">
-        {FULL_TIME.map((name) => (
-          <Stack key={name} grow>
-            <form.Field name={`rules.${name}`}>{(field) => <field.Duration label={t(name)} />}</form.Field>
-          </Stack>
-        ))}
-      </Inline>
+      {FULL_TIME.map((name) => (
+        <form.Field key={name} name={`rules.${name}`}>
+          {(field) => <field.Duration label={t(name)} />}
+        </form.Field>
+      ))}
       <FieldNote hint={t("fullTimeHint")} />
     </Section>
   );

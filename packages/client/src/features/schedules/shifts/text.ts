@@ -14,7 +14,7 @@ export const useShiftSettingsText = defineText("shiftSettings", {
     it: "Un turno è l'orario di una giornata, ad esempio dalle 09:00 alle 18:00. Senza turni, ognuno ha le proprie ore flessibili.",
   },
   labelHint: {
-    en: "Up to 3 letters. Empty takes the name's first.",
+    en: "Up to 3 letters. If empty, the name's first letter.",
     it: "Fino a 3 lettere. Se è vuota, vale l'iniziale.",
   },
   kind: { en: "Hours", it: "Orario" },
