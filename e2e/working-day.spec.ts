@@ -28,6 +28,8 @@ async function createOrganisation(page) {
   await page.getByLabel("Organisation name").fill("Officina");
   await searchAndChoose(page, "Country", "Italy");
   await searchAndChoose(page, "Accounting currency", "Euro");
+  // With fixed times, the two minutes that are clocked below would not count at lunchtime.
+  await page.getByRole("radio", { name: "Any 8 hours" }).click();
   await page.getByLabel("City").fill("Torino");
   await press(page, "Create organisation");
 }
