@@ -1,4 +1,3 @@
-import { expect, test } from "vitest";
 import { mergeEdits } from "./merge-edits.ts";
 
 const base = { name: "Anna", manager: null, policy: { allowance: "26", accrual: "yearly" }, sites: ["Rome"] };

@@ -7,6 +7,9 @@ import { isSame } from "./merge-edits.ts";
 
 const { useAppForm } = createFormHook({ fieldContext, formContext, fieldComponents: boundFields, formComponents: {} });
 
+/** What a save answers when a question of its own was declined. The changes then still count as unsaved. */
+export const NOT_SAVED = Symbol("not saved");
+
 type Save<Values> = (values: Values) => Promise<unknown>;
 
 interface Options<Values> {
@@ -53,8 +56,7 @@ export function useForm<Values>({ initial, save }: Options<Values>) {
     async onSubmit({ value, meta }) {
       setFailure(null);
       try {
-        await meta.save(value);
-        setSaved(value);
+        if ((await meta.save(value)) !== NOT_SAVED) setSaved(value);
       } catch (error) {
         setFailure(error);
       }

@@ -59,6 +59,13 @@ export interface ScreenParams {
 
   roster: { date?: CalendarDate };
   myShifts: { date?: CalendarDate };
+  shifts: None;
+  shift: { id?: string; from?: string };
+  schedules: None;
+  schedule: { id?: string; from?: string };
+  contracts: None;
+  contract: { id?: string; from?: string };
+  assignTerms: None;
 
   leave: { memberId?: string };
   personLeave: { memberId?: string };

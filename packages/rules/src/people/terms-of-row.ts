@@ -1,8 +1,8 @@
 import { inForceOn } from "../calendar/dated.ts";
-import { addDays, daysBetween, type CalendarDate } from "../calendar/dates.ts";
+import { addDays, type CalendarDate } from "../calendar/dates.ts";
 import { finder, theOnly, type Finder } from "../imports/finders.ts";
 import { Refusal } from "../refusals/refusal.ts";
-import type { Schedule } from "../schedules/schedule.ts";
+import { positionOn, rotates, type Cycle, type Schedule } from "../schedules/schedule.ts";
 import type { PersonRow } from "./person-row.ts";
 import type { Terms } from "./terms.ts";
 
@@ -65,8 +65,8 @@ export function termsOfRow(choices: TermsChoices, row: PersonRow, current: RowTe
     exemptFromClocking: row.exemptFromClocking ?? current.exemptFromClocking,
   };
 
-  const days = rotationLength(choices, terms, date);
-  if (days === null || (row.cycleDay === null && terms.scheduleId === current.scheduleId)) return terms;
+  const days = rotationOn(choices, terms, date)?.days.length;
+  if (days === undefined || (row.cycleDay === null && terms.scheduleId === current.scheduleId)) return terms;
   if (row.cycleDay === null || row.cycleDay > days) {
     throw new Refusal("CYCLE_DAY_NEEDED", { field: "cycleDay", values: { days } });
   }
@@ -87,13 +87,12 @@ function isKindOfEmployment(find: Finder<Choice>, cell: string): boolean {
 
 /** From 1. Null unless the schedule rotates. */
 export function cycleDayOn(choices: TermsChoices, terms: RowTerms, date: CalendarDate): number | null {
-  const days = rotationLength(choices, terms, date);
-  return days && (((daysBetween(terms.cycleStart, date) % days) + days) % days) + 1;
+  const cycle = rotationOn(choices, terms, date);
+  return cycle && positionOn(cycle, terms.cycleStart, date) + 1;
 }
 
-/** A cycle of seven days is a week, and follows the calendar. */
-function rotationLength({ cycles }: TermsChoices, { scheduleId }: RowTerms, date: CalendarDate): number | null {
+function rotationOn({ cycles }: TermsChoices, { scheduleId }: RowTerms, date: CalendarDate): Cycle | null {
   const versions = cycles.get(scheduleId);
-  const length = versions ? inForceOn(versions, date).days.length : 7;
-  return length === 7 ? null : length;
+  const cycle = versions && inForceOn(versions, date);
+  return cycle && rotates(cycle) ? cycle : null;
 }

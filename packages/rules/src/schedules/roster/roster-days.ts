@@ -4,6 +4,7 @@ import type { Translated } from "../../language.ts";
 import { coveredMinutes, coveredStretch } from "../../leave/cover.ts";
 import type { LeaveSpan } from "../../leave/span.ts";
 import { sumOf } from "../../sum.ts";
+import { DAY_OFF_NAMES } from "../labels.ts";
 import { expectedMinutes, plannedDay, type PlannedDay } from "../planned-day.ts";
 import { contractOn, type WorkCalendar } from "../work-calendar.ts";
 import { withChanges, type DayChange } from "./changes.ts";
@@ -18,8 +19,7 @@ type RosterState = (typeof ROSTER_STATES)[number];
 /** What a day without a shift is called. */
 export const DAY_NAMES: Record<PlannedDay["kind"], Translated> = {
   work: { en: "Own hours", it: "Orario personale" },
-  free: { en: "Free day", it: "Giorno libero" },
-  rest: { en: "Rest day", it: "Riposo" },
+  ...DAY_OFF_NAMES,
 };
 
 export interface RosterFacts {

@@ -70,7 +70,7 @@ test("the audit log has each day before and after", async ({ company }) => {
     {
       actorName: "Mara Manager",
       summary: "Changed the shifts of Emma Employee",
-      changes: [{ label: "8 Mar 2027", before: "Early", after: "Rest day" }],
+      changes: [{ label: "8 Mar 2027", before: "Early", after: "Weekly rest" }],
     },
   ]);
 });
