@@ -1201,6 +1201,71 @@ type ExtraTime {
   undecidedMinutes: Int!
 }
 
+type ExtraTimeDay {
+  """
+  What the contract makes of minutes that nobody decides. Without it, they wait.
+  """
+  contractOutcome: ExtraTimeOutcome
+  date: Date!
+
+  """Those for whom undecided minutes wait."""
+  deciderNames: [String!]!
+  decision: ExtraTimeDecision
+  extraTime: ExtraTime!
+  findings: [Finding!]!
+  mayDecide: Boolean!
+
+  """False for an approver from outside the team, who gets no findings."""
+  mayViewDay: Boolean!
+  memberId: Id!
+  minutesByContract: Int!
+  name: String!
+  reason: String!
+}
+
+type ExtraTimeDecision {
+  decidedAt: Instant!
+  decidedByName: String!
+  id: Id!
+}
+
+"""
+The day's whole decision. With no minutes at all, it takes the decision back.
+"""
+input ExtraTimeDecisionInput {
+  bankedMinutes: Int! = 0
+  date: Date!
+  memberId: Id!
+  paidMinutes: Int! = 0
+  refusedMinutes: Int! = 0
+
+  """The day's decision so far, if it has one."""
+  replacesId: Id
+}
+
+type ExtraTimeInboxWeek {
+  """Counted for this week and the last only."""
+  findings: Int!
+  undecidedDays: Int!
+  undecidedMinutes: Int!
+  weekStart: Date!
+}
+
+enum ExtraTimeOutcome {
+  banked
+  paid
+  refused
+}
+
+type ExtraTimePersonWeek {
+  days: [ExtraTimeDay!]!
+}
+
+type ExtraTimePersonWeekPage {
+  items: [ExtraTimePersonWeek!]!
+  nextOffset: Int
+}
+
 enum ExtraTimePolicy {
   bank
   pay
@@ -1216,6 +1281,31 @@ type FallbackApprover {
 type FileColumn {
   example: String!
   heading: String!
+}
+
+"""Something about a day that the manager and HR should know."""
+type Finding {
+  kind: FindingKind!
+
+  """
+  How late, how short, how long the rest, the average week, the year's overtime or the time clocked. Otherwise zero.
+  """
+  minutes: Int!
+}
+
+enum FindingKind {
+  late
+  leftEarly
+  noWeeklyRest
+  overAverageWeek
+  overYearlyOvertime
+  short
+  shortRest
+  smartWorkingOnLeave
+  smartWorkingOnTrip
+  tripOnLeave
+  workOnLeave
+  workOutsideEmployment
 }
 
 type Flags {
@@ -1617,6 +1707,7 @@ type LedgerLine {
 
 enum LedgerLineKind {
   adjustment
+  banked
   carryOver
   earned
   expiry
@@ -1679,6 +1770,10 @@ type MonthBoard {
 type MonthLine {
   change: PayrollChange
   date: Date
+
+  """For a line about working time. Days of findings have no minutes."""
+  days: [MonthLineDay!]
+  findings: [Finding!]
   gap: PayrollGap
   kind: MonthLineKind!
   name: String!
@@ -1692,14 +1787,24 @@ type MonthLine {
 type MonthLineCount {
   count: Int!
   kind: MonthLineKind!
+  minutes: Int!
+}
+
+type MonthLineDay {
+  date: Date!
+  minutes: Int!
 }
 
 enum MonthLineKind {
   absence
+  byContract
   difference
+  extraTime
+  finding
   gap
   missingPunch
   request
+  short
   week
 }
 
@@ -1798,6 +1903,9 @@ type Mutation {
   ): Boolean!
   decide(comment: String! = "", decision: Decision!, stepId: Id!): Id!
 
+  """Decides all of these days, or none. Gives how many changed."""
+  decideExtraTime(decisions: [ExtraTimeDecisionInput!]!): Int!
+
   """
   Gives whether the day now is smart working. One that is declared late waits for approval.
   """
@@ -1825,6 +1933,9 @@ type Mutation {
   Exchanges the token for one that names this membership and lasts another 30 days.
   """
   enterOrganisation(memberId: Id!): SignedIn!
+
+  """The caller's own reason for a day. An empty one removes it."""
+  explainExtraTime(date: Date!, reason: String!): Boolean!
   exportAttendance(format: PayrollFormat!, selection: MonthSelection!): Id!
   exportBilledStatement(format: RechargeFormat!, id: Id!): Id!
   exportDraftStatement(format: RechargeFormat!, scope: RechargeScope!): Id!
@@ -2626,6 +2737,21 @@ type Query {
   """The member's own, group by group."""
   expenses(filter: ExpenseFilter! = {}, groupBy: ExpenseGrouping! = month, page: PageInput! = {limit: 50, offset: 0}): ExpensePage!
   export(id: Id!): Export!
+
+  """
+  The weeks since the start of last month in which extra time waits for the caller.
+  """
+  extraTimeCount: Int!
+  extraTimeDay(date: Date!, memberId: Id!): ExtraTimeDay!
+  extraTimeInbox: [ExtraTimeInboxWeek!]!
+
+  """A person's days that have extra time, a reason or a finding."""
+  extraTimeMonth(memberId: Id!, month: Month!): [ExtraTimeDay!]!
+
+  """
+  The same for those whose extra time waits for the caller, or for everyone for whom they may decide.
+  """
+  extraTimeWeek(everyone: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, weekStart: Date!): ExtraTimePersonWeekPage!
   fallbackApprover: FallbackApprover
   holiday(id: Id!): Holiday!
   holidayRegions(country: String!): [HolidayRegion!]!
@@ -2647,7 +2773,14 @@ type Query {
   leaveRequest(id: Id!): LeaveDetail!
   leaveRequests(memberId: Id!, page: PageInput! = {limit: 50, offset: 0}): LeavePage!
   mileageRates(page: PageInput! = {limit: 50, offset: 0}): MileageRatePage!
-  monthBoard(kind: MonthLineKind, month: Month!, page: PageInput! = {limit: 50, offset: 0}): MonthBoard!
+  monthBoard(
+    kind: MonthLineKind
+    month: Month!
+    page: PageInput! = {limit: 50, offset: 0}
+
+    """Also gives the kinds extraTime, byContract, short and finding."""
+    withWorkingTime: Boolean! = false
+  ): MonthBoard!
   myDebt: MinorUnits!
   myPayments(page: PageInput! = {limit: 50, offset: 0}, reportId: Id): PaymentPage!
   nextPaymentRun(

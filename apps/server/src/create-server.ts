@@ -9,6 +9,7 @@ import { approvalsJobs } from "./features/approvals/jobs.ts";
 import { followRightsChange } from "./features/approvals/routing/follow-rights-change.ts";
 import { transferApprovals } from "./features/approvals/routing/transfer-approvals.ts";
 import { addDefaultWorkflows } from "./features/approvals/workflows/default-workflows.ts";
+import { loadBankedDays } from "./features/attendance/extra-time/banked-time.ts";
 import { keepRulesOfPastDays } from "./features/attendance/former-rules.ts";
 import { followNewShifts } from "./features/attendance/reassign-work-days.ts";
 import { settleAttendanceRequest } from "./features/attendance/settle-request.ts";
@@ -18,6 +19,7 @@ import { expensesJobs } from "./features/expenses/jobs.ts";
 import { fetchRatesJob } from "./features/expenses/rates/fetch-rates.ts";
 import { settleReport } from "./features/expenses/settle-report.ts";
 import { addCountryHolidays } from "./features/holidays/country-holidays.ts";
+import { openHoursBank } from "./features/leave/balances/hours-bank.ts";
 import { feedRoutes } from "./features/leave/calendar/feed-routes.ts";
 import { addDefaultAbsenceCategories } from "./features/leave/categories/default-categories.ts";
 import { recountLeave } from "./features/leave/recount-leave.ts";
@@ -70,6 +72,8 @@ const effects: Effects = {
   approverLeft: transferApprovals,
   rightsChanged: followRightsChange,
   loadWorkCalendars,
+  hoursBankNeeded: openHoursBank,
+  loadBankedDays,
   receiptRead: fillFromReceipt,
   tripSpendChanged: watchBudget,
   paymentRunCancelled: withdrawRunTotals,

@@ -4,6 +4,12 @@ import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext, OrganisationContext } from "./context/context.ts";
 import type { Db } from "./database/database.ts";
 
+export interface BankedDay {
+  memberId: string;
+  date: CalendarDate;
+  minutes: number;
+}
+
 /** How a feature reaches one that comes after it. Each effect runs in its caller's transaction. */
 export interface Effects {
   /** Makes a new organisation usable. The context's member is its founder. */
@@ -22,6 +28,10 @@ export interface Effects {
   rightsChanged: (context: MemberContext, memberId: string) => Promise<void>;
   /** Each person's calendar, with the holidays of the period. */
   loadWorkCalendars: (db: Db, memberIds: string[], period: Period) => Promise<Map<string, WorkCalendar>>;
+  /** A contract banks extra time by itself. */
+  hoursBankNeeded: (context: MemberContext) => Promise<void>;
+  /** All the extra time that these people have banked. */
+  loadBankedDays: (context: OrganisationContext, memberIds: string[]) => Promise<BankedDay[]>;
   /** A receipt of this expense has been read. Its owner is locked. */
   receiptRead: (context: OrganisationContext, expenseId: string) => Promise<void>;
   /** An expense of this trip was saved, amended, repriced, removed or decided. */

@@ -39,7 +39,10 @@ export async function boardLines(hr, kind: string) {
   const { items } = await hr.send(
     `query ($month: Month!, $kind: MonthLineKind) {
       monthBoard(month: $month, kind: $kind, page: { limit: 200 }) {
-        items { name date owners request { subject id } gap { what } change { what before after } }
+        items {
+          name date owners request { subject id } gap { what } change { what before after }
+          days { date minutes } findings { kind minutes }
+        }
       }
     }`,
     { month: MARCH, kind },

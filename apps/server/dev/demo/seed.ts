@@ -9,6 +9,7 @@ import { seedAttendance } from "./attendance.ts";
 import { DEMO_PASSWORD, DEMO_SIGN_INS } from "./cast.ts";
 import { seedCompany } from "./company.ts";
 import { seedExpenses } from "./expenses.ts";
+import { seedExtraTime } from "./extra-time.ts";
 import { seedLeave } from "./leave.ts";
 import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
@@ -29,6 +30,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedTrips(demo);
   await seedExpenses(demo);
   await seedAttendance(demo);
+  await seedExtraTime(demo);
   await seedTimesheets(demo);
   await closeOldTrips(demo);
   await seedRecharge(demo);

@@ -46,6 +46,18 @@ export const attendanceRefusals: Record<AttendanceRefusal, Translated> = {
     en: "This day is outside the dates of employment. Choose another.",
     it: "Questo giorno è fuori dal periodo di assunzione. Scegline un altro.",
   },
+  EXTRA_TIME_EXCEEDED: {
+    en: "{{name}} has {{duration}} of extra time on {{day, date}}. Decide no more than that.",
+    it: "{{name}} ha {{duration}} in più il {{day, date}}. La decisione non può superare questo totale.",
+  },
+  EXTRA_TIME_DECIDED: {
+    en: "Someone has just changed the decision for {{name}} on {{day, date}}. Close this and look at it again.",
+    it: "Qualcuno ha appena cambiato la decisione per {{name}} del {{day, date}}. Chiudi e ricontrolla.",
+  },
+  BANKED_TIME_SPENT: {
+    en: "{{name}} has already booked these hours as leave. That leave must be cancelled first.",
+    it: "{{name}} ha già usato queste ore per un'assenza. Prima va annullata quell'assenza.",
+  },
   SMART_WORKING_OFF: {
     en: "Smart working is switched off in this organisation. Ask HR.",
     it: "Lo smart working non è attivo in questa organizzazione. Chiedi alle Risorse umane.",

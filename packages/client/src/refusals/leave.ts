@@ -66,6 +66,10 @@ export const leaveRefusals: Record<LeaveRefusal, Translated> = {
     en: "This category is no longer in use. Choose another.",
     it: "Questa causale non è più in uso. Scegline un'altra.",
   },
+  HOURS_BANK_KEEPS_HOURS: {
+    en: "The hours bank must count in hours and deduct from a balance.",
+    it: "La banca ore deve contare in ore e scalare da un saldo.",
+  },
   ABSENCE_CATEGORY_IN_USE: {
     en: "Leave or balances are already counted in this unit. Archive the category and add a new one.",
     it: "Ci sono già assenze o saldi in questa unità. Archivia la causale e creane una nuova.",

@@ -14,7 +14,7 @@ export interface ExtraTime extends ExtraTimeDecision {
   undecidedMinutes: number;
 }
 
-const NO_DECISION: ExtraTimeDecision = { paidMinutes: 0, bankedMinutes: 0, refusedMinutes: 0 };
+export const NO_DECISION: ExtraTimeDecision = { paidMinutes: 0, bankedMinutes: 0, refusedMinutes: 0 };
 
 /** A recount caps a decision. Minutes that it adds are the contract's to decide, and as a rule they wait. */
 export function extraTimeOf(

@@ -11,7 +11,7 @@ export interface LeaveAccount {
   employments: Employment[];
   /** In order of year. Each holds until the next, and null goes back to the category's. */
   allowances: { year: number; allowance: number | null }[];
-  adjustments: { kind: "opening" | "adjustment"; date: CalendarDate; amount: number; reason: string }[];
+  adjustments: { kind: "opening" | "adjustment" | "banked"; date: CalendarDate; amount: number; reason: string }[];
   /** The days of approved and waiting requests. */
   booked: { request: string | null; date: CalendarDate; amount: number; pending: boolean }[];
 }

@@ -77,7 +77,7 @@ function balanceOf(lines: StatementLine[], { unit }: AbsenceCategory): Balance {
 
   return {
     carried: part("opening", "carryOver"),
-    granted: part("grant", "earned"),
+    granted: part("grant", "earned", "banked"),
     adjusted: part("adjustment"),
     expired: part("expiry"),
     taken: part("taken"),

@@ -10,6 +10,7 @@ export const LINE_KINDS = [
   "carryOver",
   "grant",
   "adjustment",
+  "banked",
   "taken",
   "pending",
   "earned",

@@ -1,5 +1,7 @@
 import type { Subject } from "../approvals/subjects.ts";
 import type { AttendanceDay } from "../attendance/attendance-day.ts";
+import type { PersonFacts } from "../attendance/attendance-facts.ts";
+import type { DatedFinding } from "../attendance/limit-findings.ts";
 import { datesOf, periodOfMonth, weekOf, type CalendarDate, type Period } from "../calendar/dates.ts";
 import { groupBy } from "../group-by.ts";
 import { differencesBetween, type Change } from "./differences.ts";
@@ -12,6 +14,7 @@ import {
   type PayrollMonth,
   type PayrollPerson,
 } from "./payroll-month.ts";
+import { byContractLine, shortLine, undecidedLine, type DayMinutes } from "./time-lines.ts";
 
 export interface WaitingRequest extends Period {
   id: string;
@@ -21,17 +24,23 @@ export interface WaitingRequest extends Period {
   deciderIds: string[];
 }
 
+interface CountedPayee extends Payee, Pick<PersonFacts, "decisions"> {
+  days: AttendanceDay[];
+}
+
 export interface BoardFacts {
   today: CalendarDate;
   header: MonthHeader;
   /** Gone through once, so each person's days may be made as they are needed. */
-  payees: Iterable<Payee & { days: AttendanceDay[] }>;
+  payees: Iterable<CountedPayee>;
   /** The newest version, if the month has been closed. */
   closed: PayrollMonth | null;
   requests: WaitingRequest[];
   /** The Mondays of each person's submitted weeks. Null where nobody keeps a timesheet. */
   submittedWeeks: Map<string, CalendarDate[]> | null;
   deactivatedIds: Set<string>;
+  /** Those for whom each person's extra time waits. */
+  extraTimeDeciderIds: Map<string, string[]>;
 }
 
 export interface BoardLine {
@@ -44,9 +53,11 @@ export interface BoardLine {
   request?: WaitingRequest;
   gap?: Gap;
   change?: Change;
+  days?: DayMinutes[];
+  findings?: DatedFinding[];
 }
 
-type Finding = Pick<BoardLine, "kind" | "date">;
+type OwnItem = Pick<BoardLine, "kind" | "date">;
 
 /** All that is to resolve before closing a month, and what has changed since it was closed. */
 export function boardLinesOf(facts: BoardFacts): BoardLine[] {
@@ -62,7 +73,7 @@ export function boardLinesOf(facts: BoardFacts): BoardLine[] {
   ];
 }
 
-/** Counts each person's month, and notes the days and weeks for which they must be reminded. */
+/** Counts each person's month, and notes the lines that come from their days. */
 function goThroughPeople(facts: BoardFacts): { people: PayrollPerson[]; openItems: BoardLine[] } {
   const { header, payees, today, submittedWeeks, deactivatedIds } = facts;
   const requests = groupBy(facts.requests, ({ personId }) => personId);
@@ -74,23 +85,45 @@ function goThroughPeople(facts: BoardFacts): { people: PayrollPerson[]; openItem
   for (const payee of payees) {
     const { id, name, days } = payee;
     const canAct = !deactivatedIds.has(id);
-    const findings = [
+    const ownItems = [
       ...daysToCorrect(days, requests.get(id) ?? []),
       ...(submittedWeeks && canAct ? weeksOwed(days, endedWeeks, submittedWeeks.get(id) ?? []) : []),
     ];
     people.push(payrollPersonOf(payee, days));
     openItems.push(
-      ...findings.map(({ kind, date }) => ({ kind, date, personId: id, name, ownerIds: canAct ? [id] : [] })),
+      ...ownItems.map(({ kind, date }) => ({ kind, date, personId: id, name, ownerIds: canAct ? [id] : [] })),
+      ...timeLines(payee, requests.get(id) ?? [], facts.extraTimeDeciderIds.get(id) ?? []),
     );
   }
   return { people, openItems };
 }
 
 /** A day that a waiting request may explain is its approver's to settle, so it is not listed twice. */
-function daysToCorrect(days: AttendanceDay[], requests: WaitingRequest[]): Finding[] {
+function daysToCorrect(days: AttendanceDay[], requests: WaitingRequest[]): OwnItem[] {
   return days
     .filter((day) => day.completeness === "missingPunches" && !requests.some((request) => mayExplain(request, day)))
     .map(({ date, punches }) => ({ kind: punches.length > 0 ? "missingPunch" : "absence", date }));
+}
+
+function timeLines(
+  { id, name, days, decisions }: CountedPayee,
+  requests: WaitingRequest[],
+  deciderIds: string[],
+): BoardLine[] {
+  const unrequested = days.filter((day) => !requests.some((request) => mayExplain(request, day)));
+  const toCheck = [...byContractLine(days, decisions), ...shortLine(unrequested)];
+  return [
+    ...undecidedLine(days).map((line) => ({ ...line, personId: id, name, ownerIds: deciderIds })),
+    ...toCheck.map((line) => ({ ...line, personId: id, name, ownerIds: [] })),
+  ];
+}
+
+/** One line for all of a person's findings, or none. Hours short have a line of their own. */
+export function findingLine({ id, name }: Payee, all: DatedFinding[]): BoardLine[] {
+  const findings = all.filter(({ kind }) => kind !== "short").sort((one, other) => one.date.localeCompare(other.date));
+  const days = [...new Set(findings.map(({ date }) => date))].map((date) => ({ date, minutes: 0 }));
+  const [first] = days;
+  return first ? [{ kind: "finding", personId: id, name, date: first.date, ownerIds: [], days, findings }] : [];
 }
 
 /** A change to a trip spans the days that are already approved, and approving it fixes none of those. */
@@ -99,7 +132,7 @@ function mayExplain(request: WaitingRequest, day: AttendanceDay): boolean {
   return isWithin(day, request);
 }
 
-function weeksOwed(days: AttendanceDay[], weeks: Period[], submitted: CalendarDate[]): Finding[] {
+function weeksOwed(days: AttendanceDay[], weeks: Period[], submitted: CalendarDate[]): OwnItem[] {
   const workingDays = days.filter(({ dueMinutes, completeness }) => dueMinutes > 0 && completeness !== "notTracked");
   return weeks
     .filter((week) => !submitted.includes(week.start) && workingDays.some((day) => isWithin(day, week)))

@@ -1,4 +1,5 @@
 import "./clock-fields.ts";
+import "./extra-time/fields.ts";
 import "./record-fields.ts";
 import "./request-fields.ts";
 import "./settings-fields.ts";

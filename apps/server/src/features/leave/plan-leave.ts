@@ -42,7 +42,7 @@ export async function requireOwner(context: MemberContext, input: LeaveInput): P
 export async function planLeave(context: MemberContext, memberId: string, input: LeaveInput): Promise<LeavePlan> {
   const { db } = context;
   const category = await loadCategory(db, input.categoryId);
-  const account = await loadAccount(db, memberId, category);
+  const account = await loadAccount(context, memberId, category);
   const today = await loadToday(context, memberId);
   checkSpan(input, category, today);
 

@@ -47,7 +47,7 @@ export async function loadLeaveDetail(context: MemberContext, id: string): Promi
   const leave = await loadLeave(db, id);
   await requireViewOfRequest(context, "leave", leave);
 
-  const account = await loadAccount(db, leave.memberId, await loadCategory(db, leave.categoryId));
+  const account = await loadAccount(context, leave.memberId, await loadCategory(db, leave.categoryId));
   const today = await loadToday(context, leave.memberId);
   const isBooked = BOOKED_STATUSES.includes(leave.status);
   return {

@@ -1,22 +1,14 @@
 // Counting a whole company's month would hold up other requests, so it is done in a worker thread.
-import { boardLinesOf, type BoardFacts, type BoardLine } from "@hr/rules/payroll/board";
 import { differencesBetween, type Difference } from "@hr/rules/payroll/differences";
 import { gapsOf, type Gap } from "@hr/rules/payroll/gaps";
 import type { MonthSelection } from "@hr/rules/payroll/inputs";
 import { offMainThread } from "../../exports/off-main-thread.ts";
-import { daysOf, payrollMonthOf, type MonthFacts, type MonthSource, type StoredMonth } from "./month/count-month.ts";
+import { payrollMonthOf, type MonthFacts, type MonthSource, type StoredMonth } from "./month/count-month.ts";
 
 /** A month as its records stand now, and its newest version if it has been closed. */
 export interface MonthAndVersion {
   facts: MonthFacts;
   closed: StoredMonth | null;
-}
-
-export type LoadedBoard = MonthAndVersion & Omit<BoardFacts, "header" | "payees" | "closed">;
-
-export function findBoardLines({ facts, closed, ...rest }: LoadedBoard): BoardLine[] {
-  const payees = facts.payees.values().map((payee) => ({ ...payee, days: daysOf(payee, facts) }));
-  return boardLinesOf({ ...rest, header: facts.header, payees, closed: closed && payrollMonthOf(closed) });
 }
 
 export function findGaps({ source, selection }: { source: MonthSource; selection: MonthSelection }): Gap[] {
@@ -36,6 +28,5 @@ export function draftVersion({ facts, closed }: MonthAndVersion): VersionDraft {
   };
 }
 
-export const findBoardLinesInThread = offMainThread(import.meta.url, findBoardLines);
 export const findGapsInThread = offMainThread(import.meta.url, findGaps);
 export const draftVersionInThread = offMainThread(import.meta.url, draftVersion);

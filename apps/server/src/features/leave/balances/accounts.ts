@@ -3,12 +3,13 @@ import type { AbsenceCategory } from "@hr/rules/leave/category";
 import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
+import type { OrganisationContext } from "../../../context/context.ts";
 import { lockMember } from "../../../context/lock-member.ts";
 import { notAllowed } from "../../../context/permissions.ts";
-import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
 import { EMPLOYMENTS } from "../../people/employments.ts";
 import { loadCategory } from "../categories/category-queries.ts";
+import { withBankedTime } from "./hours-bank.ts";
 
 export interface MemberAccount extends LeaveAccount {
   memberId: string;
@@ -18,14 +19,14 @@ export interface MemberAccount extends LeaveAccount {
 
 /** Each person's account in each category, in one query. Only those who are employed have any. */
 export async function loadAccounts(
-  db: Db,
+  context: OrganisationContext,
   memberIds: string[],
   categories: AbsenceCategory[],
 ): Promise<MemberAccount[]> {
-  const rows = await db
+  const rows = await context.db
     .selectFrom(["members", "absenceCategories as category"])
     .select(["members.id as memberId", "members.name as memberName", "managerId", "category.id as categoryId"])
-    .select(["addedOn", EMPLOYMENTS.as("employments")])
+    .select(["addedOn", "isHoursBank", EMPLOYMENTS.as("employments")])
     .select((eb) => [
       jsonArrayFrom(
         eb
@@ -63,22 +64,27 @@ export async function loadAccounts(
     .where("category.id", "=", anyOf(categories.map(({ id }) => id)))
     .execute();
 
-  return categories.flatMap((category) =>
+  const accounts = categories.flatMap((category) =>
     rows.filter(({ categoryId }) => categoryId === category.id).map((row) => ({ ...row, category })),
   );
+  return withBankedTime(context, accounts);
 }
 
-export async function loadAccount(db: Db, memberId: string, category: AbsenceCategory): Promise<MemberAccount> {
-  const [account] = await loadAccounts(db, [memberId], [category]);
+export async function loadAccount(
+  context: OrganisationContext,
+  memberId: string,
+  category: AbsenceCategory,
+): Promise<MemberAccount> {
+  const [account] = await loadAccounts(context, [memberId], [category]);
   if (!account) throw notAllowed();
   return account;
 }
 
 /** Locks the person, and reads their account as it stands once the lock is held. */
 export async function lockAccount(
-  db: Db,
+  context: OrganisationContext,
   { memberId, categoryId }: { memberId: string; categoryId: string },
 ): Promise<MemberAccount> {
-  await lockMember(db, memberId);
-  return loadAccount(db, memberId, await loadCategory(db, categoryId));
+  await lockMember(context.db, memberId);
+  return loadAccount(context, memberId, await loadCategory(context.db, categoryId));
 }

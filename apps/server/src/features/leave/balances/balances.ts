@@ -45,7 +45,7 @@ export async function loadBalances(context: MemberContext, memberId: string): Pr
     .select(["id", "name"])
     .where("id", "=", memberId)
     .executeTakeFirstOrThrow(notAllowed);
-  const accounts = await loadAccounts(db, [memberId], await loadBalanceCategories(db));
+  const accounts = await loadAccounts(context, [memberId], await loadBalanceCategories(db));
   return { ...person, balances: balancesOn(accounts, await loadToday(context, memberId)) };
 }
 
@@ -58,7 +58,7 @@ export async function listTeamBalances(
   const people = await listDirectory(context, { ...filter, inSight: true });
   const memberIds = people.items.map(({ id }) => id);
   const accounts = Map.groupBy(
-    await loadAccounts(db, memberIds, await loadBalanceCategories(db)),
+    await loadAccounts(context, memberIds, await loadBalanceCategories(db)),
     ({ memberId }) => memberId,
   );
   const terms = await loadTerms(db, memberIds);
@@ -78,7 +78,7 @@ export async function loadLedger(
 ): Promise<LeaveLedger> {
   const { db } = context;
   await requirePermissionFor(context, "leave.view", memberId);
-  const account = await loadAccount(db, memberId, await loadCategory(db, wanted.categoryId));
+  const account = await loadAccount(context, memberId, await loadCategory(db, wanted.categoryId));
   const today = await loadToday(context, memberId);
   const year = wanted.year ?? yearOf(today);
   const { balance, lines } = statementOf(account, year, today);

@@ -38,6 +38,7 @@ export async function saveAbsenceCategory(context: MemberContext, input: Absence
     : db.insertInto("absenceCategories").values(row).returning("id");
   const saved = await write
     .executeTakeFirstOrThrow()
+    .catch(refuseBreachOf("hours_bank_keeps_hours", new Refusal("HOURS_BANK_KEEPS_HOURS")))
     .catch(refuseBreachOf("absence_categories_name", new Refusal("NAME_TAKEN", { field: "name" })));
 
   if (input.countsCalendarDays !== before?.countsCalendarDays) await recountLeave(context, userIds);

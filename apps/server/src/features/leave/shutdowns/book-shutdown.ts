@@ -47,7 +47,7 @@ export async function bookShutdown(context: MemberContext, input: ShutdownInput)
 
   const memberIds = await loadActiveStaffIds(db, input.siteId);
   await lockMembers(db, memberIds);
-  const plans = await planShutdown(db, memberIds, input, category);
+  const plans = await planShutdown(context, memberIds, input, category);
   if (plans.length === 0) throw new Refusal("SHUTDOWN_BOOKS_NOTHING", { field: "end" });
 
   const { covered = [], short = [] } = Object.groupBy(plans, ({ account, leave }) => {
@@ -74,12 +74,13 @@ async function loadActiveStaffIds(db: Db, siteId: string): Promise<string[]> {
 }
 
 async function planShutdown(
-  db: Db,
+  context: MemberContext,
   memberIds: string[],
   input: ShutdownInput,
   category: AbsenceCategory,
 ): Promise<PersonalPlan[]> {
-  const accounts = await loadAccounts(db, memberIds, [category]);
+  const { db } = context;
+  const accounts = await loadAccounts(context, memberIds, [category]);
   const calendars = await loadWorkCalendars(db, memberIds, input);
   const booked = Map.groupBy(await loadBookedLeave(db, memberIds, input), ({ memberId }) => memberId);
   const shared = { shutdownId: randomUUID(), categoryId: category.id, note: input.note, certificate: "" };

@@ -1,17 +1,28 @@
 import { periodOfMonth, weekOf, type CalendarDate, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
-import type { BoardFacts, BoardLine, WaitingRequest } from "@hr/rules/payroll/board";
+import { findingLine, type BoardFacts, type BoardLine, type WaitingRequest } from "@hr/rules/payroll/board";
 import { OPEN_WEEK_STATUSES } from "@hr/rules/timesheets/week-lifecycle";
 import { sql } from "kysely";
 import type { MemberContext, OrganisationContext, Task } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { loadDeciders, WAITING } from "../../approvals/deciders.ts";
-import { findBoardLinesInThread, type LoadedBoard } from "../counting.ts";
+import { deciderIdsOf, loadWorkers } from "../../attendance/extra-time/deciders.ts";
+import { loadAuthorisedMinutes, loadLimitFindings } from "../../attendance/extra-time/limit-findings.ts";
 import { loadMonthAndVersion } from "../month/source.ts";
+import { countBoardInThread, type CountedBoard, type LoadedBoard, type PersonFindings } from "./count-board.ts";
 
-export async function loadBoardLines(task: Task, month: CalendarMonth): Promise<BoardLine[]> {
-  return findBoardLinesInThread(task.runtime, await task.inTransaction((context) => loadBoardFacts(context, month)));
+export async function loadBoardLines(task: Task, month: CalendarMonth): Promise<CountedBoard> {
+  return countBoardInThread(task.runtime, await task.inTransaction((context) => loadBoardFacts(context, month)));
+}
+
+export async function loadFindingLines(
+  context: OrganisationContext,
+  month: CalendarMonth,
+  people: PersonFindings[],
+): Promise<BoardLine[]> {
+  const overLimits = await loadLimitFindings(context, people, periodOfMonth(month));
+  return people.flatMap((person) => findingLine(person, [...person.findings, ...(overLimits.get(person.id) ?? [])]));
 }
 
 async function loadBoardFacts(context: MemberContext, month: CalendarMonth): Promise<LoadedBoard> {
@@ -20,13 +31,19 @@ async function loadBoardFacts(context: MemberContext, month: CalendarMonth): Pro
 
   const period = periodOfMonth(month);
   const deactivated = await db.selectFrom("members").select("id").where("active", "=", false).execute();
+  const { facts, closed } = await loadMonthAndVersion(context, month);
+  const memberIds = facts.payees.map(({ id }) => id);
+  const workers = await loadWorkers(context, memberIds);
 
   return {
     today: dateInZone(now, organisation.timeZone),
-    ...(await loadMonthAndVersion(context, month)),
+    facts,
+    closed,
     requests: await loadWaitingRequests(context, period),
     submittedWeeks: await loadSubmittedWeeks(db, period),
     deactivatedIds: new Set(deactivated.map(({ id }) => id)),
+    extraTimeDeciderIds: new Map(workers.map((worker) => [worker.id, deciderIdsOf(worker)])),
+    authorisedMinutes: await loadAuthorisedMinutes(db, memberIds, period),
   };
 }
 

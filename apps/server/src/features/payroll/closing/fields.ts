@@ -3,6 +3,7 @@ import { taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT } from "../../../graphql/paging.ts";
 import { SubjectType } from "../../approvals/types.ts";
+import { FindingType } from "../../attendance/finding-type.ts";
 import { ChangeType, GapType } from "../month/types.ts";
 import { loadBoard } from "./board.ts";
 import { closeMonth } from "./close-month.ts";
@@ -19,6 +20,10 @@ const RequestType = builder.simpleObject("MonthRequest", {
   }),
 });
 
+const DayType = builder.simpleObject("MonthLineDay", {
+  fields: (t) => ({ date: t.field({ type: "Date" }), minutes: t.int() }),
+});
+
 const LineType = builder.simpleObject("MonthLine", {
   fields: (t) => ({
     kind: t.field({ type: KindType }),
@@ -29,11 +34,17 @@ const LineType = builder.simpleObject("MonthLine", {
     request: t.field({ type: RequestType, nullable: true }),
     gap: t.field({ type: GapType, nullable: true }),
     change: t.field({ type: ChangeType, nullable: true }),
+    days: t.field({
+      type: [DayType],
+      nullable: true,
+      description: "For a line about working time. Days of findings have no minutes.",
+    }),
+    findings: t.field({ type: [FindingType], nullable: true }),
   }),
 });
 
 const CountType = builder.simpleObject("MonthLineCount", {
-  fields: (t) => ({ kind: t.field({ type: KindType }), count: t.int() }),
+  fields: (t) => ({ kind: t.field({ type: KindType }), count: t.int(), minutes: t.int() }),
 });
 
 const BoardType = builder.simpleObject("MonthBoard", {
@@ -52,6 +63,10 @@ builder.queryField("monthBoard", (t) =>
     args: {
       month: t.arg({ type: "Month" }),
       kind: t.arg({ type: KindType, required: false }),
+      withWorkingTime: t.arg.boolean({
+        defaultValue: false,
+        description: "Also gives the kinds extraTime, byContract, short and finding.",
+      }),
       page: t.arg(PAGE_ARGUMENT),
     },
     resolve: (_, args, request) => loadBoard(taskOf(request), args),

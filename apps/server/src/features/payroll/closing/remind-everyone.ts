@@ -11,7 +11,7 @@ const MINUTES_BETWEEN_REMINDERS = 60;
 
 /** Sends one notice to each owner of a line on the board. Gives how many were told. */
 export async function remindEveryone(task: Task, month: CalendarMonth): Promise<number> {
-  const lines = await loadBoardLines(task, month);
+  const { lines } = await loadBoardLines(task, month);
   return task.inTransaction((context) => remindOwners(context, month, lines));
 }
 

@@ -26,7 +26,7 @@ export interface MonthFacts {
 /** A closed version, or the facts of an open month. */
 export type MonthSource = StoredMonth | MonthFacts;
 
-export function daysOf({ id }: Payee, { attendance }: MonthFacts): AttendanceDay[] {
+function daysOf({ id }: Payee, { attendance }: MonthFacts): AttendanceDay[] {
   return attendanceDays(attendance, personFacts(attendance, id));
 }
 

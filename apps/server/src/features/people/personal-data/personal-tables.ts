@@ -21,6 +21,7 @@ const OWN_TABLES = [
   "expenses",
   "exports",
   "extra_time_decisions",
+  "extra_time_reasons",
   "leave_adjustments",
   "leave_requests",
   "month_downloads",

@@ -35,6 +35,7 @@ export async function saveContract(
 
   const holderIds = await loadHolderIds(db, "contractId", [saved.id]);
   await runtime.effects.calendarChanged(context, holderIds);
+  if (rules.extraTime === "bank") await runtime.effects.hoursBankNeeded(context);
   await announceChange(db, holderIds);
   return saved.id;
 }

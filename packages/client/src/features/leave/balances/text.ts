@@ -17,6 +17,7 @@ export const useBalancesText = defineText("leaveBalances", {
   grant: { en: "Allowance", it: "Spettanza" },
   earned: { en: "Earned in the month", it: "Rateo mensile" },
   adjustment: { en: "Adjustment", it: "Rettifica" },
+  banked: { en: "Extra time banked", it: "Ore accantonate" },
   expiry: { en: "Expiry", it: "Scadenza" },
   ledger: { en: "Ledger", it: "Movimenti" },
   noLines: { en: "Nothing granted or taken so far", it: "Ancora nessun movimento" },
