@@ -16,6 +16,7 @@ const PARAMETERS = {
   "inbox/settings/:subject": sql`select 'leave'`,
   "settings/workflows/:subject": sql`select 'expense'`,
   "team/attendance/:memberId": sql`select ${employee}`,
+  "team/extra-time/:memberId/:month": sql`select ${employee}, month from month_versions`,
   "team/timesheets/:id": sql`select id from timesheet_weeks where status = 'approved'`,
   "expense/:id?": sql`select source_id from payment_lines where member_id = ${employee} and kind = 'expense'`,
   "expense/:id/amend": sql`select source_id from payment_lines where member_id = ${employee} and kind = 'expense'`,

@@ -7,6 +7,8 @@ import { useProvided } from "./use-provided.ts";
 export interface Slots {
   /** For each subject, all that a decision needs to see of the record. */
   requestDetails: Record<Subject, ComponentType<{ id: string }>>;
+  /** The weeks of extra time in an inbox: the member's own, or what waits for others. */
+  ExtraTimeWeeks: ComponentType<{ isOwn: boolean }>;
   /** A row of the organisation picker. For a consultant's client it tells how the month stands. */
   MembershipRow: ComponentType<RowProps & { memberId: string }>;
   ReimbursementsSection: ComponentType<{ memberId: string }>;

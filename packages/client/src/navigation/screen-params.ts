@@ -94,6 +94,8 @@ export interface ScreenParams {
   attendanceCorrection: { memberId?: string; date?: CalendarDate };
   teamAttendance: { month?: CalendarMonth };
   personAttendance: { memberId?: string; month?: CalendarMonth };
+  extraTime: { weekStart?: CalendarDate; view?: string };
+  personExtraTime: { memberId: string; month: CalendarMonth };
   attendanceSettings: None;
   smartWorkingAllowances: None;
 

@@ -12,6 +12,7 @@ export const slots: Slots = {
     trip: lazy(() => import("../features/trips/request-detail.tsx")),
     attendance: lazy(() => import("../features/attendance/request-detail.tsx")),
   },
+  ExtraTimeWeeks: lazy(() => import("../features/attendance/extra-time/inbox-weeks.tsx")),
   MembershipRow: ClientRow,
   ReimbursementsSection,
   ReportPayments,

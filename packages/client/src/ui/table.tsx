@@ -46,7 +46,7 @@ export function Headings<Item>({ columns }: { columns: Column<Item>[] }): ReactN
           {column.sorting ? (
             <SortButton heading={column.heading} figure={column.figure} {...column.sorting} />
           ) : (
-            <Text variant="caption" colour="muted">
+            <Text variant="caption" colour="muted" align={column.figure ? "right" : "left"}>
               {column.heading}
             </Text>
           )}
@@ -80,7 +80,13 @@ export function Cells<Item>({ columns, item }: { columns: Column<Item>[]; item: 
     const content = column.cell(item);
     return (
       <View key={column.heading} style={cellStyle(column)}>
-        {typeof content === "string" || typeof content === "number" ? <Text variant="small">{content}</Text> : content}
+        {typeof content === "string" || typeof content === "number" ? (
+          <Text variant="small" align={column.figure ? "right" : "left"}>
+            {content}
+          </Text>
+        ) : (
+          content
+        )}
       </View>
     );
   });

@@ -52,6 +52,19 @@ export const attendanceScreens = {
     forOthers: true,
     component: lazy(() => import("./record/month-screen.tsx")),
   }),
+  extraTime: defineScreen({
+    path: "inbox/extra-time",
+    title: { en: "Extra time and findings", it: "Ore in più e anomalie" },
+    permission: "approvals.takePart",
+    component: lazy(() => import("./extra-time/team-week-screen.tsx")),
+  }),
+  personExtraTime: defineScreen({
+    path: "team/extra-time/:memberId/:month",
+    title: { en: "Extra time and findings", it: "Ore in più e anomalie" },
+    permission: "attendance.view",
+    forOthers: true,
+    component: lazy(() => import("./extra-time/person-month-screen.tsx")),
+  }),
   attendanceSettings: defineScreen({
     path: "settings/attendance",
     title: { en: "Attendance rules", it: "Regole delle presenze" },

@@ -6,6 +6,10 @@ export const usePayrollText = defineText("payroll", {
   ...PAYROLL_WORDS,
   ...BUILT_IN_NAMES,
 
+  supplementaryColumn: { en: "Supplementary", it: "Supplementari" },
+  bankedColumn: { en: "Banked", it: "In banca ore" },
+  undecided: { en: "Not decided", it: "Da valutare" },
+  premiums: { en: "With a premium", it: "Con maggiorazione" },
   absences: { en: "Absences", it: "Assenze" },
   unworked: { en: "Not explained", it: "Non giustificate" },
   open: { en: "Open", it: "Aperto" },

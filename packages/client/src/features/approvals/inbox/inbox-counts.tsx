@@ -16,6 +16,12 @@ const INBOX_COUNTS = graphql(`
   }
 `);
 
+const EXTRA_TIME_COUNT = graphql(`
+  query ExtraTimeCount {
+    extraTimeCount
+  }
+`);
+
 export type InboxScope = "me" | "others";
 
 const NEEDED: Record<InboxScope, Permission> = { me: "approvals.takePart", others: "approvals.decideAny" };
@@ -27,8 +33,13 @@ export function useInboxCounts(waitingFor: InboxScope): (subject: Subject | null
   return (subject) => sumOf(counts, (row) => (subject === null || row.subject === subject ? row.count : 0));
 }
 
+/** The weeks in which extra time waits for the member. */
+export function useExtraTimeCount(): number {
+  return useApiQuery(EXTRA_TIME_COUNT, {}, { enabled: useCan(NEEDED.me) }).data?.extraTimeCount ?? 0;
+}
+
 export function useWaitingCount(): number {
-  return useInboxCounts("me")(null);
+  return useInboxCounts("me")(null) + useExtraTimeCount();
 }
 
 export function InboxBadge(): ReactNode {

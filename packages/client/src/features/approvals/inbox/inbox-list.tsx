@@ -1,8 +1,9 @@
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Inbox from "lucide-react-native/icons/inbox";
-import { useState, type ReactNode } from "react";
+import { Suspense, useState, type ReactNode } from "react";
 import type { Paged } from "../../../api/use-paged-query.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useSlots } from "../../../slots.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { List } from "../../../ui/list.tsx";
@@ -11,30 +12,32 @@ import { PushInvitation } from "../../notifications/phone/permission-banners.tsx
 import { usePermission } from "../../notifications/phone/use-permission.ts";
 import { useRequestRow } from "../request/use-request-row.tsx";
 import { ApproveAllSheet } from "./approve-all-sheet.tsx";
-import type { InboxScope } from "./inbox-counts.tsx";
+import { useExtraTimeCount } from "./inbox-counts.tsx";
 import { useInboxText } from "./text.ts";
-import type { InboxItem } from "./use-inbox.ts";
+import type { InboxFilter, InboxItem } from "./use-inbox.ts";
 
 const MAX_APPROVED_AT_ONCE = 50;
 
 interface Props {
   inbox: Paged<InboxItem>;
-  waitingFor: InboxScope;
+  filter: InboxFilter;
   /** The record that is shown beside the list. */
   openId: string | undefined;
   onOpen: (item: InboxItem) => void;
   onApproved: (items: InboxItem[]) => void;
 }
 
-export function InboxList({ inbox, waitingFor, openId, onOpen, onApproved }: Props): ReactNode {
+export function InboxList({ inbox, filter, openId, onOpen, onApproved }: Props): ReactNode {
   const t = useInboxText();
   const requestRow = useRequestRow();
   const { member } = useWorkplace();
   const { permission } = usePermission();
+  const { ExtraTimeWeeks } = useSlots();
+  const nothingForMe = useExtraTimeCount() > 0 ? "nothingElseForMe" : "nothingForMe";
   // A copy, so that a request that arrives after the first tap is not approved unseen by the second.
   const [toApprove, setToApprove] = useState<InboxItem[] | null>(null);
   const clean = (inbox.data ?? []).filter(({ warnings }) => warnings === 0).slice(0, MAX_APPROVED_AT_ONCE);
-  const isOwn = waitingFor === "me";
+  const isOwn = filter.waitingFor === "me";
 
   function rowOf(item: InboxItem): RowProps {
     const row = requestRow(item);
@@ -65,8 +68,13 @@ export function InboxList({ inbox, waitingFor, openId, onOpen, onApproved }: Pro
         query={inbox}
         keyOf={({ stepId }) => stepId}
         row={rowOf}
-        header={permission === "unasked" && <PushInvitation about="approvals" />}
-        empty={{ icon: Inbox, title: t(isOwn ? "nothingForMe" : "nothingForOthers"), message: t("emptyHint") }}
+        header={
+          <>
+            {permission === "unasked" && <PushInvitation about="approvals" />}
+            <Suspense>{filter.subject === null && <ExtraTimeWeeks isOwn={isOwn} />}</Suspense>
+          </>
+        }
+        empty={{ icon: Inbox, title: t(isOwn ? nothingForMe : "nothingForOthers"), message: t("emptyHint") }}
       />
       {toApprove && <ApproveAllSheet items={toApprove} onApproved={onApproved} onClose={() => setToApprove(null)} />}
     </Screen>

@@ -42,7 +42,7 @@ function Items({ filter }: { filter: InboxFilter }): ReactNode {
       list={
         <InboxList
           inbox={inbox}
-          waitingFor={filter.waitingFor}
+          filter={filter}
           openId={wide ? item?.subjectId : undefined}
           onOpen={wide ? open : openAsScreen}
           onApproved={moveOn}

@@ -5,7 +5,7 @@ import { useCan } from "../../../session/use-access.ts";
 import { Segments } from "../../../ui/fields/segments.tsx";
 import { space, themedStyles, useIsWide } from "../../../ui/theme.ts";
 import { useSubjectHeading } from "../subjects.ts";
-import { useInboxCounts, type InboxScope } from "./inbox-counts.tsx";
+import { useInboxCounts, useWaitingCount, type InboxScope } from "./inbox-counts.tsx";
 import { useInboxText } from "./text.ts";
 import type { InboxFilter } from "./use-inbox.ts";
 
@@ -23,13 +23,14 @@ export function InboxTabs({ filter, onChange }: Props): ReactNode {
   const wide = useIsWide();
   const decidesAny = useCan("approvals.decideAny");
   const counts = { me: useInboxCounts("me"), others: useInboxCounts("others") };
+  const totals = { me: useWaitingCount(), others: counts.others(null) };
 
   return (
     <View style={[styles.tabs, wide && styles.bar]}>
       {decidesAny && (
         <Segments
           label={t("scope")}
-          options={SCOPES.map((scope) => ({ value: scope, label: t(scope), count: counts[scope](null) }))}
+          options={SCOPES.map((scope) => ({ value: scope, label: t(scope), count: totals[scope] }))}
           value={filter.waitingFor}
           onChange={(waitingFor) => onChange({ ...filter, waitingFor })}
         />
@@ -39,7 +40,7 @@ export function InboxTabs({ filter, onChange }: Props): ReactNode {
         options={[null, ...SUBJECTS].map((subject) => ({
           value: subject,
           label: subject ? heading(subject) : t("all"),
-          count: counts[filter.waitingFor](subject),
+          count: subject ? counts[filter.waitingFor](subject) : totals[filter.waitingFor],
         }))}
         value={filter.subject}
         onChange={(subject) => onChange({ ...filter, subject })}

@@ -9,6 +9,7 @@ export const useInboxText = defineText("inbox", {
   waitsFor: { en: "Waiting for {{name}}", it: "In attesa di {{name}}" },
   onBehalfOf: { en: "On behalf of {{name}}", it: "Per conto di {{name}}" },
   nothingForMe: { en: "Nothing is waiting for you", it: "Niente da approvare" },
+  nothingElseForMe: { en: "Nothing else is waiting for you", it: "Nient'altro da approvare" },
   nothingForOthers: { en: "Nothing is waiting for others", it: "Niente in attesa di altri" },
   emptyHint: {
     en: "New requests appear here as they arrive.",

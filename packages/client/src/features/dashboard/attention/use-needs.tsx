@@ -11,6 +11,7 @@ import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
 import type { RowProps } from "../../../ui/row.tsx";
 import type { Tone } from "../../../ui/theme.ts";
+import { useExtraTimeCount } from "../../approvals/inbox/inbox-counts.tsx";
 import { recordPath } from "../../approvals/record-path.ts";
 import { shortened } from "../../approvals/submission-line.ts";
 import { attachReceiptCommand } from "../../receipts/commands.ts";
@@ -97,7 +98,7 @@ function useStuckReceipts(): Need[] {
 function useUnshownApprovals(dashboard: Dashboard | undefined): Need[] {
   const t = useAttentionText();
   const navigator = useNavigator();
-  const count = sumOf(dashboard?.approvals ?? [], (subject) => subject.count);
+  const count = sumOf(dashboard?.approvals ?? [], (subject) => subject.count) + useExtraTimeCount();
   if (count === 0 || dashboard?.widgets.includes("approvals")) return [];
   return [
     {

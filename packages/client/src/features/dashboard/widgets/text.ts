@@ -10,6 +10,7 @@ export const useWidgetText = defineText("widgets", {
 
   waiting_one: { en: "request waits for you", it: "richiesta attende la tua decisione" },
   waiting_other: { en: "requests wait for you", it: "richieste attendono la tua decisione" },
+  extraTime: { en: "Extra time", it: "Ore in più" },
   noApprovals: { en: "You have nothing to decide.", it: "Non hai nulla da approvare." },
   openInbox: { en: "Open the inbox", it: "Apri le richieste" },
 

@@ -4,6 +4,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
+import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Actions } from "../../../ui/layout/screen.tsx";
 import { useConfirm } from "../../../ui/overlays/confirm.tsx";
@@ -26,13 +27,14 @@ const REMIND = graphql(`
 
 export function BoardActions({ overview, summary }: { overview: MonthOverview; summary: BoardSummary }): ReactNode {
   const t = useClosingText();
+  const format = useFormat();
   const confirm = useConfirm();
   const navigator = useNavigator();
   const thisMonth = monthOf(useToday());
   const closeMonth = useApiMutation(CLOSE_MONTH);
   const remindAboutMonth = useApiMutation(REMIND);
   const { month, versions, state } = overview;
-  const { peopleToRemind, differences, unsettled } = summary;
+  const { peopleToRemind, differences, unsettled, undecidedMinutes } = summary;
 
   async function remind(): Promise<void> {
     showToast(t("reminded", { count: (await remindAboutMonth({ month })).remindAboutMonth }));
@@ -43,6 +45,7 @@ export function BoardActions({ overview, summary }: { overview: MonthOverview; s
     const sentences = [
       month === thisMonth && t("notOver"),
       unsettled > 0 && t("unsettled", { count: unsettled }),
+      undecidedMinutes > 0 && t("undecided", { duration: format.duration(undecidedMinutes) }),
       t("closeMessage", { version }),
     ];
     const agreed = await confirm({

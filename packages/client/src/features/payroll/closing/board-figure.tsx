@@ -14,7 +14,7 @@ export function BoardFigure({ overview, summary }: { overview: MonthOverview; su
   const words = usePayrollText();
   const format = useFormat();
   const [newest] = overview.versions;
-  const { differences, unsettled, remindedAt } = summary;
+  const { differences, unsettled, toCheck, remindedAt } = summary;
   const changed = newest !== undefined && differences > 0;
   const closedState = changed ? "changed" : "closed";
 
@@ -31,6 +31,11 @@ export function BoardFigure({ overview, summary }: { overview: MonthOverview; su
         </Stack>
         <StateBadge state={newest ? closedState : "open"} />
       </Inline>
+      {toCheck > 0 && (
+        <Text variant="small" colour="muted">
+          {t("toCheck", { count: toCheck })}
+        </Text>
+      )}
       {newest && (
         <Text variant="small" colour="muted">
           {words("numberedVersion", { version: newest.version })}

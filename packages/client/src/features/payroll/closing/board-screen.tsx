@@ -2,19 +2,20 @@ import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useFormat } from "../../../text/use-format.ts";
 import { Segments } from "../../../ui/fields/segments.tsx";
 import { MonthStepper } from "../../../ui/fields/stepper.tsx";
 import { Screen } from "../../../ui/layout/screen.tsx";
-import { List } from "../../../ui/list.tsx";
+import { List, type ListGroup } from "../../../ui/list.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { PartlyTracked } from "../partly-tracked.tsx";
 import { usePayrollText } from "../text.ts";
 import { usePayrollMonth, type MonthOverview } from "../use-payroll-month.ts";
-import { AbsenceSheet, type AbsentDay } from "./absence-sheet.tsx";
+import { AbsenceSheet, type Absence } from "./absence-sheet.tsx";
 import { BoardActions } from "./board-actions.tsx";
 import { BoardFigure } from "./board-figure.tsx";
 import { useClosingText, useKindHeading } from "./text.ts";
-import { useBoard } from "./use-board.ts";
+import { useBoard, type Line } from "./use-board.ts";
 import { useFixLine } from "./use-fix-line.ts";
 import { useLineText } from "./use-line-text.ts";
 
@@ -27,10 +28,11 @@ function Board({ overview }: { overview: MonthOverview }): ReactNode {
   const t = useClosingText();
   const words = usePayrollText();
   const headingOf = useKindHeading();
+  const format = useFormat();
   const navigator = useNavigator();
   const lineText = useLineText();
-  const [absentDay, setAbsentDay] = useState<AbsentDay | null>(null);
-  const fix = useFixLine(setAbsentDay);
+  const [absence, setAbsence] = useState<Absence | null>(null);
+  const fix = useFixLine(setAbsence);
   const { lines, summary, kind, setKind } = useBoard(overview.month);
   const kinds = (summary?.counts ?? []).map((each) => ({
     value: each.kind,
@@ -38,6 +40,11 @@ function Board({ overview }: { overview: MonthOverview }): ReactNode {
     count: each.count,
   }));
   const empty = overview.state === "open" ? "clear" : "unchanged";
+
+  function groupOf(line: Line): ListGroup {
+    const minutes = summary?.counts.find((count) => count.kind === line.kind)?.minutes;
+    return { key: line.kind, title: headingOf(line.kind), value: minutes ? format.duration(minutes) : undefined };
+  }
 
   return (
     <Screen width="wide" scroll={false} footer={summary && <BoardActions overview={overview} summary={summary} />}>
@@ -59,8 +66,8 @@ function Board({ overview }: { overview: MonthOverview }): ReactNode {
           </>
         }
         empty={{ icon: CircleCheck, title: t(empty), message: t(`${empty}Hint`) }}
-        keyOf={(line) => [line.personId, line.date, line.request?.id, lineText.what(line)].join()}
-        groupOf={(line) => ({ key: line.kind, title: headingOf(line.kind) })}
+        keyOf={(line) => [line.kind, line.personId, line.date, line.request?.id, lineText.what(line)].join()}
+        groupOf={groupOf}
         row={(line) => ({
           title: line.name,
           subtitle: lineText.summary(line),
@@ -73,7 +80,7 @@ function Board({ overview }: { overview: MonthOverview }): ReactNode {
           { heading: t("owner"), cell: lineText.owners },
         ]}
       />
-      {absentDay && <AbsenceSheet day={absentDay} onClose={() => setAbsentDay(null)} />}
+      {absence && <AbsenceSheet absence={absence} onClose={() => setAbsence(null)} />}
     </Screen>
   );
 }

@@ -5,8 +5,12 @@ export const useKindHeading = defineText("monthLineKinds", {
   missingPunch: { en: "Missing punches", it: "Timbrature mancanti" },
   absence: { en: "Unexplained absences", it: "Assenze da giustificare" },
   request: { en: "Waiting requests", it: "Richieste in attesa" },
+  extraTime: { en: "Extra time to decide", it: "Ore in più da valutare" },
   week: { en: "Unsubmitted weeks", it: "Settimane non inviate" },
   gap: { en: "Numbers and codes", it: "Matricole e codici" },
+  byContract: { en: "Extra time by contract", it: "Ore in più da contratto" },
+  short: { en: "Hours short", it: "Ore mancanti" },
+  finding: { en: "Findings", it: "Anomalie" },
 });
 
 export const useClosingText = defineText("monthClose", {
@@ -14,6 +18,8 @@ export const useClosingText = defineText("monthClose", {
   all: { en: "All", it: "Tutto" },
   toSettle_one: { en: "item to resolve", it: "cosa da sistemare" },
   toSettle_other: { en: "items to resolve", it: "cose da sistemare" },
+  toCheck_one: { en: "1 line is only to check.", it: "1 riga è solo da controllare." },
+  toCheck_other: { en: "{{count}} lines are only to check.", it: "{{count}} righe sono solo da controllare." },
   differences_one: { en: "difference from version {{version}}", it: "differenza rispetto alla versione {{version}}" },
   differences_other: {
     en: "differences from version {{version}}",
@@ -38,6 +44,10 @@ export const useClosingText = defineText("monthClose", {
   absence: { en: "No punches, leave or trip", it: "Né timbrature né giustificativi" },
   week: { en: "Week {{number}} is not submitted", it: "Settimana {{number}} non inviata" },
   missing: { en: "Missing: {{what}}", it: "Manca: {{what}}" },
+  days: { en: "{{number}} days", it: "{{number}} giorni" },
+  extraTime: { en: "{{duration}} not decided", it: "{{duration}} da valutare" },
+  byContract: { en: "{{duration}} decided by the contract", it: "{{duration}} su cui decide il contratto" },
+  short: { en: "{{duration}} short", it: "{{duration}} in meno" },
   addPunches: { en: "Add the punches", it: "Inserisci le timbrature" },
   addPunchesHint: { en: "They worked, and did not clock.", it: "Ha lavorato senza timbrare." },
   recordLeave: { en: "Record leave", it: "Registra un'assenza" },
@@ -58,6 +68,10 @@ export const useClosingText = defineText("monthClose", {
   notOver: { en: "The month is not over yet.", it: "Il mese non è ancora finito." },
   unsettled_one: { en: "1 item is still to resolve.", it: "C'è ancora 1 cosa da sistemare." },
   unsettled_other: { en: "{{count}} items are still to resolve.", it: "Ci sono ancora {{count}} cose da sistemare." },
+  undecided: {
+    en: "{{duration}} of extra time is not decided, and will be in no pay code.",
+    it: "Le ore in più non ancora valutate ({{duration}}) non avranno un codice paghe.",
+  },
   makeVersion: { en: "Make version {{version}}", it: "Crea la versione {{version}}" },
   closedAs: { en: "Closed as version {{version}}", it: "Mese chiuso con la versione {{version}}" },
 });

@@ -1,5 +1,5 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
-import type { LineKind } from "@hr/rules/payroll/line-kinds";
+import { isToCheck, isToResolve, type LineKind } from "@hr/rules/payroll/line-kinds";
 import { sumOf } from "@hr/rules/sum";
 import type { ResultOf } from "gql.tada";
 import { useState } from "react";
@@ -11,7 +11,7 @@ import { GAP } from "../use-fix-gap.ts";
 const BOARD = graphql(
   `
     query MonthBoard($month: Month!, $kind: MonthLineKind, $page: PageInput) {
-      page: monthBoard(month: $month, kind: $kind, page: $page) {
+      page: monthBoard(month: $month, kind: $kind, withWorkingTime: true, page: $page) {
         items {
           kind
           personId
@@ -30,11 +30,20 @@ const BOARD = graphql(
           change {
             ...PayrollChange
           }
+          days {
+            date
+            minutes
+          }
+          findings {
+            kind
+            minutes
+          }
         }
         nextOffset
         counts {
           kind
           count
+          minutes
         }
         peopleToRemind
         remindedAt
@@ -51,6 +60,8 @@ export type Line = BoardPage["items"][number];
 export interface BoardSummary extends Pick<BoardPage, "counts" | "peopleToRemind" | "remindedAt"> {
   differences: number;
   unsettled: number;
+  toCheck: number;
+  undecidedMinutes: number;
 }
 
 interface Board {
@@ -72,7 +83,13 @@ export function useBoard(month: CalendarMonth): Board {
 }
 
 function summaryOf({ counts, peopleToRemind, remindedAt }: BoardPage): BoardSummary {
-  const differences = counts.find(({ kind }) => kind === "difference")?.count ?? 0;
-  const unsettled = sumOf(counts, ({ count }) => count) - differences;
-  return { counts: counts.filter(({ count }) => count > 0), peopleToRemind, remindedAt, differences, unsettled };
+  return {
+    counts: counts.filter(({ count }) => count > 0),
+    peopleToRemind,
+    remindedAt,
+    differences: counts.find(({ kind }) => kind === "difference")?.count ?? 0,
+    unsettled: sumOf(counts, ({ kind, count }) => (isToResolve(kind) ? count : 0)),
+    toCheck: sumOf(counts, ({ kind, count }) => (isToCheck(kind) ? count : 0)),
+    undecidedMinutes: counts.find(({ kind }) => kind === "extraTime")?.minutes ?? 0,
+  };
 }

@@ -39,6 +39,7 @@ type Person = ResultOf<typeof PEOPLE>["page"]["items"][number];
 interface Figure {
   heading: string;
   figure: true;
+  share: number;
   /** Empty for zero. */
   cell: (person: Person) => string;
 }
@@ -75,10 +76,10 @@ export function PeopleList({ selection, children }: { selection: MonthSelection;
         onPress: () => navigator.open("payrollPerson", { ...paramsOf(selection), id: person.id }),
       })}
       columns={[
-        { heading: words("name"), cell: ({ name }) => name, share: 1.7 },
+        { heading: words("name"), cell: ({ name }) => name, share: 1.8 },
         { heading: words("payrollNumber"), cell: ({ payrollNumber }) => payrollNumber ?? "—" },
         ordinary,
-        ...others,
+        ...others.filter(({ cell }) => people.data?.some((person) => cell(person) !== "")),
       ]}
     />
   );
@@ -94,16 +95,20 @@ function useFigures(): { ordinary: Figure; others: Figure[] } {
       if (sum === 0) return "";
       return unit === "minutes" ? format.duration(sum) : format.number(sum);
     }
-    return { heading, figure: true, cell };
+    return { heading, figure: true, share: unit === "minutes" ? 1.25 : 0.8, cell };
   }
 
   return {
     ordinary: figure(t("ordinary"), "minutes", ["ordinary", "credited"]),
     others: [
+      figure(t("supplementaryColumn"), "minutes", ["supplementary"]),
       figure(t("overtime"), "minutes", ["overtime", "restDayOvertime"]),
+      figure(t("bankedColumn"), "minutes", ["banked"]),
+      figure(t("undecided"), "minutes", ["undecided"]),
       figure(t("holiday"), "minutes", ["holiday"]),
       figure(t("absences"), "minutes", ["absence"]),
       figure(t("unworked"), "minutes", ["unexplained", "shortfall"]),
+      figure(t("premiums"), "minutes", ["night", "premium"]),
       figure(t("trip"), "days", ["trip"]),
       figure(t("smartWorking"), "days", ["smartWorking"]),
       figure(t("voucher"), "days", ["voucher"]),
