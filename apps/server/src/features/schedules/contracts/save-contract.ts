@@ -82,6 +82,7 @@ async function writeContract(context: MemberContext, change: DatedChange<Contrac
 
   const holderIds = await loadHolderIds(db, "contractId", [saved.id]);
   await runtime.effects.calendarChanged(context, holderIds);
+  if (rules.extraTime === "bank") await runtime.effects.hoursBankNeeded(context);
   await announceChange(db, holderIds);
   return saved.id;
 }
