@@ -5,10 +5,10 @@ import { expectedMinutes, type PlannedDay } from "../schedules/planned-day.ts";
 import { sumOf } from "../sum.ts";
 import type { Completeness } from "./completeness.ts";
 import { applyBands } from "./counting/bands.ts";
-import { type CountedDay, minutesToVoucher, workedOn } from "./counting/count-day.ts";
+import { minutesToVoucher, trackedDueMinutes, workedOn, type CountedDay } from "./counting/count-day.ts";
 import type { DayPay } from "./counting/day-pay.ts";
 import type { ExplanationLine } from "./counting/explanation.ts";
-import { type DayLeave, dueMinutes, leaveMinutes } from "./day-facts.ts";
+import { leaveMinutes, type DayLeave } from "./day-facts.ts";
 import type { Finding } from "./findings.ts";
 import type { Punch } from "./punch.ts";
 
@@ -28,7 +28,7 @@ export interface AttendanceDay extends DayPay {
   /** What would be expected but for the holiday. */
   holidayMinutes: number;
   leaveMinutes: number;
-  /** Expected, less leave. */
+  /** Expected, less leave. None on a day that is not tracked. */
   dueMinutes: number;
   /** The sum of the pairs. */
   clockedMinutes: number;
@@ -39,6 +39,8 @@ export interface AttendanceDay extends DayPay {
   countedMinutes: number;
   /** With the credited time. */
   ordinaryMinutes: number;
+  /** A flexible day's minutes within the overtime tolerance: worked, but not counted. */
+  toleratedMinutes: number;
   shortMinutes: number;
   unexplainedMinutes: number;
   /** Extra time on a working day, whatever becomes of it. */
@@ -74,12 +76,13 @@ export function summariseDay(day: CountedDay, pay: DayPay, findings: Finding[]):
     expectedMinutes: expectedMinutes(facts),
     holidayMinutes: facts.tracked ? facts.holidayMinutes : 0,
     leaveMinutes: leaveMinutes(facts),
-    dueMinutes: dueMinutes(facts),
+    dueMinutes: trackedDueMinutes(day),
     clockedMinutes,
     creditedMinutes,
     workedMinutes: clockedMinutes + creditedMinutes,
     countedMinutes: day.countedMinutes,
     ordinaryMinutes: minutesIn(day.ordinary) + creditedMinutes,
+    toleratedMinutes: minutesIn(day.tolerated),
     shortMinutes: day.shortMinutes,
     unexplainedMinutes: day.unexplainedMinutes,
     overtimeMinutes: minutesIn(extra) - onDaysOff,

@@ -1,6 +1,6 @@
 import type { CalendarDate, Period } from "../calendar/dates.ts";
 import { offsetAt, type ZoneOffsets } from "../calendar/instants.ts";
-import { intersect, merge } from "../calendar/stretches.ts";
+import { intersect, merge, type Stretch } from "../calendar/stretches.ts";
 import { groupBy } from "../group-by.ts";
 import { coveredStretch } from "../leave/cover.ts";
 import type { LeaveSpan } from "../leave/span.ts";
@@ -81,5 +81,7 @@ function byCategory(requested: RequestedLeave[]): DayLeave[] {
 }
 
 function intervalsCoveredBy(spans: LeaveSpan[], day: PlannedDay): DayFacts["leaveIntervals"] {
-  return intersect(day.intervals, merge(spans.flatMap((span) => coveredStretch(span, day) ?? [])));
+  const covered = (some: LeaveSpan[]): Stretch[] => merge(some.flatMap((span) => coveredStretch(span, day) ?? []));
+  if (day.intervals.length === 0) return covered(spans.filter(({ startTime }) => startTime));
+  return intersect(day.intervals, covered(spans));
 }

@@ -27,7 +27,7 @@ export interface DayFacts extends PlannedDay {
   /** The recorded ones, in order of time. */
   punches: Punch[];
   leave: DayLeave[];
-  /** The parts of a timed shift's intervals that the leave covers. */
+  /** The parts of a timed shift's intervals that the leave covers. On a flexible day, the leave by the hour. */
   leaveIntervals: Stretch[];
   trip: boolean;
   smartWorking: boolean;

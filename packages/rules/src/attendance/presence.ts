@@ -1,6 +1,7 @@
+import { dateAtOffset, offsetAt } from "../calendar/instants.ts";
 import { expectedMinutes } from "../schedules/planned-day.ts";
 import type { DayFacts } from "./day-facts.ts";
-import { isClockedIn, type Punch } from "./punch.ts";
+import { isClockedIn, isOutForgotten, type Punch } from "./punch.ts";
 
 /** `away` never says why. */
 export const PRESENCES = ["in", "remote", "away", "notIn", "exempt"] as const;
@@ -15,13 +16,15 @@ export interface Whereabouts {
 export function whereaboutsOf(days: [DayFacts, DayFacts, DayFacts], now: Date): Whereabouts {
   const [, today] = days;
   const day = days.findLast(({ punches }) => punches.length > 0) ?? today;
-  const last = day.punches.at(-1);
+  const last = day.punches.at(-1) ?? null;
   const plan = { clocksPerDay: day.rules.clocksPerDay, days };
-  if (last && isClockedIn(last, { at: now, offsetMinutes: last.offsetMinutes }, plan)) {
+  const time = { at: now, offsetMinutes: offsetAt(today.zone, now) };
+  if (isClockedIn(last, time, plan) && !isOutForgotten(last, time, plan)) {
     return { presence: day.smartWorking ? "remote" : "in", lastPunch: last };
   }
 
-  const lastPunch = today.punches.at(-1) ?? null;
+  const isOfToday = last && (last.workDate >= today.date || dateAtOffset(last.at, last.offsetMinutes) === today.date);
+  const lastPunch = isOfToday ? last : null;
   if (today.leave.length > 0 || today.trip) return { presence: "away", lastPunch };
   if (today.smartWorking) return { presence: "remote", lastPunch };
   if (expectedMinutes(today) === 0) return { presence: "away", lastPunch };

@@ -1,6 +1,6 @@
 import { addMinutes } from "../calendar/instants.ts";
-import { countDay, type CountedDay, minutesToVoucher } from "./counting/count-day.ts";
-import { type DayFacts, dueMinutes, type Present } from "./day-facts.ts";
+import { countDay, minutesToVoucher, trackedDueMinutes, type CountedDay } from "./counting/count-day.ts";
+import type { DayFacts, Present } from "./day-facts.ts";
 import { isLoneIn, isOnBreak, isOpenIn, type Punch } from "./punch.ts";
 
 export type DayPhase = "notIn" | "atWork" | "onBreak" | "complete" | "clockedOut" | "exempt";
@@ -36,7 +36,7 @@ export function runningDay(facts: DayFacts, present: Present): RunningDay {
   }
 
   const { clockedMinutes, countedMinutes } = day;
-  return { phase, clockedMinutes, countedMinutes, dueMinutes: dueMinutes(facts), voucher: voucher() };
+  return { phase, clockedMinutes, countedMinutes, dueMinutes: trackedDueMinutes(day), voucher: voucher() };
 }
 
 function withOut(facts: DayFacts, openIn: Punch, at: Date): DayFacts {

@@ -3,7 +3,6 @@ import type { AttendanceDay } from "./attendance-day.ts";
 import type { ExtraTime } from "./extra-time.ts";
 
 export interface AttendanceTotals {
-  /** Of the days that are tracked. */
   dueMinutes: number;
   clockedMinutes: number;
   workedMinutes: number;
@@ -24,7 +23,7 @@ export interface AttendanceTotals {
 
 export function totalsOf(days: readonly AttendanceDay[]): AttendanceTotals {
   return {
-    dueMinutes: sumOf(days, (day) => (day.completeness === "notTracked" ? 0 : day.dueMinutes)),
+    dueMinutes: sumOf(days, (day) => day.dueMinutes),
     clockedMinutes: sumOf(days, (day) => day.clockedMinutes),
     workedMinutes: sumOf(days, (day) => day.workedMinutes),
     countedMinutes: sumOf(days, (day) => day.countedMinutes),

@@ -29,6 +29,14 @@ test("a night shift that began yesterday is in, and one that has ended is not", 
   });
 });
 
+test("this morning's Out names last night's work day", async ({ company: { manager, employee } }) => {
+  await somePunches(employee, ["2027-02-28T22:00:00+01:00", "2027-03-01T06:00:00+01:00"], START);
+
+  const { items } = await manager.send(`{ teamPresence(search: "Emma") { items { lastPunch { kind workDate } } } }`);
+
+  expect(items).toEqual([{ lastPunch: { kind: "out", workDate: "2027-02-28" } }]);
+});
+
 test("another team's people are in none of a manager's counts", async ({ company: { employee, otherManager } }) => {
   await aPunch(employee, "in", START, START);
 

@@ -10,6 +10,10 @@ function counts(day: AttendanceDay, { trackedFrom, today }: PersonFacts): boolea
   return day.workedMinutes > 0 || day.smartWorking || (day.dueMinutes > 0 && day.date >= trackedFrom);
 }
 
+function overtimeOf({ extraTime }: AttendanceDay): number {
+  return extraTime.minutes - extraTime.refusedMinutes;
+}
+
 /** The days as JSON text for PostgreSQL. */
 export function attendanceRows(facts: AttendanceFacts): string {
   const rows = [...facts.people.keys()].flatMap((memberId) => {
@@ -19,9 +23,9 @@ export function attendanceRows(facts: AttendanceFacts): string {
       .map((day) => ({
         member_id: memberId,
         date: day.date,
-        worked: day.workedMinutes,
+        worked: day.ordinaryMinutes + day.toleratedMinutes + overtimeOf(day),
         due: day.dueMinutes,
-        overtime: day.overtimeMinutes + day.restDayOvertimeMinutes,
+        overtime: overtimeOf(day),
         vouchers: Number(day.voucher),
         smart_working: Number(day.smartWorking),
       }));

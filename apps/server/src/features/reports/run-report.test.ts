@@ -6,6 +6,7 @@ import { aLeaveRequest, anApprovedLeave, CANCEL_LEAVE } from "@hr/testing/leave"
 import { aCustomer, aProject } from "@hr/testing/organisation";
 import { changeTerms, deactivate, invite } from "@hr/testing/people";
 import { reportOf } from "@hr/testing/reports";
+import { changeStandardRules } from "@hr/testing/schedules";
 import { anApprovedWeek, aTimeEntry } from "@hr/testing/timesheets";
 import { sql } from "kysely";
 import { expect } from "vitest";
@@ -106,7 +107,9 @@ test("cancelled leave is not counted", async ({ company: { employee, manager } }
   expect(await figuresByGroup(manager, { type: "leave", groupBy: "person" })).toEqual({});
 });
 
-test("attendance has the day's worked time, overtime and voucher", async ({ company: { employee, manager } }) => {
+test("attendance has the day's time without lunch, its overtime and its voucher", async ({
+  company: { employee, manager },
+}) => {
   await somePunches(employee, ["2027-02-26T08:00:00Z", "2027-02-26T18:00:00Z"], START);
 
   // Three people over five years are enough for a worker thread.
@@ -117,7 +120,21 @@ test("attendance has the day's worked time, overtime and voucher", async ({ comp
     end: "2027-02-28",
   });
 
-  expect(people).toEqual({ "Emma Employee": [600, 480, 60, 1, 0] });
+  expect(people).toEqual({ "Emma Employee": [540, 480, 60, 1, 0] });
+});
+
+test("extra time that is not authorised is neither worked nor overtime", async ({ company: { hr, employee } }) => {
+  await changeStandardRules(hr, { extraTime: "refuse" });
+  await somePunches(employee, ["2027-02-26T08:00:00Z", "2027-02-26T18:00:00Z"], START);
+
+  const { figures } = await reportOf(hr, {
+    type: "attendance",
+    groupBy: "person",
+    start: "2027-02-26",
+    end: "2027-02-26",
+  });
+
+  expect(figures).toEqual([480, 480, 0, 1, 0]);
 });
 
 test("attendance expects nothing of the days to come", async ({ company: { otherManager } }) => {

@@ -45,7 +45,7 @@ export const useReportsText = defineText("reports", {
   hoursCounted: { en: "Timesheet hours, drafts included", it: "Fogli ore, bozze incluse" },
   expensesCounted: { en: "Submitted and approved expenses", it: "Spese inviate e approvate" },
   rechargeCounted: { en: "Approved rechargeable expenses", it: "Spese riaddebitabili approvate" },
-  attendanceCounted: { en: "Time worked, clocked or credited", it: "Ore lavorate, timbrate o accreditate" },
+  attendanceCounted: { en: "Time worked, without unpaid breaks", it: "Ore lavorate, senza le pause non pagate" },
   leaveCounted: { en: "Approved and pending leave", it: "Assenze approvate e in attesa" },
 
   saveReport: { en: "Save report", it: "Salva report" },

@@ -18,7 +18,7 @@ const REACH_MINUTES = 90;
 /** The gaps of a timed shift are unpaid, punched or not. */
 export function takeOutShiftBreaks(count: Count, day: DayFacts, due: Stretch[]): Count {
   const breaks = subtract(gapsBetween(day.intervals), due);
-  const pauses = subtract(gapsBetween(count.stretches), day.leaveIntervals);
+  const pauses = pausesOf(count, day);
 
   let result = count;
   for (const [index, planned] of breaks.entries()) {
@@ -34,8 +34,12 @@ export function takeOutLunch(count: Count, day: DayFacts): Count {
   if (beyondDue <= 0 || day.rules.clocksPerDay !== 2 || !areBothHalvesDue(day)) return count;
 
   const lunch = toEpochStretch(day, { start: MIDDAY, end: MIDDAY + day.counting.lunchMinutes });
-  const pauses = intersect(gapsBetween(count.stretches), [reachOf(lunch)]);
+  const pauses = intersect(pausesOf(count, day), [reachOf(lunch)]);
   return takeOut(count, lunch, Math.min(missingMinutes(lunch, pauses), beyondDue));
+}
+
+function pausesOf({ stretches }: Count, { leaveIntervals }: DayFacts): Stretch[] {
+  return subtract(gapsBetween(stretches), leaveIntervals);
 }
 
 /** Two breaks that lie close together share the time between them, so that no pause counts for both. */

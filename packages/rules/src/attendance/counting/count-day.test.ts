@@ -31,6 +31,10 @@ describe("a flexible day of 4 + 4 hours", () => {
     expect(split(workDay("09:00-13:00 13:30-18:00", { rules: { clocksPerDay: 4 } }))).toEqual([480, 30, 0]);
   });
 
+  test("leave just before lunch is not taken for the lunch", () => {
+    expect(split(workDay("09:00-11:30 13:00-18:00", { leave: hoursOff("11:30", "13:00") }))).toEqual([390, 0, 0]);
+  });
+
   test("no lunch comes off a day with only one half due", () => {
     const leave = [aSpan({ start: MONDAY, halfEnd: true })];
 
@@ -152,6 +156,10 @@ describe("credit", () => {
     });
   });
 
+  test("a late lone In takes nothing off a day of a trip", () => {
+    expect(workDay("11:00", { shift: OFFICE, rules: { clocksPerDay: 1 }, person: onTrip }).creditedMinutes).toBe(480);
+  });
+
   test("a day of smart working without punches is credited", () => {
     expect(workDay("", { person: atHome })).toMatchObject({ creditedMinutes: 480, completeness: "complete" });
   });
@@ -192,4 +200,12 @@ test("each step that changes a figure leaves a line", () => {
     "unpaidBreak -60 13:00 14:00",
     "edgeIn -12 08:48 09:00",
   ]);
+});
+
+test("an In without an Out is named", () => {
+  expect(explanationOf(workDay("09:00-13:00 14:00"))).toEqual(["openIn 0 14:00"]);
+});
+
+test("nothing is due on a day that is not tracked", () => {
+  expect(workDay("", { person: { trackedFrom: "2027-03-01" } }).dueMinutes).toBe(0);
 });

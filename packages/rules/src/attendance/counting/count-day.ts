@@ -1,12 +1,15 @@
+import { epochMinuteOf } from "../../calendar/site-clock.ts";
 import { minutesIn, type Stretch } from "../../calendar/stretches.ts";
-import { type Completeness, completenessOf, isOver } from "../completeness.ts";
-import { type DayFacts, dueMinutes, type Present } from "../day-facts.ts";
+import { completenessOf, isOver, type Completeness } from "../completeness.ts";
+import { dueMinutes, type DayFacts, type Present } from "../day-facts.ts";
 import { clockedStretches } from "../pairs.ts";
+import { isLoneIn } from "../punch.ts";
 import { takeOutLunch, takeOutShiftBreaks } from "./breaks.ts";
 import { creditOf } from "./credit.ts";
 import { dueIntervals } from "./due-intervals.ts";
+import type { ExplanationLine } from "./explanation.ts";
 import { applyGraceAndRounding } from "./grace-and-rounding.ts";
-import { type Split, splitFlexibleDay, splitTimedDay } from "./split-extra.ts";
+import { splitFlexibleDay, splitTimedDay, type Split } from "./split-extra.ts";
 
 /** Counting by the week can settle extra time on a later day, so it keeps the day on which it was worked. */
 export interface WorkedStretch extends Stretch {
@@ -62,12 +65,23 @@ export function countDay(day: DayFacts, present: Present): CountedDay {
     countedMinutes: minutesIn(ordinary) + minutesIn(extra) + credit.minutes,
     shortMinutes: completeness === "missingPunches" ? 0 : unworked,
     unexplainedMinutes: completeness === "missingPunches" ? unworked : 0,
-    explanation: split.explanation.concat(credit.explanation),
+    explanation: split.explanation.concat(credit.explanation, openIns(day)),
   };
+}
+
+function openIns({ punches, rules }: DayFacts): ExplanationLine[] {
+  if (isLoneIn(punches, rules.clocksPerDay)) return [];
+  return punches
+    .filter(({ kind }, index) => kind === "in" && punches[index + 1]?.kind !== "out")
+    .map(({ at }) => ({ kind: "openIn", minutes: 0, from: epochMinuteOf(at) }));
 }
 
 export function workedOn(day: DayFacts, stretches: Stretch[]): WorkedStretch[] {
   return stretches.map(({ start, end }) => ({ start, end, day }));
+}
+
+export function trackedDueMinutes({ facts, completeness }: CountedDay): number {
+  return completeness === "notTracked" ? 0 : dueMinutes(facts);
 }
 
 /** How much more the day must count to earn a meal voucher. Null if it cannot earn one. */

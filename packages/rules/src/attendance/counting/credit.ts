@@ -29,11 +29,12 @@ export function creditOf(
 
 function reasonForCredit(day: DayFacts, { today }: Present): ExplanationKind | null {
   const { punches, counting } = day;
-  if (isLoneIn(punches, day.rules.clocksPerDay)) return "loneInCredit";
-  if (day.date > today) return null;
-  if (day.trip && (punches.length === 0 || counting.creditsPunchedTrips)) return "tripCredit";
-  if (day.exemptFromClocking && day.tracked) return "exemptCredit";
-  return isUnpunchedSmartWorking(day) ? "smartWorkingCredit" : null;
+  if (day.date <= today) {
+    if (day.trip && (punches.length === 0 || counting.creditsPunchedTrips)) return "tripCredit";
+    if (day.exemptFromClocking && day.tracked) return "exemptCredit";
+    if (isUnpunchedSmartWorking(day)) return "smartWorkingCredit";
+  }
+  return isLoneIn(punches, day.rules.clocksPerDay) ? "loneInCredit" : null;
 }
 
 export function isUnpunchedSmartWorking({ smartWorking, punches, counting }: DayFacts): boolean {
@@ -48,5 +49,6 @@ function creditUntil(end: number, entry: Punch, day: DayFacts, due: Stretch[]): 
   );
   const [stretches] = splitAfter(intersect(stay.stretches, due), dueMinutes(day));
   const minutes = minutesIn(stretches);
-  return { minutes, stretches, explanation: [...stay.explanation, { kind: "loneInCredit", minutes }] };
+  const span = spanOf(stretches);
+  return { minutes, stretches, explanation: [{ kind: "loneInCredit", minutes, from: span?.start, to: span?.end }] };
 }

@@ -1,10 +1,8 @@
 import type { CalendarDate } from "../../calendar/dates.ts";
 import type { Stretch } from "../../calendar/stretches.ts";
 
-export const EXPLANATION_KINDS = [
-  // The plan runs from `from` to `to`.
-  "entryWindow",
-  "clockChange",
+/** Clocked time and the minutes of these lines add up to counted time. */
+const COUNTING_KINDS = [
   // The punch at `from` is counted as if made at `to`.
   "graceIn",
   "graceOut",
@@ -16,10 +14,20 @@ export const EXPLANATION_KINDS = [
   "unpaidBreak",
   "paidBreak",
   "tolerance",
+  // On a timed shift, the credit runs from `from` to `to`.
   "loneInCredit",
   "tripCredit",
   "smartWorkingCredit",
   "exemptCredit",
+] as const;
+
+export const EXPLANATION_KINDS = [
+  ...COUNTING_KINDS,
+  // The plan runs from `from` to `to`.
+  "entryWindow",
+  "clockChange",
+  // The In at `from` has no Out.
+  "openIn",
   // Counting by the week: the day is longer than planned and still ordinary, is made up, or ends the week.
   "weekOrdinary",
   "weekMadeUp",
@@ -29,6 +37,10 @@ export const EXPLANATION_KINDS = [
   "shortMoved",
 ] as const;
 export type ExplanationKind = (typeof EXPLANATION_KINDS)[number];
+
+export function changesCountedTime({ kind }: { kind: ExplanationKind }): boolean {
+  return COUNTING_KINDS.some((counting) => counting === kind);
+}
 
 /** What one step did to a day. */
 export interface ExplanationLine {

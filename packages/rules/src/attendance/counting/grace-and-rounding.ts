@@ -3,28 +3,43 @@ import { merge, type Stretch } from "../../calendar/stretches.ts";
 import { type DayFacts, graceMinutes } from "../day-facts.ts";
 import type { Count, ExplanationLine } from "./explanation.ts";
 
-type Move = Required<Omit<ExplanationLine, "date">>;
-
 /** Forgives a punch that is a few minutes late or early, and rounds the others. Rounding never makes one late or early. */
 export function applyGraceAndRounding(count: Count, day: DayFacts, due: Stretch[]): Count {
   if (due.length === 0 && day.hours.roundingMinutes === 0) return count;
 
-  const pairs = count.stretches.map(({ start, end }) => [moveIn(start, day, due), moveOut(end, day, due)] as const);
+  const stretches: Stretch[] = [];
+  const lines: ExplanationLine[] = [];
+  for (const clocked of count.stretches) {
+    const entry = countedIn(clocked.start, day, due);
+    const exit = countedOut(clocked.end, day, due);
+    // A short pair can be rounded to nothing, and grace can reach back into the pair before.
+    const start = Math.max(Math.min(entry, Math.max(clocked.end, exit)), stretches.at(-1)?.end ?? -Infinity);
+    const end = Math.max(exit, start);
+
+    stretches.push({ start, end });
+    lines.push(movedIn(clocked.start, start), movedOut(clocked.end, end));
+  }
   return {
-    stretches: merge(pairs.map(([entry, exit]) => ({ start: entry.to, end: exit.to }))),
-    explanation: [...count.explanation, ...pairs.flat().filter(({ minutes }) => minutes !== 0)],
+    stretches: merge(stretches),
+    explanation: [...count.explanation, ...lines.filter(({ minutes }) => minutes !== 0)],
   };
 }
 
-function moveIn(from: number, day: DayFacts, due: Stretch[]): Move {
-  const start = due.find((interval) => interval.start >= from - graceMinutes(day))?.start ?? Infinity;
-  const to = Math.min(roundUp(day, from), start);
+function countedIn(minute: number, day: DayFacts, due: Stretch[]): number {
+  const start = due.find((interval) => interval.start >= minute - graceMinutes(day))?.start ?? Infinity;
+  return Math.min(roundUp(day, minute), start);
+}
+
+function countedOut(minute: number, day: DayFacts, due: Stretch[]): number {
+  const end = due.findLast((interval) => interval.end <= minute + graceMinutes(day))?.end ?? -Infinity;
+  return Math.max(roundDown(day, minute), end);
+}
+
+function movedIn(from: number, to: number): ExplanationLine {
   return { kind: to < from ? "graceIn" : "roundedIn", from, to, minutes: from - to };
 }
 
-function moveOut(from: number, day: DayFacts, due: Stretch[]): Move {
-  const end = due.findLast((interval) => interval.end <= from + graceMinutes(day))?.end ?? -Infinity;
-  const to = Math.max(roundDown(day, from), end);
+function movedOut(from: number, to: number): ExplanationLine {
   return { kind: to > from ? "graceOut" : "roundedOut", from, to, minutes: to - from };
 }
 

@@ -20,6 +20,7 @@ import { plannedDay } from "../../schedules/planned-day.ts";
 import { sumOf } from "../../sum.ts";
 import { workDateOf } from "../punch.ts";
 import { reassignPunches } from "../reassign-punches.ts";
+import { changesCountedTime } from "./explanation.ts";
 
 const SEEDED = { seed: 18, numRuns: 1000 };
 
@@ -87,6 +88,21 @@ test("each counted minute is ordinary or extra, never both", async () => {
     fc.property(week, ({ days, ...facts }) => {
       for (const day of workDays(days.map(timesOf), facts))
         expect(day.ordinaryMinutes + day.extraTime.minutes).toBe(day.countedMinutes);
+    }),
+    SEEDED,
+  );
+});
+
+test("clocked time and the lines of its explanation add up to counted time", async () => {
+  const rules = fc.record({ clocksPerDay: fc.constantFrom(1, 2, 4) });
+
+  await fc.assert(
+    fc.property(week, rules, fc.integer({ min: 1, max: 6 }), ({ days, ...facts }, clocks, punchCount) => {
+      const times = days.map((day) => timesOf(day).slice(0, punchCount));
+      for (const { clockedMinutes, explanation, countedMinutes } of workDays(times, { ...facts, rules: clocks })) {
+        const explained = sumOf(explanation.filter(changesCountedTime), ({ minutes }) => minutes);
+        expect(clockedMinutes + explained).toBe(countedMinutes);
+      }
     }),
     SEEDED,
   );

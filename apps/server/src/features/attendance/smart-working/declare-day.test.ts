@@ -10,6 +10,7 @@ import {
   SAVE_SMART_WORKING_ALLOWANCE,
 } from "@hr/testing/attendance";
 import { changeOrganisation } from "@hr/testing/organisation";
+import { changeStandardRules } from "@hr/testing/schedules";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
 
@@ -114,6 +115,16 @@ test("taking back a declaration that waits ends its request", async ({ company: 
   await aSmartWorkingDay(employee, "2027-02-26");
 
   await employee.send(DECLARE_SMART_WORKING, { date: "2027-02-26", declared: false });
+
+  expect(await waitingFor(manager)).toEqual([]);
+  expect((await dayOf(employee, "2027-02-26")).requests).toMatchObject([{ status: "withdrawn" }]);
+});
+
+test("a declaration that no longer needs approval ends its request", async ({ company: { hr, employee, manager } }) => {
+  await aSmartWorkingDay(employee, "2027-02-26");
+  await changeStandardRules(hr, { lateSmartWorkingNeedsApproval: false });
+
+  await aSmartWorkingDay(employee, "2027-02-26");
 
   expect(await waitingFor(manager)).toEqual([]);
 });

@@ -7,11 +7,12 @@ import { contractOn } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext } from "../../../context/context.ts";
 import { loadAccess } from "../../../context/permissions.ts";
 import { translatedDate } from "../../../translated.ts";
+import { dropApproval } from "../../approvals/drop-approval.ts";
 import { recordAudit } from "../../organisation/audit/audit.ts";
 import { loadAttendanceDays } from "../attendance-days.ts";
 import { lockDayToChange } from "../day-to-change.ts";
 import type { MemberDay } from "../punches.ts";
-import { findWaitingRequest, replaceWaitingRequest, submitRequest } from "../requests.ts";
+import { endRequest, findWaitingRequest, replaceWaitingRequest, submitRequest } from "../requests.ts";
 import { loadSettings } from "../settings-queries.ts";
 import { loadSmartWorkingBalance } from "./queries.ts";
 
@@ -32,7 +33,7 @@ export async function declareSmartWorking(context: MemberContext, input: Declara
   // Two declarations at once must not both take the last day.
   const { name, timeZone, calendar } = await lockDayToChange(context, day);
   const today = dateInZone(now, timeZone);
-  if (!declared || !isOwn) await dropSmartWorkingRequest(context, day);
+  if (!declared) await dropSmartWorkingRequest(context, day);
   const existing = await db
     .selectFrom("smartWorkingDays")
     .select("date")
@@ -48,6 +49,7 @@ export async function declareSmartWorking(context: MemberContext, input: Declara
       await requestSmartWorking(context, day);
       return false;
     }
+    await dropSmartWorkingRequest(context, day);
     await db.insertInto("smartWorkingDays").values(day).execute();
   } else {
     checkTakingBack(date, today, await loadAccess(context, day.memberId));
@@ -67,7 +69,7 @@ export async function checkDeclaration(context: MemberContext, { memberId, date 
 
   const [day] = (await loadAttendanceDays(context, [memberId], { start: date, end: date })).get(memberId) ?? [];
   if (!day?.employed) throw new Refusal("DAY_OUTSIDE_EMPLOYMENT");
-  if (day.dueMinutes === 0) throw new Refusal("SMART_WORKING_ON_DAY_OFF");
+  if (day.expectedMinutes <= day.leaveMinutes) throw new Refusal("SMART_WORKING_ON_DAY_OFF");
   checkSmartWorkingLeft(await loadSmartWorkingBalance(db, memberId, monthOf(date)));
 }
 
@@ -84,8 +86,10 @@ async function dropSmartWorkingRequest(context: MemberContext, day: MemberDay): 
   const waiting = await findWaitingRequest(context.db, day);
   if (!waiting?.smartWorking) return;
 
-  await replaceWaitingRequest(context, day);
-  if (waiting.cause !== "smartWorking") await submitRequest(context, day, { ...waiting, smartWorking: false });
+  const changesPunches = waiting.cause !== "smartWorking";
+  await endRequest(context.db, waiting, changesPunches ? "replaced" : "withdrawn");
+  await dropApproval(context, waiting.id);
+  if (changesPunches) await submitRequest(context, day, { ...waiting, smartWorking: false });
 }
 
 function auditDeclaration(
