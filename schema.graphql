@@ -199,8 +199,9 @@ type AttendanceDay implements AttendanceMinutes {
   creditedMinutes: Int!
   date: Date!
 
-  """Expected by the plan, less leave."""
+  """Expected by the plan, less leave. None on a day that is not tracked."""
   dueMinutes: Int!
+  explanation: [ExplanationLine!]!
   extraTime: ExtraTime!
   holiday: String
   leave: [AttendanceLeave!]!
@@ -247,7 +248,7 @@ interface AttendanceMinutes {
   countedMinutes: Int!
   creditedMinutes: Int!
 
-  """Expected by the plan, less leave."""
+  """Expected by the plan, less leave. None on a day that is not tracked."""
   dueMinutes: Int!
   extraTime: ExtraTime!
   leaveMinutes: Int!
@@ -351,7 +352,7 @@ type AttendanceTotals implements AttendanceMinutes {
   daysToCorrect: Int!
   daysToMend: Int! @deprecated(reason: "Use daysToCorrect.")
 
-  """Expected by the plan, less leave."""
+  """Expected by the plan, less leave. None on a day that is not tracked."""
   dueMinutes: Int!
   extraTime: ExtraTime!
   leaveMinutes: Int!
@@ -761,6 +762,18 @@ type DayPattern {
 input DayPatternInput {
   afternoon: Int!
   morning: Int!
+}
+
+type DayPayLine {
+  code: String!
+  key: String!
+
+  """Null for an item that is counted in days."""
+  minutes: Int
+  name: String!
+
+  """Its minutes are a part of the other lines' minutes."""
+  premium: Boolean!
 }
 
 enum DecimalMark {
@@ -1176,6 +1189,46 @@ enum ExpenseWarningKind {
   overItemLimit
   overMonthlyCap
   paidInCash
+}
+
+enum ExplanationKind {
+  clockChange
+  edgeIn
+  edgeOut
+  entryWindow
+  exemptCredit
+  extraMoved
+  graceIn
+  graceOut
+  loneInCredit
+  openIn
+  paidBreak
+  roundedIn
+  roundedOut
+  shortMoved
+  smartWorkingCredit
+  tolerance
+  tripCredit
+  unpaidBreak
+  weekExtra
+  weekMadeUp
+  weekOrdinary
+}
+
+"""What one step of the counting did to a day."""
+type ExplanationLine {
+  """The day that the minutes pass to, or come from."""
+  date: Date
+
+  """`HH:MM`: a punch, or the start of a break, a credit or the plan."""
+  from: String
+  kind: ExplanationKind!
+
+  """Below zero for time that is taken off."""
+  minutes: Int!
+
+  """`HH:MM`: the time that the punch counts as, or that end."""
+  to: String
 }
 
 type Export {
@@ -2314,7 +2367,9 @@ type PayrollGapPage {
 type PayrollMonth {
   month: Month!
 
-  """People who were employed in the month before they were added here."""
+  """
+  People who were employed in the month before their attendance was tracked.
+  """
   partlyTrackedCount: Int!
   sites: [PayrollSite!]!
   state: MonthState!
@@ -2574,6 +2629,9 @@ type Query {
   customer(id: Id!): NamedRecord!
   customers(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   dashboard: Dashboard!
+
+  """What payroll gets for a work day as it stands now."""
+  dayPayLines(date: Date!, memberId: Id): [DayPayLine!]!
 
   """The caller's own delegations that have not ended."""
   delegations: [Delegation!]!

@@ -11,6 +11,7 @@ export interface Slots {
   MembershipRow: ComponentType<RowProps & { memberId: string }>;
   ReimbursementsSection: ComponentType<{ memberId: string }>;
   ReportPayments: ComponentType<{ reportId: string }>;
+  DayPayLines: ComponentType<{ memberId: string; date: string }>;
 }
 
 export const SlotsContext = createContext<Slots | null>(null);

@@ -14,6 +14,10 @@ export const attendanceRefusals: Record<AttendanceRefusal, Translated> = {
     en: "A later punch is already recorded. Check today's punches.",
     it: "È già registrata una timbratura successiva. Controlla le timbrature di oggi.",
   },
+  FORGOTTEN_OUT_MISPLACED: {
+    en: "Choose a time between your In at {{time}} and now.",
+    it: "Scegli un orario tra l'entrata delle {{time}} e adesso.",
+  },
   PUNCH_IN_FUTURE: {
     en: "{{time}} has not come yet. Choose an earlier time.",
     it: "Non sono ancora le {{time}}. Scegli un orario precedente.",
@@ -43,8 +47,12 @@ export const attendanceRefusals: Record<AttendanceRefusal, Translated> = {
     it: "Con questa richiesta entrate e uscite non si alternano. Prima di approvarla, la persona o le Risorse umane devono modificarla.",
   },
   DAY_OUTSIDE_EMPLOYMENT: {
-    en: "This day is outside the dates of employment. Choose another.",
-    it: "Questo giorno è fuori dal periodo di assunzione. Scegline un altro.",
+    en: "This day is outside the dates of employment. If they are wrong, ask HR.",
+    it: "Questo giorno è fuori dal rapporto di lavoro. Se le date sono sbagliate, chiedi alle Risorse umane.",
+  },
+  TOLERANCE_TOO_LONG: {
+    en: "The tolerance is at most {{limit}} hours. Write minutes as 0:15 or 15 min.",
+    it: "La tolleranza è al massimo di {{limit}} ore. Scrivi i minuti come 0:15 oppure 15 min.",
   },
   SMART_WORKING_OFF: {
     en: "Smart working is switched off in this organisation. Ask HR.",

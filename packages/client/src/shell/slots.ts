@@ -1,5 +1,6 @@
 import { lazy } from "react";
 import { ClientRow } from "../features/payroll/clients/client-row.tsx";
+import { DayPayLines } from "../features/payroll/day-pay-lines.tsx";
 import { ReimbursementsSection } from "../features/reimbursements/reimbursements-section.tsx";
 import { ReportPayments } from "../features/reimbursements/report-payments.tsx";
 import type { Slots } from "../slots.ts";
@@ -15,4 +16,5 @@ export const slots: Slots = {
   MembershipRow: ClientRow,
   ReimbursementsSection,
   ReportPayments,
+  DayPayLines,
 };

@@ -76,7 +76,7 @@ export function isClockedIn(last: Punch | null, now: SiteTime, plan: PunchPlan):
 }
 
 /** When the shift of a punch ends, in epoch minutes. Null if it has no times. */
-export function plannedEndOf(punch: Punch, plan: PunchPlan): number | null {
+function plannedEndOf(punch: Punch, plan: PunchPlan): number | null {
   return dayOf(punch, plan)?.intervals.at(-1)?.end ?? null;
 }
 

@@ -1,4 +1,5 @@
 import { COMPLETENESS } from "@hr/rules/attendance/completeness";
+import { EXPLANATION_KINDS } from "@hr/rules/attendance/counting/explanation";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PlannedDayType } from "../schedules/types.ts";
@@ -6,6 +7,19 @@ import { loadDayRecord, loadMonthRecord } from "./record-queries.ts";
 import { DayLeaveType, MinutesType, PunchType, RequestType, SmartWorkingBalanceType, TotalsType } from "./types.ts";
 
 const CompletenessType = builder.enumType("Completeness", { values: COMPLETENESS });
+
+const ExplanationKindType = builder.enumType("ExplanationKind", { values: EXPLANATION_KINDS });
+
+const ExplanationLineType = builder.simpleObject("ExplanationLine", {
+  description: "What one step of the counting did to a day.",
+  fields: (t) => ({
+    kind: t.field({ type: ExplanationKindType }),
+    minutes: t.int({ description: "Below zero for time that is taken off." }),
+    from: t.string({ nullable: true, description: "`HH:MM`: a punch, or the start of a break, a credit or the plan." }),
+    to: t.string({ nullable: true, description: "`HH:MM`: the time that the punch counts as, or that end." }),
+    date: t.field({ type: "Date", nullable: true, description: "The day that the minutes pass to, or come from." }),
+  }),
+});
 
 const PersonType = builder.simpleObject("AttendancePerson", {
   fields: (t) => ({ id: t.field({ type: "Id" }), name: t.string() }),
@@ -22,6 +36,7 @@ const DayType = builder.simpleObject("AttendanceDay", {
     trip: t.boolean(),
     smartWorking: t.boolean(),
     voucher: t.boolean(),
+    explanation: t.field({ type: [ExplanationLineType] }),
     punches: t.field({ type: [PunchType] }),
     requests: t.field({ type: [RequestType] }),
   }),

@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 import type { Client } from "@hr/rules/accounts/inputs";
 import { classifyPunch, isSyncedLate, timeOfTap, type DeviceTimes } from "@hr/rules/attendance/classify-punch";
+import { forgottenOutFault } from "@hr/rules/attendance/forgotten-out";
 import type { PunchKind, SiteTime } from "@hr/rules/attendance/punch";
 import { countsIfApproved } from "@hr/rules/attendance/stored-punch";
 import { addDays, datesOf, type Period } from "@hr/rules/calendar/dates";
 import { dateAtOffset } from "@hr/rules/calendar/instants";
 import { datesAt, offsetInZone } from "@hr/rules/calendar/zones";
 import { termsAt } from "@hr/rules/people/terms";
-import { Refusal } from "@hr/rules/refusals/refusal";
 import { plannedDay } from "@hr/rules/schedules/planned-day";
 import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext } from "../../context/context.ts";
@@ -81,7 +81,11 @@ async function requestForgottenOut(context: MemberContext, out: SiteTime, tapped
     .filter(countsIfApproved)
     .findLast(({ at }) => at <= tappedAt);
   if (last?.kind !== "in") return;
-  if (out.at <= last.at || out.at > tappedAt) throw new Refusal("PUNCH_OUT_OF_ORDER", { field: "forgottenOutAt" });
+
+  const fault = forgottenOutFault(last, out.at, tappedAt);
+  // A refusal would hold back the In as well, and nobody is there to give a queued tap another time.
+  if (fault && isSyncedLate(tappedAt, now)) return;
+  if (fault) throw fault;
 
   await holdPunch(
     context,

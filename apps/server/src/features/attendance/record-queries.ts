@@ -1,7 +1,9 @@
 import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
+import type { ExplanationLine } from "@hr/rules/attendance/counting/explanation";
 import type { SmartWorkingBalance } from "@hr/rules/attendance/smart-working";
 import { totalsOf, type AttendanceTotals } from "@hr/rules/attendance/totals";
 import { monthOf, periodOfMonth, type CalendarDate, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
+import { clockTimeOf, toClockMinute } from "@hr/rules/calendar/site-clock";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
@@ -11,8 +13,12 @@ import { selectRequests, type AttendanceRequest } from "./requests.ts";
 import { loadSmartWorkingBalance } from "./smart-working/queries.ts";
 import { loadVisiblePerson, type Person } from "./visible-people.ts";
 
+/** With its times as the site's clock showed them. */
+type ShownLine = Omit<ExplanationLine, "from" | "to"> & Record<"from" | "to", string | null>;
+
 /** A day with its history: its punches in every state, and its requests. */
-interface DayRecord extends AttendanceDay {
+interface DayRecord extends Omit<AttendanceDay, "explanation"> {
+  explanation: ShownLine[];
   punches: PunchRecord[];
   requests: AttendanceRequest[];
 }
@@ -20,16 +26,12 @@ interface DayRecord extends AttendanceDay {
 interface PersonRecord {
   person: Person;
   smartWorking: SmartWorkingBalance;
+  totals: AttendanceTotals;
   days: DayRecord[];
 }
 
-export async function loadMonthRecord(
-  context: MemberContext,
-  memberId: string,
-  month: CalendarMonth,
-): Promise<PersonRecord & { totals: AttendanceTotals }> {
-  const record = await loadPersonRecord(context, memberId, periodOfMonth(month));
-  return { ...record, totals: totalsOf(record.days) };
+export function loadMonthRecord(context: MemberContext, memberId: string, month: CalendarMonth): Promise<PersonRecord> {
+  return loadPersonRecord(context, memberId, periodOfMonth(month));
 }
 
 export async function loadDayRecord(
@@ -52,12 +54,19 @@ async function loadPersonRecord(context: MemberContext, memberId: string, period
   return {
     person,
     smartWorking: await loadSmartWorkingBalance(db, memberId, monthOf(period.start)),
+    totals: totalsOf(days),
     days: days.map((day) => ({
       ...day,
+      explanation: shownExplanation(day),
       punches: punches.filter(({ workDate, state }) => workDate === day.date && state !== "declined"),
       requests: requests.filter(({ date }) => date === day.date),
     })),
   };
+}
+
+function shownExplanation({ explanation, plan }: AttendanceDay): ShownLine[] {
+  const timeOf = (minute?: number): string | null => (minute ? clockTimeOf(toClockMinute(plan, minute)) : null);
+  return explanation.map((line) => ({ ...line, from: timeOf(line.from), to: timeOf(line.to) }));
 }
 
 export function loadRequests(db: Db, memberId: string, { start, end }: Period): Promise<AttendanceRequest[]> {

@@ -67,7 +67,8 @@ export async function submitRequest(
     id,
     requesterId: memberId,
     period: { start: date, end: date },
-    title: reason,
+    // It has the same name in both languages.
+    title: [smartWorking && "Smart working", reason].filter(Boolean).join(" · "),
     minutes: clockedMinutes(requestedDay) || undefined,
     warnings: needsCloserLook(requestedDay) ? 1 : 0,
   });

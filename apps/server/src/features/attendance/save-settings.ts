@@ -1,4 +1,5 @@
 import type { AttendanceSettings } from "@hr/rules/attendance/settings";
+import { formatDuration } from "@hr/rules/calendar/format-dates";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { changesOf, recordAudit } from "../organisation/audit/audit.ts";
@@ -7,7 +8,7 @@ import { loadSettings } from "./settings-queries.ts";
 
 const LABELS = {
   voucherHours: { en: "Hours for a meal voucher", it: "Ore per il buono pasto" },
-  overtimeToleranceMinutes: { en: "Overtime tolerance in minutes", it: "Tolleranza sullo straordinario in minuti" },
+  overtimeToleranceMinutes: { en: "Overtime tolerance", it: "Tolleranza sullo straordinario" },
   smartWorkingDays: { en: "Smart-working days a month", it: "Giorni di smart working al mese" },
   trackedFrom: { en: "Attendance is tracked from", it: "Presenze rilevate dal" },
 };
@@ -29,7 +30,16 @@ export async function saveAttendanceSettings(context: MemberContext, input: Atte
   await recordAudit(context, {
     topic: "settings",
     summary: { en: "Changed the attendance rules", it: "Ha modificato le regole delle presenze" },
-    changes: changesOf(LABELS, { ...before, trackedFrom }, settings),
+    changes: changesOf(LABELS, audited(before), audited(settings)),
   });
   return true;
+}
+
+function audited(settings: AttendanceSettings): Record<keyof typeof LABELS, string | number | null> {
+  return {
+    voucherHours: formatDuration(Math.round(settings.voucherHours * 60)),
+    overtimeToleranceMinutes: formatDuration(settings.overtimeToleranceMinutes),
+    smartWorkingDays: settings.smartWorkingDays,
+    trackedFrom: settings.trackedFrom ?? null,
+  };
 }

@@ -66,7 +66,7 @@ export const ExtraTimeType = builder.simpleObject("ExtraTime", {
 
 export const MinutesType = builder.simpleInterface("AttendanceMinutes", {
   fields: (t) => ({
-    dueMinutes: t.int({ description: "Expected by the plan, less leave." }),
+    dueMinutes: t.int({ description: "Expected by the plan, less leave. None on a day that is not tracked." }),
     clockedMinutes: t.int({ description: "The time between punches." }),
     workedMinutes: t.int({ description: "Clocked and credited together." }),
     creditedMinutes: t.int(),

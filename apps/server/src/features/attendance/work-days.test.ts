@@ -1,9 +1,10 @@
+import { refusalOf } from "@hr/testing/api-user";
 import { approve, reject, waitingFor } from "@hr/testing/approvals";
 import { aCorrection, changeAttendanceSettings, dayOf, PUNCH } from "@hr/testing/attendance";
 import { anApprovedLeave } from "@hr/testing/leave";
 import { changeOrganisation } from "@hr/testing/organisation";
 import { changePerson, changeTerms } from "@hr/testing/people";
-import { giveShift, NIGHT } from "@hr/testing/schedules";
+import { EARLY, giveShift, NIGHT } from "@hr/testing/schedules";
 import { describe, expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
@@ -36,6 +37,27 @@ describe("after an In on Tuesday at 17:00 with no Out", () => {
     await decide(manager, (await waitingFor(manager))[0]);
 
     expect(await hoursOn(employee, TUESDAY, WEDNESDAY)).toEqual(hours);
+  });
+
+  test("a forgotten Out before its In is refused", async ({ server, company: { employee } }) => {
+    const tapped = tap(server, employee, "in", WEDNESDAY, "08:30", { forgottenOutAt: `${TUESDAY}T16:00:00+01:00` });
+
+    expect(await refusalOf(tapped)).toMatchObject({ code: "FORGOTTEN_OUT_MISPLACED", values: { time: "17:00" } });
+  });
+
+  test("a queued In is kept when its forgotten Out no longer fits", async ({ server, company: { employee } }) => {
+    await tap(server, employee, "in", WEDNESDAY, "09:05");
+
+    const queued = { at: `${WEDNESDAY}T09:10:00+01:00`, forgottenOutAt: `${TUESDAY}T21:00:00+01:00` };
+    await tap(server, employee, "in", WEDNESDAY, "12:00", queued);
+
+    expect((await dayOf(employee, WEDNESDAY)).requests).toMatchObject([{ cause: "outOfTurn" }]);
+  });
+
+  test("the manager does not see them as in on Wednesday morning", async ({ server, company: { manager } }) => {
+    server.setTime(`${WEDNESDAY}T08:30:00+01:00`);
+
+    expect(await manager.send("{ teamPresence(presence: in) { items { name } } }")).toEqual({ items: [] });
   });
 
   test("correcting an Out that was made on Wednesday gives Wednesday its punches back", async ({ server, company }) => {
@@ -118,4 +140,16 @@ test("a month expects nothing before the day from which HR tracks attendance", a
   const { totals } = await employee.send(`{ attendanceMonth(month: "2027-03") { totals { dueMinutes } } }`);
 
   expect(totals.dueMinutes).toBe(960);
+});
+
+test("a day explains its counted time by the site's clock", async ({ server, company: { hr, employee } }) => {
+  await giveShift(hr, employee, EARLY);
+  await tap(server, employee, "in", TUESDAY, "05:48");
+  await tap(server, employee, "out", TUESDAY, "14:00");
+
+  const { day } = await employee.send(
+    `{ attendanceDay(date: "${TUESDAY}") { day { explanation { kind minutes from to } } } }`,
+  );
+
+  expect(day.explanation).toEqual([{ kind: "edgeIn", minutes: -12, from: "05:48", to: "06:00" }]);
 });

@@ -1,4 +1,5 @@
 import "./closing/fields.ts";
+import "./day/fields.ts";
 import "./documents/fields.ts";
 import "./month/fields.ts";
 import "./settings-fields.ts";

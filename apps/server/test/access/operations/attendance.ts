@@ -31,6 +31,11 @@ export const operations = {
       "query ($memberId: Id, $date: Date!) { attendanceDay(memberId: $memberId, date: $date) { person { id } } }",
     arrange: ofEmployee,
   },
+  dayPayLines: {
+    answers: OWNER_MANAGER_AND_HR,
+    document: "query ($memberId: Id, $date: Date!) { dayPayLines(memberId: $memberId, date: $date) { key } }",
+    arrange: ofEmployee,
+  },
   attendanceRequest: {
     answers: OWNER_MANAGER_AND_HR,
     document: "query ($id: Id!) { attendanceRequest(id: $id) { memberId } }",

@@ -4,8 +4,8 @@ import { graphql } from "../../api/graphql.ts";
 import { defineCommand } from "../../sync/command.ts";
 
 const PUNCH = graphql(`
-  mutation Punch($write: WriteInput!, $kind: PunchKind!, $at: Instant!, $sentAt: Instant!) {
-    punch(write: $write, kind: $kind, at: $at, sentAt: $sentAt)
+  mutation Punch($write: WriteInput!, $kind: PunchKind!, $at: Instant!, $sentAt: Instant!, $forgottenOutAt: Instant) {
+    punch(write: $write, kind: $kind, at: $at, sentAt: $sentAt, forgottenOutAt: $forgottenOutAt)
   }
 `);
 
@@ -21,4 +21,17 @@ export const punchCommand = defineCommand(
   }),
 );
 
-export const attendanceCommands = [punchCommand];
+/** An In, and with it the Out that was forgotten before. */
+export const forgottenOutCommand = defineCommand(
+  "forgottenOut.1",
+  z.object({ kind: z.literal("in"), at: z.string(), forgottenOutAt: z.string() }),
+  (tap) => ({
+    send: (api, write) => api.request(PUNCH, { ...tap, write, sentAt: new Date().toISOString() }),
+    describe: ({ moment }) => ({
+      en: `In, ${moment(tap.at)}, with the forgotten Out of ${moment(tap.forgottenOutAt)}`,
+      it: `Entrata, ${moment(tap.at)}, con l'uscita dimenticata del ${moment(tap.forgottenOutAt)}`,
+    }),
+  }),
+);
+
+export const attendanceCommands = [punchCommand, forgottenOutCommand];

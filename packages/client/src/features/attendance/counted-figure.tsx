@@ -5,20 +5,24 @@ import { ProgressBar } from "../../ui/progress-bar.tsx";
 import { Text } from "../../ui/text.tsx";
 import { useAttendanceText } from "./text.ts";
 
-export function WorkedFigure({ workedMinutes, dueMinutes }: { workedMinutes: number; dueMinutes: number }): ReactNode {
+export function CountedFigure({
+  countedMinutes,
+  dueMinutes,
+}: {
+  countedMinutes: number;
+  dueMinutes: number;
+}): ReactNode {
   const t = useAttendanceText();
   const format = useFormat();
   return (
     <Stack gap="s">
       <Stack gap="none">
-        <Text variant="figure">{format.duration(workedMinutes)}</Text>
-        {dueMinutes > 0 && (
-          <Text variant="small" colour="muted">
-            {t("ofExpected", { duration: format.duration(dueMinutes) })}
-          </Text>
-        )}
+        <Text variant="figure">{format.duration(countedMinutes)}</Text>
+        <Text variant="small" colour="muted">
+          {dueMinutes > 0 ? t("countedOf", { duration: format.duration(dueMinutes) }) : t("countedAlone")}
+        </Text>
       </Stack>
-      {dueMinutes > 0 && <ProgressBar label={t("worked")} share={workedMinutes / dueMinutes} />}
+      {dueMinutes > 0 && <ProgressBar label={t("counted")} share={countedMinutes / dueMinutes} />}
     </Stack>
   );
 }

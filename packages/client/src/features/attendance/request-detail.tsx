@@ -31,6 +31,7 @@ const REQUEST = graphql(
         date
         status
         cause
+        smartWorking
         before {
           ...ShownPunch
         }
@@ -54,21 +55,39 @@ function BeforeAndAfter({ request }: ResultOf<typeof REQUEST>): ReactNode {
   const failureText = useFailureText();
   const navigator = useNavigator();
   const { permissions } = useAccessTo(request);
-  const { memberId, raisedByName, date, status, cause } = request;
+  const { memberId, raisedByName, date, status, cause, smartWorking } = request;
   const [before, after] = [request.before.map(readPunch), request.after.map(readPunch)];
-  const waiting = status === "submitted";
+  const changesPunches = cause !== "smartWorking";
+  const isChangeWaiting = changesPunches && status === "submitted";
 
   return (
     <>
       {status === "replaced" && <Banner tone="muted" message={t("replaced")} />}
-      {waiting && !alternates(after) && (
+      {isChangeWaiting && !alternates(after) && (
         <Banner tone="warning" message={failureText(new Refusal("REQUESTED_DAY_IS_BROKEN"))} />
       )}
-      {cause !== "correction" && <Banner message={words(cause)} />}
+      {smartWorking && <Banner title={words("smartWorking")} message={t("smartWorking")} />}
+      {changesPunches && cause !== "correction" && <Banner message={words(cause)} />}
       {raisedByName && <Banner message={t("raisedBy", { name: raisedByName })} />}
-      <DayVersion title={t("before")} punches={before} other={after} mark={<Badge tone="bad" label={t("removed")} />} />
-      <DayVersion title={t("after")} punches={after} other={before} mark={<Badge tone="accent" label={t("added")} />} />
-      {waiting && permissions.includes("attendance.correct") && (
+      {changesPunches ? (
+        <>
+          <DayVersion
+            title={t("before")}
+            punches={before}
+            other={after}
+            mark={<Badge tone="bad" label={t("removed")} />}
+          />
+          <DayVersion
+            title={t("after")}
+            punches={after}
+            other={before}
+            mark={<Badge tone="accent" label={t("added")} />}
+          />
+        </>
+      ) : (
+        <DayVersion title={t("punches")} punches={after} other={before} mark={null} />
+      )}
+      {isChangeWaiting && permissions.includes("attendance.correct") && (
         <Button
           kind="secondary"
           icon={Pencil}

@@ -18,11 +18,14 @@ const DECLARE = graphql(`
 interface Props {
   memberId?: string;
   date: CalendarDate;
+  isWorkDue: boolean;
   declared: boolean;
+  /** It was declared late, and waits for approval. */
+  waiting: boolean;
   balance: SmartWorkingBalance;
 }
 
-export function SmartWorkingSwitch({ memberId, date, declared, balance }: Props): ReactNode {
+export function SmartWorkingSwitch({ memberId, date, isWorkDue, declared, waiting, balance }: Props): ReactNode {
   const t = useAttendanceText();
   const failureText = useFailureText();
   const { smartWorkingEnabled } = useWorkplace().flags;
@@ -31,7 +34,8 @@ export function SmartWorkingSwitch({ memberId, date, declared, balance }: Props)
 
   // The switch moves at once, and follows the loaded day again as soon as that agrees.
   const [wanted, setWanted] = useState<boolean | null>(null);
-  if (wanted === declared) setWanted(null);
+  const isOn = declared || waiting;
+  if (wanted === isOn) setWanted(null);
 
   function change(value: boolean): void {
     setWanted(value);
@@ -42,14 +46,16 @@ export function SmartWorkingSwitch({ memberId, date, declared, balance }: Props)
     });
   }
 
-  if (!smartWorkingEnabled) return null;
+  if (!smartWorkingEnabled || (!isWorkDue && !isOn)) return null;
   return (
     <Section padded>
       <SwitchField
         label={t("smartWorking")}
-        hint={t("daysLeft", { count: smartWorkingDaysLeft(balance), month: balance.month })}
+        hint={
+          waiting ? t("takeBackHint") : t("daysLeft", { count: smartWorkingDaysLeft(balance), month: balance.month })
+        }
         error={failure}
-        value={wanted ?? declared}
+        value={wanted ?? isOn}
         onChange={change}
       />
     </Section>

@@ -41,10 +41,17 @@ export const useAttendanceText = defineText("attendance", {
     it: "L'uscita è stata timbrata almeno 16 ore dopo l'entrata.",
   },
 
-  worked: { en: "Worked", it: "Lavorate" },
-  ofExpected: { en: "of {{duration}} expected", it: "su {{duration}} previste" },
+  counted: { en: "Counted", it: "Conteggiate" },
+  clocked: { en: "Clocked", it: "Timbrate" },
+  countedAlone: { en: "counted", it: "conteggiate" },
+  countedOf: { en: "counted, of {{duration}} expected", it: "conteggiate, su {{duration}} previste" },
   trip: { en: "Trip", it: "Trasferta" },
   smartWorking: { en: "Smart working", it: "Smart working" },
+  smartWorkingWaits: { en: "Smart working is waiting for approval", it: "Smart working in approvazione" },
+  takeBackHint: {
+    en: "Waiting for approval, because it was declared late. Switch it off to take it back.",
+    it: "In approvazione, perché dichiarato in ritardo. Disattivalo per ritirarlo.",
+  },
   daysLeft_one: { en: "{{count}} day left in {{month, month}}", it: "Resta {{count}} giorno per {{month, month}}" },
   daysLeft_other: {
     en: "{{count}} days left in {{month, month}}",

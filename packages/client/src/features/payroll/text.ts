@@ -20,7 +20,7 @@ export const usePayrollText = defineText("payroll", {
     it: "Questo mese è incompleto per {{count}} persone",
   },
   partlyTrackedHint: {
-    en: "The days before someone was added to the app count only the punches, leave and trips entered for them. Payroll needs the rest from the earlier records.",
-    it: "Prima dell'inserimento di una persona nell'app contano solo le timbrature, le assenze e le trasferte registrate. Per le paghe, il resto va preso dai registri precedenti.",
+    en: "The days before attendance was tracked count only the punches, leave and trips entered for them. Payroll needs the rest from the earlier records.",
+    it: "Prima dell'inizio della rilevazione contano solo le timbrature, le assenze e le trasferte registrate. Per le paghe, il resto va preso dai registri precedenti.",
   },
 });

@@ -1,3 +1,4 @@
+import { changeAttendanceSettings } from "@hr/testing/attendance";
 import { invite } from "@hr/testing/people";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
@@ -25,4 +26,10 @@ test("someone who is added on their first day has a whole month", async ({ serve
   await invite(company.hr, { hireDate: "2027-03-15" });
 
   expect(await company.consultant.send(OVERVIEW, { month: MARCH })).toEqual({ partlyTrackedCount: 0 });
+});
+
+test("a month is incomplete for everyone if tracking starts within it", async ({ company: { hr, consultant } }) => {
+  await changeAttendanceSettings(hr, { trackedFrom: "2027-03-15" });
+
+  expect(await consultant.send(OVERVIEW, { month: MARCH })).toEqual({ partlyTrackedCount: 5 });
 });

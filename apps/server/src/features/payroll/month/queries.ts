@@ -35,12 +35,13 @@ export async function loadMonthOverview(context: MemberContext, asked?: Calendar
 }
 
 async function countPartlyTracked(db: Db, month: CalendarMonth): Promise<number> {
+  const trackedFrom = sql<string>`coalesce((select tracked_from from attendance_settings), added_on)`;
   const { count } = await selectPayees(db, month)
     .clearSelect()
     .clearOrderBy()
     .select(db.fn.countAll<number>().as("count"))
-    .where("addedOn", ">", periodOfMonth(month).start)
-    .where("addedOn", ">", sql<string>`(select min(hire_date) from employments where member_id = members.id)`)
+    .where(trackedFrom, ">", periodOfMonth(month).start)
+    .where(trackedFrom, ">", sql<string>`(select min(hire_date) from employments where member_id = members.id)`)
     .executeTakeFirstOrThrow();
   return count;
 }

@@ -26,7 +26,9 @@ export const OverviewType = builder.simpleObject("PayrollMonth", {
     state: t.field({ type: MonthStateType }),
     versions: t.field({ type: [VersionType], description: "Newest first." }),
     sites: t.field({ type: [SiteType] }),
-    partlyTrackedCount: t.int({ description: "People who were employed in the month before they were added here." }),
+    partlyTrackedCount: t.int({
+      description: "People who were employed in the month before their attendance was tracked.",
+    }),
   }),
 });
 

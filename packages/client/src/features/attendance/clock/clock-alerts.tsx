@@ -12,7 +12,7 @@ export function ClockAlerts({ clock }: { clock: LoadedClock }): ReactNode {
   const words = useAttendanceText();
   const format = useFormat();
   const navigator = useNavigator();
-  const held = clock.waitingRequests.findLast(({ cause }) => cause !== "correction");
+  const held = clock.waitingRequests.findLast(({ cause }) => cause !== "correction" && cause !== "smartWorking");
   const date = clock.datesToCorrect.at(-1);
   const count = clock.datesToCorrect.length;
 

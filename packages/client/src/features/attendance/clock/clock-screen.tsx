@@ -1,3 +1,4 @@
+import { dueMinutes } from "@hr/rules/attendance/day-facts";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
@@ -39,7 +40,14 @@ export default function ClockScreen(): ReactNode {
       {!isExempt && <TodaysPunches clock={clock} />}
       {loaded && !clockingOnly && (
         <>
-          <SmartWorkingSwitch key={date} date={date} declared={day.smartWorking} balance={loaded.smartWorking} />
+          <SmartWorkingSwitch
+            key={date}
+            date={date}
+            isWorkDue={dueMinutes(day) > 0}
+            declared={day.smartWorking}
+            waiting={loaded.waitingRequests.some((request) => request.date === date && request.smartWorking)}
+            balance={loaded.smartWorking}
+          />
           <Section>
             <Row
               icon={Pencil}

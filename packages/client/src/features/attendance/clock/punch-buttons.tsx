@@ -1,9 +1,11 @@
+import type { PunchKind } from "@hr/rules/attendance/punch";
 import { timeAtOffset } from "@hr/rules/calendar/instants";
 import Check from "lucide-react-native/icons/check";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Button, type ButtonProps } from "../../../ui/button.tsx";
 import { Stack } from "../../../ui/layout/stack.tsx";
 import { PUNCH_ICONS } from "../punch-row.tsx";
+import { ForgottenOutSheet } from "./forgotten-out-sheet.tsx";
 import { useClockText } from "./text.ts";
 import type { Clock } from "./use-clock.ts";
 import { usePunch } from "./use-punch.ts";
@@ -11,9 +13,15 @@ import { usePunch } from "./use-punch.ts";
 /** The expected punch as the large button, and the other below it. `compact` keeps the first alone, at usual size. */
 export function PunchButtons({ clock, compact }: { clock: Clock; compact?: boolean }): ReactNode {
   const t = useClockText();
-  const { punch, justMade } = usePunch(clock);
-  const { expected, phase } = clock;
+  const { punch, clockInAfter, justMade } = usePunch(clock);
+  const [asking, setAsking] = useState(false);
+  const { expected, phase, forgotten } = clock;
   const other = expected === "in" ? "out" : "in";
+
+  async function tap(kind: PunchKind): Promise<void> {
+    if (forgotten) setAsking(true);
+    else await punch(kind);
+  }
 
   // The button confirms a punch before it offers the next, so the second half of a double tap does nothing.
   const face: Omit<ButtonProps, "onPress"> = justMade
@@ -30,8 +38,16 @@ export function PunchButtons({ clock, compact }: { clock: Clock; compact?: boole
 
   return (
     <Stack gap="xs">
-      <Button large={!compact} {...face} onPress={() => punch(expected)} />
-      {!compact && <Button kind="plain" label={t(`clock_${other}`)} onPress={() => punch(other)} />}
+      <Button large={!compact} {...face} onPress={() => tap(expected)} />
+      {!compact && <Button kind="plain" label={t(`clock_${other}`)} onPress={() => tap(other)} />}
+      {asking && forgotten && (
+        <ForgottenOutSheet
+          forgotten={forgotten}
+          onClockIn={clockInAfter}
+          onLeaveNow={() => punch("out")}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Stack>
   );
 }

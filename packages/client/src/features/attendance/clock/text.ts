@@ -9,6 +9,16 @@ export const useClockText = defineText("clock", {
   otherDevice: { en: "Did you punch on another device?", it: "Hai timbrato da un altro dispositivo?" },
   punchAnyway: { en: "Yes, punch anyway", it: "Sì, timbra comunque" },
 
+  forgotTitle: { en: "Did you forget to clock out?", it: "Hai dimenticato di timbrare l'uscita?" },
+  forgotMessage: {
+    en: "You clocked in on {{day}} at {{time}}. The Out that you give here is sent for approval.",
+    it: "Hai timbrato l'entrata {{day}} alle {{time}}. L'uscita che indichi qui va in approvazione.",
+  },
+  leftAt: { en: "I left at", it: "Orario di uscita" },
+  afterIn: { en: "{{duration}} after your In, on {{day}}", it: "{{duration}} dopo l'entrata, {{day}}" },
+  sendAndClockIn: { en: "Send and clock in", it: "Invia e timbra entrata" },
+  leavingNow: { en: "I am leaving now", it: "Esco adesso" },
+
   punches: { en: "Today's punches", it: "Timbrature di oggi" },
   punchCount: { en: "{{made}} of {{expected}}", it: "{{made}} su {{expected}}" },
   noPunches: { en: "No punches yet", it: "Ancora nessuna timbratura" },

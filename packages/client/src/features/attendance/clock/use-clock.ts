@@ -1,7 +1,8 @@
 import type { AttendanceRules, DayFacts } from "@hr/rules/attendance/day-facts";
+import type { ForgottenOut } from "@hr/rules/attendance/forgotten-out";
 import {
   isClockedIn,
-  isLapsedIn,
+  isOutForgotten,
   workDateOf,
   type PunchKind,
   type PunchPlan,
@@ -17,13 +18,11 @@ import type { ResultOf } from "gql.tada";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery, type Loading } from "../../../api/use-api-query.ts";
 import { useOnline } from "../../../api/use-online.ts";
-import { useDevice } from "../../../device/device-context.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useMinute, useSiteOffset } from "../../../session/use-site-clock.ts";
 import { zoneOf } from "../../../session/viewer.ts";
-import { useQueuedWrites } from "../../../sync/queue-context.ts";
-import { punchCommand } from "../commands.ts";
 import { readPunch, SHOWN_PUNCH, type ShownPunch } from "../shown-punch.ts";
+import { useRecentPunches } from "./use-recent-punches.ts";
 
 export const LOADED_CLOCK = graphql(
   `
@@ -115,7 +114,9 @@ export const LOADED_CLOCK = graphql(
       }
       waitingRequests {
         id
+        date
         cause
+        smartWorking
       }
       datesToCorrect
     }
@@ -142,6 +143,8 @@ export interface Clock extends RunningDay {
   /** Of any day. */
   last: ShownPunch | null;
   expected: PunchKind;
+  /** While there is one, a tap asks about it. */
+  forgotten: ForgottenOut | null;
   plan: PunchPlan;
   /** Missing on a device that has only its cached session. */
   loaded: LoadedClock | undefined;
@@ -168,51 +171,30 @@ export function useClock({ loadedBy }: { loadedBy?: Loading<unknown> } = {}): Cl
   };
   const days = (loaded?.days ?? []).map((day) => ({ ...day, zone: zoneOf(day) }));
   const plan = { clocksPerDay: rules.clocksPerDay, days };
-  const recent = useRecentPunches(loaded, plan);
+  const recent = useRecentPunches((loaded?.punches ?? []).map(readPunch), plan);
 
   const last = recent.at(-1) ?? null;
   const now = { at: minute, offsetMinutes: offsetOf(minute) };
-  const expected = isClockedIn(last, now, plan) ? "out" : "in";
-  const workDate = workDateOf(last, { ...now, kind: expected }, plan);
-  const punches = recent.filter((punch) => punch.workDate === workDate);
-  const day = { ...(days.find(({ date }) => date === workDate) ?? usualDay(workDate, now, rules)), punches };
+  const forgotten = last && isOutForgotten(last, now, plan) ? { entry: last, day: dayOn(last.workDate) } : null;
+  const expected = isClockedIn(last, now, plan) && !forgotten ? "out" : "in";
+  const day = dayOn(workDateOf(last, { ...now, kind: expected }, plan));
+
+  function dayOn(date: CalendarDate): DayFacts & { punches: ShownPunch[] } {
+    const planned = days.find((each) => each.date === date) ?? usualDay(date, now, rules);
+    return { ...planned, punches: recent.filter(({ workDate }) => workDate === date) };
+  }
 
   return {
     ...runningDay(day, { now: minute, today: dateAtOffset(minute, now.offsetMinutes) }),
     day,
-    punches,
+    punches: day.punches,
     last,
     expected,
+    forgotten,
     plan,
     loaded,
     isUnreachable: !online || (loadedBy ?? query).error !== null,
   };
-}
-
-/** The loaded punches, followed by those still in the queue. */
-function useRecentPunches(loaded: LoadedClock | undefined, plan: PunchPlan): ShownPunch[] {
-  const { client } = useDevice().installation;
-  const offsetOf = useSiteOffset();
-  const punches = (loaded?.punches ?? []).map(readPunch);
-
-  for (const { id, state, payload } of useQueuedWrites(punchCommand)) {
-    if (state === "refused" || punches.some((punch) => punch.id === id)) continue;
-    const at = new Date(payload.at);
-    const tap = { kind: payload.kind, at, offsetMinutes: offsetOf(at) };
-    const last = punches.at(-1) ?? null;
-    const workDate = workDateOf(last, tap, plan);
-    const isHeld = tap.kind === "out" && isLapsedIn(last, at);
-    punches.push({
-      ...tap,
-      id,
-      workDate,
-      source: client,
-      state: isHeld ? "requested" : "recorded",
-      toBeVoided: false,
-      queued: true,
-    });
-  }
-  return punches;
 }
 
 /** Stands in for a day that has not been loaded. */

@@ -1,4 +1,4 @@
-import { turnFault, type PunchKind, type Tap } from "@hr/rules/attendance/punch";
+import { turnFault, workDateOf, type PunchKind, type Tap } from "@hr/rules/attendance/punch";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
@@ -7,7 +7,7 @@ import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useSiteOffset } from "../../../session/use-site-clock.ts";
 import { useQueue } from "../../../sync/queue-context.ts";
 import { useConfirm } from "../../../ui/overlays/confirm.tsx";
-import { punchCommand } from "../commands.ts";
+import { forgottenOutCommand, punchCommand } from "../commands.ts";
 import { useClockText } from "./text.ts";
 import type { Clock } from "./use-clock.ts";
 
@@ -15,6 +15,8 @@ const DOUBLE_TAP_MS = 1200;
 
 interface Punching {
   punch: (kind: PunchKind) => Promise<void>;
+  /** Clocks in, and asks for the Out that was forgotten. */
+  clockInAfter: (forgottenOutAt: Date) => Promise<void>;
   /** The punch just made, for as long as another tap would be an accident. */
   justMade: Tap | null;
 }
@@ -34,6 +36,22 @@ export function usePunch({ last, loaded, plan, isUnreachable }: Clock): Punching
     return () => clearTimeout(timer);
   }, [justMade]);
 
+  /** What was last loaded may be out of date, so the next tap is judged afresh. */
+  function refuse(refusal: Refusal): never {
+    void queryClient.invalidateQueries();
+    throw refusal;
+  }
+
+  function tapNow(kind: PunchKind): Tap {
+    const at = new Date();
+    const tap = { kind, at, offsetMinutes: offsetOf(at) };
+    const workDate = workDateOf(last, tap, plan);
+    if (loaded?.days.some(({ date, employed }) => date === workDate && !employed)) {
+      refuse(new Refusal("DAY_OUTSIDE_EMPLOYMENT"));
+    }
+    return tap;
+  }
+
   async function mayPunch(tap: Tap): Promise<boolean> {
     // A device that knows of no punches cannot judge, and leaves that to the server.
     const fault = loaded || last ? turnFault(last, tap, plan) : null;
@@ -44,18 +62,26 @@ export function usePunch({ last, loaded, plan, isUnreachable }: Clock): Punching
     if (isUnreachable && !last?.queued) {
       return confirm({ title: t("otherDevice"), message: failureText(refusal), action: t("punchAnyway") });
     }
-    void queryClient.invalidateQueries();
-    throw refusal;
+    return refuse(refusal);
   }
 
-  async function punch(kind: PunchKind): Promise<void> {
-    const at = new Date();
-    const tap = { kind, at, offsetMinutes: offsetOf(at) };
-    if (!(await mayPunch(tap))) return;
-    await queue.add(punchCommand, { kind, at: at.toISOString() });
+  function acknowledge(tap: Tap): void {
     setJustMade(tap);
     haptics.confirm();
   }
 
-  return { punch, justMade };
+  async function punch(kind: PunchKind): Promise<void> {
+    const tap = tapNow(kind);
+    if (!(await mayPunch(tap))) return;
+    await queue.add(punchCommand, { kind, at: tap.at.toISOString() });
+    acknowledge(tap);
+  }
+
+  async function clockInAfter(outAt: Date): Promise<void> {
+    const tap = tapNow("in");
+    await queue.add(forgottenOutCommand, { kind: "in", at: tap.at.toISOString(), forgottenOutAt: outAt.toISOString() });
+    acknowledge(tap);
+  }
+
+  return { punch, clockInAfter, justMade };
 }

@@ -4,22 +4,29 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { space } from "../../../ui/theme.ts";
-import type { ShownDay } from "../record/documents.ts";
+import type { ExplainedDay } from "../record/documents.ts";
 import { readPunch } from "../shown-punch.ts";
 import { useAttendanceText } from "../text.ts";
 import { useCorrectionText } from "./text.ts";
 import { typedPair, type CorrectionForm } from "./use-correction-form.ts";
 
-export function PunchTimeFields({ form, day }: { form: CorrectionForm; day: ShownDay }): ReactNode {
+export function PunchTimeFields({ form, day }: { form: CorrectionForm; day: ExplainedDay }): ReactNode {
   const t = useCorrectionText();
   const words = useAttendanceText();
+  const format = useFormat();
   const { punches } = form.values;
   const { date, plan } = day;
   const stored = day.punches.filter(countsIfApproved).map(readPunch);
   const dates = datesOfTypedPunches({ date, intervals: plan.hours.intervals, punches: stored }, punches);
+
+  function otherDay(other = date): string | undefined {
+    if (other === date) return undefined;
+    return t(other < date ? "dayBefore" : "nextDay", { day: format.date(other, "longDay") });
+  }
 
   return (
     <Section padded title={t("times")} footnote={t("timesHint")}>
@@ -27,11 +34,10 @@ export function PunchTimeFields({ form, day }: { form: CorrectionForm; day: Show
         {punches.map((punch, index) => {
           const pair = Math.floor(index / 2) + 1;
           const label = pair === 1 ? words(punch.kind) : `${words(punch.kind)} ${pair}`;
-          const hint = dates[index] === date ? undefined : t("nextDay");
           return (
             <View key={label} style={styles.field}>
               <form.Field name={`punches[${index}].time`}>
-                {(field) => <field.Time optional label={label} hint={hint} />}
+                {(field) => <field.Time optional label={label} hint={otherDay(dates[index])} />}
               </form.Field>
               <OccurrenceField form={form} punch={punch} index={index} />
             </View>

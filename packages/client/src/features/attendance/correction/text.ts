@@ -8,7 +8,8 @@ export const useCorrectionText = defineText("attendanceCorrection", {
     en: "Add, change or clear a time. The original punches are kept.",
     it: "Aggiungi, cambia o svuota un orario. Le timbrature originali vengono conservate.",
   },
-  nextDay: { en: "The next day", it: "Il giorno dopo" },
+  dayBefore: { en: "The day before, {{day}}", it: "Il giorno prima, {{day}}" },
+  nextDay: { en: "The next day, {{day}}", it: "Il giorno dopo, {{day}}" },
   addPair: { en: "Add an In and an Out", it: "Aggiungi entrata e uscita" },
   which: { en: "Which {{time}}?", it: "Quali {{time}}?" },
   first: { en: "Before the change", it: "Prima del cambio" },
@@ -20,6 +21,11 @@ export const useCorrectionText = defineText("attendanceCorrection", {
   sent: { en: "Request sent for approval", it: "Richiesta inviata in approvazione" },
 
   raisedBy: { en: "Entered by {{name}}", it: "Inserita da {{name}}" },
+  smartWorking: {
+    en: "It was declared after the day had begun, so it needs approval.",
+    it: "È stato dichiarato a giornata iniziata, quindi va approvato.",
+  },
+  punches: { en: "Punches", it: "Timbrature" },
   before: { en: "Before", it: "Prima" },
   after: { en: "After", it: "Dopo" },
   added: { en: "Added", it: "Aggiunta" },

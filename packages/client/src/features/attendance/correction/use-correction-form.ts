@@ -36,7 +36,7 @@ export function useCorrectionForm({ person, day }: DayRecord, reason: string): C
   // A punch that is loaded after the form opened is not in it, and so must not be replaced by it.
   const [shown] = useState(() => day.punches.filter(countsIfApproved).map(readPunch));
   const spans = spansOf(shown);
-  const pairCount = Math.max(spans.length, Math.ceil(clocksPerDay / 2));
+  const pairCount = Math.max(spans.length, Math.ceil((day.plan.hours.clocksPerDay ?? clocksPerDay) / 2));
 
   return useForm({
     initial: { punches: Array.from({ length: pairCount }, (_, index) => typedPair(spans[index])).flat(), reason },

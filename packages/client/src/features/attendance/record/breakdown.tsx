@@ -4,6 +4,7 @@ import { useFormat } from "../../../text/use-format.ts";
 import { Stack } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { space } from "../../../ui/theme.ts";
+import { useAttendanceText } from "../text.ts";
 import type { AttendanceMinutes } from "./documents.ts";
 import { useRecordText } from "./text.ts";
 
@@ -12,22 +13,32 @@ interface Figure {
   value: string;
 }
 
-/** The kinds of time that a day or a month has any of, followed by its counts. */
+/** The clocked time, each other kind of time that a day or a month has any of, and then its counts. */
 export function Breakdown({ minutes, counts = [] }: { minutes: AttendanceMinutes; counts?: Figure[] }): ReactNode {
   const t = useRecordText();
+  const words = useAttendanceText();
   const format = useFormat();
+  const { extraTime } = minutes;
   const durations = [
-    { label: t("overtime"), amount: minutes.overtimeMinutes },
-    { label: t("restDayOvertime"), amount: minutes.restDayOvertimeMinutes },
-    { label: t("night"), amount: minutes.nightMinutes },
     { label: t("credited"), amount: minutes.creditedMinutes },
+    { label: t("ordinary"), amount: minutes.ordinaryMinutes },
+    { label: t("extra"), amount: extraTime.minutes },
+    { label: t("undecided"), amount: extraTime.undecidedMinutes },
+    { label: t("banked"), amount: extraTime.bankedMinutes },
+    { label: t("refused"), amount: extraTime.refusedMinutes },
+    { label: t("short"), amount: minutes.shortMinutes },
+    { label: t("unexplained"), amount: minutes.unexplainedMinutes },
     { label: t("leaveHours"), amount: minutes.leaveMinutes },
+    { label: t("night"), amount: minutes.nightMinutes },
   ]
     .filter(({ amount }) => amount > 0)
     .map(({ label, amount }) => ({ label, value: format.duration(amount) }));
-  const figures = [...durations, ...counts];
+  const figures = [
+    { label: words("clocked"), value: format.duration(minutes.clockedMinutes) },
+    ...durations,
+    ...counts,
+  ];
 
-  if (figures.length === 0) return null;
   return (
     <View style={styles.figures}>
       {figures.map(({ label, value }) => (

@@ -6,6 +6,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useAccessTo } from "../../../session/use-access.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
+import { useSlots } from "../../../slots.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { Button } from "../../../ui/button.tsx";
@@ -14,16 +15,14 @@ import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { Text } from "../../../ui/text.tsx";
 import { PunchRow, PunchState } from "../punch-row.tsx";
 import { readPunch } from "../shown-punch.ts";
 import { SmartWorkingSwitch } from "../smart-working-switch.tsx";
 import { useAttendanceText } from "../text.ts";
-import { WorkedFigure } from "../worked-figure.tsx";
-import { Breakdown } from "./breakdown.tsx";
-import { DayBadge } from "./day-badge.tsx";
+import { DayExplanation } from "./day-explanation.tsx";
+import { DayFigures } from "./day-figures.tsx";
 import { DAY_RECORD, type ShownDay } from "./documents.ts";
-import { hasWaitingRequest, useDayRemarks } from "./shown-day.ts";
+import { isCorrectionWaiting, isSmartWorkingWaiting } from "./shown-day.ts";
 import { useRecordText } from "./text.ts";
 
 const TONES = {
@@ -40,6 +39,7 @@ export default function DayScreen(params: { memberId?: string; date?: CalendarDa
   const format = useFormat();
   const navigator = useNavigator();
   const { member } = useWorkplace();
+  const { DayPayLines } = useSlots();
   const today = useToday();
   const { memberId = member.id, date = today } = params;
   const query = useApiQuery(DAY_RECORD, { memberId, date });
@@ -50,7 +50,7 @@ export default function DayScreen(params: { memberId?: string; date?: CalendarDa
     <Actions>
       <Button
         icon={Pencil}
-        label={words(hasWaitingRequest(record.day) ? "changeRequest" : "correct")}
+        label={words(isCorrectionWaiting(record.day) ? "changeRequest" : "correct")}
         onPress={() => navigator.open("attendanceCorrection", { memberId, date })}
       />
     </Actions>
@@ -75,33 +75,24 @@ export default function DayScreen(params: { memberId?: string; date?: CalendarDa
                 <PunchRow key={punch.id} punch={punch} badge={<PunchState punch={punch} />} />
               ))}
             </Section>
+            <DayExplanation day={day} />
             {day.requests.length > 0 && <Requests day={day} />}
             {mayChange && (
               <SmartWorkingSwitch
                 key={date}
                 memberId={memberId}
                 date={date}
+                isWorkDue={day.dueMinutes > 0 || day.completeness === "notTracked"}
                 declared={day.smartWorking}
+                waiting={isSmartWorkingWaiting(day)}
                 balance={smartWorking}
               />
             )}
+            <DayPayLines memberId={memberId} date={date} />
           </>
         )}
       </Loaded>
     </Screen>
-  );
-}
-
-function DayFigures({ day }: { day: ShownDay }): ReactNode {
-  const remarksOf = useDayRemarks();
-  const remarks = remarksOf(day);
-  return (
-    <Section padded>
-      <DayBadge day={day} />
-      <WorkedFigure workedMinutes={day.workedMinutes} dueMinutes={day.dueMinutes} />
-      <Breakdown minutes={day} />
-      {remarks ? <Text colour="muted">{remarks}</Text> : null}
-    </Section>
   );
 }
 

@@ -5,11 +5,19 @@ import { SHOWN_PUNCH } from "../shown-punch.ts";
 const MINUTES = graphql(`
   fragment AttendanceMinutes on AttendanceMinutes {
     dueMinutes
-    workedMinutes
+    clockedMinutes
+    countedMinutes
+    ordinaryMinutes
+    extraTime {
+      minutes
+      bankedMinutes
+      refusedMinutes
+      undecidedMinutes
+    }
+    shortMinutes
+    unexplainedMinutes
     creditedMinutes
     leaveMinutes
-    overtimeMinutes
-    restDayOvertimeMinutes
     nightMinutes
   }
 `);
@@ -19,14 +27,6 @@ const SHOWN_DAY = graphql(
     fragment ShownAttendanceDay on AttendanceDay {
       date
       completeness
-      plan {
-        hours {
-          intervals {
-            start
-            end
-          }
-        }
-      }
       holiday
       leave {
         categoryName
@@ -42,6 +42,7 @@ const SHOWN_DAY = graphql(
         id
         cause
         reason
+        smartWorking
         status
       }
     }
@@ -88,6 +89,35 @@ export const DAY_RECORD = graphql(
         }
         day {
           ...ShownAttendanceDay
+          plan {
+            kind
+            shift {
+              name
+              label
+              colour
+            }
+            hours {
+              morning
+              afternoon
+              intervals {
+                start
+                end
+              }
+              entryWindow {
+                start
+                end
+              }
+              clocksPerDay
+            }
+            holidayMinutes
+          }
+          explanation {
+            kind
+            minutes
+            from
+            to
+            date
+          }
         }
       }
     }
@@ -99,3 +129,4 @@ export type AttendanceMinutes = ResultOf<typeof MINUTES>;
 export type ShownDay = ResultOf<typeof SHOWN_DAY>;
 export type MonthRecord = ResultOf<typeof MONTH_RECORD>["record"];
 export type DayRecord = ResultOf<typeof DAY_RECORD>["record"];
+export type ExplainedDay = DayRecord["day"];

@@ -13,7 +13,7 @@ import { List } from "../../../ui/list.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useAttendanceText } from "../text.ts";
 import { DayBadge } from "./day-badge.tsx";
-import { MONTH_RECORD } from "./documents.ts";
+import { MONTH_RECORD, type ShownDay } from "./documents.ts";
 import { MonthSummary } from "./month-summary.tsx";
 import { recordedTimes, useDayRemarks } from "./shown-day.ts";
 import { useRecordText } from "./text.ts";
@@ -32,6 +32,15 @@ export default function MonthScreen(params: { memberId?: string; month?: Calenda
   const mayCorrect = useAccessTo({ memberId }).permissions.includes("attendance.correct");
   const correctionScreen = mayCorrect ? "attendanceCorrection" : "attendanceDay";
   const duration = (minutes: number): string => (minutes > 0 ? format.duration(minutes) : "");
+
+  function balanceOf({ extraTime, shortMinutes }: ShownDay): string {
+    return [
+      extraTime.minutes > 0 && t("extraOf", { duration: duration(extraTime.minutes) }),
+      shortMinutes > 0 && t("shortOf", { duration: duration(shortMinutes) }),
+    ]
+      .filter(Boolean)
+      .join(" · ");
+  }
 
   const header = (
     <>
@@ -56,8 +65,8 @@ export default function MonthScreen(params: { memberId?: string; month?: Calenda
         keyOf={({ date }) => date}
         row={(day) => ({
           title: format.date(day.date, "day"),
-          subtitle: [recordedTimes(day), remarksOf(day)].filter(Boolean).join("\n"),
-          value: duration(day.workedMinutes),
+          subtitle: [recordedTimes(day), balanceOf(day), remarksOf(day)].filter(Boolean).join("\n"),
+          value: duration(day.countedMinutes),
           trailing: <DayBadge day={day} />,
           onPress: () => navigator.open("attendanceDay", { memberId, date: day.date }),
         })}
@@ -67,12 +76,10 @@ export default function MonthScreen(params: { memberId?: string; month?: Calenda
           { heading: t("notes"), cell: remarksOf, share: 2 },
           { heading: t("status"), cell: (day) => <DayBadge day={day} />, share: 1.5 },
           { heading: t("expected"), cell: (day) => duration(day.dueMinutes), figure: true, share: 0.8 },
-          { heading: words("worked"), cell: (day) => duration(day.workedMinutes), figure: true },
-          {
-            heading: t("overtime"),
-            cell: (day) => duration(day.overtimeMinutes + day.restDayOvertimeMinutes),
-            figure: true,
-          },
+          { heading: words("counted"), cell: (day) => duration(day.countedMinutes), figure: true },
+          { heading: t("extra"), cell: (day) => duration(day.extraTime.minutes), figure: true },
+          { heading: t("short"), cell: (day) => duration(day.shortMinutes), figure: true },
+          { heading: words("clocked"), cell: (day) => duration(day.clockedMinutes), figure: true },
         ]}
       />
     </Screen>

@@ -4,8 +4,8 @@ import { useWorkplace } from "../../../session/session-context.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
+import { CountedFigure } from "../counted-figure.tsx";
 import { useAttendanceText } from "../text.ts";
-import { WorkedFigure } from "../worked-figure.tsx";
 import { Breakdown } from "./breakdown.tsx";
 import { DayBadge } from "./day-badge.tsx";
 import type { MonthRecord } from "./documents.ts";
@@ -31,7 +31,7 @@ export function MonthSummary({ record: { totals, smartWorking, days }, onFix }: 
   return (
     <>
       <Section padded>
-        <WorkedFigure workedMinutes={totals.workedMinutes} dueMinutes={totals.dueMinutes} />
+        <CountedFigure countedMinutes={totals.countedMinutes} dueMinutes={totals.dueMinutes} />
         <Breakdown minutes={totals} counts={counts} />
       </Section>
       {toFix.length > 0 && (

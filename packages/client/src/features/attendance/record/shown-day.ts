@@ -10,6 +10,14 @@ export function hasWaitingRequest({ requests }: ShownDay): boolean {
   return requests.some(({ status }) => status === "submitted");
 }
 
+export function isSmartWorkingWaiting({ requests }: ShownDay): boolean {
+  return requests.some(({ status, smartWorking }) => status === "submitted" && smartWorking);
+}
+
+export function isCorrectionWaiting({ requests }: ShownDay): boolean {
+  return requests.some(({ status, cause }) => status === "submitted" && cause !== "smartWorking");
+}
+
 export function recordedTimes({ punches }: ShownDay): string {
   return punchTimes(punches.filter(isRecorded).map(readPunch));
 }
@@ -23,6 +31,7 @@ export function useDayRemarks(): (day: ShownDay) => string {
     [
       ...notesOf(day),
       day.smartWorking && words("smartWorking"),
+      isSmartWorkingWaiting(day) && words("smartWorkingWaits"),
       day.voucher && t("voucher"),
       day.punches.some((punch) => isRecorded(punch) && punch.syncedLate) && words("syncedLate"),
     ]

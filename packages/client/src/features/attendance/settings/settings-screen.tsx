@@ -1,6 +1,7 @@
-import { attendanceSettingsInput, type AttendanceSettings } from "@hr/rules/attendance/settings";
+import { attendanceSettingsInput, parseTolerance, type AttendanceSettings } from "@hr/rules/attendance/settings";
 import { parseInput } from "@hr/rules/input/parse-input";
-import { parseTypedNumber, toTypedNumber } from "@hr/rules/input/typed-number";
+import { parseDuration, toTypedDuration } from "@hr/rules/input/typed-duration";
+import { parseTypedNumber } from "@hr/rules/input/typed-number";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
@@ -24,6 +25,7 @@ const SETTINGS = graphql(`
       voucherHours
       overtimeToleranceMinutes
       smartWorkingDays
+      trackedFrom
     }
   }
 `);
@@ -48,17 +50,18 @@ function SettingsForm({ settings }: { settings: AttendanceSettings }): ReactNode
   const saveSettings = useApiMutation(SAVE_SETTINGS);
   const form = useForm({
     initial: {
-      voucherHours: toTypedNumber(settings.voucherHours, locale),
-      overtimeToleranceMinutes: String(settings.overtimeToleranceMinutes),
+      voucherHours: toTypedDuration(Math.round(settings.voucherHours * 60)),
+      overtimeToleranceMinutes: toTypedDuration(settings.overtimeToleranceMinutes),
       smartWorkingDays: String(settings.smartWorkingDays),
+      trackedFrom: settings.trackedFrom ?? "",
     },
     async save(values) {
-      const read = (field: keyof typeof values, maxDecimals: number): number =>
-        Number(parseTypedNumber(values[field], { field, locale, maxDecimals }));
+      const days = parseTypedNumber(values.smartWorkingDays, { field: "smartWorkingDays", locale, maxDecimals: 0 });
       const input = parseInput(attendanceSettingsInput, {
-        voucherHours: read("voucherHours", 2),
-        overtimeToleranceMinutes: read("overtimeToleranceMinutes", 0),
-        smartWorkingDays: read("smartWorkingDays", 0),
+        voucherHours: parseDuration(values.voucherHours, "voucherHours") / 60,
+        overtimeToleranceMinutes: parseTolerance(values.overtimeToleranceMinutes),
+        smartWorkingDays: Number(days),
+        trackedFrom: values.trackedFrom || null,
       });
       await saveSettings({ input });
       showToast(common("saved"));
@@ -70,11 +73,14 @@ function SettingsForm({ settings }: { settings: AttendanceSettings }): ReactNode
       <Banner tone="muted" message={t("reach")} />
       {mealVouchersEnabled && (
         <form.Field name="voucherHours">
-          {(field) => <field.Text kind="decimal" label={t("voucherHours")} hint={t("voucherHint")} />}
+          {(field) => <field.Duration label={t("voucherHours")} hint={t("voucherHint")} />}
         </form.Field>
       )}
       <form.Field name="overtimeToleranceMinutes">
-        {(field) => <field.Text kind="whole" label={t("tolerance")} hint={t("toleranceHint")} />}
+        {(field) => <field.Duration label={t("tolerance")} hint={t("toleranceHint")} />}
+      </form.Field>
+      <form.Field name="trackedFrom">
+        {(field) => <field.Date optional label={t("trackedFrom")} hint={t("trackedFromHint")} />}
       </form.Field>
       {smartWorkingEnabled && (
         <>

@@ -3,13 +3,18 @@ import { defineText } from "../../../text/define-text.ts";
 export const useSettingsText = defineText("attendanceSettings", {
   voucherHours: { en: "Hours for a meal voucher", it: "Ore per il buono pasto" },
   voucherHint: {
-    en: "A day with at least these hours earns one, unless it is a smart-working day.",
-    it: "Matura nei giorni con almeno queste ore, tranne quelli in smart working.",
+    en: "A day that counts at least these hours earns one, unless it is a smart-working day.",
+    it: "Matura nei giorni con almeno queste ore conteggiate, tranne quelli in smart working.",
   },
-  tolerance: { en: "Overtime tolerance in minutes", it: "Tolleranza sullo straordinario in minuti" },
+  tolerance: { en: "Overtime tolerance", it: "Tolleranza sullo straordinario" },
   toleranceHint: {
-    en: "Up to this much extra in a day is not overtime. Beyond it, all the extra time is.",
-    it: "Fino a questi minuti in più al giorno non c'è straordinario. Oltre, conta tutto il tempo in più.",
+    en: "With flexible hours, up to this much more in a day is not extra time. Beyond it, all of it is.",
+    it: "Con orario flessibile, fino a questo tempo al giorno non ci sono ore in più. Oltre, conta tutto.",
+  },
+  trackedFrom: { en: "Attendance is tracked from", it: "Presenze rilevate dal" },
+  trackedFromHint: {
+    en: "Everyone must clock from this day on, and nobody before. If it is empty, each person starts on the day they were added.",
+    it: "Da questo giorno tutti devono timbrare, prima nessuno. Se è vuoto, ognuno inizia dal giorno in cui è stato inserito.",
   },
   smartWorkingDays: { en: "Smart-working days a month", it: "Giorni di smart working al mese" },
   byPerson: { en: "Smart working by person", it: "Smart working per persona" },

@@ -25,10 +25,12 @@ const TEAM_ATTENDANCE = graphql(`
         name
         totals {
           dueMinutes
-          workedMinutes
+          countedMinutes
           leaveMinutes
-          overtimeMinutes
-          restDayOvertimeMinutes
+          extraTime {
+            minutes
+          }
+          shortMinutes
           vouchers
           smartWorkingDays
           daysToCorrect
@@ -65,7 +67,7 @@ export function TeamMonth({ month, views }: { month: CalendarMonth; views: React
         leading: <Avatar name={name} />,
         title: name,
         subtitle: t("expected", { duration: format.duration(totals.dueMinutes) }),
-        value: format.duration(totals.workedMinutes),
+        value: format.duration(totals.countedMinutes),
         trailing: <DaysToCorrect count={totals.daysToCorrect} />,
         onPress: () => navigator.open("personAttendance", { memberId: id, month }),
       })}
@@ -98,8 +100,9 @@ function useColumns(): Column<Person>[] {
     { heading: t("person"), cell: ({ name }) => name, share: 1.6 },
     { heading: record("status"), cell: ({ totals }) => <DaysToCorrect count={totals.daysToCorrect} />, share: 1.2 },
     hours(record("expected"), (totals) => totals.dueMinutes),
-    hours(words("worked"), (totals) => totals.workedMinutes),
-    hours(record("overtime"), (totals) => totals.overtimeMinutes + totals.restDayOvertimeMinutes),
+    hours(words("counted"), (totals) => totals.countedMinutes),
+    hours(record("extra"), (totals) => totals.extraTime.minutes),
+    hours(record("short"), (totals) => totals.shortMinutes),
     hours(record("leaveHours"), (totals) => totals.leaveMinutes),
     ...(mealVouchersEnabled ? [count(record("vouchers"), "vouchers")] : []),
     ...(smartWorkingEnabled ? [count(words("smartWorking"), "smartWorkingDays")] : []),

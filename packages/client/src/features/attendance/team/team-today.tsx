@@ -26,6 +26,7 @@ const TEAM_PRESENCE = graphql(`
           kind
           at
           offsetMinutes
+          workDate
         }
       }
       nextOffset
@@ -89,7 +90,7 @@ export function TeamToday({ views }: { views: ReactNode }): ReactNode {
         title: person.name,
         subtitle: lastPunch(person),
         trailing: badge(person),
-        onPress: () => navigator.open("attendanceDay", { memberId: person.id }),
+        onPress: () => navigator.open("attendanceDay", { memberId: person.id, date: person.lastPunch?.workDate }),
       })}
       columns={[
         { heading: t("person"), cell: ({ name }) => name },
