@@ -3464,6 +3464,8 @@ type TimeTracker {
 }
 
 type TimesheetDay {
+  """What counts of that. An unpaid break does not."""
+  countedMinutes: Int!
   creditedMinutes: Int!
   date: Date!
   expectedMinutes: Int!
@@ -3496,6 +3498,8 @@ type TimesheetReview {
 }
 
 type TimesheetWeek {
+  """The projects of its entries that take no new hours."""
+  archivedProjectIds: [Id!]!
   entries: [TimeEntry!]!
   everSubmitted: Boolean!
 
@@ -3558,7 +3562,7 @@ type TrackerNameSuggestion {
 type TrackerPreview {
   changes: Boolean!
 
-  """Typed by hand."""
+  """Typed by hand, or from a file."""
   keptMinutes: Int!
   lines: [ImportedLine!]!
 

@@ -58,6 +58,37 @@ test("a cell with 25 hours keeps them, says why, and holds the week back", async
   await expect(cell(page, "No project", "Monday")).toHaveValue("25");
 });
 
+test("what is typed in the grid stays where it was typed", async ({ page }) => {
+  const { employee } = await server.aCompany();
+  await aTimeEntry(employee, { date: MONDAY, minutes: 180 });
+  await aTimeEntry(employee, { date: MONDAY, minutes: 240 });
+  await signIn(page, employee, `/timesheet?weekStart=${MONDAY}`);
+  const secondRow = (day) => cell(page, "No project", day).nth(1);
+
+  await test.step("an arrow ends a number", async () => {
+    await secondRow("Saturday").click();
+    for (const key of ["1", "ArrowRight", "2", "ArrowRight"]) await page.keyboard.press(key);
+    await expect
+      .poll(async () => (await storedHours(employee)).slice(2))
+      .toEqual(["2026-10-17 null 1", "2026-10-18 null 2"]);
+  });
+
+  await test.step("hours stay in their row", async () => {
+    await expect(secondRow("Saturday")).toHaveValue("1");
+  });
+
+  await test.step("at the grid's edge the next digits start a new number", async () => {
+    await page.keyboard.type("25");
+    await expect(secondRow("Sunday")).toHaveValue("25");
+  });
+
+  await test.step("leaving the week asks about hours that were refused", async () => {
+    await press(page, "Next week");
+    await press(page, "Cancel");
+    await expect(secondRow("Sunday")).toHaveValue("25");
+  });
+});
+
 test("emptying a cell removes its entry", async ({ page }) => {
   const { employee } = await server.aCompany();
   await aTimeEntry(employee, { date: MONDAY });

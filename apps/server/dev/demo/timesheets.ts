@@ -81,7 +81,7 @@ async function loadFacts(context: MemberContext, { people, period }: Demo) {
 
 function hoursOf(person: DemoPerson, day: TimesheetDay, { projectIds, trips }: Facts): Hours[] {
   const { date } = day;
-  const minutes = roundToQuarterHour(day.workedMinutes || minutesDue(day));
+  const minutes = roundToQuarterHour(day.countedMinutes || minutesDue(day));
   const trip = trips.find(
     ({ memberId, startDate, endDate }) => memberId === person.id && startDate <= date && date <= endDate,
   );

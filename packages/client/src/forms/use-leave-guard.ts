@@ -9,7 +9,7 @@ import type { FormStatus } from "./use-form.ts";
  * Asks before unsaved changes are lost by leaving the screen or closing the browser's tab. Gives the function that
  * does the same for any other way out.
  */
-export function useLeaveGuard({ unsaved, busy }: FormStatus): (leave: () => void) => void {
+export function useLeaveGuard({ unsaved, busy }: Pick<FormStatus, "unsaved" | "busy">): (leave: () => void) => void {
   const t = useCommonText();
   const confirm = useConfirm();
   const navigation = useNavigation();

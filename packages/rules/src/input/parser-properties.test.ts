@@ -8,8 +8,8 @@ import { formatHours, parseHalfDay } from "../people/hours.ts";
 import { orRefusal } from "../refusals/or-refusal.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { readHoursRow } from "../timesheets/hours-row.ts";
-import { parseHours } from "../timesheets/hours.ts";
 import { dateField } from "./fields.ts";
+import { parseDuration } from "./typed-duration.ts";
 import { parseTypedNumber, toTypedNumber } from "./typed-number.ts";
 
 const SEEDED = { seed: 1, numRuns: 1000 };
@@ -33,7 +33,7 @@ function secondsIn(hours) {
 }
 
 test.for([
-  ["hours", parseHours, (minutes) => minutes >= 0 && minutes % 15 === 0],
+  ["a duration", (text) => parseDuration(text, "value"), Number.isInteger],
   ["half a day", (text) => parseHalfDay(text, "value"), (minutes) => Number.isInteger(minutes) && minutes <= 720],
   ["a number", (text) => parseTypedNumber(text, { ...FIELD, maxDecimals: 2 }), (n) => /^-?\d+(\.\d\d?)?$/.test(n)],
   ["a rate", (text) => parseTypedRate(text, FIELD), (rate) => Number(rate) > 0 && Number(rate) < 1e7],
@@ -53,7 +53,7 @@ test("any quarter hour reads the same in each way of typing it", async () => {
   const readsAlike = fc.property(fc.nat(96), (quarters) => {
     const [decimal, clock] = [String(quarters / 4), formatHours(quarters * 15)];
     const spellings = [decimal, decimal.replace(".", ","), `${decimal} h`, clock, clock.replace(":", "h")];
-    expect(new Set(spellings.map(parseHours))).toEqual(new Set([quarters * 15]));
+    expect(new Set(spellings.map((text) => parseDuration(text, "value")))).toEqual(new Set([quarters * 15]));
   });
 
   await fc.assert(readsAlike, SEEDED);

@@ -5,18 +5,18 @@ import { weekWarnings } from "./week-warnings.ts";
 const [LAST_MONDAY, MONDAY] = ["2027-02-22", "2027-03-01"];
 
 const aMonday = (day = {}) => [
-  { date: MONDAY, holiday: null, expectedMinutes: 480, leaveMinutes: 0, workedMinutes: 0, creditedMinutes: 0, ...day },
+  { date: MONDAY, holiday: null, expectedMinutes: 480, leaveMinutes: 0, countedMinutes: 0, creditedMinutes: 0, ...day },
 ];
 const entriesOn = (date, ...durations) => durations.map((minutes) => ({ date, minutes }));
 
 test("clocked time is allocated to the nearest quarter of an hour", () => {
-  expect(unallocatedTime(aMonday({ workedMinutes: 488 }), entriesOn(MONDAY, 120))).toEqual([
+  expect(unallocatedTime(aMonday({ countedMinutes: 488 }), entriesOn(MONDAY, 120))).toEqual([
     { date: MONDAY, minutes: 375 },
   ]);
 });
 
 test("a day with more allocated than clocked has nothing left to fill", () => {
-  expect(unallocatedTime(aMonday({ workedMinutes: 420 }), entriesOn(MONDAY, 480))).toEqual([]);
+  expect(unallocatedTime(aMonday({ countedMinutes: 420 }), entriesOn(MONDAY, 480))).toEqual([]);
 });
 
 test("copying leaves a day alone that already has hours", () => {
@@ -36,8 +36,8 @@ test("a full day's hours during leave are pointed out", () => {
 });
 
 test("over an hour more than was clocked is pointed out", () => {
-  expect(weekWarnings(aMonday({ workedMinutes: 419 }), entriesOn(MONDAY, 480))).toEqual([
-    { date: MONDAY, reason: "moreThanClocked" },
+  expect(weekWarnings(aMonday({ countedMinutes: 419 }), entriesOn(MONDAY, 480))).toEqual([
+    { date: MONDAY, reason: "moreThanCounted" },
   ]);
 });
 
@@ -46,5 +46,5 @@ test("a day without punches is not compared with them", () => {
 });
 
 test("a credited day is not compared with punches", () => {
-  expect(weekWarnings(aMonday({ workedMinutes: 480, creditedMinutes: 480 }), entriesOn(MONDAY, 600))).toEqual([]);
+  expect(weekWarnings(aMonday({ countedMinutes: 480, creditedMinutes: 480 }), entriesOn(MONDAY, 600))).toEqual([]);
 });

@@ -9,8 +9,8 @@ export interface TimesheetDay {
   holiday: string | null;
   expectedMinutes: number;
   leaveMinutes: number;
-  workedMinutes: number;
-  /** The part of the worked time that was not clocked. */
+  countedMinutes: number;
+  /** The part of the counted time that was not clocked. */
   creditedMinutes: number;
 }
 
@@ -19,12 +19,12 @@ export function minutesDue({ expectedMinutes, leaveMinutes }: TimesheetDay): num
   return Math.max(0, expectedMinutes - leaveMinutes);
 }
 
-/** Each day's clocked time that no entry accounts for yet, to the nearest quarter of an hour. */
+/** Each day's counted time that no entry accounts for yet, to the nearest quarter of an hour. */
 export function unallocatedTime(days: readonly TimesheetDay[], entries: readonly DatedMinutes[]): DatedMinutes[] {
   return days
-    .map(({ date, workedMinutes }) => ({
+    .map(({ date, countedMinutes }) => ({
       date,
-      minutes: Math.min(roundToQuarterHour(workedMinutes), MINUTES_IN_A_DAY) - minutesOn(date, entries),
+      minutes: Math.min(roundToQuarterHour(countedMinutes), MINUTES_IN_A_DAY) - minutesOn(date, entries),
     }))
     .filter(({ minutes }) => minutes > 0);
 }

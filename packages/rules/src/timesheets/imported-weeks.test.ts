@@ -15,7 +15,7 @@ describe("a week", () => {
       time: aTime(time),
     }));
     const stored = { memberId: "emma", weekStart: "2027-03-01", status: "draft", entries: [], ...week };
-    return importIntoWeeks(matched, [stored], { start: "2027-03-01", end: "2027-03-07" })[0];
+    return importIntoWeeks(matched, [stored], { by: "file", period: { start: "2027-03-01", end: "2027-03-07" } })[0];
   }
 
   test("takes three entries of 20 minutes as one hour", () => {

@@ -3,9 +3,10 @@ import { MINUTES_IN_A_DAY } from "../calendar/instants.ts";
 import { groupBy } from "../group-by.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { sumOf } from "../sum.ts";
+import { replacedPeriod, type FileDates } from "./corrected-file.ts";
 import { roundToQuarterHour } from "./hours.ts";
 import type { MatchedTime } from "./match-names.ts";
-import { minutesOn, type EntrySource } from "./time-entry.ts";
+import { minutesOn, totalMinutes, type EntrySource } from "./time-entry.ts";
 import { isWeekOpen, type WeekStatus } from "./week-lifecycle.ts";
 
 const LONGEST_NOTE = 2000;
@@ -18,15 +19,29 @@ export interface ImportedLine {
   note: string;
 }
 
-interface StoredEntry extends ImportedLine {
+interface StoredEntry extends ImportedLine, FileDates {
   id: string;
   source: EntrySource;
+  /** Null for typed hours, and for imported ones whose origin was not recorded. */
+  importedFrom: Origin["importedFrom"] | null;
+}
+
+/** `tracker` is asked for by the person, and `nightly` reads the same tracker unseen. */
+export interface HoursImport {
+  by: "file" | "tracker" | "nightly";
+  period: Period;
+}
+
+interface Origin extends FileDates {
+  importedFrom: "file" | "tracker";
 }
 
 export interface WeekBeforeImport {
   memberId: string;
   weekStart: CalendarDate;
   status: WeekStatus;
+  /** The last day from which its owner removed imported hours. */
+  importsRemovedUntil?: CalendarDate | null;
   entries: StoredEntry[];
 }
 
@@ -35,6 +50,7 @@ export interface ImportedWeek {
   memberId: string;
   weekStart: CalendarDate;
   lines: ImportedLine[];
+  origin: Origin;
   replaced: StoredEntry[];
   kept: StoredEntry[];
   changes: boolean;
@@ -61,19 +77,33 @@ export function addUp(times: readonly MatchedTime[]): ImportedLine[] {
     .sort((a, b) => a.date.localeCompare(b.date));
 }
 
-/** Within the period, the new lines replace those imported before. Lines typed by hand stay. */
 export function importIntoWeeks(
   times: readonly MatchedTime[],
   stored: readonly WeekBeforeImport[],
-  period: Period,
+  { by, period }: HoursImport,
 ): ImportedWeek[] {
   const timesByWeek = groupBy(times, ({ memberId, time }) => weekKey(memberId, time.date));
   const weeks = new Map(stored.map((week) => [weekKey(week.memberId, week.weekStart), week]));
   for (const [key, [{ memberId, time }]] of timesByWeek) {
     if (!weeks.has(key)) weeks.set(key, { memberId, weekStart: weekOf(time.date).start, status: "draft", entries: [] });
   }
-  return [...weeks]
-    .map(([key, week]) => importIntoWeek(addUp(timesByWeek.get(key) ?? []), week, period))
+
+  const origin: Origin =
+    by === "file"
+      ? { importedFrom: "file", fileStart: period.start, fileEnd: period.end }
+      : { importedFrom: "tracker", fileStart: null, fileEnd: null };
+  const filled = [...weeks].map(([key, week]) => {
+    const lines = addUp(timesByWeek.get(key) ?? []);
+    return { ...week, lines: by === "nightly" ? lines.filter((line) => mayAddUnseen(line, week)) : lines };
+  });
+
+  return [...groupBy(filled, ({ memberId }) => memberId).values()]
+    .flatMap((own) => {
+      const minutes = totalMinutes(own.flatMap(({ lines }) => lines));
+      const earlier = own.flatMap(({ entries }) => entries.filter(isFromFile));
+      const reach = by === "file" ? replacedPeriod(period, minutes, earlier) : period;
+      return own.map((week) => importIntoWeek(week, origin, reach));
+    })
     .filter(({ lines, replaced }) => lines.length > 0 || replaced.length > 0);
 }
 
@@ -81,12 +111,36 @@ export function weekKey(memberId: string, date: CalendarDate): string {
   return `${memberId} ${weekOf(date).start}`;
 }
 
-function importIntoWeek(lines: ImportedLine[], week: WeekBeforeImport, { start, end }: Period): ImportedWeek {
-  const { memberId, weekStart, entries } = week;
-  const replaced = entries.filter(({ source, date }) => source === "import" && start <= date && date <= end);
+/** Nobody previews the nightly import, so it undoes nothing that a person did. */
+function mayAddUnseen(line: ImportedLine, { importsRemovedUntil, entries }: WeekBeforeImport): boolean {
+  if (importsRemovedUntil && line.date <= importsRemovedUntil) return false;
+  return !entries.some((entry) => isFromFile(entry) && isSameWork(entry, line));
+}
+
+function isFromFile({ importedFrom }: StoredEntry): boolean {
+  return importedFrom === "file";
+}
+
+/** A file is often an export of the tracker, so one day's project never takes hours from both. */
+function isSameWork(one: ImportedLine, other: ImportedLine): boolean {
+  return one.date === other.date && one.projectId === other.projectId;
+}
+
+/** Within the period, the new lines replace those of the same origin. Lines typed by hand stay. */
+function importIntoWeek(
+  week: WeekBeforeImport & { lines: ImportedLine[] },
+  origin: Origin,
+  { start, end }: Period,
+): ImportedWeek {
+  const { memberId, weekStart, entries, lines } = week;
+  const isOwn = ({ importedFrom }: StoredEntry): boolean => !importedFrom || importedFrom === origin.importedFrom;
+  const replaced = entries
+    .filter(({ source, date }) => source === "import" && start <= date && date <= end)
+    .filter((entry) => isOwn(entry) || lines.some((line) => isSameWork(entry, line)));
   const kept = entries.filter((entry) => !replaced.includes(entry));
   const changes = contentOf(lines) !== contentOf(replaced);
-  return { memberId, weekStart, lines, replaced, kept, changes, refusal: changes ? faultOf(week, lines, kept) : null };
+  const refusal = changes ? faultOf(week, lines, kept) : null;
+  return { memberId, weekStart, lines, origin, replaced, kept, changes, refusal };
 }
 
 function contentOf(lines: ImportedLine[]): string {

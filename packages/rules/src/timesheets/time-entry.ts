@@ -57,6 +57,7 @@ export function checkTimeEntry(
 ): void {
   checkEntryMayChange(entry.id, week);
   if (entry.minutes === 0) throw new Refusal("REQUIRED", { field: "hours" });
+  if (entry.minutes < 0) throw new Refusal("HOURS_UNREADABLE", { field: "hours" });
   checkQuarterHours(entry.minutes);
 
   const others = week.entries.filter(({ id }) => id !== entry.id);

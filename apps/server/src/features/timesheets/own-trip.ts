@@ -9,13 +9,21 @@ interface OwnTrip {
   projectName: string | null;
 }
 
-/** As much of one of the member's trips as their hours need. */
-export function loadOwnTrip({ db, member }: MemberContext, id: string): Promise<OwnTrip> {
+/** As much of one of the member's trips as their hours need. An archived project is left out, unless they are on it. */
+export function loadOwnTrip(
+  { db, member }: MemberContext,
+  id: string,
+  keptProjectId: string | null = null,
+): Promise<OwnTrip> {
   requirePermission(member, "timesheets.enter");
   return db
     .selectFrom("trips")
-    .leftJoin("projects", "projects.id", "trips.projectId")
-    .select(["status", "destination", "projectId", "projects.name as projectName"])
+    .leftJoin("projects", (join) =>
+      join
+        .onRef("projects.id", "=", "trips.projectId")
+        .on((eb) => eb("projects.active", "=", true).or("projects.id", "=", keptProjectId)),
+    )
+    .select(["status", "destination", "projects.id as projectId", "projects.name as projectName"])
     .where("trips.id", "=", id)
     .where("memberId", "=", member.id)
     .executeTakeFirstOrThrow(notAllowed);

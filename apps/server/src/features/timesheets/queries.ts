@@ -12,6 +12,7 @@ export interface TimeEntry {
   date: CalendarDate;
   projectId: string | null;
   projectName: string | null;
+  projectActive: boolean | null;
   tripId: string | null;
   tripDestination: string | null;
   minutes: number;
@@ -30,6 +31,7 @@ export interface Week {
   everSubmitted: boolean;
   returnReason: string | null;
   entries: TimeEntry[];
+  archivedProjectIds: string[];
 }
 
 /** The person's week that holds this date. */
@@ -40,8 +42,14 @@ export async function loadWeek(db: Db, memberId: string, date: CalendarDate): Pr
     .select(["id", "status", "everSubmitted", "returnReason"])
     .where((eb) => eb.and(key))
     .executeTakeFirst();
-  if (!stored) return { ...key, id: null, status: "draft", everSubmitted: false, returnReason: null, entries: [] };
-  return { ...key, ...stored, entries: await loadEntries(db, stored.id) };
+  const entries = stored ? await loadEntries(db, stored.id) : [];
+  const archivedIds = entries.flatMap(({ projectId, projectActive }) => (projectId && !projectActive ? projectId : []));
+  return {
+    ...key,
+    ...(stored ?? { id: null, status: "draft", everSubmitted: false, returnReason: null }),
+    entries,
+    archivedProjectIds: [...new Set(archivedIds)],
+  };
 }
 
 function loadEntries(db: Db, weekId: string): Promise<TimeEntry[]> {
@@ -51,7 +59,11 @@ function loadEntries(db: Db, weekId: string): Promise<TimeEntry[]> {
     .leftJoin("trips", "trips.id", "entry.tripId")
     .select(["entry.id", "entry.revision", "entry.date", "entry.projectId", "entry.tripId", "entry.minutes"])
     .select(["entry.billable", "entry.kind", "entry.note", "entry.source"])
-    .select(["projects.name as projectName", "trips.destination as tripDestination"])
+    .select([
+      "projects.name as projectName",
+      "projects.active as projectActive",
+      "trips.destination as tripDestination",
+    ])
     .where("entry.weekId", "=", weekId)
     .orderBy("entry.date")
     .orderBy("entry.position")

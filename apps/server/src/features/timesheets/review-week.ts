@@ -1,4 +1,4 @@
-import type { TimesheetDay } from "@hr/rules/timesheets/fill-week";
+import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
 import type { MemberContext } from "../../context/context.ts";
 import { requireViewOfRequest } from "../approvals/require-view.ts";
 import { findWeek, loadWeek, type Week } from "./queries.ts";
@@ -8,7 +8,7 @@ interface WeekReview {
   memberId: string;
   memberName: string;
   week: Week;
-  days: TimesheetDay[];
+  days: AttendanceDay[];
 }
 
 /** Someone's week beside their attendance, for their approver, their manager or HR. */

@@ -15,11 +15,11 @@ export async function saveTimeEntry(context: MemberContext, input: TimeEntryInpu
   requirePermission(member, "timesheets.enter");
 
   const week = await lockWeek(db, member.id, typed.date);
-  const trip = typed.tripId ? await loadOwnTrip(context, typed.tripId) : null;
+  const stored = week.entries.find(({ id }) => id === typed.id);
+  const trip = typed.tripId ? await loadOwnTrip(context, typed.tripId, stored?.projectId) : null;
   if (trip && trip.status !== "approved") throw new Refusal("TRIP_TAKES_NO_HOURS", { field: "onTrip" });
 
   const entry = { ...typed, projectId: typed.projectId ?? trip?.projectId ?? null, revision };
-  const stored = week.entries.find(({ id }) => id === entry.id);
   checkTimeEntry(entry, week);
   checkRevision(stored?.revision ?? null, editedFrom);
   if (entry.projectId !== stored?.projectId) await checkProjectTakesHours(db, entry.projectId);

@@ -102,3 +102,13 @@ test("a locked week refuses a trip's hours too", async ({ company }) => {
 
   expect(await refusalOf(aTimeEntry(company.employee, { tripId }))).toMatchObject({ code: "WEEK_LOCKED" });
 });
+
+test("a trip whose project is archived takes hours on no project", async ({ company }) => {
+  const projectId = await aProject(company.hr);
+  const tripId = await anApprovedTrip(company, { projectId });
+  await aProject(company.hr, { id: projectId, active: false });
+
+  await aTimeEntry(company.employee, { tripId });
+
+  expect((await timesheetOf(company.employee)).entries).toMatchObject([{ tripId, projectName: null }]);
+});

@@ -31,6 +31,7 @@ export const WeekType = builder.simpleObject("TimesheetWeek", {
     everSubmitted: t.boolean(),
     returnReason: t.string({ nullable: true, description: "Why HR returned the week to draft." }),
     entries: t.field({ type: [TimeEntryType] }),
+    archivedProjectIds: t.field({ type: ["Id"], description: "The projects of its entries that take no new hours." }),
   }),
 });
 
@@ -41,6 +42,7 @@ export const DayType = builder.simpleObject("TimesheetDay", {
     expectedMinutes: t.int(),
     leaveMinutes: t.int(),
     workedMinutes: t.int({ description: "Clocked or credited." }),
+    countedMinutes: t.int({ description: "What counts of that. An unpaid break does not." }),
     creditedMinutes: t.int(),
   }),
 });

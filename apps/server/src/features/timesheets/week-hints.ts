@@ -1,5 +1,5 @@
+import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
 import { weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
-import type { TimesheetDay } from "@hr/rules/timesheets/fill-week";
 import type { MemberContext, OrganisationContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
@@ -10,7 +10,7 @@ type UsualLine = Pick<TimeEntry, "projectId" | "projectName" | "billable" | "kin
 type RepeatableEntry = UsualLine & Pick<TimeEntry, "date" | "minutes">;
 
 interface WeekHints {
-  days: TimesheetDay[];
+  days: AttendanceDay[];
   usualLines: UsualLine[];
 }
 
@@ -27,7 +27,7 @@ export async function loadTimesheetDays(
   context: OrganisationContext,
   memberId: string,
   date: CalendarDate,
-): Promise<TimesheetDay[]> {
+): Promise<AttendanceDay[]> {
   const daysByMember = await loadAttendanceDays(context, [memberId], weekOf(date));
   return daysByMember.get(memberId) ?? [];
 }

@@ -36,9 +36,9 @@ export function DayEntries({ date, week, days, editable = false }: Props): React
       title={format.date(date, "longDay")}
       aside={
         day &&
-        day.workedMinutes > 0 && (
+        day.countedMinutes > 0 && (
           <Text variant="small" colour="muted">
-            {t("clockedOn", { duration: format.duration(day.workedMinutes) })}
+            {t("countedOn", { duration: format.duration(day.countedMinutes) })}
           </Text>
         )
       }

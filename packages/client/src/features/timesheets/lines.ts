@@ -10,6 +10,8 @@ export type Line = Pick<
 export interface GridRow {
   key: string;
   line: Line;
+  /** Among the rows of its line. */
+  index: number;
   /** By weekday, Monday first. */
   cells: (Entry | undefined)[];
 }
@@ -34,15 +36,37 @@ export function distinctLines(lines: readonly Line[]): Line[] {
   );
 }
 
-/** A row for each line. A cell holds one entry, so a second on the same day and line opens another row. */
-export function gridRows(entries: readonly Entry[], offered: readonly Line[]): GridRow[] {
-  return distinctLines([...offered, ...entries]).flatMap((line) => {
-    const own = entries.filter((entry) => keyOf(entry) === keyOf(line));
-    const days = Array.from({ length: 7 }, (_, weekday) => own.filter(({ date }) => weekdayOf(date) === weekday));
-    return Array.from({ length: Math.max(1, ...days.map((day) => day.length)) }, (_, index) => ({
-      key: `${keyOf(line)} ${index}`,
-      line,
-      cells: days.map((day) => day[index]),
-    }));
+/** The row in which each entry was last seen, by its id. */
+export type Places = ReadonlyMap<string, Omit<GridRow, "cells">>;
+
+export function placesIn(rows: readonly GridRow[]): Places {
+  return new Map(rows.flatMap((row) => row.cells.flatMap((entry) => (entry ? [[entry.id, row]] : []))));
+}
+
+/**
+ * A row for each line. A cell holds one entry, so a second on the same day and line opens another row.
+ * An entry keeps its place, and its row outlives it, so that nothing moves under the keyboard.
+ */
+export function gridRows(entries: readonly Entry[], offered: readonly Line[], places: Places): GridRow[] {
+  const seen = [...places.values()];
+  const placedFirst = [...entries.filter(({ id }) => places.has(id)), ...entries.filter(({ id }) => !places.has(id))];
+
+  return distinctLines([...seen.map(({ line }) => line), ...offered, ...entries]).flatMap((line) => {
+    const isOnLine = (other: Line): boolean => keyOf(other) === keyOf(line);
+    const lastIndex = Math.max(0, ...seen.filter((row) => isOnLine(row.line)).map(({ index }) => index));
+    const rows = Array.from({ length: lastIndex + 1 }, (_, index) => emptyRow(line, index));
+
+    for (const entry of placedFirst.filter(isOnLine)) {
+      const weekday = weekdayOf(entry.date);
+      const free = rows.filter(({ cells }) => !cells[weekday]);
+      const row = free.find(({ key }) => key === places.get(entry.id)?.key) ?? free[0] ?? emptyRow(line, rows.length);
+      row.cells[weekday] = entry;
+      rows[row.index] = row;
+    }
+    return rows;
   });
+}
+
+function emptyRow(line: Line, index: number): GridRow {
+  return { key: `${keyOf(line)} ${index}`, line, index, cells: Array.from({ length: 7 }) };
 }

@@ -18,7 +18,7 @@ export default function RequestDetail({ id }: { id: string }): ReactNode {
         <>
           <Section>
             <Row title={t("expected")} value={format.duration(sumOf(review.days, minutesDue))} />
-            <Row title={t("clocked")} value={format.duration(sumOf(review.days, (day) => day.workedMinutes))} />
+            <Row title={t("counted")} value={format.duration(sumOf(review.days, (day) => day.countedMinutes))} />
           </Section>
           <WeekReview {...review} />
         </>

@@ -16,14 +16,14 @@ export const useTimesheetsText = defineText("timesheets", {
     it: "Questa settimana non è stata caricata su questo dispositivo. Le ore che inserisci verranno aggiunte appena torni online.",
   },
   ofExpected: { en: "of {{duration}}", it: "su {{duration}}" },
-  clockedAndAllocated: {
-    en: "Clocked {{clocked}}, allocated {{allocated}}",
-    it: "Timbrate {{clocked}}, imputate {{allocated}}",
+  countedAndAllocated: {
+    en: "Counted {{counted}}, allocated {{allocated}}",
+    it: "Conteggiate {{counted}}, imputate {{allocated}}",
   },
   allocated: { en: "Allocated", it: "Imputate" },
   expected: { en: "Expected", it: "Previste" },
-  clocked: { en: "Clocked", it: "Timbrate" },
-  clockedOn: { en: "Clocked {{duration}}", it: "Timbrate {{duration}}" },
+  counted: { en: "Counted", it: "Conteggiate" },
+  countedOn: { en: "Counted {{duration}}", it: "Conteggiate {{duration}}" },
   total: { en: "Total", it: "Totale" },
   holiday: { en: "Holiday", it: "Festivo" },
   leaveOf: { en: "Leave, {{duration}}", it: "Assenza, {{duration}}" },
@@ -35,13 +35,17 @@ export const useTimesheetsText = defineText("timesheets", {
     en: "Type 7.5, 7,5 or 7:30. Tab, Enter and the arrow keys move on and save.",
     it: "Scrivi 7,5 oppure 7:30. Con Tab, Invio e le frecce ti sposti e salvi.",
   },
+  refusedCell: {
+    en: "The hours that are marked in red have not been saved.",
+    it: "Le ore segnate in rosso non sono state salvate.",
+  },
   submit: { en: "Submit week", it: "Invia settimana" },
   reopen: { en: "Reopen week", it: "Riapri settimana" },
   import: { en: "Import", it: "Importa" },
   removeImported: { en: "Remove imported hours", it: "Rimuovi le ore importate" },
   removeImportedMessage: {
-    en: "Hours typed by hand stay. You can import this week again.",
-    it: "Le ore inserite a mano restano. Potrai importare di nuovo la settimana.",
+    en: "Hours typed by hand stay. The removed ones come back only if they are imported by hand.",
+    it: "Le ore inserite a mano restano. Quelle rimosse tornano solo con un'importazione manuale.",
   },
   copyLastWeek: { en: "Copy last week", it: "Copia la precedente" },
   fillFromPunches: { en: "Fill from punches", it: "Usa le timbrature" },
@@ -65,8 +69,8 @@ export const useTimesheetsText = defineText("timesheets", {
   entryGone: { en: "These hours are not in this week", it: "Queste ore non sono in questa settimana" },
   byProject: { en: "By project", it: "Per progetto" },
   hoursOnLeave: { en: "{{day}} has hours during leave.", it: "{{day}}: ci sono ore durante un'assenza." },
-  moreThanClocked: {
-    en: "{{day}} has over an hour more than was clocked.",
-    it: "{{day}}: le ore imputate superano di oltre un'ora quelle timbrate.",
+  moreThanCounted: {
+    en: "{{day}} has over an hour more than was counted.",
+    it: "{{day}}: le ore imputate superano di oltre un'ora quelle conteggiate.",
   },
 });

@@ -1,12 +1,13 @@
 import { weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
+import { Refusal } from "@hr/rules/refusals/refusal";
 import { checkEntryMayChange, checkTimeEntry } from "@hr/rules/timesheets/time-entry";
 import { graphql } from "../../api/graphql.ts";
 import { Outage } from "../../api/outage.ts";
 import { useApiQuery, type Loading } from "../../api/use-api-query.ts";
 import { useQueue, useQueuedWrites } from "../../sync/queue-context.ts";
 import { entryCommand, type EntryChange } from "./commands.ts";
-import { WEEK, withQueuedWrites, type StoredWeek, type Week } from "./week.ts";
+import { takesHours, WEEK, withQueuedWrites, type StoredWeek, type Week } from "./week.ts";
 
 export const TIMESHEET_WEEK = graphql(
   `
@@ -30,7 +31,15 @@ export interface OwnWeek extends Week {
 }
 
 function emptyWeek(weekStart: CalendarDate): StoredWeek {
-  return { id: null, weekStart, status: "draft", everSubmitted: false, returnReason: null, entries: [] };
+  return {
+    id: null,
+    weekStart,
+    status: "draft",
+    everSubmitted: false,
+    returnReason: null,
+    entries: [],
+    archivedProjectIds: [],
+  };
 }
 
 /** The member's week that holds this date, with the writes that are still in the queue. It is empty while it loads. */
@@ -60,6 +69,8 @@ export function useWeek(date: CalendarDate): { week: OwnWeek; query: Loading<Own
 
   async function save(entry: EntryDraft): Promise<void> {
     checkTimeEntry(entry, week);
+    const keepsProject = stored.entries.some(({ id, projectId }) => id === entry.id && projectId === entry.projectId);
+    if (!keepsProject && !takesHours(entry, week)) throw new Refusal("HOURS_ON_ARCHIVED_PROJECT", { field: "project" });
     await write(entry, false);
   }
 

@@ -11,13 +11,13 @@ import { useTimesheetsText } from "./text.ts";
 import { WeekBadge } from "./week-badge.tsx";
 import type { Week } from "./week.ts";
 
-/** The week's total against what is expected and what was clocked. */
+/** The week's total against what is expected and what was counted. */
 export function WeekSummary({ week, days }: { week: Week; days: TimesheetDay[] }): ReactNode {
   const t = useTimesheetsText();
   const format = useFormat();
   const allocated = totalMinutes(week.entries);
   const due = sumOf(days, minutesDue);
-  const clocked = sumOf(days, ({ workedMinutes }) => workedMinutes);
+  const counted = sumOf(days, ({ countedMinutes }) => countedMinutes);
 
   return (
     <Stack gap="s">
@@ -28,9 +28,9 @@ export function WeekSummary({ week, days }: { week: Week; days: TimesheetDay[] }
       {week.returnReason !== null && <Banner tone="warning" title={t("returned")} message={week.returnReason} />}
       {due > 0 && <ProgressBar label={t("allocated")} share={allocated / due} />}
       <Inline justify="space-between" wrap>
-        {clocked > 0 && (
+        {counted > 0 && (
           <Text variant="small" colour="muted">
-            {t("clockedAndAllocated", { clocked: format.duration(clocked), allocated: format.duration(allocated) })}
+            {t("countedAndAllocated", { counted: format.duration(counted), allocated: format.duration(allocated) })}
           </Text>
         )}
         <WeekBadge status={week.status} />

@@ -11,6 +11,7 @@ export const WEEK = graphql(`
     status
     everSubmitted
     returnReason
+    archivedProjectIds
     entries {
       id
       revision
@@ -34,7 +35,7 @@ export const TIMESHEET_DAY = graphql(`
     holiday
     expectedMinutes
     leaveMinutes
-    workedMinutes
+    countedMinutes
     creditedMinutes
   }
 `);
@@ -47,6 +48,10 @@ export type Entry = StoredWeek["entries"][number] & {
 };
 
 export type Week = Omit<StoredWeek, "entries"> & { entries: Entry[] };
+
+export function takesHours({ projectId }: Pick<Entry, "projectId">, { archivedProjectIds }: Week): boolean {
+  return projectId === null || !archivedProjectIds.includes(projectId);
+}
 
 /** The week as it will be once the queue has been sent. */
 export function withQueuedWrites(stored: StoredWeek, writes: QueuedWrite<EntryChange>[]): Week {

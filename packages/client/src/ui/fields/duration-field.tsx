@@ -7,9 +7,14 @@ import { TextField, type TextFieldProps } from "./text-field.tsx";
 
 export type DurationFieldProps = Omit<TextFieldProps, "kind">;
 
+/** How typed text is read, or null if it cannot be. */
+export function durationReading(text: string): string | null {
+  const minutes = orRefusal(() => parseDuration(text, "duration"));
+  return minutes instanceof Refusal ? null : formatDuration(minutes);
+}
+
 /** A length of time as text, for `parseDuration`. It shows how the text is read. */
 export function DurationField({ hint, ...field }: DurationFieldProps): ReactNode {
-  const minutes = orRefusal(() => parseDuration(field.value, field.label));
-  const reading = minutes instanceof Refusal ? null : formatDuration(minutes);
+  const reading = durationReading(field.value);
   return <TextField {...field} kind="figure" hint={[reading, hint].filter(Boolean).join(" · ") || undefined} />;
 }

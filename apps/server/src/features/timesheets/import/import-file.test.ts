@@ -152,6 +152,18 @@ test("a file that begins in mid-week keeps what was imported for the days before
   expect(await minutesOf(employee)).toEqual([480, 360, 420]);
 });
 
+test.for([
+  ["Friday", "2027-03-05", "Fri 5 Mar"],
+  ["the next Monday", "2027-03-08", "Mon 8 Mar"],
+])("hours that a corrected file moves from %s count once", async ([, date, day], { company: { employee } }) => {
+  await importHours(employee, ["Date,Hours", "2027-03-01,8", `${date},6`]);
+
+  const { items } = await importHours(employee, ["Date,Hours", "2027-03-01,8", "2027-03-04,6"]);
+
+  expect(items.at(-1).detail).toContain(`Removes the hours of ${day}`);
+  expect((await timesheetOf(employee, date)).entries).not.toContainEqual(expect.objectContaining({ date }));
+});
+
 test("a mistyped year is refused before it can replace the years between", async ({ company: { employee } }) => {
   const refusal = await refusalOf(importHours(employee, ["Date,Hours", "2027-03-01,8", "2017-03-02,8"]));
 

@@ -41,7 +41,7 @@ export const hoursImport = defineImport({
 
     const memberIds = [...new Set(names.matched.map(({ memberId }) => memberId))];
     await lockMembers(db, memberIds);
-    const weeks = await planWeeks(db, names.matched, { memberIds, period });
+    const weeks = await planWeeks(db, names.matched, { memberIds, period, by: "file" });
     refuseWeeks(weeks, names.matched, refuse);
 
     return {

@@ -1,4 +1,5 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
 import { moveWeek } from "../move-week.ts";
@@ -7,7 +8,16 @@ import { lockWeek } from "../queries.ts";
 /** Undoes the imports into a week. Imported lines cannot be removed one by one. */
 export async function removeImportedHours({ db, member }: MemberContext, date: CalendarDate): Promise<string> {
   requirePermission(member, "timesheets.import");
-  const weekId = await moveWeek(db, await lockWeek(db, member.id, date), "edit");
+  const week = await lockWeek(db, member.id, date);
+  const weekId = await moveWeek(db, week, "edit");
+  const last = week.entries.findLast(({ source }) => source === "import");
+  if (!last) return weekId;
+
   await db.deleteFrom("timeEntries").where("weekId", "=", weekId).where("source", "=", "import").execute();
+  await db
+    .updateTable("timesheetWeeks")
+    .set({ importsRemovedUntil: sql`greatest(imports_removed_until, ${last.date})` })
+    .where("id", "=", weekId)
+    .execute();
   return weekId;
 }

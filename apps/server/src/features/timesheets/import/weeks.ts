@@ -1,5 +1,6 @@
-import { weekOf, type Period } from "@hr/rules/calendar/dates";
-import { importIntoWeeks, weekKey, type ImportedWeek } from "@hr/rules/timesheets/imported-weeks";
+import { weekOf } from "@hr/rules/calendar/dates";
+import { reachOfFile } from "@hr/rules/timesheets/corrected-file";
+import { importIntoWeeks, weekKey, type HoursImport, type ImportedWeek } from "@hr/rules/timesheets/imported-weeks";
 import type { MatchedTime } from "@hr/rules/timesheets/match-names";
 import { batchesOf } from "../../../database/batches.ts";
 import type { Db } from "../../../database/database.ts";
@@ -10,22 +11,24 @@ import { announceChange } from "../../../live/announce.ts";
 export async function planWeeks(
   db: Db,
   times: MatchedTime[],
-  { memberIds, period }: { memberIds: string[]; period: Period },
+  { memberIds, by, period }: HoursImport & { memberIds: string[] },
 ): Promise<ImportedWeek[]> {
+  const reach = by === "file" ? reachOfFile(period) : period;
   const weeks = await db
     .selectFrom("timesheetWeeks")
-    .select(["id", "memberId", "weekStart", "status"])
+    .select(["id", "memberId", "weekStart", "status", "importsRemovedUntil"])
     .where("memberId", "=", anyOf(memberIds))
-    .where((eb) => eb.between("weekStart", weekOf(period.start).start, period.end))
+    .where((eb) => eb.between("weekStart", weekOf(reach.start).start, reach.end))
     .execute();
   const entries = await db
     .selectFrom("timeEntries")
     .select(["id", "weekId", "date", "projectId", "billable", "minutes", "note", "source"])
+    .select(["importedFrom", "fileStart", "fileEnd"])
     .where("weekId", "=", anyOf(weeks.map(({ id }) => id)))
     .execute();
   const entriesByWeek = Map.groupBy(entries, ({ weekId }) => weekId);
   const stored = weeks.map((week) => ({ ...week, entries: entriesByWeek.get(week.id) ?? [] }));
-  return importIntoWeeks(times, stored, period);
+  return importIntoWeeks(times, stored, { by, period });
 }
 
 /** Writes weeks that were planned without a refusal, under their members' locks. */
@@ -37,7 +40,12 @@ export async function writeWeeks(db: Db, weeks: ImportedWeek[]): Promise<void> {
       .onConflict((conflict) => conflict.columns(["memberId", "weekStart"]).doUpdateSet({ status: "draft" }))
       .returning(["id as weekId", "memberId", "weekStart"])
       .execute();
-    const linesByWeek = new Map(batch.map(({ memberId, weekStart, lines }) => [weekKey(memberId, weekStart), lines]));
+    const linesByWeek = new Map(
+      batch.map(({ memberId, weekStart, lines, origin }) => [
+        weekKey(memberId, weekStart),
+        lines.map((line) => ({ ...line, ...origin })),
+      ]),
+    );
     const entries = drafts.flatMap(({ weekId, memberId, weekStart }) =>
       (linesByWeek.get(weekKey(memberId, weekStart)) ?? []).map((line) => ({ ...line, weekId, memberId })),
     );

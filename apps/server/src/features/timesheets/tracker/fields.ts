@@ -48,7 +48,7 @@ const PreviewType = builder.simpleObject("TrackerPreview", {
     pull: t.field({ type: PullType }),
     lines: t.field({ type: [LineType] }),
     replacedMinutes: t.int({ description: "Imported earlier." }),
-    keptMinutes: t.int({ description: "Typed by hand." }),
+    keptMinutes: t.int({ description: "Typed by hand, or from a file." }),
     changes: t.boolean(),
     problems: t.stringList({ description: "What blocks it: each a code and its values, as JSON." }),
   }),

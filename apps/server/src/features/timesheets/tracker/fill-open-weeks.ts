@@ -20,7 +20,7 @@ export async function fillOpenWeeks(
     await inOrganisation(runtime, orgId, async ({ db }) => {
       await lockMembers(db, memberIds);
       const times = memberIds.flatMap((id) => timesByMember.get(id) ?? []);
-      const weeks = await planWeeks(db, times, { memberIds, period });
+      const weeks = await planWeeks(db, times, { memberIds, period, by: "nightly" });
       await writeWeeks(
         db,
         weeks.filter(({ refusal }) => refusal === null),

@@ -23,5 +23,10 @@ export async function importTrackerWeek(context: MemberContext, date: CalendarDa
   if (problems[0]) throw problems[0];
   if (!week) return 0;
   await writeWeeks(db, [week]);
+  await db
+    .updateTable("timesheetWeeks")
+    .set({ importsRemovedUntil: null })
+    .where((eb) => eb.and({ memberId: member.id, weekStart: week.weekStart }))
+    .execute();
   return totalMinutes(week.lines);
 }

@@ -1,6 +1,7 @@
+import { importFile } from "@hr/testing/imports";
 import { noticesOf } from "@hr/testing/notifications";
-import { aSubmittedWeek, timesheetOf } from "@hr/testing/timesheets";
-import { aTracker, summaryOf } from "@hr/testing/tracker";
+import { aSubmittedWeek, aTimeEntry, timesheetOf } from "@hr/testing/timesheets";
+import { aTracker, importWeek, summaryOf } from "@hr/testing/tracker";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
 import { nightlyImportJob } from "../jobs.ts";
@@ -18,6 +19,59 @@ test("fills this week and the last for everyone", async ({ server, company }) =>
 
   expect(await summaryOf(company.employee)).toEqual({ hours: 1, lines: 1 });
   expect(await summaryOf(company.colleague, "2027-02-22")).toEqual({ hours: 1, lines: 1 });
+});
+
+const REMOVE_IMPORTED = `mutation { removeImportedHours(weekStart: "2027-03-01") }`;
+const MONDAY_AND_TUESDAY = [{ start: "2027-03-01T09:00:00+01:00" }, { start: "2027-03-02T09:00:00+01:00" }];
+
+test("keeps a file's hours, and adds none to their day and project", async ({ server, company }) => {
+  await aTracker({ server, company }, MONDAY_AND_TUESDAY, { nightly: true });
+  await importFile(company.employee, "importHours", "Date,Project,Hours\n2027-03-02,Apollo,4\n2027-03-03,Apollo,8");
+
+  await runNight({ server, company });
+
+  expect(await summaryOf(company.employee)).toEqual({ hours: 13, lines: 3 });
+});
+
+test("its hours give way to a file only on the same day and project", async ({ server, company }) => {
+  await aTracker({ server, company }, MONDAY_AND_TUESDAY, { nightly: true });
+  await runNight({ server, company });
+
+  await importFile(company.employee, "importHours", "Date,Project,Hours\n2027-03-01,,8\n2027-03-02,Apollo,4");
+
+  expect(await summaryOf(company.employee)).toEqual({ hours: 13, lines: 3 });
+});
+
+test("does not bring back hours that were removed and typed again", async ({ server, company }) => {
+  await aTracker({ server, company }, MONDAY_AND_TUESDAY, { nightly: true });
+  await runNight({ server, company });
+  await company.employee.send(REMOVE_IMPORTED);
+  await aTimeEntry(company.employee);
+
+  await runNight({ server, company });
+
+  expect(await summaryOf(company.employee)).toEqual({ hours: 8, lines: 1 });
+});
+
+test("still fills the days after the removed hours", async ({ server, company }) => {
+  await aTracker({ server, company }, MONDAY_AND_TUESDAY, { nightly: true });
+  await importFile(company.employee, "importHours", "Date,Hours\n2027-03-01,8");
+  await company.employee.send(REMOVE_IMPORTED);
+
+  await runNight({ server, company });
+
+  expect((await timesheetOf(company.employee)).entries).toMatchObject([{ date: "2027-03-02" }]);
+});
+
+test("keeps removed hours that the person has imported again", async ({ server, company }) => {
+  await aTracker({ server, company }, MONDAY_AND_TUESDAY, { nightly: true });
+  await runNight({ server, company });
+  await company.employee.send(REMOVE_IMPORTED);
+  await importWeek(server, company.employee);
+
+  await runNight({ server, company });
+
+  expect(await summaryOf(company.employee)).toEqual({ hours: 2, lines: 2 });
 });
 
 test("does nothing unless HR has switched it on", async ({ server, company }) => {

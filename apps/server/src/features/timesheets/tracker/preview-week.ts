@@ -52,7 +52,11 @@ export async function planOwnWeek(
   const { matched, unknown } = matchNames(times, book);
   const isOwn = ({ memberId }: { memberId: string | null }): boolean => memberId === member.id;
 
-  const [week] = await planWeeks(db, matched.filter(isOwn), { memberIds: [member.id], period: weekOf(pull.weekStart) });
+  const [week] = await planWeeks(db, matched.filter(isOwn), {
+    memberIds: [member.id],
+    period: weekOf(pull.weekStart),
+    by: "tracker",
+  });
   const problems = distinctNames(unknown.filter(isOwn)).map(unknownNameRefusal);
   return { week, book, problems: week?.refusal ? [...problems, week.refusal] : problems };
 }

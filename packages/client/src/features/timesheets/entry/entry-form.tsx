@@ -36,7 +36,7 @@ export function EntryForm({ entry, isNew = false, onTouched }: Props): ReactNode
     <FormScreen form={form} otherActions={!isNew && <Button kind="danger" label={common("remove")} onPress={remove} />}>
       {refusal && <Banner tone="bad" message={failureText(Refusal.from(refusal))} />}
       <form.Field name="hours">
-        {(field) => <field.Text kind="figure" label={t("hours")} hint={t("hoursHint")} onSubmit={form.submit} />}
+        {(field) => <field.Duration label={t("hours")} hint={t("hoursHint")} onSubmit={form.submit} />}
       </form.Field>
       <form.Field name="project">
         {(field) => <field.Lookup optional label={t("project")} noneLabel={t("noProject")} lookup={projectLookup} />}

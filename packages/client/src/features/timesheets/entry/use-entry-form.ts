@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { dateField } from "@hr/rules/input/fields";
 import { checkRevision } from "@hr/rules/input/revision";
-import { parseHours } from "@hr/rules/timesheets/hours";
+import { parseDuration, toTypedDuration } from "@hr/rules/input/typed-duration";
 import type { EntryKind } from "@hr/rules/timesheets/time-entry";
 import { useState } from "react";
 import { useForm, type Form } from "../../../forms/use-form.ts";
@@ -32,7 +32,7 @@ export function useEntryForm(entry: OpenedEntry): { form: Form<Values>; remove: 
 
   const form = useForm<Values>({
     initial: {
-      hours: labels.hours(entry.minutes),
+      hours: entry.minutes > 0 ? toTypedDuration(entry.minutes) : "",
       project: projectId === null ? null : { id: projectId, name: labels.project(entry) },
       onTrip: entry.tripId !== null,
       billable,
@@ -56,7 +56,7 @@ export function useEntryForm(entry: OpenedEntry): { form: Form<Values>; remove: 
     await week.save({
       ...values,
       id,
-      minutes: parseHours(hours),
+      minutes: parseDuration(hours, "hours"),
       projectId: project?.id ?? null,
       projectName: project?.name ?? null,
       tripId: onTrip ? entry.tripId : null,

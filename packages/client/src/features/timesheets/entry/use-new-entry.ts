@@ -9,7 +9,7 @@ import { useDevice } from "../../../device/device-context.ts";
 import { lineOf } from "../lines.ts";
 import { useWeekHints } from "../use-week-hints.ts";
 import type { EntryDraft } from "../use-week.ts";
-import type { Week } from "../week.ts";
+import { takesHours, type Week } from "../week.ts";
 
 const TRIP_FOR_HOURS = graphql(`
   query TripForHours($tripId: Id!) {
@@ -29,7 +29,9 @@ export function useNewEntry(week: Week, date: CalendarDate, tripId: string | nul
   const blank = { id, date, note: "", minutes: minutesOn(date, unallocatedTime(days, week.entries)) };
 
   if (tripId === null) {
-    const lastUsed = [...usualLines.map(lineOf), ...week.entries].findLast(isOrdinaryWork);
+    const lastUsed = [...usualLines.map(lineOf), ...week.entries].findLast(
+      (line) => isOrdinaryWork(line) && takesHours(line, week),
+    );
     return { ...trip, data: { ...blank, ...lineOf(lastUsed) } };
   }
   // Without a connection the project stays empty here, and the server fills it in.

@@ -29,8 +29,8 @@ export const useHoursImportText = defineText("hoursImport", {
     it: "Sostituisce quanto già importato ({{duration}}).",
   },
   keeps: {
-    en: "The {{duration}} that you typed stay, and these hours are added to them.",
-    it: "Le ore inserite a mano ({{duration}}) restano, e queste si aggiungono.",
+    en: "The {{duration}} that were typed or came from a file stay, and these hours are added to them.",
+    it: "Le ore inserite a mano o da file ({{duration}}) restano, e queste si aggiungono.",
   },
   rounded: {
     en: "Each day and project is added up, then rounded to a quarter of an hour.",

@@ -14,7 +14,7 @@ import { useLabels } from "../labels.tsx";
 import { distinctLines, lineOf, type Line } from "../lines.ts";
 import { useTimesheetsText } from "../text.ts";
 import type { WeekHints } from "../use-week-hints.ts";
-import type { Week } from "../week.ts";
+import { takesHours, type Week } from "../week.ts";
 import { useWeekActions } from "./use-week-actions.ts";
 
 interface Props {
@@ -66,7 +66,9 @@ export function FillButtons({ week, hints }: Props): ReactNode {
 /** The lines that the person is working on, then every other project, billable and not. */
 function useLinesToFill({ week, hints }: Props, search: string): Line[] {
   const projects = useChoices(projectLookup, search).data ?? [];
-  const usual = distinctLines([...week.entries, ...hints.usualLines.map(lineOf)]).filter(isOrdinaryWork);
+  const usual = distinctLines([...week.entries, ...hints.usualLines.map(lineOf)]).filter(
+    (line) => isOrdinaryWork(line) && takesHours(line, week),
+  );
   const onProjects = projects.flatMap(({ id, name }) =>
     [true, false].map((billable) => lineOf({ projectId: id, projectName: name, billable })),
   );

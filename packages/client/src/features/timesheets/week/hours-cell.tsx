@@ -1,8 +1,10 @@
-import { parseHours } from "@hr/rules/timesheets/hours";
-import { useEffect, useRef, useState, type ReactNode, type Ref } from "react";
+import { parseDuration } from "@hr/rules/input/typed-duration";
+import { useEffect, useMemo, useRef, useState, type ReactNode, type Ref } from "react";
 import { TextInput, View, type TextInputInstance, type TextInputKeyPressEvent } from "react-native";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
+import { durationReading } from "../../../ui/fields/duration-field.tsx";
 import { FieldNote } from "../../../ui/fields/field.tsx";
+import { Text } from "../../../ui/text.tsx";
 import { radius, space, TARGET, themedStyles } from "../../../ui/theme.ts";
 import { useProvided } from "../../../use-provided.ts";
 import { useLabels } from "../labels.tsx";
@@ -38,21 +40,23 @@ export function HoursCell({ ref, label, entry, onSave, onFocus, onMove }: Props)
   const failureText = useFailureText();
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string>();
-  const [selection, setSelection] = useState<{ start: number; end: number }>();
+  const [isSelected, setSelected] = useState(false);
   const cells = useProvided(GridCellsContext);
   const saving = useRef<Promise<boolean> | null>(null);
   const minutes = entry?.minutes ?? 0;
   const shown = typed ?? labels.hours(minutes);
+  const selection = useMemo(() => (isSelected ? { start: 0, end: shown.length } : undefined), [isSelected, shown]);
+  const reading = typed === null || error ? null : durationReading(typed);
 
   function type(text: string | null): void {
     saving.current = null;
     setTyped(text);
-    setSelection(undefined);
+    setSelected(false);
     setError(undefined);
   }
 
   async function save(text: string): Promise<boolean> {
-    const typedMinutes = parseHours(text);
+    const typedMinutes = text.trim() === "" ? 0 : parseDuration(text, "hours");
     if (typedMinutes !== minutes) await onSave(typedMinutes);
     setTyped((latest) => (latest === text ? null : latest));
     setError(undefined);
@@ -73,18 +77,24 @@ export function HoursCell({ ref, label, entry, onSave, onFocus, onMove }: Props)
   }
 
   useEffect(() => {
-    cells.add(saveOnce);
-    return () => void cells.delete(saveOnce);
+    cells.saves.add(saveOnce);
+    return () => void cells.saves.delete(saveOnce);
   });
+
+  useEffect(() => {
+    if (!error) return undefined;
+    cells.countRefused(1);
+    return () => cells.countRefused(-1);
+  }, [cells, error]);
 
   /** On the web `selectTextOnFocus` selects a moment late, and a quick typist's first digit would be overwritten. */
   function enter(): void {
-    setSelection({ start: 0, end: shown.length });
+    setSelected(true);
     onFocus();
   }
 
   function leave(): void {
-    setSelection(undefined);
+    setSelected(false);
     void saveOnce();
   }
 
@@ -92,9 +102,11 @@ export function HoursCell({ ref, label, entry, onSave, onFocus, onMove }: Props)
     const { key } = event.nativeEvent;
     if (key === "Escape") type(null);
     const step = ARROWS[key];
-    // While typing, left and right belong to the caret.
-    if (!step || (step.days !== 0 && typed !== null)) return;
+    if (!step) return;
     event.preventDefault();
+    // At the grid's edge the cell keeps the focus, and the next digit must not be added to its text.
+    setSelected(true);
+    void saveOnce();
     onMove(step);
   }
 
@@ -116,6 +128,13 @@ export function HoursCell({ ref, label, entry, onSave, onFocus, onMove }: Props)
         style={[styles.input, (error !== undefined || entry?.write?.state === "refused") && styles.refused]}
       />
       {entry?.note ? <View aria-hidden style={styles.noteMark} /> : null}
+      {reading && (
+        <View style={styles.reading}>
+          <Text variant="caption" colour="onAccent" align="center">
+            {reading}
+          </Text>
+        </View>
+      )}
       <FieldNote error={error} />
     </>
   );
@@ -135,6 +154,14 @@ const useStyles = themedStyles((colours) => ({
     textAlign: "center",
   },
   refused: { borderColor: colours.bad, backgroundColor: colours.badSoft },
+  reading: {
+    position: "absolute",
+    bottom: "100%",
+    paddingHorizontal: space.s,
+    borderRadius: radius.control,
+    backgroundColor: colours.accent,
+    pointerEvents: "none",
+  },
   noteMark: {
     position: "absolute",
     top: space.m,

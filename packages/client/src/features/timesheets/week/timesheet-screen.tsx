@@ -20,7 +20,7 @@ import { WeekStepper } from "../week-stepper.tsx";
 import { WeekSummary } from "../week-summary.tsx";
 import { DayStrip } from "./day-strip.tsx";
 import { FillButtons } from "./fill-buttons.tsx";
-import { GridCellsContext, type GridCells } from "./grid-cells.ts";
+import { GridCellsContext, useGridCells } from "./grid-cells.ts";
 import { useWeekActions } from "./use-week-actions.ts";
 import { WeekFooter } from "./week-footer.tsx";
 import { WeekGrid } from "./week-grid.tsx";
@@ -32,19 +32,23 @@ export default function TimesheetScreen(params: { weekStart?: string }): ReactNo
   const weekStart = weekOf(params.weekStart ?? today).start;
   const { query } = useWeek(weekStart);
   const hints = useWeekHints(weekStart);
-  const [cells] = useState<GridCells>(() => new Set());
+  const { cells, mayLeaveWeek } = useGridCells();
   const isThisWeek = weekStart === weekOf(today).start;
   const toThisWeek = {
     label: t("thisWeek"),
     icon: CalendarCheck,
-    onPress: () => navigator.setParams({ weekStart: undefined }),
+    onPress: () => openWeek(undefined),
   };
+
+  function openWeek(date: CalendarDate | undefined): void {
+    void mayLeaveWeek().then((yes) => yes && navigator.setParams({ weekStart: date }));
+  }
 
   return (
     <GridCellsContext value={cells}>
       <Screen width="wide" pinFooter footer={query.data && <WeekFooter week={query.data} />}>
         <Header actions={isThisWeek ? [] : [toThisWeek]} />
-        <WeekStepper weekStart={weekStart} onChange={(date) => navigator.setParams({ weekStart: date })} />
+        <WeekStepper weekStart={weekStart} onChange={openWeek} />
         <Loaded query={query}>
           {(week) => (
             <WeekContent key={weekStart} week={week} hints={hints} firstDate={isThisWeek ? today : weekStart} />

@@ -22,15 +22,15 @@ async function saveHours(row, hours) {
 
 const storedMinutes = async (user) => (await timesheetOf(user, MONDAY)).entries.map(({ minutes }) => minutes);
 
-test("a usual week is filled from punches and submitted in three taps", async () => {
+test("a week is filled from punches, without lunch, and submitted in three taps", async () => {
   const { hr, employee } = await server.aCompany();
   await aProject(hr, { name: "Apollo" });
-  await somePunches(employee, [`${MONDAY}T09:00:00+02:00`, `${MONDAY}T17:05:00+02:00`]);
+  await somePunches(employee, [`${MONDAY}T09:00:00+02:00`, `${MONDAY}T18:00:00+02:00`]);
   await openWeek(employee);
 
   await press("Fill from punches");
   await press(/Apollo.*Billable/, "radio");
-  await screen.findByText("Clocked 8 h 5 min, allocated 8 h");
+  await screen.findByText("Counted 8 h, allocated 8 h");
   await press("Submit week");
 
   expect(await screen.findByText("This week is locked.")).toBeOnTheScreen();
@@ -86,6 +86,18 @@ test("a rejected week shows the comment and can be reopened", async () => {
   await press("Reopen week");
 
   expect(await screen.findByRole("button", { name: "Add hours" })).toBeOnTheScreen();
+});
+
+test("new hours do not start on an archived project", async () => {
+  const { hr, employee } = await server.aCompany();
+  const projectId = await aProject(hr);
+  await aTimeEntry(employee, { date: MONDAY, projectId });
+  await aProject(hr, { id: projectId, active: false });
+  await openWeek(employee);
+
+  await press("Add hours");
+
+  expect(await screen.findByRole("button", { name: "Project: No project" })).toBeOnTheScreen();
 });
 
 test("hours for a trip take its project", async () => {

@@ -2,7 +2,7 @@ import { weekdayOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { useRef, useState, type RefCallback } from "react";
 import type { TextInputInstance } from "react-native";
 import { useDevice } from "../../../device/device-context.ts";
-import { lineOf, gridRows, type GridRow, type Line } from "../lines.ts";
+import { lineOf, gridRows, placesIn, type GridRow, type Line, type Places } from "../lines.ts";
 import type { WeekHints } from "../use-week-hints.ts";
 import type { OwnWeek } from "../use-week.ts";
 import type { Step } from "./hours-cell.tsx";
@@ -19,19 +19,19 @@ interface Grid {
 export function useGrid(week: OwnWeek, hints: WeekHints, editable: boolean): Grid {
   const { newId } = useDevice();
   const [added, setAdded] = useState<Line[]>([]);
+  const [places, setPlaces] = useState<Places>(new Map());
   const inputs = useRef(new Map<string, TextInputInstance | null>());
-  const rows = gridRows(week.entries, editable ? [...hints.usualLines.map(lineOf), ...added] : []);
-  const addLine = (line: Line): void => setAdded((lines) => [...lines, line]);
+  const rows = editable
+    ? gridRows(week.entries, [...hints.usualLines.map(lineOf), ...added], places)
+    : gridRows(week.entries, [], new Map());
 
   return {
     rows,
-    addLine,
-    save({ line, cells }, date, minutes) {
-      const entry = cells[weekdayOf(date)] ?? { ...line, id: newId(), date, minutes, note: "" };
-      if (minutes > 0) return week.save({ ...entry, minutes });
-      // Emptying a row's last cell must not pull the row from under the keyboard.
-      addLine(line);
-      return week.remove(entry);
+    addLine: (line) => setAdded((lines) => [...lines, line]),
+    save(row, date, minutes) {
+      const entry = row.cells[weekdayOf(date)] ?? { ...row.line, id: newId(), date, minutes, note: "" };
+      setPlaces((earlier) => new Map([...earlier, ...placesIn(rows), [entry.id, row]]));
+      return minutes === 0 ? week.remove(entry) : week.save({ ...entry, minutes });
     },
     inputRef: (row, weekday) => (input) => void inputs.current.set(`${row.key} ${weekday}`, input),
     move(row, weekday, step) {

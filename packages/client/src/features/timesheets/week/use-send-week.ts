@@ -5,7 +5,7 @@ import { Outage } from "../../../api/outage.ts";
 import { useQueue } from "../../../sync/queue-context.ts";
 import { useProvided } from "../../../use-provided.ts";
 import { entryCommand } from "../commands.ts";
-import { GridCellsContext } from "./grid-cells.ts";
+import { GridCellsContext, saveCells } from "./grid-cells.ts";
 
 /** Brings the week's typed and queued hours to the server, and fails if any are refused or do not arrive. */
 export function useSendWeek(weekStart: CalendarDate): () => Promise<void> {
@@ -13,12 +13,12 @@ export function useSendWeek(weekStart: CalendarDate): () => Promise<void> {
   const cells = useProvided(GridCellsContext);
 
   return async () => {
-    const accepted = await Promise.all([...cells].map((save) => save()));
+    const accepted = await saveCells(cells);
     const left = await queue.flush(
       ({ command, payload }) =>
         command === entryCommand.name && weekOf(entryCommand.payload.parse(payload).date).start === weekStart,
     );
-    if (accepted.includes(false) || left.some(({ state }) => state === "refused")) {
+    if (!accepted || left.some(({ state }) => state === "refused")) {
       throw new Refusal("WEEK_HAS_REFUSED_HOURS");
     }
     if (left.length > 0) throw new Outage(onlineManager.isOnline() ? "unreachable" : "offline");

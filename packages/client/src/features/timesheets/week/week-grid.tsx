@@ -34,7 +34,7 @@ export function WeekGrid({ week, hints, editable, date, onSelect }: Props): Reac
   const labels = useLabels();
   const grid = useGrid(week, hints, editable);
   const [adding, setAdding] = useState(false);
-  const clocked = hints.days.map((day) => ({ date: day.date, minutes: day.workedMinutes }));
+  const counted = hints.days.map((day) => ({ date: day.date, minutes: day.countedMinutes }));
 
   function cellOf(row: GridRow, day: CalendarDate, weekday: number): ReactNode {
     const entry = row.cells[weekday];
@@ -77,7 +77,7 @@ export function WeekGrid({ week, hints, editable, date, onSelect }: Props): Reac
         ))}
         {editable && <Row icon={Plus} title={t("addRow")} onPress={() => setAdding(true)} />}
         <Totals heading={t("allocated")} date={date} entries={week.entries} variant="strong" />
-        {totalMinutes(clocked) > 0 && <Totals heading={t("clocked")} date={date} entries={clocked} variant="small" />}
+        {totalMinutes(counted) > 0 && <Totals heading={t("counted")} date={date} entries={counted} variant="small" />}
       </Section>
       {adding && <AddRowSheet onAdd={grid.addLine} onClose={() => setAdding(false)} />}
     </>
