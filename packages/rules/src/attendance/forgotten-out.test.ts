@@ -2,12 +2,18 @@ import { expect, test } from "vitest";
 import { aSpan } from "../../test/leave.ts";
 import { MONDAY, NIGHT, OFFICE, workDay } from "../../test/working-time.ts";
 import { clockRangeOf } from "../calendar/site-clock.ts";
-import { instantOfOut, plannedOutTime } from "./forgotten-out.ts";
+import { forgottenOutOf, instantOfOut, plannedOutTime } from "./forgotten-out.ts";
 
 function inAt(time, facts) {
   const { plan, punches } = workDay(time, facts);
   return { day: plan, entry: punches[0] };
 }
+
+test("no Out is forgotten on a day that needed only one clock-in", () => {
+  const { day } = inAt("09:00", { rules: { clocksPerDay: 1 } });
+
+  expect(forgottenOutOf(day, { at: new Date("2027-02-02T09:00+01:00"), offsetMinutes: 60 })).toBeNull();
+});
 
 test.for([
   ["the shift's end", "09:00", { shift: OFFICE }, "18:00"],

@@ -10,12 +10,19 @@ import {
 import { Refusal } from "../refusals/refusal.ts";
 import { dueIntervals } from "./counting/due-intervals.ts";
 import type { DayFacts } from "./day-facts.ts";
-import type { Tap } from "./punch.ts";
+import { isOutForgotten, type SiteTime, type Tap } from "./punch.ts";
 
 /** An In whose Out was probably forgotten, and its work day. */
 export interface ForgottenOut {
   entry: Tap;
   day: DayFacts;
+}
+
+/** Takes the day of the person's last punch. It is judged by the clock-ins that it needed then. */
+export function forgottenOutOf(day: DayFacts, now: SiteTime): ForgottenOut | null {
+  const entry = day.punches.at(-1);
+  const plan = { clocksPerDay: day.rules.clocksPerDay, days: [day] };
+  return entry && isOutForgotten(entry, now, plan) ? { entry, day } : null;
 }
 
 /** The shift's end as leave and the entry window move it, as `HH:MM`. Empty if the plan has none after the In. */

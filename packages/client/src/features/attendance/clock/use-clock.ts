@@ -1,13 +1,6 @@
 import type { AttendanceRules, DayFacts } from "@hr/rules/attendance/day-facts";
-import type { ForgottenOut } from "@hr/rules/attendance/forgotten-out";
-import {
-  isClockedIn,
-  isOutForgotten,
-  workDateOf,
-  type PunchKind,
-  type PunchPlan,
-  type SiteTime,
-} from "@hr/rules/attendance/punch";
+import { forgottenOutOf, type ForgottenOut } from "@hr/rules/attendance/forgotten-out";
+import { isClockedIn, workDateOf, type PunchKind, type PunchPlan, type SiteTime } from "@hr/rules/attendance/punch";
 import { runningDay, type RunningDay } from "@hr/rules/attendance/running-day";
 import { weekdayOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { dateAtOffset } from "@hr/rules/calendar/instants";
@@ -175,7 +168,7 @@ export function useClock({ loadedBy }: { loadedBy?: Loading<unknown> } = {}): Cl
 
   const last = recent.at(-1) ?? null;
   const now = { at: minute, offsetMinutes: offsetOf(minute) };
-  const forgotten = last && isOutForgotten(last, now, plan) ? { entry: last, day: dayOn(last.workDate) } : null;
+  const forgotten = last && forgottenOutOf(dayOn(last.workDate), now);
   const expected = isClockedIn(last, now, plan) && !forgotten ? "out" : "in";
   const day = dayOn(workDateOf(last, { ...now, kind: expected }, plan));
 

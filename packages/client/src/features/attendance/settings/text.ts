@@ -13,8 +13,8 @@ export const useSettingsText = defineText("attendanceSettings", {
   },
   trackedFrom: { en: "Attendance is tracked from", it: "Presenze rilevate dal" },
   trackedFromHint: {
-    en: "Everyone must clock from this day on, and nobody before. If it is empty, each person starts on the day they were added.",
-    it: "Da questo giorno tutti devono timbrare, prima nessuno. Se è vuoto, ognuno inizia dal giorno in cui è stato inserito.",
+    en: "Nobody is expected to clock before this day. If it is empty, each person starts on the day they were added.",
+    it: "Prima di questo giorno nessuno è tenuto a timbrare. Se è vuoto, ognuno inizia dal giorno in cui è stato inserito.",
   },
   smartWorkingDays: { en: "Smart-working days a month", it: "Giorni di smart working al mese" },
   byPerson: { en: "Smart working by person", it: "Smart working per persona" },
