@@ -16,6 +16,7 @@ import { act, localTime, personNamed, roll, type Demo, type DemoPerson } from ".
 const HALF_DAY = 240;
 const SATURDAY = 5;
 const MOSTLY_REMOTE = "Mei Lin Zhou";
+const DECLARES_LATE = "Amina El Idrissi";
 const WORKS_SOME_SATURDAYS = "Luca Ferrari";
 
 interface UnrecordedOut {
@@ -63,6 +64,8 @@ async function seedPerson(demo: Demo, person: DemoPerson, days: AttendanceDay[])
       const times = punchTimesOf(person, day);
       await workDay(context, day.date, unrecorded.has(day) ? times.slice(0, -1) : times);
     }
+    const undeclared = person.name === DECLARES_LATE && pastDays.findLast(({ date }) => !isRemote(person.name, date));
+    if (undeclared) await declareSmartWorking(context, { date: undeclared.date, declared: true });
   });
   for (const [day, sequel] of unrecorded) {
     if (!day || sequel === "nothing") continue;
@@ -97,7 +100,7 @@ function isRemote(name: string, date: CalendarDate): boolean {
 async function workDay(context: MemberContext, date: CalendarDate, times: Date[]): Promise<void> {
   const { name } = context.member;
   const remote = isRemote(name, date);
-  if (remote) await declareSmartWorking(context, { date, declared: true });
+  if (remote) await declareSmartWorking({ ...context, now: localTime(date, "07:00") }, { date, declared: true });
 
   for (const [index, at] of times.entries()) {
     const hasNoSignal = index === 0 && !remote && roll(30, name, date, "signal") === 0;
