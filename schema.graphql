@@ -113,8 +113,16 @@ type ApprovalHistory {
   """Newest first. A record never submitted has none."""
   rounds: [ApprovalRound!]!
 
+  """
+  False for an approver from outside the team once the record has changed.
+  """
+  seesRecord: Boolean!
+
   """The waiting step, if the caller may decide it."""
   stepToDecide: Id
+
+  """The waiting step, if the caller may give it to someone else."""
+  stepToReassign: Id
 }
 
 type ApprovalRound implements Submission {
@@ -1392,21 +1400,27 @@ enum InboxScope {
 scalar Instant
 
 input InvitationInput {
+  codiceFiscale: String
+  department: String
   email: String!
 
   """For Finance. By default true."""
   employed: Boolean
+  givenName: String
   hireDate: Date
   language: Language!
 
   """For site HR."""
   managedSiteIds: [Id!]
   managerId: Id
-  name: String!
+
+  """The whole name, if givenName and surname are not known."""
+  name: String
   payrollNumber: String
   profileId: Id
   role: Role!
   siteId: Id
+  surname: String
 }
 
 type Journey {
@@ -1751,6 +1765,7 @@ type Mutation {
     total: MinorUnits!
   ): Id!
   bookShutdown(input: ShutdownInput!): BookedShutdown!
+  cancelEmailChange(id: Id!): Boolean!
   cancelLeave(id: Id!): Id!
   cancelPaymentRun(id: Id!): Id!
   cancelShutdown(id: Id!): Id!
@@ -1765,7 +1780,7 @@ type Mutation {
     role: Role!
 
     """
-    Takes over the team and waiting approvals of someone who can no longer approve. By default HR does.
+    Takes over the team and waiting approvals of someone who can no longer approve. With nobody, HR does.
     """
     successorId: Id
   ): Boolean!
@@ -1791,8 +1806,11 @@ type Mutation {
     id: Id!
     leavingDate: Date
 
+    """Leaves them out of attendance and payroll."""
+    neverStarted: Boolean! = false
+
     """
-    Takes over the team and waiting approvals of someone who can no longer approve. By default HR does.
+    Takes over the team and waiting approvals of someone who can no longer approve. With nobody, HR does.
     """
     successorId: Id
   ): Boolean!
@@ -1850,7 +1868,10 @@ type Mutation {
 
   """Gives the minutes that were added."""
   fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
-  hideSetup: Boolean!
+  hideSetup(
+    """False brings the checklist back."""
+    hidden: Boolean! = true
+  ): Boolean!
   importCustomers(input: ImportInput!): ImportReport!
   importHolidays(input: HolidayImportInput!): Int!
   importHours(input: ImportInput!): ImportReport!
@@ -1887,7 +1908,16 @@ type Mutation {
     sentAt: Instant!
     write: WriteInput!
   ): Id!
-  reactivatePerson(id: Id!): Boolean!
+  reactivatePerson(
+    """
+    The first day of a new employment. By default today, if the last one is over.
+    """
+    hireDate: Date
+    id: Id!
+
+    """Their last employment goes on instead."""
+    sameEmployment: Boolean! = false
+  ): Boolean!
   reassignStep(approverId: Id!, stepId: Id!): Id!
   recordRepayment(input: RepaymentInput!): Id!
 
@@ -2077,6 +2107,20 @@ type OrganisationSettings {
   name: String!
   smartWorkingEnabled: Boolean!
   timeZone: String!
+}
+
+type OwnEmployment {
+  codiceFiscale: String
+  department: String
+  hireDate: Date!
+  legalName: String!
+  managerName: String
+  payrollNumber: String
+  scheduleName: String
+  siteName: String
+
+  """With a schedule, the average over its cycle."""
+  weeklyMinutes: Int!
 }
 
 input PageInput {
@@ -2369,7 +2413,9 @@ type PayrollSite {
 }
 
 type Person {
+  codiceFiscale: String
   contractName: String
+  department: String
   email: String!
 
   """False for someone from outside the company, such as a consultant."""
@@ -2378,25 +2424,42 @@ type Person {
   """In order of date."""
   employments: [Employment!]!
 
+  """Null if the legal name was entered as one text."""
+  givenName: String
+
   """Of the latest employment, or with none the day they were added."""
   hireDate: Date!
   id: Id!
+  isFallbackApprover: Boolean!
   language: Language!
   leavingDate: Date
+
+  """What payroll gets."""
+  legalName: String!
   managedSiteIds: [Id!]!
 
   """Their names, as one text."""
   managedSites: String
   managerId: Id
   managerName: String
+
+  """What colleagues see. The person may choose it."""
   name: String!
   payrollNumber: String
+
+  """A new address that no code has proved yet."""
+  pendingEmail: String
   profileId: Id
   profileName: String
   role: Role!
   scheduleName: String
   siteName: String
   status: PersonStatus!
+
+  """Who takes over after their last day."""
+  successorId: Id
+  successorName: String
+  surname: String
   teamSize: Int!
 }
 
@@ -2422,16 +2485,35 @@ type PersonBalancesPage {
   nextOffset: Int
 }
 
+"""
+If left out, givenName, surname, codiceFiscale, department and successorId stay as they are.
+"""
 input PersonInput {
+  codiceFiscale: String
+  department: String
+
+  """
+  For someone who has signed in, a new one counts once a code has proved it.
+  """
   email: String!
+  givenName: String
   hireDate: Date!
   id: Id!
   language: Language!
   leavingDate: Date
   managerId: Id
+
+  """To a new manager. By default true."""
+  moveWaitingRequests: Boolean
+
+  """Without givenName and surname, a new name is the legal name too."""
   name: String!
   payrollNumber: String
   profileId: Id
+
+  """Who takes over after the leaving date."""
+  successorId: Id
+  surname: String
 }
 
 type PersonPage {
@@ -2577,6 +2659,7 @@ type Query {
 
   """The caller's own delegations that have not ended."""
   delegations: [Delegation!]!
+  departments: [String!]!
   devices(page: PageInput! = {limit: 50, offset: 0}): SignedInDevicePage!
   directory(
     inSight: Boolean! = false
@@ -2657,6 +2740,7 @@ type Query {
   noticeSummary: NoticeSummary!
   notices(page: PageInput! = {limit: 50, offset: 0}): NoticePage!
   organisationSettings: OrganisationSettings!
+  ownEmployment: OwnEmployment!
   payment(id: Id!): Payment!
   paymentLines(page: PageInput! = {limit: 50, offset: 0}, paymentId: Id!): PaymentLinePage!
   paymentRun(id: Id!): PaymentRun!
@@ -2707,6 +2791,9 @@ type Query {
   setup: Setup!
   shifts: [Shift!]!
   site(id: Id!): Site!
+
+  """How many people work at the site now, or are due to."""
+  siteStaffCount(id: Id!): Int!
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
   smartWorkingAllowances(page: PageInput! = {limit: 50, offset: 0}): SmartWorkingAllowancePage!
   teamAttendance(month: Month!, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonAttendancePage!
@@ -3778,6 +3865,9 @@ input WorkflowStepInput {
 
 type Workplace {
   flags: Flags!
+
+  """Their last day is over. This session can only deliver queued writes."""
+  hasLeft: Boolean!
   member: Member!
   organisation: Organisation!
   zone: Zone!

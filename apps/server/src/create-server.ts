@@ -5,7 +5,9 @@ import { sessionTokens } from "./context/session-token.ts";
 import { checkRowSecurity } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
 import { expiryJob } from "./expiry/expiry-job.ts";
+import { withdrawRequestsAfterLeaving } from "./features/approvals/after-leaving.ts";
 import { approvalsJobs } from "./features/approvals/jobs.ts";
+import { followNewManagers } from "./features/approvals/routing/follow-new-managers.ts";
 import { followRightsChange } from "./features/approvals/routing/follow-rights-change.ts";
 import { transferApprovals } from "./features/approvals/routing/transfer-approvals.ts";
 import { addDefaultWorkflows } from "./features/approvals/workflows/default-workflows.ts";
@@ -26,6 +28,8 @@ import { pushJobs } from "./features/notifications/push/jobs.ts";
 import { organisationJobs } from "./features/organisation/jobs.ts";
 import { withdrawRunTotals } from "./features/payroll/documents/run-totals.ts";
 import { payrollJobs } from "./features/payroll/jobs.ts";
+import { moveToNewAddress } from "./features/people/change-email.ts";
+import { deactivateLeaversJob } from "./features/people/deactivate-leavers.ts";
 import { employFounder } from "./features/people/employments.ts";
 import { personalDataExport } from "./features/people/personal-data/export-personal-data.ts";
 import { statementExport } from "./features/recharge/export/export-statement.ts";
@@ -67,7 +71,10 @@ const effects: Effects = {
     await followNewShifts(context, memberIds, from);
     await announceChange(context.db, memberIds);
   },
-  approverLeft: transferApprovals,
+  approversLeft: transferApprovals,
+  peopleLeft: withdrawRequestsAfterLeaving,
+  managersChanged: followNewManagers,
+  addressProved: moveToNewAddress,
   rightsChanged: followRightsChange,
   loadWorkCalendars,
   receiptRead: fillFromReceipt,
@@ -89,6 +96,7 @@ const jobs: Job[] = [
   ...pushJobs,
   ...organisationJobs,
   personalDataExport,
+  deactivateLeaversJob,
   ...approvalsJobs,
   ...expensesJobs,
   ...timesheetsJobs,

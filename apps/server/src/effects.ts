@@ -4,6 +4,14 @@ import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext, OrganisationContext } from "./context/context.ts";
 import type { Db } from "./database/database.ts";
 
+/** What waited for a leaver goes to their successor, or with none to HR. */
+export interface Handover {
+  leaverId: string;
+  successorId: string | null;
+  /** Site HR chooses the successor for the people of their own sites only. Null means everyone. */
+  siteIds: string[] | null;
+}
+
 /** How a feature reaches one that comes after it. Each effect runs in its caller's transaction. */
 export interface Effects {
   /** Makes a new organisation usable. The context's member is its founder. */
@@ -16,8 +24,14 @@ export interface Effects {
   calendarChanged: (context: MemberContext, memberIds: string[]) => Promise<void>;
   /** These people's shifts have changed from a date on. It includes all that `calendarChanged` does. */
   shiftsChanged: (context: MemberContext, memberIds: string[], from: CalendarDate) => Promise<void>;
-  /** Someone can no longer approve. What waited for them goes to their successor, or with none to HR. */
-  approverLeft: (context: MemberContext, memberId: string, successorId: string | null) => Promise<void>;
+  /** These people can no longer approve, or no longer lead a team. */
+  approversLeft: (context: OrganisationContext, handovers: Handover[]) => Promise<void>;
+  /** These people were deactivated, by HR or because their last day has passed. */
+  peopleLeft: (context: OrganisationContext, memberIds: string[]) => Promise<void>;
+  /** These people have a new manager, who gets their waiting requests. */
+  managersChanged: (context: OrganisationContext, memberIds: string[]) => Promise<void>;
+  /** The context's member has signed in with the new address that HR gave them. */
+  addressProved: (context: MemberContext, account: { accountId: string; email: string }) => Promise<void>;
   /** Someone was invited, reactivated or given other rights, and so may now get steps that wait for HR. */
   rightsChanged: (context: MemberContext, memberId: string) => Promise<void>;
   /** Each person's calendar, with the holidays of the period. */

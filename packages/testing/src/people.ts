@@ -7,7 +7,10 @@ export const CHANGE_ROLE = `mutation ($id: Id!, $role: Role!, $employed: Boolean
 }`;
 export const DEACTIVATE =
   "mutation ($id: Id!, $successorId: Id) { deactivatePerson(id: $id, successorId: $successorId) }";
-export const REACTIVATE = "mutation ($id: Id!) { reactivatePerson(id: $id) }";
+export const REACTIVATE = `mutation ($id: Id!, $hireDate: Date, $sameEmployment: Boolean! = false) {
+  reactivatePerson(id: $id, hireDate: $hireDate, sameEmployment: $sameEmployment)
+}`;
+export const CANCEL_EMAIL_CHANGE = "mutation ($id: Id!) { cancelEmailChange(id: $id) }";
 export const INVITE_AGAIN = "mutation ($id: Id!) { inviteAgain(id: $id) }";
 export const TERMS =
   "query ($id: Id!) { terms(memberId: $id) { validFrom siteId exemptFromClocking pattern { morning afternoon } } }";
@@ -27,7 +30,7 @@ export function detailsOf(
   return hr.send(`query ($id: Id!) { person(id: $id) { ${fields} } }`, { id });
 }
 
-/** Changes any of name, email, language, managerId, profileId, payrollNumber, hireDate and leavingDate. */
+/** Changes any field of `PersonInput`. */
 export async function changePerson(hr, person, changes) {
   await hr.send(SAVE_PERSON, { input: { ...(await detailsOf(hr, person)), ...changes } });
 }

@@ -67,3 +67,18 @@ export const DEMO_SIGN_INS = {
   finance: emailOf("Carla Neri"),
   payroll: emailOf("Roberto Fontana"),
 };
+
+const DEPARTMENTS = { Milano: "Automation", Roma: "Software", Torino: "Testing" };
+
+export function particularsOf({
+  name,
+  role,
+  city,
+}: CastMember): Record<"givenName" | "surname" | "department", string> {
+  const split = name === "Mei Lin Zhou" ? name.lastIndexOf(" ") : name.indexOf(" ");
+  return {
+    givenName: name.slice(0, split),
+    surname: name.slice(split + 1),
+    department: role === "employee" || role === "manager" ? DEPARTMENTS[city] : "Administration",
+  };
+}

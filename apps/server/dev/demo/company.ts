@@ -13,7 +13,7 @@ import { invitePerson } from "../../src/features/people/invite-person.ts";
 import { savePerson } from "../../src/features/people/save-person.ts";
 import { saveTerms } from "../../src/features/people/save-terms.ts";
 import type { Runtime } from "../../src/services.ts";
-import { CAST, CITIES, DEMO_SIGN_INS, emailOf, FOUNDER } from "./cast.ts";
+import { CAST, CITIES, DEMO_SIGN_INS, emailOf, FOUNDER, particularsOf } from "./cast.ts";
 import { act, localTime, personNamed, TIME_ZONE, type Demo } from "./demo.ts";
 
 const PROJECTS_BY_CUSTOMER = {
@@ -83,6 +83,7 @@ async function seedPeople(context: MemberContext, demo: Demo): Promise<void> {
   await savePerson(context, {
     id: context.member.id,
     name: FOUNDER.name,
+    ...particularsOf(FOUNDER),
     email: emailOf(FOUNDER.name),
     language: "en",
     managerId: null,
@@ -96,7 +97,7 @@ async function seedPeople(context: MemberContext, demo: Demo): Promise<void> {
   for (const person of CAST) {
     const siteId = sites.find(({ city }) => city === person.city)?.id;
     const id = await invitePerson(context, {
-      name: person.name,
+      ...particularsOf(person),
       email: emailOf(person.name),
       role: person.role,
       employed: person.employed,

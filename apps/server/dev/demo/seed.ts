@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { startSession, endSessions } from "../../src/features/accounts/sessions.ts";
+import { endSessions, startSession } from "../../src/features/accounts/sessions.ts";
 import { setPassword } from "../../src/features/accounts/set-password.ts";
 import { ensureAccount } from "../../src/features/accounts/sign-in-with-code.ts";
 import { mailJob } from "../../src/mail/mail-job.ts";
@@ -16,6 +16,7 @@ import { seedRecharge } from "./recharge.ts";
 import { seedReports } from "./reports.ts";
 import { seedTimesheets } from "./timesheets.ts";
 import { closeOldTrips, seedTrips } from "./trips.ts";
+import { seedWorkingLives } from "./working-lives.ts";
 
 /** Fills an empty database with a company and its history, through the real actions. */
 export async function seedDemoOnce(runtime: Runtime): Promise<void> {
@@ -25,6 +26,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
 
   const demo = await seedCompany(runtime);
   await seedApprovals(demo);
+  await seedWorkingLives(demo);
   await seedLeave(demo);
   await seedTrips(demo);
   await seedExpenses(demo);

@@ -5,6 +5,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import type { Db } from "../database/database.ts";
 import type { Runtime } from "../services.ts";
+import { hasAccess } from "./leavers.ts";
 
 export interface Organisation {
   id: string;
@@ -81,12 +82,16 @@ export function onBehalfOf<Result>(
   work: (context: MemberContext) => Promise<Result>,
 ): Promise<Result> {
   return inOrganisation(runtime, orgId, async (context) => {
-    const member = await context.db
-      .selectFrom("members")
-      .select(["id", "name", "language", "managerId", "role", "employed", "managedSiteIds"])
-      .where("id", "=", memberId)
-      .where("active", "=", true)
-      .executeTakeFirstOrThrow(() => new Refusal("NOT_ALLOWED"));
-    return work({ ...context, member });
+    if (!(await hasAccess(context.db, context.now, memberId))) throw new Refusal("NOT_ALLOWED");
+    return work({ ...context, member: await loadMember(context.db, memberId) });
   });
+}
+
+/** Also someone who has no access any more. */
+export function loadMember(db: Db, id: string): Promise<Member> {
+  return db
+    .selectFrom("members")
+    .select(["id", "name", "language", "managerId", "role", "employed", "managedSiteIds"])
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow();
 }

@@ -1,4 +1,4 @@
-import { asMember } from "../graphql/as-member.ts";
+import { asMemberOrLeaver } from "../graphql/as-member.ts";
 import { builder } from "../graphql/builder.ts";
 import { createUpload } from "./uploads.ts";
 
@@ -12,6 +12,6 @@ const UploadType = builder.simpleObject("Upload", {
 builder.mutationField("createUpload", (t) =>
   t.field({
     type: UploadType,
-    resolve: (_, _args, request) => asMember(request, createUpload),
+    resolve: (_, _args, request) => asMemberOrLeaver(request, createUpload),
   }),
 );

@@ -1,19 +1,34 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import type { MemberContext, SessionCaller, Task } from "../context/context.ts";
+import { hasAccess } from "../context/leavers.ts";
 import { notAllowed } from "../context/permissions.ts";
 import { countUse, withConnectionLimit } from "../context/rate-limits.ts";
 import { tokenOf, type ApiRequest } from "./request.ts";
 
 interface RequestContext extends MemberContext {
   caller: SessionCaller;
+  /** False for nearly everyone, which spares their requests a query. */
+  mayHaveLeft: boolean;
 }
 
 /**
  * Runs one root field in a transaction of its own, as the signed-in member. With one transaction
  * per request, GraphQL would swallow a refusal and half a write would commit.
  */
-export async function asMember<Result>(
+export function asMember<Result>(
+  request: ApiRequest,
+  work: (context: RequestContext) => Promise<Result>,
+): Promise<Result> {
+  return asMemberOrLeaver(request, async (context) => {
+    const { db, now, member, mayHaveLeft } = context;
+    if (mayHaveLeft && !(await hasAccess(db, now, member.id))) throw new Refusal("SESSION_REVOKED");
+    return work(context);
+  });
+}
+
+/** Only for what a queued write needs. A device that was signed in on someone's last day may still deliver those. */
+export async function asMemberOrLeaver<Result>(
   request: ApiRequest,
   work: (context: RequestContext) => Promise<Result>,
 ): Promise<Result> {
@@ -29,7 +44,7 @@ export async function asMember<Result>(
   await countUse("operations", memberId);
   return withConnectionLimit(memberId, () =>
     runtime.database.tenant.transaction().execute(async (db) => {
-      const { rows } = await sql<{ entry: Pick<RequestContext, "caller" | "member" | "organisation"> }>`
+      const { rows } = await sql<{ entry: Omit<RequestContext, "db" | "now" | "runtime"> }>`
         select enter_as_member(${orgId}, ${sessionId}, ${memberId}) as entry
       `.execute(db);
       if (!rows[0]) throw new Refusal("SESSION_REVOKED");
@@ -44,7 +59,7 @@ export function asQueuedWrite(
   write: { id: string; memberId: string },
   work: (context: RequestContext) => Promise<unknown>,
 ): Promise<string> {
-  return asMember(request, async (context) => {
+  return asMemberOrLeaver(request, async (context) => {
     if (write.memberId !== context.member.id) throw new Refusal("WRONG_MEMBER");
 
     // A repeat that arrives at the same moment waits here until the first has committed or failed.

@@ -28,6 +28,14 @@ export const approvalsRefusals: Record<ApprovalsRefusal, Translated> = {
     en: "Nobody approves their own request. Choose someone else.",
     it: "Nessuno può approvare una propria richiesta. Scegli un'altra persona.",
   },
+  APPROVED_EARLIER_STEP: {
+    en: "Nobody approves two steps of one request. Someone else must decide this one.",
+    it: "Nessuno approva due passaggi della stessa richiesta. Questo spetta a un'altra persona.",
+  },
+  REQUEST_AFTER_LEAVING: {
+    en: "This is for days after the person's leaving date. Reject it, or ask HR to correct that date.",
+    it: "La richiesta riguarda giorni successivi alla cessazione. Rifiutala, oppure chiedi alle Risorse umane di correggere la data.",
+  },
   DELEGATE_IS_SELF: { en: "Choose someone other than yourself.", it: "Scegli una persona diversa da te." },
   DELEGATION_IN_PAST: {
     en: "This date has passed. Choose today or later.",

@@ -3,9 +3,13 @@ import type { PeopleRefusal } from "@hr/rules/people/refusals";
 
 export const peopleRefusals: Record<PeopleRefusal, Translated> = {
   EMAIL_TAKEN: { en: "Someone here already has this address.", it: "Un'altra persona ha già questo indirizzo." },
-  EMAIL_LOCKED: {
-    en: "This person has signed in, so their address can no longer change.",
-    it: "Questa persona ha già effettuato l'accesso: l'indirizzo non si può più cambiare.",
+  INVALID_CODICE_FISCALE: {
+    en: "This is not a valid codice fiscale. Check its 16 characters.",
+    it: "Il codice fiscale non è valido. Controlla i 16 caratteri.",
+  },
+  CODICE_FISCALE_TAKEN: {
+    en: "Someone here already has this codice fiscale. If they are returning, reactivate them.",
+    it: "Un'altra persona ha già questo codice fiscale. Se si tratta di un rientro, riattivala.",
   },
   PAYROLL_NUMBER_TAKEN: {
     en: "Someone else has this payroll number.",
@@ -26,6 +30,14 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
   LEAVING_BEFORE_HIRE: {
     en: "The leaving date is before the hire date.",
     it: "La data di cessazione precede quella di assunzione.",
+  },
+  LEAVING_DATE_NEEDED: {
+    en: "This person is deactivated, and needs a leaving date. If they still work here, reactivate them.",
+    it: "Questa persona è disattivata e deve avere una data di cessazione. Se lavora ancora qui, riattivala.",
+  },
+  HAS_WORKED: {
+    en: "They clocked in on {{date, date}}. Give them a leaving date instead.",
+    it: "Ha timbrato il giorno {{date, date}}. Indica invece una data di cessazione.",
   },
   EMPLOYMENTS_OVERLAP: {
     en: "Their previous employment lasted until {{date, date}}. Choose a later day.",

@@ -63,15 +63,44 @@ export function hasNobody(approver: Approver, requester: Placement, { hr }: Cand
   return approver.kind === "hr" && !hr.some(decides);
 }
 
+export interface Assignment {
+  approver: Approver;
+  /** Those who may not decide the step, in person or as a delegate. */
+  barredIds: string[];
+}
+
+/** Who decides a step once these people have approved earlier ones. They may again only if nobody else can. */
+export function assignmentAfter(
+  approvedByIds: string[],
+  meantFor: Approver,
+  requester: Placement,
+  candidates: Candidates,
+): Assignment {
+  const others = candidatesWithout(candidates, approvedByIds);
+  const approver = approverFor(meantFor, requester, others);
+  if (!hasNobody(approver, requester, others)) return { approver, barredIds: approvedByIds };
+  return { approver: approverFor(meantFor, requester, candidates), barredIds: [] };
+}
+
+/** `forManager` says that the step follows a change of the requester's manager. */
+type RouteStep = Approver & { forManager: boolean };
+
+const MANAGER_STEP: WorkflowStep = { kind: "manager", personId: null, amountOver: null };
+
 /** The approvers of a request, in order. Nobody is asked twice in a row. */
 export function routeOf(
   steps: WorkflowStep[],
   { requester, amount }: { requester: Placement; amount: MinorUnits },
   candidates: Candidates,
-): Approver[] {
-  const manager = personOrHr(requester.managerId);
+): RouteStep[] {
   const running = steps.filter(({ amountOver }) => amountOver === null || amount >= amountOver);
-  const meantFor = running.map(({ kind, personId }) => (kind === "manager" ? manager : personOrHr(personId)));
-  const route = (running.length > 0 ? meantFor : [manager]).map((each) => approverFor(each, requester, candidates));
-  return route.filter((approver, index) => !isSameApprover(approver, route[index - 1]));
+  const route: RouteStep[] = [];
+  for (const { kind, personId } of running.length > 0 ? running : [MANAGER_STEP]) {
+    const forManager = kind === "manager";
+    const approver = approverFor(personOrHr(forManager ? requester.managerId : personId), requester, candidates);
+    const previous = route.at(-1);
+    if (previous && isSameApprover(approver, previous)) previous.forManager &&= forManager;
+    else route.push({ ...approver, forManager });
+  }
+  return route;
 }

@@ -31,7 +31,7 @@ export interface PunchPlan {
   days: ShiftDay[];
 }
 
-const OPEN_IN_LAPSES_AFTER_MINUTES = 16 * 60;
+export const OPEN_IN_LAPSES_AFTER_MINUTES = 16 * 60;
 export const LONGEST_BREAK_MINUTES = 3 * 60;
 const EARLIEST_IN_MINUTES = 3 * 60;
 const FORGOTTEN_AFTER_IN_MINUTES = 12 * 60;

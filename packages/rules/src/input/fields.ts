@@ -15,7 +15,9 @@ export function requiredText(maxLength: number): z.ZodString {
   return optionalText(maxLength).min(1);
 }
 
-export const nameField = requiredText(120);
+export const MAX_NAME_LENGTH = 120;
+
+export const nameField = requiredText(MAX_NAME_LENGTH);
 export const noteField = optionalText(2000);
 export const idField = z.guid();
 export const emailField = z.string().trim().toLowerCase().max(254).pipe(z.email());

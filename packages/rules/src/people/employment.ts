@@ -35,13 +35,40 @@ export function withLatest(stored: Employment[], { hireDate, leavingDate }: Empl
   return [...stored.slice(0, -1), { hireDate, leavingDate }];
 }
 
-/** For someone who leaves today. Whoever never started gets none, and so counts in no month. */
-export function defaultLeavingDate(
-  person: Employment & { employed: boolean; status: string },
-  today: CalendarDate,
-): CalendarDate | null {
-  const hasStarted = person.employed && person.status === "joined" && person.hireDate <= today;
-  return person.leavingDate ?? (hasStarted ? today : null);
+/** Whether a day comes after one employment and before any next one. Always true of someone who never started. */
+export function hasLeftBy(employments: Employment[], date: CalendarDate): boolean {
+  const [first] = employments;
+  return !first || (first.hireDate <= date && !employmentOn(employments, date));
+}
+
+/** For someone who leaves today. Whoever has not started gets none, and so counts in no month. */
+export function defaultLeavingDate(person: Employment & { status: string }, today: CalendarDate): CalendarDate | null {
+  // An invitation that is taken back on its first day was a mistake.
+  const hasStarted = person.hireDate < today || (person.hireDate === today && person.status === "joined");
+  return hasStarted ? (person.leavingDate ?? today) : null;
+}
+
+/**
+ * The first day that is proposed for someone who is reactivated today. Null means that their employment goes on,
+ * because it is not over or has yet to start.
+ */
+export function defaultReturnDate({ hireDate, leavingDate }: Employment, today: CalendarDate): CalendarDate | null {
+  return (leavingDate ?? hireDate) < today ? today : null;
+}
+
+/** For someone who returns on a date. An employment with no leaving date never started, and is replaced. */
+export function withNewEmployment(employments: Employment[], hireDate: CalendarDate): Employment[] {
+  const latest = { hireDate, leavingDate: null };
+  const all = [...employments.filter(({ leavingDate }) => leavingDate !== null), latest];
+  checkLatestEmployment(latest, all);
+  return all;
+}
+
+/** For someone who did not leave after all. A leaving date that is still ahead was agreed, and stays. */
+export function withLatestResumed(employments: Employment[], today: CalendarDate): Employment[] {
+  const latest = employments.at(-1);
+  if (!latest?.leavingDate || latest.leavingDate > today) return employments;
+  return withLatest(employments, { ...latest, leavingDate: null });
 }
 
 /** For someone who becomes an outsider today. An employment that starts today or later is taken to be a mistake. */

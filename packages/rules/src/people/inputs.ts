@@ -10,7 +10,17 @@ export const payrollNumberField = requiredText(30);
 export const ownDetailsInput = z.object({ name: nameField, language: z.enum(LANGUAGES) });
 export type OwnDetailsInput = z.output<typeof ownDetailsInput>;
 
+/** When a person is saved, any of these that is left out stays as it is. */
+const particulars = {
+  givenName: nameField.nullish(),
+  surname: nameField.nullish(),
+  department: nameField.nullish(),
+  codiceFiscale: requiredText(40).nullish(),
+};
+
 export const invitationInput = ownDetailsInput.extend({
+  ...particulars,
+  name: nameField.nullish(),
   email: emailField,
   ...roleChoice.shape,
   managerId: idField.nullish(),
@@ -22,6 +32,7 @@ export const invitationInput = ownDetailsInput.extend({
 export type InvitationInput = z.output<typeof invitationInput>;
 
 export const personInput = ownDetailsInput.extend({
+  ...particulars,
   id: idField,
   email: emailField,
   managerId: idField.nullable().default(null),
@@ -29,6 +40,8 @@ export const personInput = ownDetailsInput.extend({
   payrollNumber: payrollNumberField.nullable().default(null),
   hireDate: dateField,
   leavingDate: dateField.nullable().default(null),
+  successorId: idField.nullish(),
+  moveWaitingRequests: z.boolean().nullish(),
 });
 export type PersonInput = z.output<typeof personInput>;
 

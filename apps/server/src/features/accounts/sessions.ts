@@ -2,6 +2,7 @@ import type { Client, DeviceInput } from "@hr/rules/accounts/inputs";
 import { addMinutes } from "@hr/rules/calendar/instants";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
+import { onBehalfOf } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
@@ -16,6 +17,7 @@ export interface Session {
   accountId: string;
   email: string;
   hasPassword: boolean;
+  orgId: string | null;
   memberId: string | null;
   client: Client;
   provedByCode: boolean;
@@ -41,6 +43,7 @@ function loadSession(db: Db, id: string): Promise<Session> {
       "sessions.id",
       "sessions.accountId",
       "accounts.email",
+      "sessions.orgId",
       "memberId",
       "client",
       "provedByCode",
@@ -49,7 +52,7 @@ function loadSession(db: Db, id: string): Promise<Session> {
     ])
     .select(sql<boolean>`password_hash is not null`.as("hasPassword"))
     .where("sessions.id", "=", id)
-    .where("members.active", "is not", false)
+    .where((eb) => eb("members.active", "is not", false).or("members.autoDeactivated", "=", true))
     .executeTakeFirstOrThrow(sessionRevoked);
 }
 
@@ -72,7 +75,7 @@ export async function startSession(
     .values({ accountId, client: device.client, deviceName: device.name, provedByCode, startedAt: now, expiresAt: now })
     .returning("id")
     .executeTakeFirstOrThrow();
-  const [first, second] = await loadMemberships(db, accountId);
+  const [first, second] = await loadMemberships(runtime, accountId);
   return renewSession(runtime, await loadSession(db, id), first && !second ? first.memberId : null);
 }
 
@@ -83,20 +86,27 @@ export async function renewSession(
   memberId: string | null,
 ): Promise<IssuedSession> {
   const db = runtime.database.owner;
-  const chosen = (await loadMemberships(db, session.accountId)).find((candidate) => candidate.memberId === memberId);
+  const chosen = (await loadMemberships(runtime, session.accountId)).find(
+    (candidate) => candidate.memberId === memberId,
+  );
   if (memberId && !chosen) throw notAllowed();
-  if (chosen) await acceptInvitation(db, session.accountId, chosen.memberId);
+  if (chosen?.isNewAddress)
+    await onBehalfOf(runtime, chosen, (context) => runtime.effects.addressProved(context, session));
+  else if (chosen) await acceptInvitation(db, session.accountId, chosen.memberId);
 
+  const orgId = chosen?.orgId ?? null;
   const expiresAt = addMinutes(runtime.clock(), SESSION_MINUTES);
-  await db
-    .updateTable("sessions")
-    .set({ memberId, orgId: chosen?.orgId ?? null, expiresAt })
-    .where("id", "=", session.id)
-    .execute();
+  await db.updateTable("sessions").set({ memberId, orgId, expiresAt }).where("id", "=", session.id).execute();
 
   const membership = chosen ? { memberId: chosen.memberId, orgId: chosen.orgId, role: chosen.role } : null;
   const token = await runtime.tokens.sign({ sub: session.accountId, sessionId: session.id, membership }, expiresAt);
-  return { token, session: { ...session, memberId, expiresAt } };
+  return { token, session: { ...session, orgId, memberId, expiresAt } };
+}
+
+export async function endSessionsOf(db: Db, memberId: string): Promise<void> {
+  const sessions = await db.selectFrom("sessions").select("id").where("memberId", "=", memberId).execute();
+  const sessionIds = sessions.map(({ id }) => id);
+  await endSessions(db, sessionIds);
 }
 
 export async function endSessions(db: Db, sessionIds: string[]): Promise<void> {

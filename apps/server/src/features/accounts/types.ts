@@ -45,6 +45,7 @@ const WorkplaceType = builder.simpleObject("Workplace", {
     organisation: t.field({ type: OrganisationType }),
     flags: t.field({ type: FlagsType }),
     zone: t.field({ type: ZoneType }),
+    hasLeft: t.boolean({ description: "Their last day is over. This session can only deliver queued writes." }),
   }),
 });
 

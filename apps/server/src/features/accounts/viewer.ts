@@ -1,6 +1,6 @@
 import type { ZoneOffsets } from "@hr/rules/calendar/instants";
 import { zoneOffsets } from "@hr/rules/calendar/zones";
-import { onBehalfOf, type Member, type MemberContext, type Organisation } from "../../context/context.ts";
+import { inOrganisation, loadMember, type Member, type Organisation } from "../../context/context.ts";
 import { loadTimeZone } from "../../context/time-zone.ts";
 import type { Runtime } from "../../services.ts";
 import { mayCreateOrganisation } from "./founder.ts";
@@ -13,6 +13,7 @@ interface Workplace {
   organisation: Organisation;
   flags: { mealVouchersEnabled: boolean; smartWorkingEnabled: boolean };
   zone: ZoneOffsets;
+  hasLeft: boolean;
 }
 
 /** All that the app needs before its first screen. It keeps a copy, so that it starts offline too. */
@@ -27,8 +28,7 @@ export interface Viewer {
 }
 
 export async function loadViewer(runtime: Runtime, session: Session): Promise<Viewer> {
-  const memberships = await loadMemberships(runtime.database.owner, session.accountId);
-  const current = memberships.find(({ memberId }) => memberId === session.memberId);
+  const memberships = await loadMemberships(runtime, session.accountId);
   return {
     email: session.email,
     hasPassword: session.hasPassword,
@@ -36,13 +36,23 @@ export async function loadViewer(runtime: Runtime, session: Session): Promise<Vi
     mayCreateOrganisation: await mayCreateOrganisation(runtime.database.owner, runtime, session.email),
     expiresAt: session.expiresAt,
     memberships,
-    workplace: current ? await onBehalfOf(runtime, current, loadWorkplace) : null,
+    workplace: await loadWorkplace(runtime, session, memberships),
   };
 }
 
-async function loadWorkplace(context: MemberContext): Promise<Workplace> {
-  const { db, member, organisation, now } = context;
-  const flags = await db.selectFrom("organisationFlags").selectAll().executeTakeFirstOrThrow();
-  const timeZone = await loadTimeZone(context, member.id, now);
-  return { member, organisation, flags, zone: zoneOffsets(now, timeZone) };
+/** A leaver's device keeps its workplace, or its app would stop before it had sent what is queued. */
+async function loadWorkplace(
+  runtime: Runtime,
+  { orgId, memberId }: Session,
+  memberships: Membership[],
+): Promise<Workplace | null> {
+  if (!orgId || !memberId) return null;
+  const hasLeft = !memberships.some((membership) => membership.memberId === memberId);
+  return inOrganisation(runtime, orgId, async (context) => {
+    const { db, organisation, now } = context;
+    const member = await loadMember(db, memberId);
+    const flags = await db.selectFrom("organisationFlags").selectAll().executeTakeFirstOrThrow();
+    const timeZone = await loadTimeZone(context, memberId, now);
+    return { member, organisation, flags, zone: zoneOffsets(now, timeZone), hasLeft };
+  });
 }

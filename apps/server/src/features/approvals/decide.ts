@@ -1,10 +1,12 @@
 import { checkDecision, type DecisionInput } from "@hr/rules/approvals/decision";
-import { approverFor, candidatesWithout } from "@hr/rules/approvals/route";
+import { assignmentAfter, candidatesWithout } from "@hr/rules/approvals/route";
 import { nextStepStatus } from "@hr/rules/approvals/step-lifecycle";
+import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { loadPlacement, notAllowed, requirePermission } from "../../context/permissions.ts";
 import { notify } from "../notifications/notify.ts";
 import { recordAudit } from "../organisation/audit/audit.ts";
+import { checkNotAfterLeaving } from "./after-leaving.ts";
 import { askApprovers, releaseApprovers } from "./ask-approvers.ts";
 import { mayStepIn, selectDeciders } from "./deciders.ts";
 import { decidedNotice } from "./notices.ts";
@@ -26,10 +28,12 @@ export async function decide(context: MemberContext, input: DecisionInput): Prom
   const { stepId, decision, comment } = input;
   requirePermission(member, "approvals.takePart");
 
-  const { round, step, next } = await lockStep(db, stepId);
+  const { round, step, next, approvedByIds } = await lockStep(db, stepId);
   const onBehalfOf = await requireRightToDecide(context, round, stepId);
   const status = nextStepStatus(step.status, decision);
+  if (step.barredIds.includes(member.id)) throw new Refusal("APPROVED_EARLIER_STEP");
   checkDecision(input);
+  if (decision === "approved") await checkNotAfterLeaving(db, round);
 
   await releaseApprovers(context, [round]);
   await db
@@ -40,7 +44,7 @@ export async function decide(context: MemberContext, input: DecisionInput): Prom
   await auditDecision(context, round, input, onBehalfOf);
 
   if (decision === "approved" && next) {
-    await reachStep(context, round, next);
+    await reachStep(context, round, next, [...approvedByIds, member.id]);
   } else {
     await endRound(context, round, decision);
     await runtime.effects.approvalEnded[round.subject](context, round.subjectId, decision);
@@ -62,16 +66,18 @@ async function requireRightToDecide(context: MemberContext, round: Round, stepId
   return approvers.some(({ id }) => id === member.id) ? null : (approvers[0] ?? null);
 }
 
-async function reachStep(context: MemberContext, round: Round, step: Step): Promise<void> {
+async function reachStep(context: MemberContext, round: Round, step: Step, approvedByIds: string[]): Promise<void> {
   // Its approver may have left, or named the requester as their delegate, since the submission.
   const requester = await loadPlacement(context, round.requesterId);
   const candidates = await loadCandidates(context, [approverColumns(step.approver).approverId, requester.managerId]);
-  const approver = approverFor(step.approver, requester, candidatesWithout(candidates, round.increasedByIds));
+  const eligible = candidatesWithout(candidates, round.increasedByIds);
+  const { approver, barredIds } = assignmentAfter(approvedByIds, step.approver, requester, eligible);
   await context.db
     .updateTable("approvalSteps")
     .set({
       status: nextStepStatus(step.status, "reach"),
       ...approverColumns(approver),
+      barredIds,
       reachedAt: context.now,
     })
     .where("id", "=", step.id)

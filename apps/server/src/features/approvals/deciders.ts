@@ -12,7 +12,8 @@ export const WAITING = sql.lit("waiting" as const);
 
 /**
  * A row for each step and each person whom it is for: its approver or the requester's HR, and today's delegates
- * of those. The requester and whoever increased the amount are never among them, and never act through a delegate.
+ * of those. The requester, whoever increased the amount and whoever is barred from the step are never among them,
+ * and never act through a delegate.
  */
 export function selectDeciders(context: OrganisationContext) {
   const { db } = context;
@@ -20,6 +21,7 @@ export function selectDeciders(context: OrganisationContext) {
   const byDelegate = selectDelegationsInForce(context).clearSelect().select(["approverId", "delegateId as memberId"]);
 
   const isTheirHr = roleGrants(context, "approvals.decideAny", { holder: "approver", person: "requester" });
+  const excludedIds = sql`round.increased_by_ids || step.barred_ids`;
   return db
     .selectFrom("approvalSteps as step")
     .innerJoin("approvalRounds as round", "round.id", "step.roundId")
@@ -31,9 +33,7 @@ export function selectDeciders(context: OrganisationContext) {
     .where("approver.active", "=", true)
     .whereRef("approver.id", "!=", "round.requesterId")
     .whereRef("decider.memberId", "!=", "round.requesterId")
-    .where(
-      sql<boolean>`approver.id <> all(round.increased_by_ids) and decider.member_id <> all(round.increased_by_ids)`,
-    );
+    .where(sql<boolean>`approver.id <> all(${excludedIds}) and decider.member_id <> all(${excludedIds})`);
 }
 
 /** The ids of the steps that wait for this person now. */

@@ -5,7 +5,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { anyOf } from "../../database/sql.ts";
 import { loadDeciders, mayStepIn } from "./deciders.ts";
-import { requireViewOfRequest } from "./require-view.ts";
+import { loadViewOfRequest } from "./require-view.ts";
 import { selectRounds, selectSteps, type Round, type Step } from "./rounds.ts";
 import { selectDelegationsInForce } from "./routing/candidates.ts";
 
@@ -28,7 +28,9 @@ interface RecordedRound extends Round {
 
 interface History {
   rounds: (RecordedRound & { steps: (RecordedStep & { hasNobody: boolean })[] })[];
+  seesRecord: boolean;
   stepToDecide: string | null;
+  stepToReassign: string | null;
 }
 
 export async function loadHistory(context: MemberContext, subjectId: string): Promise<History> {
@@ -36,18 +38,23 @@ export async function loadHistory(context: MemberContext, subjectId: string): Pr
   if (!Object.values(VIEW_PERMISSIONS).some((permission) => can(member, permission))) throw notAllowed();
   const rounds = await loadRounds(context, subjectId);
   const [latest] = rounds;
-  if (!latest) return { rounds: [], stepToDecide: null };
-  await requireViewOfRequest(context, latest.subject, { id: subjectId, memberId: latest.requesterId });
+  if (!latest) return { rounds: [], seesRecord: true, stepToDecide: null, stepToReassign: null };
+  const record = { id: subjectId, memberId: latest.requesterId };
+  const { seesRound, seesRecord } = await loadViewOfRequest(context, latest.subject, record);
+  const visible = rounds.filter(seesRound);
 
-  const steps = await loadRecordedSteps(context, rounds);
+  const steps = await loadRecordedSteps(context, visible);
   const waiting = steps.find(({ status }) => status === "waiting");
   const deciders = waiting ? await loadDeciders(context, [latest]) : [];
+  const stepsIn = waiting !== undefined && (await mayStepIn(context, latest));
   const mayDecide =
-    deciders.some(({ memberId }) => memberId === member.id) || (waiting && (await mayStepIn(context, latest)));
+    deciders.some(({ memberId }) => memberId === member.id) || (stepsIn && !waiting.barredIds.includes(member.id));
   const shown = steps.map((step) => ({ ...step, hasNobody: step === waiting && deciders.length === 0 }));
   return {
-    rounds: rounds.map((round) => ({ ...round, steps: shown.filter(({ roundId }) => roundId === round.id) })),
+    rounds: visible.map((round) => ({ ...round, steps: shown.filter(({ roundId }) => roundId === round.id) })),
+    seesRecord,
     stepToDecide: waiting && mayDecide ? waiting.id : null,
+    stepToReassign: stepsIn ? waiting.id : null,
   };
 }
 

@@ -11,6 +11,7 @@ import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { translatedPeriod } from "../../translated.ts";
+import { digestOfReport } from "./report-digest.ts";
 
 export interface Round extends Period {
   id: string;
@@ -36,6 +37,9 @@ export interface Step {
   approver: Approver;
   approverName: string | null;
   status: StepStatus;
+  decidedBy: string | null;
+  /** Those who may not decide it, because they approved an earlier step. */
+  barredIds: string[];
 }
 
 /** The approver of the row named `step`. */
@@ -67,14 +71,23 @@ export function selectSteps(db: Db) {
     .selectFrom("approvalSteps as step")
     .leftJoin("members as approver", "approver.id", "step.approverId")
     .select(["step.id", APPROVER.as("approver"), "approver.name as approverName", "step.status"])
+    .select(["step.decidedBy", "step.barredIds"])
     .orderBy("position");
+}
+
+interface LockedStep {
+  round: Round;
+  step: Step;
+  next?: Step;
+  /** Those who have approved a step of the round so far. */
+  approvedByIds: string[];
 }
 
 /**
  * Locks the requester of a step, and only then reads the step and the one after it. So the first decision wins:
  * whoever waited for the lock finds the step decided.
  */
-export async function lockStep(db: Db, stepId: string): Promise<{ round: Round; step: Step; next?: Step }> {
+export async function lockStep(db: Db, stepId: string): Promise<LockedStep> {
   const round = await selectRounds(db)
     .where("round.id", "=", db.selectFrom("approvalSteps").select("roundId").where("id", "=", stepId))
     .forNoKeyUpdate("requester")
@@ -83,10 +96,11 @@ export async function lockStep(db: Db, stepId: string): Promise<{ round: Round; 
 
   const [step, next] = steps.slice(steps.findIndex(({ id }) => id === stepId));
   if (!step) throw notAllowed();
-  return { round, step, next };
+  return { round, step, next, approvedByIds: steps.flatMap(({ decidedBy }) => decidedBy ?? []) };
 }
 
 export async function endRound({ db, now }: OrganisationContext, round: Round, outcome: Outcome): Promise<void> {
+  const reportDigest = round.subject === "expense" ? digestOfReport(round.subjectId) : null;
   await db
     .with("dropped", (steps) =>
       steps
@@ -96,7 +110,7 @@ export async function endRound({ db, now }: OrganisationContext, round: Round, o
         .where("status", "=", anyOf(OPEN_STEP_STATUSES)),
     )
     .updateTable("approvalRounds")
-    .set({ status: nextRoundStatus(round.status, outcome), endedAt: now })
+    .set({ status: nextRoundStatus(round.status, outcome), endedAt: now, reportDigest })
     .where("id", "=", round.id)
     .execute();
 }

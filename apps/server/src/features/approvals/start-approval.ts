@@ -67,6 +67,7 @@ export async function startApproval(
         roundId: round.id,
         position: index + 1,
         ...approverColumns(approver),
+        forManager: approver.forManager,
         status: index === 0 ? "waiting" : "upcoming",
         reachedAt: index === 0 ? now : null,
       })),

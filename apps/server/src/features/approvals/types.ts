@@ -63,6 +63,12 @@ const RoundType = builder.simpleObject("ApprovalRound", {
 export const HistoryType = builder.simpleObject("ApprovalHistory", {
   fields: (t) => ({
     rounds: t.field({ type: [RoundType], description: "Newest first. A record never submitted has none." }),
+    seesRecord: t.boolean({ description: "False for an approver from outside the team once the record has changed." }),
+    stepToReassign: t.field({
+      type: "Id",
+      nullable: true,
+      description: "The waiting step, if the caller may give it to someone else.",
+    }),
     stepToDecide: t.field({
       type: "Id",
       nullable: true,

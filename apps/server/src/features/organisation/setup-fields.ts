@@ -20,8 +20,9 @@ builder.queryField("setup", (t) =>
 
 builder.mutationField("hideSetup", (t) =>
   t.boolean({
-    async resolve(_, _args, request) {
-      await asMember(request, hideSetup);
+    args: { hidden: t.arg.boolean({ defaultValue: true, description: "False brings the checklist back." }) },
+    async resolve(_, { hidden }, request) {
+      await asMember(request, (context) => hideSetup(context, hidden));
       return true;
     },
   }),

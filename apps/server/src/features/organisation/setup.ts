@@ -43,7 +43,7 @@ export function loadSetup({ db, member }: MemberContext): Promise<Setup> {
     .executeTakeFirstOrThrow();
 }
 
-export async function hideSetup({ db, member }: MemberContext): Promise<void> {
+export async function hideSetup({ db, member }: MemberContext, hidden: boolean): Promise<void> {
   requirePermission(member, "organisation.manage");
-  await db.updateTable("organisationFlags").set({ setupHidden: true }).execute();
+  await db.updateTable("organisationFlags").set({ setupHidden: hidden }).execute();
 }

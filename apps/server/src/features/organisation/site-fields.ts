@@ -5,7 +5,7 @@ import { builder } from "../../graphql/builder.ts";
 import { pageType } from "../../graphql/paging.ts";
 import { LIST_FILTER } from "./list-filter.ts";
 import { saveSite } from "./save-site.ts";
-import { listSites, loadSite } from "./site-queries.ts";
+import { countStaff, listSites, loadSite } from "./site-queries.ts";
 
 const SiteType = builder.simpleObject("Site", {
   fields: (t) => ({
@@ -39,6 +39,11 @@ builder.queryFields((t) => ({
     type: SiteType,
     args: { id: t.arg({ type: "Id" }) },
     resolve: (_, { id }, request) => asMember(request, (context) => loadSite(context, id)),
+  }),
+  siteStaffCount: t.int({
+    description: "How many people work at the site now, or are due to.",
+    args: { id: t.arg({ type: "Id" }) },
+    resolve: (_, { id }, request) => asMember(request, (context) => countStaff(context, id)),
   }),
 }));
 

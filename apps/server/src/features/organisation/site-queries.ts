@@ -1,3 +1,5 @@
+import { dateInZone } from "@hr/rules/calendar/zones";
+import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
@@ -25,13 +27,28 @@ export function listSites(
     .$if(!includeArchived, (active) => active.where("active", "=", true))
     .where((eb) => eb("name", "ilike", containing(search)).or("city", "ilike", containing(search)))
     .orderBy("active", "desc")
-    .orderBy("name");
+    .orderBy("position");
   return loadPage(query, page);
 }
 
 export function loadSite({ db, member }: MemberContext, id: string): Promise<Site> {
   requirePermission(member, "directory.view");
   return db.selectFrom("sites").selectAll().where("id", "=", id).executeTakeFirstOrThrow(notAllowed);
+}
+
+/** How many people work at a site now, or are due to. */
+export async function countStaff(context: MemberContext, siteId: string): Promise<number> {
+  const { db, member, now } = context;
+  requirePermission(member, "organisation.manage");
+  const today = dateInZone(now, (await loadSite(context, siteId)).timeZone);
+  const { count } = await db
+    .selectFrom("termsInForce")
+    .innerJoin("members", "members.id", "termsInForce.memberId")
+    .select(sql<number>`count(distinct members.id)::int`.as("count"))
+    .where("siteId", "=", siteId)
+    .where(sql<boolean>`active and days && daterange(${today}, null) and last_day(members.id) >= ${today}`)
+    .executeTakeFirstOrThrow();
+  return count;
 }
 
 /** Everyone who has worked or will work at one of these sites. */

@@ -8,9 +8,10 @@ import { loadToday } from "../../context/time-zone.ts";
 import { announceChange } from "../../live/announce.ts";
 import { recordAudit } from "../organisation/audit/audit.ts";
 import { saveEmployments } from "./employments.ts";
+import { checkHandover, handOver } from "./hand-over.ts";
 import { personChanges } from "./person-changes.ts";
 import { loadPerson, loadPersonToChange, type Person } from "./queries.ts";
-import { checkSomeoneStaysInHr, transferTeam } from "./reporting-lines.ts";
+import { checkSomeoneStaysInHr } from "./reporting-lines.ts";
 import { resolveRole } from "./resolve-role.ts";
 
 interface RoleChange extends RoleChoice {
@@ -33,7 +34,7 @@ export async function changeRole(
   await db.updateTable("members").set(rights).where("id", "=", id).execute();
   await checkSomeoneStaysInHr(db);
   if (rights.employed !== person.employed) await startOrEndEmployment(context, person);
-  if (stopsApproving(person, rights)) await transferTeam(context, person, successorId);
+  if (stopsApproving(person, rights)) await handOver(context, [await checkHandover(context, id, successorId)]);
   await runtime.effects.rightsChanged(context, id);
 
   await recordAudit(context, {

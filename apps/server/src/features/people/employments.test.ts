@@ -1,7 +1,8 @@
 import { refusalOf } from "@hr/testing/api-user";
-import { changePerson, changeRole } from "@hr/testing/people";
+import { somePunches } from "@hr/testing/attendance";
+import { changePerson, changeRole, deactivate, invite, REACTIVATE } from "@hr/testing/people";
 import { expect } from "vitest";
-import { test } from "../../../test/fixtures.ts";
+import { START, test } from "../../../test/fixtures.ts";
 
 async function employmentsOf(hr, { id }) {
   return (await hr.send("query ($id: Id!) { person(id: $id) { employments { hireDate leavingDate } } }", { id }))
@@ -46,4 +47,62 @@ test("a change of role that is taken back on the same day leaves the employment 
   await changeRole(hr, employee, "employee");
 
   expect(await employmentsOf(hr, employee)).toEqual([{ hireDate: "2020-01-01", leavingDate: null }]);
+});
+
+test("someone who never signed in is employed until the day of their deactivation", async ({ company: { hr } }) => {
+  const person = { id: await invite(hr, { hireDate: "2027-01-01" }) };
+
+  await deactivate(hr, person);
+
+  expect(await employmentsOf(hr, person)).toEqual([{ hireDate: "2027-01-01", leavingDate: "2027-03-01" }]);
+});
+
+test("someone who has clocked in cannot be said never to have started", async ({ company: { hr, employee } }) => {
+  await somePunches(employee, [START], START);
+
+  const deactivation = hr.send("mutation ($id: Id!) { deactivatePerson(id: $id, neverStarted: true) }", {
+    id: employee.id,
+  });
+
+  expect(await refusalOf(deactivation)).toMatchObject({ code: "HAS_WORKED" });
+});
+
+test("someone who is deactivated cannot lose their leaving date", async ({ company: { hr, employee } }) => {
+  await deactivate(hr, employee);
+
+  const refusal = await refusalOf(changePerson(hr, employee, { leavingDate: null }));
+
+  expect(refusal).toMatchObject({ code: "LEAVING_DATE_NEEDED", field: "leavingDate" });
+});
+
+test("reactivation after months starts a new employment on that day", async ({ server, company: { hr, employee } }) => {
+  await deactivate(hr, employee);
+  server.setTime("2027-10-01T09:00:00+02:00");
+
+  await hr.send(REACTIVATE, { id: employee.id });
+
+  expect(await employmentsOf(hr, employee)).toEqual([
+    { hireDate: "2020-01-01", leavingDate: "2027-03-01" },
+    { hireDate: "2027-10-01", leavingDate: null },
+  ]);
+});
+
+test.for([
+  ["on the same day", START, {}],
+  ["later, if HR says so", "2027-03-10T09:00:00+01:00", { sameEmployment: true }],
+])("reactivation %s takes the leaving date back", async ([, now, choice], { server, company: { hr, employee } }) => {
+  await deactivate(hr, employee);
+  server.setTime(now);
+
+  await hr.send(REACTIVATE, { id: employee.id, ...choice });
+
+  expect(await employmentsOf(hr, employee)).toEqual([{ hireDate: "2020-01-01", leavingDate: null }]);
+});
+
+test("nobody returns before their last employment is over", async ({ company: { hr, employee } }) => {
+  await deactivate(hr, employee);
+
+  const refusal = await refusalOf(hr.send(REACTIVATE, { id: employee.id, hireDate: "2027-03-01" }));
+
+  expect(refusal).toMatchObject({ code: "EMPLOYMENTS_OVERLAP", field: "hireDate" });
 });

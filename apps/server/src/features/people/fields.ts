@@ -1,19 +1,21 @@
 import "./invitation-fields.ts";
+import "./own-fields.ts";
 import "./personal-data/fields.ts";
 import "./terms-fields.ts";
 import { parseInput } from "@hr/rules/input/parse-input";
-import { ownDetailsInput, personInput } from "@hr/rules/people/inputs";
+import { personInput } from "@hr/rules/people/inputs";
 import { roleChoice } from "@hr/rules/people/role-choice";
 import { loadAccess } from "../../context/permissions.ts";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType, RoleType } from "../../graphql/common-types.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
+import { cancelEmailChange } from "./change-email.ts";
 import { changeRole } from "./change-role.ts";
 import { deactivatePerson } from "./deactivate-person.ts";
+import { listDepartments } from "./particulars.ts";
 import { listDirectory, listPeople, loadPerson, PERSON_STATUSES } from "./queries.ts";
 import { reactivatePerson } from "./reactivate-person.ts";
-import { saveOwnDetails } from "./save-own-details.ts";
 import { savePerson } from "./save-person.ts";
 
 const ColleagueType = builder.simpleObject("Colleague", {
@@ -29,8 +31,14 @@ const EmploymentType = builder.simpleObject("Employment", {
 const PersonType = builder.simpleObject("Person", {
   fields: (t) => ({
     id: t.field({ type: "Id" }),
-    name: t.string(),
+    name: t.string({ description: "What colleagues see. The person may choose it." }),
+    legalName: t.string({ description: "What payroll gets." }),
+    givenName: t.string({ nullable: true, description: "Null if the legal name was entered as one text." }),
+    surname: t.string({ nullable: true }),
+    codiceFiscale: t.string({ nullable: true }),
+    department: t.string({ nullable: true }),
     email: t.string(),
+    pendingEmail: t.string({ nullable: true, description: "A new address that no code has proved yet." }),
     role: t.field({ type: RoleType }),
     employed: t.boolean({ description: "False for someone from outside the company, such as a consultant." }),
     managedSiteIds: t.field({ type: ["Id"] }),
@@ -49,20 +57,30 @@ const PersonType = builder.simpleObject("Person", {
     scheduleName: t.string({ nullable: true }),
     contractName: t.string({ nullable: true }),
     teamSize: t.int(),
+    successorId: t.field({ type: "Id", nullable: true, description: "Who takes over after their last day." }),
+    successorName: t.string({ nullable: true }),
+    isFallbackApprover: t.boolean(),
   }),
 });
 
 const PersonInput = builder.inputType("PersonInput", {
+  description: "If left out, givenName, surname, codiceFiscale, department and successorId stay as they are.",
   fields: (t) => ({
     id: t.field({ type: "Id" }),
-    name: t.string(),
-    email: t.string(),
+    name: t.string({ description: "Without givenName and surname, a new name is the legal name too." }),
+    givenName: t.string({ required: false }),
+    surname: t.string({ required: false }),
+    codiceFiscale: t.string({ required: false }),
+    department: t.string({ required: false }),
+    email: t.string({ description: "For someone who has signed in, a new one counts once a code has proved it." }),
     language: t.field({ type: LanguageType }),
     managerId: t.field({ type: "Id", required: false }),
     profileId: t.field({ type: "Id", required: false }),
     payrollNumber: t.string({ required: false }),
     hireDate: t.field({ type: "Date" }),
     leavingDate: t.field({ type: "Date", required: false }),
+    successorId: t.field({ type: "Id", required: false, description: "Who takes over after the leaving date." }),
+    moveWaitingRequests: t.boolean({ required: false, description: "To a new manager. By default true." }),
   }),
 });
 
@@ -71,7 +89,8 @@ const HANDOVER = builder.args((t) => ({
   successorId: t.field({
     type: "Id",
     required: false,
-    description: "Takes over the team and waiting approvals of someone who can no longer approve. By default HR does.",
+    description:
+      "Takes over the team and waiting approvals of someone who can no longer approve. With nobody, HR does.",
   }),
 }));
 
@@ -95,6 +114,7 @@ builder.queryFields((t) => ({
     },
     resolve: (_, args, request) => asMember(request, (context) => listPeople(context, args)),
   }),
+  departments: t.stringList({ resolve: (_, _args, request) => asMember(request, listDepartments) }),
   permissionsOver: t.stringList({
     description: "What the caller may do with one person's records.",
     args: { memberId: t.arg({ type: "Id" }) },
@@ -116,10 +136,10 @@ builder.mutationFields((t) => ({
       return true;
     },
   }),
-  saveOwnDetails: t.boolean({
-    args: { name: t.arg.string(), language: t.arg({ type: LanguageType }) },
-    async resolve(_, args, request) {
-      await asMember(request, (context) => saveOwnDetails(context, parseInput(ownDetailsInput, args)));
+  cancelEmailChange: t.boolean({
+    args: { id: t.arg({ type: "Id" }) },
+    async resolve(_, { id }, request) {
+      await asMember(request, (context) => cancelEmailChange(context, id));
       return true;
     },
   }),
@@ -136,16 +156,28 @@ builder.mutationFields((t) => ({
     },
   }),
   deactivatePerson: t.boolean({
-    args: { ...HANDOVER, leavingDate: t.arg({ type: "Date", required: false }) },
+    args: {
+      ...HANDOVER,
+      leavingDate: t.arg({ type: "Date", required: false }),
+      neverStarted: t.arg.boolean({ defaultValue: false, description: "Leaves them out of attendance and payroll." }),
+    },
     async resolve(_, args, request) {
       await asMember(request, (context) => deactivatePerson(context, args));
       return true;
     },
   }),
   reactivatePerson: t.boolean({
-    args: { id: t.arg({ type: "Id" }) },
-    async resolve(_, { id }, request) {
-      await asMember(request, (context) => reactivatePerson(context, id));
+    args: {
+      id: t.arg({ type: "Id" }),
+      hireDate: t.arg({
+        type: "Date",
+        required: false,
+        description: "The first day of a new employment. By default today, if the last one is over.",
+      }),
+      sameEmployment: t.arg.boolean({ defaultValue: false, description: "Their last employment goes on instead." }),
+    },
+    async resolve(_, args, request) {
+      await asMember(request, (context) => reactivatePerson(context, args));
       return true;
     },
   }),

@@ -26,6 +26,22 @@ test("what waited for a deactivated manager waits for their successor", async ({
   expect(await waitingFor(otherManager)).toEqual([requestId]);
 });
 
+test("a hand-over is audited for each person and each request that it moves", async ({ company }) => {
+  const { hr, manager, otherManager, employee } = company;
+  await aLeaveRequest(employee);
+
+  await deactivate(hr, manager, otherManager);
+
+  const moves = (await auditOf(hr)).filter(
+    ({ changes: [first] }) => first?.before === manager.name && first.after === otherManager.name,
+  );
+  expect(moves.map(({ summary }) => summary).toSorted()).toEqual([
+    "Changed the manager of Carlo Colleague",
+    "Changed the manager of Emma Employee",
+    "Reassigned: Leave request from Emma Employee, 8 Mar 2027",
+  ]);
+});
+
 test("a manager who becomes an employee leaves their team to HR", async ({ company: { hr, manager, employee } }) => {
   await changeRole(hr, manager, "employee");
 

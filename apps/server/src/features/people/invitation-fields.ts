@@ -11,7 +11,11 @@ import { invitePerson } from "./invite-person.ts";
 
 const InvitationInput = builder.inputType("InvitationInput", {
   fields: (t) => ({
-    name: t.string(),
+    name: t.string({ required: false, description: "The whole name, if givenName and surname are not known." }),
+    givenName: t.string({ required: false }),
+    surname: t.string({ required: false }),
+    codiceFiscale: t.string({ required: false }),
+    department: t.string({ required: false }),
     email: t.string(),
     role: t.field({ type: RoleType }),
     employed: t.boolean({ required: false, description: "For Finance. By default true." }),

@@ -1,13 +1,16 @@
 import { can } from "@hr/rules/accounts/access";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { InvitationInput } from "@hr/rules/people/inputs";
+import { NO_NAMES } from "@hr/rules/people/names";
 import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { mailJob } from "../../mail/mail-job.ts";
 import { recordAudit } from "../organisation/audit/audit.ts";
+import { checkAddressIsFree } from "./change-email.ts";
 import { saveEmployments } from "./employments.ts";
 import { invitationMail } from "./invitation-mail.ts";
+import { particularColumns } from "./particulars.ts";
 import { personChanges } from "./person-changes.ts";
 import { loadPerson } from "./queries.ts";
 import { checkManager } from "./reporting-lines.ts";
@@ -25,13 +28,14 @@ export async function invitePerson(
   const rights = await resolveRole(context, person);
   const siteId = await chooseSite(context, chosenSiteId);
   if (person.managerId) await checkManager(db, person.managerId, "managerId");
+  await checkAddressIsFree(db, person.email);
 
   const today = dateInZone(now, organisation.timeZone);
-  const { id } = await unlessTaken(
+  const { id, name } = await unlessTaken(
     db
       .insertInto("members")
-      .values({ ...person, ...rights, addedOn: today, invitedAt: now })
-      .returning("id")
+      .values({ ...person, ...particularColumns(NO_NAMES, person), ...rights, addedOn: today, invitedAt: now })
+      .returning(["id", "name"])
       .executeTakeFirstOrThrow(),
   );
   if (rights.employed)
@@ -42,7 +46,7 @@ export async function invitePerson(
   await recordAudit(context, {
     topic: "people",
     memberId: id,
-    summary: { en: `Invited ${person.name}`, it: `Ha invitato ${person.name}` },
+    summary: { en: `Invited ${name}`, it: `Ha invitato ${name}` },
     changes: personChanges(null, await loadPerson(context, id)),
   });
   return id;

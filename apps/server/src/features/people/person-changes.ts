@@ -1,5 +1,6 @@
 import { ROLE_TABLE } from "@hr/rules/accounts/roles";
 import { LANGUAGE_NAMES, PERSON_LABELS } from "@hr/rules/people/labels";
+import { replacedNameOf } from "@hr/rules/people/names";
 import { asksIfEmployed } from "@hr/rules/people/role-choice";
 import { changesOf, type AuditChange, type AuditValue } from "../organisation/audit/audit.ts";
 import type { Person } from "./queries.ts";
@@ -9,6 +10,7 @@ type Audited = keyof typeof PERSON_LABELS;
 function inWords(person: Pick<Person, Audited>): Record<Audited, AuditValue> {
   return {
     ...person,
+    legalName: replacedNameOf(person),
     role: ROLE_TABLE[person.role].name,
     language: LANGUAGE_NAMES[person.language],
     hireDate: person.employed || person.leavingDate ? person.hireDate : null,

@@ -1,25 +1,29 @@
-import type { Rights } from "@hr/rules/accounts/access";
+import { rolesWith, type Rights } from "@hr/rules/accounts/access";
 import type { Role } from "@hr/rules/accounts/roles";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { Language } from "@hr/rules/language";
 import type { Employment } from "@hr/rules/people/employment";
+import type { Names } from "@hr/rules/people/names";
 import { rolesManagedBy } from "@hr/rules/people/role-choice";
 import { sql } from "kysely";
-import type { MemberContext } from "../../context/context.ts";
+import type { MemberContext, OrganisationContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
-import { inScope, termsOnDate } from "../../context/scopes.ts";
+import { hasRole, inScope, termsOnDate } from "../../context/scopes.ts";
 import { anyOf } from "../../database/sql.ts";
 import { containing, loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
-import { EMPLOYMENTS } from "./employments.ts";
+import { STORED_EMPLOYMENTS } from "./employments.ts";
 
 export const PERSON_STATUSES = ["notInvited", "invited", "joined", "deactivated"] as const;
 type PersonStatus = (typeof PERSON_STATUSES)[number];
 
-export interface Person extends Rights {
+export interface Person extends Rights, Names {
   id: string;
-  name: string;
   email: string;
+  /** The address that HR has entered and that no code has proved yet. */
+  pendingEmail: string | null;
+  department: string | null;
+  codiceFiscale: string | null;
   /** The names of the sites in `managedSiteIds`, as one text. */
   managedSites: string | null;
   language: Language;
@@ -39,6 +43,10 @@ export interface Person extends Rights {
   contractName: string | null;
   exemptFromClocking: boolean | null;
   teamSize: number;
+  /** Who takes over after their last day, as long as that person can lead a team. */
+  successorId: string | null;
+  successorName: string | null;
+  isFallbackApprover: boolean;
 }
 
 interface DirectoryFilter {
@@ -62,11 +70,19 @@ const MANAGED_SITES = sql<string | null>`(
   select string_agg(sites.name, ', ' order by sites.name) from sites where sites.id = any(members.managed_site_ids)
 )`;
 
-export function selectPeople({ db, now, organisation }: MemberContext) {
+const IS_FALLBACK_APPROVER = sql<boolean>`exists (select from approval_settings where fallback_id = members.id)`;
+
+export function selectPeople({ db, now, organisation }: OrganisationContext) {
   const todaysTerms = termsOnDate(sql.ref("members.id"), sql.val(dateInZone(now, organisation.timeZone)));
   return db
     .selectFrom("members")
     .leftJoin("members as manager", "manager.id", "members.managerId")
+    .leftJoin("members as successor", (join) =>
+      join
+        .onRef("successor.id", "=", "members.successorId")
+        .on("successor.active", "=", true)
+        .on(hasRole("successor", rolesWith("team.lead"))),
+    )
     .leftJoin("profiles", "profiles.id", "members.profileId")
     .leftJoinLateral(todaysTerms.as("today"), (join) => join.onTrue())
     .leftJoin("sites as site", "site.id", "today.siteId")
@@ -84,10 +100,13 @@ export function selectPeople({ db, now, organisation }: MemberContext) {
       (join) => join.onTrue(),
     )
     .select(["members.id", "members.name", "members.email", "members.language", "members.payrollNumber"])
+    .select(["members.legalName", "members.givenName", "members.surname", "members.codiceFiscale"])
+    .select(["members.department", "members.pendingEmail", IS_FALLBACK_APPROVER.as("isFallbackApprover")])
+    .select(["successor.id as successorId", "successor.name as successorName"])
     .select(["members.role", "members.employed", "members.managedSiteIds", MANAGED_SITES.as("managedSites")])
     .select(["members.managerId", "manager.name as managerName", "members.profileId", "profiles.name as profileName"])
     .select(({ fn }) => fn.coalesce("latest.hireDate", "members.addedOn").as("hireDate"))
-    .select(["latest.leavingDate", EMPLOYMENTS.as("employments")])
+    .select(["latest.leavingDate", STORED_EMPLOYMENTS.as("employments")])
     .select([STATUS.as("status"), TEAM_SIZE.as("teamSize"), "site.name as siteName", "today.exemptFromClocking"])
     .select(["schedules.name as scheduleName", "contracts.name as contractName"]);
 }

@@ -1,12 +1,9 @@
 import { rolesWith } from "@hr/rules/accounts/access";
-import { PERSON_LABELS } from "@hr/rules/people/labels";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { inScope } from "../../context/scopes.ts";
 import type { Db } from "../../database/database.ts";
-import { recordAudit } from "../organisation/audit/audit.ts";
-import type { Person } from "./queries.ts";
 
 /** Refuses anyone who cannot lead a team, and gives the name of one who can. */
 export async function checkManager(db: Db, id: string, field: string): Promise<string> {
@@ -44,30 +41,8 @@ export async function checkSomeoneStaysInHr(db: Db): Promise<void> {
     .executeTakeFirstOrThrow(() => new Refusal("LAST_HR_MEMBER"));
 }
 
-/** Gives a former leader's team and waiting approvals to their successor, or with none to HR. */
-export async function transferTeam(context: MemberContext, leader: Person, successorId: string | null): Promise<void> {
-  const { db, runtime } = context;
-  await checkWholeTeamIsManaged(context, leader.id);
-  const successorName = successorId && (await checkManager(db, successorId, "successorId"));
-
-  // A successor from within the team takes the leader's place, or they would end up under themselves.
-  if (successorId && (await isAtOrAbove(db, leader.id, successorId))) {
-    await db.updateTable("members").set({ managerId: leader.managerId }).where("id", "=", successorId).execute();
-  }
-  await db.updateTable("members").set({ managerId: successorId }).where("managerId", "=", leader.id).execute();
-  await runtime.effects.approverLeft(context, leader.id, successorId);
-
-  if (leader.teamSize === 0) return;
-  await recordAudit(context, {
-    topic: "people",
-    memberId: leader.id,
-    summary: { en: `Transferred the team of ${leader.name}`, it: `Ha riassegnato il team di ${leader.name}` },
-    changes: [{ label: PERSON_LABELS.managerName, before: leader.name, after: successorName }],
-  });
-}
-
 /** Otherwise HR of one site could take over people at another. */
-async function checkWholeTeamIsManaged(context: MemberContext, leaderId: string): Promise<void> {
+export async function checkWholeTeamIsManaged(context: MemberContext, leaderId: string): Promise<void> {
   const elsewhere = await context.db
     .selectFrom("members")
     .select("id")

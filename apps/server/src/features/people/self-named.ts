@@ -6,7 +6,7 @@ export async function loadSelfNamedIds(db: Db): Promise<Set<string>> {
   const people = await db
     .selectFrom("members")
     .select("id")
-    .whereRef("name", "=", "chosenName")
+    .where("replacedName", "is not", null)
     .where("role", "not in", rolesWith("people.manage", "everyone"))
     .execute();
   return new Set(people.map(({ id }) => id));

@@ -65,7 +65,7 @@ export function requireManagedSite(member: Member, siteId: string): void {
 
 /** Where a newcomer works: at the site named, or else at the first whose people the member manages. */
 export async function chooseSite({ db, member }: MemberContext, siteId: string | null | undefined): Promise<string> {
-  const sites = await db.selectFrom("sites").select("id").orderBy("active", "desc").orderBy("name").execute();
+  const sites = await db.selectFrom("sites").select("id").orderBy("active", "desc").orderBy("position").execute();
   const site = sites.find(({ id }) => (siteId ? id === siteId : canAtSite(member, "people.manage", id)));
   if (!site) throw notAllowed();
   requireManagedSite(member, site.id);

@@ -1,4 +1,4 @@
-import { asMember, asQueuedWrite } from "../../graphql/as-member.ts";
+import { asMember, asMemberOrLeaver, asQueuedWrite } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { WriteInput } from "../../graphql/common-types.ts";
 import { attachReceipt } from "./attach-receipt.ts";
@@ -21,7 +21,7 @@ builder.mutationFields((t) => ({
     description: "The write's id becomes the receipt's.",
     args: { write: t.arg({ type: WriteInput }), expenseId: t.arg({ type: "Id" }), uploadId: t.arg({ type: "Id" }) },
     async resolve(_, { write, expenseId, uploadId }, request) {
-      const uploader = await asMember(request, (context) => uploaderOfWrite(context, write));
+      const uploader = await asMemberOrLeaver(request, (context) => uploaderOfWrite(context, write));
       if (!uploader) return write.id;
       const file = await takeUpload(uploader, uploadId);
       return storeReceiptFile(uploader, { expenseId, file }, (stored) =>

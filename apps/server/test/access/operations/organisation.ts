@@ -37,6 +37,11 @@ export const operations = {
     document: "query ($id: Id!) { site(id: $id) { name } }",
     arrange: ({ siteIds }) => ({ id: siteIds.Milan }),
   },
+  siteStaffCount: {
+    answers: only("hr"),
+    document: "query ($id: Id!) { siteStaffCount(id: $id) }",
+    arrange: ({ siteIds }) => ({ id: siteIds.Milan }),
+  },
   saveSite: {
     answers: only("hr"),
     document: SAVE_SITE,

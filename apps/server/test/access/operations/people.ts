@@ -1,6 +1,7 @@
 import { importOperation } from "@hr/testing/imports";
 import {
   aPattern,
+  CANCEL_EMAIL_CHANGE,
   CHANGE_ROLE,
   changeTerms,
   deactivate,
@@ -53,6 +54,9 @@ export const operations = {
     document: SAVE_PERSON,
     arrange: async ({ hr, employee }) => ({ input: await detailsOf(hr, employee) }),
   },
+  cancelEmailChange: { answers: only("hr", "siteHr"), document: CANCEL_EMAIL_CHANGE, arrange: theEmployee },
+  departments: { answers: ANY_HR_OR_SITE_HR, document: "{ departments }" },
+  ownEmployment: { answers: ANY_EMPLOYEE, document: "{ ownEmployment { legalName } }" },
   saveOwnDetails: { answers: ANY_MEMBER, document: `mutation { saveOwnDetails(name: "Renamed", language: it) }` },
   changeRole: {
     answers: only("hr"),

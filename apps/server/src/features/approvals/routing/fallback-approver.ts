@@ -1,5 +1,6 @@
-import type { MemberContext } from "../../../context/context.ts";
+import type { MemberContext, OrganisationContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
+import { notifyHolders } from "../../notifications/notify-holders.ts";
 import { recordAudit } from "../../organisation/audit/audit.ts";
 import { loadCandidates, requireApprover } from "./candidates.ts";
 import { rerouteStalledSteps } from "./reroute-steps.ts";
@@ -37,4 +38,25 @@ export async function setFallbackApprover(context: MemberContext, approverId: st
     ],
   });
   return approverId;
+}
+
+/** Clears a fallback approver who can no longer approve, and asks HR to name another. */
+export async function dropFallbackWhoLeft(context: OrganisationContext): Promise<void> {
+  const { db } = context;
+  const named = await db
+    .selectFrom("approvalSettings")
+    .innerJoin("members", "members.id", "approvalSettings.fallbackId")
+    .select("name")
+    .executeTakeFirst();
+  if (!named || (await loadCandidates(context, [])).fallbackId) return;
+
+  await db.updateTable("approvalSettings").set({ fallbackId: null }).execute();
+  await notifyHolders(context, "organisation.manage", {
+    topic: "changes",
+    text: {
+      en: `${named.name} is no longer the fallback approver. Name another`,
+      it: `${named.name} non è più l'approvatore di riserva. Indicane un altro`,
+    },
+    path: "/settings/workflows",
+  });
 }

@@ -72,7 +72,7 @@ test("a manager who joins HR is not told again of their team's requests", async 
 test("what waited for nobody reaches a new manager within the hour", async ({ server, company }) => {
   const { hr, manager } = company;
   const week = await aSubmittedWeek(hr);
-  await changePerson(hr, hr, { managerId: manager.id });
+  await changePerson(hr, hr, { managerId: manager.id, moveWaitingRequests: false });
 
   await approvalRemindersJob.run({ runtime: server.runtime, orgId: company.id }, null);
 

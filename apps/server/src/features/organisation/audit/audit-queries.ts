@@ -8,6 +8,8 @@ import { containing, loadPage, type Page, type PageRequest } from "../../../grap
 import { auditText } from "./audit-text.ts";
 import type { AuditChange } from "./audit.ts";
 
+const AUTOMATIC: Translated = { en: "Automatic", it: "Automatico" };
+
 interface ShownEntry {
   id: string;
   at: Date;
@@ -27,7 +29,7 @@ export async function listAuditEntries(
   const text = containing(search);
   const query = db
     .selectFrom("auditEntries")
-    .innerJoin("members", "members.id", "auditEntries.actorId")
+    .leftJoin("members", "members.id", "auditEntries.actorId")
     .select(["auditEntries.id", "at", "members.name as actorName", "callerName"])
     .select([sql<Translated>`summary`.as("summary"), sql<AuditChange[]>`changes`.as("changes")])
     .where("topic", "=", anyOf(topics))
@@ -39,6 +41,7 @@ export async function listAuditEntries(
   const shown = items.map(({ id, summary, changes, ...entry }) => ({
     ...entry,
     id: String(id),
+    actorName: entry.actorName ?? AUTOMATIC[language],
     summary: summary[language],
     changes: changes.map(({ label, before, after }) => ({
       label: label[language],

@@ -1,6 +1,6 @@
 import type { Translated } from "@hr/rules/language";
 import type { AuditTopic } from "@hr/rules/organisation/inputs";
-import type { MemberContext } from "../../../context/context.ts";
+import type { Member, MemberContext, OrganisationContext } from "../../../context/context.ts";
 import { batchesOf } from "../../../database/batches.ts";
 import { jsonb } from "../../../database/sql.ts";
 
@@ -21,18 +21,21 @@ interface AuditEntry {
   changes?: AuditChange[];
 }
 
+/** With no member, the server has acted by itself. */
+type AuditContext = OrganisationContext & { member?: Member };
+
 export function isChanged({ before, after }: AuditChange): boolean {
   return JSON.stringify(before) !== JSON.stringify(after);
 }
 
 /** Adds to the record of who changed what. Fields that stayed the same are left out. */
-export function recordAudit(context: MemberContext, entry: AuditEntry): Promise<void> {
+export function recordAudit(context: AuditContext, entry: AuditEntry): Promise<void> {
   return recordAudits(context, [entry]);
 }
 
-export async function recordAudits({ db, caller, member, now }: MemberContext, entries: AuditEntry[]): Promise<void> {
+export async function recordAudits({ db, caller, member, now }: AuditContext, entries: AuditEntry[]): Promise<void> {
   const rows = entries.map(({ topic, memberId = null, summary, changes = [] }) => ({
-    actorId: member.id,
+    actorId: member?.id ?? null,
     callerKind: caller.kind,
     callerName: caller.name,
     memberId,

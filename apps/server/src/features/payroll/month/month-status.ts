@@ -23,7 +23,7 @@ export async function listClients(
   runtime: Runtime,
   accountId: string,
 ): Promise<(MonthStatus & { memberId: string })[]> {
-  const memberships = await loadMemberships(runtime.database.owner, accountId);
+  const memberships = await loadMemberships(runtime, accountId);
   const clients = [];
   for (const membership of memberships.filter(({ role }) => rolesWith("payroll.receive").includes(role))) {
     clients.push({ memberId: membership.memberId, ...(await onBehalfOf(runtime, membership, loadMonthStatus)) });

@@ -25,7 +25,7 @@ export function selectPayees(db: Db, month: CalendarMonth) {
 
   return db
     .selectFrom("members")
-    .select(["id", "name", "payrollNumber"])
+    .select(["id", "legalName as name", "payrollNumber"])
     .where((eb) => eb.or([employedIn({ start, end }), punched, wasOnLeave]))
     .orderBy("name")
     .orderBy("id");

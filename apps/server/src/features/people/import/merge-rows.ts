@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { foldName } from "@hr/rules/imports/cells";
 import type { Language } from "@hr/rules/language";
+import { NO_NAMES, withWholeName } from "@hr/rules/people/names";
 import type { PersonRow } from "@hr/rules/people/person-row";
 import { rightsOf } from "@hr/rules/people/role-choice";
 import { Refusal } from "@hr/rules/refusals/refusal";
@@ -45,7 +46,7 @@ export function mergeRows(company: Company, rows: PersonRow[], refuse: RefuseRow
 
     const after: Person = {
       ...person,
-      name: foldName(row.name) === foldName(person.name) ? person.name : row.name,
+      ...withWholeName(person, foldName(row.name) === foldName(person.name) ? person.name : row.name),
       language: row.language ?? person.language,
       siteName: site?.name ?? person.siteName,
       profileId: profile?.id ?? person.profileId,
@@ -63,8 +64,11 @@ export function mergeRows(company: Company, rows: PersonRow[], refuse: RefuseRow
 function newcomer({ sites, today, language }: Company, { name, email, role }: PersonRow): Person {
   return {
     id: randomUUID(),
-    name,
+    ...withWholeName(NO_NAMES, name),
     email,
+    pendingEmail: null,
+    department: null,
+    codiceFiscale: null,
     ...rightsOf({ role: role ?? "employee" }),
     managedSites: null,
     language,
@@ -82,6 +86,9 @@ function newcomer({ sites, today, language }: Company, { name, email, role }: Pe
     contractName: null,
     exemptFromClocking: false,
     teamSize: 0,
+    successorId: null,
+    successorName: null,
+    isFallbackApprover: false,
   };
 }
 

@@ -1,6 +1,7 @@
 import { inForceOn } from "@hr/rules/calendar/dated";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { withLatest } from "@hr/rules/people/employment";
+import { replacedNameOf } from "@hr/rules/people/names";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import type { Db } from "../../../database/database.ts";
@@ -35,14 +36,18 @@ function hasNewDates({ before, after }: Merged): boolean {
 
 /** One statement, so that a manager may come after their team and two people may swap payroll numbers. */
 async function writeMembers(db: Db, today: CalendarDate, people: Merged[]): Promise<void> {
+  const rows = people.map(({ after }) => ({ ...after, replacedName: replacedNameOf(after) }));
   await sql`
     insert into members
-      (id, name, email, role, language, manager_id, profile_id, payroll_number, employed, added_on)
-    select person.*, ${today}::date from jsonb_to_recordset(${jsonb(people.map(({ after }) => after))}) as person (
+      (id, name, email, role, language, manager_id, profile_id, payroll_number, employed,
+      replaced_name, given_name, surname, added_on)
+    select person.*, ${today}::date from jsonb_to_recordset(${jsonb(rows)}) as person (
       id uuid, name text, email text, role text, language member_language,
-      "managerId" uuid, "profileId" uuid, "payrollNumber" text, employed boolean
+      "managerId" uuid, "profileId" uuid, "payrollNumber" text, employed boolean,
+      "replacedName" text, "givenName" text, surname text
     )
     on conflict (id) do update set
+      replaced_name = excluded.replaced_name, given_name = excluded.given_name, surname = excluded.surname,
       name = excluded.name, role = excluded.role, language = excluded.language,
       manager_id = excluded.manager_id, profile_id = excluded.profile_id, payroll_number = excluded.payroll_number
   `.execute(db);
