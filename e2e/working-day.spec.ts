@@ -34,7 +34,9 @@ async function createOrganisation(page) {
 
 async function invite(page, { name, email }, choices: Record<string, string>) {
   await press(page, "Invite someone");
-  await page.getByLabel("Full name").fill(name);
+  const [givenName, surname] = name.split(" ");
+  await page.getByLabel("Given name").fill(givenName);
+  await page.getByLabel("Surname").fill(surname);
   await page.getByLabel("E-mail").fill(email);
   for (const [label, option] of Object.entries(choices)) await choose(page, label, option);
   await press(page, "Send invitation");

@@ -35,3 +35,17 @@ test("an e-mailed link leads through sign-in into its own organisation", async (
   await expect(shown(page, "This device")).toBeVisible();
   await expect(shown(page, "Beta")).toBeVisible();
 });
+
+test("a reload keeps the code step and the page that was asked for", async ({ page }) => {
+  const { employee } = await server.aCompany();
+  await page.goto(`${server.url}/profile`);
+  await page.getByLabel("Work e-mail").fill(employee.email);
+  await press(page, "E-mail me a code");
+  await expect(page.getByLabel("Six-digit code")).toBeVisible();
+
+  await page.reload();
+  await page.getByLabel("Six-digit code").fill(await server.lastCodeTo(employee.email));
+  await press(page, "Sign in");
+
+  await expect(shown(page, "Hours a week")).toBeVisible();
+});

@@ -15,8 +15,8 @@ import { ConfirmProvider } from "./ui/overlays/confirm.tsx";
 import { Toasts } from "./ui/overlays/toasts.tsx";
 
 export function App({ device }: { device: Device }): ReactNode {
-  const [session] = useState(() => createSession(device));
   const [waitingLink] = useState(() => createWaitingLink(device));
+  const [session] = useState(() => createSession(device, waitingLink.keepLatest));
   const { status, signedIn } = useSyncExternalStore(session.subscribe, session.get);
   const viewer = signedIn?.viewer ?? null;
   const language = viewer?.workplace?.member.language;

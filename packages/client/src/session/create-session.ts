@@ -5,7 +5,7 @@ import { graphql } from "../api/graphql.ts";
 import type { Device } from "../device/device.ts";
 import { observable, type Observable } from "../observable.ts";
 import { bearer, forgetOwedSignOut, oweSignOut, owesSignOut, sendOwedSignOut } from "./owed-sign-out.ts";
-import { eraseSession, readStoredSession, storeSession } from "./stored-session.ts";
+import { eraseLoaded, eraseSession, readStoredSession, storeSession } from "./stored-session.ts";
 import { SIGNED_IN, VIEWER, type SignedIn } from "./viewer.ts";
 
 const RENEW_WITHIN_MS = 20 * 24 * 60 * 60_000;
@@ -51,7 +51,8 @@ export interface Session extends Observable<SessionState> {
   signOut: () => Promise<void>;
 }
 
-export function createSession(device: Device): Session {
+/** `onEnded` is called when the server says that the session is over. */
+export function createSession(device: Device, onEnded?: () => void): Session {
   const state = observable<SessionState>({ status: "starting", signedIn: null });
   const headers = (): Record<string, string> => bearer(state.get().signedIn?.token);
   const api = createApi(device, { headers });
@@ -63,6 +64,7 @@ export function createSession(device: Device): Session {
     if (before && before.viewer.email !== signedIn.viewer.email) await forget();
     await storeSession(device, signedIn);
     state.set(replaceEqualDeep(state.get(), { status: "signedIn", signedIn }));
+    if (signedIn.viewer.workplace?.hasLeft) await eraseLoaded(device);
   }
 
   async function forget(): Promise<void> {
@@ -81,11 +83,12 @@ export function createSession(device: Device): Session {
       const { viewer } = await api.request(LOAD_VIEWER, {});
       await adopt({ token: signedIn.token, viewer });
       const endsSoon = Date.parse(viewer.expiresAt) - Date.now() < RENEW_WITHIN_MS;
-      if (endsSoon && viewer.workplace) await enter(viewer.workplace.member.id);
+      if (endsSoon && viewer.workplace?.hasLeft === false) await enter(viewer.workplace.member.id);
     } catch (failure) {
       if (!isSessionRefusal(failure)) return;
       if (failure.code === "SESSION_LAPSED") state.set({ status: "lapsed", signedIn });
       else await forget();
+      onEnded?.();
     }
   }
 

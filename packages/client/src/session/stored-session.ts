@@ -25,10 +25,14 @@ export async function storeSession({ secrets, storage }: Stores, { token, viewer
   await storage.set(VIEWER, JSON.stringify(viewer));
 }
 
-/** Erases all that was loaded. Queued writes and their photos stay, for when their owner returns. */
-export async function eraseSession({ secrets, storage, sharing, notifications }: Device): Promise<void> {
-  await storage.remove(VIEWER);
-  await secrets.remove(TOKEN);
+export async function eraseSession(device: Device): Promise<void> {
+  await device.storage.remove(VIEWER);
+  await device.secrets.remove(TOKEN);
+  await eraseLoaded(device);
+}
+
+/** Erases all that was loaded. Queued writes and their photos stay until they are sent. */
+export async function eraseLoaded({ storage, sharing, notifications }: Device): Promise<void> {
   await eraseSavedCaches(storage);
   await sharing.eraseCopies();
   await notifications?.clear();

@@ -1,6 +1,6 @@
 import type { LinkingOptions, ParamListBase } from "@react-navigation/native";
 import { useMemo } from "react";
-import { useViewer, useWaitingLink } from "./session-context.ts";
+import { useSession, useViewer, useWaitingLink } from "./session-context.ts";
 import { membershipToEnter } from "./waiting-link.ts";
 
 interface LinkSource {
@@ -13,6 +13,7 @@ interface LinkSource {
 export function useLinkSource(mayOpen: boolean): LinkSource {
   const waiting = useWaitingLink();
   const viewer = useViewer();
+  const session = useSession();
   const links = useMemo<LinkSource["links"]>(
     () => ({
       getInitialURL: () => (mayOpen ? waiting.get()?.address : null),
@@ -20,11 +21,12 @@ export function useLinkSource(mayOpen: boolean): LinkSource {
         waiting.subscribe(() => {
           const link = waiting.get();
           if (!mayOpen || !link || membershipToEnter(link, viewer)) return;
+          if (session.get().status !== "signedIn") return;
           waiting.clear();
           open(link.address);
         }),
     }),
-    [waiting, viewer, mayOpen],
+    [waiting, session, viewer, mayOpen],
   );
   return { links, onReady: () => mayOpen && waiting.clear() };
 }

@@ -30,6 +30,7 @@ export const VIEWER = graphql(`
         currency
         clocksPerDay
       }
+      hasLeft
       flags {
         mealVouchersEnabled
         smartWorkingEnabled

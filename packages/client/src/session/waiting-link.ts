@@ -4,6 +4,8 @@ import type { Device } from "../device/device.ts";
 import { observable, type Observable } from "../observable.ts";
 import type { Membership, Viewer } from "./viewer.ts";
 
+const JUST_ARRIVED_MS = 30_000;
+
 /** The last link or tapped notification, kept until its member's screens are there to open it. */
 export interface WaitingLink extends Observable<Link | null> {
   /** Reads the link that started the app. */
@@ -11,19 +13,27 @@ export interface WaitingLink extends Observable<Link | null> {
   /** Returns the function that stops it. */
   watch: () => () => void;
   clear: () => void;
+  /** Makes a link that has only just arrived wait again, because it opened under a session that was over. */
+  keepLatest: () => void;
 }
 
 export function createWaitingLink({ installation, notifications }: Device): WaitingLink {
   const { get, set, subscribe } = observable<Link | null>(null);
+  let latest: { link: Link; at: number } | null = null;
 
   function receive(url: string | null | undefined): void {
-    if (url) set(readLink(url));
+    if (!url) return;
+    latest = { link: readLink(url), at: Date.now() };
+    set(latest.link);
   }
 
   return {
     get,
     subscribe,
     clear: () => set(null),
+    keepLatest() {
+      if (latest && Date.now() - latest.at < JUST_ARRIVED_MS) set(latest.link);
+    },
     async restore() {
       const url = await Linking.getInitialURL();
       // Android repeats an old link when it brings a stopped app back, so a tapped notification comes first.

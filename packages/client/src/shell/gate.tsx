@@ -6,6 +6,7 @@ import { useWaitingLink } from "../session/session-context.ts";
 import { useHasPassed } from "../session/use-site-clock.ts";
 import type { Viewer } from "../session/viewer.ts";
 import { membershipToEnter } from "../session/waiting-link.ts";
+import { LeaverApp } from "./leaver-app.tsx";
 import { MemberApp } from "./member-app.tsx";
 import { SignInStack } from "./sign-in-stack.tsx";
 
@@ -24,6 +25,7 @@ export function Gate({ viewer, lapsed }: { viewer: Viewer | null; lapsed: boolea
   const toEnter = over ? undefined : membershipToEnter(link, viewer);
   if (toEnter) return <EnteringOrganisation key={toEnter.memberId} {...toEnter} />;
   if (!workplace) return <SignInStack stage="noOrganisation" />;
+  if (workplace.hasLeft) return <LeaverApp key={workplace.member.id} memberId={workplace.member.id} />;
   return (
     <MemberApp
       key={`${workplace.member.id} ${rightsKey(workplace.member)} ${over}`}

@@ -12,6 +12,7 @@ import { useStackOptions } from "./use-stack-options.tsx";
 
 const SignInScreen = lazy(() => import("../features/accounts/sign-in-screen.tsx"));
 const WelcomeScreen = lazy(() => import("../features/accounts/welcome-screen.tsx"));
+const LeftScreen = lazy(() => import("../features/accounts/left-screen.tsx"));
 const NewOrganisationScreen = lazy(() => import("../features/organisation/new-organisation-screen.tsx"));
 
 const Stack = createNativeStackNavigator();
@@ -23,7 +24,7 @@ const useText = defineText("entrance", {
 });
 
 /** The screens before there is a member. They leave the address alone, so a link still opens its screen afterwards. */
-export function SignInStack({ stage }: { stage: "signedOut" | "lapsed" | "noOrganisation" }): ReactNode {
+export function SignInStack({ stage }: { stage: "signedOut" | "lapsed" | "noOrganisation" | "left" }): ReactNode {
   const t = useText();
   const { api } = useSession();
   const theme = useNavigationTheme();
@@ -37,7 +38,7 @@ export function SignInStack({ stage }: { stage: "signedOut" | "lapsed" | "noOrga
             screenOptions={stackOptions}
             screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
           >
-            {stage === "noOrganisation" ? (
+            {stage === "noOrganisation" && (
               <>
                 <Stack.Screen name="welcome" options={{ title: t("welcome") }}>
                   {({ navigation }) => <WelcomeScreen onCreate={() => navigation.navigate("newOrganisation")} />}
@@ -48,7 +49,9 @@ export function SignInStack({ stage }: { stage: "signedOut" | "lapsed" | "noOrga
                   options={{ title: t("newOrganisation") }}
                 />
               </>
-            ) : (
+            )}
+            {stage === "left" && <Stack.Screen name="left" component={LeftScreen} options={{ title: t("welcome") }} />}
+            {(stage === "signedOut" || stage === "lapsed") && (
               <Stack.Screen name="signIn" options={{ title: t("signIn"), headerShown: false }}>
                 {() => <SignInScreen lapsed={stage === "lapsed"} />}
               </Stack.Screen>

@@ -16,5 +16,5 @@ export async function workInBackground(device: Device): Promise<void> {
   const queue = createQueue({ device, api, memberId: workplace.member.id, commands, showResults: null });
   const stop = queue.start();
   await queue.flush(() => true).finally(stop);
-  await renewReminders(device, api, workplace);
+  if (!workplace.hasLeft) await renewReminders(device, api, workplace);
 }

@@ -22,10 +22,14 @@ export interface Workspace {
 export function createWorkspace(device: Device, session: Session, memberId: string): Workspace {
   const headers = (): Record<string, string> => ({ ...session.headers(), "x-member-id": memberId });
   const checkSession = (): void => void session.refresh();
-  const isSignedIn = (): boolean => session.get().signedIn?.viewer.workplace?.member.id === memberId;
   const api = createApi(device, { headers, onSessionRefused: checkSession });
   const queryClient = createQueryClient();
   const showResults = (): Promise<void> => reloadAfterWrite(queryClient).then(() => untilUpToDate(queryClient));
+
+  function isSignedIn(): boolean {
+    const workplace = session.get().signedIn?.viewer.workplace;
+    return workplace?.member.id === memberId && !workplace.hasLeft;
+  }
 
   return {
     api,

@@ -1,5 +1,6 @@
 import { dayOf, daysAgo } from "@hr/testing/attendance";
 import { categoryNamed, SAVE_CATEGORY } from "@hr/testing/expenses";
+import { changePerson } from "@hr/testing/people";
 import { screen, waitFor } from "@testing-library/react-native";
 import { addExpense } from "../../test/expense-steps.ts";
 import { fill, gone, launch, openApp, openTab, press, restart, server, signIn } from "../../test/phone-app.tsx";
@@ -105,4 +106,21 @@ test("punches left at sign-out sync as their owner's, also after a colleague has
   await signIn(employee.email);
 
   await waitFor(async () => expect(await punchesOf(employee)).toEqual(["in", "out"]));
+});
+
+test("after their last day, a person's phone sends what is queued and keeps nothing that it had loaded", async () => {
+  const { hr, employee } = await server.aCompany();
+  const phone = await openApp(employee, "/expenses");
+  await press("Add expense");
+  await screen.findByRole("radio", { name: "Taxi" });
+  phone.setOnline(false);
+  await fill("Amount", "1");
+  await press("Save draft");
+  await screen.findByText(/1 change waiting/);
+  await changePerson(hr, employee, { leavingDate: daysAgo(2) });
+
+  phone.setOnline(true);
+
+  await screen.findByText("Your employment at Acme has ended");
+  await waitFor(async () => expect(await phone.device.storage.keys("")).toEqual(["viewer"]));
 });

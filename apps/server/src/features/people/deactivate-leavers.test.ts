@@ -1,5 +1,4 @@
 import { signInByCode } from "@hr/testing/accounts";
-import { refusalOf } from "@hr/testing/api-user";
 import { aWorkflow, SET_FALLBACK, waitingFor } from "@hr/testing/approvals";
 import { dayOf, somePunches } from "@hr/testing/attendance";
 import { anExpense, readExpense } from "@hr/testing/expenses";

@@ -1,7 +1,8 @@
 import { CODE_MINUTES } from "@hr/rules/accounts/inputs";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { useDevice } from "../../device/device-context.ts";
 import { FailureContext } from "../../forms/bound-fields.tsx";
 import { FormFailure } from "../../forms/form-frames.tsx";
 import { useForm } from "../../forms/use-form.ts";
@@ -12,17 +13,25 @@ import { Stack } from "../../ui/layout/stack.tsx";
 import { showToast } from "../../ui/overlays/toasts.tsx";
 import { Text } from "../../ui/text.tsx";
 import { space } from "../../ui/theme.ts";
+import { addressAwaitingCode } from "./awaited-code.ts";
 import { Logo } from "./logo.tsx";
 import { ServerButton } from "./server-button.tsx";
 import { useAccountsText } from "./text.ts";
 import { useSignIn } from "./use-sign-in.ts";
 
 export default function SignInScreen({ lapsed }: { lapsed: boolean }): ReactNode {
+  const { storage } = useDevice();
+  const [codeSentTo, setCodeSentTo] = useState<string | null>();
+  useEffect(() => void addressAwaitingCode(storage).then(setCodeSentTo, () => setCodeSentTo(null)), [storage]);
+  return codeSentTo !== undefined && <SignInForm lapsed={lapsed} codeSentTo={codeSentTo} />;
+}
+
+function SignInForm({ lapsed, codeSentTo }: { lapsed: boolean; codeSentTo: string | null }): ReactNode {
   const t = useAccountsText();
   const signIn = useSignIn();
-  const [step, setStep] = useState<"email" | "code" | "password">("email");
+  const [step, setStep] = useState<"email" | "code" | "password">(codeSentTo ? "code" : "email");
   const form = useForm({
-    initial: { email: "", code: "", password: "" },
+    initial: { email: codeSentTo ?? "", code: "", password: "" },
     async save(values) {
       if (step === "code") return signIn.withCode(values);
       if (step === "password") return signIn.withPassword(values);
@@ -38,9 +47,10 @@ export default function SignInScreen({ lapsed }: { lapsed: boolean }): ReactNode
   }
 
   /** Emptying the step's field also takes its refusal away. */
-  function leaveStep(field: "code" | "password"): void {
+  function leaveStep(field: "code" | "password"): Promise<void> {
     form.set(field, "");
     setStep("email");
+    return signIn.forgetCode();
   }
 
   return (

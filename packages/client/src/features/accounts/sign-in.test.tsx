@@ -129,3 +129,15 @@ test("offline, a session past its date allows clocking only", async () => {
   expect(await screen.findByText("Pending sync")).toBeOnTheScreen();
   expect(screen.queryByRole(/^(button|tab)$/, { name: /More/ })).not.toBeOnTheScreen();
 });
+
+test("a link that meets a revoked session opens after signing in again", async () => {
+  const { employee } = await server.aCompany();
+  const phone = await openApp(employee);
+  await screen.unmount();
+  await employee.send("mutation { signOut }");
+
+  await launch(phone, "/devices");
+  await signIn(employee.email);
+
+  expect(await screen.findByText("This device")).toBeOnTheScreen();
+});

@@ -48,6 +48,15 @@ export const useAccountsText = defineText("accounts", {
     en: "{{email}} does not belong to an organisation yet.",
     it: "{{email}} non fa ancora parte di un'organizzazione.",
   },
+  left: { en: "Your employment at {{name}} has ended", it: "Il tuo rapporto di lavoro con {{name}} è terminato" },
+  leftHint: {
+    en: "If you still work there, ask HR to correct your leaving date.",
+    it: "Se lavori ancora lì, chiedi alle Risorse umane di correggere la data di cessazione.",
+  },
+  leftUnsent: {
+    en: "Stay signed in and online until this message goes. If it stays, tell HR.",
+    it: "Resta online e non uscire finché questo messaggio non scompare. Se rimane, avvisa le Risorse umane.",
+  },
   checkAgain: { en: "Check again", it: "Controlla di nuovo" },
   createOrganisation: { en: "Create an organisation", it: "Crea un'organizzazione" },
   current: { en: "Current", it: "Attuale" },

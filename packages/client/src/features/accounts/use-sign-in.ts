@@ -11,6 +11,7 @@ import { useDevice } from "../../device/device-context.ts";
 import { useSession } from "../../session/session-context.ts";
 import { SIGNED_IN } from "../../session/viewer.ts";
 import { useLocale } from "../../text/locale.ts";
+import { forgetAwaitedCode, rememberAwaitedCode } from "./awaited-code.ts";
 
 const SEND_CODE = graphql(`
   mutation SendCode($email: String!, $language: Language!) {
@@ -41,7 +42,8 @@ const WITH_PASSWORD = graphql(
 );
 
 interface SignIn {
-  sendCode: (email: string) => Promise<unknown>;
+  sendCode: (email: string) => Promise<void>;
+  forgetCode: () => Promise<void>;
   withCode: (input: CodeSignInInput) => Promise<void>;
   withPassword: (input: PasswordSignInInput) => Promise<void>;
 }
@@ -49,13 +51,20 @@ interface SignIn {
 export function useSignIn(): SignIn {
   const session = useSession();
   const { language } = useLocale();
-  const { client, deviceName } = useDevice().installation;
+  const { installation, storage } = useDevice();
+  const { client, deviceName } = installation;
   return {
-    sendCode: (email) => session.api.request(SEND_CODE, { ...parseInput(codeRequestInput, { email }), language }),
+    async sendCode(email) {
+      await session.api.request(SEND_CODE, { ...parseInput(codeRequestInput, { email }), language });
+      await rememberAwaitedCode(storage, email);
+    },
+    forgetCode: () => forgetAwaitedCode(storage),
     withCode: (input) =>
       session.exchange(async (api) => {
         const device = { client, name: await deviceName() };
-        return (await api.request(WITH_CODE, { ...parseInput(codeSignInInput, input), device })).signedIn;
+        const { signedIn } = await api.request(WITH_CODE, { ...parseInput(codeSignInInput, input), device });
+        await forgetAwaitedCode(storage);
+        return signedIn;
       }),
     withPassword: (input) =>
       session.exchange(async (api) => {

@@ -42,6 +42,12 @@ export const useOrganisationText = defineText("organisation", {
   city: { en: "City", it: "Città" },
   siteName: { en: "Site name", it: "Nome della sede" },
   siteNameHint: { en: "Leave it empty to use the city.", it: "Lascia vuoto per usare la città." },
+  staff_one: { en: "1 person works here", it: "Qui lavora 1 persona" },
+  staff_other: { en: "{{count, number}} people work here", it: "Qui lavorano {{count, number}} persone" },
+  staffStays: {
+    en: "They keep this site and its holidays until you move them, under People.",
+    it: "Sede e festività restano valide per chi lavora qui, finché non lo trasferisci da Persone.",
+  },
   addSite: { en: "Add a site", it: "Aggiungi una sede" },
   create: { en: "Create organisation", it: "Crea organizzazione" },
 });

@@ -17,7 +17,9 @@ import { useChoices, type Choice } from "../../ui/fields/lookup-field.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { showToast } from "../../ui/overlays/toasts.tsx";
 import { siteLookup } from "../organisation/lookups.ts";
+import { DepartmentField } from "./department-field.tsx";
 import {
+  CodiceFiscaleField,
   EmployedField,
   LanguageField,
   ManagedSitesField,
@@ -35,7 +37,10 @@ const INVITE_PERSON = graphql(`
 `);
 
 interface Values extends RoleValues {
-  name: string;
+  givenName: string;
+  surname: string;
+  codiceFiscale: string;
+  department: string;
   email: string;
   language: Language;
   managerId: Choice | null;
@@ -46,7 +51,10 @@ interface Values extends RoleValues {
 }
 
 const BLANK = {
-  name: "",
+  givenName: "",
+  surname: "",
+  codiceFiscale: "",
+  department: "",
   email: "",
   employed: true,
   managedSiteIds: [],
@@ -78,12 +86,15 @@ function InviteForm({ firstRole, firstSite }: { firstRole: Role; firstSite: Choi
   const invitePerson = useApiMutation(INVITE_PERSON);
   const form = useForm<Values>({
     initial: { ...BLANK, role: firstRole, language, siteId: firstSite, hireDate: today },
-    async save({ managerId, siteId, profileId, payrollNumber, hireDate, ...person }) {
+    async save({ managerId, siteId, profileId, payrollNumber, codiceFiscale, department, hireDate, ...values }) {
+      const person = { ...values, surname: values.surname.trim() || null };
       const employment = {
         managerId: managerId?.id,
         siteId: siteId?.id,
         profileId: profileId?.id,
         payrollNumber: payrollNumber.trim() || null,
+        codiceFiscale: codiceFiscale.trim() || null,
+        department: department.trim() || null,
         hireDate,
       };
       const input = parseInput(invitationInput, isEmployedAs(person) ? { ...person, ...employment } : person);
@@ -95,7 +106,8 @@ function InviteForm({ firstRole, firstSite }: { firstRole: Role; firstSite: Choi
 
   return (
     <FormScreen form={form} action={t("sendInvitation")}>
-      <form.Field name="name">{(field) => <field.Text kind="name" label={t("fullName")} />}</form.Field>
+      <form.Field name="givenName">{(field) => <field.Text kind="name" label={t("givenName")} />}</form.Field>
+      <form.Field name="surname">{(field) => <field.Text kind="name" label={t("surname")} />}</form.Field>
       <form.Field name="email">{(field) => <field.Text kind="email" label={t("email")} />}</form.Field>
       <form.Field name="role">{() => <RoleField />}</form.Field>
       {asksForSites(form.values.role) && <form.Field name="managedSiteIds">{() => <ManagedSitesField />}</form.Field>}
@@ -103,6 +115,7 @@ function InviteForm({ firstRole, firstSite }: { firstRole: Role; firstSite: Choi
       {isEmployedAs(form.values) && (
         <>
           <form.Field name="managerId">{() => <ManagerField />}</form.Field>
+          <form.Field name="department">{() => <DepartmentField />}</form.Field>
           <form.Field name="siteId">{(field) => <field.Lookup label={t("siteName")} lookup={siteLookup} />}</form.Field>
           <form.Field name="hireDate">
             {(field) => <field.Date label={t("hireDate")} hint={t("hireDateHint")} />}
@@ -110,6 +123,7 @@ function InviteForm({ firstRole, firstSite }: { firstRole: Role; firstSite: Choi
           <form.Field name="payrollNumber">
             {(field) => <field.Text kind="code" label={t("payrollNumber")} />}
           </form.Field>
+          <form.Field name="codiceFiscale">{() => <CodiceFiscaleField />}</form.Field>
           <form.Field name="profileId">{() => <ProfileField />}</form.Field>
         </>
       )}

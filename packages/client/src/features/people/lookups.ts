@@ -35,7 +35,16 @@ function directoryLookup(name: string, roles: Role[] | null, inSight: boolean): 
 }
 
 export const colleagueLookup = directoryLookup("colleagues", null, false);
-export const managerLookup = directoryLookup("managers", rolesWith("team.lead"), false);
+const managerLookup = directoryLookup("managers", rolesWith("team.lead"), false);
+
+/** Nobody is their own manager or successor. */
+export function managersOtherThan(personId: string | undefined): Lookup {
+  if (!personId) return managerLookup;
+  return {
+    name: `managers other than ${personId}`,
+    load: async (api, variables) => (await managerLookup.load(api, variables)).filter(({ id }) => id !== personId),
+  };
+}
 
 /** The people whose leave the member may see. */
 export const teamLookup = directoryLookup("team", null, true);

@@ -1,15 +1,19 @@
-import { aPattern, deactivate, TERMS } from "@hr/testing/people";
+import { aPattern, changePerson, deactivate, TERMS } from "@hr/testing/people";
 import { screen } from "@testing-library/react-native";
 import { choose, fill, openApp, press, server, switchOn } from "../../../test/phone-app.tsx";
 
-test("reactivating someone reminds HR of their leaving date", async () => {
+test("someone who returns has two employments on their page", async () => {
   const { hr, employee } = await server.aCompany();
+  await changePerson(hr, employee, { leavingDate: "2021-03-31" });
   await deactivate(hr, employee);
   await openApp(hr, `/person/${employee.id}`);
 
   await press("Reactivate");
+  await fill("Hire date", "2024-10-01");
+  await press("Reactivate now");
 
-  expect(await screen.findByText(/clear the leaving date/)).toBeOnTheScreen();
+  expect(await screen.findByText("From 1 Oct 2024")).toBeOnTheScreen();
+  expect(screen.getByText(/^1 Jan 2020.*31 Mar 2021$/)).toBeOnTheScreen();
 });
 
 test("an invited person is listed as invited", async () => {
@@ -17,7 +21,8 @@ test("an invited person is listed as invited", async () => {
   await openApp(hr, "/people");
 
   await press("Invite someone");
-  await fill("Full name", "Anna New");
+  await fill("Given name", "Anna");
+  await fill("Surname", "New");
   await fill("E-mail", "anna@example.com");
   await choose("Site", "Turin");
   await press("Send invitation");

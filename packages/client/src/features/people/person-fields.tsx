@@ -13,7 +13,7 @@ import { Field } from "../../ui/fields/field.tsx";
 import { Section } from "../../ui/layout/section.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { profileLookup } from "../organisation/lookups.ts";
-import { managerLookup } from "./lookups.ts";
+import { managersOtherThan } from "./lookups.ts";
 import { usePeopleText } from "./text.ts";
 
 const ALL_SITES = graphql(`
@@ -22,6 +22,7 @@ const ALL_SITES = graphql(`
       items {
         id
         name
+        country
         active
       }
     }
@@ -52,18 +53,25 @@ export function RoleField(): ReactNode {
   return <boundFields.Select label={t("role")} options={options} />;
 }
 
-export function ManagerField(): ReactNode {
+export function ManagerField({ personId }: { personId?: string }): ReactNode {
   const t = usePeopleText();
-  return <boundFields.Lookup label={t("managerName")} lookup={managerLookup} optional noneLabel={t("noManager")} />;
+  return (
+    <boundFields.Lookup
+      label={t("managerName")}
+      lookup={managersOtherThan(personId)}
+      optional
+      noneLabel={t("noManager")}
+    />
+  );
 }
 
-export function SuccessorField(): ReactNode {
+export function SuccessorField({ personId }: { personId: string }): ReactNode {
   const t = usePeopleText();
   return (
     <boundFields.Lookup
       label={t("successor")}
       hint={t("successorHint")}
-      lookup={managerLookup}
+      lookup={managersOtherThan(personId)}
       optional
       noneLabel={t("noManager")}
     />
@@ -74,6 +82,14 @@ export function ProfileField(): ReactNode {
   const t = usePeopleText();
   return <boundFields.Lookup label={t("profileName")} lookup={profileLookup} optional />;
 }
+
+/** Shown only to a company with a site in Italy. */
+export function CodiceFiscaleField(): ReactNode {
+  const t = usePeopleText();
+  const isInItaly = useApiQuery(ALL_SITES, {}).data?.page.items.some(({ country }) => country === "IT");
+  return isInItaly && <boundFields.Text kind="code" label={t("codiceFiscale")} />;
+}
+
 export interface RoleValues {
   role: Role;
   employed: boolean;

@@ -32,7 +32,8 @@ test("an outside accountant is invited without a site or a hire date", async () 
   await openApp(hr, "/people");
 
   await press("Invite someone");
-  await fill("Full name", "Ada Accountant");
+  await fill("Given name", "Ada");
+  await fill("Surname", "Accountant");
   await fill("E-mail", "ada@example.com");
   await choose("Role", "Finance");
   await fireEvent(await screen.findByLabelText("Employed by the company"), "valueChange", false);

@@ -24,7 +24,7 @@ export default function SettingsScreen(): ReactNode {
   ));
   return (
     <Screen width="wide">
-      {can(member, "organisation.manage") && <SetupChecklist />}
+      {can(member, "organisation.manage") && <SetupChecklist offersToShow />}
       {wide ? (
         <Inline gap="l" align="flex-start">
           {groups}

@@ -3,6 +3,7 @@ import { Suspense, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useSlots } from "../../../slots.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
@@ -25,6 +26,7 @@ interface Props {
 
 /** A request with all that its decision needs. It fills a screen, or stands beside the inbox. */
 export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode {
+  const t = useRequestText();
   const rowOf = useRequestRow();
   const { member } = useWorkplace();
   const history = useHistory(subjectId);
@@ -40,7 +42,7 @@ export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode
   return (
     <Screen pinFooter footer={footer()}>
       <Loaded query={history}>
-        {({ rounds }) => (
+        {({ rounds, seesRecord, stepToReassign }) => (
           <>
             {round && (
               <Section>
@@ -48,12 +50,15 @@ export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode
               </Section>
             )}
             {round && <RejectionBanner round={round} />}
+            {stepToReassign !== null && !stepId && <Banner message={t("approvedEarlier")} />}
             <Suspense fallback={<Spinner />}>
-              <Detail id={subjectId} />
+              {seesRecord ? <Detail id={subjectId} /> : <Banner tone="muted" message={t("changedSince")} />}
             </Suspense>
             <Rounds rounds={rounds} />
             {round && <WithdrawButton round={round} />}
-            {stepId && round ? <ReassignButton key={stepId} stepId={stepId} requesterId={round.requesterId} /> : null}
+            {stepToReassign && round ? (
+              <ReassignButton key={stepToReassign} stepId={stepToReassign} requesterId={round.requesterId} />
+            ) : null}
           </>
         )}
       </Loaded>

@@ -13,6 +13,14 @@ export const useRequestText = defineText("approvalRequest", {
   reassignTitle: { en: "Give this step to someone else", it: "Affida il passaggio a un'altra persona" },
   reassignAction: { en: "Reassign step", it: "Riassegna il passaggio" },
   newApprover: { en: "New approver", it: "Nuovo approvatore" },
+  approvedEarlier: {
+    en: "You approved an earlier step, so someone else decides this one.",
+    it: "Hai già approvato un passaggio precedente: questo spetta a un'altra persona.",
+  },
+  changedSince: {
+    en: "This has changed since it was sent to you, so its details are no longer shown.",
+    it: "La richiesta è cambiata dopo che ti è stata inviata: i dettagli non sono più visibili.",
+  },
   warnings_one: { en: "1 warning", it: "1 avviso" },
   warnings_other: { en: "{{count}} warnings", it: "{{count}} avvisi" },
   timesheet: { en: "Open the week", it: "Apri la settimana" },

@@ -7,7 +7,9 @@ const HISTORY = graphql(
   `
     query ApprovalHistory($subjectId: Id!) {
       approvalHistory(subjectId: $subjectId) {
+        seesRecord
         stepToDecide
+        stepToReassign
         rounds {
           ...Submission
           id

@@ -3,6 +3,7 @@ import { defineText } from "../../../text/define-text.ts";
 export const useSetupText = defineText("setup", {
   title: { en: "Set-up: {{done}} of {{all}} done", it: "Configurazione: {{done}} su {{all}}" },
   hide: { en: "Hide", it: "Nascondi" },
+  show: { en: "Show the set-up checklist", it: "Mostra i passi della configurazione" },
   done: { en: "Done", it: "Fatto" },
   people: { en: "Add your people", it: "Aggiungi le persone" },
   peopleHint: { en: "One by one, or from a spreadsheet", it: "Una alla volta o da un foglio di calcolo" },

@@ -24,15 +24,15 @@ interface SetupStep {
   open: () => void;
 }
 
-/** None until they have loaded, and none once HR has hidden them. */
-export function useSetupSteps(): SetupStep[] {
+/** There are no steps until they have loaded. */
+export function useSetupSteps(): { steps: SetupStep[]; hidden: boolean } {
   const { open } = useNavigator();
   const { hasPassword } = useViewer();
   const { data } = useApiQuery(SETUP, {});
-  if (!data || data.setup.hidden) return [];
+  if (!data) return { steps: [], hidden: false };
 
   const { hasPeople, hasProject, hasLocalHoliday, hasMileageRate, hasConsultant, hasApprover } = data.setup;
-  return [
+  const steps: SetupStep[] = [
     { name: "password", done: hasPassword, open: () => open("password") },
     { name: "project", done: hasProject, open: () => open("projects") },
     { name: "people", done: hasPeople, open: () => open("people") },
@@ -42,4 +42,5 @@ export function useSetupSteps(): SetupStep[] {
     { name: "holidays", done: hasLocalHoliday, open: () => open("holidays") },
     { name: "mileage", done: hasMileageRate, open: () => open("mileageRates") },
   ];
+  return { steps, hidden: data.setup.hidden };
 }

@@ -3,12 +3,14 @@ import { siteInput, type SiteInput } from "@hr/rules/organisation/inputs";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
 import { ActiveSwitch } from "../../../forms/active-switch.tsx";
 import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useSession, useWorkplace } from "../../../session/session-context.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { PlaceFields } from "../place-fields.tsx";
 import { siteNameOf } from "../site-name.ts";
@@ -25,6 +27,12 @@ const SITE = graphql(`
       timeZone
       active
     }
+  }
+`);
+
+const STAFF_COUNT = graphql(`
+  query SiteStaffCount($id: Id!) {
+    siteStaffCount(id: $id)
   }
 `);
 
@@ -66,6 +74,13 @@ function SiteForm({ site, regions }: { site: SiteInput | null; regions: Regions 
       </form.Field>
       <PlaceFields regions={regions} place={form.values} countryHint={t("siteCountryHint")} onChange={form.set} />
       {site && <form.Field name="active">{() => <ActiveSwitch />}</form.Field>}
+      {site?.id && !form.values.active ? <StaffWarning siteId={site.id} /> : null}
     </FormScreen>
   );
+}
+
+function StaffWarning({ siteId }: { siteId: string }): ReactNode {
+  const t = useOrganisationText();
+  const count = useApiQuery(STAFF_COUNT, { id: siteId }).data?.siteStaffCount ?? 0;
+  return count > 0 && <Banner tone="warning" title={t("staff", { count })} message={t("staffStays")} />;
 }

@@ -7,6 +7,7 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { choiceOf } from "../../../ui/fields/lookup-field.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { SuccessorField } from "../person-fields.tsx";
@@ -14,8 +15,8 @@ import { usePeopleText } from "../text.ts";
 import type { Person } from "./person-query.ts";
 
 const DEACTIVATE = graphql(`
-  mutation DeactivatePerson($id: Id!, $successorId: Id, $leavingDate: Date) {
-    deactivatePerson(id: $id, successorId: $successorId, leavingDate: $leavingDate)
+  mutation DeactivatePerson($id: Id!, $successorId: Id, $leavingDate: Date, $neverStarted: Boolean! = false) {
+    deactivatePerson(id: $id, successorId: $successorId, leavingDate: $leavingDate, neverStarted: $neverStarted)
   }
 `);
 
@@ -26,12 +27,18 @@ export function DeactivateSheet({ person, onClose }: { person: Person; onClose: 
   const suggestedDate = defaultLeavingDate(person, today);
   const form = useForm({
     initial: {
-      leavingDate: suggestedDate ?? "",
-      successorId: choiceOf(person.managerId, person.managerName),
+      neverStarted: person.employed && suggestedDate === null,
+      leavingDate: suggestedDate ?? today,
+      successorId: choiceOf(person.successorId, person.successorName) ?? choiceOf(person.managerId, person.managerName),
     },
-    async save({ leavingDate, successorId }) {
-      if (leavingDate) checkDate(leavingDate, "leavingDate");
-      await deactivate({ id: person.id, leavingDate: leavingDate || null, successorId: successorId?.id });
+    async save({ neverStarted, leavingDate, successorId }) {
+      if (!neverStarted) checkDate(leavingDate, "leavingDate");
+      await deactivate({
+        id: person.id,
+        neverStarted,
+        leavingDate: neverStarted ? null : leavingDate,
+        successorId: successorId?.id ?? null,
+      });
       onClose();
     },
   });
@@ -44,14 +51,20 @@ export function DeactivateSheet({ person, onClose }: { person: Person; onClose: 
       onClose={onClose}
     >
       <Text colour="muted">{t("deactivateMessage")}</Text>
-      {person.employed && (
-        <form.Field name="leavingDate">
-          {(field) => (
-            <field.Date optional={suggestedDate === null} label={t("leavingDate")} hint={t("leavingDateHint")} />
-          )}
+      {person.employed && (person.status !== "joined" || suggestedDate === null) && (
+        <form.Field name="neverStarted">
+          {(field) => <field.Switch label={t("neverStarted")} hint={t("neverStartedHint")} />}
         </form.Field>
       )}
-      {can(person, "team.lead") && <form.Field name="successorId">{() => <SuccessorField />}</form.Field>}
+      {person.employed && !form.values.neverStarted && (
+        <form.Field name="leavingDate">
+          {(field) => <field.Date label={t("leavingDate")} hint={t("leavingDateHint")} />}
+        </form.Field>
+      )}
+      {can(person, "team.lead") && (
+        <form.Field name="successorId">{() => <SuccessorField personId={person.id} />}</form.Field>
+      )}
+      {person.isFallbackApprover && <Banner tone="warning" message={t("isFallback")} />}
     </FormSheet>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useToday } from "../../../session/use-site-clock.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Actions } from "../../../ui/layout/screen.tsx";
 import { showToast } from "../../../ui/overlays/toasts.tsx";
@@ -15,34 +14,27 @@ const INVITE_AGAIN = graphql(`
   }
 `);
 
-const REACTIVATE = graphql(`
-  mutation ReactivatePerson($id: Id!) {
-    reactivatePerson(id: $id)
-  }
-`);
-
-export function PersonActions({ person: { id, email, status, leavingDate } }: { person: Person }): ReactNode {
+export function PersonActions({
+  person: { id, email, status },
+  onReactivate,
+}: {
+  person: Person;
+  onReactivate: () => void;
+}): ReactNode {
   const t = usePeopleText();
   const navigator = useNavigator();
-  const today = useToday();
   const inviteAgain = useApiMutation(INVITE_AGAIN);
-  const reactivate = useApiMutation(REACTIVATE);
 
   async function invite(): Promise<void> {
     await inviteAgain({ id });
     showToast(t("invitationSent", { email }));
   }
 
-  async function letBackIn(): Promise<void> {
-    await reactivate({ id });
-    if (leavingDate && leavingDate <= today) showToast(t("stillLeft", { day: leavingDate }));
-  }
-
   return (
     <Actions>
       {status === "notInvited" && <Button kind="secondary" label={t("sendInvitation")} onPress={invite} />}
       {status === "invited" && <Button kind="secondary" label={t("inviteAgain")} onPress={invite} />}
-      {status === "deactivated" && <Button kind="secondary" label={t("reactivate")} onPress={letBackIn} />}
+      {status === "deactivated" && <Button kind="secondary" label={t("reactivate")} onPress={onReactivate} />}
       <Button label={t("editDetails")} onPress={() => navigator.open("personDetails", { id })} />
     </Actions>
   );

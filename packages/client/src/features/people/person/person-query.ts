@@ -6,7 +6,13 @@ export const PERSON = graphql(`
     person(id: $id) {
       id
       name
+      legalName
+      givenName
+      surname
+      codiceFiscale
+      department
       email
+      pendingEmail
       role
       employed
       managedSiteIds
@@ -15,6 +21,9 @@ export const PERSON = graphql(`
       status
       managerId
       managerName
+      successorId
+      successorName
+      isFallbackApprover
       profileId
       profileName
       payrollNumber

@@ -59,7 +59,10 @@ export function RoleSheet({ person, onClose }: { person: Person; onClose: () => 
       {chosen.employed !== person.employed && (
         <Banner tone="warning" message={t(chosen.employed ? "startsEmployment" : "endsEmployment")} />
       )}
-      {stopsApproving(person, chosen) && <form.Field name="successorId">{() => <SuccessorField />}</form.Field>}
+      {stopsApproving(person, chosen) && (
+        <form.Field name="successorId">{() => <SuccessorField personId={person.id} />}</form.Field>
+      )}
+      {person.isFallbackApprover && !chosen.employed && <Banner tone="warning" message={t("isFallback")} />}
     </FormSheet>
   );
 }

@@ -15,6 +15,7 @@ import { Row } from "../../../ui/row.tsx";
 import { DeleteAccountButton } from "../../accounts/delete-account-button.tsx";
 import { useMyProfileText } from "../../accounts/profile/text.ts";
 import { OwnDetailsSheet } from "./own-details-sheet.tsx";
+import { OwnEmploymentSection } from "./own-employment-section.tsx";
 
 export default function MyProfileScreen(): ReactNode {
   const t = useMyProfileText();
@@ -31,6 +32,7 @@ export default function MyProfileScreen(): ReactNode {
         <Row icon={Languages} title={t("details")} onPress={() => setEditing(true)} />
         <Row icon={BellRing} title={t("notices")} onPress={() => navigator.open("noticePreferences")} />
       </Section>
+      {member.employed && <OwnEmploymentSection />}
       {member.employed && <ReimbursementsSection memberId={member.id} />}
       <Section title={t("signIn")}>
         <Row

@@ -18,7 +18,7 @@ const SAVE_OWN_DETAILS = graphql(`
 export function OwnDetailsSheet({ title, onClose }: { title: string; onClose: () => void }): ReactNode {
   const t = usePeopleText();
   const session = useSession();
-  const { name, language } = useWorkplace().member;
+  const { name, language, employed } = useWorkplace().member;
   const saveOwnDetails = useApiMutation(SAVE_OWN_DETAILS);
   const form = useForm({
     initial: { name, language },
@@ -31,7 +31,9 @@ export function OwnDetailsSheet({ title, onClose }: { title: string; onClose: ()
 
   return (
     <FormSheet form={form} title={title} onClose={onClose}>
-      <form.Field name="name">{(field) => <field.Text kind="name" label={t("fullName")} />}</form.Field>
+      <form.Field name="name">
+        {(field) => <field.Text kind="name" label={t("fullName")} hint={employed ? t("chosenNameHint") : undefined} />}
+      </form.Field>
       <form.Field name="language">{() => <LanguageField />}</form.Field>
     </FormSheet>
   );
