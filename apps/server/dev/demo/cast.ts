@@ -2,11 +2,13 @@ import type { Role } from "@hr/rules/accounts/roles";
 
 export const DEMO_PASSWORD = "demo-password";
 export const CITIES = ["Milano", "Roma", "Torino"] as const;
+const DEPARTMENTS = { Milano: "Automation", Roma: "Software", Torino: "Testing" };
 
 export interface CastMember {
   name: string;
   role: Role;
   city: (typeof CITIES)[number];
+  department?: string;
   manager?: string;
   employed?: boolean;
 }
@@ -14,8 +16,9 @@ export interface CastMember {
 export const FOUNDER: CastMember = { name: "Elena Conti", role: "hr", city: "Milano" };
 
 function team(manager: string, city: CastMember["city"], names: string[]): CastMember[] {
-  const reports = names.map((name): CastMember => ({ name, role: "employee", city, manager }));
-  return [{ name: manager, role: "manager", city, manager: FOUNDER.name }, ...reports];
+  const department = DEPARTMENTS[city];
+  const reports = names.map((name): CastMember => ({ name, role: "employee", city, department, manager }));
+  return [{ name: manager, role: "manager", city, department, manager: FOUNDER.name }, ...reports];
 }
 
 /** Everyone but the founder. A manager comes before their team. */
@@ -68,17 +71,10 @@ export const DEMO_SIGN_INS = {
   payroll: emailOf("Roberto Fontana"),
 };
 
-const DEPARTMENTS = { Milano: "Automation", Roma: "Software", Torino: "Testing" };
-
 export function particularsOf({
   name,
-  role,
-  city,
+  department = "Administration",
 }: CastMember): Record<"givenName" | "surname" | "department", string> {
   const split = name === "Mei Lin Zhou" ? name.lastIndexOf(" ") : name.indexOf(" ");
-  return {
-    givenName: name.slice(0, split),
-    surname: name.slice(split + 1),
-    department: role === "employee" || role === "manager" ? DEPARTMENTS[city] : "Administration",
-  };
+  return { givenName: name.slice(0, split), surname: name.slice(split + 1), department };
 }
