@@ -2,11 +2,13 @@ import type { Role } from "@hr/rules/accounts/roles";
 
 export const DEMO_PASSWORD = "demo-password";
 export const CITIES = ["Milano", "Roma", "Torino"] as const;
+export const DEPARTMENTS = { Milano: "Automation", Roma: "Software", Torino: "Testing", Verona: "Production" };
 
 export interface CastMember {
   name: string;
   role: Role;
   city: (typeof CITIES)[number] | "Verona";
+  department?: string;
   manager?: string;
   employed?: boolean;
 }
@@ -14,8 +16,9 @@ export interface CastMember {
 export const FOUNDER: CastMember = { name: "Elena Conti", role: "hr", city: "Milano" };
 
 function team(manager: string, city: CastMember["city"], names: string[]): CastMember[] {
-  const reports = names.map((name): CastMember => ({ name, role: "employee", city, manager }));
-  return [{ name: manager, role: "manager", city, manager: FOUNDER.name }, ...reports];
+  const department = DEPARTMENTS[city];
+  const reports = names.map((name): CastMember => ({ name, role: "employee", city, department, manager }));
+  return [{ name: manager, role: "manager", city, department, manager: FOUNDER.name }, ...reports];
 }
 
 /** Everyone but the founder. A manager comes before their team. */
@@ -69,3 +72,11 @@ export const DEMO_SIGN_INS = {
   worker: emailOf("Anna Zanetti"),
   shiftLead: emailOf("Giorgio Moretti"),
 };
+
+export function particularsOf({
+  name,
+  department = "Administration",
+}: CastMember): Record<"givenName" | "surname" | "department", string> {
+  const split = name === "Mei Lin Zhou" ? name.lastIndexOf(" ") : name.indexOf(" ");
+  return { givenName: name.slice(0, split), surname: name.slice(split + 1), department };
+}

@@ -20,7 +20,7 @@ import { publishRoster } from "../../src/features/schedules/roster/publish-roste
 import { saveSchedule } from "../../src/features/schedules/save-schedule.ts";
 import { saveShift } from "../../src/features/schedules/save-shift.ts";
 import { calendarOf, loadWorkCalendars } from "../../src/features/schedules/work-calendars.ts";
-import { DEMO_SIGN_INS, emailOf, FOUNDER, type CastMember } from "./cast.ts";
+import { DEMO_SIGN_INS, DEPARTMENTS, emailOf, FOUNDER, particularsOf, type CastMember } from "./cast.ts";
 import { decideRequest } from "./decide-request.ts";
 import { act, localTime, personNamed, roll, TIME_ZONE, type Demo, type DemoPerson } from "./demo.ts";
 
@@ -74,8 +74,9 @@ async function setUpPlant(context: MemberContext, demo: Demo): Promise<void> {
 
   async function hire(name: string, role: CastMember["role"], manager: string): Promise<string> {
     const email = emailOf(name);
+    const member: CastMember = { name, role, manager, city: CITY, department: DEPARTMENTS[CITY] };
     const id = await invitePerson(context, {
-      name,
+      ...particularsOf(member),
       email,
       role,
       siteId,
@@ -84,7 +85,7 @@ async function setUpPlant(context: MemberContext, demo: Demo): Promise<void> {
       payrollNumber: String(100 + demo.people.length).padStart(5, "0"),
       hireDate: "2023-03-01",
     });
-    demo.people.push({ id, name, role, manager, city: CITY });
+    demo.people.push({ ...member, id });
     return id;
   }
 

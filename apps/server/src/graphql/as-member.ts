@@ -2,6 +2,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import { findAttempt, onlyOnce } from "../context/attempts.ts";
 import type { MemberContext, SessionCaller, Task, WritingTask } from "../context/context.ts";
+import { hasAccess } from "../context/leavers.ts";
 import { lockRevision } from "../context/lock-organisation.ts";
 import { notAllowed } from "../context/permissions.ts";
 import { countUse, withConnectionLimit } from "../context/rate-limits.ts";
@@ -9,6 +10,8 @@ import { tokenOf, type ApiRequest } from "./request.ts";
 
 interface RequestContext extends MemberContext {
   caller: SessionCaller;
+  /** False for nearly everyone, which spares their requests a query. */
+  mayHaveLeft: boolean;
 }
 
 /**
@@ -31,7 +34,19 @@ export function asMember<Result>(
   );
 }
 
-async function inTransaction<Result>(
+function inTransaction<Result>(
+  request: ApiRequest,
+  work: (context: RequestContext) => Promise<Result>,
+): Promise<Result> {
+  return asMemberOrLeaver(request, async (context) => {
+    const { db, now, member, mayHaveLeft } = context;
+    if (mayHaveLeft && !(await hasAccess(db, now, member.id))) throw new Refusal("SESSION_REVOKED");
+    return work(context);
+  });
+}
+
+/** Only for what a queued write needs. A device that was signed in on someone's last day may still deliver those. */
+export async function asMemberOrLeaver<Result>(
   request: ApiRequest,
   work: (context: RequestContext) => Promise<Result>,
 ): Promise<Result> {
@@ -47,7 +62,7 @@ async function inTransaction<Result>(
   await countUse("operations", memberId);
   return withConnectionLimit(memberId, () =>
     runtime.database.tenant.transaction().execute(async (db) => {
-      const { rows } = await sql<{ entry: Pick<RequestContext, "caller" | "member" | "organisation"> }>`
+      const { rows } = await sql<{ entry: Omit<RequestContext, "db" | "now" | "runtime"> }>`
         select entry, set_config('app.language', entry -> 'member' ->> 'language', true)
         from enter_as_member(${orgId}, ${sessionId}, ${memberId}) as entry
       `.execute(db);
@@ -63,7 +78,7 @@ export function asQueuedWrite(
   write: { id: string; memberId: string },
   work: (context: RequestContext) => Promise<unknown>,
 ): Promise<string> {
-  return asMember(request, async (context) => {
+  return asMemberOrLeaver(request, async (context) => {
     if (write.memberId !== context.member.id) throw new Refusal("WRONG_MEMBER");
 
     // A repeat that arrives at the same moment waits here until the first has committed or failed.

@@ -4,6 +4,7 @@ import { foldName } from "./cells.ts";
 import { codeKey, finder, theOnly, type Finder } from "./finders.ts";
 
 export interface ListedPerson {
+  /** The legal one. Anyone could choose to go by somebody else's. */
   name: string;
   email: string | null;
   payrollNumber: string | null;
@@ -31,16 +32,9 @@ function namesakeFinder<Person extends ListedPerson>(people: readonly Person[]):
   return (cell) => byKey.get(personKey(cell)) ?? [];
 }
 
-/** The person whose e-mail address, payroll number or full name is in the cell. A name must be trusted to count. */
-export function findPerson<Person>(
-  people: PeopleIndex<Person>,
-  cell: string,
-  isNameTrusted: (person: Person) => boolean,
-): Person | "unknown" | "ambiguous" {
+/** The person whose e-mail address, payroll number or full name is in the cell. */
+export function findPerson<Person>(people: PeopleIndex<Person>, cell: string): Person | "unknown" | "ambiguous" {
   const identified = [...people.byEmail(cell), ...people.byPayrollNumber(cell)];
-  if (identified.length > 0) return theOnly(identified) ?? "ambiguous";
-
-  const [named, namesake] = people.byName(cell);
-  if (!named) return "unknown";
-  return !namesake && isNameTrusted(named) ? named : "ambiguous";
+  const found = identified.length > 0 ? identified : people.byName(cell);
+  return found.length === 0 ? "unknown" : (theOnly(found) ?? "ambiguous");
 }

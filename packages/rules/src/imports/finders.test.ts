@@ -37,11 +37,11 @@ test.for([
 });
 
 test.for(["N@X.it", "00005", "5", "D'ANGELO NICCOLO'", "Dangelo, Niccolo"])("a person is found as %s", (cell) => {
-  expect(findPerson(indexPeople([ANNA, NICCOLO]), cell, () => true)).toBe(NICCOLO);
+  expect(findPerson(indexPeople([ANNA, NICCOLO]), cell)).toBe(NICCOLO);
 });
 
 test("a name that two people bear, in either order, finds neither", () => {
   const people = indexPeople([ANNA, { ...NICCOLO, name: "Rossi Anna" }]);
 
-  expect(findPerson(people, "Anna Rossi", () => true)).toBe("ambiguous");
+  expect(findPerson(people, "Anna Rossi")).toBe("ambiguous");
 });

@@ -109,6 +109,8 @@ export const PEOPLE_LAYOUT = defineLayout({
       heading: PERSON_LABELS.payrollNumber,
       aliases: PAYROLL_NUMBER_HEADINGS,
     },
+    { key: "codiceFiscale", heading: PERSON_LABELS.codiceFiscale, aliases: ["CF", "Cod. fiscale", "Cod. fisc."] },
+    { key: "department", heading: PERSON_LABELS.department, aliases: ["Dipartimento"] },
     {
       key: "language",
       heading: PERSON_LABELS.language,

@@ -6,6 +6,7 @@ import { dateField, emailField, nameField, requiredText } from "../input/fields.
 import { parseInput } from "../input/parse-input.ts";
 import { LANGUAGES, type Language } from "../language.ts";
 import { Refusal } from "../refusals/refusal.ts";
+import { parseCodiceFiscale } from "./codice-fiscale.ts";
 import { LANGUAGE_CHOICES, ROLE_CHOICES, type PEOPLE_LAYOUT } from "./import-layout.ts";
 import { payrollNumberField } from "./inputs.ts";
 import { asksForSites } from "./role-choice.ts";
@@ -26,6 +27,8 @@ const personRow = z.object({
   site: nameField.nullable(),
   profile: nameField.nullable(),
   payrollNumber: payrollNumberField.nullable(),
+  codiceFiscale: z.string().nullable(),
+  department: nameField.nullable(),
   language: z.enum(LANGUAGES).nullable(),
   hireDate: dateField.nullable(),
   leavingDate: dateField.nullable(),
@@ -59,6 +62,8 @@ export function readPersonRow(row: TableRow<Column>): PersonRow | LeftOutRow {
     site: row.text("site") || null,
     profile: row.text("profile") || null,
     payrollNumber: row.text("payrollNumber") || null,
+    codiceFiscale: row.has("codiceFiscale") ? parseCodiceFiscale(row.text("codiceFiscale")) : null,
+    department: row.text("department") || null,
     language: row.has("language") ? readLanguage(row) : null,
     hireDate: row.optionalDate("hireDate"),
     leavingDate,

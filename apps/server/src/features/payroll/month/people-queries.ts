@@ -36,17 +36,17 @@ export async function listPayrollPeople(
   requirePermission(member, "payroll.view");
 
   const { month, siteId } = selection;
-  const matches = containsWords(search, "name", "payrollNumber");
+
   const version = await findVersion(db, selection);
 
   if (version) {
-    const people = selectVersionPeople(db, version.id).where(matches);
+    const people = selectVersionPeople(db, version.id).where(containsWords(search, "name", "payrollNumber"));
     const atSite = siteId ? people.where(sql<boolean>`${siteId} = any(site_ids)`) : people;
     const { items, nextOffset } = await loadPage(atSite, page);
     return { items: show({ header: version.header, people: items }, selection, member.language), nextOffset };
   }
 
-  const payees = selectPayees(db, month).where(matches);
+  const payees = selectPayees(db, month).where(containsWords(search, "legalName", "payrollNumber"));
   const { items, nextOffset } = await loadPage(siteId ? payees.where(workedAt(siteId, month)) : payees, page);
   return { items: show(await loadFactsOf(context, month, items), selection, member.language), nextOffset };
 }

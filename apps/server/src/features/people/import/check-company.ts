@@ -11,6 +11,8 @@ export function checkCompany(everyone: Merged[], refuse: RefuseRow<PersonRow>): 
   const inCycle = findManagerCycles(new Map(everyone.map(({ after }) => [after.id, after.managerId])));
   const byPayrollNumber = Map.groupBy(everyone, ({ after }) => after.payrollNumber);
 
+  const byCodiceFiscale = Map.groupBy(everyone, ({ after }) => after.codiceFiscale);
+
   for (const { row, after } of everyone) {
     if (!row) continue;
     if (row.manager && inCycle.has(after.id)) refuse(row, new Refusal("MANAGER_CYCLE", { field: "manager" }));
@@ -18,6 +20,9 @@ export function checkCompany(everyone: Merged[], refuse: RefuseRow<PersonRow>): 
     if (dates instanceof Refusal) refuse(row, dates);
     if (row.payrollNumber && byPayrollNumber.get(after.payrollNumber)?.length !== 1) {
       refuse(row, new Refusal("PAYROLL_NUMBER_TAKEN", { field: "payrollNumber" }));
+    }
+    if (row.codiceFiscale && byCodiceFiscale.get(after.codiceFiscale)?.length !== 1) {
+      refuse(row, new Refusal("CODICE_FISCALE_TAKEN", { field: "codiceFiscale" }));
     }
   }
 }

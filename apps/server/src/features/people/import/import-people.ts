@@ -11,7 +11,6 @@ import { auditImport, isTouched, previewItem } from "../../organisation/audit/im
 import { loadNamedList } from "../../organisation/named-list.ts";
 import { personChanges } from "../person-changes.ts";
 import { selectPeople } from "../queries.ts";
-import { loadSelfNamedIds } from "../self-named.ts";
 import { checkCompany } from "./check-company.ts";
 import { linkManagers } from "./link-managers.ts";
 import { mergeRows, type Company, type Merged } from "./merge-rows.ts";
@@ -36,7 +35,7 @@ export const peopleImport = defineImport({
     const rows = listed.filter((row) => "email" in row);
     const leftOut = listed.flatMap((row) => ("leftOut" in row ? row.leftOut : []));
     const distinct = refuseRepeats(rows, { field: "email", identityOf: ({ email }) => email }, refuse);
-    const everyone = linkManagers(mergeRows(company, distinct, refuse), await loadSelfNamedIds(context.db), refuse);
+    const everyone = linkManagers(mergeRows(company, distinct, refuse), refuse);
     checkCompany(everyone, refuse);
     const termsFacts = await loadTermsFacts(context, everyone, company.today);
 

@@ -8,19 +8,16 @@ import type { Person } from "../queries.ts";
 import type { Merged } from "./merge-rows.ts";
 
 /** Gives each person the manager that their row names. An employee who is named becomes a manager. */
-export function linkManagers(everyone: Merged[], selfNamedIds: Set<string>, refuse: RefuseRow<PersonRow>): Merged[] {
+export function linkManagers(everyone: Merged[], refuse: RefuseRow<PersonRow>): Merged[] {
+  // Someone who is in the file bears the name that it gives them.
   const candidates = everyone
-    .map(({ after }) => after)
+    .map(({ row, after }) => ({ ...after, name: row?.name ?? after.legalName, shownName: after.name }))
     .filter((person) => person.status !== "deactivated" && can(promoted(person), "team.lead"));
   const people = indexPeople(candidates);
-  // Someone who is in the file bears the name that it gives them.
-  const unprovenIds = new Set(
-    everyone.filter(({ row, after }) => !row && selfNamedIds.has(after.id)).map(({ after }) => after.id),
-  );
 
-  function managerIn(row: PersonRow | null): Person | null {
+  function managerIn(row: PersonRow | null): { id: string; shownName: string } | null {
     if (!row?.manager) return null;
-    const found = findPerson(people, row.manager, ({ id }) => !unprovenIds.has(id));
+    const found = findPerson(people, row.manager);
     if (found !== "unknown" && found !== "ambiguous") return found;
     refuse(row, new Refusal(found === "unknown" ? "UNKNOWN_MANAGER" : "MANAGER_AMBIGUOUS", { field: "manager" }));
     return null;
@@ -28,7 +25,7 @@ export function linkManagers(everyone: Merged[], selfNamedIds: Set<string>, refu
 
   const linked = everyone.map((one) => {
     const manager = managerIn(one.row);
-    return manager ? { ...one, after: { ...one.after, managerId: manager.id, managerName: manager.name } } : one;
+    return manager ? { ...one, after: { ...one.after, managerId: manager.id, managerName: manager.shownName } } : one;
   });
   const leaderIds = new Set(linked.map(({ after }) => after.managerId));
   return linked.map((one) => (leaderIds.has(one.after.id) ? { ...one, after: promoted(one.after) } : one));

@@ -1,12 +1,10 @@
 import { randomUUID } from "node:crypto";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
-import { personKey } from "@hr/rules/imports/find-person";
-import { betterSpelling } from "@hr/rules/imports/finders";
 import type { Language } from "@hr/rules/language";
+import { namesFromList, NO_NAMES, withWholeName } from "@hr/rules/people/names";
 import type { PersonRow } from "@hr/rules/people/person-row";
 import { rightsOf } from "@hr/rules/people/role-choice";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import { foldText } from "@hr/rules/search";
 import type { RefuseRow } from "../../../imports/define-import.ts";
 import type { NamedList } from "../../organisation/named-list.ts";
 import type { Person } from "../queries.ts";
@@ -30,8 +28,10 @@ export function mergeRows(company: Company, rows: PersonRow[], refuse: RefuseRow
   const byEmail = new Map<string, Merged>(
     company.people.map((person) => [person.email, { row: null, before: person, after: person }]),
   );
+  const byNewEmail = new Map(company.people.map((person) => [person.pendingEmail, person]));
+
   for (const row of rows) {
-    const before = byEmail.get(row.email)?.before ?? null;
+    const before = byEmail.get(row.email)?.before ?? byNewEmail.get(row.email) ?? null;
     const person = before ?? newcomer(company, row);
     const profile = row.profile ? company.profiles.find(row.profile) : null;
     if (profile && !profile.active && profile.id !== person.profileId) {
@@ -40,8 +40,9 @@ export function mergeRows(company: Company, rows: PersonRow[], refuse: RefuseRow
 
     const after: Person = {
       ...person,
-      // Only a list that keeps the surname apart knows the order of a name.
-      name: betterSpelling(person.name, row.name, row.surname ? foldText : personKey),
+      ...namesFromList(person, row),
+      department: row.department ?? person.department,
+      codiceFiscale: row.codiceFiscale ?? person.codiceFiscale,
       language: row.language ?? person.language,
       profileId: profile?.id ?? person.profileId,
       profileName: profile?.name ?? person.profileName,
@@ -49,7 +50,7 @@ export function mergeRows(company: Company, rows: PersonRow[], refuse: RefuseRow
       hireDate: row.hireDate ?? person.hireDate,
       leavingDate: row.leavingDate ?? person.leavingDate,
     };
-    byEmail.set(row.email, { row, before, after });
+    byEmail.set(person.email, { row, before, after });
   }
   return [...byEmail.values()];
 }
@@ -57,8 +58,11 @@ export function mergeRows(company: Company, rows: PersonRow[], refuse: RefuseRow
 function newcomer({ today, language }: Company, { name, email, role }: PersonRow): Person {
   return {
     id: randomUUID(),
-    name,
+    ...withWholeName(NO_NAMES, name),
     email,
+    pendingEmail: null,
+    department: null,
+    codiceFiscale: null,
     ...rightsOf({ role: role ?? "employee" }),
     managedSites: null,
     language,
@@ -76,6 +80,9 @@ function newcomer({ today, language }: Company, { name, email, role }: PersonRow
     contractName: null,
     exemptFromClocking: false,
     teamSize: 0,
+    successorId: null,
+    successorName: null,
+    isFallbackApprover: false,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { withLatest } from "@hr/rules/people/employment";
+import { replacedNameOf } from "@hr/rules/people/names";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import type { Db } from "../../../database/database.ts";
@@ -34,6 +35,8 @@ export async function writePeople(
   }
   const others = known.filter((one) => !one.hasShifts && (one.terms || hasNewDates(one)));
   await runtime.effects.calendarChanged(context, idsOf(others));
+  const moved = known.filter(({ before, after }) => before?.managerId !== after.managerId);
+  await runtime.effects.managersChanged(context, idsOf(moved));
   await announceChange(db, idsOf(known));
 }
 
@@ -47,16 +50,21 @@ function hasNewDates({ before, after }: Merged): boolean {
 
 /** One statement, so that a manager may come after their team and two people may swap payroll numbers. */
 async function writeMembers(db: Db, today: CalendarDate, people: Merged[]): Promise<void> {
+  const rows = people.map(({ after }) => ({ ...after, replacedName: replacedNameOf(after) }));
   await sql`
     insert into members
-      (id, name, email, role, language, manager_id, profile_id, payroll_number, employed, added_on)
-    select person.*, ${today}::date from jsonb_to_recordset(${jsonb(people.map(({ after }) => after))}) as person (
+      (id, name, email, role, language, manager_id, profile_id, payroll_number, employed,
+      replaced_name, given_name, surname, department, codice_fiscale, added_on)
+    select person.*, ${today}::date from jsonb_to_recordset(${jsonb(rows)}) as person (
       id uuid, name text, email text, role text, language member_language,
-      "managerId" uuid, "profileId" uuid, "payrollNumber" text, employed boolean
+      "managerId" uuid, "profileId" uuid, "payrollNumber" text, employed boolean,
+      "replacedName" text, "givenName" text, surname text, department text, "codiceFiscale" text
     )
     on conflict (id) do update set
+      replaced_name = excluded.replaced_name, given_name = excluded.given_name, surname = excluded.surname,
       name = excluded.name, role = excluded.role, language = excluded.language,
-      manager_id = excluded.manager_id, profile_id = excluded.profile_id, payroll_number = excluded.payroll_number
+      manager_id = excluded.manager_id, profile_id = excluded.profile_id, payroll_number = excluded.payroll_number,
+      department = excluded.department, codice_fiscale = excluded.codice_fiscale
   `.execute(db);
 }
 

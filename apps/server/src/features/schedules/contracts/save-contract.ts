@@ -14,6 +14,7 @@ import type { RuleNames } from "@hr/rules/schedules/rule-words";
 import type { MemberContext } from "../../../context/context.ts";
 import { lockOrganisation } from "../../../context/lock-organisation.ts";
 import { requirePermission } from "../../../context/permissions.ts";
+import { shownName } from "../../../context/reader-language.ts";
 import type { Db } from "../../../database/database.ts";
 import { jsonb, refuseBreachOf } from "../../../database/sql.ts";
 import { announceChange } from "../../../live/announce.ts";
@@ -51,7 +52,10 @@ export async function checkRules(db: Db, { bands, allowances }: ContractRules): 
 }
 
 async function loadRuleNames(db: Db): Promise<RuleNames> {
-  const categories = await db.selectFrom("absenceCategories").select(["id", "name"]).execute();
+  const categories = await db
+    .selectFrom("absenceCategories as category")
+    .select(["id", shownName("category").as("name")])
+    .execute();
   return { items: await loadPayItems(db), categories };
 }
 
@@ -82,7 +86,7 @@ async function writeContract(context: MemberContext, change: DatedChange<Contrac
 
   const holderIds = await loadHolderIds(db, "contractId", [saved.id]);
   await runtime.effects.calendarChanged(context, holderIds);
-  if (rules.extraTime === "bank") await runtime.effects.hoursBankNeeded(context);
+  if (after.versions.some(({ extraTime }) => extraTime === "bank")) await runtime.effects.hoursBankNeeded(context);
   await announceChange(db, holderIds);
   return saved.id;
 }

@@ -2,7 +2,6 @@ import { findPerson, indexPeople } from "@hr/rules/imports/find-person";
 import { MOST_NAMES_AT_ONCE } from "@hr/rules/timesheets/tracker";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
-import { loadSelfNamedIds } from "../../people/self-named.ts";
 import { selectEmployees } from "./names.ts";
 
 interface Suggestion {
@@ -24,10 +23,10 @@ export async function listNameSuggestions({ db, member }: MemberContext): Promis
   if (unknown.length === 0) return [];
 
   const people = indexPeople(await selectEmployees(db).execute());
-  const selfNamedIds = await loadSelfNamedIds(db);
+
   return unknown
     .flatMap(({ name }) => {
-      const person = findPerson(people, name, ({ id }) => !selfNamedIds.has(id));
+      const person = findPerson(people, name);
       if (person === "unknown" || person === "ambiguous") return [];
       return { name, targetId: person.id, email: person.email };
     })
