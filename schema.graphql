@@ -16,9 +16,13 @@ type Absence implements LeaveSpan {
 
 type AbsenceCategory {
   active: Boolean!
+
+  """It counts in days, but can also be taken by the hour."""
+  byTheHour: Boolean!
   countsCalendarDays: Boolean!
   deducts: Boolean!
   id: Id!
+  kind: AbsenceKind!
   name: String!
   needsApproval: Boolean!
   needsCertificate: Boolean!
@@ -31,9 +35,15 @@ type AbsenceCategory {
 
 input AbsenceCategoryInput {
   active: Boolean! = true
+
+  """Without it, it stays as it is."""
+  byTheHour: Boolean
   countsCalendarDays: Boolean! = false
   deducts: Boolean! = true
   id: Id
+
+  """Without it, it stays as it is."""
+  kind: AbsenceKind
   name: String!
   needsApproval: Boolean! = true
   needsCertificate: Boolean! = false
@@ -45,6 +55,12 @@ input AbsenceCategoryInput {
 type AbsenceCount {
   count: Int!
   date: Date!
+}
+
+enum AbsenceKind {
+  paid
+  sickness
+  unpaid
 }
 
 type AbsentPerson {
@@ -405,6 +421,20 @@ enum AuditTopic {
   settings
 }
 
+"""Each field answers the report's question of the same name."""
+input BalanceAnswersInput {
+  """When the figures stand. By default 1 January."""
+  date: Date
+  hourFraction: HourFraction
+  meaning: BalanceMeaning
+}
+
+enum BalanceMeaning {
+  earlierYears
+  earnedSoFar
+  wholeYear
+}
+
 type BalancePolicy {
   accrual: Accrual!
   allowance: Float!
@@ -630,8 +660,10 @@ type ContractRules {
   fullTimeWeekMinutes: Int!
   graceMinutes: Int!
   lateSmartWorkingNeedsApproval: Boolean!
+  leavePartMonth: PartMonthRule!
   lunchMinutes: Int!
   premiumsOnExtraTime: Boolean!
+  sixDayLeaveWeek: Boolean!
   weeklyRestMinutes: Int
   yearlyOvertimeMinutes: Int
 }
@@ -651,8 +683,10 @@ input ContractRulesInput {
   fullTimeWeekMinutes: Int!
   graceMinutes: Int!
   lateSmartWorkingNeedsApproval: Boolean!
+  leavePartMonth: PartMonthRule! = byDays
   lunchMinutes: Int!
   premiumsOnExtraTime: Boolean!
+  sixDayLeaveWeek: Boolean! = false
   weeklyRestMinutes: Int
   yearlyOvertimeMinutes: Int
 }
@@ -1279,6 +1313,11 @@ type HolidayYear {
   region: HolidayRegion
 }
 
+enum HourFraction {
+  hundredths
+  minutes
+}
+
 """A UUID."""
 scalar Id
 
@@ -1318,6 +1357,15 @@ type ImportProblem {
   values: String!
 }
 
+type ImportQuestion {
+  """The heading or cell that raised it."""
+  example: String!
+
+  """The import is unsettled until it is answered."""
+  isOpen: Boolean!
+  name: String!
+}
+
 type ImportReport {
   added: Int!
   ambiguousDate: String
@@ -1333,6 +1381,7 @@ type ImportReport {
 
   """The first 50."""
   problems: [ImportProblem!]!
+  questions: [ImportQuestion!]!
   status: ImportStatus!
   unchanged: Int!
 }
@@ -1455,6 +1504,7 @@ type Leave implements LeaveSpan {
   halfEnd: Boolean!
   halfStart: Boolean!
   id: Id!
+  kind: AbsenceKind!
   memberId: Id!
   memberName: String!
   note: String!
@@ -1474,7 +1524,7 @@ input LeaveAdjustmentInput {
 }
 
 input LeaveAllowanceInput {
-  """Without it, the category's applies again."""
+  """Without it, the usual one applies again."""
   allowance: Float
   categoryId: Id!
   memberId: Id!
@@ -1509,6 +1559,24 @@ type LeaveCalendarDay {
 }
 
 """
+Something that happened to leave outside its approval. The dates are those that it had before.
+"""
+type LeaveChange {
+  actorName: String!
+  at: Instant!
+  end: Date!
+  kind: LeaveChangeKind!
+  start: Date!
+}
+
+enum LeaveChangeKind {
+  cancelled
+  corrected
+  entered
+  shortened
+}
+
+"""
 What leave takes from one year's balance, and what is left once it has been taken.
 """
 type LeaveCharge {
@@ -1518,10 +1586,13 @@ type LeaveCharge {
 }
 
 type LeaveDetail {
+  changes: [LeaveChange!]!
   charges: [LeaveCharge!]!
   clashes: [AbsentPerson!]!
   leave: Leave!
   mayCancel: Boolean!
+  mayCorrectCertificate: Boolean!
+  trips: [TripDuringLeave!]!
 }
 
 type LeaveExpiry {
@@ -1557,6 +1628,11 @@ type LeaveLedger {
   memberName: String!
   personalAllowance: Float
   policy: BalancePolicy!
+
+  """
+  What the category or the contract gives, for the person's working week.
+  """
+  usualAllowance: Float!
   year: Int!
 }
 
@@ -1568,7 +1644,14 @@ type LeavePage {
 type LeavePreview {
   charges: [LeaveCharge!]!
   counted: Float!
+
+  """The dates on which a sickness takes the place of other leave."""
+  replaced: [Date!]!
+  trips: [TripDuringLeave!]!
   unit: LeaveUnit!
+
+  """It is a sickness that HR has to confirm."""
+  waitsForHr: Boolean!
 }
 
 interface LeaveSpan {
@@ -1617,6 +1700,7 @@ type LedgerLine {
 
 enum LedgerLineKind {
   adjustment
+  alreadyTaken
   carryOver
   earned
   expiry
@@ -1624,6 +1708,11 @@ enum LedgerLineKind {
   opening
   pending
   taken
+}
+
+type LeftOutPerson {
+  id: Id!
+  name: String!
 }
 
 type Member {
@@ -1782,6 +1871,7 @@ type Mutation {
 
   """Gives the minutes that were added."""
   copyLastWeek(weekStart: Date!): Int!
+  correctCertificate(certificate: String!, id: Id!): Id!
   correctInvoiceReference(id: Id!, invoiceReference: String!): Id!
   createCalendarFeed: String
   createImportTemplate(columns: [TemplateColumnInput!]!, name: String!): Download!
@@ -1854,12 +1944,15 @@ type Mutation {
   importCustomers(input: ImportInput!): ImportReport!
   importHolidays(input: HolidayImportInput!): Int!
   importHours(input: ImportInput!): ImportReport!
-  importOpeningBalances(input: ImportInput!): ImportReport!
+  importOpeningBalances(answers: BalanceAnswersInput! = {}, input: ImportInput!): ImportReport!
   importPeople(input: ImportInput!): ImportReport!
   importProjects(input: ImportInput!): ImportReport!
 
   """Gives the minutes that were imported."""
   importTrackerWeek(pullId: Id!, weekStart: Date!): Int!
+
+  """Covers someone who was left out, whatever their balance."""
+  includeInShutdown(input: ShutdownInclusionInput!): Id!
   inviteAgain(id: Id!): Boolean!
 
   """Invites all who have never been invited, and gives their number."""
@@ -2082,6 +2175,12 @@ type OrganisationSettings {
 input PageInput {
   limit: Int! = 50
   offset: Int! = 0
+}
+
+enum PartMonthRule {
+  byDays
+  fromFifteenDays
+  overFifteenDays
 }
 
 type PayBand {
@@ -2706,6 +2805,8 @@ type Query {
   schedules: [Schedule!]!
   setup: Setup!
   shifts: [Shift!]!
+  shutdown(id: Id!): Shutdown!
+  shutdowns(page: PageInput! = {limit: 50, offset: 0}, siteId: Id): ShutdownPage!
   site(id: Id!): Site!
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
   smartWorkingAllowances(page: PageInput! = {limit: 50, offset: 0}): SmartWorkingAllowancePage!
@@ -3168,13 +3269,45 @@ input ShorterLeaveInput {
   start: Date!
 }
 
+type Shutdown {
+  cancelled: Boolean!
+  categoryId: Id!
+
+  """For how many people it has booked leave."""
+  covered: Int!
+  end: Date!
+  id: Id!
+
+  """Those who were skipped, or whose part HR cancelled or shortened."""
+  leftOut: [LeftOutPerson!]!
+  note: String!
+
+  """Null for all sites."""
+  siteId: Id
+  siteName: String
+  start: Date!
+}
+
+input ShutdownInclusionInput {
+  categoryId: Id!
+  memberId: Id!
+  shutdownId: Id!
+}
+
 input ShutdownInput {
   allowOverdraft: Boolean! = false
   categoryId: Id!
   end: Date!
   note: String! = ""
-  siteId: Id!
+
+  """Without it, all sites close."""
+  siteId: Id
   start: Date!
+}
+
+type ShutdownPage {
+  items: [Shutdown!]!
+  nextOffset: Int
 }
 
 type SignedIn {
@@ -3582,6 +3715,11 @@ input TripChangeInput {
   budget: MinorUnits!
   end: Date!
   reason: String!
+  start: Date!
+}
+
+type TripDuringLeave {
+  end: Date!
   start: Date!
 }
 

@@ -2,7 +2,7 @@ import { SEND_CODE, WITH_CODE } from "@hr/testing/accounts";
 import { apiUser } from "@hr/testing/api-user";
 import { DECIDE, stepOf } from "@hr/testing/approvals";
 import { anExpense, readExpense, submitExpense } from "@hr/testing/expenses";
-import { absenceCategoryId, leaveOf, REQUEST_LEAVE } from "@hr/testing/leave";
+import { absenceCategoryId, giveCareLeave, leaveOf, REQUEST_LEAVE } from "@hr/testing/leave";
 import {
   anOpenRun,
   approvedExpenses,
@@ -44,8 +44,12 @@ function weekdaysOfNextJuly() {
     .map((day) => day.toISOString().slice(0, 10));
 }
 
-test("of fifty requests on a balance of three days, three are booked", async ({ servers, company: { employee } }) => {
+test("of fifty requests on a balance of three days, three are booked", async ({
+  servers,
+  company: { hr, employee },
+}) => {
   // Care leave is three days a month, and none is carried over.
+  await giveCareLeave(hr, employee, new Date().getUTCFullYear() + 1);
   const categoryId = await absenceCategoryId(employee, "L.104");
 
   const { accepted, refusals } = await fiftyAtOnce(

@@ -22,6 +22,7 @@ const PARAMETERS = {
   "expense-reports/:id": sql`select id from expense_reports where member_id = ${employee}`,
   "leave/people/:memberId": sql`select ${employee}`,
   "leave/requests/:id": sql`select id from leave_requests where member_id = ${employee}`,
+  "leave/shutdowns/:id": sql`select id from shutdowns`,
   "leave/ledger/:memberId/:categoryId": sql`select ${employee} as member, id from absence_categories order by position`,
   "trips/:id": sql`select id from trips where member_id = ${employee} order by start_date`,
   "trips/:tripId/allowances": sql`select id from trips where member_id = ${employee} order by start_date`,

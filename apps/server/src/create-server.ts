@@ -18,6 +18,7 @@ import { expensesJobs } from "./features/expenses/jobs.ts";
 import { fetchRatesJob } from "./features/expenses/rates/fetch-rates.ts";
 import { settleReport } from "./features/expenses/settle-report.ts";
 import { addCountryHolidays } from "./features/holidays/country-holidays.ts";
+import { changedAllowancesJob } from "./features/leave/balances/report-changed-allowances.ts";
 import { feedRoutes } from "./features/leave/calendar/feed-routes.ts";
 import { addDefaultAbsenceCategories } from "./features/leave/categories/default-categories.ts";
 import { recountLeave } from "./features/leave/recount-leave.ts";
@@ -90,6 +91,7 @@ const jobs: Job[] = [
   ...organisationJobs,
   personalDataExport,
   ...approvalsJobs,
+  changedAllowancesJob,
   ...expensesJobs,
   ...timesheetsJobs,
   paymentRunExport,

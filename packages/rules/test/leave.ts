@@ -1,4 +1,6 @@
 import { wholeDays } from "../src/leave/span.ts";
+import { usualWeeksOf } from "../src/leave/usual-week.ts";
+import { aCalendar } from "./working-time.ts";
 
 export function aSpan({ start, end = start, ...parts }) {
   return { ...wholeDays({ start, end }), ...parts };
@@ -18,17 +20,31 @@ export function aPolicy(policy = {}) {
 }
 
 export function aCategory(category = {}) {
-  return { unit: "days", deducts: true, active: true, countsCalendarDays: false, policies: [aPolicy()], ...category };
+  return {
+    id: "category",
+    kind: "paid",
+    unit: "days",
+    deducts: true,
+    active: true,
+    countsCalendarDays: false,
+    byTheHour: false,
+    followsTermsFrom: 0,
+    policies: [aPolicy()],
+    ...category,
+  };
 }
 
 /** The account of someone who was added in 2027. `taken` lists the whole days of one approved request. */
-export function anAccount({ policy = {}, opening = 0, taken = [], ...account } = {}) {
+export function anAccount({ policy = {}, opening = 0, taken = [], calendar = aCalendar(), ...account } = {}) {
   return {
     category: aCategory({ policies: [aPolicy(policy)] }),
     addedOn: "2027-01-01",
     employments: [{ hireDate: "2020-01-01", leavingDate: null }],
     allowances: [],
-    adjustments: [{ kind: "opening", date: "2027-01-01", amount: opening }],
+    weeks: usualWeeksOf(calendar),
+    unpaidDates: [],
+    opening: { date: "2027-01-01", amount: opening, taken: 0, earnsFrom: "2027-01-01" },
+    adjustments: [],
     booked: daysOn(...taken).map((day) => ({ ...day, request: "approved request", pending: false })),
     ...account,
   };

@@ -14,6 +14,10 @@ export async function aLeaveRequest(person, { category = "ferie", start = "2027-
   return person.send(REQUEST_LEAVE, { input: { categoryId, start, end, ...leave } });
 }
 
+export function aSickNote(person, leave = {}) {
+  return aLeaveRequest(person, { category: "malattia", certificate: "418276305", ...leave });
+}
+
 export async function anApprovedLeave(person, approver, leave = {}) {
   const id = await aLeaveRequest(person, leave);
   await approve(approver, id);
@@ -24,6 +28,8 @@ export const CANCEL_LEAVE = "mutation ($id: Id!) { cancelLeave(id: $id) }";
 export const SHORTEN_LEAVE = "mutation ($input: ShorterLeaveInput!) { shortenLeave(input: $input) }";
 export const BOOK_SHUTDOWN = "mutation ($input: ShutdownInput!) { bookShutdown(input: $input) { booked short } }";
 export const CANCEL_SHUTDOWN = "mutation ($id: Id!) { cancelShutdown(id: $id) }";
+export const INCLUDE_IN_SHUTDOWN = "mutation ($input: ShutdownInclusionInput!) { includeInShutdown(input: $input) }";
+export const CORRECT_CERTIFICATE = `mutation ($id: Id!, $certificate: String! = "999") { correctCertificate(id: $id, certificate: $certificate) }`;
 export const ADJUST_BALANCE = "mutation ($input: LeaveAdjustmentInput!) { adjustLeaveBalance(input: $input) }";
 export const SET_ALLOWANCE = "mutation ($input: LeaveAllowanceInput!) { setLeaveAllowance(input: $input) }";
 
@@ -34,6 +40,12 @@ export async function ferieAccountOf(person) {
 
 export async function setAllowance(hr, person, allowance, year = 2027) {
   await hr.send(SET_ALLOWANCE, { input: { ...(await ferieAccountOf(person)), year, allowance } });
+}
+
+/** Entitles the person to the three days a month of L.104, from this year on. */
+export async function giveCareLeave(hr, person, year = 2027) {
+  const categoryId = await absenceCategoryId(hr, "L.104");
+  await hr.send(SET_ALLOWANCE, { input: { memberId: person.id, categoryId, year, allowance: 3 } });
 }
 
 /** By default Milan closes from Monday 9 to Friday 13 August 2027, on ferie. */
@@ -71,10 +83,16 @@ export async function ledgerOf(person, year?) {
   );
 }
 
-/** The days of ferie that a person has left today. */
-export async function daysLeft(person) {
-  const { balances } = await person.send("query ($id: Id!) { leaveBalances(memberId: $id) { balances { left } } }", {
+/** What a person has left today of ferie, ROL and L.104. */
+export async function balancesOf(person, reader = person) {
+  const { balances } = await reader.send("query ($id: Id!) { leaveBalances(memberId: $id) { balances { left } } }", {
     id: person.id,
   });
-  return balances[0].left;
+  return balances.map(({ left }) => left);
+}
+
+/** The days of ferie that a person has left today. */
+export async function daysLeft(person) {
+  const [ferie] = await balancesOf(person);
+  return ferie;
 }

@@ -1,5 +1,5 @@
-import { addDays, datesOf, yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
-import { policyIn, type AbsenceCategory } from "@hr/rules/leave/category";
+import { addDays, datesOf, monthOf, periodOfMonth, weekOf, yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { absenceCategoryInput, policyIn, type AbsenceCategory } from "@hr/rules/leave/category";
 import { leaveInput, type LeaveInput } from "@hr/rules/leave/inputs";
 import { isEmployedAs } from "@hr/rules/people/role-choice";
 import { expectedMinutes, plannedDay } from "@hr/rules/schedules/planned-day";
@@ -11,6 +11,7 @@ import { setLeaveAllowance } from "../../src/features/leave/balances/set-allowan
 import { selectCategories } from "../../src/features/leave/categories/category-queries.ts";
 import { saveAbsenceCategory } from "../../src/features/leave/categories/save-category.ts";
 import { requestLeave } from "../../src/features/leave/request-leave.ts";
+import { bookShutdown } from "../../src/features/leave/shutdowns/book-shutdown.ts";
 import { loadWorkCalendar } from "../../src/features/schedules/work-calendars.ts";
 import { FOUNDER } from "./cast.ts";
 import { decideRequest } from "./decide-request.ts";
@@ -44,9 +45,11 @@ const LEAVE: DemoLeave[] = [
   { who: "Tommaso Riva", from: 21, workingDays: 5, rejection: "That is go-live week. Would the week after do?" },
   { who: "Mei Lin Zhou", from: 5, payCode: "ROL", halfStart: true, waiting: true },
   { who: "Irene Sala", from: 6, payCode: "L104" },
+  { who: "Irene Sala", from: 12, payCode: "L104", startTime: "09:00", endTime: "11:00" },
   { who: "Marco Bianchi", from: 28, workingDays: 2 },
   { who: "Paolo Gallo", from: -10, workingDays: 3 },
   { who: "Davide Esposito", from: 0, workingDays: 5 },
+  { who: "Davide Esposito", from: 0, workingDays: 2, payCode: "MA", certificate: "418551920" },
   { who: "Chiara De Luca", from: -21, workingDays: 4, payCode: "MA", certificate: "417903118" },
   { who: "Andrei Popescu", from: 18, workingDays: 8, waiting: true },
   { who: "Alice Giordano", from: -24, payCode: "PNR", note: "Moving house" },
@@ -63,6 +66,23 @@ export async function seedLeave(demo: Demo): Promise<void> {
   // Approved leave comes first, so that waiting requests are warned of their clashes.
   for (const leave of LEAVE.filter(({ waiting }) => !waiting)) await seedRequest(demo, leave);
   for (const leave of LEAVE.filter(({ waiting }) => waiting)) await seedRequest(demo, leave);
+  await act(demo, personNamed(demo, FOUNDER.name), localTime(demo.period.start, "07:30"), (context) =>
+    seedShutdown(context, demo.period.end),
+  );
+}
+
+/** The week of Ferragosto, at least two months ahead. */
+async function seedShutdown(context: MemberContext, today: CalendarDate): Promise<void> {
+  const { start } = weekOf(`${yearOf(addDays(today, 210))}-08-15`);
+  const { id: categoryId } = await categoryCoded(context, "FE");
+  await bookShutdown(context, {
+    siteId: null,
+    categoryId,
+    start,
+    end: addDays(start, 4),
+    note: "Ferragosto",
+    allowOverdraft: true,
+  });
 }
 
 async function seedPatronDays(context: MemberContext, year: number): Promise<void> {
@@ -77,19 +97,24 @@ function categoryCoded({ db }: MemberContext, payCode: string): Promise<AbsenceC
 }
 
 async function seedBalances(context: MemberContext, demo: Demo): Promise<void> {
-  const addedOn = demo.period.start;
+  const date = periodOfMonth(monthOf(demo.period.start)).start;
   const ferie = await categoryCoded(context, "FE");
   const rol = await categoryCoded(context, "ROL");
-  await saveAbsenceCategory(context, {
-    ...rol,
-    policy: { ...policyIn(rol.policies, yearOf(addedOn)), accrual: "earnedMonthly" },
-  });
+  const policy = { ...policyIn(rol.policies, yearOf(date)), accrual: "earnedMonthly" };
+  await saveAbsenceCategory(context, absenceCategoryInput.parse({ ...rol, policy }));
 
-  // An opening balance is net of what was taken in the months before the company came here.
-  const monthsBefore = Number(addedOn.slice(5, 7)) - 1;
-  const openings = demo.people.filter(isEmployedAs).flatMap(({ id, name }) => [
-    { memberId: id, addedOn, category: ferie, amount: 2 + roll(6, name, "ferie") - 1.5 * monthsBefore },
-    { memberId: id, addedOn, category: rol, amount: 20 + roll(16, name, "rol") - 6 * monthsBefore },
+  // The company came here with the balances of its last payslips.
+  const monthsBefore = Number(date.slice(5, 7)) - 1;
+  const since = { date, earnsFrom: date };
+  const openings = demo.people.filter(isEmployedAs).flatMap(({ id: memberId, name }) => [
+    {
+      ...since,
+      memberId,
+      categoryId: ferie.id,
+      amount: 4 + roll(6, name, "ferie") + 2 * monthsBefore,
+      taken: 1.5 * monthsBefore,
+    },
+    { ...since, memberId, categoryId: rol.id, amount: 20 + roll(16, name, "rol"), taken: 0 },
   ]);
   await saveOpeningBalances(context.db, openings);
   await adjustLeaveBalance(context, {
@@ -101,11 +126,10 @@ async function seedBalances(context: MemberContext, demo: Demo): Promise<void> {
   });
 }
 
-/** Only one person is entitled to L.104, so the category gives nothing and she has an allowance of her own. */
+/** Only one person is entitled to L.104. */
 async function seedCareLeave(context: MemberContext, demo: Demo): Promise<void> {
   const year = yearOf(demo.period.start);
   const care = await categoryCoded(context, "L104");
-  await saveAbsenceCategory(context, { ...care, policy: { ...policyIn(care.policies, year), allowance: 0 } });
   await setLeaveAllowance(context, {
     memberId: personNamed(demo, "Irene Sala").id,
     categoryId: care.id,

@@ -16,8 +16,23 @@ export interface ImportItem {
   outcome: ImportOutcome;
 }
 
+/** Something that one kind of import asks about a file. While it is open, nothing is previewed or applied. */
+export interface ImportQuestion {
+  name: string;
+  /** The heading or cell that raised it. */
+  example: string;
+  isOpen: boolean;
+}
+
+/** The file's column that was taken for one of the layout's. */
+export interface MatchedColumn {
+  heading: string;
+  byHand: boolean;
+}
+
 export interface ImportPlan {
   items: ImportItem[];
+  questions?: ImportQuestion[];
   /** What else the person should know before they import. */
   notes?: Translated[];
   /** Called only when no row was refused, in the same transaction as the plan. */
@@ -33,7 +48,12 @@ export interface TableImport<Key extends string, Row extends object> {
   /** Reads one row by itself. It throws a refusal for a wrong row, and returns null for one to skip. */
   readRow: (row: TableRow<Key>) => Row | null;
   /** Compares the rows with each other and with what is stored. It writes nothing until `apply`. */
-  plan: (context: MemberContext, rows: Row[], refuse: RefuseRow<Row>) => Promise<ImportPlan>;
+  plan: (
+    context: MemberContext,
+    rows: Row[],
+    refuse: RefuseRow<Row>,
+    columnOf: (key: Key) => MatchedColumn,
+  ) => Promise<ImportPlan>;
 }
 
 export function defineImport<Key extends string, Row extends object>(

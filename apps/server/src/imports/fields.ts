@@ -49,6 +49,14 @@ const ItemType = builder.simpleObject("ImportItem", {
   fields: (t) => ({ title: t.string(), detail: t.string(), outcome: t.field({ type: OutcomeType }) }),
 });
 
+const QuestionType = builder.simpleObject("ImportQuestion", {
+  fields: (t) => ({
+    name: t.string(),
+    example: t.string({ description: "The heading or cell that raised it." }),
+    isOpen: t.boolean({ description: "The import is unsettled until it is answered." }),
+  }),
+});
+
 export const ImportReportType = builder.simpleObject("ImportReport", {
   fields: (t) => ({
     status: t.field({ type: StatusType }),
@@ -63,6 +71,7 @@ export const ImportReportType = builder.simpleObject("ImportReport", {
     unchanged: t.int(),
     items: t.field({ type: [ItemType], description: "The first 50." }),
     notes: t.stringList(),
+    questions: t.field({ type: [QuestionType] }),
   }),
 });
 

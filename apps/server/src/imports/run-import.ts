@@ -11,6 +11,8 @@ import {
   type ImportItem,
   type ImportOutcome,
   type ImportPlan,
+  type ImportQuestion,
+  type MatchedColumn,
   type TableImport,
 } from "./define-import.ts";
 import { interpretFile, type Answers, type Interpretation, type MappedLine } from "./interpret-table.ts";
@@ -51,6 +53,7 @@ export interface ImportReport
   problems: ImportProblem[];
   items: ImportItem[];
   notes: string[];
+  questions: ImportQuestion[];
 }
 
 /** Previews an uploaded table, or applies all of it if no row is wrong. */
@@ -82,15 +85,17 @@ async function importTable<Key extends string, Row extends object>(
   interpretation: Interpretation,
   request: ImportRequest,
 ): Promise<ImportReport> {
-  const report = { ...interpretation, problemCount: 0, problems: [], notes: [], ...summarise([]) };
-  if (!interpretation.isSettled) return { ...report, status: "unsettled" };
+  const blank = { ...interpretation, problemCount: 0, problems: [], notes: [], questions: [], ...summarise([]) };
+  if (!interpretation.isSettled) return { ...blank, status: "unsettled" };
 
-  const { plan, faults } = await planImport(context, definition, interpretation);
+  const { plan, faults } = await planImport(context, definition, interpretation, request);
+  const report = { ...blank, questions: plan.questions ?? [] };
   if (faults.length > 0) {
     const firstFaults = faults.toSorted((a, b) => a.line.line - b.line.line).slice(0, MOST_SHOWN);
     const problems = firstFaults.map((fault) => problemOf(fault, interpretation));
     return { ...report, status: "faulty", problemCount: faults.length, problems };
   }
+  if (report.questions.some(({ isOpen }) => isOpen)) return { ...report, status: "unsettled" };
 
   if (request.apply) await plan.apply();
   const notes = (plan.notes ?? []).map((note) => note[context.member.language]);
@@ -100,7 +105,8 @@ async function importTable<Key extends string, Row extends object>(
 async function planImport<Key extends string, Row extends object>(
   context: MemberContext,
   { layout, readRow, plan }: TableImport<Key, Row>,
-  { lines, conventions }: Interpretation,
+  { lines, conventions, mapping, fileColumns }: Interpretation,
+  answers: Answers,
 ): Promise<{ plan: ImportPlan; faults: Fault[] }> {
   function readLine(line: MappedLine): Row | null {
     if (line.isTooLong) throw new Refusal("ROW_TOO_LONG");
@@ -129,7 +135,13 @@ async function planImport<Key extends string, Row extends object>(
     if (!line) throw refusal;
     faults.push({ line, refusal });
   }
-  return { plan: await plan(context, [...lineByRow.keys()], refuse), faults };
+
+  function columnOf(key: Key): MatchedColumn {
+    const position = mapping.find((column) => column.key === key)?.position;
+    const byHand = (answers.mapping ?? []).some((column) => column.key === key);
+    return { heading: fileColumns[position ?? -1]?.heading ?? "", byHand };
+  }
+  return { plan: await plan(context, [...lineByRow.keys()], refuse, columnOf), faults };
 }
 
 function problemOf({ line, refusal }: Fault, { lines }: Interpretation): ImportProblem {

@@ -32,6 +32,11 @@ export const IMPORT_REPORT = graphql(`
       outcome
     }
     notes
+    questions {
+      name
+      example
+      isOpen
+    }
   }
 `);
 

@@ -66,7 +66,9 @@ export interface ScreenParams {
   calendarFeed: None;
   leaveBalances: None;
   importOpeningBalances: None;
-  shutdown: None;
+  shutdowns: None;
+  newShutdown: None;
+  shutdown: { id: string };
   absenceCategories: None;
   absenceCategory: { id?: string };
 

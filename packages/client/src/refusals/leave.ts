@@ -58,6 +58,22 @@ export const leaveRefusals: Record<LeaveRefusal, Translated> = {
     en: "Choose a shorter period within the booked one.",
     it: "Scegli un periodo più breve, compreso in quello attuale.",
   },
+  SICKNESS_TOO_FAR_AHEAD: {
+    en: "Sickness cannot be entered so far ahead. Check the year.",
+    it: "La malattia non si può inserire con tanto anticipo. Controlla l'anno.",
+  },
+  SICKNESS_CATEGORY_IN_USE: {
+    en: "Sickness has been entered in this category. Archive it and add a new one.",
+    it: "In questa causale ci sono già delle malattie. Archiviala e creane una nuova.",
+  },
+  BALANCE_DATE_IN_FUTURE: {
+    en: "The date of the balances cannot be after today.",
+    it: "La data dei saldi non può essere successiva a oggi.",
+  },
+  BEFORE_OPENING_BALANCE: {
+    en: "This ledger starts with the opening balance of {{date, date}}. Choose a later date.",
+    it: "I movimenti partono dal saldo iniziale in data {{date, date}}. Scegli una data successiva.",
+  },
   SHUTDOWN_BOOKS_NOTHING: {
     en: "Nobody at this site is still due to work on these dates.",
     it: "In queste date nessuno è più atteso al lavoro in questa sede.",

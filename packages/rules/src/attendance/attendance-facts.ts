@@ -1,6 +1,6 @@
 import type { CalendarDate, Period } from "../calendar/dates.ts";
 import { offsetAt, type ZoneOffsets } from "../calendar/instants.ts";
-import { intersect, merge } from "../calendar/stretches.ts";
+import { intersect, merge, subtract } from "../calendar/stretches.ts";
 import { groupBy } from "../group-by.ts";
 import { coveredStretch } from "../leave/cover.ts";
 import type { LeaveSpan } from "../leave/span.ts";
@@ -9,10 +9,15 @@ import type { WorkCalendar } from "../schedules/work-calendar.ts";
 import { sumOf } from "../sum.ts";
 import type { AttendanceRules, DayFacts, DayLeave } from "./day-facts.ts";
 import type { ExtraTimeDecision } from "./extra-time.ts";
+import { minutesLessClocked } from "./less-clocked-time.ts";
+import { clockedStretches } from "./pairs.ts";
 import { clocksPerDayOf, type Punch } from "./punch.ts";
 
 /** What one request takes of one day. */
-export interface RequestedLeave extends DayLeave, LeaveSpan {}
+export interface RequestedLeave extends DayLeave, LeaveSpan {
+  /** True for sickness, which never replaces clocked time. */
+  yieldsToWork: boolean;
+}
 
 export interface PersonFacts {
   /** At the person's site. */
@@ -47,7 +52,7 @@ export interface PeriodFacts {
 export function dayFactsOf(facts: PeriodFacts, person: PersonFacts, date: CalendarDate): DayFacts {
   const planned = plannedDay(person.calendar, date);
   const punches = person.punches.get(date) ?? [];
-  const requested = person.leave.get(date);
+  const requested = person.leave.get(date)?.map((leave) => lessWork(leave, planned, punches));
   const { clocksPerDay, voucherMinutes, overtimeToleranceMinutes } =
     facts.formerRules.find(({ lastDate }) => date <= lastDate) ?? facts.rules;
 
@@ -60,7 +65,7 @@ export function dayFactsOf(facts: PeriodFacts, person: PersonFacts, date: Calend
     },
     punches,
     leave: requested ? byCategory(requested) : [],
-    leaveIntervals: requested ? intervalsCoveredBy(requested, planned) : [],
+    leaveIntervals: requested ? intervalsCoveredBy(requested, planned, punches) : [],
     trip: person.trips.some(({ start, end }) => start <= date && date <= end),
     smartWorking: person.smartWorking.has(date),
     tracked: date >= person.trackedFrom,
@@ -80,6 +85,21 @@ function byCategory(requested: RequestedLeave[]): DayLeave[] {
   }));
 }
 
-function intervalsCoveredBy(spans: LeaveSpan[], day: PlannedDay): DayFacts["leaveIntervals"] {
-  return intersect(day.intervals, merge(spans.flatMap((span) => coveredStretch(span, day) ?? [])));
+function lessWork(leave: RequestedLeave, day: PlannedDay, punches: Punch[]): RequestedLeave {
+  if (!leave.yieldsToWork) return leave;
+  const minutes = minutesLessClocked(leave, day, clockedStretches(punches));
+  // Falling ill at work is ordinary. Work on a later day of the sickness is not.
+  return { ...leave, minutes, isInterrupted: minutes < leave.minutes && day.date > leave.start };
+}
+
+function intervalsCoveredBy(
+  requested: RequestedLeave[],
+  day: PlannedDay,
+  punches: Punch[],
+): DayFacts["leaveIntervals"] {
+  const stretches = requested.flatMap((leave) => {
+    const covered = coveredStretch(leave, day);
+    return covered ? subtract([covered], leave.yieldsToWork ? clockedStretches(punches) : []) : [];
+  });
+  return intersect(day.intervals, merge(stretches));
 }

@@ -18,6 +18,8 @@ export interface DayLeave {
   categoryName: string;
   payCode: string;
   minutes: number;
+  /** The person clocked time in the middle of a sickness. */
+  isInterrupted?: boolean;
 }
 
 /** All that is known about one person's work day. */

@@ -85,7 +85,8 @@ function conflicts({ facts, clockedMinutes }: CountedDay): Finding[] {
     leaveIntervals.length > 0 ? minutesIn(intersect(clockedStretches(punches), leaveIntervals)) : 0;
 
   const findings: Finding[] = [];
-  if (isAllLeave && punches.length > 0) findings.push({ kind: "workOnLeave", minutes: clockedMinutes });
+  const isWorkedThrough = (isAllLeave && punches.length > 0) || facts.leave.some(({ isInterrupted }) => isInterrupted);
+  if (isWorkedThrough) findings.push({ kind: "workOnLeave", minutes: clockedMinutes });
   else if (clockedOnLeave > facts.counting.edgeMinutes) findings.push({ kind: "workOnLeave", minutes: clockedOnLeave });
   if (isAllLeave && trip) findings.push({ kind: "tripOnLeave", minutes: 0 });
   if (isAllLeave && smartWorking) findings.push({ kind: "smartWorkingOnLeave", minutes: 0 });

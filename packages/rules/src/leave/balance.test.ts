@@ -85,7 +85,10 @@ test("a personal allowance holds from its year on", () => {
 });
 
 test("years before the person was added leave no trace", () => {
-  expect(balanceOn(anAccount({ taken: ["2026-12-28"] }), "2027-03-01")).toMatchObject({ carried: 0, left: 26 });
+  expect(balanceOn({ ...anAccount({ taken: ["2026-12-28"] }), opening: null }, "2027-03-01")).toMatchObject({
+    carried: 0,
+    left: 26,
+  });
 });
 
 test("leave from before a category kept a balance is not a debt", () => {
@@ -108,4 +111,31 @@ test("two employments in one year each earn their months", () => {
   ];
 
   expect(balanceOn(anAccount({ employments }), "2027-12-01").left).toBe(13);
+});
+
+test("24 single hours use up exactly three days", () => {
+  const booked = Array.from({ length: 24 }, () => ({ date: "2027-03-10", amount: 1 / 8 }));
+  const account = anAccount({ policy: { accrual: "lapsesMonthly", allowance: 3 }, booked });
+
+  expect(balanceOn(account, "2027-03-01").left).toBe(0);
+});
+
+const TWELVE_IN_JULY = { date: "2027-07-01", amount: 12, taken: 0, earnsFrom: "2027-07-01" };
+
+test("leave from before the opening balance is not charged again", () => {
+  const account = { ...anAccount({ taken: ["2027-06-30", "2027-07-01"] }), opening: TWELVE_IN_JULY };
+
+  expect(balanceOn(account, "2027-07-01").left).toBe(24);
+});
+
+test("of a balance from the middle of the year, only what exceeds this year's part expires", () => {
+  const account = { ...anAccount({ policy: { expiryMonth: 9 } }), opening: { ...TWELVE_IN_JULY, amount: 15 } };
+
+  expect(balanceOn(account, "2027-07-01").nextExpiry).toEqual({ date: "2027-09-30", amount: 2 });
+});
+
+test("an adjustment and its opposite save nothing from expiry", () => {
+  const adjustments = [-2, 2].map((amount) => ({ kind: "adjustment", date: "2027-02-01", amount }));
+
+  expect(balanceOn(anAccount({ opening: 5, policy: { expiryMonth: 3 }, adjustments }), "2027-04-01").left).toBe(26);
 });

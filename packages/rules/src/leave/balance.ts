@@ -1,7 +1,7 @@
-import { monthOf, periodOfMonth, periodOfYear, yearOf, type CalendarDate } from "../calendar/dates.ts";
+import { periodOfYear, yearOf, type CalendarDate } from "../calendar/dates.ts";
 import type { LeaveAccount } from "./account.ts";
 import { roundAmount, totalOf } from "./amounts.ts";
-import { policyIn, type AbsenceCategory } from "./category.ts";
+import { allowanceEnd, type AbsenceCategory } from "./category.ts";
 import { ledgerOf, type LedgerLine, type LineKind } from "./ledger.ts";
 
 /** The parts carry their sign, and add up to `left`. */
@@ -53,12 +53,6 @@ export function balanceOn(account: LeaveAccount, date: CalendarDate): Balance {
   return statementOf(account, yearOf(date), date).balance;
 }
 
-/** The last day of the year, or of the month, whose allowance a date draws on. */
-export function allowanceEnd({ policies }: AbsenceCategory, date: CalendarDate): CalendarDate {
-  const lapsesMonthly = policyIn(policies, yearOf(date)).accrual === "lapsesMonthly";
-  return lapsesMonthly ? periodOfMonth(monthOf(date)).end : periodOfYear(yearOf(date)).end;
-}
-
 function isCounted(line: LedgerLine, category: AbsenceCategory, today: CalendarDate): boolean {
   // Leave counts as soon as it is booked.
   if (line.kind === "taken" || line.kind === "pending") return line.date <= allowanceEnd(category, today);
@@ -80,7 +74,7 @@ function balanceOf(lines: StatementLine[], { unit }: AbsenceCategory): Balance {
     granted: part("grant", "earned"),
     adjusted: part("adjustment"),
     expired: part("expiry"),
-    taken: part("taken"),
+    taken: part("alreadyTaken", "taken"),
     pending: part("pending"),
     left: totalOf(counted, unit),
     forecast: totalOf(lines, unit),

@@ -2,7 +2,9 @@
 export const CATEGORY_LABELS = {
   name: { en: "Name", it: "Nome" },
   payCode: { en: "Pay code", it: "Codice paghe" },
+  kind: { en: "Kind of leave", it: "Tipo di assenza" },
   unit: { en: "Counted in", it: "Si conta in" },
+  byTheHour: { en: "Can be taken by the hour", it: "Si può usare a ore" },
   countsCalendarDays: { en: "Counts calendar days", it: "Conta i giorni di calendario" },
   needsApproval: { en: "Needs approval", it: "Richiede approvazione" },
   needsCertificate: { en: "Needs a certificate number", it: "Richiede il numero del certificato" },
@@ -15,6 +17,9 @@ export const CATEGORY_LABELS = {
 };
 
 export const CATEGORY_WORDS = {
+  paid: { en: "Paid", it: "Retribuita" },
+  unpaid: { en: "Unpaid", it: "Non retribuita" },
+  sickness: { en: "Sickness", it: "Malattia" },
   days: { en: "Days", it: "Giorni" },
   hours: { en: "Hours", it: "Ore" },
   grantedYearly: { en: "Granted for the year", it: "Tutta a inizio anno" },

@@ -1,9 +1,14 @@
 import { z } from "zod";
+import { monthOf, periodOfMonth, periodOfYear, yearOf, type CalendarDate } from "../calendar/dates.ts";
 import { idField, nameField, optionalText } from "../input/fields.ts";
 import { LEAVE_UNITS } from "./amounts.ts";
 
 /** Granted on 1 January; earned in twelfths, at each month's end; or granted for each month and lost at its end. */
 export const ACCRUALS = ["grantedYearly", "earnedMonthly", "lapsesMonthly"] as const;
+
+/** Unpaid leave earns no allowance. Sickness takes the place of other leave. */
+export const ABSENCE_KINDS = ["paid", "unpaid", "sickness"] as const;
+export type AbsenceKind = (typeof ABSENCE_KINDS)[number];
 
 export const MAX_LEAVE_AMOUNT = 9999;
 export const allowanceField = z.number().min(0).max(MAX_LEAVE_AMOUNT);
@@ -30,6 +35,9 @@ export const absenceCategoryInput = z.object({
   name: nameField,
   payCode: optionalText(20),
   unit: z.enum(LEAVE_UNITS),
+  // Left out, these two stay as they are.
+  kind: z.enum(ABSENCE_KINDS).nullish(),
+  byTheHour: z.boolean().nullish(),
   countsCalendarDays: z.boolean(),
   needsApproval: z.boolean(),
   needsCertificate: z.boolean(),
@@ -41,6 +49,11 @@ export type AbsenceCategoryInput = z.output<typeof absenceCategoryInput>;
 
 export interface AbsenceCategory extends Omit<AbsenceCategoryInput, "id" | "policy"> {
   id: string;
+  kind: AbsenceKind;
+  /** It counts in days, but can also be taken by the hour. */
+  byTheHour: boolean;
+  /** Before this year, the allowance takes no account of terms and unpaid leave. */
+  followsTermsFrom: number;
   /** In order of year. */
   policies: DatedPolicy[];
 }
@@ -54,4 +67,14 @@ export function policyIn(policies: DatedPolicy[], year: number): DatedPolicy {
 
 export function withPolicy(policies: DatedPolicy[], policy: DatedPolicy): DatedPolicy[] {
   return [...policies.filter(({ year }) => year < policy.year), policy];
+}
+
+export function isTakenByTheHour({ unit, byTheHour }: Pick<AbsenceCategory, "unit" | "byTheHour">): boolean {
+  return unit === "hours" || byTheHour;
+}
+
+/** The last day of the year, or of the month, whose allowance a date draws on. */
+export function allowanceEnd({ policies }: AbsenceCategory, date: CalendarDate): CalendarDate {
+  const lapsesMonthly = policyIn(policies, yearOf(date)).accrual === "lapsesMonthly";
+  return lapsesMonthly ? periodOfMonth(monthOf(date)).end : periodOfYear(yearOf(date)).end;
 }

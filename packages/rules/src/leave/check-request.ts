@@ -6,9 +6,10 @@ import { Refusal } from "../refusals/refusal.ts";
 import { expectedMinutes, plannedDay } from "../schedules/planned-day.ts";
 import type { WorkCalendar } from "../schedules/work-calendar.ts";
 import { sumOf } from "../sum.ts";
-import type { AbsenceCategory } from "./category.ts";
+import { isTakenByTheHour, type AbsenceCategory } from "./category.ts";
 import type { LeaveDay } from "./count-days.ts";
 import { coveredDays, coveredMinutes, coveredStretch } from "./cover.ts";
+import { checkSicknessDates } from "./sickness.ts";
 import { checkLength, type LeaveSpan } from "./span.ts";
 
 const MAX_DAYS = 731;
@@ -17,6 +18,7 @@ const MAX_YEARS_AHEAD = 5;
 /** What can be told without the person's calendar. */
 export function checkSpan(span: LeaveSpan, category: AbsenceCategory, today: CalendarDate): void {
   if (!category.active) throw new Refusal("ABSENCE_CATEGORY_ARCHIVED", { field: "categoryId" });
+  if (category.kind === "sickness") checkSicknessDates(span, today);
   checkLength(span, MAX_DAYS);
   const year = yearOf(today) + MAX_YEARS_AHEAD;
   if (yearOf(span.end) > year) throw new Refusal("LEAVE_TOO_FAR_AHEAD", { field: "end", values: { year } });
@@ -24,8 +26,8 @@ export function checkSpan(span: LeaveSpan, category: AbsenceCategory, today: Cal
   if (span.start === span.end && span.halfStart && span.halfEnd) throw countsNothing();
 }
 
-function checkHours({ start, end, startTime, endTime }: LeaveSpan, { unit }: AbsenceCategory): void {
-  if (unit !== "hours") throw new Refusal("LEAVE_NOT_BY_THE_HOUR", { field: "categoryId" });
+function checkHours({ start, end, startTime, endTime }: LeaveSpan, category: AbsenceCategory): void {
+  if (!isTakenByTheHour(category)) throw new Refusal("LEAVE_NOT_BY_THE_HOUR", { field: "categoryId" });
   if (start !== end) throw new Refusal("LEAVE_HOURS_NEED_ONE_DAY", { field: "end" });
   if (!startTime) throw new Refusal("REQUIRED", { field: "startTime" });
   if (!endTime) throw new Refusal("REQUIRED", { field: "endTime" });
@@ -61,7 +63,7 @@ export function needsApproval(
 }
 
 export function checkCountsSomething(days: LeaveDay[]): void {
-  if (days.length === 0) throw countsNothing();
+  if (days.every(({ amount }) => amount === 0)) throw countsNothing();
 }
 
 function countsNothing(): Refusal {
@@ -83,6 +85,9 @@ function overlapOn(date: CalendarDate): Refusal {
   return new Refusal("LEAVE_OVERLAPS", { field: "end", values: { date } });
 }
 
-export function checkCertificate(certificate: string, { needsCertificate }: AbsenceCategory): void {
+export function checkCertificate(
+  certificate: string,
+  { needsCertificate }: Pick<AbsenceCategory, "needsCertificate">,
+): void {
   if (needsCertificate && certificate === "") throw new Refusal("REQUIRED", { field: "certificate" });
 }

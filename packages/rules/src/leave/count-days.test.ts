@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { aCategory, aSpan } from "../../test/leave.ts";
-import { aCalendar } from "../../test/working-time.ts";
+import { aCategory, aPolicy, aSpan } from "../../test/leave.ts";
+import { aCalendar, OFFICE } from "../../test/working-time.ts";
 import { DEFAULT_PATTERN, REST_DAY } from "../people/terms.ts";
 import { totalOf } from "./amounts.ts";
 import { countLeaveDays } from "./count-days.ts";
@@ -73,4 +73,35 @@ test("a range of hours never counts more than the working day", () => {
   const span = { start: "2027-03-01", startTime: "07:00", endTime: "20:00" };
 
   expect(count(span, aCalendar(), aCategory({ unit: "hours" }))).toBe(8);
+});
+
+test("an hour of a category in days is its share of the average day", () => {
+  const shortFriday = DEFAULT_PATTERN.with(4, { morning: 180, afternoon: 0 });
+  const calendar = aCalendar({ patterns: { "2020-01-01": shortFriday } });
+
+  expect(count({ start: "2027-03-01", startTime: "09:00", endTime: "12:30" }, calendar)).toBe(0.5);
+});
+
+const A_WEEK = { start: "2027-03-01", end: "2027-03-05" };
+
+test("where the contract counts a six-day week, five working days cost six", () => {
+  expect(count(A_WEEK, aCalendar({ contract: { sixDayLeaveWeek: true } }))).toBe(6);
+});
+
+test("a six-day week does not raise the cost of a monthly allowance", () => {
+  const category = aCategory({ policies: [aPolicy({ accrual: "lapsesMonthly" })] });
+
+  expect(count(A_WEEK, aCalendar({ contract: { sixDayLeaveWeek: true } }), category)).toBe(5);
+});
+
+test("leave gets only the hours of a shift that other leave has not taken", () => {
+  const hours = aSpan({ start: "2027-03-01", startTime: "11:00", endTime: "15:00" });
+  const afternoon = {
+    ...aSpan({ start: "2027-03-01", halfStart: true }),
+    days: [{ date: "2027-03-01", minutes: 240 }],
+  };
+
+  const days = countLeaveDays(hours, aCategory({ unit: "hours" }), aCalendar({ shift: OFFICE }), [afternoon]);
+
+  expect(days).toEqual([{ date: "2027-03-01", minutes: 120, amount: 2 }]);
 });

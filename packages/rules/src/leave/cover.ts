@@ -48,8 +48,26 @@ export function coveredMinutes(span: LeaveSpan, day: PlannedDay): number {
   return Math.min(minutesIn(planned), expectedMinutes(day));
 }
 
+/** The same, less what other leave has taken of that time. */
+export function minutesLeftFor(
+  span: LeaveSpan,
+  day: PlannedDay,
+  taken: { span: LeaveSpan; minutes: number }[],
+): number {
+  const lost = sumOf(taken, (other) => Math.min(other.minutes, sharedMinutes(span, other.span, day)));
+  const stillDue = expectedMinutes(day) - sumOf(taken, ({ minutes }) => minutes);
+  return Math.max(0, Math.min(coveredMinutes(span, day) - lost, stillDue));
+}
+
+/** Infinite where both take the same half of a flexible day. */
+export function sharedMinutes(one: LeaveSpan, other: LeaveSpan, day: PlannedDay): number {
+  const [first, second] = [coveredStretch(one, day), coveredStretch(other, day)];
+  const shared = first && second ? intersect([first], [second]) : [];
+  return minutesIn(day.intervals.length > 0 ? intersect(day.intervals, shared) : shared);
+}
+
 /** The minutes of each worked half of the day that the span takes in. */
-export function coveredHalves({ start, end, halfStart, halfEnd }: LeaveSpan, { date, expected }: PlannedDay): number[] {
+function coveredHalves({ start, end, halfStart, halfEnd }: LeaveSpan, { date, expected }: PlannedDay): number[] {
   const morning = halfStart && date === start ? 0 : expected.morning;
   const afternoon = halfEnd && date === end ? 0 : expected.afternoon;
   return [morning, afternoon].filter((minutes) => minutes > 0);

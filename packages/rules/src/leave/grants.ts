@@ -1,7 +1,18 @@
-import { addMonths, daysBetween, periodOfMonth, type CalendarDate, type Period } from "../calendar/dates.ts";
-import { employedParts } from "../people/employment.ts";
+import { inForceOn } from "../calendar/dated.ts";
+import {
+  addMonths,
+  datesOf,
+  periodOfMonth,
+  periodOfYear,
+  yearOf,
+  type CalendarDate,
+  type Period,
+} from "../calendar/dates.ts";
+import { employmentOn } from "../people/employment.ts";
+import type { ContractRules } from "../schedules/contract.ts";
 import { sumOf } from "../sum.ts";
-import { allowanceIn, type LeaveAccount } from "./account.ts";
+import { personalAllowanceIn, type LeaveAccount } from "./account.ts";
+import { usualAllowanceFor } from "./allowance.ts";
 import { roundAmount } from "./amounts.ts";
 import { policyIn } from "./category.ts";
 
@@ -11,45 +22,81 @@ interface Grant {
   amount: number;
 }
 
-interface EmployedMonth extends Period {
-  /** How much of the month lies within employment, from 0 to 1. */
+/** From a month's first day that earns leave to its last. */
+interface EarningMonth extends Period {
+  /** The average over those days. */
+  allowance: number;
+  /** How much of the month's twelfth is due, from 0 to 1. */
   share: number;
 }
 
-/** What the allowance gives a person in one year. */
-export function grantsOf(account: LeaveAccount, year: number): Grant[] {
-  const { unit, policies } = account.category;
-  const { accrual } = policyIn(policies, year);
-  const allowance = allowanceIn(account, year);
-  const months = employedMonths(account, year);
-  const dueAfter = (count: number): number =>
-    roundAmount((allowance * sumOf(months.slice(0, count), ({ share }) => share)) / 12, unit);
+interface Month extends Period {
+  dates: CalendarDate[];
+}
 
-  if (accrual === "grantedYearly") return [{ kind: "grant", date: `${year}-01-01`, amount: dueAfter(months.length) }];
-  if (accrual === "lapsesMonthly")
-    return months.map(({ start }) => ({ kind: "grant", date: start, amount: allowance }));
+/** What the allowance gives a person in one year, beyond what their opening balance holds of it. */
+export function grantsOf(account: LeaveAccount, year: number): Grant[] {
+  const { category, opening } = account;
+  const { accrual } = policyIn(category.policies, year);
+  const months = earningMonths(account, year);
+  const dueAfter = (count: number): number =>
+    roundAmount(sumOf(months.slice(0, count), ({ allowance, share }) => allowance * share) / 12, category.unit);
+
+  if (accrual === "grantedYearly") {
+    const date = opening && yearOf(opening.date) === year ? opening.date : periodOfYear(year).start;
+    return [{ kind: "grant", date, amount: dueAfter(months.length) }];
+  }
+  if (accrual === "lapsesMonthly") {
+    return months
+      .filter(({ start }) => !isInOpening(account, start))
+      .map(({ start, allowance }) => ({ kind: "grant", date: start, amount: allowance }));
+  }
   // The running total is rounded, not each month, so that twelve months make exactly the allowance.
   return months.map(({ end }, index) => ({ kind: "earned", date: end, amount: dueAfter(index + 1) - dueAfter(index) }));
 }
 
 // Every ledger of a company asks for the same few years.
-const monthsByYear = new Map<number, Period[]>();
+const monthsByYear = new Map<number, Month[]>();
 
-export function monthsOfYear(year: number): Period[] {
+export function monthsOfYear(year: number): Month[] {
   const months =
-    monthsByYear.get(year) ?? Array.from({ length: 12 }, (_, index) => periodOfMonth(addMonths(`${year}-01`, index)));
+    monthsByYear.get(year) ??
+    Array.from({ length: 12 }, (_, index) => {
+      const period = periodOfMonth(addMonths(`${year}-01`, index));
+      return { ...period, dates: datesOf(period) };
+    });
   monthsByYear.set(year, months);
   return months;
 }
 
-function employedMonths({ employments }: LeaveAccount, year: number): EmployedMonth[] {
-  return monthsOfYear(year).flatMap((month) => {
-    const parts = employedParts(employments, month);
-    const [first, last] = [parts[0], parts.at(-1)];
-    return first && last ? { start: first.start, end: last.end, share: sumOf(parts, lengthOf) / lengthOf(month) } : [];
+function earningMonths(account: LeaveAccount, year: number): EarningMonth[] {
+  const { category, employments } = account;
+  const followsTerms = year >= category.followsTermsFrom;
+  const unpaid = new Set(followsTerms ? account.unpaidDates : []);
+  const rates = account.weeks.map((week) => ({
+    validFrom: week.validFrom,
+    allowance: personalAllowanceIn(account, year) ?? usualAllowanceFor(week, category, year),
+    partMonth: followsTerms ? week.contract.leavePartMonth : "byDays",
+  }));
+
+  return monthsOfYear(year).flatMap(({ dates }) => {
+    const earning = dates.filter((date) => employmentOn(employments, date) && !unpaid.has(date));
+    const [start, end] = [earning[0], earning.at(-1)];
+    if (!start || !end) return [];
+
+    const allowance = sumOf(earning, (date) => inForceOn(rates, date).allowance) / earning.length;
+    const share = shareOfMonth(earning.length, dates.length, inForceOn(rates, end).partMonth);
+    const stillDue = earning.filter((date) => !isInOpening(account, date)).length / earning.length;
+    return { start, end, allowance, share: share * stillDue };
   });
 }
 
-function lengthOf({ start, end }: Period): number {
-  return daysBetween(start, end) + 1;
+function shareOfMonth(days: number, daysInMonth: number, rule: ContractRules["leavePartMonth"]): number {
+  if (rule === "fromFifteenDays") return days >= 15 ? 1 : 0;
+  if (rule === "overFifteenDays") return days > 15 ? 1 : 0;
+  return days / daysInMonth;
+}
+
+function isInOpening({ opening }: LeaveAccount, date: CalendarDate): boolean {
+  return opening !== null && date < opening.earnsFrom;
 }

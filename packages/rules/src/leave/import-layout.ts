@@ -1,4 +1,22 @@
+import { foldWord } from "../imports/cells.ts";
 import { defineLayout } from "../imports/layout.ts";
+
+const OPENING_BALANCE = { en: "Opening balance", it: "Saldo iniziale" };
+
+const FROM_EARLIER_YEARS = [
+  "Carried over",
+  "Carry-over",
+  "Brought forward",
+  "Residuo anno precedente",
+  "Residuo anni precedenti",
+  "Residuo anno prec.",
+  "Residuo AP",
+  "Residue AP",
+  "Res. AP",
+  "Saldo AP",
+  "Anno precedente",
+  "AP",
+];
 
 export const OPENING_BALANCES_LAYOUT = defineLayout({
   name: { en: "opening-balances", it: "saldi-iniziali" },
@@ -18,18 +36,33 @@ export const OPENING_BALANCES_LAYOUT = defineLayout({
     },
     {
       key: "balance",
-      heading: { en: "Opening balance", it: "Saldo iniziale" },
-      aliases: ["Carried over", "Residuo anno precedente", "Residuo AP", "Balance", "Saldo", "Residuo"],
+      heading: OPENING_BALANCE,
+      aliases: [...FROM_EARLIER_YEARS, "Balance", "Remaining", "Saldo", "Residuo", "Residue", "Residui"],
       required: true,
       kind: "number",
-      hint: { en: "Days or hours left from earlier years", it: "Giorni o ore residui degli anni precedenti" },
+      hint: {
+        en: "Days or hours left from earlier years, or the balance on a date",
+        it: "Giorni o ore residui degli anni precedenti, oppure il saldo a una data",
+      },
+    },
+    {
+      key: "earned",
+      heading: { en: "Already earned", it: "Già maturato" },
+      aliases: ["Earned", "Accrued", "Maturato", "Maturate", "Maturati", "Maturato AC"],
+      kind: "number",
+      hint: { en: "In the year, up to the date of the balances", it: "Nell'anno, fino alla data dei saldi" },
     },
     {
       key: "taken",
       heading: { en: "Already taken", it: "Già goduto" },
-      aliases: ["Taken", "Used", "Goduto", "Godute"],
+      aliases: ["Taken", "Used", "Goduto", "Godute", "Goduti", "Goduto AC", "Fruito", "Fruite"],
       kind: "number",
       hint: { en: "This year, and not entered in the app", it: "Quest'anno, e non inserito nell'app" },
     },
   ],
 });
+
+/** A heading such as "Balance" does not say whether this year's allowance is part of the figure. */
+export function meansEarlierYears(heading: string): boolean {
+  return [OPENING_BALANCE.en, OPENING_BALANCE.it, ...FROM_EARLIER_YEARS].map(foldWord).includes(foldWord(heading));
+}

@@ -1,8 +1,11 @@
 import { z } from "zod";
 import { dateField, idField, noteField, optionalText, requiredText, yearField } from "../input/fields.ts";
 import { allowanceField, MAX_LEAVE_AMOUNT } from "./category.ts";
+import { HOUR_FRACTIONS } from "./imported-hours.ts";
+import { BALANCE_MEANINGS } from "./opening-balance.ts";
 
 const optionalTime = z.iso.time({ precision: -1 }).nullable().default(null);
+const certificateField = optionalText(60);
 const signedAmount = z.number().min(-MAX_LEAVE_AMOUNT).max(MAX_LEAVE_AMOUNT);
 
 const dates = {
@@ -19,7 +22,7 @@ export const leaveInput = z.object({
   ...dates,
   startTime: optionalTime,
   endTime: optionalTime,
-  certificate: optionalText(60).default(""),
+  certificate: certificateField.default(""),
   note: noteField.default(""),
 });
 export type LeaveInput = z.output<typeof leaveInput>;
@@ -27,8 +30,12 @@ export type LeaveInput = z.output<typeof leaveInput>;
 export const shorterLeaveInput = z.object({ id: idField, ...dates });
 export type ShorterLeaveInput = z.output<typeof shorterLeaveInput>;
 
+export const certificateInput = z.object({ id: idField, certificate: certificateField });
+export type CertificateInput = z.output<typeof certificateInput>;
+
 export const shutdownInput = z.object({
-  siteId: idField,
+  /** Null for all sites. */
+  siteId: idField.nullable().default(null),
   categoryId: idField,
   start: dateField,
   end: dateField,
@@ -38,6 +45,9 @@ export const shutdownInput = z.object({
 export type ShutdownInput = z.output<typeof shutdownInput>;
 
 const account = { memberId: idField, categoryId: idField };
+
+export const inclusionInput = z.object({ shutdownId: idField, ...account });
+export type InclusionInput = z.output<typeof inclusionInput>;
 
 export const personalAllowanceInput = z.object({
   ...account,
@@ -54,4 +64,16 @@ export const adjustmentInput = z.object({
 });
 export type AdjustmentInput = z.output<typeof adjustmentInput>;
 
-export const openingBalanceRow = z.object({ balance: signedAmount, taken: allowanceField });
+export const openingBalanceRow = z.object({
+  balance: signedAmount,
+  earned: allowanceField.nullable(),
+  taken: allowanceField,
+});
+
+/** What HR has said about a file of balances. */
+export const balanceAnswers = z.object({
+  date: dateField.nullish(),
+  meaning: z.enum(BALANCE_MEANINGS).nullish(),
+  hourFraction: z.enum(HOUR_FRACTIONS).nullish(),
+});
+export type BalanceAnswers = z.output<typeof balanceAnswers>;

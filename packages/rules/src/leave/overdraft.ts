@@ -1,8 +1,9 @@
 import { yearOf, type CalendarDate } from "../calendar/dates.ts";
 import { Refusal } from "../refusals/refusal.ts";
-import { keepsBalanceIn, withRequested, type LeaveAccount } from "./account.ts";
+import { keepsBalanceIn, sinceOpening, withRequested, type LeaveAccount } from "./account.ts";
 import { totalOf } from "./amounts.ts";
-import { allowanceEnd, balanceOn } from "./balance.ts";
+import { balanceOn } from "./balance.ts";
+import { allowanceEnd } from "./category.ts";
 import type { LeaveDay } from "./count-days.ts";
 import { ledgerOf, leftAfter } from "./ledger.ts";
 
@@ -15,19 +16,20 @@ export interface Charge {
 
 /** Takes an account in which these days are already booked. */
 export function chargesOf(account: LeaveAccount, days: LeaveDay[], today: CalendarDate): Charge[] {
-  const lastDateByYear = new Map(days.map(({ date }) => [yearOf(date), date]));
+  const charged = sinceOpening(account, days);
+  const lastDateByYear = new Map(charged.map(({ date }) => [yearOf(date), date]));
   return [...lastDateByYear]
     .filter(([year]) => keepsBalanceIn(account, year))
     .map(([year, lastDate]) => ({
       year,
-      amount: totalOf(inYear(days, year), account.category.unit),
+      amount: totalOf(inYear(charged, year), account.category.unit),
       left: balanceOn(account, dueDate(account, lastDate, today)).left,
     }));
 }
 
 /** By how much these days would overdraw the account: when they are taken, or when later leave is. */
 export function shortfallOf(account: LeaveAccount, days: LeaveDay[], today: CalendarDate): number {
-  const [first] = days;
+  const [first] = sinceOpening(account, days);
   if (!first || !account.category.deducts) return 0;
   const after = withRequested(account, days);
   const affected = after.booked.filter(({ date }) => date >= first.date);

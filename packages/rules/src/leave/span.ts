@@ -1,4 +1,4 @@
-import { checkPeriod, daysBetween, type Period } from "../calendar/dates.ts";
+import { checkPeriod, daysBetween, type CalendarDate, type Period } from "../calendar/dates.ts";
 import { Refusal } from "../refusals/refusal.ts";
 
 /** When leave begins and ends. */
@@ -27,8 +27,29 @@ function endingOf({ end, halfEnd, endTime }: LeaveSpan): string {
   return `${end} ${endTime ?? (halfEnd ? MIDDAY : "24:00")}`;
 }
 
-export function overlap(a: LeaveSpan, b: LeaveSpan): boolean {
+function overlap(a: LeaveSpan, b: LeaveSpan): boolean {
   return beginningOf(a) < endingOf(b) && beginningOf(b) < endingOf(a);
+}
+
+export function takesWholeDay(span: LeaveSpan, date: CalendarDate): boolean {
+  return contains(span, wholeDays({ start: date, end: date }));
+}
+
+/** Puts spans in order, and makes one of those that overlap. */
+export function joinOverlapping<Span extends LeaveSpan>(spans: Span[]): Span[] {
+  const joined: Span[] = [];
+  for (const span of [...spans].sort((a, b) => beginningOf(a).localeCompare(beginningOf(b)))) {
+    const last = joined.at(-1);
+    if (last && overlap(last, span)) joined[joined.length - 1] = join(last, span);
+    else joined.push(span);
+  }
+  return joined;
+}
+
+function join<Span extends LeaveSpan>(first: Span, second: Span): Span {
+  if (contains(first, second)) return first;
+  if (first.startTime && second.startTime) return { ...first, endTime: second.endTime };
+  return { ...first, end: second.end, halfEnd: second.halfEnd, startTime: null, endTime: null };
 }
 
 export function checkLength(period: Period, limit: number): void {

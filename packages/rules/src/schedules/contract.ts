@@ -12,6 +12,9 @@ export const COUNTING_PERIODS = ["day", "week"] as const;
 /** What becomes of extra time that nobody has decided. */
 export const EXTRA_TIME_POLICIES = ["wait", "pay", "bank", "refuse"] as const;
 
+/** What a part of a month earns of its leave: its share by days, or all of it with at least or more than 15 days. */
+export const PART_MONTH_RULES = ["byDays", "fromFifteenDays", "overFifteenDays"] as const;
+
 /** `extra` is supplementary time and overtime alike. */
 export const BAND_TIMES = ["ordinary", "supplementary", "overtime", "extra"] as const;
 
@@ -75,6 +78,9 @@ export const contractRules = countingRules.extend({
   yearlyOvertimeMinutes: minutesUpTo(2000).nullable().default(null),
   /** In place of these categories' own allowances. */
   allowances: z.array(z.object({ categoryId: idField, allowance: allowanceField })).max(50),
+  leavePartMonth: z.enum(PART_MONTH_RULES),
+  /** A week off costs six days of a yearly allowance, also for those who work five. */
+  sixDayLeaveWeek: z.boolean(),
 });
 export type ContractRules = z.output<typeof contractRules>;
 
@@ -128,6 +134,8 @@ export const STANDARD_RULES: ContractRules = {
   averagedWeeks: 17,
   yearlyOvertimeMinutes: 250 * 60,
   allowances: [],
+  leavePartMonth: "byDays",
+  sixDayLeaveWeek: false,
 };
 
 /** An ordinary minute can only gain a premium, and an extra one needs an item that pays it. */

@@ -11,6 +11,7 @@ import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { translatedPeriod } from "../../translated.ts";
+import { ROUND_FIGURES } from "./round-figures.ts";
 
 export interface Round extends Period {
   id: string;
@@ -51,15 +52,7 @@ export function selectRounds(db: Db) {
     .innerJoin("members as requester", "requester.id", "round.requesterId")
     .select(["round.id", "subject", "subjectId", "round.status", "submittedAt", "endedAt", "increasedByIds"])
     .select(["requesterId", "requester.name as requesterName"])
-    .select([
-      "round.startDate as start",
-      "round.endDate as end",
-      "round.title",
-      "amount",
-      "minutes",
-      "days",
-      "warnings",
-    ]);
+    .select(["round.title", "amount", ...ROUND_FIGURES]);
 }
 
 export function selectSteps(db: Db) {

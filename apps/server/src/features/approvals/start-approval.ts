@@ -1,5 +1,6 @@
 import { candidatesWithout, routeOf } from "@hr/rules/approvals/route";
 import type { Subject } from "@hr/rules/approvals/subjects";
+import type { WorkflowStep } from "@hr/rules/approvals/workflow";
 import type { Period } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import type { MemberContext } from "../../context/context.ts";
@@ -25,7 +26,11 @@ export interface Submission {
   days?: number;
   /** How many things the approver should look at. An item with none is clean. */
   warnings?: number;
+  /** HR alone decides it, whatever the workflow says. */
+  isForHr?: boolean;
 }
+
+const HR_ALONE: WorkflowStep[] = [{ kind: "hr", personId: null, amountOver: null }];
 
 type InboxLine = Pick<ApprovalRounds, "title" | "startDate" | "endDate" | "amount" | "minutes" | "days" | "warnings">;
 
@@ -51,7 +56,7 @@ export async function startApproval(
   const { subject, id, requesterId, amount = 0 } = submission;
 
   const requester = await loadPlacement(context, requesterId);
-  const steps = await loadStepsFor(db, subject, requester);
+  const steps = submission.isForHr ? HR_ALONE : await loadStepsFor(db, subject, requester);
   const candidates = await loadCandidates(context, [requester.managerId, ...steps.map(({ personId }) => personId)]);
   const route = routeOf(steps, { requester, amount }, candidatesWithout(candidates, increasedByIds));
 

@@ -96,7 +96,7 @@ function loadApprovedLeave(
     .selectFrom("leaveRequests as request")
     .innerJoin("leaveDays as day", "day.requestId", "request.id")
     .innerJoin("absenceCategories as category", "category.id", "request.categoryId")
-    .select(["request.memberId", "day.date", "day.minutes"])
+    .select(["request.memberId", "request.yieldsToWork", "day.date", "day.minutes"])
     .select(["category.id as categoryId", "category.name as categoryName", "category.payCode"])
     .select(["startDate as start", "endDate as end", "halfStart", "halfEnd", "startTime", "endTime"])
     .where("request.memberId", "=", anyOf(memberIds))

@@ -1,12 +1,11 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { leaveInput, shorterLeaveInput, shutdownInput } from "@hr/rules/leave/inputs";
+import { certificateInput, leaveInput, shorterLeaveInput } from "@hr/rules/leave/inputs";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { cancelLeave } from "./cancel-leave.ts";
+import { correctCertificate } from "./correct-certificate.ts";
 import { requestLeave } from "./request-leave.ts";
 import { shortenLeave } from "./shorten-leave.ts";
-import { bookShutdown } from "./shutdowns/book-shutdown.ts";
-import { cancelShutdown } from "./shutdowns/cancel-shutdown.ts";
 
 export const LeaveInput = builder.inputType("LeaveInput", {
   fields: (t) => ({
@@ -33,24 +32,6 @@ const ShorterLeaveInput = builder.inputType("ShorterLeaveInput", {
   }),
 });
 
-const ShutdownInput = builder.inputType("ShutdownInput", {
-  fields: (t) => ({
-    siteId: t.field({ type: "Id" }),
-    categoryId: t.field({ type: "Id" }),
-    start: t.field({ type: "Date" }),
-    end: t.field({ type: "Date" }),
-    note: t.string({ defaultValue: "" }),
-    allowOverdraft: t.boolean({ defaultValue: false }),
-  }),
-});
-
-const BookedShutdownType = builder.simpleObject("BookedShutdown", {
-  fields: (t) => ({
-    booked: t.int({ description: "For how many people leave was booked." }),
-    short: t.stringList({ description: "Who was skipped, because they have too little left." }),
-  }),
-});
-
 builder.mutationFields((t) => ({
   requestLeave: t.field({
     type: "Id",
@@ -69,15 +50,10 @@ builder.mutationFields((t) => ({
     resolve: (_, { input }, request) =>
       asMember(request, (context) => shortenLeave(context, parseInput(shorterLeaveInput, input))),
   }),
-  bookShutdown: t.field({
-    type: BookedShutdownType,
-    args: { input: t.arg({ type: ShutdownInput }) },
-    resolve: (_, { input }, request) =>
-      asMember(request, (context) => bookShutdown(context, parseInput(shutdownInput, input))),
-  }),
-  cancelShutdown: t.field({
+  correctCertificate: t.field({
     type: "Id",
-    args: { id: t.arg({ type: "Id" }) },
-    resolve: (_, { id }, request) => asMember(request, (context) => cancelShutdown(context, id)),
+    args: { id: t.arg({ type: "Id" }), certificate: t.arg.string() },
+    resolve: (_, args, request) =>
+      asMember(request, (context) => correctCertificate(context, parseInput(certificateInput, args))),
   }),
 }));

@@ -54,3 +54,23 @@ test("shortening cannot reach beyond the booked dates", async ({ company: { empl
 
   expect(refusal.code).toBe("LEAVE_NOT_SHORTER");
 });
+
+test("the history says who shortened and cancelled leave, and when", async ({
+  server,
+  company: { employee, manager, hr },
+}) => {
+  const id = await anApprovedLeave(employee, manager, { start: "2027-03-08", end: "2027-03-12" });
+  await hr.send(SHORTEN_LEAVE, { input: { id, start: "2027-03-08", end: "2027-03-09" } });
+  server.setTime("2027-03-02T10:00:00Z");
+  await employee.send(CANCEL_LEAVE, { id });
+
+  const { changes } = await manager.send(
+    "query ($id: Id!) { leaveRequest(id: $id) { changes { kind actorName at end } } }",
+    { id },
+  );
+
+  expect(changes).toEqual([
+    { kind: "shortened", actorName: "Hanna Human", at: "2027-03-01T08:00:00.000Z", end: "2027-03-12" },
+    { kind: "cancelled", actorName: "Emma Employee", at: "2027-03-02T10:00:00.000Z", end: "2027-03-09" },
+  ]);
+});

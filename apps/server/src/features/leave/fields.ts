@@ -3,3 +3,4 @@ import "./booking-fields.ts";
 import "./calendar/calendar-fields.ts";
 import "./categories/category-fields.ts";
 import "./request-fields.ts";
+import "./shutdowns/shutdown-fields.ts";

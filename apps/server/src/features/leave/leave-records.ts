@@ -1,4 +1,5 @@
 import type { Period } from "@hr/rules/calendar/dates";
+import type { DatedPolicy } from "@hr/rules/leave/category";
 import type { Counting, LeaveDay } from "@hr/rules/leave/count-days";
 import { BOOKED_STATUSES, type LeaveStatus } from "@hr/rules/leave/lifecycle";
 import type { LeaveSpan } from "@hr/rules/leave/span";
@@ -17,10 +18,13 @@ export interface NewLeave extends LeaveSpan {
   note: string;
   certificate: string;
   shutdownId: string | null;
+  /** Time that is clocked during it counts as work. */
+  yieldsToWork: boolean;
   days: LeaveDay[];
 }
 
 export interface Leave extends NewLeave, Counting {
+  needsCertificate: boolean;
   memberName: string;
   categoryName: string;
 }
@@ -32,10 +36,11 @@ export function selectLeave(db: Db) {
     .selectFrom("leaveRequests")
     .innerJoin("members", "members.id", "leaveRequests.memberId")
     .innerJoin("absenceCategories as category", "category.id", "leaveRequests.categoryId")
-    .select(["leaveRequests.id", "leaveRequests.status", "note", "certificate", "shutdownId"])
+    .select(["leaveRequests.id", "leaveRequests.status", "note", "certificate", "shutdownId", "yieldsToWork"])
     .select(["startDate as start", "endDate as end", "halfStart", "halfEnd", "startTime", "endTime"])
     .select(["memberId", "members.name as memberName"])
     .select(["categoryId", "category.name as categoryName", "unit", "countsCalendarDays"])
+    .select(["category.kind", "needsCertificate", sql<DatedPolicy[]>`policies`.as("policies")])
     .select((eb) =>
       jsonArrayFrom(
         eb
@@ -71,15 +76,27 @@ export async function lockLeave(db: Db, id: string): Promise<Leave> {
 export async function insertLeave(db: Db, leave: NewLeave[]): Promise<void> {
   await sql`
     insert into leave_requests (id, member_id, category_id, status, note, certificate, shutdown_id,
-      start_date, end_date, half_start, half_end, start_time, end_time)
+      start_date, end_date, half_start, half_end, start_time, end_time, yields_to_work)
     select * from jsonb_to_recordset(${jsonb(leave)}) as leave (
       id uuid, "memberId" uuid, "categoryId" uuid, status leave_status, note text, certificate text, "shutdownId" uuid,
-      start date, "end" date, "halfStart" boolean, "halfEnd" boolean, "startTime" text, "endTime" text)
+      start date, "end" date, "halfStart" boolean, "halfEnd" boolean, "startTime" text, "endTime" text,
+      "yieldsToWork" boolean)
   `.execute(db);
   await insertDays(db, leave);
 }
 
-export async function replaceDays(db: Db, leave: CountedLeave[]): Promise<void> {
+export async function deleteLeave(db: Db, ids: string[]): Promise<void> {
+  await db.deleteFrom("leaveDays").where("requestId", "=", anyOf(ids)).execute();
+  await db.deleteFrom("leaveRequests").where("id", "=", anyOf(ids)).execute();
+}
+
+export async function updateDatesAndDays(db: Db, leave: (CountedLeave & LeaveSpan)[]): Promise<void> {
+  const spans = leave.map(({ id, start, end, halfStart, halfEnd }) => ({ id, start, end, halfStart, halfEnd }));
+  await sql`
+    update leave_requests set start_date = start, end_date = "end", half_start = "halfStart", half_end = "halfEnd"
+    from jsonb_to_recordset(${jsonb(spans)}) as span (id uuid, start date, "end" date, "halfStart" boolean, "halfEnd" boolean)
+    where leave_requests.id = span.id
+  `.execute(db);
   await db
     .deleteFrom("leaveDays")
     .where("requestId", "=", anyOf(leave.map(({ id }) => id)))

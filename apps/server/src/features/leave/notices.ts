@@ -1,22 +1,24 @@
 import { can } from "@hr/rules/accounts/access";
 import type { Translated } from "@hr/rules/language";
-import type { MemberContext } from "../../context/context.ts";
+import type { MemberContext, OrganisationContext } from "../../context/context.ts";
 import { translatedPeriod } from "../../translated.ts";
 import { notify } from "../notifications/notify.ts";
 import { recordAudit } from "../organisation/audit/audit.ts";
+import { recordLeaveChanges, type LeaveChangeKind } from "./leave-changes.ts";
 import type { Leave } from "./leave-records.ts";
 
 const CHANGES = {
   entered: { en: "Entered", it: "inserito" },
   shortened: { en: "Shortened", it: "accorciato" },
   cancelled: { en: "Cancelled", it: "annullato" },
+  corrected: { en: "Corrected", it: "corretto" },
 };
 
-/** A change to one's own leave is told to one's manager. HR's change is told to the owner, and audited. */
+/** Adds to the leave's history. One's own change is told to one's manager. HR's is told to the owner, and audited. */
 export async function reportLeaveChange(
   context: MemberContext,
   leave: Pick<Leave, "id" | "memberId" | "memberName" | "start" | "end">,
-  change: keyof typeof CHANGES,
+  change: LeaveChangeKind,
 ): Promise<void> {
   const { member } = context;
   const verb = CHANGES[change];
@@ -25,6 +27,7 @@ export async function reportLeaveChange(
   const readerId = isOwn ? member.managerId : leave.memberId;
   const whose = isOwn ? { en: "their", it: "sua" } : { en: "your", it: "tua" };
 
+  await recordLeaveChanges(context, [leave], change);
   if (readerId) {
     await notify(context, [readerId], {
       topic: "changes",
@@ -48,7 +51,11 @@ export async function reportLeaveChange(
 }
 
 /** Tells people of a change that shows on their Leave screen. */
-export function notifyOfLeave(context: MemberContext, people: { memberId: string }[], text: Translated): Promise<void> {
+export function notifyOfLeave(
+  context: OrganisationContext,
+  people: { memberId: string }[],
+  text: Translated,
+): Promise<void> {
   const memberIds = new Set(people.map(({ memberId }) => memberId));
   return notify(context, [...memberIds], { topic: "changes", text, path: "/leave" });
 }

@@ -1,4 +1,4 @@
-import { withNeighbours, type CalendarDate } from "@hr/rules/calendar/dates";
+import { withNeighbours, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
 import { withRequested } from "@hr/rules/leave/account";
 import { totalOf, type LeaveUnit } from "@hr/rules/leave/amounts";
 import {
@@ -11,11 +11,13 @@ import {
 import { countLeaveDays, type LeaveDay } from "@hr/rules/leave/count-days";
 import type { LeaveInput } from "@hr/rules/leave/inputs";
 import { chargesOf, checkNoOverdraft, type Charge } from "@hr/rules/leave/overdraft";
+import { isUnlikelySickness, replacedDates } from "@hr/rules/leave/sickness";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermissionFor } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
 import { loadWorkCalendar } from "../schedules/work-calendars.ts";
 import { loadAccount, type MemberAccount } from "./balances/accounts.ts";
+import { loadOwnTrips } from "./calendar/absences.ts";
 import { loadCategory } from "./categories/category-queries.ts";
 import { loadBookedLeave } from "./leave-records.ts";
 
@@ -23,12 +25,17 @@ interface LeavePlan {
   account: MemberAccount;
   days: LeaveDay[];
   today: CalendarDate;
+  /** The dates on which a sickness takes the place of other leave. */
+  replaced: CalendarDate[];
+  /** One's own sickness waits for HR if its dates are unlikely, or if it replaces leave that has passed. */
+  waitsForHr: boolean;
 }
 
-interface LeavePreview {
+interface LeavePreview extends Pick<LeavePlan, "replaced" | "waitsForHr"> {
   counted: number;
   unit: LeaveUnit;
   charges: Charge[];
+  trips: Period[];
 }
 
 /** Whose leave it is. Refuses a person for whom the member may not enter any. */
@@ -42,7 +49,7 @@ export async function requireOwner(context: MemberContext, input: LeaveInput): P
 export async function planLeave(context: MemberContext, memberId: string, input: LeaveInput): Promise<LeavePlan> {
   const { db } = context;
   const category = await loadCategory(db, input.categoryId);
-  const account = await loadAccount(db, memberId, category);
+  const account = await loadAccount(context, memberId, category);
   const today = await loadToday(context, memberId);
   checkSpan(input, category, today);
 
@@ -51,13 +58,35 @@ export async function planLeave(context: MemberContext, memberId: string, input:
   const days = countLeaveDays(input, category, calendar);
   checkEmployment(input, calendar);
   checkCountsSomething(days);
-  checkNoOverlap(input, await loadBookedLeave(db, [memberId], withNeighbours(input)), calendar);
+
+  const isSickness = category.kind === "sickness";
+  const booked = await loadBookedLeave(db, [memberId], withNeighbours(input));
+  const { replaceable = [], inTheWay = [] } = Object.groupBy(booked, (leave) =>
+    isSickness && leave.kind !== "sickness" ? "replaceable" : "inTheWay",
+  );
+  // A shutdown's leave can outlast the person's stay at its site, and then counts nothing.
+  checkNoOverlap(
+    input,
+    inTheWay.filter((leave) => !leave.shutdownId || leave.days.length > 0),
+    calendar,
+  );
   checkNoOverdraft(account, days, today);
-  return { account, days, today };
+
+  const replaced = replacedDates(input, replaceable, calendar);
+  const isInDoubt = isSickness && (isUnlikelySickness(input, today) || replaced.some((date) => date < today));
+  return { account, days, today, replaced, waitsForHr: isInDoubt && memberId === context.member.id };
 }
 
 export async function previewLeave(context: MemberContext, input: LeaveInput): Promise<LeavePreview> {
-  const { account, days, today } = await planLeave(context, await requireOwner(context, input), input);
+  const memberId = await requireOwner(context, input);
+  const { account, days, today, replaced, waitsForHr } = await planLeave(context, memberId, input);
   const { unit } = account.category;
-  return { counted: totalOf(days, unit), unit, charges: chargesOf(withRequested(account, days), days, today) };
+  return {
+    counted: totalOf(days, unit),
+    unit,
+    charges: chargesOf(withRequested(account, days), days, today),
+    replaced,
+    waitsForHr,
+    trips: await loadOwnTrips(context.db, memberId, input),
+  };
 }

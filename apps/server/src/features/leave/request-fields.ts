@@ -7,7 +7,8 @@ import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
 import { LeaveInput } from "./booking-fields.ts";
 import { AbsentPersonType, LeaveSpanType } from "./calendar/calendar-fields.ts";
-import { LeaveUnitType } from "./categories/category-fields.ts";
+import { AbsenceKindType, LeaveUnitType } from "./categories/category-fields.ts";
+import { LEAVE_CHANGE_KINDS } from "./leave-changes.ts";
 import type { Leave } from "./leave-records.ts";
 import { previewLeave } from "./plan-leave.ts";
 import { listLeave, loadLeaveCalendar, loadLeaveDetail } from "./request-queries.ts";
@@ -21,6 +22,7 @@ const LeaveType = builder.objectRef<Leave>("Leave").implement({
     memberId: t.expose("memberId", { type: "Id" }),
     memberName: t.exposeString("memberName"),
     categoryName: t.exposeString("categoryName"),
+    kind: t.expose("kind", { type: AbsenceKindType }),
     status: t.expose("status", { type: LeaveStatusType }),
     counted: t.float({ resolve: ({ days, unit }) => totalOf(days, unit) }),
     unit: t.expose("unit", { type: LeaveUnitType }),
@@ -35,11 +37,31 @@ const LeaveChargeType = builder.simpleObject("LeaveCharge", {
   fields: (t) => ({ year: t.int(), amount: t.float(), left: t.float() }),
 });
 
+const TripDatesType = builder.simpleObject("TripDuringLeave", {
+  fields: (t) => ({ start: t.field({ type: "Date" }), end: t.field({ type: "Date" }) }),
+});
+
+const LeaveChangeKindType = builder.enumType("LeaveChangeKind", { values: LEAVE_CHANGE_KINDS });
+
+const LeaveChangeType = builder.simpleObject("LeaveChange", {
+  description: "Something that happened to leave outside its approval. The dates are those that it had before.",
+  fields: (t) => ({
+    kind: t.field({ type: LeaveChangeKindType }),
+    actorName: t.string(),
+    at: t.field({ type: "Instant" }),
+    start: t.field({ type: "Date" }),
+    end: t.field({ type: "Date" }),
+  }),
+});
+
 const LeavePreviewType = builder.simpleObject("LeavePreview", {
   fields: (t) => ({
     counted: t.float(),
     unit: t.field({ type: LeaveUnitType }),
     charges: t.field({ type: [LeaveChargeType] }),
+    replaced: t.field({ type: ["Date"], description: "The dates on which a sickness takes the place of other leave." }),
+    waitsForHr: t.boolean({ description: "It is a sickness that HR has to confirm." }),
+    trips: t.field({ type: [TripDatesType] }),
   }),
 });
 
@@ -48,7 +70,10 @@ const LeaveDetailType = builder.simpleObject("LeaveDetail", {
     leave: t.field({ type: LeaveType }),
     charges: t.field({ type: [LeaveChargeType] }),
     clashes: t.field({ type: [AbsentPersonType] }),
+    trips: t.field({ type: [TripDatesType] }),
+    changes: t.field({ type: [LeaveChangeType] }),
     mayCancel: t.boolean(),
+    mayCorrectCertificate: t.boolean(),
   }),
 });
 

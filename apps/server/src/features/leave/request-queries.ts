@@ -1,6 +1,7 @@
-import { datesOf, periodOfMonth, type CalendarDate, type CalendarMonth } from "@hr/rules/calendar/dates";
+import { datesOf, periodOfMonth, type CalendarDate, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
 import { BOOKED_STATUSES, refusalToCancel, type LeaveStatus } from "@hr/rules/leave/lifecycle";
 import { chargesOf, type Charge } from "@hr/rules/leave/overdraft";
+import { asSeenWith } from "@hr/rules/leave/sickness";
 import { expectedMinutes, plannedDay } from "@hr/rules/schedules/planned-day";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
@@ -10,15 +11,19 @@ import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { requireViewOfRequest } from "../approvals/require-view.ts";
 import { loadWorkCalendar } from "../schedules/work-calendars.ts";
 import { loadAccount } from "./balances/accounts.ts";
-import { loadClashes, type AbsentPerson } from "./calendar/absences.ts";
+import { loadClashes, loadOwnTrips, type AbsentPerson } from "./calendar/absences.ts";
 import { loadCategory } from "./categories/category-queries.ts";
+import { loadLeaveChanges, type LeaveChange } from "./leave-changes.ts";
 import { loadBookedLeave, loadLeave, selectLeave, type Leave } from "./leave-records.ts";
 
 interface LeaveDetail {
   leave: Leave;
   charges: Charge[];
   clashes: AbsentPerson[];
+  trips: Period[];
+  changes: LeaveChange[];
   mayCancel: boolean;
+  mayCorrectCertificate: boolean;
 }
 
 interface LeaveCalendarDay {
@@ -39,7 +44,9 @@ export async function listLeave(context: MemberContext, memberId: string, page: 
     )
     .orderBy("startDate", "desc")
     .orderBy("leaveRequests.id");
-  return loadPage(query, page);
+  const access = await loadAccess(context, memberId);
+  const { items, nextOffset } = await loadPage(query, page);
+  return { items: items.map((leave) => asSeenWith(access, leave)), nextOffset };
 }
 
 export async function loadLeaveDetail(context: MemberContext, id: string): Promise<LeaveDetail> {
@@ -47,14 +54,19 @@ export async function loadLeaveDetail(context: MemberContext, id: string): Promi
   const leave = await loadLeave(db, id);
   await requireViewOfRequest(context, "leave", leave);
 
-  const account = await loadAccount(db, leave.memberId, await loadCategory(db, leave.categoryId));
+  const account = await loadAccount(context, leave.memberId, await loadCategory(db, leave.categoryId));
   const today = await loadToday(context, leave.memberId);
   const isBooked = BOOKED_STATUSES.includes(leave.status);
+  const access = await loadAccess(context, leave.memberId);
+  const hasCertificate = leave.needsCertificate || leave.certificate !== "";
   return {
-    leave,
+    leave: asSeenWith(access, leave),
     charges: isBooked ? chargesOf(account, leave.days, today) : [],
     clashes: isBooked ? await loadClashes(context, account, leave) : [],
-    mayCancel: refusalToCancel(leave, await loadAccess(context, leave.memberId), today) === null,
+    trips: isBooked ? await loadOwnTrips(db, leave.memberId, leave) : [],
+    changes: await loadLeaveChanges(db, id),
+    mayCancel: refusalToCancel(leave, access, today) === null,
+    mayCorrectCertificate: isBooked && hasCertificate && access.permissions.includes("leave.request"),
   };
 }
 

@@ -37,6 +37,7 @@ export async function invitePerson(
   if (rights.employed)
     await saveEmployments(db, [{ id, employments: [{ hireDate: hireDate ?? today, leavingDate: null }] }]);
   await giveFirstTerms(context, id, siteId);
+  await context.runtime.effects.calendarChanged(context, [id]);
   await mailJob.enqueue(context, invitationMail(context, person));
   if (can(rights, "approvals.decideAny")) await context.runtime.effects.rightsChanged(context, id);
   await recordAudit(context, {

@@ -5,17 +5,28 @@ import {
   aLeaveRequest,
   anApprovedLeave,
   aShutdown,
+  aSickNote,
   BOOK_SHUTDOWN,
   CANCEL_LEAVE,
   CANCEL_SHUTDOWN,
+  CORRECT_CERTIFICATE,
   ferieAccountOf,
+  INCLUDE_IN_SHUTDOWN,
   leaveOf,
   REQUEST_LEAVE,
   SET_ALLOWANCE,
   SHORTEN_LEAVE,
   shutdownOf,
 } from "@hr/testing/leave";
-import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OUR_EMPLOYEES, OWNER_MANAGER_AND_HR } from "../answers.ts";
+import {
+  ANY_EMPLOYEE,
+  ANY_HR,
+  ANY_HR_OR_SITE_HR,
+  ANY_MANAGER_OR_HR,
+  only,
+  OUR_EMPLOYEES,
+  OWNER_MANAGER_AND_HR,
+} from "../answers.ts";
 
 const theOwner = ({ employee }) => ({ id: employee.id });
 const aCategory = async ({ hr }) => ({ id: await absenceCategoryId(hr) });
@@ -24,6 +35,12 @@ const aRequest = async ({ employee }) => ({ id: await aLeaveRequest(employee) })
 /** An input about the owner's ferie. */
 function inputWith(fields) {
   return async ({ employee }) => ({ input: { ...(await ferieAccountOf(employee)), ...fields } });
+}
+
+async function aBookedShutdown(company) {
+  await aShutdown(company);
+  const [{ shutdownId }] = await leaveOf(company.employee);
+  return { id: shutdownId };
 }
 
 const aDayOff = inputWith({ start: "2027-03-08", end: "2027-03-08" });
@@ -63,11 +80,26 @@ export const operations = {
   cancelShutdown: {
     answers: only("hr", "siteHr"),
     document: CANCEL_SHUTDOWN,
+    arrange: aBookedShutdown,
+  },
+  includeInShutdown: {
+    answers: only("hr", "siteHr"),
+    document: INCLUDE_IN_SHUTDOWN,
     async arrange(company) {
-      await aShutdown(company);
-      const [{ shutdownId }] = await leaveOf(company.employee);
-      return { id: shutdownId };
+      const { id } = await aBookedShutdown(company);
+      return { input: { shutdownId: id, ...(await ferieAccountOf(company.employee)) } };
     },
+  },
+  shutdown: {
+    answers: only("hr", "siteHr"),
+    document: "query ($id: Id!) { shutdown(id: $id) { covered } }",
+    arrange: aBookedShutdown,
+  },
+  shutdowns: { answers: ANY_HR_OR_SITE_HR, document: "{ shutdowns { items { id } } }", arrange: aBookedShutdown },
+  correctCertificate: {
+    answers: only("owner", "hr", "siteHr"),
+    document: CORRECT_CERTIFICATE,
+    arrange: async ({ employee }) => ({ id: await aSickNote(employee) }),
   },
   leaveRequests: {
     answers: OWNER_MANAGER_AND_HR,

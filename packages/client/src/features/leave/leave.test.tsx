@@ -1,4 +1,4 @@
-import { aLeaveRequest, anApprovedLeave } from "@hr/testing/leave";
+import { aLeaveRequest, anApprovedLeave, aSickNote } from "@hr/testing/leave";
 import { aWeekInFebruary, dayName, threeDaysThisMonth } from "@hr/testing/leave-dates";
 import { screen } from "@testing-library/react-native";
 import { choose, fill, openApp, press, server } from "../../../test/phone-app.tsx";
@@ -78,11 +78,23 @@ test("HR books a shutdown for a site", async () => {
   const { hr } = await server.aCompany();
   await openApp(hr, "/leave/balances");
 
-  await press("Book a shutdown");
+  await press("Shutdowns");
+  await press("Add shutdown");
   await choose("Site", "Milan");
   await fill("First day", tuesday);
   await fill("Last day", thursday);
   await press("Book shutdown");
 
-  expect(await screen.findAllByText(/\(ferie\): 23 days/)).toHaveLength(5);
+  expect(await screen.findByRole("button", { name: /Milan.*5 people/ })).toBeOnTheScreen();
+});
+
+test("an employee corrects a certificate number", async () => {
+  const { employee } = await server.aCompany();
+  await openApp(employee, `/leave/requests/${await aSickNote(employee, { start: tuesday })}`);
+
+  await press("Correct number");
+  await fill("Certificate number", "418276350");
+  await press("Save");
+
+  expect(await screen.findByText("Certificate number corrected by Emma Employee")).toBeOnTheScreen();
 });

@@ -64,8 +64,20 @@ export const leaveScreens = {
     permission: "people.import",
     component: lazy(() => import("./balances/import-screen.tsx")),
   }),
-  shutdown: defineScreen({
+  shutdowns: defineScreen({
+    path: "leave/shutdowns",
+    title: { en: "Shutdowns", it: "Chiusure aziendali" },
+    permission: "leave.manage",
+    component: lazy(() => import("./shutdown/shutdowns-screen.tsx")),
+  }),
+  newShutdown: defineScreen({
     path: "leave/shutdown",
+    title: { en: "New shutdown", it: "Nuova chiusura" },
+    permission: "leave.manage",
+    component: lazy(() => import("./shutdown/new-shutdown-screen.tsx")),
+  }),
+  shutdown: defineScreen({
+    path: "leave/shutdowns/:id",
     title: { en: "Shutdown", it: "Chiusura aziendale" },
     permission: "leave.manage",
     component: lazy(() => import("./shutdown/shutdown-screen.tsx")),

@@ -17,6 +17,10 @@ export const useLeaveText = defineText("leave", {
   end: { en: "Last day", it: "Ultimo giorno" },
   note: { en: "Note", it: "Nota" },
   certificate: { en: "Certificate number", it: "Numero del certificato" },
+  overTrip: {
+    en: "This leave overlaps a trip: {{dates}}.",
+    it: "Questa assenza si sovrappone a una trasferta: {{dates}}.",
+  },
   request: { en: "Request leave", it: "Richiedi un'assenza" },
   enter: { en: "Enter leave", it: "Inserisci assenza" },
   whoIsAway: { en: "Who is away", it: "Chi è assente" },

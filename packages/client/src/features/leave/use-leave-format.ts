@@ -1,3 +1,4 @@
+import { parseDuration, toTypedDuration } from "@hr/rules/input/typed-duration";
 import { parseTypedNumber, toTypedNumber } from "@hr/rules/input/typed-number";
 import type { LeaveUnit } from "@hr/rules/leave/amounts";
 import type { BalancePolicy } from "@hr/rules/leave/category";
@@ -27,8 +28,9 @@ interface LeaveFormat {
   allowance: (policy: Pick<BalancePolicy, "accrual" | "allowance">, unit: LeaveUnit) => string;
   /** The dates, and the part of the day if it is not all of it. */
   span: (span: LeaveSpan) => string;
-  toTyped: (amount: number | null) => string;
-  fromTyped: (text: string, field: string) => number;
+  /** The text of a `LeaveAmountField`, and back. */
+  toTyped: (amount: number | null, unit: LeaveUnit) => string;
+  fromTyped: (text: string, field: string, unit: LeaveUnit) => number;
 }
 
 export function useLeaveFormat(): LeaveFormat {
@@ -58,7 +60,13 @@ export function useLeaveFormat(): LeaveFormat {
       const weekday = span.start === span.end ? `${format.date(span.start, "weekday")} ` : "";
       return [`${weekday}${format.period(span)}`, ...partOfDay(span)].filter(Boolean).join(" · ");
     },
-    toTyped: (value) => (value === null ? "" : toTypedNumber(value, locale)),
-    fromTyped: (text, field) => Number(parseTypedNumber(text, { field, locale, maxDecimals: 2 })),
+    toTyped(value, unit) {
+      if (value === null) return "";
+      return unit === "hours" ? toTypedDuration(Math.round(value * 60)) : toTypedNumber(value, locale);
+    },
+    fromTyped(text, field, unit) {
+      if (unit === "hours") return parseDuration(text, field) / 60;
+      return Number(parseTypedNumber(text, { field, locale, maxDecimals: 2 }));
+    },
   };
 }

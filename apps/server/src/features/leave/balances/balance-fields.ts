@@ -1,11 +1,14 @@
 import { yearField } from "@hr/rules/input/fields";
 import { parseInput } from "@hr/rules/input/parse-input";
-import { adjustmentInput, personalAllowanceInput } from "@hr/rules/leave/inputs";
+import { HOUR_FRACTIONS } from "@hr/rules/leave/imported-hours";
+import { adjustmentInput, balanceAnswers, personalAllowanceInput } from "@hr/rules/leave/inputs";
 import { LINE_KINDS } from "@hr/rules/leave/ledger";
-import { asMember } from "../../../graphql/as-member.ts";
+import { BALANCE_MEANINGS } from "@hr/rules/leave/opening-balance";
+import { asMember, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
-import { addImportMutation } from "../../../imports/fields.ts";
+import { ImportInput, ImportReportType } from "../../../imports/fields.ts";
+import { runImport } from "../../../imports/run-import.ts";
 import { BalancePolicyType, LeaveUnitType } from "../categories/category-fields.ts";
 import { adjustLeaveBalance } from "./adjust-balance.ts";
 import { listTeamBalances, loadBalances, loadLedger } from "./balances.ts";
@@ -58,6 +61,7 @@ const LeaveLedgerType = builder.simpleObject("LeaveLedger", {
     year: t.int(),
     firstYear: t.int(),
     policy: t.field({ type: BalancePolicyType }),
+    usualAllowance: t.float({ description: "What the category or the contract gives, for the person's working week." }),
     personalAllowance: t.float({ nullable: true }),
     balance: t.field({ type: LeaveBalanceType }),
     lines: t.field({ type: [LedgerLineType] }),
@@ -79,7 +83,19 @@ const AllowanceInput = builder.inputType("LeaveAllowanceInput", {
     memberId: t.field({ type: "Id" }),
     categoryId: t.field({ type: "Id" }),
     year: t.int(),
-    allowance: t.float({ required: false, description: "Without it, the category's applies again." }),
+    allowance: t.float({ required: false, description: "Without it, the usual one applies again." }),
+  }),
+});
+
+const BalanceMeaningType = builder.enumType("BalanceMeaning", { values: BALANCE_MEANINGS });
+const HourFractionType = builder.enumType("HourFraction", { values: HOUR_FRACTIONS });
+
+const BalanceAnswersInput = builder.inputType("BalanceAnswersInput", {
+  description: "Each field answers the report's question of the same name.",
+  fields: (t) => ({
+    date: t.field({ type: "Date", required: false, description: "When the figures stand. By default 1 January." }),
+    meaning: t.field({ type: BalanceMeaningType, required: false }),
+    hourFraction: t.field({ type: HourFractionType, required: false }),
   }),
 });
 
@@ -117,6 +133,10 @@ builder.mutationFields((t) => ({
     resolve: (_, { input }, request) =>
       asMember(request, (context) => setLeaveAllowance(context, parseInput(personalAllowanceInput, input))),
   }),
+  importOpeningBalances: t.field({
+    type: ImportReportType,
+    args: { input: t.arg({ type: ImportInput }), answers: t.arg({ type: BalanceAnswersInput, defaultValue: {} }) },
+    resolve: (_, { input, answers }, request) =>
+      runImport(taskOf(request), openingBalancesImport(parseInput(balanceAnswers, answers)), input),
+  }),
 }));
-
-addImportMutation("importOpeningBalances", openingBalancesImport);

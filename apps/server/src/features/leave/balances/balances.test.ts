@@ -1,18 +1,26 @@
 import { refusalOf } from "@hr/testing/api-user";
-import { importFile } from "@hr/testing/imports";
-import { ADJUST_BALANCE, daysLeft, ferieAccountOf, ledgerOf, setAllowance } from "@hr/testing/leave";
-import { changePerson } from "@hr/testing/people";
+import { approve } from "@hr/testing/approvals";
+import {
+  absenceCategoryId,
+  ADJUST_BALANCE,
+  aLeaveRequest,
+  balancesOf,
+  daysLeft,
+  ferieAccountOf,
+  giveCareLeave,
+  ledgerOf,
+  setAllowance,
+} from "@hr/testing/leave";
+import { aPattern, changeTerms } from "@hr/testing/people";
+import { changeStandardRules } from "@hr/testing/schedules";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
+import { FIRST_OF_APRIL, monthFile, readCsv } from "../../../../test/payroll-month.ts";
 
 async function adjust(hr, person, date) {
   return hr.send(ADJUST_BALANCE, {
     input: { ...(await ferieAccountOf(person)), amount: -1.5, date, reason: "Paid out" },
   });
-}
-
-function importBalances(hr, ...rows) {
-  return importFile(hr, "importOpeningBalances", ["E-mail;Category;Opening balance;Already taken", ...rows].join("\n"));
 }
 
 test("a manager's list of balances holds only their team", async ({ company: { manager } }) => {
@@ -43,31 +51,45 @@ test("clearing a personal allowance brings back the category's", async ({ compan
   expect(await daysLeft(employee)).toBe(26);
 });
 
-test("an opening balance finds its person by payroll number", async ({ company: { hr, employee } }) => {
-  await changePerson(hr, employee, { payrollNumber: "007" });
+test("the allowance follows a contract and new terms", async ({ company: { hr, employee } }) => {
+  await changeStandardRules(hr, { allowances: [{ categoryId: await absenceCategoryId(hr), allowance: 20 }] });
 
-  await importBalances(hr, "007;FE;4,5;");
+  await changeTerms(hr, employee, { validFrom: "2027-07-01", pattern: aPattern(4, 4, 4) });
 
-  expect(await daysLeft(employee)).toBe(30.5);
+  expect(await balancesOf(employee)).toEqual([16, 46.8, 0]);
 });
 
-test("leave already taken comes off the opening balance", async ({ company: { hr, employee } }) => {
-  await importBalances(hr, `${employee.email};Annual leave (ferie);4;6`);
+const UNPAID = { category: "Unpaid", start: "2027-03-01", end: "2027-08-31" };
 
-  expect(await daysLeft(employee)).toBe(24);
-});
-
-test("a second import replaces the opening balance", async ({ company: { hr, employee } }) => {
-  await importBalances(hr, `${employee.email};FE;5;`);
-
-  await importBalances(hr, `${employee.email};FE;3;`);
-
-  expect(await daysLeft(employee)).toBe(29);
-});
-
-test("an unknown person is named, and nothing is imported", async ({ company: { hr, employee } }) => {
-  const { problems } = await importBalances(hr, `${employee.email};FE;5;`, "nobody@example.com;FE;5;");
-
-  expect(problems).toMatchObject([{ row: 2, cell: "nobody@example.com", code: "OPENING_BALANCE_PERSON_UNKNOWN" }]);
+test("unpaid leave lowers the allowance once it is approved", async ({ company: { employee, manager } }) => {
+  const id = await aLeaveRequest(employee, UNPAID);
   expect(await daysLeft(employee)).toBe(26);
+
+  await approve(manager, id);
+
+  expect(await daysLeft(employee)).toBe(13);
+});
+
+test("a month of unpaid leave pays nothing, not even its holiday", async ({ server, company: { hr, employee } }) => {
+  await aLeaveRequest(hr, { ...UNPAID, memberId: employee.id });
+  server.setTime(FIRST_OF_APRIL);
+
+  const { totals } = readCsv(await monthFile(server, hr));
+
+  const hers = totals.filter((row) => Object.values(row).includes(employee.name));
+  expect(hers.map((row) => row["Pay code"])).toEqual(["PNR"]);
+});
+
+const TWO_HOURS_OF_CARE = { category: "L.104", startTime: "09:00", endTime: "11:00" };
+
+test("whoever is entitled to L.104 can take it by the hour", async ({ company: { hr, employee } }) => {
+  await giveCareLeave(hr, employee);
+
+  await aLeaveRequest(employee, TWO_HOURS_OF_CARE);
+
+  expect(await balancesOf(employee)).toEqual([26, 72, 2.75]);
+});
+
+test("nobody else can take L.104", async ({ company: { employee } }) => {
+  expect((await refusalOf(aLeaveRequest(employee, TWO_HOURS_OF_CARE))).code).toBe("LEAVE_DAYS_OVERDRAWN");
 });

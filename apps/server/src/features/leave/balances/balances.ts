@@ -1,7 +1,8 @@
-import { yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { periodOfYear, yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { datesAt } from "@hr/rules/calendar/zones";
 import { firstYearOf, personalAllowanceIn } from "@hr/rules/leave/account";
-import type { LeaveUnit } from "@hr/rules/leave/amounts";
+import { usualAllowanceOn } from "@hr/rules/leave/allowance";
+import { roundAmount, type LeaveUnit } from "@hr/rules/leave/amounts";
 import { balanceOn, statementOf, type Balance, type StatementLine } from "@hr/rules/leave/balance";
 import { policyIn, type BalancePolicy } from "@hr/rules/leave/category";
 import { termsAt } from "@hr/rules/people/terms";
@@ -31,6 +32,7 @@ interface LeaveLedger {
   year: number;
   firstYear: number;
   policy: BalancePolicy;
+  usualAllowance: number;
   personalAllowance: number | null;
   balance: LeaveBalance;
   lines: StatementLine[];
@@ -45,7 +47,7 @@ export async function loadBalances(context: MemberContext, memberId: string): Pr
     .select(["id", "name"])
     .where("id", "=", memberId)
     .executeTakeFirstOrThrow(notAllowed);
-  const accounts = await loadAccounts(db, [memberId], await loadBalanceCategories(db));
+  const accounts = await loadAccounts(context, [memberId], await loadBalanceCategories(db));
   return { ...person, balances: balancesOn(accounts, await loadToday(context, memberId)) };
 }
 
@@ -58,7 +60,7 @@ export async function listTeamBalances(
   const people = await listDirectory(context, { ...filter, inSight: true });
   const memberIds = people.items.map(({ id }) => id);
   const accounts = Map.groupBy(
-    await loadAccounts(db, memberIds, await loadBalanceCategories(db)),
+    await loadAccounts(context, memberIds, await loadBalanceCategories(db)),
     ({ memberId }) => memberId,
   );
   const terms = await loadTerms(db, memberIds);
@@ -78,15 +80,17 @@ export async function loadLedger(
 ): Promise<LeaveLedger> {
   const { db } = context;
   await requirePermissionFor(context, "leave.view", memberId);
-  const account = await loadAccount(db, memberId, await loadCategory(db, wanted.categoryId));
+  const account = await loadAccount(context, memberId, await loadCategory(db, wanted.categoryId));
   const today = await loadToday(context, memberId);
   const year = wanted.year ?? yearOf(today);
+  const shownDate = year === yearOf(today) ? today : periodOfYear(year).end;
   const { balance, lines } = statementOf(account, year, today);
   return {
     memberName: account.memberName,
     year,
     firstYear: firstYearOf(account),
     policy: policyIn(account.category.policies, year),
+    usualAllowance: roundAmount(usualAllowanceOn(account, shownDate), account.category.unit),
     personalAllowance: personalAllowanceIn(account, year),
     balance: named(balance, account),
     lines,

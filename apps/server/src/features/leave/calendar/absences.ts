@@ -1,6 +1,6 @@
 import type { Period } from "@hr/rules/calendar/dates";
 import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
-import type { LeaveSpan } from "@hr/rules/leave/span";
+import { joinOverlapping, type LeaveSpan } from "@hr/rules/leave/span";
 import { sql, type RawBuilder } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { inScope } from "../../../context/scopes.ts";
@@ -99,10 +99,21 @@ export function loadClashes(context: MemberContext, requester: Requester, period
   return selectAbsentPeople(context, period).where(isTeammateOf(requester)).limit(MAX_CLASHES_SHOWN).execute();
 }
 
-export async function countClashes(db: Db, requester: Requester, period: Period): Promise<number> {
-  const { count } = await selectAbsences(db, period)
-    .select((eb) => eb.fn.count<number>("members.id").distinct().as("count"))
-    .where(isTeammateOf(requester))
-    .executeTakeFirstOrThrow();
-  return count;
+/** The person's own trips in the period, waiting ones too. */
+export function loadOwnTrips(db: Db, memberId: string, { start, end }: Period): Promise<Period[]> {
+  return db
+    .selectFrom("trips")
+    .select(["startDate as start", "endDate as end"])
+    .where("memberId", "=", memberId)
+    .where("status", "in", ["requested", "approved", "closed"])
+    .where("endDate", ">=", start)
+    .where("startDate", "<=", end)
+    .orderBy("startDate")
+    .execute();
+}
+
+/** One absence inside another would tell a colleague of a sickness, so those without a reason are joined. */
+export function shownAbsences({ absences }: AbsentPerson): Absence[] {
+  const hasReasons = absences.some(({ leaveId, destination }) => leaveId !== null || destination !== null);
+  return hasReasons ? absences : joinOverlapping(absences);
 }

@@ -1,6 +1,7 @@
 import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
+import { shownAbsences, type AbsentPerson } from "./absences.ts";
 import { createCalendarFeed, loadFeedAddress, revokeCalendarFeed } from "./calendar-feeds.ts";
 import { countAbsentPeople, listAbsentPeople } from "./team-calendar.ts";
 
@@ -26,8 +27,12 @@ const AbsenceType = builder.simpleObject("Absence", {
   }),
 });
 
-export const AbsentPersonType = builder.simpleObject("AbsentPerson", {
-  fields: (t) => ({ id: t.field({ type: "Id" }), name: t.string(), absences: t.field({ type: [AbsenceType] }) }),
+export const AbsentPersonType = builder.objectRef<AbsentPerson>("AbsentPerson").implement({
+  fields: (t) => ({
+    id: t.expose("id", { type: "Id" }),
+    name: t.exposeString("name"),
+    absences: t.field({ type: [AbsenceType], resolve: shownAbsences }),
+  }),
 });
 
 const AbsenceCountType = builder.simpleObject("AbsenceCount", {

@@ -5,7 +5,7 @@ import ical, { ICalEventTransparency, type ICalEventData } from "ical-generator"
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
 import { loadToday } from "../../../context/time-zone.ts";
-import { selectAbsentPeople, type Absence, type AbsentPerson } from "./absences.ts";
+import { selectAbsentPeople, shownAbsences, type Absence, type AbsentPerson } from "./absences.ts";
 import { inTeamOf } from "./team-calendar.ts";
 
 const DAYS_BACK = 90;
@@ -36,7 +36,7 @@ export async function writeFeed(context: MemberContext): Promise<string> {
     // The library escapes the text of events, but not the calendar's name.
     name: `${WORDS.title[member.language]} · ${organisation.name.replace(/\s+/g, " ")}`,
     ttl: REFRESH_SECONDS,
-    events: people.flatMap((person) => person.absences.map((absence) => eventOf(context, person, absence))),
+    events: people.flatMap((person) => shownAbsences(person).map((absence) => eventOf(context, person, absence))),
   }).toString();
 }
 

@@ -1,12 +1,13 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { LEAVE_UNITS } from "@hr/rules/leave/amounts";
-import { absenceCategoryInput, ACCRUALS } from "@hr/rules/leave/category";
+import { ABSENCE_KINDS, absenceCategoryInput, ACCRUALS } from "@hr/rules/leave/category";
 import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { listCategories, showCategory } from "./category-queries.ts";
 import { saveAbsenceCategory } from "./save-category.ts";
 
 export const LeaveUnitType = builder.enumType("LeaveUnit", { values: LEAVE_UNITS });
+export const AbsenceKindType = builder.enumType("AbsenceKind", { values: ABSENCE_KINDS });
 const AccrualType = builder.enumType("Accrual", { values: ACCRUALS });
 
 export const BalancePolicyType = builder.simpleObject("BalancePolicy", {
@@ -23,7 +24,9 @@ const AbsenceCategoryType = builder.simpleObject("AbsenceCategory", {
     id: t.field({ type: "Id" }),
     name: t.string(),
     payCode: t.string(),
+    kind: t.field({ type: AbsenceKindType }),
     unit: t.field({ type: LeaveUnitType }),
+    byTheHour: t.boolean({ description: "It counts in days, but can also be taken by the hour." }),
     deducts: t.boolean(),
     policy: t.field({ type: BalancePolicyType, description: "That of the current year." }),
     countsCalendarDays: t.boolean(),
@@ -49,6 +52,8 @@ const AbsenceCategoryInput = builder.inputType("AbsenceCategoryInput", {
     name: t.string(),
     payCode: t.string({ defaultValue: "" }),
     unit: t.field({ type: LeaveUnitType, defaultValue: "days" }),
+    kind: t.field({ type: AbsenceKindType, required: false, description: "Without it, it stays as it is." }),
+    byTheHour: t.boolean({ required: false, description: "Without it, it stays as it is." }),
     deducts: t.boolean({ defaultValue: true }),
     policy: t.field({ type: BalancePolicyInput }),
     countsCalendarDays: t.boolean({ defaultValue: false }),

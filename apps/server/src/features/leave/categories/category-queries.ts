@@ -16,6 +16,7 @@ export function selectCategories(db: Db) {
     .selectFrom("absenceCategories")
     .select(["id", "name", "payCode", "unit", "deducts", "active", sql<DatedPolicy[]>`policies`.as("policies")])
     .select(["countsCalendarDays", "needsApproval", "needsCertificate"])
+    .select(["kind", "byTheHour", "followsTermsFrom"])
     .orderBy("active", "desc")
     .orderBy("position");
 }

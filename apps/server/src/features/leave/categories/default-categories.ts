@@ -1,11 +1,13 @@
 import { yearOf } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { Translated } from "@hr/rules/language";
-import type { AbsenceCategoryInput, BalancePolicy } from "@hr/rules/leave/category";
+import type { AbsenceCategoryInput, AbsenceKind, BalancePolicy } from "@hr/rules/leave/category";
 import type { MemberContext } from "../../../context/context.ts";
 import { jsonb } from "../../../database/sql.ts";
 
 interface DefaultCategory extends Omit<AbsenceCategoryInput, "id" | "name" | "active"> {
+  kind: AbsenceKind;
+  byTheHour: boolean;
   name: Translated;
 }
 
@@ -16,7 +18,9 @@ function granting(allowance: number, accrual: BalancePolicy["accrual"] = "grante
 const ANNUAL: DefaultCategory = {
   name: { en: "Annual leave", it: "Ferie" },
   payCode: "FE",
+  kind: "paid",
   unit: "days",
+  byTheHour: false,
   deducts: true,
   policy: granting(20),
   countsCalendarDays: false,
@@ -28,6 +32,7 @@ const UNPAID: DefaultCategory = {
   ...ANNUAL,
   name: { en: "Unpaid leave", it: "Permesso non retribuito" },
   payCode: "PNR",
+  kind: "unpaid",
   deducts: false,
   policy: granting(0),
 };
@@ -36,6 +41,7 @@ const SICKNESS: DefaultCategory = {
   ...UNPAID,
   name: { en: "Sickness", it: "Malattia" },
   payCode: "MA",
+  kind: "sickness",
   countsCalendarDays: true,
   needsApproval: false,
 };
@@ -48,7 +54,9 @@ const ITALIAN: DefaultCategory[] = [
     ...ANNUAL,
     name: { en: "Care leave (L.104)", it: "Permesso L.104" },
     payCode: "L104",
-    policy: granting(3, "lapsesMonthly"),
+    byTheHour: true,
+    // HR gives an allowance to those who are entitled.
+    policy: granting(0, "lapsesMonthly"),
   },
   UNPAID,
 ];

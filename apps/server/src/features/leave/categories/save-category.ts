@@ -1,6 +1,6 @@
 import { yearOf } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
-import { policyIn, withPolicy, type AbsenceCategoryInput } from "@hr/rules/leave/category";
+import { policyIn, withPolicy, type AbsenceCategory, type AbsenceCategoryInput } from "@hr/rules/leave/category";
 import { CATEGORY_LABELS, CATEGORY_WORDS } from "@hr/rules/leave/category-words";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
@@ -28,9 +28,15 @@ export async function saveAbsenceCategory(context: MemberContext, input: Absence
   if (userIds.length > 0 && input.unit !== before?.unit)
     throw new Refusal("ABSENCE_CATEGORY_IN_USE", { field: "unit" });
 
+  // Its leave may lie over other leave, and both would then count.
+  if (userIds.length > 0 && before?.kind === "sickness" && input.kind && input.kind !== "sickness")
+    throw new Refusal("SICKNESS_CATEGORY_IN_USE", { field: "kind" });
+
   const year = yearOf(dateInZone(now, organisation.timeZone));
   const row = {
     ...settings,
+    kind: input.kind ?? before?.kind ?? "paid",
+    byTheHour: input.unit === "days" && (input.byTheHour ?? before?.byTheHour ?? false),
     policies: jsonb(withPolicy(before?.policies ?? [], { ...policy, year, deducts: input.deducts })),
   };
   const write = id
@@ -40,8 +46,9 @@ export async function saveAbsenceCategory(context: MemberContext, input: Absence
     .executeTakeFirstOrThrow()
     .catch(refuseBreachOf("absence_categories_name", new Refusal("NAME_TAKEN", { field: "name" })));
 
-  if (input.countsCalendarDays !== before?.countsCalendarDays) await recountLeave(context, userIds);
-  await auditCategory(context, before && { ...before, policy: policyIn(before.policies, year) }, input);
+  const countsDifferently = row.countsCalendarDays !== before?.countsCalendarDays || row.kind !== before.kind;
+  if (countsDifferently) await recountLeave(context, userIds);
+  await auditCategory(context, before && { ...before, policy: policyIn(before.policies, year) }, { ...row, policy });
   return saved.id;
 }
 
@@ -61,14 +68,18 @@ const CATEGORY = { noun: { en: "the absence category", it: "la causale di assenz
 
 type AuditedCategory = Record<keyof typeof CATEGORY_LABELS, AuditValue> & { name: string };
 
-function inWords({ policy, ...category }: AbsenceCategoryInput): AuditedCategory {
-  return { ...category, ...policy, unit: CATEGORY_WORDS[category.unit], accrual: CATEGORY_WORDS[policy.accrual] };
+type Settings = AbsenceCategoryInput & Pick<AbsenceCategory, "kind" | "byTheHour">;
+
+function inWords({ policy, ...category }: Settings): AuditedCategory {
+  return {
+    ...category,
+    ...policy,
+    kind: CATEGORY_WORDS[category.kind],
+    unit: CATEGORY_WORDS[category.unit],
+    accrual: CATEGORY_WORDS[policy.accrual],
+  };
 }
 
-function auditCategory(
-  context: MemberContext,
-  before: AbsenceCategoryInput | undefined,
-  after: AbsenceCategoryInput,
-): Promise<void> {
+function auditCategory(context: MemberContext, before: Settings | undefined, after: Settings): Promise<void> {
   return auditSetting(context, CATEGORY, before ? inWords(before) : null, inWords(after));
 }

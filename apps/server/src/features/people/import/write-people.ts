@@ -17,7 +17,7 @@ export async function writePeople(context: MemberContext, company: Company, peop
   await changeTerms(db, company, people.filter(hasNewTerms));
 
   const known = people.filter(({ before }) => before);
-  await runtime.effects.calendarChanged(context, idsOf(known.filter((one) => hasNewTerms(one) || hasNewDates(one))));
+  await runtime.effects.calendarChanged(context, idsOf(people.filter((one) => hasNewTerms(one) || hasNewDates(one))));
   await announceChange(db, idsOf(known));
 }
 

@@ -6,6 +6,7 @@ import {
   contractInput,
   COUNTING_PERIODS,
   EXTRA_TIME_POLICIES,
+  PART_MONTH_RULES,
   type ContractRules,
 } from "@hr/rules/schedules/contract";
 import { asMember } from "../../../graphql/as-member.ts";
@@ -16,6 +17,7 @@ import { saveContract } from "./save-contract.ts";
 
 const PeriodType = builder.enumType("CountingPeriod", { values: COUNTING_PERIODS });
 const PolicyType = builder.enumType("ExtraTimePolicy", { values: EXTRA_TIME_POLICIES });
+const PartMonthType = builder.enumType("PartMonthRule", { values: PART_MONTH_RULES });
 const BandTimeType = builder.enumType("BandTime", { values: BAND_TIMES });
 const BandDayType = builder.enumType("BandDay", { values: BAND_DAYS });
 
@@ -69,6 +71,8 @@ const RulesType = builder.simpleObject("ContractRules", {
     averagedWeeks: t.int(),
     yearlyOvertimeMinutes: t.int({ nullable: true }),
     allowances: t.field({ type: [AllowanceType] }),
+    leavePartMonth: t.field({ type: PartMonthType }),
+    sixDayLeaveWeek: t.boolean(),
   }),
 });
 
@@ -92,6 +96,8 @@ const RulesInput = builder.inputType("ContractRulesInput", {
     averagedWeeks: t.int(),
     yearlyOvertimeMinutes: t.int({ required: false }),
     allowances: t.field({ type: [AllowanceInput] }),
+    leavePartMonth: t.field({ type: PartMonthType, defaultValue: "byDays" }),
+    sixDayLeaveWeek: t.boolean({ defaultValue: false }),
   }),
 });
 

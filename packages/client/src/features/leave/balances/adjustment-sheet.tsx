@@ -8,6 +8,7 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
+import { LeaveAmountField } from "../amount-field.tsx";
 import { useLeaveFormat } from "../use-leave-format.ts";
 import { useBalancesText } from "./text.ts";
 import type { LedgerSheetProps } from "./use-ledger.ts";
@@ -32,7 +33,7 @@ export function AdjustmentSheet({ memberId, ledger, onClose }: LedgerSheetProps)
       reason: "",
     },
     async save(values) {
-      const typed = format.fromTyped(values.amount, "amount");
+      const typed = format.fromTyped(values.amount, "amount", unit);
       if (typed === 0) throw new Refusal("MUST_BE_ABOVE_ZERO", { field: "amount" });
       const amount = values.adds ? typed : -Math.abs(typed);
       await adjust({ input: parseInput(adjustmentInput, { ...values, memberId, categoryId, amount }) });
@@ -47,7 +48,7 @@ export function AdjustmentSheet({ memberId, ledger, onClose }: LedgerSheetProps)
   return (
     <FormSheet title={t("adjustTitle")} form={form} onClose={onClose}>
       <form.Field name="adds">{(field) => <field.Segments label={t("direction")} options={directions} />}</form.Field>
-      <form.Field name="amount">{(field) => <field.Text kind="decimal" label={t(unit)} />}</form.Field>
+      <form.Field name="amount">{() => <LeaveAmountField unit={unit} label={t(unit)} />}</form.Field>
       <form.Field name="reason">
         {(field) => <field.Text label={t("reason")} hint={t("reasonHint", { name: ledger.memberName })} />}
       </form.Field>

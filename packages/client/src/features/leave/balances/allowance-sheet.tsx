@@ -5,6 +5,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
+import { LeaveAmountField } from "../amount-field.tsx";
 import { useLeaveFormat } from "../use-leave-format.ts";
 import { useBalancesText } from "./text.ts";
 import type { LedgerSheetProps } from "./use-ledger.ts";
@@ -19,12 +20,12 @@ export function AllowanceSheet({ memberId, ledger, onClose }: LedgerSheetProps):
   const t = useBalancesText();
   const format = useLeaveFormat();
   const setAllowance = useApiMutation(SET_ALLOWANCE);
-  const { year, policy, personalAllowance } = ledger;
+  const { year, policy, usualAllowance, personalAllowance } = ledger;
   const { categoryId, unit } = ledger.balance;
   const form = useForm({
-    initial: { allowance: format.toTyped(personalAllowance) },
+    initial: { allowance: format.toTyped(personalAllowance, unit) },
     async save(values) {
-      const allowance = values.allowance.trim() ? format.fromTyped(values.allowance, "allowance") : null;
+      const allowance = values.allowance.trim() ? format.fromTyped(values.allowance, "allowance", unit) : null;
       await setAllowance({ input: parseInput(personalAllowanceInput, { memberId, categoryId, year, allowance }) });
       onClose();
     },
@@ -33,11 +34,11 @@ export function AllowanceSheet({ memberId, ledger, onClose }: LedgerSheetProps):
   return (
     <FormSheet title={t("allowanceTitle", { year })} form={form} onClose={onClose}>
       <form.Field name="allowance">
-        {(field) => (
-          <field.Text
-            kind="decimal"
+        {() => (
+          <LeaveAmountField
+            unit={unit}
             label={t(unit)}
-            hint={t("allowanceHint", { usual: format.allowance(policy, unit) })}
+            hint={t("allowanceHint", { usual: format.allowance({ ...policy, allowance: usualAllowance }, unit) })}
           />
         )}
       </form.Field>

@@ -28,11 +28,17 @@ export function BalanceParts({ balance }: { balance: LeaveBalance }): ReactNode 
   );
 }
 
-export function LedgerLines({ ledger: { lines, balance } }: { ledger: Ledger }): ReactNode {
+export function LedgerLines({ ledger }: { ledger: Ledger }): ReactNode {
   const t = useBalancesText();
+  const format = useLeaveFormat();
+  const { lines, balance, policy, usualAllowance, personalAllowance } = ledger;
+  const allowance = personalAllowance ?? usualAllowance;
+  const footnote = t(personalAllowance === null ? "usualAllowance" : "ownAllowance", {
+    allowance: format.allowance({ ...policy, allowance }, balance.unit),
+  });
   const counted = lines.filter(({ upcoming }) => !upcoming);
   return (
-    <Section title={t("ledger")}>
+    <Section title={t("ledger")} footnote={allowance > 0 ? footnote : undefined}>
       {counted.length === 0 && <Row title={t("noLines")} />}
       {counted.map((line, position) => (
         <Line key={position} line={line} unit={balance.unit} />

@@ -57,7 +57,7 @@ export default function TeamBalancesScreen(): ReactNode {
 
   const hrActions = (
     <AddFooter label={words("enter")} onPress={() => navigator.open("newLeave")}>
-      <Button kind="secondary" label={t("shutdown")} onPress={() => navigator.open("shutdown")} />
+      <Button kind="secondary" label={t("shutdowns")} onPress={() => navigator.open("shutdowns")} />
     </AddFooter>
   );
 

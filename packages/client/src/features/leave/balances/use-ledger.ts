@@ -10,6 +10,7 @@ const LEDGER = graphql(
         memberName
         year
         firstYear
+        usualAllowance
         personalAllowance
         policy {
           accrual

@@ -1,6 +1,6 @@
 import { yearOf } from "@hr/rules/calendar/dates";
 import { LEAVE_UNITS } from "@hr/rules/leave/amounts";
-import { ACCRUALS } from "@hr/rules/leave/category";
+import { ABSENCE_KINDS, ACCRUALS } from "@hr/rules/leave/category";
 import { monthsOfYear } from "@hr/rules/leave/grants";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
@@ -9,6 +9,7 @@ import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useFormat } from "../../../text/use-format.ts";
+import { LeaveAmountField } from "../amount-field.tsx";
 import { useCategoriesText } from "./text.ts";
 import { ABSENCE_CATEGORY, type Category } from "./use-categories.ts";
 import { useCategoryForm, type CategoryForm } from "./use-category-form.ts";
@@ -35,6 +36,7 @@ export default function CategoryScreen({ id }: { id?: string }): ReactNode {
 function CategoryFields({ category }: { category: Category | null }): ReactNode {
   const t = useCategoriesText();
   const form = useCategoryForm(category);
+  const kinds = ABSENCE_KINDS.map((kind) => ({ value: kind, label: t(kind), detail: t(`${kind}Hint`) }));
   const units = LEAVE_UNITS.map((unit) => ({ value: unit, label: t(unit) }));
 
   return (
@@ -43,11 +45,15 @@ function CategoryFields({ category }: { category: Category | null }): ReactNode 
       <form.Field name="payCode">
         {(field) => <field.Text kind="code" label={t("payCode")} hint={t("payCodeHint")} />}
       </form.Field>
+      <form.Field name="kind">{(field) => <field.Select label={t("kind")} options={kinds} />}</form.Field>
       <form.Field name="unit">{(field) => <field.Segments label={t("unit")} options={units} />}</form.Field>
       {form.values.unit === "days" && (
-        <form.Field name="countsCalendarDays">
-          {(field) => <field.Switch label={t("countsCalendarDays")} hint={t("calendarDaysHint")} />}
-        </form.Field>
+        <>
+          <form.Field name="byTheHour">{(field) => <field.Switch label={t("byTheHour")} />}</form.Field>
+          <form.Field name="countsCalendarDays">
+            {(field) => <field.Switch label={t("countsCalendarDays")} hint={t("calendarDaysHint")} />}
+          </form.Field>
+        </>
       )}
       <form.Field name="needsApproval">{(field) => <field.Switch label={t("needsApproval")} />}</form.Field>
       <form.Field name="needsCertificate">{(field) => <field.Switch label={t("needsCertificate")} />}</form.Field>
@@ -77,9 +83,9 @@ function PolicyFields({ form }: { form: CategoryForm }): ReactNode {
         {(field) => <field.Select label={t("accrual")} options={accruals} />}
       </form.Field>
       <form.Field name="policy.allowance">
-        {(field) => (
-          <field.Text
-            kind="decimal"
+        {() => (
+          <LeaveAmountField
+            unit={unit}
             label={t(carriesOver ? `${unit}AYear` : `${unit}AMonth`)}
             hint={t("policyHint", { year })}
           />
@@ -88,7 +94,7 @@ function PolicyFields({ form }: { form: CategoryForm }): ReactNode {
       {carriesOver && (
         <>
           <form.Field name="policy.carryOverLimit">
-            {(field) => <field.Text kind="decimal" label={t("carryOverLimit")} hint={t("carryOverHint")} />}
+            {() => <LeaveAmountField unit={unit} label={t("carryOverLimit")} hint={t("carryOverHint")} />}
           </form.Field>
           <form.Field name="policy.expiryMonth">
             {(field) => (

@@ -9,6 +9,12 @@ export const useCategoriesText = defineText("absenceCategories", {
   noBalance: { en: "No balance", it: "Senza saldo" },
   noApproval: { en: "No approval needed", it: "Senza approvazione" },
   payCodeHint: { en: "As your payroll consultant knows it.", it: "Quello usato dal consulente del lavoro." },
+  paidHint: { en: "Leave is earned as usual", it: "Ferie e permessi maturano come sempre" },
+  unpaidHint: {
+    en: "No leave is earned, and holidays are not paid",
+    it: "Non matura nulla e le festività non sono pagate",
+  },
+  sicknessHint: { en: "Takes the place of other leave", it: "Prende il posto delle altre assenze" },
   calendarDaysHint: { en: "Weekends and holidays count too.", it: "Contano anche i fine settimana e le festività." },
   daysAYear: { en: "Days a year", it: "Giorni all'anno" },
   hoursAYear: { en: "Hours a year", it: "Ore all'anno" },

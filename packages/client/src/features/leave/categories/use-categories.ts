@@ -7,7 +7,9 @@ export const ABSENCE_CATEGORY = graphql(`
     id
     name
     payCode
+    kind
     unit
+    byTheHour
     deducts
     countsCalendarDays
     needsApproval

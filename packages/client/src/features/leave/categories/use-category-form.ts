@@ -1,4 +1,5 @@
 import { parseInput } from "@hr/rules/input/parse-input";
+import type { LeaveUnit } from "@hr/rules/leave/amounts";
 import { absenceCategoryInput, type BalancePolicy } from "@hr/rules/leave/category";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
@@ -16,7 +17,9 @@ const SAVE_CATEGORY = graphql(`
 const NEW_CATEGORY: Omit<Category, "id"> = {
   name: "",
   payCode: "",
+  kind: "paid",
   unit: "days",
+  byTheHour: false,
   countsCalendarDays: false,
   needsApproval: true,
   needsCertificate: false,
@@ -42,12 +45,12 @@ export function useCategoryForm(stored: Category | null): CategoryForm {
   const saveCategory = useApiMutation(SAVE_CATEGORY);
   const { policy, ...settings } = stored ?? NEW_CATEGORY;
 
-  function readPolicy({ allowance, carryOverLimit, ...chosen }: TypedPolicy): BalancePolicy {
+  function readPolicy({ allowance, carryOverLimit, ...chosen }: TypedPolicy, unit: LeaveUnit): BalancePolicy {
     const hasLimit = chosen.accrual !== "lapsesMonthly" && carryOverLimit.trim() !== "";
     return {
       ...chosen,
-      allowance: format.fromTyped(allowance, "policy.allowance"),
-      carryOverLimit: hasLimit ? format.fromTyped(carryOverLimit, "policy.carryOverLimit") : null,
+      allowance: format.fromTyped(allowance, "policy.allowance", unit),
+      carryOverLimit: hasLimit ? format.fromTyped(carryOverLimit, "policy.carryOverLimit", unit) : null,
     };
   }
 
@@ -56,12 +59,16 @@ export function useCategoryForm(stored: Category | null): CategoryForm {
       ...settings,
       policy: {
         ...policy,
-        allowance: format.toTyped(policy.allowance),
-        carryOverLimit: format.toTyped(policy.carryOverLimit),
+        allowance: format.toTyped(policy.allowance, settings.unit),
+        carryOverLimit: format.toTyped(policy.carryOverLimit, settings.unit),
       },
     },
     async save(values) {
-      const category = { ...values, id: stored?.id, policy: values.deducts ? readPolicy(values.policy) : policy };
+      const category = {
+        ...values,
+        id: stored?.id,
+        policy: values.deducts ? readPolicy(values.policy, values.unit) : policy,
+      };
       await saveCategory({ input: parseInput(absenceCategoryInput, category) });
       navigator.back();
     },

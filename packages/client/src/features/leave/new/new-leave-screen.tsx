@@ -1,15 +1,23 @@
 import { canForOthers } from "@hr/rules/accounts/access";
 import { dateField } from "@hr/rules/input/fields";
+import { isTakenByTheHour } from "@hr/rules/leave/category";
+import { isUnlikelySickness } from "@hr/rules/leave/sickness";
+import { wholeDays } from "@hr/rules/leave/span";
 import type { ReactNode } from "react";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { Stack } from "../../../ui/layout/stack.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
+import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { teamLookup } from "../../people/lookups.ts";
+import { isInUse } from "../balances/balance-summary.tsx";
 import { useBalances } from "../balances/use-balances.ts";
-import { useCategories } from "../categories/use-categories.ts";
+import { useCategories, type Category } from "../categories/use-categories.ts";
 import { useLeaveText } from "../text.ts";
+import { TripWarnings } from "../trip-warnings.tsx";
 import { useLeaveFormat } from "../use-leave-format.ts";
 import { DatesField } from "./dates-field.tsx";
 import { PartOfDayFields } from "./part-of-day-fields.tsx";
@@ -37,23 +45,41 @@ function LeaveForm(start: LeaveFormStart): ReactNode {
   const t = useNewLeaveText();
   const words = useLeaveText();
   const format = useLeaveFormat();
+  const confirm = useConfirm();
+  const today = useToday();
   const entersForOthers = canForOthers(useWorkplace().member, "leave.request");
   const { form, category, needsApproval, preview, objection } = useLeaveForm(start);
   const balances = useBalances(form.values.person.id).data?.person.balances ?? [];
 
-  const categories = start.categories.map(({ id, name, unit }) => {
+  /** A monthly allowance, such as that of L.104, is offered to those who have one. */
+  function isOffered({ id, deducts, policy }: Category): boolean {
+    if (entersForOthers || !deducts || policy.accrual !== "lapsesMonthly") return true;
+    return balances.some((balance) => balance.categoryId === id && isInUse(balance));
+  }
+
+  const categories = start.categories.filter(isOffered).map(({ id, name, unit }) => {
     const balance = balances.find(({ categoryId }) => categoryId === id);
     return { value: id, label: name, detail: balance && t("left", { amount: format.amount(balance.left, unit) }) };
   });
 
   function dropHoursUnlessOffered({ value }: { value: string }): void {
-    const isByTheHour = start.categories.some(({ id, unit }) => id === value && unit === "hours");
+    const isByTheHour = start.categories.some((each) => each.id === value && isTakenByTheHour(each));
     if (form.values.part === "hours" && !isByTheHour) form.set("part", "allDay");
+  }
+
+  async function submitOnceSure(): Promise<void> {
+    const isUnlikely = category?.kind === "sickness" && isUnlikelySickness(form.values, today);
+    if (!isUnlikely || (await askAboutDates())) form.submit();
+  }
+
+  function askAboutDates(): Promise<boolean> {
+    const message = t("unlikelyMessage", { dates: format.span(wholeDays(form.values)) });
+    return confirm({ title: t("unlikelyTitle"), message, action: t("unlikelyAction") });
   }
 
   return (
     <FormScreen
-      form={form}
+      form={{ ...form, submit: () => void submitOnceSure() }}
       action={needsApproval ? t("send") : undefined}
       otherActions={preview && <Count {...preview} />}
     >
@@ -64,7 +90,8 @@ function LeaveForm(start: LeaveFormStart): ReactNode {
         {(field) => <field.Select label={words("category")} options={categories} />}
       </form.Field>
       <DatesField form={form} objection={objection} />
-      <PartOfDayFields form={form} byTheHour={category?.unit === "hours"} />
+      <PartOfDayFields form={form} byTheHour={category !== undefined && isTakenByTheHour(category)} />
+      {preview && <Remarks {...preview} />}
       {category?.needsCertificate && (
         <form.Field name="certificate">
           {(field) => <field.Text kind="code" label={words("certificate")} hint={t("certificateHint")} />}
@@ -72,6 +99,17 @@ function LeaveForm(start: LeaveFormStart): ReactNode {
       )}
       <form.Field name="note">{(field) => <field.Text kind="note" label={words("note")} />}</form.Field>
     </FormScreen>
+  );
+}
+
+function Remarks({ replaced, waitsForHr, trips }: Preview): ReactNode {
+  const t = useNewLeaveText();
+  return (
+    <>
+      <TripWarnings trips={trips} />
+      {replaced.length > 0 && <Banner message={t("replaces", { count: replaced.length })} />}
+      {waitsForHr && <Banner tone="warning" message={t("waitsForHr")} />}
+    </>
   );
 }
 

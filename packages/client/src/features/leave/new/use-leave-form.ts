@@ -25,6 +25,12 @@ const PREVIEW = graphql(`
         amount
         left
       }
+      replaced
+      waitsForHr
+      trips {
+        start
+        end
+      }
     }
   }
 `);
@@ -110,7 +116,7 @@ export function useLeaveForm({ person, categories, date }: LeaveFormStart): Leav
     async save(values) {
       const certificate = categoryOf(values)?.needsCertificate ? values.certificate : "";
       await requestLeave({ input: parseInput(leaveInput, { ...requestOf(values), certificate, note: values.note }) });
-      showToast(t(goesToApprover(values) ? "sent" : "entered"));
+      showToast(t(waits ? "sent" : "entered"));
       navigator.back();
     },
   });
@@ -122,11 +128,13 @@ export function useLeaveForm({ person, categories, date }: LeaveFormStart): Leav
     { input },
     { enabled: isComplete && !form.busy, preview: true },
   );
+  const preview = isComplete && !error && !isPaused ? data?.preview : undefined;
+  const waits: boolean = goesToApprover(form.values) || preview?.waitsForHr === true;
   return {
     form,
     category: categoryOf(form.values),
-    needsApproval: goesToApprover(form.values),
-    preview: isComplete && !error && !isPaused ? data?.preview : undefined,
+    needsApproval: waits,
+    preview,
     objection: error,
   };
 }

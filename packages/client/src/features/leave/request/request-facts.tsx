@@ -1,22 +1,25 @@
 import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import type { ReactNode } from "react";
+import { useFormat } from "../../../text/use-format.ts";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Row, type RowProps } from "../../../ui/row.tsx";
 import { useAbsentRow } from "../calendar/use-absent-row.tsx";
 import { useLeaveText } from "../text.ts";
+import { TripWarnings } from "../trip-warnings.tsx";
 import { useLeaveFormat } from "../use-leave-format.ts";
 import { useLeaveRequestText } from "./text.ts";
 import type { LeaveRequest } from "./use-leave-request.ts";
 
-/** A request's balance, note and clashes, under a first row that the screen chooses. */
+/** A request's balance, note, clashes and changes, under a first row that the screen chooses. */
 export function RequestFacts({ request, firstRow }: { request: LeaveRequest; firstRow: RowProps }): ReactNode {
   const t = useLeaveRequestText();
   const words = useLeaveText();
   const format = useLeaveFormat();
   const absentRow = useAbsentRow();
-  const { leave, charges, clashes } = request;
+  const { leave, charges, clashes, trips, changes } = request;
   return (
     <>
+      <TripWarnings trips={trips} />
       <Section>
         <Row {...firstRow} />
         {charges.map(({ year, amount, left }) => (
@@ -38,6 +41,23 @@ export function RequestFacts({ request, firstRow }: { request: LeaveRequest; fir
           ))}
         </Section>
       )}
+      {changes.length > 0 && <Changes changes={changes} />}
     </>
+  );
+}
+
+function Changes({ changes }: Pick<LeaveRequest, "changes">): ReactNode {
+  const t = useLeaveRequestText();
+  const format = useFormat();
+  return (
+    <Section title={t("changes")}>
+      {changes.map(({ kind, actorName, at, ...before }, position) => (
+        <Row
+          key={position}
+          title={t(kind, { name: actorName, dates: format.period(before) })}
+          subtitle={format.moment(at)}
+        />
+      ))}
+    </Section>
   );
 }

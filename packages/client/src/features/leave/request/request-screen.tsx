@@ -2,8 +2,9 @@ import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { Header } from "../../../navigation/header.tsx";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
-import { useAccessTo } from "../../../session/use-access.ts";
+import { useAccessTo, useCan } from "../../../session/use-access.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
@@ -11,6 +12,7 @@ import { Loaded } from "../../../ui/loaded.tsx";
 import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { ApprovalTrail } from "../../approvals/approval-trail.tsx";
 import { useLeaveRow } from "../use-leave-row.tsx";
+import { CertificateSheet } from "./certificate-sheet.tsx";
 import { RequestFacts } from "./request-facts.tsx";
 import { ShortenSheet } from "./shorten-sheet.tsx";
 import { useLeaveRequestText } from "./text.ts";
@@ -22,22 +24,17 @@ const CANCEL_LEAVE = graphql(`
   }
 `);
 
-const CANCEL_SHUTDOWN = graphql(`
-  mutation CancelShutdown($id: Id!) {
-    cancelShutdown(id: $id)
-  }
-`);
-
 export default function RequestScreen({ id }: { id: string }): ReactNode {
   const t = useLeaveRequestText();
   const rowOf = useLeaveRow();
   const { member } = useWorkplace();
   const query = useLeaveRequest(id);
 
-  function actionsFor({ leave, mayCancel }: LeaveRequest): ReactNode {
+  function actionsFor({ leave, mayCancel, mayCorrectCertificate }: LeaveRequest): ReactNode {
     // The approval trail already offers Withdraw for one's own waiting request.
     const canWithdraw = leave.status === "submitted" && leave.memberId === member.id;
-    return mayCancel && !canWithdraw && <RequestActions leave={leave} />;
+    const offered = { cancel: mayCancel && !canWithdraw, correction: mayCorrectCertificate };
+    return (offered.cancel || offered.correction) && <RequestActions leave={leave} offered={offered} />;
   }
 
   return (
@@ -46,7 +43,7 @@ export default function RequestScreen({ id }: { id: string }): ReactNode {
         {({ request }) => (
           <>
             {request.leave.memberId !== member.id && <Header title={request.leave.memberName} />}
-            {request.leave.shutdownId !== null && <Banner message={t("shutdown")} />}
+            {request.leave.shutdownId !== null && <ShutdownBanner id={request.leave.shutdownId} />}
             <RequestFacts request={request} firstRow={rowOf(request.leave)} />
             <ApprovalTrail subjectId={id} />
           </>
@@ -56,40 +53,42 @@ export default function RequestScreen({ id }: { id: string }): ReactNode {
   );
 }
 
-function RequestActions({ leave }: Pick<LeaveRequest, "leave">): ReactNode {
+function ShutdownBanner({ id }: { id: string }): ReactNode {
+  const t = useLeaveRequestText();
+  const navigator = useNavigator();
+  const open = { label: t("openShutdown"), onPress: () => navigator.open("shutdown", { id }) };
+  return <Banner message={t("shutdown")} action={useCan("leave.manage") ? open : undefined} />;
+}
+
+interface ActionsProps extends Pick<LeaveRequest, "leave"> {
+  offered: { cancel: boolean; correction: boolean };
+}
+
+function RequestActions({ leave, offered }: ActionsProps): ReactNode {
   const t = useLeaveRequestText();
   const confirm = useConfirm();
   const manages = useAccessTo(leave).permissions.includes("leave.manage");
   const cancelLeave = useApiMutation(CANCEL_LEAVE);
-  const cancelShutdown = useApiMutation(CANCEL_SHUTDOWN);
-  const [shortening, setShortening] = useState(false);
-  const { id, shutdownId, status, startTime } = leave;
+  const [sheet, setSheet] = useState<"certificate" | "shorten" | null>(null);
+  const { id, kind, status, startTime } = leave;
 
-  async function afterAsking(title: string, cancel: () => Promise<unknown>): Promise<void> {
-    if (await confirm({ title, message: t("cancelMessage"), action: t("cancelAction"), destructive: true }))
-      await cancel();
+  async function cancel(): Promise<void> {
+    const message = t(kind === "sickness" ? "cancelSicknessMessage" : "cancelMessage");
+    if (await confirm({ title: t("cancelTitle"), message, action: t("cancelAction"), destructive: true }))
+      await cancelLeave({ id });
   }
 
   return (
     <>
       <Actions>
+        {offered.correction && <Button kind="secondary" label={t("correct")} onPress={() => setSheet("certificate")} />}
         {manages && status === "approved" && startTime === null && (
-          <Button kind="secondary" label={t("shorten")} onPress={() => setShortening(true)} />
+          <Button kind="secondary" label={t("shorten")} onPress={() => setSheet("shorten")} />
         )}
-        <Button
-          kind="danger"
-          label={t("cancel")}
-          onPress={() => afterAsking(t("cancelTitle"), () => cancelLeave({ id }))}
-        />
-        {manages && shutdownId !== null && (
-          <Button
-            kind="danger"
-            label={t("cancelShutdown")}
-            onPress={() => afterAsking(t("cancelShutdownTitle"), () => cancelShutdown({ id: shutdownId }))}
-          />
-        )}
+        {offered.cancel && <Button kind="danger" label={t("cancel")} onPress={cancel} />}
       </Actions>
-      {shortening && <ShortenSheet leave={leave} onClose={() => setShortening(false)} />}
+      {sheet === "certificate" && <CertificateSheet leave={leave} onClose={() => setSheet(null)} />}
+      {sheet === "shorten" && <ShortenSheet leave={leave} onClose={() => setSheet(null)} />}
     </>
   );
 }

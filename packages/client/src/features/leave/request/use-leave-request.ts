@@ -12,6 +12,7 @@ const LEAVE_REQUEST = graphql(
           ...LeaveRow
           memberId
           memberName
+          kind
           note
           certificate
           shutdownId
@@ -24,7 +25,19 @@ const LEAVE_REQUEST = graphql(
         clashes {
           ...AbsentPerson
         }
+        trips {
+          start
+          end
+        }
+        changes {
+          kind
+          actorName
+          at
+          start
+          end
+        }
         mayCancel
+        mayCorrectCertificate
       }
     }
   `,

@@ -1,78 +1,114 @@
-import { parseInput } from "@hr/rules/input/parse-input";
-import { shutdownInput, type ShutdownInput } from "@hr/rules/leave/inputs";
+import { mayShutDown } from "@hr/rules/leave/shutdown";
 import type { ResultOf } from "gql.tada";
 import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
-import { FormScreen } from "../../../forms/form-frames.tsx";
-import { useForm } from "../../../forms/use-form.ts";
-import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useFormat } from "../../../text/use-format.ts";
+import { Avatar } from "../../../ui/avatar.tsx";
+import { Banner } from "../../../ui/banner.tsx";
+import { Button } from "../../../ui/button.tsx";
 import type { Choice } from "../../../ui/fields/lookup-field.tsx";
+import { Actions, Screen } from "../../../ui/layout/screen.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
-import { Sheet } from "../../../ui/overlays/sheet.tsx";
-import { showToast } from "../../../ui/overlays/toasts.tsx";
-import { Text } from "../../../ui/text.tsx";
-import { siteLookup } from "../../organisation/lookups.ts";
-import { useCategories, type Category } from "../categories/use-categories.ts";
+import { useConfirm } from "../../../ui/overlays/confirm.tsx";
+import { Row } from "../../../ui/row.tsx";
+import { useCategories } from "../categories/use-categories.ts";
 import { useLeaveText } from "../text.ts";
+import { IncludeSheet } from "./include-sheet.tsx";
 import { useShutdownText } from "./text.ts";
 
-const BOOK_SHUTDOWN = graphql(`
-  mutation BookShutdown($input: ShutdownInput!) {
-    outcome: bookShutdown(input: $input) {
-      booked
-      short
+const SHUTDOWN = graphql(`
+  query Shutdown($id: Id!) {
+    shutdown(id: $id) {
+      id
+      siteId
+      siteName
+      categoryId
+      start
+      end
+      note
+      cancelled
+      covered
+      leftOut {
+        id
+        name
+      }
     }
   }
 `);
 
-type Outcome = ResultOf<typeof BOOK_SHUTDOWN>["outcome"];
+const CANCEL_SHUTDOWN = graphql(`
+  mutation CancelShutdown($id: Id!) {
+    cancelShutdown(id: $id)
+  }
+`);
 
-interface Values extends Omit<ShutdownInput, "siteId"> {
-  siteId: Choice | null;
-}
-
-export default function ShutdownScreen(): ReactNode {
-  return <Loaded query={useCategories()}>{({ categories }) => <ShutdownForm categories={categories} />}</Loaded>;
-}
-
-function ShutdownForm({ categories }: { categories: Category[] }): ReactNode {
+export default function ShutdownScreen({ id }: { id: string }): ReactNode {
   const t = useShutdownText();
-  const words = useLeaveText();
-  const navigator = useNavigator();
-  const bookShutdown = useApiMutation(BOOK_SHUTDOWN);
-  const [incomplete, setIncomplete] = useState<Outcome | null>(null);
-  const form = useForm<Values>({
-    initial: { siteId: null, categoryId: categories[0]?.id ?? "", start: "", end: "", note: "", allowOverdraft: false },
-    async save(values) {
-      const { outcome } = await bookShutdown({
-        input: parseInput(shutdownInput, { ...values, siteId: values.siteId?.id }),
-      });
-      if (outcome.short.length > 0) return setIncomplete(outcome);
-      showToast(t("booked", { count: outcome.booked }));
-      return navigator.back();
-    },
-  });
-  const options = categories.map(({ id, name }) => ({ value: id, label: name }));
+  const confirm = useConfirm();
+  const { member } = useWorkplace();
+  const cancelShutdown = useApiMutation(CANCEL_SHUTDOWN);
+  const query = useApiQuery(SHUTDOWN, { id });
+  const shutdown = query.data?.shutdown;
+  const mayCancel = shutdown && !shutdown.cancelled && mayShutDown(member, shutdown.siteId);
+
+  async function cancel(): Promise<void> {
+    const question = { title: t("cancelTitle"), message: t("cancelMessage"), action: t("cancelAction") };
+    if (await confirm({ ...question, destructive: true })) await cancelShutdown({ id });
+  }
+
+  const actions = (
+    <Actions>
+      <Button kind="danger" label={t("cancel")} onPress={cancel} />
+    </Actions>
+  );
 
   return (
-    <FormScreen form={form} action={t("book")}>
-      <Text colour="muted">{t("intro")}</Text>
-      <form.Field name="siteId">{(field) => <field.Lookup label={t("site")} lookup={siteLookup} />}</form.Field>
-      <form.Field name="start">{(field) => <field.Date label={words("start")} />}</form.Field>
-      <form.Field name="end">{(field) => <field.Date label={words("end")} />}</form.Field>
-      <form.Field name="categoryId">
-        {(field) => <field.Select label={words("category")} options={options} />}
-      </form.Field>
-      <form.Field name="allowOverdraft">
-        {(field) => <field.Switch label={t("allowOverdraft")} hint={t("overdraftHint")} />}
-      </form.Field>
-      <form.Field name="note">{(field) => <field.Text label={words("note")} />}</form.Field>
-      {incomplete && (
-        <Sheet title={t("booked", { count: incomplete.booked })} onClose={() => setIncomplete(null)}>
-          <Text>{t("short", { names: incomplete.short.join(", ") })}</Text>
-        </Sheet>
+    <Screen footer={mayCancel && actions}>
+      <Loaded query={query}>{(loaded) => <ShutdownFacts {...loaded} />}</Loaded>
+    </Screen>
+  );
+}
+
+function ShutdownFacts({ shutdown }: ResultOf<typeof SHUTDOWN>): ReactNode {
+  const t = useShutdownText();
+  const words = useLeaveText();
+  const format = useFormat();
+  const categories = useCategories().data?.categories ?? [];
+  const [included, setIncluded] = useState<Choice | null>(null);
+  const { siteName, categoryId, note, cancelled, covered, leftOut } = shutdown;
+  const category = categories.find(({ id }) => id === categoryId);
+
+  return (
+    <>
+      {cancelled && <Banner tone="muted" message={t("cancelled")} />}
+      <Section>
+        <Row
+          title={format.period(shutdown)}
+          subtitle={siteName ?? t("allSites")}
+          value={t("people", { count: covered })}
+        />
+        {category && <Row title={words("category")} subtitle={category.name} />}
+        {note !== "" && <Row title={words("note")} subtitle={note} />}
+      </Section>
+      {!cancelled && leftOut.length > 0 && (
+        <Section title={t("leftOut")} footnote={t("leftOutHint")}>
+          {leftOut.map((person) => (
+            <Row
+              key={person.id}
+              leading={<Avatar name={person.name} />}
+              title={person.name}
+              onPress={() => setIncluded(person)}
+            />
+          ))}
+        </Section>
       )}
-    </FormScreen>
+      {included && (
+        <IncludeSheet shutdown={shutdown} person={included} categories={categories} onClose={() => setIncluded(null)} />
+      )}
+    </>
   );
 }

@@ -1,0 +1,81 @@
+import { periodOfYear, yearOf } from "@hr/rules/calendar/dates";
+import { dateField } from "@hr/rules/input/fields";
+import { toTypedNumber } from "@hr/rules/input/typed-number";
+import { HOUR_FRACTIONS, hoursOf } from "@hr/rules/leave/imported-hours";
+import type { BalanceAnswers } from "@hr/rules/leave/inputs";
+import { BALANCE_MEANINGS } from "@hr/rules/leave/opening-balance";
+import { useState, type ReactNode } from "react";
+import type { ImportReport } from "../../../imports/report.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
+import { useLocale } from "../../../text/locale.ts";
+import { ChoiceRow } from "../../../ui/fields/choice-row.tsx";
+import { MomentField } from "../../../ui/fields/moment-field.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
+import { useLeaveFormat } from "../use-leave-format.ts";
+import { useBalancesText } from "./text.ts";
+
+interface Props {
+  questions: ImportReport["questions"];
+  answers: BalanceAnswers;
+  onAnswer: (answer: BalanceAnswers) => void;
+}
+
+/** The date at which a file's balances stand, and whatever else the file leaves in doubt. */
+export function BalanceQuestions({ questions, answers, onAnswer }: Props): ReactNode {
+  const t = useBalancesText();
+  const { tag } = useLocale();
+  const format = useLeaveFormat();
+  const today = useToday();
+  const [shownDate, setShownDate] = useState(periodOfYear(yearOf(today)).start);
+  const [date, meaning, hours] = ["date", "meaning", "hourFraction"].map((wanted) =>
+    questions.find(({ name }) => name === wanted),
+  );
+  const chosenMeaning = meaning?.isOpen ? answers.meaning : (answers.meaning ?? "earlierYears");
+
+  /** A date that is still being typed is not sent. */
+  function changeDate(typed: string): void {
+    setShownDate(typed);
+    if (dateField.safeParse(typed).success) onAnswer({ date: typed });
+  }
+
+  return (
+    <>
+      <MomentField
+        mode="date"
+        label={t("balancesDate")}
+        hint={t("balancesDateHint")}
+        error={date && t("dateNeeded", { earned: date.example })}
+        value={shownDate}
+        onChange={changeDate}
+      />
+      {meaning && (
+        <Section title={t("whichMeaning", { heading: meaning.example })}>
+          {BALANCE_MEANINGS.map((choice) => (
+            <ChoiceRow
+              key={choice}
+              role="radio"
+              title={t(choice)}
+              subtitle={t(`${choice}Hint`)}
+              checked={choice === chosenMeaning}
+              onPress={() => onAnswer({ meaning: choice })}
+            />
+          ))}
+        </Section>
+      )}
+      {hours && (
+        <Section title={t("whichHours", { cell: toTypedNumber(hours.example, tag) })}>
+          {HOUR_FRACTIONS.map((choice) => (
+            <ChoiceRow
+              key={choice}
+              role="radio"
+              title={format.amount(hoursOf(Number(hours.example), choice), "hours")}
+              subtitle={t(choice)}
+              checked={choice === answers.hourFraction}
+              onPress={() => onAnswer({ hourFraction: choice })}
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

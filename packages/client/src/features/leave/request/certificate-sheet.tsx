@@ -1,0 +1,34 @@
+import { parseInput } from "@hr/rules/input/parse-input";
+import { certificateInput, type CertificateInput } from "@hr/rules/leave/inputs";
+import type { ReactNode } from "react";
+import { graphql } from "../../../api/graphql.ts";
+import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { FormSheet } from "../../../forms/form-frames.tsx";
+import { useForm } from "../../../forms/use-form.ts";
+import { useLeaveText } from "../text.ts";
+import { useLeaveRequestText } from "./text.ts";
+
+const CORRECT_CERTIFICATE = graphql(`
+  mutation CorrectCertificate($id: Id!, $certificate: String!) {
+    correctCertificate(id: $id, certificate: $certificate)
+  }
+`);
+
+export function CertificateSheet({ leave, onClose }: { leave: CertificateInput; onClose: () => void }): ReactNode {
+  const t = useLeaveRequestText();
+  const words = useLeaveText();
+  const correctCertificate = useApiMutation(CORRECT_CERTIFICATE);
+  const form = useForm({
+    initial: leave,
+    async save(values) {
+      await correctCertificate(parseInput(certificateInput, values));
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet title={t("correctTitle")} form={form} onClose={onClose}>
+      <form.Field name="certificate">{(field) => <field.Text kind="code" label={words("certificate")} />}</form.Field>
+    </FormSheet>
+  );
+}
