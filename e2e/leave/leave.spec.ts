@@ -45,3 +45,19 @@ test("HR adds a category that is earned month by month", async ({ page }) => {
 
   await expect(shown(page, "6 days a year · Earned month by month")).toBeVisible();
 });
+
+test("HR answers what a file of balances leaves in doubt, and sees the result before importing", async ({ page }) => {
+  const { hr, employee } = await server.aCompany();
+  const buffer = Buffer.from(`E-mail;Causale;Residuo\n${employee.email};FE;12\n${employee.email};ROL;3.30`);
+  await signIn(page, hr, "/leave/opening-balances");
+  page.on("filechooser", (chooser) => chooser.setFiles({ name: "saldi.csv", mimeType: "text/csv", buffer }));
+
+  await press(page, /^Choose/);
+  await page.getByRole("radio", { name: /What is left for the whole year/ }).click();
+  await page.getByRole("radio", { name: /3 h 30 min/ }).click();
+
+  await expect(shown(page, "Balance today: 12")).toBeVisible();
+  await expect(shown(page, "Balance today: 3 h 30 min")).toBeVisible();
+  await press(page, "Import");
+  await expect(shown(page, "saldi.csv is imported.")).toBeVisible();
+});
