@@ -22,6 +22,7 @@ import { fetchRatesJob } from "./features/expenses/rates/fetch-rates.ts";
 import { settleReport } from "./features/expenses/settle-report.ts";
 import { addCountryHolidays } from "./features/holidays/country-holidays.ts";
 import { openHoursBank } from "./features/leave/balances/hours-bank.ts";
+import { changedAllowancesJob } from "./features/leave/balances/report-changed-allowances.ts";
 import { feedRoutes } from "./features/leave/calendar/feed-routes.ts";
 import { addDefaultAbsenceCategories } from "./features/leave/categories/default-categories.ts";
 import { recountLeave } from "./features/leave/recount-leave.ts";
@@ -104,6 +105,7 @@ const jobs: Job[] = [
   personalDataExport,
   deactivateLeaversJob,
   ...approvalsJobs,
+  changedAllowancesJob,
   ...expensesJobs,
   ...timesheetsJobs,
   paymentRunExport,

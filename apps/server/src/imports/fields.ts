@@ -11,7 +11,7 @@ import { createTemplate } from "./template.ts";
 
 const DateOrderType = builder.enumType("DateOrder", { values: DATE_ORDERS });
 const DecimalMarkType = builder.enumType("DecimalMark", { values: DECIMAL_MARKS });
-const HourFractionType = builder.enumType("HourFraction", { values: HOUR_FRACTIONS });
+export const HourFractionType = builder.enumType("HourFraction", { values: HOUR_FRACTIONS });
 const EncodingType = builder.enumType("FileEncoding", { values: FILE_ENCODINGS });
 const OutcomeType = builder.enumType("ImportOutcome", { values: IMPORT_OUTCOMES });
 const StatusType = builder.enumType("ImportStatus", { values: ["unsettled", "faulty", "ready", "applied"] as const });
@@ -59,6 +59,14 @@ const ItemType = builder.simpleObject("ImportItem", {
   fields: (t) => ({ title: t.string(), detail: t.string(), outcome: t.field({ type: OutcomeType }) }),
 });
 
+const QuestionType = builder.simpleObject("ImportQuestion", {
+  fields: (t) => ({
+    name: t.string(),
+    example: t.string({ description: "The heading or cell that raised it." }),
+    isOpen: t.boolean({ description: "The import is unsettled until it is answered." }),
+  }),
+});
+
 export const ImportReportType = builder.simpleObject("ImportReport", {
   fields: (t) => ({
     status: t.field({ type: StatusType }),
@@ -76,6 +84,7 @@ export const ImportReportType = builder.simpleObject("ImportReport", {
     unchanged: t.int(),
     items: t.field({ type: [ItemType], description: "The first 50." }),
     notes: t.stringList(),
+    questions: t.field({ type: [QuestionType] }),
   }),
 });
 

@@ -58,6 +58,22 @@ export const leaveRefusals: Record<LeaveRefusal, Translated> = {
     en: "Choose a shorter period within the booked one.",
     it: "Scegli un periodo più breve, compreso in quello attuale.",
   },
+  SICKNESS_TOO_FAR_AHEAD: {
+    en: "Sickness cannot be entered so far ahead. Check the year.",
+    it: "La malattia non si può inserire con tanto anticipo. Controlla l'anno.",
+  },
+  SICKNESS_CATEGORY_IN_USE: {
+    en: "Sickness has been entered in this category. Archive it and add a new one.",
+    it: "In questa causale ci sono già delle malattie. Archiviala e creane una nuova.",
+  },
+  BALANCE_DATE_IN_FUTURE: {
+    en: "The date of the balances cannot be after today.",
+    it: "La data dei saldi non può essere successiva a oggi.",
+  },
+  BEFORE_OPENING_BALANCE: {
+    en: "This ledger starts with the opening balance of {{date, date}}. Choose a later date.",
+    it: "I movimenti partono dal saldo iniziale in data {{date, date}}. Scegli una data successiva.",
+  },
   SHUTDOWN_BOOKS_NOTHING: {
     en: "Nobody at this site is still due to work on these dates.",
     it: "In queste date nessuno è più atteso al lavoro in questa sede.",
@@ -75,8 +91,12 @@ export const leaveRefusals: Record<LeaveRefusal, Translated> = {
     it: "Ci sono già assenze o saldi in questa unità. Archivia la causale e creane una nuova.",
   },
   OPENING_BALANCE_PERSON_UNKNOWN: {
-    en: "No employee has this e-mail address or payroll number. Add the person first.",
-    it: "Nessun dipendente ha questa e-mail o matricola. Aggiungi prima la persona.",
+    en: "No employee has this e-mail address, payroll number or name.",
+    it: "Nessun dipendente ha questa e-mail, questa matricola o questo nome.",
+  },
+  OPENING_BALANCE_PERSON_AMBIGUOUS: {
+    en: "This fits several people. Write their e-mail address instead.",
+    it: "Corrisponde a più persone. Scrivi invece l'indirizzo e-mail.",
   },
   BEFORE_LEDGER_START: {
     en: "This ledger starts in {{year}}. Earlier years belong in the opening balance.",

@@ -67,6 +67,8 @@ export const RULE_LABELS = {
   averagedWeeks: { en: "Weeks in that average", it: "Settimane su cui si calcola la media" },
   yearlyOvertimeMinutes: { en: "Most overtime in a year", it: "Straordinario massimo in un anno" },
   allowances: { en: "Leave allowances", it: "Spettanze di ferie e permessi" },
+  leavePartMonth: { en: "A part of a month earns leave", it: "Una frazione di mese matura" },
+  sixDayLeaveWeek: { en: "A week off costs six days", it: "Una settimana di ferie vale sei giorni" },
 } satisfies Record<keyof ContractRules, Translated>;
 
 export const POLICY_NAMES: Record<ContractRules["extraTime"], Translated> = {
@@ -79,6 +81,12 @@ export const POLICY_NAMES: Record<ContractRules["extraTime"], Translated> = {
 export const PERIOD_NAMES: Record<ContractRules["countedBy"], Translated> = {
   day: { en: "By the day", it: "Per giorno" },
   week: { en: "By the week", it: "Per settimana" },
+};
+
+export const PART_MONTH_NAMES: Record<ContractRules["leavePartMonth"], Translated> = {
+  byDays: { en: "In proportion to its days", it: "In proporzione ai giorni" },
+  fromFifteenDays: { en: "In full, from 15 days", it: "Per intero, da 15 giorni" },
+  overFifteenDays: { en: "In full, above 15 days", it: "Per intero, oltre 15 giorni" },
 };
 
 export const BAND_TIME_NAMES: Record<PayBand["time"], Translated> = {

@@ -54,7 +54,11 @@ const AFTER_TWO_HOURS = { afterMinutes: 2 * 60 };
 const FROM_EIGHT = { start: 20 * 60, end: NIGHT.end };
 const FROM_SIX = { start: 18 * 60, end: NIGHT.end };
 
-const METAL_RULES: Partial<ContractRules> = { countedBy: "day", yearlyOvertimeMinutes: 200 * 60 };
+const METAL_RULES: Partial<ContractRules> = {
+  countedBy: "day",
+  yearlyOvertimeMinutes: 200 * 60,
+  leavePartMonth: "overFifteenDays",
+};
 const METAL_NOTE = {
   en: "With up to 200 staff, the overtime limit is 250 hours. The lower premiums with compensatory rest are left out.",
   it: "Fino a 200 dipendenti il limite dello straordinario è di 250 ore. Mancano le maggiorazioni ridotte con riposo compensativo.",
@@ -124,6 +128,8 @@ export const CONTRACT_PRESETS = {
     rules: {
       countedBy: "week",
       yearlyOvertimeMinutes: 250 * 60,
+      leavePartMonth: "fromFifteenDays",
+      sixDayLeaveWeek: true,
       bands: [
         band("extra", "holidayNightOvertime50", { days: ["holiday"], clock: NIGHT }),
         band("extra", "holidayOvertime30", { days: ["holiday"] }),
@@ -148,6 +154,7 @@ export const CONTRACT_PRESETS = {
     rules: {
       countedBy: "week",
       yearlyOvertimeMinutes: 200 * 60,
+      leavePartMonth: "fromFifteenDays",
       bands: [
         band("extra", "holidayNightOvertime50", { days: ["holiday"], clock: NIGHT }),
         band("extra", "holidayOvertime30", { days: ["holiday"] }),

@@ -3,7 +3,7 @@ import { formatClockRanges } from "../calendar/site-clock.ts";
 import { toTypedNumber } from "../input/typed-number.ts";
 import { DEFAULT_LOCALES, type Language, type Translated } from "../language.ts";
 import type { ContractRules, PayBand } from "./contract.ts";
-import { BAND_DAY_NAMES, BAND_TIME_NAMES, PERIOD_NAMES, POLICY_NAMES } from "./labels.ts";
+import { BAND_DAY_NAMES, BAND_TIME_NAMES, PART_MONTH_NAMES, PERIOD_NAMES, POLICY_NAMES } from "./labels.ts";
 import type { PayItem } from "./pay-items.ts";
 
 /** What gives names to the keys and ids in a contract's rules. */
@@ -72,5 +72,6 @@ export function describeRules(rules: ContractRules, names: RuleNames): Described
     averageWeekMinutes: describeLimit(rules.averageWeekMinutes),
     yearlyOvertimeMinutes: describeLimit(rules.yearlyOvertimeMinutes),
     allowances: describeAllowances(rules.allowances, names),
+    leavePartMonth: PART_MONTH_NAMES[rules.leavePartMonth],
   };
 }

@@ -13,6 +13,7 @@ import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { translatedPeriod } from "../../translated.ts";
 import { digestOfReport } from "./report-digest.ts";
+import { ROUND_FIGURES } from "./round-figures.ts";
 
 export interface Round extends Period {
   id: string;
@@ -63,15 +64,7 @@ export function selectRounds(db: Db) {
     .innerJoin("members as requester", "requester.id", "round.requesterId")
     .select(["round.id", "subject", "subjectId", "round.status", "submittedAt", "endedAt", "increasedByIds"])
     .select(["requesterId", "requester.name as requesterName"])
-    .select([
-      "round.startDate as start",
-      "round.endDate as end",
-      TITLE.as("title"),
-      "amount",
-      "minutes",
-      "days",
-      "warnings",
-    ]);
+    .select([TITLE.as("title"), "amount", ...ROUND_FIGURES]);
 }
 
 export function selectSteps(db: Db) {

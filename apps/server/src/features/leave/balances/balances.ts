@@ -1,7 +1,8 @@
-import { yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { periodOfYear, yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { datesAt } from "@hr/rules/calendar/zones";
 import { firstYearOf, personalAllowanceIn } from "@hr/rules/leave/account";
-import type { LeaveUnit } from "@hr/rules/leave/amounts";
+import { usualAllowanceOn } from "@hr/rules/leave/allowance";
+import { roundAmount, type LeaveUnit } from "@hr/rules/leave/amounts";
 import { balanceOn, statementOf, type Balance, type StatementLine } from "@hr/rules/leave/balance";
 import { policyIn, type BalancePolicy } from "@hr/rules/leave/category";
 import { termsAt } from "@hr/rules/people/terms";
@@ -31,6 +32,7 @@ interface LeaveLedger {
   year: number;
   firstYear: number;
   policy: BalancePolicy;
+  usualAllowance: number;
   personalAllowance: number | null;
   balance: LeaveBalance;
   lines: StatementLine[];
@@ -81,12 +83,14 @@ export async function loadLedger(
   const account = await loadAccount(context, memberId, await loadCategory(db, wanted.categoryId));
   const today = await loadToday(context, memberId);
   const year = wanted.year ?? yearOf(today);
+  const shownDate = year === yearOf(today) ? today : periodOfYear(year).end;
   const { balance, lines } = statementOf(account, year, today);
   return {
     memberName: account.memberName,
     year,
     firstYear: firstYearOf(account),
     policy: policyIn(account.category.policies, year),
+    usualAllowance: roundAmount(usualAllowanceOn(account, shownDate), account.category.unit),
     personalAllowance: personalAllowanceIn(account, year),
     balance: named(balance, account),
     lines,

@@ -33,11 +33,13 @@ export async function openHoursBank({ db, member }: MemberContext): Promise<void
     return;
   }
 
+  const name = await findFreeName(db, NAME[member.language]);
   await db
     .insertInto("absenceCategories")
     .values({
       isHoursBank: true,
-      name: await findFreeName(db, NAME[member.language]),
+      name,
+      translations: name === NAME[member.language] ? jsonb(NAME) : null,
       payCode: "RBO",
       unit: "hours",
       deducts: true,

@@ -18,6 +18,7 @@ export function selectCategories(db: Db) {
     .select([shownName("absenceCategories").as("name"), everyName("absenceCategories").as("names")])
     .select(["id", "payCode", "unit", "deducts", "active", sql<DatedPolicy[]>`policies`.as("policies")])
     .select(["countsCalendarDays", "needsApproval", "needsCertificate"])
+    .select(["kind", "byTheHour", "followsTermsFrom"])
     .orderBy("active", "desc")
     .orderBy("position");
 }

@@ -33,7 +33,7 @@ export async function writePeople(
       from,
     );
   }
-  const others = known.filter((one) => !one.hasShifts && (one.terms || hasNewDates(one)));
+  const others = people.filter((one) => !one.hasShifts && (one.terms || hasNewDates(one)));
   await runtime.effects.calendarChanged(context, idsOf(others));
   const moved = known.filter(({ before, after }) => before?.managerId !== after.managerId);
   await runtime.effects.managersChanged(context, idsOf(moved));

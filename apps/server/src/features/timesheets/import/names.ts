@@ -9,13 +9,7 @@ import { anyOf } from "../../../database/sql.ts";
 import type { NameState } from "../../../database/tables.generated.ts";
 import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { selectProjects } from "../../organisation/projects/project-queries.ts";
-
-export function selectEmployees(db: Db) {
-  return db
-    .selectFrom("members")
-    .select(["id", "legalName as name", "email", "payrollNumber"])
-    .where("employed", "=", true);
-}
+import { selectListedEmployees } from "../../people/listed-employees.ts";
 
 function keysOf(times: TrackedTime[]): string[] {
   return [...new Set(NAME_KINDS.flatMap((kind) => times.map((time) => trackedKey(kind, time))))];
@@ -23,7 +17,7 @@ function keysOf(times: TrackedTime[]): string[] {
 
 /** What these times can be matched with. Given a member, the book holds no other person. */
 export async function loadNameIndex(db: Db, times: TrackedTime[], onlyMemberId?: string): Promise<NameIndex> {
-  const employees = selectEmployees(db);
+  const employees = selectListedEmployees(db);
   const people = onlyMemberId ? employees.where("id", "=", onlyMemberId) : employees;
   const answers = await db
     .selectFrom("trackerNames")

@@ -2,7 +2,7 @@ import { findPerson, indexPeople } from "@hr/rules/imports/find-person";
 import { MOST_NAMES_AT_ONCE } from "@hr/rules/timesheets/tracker";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
-import { selectEmployees } from "./names.ts";
+import { selectListedEmployees } from "../../people/listed-employees.ts";
 
 interface Suggestion {
   name: string;
@@ -22,7 +22,7 @@ export async function listNameSuggestions({ db, member }: MemberContext): Promis
     .execute();
   if (unknown.length === 0) return [];
 
-  const people = indexPeople(await selectEmployees(db).execute());
+  const people = indexPeople(await selectListedEmployees(db).execute());
 
   return unknown
     .flatMap(({ name }) => {

@@ -39,6 +39,8 @@ export const STORED_CONTRACTS = graphql(`
           averageWeekMinutes
           averagedWeeks
           yearlyOvertimeMinutes
+          leavePartMonth
+          sixDayLeaveWeek
           allowances {
             categoryId
             allowance

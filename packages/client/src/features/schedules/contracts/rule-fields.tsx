@@ -1,4 +1,4 @@
-import { COUNTING_PERIODS, EXTRA_TIME_POLICIES } from "@hr/rules/schedules/contract";
+import { COUNTING_PERIODS, EXTRA_TIME_POLICIES, PART_MONTH_RULES } from "@hr/rules/schedules/contract";
 import type { ReactNode } from "react";
 import { Fold } from "../../../forms/fold.tsx";
 import type { Form } from "../../../forms/use-form.ts";
@@ -43,6 +43,8 @@ export function ExtraTimeFields({ form }: Props): ReactNode {
 export function AllowanceFields({ form }: Props): ReactNode {
   const t = useContractText();
 
+  const partMonthRules = PART_MONTH_RULES.map((value) => ({ value, label: t(value) }));
+
   function hintOf({ unit, policy }: LeaveCategory): string {
     const period = policy.accrual === "lapsesMonthly" ? "Month" : "Year";
     return t(`${unit}A${period}`, { usual: policy.allowance });
@@ -61,6 +63,12 @@ export function AllowanceFields({ form }: Props): ReactNode {
           }
         </form.Field>
       ))}
+      <form.Field name="rules.leavePartMonth">
+        {(field) => <field.Select label={t("leavePartMonth")} options={partMonthRules} />}
+      </form.Field>
+      <form.Field name="rules.sixDayLeaveWeek">
+        {(field) => <field.Switch label={t("sixDayLeaveWeek")} hint={t("sixDayHint")} />}
+      </form.Field>
     </Fold>
   );
 }

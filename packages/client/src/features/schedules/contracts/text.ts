@@ -1,5 +1,5 @@
 import type { ContractRules } from "@hr/rules/schedules/contract";
-import { PERIOD_NAMES, POLICY_NAMES, RULE_LABELS } from "@hr/rules/schedules/labels";
+import { PART_MONTH_NAMES, PERIOD_NAMES, POLICY_NAMES, RULE_LABELS } from "@hr/rules/schedules/labels";
 import { defineText } from "../../../text/define-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
 
@@ -7,6 +7,7 @@ export const useContractText = defineText("contractSettings", {
   ...RULE_LABELS,
   ...POLICY_NAMES,
   ...PERIOD_NAMES,
+  ...PART_MONTH_NAMES,
   add: { en: "New contract", it: "Nuovo contratto" },
   empty: { en: "No contracts yet", it: "Ancora nessun contratto" },
   summary: { en: "{{hours}} a week · Extra time {{policy}}", it: "{{hours}} a settimana · Le ore in più {{policy}}" },
@@ -27,6 +28,10 @@ export const useContractText = defineText("contractSettings", {
   bandsSummary: {
     en: "Which pay code goes to overtime, nights and holidays",
     it: "Quale codice paghe spetta a straordinari, notti e festivi",
+  },
+  sixDayHint: {
+    en: "A day off then costs 1.2 days for someone who works five days a week.",
+    it: "Per chi lavora cinque giorni a settimana, un giorno di ferie vale quindi 1,2.",
   },
   allowancesSummary: {
     en: "In place of each absence category's own",
