@@ -58,10 +58,23 @@ type AbsentPersonPage {
   nextOffset: Int
 }
 
+enum AccountFlag {
+  changed
+  new
+  shared
+}
+
 enum Accrual {
   earnedMonthly
   grantedYearly
   lapsesMonthly
+}
+
+enum AdvanceStatus {
+  due
+  none
+  paid
+  waived
 }
 
 type AllowanceClaim {
@@ -445,6 +458,12 @@ type BankAccount {
   """Empty if there is none."""
   iban: String!
   name: String!
+
+  """
+  Who entered it in its owner's place. Nothing is paid into it until someone else has confirmed it.
+  """
+  proposedById: Id
+  proposedByName: String
 }
 
 input BankAccountInput {
@@ -456,6 +475,8 @@ input BankAccountInput {
 }
 
 type BillableProjectHours {
+  """The part of `minutes` from periods that were billed before."""
+  earlierMinutes: Int!
   minutes: Int!
   projectCode: String!
   projectName: String!
@@ -488,6 +509,7 @@ type BookedShutdown {
 
 """Of the trips that are approved and not yet closed."""
 type BudgetTotals {
+  """Those of closed and cancelled trips too."""
   advancesDue: Int!
   budget: MinorUnits!
   overBudget: Int!
@@ -816,6 +838,8 @@ type Download {
 }
 
 type DuePayment implements Settlement {
+  """Their account waits to be confirmed, so `iban` is null."""
+  accountUnconfirmed: Boolean!
   advances: MinorUnits!
   amount: MinorUnits!
   corrections: MinorUnits!
@@ -897,6 +921,9 @@ type Expense implements ExpenseFacts {
   untouched: [SuggestedField!]!
   vat: MinorUnits
 
+  """Its last amendment set it to nothing, for good."""
+  voided: Boolean!
+
   """As they stood at submission."""
   warnings: [ExpenseWarning!]!
 }
@@ -906,7 +933,7 @@ type ExpenseAmendment {
   amendedByName: String!
 
   """
-  An increase of a paid expense counts only once approved. Null for what took effect at once.
+  An increase of an approved expense counts only once approved. Null for what took effect at once.
   """
   approval: ApprovalRoundStatus
   at: Instant!
@@ -1171,7 +1198,11 @@ type ExpenseWarning {
 }
 
 enum ExpenseWarningKind {
+  amendmentUndone
+  futureDate
   likelyDuplicate
+  oldDate
+  outsideTrip
   overCategoryCap
   overItemLimit
   overMonthlyCap
@@ -1216,6 +1247,21 @@ type FallbackApprover {
 type FileColumn {
   example: String!
   heading: String!
+}
+
+type FlaggedAccount {
+  amount: MinorUnits!
+  flags: [AccountFlag!]!
+
+  """The one that the run pays."""
+  iban: String!
+  memberId: Id!
+  name: String!
+}
+
+type FlaggedAccountPage {
+  items: [FlaggedAccount!]!
+  nextOffset: Int
 }
 
 type Flags {
@@ -1778,11 +1824,16 @@ type Mutation {
   """Gives the number of the new version."""
   closeMonth(month: Month!): Int!
   closeTrip(id: Id!, lastDay: Date!): Id!
+  confirmBankAccount(
+    """As the caller saw it. Any other account is refused."""
+    input: BankAccountInput!
+  ): Id!
   confirmTrackerNames(matches: [TrackerNameMatchInput!]!): Boolean!
 
   """Gives the minutes that were added."""
   copyLastWeek(weekStart: Date!): Int!
   correctInvoiceReference(id: Id!, invoiceReference: String!): Id!
+  correctPaymentRunDate(date: Date!, id: Id!, reason: String!): Id!
   createCalendarFeed: String
   createImportTemplate(columns: [TemplateColumnInput!]!, name: String!): Download!
   createOrganisation(input: NewOrganisationInput!): SignedIn!
@@ -1865,7 +1916,11 @@ type Mutation {
   """Invites all who have never been invited, and gives their number."""
   inviteEveryone: Int!
   invitePerson(input: InvitationInput!): Id!
-  markAdvancePaid(tripId: Id!): Id!
+  markAdvancePaid(
+    """By default, today."""
+    date: Date
+    tripId: Id!
+  ): Id!
   markNoticeRead(id: Id!): Id!
   markNoticesRead(upTo: Instant!): Int!
   markPaymentRunPaid(date: Date!, id: Id!): Id!
@@ -1908,6 +1963,9 @@ type Mutation {
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
+
+  """Takes back `markPaymentRunPaid`."""
+  reopenPaymentRun(id: Id!, reason: String!): Id!
   reopenTrip(id: Id!): Id!
   reopenWeek(weekStart: Date!): Id!
   requestAttendanceCorrection(input: AttendanceCorrectionInput!): Id!
@@ -1972,7 +2030,17 @@ type Mutation {
   submitWeek(weekStart: Date!): Id!
   switchRateFeed(enabled: Boolean!): Boolean!
   tryTracker(input: TrackerInput!): TrackerTrial!
+  undoAdvancePayment(reason: String!, tripId: Id!): Id!
+  undoRepayment(id: Id!, reason: String!): Id!
   undoStatement(id: Id!, reason: String!): Id!
+
+  """
+  Sets an approved or paid expense to nothing. The next run and the next statement take back what was paid or billed.
+  """
+  voidExpense(id: Id!, reason: String!): Id!
+
+  """For an advance that was never paid, and will not be."""
+  waiveAdvance(reason: String!, tripId: Id!): Id!
   withdrawRequest(subjectId: Id!): Id!
 }
 
@@ -2203,6 +2271,7 @@ type PaymentRun implements PaymentStage {
   number: Int!
   people: Int!
   route: PaymentRoute!
+  startedOn: Date!
   status: PaymentRunStatus!
   total: MinorUnits!
 }
@@ -2627,6 +2696,11 @@ type Query {
   expenses(filter: ExpenseFilter! = {}, groupBy: ExpenseGrouping! = month, page: PageInput! = {limit: 50, offset: 0}): ExpensePage!
   export(id: Id!): Export!
   fallbackApprover: FallbackApprover
+
+  """
+  The accounts of a run that have changed since it began, are shared, or are paid for the first time.
+  """
+  flaggedAccounts(page: PageInput! = {limit: 50, offset: 0}, runId: Id!): FlaggedAccountPage!
   holiday(id: Id!): Holiday!
   holidayRegions(country: String!): [HolidayRegion!]!
   holidayYear(siteId: Id!, year: Int!): HolidayYear!
@@ -2693,6 +2767,9 @@ type Query {
   """
   recentExpenses: [Expense!]!
   regions(language: Language!): Regions!
+
+  """The money that people have paid back, the latest first."""
+  repayments(page: PageInput! = {limit: 50, offset: 0}): RepaymentPage!
   report(query: ReportQueryInput!): Report!
 
   """What a filter names, if the caller may see it."""
@@ -2832,10 +2909,23 @@ type Rejection {
   subjectId: Id!
 }
 
+type Repayment {
+  amount: MinorUnits!
+  date: Date!
+  id: Id!
+  memberId: Id!
+  name: String!
+}
+
 input RepaymentInput {
   amount: MinorUnits!
   date: Date!
   memberId: Id!
+}
+
+type RepaymentPage {
+  items: [Repayment!]!
+  nextOffset: Int
 }
 
 type Report {
@@ -3543,7 +3633,11 @@ type TrackerTrial {
 type Trip implements TripOutline {
   abroad: Boolean!
   advance: MinorUnits!
+
+  """When the payment was recorded."""
   advancePaidAt: Instant
+  advancePaidOn: Date
+  advanceStatus: AdvanceStatus!
   budget: MinorUnits!
   customerId: Id
   customerName: String
@@ -3630,7 +3724,9 @@ type TripStatement {
   """The days so far for which an allowance can be claimed."""
   allowanceDays: Int!
 
-  """In the traveller's favour. Below zero, they owe it."""
+  """
+  What is still to be settled, in the traveller's favour. Below zero, they owe it.
+  """
   balance: MinorUnits!
   claimedAllowanceDays: Int!
   expenseCount: Int!
@@ -3638,6 +3734,9 @@ type TripStatement {
   paidAdvance: MinorUnits!
   prepaid: MinorUnits!
   reimbursed: Boolean!
+
+  """By paid runs: its expenses, less what they deducted of its advance."""
+  settled: MinorUnits!
   spent: MinorUnits!
   travelMinutes: Int!
 

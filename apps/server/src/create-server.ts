@@ -35,6 +35,7 @@ import { addStandardContract } from "./features/schedules/contracts/save-contrac
 import { loadWorkCalendars } from "./features/schedules/work-calendars.ts";
 import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
+import { freeAllowanceDay } from "./features/trips/allowance-days.ts";
 import { settleTrip } from "./features/trips/settle-trip.ts";
 import { watchBudget } from "./features/trips/watch-budget.ts";
 import { removeFilesJob } from "./files/remove-files-job.ts";
@@ -72,6 +73,7 @@ const effects: Effects = {
   loadWorkCalendars,
   receiptRead: fillFromReceipt,
   tripSpendChanged: watchBudget,
+  expenseVoided: freeAllowanceDay,
   paymentRunCancelled: withdrawRunTotals,
   approvalEnded: {
     timesheet: settleWeek,

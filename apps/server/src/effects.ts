@@ -26,6 +26,8 @@ export interface Effects {
   receiptRead: (context: OrganisationContext, expenseId: string) => Promise<void>;
   /** An expense of this trip was saved, amended, repriced, removed or decided. */
   tripSpendChanged: (context: OrganisationContext, tripId: string) => Promise<void>;
+  /** This expense no longer counts. Its owner is locked. */
+  expenseVoided: (context: MemberContext, expenseId: string) => Promise<void>;
   /** Nobody is to pay this run any more. */
   paymentRunCancelled: (context: MemberContext, runId: string) => Promise<void>;
   /** Applies the end of an approval to the record that it was about. */

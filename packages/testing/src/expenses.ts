@@ -10,6 +10,7 @@ export const DELETE_REPORT = "mutation ($id: Id!) { deleteExpenseReport(id: $id)
 export const AMEND_EXPENSE = `mutation ($input: ExpenseInput!, $reason: String!, $receipt: ReceiptChangeInput) {
   amendExpense(input: $input, reason: $reason, receipt: $receipt)
 }`;
+export const VOID_EXPENSE = `mutation ($id: Id!, $reason: String! = "Claimed twice.") { voidExpense(id: $id, reason: $reason) }`;
 export const SAVE_CATEGORY = "mutation ($input: ExpenseCategoryInput!) { saveExpenseCategory(input: $input) }";
 export const SAVE_POLICY = "mutation ($input: ExpensePolicyInput!) { saveExpensePolicy(input: $input) }";
 export const SAVE_MILEAGE_RATE = "mutation ($input: MileageRateInput!) { saveMileageRate(input: $input) }";

@@ -3,12 +3,19 @@ import { AMEND_EXPENSE, anExpense, aSubmittedReport, readExpense } from "./expen
 import { anApprovedTrip, MARK_ADVANCE_PAID } from "./trips.ts";
 
 export const SAVE_BANK_ACCOUNT = "mutation ($input: BankAccountInput!) { saveBankAccount(input: $input) }";
+export const CONFIRM_BANK_ACCOUNT = "mutation ($input: BankAccountInput!) { confirmBankAccount(input: $input) }";
 export const SAVE_PAYMENT_SETTINGS = "mutation ($input: PaymentSettingsInput!) { savePaymentSettings(input: $input) }";
 export const START_RUN = "mutation ($input: PaymentRunInput!) { startPaymentRun(input: $input) }";
 export const MARK_RUN_PAID = `mutation ($id: Id!, $date: Date! = "2026-11-30") { markPaymentRunPaid(id: $id, date: $date) }`;
+export const REOPEN_RUN = `mutation ($id: Id!) { reopenPaymentRun(id: $id, reason: "The bank refused the file.") }`;
+export const CORRECT_RUN_DATE = `mutation ($id: Id!, $date: Date! = "2027-02-26") {
+  correctPaymentRunDate(id: $id, date: $date, reason: "As on the bank statement.")
+}`;
 export const CANCEL_RUN = "mutation ($id: Id!) { cancelPaymentRun(id: $id) }";
 export const EXPORT_RUN = "mutation ($id: Id!, $file: PaymentRunFile!) { exportPaymentRun(id: $id, file: $file) }";
 export const RECORD_REPAYMENT = "mutation ($input: RepaymentInput!) { recordRepayment(input: $input) }";
+
+export const UNDO_REPAYMENT = `mutation ($id: Id!) { undoRepayment(id: $id, reason: "Wrong person.") }`;
 
 export const IBAN = "DE89370400440532013000";
 export const PAYER = { holder: "Acme", iban: "IT60X0542811101000000123456", cuc: "0000000A", payCode: "0420" };
@@ -77,9 +84,20 @@ export async function anOpenRun(company) {
   return aRun(company.hr);
 }
 
-/** Pays all that is due, and gives the run's id. */
+/** Pays all that is due, today, and gives the run's id. */
 export async function payEveryone(hr) {
-  return hr.send(MARK_RUN_PAID, { id: await aRun(hr) });
+  const id = await aRun(hr);
+  const { startedOn } = await readRun(hr, id, "startedOn");
+  return hr.send(MARK_RUN_PAID, { id, date: startedOn });
+}
+
+export function readRun(hr, id: string, fields: string) {
+  return hr.send(`query ($id: Id!) { paymentRun(id: $id) { ${fields} } }`, { id });
+}
+
+/** The employee pays money back. Gives the repayment's id. */
+export function payBack({ hr, employee }, amount: number, date = "2027-03-01") {
+  return hr.send(RECORD_REPAYMENT, { input: { memberId: employee.id, date, amount } });
 }
 
 export async function duePayments(hr, fields: string) {

@@ -9,7 +9,9 @@ export const CANCEL_TRIP = "mutation ($id: Id!) { cancelTrip(id: $id) }";
 export const CLOSE_TRIP = `mutation ($id: Id!, $lastDay: Date! = "2027-03-01") { closeTrip(id: $id, lastDay: $lastDay) }`;
 export const EXTEND_TRIP = `mutation ($id: Id!, $end: Date! = "2027-03-05") { extendTrip(id: $id, end: $end) }`;
 export const REOPEN_TRIP = "mutation ($id: Id!) { reopenTrip(id: $id) }";
-export const MARK_ADVANCE_PAID = "mutation ($id: Id!) { markAdvancePaid(tripId: $id) }";
+export const MARK_ADVANCE_PAID = "mutation ($id: Id!, $date: Date) { markAdvancePaid(tripId: $id, date: $date) }";
+export const UNDO_ADVANCE_PAYMENT = `mutation ($id: Id!) { undoAdvancePayment(tripId: $id, reason: "Wrong trip.") }`;
+export const WAIVE_ADVANCE = `mutation ($id: Id!) { waiveAdvance(tripId: $id, reason: "Not needed.") }`;
 export const CLAIM_ALLOWANCES =
   "mutation ($id: Id!, $days: [AllowanceDayInput!]! = []) { claimAllowances(tripId: $id, days: $days) }";
 export const SAVE_ALLOWANCE_RATE = "mutation ($input: AllowanceRateInput!) { saveAllowanceRate(input: $input) }";

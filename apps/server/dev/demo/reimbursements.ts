@@ -6,7 +6,7 @@ import { startRun } from "../../src/features/reimbursements/start-run.ts";
 import { FOUNDER } from "./cast.ts";
 import { act, localTime, personNamed, type Demo } from "./demo.ts";
 
-// The bank code 99999 is made up. Davide Esposito has expenses to be paid, and no IBAN.
+// The bank code 99999 is made up.
 const COMPANY_IBAN = "IT33Z9999901600000000104200";
 const IBANS = {
   "Elena Conti": "IT14C9999901600000000111519",
@@ -17,6 +17,8 @@ const IBANS = {
   "Federico Bruno": "IT43P9999901600000000148114",
 };
 
+// He has expenses to be paid.
+const UNCONFIRMED = { holder: "Davide Esposito", iban: "IT35T9999901600000000155433" };
 const FIXED_CODES: Record<string, string> = {
   vat: "18.20",
   advances: "18.45",
@@ -28,13 +30,18 @@ const FIXED_CODES: Record<string, string> = {
 /** Sets payments up, and pays all that has been approved so far. */
 export async function seedFirstPaymentRun(demo: Demo): Promise<void> {
   const date = addDays(demo.period.end, -24);
+  for (const [holder, iban] of Object.entries(IBANS)) {
+    await act(demo, personNamed(demo, holder), localTime(date, "10:30"), (context) =>
+      saveBankAccount(context, { memberId: context.member.id, holder, iban }),
+    );
+  }
+
   await act(demo, personNamed(demo, FOUNDER.name), localTime(date, "11:00"), async (context) => {
     const settings = await loadPaymentSettings(context);
     const accounts = settings.accounts.map(({ key }, index) => ({ key, code: FIXED_CODES[key] ?? `68.${10 + index}` }));
     await savePaymentSettings(context, { ...settings, iban: COMPANY_IBAN, cuc: "0012345A", payCode: "0420", accounts });
-    for (const [holder, iban] of Object.entries(IBANS)) {
-      await saveBankAccount(context, { memberId: personNamed(demo, holder).id, holder, iban });
-    }
+
     await markRunPaid(context, await startRun(context, { route: "bank", date, skipIncomplete: false }), date);
+    await saveBankAccount(context, { memberId: personNamed(demo, UNCONFIRMED.holder).id, ...UNCONFIRMED });
   });
 }

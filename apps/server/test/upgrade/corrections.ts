@@ -10,6 +10,13 @@ export const CORRECTIONS = [
       items.find(({ role }) => role === "payroll").hireDate = "2025-12-01";
     },
   },
+  {
+    changelog: "A trip's `balance` is what is still to be settled.",
+    appliesTo: ["the trip's statement"],
+    correct(statement) {
+      statement.balance = 0;
+    },
+  },
 ];
 
 /** What version 1 answered, with its corrections. */

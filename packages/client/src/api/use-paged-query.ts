@@ -23,7 +23,7 @@ export interface Paged<Item> extends Loading<Item[]> {
 export function usePagedQuery<Item, Variables extends object, Answer>(
   document: TadaDocumentNode<Answer & { page: { items: Item[]; nextOffset: number | null } }, Variables>,
   variables: NoInfer<Variables>,
-): Paged<Item> & { firstAnswer: Answer | undefined } {
+): Paged<Item> & { firstAnswer: Answer | undefined; hasMore: boolean } {
   const api = useApi();
   const inRestingTab = useContext(RestingTabContext);
   const options = infiniteQueryOptions({
@@ -46,5 +46,5 @@ export function usePagedQuery<Item, Variables extends object, Answer>(
 
   // The last filter's rows may bridge a moment's loading, but not a time offline.
   const shown = isPlaceholderData && isPaused ? undefined : items;
-  return { data: shown, firstAnswer: data?.pages[0], error, isPaused, refetch, loadMore };
+  return { data: shown, firstAnswer: data?.pages[0], error, isPaused, refetch, loadMore, hasMore: hasNextPage };
 }

@@ -70,4 +70,20 @@ export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
     en: "The accounting currency needs no rate.",
     it: "La valuta contabile non ha bisogno di un cambio.",
   },
+  RATE_IMPOSSIBLE: {
+    en: "This rate cannot be right. Is it the wrong way round? Enter what 1 {{currency}} is worth.",
+    it: "Questo cambio non può essere giusto: è forse invertito? Inserisci quanto vale 1 {{currency}}.",
+  },
+  EXPENSE_TOO_FAR_AHEAD: {
+    en: "This date is more than a year from now. Check the year.",
+    it: "Questa data è tra più di un anno. Controlla l'anno.",
+  },
+  EXPENSE_NOT_APPROVED: {
+    en: "This expense is not approved yet. Reject its report instead.",
+    it: "Questa spesa non è ancora approvata. Rifiuta invece la sua nota spese.",
+  },
+  EXPENSE_VOIDED: {
+    en: "This expense has been voided. Its owner can claim it anew.",
+    it: "Questa spesa è stata stornata. Chi l'ha sostenuta può inserirla di nuovo.",
+  },
 };

@@ -43,8 +43,8 @@ export const reimbursementsRefusals: Record<ReimbursementsRefusal, Translated> =
     it: "Inserisci la voce paga dei rimborsi in Impostazioni, Banca e contabilità.",
   },
   PAYEES_WITHOUT_IBAN: {
-    en: "No IBAN for: {{names}}. Add it, or start without them.",
-    it: "Manca l'IBAN di: {{names}}. Aggiungilo, o procedi senza queste persone.",
+    en: "No confirmed IBAN for: {{names}}. Add or confirm it, or start without them.",
+    it: "Manca un IBAN confermato per: {{names}}. Aggiungilo o confermalo, o procedi senza queste persone.",
   },
   PAYEES_WITHOUT_PAYROLL_NUMBER: {
     en: "No payroll number for: {{names}}. Add it, or start without them.",
@@ -60,12 +60,42 @@ export const reimbursementsRefusals: Record<ReimbursementsRefusal, Translated> =
     en: "This run has no such file. Choose one of those that it offers.",
     it: "Questa distinta non prevede questo file. Scegline uno tra quelli proposti.",
   },
-  REPORT_BEING_PAID: {
-    en: "This report is in payment run {{number}}. Mark that as paid, or cancel it, before increasing an amount.",
-    it: "Questa nota spese è nella distinta {{number}}. Segnala come pagata, o annullala, prima di aumentare un importo.",
-  },
+
   MORE_THAN_OWED: {
     en: "They owe {{owed, money}}. Enter no more than that.",
     it: "La somma da restituire è {{owed, money}}. Inserisci un importo non superiore.",
+  },
+  PAYMENT_DATE_TOO_EARLY: {
+    en: "The money cannot have been paid before {{day, date}}. Check the month and the year.",
+    it: "Il pagamento non può essere precedente al giorno {{day, date}}. Controlla il mese e l'anno.",
+  },
+  RUN_NOT_PAID: {
+    en: "This run is not marked as paid. Check where it stands now.",
+    it: "Questa distinta non risulta pagata. Controlla il suo stato.",
+  },
+  RUN_FOLLOWED: {
+    en: "Payment run {{number}} builds on this one. Cancel that first, or correct only the date.",
+    it: "La distinta {{number}} si basa su questa. Annulla prima quella, o correggi solo la data.",
+  },
+  RUN_PAYS_ITS_REOPENER: {
+    en: "This run pays you too, and you marked it as not paid. Someone else in HR or Finance has to cancel it.",
+    it: "Questa distinta paga anche te, e l'hai segnata tu come non pagata. Deve annullarla un'altra persona delle Risorse umane o della Contabilità.",
+  },
+  PERSON_BEING_PAID: {
+    en: "This person is in payment run {{number}}. Mark that as paid, or cancel it, first.",
+    it: "Questa persona è nella distinta {{number}}. Prima segnala come pagata, o annullala.",
+  },
+  REPAYMENT_UNDONE: { en: "This repayment has already been undone.", it: "Questa restituzione è già stata annullata." },
+  OWN_MONEY: {
+    en: "This is your own money, so someone else in HR or Finance has to record it.",
+    it: "Riguarda te, quindi deve registrarlo un'altra persona delle Risorse umane o della Contabilità.",
+  },
+  ACCOUNT_ENTERED_BY_YOU: {
+    en: "You entered this account. Its owner, or someone else in HR or Finance, has to confirm it.",
+    it: "Hai inserito tu questo conto. Deve confermarlo il titolare, o un'altra persona delle Risorse umane o della Contabilità.",
+  },
+  ACCOUNT_CHANGED: {
+    en: "The account has changed meanwhile. Open it again and check it.",
+    it: "Nel frattempo il conto è cambiato. Riaprilo e controllalo.",
   },
 };

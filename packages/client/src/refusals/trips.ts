@@ -61,7 +61,11 @@ export const tripsRefusals: Record<TripsRefusal, Translated> = {
     it: "Il giorno {{day, date}} ha già la diaria in un'altra trasferta. Escludilo.",
   },
   ALLOWANCE_SUBMITTED: {
-    en: "The allowance for {{day, date}} has been submitted. Its expense report must be withdrawn or rejected first.",
-    it: "La diaria del giorno {{day, date}} è già stata inviata. Prima va ritirata o rifiutata la sua nota spese.",
+    en: "The allowance for {{day, date}} has been submitted. Its expense report must be withdrawn or rejected first. Once it is approved, HR can void the allowance.",
+    it: "La diaria del giorno {{day, date}} è già stata inviata. Prima va ritirata o rifiutata la sua nota spese. Se è già approvata, le Risorse umane possono stornare la diaria.",
+  },
+  ADVANCE_NOT_PAID: {
+    en: "This trip's advance is not marked as paid.",
+    it: "L'anticipo di questa trasferta non risulta pagato.",
   },
 };

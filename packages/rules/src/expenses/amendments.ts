@@ -1,11 +1,18 @@
 import type { Access } from "../accounts/access.ts";
 import type { RoundStatus } from "../approvals/round-lifecycle.ts";
 import { Refusal } from "../refusals/refusal.ts";
-import { isEditable, type ExpenseStatus } from "./lifecycle.ts";
+import type { ExpenseFacts } from "./expense.ts";
+import { isApprovedExpense, isEditable, type ExpenseStatus } from "./lifecycle.ts";
 
 interface Amendment {
-  /** How an increase of a paid expense stands. Null for an amendment that took effect at once. */
+  /** How an increase of an approved expense stands. Null for an amendment that took effect at once. */
   approval: RoundStatus | null;
+}
+
+interface AmendedExpense {
+  status: ExpenseStatus;
+  voided: boolean;
+  amendments: Amendment[];
 }
 
 export function waitingIncreaseOf<Kept extends Amendment>({ amendments }: { amendments: Kept[] }): Kept | undefined {
@@ -13,13 +20,21 @@ export function waitingIncreaseOf<Kept extends Amendment>({ amendments }: { amen
 }
 
 /** Why this member may not amend the expense, or null if they may. Until it is submitted, it is its owner's to change. */
-export function refusalToAmend(
-  expense: { status: ExpenseStatus; amendments: Amendment[] },
-  { isOwn, permissions }: Access,
-): Refusal | null {
+export function refusalToAmend(expense: AmendedExpense, { isOwn, permissions }: Access): Refusal | null {
   if (!permissions.includes("expenses.amend") || isOwn) return new Refusal("NOT_ALLOWED");
   if (isEditable(expense)) return new Refusal("EXPENSE_NOT_SUBMITTED");
+  if (expense.voided) return new Refusal("EXPENSE_VOIDED");
   return waitingIncreaseOf(expense) ? new Refusal("RAISE_WAITING") : null;
+}
+
+/** Until it is approved, its report can be rejected instead. */
+export function refusalToVoid(expense: AmendedExpense, access: Access): Refusal | null {
+  return refusalToAmend(expense, access) ?? (isApprovedExpense(expense) ? null : new Refusal("EXPENSE_NOT_APPROVED"));
+}
+
+/** Voiding is an amendment to nothing, so payments, statements, budgets and caps follow it like any other. */
+export function onceVoided(expense: ExpenseFacts): ExpenseFacts {
+  return { ...expense, amount: 0, vat: null, amountBase: 0 };
 }
 
 /** Leaves out the increases that still wait, or were not approved. */

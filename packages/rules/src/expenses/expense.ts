@@ -79,6 +79,30 @@ export function inputOf(expense: ExpenseFacts & { id: string; editedFrom: string
   });
 }
 
+/** Empties the fields that an expense of this kind and currency does not have, and that its form does not show. */
+export function withoutHiddenFields<Entered extends z.output<typeof entered>>(
+  expense: Entered,
+  { isMileage, accountingCurrency }: { isMileage: boolean; accountingCurrency: string },
+): Entered {
+  if (!isMileage) {
+    return {
+      ...expense,
+      journey: null,
+      rateOverride: expense.currency === accountingCurrency ? null : expense.rateOverride,
+    };
+  }
+  return {
+    ...expense,
+    amount: null,
+    currency: accountingCurrency,
+    vat: null,
+    rateOverride: null,
+    merchant: "",
+    paymentMethod: "card",
+    prepaid: false,
+  };
+}
+
 /** What even a draft must get right. */
 export function checkExpense({ amount, vat, journey }: Pick<ExpenseFacts, "amount" | "vat" | "journey">): void {
   if (journey && (journey.km <= 0 || journey.km > MAX_KM)) {

@@ -12,20 +12,25 @@ export function isEditable({ status }: { status: ExpenseStatus }): boolean {
   return EDITABLE_STATUSES.includes(status);
 }
 
+/** Paid or not. */
+export function isApprovedExpense({ status }: { status: ExpenseStatus }): boolean {
+  return status === "approved" || status === "reimbursed";
+}
+
 export function checkEditable(record: { status: ExpenseStatus }): void {
   if (!isEditable(record)) throw new Refusal("EXPENSE_LOCKED");
 }
 
-export type ReportEvent = "submit" | "increase" | "pay" | Outcome;
+export type ReportEvent = "submit" | "pay" | "undoPayment" | Outcome;
 
 const reportLifecycle = setup({}).createMachine({
   initial: "draft",
   states: {
     draft: { on: { submit: "submitted" } },
-    submitted: { on: { approved: "approved", rejected: "rejected", withdrawn: "draft", increase: "submitted" } },
-    approved: { on: { increase: "submitted", pay: "reimbursed" } },
+    submitted: { on: { approved: "approved", rejected: "rejected", withdrawn: "draft" } },
+    approved: { on: { pay: "reimbursed" } },
     rejected: { on: { submit: "submitted" } },
-    reimbursed: {},
+    reimbursed: { on: { undoPayment: "approved" } },
   },
 });
 

@@ -3,6 +3,7 @@ import type { CalendarDate } from "../calendar/dates.ts";
 import type { Decimal } from "../input/typed-number.ts";
 import { convert, roundToMinorUnits } from "../money/convert.ts";
 import type { MinorUnits } from "../money/currency.ts";
+import { isImpossibleRate } from "../money/rate-slips.ts";
 import { rateOn, type CurrencyRate } from "../money/rates.ts";
 import { sumOf } from "../sum.ts";
 import type { ExpenseFacts } from "./expense.ts";
@@ -29,7 +30,7 @@ export function ratesFor({ date, currency, journey }: Unpriced, tables: RateTabl
   return { tableRate: rateOn(tables.currencyRates, currency, date), perKm: mileageRate?.perKm ?? null };
 }
 
-/** What an expense comes to. `amountBase` is null while its amount or its rate is missing. */
+/** What an expense comes to. `amountBase` is null while its amount or its rate is missing, or its own rate cannot be right. */
 export function priceOf(expense: Unpriced, { tableRate, perKm }: AppliedRates, accountingCurrency: string): Price {
   const { amount, currency, rateOverride, journey } = expense;
   if (journey) {
@@ -40,7 +41,8 @@ export function priceOf(expense: Unpriced, { tableRate, perKm }: AppliedRates, a
   if (currency === accountingCurrency) return { amount, amountBase: amount, tableRate: null, perKm: null };
 
   const rate = rateOverride ?? tableRate;
-  if (amount === null || rate === null) return { amount, amountBase: null, tableRate, perKm: null };
+  const isSlip = rateOverride !== null && isImpossibleRate(rateOverride, tableRate, accountingCurrency);
+  if (amount === null || rate === null || isSlip) return { amount, amountBase: null, tableRate, perKm: null };
   return {
     amount,
     amountBase: convert(amount, { from: currency, to: accountingCurrency, rate }),

@@ -4,7 +4,13 @@ import { blockerOf, warningsOf } from "./review.ts";
 
 function policyFacts(policies = [], expenses = []) {
   const open = { profileId: null, categoryId: null, itemLimit: null, monthlyCap: null, receiptRequiredAbove: null };
-  return { accountingCurrency: "EUR", policies: policies.map((policy) => ({ ...open, ...policy })), expenses };
+  return {
+    accountingCurrency: "EUR",
+    today: "2027-03-10",
+    trips: [],
+    policies: policies.map((policy) => ({ ...open, ...policy })),
+    expenses,
+  };
 }
 
 const another = (line) => aLine({ id: "other", date: "2027-03-02", status: "approved", ...line });
@@ -88,4 +94,11 @@ test("mileage and what a trip has set need no receipt", () => {
 
 test("a rechargeable line needs a customer", () => {
   expect(blockerOf(aLine({ rechargeable: true }), policyFacts()).code).toBe("RECHARGE_NEEDS_CUSTOMER");
+});
+
+test("an expense of 2072 cannot be submitted", () => {
+  expect(blockerOf(aLine({ date: "2072-03-10" }), policyFacts())).toMatchObject({
+    code: "EXPENSE_TOO_FAR_AHEAD",
+    field: "date",
+  });
 });

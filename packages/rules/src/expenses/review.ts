@@ -1,6 +1,7 @@
-import { monthOf } from "../calendar/dates.ts";
+import { monthOf, type CalendarDate, type Period } from "../calendar/dates.ts";
 import type { MinorUnits } from "../money/currency.ts";
 import { Refusal } from "../refusals/refusal.ts";
+import { dateWarningsOf, refusalOfDate } from "./dates.ts";
 import type { ExpenseFacts } from "./expense.ts";
 import { isEditable, type ExpenseStatus } from "./lifecycle.ts";
 import { limitsFor, type Policy } from "./policy.ts";
@@ -12,6 +13,10 @@ export const WARNING_KINDS = [
   "overMonthlyCap",
   "likelyDuplicate",
   "paidInCash",
+  "futureDate",
+  "oldDate",
+  "outsideTrip",
+  "amendmentUndone",
 ] as const;
 
 export interface ExpenseWarning {
@@ -33,6 +38,9 @@ export interface PolicyFacts {
   policies: readonly Policy[];
   /** Their expenses of at least the same month. */
   expenses: readonly ExpenseLine[];
+  trips: readonly (Period & { id: string })[];
+  /** For a report that has been submitted, the day of that. */
+  today: CalendarDate;
 }
 
 function isDuplicate(line: ExpenseLine, other: ExpenseLine): boolean {
@@ -69,7 +77,7 @@ function policyWarnings(line: ExpenseLine, others: ExpenseLine[], policies: read
 
 export function warningsOf(
   line: ExpenseLine,
-  { accountingCurrency, policies, expenses }: PolicyFacts,
+  { accountingCurrency, policies, expenses, trips, today }: PolicyFacts,
 ): ExpenseWarning[] {
   // These amounts were approved with the trip, or come from HR's own rates.
   if (line.setByTrip) return [];
@@ -80,12 +88,15 @@ export function warningsOf(
     warnings.push({ kind: "likelyDuplicate", limit: null });
   }
   if (isUntraceable(line, accountingCurrency)) warnings.push({ kind: "paidInCash", limit: null });
+
+  const trip = trips.find(({ id }) => id === line.trip?.id);
+  for (const kind of dateWarningsOf(line.date, today, trip)) warnings.push({ kind, limit: null });
   return warnings;
 }
 
 /** What a draft may leave open, and a submitted expense may not. */
 export function gapOf(expense: ExpenseFacts): Refusal | null {
-  const { category, journey, amount, amountBase, rechargeable, customer } = expense;
+  const { category, journey, amount, currency, rateOverride, amountBase, rechargeable, customer } = expense;
   if (!category) return new Refusal("EXPENSE_INCOMPLETE", { field: "categoryId" });
   if (category.kind === "mileage") {
     if (!journey) return new Refusal("EXPENSE_INCOMPLETE", { field: "journey.km" });
@@ -94,6 +105,9 @@ export function gapOf(expense: ExpenseFacts): Refusal | null {
     if (amountBase === null) return new Refusal("MILEAGE_RATE_MISSING");
   }
   if (amount === null) return new Refusal("EXPENSE_INCOMPLETE", { field: "amount" });
+  if (amountBase === null && rateOverride !== null) {
+    return new Refusal("RATE_IMPOSSIBLE", { field: "rateOverride", values: { currency } });
+  }
   if (amountBase === null) return new Refusal("RATE_MISSING");
   return rechargeable && !customer ? new Refusal("RECHARGE_NEEDS_CUSTOMER", { field: "customer" }) : null;
 }
@@ -110,8 +124,8 @@ export function blockerOf(
   line: ExpenseLine & { receipts: readonly unknown[] },
   policyFacts: PolicyFacts,
 ): Refusal | null {
-  const gap = gapOf(line);
-  if (gap) return gap;
+  const fault = refusalOfDate(line.date, policyFacts.today) ?? gapOf(line);
+  if (fault) return fault;
 
   const threshold = receiptThresholdPassed(line, policyFacts.policies);
   if (threshold !== null && line.receipts.length === 0) {

@@ -14,8 +14,6 @@ export const reviewInput = z.object({ expenseIds: z.array(idField).min(1).max(50
 
 export const referenceInput = z.object({ invoiceReference: requiredText(60) });
 
-export const undoInput = z.object({ reason: requiredText(500) });
-
 export const invoiceInput = referenceInput.extend({ total: z.int(), minutes: z.int().nullish() });
 export type InvoiceInput = z.output<typeof invoiceInput>;
 

@@ -18,6 +18,10 @@ export interface BankAccount {
 export const bankAccountInput = z.object({ memberId: idField, holder: nameField, iban: bankCodeField });
 export type BankAccountInput = z.output<typeof bankAccountInput>;
 
+/** Why a payee's account deserves a second look before a run is sent to the bank, the gravest first. */
+export const ACCOUNT_FLAGS = ["changed", "shared", "new"] as const;
+export type AccountFlag = (typeof ACCOUNT_FLAGS)[number];
+
 export function holderForBank(holder: string): string {
   return bankText(holder, MAX_HOLDER_LENGTH);
 }

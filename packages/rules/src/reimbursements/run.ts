@@ -1,6 +1,5 @@
 import { setup } from "xstate";
 import { z } from "zod";
-import type { CalendarDate } from "../calendar/dates.ts";
 import { dateField } from "../input/fields.ts";
 import { nextStatus } from "../lifecycle.ts";
 import type { MinorUnits } from "../money/currency.ts";
@@ -11,7 +10,7 @@ export type PaymentRoute = (typeof PAYMENT_ROUTES)[number];
 
 export const RUN_STATUSES = ["open", "paid", "cancelled"] as const;
 export type RunStatus = (typeof RUN_STATUSES)[number];
-export type RunEvent = "pay" | "cancel";
+export type RunEvent = "pay" | "cancel" | "reopen";
 
 export const RUN_FILES = ["sepa", "cbi", "payrollCsv", "payrollXlsx", "journalCsv", "journalXlsx"] as const;
 export type RunFile = (typeof RUN_FILES)[number];
@@ -29,12 +28,12 @@ export type RunInput = z.output<typeof runInput>;
 
 const runLifecycle = setup({}).createMachine({
   initial: "open",
-  states: { open: { on: { pay: "paid", cancel: "cancelled" } }, paid: {}, cancelled: {} },
+  states: { open: { on: { pay: "paid", cancel: "cancelled" } }, paid: { on: { reopen: "open" } }, cancelled: {} },
 });
 
 export function nextRunStatus(status: RunStatus, event: RunEvent): RunStatus {
   const next = nextStatus(runLifecycle, status, { type: event });
-  if (!next) throw new Refusal("RUN_HAS_ENDED");
+  if (!next) throw new Refusal(event === "reopen" ? "RUN_NOT_PAID" : "RUN_HAS_ENDED");
   return next;
 }
 
@@ -75,9 +74,4 @@ export function checkPayees(payees: Payee[], route: PaymentRoute): void {
 
   const names = lacking.slice(0, NAMES_IN_A_REFUSAL).join(", ") + (lacking.length > NAMES_IN_A_REFUSAL ? ", …" : "");
   throw new Refusal(route === "bank" ? "PAYEES_WITHOUT_IBAN" : "PAYEES_WITHOUT_PAYROLL_NUMBER", { values: { names } });
-}
-
-/** For the day on which money has changed hands. */
-export function checkPaidOn(date: CalendarDate, today: CalendarDate): void {
-  if (date > today) throw new Refusal("PAYMENT_DATE_AHEAD", { field: "date" });
 }

@@ -14,24 +14,28 @@ export interface TripAccount {
   /** What the traveller paid that is still a draft or waits for approval. */
   notYetApproved: MinorUnits;
   paidAdvance: MinorUnits;
-  /** In the traveller's favour. Below zero, they give money back. */
+  /** What paid runs have settled for the trip: its expenses, less what they deducted of its advance. */
+  settled: MinorUnits;
+  /** What is still to be settled, in the traveller's favour. Below zero, they give money back. */
   balance: MinorUnits;
   reimbursed: boolean;
   /** How many expenses lack an amount or a rate, and so are in no figure. */
   unpriced: number;
 }
 
-export function tripAccount(expenses: TripExpense[], paidAdvance: MinorUnits): TripAccount {
+export function tripAccount(expenses: TripExpense[], paidAdvance: MinorUnits, settled: MinorUnits = 0): TripAccount {
   const counted = expenses.filter(({ status }) => status !== "rejected");
-  const own = counted.filter(({ prepaid }) => !prepaid);
+  const own = counted.filter(({ prepaid, amountBase }) => !prepaid && amountBase !== 0);
   const { total, due } = totalsOf(counted);
+  const balance = due - paidAdvance - settled;
   return {
     spent: total,
     prepaid: total - due,
     notYetApproved: totalsOf(own.filter(({ status }) => status === "draft" || status === "submitted")).total,
     paidAdvance,
-    balance: due - paidAdvance,
-    reimbursed: own.length > 0 && own.every(({ status }) => status === "reimbursed"),
+    settled,
+    balance,
+    reimbursed: balance === 0 && own.length > 0 && own.every(({ status }) => status === "reimbursed"),
     unpriced: counted.filter(({ amountBase }) => amountBase === null).length,
   };
 }

@@ -1,6 +1,5 @@
 import type { Access } from "../accounts/access.ts";
 import type { CalendarDate, Period } from "../calendar/dates.ts";
-import type { MinorUnits } from "../money/currency.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { isOpenTrip, type TripStatus } from "./trip-lifecycle.ts";
 import { checkTripDates } from "./trip-request.ts";
@@ -23,6 +22,10 @@ export function mayExtend(access: Access): boolean {
   return managesTrip(access) && !access.isOwn;
 }
 
+export function mayRecordAdvance({ isOwn, permissions }: Access): boolean {
+  return permissions.includes("payments.manage") && !isOwn;
+}
+
 export function checkExtension(trip: Trip & Period, end: CalendarDate): void {
   if (!isOpenTrip(trip.status)) throw new Refusal("TRIP_HAS_MOVED_ON");
   if (end <= trip.end) throw new Refusal("TRIP_NOT_LONGER", { field: "end", values: { day: trip.end } });
@@ -32,14 +35,6 @@ export function checkExtension(trip: Trip & Period, end: CalendarDate): void {
 /** Once a trip has started, its days are part of the attendance record, which the traveller may not undo. */
 export function isTooLateToCancel(access: Access, trip: Trip): boolean {
   return trip.status === "in_progress" && !managesTrip(access);
-}
-
-export function isAdvanceDue(trip: {
-  status: TripStatus;
-  advance: MinorUnits;
-  advancePaidAt: Date | string | null;
-}): boolean {
-  return isOpenTrip(trip.status) && trip.advance > 0 && trip.advancePaidAt === null;
 }
 
 /** The trip's days up to today. Before it starts, that period holds no date. */

@@ -8,6 +8,8 @@ interface Request {
   subjectId: string;
 }
 
+const INCREASE = { en: "Increase of an expense report", it: "Aumento di una nota spese" };
+
 export function requestPath({ subject, subjectId }: Request): string {
   return `/requests/${subject}/${subjectId}`;
 }
@@ -25,11 +27,11 @@ export function waitingNotice(request: Request, requesterName: string): Notice {
 }
 
 export function decidedNotice(
-  request: Request & Period,
+  request: Request & Period & { increasedByIds: string[] },
   decision: "approved" | "rejected",
   deciderName: string,
 ): Notice {
-  const name = SUBJECT_NAMES[request.subject];
+  const name = request.increasedByIds.length > 0 ? INCREASE : SUBJECT_NAMES[request.subject];
   const dates = translatedPeriod(request);
   const texts = {
     approved: { en: `${name.en}: ${deciderName} approved it`, it: `${name.it}: ${deciderName} ha approvato` },

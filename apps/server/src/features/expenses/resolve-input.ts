@@ -1,4 +1,10 @@
-import { checkExpense, expenseFacts, type ExpenseFacts, type ExpenseInput } from "@hr/rules/expenses/expense";
+import {
+  checkExpense,
+  expenseFacts,
+  withoutHiddenFields,
+  type ExpenseFacts,
+  type ExpenseInput,
+} from "@hr/rules/expenses/expense";
 import { priceOf, ratesFor, type AppliedRates } from "@hr/rules/expenses/price";
 import { checkAmount } from "@hr/rules/money/typed-money";
 import { Refusal } from "@hr/rules/refusals/refusal";
@@ -66,10 +72,7 @@ export async function resolveInput(
   const takesTrip = trip?.status === "approved" || trip?.id === stored?.trip?.id;
   if (trip && !takesTrip && trip.status !== "closed") throw new Refusal("TRIP_NOT_OPEN", { field: "tripId" });
 
-  const entered =
-    category?.kind === "mileage"
-      ? { ...input, amount: null, currency, vat: null, rateOverride: null }
-      : { ...input, journey: null, rateOverride: input.currency === currency ? null : input.rateOverride };
+  const entered = withoutHiddenFields(input, { isMileage: category?.kind === "mileage", accountingCurrency: currency });
   checkExpense(entered);
 
   const rates = { ...ratesFor(entered, await loadRateTables(context, [entered])), ...frozen };

@@ -22,6 +22,7 @@ export interface Expense extends ExpenseLine {
   revision: string;
   missedTrip: boolean;
   keptByTrip: boolean;
+  voided: boolean;
   untouched: SuggestedField[];
   warnings: ExpenseWarning[];
   receipts: Receipt[];
@@ -71,7 +72,7 @@ export function selectExpenses(db: Db) {
     .leftJoin("trips", "trips.id", "expenses.tripId")
     .select(["expenses.id", "expenses.memberId", "expenses.status", "revision", "reportId", "setByTrip", "missedTrip"])
     .select(["date", "amount", "currency", "vat", "tableRate", "rateOverride", "perKm", "amountBase"])
-    .select(["merchant", "paymentMethod", "expenses.note", "rechargeable", "prepaid"])
+    .select(["merchant", "paymentMethod", "expenses.note", "rechargeable", "prepaid", "voided"])
     .select([sql<Expense["journey"]>`journey`.as("journey"), sql<ExpenseWarning[]>`warnings`.as("warnings")])
     .select(sql<SuggestedField[]>`untouched`.as("untouched"))
     .select([category.as("category"), project.as("project"), customer.as("customer"), trip.as("trip")])

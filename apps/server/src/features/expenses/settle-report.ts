@@ -1,4 +1,5 @@
 import type { Outcome } from "@hr/rules/approvals/subjects";
+import { isApprovedExpense } from "@hr/rules/expenses/lifecycle";
 import type { MemberContext } from "../../context/context.ts";
 import { settleIncreases } from "./amendments/settle-increases.ts";
 import { moveReport } from "./expense-reports/move-report.ts";
@@ -7,7 +8,7 @@ import { repriceDrafts } from "./rates/reprice-drafts.ts";
 
 export async function settleReport(context: MemberContext, id: string, outcome: Outcome): Promise<void> {
   const report = await loadHeading(context.db, id);
-  if (report.status === "reimbursed") {
+  if (isApprovedExpense(report)) {
     await settleIncreases(context, report, outcome);
     return;
   }

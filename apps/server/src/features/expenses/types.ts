@@ -85,7 +85,7 @@ const AmendmentType = builder.objectRef<Amendment>("ExpenseAmendment").implement
     approval: t.expose("approval", {
       type: RoundStatusType,
       nullable: true,
-      description: "An increase of a paid expense counts only once approved. Null for what took effect at once.",
+      description: "An increase of an approved expense counts only once approved. Null for what took effect at once.",
     }),
     before: t.expose("before", { type: ExpenseVersionType }),
     after: t.expose("after", { type: ExpenseVersionType }),
@@ -105,6 +105,7 @@ export const ExpenseType = builder.simpleObject("Expense", {
     setByTrip: t.boolean({ description: "A trip's prepaid item or daily allowance." }),
     keptByTrip: t.boolean({ description: "A prepaid item of a trip that was not cancelled. It cannot be deleted." }),
     missedTrip: t.boolean({ description: "It arrived for a trip that had been closed meanwhile." }),
+    voided: t.boolean({ description: "Its last amendment set it to nothing, for good." }),
     untouched: t.field({ type: [SuggestedFieldType], description: "The fields that its owner has not set." }),
     warnings: t.field({ type: [WarningType], description: "As they stood at submission." }),
     receipts: t.field({ type: [ReceiptType] }),

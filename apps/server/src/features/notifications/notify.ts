@@ -14,6 +14,8 @@ export interface Notice {
   text: Translated;
   /** The screen that it opens, as in `/timesheet`. */
   path: string;
+  /** It also reaches someone who has been deactivated, because it is about their money. */
+  evenAfterLeaving?: boolean;
 }
 
 interface SavedNotice {
@@ -48,8 +50,9 @@ export async function notifyEach(
     with saved as (
       insert into notices (member_id, topic, text, path, created_at)
       select "memberId", topic, text, path, ${now}
-      from jsonb_to_recordset(${jsonb(notices)}) as notice ("memberId" uuid, topic notice_topic, text jsonb, path text)
-      where (select active from members where id = "memberId")
+      from jsonb_to_recordset(${jsonb(notices)})
+        as notice ("memberId" uuid, topic notice_topic, text jsonb, path text, "evenAfterLeaving" boolean)
+      where "evenAfterLeaving" or (select active from members where id = "memberId")
       returning member_id, topic, text, path
     )
     select member_id, topic, text ->> language::text as sentence, path, email,

@@ -8,6 +8,7 @@ import {
   TAXI,
   UNDO_STATEMENT,
 } from "@hr/testing/recharge";
+import { amend, approvedExpenses } from "@hr/testing/reimbursements";
 import { anApprovedWeek, aTimeEntry, RETURN_WEEK } from "@hr/testing/timesheets";
 import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
@@ -17,17 +18,39 @@ async function billedNovember(company) {
   const { scope: november } = await rechargedToGlobex(company, TAXI);
   const projectId = await aProject(company.hr, { customerId: november.customerId });
   const work = (date, minutes) => aTimeEntry(company.employee, { date, projectId, minutes, billable: true });
-  await work("2026-11-03", 150);
+  const entry = await work("2026-11-03", 150);
   const weekId = await anApprovedWeek(company, "2026-11-02");
   const id = await company.hr.send(BILL_STATEMENT, { scope: november, total: TAXI.amount });
-  return { id, projectId, weekId, work, november, december: { ...november, start: "2026-12-01", end: "2026-12-31" } };
+  return {
+    id,
+    entry,
+    projectId,
+    weekId,
+    work,
+    november,
+    december: { ...november, start: "2026-12-01", end: "2026-12-31" },
+  };
 }
 
-/** November's project moves to another customer, and a second statement credits its hours. */
+/** Gives the scope of the new customer's November. */
+async function moveToInitech(hr, { projectId, november }) {
+  const customerId = await aCustomer(hr, { name: "Initech" });
+  await aProject(hr, { id: projectId, customerId });
+  return { ...november, customerId };
+}
+
+async function makeUnbillable(company, { weekId, entry: { revision, ...entry } }) {
+  await company.hr.send(RETURN_WEEK, { id: weekId, reason: "Tuesday was under warranty." });
+  await aTimeEntry(company.employee, { ...entry, editedFrom: revision, billable: false });
+  await anApprovedWeek(company, "2026-11-02");
+}
+
+/** A second statement credits November's hours. */
 async function creditedNovember(company) {
   const { hr } = company;
-  const { id, projectId, december } = await billedNovember(company);
-  await aProject(hr, { id: projectId, customerId: await aCustomer(hr, { name: "Initech" }) });
+  const billed = await billedNovember(company);
+  const { id, december } = billed;
+  await makeUnbillable(company, billed);
   const credit = { scope: december, total: 0, minutes: -150, invoiceReference: "NC 7" };
   return { id, creditId: await hr.send(BILL_STATEMENT, credit) };
 }
@@ -130,4 +153,57 @@ test("undoing a statement of hours alone puts its customer back on the list", as
   await company.hr.send(UNDO_STATEMENT, { id });
 
   expect(await customersToBill(company.hr)).toEqual([{ start: "2026-11-01", end: "2026-11-30", hoursOnly: true }]);
+});
+
+test("hours that are approved after their period was billed put their customer on the list", async ({ company }) => {
+  const { work } = await billedNovember(company);
+
+  await work("2026-11-10", 240);
+  await anApprovedWeek(company, "2026-11-09");
+
+  expect(await customersToBill(company.hr)).toEqual([{ start: "2026-11-01", end: "2026-11-30", hoursOnly: true }]);
+});
+
+test("a statement tells the hours of a period that was billed earlier from its own", async ({ company }) => {
+  const { work, december } = await billedNovember(company);
+  await work("2026-11-30", 240);
+  await work("2026-12-01", 60);
+  await anApprovedWeek(company, "2026-11-30");
+
+  const id = await company.hr.send(BILL_STATEMENT, { scope: december, total: 0 });
+
+  const { hours } = await company.hr.send(
+    "query ($id: Id!) { billedStatement(id: $id) { hours { minutes earlierMinutes } } }",
+    { id },
+  );
+  expect(hours).toEqual([{ minutes: 300, earlierMinutes: 240 }]);
+});
+
+test("billed hours stay billed when their project moves to another customer", async ({ company }) => {
+  const initech = await moveToInitech(company.hr, await billedNovember(company));
+
+  expect(await hoursToBill(company.hr, initech)).toEqual([]);
+  expect(await customersToBill(company.hr)).toEqual([]);
+});
+
+test("hours of a moved project are credited to the customer who was billed them", async ({ company }) => {
+  const billed = await billedNovember(company);
+  const initech = await moveToInitech(company.hr, billed);
+
+  await makeUnbillable(company, billed);
+
+  expect(await hoursToBill(company.hr, billed.december)).toEqual([{ minutes: -150 }]);
+  expect(await hoursToBill(company.hr, initech)).toEqual([]);
+});
+
+test("an amended expense of a moved project stays with the customer who was billed it", async ({ company }) => {
+  const { hr } = company;
+  const billed = await billedNovember(company);
+  const [expense] = await approvedExpenses(company, { projectId: billed.projectId, rechargeable: true, amount: 95_00 });
+  await hr.send(BILL_STATEMENT, { scope: billed.november, total: 95_00 });
+  await moveToInitech(hr, billed);
+
+  await amend(hr, expense, { amount: 80_00 });
+
+  expect(await draftStatement(hr, billed.december)).toEqual({ total: -15_00 });
 });

@@ -1,5 +1,6 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { invoiceInput, referenceInput, reviewInput, STATEMENT_FORMATS, undoInput } from "@hr/rules/recharge/statement";
+import { correctionReason } from "@hr/rules/money/correction";
+import { invoiceInput, referenceInput, reviewInput, STATEMENT_FORMATS } from "@hr/rules/recharge/statement";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageOf, pageType } from "../../graphql/paging.ts";
@@ -82,7 +83,7 @@ builder.mutationFields((t) => ({
     type: "Id",
     args: { id: t.arg({ type: "Id" }), reason: t.arg.string() },
     resolve: (_, { id, ...input }, request) =>
-      asMember(request, (context) => undoStatement(context, id, parseInput(undoInput, input).reason)),
+      asMember(request, (context) => undoStatement(context, id, parseInput(correctionReason, input).reason)),
   }),
   correctInvoiceReference: t.field({
     type: "Id",

@@ -1,7 +1,7 @@
 import type { Db } from "../../database/database.ts";
 
 /**
- * The expenses that customers owe: rechargeable, approved and not prepaid. Each has a `customerId`, and counts with its
+ * The expenses that customers owe: rechargeable, approved, not prepaid and not voided. Each has a `customerId`, and counts with its
  * `amountBase`. Paying the employee does not change what the customer owes, so reimbursed ones count too.
  */
 export function rechargeableExpenses(db: Db) {
@@ -9,5 +9,6 @@ export function rechargeableExpenses(db: Db) {
     .selectFrom("expenses")
     .where("expenses.rechargeable", "=", true)
     .where("expenses.prepaid", "=", false)
+    .where("expenses.voided", "=", false)
     .where("expenses.status", "in", ["approved", "reimbursed"]);
 }

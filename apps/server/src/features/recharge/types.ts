@@ -37,7 +37,12 @@ export const BilledHeadingType = builder.simpleObject("BilledHeading", {
 });
 
 const ProjectHoursType = builder.simpleObject("BillableProjectHours", {
-  fields: (t) => ({ projectCode: t.string(), projectName: t.string(), minutes: t.int() }),
+  fields: (t) => ({
+    projectCode: t.string(),
+    projectName: t.string(),
+    minutes: t.int(),
+    earlierMinutes: t.int({ description: "The part of `minutes` from periods that were billed before." }),
+  }),
 });
 
 export const StatementType = builder.objectRef<Statement>("RechargeStatement").implement({
@@ -52,6 +57,7 @@ export const StatementType = builder.objectRef<Statement>("RechargeStatement").i
         [...groupBy(hours, ({ projectCode }) => projectCode).values()].map((people) => ({
           ...people[0],
           minutes: sumOf(people, ({ minutes }) => minutes),
+          earlierMinutes: sumOf(people, ({ minutes, earlier }) => (earlier ? minutes : 0)),
         })),
     }),
   }),

@@ -1,10 +1,22 @@
+import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
-import { endRun } from "./end-run.ts";
+import { auditRun } from "./audit-run.ts";
+import { moveRun } from "./move-run.ts";
+import { selectPaymentsOfRun } from "./payment-queries.ts";
 
 /** Its lines are due again. Its number is never used again, as the bank may have seen it. */
 export async function cancelRun(context: MemberContext, id: string): Promise<string> {
-  await endRun(context, id, "cancel");
+  const run = await moveRun(context, id, "cancel");
+  if (run.reopenedBy === context.member.id) await checkNotAPayee(context, id);
+  await auditRun(context, id, "cancelled");
+
   await context.db.deleteFrom("paymentLines").where("runId", "=", id).execute();
   await context.runtime.effects.paymentRunCancelled(context, id);
   return id;
+}
+
+/** Whoever could both reopen and cancel a run that paid them could pay themselves twice. */
+async function checkNotAPayee({ db, member }: MemberContext, runId: string): Promise<void> {
+  const own = await selectPaymentsOfRun(db, runId).where("memberId", "=", member.id).executeTakeFirst();
+  if (own && own.amount > 0) throw new Refusal("RUN_PAYS_ITS_REOPENER");
 }

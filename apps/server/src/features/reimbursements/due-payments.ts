@@ -28,6 +28,7 @@ export interface Payee extends Settlement {
 export interface DuePayment<Line = PaymentLine> extends Payee {
   /** With none, the person only has an old debt, and a run passes them by. */
   lines: Line[];
+  accountUnconfirmed: boolean;
 }
 
 /** A person is in one unpaid run at a time, because their next payment starts from what that one leaves owing. */
@@ -95,14 +96,17 @@ async function settleEach<Line extends UnsettledAmount>(
   const payees = await db
     .selectFrom("members")
     .leftJoin("bankAccounts", "bankAccounts.memberId", "members.id")
-    .select(["members.id as memberId", "name", "payrollNumber", "holder", "iban"])
+    .select(["members.id as memberId", "name", "payrollNumber", "holder", "iban", "proposedBy"])
     .where("members.id", "=", anyOf([...linesOf.keys(), ...debts.keys()]))
     .orderBy("name")
     .orderBy("members.id")
     .execute();
-  return payees.map((payee) => {
+  return payees.map(({ proposedBy, ...payee }) => {
     const lines = linesOf.get(payee.memberId) ?? [];
-    return { ...payee, ...settle(lines, debts.get(payee.memberId) ?? 0), lines };
+    const due = { ...payee, ...settle(lines, debts.get(payee.memberId) ?? 0), lines };
+    return proposedBy
+      ? { ...due, holder: null, iban: null, accountUnconfirmed: true }
+      : { ...due, accountUnconfirmed: false };
   });
 }
 
@@ -113,7 +117,7 @@ function hasLines({ lines }: DuePayment<UnsettledAmount>): boolean {
 export async function listDuePayments(
   context: MemberContext,
   { incompleteFor, page }: { incompleteFor?: PaymentRoute | null; page: PageRequest },
-): Promise<Page<Payee>> {
+): Promise<Page<DuePayment<UnsettledAmount>>> {
   const due = await loadDuePayments(context);
   return pageOf(incompleteFor ? due.filter((payment) => lacksDetails(payment, incompleteFor)) : due, page);
 }

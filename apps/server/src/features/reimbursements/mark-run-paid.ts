@@ -1,14 +1,15 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
-import { dateInZone } from "@hr/rules/calendar/zones";
 import type { Translated } from "@hr/rules/language";
 import type { Settlement } from "@hr/rules/reimbursements/payment";
-import { checkPaidOn, type PaymentRoute } from "@hr/rules/reimbursements/run";
+import type { PaymentRoute } from "@hr/rules/reimbursements/run";
 import type { MemberContext } from "../../context/context.ts";
 import { lockMembers } from "../../context/lock-member.ts";
 import { reimburseReportsOf } from "../expenses/expense-reports/reimburse-reports.ts";
 import { notifyEach } from "../notifications/notify.ts";
-import { endRun } from "./end-run.ts";
+import { auditRun, PAID_ON } from "./audit-run.ts";
+import { moveRun } from "./move-run.ts";
 import { selectPaymentsOfRun } from "./payment-queries.ts";
+import { checkRunDate } from "./run-date.ts";
 
 const NOTICES = {
   bank: { en: "Your expenses were reimbursed by bank transfer", it: "Le tue spese sono state rimborsate con bonifico" },
@@ -32,10 +33,10 @@ function noticeFor({ amount, owedAfter, route }: Settlement & { route: PaymentRo
 }
 
 export async function markRunPaid(context: MemberContext, id: string, date: CalendarDate): Promise<string> {
-  const { db, now, organisation } = context;
-  await endRun(context, id, "pay");
-  checkPaidOn(date, dateInZone(now, organisation.timeZone));
+  const { db } = context;
+  await checkRunDate(context, await moveRun(context, id, "pay"), date);
   await db.updateTable("paymentRuns").set({ date }).where("id", "=", id).execute();
+  await auditRun(context, id, "paid", [{ label: PAID_ON, before: null, after: date }]);
 
   const payments = await selectPaymentsOfRun(db, id).execute();
   await lockMembers(
@@ -50,6 +51,7 @@ export async function markRunPaid(context: MemberContext, id: string, date: Cale
       topic: "decisions",
       text: noticeFor(payment),
       path: `/reimbursements/${payment.id}`,
+      evenAfterLeaving: true,
     })),
   );
   return id;

@@ -1,4 +1,5 @@
 import { parseInput } from "@hr/rules/input/parse-input";
+import { correctionReason } from "@hr/rules/money/correction";
 import { repaymentInput } from "@hr/rules/reimbursements/payment";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
@@ -7,9 +8,21 @@ import { listDuePayments } from "./due-payments.ts";
 import { loadOwnDebt } from "./own-debt.ts";
 import { listOwnPayments, listPaymentLines, listPaymentsOfRun, loadPayment } from "./payment-queries.ts";
 import { recordRepayment } from "./record-repayment.ts";
+import { listRepayments } from "./repayment-queries.ts";
 import { DuePaymentType, PaymentLineType, PaymentType, RouteType } from "./types.ts";
+import { undoRepayment } from "./undo-repayment.ts";
 
 const PaymentPageType = pageType(PaymentType);
+
+const RepaymentType = builder.simpleObject("Repayment", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    memberId: t.field({ type: "Id" }),
+    name: t.string(),
+    date: t.field({ type: "Date" }),
+    amount: t.field({ type: "MinorUnits" }),
+  }),
+});
 
 const RepaymentInput = builder.inputType("RepaymentInput", {
   fields: (t) => ({
@@ -43,6 +56,12 @@ builder.queryFields((t) => ({
     args: { reportId: t.arg({ type: "Id", required: false }), page: t.arg(PAGE_ARGUMENT) },
     resolve: (_, args, request) => asMember(request, (context) => listOwnPayments(context, args)),
   }),
+  repayments: t.field({
+    type: pageType(RepaymentType),
+    description: "The money that people have paid back, the latest first.",
+    args: { page: t.arg(PAGE_ARGUMENT) },
+    resolve: (_, { page }, request) => asMember(request, (context) => listRepayments(context, page)),
+  }),
   myDebt: t.field({ type: "MinorUnits", resolve: (_, _args, request) => asMember(request, loadOwnDebt) }),
   payment: t.field({
     type: PaymentType,
@@ -63,5 +82,14 @@ builder.mutationField("recordRepayment", (t) =>
     args: { input: t.arg({ type: RepaymentInput }) },
     resolve: (_, { input }, request) =>
       asMember(request, (context) => recordRepayment(context, parseInput(repaymentInput, input))),
+  }),
+);
+
+builder.mutationField("undoRepayment", (t) =>
+  t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), reason: t.arg.string() },
+    resolve: (_, { id, ...input }, request) =>
+      asMember(request, (context) => undoRepayment(context, id, parseInput(correctionReason, input).reason)),
   }),
 );

@@ -1,12 +1,17 @@
 import { parseInput } from "@hr/rules/input/parse-input";
+import { correctionReason } from "@hr/rules/money/correction";
+import { ACCOUNT_FLAGS } from "@hr/rules/reimbursements/bank-account";
 import { RUN_FILES, runInput } from "@hr/rules/reimbursements/run";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
 import { cancelRun } from "./cancel-run.ts";
+import { correctRunDate } from "./correct-run-date.ts";
 import { loadNextRun } from "./due-payments.ts";
 import { exportRun } from "./export/export-run.ts";
+import { listFlaggedAccounts } from "./flagged-accounts.ts";
 import { markRunPaid } from "./mark-run-paid.ts";
+import { reopenRun } from "./reopen-run.ts";
 import { listRuns, loadRun } from "./run-queries.ts";
 import { startRun } from "./start-run.ts";
 import { RouteType, RunType } from "./types.ts";
@@ -15,6 +20,18 @@ const RunFileType = builder.enumType("PaymentRunFile", { values: RUN_FILES });
 
 const NextRunType = builder.simpleObject("NextPaymentRun", {
   fields: (t) => ({ total: t.field({ type: "MinorUnits" }), people: t.int() }),
+});
+
+const AccountFlagType = builder.enumType("AccountFlag", { values: ACCOUNT_FLAGS });
+
+const FlaggedAccountType = builder.simpleObject("FlaggedAccount", {
+  fields: (t) => ({
+    memberId: t.field({ type: "Id" }),
+    name: t.string(),
+    iban: t.string({ description: "The one that the run pays." }),
+    amount: t.field({ type: "MinorUnits" }),
+    flags: t.field({ type: [AccountFlagType] }),
+  }),
 });
 
 const RunInput = builder.inputType("PaymentRunInput", {
@@ -46,6 +63,12 @@ builder.queryFields((t) => ({
     args: { id: t.arg({ type: "Id" }) },
     resolve: (_, { id }, request) => asMember(request, (context) => loadRun(context, id)),
   }),
+  flaggedAccounts: t.field({
+    type: pageType(FlaggedAccountType),
+    description: "The accounts of a run that have changed since it began, are shared, or are paid for the first time.",
+    args: { runId: t.arg({ type: "Id" }), page: t.arg(PAGE_ARGUMENT) },
+    resolve: (_, { runId, page }, request) => asMember(request, (context) => listFlaggedAccounts(context, runId, page)),
+  }),
 }));
 
 builder.mutationFields((t) => ({
@@ -58,6 +81,19 @@ builder.mutationFields((t) => ({
     type: "Id",
     args: { id: t.arg({ type: "Id" }), date: t.arg({ type: "Date" }) },
     resolve: (_, { id, date }, request) => asMember(request, (context) => markRunPaid(context, id, date)),
+  }),
+  correctPaymentRunDate: t.field({
+    type: "Id",
+    args: { id: t.arg({ type: "Id" }), date: t.arg({ type: "Date" }), reason: t.arg.string() },
+    resolve: (_, { id, date, ...input }, request) =>
+      asMember(request, (context) => correctRunDate(context, id, date, parseInput(correctionReason, input).reason)),
+  }),
+  reopenPaymentRun: t.field({
+    type: "Id",
+    description: "Takes back `markPaymentRunPaid`.",
+    args: { id: t.arg({ type: "Id" }), reason: t.arg.string() },
+    resolve: (_, { id, ...input }, request) =>
+      asMember(request, (context) => reopenRun(context, id, parseInput(correctionReason, input).reason)),
   }),
   cancelPaymentRun: t.field({
     type: "Id",

@@ -13,15 +13,18 @@ export interface Run {
   status: RunStatus;
   date: CalendarDate;
   startedAt: Date;
+  startedOn: CalendarDate;
+  reopenedBy: string | null;
   total: MinorUnits;
   people: number;
 }
 
-function selectRuns({ db, member }: MemberContext) {
+function selectRuns({ db, member, organisation }: MemberContext) {
   requirePermission(member, "payments.manage");
   return db
     .selectFrom("paymentRuns as run")
-    .select(["id", "number", "route", "status", "date", "startedAt"])
+    .select(["id", "number", "route", "status", "date", "startedAt", "reopenedBy"])
+    .select(sql<CalendarDate>`(started_at at time zone ${organisation.timeZone})::date`.as("startedOn"))
     .select(sql<number>`(select sum(amount)::bigint from payments where run_id = run.id)`.as("total"))
     .select(sql<number>`(select count(*) from payments where run_id = run.id)`.as("people"));
 }

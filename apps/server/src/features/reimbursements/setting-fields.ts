@@ -4,11 +4,22 @@ import { paymentSettingsInput } from "@hr/rules/reimbursements/settings";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { loadBankAccount } from "./bank-accounts.ts";
+import { confirmBankAccount } from "./confirm-bank-account.ts";
 import { saveBankAccount } from "./save-bank-account.ts";
 import { loadPaymentSettings, savePaymentSettings } from "./settings.ts";
 
 const BankAccountType = builder.simpleObject("BankAccount", {
-  fields: (t) => ({ name: t.string(), holder: t.string(), iban: t.string({ description: "Empty if there is none." }) }),
+  fields: (t) => ({
+    name: t.string(),
+    holder: t.string(),
+    iban: t.string({ description: "Empty if there is none." }),
+    proposedById: t.field({
+      type: "Id",
+      nullable: true,
+      description: "Who entered it in its owner's place. Nothing is paid into it until someone else has confirmed it.",
+    }),
+    proposedByName: t.string({ nullable: true }),
+  }),
 });
 
 const BankAccountInput = builder.inputType("BankAccountInput", {
@@ -67,6 +78,14 @@ builder.mutationFields((t) => ({
     args: { input: t.arg({ type: BankAccountInput }) },
     resolve: (_, { input }, request) =>
       asMember(request, (context) => saveBankAccount(context, parseInput(bankAccountInput, input))),
+  }),
+  confirmBankAccount: t.field({
+    type: "Id",
+    args: {
+      input: t.arg({ type: BankAccountInput, description: "As the caller saw it. Any other account is refused." }),
+    },
+    resolve: (_, { input }, request) =>
+      asMember(request, (context) => confirmBankAccount(context, parseInput(bankAccountInput, input))),
   }),
   savePaymentSettings: t.boolean({
     args: { input: t.arg({ type: SettingsInput }) },

@@ -26,7 +26,7 @@ export async function startRun(context: MemberContext, { route, date, skipIncomp
     .returning("id")
     .executeTakeFirstOrThrow();
   await insertPayments(db, id, payments);
-  await auditRun(context, id);
+  await auditRun(context, id, "started");
   return id;
 }
 

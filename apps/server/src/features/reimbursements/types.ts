@@ -32,7 +32,12 @@ const RunStageType = builder.simpleInterface("PaymentStage", {
   }),
 });
 
-export const DuePaymentType = builder.simpleObject("DuePayment", { interfaces: [SettlementType], fields: () => ({}) });
+export const DuePaymentType = builder.simpleObject("DuePayment", {
+  interfaces: [SettlementType],
+  fields: (t) => ({
+    accountUnconfirmed: t.boolean({ description: "Their account waits to be confirmed, so `iban` is null." }),
+  }),
+});
 
 export const PaymentType = builder.simpleObject("Payment", {
   interfaces: [SettlementType, RunStageType],
@@ -41,7 +46,12 @@ export const PaymentType = builder.simpleObject("Payment", {
 
 export const RunType = builder.simpleObject("PaymentRun", {
   interfaces: [RunStageType],
-  fields: (t) => ({ number: t.int(), total: t.field({ type: "MinorUnits" }), people: t.int() }),
+  fields: (t) => ({
+    number: t.int(),
+    startedOn: t.field({ type: "Date" }),
+    total: t.field({ type: "MinorUnits" }),
+    people: t.int(),
+  }),
 });
 
 export const PaymentLineType = builder.simpleObject("PaymentLine", {

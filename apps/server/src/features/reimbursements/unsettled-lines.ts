@@ -2,8 +2,9 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { Journey } from "@hr/rules/expenses/expense";
 import { titleOf } from "@hr/rules/expenses/listing";
+import { advanceToDeduct } from "@hr/rules/reimbursements/advance";
 import { bookAmendment, bookExpense, type Booking } from "@hr/rules/reimbursements/payment";
-import { sql, type Expression, type NotNull, type SelectQueryBuilder } from "kysely";
+import { sql, type Expression, type SelectQueryBuilder } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
@@ -24,15 +25,11 @@ export type People = SelectQueryBuilder<DB, "members", { id: string }>;
 
 const NOT_AN_EXPENSE = { revision: null, categoryId: null, projectId: null, vat: 0 };
 
-const IS_TO_PAY = sql<boolean>`report.status = 'approved' and not prepaid`;
+const IS_TO_PAY = sql<boolean>`report.status = 'approved' and not prepaid and not voided`;
 const IS_AMENDED_SINCE_PAID = sql<boolean>`report.status = 'reimbursed' and amended_by is not null`;
 const REVISION_IS_IN_NO_RUN = sql<boolean>`not exists (
   select from payment_lines as line where (source_id, line.revision) = (expenses.id, expenses.revision)
 )`;
-
-function isInNoRun(sourceColumn: string): Expression<boolean> {
-  return sql`not exists (select from payment_lines where source_id = ${sql.ref(sourceColumn)})`;
-}
 
 async function loadLastPaid(db: Db, expenseIds: string[]): Promise<Map<string, Booking>> {
   const lines = await db
@@ -101,32 +98,45 @@ function loadExpenseTotals(db: Db, people: People): Promise<UnsettledAmount[]> {
     .execute();
 }
 
-/** An advance is money to travel with, so it is not taken back until its trip is over or is being reimbursed. */
 async function loadAdvanceLines(
   { db, now, organisation }: OrganisationContext,
   people: People,
 ): Promise<PaymentLine[]> {
-  const hasApprovedExpense = sql<boolean>`exists (
-    select from expenses where trip_id = trips.id and not prepaid and expenses.status in ('approved', 'reimbursed')
-  )`;
   const today = dateInZone(now, organisation.timeZone);
+  const paid = sql<number>`case when advance_status = 'paid' then advance else 0 end`;
+  const deducted = sql<number>`(
+    select coalesce(-sum(amount), 0)::bigint from payment_lines where source_id = trips.id and kind = 'advance'
+  )`;
+  const approved = sql<number>`(
+    select coalesce(sum(amount_base), 0)::bigint from expenses
+    where trip_id = trips.id and not prepaid and expenses.status in ('approved', 'reimbursed')
+  )`;
+  const claimWaits = sql<boolean>`exists (
+    select from expenses where trip_id = trips.id and not prepaid and expenses.status = 'submitted'
+  )`;
+
   const trips = await db
     .selectFrom("trips")
-    .select(["id as sourceId", "memberId", "destination as description", "advance", "advancePaidAt"])
+    .select(["id", "memberId", "destination", "advancePaidOn"])
+    .select([paid.as("paid"), deducted.as("deducted"), approved.as("approved"), claimWaits.as("claimWaits")])
+    .select(sql<boolean>`status in ('closed', 'cancelled') or end_date < ${today}`.as("tripIsOver"))
     .where("memberId", "in", people)
-    .where("advancePaidAt", "is not", null)
-    .where(isInNoRun("trips.id"))
-    .where((eb) => eb.or([eb("status", "in", ["closed", "cancelled"]), eb("endDate", "<", today), hasApprovedExpense]))
-    .$narrowType<{ advancePaidAt: NotNull }>()
-    .orderBy("advancePaidAt")
+    .where("advanceStatus", "!=", "none")
+    .where(paid, "!=", deducted)
+    .orderBy("advancePaidOn")
+    .orderBy("id")
     .execute();
-  return trips.map(({ advance, advancePaidAt, ...trip }) => ({
-    ...trip,
+
+  const lines = trips.map((trip): PaymentLine => ({
     ...NOT_AN_EXPENSE,
     kind: "advance",
-    date: dateInZone(advancePaidAt, organisation.timeZone),
-    amount: -advance,
+    sourceId: trip.id,
+    memberId: trip.memberId,
+    description: trip.destination,
+    date: trip.advancePaidOn ?? today,
+    amount: -advanceToDeduct(trip),
   }));
+  return lines.filter(({ amount }) => amount !== 0);
 }
 
 async function loadRepaymentLines(db: Db, people: People): Promise<PaymentLine[]> {
@@ -134,7 +144,7 @@ async function loadRepaymentLines(db: Db, people: People): Promise<PaymentLine[]
     .selectFrom("repayments")
     .select(["id as sourceId", "memberId", "date", "amount"])
     .where("memberId", "in", people)
-    .where(isInNoRun("repayments.id"))
+    .where(sql<boolean>`not exists (select from payment_lines where source_id = repayments.id)`)
     .orderBy("date")
     .execute();
   return repayments.map((repayment) => ({ ...repayment, ...NOT_AN_EXPENSE, kind: "repayment", description: "" }));

@@ -49,6 +49,7 @@ function claimedExpenses(db: Db, { approvedOnly }: ReportQuery): Expression<unkn
   return db
     .selectFrom("expenses")
     .selectAll()
+    .where("voided", "=", false)
     .where("status", "in", approvedOnly ? ["approved", "reimbursed"] : ["submitted", "approved", "reimbursed"]);
 }
 

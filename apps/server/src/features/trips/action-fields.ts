@@ -1,4 +1,5 @@
 import { parseInput } from "@hr/rules/input/parse-input";
+import { correctionReason } from "@hr/rules/money/correction";
 import { tripChangeInput } from "@hr/rules/trips/trip-change";
 import { tripInput } from "@hr/rules/trips/trip-request";
 import { asMember } from "../../graphql/as-member.ts";
@@ -10,6 +11,8 @@ import { markAdvancePaid } from "./mark-advance-paid.ts";
 import { reopenTrip } from "./reopen-trip.ts";
 import { requestTripChange } from "./request-trip-change.ts";
 import { requestTrip, resubmitTrip } from "./request-trip.ts";
+import { undoAdvancePayment } from "./undo-advance-payment.ts";
+import { waiveAdvance } from "./waive-advance.ts";
 
 const PrepaidItemInput = builder.inputType("PrepaidItemInput", {
   fields: (t) => ({
@@ -86,7 +89,23 @@ builder.mutationFields((t) => ({
   }),
   markAdvancePaid: t.field({
     type: "Id",
-    args: { tripId: t.arg({ type: "Id" }) },
-    resolve: (_, { tripId }, request) => asMember(request, (context) => markAdvancePaid(context, tripId)),
+    args: {
+      tripId: t.arg({ type: "Id" }),
+      date: t.arg({ type: "Date", required: false, description: "By default, today." }),
+    },
+    resolve: (_, { tripId, date }, request) => asMember(request, (context) => markAdvancePaid(context, tripId, date)),
+  }),
+  undoAdvancePayment: t.field({
+    type: "Id",
+    args: { tripId: t.arg({ type: "Id" }), reason: t.arg.string() },
+    resolve: (_, { tripId, ...input }, request) =>
+      asMember(request, (context) => undoAdvancePayment(context, tripId, parseInput(correctionReason, input).reason)),
+  }),
+  waiveAdvance: t.field({
+    type: "Id",
+    description: "For an advance that was never paid, and will not be.",
+    args: { tripId: t.arg({ type: "Id" }), reason: t.arg.string() },
+    resolve: (_, { tripId, ...input }, request) =>
+      asMember(request, (context) => waiveAdvance(context, tripId, parseInput(correctionReason, input).reason)),
   }),
 }));

@@ -60,3 +60,8 @@ export async function removeAllowances(context: MemberContext, days: ClaimedDay[
     days.map(({ expenseId }) => expenseId),
   );
 }
+
+/** The day of a voided allowance can be claimed anew, or cut from its trip. */
+export async function freeAllowanceDay({ db }: MemberContext, expenseId: string): Promise<void> {
+  await db.deleteFrom("allowanceDays").where("expenseId", "=", expenseId).execute();
+}

@@ -1,6 +1,7 @@
 import type { Access } from "@hr/rules/accounts/access";
 import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
+import type { AdvanceStatus } from "@hr/rules/trips/advance";
 import { mayChangeTrip } from "@hr/rules/trips/trip-actions";
 import type { TripChange } from "@hr/rules/trips/trip-change";
 import { tripStatusOn, type TripStatus } from "@hr/rules/trips/trip-lifecycle";
@@ -27,6 +28,8 @@ export interface Trip extends Period {
   customerName: string | null;
   budget: MinorUnits;
   advance: MinorUnits;
+  advanceStatus: AdvanceStatus;
+  advancePaidOn: CalendarDate | null;
   advancePaidAt: Date | null;
   status: TripStatus;
   /** At the traveller's site. */
@@ -49,7 +52,8 @@ export async function loadTrip(context: OrganisationContext, id: string): Promis
     .select(["trips.id", "memberId", "members.managerId", "members.name as travellerName", "trips.status"])
     .select(["destination", "abroad", "purpose", "startDate as start", "endDate as end"])
     .select(["projectId", "projects.name as projectName", "trips.customerId", "customers.name as customerName"])
-    .select(["trips.budget", "advance", "advancePaidAt", WAITING_CHANGE.as("waitingChange")])
+    .select(["trips.budget", "advance", "advanceStatus", "advancePaidOn", "advancePaidAt"])
+    .select(WAITING_CHANGE.as("waitingChange"))
     .where("trips.id", "=", id)
     .executeTakeFirstOrThrow(notAllowed);
   const today = await loadToday(context, trip.memberId);

@@ -1,18 +1,19 @@
-import { Refusal } from "@hr/rules/refusals/refusal";
-import { isAdvanceDue } from "@hr/rules/trips/trip-actions";
+import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { dateInZone } from "@hr/rules/calendar/zones";
+import { checkAdvanceDate } from "@hr/rules/trips/advance";
 import type { MemberContext } from "../../context/context.ts";
-import { requirePermission } from "../../context/permissions.ts";
-import { loadTrip, lockTraveller } from "./load-trip.ts";
+import { moveAdvance } from "./move-advance.ts";
 import { recordTripAction } from "./record-trip-action.ts";
 
-export async function markAdvancePaid(context: MemberContext, id: string): Promise<string> {
-  const { db, member, now } = context;
-  requirePermission(member, "payments.manage");
-  await lockTraveller(db, id);
-  const trip = await loadTrip(context, id);
-  if (!isAdvanceDue(trip)) throw new Refusal("ADVANCE_NOT_DUE");
+/** Without a date, it was paid today. */
+export async function markAdvancePaid(context: MemberContext, id: string, date?: CalendarDate | null): Promise<string> {
+  const today = dateInZone(context.now, context.organisation.timeZone);
+  const paidOn = date ?? today;
+  const trip = await moveAdvance(context, id, "pay", paidOn);
+  checkAdvanceDate(paidOn, trip, today);
 
-  await db.updateTable("trips").set({ advancePaidAt: now }).where("id", "=", id).execute();
-  await recordTripAction(context, trip, "advancePaid");
+  await recordTripAction(context, trip, "advancePaid", [
+    { label: { en: "Paid on", it: "Data di pagamento" }, before: null, after: paidOn },
+  ]);
   return id;
 }

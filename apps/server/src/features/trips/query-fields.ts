@@ -1,3 +1,4 @@
+import { ADVANCE_STATUSES } from "@hr/rules/trips/advance";
 import { TRIP_STATUSES } from "@hr/rules/trips/trip-lifecycle";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
@@ -8,6 +9,7 @@ import { BUDGET_VIEWS, listBudgets, listOwnTrips, loadBudgetTotals } from "./tri
 import { listTripExpenses, loadTripStatement } from "./trip-statement.ts";
 
 const TripStatusType = builder.enumType("TripStatus", { values: TRIP_STATUSES });
+const AdvanceStatusType = builder.enumType("AdvanceStatus", { values: ADVANCE_STATUSES });
 const BudgetViewType = builder.enumType("BudgetView", { values: BUDGET_VIEWS });
 
 const PrepaidItemType = builder.simpleObject("PrepaidItem", {
@@ -58,7 +60,9 @@ const TripType = builder.simpleObject("Trip", {
     projectName: t.string({ nullable: true }),
     customerId: t.field({ type: "Id", nullable: true }),
     customerName: t.string({ nullable: true }),
-    advancePaidAt: t.field({ type: "Instant", nullable: true }),
+    advanceStatus: t.field({ type: AdvanceStatusType }),
+    advancePaidOn: t.field({ type: "Date", nullable: true }),
+    advancePaidAt: t.field({ type: "Instant", nullable: true, description: "When the payment was recorded." }),
     prepaidItems: t.field({ type: [PrepaidItemType] }),
     waitingChange: t.field({ type: TripChangeType, nullable: true }),
     overlapsAnother: t.boolean({ description: "On the dates of its waiting change, if it has one." }),
@@ -74,7 +78,14 @@ const TripStatementType = builder.simpleObject("TripStatement", {
     prepaid: t.field({ type: "MinorUnits" }),
     notYetApproved: t.field({ type: "MinorUnits" }),
     paidAdvance: t.field({ type: "MinorUnits" }),
-    balance: t.field({ type: "MinorUnits", description: "In the traveller's favour. Below zero, they owe it." }),
+    settled: t.field({
+      type: "MinorUnits",
+      description: "By paid runs: its expenses, less what they deducted of its advance.",
+    }),
+    balance: t.field({
+      type: "MinorUnits",
+      description: "What is still to be settled, in the traveller's favour. Below zero, they owe it.",
+    }),
     reimbursed: t.boolean(),
     advanceDeducted: t.boolean(),
     unpriced: t.int({ description: "How many expenses lack an amount or a rate." }),
@@ -91,7 +102,7 @@ const BudgetTotalsType = builder.simpleObject("BudgetTotals", {
     budget: t.field({ type: "MinorUnits" }),
     spent: t.field({ type: "MinorUnits" }),
     overBudget: t.int(),
-    advancesDue: t.int(),
+    advancesDue: t.int({ description: "Those of closed and cancelled trips too." }),
   }),
 });
 

@@ -1,5 +1,6 @@
 import type { Translated } from "@hr/rules/language";
 import type { MemberContext } from "../../context/context.ts";
+import { announceSpendOf } from "../expenses/announce-spend.ts";
 import { notify } from "../notifications/notify.ts";
 import { recordAudit, type AuditChange } from "../organisation/audit/audit.ts";
 import type { Trip } from "./load-trip.ts";
@@ -30,6 +31,20 @@ const WORDS = {
     audit: { en: "Paid the advance for the trip", it: "Ha pagato l'anticipo per la trasferta" },
     notice: { en: "paid the advance for your trip", it: "ha pagato l'anticipo per la tua trasferta" },
   },
+  advanceUndone: {
+    audit: {
+      en: "Undid the payment of the advance for the trip",
+      it: "Ha annullato il pagamento dell'anticipo per la trasferta",
+    },
+    notice: {
+      en: "marked the advance as not paid for your trip",
+      it: "ha segnato come non pagato l'anticipo per la tua trasferta",
+    },
+  },
+  advanceWaived: {
+    audit: { en: "Waived the advance for the trip", it: "Ha revocato l'anticipo per la trasferta" },
+    notice: { en: "recorded that no advance is paid for your trip", it: "ha revocato l'anticipo per la tua trasferta" },
+  },
 } satisfies Record<string, { audit: Translated; notice: Translated | null }>;
 
 /** Audits what was done to a trip, and tells the traveller if someone else did it. */
@@ -50,6 +65,7 @@ export async function recordTripAction(
     },
     changes,
   });
+  await announceSpendOf(context, memberId);
   if (!notice || member.id === memberId) return;
 
   await notify(context, [memberId], {

@@ -29,6 +29,7 @@ export async function settleTrip(context: MemberContext, id: string, outcome: Ou
 }
 
 async function askForAdvance(context: MemberContext, { id, travellerName, destination }: Trip): Promise<void> {
+  await context.db.updateTable("trips").set({ advanceStatus: "due" }).where("id", "=", id).execute();
   await notifyHolders(context, "payments.manage", {
     topic: "approvals",
     text: {

@@ -1,6 +1,7 @@
 import { sumOf } from "@hr/rules/sum";
 import { tripAccount, type TripAccount } from "@hr/rules/trips/statement";
 import type { MemberContext } from "../../context/context.ts";
+import { anyOf } from "../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { selectExpenses, type Expense } from "../expenses/select-expenses.ts";
 import { loadAllowanceDays } from "./allowance-days.ts";
@@ -21,22 +22,27 @@ export async function loadTripStatement(context: MemberContext, id: string): Pro
   const trip = await loadVisibleTrip(context, id);
   const expenses = await db
     .selectFrom("expenses")
-    .select(["amountBase", "prepaid", "status"])
+    .select(["id", "amountBase", "prepaid", "status"])
     .where("tripId", "=", id)
     .execute();
   const entries = await db.selectFrom("timeEntries").select(["kind", "minutes"]).where("tripId", "=", id).execute();
   const days = await loadAllowanceDays(db, trip);
-  const deduction = await db
+  const settled = await db
     .selectFrom("paymentLines")
     .innerJoin("paymentRuns", "paymentRuns.id", "paymentLines.runId")
-    .select("runId")
-    .where("sourceId", "=", id)
+    .select(["kind", "amount"])
+    .where("sourceId", "=", anyOf([id, ...expenses.map((expense) => expense.id)]))
+    .where("memberId", "=", trip.memberId)
     .where("status", "=", "paid")
-    .executeTakeFirst();
+    .execute();
 
   return {
-    ...tripAccount(expenses, trip.advancePaidAt ? trip.advance : 0),
-    advanceDeducted: deduction !== undefined,
+    ...tripAccount(
+      expenses,
+      trip.advanceStatus === "paid" ? trip.advance : 0,
+      sumOf(settled, ({ amount }) => amount),
+    ),
+    advanceDeducted: sumOf(settled, ({ kind, amount }) => (kind === "advance" ? amount : 0)) < 0,
     expenseCount: expenses.length,
     workMinutes: sumOf(entries, ({ kind, minutes }) => (kind === "work" ? minutes : 0)),
     travelMinutes: sumOf(entries, ({ kind, minutes }) => (kind === "travel" ? minutes : 0)),

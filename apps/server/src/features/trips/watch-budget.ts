@@ -2,12 +2,23 @@ import { canFor } from "@hr/rules/accounts/access";
 import type { OrganisationContext } from "../../context/context.ts";
 import { loadPlacement } from "../../context/permissions.ts";
 import { loadCandidates } from "../approvals/routing/candidates.ts";
+import { announceSpendOf } from "../expenses/announce-spend.ts";
 import { notify } from "../notifications/notify.ts";
 import { loadTrip } from "./load-trip.ts";
 import { SPENT } from "./trip-lists.ts";
 
-/** Alerts the traveller's manager once, when a trip's spend first goes over its budget. With no manager, HR. */
 export async function watchBudget(context: OrganisationContext, tripId: string): Promise<void> {
+  const { memberId } = await context.db
+    .selectFrom("trips")
+    .select("memberId")
+    .where("id", "=", tripId)
+    .executeTakeFirstOrThrow();
+  await announceSpendOf(context, memberId);
+  await alertIfOverBudget(context, tripId);
+}
+
+/** Alerts the traveller's manager once, when a trip's spend first goes over its budget. With no manager, HR. */
+async function alertIfOverBudget(context: OrganisationContext, tripId: string): Promise<void> {
   const { db, now } = context;
   const hasJustGoneOver = await db
     .updateTable("trips")

@@ -18,7 +18,9 @@ import {
   SUBMIT_EXPENSE,
   SUBMIT_REPORT,
   submitExpense,
+  VOID_EXPENSE,
 } from "@hr/testing/expenses";
+import { approvedExpenses } from "@hr/testing/reimbursements";
 import { ANY_EMPLOYEE, ANY_HR, only, OWNER_MANAGER_AND_HR, withFinance } from "../answers.ts";
 
 const aDraft = async ({ employee }) => ({ id: (await anExpense(employee)).id });
@@ -60,6 +62,11 @@ export const operations = {
       await submitExpense(employee, expense);
       return { input: { ...expense, amount: 1480 }, reason: "Typing error" };
     },
+  },
+  voidExpense: {
+    answers: only("hr", "siteHr"),
+    document: VOID_EXPENSE,
+    arrange: async (company) => ({ id: (await approvedExpenses(company, {}))[0].id }),
   },
 
   expenseReports: {

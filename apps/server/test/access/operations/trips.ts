@@ -1,4 +1,5 @@
 import { reject } from "@hr/testing/approvals";
+import { aPaidAdvance } from "@hr/testing/reimbursements";
 import {
   aClosedTrip,
   anAllowanceRate,
@@ -16,6 +17,8 @@ import {
   RESUBMIT_TRIP,
   SAVE_ALLOWANCE_RATE,
   TRIP_CHANGE,
+  UNDO_ADVANCE_PAYMENT,
+  WAIVE_ADVANCE,
 } from "@hr/testing/trips";
 import { ANY_EMPLOYEE, ANY_HR, ANY_MANAGER_OR_HR, only, OWNER_MANAGER_AND_HR, withFinance } from "../answers.ts";
 
@@ -69,6 +72,12 @@ export const operations = {
     arrange: async (company) => ({ id: await aClosedTrip(company) }),
   },
   markAdvancePaid: onApprovedTrip(only("hr", "finance"), MARK_ADVANCE_PAID),
+  waiveAdvance: onApprovedTrip(only("hr", "finance"), WAIVE_ADVANCE),
+  undoAdvancePayment: {
+    answers: only("hr", "finance"),
+    document: UNDO_ADVANCE_PAYMENT,
+    arrange: async (company) => ({ id: await aPaidAdvance(company, 100_00) }),
+  },
 
   allowanceDays: onApprovedTrip(
     withFinance(OWNER_MANAGER_AND_HR),

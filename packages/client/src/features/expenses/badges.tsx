@@ -35,6 +35,8 @@ export function ExpenseBadge({ expense }: { expense: Expense }): ReactNode {
   if (writes.length > 0) return <WriteBadge state="pending" />;
   if (reading === "pending") return <Badge tone="accent" label={t("beingRead")} />;
   if (reading === "unreadable") return <Badge tone="warning" label={t("unreadable")} />;
+  if (expense.voided) return <Badge label={t("voided")} />;
+  if (isRateMissing(expense) && expense.rateOverride) return <Badge tone="warning" label={t("rateWrong")} />;
   if (isRateMissing(expense))
     return <Badge tone="warning" label={t(expense.journey ? "mileageRateMissing" : "rateMissing")} />;
   if (expense.amount === null || !expense.category) return <Badge tone="warning" label={t("incomplete")} />;

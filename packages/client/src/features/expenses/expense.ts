@@ -57,6 +57,7 @@ export const EXPENSE = graphql(
       reportId
       setByTrip
       keptByTrip
+      voided
       missedTrip
       untouched
       warnings {

@@ -10,6 +10,7 @@ const NEW_DRAFT = {
   reportId: null,
   setByTrip: false,
   keptByTrip: false,
+  voided: false,
   missedTrip: false,
   warnings: [],
   receipts: [],

@@ -6,6 +6,8 @@ export const useExpenseText = defineText("expense", {
   approved: { en: "Approved", it: "Approvata" },
   rejected: { en: "Rejected", it: "Rifiutata" },
   reimbursed: { en: "Reimbursed", it: "Rimborsata" },
+  voided: { en: "Voided", it: "Stornata" },
+  rateWrong: { en: "Check the rate", it: "Cambio errato" },
   rateMissing: { en: "Rate missing", it: "Cambio mancante" },
   mileageRateMissing: { en: "Rate missing", it: "Tariffa mancante" },
   beingRead: { en: "Reading…", it: "In lettura…" },
@@ -79,4 +81,23 @@ export const useExpenseText = defineText("expense", {
     en: "Own exchange rate: {{rate}}. The table has none.",
     it: "Cambio inserito a mano: {{rate}}. In tabella non c'è.",
   },
+  futureDate: { en: "The date is in the future.", it: "La data è nel futuro." },
+  oldDate: { en: "The date is more than six months ago.", it: "La data risale a più di sei mesi fa." },
+  outsideTrip: {
+    en: "The date is more than a week before or after its trip.",
+    it: "La data è più di una settimana prima o dopo la trasferta.",
+  },
+  amendmentUndone: {
+    en: "After an amendment by HR, the employee changed this expense back or entered it again.",
+    it: "Dopo una rettifica delle Risorse umane, il dipendente ha modificato di nuovo o reinserito questa spesa.",
+  },
+  unlikelyRate: {
+    en: "This is far from the usual rate, {{known}}.",
+    it: "È molto diverso dal cambio abituale, {{known}}.",
+  },
+  invertedRate: {
+    en: "This looks the wrong way round. The usual rate is {{known}}.",
+    it: "Sembra invertito. Il cambio abituale è {{known}}.",
+  },
+  useRate: { en: "Use {{rate}}", it: "Usa {{rate}}" },
 });

@@ -1,7 +1,9 @@
+import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { ResultOf } from "gql.tada";
 import { graphql } from "../../api/graphql.ts";
 import { useApiQuery, type Loading } from "../../api/use-api-query.ts";
 import { useWorkplace } from "../../session/session-context.ts";
+import { useToday } from "../../session/use-site-clock.ts";
 import { EXPENSE, type Expense } from "./expense.ts";
 import { useQueuedExpenses } from "./queued-expenses.ts";
 
@@ -69,6 +71,7 @@ type Result = ResultOf<typeof EXPENSE_OPTIONS>;
 
 export type ExpenseOptions = Result["expenseOptions"] & {
   accountingCurrency: string;
+  today: CalendarDate;
   /** The first active projects, with their customers. */
   projects: Result["projects"]["items"];
   /** The member's editable and recent expenses, queued ones too, the last entered first. */
@@ -78,6 +81,7 @@ export type ExpenseOptions = Result["expenseOptions"] & {
 /** All that it takes to enter, price and check an expense offline. */
 export function useExpenseOptions(): Loading<ExpenseOptions> {
   const { currency } = useWorkplace().organisation;
+  const today = useToday();
   const queued = useQueuedExpenses();
   const { data, ...query } = useApiQuery(EXPENSE_OPTIONS, {});
   return {
@@ -85,6 +89,7 @@ export function useExpenseOptions(): Loading<ExpenseOptions> {
     data: data && {
       ...data.expenseOptions,
       accountingCurrency: currency,
+      today,
       projects: data.projects.items,
       expenses: queued.applyTo(data.recentExpenses),
     },

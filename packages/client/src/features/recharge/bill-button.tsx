@@ -8,6 +8,7 @@ import { FormSheet } from "../../forms/form-frames.tsx";
 import { useForm } from "../../forms/use-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useFormat } from "../../text/use-format.ts";
+import { Banner } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
 import { Actions } from "../../ui/layout/screen.tsx";
 import { Text } from "../../ui/text.tsx";
@@ -39,11 +40,13 @@ export function BillButton(statement: Props): ReactNode {
   );
 }
 
-function InvoiceSheet({ scope, total, minutes, onClose }: Props & { onClose: () => void }): ReactNode {
+function InvoiceSheet({ scope, onClose, ...latest }: Props & { onClose: () => void }): ReactNode {
   const t = useRechargeText();
   const format = useFormat();
   const navigator = useNavigator();
   const bill = useApiMutation(BILL_STATEMENT);
+  // The invoice is written from these figures, so they hold still until the member asks for newer ones.
+  const [{ total, minutes }, setShown] = useState(latest);
   const form = useForm({
     initial: { invoiceReference: "" },
     async save({ invoiceReference }) {
@@ -58,6 +61,13 @@ function InvoiceSheet({ scope, total, minutes, onClose }: Props & { onClose: () 
       <TotalHeading total={total} caption={format.period(scope)}>
         {minutes !== 0 && <Text>{t("andHours", { hours: format.duration(minutes) })}</Text>}
       </TotalHeading>
+      {(latest.total !== total || latest.minutes !== minutes) && (
+        <Banner
+          tone="warning"
+          message={t("changed")}
+          action={{ label: t("showLatest"), onPress: () => setShown(latest) }}
+        />
+      )}
       <form.Field name="invoiceReference">
         {(field) => <field.Text kind="code" label={t("invoiceReference")} hint={t("invoiceHint")} />}
       </form.Field>

@@ -1,4 +1,3 @@
-import { monthOf, periodOfMonth } from "@hr/rules/calendar/dates";
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
@@ -6,14 +5,11 @@ import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useCan } from "../../session/use-access.ts";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
-import { useToday } from "../../session/use-site-clock.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
-import { LookupField } from "../../ui/fields/lookup-field.tsx";
 import { Segments } from "../../ui/fields/segments.tsx";
 import { Screen } from "../../ui/layout/screen.tsx";
 import { List } from "../../ui/list.tsx";
-import { customerLookup } from "../organisation/lookups.ts";
 import { useRechargeText } from "./text.ts";
 
 const VIEWS = ["unbilled", "billed"] as const;
@@ -69,36 +65,8 @@ export default function RechargeScreen({ view = "unbilled" }: { view?: string })
   );
   return (
     <Screen scroll={false}>
-      {view === "billed" ? (
-        <BilledList header={views} />
-      ) : (
-        <UnbilledList
-          header={
-            bills && (
-              <>
-                {views}
-                <AnyCustomerField />
-              </>
-            )
-          }
-        />
-      )}
+      {view === "billed" ? <BilledList header={views} /> : <UnbilledList header={views} />}
     </Screen>
-  );
-}
-
-/** Reaches a customer who is not listed, because all that they owe is a difference in hours that were billed. */
-function AnyCustomerField(): ReactNode {
-  const t = useRechargeText();
-  const navigator = useNavigator();
-  const month = periodOfMonth(monthOf(useToday()));
-  return (
-    <LookupField
-      label={t("anyCustomer")}
-      lookup={customerLookup}
-      value={null}
-      onChange={(customer) => customer && navigator.open("draftStatement", { customerId: customer.id, ...month })}
-    />
   );
 }
 

@@ -54,8 +54,13 @@ export function StatementSummary({ statement, startExport }: Props): ReactNode {
       )}
       {hours.length > 0 && (
         <Section title={t("hours")}>
-          {hours.map(({ projectCode, projectName, minutes }) => (
-            <Row key={projectCode} title={projectName} value={duration(minutes)} />
+          {hours.map(({ projectCode, projectName, minutes, earlierMinutes }) => (
+            <Row
+              key={projectCode}
+              title={projectName}
+              subtitle={earlierMinutes === 0 ? null : t("earlierHours", { hours: duration(earlierMinutes) })}
+              value={duration(minutes)}
+            />
           ))}
         </Section>
       )}

@@ -17,6 +17,7 @@ export const STATEMENT = graphql(`
       projectCode
       projectName
       minutes
+      earlierMinutes
     }
   }
 `);

@@ -9,7 +9,7 @@ export const useRechargeText = defineText("recharge", {
     en: "Rechargeable expenses and billable hours appear once they are approved. Prepaid expenses are left out.",
     it: "Le spese da riaddebitare e le ore fatturabili compaiono appena approvate. Le spese prepagate sono escluse.",
   },
-  anyCustomer: { en: "Open any customer", it: "Apri un cliente qualsiasi" },
+
   hoursOnly: { en: "Hours only", it: "Solo ore" },
   andHours: { en: "Billable hours: {{hours}}", it: "Ore fatturabili: {{hours}}" },
   nothingBilled: { en: "Nothing billed yet", it: "Ancora nulla di fatturato" },
@@ -45,7 +45,7 @@ export const useRechargeText = defineText("recharge", {
   },
   correctReference: { en: "Correct reference", it: "Correggi numero" },
   undo: { en: "Undo billing", it: "Annulla prospetto" },
-  reason: { en: "Reason", it: "Motivo" },
+
   undoHint: {
     en: "Its expenses and hours can then be billed again. If the invoice has gone out, credit it in your accounts.",
     it: "Le sue spese e le sue ore tornano da fatturare. Se la fattura è già stata emessa, stornala in contabilità.",
@@ -53,4 +53,7 @@ export const useRechargeText = defineText("recharge", {
   undone: { en: "Undone", it: "Annullato" },
   undoneBy: { en: "Undone by {{name}}, {{moment}}", it: "Annullato da {{name}}, {{moment}}" },
   invoice: { en: "Invoice {{reference}}", it: "Fattura {{reference}}" },
+  earlierHours: { en: "From a period billed earlier: {{hours}}", it: "Di un periodo già fatturato: {{hours}}" },
+  changed: { en: "The statement has changed since you opened this.", it: "Nel frattempo il prospetto è cambiato." },
+  showLatest: { en: "Show the new figures", it: "Mostra i nuovi importi" },
 });

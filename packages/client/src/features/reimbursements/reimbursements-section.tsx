@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../session/session-context.ts";
+import { Badge } from "../../ui/badge.tsx";
 import { Section } from "../../ui/layout/section.tsx";
 import { Row } from "../../ui/row.tsx";
 import { BANK_ACCOUNT } from "./settings/bank-account-query.ts";
@@ -23,6 +24,7 @@ export function ReimbursementsSection({ memberId }: { memberId: string }): React
         icon={Landmark}
         title={t("bankAccount")}
         subtitle={account && (formatIban(account.iban) || t("noIban"))}
+        trailing={account?.proposedById ? <Badge tone="warning" label={t("unconfirmed")} /> : null}
         onPress={() => navigator.open("bankAccount", { memberId })}
       />
       {memberId === member.id && (

@@ -7,6 +7,7 @@ export const useReimbursementsText = defineText("reimbursements", {
   received: { en: "What you were paid", it: "Rimborsi ricevuti" },
   bankAccount: { en: "Bank account", it: "Conto bancario" },
   noIban: { en: "No IBAN", it: "IBAN mancante" },
+  unconfirmed: { en: "IBAN to confirm", it: "IBAN da confermare" },
   bank: { en: "Bank transfer", it: "Bonifico" },
   payroll: { en: "Through payroll", it: "Busta paga" },
   open: { en: "Not yet paid", it: "Da pagare" },
@@ -22,6 +23,10 @@ export const useReimbursementsText = defineText("reimbursements", {
   toPayBackHint: {
     en: "It comes off the next reimbursement, unless it is paid back first.",
     it: "La somma viene trattenuta dal rimborso successivo, se non è restituita prima.",
+  },
+  ownRepayment: {
+    en: "Someone else in HR or Finance has to record what you pay back.",
+    it: "Ciò che restituisci deve registrarlo un'altra persona delle Risorse umane o della Contabilità.",
   },
   leftOwing: {
     en: "This payment left {{amount}} to pay back.",

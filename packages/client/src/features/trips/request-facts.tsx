@@ -1,4 +1,3 @@
-import { isAdvanceDue } from "@hr/rules/trips/trip-actions";
 import type { ReactNode } from "react";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useFormat } from "../../text/use-format.ts";
@@ -39,14 +38,15 @@ function AdvanceRow({ trip }: { trip: Trip }): ReactNode {
   const format = useFormat();
   const money = useAccountingMoney();
   const row = { title: t("advance"), value: money.format(trip.advance) };
-  if (trip.advancePaidAt) {
+  if (trip.advancePaidOn) {
     return (
       <Row
         {...row}
-        subtitle={format.moment(trip.advancePaidAt)}
+        subtitle={format.date(trip.advancePaidOn)}
         trailing={<Badge tone="good" label={t("advancePaid")} />}
       />
     );
   }
-  return <Row {...row} trailing={isAdvanceDue(trip) && <Badge tone="warning" label={t("advanceDue")} />} />;
+  if (trip.advanceStatus === "waived") return <Row {...row} trailing={<Badge label={t("advanceWaived")} />} />;
+  return <Row {...row} trailing={trip.advanceStatus === "due" && <Badge tone="warning" label={t("advanceDue")} />} />;
 }

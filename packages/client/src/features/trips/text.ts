@@ -37,6 +37,7 @@ export const useTripsText = defineText("trips", {
   overBy: { en: "{{amount}} over", it: "Sforato di {{amount}}" },
   advance: { en: "Cash advance", it: "Anticipo" },
   advancePaid: { en: "Paid", it: "Pagato" },
+  advanceWaived: { en: "Not paid out", it: "Non erogato" },
   advanceDue: { en: "To be paid", it: "Da pagare" },
   prepaidItems: { en: "Prepaid by the company", it: "Prepagato dall'azienda" },
   overlap: {

@@ -21,7 +21,8 @@ export const TRIP = graphql(`
       customerName
       budget
       advance
-      advancePaidAt
+      advanceStatus
+      advancePaidOn
       overlapsAnother
       waitingChange {
         start

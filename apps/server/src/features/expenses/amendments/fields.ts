@@ -1,5 +1,6 @@
 import { amendmentReason, expenseInput } from "@hr/rules/expenses/expense";
 import { parseInput } from "@hr/rules/input/parse-input";
+import { correctionReason } from "@hr/rules/money/correction";
 import { uploaderWith } from "../../../files/uploads.ts";
 import { asMember, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
@@ -7,6 +8,7 @@ import { storeReceiptFile } from "../../receipts/store-receipt.ts";
 import { takeUpload } from "../../receipts/take-upload.ts";
 import { ExpenseInputType } from "../input-types.ts";
 import { amendExpense } from "./amend-expense.ts";
+import { voidExpense } from "./void-expense.ts";
 
 const ReceiptChangeInput = builder.inputType("ReceiptChangeInput", {
   fields: (t) => ({
@@ -39,5 +41,16 @@ builder.mutationField("amendExpense", (t) =>
         ),
       );
     },
+  }),
+);
+
+builder.mutationField("voidExpense", (t) =>
+  t.field({
+    type: "Id",
+    description:
+      "Sets an approved or paid expense to nothing. The next run and the next statement take back what was paid or billed.",
+    args: { id: t.arg({ type: "Id" }), reason: t.arg.string() },
+    resolve: (_, { id, ...input }, request) =>
+      asMember(request, (context) => voidExpense(context, id, parseInput(correctionReason, input).reason)),
   }),
 );

@@ -5,6 +5,7 @@ import { jsonb } from "../../../database/sql.ts";
 import { translatedAmount } from "../../../translated.ts";
 import { notify } from "../../notifications/notify.ts";
 import { recordAudit } from "../../organisation/audit/audit.ts";
+import { announceSpendOf } from "../announce-spend.ts";
 import type { ReportHeading } from "../expense-reports/report-queries.ts";
 
 interface NewAmendment {
@@ -14,17 +15,24 @@ interface NewAmendment {
   after: ExpenseFacts;
   oldReceiptId: string | null;
   newReceiptId: string | null;
-  approval: "waiting" | null;
 }
 
-const AMENDED = {
-  audit: { en: "Amended an expense of", it: "Ha rettificato una spesa di" },
-  notice: { en: "amended one of your expenses", it: "ha rettificato una tua spesa" },
-};
-
-const ASKED_TO_INCREASE = {
-  audit: { en: "Asked to increase a paid expense of", it: "Ha chiesto di aumentare una spesa già pagata di" },
-  notice: { en: "asked to increase one of your paid expenses", it: "ha chiesto di aumentare una tua spesa già pagata" },
+const WORDS = {
+  amended: {
+    audit: { en: "Amended an expense of", it: "Ha rettificato una spesa di" },
+    notice: { en: "amended one of your expenses", it: "ha rettificato una tua spesa" },
+  },
+  askedToIncrease: {
+    audit: { en: "Asked to increase an approved expense of", it: "Ha chiesto di aumentare una spesa già approvata di" },
+    notice: {
+      en: "asked to increase one of your approved expenses",
+      it: "ha chiesto di aumentare una tua spesa già approvata",
+    },
+  },
+  voided: {
+    audit: { en: "Voided an expense of", it: "Ha stornato una spesa di" },
+    notice: { en: "voided one of your expenses", it: "ha stornato una tua spesa" },
+  },
 };
 
 /** Keeps what the expense was, who changed it and why, and tells its owner. */
@@ -32,15 +40,18 @@ export async function recordAmendment(
   context: MemberContext,
   report: ReportHeading,
   amendment: NewAmendment,
+  action: keyof typeof WORDS,
 ): Promise<void> {
   const { db, member, now, organisation } = context;
-  const { expenseId, reason, before, after, approval } = amendment;
-  const { audit, notice } = approval === "waiting" ? ASKED_TO_INCREASE : AMENDED;
+  const { expenseId, reason, before, after } = amendment;
+  const { audit, notice } = WORDS[action];
   await db.updateTable("expenses").set({ amendedBy: member.id }).where("id", "=", expenseId).execute();
   await db
     .insertInto("expenseAmendments")
     .values({
       ...amendment,
+      memberId: report.memberId,
+      approval: action === "askedToIncrease" ? "waiting" : null,
       before: jsonb(before),
       after: jsonb(after),
       expenseStatus: report.status,
@@ -67,4 +78,5 @@ export async function recordAmendment(
     text: { en: `${member.name} ${notice.en}`, it: `${member.name} ${notice.it}` },
     path: `/expense/${expenseId}`,
   });
+  await announceSpendOf(context, report.memberId);
 }

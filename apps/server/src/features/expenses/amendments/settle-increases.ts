@@ -1,24 +1,21 @@
 import type { Outcome } from "@hr/rules/approvals/subjects";
 import { waitingIncreaseOf } from "@hr/rules/expenses/amendments";
-import type { OrganisationContext } from "../../../context/context.ts";
+import type { MemberContext, OrganisationContext } from "../../../context/context.ts";
+import { reviseApproval } from "../../approvals/revise-approval.ts";
 import { restoreReceipt } from "../../receipts/store-receipt.ts";
 import { loadLines, type ReportHeading } from "../expense-reports/report-queries.ts";
 import { reviewReport } from "../expense-reports/review-report.ts";
 import type { Amendment } from "../select-expenses.ts";
 import { applyAmendment } from "./apply-amendment.ts";
 
-/** Ends the wait of a paid report's increases. The report stays paid, whatever the outcome. */
-export async function settleIncreases(
-  context: OrganisationContext,
-  report: ReportHeading,
-  outcome: Outcome,
-): Promise<void> {
+/** Ends the wait of an approved report's increases. The report stands, whatever the outcome. */
+export async function settleIncreases(context: MemberContext, report: ReportHeading, outcome: Outcome): Promise<void> {
   for (const line of await loadLines(context.db, report.id)) {
     const increase = waitingIncreaseOf(line);
     if (increase) await settleIncrease(context, line.id, increase, outcome);
   }
-  // Its warnings were those of the increased amounts.
-  if (outcome !== "approved") await reviewReport(context, report);
+  // Its total and its warnings were those of the increased amounts.
+  if (outcome !== "approved") await reviseApproval(context, (await reviewReport(context, report)).submission);
 }
 
 async function settleIncrease(

@@ -1,39 +1,35 @@
-import { nextReportStatus } from "@hr/rules/expenses/lifecycle";
-import { Refusal } from "@hr/rules/refusals/refusal";
+import { nextReportStatus, type ExpenseStatus, type ReportEvent } from "@hr/rules/expenses/lifecycle";
 import type { Db } from "../../../database/database.ts";
 
-/** Marks the approved reports of a run's expenses as paid, with all their open items. The caller has locked their owners. */
-export async function reimburseReportsOf(db: Db, runId: string): Promise<void> {
-  const status = nextReportStatus("approved", "pay");
+/** Marks the approved reports of a run's expenses as paid, with all their lines. The caller has locked their owners. */
+export function reimburseReportsOf(db: Db, runId: string): Promise<void> {
+  return moveReportsOf(db, runId, "approved", "pay");
+}
+
+/** The opposite, for a run that was marked as paid by mistake. */
+export function undoReimbursementsOf(db: Db, runId: string): Promise<void> {
+  return moveReportsOf(db, runId, "reimbursed", "undoPayment");
+}
+
+async function moveReportsOf(db: Db, runId: string, from: ExpenseStatus, event: ReportEvent): Promise<void> {
+  const status = nextReportStatus(from, event);
   const reportIds = db
     .selectFrom("paymentLines")
     .innerJoin("expenses", "expenses.id", "paymentLines.sourceId")
     .select("reportId")
     .where("runId", "=", runId)
     .where("kind", "=", "expense");
-  const paidReports = db
+  const movedReports = db
     .updateTable("expenseReports")
     .set({ status })
     .where("id", "in", reportIds)
-    .where("status", "=", "approved")
+    .where("status", "=", from)
     .returning("id");
+
   await db
-    .with("paid", () => paidReports)
+    .with("moved", () => movedReports)
     .updateTable("expenses")
     .set({ status })
-    .where("reportId", "in", (eb) => eb.selectFrom("paid").select("paid.id"))
+    .where("reportId", "in", (eb) => eb.selectFrom("moved").select("moved.id"))
     .execute();
-}
-
-/** The bank may already have a run's file, so a report in it cannot go back for approval. */
-export async function checkNotBeingPaid(db: Db, reportId: string): Promise<void> {
-  const run = await db
-    .selectFrom("expenses")
-    .innerJoin("paymentLines", "paymentLines.sourceId", "expenses.id")
-    .innerJoin("paymentRuns", "paymentRuns.id", "paymentLines.runId")
-    .select("paymentRuns.number")
-    .where("reportId", "=", reportId)
-    .where("paymentRuns.status", "=", "open")
-    .executeTakeFirst();
-  if (run) throw new Refusal("REPORT_BEING_PAID", { values: run });
 }

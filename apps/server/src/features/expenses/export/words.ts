@@ -34,6 +34,7 @@ export const wordsIn = defineWords({
   roundTrip: { en: "Round trip", it: "Andata e ritorno" },
   receipts: { en: "Receipts", it: "Giustificativi" },
   amendedBy: { en: "Amended by", it: "Rettificata da" },
+  voided: { en: "Voided", it: "Stornata" },
   was: { en: "was", it: "era" },
   yes: { en: "Yes", it: "Sì" },
   no: { en: "No", it: "No" },

@@ -1,6 +1,7 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { CurrencyRateInput } from "@hr/rules/expenses/settings";
 import type { Decimal } from "@hr/rules/input/typed-number";
+import { isImpossibleRate } from "@hr/rules/money/rate-slips";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
@@ -8,6 +9,7 @@ import { refuseBreachOf } from "../../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { recordAudit } from "../../organisation/audit/audit.ts";
 import { checkCurrency } from "../../organisation/regions.ts";
+import { loadLastBankRate } from "./rate-tables.ts";
 import { repriceDrafts } from "./reprice-drafts.ts";
 
 export function listCurrencyRates(
@@ -25,6 +27,9 @@ export async function saveCurrencyRate(context: MemberContext, { id, ...entry }:
   requirePermission(member, "organisation.manage");
   checkCurrency(currency);
   if (currency === organisation.currency) throw new Refusal("RATE_FOR_OWN_CURRENCY", { field: "currency" });
+  if (isImpossibleRate(rate, await loadLastBankRate(context, currency), organisation.currency)) {
+    throw new Refusal("RATE_IMPOSSIBLE", { field: "rate", values: { currency } });
+  }
 
   const write = id
     ? db.updateTable("currencyRates").set(entry).where("id", "=", id).returning("id")

@@ -12,6 +12,8 @@ import { anyOf } from "../../../database/sql.ts";
 
 export type StoredMileageRate = MileageRate & { id: string };
 
+const IS_OF_LAST_DAY = sql<SqlBool>`quote.date = (select max(date) from central_bank_rates)`;
+
 export function selectMileageRates(db: Db) {
   return db
     .selectFrom("mileageRates")
@@ -89,11 +91,16 @@ export async function loadLatestRates(context: OrganisationContext): Promise<Cur
       .orderBy("currency")
       .orderBy("date")
       .execute()),
-    ...(await loadBankRates(context, sql`quote.date = (select max(date) from central_bank_rates)`)),
+    ...(await loadBankRates(context, IS_OF_LAST_DAY)),
   ];
 }
 
 export async function loadRate(context: MemberContext, currency: string, date: CalendarDate): Promise<Decimal | null> {
   requirePermission(context.member, "expenses.claim");
   return rateOn(await loadCurrencyRates(context, [{ currency, date }]), currency, date);
+}
+
+export async function loadLastBankRate(context: OrganisationContext, currency: string): Promise<Decimal | null> {
+  const [last] = await loadBankRates(context, sql`quote.currency = ${currency} and ${IS_OF_LAST_DAY}`);
+  return last?.rate ?? null;
 }

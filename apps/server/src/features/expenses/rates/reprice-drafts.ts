@@ -21,6 +21,7 @@ export async function repriceDrafts(context: OrganisationContext, reportId: stri
       "tripId",
       "date",
       "amount",
+      "amountBase",
       "currency",
       "rateOverride",
       "tableRate",
@@ -35,7 +36,8 @@ export async function repriceDrafts(context: OrganisationContext, reportId: stri
   const tables = await loadRateTables(context, drafts);
   const changed = drafts.flatMap((draft) => {
     const price = priceOf(draft, ratesFor(draft, tables), organisation.currency);
-    if (price.tableRate === draft.tableRate && price.perKm === draft.perKm) return [];
+    if (price.tableRate === draft.tableRate && price.perKm === draft.perKm && price.amountBase === draft.amountBase)
+      return [];
     // An absurd result counts as no price, which keeps the draft from being submitted.
     return (price.amountBase ?? 0) > MAX_AMOUNT
       ? { ...draft, ...price, amount: draft.amount, amountBase: null }

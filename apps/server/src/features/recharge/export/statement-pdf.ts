@@ -47,7 +47,12 @@ function billableHours({ language, hours }: StatementFacts): Content {
     heading(t("billableHours")),
     pdfTable(
       [
-        { heading: t("project"), share: 63, text: ({ projectCode, projectName }) => `${projectCode} · ${projectName}` },
+        {
+          heading: t("project"),
+          share: 63,
+          text: ({ projectCode, projectName }) => `${projectCode} · ${projectName}`,
+          details: ({ earlier }) => [earlier && t("earlier")],
+        },
         { heading: t("person"), share: 22, text: ({ memberName }) => memberName },
         { heading: t("hours"), share: 15, figure: true, text: ({ minutes }) => inHours(minutes) },
       ],

@@ -40,11 +40,17 @@ function expensesSheet({ language, currency, lines, total }: StatementFacts): Sh
 
 function hoursSheet({ language, hours }: StatementFacts): Sheet {
   const t = statementWords(language);
-  const rows = hours.map((row) => [row.projectCode, row.projectName, row.memberName, hoursCell([row])]);
+  const rows = hours.map((row) => [
+    row.projectCode,
+    row.projectName,
+    row.memberName,
+    hoursCell([row]),
+    row.earlier ? t("earlier") : null,
+  ]);
   return {
     name: t("hours"),
-    headings: [t("projectCode"), t("project"), t("person"), t("hours")],
-    rows: [...rows, [t("totalHours"), null, null, hoursCell(hours)]],
+    headings: [t("projectCode"), t("project"), t("person"), t("hours"), t("note")],
+    rows: [...rows, [t("totalHours"), null, null, hoursCell(hours), null]],
   };
 }
 

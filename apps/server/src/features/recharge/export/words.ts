@@ -10,6 +10,7 @@ export const statementWords = defineWords({
   difference: { en: "Difference from an earlier statement", it: "Differenza rispetto a un prospetto precedente" },
   total: { en: "Total to recharge", it: "Totale da riaddebitare" },
   billableHours: { en: "Approved billable hours", it: "Ore fatturabili approvate" },
+  earlier: { en: "From a period billed earlier", it: "Di un periodo già fatturato" },
   hours: { en: "Hours", it: "Ore" },
   totalHours: { en: "Total hours", it: "Totale ore" },
 });

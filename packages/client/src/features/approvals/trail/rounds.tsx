@@ -15,7 +15,13 @@ export function RejectionBanner({ round }: { round: Round }): ReactNode {
   const t = useTrailText();
   const step = round.steps.find(({ status }) => status === "rejected");
   if (!step?.decidedByName) return null;
-  return <Banner tone="bad" title={t("rejected", { name: step.decidedByName })} message={step.comment} />;
+  return (
+    <Banner
+      tone="bad"
+      title={t(round.raisedByName ? "increaseRejected" : "rejected", { name: step.decidedByName })}
+      message={step.comment}
+    />
+  );
 }
 
 /** Every round, the latest first. The latest one's rejection comment is left to `RejectionBanner`. */

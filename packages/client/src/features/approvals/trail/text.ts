@@ -4,6 +4,7 @@ export const useTrailText = defineText("approvalTrail", {
   latestRound: { en: "Approval", it: "Approvazione" },
   earlierRound: { en: "Earlier submission", it: "Invio precedente" },
   sent: { en: "Sent by {{name}}", it: "Inviata da {{name}}" },
+  increaseRejected: { en: "Increase rejected by {{name}}", it: "Aumento rifiutato da {{name}}" },
   increased: { en: "Amount increased by {{name}}", it: "Importo aumentato da {{name}}" },
   withdrawn: { en: "Withdrawn before a decision", it: "Ritirata prima della decisione" },
   approved: { en: "Approved by {{name}}", it: "Approvata da {{name}}" },

@@ -1,3 +1,4 @@
+import { isApprovedExpense } from "@hr/rules/expenses/lifecycle";
 import { isIncrease } from "@hr/rules/expenses/price";
 import type { ReactNode } from "react";
 import { Editor } from "../../../forms/editor.tsx";
@@ -39,7 +40,7 @@ function AmendForm({ expense, options }: { expense: Expense; options: ExpenseOpt
       <form.Field name="reason">{(field) => <field.Text label={t("reason")} hint={t("reasonHint")} />}</form.Field>
       <CostFields {...fields} />
       {isIncrease(expense, preview.facts) && (
-        <Banner tone="warning" message={t(isPaid ? "increaseWaits" : "needsApproval")} />
+        <Banner tone="warning" message={t(isApprovedExpense(expense) ? "increaseWaits" : "needsApproval")} />
       )}
       <ReceiptChangeField receipts={expense.receipts} change={receiptChange} onChange={setReceiptChange} />
       <MerchantAndDate {...fields} />

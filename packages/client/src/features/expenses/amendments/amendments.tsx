@@ -15,21 +15,28 @@ const TONES = { waiting: "warning", approved: "good", rejected: "bad", withdrawn
 export function Amendments({ expense }: { expense: Expense }): ReactNode {
   const t = useAmendmentText();
   const format = useFormat();
-  return expense.amendments.map(({ at, amendedByName, reason, approval, before, after, oldReceipt, newReceiptId }) => (
-    <Section key={at} padded title={t("amendedBy", { name: amendedByName, moment: format.moment(at) })}>
-      {approval && (
-        <Inline>
-          <Badge tone={TONES[approval]} label={t(approval)} />
-        </Inline>
-      )}
-      <Text>{reason}</Text>
-      <Changes before={before} after={after} />
-      {newReceiptId ? (
-        <Inline gap="m">
-          {oldReceipt && <ReceiptThumbnail receipt={oldReceipt} label={t("originalReceipt")} />}
-          <Text colour="muted">{t(oldReceipt ? "receiptReplaced" : "receiptAdded")}</Text>
-        </Inline>
-      ) : null}
-    </Section>
-  ));
+  const voidIndex = expense.voided ? expense.amendments.length - 1 : null;
+  return expense.amendments.map(
+    ({ at, amendedByName, reason, approval, before, after, oldReceipt, newReceiptId }, index) => (
+      <Section
+        key={index}
+        padded
+        title={t(index === voidIndex ? "voidedBy" : "amendedBy", { name: amendedByName, moment: format.moment(at) })}
+      >
+        {approval && (
+          <Inline>
+            <Badge tone={TONES[approval]} label={t(approval)} />
+          </Inline>
+        )}
+        <Text>{reason}</Text>
+        <Changes before={before} after={after} />
+        {newReceiptId ? (
+          <Inline gap="m">
+            {oldReceipt && <ReceiptThumbnail receipt={oldReceipt} label={t("originalReceipt")} />}
+            <Text colour="muted">{t(oldReceipt ? "receiptReplaced" : "receiptAdded")}</Text>
+          </Inline>
+        ) : null}
+      </Section>
+    ),
+  );
 }

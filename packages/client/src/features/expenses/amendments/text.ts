@@ -17,8 +17,8 @@ export const useAmendmentText = defineText("expenseAmendments", {
     it: "L'importo aumenta, quindi la rettifica vale solo dopo l'approvazione di un'altra persona.",
   },
   asksToIncrease: {
-    en: "{{name}} asks to increase this paid expense",
-    it: "{{name}} chiede di aumentare questa spesa già pagata",
+    en: "{{name}} asks to increase this approved expense",
+    it: "{{name}} chiede di aumentare questa spesa già approvata",
   },
   waiting: { en: "Waiting for approval", it: "In attesa di approvazione" },
   approved: { en: "Approved", it: "Approvata" },
@@ -36,4 +36,10 @@ export const useAmendmentText = defineText("expenseAmendments", {
   addReceipt: { en: "Add a receipt", it: "Aggiungi una ricevuta" },
   newReceipt: { en: "New receipt", it: "Nuova ricevuta" },
   undo: { en: "Undo", it: "Annulla" },
+  void: { en: "Void expense", it: "Storna spesa" },
+  voidHint: {
+    en: "It will count as nothing, for good. Whatever has been paid or billed for it is taken back in the next payment run or statement. The employee is told.",
+    it: "La spesa viene azzerata in modo definitivo. Quanto è già stato pagato o fatturato viene recuperato con la prossima distinta o il prossimo prospetto. Il dipendente viene avvisato.",
+  },
+  voidedBy: { en: "Voided by {{name}}, {{moment}}", it: "Stornata da {{name}}, {{moment}}" },
 });

@@ -7,6 +7,7 @@ import { Row } from "../../../ui/row.tsx";
 import { ReceiptThumbnails } from "../../receipts/thumbnails.tsx";
 import { AmendButton, useMayAmend } from "../amendments/amend-button.tsx";
 import { Amendments } from "../amendments/amendments.tsx";
+import { VoidButton } from "../amendments/void-button.tsx";
 import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
 import { OverriddenRate, Warnings } from "../warnings.tsx";
@@ -24,6 +25,7 @@ export function ExpenseDetail({ expense }: { expense: Expense }): ReactNode {
       footer={
         mayAmend && (
           <Actions>
+            <VoidButton expense={expense} />
             <AmendButton expense={expense} kind="primary" />
           </Actions>
         )

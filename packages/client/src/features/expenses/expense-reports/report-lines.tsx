@@ -79,7 +79,7 @@ function Evidence({ line }: { line: Expense }): ReactNode {
   const badges = [
     line.prepaid && t("prepaidBadge"),
     line.rechargeable && customer && t("rechargeBadge", { name: customer.name }),
-    amendmentsInForce(line).length > 0 && words("amended"),
+    amendmentsInForce(line).length > 0 && words(line.voided ? "voided" : "amended"),
     category?.kind === "purchase" && !line.setByTrip && receipts.length === 0 && words("noReceipt"),
   ].filter((label) => typeof label === "string");
   if (receipts.length === 0 && !note && badges.length === 0 && !mayAmend) return null;
@@ -115,12 +115,14 @@ function Checks({ line, policyFacts }: { line: Expense; policyFacts: PolicyFacts
   const warnings = policyFacts ? warningsOf(line, policyFacts) : line.warnings;
   const blocker = policyFacts && blockerOf(line, policyFacts);
   const increase = waitingIncreaseOf(line);
+  const undone = warnings.some(({ kind }) => kind === "amendmentUndone") && line.amendments.at(-1);
   if (warnings.length === 0 && line.rateOverride === null && !blocker && !increase) return null;
 
   return (
     <View style={styles.remarks}>
       {increase && <WaitingIncrease increase={increase} />}
       <Warnings warnings={warnings} />
+      {undone && <Changes before={undone.after} after={line} />}
       <OverriddenRate expense={line} />
       {blocker && <Banner tone="bad" message={failureText(blocker)} />}
     </View>
@@ -135,7 +137,7 @@ const styles = StyleSheet.create({
 
 type Amendment = Expense["amendments"][number];
 
-/** What an approver is asked to allow on a line that has been paid. */
+/** What an approver is asked to allow on a line that has been approved. */
 function WaitingIncrease({ increase: { amendedByName, reason, before, after } }: { increase: Amendment }): ReactNode {
   const t = useAmendmentText();
   return (

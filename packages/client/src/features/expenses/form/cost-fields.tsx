@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { useRegions } from "../../organisation/use-regions.ts";
+import { RateDoubt } from "../rate-doubt.tsx";
 import { useExpenseText } from "../text.ts";
 import type { ExpenseOptions } from "../use-expense-options.ts";
 import { JourneyFields } from "./journey-fields.tsx";
@@ -70,6 +71,11 @@ function AmountFields({ form, preview, options }: FieldsProps): ReactNode {
     ...names.keys(),
   ]);
   const currencies = [...usedFirst].map((code) => ({ value: code, label: code, detail: names.get(code) }));
+  const { rateOverride, tableRate } = preview.facts;
+
+  function forgetOwnRate({ value }: { value: string }): void {
+    if (value !== currency) form.set("rateOverride", "");
+  }
 
   return (
     <>
@@ -77,7 +83,7 @@ function AmountFields({ form, preview, options }: FieldsProps): ReactNode {
         <Stack grow>
           <form.Field name="amount">{(field) => <field.Text kind="decimal" label={words("amount")} />}</form.Field>
         </Stack>
-        <form.Field name="currency">
+        <form.Field name="currency" listeners={{ onChange: forgetOwnRate }}>
           {(field) => <field.Select label={words("currency")} options={currencies} />}
         </form.Field>
       </Inline>
@@ -89,6 +95,14 @@ function AmountFields({ form, preview, options }: FieldsProps): ReactNode {
               <field.Text kind="decimal" label={words("rate")} hint={t("rateHint", { currency, accountingCurrency })} />
             )}
           </form.Field>
+          {rateOverride !== null && (
+            <RateDoubt
+              currency={currency}
+              rate={rateOverride}
+              known={tableRate}
+              onCorrect={(rate) => form.set("rateOverride", rate)}
+            />
+          )}
         </>
       )}
     </>

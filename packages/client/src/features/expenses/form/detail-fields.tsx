@@ -52,10 +52,10 @@ export function DetailFields(props: Props): ReactNode {
   );
 }
 
-function BookingFields({ form, options, stored }: Props): ReactNode {
+function BookingFields({ form, preview, options, stored }: Props): ReactNode {
   const t = useFormText();
   const words = useExpenseText();
-  const fixedCustomer = customerOfProject(options, form.values.project);
+  const fixedCustomer = customerOfProject(options, form.values.project) && preview.facts.customer;
   const projectHint = fixedCustomer ? t("projectsCustomer", { name: fixedCustomer.name }) : undefined;
   const tripNames = new Map(
     [...options.trips, ...(stored?.trip ? [stored.trip] : [])].map(({ id, name }) => [id, name]),

@@ -1,4 +1,5 @@
 import type { ExpenseFacts } from "@hr/rules/expenses/expense";
+import { isRateMissing } from "@hr/rules/expenses/listing";
 import { formatRate } from "@hr/rules/money/rates";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { ReactNode } from "react";
@@ -34,6 +35,7 @@ export function Conversion({ preview: { facts, isRateKnown } }: { preview: Previ
   const { value } = useExpenseSummary()(facts);
   const rate = facts.rateOverride ?? facts.tableRate;
 
+  if (facts.rateOverride !== null && isRateMissing(facts)) return null;
   if (rate !== null) {
     return (
       <Price

@@ -1,6 +1,6 @@
 import { gapOf } from "@hr/rules/expenses/review";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useOnline } from "../../../api/use-online.ts";
@@ -17,6 +17,7 @@ import { acceptFiles } from "../../receipts/accept-files.ts";
 import { attachReceiptCommand } from "../../receipts/commands.ts";
 import { useDraftReceipts, type DraftReceipts } from "../../receipts/use-draft-receipts.ts";
 import { photographFor } from "../camera.ts";
+import type { Draft } from "../commands.ts";
 import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
 import { untilSent } from "../until-sent.ts";
@@ -82,9 +83,19 @@ export function useDraft({ id, expense, tripId, options }: DraftSubject): DraftE
   const untouched = useSuggestions(form, preview.facts, expense);
   const draft = { ...preview.facts, id, editedFrom: saved.revision, untouched };
 
+  // A photo and a save can overlap, and each starts from what an earlier render knew.
+  // So they take turns, and each write names the one before it.
+  const lastRevision = useRef(saved.revision);
+  const withDraftLock = (work: () => Promise<void>): Promise<void> => device.withLock(`draft ${id}`, work);
+
+  async function write(values: ExpenseValues, version: Draft): Promise<void> {
+    lastRevision.current = await writes.save({ ...version, editedFrom: lastRevision.current });
+    setSaved({ values, revision: lastRevision.current });
+  }
+
   async function save(values: ExpenseValues, version = draft): Promise<void> {
     if (preview.fault) throw preview.fault;
-    setSaved({ values, revision: await writes.save(version) });
+    await withDraftLock(() => write(values, version));
   }
 
   // What is submitted is what was on screen: a receipt that is read meanwhile neither changes nor completes it.
@@ -100,11 +111,11 @@ export function useDraft({ id, expense, tripId, options }: DraftSubject): DraftE
   }
 
   // A receipt alone starts the draft, so it uploads while the rest is typed.
-  async function attach(files: KeptFile[]): Promise<void> {
-    if (!expense) {
-      setSaved({ values: preview.fault ? saved.values : form.values, revision: await writes.save(draft) });
-    }
-    for (const file of files) await queue.add(attachReceiptCommand, { expenseId: id, file });
+  function attach(files: KeptFile[]): Promise<void> {
+    return withDraftLock(async () => {
+      if (lastRevision.current === null) await write(preview.fault ? saved.values : form.values, draft);
+      for (const file of files) await queue.add(attachReceiptCommand, { expenseId: id, file });
+    });
   }
 
   const hasGotItsReceipt =

@@ -1,4 +1,4 @@
-import type { ExpenseFacts } from "@hr/rules/expenses/expense";
+import { withoutHiddenFields, type ExpenseFacts } from "@hr/rules/expenses/expense";
 import { isEditable } from "@hr/rules/expenses/lifecycle";
 import { frozenRates, priceOf, ratesFor } from "@hr/rules/expenses/price";
 import { checkDate, dateField } from "@hr/rules/input/fields";
@@ -37,6 +37,18 @@ export function customerOfProject(
   return choiceOf(customerId, customerName);
 }
 
+/** A project's customer wins, but a submitted expense stays with its own when its project moves to another. */
+function customerOf(
+  { project, customer }: ExpenseValues,
+  options: ExpenseOptions,
+  stored: Expense | undefined,
+): ExpenseFacts["customer"] {
+  const projectsCustomer = customerOfProject(options, project);
+  if (!projectsCustomer) return customer;
+  const keepsProject = stored !== undefined && !isEditable(stored) && stored.project?.id === project?.id;
+  return keepsProject ? (stored.customer ?? projectsCustomer) : projectsCustomer;
+}
+
 /** Reads and prices the form as it is typed, by the rules that the server applies. */
 export function usePreview(values: ExpenseValues, options: ExpenseOptions, stored: Expense | undefined): Preview {
   const { accountingCurrency } = options;
@@ -49,10 +61,14 @@ export function usePreview(values: ExpenseValues, options: ExpenseOptions, store
   const isForeign = currency !== accountingCurrency;
   const { data: serverRate } = useApiQuery(EXCHANGE_RATE, { currency, date }, { enabled: isForeign });
 
+  const customer = customerOf(values, options, stored);
+
   function previewOf(figures: Figures, fault: Refusal | null): Preview {
     const trip = [...options.trips, stored?.trip].find((candidate) => candidate?.id === values.tripId) ?? null;
-    const customer = customerOfProject(options, values.project) ?? values.customer;
-    const entered = { ...values, ...figures, date, currency, category, customer, trip };
+    const entered = withoutHiddenFields(
+      { ...values, ...figures, date, category, customer, trip },
+      { isMileage, accountingCurrency },
+    );
     const rates = {
       ...ratesFor(entered, options),
       ...(serverRate && { tableRate: serverRate.exchangeRate }),

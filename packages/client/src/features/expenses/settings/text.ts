@@ -55,4 +55,6 @@ export const useSettingsText = defineText("expenseSettings", {
   feedHint: { en: "Fetched each day, and valid for seven.", it: "Scaricati ogni giorno e validi per sette." },
   lastQuotes: { en: "Rates of {{date, date}}", it: "Cambi del {{date, date}}" },
   noQuotes: { en: "No rates have arrived from the bank yet.", it: "Dalla banca non è ancora arrivato alcun cambio." },
+  isRateRight: { en: "Is 1 {{foreign}} worth {{rate}} {{currency}}?", it: "1 {{foreign}} vale {{rate}} {{currency}}?" },
+  rateIsRight: { en: "Yes, save it", it: "Sì, salva" },
 });

@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { Sheet } from "../../../ui/overlays/sheet.tsx";
 import { SettlementParts, type Payee } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
+import { IbanBadge } from "./iban-badge.tsx";
 import { PayeeList } from "./payee-list.tsx";
 import { useDuePayments, useNextRun, useRuns } from "./queries.ts";
 import { RepaymentSheet } from "./repayment-sheet.tsx";
@@ -13,11 +15,12 @@ import { useRunsText } from "./text.ts";
 
 export function DueList({ header }: { header: ReactNode }): ReactNode {
   const [chosen, setChosen] = useState<Payee | null>(null);
-  const ChosenSheet = chosen?.owedAfter ? RepaymentSheet : DueSheet;
+  const { member } = useWorkplace();
+  const ChosenSheet = chosen?.owedAfter && chosen.memberId !== member.id ? RepaymentSheet : DueSheet;
   return (
     <>
       <PayeeList
-        checksIban
+        ibanBadge={(payee) => <IbanBadge payee={payee} />}
         query={useDuePayments()}
         header={
           <>
@@ -65,6 +68,7 @@ function DueSheet({ payee, onClose }: { payee: Payee; onClose: () => void }): Re
   return (
     <Sheet title={payee.name} onClose={onClose}>
       <SettlementParts settlement={payee} />
+      {payee.owedAfter > 0 && <Banner message={t("ownRepayment")} />}
       <Button kind="secondary" label={t("bankAccount")} onPress={openBankAccount} />
     </Sheet>
   );

@@ -8,6 +8,7 @@ import { useForm } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
+import { useDateQuestion } from "../../expenses/corrections/use-date-question.ts";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
 import { MissingDetails, MissingSettings } from "./obstacles.tsx";
@@ -29,21 +30,24 @@ export default function NewRunScreen(): ReactNode {
   const form = useForm<RunInput>({
     initial: { route: currency === "EUR" ? "bank" : "payroll", date: useToday(), skipIncomplete: false },
     async save(values) {
-      navigator.replace("paymentRun", await startRun({ input: parseInput(runInput, values) }));
+      navigator.replace("paymentRun", await startRun({ input: parseInput(runInput, { ...values, skipIncomplete }) }));
     },
   });
-  const { route, skipIncomplete } = form.values;
-  const nextRun = useNextRun(skipIncomplete ? route : undefined);
+  const { route, date } = form.values;
+  const asking = useDateQuestion(form, date);
   const incomplete = useDuePayments(route);
+  const hasIncomplete = Boolean(incomplete.data?.length);
+  const skipIncomplete = hasIncomplete && form.values.skipIncomplete;
+  const nextRun = useNextRun(skipIncomplete ? route : undefined);
   const routes = PAYMENT_ROUTES.map((value) => ({ value, label: words(value) }));
 
   return (
-    <FormScreen form={form} action={t("start")}>
+    <FormScreen form={asking} action={t("start")}>
       {nextRun && <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.people })} />}
       <form.Field name="route">{(field) => <field.Segments label={t("route")} options={routes} />}</form.Field>
       <MissingSettings route={route} />
       <form.Field name="date">{(field) => <field.Date label={t("payOn")} hint={t("startHint")} />}</form.Field>
-      {Boolean(incomplete.data?.length) && (
+      {hasIncomplete && (
         <>
           <MissingDetails route={route} people={incomplete} />
           <form.Field name="skipIncomplete">

@@ -13,7 +13,8 @@ import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
-import type { Payee } from "../settlement.tsx";
+import { IbanBadge } from "./iban-badge.tsx";
+import type { DuePayee } from "./queries.ts";
 import { useRunsText } from "./text.ts";
 
 const PAYER = graphql(`
@@ -45,7 +46,7 @@ export function MissingSettings({ route }: { route: PaymentRoute }): ReactNode {
 }
 
 /** The first page of those who cannot be paid this way. Each opens where it is fixed, and makes room for the next. */
-export function MissingDetails({ route, people }: { route: PaymentRoute; people: Paged<Payee> }): ReactNode {
+export function MissingDetails({ route, people }: { route: PaymentRoute; people: Paged<DuePayee> }): ReactNode {
   const t = useRunsText();
   const money = useAccountingMoney();
   const navigator = useNavigator();
@@ -57,8 +58,14 @@ export function MissingDetails({ route, people }: { route: PaymentRoute; people:
 
   return (
     <Section title={t(route === "bank" ? "withoutIban" : "withoutNumber")}>
-      {people.data?.map(({ memberId, name, amount }) => (
-        <Row key={memberId} title={name} value={money.format(amount)} onPress={() => fix(memberId)} />
+      {people.data?.map((payee) => (
+        <Row
+          key={payee.memberId}
+          title={payee.name}
+          value={money.format(payee.amount)}
+          trailing={route === "bank" && payee.accountUnconfirmed && <IbanBadge payee={payee} />}
+          onPress={() => fix(payee.memberId)}
+        />
       ))}
     </Section>
   );

@@ -2,7 +2,6 @@ import Banknote from "lucide-react-native/icons/banknote";
 import type { ReactNode } from "react";
 import type { Paged } from "../../../api/use-paged-query.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
-import { Badge } from "../../../ui/badge.tsx";
 import { List } from "../../../ui/list.tsx";
 import { OwingBadge, type Payee } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
@@ -11,20 +10,20 @@ import { useRunsText } from "./text.ts";
 interface Props<Item> {
   query: Paged<Item>;
   header: ReactNode;
-  /** Points out who has no IBAN. */
-  checksIban?: boolean;
+  /** For someone who is to be paid and has no IBAN in use. */
+  ibanBadge?: (payee: Item) => ReactNode;
   onPress: (payee: Item) => void;
 }
 
-export function PayeeList<Item extends Payee>({ query, header, checksIban, onPress }: Props<Item>): ReactNode {
+export function PayeeList<Item extends Payee>({ query, header, ibanBadge, onPress }: Props<Item>): ReactNode {
   const t = useRunsText();
   const words = useReimbursementsText();
   const money = useAccountingMoney();
   const unlessZero = (amount: number): string => (amount === 0 ? "–" : money.format(amount));
 
-  function badgeOf({ amount, iban, owedAfter }: Item): ReactNode {
-    if (checksIban && amount > 0 && !iban) return <Badge tone="bad" label={words("noIban")} />;
-    return <OwingBadge owed={owedAfter} />;
+  function badgeOf(payee: Item): ReactNode {
+    if (ibanBadge && payee.amount > 0 && !payee.iban) return ibanBadge(payee);
+    return <OwingBadge owed={payee.owedAfter} />;
   }
 
   return (

@@ -5,15 +5,19 @@ import { Segments } from "../../../ui/fields/segments.tsx";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { DueList } from "./due-list.tsx";
 import { useNextRun } from "./queries.ts";
+import { RepaymentList } from "./repayment-list.tsx";
 import { RunList } from "./run-list.tsx";
 import { useRunsText } from "./text.ts";
 
-const VIEWS = ["due", "runs"] as const;
+const VIEWS = ["due", "runs", "repaid"] as const;
+
+const LISTS = { due: DueList, runs: RunList, repaid: RepaymentList };
 
 export default function PaymentsScreen({ view = "due" }: { view?: string }): ReactNode {
   const t = useRunsText();
   const navigator = useNavigator();
   const nextRun = useNextRun();
+  const ChosenList = LISTS[VIEWS.find((known) => known === view) ?? "due"];
   const views = (
     <Segments
       label={t("show")}
@@ -30,7 +34,7 @@ export default function PaymentsScreen({ view = "due" }: { view?: string }): Rea
 
   return (
     <Screen width="wide" scroll={false} footer={footer}>
-      {view === "runs" ? <RunList header={views} /> : <DueList header={views} />}
+      <ChosenList header={views} />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ export const RUN = graphql(`
     route
     status
     date
+    startedOn
     total
     people
   }
@@ -47,6 +48,7 @@ const DUE_PAYMENTS = graphql(
     query DuePayments($incompleteFor: PaymentRoute, $page: PageInput) {
       page: duePayments(incompleteFor: $incompleteFor, page: $page) {
         items {
+          accountUnconfirmed
           ...SettlementParts
         }
         nextOffset
@@ -56,6 +58,8 @@ const DUE_PAYMENTS = graphql(
   [SETTLEMENT],
 );
 
+export type DuePayee = Payee & { accountUnconfirmed: boolean };
+
 export function useRuns(): Paged<Run> {
   return usePagedQuery(RUNS, {});
 }
@@ -64,6 +68,6 @@ export function useNextRun(completeFor?: PaymentRoute): Pick<Run, "total" | "peo
   return useApiQuery(NEXT_RUN, { completeFor }, { keepPrevious: true }).data?.nextPaymentRun;
 }
 
-export function useDuePayments(incompleteFor?: PaymentRoute): Paged<Payee> {
+export function useDuePayments(incompleteFor?: PaymentRoute): Paged<DuePayee> {
   return usePagedQuery(DUE_PAYMENTS, { incompleteFor });
 }

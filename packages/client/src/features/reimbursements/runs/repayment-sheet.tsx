@@ -7,6 +7,7 @@ import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
+import { useDateQuestion } from "../../expenses/corrections/use-date-question.ts";
 import { SettlementParts, type Payee } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { useRunsText } from "./text.ts";
@@ -31,8 +32,10 @@ export function RepaymentSheet({ payee, onClose }: { payee: Payee; onClose: () =
     },
   });
 
+  const asking = useDateQuestion(form, form.values.date);
+
   return (
-    <FormSheet form={form} title={payee.name} action={t("recordRepayment")} onClose={onClose}>
+    <FormSheet form={asking} title={payee.name} action={t("recordRepayment")} onClose={onClose}>
       <SettlementParts settlement={payee} />
       <form.Field name="amount">
         {(field) => <field.Text kind="decimal" label={money.label(words("repayments"))} hint={t("repaymentHint")} />}

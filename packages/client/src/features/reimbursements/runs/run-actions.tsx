@@ -9,6 +9,8 @@ import { useToday } from "../../../session/use-site-clock.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Actions } from "../../../ui/layout/screen.tsx";
 import { useConfirm } from "../../../ui/overlays/confirm.tsx";
+import { useDateQuestion } from "../../expenses/corrections/use-date-question.ts";
+import { BeforeStartWarning } from "./before-start-warning.tsx";
 import type { Run } from "./queries.ts";
 import { useRunsText } from "./text.ts";
 
@@ -63,9 +65,12 @@ function PaidSheet({ run, onClose }: { run: Run; onClose: () => void }): ReactNo
     },
   });
 
+  const asking = useDateQuestion(form, form.values.date);
+
   return (
-    <FormSheet form={form} title={t("markPaid")} action={t("confirm")} onClose={onClose}>
+    <FormSheet form={asking} title={t("markPaid")} action={t("confirm")} onClose={onClose}>
       <form.Field name="date">{(field) => <field.Date label={t("paidOn")} hint={t("markPaidHint")} />}</form.Field>
+      <BeforeStartWarning run={run} date={form.values.date} />
     </FormSheet>
   );
 }

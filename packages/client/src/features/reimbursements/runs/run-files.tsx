@@ -1,7 +1,8 @@
 import { filesOf, isJournal } from "@hr/rules/reimbursements/run";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { ExportButton } from "../../../ui/export-button.tsx";
 import { Inline, Stack } from "../../../ui/layout/stack.tsx";
@@ -27,8 +28,10 @@ export function RunFiles({ run }: { run: Run }): ReactNode {
   const t = useRunsText();
   const exportRun = useApiMutation(EXPORT_RUN);
   const shareTotals = useApiMutation(SHARE_TOTALS);
-  const files = filesOf(run);
-  const pairs = [files.filter((file) => !isJournal(file)), files.filter(isJournal)];
+  const [showsAll, setShowsAll] = useState(false);
+  const isPaid = run.status === "paid" && run.total > 0;
+  const files = filesOf(run).filter((file) => isJournal(file) || !isPaid || showsAll);
+  const pairs = [files.filter((file) => !isJournal(file)), files.filter(isJournal)].filter((pair) => pair.length > 0);
   const rows = useIsWide() ? [files] : pairs;
 
   async function share(): Promise<void> {
@@ -38,6 +41,13 @@ export function RunFiles({ run }: { run: Run }): ReactNode {
 
   return (
     <Stack gap="s">
+      {isPaid && (
+        <Banner
+          tone={showsAll ? "warning" : "muted"}
+          message={t("paidAlready")}
+          action={showsAll ? undefined : { label: t("showFiles"), onPress: () => setShowsAll(true) }}
+        />
+      )}
       {rows.map((row, index) => (
         <Inline key={index} align="stretch">
           {row.map((file) => (

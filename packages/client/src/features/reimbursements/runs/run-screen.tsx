@@ -10,8 +10,10 @@ import { Loaded } from "../../../ui/loaded.tsx";
 import { RunStatusBadge, SETTLEMENT } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
+import { FlaggedAccounts } from "./flagged-accounts.tsx";
+import { PaidRunActions } from "./paid-run-actions.tsx";
 import { PayeeList } from "./payee-list.tsx";
-import { RUN } from "./queries.ts";
+import { RUN, type Run } from "./queries.ts";
 import { RunActions } from "./run-actions.tsx";
 import { RunFiles } from "./run-files.tsx";
 import { useRunsText } from "./text.ts";
@@ -52,7 +54,7 @@ export default function RunScreen({ id }: { id: string }): ReactNode {
   return (
     <Loaded query={useApiQuery(PAYMENT_RUN, { id })}>
       {({ run }) => (
-        <Screen width="wide" scroll={false} footer={run.status === "open" && <RunActions run={run} />}>
+        <Screen width="wide" scroll={false} footer={actionsOf(run)}>
           <Header title={t("run", { number: run.number })} />
           <PayeeList
             query={payments}
@@ -61,6 +63,7 @@ export default function RunScreen({ id }: { id: string }): ReactNode {
                 <TotalHeading total={run.total} caption={`${words(run.route)} · ${format.date(run.date)}`}>
                   <RunStatusBadge status={run.status} />
                 </TotalHeading>
+                {run.status === "open" && <FlaggedAccounts runId={id} />}
                 <RunFiles run={run} />
               </>
             }
@@ -70,4 +73,9 @@ export default function RunScreen({ id }: { id: string }): ReactNode {
       )}
     </Loaded>
   );
+}
+
+function actionsOf(run: Run): ReactNode {
+  if (run.status === "open") return <RunActions run={run} />;
+  return run.status === "paid" && <PaidRunActions run={run} />;
 }

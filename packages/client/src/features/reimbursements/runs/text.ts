@@ -4,6 +4,7 @@ export const useRunsText = defineText("paymentRuns", {
   show: { en: "Show", it: "Mostra" },
   due: { en: "To pay", it: "Da pagare" },
   runs: { en: "Runs", it: "Distinte" },
+  repaid: { en: "Paid back", it: "Restituzioni" },
   run: { en: "Run {{number}}", it: "Distinta {{number}}" },
   runNumber: { en: "Run", it: "Distinta" },
   readyFor_one: { en: "Due to {{count}} person", it: "Da pagare a {{count}} persona" },
@@ -41,7 +42,7 @@ export const useRunsText = defineText("paymentRuns", {
     it: "Creare la distinta non sposta denaro. Poi scarichi i file, e puoi annullarla finché non la segni come pagata.",
   },
   openSettings: { en: "Open settings", it: "Apri le impostazioni" },
-  withoutIban: { en: "Without an IBAN", it: "Senza IBAN" },
+  withoutIban: { en: "Without a confirmed IBAN", it: "Senza IBAN confermato" },
   withoutNumber: { en: "Without a payroll number", it: "Senza matricola" },
 
   skip: { en: "Start without them", it: "Procedi senza queste persone" },
@@ -70,8 +71,8 @@ export const useRunsText = defineText("paymentRuns", {
   markPaid: { en: "Mark as paid", it: "Segna pagata" },
   paidOn: { en: "Paid on", it: "Pagata il" },
   markPaidHint: {
-    en: "The reports become reimbursed and everyone is told. This cannot be undone.",
-    it: "Le note spese diventano rimborsate e ognuno riceve una notifica. Non si può annullare.",
+    en: "The reports become reimbursed and everyone is told.",
+    it: "Le note spese diventano rimborsate e ognuno riceve una notifica.",
   },
   cancelRun: { en: "Cancel run", it: "Annulla distinta" },
   cancelTitle: { en: "Cancel this run?", it: "Annullare questa distinta?" },
@@ -84,5 +85,45 @@ export const useRunsText = defineText("paymentRuns", {
   repaymentHint: {
     en: "Otherwise it comes off their next reimbursement.",
     it: "Altrimenti viene trattenuta dal rimborso successivo.",
+  },
+  noRepayments: { en: "Nothing has been paid back", it: "Nessuna restituzione" },
+  noRepaymentsHint: {
+    en: "To record money paid back, open someone who owes under To pay.",
+    it: "Per registrare una restituzione, apri in Da pagare chi ha un debito.",
+  },
+  undoRepayment: { en: "Undo this repayment", it: "Annulla la restituzione" },
+  undoRepaymentHint: {
+    en: "{{name}} will owe {{amount}} again. If only the amount or the date is wrong, record it anew afterwards.",
+    it: "{{name}} dovrà di nuovo restituire {{amount}}. Se è sbagliato solo l'importo o la data, poi registrala di nuovo.",
+  },
+  beforeStart: {
+    en: "This is before the run was started, on {{date, date}}.",
+    it: "La data precede la creazione della distinta ({{date, date}}).",
+  },
+  reopen: { en: "Mark as not paid", it: "Segna non pagata" },
+  reopenHint: {
+    en: "Only if no money has gone out. Its reports go back to approved, and everyone in it is told. You can then mark it as paid again, or cancel it.",
+    it: "Solo se il denaro non è partito. Le note spese tornano approvate e ognuno riceve una notifica. Poi puoi segnarla di nuovo come pagata, o annullarla.",
+  },
+  correctDate: { en: "Correct date", it: "Correggi data" },
+  correctDateHint: { en: "The journal will show the new date.", it: "La prima nota riporterà la nuova data." },
+  paidAlready: {
+    en: "This run has been paid. Sending its file again would pay everyone twice.",
+    it: "Questa distinta è già pagata. Inviando di nuovo il suo file pagheresti tutti due volte.",
+  },
+  showFiles: { en: "Show the files anyway", it: "Mostra comunque i file" },
+  accountsToCheck: { en: "Accounts to check", it: "Conti da controllare" },
+  more: { en: "Show more", it: "Mostra altri" },
+  changed: { en: "Changed since", it: "Modificato dopo" },
+  shared: { en: "Shared", it: "Condiviso" },
+  new: { en: "New", it: "Nuovo" },
+  changedHint: {
+    en: "An account has changed since this run began, and the file pays the old one. To pay the new one, cancel the run and start another.",
+    it: "Un conto è cambiato dopo la creazione della distinta, e il file paga quello vecchio. Per pagare il nuovo, annullala e creane un'altra.",
+  },
+  sharedHint: { en: "Several people have the same account.", it: "Più persone hanno lo stesso conto." },
+  newHint: {
+    en: "Some money goes to an account for the first time.",
+    it: "Almeno un conto riceve un pagamento per la prima volta.",
   },
 });

@@ -1,3 +1,4 @@
+import type { ResultOf } from "gql.tada";
 import { graphql } from "../../../api/graphql.ts";
 
 export const BANK_ACCOUNT = graphql(`
@@ -6,6 +7,10 @@ export const BANK_ACCOUNT = graphql(`
       name
       holder
       iban
+      proposedById
+      proposedByName
     }
   }
 `);
+
+export type PersonsAccount = ResultOf<typeof BANK_ACCOUNT>["record"];

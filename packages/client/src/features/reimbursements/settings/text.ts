@@ -21,4 +21,18 @@ export const useBankText = defineText("bankDetails", {
     en: "Without a code, the journal shows only the account's name.",
     it: "Senza codice, la prima nota riporta solo il nome del conto.",
   },
+  notInUse: { en: "Not in use yet", it: "Non ancora in uso" },
+  enteredBy: {
+    en: "{{name}} entered this account. Nothing is paid into it until it is confirmed.",
+    it: "{{name}} ha inserito questo conto. Finché non viene confermato non riceve pagamenti.",
+  },
+  needsConfirming: {
+    en: "An account that you enter for someone else is used once they, or someone else in HR or Finance, have confirmed it.",
+    it: "Un conto inserito per un'altra persona viene usato dopo la conferma sua o di un'altra persona delle Risorse umane o della Contabilità.",
+  },
+  confirm: { en: "Confirm account", it: "Conferma conto" },
+  isYours: { en: "Is this your account?", it: "È il tuo conto?" },
+  isTheirs: { en: "Is this the account of {{name}}?", it: "È il conto di {{name}}?" },
+  itIs: { en: "Yes, it is", it: "Sì, confermo" },
+  confirmed: { en: "Account confirmed", it: "Conto confermato" },
 });

@@ -15,9 +15,8 @@ export const TRIP_STATEMENT = graphql(`
       prepaid
       notYetApproved
       paidAdvance
+      settled
       balance
-      reimbursed
-      advanceDeducted
       unpriced
       workMinutes
       travelMinutes
@@ -33,11 +32,13 @@ export type TripStatement = ResultOf<typeof TRIP_STATEMENT>["statement"];
 export function Statement({ statement }: { statement: TripStatement }): ReactNode {
   const t = useTripText();
   const money = useAccountingMoney();
-  const { spent, prepaid, paidAdvance, balance, reimbursed, advanceDeducted, notYetApproved, unpriced } = statement;
-  const refund = reimbursed ? t("refunded") : t("toRefund");
-  const giveBack = advanceDeducted ? t("leftOfAdvance") : t("toGiveBack");
+  const { spent, prepaid, paidAdvance, settled, balance, notYetApproved, unpriced } = statement;
+  const isSettled = balance === 0 && settled !== 0;
+  const result = isSettled
+    ? { title: t(settled > 0 ? "refunded" : "leftOfAdvance"), amount: settled }
+    : { title: t(balance < 0 ? "toGiveBack" : "toRefund"), amount: balance };
   const notes = [
-    advanceDeducted && balance < 0 && t("leftOfAdvanceHint"),
+    settled < 0 && t("leftOfAdvanceHint"),
     notYetApproved > 0 && t("notYetApproved", { amount: money.format(notYetApproved) }),
     unpriced > 0 && t("unpriced", { count: unpriced }),
   ];
@@ -46,10 +47,10 @@ export function Statement({ statement }: { statement: TripStatement }): ReactNod
       <Row title={t("spent")} value={money.format(spent)} />
       {prepaid > 0 && <Row title={t("prepaid")} value={money.format(prepaid)} />}
       {paidAdvance > 0 && <Row title={t("paidAdvance")} value={money.format(paidAdvance)} />}
-      <Row
-        title={balance < 0 ? giveBack : refund}
-        trailing={<Text variant="title">{money.format(Math.abs(balance))}</Text>}
-      />
+      {settled !== 0 && !isSettled && (
+        <Row title={t(settled > 0 ? "alreadyPaid" : "carriedOver")} value={money.format(Math.abs(settled))} />
+      )}
+      <Row title={result.title} trailing={<Text variant="title">{money.format(Math.abs(result.amount))}</Text>} />
     </Section>
   );
 }

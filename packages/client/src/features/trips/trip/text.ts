@@ -36,10 +36,26 @@ export const useTripText = defineText("trip", {
   markPaid: { en: "Mark advance as paid", it: "Segna l'anticipo come pagato" },
   markPaidTitle: { en: "Has {{name}} received {{amount}}?", it: "{{name}} ha ricevuto {{amount}}?" },
   markPaidMessage: {
-    en: "It will be deducted from their reimbursements. This cannot be undone.",
-    it: "L'importo verrà scalato dai suoi rimborsi. Non si può tornare indietro.",
+    en: "It will be deducted from their reimbursements.",
+    it: "L'importo verrà scalato dai suoi rimborsi.",
   },
   markPaidNow: { en: "Yes, it is paid", it: "Sì, è pagato" },
+
+  paidOn: { en: "Paid on", it: "Pagato il" },
+  ownAdvance: {
+    en: "Someone else in HR or Finance has to mark your advance as paid.",
+    it: "Il tuo anticipo deve segnarlo come pagato un'altra persona delle Risorse umane o della Contabilità.",
+  },
+  waive: { en: "Do not pay the advance", it: "Non erogare l'anticipo" },
+  waiveHint: {
+    en: "It leaves the list of advances to pay, and nothing is deducted for it.",
+    it: "L'anticipo esce dall'elenco di quelli da pagare e non viene scalato.",
+  },
+  undoPaid: { en: "Undo the advance's payment", it: "Annulla il pagamento dell'anticipo" },
+  undoPaidHint: {
+    en: "The advance will be due again, and you can mark it as paid on another date. If a payment run has deducted it, the next run gives that back.",
+    it: "L'anticipo torna da pagare, e puoi segnarlo come pagato in un'altra data. Se una distinta lo ha già scalato, la prossima lo restituisce.",
+  },
 
   expenses: { en: "Expenses", it: "Spese" },
   makeReport: { en: "Make the expense report", it: "Crea la nota spese" },
@@ -62,6 +78,8 @@ export const useTripText = defineText("trip", {
   spent: { en: "Total spent", it: "Totale speso" },
   prepaid: { en: "Less prepaid", it: "Meno prepagato" },
   paidAdvance: { en: "Less advance paid", it: "Meno anticipo pagato" },
+  alreadyPaid: { en: "Less already reimbursed", it: "Meno già rimborsato" },
+  carriedOver: { en: "Plus advance already settled", it: "Più anticipo già conguagliato" },
   toRefund: { en: "To be reimbursed", it: "Da rimborsare" },
   refunded: { en: "Reimbursed", it: "Rimborsato" },
   leftOfAdvance: { en: "Unspent advance", it: "Anticipo non speso" },

@@ -18,11 +18,13 @@ import { RequestFacts } from "../request-facts.tsx";
 import { TripStatusBadge } from "../status-badge.tsx";
 import { useTripsText } from "../text.ts";
 import { TRIP, type Trip } from "../trip-query.ts";
+import { AdvanceCorrection } from "./advance-correction.tsx";
 import { CloseTripSheet } from "./close-trip-sheet.tsx";
 import { ExtendTripButton } from "./extend-trip-button.tsx";
+import { PayAdvanceSheet } from "./pay-advance-sheet.tsx";
 import { useTripText } from "./text.ts";
 import { TripRecords } from "./trip-records.tsx";
-import { useTripActions } from "./use-trip-actions.ts";
+import { useTripActions, type TripSheet } from "./use-trip-actions.ts";
 
 export default function TripScreen({ id }: { id: string }): ReactNode {
   const query = useApiQuery(TRIP, { id });
@@ -32,8 +34,8 @@ export default function TripScreen({ id }: { id: string }): ReactNode {
 function TripPage({ trip }: { trip: Trip }): ReactNode {
   const t = useTripText();
   const access = useAccessTo(trip);
-  const [closing, setClosing] = useState(false);
-  const { main, cancel } = useTripActions(trip, () => setClosing(true));
+  const [sheet, setSheet] = useState<TripSheet | null>(null);
+  const { main, cancel } = useTripActions(trip, setSheet);
   const { isOwn, permissions } = access;
   const isOver = trip.status === "in_progress" && trip.end < trip.today && !trip.waitingChange;
   const buttons = main.map((action) => <Button key={action.label} {...action} />);
@@ -45,11 +47,13 @@ function TripPage({ trip }: { trip: Trip }): ReactNode {
       <WaitingChange trip={trip} />
       {permissions.includes("trips.view") && <TripRecords trip={trip} />}
       <RequestFacts trip={trip} />
+      <AdvanceCorrection trip={trip} onPay={() => setSheet("payAdvance")} />
       <ApprovalTrail subjectId={trip.id} />
       {isOpenTrip(trip.status) && isOwn && <ChangeButton trip={trip} />}
       {isOpenTrip(trip.status) && mayExtend(access) && !trip.waitingChange && <ExtendTripButton trip={trip} />}
       {cancel && <Button {...cancel} />}
-      {closing && <CloseTripSheet trip={trip} onClose={() => setClosing(false)} />}
+      {sheet === "close" && <CloseTripSheet trip={trip} onClose={() => setSheet(null)} />}
+      {sheet === "payAdvance" && <PayAdvanceSheet trip={trip} onClose={() => setSheet(null)} />}
     </Screen>
   );
 }
