@@ -1,6 +1,6 @@
 /**
  * Where today's server is meant to differ from version 1. A correction quotes its sentence from CHANGELOG.md,
- * names the recorded answers that it applies to, and edits each of them.
+ * names the recorded answers that it applies to, and edits each of them or returns a new one.
  */
 export const CORRECTIONS = [
   {
@@ -17,13 +17,18 @@ export const CORRECTIONS = [
       statement.balance = 0;
     },
   },
+  {
+    changelog: "`myDebt` is what `duePayments` says that the person owes, without waiting for a run.",
+    appliesTo: ["Nico's debt"],
+    correct: () => 2_00,
+  },
 ];
 
 /** What version 1 answered, with its corrections. */
 export function expectedAnswer({ name, answer }) {
-  const expected = structuredClone(answer);
+  let expected = structuredClone(answer);
   for (const correction of CORRECTIONS) {
-    if (correction.appliesTo.includes(name)) correction.correct(expected);
+    if (correction.appliesTo.includes(name)) expected = correction.correct(expected) ?? expected;
   }
   return expected;
 }

@@ -36,5 +36,5 @@ test("an expense without a rate is counted apart", () => {
 test("a trip is reimbursed once all that the traveller paid is", () => {
   const costs = [aCost(420_00, { prepaid: true }), aCost(38_50, { status: "reimbursed" })];
 
-  expect(tripAccount(costs, 0).reimbursed).toBe(true);
+  expect(tripAccount(costs, 0, 38_50).reimbursed).toBe(true);
 });

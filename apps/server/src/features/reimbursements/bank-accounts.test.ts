@@ -1,6 +1,7 @@
 import { refusalOf } from "@hr/testing/api-user";
 import { noticesOf } from "@hr/testing/notifications";
 import { auditOf } from "@hr/testing/organisation";
+import { DEACTIVATE } from "@hr/testing/people";
 import {
   aBankAccount,
   anOpenRun,
@@ -63,7 +64,7 @@ test("a run keeps the IBAN that it started with", async ({ company }) => {
 });
 
 test("an owner who has left is told by e-mail", async ({ server, company: { hr, employee } }) => {
-  await hr.send("mutation ($id: Id!) { deactivatePerson(id: $id) }", { id: employee.id });
+  await hr.send(DEACTIVATE, { id: employee.id });
 
   await aBankAccount(hr, { memberId: employee.id });
   await server.runJobs();

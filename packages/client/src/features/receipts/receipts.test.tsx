@@ -63,3 +63,17 @@ test("the draft and its photo survive the app being stopped at the camera", asyn
 
   await arrivesWithItsReceipt(employee, "draft");
 });
+
+test("a draft that is saved while its photo is being prepared arrives with it", async () => {
+  const { employee, phone } = await startExpenseWithPhotoReady();
+  const { photos } = phone.device;
+  const picked = await photos.pick();
+  const preparing = Promise.withResolvers();
+  photos.pick = () => preparing.promise;
+  await press("Library");
+  await press("Save draft");
+
+  preparing.resolve(picked);
+
+  await arrivesWithItsReceipt(employee, "draft");
+});

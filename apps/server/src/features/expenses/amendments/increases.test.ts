@@ -9,10 +9,10 @@ import {
   waitingFor,
   withdraw,
 } from "@hr/testing/approvals";
-import { AMEND_EXPENSE, aPolicy, readExpense } from "@hr/testing/expenses";
+import { AMEND_EXPENSE, anExpense, aPolicy, readExpense, submitExpense } from "@hr/testing/expenses";
 import { CHANGE_ROLE } from "@hr/testing/people";
 import { PHOTO } from "@hr/testing/receipts";
-import { amend, approvedExpenses, duePayments, paidExpenses, increaseAndApprove } from "@hr/testing/reimbursements";
+import { amend, duePayments, increaseAndApprove, paidExpenses } from "@hr/testing/reimbursements";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
 
@@ -143,7 +143,8 @@ test("HR cannot approve their own increase of a paid expense", async ({ company 
 test("HR cannot approve their own increase after a colleague has increased it further", async ({ company }) => {
   const { hr, colleague } = company;
   await hr.send(CHANGE_ROLE, { id: colleague.id, role: "hr" });
-  const [expense] = await approvedExpenses(company, { amount: 50_00 });
+  const expense = await anExpense(company.employee, { amount: 50_00 });
+  await submitExpense(company.employee, expense);
   await amend(hr, expense, { amount: 900_00 });
 
   const reportId = await amend(colleague, expense, { amount: 901_00 });

@@ -49,6 +49,14 @@ test("the journal takes back a paid expense that was voided, with its VAT", asyn
   ]);
 });
 
+test("the employee sees at once what they owe for a paid expense that was voided", async ({ company }) => {
+  const [{ id }] = await paidExpenses(company, { amount: 55_00 });
+
+  await company.hr.send(VOID_EXPENSE, { id });
+
+  expect(await company.employee.send("{ myDebt }")).toBe(55_00);
+});
+
 test("a billed expense that is voided is credited to its customer", async ({ company }) => {
   const { taxi, scope } = await aBilledTaxi(company);
 

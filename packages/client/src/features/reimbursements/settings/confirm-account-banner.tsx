@@ -3,6 +3,7 @@ import { formatIban } from "@hr/rules/reimbursements/bank-account";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { Banner } from "../../../ui/banner.tsx";
@@ -22,6 +23,7 @@ export function ConfirmAccountBanner({ memberId, account }: { memberId: string; 
   const t = useBankText();
   const failureText = useFailureText();
   const confirm = useConfirm();
+  const navigator = useNavigator();
   const { member } = useWorkplace();
   const confirmAccount = useApiMutation(CONFIRM_ACCOUNT);
   const { name, holder, iban, proposedById, proposedByName } = account;
@@ -31,6 +33,7 @@ export function ConfirmAccountBanner({ memberId, account }: { memberId: string; 
     if (!(await confirm({ title, message: `${formatIban(iban)}\n${holder}`, action: t("itIs") }))) return;
     await confirmAccount({ input: { memberId, holder, iban } });
     showToast(t("confirmed"));
+    navigator.back();
   }
 
   if (proposedByName === null) return null;

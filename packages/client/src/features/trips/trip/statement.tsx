@@ -38,6 +38,7 @@ export function Statement({ statement }: { statement: TripStatement }): ReactNod
     ? { title: t(settled > 0 ? "refunded" : "leftOfAdvance"), amount: settled }
     : { title: t(balance < 0 ? "toGiveBack" : "toRefund"), amount: balance };
   const notes = [
+    balance < 0 && t("toGiveBackHint"),
     settled < 0 && t("leftOfAdvanceHint"),
     notYetApproved > 0 && t("notYetApproved", { amount: money.format(notYetApproved) }),
     unpriced > 0 && t("unpriced", { count: unpriced }),

@@ -88,6 +88,10 @@ export const useTripText = defineText("trip", {
     it: "L'anticipo è stato conguagliato in una distinta. I rimborsi di chi ha viaggiato indicano se resta qualcosa da restituire.",
   },
   toGiveBack: { en: "To be given back", it: "Da restituire" },
+  toGiveBackHint: {
+    en: "What has been paid back counts here after the next payment run.",
+    it: "Quanto è già stato restituito viene conteggiato qui dopo la prossima distinta.",
+  },
   notYetApproved: {
     en: "This includes {{amount}} of expenses that are not approved yet.",
     it: "Comprende {{amount}} di spese non ancora approvate.",
