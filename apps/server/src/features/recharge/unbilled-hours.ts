@@ -81,7 +81,20 @@ export function selectUnbilledHours(context: MemberContext, { customerId, start,
     .where((eb) => eb.or([eb.between("date", start, end), eb("earlier", "=", true)]));
 }
 
-export const ALL_UNBILLED_HOURS = unbilledHours(sql.lit(true));
+// Most days are billed in full. Comparing each project's daily totals first spares comparing them person by person.
+const IS_DAY_WITH_DIFFERENCE = sql<boolean>`date = any(array(
+  select distinct date
+  from (
+    select project_id, date, sum(minutes) as minutes from time_entries where billable group by project_id, date
+    union all
+    select project_id, date, -sum(minutes) from billed_hours where ${STANDS_BILLED} group by project_id, date
+  ) as total
+  join projects on projects.id = project_id
+  group by projects.id, date
+  having sum(minutes) < 0 or (sum(minutes) > 0 and customer_id is not null)
+))`;
+
+export const ALL_UNBILLED_HOURS = unbilledHours(IS_DAY_WITH_DIFFERENCE);
 
 /** By project and person. */
 export function addUpHours(db: Db, days: AliasableExpression<DailyHours>): Promise<BillableHours[]> {
