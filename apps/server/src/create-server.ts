@@ -43,6 +43,7 @@ import { addUsualHours } from "./features/schedules/usual-hours.ts";
 import { loadWorkCalendars } from "./features/schedules/work-calendars.ts";
 import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
+import { freeAllowanceDay } from "./features/trips/allowance-days.ts";
 import { settleTrip } from "./features/trips/settle-trip.ts";
 import { watchBudget } from "./features/trips/watch-budget.ts";
 import { removeFilesJob } from "./files/remove-files-job.ts";
@@ -86,6 +87,7 @@ const effects: Effects = {
   loadBankedDays,
   receiptRead: fillFromReceipt,
   tripSpendChanged: watchBudget,
+  expenseVoided: freeAllowanceDay,
   paymentRunCancelled: withdrawRunTotals,
   approvalEnded: {
     timesheet: settleWeek,
