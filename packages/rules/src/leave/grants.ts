@@ -8,7 +8,7 @@ import {
   type CalendarDate,
   type Period,
 } from "../calendar/dates.ts";
-import { employmentOn } from "../people/employment.ts";
+import { employedParts } from "../people/employment.ts";
 import type { ContractRules } from "../schedules/contract.ts";
 import { sumOf } from "../sum.ts";
 import { personalAllowanceIn, type LeaveAccount } from "./account.ts";
@@ -73,6 +73,9 @@ function earningMonths(account: LeaveAccount, year: number): EarningMonth[] {
   const { category, employments } = account;
   const followsTerms = year >= category.followsTermsFrom;
   const unpaid = new Set(followsTerms ? account.unpaidDates : []);
+  const employed = employedParts(employments, periodOfYear(year));
+  const earnsLeave = (date: CalendarDate): boolean =>
+    !unpaid.has(date) && employed.some(({ start, end }) => start <= date && date <= end);
   const rates = account.weeks.map((week) => ({
     validFrom: week.validFrom,
     allowance: personalAllowanceIn(account, year) ?? usualAllowanceFor(week, category, year),
@@ -80,7 +83,7 @@ function earningMonths(account: LeaveAccount, year: number): EarningMonth[] {
   }));
 
   return monthsOfYear(year).flatMap(({ dates }) => {
-    const earning = dates.filter((date) => employmentOn(employments, date) && !unpaid.has(date));
+    const earning = dates.filter(earnsLeave);
     const [start, end] = [earning[0], earning.at(-1)];
     if (!start || !end) return [];
 

@@ -21,7 +21,7 @@ export const useBalancesText = defineText("leaveBalances", {
   expiry: { en: "Expiry", it: "Scadenza" },
   ledger: { en: "Ledger", it: "Movimenti" },
   usualAllowance: {
-    en: "Allowance for this working week: {{allowance}}.",
+    en: "Allowance for these working hours: {{allowance}}.",
     it: "Spettanza per questo orario di lavoro: {{allowance}}.",
   },
   ownAllowance: { en: "Personal allowance: {{allowance}}.", it: "Spettanza personale: {{allowance}}." },

@@ -25,7 +25,6 @@ const CANCEL_LEAVE = graphql(`
 `);
 
 export default function RequestScreen({ id }: { id: string }): ReactNode {
-  const t = useLeaveRequestText();
   const rowOf = useLeaveRow();
   const { member } = useWorkplace();
   const query = useLeaveRequest(id);
