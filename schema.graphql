@@ -216,6 +216,14 @@ enum ApproverKind {
   person
 }
 
+enum Area {
+  clocking
+  expenses
+  shifts
+  timesheets
+  trips
+}
+
 input AssignedGroupInput {
   """A date on which they are on the cycle's first day."""
   cycleStart: Date
@@ -255,6 +263,7 @@ type AttendanceDay implements AttendanceMinutes {
   dueMinutes: Int!
   explanation: [ExplanationLine!]!
   extraTime: ExtraTime!
+  findings: [Finding!]!
   holiday: String
   leave: [AttendanceLeave!]!
   leaveMinutes: Int!
@@ -1491,6 +1500,8 @@ type FlaggedAccountPage {
 }
 
 type Flags {
+  areas: [Area!]!
+
   """It works shifts, and the member has a schedule or a day in the roster."""
   hasOwnShifts: Boolean!
   mealVouchersEnabled: Boolean!
@@ -2139,6 +2150,7 @@ type Mutation {
     """
     successorId: Id
   ): Boolean!
+  chooseAreas(areas: [Area!]!): Boolean!
   chooseEmailTopics(topics: [NoticeTopic!]!): [NoticeTopic!]!
   chooseWidgets(widgets: [Widget!]!): Boolean!
 

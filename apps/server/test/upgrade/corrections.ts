@@ -18,6 +18,7 @@ export const CORRECTIONS = [
       for (const item of items) item.categoryName = italian[item.categoryName];
     },
   },
+  {
     changelog: "A trip's `balance` is what is still to be settled.",
     appliesTo: ["the trip's statement"],
     correct(statement) {

@@ -6,6 +6,7 @@ import { Screen } from "../ui/layout/screen.tsx";
 import { List, type ListProps } from "../ui/list.tsx";
 import { useConfirm } from "../ui/overlays/confirm.tsx";
 import { FormSheet } from "./form-frames.tsx";
+import { useChosen } from "./use-chosen.ts";
 import type { FormStatus } from "./use-form.ts";
 
 export interface SettingSheetProps<Item> {
@@ -21,11 +22,18 @@ interface Props<Item> extends ListProps<Item> {
 
 /** A list of small settings, each edited in a sheet. */
 export function SettingList<Item>({ addLabel, row, sheet, ...list }: Props<Item>): ReactNode {
-  const [open, setOpen] = useState<{ item: Item | null } | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const [chosen, choose] = useChosen(list.query.data, list.keyOf);
+
+  function open(item: Item | null): void {
+    choose(item);
+    setIsOpen(true);
+  }
+
   return (
-    <Screen scroll={false} footer={<AddFooter label={addLabel} onPress={() => setOpen({ item: null })} />}>
-      <List {...list} row={(item) => ({ ...row(item), onPress: () => setOpen({ item }) })} />
-      {open && sheet({ item: open.item, onClose: () => setOpen(null) })}
+    <Screen scroll={false} footer={<AddFooter label={addLabel} onPress={() => open(null)} />}>
+      <List {...list} row={(item) => ({ ...row(item), onPress: () => open(item) })} />
+      {isOpen && sheet({ item: chosen, onClose: () => setIsOpen(false) })}
     </Screen>
   );
 }

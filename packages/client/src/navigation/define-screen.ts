@@ -1,6 +1,7 @@
 import { can, canForOthers, type Rights } from "@hr/rules/accounts/access";
 import type { Permission } from "@hr/rules/accounts/permissions";
 import type { Translated } from "@hr/rules/language";
+import type { Area } from "@hr/rules/organisation/areas";
 import type { LucideIcon } from "lucide-react-native";
 import type { ComponentType, ElementType } from "react";
 import type { Workplace } from "../session/viewer.ts";
@@ -18,7 +19,8 @@ export interface MenuEntry {
   icon: LucideIcon;
   /** Who is offered it, if fewer than may open it. */
   isOffered?: (member: Rights) => boolean;
-  /** It is offered only where this is on. */
+  /** It is offered only where these two are on. */
+  area?: Area;
   flag?: keyof Workplace["flags"];
   /** Draws a `Count` beside the entry. */
   Badge?: ComponentType;

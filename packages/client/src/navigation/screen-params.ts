@@ -23,6 +23,7 @@ export interface ScreenParams {
 
   newOrganisation: None;
   organisation: None;
+  areas: None;
   sites: None;
   site: { id?: string };
   profiles: None;

@@ -1,13 +1,17 @@
 import { rightsOf } from "@hr/rules/people/role-choice";
 import { eraseSavedCaches } from "../api/saved-cache.ts";
 import type { Device } from "../device/device.ts";
-import type { SignedIn, Viewer } from "./viewer.ts";
+import type { SignedIn, Viewer, Workplace } from "./viewer.ts";
 
 type Stores = Pick<Device, "secrets" | "storage">;
 
 const TOKEN = "token";
 const VIEWER = "viewer";
-const NO_SHIFTS = { worksShifts: false, hasOwnShifts: false };
+const FLAGS_OF_VERSION_1: Partial<Workplace["flags"]> = {
+  areas: ["clocking", "timesheets", "expenses", "trips"],
+  worksShifts: false,
+  hasOwnShifts: false,
+};
 
 export async function readStoredSession({ secrets, storage }: Stores): Promise<SignedIn | null> {
   const viewer = await storage.get(VIEWER);
@@ -19,7 +23,7 @@ function upgraded(viewer: Viewer): Viewer {
   const { workplace } = viewer;
   if (!workplace) return viewer;
   const member = { ...workplace.member, ...rightsOf(workplace.member) };
-  return { ...viewer, workplace: { ...workplace, member, flags: { ...NO_SHIFTS, ...workplace.flags } } };
+  return { ...viewer, workplace: { ...workplace, member, flags: { ...FLAGS_OF_VERSION_1, ...workplace.flags } } };
 }
 
 export async function storeSession({ secrets, storage }: Stores, { token, viewer }: SignedIn): Promise<void> {

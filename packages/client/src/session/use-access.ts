@@ -1,5 +1,6 @@
 import { accessTo, can, type Access } from "@hr/rules/accounts/access";
 import { PERMISSIONS, type Permission } from "@hr/rules/accounts/permissions";
+import type { Area } from "@hr/rules/organisation/areas";
 import { graphql } from "../api/graphql.ts";
 import { useApiQuery } from "../api/use-api-query.ts";
 import { useWorkplace } from "./session-context.ts";
@@ -12,6 +13,10 @@ const PERMISSIONS_OVER = graphql(`
 
 export function useCan(permission: Permission): boolean {
   return can(useWorkplace().member, permission);
+}
+
+export function useArea(area: Area): boolean {
+  return useWorkplace().flags.areas.includes(area);
 }
 
 /** What the member may do with one person's records. Give the person's manager where a manager's rights matter. */

@@ -32,6 +32,7 @@ export const VIEWER = graphql(`
       }
       hasLeft
       flags {
+        areas
         mealVouchersEnabled
         smartWorkingEnabled
         worksShifts

@@ -15,5 +15,3 @@ test.for([
 ])("%s, in a file of %s, is %s minutes", ([cell, fraction, minutes]) => {
   expect(readHours(aRow(cell), "balance", fraction) * 60).toBeCloseTo(minutes);
 });
-
-

@@ -1,4 +1,5 @@
 import { CLIENTS } from "@hr/rules/accounts/inputs";
+import { AREAS } from "@hr/rules/organisation/areas";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType, RoleType } from "../../graphql/common-types.ts";
 
@@ -35,8 +36,11 @@ const OrganisationType = builder.simpleObject("Organisation", {
   }),
 });
 
+export const AreaType = builder.enumType("Area", { values: AREAS });
+
 const FlagsType = builder.simpleObject("Flags", {
   fields: (t) => ({
+    areas: t.field({ type: [AreaType] }),
     mealVouchersEnabled: t.boolean(),
     smartWorkingEnabled: t.boolean(),
     worksShifts: t.boolean({ description: "The organisation has more than one active shift." }),

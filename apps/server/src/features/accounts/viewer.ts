@@ -1,5 +1,6 @@
 import type { ZoneOffsets } from "@hr/rules/calendar/instants";
 import { zoneOffsets } from "@hr/rules/calendar/zones";
+import { AREAS, type Area } from "@hr/rules/organisation/areas";
 import { inOrganisation, loadMember, type Member, type Organisation } from "../../context/context.ts";
 import { loadTimeZone } from "../../context/time-zone.ts";
 import type { Runtime } from "../../services.ts";
@@ -12,7 +13,7 @@ import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
 interface Workplace {
   member: Member;
   organisation: Organisation;
-  flags: { mealVouchersEnabled: boolean; smartWorkingEnabled: boolean } & ShiftFlags;
+  flags: { areas: Area[]; mealVouchersEnabled: boolean; smartWorkingEnabled: boolean } & ShiftFlags;
   zone: ZoneOffsets;
   hasLeft: boolean;
 }
@@ -54,7 +55,14 @@ async function loadWorkplace(
     const member = await loadMember(db, memberId);
     const flags = await db.selectFrom("organisationFlags").selectAll().executeTakeFirstOrThrow();
     const timeZone = await loadTimeZone(context, memberId, now);
+    const areas = AREAS.filter((area) => flags.areas.includes(area));
     const shiftFlags = await loadShiftFlags({ ...context, member });
-    return { member, organisation, flags: { ...flags, ...shiftFlags }, zone: zoneOffsets(now, timeZone), hasLeft };
+    return {
+      member,
+      organisation,
+      flags: { ...flags, ...shiftFlags, areas },
+      zone: zoneOffsets(now, timeZone),
+      hasLeft,
+    };
   });
 }

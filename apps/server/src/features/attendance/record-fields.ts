@@ -3,6 +3,7 @@ import { EXPLANATION_KINDS } from "@hr/rules/attendance/counting/explanation";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PlannedDayType } from "../schedules/types.ts";
+import { FindingType } from "./finding-type.ts";
 import { loadDayRecord, loadMonthRecord } from "./record-queries.ts";
 import { DayLeaveType, MinutesType, PunchType, RequestType, SmartWorkingBalanceType, TotalsType } from "./types.ts";
 
@@ -37,6 +38,7 @@ const DayType = builder.simpleObject("AttendanceDay", {
     smartWorking: t.boolean(),
     voucher: t.boolean(),
     explanation: t.field({ type: [ExplanationLineType] }),
+    findings: t.field({ type: [FindingType] }),
     punches: t.field({ type: [PunchType] }),
     requests: t.field({ type: [RequestType] }),
   }),

@@ -7,7 +7,7 @@ import { clockTimeOf, toClockMinute } from "@hr/rules/calendar/site-clock";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
-import { loadAttendanceDays } from "./attendance-days.ts";
+import { countWithAllFindings } from "./extra-time/limit-findings.ts";
 import { loadPunches, type PunchRecord } from "./punches.ts";
 import { selectRequests, type AttendanceRequest } from "./requests.ts";
 import { loadSmartWorkingBalance } from "./smart-working/queries.ts";
@@ -48,7 +48,7 @@ export async function loadDayRecord(
 async function loadPersonRecord(context: MemberContext, memberId: string, period: Period): Promise<PersonRecord> {
   const { db } = context;
   const person = await loadVisiblePerson(context, memberId);
-  const days = (await loadAttendanceDays(context, [memberId], period)).get(memberId) ?? [];
+  const days = (await countWithAllFindings(context, [memberId], period)).flatMap((counted) => counted.days);
   const punches = await loadPunches(db, memberId, period);
   const requests = await loadRequests(db, memberId, period);
   return {

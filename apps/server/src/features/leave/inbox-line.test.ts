@@ -64,5 +64,5 @@ test("a request for days after the person has left cannot be approved", async ({
 
   await changePerson(hr, employee, { leavingDate: "2027-05-31" });
 
-  expect((await refusalOf(approve(manager, id))).code).toBe("LEAVE_AFTER_LEAVING");
+  expect((await refusalOf(approve(manager, id))).code).toBe("REQUEST_AFTER_LEAVING");
 });

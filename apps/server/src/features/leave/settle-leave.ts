@@ -1,16 +1,11 @@
 import type { Outcome } from "@hr/rules/approvals/subjects";
-import { checkEmployment } from "@hr/rules/leave/check-request";
 import { nextLeaveStatus } from "@hr/rules/leave/lifecycle";
 import type { MemberContext } from "../../context/context.ts";
-import { loadWorkCalendar } from "../schedules/work-calendars.ts";
 import { loadLeave } from "./leave-records.ts";
 import { recountAround } from "./recount-leave.ts";
 
 export async function settleLeave({ db }: MemberContext, id: string, outcome: Outcome): Promise<void> {
   const leave = await loadLeave(db, id);
-  // The person may have left since they asked.
-  if (outcome === "approved" && leave.days.length === 0)
-    checkEmployment(leave, await loadWorkCalendar(db, leave.memberId, leave));
 
   await db
     .updateTable("leaveRequests")

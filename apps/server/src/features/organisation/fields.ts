@@ -12,7 +12,8 @@ import { LanguageType } from "../../graphql/common-types.ts";
 import { addImportMutation } from "../../imports/fields.ts";
 import { deliverToken, sessionOf } from "../accounts/deliver-token.ts";
 import { renewSession } from "../accounts/sessions.ts";
-import { SignedInType } from "../accounts/types.ts";
+import { AreaType, SignedInType } from "../accounts/types.ts";
+import { chooseAreas } from "./choose-areas.ts";
 import { createOrganisation } from "./create-organisation.ts";
 import { customersImport } from "./projects/import-customers.ts";
 import { projectsImport } from "./projects/import-projects.ts";
@@ -89,6 +90,13 @@ builder.queryField("revision", (t) =>
   t.int({
     description: "For the header `X-Revision`, which keeps a save from overwriting a newer one.",
     resolve: (_, _args, request) => asMember(request, ({ db }) => loadRevision(db)),
+  }),
+);
+
+builder.mutationField("chooseAreas", (t) =>
+  t.boolean({
+    args: { areas: t.arg({ type: [AreaType] }) },
+    resolve: (_, { areas }, request) => asMember(request, (context) => chooseAreas(context, areas)),
   }),
 );
 

@@ -27,6 +27,7 @@ export const operations = {
     document: SAVE_ORGANISATION,
     arrange: async ({ hr }) => ({ input: await settingsOf(hr) }),
   },
+  chooseAreas: { answers: ANY_HR, document: "mutation { chooseAreas(areas: [expenses]) }" },
   revision: { answers: ANY_MEMBER, document: "{ revision }" },
   organisationSettings: { answers: ANY_HR, document: "{ organisationSettings { name } }" },
   setup: { answers: ANY_HR, document: "{ setup { hidden } }" },

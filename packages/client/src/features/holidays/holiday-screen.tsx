@@ -6,7 +6,7 @@ import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { Editor } from "../../forms/editor.tsx";
 import { FormScreen } from "../../forms/form-frames.tsx";
-import { useForm } from "../../forms/use-form.ts";
+import { useEditForm } from "../../forms/use-edit-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { Button } from "../../ui/button.tsx";
@@ -67,10 +67,11 @@ function HolidayForm({ initial }: { initial: Values }): ReactNode {
   const saveHoliday = useApiMutation(SAVE_HOLIDAY);
   const removeHoliday = useApiMutation(REMOVE_HOLIDAY);
   const { id } = initial;
-  const form = useForm({
+  const form = useEditForm({
     initial,
-    async save(values) {
-      await saveHoliday({ input: parseInput(holidayInput, { ...values, siteId: values.siteId?.id }) });
+    isNew: !initial.id,
+    async save(values, revision) {
+      await saveHoliday({ input: parseInput(holidayInput, { ...values, siteId: values.siteId?.id }) }, revision);
       navigator.back();
     },
   });

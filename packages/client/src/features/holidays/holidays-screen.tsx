@@ -1,5 +1,4 @@
-import { yearOf } from "@hr/rules/calendar/dates";
-import type { HolidayEditInput } from "@hr/rules/holidays/inputs";
+import { yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import type { SiteHoliday } from "@hr/rules/holidays/site-holidays";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import { useState, type ReactNode } from "react";
@@ -49,13 +48,14 @@ function SiteHolidays({ firstSite }: { firstSite: Choice }): ReactNode {
   const navigator = useNavigator();
   const [site, setSite] = useState(firstSite);
   const [year, setYear] = useState(yearOf(useToday()));
-  const [editing, setEditing] = useState<HolidayEditInput | null>(null);
+  const [editedOriginal, setEditedOriginal] = useState<CalendarDate | null>(null);
   const query = useApiQuery(HOLIDAY_YEAR, { siteId: site.id, year });
   const calendar = query.data?.calendar;
+  const edited = calendar?.holidays.find(({ original }) => original === editedOriginal);
 
-  function open({ id, original, ...holiday }: SiteHoliday): void {
+  function open({ id, original }: SiteHoliday): void {
     if (id) navigator.open("holiday", { id });
-    if (original && calendar) setEditing({ ...holiday, original, country: calendar.country });
+    setEditedOriginal(original);
   }
 
   const header = (
@@ -94,7 +94,12 @@ function SiteHolidays({ firstSite }: { firstSite: Choice }): ReactNode {
           onPress: () => open(holiday),
         })}
       />
-      {editing && <ImportedHolidaySheet holiday={editing} onClose={() => setEditing(null)} />}
+      {calendar && edited && editedOriginal !== null && (
+        <ImportedHolidaySheet
+          holiday={{ ...edited, original: editedOriginal, country: calendar.country }}
+          onClose={() => setEditedOriginal(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { FormSheet } from "../../forms/form-frames.tsx";
-import { useForm } from "../../forms/use-form.ts";
+import { useEditForm } from "../../forms/use-edit-form.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { Button } from "../../ui/button.tsx";
 import { useHolidaysText } from "./text.ts";
@@ -26,12 +26,15 @@ export function ImportedHolidaySheet({
   const common = useCommonText();
   const editHoliday = useApiMutation(EDIT_HOLIDAY);
 
-  async function send(edit: HolidayEditInput): Promise<void> {
-    await editHoliday({ input: parseInput(holidayEditInput, edit) });
+  async function send(edit: HolidayEditInput, revision?: number): Promise<void> {
+    await editHoliday({ input: parseInput(holidayEditInput, edit) }, revision);
     onClose();
   }
 
-  const form = useForm({ initial: holiday, save: (values) => send({ ...values, removed: false }) });
+  const form = useEditForm({
+    initial: holiday,
+    save: (values, revision) => send({ ...values, removed: false }, revision),
+  });
   const remove = <Button kind="danger" label={common("remove")} onPress={() => send({ ...holiday, removed: true })} />;
 
   return (

@@ -5,7 +5,7 @@ import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { FormScreen } from "../../forms/form-frames.tsx";
-import { useForm } from "../../forms/use-form.ts";
+import { useEditForm } from "../../forms/use-edit-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../session/session-context.ts";
 import { SwitchField } from "../../ui/fields/switch-field.tsx";
@@ -40,10 +40,10 @@ function PreferencesForm({ saved }: { saved: NoticeTopic[] }): ReactNode {
   const chooseEmailTopics = useApiMutation(CHOOSE_EMAIL_TOPICS);
   const { member } = useWorkplace();
   const offered = can(member, "payroll.receive") ? CONSULTANT_TOPICS : NOTICE_TOPICS;
-  const form = useForm({
+  const form = useEditForm({
     initial: { topics: saved },
-    async save(values) {
-      await chooseEmailTopics(values);
+    async save(values, revision) {
+      await chooseEmailTopics(values, revision);
       navigator.back();
     },
   });

@@ -3,23 +3,24 @@ import { namedRecordInput, type NamedRecordInput } from "@hr/rules/organisation/
 import type { ReactNode } from "react";
 import { ActiveSwitch } from "../../forms/active-switch.tsx";
 import { FormScreen } from "../../forms/form-frames.tsx";
-import { useForm } from "../../forms/use-form.ts";
+import { useEditForm } from "../../forms/use-edit-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useOrganisationText } from "./text.ts";
 
 interface Props {
   record: NamedRecordInput | null;
-  send: (variables: { input: NamedRecordInput }) => Promise<unknown>;
+  send: (variables: { input: NamedRecordInput }, revision?: number) => Promise<unknown>;
 }
 
 /** The form of a customer or a profile. */
 export function NameForm({ record, send }: Props): ReactNode {
   const t = useOrganisationText();
   const navigator = useNavigator();
-  const form = useForm({
+  const form = useEditForm({
     initial: record ?? { name: "", active: true },
-    async save(values) {
-      await send({ input: parseInput(namedRecordInput, values) });
+    isNew: !record,
+    async save(values, revision) {
+      await send({ input: parseInput(namedRecordInput, values) }, revision);
       navigator.back();
     },
   });

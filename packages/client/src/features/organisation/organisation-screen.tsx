@@ -6,7 +6,7 @@ import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { FormScreen } from "../../forms/form-frames.tsx";
-import { useForm } from "../../forms/use-form.ts";
+import { useEditForm } from "../../forms/use-edit-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useSession } from "../../session/session-context.ts";
 import { Field } from "../../ui/fields/field.tsx";
@@ -56,10 +56,10 @@ function OrganisationForm({ settings, regions }: ResultOf<typeof SETTINGS> & { r
   const session = useSession();
   const navigator = useNavigator();
   const saveOrganisation = useApiMutation(SAVE_ORGANISATION);
-  const form = useForm({
+  const form = useEditForm({
     initial: settings,
-    async save(values) {
-      await saveOrganisation({ input: parseInput(organisationInput, values) });
+    async save(values, revision) {
+      await saveOrganisation({ input: parseInput(organisationInput, values) }, revision);
       await session.refresh();
       navigator.back();
     },

@@ -4,6 +4,7 @@ import Handshake from "lucide-react-native/icons/handshake";
 import IdCard from "lucide-react-native/icons/id-card";
 import MapPin from "lucide-react-native/icons/map-pin";
 import ScrollText from "lucide-react-native/icons/scroll-text";
+import ToggleRight from "lucide-react-native/icons/toggle-right";
 import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
 
@@ -20,6 +21,13 @@ export const organisationScreens = {
     permission: "organisation.manage",
     component: lazy(() => import("./organisation-screen.tsx")),
     menu: { group: "companySettings", icon: Building },
+  }),
+  areas: defineScreen({
+    path: "settings/areas",
+    title: { en: "Areas in use", it: "Aree in uso" },
+    permission: "organisation.manage",
+    component: lazy(() => import("./areas-screen.tsx")),
+    menu: { group: "companySettings", icon: ToggleRight },
   }),
   sites: defineScreen({
     path: "settings/sites",

@@ -49,6 +49,10 @@ export const useOrganisationText = defineText("organisation", {
   city: { en: "City", it: "Città" },
   siteName: { en: "Site name", it: "Nome della sede" },
   siteNameHint: { en: "Leave it empty to use the city.", it: "Lascia vuoto per usare la città." },
+  areasHint: {
+    en: "An area that is off is hidden from everyone. Its records are kept.",
+    it: "Un'area disattivata è nascosta a tutti. I suoi dati vengono conservati.",
+  },
   staff_one: { en: "1 person works here", it: "Qui lavora 1 persona" },
   staff_other: { en: "{{count, number}} people work here", it: "Qui lavorano {{count, number}} persone" },
   staffStays: {

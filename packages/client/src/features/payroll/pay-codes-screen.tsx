@@ -8,7 +8,7 @@ import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { FormScreen } from "../../forms/form-frames.tsx";
-import { useForm } from "../../forms/use-form.ts";
+import { useEditForm } from "../../forms/use-edit-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { defineText } from "../../text/define-text.ts";
@@ -62,12 +62,14 @@ function PayCodesForm({ payrollSettings, payItems }: ResultOf<typeof PAY_CODES>)
   const common = useCommonText();
   const { language } = useLocale();
 
+  const navigator = useNavigator();
   const savePayItems = useApiMutation(SAVE_PAY_ITEMS);
-  const form = useForm({
+  const form = useEditForm({
     initial: { companyCode: payrollSettings.companyCode, items: payItems.filter(({ key }) => isBuiltIn(key)) },
-    async save(values) {
-      await savePayItems({ input: parseInput(payItemsInput, values) });
+    async save(values, revision) {
+      await savePayItems({ input: parseInput(payItemsInput, values) }, revision);
       showToast(common("saved"));
+      navigator.back();
     },
   });
 
@@ -91,17 +93,22 @@ function PayCodesForm({ payrollSettings, payItems }: ResultOf<typeof PAY_CODES>)
 function OwnItems({ items }: { items: PayItem[] }): ReactNode {
   const t = useText();
   const { language } = useLocale();
-  const [open, setOpen] = useState<{ item: PayItem | null } | null>(null);
+  const [open, setOpen] = useState<{ key: string | null } | null>(null);
 
   return (
     <>
       <Section title={t("ownItems")}>
         {items.map((item) => (
-          <CodeRow key={item.key} name={item.name[language]} code={item.code} onPress={() => setOpen({ item })} />
+          <CodeRow
+            key={item.key}
+            name={item.name[language]}
+            code={item.code}
+            onPress={() => setOpen({ key: item.key })}
+          />
         ))}
-        <Row icon={Plus} title={t("add")} onPress={() => setOpen({ item: null })} />
+        <Row icon={Plus} title={t("add")} onPress={() => setOpen({ key: null })} />
       </Section>
-      {open && <PayItemSheet item={open.item} onClose={() => setOpen(null)} />}
+      {open && <PayItemSheet item={items.find(({ key }) => key === open.key) ?? null} onClose={() => setOpen(null)} />}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { useDevice } from "../../device/device-context.ts";
 import { SettingSheet, type SettingSheetProps } from "../../forms/setting-list.tsx";
-import { useForm } from "../../forms/use-form.ts";
+import { useEditForm } from "../../forms/use-edit-form.ts";
 import { defineText } from "../../text/define-text.ts";
 import { useLocale } from "../../text/locale.ts";
 import { usePayrollText } from "./text.ts";
@@ -40,17 +40,18 @@ export function PayItemSheet({ item, onClose }: SettingSheetProps<PayItem>): Rea
   const savePayItems = useApiMutation(SAVE_PAY_ITEMS);
   const kinds = OWN_ITEM_KINDS.map((value) => ({ value, label: t(value) }));
 
-  const form = useForm({
+  const form = useEditForm({
     initial: {
       key: item?.key ?? newId(),
       name: item?.name[language] ?? "",
       item: item?.item ?? "overtime",
       code: item?.code ?? "",
     },
-    async save(values) {
+    isNew: !item,
+    async save(values, revision) {
       const { name, ...typed } = parseInput(typedItem, values);
       const edited = { ...typed, name: name === item?.name[language] ? item.name : { en: name, it: name } };
-      await savePayItems({ input: { items: [edited] } });
+      await savePayItems({ input: { items: [edited] } }, revision);
       onClose();
     },
   });

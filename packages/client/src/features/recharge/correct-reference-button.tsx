@@ -4,7 +4,7 @@ import { useState, type ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { FormSheet } from "../../forms/form-frames.tsx";
-import { useForm } from "../../forms/use-form.ts";
+import { useEditForm } from "../../forms/use-edit-form.ts";
 import { Button } from "../../ui/button.tsx";
 import { useRechargeText } from "./text.ts";
 
@@ -33,10 +33,10 @@ export function CorrectReferenceButton(statement: Props): ReactNode {
 function ReferenceSheet({ id, invoiceReference, onClose }: Props & { onClose: () => void }): ReactNode {
   const t = useRechargeText();
   const correct = useApiMutation(CORRECT_REFERENCE);
-  const form = useForm({
+  const form = useEditForm({
     initial: { invoiceReference },
-    async save(values) {
-      await correct({ id, ...parseInput(referenceInput, values) });
+    async save(values, revision) {
+      await correct({ id, ...parseInput(referenceInput, values) }, revision);
       onClose();
     },
   });

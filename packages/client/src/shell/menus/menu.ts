@@ -32,6 +32,7 @@ export function useMenuItems(group: MenuGroup): MenuItem[] {
   function isOffered(name: string, menu: MenuEntry): boolean {
     // Any employee may be named as an approver or a delegate.
     if (name === "inbox" && waiting > 0) return true;
+    if (menu.area && !flags.areas.includes(menu.area)) return false;
     if (menu.flag && !flags[menu.flag]) return false;
     return menu.isOffered?.(member) ?? true;
   }

@@ -13,20 +13,6 @@ import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
 import { countInBatches, type CountedPerson } from "./count-in-batches.ts";
 
-/** Adds the two long-term findings to one person's days, which are in order. The caller checks who may see them. */
-export async function withLimitFindings<Day extends AttendanceDay>(
-  context: OrganisationContext,
-  memberId: string,
-  days: Day[],
-): Promise<Day[]> {
-  const [first, last] = [days[0], days.at(-1)];
-  if (!first || !last) return days;
-
-  const [person] = await countWithAllFindings(context, [memberId], { start: first.date, end: last.date });
-  const findings = new Map(person?.days.map((day) => [day.date, day.findings]));
-  return days.map((day) => ({ ...day, findings: findings.get(day.date) ?? [] }));
-}
-
 /** Each person's days of a week or a month, with the long-term findings among the others. */
 export async function countWithAllFindings(
   context: OrganisationContext,

@@ -10,10 +10,11 @@ const DAY = "2027-03-02";
 /** A part-timer's 4 hours from 05:00, and 8 more. */
 async function aDayOfEveryKind(server, company) {
   const { hr, employee } = company;
-  await employOnly(company, DAY);
+
   await changeTerms(hr, employee, { pattern: aPattern(4, 4, 4, 4, 4) });
   await aWorkDay(server, employee, DAY, ["05:00", "17:00"]);
   await decideExtraTime(hr, employee, DAY, { paidMinutes: 300, bankedMinutes: 120, refusedMinutes: 20 });
+  await employOnly(company, DAY);
 }
 
 test("the CSV file gives each kind of extra time its own total, and none to what is not authorised", async ({

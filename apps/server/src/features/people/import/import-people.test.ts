@@ -41,7 +41,7 @@ test("taking the name that a file gives as a manager's brings no team", async ({
 
   const report = await importPeople(hr, ["Name,E-mail,Manager", "Anna,a@x.it,Bruno Boss"]);
 
-  expect(report.problems).toMatchObject([{ row: 1, code: "MANAGER_AMBIGUOUS" }]);
+  expect(report.problems).toMatchObject([{ row: 1, code: "UNKNOWN_MANAGER" }]);
 });
 
 test("a newcomer can be exempt from clocking from the start", async ({ company: { hr } }) => {

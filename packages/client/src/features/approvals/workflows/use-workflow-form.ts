@@ -8,7 +8,8 @@ import {
 import { parseInput } from "@hr/rules/input/parse-input";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
-import { useForm, type Form } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
+import type { Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { choiceOf, type Choice } from "../../../ui/fields/lookup-field.tsx";
@@ -56,10 +57,10 @@ export function useWorkflowForm(
     return input;
   }
 
-  const form = useForm({
+  const form = useEditForm({
     initial: { steps: stepsIn(workflow, scope).map(toValues) },
-    async save({ steps }) {
-      await saveWorkflow({ input: toInput(steps) });
+    async save({ steps }, revision) {
+      await saveWorkflow({ input: toInput(steps) }, revision);
       navigator.back();
     },
   });

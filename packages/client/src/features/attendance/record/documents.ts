@@ -34,6 +34,10 @@ const SHOWN_DAY = graphql(
       trip
       smartWorking
       voucher
+      findings {
+        kind
+        minutes
+      }
       ...AttendanceMinutes
       punches {
         ...ShownPunch

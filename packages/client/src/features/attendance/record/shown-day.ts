@@ -1,5 +1,6 @@
 import { punchTimes } from "@hr/rules/attendance/punch-times";
 import { isRecorded } from "@hr/rules/attendance/stored-punch";
+import { useFindingText } from "../finding-text.ts";
 import { readPunch } from "../shown-punch.ts";
 import { useAttendanceText } from "../text.ts";
 import { useDayNotes } from "../use-day-notes.ts";
@@ -27,11 +28,14 @@ export function useDayRemarks(): (day: ShownDay) => string {
   const t = useRecordText();
   const words = useAttendanceText();
   const notesOf = useDayNotes();
+  const findingText = useFindingText();
   return (day) =>
     [
       ...notesOf(day),
       day.smartWorking && words("smartWorking"),
       isSmartWorkingWaiting(day) && words("smartWorkingWaits"),
+      // Hours short are among the day's figures.
+      ...day.findings.filter(({ kind }) => kind !== "short").map(findingText),
       day.voucher && t("voucher"),
       day.punches.some((punch) => isRecorded(punch) && punch.syncedLate) && words("syncedLate"),
     ]

@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { useFormat } from "../../../text/use-format.ts";
@@ -46,15 +46,19 @@ export function AllowanceSheet({ item: allowance, onClose }: SettingSheetProps<N
     label: format.month(value),
   }));
 
-  const form = useForm({
+  const form = useEditForm({
     initial: {
       memberId: choiceOf(allowance?.memberId, allowance?.name),
       fromMonth: allowance?.fromMonth ?? thisMonth,
       days: String(allowance?.days ?? ""),
     },
-    async save(values) {
+    isNew: !allowance,
+    async save(values, revision) {
       const days = Number(parseTypedNumber(values.days, { field: "days", locale, maxDecimals: 0 }));
-      await saveAllowance(parseInput(smartWorkingAllowanceInput, { ...values, memberId: values.memberId?.id, days }));
+      await saveAllowance(
+        parseInput(smartWorkingAllowanceInput, { ...values, memberId: values.memberId?.id, days }),
+        revision,
+      );
       onClose();
     },
   });

@@ -7,7 +7,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useCommonText } from "../../../text/common-text.ts";
@@ -48,14 +48,14 @@ function SettingsForm({ settings }: { settings: AttendanceSettings }): ReactNode
   const locale = useLocale().tag;
   const { mealVouchersEnabled, smartWorkingEnabled } = useWorkplace().flags;
   const saveSettings = useApiMutation(SAVE_SETTINGS);
-  const form = useForm({
+  const form = useEditForm({
     initial: {
       voucherHours: toTypedDuration(Math.round(settings.voucherHours * 60)),
       overtimeToleranceMinutes: toTypedDuration(settings.overtimeToleranceMinutes),
       smartWorkingDays: String(settings.smartWorkingDays),
       trackedFrom: settings.trackedFrom ?? "",
     },
-    async save(values) {
+    async save(values, revision) {
       const days = parseTypedNumber(values.smartWorkingDays, { field: "smartWorkingDays", locale, maxDecimals: 0 });
       const input = parseInput(attendanceSettingsInput, {
         voucherHours: parseDuration(values.voucherHours, "voucherHours") / 60,
@@ -63,8 +63,9 @@ function SettingsForm({ settings }: { settings: AttendanceSettings }): ReactNode
         smartWorkingDays: Number(days),
         trackedFrom: values.trackedFrom || null,
       });
-      await saveSettings({ input });
+      await saveSettings({ input }, revision);
       showToast(common("saved"));
+      navigator.back();
     },
   });
 

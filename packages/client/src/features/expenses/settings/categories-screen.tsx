@@ -7,7 +7,7 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { ActiveSwitch } from "../../../forms/active-switch.tsx";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { SettingList, type SettingSheetProps } from "../../../forms/setting-list.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { ArchivedBadge } from "../../../ui/badge.tsx";
 import { useExpenseText } from "../text.ts";
 import { useSettingsText } from "./text.ts";
@@ -47,9 +47,11 @@ function CategorySheet({ item, onClose }: SettingSheetProps<Category>): ReactNod
   const t = useSettingsText();
   const words = useExpenseText();
   const saveCategory = useApiMutation(SAVE_CATEGORY);
-  const form = useForm({
+  const form = useEditForm({
     initial: { name: "", needsTraceablePayment: false, active: true, ...item, isMileage: item?.kind === "mileage" },
-    save: async (values) => saveCategory({ input: parseInput(expenseCategoryInput, values) }).then(onClose),
+    isNew: !item,
+    save: async (values, revision) =>
+      saveCategory({ input: parseInput(expenseCategoryInput, values) }, revision).then(onClose),
   });
   const isAllowance = item?.kind === "allowance";
 

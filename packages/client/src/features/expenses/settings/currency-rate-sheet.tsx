@@ -10,7 +10,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useQuestionFirst } from "../../../forms/use-question-first.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
@@ -48,11 +48,12 @@ export function CurrencyRateSheet({ item, onClose }: SettingSheetProps<CurrencyR
   const month = periodOfMonth(monthOf(useToday()));
   const saveRate = useApiMutation(SAVE_RATE);
   const deleteRate = useApiMutation(DELETE_RATE);
-  const form = useForm({
+  const form = useEditForm({
     initial: { currency: "", date: month.start, ...item, rate: toTypedNumber(item?.rate ?? "", locale) },
-    async save(values) {
+    isNew: !item,
+    async save(values, revision) {
       const entered = { ...values, rate: parseTypedRate(values.rate, { field: "rate", locale }) };
-      await saveRate({ input: parseInput(currencyRateInput, entered) });
+      await saveRate({ input: parseInput(currencyRateInput, entered) }, revision);
       onClose();
     },
   });

@@ -10,7 +10,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { SettingList, SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useLocale } from "../../../text/locale.ts";
@@ -75,11 +75,12 @@ function RateSheet({ item, onClose }: SettingSheetProps<Rate>): ReactNode {
   const newYear = periodOfYear(yearOf(useToday())).start;
   const saveRate = useApiMutation(SAVE_RATE);
   const deleteRate = useApiMutation(DELETE_RATE);
-  const form = useForm({
+  const form = useEditForm({
     initial: { vehicle: t("car"), validFrom: newYear, ...item, perKm: toTypedNumber(item?.perKm ?? "", locale) },
-    async save(values) {
+    isNew: !item,
+    async save(values, revision) {
       const perKm = parseTypedRate(values.perKm, { field: "perKm", locale });
-      await saveRate({ input: parseInput(mileageRateInput, { ...values, perKm }) });
+      await saveRate({ input: parseInput(mileageRateInput, { ...values, perKm }) }, revision);
       onClose();
     },
   });

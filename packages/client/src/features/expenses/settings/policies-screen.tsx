@@ -5,7 +5,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { SettingList, SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { FieldNote } from "../../../ui/fields/field.tsx";
@@ -82,7 +82,7 @@ function PolicySheet({ item, onClose }: SettingSheetProps<Policy>): ReactNode {
     .filter(({ kind }) => kind !== "allowance")
     .map(({ id, name }) => ({ value: id, label: name }));
 
-  const form = useForm({
+  const form = useEditForm({
     initial: {
       profile: choiceOf(item?.profileId, item?.profileName),
       categoryId: item?.categoryId ?? null,
@@ -90,9 +90,13 @@ function PolicySheet({ item, onClose }: SettingSheetProps<Policy>): ReactNode {
       monthlyCap: money.toTyped(item?.monthlyCap),
       receiptRequiredAbove: money.toTyped(item?.receiptRequiredAbove),
     },
-    async save({ profile, categoryId, ...values }) {
+    isNew: !item,
+    async save({ profile, categoryId, ...values }, revision) {
       const limits = LIMITS.map((field) => [field, money.parseOptional(values[field], field)]);
-      await savePolicy({ input: { id: item?.id, profileId: profile?.id, categoryId, ...Object.fromEntries(limits) } });
+      await savePolicy(
+        { input: { id: item?.id, profileId: profile?.id, categoryId, ...Object.fromEntries(limits) } },
+        revision,
+      );
       onClose();
     },
   });

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { LeaveAmountField } from "../amount-field.tsx";
 import { useLeaveFormat } from "../use-leave-format.ts";
 import { useBalancesText } from "./text.ts";
@@ -22,11 +22,14 @@ export function AllowanceSheet({ memberId, ledger, onClose }: LedgerSheetProps):
   const setAllowance = useApiMutation(SET_ALLOWANCE);
   const { year, policy, usualAllowance, personalAllowance } = ledger;
   const { categoryId, unit } = ledger.balance;
-  const form = useForm({
+  const form = useEditForm({
     initial: { allowance: format.toTyped(personalAllowance, unit) },
-    async save(values) {
+    async save(values, revision) {
       const allowance = values.allowance.trim() ? format.fromTyped(values.allowance, "allowance", unit) : null;
-      await setAllowance({ input: parseInput(personalAllowanceInput, { memberId, categoryId, year, allowance }) });
+      await setAllowance(
+        { input: parseInput(personalAllowanceInput, { memberId, categoryId, year, allowance }) },
+        revision,
+      );
       onClose();
     },
   });

@@ -3,7 +3,8 @@ import type { LeaveUnit } from "@hr/rules/leave/amounts";
 import { absenceCategoryInput, type BalancePolicy } from "@hr/rules/leave/category";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
-import { useForm, type Form } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
+import type { Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useLeaveFormat } from "../use-leave-format.ts";
 import type { Category } from "./use-categories.ts";
@@ -54,7 +55,7 @@ export function useCategoryForm(stored: Category | null): CategoryForm {
     };
   }
 
-  return useForm<Values>({
+  return useEditForm<Values>({
     initial: {
       ...settings,
       policy: {
@@ -63,13 +64,14 @@ export function useCategoryForm(stored: Category | null): CategoryForm {
         carryOverLimit: format.toTyped(policy.carryOverLimit, settings.unit),
       },
     },
-    async save(values) {
+    isNew: !stored,
+    async save(values, revision) {
       const category = {
         ...values,
         id: stored?.id,
         policy: values.deducts ? readPolicy(values.policy, values.unit) : policy,
       };
-      await saveCategory({ input: parseInput(absenceCategoryInput, category) });
+      await saveCategory({ input: parseInput(absenceCategoryInput, category) }, revision);
       navigator.back();
     },
   });

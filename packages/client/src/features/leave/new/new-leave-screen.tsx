@@ -4,13 +4,14 @@ import { isTakenByTheHour } from "@hr/rules/leave/category";
 import { isUnlikelySickness } from "@hr/rules/leave/sickness";
 import { wholeDays } from "@hr/rules/leave/span";
 import type { ReactNode } from "react";
+import type { Question } from "../../../device/device.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
+import { useQuestionFirst } from "../../../forms/use-question-first.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Stack } from "../../../ui/layout/stack.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
-import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { teamLookup } from "../../people/lookups.ts";
 import { isInUse } from "../balances/balance-summary.tsx";
@@ -45,7 +46,7 @@ function LeaveForm(start: LeaveFormStart): ReactNode {
   const t = useNewLeaveText();
   const words = useLeaveText();
   const format = useLeaveFormat();
-  const confirm = useConfirm();
+
   const today = useToday();
   const entersForOthers = canForOthers(useWorkplace().member, "leave.request");
   const { form, category, needsApproval, preview, objection } = useLeaveForm(start);
@@ -67,19 +68,17 @@ function LeaveForm(start: LeaveFormStart): ReactNode {
     if (form.values.part === "hours" && !isByTheHour) form.set("part", "allDay");
   }
 
-  async function submitOnceSure(): Promise<void> {
-    const isUnlikely = category?.kind === "sickness" && isUnlikelySickness(form.values, today);
-    if (!isUnlikely || (await askAboutDates())) form.submit();
+  function questionAboutDates(): Question | null {
+    if (category?.kind !== "sickness" || !isUnlikelySickness(form.values, today)) return null;
+    const message = t("unlikelyMessage", { dates: format.span(wholeDays(form.values)) });
+    return { title: t("unlikelyTitle"), message, action: t("unlikelyAction") };
   }
 
-  function askAboutDates(): Promise<boolean> {
-    const message = t("unlikelyMessage", { dates: format.span(wholeDays(form.values)) });
-    return confirm({ title: t("unlikelyTitle"), message, action: t("unlikelyAction") });
-  }
+  const asking = useQuestionFirst(form, questionAboutDates());
 
   return (
     <FormScreen
-      form={{ ...form, submit: () => void submitOnceSure() }}
+      form={asking}
       action={needsApproval ? t("send") : undefined}
       otherActions={preview && <Count {...preview} />}
     >

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useLeaveText } from "../text.ts";
 import { useLeaveRequestText } from "./text.ts";
 
@@ -18,10 +18,10 @@ export function CertificateSheet({ leave, onClose }: { leave: CertificateInput; 
   const t = useLeaveRequestText();
   const words = useLeaveText();
   const correctCertificate = useApiMutation(CORRECT_CERTIFICATE);
-  const form = useForm({
+  const form = useEditForm({
     initial: leave,
-    async save(values) {
-      await correctCertificate(parseInput(certificateInput, values));
+    async save(values, revision) {
+      await correctCertificate(parseInput(certificateInput, values), revision);
       onClose();
     },
   });

@@ -8,7 +8,7 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { ActiveSwitch } from "../../../forms/active-switch.tsx";
 import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { Button } from "../../../ui/button.tsx";
 import { choiceOf } from "../../../ui/fields/lookup-field.tsx";
@@ -52,17 +52,21 @@ function ProjectForm({ project }: { project: Project | null }): ReactNode {
   const navigator = useNavigator();
   const [addingCustomer, setAddingCustomer] = useState(false);
   const saveProject = useApiMutation(SAVE_PROJECT);
-  const form = useForm({
+  const form = useEditForm({
     initial: {
       code: project?.code ?? "",
       name: project?.name ?? "",
       customerId: choiceOf(project?.customerId, project?.customerName),
       active: project?.active ?? true,
     },
-    async save(values) {
-      await saveProject({
-        input: parseInput(projectInput, { ...values, id: project?.id, customerId: values.customerId?.id }),
-      });
+    isNew: !project,
+    async save(values, revision) {
+      await saveProject(
+        {
+          input: parseInput(projectInput, { ...values, id: project?.id, customerId: values.customerId?.id }),
+        },
+        revision,
+      );
       navigator.back();
     },
   });

@@ -7,7 +7,7 @@ import { useApiQuery } from "../../../api/use-api-query.ts";
 import { ActiveSwitch } from "../../../forms/active-switch.tsx";
 import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useSession, useWorkplace } from "../../../session/session-context.ts";
 import { Banner } from "../../../ui/banner.tsx";
@@ -57,10 +57,11 @@ function SiteForm({ site, regions }: { site: SiteInput | null; regions: Regions 
   const session = useSession();
   const { country, timeZone } = useWorkplace().organisation;
   const saveSite = useApiMutation(SAVE_SITE);
-  const form = useForm({
+  const form = useEditForm({
     initial: site ?? { city: "", name: "", country, timeZone, active: true },
-    async save(values) {
-      await saveSite({ input: parseInput(siteInput, { ...values, name: siteNameOf(values) }) });
+    isNew: !site,
+    async save(values, revision) {
+      await saveSite({ input: parseInput(siteInput, { ...values, name: siteNameOf(values) }) }, revision);
       await session.refresh();
       navigator.back();
     },

@@ -3,7 +3,7 @@ import { documentInput } from "@hr/rules/payroll/inputs";
 import Download from "lucide-react-native/icons/download";
 import type { ReactNode } from "react";
 import { FormSheet } from "../../../forms/form-frames.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
 import { useConfirm } from "../../../ui/overlays/confirm.tsx";
@@ -21,10 +21,11 @@ export function DocumentSheet({ edited, documents, onClose }: Props): ReactNode 
   const common = useCommonText();
   const confirm = useConfirm();
   const storedId = "id" in edited ? edited.id : null;
-  const form = useForm({
+  const form = useEditForm({
     initial: { title: edited.title, sharedWithPayroll: edited.sharedWithPayroll },
-    async save(values) {
-      await documents.save(edited, parseInput(documentInput, values));
+    isNew: "uploadId" in edited,
+    async save(values, revision) {
+      await documents.save(edited, parseInput(documentInput, values), revision);
       onClose();
     },
   });

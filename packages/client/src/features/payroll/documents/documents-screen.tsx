@@ -1,6 +1,7 @@
 import FileText from "lucide-react-native/icons/file-text";
 import Files from "lucide-react-native/icons/files";
 import { useState, type ReactNode } from "react";
+import { useChosen } from "../../../forms/use-chosen.ts";
 import { useCan } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { AddFooter } from "../../../ui/add-footer.tsx";
@@ -17,8 +18,10 @@ export default function DocumentsScreen(): ReactNode {
   const format = useFormat();
   const manages = useCan("payroll.manage");
   const [search, setSearch] = useState("");
-  const [edited, edit] = useState<EditedDocument | null>(null);
   const documents = useDocuments(search);
+  const [edited, edit] = useChosen<EditedDocument>(documents.list.data, (each) =>
+    "id" in each ? each.id : each.uploadId,
+  );
 
   return (
     <Screen

@@ -63,7 +63,7 @@ export interface Documents {
   list: Paged<StoredDocument>;
   /** Null if the person chose no file. */
   pickAndUpload: () => Promise<NewDocument | null>;
-  save: (edited: EditedDocument, input: DocumentInput) => Promise<unknown>;
+  save: (edited: EditedDocument, input: DocumentInput, revision?: number) => Promise<unknown>;
   delete: (id: string) => Promise<unknown>;
   download: (id: string) => Promise<void>;
 }
@@ -84,9 +84,9 @@ export function useDocuments(search: string): Documents {
       const uploadId = await api.upload(file).finally(() => files.remove(file));
       return { uploadId, fileName: file.name, title: file.name.replace(/\.\w+$/, ""), sharedWithPayroll: false };
     },
-    save: (edited, input) =>
+    save: (edited, input, revision) =>
       "id" in edited
-        ? saveDocument({ id: edited.id, input })
+        ? saveDocument({ id: edited.id, input }, revision)
         : addDocument({ uploadId: edited.uploadId, fileName: edited.fileName, input }),
     delete: (id) => deleteDocument({ id }),
     download: async (id) => download((await api.request(DOWNLOAD_DOCUMENT, { id })).downloadDocument),

@@ -7,7 +7,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useSession } from "../../../session/session-context.ts";
 import { Banner } from "../../../ui/banner.tsx";
@@ -34,7 +34,7 @@ function DetailsForm({ person }: { person: Person }): ReactNode {
   const session = useSession();
   const navigator = useNavigator();
   const savePerson = useApiMutation(SAVE_PERSON);
-  const form = useForm({
+  const form = useEditForm({
     initial: {
       ...person,
       ...suggestedParts(person),
@@ -47,7 +47,7 @@ function DetailsForm({ person }: { person: Person }): ReactNode {
       successorId: choiceOf(person.successorId, person.successorName),
       moveWaitingRequests: true,
     },
-    async save(values) {
+    async save(values, revision) {
       const input = parseInput(personInput, {
         ...values,
         surname: values.surname.trim() || null,
@@ -59,7 +59,7 @@ function DetailsForm({ person }: { person: Person }): ReactNode {
         leavingDate: values.leavingDate || null,
         successorId: values.successorId?.id ?? null,
       });
-      await savePerson({ input });
+      await savePerson({ input }, revision);
       await session.refresh();
       navigator.back();
     },

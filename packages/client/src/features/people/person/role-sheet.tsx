@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useSession } from "../../../session/session-context.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { ChoiceRow } from "../../../ui/fields/choice-row.tsx";
@@ -30,10 +30,10 @@ export function RoleSheet({ person, onClose }: { person: Person; onClose: () => 
   const options = useRoleOptions();
   const session = useSession();
   const changeRole = useApiMutation(CHANGE_ROLE);
-  const form = useForm<RoleValues & { successorId: Choice | null }>({
+  const form = useEditForm<RoleValues & { successorId: Choice | null }>({
     initial: { role: person.role, employed: person.employed, managedSiteIds: person.managedSiteIds, successorId: null },
-    async save({ successorId, ...choice }) {
-      await changeRole({ id: person.id, ...choice, successorId: successorId?.id });
+    async save({ successorId, ...choice }, revision) {
+      await changeRole({ id: person.id, ...choice, successorId: successorId?.id }, revision);
       await session.refresh();
       onClose();
     },

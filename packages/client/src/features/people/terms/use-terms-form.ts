@@ -1,4 +1,4 @@
-import { inForceOn } from "@hr/rules/calendar/dated";
+import { inForceOn, type Dated } from "@hr/rules/calendar/dated";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { toTypedDuration } from "@hr/rules/input/typed-duration";
@@ -9,7 +9,8 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useDatedValues } from "../../../forms/use-dated-values.ts";
-import { NOT_SAVED, useForm, type Form } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
+import { NOT_SAVED, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { choiceOf, type Choice } from "../../../ui/fields/lookup-field.tsx";
 import type { Terms } from "../person/person-query.ts";
@@ -44,6 +45,7 @@ export interface TermsValues extends Pick<
   Terms,
   "validFrom" | "scheduleId" | "cycleStart" | "contractId" | "exemptFromClocking"
 > {
+  versions: Dated[];
   siteId: Choice | null;
   pattern: { morning: string; afternoon: string }[];
 }
@@ -86,9 +88,9 @@ export function useTermsForm(memberId: string, history: Terms[], from: CalendarD
   const preview = useRulePreview();
   const { validFrom, corrects, initial, moveTo } = useDatedValues(history, from, valuesOf);
 
-  const form = useForm<TermsValues>({
-    initial: { ...initial, validFrom },
-    async save(values) {
+  const form = useEditForm<TermsValues>({
+    initial: { ...initial, validFrom, versions: history },
+    async save(values, revision) {
       const input = parseInput(termsInput, {
         ...values,
         memberId,
@@ -103,7 +105,7 @@ export function useTermsForm(memberId: string, history: Terms[], from: CalendarD
         input.contractId !== before.contractId;
       if (isReassigned && !(await preview.approve(PREVIEW_TERMS, input))) return NOT_SAVED;
 
-      await saveTerms({ input });
+      await saveTerms({ input }, revision);
       return navigator.back();
     },
   });

@@ -5,7 +5,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { Loaded } from "../../../ui/loaded.tsx";
@@ -33,10 +33,10 @@ function AccountForm({ memberId, account }: { memberId: string; account: Persons
   const t = useBankText();
   const navigator = useNavigator();
   const saveAccount = useApiMutation(SAVE_ACCOUNT);
-  const form = useForm({
+  const form = useEditForm({
     initial: { holder, iban: formatIban(iban) },
-    async save(values) {
-      await saveAccount({ input: parseInput(bankAccountInput, { memberId, ...values }) });
+    async save(values, revision) {
+      await saveAccount({ input: parseInput(bankAccountInput, { memberId, ...values }) }, revision);
       navigator.back();
     },
   });

@@ -7,7 +7,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
@@ -44,10 +44,10 @@ function SettingsForm({ settings }: ResultOf<typeof SETTINGS>): ReactNode {
   const t = useBankText();
   const navigator = useNavigator();
   const saveSettings = useApiMutation(SAVE_SETTINGS);
-  const form = useForm({
+  const form = useEditForm({
     initial: { ...settings, iban: formatIban(settings.iban) },
-    async save(values) {
-      await saveSettings({ input: parseInput(paymentSettingsInput, values) });
+    async save(values, revision) {
+      await saveSettings({ input: parseInput(paymentSettingsInput, values) }, revision);
       navigator.back();
     },
   });

@@ -1,11 +1,12 @@
-import { FROM_THE_START } from "@hr/rules/calendar/dated";
+import { FROM_THE_START, type Dated } from "@hr/rules/calendar/dated";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { contractInput, STANDARD_RULES } from "@hr/rules/schedules/contract";
 import type { PayItem } from "@hr/rules/schedules/pay-items";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useDatedValues } from "../../../forms/use-dated-values.ts";
-import { NOT_SAVED, useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
+import { NOT_SAVED } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { RECOUNT_TIMEOUT_MS, useRulePreview } from "../../people/terms/rule-preview.tsx";
@@ -14,6 +15,7 @@ import { PREVIEW_CONTRACT, SAVE_CONTRACT, type LeaveCategory, type StoredContrac
 import { rulesOfValues, ruleValuesOf, type RuleValues } from "./rule-values.ts";
 
 export interface ContractValues extends Pick<StoredContract, "name" | "active" | "isDefault"> {
+  versions: Dated[];
   validFrom: CalendarDate;
   rules: RuleValues;
 }
@@ -41,15 +43,17 @@ export function useContractForm({
     ruleValuesOf(rules, categories, tag),
   );
 
-  const form = useForm<ContractValues>({
+  const form = useEditForm<ContractValues>({
     initial: {
       name: contract?.name ?? "",
       active: contract?.active ?? true,
       isDefault: contract?.isDefault ?? false,
       validFrom: dated.validFrom,
+      versions: dated.versions,
       rules: dated.initial,
     },
-    async save(values) {
+    isNew: !contract,
+    async save(values, revision) {
       const hasNewRules = !contract || dated.isChanged(values.validFrom, values.rules);
       const input = parseInput(contractInput, {
         ...values,
@@ -59,7 +63,7 @@ export function useContractForm({
       });
       if (contract && hasNewRules && !(await preview.approve(PREVIEW_CONTRACT, input))) return NOT_SAVED;
 
-      await saveContract({ input });
+      await saveContract({ input }, revision);
       return navigator.back();
     },
   });

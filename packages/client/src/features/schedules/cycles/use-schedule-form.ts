@@ -4,13 +4,15 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import { scheduleInput, type Cycle } from "@hr/rules/schedules/schedule";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useDatedValues } from "../../../forms/use-dated-values.ts";
-import { NOT_SAVED, useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
+import { NOT_SAVED } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { RECOUNT_TIMEOUT_MS, useRulePreview } from "../../people/terms/rule-preview.tsx";
 import type { VersionedForm } from "../versions/versioned-form.ts";
 import { PREVIEW_SCHEDULE, SAVE_SCHEDULE, type StoredSchedule } from "./documents.ts";
 
 interface ScheduleValues extends Pick<StoredSchedule, "name" | "active" | "isDefault"> {
+  versions: Dated[];
   validFrom: CalendarDate;
   cycle: Cycle;
 }
@@ -30,15 +32,17 @@ export function useScheduleForm(
   const preview = useRulePreview();
   const dated = useDatedValues(schedule?.versions ?? [NEW_VERSION], from, valuesOf);
 
-  const form = useForm<ScheduleValues>({
+  const form = useEditForm<ScheduleValues>({
     initial: {
       name: schedule?.name ?? "",
       active: schedule?.active ?? true,
       isDefault: schedule?.isDefault ?? false,
       validFrom: dated.validFrom,
+      versions: dated.versions,
       cycle: dated.initial,
     },
-    async save(values) {
+    isNew: !schedule,
+    async save(values, revision) {
       const hasNewCycle = !schedule || dated.isChanged(values.validFrom, values.cycle);
       const input = parseInput(scheduleInput, {
         ...values,
@@ -48,7 +52,7 @@ export function useScheduleForm(
       });
       if (schedule && hasNewCycle && !(await preview.approve(PREVIEW_SCHEDULE, input))) return NOT_SAVED;
 
-      await saveSchedule({ input });
+      await saveSchedule({ input }, revision);
       return navigator.back();
     },
   });

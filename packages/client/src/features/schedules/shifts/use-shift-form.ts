@@ -1,4 +1,4 @@
-import { FROM_THE_START } from "@hr/rules/calendar/dated";
+import { FROM_THE_START, type Dated } from "@hr/rules/calendar/dated";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { clockRangeOf, intervalsOf, timeRangeOf, type TimeRange } from "@hr/rules/calendar/site-clock";
 import { parseInput } from "@hr/rules/input/parse-input";
@@ -11,7 +11,8 @@ import { flexibleHours, SHIFT_COLOURS, shiftInput, type ShiftHours } from "@hr/r
 import { z } from "zod";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useDatedValues } from "../../../forms/use-dated-values.ts";
-import { NOT_SAVED, useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
+import { NOT_SAVED } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useSession } from "../../../session/session-context.ts";
 import { useLocale } from "../../../text/locale.ts";
@@ -31,6 +32,7 @@ interface HoursValues extends Pick<ShiftHours, "roundingMinutes" | "clocksPerDay
 }
 
 export interface ShiftValues extends Pick<StoredShift, "name" | "label" | "colour" | "active"> {
+  versions: Dated[];
   validFrom: CalendarDate;
   hours: HoursValues;
 }
@@ -96,16 +98,18 @@ export function useShiftForm({ shift, all, from }: ShiftFormProps): VersionedFor
   const dated = useDatedValues(shift?.versions ?? [NEW_VERSION], from, valuesOf);
   const unusedColour = SHIFT_COLOURS.find((colour) => all.every((other) => other.colour !== colour)) ?? "blue";
 
-  const form = useForm<ShiftValues>({
+  const form = useEditForm<ShiftValues>({
     initial: {
       name: shift?.name ?? "",
       label: shift?.label ?? "",
       colour: shift?.colour ?? unusedColour,
       active: shift?.active ?? true,
       validFrom: dated.validFrom,
+      versions: dated.versions,
       hours: dated.initial,
     },
-    async save(values) {
+    isNew: !shift,
+    async save(values, revision) {
       const hasNewHours = !shift || dated.isChanged(values.validFrom, values.hours);
       const [firstLetter = ""] = values.name.trim().toUpperCase();
       const input = parseInput(shiftInput, {
@@ -117,7 +121,7 @@ export function useShiftForm({ shift, all, from }: ShiftFormProps): VersionedFor
       });
       if (shift && hasNewHours && !(await preview.approve(PREVIEW_SHIFT, input))) return NOT_SAVED;
 
-      await saveShift({ input });
+      await saveShift({ input }, revision);
       await session.refresh();
       return navigator.back();
     },

@@ -3,7 +3,8 @@ import { trackerInput, type TrackerInput } from "@hr/rules/timesheets/tracker";
 import { useState } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
-import { useForm, type Form } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
+import type { Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { useTrackerText } from "./text.ts";
@@ -54,10 +55,10 @@ export function useConnectionForm(tracker: Tracker | null): ConnectionForm {
 
   const { service = "kimai", address = "", workspace = "", nightly = false } = tracker ?? {};
   const initial = { service, address, workspace, token: "", nightly };
-  const form = useForm<TrackerInput>({
+  const form = useEditForm<TrackerInput>({
     initial,
-    async save(values) {
-      await saveTracker({ input: parseInput(trackerInput, values) });
+    async save(values, revision) {
+      await saveTracker({ input: parseInput(trackerInput, values) }, revision);
       navigator.back();
     },
   });

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
-import { useForm } from "../../../forms/use-form.ts";
+import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useAllowancesText } from "./text.ts";
@@ -28,15 +28,16 @@ export function RateSheet({ item: rate, onClose }: SettingSheetProps<AllowanceRa
   const saveRate = useApiMutation(SAVE_RATE);
   const deleteRate = useApiMutation(DELETE_RATE);
 
-  const form = useForm({
+  const form = useEditForm({
     initial: {
       validFrom: rate?.validFrom ?? today,
       home: money.toTyped(rate?.home),
       abroad: money.toTyped(rate?.abroad),
     },
-    async save({ validFrom, home, abroad }) {
+    isNew: !rate,
+    async save({ validFrom, home, abroad }, revision) {
       const amounts = { home: money.parse(home, "home"), abroad: money.parse(abroad, "abroad") };
-      await saveRate({ input: parseInput(allowanceRateInput, { id: rate?.id, validFrom, ...amounts }) });
+      await saveRate({ input: parseInput(allowanceRateInput, { id: rate?.id, validFrom, ...amounts }) }, revision);
       onClose();
     },
   });

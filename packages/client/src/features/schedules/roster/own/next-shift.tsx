@@ -4,6 +4,7 @@ import type { RosterDay } from "@hr/rules/schedules/roster/roster-days";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../../session/session-context.ts";
+import { useArea } from "../../../../session/use-access.ts";
 import { useMinute, useToday } from "../../../../session/use-site-clock.ts";
 import { zoneOf } from "../../../../session/viewer.ts";
 import { useFormat } from "../../../../text/use-format.ts";
@@ -15,7 +16,8 @@ import { useComingShifts } from "./use-my-shifts.ts";
 
 /** Draws and loads nothing for someone who works no shifts. */
 export function NextShift(): ReactNode {
-  return useWorkplace().flags.hasOwnShifts && <ComingShifts />;
+  const { hasOwnShifts } = useWorkplace().flags;
+  return useArea("shifts") && hasOwnShifts && <ComingShifts />;
 }
 
 function ComingShifts(): ReactNode {

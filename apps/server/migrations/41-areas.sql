@@ -1,0 +1,1 @@
+alter table organisation_flags add areas text[] not null default '{clocking,shifts,timesheets,expenses,trips}';
