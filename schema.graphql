@@ -217,9 +217,12 @@ enum ApproverKind {
 }
 
 enum Area {
+  cards
   clocking
   expenses
+  payslips
   shifts
+  terminals
   timesheets
   trips
 }

@@ -63,7 +63,7 @@ function hoursText(minutes: number): string {
   return minutes === 0 ? "" : toTypedDuration(minutes);
 }
 
-function valuesOf(terms: Terms): Omit<TermsValues, "validFrom"> {
+function valuesOf(terms: Terms): Omit<TermsValues, "validFrom" | "versions"> {
   return {
     siteId: choiceOf(terms.siteId, terms.siteName),
     scheduleId: terms.scheduleId,
