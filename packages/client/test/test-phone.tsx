@@ -19,7 +19,7 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
     if (!online || !phone.reachesServer) throw new TypeError("Network request failed");
 
     const response = await realFetch(String(url), init);
-    if (!phone.losesReplyTo || !init.body.includes(`${phone.losesReplyTo}(`)) return response;
+    if (!phone.losesReplyTo || !init.body.includes(phone.losesReplyTo + "(")) return response;
     phone.losesReplyTo = null;
     throw new TypeError("Network request failed");
   }

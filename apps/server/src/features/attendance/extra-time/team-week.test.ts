@@ -68,7 +68,7 @@ test("overtime of earlier weeks counts towards the year's limit", async ({ serve
   ]);
 });
 
-test("a single Sunday is given the finding of its week", async ({ server, company: { id, employee, hr } }) => {
+test("a single Sunday is given the finding of its week", async ({ server, company: { employee, hr } }) => {
   await changeStandardRules(hr, { averageWeekMinutes: 9 * 60 });
   await aWorkDay(server, employee, "2027-03-02", TWO_HOURS_MORE);
 
