@@ -26,8 +26,8 @@ export async function startDatabase() {
   // The product has no need to know in which order writes were applied. The drills do.
   await rows("alter table applied_writes add column arrival bigint generated always as identity");
 
-  async function anEmployee(company) {
-    const person = { name: "Erik Extra", email: `${randomUUID()}@example.com`, role: "employee", language: "en" };
+  async function aMember(company, { role }) {
+    const person = { name: "Erik Extra", email: `${randomUUID()}@example.com`, role, language: "en" };
     const id = await onBehalfOf(runtime, { orgId: company.id, memberId: company.hr.id }, (context) =>
       invitePerson(context, { ...person, managerId: company.manager.id, hireDate: "2020-01-01" }),
     );
@@ -39,7 +39,8 @@ export async function startDatabase() {
     rows,
     connect: () => database.ownerPool.connect(),
     createCompany: () => createCompany(runtime),
-    anEmployee,
+    aMember,
+    anEmployee: (company) => aMember(company, { role: "employee" }),
     close: () => close().then(drop),
   };
 }
