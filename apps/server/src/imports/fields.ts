@@ -82,7 +82,7 @@ export const ImportReportType = builder.simpleObject("ImportReport", {
     added: t.int(),
     changed: t.int(),
     unchanged: t.int(),
-    items: t.field({ type: [ItemType], description: "The first 50." }),
+    items: t.field({ type: [ItemType], description: "The first 2,000." }),
     notes: t.stringList(),
     questions: t.field({ type: [QuestionType] }),
   }),

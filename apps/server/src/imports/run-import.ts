@@ -22,7 +22,8 @@ import { checkUnpackedSize } from "./unpacked-size.ts";
 
 const HEAVY_FROM_BYTES = 200_000;
 const LINES_BETWEEN_PAUSES = 1000;
-const MOST_SHOWN = 50;
+const MOST_PROBLEMS_SHOWN = 50;
+const MOST_ITEMS_SHOWN = 2000;
 const LONGEST_CELL_SHOWN = 120;
 const TOTALS_LEFT_OUT = {
   en: "The totals on these lines of the file are left out",
@@ -100,7 +101,7 @@ async function importTable<Key extends string, Row extends object>(
   const { plan, faults } = await planImport(context, definition, interpretation, request);
   const report = { ...blank, questions: plan.questions ?? [] };
   if (faults.length > 0) {
-    const firstFaults = faults.toSorted((a, b) => a.line.line - b.line.line).slice(0, MOST_SHOWN);
+    const firstFaults = faults.toSorted((a, b) => a.line.line - b.line.line).slice(0, MOST_PROBLEMS_SHOWN);
     const problems = firstFaults.map((fault) => problemOf(fault, interpretation));
     return { ...report, status: "faulty", problemCount: faults.length, problems };
   }
@@ -171,6 +172,6 @@ function summarise(items: ImportItem[]): Pick<ImportReport, ImportOutcome | "ite
     added: withOutcome("added").length,
     changed: withOutcome("changed").length,
     unchanged: withOutcome("unchanged").length,
-    items: IMPORT_OUTCOMES.flatMap(withOutcome).slice(0, MOST_SHOWN),
+    items: IMPORT_OUTCOMES.flatMap(withOutcome).slice(0, MOST_ITEMS_SHOWN),
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useFormat } from "../text/use-format.ts";
 import { Badge } from "../ui/badge.tsx";
 import { Banner } from "../ui/banner.tsx";
@@ -33,9 +33,13 @@ export function ImportCounts({ report }: { report: ImportReport }): ReactNode {
   );
 }
 
+const ITEMS_AT_A_TIME = 100;
+
 export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
   const t = useImportText();
-  const rest = report.added + report.changed + report.unchanged - report.items.length;
+  const [count, setCount] = useState(ITEMS_AT_A_TIME);
+  const shown = report.items.slice(0, count);
+  const rest = report.added + report.changed + report.unchanged - shown.length;
   return (
     <>
       <ImportCounts report={report} />
@@ -44,7 +48,7 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
       ))}
       {report.items.length > 0 && (
         <Section title={t("preview")} footnote={rest > 0 ? t("more", { rest }) : undefined}>
-          {report.items.map(({ title, detail, outcome }, index) => (
+          {shown.map(({ title, detail, outcome }, index) => (
             <Row
               key={index}
               title={title}
@@ -52,6 +56,9 @@ export function ImportPreview({ report }: { report: ImportReport }): ReactNode {
               trailing={<Badge tone={TONES[outcome]} label={t(`${outcome}Item`)} />}
             />
           ))}
+          {count < report.items.length && (
+            <Row title={t("showMore")} onPress={() => setCount(count + ITEMS_AT_A_TIME)} />
+          )}
         </Section>
       )}
     </>

@@ -44,6 +44,7 @@ export const useImportText = defineText("imports", {
     it: "Non è stato modificato nulla. Correggi il file e sceglilo di nuovo.",
   },
   place: { en: "Row {{row}} (line {{line}} of the file)", it: "Voce {{row}} (riga {{line}} del file)" },
+  showMore: { en: "Show more", it: "Mostra altri" },
   more: { en: "And {{rest, number}} more.", it: "Più altre voci: {{rest, number}}." },
   preview: { en: "Preview", it: "Anteprima" },
   added: { en: "New", it: "Nuovi" },

@@ -113,7 +113,7 @@ async function plan(context: MemberContext, file: BalanceFile, refuse: RefuseRow
     items: records.map((record) => ({
       title: record.name,
       outcome: previewItem(record, member.language).outcome,
-      // Only the few that a preview shows are worked out.
+      // Only those that a preview shows are worked out.
       get detail() {
         return resultOf({ ...record.account, opening: record.opening }, today, member.language);
       },

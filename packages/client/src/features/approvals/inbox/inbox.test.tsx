@@ -8,8 +8,9 @@ const MONDAY = "2026-03-02";
 
 test("ten clean expenses are approved in two taps", async () => {
   const { manager, employee } = await server.aCompany();
-  for (let day = 10; day < 20; day++)
-    await submitExpense(employee, await anExpense(employee, { date: `2026-03-${day}` }));
+  const date = new Date().toISOString().slice(0, 10);
+  for (let amount = 10; amount < 20; amount++)
+    await submitExpense(employee, await anExpense(employee, { date, amount }));
   await openApp(manager, "/inbox");
 
   await press("Approve 10 without warnings");
