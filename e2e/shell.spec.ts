@@ -72,9 +72,13 @@ test("a double click that closes a dialog presses nothing behind it", async ({ p
   await press(page, "Expense categories");
   await press(page, "Add category");
 
-  await page.getByRole("button", { name: "Close" }).dblclick();
+  await page.getByRole("button", { name: "Close", exact: true }).dblclick();
 
   await expect(page.getByRole("dialog")).toHaveCount(0);
+  // A single click at the same place shows that a row does lie there.
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect(page.getByRole("dialog")).toBeVisible();
 });
 
 test("reloading the tab asks before a half-filled form is lost", async ({ page }) => {

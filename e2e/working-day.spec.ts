@@ -36,7 +36,7 @@ async function createOrganisation(page) {
 
 async function invite(page, { name, email }, choices: Record<string, string>) {
   await press(page, "Invite someone");
-  const [givenName, surname] = name.split(" ");
+  const [givenName, surname = ""] = name.split(" ");
   await page.getByLabel("Given name").fill(givenName);
   await page.getByLabel("Surname").fill(surname);
   await page.getByLabel("E-mail").fill(email);
