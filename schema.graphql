@@ -221,6 +221,7 @@ enum Area {
   clocking
   expenses
   payslips
+  recharge
   shifts
   terminals
   timesheets
@@ -1514,6 +1515,12 @@ type Flags {
   worksShifts: Boolean!
 }
 
+input FlagsInput {
+  areas: [Area!]!
+  mealVouchersEnabled: Boolean!
+  smartWorkingEnabled: Boolean!
+}
+
 """A holiday that HR entered."""
 type Holiday {
   date: Date!
@@ -1990,6 +1997,12 @@ type LeftOutPerson {
   name: String!
 }
 
+type Logo {
+  dataUri: String!
+  height: Int!
+  width: Int!
+}
+
 type Member {
   employed: Boolean!
   id: Id!
@@ -2153,6 +2166,8 @@ type Mutation {
     """
     successorId: Id
   ): Boolean!
+
+  """An area stays off unless the one that it needs is chosen too."""
   chooseAreas(areas: [Area!]!): Boolean!
   chooseEmailTopics(topics: [NoticeTopic!]!): [NoticeTopic!]!
   chooseWidgets(widgets: [Widget!]!): Boolean!
@@ -2335,6 +2350,9 @@ type Mutation {
   removeContractVersion(id: Id!, validFrom: Date!): Id!
   removeHoliday(id: Id!): Id!
   removeImportedHours(weekStart: Date!): Id!
+
+  """False if there was none."""
+  removeLogo: Boolean!
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!
   removeScheduleVersion(id: Id!, validFrom: Date!): Id!
   removeShiftVersion(id: Id!, validFrom: Date!): Id!
@@ -2389,6 +2407,9 @@ type Mutation {
   sendCode(email: String!, language: Language!): Boolean!
   setFallbackApprover(approverId: Id): Id
   setLeaveAllowance(input: LeaveAllowanceInput!): Id!
+
+  """Takes a PNG, JPEG or WebP picture."""
+  setLogo(uploadId: Id!): Id!
   setPassword(currentPassword: String, password: String!): Boolean!
 
   """
@@ -2446,6 +2467,9 @@ input NewOrganisationInput {
   clocksPerDay: Int!
   country: String!
   currency: String!
+
+  """Without them, all is on but terminals, cards and payslips."""
+  flags: FlagsInput
   founderHireDate: Date
   founderName: String!
   language: Language!
@@ -3228,6 +3252,7 @@ type Query {
   leavePreview(input: LeaveInput!): LeavePreview!
   leaveRequest(id: Id!): LeaveDetail!
   leaveRequests(memberId: Id!, page: PageInput! = {limit: 50, offset: 0}): LeavePage!
+  logo: Logo
   mileageRates(page: PageInput! = {limit: 50, offset: 0}): MileageRatePage!
   monthBoard(
     kind: MonthLineKind
@@ -4564,6 +4589,9 @@ type Workplace {
 
   """Their last day is over. This session can only deliver queued writes."""
   hasLeft: Boolean!
+
+  """Changes with the picture that `logo` gives."""
+  logoId: Id
   member: Member!
   organisation: Organisation!
   zone: Zone!

@@ -30,6 +30,8 @@ async function createOrganisation(page) {
   await searchAndChoose(page, "Accounting currency", "Euro");
   // With fixed times, the two minutes that are clocked below would not count at lunchtime.
   await page.getByRole("radio", { name: "Any 8 hours" }).click();
+  for (const name of [/^Clocking/, /^Timesheets/, /^Trips/, /^Recharge/])
+    await page.getByRole("checkbox", { name }).click();
   await page.getByLabel("City").fill("Torino");
   await press(page, "Create organisation");
 }

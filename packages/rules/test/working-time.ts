@@ -64,6 +64,7 @@ export function aCalendar({
     roster: new Map(),
     holidays: new Map([["milan", new Map(holidays.map((date) => [date, "Holiday"]))]]),
     offsets: new Map([["Europe/Rome", ROME]]),
+    periodsWithoutClocking: [],
     ...calendar,
   };
 }

@@ -56,3 +56,13 @@ export async function auditOf(hr, search = "") {
 export async function changeOrganisation(hr, changes) {
   await hr.send(SAVE_ORGANISATION, { input: { ...(await settingsOf(hr)), ...changes } });
 }
+
+export function chooseAreas(hr, areas: string[]) {
+  return hr.send("mutation ($areas: [Area!]!) { chooseAreas(areas: $areas) }", { areas });
+}
+
+export const SET_LOGO = "mutation ($uploadId: Id!) { setLogo(uploadId: $uploadId) }";
+
+export async function aLogo(hr, bytes) {
+  return hr.send(SET_LOGO, { uploadId: await hr.upload(bytes) });
+}

@@ -11,6 +11,7 @@ import { seedCompany } from "./company.ts";
 import { seedExpenses } from "./expenses.ts";
 import { seedExtraTime } from "./extra-time.ts";
 import { seedLeave } from "./leave.ts";
+import { seedLogo } from "./logo.ts";
 import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
 import { seedPlant } from "./plant.ts";
@@ -27,6 +28,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   console.log("Making the demo company…");
 
   const demo = await seedCompany(runtime);
+  await seedLogo(demo);
   await seedApprovals(demo);
   await seedWorkingLives(demo);
   await seedLeave(demo);

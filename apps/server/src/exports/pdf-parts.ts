@@ -33,13 +33,20 @@ interface PdfColumn<Item> {
   details?: (item: Item) => Detail[];
 }
 
-export function letterhead({ issuer, kind, title }: { issuer: string; kind: string; title: string }): Content {
+export interface Issuer {
+  name: string;
+  logoUri: string | null;
+}
+
+/** Every PDF starts with this. `loadIssuer` gives its issuer. */
+export function letterhead({ issuer, kind, title }: { issuer: Issuer; kind: string; title: string }): Content {
   const width = CONTENT_WIDTH / 2;
   return [
+    issuer.logoUri ? { image: issuer.logoUri, fit: [140, 40], alignment: "right", margin: [0, 0, 0, 6] } : [],
     {
       columns: [
         { text: kind, color: INKS.accent, width },
-        { text: issuer, alignment: "right", width },
+        { text: issuer.name, alignment: "right", width },
       ],
       bold: true,
       fontSize: 11,

@@ -10,3 +10,12 @@ export const CHANNEL = "changes";
 export async function announceChange(db: Db, audiences: string[]): Promise<void> {
   await sql`select pg_notify(${CHANNEL}, audience) from unnest(${audiences}::text[]) as audience`.execute(db);
 }
+
+export function workplaceAudience(orgId: string): string {
+  return `workplace ${orgId}`;
+}
+
+/** Ends the subscription of everyone in the organisation, at which an app loads its session and menus again. */
+export function announceWorkplaceChange(db: Db, orgId: string): Promise<void> {
+  return announceChange(db, [workplaceAudience(orgId)]);
+}

@@ -4,6 +4,7 @@ import type { MemberContext } from "../context/context.ts";
 import { asMember } from "../graphql/as-member.ts";
 import { builder } from "../graphql/builder.ts";
 import type { ApiRequest } from "../graphql/request.ts";
+import { workplaceAudience } from "./announce.ts";
 
 type Subscriber = Omit<MemberContext, "db">;
 
@@ -35,7 +36,11 @@ function followChanges(request: ApiRequest, { member, organisation }: Subscriber
   const changes = on(emitter, "change");
   const followsCompany = can(member, "approvals.decideAny") || can(member, "payments.manage");
   const audiences = followsCompany ? [member.id, organisation.id] : [member.id];
-  const stopListening = request.runtime.live.listen(audiences, () => emitter.emit("change"));
+  const workplace = workplaceAudience(organisation.id);
+  const stopListening = request.runtime.live.listen([...audiences, workplace], (audience) => {
+    if (audience === workplace) void end();
+    else emitter.emit("change");
+  });
   emitter.emit("change");
 
   async function end(): Promise<IteratorReturnResult<undefined>> {

@@ -8,7 +8,7 @@ const EVERYONE = "everyone";
 
 export interface LiveUpdates {
   /** Calls back at each change for one of the audiences. Returns the function that stops it. */
-  listen: (audiences: string[], onChange: () => void) => () => void;
+  listen: (audiences: string[], onChange: (audience: string) => void) => () => void;
   close: () => Promise<void>;
 }
 
@@ -21,7 +21,7 @@ export async function startLiveUpdates(config: pg.ClientConfig, log: FastifyBase
 
   async function connect(): Promise<void> {
     client = new pg.Client(config);
-    client.on("notification", ({ payload = "" }) => changes.emit(payload));
+    client.on("notification", ({ payload = "" }) => changes.emit(payload, payload));
     client.on("error", reportLoss);
     client.once("end", () => {
       if (!closed) retry = setTimeout(() => void connect().catch(reportLoss), RECONNECT_MS);
@@ -29,7 +29,7 @@ export async function startLiveUpdates(config: pg.ClientConfig, log: FastifyBase
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
     // Whatever was announced while the connection was down is gone, so everyone loads again.
-    changes.emit(EVERYONE);
+    changes.emit(EVERYONE, EVERYONE);
   }
 
   function reportLoss(): void {

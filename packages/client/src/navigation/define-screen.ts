@@ -18,7 +18,7 @@ export interface MenuEntry {
   group: MenuGroup | null;
   icon: LucideIcon;
   /** Who is offered it, if fewer than may open it. */
-  isOffered?: (member: Rights) => boolean;
+  isOffered?: (member: Rights, flags: Workplace["flags"]) => boolean;
   /** It is offered only where these two are on. */
   area?: Area;
   flag?: keyof Workplace["flags"];
@@ -46,4 +46,10 @@ export function defineScreen<Component>(screen: ScreenDefinition<Component>): Sc
 export function mayOpen(member: Rights, { permission, forOthers }: ScreenDefinition): boolean {
   if (permission === null) return true;
   return forOthers ? canForOthers(member, permission) : can(member, permission);
+}
+
+export function isOfferedTo(member: Rights, flags: Workplace["flags"], { area, flag, isOffered }: MenuEntry): boolean {
+  if (area && !flags.areas.includes(area)) return false;
+  if (flag && !flags[flag]) return false;
+  return isOffered?.(member, flags) ?? true;
 }

@@ -13,6 +13,10 @@ export const organisationRefusals: Record<OrganisationRefusal, Translated> = {
     en: "This is the only active site. Add another first.",
     it: "È l'unica sede in uso. Prima aggiungine un'altra.",
   },
+  LOGO_UNREADABLE: {
+    en: "This file cannot be the logo. Choose a PNG, JPEG or WebP picture of up to {{limit}} megapixels.",
+    it: "Questo file non può fare da logo. Scegli un'immagine PNG, JPEG o WebP fino a {{limit}} megapixel.",
+  },
   CURRENCY_LOCKED: {
     en: "The currency cannot change once there are expenses.",
     it: "La valuta non si può cambiare dopo la prima spesa.",

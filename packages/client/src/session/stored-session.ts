@@ -8,7 +8,7 @@ type Stores = Pick<Device, "secrets" | "storage">;
 const TOKEN = "token";
 const VIEWER = "viewer";
 const FLAGS_OF_VERSION_1: Partial<Workplace["flags"]> = {
-  areas: ["clocking", "timesheets", "expenses", "trips"],
+  areas: ["clocking", "timesheets", "expenses", "trips", "recharge"],
   worksShifts: false,
   hasOwnShifts: false,
 };

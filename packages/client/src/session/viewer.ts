@@ -31,6 +31,7 @@ export const VIEWER = graphql(`
         clocksPerDay
       }
       hasLeft
+      logoId
       flags {
         areas
         mealVouchersEnabled

@@ -20,7 +20,8 @@ export function Gate({ viewer, lapsed }: { viewer: Viewer | null; lapsed: boolea
   if (!viewer) return <SignInStack stage="signedOut" />;
   const { workplace } = viewer;
   const over = lapsed || pastItsDate;
-  const canClock = workplace !== null && can(workplace.member, "attendance.clock");
+  const canClock =
+    workplace !== null && workplace.flags.areas.includes("clocking") && can(workplace.member, "attendance.clock");
   if ((lapsed && online) || (over && !canClock)) return <SignInStack stage="lapsed" />;
   const toEnter = over ? undefined : membershipToEnter(link, viewer);
   if (toEnter) return <EnteringOrganisation key={toEnter.memberId} {...toEnter} />;

@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
   type ParamListBase,
 } from "@react-navigation/native";
-import { useMemo, useState, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { useDevice } from "../device/device-context.ts";
 import { NoticeToasts } from "../features/notifications/notice-toasts.tsx";
 import { ScreensContext } from "../navigation/screens-context.ts";
@@ -34,9 +34,8 @@ export function MemberNavigation({ clockingOnly }: { clockingOnly: boolean }): R
   const theme = useNavigationTheme();
   const wide = useIsWide();
   const navigation = useNavigationContainerRef<ParamListBase>();
-  const { member } = useWorkplace();
-  // The app is mounted anew when the member's rights change.
-  const [memberScreens] = useState(() => screensOf(member, clockingOnly));
+  const { member, flags } = useWorkplace();
+  const memberScreens = useMemo(() => screensOf(member, flags, clockingOnly), [member, flags, clockingOnly]);
   const { allowed, tabs } = memberScreens;
   const pushed = useMemo(() => allowed.filter((screen) => !tabs.includes(screen)), [allowed, tabs]);
   const linking = useMemo(() => linkingOf(linkPrefixes, tabs, pushed), [linkPrefixes, tabs, pushed]);

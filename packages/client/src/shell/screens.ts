@@ -20,8 +20,15 @@ import { rosterScreens } from "../features/schedules/roster/screens.ts";
 import { schedulesScreens } from "../features/schedules/screens.ts";
 import { timesheetsScreens } from "../features/timesheets/screens.ts";
 import { tripsScreens } from "../features/trips/screens.ts";
-import { defineScreen, mayOpen, SETTINGS_GROUPS, type ScreenDefinition } from "../navigation/define-screen.ts";
+import {
+  defineScreen,
+  isOfferedTo,
+  mayOpen,
+  SETTINGS_GROUPS,
+  type ScreenDefinition,
+} from "../navigation/define-screen.ts";
 import type { ScreenName, ScreenParams } from "../navigation/screen-params.ts";
+import type { Workplace } from "../session/viewer.ts";
 import { MoreBadge } from "./menus/more-badge.tsx";
 
 /** Every screen of a signed-in member. Menus list them in this order. */
@@ -72,7 +79,10 @@ export const screens = {
   }),
 } satisfies { [Name in ScreenName]: ScreenDefinition<ComponentType<ScreenParams[Name]>> };
 
-function hasSettings(member: Rights): boolean {
+function hasSettings(member: Rights, flags: Workplace["flags"]): boolean {
   const all: ScreenDefinition[] = Object.values(screens);
-  return all.some((screen) => SETTINGS_GROUPS.some((group) => group === screen.menu?.group) && mayOpen(member, screen));
+  const entries = all.filter((screen) => mayOpen(member, screen)).flatMap(({ menu }) => menu ?? []);
+  return entries.some(
+    (menu) => SETTINGS_GROUPS.some((group) => group === menu.group) && isOfferedTo(member, flags, menu),
+  );
 }

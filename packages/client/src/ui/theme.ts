@@ -10,6 +10,7 @@ import {
 const LIGHT = {
   ground: "#F3F4F7",
   surface: "#FFFFFF",
+  paper: "#FFFFFF",
   line: "#DFE2E8",
   outline: "#8A92A1",
   ink: "#14171D",
@@ -48,6 +49,7 @@ export type Colours = typeof LIGHT;
 const DARK: Colours = {
   ground: "#0D0F13",
   surface: "#191C22",
+  paper: "#FFFFFF",
   line: "#2C313A",
   outline: "#6B7383",
   ink: "#EEF0F4",

@@ -1,5 +1,6 @@
 import type { Permission } from "../accounts/permissions.ts";
 import type { Translated } from "../language.ts";
+import { usesAttendance, type Flags } from "../organisation/areas.ts";
 
 export const SUBJECTS = ["timesheet", "expense", "leave", "trip", "attendance"] as const;
 export type Subject = (typeof SUBJECTS)[number];
@@ -28,3 +29,14 @@ export const VIEW_PERMISSIONS: Record<Subject, Permission> = {
   trip: "trips.view",
   attendance: "attendance.view",
 };
+
+export function subjectsInUse(flags: Flags): Subject[] {
+  const isInUse: Record<Subject, boolean> = {
+    timesheet: flags.areas.includes("timesheets"),
+    expense: flags.areas.includes("expenses"),
+    leave: true,
+    trip: flags.areas.includes("trips"),
+    attendance: usesAttendance(flags),
+  };
+  return SUBJECTS.filter((subject) => isInUse[subject]);
+}

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { can, type Rights } from "../accounts/access.ts";
+import type { Flags } from "../organisation/areas.ts";
 
 export const WIDGETS = [
   "clock",
@@ -28,14 +29,13 @@ export const widgetChoiceInput = z.object({
     .refine((widgets) => new Set(widgets).size === widgets.length),
 });
 
-interface Flags {
-  mealVouchersEnabled: boolean;
-  smartWorkingEnabled: boolean;
-}
-
 export function offeredWidgets(member: Rights, flags: Flags): Widget[] {
   const conditions: Partial<Record<Widget, boolean>> = {
+    clock: flags.areas.includes("clocking"),
+    week: flags.areas.includes("timesheets"),
     approvals: can(member, "team.lead"),
+    trips: flags.areas.includes("trips"),
+    expenses: flags.areas.includes("expenses"),
     vouchers: flags.mealVouchersEnabled,
     smartWorking: flags.smartWorkingEnabled,
   };

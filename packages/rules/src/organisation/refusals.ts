@@ -4,4 +4,5 @@ export type OrganisationRefusal =
   | "NAME_TAKEN"
   | "SITE_NAMES_ALIKE"
   | "LAST_SITE"
+  | "LOGO_UNREADABLE"
   | "CURRENCY_LOCKED";

@@ -1,5 +1,6 @@
 import { can, canForOthers, type Rights } from "../accounts/access.ts";
 import type { Permission } from "../accounts/permissions.ts";
+import { usesAttendance, type Flags } from "../organisation/areas.ts";
 
 export const REPORT_TYPES = ["hours", "expenses", "recharge", "attendance", "leave"] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
@@ -75,6 +76,18 @@ export const OUTLINES: Record<ReportType, Outline> = {
 export function reportTypesOf(member: Rights): ReportType[] {
   if (!can(member, "reports.run")) return [];
   return REPORT_TYPES.filter((type) => canForOthers(member, OUTLINES[type].permission));
+}
+
+export function reportTypesInUse(member: Rights, flags: Flags): ReportType[] {
+  const { areas } = flags;
+  const isInUse: Record<ReportType, boolean> = {
+    hours: areas.includes("timesheets"),
+    expenses: areas.includes("expenses"),
+    recharge: areas.includes("expenses") && areas.includes("recharge"),
+    attendance: usesAttendance(flags),
+    leave: true,
+  };
+  return reportTypesOf(member).filter((type) => isInUse[type]);
 }
 
 export function groupingsOf(type: ReportType): Grouping[] {

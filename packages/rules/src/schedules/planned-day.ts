@@ -1,14 +1,14 @@
 import { inForceOn } from "../calendar/dated.ts";
-import { type CalendarDate, weekdayOf } from "../calendar/dates.ts";
+import { weekdayOf, type CalendarDate } from "../calendar/dates.ts";
 import { MINUTE_MS, MINUTES_IN_A_DAY, type ZoneOffsets } from "../calendar/instants.ts";
-import { type SiteDate, toEpochStretch } from "../calendar/site-clock.ts";
+import { toEpochStretch, type SiteDate } from "../calendar/site-clock.ts";
 import { minutesIn, type Stretch } from "../calendar/stretches.ts";
 import { employmentOn } from "../people/employment.ts";
-import { type DayPattern, REST_DAY, type Terms, type WorkPattern } from "../people/terms.ts";
+import { REST_DAY, type DayPattern, type Terms, type WorkPattern } from "../people/terms.ts";
 import type { CountingRules } from "./contract.ts";
 import { entryOn, type ScheduleEntry } from "./schedule.ts";
 import { flexibleHours, halvesOf, type ShiftHours, type ShiftName } from "./shift.ts";
-import { contractOn, cycleOf, type WorkCalendar } from "./work-calendar.ts";
+import { contractOn, cycleOf, isClockingOff, type WorkCalendar } from "./work-calendar.ts";
 
 export const DAY_KINDS = ["work", "free", "rest"] as const;
 
@@ -38,7 +38,7 @@ const NO_HOURS = flexibleHours(REST_DAY);
 /** What is planned for a person on a date. Attendance, leave, timesheets, reminders and reports all ask this. */
 export function plannedDay(calendar: WorkCalendar, date: CalendarDate): PlannedDay {
   const terms = inForceOn(calendar.terms, date);
-  const { siteId, exemptFromClocking } = terms;
+  const { siteId } = terms;
   const employed = employmentOn(calendar.employments, date) !== undefined;
   const cycle = cycleOf(calendar, terms, date);
   const entry = employed ? (calendar.roster.get(date) ?? (cycle && entryOn(cycle, terms.cycleStart, date))) : "free";
@@ -62,7 +62,7 @@ export function plannedDay(calendar: WorkCalendar, date: CalendarDate): PlannedD
     intervals,
     expected: isWorked ? halves : REST_DAY,
     holidayMinutes: isWorked ? 0 : halves.morning + halves.afternoon,
-    exemptFromClocking,
+    exemptFromClocking: terms.exemptFromClocking || isClockingOff(calendar, date),
     counting: contractOn(calendar, date),
   };
 }

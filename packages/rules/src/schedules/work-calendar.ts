@@ -25,6 +25,12 @@ export interface WorkCalendar extends WorkRules {
   holidays: Map<string, Map<CalendarDate, string>>;
   /** By time zone, in order of time. */
   offsets: Map<string, ZoneOffsets[]>;
+  /** The last has no end while the organisation does not clock. */
+  periodsWithoutClocking: { start: CalendarDate; end: CalendarDate | null }[];
+}
+
+export function isClockingOff({ periodsWithoutClocking }: WorkCalendar, date: CalendarDate): boolean {
+  return periodsWithoutClocking.some(({ start, end }) => start <= date && (end === null || date <= end));
 }
 
 export function contractOn(calendar: WorkCalendar, date: CalendarDate): ContractRules {

@@ -55,6 +55,7 @@ const WorkplaceType = builder.simpleObject("Workplace", {
     flags: t.field({ type: FlagsType }),
     zone: t.field({ type: ZoneType }),
     hasLeft: t.boolean({ description: "Their last day is over. This session can only deliver queued writes." }),
+    logoId: t.field({ type: "Id", nullable: true, description: "Changes with the picture that `logo` gives." }),
   }),
 });
 

@@ -1,9 +1,10 @@
 import type { ZoneOffsets } from "@hr/rules/calendar/instants";
 import { zoneOffsets } from "@hr/rules/calendar/zones";
-import { AREAS, type Area } from "@hr/rules/organisation/areas";
+import type { Flags } from "@hr/rules/organisation/areas";
 import { inOrganisation, loadMember, type Member, type Organisation } from "../../context/context.ts";
 import { loadTimeZone } from "../../context/time-zone.ts";
 import type { Runtime } from "../../services.ts";
+import { loadFlags } from "./flags.ts";
 import { mayCreateOrganisation } from "./founder.ts";
 import { loadMemberships, type Membership } from "./memberships.ts";
 import type { Session } from "./sessions.ts";
@@ -13,9 +14,10 @@ import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
 interface Workplace {
   member: Member;
   organisation: Organisation;
-  flags: { areas: Area[]; mealVouchersEnabled: boolean; smartWorkingEnabled: boolean } & ShiftFlags;
+  flags: Flags & ShiftFlags;
   zone: ZoneOffsets;
   hasLeft: boolean;
+  logoId: string | null;
 }
 
 /** All that the app needs before its first screen. It keeps a copy, so that it starts offline too. */
@@ -53,16 +55,17 @@ async function loadWorkplace(
   return inOrganisation(runtime, orgId, async (context) => {
     const { db, organisation, now } = context;
     const member = await loadMember(db, memberId);
-    const flags = await db.selectFrom("organisationFlags").selectAll().executeTakeFirstOrThrow();
+    const logo = await db.selectFrom("logos").select("id").executeTakeFirst();
+    const flags = await loadFlags(db);
     const timeZone = await loadTimeZone(context, memberId, now);
-    const areas = AREAS.filter((area) => flags.areas.includes(area));
     const shiftFlags = await loadShiftFlags({ ...context, member });
     return {
       member,
       organisation,
-      flags: { ...flags, ...shiftFlags, areas },
+      flags: { ...flags, ...shiftFlags },
       zone: zoneOffsets(now, timeZone),
       hasLeft,
+      logoId: logo?.id ?? null,
     };
   });
 }

@@ -4,6 +4,7 @@ import type { AttendanceRules, DayFacts } from "@hr/rules/attendance/day-facts";
 import type { SmartWorkingBalance } from "@hr/rules/attendance/smart-working";
 import { countsIfApproved } from "@hr/rules/attendance/stored-punch";
 import { addDays, datesOf, monthOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { isClockingOff } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
@@ -53,6 +54,6 @@ export async function loadClock(context: MemberContext): Promise<Clock> {
     days: dates.map((date) => dayFactsOf(facts, person, date)),
     smartWorking: await loadSmartWorkingBalance(db, member.id, monthOf(today)),
     waitingRequests,
-    datesToCorrect,
+    datesToCorrect: isClockingOff(person.calendar, today) ? [] : datesToCorrect,
   };
 }

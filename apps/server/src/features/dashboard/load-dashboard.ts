@@ -1,13 +1,15 @@
+import { subjectsInUse } from "@hr/rules/approvals/subjects";
 import { totalsOf } from "@hr/rules/attendance/totals";
 import { monthOf, periodOfMonth, type Period } from "@hr/rules/calendar/dates";
 import { shownWidgets, widgetChoiceInput, type Widget } from "@hr/rules/dashboard/widgets";
+import type { Flags } from "@hr/rules/organisation/areas";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
+import { loadFlags } from "../accounts/flags.ts";
 import { countInbox } from "../approvals/inbox.ts";
 import { loadAttendanceDays } from "../attendance/attendance-days.ts";
 import { loadClock } from "../attendance/clock-queries.ts";
-import { loadSettings } from "../attendance/settings-queries.ts";
 import { listExpenseGroups } from "../expenses/expense-queries.ts";
 import { loadBalances } from "../leave/balances/balances.ts";
 import { loadOwnWeek } from "../timesheets/queries.ts";
@@ -24,14 +26,15 @@ export async function loadDashboard(context: MemberContext): Promise<Dashboard> 
   requirePermission(member, "home.view");
   const today = await loadToday(context, member.id);
   const month = periodOfMonth(monthOf(today));
-  const widgets = await loadWidgets(context);
+  const flags = await loadFlags(context.db);
+  const widgets = await loadWidgets(context, flags);
   const shows = (widget: Widget): boolean => widgets.includes(widget);
 
   return {
     today,
     widgets,
-    rejections: await listRejections(context),
-    returnedWeeks: await listReturnedWeeks(context),
+    rejections: await listRejections(context, subjectsInUse(flags)),
+    returnedWeeks: flags.areas.includes("timesheets") ? await listReturnedWeeks(context) : [],
     clock: await loadClock(context),
     week: await loadOwnWeek(context, today),
     approvals: await countInbox(context, "me"),
@@ -43,8 +46,7 @@ export async function loadDashboard(context: MemberContext): Promise<Dashboard> 
   };
 }
 
-async function loadWidgets({ db, member }: MemberContext): Promise<Widget[]> {
-  const flags = await loadSettings(db);
+async function loadWidgets({ db, member }: MemberContext, flags: Flags): Promise<Widget[]> {
   const choice = await db
     .selectFrom("widgetChoices")
     .select("widgets")

@@ -39,7 +39,7 @@ export function listReturnedWeeks({
 }
 
 /** The member's latest rejections. A week or a report has to be fixed, but a request may be left at "no". */
-export function listRejections({ db, member, now }: MemberContext): Promise<Rejection[]> {
+export function listRejections({ db, member, now }: MemberContext, subjects: Subject[]): Promise<Rejection[]> {
   const isRecent = sql<boolean>`round.ended_at + make_interval(days => ${DAYS_SHOWN}) > ${now}`;
   const stillMatters = sql<boolean>`case round.subject
     when 'timesheet' then true
@@ -53,6 +53,7 @@ export function listRejections({ db, member, now }: MemberContext): Promise<Reje
     .innerJoin("approvalSteps as step", "step.roundId", "round.id")
     .select(["subject", "subjectId", "startDate as start", "endDate as end", "comment"])
     .where("requesterId", "=", member.id)
+    .where("subject", "in", subjects)
     .where("round.status", "=", "rejected")
     .where("step.status", "=", "rejected")
     .where(stillMatters)

@@ -1,11 +1,14 @@
+import { FROM_THE_START } from "@hr/rules/calendar/dated";
 import { dateInZone } from "@hr/rules/calendar/zones";
+import { workingAreas, type Flags } from "@hr/rules/organisation/areas";
 import type { NewOrganisationInput } from "@hr/rules/organisation/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
-import { enterOrganisation, SERVER } from "../../context/context.ts";
+import { enterOrganisation, SERVER, type OrganisationContext } from "../../context/context.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
 import type { Runtime } from "../../services.ts";
 import { mayCreateOrganisation } from "../accounts/founder.ts";
+import { stopClocking } from "./clocking-periods.ts";
 import { checkCurrency, checkPlace } from "./regions.ts";
 
 /** The account becomes the organisation's first HR member. */
@@ -14,7 +17,7 @@ export function createOrganisation(
   { accountId, email }: { accountId: string; email: string },
   input: NewOrganisationInput,
 ): Promise<{ orgId: string; memberId: string }> {
-  const { founderName, founderHireDate, language, sites, usualHours, ...settings } = input;
+  const { founderName, founderHireDate, language, sites, usualHours, flags, ...settings } = input;
   const { country, timeZone } = settings;
   checkPlace(settings);
   checkCurrency(settings.currency);
@@ -43,11 +46,19 @@ export function createOrganisation(
       .values({ accountId, email, name: founderName, role: "hr", language, addedOn: today })
       .returningAll()
       .executeTakeFirstOrThrow();
-    await runtime.effects.organisationCreated(
-      { db, now, caller: SERVER, organisation, member, runtime },
-      founderHireDate ?? today,
-      usualHours ?? null,
-    );
+    const context = { db, now, caller: SERVER, organisation, member, runtime };
+    if (flags) await setFirstFlags(context, flags);
+    await runtime.effects.organisationCreated(context, founderHireDate ?? today, usualHours ?? null);
     return { orgId: organisation.id, memberId: member.id };
   });
+}
+
+async function setFirstFlags(context: OrganisationContext, flags: Flags): Promise<void> {
+  const areas = workingAreas(flags.areas);
+  await context.db
+    .updateTable("organisationFlags")
+    .set({ ...flags, areas })
+    .execute();
+  // HR may go on to track the days before today, and nobody clocked on those either.
+  if (!areas.includes("clocking")) await stopClocking(context, FROM_THE_START);
 }

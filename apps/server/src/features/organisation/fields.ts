@@ -1,4 +1,5 @@
 import "./audit/audit-fields.ts";
+import "./logo/fields.ts";
 import "./named-record-fields.ts";
 import "./projects/project-fields.ts";
 import "./setup-fields.ts";
@@ -38,6 +39,14 @@ const TimeRangeInput = builder.inputType("TimeRangeInput", {
   fields: (t) => ({ start: t.string(), end: t.string() }),
 });
 
+const FlagsInput = builder.inputType("FlagsInput", {
+  fields: (t) => ({
+    areas: t.field({ type: [AreaType] }),
+    mealVouchersEnabled: t.boolean(),
+    smartWorkingEnabled: t.boolean(),
+  }),
+});
+
 const NewOrganisationInput = builder.inputType("NewOrganisationInput", {
   fields: (t) => ({
     founderName: t.string(),
@@ -53,6 +62,11 @@ const NewOrganisationInput = builder.inputType("NewOrganisationInput", {
       type: [TimeRangeInput],
       required: false,
       description: "From Monday to Friday. Without them, people work a flexible 4 + 4 hours.",
+    }),
+    flags: t.field({
+      type: FlagsInput,
+      required: false,
+      description: "Without them, all is on but terminals, cards and payslips.",
     }),
   }),
 });
@@ -95,6 +109,7 @@ builder.queryField("revision", (t) =>
 
 builder.mutationField("chooseAreas", (t) =>
   t.boolean({
+    description: "An area stays off unless the one that it needs is chosen too.",
     args: { areas: t.arg({ type: [AreaType] }) },
     resolve: (_, { areas }, request) => asMember(request, (context) => chooseAreas(context, areas)),
   }),

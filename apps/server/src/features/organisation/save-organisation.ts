@@ -2,6 +2,7 @@ import type { OrganisationInput } from "@hr/rules/organisation/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
+import { announceWorkplaceChange } from "../../live/announce.ts";
 import { auditSetting } from "./audit/audit.ts";
 import { NOUNS, ORGANISATION_LABELS } from "./labels.ts";
 import { checkCurrency, checkPlace } from "./regions.ts";
@@ -23,4 +24,5 @@ export async function saveOrganisation(context: MemberContext, input: Organisati
   await db.updateTable("organisations").set(organisation).execute();
   await db.updateTable("organisationFlags").set({ mealVouchersEnabled, smartWorkingEnabled }).execute();
   await auditSetting(context, { noun: NOUNS.organisation, labels: ORGANISATION_LABELS }, before, input);
+  await announceWorkplaceChange(db, context.organisation.id);
 }

@@ -21,6 +21,7 @@ interface StoredCalendars {
   shifts: Shift[];
   schedules: Schedule[];
   contracts: Contract[];
+  periodsWithoutClocking: WorkCalendar["periodsWithoutClocking"];
 }
 
 /** Each person's calendar for the period. */
@@ -55,7 +56,7 @@ export async function loadCalendarsWithoutHolidays(
     select json_build_array(date, entry) from roster_days
     where member_id = members.id and date between ${period.start} and ${period.end}
   ))`;
-  const { people, shifts, schedules, contracts } = await db
+  const { people, shifts, schedules, contracts, periodsWithoutClocking } = await db
     .selectNoFrom((eb) => [
       jsonArrayFrom(
         eb
@@ -66,6 +67,9 @@ export async function loadCalendarsWithoutHolidays(
       SHIFTS.as("shifts"),
       SCHEDULES.as("schedules"),
       CONTRACTS.as("contracts"),
+      jsonArrayFrom(eb.selectFrom("periodsWithoutClocking").select(["startDate as start", "endDate as end"])).as(
+        "periodsWithoutClocking",
+      ),
     ])
     .$castTo<StoredCalendars>()
     .executeTakeFirstOrThrow();
@@ -75,6 +79,7 @@ export async function loadCalendarsWithoutHolidays(
     shifts: byId(shifts),
     schedules: byId(schedules),
     contracts: byId(contracts),
+    periodsWithoutClocking,
     holidays: new Map(),
     offsets: new Map(zones.values().map((zone) => [zone, offsetsDuring(period, zone)])),
   };

@@ -2,6 +2,7 @@ import { addMinutes } from "@hr/rules/calendar/instants";
 import { z } from "zod";
 import { inOrganisation } from "../../context/context.ts";
 import { defineJob, type Job } from "../../jobs/job.ts";
+import { loadFlags } from "../accounts/flags.ts";
 import { findTracker } from "./tracker/connection.ts";
 import { pullJob } from "./tracker/pull-job.ts";
 import { pullRecentWeeks } from "./tracker/start-pull.ts";
@@ -15,7 +16,8 @@ export const nightlyImportJob = defineJob({
   run: ({ runtime, orgId }) =>
     inOrganisation(runtime, orgId, async (context) => {
       const { db, now } = context;
-      if ((await findTracker(db))?.nightly) await pullRecentWeeks(context, null);
+      const { areas } = await loadFlags(db);
+      if (areas.includes("timesheets") && (await findTracker(db))?.nightly) await pullRecentWeeks(context, null);
       await db.deleteFrom("trackerPulls").where("requestedAt", "<", addMinutes(now, -READINGS_KEPT_MINUTES)).execute();
     }),
 });

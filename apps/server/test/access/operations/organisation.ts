@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { importOperation } from "@hr/testing/imports";
 import {
   aCustomer,
@@ -11,8 +12,10 @@ import {
   SAVE_PROFILE,
   SAVE_PROJECT,
   SAVE_SITE,
+  SET_LOGO,
   settingsOf,
 } from "@hr/testing/organisation";
+import { PHOTO } from "@hr/testing/receipts";
 import { ANY_EMPLOYEE, ANY_HR, ANY_MEMBER, only, OUR_EMPLOYEES, withFinance } from "../answers.ts";
 
 export const operations = {
@@ -28,6 +31,13 @@ export const operations = {
     arrange: async ({ hr }) => ({ input: await settingsOf(hr) }),
   },
   chooseAreas: { answers: ANY_HR, document: "mutation { chooseAreas(areas: [expenses]) }" },
+  logo: { answers: ANY_MEMBER, document: "{ logo { width } }" },
+  setLogo: {
+    answers: ANY_HR,
+    document: SET_LOGO,
+    variables: async (_, caller) => ({ uploadId: await caller.upload(PHOTO).catch(() => randomUUID()) }),
+  },
+  removeLogo: { answers: ANY_HR, document: "mutation { removeLogo }" },
   revision: { answers: ANY_MEMBER, document: "{ revision }" },
   organisationSettings: { answers: ANY_HR, document: "{ organisationSettings { name } }" },
   setup: { answers: ANY_HR, document: "{ setup { hidden } }" },

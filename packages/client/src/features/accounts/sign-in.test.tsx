@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { invite } from "@hr/testing/people";
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { choose, fill, launch, openApp, openTab, press, restart, server, signIn } from "../../../test/phone-app.tsx";
 import { aPhone } from "../../../test/test-phone.tsx";
 import { readStoredSession, storeSession } from "../../session/stored-session.ts";
@@ -14,6 +14,7 @@ test("a newcomer signs in by code and creates an organisation", async () => {
   await fill("Your name", "Fay Founder");
   await fill("Organisation name", "Nova");
   await fill("City", "Roma");
+  await fireEvent.press(screen.getByRole("checkbox", { name: /^Clocking/ }));
   await press("Create organisation");
 
   expect(await screen.findByRole("button", { name: "Clock in" })).toBeOnTheScreen();

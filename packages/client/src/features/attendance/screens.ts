@@ -1,3 +1,4 @@
+import { usesAttendance } from "@hr/rules/organisation/areas";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Clock from "lucide-react-native/icons/clock";
 import UserCheck from "lucide-react-native/icons/user-check";
@@ -10,7 +11,7 @@ export const attendanceScreens = {
     title: { en: "Clock", it: "Timbra" },
     permission: "attendance.clock",
     component: lazy(() => import("./clock/clock-screen.tsx")),
-    menu: { group: "work", icon: Clock },
+    menu: { group: "work", icon: Clock, area: "clocking" },
   }),
   clockReminders: defineScreen({
     path: "notices/reminders",
@@ -23,7 +24,7 @@ export const attendanceScreens = {
     title: { en: "Attendance", it: "Presenze" },
     permission: "attendance.clock",
     component: lazy(() => import("./record/month-screen.tsx")),
-    menu: { group: "work", icon: CalendarCheck },
+    menu: { group: "work", icon: CalendarCheck, isOffered: (_, flags) => usesAttendance(flags) },
   }),
   attendanceDay: defineScreen({
     path: "attendance/day",
@@ -43,7 +44,7 @@ export const attendanceScreens = {
     permission: "attendance.view",
     forOthers: true,
     component: lazy(() => import("./team/team-screen.tsx")),
-    menu: { group: "team", icon: UserCheck },
+    menu: { group: "team", icon: UserCheck, isOffered: (_, flags) => usesAttendance(flags) },
   }),
   personAttendance: defineScreen({
     path: "team/attendance/:memberId",
@@ -70,7 +71,7 @@ export const attendanceScreens = {
     title: { en: "Attendance rules", it: "Regole delle presenze" },
     permission: "organisation.manage",
     component: lazy(() => import("./settings/settings-screen.tsx")),
-    menu: { group: "timeSettings", icon: Clock },
+    menu: { group: "timeSettings", icon: Clock, isOffered: (_, flags) => usesAttendance(flags) },
   }),
   smartWorkingAllowances: defineScreen({
     path: "settings/smart-working",

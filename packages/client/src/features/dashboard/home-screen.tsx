@@ -6,7 +6,7 @@ import type { Loading } from "../../api/use-api-query.ts";
 import { Header } from "../../navigation/header.tsx";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useFailureText } from "../../refusals/use-failure-text.ts";
-import { useCan } from "../../session/use-access.ts";
+import { useArea, useCan } from "../../session/use-access.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
 import { Actions, Screen } from "../../ui/layout/screen.tsx";
@@ -24,13 +24,14 @@ export default function HomeScreen(): ReactNode {
   const t = useHomeText();
   const navigator = useNavigator();
   const setsUp = useCan("organisation.manage");
+  const clocks = useArea("clocking");
   const { query, clock, widgets } = useHome();
   const dashboard = query.data;
   const edit = (): void => navigator.open("editHome");
 
   // A phone keeps the punch under the thumb, however far down the clock's widget is.
   const punchIsInWidget = useIsWide() && widgets.includes("clock");
-  const footer = !punchIsInWidget && clock.phase !== "exempt" && (
+  const footer = clocks && !punchIsInWidget && clock.phase !== "exempt" && (
     <Actions>
       <PunchButtons compact clock={clock} />
     </Actions>

@@ -14,7 +14,7 @@ export const expensesScreens = {
     title: { en: "Expenses", it: "Spese" },
     permission: "expenses.claim",
     component: lazy(() => import("./list/expenses-screen.tsx")),
-    menu: { group: "work", icon: ReceiptText },
+    menu: { group: "work", icon: ReceiptText, area: "expenses" },
   }),
   expense: defineScreen({
     path: "expense/:id?",
@@ -37,6 +37,7 @@ export const expensesScreens = {
     menu: {
       group: "company",
       icon: FileText,
+      area: "expenses",
       isOffered: (member) => canForOthers(member, "expenses.view") && !can(member, "team.lead"),
     },
   }),
@@ -57,27 +58,27 @@ export const expensesScreens = {
     title: { en: "Expense categories", it: "Categorie di spesa" },
     permission: "organisation.manage",
     component: lazy(() => import("./settings/categories-screen.tsx")),
-    menu: { group: "moneySettings", icon: Tags },
+    menu: { group: "moneySettings", icon: Tags, area: "expenses" },
   }),
   expensePolicies: defineScreen({
     path: "settings/expense-policies",
     title: { en: "Expense policies", it: "Regole di spesa" },
     permission: "organisation.manage",
     component: lazy(() => import("./settings/policies-screen.tsx")),
-    menu: { group: "moneySettings", icon: Scale },
+    menu: { group: "moneySettings", icon: Scale, area: "expenses" },
   }),
   mileageRates: defineScreen({
     path: "settings/mileage-rates",
     title: { en: "Mileage rates", it: "Tariffe chilometriche" },
     permission: "organisation.manage",
     component: lazy(() => import("./settings/mileage-rates-screen.tsx")),
-    menu: { group: "moneySettings", icon: Car },
+    menu: { group: "moneySettings", icon: Car, area: "expenses" },
   }),
   currencyRates: defineScreen({
     path: "settings/currency-rates",
     title: { en: "Exchange rates", it: "Cambi" },
     permission: "organisation.manage",
     component: lazy(() => import("./settings/currency-rates-screen.tsx")),
-    menu: { group: "moneySettings", icon: Coins },
+    menu: { group: "moneySettings", icon: Coins, area: "expenses" },
   }),
 };

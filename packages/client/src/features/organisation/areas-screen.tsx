@@ -1,16 +1,16 @@
-import { AREA_WORDS, AREAS, type Area } from "@hr/rules/organisation/areas";
+import type { Area } from "@hr/rules/organisation/areas";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { FormScreen } from "../../forms/form-frames.tsx";
 import { useEditForm } from "../../forms/use-edit-form.ts";
+import { NOT_SAVED } from "../../forms/use-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useSession } from "../../session/session-context.ts";
-import { useLocale } from "../../text/locale.ts";
-import { ChoiceRow } from "../../ui/fields/choice-row.tsx";
-import { Section } from "../../ui/layout/section.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
+import { useConfirm } from "../../ui/overlays/confirm.tsx";
+import { AreaChoices } from "./area-choices.tsx";
 import { useOrganisationText } from "./text.ts";
 
 const AREAS_IN_USE = graphql(`
@@ -38,41 +38,34 @@ export default function AreasScreen(): ReactNode {
 
 function AreasForm({ areas }: { areas: Area[] }): ReactNode {
   const t = useOrganisationText();
-  const { language } = useLocale();
+  const confirm = useConfirm();
   const session = useSession();
   const navigator = useNavigator();
   const chooseAreas = useApiMutation(CHOOSE_AREAS);
   const form = useEditForm({
     initial: { areas },
     async save(values, revision) {
+      if (!(await confirmClocking(values.areas))) return NOT_SAVED;
       await chooseAreas(values, revision);
       await session.refresh();
-      navigator.back();
+      return navigator.back();
     },
   });
-  const isOn = (area: Area): boolean => form.values.areas.includes(area);
 
-  function toggle(area: Area): void {
-    form.set(
-      "areas",
-      AREAS.filter((each) => (each === area ? !isOn(each) : isOn(each))),
-    );
+  /** Clocking is the one area that changes what payroll gets. */
+  async function confirmClocking(chosen: Area[]): Promise<boolean> {
+    if (chosen.includes("clocking") === areas.includes("clocking")) return true;
+    const change = chosen.includes("clocking") ? "startClocking" : "stopClocking";
+    return confirm({ title: t(`${change}Title`), message: t(`${change}Message`), action: t(change) });
   }
 
   return (
     <FormScreen form={form}>
-      <Section footnote={t("areasHint")}>
-        {AREAS.map((area) => (
-          <ChoiceRow
-            key={area}
-            role="checkbox"
-            title={AREA_WORDS[area].name[language]}
-            subtitle={AREA_WORDS[area].hint[language]}
-            checked={isOn(area)}
-            onPress={() => toggle(area)}
-          />
-        ))}
-      </Section>
+      <AreaChoices
+        footnote={t("areasHint")}
+        areas={form.values.areas}
+        onChange={(chosen) => form.set("areas", chosen)}
+      />
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { parseInput } from "@hr/rules/input/parse-input";
+import type { Flags } from "@hr/rules/organisation/areas";
 import { newOrganisationInput } from "@hr/rules/organisation/inputs";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
@@ -11,8 +12,10 @@ import { SIGNED_IN } from "../../session/viewer.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { useLocale } from "../../text/locale.ts";
 import { Button } from "../../ui/button.tsx";
+import { ChoiceRow } from "../../ui/fields/choice-row.tsx";
 import { Section } from "../../ui/layout/section.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
+import { AreaChoices } from "./area-choices.tsx";
 import { ClocksField } from "./clocks-field.tsx";
 import { IntervalsField, OFFICE_HOURS } from "./intervals-field.tsx";
 import { PlaceFields } from "./place-fields.tsx";
@@ -30,6 +33,8 @@ const CREATE = graphql(
   `,
   [SIGNED_IN],
 );
+
+const ONLY_LEAVE: Flags = { areas: [], mealVouchersEnabled: false, smartWorkingEnabled: false };
 
 export default function NewOrganisationScreen(): ReactNode {
   return <Loaded query={useRegions()}>{(regions) => <NewOrganisationForm regions={regions} />}</Loaded>;
@@ -54,6 +59,7 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
       hasFixedTimes: true,
       usualHours: OFFICE_HOURS,
       sites: [newSite()],
+      flags: ONLY_LEAVE,
     },
     async save(values) {
       const sites = values.sites.map((site) => ({ city: site.city, name: siteNameOf(site) }));
@@ -63,7 +69,7 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
       await session.exchange(async (api) => (await api.request(CREATE, { input })).createOrganisation);
     },
   });
-  const { sites, hasFixedTimes } = form.values;
+  const { sites, hasFixedTimes, flags } = form.values;
   const kindsOfHours = [
     { value: true, label: t("fixedTimes") },
     { value: false, label: t("flexibleHours") },
@@ -92,7 +98,8 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
         </form.Field>
         {hasFixedTimes && <form.Field name="usualHours">{() => <IntervalsField />}</form.Field>}
       </Section>
-      <form.Field name="clocksPerDay">{() => <ClocksField />}</form.Field>
+      <FlagChoices flags={flags} onChange={(chosen) => form.set("flags", chosen)} />
+      {flags.areas.includes("clocking") && <form.Field name="clocksPerDay">{() => <ClocksField />}</form.Field>}
       {sites.map((site, index) => (
         <Section key={site.key} title={t("site", { number: index + 1 })} padded>
           <form.Field name={`sites[${index}].city`}>
@@ -122,5 +129,37 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
         onPress={() => form.set("sites", [...sites, newSite()])}
       />
     </FormScreen>
+  );
+}
+
+interface FlagProps {
+  flags: Flags;
+  onChange: (flags: Flags) => void;
+}
+
+function FlagChoices({ flags, onChange }: FlagProps): ReactNode {
+  const t = useOrganisationText();
+  return (
+    <AreaChoices
+      title={t("firstAreas")}
+      footnote={t("firstAreasHint")}
+      areas={flags.areas}
+      onChange={(areas) => onChange({ ...flags, areas })}
+    >
+      <ChoiceRow
+        role="checkbox"
+        title={t("mealVouchers")}
+        subtitle={t("mealVouchersHint")}
+        checked={flags.mealVouchersEnabled}
+        onPress={() => onChange({ ...flags, mealVouchersEnabled: !flags.mealVouchersEnabled })}
+      />
+      <ChoiceRow
+        role="checkbox"
+        title={t("smartWorking")}
+        subtitle={t("smartWorkingHint")}
+        checked={flags.smartWorkingEnabled}
+        onPress={() => onChange({ ...flags, smartWorkingEnabled: !flags.smartWorkingEnabled })}
+      />
+    </AreaChoices>
   );
 }

@@ -9,11 +9,13 @@ import { FormScreen } from "../../forms/form-frames.tsx";
 import { useEditForm } from "../../forms/use-edit-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useSession } from "../../session/session-context.ts";
+import { useArea } from "../../session/use-access.ts";
 import { Field } from "../../ui/fields/field.tsx";
 import { Section } from "../../ui/layout/section.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { Text } from "../../ui/text.tsx";
 import { ClocksField } from "./clocks-field.tsx";
+import { LogoSection } from "./logo/logo-section.tsx";
 import { PlaceFields } from "./place-fields.tsx";
 import { useOrganisationText } from "./text.ts";
 import { useRegions, type Regions } from "./use-regions.ts";
@@ -55,6 +57,7 @@ function OrganisationForm({ settings, regions }: ResultOf<typeof SETTINGS> & { r
   const t = useOrganisationText();
   const session = useSession();
   const navigator = useNavigator();
+  const clocks = useArea("clocking");
   const saveOrganisation = useApiMutation(SAVE_ORGANISATION);
   const form = useEditForm({
     initial: settings,
@@ -78,7 +81,7 @@ function OrganisationForm({ settings, regions }: ResultOf<typeof SETTINGS> & { r
           {(field) => <field.Select label={t("currency")} hint={t("currencyHint")} options={regions.currencies} />}
         </form.Field>
       )}
-      <form.Field name="clocksPerDay">{() => <ClocksField />}</form.Field>
+      {clocks && <form.Field name="clocksPerDay">{() => <ClocksField />}</form.Field>}
       <Section padded>
         <form.Field name="mealVouchersEnabled">
           {(field) => <field.Switch label={t("mealVouchers")} hint={t("mealVouchersHint")} />}
@@ -87,6 +90,7 @@ function OrganisationForm({ settings, regions }: ResultOf<typeof SETTINGS> & { r
           {(field) => <field.Switch label={t("smartWorking")} hint={t("smartWorkingHint")} />}
         </form.Field>
       </Section>
+      <LogoSection />
     </FormScreen>
   );
 }

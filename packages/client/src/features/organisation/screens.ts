@@ -1,3 +1,4 @@
+import { usesProjects } from "@hr/rules/organisation/areas";
 import Building from "lucide-react-native/icons/building";
 import FolderKanban from "lucide-react-native/icons/folder-kanban";
 import Handshake from "lucide-react-native/icons/handshake";
@@ -47,7 +48,7 @@ export const organisationScreens = {
     title: { en: "Profiles", it: "Profili" },
     permission: "organisation.manage",
     component: lazy(() => import("./profiles/profiles-screen.tsx")),
-    menu: { group: "companySettings", icon: IdCard },
+    menu: { group: "companySettings", icon: IdCard, area: "expenses" },
   }),
   profile: defineScreen({
     path: "settings/profile/:id?",
@@ -60,7 +61,7 @@ export const organisationScreens = {
     title: { en: "Customers", it: "Clienti" },
     permission: "organisation.manage",
     component: lazy(() => import("./customers/customers-screen.tsx")),
-    menu: { group: "companySettings", icon: Handshake },
+    menu: { group: "companySettings", icon: Handshake, isOffered: (_, flags) => usesProjects(flags) },
   }),
   customer: defineScreen({
     path: "settings/customer/:id?",
@@ -79,7 +80,7 @@ export const organisationScreens = {
     title: { en: "Projects", it: "Progetti" },
     permission: "organisation.manage",
     component: lazy(() => import("./projects/projects-screen.tsx")),
-    menu: { group: "companySettings", icon: FolderKanban },
+    menu: { group: "companySettings", icon: FolderKanban, isOffered: (_, flags) => usesProjects(flags) },
   }),
   project: defineScreen({
     path: "settings/project/:id?",

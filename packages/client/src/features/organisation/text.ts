@@ -53,6 +53,23 @@ export const useOrganisationText = defineText("organisation", {
     en: "An area that is off is hidden from everyone. Its records are kept.",
     it: "Un'area disattivata è nascosta a tutti. I suoi dati vengono conservati.",
   },
+  firstAreas: { en: "What will you use besides leave?", it: "Che cosa userete, oltre a ferie e permessi?" },
+  firstAreasHint: {
+    en: "You can change this later in Settings. Without clocking, payroll gets everyone's planned hours.",
+    it: "Potrai cambiare la scelta nelle Impostazioni. Senza timbrature, alle paghe vanno le ore previste di ognuno.",
+  },
+  stopClocking: { en: "Stop clocking", it: "Disattiva le timbrature" },
+  stopClockingTitle: { en: "Stop clocking from today?", it: "Disattivare le timbrature da oggi?" },
+  stopClockingMessage: {
+    en: "Payroll will get everyone's planned hours, less their leave. Earlier days stay as they are.",
+    it: "Alle paghe andranno le ore previste di ognuno, meno le assenze. I giorni precedenti restano come sono.",
+  },
+  startClocking: { en: "Start clocking", it: "Attiva le timbrature" },
+  startClockingTitle: { en: "Start clocking?", it: "Attivare le timbrature?" },
+  startClockingMessage: {
+    en: "People clock in and out from tomorrow. If clocking was stopped only today, it goes on at once.",
+    it: "Si timbra da domani. Se le timbrature sono state disattivate solo oggi, riprendono subito.",
+  },
   staff_one: { en: "1 person works here", it: "Qui lavora 1 persona" },
   staff_other: { en: "{{count, number}} people work here", it: "Qui lavorano {{count, number}} persone" },
   staffStays: {

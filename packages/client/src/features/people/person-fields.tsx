@@ -7,6 +7,7 @@ import { graphql } from "../../api/graphql.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { boundFields, useBinding } from "../../forms/bound-fields.tsx";
 import { useWorkplace } from "../../session/session-context.ts";
+import { useArea } from "../../session/use-access.ts";
 import { useLocale } from "../../text/locale.ts";
 import { ChoiceRow } from "../../ui/fields/choice-row.tsx";
 import { Field } from "../../ui/fields/field.tsx";
@@ -80,7 +81,7 @@ export function SuccessorField({ personId }: { personId: string }): ReactNode {
 
 export function ProfileField(): ReactNode {
   const t = usePeopleText();
-  return <boundFields.Lookup label={t("profileName")} lookup={profileLookup} optional />;
+  return useArea("expenses") && <boundFields.Lookup label={t("profileName")} lookup={profileLookup} optional />;
 }
 
 /** Shown only to a company with a site in Italy. */

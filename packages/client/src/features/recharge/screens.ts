@@ -8,7 +8,7 @@ export const rechargeScreens = {
     title: { en: "Recharge", it: "Riaddebiti" },
     permission: "recharge.review",
     component: lazy(() => import("./recharge-screen.tsx")),
-    menu: { group: "team", icon: HandCoins },
+    menu: { group: "team", icon: HandCoins, area: "recharge" },
   }),
   draftStatement: defineScreen({
     path: "recharge/:customerId/:start/:end",

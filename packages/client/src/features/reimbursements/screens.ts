@@ -9,7 +9,7 @@ export const reimbursementsScreens = {
     title: { en: "Payments", it: "Pagamenti" },
     permission: "payments.manage",
     component: lazy(() => import("./runs/payments-screen.tsx")),
-    menu: { group: "company", icon: Banknote },
+    menu: { group: "company", icon: Banknote, area: "expenses" },
   }),
   newPaymentRun: defineScreen({
     path: "new-payment-run",
@@ -28,7 +28,7 @@ export const reimbursementsScreens = {
     title: { en: "Bank and accounting", it: "Banca e contabilità" },
     permission: "payments.manage",
     component: lazy(() => import("./settings/payment-settings-screen.tsx")),
-    menu: { group: "moneySettings", icon: Landmark },
+    menu: { group: "moneySettings", icon: Landmark, area: "expenses" },
   }),
   bankAccount: defineScreen({
     path: "bank-account/:memberId?",

@@ -1,4 +1,4 @@
-import { OUTLINES, reportTypesOf, type ReportType } from "@hr/rules/reports/report-types";
+import { OUTLINES, reportTypesInUse, type ReportType } from "@hr/rules/reports/report-types";
 import type { ReportParams } from "../../navigation/screen-params.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../session/session-context.ts";
@@ -14,7 +14,8 @@ interface Setup {
 
 export function useSetup(params: ReportParams): Setup {
   const { setParams } = useNavigator();
-  const setup = fromParams(params, useToday(), reportTypesOf(useWorkplace().member));
+  const { member, flags } = useWorkplace();
+  const setup = fromParams(params, useToday(), reportTypesInUse(member, flags));
   return {
     setup,
     change: (change) => setParams(toParams({ ...setup, ...change })),

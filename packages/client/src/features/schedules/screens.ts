@@ -10,7 +10,7 @@ export const schedulesScreens = {
     title: { en: "Shifts", it: "Turni" },
     permission: "organisation.manage",
     component: lazy(() => import("./shifts/shifts-screen.tsx")),
-    menu: { group: "timeSettings", icon: Clock4 },
+    menu: { group: "timeSettings", icon: Clock4, area: "shifts" },
   }),
   shift: defineScreen({
     path: "settings/shift/:id?",

@@ -10,7 +10,7 @@ export const timesheetsScreens = {
     title: { en: "Timesheet", it: "Foglio ore" },
     permission: "timesheets.enter",
     component: lazy(() => import("./week/timesheet-screen.tsx")),
-    menu: { group: "work", icon: Table },
+    menu: { group: "work", icon: Table, area: "timesheets" },
   }),
   timeEntry: defineScreen({
     path: "timesheet/entry",
@@ -36,7 +36,7 @@ export const timesheetsScreens = {
     permission: "timesheets.view",
     forOthers: true,
     component: lazy(() => import("./team/team-timesheets-screen.tsx")),
-    menu: { group: "team", icon: ClipboardCheck },
+    menu: { group: "team", icon: ClipboardCheck, area: "timesheets" },
   }),
   teamTimesheet: defineScreen({
     path: "team/timesheets/:id",
@@ -50,7 +50,7 @@ export const timesheetsScreens = {
     title: { en: "Time tracker", it: "Time tracker" },
     permission: "organisation.manage",
     component: lazy(() => import("./tracker/tracker-screen.tsx")),
-    menu: { group: "timeSettings", icon: Timer },
+    menu: { group: "timeSettings", icon: Timer, area: "timesheets" },
   }),
   trackerConnection: defineScreen({
     path: "settings/time-tracker/connection",

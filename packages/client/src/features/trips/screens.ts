@@ -10,7 +10,7 @@ export const tripsScreens = {
     title: { en: "Trips", it: "Trasferte" },
     permission: "trips.request",
     component: lazy(() => import("./trips-screen.tsx")),
-    menu: { group: "work", icon: Luggage },
+    menu: { group: "work", icon: Luggage, area: "trips" },
   }),
   trip: defineScreen({
     path: "trips/:id",
@@ -36,13 +36,13 @@ export const tripsScreens = {
     permission: "trips.view",
     forOthers: true,
     component: lazy(() => import("./budgets/budgets-screen.tsx")),
-    menu: { group: "team", icon: Gauge },
+    menu: { group: "team", icon: Gauge, area: "trips" },
   }),
   allowanceRates: defineScreen({
     path: "settings/daily-allowances",
     title: { en: "Daily allowances", it: "Diarie" },
     permission: "organisation.manage",
     component: lazy(() => import("./allowances/rates-screen.tsx")),
-    menu: { group: "moneySettings", icon: BedDouble },
+    menu: { group: "moneySettings", icon: BedDouble, area: "trips" },
   }),
 };

@@ -1,5 +1,11 @@
 import { useWaitingCount } from "../../features/approvals/inbox/inbox-counts.tsx";
-import { MAIN_GROUPS, type MenuEntry, type MenuGroup, type ScreenDefinition } from "../../navigation/define-screen.ts";
+import {
+  isOfferedTo,
+  MAIN_GROUPS,
+  type MenuEntry,
+  type MenuGroup,
+  type ScreenDefinition,
+} from "../../navigation/define-screen.ts";
 import { useScreens } from "../../navigation/screens-context.ts";
 import { useWorkplace } from "../../session/session-context.ts";
 import { defineText } from "../../text/define-text.ts";
@@ -32,9 +38,7 @@ export function useMenuItems(group: MenuGroup): MenuItem[] {
   function isOffered(name: string, menu: MenuEntry): boolean {
     // Any employee may be named as an approver or a delegate.
     if (name === "inbox" && waiting > 0) return true;
-    if (menu.area && !flags.areas.includes(menu.area)) return false;
-    if (menu.flag && !flags[menu.flag]) return false;
-    return menu.isOffered?.(member) ?? true;
+    return isOfferedTo(member, flags, menu);
   }
 
   return useScreens().allowed.flatMap(({ name, title, menu }) =>

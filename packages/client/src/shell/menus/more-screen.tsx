@@ -3,10 +3,10 @@ import { SignOutButton } from "../../features/accounts/sign-out-button.tsx";
 import { MAIN_GROUPS } from "../../navigation/define-screen.ts";
 import { useWorkplace } from "../../session/session-context.ts";
 import { useRoleName } from "../../text/common-text.ts";
-import { Avatar } from "../../ui/avatar.tsx";
 import { Screen } from "../../ui/layout/screen.tsx";
 import { Section } from "../../ui/layout/section.tsx";
 import { Row } from "../../ui/row.tsx";
+import { LogoOrAvatar } from "./logo-or-avatar.tsx";
 import { MenuSection } from "./menu-section.tsx";
 import { useMenuText } from "./menu.ts";
 
@@ -18,7 +18,7 @@ export default function MoreScreen(): ReactNode {
     <Screen>
       <Section>
         <Row
-          leading={<Avatar name={member.name} />}
+          leading={<LogoOrAvatar />}
           title={member.name}
           subtitle={`${roleName(member.role)} · ${organisation.name}`}
         />

@@ -5,11 +5,11 @@ import { useDevice } from "../../device/device-context.ts";
 import { SignOutButton } from "../../features/accounts/sign-out-button.tsx";
 import { MAIN_GROUPS } from "../../navigation/define-screen.ts";
 import { useWorkplace } from "../../session/session-context.ts";
-import { Avatar } from "../../ui/avatar.tsx";
 import { Icon } from "../../ui/icon.tsx";
 import { Stack } from "../../ui/layout/stack.tsx";
 import { Text } from "../../ui/text.tsx";
 import { radius, space, TARGET, themedStyles } from "../../ui/theme.ts";
+import { LogoOrAvatar } from "./logo-or-avatar.tsx";
 import { useMenuItems, useMenuText } from "./menu.ts";
 
 interface Props {
@@ -23,7 +23,7 @@ export function Sidebar(props: Props): ReactNode {
   return (
     <SafeAreaView role="navigation" edges={["top", "bottom", "left"]} style={styles.sidebar}>
       <View style={styles.identity}>
-        <Avatar name={member.name} />
+        <LogoOrAvatar />
         <Stack gap="none" grow>
           <Text variant="label" lines={1}>
             {member.name}

@@ -4,7 +4,9 @@ import type { Language } from "@hr/rules/language";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import type { MemberContext } from "../../../context/context.ts";
 import { anyOf } from "../../../database/sql.ts";
+import type { Issuer } from "../../../exports/pdf-parts.ts";
 import { loadHistory } from "../../approvals/history.ts";
+import { loadIssuer } from "../../organisation/logo/queries.ts";
 import { loadReport, type ExpenseReport } from "../expense-reports/report-queries.ts";
 
 export interface ApprovalEvent {
@@ -18,7 +20,7 @@ export interface ApprovalEvent {
 /** All that the Excel file and the PDF say. */
 export interface ReportFacts {
   language: Language;
-  organisationName: string;
+  issuer: Issuer;
   currency: string;
   exportedOn: CalendarDate;
   report: ExpenseReport;
@@ -45,7 +47,7 @@ export async function loadReportFacts(context: MemberContext, id: string): Promi
     .execute();
   return {
     language: member.language,
-    organisationName: organisation.name,
+    issuer: await loadIssuer(context),
     currency: organisation.currency,
     exportedOn: dateInZone(now, organisation.timeZone),
     report,

@@ -91,9 +91,9 @@ function receiptsOf({ language, report }: ReportFacts, files: ReceiptFiles): App
 }
 
 export function reportPdf({ facts, files }: { facts: ReportFacts; files: ReceiptFiles }): Promise<Uint8Array> {
-  const { language, organisationName, report } = facts;
+  const { language, issuer, report } = facts;
   const content = [
-    letterhead({ issuer: organisationName, kind: wordsIn(language)("report"), title: report.title }),
+    letterhead({ issuer, kind: wordsIn(language)("report"), title: report.title }),
     overview(facts),
     linesTable(facts),
     totals(facts),

@@ -72,13 +72,13 @@ function expensesSheet(facts: ReportFacts): Sheet {
   };
 }
 
-function summarySheet({ language, organisationName, currency, exportedOn, report, advances }: ReportFacts): Sheet {
+function summarySheet({ language, issuer, currency, exportedOn, report, advances }: ReportFacts): Sheet {
   const t = wordsIn(language);
   return {
     name: t("summary"),
     headings: [t("report"), report.title],
     rows: [
-      [t("company"), organisationName],
+      [t("company"), issuer.name],
       [t("employee"), report.memberName],
       [t("status"), t(report.status)],
       [t("exportedOn"), { date: exportedOn }],

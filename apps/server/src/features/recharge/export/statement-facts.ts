@@ -1,21 +1,21 @@
 import type { Language } from "@hr/rules/language";
 import type { MemberContext } from "../../../context/context.ts";
 import { anyOf } from "../../../database/sql.ts";
+import type { Issuer } from "../../../exports/pdf-parts.ts";
 import type { ReceiptFile } from "../../../exports/receipt-sheets.ts";
+import { loadIssuer } from "../../organisation/logo/queries.ts";
 import type { Statement } from "../draft-statement.ts";
 
 /** All that the Excel file and the PDF say. Employees' notes are for the company, and are not among it. */
 export interface StatementFacts extends Statement {
   language: Language;
-  organisationName: string;
+  issuer: Issuer;
   currency: string;
   receipts: { expenseId: string; storageKey: string; mediaType: ReceiptFile["mediaType"] }[];
 }
 
-export async function loadStatementFacts(
-  { db, member, organisation }: MemberContext,
-  statement: Statement,
-): Promise<StatementFacts> {
+export async function loadStatementFacts(context: MemberContext, statement: Statement): Promise<StatementFacts> {
+  const { db, member, organisation } = context;
   // A credit needs no proof.
   const charges = statement.lines.filter(({ amount }) => amount > 0);
   const receipts = await db
@@ -29,7 +29,7 @@ export async function loadStatementFacts(
   return {
     ...statement,
     language: member.language,
-    organisationName: organisation.name,
+    issuer: await loadIssuer(context),
     currency: organisation.currency,
     receipts,
   };

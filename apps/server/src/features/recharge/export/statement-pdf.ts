@@ -74,10 +74,10 @@ function appendix({ language, currency, lines, receipts }: StatementFacts, files
 }
 
 export function statementPdf({ facts, files }: { facts: StatementFacts; files: ReceiptFiles }): Promise<Uint8Array> {
-  const { language, organisationName, customerName, invoiceReference } = facts;
+  const { language, issuer, customerName, invoiceReference } = facts;
   const t = statementWords(language);
   const content = [
-    letterhead({ issuer: organisationName, kind: t("statement"), title: customerName }),
+    letterhead({ issuer, kind: t("statement"), title: customerName }),
     factRow([
       { label: t("period"), value: formatPeriod(facts, DEFAULT_LOCALES[language]) },
       { label: t("invoice"), value: invoiceReference ?? t("notBilled") },

@@ -60,7 +60,7 @@ function summarySheet(facts: StatementFacts): Sheet {
     name: t("summary"),
     headings: [t("statement"), facts.customerName],
     rows: [
-      [t("issuer"), facts.organisationName],
+      [t("issuer"), facts.issuer.name],
       [t("period"), formatPeriod(facts, DEFAULT_LOCALES[facts.language])],
       [t("invoice"), facts.invoiceReference ?? t("notBilled")],
       [`${t("total")} (${facts.currency})`, moneyCell(facts.total, facts.currency)],

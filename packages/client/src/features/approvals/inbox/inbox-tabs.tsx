@@ -1,6 +1,7 @@
-import { SUBJECTS } from "@hr/rules/approvals/subjects";
+import { SUBJECTS, subjectsInUse } from "@hr/rules/approvals/subjects";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { useCan } from "../../../session/use-access.ts";
 import { Segments } from "../../../ui/fields/segments.tsx";
 import { space, themedStyles, useIsWide } from "../../../ui/theme.ts";
@@ -25,6 +26,12 @@ export function InboxTabs({ filter, onChange }: Props): ReactNode {
   const counts = { me: useInboxCounts("me"), others: useInboxCounts("others") };
   const totals = { me: useWaitingCount(), others: counts.others(null) };
 
+  const inUse = subjectsInUse(useWorkplace().flags);
+  // What was waiting when its area was switched off must still be decided.
+  const subjects = SUBJECTS.filter(
+    (subject) => inUse.includes(subject) || subject === filter.subject || counts[filter.waitingFor](subject) > 0,
+  );
+
   return (
     <View style={[styles.tabs, wide && styles.bar]}>
       {decidesAny && (
@@ -37,7 +44,7 @@ export function InboxTabs({ filter, onChange }: Props): ReactNode {
       )}
       <Segments
         label={t("subject")}
-        options={[null, ...SUBJECTS].map((subject) => ({
+        options={[null, ...subjects].map((subject) => ({
           value: subject,
           label: subject ? heading(subject) : t("all"),
           count: subject ? counts[filter.waitingFor](subject) : totals[filter.waitingFor],

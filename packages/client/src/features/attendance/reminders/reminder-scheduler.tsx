@@ -1,9 +1,9 @@
+import { can } from "@hr/rules/accounts/access";
 import type { ReminderTimes } from "@hr/rules/notifications/clock-reminders";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 import { useDevice } from "../../../device/device-context.ts";
 import type { Reminder } from "../../../device/device.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
-import { useCan } from "../../../session/use-access.ts";
 import { useClock } from "../clock/use-clock.ts";
 import { remindersFor, wantsReminders } from "./reminders.ts";
 import { useReminderTimes } from "./use-reminder-times.ts";
@@ -11,7 +11,8 @@ import { useReminderTimes } from "./use-reminder-times.ts";
 /** Draws nothing. It keeps the phone's reminders in step with the member's days. */
 export function ReminderScheduler(): ReactNode {
   const { times } = useReminderTimes();
-  const clocks = useCan("attendance.clock");
+  const { member, flags } = useWorkplace();
+  const clocks = flags.areas.includes("clocking") && can(member, "attendance.clock");
 
   if (!times) return null;
   return clocks && wantsReminders(times) ? <ClockReminders times={times} /> : <Scheduled reminders={[]} />;

@@ -46,7 +46,7 @@ function SettingsForm({ settings }: { settings: AttendanceSettings }): ReactNode
   const common = useCommonText();
   const navigator = useNavigator();
   const locale = useLocale().tag;
-  const { mealVouchersEnabled, smartWorkingEnabled } = useWorkplace().flags;
+  const { areas, mealVouchersEnabled, smartWorkingEnabled } = useWorkplace().flags;
   const saveSettings = useApiMutation(SAVE_SETTINGS);
   const form = useEditForm({
     initial: {
@@ -77,9 +77,11 @@ function SettingsForm({ settings }: { settings: AttendanceSettings }): ReactNode
           {(field) => <field.Duration label={t("voucherHours")} hint={t("voucherHint")} />}
         </form.Field>
       )}
-      <form.Field name="overtimeToleranceMinutes">
-        {(field) => <field.Duration label={t("tolerance")} hint={t("toleranceHint")} />}
-      </form.Field>
+      {areas.includes("clocking") && (
+        <form.Field name="overtimeToleranceMinutes">
+          {(field) => <field.Duration label={t("tolerance")} hint={t("toleranceHint")} />}
+        </form.Field>
+      )}
       <form.Field name="trackedFrom">
         {(field) => <field.Date optional label={t("trackedFrom")} hint={t("trackedFromHint")} />}
       </form.Field>

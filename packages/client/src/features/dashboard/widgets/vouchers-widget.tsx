@@ -1,6 +1,7 @@
 import { monthOf } from "@hr/rules/calendar/dates";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { useWidgetText } from "./text.ts";
@@ -10,11 +11,12 @@ export function VouchersWidget({ dashboard }: WidgetProps): ReactNode {
   const t = useWidgetText();
   const format = useFormat();
   const navigator = useNavigator();
+  const clocks = useArea("clocking");
   const month = monthOf(useToday());
   if (!dashboard || dashboard.vouchers === null || monthOf(dashboard.today) !== month) return <NotLoaded />;
 
   const count = dashboard.vouchers;
-  if (count === 0) {
+  if (count === 0 && clocks) {
     return (
       <Start message={t("noVouchers", { month })} label={t("openClock")} onPress={() => navigator.open("clock")} />
     );

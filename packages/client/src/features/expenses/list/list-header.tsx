@@ -1,8 +1,10 @@
 import { EXPENSE_GROUPINGS, type ExpenseFilter, type ExpenseGrouping } from "@hr/rules/expenses/listing";
+import { groupingsInUse } from "@hr/rules/organisation/areas";
 import FileText from "lucide-react-native/icons/file-text";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { Segments } from "../../../ui/fields/segments.tsx";
@@ -46,16 +48,19 @@ export function ListControls({ groupBy, filter, onGroupBy, onFilter }: ControlsP
   const t = useListText();
   const words = useExpenseText();
   const wide = useIsWide();
+  const { flags } = useWorkplace();
   const [filtering, setFiltering] = useState(false);
   const count = [filter.status, filter.categoryId, filter.start || filter.end].filter(Boolean).length;
-  const groupings = EXPENSE_GROUPINGS.map((value) => ({ value, label: words(value) }));
-  const segments = <Segments label={t("groupBy")} options={groupings} value={groupBy} onChange={onGroupBy} />;
+  const groupings = groupingsInUse(EXPENSE_GROUPINGS, flags).map((value) => ({ value, label: words(value) }));
+  const segments = groupings.length > 1 && (
+    <Segments label={t("groupBy")} options={groupings} value={groupBy} onChange={onGroupBy} />
+  );
 
   return (
     <>
       {!wide && segments}
       <Inline>
-        {wide && <Stack grow>{segments}</Stack>}
+        {wide && segments && <Stack grow>{segments}</Stack>}
         <Stack grow>
           <SearchField value={filter.search ?? ""} onChange={(search) => onFilter({ ...filter, search })} />
         </Stack>

@@ -1,7 +1,8 @@
+import { usesProjects } from "@hr/rules/organisation/areas";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useViewer } from "../../../session/session-context.ts";
+import { useViewer, useWorkplace } from "../../../session/session-context.ts";
 
 const SETUP = graphql(`
   query Setup {
@@ -28,6 +29,7 @@ interface SetupStep {
 export function useSetupSteps(): { steps: SetupStep[]; hidden: boolean } {
   const { open } = useNavigator();
   const { hasPassword } = useViewer();
+  const { flags } = useWorkplace();
   const { data } = useApiQuery(SETUP, {});
   if (!data) return { steps: [], hidden: false };
 
@@ -42,5 +44,9 @@ export function useSetupSteps(): { steps: SetupStep[]; hidden: boolean } {
     { name: "holidays", done: hasLocalHoliday, open: () => open("holidays") },
     { name: "mileage", done: hasMileageRate, open: () => open("mileageRates") },
   ];
-  return { steps, hidden: data.setup.hidden };
+  const isNeeded: Partial<Record<SetupStep["name"], boolean>> = {
+    project: usesProjects(flags),
+    mileage: flags.areas.includes("expenses"),
+  };
+  return { steps: steps.filter(({ name }) => isNeeded[name] ?? true), hidden: data.setup.hidden };
 }

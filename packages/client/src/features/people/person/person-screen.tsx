@@ -3,6 +3,7 @@ import { rolesManagedBy } from "@hr/rules/people/role-choice";
 import { useState, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { useSlots } from "../../../slots.ts";
 import { useRoleName } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
@@ -33,6 +34,7 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
   const roleName = useRoleName();
   const { member } = useWorkplace();
   const { ReimbursementsSection } = useSlots();
+  const seesBankAccount = useArea("expenses") && canForOthers(member, "bankAccounts.manage");
   const mayChange = rolesManagedBy(member).includes(person.role);
   const [sheet, setSheet] = useState<"role" | "deactivate" | "reactivate" | null>(null);
 
@@ -60,7 +62,7 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
         <>
           <WorkSection person={person} />
           {mayChange && <TermsSection personId={person.id} history={terms} />}
-          {canForOthers(member, "bankAccounts.manage") && <ReimbursementsSection memberId={person.id} />}
+          {seesBankAccount && <ReimbursementsSection memberId={person.id} />}
         </>
       )}
       {can(member, "people.export") && <ExportDataButton personId={person.id} />}

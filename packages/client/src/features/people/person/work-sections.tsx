@@ -1,6 +1,7 @@
 import type { Employment } from "@hr/rules/people/employment";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
@@ -10,6 +11,7 @@ import type { Person } from "./person-query.ts";
 export function WorkSection({ person }: { person: Person }): ReactNode {
   const t = usePeopleText();
   const navigator = useNavigator();
+  const hasProfiles = useArea("expenses");
   return (
     <Section title={t("work")}>
       <Row title={t("managerName")} value={person.managerName ?? "–"} />
@@ -17,7 +19,7 @@ export function WorkSection({ person }: { person: Person }): ReactNode {
       {person.department !== null && <Row title={t("department")} value={person.department} />}
       <Row title={t("payrollNumber")} value={person.payrollNumber ?? "–"} />
       {person.codiceFiscale !== null && <Row title={t("codiceFiscale")} value={person.codiceFiscale} />}
-      <Row title={t("profileName")} value={person.profileName ?? "–"} />
+      {hasProfiles && <Row title={t("profileName")} value={person.profileName ?? "–"} />}
       <Row title={t("leave")} onPress={() => navigator.open("personLeave", { memberId: person.id })} />
     </Section>
   );

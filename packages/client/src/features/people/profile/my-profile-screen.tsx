@@ -21,7 +21,7 @@ export default function MyProfileScreen(): ReactNode {
   const t = useMyProfileText();
   const navigator = useNavigator();
   const { email, hasPassword, memberships, mayCreateOrganisation } = useViewer();
-  const { member, organisation } = useWorkplace();
+  const { member, organisation, flags } = useWorkplace();
   const { ReimbursementsSection } = useSlots();
   const [editing, setEditing] = useState(false);
 
@@ -33,7 +33,7 @@ export default function MyProfileScreen(): ReactNode {
         <Row icon={BellRing} title={t("notices")} onPress={() => navigator.open("noticePreferences")} />
       </Section>
       {member.employed && <OwnEmploymentSection />}
-      {member.employed && <ReimbursementsSection memberId={member.id} />}
+      {member.employed && flags.areas.includes("expenses") && <ReimbursementsSection memberId={member.id} />}
       <Section title={t("signIn")}>
         <Row
           icon={KeyRound}

@@ -1,8 +1,10 @@
+import { groupingsInUse } from "@hr/rules/organisation/areas";
 import { OUTLINES, type Dimension } from "@hr/rules/reports/report-types";
 import { useState, type ReactNode } from "react";
 import { FlatList, ScrollView, StyleSheet, View } from "react-native";
 import { graphql } from "../../../api/graphql.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
@@ -40,6 +42,7 @@ export function FilterSheet({ setup, onChange, onClose }: Props & { onClose: () 
   const t = useReportsText();
   const common = useCommonText();
   const [opened, setOpened] = useState<Dimension | null>(null);
+  const { flags } = useWorkplace();
   const { dimensions, restrictions } = OUTLINES[setup.type];
   const done = (
     <Actions>
@@ -52,7 +55,7 @@ export function FilterSheet({ setup, onChange, onClose }: Props & { onClose: () 
         <Choices dimension={opened} setup={setup} onChange={onChange} />
       ) : (
         <ScrollView>
-          {dimensions.map((dimension) => (
+          {groupingsInUse(dimensions, flags).map((dimension) => (
             <Row key={dimension} title={t(dimension)} onPress={() => setOpened(dimension)} />
           ))}
           {restrictions.map((restriction) => (

@@ -1,4 +1,5 @@
-import { groupingsOf, reportTypesOf, type Grouping, type ReportType } from "@hr/rules/reports/report-types";
+import { groupingsInUse } from "@hr/rules/organisation/areas";
+import { groupingsOf, reportTypesInUse, type Grouping, type ReportType } from "@hr/rules/reports/report-types";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { useState, type ReactNode } from "react";
@@ -25,11 +26,12 @@ export function SetupControls({ setup, onChange, onChangeType, onChoosePeriod }:
   const t = useReportsText();
   const format = useFormat();
   const wide = useIsWide();
+  const { member, flags } = useWorkplace();
   const [filtering, setFiltering] = useState(false);
   const { groupBy, thenBy } = setup;
   const period = setup.rolling ? t(setup.rolling) : format.period(setup);
-  const groupings = groupingsOf(setup.type).map((value) => ({ value, label: t(value) }));
-  const types = reportTypesOf(useWorkplace().member).map((value) => ({ value, label: t(value) }));
+  const groupings = groupingsInUse(groupingsOf(setup.type), flags).map((value) => ({ value, label: t(value) }));
+  const types = reportTypesInUse(member, flags).map((value) => ({ value, label: t(value) }));
   const typeChoice = { label: t("type"), options: types, value: setup.type, onChange: onChangeType };
 
   return (

@@ -1,6 +1,8 @@
+import { reportTypesInUse } from "@hr/rules/reports/report-types";
 import type { ResultOf } from "gql.tada";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 
 const SAVED_REPORTS = graphql(`
   query SavedReports {
@@ -28,5 +30,7 @@ const SAVED_REPORTS = graphql(`
 export type SavedReport = ResultOf<typeof SAVED_REPORTS>["savedReports"][number];
 
 export function useSavedReports(): SavedReport[] {
-  return useApiQuery(SAVED_REPORTS, {}).data?.savedReports ?? [];
+  const { member, flags } = useWorkplace();
+  const reports = useApiQuery(SAVED_REPORTS, {}).data?.savedReports ?? [];
+  return reports.filter(({ query }) => reportTypesInUse(member, flags).includes(query.type));
 }

@@ -15,6 +15,7 @@ interface Props<Item> {
   empty: EmptyStateProps;
   addLabel: string;
   summaryOf: (item: Item) => string;
+  otherActions?: ReactNode;
 }
 
 /** The screen that lists the schedules or the contracts. */
@@ -24,6 +25,7 @@ export function AssignableList<Item extends { id: string; name: string; active: 
   empty,
   addLabel,
   summaryOf,
+  otherActions,
 }: Props<Item>): ReactNode {
   const words = useVersionsText();
   const navigator = useNavigator();
@@ -35,6 +37,7 @@ export function AssignableList<Item extends { id: string; name: string; active: 
 
   const footer = (
     <AddFooter label={addLabel} onPress={() => navigator.open(screen)}>
+      {otherActions}
       {query.data?.some(({ active }) => active) && (
         <Button kind="secondary" label={words("assign")} onPress={() => navigator.open("assignTerms")} />
       )}

@@ -9,13 +9,13 @@ export const rosterScreens = {
     title: { en: "My shifts", it: "I miei turni" },
     permission: "attendance.clock",
     component: lazy(() => import("./own/my-shifts-screen.tsx")),
-    menu: { group: "work", icon: CalendarClock, flag: "hasOwnShifts" },
+    menu: { group: "work", icon: CalendarClock, area: "shifts", flag: "hasOwnShifts" },
   }),
   roster: defineScreen({
     path: "team/roster",
     title: { en: "Roster", it: "Piano turni" },
     permission: "roster.plan",
     component: lazy(() => import("./roster-screen.tsx")),
-    menu: { group: "team", icon: Table2, flag: "worksShifts" },
+    menu: { group: "team", icon: Table2, area: "shifts", flag: "worksShifts" },
   }),
 };
