@@ -2404,6 +2404,11 @@ type Mutation {
   saveTimeEntry(input: TimeEntryInput!, write: WriteInput!): Id!
   saveTracker(input: TrackerInput!): Boolean!
   saveWorkflow(input: WorkflowInput!): Subject!
+
+  """
+  Approves a report's step without these lines. Gives the id of the rejected report that holds them.
+  """
+  sendBackExpenses(comment: String!, expenseIds: [Id!]!, stepId: Id!): Id!
   sendCode(email: String!, language: Language!): Boolean!
   setFallbackApprover(approverId: Id): Id
   setLeaveAllowance(input: LeaveAllowanceInput!): Id!
@@ -3310,6 +3315,9 @@ type Query {
   """A path that gives the receipt's file for 15 minutes."""
   receiptLink(id: Id!): String!
 
+  """A photo, or one page of a PDF, as a JPEG picture."""
+  receiptPage(id: Id!, number: Int! = 1): ReceiptPage!
+
   """
   The member's editable expenses and those of the last three months, the last entered first.
   """
@@ -3395,6 +3403,11 @@ input ReceiptChangeInput {
   """It is kept as the original. Null adds the file."""
   oldReceiptId: Id
   uploadId: Id!
+}
+
+type ReceiptPage {
+  dataUri: String!
+  pageCount: Int!
 }
 
 enum ReceiptReading {

@@ -3,10 +3,16 @@ import { createContext, type ComponentType } from "react";
 import type { RowProps } from "./ui/row.tsx";
 import { useProvided } from "./use-provided.ts";
 
+/** The lines that an approver has marked to be sent back. Only whoever may decide the request has this. */
+export interface SentBack {
+  ids: string[];
+  toggle: (id: string) => void;
+}
+
 /** What a feature shows of one that comes after it. The shell fills these in. */
 export interface Slots {
   /** For each subject, all that a decision needs to see of the record. */
-  requestDetails: Record<Subject, ComponentType<{ id: string }>>;
+  requestDetails: Record<Subject, ComponentType<{ id: string; sentBack?: SentBack }>>;
   /** The weeks of extra time in an inbox: the member's own, or what waits for others. */
   ExtraTimeWeeks: ComponentType<{ isOwn: boolean }>;
   /** A row of the organisation picker. For a consultant's client it tells how the month stands. */

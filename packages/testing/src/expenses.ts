@@ -59,3 +59,7 @@ export function aMileageRate(hr, rate = {}) {
 export function aCurrencyRate(hr, rate = {}) {
   return hr.send(SAVE_CURRENCY_RATE, { input: { currency: "USD", rate: "0.92", date: "2027-03-01", ...rate } });
 }
+
+export const SEND_BACK_EXPENSES = `mutation ($stepId: Id!, $expenseIds: [Id!]!, $comment: String! = "This was private.") {
+  sendBackExpenses(stepId: $stepId, expenseIds: $expenseIds, comment: $comment)
+}`;

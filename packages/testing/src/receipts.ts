@@ -4,6 +4,8 @@ export const ATTACH_RECEIPT = `mutation ($write: WriteInput!, $expenseId: Id!, $
 export const REMOVE_RECEIPT = `mutation ($write: WriteInput!, $expenseId: Id!, $id: Id!) {
   removeReceipt(write: $write, expenseId: $expenseId, id: $id)
 }`;
+export const RECEIPT_PAGE =
+  "query ($id: Id!, $number: Int! = 1) { receiptPage(id: $id, number: $number) { dataUri pageCount } }";
 export const RECEIPT_LINK = "query ($id: Id!) { receiptLink(id: $id) }";
 
 /** A grey PNG of 6 × 8 pixels. */

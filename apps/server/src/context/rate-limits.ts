@@ -7,6 +7,7 @@ const TRANSACTIONS_AT_ONCE = 4;
 
 const RATES = {
   operations: new RateLimiterMemory({ points: 6000, duration: 60 }),
+  receiptPages: new RateLimiterMemory({ points: 1000, duration: 15 * 60 }),
   uploads: new RateLimiterMemory({ points: 300, duration: 15 * 60 }),
   exports: new RateLimiterMemory({ points: 100, duration: 15 * 60 }),
 };

@@ -1,9 +1,11 @@
 import type { Page } from "@hr/client/device/device.ts";
+import { watchKeyPresses } from "./key-presses.ts";
 import { releases } from "./releases.ts";
 
 export const page: Page = {
   releases,
   hasMouse: matchMedia("(pointer: fine)").matches,
+  watchKeyPresses,
   setLanguage: (language) => document.documentElement.setAttribute("lang", language),
   askBeforeClosing() {
     const asking = new AbortController();

@@ -110,6 +110,8 @@ export interface Question {
   message: string;
   /** The label of the button that says yes. */
   action: string;
+  /** The label of the button that says no, where "Cancel" could be taken for the action. */
+  decline?: string;
   destructive?: boolean;
 }
 
@@ -140,10 +142,19 @@ export interface MomentInputProps {
   onChange: (value: string) => void;
 }
 
+export interface KeyPress {
+  /** As the browser names it, such as `ArrowDown`. With Ctrl or ⌘, as in `Ctrl+Enter`. */
+  name: string;
+  /** The title of the dialog in front, if one is open. */
+  dialog: string | null;
+}
+
 /** The web page around the app. */
 export interface Page {
   releases: Releases;
   hasMouse: boolean;
+  /** Follows the keys that are not typing. `onKey` says whether it used one. Returns the function that stops it. */
+  watchKeyPresses: (onKey: (key: KeyPress) => boolean) => () => void;
   /** Tells screen readers which voice to use. */
   setLanguage: (language: Language) => void;
   /** Has the browser ask before the tab is closed or reloaded. Returns the function that stops it. */

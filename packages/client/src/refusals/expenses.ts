@@ -54,6 +54,10 @@ export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
   },
   REPORT_EMPTY: { en: "Choose at least one expense.", it: "Scegli almeno una spesa." },
   NOTHING_AMENDED: { en: "You have not changed anything.", it: "Non hai modificato nulla." },
+  INCREASE_NOT_IN_PARTS: {
+    en: "These expenses are already approved. Approve or reject their increase as a whole.",
+    it: "Queste spese sono già approvate. Approva o rifiuta l'aumento per intero.",
+  },
   RAISE_WAITING: {
     en: "An increase of this expense is waiting for approval. Amend it once that is decided.",
     it: "Un aumento di questa spesa è in attesa di approvazione. Rettificala dopo la decisione.",

@@ -88,7 +88,8 @@ const styles = StyleSheet.create({
   hidden: { display: "none" },
   label: { marginTop: 2, fontSize: 11, lineHeight: 15, fontWeight: "600" },
   pill: { width: 56, height: 28, borderRadius: 14, alignItems: "center", justifyContent: "center" },
-  badge: { position: "absolute", top: -3, left: 34, width: 44, alignItems: "flex-start" },
+  // A long count grows to the left, so that the last tab's stays on the screen.
+  badge: { position: "absolute", top: -3, right: -2, minWidth: 24, alignItems: "flex-start" },
 });
 
 /** Whether a tab may stop loading. One that was left with writes queued first loads their results, to show offline. */

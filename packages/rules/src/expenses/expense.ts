@@ -119,4 +119,11 @@ export const reportInput = z.object({
 });
 export type ReportInput = z.output<typeof reportInput>;
 
+export const sendBackInput = z.object({
+  stepId: idField,
+  expenseIds: z.array(idField).min(1).max(MAX_REPORT_LINES),
+  comment: noteField,
+});
+export type SendBackInput = z.output<typeof sendBackInput>;
+
 export const amendmentReason = z.object({ reason: noteField.min(1) });

@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { monthOf } from "../calendar/dates.ts";
+import { groupBy } from "../group-by.ts";
 import { dateField, idField, optionalText } from "../input/fields.ts";
 import { matchesSearch } from "../search.ts";
 import type { ExpenseFacts } from "./expense.ts";
-import { EXPENSE_STATUSES } from "./lifecycle.ts";
+import { EXPENSE_STATUSES, isEditable } from "./lifecycle.ts";
 import type { ExpenseLine } from "./review.ts";
 
 export const EXPENSE_GROUPINGS = ["month", "project", "customer", "trip"] as const;
@@ -56,3 +57,10 @@ export const expenseFilter = z.object({
   end: dateField.nullish(),
 });
 export type ExpenseFilter = z.output<typeof expenseFilter>;
+
+/** Those that a report may take: they are in none, or alone in one that can be edited, as after a withdrawal. */
+export function freeExpenses<Line extends Pick<ExpenseLine, "status" | "reportId">>(expenses: Line[]): Line[] {
+  const editable = expenses.filter(isEditable);
+  const byReport = groupBy(editable, ({ reportId }) => reportId);
+  return editable.filter(({ reportId }) => reportId === null || byReport.get(reportId)?.length === 1);
+}

@@ -20,6 +20,7 @@ export type ExpensesRefusal =
   | "REPORT_EMPTY"
   | "NOTHING_AMENDED"
   | "RAISE_WAITING"
+  | "INCREASE_NOT_IN_PARTS"
   | "POLICY_EXISTS"
   | "RATE_EXISTS"
   | "RATE_FOR_OWN_CURRENCY";

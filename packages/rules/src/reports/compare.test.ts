@@ -32,3 +32,10 @@ test("weeks are not compared where the period cuts one short", () => {
 test("a rise from nothing has no percentage", () => {
   expect(changeOf({ figures: [30], previous: 0 })).toBeNull();
 });
+
+test("a month that has not begun shows no fall", () => {
+  const year = aReportQuery({ groupBy: "month", start: "2027-01-01", end: "2027-12-31" });
+  const earlier = { groups: [aGroup("2026-02-01", 20), aGroup("2026-04-01", 20)] };
+
+  expect(compareGroups(year, { groups: [] }, earlier, "2027-03-15").map(changeOf)).toEqual([-1, null]);
+});

@@ -1,3 +1,4 @@
+import type { CalendarDate } from "../calendar/dates.ts";
 import { isWhole, previousPeriod, spanStartsOf } from "./periods.ts";
 import type { ReportQuery } from "./query.ts";
 import { isTime } from "./report-types.ts";
@@ -6,6 +7,8 @@ import { mainFigureOf, type Figures, type Report, type ReportGroup } from "./rep
 export interface Compared extends Figures {
   /** The main figure of the previous period, where there is one to compare. */
   previous?: number;
+  /** Its days have not begun, so it has not changed yet. */
+  isFuture?: boolean;
 }
 
 export function previousQuery(query: ReportQuery): ReportQuery {
@@ -13,7 +16,12 @@ export function previousQuery(query: ReportQuery): ReportQuery {
 }
 
 /** A group that only the previous period has is listed too, so that both columns add up to their totals. */
-export function compareGroups(query: ReportQuery, report: Report, previous: Report): (ReportGroup & Compared)[] {
+export function compareGroups(
+  query: ReportQuery,
+  report: Report,
+  previous: Report,
+  today: CalendarDate,
+): (ReportGroup & Compared)[] {
   const earlier = underCurrentKeys(query, previous.groups);
   if (!earlier) return report.groups;
 
@@ -22,7 +30,12 @@ export function compareGroups(query: ReportQuery, report: Report, previous: Repo
   const ended = earlier
     .filter(({ key }) => !keys.has(key))
     .map((group) => ({ ...group, figures: group.figures.map(() => 0), parts: [] }));
-  return [...report.groups, ...ended].map((group) => ({ ...group, previous: figures.get(group.key) ?? 0 }));
+  const startOf = ({ key }: ReportGroup): CalendarDate => (isTime(query.groupBy) && key ? key : query.start);
+  return [...report.groups, ...ended].map((group) => ({
+    ...group,
+    previous: figures.get(group.key) ?? 0,
+    isFuture: startOf(group) > today,
+  }));
 }
 
 /** Weeks and months pair off in order. Where a period cuts one short, they cannot be compared. */
@@ -39,5 +52,5 @@ function underCurrentKeys(query: ReportQuery, groups: ReportGroup[]): ReportGrou
 
 /** As a share of the previous figure. Nothing is a share of zero. */
 export function changeOf(line: Compared): number | null {
-  return line.previous ? (mainFigureOf(line) - line.previous) / Math.abs(line.previous) : null;
+  return line.previous && !line.isFuture ? (mainFigureOf(line) - line.previous) / Math.abs(line.previous) : null;
 }

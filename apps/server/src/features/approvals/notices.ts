@@ -45,6 +45,18 @@ export function decidedNotice(
   };
 }
 
+export function sentBackNotice(part: Request & Period, deciderName: string): Notice {
+  const [name, dates] = [SUBJECT_NAMES[part.subject], translatedPeriod(part)];
+  return {
+    topic: "decisions",
+    text: {
+      en: `${name.en}: ${deciderName} sent part of it back (${dates.en})`,
+      it: `${name.it}: ${deciderName} ne ha rimandato indietro una parte (${dates.it})`,
+    },
+    path: requestPath(part),
+  };
+}
+
 export function delegatedNotice(approverName: string, period: Period): Notice {
   const dates = translatedPeriod(period);
   return {

@@ -76,7 +76,7 @@ export function selectSteps(db: Db) {
     .orderBy("position");
 }
 
-interface LockedStep {
+export interface LockedStep {
   round: Round;
   step: Step;
   next?: Step;

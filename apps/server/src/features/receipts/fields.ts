@@ -1,8 +1,9 @@
-import { asMember, asMemberOrLeaver, asQueuedWrite } from "../../graphql/as-member.ts";
+import { asMember, asMemberOrLeaver, asQueuedWrite, taskOf } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { WriteInput } from "../../graphql/common-types.ts";
 import { attachReceipt } from "./attach-receipt.ts";
 import { loadReceiptLink } from "./receipt-link.ts";
+import { loadReceiptPage } from "./receipt-page.ts";
 import { removeReceipt } from "./remove-receipt.ts";
 import { storeReceiptFile } from "./store-receipt.ts";
 import { takeUpload, uploaderOfWrite } from "./take-upload.ts";
@@ -12,6 +13,19 @@ builder.queryField("receiptLink", (t) =>
     description: "A path that gives the receipt's file for 15 minutes.",
     args: { id: t.arg({ type: "Id" }) },
     resolve: (_, { id }, request) => asMember(request, (context) => loadReceiptLink(context, id)),
+  }),
+);
+
+const ReceiptPageType = builder.simpleObject("ReceiptPage", {
+  fields: (t) => ({ dataUri: t.string(), pageCount: t.int() }),
+});
+
+builder.queryField("receiptPage", (t) =>
+  t.field({
+    type: ReceiptPageType,
+    description: "A photo, or one page of a PDF, as a JPEG picture.",
+    args: { id: t.arg({ type: "Id" }), number: t.arg.int({ defaultValue: 1 }) },
+    resolve: (_, { id, number }, request) => loadReceiptPage(taskOf(request), id, number),
   }),
 );
 

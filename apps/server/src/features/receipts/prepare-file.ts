@@ -1,54 +1,19 @@
-import { MessageChannel } from "node:worker_threads";
 import { DECODING_LIMIT_MS } from "@hr/rules/receipts/limits";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { fileTypeFromBuffer } from "file-type";
 import pLimit from "p-limit";
 import { asHeavyWork } from "../../heavy-work.ts";
 import type { Runtime } from "../../services.ts";
-import { examineFile, type Examination, type PreparedFile, type Verdict } from "./examine-file.ts";
+import { examineFile, type PreparedFile, type Verdict } from "./examine-file.ts";
+import { runWithinLimits } from "./within-limits.ts";
 
 export type { PreparedFile };
 
-/** Nothing in a PDF says how far it unpacks, so the thread is watched. Node's own limits leave buffers out. */
-const MAX_THREAD_BYTES = 200 * 1024 * 1024;
-const WATCH_MS = 10;
-
-const EXAMINE_FILE = { filename: new URL("examine-file.ts", import.meta.url).href, name: examineFile.name };
+const EXAMINE_FILE = { filename: new URL("examine-file.ts", import.meta.url).href, work: examineFile };
 
 const ALWAYS_HEAVY = ["pdf", "heic"];
 
 const oneAtATime = pLimit(1);
-
-async function isOverMemory({ threads: pool }: Runtime): Promise<boolean> {
-  const heap = await pool.threads[0]?.getHeapStatistics().catch(() => undefined);
-  return heap !== undefined && heap.used_heap_size + heap.external_memory > MAX_THREAD_BYTES;
-}
-
-/** A limit ends the thread. Time counts from when one takes the file, since waiting behind exports is not its fault. */
-async function examineWithinLimits(runtime: Runtime, examination: Examination, limitMs: number): Promise<Verdict> {
-  const { port1: start, port2: onStart } = new MessageChannel();
-  const limit = new AbortController();
-  const timers: NodeJS.Timeout[] = [];
-
-  async function checkMemory(): Promise<void> {
-    if (await isOverMemory(runtime)) limit.abort(new Refusal("RECEIPT_TOO_COMPLEX"));
-  }
-
-  start.once("message", () => {
-    timers.push(setTimeout(() => limit.abort(new Refusal("RECEIPT_TOO_SLOW")), limitMs));
-    if (examination.type === "pdf") timers.push(setInterval(() => void checkMemory(), WATCH_MS));
-  });
-  try {
-    const options = { ...EXAMINE_FILE, signal: limit.signal, transferList: [onStart] };
-    return await runtime.threads.run({ ...examination, onStart }, options);
-  } catch (error) {
-    limit.signal.throwIfAborted();
-    throw error;
-  } finally {
-    timers.forEach(clearTimeout);
-    start.close();
-  }
-}
 
 /**
  * Tells a photo from a PDF by its content, and makes it fit to store. Refuses anything else. It reads the file only
@@ -63,7 +28,7 @@ export async function prepareFile(
     const bytes = await read();
     const type = (await fileTypeFromBuffer(bytes))?.ext ?? "";
     if (ALWAYS_HEAVY.includes(type) && !isHeavy) return null;
-    return examineWithinLimits(own, { bytes, type, isHeavy }, limitMs);
+    return runWithinLimits(own, { ...EXAMINE_FILE, input: { bytes, type, isHeavy }, limitMs, isPdf: type === "pdf" });
   }
 
   const verdict =

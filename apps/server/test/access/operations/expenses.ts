@@ -1,3 +1,4 @@
+import { stepOf } from "@hr/testing/approvals";
 import {
   aCurrencyRate,
   AMEND_EXPENSE,
@@ -15,6 +16,7 @@ import {
   SAVE_MILEAGE_RATE,
   SAVE_POLICY,
   SAVE_REPORT,
+  SEND_BACK_EXPENSES,
   SUBMIT_EXPENSE,
   SUBMIT_REPORT,
   submitExpense,
@@ -84,6 +86,14 @@ export const operations = {
     document: SAVE_REPORT,
     arrange: aDraft,
     variables: ({ id }) => ({ input: { title: "March", expenseIds: [id] } }),
+  },
+  sendBackExpenses: {
+    answers: only("manager", "hr", "siteHr"),
+    document: SEND_BACK_EXPENSES,
+    async arrange({ employee, manager }) {
+      const lines = [await anExpense(employee), await anExpense(employee)];
+      return { stepId: await stepOf(manager, await aSubmittedReport(employee, lines)), expenseIds: [lines[0].id] };
+    },
   },
   submitExpenseReport: { answers: only("owner"), document: SUBMIT_REPORT, arrange: aDraftReport },
   deleteExpenseReport: { answers: only("owner"), document: DELETE_REPORT, arrange: aDraftReport },

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { anExpense } from "@hr/testing/expenses";
-import { aReceipt, ATTACH_RECEIPT, PHOTO, RECEIPT_LINK, REMOVE_RECEIPT } from "@hr/testing/receipts";
+import { aReceipt, ATTACH_RECEIPT, PHOTO, RECEIPT_LINK, RECEIPT_PAGE, REMOVE_RECEIPT } from "@hr/testing/receipts";
 import { only, OWNER_MANAGER_AND_HR, withFinance } from "../answers.ts";
 
 async function aDraftWithReceipt({ employee }) {
@@ -13,6 +13,7 @@ const uploadOf = (caller) => caller.upload(PHOTO).catch(() => randomUUID());
 
 export const operations = {
   receiptLink: { answers: withFinance(OWNER_MANAGER_AND_HR), document: RECEIPT_LINK, arrange: aDraftWithReceipt },
+  receiptPage: { answers: withFinance(OWNER_MANAGER_AND_HR), document: RECEIPT_PAGE, arrange: aDraftWithReceipt },
   attachReceipt: {
     answers: only("owner"),
     document: ATTACH_RECEIPT,

@@ -77,3 +77,16 @@ test("an offline edit that meets a newer one shows the difference before it repl
   await press("Save draft");
   await waitFor(async () => expect(await onServer(employee)).toEqual([{ amount: 20_00, receipts: [] }]));
 });
+
+test("a search finds the drafts offline", async () => {
+  const { employee } = await server.aCompany();
+  await anExpense(employee, { merchant: "Bar Centrale", date: "2026-10-12" });
+  await anExpense(employee, { merchant: "Trattoria Rossi", date: "2026-10-12" });
+  await openListThenGoOffline(employee);
+
+  await fill("Search", "rossi");
+
+  await screen.findByText(/only drafts and the last three months/);
+  expect(screen.getByText("Trattoria Rossi")).toBeOnTheScreen();
+  expect(screen.queryByText("Bar Centrale")).toBeNull();
+});

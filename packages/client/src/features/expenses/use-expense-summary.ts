@@ -1,6 +1,8 @@
+import { yearOf } from "@hr/rules/calendar/dates";
 import type { ExpenseFacts } from "@hr/rules/expenses/expense";
 import { titleOf } from "@hr/rules/expenses/listing";
 import { useWorkplace } from "../../session/session-context.ts";
+import { useToday } from "../../session/use-site-clock.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { useExpenseText } from "./text.ts";
 
@@ -13,10 +15,13 @@ interface ExpenseSummary {
   origin: string;
 }
 
-/** Gives an expense in the few words of a row. */
-export function useExpenseSummary(): (expense: ExpenseFacts) => ExpenseSummary {
+/** Gives an expense in the few words of a row. Its date has the year if asked, and always if that is not this one. */
+export function useExpenseSummary({ withYear = false }: { withYear?: boolean } = {}): (
+  expense: ExpenseFacts,
+) => ExpenseSummary {
   const t = useExpenseText();
   const format = useFormat();
+  const thisYear = yearOf(useToday());
   const accountingCurrency = useWorkplace().organisation.currency;
 
   function originOf({ journey, amount, currency }: ExpenseFacts): string {
@@ -28,7 +33,8 @@ export function useExpenseSummary(): (expense: ExpenseFacts) => ExpenseSummary {
     const { date, category, amountBase } = expense;
     const title = titleOf(expense) || t("untitled");
     const origin = originOf(expense);
-    const details = [format.date(date, "dayAndMonth"), category?.name !== title && category?.name, origin];
+    const day = format.date(date, withYear || yearOf(date) !== thisYear ? "date" : "dayAndMonth");
+    const details = [day, category?.name !== title && category?.name, origin];
     return {
       title,
       origin,

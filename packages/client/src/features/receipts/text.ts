@@ -17,6 +17,9 @@ export const useReceiptsText = defineText("receipts", {
   openLibrary: { en: "Open library", it: "Apri galleria" },
   uploadFailed: { en: "The upload failed. The expense is kept.", it: "Caricamento non riuscito. La spesa è salvata." },
   retry: { en: "Retry", it: "Riprova" },
+  page: { en: "Page {{number}} of {{pageCount}}", it: "Pagina {{number}} di {{pageCount}}" },
+  previousPage: { en: "Previous page", it: "Pagina precedente" },
+  nextPage: { en: "Next page", it: "Pagina successiva" },
   zoomIn: { en: "Zoom in", it: "Ingrandisci" },
   zoomOut: { en: "Zoom out", it: "Riduci" },
 });

@@ -20,20 +20,35 @@ const RECEIPT_LINK = graphql(`
   }
 `);
 
-export function ReceiptThumbnails({ receipts }: { receipts: Receipt[] }): ReactNode {
+interface Props {
+  receipts: Receipt[];
+  /** In place of the usual viewer. */
+  onOpen?: (receipt: Receipt) => void;
+}
+
+export function ReceiptThumbnails({ receipts, onOpen }: Props): ReactNode {
   const t = useReceiptsText();
   const styles = useStyles();
   return (
     <View style={styles.several}>
       {receipts.map((receipt, index) => (
-        <ReceiptThumbnail key={receipt.id} receipt={receipt} label={t("receipt", { number: index + 1 })} />
+        <ReceiptThumbnail
+          key={receipt.id}
+          receipt={receipt}
+          label={t("receipt", { number: index + 1 })}
+          onOpen={onOpen}
+        />
       ))}
     </View>
   );
 }
 
 /** A receipt on the server. A photo opens in the viewer, and a PDF in the system's. */
-export function ReceiptThumbnail({ receipt, label }: { receipt: Receipt; label: string }): ReactNode {
+export function ReceiptThumbnail({
+  receipt,
+  label,
+  onOpen,
+}: { receipt: Receipt; label: string } & Pick<Props, "onOpen">): ReactNode {
   const api = useApi();
   const download = useDownload();
   const [shownUri, setShownUri] = useState<string | null>(null);
@@ -47,7 +62,11 @@ export function ReceiptThumbnail({ receipt, label }: { receipt: Receipt; label: 
 
   return (
     <>
-      <Thumbnail label={label} uri={receipt.thumbnailLink && api.urlOf(receipt.thumbnailLink)} onPress={open} />
+      <Thumbnail
+        label={label}
+        uri={receipt.thumbnailLink && api.urlOf(receipt.thumbnailLink)}
+        onPress={onOpen ? () => onOpen(receipt) : open}
+      />
       {shownUri ? <PhotoViewer title={label} uri={shownUri} onClose={() => setShownUri(null)} /> : null}
     </>
   );

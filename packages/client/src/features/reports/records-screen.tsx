@@ -91,7 +91,7 @@ export default function RecordsScreen(params: ReportParams): ReactNode {
         keyOf={({ id }) => id}
         row={(record) => ({
           title: record.personName,
-          subtitle: [format.date(record.date, "day"), record.description].filter(Boolean).join(" · "),
+          subtitle: [format.date(record.date), record.description].filter(Boolean).join(" · "),
           value: figures.main(mainFigureOf(record)),
           onPress: () => open(record),
         })}

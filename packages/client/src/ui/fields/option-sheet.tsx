@@ -54,7 +54,7 @@ export function OptionSheet<Value>({
     <Sheet title={title} onClose={onClose} scroll={false}>
       {(options.length >= SEARCH_FROM || search !== "") && (
         <View style={styles.inset}>
-          <SearchField value={search} onChange={changeSearch} />
+          <SearchField inPicker value={search} onChange={changeSearch} />
         </View>
       )}
       <FlatList

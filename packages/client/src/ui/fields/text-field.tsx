@@ -1,6 +1,7 @@
 import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { useDevice } from "../../device/device-context.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { Icon } from "../icon.tsx";
 import { useKeptVisible } from "../layout/scroller.tsx";
@@ -69,7 +70,13 @@ export function TextField({
   );
 }
 
-export function SearchField({ value, onChange }: Pick<TextFieldProps, "value" | "onChange">): ReactNode {
+interface SearchFieldProps extends Pick<TextFieldProps, "value" | "onChange"> {
+  /** Takes the focus at a desk. On a phone the keyboard would cover the choices. */
+  inPicker?: boolean;
+}
+
+export function SearchField({ value, onChange, inPicker }: SearchFieldProps): ReactNode {
+  const { page } = useDevice();
   const t = useCommonText();
   const styles = useFieldStyles();
   const colours = useColours();
@@ -78,6 +85,7 @@ export function SearchField({ value, onChange }: Pick<TextFieldProps, "value" | 
       <TextInput
         {...VERBATIM}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        autoFocus={inPicker && page?.hasMouse}
         role="searchbox"
         inputMode="search"
         aria-label={t("search")}

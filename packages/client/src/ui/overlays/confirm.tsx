@@ -17,7 +17,7 @@ export function useConfirm(): Confirm {
   const t = useCommonText();
   const { systemDialog } = useDevice();
   const confirmInSheet = useProvided(ConfirmContext);
-  return systemDialog ? (question) => systemDialog.confirm(question, t("cancel")) : confirmInSheet;
+  return systemDialog ? (question) => systemDialog.confirm(question, question.decline ?? t("cancel")) : confirmInSheet;
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
@@ -37,7 +37,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
         <Sheet title={open.title} onClose={() => answer(false)}>
           <Text colour="muted">{open.message}</Text>
           <Actions>
-            <Button kind="secondary" label={t("cancel")} onPress={() => answer(false)} />
+            <Button kind="secondary" label={open.decline ?? t("cancel")} onPress={() => answer(false)} />
             <Button kind={open.destructive ? "danger" : "primary"} label={open.action} onPress={() => answer(true)} />
           </Actions>
         </Sheet>

@@ -1,4 +1,4 @@
-import { reportInput } from "@hr/rules/expenses/expense";
+import { reportInput, sendBackInput } from "@hr/rules/expenses/expense";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
@@ -7,6 +7,7 @@ import { ExpenseStatusType, ExpenseType } from "../types.ts";
 import { deleteReport } from "./delete-report.ts";
 import { listReports, loadReport } from "./report-queries.ts";
 import { saveReport } from "./save-report.ts";
+import { sendBackExpenses } from "./send-back-expenses.ts";
 import { submitExpense, submitReport } from "./submit-report.ts";
 
 const ReportHeadingType = builder.simpleInterface("ExpenseReportHeading", {
@@ -78,6 +79,13 @@ builder.mutationFields((t) => ({
     type: "Id",
     args: { id: t.arg({ type: "Id" }) },
     resolve: (_, { id }, request) => asMember(request, (context) => submitReport(context, id)),
+  }),
+  sendBackExpenses: t.field({
+    type: "Id",
+    description: "Approves a report's step without these lines. Gives the id of the rejected report that holds them.",
+    args: { stepId: t.arg({ type: "Id" }), expenseIds: t.arg({ type: ["Id"] }), comment: t.arg.string() },
+    resolve: (_, args, request) =>
+      asMember(request, (context) => sendBackExpenses(context, parseInput(sendBackInput, args))),
   }),
   submitExpense: t.field({
     type: "Id",

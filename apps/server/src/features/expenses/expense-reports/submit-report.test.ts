@@ -101,9 +101,18 @@ test("a rejected report can be fixed and submitted again", async ({ company: { e
 
 test("an expense is in one report only", async ({ company: { employee } }) => {
   const expense = await anExpense(employee);
-  await aReport(employee, [expense]);
+  await aReport(employee, [expense, await anExpense(employee)]);
 
   expect((await refusalOf(aReport(employee, [expense]))).code).toBe("EXPENSE_IN_OTHER_REPORT");
+});
+
+test("an expense that was submitted alone and withdrawn can join a report", async ({ company: { employee } }) => {
+  const expense = await anExpense(employee);
+  await withdraw(employee, await submitExpense(employee, expense));
+
+  const id = await aReport(employee, [expense, await anExpense(employee)]);
+
+  expect(await employee.send("{ expenseReports { items { id count } } }")).toEqual({ items: [{ id, count: 2 }] });
 });
 
 test("deleting a rejected report leaves its expenses as drafts", async ({ company: { employee, manager } }) => {

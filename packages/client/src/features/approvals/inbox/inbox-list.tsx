@@ -1,6 +1,7 @@
 import CheckCheck from "lucide-react-native/icons/check-check";
 import Inbox from "lucide-react-native/icons/inbox";
-import { Suspense, useState, type ReactNode } from "react";
+import { Suspense, useEffect, useRef, useState, type ReactNode } from "react";
+import { View, type ViewInstance } from "react-native";
 import type { Paged } from "../../../api/use-paged-query.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useSlots } from "../../../slots.ts";
@@ -23,11 +24,12 @@ interface Props {
   filter: InboxFilter;
   /** The record that is shown beside the list. */
   openId: string | undefined;
+  isOpenedByKey: boolean;
   onOpen: (item: InboxItem) => void;
   onApproved: (items: InboxItem[]) => void;
 }
 
-export function InboxList({ inbox, filter, openId, onOpen, onApproved }: Props): ReactNode {
+export function InboxList({ inbox, filter, openId, isOpenedByKey, onOpen, onApproved }: Props): ReactNode {
   const t = useInboxText();
   const requestRow = useRequestRow();
   const { member } = useWorkplace();
@@ -46,6 +48,7 @@ export function InboxList({ inbox, filter, openId, onOpen, onApproved }: Props):
       ...row,
       subtitle: name ? `${row.subtitle}\n${t(isOwn ? "onBehalfOf" : "waitsFor", { name })}` : row.subtitle,
       brief: true,
+      leading: isOpenedByKey && item.subjectId === openId ? <InView>{row.leading}</InView> : row.leading,
       selected: item.subjectId === openId,
       onPress: () => onOpen(item),
     };
@@ -78,5 +81,16 @@ export function InboxList({ inbox, filter, openId, onOpen, onApproved }: Props):
       />
       {toApprove && <ApproveAllSheet items={toApprove} onApproved={onApproved} onClose={() => setToApprove(null)} />}
     </Screen>
+  );
+}
+
+/** Takes the focus as it appears, at which a browser scrolls it into view. */
+function InView({ children }: { children: ReactNode }): ReactNode {
+  const view = useRef<ViewInstance>(null);
+  useEffect(() => view.current?.focus(), []);
+  return (
+    <View ref={view} tabIndex={-1} style={{ outlineWidth: 0 }}>
+      {children}
+    </View>
   );
 }

@@ -5,6 +5,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { SplitView } from "../../../ui/layout/split-view.tsx";
 import { useIsWide } from "../../../ui/theme.ts";
 import { RequestView } from "../request/request-view.tsx";
+import { InboxKeys } from "./inbox-keys.tsx";
 import { InboxList } from "./inbox-list.tsx";
 import { InboxTabs } from "./inbox-tabs.tsx";
 import { useInboxText } from "./text.ts";
@@ -23,6 +24,7 @@ export default function InboxScreen(): ReactNode {
       />
       <InboxTabs filter={filter} onChange={setFilter} />
       <Items key={`${filter.waitingFor} ${filter.subject}`} filter={filter} />
+      <InboxKeys />
     </>
   );
 }
@@ -31,7 +33,7 @@ function Items({ filter }: { filter: InboxFilter }): ReactNode {
   const navigator = useNavigator();
   const wide = useIsWide();
   const inbox = useInbox(filter);
-  const { item, open, moveOn } = useOpenItem(inbox.data ?? []);
+  const { item, isOpenedByKey, open, moveOn } = useOpenItem(inbox.data ?? []);
 
   function openAsScreen({ subject, subjectId }: InboxItem): void {
     navigator.open("request", { subject, id: subjectId });
@@ -44,6 +46,7 @@ function Items({ filter }: { filter: InboxFilter }): ReactNode {
           inbox={inbox}
           filter={filter}
           openId={wide ? item?.subjectId : undefined}
+          isOpenedByKey={isOpenedByKey}
           onOpen={wide ? open : openAsScreen}
           onApproved={moveOn}
         />

@@ -1,5 +1,6 @@
 import { aDelegation, waitingFor, withdraw } from "@hr/testing/approvals";
-import { anExpense, aPolicy, submitExpense } from "@hr/testing/expenses";
+import { anExpense, aPolicy, aSubmittedReport, readExpense, submitExpense } from "@hr/testing/expenses";
+import { aReceipt } from "@hr/testing/receipts";
 import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { screen } from "@testing-library/react-native";
 import { fill, gone, openApp, press, server } from "../../../../test/phone-app.tsx";
@@ -90,4 +91,35 @@ test("a new request shows a toast on any screen, and a tap on it opens the reque
   await press("Timesheet from Emma Employee is waiting for you", "alert");
 
   expect(await screen.findByRole("button", { name: "Approve" })).toBeOnTheScreen();
+});
+
+test("a manager goes through the receipts, sends one expense back and approves the rest", async () => {
+  const { manager, employee } = await server.aCompany();
+  const taxi = await anExpense(employee, { date: MONDAY, merchant: "Taxi" });
+  const dinner = await anExpense(employee, { date: "2026-03-03", merchant: "Osteria" });
+  await aReceipt(employee, taxi);
+  await openApp(manager, `/requests/expense/${await aSubmittedReport(employee, [taxi, dinner])}`);
+
+  await press("Check the receipts");
+  await screen.findByLabelText("Receipt 1 of 1");
+  await press("Next");
+  await press("Done");
+  await press(/^Send back: Osteria/, "checkbox");
+  await press("Send back 1, approve the rest");
+  await fill("Comment", "The receipt is missing.");
+  await press("Send back and approve");
+
+  await screen.findByText("You sent 1 expense back to Emma Employee");
+  expect(await readExpense(employee, taxi, "status")).toEqual({ status: "approved" });
+  expect(await readExpense(employee, dinner, "status")).toEqual({ status: "rejected" });
+});
+
+test("a week that is opened from Team timesheets is decided there", async () => {
+  const { manager, employee } = await server.aCompany();
+  await openApp(manager, `/team/timesheets/${await aSubmittedWeek(employee, MONDAY)}`);
+
+  await press("Approve");
+
+  await screen.findByText("You approved Emma Employee's request");
+  expect(await waitingFor(manager)).toEqual([]);
 });

@@ -20,5 +20,7 @@ export const useInboxText = defineText("inbox", {
   approveChosen_one: { en: "Approve 1 request", it: "Approva 1 richiesta" },
   approveChosen_other: { en: "Approve {{count}} requests", it: "Approva {{count}} richieste" },
   partlyApproved: { en: "Approved {{approved}} of {{total}}", it: "Approvate: {{approved}} su {{total}}" },
+  move: { en: "Previous or next request", it: "Richiesta precedente o successiva" },
+  receipts: { en: "Go through the receipts", it: "Scorri le ricevute" },
   settings: { en: "Delegates and steps", it: "Deleghe e passaggi" },
 });

@@ -1,8 +1,11 @@
 import { useState } from "react";
+import { useKeys } from "../../../ui/keys.tsx";
+import { useIsWide } from "../../../ui/theme.ts";
 import type { InboxItem } from "./use-inbox.ts";
 
 interface OpenItem {
   item: InboxItem | undefined;
+  isOpenedByKey: boolean;
   open: (item: InboxItem) => void;
   /** Opens the next in line, if the open item is among those that the member has just decided. */
   moveOn: (decided: InboxItem[]) => void;
@@ -16,14 +19,26 @@ export function useOpenItem(items: InboxItem[]): OpenItem {
   const [item, open] = useState<InboxItem>();
   const [decided, setDecided] = useState<InboxItem[]>([]);
 
+  const [steppedTo, setSteppedTo] = useState<InboxItem>();
   const isUndecided = ({ stepId }: InboxItem): boolean => decided.every((other) => other.stepId !== stepId);
-  const first = items.find(isUndecided);
+  const undecided = items.filter(isUndecided);
+  const place = undecided.findIndex(({ subjectId }) => subjectId === item?.subjectId);
+  const [first] = undecided;
   if (!item && first) open(first);
 
   function moveOn(justDecided: InboxItem[]): void {
     setDecided([...decided, ...justDecided]);
-    if (justDecided.some(({ subjectId }) => subjectId === item?.subjectId)) open(undefined);
+    const isLeft = ({ subjectId }: InboxItem): boolean => justDecided.every((other) => other.subjectId !== subjectId);
+    if (item && !isLeft(item)) open(undecided.slice(place + 1).find(isLeft));
   }
 
-  return { item, open, moveOn };
+  function step(by: number): void {
+    const other = undecided[Math.max(0, place + by)];
+    if (other) open(other);
+    setSteppedTo(other);
+  }
+
+  useKeys(useIsWide() ? { ArrowUp: () => step(-1), ArrowDown: () => step(1) } : {});
+
+  return { item, isOpenedByKey: item === steppedTo, open, moveOn };
 }

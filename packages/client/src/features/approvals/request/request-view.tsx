@@ -1,8 +1,8 @@
 import type { Subject } from "@hr/rules/approvals/subjects";
-import { Suspense, type ReactNode } from "react";
+import { Suspense, useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
-import { useSlots } from "../../../slots.ts";
+import { useSlots, type SentBack } from "../../../slots.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
@@ -34,8 +34,13 @@ export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode
   const round = history.data?.rounds[0];
   const stepId = history.data?.stepToDecide;
 
+  const sentBack = useSentBack(stepId);
+
   function footer(): ReactNode {
-    if (round && stepId) return <DecisionButtons key={stepId} round={round} stepId={stepId} onDecided={onDecided} />;
+    if (round && stepId)
+      return (
+        <DecisionButtons key={stepId} round={round} stepId={stepId} sentBackIds={sentBack?.ids} onDecided={onDecided} />
+      );
     return round?.requesterId === member.id && <OpenRecord round={round} />;
   }
 
@@ -52,7 +57,11 @@ export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode
             {round && <RejectionBanner round={round} />}
             {stepToReassign !== null && !stepId && <Banner message={t("approvedEarlier")} />}
             <Suspense fallback={<Spinner />}>
-              {seesRecord ? <Detail id={subjectId} /> : <Banner tone="muted" message={t("changedSince")} />}
+              {seesRecord ? (
+                <Detail id={subjectId} sentBack={sentBack} />
+              ) : (
+                <Banner tone="muted" message={t("changedSince")} />
+              )}
             </Suspense>
             <Rounds rounds={rounds} />
             {round && <WithdrawButton round={round} />}
@@ -64,6 +73,17 @@ export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode
       </Loaded>
     </Screen>
   );
+}
+
+/** Marks belong to one step, since a report that is submitted again may have other lines. */
+function useSentBack(stepId: string | null | undefined): SentBack | undefined {
+  const [idsByStep, setIdsByStep] = useState<Record<string, string[]>>({});
+  if (!stepId) return undefined;
+  const ids = idsByStep[stepId] ?? [];
+  return {
+    ids,
+    toggle: (id) => setIdsByStep({ [stepId]: ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id] }),
+  };
 }
 
 function OpenRecord({ round }: { round: Round }): ReactNode {

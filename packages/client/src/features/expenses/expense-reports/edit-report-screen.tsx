@@ -1,5 +1,6 @@
 import { monthOf } from "@hr/rules/calendar/dates";
 import { reportInput } from "@hr/rules/expenses/expense";
+import { freeExpenses } from "@hr/rules/expenses/listing";
 import { totalsOf } from "@hr/rules/expenses/price";
 import { parseInput } from "@hr/rules/input/parse-input";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
@@ -66,15 +67,14 @@ function ReportForm({ report, options, tripId }: Props): ReactNode {
   const saveReport = useApiMutation(SAVE_REPORT);
   const form = useForm<Values>({ initial: { title: report?.title ?? "", ticks: {} }, save });
 
-  function isPickedByDefault({ reportId, trip, amountBase }: Expense): boolean {
+  function isPickedByDefault({ reportId, status, trip, amountBase }: Expense): boolean {
     if (report) return reportId === report.id;
+    if (status === "rejected") return false;
     return tripId ? trip?.id === tripId : amountBase !== null;
   }
 
   const lines = report?.lines ?? [];
-  const loose = options.expenses.filter(
-    ({ id, reportId }) => reportId === null && !lines.some((line) => line.id === id),
-  );
+  const loose = freeExpenses(options.expenses).filter(({ id }) => !lines.some((line) => line.id === id));
   const offered = [...lines, ...loose].sort((a, b) => b.date.localeCompare(a.date));
   const picked = offered.filter((expense) => form.values.ticks[expense.id] ?? isPickedByDefault(expense));
   const sharedTrip = picked.every(({ trip }) => trip?.id === picked[0]?.trip?.id) ? picked[0]?.trip : null;

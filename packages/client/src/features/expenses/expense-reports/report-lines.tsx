@@ -1,13 +1,16 @@
 import { amendmentsInForce, waitingIncreaseOf } from "@hr/rules/expenses/amendments";
 import { totalsOf } from "@hr/rules/expenses/price";
 import { blockerOf, warningsOf, type PolicyFacts } from "@hr/rules/expenses/review";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
+import type { SentBack } from "../../../slots.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { Banner } from "../../../ui/banner.tsx";
+import { Button } from "../../../ui/button.tsx";
+import { useKeys } from "../../../ui/keys.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { Row } from "../../../ui/row.tsx";
@@ -18,6 +21,9 @@ import { AmendButton, useMayAmend } from "../amendments/amend-button.tsx";
 import { useAmendmentText } from "../amendments/text.ts";
 import { Changes } from "../detail/facts.tsx";
 import type { Expense } from "../expense.ts";
+import { ReceiptReview } from "../review/receipt-review.tsx";
+import { SendBackBox } from "../review/send-back-box.tsx";
+import { useReviewText } from "../review/text.ts";
 import { useExpenseText } from "../text.ts";
 import { useExpenseSummary } from "../use-expense-summary.ts";
 import { OverriddenRate, Warnings } from "../warnings.tsx";
@@ -28,19 +34,37 @@ import type { Report } from "./use-report.ts";
 export function ReportLines({
   report: { lines },
   policyFacts,
+  sentBack,
 }: {
   report: Report;
   policyFacts?: PolicyFacts;
+  sentBack?: SentBack;
 }): ReactNode {
   const t = useReportText();
+  const reviewText = useReviewText();
   const money = useAccountingMoney();
+  const [review, setReview] = useState<{ startId: string | null } | null>(null);
   const { total, due } = totalsOf(lines);
+
+  const hasReceipts = lines.some(({ receipts }) => receipts.length > 0);
+  const startReview = (): void => setReview({ startId: null });
+  useKeys({ ArrowRight: startReview });
 
   return (
     <>
-      <Section title={t("count", { count: lines.length })}>
+      {review && <ReceiptReview {...review} lines={lines} sentBack={sentBack} onClose={() => setReview(null)} />}
+      <Section
+        title={t("count", { count: lines.length })}
+        aside={hasReceipts && <Button kind="plain" label={reviewText("check")} onPress={startReview} />}
+      >
         {lines.map((line) => (
-          <ReportLine key={line.id} line={line} policyFacts={policyFacts} />
+          <ReportLine
+            key={line.id}
+            line={line}
+            policyFacts={policyFacts}
+            sentBack={sentBack}
+            onOpenReceipt={({ id }) => setReview({ startId: id })}
+          />
         ))}
       </Section>
       <Section footnote={lines.some(({ trip }) => trip) ? t("advanceHint") : undefined}>
@@ -52,9 +76,17 @@ export function ReportLines({
   );
 }
 
-function ReportLine({ line, policyFacts }: { line: Expense; policyFacts: PolicyFacts | undefined }): ReactNode {
+interface LineProps {
+  line: Expense;
+  policyFacts: PolicyFacts | undefined;
+  sentBack: SentBack | undefined;
+  onOpenReceipt: (receipt: { id: string }) => void;
+}
+
+function ReportLine(props: LineProps): ReactNode {
+  const { line, policyFacts } = props;
   const navigator = useNavigator();
-  const summary = useExpenseSummary()(line);
+  const summary = useExpenseSummary({ withYear: true })(line);
   const booking = [line.project?.name, line.trip?.name].filter(Boolean).join(" · ");
 
   return (
@@ -64,14 +96,14 @@ function ReportLine({ line, policyFacts }: { line: Expense; policyFacts: PolicyF
         subtitle={[summary.subtitle, booking].filter(Boolean).join("\n")}
         onPress={() => navigator.open("expense", { id: line.id })}
       />
-      <Evidence line={line} />
+      <Evidence {...props} />
       <Checks line={line} policyFacts={policyFacts} />
     </>
   );
 }
 
 /** The receipts, and beside them the note and what sets the expense apart. */
-function Evidence({ line }: { line: Expense }): ReactNode {
+function Evidence({ line, sentBack, onOpenReceipt }: LineProps): ReactNode {
   const t = useReportText();
   const words = useExpenseText();
   const mayAmend = useMayAmend(line);
@@ -82,14 +114,14 @@ function Evidence({ line }: { line: Expense }): ReactNode {
     amendmentsInForce(line).length > 0 && words(line.voided ? "voided" : "amended"),
     category?.kind === "purchase" && !line.setByTrip && receipts.length === 0 && words("noReceipt"),
   ].filter((label) => typeof label === "string");
-  if (receipts.length === 0 && !note && badges.length === 0 && !mayAmend) return null;
+  if (receipts.length === 0 && !note && badges.length === 0 && !mayAmend && !sentBack) return null;
 
   return (
     <View style={styles.remarks}>
       <Inline gap="m">
         {receipts.length > 0 && (
           <View style={styles.receipts}>
-            <ReceiptThumbnails receipts={receipts} />
+            <ReceiptThumbnails receipts={receipts} onOpen={onOpenReceipt} />
           </View>
         )}
         <Stack gap="xs" grow>
@@ -98,11 +130,10 @@ function Evidence({ line }: { line: Expense }): ReactNode {
             {badges.map((label) => (
               <Badge key={label} label={label} />
             ))}
-            {mayAmend && (
-              <View style={styles.amend}>
-                <AmendButton expense={line} kind="plain" />
-              </View>
-            )}
+            <View style={styles.actions}>
+              {mayAmend && <AmendButton expense={line} kind="plain" />}
+              {sentBack && <SendBackBox line={line} sentBack={sentBack} />}
+            </View>
           </Inline>
         </Stack>
       </Inline>
@@ -132,7 +163,7 @@ function Checks({ line, policyFacts }: { line: Expense; policyFacts: PolicyFacts
 const styles = StyleSheet.create({
   remarks: { gap: space.s, paddingHorizontal: space.l, paddingBottom: space.m },
   receipts: { maxWidth: "50%" },
-  amend: { marginLeft: "auto" },
+  actions: { marginLeft: "auto", flexShrink: 1, flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end" },
 });
 
 type Amendment = Expense["amendments"][number];

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useFormat } from "../../../text/use-format.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { Screen } from "../../../ui/layout/screen.tsx";
 import { List, type ListGroup } from "../../../ui/list.tsx";
 import { Text } from "../../../ui/text.tsx";
@@ -27,7 +28,7 @@ export default function ExpensesScreen(): ReactNode {
   const { currency } = useWorkplace().organisation;
   const [groupBy, setGroupBy] = useState<ExpenseGrouping>("month");
   const [filter, setFilter] = useState<ExpenseFilter>({});
-  const { expenses, totals } = useExpenseList(groupBy, filter);
+  const { expenses, totals, isPartial } = useExpenseList(groupBy, filter);
   const options = useExpenseOptions().data;
   const isFiltered = Object.values(filter).some(Boolean);
 
@@ -56,6 +57,7 @@ export default function ExpensesScreen(): ReactNode {
               total={totals ? format.money(sumOf([...totals.values()], Number), currency) : "—"}
             />
             <ListControls groupBy={groupBy} filter={filter} onGroupBy={setGroupBy} onFilter={setFilter} />
+            {isPartial && <Banner tone="muted" message={t("partial")} />}
           </>
         }
         empty={{ icon: ReceiptText, ...empty }}

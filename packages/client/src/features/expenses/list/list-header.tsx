@@ -1,4 +1,4 @@
-import { EXPENSE_GROUPINGS, type ExpenseFilter, type ExpenseGrouping } from "@hr/rules/expenses/listing";
+import { EXPENSE_GROUPINGS, freeExpenses, type ExpenseFilter, type ExpenseGrouping } from "@hr/rules/expenses/listing";
 import { groupingsInUse } from "@hr/rules/organisation/areas";
 import FileText from "lucide-react-native/icons/file-text";
 import ListFilter from "lucide-react-native/icons/list-filter";
@@ -20,7 +20,8 @@ import { useListText } from "./text.ts";
 export function ListSummary({ total, isFiltered }: { total: string; isFiltered: boolean }): ReactNode {
   const t = useListText();
   const navigator = useNavigator();
-  const count = useExpenseOptions().data?.expenses.filter(({ reportId }) => reportId === null).length ?? 0;
+  const expenses = useExpenseOptions().data?.expenses ?? [];
+  const count = freeExpenses(expenses).filter(({ status }) => status === "draft").length;
   return (
     <>
       <Inline justify="space-between" align="flex-end" wrap>

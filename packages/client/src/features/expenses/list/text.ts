@@ -26,5 +26,9 @@ export const useListText = defineText("expenseList", {
     it: "Parti da una ricevuta o da un viaggio in auto. Funziona anche offline.",
   },
   first: { en: "Log your first expense", it: "Registra la prima spesa" },
+  partial: {
+    en: "Without a connection, only drafts and the last three months are shown.",
+    it: "Senza connessione vedi solo le bozze e gli ultimi tre mesi.",
+  },
   noMatch: { en: "No expense matches", it: "Nessuna spesa corrisponde" },
 });

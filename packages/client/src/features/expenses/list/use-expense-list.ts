@@ -1,10 +1,12 @@
 import { groupKeyOf, matchesFilter, type ExpenseFilter, type ExpenseGrouping } from "@hr/rules/expenses/listing";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import { graphql } from "../../../api/graphql.ts";
+import { Outage } from "../../../api/outage.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { usePagedQuery, type Paged } from "../../../api/use-paged-query.ts";
 import { EXPENSE, type Expense } from "../expense.ts";
 import { useQueuedExpenses } from "../queued-expenses.ts";
+import { useExpenseOptions } from "../use-expense-options.ts";
 import { EXPENSE_GROUP, groupTotals } from "./group-totals.ts";
 
 const EXPENSES = graphql(
@@ -34,6 +36,8 @@ const EXPENSE_GROUPS = graphql(
 
 interface ExpenseList {
   expenses: Paged<Expense>;
+  /** The server cannot be asked, so these are only the drafts and recent expenses that the device holds. */
+  isPartial: boolean;
   /** By group key, over all pages. Undefined until they have loaded. */
   totals: Map<string, MinorUnits> | undefined;
 }
@@ -43,8 +47,11 @@ export function useExpenseList(groupBy: ExpenseGrouping, filter: ExpenseFilter):
   const queued = useQueuedExpenses();
   const stored = usePagedQuery(EXPENSES, { groupBy, filter });
   const groups = useApiQuery(EXPENSE_GROUPS, { groupBy, filter }).data?.expenseGroups;
+  const recent = useExpenseOptions().data?.expenses ?? [];
+  const isPartial = !stored.data && (stored.isPaused || stored.error instanceof Outage);
+  const known = isPartial ? recent.filter((expense) => matchesFilter(expense, filter)) : stored.data;
   const expenses = queued
-    .applyTo(stored.data ?? [])
+    .applyTo(known ?? [])
     .filter((expense) => !queued.has(expense.id) || matchesFilter(expense, filter));
   const keyOf = (expense: Expense): string => groupKeyOf(expense, groupBy);
 
@@ -58,7 +65,8 @@ export function useExpenseList(groupBy: ExpenseGrouping, filter: ExpenseFilter):
   }
 
   return {
-    expenses: { ...stored, data: stored.data && inOrder(stored.data) },
+    expenses: { ...stored, data: known && inOrder(known) },
+    isPartial,
     totals: groups && groupTotals(groups, { expenses, groupBy, isQueued: queued.has }),
   };
 }

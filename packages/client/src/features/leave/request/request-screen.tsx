@@ -73,7 +73,15 @@ function RequestActions({ leave, offered }: ActionsProps): ReactNode {
 
   async function cancel(): Promise<void> {
     const message = t(kind === "sickness" ? "cancelSicknessMessage" : "cancelMessage");
-    if (await confirm({ title: t("cancelTitle"), message, action: t("cancelAction"), destructive: true }))
+    if (
+      await confirm({
+        title: t("cancelTitle"),
+        message,
+        action: t("cancelAction"),
+        decline: t("keep"),
+        destructive: true,
+      })
+    )
       await cancelLeave({ id });
   }
 

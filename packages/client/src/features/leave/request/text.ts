@@ -17,6 +17,7 @@ export const useLeaveRequestText = defineText("leaveRequest", {
   shorten: { en: "Shorten", it: "Accorcia" },
   shortenTitle: { en: "Shorten the leave", it: "Accorcia l'assenza" },
   cancel: { en: "Cancel leave", it: "Annulla assenza" },
+  keep: { en: "Keep leave", it: "Mantieni assenza" },
   cancelTitle: { en: "Cancel this leave?", it: "Annullare questa assenza?" },
   cancelMessage: {
     en: "Its days become working days again, and go back to the balance.",

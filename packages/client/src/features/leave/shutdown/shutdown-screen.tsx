@@ -57,7 +57,7 @@ export default function ShutdownScreen({ id }: { id: string }): ReactNode {
 
   async function cancel(): Promise<void> {
     const question = { title: t("cancelTitle"), message: t("cancelMessage"), action: t("cancelAction") };
-    if (await confirm({ ...question, destructive: true })) await cancelShutdown({ id });
+    if (await confirm({ ...question, decline: t("keep"), destructive: true })) await cancelShutdown({ id });
   }
 
   const actions = (

@@ -21,6 +21,7 @@ export const useShutdownText = defineText("shutdown", {
   include: { en: "Include in the shutdown", it: "Includi nella chiusura" },
   includeHint: { en: "The balance may go below zero.", it: "Il saldo può diventare negativo." },
   cancel: { en: "Cancel for everyone", it: "Annulla per tutti" },
+  keep: { en: "Keep shutdown", it: "Mantieni chiusura" },
   cancelTitle: { en: "Cancel the whole shutdown?", it: "Annullare l'intera chiusura?" },
   cancelMessage: {
     en: "Its days become working days again, and go back to everyone's balance.",

@@ -37,6 +37,7 @@ export function RunActions({ run }: { run: Run }): ReactNode {
       title: t("cancelTitle"),
       message: t("cancelMessage"),
       action: t("cancelRun"),
+      decline: t("keepRun"),
       destructive: true,
     };
     if (await confirm(question)) await cancelRun({ id: run.id });

@@ -75,6 +75,7 @@ export const useRunsText = defineText("paymentRuns", {
     it: "Le note spese diventano rimborsate e ognuno riceve una notifica.",
   },
   cancelRun: { en: "Cancel run", it: "Annulla distinta" },
+  keepRun: { en: "Keep run", it: "Mantieni distinta" },
   cancelTitle: { en: "Cancel this run?", it: "Annullare questa distinta?" },
   cancelMessage: {
     en: "Its expenses will be due again. If the bank or payroll already has its file, withdraw that first, or people are paid twice.",

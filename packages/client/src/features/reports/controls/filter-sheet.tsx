@@ -90,7 +90,7 @@ function Choices({ dimension, setup: { type, filters }, onChange }: Props & { di
   return (
     <>
       <View style={styles.inset}>
-        <SearchField value={search} onChange={setSearch} />
+        <SearchField inPicker value={search} onChange={setSearch} />
       </View>
       <FlatList
         data={choices.data}

@@ -57,7 +57,7 @@ function Comparison({ query, total }: Pick<Props, "query" | "total">): ReactNode
   const t = useReportsText();
   const format = useFigureFormat(query.type);
   const period = useFormat().period(previousPeriod(query));
-  if (total.previous === undefined) return null;
+  if (total.previous === undefined || total.isFuture) return null;
   const values = { period, change: format.cell("change", total), figure: format.main(total.previous) };
   return (
     <Text variant="small" colour="muted">

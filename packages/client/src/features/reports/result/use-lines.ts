@@ -5,6 +5,7 @@ import { narrowTo, type ReportQuery } from "@hr/rules/reports/query";
 import { mainFigureOf, type GroupName, type Report } from "@hr/rules/reports/report";
 import type { Grouping } from "@hr/rules/reports/report-types";
 import type { Loading } from "../../../api/use-api-query.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
 import { useReport } from "../use-report.ts";
 
 /** A row of the table. */
@@ -25,6 +26,7 @@ interface Result {
 /** The previous period loads by itself, so the report never waits for it. */
 export function useLines(query: ReportQuery, order: Order | null): Result {
   const { data: report, ...state } = useReport(query);
+  const today = useToday();
   const previous = useReport(previousQuery(query)).data;
   if (!report || state.error instanceof Refusal) return { lines: { ...state, data: undefined } };
   if (report.groups.length === 0) return { lines: { ...state, data: [] } };
@@ -37,8 +39,9 @@ export function useLines(query: ReportQuery, order: Order | null): Result {
     behind: query,
     figures: report.figures,
     previous: previous && mainFigureOf(previous),
+    isFuture: query.start > today,
   };
-  const groups = previous ? compareGroups(query, report, previous) : report.groups;
+  const groups = previous ? compareGroups(query, report, previous, today) : report.groups;
   return { lines: { ...state, data: [...linesOf(query, groups, order), total] }, whole: { report, total } };
 }
 

@@ -27,6 +27,7 @@ export const useTripText = defineText("trip", {
   },
   reopen: { en: "Reopen trip", it: "Riapri trasferta" },
   cancel: { en: "Cancel trip", it: "Annulla trasferta" },
+  keep: { en: "Keep trip", it: "Mantieni trasferta" },
   cancelTitle: { en: "Cancel this trip?", it: "Rinunciare alla trasferta?" },
   cancelMessage: {
     en: "This cannot be undone. Its expenses and a paid advance stay on record.",

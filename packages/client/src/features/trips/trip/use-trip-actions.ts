@@ -44,7 +44,7 @@ export function useTripActions(trip: Trip, openSheet: (sheet: TripSheet) => void
 
   async function askToCancel(): Promise<void> {
     const question = { title: t("cancelTitle"), message: t("cancelMessage"), action: t("cancelNow") };
-    if (await confirm({ ...question, destructive: true })) await cancelTrip({ id });
+    if (await confirm({ ...question, decline: t("keep"), destructive: true })) await cancelTrip({ id });
   }
 
   const main: ButtonProps[] = [];
