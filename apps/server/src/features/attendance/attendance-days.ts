@@ -14,6 +14,7 @@ import { calendarOf, loadWorkCalendars } from "../schedules/work-calendars.ts";
 import { personFacts, type AttendanceFacts } from "./attendance-facts.ts";
 import { loadFormerRules } from "./former-rules.ts";
 import { loadAttendanceRules } from "./settings-queries.ts";
+import { TRACKED_FROM } from "./tracked-from.ts";
 
 type OnDate<Row> = Row & { date: CalendarDate };
 
@@ -35,18 +36,22 @@ export async function loadAttendanceFacts(
 ): Promise<AttendanceFacts> {
   const { db, now } = context;
   const { earlierDates, weeks, ...needed } = datesNeededFor(period);
-  const { trackedFrom, ...rules } = await loadAttendanceRules(context);
+  const rules = await loadAttendanceRules(context);
   const formerRules = await loadFormerRules(db, needed);
   const calendars = await loadWorkCalendars(db, memberIds, needed);
   const leave = Map.groupBy(await loadApprovedLeave(db, memberIds, needed), ({ memberId }) => memberId);
   const todayIn = datesAt(now);
 
   const people: AttendanceFacts["people"] = new Map();
-  for (const { id, addedOn, punchesJson, trips, smartWorking, decisions } of await loadRecords(db, memberIds, needed)) {
+  for (const { id, trackedFrom, punchesJson, trips, smartWorking, decisions } of await loadRecords(
+    db,
+    memberIds,
+    needed,
+  )) {
     const calendar = calendarOf(calendars, id);
     people.set(id, {
       calendar,
-      trackedFrom: trackedFrom ?? addedOn,
+      trackedFrom,
       today: todayIn(termsAt(calendar.terms, todayIn).timeZone),
       punchesJson,
       leave: Map.groupBy(leave.get(id) ?? [], ({ date }) => date),
@@ -82,7 +87,7 @@ function loadRecords(db: Db, memberIds: string[], { start, end }: Period) {
 
   return db
     .selectFrom("members")
-    .select(["id", "addedOn", punchesJson.as("punchesJson"), trips.as("trips")])
+    .select(["id", TRACKED_FROM.as("trackedFrom"), punchesJson.as("punchesJson"), trips.as("trips")])
     .select([smartWorking.as("smartWorking"), decisions.as("decisions")])
     .where("id", "=", anyOf(memberIds))
     .execute();

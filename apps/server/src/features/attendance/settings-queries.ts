@@ -32,14 +32,12 @@ export function loadSettingsToEdit({ db, member }: MemberContext): Promise<Atten
 export async function loadAttendanceRules({
   db,
   organisation,
-}: OrganisationContext): Promise<AttendanceRules & Pick<AttendanceSettings, "smartWorkingDays" | "trackedFrom">> {
-  const { mealVouchersEnabled, voucherHours, overtimeToleranceMinutes, smartWorkingDays, trackedFrom } =
-    await loadSettings(db);
+}: OrganisationContext): Promise<AttendanceRules & Pick<AttendanceSettings, "smartWorkingDays">> {
+  const { mealVouchersEnabled, voucherHours, overtimeToleranceMinutes, smartWorkingDays } = await loadSettings(db);
   return {
     clocksPerDay: organisation.clocksPerDay,
     voucherMinutes: mealVouchersEnabled ? Math.round(voucherHours * 60) : null,
     overtimeToleranceMinutes,
     smartWorkingDays,
-    trackedFrom,
   };
 }

@@ -29,7 +29,8 @@ test("an area stays off without the one that it needs", async ({ company: { hr }
   expect(await areasOf(hr)).toEqual(["expenses"]);
 });
 
-test("payroll gets every planned day of an office that never clocked", async ({ server }) => {
+test("payroll gets the whole first month of an office that never clocked", async ({ server }) => {
+  server.setTime("2027-03-17T10:00:00+01:00");
   const { hr } = await aCompany(server, OFFICE);
   server.setTime(FIRST_OF_APRIL);
 
@@ -38,7 +39,7 @@ test("payroll gets every planned day of an office that never clocked", async ({ 
   expect(totals.map((row) => row["Total hours"])).toEqual(["176.00", "176.00", "176.00", "176.00", "176.00"]);
 });
 
-test("an office that never clocked has planned hours before its first day in the app", async ({ server }) => {
+test("an office that never clocked has planned hours in an earlier month that HR tracks", async ({ server }) => {
   const { hr, employee } = await aCompany(server, OFFICE);
 
   await changeAttendanceSettings(hr, { trackedFrom: "2027-02-01" });

@@ -6,6 +6,7 @@ import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { pageOf, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import { TRACKED_FROM } from "../../attendance/tracked-from.ts";
 import { loadMonthStatus, type MonthStatus } from "./month-status.ts";
 import { loadOpenHeader, selectPayees } from "./open-month.ts";
 import { listVersions, type MonthVersion } from "./versions.ts";
@@ -35,13 +36,12 @@ export async function loadMonthOverview(context: MemberContext, asked?: Calendar
 }
 
 async function countPartlyTracked(db: Db, month: CalendarMonth): Promise<number> {
-  const trackedFrom = sql<string>`coalesce((select tracked_from from attendance_settings), added_on)`;
   const { count } = await selectPayees(db, month)
     .clearSelect()
     .clearOrderBy()
     .select(db.fn.countAll<number>().as("count"))
-    .where(trackedFrom, ">", periodOfMonth(month).start)
-    .where(trackedFrom, ">", sql<string>`(select min(hire_date) from employments where member_id = members.id)`)
+    .where(TRACKED_FROM, ">", periodOfMonth(month).start)
+    .where(TRACKED_FROM, ">", sql<string>`(select min(hire_date) from employments where member_id = members.id)`)
     .executeTakeFirstOrThrow();
   return count;
 }

@@ -42,16 +42,18 @@ export function InboxTabs({ filter, onChange }: Props): ReactNode {
           onChange={(waitingFor) => onChange({ ...filter, waitingFor })}
         />
       )}
-      <Segments
-        label={t("subject")}
-        options={[null, ...subjects].map((subject) => ({
-          value: subject,
-          label: subject ? heading(subject) : t("all"),
-          count: subject ? counts[filter.waitingFor](subject) : totals[filter.waitingFor],
-        }))}
-        value={filter.subject}
-        onChange={(subject) => onChange({ ...filter, subject })}
-      />
+      {(subjects.length > 1 || filter.subject !== null) && (
+        <Segments
+          label={t("subject")}
+          options={[null, ...subjects].map((subject) => ({
+            value: subject,
+            label: subject ? heading(subject) : t("all"),
+            count: subject ? counts[filter.waitingFor](subject) : totals[filter.waitingFor],
+          }))}
+          value={filter.subject}
+          onChange={(subject) => onChange({ ...filter, subject })}
+        />
+      )}
     </View>
   );
 }

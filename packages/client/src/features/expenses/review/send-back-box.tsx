@@ -30,5 +30,12 @@ export function SendBackBox({ line, sentBack }: { line: Expense; sentBack: SentB
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: TARGET, flexDirection: "row", alignItems: "center", gap: space.s, borderRadius: radius.control },
+  box: {
+    minHeight: TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.s,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.control,
+  },
 });

@@ -1,3 +1,4 @@
+import { usesAttendance } from "@hr/rules/organisation/areas";
 import { STANDARD_RULES } from "@hr/rules/schedules/contract";
 import { CONTRACT_PRESETS, rulesOfPreset, type ContractPreset } from "@hr/rules/schedules/presets";
 import { useState, type ReactNode } from "react";
@@ -6,9 +7,11 @@ import { useApiQuery } from "../../../api/use-api-query.ts";
 import { ActiveSwitch } from "../../../forms/active-switch.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import type { Form } from "../../../forms/use-form.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { SelectField } from "../../../ui/fields/select-field.tsx";
+import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { RECOUNT_TIMEOUT_MS } from "../../people/terms/rule-preview.tsx";
 import { useVersionsText } from "../versions/text.ts";
@@ -17,7 +20,7 @@ import { withRecord } from "../versions/versioned-form.ts";
 import { BandFields } from "./band-fields.tsx";
 import { ChangedRules } from "./changed-rules.tsx";
 import { REMOVE_CONTRACT_VERSION, STORED_CONTRACTS, type LeaveCategory } from "./documents.ts";
-import { AllowanceFields, CountingFields, ExtraTimeFields, LimitFields } from "./rule-fields.tsx";
+import { AllowanceFields, CountingFields, ExtraTimeFields, FullTimeFields, LimitFields } from "./rule-fields.tsx";
 import { ruleValuesOf } from "./rule-values.ts";
 import { useContractSummary, useContractText } from "./text.ts";
 import { useContractForm, type ContractFormProps, type ContractValues } from "./use-contract-form.ts";
@@ -39,6 +42,7 @@ function ContractForm(props: ContractFormProps): ReactNode {
   const summaryOf = useContractSummary();
   const removeVersion = useApiMutation(REMOVE_CONTRACT_VERSION, RECOUNT_TIMEOUT_MS);
   const { form, dated, previewSheet } = useContractForm(props);
+  const countsTime = usesAttendance(useWorkplace().flags);
   const { contract, items, categories } = props;
 
   const removeButton = contract && isRemovable(dated) && (
@@ -58,11 +62,14 @@ function ContractForm(props: ContractFormProps): ReactNode {
         </form.Field>
       )}
       <ChangedRules form={form} {...props} />
-      <ExtraTimeFields form={form} />
-      <BandFields form={form} items={items} />
+      <Section padded>
+        {countsTime && <ExtraTimeFields form={form} />}
+        <FullTimeFields form={form} />
+      </Section>
+      {countsTime && <BandFields form={form} items={items} />}
       <AllowanceFields form={form} />
-      <CountingFields form={form} />
-      <LimitFields form={form} />
+      {countsTime && <CountingFields form={form} />}
+      {countsTime && <LimitFields form={form} />}
       <form.Field name="isDefault">{(field) => <field.Switch label={words("isDefault")} />}</form.Field>
       {contract && <form.Field name="active">{() => <ActiveSwitch />}</form.Field>}
       {contract && <VersionList screen="contract" record={contract} opened={dated} summaryOf={summaryOf} />}

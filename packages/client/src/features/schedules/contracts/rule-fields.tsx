@@ -4,7 +4,6 @@ import { Fold } from "../../../forms/fold.tsx";
 import type { Form } from "../../../forms/use-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { FieldNote } from "../../../ui/fields/field.tsx";
-import { Section } from "../../../ui/layout/section.tsx";
 import type { LeaveCategory } from "./documents.ts";
 import { useContractText } from "./text.ts";
 import type { ContractValues } from "./use-contract-form.ts";
@@ -23,20 +22,28 @@ export function ExtraTimeFields({ form }: Props): ReactNode {
   const periods = COUNTING_PERIODS.map((value) => ({ value, label: t(value) }));
 
   return (
-    <Section padded>
+    <>
       <form.Field name="rules.extraTime">
         {(field) => <field.Select label={t("extraTime")} options={policies} />}
       </form.Field>
       <form.Field name="rules.countedBy">
         {(field) => <field.Segments label={t("countedBy")} hint={t("countedByHint")} options={periods} />}
       </form.Field>
+    </>
+  );
+}
+
+export function FullTimeFields({ form }: Props): ReactNode {
+  const t = useContractText();
+  return (
+    <>
       {FULL_TIME.map((name) => (
         <form.Field key={name} name={`rules.${name}`}>
           {(field) => <field.Duration label={t(name)} />}
         </form.Field>
       ))}
       <FieldNote hint={t("fullTimeHint")} />
-    </Section>
+    </>
   );
 }
 

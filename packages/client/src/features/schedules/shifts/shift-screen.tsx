@@ -1,3 +1,4 @@
+import { usesAttendance } from "@hr/rules/organisation/areas";
 import { CLOCKS_PER_DAY } from "@hr/rules/organisation/inputs";
 import { ROUNDING_STEPS, SHIFT_COLOURS } from "@hr/rules/schedules/shift";
 import type { ReactNode } from "react";
@@ -7,6 +8,7 @@ import { ActiveSwitch } from "../../../forms/active-switch.tsx";
 import { Fold } from "../../../forms/fold.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import type { Form } from "../../../forms/use-form.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Inline, Stack } from "../../../ui/layout/stack.tsx";
@@ -96,9 +98,12 @@ function HoursFields({ form }: { form: Form<ShiftValues> }): ReactNode {
 function RareFields({ form }: { form: Form<ShiftValues> }): ReactNode {
   const t = useShiftSettingsText();
   const common = useCommonText();
+  const { flags } = useWorkplace();
   const { isTimed, hasEntryWindow } = form.values.hours;
   const steps = ROUNDING_STEPS.map((value) => ({ value, label: value === 0 ? common("none") : String(value) }));
   const clocks = [null, ...CLOCKS_PER_DAY].map((value) => ({ value, label: String(value ?? t("asOrganisation")) }));
+
+  if (!usesAttendance(flags)) return null;
 
   return (
     <Fold
