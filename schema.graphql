@@ -138,6 +138,11 @@ type AllowanceRatePage {
   nextOffset: Int
 }
 
+type AmountTotals {
+  amount: MinorUnits!
+  rows: Int!
+}
+
 type ApprovalHistory {
   """Newest first. A record never submitted has none."""
   rounds: [ApprovalRound!]!
@@ -459,6 +464,9 @@ type AuditEntry {
 type AuditEntryPage {
   items: [AuditEntry!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: RowCount
 }
 
 enum AuditTopic {
@@ -499,6 +507,12 @@ input BalancePolicyInput {
   allowance: Float!
   carryOverLimit: Float
   expiryMonth: Int
+}
+
+type BalanceTotals {
+  """In the order of each person's balances."""
+  left: [Float!]!
+  rows: Int!
 }
 
 enum BandDay {
@@ -563,6 +577,9 @@ type BilledHeading implements RechargeHeading {
 type BilledHeadingPage {
   items: [BilledHeading!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: RowCount
 }
 
 type BookedShutdown {
@@ -587,6 +604,69 @@ enum BudgetView {
   closed
   open
   over
+}
+
+type BulkChange {
+  field: BulkField!
+  id: Id!
+  madeAt: Instant!
+  people: Int!
+  valueName: String
+}
+
+"""
+Give the value that goes with `field`. Null takes a manager, department or profile away.
+"""
+input BulkChangeInput {
+  department: String
+  field: BulkField!
+  managerId: Id
+  memberIds: [Id!]!
+  profileId: Id
+  siteId: Id
+
+  """The first day at the site."""
+  validFrom: Date
+}
+
+enum BulkField {
+  department
+  manager
+  profile
+  site
+}
+
+type BulkUndo {
+  """
+  People who have been changed again, or whose former manager can no longer lead.
+  """
+  kept: Int!
+  restored: Int!
+}
+
+type CalendarHoliday {
+  date: Date!
+  name: String!
+}
+
+type CalendarRow {
+  absences: [Absence!]!
+  holidays: [CalendarHoliday!]!
+  id: Id!
+  name: String!
+}
+
+type CalendarRowPage {
+  items: [CalendarRow!]!
+  nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: CalendarTotals
+}
+
+type CalendarTotals {
+  away: [AbsenceCount!]!
+  rows: Int!
 }
 
 type CategoryOfExpense {
@@ -953,6 +1033,9 @@ type DuePayment implements Settlement {
 type DuePaymentPage {
   items: [DuePayment!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: PaymentTotals
 }
 
 type Employment {
@@ -1249,6 +1332,15 @@ type ExpenseReportSummary implements ExpenseReportHeading {
 type ExpenseReportSummaryPage {
   items: [ExpenseReportSummary!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: ExpenseReportTotals
+}
+
+type ExpenseReportTotals {
+  count: Int!
+  rows: Int!
+  total: MinorUnits!
 }
 
 enum ExpenseStatus {
@@ -1460,6 +1552,11 @@ enum FileEncoding {
   macWestern
   windowsCentralEuropean
   windowsWestern
+}
+
+type FilterChoice {
+  id: Id!
+  name: String!
 }
 
 """Something about a day that the manager and HR should know."""
@@ -2139,6 +2236,9 @@ type Mutation {
   cancelPaymentRun(id: Id!): Id!
   cancelShutdown(id: Id!): Id!
   cancelTrip(id: Id!): Id!
+
+  """Gives for how many of them the value was new."""
+  changePeople(input: BulkChangeInput!): Int!
   changeRole(
     """For Finance. By default it stays as it is."""
     employed: Boolean
@@ -2329,9 +2429,9 @@ type Mutation {
   remindAboutMonth(month: Month!): Int!
 
   """
-  Reminds one person, or all who have not submitted the week. Gives how many were told.
+  Reminds one person, several, or all who have not submitted the week. Gives how many were told.
   """
-  remindToSubmit(memberId: Id, weekStart: Date!): Int!
+  remindToSubmit(memberId: Id, memberIds: [Id!], weekStart: Date!): Int!
   removeContractVersion(id: Id!, validFrom: Date!): Id!
   removeHoliday(id: Id!): Id!
   removeImportedHours(weekStart: Date!): Id!
@@ -2411,6 +2511,7 @@ type Mutation {
   switchRateFeed(enabled: Boolean!): Boolean!
   tryTracker(input: TrackerInput!): TrackerTrial!
   undoAdvancePayment(reason: String!, tripId: Id!): Id!
+  undoBulkChange(id: Id!): BulkUndo!
   undoRepayment(id: Id!, reason: String!): Id!
   undoStatement(id: Id!, reason: String!): Id!
 
@@ -2620,6 +2721,15 @@ type PayItemRow {
   name: PayItemName!
 }
 
+type PayItemSum {
+  code: String!
+  days: Int!
+  item: PayItem!
+  key: String!
+  minutes: Int!
+  name: String!
+}
+
 input PayItemsInput {
   companyCode: String
   deletedKeys: [String!]! = []
@@ -2706,6 +2816,9 @@ enum PaymentMethod {
 type PaymentPage {
   items: [Payment!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: PaymentTotals
 }
 
 enum PaymentRoute {
@@ -2745,6 +2858,9 @@ input PaymentRunInput {
 type PaymentRunPage {
   items: [PaymentRun!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: RowCount
 }
 
 enum PaymentRunStatus {
@@ -2777,6 +2893,16 @@ interface PaymentStage {
   id: Id!
   route: PaymentRoute!
   status: PaymentRunStatus!
+}
+
+type PaymentTotals {
+  advances: MinorUnits!
+  amount: MinorUnits!
+  corrections: MinorUnits!
+  expenses: MinorUnits!
+  owedBefore: MinorUnits!
+  repayments: MinorUnits!
+  rows: Int!
 }
 
 type PayrollChange {
@@ -2853,6 +2979,9 @@ type PayrollPerson {
 type PayrollPersonPage {
   items: [PayrollPerson!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: PayrollTotals
 }
 
 type PayrollSettings {
@@ -2886,6 +3015,27 @@ input PayrollSettingsInput {
 type PayrollSite {
   id: Id!
   name: String!
+}
+
+type PayrollTotals {
+  """Those that anyone has."""
+  items: [PayItemSum!]!
+  rows: Int!
+}
+
+"""
+Keeps the rows of those who have this site, department and manager today.
+"""
+input PeopleFilter {
+  department: String
+  managerId: Id
+  siteId: Id
+}
+
+type PeopleFilterChoices {
+  departments: [String!]!
+  managers: [FilterChoice!]!
+  sites: [FilterChoice!]!
 }
 
 type Person {
@@ -2959,6 +3109,9 @@ type PersonBalances {
 type PersonBalancesPage {
   items: [PersonBalances!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: BalanceTotals
 }
 
 """
@@ -2995,6 +3148,9 @@ input PersonInput {
 type PersonPage {
   items: [Person!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: RowCount
 }
 
 enum PersonStatus {
@@ -3065,6 +3221,9 @@ input ProjectInput {
 type ProjectPage {
   items: [Project!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: RowCount
 }
 
 type Punch {
@@ -3118,11 +3277,14 @@ type Query {
   attendanceMonth(memberId: Id, month: Month!): AttendanceMonthRecord!
   attendanceRequest(id: Id!): AttendanceRequestDetail!
   attendanceSettings: AttendanceSettings!
-  auditEntries(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", topics: [AuditTopic!]! = [settings, people, decisions, corrections, payments, payroll]): AuditEntryPage!
+  auditEntries(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput, topics: [AuditTopic!]! = [settings, people, decisions, corrections, payments, payroll]): AuditEntryPage!
   bankAccount(memberId: Id!): BankAccount!
   billedStatement(id: Id!): RechargeStatement!
-  billedStatementLines(id: Id!, page: PageInput! = {limit: 50, offset: 0}): RechargeLinePage!
-  billedStatements(page: PageInput! = {limit: 50, offset: 0}): BilledHeadingPage!
+  billedStatementLines(id: Id!, page: PageInput! = {limit: 50, offset: 0}, table: TableInput): RechargeLinePage!
+  billedStatements(page: PageInput! = {limit: 50, offset: 0}, table: TableInput): BilledHeadingPage!
+
+  """What the caller did with `changePeople` and can still undo."""
+  bulkChanges: [BulkChange!]!
   calendarFeed: String
   clock: Clock!
   contracts: [Contract!]!
@@ -3150,15 +3312,18 @@ type Query {
   ): ColleaguePage!
   documents(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): DocumentPage!
   draftStatement(scope: RechargeScope!): RechargeStatement!
-  draftStatementLines(page: PageInput! = {limit: 50, offset: 0}, scope: RechargeScope!): RechargeLinePage!
+  draftStatementLines(page: PageInput! = {limit: 50, offset: 0}, scope: RechargeScope!, table: TableInput): RechargeLinePage!
 
   """
   What a run would pay now, and who owes. People in an unpaid run are left out.
   """
   duePayments(
+    filter: PeopleFilter
+
     """Only those who cannot be paid this way."""
     incompleteFor: PaymentRoute
     page: PageInput! = {limit: 50, offset: 0}
+    table: TableInput
   ): DuePaymentPage!
 
   """The topics that the member also gets by e-mail."""
@@ -3179,10 +3344,14 @@ type Query {
   expensePolicies(page: PageInput! = {limit: 50, offset: 0}): ExpensePolicyPage!
   expenseReport(id: Id!): ExpenseReport!
   expenseReports(
+    filter: PeopleFilter
+
     """For a manager their team's, for HR everyone's."""
     ofOthers: Boolean! = false
     page: PageInput! = {limit: 50, offset: 0}
     search: String! = ""
+    status: ExpenseStatus
+    table: TableInput
   ): ExpenseReportSummaryPage!
 
   """The member's own, group by group."""
@@ -3252,9 +3421,9 @@ type Query {
   payment(id: Id!): Payment!
   paymentLines(page: PageInput! = {limit: 50, offset: 0}, paymentId: Id!): PaymentLinePage!
   paymentRun(id: Id!): PaymentRun!
-  paymentRuns(page: PageInput! = {limit: 50, offset: 0}): PaymentRunPage!
+  paymentRuns(page: PageInput! = {limit: 50, offset: 0}, table: TableInput): PaymentRunPage!
   paymentSettings: PaymentSettings!
-  paymentsOfRun(page: PageInput! = {limit: 50, offset: 0}, runId: Id!): PaymentPage!
+  paymentsOfRun(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, runId: Id!, table: TableInput): PaymentPage!
   payrollClients: [PayrollClient!]!
   payrollDifferences(month: Month!, page: PageInput! = {limit: 50, offset: 0}, version: Int!): PayrollDifferencePage!
   payrollGaps(page: PageInput! = {limit: 50, offset: 0}, selection: MonthSelection!): PayrollGapPage!
@@ -3262,10 +3431,11 @@ type Query {
     """By default, the one to look at first."""
     month: Month
   ): PayrollMonth!
-  payrollPeople(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", selection: MonthSelection!): PayrollPersonPage!
+  payrollPeople(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", selection: MonthSelection!, table: TableInput): PayrollPersonPage!
   payrollPerson(id: Id!, selection: MonthSelection!): PayrollPerson!
   payrollSettings: PayrollSettings!
-  people(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated]): PersonPage!
+  people(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated], table: TableInput): PersonPage!
+  peopleFilterChoices: PeopleFilterChoices!
 
   """What the caller may do with one person's records."""
   permissionsOver(memberId: Id!): [String!]!
@@ -3279,7 +3449,7 @@ type Query {
   profile(id: Id!): NamedRecord!
   profiles(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   project(id: Id!): Project!
-  projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): ProjectPage!
+  projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput): ProjectPage!
   rateFeedEnabled: Boolean!
 
   """A path that gives the receipt's file for 15 minutes."""
@@ -3292,7 +3462,7 @@ type Query {
   regions(language: Language!): Regions!
 
   """The money that people have paid back, the latest first."""
-  repayments(page: PageInput! = {limit: 50, offset: 0}): RepaymentPage!
+  repayments(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, table: TableInput): RepaymentPage!
   report(query: ReportQueryInput!): Report!
 
   """What a filter names, if the caller may see it."""
@@ -3300,7 +3470,7 @@ type Query {
 
   """What the caller may filter a report by."""
   reportChoices(dimension: ReportDimension!, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", type: ReportType!): ReportChoicePage!
-  reportRecords(page: PageInput! = {limit: 50, offset: 0}, query: ReportQueryInput!): ReportRecordPage!
+  reportRecords(page: PageInput! = {limit: 50, offset: 0}, query: ReportQueryInput!, table: TableInput): ReportRecordPage!
 
   """
   For the header `X-Revision`, which keeps a save from overwriting a newer one.
@@ -3323,10 +3493,13 @@ type Query {
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
   smartWorkingAllowances(page: PageInput! = {limit: 50, offset: 0}): SmartWorkingAllowancePage!
   teamAttendance(month: Month!, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonAttendancePage!
-  teamLeaveBalances(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonBalancesPage!
+
+  """Everyone who is employed in the month, away or not."""
+  teamCalendar(everyone: Boolean! = false, filter: PeopleFilter, month: Month!, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput): CalendarRowPage!
+  teamLeaveBalances(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput): PersonBalancesPage!
   teamPresence(page: PageInput! = {limit: 50, offset: 0}, presence: Presence, search: String! = ""): WhereaboutsPage!
   teamWeekCount(weekStart: Date!): TeamWeekCount!
-  teamWeeks(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", weekStart: Date!): TeamWeekPage!
+  teamWeeks(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput, weekStart: Date!): TeamWeekPage!
   terms(memberId: Id!): [Terms!]!
   timeTracker: TimeTracker
   timesheetHints(weekStart: Date!): TimesheetHints!
@@ -3339,12 +3512,12 @@ type Query {
   trackerPreview(weekStart: Date!): TrackerPreview
   trip(id: Id!): Trip!
   tripBudgetTotals: BudgetTotals!
-  tripBudgets(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", view: BudgetView! = open): TripSummaryPage!
+  tripBudgets(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput, view: BudgetView! = open): TripSummaryPage!
   tripExpenses(page: PageInput! = {limit: 50, offset: 0}, tripId: Id!): ExpensePage!
   tripForHours(id: Id!): TripForHours!
   tripStatement(tripId: Id!): TripStatement!
   trips(onlyOpen: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}): TripSummaryPage!
-  unbilledCustomers(page: PageInput! = {limit: 50, offset: 0}): UnbilledCustomerPage!
+  unbilledCustomers(page: PageInput! = {limit: 50, offset: 0}, table: TableInput): UnbilledCustomerPage!
   uninvitedCount: Int!
   viewer: Viewer!
   workflows: [Workflow!]!
@@ -3409,6 +3582,9 @@ type RechargeLine {
 type RechargeLinePage {
   items: [RechargeLine!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: AmountTotals
 }
 
 input RechargeScope {
@@ -3462,6 +3638,9 @@ input RepaymentInput {
 type RepaymentPage {
   items: [Repayment!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: AmountTotals
 }
 
 type Report {
@@ -3606,6 +3785,9 @@ type ReportRecord {
 type ReportRecordPage {
   items: [ReportRecord!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: RowCount
 }
 
 enum ReportType {
@@ -3715,6 +3897,10 @@ type RouteStop {
   """Null for anyone in HR."""
   approverName: String
   hasNobody: Boolean!
+}
+
+type RowCount {
+  rows: Int!
 }
 
 """What a change would have done to last month, had it been in force."""
@@ -4055,6 +4241,14 @@ enum SuggestedField {
   merchant
 }
 
+input TableInput {
+  descending: Boolean! = false
+
+  """A field of the rows. A person's name sorts by surname."""
+  sortBy: String
+  withTotals: Boolean! = false
+}
+
 type TeamWeek {
   """Expected, less leave."""
   dueMinutes: Int!
@@ -4074,6 +4268,15 @@ type TeamWeekCount {
 type TeamWeekPage {
   items: [TeamWeek!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: TeamWeekTotals
+}
+
+type TeamWeekTotals {
+  dueMinutes: Int!
+  minutes: Int!
+  rows: Int!
 }
 
 input TemplateColumnInput {
@@ -4455,6 +4658,15 @@ type TripSummary implements TripOutline {
 type TripSummaryPage {
   items: [TripSummary!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: TripTotals
+}
+
+type TripTotals {
+  budget: MinorUnits!
+  rows: Int!
+  spent: MinorUnits!
 }
 
 input TypedPunchInput {
@@ -4477,6 +4689,14 @@ type UnbilledCustomer implements RechargeHeading {
 type UnbilledCustomerPage {
   items: [UnbilledCustomer!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: UnbilledTotals
+}
+
+type UnbilledTotals {
+  rows: Int!
+  total: MinorUnits!
 }
 
 type Upload {

@@ -45,7 +45,7 @@ test("a saved report comes back with its grouping", async ({ page }) => {
 });
 
 test("the Excel file has the rows and the total on the screen", async ({ page }) => {
-  await expect(page.getByRole("button", { name: /^Total/ })).toContainText("20 h");
+  await expect(page.getByRole("row", { name: /^Total/ })).toContainText("20 h");
 
   const [file] = await Promise.all([page.waitForEvent("download"), press(page, "Excel")]);
 

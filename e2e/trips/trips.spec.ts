@@ -30,7 +30,7 @@ test("once a manager approves a trip, its prepaid hotel counts against the budge
   await expect(page.getByRole("button", { name: "Approve", exact: true })).toBeHidden();
   await press(page, "Budgets");
 
-  await expect(page.getByRole("button", { name: /Emma Employee Bologna/ })).toContainText("Only €80.00 left");
+  await expect(page.getByRole("row", { name: /Emma Employee Bologna/ })).toContainText("Only €80.00 left");
 });
 
 test("an advance that HR marks as paid can leave the traveller owing", async ({ page }) => {

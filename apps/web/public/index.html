@@ -37,8 +37,11 @@
       button:focus-visible {
         box-shadow: inset 0 0 0 4px light-dark(#ffffff, #191c22);
       }
+      [role="table"] [role="row"]:has(:focus-visible) {
+        background-image: linear-gradient(#8a92a11f 0 0);
+      }
       @media (hover: hover) {
-        :is(button, [role="radio"], [role="checkbox"]):not([aria-disabled="true"]):hover {
+        :is(button, [role="radio"], [role="checkbox"], [role="row"][tabindex]):not([aria-disabled="true"]):hover {
           background-image: linear-gradient(#8a92a11f 0 0);
         }
       }

@@ -90,6 +90,7 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
         async offerFile(url, name) {
           phone.sharedFiles.push({ name, bytes: Buffer.from(await (await request(url)).arrayBuffer()) });
         },
+        offerText: async (text, name) => void phone.sharedFiles.push({ name, bytes: Buffer.from(text) }),
         eraseCopies: async () => void phone.sharedFiles.splice(0),
       },
       notifications: memoryNotifications(),

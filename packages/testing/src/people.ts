@@ -10,6 +10,9 @@ export const DEACTIVATE =
 export const REACTIVATE = `mutation ($id: Id!, $hireDate: Date, $sameEmployment: Boolean! = false) {
   reactivatePerson(id: $id, hireDate: $hireDate, sameEmployment: $sameEmployment)
 }`;
+export const CHANGE_PEOPLE = "mutation ($input: BulkChangeInput!) { changePeople(input: $input) }";
+export const UNDO_BULK_CHANGE = "mutation ($id: Id!) { undoBulkChange(id: $id) { restored kept } }";
+export const BULK_CHANGES = "{ bulkChanges { id field valueName people } }";
 export const CANCEL_EMAIL_CHANGE = "mutation ($id: Id!) { cancelEmailChange(id: $id) }";
 export const INVITE_AGAIN = "mutation ($id: Id!) { inviteAgain(id: $id) }";
 export const TERMS =
@@ -33,6 +36,11 @@ export function detailsOf(
 /** Changes any field of `PersonInput`. */
 export async function changePerson(hr, person, changes) {
   await hr.send(SAVE_PERSON, { input: { ...(await detailsOf(hr, person)), ...changes } });
+}
+
+/** The change is a `field` and its value. */
+export function changePeople(hr, people, change) {
+  return hr.send(CHANGE_PEOPLE, { input: { memberIds: people.map(({ id }) => id), ...change } });
 }
 
 export function renameSelf(person, name: string) {

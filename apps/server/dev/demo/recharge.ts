@@ -8,7 +8,7 @@ import { act, localTime, personNamed, type Demo } from "./demo.ts";
 export async function seedRecharge(demo: Demo): Promise<void> {
   const end = addDays(demo.period.end, -25);
   await act(demo, personNamed(demo, FOUNDER.name), localTime(addDays(end, 10), "10:30"), async (context) => {
-    const customers = await listUnbilledCustomers(context, { offset: 0, limit: 50 });
+    const customers = await listUnbilledCustomers(context, { page: { offset: 0, limit: 50 } });
     for (const [index, { customerId }] of customers.items.entries()) {
       const scope = { customerId, start: addDays(end, -13), end };
       const { total } = await loadDraftStatement(context, scope);

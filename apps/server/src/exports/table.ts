@@ -1,18 +1,7 @@
 import { decimalsOf, toMajorUnits, type MinorUnits } from "@hr/rules/money/currency";
+import type { Cell } from "@hr/rules/tables/cells";
 
-/** A number that a file shows with a fixed count of decimals. */
-export interface NumberCell {
-  number: number;
-  decimals: number;
-}
-
-export interface DateCell {
-  /** `YYYY-MM-DD`. */
-  date: string;
-}
-
-/** A string is always written as text, whatever it looks like. */
-export type Cell = string | NumberCell | DateCell | null;
+export type { Cell, NumberCell } from "@hr/rules/tables/cells";
 
 export interface Table {
   headings: string[];

@@ -1,3 +1,4 @@
+import { Refusal } from "@hr/rules/refusals/refusal";
 import {
   infiniteQueryOptions,
   keepPreviousData,
@@ -14,9 +15,19 @@ import { operationName, POLL_MS, type Loading } from "./use-api-query.ts";
 const FIRST_PAGE_SIZE = 50;
 // A list loads again one page after another, so a long one is quicker in few pages.
 const LATER_PAGE_SIZE = 200;
+const MAX_ROWS_AT_ONCE = 20_000;
 
 export interface Paged<Item> extends Loading<Item[]> {
   loadMore?: () => void;
+  /** Changes with the list's filters and order. */
+  variablesKey?: string;
+}
+
+export interface PagedQuery<Item, Answer> extends Paged<Item> {
+  firstAnswer: Answer | undefined;
+  hasMore: boolean;
+  /** Gives the rows of every page. Those that it has to load are not kept. */
+  loadAll: () => Promise<Item[]>;
 }
 
 /** For a document that takes `$page` and gives its paged field the alias `page`. Totals are in `firstAnswer`. */
@@ -24,7 +35,7 @@ export function usePagedQuery<Item, Variables extends object, Answer>(
   document: TadaDocumentNode<Answer & { page: { items: Item[]; nextOffset: number | null } }, Variables>,
   variables: NoInfer<Variables>,
   { polled = false }: { polled?: boolean } = {},
-): Paged<Item> & { firstAnswer: Answer | undefined; hasMore: boolean } {
+): PagedQuery<Item, Answer> {
   const api = useApi();
   const inRestingTab = useContext(RestingTabContext);
   const options = infiniteQueryOptions({
@@ -50,7 +61,23 @@ export function usePagedQuery<Item, Variables extends object, Answer>(
     if (hasNextPage && !isFetching) void fetchNextPage();
   }
 
+  async function loadFrom(offset: number): Promise<Item[]> {
+    if (offset >= MAX_ROWS_AT_ONCE) throw new Refusal("TOO_MANY_ROWS_AT_ONCE", { values: { limit: MAX_ROWS_AT_ONCE } });
+    const { page } = await api.request(document, { ...variables, page: { offset, limit: LATER_PAGE_SIZE } });
+    return page.nextOffset === null ? page.items : [...page.items, ...(await loadFrom(page.nextOffset))];
+  }
+
   // The last filter's rows may bridge a moment's loading, but not a time offline.
   const shown = isPlaceholderData && isPaused ? undefined : items;
-  return { data: shown, firstAnswer: data?.pages[0], error, isPaused, refetch, loadMore, hasMore: hasNextPage };
+  return {
+    data: shown,
+    firstAnswer: data?.pages[0],
+    error,
+    isPaused,
+    refetch,
+    loadMore,
+    loadAll: async () => (items && !hasNextPage && !isPlaceholderData ? items : loadFrom(0)),
+    variablesKey: JSON.stringify(variables),
+    hasMore: hasNextPage,
+  };
 }

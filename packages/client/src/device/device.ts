@@ -77,6 +77,8 @@ export interface Drops {
 export interface Sharing {
   /** A download in a browser. A phone opens a PDF in its viewer, and anything else in the share sheet. */
   offerFile: (url: string, name: string) => Promise<void>;
+  /** The same for a file that the app has written itself. */
+  offerText: (text: string, name: string) => Promise<void>;
   /** Erases the app's own copies of the files that it has offered. */
   eraseCopies: () => Promise<void>;
 }
@@ -143,6 +145,8 @@ export interface MomentInputProps {
 /** The web page around the app. */
 export interface Page {
   releases: Releases;
+  /** Ctrl-K, or a Mac's ⌘K. `watch` returns the function that stops it. */
+  findKey: { name: string; watch: (onPress: () => void) => () => void };
   hasMouse: boolean;
   /** Tells screen readers which voice to use. */
   setLanguage: (language: Language) => void;

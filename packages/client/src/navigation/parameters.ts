@@ -9,6 +9,7 @@ const CHECKS = new Map<string, (text: string) => boolean>([
   ["memberId", isId],
   ["categoryId", isId],
   ["customerId", isId],
+  ["managerId", isId],
   ["siteId", isId],
   ["tripId", isId],
   ["date", isDate],

@@ -33,6 +33,10 @@ export const generalRefusals: Record<GeneralRefusal, Translated> = {
   NUMBER_TOO_SMALL: { en: "The least allowed is {{limit, number}}.", it: "Il minimo consentito è {{limit, number}}." },
   NUMBER_TOO_BIG: { en: "The most allowed is {{limit, number}}.", it: "Il massimo consentito è {{limit, number}}." },
   TOO_MANY_ITEMS: { en: "Choose at most {{limit, number}}.", it: "Scegline al massimo {{limit, number}}." },
+  TOO_MANY_ROWS_AT_ONCE: {
+    en: "This list has over {{limit, number}} rows. Narrow it with a search or a filter first.",
+    it: "L'elenco supera le {{limit, number}} righe. Restringilo prima con una ricerca o un filtro.",
+  },
   YEAR_OUT_OF_RANGE: {
     en: "Check the year. It needs four digits, from 1900 to 2199.",
     it: "Controlla l'anno. Servono quattro cifre, dal 1900 al 2199.",

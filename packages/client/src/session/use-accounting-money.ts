@@ -1,11 +1,14 @@
-import type { MinorUnits } from "@hr/rules/money/currency";
+import { decimalsOf, toMajorUnits, type MinorUnits } from "@hr/rules/money/currency";
 import { parseOptionalMoney, parseTypedMoney, toTypedMoney } from "@hr/rules/money/typed-money";
+import type { NumberCell } from "@hr/rules/tables/cells";
 import { useLocale } from "../text/locale.ts";
 import { useFormat } from "../text/use-format.ts";
 import { useWorkplace } from "./session-context.ts";
 
 interface AccountingMoney {
   format: (amount: MinorUnits) => string;
+  /** For a spreadsheet. */
+  toCell: (amount: MinorUnits) => NumberCell;
   /** A field's label, with the currency that it takes. */
   label: (name: string) => string;
   /** Empty for no amount. */
@@ -22,6 +25,7 @@ export function useAccountingMoney(): AccountingMoney {
   const { money } = useFormat();
   return {
     format: (amount) => money(amount, currency),
+    toCell: (amount) => ({ number: toMajorUnits(amount, currency), decimals: decimalsOf(currency) }),
     label: (name) => `${name} (${currency})`,
     toTyped: (amount) => toTypedMoney(amount ?? null, currency, locale),
     parse: (typed, field) => parseTypedMoney(typed, currency, { field, locale }),

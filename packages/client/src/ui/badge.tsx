@@ -36,7 +36,7 @@ export function Count({ count }: { count: number }): ReactNode {
   return (
     <View style={[styles.count, { backgroundColor: colours.accent }]}>
       <Text variant="caption" colour="onAccent" lines={1} tight>
-        {count > 99 ? "99+" : count}
+        {count}
       </Text>
     </View>
   );

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable } from "react-native";
 import { Icon } from "./icon.tsx";
+import { useToolbarStyle } from "./layout/toolbar.tsx";
 import { TapArea } from "./tap-area.tsx";
 import { Text } from "./text.tsx";
 import { DIMMED, radius, space, TARGET, themedStyles, useColours } from "./theme.ts";
@@ -30,6 +31,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const colours = useColours();
+  const inToolbar = useToolbarStyle();
   const action = usePress(onPress);
   const waiting = busy || action.busy;
   const colour = TEXT_COLOURS[kind];
@@ -40,7 +42,13 @@ export function Button({
       aria-busy={waiting}
       disabled={disabled}
       onPress={action.press}
-      style={({ pressed }) => [styles.button, styles[kind], large && styles.large, (pressed || disabled) && DIMMED]}
+      style={({ pressed }) => [
+        styles.button,
+        styles[kind],
+        inToolbar,
+        large && styles.large,
+        (pressed || disabled) && DIMMED,
+      ]}
     >
       {waiting ? (
         <ActivityIndicator aria-hidden color={colours[colour]} />
@@ -63,8 +71,14 @@ export interface IconButtonProps {
 
 export function IconButton({ label, icon, onPress, disabled = false }: IconButtonProps): ReactNode {
   const styles = useStyles();
+  const inToolbar = useToolbarStyle();
   return (
-    <TapArea label={label} disabled={disabled} style={[styles.icon, disabled && DIMMED]} onPress={onPress}>
+    <TapArea
+      label={label}
+      disabled={disabled}
+      style={[styles.icon, inToolbar && { height: inToolbar.minHeight }, disabled && DIMMED]}
+      onPress={onPress}
+    >
       <Icon icon={icon} colour="accent" size={22} />
     </TapArea>
   );

@@ -1,9 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { Icon } from "./icon.tsx";
+import { useToolbarStyle } from "./layout/toolbar.tsx";
 import { TapArea } from "./tap-area.tsx";
 import { Text } from "./text.tsx";
 import { radius, space, TARGET, themedStyles } from "./theme.ts";
+import type { PressHandler } from "./use-press.ts";
 
 interface Props {
   text: string;
@@ -11,14 +13,15 @@ interface Props {
   label?: string;
   icon: LucideIcon;
   highlighted?: boolean;
-  onPress: () => void;
+  onPress: PressHandler;
 }
 
 /** A small control that shows a setting in force, such as a filter. */
 export function Chip({ text, label = text, icon, highlighted, onPress }: Props): ReactNode {
   const styles = useStyles();
+  const inToolbar = useToolbarStyle();
   return (
-    <TapArea label={label} style={[styles.chip, highlighted && styles.highlighted]} onPress={onPress}>
+    <TapArea label={label} style={[styles.chip, inToolbar, highlighted && styles.highlighted]} onPress={onPress}>
       <Text variant="label" colour={highlighted ? "accent" : "ink"}>
         {text}
       </Text>

@@ -1,39 +1,27 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import type { Paged } from "../api/use-paged-query.ts";
+import { useDevice } from "../device/device-context.ts";
 import { capitalised } from "../text/capitalised.ts";
-import { EmptyState, type EmptyStateProps } from "./empty-state.tsx";
+import { EmptyState } from "./empty-state.tsx";
+import { OrderedRows } from "./layout/ordered-rows.tsx";
 import { SCROLLING } from "./layout/scrolling.ts";
 import { usePullToRefresh } from "./layout/use-pull-to-refresh.tsx";
 import { Loaded } from "./loaded.tsx";
-import { Row, RowFrame, type RowProps } from "./row.tsx";
-import { Cells, Headings, type Column } from "./table.tsx";
+import { Row } from "./row.tsx";
+import { Table } from "./table.tsx";
+import type { ListGroup, ListProps } from "./tables/list-props.ts";
+import { SelectionBar, tickOfAll, tickOfItem, TickRow } from "./tables/selection.tsx";
+import { useTableText } from "./tables/text.ts";
 import { Text } from "./text.tsx";
 import { radius, space, themedStyles, useIsWide } from "./theme.ts";
+
+export type { ListGroup, ListProps } from "./tables/list-props.ts";
 
 // With this on, a row that is added at the top stays out of view.
 const KEEP_POSITION = { disabled: true };
 
-export interface ListGroup {
-  key: string;
-  title: string;
-  /** Beside the title: a total. */
-  value?: string;
-}
-
-export interface ListProps<Item> {
-  query: Paged<Item>;
-  keyOf: (item: Item) => string;
-  row: (item: Item) => RowProps;
-  /** With these, a wide window shows a table in place of the rows. */
-  columns?: Column<Item>[];
-  /** Puts a heading above each run of items with the same key. */
-  groupOf?: (item: Item) => ListGroup;
-  empty: EmptyStateProps;
-  /** Scrolls away above the rows: a search box, filters, a total. */
-  header?: ReactNode;
-}
+const LEAST_ROW_HEIGHT = 52;
 
 /** A list has no height of its own. In a wide window it asks for that of its content, so that a footer can follow it. */
 function useOwnHeight(loaded: boolean): { height: number; measure: (width: number, height: number) => void } {
@@ -49,10 +37,16 @@ function useOwnHeight(loaded: boolean): { height: number; measure: (width: numbe
 }
 
 /** A list of any length. It mounts only the rows in view, and loads the next page near its end. */
-export function List<Item>({ query, keyOf, row, columns, groupOf, empty, header }: ListProps<Item>): ReactNode {
+export function List<Item>({ columns, ...props }: ListProps<Item>): ReactNode {
+  return useIsWide() && columns ? <Table {...props} columns={columns} /> : <Rows {...props} />;
+}
+
+function Rows<Item>(props: ListProps<Item>): ReactNode {
+  const { query, keyOf, row, groupOf, empty, header, filters, selection } = props;
+  const t = useTableText();
   const styles = useStyles();
   const refreshControl = usePullToRefresh();
-  const table = useIsWide() ? columns : undefined;
+  const isAtDesk = useDevice().page?.hasMouse;
   const items = query.data ?? [];
   const { height, measure } = useOwnHeight(query.data !== undefined);
 
@@ -60,42 +54,64 @@ export function List<Item>({ query, keyOf, row, columns, groupOf, empty, header 
     const group = groupOf?.(item);
     const isOutside = (other: Item | undefined): boolean => other === undefined || groupOf?.(other).key !== group?.key;
     const [isFirst, isLast] = [isOutside(items[index - 1]), isOutside(items[index + 1])];
+    const tick = tickOfItem(props, item);
     return (
       <View>
         {group && isFirst && <GroupHeading group={group} />}
         <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
-          {table ? (
-            <RowFrame {...row(item)}>
-              <Cells columns={table} item={item} />
-            </RowFrame>
-          ) : (
-            <Row {...row(item)} />
-          )}
+          {tick ? <TickRow {...row(item)} {...tick} /> : <Row {...row(item)} />}
         </View>
       </View>
     );
   }
 
+  function renderRow(index: number): ReactNode {
+    const item = items[index];
+    return item !== undefined && renderItem({ item, index });
+  }
+
+  const allTick = tickOfAll(props);
+  const above = (
+    <>
+      {header || filters ? (
+        <View style={styles.header}>
+          {header}
+          {filters}
+        </View>
+      ) : null}
+      {allTick?.onPress && <TickRow title={t("selectAll")} {...allTick} />}
+    </>
+  );
+  const status = <Loaded query={query}>{() => <EmptyState {...empty} />}</Loaded>;
+  const scrolling = { refreshControl, onContentSizeChange: measure, contentContainerStyle: styles.content };
+
   return (
     <View style={[styles.frame, { flexBasis: height }]}>
-      <FlashList
-        {...SCROLLING}
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={renderItem}
-        onEndReached={query.loadMore}
-        refreshControl={refreshControl}
-        maintainVisibleContentPosition={KEEP_POSITION}
-        onContentSizeChange={measure}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <>
-            {header ? <View style={styles.header}>{header}</View> : null}
-            {table && items.length > 0 && <Headings columns={table} />}
-          </>
-        }
-        ListEmptyComponent={<Loaded query={query}>{() => <EmptyState {...empty} />}</Loaded>}
-      />
+      {isAtDesk ? (
+        <OrderedRows
+          {...scrolling}
+          query={query}
+          keys={items.map(keyOf)}
+          renderRow={renderRow}
+          leastRowHeight={LEAST_ROW_HEIGHT}
+        >
+          {above}
+          {items.length === 0 && status}
+        </OrderedRows>
+      ) : (
+        <FlashList
+          {...SCROLLING}
+          {...scrolling}
+          data={items}
+          keyExtractor={keyOf}
+          renderItem={renderItem}
+          onEndReached={query.loadMore}
+          maintainVisibleContentPosition={KEEP_POSITION}
+          ListHeaderComponent={above}
+          ListEmptyComponent={status}
+        />
+      )}
+      {selection && <SelectionBar selection={selection} />}
     </View>
   );
 }

@@ -79,7 +79,7 @@ export function Row({
   );
 }
 
-export function RowFrame({
+function RowFrame({
   selected,
   onPress,
   children,

@@ -1,105 +1,62 @@
-import ArrowDown from "lucide-react-native/icons/arrow-down";
-import ArrowUp from "lucide-react-native/icons/arrow-up";
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { defineText } from "../text/define-text.ts";
-import { Icon } from "./icon.tsx";
-import { TapArea } from "./tap-area.tsx";
-import { Text } from "./text.tsx";
-import { space, TARGET } from "./theme.ts";
+import { useState, type ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { EmptyState } from "./empty-state.tsx";
+import { Toolbar } from "./layout/toolbar.tsx";
+import { Loaded } from "./loaded.tsx";
+import { ExportShown } from "./tables/export-shown.tsx";
+import type { TableProps } from "./tables/list-props.ts";
+import { SelectionBar } from "./tables/selection.tsx";
+import { TableGrid } from "./tables/table-grid.tsx";
+import { radius, space, themedStyles } from "./theme.ts";
 
-const useText = defineText("table", {
-  sortBy: { en: "Sort by {{heading}}", it: "Ordina per {{heading}}" },
-  ascending: { en: "Sorted by {{heading}}, ascending", it: "In ordine crescente di {{heading}}" },
-  descending: { en: "Sorted by {{heading}}, descending", it: "In ordine decrescente di {{heading}}" },
-});
+export type { Column } from "./tables/list-props.ts";
 
-interface Sorting {
-  active: boolean;
-  descending: boolean;
-  onPress: () => void;
-}
+/** A header that takes more of the window than this scrolls away, as a report's chart does. */
+const TALL_HEADER_SHARE = 0.35;
+/** About the height of a screen's title and footer. */
+const AROUND_THE_TABLE = 170;
 
-export interface Column<Item> {
-  heading: string;
-  cell: (item: Item) => ReactNode;
-  /** Its share of the width. The default is 1. */
-  share?: number;
-  /** Figures keep to the right. */
-  figure?: boolean;
-  /** Makes the heading a button. */
-  sorting?: Sorting;
-}
+/** What `List` draws of its columns in a wide window. */
+export function Table<Item>(props: TableProps<Item>): ReactNode {
+  const { query, columns, header, filters, exported, selection, empty } = props;
+  const styles = useStyles();
+  const windowHeight = useWindowDimensions().height;
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const isHeaderTall = headerHeight > windowHeight * TALL_HEADER_SHARE;
+  const hasRows = Boolean(query.data?.length);
+  const exportButton = hasRows && exported && <ExportShown {...exported} columns={columns} />;
 
-function cellStyle({ share = 1, figure }: { share?: number; figure?: boolean }): {
-  flex: number;
-  alignItems: "flex-end" | "stretch";
-} {
-  return { flex: share, alignItems: figure ? "flex-end" : "stretch" };
-}
-
-export function Headings<Item>({ columns }: { columns: Column<Item>[] }): ReactNode {
   return (
-    <View style={styles.line}>
-      {columns.map((column) => (
-        <View key={column.heading} style={cellStyle(column)}>
-          {column.sorting ? (
-            <SortButton heading={column.heading} figure={column.figure} {...column.sorting} />
-          ) : (
-            <Text variant="caption" colour="muted" align={column.figure ? "right" : "left"}>
-              {column.heading}
-            </Text>
-          )}
-        </View>
-      ))}
-    </View>
-  );
-}
-
-function SortButton({
-  heading,
-  figure,
-  active,
-  descending,
-  onPress,
-}: Sorting & { heading: string; figure?: boolean }): ReactNode {
-  const t = useText();
-  const direction = descending ? "descending" : "ascending";
-  return (
-    <TapArea label={t(active ? direction : "sortBy", { heading })} style={styles.sortButton} onPress={onPress}>
-      <Text variant="caption" colour={active ? "accent" : "muted"} align={figure ? "right" : "left"}>
-        {heading}
-      </Text>
-      {active && <Icon icon={descending ? ArrowDown : ArrowUp} colour="accent" size={14} />}
-    </TapArea>
-  );
-}
-
-export function Cells<Item>({ columns, item }: { columns: Column<Item>[]; item: Item }): ReactNode {
-  return columns.map((column) => {
-    const content = column.cell(item);
-    return (
-      <View key={column.heading} style={cellStyle(column)}>
-        {typeof content === "string" || typeof content === "number" ? (
-          <Text variant="small" align={column.figure ? "right" : "left"}>
-            {content}
-          </Text>
-        ) : (
-          content
-        )}
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, !isHeaderTall && styles.fitted]}
+    >
+      <View style={styles.header} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+        {header}
+        {filters || exportButton ? <Toolbar end={exportButton}>{filters}</Toolbar> : null}
       </View>
-    );
-  });
+      {/* After a failure the headings stay, since another order may be the way out of it. */}
+      {(hasRows || query.error) && (
+        <View style={[styles.card, { maxHeight: windowHeight - AROUND_THE_TABLE }]}>
+          <TableGrid {...props} />
+        </View>
+      )}
+      {!hasRows && <Loaded query={query}>{() => <EmptyState {...empty} />}</Loaded>}
+      {selection && <SelectionBar selection={selection} />}
+    </ScrollView>
+  );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", gap: space.m, paddingHorizontal: space.l, paddingVertical: 10 },
-  sortButton: {
-    minHeight: TARGET,
-    maxWidth: "100%",
-    marginVertical: -space.s,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.xs,
+const useStyles = themedStyles((colours) => ({
+  content: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.s },
+  fitted: { flexShrink: 1 },
+  header: { gap: space.s },
+  card: {
+    flexShrink: 1,
+    overflow: "hidden",
+    borderWidth: 1,
+    borderColor: colours.line,
+    borderRadius: radius.group,
+    backgroundColor: colours.surface,
   },
-});
+}));

@@ -35,6 +35,16 @@ export function takesWholeDay(span: LeaveSpan, date: CalendarDate): boolean {
   return contains(span, wholeDays({ start: date, end: date }));
 }
 
+/** The times of day between which a span covers a date, from `00:00` to `24:00`. Null if it covers none of it. */
+export function timesOn(span: LeaveSpan, date: CalendarDate): { from: string; to: string } | null {
+  if (date < span.start || date > span.end) return null;
+  const timeOf = (moment: string): string => moment.slice(-MIDDAY.length);
+  return {
+    from: date === span.start ? timeOf(beginningOf(span)) : "00:00",
+    to: date === span.end ? timeOf(endingOf(span)) : "24:00",
+  };
+}
+
 /** Puts spans in order, and makes one of those that overlap. */
 export function joinOverlapping<Span extends LeaveSpan>(spans: Span[]): Span[] {
   const joined: Span[] = [];

@@ -34,6 +34,7 @@ export type GeneralRefusal =
   | "NUMBER_TOO_SMALL"
   | "NUMBER_TOO_BIG"
   | "TOO_MANY_ITEMS"
+  | "TOO_MANY_ROWS_AT_ONCE"
   | "YEAR_OUT_OF_RANGE"
   | "END_BEFORE_START"
   | "STALE_EDIT"

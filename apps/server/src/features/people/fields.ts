@@ -1,3 +1,4 @@
+import "./bulk/fields.ts";
 import "./invitation-fields.ts";
 import "./own-fields.ts";
 import "./personal-data/fields.ts";
@@ -10,9 +11,11 @@ import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType, RoleType } from "../../graphql/common-types.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
+import { RowCountType, tableType } from "../../graphql/tables.ts";
 import { cancelEmailChange } from "./change-email.ts";
 import { changeRole } from "./change-role.ts";
 import { deactivatePerson } from "./deactivate-person.ts";
+import { PEOPLE_TABLE_ARGUMENTS } from "./filter-fields.ts";
 import { listDepartments } from "./particulars.ts";
 import { listDirectory, listPeople, loadPerson, PERSON_STATUSES } from "./queries.ts";
 import { reactivatePerson } from "./reactivate-person.ts";
@@ -106,11 +109,11 @@ builder.queryFields((t) => ({
     resolve: (_, args, request) => asMember(request, (context) => listDirectory(context, args)),
   }),
   people: t.field({
-    type: pageType(PersonType),
+    type: tableType(PersonType, RowCountType),
     args: {
       search: t.arg.string({ defaultValue: "" }),
       statuses: t.arg({ type: [PersonStatusType], defaultValue: [...PERSON_STATUSES] }),
-      page: t.arg(PAGE_ARGUMENT),
+      ...PEOPLE_TABLE_ARGUMENTS,
     },
     resolve: (_, args, request) => asMember(request, (context) => listPeople(context, args)),
   }),

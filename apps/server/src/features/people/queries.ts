@@ -6,14 +6,18 @@ import type { Language } from "@hr/rules/language";
 import type { Employment } from "@hr/rules/people/employment";
 import type { Names } from "@hr/rules/people/names";
 import { rolesManagedBy } from "@hr/rules/people/role-choice";
+import type { SortKeys } from "@hr/rules/tables/sort-keys";
 import { sql } from "kysely";
 import type { MemberContext, OrganisationContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { hasRole, inScope, termsOnDate } from "../../context/scopes.ts";
+import { alphabetical, byPayrollNumber, bySurname } from "../../database/orders.ts";
 import { containsWords } from "../../database/search.ts";
 import { anyOf } from "../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { loadTable, sortedBy, type Orders, type Sums, type TablePage } from "../../graphql/tables.ts";
 import { STORED_EMPLOYMENTS } from "./employments.ts";
+import { fitsFilter, type PeopleTableRequest } from "./people-filter.ts";
 
 export const PERSON_STATUSES = ["notInvited", "invited", "joined", "deactivated"] as const;
 type PersonStatus = (typeof PERSON_STATUSES)[number];
@@ -112,18 +116,30 @@ export function selectPeople({ db, now, organisation }: OrganisationContext) {
     .select(["schedules.name as scheduleName", "contracts.name as contractName"]);
 }
 
+const ORDERS: Orders<SortKeys["people"]> = {
+  name: bySurname(),
+  payrollNumber: byPayrollNumber("members.payrollNumber"),
+  role: sql.ref("members.role"),
+  managerName: bySurname("manager"),
+  department: alphabetical("members.department"),
+  siteName: alphabetical(sql`case when members.employed then site.name end`),
+  status: STATUS,
+};
+
 export function listPeople(
   context: MemberContext,
-  { search, statuses, page }: { search: string; statuses: PersonStatus[]; page: PageRequest },
-): Promise<Page<Person>> {
+  { search, statuses, ...request }: PeopleTableRequest & { search: string; statuses: PersonStatus[] },
+): Promise<TablePage<Person, Sums>> {
   requirePermission(context.member, "people.manage");
   const query = selectPeople(context)
     .where(inScope(context, "people.manage", "members.id"))
     .where(STATUS, "=", anyOf(statuses))
     .where(containsWords(search, "members.name", "members.legalName", "members.email", "members.payrollNumber"))
+    .where(fitsFilter(context, request))
+    .$call(sortedBy(request, ORDERS, ORDERS.name))
     .orderBy("members.name")
     .orderBy("members.id");
-  return loadPage(query, page);
+  return loadTable(context.db, query, request);
 }
 
 export function loadPerson(context: MemberContext, id: string): Promise<Person> {

@@ -1,7 +1,16 @@
+import type { SortKeys } from "@hr/rules/tables/sort-keys";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
-import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { alphabetical } from "../../database/orders.ts";
+import {
+  loadTable,
+  sortedBy,
+  type Orders,
+  type Sums,
+  type TablePage,
+  type TableRequest,
+} from "../../graphql/tables.ts";
 import type { Statement, StatementHeading, Undo } from "./draft-statement.ts";
 import { addUpHours } from "./unbilled-hours.ts";
 
@@ -28,8 +37,22 @@ function selectBilled({ db, member }: MemberContext) {
     .select([TOTAL.as("total"), HOURS_ONLY.as("hoursOnly"), UNDO.as("undo")]);
 }
 
-export function listBilledStatements(context: MemberContext, page: PageRequest): Promise<Page<BilledHeading>> {
-  return loadPage(selectBilled(context).orderBy("billedAt", "desc").orderBy("statement.id"), page);
+const ORDERS: Orders<SortKeys["billedStatements"]> = {
+  customerName: alphabetical("customers.name"),
+  invoiceReference: alphabetical("invoiceReference"),
+  start: sql.ref("startDate"),
+  total: sql.ref("total"),
+};
+
+export function listBilledStatements(
+  context: MemberContext,
+  request: TableRequest,
+): Promise<TablePage<BilledHeading, Sums>> {
+  const statements = selectBilled(context)
+    .$call(sortedBy(request, ORDERS))
+    .orderBy("billedAt", "desc")
+    .orderBy("statement.id");
+  return loadTable(context.db, statements, request);
 }
 
 /** Refuses whoever may not bill. */

@@ -3,18 +3,23 @@ import { correctionReason } from "@hr/rules/money/correction";
 import { invoiceInput, referenceInput, reviewInput, STATEMENT_FORMATS } from "@hr/rules/recharge/statement";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
-import { PAGE_ARGUMENT, pageOf, pageType } from "../../graphql/paging.ts";
+import { AmountTotalsType, RowCountType, TABLE_ARGUMENTS, tableType } from "../../graphql/tables.ts";
 import { billStatement } from "./bill-statement.ts";
 import { listBilledStatements, loadBilledStatement } from "./billed-statements.ts";
 import { correctInvoiceReference } from "./correct-invoice-reference.ts";
 import { listUnbilledCustomers, loadDraftExpenses, loadDraftStatement } from "./draft-statement.ts";
 import { exportStatement } from "./export/export-statement.ts";
+import { listLines } from "./list-lines.ts";
 import { reviewLines } from "./review-lines.ts";
 import { BilledHeadingType, StatementLineType, StatementType, UnbilledCustomerType } from "./types.ts";
 import { undoStatement } from "./undo-statement.ts";
 
 const FormatType = builder.enumType("RechargeFormat", { values: STATEMENT_FORMATS });
-const LinePageType = pageType(StatementLineType);
+const LinePageType = tableType(StatementLineType, AmountTotalsType);
+
+const UnbilledTotalsType = builder.simpleObject("UnbilledTotals", {
+  fields: (t) => ({ rows: t.int(), total: t.field({ type: "MinorUnits" }) }),
+});
 
 const ScopeInput = builder.inputType("RechargeScope", {
   fields: (t) => ({
@@ -26,9 +31,9 @@ const ScopeInput = builder.inputType("RechargeScope", {
 
 builder.queryFields((t) => ({
   unbilledCustomers: t.field({
-    type: pageType(UnbilledCustomerType),
-    args: { page: t.arg(PAGE_ARGUMENT) },
-    resolve: (_, { page }, request) => asMember(request, (context) => listUnbilledCustomers(context, page)),
+    type: tableType(UnbilledCustomerType, UnbilledTotalsType),
+    args: TABLE_ARGUMENTS,
+    resolve: (_, args, request) => asMember(request, (context) => listUnbilledCustomers(context, args)),
   }),
   draftStatement: t.field({
     type: StatementType,
@@ -37,14 +42,16 @@ builder.queryFields((t) => ({
   }),
   draftStatementLines: t.field({
     type: LinePageType,
-    args: { scope: t.arg({ type: ScopeInput }), page: t.arg(PAGE_ARGUMENT) },
-    resolve: (_, { scope, page }, request) =>
-      asMember(request, async (context) => pageOf((await loadDraftExpenses(context, scope)).lines, page)),
+    args: { scope: t.arg({ type: ScopeInput }), ...TABLE_ARGUMENTS },
+    resolve: (_, { scope, ...args }, request) =>
+      asMember(request, async (context) =>
+        listLines(context.db, (await loadDraftExpenses(context, scope)).lines, args),
+      ),
   }),
   billedStatements: t.field({
-    type: pageType(BilledHeadingType),
-    args: { page: t.arg(PAGE_ARGUMENT) },
-    resolve: (_, { page }, request) => asMember(request, (context) => listBilledStatements(context, page)),
+    type: tableType(BilledHeadingType, RowCountType),
+    args: TABLE_ARGUMENTS,
+    resolve: (_, args, request) => asMember(request, (context) => listBilledStatements(context, args)),
   }),
   billedStatement: t.field({
     type: StatementType,
@@ -53,9 +60,9 @@ builder.queryFields((t) => ({
   }),
   billedStatementLines: t.field({
     type: LinePageType,
-    args: { id: t.arg({ type: "Id" }), page: t.arg(PAGE_ARGUMENT) },
-    resolve: (_, { id, page }, request) =>
-      asMember(request, async (context) => pageOf((await loadBilledStatement(context, id)).lines, page)),
+    args: { id: t.arg({ type: "Id" }), ...TABLE_ARGUMENTS },
+    resolve: (_, { id, ...args }, request) =>
+      asMember(request, async (context) => listLines(context.db, (await loadBilledStatement(context, id)).lines, args)),
   }),
 }));
 

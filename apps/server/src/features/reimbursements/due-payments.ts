@@ -8,7 +8,8 @@ import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
-import { pageOf, type Page, type PageRequest } from "../../graphql/paging.ts";
+import type { PeopleTableRequest } from "../people/people-filter.ts";
+import { payeeTableOf, type PayeeTable } from "./payee-table.ts";
 import {
   loadUnsettledAmounts,
   loadUnsettledLines,
@@ -125,10 +126,11 @@ function hasLines({ lines }: DuePayment<UnsettledAmount>): boolean {
 
 export async function listDuePayments(
   context: MemberContext,
-  { incompleteFor, page }: { incompleteFor?: PaymentRoute | null; page: PageRequest },
-): Promise<Page<DuePayment<UnsettledAmount>>> {
+  { incompleteFor, ...request }: PeopleTableRequest & { incompleteFor?: PaymentRoute | null },
+): Promise<PayeeTable<DuePayment<UnsettledAmount>>> {
   const due = await loadDuePayments(context);
-  return pageOf(incompleteFor ? due.filter((payment) => lacksDetails(payment, incompleteFor)) : due, page);
+  const listed = incompleteFor ? due.filter((payment) => lacksDetails(payment, incompleteFor)) : due;
+  return payeeTableOf(context, listed, request);
 }
 
 /** With a route, it leaves out those who cannot be paid that way. */

@@ -4,6 +4,8 @@ import { repaymentInput } from "@hr/rules/reimbursements/payment";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
+import { AmountTotalsType, tableType } from "../../graphql/tables.ts";
+import { PEOPLE_TABLE_ARGUMENTS } from "../people/filter-fields.ts";
 import { listDuePayments, loadOwnDebt } from "./due-payments.ts";
 import { listOwnPayments, listPaymentLines, listPaymentsOfRun, loadPayment } from "./payment-queries.ts";
 import { recordRepayment } from "./record-repayment.ts";
@@ -11,7 +13,19 @@ import { listRepayments } from "./repayment-queries.ts";
 import { DuePaymentType, PaymentLineType, PaymentType, RouteType } from "./types.ts";
 import { undoRepayment } from "./undo-repayment.ts";
 
-const PaymentPageType = pageType(PaymentType);
+const PaymentTotalsType = builder.simpleObject("PaymentTotals", {
+  fields: (t) => ({
+    rows: t.int(),
+    expenses: t.field({ type: "MinorUnits" }),
+    corrections: t.field({ type: "MinorUnits" }),
+    advances: t.field({ type: "MinorUnits" }),
+    repayments: t.field({ type: "MinorUnits" }),
+    owedBefore: t.field({ type: "MinorUnits" }),
+    amount: t.field({ type: "MinorUnits" }),
+  }),
+});
+
+const PaymentPageType = tableType(PaymentType, PaymentTotalsType);
 
 const RepaymentType = builder.simpleObject("Repayment", {
   fields: (t) => ({
@@ -33,7 +47,7 @@ const RepaymentInput = builder.inputType("RepaymentInput", {
 
 builder.queryFields((t) => ({
   duePayments: t.field({
-    type: pageType(DuePaymentType),
+    type: tableType(DuePaymentType, PaymentTotalsType),
     description: "What a run would pay now, and who owes. People in an unpaid run are left out.",
     args: {
       incompleteFor: t.arg({
@@ -41,14 +55,15 @@ builder.queryFields((t) => ({
         required: false,
         description: "Only those who cannot be paid this way.",
       }),
-      page: t.arg(PAGE_ARGUMENT),
+      ...PEOPLE_TABLE_ARGUMENTS,
     },
     resolve: (_, args, request) => asMember(request, (context) => listDuePayments(context, args)),
   }),
   paymentsOfRun: t.field({
     type: PaymentPageType,
-    args: { runId: t.arg({ type: "Id" }), page: t.arg(PAGE_ARGUMENT) },
-    resolve: (_, { runId, page }, request) => asMember(request, (context) => listPaymentsOfRun(context, runId, page)),
+    args: { runId: t.arg({ type: "Id" }), ...PEOPLE_TABLE_ARGUMENTS },
+    resolve: (_, { runId, ...args }, request) =>
+      asMember(request, (context) => listPaymentsOfRun(context, runId, args)),
   }),
   myPayments: t.field({
     type: PaymentPageType,
@@ -56,10 +71,10 @@ builder.queryFields((t) => ({
     resolve: (_, args, request) => asMember(request, (context) => listOwnPayments(context, args)),
   }),
   repayments: t.field({
-    type: pageType(RepaymentType),
+    type: tableType(RepaymentType, AmountTotalsType),
     description: "The money that people have paid back, the latest first.",
-    args: { page: t.arg(PAGE_ARGUMENT) },
-    resolve: (_, { page }, request) => asMember(request, (context) => listRepayments(context, page)),
+    args: PEOPLE_TABLE_ARGUMENTS,
+    resolve: (_, args, request) => asMember(request, (context) => listRepayments(context, args)),
   }),
   myDebt: t.field({ type: "MinorUnits", resolve: (_, _args, request) => asMember(request, loadOwnDebt) }),
   payment: t.field({

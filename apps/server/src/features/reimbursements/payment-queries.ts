@@ -4,7 +4,9 @@ import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission, requirePermissionFor } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import type { PeopleTableRequest } from "../people/people-filter.ts";
 import type { Payee } from "./due-payments.ts";
+import { payeeTableOf, type PayeeTable } from "./payee-table.ts";
 import { loadRun } from "./run-queries.ts";
 import type { PaymentLine } from "./unsettled-lines.ts";
 
@@ -31,10 +33,10 @@ export function selectPaymentsOfRun(db: Db, runId: string) {
 export async function listPaymentsOfRun(
   context: MemberContext,
   runId: string,
-  page: PageRequest,
-): Promise<Page<Payment>> {
+  request: PeopleTableRequest,
+): Promise<PayeeTable<Payment>> {
   const run = await loadRun(context, runId);
-  return loadPage(selectPaymentsOfRun(context.db, run.id), page);
+  return payeeTableOf(context, await selectPaymentsOfRun(context.db, run.id).execute(), request);
 }
 
 /** What the member has been paid, the latest first. With a report, only the payments that settled its lines. */

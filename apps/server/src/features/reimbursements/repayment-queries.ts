@@ -1,9 +1,12 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
+import type { SortKeys } from "@hr/rules/tables/sort-keys";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
-import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { bySurname } from "../../database/orders.ts";
+import { loadTable, sortedBy, type Orders, type Sums, type TablePage } from "../../graphql/tables.ts";
+import { fitsFilter, type PeopleTableRequest } from "../people/people-filter.ts";
 
 interface Repayment {
   id: string;
@@ -24,6 +27,16 @@ export function selectRepayments({ db, member }: MemberContext) {
     .where(sql<boolean>`not exists (select from repayments as reversal where reversal.reverses_id = repayments.id)`);
 }
 
-export function listRepayments(context: MemberContext, page: PageRequest): Promise<Page<Repayment>> {
-  return loadPage(selectRepayments(context).orderBy("date", "desc").orderBy("repayments.id"), page);
+const ORDERS: Orders<SortKeys["repayments"]> = { name: bySurname(), date: sql.ref("date"), amount: sql.ref("amount") };
+
+export function listRepayments(
+  context: MemberContext,
+  request: PeopleTableRequest,
+): Promise<TablePage<Repayment, Sums<"amount">>> {
+  const repayments = selectRepayments(context)
+    .where(fitsFilter(context, request))
+    .$call(sortedBy(request, ORDERS))
+    .orderBy("date", "desc")
+    .orderBy("repayments.id");
+  return loadTable(context.db, repayments, request, ["amount"]);
 }

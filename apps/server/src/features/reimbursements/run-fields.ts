@@ -5,6 +5,7 @@ import { RUN_FILES, runInput } from "@hr/rules/reimbursements/run";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
+import { RowCountType, TABLE_ARGUMENTS, tableType } from "../../graphql/tables.ts";
 import { cancelRun } from "./cancel-run.ts";
 import { correctRunDate } from "./correct-run-date.ts";
 import { loadNextRun } from "./due-payments.ts";
@@ -54,9 +55,9 @@ builder.queryFields((t) => ({
     resolve: (_, { completeFor }, request) => asMember(request, (context) => loadNextRun(context, completeFor)),
   }),
   paymentRuns: t.field({
-    type: pageType(RunType),
-    args: { page: t.arg(PAGE_ARGUMENT) },
-    resolve: (_, { page }, request) => asMember(request, (context) => listRuns(context, page)),
+    type: tableType(RunType, RowCountType),
+    args: TABLE_ARGUMENTS,
+    resolve: (_, args, request) => asMember(request, (context) => listRuns(context, args)),
   }),
   paymentRun: t.field({
     type: RunType,

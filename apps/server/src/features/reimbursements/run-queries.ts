@@ -1,10 +1,18 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import type { PaymentRoute, RunStatus } from "@hr/rules/reimbursements/run";
+import type { SortKeys } from "@hr/rules/tables/sort-keys";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
-import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import {
+  loadTable,
+  sortedBy,
+  type Orders,
+  type Sums,
+  type TablePage,
+  type TableRequest,
+} from "../../graphql/tables.ts";
 
 export interface Run {
   id: string;
@@ -33,6 +41,16 @@ export function loadRun(context: MemberContext, id: string): Promise<Run> {
   return selectRuns(context).where("id", "=", id).executeTakeFirstOrThrow(notAllowed);
 }
 
-export function listRuns(context: MemberContext, page: PageRequest): Promise<Page<Run>> {
-  return loadPage(selectRuns(context).orderBy("number", "desc"), page);
+const ORDERS: Orders<SortKeys["paymentRuns"]> = {
+  number: sql.ref("number"),
+  date: sql.ref("date"),
+  route: sql.ref("route"),
+  status: sql.ref("status"),
+  people: sql.ref("people"),
+  total: sql.ref("total"),
+};
+
+export function listRuns(context: MemberContext, request: TableRequest): Promise<TablePage<Run, Sums>> {
+  const runs = selectRuns(context).$call(sortedBy(request, ORDERS)).orderBy("number", "desc");
+  return loadTable(context.db, runs, request);
 }

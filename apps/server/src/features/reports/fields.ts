@@ -3,6 +3,7 @@ import { reportQuery, savedReportInput } from "@hr/rules/reports/query";
 import { asMember, taskOf } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
+import { RowCountType, TABLE_ARGUMENTS, tableType } from "../../graphql/tables.ts";
 import { findChoice, listChoices } from "./choices.ts";
 import { deleteSavedReport } from "./delete-saved-report.ts";
 import { exportReport, FILE_FORMATS } from "./export-report.ts";
@@ -35,9 +36,9 @@ builder.queryFields((t) => ({
     resolve: (_, { query }, request) => runReport(taskOf(request), parseInput(reportQuery, query)),
   }),
   reportRecords: t.field({
-    type: pageType(RecordType),
-    args: { query: t.arg({ type: QueryInput }), page: t.arg(PAGE_ARGUMENT) },
-    resolve: (_, { query, page }, request) => listRecords(taskOf(request), parseInput(reportQuery, query), page),
+    type: tableType(RecordType, RowCountType),
+    args: { query: t.arg({ type: QueryInput }), ...TABLE_ARGUMENTS },
+    resolve: (_, { query, ...args }, request) => listRecords(taskOf(request), parseInput(reportQuery, query), args),
   }),
   reportChoices: t.field({
     type: pageType(ChoiceType),

@@ -2,11 +2,20 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { usedBy, type ReportQuery } from "@hr/rules/reports/query";
 import type { Figures } from "@hr/rules/reports/report";
 import { OUTLINES, type ReportType } from "@hr/rules/reports/report-types";
+import type { SortKeys } from "@hr/rules/tables/sort-keys";
 import { sql, type RawBuilder } from "kysely";
 import type { MemberContext, Task } from "../../context/context.ts";
 import { inScope } from "../../context/scopes.ts";
 import type { Db } from "../../database/database.ts";
-import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { alphabetical, bySurname } from "../../database/orders.ts";
+import {
+  loadTable,
+  sortedBy,
+  type Orders,
+  type Sums,
+  type TablePage,
+  type TableRequest,
+} from "../../graphql/tables.ts";
 import { checkMayReport, matching } from "./filters.ts";
 import { sourceOf } from "./sources.ts";
 
@@ -58,18 +67,36 @@ function recordsOf(context: MemberContext, query: ReportQuery, source: RawBuilde
   )`;
 }
 
-export function selectNewestFirst(db: Db, type: ReportType, records: Records) {
+function selectRecords(db: Db, type: ReportType, records: Records) {
   const measures = OUTLINES[type].measures.map((measure) => sql.ref(measure));
   return db
     .selectFrom(records.as("record"))
     .innerJoin("members", "members.id", "record.memberId")
     .select(["record.id", "subjectId", "date", "members.name as personName", "description"])
-    .select(sql<number[]>`json_build_array(${sql.join(measures)})`.as("figures"))
-    .orderBy("date", "desc")
-    .orderBy("personName")
-    .orderBy("record.id");
+    .select(sql<number[]>`json_build_array(${sql.join(measures)})`.as("figures"));
 }
 
-export function listRecords(task: Task, query: ReportQuery, page: PageRequest): Promise<Page<ReportRecord>> {
-  return withRecords(task, query, ({ db }, records) => loadPage(selectNewestFirst(db, query.type, records), page));
+function newestFirst(records: ReturnType<typeof selectRecords>) {
+  return records.orderBy("date", "desc").orderBy("personName").orderBy("record.id");
+}
+
+export function selectNewestFirst(db: Db, type: ReportType, records: Records) {
+  return newestFirst(selectRecords(db, type, records));
+}
+
+export function listRecords(
+  task: Task,
+  query: ReportQuery,
+  request: TableRequest,
+): Promise<TablePage<ReportRecord, Sums>> {
+  const orders: Orders<SortKeys["reportRecords"]> = {
+    date: sql.ref("date"),
+    personName: bySurname(),
+    description: alphabetical("description"),
+    ...Object.fromEntries(OUTLINES[query.type].measures.map((measure) => [measure, sql.ref(measure)])),
+  };
+  return withRecords(task, query, ({ db }, records) => {
+    const sorted = selectRecords(db, query.type, records).$call(sortedBy(request, orders));
+    return loadTable(db, sorted.$call(newestFirst), request);
+  });
 }

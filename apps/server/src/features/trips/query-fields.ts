@@ -2,8 +2,10 @@ import { ADVANCE_STATUSES } from "@hr/rules/trips/advance";
 import { TRIP_STATUSES } from "@hr/rules/trips/trip-lifecycle";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
-import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
+import { PAGE_ARGUMENT } from "../../graphql/paging.ts";
+import { tableType } from "../../graphql/tables.ts";
 import { ExpensePageType } from "../expenses/types.ts";
+import { PEOPLE_TABLE_ARGUMENTS } from "../people/filter-fields.ts";
 import { loadTripRequest } from "./load-trip.ts";
 import { BUDGET_VIEWS, listBudgets, listOwnTrips, loadBudgetTotals } from "./trip-lists.ts";
 import { listTripExpenses, loadTripStatement } from "./trip-statement.ts";
@@ -48,7 +50,12 @@ const TripSummaryType = builder.simpleObject("TripSummary", {
   interfaces: [TripOutlineType],
   fields: (t) => ({ spent: t.field({ type: "MinorUnits" }) }),
 });
-export const TripPageType = pageType(TripSummaryType);
+
+const TripTotalsType = builder.simpleObject("TripTotals", {
+  fields: (t) => ({ rows: t.int(), budget: t.field({ type: "MinorUnits" }), spent: t.field({ type: "MinorUnits" }) }),
+});
+
+export const TripPageType = tableType(TripSummaryType, TripTotalsType);
 
 const TripType = builder.simpleObject("Trip", {
   interfaces: [TripOutlineType],
@@ -132,7 +139,7 @@ builder.queryFields((t) => ({
     args: {
       view: t.arg({ type: BudgetViewType, defaultValue: "open" }),
       search: t.arg.string({ defaultValue: "" }),
-      page: t.arg(PAGE_ARGUMENT),
+      ...PEOPLE_TABLE_ARGUMENTS,
     },
     resolve: (_, args, request) => asMember(request, (context) => listBudgets(context, args)),
   }),

@@ -3,6 +3,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useState, type ReactNode } from "react";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { useImportText } from "../../imports/text.ts";
+import type { TableVariable } from "../../navigation/use-sort.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { AddFooter } from "../../ui/add-footer.tsx";
 import { ArchivedBadge } from "../../ui/badge.tsx";
@@ -12,14 +13,27 @@ import { SearchField } from "../../ui/fields/text-field.tsx";
 import { Screen } from "../../ui/layout/screen.tsx";
 import { List } from "../../ui/list.tsx";
 import type { Column } from "../../ui/table.tsx";
+import type { Sorting } from "../../ui/tables/list-props.ts";
 import { useOrganisationText } from "./text.ts";
 
+interface Records<Item> {
+  page: { items: Item[]; nextOffset: number | null; totals?: { rows: number } | null };
+}
+
+/** For records that have enough to say for a table. Its last column is their status. */
+interface RecordTable<Item> {
+  name: string;
+  columns: Column<Item>[];
+  variable: TableVariable;
+  statusSorting: Sorting;
+}
+
 interface Props<Item> {
-  document: TadaDocumentNode<{ page: { items: Item[]; nextOffset: number | null } }, { search: string }>;
+  document: TadaDocumentNode<Records<Item>, { search: string; table?: TableVariable }>;
   empty: EmptyStateProps;
   addLabel: string;
   subtitleOf?: (item: Item) => string;
-  columns?: Column<Item>[];
+  table?: RecordTable<Item>;
   /** Opens a record's form, or without an id the form for a new one. */
   onOpen: (params: { id?: string }) => void;
   onImport?: () => void;
@@ -31,7 +45,7 @@ export function RecordList<Item extends { id: string; name: string; active: bool
   empty,
   addLabel,
   subtitleOf,
-  columns,
+  table,
   onOpen,
   onImport,
 }: Props<Item>): ReactNode {
@@ -39,12 +53,18 @@ export function RecordList<Item extends { id: string; name: string; active: bool
   const common = useCommonText();
   const importText = useImportText();
   const [search, setSearch] = useState("");
-  const records = usePagedQuery(document, { search });
+  const records = usePagedQuery(document, { search, table: table?.variable });
   const status = ({ active }: Item): ReactNode => !active && <ArchivedBadge />;
+  const statusColumn: Column<Item> = {
+    heading: t("status"),
+    cell: (item) => status(item) || common("active"),
+    exported: ({ active }) => common(active ? "active" : "archived"),
+    sorting: table?.statusSorting,
+  };
 
   return (
     <Screen
-      width={columns ? "wide" : "form"}
+      width={table ? "wide" : "form"}
       scroll={false}
       footer={
         <AddFooter label={addLabel} onPress={() => onOpen({})}>
@@ -63,7 +83,9 @@ export function RecordList<Item extends { id: string; name: string; active: bool
           trailing: status(item),
           onPress: () => onOpen({ id: item.id }),
         })}
-        columns={columns && [...columns, { heading: t("status"), cell: (item) => status(item) || common("active") }]}
+        columns={table && [...table.columns, statusColumn]}
+        rowCount={records.firstAnswer?.page.totals?.rows}
+        exported={table && { name: table.name, loadAll: records.loadAll }}
       />
     </Screen>
   );

@@ -4,7 +4,10 @@ import { useState, type ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { useImportText } from "../../imports/text.ts";
+import { Header } from "../../navigation/header.tsx";
+import { useAddressChoice } from "../../navigation/use-address.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useSort } from "../../navigation/use-sort.ts";
 import { useCan } from "../../session/use-access.ts";
 import { useRoleName } from "../../text/common-text.ts";
 import { Avatar } from "../../ui/avatar.tsx";
@@ -13,13 +16,22 @@ import { Segments } from "../../ui/fields/segments.tsx";
 import { SearchField } from "../../ui/fields/text-field.tsx";
 import { Actions, Screen } from "../../ui/layout/screen.tsx";
 import { List } from "../../ui/list.tsx";
+import { useIsWide } from "../../ui/theme.ts";
+import { useBulkChange } from "./bulk/use-bulk-change.tsx";
+import { PeopleFilters, usePeopleFilter } from "./people-filters.tsx";
 import { StatusBadge } from "./status-badge.tsx";
 import { usePeopleText } from "./text.ts";
 import { UninvitedBanner } from "./uninvited-banner.tsx";
 
 const PEOPLE = graphql(`
-  query People($search: String!, $statuses: [PersonStatus!]!, $page: PageInput) {
-    page: people(search: $search, statuses: $statuses, page: $page) {
+  query People(
+    $search: String!
+    $statuses: [PersonStatus!]!
+    $filter: PeopleFilter
+    $table: TableInput
+    $page: PageInput
+  ) {
+    page: people(search: $search, statuses: $statuses, filter: $filter, table: $table, page: $page) {
       items {
         id
         name
@@ -28,14 +40,18 @@ const PEOPLE = graphql(`
         status
         managerName
         siteName
+        department
         payrollNumber
       }
       nextOffset
+      totals {
+        rows
+      }
     }
   }
 `);
 
-const FILTERS = ["current", "waiting", "former"] as const;
+const VIEWS = ["current", "waiting", "former"] as const;
 
 const STATUSES = {
   current: ["notInvited", "invited", "joined"],
@@ -50,32 +66,44 @@ export default function PeopleScreen(): ReactNode {
   const importText = useImportText();
   const navigator = useNavigator();
   const [search, setSearch] = useState("");
-  const [filter, setFilter] = useState<keyof typeof STATUSES>("current");
-  const people = usePagedQuery(PEOPLE, { search, statuses: [...STATUSES[filter]] });
-  const filters = FILTERS.map((value) => ({ value, label: t(value) }));
+  const wide = useIsWide();
+  const [view = "current", setView] = useAddressChoice("view", VIEWS);
+  const sort = useSort<"people">("name");
+  const people = usePagedQuery(PEOPLE, {
+    search,
+    statuses: [...STATUSES[view]],
+    filter: usePeopleFilter(),
+    table: sort.table,
+  });
+  const { selection, selectAction, undoAction, sheets } = useBulkChange();
+  const views = VIEWS.map((value) => ({ value, label: t(value) }));
+
+  const actions = (
+    <Actions>
+      {wide && undoAction && <Button kind="plain" {...undoAction} />}
+      {imports && (
+        <Button kind="secondary" label={importText("import")} onPress={() => navigator.open("importPeople")} />
+      )}
+      <Button icon={UserPlus} label={t("invite")} onPress={() => navigator.open("invitePerson")} />
+    </Actions>
+  );
 
   return (
-    <Screen
-      width="wide"
-      scroll={false}
-      footer={
-        <Actions>
-          {imports && (
-            <Button kind="secondary" label={importText("import")} onPress={() => navigator.open("importPeople")} />
-          )}
-          <Button icon={UserPlus} label={t("invite")} onPress={() => navigator.open("invitePerson")} />
-        </Actions>
-      }
-    >
+    <Screen width="wide" scroll={false} footer={(wide || !selection) && actions}>
+      {!wide && <Header actions={undoAction ? [undoAction, selectAction] : [selectAction]} />}
       <List
         query={people}
-        header={
+        header={imports && <UninvitedBanner />}
+        filters={
           <>
-            {imports && <UninvitedBanner />}
             <SearchField value={search} onChange={setSearch} />
-            <Segments label={t("status")} options={filters} value={filter} onChange={setFilter} />
+            <Segments label={t("status")} options={views} value={view} onChange={setView} />
+            <PeopleFilters offeredOnPhone={selection !== undefined} />
           </>
         }
+        selection={selection && { ...selection, loadAll: people.loadAll }}
+        rowCount={people.firstAnswer?.page.totals?.rows}
+        exported={{ name: t("people"), loadAll: people.loadAll }}
         empty={{ icon: Users, title: t("nobody"), message: t("nobodyHint") }}
         keyOf={({ id }) => id}
         row={({ id, name, role, employed, status, siteName }) => ({
@@ -86,14 +114,42 @@ export default function PeopleScreen(): ReactNode {
           onPress: () => navigator.open("person", { id }),
         })}
         columns={[
-          { heading: t("name"), cell: ({ name }) => name, share: 3 },
-          { heading: t("payrollNumber"), cell: ({ payrollNumber }) => payrollNumber, share: 2 },
-          { heading: t("role"), cell: ({ role }) => roleName(role), share: 2 },
-          { heading: t("managerName"), cell: ({ managerName }) => managerName, share: 3 },
-          { heading: t("siteName"), cell: ({ employed, siteName }) => employed && siteName, share: 2 },
-          { heading: t("status"), cell: ({ status }) => <StatusBadge status={status} />, share: 2 },
+          { heading: t("name"), cell: ({ name }) => name, share: 3, sorting: sort.by("name") },
+          {
+            heading: t("payrollNumber"),
+            cell: ({ payrollNumber }) => payrollNumber,
+            share: 2,
+            sorting: sort.by("payrollNumber"),
+          },
+          { heading: t("role"), cell: ({ role }) => roleName(role), share: 2.5, sorting: sort.by("role") },
+          {
+            heading: t("managerName"),
+            cell: ({ managerName }) => managerName,
+            share: 3,
+            sorting: sort.by("managerName"),
+          },
+          {
+            heading: t("department"),
+            cell: ({ department }) => department,
+            share: 2.5,
+            sorting: sort.by("department"),
+          },
+          {
+            heading: t("siteName"),
+            cell: ({ employed, siteName }) => employed && siteName,
+            share: 2,
+            sorting: sort.by("siteName"),
+          },
+          {
+            heading: t("status"),
+            cell: ({ status }) => <StatusBadge status={status} />,
+            exported: ({ status }) => t(status),
+            share: 2.2,
+            sorting: sort.by("status"),
+          },
         ]}
       />
+      {sheets}
     </Screen>
   );
 }

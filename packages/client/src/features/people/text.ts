@@ -4,6 +4,7 @@ import { defineText } from "../../text/define-text.ts";
 export const usePeopleText = defineText("people", {
   ...PERSON_LABELS,
   ...LANGUAGE_NAMES,
+  people: { en: "People", it: "Persone" },
   status: { en: "Status", it: "Stato" },
   current: { en: "Current", it: "In forza" },
   waiting: { en: "Not joined", it: "In attesa" },

@@ -3,6 +3,7 @@ import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
+import { useSort } from "../../navigation/use-sort.ts";
 import { Actions, Screen } from "../../ui/layout/screen.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { CorrectReferenceButton } from "./correct-reference-button.tsx";
@@ -24,8 +25,8 @@ const BILLED = graphql(
 
 const LINES = graphql(
   `
-    query BilledStatementLines($id: Id!, $page: PageInput) {
-      page: billedStatementLines(id: $id, page: $page) {
+    query BilledStatementLines($id: Id!, $table: TableInput, $page: PageInput) {
+      page: billedStatementLines(id: $id, table: $table, page: $page) {
         ...RechargeLines
       }
     }
@@ -40,7 +41,8 @@ const EXPORT_BILLED = graphql(`
 `);
 
 export default function BilledScreen({ id }: { id: string }): ReactNode {
-  const lines = usePagedQuery(LINES, { id });
+  const sort = useSort<"statementLines">("date");
+  const lines = usePagedQuery(LINES, { id, table: sort.table });
   const exportBilled = useApiMutation(EXPORT_BILLED);
   return (
     <Loaded query={useApiQuery(BILLED, { id })}>
@@ -57,7 +59,7 @@ export default function BilledScreen({ id }: { id: string }): ReactNode {
             )
           }
         >
-          <StatementLines lines={lines}>
+          <StatementLines lines={lines} sort={sort}>
             <StatementSummary statement={statement} startExport={(format) => exportBilled({ id, format })} />
           </StatementLines>
         </Screen>

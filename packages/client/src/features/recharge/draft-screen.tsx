@@ -7,6 +7,7 @@ import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useSort } from "../../navigation/use-sort.ts";
 import { useWorkplace } from "../../session/session-context.ts";
 import { MomentField } from "../../ui/fields/moment-field.tsx";
 import { Screen } from "../../ui/layout/screen.tsx";
@@ -31,8 +32,8 @@ const DRAFT = graphql(
 
 const LINES = graphql(
   `
-    query DraftStatementLines($scope: RechargeScope!, $page: PageInput) {
-      page: draftStatementLines(scope: $scope, page: $page) {
+    query DraftStatementLines($scope: RechargeScope!, $table: TableInput, $page: PageInput) {
+      page: draftStatementLines(scope: $scope, table: $table, page: $page) {
         ...RechargeLines
       }
     }
@@ -50,7 +51,8 @@ export default function DraftScreen({ customerId, start, end }: StatementScope):
   const { member } = useWorkplace();
   const scope = { customerId, start, end };
   const statement = useApiQuery(DRAFT, { scope }).data?.statement;
-  const lines = usePagedQuery(LINES, { scope });
+  const sort = useSort<"statementLines">("date");
+  const lines = usePagedQuery(LINES, { scope, table: sort.table });
   const exportDraft = useApiMutation(EXPORT_DRAFT);
 
   function mainAction(): ReactNode {
@@ -66,7 +68,7 @@ export default function DraftScreen({ customerId, start, end }: StatementScope):
 
   return (
     <Screen width="wide" scroll={false} footer={mainAction()}>
-      <StatementLines lines={lines}>
+      <StatementLines lines={lines} sort={sort}>
         <Inline align="flex-start">
           <PeriodField edge="start" date={start} />
           <PeriodField edge="end" date={end} />

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useSort } from "../../navigation/use-sort.ts";
 import { useCan } from "../../session/use-access.ts";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useFormat } from "../../text/use-format.ts";
@@ -10,13 +11,15 @@ import { Badge } from "../../ui/badge.tsx";
 import { Segments } from "../../ui/fields/segments.tsx";
 import { Screen } from "../../ui/layout/screen.tsx";
 import { List } from "../../ui/list.tsx";
+import type { Column } from "../../ui/table.tsx";
+import { useColumnKinds } from "../../ui/tables/use-column-kinds.ts";
 import { useRechargeText } from "./text.ts";
 
 const VIEWS = ["unbilled", "billed"] as const;
 
 const UNBILLED = graphql(`
-  query UnbilledCustomers($page: PageInput) {
-    page: unbilledCustomers(page: $page) {
+  query UnbilledCustomers($table: TableInput, $page: PageInput) {
+    page: unbilledCustomers(table: $table, page: $page) {
       items {
         customerId
         hoursOnly
@@ -26,13 +29,17 @@ const UNBILLED = graphql(`
         total
       }
       nextOffset
+      totals {
+        rows
+        total
+      }
     }
   }
 `);
 
 const BILLED = graphql(`
-  query BilledStatements($page: PageInput) {
-    page: billedStatements(page: $page) {
+  query BilledStatements($table: TableInput, $page: PageInput) {
+    page: billedStatements(table: $table, page: $page) {
       items {
         id
         customerName
@@ -46,6 +53,9 @@ const BILLED = graphql(`
         total
       }
       nextOffset
+      totals {
+        rows
+      }
     }
   }
 `);
@@ -60,25 +70,40 @@ export default function RechargeScreen({ view = "unbilled" }: { view?: string })
       label={t("show")}
       options={options}
       value={view}
-      onChange={(chosen) => navigator.setParams({ view: chosen })}
+      onChange={(chosen) => navigator.setParams({ view: chosen, sort: undefined })}
     />
   );
   return (
-    <Screen scroll={false}>
-      {view === "billed" ? <BilledList header={views} /> : <UnbilledList header={views} />}
+    <Screen width="wide" scroll={false}>
+      {view === "billed" ? <BilledList views={views} /> : <UnbilledList views={views} />}
     </Screen>
   );
 }
 
-function UnbilledList({ header }: { header: ReactNode }): ReactNode {
+function useAmountColumn(): Column<{ total: number; hoursOnly: boolean }> {
+  const t = useRechargeText();
+  const money = useAccountingMoney();
+  return {
+    ...useColumnKinds().money("total", { heading: t("amount") }),
+    cell: ({ total, hoursOnly }) => (hoursOnly ? t("hoursOnly") : money.format(total)),
+  };
+}
+
+function UnbilledList({ views }: { views: ReactNode }): ReactNode {
   const t = useRechargeText();
   const { period } = useFormat();
   const money = useAccountingMoney();
   const navigator = useNavigator();
+  const amountColumn = useAmountColumn();
+  const sort = useSort<"unbilledCustomers">("customerName");
+  const customers = usePagedQuery(UNBILLED, { table: sort.table });
+  const totals = customers.firstAnswer?.page.totals;
   return (
     <List
-      query={usePagedQuery(UNBILLED, {})}
-      header={header}
+      query={customers}
+      filters={views}
+      rowCount={totals?.rows}
+      exported={{ name: t("unbilled"), loadAll: customers.loadAll }}
       empty={{ icon: HandCoins, title: t("nothingToBill"), message: t("nothingToBillHint") }}
       keyOf={({ customerId }) => customerId}
       row={({ customerName, total, hoursOnly, ...scope }) => ({
@@ -87,12 +112,19 @@ function UnbilledList({ header }: { header: ReactNode }): ReactNode {
         value: hoursOnly ? t("hoursOnly") : money.format(total),
         onPress: () => navigator.open("draftStatement", scope),
       })}
+      columns={[
+        { heading: t("customer"), cell: ({ customerName }) => customerName, sorting: sort.by("customerName") },
+        { heading: t("period"), cell: period, sorting: sort.by("start") },
+        { ...amountColumn, total: money.format(totals?.total ?? 0), sorting: sort.byLargest("total") },
+      ]}
     />
   );
 }
 
-function BilledList({ header }: { header: ReactNode }): ReactNode {
-  const statements = usePagedQuery(BILLED, {});
+function BilledList({ views }: { views: ReactNode }): ReactNode {
+  const amountColumn = useAmountColumn();
+  const sort = useSort<"billedStatements">();
+  const statements = usePagedQuery(BILLED, { table: sort.table });
   const t = useRechargeText();
   const { period } = useFormat();
   const money = useAccountingMoney();
@@ -100,7 +132,9 @@ function BilledList({ header }: { header: ReactNode }): ReactNode {
   return (
     <List
       query={statements}
-      header={header}
+      filters={views}
+      rowCount={statements.firstAnswer?.page.totals?.rows}
+      exported={{ name: t("billed"), loadAll: statements.loadAll }}
       empty={{ icon: HandCoins, title: t("nothingBilled") }}
       keyOf={({ id }) => id}
       row={(statement) => ({
@@ -110,6 +144,27 @@ function BilledList({ header }: { header: ReactNode }): ReactNode {
         trailing: statement.undo && <Badge label={t("undone")} />,
         onPress: () => navigator.open("billedStatement", { id: statement.id }),
       })}
+      columns={[
+        {
+          heading: t("customer"),
+          cell: ({ customerName }) => customerName,
+          share: 2,
+          sorting: sort.by("customerName"),
+        },
+        {
+          heading: t("invoiceReference"),
+          cell: ({ invoiceReference }) => invoiceReference,
+          share: 1.5,
+          sorting: sort.by("invoiceReference"),
+        },
+        { heading: t("period"), cell: period, share: 2, sorting: sort.byLargest("start") },
+        {
+          heading: t("note"),
+          cell: ({ undo }) => undo && <Badge label={t("undone")} />,
+          exported: ({ undo }) => undo && t("undone"),
+        },
+        { ...amountColumn, sorting: sort.byLargest("total") },
+      ]}
     />
   );
 }

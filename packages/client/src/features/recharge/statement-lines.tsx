@@ -1,21 +1,31 @@
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import type { ReactNode } from "react";
-import type { Paged } from "../../api/use-paged-query.ts";
+import type { PagedQuery } from "../../api/use-paged-query.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
+import type { Sort } from "../../navigation/use-sort.ts";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { List } from "../../ui/list.tsx";
+import { useColumnKinds } from "../../ui/tables/use-column-kinds.ts";
 import { Text } from "../../ui/text.tsx";
-import type { StatementLine } from "./statement.ts";
+import type { LinePage, StatementLine } from "./statement.ts";
 import { useRechargeText } from "./text.ts";
 
-/** The children scroll away above the lines. */
-export function StatementLines({ lines, children }: { lines: Paged<StatementLine>; children: ReactNode }): ReactNode {
+interface Props {
+  lines: PagedQuery<StatementLine, { page: LinePage }>;
+  sort: Sort<"statementLines">;
+  /** Above the lines. */
+  children: ReactNode;
+}
+
+export function StatementLines({ lines, sort, children }: Props): ReactNode {
   const t = useRechargeText();
   const navigator = useNavigator();
   const money = useAccountingMoney();
   const format = useFormat();
+  const kinds = useColumnKinds();
+  const totals = lines.firstAnswer?.page.totals;
 
   function noteOf({ timesBilled, reviewerName }: StatementLine): string {
     const notes = [timesBilled > 0 && t("difference"), reviewerName && t("reviewedBy", { name: reviewerName })];
@@ -33,6 +43,7 @@ export function StatementLines({ lines, children }: { lines: Paged<StatementLine
           </Text>
         </>
       }
+      rowCount={totals?.rows}
       empty={{ icon: HandCoins, title: t("nothingInPeriod") }}
       keyOf={({ expenseId }) => expenseId}
       row={(line) => ({
@@ -48,12 +59,17 @@ export function StatementLines({ lines, children }: { lines: Paged<StatementLine
         onPress: () => navigator.open("expense", { id: line.expenseId }),
       })}
       columns={[
-        { heading: t("date"), cell: ({ date }) => format.date(date), share: 2 },
-        { heading: t("expense"), cell: ({ description }) => description, share: 3 },
-        { heading: t("person"), cell: ({ memberName }) => memberName, share: 3 },
-        { heading: t("project"), cell: ({ projectName }) => projectName, share: 3 },
+        kinds.date("date", { heading: t("date"), share: 2, sorting: sort.by("date") }),
+        { heading: t("expense"), cell: ({ description }) => description, share: 3, sorting: sort.by("description") },
+        { heading: t("person"), cell: ({ memberName }) => memberName, share: 3, sorting: sort.by("memberName") },
+        { heading: t("project"), cell: ({ projectName }) => projectName, share: 3, sorting: sort.by("projectName") },
         { heading: t("note"), cell: noteOf, share: 4 },
-        { heading: t("amount"), cell: ({ amount }) => money.format(amount), share: 2, figure: true },
+        kinds.money("amount", {
+          heading: t("amount"),
+          total: totals?.amount,
+          share: 2,
+          sorting: sort.byLargest("amount"),
+        }),
       ]}
     />
   );

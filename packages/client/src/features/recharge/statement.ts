@@ -36,8 +36,13 @@ export const LINE_PAGE = graphql(`
       reviewerName
     }
     nextOffset
+    totals {
+      rows
+      amount
+    }
   }
 `);
 
 export type Statement = ResultOf<typeof STATEMENT>;
-export type StatementLine = ResultOf<typeof LINE_PAGE>["items"][number];
+export type LinePage = ResultOf<typeof LINE_PAGE>;
+export type StatementLine = LinePage["items"][number];

@@ -1,6 +1,8 @@
 import { defineText } from "../../text/define-text.ts";
 
 export const useRechargeText = defineText("recharge", {
+  customer: { en: "Customer", it: "Cliente" },
+  period: { en: "Period", it: "Periodo" },
   show: { en: "Show", it: "Mostra" },
   unbilled: { en: "To bill", it: "Da fatturare" },
   billed: { en: "Billed", it: "Fatturati" },

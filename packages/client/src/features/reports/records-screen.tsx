@@ -8,6 +8,7 @@ import { usePagedQuery } from "../../api/use-paged-query.ts";
 import { Header } from "../../navigation/header.tsx";
 import type { ReportParams } from "../../navigation/screen-params.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useSort } from "../../navigation/use-sort.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Screen } from "../../ui/layout/screen.tsx";
 import { Inline } from "../../ui/layout/stack.tsx";
@@ -22,8 +23,8 @@ import { useReport } from "./use-report.ts";
 import { useSetup } from "./use-setup.ts";
 
 const RECORDS = graphql(`
-  query ReportRecords($query: ReportQueryInput!, $page: PageInput) {
-    page: reportRecords(query: $query, page: $page) {
+  query ReportRecords($query: ReportQueryInput!, $table: TableInput, $page: PageInput) {
+    page: reportRecords(query: $query, table: $table, page: $page) {
       items {
         id
         subjectId
@@ -33,6 +34,9 @@ const RECORDS = graphql(`
         figures
       }
       nextOffset
+      totals {
+        rows
+      }
     }
   }
 `);
@@ -48,7 +52,8 @@ export default function RecordsScreen(params: ReportParams): ReactNode {
   const { type } = setup;
   const query = queryOf({ ...setup, groupBy: "month", thenBy: null });
   const figures = useFigureFormat(type);
-  const records = usePagedQuery(RECORDS, { query });
+  const sort = useSort<"reportRecords">("-date");
+  const records = usePagedQuery(RECORDS, { query, table: sort.table });
   const total = useReport(query).data;
 
   function open({ subjectId: id, date }: ReportRecord): void {
@@ -62,15 +67,18 @@ export default function RecordsScreen(params: ReportParams): ReactNode {
     heading: t("description"),
     cell: (record) => record.description,
     share: 3,
+    sorting: sort.by("description"),
   };
   const columns: Column<ReportRecord>[] = [
-    { heading: t("date"), cell: ({ date }) => format.date(date) },
-    { heading: t("person"), cell: ({ personName }) => personName, share: 1.5 },
+    { heading: t("date"), cell: ({ date }) => format.date(date), sorting: sort.byLargest("date") },
+    { heading: t("person"), cell: ({ personName }) => personName, share: 1.5, sorting: sort.by("personName") },
     ...(type === "attendance" ? [] : [description]),
     ...OUTLINES[type].measures.map((measure): Column<ReportRecord> => ({
       heading: t(measure),
       cell: (record) => figures.cell(measure, record),
       figure: true,
+      total: total && figures.cell(measure, total),
+      sorting: sort.byLargest(measure),
     })),
   ];
 
@@ -97,6 +105,7 @@ export default function RecordsScreen(params: ReportParams): ReactNode {
         })}
         columns={columns}
         header={header}
+        rowCount={records.firstAnswer?.page.totals?.rows}
         empty={{ icon: ChartColumn, title: t("empty"), message: t("emptyHint") }}
       />
     </Screen>

@@ -21,11 +21,17 @@ export function BudgetBar({ spending }: { spending: Spending }): ReactNode {
   return <ProgressBar label={t("spent")} share={spending.spent / Math.max(1, spending.budget)} tone={tone} />;
 }
 
-export function BudgetBadge({ spending }: { spending: Spending }): ReactNode {
+/** What is left of a budget, or by how much it is exceeded. */
+export function useBudgetText(): (spending: Spending) => string {
   const t = useTripsText();
   const money = useAccountingMoney();
-  const { tone, words } = LOOKS[budgetLevel(spending)];
-  return <Badge tone={tone} label={t(words, { amount: money.format(Math.abs(spending.budget - spending.spent)) })} />;
+  return (spending) =>
+    t(LOOKS[budgetLevel(spending)].words, { amount: money.format(Math.abs(spending.budget - spending.spent)) });
+}
+
+export function BudgetBadge({ spending }: { spending: Spending }): ReactNode {
+  const budgetText = useBudgetText();
+  return <Badge tone={LOOKS[budgetLevel(spending)].tone} label={budgetText(spending)} />;
 }
 
 /** A screen's one large figure: what is spent, against the budget. */

@@ -24,7 +24,7 @@ export const useMenuText = defineText("menu", {
   moneySettings: { en: "Expenses and pay", it: "Spese e paghe" },
 });
 
-export function useMenuItems(group: MenuGroup): MenuItem[] {
+export function useMenuItems(...groups: MenuGroup[]): MenuItem[] {
   const { member, flags } = useWorkplace();
   const { language } = useLocale();
   const waiting = useWaitingCount();
@@ -38,6 +38,8 @@ export function useMenuItems(group: MenuGroup): MenuItem[] {
   }
 
   return useScreens().allowed.flatMap(({ name, title, menu }) =>
-    menu?.group === group && isOffered(name, menu) ? [{ ...menu, name, title: title[language] }] : [],
+    menu?.group && groups.includes(menu.group) && isOffered(name, menu)
+      ? [{ ...menu, name, title: title[language] }]
+      : [],
   );
 }

@@ -10,6 +10,7 @@ import { Icon } from "../../ui/icon.tsx";
 import { Stack } from "../../ui/layout/stack.tsx";
 import { Text } from "../../ui/text.tsx";
 import { radius, space, TARGET, themedStyles } from "../../ui/theme.ts";
+import { FinderEntry } from "../finder/finder-entry.tsx";
 import { useMenuItems, useMenuText } from "./menu.ts";
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 export function Sidebar(props: Props): ReactNode {
   const styles = useStyles();
   const { member, organisation } = useWorkplace();
+  const hasMouse = useDevice().page?.hasMouse;
   return (
     <SafeAreaView role="navigation" edges={["top", "bottom", "left"]} style={styles.sidebar}>
       <View style={styles.identity}>
@@ -35,6 +37,7 @@ export function Sidebar(props: Props): ReactNode {
         <SignOutButton asIcon />
       </View>
       <ScrollView contentContainerStyle={styles.groups}>
+        <FinderEntry style={[styles.item, hasMouse && styles.compact, styles.finder]} onOpenPage={props.onOpen} />
         {MAIN_GROUPS.map((group) => (
           <Group key={group} group={group} {...props} />
         ))}
@@ -94,6 +97,7 @@ const useStyles = themedStyles((colours) => ({
     borderColor: colours.line,
   },
   groups: { padding: space.s, paddingTop: 0 },
+  finder: { marginTop: space.xs, marginBottom: -space.s },
   heading: { paddingHorizontal: space.m, paddingTop: space.m, paddingBottom: 2 },
   item: {
     minHeight: TARGET,

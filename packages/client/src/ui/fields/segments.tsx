@@ -3,6 +3,7 @@ import { useRef, useState, type ComponentRef, type ReactNode } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 import { Count } from "../badge.tsx";
 import { Icon } from "../icon.tsx";
+import { useToolbarStyle } from "../layout/toolbar.tsx";
 import { Text } from "../text.tsx";
 import { radius, space, TARGET, themedStyles } from "../theme.ts";
 
@@ -18,13 +19,14 @@ interface Props<Value> {
 /** A choice among a few. */
 export function Segments<Value>({ label, options, wrap, value, onChange }: Props<Value>): ReactNode {
   const styles = useStyles();
+  const inToolbar = useToolbarStyle();
   const segments = options.map((option) => (
     <Pressable
       key={option.label}
       role="radio"
       aria-checked={option.value === value}
       onPress={() => onChange(option.value)}
-      style={({ pressed }) => [styles.segment, (pressed || option.value === value) && styles.chosen]}
+      style={({ pressed }) => [styles.segment, inToolbar, (pressed || option.value === value) && styles.chosen]}
     >
       <Text variant="label" colour={option.value === value ? "accent" : "muted"} lines={1}>
         {option.label}
@@ -34,7 +36,7 @@ export function Segments<Value>({ label, options, wrap, value, onChange }: Props
   ));
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, wrap && styles.lines]}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, wrap && styles.lines, inToolbar && styles.fitted]}>
       {wrap ? segments : <Sideways>{segments}</Sideways>}
     </View>
   );
@@ -81,6 +83,7 @@ function Sideways({ children }: { children: ReactNode }): ReactNode {
 
 const useStyles = themedStyles((colours) => ({
   track: { backgroundColor: colours.mutedSoft, borderRadius: radius.control, overflow: "hidden" },
+  fitted: { maxWidth: "100%" },
   line: { flexGrow: 1 },
   lines: { flexDirection: "row", flexWrap: "wrap" },
   segment: {

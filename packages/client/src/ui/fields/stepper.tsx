@@ -2,12 +2,15 @@ import { addMonths, type CalendarMonth } from "@hr/rules/calendar/dates";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { capitalised } from "../../text/capitalised.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { IconButton } from "../button.tsx";
-import { Inline, Stack } from "../layout/stack.tsx";
+import { Inline } from "../layout/stack.tsx";
+import { useToolbarStyle } from "../layout/toolbar.tsx";
 import { Text } from "../text.tsx";
+import { space } from "../theme.ts";
 
 interface Props {
   title: string;
@@ -19,10 +22,11 @@ interface Props {
 
 /** Steps through periods. */
 export function Stepper({ title, subtitle, previousLabel, nextLabel, onStep }: Props): ReactNode {
+  const inToolbar = useToolbarStyle();
   return (
-    <Inline>
+    <Inline gap={inToolbar ? "none" : "s"}>
       <IconButton icon={ChevronLeft} label={previousLabel} onPress={() => onStep(-1)} />
-      <Stack gap="none" align="center" grow>
+      <View style={inToolbar ? [styles.inLine, Boolean(subtitle) && styles.withSubtitle] : styles.stacked}>
         <Text variant="strong" role="heading" align="center">
           {capitalised(title)}
         </Text>
@@ -31,7 +35,7 @@ export function Stepper({ title, subtitle, previousLabel, nextLabel, onStep }: P
             {subtitle}
           </Text>
         ) : null}
-      </Stack>
+      </View>
       <IconButton icon={ChevronRight} label={nextLabel} onPress={() => onStep(1)} />
     </Inline>
   );
@@ -67,3 +71,10 @@ export function YearStepper({ year, onChange }: { year: number; onChange: (year:
     />
   );
 }
+
+const styles = StyleSheet.create({
+  stacked: { flex: 1, alignItems: "center" },
+  // Wide enough for any period, so that the arrow stays under the pointer.
+  inLine: { minWidth: 150, flexDirection: "row", alignItems: "baseline", justifyContent: "center", gap: space.s },
+  withSubtitle: { minWidth: 260 },
+});

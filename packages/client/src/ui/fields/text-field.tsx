@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { useCommonText } from "../../text/common-text.ts";
 import { Icon } from "../icon.tsx";
 import { useKeptVisible } from "../layout/scroller.tsx";
+import { useToolbarStyle } from "../layout/toolbar.tsx";
 import { MAX_TEXT_SCALE } from "../text.tsx";
 import { space, TARGET, useColours } from "../theme.ts";
 import { Field, useFieldStyles, type FieldProps } from "./field.tsx";
@@ -73,8 +74,9 @@ export function SearchField({ value, onChange }: Pick<TextFieldProps, "value" | 
   const t = useCommonText();
   const styles = useFieldStyles();
   const colours = useColours();
+  const inToolbar = useToolbarStyle();
   return (
-    <View style={searchStyles.frame}>
+    <View style={[searchStyles.frame, inToolbar && searchStyles.short]}>
       <TextInput
         {...VERBATIM}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
@@ -85,7 +87,7 @@ export function SearchField({ value, onChange }: Pick<TextFieldProps, "value" | 
         placeholderTextColor={colours.muted}
         value={value}
         onChangeText={onChange}
-        style={[styles.box, styles.typed, searchStyles.input]}
+        style={[styles.box, styles.typed, searchStyles.input, inToolbar]}
       />
       <View style={searchStyles.icon}>
         <Icon icon={Search} size={18} />
@@ -96,6 +98,7 @@ export function SearchField({ value, onChange }: Pick<TextFieldProps, "value" | 
 
 const searchStyles = StyleSheet.create({
   frame: { justifyContent: "center" },
+  short: { flexGrow: 1, flexBasis: 140, maxWidth: 260 },
   input: { paddingLeft: TARGET - space.xs },
   icon: { position: "absolute", left: space.m, pointerEvents: "none" },
 });

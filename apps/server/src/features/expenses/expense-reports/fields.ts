@@ -2,7 +2,8 @@ import { reportInput } from "@hr/rules/expenses/expense";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
-import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
+import { tableType } from "../../../graphql/tables.ts";
+import { PEOPLE_TABLE_ARGUMENTS } from "../../people/filter-fields.ts";
 import { ExpenseStatusType, ExpenseType } from "../types.ts";
 import { deleteReport } from "./delete-report.ts";
 import { listReports, loadReport } from "./report-queries.ts";
@@ -37,6 +38,10 @@ const ReportSummaryType = builder.simpleObject("ExpenseReportSummary", {
   }),
 });
 
+const ReportTotalsType = builder.simpleObject("ExpenseReportTotals", {
+  fields: (t) => ({ rows: t.int(), count: t.int(), total: t.field({ type: "MinorUnits" }) }),
+});
+
 const ReportInputType = builder.inputType("ExpenseReportInput", {
   fields: (t) => ({
     id: t.field({ type: "Id", required: false }),
@@ -47,11 +52,12 @@ const ReportInputType = builder.inputType("ExpenseReportInput", {
 
 builder.queryFields((t) => ({
   expenseReports: t.field({
-    type: pageType(ReportSummaryType),
+    type: tableType(ReportSummaryType, ReportTotalsType),
     args: {
       ofOthers: t.arg.boolean({ defaultValue: false, description: "For a manager their team's, for HR everyone's." }),
       search: t.arg.string({ defaultValue: "" }),
-      page: t.arg(PAGE_ARGUMENT),
+      status: t.arg({ type: ExpenseStatusType, required: false }),
+      ...PEOPLE_TABLE_ARGUMENTS,
     },
     resolve: (_, args, request) => asMember(request, (context) => listReports(context, args)),
   }),

@@ -5,9 +5,10 @@ import { LINE_KINDS } from "@hr/rules/leave/ledger";
 import { BALANCE_MEANINGS } from "@hr/rules/leave/opening-balance";
 import { asMember, asWritingTask } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
-import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
+import { tableType } from "../../../graphql/tables.ts";
 import { HourFractionType, ImportInput, ImportReportType } from "../../../imports/fields.ts";
 import { runImport } from "../../../imports/run-import.ts";
+import { PEOPLE_TABLE_ARGUMENTS } from "../../people/filter-fields.ts";
 import { BalancePolicyType, LeaveUnitType } from "../categories/category-fields.ts";
 import { adjustLeaveBalance } from "./adjust-balance.ts";
 import { listTeamBalances, loadBalances, loadLedger } from "./balances.ts";
@@ -40,6 +41,10 @@ export const LeaveBalanceType = builder.simpleObject("LeaveBalance", {
 
 const PersonBalancesType = builder.simpleObject("PersonBalances", {
   fields: (t) => ({ id: t.field({ type: "Id" }), name: t.string(), balances: t.field({ type: [LeaveBalanceType] }) }),
+});
+
+const BalanceTotalsType = builder.simpleObject("BalanceTotals", {
+  fields: (t) => ({ rows: t.int(), left: t.floatList({ description: "In the order of each person's balances." }) }),
 });
 
 const LedgerLineType = builder.simpleObject("LedgerLine", {
@@ -104,8 +109,8 @@ builder.queryFields((t) => ({
     resolve: (_, { memberId }, request) => asMember(request, (context) => loadBalances(context, memberId)),
   }),
   teamLeaveBalances: t.field({
-    type: pageType(PersonBalancesType),
-    args: { search: t.arg.string({ defaultValue: "" }), page: t.arg(PAGE_ARGUMENT) },
+    type: tableType(PersonBalancesType, BalanceTotalsType),
+    args: { search: t.arg.string({ defaultValue: "" }), ...PEOPLE_TABLE_ARGUMENTS },
     resolve: (_, args, request) => asMember(request, (context) => listTeamBalances(context, args)),
   }),
   leaveLedger: t.field({

@@ -1,8 +1,11 @@
 import { asMember, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
+import { tableType } from "../../../graphql/tables.ts";
+import { PEOPLE_TABLE_ARGUMENTS } from "../../people/filter-fields.ts";
 import { shownAbsences, type AbsentPerson } from "./absences.ts";
 import { createCalendarFeed, loadFeedAddress, revokeCalendarFeed } from "./calendar-feeds.ts";
+import { listCalendarRows } from "./calendar-grid.ts";
 import { countAbsentPeople, listAbsentPeople } from "./team-calendar.ts";
 
 export const LeaveSpanType = builder.simpleInterface("LeaveSpan", {
@@ -39,7 +42,35 @@ const AbsenceCountType = builder.simpleObject("AbsenceCount", {
   fields: (t) => ({ date: t.field({ type: "Date" }), count: t.int() }),
 });
 
+const CalendarHolidayType = builder.simpleObject("CalendarHoliday", {
+  fields: (t) => ({ date: t.field({ type: "Date" }), name: t.string() }),
+});
+
+const CalendarRowType = builder.simpleObject("CalendarRow", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    name: t.string(),
+    absences: t.field({ type: [AbsenceType] }),
+    holidays: t.field({ type: [CalendarHolidayType] }),
+  }),
+});
+
+const CalendarTotalsType = builder.simpleObject("CalendarTotals", {
+  fields: (t) => ({ rows: t.int(), away: t.field({ type: [AbsenceCountType] }) }),
+});
+
 builder.queryFields((t) => ({
+  teamCalendar: t.field({
+    type: tableType(CalendarRowType, CalendarTotalsType),
+    description: "Everyone who is employed in the month, away or not.",
+    args: {
+      month: t.arg({ type: "Month" }),
+      everyone: t.arg.boolean({ defaultValue: false }),
+      search: t.arg.string({ defaultValue: "" }),
+      ...PEOPLE_TABLE_ARGUMENTS,
+    },
+    resolve: (_, args, request) => asMember(request, (context) => listCalendarRows(context, args)),
+  }),
   absentPeople: t.field({
     type: pageType(AbsentPersonType),
     args: {

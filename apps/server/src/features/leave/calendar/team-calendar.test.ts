@@ -1,4 +1,6 @@
+import { aPatronDay } from "@hr/testing/holidays";
 import { aLeaveRequest, anApprovedLeave } from "@hr/testing/leave";
+import { changeTerms } from "@hr/testing/people";
 import { anApprovedTrip } from "@hr/testing/trips";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
@@ -64,4 +66,45 @@ test("the approver sees the teammates that a request clashes with", async ({ com
   const { clashes } = await manager.send("query ($id: Id!) { leaveRequest(id: $id) { clashes { name } } }", { id });
 
   expect(clashes).toEqual([{ name: "Carlo Colleague" }]);
+});
+
+function gridOf(viewer, search = "") {
+  return viewer.send(
+    `query ($search: String!) {
+      teamCalendar(month: "2027-03", search: $search, table: { sortBy: "name", withTotals: true }) {
+        items { name absences { start leaveId categoryName destination } holidays { date } }
+        totals { away { date count } }
+      }
+    }`,
+    { search },
+  );
+}
+
+test("the grid has a row for each of the team, and tells a colleague no reason", async ({
+  company: { employee, manager, colleague },
+}) => {
+  await anApprovedLeave(employee, manager);
+
+  expect((await gridOf(colleague)).items).toMatchObject([
+    { name: "Carlo Colleague", absences: [] },
+    { name: "Emma Employee", absences: [{ start: "2027-03-08", ...NO_REASON }] },
+    { name: "Mara Manager", absences: [] },
+  ]);
+});
+
+test("the grid counts only the people that it lists", async ({ company: { employee, manager, colleague } }) => {
+  await aLeaveRequest(employee);
+  await aLeaveRequest(colleague);
+
+  expect((await gridOf(manager, "Emma")).totals.away).toEqual([{ date: "2027-03-08", count: 1 }]);
+});
+
+test("someone who moves has a site's holidays only from then on", async ({ company: { hr, employee, siteIds } }) => {
+  await aPatronDay(hr, siteIds.Turin, "2027-03-09");
+  await aPatronDay(hr, siteIds.Turin, "2027-03-19");
+  await changeTerms(hr, employee, { validFrom: "2027-03-15", siteId: siteIds.Turin });
+
+  const [{ holidays }] = (await gridOf(employee, "Emma")).items;
+
+  expect(holidays.map(({ date }) => date)).toEqual(["2027-03-19", "2027-03-28", "2027-03-29"]);
 });

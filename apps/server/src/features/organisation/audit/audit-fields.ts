@@ -1,7 +1,7 @@
 import { AUDIT_TOPICS } from "@hr/rules/organisation/inputs";
 import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
-import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
+import { RowCountType, TABLE_ARGUMENTS, tableType } from "../../../graphql/tables.ts";
 import { listAuditEntries } from "./audit-queries.ts";
 
 const AuditTopicType = builder.enumType("AuditTopic", { values: AUDIT_TOPICS });
@@ -23,11 +23,11 @@ const AuditEntryType = builder.simpleObject("AuditEntry", {
 
 builder.queryField("auditEntries", (t) =>
   t.field({
-    type: pageType(AuditEntryType),
+    type: tableType(AuditEntryType, RowCountType),
     args: {
       topics: t.arg({ type: [AuditTopicType], defaultValue: [...AUDIT_TOPICS] }),
       search: t.arg.string({ defaultValue: "" }),
-      page: t.arg(PAGE_ARGUMENT),
+      ...TABLE_ARGUMENTS,
     },
     resolve: (_, args, request) => asMember(request, (context) => listAuditEntries(context, args)),
   }),

@@ -1,11 +1,20 @@
 import type { Translated } from "@hr/rules/language";
 import type { AuditTopic } from "@hr/rules/organisation/inputs";
+import type { SortKeys } from "@hr/rules/tables/sort-keys";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
+import { bySurname } from "../../../database/orders.ts";
 import { containsWords } from "../../../database/search.ts";
 import { anyOf } from "../../../database/sql.ts";
-import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import {
+  loadTable,
+  sortedBy,
+  type Orders,
+  type Sums,
+  type TablePage,
+  type TableRequest,
+} from "../../../graphql/tables.ts";
 import { auditText } from "./audit-text.ts";
 import type { AuditChange } from "./audit.ts";
 
@@ -20,11 +29,13 @@ interface ShownEntry {
   changes: { label: string; before: string | null; after: string | null }[];
 }
 
+const ORDERS: Orders<SortKeys["auditEntries"]> = { at: sql`(at, audit_entries.id)`, actorName: bySurname() };
+
 /** Newest first, in the reader's language. */
 export async function listAuditEntries(
   { db, member }: MemberContext,
-  { topics, search, page }: { topics: AuditTopic[]; search: string; page: PageRequest },
-): Promise<Page<ShownEntry>> {
+  { topics, search, ...request }: TableRequest & { topics: AuditTopic[]; search: string },
+): Promise<TablePage<ShownEntry, Sums>> {
   requirePermission(member, "audit.view");
   const { language } = member;
   const query = db
@@ -34,11 +45,12 @@ export async function listAuditEntries(
     .select([sql<Translated>`summary`.as("summary"), sql<AuditChange[]>`changes`.as("changes")])
     .where("topic", "=", anyOf(topics))
     .where(containsWords(search, "members.name", sql`summary ->> ${language}`))
+    .$call(sortedBy(request, ORDERS))
     .orderBy("at", "desc")
     .orderBy("auditEntries.id", "desc");
 
-  const { items, nextOffset } = await loadPage(query, page);
-  const shown = items.map(({ id, summary, changes, ...entry }) => ({
+  const page = await loadTable(db, query, request);
+  const shown = page.items.map(({ id, summary, changes, ...entry }) => ({
     ...entry,
     id: String(id),
     actorName: entry.actorName ?? AUTOMATIC[language],
@@ -49,5 +61,5 @@ export async function listAuditEntries(
       after: auditText(after, language),
     })),
   }));
-  return { items: shown, nextOffset };
+  return { ...page, items: shown };
 }

@@ -2,7 +2,7 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import { projectInput } from "@hr/rules/organisation/inputs";
 import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
-import { pageType } from "../../../graphql/paging.ts";
+import { RowCountType, TABLE_ARGUMENTS, tableType } from "../../../graphql/tables.ts";
 import { LIST_FILTER } from "../list-filter.ts";
 import { listProjects, loadProject } from "./project-queries.ts";
 import { saveProject } from "./save-project.ts";
@@ -30,8 +30,8 @@ const ProjectInput = builder.inputType("ProjectInput", {
 
 builder.queryFields((t) => ({
   projects: t.field({
-    type: pageType(ProjectType),
-    args: LIST_FILTER,
+    type: tableType(ProjectType, RowCountType),
+    args: { ...LIST_FILTER, ...TABLE_ARGUMENTS },
     resolve: (_, args, request) => asMember(request, (context) => listProjects(context, args)),
   }),
   project: t.field({

@@ -1,8 +1,18 @@
+import type { SortKeys } from "@hr/rules/tables/sort-keys";
+import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
+import { alphabetical } from "../../../database/orders.ts";
 import { containsWords } from "../../../database/search.ts";
-import { loadPage, type Page } from "../../../graphql/paging.ts";
+import {
+  loadTable,
+  sortedBy,
+  type Orders,
+  type Sums,
+  type TablePage,
+  type TableRequest,
+} from "../../../graphql/tables.ts";
 import type { ListFilter } from "../list-filter.ts";
 
 export interface Project {
@@ -28,17 +38,25 @@ export function selectProjects(db: Db) {
     ]);
 }
 
+const ORDERS: Orders<SortKeys["projects"]> = {
+  code: alphabetical("code"),
+  name: alphabetical("projects.name"),
+  customerName: alphabetical("customers.name"),
+  active: sql`not projects.active`,
+};
+
 export function listProjects(
   { db, member }: MemberContext,
-  { search, includeArchived, page }: ListFilter,
-): Promise<Page<Project>> {
+  { search, includeArchived, ...request }: ListFilter & TableRequest,
+): Promise<TablePage<Project, Sums>> {
   requirePermission(member, "directory.view");
   const query = selectProjects(db)
     .$if(!includeArchived, (active) => active.where("projects.active", "=", true))
     .where(containsWords(search, "projects.name", "code"))
+    .$call(sortedBy(request, ORDERS))
     .orderBy("projects.active", "desc")
     .orderBy("code");
-  return loadPage(query, page);
+  return loadTable(db, query, request);
 }
 
 export function loadProject({ db, member }: MemberContext, id: string): Promise<Project> {

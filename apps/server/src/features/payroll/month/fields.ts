@@ -2,13 +2,15 @@ import { PAYROLL_FORMATS } from "@hr/rules/payroll/inputs";
 import { asMember, asWritingTask, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageOf, pageType } from "../../../graphql/paging.ts";
+import { tableType } from "../../../graphql/tables.ts";
 import { sessionOf } from "../../accounts/deliver-token.ts";
+import { PEOPLE_TABLE_ARGUMENTS } from "../../people/filter-fields.ts";
 import { exportMonth } from "../files/export-month.ts";
 import { loadGaps } from "./gaps.ts";
 import { listClients } from "./month-status.ts";
 import { listPayrollPeople, loadPayrollPerson } from "./people-queries.ts";
 import { listVersionDifferences, loadMonthOverview } from "./queries.ts";
-import { ClientType, DifferenceType, GapType, OverviewType, PersonType } from "./types.ts";
+import { ClientType, DifferenceType, GapType, OverviewType, PeopleTotalsType, PersonType } from "./types.ts";
 
 const FormatType = builder.enumType("PayrollFormat", { values: PAYROLL_FORMATS });
 
@@ -32,13 +34,13 @@ builder.queryFields((t) => ({
     resolve: (_, { month }, request) => asMember(request, (context) => loadMonthOverview(context, month)),
   }),
   payrollPeople: t.field({
-    type: pageType(PersonType),
+    type: tableType(PersonType, PeopleTotalsType),
     args: {
       selection: t.arg({ type: SelectionInput }),
       search: t.arg.string({ defaultValue: "" }),
-      page: t.arg(PAGE_ARGUMENT),
+      ...PEOPLE_TABLE_ARGUMENTS,
     },
-    resolve: (_, args, request) => asMember(request, (context) => listPayrollPeople(context, args)),
+    resolve: (_, args, request) => listPayrollPeople(taskOf(request), args),
   }),
   payrollPerson: t.field({
     type: PersonType,

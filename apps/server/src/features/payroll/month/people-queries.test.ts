@@ -2,7 +2,7 @@ import { closeMonth } from "@hr/testing/payroll";
 import { changePerson, changeTerms } from "@hr/testing/people";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
-import { MARCH } from "../../../../test/payroll-month.ts";
+import { aWorkDay, employOnly, MARCH } from "../../../../test/payroll-month.ts";
 
 const FIRST_TWO = `query ($siteId: Id) {
   payrollPeople(selection: { month: "2027-03", siteId: $siteId }, page: { limit: 2 }) { items { name } }
@@ -25,4 +25,39 @@ test("those who left before the month or join after it are not listed", async ({
   await changePerson(hr, employee, { hireDate: "2027-04-01" });
 
   expect((await hr.send(FIRST_TWO)).items).toEqual([{ name: "Hanna Human" }, { name: "Mara Manager" }]);
+});
+
+const TABLE = `query ($table: TableInput, $filter: PeopleFilter) {
+  payrollPeople(selection: { month: "2027-03" }, table: $table, filter: $filter, page: { limit: 1 }) {
+    items { name }
+    totals { rows items { key minutes } }
+  }
+}`;
+
+test("the totals have the pay items of people on later pages too", async ({ server, company }) => {
+  await employOnly(company, "2027-03-01");
+  await aWorkDay(server, company.employee, "2027-03-01", ["09:00", "12:00"]);
+
+  const { totals } = await company.hr.send(TABLE, { table: { withTotals: true } });
+
+  expect(totals).toEqual({
+    rows: 5,
+    items: [
+      { key: "ordinary", minutes: 180 },
+      { key: "shortfall", minutes: 300 },
+    ],
+  });
+});
+
+test("a closed month sorts by a pay item", async ({ server, company: { hr, otherManager } }) => {
+  await aWorkDay(server, otherManager, "2027-03-01");
+  await closeMonth(hr, MARCH);
+
+  const { items } = await hr.send(TABLE, { table: { sortBy: "ordinary", descending: true } });
+
+  expect(items).toEqual([{ name: "Otto Other" }]);
+});
+
+test("a consultant cannot filter by manager", async ({ company: { consultant, manager } }) => {
+  await expect(consultant.send(TABLE, { filter: { managerId: manager.id } })).rejects.toThrow("NOT_ALLOWED");
 });

@@ -65,6 +65,21 @@ export const PersonType = builder.simpleObject("PayrollPerson", {
   }),
 });
 
+const ItemSumType = builder.simpleObject("PayItemSum", {
+  fields: (t) => ({
+    key: t.string(),
+    item: t.field({ type: PayItemType }),
+    code: t.string(),
+    name: t.string(),
+    minutes: t.int(),
+    days: t.int(),
+  }),
+});
+
+export const PeopleTotalsType = builder.simpleObject("PayrollTotals", {
+  fields: (t) => ({ rows: t.int(), items: t.field({ type: [ItemSumType], description: "Those that anyone has." }) }),
+});
+
 export const GapType = builder.simpleObject("PayrollGap", {
   fields: (t) => ({
     kind: t.field({ type: GapKindType }),

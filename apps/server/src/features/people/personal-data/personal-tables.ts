@@ -16,6 +16,7 @@ const OWN_TABLES = [
   "bank_accounts",
   "billed_hours",
   "billed_lines",
+  "bulk_changes",
   "calendar_feeds",
   "employments",
   "expense_amendments",

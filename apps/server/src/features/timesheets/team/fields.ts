@@ -1,6 +1,7 @@
 import { asMember } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
-import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
+import { tableType } from "../../../graphql/tables.ts";
+import { PEOPLE_TABLE_ARGUMENTS } from "../../people/filter-fields.ts";
 import { WeekStatusType } from "../types.ts";
 import { countTeamWeeks, listTeamWeeks } from "./queries.ts";
 import { remindToSubmit } from "./remind-to-submit.ts";
@@ -17,15 +18,19 @@ const TeamWeekType = builder.simpleObject("TeamWeek", {
   }),
 });
 
+const TotalsType = builder.simpleObject("TeamWeekTotals", {
+  fields: (t) => ({ rows: t.int(), minutes: t.int(), dueMinutes: t.int() }),
+});
+
 const CountType = builder.simpleObject("TeamWeekCount", { fields: (t) => ({ people: t.int(), submitted: t.int() }) });
 
 builder.queryFields((t) => ({
   teamWeeks: t.field({
-    type: pageType(TeamWeekType),
+    type: tableType(TeamWeekType, TotalsType),
     args: {
       weekStart: t.arg({ type: "Date" }),
       search: t.arg.string({ defaultValue: "" }),
-      page: t.arg(PAGE_ARGUMENT),
+      ...PEOPLE_TABLE_ARGUMENTS,
     },
     resolve: (_, args, request) => asMember(request, (context) => listTeamWeeks(context, args)),
   }),
@@ -38,9 +43,13 @@ builder.queryFields((t) => ({
 
 builder.mutationField("remindToSubmit", (t) =>
   t.int({
-    description: "Reminds one person, or all who have not submitted the week. Gives how many were told.",
-    args: { weekStart: t.arg({ type: "Date" }), memberId: t.arg({ type: "Id", required: false }) },
-    resolve: (_, { weekStart, memberId = null }, request) =>
-      asMember(request, (context) => remindToSubmit(context, weekStart, memberId)),
+    description: "Reminds one person, several, or all who have not submitted the week. Gives how many were told.",
+    args: {
+      weekStart: t.arg({ type: "Date" }),
+      memberId: t.arg({ type: "Id", required: false }),
+      memberIds: t.arg({ type: ["Id"], required: false }),
+    },
+    resolve: (_, { weekStart, memberId, memberIds }, request) =>
+      asMember(request, (context) => remindToSubmit(context, weekStart, { memberId, memberIds })),
   }),
 );

@@ -1,16 +1,20 @@
 import { weekOf, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
 import { sumOf } from "@hr/rules/sum";
+import type { SortKeys } from "@hr/rules/tables/sort-keys";
 import { minutesDue } from "@hr/rules/timesheets/fill-week";
 import { OPEN_WEEK_STATUSES, type WeekStatus } from "@hr/rules/timesheets/week-lifecycle";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermissionForOthers } from "../../../context/permissions.ts";
 import { inScope } from "../../../context/scopes.ts";
+import { bySurname } from "../../../database/orders.ts";
 import { containsWords } from "../../../database/search.ts";
 import { anyOf } from "../../../database/sql.ts";
-import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import type { Page } from "../../../graphql/paging.ts";
+import { countTable, sortedBy, type Orders, type Sums, type TablePage } from "../../../graphql/tables.ts";
 import { loadAttendanceDays } from "../../attendance/attendance-days.ts";
 import { employedIn } from "../../people/employments.ts";
+import { fitsFilter, type PeopleTableRequest } from "../../people/people-filter.ts";
 
 interface TeamWeek {
   memberId: string;
@@ -49,20 +53,47 @@ export async function loadDueMinutes(
   return new Map([...daysByMember].map(([memberId, days]) => [memberId, sumOf(days, minutesDue)]));
 }
 
-/** Those who have not submitted come first. */
-export async function listTeamWeeks(
+const ORDERS: Orders<SortKeys["teamWeeks"]> = {
+  name: bySurname(),
+  status: sql`(not (${NOT_SUBMITTED}), ${STATUS})`,
+  remindedAt: sql.ref("week.remindedAt"),
+  minutes: sql.ref("minutes"),
+  // These are counted and sorted afterwards, so this only settles ties.
+  dueMinutes: bySurname(),
+};
+
+/** Unless another order is asked for, those who have not submitted come first. */
+export function listTeamWeeks(
   context: MemberContext,
-  { weekStart, search, page }: { weekStart: CalendarDate; search: string; page: PageRequest },
-): Promise<Page<TeamWeek>> {
+  { weekStart, search, ...request }: PeopleTableRequest & { weekStart: CalendarDate; search: string },
+): Promise<TablePage<TeamWeek, Sums<"minutes" | "dueMinutes">>> {
   const week = weekOf(weekStart);
   const query = selectTeamWeeks(context, week)
     .select(["members.id as memberId", "name", "week.id as weekId", "week.remindedAt", STATUS.as("status")])
     .select(sql<number>`(select coalesce(sum(minutes), 0) from time_entries where week_id = week.id)`.as("minutes"))
     .where(containsWords(search, "name"))
+    .where(fitsFilter(context, request))
+    .$call(sortedBy(request, ORDERS, ORDERS.name))
     .orderBy(NOT_SUBMITTED, "desc")
     .orderBy("name")
     .orderBy("members.id");
-  const { items, nextOffset } = await loadPage(query, page);
+
+  return countTable(request, {
+    count: async (loadRows) => withDueMinutes(context, await loadRows(query), week),
+    sortValueOf: request.table?.sortBy === "dueMinutes" ? ({ dueMinutes }) => dueMinutes : undefined,
+    addUp: (weeks) => ({
+      rows: weeks.length,
+      minutes: sumOf(weeks, ({ minutes }) => minutes),
+      dueMinutes: sumOf(weeks, ({ dueMinutes }) => dueMinutes),
+    }),
+  });
+}
+
+async function withDueMinutes(
+  context: MemberContext,
+  { items, nextOffset }: Page<Omit<TeamWeek, "dueMinutes">>,
+  week: Period,
+): Promise<Page<TeamWeek>> {
   const due = await loadDueMinutes(
     context,
     items.map(({ memberId }) => memberId),

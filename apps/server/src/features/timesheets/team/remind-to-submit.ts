@@ -3,17 +3,18 @@ import { addMinutes } from "@hr/rules/calendar/instants";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermissionFor } from "../../../context/permissions.ts";
 import { batchesOf } from "../../../database/batches.ts";
+import { anyOf } from "../../../database/sql.ts";
 import { translatedPeriod } from "../../../translated.ts";
 import { notify } from "../../notifications/notify.ts";
 import { loadDueMinutes, NOT_SUBMITTED, selectTeamWeeks } from "./queries.ts";
 
 const MINUTES_BETWEEN_REMINDERS = 12 * 60;
 
-/** Reminds one person, or all who owe the week. Nobody is reminded for a week off. Gives how many were told. */
+/** Reminds one person, several, or all who owe the week. Nobody is reminded for a week off. Gives how many were told. */
 export async function remindToSubmit(
   context: MemberContext,
   date: CalendarDate,
-  onlyId: string | null,
+  { memberId, memberIds }: { memberId?: string | null; memberIds?: string[] | null },
 ): Promise<number> {
   const { member } = context;
   const week = weekOf(date);
@@ -21,9 +22,10 @@ export async function remindToSubmit(
     .select("members.id")
     .where(NOT_SUBMITTED)
     .where("members.id", "!=", member.id);
-  if (onlyId) await requirePermissionFor(context, "timesheets.view", onlyId);
+  if (memberId) await requirePermissionFor(context, "timesheets.view", memberId);
 
-  const late = (await (onlyId ? team.where("members.id", "=", onlyId) : team).execute()).map(({ id }) => id);
+  const chosen = memberId ? [memberId] : memberIds;
+  const late = (await (chosen ? team.where("members.id", "=", anyOf(chosen)) : team).execute()).map(({ id }) => id);
   const due = await loadDueMinutes(context, late, week);
   const reminded = await markReminded(
     context,

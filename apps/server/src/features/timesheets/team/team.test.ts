@@ -50,3 +50,14 @@ test("someone on leave all week is not reminded", async ({ company: { manager, e
 
   expect(await manager.send(REMIND, { memberId: employee.id })).toBe(0);
 });
+
+test("of those selected, a manager reminds only their own team", async ({
+  company: { manager, employee, otherManager },
+}) => {
+  const reminded = await manager.send(
+    `mutation ($ids: [Id!]) { remindToSubmit(weekStart: "2027-03-01", memberIds: $ids) }`,
+    { ids: [employee.id, otherManager.id] },
+  );
+
+  expect(reminded).toBe(1);
+});

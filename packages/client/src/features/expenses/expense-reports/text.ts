@@ -1,6 +1,8 @@
 import { defineText } from "../../../text/define-text.ts";
 
 export const useReportText = defineText("expenseReports", {
+  reports: { en: "Expense reports", it: "Note spese" },
+  anyStatus: { en: "Any status", it: "Tutti gli stati" },
   newReport: { en: "New expense report", it: "Nuova nota spese" },
   whose: { en: "Whose reports", it: "Di chi" },
   mine: { en: "Mine", it: "Le mie" },

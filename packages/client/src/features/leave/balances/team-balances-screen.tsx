@@ -6,6 +6,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useSort } from "../../../navigation/use-sort.ts";
 import { useCan } from "../../../session/use-access.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { AddFooter } from "../../../ui/add-footer.tsx";
@@ -14,23 +15,29 @@ import { Button } from "../../../ui/button.tsx";
 import { SearchField } from "../../../ui/fields/text-field.tsx";
 import { Screen } from "../../../ui/layout/screen.tsx";
 import { List } from "../../../ui/list.tsx";
+import { PeopleFilters, usePeopleFilter } from "../../people/people-filters.tsx";
 import { useLeaveText } from "../text.ts";
 import { useLeaveFormat } from "../use-leave-format.ts";
 import { useBalancesText } from "./text.ts";
 
 const TEAM_BALANCES = graphql(`
-  query TeamLeaveBalances($search: String!, $page: PageInput) {
-    page: teamLeaveBalances(search: $search, page: $page) {
+  query TeamLeaveBalances($search: String!, $filter: PeopleFilter, $table: TableInput, $page: PageInput) {
+    page: teamLeaveBalances(search: $search, filter: $filter, table: $table, page: $page) {
       items {
         id
         name
         balances {
+          categoryId
           categoryName
           unit
           left
         }
       }
       nextOffset
+      totals {
+        rows
+        left
+      }
     }
   }
 `);
@@ -46,14 +53,23 @@ export default function TeamBalancesScreen(): ReactNode {
   const manages = useCan("leave.manage");
   const imports = useCan("people.import");
   const [search, setSearch] = useState("");
-  const people = usePagedQuery(TEAM_BALANCES, { search });
+  const sort = useSort<"teamLeaveBalances">("name");
+  const people = usePagedQuery(TEAM_BALANCES, { search, filter: usePeopleFilter(), table: sort.table });
+  const totals = people.firstAnswer?.page.totals;
 
   // Everyone has the same categories, in the same order.
-  const categories = (people.data?.[0]?.balances ?? []).map(({ categoryName, unit }, position) => ({
-    heading: categoryName,
-    figure: true,
-    cell: ({ balances }: Person) => format.amount(balances[position]?.left ?? 0, unit),
-  }));
+  const categories = (people.data?.[0]?.balances ?? []).map(({ categoryId, categoryName, unit }, position) => {
+    const leftOf = ({ balances }: Person): number => balances[position]?.left ?? 0;
+    return {
+      heading: categoryName,
+      figure: true,
+      cell: (person: Person) => format.amount(leftOf(person), unit),
+      exported: (person: Person) => ({ number: leftOf(person), decimals: 2 }),
+      exportedUnit: unit,
+      total: format.amount(totals?.left[position] ?? 0, unit),
+      sorting: sort.byLargest(categoryId),
+    };
+  });
 
   const hrActions = (
     <AddFooter label={words("enter")} onPress={() => navigator.open("newLeave")}>
@@ -70,7 +86,14 @@ export default function TeamBalancesScreen(): ReactNode {
       )}
       <List
         query={people}
-        header={<SearchField value={search} onChange={setSearch} />}
+        filters={
+          <>
+            <SearchField value={search} onChange={setSearch} />
+            <PeopleFilters />
+          </>
+        }
+        rowCount={totals?.rows}
+        exported={{ name: t("teamTitle"), loadAll: people.loadAll }}
         empty={{ icon: Scale, title: common("noMatch") }}
         keyOf={({ id }) => id}
         row={(person) => ({
@@ -79,7 +102,10 @@ export default function TeamBalancesScreen(): ReactNode {
           subtitle: categories.map(({ heading, cell }) => `${heading}: ${cell(person)}`).join("\n"),
           onPress: () => navigator.open("personLeave", { memberId: person.id }),
         })}
-        columns={[{ heading: words("person"), cell: ({ name }) => name, share: 2 }, ...categories]}
+        columns={[
+          { heading: words("person"), cell: ({ name }) => name, share: 2, sorting: sort.by("name") },
+          ...categories,
+        ]}
       />
     </Screen>
   );

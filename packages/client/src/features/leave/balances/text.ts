@@ -1,6 +1,7 @@
 import { defineText } from "../../../text/define-text.ts";
 
 export const useBalancesText = defineText("leaveBalances", {
+  teamTitle: { en: "Leave balances", it: "Saldi ferie e permessi" },
   leftOf: { en: "left of {{total}}", it: "disponibili su {{total}}" },
   someWaiting: { en: "{{amount}} waiting", it: "{{amount}} in attesa" },
   expiring: { en: "{{amount}} valid until {{date, date}}", it: "{{amount}} con scadenza {{date, date}}" },

@@ -1,6 +1,10 @@
 import { defineText } from "../../../text/define-text.ts";
 
 export const useTeamCalendarText = defineText("teamCalendar", {
+  title: { en: "Team calendar", it: "Calendario del team" },
+  person: { en: "Person", it: "Persona" },
+  pending: { en: "Not approved yet", it: "Non ancora approvata" },
+  holiday: { en: "Holiday", it: "Festività" },
   scope: { en: "Whose absences", it: "Assenze di" },
   myTeam: { en: "My team", it: "Il mio team" },
   everyone: { en: "Everyone", it: "Tutti" },

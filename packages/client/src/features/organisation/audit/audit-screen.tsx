@@ -1,9 +1,11 @@
-import { AUDIT_TOPICS, type AuditTopic } from "@hr/rules/organisation/inputs";
+import { AUDIT_TOPICS } from "@hr/rules/organisation/inputs";
 import type { ResultOf } from "gql.tada";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { useAddressChoice } from "../../../navigation/use-address.ts";
+import { useSort } from "../../../navigation/use-sort.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Field } from "../../../ui/fields/field.tsx";
 import { Segments } from "../../../ui/fields/segments.tsx";
@@ -11,12 +13,12 @@ import { SearchField } from "../../../ui/fields/text-field.tsx";
 import { Screen } from "../../../ui/layout/screen.tsx";
 import { List } from "../../../ui/list.tsx";
 import { Sheet } from "../../../ui/overlays/sheet.tsx";
-import { Text } from "../../../ui/text.tsx";
+import { Text, type TextColour } from "../../../ui/text.tsx";
 import { useAuditText } from "./text.ts";
 
 const AUDIT_ENTRIES = graphql(`
-  query AuditEntries($topics: [AuditTopic!]!, $search: String!, $page: PageInput) {
-    page: auditEntries(topics: $topics, search: $search, page: $page) {
+  query AuditEntries($topics: [AuditTopic!]!, $search: String!, $table: TableInput, $page: PageInput) {
+    page: auditEntries(topics: $topics, search: $search, table: $table, page: $page) {
       items {
         id
         at
@@ -30,6 +32,9 @@ const AUDIT_ENTRIES = graphql(`
         }
       }
       nextOffset
+      totals {
+        rows
+      }
     }
   }
 `);
@@ -42,10 +47,15 @@ function changeText({ before, after }: Entry["changes"][number]): string {
   return before === null ? (after ?? "–") : `${before} → ${after ?? "–"}`;
 }
 
-function changesInBrief({ changes }: Entry): ReactNode {
+function changesText({ changes }: Entry): string {
+  return changes.map((change) => `${change.label}: ${changeText(change)}`).join(" · ");
+}
+
+/** An entry opens to show the whole of it. */
+function inOneLine(text: string, colour?: TextColour): ReactNode {
   return (
-    <Text variant="small" colour="muted" lines={2}>
-      {changes.map((change) => `${change.label}: ${changeText(change)}`).join(" · ")}
+    <Text variant="small" colour={colour} lines={1}>
+      {text}
     </Text>
   );
 }
@@ -54,16 +64,21 @@ export default function AuditScreen(): ReactNode {
   const t = useAuditText();
   const format = useFormat();
   const [search, setSearch] = useState("");
-  const [topic, setTopic] = useState<AuditTopic | "all">("all");
+  const [topic = "all", setTopic] = useAddressChoice("view", FILTERS);
+  const sort = useSort<"auditEntries">();
   const [opened, setOpened] = useState<Entry | null>(null);
-  const entries = usePagedQuery(AUDIT_ENTRIES, { search, topics: topic === "all" ? [...AUDIT_TOPICS] : [topic] });
+  const entries = usePagedQuery(AUDIT_ENTRIES, {
+    search,
+    topics: topic === "all" ? [...AUDIT_TOPICS] : [topic],
+    table: sort.table,
+  });
   const whoAndWhen = ({ actorName, at }: Entry): string => `${actorName} · ${format.moment(at)}`;
 
   return (
     <Screen width="wide" scroll={false}>
       <List
         query={entries}
-        header={
+        filters={
           <>
             <SearchField value={search} onChange={setSearch} />
             <Segments
@@ -74,14 +89,26 @@ export default function AuditScreen(): ReactNode {
             />
           </>
         }
+        rowCount={entries.firstAnswer?.page.totals?.rows}
+        exported={{ name: t("title"), loadAll: entries.loadAll }}
         empty={{ icon: ScrollText, title: t("empty"), message: t("emptyHint") }}
         keyOf={({ id }) => id}
         row={(entry) => ({ title: entry.summary, subtitle: whoAndWhen(entry), onPress: () => setOpened(entry) })}
         columns={[
-          { heading: t("when"), cell: ({ at }) => format.moment(at) },
-          { heading: t("who"), cell: ({ actorName }) => actorName },
-          { heading: t("what"), cell: ({ summary }) => summary, share: 3 },
-          { heading: t("changes"), cell: changesInBrief, share: 2 },
+          { heading: t("when"), cell: ({ at }) => format.moment(at), share: 1.1, sorting: sort.by("at") },
+          { heading: t("who"), cell: ({ actorName }) => actorName, sorting: sort.by("actorName") },
+          {
+            heading: t("what"),
+            cell: ({ summary }) => inOneLine(summary),
+            exported: ({ summary }) => summary,
+            share: 3,
+          },
+          {
+            heading: t("changes"),
+            cell: (entry) => inOneLine(changesText(entry), "muted"),
+            exported: changesText,
+            share: 2,
+          },
         ]}
       />
       {opened && (

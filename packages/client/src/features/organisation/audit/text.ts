@@ -1,6 +1,7 @@
 import { defineText } from "../../../text/define-text.ts";
 
 export const useAuditText = defineText("audit", {
+  title: { en: "Audit log", it: "Registro delle modifiche" },
   topic: { en: "Topic", it: "Argomento" },
   all: { en: "All", it: "Tutto" },
   settings: { en: "Settings", it: "Impostazioni" },

@@ -1,6 +1,7 @@
 import { defineText } from "../../../text/define-text.ts";
 
 export const useProjectsText = defineText("projects", {
+  title: { en: "Projects", it: "Progetti" },
   add: { en: "Add project", it: "Aggiungi progetto" },
   empty: { en: "No projects yet", it: "Ancora nessun progetto" },
   emptyHint: { en: "Hours and expenses are booked to projects.", it: "Ore e spese si imputano ai progetti." },

@@ -1,12 +1,15 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import { useState, type ReactNode } from "react";
+import { useAddressChoice } from "../../../navigation/use-address.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { Button } from "../../../ui/button.tsx";
+import { FilterChip } from "../../../ui/fields/filter-chip.tsx";
 import { Segments } from "../../../ui/fields/segments.tsx";
 import { MonthStepper } from "../../../ui/fields/stepper.tsx";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
+import { useIsWide } from "../../../ui/theme.ts";
 import { PartlyTracked } from "../partly-tracked.tsx";
 import { usePayrollText } from "../text.ts";
 import { usePayrollMonth, type MonthOverview } from "../use-payroll-month.ts";
@@ -26,15 +29,22 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
   const words = usePayrollText();
   const navigator = useNavigator();
   const { language } = useLocale();
-  const [siteId, setSiteId] = useState<string | null>(null);
+  const wide = useIsWide();
+  const [siteId = null, setSiteId] = useAddressChoice(
+    "siteId",
+    overview.sites.map(({ id }) => id),
+  );
   const [chosenVersion, chooseVersion] = useState<number | null>(null);
   const { month, versions, sites } = overview;
   const shown = versions.find(({ version }) => version === chosenVersion) ?? versions[0];
   const selection = { month, version: shown?.version, siteId };
-  const siteOptions = [
-    { value: null, label: t("allSites") },
-    ...sites.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const siteOptions = sites.map(({ id, name }) => ({ value: id, label: name }));
+  const siteChoice = { label: words("site"), value: siteId ?? undefined, onChange: setSiteId };
+  const siteFilter = wide ? (
+    <FilterChip {...siteChoice} allLabel={t("allSites")} options={siteOptions} />
+  ) : (
+    <Segments {...siteChoice} options={[{ value: undefined, label: t("allSites") }, ...siteOptions]} />
+  );
 
   // A download changes which month comes first, so the address must name this one.
   function stayOnMonth(): void {
@@ -62,13 +72,13 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
         </Actions>
       }
     >
-      <PeopleList selection={selection}>
-        <MonthStepper month={month} onChange={(other) => navigator.setParams({ month: other })} />
+      <PeopleList
+        selection={selection}
+        monthStepper={<MonthStepper month={month} onChange={(other) => navigator.setParams({ month: other })} />}
+        siteFilter={sites.length > 1 && siteFilter}
+      >
         <VersionCard overview={overview} shown={shown} onChoose={chooseVersion} />
         <PartlyTracked overview={overview} />
-        {sites.length > 1 && (
-          <Segments label={words("site")} options={siteOptions} value={siteId} onChange={setSiteId} />
-        )}
       </PeopleList>
     </Screen>
   );

@@ -1,33 +1,47 @@
 import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useSort } from "../../../navigation/use-sort.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { Sheet } from "../../../ui/overlays/sheet.tsx";
+import { useIsWide } from "../../../ui/theme.ts";
+import { PeopleFilters, usePeopleFilter } from "../../people/people-filters.tsx";
 import { SettlementParts, type Payee } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
-import { IbanBadge } from "./iban-badge.tsx";
+import { useIbanNote } from "./iban-badge.tsx";
 import { PayeeList } from "./payee-list.tsx";
 import { useDuePayments, useNextRun, useRuns } from "./queries.ts";
 import { RepaymentSheet } from "./repayment-sheet.tsx";
 import { useRunsText } from "./text.ts";
 
-export function DueList({ header }: { header: ReactNode }): ReactNode {
+export function DueList({ views }: { views: ReactNode }): ReactNode {
+  const t = useRunsText();
+  const wide = useIsWide();
+  const sort = useSort<"payments">("name");
+  const nextRun = useNextRun();
   const [chosen, setChosen] = useState<Payee | null>(null);
   const { member } = useWorkplace();
   const ChosenSheet = chosen?.owedAfter && chosen.memberId !== member.id ? RepaymentSheet : DueSheet;
   return (
     <>
       <PayeeList
-        ibanBadge={(payee) => <IbanBadge payee={payee} />}
-        query={useDuePayments()}
-        header={
+        ibanNote={useIbanNote()}
+        query={useDuePayments({ filter: usePeopleFilter(), table: sort.table })}
+        sort={sort}
+        header={wide && <OpenRuns />}
+        filters={
           <>
-            {header}
-            <DueSummary />
+            {views}
+            {!wide && <OpenRuns />}
+            <PeopleFilters />
+            {nextRun && nextRun.people > 0 && (
+              <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.people })} />
+            )}
           </>
         }
+        exportName={t("due")}
         onPress={setChosen}
       />
       {chosen && <ChosenSheet payee={chosen} onClose={() => setChosen(null)} />}
@@ -35,25 +49,17 @@ export function DueList({ header }: { header: ReactNode }): ReactNode {
   );
 }
 
-function DueSummary(): ReactNode {
+function OpenRuns(): ReactNode {
   const t = useRunsText();
   const navigator = useNavigator();
-  const nextRun = useNextRun();
   const openRuns = useRuns().data?.filter(({ status }) => status === "open");
-  return (
-    <>
-      {openRuns?.map(({ id, number }) => (
-        <Banner
-          key={id}
-          message={t("stillOpen", { number })}
-          action={{ label: t("openRun"), onPress: () => navigator.open("paymentRun", { id }) }}
-        />
-      ))}
-      {nextRun && nextRun.people > 0 && (
-        <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.people })} />
-      )}
-    </>
-  );
+  return openRuns?.map(({ id, number }) => (
+    <Banner
+      key={id}
+      message={t("stillOpen", { number })}
+      action={{ label: t("openRun"), onPress: () => navigator.open("paymentRun", { id }) }}
+    />
+  ));
 }
 
 function DueSheet({ payee, onClose }: { payee: Payee; onClose: () => void }): ReactNode {

@@ -35,7 +35,7 @@ export default function NewRunScreen(): ReactNode {
   });
   const { route, date } = form.values;
   const asking = useDateQuestion(form, date);
-  const incomplete = useDuePayments(route);
+  const incomplete = useDuePayments({ incompleteFor: route });
   const hasIncomplete = Boolean(incomplete.data?.length);
   const skipIncomplete = hasIncomplete && form.values.skipIncomplete;
   const nextRun = useNextRun(skipIncomplete ? route : undefined);

@@ -1,35 +1,76 @@
 import Banknote from "lucide-react-native/icons/banknote";
 import type { ReactNode } from "react";
-import type { Paged } from "../../../api/use-paged-query.ts";
+import type { Sort } from "../../../navigation/use-sort.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
-import { List } from "../../../ui/list.tsx";
-import { OwingBadge, type Payee } from "../settlement.tsx";
+import { Badge } from "../../../ui/badge.tsx";
+import { List, type ListProps } from "../../../ui/list.tsx";
+import type { Column } from "../../../ui/table.tsx";
+import { useColumnKinds } from "../../../ui/tables/use-column-kinds.ts";
+import type { Payee } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
+import type { Note } from "./iban-badge.tsx";
+import type { PagedPayees } from "./queries.ts";
 import { useRunsText } from "./text.ts";
 
-interface Props<Item> {
-  query: Paged<Item>;
-  header: ReactNode;
+interface Props<Item> extends Pick<ListProps<Item>, "header" | "filters"> {
+  exportName: string;
+  query: PagedPayees<Item>;
+  sort: Sort<"payments">;
   /** For someone who is to be paid and has no IBAN in use. */
-  ibanBadge?: (payee: Item) => ReactNode;
+  ibanNote?: (payee: Item) => Note;
   onPress: (payee: Item) => void;
 }
 
-export function PayeeList<Item extends Payee>({ query, header, ibanBadge, onPress }: Props<Item>): ReactNode {
+function adjustmentsOf({
+  corrections,
+  repayments,
+  owedBefore,
+}: Pick<Payee, "corrections" | "repayments" | "owedBefore">): number {
+  return corrections + repayments - owedBefore;
+}
+
+export function PayeeList<Item extends Payee>({
+  query,
+  sort,
+  ibanNote,
+  onPress,
+  exportName,
+  ...list
+}: Props<Item>): ReactNode {
   const t = useRunsText();
   const words = useReimbursementsText();
   const money = useAccountingMoney();
-  const unlessZero = (amount: number): string => (amount === 0 ? "–" : money.format(amount));
+  const kinds = useColumnKinds();
+  const totals = query.firstAnswer?.page.totals ?? undefined;
+
+  function noteOf(payee: Item): Note | null {
+    if (ibanNote && payee.amount > 0 && !payee.iban) return ibanNote(payee);
+    if (payee.owedAfter === 0) return null;
+    return { tone: "warning", label: words("toPayBack", { amount: money.format(payee.owedAfter) }) };
+  }
 
   function badgeOf(payee: Item): ReactNode {
-    if (ibanBadge && payee.amount > 0 && !payee.iban) return ibanBadge(payee);
-    return <OwingBadge owed={payee.owedAfter} />;
+    const note = noteOf(payee);
+    return note && <Badge {...note} />;
+  }
+
+  function part(heading: string, amountOf: (payee: Item) => number, total = 0): Column<Item> {
+    const unlessZero = (amount: number): string => (amount === 0 ? "–" : money.format(amount));
+    return {
+      heading,
+      figure: true,
+      cell: (payee) => unlessZero(amountOf(payee)),
+      exported: (payee) => money.toCell(amountOf(payee)),
+      total: unlessZero(total),
+    };
   }
 
   return (
     <List
+      {...list}
       query={query}
-      header={header}
+      exported={{ name: exportName, loadAll: query.loadAll }}
+      rowCount={totals?.rows}
       empty={{ icon: Banknote, title: t("nothingDue"), message: t("nothingDueHint") }}
       keyOf={({ memberId }) => memberId}
       row={(payee) => ({
@@ -40,16 +81,15 @@ export function PayeeList<Item extends Payee>({ query, header, ibanBadge, onPres
         onPress: () => onPress(payee),
       })}
       columns={[
-        { heading: t("person"), cell: ({ name }) => name, share: 2 },
-        { heading: t("note"), cell: badgeOf, share: 2 },
-        { heading: words("expenses"), cell: ({ expenses }) => unlessZero(expenses), figure: true },
-        { heading: words("advances"), cell: ({ advances }) => unlessZero(advances), figure: true },
+        { heading: t("person"), cell: ({ name }) => name, share: 2, sorting: sort.by("name") },
+        { heading: t("note"), cell: badgeOf, exported: (payee) => noteOf(payee)?.label ?? null, share: 2 },
         {
-          heading: t("adjustments"),
-          cell: ({ corrections, repayments, owedBefore }) => unlessZero(corrections + repayments - owedBefore),
-          figure: true,
+          ...part(words("expenses"), ({ expenses }) => expenses, totals?.expenses),
+          sorting: sort.byLargest("expenses"),
         },
-        { heading: t("amount"), cell: ({ amount }) => money.format(amount), figure: true },
+        { ...part(words("advances"), ({ advances }) => advances, totals?.advances), sorting: sort.by("advances") },
+        part(t("adjustments"), adjustmentsOf, totals && adjustmentsOf(totals)),
+        kinds.money("amount", { heading: t("amount"), total: totals?.amount, sorting: sort.byLargest("amount") }),
       ]}
     />
   );

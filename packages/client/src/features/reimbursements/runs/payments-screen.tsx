@@ -23,7 +23,7 @@ export default function PaymentsScreen({ view = "due" }: { view?: string }): Rea
       label={t("show")}
       options={VIEWS.map((value) => ({ value, label: t(value) }))}
       value={view}
-      onChange={(chosen) => navigator.setParams({ view: chosen })}
+      onChange={(chosen) => navigator.setParams({ view: chosen, sort: undefined })}
     />
   );
   const footer = (
@@ -34,7 +34,7 @@ export default function PaymentsScreen({ view = "due" }: { view?: string }): Rea
 
   return (
     <Screen width="wide" scroll={false} footer={footer}>
-      <ChosenList header={views} />
+      <ChosenList views={views} />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import type { PaymentRoute } from "@hr/rules/reimbursements/run";
-import type { ResultOf } from "gql.tada";
+import type { ResultOf, VariablesOf } from "gql.tada";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
-import { usePagedQuery, type Paged } from "../../../api/use-paged-query.ts";
+import { usePagedQuery, type PagedQuery } from "../../../api/use-paged-query.ts";
+import type { TableVariable } from "../../../navigation/use-sort.ts";
 import { SETTLEMENT, type Payee } from "../settlement.tsx";
 
 export const RUN = graphql(`
@@ -22,12 +23,15 @@ export type Run = ResultOf<typeof RUN>;
 
 const RUNS = graphql(
   `
-    query PaymentRuns($page: PageInput) {
-      page: paymentRuns(page: $page) {
+    query PaymentRuns($table: TableInput, $page: PageInput) {
+      page: paymentRuns(table: $table, page: $page) {
         items {
           ...PaymentRunFacts
         }
         nextOffset
+        totals {
+          rows
+        }
       }
     }
   `,
@@ -43,31 +47,48 @@ const NEXT_RUN = graphql(`
   }
 `);
 
+export const PAYMENT_TOTALS = graphql(`
+  fragment PaymentSums on PaymentTotals {
+    rows
+    expenses
+    corrections
+    advances
+    repayments
+    owedBefore
+    amount
+  }
+`);
+
+export type PagedPayees<Item> = PagedQuery<Item, { page: { totals: ResultOf<typeof PAYMENT_TOTALS> | null } }>;
+
 const DUE_PAYMENTS = graphql(
   `
-    query DuePayments($incompleteFor: PaymentRoute, $page: PageInput) {
-      page: duePayments(incompleteFor: $incompleteFor, page: $page) {
+    query DuePayments($incompleteFor: PaymentRoute, $filter: PeopleFilter, $table: TableInput, $page: PageInput) {
+      page: duePayments(incompleteFor: $incompleteFor, filter: $filter, table: $table, page: $page) {
         items {
           accountUnconfirmed
           ...SettlementParts
         }
         nextOffset
+        totals {
+          ...PaymentSums
+        }
       }
     }
   `,
-  [SETTLEMENT],
+  [SETTLEMENT, PAYMENT_TOTALS],
 );
 
 export type DuePayee = Payee & { accountUnconfirmed: boolean };
 
-export function useRuns(): Paged<Run> {
-  return usePagedQuery(RUNS, {});
+export function useRuns(table?: TableVariable): PagedQuery<Run, ResultOf<typeof RUNS>> {
+  return usePagedQuery(RUNS, { table });
 }
 
 export function useNextRun(completeFor?: PaymentRoute): Pick<Run, "total" | "people"> | undefined {
   return useApiQuery(NEXT_RUN, { completeFor }, { keepPrevious: true }).data?.nextPaymentRun;
 }
 
-export function useDuePayments(incompleteFor?: PaymentRoute): Paged<DuePayee> {
-  return usePagedQuery(DUE_PAYMENTS, { incompleteFor });
+export function useDuePayments(variables: VariablesOf<typeof DUE_PAYMENTS>): PagedPayees<DuePayee> {
+  return usePagedQuery(DUE_PAYMENTS, variables);
 }

@@ -4,16 +4,19 @@ import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
+import { useSort } from "../../../navigation/use-sort.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { List } from "../../../ui/list.tsx";
+import { useColumnKinds } from "../../../ui/tables/use-column-kinds.ts";
 import { ReasonSheet } from "../../expenses/corrections/reason-sheet.tsx";
+import { PeopleFilters, usePeopleFilter } from "../../people/people-filters.tsx";
 import { useRunsText } from "./text.ts";
 
 const REPAYMENTS = graphql(`
-  query Repayments($page: PageInput) {
-    page: repayments(page: $page) {
+  query Repayments($filter: PeopleFilter, $table: TableInput, $page: PageInput) {
+    page: repayments(filter: $filter, table: $table, page: $page) {
       items {
         id
         memberId
@@ -22,6 +25,10 @@ const REPAYMENTS = graphql(`
         amount
       }
       nextOffset
+      totals {
+        rows
+        amount
+      }
     }
   }
 `);
@@ -34,19 +41,30 @@ const UNDO_REPAYMENT = graphql(`
 
 type Repayment = ResultOf<typeof REPAYMENTS>["page"]["items"][number];
 
-export function RepaymentList({ header }: { header: ReactNode }): ReactNode {
+export function RepaymentList({ views }: { views: ReactNode }): ReactNode {
   const t = useRunsText();
   const money = useAccountingMoney();
   const format = useFormat();
   const { member } = useWorkplace();
   const undoRepayment = useApiMutation(UNDO_REPAYMENT);
+  const kinds = useColumnKinds();
+  const sort = useSort<"repayments">("-date");
+  const repayments = usePagedQuery(REPAYMENTS, { filter: usePeopleFilter(), table: sort.table });
+  const totals = repayments.firstAnswer?.page.totals;
   const [chosen, setChosen] = useState<Repayment | null>(null);
 
   return (
     <>
       <List
-        query={usePagedQuery(REPAYMENTS, {})}
-        header={header}
+        query={repayments}
+        filters={
+          <>
+            {views}
+            <PeopleFilters />
+          </>
+        }
+        rowCount={totals?.rows}
+        exported={{ name: t("repaid"), loadAll: repayments.loadAll }}
         empty={{ icon: Banknote, title: t("noRepayments"), message: t("noRepaymentsHint") }}
         keyOf={({ id }) => id}
         row={(repayment) => ({
@@ -55,6 +73,11 @@ export function RepaymentList({ header }: { header: ReactNode }): ReactNode {
           value: money.format(repayment.amount),
           onPress: repayment.memberId === member.id ? undefined : () => setChosen(repayment),
         })}
+        columns={[
+          { heading: t("person"), cell: ({ name }) => name, sorting: sort.by("name") },
+          kinds.date("date", { heading: t("date"), sorting: sort.byLargest("date") }),
+          kinds.money("amount", { heading: t("amount"), total: totals?.amount, sorting: sort.byLargest("amount") }),
+        ]}
       />
       {chosen && (
         <ReasonSheet

@@ -4,16 +4,19 @@ import { useApiQuery } from "../../../api/use-api-query.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useSort } from "../../../navigation/use-sort.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Screen } from "../../../ui/layout/screen.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
+import { useIsWide } from "../../../ui/theme.ts";
+import { PeopleFilters, usePeopleFilter } from "../../people/people-filters.tsx";
 import { RunStatusBadge, SETTLEMENT } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
 import { FlaggedAccounts } from "./flagged-accounts.tsx";
 import { PaidRunActions } from "./paid-run-actions.tsx";
 import { PayeeList } from "./payee-list.tsx";
-import { RUN, type Run } from "./queries.ts";
+import { PAYMENT_TOTALS, RUN, type Run } from "./queries.ts";
 import { RunActions } from "./run-actions.tsx";
 import { RunFiles } from "./run-files.tsx";
 import { useRunsText } from "./text.ts";
@@ -31,25 +34,28 @@ const PAYMENT_RUN = graphql(
 
 const PAYMENTS = graphql(
   `
-    query PaymentsOfRun($id: Id!, $page: PageInput) {
-      page: paymentsOfRun(runId: $id, page: $page) {
+    query PaymentsOfRun($id: Id!, $filter: PeopleFilter, $table: TableInput, $page: PageInput) {
+      page: paymentsOfRun(runId: $id, filter: $filter, table: $table, page: $page) {
         items {
           id
           ...SettlementParts
         }
         nextOffset
+        totals {
+          ...PaymentSums
+        }
       }
     }
   `,
-  [SETTLEMENT],
+  [SETTLEMENT, PAYMENT_TOTALS],
 );
 
 export default function RunScreen({ id }: { id: string }): ReactNode {
   const t = useRunsText();
-  const words = useReimbursementsText();
-  const format = useFormat();
   const navigator = useNavigator();
-  const payments = usePagedQuery(PAYMENTS, { id });
+  const wide = useIsWide();
+  const sort = useSort<"payments">("name");
+  const payments = usePagedQuery(PAYMENTS, { id, filter: usePeopleFilter(), table: sort.table });
 
   return (
     <Loaded query={useApiQuery(PAYMENT_RUN, { id })}>
@@ -58,20 +64,36 @@ export default function RunScreen({ id }: { id: string }): ReactNode {
           <Header title={t("run", { number: run.number })} />
           <PayeeList
             query={payments}
+            sort={sort}
             header={
               <>
-                <TotalHeading total={run.total} caption={`${words(run.route)} · ${format.date(run.date)}`}>
-                  <RunStatusBadge status={run.status} />
-                </TotalHeading>
+                {!wide && <RunTotal run={run} />}
                 {run.status === "open" && <FlaggedAccounts runId={id} />}
                 <RunFiles run={run} />
               </>
             }
+            filters={
+              <>
+                {wide && <RunTotal run={run} />}
+                <PeopleFilters />
+              </>
+            }
+            exportName={t("run", { number: run.number })}
             onPress={(payment) => navigator.open("reimbursement", { id: payment.id })}
           />
         </Screen>
       )}
     </Loaded>
+  );
+}
+
+function RunTotal({ run }: { run: Run }): ReactNode {
+  const t = useReimbursementsText();
+  const format = useFormat();
+  return (
+    <TotalHeading total={run.total} caption={`${t(run.route)} · ${format.date(run.date)}`}>
+      <RunStatusBadge status={run.status} />
+    </TotalHeading>
   );
 }
 

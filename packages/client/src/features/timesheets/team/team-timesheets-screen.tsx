@@ -15,7 +15,12 @@ import { Section } from "../../../ui/layout/section.tsx";
 import { List } from "../../../ui/list.tsx";
 import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { ProgressBar } from "../../../ui/progress-bar.tsx";
+import type { RowSelection } from "../../../ui/tables/list-props.ts";
+import { useColumnKinds } from "../../../ui/tables/use-column-kinds.ts";
 import { Text } from "../../../ui/text.tsx";
+import { useIsWide } from "../../../ui/theme.ts";
+import { PeopleFilters } from "../../people/people-filters.tsx";
+import { useTimesheetsText } from "../text.ts";
 import { WeekBadge } from "../week-badge.tsx";
 import { WeekStepper } from "../week-stepper.tsx";
 import { useTeamText } from "./text.ts";
@@ -27,18 +32,29 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
   const format = useFormat();
   const navigator = useNavigator();
   const confirm = useConfirm();
+  const wide = useIsWide();
+  const words = useTimesheetsText();
   const remind = useRemind();
   const [search, setSearch] = useState("");
-  const { weekStart, weeks, count } = useTeamWeeks(params.weekStart, search);
+  const [selected, setSelected] = useState(new Set<string>());
+  const kinds = useColumnKinds();
+  const { weekStart, weeks, sort, count } = useTeamWeeks(params.weekStart, search);
+  const totals = weeks.firstAnswer?.page.totals;
   const isOver = weekOf(weekStart).end < useToday();
 
-  async function askToRemind(message: string, memberId?: string): Promise<void> {
-    if (await confirm({ title: t("notSubmitted"), message, action: t("remind") })) await remind(weekStart, memberId);
+  async function askToRemind(message: string, ...memberIds: string[]): Promise<void> {
+    if (await confirm({ title: t("notSubmitted"), message, action: t("remind") }))
+      await remind(weekStart, ...memberIds);
   }
 
   async function open({ weekId, memberId, name }: TeamWeek): Promise<void> {
     if (weekId) navigator.open("teamTimesheet", { id: weekId });
     else await askToRemind(t("notBegun", { name }), memberId);
+  }
+
+  async function remindSelected(): Promise<void> {
+    await remind(weekStart, ...selected);
+    setSelected(new Set());
   }
 
   function describe({ status, minutes, dueMinutes, remindedAt }: TeamWeek): string {
@@ -47,6 +63,14 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
       ? `${hours}\n${t("remindedAt", { moment: format.moment(remindedAt) })}`
       : hours;
   }
+
+  const selection: RowSelection<TeamWeek> = {
+    keys: selected,
+    onChange: setSelected,
+    canSelect: ({ status, dueMinutes }) => isWeekOpen(status) && dueMinutes > 0,
+    loadAll: weeks.loadAll,
+    actions: <Button icon={BellRing} label={t("remind")} onPress={remindSelected} />,
+  };
 
   return (
     <Screen
@@ -63,18 +87,17 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
     >
       <List
         query={weeks}
-        header={
+        filters={
           <>
             <WeekStepper weekStart={weekStart} onChange={(date) => navigator.setParams({ weekStart: date })} />
-            {count && count.people > 0 && (
-              <Section padded>
-                <Text variant="title">{t("submittedOf", count)}</Text>
-                <ProgressBar label={t("submittedOf", count)} share={count.submitted / count.people} />
-              </Section>
-            )}
+            {count && count.people > 0 && <Progress count={count} />}
             <SearchField value={search} onChange={setSearch} />
+            <PeopleFilters />
           </>
         }
+        selection={wide ? selection : undefined}
+        rowCount={totals?.rows}
+        exported={{ name: `${t("title")} ${weekStart}`, loadAll: weeks.loadAll }}
         empty={{ icon: Users, title: t("nobody") }}
         keyOf={({ memberId }) => memberId}
         row={(week) => ({
@@ -85,23 +108,54 @@ export default function TeamTimesheetsScreen(params: { weekStart?: string }): Re
           onPress: () => open(week),
         })}
         columns={[
-          { heading: t("person"), cell: ({ name }) => name, share: 2 },
-          { heading: t("status"), cell: (week) => <WeekState week={week} isOver={isOver} />, share: 1.5 },
-          { heading: t("lastReminder"), cell: ({ remindedAt }) => remindedAt && format.moment(remindedAt), share: 1.5 },
-          { heading: t("allocated"), cell: ({ minutes }) => format.duration(minutes), figure: true },
-          { heading: t("expected"), cell: ({ dueMinutes }) => format.duration(dueMinutes), figure: true },
+          { heading: t("person"), cell: ({ name }) => name, share: 2, sorting: sort.by("name") },
+          {
+            heading: t("status"),
+            cell: (week) => <WeekState week={week} isOver={isOver} />,
+            exported: (week) => (week.status === "draft" ? t(draftStateOf(week)) : words(week.status)),
+            share: 1.5,
+            sorting: sort.by("status"),
+          },
+          {
+            heading: t("lastReminder"),
+            cell: ({ remindedAt }) => remindedAt && format.moment(remindedAt),
+            share: 1.5,
+            sorting: sort.byLargest("remindedAt"),
+          },
+          kinds.duration("minutes", {
+            heading: t("allocated"),
+            total: totals?.minutes,
+            sorting: sort.byLargest("minutes"),
+          }),
+          kinds.duration("dueMinutes", {
+            heading: t("expected"),
+            total: totals?.dueMinutes,
+            sorting: sort.byLargest("dueMinutes"),
+          }),
         ]}
       />
     </Screen>
   );
 }
 
-function WeekState({ week: { status, minutes, dueMinutes }, isOver }: { week: TeamWeek; isOver: boolean }): ReactNode {
+function Progress({ count }: { count: { people: number; submitted: number } }): ReactNode {
   const t = useTeamText();
-  if (status !== "draft") return <WeekBadge status={status} />;
-  return dueMinutes === 0 && minutes === 0 ? (
-    <Badge label={t("nothingDue")} />
-  ) : (
-    <Badge tone={isOver ? "bad" : "muted"} label={t("notSubmitted")} />
+  if (useIsWide()) return <Badge tone="accent" label={t("submittedOf", count)} />;
+  return (
+    <Section padded>
+      <Text variant="title">{t("submittedOf", count)}</Text>
+      <ProgressBar label={t("submittedOf", count)} share={count.submitted / count.people} />
+    </Section>
   );
+}
+
+function draftStateOf({ minutes, dueMinutes }: TeamWeek): "nothingDue" | "notSubmitted" {
+  return dueMinutes === 0 && minutes === 0 ? "nothingDue" : "notSubmitted";
+}
+
+function WeekState({ week, isOver }: { week: TeamWeek; isOver: boolean }): ReactNode {
+  const t = useTeamText();
+  if (week.status !== "draft") return <WeekBadge status={week.status} />;
+  const state = draftStateOf(week);
+  return <Badge tone={isOver && state === "notSubmitted" ? "bad" : "muted"} label={t(state)} />;
 }

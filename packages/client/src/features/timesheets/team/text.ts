@@ -1,6 +1,7 @@
 import { defineText } from "../../../text/define-text.ts";
 
 export const useTeamText = defineText("teamTimesheets", {
+  title: { en: "Team timesheets", it: "Fogli ore del team" },
   submittedOf: {
     en: "{{submitted, number}} of {{people, number}} submitted",
     it: "Inviati: {{submitted, number}} su {{people, number}}",

@@ -5,17 +5,17 @@ import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { useTeamText } from "./text.ts";
 
 const REMIND_TO_SUBMIT = graphql(`
-  mutation RemindToSubmit($weekStart: Date!, $memberId: Id) {
-    count: remindToSubmit(weekStart: $weekStart, memberId: $memberId)
+  mutation RemindToSubmit($weekStart: Date!, $memberIds: [Id!]) {
+    count: remindToSubmit(weekStart: $weekStart, memberIds: $memberIds)
   }
 `);
 
-/** Without a member, it reminds all who are late. */
-export function useRemind(): (weekStart: CalendarDate, memberId?: string) => Promise<void> {
+/** Without members, it reminds all who are late. */
+export function useRemind(): (weekStart: CalendarDate, ...memberIds: string[]) => Promise<void> {
   const t = useTeamText();
   const remind = useApiMutation(REMIND_TO_SUBMIT);
-  return async (weekStart, memberId) => {
-    const { count } = await remind({ weekStart, memberId });
+  return async (weekStart, ...memberIds) => {
+    const { count } = await remind({ weekStart, memberIds: memberIds.length > 0 ? memberIds : null });
     showToast(count > 0 ? t("reminded", { count }) : t("nobodyToRemind"));
   };
 }

@@ -1,6 +1,7 @@
 import { defineText } from "../../../text/define-text.ts";
 
 export const useBudgetsText = defineText("budgets", {
+  title: { en: "Budgets", it: "Budget" },
   spentOnOpen: { en: "Spent on open trips", it: "Speso nelle trasferte aperte" },
   show: { en: "Trips to show", it: "Trasferte da mostrare" },
   open: { en: "Open", it: "Aperte" },
