@@ -16,7 +16,7 @@ test("HR works through a long list of people at a desk", async ({ page }) => {
   await Promise.all(Array.from({ length: 55 }, (_, index) => hireForSales(hr, 11 + index)));
   await signIn(page, hr, "/people");
 
-  await test.step("twenty rows are in sight, by surname", async () => {
+  await test.step("twenty rows are in view, by surname", async () => {
     await expect(page.getByRole("row").nth(1)).toContainText("Zoe Adams");
     await expect(page.getByRole("row").nth(20)).toBeInViewport({ ratio: 1 });
   });

@@ -111,7 +111,11 @@ function Rows<Item>(props: ListProps<Item>): ReactNode {
           ListEmptyComponent={status}
         />
       )}
-      {selection && <SelectionBar selection={selection} />}
+      {selection && selection.keys.size > 0 && (
+        <View style={styles.selected}>
+          <SelectionBar selection={selection} />
+        </View>
+      )}
     </View>
   );
 }
@@ -134,6 +138,7 @@ const useStyles = themedStyles((colours) => ({
   frame: { flexGrow: 1, flexShrink: 1 },
   content: { padding: space.l },
   header: { gap: space.m, paddingBottom: space.m },
+  selected: { padding: space.s },
   group: {
     flexDirection: "row",
     justifyContent: "space-between",

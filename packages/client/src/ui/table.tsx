@@ -31,24 +31,27 @@ export function Table<Item>(props: TableProps<Item>): ReactNode {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, !isHeaderTall && styles.fitted]}
     >
-      <View style={styles.header} onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+      <View
+        style={styles.header}
+        onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height || headerHeight)}
+      >
         {header}
         {filters || exportButton ? <Toolbar end={exportButton}>{filters}</Toolbar> : null}
       </View>
       {/* After a failure the headings stay, since another order may be the way out of it. */}
       {(hasRows || query.error) && (
-        <View style={[styles.card, { maxHeight: windowHeight - AROUND_THE_TABLE }]}>
+        <View style={[styles.card, isHeaderTall && { maxHeight: windowHeight - AROUND_THE_TABLE }]}>
           <TableGrid {...props} />
         </View>
       )}
       {!hasRows && <Loaded query={query}>{() => <EmptyState {...empty} />}</Loaded>}
-      {selection && <SelectionBar selection={selection} />}
+      {selection && selection.keys.size > 0 && <SelectionBar selection={selection} />}
     </ScrollView>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  content: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.s },
+  content: { paddingHorizontal: space.l, paddingTop: space.m, paddingBottom: space.s, gap: space.s },
   fitted: { flexShrink: 1 },
   header: { gap: space.s },
   card: {

@@ -25,9 +25,15 @@ export function FinderEntry({ style, onOpenPage }: Props): ReactNode {
   const [open, setOpen] = useState(false);
   useEffect(() => page?.findKey.watch(() => setOpen(true)), [page]);
 
+  // In a browser the finder's code may fail to arrive.
+  function closeWith(failure: unknown): void {
+    setOpen(false);
+    showFailure(failure);
+  }
+
   return (
     <>
-      <TapArea label={t("find")} style={style} onPress={() => setOpen(true)}>
+      <TapArea style={style} onPress={() => setOpen(true)}>
         <Icon icon={Search} size={18} />
         <Stack grow>
           <Text variant="small">{t("find")}</Text>
@@ -37,7 +43,7 @@ export function FinderEntry({ style, onOpenPage }: Props): ReactNode {
         </Text>
       </TapArea>
       {open && (
-        <ErrorBoundary fallback={null} onError={showFailure}>
+        <ErrorBoundary fallback={null} onError={closeWith}>
           <Suspense>
             <Finder onOpenPage={onOpenPage} onClose={() => setOpen(false)} />
           </Suspense>

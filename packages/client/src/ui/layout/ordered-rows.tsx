@@ -1,10 +1,10 @@
 import { memo, useEffect, useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View, type ScrollViewProps } from "react-native";
 import type { Paged } from "../../api/use-paged-query.ts";
-import { rowsInSight } from "./rows-in-sight.ts";
+import { rowsInView } from "./rows-in-view.ts";
 import { SCROLLING } from "./scrolling.ts";
 
-/** Rows this far out of sight are mounted too, so that the Tab key always finds the next. */
+/** Rows this far out of view are mounted too, so that the Tab key always finds the next. */
 const MARGIN = 300;
 const SCROLL_STEP = 100;
 
@@ -27,7 +27,7 @@ export function OrderedRows({ keys, renderRow, leastRowHeight, query, children, 
   const [heightAbove, setHeightAbove] = useState(0);
   const [offset, setOffset] = useState(0);
   const top = offset - heightAbove;
-  const { first, end, before, after } = rowsInSight(
+  const { first, end, before, after } = rowsInView(
     keys.map((key) => heights.get(key) ?? leastRowHeight),
     { top: top - MARGIN, bottom: Math.max(top, 0) + windowHeight + MARGIN },
   );

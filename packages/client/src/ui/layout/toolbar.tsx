@@ -13,6 +13,11 @@ export function useToolbarStyle(): ControlStyle | null {
   return useContext(ControlContext);
 }
 
+/** For a sheet that a toolbar's control opens. */
+export function OutsideToolbar({ children }: { children: ReactNode }): ReactNode {
+  return <ControlContext value={null}>{children}</ControlContext>;
+}
+
 /** One line of controls in a wide window, all of the same height. */
 export function Toolbar({ end, children }: { end?: ReactNode; children: ReactNode }): ReactNode {
   const hasMouse = useDevice().page?.hasMouse;

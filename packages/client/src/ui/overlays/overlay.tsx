@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Modal, Platform, View } from "react-native";
+import { OutsideToolbar } from "../layout/toolbar.tsx";
 
 // iOS drops a modal or a picker that opens while another is still fading, and can then ignore all touches.
 const ANIMATION = Platform.OS === "ios" ? "none" : "fade";
@@ -22,7 +23,7 @@ export function Overlay({ title, onClose, children }: Props): ReactNode {
       onRequestClose={onClose}
     >
       <View collapsable={false} onAccessibilityEscape={onClose} style={{ flex: 1 }}>
-        {children}
+        <OutsideToolbar>{children}</OutsideToolbar>
       </View>
     </Modal>
   );

@@ -6,7 +6,7 @@ import type { Column } from "./list-props.ts";
 import { SidewaysContext } from "./sideways.tsx";
 
 /** Over 20 of these fit a window that is 900 points high. */
-const ROW_FOR_A_MOUSE = 28;
+const ROW_FOR_A_MOUSE = 27;
 
 export function useRowHeight(): number {
   return useDevice().page?.hasMouse ? ROW_FOR_A_MOUSE : TARGET;
@@ -29,7 +29,7 @@ export function ColumnCell({ column: { share = 1, minWidth, figure, gridHeading 
   );
 }
 
-/** Stays in sight while the other columns scroll beneath it. */
+/** Stays in view while the other columns scroll beneath it. */
 function PinnedCell({ style, ...view }: ViewProps): ReactNode {
   const styles = useStyles();
   const offset = useContext(SidewaysContext);

@@ -92,7 +92,6 @@ export function SelectionBar<Item>({
 }): ReactNode {
   const t = useTableText();
   const styles = useStyles();
-  if (keys.size === 0) return null;
   return (
     <View style={styles.bar}>
       <Toolbar end={actions}>

@@ -91,7 +91,7 @@ export function CalendarGrid({ month, everyone, children }: Props): ReactNode {
     const holidayOf = ({ holidays }: Person): string | undefined => holidays.find((day) => day.date === date)?.name;
     const absencesOf = (person: Person): Person["absences"] =>
       person.absences.filter(({ start, end }) => start <= date && date <= end);
-    const inWords = (person: Person): string =>
+    const textOf = (person: Person): string =>
       [holidayOf(person), ...absencesOf(person).map(describe)].filter(Boolean).join("; ");
     return {
       heading: format.date(date, "day"),
@@ -102,10 +102,10 @@ export function CalendarGrid({ month, everyone, children }: Props): ReactNode {
           date={date}
           absences={absencesOf(person)}
           isHoliday={Boolean(holidayOf(person))}
-          label={inWords(person)}
+          label={textOf(person)}
         />
       ),
-      exported: inWords,
+      exported: textOf,
       total: totals?.away.find((day) => day.date === date)?.count.toString(),
     };
   }

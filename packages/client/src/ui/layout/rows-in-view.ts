@@ -1,4 +1,4 @@
-interface RowsInSight {
+interface RowsInView {
   first: number;
   /** One past the last. */
   end: number;
@@ -8,7 +8,7 @@ interface RowsInSight {
 }
 
 /** Which rows of these heights lie between two offsets, wholly or in part. */
-export function rowsInSight(heights: number[], { top, bottom }: { top: number; bottom: number }): RowsInSight {
+export function rowsInView(heights: number[], { top, bottom }: { top: number; bottom: number }): RowsInView {
   const rows = { first: 0, end: heights.length, before: 0, after: 0 };
   let offset = 0;
   for (const height of heights) {
