@@ -138,6 +138,11 @@ type AllowanceRatePage {
   nextOffset: Int
 }
 
+type AmountTotals {
+  amount: MinorUnits!
+  rows: Int!
+}
+
 type ApprovalHistory {
   """Newest first. A record never submitted has none."""
   rounds: [ApprovalRound!]!
@@ -460,6 +465,9 @@ type AuditEntry {
 type AuditEntryPage {
   items: [AuditEntry!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: RowCount
 }
 
 enum AuditTopic {
@@ -500,6 +508,12 @@ input BalancePolicyInput {
   allowance: Float!
   carryOverLimit: Float
   expiryMonth: Int
+}
+
+type BalanceTotals {
+  """In the order of each person's balances."""
+  left: [Float!]!
+  rows: Int!
 }
 
 enum BandDay {
@@ -564,6 +578,9 @@ type BilledHeading implements RechargeHeading {
 type BilledHeadingPage {
   items: [BilledHeading!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: RowCount
 }
 
 type BookedShutdown {
@@ -588,6 +605,69 @@ enum BudgetView {
   closed
   open
   over
+}
+
+type BulkChange {
+  field: BulkField!
+  id: Id!
+  madeAt: Instant!
+  people: Int!
+  valueName: String
+}
+
+"""
+Give the value that goes with `field`. Null takes a manager, department or profile away.
+"""
+input BulkChangeInput {
+  department: String
+  field: BulkField!
+  managerId: Id
+  memberIds: [Id!]!
+  profileId: Id
+  siteId: Id
+
+  """The first day at the site."""
+  validFrom: Date
+}
+
+enum BulkField {
+  department
+  manager
+  profile
+  site
+}
+
+type BulkUndo {
+  """
+  People who have been changed again, or whose former manager can no longer lead.
+  """
+  kept: Int!
+  restored: Int!
+}
+
+type CalendarHoliday {
+  date: Date!
+  name: String!
+}
+
+type CalendarRow {
+  absences: [Absence!]!
+  holidays: [CalendarHoliday!]!
+  id: Id!
+  name: String!
+}
+
+type CalendarRowPage {
+  items: [CalendarRow!]!
+  nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: CalendarTotals
+}
+
+type CalendarTotals {
+  away: [AbsenceCount!]!
+  rows: Int!
 }
 
 type CategoryOfExpense {
@@ -954,6 +1034,9 @@ type DuePayment implements Settlement {
 type DuePaymentPage {
   items: [DuePayment!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: PaymentTotals
 }
 
 type Employment {
@@ -1250,6 +1333,15 @@ type ExpenseReportSummary implements ExpenseReportHeading {
 type ExpenseReportSummaryPage {
   items: [ExpenseReportSummary!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: ExpenseReportTotals
+}
+
+type ExpenseReportTotals {
+  count: Int!
+  rows: Int!
+  total: MinorUnits!
 }
 
 enum ExpenseStatus {
@@ -1461,6 +1553,11 @@ enum FileEncoding {
   macWestern
   windowsCentralEuropean
   windowsWestern
+}
+
+type FilterChoice {
+  id: Id!
+  name: String!
 }
 
 """Something about a day that the manager and HR should know."""
@@ -2152,6 +2249,9 @@ type Mutation {
   cancelPaymentRun(id: Id!): Id!
   cancelShutdown(id: Id!): Id!
   cancelTrip(id: Id!): Id!
+
+  """Gives for how many of them the value was new."""
+  changePeople(input: BulkChangeInput!): Int!
   changeRole(
     """For Finance. By default it stays as it is."""
     employed: Boolean
@@ -2344,9 +2444,9 @@ type Mutation {
   remindAboutMonth(month: Month!): Int!
 
   """
-  Reminds one person, or all who have not submitted the week. Gives how many were told.
+  Reminds one person, several, or all who have not submitted the week. Gives how many were told.
   """
-  remindToSubmit(memberId: Id, weekStart: Date!): Int!
+  remindToSubmit(memberId: Id, memberIds: [Id!], weekStart: Date!): Int!
   removeContractVersion(id: Id!, validFrom: Date!): Id!
   removeHoliday(id: Id!): Id!
   removeImportedHours(weekStart: Date!): Id!
@@ -2437,6 +2537,7 @@ type Mutation {
   switchRateFeed(enabled: Boolean!): Boolean!
   tryTracker(input: TrackerInput!): TrackerTrial!
   undoAdvancePayment(reason: String!, tripId: Id!): Id!
+  undoBulkChange(id: Id!): BulkUndo!
   undoRepayment(id: Id!, reason: String!): Id!
   undoStatement(id: Id!, reason: String!): Id!
 
@@ -2649,6 +2750,15 @@ type PayItemRow {
   name: PayItemName!
 }
 
+type PayItemSum {
+  code: String!
+  days: Int!
+  item: PayItem!
+  key: String!
+  minutes: Int!
+  name: String!
+}
+
 input PayItemsInput {
   companyCode: String
   deletedKeys: [String!]! = []
@@ -2735,6 +2845,9 @@ enum PaymentMethod {
 type PaymentPage {
   items: [Payment!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: PaymentTotals
 }
 
 enum PaymentRoute {
@@ -2774,6 +2887,9 @@ input PaymentRunInput {
 type PaymentRunPage {
   items: [PaymentRun!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: RowCount
 }
 
 enum PaymentRunStatus {
@@ -2806,6 +2922,16 @@ interface PaymentStage {
   id: Id!
   route: PaymentRoute!
   status: PaymentRunStatus!
+}
+
+type PaymentTotals {
+  advances: MinorUnits!
+  amount: MinorUnits!
+  corrections: MinorUnits!
+  expenses: MinorUnits!
+  owedBefore: MinorUnits!
+  repayments: MinorUnits!
+  rows: Int!
 }
 
 type PayrollChange {
@@ -2882,6 +3008,9 @@ type PayrollPerson {
 type PayrollPersonPage {
   items: [PayrollPerson!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: PayrollTotals
 }
 
 type PayrollSettings {
@@ -2915,6 +3044,27 @@ input PayrollSettingsInput {
 type PayrollSite {
   id: Id!
   name: String!
+}
+
+type PayrollTotals {
+  """Those that anyone has."""
+  items: [PayItemSum!]!
+  rows: Int!
+}
+
+"""
+Keeps the rows of those who have this site, department and manager today.
+"""
+input PeopleFilter {
+  department: String
+  managerId: Id
+  siteId: Id
+}
+
+type PeopleFilterChoices {
+  departments: [String!]!
+  managers: [FilterChoice!]!
+  sites: [FilterChoice!]!
 }
 
 type Person {
@@ -2988,6 +3138,9 @@ type PersonBalances {
 type PersonBalancesPage {
   items: [PersonBalances!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: BalanceTotals
 }
 
 """
@@ -3024,6 +3177,9 @@ input PersonInput {
 type PersonPage {
   items: [Person!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: RowCount
 }
 
 enum PersonStatus {
@@ -3094,6 +3250,9 @@ input ProjectInput {
 type ProjectPage {
   items: [Project!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: RowCount
 }
 
 type Punch {
@@ -3147,11 +3306,14 @@ type Query {
   attendanceMonth(memberId: Id, month: Month!): AttendanceMonthRecord!
   attendanceRequest(id: Id!): AttendanceRequestDetail!
   attendanceSettings: AttendanceSettings!
-  auditEntries(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", topics: [AuditTopic!]! = [settings, people, decisions, corrections, payments, payroll]): AuditEntryPage!
+  auditEntries(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput, topics: [AuditTopic!]! = [settings, people, decisions, corrections, payments, payroll]): AuditEntryPage!
   bankAccount(memberId: Id!): BankAccount!
   billedStatement(id: Id!): RechargeStatement!
-  billedStatementLines(id: Id!, page: PageInput! = {limit: 50, offset: 0}): RechargeLinePage!
-  billedStatements(page: PageInput! = {limit: 50, offset: 0}): BilledHeadingPage!
+  billedStatementLines(id: Id!, page: PageInput! = {limit: 50, offset: 0}, table: TableInput): RechargeLinePage!
+  billedStatements(page: PageInput! = {limit: 50, offset: 0}, table: TableInput): BilledHeadingPage!
+
+  """What the caller did with `changePeople` and can still undo."""
+  bulkChanges: [BulkChange!]!
   calendarFeed: String
   clock: Clock!
   contracts: [Contract!]!
@@ -3179,15 +3341,18 @@ type Query {
   ): ColleaguePage!
   documents(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): DocumentPage!
   draftStatement(scope: RechargeScope!): RechargeStatement!
-  draftStatementLines(page: PageInput! = {limit: 50, offset: 0}, scope: RechargeScope!): RechargeLinePage!
+  draftStatementLines(page: PageInput! = {limit: 50, offset: 0}, scope: RechargeScope!, table: TableInput): RechargeLinePage!
 
   """
   What a run would pay now, and who owes. People in an unpaid run are left out.
   """
   duePayments(
+    filter: PeopleFilter
+
     """Only those who cannot be paid this way."""
     incompleteFor: PaymentRoute
     page: PageInput! = {limit: 50, offset: 0}
+    table: TableInput
   ): DuePaymentPage!
 
   """The topics that the member also gets by e-mail."""
@@ -3208,10 +3373,14 @@ type Query {
   expensePolicies(page: PageInput! = {limit: 50, offset: 0}): ExpensePolicyPage!
   expenseReport(id: Id!): ExpenseReport!
   expenseReports(
+    filter: PeopleFilter
+
     """For a manager their team's, for HR everyone's."""
     ofOthers: Boolean! = false
     page: PageInput! = {limit: 50, offset: 0}
     search: String! = ""
+    status: ExpenseStatus
+    table: TableInput
   ): ExpenseReportSummaryPage!
 
   """The member's own, group by group."""
@@ -3282,9 +3451,9 @@ type Query {
   payment(id: Id!): Payment!
   paymentLines(page: PageInput! = {limit: 50, offset: 0}, paymentId: Id!): PaymentLinePage!
   paymentRun(id: Id!): PaymentRun!
-  paymentRuns(page: PageInput! = {limit: 50, offset: 0}): PaymentRunPage!
+  paymentRuns(page: PageInput! = {limit: 50, offset: 0}, table: TableInput): PaymentRunPage!
   paymentSettings: PaymentSettings!
-  paymentsOfRun(page: PageInput! = {limit: 50, offset: 0}, runId: Id!): PaymentPage!
+  paymentsOfRun(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, runId: Id!, table: TableInput): PaymentPage!
   payrollClients: [PayrollClient!]!
   payrollDifferences(month: Month!, page: PageInput! = {limit: 50, offset: 0}, version: Int!): PayrollDifferencePage!
   payrollGaps(page: PageInput! = {limit: 50, offset: 0}, selection: MonthSelection!): PayrollGapPage!
@@ -3292,10 +3461,11 @@ type Query {
     """By default, the one to look at first."""
     month: Month
   ): PayrollMonth!
-  payrollPeople(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", selection: MonthSelection!): PayrollPersonPage!
+  payrollPeople(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", selection: MonthSelection!, table: TableInput): PayrollPersonPage!
   payrollPerson(id: Id!, selection: MonthSelection!): PayrollPerson!
   payrollSettings: PayrollSettings!
-  people(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated]): PersonPage!
+  people(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated], table: TableInput): PersonPage!
+  peopleFilterChoices: PeopleFilterChoices!
 
   """What the caller may do with one person's records."""
   permissionsOver(memberId: Id!): [String!]!
@@ -3309,7 +3479,7 @@ type Query {
   profile(id: Id!): NamedRecord!
   profiles(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   project(id: Id!): Project!
-  projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): ProjectPage!
+  projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput): ProjectPage!
   rateFeedEnabled: Boolean!
 
   """A path that gives the receipt's file for 15 minutes."""
@@ -3325,7 +3495,7 @@ type Query {
   regions(language: Language!): Regions!
 
   """The money that people have paid back, the latest first."""
-  repayments(page: PageInput! = {limit: 50, offset: 0}): RepaymentPage!
+  repayments(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, table: TableInput): RepaymentPage!
   report(query: ReportQueryInput!): Report!
 
   """What a filter names, if the caller may see it."""
@@ -3333,7 +3503,7 @@ type Query {
 
   """What the caller may filter a report by."""
   reportChoices(dimension: ReportDimension!, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", type: ReportType!): ReportChoicePage!
-  reportRecords(page: PageInput! = {limit: 50, offset: 0}, query: ReportQueryInput!): ReportRecordPage!
+  reportRecords(page: PageInput! = {limit: 50, offset: 0}, query: ReportQueryInput!, table: TableInput): ReportRecordPage!
 
   """
   For the header `X-Revision`, which keeps a save from overwriting a newer one.
@@ -3356,10 +3526,13 @@ type Query {
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
   smartWorkingAllowances(page: PageInput! = {limit: 50, offset: 0}): SmartWorkingAllowancePage!
   teamAttendance(month: Month!, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonAttendancePage!
-  teamLeaveBalances(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonBalancesPage!
+
+  """Everyone who is employed in the month, away or not."""
+  teamCalendar(everyone: Boolean! = false, filter: PeopleFilter, month: Month!, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput): CalendarRowPage!
+  teamLeaveBalances(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput): PersonBalancesPage!
   teamPresence(page: PageInput! = {limit: 50, offset: 0}, presence: Presence, search: String! = ""): WhereaboutsPage!
   teamWeekCount(weekStart: Date!): TeamWeekCount!
-  teamWeeks(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", weekStart: Date!): TeamWeekPage!
+  teamWeeks(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput, weekStart: Date!): TeamWeekPage!
   terms(memberId: Id!): [Terms!]!
   timeTracker: TimeTracker
   timesheetHints(weekStart: Date!): TimesheetHints!
@@ -3372,12 +3545,12 @@ type Query {
   trackerPreview(weekStart: Date!): TrackerPreview
   trip(id: Id!): Trip!
   tripBudgetTotals: BudgetTotals!
-  tripBudgets(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", view: BudgetView! = open): TripSummaryPage!
+  tripBudgets(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput, view: BudgetView! = open): TripSummaryPage!
   tripExpenses(page: PageInput! = {limit: 50, offset: 0}, tripId: Id!): ExpensePage!
   tripForHours(id: Id!): TripForHours!
   tripStatement(tripId: Id!): TripStatement!
   trips(onlyOpen: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}): TripSummaryPage!
-  unbilledCustomers(page: PageInput! = {limit: 50, offset: 0}): UnbilledCustomerPage!
+  unbilledCustomers(page: PageInput! = {limit: 50, offset: 0}, table: TableInput): UnbilledCustomerPage!
   uninvitedCount: Int!
   viewer: Viewer!
   workflows: [Workflow!]!
@@ -3447,6 +3620,9 @@ type RechargeLine {
 type RechargeLinePage {
   items: [RechargeLine!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: AmountTotals
 }
 
 input RechargeScope {
@@ -3500,6 +3676,9 @@ input RepaymentInput {
 type RepaymentPage {
   items: [Repayment!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: AmountTotals
 }
 
 type Report {
@@ -3644,6 +3823,9 @@ type ReportRecord {
 type ReportRecordPage {
   items: [ReportRecord!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: RowCount
 }
 
 enum ReportType {
@@ -3753,6 +3935,10 @@ type RouteStop {
   """Null for anyone in HR."""
   approverName: String
   hasNobody: Boolean!
+}
+
+type RowCount {
+  rows: Int!
 }
 
 """What a change would have done to last month, had it been in force."""
@@ -4093,6 +4279,14 @@ enum SuggestedField {
   merchant
 }
 
+input TableInput {
+  descending: Boolean! = false
+
+  """A field of the rows. A person's name sorts by surname."""
+  sortBy: String
+  withTotals: Boolean! = false
+}
+
 type TeamWeek {
   """Expected, less leave."""
   dueMinutes: Int!
@@ -4112,6 +4306,15 @@ type TeamWeekCount {
 type TeamWeekPage {
   items: [TeamWeek!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: TeamWeekTotals
+}
+
+type TeamWeekTotals {
+  dueMinutes: Int!
+  minutes: Int!
+  rows: Int!
 }
 
 input TemplateColumnInput {
@@ -4493,6 +4696,15 @@ type TripSummary implements TripOutline {
 type TripSummaryPage {
   items: [TripSummary!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: TripTotals
+}
+
+type TripTotals {
+  budget: MinorUnits!
+  rows: Int!
+  spent: MinorUnits!
 }
 
 input TypedPunchInput {
@@ -4515,6 +4727,14 @@ type UnbilledCustomer implements RechargeHeading {
 type UnbilledCustomerPage {
   items: [UnbilledCustomer!]!
   nextOffset: Int
+
+  """Over all pages. The first page has them, if `withTotals` is set."""
+  totals: UnbilledTotals
+}
+
+type UnbilledTotals {
+  rows: Int!
+  total: MinorUnits!
 }
 
 type Upload {

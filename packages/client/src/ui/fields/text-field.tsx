@@ -5,6 +5,7 @@ import { useDevice } from "../../device/device-context.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { Icon } from "../icon.tsx";
 import { useKeptVisible } from "../layout/scroller.tsx";
+import { useToolbarStyle } from "../layout/toolbar.tsx";
 import { MAX_TEXT_SCALE } from "../text.tsx";
 import { space, TARGET, useColours } from "../theme.ts";
 import { Field, useFieldStyles, type FieldProps } from "./field.tsx";
@@ -80,8 +81,9 @@ export function SearchField({ value, onChange, inPicker }: SearchFieldProps): Re
   const t = useCommonText();
   const styles = useFieldStyles();
   const colours = useColours();
+  const inToolbar = useToolbarStyle();
   return (
-    <View style={searchStyles.frame}>
+    <View style={[searchStyles.frame, inToolbar && searchStyles.short]}>
       <TextInput
         {...VERBATIM}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
@@ -93,7 +95,7 @@ export function SearchField({ value, onChange, inPicker }: SearchFieldProps): Re
         placeholderTextColor={colours.muted}
         value={value}
         onChangeText={onChange}
-        style={[styles.box, styles.typed, searchStyles.input]}
+        style={[styles.box, styles.typed, searchStyles.input, inToolbar]}
       />
       <View style={searchStyles.icon}>
         <Icon icon={Search} size={18} />
@@ -104,6 +106,7 @@ export function SearchField({ value, onChange, inPicker }: SearchFieldProps): Re
 
 const searchStyles = StyleSheet.create({
   frame: { justifyContent: "center" },
+  short: { flexGrow: 1, flexBasis: 140, maxWidth: 260 },
   input: { paddingLeft: TARGET - space.xs },
   icon: { position: "absolute", left: space.m, pointerEvents: "none" },
 });
