@@ -281,6 +281,9 @@ type AttendanceDay implements AttendanceMinutes {
 
   """The same on a day off."""
   restDayOvertimeMinutes: Int!
+
+  """For `correctDays`."""
+  revision: String!
   shortMinutes: Int!
   smartWorking: Boolean!
   trip: Boolean!
@@ -761,6 +764,15 @@ type ContractVersion {
   validFrom: Date!
 }
 
+input CorrectedDayInput {
+  date: Date!
+  memberId: Id!
+
+  """The whole day as it should be."""
+  punches: [TypedPunchInput!]!
+  revision: String!
+}
+
 type CountedExpense {
   amountBase: MinorUnits
   id: Id!
@@ -845,6 +857,57 @@ enum DateOrder {
   monthFirst
 }
 
+type DayBatch implements DayBatchHeading {
+  days: Int!
+  end: Date!
+
+  """The name of the first of its people."""
+  firstName: String!
+  id: Id!
+  kind: DayBatchKind!
+  madeAt: Instant!
+  madeByName: String!
+  people: Int!
+  reason: String!
+  start: Date!
+  undoneAt: Instant
+}
+
+interface DayBatchHeading {
+  id: Id!
+  kind: DayBatchKind!
+  madeAt: Instant!
+  madeByName: String!
+  reason: String!
+}
+
+enum DayBatchKind {
+  acceptance
+  extraTime
+  leave
+  punches
+  shift
+}
+
+type DayBatchPage {
+  items: [DayBatch!]!
+  nextOffset: Int
+}
+
+type DayBatchUndo {
+  """Days that have changed again, or that the caller may not change."""
+  kept: Int!
+  undone: Int!
+}
+
+type DayChange implements DayBatchHeading {
+  id: Id!
+  kind: DayBatchKind!
+  madeAt: Instant!
+  madeByName: String!
+  reason: String!
+}
+
 type DayCover {
   away: Int!
   date: Date!
@@ -880,6 +943,16 @@ type DayPayLine {
 
   """Its minutes are a part of the other lines' minutes."""
   premium: Boolean!
+}
+
+enum DayProblem {
+  absence
+  byContract
+  extraTime
+  finding
+  missingPunch
+  request
+  short
 }
 
 enum DecimalMark {
@@ -1487,6 +1560,18 @@ enum FindingKind {
   workOutsideEmployment
 }
 
+type FixOffer {
+  count: Int!
+  kind: FixOfferKind!
+}
+
+enum FixOfferKind {
+  absence
+  extraTime
+  missingBreak
+  missingOut
+}
+
 type FlaggedAccount {
   amount: MinorUnits!
   flags: [AccountFlag!]!
@@ -1507,11 +1592,64 @@ type Flags {
 
   """It works shifts, and the member has a schedule or a day in the roster."""
   hasOwnShifts: Boolean!
+
+  """By the member's terms of today."""
+  keepsTimesheet: Boolean!
   mealVouchersEnabled: Boolean!
   smartWorkingEnabled: Boolean!
 
   """The organisation has more than one active shift."""
   worksShifts: Boolean!
+}
+
+type GridDay {
+  """The batches that suit it, and that the caller may make."""
+  actions: [DayBatchKind!]!
+  countedMinutes: Int!
+  date: Date!
+
+  """Without the average week and the year's overtime."""
+  findings: [Finding!]!
+  isAccepted: Boolean!
+  isDayOff: Boolean!
+  leave: [AttendanceLeave!]!
+  memberId: Id!
+  name: String!
+
+  """Those that are not accepted, the most pressing first."""
+  problems: [DayProblem!]!
+
+  """A waiting request that may explain the day."""
+  request: GridRequest
+
+  """A batch names it, and is refused if the day has changed since."""
+  revision: String!
+
+  """The day with planned times for the punches that it lacks."""
+  suggestion: [SuggestedPair!]!
+
+  """The punches, as in `09:00–13:00, 14:00–…`."""
+  times: String!
+  undecidedMinutes: Int!
+}
+
+type GridPlace {
+  date: Date!
+
+  """The person's offset in `monthGrid`."""
+  row: Int!
+}
+
+type GridRequest {
+  id: Id!
+  subject: Subject!
+}
+
+type GridRow {
+  days: [GridDay!]!
+  id: Id!
+  name: String!
+  totals: AttendanceTotals!
 }
 
 """A holiday that HR entered."""
@@ -2034,10 +2172,30 @@ scalar Month
 
 type MonthBoard {
   counts: [MonthLineCount!]!
+
+  """The three for whose decision the most lines wait."""
+  deciders: [MonthDecider!]!
   items: [MonthLine!]!
   nextOffset: Int
   peopleToRemind: Int!
   remindedAt: Instant
+}
+
+type MonthDecider {
+  count: Int!
+  name: String!
+}
+
+type MonthGrid {
+  count: Int!
+  items: [GridRow!]!
+  nextOffset: Int
+}
+
+input MonthGridView {
+  month: Month!
+  search: String! = ""
+  siteId: Id
 }
 
 type MonthLine {
@@ -2081,6 +2239,18 @@ enum MonthLineKind {
   week
 }
 
+type MonthProblems {
+  count: Int!
+
+  """Each person's first day to fix."""
+  firstOfRows: [GridPlace!]!
+  items: [GridDay!]!
+  nextOffset: Int
+
+  """The days that the caller can fix together."""
+  offers: [FixOffer!]!
+}
+
 type MonthRequest {
   end: Date!
   id: Id!
@@ -2112,6 +2282,16 @@ type MonthVersion {
 }
 
 type Mutation {
+  """
+  Takes these days' problems off the lists until the days change. No figure changes.
+  """
+  acceptDays(
+    days: [SeenDayInput!]!
+
+    """Leaves the days' other problems open."""
+    only: DayProblem
+    reason: String!
+  ): Id!
   addDocument(fileName: String!, input: DocumentInput!, uploadId: Id!): Id!
   adjustLeaveBalance(input: LeaveAdjustmentInput!): Id!
   amendExpense(input: ExpenseInput!, reason: String!, receipt: ReceiptChangeInput): Id!
@@ -2153,6 +2333,12 @@ type Mutation {
     """
     successorId: Id
   ): Boolean!
+  changeShiftOnDays(
+    days: [SeenDayInput!]!
+
+    """A shift's id, `free`, `rest` or `usual`."""
+    entry: String!
+  ): Id!
   chooseAreas(areas: [Area!]!): Boolean!
   chooseEmailTopics(topics: [NoticeTopic!]!): [NoticeTopic!]!
   chooseWidgets(widgets: [Widget!]!): Boolean!
@@ -2177,6 +2363,9 @@ type Mutation {
   """
   copyRoster(from: Date!, view: RosterViewInput!): Int!
   correctCertificate(certificate: String!, id: Id!): Id!
+
+  """Corrects other people's punches at once, with no request."""
+  correctDays(days: [CorrectedDayInput!]!, reason: String!): Id!
   correctInvoiceReference(id: Id!, invoiceReference: String!): Id!
   correctPaymentRunDate(date: Date!, id: Id!, reason: String!): Id!
   createCalendarFeed: String
@@ -2199,6 +2388,7 @@ type Mutation {
 
   """Decides all of these days, or none. Gives how many changed."""
   decideExtraTime(decisions: [ExtraTimeDecisionInput!]!): Int!
+  decideExtraTimeOnDays(days: [SeenDayInput!]!, outcome: ExtraTimeOutcome!): Id!
 
   """
   Gives whether the day now is smart working. One that is declared late waits for approval.
@@ -2318,6 +2508,7 @@ type Mutation {
     sameEmployment: Boolean! = false
   ): Boolean!
   reassignStep(approverId: Id!, stepId: Id!): Id!
+  recordLeaveOnDays(categoryId: Id!, certificate: String! = "", days: [SeenDayInput!]!): Id!
   recordRepayment(input: RepaymentInput!): Id!
 
   """
@@ -2411,6 +2602,7 @@ type Mutation {
   switchRateFeed(enabled: Boolean!): Boolean!
   tryTracker(input: TrackerInput!): TrackerTrial!
   undoAdvancePayment(reason: String!, tripId: Id!): Id!
+  undoDayBatch(id: Id!): DayBatchUndo!
   undoRepayment(id: Id!, reason: String!): Id!
   undoStatement(id: Id!, reason: String!): Id!
 
@@ -3133,6 +3325,12 @@ type Query {
   customers(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   dashboard: Dashboard!
 
+  """The caller's batches of a month, newest first. HR gets everyone's."""
+  dayBatches(month: Month!, page: PageInput! = {limit: 50, offset: 0}): DayBatchPage!
+
+  """The batches that changed a day and were not undone, newest first."""
+  dayChanges(date: Date!, memberId: Id!): [DayChange!]!
+
   """What payroll gets for a work day as it stands now."""
   dayPayLines(date: Date!, memberId: Id): [DayPayLine!]!
 
@@ -3209,6 +3407,9 @@ type Query {
   The accounts of a run that have changed since it began, are shared, or are paid for the first time.
   """
   flaggedAccounts(page: PageInput! = {limit: 50, offset: 0}, runId: Id!): FlaggedAccountPage!
+
+  """One person's row of `monthGrid`."""
+  gridDays(memberId: Id!, month: Month!): [GridDay!]!
   holiday(id: Id!): Holiday!
   holidayRegions(country: String!): [HolidayRegion!]!
   holidayYear(siteId: Id!, year: Int!): HolidayYear!
@@ -3234,9 +3435,22 @@ type Query {
     month: Month!
     page: PageInput! = {limit: 50, offset: 0}
 
+    """
+    False leaves out unsubmitted and waiting weeks, which hold up billing and not payroll.
+    """
+    withTimesheets: Boolean! = true
+
     """Also gives the kinds extraTime, byContract, short and finding."""
     withWorkingTime: Boolean! = false
   ): MonthBoard!
+
+  """The caller's people by the days of a month, as the records stand now."""
+  monthGrid(page: PageInput! = {limit: 50, offset: 0}, view: MonthGridView!): MonthGrid!
+
+  """
+  The days of `monthGrid` with a missing punch, an unexplained absence or extra time to decide.
+  """
+  monthProblems(offer: FixOfferKind, page: PageInput! = {limit: 50, offset: 0}, view: MonthGridView!): MonthProblems!
   myDebt: MinorUnits!
   myPayments(page: PageInput! = {limit: 50, offset: 0}, reportId: Id): PaymentPage!
   myShifts(month: Month!): [RosterDay!]!
@@ -3344,6 +3558,11 @@ type Query {
   tripForHours(id: Id!): TripForHours!
   tripStatement(tripId: Id!): TripStatement!
   trips(onlyOpen: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}): TripSummaryPage!
+
+  """
+  The billable hours that a draft statement lacks until their weeks are submitted and approved.
+  """
+  unapprovedHours(scope: RechargeScope!): UnapprovedHours!
   unbilledCustomers(page: PageInput! = {limit: 50, offset: 0}): UnbilledCustomerPage!
   uninvitedCount: Int!
   viewer: Viewer!
@@ -3776,6 +3995,15 @@ type ScheduleVersion {
 }
 
 """
+A day of a batch. A batch changes all of its days or none, and gives its id.
+"""
+input SeenDayInput {
+  date: Date!
+  memberId: Id!
+  revision: String!
+}
+
+"""
 What one person is paid, and why. The four sums are in their favour, so advances are negative.
 """
 interface Settlement {
@@ -4055,6 +4283,12 @@ enum SuggestedField {
   merchant
 }
 
+"""`HH:MM` at the person's site."""
+type SuggestedPair {
+  in: String!
+  out: String!
+}
+
 type TeamWeek {
   """Expected, less leave."""
   dueMinutes: Int!
@@ -4088,6 +4322,7 @@ type Terms {
   """A date on which the person is on the first day of the cycle."""
   cycleStart: Date!
   exemptFromClocking: Boolean!
+  keepsTimesheet: Boolean!
 
   """Seven days, Monday first. With a schedule, its first seven."""
   pattern: [DayPattern!]!
@@ -4108,6 +4343,9 @@ input TermsInput {
   contractId: Id
   cycleStart: Date
   exemptFromClocking: Boolean! = false
+
+  """Left out, it stays."""
+  keepsTimesheet: Boolean
   memberId: Id!
   pattern: [DayPatternInput!]
 
@@ -4463,6 +4701,11 @@ input TypedPunchInput {
 
   """`HH:MM` at the person's site."""
   time: String!
+}
+
+type UnapprovedHours {
+  minutes: Int!
+  weeks: Int!
 }
 
 type UnbilledCustomer implements RechargeHeading {

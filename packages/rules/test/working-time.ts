@@ -49,6 +49,7 @@ export function aCalendar({
     contractId: "contract",
     cycleStart: MONDAY,
     exemptFromClocking: false,
+    keepsTimesheet: true,
   };
   return {
     employments: [{ hireDate: "2020-01-01", leavingDate: null }],

@@ -70,7 +70,7 @@ function dayOfThisWeek({ period }: Demo, weekday: number): CalendarDate {
 async function setUpPlant(context: MemberContext, demo: Demo): Promise<void> {
   const siteId = await saveSite(context, { name: CITY, city: CITY, country: "IT", timeZone: TIME_ZONE, active: true });
   const scheduleId = await saveRotation(context);
-  const terms = { validFrom: FROM_THE_START, siteId };
+  const terms = { validFrom: FROM_THE_START, siteId, keepsTimesheet: false };
 
   async function hire(name: string, role: CastMember["role"], manager: string): Promise<string> {
     const email = emailOf(name);

@@ -21,6 +21,7 @@ test.for([
   "people { items { name } }",
   "teamPresence { items { name } }",
   `teamAttendance(month: "2027-03") { items { name } }`,
+  `monthGrid(view: { month: "2027-03" }) { items { name } }`,
   `teamWeeks(weekStart: "2027-03-01") { items { name } }`,
   "teamLeaveBalances { items { name } }",
   "smartWorkingAllowances { items { name } }",

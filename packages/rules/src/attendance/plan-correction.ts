@@ -9,6 +9,8 @@ import type { Punch, Tap } from "./punch.ts";
 import { alternates } from "./request.ts";
 import { countsIfApproved, isRecorded, isRequested, type StoredPunch } from "./stored-punch.ts";
 
+type TypedDay = Pick<CorrectionInput, "date" | "punches" | "replacesIds">;
+
 interface CorrectionFacts {
   /** Of the day and of the days beside it, in order of time. */
   punches: StoredPunch[];
@@ -24,7 +26,7 @@ interface CorrectionPlan {
 }
 
 /** Works out what to add and what to void so that a day reads as typed. A moved punch is one of each. */
-export function planCorrection(input: CorrectionInput, facts: CorrectionFacts): CorrectionPlan {
+export function planCorrection(input: TypedDay, facts: CorrectionFacts): CorrectionPlan {
   const current = facts.punches.filter(
     (punch) => punch.workDate === input.date && (isRecorded(punch) || isRequested(punch)),
   );
@@ -53,7 +55,7 @@ export function overlappedDate(day: Tap[], date: CalendarDate, around: Punch[]):
 
 function compareWithTyped(
   replaced: StoredPunch[],
-  { date: workDate, punches }: CorrectionInput,
+  { date: workDate, punches }: TypedDay,
   { intervals, timeZone, now }: CorrectionFacts,
 ): { added: Punch[]; removed: StoredPunch[] } {
   const dates = datesOfTypedPunches({ date: workDate, intervals, punches: replaced }, punches);

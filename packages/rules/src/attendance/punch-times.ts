@@ -17,7 +17,9 @@ export function spansOf(punches: readonly Tap[]): Span[] {
 
 /** A day on one line, as in `09:00–13:00, 14:00–…`. */
 export function punchTimes(punches: readonly Tap[]): string {
-  return spansOf(punches)
-    .map((span) => `${span.in || "…"}–${span.out || "…"}`)
-    .join(", ");
+  return spanTimes(spansOf(punches));
+}
+
+export function spanTimes(spans: readonly Span[]): string {
+  return spans.map((span) => `${span.in || "…"}–${span.out || "…"}`).join(", ");
 }

@@ -1,9 +1,10 @@
-import type { Subject } from "../approvals/subjects.ts";
 import type { AttendanceDay } from "../attendance/attendance-day.ts";
-import type { PersonFacts } from "../attendance/attendance-facts.ts";
+import { problemsOf, type OpenRequest, type ProblemFacts, type ProblemKind } from "../attendance/grid/problems.ts";
 import type { DatedFinding } from "../attendance/limit-findings.ts";
+import { inForceOn } from "../calendar/dated.ts";
 import { datesOf, periodOfMonth, weekOf, type CalendarDate, type Period } from "../calendar/dates.ts";
 import { groupBy } from "../group-by.ts";
+import type { Terms } from "../people/terms.ts";
 import { differencesBetween, type Change } from "./differences.ts";
 import { gapsOf, type Gap } from "./gaps.ts";
 import type { LineKind } from "./line-kinds.ts";
@@ -16,16 +17,15 @@ import {
 } from "./payroll-month.ts";
 import { byContractLine, shortLine, undecidedLine, type DayMinutes } from "./time-lines.ts";
 
-export interface WaitingRequest extends Period {
-  id: string;
-  subject: Subject;
+export interface WaitingRequest extends OpenRequest {
   personId: string;
   name: string;
   deciderIds: string[];
 }
 
-interface CountedPayee extends Payee, Pick<PersonFacts, "decisions"> {
+interface CountedPayee extends Payee, Omit<ProblemFacts, "requests"> {
   days: AttendanceDay[];
+  terms: Terms[];
 }
 
 export interface BoardFacts {
@@ -36,7 +36,7 @@ export interface BoardFacts {
   /** The newest version, if the month has been closed. */
   closed: PayrollMonth | null;
   requests: WaitingRequest[];
-  /** The Mondays of each person's submitted weeks. Null where nobody keeps a timesheet. */
+  /** The Mondays of each person's submitted weeks. Null where timesheets are not in use. */
   submittedWeeks: Map<string, CalendarDate[]> | null;
   deactivatedIds: Set<string>;
   /** Those for whom each person's extra time waits. */
@@ -57,6 +57,7 @@ export interface BoardLine {
   findings?: DatedFinding[];
 }
 
+type DaysWith = (problem: ProblemKind) => AttendanceDay[];
 type OwnItem = Pick<BoardLine, "kind" | "date">;
 
 /** All that is to resolve before closing a month, and what has changed since it was closed. */
@@ -85,33 +86,32 @@ function goThroughPeople(facts: BoardFacts): { people: PayrollPerson[]; openItem
   for (const payee of payees) {
     const { id, name, days } = payee;
     const canAct = !deactivatedIds.has(id);
+    const daysWith = daysByProblem(payee, requests.get(id) ?? []);
     const ownItems = [
-      ...daysToCorrect(days, requests.get(id) ?? []),
-      ...(submittedWeeks && canAct ? weeksOwed(days, endedWeeks, submittedWeeks.get(id) ?? []) : []),
+      ...daysToCorrect(daysWith),
+      ...(submittedWeeks && canAct ? weeksOwed(payee, endedWeeks, submittedWeeks.get(id) ?? []) : []),
     ];
     people.push(payrollPersonOf(payee, days));
     openItems.push(
       ...ownItems.map(({ kind, date }) => ({ kind, date, personId: id, name, ownerIds: canAct ? [id] : [] })),
-      ...timeLines(payee, requests.get(id) ?? [], facts.extraTimeDeciderIds.get(id) ?? []),
+      ...timeLines(payee, daysWith, facts.extraTimeDeciderIds.get(id) ?? []),
     );
   }
   return { people, openItems };
 }
 
-/** A day that a waiting request may explain is its approver's to settle, so it is not listed twice. */
-function daysToCorrect(days: AttendanceDay[], requests: WaitingRequest[]): OwnItem[] {
-  return days
-    .filter((day) => day.completeness === "missingPunches" && !requests.some((request) => mayExplain(request, day)))
-    .map(({ date, punches }) => ({ kind: punches.length > 0 ? "missingPunch" : "absence", date }));
+function daysByProblem(payee: CountedPayee, requests: WaitingRequest[]): DaysWith {
+  const facts = { ...payee, requests };
+  const problems = payee.days.map((day) => problemsOf(day, facts));
+  return (kind) => payee.days.filter((_, index) => problems[index]?.includes(kind));
 }
 
-function timeLines(
-  { id, name, days, decisions }: CountedPayee,
-  requests: WaitingRequest[],
-  deciderIds: string[],
-): BoardLine[] {
-  const unrequested = days.filter((day) => !requests.some((request) => mayExplain(request, day)));
-  const toCheck = [...byContractLine(days, decisions), ...shortLine(unrequested)];
+function daysToCorrect(daysWith: DaysWith): OwnItem[] {
+  return (["missingPunch", "absence"] as const).flatMap((kind) => daysWith(kind).map(({ date }) => ({ kind, date })));
+}
+
+function timeLines({ id, name, days, decisions }: CountedPayee, daysWith: DaysWith, deciderIds: string[]): BoardLine[] {
+  const toCheck = [...byContractLine(daysWith("byContract"), decisions), ...shortLine(daysWith("short"))];
   return [
     ...undecidedLine(days).map((line) => ({ ...line, personId: id, name, ownerIds: deciderIds })),
     ...toCheck.map((line) => ({ ...line, personId: id, name, ownerIds: [] })),
@@ -126,14 +126,13 @@ export function findingLine({ id, name }: Payee, all: DatedFinding[]): BoardLine
   return first ? [{ kind: "finding", personId: id, name, date: first.date, ownerIds: [], days, findings }] : [];
 }
 
-/** A change to a trip spans the days that are already approved, and approving it fixes none of those. */
-function mayExplain(request: WaitingRequest, day: AttendanceDay): boolean {
-  if (request.subject === "timesheet" || (request.subject === "trip" && day.trip)) return false;
-  return isWithin(day, request);
+/** Timesheets feed projects, so these lines hold up billing and not payroll. */
+export function isAboutTimesheet({ kind, request }: BoardLine): boolean {
+  return kind === "week" || request?.subject === "timesheet";
 }
 
-function weeksOwed(days: AttendanceDay[], weeks: Period[], submitted: CalendarDate[]): OwnItem[] {
-  const workingDays = days.filter(({ dueMinutes, completeness }) => dueMinutes > 0 && completeness !== "notTracked");
+function weeksOwed({ days, terms }: CountedPayee, weeks: Period[], submitted: CalendarDate[]): OwnItem[] {
+  const workingDays = days.filter(({ date, dueMinutes }) => dueMinutes > 0 && inForceOn(terms, date).keepsTimesheet);
   return weeks
     .filter((week) => !submitted.includes(week.start) && workingDays.some((day) => isWithin(day, week)))
     .map(({ start }) => ({ kind: "week", date: start }));

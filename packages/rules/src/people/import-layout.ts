@@ -10,7 +10,7 @@ import {
 import { ARCHIVED_COLUMN, STATUS_COLUMN } from "../imports/inactive-rows.ts";
 import { defineLayout } from "../imports/layout.ts";
 import type { Language } from "../language.ts";
-import { LANGUAGE_NAMES, PERSON_LABELS } from "./labels.ts";
+import { LANGUAGE_NAMES, KEEPS_TIMESHEET, PERSON_LABELS } from "./labels.ts";
 
 const ROLE_ALIASES: Partial<Record<Role, string[]>> = {
   employee: ["Impiegato", "Impiegata", "Operaio", "Operaia"],
@@ -151,6 +151,12 @@ export const PEOPLE_LAYOUT = defineLayout({
       key: "exemptFromClocking",
       heading: PERSON_LABELS.exemptFromClocking,
       aliases: ["Does not clock", "Esente timbratura", "Esonero timbratura", "Non timbra"],
+      hint: { en: "Yes or No", it: "Sì o No" },
+    },
+    {
+      key: "keepsTimesheet",
+      heading: KEEPS_TIMESHEET,
+      aliases: ["Keeps timesheet", "Timesheet required", "Compila foglio ore"],
       hint: { en: "Yes or No", it: "Sì o No" },
     },
     {

@@ -63,6 +63,7 @@ export const termsInput = z.object({
   cycleStart: dateField.nullish(),
   contractId: idField.nullish(),
   exemptFromClocking: z.boolean(),
+  keepsTimesheet: z.boolean().nullish(),
   /** See `carriedForward`. */
   carryForward: z.boolean().optional(),
 });

@@ -25,6 +25,8 @@ export const PERSON_LABELS = {
   exemptFromClocking: { en: "Exempt from clocking", it: "Esente da timbratura" },
 };
 
+export const KEEPS_TIMESHEET: Translated = { en: "Keeps a timesheet", it: "Compila il foglio ore" };
+
 export const LANGUAGE_NAMES: Record<Language, Translated> = {
   en: { en: "English", it: "Inglese" },
   it: { en: "Italian", it: "Italiano" },

@@ -63,6 +63,7 @@ export function termsOfRow(choices: TermsChoices, row: PersonRow, current: RowTe
     scheduleId: choose("schedule", current.scheduleId) ?? current.scheduleId,
     contractId: choose("contract", current.contractId) ?? current.contractId,
     exemptFromClocking: row.exemptFromClocking ?? current.exemptFromClocking,
+    keepsTimesheet: row.keepsTimesheet ?? current.keepsTimesheet,
   };
 
   const days = rotationOn(choices, terms, date)?.days.length;

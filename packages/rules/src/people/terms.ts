@@ -23,6 +23,8 @@ export interface Terms {
   contractId: string;
   /** Their working days are credited without punches. */
   exemptFromClocking: boolean;
+  /** They owe a timesheet for each week with work. */
+  keepsTimesheet: boolean;
 }
 
 const FULL_DAY: DayPattern = { morning: 240, afternoon: 240 };

@@ -43,6 +43,7 @@ const FlagsType = builder.simpleObject("Flags", {
     areas: t.field({ type: [AreaType] }),
     mealVouchersEnabled: t.boolean(),
     smartWorkingEnabled: t.boolean(),
+    keepsTimesheet: t.boolean({ description: "By the member's terms of today." }),
     worksShifts: t.boolean({ description: "The organisation has more than one active shift." }),
     hasOwnShifts: t.boolean({ description: "It works shifts, and the member has a schedule or a day in the roster." }),
   }),

@@ -1,10 +1,11 @@
 import type { ZoneOffsets } from "@hr/rules/calendar/instants";
-import { zoneOffsets } from "@hr/rules/calendar/zones";
+import { dateInZone, zoneOffsets } from "@hr/rules/calendar/zones";
 import { AREAS, type Area } from "@hr/rules/organisation/areas";
 import { inOrganisation, loadMember, type Member, type Organisation } from "../../context/context.ts";
 import { loadTimeZone } from "../../context/time-zone.ts";
 import type { Runtime } from "../../services.ts";
 import { mayCreateOrganisation } from "./founder.ts";
+import { loadKeepsTimesheet } from "./keeps-timesheet.ts";
 import { loadMemberships, type Membership } from "./memberships.ts";
 import type { Session } from "./sessions.ts";
 import { needsCurrentPassword } from "./set-password.ts";
@@ -13,7 +14,12 @@ import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
 interface Workplace {
   member: Member;
   organisation: Organisation;
-  flags: { areas: Area[]; mealVouchersEnabled: boolean; smartWorkingEnabled: boolean } & ShiftFlags;
+  flags: {
+    areas: Area[];
+    mealVouchersEnabled: boolean;
+    smartWorkingEnabled: boolean;
+    keepsTimesheet: boolean;
+  } & ShiftFlags;
   zone: ZoneOffsets;
   hasLeft: boolean;
 }
@@ -57,10 +63,11 @@ async function loadWorkplace(
     const timeZone = await loadTimeZone(context, memberId, now);
     const areas = AREAS.filter((area) => flags.areas.includes(area));
     const shiftFlags = await loadShiftFlags({ ...context, member });
+    const keepsTimesheet = member.employed && (await loadKeepsTimesheet(db, memberId, dateInZone(now, timeZone)));
     return {
       member,
       organisation,
-      flags: { ...flags, ...shiftFlags, areas },
+      flags: { ...flags, ...shiftFlags, areas, keepsTimesheet },
       zone: zoneOffsets(now, timeZone),
       hasLeft,
     };

@@ -30,6 +30,7 @@ const DayType = builder.simpleObject("AttendanceDay", {
   interfaces: [MinutesType],
   fields: (t) => ({
     date: t.field({ type: "Date" }),
+    revision: t.string({ description: "For `correctDays`." }),
     completeness: t.field({ type: CompletenessType }),
     plan: t.field({ type: PlannedDayType }),
     holiday: t.string({ nullable: true }),

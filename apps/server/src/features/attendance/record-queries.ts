@@ -1,5 +1,6 @@
 import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
 import type { ExplanationLine } from "@hr/rules/attendance/counting/explanation";
+import { revisionOf } from "@hr/rules/attendance/grid/grid-day";
 import type { SmartWorkingBalance } from "@hr/rules/attendance/smart-working";
 import { totalsOf, type AttendanceTotals } from "@hr/rules/attendance/totals";
 import { monthOf, periodOfMonth, type CalendarDate, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
@@ -18,6 +19,7 @@ type ShownLine = Omit<ExplanationLine, "from" | "to"> & Record<"from" | "to", st
 
 /** A day with its history: its punches in every state, and its requests. */
 interface DayRecord extends Omit<AttendanceDay, "explanation"> {
+  revision: string;
   explanation: ShownLine[];
   punches: PunchRecord[];
   requests: AttendanceRequest[];
@@ -57,6 +59,7 @@ async function loadPersonRecord(context: MemberContext, memberId: string, period
     totals: totalsOf(days),
     days: days.map((day) => ({
       ...day,
+      revision: revisionOf(day),
       explanation: shownExplanation(day),
       punches: punches.filter(({ workDate, state }) => workDate === day.date && state !== "declined"),
       requests: requests.filter(({ date }) => date === day.date),

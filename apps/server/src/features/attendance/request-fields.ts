@@ -11,7 +11,7 @@ const OccurrenceType = builder.enumType("TimeOccurrence", {
   values: OCCURRENCES,
 });
 
-const TypedPunchInput = builder.inputType("TypedPunchInput", {
+export const TypedPunchInput = builder.inputType("TypedPunchInput", {
   fields: (t) => ({
     kind: t.field({ type: PunchKindType }),
     time: t.string({ description: "`HH:MM` at the person's site." }),

@@ -2,8 +2,8 @@ import { can } from "@hr/rules/accounts/access";
 import type { Translated } from "@hr/rules/language";
 import type { MemberContext, OrganisationContext } from "../../context/context.ts";
 import { translatedPeriod } from "../../translated.ts";
-import { notify } from "../notifications/notify.ts";
-import { recordAudit } from "../organisation/audit/audit.ts";
+import { notify, notifyEach } from "../notifications/notify.ts";
+import { recordAudits } from "../organisation/audit/audit.ts";
 import { recordLeaveChanges, type LeaveChangeKind } from "./leave-changes.ts";
 import type { Leave } from "./leave-records.ts";
 
@@ -14,40 +14,62 @@ const CHANGES = {
   corrected: { en: "Corrected", it: "corretto" },
 };
 
+type ChangedLeave = Pick<Leave, "id" | "memberId" | "memberName" | "start" | "end">;
+
 /** Adds to the leave's history. One's own change is told to one's manager. HR's is told to the owner, and audited. */
-export async function reportLeaveChange(
+export function reportLeaveChange(context: MemberContext, leave: ChangedLeave, change: LeaveChangeKind): Promise<void> {
+  return reportLeaveChanges(context, [leave], change);
+}
+
+export async function reportLeaveChanges(
   context: MemberContext,
-  leave: Pick<Leave, "id" | "memberId" | "memberName" | "start" | "end">,
+  leave: ChangedLeave[],
   change: LeaveChangeKind,
 ): Promise<void> {
-  const { member } = context;
-  const verb = CHANGES[change];
-  const dates = translatedPeriod(leave);
-  const isOwn = leave.memberId === member.id;
-  const readerId = isOwn ? member.managerId : leave.memberId;
-  const whose = isOwn ? { en: "their", it: "sua" } : { en: "your", it: "tua" };
+  await recordLeaveChanges(context, leave, change);
+  await tellOfChanges(context, leave, CHANGES[change]);
+  if (can(context.member, "leave.manage")) await auditChanges(context, leave, CHANGES[change]);
+}
 
-  await recordLeaveChanges(context, [leave], change);
-  if (readerId) {
-    await notify(context, [readerId], {
-      topic: "changes",
-      text: {
-        en: `${member.name} ${verb.en.toLowerCase()} ${whose.en} leave for ${dates.en}`,
-        it: `${member.name} ha ${verb.it} una ${whose.it} assenza: ${dates.it}`,
-      },
-      path: `/leave/requests/${leave.id}`,
-    });
-  }
-  if (can(member, "leave.manage")) {
-    await recordAudit(context, {
-      topic: "corrections",
-      memberId: leave.memberId,
-      summary: {
-        en: `${verb.en} leave of ${leave.memberName} for ${dates.en}`,
-        it: `Ha ${verb.it} un'assenza di ${leave.memberName}: ${dates.it}`,
-      },
-    });
-  }
+function tellOfChanges(context: MemberContext, changed: ChangedLeave[], verb: Translated): Promise<void> {
+  const { member } = context;
+  return notifyEach(
+    context,
+    changed.flatMap((leave) => {
+      const isOwn = leave.memberId === member.id;
+      const readerId = isOwn ? member.managerId : leave.memberId;
+      if (!readerId) return [];
+
+      const dates = translatedPeriod(leave);
+      const whose = isOwn ? { en: "their", it: "sua" } : { en: "your", it: "tua" };
+      return {
+        memberId: readerId,
+        topic: "changes",
+        text: {
+          en: `${member.name} ${verb.en.toLowerCase()} ${whose.en} leave for ${dates.en}`,
+          it: `${member.name} ha ${verb.it} una ${whose.it} assenza: ${dates.it}`,
+        },
+        path: `/leave/requests/${leave.id}`,
+      };
+    }),
+  );
+}
+
+function auditChanges(context: MemberContext, changed: ChangedLeave[], verb: Translated): Promise<void> {
+  return recordAudits(
+    context,
+    changed.map((leave) => {
+      const dates = translatedPeriod(leave);
+      return {
+        topic: "corrections",
+        memberId: leave.memberId,
+        summary: {
+          en: `${verb.en} leave of ${leave.memberName} for ${dates.en}`,
+          it: `Ha ${verb.it} un'assenza di ${leave.memberName}: ${dates.it}`,
+        },
+      };
+    }),
+  );
 }
 
 /** Tells people of a change that shows on their Leave screen. */

@@ -12,6 +12,8 @@ import { countLeaveDays, type LeaveDay } from "@hr/rules/leave/count-days";
 import type { LeaveInput } from "@hr/rules/leave/inputs";
 import { chargesOf, checkNoOverdraft, type Charge } from "@hr/rules/leave/overdraft";
 import { isUnlikelySickness, replacedDates } from "@hr/rules/leave/sickness";
+import type { LeaveSpan } from "@hr/rules/leave/span";
+import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermissionFor } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
@@ -19,7 +21,7 @@ import { loadWorkCalendar } from "../schedules/work-calendars.ts";
 import { loadAccount, type MemberAccount } from "./balances/accounts.ts";
 import { loadOwnTrips } from "./calendar/absences.ts";
 import { loadCategory } from "./categories/category-queries.ts";
-import { loadBookedLeave } from "./leave-records.ts";
+import { loadBookedLeave, type Leave } from "./leave-records.ts";
 
 interface LeavePlan {
   account: MemberAccount;
@@ -45,7 +47,12 @@ export async function requireOwner(context: MemberContext, input: LeaveInput): P
   return memberId;
 }
 
-/** Counts a request, and refuses one that cannot be booked. */
+/** What a request is checked against. The calendar and the booked leave cover its dates, and those beside them. */
+export interface LeaveFacts extends Pick<LeavePlan, "account" | "today"> {
+  calendar: WorkCalendar;
+  booked: Leave[];
+}
+
 export async function planLeave(context: MemberContext, memberId: string, input: LeaveInput): Promise<LeavePlan> {
   const { db } = context;
   const category = await loadCategory(db, input.categoryId);
@@ -54,13 +61,25 @@ export async function planLeave(context: MemberContext, memberId: string, input:
   checkSpan(input, category, today);
 
   const calendar = await loadWorkCalendar(db, memberId, withNeighbours(input));
+  const booked = await loadBookedLeave(db, [memberId], withNeighbours(input));
+  const { days, replaced } = countRequest(input, { account, today, calendar, booked });
+  const isInDoubt =
+    category.kind === "sickness" && (isUnlikelySickness(input, today) || replaced.some((date) => date < today));
+  return { account, days, today, replaced, waitsForHr: isInDoubt && memberId === context.member.id };
+}
+
+/** Counts a request, and refuses one that cannot be booked. */
+export function countRequest(
+  input: LeaveSpan,
+  { account, today, calendar, booked }: LeaveFacts,
+): Pick<LeavePlan, "days" | "replaced"> {
+  const { category } = account;
   checkMidnight(input, calendar);
   const days = countLeaveDays(input, category, calendar);
   checkEmployment(input, calendar);
   checkCountsSomething(days);
 
   const isSickness = category.kind === "sickness";
-  const booked = await loadBookedLeave(db, [memberId], withNeighbours(input));
   const { replaceable = [], inTheWay = [] } = Object.groupBy(booked, (leave) =>
     isSickness && leave.kind !== "sickness" ? "replaceable" : "inTheWay",
   );
@@ -72,9 +91,7 @@ export async function planLeave(context: MemberContext, memberId: string, input:
   );
   checkNoOverdraft(account, days, today);
 
-  const replaced = replacedDates(input, replaceable, calendar);
-  const isInDoubt = isSickness && (isUnlikelySickness(input, today) || replaced.some((date) => date < today));
-  return { account, days, today, replaced, waitsForHr: isInDoubt && memberId === context.member.id };
+  return { days, replaced: replacedDates(input, replaceable, calendar) };
 }
 
 export async function previewLeave(context: MemberContext, input: LeaveInput): Promise<LeavePreview> {

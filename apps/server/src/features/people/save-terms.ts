@@ -45,6 +45,7 @@ export async function termsOfInput(db: Db, input: TermsInput, history: NamedTerm
     validFrom,
     siteId,
     exemptFromClocking,
+    keepsTimesheet: input.keepsTimesheet ?? before.keepsTimesheet,
     scheduleId,
     contractId,
     // A person's own hours wait unchanged behind a schedule.

@@ -1,7 +1,7 @@
 import { FROM_THE_START, inForceOn } from "@hr/rules/calendar/dated";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { formatHours, weekdayName } from "@hr/rules/people/hours";
-import { PERSON_LABELS } from "@hr/rules/people/labels";
+import { KEEPS_TIMESHEET, PERSON_LABELS } from "@hr/rules/people/labels";
 import type { DayPattern } from "@hr/rules/people/terms";
 import type { MemberContext } from "../../context/context.ts";
 import { announceChange } from "../../live/announce.ts";
@@ -59,6 +59,7 @@ function termsChanges(before: NamedTerms, after: NamedTerms, validFrom: Calendar
       after: shown(after.cycleStart),
     },
     { label: PERSON_LABELS.exemptFromClocking, before: before.exemptFromClocking, after: after.exemptFromClocking },
+    { label: KEEPS_TIMESHEET, before: before.keepsTimesheet, after: after.keepsTimesheet },
     ...after.week.map((day, weekday) => dayChange(weekday, before.week[weekday], day)),
   ];
 }

@@ -27,6 +27,7 @@ const TermsType = builder.simpleObject("Terms", {
     contractId: t.field({ type: "Id" }),
     contractName: t.string(),
     exemptFromClocking: t.boolean(),
+    keepsTimesheet: t.boolean(),
   }),
 });
 
@@ -49,6 +50,7 @@ export const TermsInputType = builder.inputType("TermsInput", {
     pattern: t.field({ type: [DayPatternInput], required: false }),
     contractId: t.field({ type: "Id", required: false }),
     exemptFromClocking: t.boolean({ defaultValue: false }),
+    keepsTimesheet: t.boolean({ required: false, description: "Left out, it stays." }),
     carryForward: t.boolean(CARRY_FORWARD),
   }),
 });

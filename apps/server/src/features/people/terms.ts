@@ -23,7 +23,7 @@ export const TERMS = sql<(Terms & { siteName: string })[]>`to_json(array(
   select json_build_object(
     'validFrom', valid_from, 'siteId', site_id, 'siteName', sites.name, 'timeZone', time_zone,
     'scheduleId', schedule_id, 'cycleStart', cycle_start, 'pattern', pattern, 'contractId', contract_id,
-    'exemptFromClocking', exempt_from_clocking
+    'exemptFromClocking', exempt_from_clocking, 'keepsTimesheet', keeps_timesheet
   )
   from terms join sites on sites.id = terms.site_id where terms.member_id = members.id order by valid_from
 ))`;
@@ -98,6 +98,7 @@ export async function loadUsualTerms(db: Db): Promise<Omit<Terms, "siteId" | "ti
     pattern: DEFAULT_PATTERN,
     contractId,
     exemptFromClocking: false,
+    keepsTimesheet: true,
   };
 }
 
@@ -108,13 +109,16 @@ export async function giveFirstTerms({ db }: OrganisationContext, memberId: stri
 /** Each takes the place of any terms of that person that start on the same date. */
 export async function writeTerms(db: Db, terms: (Omit<Terms, "timeZone"> & { memberId: string })[]): Promise<void> {
   await sql`
-    insert into terms (member_id, valid_from, site_id, schedule_id, cycle_start, pattern, contract_id, exempt_from_clocking)
+    insert into terms (
+      member_id, valid_from, site_id, schedule_id, cycle_start, pattern, contract_id, exempt_from_clocking, keeps_timesheet
+    )
     select * from jsonb_to_recordset(${jsonb(terms)}) as (
       "memberId" uuid, "validFrom" date, "siteId" uuid, "scheduleId" uuid, "cycleStart" date, pattern jsonb,
-      "contractId" uuid, "exemptFromClocking" boolean
+      "contractId" uuid, "exemptFromClocking" boolean, "keepsTimesheet" boolean
     )
     on conflict (member_id, valid_from) do update set
       site_id = excluded.site_id, schedule_id = excluded.schedule_id, cycle_start = excluded.cycle_start,
-      pattern = excluded.pattern, contract_id = excluded.contract_id, exempt_from_clocking = excluded.exempt_from_clocking
+      pattern = excluded.pattern, contract_id = excluded.contract_id,
+      exempt_from_clocking = excluded.exempt_from_clocking, keeps_timesheet = excluded.keeps_timesheet
   `.execute(db);
 }

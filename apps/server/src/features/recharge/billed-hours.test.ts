@@ -207,3 +207,15 @@ test("an amended expense of a moved project stays with the customer who was bill
 
   expect(await draftStatement(hr, billed.december)).toEqual({ total: -15_00 });
 });
+
+test("a draft statement tells of the billable hours that an unsubmitted week holds up", async ({ company }) => {
+  const { work, november } = await billedNovember(company);
+  await work("2026-11-10", 90);
+
+  const hours = await company.hr.send(
+    "query ($scope: RechargeScope!) { unapprovedHours(scope: $scope) { weeks minutes } }",
+    { scope: november },
+  );
+
+  expect(hours).toEqual({ weeks: 1, minutes: 90 });
+});

@@ -11,10 +11,15 @@ import { listUnbilledCustomers, loadDraftExpenses, loadDraftStatement } from "./
 import { exportStatement } from "./export/export-statement.ts";
 import { reviewLines } from "./review-lines.ts";
 import { BilledHeadingType, StatementLineType, StatementType, UnbilledCustomerType } from "./types.ts";
+import { countUnapprovedHours } from "./unapproved-hours.ts";
 import { undoStatement } from "./undo-statement.ts";
 
 const FormatType = builder.enumType("RechargeFormat", { values: STATEMENT_FORMATS });
 const LinePageType = pageType(StatementLineType);
+
+const UnapprovedType = builder.simpleObject("UnapprovedHours", {
+  fields: (t) => ({ weeks: t.int(), minutes: t.int() }),
+});
 
 const ScopeInput = builder.inputType("RechargeScope", {
   fields: (t) => ({
@@ -34,6 +39,12 @@ builder.queryFields((t) => ({
     type: StatementType,
     args: { scope: t.arg({ type: ScopeInput }) },
     resolve: (_, { scope }, request) => asMember(request, (context) => loadDraftStatement(context, scope)),
+  }),
+  unapprovedHours: t.field({
+    type: UnapprovedType,
+    description: "The billable hours that a draft statement lacks until their weeks are submitted and approved.",
+    args: { scope: t.arg({ type: ScopeInput }) },
+    resolve: (_, { scope }, request) => asMember(request, (context) => countUnapprovedHours(context, scope)),
   }),
   draftStatementLines: t.field({
     type: LinePageType,

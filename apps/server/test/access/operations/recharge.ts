@@ -30,6 +30,11 @@ export const operations = {
     document: "query ($scope: RechargeScope!) { draftStatement(scope: $scope) { total } }",
     arrange: aDraft,
   },
+  unapprovedHours: {
+    answers: OUR_REVIEWERS,
+    document: "query ($scope: RechargeScope!) { unapprovedHours(scope: $scope) { weeks } }",
+    arrange: aDraft,
+  },
   draftStatementLines: {
     answers: OUR_REVIEWERS,
     document: "query ($scope: RechargeScope!) { draftStatementLines(scope: $scope) { items { amount } } }",

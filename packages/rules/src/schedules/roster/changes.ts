@@ -10,10 +10,12 @@ const MAX_CHANGES = 5000;
 /** Gives a day back to the person's schedule, or to their own hours. */
 export const USUAL = "usual";
 
+export const rosterEntry = z.union([z.literal(USUAL), scheduleEntry]);
+
 const rosterChange = z.object({
   memberId: idField,
   date: dateField,
-  entry: z.union([z.literal(USUAL), scheduleEntry]),
+  entry: rosterEntry,
 });
 export type RosterChange = z.output<typeof rosterChange>;
 export type RosterEntry = RosterChange["entry"];

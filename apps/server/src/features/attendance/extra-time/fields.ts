@@ -14,7 +14,7 @@ import { decideExtraTime } from "./decide-extra-time.ts";
 import { explainExtraTime } from "./explain-extra-time.ts";
 import { countWaitingWeeks, listInboxWeeks } from "./inbox-queries.ts";
 
-const OutcomeType = builder.enumType("ExtraTimeOutcome", { values: EXTRA_TIME_OUTCOMES });
+export const OutcomeType = builder.enumType("ExtraTimeOutcome", { values: EXTRA_TIME_OUTCOMES });
 
 const DecisionType = builder.simpleObject("ExtraTimeDecision", {
   fields: (t) => ({ id: t.field({ type: "Id" }), decidedByName: t.string(), decidedAt: t.field({ type: "Instant" }) }),

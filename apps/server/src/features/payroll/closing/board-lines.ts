@@ -7,6 +7,7 @@ import type { MemberContext, OrganisationContext, Task } from "../../../context/
 import { requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { loadDeciders, WAITING } from "../../approvals/deciders.ts";
+import { loadAcceptances } from "../../attendance/batches/acceptances.ts";
 import { deciderIdsOf, loadWorkers } from "../../attendance/extra-time/deciders.ts";
 import { loadAuthorisedMinutes, loadLimitFindings } from "../../attendance/extra-time/limit-findings.ts";
 import { loadMonthAndVersion } from "../month/source.ts";
@@ -40,6 +41,7 @@ async function loadBoardFacts(context: MemberContext, month: CalendarMonth): Pro
     facts,
     closed,
     requests: await loadWaitingRequests(context, period),
+    acceptances: await loadAcceptances(db, memberIds, period),
     submittedWeeks: await loadSubmittedWeeks(db, period),
     deactivatedIds: new Set(deactivated.map(({ id }) => id)),
     extraTimeDeciderIds: new Map(workers.map((worker) => [worker.id, deciderIdsOf(worker)])),

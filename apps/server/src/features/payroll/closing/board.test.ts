@@ -86,6 +86,28 @@ test("an ended week is owed by all who neither submitted it nor had it off", asy
   expect(await namesUnder(company.hr, "week")).toEqual(["Hanna Human", "Mara Manager", "Otto Other"]);
 });
 
+test("no week is owed by someone whose terms ask for no timesheet", async ({ server, company }) => {
+  await aSubmittedWeek(company.employee);
+  await changeTerms(company.hr, company.colleague, { keepsTimesheet: false });
+  server.setTime(NEXT_MONDAY);
+
+  expect(await namesUnder(company.hr, "week")).toEqual(["Hanna Human", "Mara Manager", "Otto Other"]);
+});
+
+test("unsubmitted and waiting weeks do not hold up payroll", async ({ server, company }) => {
+  const { hr, manager, otherManager, employee, colleague } = company;
+  for (const person of [hr, manager, otherManager, employee, colleague])
+    await changeTerms(hr, person, { exemptFromClocking: true });
+  await aSubmittedWeek(employee);
+  server.setTime(NEXT_MONDAY);
+
+  const board = await hr.send(
+    `{ monthBoard(month: "2027-03", withTimesheets: false) { items { kind } peopleToRemind } }`,
+  );
+
+  expect(board).toEqual({ items: [], peopleToRemind: 0 });
+});
+
 test("no week is owed where nobody keeps a timesheet", async ({ server, company: { hr } }) => {
   server.setTime(NEXT_MONDAY);
 

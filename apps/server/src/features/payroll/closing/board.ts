@@ -1,5 +1,5 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
-import type { BoardLine } from "@hr/rules/payroll/board";
+import { isAboutTimesheet, type BoardLine } from "@hr/rules/payroll/board";
 import type { Change } from "@hr/rules/payroll/differences";
 import type { Gap } from "@hr/rules/payroll/gaps";
 import { isAboutWorkingTime, LINE_KINDS, type LineKind } from "@hr/rules/payroll/line-kinds";
@@ -9,6 +9,7 @@ import { anyOf } from "../../../database/sql.ts";
 import { pageOf, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { inLanguage, type InLanguage } from "../month/worded.ts";
 import { loadBoardLines, loadFindingLines } from "./board-lines.ts";
+import { loadBusiestDeciders, type Decider } from "./busiest-deciders.ts";
 import { linesByOwner } from "./remind-everyone.ts";
 
 interface ShownLine extends Omit<BoardLine, "gap" | "change"> {
@@ -25,6 +26,7 @@ interface LineCount {
 
 interface Board extends Page<ShownLine> {
   counts: LineCount[];
+  deciders: Decider[];
   peopleToRemind: number;
   remindedAt?: Date;
 }
@@ -33,12 +35,15 @@ interface BoardRequest {
   month: CalendarMonth;
   kind?: LineKind | null;
   withWorkingTime: boolean;
+  withTimesheets: boolean;
   page: PageRequest;
 }
 
 /** A page of the lines, with the counts of them all: both come from one count of the month. */
-export async function loadBoard(task: Task, { month, kind, withWorkingTime, page }: BoardRequest): Promise<Board> {
-  const { lines, people } = await loadBoardLines(task, month);
+export async function loadBoard(task: Task, request: BoardRequest): Promise<Board> {
+  const { month, kind, withWorkingTime, withTimesheets, page } = request;
+  const { lines: all, people } = await loadBoardLines(task, month);
+  const lines = all.filter((line) => withTimesheets || !isAboutTimesheet(line));
   const kinds = LINE_KINDS.filter((each) => withWorkingTime || each === kind || !isAboutWorkingTime(each));
 
   return task.inTransaction(async (context) => {
@@ -57,6 +62,7 @@ export async function loadBoard(task: Task, { month, kind, withWorkingTime, page
       items: await show(context, items),
       nextOffset,
       counts: kinds.map((each) => countOf(each, byKind.get(each) ?? [])),
+      deciders: await loadBusiestDeciders(db, lines),
       peopleToRemind: linesByOwner(lines, member).size,
       remindedAt: reminder?.sentAt,
     };

@@ -1,4 +1,5 @@
 import { attendanceDays } from "@hr/rules/attendance/attendance-days";
+import { acceptedProblemsOf, type Acceptance } from "@hr/rules/attendance/grid/problems";
 import { historyStartOf, inPeriod, wholeWeeksOf, type DatedFinding } from "@hr/rules/attendance/limit-findings";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { boardLinesOf, type BoardFacts, type BoardLine } from "@hr/rules/payroll/board";
@@ -11,6 +12,7 @@ import { payrollMonthOf } from "../month/count-month.ts";
 export interface LoadedBoard extends MonthAndVersion, Omit<BoardFacts, "header" | "payees" | "closed"> {
   /** What decisions pay or bank in the year so far, by member id. */
   authorisedMinutes: Map<string, number>;
+  acceptances: Map<string, Acceptance[]>;
 }
 
 /** The findings of a person's days. The long-term ones need their history too. */
@@ -25,7 +27,7 @@ export interface CountedBoard {
   people: PersonFindings[];
 }
 
-export function countBoard({ facts, closed, authorisedMinutes, ...rest }: LoadedBoard): CountedBoard {
+export function countBoard({ facts, closed, authorisedMinutes, acceptances, ...rest }: LoadedBoard): CountedBoard {
   const { attendance, header } = facts;
   const { period } = attendance;
   const wholeWeeks = { ...attendance, period: wholeWeeksOf(period) };
@@ -37,15 +39,17 @@ export function countBoard({ facts, closed, authorisedMinutes, ...rest }: Loaded
       const person = personFacts(attendance, payee.id);
       const counted = attendanceDays(wholeWeeks, person);
       const days = inPeriod(counted, period);
+      const accepted = acceptances.get(payee.id) ?? [];
+      const unaccepted = days.filter((day) => !acceptedProblemsOf(day, accepted).includes("finding"));
       people.push({
         ...payee,
-        findings: days.flatMap(({ date, findings }) => findings.map((finding) => ({ ...finding, date }))),
+        findings: unaccepted.flatMap(({ date, findings }) => findings.map((finding) => ({ ...finding, date }))),
         historyStart: historyStartOf(counted, person, {
           period,
           authorisedMinutes: authorisedMinutes.get(payee.id) ?? 0,
         }),
       });
-      yield { ...payee, days, decisions: person.decisions };
+      yield { ...payee, days, decisions: person.decisions, acceptances: accepted, terms: person.calendar.terms };
     }
   }
 

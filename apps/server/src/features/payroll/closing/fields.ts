@@ -47,11 +47,14 @@ const CountType = builder.simpleObject("MonthLineCount", {
   fields: (t) => ({ kind: t.field({ type: KindType }), count: t.int(), minutes: t.int() }),
 });
 
+const DeciderType = builder.simpleObject("MonthDecider", { fields: (t) => ({ name: t.string(), count: t.int() }) });
+
 const BoardType = builder.simpleObject("MonthBoard", {
   fields: (t) => ({
     items: t.field({ type: [LineType] }),
     nextOffset: t.int({ nullable: true }),
     counts: t.field({ type: [CountType] }),
+    deciders: t.field({ type: [DeciderType], description: "The three for whose decision the most lines wait." }),
     peopleToRemind: t.int(),
     remindedAt: t.field({ type: "Instant", nullable: true }),
   }),
@@ -66,6 +69,10 @@ builder.queryField("monthBoard", (t) =>
       withWorkingTime: t.arg.boolean({
         defaultValue: false,
         description: "Also gives the kinds extraTime, byContract, short and finding.",
+      }),
+      withTimesheets: t.arg.boolean({
+        defaultValue: true,
+        description: "False leaves out unsubmitted and waiting weeks, which hold up billing and not payroll.",
       }),
       page: t.arg(PAGE_ARGUMENT),
     },

@@ -1,6 +1,6 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import { addMinutes } from "@hr/rules/calendar/instants";
-import type { BoardLine } from "@hr/rules/payroll/board";
+import { isAboutTimesheet, type BoardLine } from "@hr/rules/payroll/board";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { Member, MemberContext, WritingTask } from "../../../context/context.ts";
 import { notifyEach } from "../../notifications/notify.ts";
@@ -27,10 +27,10 @@ async function remindOwners(context: MemberContext, month: CalendarMonth, board:
   return byOwner.size;
 }
 
-/** The lines by owner, leaving out the one who sends the reminders. */
+/** The lines that hold up payroll, by owner, leaving out the one who sends the reminders. */
 export function linesByOwner(lines: BoardLine[], sender: Member): Map<string, [BoardLine, ...BoardLine[]]> {
   const byOwner = new Map<string, [BoardLine, ...BoardLine[]]>();
-  for (const line of lines) {
+  for (const line of lines.filter((each) => !isAboutTimesheet(each))) {
     for (const ownerId of line.ownerIds) {
       const own = byOwner.get(ownerId);
       if (own) own.push(line);

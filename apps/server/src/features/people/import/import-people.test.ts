@@ -60,6 +60,16 @@ test("someone who is already here becomes exempt from today", async ({ company: 
   ]);
 });
 
+test("a file says who keeps no timesheet, and later changes to their terms leave that alone", async ({
+  company: { hr, employee, siteIds },
+}) => {
+  await importPeople(hr, ["Name,E-mail,Keeps a timesheet", `Emma Employee,${employee.email},No`]);
+  await changeTerms(hr, employee, { siteId: siteIds.Turin });
+
+  const { workplace } = await employee.send("{ viewer { workplace { flags { keepsTimesheet } } } }");
+  expect(workplace.flags.keepsTimesheet).toBe(false);
+});
+
 test("an imported move to another site keeps an exemption", async ({ company: { hr, employee } }) => {
   await changeTerms(hr, employee, { exemptFromClocking: true });
 

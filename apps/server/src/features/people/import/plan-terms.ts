@@ -2,7 +2,7 @@ import { inForceOn } from "@hr/rules/calendar/dated";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { Translated } from "@hr/rules/language";
 import { CYCLE_DAY, TERMS_FROM } from "@hr/rules/people/import-layout";
-import { PERSON_LABELS } from "@hr/rules/people/labels";
+import { KEEPS_TIMESHEET, PERSON_LABELS } from "@hr/rules/people/labels";
 import type { PersonRow } from "@hr/rules/people/person-row";
 import {
   cycleDayOn,
@@ -24,7 +24,14 @@ import { chooseSite, loadTerms, loadUsualTerms } from "../terms.ts";
 import type { Merged } from "./merge-rows.ts";
 
 const { siteName, scheduleName, contractName, exemptFromClocking } = PERSON_LABELS;
-const LABELS = { siteName, scheduleName, cycleDay: CYCLE_DAY, contractName, exemptFromClocking };
+const LABELS = {
+  siteName,
+  scheduleName,
+  cycleDay: CYCLE_DAY,
+  contractName,
+  exemptFromClocking,
+  keepsTimesheet: KEEPS_TIMESHEET,
+};
 
 interface TermsFacts {
   choices: TermsChoices;
@@ -109,6 +116,7 @@ function describe(choices: TermsChoices, terms: RowTerms, date: CalendarDate): R
     cycleDay: cycleDayOn(choices, terms, date),
     contractName: choices.names.get(terms.contractId) ?? null,
     exemptFromClocking: terms.exemptFromClocking,
+    keepsTimesheet: terms.keepsTimesheet,
   };
 }
 

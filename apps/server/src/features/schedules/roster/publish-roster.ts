@@ -1,4 +1,4 @@
-import type { CalendarDate } from "@hr/rules/calendar/dates";
+import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
 import { periodAround } from "@hr/rules/leave/span";
 import { plannedDay } from "@hr/rules/schedules/planned-day";
 import { USUAL, withChanges, type RosterChange } from "@hr/rules/schedules/roster/changes";
@@ -20,26 +20,34 @@ import { calendarOf, loadCalendarsWithoutHolidays } from "../work-calendars.ts";
 import { takeDrafts } from "./drafts.ts";
 
 export async function publishRoster(context: MemberContext, view: RosterView, revision: string): Promise<number> {
-  const { db, member, runtime } = context;
-  requirePermission(member, "roster.plan");
+  requirePermission(context.member, "roster.plan");
 
   const drafts = await takeDrafts(context, view, revision);
   // A shift may have been archived since it was drafted.
+  await checkShiftsInUse(context.db, drafts);
+  await publishChanges(context, drafts, view);
+  return drafts.length;
+}
+
+export async function checkShiftsInUse(db: Db, changes: RosterChange[]): Promise<void> {
   checkEntries(
-    drafts.map(({ entry }) => entry).filter((entry) => entry !== USUAL),
+    changes.map(({ entry }) => entry).filter((entry) => entry !== USUAL),
     await loadAll(db, SHIFTS),
   );
+}
 
-  const byPerson = Map.groupBy(drafts, ({ memberId }) => memberId);
+/** Makes these changes of a period count, and tells their people. The caller checks who may plan for them. */
+export async function publishChanges(context: MemberContext, changes: RosterChange[], period: Period): Promise<void> {
+  const { db, runtime } = context;
+  const byPerson = Map.groupBy(changes, ({ memberId }) => memberId);
   const memberIds = [...byPerson.keys()];
   await lockMembers(db, memberIds);
-  await auditChanges(context, await loadCalendarsWithoutHolidays(db, memberIds, view), byPerson);
-  await writeRoster(db, drafts);
-  await runtime.effects.shiftsChanged(context, memberIds, view.start);
+  await auditChanges(context, await loadCalendarsWithoutHolidays(db, memberIds, period), byPerson);
+  await writeRoster(db, changes);
+  await runtime.effects.shiftsChanged(context, memberIds, period.start);
 
-  const notices = [...byPerson].map(([memberId, changes]) => ({ memberId, ...changedShiftsNotice(changes) }));
+  const notices = [...byPerson].map(([memberId, own]) => ({ memberId, ...changedShiftsNotice(own) }));
   await notifyEach(context, notices, { urgent: true });
-  return drafts.length;
 }
 
 async function writeRoster(db: Db, changes: RosterChange[]): Promise<void> {

@@ -1,5 +1,6 @@
 import { anApprovedLeave } from "@hr/testing/leave";
 import { noticesOf } from "@hr/testing/notifications";
+import { changeTerms } from "@hr/testing/people";
 import { aSubmittedWeek, REMIND } from "@hr/testing/timesheets";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
@@ -16,6 +17,16 @@ test("a manager sees their own team, with those who have not submitted first", a
     { name: "Mara Manager", status: "draft", minutes: 0 },
     { name: "Carlo Colleague", status: "submitted", minutes: 480 },
   ]);
+});
+
+test("someone who keeps no timesheet is listed only for a week in which they have hours", async ({ company }) => {
+  const { hr, manager, employee, colleague } = company;
+  for (const person of [employee, colleague]) await changeTerms(hr, person, { keepsTimesheet: false });
+  await aSubmittedWeek(colleague);
+
+  const { items } = await manager.send(`{ teamWeeks(weekStart: "2027-03-01") { items { name } } }`);
+
+  expect(items).toEqual([{ name: "Mara Manager" }, { name: "Carlo Colleague" }]);
 });
 
 test("HR's count covers everyone but the consultant", async ({ company: { hr, employee } }) => {

@@ -1,0 +1,81 @@
+import { OFFER_KINDS, type GridDay, type OfferKind } from "@hr/rules/attendance/grid/grid-day";
+import { periodOfMonth, type CalendarDate, type CalendarMonth } from "@hr/rules/calendar/dates";
+import { sql } from "kysely";
+import type { MemberContext, Task } from "../../../context/context.ts";
+import { loadPlacement, requirePermissionForOthers } from "../../../context/permissions.ts";
+import { inScope, selectPlacements } from "../../../context/scopes.ts";
+import { containsWords } from "../../../database/search.ts";
+import { loadPage, pageOf, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import { employedIn } from "../../people/employments.ts";
+import { loadVisiblePerson } from "../visible-people.ts";
+import { countRows, findDaysToFixInThread, type GridRow } from "./count-grid.ts";
+import { loadGridFacts } from "./grid-facts.ts";
+
+interface GridView {
+  month: CalendarMonth;
+  search: string;
+  siteId?: string | null;
+}
+
+interface MonthProblems extends Page<GridDay> {
+  count: number;
+  offers: { kind: OfferKind; count: number }[];
+  firstOfRows: { row: number; date: CalendarDate }[];
+}
+
+function selectPeople(context: MemberContext, { month, search, siteId }: GridView) {
+  requirePermissionForOthers(context.member, "attendance.view");
+  const { start, end } = periodOfMonth(month);
+  const isAtSite = sql<boolean>`members.id in (
+    select member_id from terms_in_force where site_id = ${siteId} and days && daterange(${start}, ${end}, '[]')
+  )`;
+  return selectPlacements(context)
+    .where("employed", "=", true)
+    .where(inScope(context, "attendance.view", "members.id"))
+    .where(employedIn({ start, end }))
+    .where(containsWords(search, "name"))
+    .$if(Boolean(siteId), (people) => people.where(isAtSite))
+    .orderBy("name")
+    .orderBy("id");
+}
+
+/** Counts only the people on the page, so it costs the same in a company of any size. */
+export async function loadMonthGrid(
+  context: MemberContext,
+  { view, page }: { view: GridView; page: PageRequest },
+): Promise<Page<GridRow> & { count: number }> {
+  const people = selectPeople(context, view);
+  const { items, nextOffset } = await loadPage(people, page);
+  const { count } = await people
+    .clearSelect()
+    .clearOrderBy()
+    .select(({ fn }) => fn.countAll<number>().as("count"))
+    .executeTakeFirstOrThrow();
+  return { items: countRows(await loadGridFacts(context, items, periodOfMonth(view.month))), nextOffset, count };
+}
+
+export async function loadGridDays(context: MemberContext, memberId: string, month: CalendarMonth): Promise<GridDay[]> {
+  const { id } = await loadVisiblePerson(context, memberId);
+  const facts = await loadGridFacts(context, [await loadPlacement(context, id)], periodOfMonth(month));
+  return countRows(facts).flatMap(({ days }) => days);
+}
+
+/** A page of the days to fix, with the counts of them all. */
+export async function loadMonthProblems(
+  task: Task,
+  { view, offer, page }: { view: GridView; offer?: OfferKind | null; page: PageRequest },
+): Promise<MonthProblems> {
+  const facts = await task.inTransaction(async (context) =>
+    loadGridFacts(context, await selectPeople(context, view).execute(), periodOfMonth(view.month)),
+  );
+  const rows = await findDaysToFixInThread(task.runtime, facts);
+  const days = rows.flat();
+  const offered = (kind: OfferKind): GridDay[] => days.filter(({ offers }) => offers.includes(kind));
+
+  return {
+    ...pageOf(offer ? offered(offer) : days, page),
+    count: days.length,
+    offers: OFFER_KINDS.map((kind) => ({ kind, count: offered(kind).length })).filter(({ count }) => count > 0),
+    firstOfRows: rows.flatMap(([first], row) => (first ? { row, date: first.date } : [])),
+  };
+}
