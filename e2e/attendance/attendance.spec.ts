@@ -2,7 +2,7 @@ import { aCorrection, dayOf, daysAgo } from "@hr/testing/attendance";
 import { expect, test } from "@playwright/test";
 import { choose, press, server, shown, signIn } from "../web-app.ts";
 
-test("HR raises a correction from someone's day", async ({ page }) => {
+test("HR's correction of someone's day counts at once", async ({ page }) => {
   const { hr, employee } = await server.aCompany();
   await signIn(page, hr, `/attendance/day?memberId=${employee.id}&date=${daysAgo(3)}`);
 
@@ -10,9 +10,9 @@ test("HR raises a correction from someone's day", async ({ page }) => {
   await page.getByLabel("In", { exact: true }).fill("09:00");
   await page.getByLabel("Out", { exact: true }).fill("17:00");
   await page.getByLabel("Reason").fill("The phone was being repaired");
-  await press(page, "Send request");
+  await press(page, "Save correction");
 
-  await expect(page.getByRole("button", { name: /The phone was being repaired.*Submitted/ })).toBeVisible();
+  await expect(page.getByText(/The phone was being repaired\s+By Hanna Human/)).toBeVisible();
 });
 
 test("a manager sees the day after a correction, and approves it", async ({ page }) => {

@@ -6,7 +6,7 @@ import { press, server, shown, signIn } from "../web-app.ts";
 test("HR decides a part of a day from Month close, and is warned of the rest", async ({ page }) => {
   const { hr, employee } = await server.aCompany();
   await approve(hr, await aCorrection(employee, { date: "2024-03-05", times: ["09:00", "20:00"] }));
-  await signIn(page, hr, "/month-close?month=2024-03");
+  await signIn(page, hr, "/month-close?month=2024-03&view=lines");
 
   await press(page, /^Emma Employee.*2 h not decided/);
   await press(page, /^Tue.*Not decided/);

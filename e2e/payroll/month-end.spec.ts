@@ -10,6 +10,7 @@ test("HR approves a late correction from the board, and closes it into the next 
   await aCorrection(employee, { date: "2024-03-05", times: ["09:00", "12:30"] });
   await signIn(page, hr, "/month-close?month=2024-03");
 
+  await press(page, "Waiting requests (1)");
   await press(page, /^Emma Employee/);
   await press(page, "Approve");
   await press(page, "Close again");

@@ -105,7 +105,7 @@ export interface ScreenParams {
   attendance: { memberId?: string; month?: CalendarMonth };
   attendanceDay: { memberId?: string; date?: CalendarDate };
   attendanceCorrection: { memberId?: string; date?: CalendarDate };
-  teamAttendance: { month?: CalendarMonth };
+  teamAttendance: { month?: CalendarMonth; view?: string; siteId?: string };
   personAttendance: { memberId?: string; month?: CalendarMonth };
   extraTime: { weekStart?: CalendarDate; view?: string };
   personExtraTime: { memberId: string; month: CalendarMonth };
@@ -133,7 +133,7 @@ export interface ScreenParams {
   draftStatement: StatementScope;
   billedStatement: { id: string };
 
-  monthClose: { month?: CalendarMonth };
+  monthClose: { month?: CalendarMonth; view?: string; siteId?: string };
   payroll: { month?: CalendarMonth };
   payrollPerson: SelectionParams & { id: string };
   payrollFiles: SelectionParams;

@@ -54,6 +54,28 @@ export const attendanceRefusals: Record<AttendanceRefusal, Translated> = {
     en: "The tolerance is at most {{limit}} hours. Write minutes as 0:15 or 15 min.",
     it: "La tolleranza è al massimo di {{limit}} ore. Scrivi i minuti come 0:15 oppure 15 min.",
   },
+  NO_DAY_TICKED: { en: "Tick at least one day.", it: "Seleziona almeno una giornata." },
+  DAY_CHANGED: {
+    en: "A day has changed since you opened this, so nothing was saved. Close this and look again.",
+    it: "Nel frattempo una giornata è cambiata, quindi non è stato salvato nulla. Chiudi e ricontrolla.",
+  },
+  DAY_DOES_NOT_SUIT: {
+    en: "This action does not apply to one of the days, so nothing was saved. Someone may just have dealt with it.",
+    it: "Questa azione non si applica a una delle giornate, quindi non è stato salvato nulla. Forse è appena stata sistemata.",
+  },
+  DAY_HAS_REQUEST: {
+    en: "A correction of this day waits for approval. Decide that request first.",
+    it: "Una correzione di questa giornata è in attesa di approvazione. Valuta prima quella richiesta.",
+  },
+  CERTIFICATE_FOR_MANY: {
+    en: "A certificate is for one person. Record each person's days separately.",
+    it: "Un certificato vale per una sola persona. Registra separatamente le giornate di ciascuno.",
+  },
+  SHIFTS_UNCHANGED: {
+    en: "That is already the plan for these days.",
+    it: "Queste giornate sono già pianificate così.",
+  },
+  BATCH_UNDONE: { en: "This change has already been undone.", it: "Questa modifica è già stata annullata." },
   EXTRA_TIME_EXCEEDED: {
     en: "{{name}} has {{duration}} of extra time on {{day, date}}. Decide no more than that.",
     it: "{{name}} ha {{duration}} in più il {{day, date}}. La decisione non può superare questo totale.",

@@ -9,6 +9,7 @@ const TOKEN = "token";
 const VIEWER = "viewer";
 const FLAGS_OF_VERSION_1: Partial<Workplace["flags"]> = {
   areas: ["clocking", "timesheets", "expenses", "trips"],
+  keepsTimesheet: true,
   worksShifts: false,
   hasOwnShifts: false,
 };

@@ -35,6 +35,7 @@ export const VIEWER = graphql(`
         areas
         mealVouchersEnabled
         smartWorkingEnabled
+        keepsTimesheet
         worksShifts
         hasOwnShifts
       }

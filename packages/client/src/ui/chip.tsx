@@ -4,6 +4,7 @@ import { Icon } from "./icon.tsx";
 import { TapArea } from "./tap-area.tsx";
 import { Text } from "./text.tsx";
 import { radius, space, TARGET, themedStyles } from "./theme.ts";
+import type { PressHandler } from "./use-press.ts";
 
 interface Props {
   text: string;
@@ -11,7 +12,7 @@ interface Props {
   label?: string;
   icon: LucideIcon;
   highlighted?: boolean;
-  onPress: () => void;
+  onPress: PressHandler;
 }
 
 /** A small control that shows a setting in force, such as a filter. */

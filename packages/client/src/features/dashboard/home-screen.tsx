@@ -1,6 +1,6 @@
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import type { ReactNode } from "react";
+import { lazy, Suspense, type ReactNode } from "react";
 import { Outage } from "../../api/outage.ts";
 import type { Loading } from "../../api/use-api-query.ts";
 import { Header } from "../../navigation/header.tsx";
@@ -20,10 +20,13 @@ import { useHomeText } from "./text.ts";
 import { useHome } from "./use-home.ts";
 import { WidgetGrid } from "./widget-grid.tsx";
 
+const MonthLead = lazy(() => import("./attention/month-lead.tsx"));
+
 export default function HomeScreen(): ReactNode {
   const t = useHomeText();
   const navigator = useNavigator();
   const setsUp = useCan("organisation.manage");
+  const closesMonths = useCan("payroll.manage");
   const { query, clock, widgets } = useHome();
   const dashboard = query.data;
   const edit = (): void => navigator.open("editHome");
@@ -40,6 +43,7 @@ export default function HomeScreen(): ReactNode {
     <Screen width="wide" footer={footer}>
       <Header actions={[{ label: t("edit"), icon: SlidersHorizontal, onPress: edit }]} />
       <LoadFailure query={query} />
+      <Suspense>{dashboard && closesMonths && <MonthLead />}</Suspense>
       <NeedsAttention dashboard={dashboard} clock={clock} />
       {dashboard && setsUp && <SetupChecklist />}
       <NextShift />

@@ -17,6 +17,7 @@ import { StatementLines } from "./statement-lines.tsx";
 import { StatementSummary } from "./statement-summary.tsx";
 import { LINE_PAGE, STATEMENT } from "./statement.ts";
 import { useRechargeText } from "./text.ts";
+import { UnapprovedHours } from "./unapproved-hours.tsx";
 
 const DRAFT = graphql(
   `
@@ -71,6 +72,7 @@ export default function DraftScreen({ customerId, start, end }: StatementScope):
           <PeriodField edge="start" date={start} />
           <PeriodField edge="end" date={end} />
         </Inline>
+        <UnapprovedHours scope={scope} />
         {statement && (
           <StatementSummary statement={statement} startExport={(format) => exportDraft({ scope, format })} />
         )}

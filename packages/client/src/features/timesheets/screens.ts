@@ -10,7 +10,7 @@ export const timesheetsScreens = {
     title: { en: "Timesheet", it: "Foglio ore" },
     permission: "timesheets.enter",
     component: lazy(() => import("./week/timesheet-screen.tsx")),
-    menu: { group: "work", icon: Table },
+    menu: { group: "work", icon: Table, flag: "keepsTimesheet" },
   }),
   timeEntry: defineScreen({
     path: "timesheet/entry",

@@ -1,6 +1,3 @@
-/** The keys that paint with the first brushes, in their order. */
-export const BRUSH_KEYS = ["1", "2", "3", "4", "5", "6", "7", "8", "9"];
-
 export interface Cell {
   row: number;
   column: number;

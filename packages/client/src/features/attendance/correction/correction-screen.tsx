@@ -2,6 +2,7 @@ import { addDays, datesOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { useState, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
+import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
@@ -12,6 +13,7 @@ import { SelectField } from "../../../ui/fields/select-field.tsx";
 import { Inline } from "../../../ui/layout/stack.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { DAY_RECORD, type DayRecord } from "../record/documents.ts";
+import { useAttendanceText } from "../text.ts";
 import { PunchTimeFields } from "./punch-time-fields.tsx";
 import { useCorrectionText } from "./text.ts";
 import { useCorrectionForm } from "./use-correction-form.ts";
@@ -48,15 +50,18 @@ interface Props {
 
 function DayForm({ record, reason, onChangeDate }: Props): ReactNode {
   const t = useCorrectionText();
+  const words = useAttendanceText();
   const format = useFormat();
   const { member } = useWorkplace();
   const today = useToday();
-  const form = useCorrectionForm(record, reason);
+  const navigator = useNavigator();
+  const { form, isRequest } = useCorrectionForm(record, { reason, onSaved: navigator.back });
   const { person, day } = record;
   const dates = new Set([...datesOf({ start: addDays(today, -DAYS_OFFERED), end: today }).reverse(), day.date]);
 
   return (
-    <FormScreen form={form} action={t("send")}>
+    <FormScreen form={form} action={t(isRequest ? "send" : "save")}>
+      {!isRequest && <Header title={words("correct")} />}
       {person.id !== member.id && <Banner message={t("forPerson", { name: person.name })} />}
       <SelectField
         label={t("date")}

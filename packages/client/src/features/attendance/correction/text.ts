@@ -18,6 +18,8 @@ export const useCorrectionText = defineText("attendanceCorrection", {
   forgot: { en: "Forgot to punch", it: "Dimenticanza" },
   offSite: { en: "Worked off site", it: "Lavoro fuori sede" },
   send: { en: "Send request", it: "Invia richiesta" },
+  save: { en: "Save correction", it: "Salva la correzione" },
+  corrected: { en: "The punches were corrected", it: "Timbrature corrette" },
   sent: { en: "Request sent for approval", it: "Richiesta inviata in approvazione" },
 
   raisedBy: { en: "Entered by {{name}}", it: "Inserita da {{name}}" },

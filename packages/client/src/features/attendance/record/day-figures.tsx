@@ -26,7 +26,7 @@ export function DayFigures({ day }: { day: ExplainedDay }): ReactNode {
   );
 }
 
-function Plan({ plan: { kind, shift, hours, holidayMinutes } }: Pick<ExplainedDay, "plan">): ReactNode {
+export function Plan({ plan: { kind, shift, hours, holidayMinutes } }: Pick<ExplainedDay, "plan">): ReactNode {
   const t = useRecordText();
   const format = useFormat();
   if (kind !== "work") return <Text colour="muted">{t(kind)}</Text>;

@@ -15,6 +15,7 @@ import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { Row } from "../../../ui/row.tsx";
+import { DayChanges } from "../batches/day-changes.tsx";
 import { ExtraTimeSection } from "../extra-time/extra-time-section.tsx";
 import { PunchRow, PunchState } from "../punch-row.tsx";
 import { readPunch } from "../shown-punch.ts";
@@ -79,6 +80,7 @@ export default function DayScreen(params: { memberId?: string; date?: CalendarDa
             <DayExplanation day={day} />
             <ExtraTimeSection memberId={memberId} date={date} />
             {day.requests.length > 0 && <Requests day={day} />}
+            <DayChanges memberId={memberId} date={date} />
             {mayChange && (
               <SmartWorkingSwitch
                 key={date}

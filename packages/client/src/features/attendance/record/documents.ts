@@ -93,6 +93,7 @@ export const DAY_RECORD = graphql(
         }
         day {
           ...ShownAttendanceDay
+          revision
           plan {
             kind
             shift {

@@ -4,6 +4,8 @@ export const useTeamText = defineText("teamAttendance", {
   view: { en: "View", it: "Vista" },
   today: { en: "Today", it: "Oggi" },
   month: { en: "Month", it: "Mese" },
+  totals: { en: "Totals", it: "Totali" },
+  days: { en: "To fix", it: "Da sistemare" },
   person: { en: "Person", it: "Persona" },
   expected: { en: "{{duration}} expected", it: "{{duration}} previste" },
   toFix: { en: "{{days}} to correct", it: "{{days}} da correggere" },

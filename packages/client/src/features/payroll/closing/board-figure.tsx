@@ -1,3 +1,4 @@
+import type { MonthState } from "@hr/rules/payroll/month-state";
 import type { ReactNode } from "react";
 import { useFormat } from "../../../text/use-format.ts";
 import { Section } from "../../../ui/layout/section.tsx";
@@ -9,27 +10,55 @@ import type { MonthOverview } from "../use-payroll-month.ts";
 import { useClosingText } from "./text.ts";
 import type { BoardSummary } from "./use-board.ts";
 
-export function BoardFigure({ overview, summary }: { overview: MonthOverview; summary: BoardSummary }): ReactNode {
+interface Props {
+  overview: MonthOverview;
+  summary: BoardSummary;
+}
+
+/** The differences of a closed month, or else what is to resolve. */
+function useHeadline({ overview, summary }: Props): { figure: string; caption: string; state: MonthState } {
+  const t = useClosingText();
+  const format = useFormat();
+  const [newest] = overview.versions;
+  const { differences, unsettled } = summary;
+  if (newest && differences > 0) {
+    const caption = t("differences", { count: differences, version: newest.version });
+    return { figure: format.number(differences), caption, state: "changed" };
+  }
+  return {
+    figure: format.number(unsettled),
+    caption: t("toSettle", { count: unsettled }),
+    state: newest ? "closed" : "open",
+  };
+}
+
+/** The same as `BoardFigure`, on one line. */
+export function BoardStatus(props: Props): ReactNode {
+  const { figure, caption, state } = useHeadline(props);
+  return (
+    <Inline>
+      <StateBadge state={state} />
+      <Text variant="label">{`${figure} ${caption}`}</Text>
+    </Inline>
+  );
+}
+
+export function BoardFigure({ overview, summary }: Props): ReactNode {
   const t = useClosingText();
   const words = usePayrollText();
   const format = useFormat();
+  const { figure, caption, state } = useHeadline({ overview, summary });
   const [newest] = overview.versions;
-  const { differences, unsettled, toCheck, remindedAt } = summary;
-  const changed = newest !== undefined && differences > 0;
-  const closedState = changed ? "changed" : "closed";
+  const { toCheck, remindedAt } = summary;
 
   return (
     <Section padded>
       <Inline align="flex-start" justify="space-between">
         <Stack gap="none" grow>
-          <Text variant="figure">{format.number(changed ? differences : unsettled)}</Text>
-          <Text>
-            {changed
-              ? t("differences", { count: differences, version: newest.version })
-              : t("toSettle", { count: unsettled })}
-          </Text>
+          <Text variant="figure">{figure}</Text>
+          <Text>{caption}</Text>
         </Stack>
-        <StateBadge state={newest ? closedState : "open"} />
+        <StateBadge state={state} />
       </Inline>
       {toCheck > 0 && (
         <Text variant="small" colour="muted">

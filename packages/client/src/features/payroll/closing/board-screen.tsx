@@ -1,86 +1,72 @@
-import type { CalendarMonth } from "@hr/rules/calendar/dates";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import { useState, type ReactNode } from "react";
+import { needsFix, PROBLEM_KINDS } from "@hr/rules/attendance/grid/problems";
+import { isToCheck, type LineKind } from "@hr/rules/payroll/line-kinds";
+import type { ReactNode } from "react";
+import type { ScreenParams } from "../../../navigation/screen-params.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useFormat } from "../../../text/use-format.ts";
 import { Segments } from "../../../ui/fields/segments.tsx";
-import { MonthStepper } from "../../../ui/fields/stepper.tsx";
-import { Screen } from "../../../ui/layout/screen.tsx";
-import { List, type ListGroup } from "../../../ui/list.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
+import { useIsWide } from "../../../ui/theme.ts";
+import { MonthDesk } from "../../attendance/grid/month-desk.tsx";
 import { PartlyTracked } from "../partly-tracked.tsx";
-import { usePayrollText } from "../text.ts";
 import { usePayrollMonth, type MonthOverview } from "../use-payroll-month.ts";
-import { AbsenceSheet, type Absence } from "./absence-sheet.tsx";
 import { BoardActions } from "./board-actions.tsx";
-import { BoardFigure } from "./board-figure.tsx";
+import { BoardFigure, BoardStatus } from "./board-figure.tsx";
+import { BoardLines } from "./board-lines.tsx";
 import { useClosingText, useKindHeading } from "./text.ts";
-import { useBoard, type Line } from "./use-board.ts";
-import { useFixLine } from "./use-fix-line.ts";
-import { useLineText } from "./use-line-text.ts";
+import { useBoard } from "./use-board.ts";
 
-export default function BoardScreen({ month }: { month?: CalendarMonth }): ReactNode {
-  const query = usePayrollMonth(month);
-  return <Loaded query={query}>{({ overview }) => <Board key={overview.month} overview={overview} />}</Loaded>;
+type Params = ScreenParams["monthClose"];
+
+const FIXED_AMONG_THE_DAYS: LineKind[] = PROBLEM_KINDS.filter(needsFix);
+
+export default function BoardScreen(params: Params): ReactNode {
+  const query = usePayrollMonth(params.month);
+  return (
+    <Loaded query={query}>{({ overview }) => <Board key={overview.month} {...params} overview={overview} />}</Loaded>
+  );
 }
 
-function Board({ overview }: { overview: MonthOverview }): ReactNode {
+function Board({ overview, view, siteId }: Params & { overview: MonthOverview }): ReactNode {
   const t = useClosingText();
-  const words = usePayrollText();
   const headingOf = useKindHeading();
-  const format = useFormat();
   const navigator = useNavigator();
-  const lineText = useLineText();
-  const [absence, setAbsence] = useState<Absence | null>(null);
-  const fix = useFixLine(setAbsence);
-  const { lines, summary, kind, setKind } = useBoard(overview.month);
-  const kinds = (summary?.counts ?? []).map((each) => ({
-    value: each.kind,
-    label: headingOf(each.kind),
-    count: each.count,
-  }));
-  const empty = overview.state === "open" ? "clear" : "unchanged";
+  const wide = useIsWide();
+  const board = useBoard(overview.month);
+  const { summary } = board;
+  // A phone has no grid, and what matters in a closed month is its differences.
+  const showsLines = view ? view === "lines" : !wide && overview.state !== "open";
 
-  function groupOf(line: Line): ListGroup {
-    const minutes = summary?.counts.find((count) => count.kind === line.kind)?.minutes;
-    return { key: line.kind, title: headingOf(line.kind), value: minutes ? format.duration(minutes) : undefined };
+  function show(chosen: string, kind: LineKind | null = null): void {
+    board.setKind(kind);
+    navigator.setParams({ view: chosen });
   }
 
+  const views = (
+    <Segments
+      label={t("view")}
+      options={[
+        { value: "days", label: t("daysView") },
+        { value: "lines", label: t("linesView") },
+      ]}
+      value={showsLines ? "lines" : "days"}
+      onChange={show}
+    />
+  );
+  if (showsLines) return <BoardLines overview={overview} board={board} views={views} />;
+
+  const Status = wide ? BoardStatus : BoardFigure;
+  const otherWork = summary?.counts
+    .filter(({ kind }) => !FIXED_AMONG_THE_DAYS.includes(kind) && !isToCheck(kind))
+    .map(({ kind, count }) => ({ text: `${headingOf(kind)} (${count})`, onPress: () => show("lines", kind) }));
   return (
-    <Screen width="wide" scroll={false} footer={summary && <BoardActions overview={overview} summary={summary} />}>
-      <List
-        query={lines}
-        header={
-          <>
-            <MonthStepper month={overview.month} onChange={(month) => navigator.setParams({ month })} />
-            {summary && <BoardFigure overview={overview} summary={summary} />}
-            <PartlyTracked overview={overview} />
-            {kinds.length > 1 && (
-              <Segments
-                label={t("show")}
-                options={[{ value: null, label: t("all") }, ...kinds]}
-                value={kind}
-                onChange={setKind}
-              />
-            )}
-          </>
-        }
-        empty={{ icon: CircleCheck, title: t(empty), message: t(`${empty}Hint`) }}
-        keyOf={(line) => [line.kind, line.personId, line.date, line.request?.id, lineText.what(line)].join()}
-        groupOf={groupOf}
-        row={(line) => ({
-          title: line.name,
-          subtitle: lineText.summary(line),
-          onPress: () => fix(line),
-        })}
-        columns={[
-          { heading: words("name"), cell: ({ name }) => name },
-          { heading: words("date"), cell: lineText.when, share: 0.8 },
-          { heading: t("what"), cell: lineText.what, share: 1.8 },
-          { heading: t("owner"), cell: lineText.owners },
-        ]}
-      />
-      {absence && <AbsenceSheet absence={absence} onClose={() => setAbsence(null)} />}
-    </Screen>
+    <MonthDesk
+      month={overview.month}
+      siteId={siteId}
+      views={views}
+      status={summary && <Status overview={overview} summary={summary} />}
+      warning={<PartlyTracked overview={overview} />}
+      otherWork={otherWork}
+      actions={summary && <BoardActions overview={overview} summary={summary} />}
+    />
   );
 }

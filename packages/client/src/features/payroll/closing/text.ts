@@ -15,6 +15,9 @@ export const useKindHeading = defineText("monthLineKinds", {
 
 export const useClosingText = defineText("monthClose", {
   show: { en: "Show", it: "Mostra" },
+  view: { en: "View", it: "Vista" },
+  daysView: { en: "Days", it: "Giornate" },
+  linesView: { en: "All lines", it: "Elenco" },
   all: { en: "All", it: "Tutto" },
   toSettle_one: { en: "item to resolve", it: "cosa da sistemare" },
   toSettle_other: { en: "items to resolve", it: "cose da sistemare" },
@@ -42,16 +45,11 @@ export const useClosingText = defineText("monthClose", {
   waitsFor: { en: "Waits for {{names}}", it: "In carico a {{names}}" },
   missingPunch: { en: "A punch is missing", it: "Manca una timbratura" },
   absence: { en: "No punches, leave or trip", it: "Né timbrature né giustificativi" },
-  week: { en: "Week {{number}} is not submitted", it: "Settimana {{number}} non inviata" },
   missing: { en: "Missing: {{what}}", it: "Manca: {{what}}" },
   days: { en: "{{number}} days", it: "{{number}} giorni" },
   extraTime: { en: "{{duration}} not decided", it: "{{duration}} da valutare" },
   byContract: { en: "{{duration}} decided by the contract", it: "{{duration}} su cui decide il contratto" },
   short: { en: "{{duration}} short", it: "{{duration}} in meno" },
-  addPunches: { en: "Add the punches", it: "Inserisci le timbrature" },
-  addPunchesHint: { en: "They worked, and did not clock.", it: "Ha lavorato senza timbrare." },
-  recordLeave: { en: "Record leave", it: "Registra un'assenza" },
-  recordLeaveHint: { en: "They were away or ill.", it: "Era in ferie, in permesso o in malattia." },
 
   remind_one: { en: "Remind 1 person", it: "Sollecita (1)" },
   remind_other: { en: "Remind {{count}} people", it: "Sollecita ({{count}})" },

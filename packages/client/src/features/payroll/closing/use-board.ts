@@ -11,7 +11,7 @@ import { GAP } from "../use-fix-gap.ts";
 const BOARD = graphql(
   `
     query MonthBoard($month: Month!, $kind: MonthLineKind, $page: PageInput) {
-      page: monthBoard(month: $month, kind: $kind, withWorkingTime: true, page: $page) {
+      page: monthBoard(month: $month, kind: $kind, withWorkingTime: true, withTimesheets: false, page: $page) {
         items {
           kind
           personId
@@ -64,7 +64,7 @@ export interface BoardSummary extends Pick<BoardPage, "counts" | "peopleToRemind
   undecidedMinutes: number;
 }
 
-interface Board {
+export interface Board {
   lines: Paged<Line>;
   summary: BoardSummary | undefined;
   /** Null shows every kind. */

@@ -1,5 +1,5 @@
 import type { Finding } from "@hr/rules/attendance/findings";
-import { weekNumberOf, weekOf, type Period } from "@hr/rules/calendar/dates";
+import type { Period } from "@hr/rules/calendar/dates";
 import { groupBy } from "@hr/rules/group-by";
 import { isToCheck } from "@hr/rules/payroll/line-kinds";
 import { sumOf } from "@hr/rules/sum";
@@ -39,14 +39,13 @@ export function useLineText(): Record<"what" | "when" | "owners" | "summary", (l
     if (kind === "extraTime" || kind === "byContract" || kind === "short") {
       return t(kind, { duration: format.duration(sumOf(days ?? [], ({ minutes }) => minutes)) });
     }
-    if (kind === "week" && date) return t("week", { number: weekNumberOf(date) });
     return t(kind === "absence" ? "absence" : "missingPunch");
   }
 
-  function when({ kind, date, request, days }: Line): string {
+  function when({ date, request, days }: Line): string {
     if (!date) return "";
     if (days && days.length > 1) return t("days", { number: days.length });
-    return periodText(kind === "week" ? weekOf(date) : (request ?? { start: date, end: date }));
+    return periodText(request ?? { start: date, end: date });
   }
 
   function owners(line: Line): string {

@@ -45,6 +45,7 @@ export const PERSON = graphql(`
       contractId
       contractName
       exemptFromClocking
+      keepsTimesheet
       pattern {
         morning
         afternoon

@@ -4,6 +4,7 @@ import { Fragment, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import type { Form } from "../../../forms/use-form.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { Banner } from "../../../ui/banner.tsx";
@@ -48,6 +49,7 @@ interface Props {
 function TermsForm({ person, history, choices, from }: Props): ReactNode {
   const t = useTermsText();
   const common = useCommonText();
+  const hasTimesheets = useArea("timesheets");
   const confirm = useConfirm();
   const { form, corrects, previewSheet, followDate, remove } = useTermsForm(person.id, history, from);
   const { validFrom, scheduleId, contractId } = form.values;
@@ -93,6 +95,11 @@ function TermsForm({ person, history, choices, from }: Props): ReactNode {
       <form.Field name="exemptFromClocking">
         {(field) => <field.Switch label={t("exempt")} hint={t("exemptHint")} />}
       </form.Field>
+      {hasTimesheets && (
+        <form.Field name="keepsTimesheet">
+          {(field) => <field.Switch label={t("keepsTimesheet")} hint={t("keepsTimesheetHint")} />}
+        </form.Field>
+      )}
       {scheduleId === null && <WeekFields form={form} />}
       {previewSheet}
     </FormScreen>

@@ -1,4 +1,4 @@
-import { PERSON_LABELS } from "@hr/rules/people/labels";
+import { KEEPS_TIMESHEET, PERSON_LABELS } from "@hr/rules/people/labels";
 import { defineText } from "../../../text/define-text.ts";
 
 export const useTermsText = defineText("terms", {
@@ -28,6 +28,12 @@ export const useTermsText = defineText("terms", {
     en: "Each working day is credited with its hours, less any leave.",
     it: "Per ogni giorno lavorativo vengono accreditate le ore previste, meno le assenze.",
   },
+  keepsTimesheet: KEEPS_TIMESHEET,
+  keepsTimesheetHint: {
+    en: "They book their hours on projects, and submit each week.",
+    it: "Registra le ore sui progetti e invia ogni settimana.",
+  },
+  noTimesheet: { en: "No timesheet", it: "Senza foglio ore" },
   hours: { en: "Hours of work", it: "Ore di lavoro" },
   hoursHint: {
     en: "Write 4, 3:30 or 3.5. Empty means no work.",

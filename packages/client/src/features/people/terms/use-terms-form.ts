@@ -12,6 +12,7 @@ import { useDatedValues } from "../../../forms/use-dated-values.ts";
 import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { NOT_SAVED, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useSession, useWorkplace } from "../../../session/session-context.ts";
 import { choiceOf, type Choice } from "../../../ui/fields/lookup-field.tsx";
 import type { Terms } from "../person/person-query.ts";
 import { RULE_PREVIEW, useRulePreview } from "./rule-preview.tsx";
@@ -39,11 +40,19 @@ const REMOVE_TERMS = graphql(`
   }
 `);
 
-const DATED_FIELDS = ["siteId", "scheduleId", "cycleStart", "pattern", "contractId", "exemptFromClocking"] as const;
+const DATED_FIELDS = [
+  "siteId",
+  "scheduleId",
+  "cycleStart",
+  "pattern",
+  "contractId",
+  "exemptFromClocking",
+  "keepsTimesheet",
+] as const;
 
 export interface TermsValues extends Pick<
   Terms,
-  "validFrom" | "scheduleId" | "cycleStart" | "contractId" | "exemptFromClocking"
+  "validFrom" | "scheduleId" | "cycleStart" | "contractId" | "exemptFromClocking" | "keepsTimesheet"
 > {
   versions: Dated[];
   siteId: Choice | null;
@@ -71,6 +80,7 @@ function valuesOf(terms: Terms): Omit<TermsValues, "validFrom" | "versions"> {
     pattern: terms.pattern.map((day) => ({ morning: hoursText(day.morning), afternoon: hoursText(day.afternoon) })),
     contractId: terms.contractId,
     exemptFromClocking: terms.exemptFromClocking,
+    keepsTimesheet: terms.keepsTimesheet,
   };
 }
 
@@ -83,6 +93,8 @@ function patternOf({ pattern }: TermsValues): WorkPattern {
 
 export function useTermsForm(memberId: string, history: Terms[], from: CalendarDate | undefined): TermsForm {
   const navigator = useNavigator();
+  const session = useSession();
+  const isOwn = useWorkplace().member.id === memberId;
   const saveTerms = useApiMutation(SAVE_TERMS);
   const removeTerms = useApiMutation(REMOVE_TERMS);
   const preview = useRulePreview();
@@ -106,6 +118,7 @@ export function useTermsForm(memberId: string, history: Terms[], from: CalendarD
       if (isReassigned && !(await preview.approve(PREVIEW_TERMS, input))) return NOT_SAVED;
 
       await saveTerms({ input }, revision);
+      if (isOwn) await session.refresh();
       return navigator.back();
     },
   });
@@ -118,6 +131,7 @@ export function useTermsForm(memberId: string, history: Terms[], from: CalendarD
   function remove(): void {
     form.submitWith(async () => {
       await removeTerms({ memberId, validFrom });
+      if (isOwn) await session.refresh();
       navigator.back();
     });
   }

@@ -6,7 +6,7 @@ import { radius, space, TARGET, themedStyles } from "../../../../ui/theme.ts";
 import { ShiftLabel } from "../../shift-label.tsx";
 import { useRosterText } from "../text.ts";
 import type { Brush } from "../use-brushes.ts";
-import { BRUSH_KEYS } from "./selection.ts";
+import { BRUSH_KEYS } from "./use-grid-input.ts";
 
 interface Props {
   brushes: Brush[];

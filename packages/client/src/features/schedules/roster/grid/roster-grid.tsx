@@ -5,15 +5,15 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, View } from "react-native";
 import { useWorkplace } from "../../../../session/session-context.ts";
 import { EmptyState } from "../../../../ui/empty-state.tsx";
+import { useGridFrame } from "../../../../ui/grid/grid-frame.ts";
+import { boundsOf, isSameCell, type Selection } from "../../../../ui/grid/selection.ts";
 import { Loaded } from "../../../../ui/loaded.tsx";
 import { useShowFailure } from "../../../../ui/overlays/use-show-failure.ts";
-import { radius, themedStyles } from "../../../../ui/theme.ts";
 import { useRosterText } from "../text.ts";
 import type { Brush } from "../use-brushes.ts";
 import type { Roster, RosterPerson } from "../use-roster.ts";
 import { CoverLine, DayHeadings } from "./fixed-lines.tsx";
 import { PersonRow } from "./person-row.tsx";
-import { boundsOf, isSameCell, type Selection } from "./selection.ts";
 import { useGridInput } from "./use-grid-input.ts";
 
 interface Props {
@@ -26,7 +26,7 @@ interface Props {
 /** People by days. Only the rows near the view are mounted, and the heading and the cover stay in place. */
 export function RosterGrid({ week, roster, brushes, brush }: Props): ReactNode {
   const t = useRosterText();
-  const styles = useStyles();
+  const styles = useGridFrame();
   const showFailure = useShowFailure();
   const { member } = useWorkplace();
   // A scroll bar makes the rows narrower than the grid.
@@ -34,7 +34,7 @@ export function RosterGrid({ week, roster, brushes, brush }: Props): ReactNode {
   const dates = datesOf(week);
   const people = roster.people.data ?? [];
   const last = { row: people.length - 1, column: dates.length - 1 };
-  const { selection, handlers, views, endDrag } = useGridInput({ last, brushes, brush, onPaint: paint });
+  const { selection, cellProps, endDrag } = useGridInput({ last, brushes, brush, onPaint: paint });
 
   /** Passes over the member's own row, and the days on which someone is not employed. */
   function paint(cells: Selection, chosen: Brush): void {
@@ -64,8 +64,7 @@ export function RosterGrid({ week, roster, brushes, brush }: Props): ReactNode {
         tabStop={index === focus.row ? focus.column : undefined}
         firstSelected={firstSelected}
         lastSelected={lastSelected}
-        handlers={handlers}
-        views={views}
+        cellProps={cellProps}
       />
     );
   }
@@ -91,15 +90,3 @@ export function RosterGrid({ week, roster, brushes, brush }: Props): ReactNode {
     </View>
   );
 }
-
-const useStyles = themedStyles((colours) => ({
-  grid: {
-    flexShrink: 1,
-    overflow: "hidden",
-    userSelect: "none",
-    borderWidth: 1,
-    borderColor: colours.line,
-    borderRadius: radius.group,
-    backgroundColor: colours.surface,
-  },
-}));

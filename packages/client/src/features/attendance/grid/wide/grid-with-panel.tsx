@@ -1,0 +1,180 @@
+import { datesOf, periodOfMonth } from "@hr/rules/calendar/dates";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import UserCheck from "lucide-react-native/icons/user-check";
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { Outage } from "../../../../api/outage.ts";
+import { useDevice } from "../../../../device/device-context.ts";
+import { useFailureText } from "../../../../refusals/use-failure-text.ts";
+import { useCommonText } from "../../../../text/common-text.ts";
+import { Banner } from "../../../../ui/banner.tsx";
+import { Chip } from "../../../../ui/chip.tsx";
+import { EmptyState } from "../../../../ui/empty-state.tsx";
+import { useGridFrame, useRowHeight } from "../../../../ui/grid/grid-frame.ts";
+import { boundsOf, isSameCell, only } from "../../../../ui/grid/selection.ts";
+import { Inline } from "../../../../ui/layout/stack.tsx";
+import { Loaded } from "../../../../ui/loaded.tsx";
+import { Text } from "../../../../ui/text.tsx";
+import { space } from "../../../../ui/theme.ts";
+import { BatchSheet } from "../../batches/batch-sheet.tsx";
+import { useTeamText } from "../../team/text.ts";
+import type { GridView, MonthProblems } from "../documents.ts";
+import { useGridText } from "../text.ts";
+import { useColumns } from "./columns.ts";
+import { GridHeading } from "./grid-heading.tsx";
+import { GridRow } from "./grid-row.tsx";
+import { Legend } from "./legend.tsx";
+import { SelectionPanel } from "./selection-panel.tsx";
+import { ROWS_OF_A_PAGE, usePeopleCount } from "./use-grid-people.ts";
+import { useMonthGrid, type MonthGrid } from "./use-month-grid.ts";
+
+const HALF_A_PAGE = ROWS_OF_A_PAGE / 2;
+
+interface Props {
+  view: GridView;
+  problems: MonthProblems | undefined;
+  /** The screen's actions, under the grid. */
+  children: ReactNode;
+}
+
+export function GridWithPanel(props: Props): ReactNode {
+  const t = useTeamText();
+  const query = usePeopleCount(props.view);
+  const [width, setWidth] = useState(0);
+  const nobody = (
+    <>
+      <EmptyState icon={UserCheck} title={t("nobody")} message={t("nobodyHint")} />
+      <Inline justify="flex-end">{props.children}</Inline>
+    </>
+  );
+  return (
+    // A screen that another one covers measures nothing, and must keep its selection.
+    <View style={styles.desk} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+      <Loaded query={query}>
+        {(count) => (count === 0 ? nobody : <Grid {...props} count={count} width={width} />)}
+      </Loaded>
+    </View>
+  );
+}
+
+/** People by days. Only the rows near the view are loaded and mounted. */
+function Grid({ view, problems, count, width, children }: Props & { count: number; width: number }): ReactNode {
+  const t = useGridText();
+  const frame = useGridFrame();
+  const height = useRowHeight();
+  const list = useRef<FlatList<number>>(null);
+  const [halfPagesScrolled, setHalfPagesScrolled] = useState(0);
+  const dates = datesOf(periodOfMonth(view.month));
+  const rows = useMemo(() => Array.from({ length: count }, (_, row) => row), [count]);
+  const top = halfPagesScrolled * HALF_A_PAGE;
+
+  const grid = useMonthGrid({
+    view,
+    problems,
+    last: { row: count - 1, column: dates.length - 1 },
+    rowsInView: rows.slice(Math.max(0, top - HALF_A_PAGE), top + 2 * ROWS_OF_A_PAGE),
+    reveal: ({ row }) => list.current?.scrollToIndex({ index: row, viewPosition: 0.5, animated: false }),
+  });
+  const { selection, hasPanel } = grid;
+  const { anchor, focus } = selection;
+  const columns = useColumns({ width, days: dates.length, focusedColumn: focus.column, hasPanel });
+
+  function renderRow({ item: row }: { item: number }): ReactElement {
+    const isSelected = (hasPanel || !isSameCell(anchor, focus)) && grid.selectedRows.includes(row);
+    const [firstSelected, lastSelected] = isSelected ? boundsOf(selection, "column") : [];
+    return (
+      <GridRow
+        person={grid.personAt(row)}
+        row={row}
+        height={height}
+        columns={columns}
+        isTicked={grid.ticked.includes(row)}
+        focused={row === focus.row ? focus.column : undefined}
+        firstSelected={firstSelected}
+        lastSelected={lastSelected}
+        cellProps={grid.cellProps}
+        onTick={grid.tick}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.split}>
+        <View role="grid" aria-label={t("grid")} style={[frame.grid, styles.grid]} onPointerUp={grid.endDrag}>
+          <GridHeading
+            dates={dates}
+            columns={columns}
+            onSelectDay={grid.selectDay}
+            onShowDay={(column) => grid.select(only({ ...focus, column }))}
+          />
+          <FlatList
+            ref={list}
+            data={rows}
+            keyExtractor={String}
+            renderItem={renderRow}
+            getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
+            initialNumToRender={1}
+            windowSize={2}
+            onScroll={({ nativeEvent }) =>
+              setHalfPagesScrolled(Math.floor(nativeEvent.contentOffset.y / height / HALF_A_PAGE))
+            }
+          />
+        </View>
+        {hasPanel && <SelectionPanel grid={grid} dates={dates} />}
+      </View>
+      <Footer grid={grid} problemCount={problems?.count ?? 0}>
+        {children}
+      </Footer>
+      {grid.batch && <BatchSheet batch={grid.batch} onClose={() => grid.setBatch(null)} />}
+    </>
+  );
+}
+
+function Footer({
+  grid,
+  problemCount,
+  children,
+}: {
+  grid: MonthGrid;
+  problemCount: number;
+  children: ReactNode;
+}): ReactNode {
+  const t = useGridText();
+  const common = useCommonText();
+  const failureText = useFailureText();
+  const hasMouse = useDevice().page?.hasMouse;
+  const { stalled } = grid;
+  return (
+    <>
+      {stalled && (
+        <Banner
+          tone="warning"
+          message={failureText(stalled.error ?? new Outage("offline"))}
+          action={{ label: common("tryAgain"), onPress: stalled.refetch }}
+        />
+      )}
+      <Legend />
+      <Inline wrap justify="flex-end">
+        {problemCount > 0 && (
+          <Chip text={t("next", { number: problemCount })} icon={ArrowRight} onPress={grid.goToNextProblem} />
+        )}
+        <View style={styles.keys}>
+          {hasMouse && (
+            <Text variant="caption" colour="muted">
+              {t("keys")}
+            </Text>
+          )}
+        </View>
+        {children}
+      </Inline>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  desk: { flex: 1, gap: space.s },
+  split: { flex: 1, flexDirection: "row", gap: space.s },
+  grid: { flex: 1 },
+  keys: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+});
