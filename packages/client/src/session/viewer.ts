@@ -36,6 +36,7 @@ export const VIEWER = graphql(`
         areas
         mealVouchersEnabled
         smartWorkingEnabled
+        keepsTimesheet
         worksShifts
         hasOwnShifts
       }

@@ -1,11 +1,12 @@
 import type { ZoneOffsets } from "@hr/rules/calendar/instants";
-import { zoneOffsets } from "@hr/rules/calendar/zones";
+import { dateInZone, zoneOffsets } from "@hr/rules/calendar/zones";
 import type { Flags } from "@hr/rules/organisation/areas";
 import { inOrganisation, loadMember, type Member, type Organisation } from "../../context/context.ts";
 import { loadTimeZone } from "../../context/time-zone.ts";
 import type { Runtime } from "../../services.ts";
 import { loadFlags } from "./flags.ts";
 import { mayCreateOrganisation } from "./founder.ts";
+import { loadKeepsTimesheet } from "./keeps-timesheet.ts";
 import { loadMemberships, type Membership } from "./memberships.ts";
 import type { Session } from "./sessions.ts";
 import { needsCurrentPassword } from "./set-password.ts";
@@ -14,7 +15,7 @@ import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
 interface Workplace {
   member: Member;
   organisation: Organisation;
-  flags: Flags & ShiftFlags;
+  flags: Flags & ShiftFlags & { keepsTimesheet: boolean };
   zone: ZoneOffsets;
   hasLeft: boolean;
   logoId: string | null;
@@ -59,10 +60,11 @@ async function loadWorkplace(
     const flags = await loadFlags(db);
     const timeZone = await loadTimeZone(context, memberId, now);
     const shiftFlags = await loadShiftFlags({ ...context, member });
+    const keepsTimesheet = member.employed && (await loadKeepsTimesheet(db, memberId, dateInZone(now, timeZone)));
     return {
       member,
       organisation,
-      flags: { ...flags, ...shiftFlags },
+      flags: { ...flags, ...shiftFlags, keepsTimesheet },
       zone: zoneOffsets(now, timeZone),
       hasLeft,
       logoId: logo?.id ?? null,

@@ -12,6 +12,7 @@ import { exportStatement } from "./export/export-statement.ts";
 import { listLines } from "./list-lines.ts";
 import { reviewLines } from "./review-lines.ts";
 import { BilledHeadingType, StatementLineType, StatementType, UnbilledCustomerType } from "./types.ts";
+import { countUnapprovedHours } from "./unapproved-hours.ts";
 import { undoStatement } from "./undo-statement.ts";
 
 const FormatType = builder.enumType("RechargeFormat", { values: STATEMENT_FORMATS });
@@ -19,6 +20,10 @@ const LinePageType = tableType(StatementLineType, AmountTotalsType);
 
 const UnbilledTotalsType = builder.simpleObject("UnbilledTotals", {
   fields: (t) => ({ rows: t.int(), total: t.field({ type: "MinorUnits" }) }),
+});
+
+const UnapprovedType = builder.simpleObject("UnapprovedHours", {
+  fields: (t) => ({ weeks: t.int(), minutes: t.int() }),
 });
 
 const ScopeInput = builder.inputType("RechargeScope", {
@@ -39,6 +44,12 @@ builder.queryFields((t) => ({
     type: StatementType,
     args: { scope: t.arg({ type: ScopeInput }) },
     resolve: (_, { scope }, request) => asMember(request, (context) => loadDraftStatement(context, scope)),
+  }),
+  unapprovedHours: t.field({
+    type: UnapprovedType,
+    description: "The billable hours that a draft statement lacks until their weeks are submitted and approved.",
+    args: { scope: t.arg({ type: ScopeInput }) },
+    resolve: (_, { scope }, request) => asMember(request, (context) => countUnapprovedHours(context, scope)),
   }),
   draftStatementLines: t.field({
     type: LinePageType,
