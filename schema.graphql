@@ -1709,8 +1709,13 @@ enum InboxScope {
 scalar Instant
 
 input InvitationInput {
+  badgeNumber: String
   codiceFiscale: String
   department: String
+
+  """
+  Empty for someone who has none. They need a payrollNumber or a codiceFiscale.
+  """
   email: String!
 
   """For Finance. By default true."""
@@ -2167,6 +2172,12 @@ type Mutation {
     """As the caller saw it. Any other account is refused."""
     input: BankAccountInput!
   ): Id!
+
+  """Confirms all or none, and gives how many had been waiting."""
+  confirmBankAccounts(
+    """As the caller saw them."""
+    accounts: [BankAccountInput!]!
+  ): Int!
   confirmTrackerNames(matches: [TrackerNameMatchInput!]!): Boolean!
 
   """Gives the minutes that were added."""
@@ -2889,9 +2900,12 @@ type PayrollSite {
 }
 
 type Person {
+  badgeNumber: String
   codiceFiscale: String
   contractName: String
   department: String
+
+  """Empty for someone who has no address."""
   email: String!
 
   """False for someone from outside the company, such as a consultant."""
@@ -2962,14 +2976,15 @@ type PersonBalancesPage {
 }
 
 """
-If left out, givenName, surname, codiceFiscale, department and successorId stay as they are.
+If left out, givenName, surname, codiceFiscale, badgeNumber, department and successorId stay as they are.
 """
 input PersonInput {
+  badgeNumber: String
   codiceFiscale: String
   department: String
 
   """
-  For someone who has signed in, a new one counts once a code has proved it.
+  Empty for none. For someone who has signed in, a new one counts once a code has proved it.
   """
   email: String!
   givenName: String
@@ -3111,6 +3126,7 @@ type Query {
   absenceCategory(id: Id!): AbsenceCategory!
   absenceCounts(everyone: Boolean! = false, month: Month!): [AbsenceCount!]!
   absentPeople(date: Date, everyone: Boolean! = false, month: Month!, page: PageInput! = {limit: 50, offset: 0}): AbsentPersonPage!
+  accountsToConfirm(page: PageInput! = {limit: 50, offset: 0}): UnconfirmedAccountPage!
   allowanceDays(tripId: Id!): [AllowanceDay!]!
   allowanceRates(page: PageInput! = {limit: 50, offset: 0}): AllowanceRatePage!
   approvalHistory(subjectId: Id!): ApprovalHistory!
@@ -4476,6 +4492,22 @@ type UnbilledCustomer implements RechargeHeading {
 
 type UnbilledCustomerPage {
   items: [UnbilledCustomer!]!
+  nextOffset: Int
+}
+
+type UnconfirmedAccount {
+  holder: String!
+  iban: String!
+
+  """Someone else here has the same IBAN."""
+  isShared: Boolean!
+  memberId: Id!
+  name: String!
+  proposedByName: String!
+}
+
+type UnconfirmedAccountPage {
+  items: [UnconfirmedAccount!]!
   nextOffset: Int
 }
 

@@ -37,6 +37,7 @@ import { employFounder } from "./features/people/employments.ts";
 import { personalDataExport } from "./features/people/personal-data/export-personal-data.ts";
 import { statementExport } from "./features/recharge/export/export-statement.ts";
 import { paymentRunExport } from "./features/reimbursements/export/export-run.ts";
+import { saveImportedAccounts } from "./features/reimbursements/save-imported-accounts.ts";
 import { reportExport } from "./features/reports/export-report.ts";
 import { addStandardContract } from "./features/schedules/contracts/save-contract.ts";
 import { addUsualHours } from "./features/schedules/usual-hours.ts";
@@ -81,6 +82,7 @@ const effects: Effects = {
   peopleLeft: withdrawRequestsAfterLeaving,
   managersChanged: followNewManagers,
   addressProved: moveToNewAddress,
+  accountsImported: saveImportedAccounts,
   rightsChanged: followRightsChange,
   loadWorkCalendars,
   hoursBankNeeded: openHoursBank,

@@ -1,6 +1,7 @@
 import type { Outcome, Subject } from "@hr/rules/approvals/subjects";
 import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
 import type { TimeRange } from "@hr/rules/calendar/site-clock";
+import type { BankAccountInput } from "@hr/rules/reimbursements/bank-account";
 import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext, OrganisationContext } from "./context/context.ts";
 import type { Db } from "./database/database.ts";
@@ -17,6 +18,11 @@ export interface Handover {
   successorId: string | null;
   /** Site HR chooses the successor for the people of their own sites only. Null means everyone. */
   siteIds: string[] | null;
+}
+
+export interface ImportedAccount extends BankAccountInput {
+  /** Otherwise its owner is not told, since a newcomer's first e-mail must be their invitation. */
+  isInvited: boolean;
 }
 
 /** How a feature reaches one that comes after it. Each effect runs in its caller's transaction. */
@@ -43,6 +49,8 @@ export interface Effects {
   managersChanged: (context: OrganisationContext, memberIds: string[]) => Promise<void>;
   /** The context's member has signed in with the new address that HR gave them. */
   addressProved: (context: MemberContext, account: { accountId: string; email: string }) => Promise<void>;
+  /** A staff list gives these people another bank account. The import has audited it. */
+  accountsImported: (context: MemberContext, accounts: ImportedAccount[]) => Promise<void>;
   /** Someone was invited, reactivated or given other rights, and so may now get steps that wait for HR. */
   rightsChanged: (context: MemberContext, memberId: string) => Promise<void>;
   /** Each person's calendar, with the holidays of the period. */

@@ -21,6 +21,12 @@ export function invite(hr, person = {}) {
   });
 }
 
+/** Adds someone who has no e-mail address to the manager's team. */
+export async function aWorker({ hr, manager }, person = {}) {
+  const worker = { name: "Walter Worker", email: "", payrollNumber: "77", hireDate: "2020-01-01", ...person };
+  return { ...worker, id: await invite(hr, { managerId: manager.id, ...worker }) };
+}
+
 /** By default, the fields that `savePerson` takes. */
 export function detailsOf(
   hr,

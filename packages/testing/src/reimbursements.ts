@@ -3,6 +3,8 @@ import { AMEND_EXPENSE, anExpense, aSubmittedReport, readExpense } from "./expen
 import { anApprovedTrip, MARK_ADVANCE_PAID } from "./trips.ts";
 
 export const SAVE_BANK_ACCOUNT = "mutation ($input: BankAccountInput!) { saveBankAccount(input: $input) }";
+export const CONFIRM_BANK_ACCOUNTS =
+  "mutation ($accounts: [BankAccountInput!]!) { confirmBankAccounts(accounts: $accounts) }";
 export const CONFIRM_BANK_ACCOUNT = "mutation ($input: BankAccountInput!) { confirmBankAccount(input: $input) }";
 export const SAVE_PAYMENT_SETTINGS = "mutation ($input: PaymentSettingsInput!) { savePaymentSettings(input: $input) }";
 export const START_RUN = "mutation ($input: PaymentRunInput!) { startPaymentRun(input: $input) }";

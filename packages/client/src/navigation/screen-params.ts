@@ -126,6 +126,7 @@ export interface ScreenParams {
   paymentRun: { id: string };
   paymentSettings: None;
   bankAccount: { memberId?: string };
+  accountsToConfirm: None;
   reimbursements: None;
   reimbursement: { id: string };
 

@@ -21,8 +21,8 @@ export const approvalsRefusals: Record<ApprovalsRefusal, Translated> = {
     it: "Solo note spese e trasferte hanno un importo. Lascialo vuoto.",
   },
   CANNOT_APPROVE: {
-    en: "This person cannot approve. Choose an active employee.",
-    it: "Questa persona non può approvare. Scegli un dipendente attivo.",
+    en: "This person cannot approve. Choose an active employee who has an e-mail address.",
+    it: "Questa persona non può approvare. Scegli un dipendente attivo che abbia un indirizzo e-mail.",
   },
   APPROVER_IS_REQUESTER: {
     en: "Nobody approves their own request. Choose someone else.",

@@ -3,6 +3,34 @@ import type { PeopleRefusal } from "@hr/rules/people/refusals";
 
 export const peopleRefusals: Record<PeopleRefusal, Translated> = {
   EMAIL_TAKEN: { en: "Someone here already has this address.", it: "Un'altra persona ha già questo indirizzo." },
+  EMAIL_OR_NUMBER_NEEDED: {
+    en: "Enter their address. Someone who has none needs a payroll number or a codice fiscale.",
+    it: "Inserisci l'indirizzo. Per chi non ne ha uno serve la matricola o il codice fiscale.",
+  },
+  EMAIL_IN_USE: {
+    en: "They sign in with this address. It can be changed, but not removed.",
+    it: "La persona accede con questo indirizzo: si può cambiare, ma non rimuovere.",
+  },
+  ROLE_NEEDS_EMAIL: {
+    en: "Someone with this role must sign in, and so needs an e-mail address.",
+    it: "Chi ha questo ruolo deve accedere all'app, quindi serve un indirizzo e-mail.",
+  },
+  MANAGER_NEEDS_EMAIL: {
+    en: "This manager has no e-mail address, and could not approve. Give them one, or name someone else.",
+    it: "Questo responsabile non ha un indirizzo e-mail e non potrebbe approvare. Aggiungilo, oppure indica un'altra persona.",
+  },
+  BADGE_NUMBER_TAKEN: {
+    en: "Someone else has this badge. Search for the number under People, also among those who are deactivated.",
+    it: "Un'altra persona ha già questo badge. Cerca il numero in Persone, anche tra i disattivati.",
+  },
+  NUMBER_HAS_OTHER_NAME: {
+    en: "This number belongs to {{name}}. Correct the number, or first change the name on their page.",
+    it: "Questa matricola è di {{name}}. Correggila, oppure cambia prima il nome nella sua scheda.",
+  },
+  MAY_BE_SAME_PERSON: {
+    en: "Someone here has this name, and nothing shows whether it is the same person. Enter a payroll number both on their page and in this row.",
+    it: "C'è già una persona con questo nome e non si capisce se è la stessa. Inserisci la matricola sia nella sua scheda sia in questa riga.",
+  },
   INVALID_CODICE_FISCALE: {
     en: "This is not a valid codice fiscale. Check its 16 characters.",
     it: "Il codice fiscale non è valido. Controlla i 16 caratteri.",
@@ -85,7 +113,7 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
     it: "Due persone hanno questo nome, oppure qualcuno lo ha scelto da sé. Scrivi l'e-mail del responsabile.",
   },
   NOT_INVITABLE: {
-    en: "This person has already joined, or is deactivated.",
-    it: "Questa persona ha già effettuato l'accesso, oppure è disattivata.",
+    en: "This person has already joined, is deactivated, or has no e-mail address.",
+    it: "Questa persona ha già effettuato l'accesso, è disattivata oppure non ha un indirizzo e-mail.",
   },
 };

@@ -10,7 +10,7 @@ import {
 import { ARCHIVED_COLUMN, STATUS_COLUMN } from "../imports/inactive-rows.ts";
 import { defineLayout } from "../imports/layout.ts";
 import type { Language } from "../language.ts";
-import { LANGUAGE_NAMES, PERSON_LABELS } from "./labels.ts";
+import { IBAN_LABEL, LANGUAGE_NAMES, PERSON_LABELS } from "./labels.ts";
 
 const ROLE_ALIASES: Partial<Record<Role, string[]>> = {
   employee: ["Impiegato", "Impiegata", "Operaio", "Operaia"],
@@ -49,7 +49,15 @@ export const PEOPLE_LAYOUT = defineLayout({
       hint: { en: "If it is not with the name", it: "Se non è insieme al nome" },
     },
     { key: "fullName", heading: { en: "Full name", it: "Nominativo" }, aliases: FULL_NAME_HEADINGS, unlisted: true },
-    { key: "email", heading: PERSON_LABELS.email, aliases: EMAIL_HEADINGS, required: true, alternative: "userName" },
+    {
+      key: "email",
+      heading: PERSON_LABELS.email,
+      aliases: EMAIL_HEADINGS,
+      hint: {
+        en: "Someone without one needs a payroll number or a codice fiscale",
+        it: "Per chi non ce l'ha serve la matricola o il codice fiscale",
+      },
+    },
     {
       key: "userName",
       heading: { en: "Sign-in address", it: "Indirizzo di accesso" },
@@ -110,6 +118,20 @@ export const PEOPLE_LAYOUT = defineLayout({
       aliases: PAYROLL_NUMBER_HEADINGS,
     },
     { key: "codiceFiscale", heading: PERSON_LABELS.codiceFiscale, aliases: ["CF", "Cod. fiscale", "Cod. fisc."] },
+    {
+      key: "badgeNumber",
+      heading: PERSON_LABELS.badgeNumber,
+      aliases: ["Badge", "Badge no.", "Badge ID", "N. badge", "Numero badge", "Codice badge", "Tessera", "N. tessera"],
+    },
+    {
+      key: "iban",
+      heading: IBAN_LABEL,
+      aliases: ["Codice IBAN"],
+      hint: {
+        en: "For reimbursements. A second person confirms it",
+        it: "Per i rimborsi. Lo conferma una seconda persona",
+      },
+    },
     { key: "department", heading: PERSON_LABELS.department, aliases: ["Dipartimento"] },
     {
       key: "language",

@@ -1,11 +1,18 @@
 import { z } from "zod";
 import { dateField, emailField, idField, nameField, requiredText } from "../input/fields.ts";
 import { LANGUAGES } from "../language.ts";
+import { badgeNumberField } from "./badge-number.ts";
 import { roleChoice } from "./role-choice.ts";
 
 export const MAX_HALF_DAY_HOURS = 12;
 
 export const payrollNumberField = requiredText(30);
+
+/** Empty for someone who has no address. */
+export const optionalEmailField = z
+  .string()
+  .transform((text) => text.trim() || undefined)
+  .pipe(emailField.default(""));
 
 export const ownDetailsInput = z.object({ name: nameField, language: z.enum(LANGUAGES) });
 export type OwnDetailsInput = z.output<typeof ownDetailsInput>;
@@ -16,12 +23,13 @@ const particulars = {
   surname: nameField.nullish(),
   department: nameField.nullish(),
   codiceFiscale: requiredText(40).nullish(),
+  badgeNumber: badgeNumberField.nullish(),
 };
 
 export const invitationInput = ownDetailsInput.extend({
   ...particulars,
   name: nameField.nullish(),
-  email: emailField,
+  email: optionalEmailField,
   ...roleChoice.shape,
   managerId: idField.nullish(),
   siteId: idField.nullish(),
@@ -34,7 +42,7 @@ export type InvitationInput = z.output<typeof invitationInput>;
 export const personInput = ownDetailsInput.extend({
   ...particulars,
   id: idField,
-  email: emailField,
+  email: optionalEmailField,
   managerId: idField.nullable().default(null),
   profileId: idField.nullable().default(null),
   payrollNumber: payrollNumberField.nullable().default(null),

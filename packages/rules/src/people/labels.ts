@@ -18,12 +18,15 @@ export const PERSON_LABELS = {
   contractName: { en: "Contract", it: "Contratto" },
   profileName: { en: "Profile", it: "Profilo" },
   payrollNumber: { en: "Payroll number", it: "Matricola" },
+  badgeNumber: { en: "Badge number", it: "Numero di badge" },
   language: { en: "Language", it: "Lingua" },
   hireDate: { en: "Hire date", it: "Data di assunzione" },
   leavingDate: { en: "Leaving date", it: "Data di cessazione" },
   successorName: { en: "Who takes over", it: "Chi subentra" },
   exemptFromClocking: { en: "Exempt from clocking", it: "Esente da timbratura" },
 };
+
+export const IBAN_LABEL = { en: "IBAN", it: "IBAN" };
 
 export const LANGUAGE_NAMES: Record<Language, Translated> = {
   en: { en: "English", it: "Inglese" },

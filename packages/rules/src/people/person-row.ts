@@ -2,14 +2,17 @@ import { z } from "zod";
 import { ROLES, type Role } from "../accounts/roles.ts";
 import { isInactive } from "../imports/inactive-rows.ts";
 import type { TableRow } from "../imports/table-row.ts";
-import { dateField, emailField, nameField, requiredText } from "../input/fields.ts";
+import { dateField, nameField, requiredText } from "../input/fields.ts";
 import { parseInput } from "../input/parse-input.ts";
 import { LANGUAGES, type Language } from "../language.ts";
 import { Refusal } from "../refusals/refusal.ts";
+import { bankCodeField, checkBankAccount } from "../reimbursements/bank-account.ts";
+import { badgeNumberField } from "./badge-number.ts";
 import { parseCodiceFiscale } from "./codice-fiscale.ts";
 import { LANGUAGE_CHOICES, ROLE_CHOICES, type PEOPLE_LAYOUT } from "./import-layout.ts";
-import { payrollNumberField } from "./inputs.ts";
+import { optionalEmailField, payrollNumberField } from "./inputs.ts";
 import { asksForSites } from "./role-choice.ts";
+import { checkIdentified } from "./without-email.ts";
 
 type Column = (typeof PEOPLE_LAYOUT.columns)[number]["key"];
 
@@ -21,13 +24,15 @@ const personRow = z.object({
   /** These two are there only where the file keeps them apart. */
   givenName: nameField.nullable(),
   surname: nameField.nullable(),
-  email: emailField,
+  email: optionalEmailField,
   role: z.enum(ROLES).nullable(),
   manager: requiredText(254).nullable(),
   site: nameField.nullable(),
   profile: nameField.nullable(),
   payrollNumber: payrollNumberField.nullable(),
   codiceFiscale: z.string().nullable(),
+  badgeNumber: badgeNumberField.nullable(),
+  iban: bankCodeField.nullable(),
   department: nameField.nullable(),
   language: z.enum(LANGUAGES).nullable(),
   hireDate: dateField.nullable(),
@@ -54,7 +59,7 @@ export function readPersonRow(row: TableRow<Column>): PersonRow | LeftOutRow {
   const isGuest = row.text("userName").includes(MICROSOFT_GUEST);
   if (isGuest || (isInactive(row) && !leavingDate)) return { leftOut: names.name };
 
-  return parseInput(personRow, {
+  const person = parseInput(personRow, {
     ...names,
     email: row.text("email") || row.text("userName"),
     role: row.has("role") ? readRole(row) : null,
@@ -63,6 +68,8 @@ export function readPersonRow(row: TableRow<Column>): PersonRow | LeftOutRow {
     profile: row.text("profile") || null,
     payrollNumber: row.text("payrollNumber") || null,
     codiceFiscale: row.has("codiceFiscale") ? parseCodiceFiscale(row.text("codiceFiscale")) : null,
+    badgeNumber: row.text("badgeNumber") || null,
+    iban: row.text("iban") || null,
     department: row.text("department") || null,
     language: row.has("language") ? readLanguage(row) : null,
     hireDate: row.optionalDate("hireDate"),
@@ -73,6 +80,9 @@ export function readPersonRow(row: TableRow<Column>): PersonRow | LeftOutRow {
     contract: row.text("contract") || null,
     termsFrom: row.optionalDate("termsFrom"),
   });
+  checkIdentified(person);
+  if (person.iban) checkBankAccount({ holder: person.name, iban: person.iban });
+  return person;
 }
 
 function readNames(row: TableRow<Column>): Names {

@@ -18,6 +18,8 @@ export interface BankAccount {
 export const bankAccountInput = z.object({ memberId: idField, holder: nameField, iban: bankCodeField });
 export type BankAccountInput = z.output<typeof bankAccountInput>;
 
+export const bankAccountsInput = z.object({ accounts: z.array(bankAccountInput).min(1).max(2000) });
+
 /** Why a payee's account deserves a second look before a run is sent to the bank, the gravest first. */
 export const ACCOUNT_FLAGS = ["changed", "shared", "new"] as const;
 export type AccountFlag = (typeof ACCOUNT_FLAGS)[number];

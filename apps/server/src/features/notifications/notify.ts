@@ -60,7 +60,7 @@ export async function notifyEach(
       returning member_id, topic, text, path
     )
     select member_id, topic, text ->> language::text as sentence, path, email,
-      topic not in (select topic from muted_topics where member_id = members.id) as wants_email,
+      email is not null and topic not in (select topic from muted_topics where member_id = members.id) as wants_email,
       sessions_to_push(members.id, ${now}) as phone_session_ids
     from saved, lateral (select id, email, language from members where id = saved.member_id limit 1) as members
   `.execute(db);

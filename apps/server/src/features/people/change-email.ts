@@ -30,11 +30,12 @@ export async function changeEmail(context: MemberContext, person: Person, email:
 
   // An invitation that went to the wrong address counts as not sent.
   const corrected = await member
-    .set({ email, pendingEmail: null, invitedAt: null })
+    .set({ email: email || null, pendingEmail: null, invitedAt: null })
     .where("accountId", "is", null)
     .returning("id")
     .executeTakeFirst();
   if (corrected) return;
+  if (!email) throw new Refusal("EMAIL_IN_USE", { field: "email" });
 
   await checkWholeTeamIsManaged(context, person.id);
   await member.set({ pendingEmail: email }).execute();

@@ -1,6 +1,7 @@
 import { rightsKey } from "@hr/rules/accounts/access";
 import { endedToday, startedToday } from "@hr/rules/people/employment";
 import { stopsApproving, type RoleChoice } from "@hr/rules/people/role-choice";
+import { checkEmailForRole } from "@hr/rules/people/without-email";
 import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requirePermission } from "../../context/permissions.ts";
@@ -30,6 +31,7 @@ export async function changeRole(
   const person = await loadPersonToChange(context, id);
   const rights = await resolveRole(context, { ...choice, employed: choice.employed ?? person.employed });
   if (rightsKey(rights) === rightsKey(person)) return;
+  checkEmailForRole({ email: person.email, role: rights.role });
 
   await db.updateTable("members").set(rights).where("id", "=", id).execute();
   await checkSomeoneStaysInHr(db);

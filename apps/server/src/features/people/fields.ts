@@ -37,7 +37,7 @@ const PersonType = builder.simpleObject("Person", {
     surname: t.string({ nullable: true }),
     codiceFiscale: t.string({ nullable: true }),
     department: t.string({ nullable: true }),
-    email: t.string(),
+    email: t.string({ description: "Empty for someone who has no address." }),
     pendingEmail: t.string({ nullable: true, description: "A new address that no code has proved yet." }),
     role: t.field({ type: RoleType }),
     employed: t.boolean({ description: "False for someone from outside the company, such as a consultant." }),
@@ -50,6 +50,7 @@ const PersonType = builder.simpleObject("Person", {
     profileId: t.field({ type: "Id", nullable: true }),
     profileName: t.string({ nullable: true }),
     payrollNumber: t.string({ nullable: true }),
+    badgeNumber: t.string({ nullable: true }),
     employments: t.field({ type: [EmploymentType], description: "In order of date." }),
     hireDate: t.field({ type: "Date", description: "Of the latest employment, or with none the day they were added." }),
     leavingDate: t.field({ type: "Date", nullable: true }),
@@ -64,7 +65,8 @@ const PersonType = builder.simpleObject("Person", {
 });
 
 const PersonInput = builder.inputType("PersonInput", {
-  description: "If left out, givenName, surname, codiceFiscale, department and successorId stay as they are.",
+  description:
+    "If left out, givenName, surname, codiceFiscale, badgeNumber, department and successorId stay as they are.",
   fields: (t) => ({
     id: t.field({ type: "Id" }),
     name: t.string({ description: "Without givenName and surname, a new name is the legal name too." }),
@@ -72,11 +74,14 @@ const PersonInput = builder.inputType("PersonInput", {
     surname: t.string({ required: false }),
     codiceFiscale: t.string({ required: false }),
     department: t.string({ required: false }),
-    email: t.string({ description: "For someone who has signed in, a new one counts once a code has proved it." }),
+    email: t.string({
+      description: "Empty for none. For someone who has signed in, a new one counts once a code has proved it.",
+    }),
     language: t.field({ type: LanguageType }),
     managerId: t.field({ type: "Id", required: false }),
     profileId: t.field({ type: "Id", required: false }),
     payrollNumber: t.string({ required: false }),
+    badgeNumber: t.string({ required: false }),
     hireDate: t.field({ type: "Date" }),
     leavingDate: t.field({ type: "Date", required: false }),
     successorId: t.field({ type: "Id", required: false, description: "Who takes over after the leaving date." }),

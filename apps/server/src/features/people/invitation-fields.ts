@@ -16,7 +16,7 @@ const InvitationInput = builder.inputType("InvitationInput", {
     surname: t.string({ required: false }),
     codiceFiscale: t.string({ required: false }),
     department: t.string({ required: false }),
-    email: t.string(),
+    email: t.string({ description: "Empty for someone who has none. They need a payrollNumber or a codiceFiscale." }),
     role: t.field({ type: RoleType }),
     employed: t.boolean({ required: false, description: "For Finance. By default true." }),
     managedSiteIds: t.field({ type: ["Id"], required: false, description: "For site HR." }),
@@ -25,6 +25,7 @@ const InvitationInput = builder.inputType("InvitationInput", {
     siteId: t.field({ type: "Id", required: false }),
     profileId: t.field({ type: "Id", required: false }),
     payrollNumber: t.string({ required: false }),
+    badgeNumber: t.string({ required: false }),
     hireDate: t.field({ type: "Date", required: false }),
   }),
 });

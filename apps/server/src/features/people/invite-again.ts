@@ -9,7 +9,8 @@ export async function inviteAgain(context: MemberContext, id: string): Promise<v
   const { db, now } = context;
 
   const person = await loadPersonToChange(context, id);
-  if (person.status === "joined" || person.status === "deactivated") throw new Refusal("NOT_INVITABLE");
+  if (person.status === "joined" || person.status === "deactivated" || !person.email)
+    throw new Refusal("NOT_INVITABLE");
   await db.updateTable("members").set({ invitedAt: now }).where("id", "=", id).execute();
   await mailJob.enqueue(context, invitationMail(context, person));
   await recordAudit(context, {

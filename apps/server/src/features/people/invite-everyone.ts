@@ -1,5 +1,5 @@
 import { dateInZone } from "@hr/rules/calendar/zones";
-import { sql, type RawBuilder } from "kysely";
+import { sql, type NotNull, type RawBuilder } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requirePermission } from "../../context/permissions.ts";
@@ -12,7 +12,8 @@ import { STATUS } from "./queries.ts";
 /** Staff lists often include people who have left, and they should get no e-mail. */
 function awaitsInvitation({ now, organisation }: MemberContext): RawBuilder<boolean> {
   const today = dateInZone(now, organisation.timeZone);
-  return sql`${STATUS} = 'notInvited' and (not employed or ${employedIn({ start: today, end: "infinity" })})`;
+  return sql`${STATUS} = 'notInvited' and email is not null
+    and (not employed or ${employedIn({ start: today, end: "infinity" })})`;
 }
 
 export async function countUninvited(context: MemberContext): Promise<number> {
@@ -36,6 +37,7 @@ export async function inviteEveryone(context: MemberContext): Promise<number> {
     .set({ invitedAt: now })
     .where(awaitsInvitation(context))
     .returning(["email", "language"])
+    .$narrowType<{ email: NotNull }>()
     .execute();
   if (people.length === 0) return 0;
 

@@ -2,6 +2,7 @@ import { can } from "@hr/rules/accounts/access";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { InvitationInput } from "@hr/rules/people/inputs";
 import { NO_NAMES } from "@hr/rules/people/names";
+import { checkEmailForRole, checkIdentified } from "@hr/rules/people/without-email";
 import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requirePermission } from "../../context/permissions.ts";
@@ -28,13 +29,16 @@ export async function invitePerson(
   const rights = await resolveRole(context, person);
   const siteId = await chooseSite(context, chosenSiteId);
   if (person.managerId) await checkManager(db, person.managerId, "managerId");
-  await checkAddressIsFree(db, person.email);
+  checkEmailForRole(person);
+  checkIdentified(person);
+  if (person.email) await checkAddressIsFree(db, person.email);
 
   const today = dateInZone(now, organisation.timeZone);
+  const invitation = person.email ? { invitedAt: now } : { email: null };
   const { id, name } = await unlessTaken(
     db
       .insertInto("members")
-      .values({ ...person, ...particularColumns(NO_NAMES, person), ...rights, addedOn: today, invitedAt: now })
+      .values({ ...person, ...particularColumns(NO_NAMES, person), ...rights, ...invitation, addedOn: today })
       .returning(["id", "name"])
       .executeTakeFirstOrThrow(),
   );
@@ -42,12 +46,14 @@ export async function invitePerson(
     await saveEmployments(db, [{ id, employments: [{ hireDate: hireDate ?? today, leavingDate: null }] }]);
   await giveFirstTerms(context, id, siteId);
   await context.runtime.effects.calendarChanged(context, [id]);
-  await mailJob.enqueue(context, invitationMail(context, person));
+  if (person.email) await mailJob.enqueue(context, invitationMail(context, person));
   if (can(rights, "approvals.decideAny")) await context.runtime.effects.rightsChanged(context, id);
   await recordAudit(context, {
     topic: "people",
     memberId: id,
-    summary: { en: `Invited ${name}`, it: `Ha invitato ${name}` },
+    summary: person.email
+      ? { en: `Invited ${name}`, it: `Ha invitato ${name}` }
+      : { en: `Added ${name}`, it: `Ha aggiunto ${name}` },
     changes: personChanges(null, await loadPerson(context, id)),
   });
   return id;

@@ -20,6 +20,7 @@ type PersonStatus = (typeof PERSON_STATUSES)[number];
 
 export interface Person extends Rights, Names {
   id: string;
+  /** Empty for someone who has no address. */
   email: string;
   /** The address that HR has entered and that no code has proved yet. */
   pendingEmail: string | null;
@@ -34,6 +35,7 @@ export interface Person extends Rights, Names {
   profileId: string | null;
   profileName: string | null;
   payrollNumber: string | null;
+  badgeNumber: string | null;
   employments: Employment[];
   /** These two are the latest employment's. With none, the hire date is the day on which they were added. */
   hireDate: CalendarDate;
@@ -100,7 +102,8 @@ export function selectPeople({ db, now, organisation }: OrganisationContext) {
           .as("latest"),
       (join) => join.onTrue(),
     )
-    .select(["members.id", "members.name", "members.email", "members.language", "members.payrollNumber"])
+    .select(["members.id", "members.name", "members.language", "members.payrollNumber", "members.badgeNumber"])
+    .select(sql<string>`coalesce(members.email, '')`.as("email"))
     .select(["members.legalName", "members.givenName", "members.surname", "members.codiceFiscale"])
     .select(["members.department", "members.pendingEmail", IS_FALLBACK_APPROVER.as("isFallbackApprover")])
     .select(["successor.id as successorId", "successor.name as successorName"])
@@ -120,7 +123,16 @@ export function listPeople(
   const query = selectPeople(context)
     .where(inScope(context, "people.manage", "members.id"))
     .where(STATUS, "=", anyOf(statuses))
-    .where(containsWords(search, "members.name", "members.legalName", "members.email", "members.payrollNumber"))
+    .where(
+      containsWords(
+        search,
+        "members.name",
+        "members.legalName",
+        "members.email",
+        "members.payrollNumber",
+        "members.badgeNumber",
+      ),
+    )
     .orderBy("members.name")
     .orderBy("members.id");
   return loadPage(query, page);

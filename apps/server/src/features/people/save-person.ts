@@ -1,4 +1,5 @@
 import type { PersonInput } from "@hr/rules/people/inputs";
+import { checkEmailForRole, checkIdentified } from "@hr/rules/people/without-email";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
@@ -16,7 +17,7 @@ import { unlessTaken } from "./taken.ts";
 
 export async function savePerson(context: MemberContext, input: PersonInput): Promise<void> {
   const { db, member, runtime } = context;
-  const { id, email, language, managerId, profileId, payrollNumber, hireDate, leavingDate } = input;
+  const { id, email, language, managerId, profileId, payrollNumber, badgeNumber, hireDate, leavingDate } = input;
   requirePermission(member, "people.manage");
 
   // Two changes at once must not each close half of a cycle.
@@ -28,7 +29,7 @@ export async function savePerson(context: MemberContext, input: PersonInput): Pr
   }
 
   if (email !== before.email) await changeEmail(context, before, email);
-  const details = { ...particularColumns(before, input), language, managerId, profileId, payrollNumber };
+  const details = { ...particularColumns(before, input), language, managerId, profileId, payrollNumber, badgeNumber };
   await unlessTaken(db.updateTable("members").set(details).where("id", "=", id).execute());
   await changeLatestEmployment(context, before, { hireDate, leavingDate });
 
@@ -39,6 +40,8 @@ export async function savePerson(context: MemberContext, input: PersonInput): Pr
   }
 
   const after = await loadPerson(context, id);
+  checkEmailForRole(after);
+  checkIdentified(after);
   // With no leaving date, someone who is deactivated would count as never having worked here.
   if (after.status === "deactivated" && before.leavingDate && !after.leavingDate) {
     throw new Refusal("LEAVING_DATE_NEEDED", { field: "leavingDate" });

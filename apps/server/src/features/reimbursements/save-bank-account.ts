@@ -1,3 +1,4 @@
+import type { Translated } from "@hr/rules/language";
 import { checkBankAccount, type BankAccountInput } from "@hr/rules/reimbursements/bank-account";
 import type { MemberContext } from "../../context/context.ts";
 import { lockMember } from "../../context/lock-member.ts";
@@ -12,7 +13,7 @@ const CHANGED = {
   en: "changed the bank account for your reimbursements",
   it: "ha modificato il conto su cui ricevi i rimborsi",
 };
-const PROPOSED = {
+export const PROPOSED = {
   en: "entered a bank account for your reimbursements: check that it is yours",
   it: "ha inserito un conto per i tuoi rimborsi: controlla che sia il tuo",
 };
@@ -41,14 +42,18 @@ export async function saveBankAccount(context: MemberContext, input: BankAccount
     summary: { en: `Changed the bank account of ${before.name}`, it: `Ha modificato il conto di ${before.name}` },
     changes,
   });
-  const notice = proposedBy ? PROPOSED : CHANGED;
-  // Owners hear of their own changes too: that is how they learn that someone else has their sign-in.
-  await notify(context, [memberId], {
+  await tellOwners(context, [memberId], proposedBy ? PROPOSED : CHANGED);
+  await announceChange(db, [context.organisation.id]);
+  return memberId;
+}
+
+/** Owners hear of their own changes too: that is how they learn that someone else has their sign-in. */
+export function tellOwners(context: MemberContext, ownerIds: string[], change: Translated): Promise<void> {
+  const { name } = context.member;
+  return notify(context, ownerIds, {
     topic: "changes",
-    text: { en: `${member.name} ${notice.en}`, it: `${member.name} ${notice.it}` },
+    text: { en: `${name} ${change.en}`, it: `${name} ${change.it}` },
     path: "/bank-account",
     evenAfterLeaving: true,
   });
-  await announceChange(db, [context.organisation.id]);
-  return memberId;
 }

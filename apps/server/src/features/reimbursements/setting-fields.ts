@@ -1,12 +1,14 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { bankAccountInput } from "@hr/rules/reimbursements/bank-account";
+import { bankAccountInput, bankAccountsInput } from "@hr/rules/reimbursements/bank-account";
 import { paymentSettingsInput } from "@hr/rules/reimbursements/settings";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
+import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
 import { loadBankAccount } from "./bank-accounts.ts";
-import { confirmBankAccount } from "./confirm-bank-account.ts";
+import { confirmBankAccount, confirmBankAccounts } from "./confirm-bank-account.ts";
 import { saveBankAccount } from "./save-bank-account.ts";
 import { loadPaymentSettings, savePaymentSettings } from "./settings.ts";
+import { listAccountsToConfirm } from "./unconfirmed-accounts.ts";
 
 const BankAccountType = builder.simpleObject("BankAccount", {
   fields: (t) => ({
@@ -19,6 +21,17 @@ const BankAccountType = builder.simpleObject("BankAccount", {
       description: "Who entered it in its owner's place. Nothing is paid into it until someone else has confirmed it.",
     }),
     proposedByName: t.string({ nullable: true }),
+  }),
+});
+
+const UnconfirmedAccountType = builder.simpleObject("UnconfirmedAccount", {
+  fields: (t) => ({
+    memberId: t.field({ type: "Id" }),
+    name: t.string(),
+    holder: t.string(),
+    iban: t.string(),
+    proposedByName: t.string(),
+    isShared: t.boolean({ description: "Someone else here has the same IBAN." }),
   }),
 });
 
@@ -66,6 +79,11 @@ builder.queryFields((t) => ({
     args: { memberId: t.arg({ type: "Id" }) },
     resolve: (_, { memberId }, request) => asMember(request, (context) => loadBankAccount(context, memberId)),
   }),
+  accountsToConfirm: t.field({
+    type: pageType(UnconfirmedAccountType),
+    args: { page: t.arg(PAGE_ARGUMENT) },
+    resolve: (_, { page }, request) => asMember(request, (context) => listAccountsToConfirm(context, page)),
+  }),
   paymentSettings: t.field({
     type: SettingsType,
     resolve: (_, _args, request) => asMember(request, loadPaymentSettings),
@@ -86,6 +104,12 @@ builder.mutationFields((t) => ({
     },
     resolve: (_, { input }, request) =>
       asMember(request, (context) => confirmBankAccount(context, parseInput(bankAccountInput, input))),
+  }),
+  confirmBankAccounts: t.int({
+    description: "Confirms all or none, and gives how many had been waiting.",
+    args: { accounts: t.arg({ type: [BankAccountInput], description: "As the caller saw them." }) },
+    resolve: (_, args, request) =>
+      asMember(request, (context) => confirmBankAccounts(context, parseInput(bankAccountsInput, args).accounts)),
   }),
   savePaymentSettings: t.boolean({
     args: { input: t.arg({ type: SettingsInput }) },

@@ -4,6 +4,7 @@ import {
   approvedExpenses,
   CANCEL_RUN,
   CONFIRM_BANK_ACCOUNT,
+  CONFIRM_BANK_ACCOUNTS,
   CORRECT_RUN_DATE,
   EXPORT_RUN,
   IBAN,
@@ -57,6 +58,22 @@ export const operations = {
       const input = { memberId: employee.id, holder: employee.name, iban: IBAN };
       await hr.send(SAVE_BANK_ACCOUNT, { input });
       return { input };
+    },
+  },
+  accountsToConfirm: {
+    answers: ANY_HR_OR_FINANCE,
+    document: "{ accountsToConfirm { items { memberId } } }",
+    async arrange({ hr, employee }) {
+      await hr.send(SAVE_BANK_ACCOUNT, { input: { memberId: employee.id, holder: employee.name, iban: IBAN } });
+    },
+  },
+  confirmBankAccounts: {
+    answers: { ...only("finance"), hr: "ACCOUNT_ENTERED_BY_YOU" },
+    document: CONFIRM_BANK_ACCOUNTS,
+    async arrange({ hr, employee, colleague }) {
+      const accounts = [employee, colleague].map(({ id, name }) => ({ memberId: id, holder: name, iban: IBAN }));
+      for (const input of accounts) await hr.send(SAVE_BANK_ACCOUNT, { input });
+      return { accounts };
     },
   },
   paymentSettings: {

@@ -4,6 +4,7 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import type { Language } from "@hr/rules/language";
 import { invitationInput } from "@hr/rules/people/inputs";
 import { asksForSites, asksIfEmployed, isEmployedAs, rolesManagedBy } from "@hr/rules/people/role-choice";
+import { roleNeedsEmail } from "@hr/rules/people/without-email";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
@@ -19,6 +20,7 @@ import { showToast } from "../../ui/overlays/toasts.tsx";
 import { siteLookup } from "../organisation/lookups.ts";
 import { DepartmentField } from "./department-field.tsx";
 import {
+  BadgeNumberField,
   CodiceFiscaleField,
   EmployedField,
   LanguageField,
@@ -47,6 +49,7 @@ interface Values extends RoleValues {
   siteId: Choice | null;
   profileId: Choice | null;
   payrollNumber: string;
+  badgeNumber: string;
   hireDate: string;
 }
 
@@ -61,6 +64,7 @@ const BLANK = {
   managerId: null,
   profileId: null,
   payrollNumber: "",
+  badgeNumber: "",
 };
 
 export default function InviteScreen({ role }: { role?: string }): ReactNode {
@@ -86,29 +90,48 @@ function InviteForm({ firstRole, firstSite }: { firstRole: Role; firstSite: Choi
   const invitePerson = useApiMutation(INVITE_PERSON);
   const form = useForm<Values>({
     initial: { ...BLANK, role: firstRole, language, siteId: firstSite, hireDate: today },
-    async save({ managerId, siteId, profileId, payrollNumber, codiceFiscale, department, hireDate, ...values }) {
+    async save({
+      managerId,
+      siteId,
+      profileId,
+      payrollNumber,
+      badgeNumber,
+      codiceFiscale,
+      department,
+      hireDate,
+      ...values
+    }) {
       const person = { ...values, surname: values.surname.trim() || null };
       const employment = {
         managerId: managerId?.id,
         siteId: siteId?.id,
         profileId: profileId?.id,
         payrollNumber: payrollNumber.trim() || null,
+        badgeNumber: badgeNumber.trim() || null,
         codiceFiscale: codiceFiscale.trim() || null,
         department: department.trim() || null,
         hireDate,
       };
       const input = parseInput(invitationInput, isEmployedAs(person) ? { ...person, ...employment } : person);
-      await invitePerson({ input });
-      showToast(t("invitationSent", { email: input.email }));
-      navigator.back();
+      const { invitePerson: id } = await invitePerson({ input });
+      if (input.email) {
+        showToast(t("invitationSent", { email: input.email }));
+        navigator.back();
+      } else {
+        // Their schedule and bank account are entered there.
+        navigator.replace("person", { id });
+      }
     },
   });
+  const needsEmail = roleNeedsEmail(form.values.role);
 
   return (
-    <FormScreen form={form} action={t("sendInvitation")}>
+    <FormScreen form={form} action={t(needsEmail || form.values.email.trim() ? "sendInvitation" : "add")}>
       <form.Field name="givenName">{(field) => <field.Text kind="name" label={t("givenName")} />}</form.Field>
       <form.Field name="surname">{(field) => <field.Text kind="name" label={t("surname")} />}</form.Field>
-      <form.Field name="email">{(field) => <field.Text kind="email" label={t("email")} />}</form.Field>
+      <form.Field name="email">
+        {(field) => <field.Text kind="email" label={t("email")} hint={needsEmail ? undefined : t("noEmailHint")} />}
+      </form.Field>
       <form.Field name="role">{() => <RoleField />}</form.Field>
       {asksForSites(form.values.role) && <form.Field name="managedSiteIds">{() => <ManagedSitesField />}</form.Field>}
       {asksIfEmployed(form.values.role) && <form.Field name="employed">{() => <EmployedField />}</form.Field>}
@@ -124,6 +147,7 @@ function InviteForm({ firstRole, firstSite }: { firstRole: Role; firstSite: Choi
             {(field) => <field.Text kind="code" label={t("payrollNumber")} />}
           </form.Field>
           <form.Field name="codiceFiscale">{() => <CodiceFiscaleField />}</form.Field>
+          <form.Field name="badgeNumber">{() => <BadgeNumberField />}</form.Field>
           <form.Field name="profileId">{() => <ProfileField />}</form.Field>
         </>
       )}

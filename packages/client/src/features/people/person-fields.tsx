@@ -7,6 +7,7 @@ import { graphql } from "../../api/graphql.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
 import { boundFields, useBinding } from "../../forms/bound-fields.tsx";
 import { useWorkplace } from "../../session/session-context.ts";
+import { useArea } from "../../session/use-access.ts";
 import { useLocale } from "../../text/locale.ts";
 import { ChoiceRow } from "../../ui/fields/choice-row.tsx";
 import { Field } from "../../ui/fields/field.tsx";
@@ -88,6 +89,11 @@ export function CodiceFiscaleField(): ReactNode {
   const t = usePeopleText();
   const isInItaly = useApiQuery(ALL_SITES, {}).data?.page.items.some(({ country }) => country === "IT");
   return isInItaly && <boundFields.Text kind="code" label={t("codiceFiscale")} />;
+}
+
+export function BadgeNumberField(): ReactNode {
+  const t = usePeopleText();
+  return useArea("terminals") && <boundFields.Text kind="code" label={t("badgeNumber")} />;
 }
 
 export interface RoleValues {

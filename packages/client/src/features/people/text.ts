@@ -17,6 +17,12 @@ export const usePeopleText = defineText("people", {
 
   invite: { en: "Invite someone", it: "Invita" },
   sendInvitation: { en: "Send invitation", it: "Invia l'invito" },
+  add: { en: "Add without an invitation", it: "Aggiungi senza invito" },
+  noEmail: { en: "No e-mail", it: "Senza e-mail" },
+  noEmailHint: {
+    en: "If they have none, leave it empty. Their manager or HR then enters their leave and corrections.",
+    it: "Se non ce l'ha, lascia vuoto. Assenze e correzioni le inseriranno il responsabile o le Risorse umane.",
+  },
   inviteAgain: { en: "Invite again", it: "Invita di nuovo" },
   invitationSent: { en: "Invitation sent to {{email}}", it: "Invito inviato a {{email}}" },
   uninvited_one: { en: "1 person has not been invited yet.", it: "1 persona non ha ancora un invito." },
@@ -28,8 +34,8 @@ export const usePeopleText = defineText("people", {
   invitationsSent_one: { en: "1 invitation sent", it: "1 invito inviato" },
   invitationsSent_other: { en: "{{count, number}} invitations sent", it: "{{count, number}} inviti inviati" },
   importIntro: {
-    en: "A person is known by their e-mail, so you can import the same list again to update it. Nobody is e-mailed until you say so.",
-    it: "Ogni persona è riconosciuta dall'e-mail: puoi reimportare lo stesso elenco per aggiornarlo. Gli inviti partono solo quando lo decidi tu.",
+    en: "A person is known by their e-mail, or else their codice fiscale or payroll number, so you can import the same list again to update it. Nobody is e-mailed until you say so.",
+    it: "Ogni persona è riconosciuta dall'e-mail, oppure dal codice fiscale o dalla matricola: puoi reimportare lo stesso elenco per aggiornarlo. Gli inviti partono solo quando lo decidi tu.",
   },
 
   employedHint: {

@@ -36,6 +36,13 @@ export const reimbursementsScreens = {
     permission: "bankAccounts.manage",
     component: lazy(() => import("./settings/bank-account-screen.tsx")),
   }),
+  accountsToConfirm: defineScreen({
+    path: "accounts-to-confirm",
+    title: { en: "Bank accounts to confirm", it: "Conti da confermare" },
+    permission: "bankAccounts.manage",
+    forOthers: true,
+    component: lazy(() => import("./settings/accounts-to-confirm-screen.tsx")),
+  }),
   reimbursements: defineScreen({
     path: "reimbursements",
     title: { en: "Reimbursements", it: "Rimborsi" },

@@ -20,6 +20,7 @@ const SECTIONS = new Map(
     shutdown: "leaveBalances",
     calendarFeed: "teamCalendar",
     newPaymentRun: "payments",
+    accountsToConfirm: "payments",
     person: "people",
     personDetails: "people",
     personTerms: "people",

@@ -23,6 +23,7 @@ export async function loadCandidates(context: OrganisationContext, namedIds: (st
     .leftJoin(selectDelegationsInForce(context).as("delegation"), "delegation.approverId", "members.id")
     .select(["id", "name", "role", "employed", "managedSiteIds", "delegateId", isFallback.as("isFallback")])
     .where("active", "=", true)
+    .where("email", "is not", null)
     .where((eb) =>
       eb.or([eb("id", "=", anyOf(namedIds.filter((id) => id !== null))), hasRole("members", hrRoles), isFallback]),
     )
@@ -36,7 +37,7 @@ export async function loadCandidates(context: OrganisationContext, namedIds: (st
   };
 }
 
-/** Refuses someone who is deactivated, not employed or of another organisation. */
+/** Refuses someone who is deactivated, not employed, without an address or of another organisation. */
 export function requireApprover({ people }: Candidates, id: string, field: string): { name: string } {
   const approver = people.get(id);
   if (!approver) throw new Refusal("CANNOT_APPROVE", { field });

@@ -14,6 +14,7 @@ import { selectPeople } from "../queries.ts";
 import { checkCompany } from "./check-company.ts";
 import { linkManagers } from "./link-managers.ts";
 import { mergeRows, type Company, type Merged } from "./merge-rows.ts";
+import { loadIbans, planIban } from "./plan-ibans.ts";
 import { loadTermsFacts, planTerms, termsNotes } from "./plan-terms.ts";
 import { writePeople } from "./write-people.ts";
 
@@ -21,8 +22,16 @@ const LEFT_OUT = {
   en: "Left out, since the file shows them as guests, or as not active with no leaving date",
   it: "Esclusi, perché nel file risultano ospiti, oppure non attivi e senza data di cessazione",
 };
+const WITHOUT_EMAIL = {
+  en: "They have no e-mail address, so their manager or HR enters their leave and corrections",
+  it: "Non hanno un indirizzo e-mail, quindi assenze e correzioni le inseriscono il responsabile o le Risorse umane",
+};
+const IBAN_WAITS = {
+  en: "Their IBAN is used once they, or someone else in HR or Finance, have confirmed it",
+  it: "Il loro IBAN viene usato dopo la conferma loro o di un'altra persona delle Risorse umane o della Contabilità",
+};
 
-/** A person is known by their address, so a second run adds nobody twice. Nobody is invited yet. */
+/** A second run adds nobody twice. Nobody is invited yet. */
 export const peopleImport = defineImport({
   permission: "people.import",
   layout: PEOPLE_LAYOUT,
@@ -34,33 +43,49 @@ export const peopleImport = defineImport({
 
     const rows = listed.filter((row) => "email" in row);
     const leftOut = listed.flatMap((row) => ("leftOut" in row ? row.leftOut : []));
-    const distinct = refuseRepeats(rows, { field: "email", identityOf: ({ email }) => email }, refuse);
-    const everyone = linkManagers(mergeRows(company, distinct, refuse), refuse);
+    const { addressed = [], others = [] } = Object.groupBy(rows, ({ email }) => (email ? "addressed" : "others"));
+    const distinct = refuseRepeats(addressed, { field: "email", identityOf: ({ email }) => email }, refuse);
+    const everyone = linkManagers(mergeRows(company, [...distinct, ...others], refuse), refuse);
     checkCompany(everyone, refuse);
     const termsFacts = await loadTermsFacts(context, everyone, company.today);
+    const ibans = await loadIbans(context.db);
 
     const records = everyone
-      .map((one) => ({ ...one, ...planTerms(termsFacts, one, refuse) }))
+      .map((one) => ({ ...one, ...planTerms(termsFacts, one, refuse), ...planIban(ibans, one) }))
       .map((one) => ({
         ...one,
         name: one.after.name,
         memberId: one.after.id,
         isNew: !one.before,
-        changes: [...personChanges(one.before, one.after), ...one.termsChanges],
+        changes: [...personChanges(one.before, one.after), ...one.termsChanges, ...one.ibanChanges],
       }))
       .filter((record) => record.row || isTouched(record));
+    const withoutEmail = records.filter(({ isNew, after }) => isNew && !after.email);
+    const toConfirm = records.filter(({ newAccount, memberId }) => newAccount && memberId !== context.member.id);
     return {
       items: records.map((record) => previewItem(record, context.member.language)),
       notes: [
         ...company.profiles.notes(),
         ...roleNotes(everyone),
         ...termsNotes(termsFacts, records),
+        ...noteNaming(
+          WITHOUT_EMAIL,
+          withoutEmail.map(({ name }) => name),
+        ),
+        ...noteNaming(
+          IBAN_WAITS,
+          toConfirm.map(({ name }) => name),
+        ),
         ...noteNaming(LEFT_OUT, leftOut),
       ],
       async apply() {
         const touched = records.filter(isTouched);
         await company.profiles.addMissing();
         await writePeople(context, company, touched);
+        await context.runtime.effects.accountsImported(
+          context,
+          touched.flatMap(({ newAccount }) => newAccount ?? []),
+        );
         await auditImport(context, { topic: "people", noun: { en: "the details of", it: "i dati di" } }, touched);
       },
     };

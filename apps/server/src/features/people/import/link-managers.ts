@@ -7,6 +7,8 @@ import type { RefuseRow } from "../../../imports/define-import.ts";
 import type { Person } from "../queries.ts";
 import type { Merged } from "./merge-rows.ts";
 
+const NOT_FOUND = { unknown: "UNKNOWN_MANAGER", ambiguous: "MANAGER_AMBIGUOUS" } as const;
+
 /** Gives each person the manager that their row names. An employee who is named becomes a manager. */
 export function linkManagers(everyone: Merged[], refuse: RefuseRow<PersonRow>): Merged[] {
   // Someone who is in the file bears the name that it gives them.
@@ -18,8 +20,11 @@ export function linkManagers(everyone: Merged[], refuse: RefuseRow<PersonRow>): 
   function managerIn(row: PersonRow | null): { id: string; shownName: string } | null {
     if (!row?.manager) return null;
     const found = findPerson(people, row.manager);
-    if (found !== "unknown" && found !== "ambiguous") return found;
-    refuse(row, new Refusal(found === "unknown" ? "UNKNOWN_MANAGER" : "MANAGER_AMBIGUOUS", { field: "manager" }));
+    if (typeof found === "object" && found.email) return found;
+    refuse(
+      row,
+      new Refusal(typeof found === "object" ? "MANAGER_NEEDS_EMAIL" : NOT_FOUND[found], { field: "manager" }),
+    );
     return null;
   }
 

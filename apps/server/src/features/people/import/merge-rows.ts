@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { Language } from "@hr/rules/language";
+import { rowIdentifier } from "@hr/rules/people/identify-row";
 import { namesFromList, NO_NAMES, withWholeName } from "@hr/rules/people/names";
 import type { PersonRow } from "@hr/rules/people/person-row";
 import { rightsOf } from "@hr/rules/people/role-choice";
+import { orRefusal } from "@hr/rules/refusals/or-refusal";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { RefuseRow } from "../../../imports/define-import.ts";
 import type { NamedList } from "../../organisation/named-list.ts";
@@ -25,13 +27,19 @@ export interface Company {
 
 /** Lays the rows over the people who are stored. An empty cell leaves what is there. */
 export function mergeRows(company: Company, rows: PersonRow[], refuse: RefuseRow<PersonRow>): Merged[] {
-  const byEmail = new Map<string, Merged>(
-    company.people.map((person) => [person.email, { row: null, before: person, after: person }]),
+  const byId = new Map<string, Merged>(
+    company.people.map((person) => [person.id, { row: null, before: person, after: person }]),
   );
-  const byNewEmail = new Map(company.people.map((person) => [person.pendingEmail, person]));
+  const identify = rowIdentifier(company.people);
 
   for (const row of rows) {
-    const before = byEmail.get(row.email)?.before ?? byNewEmail.get(row.email) ?? null;
+    const before = orRefusal(() => identify(row));
+    if (before instanceof Refusal) {
+      refuse(row, before);
+      continue;
+    }
+    if (before && byId.get(before.id)?.row) refuse(row, new Refusal("ROW_REPEATED", { field: "name" }));
+
     const person = before ?? newcomer(company, row);
     const profile = row.profile ? company.profiles.find(row.profile) : null;
     if (profile && !profile.active && profile.id !== person.profileId) {
@@ -41,18 +49,20 @@ export function mergeRows(company: Company, rows: PersonRow[], refuse: RefuseRow
     const after: Person = {
       ...person,
       ...namesFromList(person, row),
+      email: person.email || row.email,
       department: row.department ?? person.department,
       codiceFiscale: row.codiceFiscale ?? person.codiceFiscale,
       language: row.language ?? person.language,
       profileId: profile?.id ?? person.profileId,
       profileName: profile?.name ?? person.profileName,
-      payrollNumber: payrollNumberOf(row, person),
+      payrollNumber: numberAfter(person.payrollNumber, row.payrollNumber),
+      badgeNumber: numberAfter(person.badgeNumber, row.badgeNumber),
       hireDate: row.hireDate ?? person.hireDate,
       leavingDate: row.leavingDate ?? person.leavingDate,
     };
-    byEmail.set(person.email, { row, before, after });
+    byId.set(person.id, { row, before, after });
   }
-  return [...byEmail.values()];
+  return [...byId.values()];
 }
 
 function newcomer({ today, language }: Company, { name, email, role }: PersonRow): Person {
@@ -72,6 +82,7 @@ function newcomer({ today, language }: Company, { name, email, role }: PersonRow
     profileId: null,
     profileName: null,
     payrollNumber: null,
+    badgeNumber: null,
     employments: [],
     hireDate: today,
     leavingDate: null,
@@ -87,6 +98,6 @@ function newcomer({ today, language }: Company, { name, email, role }: PersonRow
 }
 
 /** Excel drops leading zeros when it opens a CSV file, and that must not rewrite a stored `00042`. */
-function payrollNumberOf(row: PersonRow, { payrollNumber: stored }: Person): string | null {
-  return row.payrollNumber === null || row.payrollNumber === stored?.replace(/^0+/, "") ? stored : row.payrollNumber;
+function numberAfter(stored: string | null, listed: string | null): string | null {
+  return listed === null || listed === stored?.replace(/^0+/, "") ? stored : listed;
 }

@@ -50,21 +50,26 @@ function hasNewDates({ before, after }: Merged): boolean {
 
 /** One statement, so that a manager may come after their team and two people may swap payroll numbers. */
 async function writeMembers(db: Db, today: CalendarDate, people: Merged[]): Promise<void> {
-  const rows = people.map(({ after }) => ({ ...after, replacedName: replacedNameOf(after) }));
+  const rows = people.map(({ after }) => ({
+    ...after,
+    email: after.email || null,
+    replacedName: replacedNameOf(after),
+  }));
   await sql`
     insert into members
       (id, name, email, role, language, manager_id, profile_id, payroll_number, employed,
-      replaced_name, given_name, surname, department, codice_fiscale, added_on)
+      replaced_name, given_name, surname, department, codice_fiscale, badge_number, added_on)
     select person.*, ${today}::date from jsonb_to_recordset(${jsonb(rows)}) as person (
       id uuid, name text, email text, role text, language member_language,
       "managerId" uuid, "profileId" uuid, "payrollNumber" text, employed boolean,
-      "replacedName" text, "givenName" text, surname text, department text, "codiceFiscale" text
+      "replacedName" text, "givenName" text, surname text, department text, "codiceFiscale" text, "badgeNumber" text
     )
     on conflict (id) do update set
       replaced_name = excluded.replaced_name, given_name = excluded.given_name, surname = excluded.surname,
       name = excluded.name, role = excluded.role, language = excluded.language,
       manager_id = excluded.manager_id, profile_id = excluded.profile_id, payroll_number = excluded.payroll_number,
-      department = excluded.department, codice_fiscale = excluded.codice_fiscale
+      department = excluded.department, codice_fiscale = excluded.codice_fiscale,
+      email = excluded.email, badge_number = excluded.badge_number
   `.execute(db);
 }
 

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from "kysely";
 export interface Subject {
   id: string;
   name: string;
-  email: string;
+  email: string | null;
 }
 
 /** A row of these is about the person in its `member_id`, whoever else it names. */

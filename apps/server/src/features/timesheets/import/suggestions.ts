@@ -28,7 +28,7 @@ export async function listNameSuggestions({ db, member }: MemberContext): Promis
     .flatMap(({ name }) => {
       const person = findPerson(people, name);
       if (person === "unknown" || person === "ambiguous") return [];
-      return { name, targetId: person.id, email: person.email };
+      return { name, targetId: person.id, email: person.email ?? "" };
     })
     .slice(0, MOST_NAMES_AT_ONCE);
 }

@@ -14,7 +14,14 @@ import { Banner } from "../../../ui/banner.tsx";
 import { choiceOf } from "../../../ui/fields/lookup-field.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { DepartmentField } from "../department-field.tsx";
-import { CodiceFiscaleField, LanguageField, ManagerField, ProfileField, SuccessorField } from "../person-fields.tsx";
+import {
+  BadgeNumberField,
+  CodiceFiscaleField,
+  LanguageField,
+  ManagerField,
+  ProfileField,
+  SuccessorField,
+} from "../person-fields.tsx";
 import { usePeopleText } from "../text.ts";
 import { PERSON, type Person } from "./person-query.ts";
 
@@ -43,6 +50,7 @@ function DetailsForm({ person }: { person: Person }): ReactNode {
       managerId: choiceOf(person.managerId, person.managerName),
       profileId: choiceOf(person.profileId, person.profileName),
       payrollNumber: person.payrollNumber ?? "",
+      badgeNumber: person.badgeNumber ?? "",
       leavingDate: person.leavingDate ?? "",
       successorId: choiceOf(person.successorId, person.successorName),
       moveWaitingRequests: true,
@@ -56,6 +64,7 @@ function DetailsForm({ person }: { person: Person }): ReactNode {
         managerId: values.managerId?.id,
         profileId: values.profileId?.id,
         payrollNumber: values.payrollNumber.trim() || null,
+        badgeNumber: values.badgeNumber.trim() || null,
         leavingDate: values.leavingDate || null,
         successorId: values.successorId?.id ?? null,
       });
@@ -102,6 +111,7 @@ function DetailsForm({ person }: { person: Person }): ReactNode {
             {(field) => <field.Text kind="code" label={t("payrollNumber")} />}
           </form.Field>
           <form.Field name="codiceFiscale">{() => <CodiceFiscaleField />}</form.Field>
+          <form.Field name="badgeNumber">{() => <BadgeNumberField />}</form.Field>
           <form.Field name="profileId">{() => <ProfileField />}</form.Field>
           <form.Field name="hireDate">{(field) => <field.Date label={t("hireDate")} />}</form.Field>
           <form.Field name="leavingDate">

@@ -32,7 +32,9 @@ export function PersonActions({
 
   return (
     <Actions>
-      {status === "notInvited" && <Button kind="secondary" label={t("sendInvitation")} onPress={invite} />}
+      {status === "notInvited" && email !== "" && (
+        <Button kind="secondary" label={t("sendInvitation")} onPress={invite} />
+      )}
       {status === "invited" && <Button kind="secondary" label={t("inviteAgain")} onPress={invite} />}
       {status === "deactivated" && <Button kind="secondary" label={t("reactivate")} onPress={onReactivate} />}
       <Button label={t("editDetails")} onPress={() => navigator.open("personDetails", { id })} />

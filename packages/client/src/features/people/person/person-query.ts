@@ -27,6 +27,7 @@ export const PERSON = graphql(`
       profileId
       profileName
       payrollNumber
+      badgeNumber
       hireDate
       leavingDate
       employments {

@@ -42,10 +42,12 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
         <Text variant="title" role="heading">
           {person.name}
         </Text>
-        <Text colour="muted" selectable>
-          {person.email}
-        </Text>
-        <StatusBadge status={person.status} />
+        {person.email !== "" && (
+          <Text colour="muted" selectable>
+            {person.email}
+          </Text>
+        )}
+        <StatusBadge status={person.status} email={person.email} />
       </Stack>
       <LeavingBanner person={person} />
       {mayChange && <NewAddressBanner person={person} />}

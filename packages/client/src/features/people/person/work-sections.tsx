@@ -17,6 +17,7 @@ export function WorkSection({ person }: { person: Person }): ReactNode {
       {person.department !== null && <Row title={t("department")} value={person.department} />}
       <Row title={t("payrollNumber")} value={person.payrollNumber ?? "–"} />
       {person.codiceFiscale !== null && <Row title={t("codiceFiscale")} value={person.codiceFiscale} />}
+      {person.badgeNumber !== null && <Row title={t("badgeNumber")} value={person.badgeNumber} />}
       <Row title={t("profileName")} value={person.profileName ?? "–"} />
       <Row title={t("leave")} onPress={() => navigator.open("personLeave", { memberId: person.id })} />
     </Section>

@@ -4,6 +4,7 @@ import { useWorkplace } from "../../../session/session-context.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { Sheet } from "../../../ui/overlays/sheet.tsx";
+import { AccountsToConfirmBanner } from "../settings/accounts-to-confirm-banner.tsx";
 import { SettlementParts, type Payee } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
@@ -25,6 +26,7 @@ export function DueList({ header }: { header: ReactNode }): ReactNode {
         header={
           <>
             {header}
+            <AccountsToConfirmBanner />
             <DueSummary />
           </>
         }

@@ -35,4 +35,22 @@ export const useBankText = defineText("bankDetails", {
   isTheirs: { en: "Is this the account of {{name}}?", it: "È il conto di {{name}}?" },
   itIs: { en: "Yes, it is", it: "Sì, confermo" },
   confirmed: { en: "Account confirmed", it: "Conto confermato" },
+
+  someWait: { en: "Bank accounts wait for your confirmation.", it: "Ci sono conti in attesa della tua conferma." },
+  review: { en: "Review", it: "Controlla" },
+  noneWaits: { en: "No account waits for you", it: "Nessun conto da confermare" },
+  compare: {
+    en: "Compare each account with what the person gave the company. Nothing is paid into it until it is confirmed.",
+    it: "Confronta ogni conto con quello che la persona ha comunicato all'azienda. Finché non è confermato non riceve pagamenti.",
+  },
+  from: { en: "Entered by {{name}}", it: "Inserito da {{name}}" },
+  shared: {
+    en: "Someone else has this IBAN too, so “Select all” leaves it out.",
+    it: "Un'altra persona ha lo stesso IBAN, quindi «Seleziona tutti» lo esclude.",
+  },
+  moreFollow: { en: "More follow once these are confirmed.", it: "Gli altri compaiono dopo la conferma di questi." },
+  selectAll: { en: "Select all", it: "Seleziona tutti" },
+  confirmMany: { en: "Confirm ({{number}})", it: "Conferma ({{number}})" },
+  confirmedMany_one: { en: "1 account confirmed", it: "1 conto confermato" },
+  confirmedMany_other: { en: "{{count}} accounts confirmed", it: "{{count}} conti confermati" },
 });
