@@ -1,7 +1,7 @@
 import { canFor } from "@hr/rules/accounts/access";
 import { PERMISSIONS } from "@hr/rules/accounts/permissions";
 import { inForceOn } from "@hr/rules/calendar/dated";
-import { changePerson, changeTerms } from "@hr/testing/people";
+import { aWorker, changePerson, changeTerms } from "@hr/testing/people";
 import { sql } from "kysely";
 import { expect } from "vitest";
 import { aMember, test } from "../../test/fixtures.ts";
@@ -15,13 +15,14 @@ test("the lists' SQL and the rules agree on whom every permission of every membe
 }) => {
   const siteHr = await aMember(server, company, "siteHr");
   await aMember(server, company, "finance");
+  await aWorker(company);
   await changePerson(company.hr, company.colleague, { managerId: siteHr.id });
   await changeTerms(company.hr, company.colleague, { validFrom: "2027-03-01", siteId: company.siteIds.Turin });
   await changeTerms(company.hr, company.employee, { validFrom: "2027-03-02", siteId: company.siteIds.Turin });
   const people = await inOrganisation(server.runtime, company.id, (context) =>
     selectPlacements(context).orderBy("id").execute(),
   );
-  expect(people).toHaveLength(8);
+  expect(people).toHaveLength(9);
 
   for (const { id: memberId } of people) {
     await onBehalfOf(server.runtime, { orgId: company.id, memberId }, async (context) => {

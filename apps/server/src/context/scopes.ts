@@ -24,6 +24,8 @@ function isWithin(context: OrganisationContext, scope: Scope, holder: string, pe
       return sql`${sql.ref(`${person}.id`)} = ${sql.ref(`${holder}.id`)}`;
     case "team":
       return sql`${sql.ref(`${person}.managerId`)} = ${sql.ref(`${holder}.id`)}`;
+    case "teamWithoutEmail":
+      return sql`(${isWithin(context, "team", holder, person)} and ${sql.ref(`${person}.email`)} is null)`;
     case "sites":
       return sql`${siteOf(context, person)} = any(${sql.ref(`${holder}.managedSiteIds`)})`;
     case "everyone":
@@ -65,5 +67,8 @@ export function roleGrants(
 }
 
 export function selectPlacements(context: OrganisationContext) {
-  return context.db.selectFrom("members").select(["id", "name", "managerId", siteOf(context, "members").as("siteId")]);
+  return context.db
+    .selectFrom("members")
+    .select(["id", "name", "managerId", siteOf(context, "members").as("siteId")])
+    .select(sql<boolean>`email is not null`.as("hasEmail"));
 }

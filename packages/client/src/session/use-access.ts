@@ -1,4 +1,4 @@
-import { accessTo, can, type Access } from "@hr/rules/accounts/access";
+import { accessTo, can, hasScope, type Access } from "@hr/rules/accounts/access";
 import { PERMISSIONS, type Permission } from "@hr/rules/accounts/permissions";
 import type { Area } from "@hr/rules/organisation/areas";
 import { graphql } from "../api/graphql.ts";
@@ -22,9 +22,10 @@ export function useArea(area: Area): boolean {
 /** What the member may do with one person's records. Give the person's manager where a manager's rights matter. */
 export function useAccessTo({ memberId, managerId = null }: { memberId: string; managerId?: string | null }): Access {
   const { member } = useWorkplace();
-  const known = accessTo(member, { id: memberId, managerId, siteId: null });
+  const known = accessTo(member, { id: memberId, managerId, siteId: null, hasEmail: true });
 
-  // Only the server knows at which site someone works.
-  const { data } = useApiQuery(PERMISSIONS_OVER, { memberId }, { enabled: member.managedSiteIds.length > 0 });
+  // Only the server knows at which site someone works, and whether they have an address.
+  const asksServer = hasScope(member, "sites") || (hasScope(member, "teamWithoutEmail") && !known.isOwn);
+  const { data } = useApiQuery(PERMISSIONS_OVER, { memberId }, { enabled: asksServer });
   return data ? { ...known, permissions: PERMISSIONS.filter((each) => data.permissionsOver.includes(each)) } : known;
 }

@@ -16,6 +16,7 @@ export interface Placement {
   managerId: string | null;
   /** Null for someone who is not employed. */
   siteId: string | null;
+  hasEmail: boolean;
 }
 
 /** What a member may do with the records of one person. */
@@ -28,6 +29,10 @@ type Holder = Pick<Rights, "role" | "employed">;
 
 function roleGrants(role: Role, permission: Permission, scope: Scope): boolean {
   return ROLE_TABLE[role].grants[scope]?.includes(permission) ?? false;
+}
+
+export function hasScope({ role }: Holder, scope: Scope): boolean {
+  return ROLE_TABLE[role].grants[scope] !== undefined;
 }
 
 export function scopesOf({ role, employed }: Holder, permission: Permission): Scope[] {
@@ -59,6 +64,7 @@ export function canFor(member: Rights & { id: string }, permission: Permission, 
   const isWithin: Record<Scope, boolean> = {
     self: person.id === member.id,
     team: person.managerId === member.id,
+    teamWithoutEmail: person.managerId === member.id && !person.hasEmail,
     sites: person.siteId !== null && member.managedSiteIds.includes(person.siteId),
     everyone: true,
   };

@@ -75,9 +75,9 @@ export const PERMISSIONS = [
 export type Permission = (typeof PERMISSIONS)[number];
 
 /**
- * Whom a permission is over: its holder, those who report to them, those who work at the sites that they were given,
- * or everyone.
+ * Whom a permission is over: its holder, those who report to them, those of their team who have no e-mail address,
+ * those who work at the sites that they were given, or everyone.
  */
-export const SCOPES = ["self", "team", "sites", "everyone"] as const;
+export const SCOPES = ["self", "team", "teamWithoutEmail", "sites", "everyone"] as const;
 
 export type Scope = (typeof SCOPES)[number];

@@ -49,6 +49,9 @@ const SUPERVISION: Permission[] = [
   "reports.run",
 ];
 
+/** What people without an e-mail address cannot do themselves. */
+const ON_THEIR_BEHALF: Permission[] = ["attendance.correct", "leave.request"];
+
 const STAFF_ADMINISTRATION: Permission[] = [
   "people.manage",
   "approvals.decideAny",
@@ -84,7 +87,7 @@ export const ROLE_TABLE: Record<Role, RoleDefinition> = {
     name: { en: "Manager", it: "Responsabile" },
     description: { en: "Also approves for their team", it: "In più approva le richieste del suo team" },
     employed: "always",
-    grants: { team: ["team.lead", ...SUPERVISION] },
+    grants: { team: ["team.lead", ...SUPERVISION], teamWithoutEmail: ON_THEIR_BEHALF },
   },
   hr: {
     name: { en: "HR", it: "Risorse umane" },
@@ -102,7 +105,11 @@ export const ROLE_TABLE: Record<Role, RoleDefinition> = {
       it: "Vede e decide per le persone di alcune sedi",
     },
     employed: "always",
-    grants: { team: ["team.lead", ...SUPERVISION], sites: [...SUPERVISION, ...STAFF_ADMINISTRATION] },
+    grants: {
+      team: ["team.lead", ...SUPERVISION],
+      teamWithoutEmail: ON_THEIR_BEHALF,
+      sites: [...SUPERVISION, ...STAFF_ADMINISTRATION],
+    },
   },
   finance: {
     name: { en: "Finance", it: "Contabilità" },

@@ -104,3 +104,8 @@ export function routeOf(
   }
   return route;
 }
+
+/** A manager who submits for someone without an address has agreed to it, so their own step needs no second tap. */
+export function submitsAsManager(member: Rights & { id: string }, requester: Placement): boolean {
+  return !requester.hasEmail && requester.managerId === member.id && !canFor(member, "approvals.decideAny", requester);
+}

@@ -54,7 +54,7 @@ export function checkEmployment({ start, end }: LeaveSpan, { employments }: Work
   }
 }
 
-/** Whoever may enter leave for somebody else could also approve it, so it needs no second step. */
+/** HR could also approve the leave that they enter for somebody else, so it needs no second step. */
 export function needsApproval(
   category: Pick<AbsenceCategory, "needsApproval">,
   { isOwn }: Pick<Access, "isOwn">,

@@ -36,7 +36,7 @@ interface Leave {
 /** Why this member may not cancel the leave, or null if they may. */
 export function refusalToCancel(leave: Leave, { isOwn, permissions }: Access, today: CalendarDate): Refusal | null {
   const manages = permissions.includes("leave.manage");
-  if (!manages && !isOwn) return new Refusal("NOT_ALLOWED");
+  if (!manages && !isOwn && !permissions.includes("leave.request")) return new Refusal("NOT_ALLOWED");
   if (!nextStatus(leaveLifecycle, leave.status, { type: "cancel" })) return new Refusal("LEAVE_STATUS_CHANGED");
   if (manages || leave.status === "submitted") return null;
   if (leave.shutdownId !== null) return new Refusal("LEAVE_IS_SHUTDOWN");

@@ -39,6 +39,8 @@ export interface BoardFacts {
   /** The Mondays of each person's submitted weeks. Null where nobody keeps a timesheet. */
   submittedWeeks: Map<string, CalendarDate[]> | null;
   deactivatedIds: Set<string>;
+  /** For each person without an e-mail address, their manager if they have one. */
+  standInIds: Map<string, string[]>;
   /** Those for whom each person's extra time waits. */
   extraTimeDeciderIds: Map<string, string[]>;
 }
@@ -84,14 +86,21 @@ function goThroughPeople(facts: BoardFacts): { people: PayrollPerson[]; openItem
   const openItems: BoardLine[] = [];
   for (const payee of payees) {
     const { id, name, days } = payee;
-    const canAct = !deactivatedIds.has(id);
+    const standInIds = facts.standInIds.get(id);
+    const canAct = !deactivatedIds.has(id) && !standInIds;
     const ownItems = [
       ...daysToCorrect(days, requests.get(id) ?? []),
       ...(submittedWeeks && canAct ? weeksOwed(days, endedWeeks, submittedWeeks.get(id) ?? []) : []),
     ];
     people.push(payrollPersonOf(payee, days));
     openItems.push(
-      ...ownItems.map(({ kind, date }) => ({ kind, date, personId: id, name, ownerIds: canAct ? [id] : [] })),
+      ...ownItems.map(({ kind, date }) => ({
+        kind,
+        date,
+        personId: id,
+        name,
+        ownerIds: canAct ? [id] : (standInIds ?? []),
+      })),
       ...timeLines(payee, requests.get(id) ?? [], facts.extraTimeDeciderIds.get(id) ?? []),
     );
   }

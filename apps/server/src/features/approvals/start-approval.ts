@@ -1,4 +1,4 @@
-import { candidatesWithout, routeOf } from "@hr/rules/approvals/route";
+import { candidatesWithout, routeOf, submitsAsManager } from "@hr/rules/approvals/route";
 import type { Subject } from "@hr/rules/approvals/subjects";
 import type { WorkflowStep } from "@hr/rules/approvals/workflow";
 import type { Period } from "@hr/rules/calendar/dates";
@@ -7,6 +7,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { loadPlacement } from "../../context/permissions.ts";
 import type { ApprovalRounds } from "../../database/tables.generated.ts";
 import { askApprovers } from "./ask-approvers.ts";
+import { decide } from "./decide.ts";
 import { dropApproval } from "./drop-approval.ts";
 import { approverColumns } from "./rounds.ts";
 import { loadCandidates } from "./routing/candidates.ts";
@@ -52,7 +53,7 @@ export async function startApproval(
   submission: Submission,
   increasedByIds: string[] = [],
 ): Promise<void> {
-  const { db, now } = context;
+  const { db, member, now } = context;
   const { subject, id, requesterId, amount = 0 } = submission;
 
   const requester = await loadPlacement(context, requesterId);
@@ -65,7 +66,7 @@ export async function startApproval(
     .values({ subject, subjectId: id, requesterId, increasedByIds, submittedAt: now, ...inboxLineOf(submission) })
     .returning(["id", "subject", "subjectId", "requesterId"])
     .executeTakeFirstOrThrow();
-  await db
+  const stored = await db
     .insertInto("approvalSteps")
     .values(
       route.map((approver, index) => ({
@@ -77,9 +78,15 @@ export async function startApproval(
         reachedAt: index === 0 ? now : null,
       })),
     )
+    .returning(["id", "status", "approverId"])
     .execute();
 
-  await askApprovers(context, [{ ...round, requesterName: requester.name }]);
+  const ownStep = stored.find(({ status, approverId }) => status === "waiting" && approverId === member.id);
+  if (ownStep && submitsAsManager(member, requester)) {
+    await decide(context, { stepId: ownStep.id, decision: "approved", comment: "" });
+  } else {
+    await askApprovers(context, [{ ...round, requesterName: requester.name }]);
+  }
 }
 
 /** Starts a new round for a record whose amount the member has increased. Nobody who increased it may decide that round. */

@@ -14,7 +14,7 @@ const CHANGES = {
   corrected: { en: "Corrected", it: "corretto" },
 };
 
-/** Adds to the leave's history. One's own change is told to one's manager. HR's is told to the owner, and audited. */
+/** Adds to the leave's history. One's own change is told to one's manager. Any other is told to the owner, and audited. */
 export async function reportLeaveChange(
   context: MemberContext,
   leave: Pick<Leave, "id" | "memberId" | "memberName" | "start" | "end">,
@@ -38,7 +38,7 @@ export async function reportLeaveChange(
       path: `/leave/requests/${leave.id}`,
     });
   }
-  if (can(member, "leave.manage")) {
+  if (!isOwn || can(member, "leave.manage")) {
     await recordAudit(context, {
       topic: "corrections",
       memberId: leave.memberId,

@@ -13,7 +13,7 @@ import type { LeaveInput } from "@hr/rules/leave/inputs";
 import { chargesOf, checkNoOverdraft, type Charge } from "@hr/rules/leave/overdraft";
 import { isUnlikelySickness, replacedDates } from "@hr/rules/leave/sickness";
 import type { MemberContext } from "../../context/context.ts";
-import { requirePermissionFor } from "../../context/permissions.ts";
+import { loadAccess, requirePermissionFor } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
 import { loadWorkCalendar } from "../schedules/work-calendars.ts";
 import { loadAccount, type MemberAccount } from "./balances/accounts.ts";
@@ -27,7 +27,9 @@ interface LeavePlan {
   today: CalendarDate;
   /** The dates on which a sickness takes the place of other leave. */
   replaced: CalendarDate[];
-  /** One's own sickness waits for HR if its dates are unlikely, or if it replaces leave that has passed. */
+  /** The member is its owner, or a manager who enters it in the owner's place. Otherwise they are HR. */
+  asOwner: boolean;
+  /** An owner's sickness waits for HR if its dates are unlikely, or if it replaces leave that has passed. */
   waitsForHr: boolean;
 }
 
@@ -74,7 +76,13 @@ export async function planLeave(context: MemberContext, memberId: string, input:
 
   const replaced = replacedDates(input, replaceable, calendar);
   const isInDoubt = isSickness && (isUnlikelySickness(input, today) || replaced.some((date) => date < today));
-  return { account, days, today, replaced, waitsForHr: isInDoubt && memberId === context.member.id };
+  const asOwner = await actsAsOwner(context, memberId);
+  return { account, days, today, replaced, asOwner, waitsForHr: isInDoubt && asOwner };
+}
+
+async function actsAsOwner(context: MemberContext, memberId: string): Promise<boolean> {
+  if (memberId === context.member.id) return true;
+  return !(await loadAccess(context, memberId)).permissions.includes("leave.manage");
 }
 
 export async function previewLeave(context: MemberContext, input: LeaveInput): Promise<LeavePreview> {

@@ -42,9 +42,15 @@ async function loadBoardFacts(context: MemberContext, month: CalendarMonth): Pro
     requests: await loadWaitingRequests(context, period),
     submittedWeeks: await loadSubmittedWeeks(db, period),
     deactivatedIds: new Set(deactivated.map(({ id }) => id)),
+    standInIds: await loadStandInIds(db),
     extraTimeDeciderIds: new Map(workers.map((worker) => [worker.id, deciderIdsOf(worker)])),
     authorisedMinutes: await loadAuthorisedMinutes(db, memberIds, period),
   };
+}
+
+async function loadStandInIds(db: Db): Promise<BoardFacts["standInIds"]> {
+  const people = await db.selectFrom("members").select(["id", "managerId"]).where("email", "is", null).execute();
+  return new Map(people.map(({ id, managerId }) => [id, managerId ? [managerId] : []]));
 }
 
 /** Expenses are paid in runs of their own, so they hold up no month. */

@@ -6,16 +6,22 @@ import { translatedMonth } from "../../../translated.ts";
 import type { Notice } from "../../notifications/notify.ts";
 
 const CORRECT_DAYS = { en: "complete your attendance", it: "completa le tue presenze" };
+const CORRECT_TEAM_DAYS = { en: "complete your team's attendance", it: "completa le presenze del tuo team" };
 const DECIDE = { en: "decide the requests that wait for you", it: "valuta le richieste in attesa" };
 const DECIDE_EXTRA_TIME = { en: "decide your team's extra time", it: "valuta le ore in più del tuo team" };
 const SUBMIT_WEEKS = { en: "submit your timesheets", it: "invia i tuoi fogli ore" };
 
 const LISTS = { en: new Intl.ListFormat("en-GB"), it: new Intl.ListFormat("it") };
 
-function taskOf({ kind, date }: BoardLine, month: CalendarMonth): { text: Translated; path: string } {
+function taskOf(
+  { kind, date, personId, ownerIds }: BoardLine,
+  month: CalendarMonth,
+): { text: Translated; path: string } {
   if (kind === "request") return { text: DECIDE, path: "/inbox" };
   if (kind === "extraTime") return { text: DECIDE_EXTRA_TIME, path: `/inbox/extra-time?weekStart=${date}` };
   if (kind === "week") return { text: SUBMIT_WEEKS, path: `/timesheet?weekStart=${date}` };
+  if (ownerIds.some((id) => id !== personId))
+    return { text: CORRECT_TEAM_DAYS, path: `/team/attendance?month=${month}` };
   return { text: CORRECT_DAYS, path: `/attendance?month=${month}` };
 }
 

@@ -5,6 +5,7 @@ import type { ImportedLine, ImportedWeek } from "@hr/rules/timesheets/imported-w
 import { distinctNames, matchNames, unknownNameRefusal, type NameIndex } from "@hr/rules/timesheets/match-names";
 import { totalMinutes } from "@hr/rules/timesheets/time-entry";
 import type { TrackedTime } from "@hr/rules/timesheets/tracked-time";
+import type { NotNull } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
 import { anyOf } from "../../../database/sql.ts";
@@ -66,6 +67,7 @@ async function loadTimesUnderOwnNames({ db, member }: MemberContext, pullId: str
   const names = await db
     .selectFrom("members")
     .select("email as name")
+    .$narrowType<{ name: NotNull }>()
     .where("id", "=", member.id)
     .unionAll(db.selectFrom("trackerNames").select("name").where("memberId", "=", member.id))
     .execute();

@@ -2,7 +2,7 @@ import { defineText } from "../../../text/define-text.ts";
 
 export const useCorrectionText = defineText("attendanceCorrection", {
   date: { en: "Date", it: "Data" },
-  forPerson: { en: "For {{name}}, who will be told.", it: "Per {{name}}, che riceverà una notifica." },
+  forPerson: { en: "For {{name}}.", it: "Per {{name}}." },
   times: { en: "The day as it should be", it: "La giornata come dovrebbe essere" },
   timesHint: {
     en: "Add, change or clear a time. The original punches are kept.",
@@ -19,6 +19,7 @@ export const useCorrectionText = defineText("attendanceCorrection", {
   offSite: { en: "Worked off site", it: "Lavoro fuori sede" },
   send: { en: "Send request", it: "Invia richiesta" },
   sent: { en: "Request sent for approval", it: "Richiesta inviata in approvazione" },
+  entered: { en: "Correction entered", it: "Correzione inserita" },
 
   raisedBy: { en: "Entered by {{name}}", it: "Inserita da {{name}}" },
   smartWorking: {

@@ -30,6 +30,7 @@ export function typedPair(span?: Span): TypedPunch[] {
 export function useCorrectionForm({ person, day }: DayRecord, reason: string): CorrectionForm {
   const t = useCorrectionText();
   const navigator = useNavigator();
+  const { member } = useWorkplace();
   const { clocksPerDay } = useWorkplace().organisation;
   const requestCorrection = useApiMutation(REQUEST_CORRECTION);
 
@@ -44,7 +45,7 @@ export function useCorrectionForm({ person, day }: DayRecord, reason: string): C
       const replacesIds = shown.map(({ id }) => id);
       const input = parseInput(correctionInput, { ...values, memberId: person.id, date: day.date, replacesIds });
       await requestCorrection({ input });
-      showToast(t("sent"));
+      showToast(t(person.id === member.id ? "sent" : "entered"));
       navigator.back();
     },
   });

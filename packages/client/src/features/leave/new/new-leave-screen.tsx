@@ -48,7 +48,8 @@ function LeaveForm(start: LeaveFormStart): ReactNode {
   const format = useLeaveFormat();
 
   const today = useToday();
-  const entersForOthers = canForOthers(useWorkplace().member, "leave.request");
+  const { member } = useWorkplace();
+  const entersForOthers = canForOthers(member, "leave.manage");
   const { form, category, needsApproval, preview, objection } = useLeaveForm(start);
   const balances = useBalances(form.values.person.id).data?.person.balances ?? [];
 
@@ -84,6 +85,9 @@ function LeaveForm(start: LeaveFormStart): ReactNode {
     >
       {entersForOthers && (
         <form.Field name="person">{(field) => <field.Lookup label={words("person")} lookup={teamLookup} />}</form.Field>
+      )}
+      {!entersForOthers && start.person.id !== member.id && (
+        <Banner message={t("forPerson", { name: start.person.name })} />
       )}
       <form.Field name="categoryId" listeners={{ onChange: dropHoursUnlessOffered }}>
         {(field) => <field.Select label={words("category")} options={categories} />}

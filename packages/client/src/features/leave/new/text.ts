@@ -1,6 +1,7 @@
 import { defineText } from "../../../text/define-text.ts";
 
 export const useNewLeaveText = defineText("newLeave", {
+  forPerson: { en: "For {{name}}.", it: "Per {{name}}." },
   dates: { en: "Dates", it: "Date" },
   datesHint: { en: "Choose the first day, then the last.", it: "Scegli il primo giorno, poi l'ultimo." },
   chosen: { en: "Chosen", it: "Selezionato" },
