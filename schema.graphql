@@ -596,6 +596,13 @@ type CategoryOfExpense {
   needsTraceablePayment: Boolean!
 }
 
+type ChangedFilePunch {
+  isWaiting: Boolean!
+  outcome: FilePunchOutcome!
+  pressed: PunchKind
+  time: String!
+}
+
 enum Client {
   mobile
   web
@@ -908,6 +915,20 @@ input DelegationInput {
 input DeviceInput {
   client: Client!
   name: String!
+}
+
+type DirectionPlace {
+  from: Int!
+  inValues: [String!]!
+  outValues: [String!]!
+  to: Int!
+}
+
+input DirectionPlaceInput {
+  from: Int!
+  inValues: [String!]!
+  outValues: [String!]!
+  to: Int!
 }
 
 type Document {
@@ -1462,6 +1483,25 @@ enum FileEncoding {
   windowsWestern
 }
 
+enum FilePunchOutcome {
+  clockChange
+  dayCorrected
+  doubleTap
+  future
+  leftOut
+  matched
+  outOfTurn
+  outsideEmployment
+  recorded
+  reversed
+  unknownCode
+}
+
+type FileTap {
+  pressed: PunchKind
+  time: String!
+}
+
 """Something about a day that the manager and HR should know."""
 type Finding {
   kind: FindingKind!
@@ -1995,6 +2035,22 @@ type LeftOutPerson {
   name: String!
 }
 
+"""
+Counts columns from 1, or characters if there is no separator. Both ends are included.
+"""
+type LinePlace {
+  from: Int!
+  to: Int!
+}
+
+"""
+Counts columns from 1, or characters if there is no separator. Both ends are included.
+"""
+input LinePlaceInput {
+  from: Int!
+  to: Int!
+}
+
 type Member {
   employed: Boolean!
   id: Id!
@@ -2078,6 +2134,7 @@ enum MonthLineKind {
   byContract
   difference
   extraTime
+  filePunch
   finding
   gap
   missingPunch
@@ -2158,6 +2215,11 @@ type Mutation {
     """
     successorId: Id
   ): Boolean!
+
+  """
+  Starts a job that settles them again, with today's badges, dates of employment and shifts.
+  """
+  checkWaitingPunches: Boolean!
   chooseAreas(areas: [Area!]!): Boolean!
   chooseEmailTopics(topics: [NoticeTopic!]!): [NoticeTopic!]!
   chooseWidgets(widgets: [Widget!]!): Boolean!
@@ -2227,6 +2289,7 @@ type Mutation {
   deleteExpensePolicy(id: Id!): Id!
   deleteExpenseReport(id: Id!): Id!
   deleteMileageRate(id: Id!): Id!
+  deletePunchLayout(id: Id!): Id!
   deleteSavedReport(id: Id!): Id!
   deleteSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
   discardRosterDrafts(revision: String!, view: RosterViewInput!): Int!
@@ -2281,6 +2344,18 @@ type Mutation {
   importPeople(input: ImportInput!): ImportReport!
   importProjects(input: ImportInput!): ImportReport!
 
+  """
+  Starts a job, which `punchImports` follows. Lines that cannot be read are counted and left out.
+  """
+  importPunchFile(
+    fileName: String!
+
+    """Earlier punches are not read."""
+    from: Date
+    layoutId: String!
+    uploadId: Id!
+  ): Id!
+
   """Gives the minutes that were imported."""
   importTrackerWeek(pullId: Id!, weekStart: Date!): Int!
 
@@ -2291,6 +2366,7 @@ type Mutation {
   """Invites all who have never been invited, and gives their number."""
   inviteEveryone: Int!
   invitePerson(input: InvitationInput!): Id!
+  leaveOutPunches(input: WaitingPunchesInput!): Int!
   markAdvancePaid(
     """By default, today."""
     date: Date
@@ -2299,8 +2375,30 @@ type Mutation {
   markNoticeRead(id: Id!): Id!
   markNoticesRead(upTo: Instant!): Int!
   markPaymentRunPaid(date: Date!, id: Id!): Id!
+
+  """
+  Gives the punches of an unknown badge or name to a person, and says how many they are.
+  """
+  matchPunchCode(
+    code: String!
+    codeKind: PunchCodeKind!
+
+    """It becomes their badge number."""
+    keepsBadge: Boolean!
+    memberId: Id!
+  ): Int!
   matchTrackerName(ignored: Boolean! = false, kind: TrackerNameKind!, name: String!, targetId: Id): Boolean!
   nameDelegate(input: DelegationInput!): Id!
+
+  """Changes nothing."""
+  previewPunchFile(
+    """Earlier punches are not read."""
+    from: Date
+
+    """By default, whichever fits the file."""
+    layoutId: String
+    uploadId: Id!
+  ): PunchFilePreview!
   publishRoster(revision: String!, view: RosterViewInput!): Int!
 
   """
@@ -2388,6 +2486,7 @@ type Mutation {
   savePerson(input: PersonInput!): Boolean!
   saveProfile(input: NamedRecordInput!): Id!
   saveProject(input: ProjectInput!): Id!
+  savePunchLayout(input: PunchLayoutInput!): Id!
   saveReport(input: SavedReportInput!): Id!
   saveSchedule(input: ScheduleInput!): Id!
   saveShift(input: ShiftInput!): Id!
@@ -2422,6 +2521,7 @@ type Mutation {
   switchRateFeed(enabled: Boolean!): Boolean!
   tryTracker(input: TrackerInput!): TrackerTrial!
   undoAdvancePayment(reason: String!, tripId: Id!): Id!
+  undoPunchImport(id: Id!): Id!
   undoRepayment(id: Id!, reason: String!): Id!
   undoStatement(id: Id!, reason: String!): Id!
 
@@ -3060,6 +3160,14 @@ type PresenceCount {
   presence: Presence!
 }
 
+type PreviewedPunch {
+  code: String!
+  date: Date!
+  name: String
+  pressed: PunchKind
+  time: String!
+}
+
 type Project {
   active: Boolean!
   code: String!
@@ -3102,9 +3210,118 @@ type Punch {
   workDate: Date!
 }
 
+"""
+A file names a person by their badge, or else by their payroll number, address or name.
+"""
+enum PunchCodeKind {
+  badge
+  person
+}
+
+enum PunchDateOrder {
+  dayFirst
+  monthFirst
+  yearFirst
+}
+
+type PunchFilePreview {
+  end: Date
+
+  """One of the file's lines, split by each separator."""
+  examples: [SplitExample!]!
+
+  """The punches that an earlier file had."""
+  knownCount: Int!
+
+  """Null if no layout reads the file."""
+  layoutId: String
+  newCount: Int!
+  peopleCount: Int!
+
+  """The first 8."""
+  punches: [PreviewedPunch!]!
+
+  """Of the new punches."""
+  start: Date
+
+  """The first 10."""
+  unknownCodes: [String!]!
+  unknownCount: Int!
+
+  """The first 10."""
+  unreadable: [UnreadableLine!]!
+  unreadableCount: Int!
+}
+
+enum PunchFileSeparator {
+  bar
+  comma
+  none
+  semicolon
+  spaces
+  tab
+}
+
+type PunchImport {
+  """The punches that no earlier file had, whatever became of them."""
+  added: Int!
+  doubleTaps: Int!
+  fileName: String!
+  id: Id!
+
+  """From 0 to 1."""
+  progress: Float!
+  reversed: Int!
+  startedAt: Instant!
+  startedByName: String!
+  status: PunchImportStatus!
+  unreadableLines: Int!
+}
+
+type PunchImportPage {
+  items: [PunchImport!]!
+  nextOffset: Int
+}
+
+enum PunchImportStatus {
+  failed
+  imported
+  importing
+  undoing
+  undone
+}
+
 enum PunchKind {
   in
   out
+}
+
+type PunchLayout {
+  code: LinePlace!
+  codeKind: PunchCodeKind!
+  date: LinePlace!
+  dateOrder: PunchDateOrder!
+  direction: DirectionPlace
+
+  """The built-in one's is `zkteco`."""
+  id: String!
+  name: String!
+  separator: PunchFileSeparator!
+  times: [LinePlace!]!
+}
+
+input PunchLayoutInput {
+  code: LinePlaceInput!
+  codeKind: PunchCodeKind!
+  date: LinePlaceInput!
+  dateOrder: PunchDateOrder!
+  direction: DirectionPlaceInput
+  id: Id
+  name: String!
+  separator: PunchFileSeparator!
+
+  """Several are In, Out, In, Out, and need no direction."""
+  times: [LinePlaceInput!]!
 }
 
 enum PunchSource {
@@ -3119,6 +3336,16 @@ enum PunchState {
   declined
   recorded
   requested
+}
+
+enum PunchWaitingReason {
+  clockChange
+  dayCorrected
+  future
+  matched
+  outOfTurn
+  outsideEmployment
+  unknownCode
 }
 
 type Query {
@@ -3140,6 +3367,9 @@ type Query {
   billedStatementLines(id: Id!, page: PageInput! = {limit: 50, offset: 0}): RechargeLinePage!
   billedStatements(page: PageInput! = {limit: 50, offset: 0}): BilledHeadingPage!
   calendarFeed: String
+
+  """The punches of a day that do not count as their file gave them."""
+  changedFilePunches(date: Date!, memberId: Id!): [ChangedFilePunch!]!
   clock: Clock!
   contracts: [Contract!]!
 
@@ -3250,7 +3480,9 @@ type Query {
     month: Month!
     page: PageInput! = {limit: 50, offset: 0}
 
-    """Also gives the kinds extraTime, byContract, short and finding."""
+    """
+    Also gives the kinds filePunch, extraTime, byContract, short and finding.
+    """
     withWorkingTime: Boolean! = false
   ): MonthBoard!
   myDebt: MinorUnits!
@@ -3296,6 +3528,8 @@ type Query {
   profiles(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   project(id: Id!): Project!
   projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): ProjectPage!
+  punchImports(page: PageInput! = {limit: 50, offset: 0}): PunchImportPage!
+  punchLayouts: [PunchLayout!]!
   rateFeedEnabled: Boolean!
 
   """A path that gives the receipt's file for 15 minutes."""
@@ -3363,6 +3597,7 @@ type Query {
   unbilledCustomers(page: PageInput! = {limit: 50, offset: 0}): UnbilledCustomerPage!
   uninvitedCount: Int!
   viewer: Viewer!
+  waitingPunches(month: Month, page: PageInput! = {limit: 50, offset: 0}): WaitingPunchesPage!
   workflows: [Workflow!]!
 }
 
@@ -4021,6 +4256,11 @@ type SmartWorkingBalance {
   usedDays: Int!
 }
 
+type SplitExample {
+  columns: [String!]!
+  separator: PunchFileSeparator!
+}
+
 type StatementUndo {
   at: Instant!
   byName: String!
@@ -4511,6 +4751,15 @@ type UnconfirmedAccountPage {
   nextOffset: Int
 }
 
+type UnreadableLine {
+  code: String!
+  line: Int!
+  text: String!
+
+  """The refusal's values, as JSON."""
+  values: String!
+}
+
 type Upload {
   id: Id!
 
@@ -4526,6 +4775,36 @@ type Viewer {
   memberships: [Membership!]!
   needsCurrentPassword: Boolean!
   workplace: Workplace
+}
+
+type WaitingPunches {
+  code: String!
+  codeKind: PunchCodeKind!
+  count: Int!
+  end: Date!
+  memberId: Id
+  name: String
+  reason: PunchWaitingReason!
+  start: Date!
+
+  """Only where the reason concerns one day."""
+  taps: [FileTap!]!
+}
+
+"""An item of `waitingPunches`, as the caller saw it."""
+input WaitingPunchesInput {
+  code: String!
+  codeKind: PunchCodeKind!
+  count: Int!
+  end: Date!
+  memberId: Id
+  reason: PunchWaitingReason!
+  start: Date!
+}
+
+type WaitingPunchesPage {
+  items: [WaitingPunches!]!
+  nextOffset: Int
 }
 
 enum WeekStatus {

@@ -42,6 +42,7 @@ import { reportExport } from "./features/reports/export-report.ts";
 import { addStandardContract } from "./features/schedules/contracts/save-contract.ts";
 import { addUsualHours } from "./features/schedules/usual-hours.ts";
 import { loadWorkCalendars } from "./features/schedules/work-calendars.ts";
+import { punchFileJobs } from "./features/terminals/files/jobs.ts";
 import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
 import { freeAllowanceDay } from "./features/trips/allowance-days.ts";
@@ -111,6 +112,7 @@ const jobs: Job[] = [
   ...approvalsJobs,
   changedAllowancesJob,
   ...expensesJobs,
+  ...punchFileJobs,
   ...timesheetsJobs,
   paymentRunExport,
   statementExport,

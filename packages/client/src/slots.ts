@@ -13,6 +13,8 @@ export interface Slots {
   MembershipRow: ComponentType<RowProps & { memberId: string }>;
   ReimbursementsSection: ComponentType<{ memberId: string }>;
   ReportPayments: ComponentType<{ reportId: string }>;
+  /** The punches of a day that do not count as their file gave them. */
+  ChangedFilePunches: ComponentType<{ memberId: string; date: string }>;
   DayPayLines: ComponentType<{ memberId: string; date: string }>;
 }
 

@@ -14,6 +14,7 @@ import { seedLeave } from "./leave.ts";
 import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
 import { seedPlant } from "./plant.ts";
+import { seedPunchFiles } from "./punch-files.ts";
 import { seedRecharge } from "./recharge.ts";
 import { seedReports } from "./reports.ts";
 import { seedTimesheets } from "./timesheets.ts";
@@ -38,6 +39,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await closeOldTrips(demo);
   await seedRecharge(demo);
   await seedPlant(demo);
+  await seedPunchFiles(demo);
   await seedPayroll(demo);
   await seedReports(demo);
   await readOldNotices(demo);

@@ -121,6 +121,10 @@ export interface ScreenParams {
   timeTracker: None;
   trackerConnection: None;
 
+  punchFiles: None;
+  importPunches: None;
+  waitingPunches: { month?: CalendarMonth };
+
   payments: { view?: string };
   newPaymentRun: None;
   paymentRun: { id: string };

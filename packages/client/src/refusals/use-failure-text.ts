@@ -14,6 +14,7 @@ import { leaveRefusals } from "./leave.ts";
 import { organisationRefusals } from "./organisation.ts";
 import { payrollRefusals } from "./payroll.ts";
 import { peopleRefusals } from "./people.ts";
+import { punchFilesRefusals } from "./punch-files.ts";
 import { receiptsRefusals } from "./receipts.ts";
 import { rechargeRefusals } from "./recharge.ts";
 import { reimbursementsRefusals } from "./reimbursements.ts";
@@ -39,6 +40,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...tripsRefusals,
   ...attendanceRefusals,
   ...timesheetsRefusals,
+  ...punchFilesRefusals,
   ...reimbursementsRefusals,
   ...rechargeRefusals,
   ...payrollRefusals,

@@ -18,6 +18,7 @@ import { reimbursementsScreens } from "../features/reimbursements/screens.ts";
 import { reportsScreens } from "../features/reports/screens.ts";
 import { rosterScreens } from "../features/schedules/roster/screens.ts";
 import { schedulesScreens } from "../features/schedules/screens.ts";
+import { punchFileScreens } from "../features/terminals/files/screens.ts";
 import { timesheetsScreens } from "../features/timesheets/screens.ts";
 import { tripsScreens } from "../features/trips/screens.ts";
 import { defineScreen, mayOpen, SETTINGS_GROUPS, type ScreenDefinition } from "../navigation/define-screen.ts";
@@ -39,6 +40,7 @@ export const screens = {
   ...reimbursementsScreens,
   ...rechargeScreens,
   ...payrollScreens,
+  ...punchFileScreens,
   ...peopleScreens,
   ...holidaysScreens,
   ...schedulesScreens,

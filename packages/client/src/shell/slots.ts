@@ -14,6 +14,7 @@ export const slots: Slots = {
     attendance: lazy(() => import("../features/attendance/request-detail.tsx")),
   },
   ExtraTimeWeeks: lazy(() => import("../features/attendance/extra-time/inbox-weeks.tsx")),
+  ChangedFilePunches: lazy(() => import("../features/terminals/files/changed-file-punches.tsx")),
   MembershipRow: ClientRow,
   ReimbursementsSection,
   ReportPayments,

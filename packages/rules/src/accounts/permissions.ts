@@ -26,6 +26,8 @@ export const PERMISSIONS = [
   "attendance.correct",
   /** Set smart-working allowances, and take back a past day of smart working. */
   "attendance.manage",
+  /** Import files of punches, and resolve the punches that wait. */
+  "attendance.import",
 
   /** Decide what becomes of other people's extra time. */
   "extraTime.decide",

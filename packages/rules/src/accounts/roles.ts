@@ -68,6 +68,7 @@ const COMPANY_ADMINISTRATION: Permission[] = [
   "audit.view",
   "people.import",
   "people.export",
+  "attendance.import",
   "timesheets.import",
   "payroll.view",
   "payroll.manage",

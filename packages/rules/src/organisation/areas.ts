@@ -24,7 +24,10 @@ export const AREA_WORDS: Record<Area, { name: Translated; hint: Translated }> = 
   },
   terminals: {
     name: { en: "Kiosks and terminals", it: "Totem e terminali" },
-    hint: { en: "People clock with a badge or a PIN.", it: "Si timbra con un badge o un PIN." },
+    hint: {
+      en: "People clock with a badge or a PIN, or punches come from a file.",
+      it: "Si timbra con un badge o un PIN, oppure le timbrature arrivano da un file.",
+    },
   },
   timesheets: {
     name: { en: "Timesheets", it: "Fogli ore" },

@@ -4,6 +4,7 @@ const KINDS_TO_CHECK = ["byContract", "short", "finding"] as const;
 /** What the month board lists, in its order. */
 export const LINE_KINDS = [
   "difference",
+  "filePunch",
   "missingPunch",
   "absence",
   "request",
@@ -25,4 +26,9 @@ export function isToResolve(kind: LineKind): boolean {
 
 export function isAboutWorkingTime(kind: LineKind): boolean {
   return kind === "extraTime" || isToCheck(kind);
+}
+
+/** The kinds that `monthBoard` gives without `withWorkingTime`. */
+export function isListedByDefault(kind: LineKind): boolean {
+  return kind !== "filePunch" && !isAboutWorkingTime(kind);
 }

@@ -14,6 +14,7 @@ import type { ReimbursementsRefusal } from "../reimbursements/refusals.ts";
 import type { ReportsRefusal } from "../reports/refusals.ts";
 import type { SchedulesRefusal } from "../schedules/refusals.ts";
 import type { RosterRefusal } from "../schedules/roster/refusals.ts";
+import type { PunchFilesRefusal } from "../terminals/file-refusals.ts";
 import type { TimesheetsRefusal } from "../timesheets/refusals.ts";
 import type { TripsRefusal } from "../trips/refusals.ts";
 
@@ -60,6 +61,7 @@ export type RefusalCode =
   | TripsRefusal
   | AttendanceRefusal
   | TimesheetsRefusal
+  | PunchFilesRefusal
   | ReimbursementsRefusal
   | RechargeRefusal
   | PayrollRefusal

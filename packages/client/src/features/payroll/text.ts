@@ -23,6 +23,7 @@ export const usePayrollText = defineText("payroll", {
     en: "This month is incomplete for {{count}} people",
     it: "Questo mese è incompleto per {{count}} persone",
   },
+  importPunches: { en: "Import punches", it: "Importa timbrature" },
   partlyTrackedHint: {
     en: "The days before attendance was tracked count only the punches, leave and trips entered for them. Payroll needs the rest from the earlier records.",
     it: "Prima dell'inizio della rilevazione contano solo le timbrature, le assenze e le trasferte registrate. Per le paghe, il resto va preso dai registri precedenti.",

@@ -65,7 +65,7 @@ builder.queryField("monthBoard", (t) =>
       kind: t.arg({ type: KindType, required: false }),
       withWorkingTime: t.arg.boolean({
         defaultValue: false,
-        description: "Also gives the kinds extraTime, byContract, short and finding.",
+        description: "Also gives the kinds filePunch, extraTime, byContract, short and finding.",
       }),
       page: t.arg(PAGE_ARGUMENT),
     },

@@ -24,6 +24,7 @@ const OWN_TABLES = [
   "exports",
   "extra_time_decisions",
   "extra_time_reasons",
+  "file_punches",
   "leave_adjustments",
   "leave_requests",
   "month_downloads",
@@ -80,6 +81,7 @@ export const COMPANY_TABLES = [
   "payroll_settings",
   "profiles",
   "projects",
+  "punch_layouts",
   "push_tickets",
   "schedules",
   "shifts",
@@ -121,6 +123,7 @@ export function personalRows({ id, email }: Subject): Record<string, RawBuilder<
     leave_changes: [sql`request_id in ${own("leave_requests")}`],
     leave_days: [sql`request_id in ${own("leave_requests")}`],
     members: [sql`id = ${id}`],
+    punch_imports: [sql`started_by = ${id}`],
     receipts: [sql`expense_id in ${own("expenses")}`],
     recharge_reviews: [sql`expense_id in ${own("expenses")}`],
     tracked_times: [

@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate } from "@hr/rules/calendar/dates";
 import Pencil from "lucide-react-native/icons/pencil";
-import type { ReactNode } from "react";
+import { Suspense, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
@@ -40,7 +40,7 @@ export default function DayScreen(params: { memberId?: string; date?: CalendarDa
   const format = useFormat();
   const navigator = useNavigator();
   const { member } = useWorkplace();
-  const { DayPayLines } = useSlots();
+  const { ChangedFilePunches, DayPayLines } = useSlots();
   const today = useToday();
   const { memberId = member.id, date = today } = params;
   const query = useApiQuery(DAY_RECORD, { memberId, date });
@@ -76,6 +76,9 @@ export default function DayScreen(params: { memberId?: string; date?: CalendarDa
                 <PunchRow key={punch.id} punch={punch} badge={<PunchState punch={punch} />} />
               ))}
             </Section>
+            <Suspense>
+              <ChangedFilePunches memberId={memberId} date={date} />
+            </Suspense>
             <DayExplanation day={day} />
             <ExtraTimeSection memberId={memberId} date={date} />
             {day.requests.length > 0 && <Requests day={day} />}

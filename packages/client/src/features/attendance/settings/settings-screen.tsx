@@ -83,6 +83,13 @@ function SettingsForm({ settings }: { settings: AttendanceSettings }): ReactNode
       <form.Field name="trackedFrom">
         {(field) => <field.Date optional label={t("trackedFrom")} hint={t("trackedFromHint")} />}
       </form.Field>
+      <Section>
+        <Row
+          title={t("importPunches")}
+          subtitle={t("importPunchesHint")}
+          onPress={() => navigator.open("punchFiles")}
+        />
+      </Section>
       {smartWorkingEnabled && (
         <>
           <form.Field name="smartWorkingDays">

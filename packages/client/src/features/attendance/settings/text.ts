@@ -16,6 +16,11 @@ export const useSettingsText = defineText("attendanceSettings", {
     en: "Nobody is expected to clock before this day. If it is empty, each person starts on the day they were added.",
     it: "Prima di questo giorno nessuno è tenuto a timbrare. Se è vuoto, ognuno inizia dal giorno in cui è stato inserito.",
   },
+  importPunches: { en: "Import punches", it: "Importa timbrature" },
+  importPunchesHint: {
+    en: "From an earlier system, or from a terminal",
+    it: "Da un sistema precedente o da un terminale",
+  },
   smartWorkingDays: { en: "Smart-working days a month", it: "Giorni di smart working al mese" },
   byPerson: { en: "Smart working by person", it: "Smart working per persona" },
   byPersonHint: {

@@ -2,6 +2,7 @@ import { defineText } from "../../../text/define-text.ts";
 
 export const useKindHeading = defineText("monthLineKinds", {
   difference: { en: "Differences", it: "Differenze" },
+  filePunch: { en: "Punches from files", it: "Timbrature da file" },
   missingPunch: { en: "Missing punches", it: "Timbrature mancanti" },
   absence: { en: "Unexplained absences", it: "Assenze da giustificare" },
   request: { en: "Waiting requests", it: "Richieste in attesa" },
@@ -40,6 +41,8 @@ export const useClosingText = defineText("monthClose", {
   what: { en: "What", it: "Cosa" },
   owner: { en: "Waits for", it: "In carico a" },
   waitsFor: { en: "Waits for {{names}}", it: "In carico a {{names}}" },
+  filePunch: { en: "Imported punches do not count yet", it: "Timbrature importate non ancora conteggiate" },
+  unknownCode: { en: "Unknown badge or name", it: "Badge o nome sconosciuto" },
   missingPunch: { en: "A punch is missing", it: "Manca una timbratura" },
   absence: { en: "No punches, leave or trip", it: "Né timbrature né giustificativi" },
   week: { en: "Week {{number}} is not submitted", it: "Settimana {{number}} non inviata" },

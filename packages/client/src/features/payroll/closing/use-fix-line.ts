@@ -15,6 +15,7 @@ export function useFixLine(askAboutAbsence: (absence: Absence) => void): (line: 
   return ({ kind, personId: memberId, name, date, request, gap, days }) => {
     if (request) open("request", { subject: request.subject, id: request.id });
     else if (gap) fixGap(gap);
+    else if (kind === "filePunch" && date) open("waitingPunches", { month: monthOf(date) });
     else if (!memberId) open("payCodes");
     else if (!date) open("person", { id: memberId });
     else if (kind === "week") open(memberId === ownId ? "timesheet" : "teamTimesheets", { weekStart: date });

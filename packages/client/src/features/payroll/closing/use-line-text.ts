@@ -31,10 +31,11 @@ export function useLineText(): Record<"what" | "when" | "owners" | "summary", (l
       .join(" · ");
   }
 
-  function what({ kind, date, request, gap, change, days, findings }: Line): string {
+  function what({ kind, personId, date, request, gap, change, days, findings }: Line): string {
     if (change) return changeText(change);
     if (gap) return t("missing", { what: gap.what });
     if (request) return subjectName(request.subject);
+    if (kind === "filePunch") return t(personId ? "filePunch" : "unknownCode");
     if (findings) return findingsText(findings);
     if (kind === "extraTime" || kind === "byContract" || kind === "short") {
       return t(kind, { duration: format.duration(sumOf(days ?? [], ({ minutes }) => minutes)) });
