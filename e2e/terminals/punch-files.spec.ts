@@ -17,7 +17,7 @@ test("a fixed-width file with an unknown badge becomes a worker's day", async ({
   const chooser = page.waitForEvent("filechooser");
   await press(page, "Choose a file");
   await (await chooser).setFiles({ name: "gate.txt", mimeType: "text/plain", buffer: Buffer.from(lines.join("\n")) });
-  await press(page, "Describe a new layout");
+  await press(page, "New layout");
   for (const [field, [from, to]] of Object.entries(POSITIONS)) {
     await page.getByLabel(`${field}: from`).fill(String(from));
     await page.getByLabel(`${field}: to`).fill(String(to));

@@ -21,7 +21,8 @@ const ADDRESSES = graphql(`
         id
         name
         employed
-        detail: email
+        email
+        payrollNumber
       }
     }
   }
@@ -49,9 +50,11 @@ export function managersOtherThan(personId: string | undefined): Lookup {
 /** The people whose leave the member may see. */
 export const teamLookup = directoryLookup("team", null, true);
 
-/** For HR, where a name is not enough: every employee with their e-mail address. */
+/** For HR, where a name is not enough: every employee with their e-mail address, or else their payroll number. */
 export const addressLookup: Lookup = {
   name: "addresses",
   load: async (api, variables) =>
-    (await api.request(ADDRESSES, variables)).people.items.filter(({ employed }) => employed),
+    (await api.request(ADDRESSES, variables)).people.items
+      .filter(({ employed }) => employed)
+      .map(({ id, name, email, payrollNumber }) => ({ id, name, detail: email || payrollNumber })),
 };

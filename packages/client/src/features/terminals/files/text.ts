@@ -68,8 +68,8 @@ export const usePunchFilesText = defineText("punchFiles", {
     it: "Il file attlog di ZKTeco viene letto così com'è. Per ogni altro file di testo o Excel descrivi il tracciato una volta sola. Prima vedi un'anteprima, e nessuna timbratura viene aggiunta due volte.",
   },
   layout: { en: "Layout", it: "Tracciato" },
-  newLayout: { en: "Describe a new layout", it: "Descrivi un nuovo tracciato" },
-  editLayout: { en: "Edit this layout", it: "Modifica il tracciato" },
+  newLayout: { en: "New layout", it: "Nuovo tracciato" },
+  editLayout: { en: "Edit layout", it: "Modifica" },
   noLayoutFits: {
     en: "No layout reads this file. Describe where its lines hold the badge, the date and the time.",
     it: "Nessun tracciato legge questo file. Indica dove si trovano badge, data e ora nelle sue righe.",
