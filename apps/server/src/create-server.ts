@@ -37,10 +37,12 @@ import { employFounder } from "./features/people/employments.ts";
 import { personalDataExport } from "./features/people/personal-data/export-personal-data.ts";
 import { statementExport } from "./features/recharge/export/export-statement.ts";
 import { paymentRunExport } from "./features/reimbursements/export/export-run.ts";
+import { saveImportedAccounts } from "./features/reimbursements/save-imported-accounts.ts";
 import { reportExport } from "./features/reports/export-report.ts";
 import { addStandardContract } from "./features/schedules/contracts/save-contract.ts";
 import { addUsualHours } from "./features/schedules/usual-hours.ts";
 import { loadWorkCalendars } from "./features/schedules/work-calendars.ts";
+import { punchFileJobs } from "./features/terminals/files/jobs.ts";
 import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
 import { freeAllowanceDay } from "./features/trips/allowance-days.ts";
@@ -81,6 +83,7 @@ const effects: Effects = {
   peopleLeft: withdrawRequestsAfterLeaving,
   managersChanged: followNewManagers,
   addressProved: moveToNewAddress,
+  accountsImported: saveImportedAccounts,
   rightsChanged: followRightsChange,
   loadWorkCalendars,
   hoursBankNeeded: openHoursBank,
@@ -109,6 +112,7 @@ const jobs: Job[] = [
   ...approvalsJobs,
   changedAllowancesJob,
   ...expensesJobs,
+  ...punchFileJobs,
   ...timesheetsJobs,
   paymentRunExport,
   statementExport,

@@ -121,11 +121,16 @@ export interface ScreenParams {
   timeTracker: None;
   trackerConnection: None;
 
+  punchFiles: None;
+  importPunches: None;
+  waitingPunches: { month?: CalendarMonth };
+
   payments: { view?: string };
   newPaymentRun: None;
   paymentRun: { id: string };
   paymentSettings: None;
   bankAccount: { memberId?: string };
+  accountsToConfirm: None;
   reimbursements: None;
   reimbursement: { id: string };
 

@@ -24,8 +24,10 @@ export const PERMISSIONS = [
   "attendance.view",
   /** Ask for a correction of a day, and declare smart working. */
   "attendance.correct",
-  /** Set smart-working allowances, and take back a past day of smart working. */
+  /** Correct or accept others' days at once, set smart-working allowances, and take back a past day of smart working. */
   "attendance.manage",
+  /** Import files of punches, and resolve the punches that wait. */
+  "attendance.import",
 
   /** Decide what becomes of other people's extra time. */
   "extraTime.decide",
@@ -75,9 +77,9 @@ export const PERMISSIONS = [
 export type Permission = (typeof PERMISSIONS)[number];
 
 /**
- * Whom a permission is over: its holder, those who report to them, those who work at the sites that they were given,
- * or everyone.
+ * Whom a permission is over: its holder, those who report to them, those of their team who have no e-mail address,
+ * those who work at the sites that they were given, or everyone.
  */
-export const SCOPES = ["self", "team", "sites", "everyone"] as const;
+export const SCOPES = ["self", "team", "teamWithoutEmail", "sites", "everyone"] as const;
 
 export type Scope = (typeof SCOPES)[number];

@@ -39,6 +39,8 @@ export interface BoardFacts {
   /** The Mondays of each person's submitted weeks. Null where timesheets are not in use. */
   submittedWeeks: Map<string, CalendarDate[]> | null;
   deactivatedIds: Set<string>;
+  /** For each person without an e-mail address, their manager if they have one. */
+  standInIds: Map<string, string[]>;
   /** Those for whom each person's extra time waits. */
   extraTimeDeciderIds: Map<string, string[]>;
 }
@@ -85,7 +87,8 @@ function goThroughPeople(facts: BoardFacts): { people: PayrollPerson[]; openItem
   const openItems: BoardLine[] = [];
   for (const payee of payees) {
     const { id, name, days } = payee;
-    const canAct = !deactivatedIds.has(id);
+    const standInIds = facts.standInIds.get(id);
+    const canAct = !deactivatedIds.has(id) && !standInIds;
     const daysWith = daysByProblem(payee, requests.get(id) ?? []);
     const ownItems = [
       ...daysToCorrect(daysWith),
@@ -93,7 +96,13 @@ function goThroughPeople(facts: BoardFacts): { people: PayrollPerson[]; openItem
     ];
     people.push(payrollPersonOf(payee, days));
     openItems.push(
-      ...ownItems.map(({ kind, date }) => ({ kind, date, personId: id, name, ownerIds: canAct ? [id] : [] })),
+      ...ownItems.map(({ kind, date }) => ({
+        kind,
+        date,
+        personId: id,
+        name,
+        ownerIds: canAct ? [id] : (standInIds ?? []),
+      })),
       ...timeLines(payee, daysWith, facts.extraTimeDeciderIds.get(id) ?? []),
     );
   }

@@ -18,6 +18,7 @@ export const PERSON_LABELS = {
   contractName: { en: "Contract", it: "Contratto" },
   profileName: { en: "Profile", it: "Profilo" },
   payrollNumber: { en: "Payroll number", it: "Matricola" },
+  badgeNumber: { en: "Badge number", it: "Numero di badge" },
   language: { en: "Language", it: "Lingua" },
   hireDate: { en: "Hire date", it: "Data di assunzione" },
   leavingDate: { en: "Leaving date", it: "Data di cessazione" },
@@ -26,6 +27,7 @@ export const PERSON_LABELS = {
 };
 
 export const KEEPS_TIMESHEET: Translated = { en: "Keeps a timesheet", it: "Compila il foglio ore" };
+export const IBAN_LABEL = { en: "IBAN", it: "IBAN" };
 
 export const LANGUAGE_NAMES: Record<Language, Translated> = {
   en: { en: "English", it: "Inglese" },

@@ -16,7 +16,7 @@ const CHANGES = {
 
 type ChangedLeave = Pick<Leave, "id" | "memberId" | "memberName" | "start" | "end">;
 
-/** Adds to the leave's history. One's own change is told to one's manager. HR's is told to the owner, and audited. */
+/** Adds to the leave's history. One's own change is told to one's manager. Any other is told to the owner, and audited. */
 export function reportLeaveChange(context: MemberContext, leave: ChangedLeave, change: LeaveChangeKind): Promise<void> {
   return reportLeaveChanges(context, [leave], change);
 }
@@ -28,7 +28,9 @@ export async function reportLeaveChanges(
 ): Promise<void> {
   await recordLeaveChanges(context, leave, change);
   await tellOfChanges(context, leave, CHANGES[change]);
-  if (can(context.member, "leave.manage")) await auditChanges(context, leave, CHANGES[change]);
+  const { member } = context;
+  const audited = leave.filter(({ memberId }) => memberId !== member.id || can(member, "leave.manage"));
+  await auditChanges(context, audited, CHANGES[change]);
 }
 
 function tellOfChanges(context: MemberContext, changed: ChangedLeave[], verb: Translated): Promise<void> {

@@ -15,7 +15,7 @@ import { isUnlikelySickness, replacedDates } from "@hr/rules/leave/sickness";
 import type { LeaveSpan } from "@hr/rules/leave/span";
 import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext } from "../../context/context.ts";
-import { requirePermissionFor } from "../../context/permissions.ts";
+import { loadAccess, requirePermissionFor } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
 import { loadWorkCalendar } from "../schedules/work-calendars.ts";
 import { loadAccount, type MemberAccount } from "./balances/accounts.ts";
@@ -29,7 +29,9 @@ interface LeavePlan {
   today: CalendarDate;
   /** The dates on which a sickness takes the place of other leave. */
   replaced: CalendarDate[];
-  /** One's own sickness waits for HR if its dates are unlikely, or if it replaces leave that has passed. */
+  /** The member is its owner, or a manager who enters it in the owner's place. Otherwise they are HR. */
+  asOwner: boolean;
+  /** An owner's sickness waits for HR if its dates are unlikely, or if it replaces leave that has passed. */
   waitsForHr: boolean;
 }
 

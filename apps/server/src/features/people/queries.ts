@@ -24,6 +24,7 @@ type PersonStatus = (typeof PERSON_STATUSES)[number];
 
 export interface Person extends Rights, Names {
   id: string;
+  /** Empty for someone who has no address. */
   email: string;
   /** The address that HR has entered and that no code has proved yet. */
   pendingEmail: string | null;
@@ -38,6 +39,7 @@ export interface Person extends Rights, Names {
   profileId: string | null;
   profileName: string | null;
   payrollNumber: string | null;
+  badgeNumber: string | null;
   employments: Employment[];
   /** These two are the latest employment's. With none, the hire date is the day on which they were added. */
   hireDate: CalendarDate;
@@ -104,7 +106,8 @@ export function selectPeople({ db, now, organisation }: OrganisationContext) {
           .as("latest"),
       (join) => join.onTrue(),
     )
-    .select(["members.id", "members.name", "members.email", "members.language", "members.payrollNumber"])
+    .select(["members.id", "members.name", "members.language", "members.payrollNumber", "members.badgeNumber"])
+    .select(sql<string>`coalesce(members.email, '')`.as("email"))
     .select(["members.legalName", "members.givenName", "members.surname", "members.codiceFiscale"])
     .select(["members.department", "members.pendingEmail", IS_FALLBACK_APPROVER.as("isFallbackApprover")])
     .select(["successor.id as successorId", "successor.name as successorName"])

@@ -91,6 +91,11 @@ export function CodiceFiscaleField(): ReactNode {
   return isInItaly && <boundFields.Text kind="code" label={t("codiceFiscale")} />;
 }
 
+export function BadgeNumberField(): ReactNode {
+  const t = usePeopleText();
+  return useArea("terminals") && <boundFields.Text kind="code" label={t("badgeNumber")} />;
+}
+
 export interface RoleValues {
   role: Role;
   employed: boolean;

@@ -15,7 +15,7 @@ export type BatchKind = (typeof BATCH_KINDS)[number];
 export const MAX_BATCH_DAYS = 500;
 
 const PERMISSIONS: Record<BatchKind, Permission> = {
-  punches: "attendance.correct",
+  punches: "attendance.manage",
   leave: "leave.manage",
   shift: "roster.plan",
   extraTime: "extraTime.decide",

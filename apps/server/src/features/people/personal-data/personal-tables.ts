@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from "kysely";
 export interface Subject {
   id: string;
   name: string;
-  email: string;
+  email: string | null;
 }
 
 /** A row of these is about the person in its `member_id`, whoever else it names. */
@@ -26,6 +26,7 @@ const OWN_TABLES = [
   "exports",
   "extra_time_decisions",
   "extra_time_reasons",
+  "file_punches",
   "leave_adjustments",
   "leave_requests",
   "month_downloads",
@@ -84,6 +85,7 @@ export const COMPANY_TABLES = [
   "periods_without_clocking",
   "profiles",
   "projects",
+  "punch_layouts",
   "push_tickets",
   "schedules",
   "shifts",
@@ -126,6 +128,7 @@ export function personalRows({ id, email }: Subject): Record<string, RawBuilder<
     leave_changes: [sql`request_id in ${own("leave_requests")}`],
     leave_days: [sql`request_id in ${own("leave_requests")}`],
     members: [sql`id = ${id}`],
+    punch_imports: [sql`started_by = ${id}`],
     receipts: [sql`expense_id in ${own("expenses")}`],
     recharge_reviews: [sql`expense_id in ${own("expenses")}`],
     tracked_times: [

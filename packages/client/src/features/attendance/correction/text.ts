@@ -2,7 +2,7 @@ import { defineText } from "../../../text/define-text.ts";
 
 export const useCorrectionText = defineText("attendanceCorrection", {
   date: { en: "Date", it: "Data" },
-  forPerson: { en: "For {{name}}, who will be told.", it: "Per {{name}}, che riceverà una notifica." },
+  forPerson: { en: "For {{name}}.", it: "Per {{name}}." },
   times: { en: "The day as it should be", it: "La giornata come dovrebbe essere" },
   timesHint: {
     en: "Add, change or clear a time. The original punches are kept.",
@@ -21,6 +21,7 @@ export const useCorrectionText = defineText("attendanceCorrection", {
   save: { en: "Save correction", it: "Salva la correzione" },
   corrected: { en: "The punches were corrected", it: "Timbrature corrette" },
   sent: { en: "Request sent for approval", it: "Richiesta inviata in approvazione" },
+  entered: { en: "Correction entered", it: "Correzione inserita" },
 
   raisedBy: { en: "Entered by {{name}}", it: "Inserita da {{name}}" },
   smartWorking: {

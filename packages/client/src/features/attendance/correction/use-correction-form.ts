@@ -42,14 +42,15 @@ interface Options {
 
 /**
  * Starts from the day as it will be if its waiting request is approved, with room for the punches that it lacks.
- * A correction of someone else's day counts at once, unless it changes such a request.
+ * HR's correction of someone else's day counts at once, unless it changes such a request.
  */
 export function useCorrectionForm(
   { person, day }: DayRecord,
   { reason, suggestion = [], onSaved }: Options,
 ): { form: CorrectionForm; isRequest: boolean } {
   const t = useCorrectionText();
-  const { member, organisation } = useWorkplace();
+  const { organisation } = useWorkplace();
+  const { isOwn, permissions } = useAccessTo({ memberId: person.id });
   const requestCorrection = useApiMutation(REQUEST_CORRECTION);
   const correctDays = useApiMutation(CORRECT_DAYS);
 
@@ -58,7 +59,7 @@ export function useCorrectionForm(
   const shown = opened.punches.filter(countsIfApproved).map(readPunch);
   const spans = suggestion.length > 0 ? suggestion : spansOf(shown);
   const pairCount = Math.max(spans.length, Math.ceil((day.plan.hours.clocksPerDay ?? organisation.clocksPerDay) / 2));
-  const isRequest = person.id === member.id || isCorrectionWaiting(opened);
+  const isRequest = isOwn || !permissions.includes("attendance.manage") || isCorrectionWaiting(opened);
 
   const form = useForm({
     initial: { punches: Array.from({ length: pairCount }, (_, index) => typedPair(spans[index])).flat(), reason },
@@ -68,7 +69,8 @@ export function useCorrectionForm(
       if (isRequest) await requestCorrection({ input });
       else
         await correctDays(parseInput(correctDaysInput, { ...input, days: [{ ...input, revision: opened.revision }] }));
-      showToast(t(isRequest ? "sent" : "corrected"));
+      const requested = isOwn ? "sent" : "entered";
+      showToast(t(isRequest ? requested : "corrected"));
       onSaved();
     },
   });

@@ -14,6 +14,7 @@ export function useFixLine(showDays: (line: DaysLine) => void): (line: Line) => 
     const problem = PROBLEM_KINDS.filter(canBeAccepted).find((each) => each === kind);
     if (request) open("request", { subject: request.subject, id: request.id });
     else if (gap) fixGap(gap);
+    else if (kind === "filePunch" && date) open("waitingPunches", { month: monthOf(date) });
     else if (!memberId) open("payCodes");
     else if (!date) open("person", { id: memberId });
     else if (problem) showDays({ kind: problem, memberId, name, dates: days?.map((day) => day.date) ?? [date] });

@@ -7,6 +7,7 @@ import { Button } from "../../../ui/button.tsx";
 import { Sheet } from "../../../ui/overlays/sheet.tsx";
 import { useIsWide } from "../../../ui/theme.ts";
 import { PeopleFilters, usePeopleFilter } from "../../people/people-filters.tsx";
+import { AccountsToConfirmBanner } from "../settings/accounts-to-confirm-banner.tsx";
 import { SettlementParts, type Payee } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
@@ -30,15 +31,18 @@ export function DueList({ views }: { views: ReactNode }): ReactNode {
         ibanNote={useIbanNote()}
         query={useDuePayments({ filter: usePeopleFilter(), table: sort.table })}
         sort={sort}
-        header={wide && <OpenRuns />}
+        header={wide && banners}
         filters={
           <>
             {views}
-            {!wide && <OpenRuns />}
+            {!wide && banners}
             <PeopleFilters />
             {nextRun && nextRun.people > 0 && (
               <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.people })} />
             )}
+            {header}
+            <AccountsToConfirmBanner />
+            <DueSummary />
           </>
         }
         exportName={t("due")}
