@@ -14,6 +14,7 @@ const FEATURES = [
   "expenses",
   "trips",
   "attendance",
+  "terminals",
   "timesheets",
   "reimbursements",
   "recharge",

@@ -1750,6 +1750,57 @@ input JourneyInput {
   vehicle: String!
 }
 
+type Kiosk {
+  id: Id!
+  name: String!
+
+  """How many it holds that the server has refused."""
+  refusedPunches: Int!
+  siteName: String!
+
+  """Null while it waits to be paired."""
+  syncedAt: Instant
+}
+
+type KioskCredentials {
+  badgeIssuedAt: Instant
+  pinIssuedAt: Instant
+}
+
+type KioskLastPunch {
+  at: Instant!
+  kind: PunchKind!
+}
+
+type KioskPage {
+  items: [Kiosk!]!
+  nextOffset: Int
+}
+
+type KioskPerson {
+  badgeHash: String
+  cardHash: String
+  givenName: String!
+  id: Id!
+  lastPunch: KioskLastPunch
+  numberHash: String
+  pinHash: String
+}
+
+type KioskPin {
+  number: String!
+  pin: String!
+}
+
+type KioskState {
+  id: Id!
+  name: String!
+  now: Instant!
+  people: [KioskPerson!]!
+  siteId: Id!
+  zone: Zone!
+}
+
 enum Language {
   en
   it
@@ -2113,6 +2164,7 @@ type MonthVersion {
 
 type Mutation {
   addDocument(fileName: String!, input: DocumentInput!, uploadId: Id!): Id!
+  addKiosk(name: String!, siteId: Id!): NewKiosk!
   adjustLeaveBalance(input: LeaveAdjustmentInput!): Id!
   amendExpense(input: ExpenseInput!, reason: String!, receipt: ReceiptChangeInput): Id!
 
@@ -2280,6 +2332,9 @@ type Mutation {
   """Invites all who have never been invited, and gives their number."""
   inviteEveryone: Int!
   invitePerson(input: InvitationInput!): Id!
+
+  """Replaces the person's PIN. No query shows it again."""
+  issuePin(memberId: Id!): KioskPin!
   markAdvancePaid(
     """By default, today."""
     date: Date
@@ -2290,6 +2345,24 @@ type Mutation {
   markPaymentRunPaid(date: Date!, id: Id!): Id!
   matchTrackerName(ignored: Boolean! = false, kind: TrackerNameKind!, name: String!, targetId: Id): Boolean!
   nameDelegate(input: DelegationInput!): Id!
+
+  """
+  Gives the token of a kiosk, which is good for `syncKiosk` and `punchAtKiosk` only.
+  """
+  pairKiosk(
+    code: String!
+
+    """A UUID that the device makes, and repeats if it asks again."""
+    pairingId: Id!
+  ): String!
+
+  """Starts making a PDF of one person's badge. Follow it with `export`."""
+  printBadge(memberId: Id!): Id!
+
+  """
+  Starts making a PDF of the badges of all who work at a site. Follow it with `export`.
+  """
+  printSiteBadges(siteId: Id!): Id!
   publishRoster(revision: String!, view: RosterViewInput!): Int!
 
   """
@@ -2307,6 +2380,7 @@ type Mutation {
     sentAt: Instant!
     write: WriteInput!
   ): Id!
+  punchAtKiosk(at: Instant!, kind: PunchKind!, sentAt: Instant!, write: WriteInput!): Id!
   reactivatePerson(
     """
     The first day of a new employment. By default today, if the last one is over.
@@ -2345,6 +2419,7 @@ type Mutation {
   reopenPaymentRun(id: Id!, reason: String!): Id!
   reopenTrip(id: Id!): Id!
   reopenWeek(weekStart: Date!): Id!
+  replaceBadge(memberId: Id!): Boolean!
   requestAttendanceCorrection(input: AttendanceCorrectionInput!): Id!
   requestLeave(input: LeaveInput!): Id!
   requestTrip(input: TripInput!): Id!
@@ -2353,6 +2428,7 @@ type Mutation {
   returnWeek(id: Id!, reason: String!): Id!
   reviewRechargeLines(expenseIds: [Id!]!): Int!
   revokeCalendarFeed: Boolean!
+  revokeKiosk(id: Id!): Boolean!
   saveAbsenceCategory(input: AbsenceCategoryInput!): Id!
   saveAllowanceRate(input: AllowanceRateInput!): Id!
   saveAttendanceSettings(input: AttendanceSettingsInput!): Boolean!
@@ -2409,6 +2485,7 @@ type Mutation {
   submitExpenseReport(id: Id!): Id!
   submitWeek(weekStart: Date!): Id!
   switchRateFeed(enabled: Boolean!): Boolean!
+  syncKiosk(refusedPunches: Int! = 0): KioskState!
   tryTracker(input: TrackerInput!): TrackerTrial!
   undoAdvancePayment(reason: String!, tripId: Id!): Id!
   undoRepayment(id: Id!, reason: String!): Id!
@@ -2440,6 +2517,12 @@ input NamedRecordInput {
 type NamedRecordPage {
   items: [NamedRecord!]!
   nextOffset: Int
+}
+
+type NewKiosk {
+  """For `pairKiosk`. It works on one device, for 10 minutes."""
+  code: String!
+  id: Id!
 }
 
 input NewOrganisationInput {
@@ -3095,6 +3178,7 @@ enum PunchKind {
 enum PunchSource {
   correction
   import
+  kiosk
   mobile
   web
 }
@@ -3218,6 +3302,8 @@ type Query {
   """
   inbox(page: PageInput! = {limit: 50, offset: 0}, subject: Subject, waitingFor: InboxScope! = anyone): InboxItemPage!
   inboxCounts(waitingFor: InboxScope! = anyone): [InboxCount!]!
+  kioskCredentials(memberId: Id!): KioskCredentials!
+  kiosks(page: PageInput! = {limit: 50, offset: 0}): KioskPage!
   leaveBalances(memberId: Id!): PersonBalances!
   leaveCalendar(memberId: Id!, month: Month!): [LeaveCalendarDay!]!
   leaveLedger(categoryId: Id!, memberId: Id!, year: Int): LeaveLedger!

@@ -3,6 +3,7 @@ import { withInfoPlist } from "expo/config-plugins";
 
 const { SERVER_URL, APP_IDENTIFIER = "app.hrtimesheetexpense", EAS_PROJECT_ID, GOOGLE_SERVICES_JSON } = process.env;
 const ACCENT = "#1F44A3";
+const CAMERA_PURPOSE = "The camera takes photos of your receipts, and reads badges at a kiosk.";
 
 /** The template and the modules add these. Writing to storage is not among them: up to Android 9 the camera needs it. */
 const UNUSED_PERMISSIONS = [
@@ -68,10 +69,11 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS,
   },
   plugins: [
+    ["expo-camera", { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false }],
     [
       "expo-image-picker",
       {
-        cameraPermission: "The camera takes photos of your receipts.",
+        cameraPermission: CAMERA_PURPOSE,
         photosPermission: "Choose photos of receipts to attach to your expenses.",
         microphonePermission: false,
       },

@@ -41,6 +41,7 @@ import { reportExport } from "./features/reports/export-report.ts";
 import { addStandardContract } from "./features/schedules/contracts/save-contract.ts";
 import { addUsualHours } from "./features/schedules/usual-hours.ts";
 import { loadWorkCalendars } from "./features/schedules/work-calendars.ts";
+import { badgesExport } from "./features/terminals/kiosk/print-badges.ts";
 import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
 import { freeAllowanceDay } from "./features/trips/allowance-days.ts";
@@ -109,6 +110,7 @@ const jobs: Job[] = [
   ...approvalsJobs,
   changedAllowancesJob,
   ...expensesJobs,
+  badgesExport,
   ...timesheetsJobs,
   paymentRunExport,
   statementExport,

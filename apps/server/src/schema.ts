@@ -12,6 +12,7 @@ import "./features/receipts/fields.ts";
 import "./features/expenses/fields.ts";
 import "./features/trips/fields.ts";
 import "./features/attendance/fields.ts";
+import "./features/terminals/kiosk/fields.ts";
 import "./features/timesheets/fields.ts";
 import "./features/reimbursements/fields.ts";
 import "./features/recharge/fields.ts";

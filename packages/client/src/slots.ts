@@ -11,6 +11,7 @@ export interface Slots {
   ExtraTimeWeeks: ComponentType<{ isOwn: boolean }>;
   /** A row of the organisation picker. For a consultant's client it tells how the month stands. */
   MembershipRow: ComponentType<RowProps & { memberId: string }>;
+  BadgeSection: ComponentType<{ memberId: string }>;
   ReimbursementsSection: ComponentType<{ memberId: string }>;
   ReportPayments: ComponentType<{ reportId: string }>;
   DayPayLines: ComponentType<{ memberId: string; date: string }>;

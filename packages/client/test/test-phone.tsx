@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { memoryStore } from "@hr/testing/memory-store";
+import { useEffect } from "react";
 import { TextInput } from "react-native";
 import { namedLocks } from "../src/named-locks.ts";
 import { memoryNotifications } from "./memory-notifications.ts";
@@ -30,6 +31,11 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
       keptBytes.set(key, bytes);
       return { key, name, mediaType, bytes: bytes.length };
     });
+  }
+
+  function QrScanner({ onUnavailable }) {
+    useEffect(() => (phone.cameraDenied ? onUnavailable() : undefined), [onUnavailable]);
+    return null;
   }
 
   const phone = {
@@ -98,8 +104,10 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
       splash: null,
       region: { languageTag, country: "IT", currency: "EUR", timeZone: "Europe/Rome" },
       haptics: { confirm() {} },
+      keepAwake: () => () => {},
       newId: randomUUID,
       MomentInput,
+      QrScanner,
     },
   };
   return phone;

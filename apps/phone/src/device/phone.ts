@@ -6,9 +6,11 @@ import { connectivity } from "./connectivity.ts";
 import { files } from "./files.ts";
 import { haptics } from "./haptics.ts";
 import { installation } from "./installation.ts";
+import { keepAwake } from "./keep-awake.ts";
 import { MomentInput } from "./moment-input.tsx";
 import { notifications } from "./notifications.ts";
 import { photos } from "./photos.ts";
+import { QrScanner } from "./qr-scanner.tsx";
 import { region } from "./region.ts";
 import { secrets } from "./secrets.ts";
 import { sharing } from "./sharing.ts";
@@ -33,6 +35,8 @@ export const phone: Device = {
   splash: { hide },
   region,
   haptics,
+  keepAwake,
   newId: randomUUID,
   MomentInput,
+  QrScanner,
 };

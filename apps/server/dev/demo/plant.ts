@@ -215,7 +215,7 @@ function punchesOf({ person, date, zone, intervals, extraMinutes }: WorkedDay): 
   function punch(kind: NewPunch["kind"], minute: number): NewPunch {
     const at = instantOf(minute);
     const time = { at, offsetMinutes: offsetAt(zone, at), receivedAt: at, deviceAt: null };
-    return { ...time, id: randomUUID(), memberId: person.id, kind, workDate: date, source: "mobile" };
+    return { ...time, id: randomUUID(), memberId: person.id, kind, workDate: date, source: "kiosk" };
   }
 
   return intervals.flatMap(({ start, end }) => [

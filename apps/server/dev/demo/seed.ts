@@ -10,6 +10,7 @@ import { DEMO_PASSWORD, DEMO_SIGN_INS } from "./cast.ts";
 import { seedCompany } from "./company.ts";
 import { seedExpenses } from "./expenses.ts";
 import { seedExtraTime } from "./extra-time.ts";
+import { seedKiosk } from "./kiosk.ts";
 import { seedLeave } from "./leave.ts";
 import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
@@ -38,6 +39,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await closeOldTrips(demo);
   await seedRecharge(demo);
   await seedPlant(demo);
+  await seedKiosk(demo);
   await seedPayroll(demo);
   await seedReports(demo);
   await readOldNotices(demo);

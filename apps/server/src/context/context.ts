@@ -23,14 +23,21 @@ export interface Member extends Rights {
   managerId: string | null;
 }
 
-/** Who is calling: a signed-in device, or the server itself, as in a job. */
-export type Caller = SessionCaller | { kind: "server"; name: "" };
+/** Who is calling: a signed-in device, a kiosk, or the server itself, as in a job. */
+export type Caller = SessionCaller | KioskCaller | { kind: "server"; name: "" };
 
 export interface SessionCaller {
   kind: "session";
   /** The device's. */
   name: string;
   client: Client;
+}
+
+export interface KioskCaller {
+  kind: "kiosk";
+  id: string;
+  name: string;
+  siteId: string;
 }
 
 export const SERVER: Caller = { kind: "server", name: "" };

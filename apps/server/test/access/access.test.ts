@@ -1,4 +1,5 @@
 import { apiUser } from "@hr/testing/api-user";
+import { aKiosk } from "@hr/testing/kiosks";
 import { describe, expect } from "vitest";
 import { schema } from "../../src/schema.ts";
 import { aCompany, aMember, test } from "../fixtures.ts";
@@ -39,7 +40,7 @@ describe.for(Object.entries(operations))("%s", ([, operation]) => {
       scene ??= await arrange(server, operation);
       const { company, arranged } = scene;
       const usual = { ...company, anonymous: apiUser(server.url), owner: company.employee, outsider };
-      const caller = usual[name] ?? (await aMember(server, company, name));
+      const caller = usual[name] ?? (await addCaller(server, company, name));
       const variables = operation.variables ? await operation.variables(arranged, caller) : arranged;
       answers[name] = await answerTo(
         call(server, caller, withEveryField(operation.document), variables),
@@ -59,6 +60,10 @@ async function arrange(server, operation) {
   return { company, arranged: await operation.arrange?.(company, server) };
 }
 
+function addCaller(server, company, name) {
+  return name === "kiosk" ? aKiosk(server.url, company) : aMember(server, company, name);
+}
+
 async function call(server, caller, document, variables) {
   if (!document.startsWith("subscription")) return caller.send(document, variables);
   const events = subscribe(server, caller, document);
@@ -76,6 +81,7 @@ async function answerTo(result, name, company) {
     ];
     return name === "outsider" && ours.some((id) => shown.includes(id)) ? "sees this company" : true;
   } catch (error) {
-    return error.code === (name === "anonymous" ? "NOT_SIGNED_IN" : "NOT_ALLOWED") ? false : error.message;
+    const hasNoSession = name === "anonymous" || name === "kiosk";
+    return error.code === (hasNoSession ? "NOT_SIGNED_IN" : "NOT_ALLOWED") ? false : error.message;
   }
 }

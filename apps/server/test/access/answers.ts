@@ -1,10 +1,10 @@
 // Each operation states an answer for every caller. "Owner" is the employee whose record it is about, and works in
 // Milan. "Site HR" is HR for Milan, and "other site HR" for Turin. "Finance" is an outside accountant, and "outsider" is
-// HR of another organisation.
+// HR of another organisation. "Kiosk" is paired with Milan.
 
 const EMPLOYEES = ["owner", "colleague", "manager", "otherManager", "hr", "siteHr", "otherSiteHr"];
 
-export const CALLERS = ["anonymous", ...EMPLOYEES, "finance", "consultant", "outsider"];
+export const CALLERS = ["anonymous", "kiosk", ...EMPLOYEES, "finance", "consultant", "outsider"];
 
 /** These callers succeed. Every other one is refused. */
 export function only(...allowed: string[]) {

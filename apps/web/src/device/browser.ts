@@ -1,10 +1,12 @@
 import type { Device } from "@hr/client/device/device.ts";
 import { namedLocks } from "@hr/client/named-locks.ts";
+import { lazy } from "react";
 import { v4 as randomUuid } from "uuid";
 import { connectivity } from "./connectivity.ts";
 import { drops } from "./drops.ts";
 import { files } from "./files.ts";
 import { installation } from "./installation.ts";
+import { keepAwake } from "./keep-awake.ts";
 import { MomentInput } from "./moment-input.tsx";
 import { page } from "./page.ts";
 import { photos } from "./photos.ts";
@@ -16,7 +18,7 @@ export const browser: Device = {
   installation,
   network: { fetch: window.fetch.bind(window), WebSocket },
   connectivity,
-  // The token is in an HttpOnly cookie, so the browser holds no secret that needs more.
+  // A session's token is in an HttpOnly cookie. Only a kiosk's is kept here.
   secrets: storage,
   storage,
   // A page that is served over plain HTTP gets no locks across tabs.
@@ -31,6 +33,8 @@ export const browser: Device = {
   page,
   region,
   haptics: { confirm: () => navigator.vibrate?.(30) },
+  keepAwake,
   newId: () => randomUuid(),
   MomentInput,
+  QrScanner: lazy(() => import("./qr-scanner.tsx")),
 };

@@ -140,6 +140,13 @@ export interface MomentInputProps {
   onChange: (value: string) => void;
 }
 
+export interface QrScannerProps {
+  /** Called again and again for as long as a code is in view. */
+  onRead: (text: string) => void;
+  /** There is no camera, or the app may not use it. */
+  onUnavailable: () => void;
+}
+
 /** The web page around the app. */
 export interface Page {
   releases: Releases;
@@ -175,6 +182,10 @@ export interface Device {
   page: Page | null;
   region: Region;
   haptics: { confirm: () => void };
+  /** Keeps the screen on. Returns the function that stops it. */
+  keepAwake: () => () => void;
   newId: () => string;
   MomentInput: ComponentType<MomentInputProps>;
+  /** Fills its parent with what the front camera sees. It keeps no picture. */
+  QrScanner: ComponentType<QrScannerProps>;
 }

@@ -111,6 +111,7 @@ export interface ScreenParams {
   personExtraTime: { memberId: string; month: CalendarMonth };
   attendanceSettings: None;
   smartWorkingAllowances: None;
+  kiosks: None;
 
   timesheet: { weekStart?: string };
   timeEntry: { id?: string; date?: string; tripId?: string };

@@ -10,6 +10,7 @@ import { expensesRefusals } from "./expenses.ts";
 import { generalRefusals } from "./general.ts";
 import { holidaysRefusals } from "./holidays.ts";
 import { importsRefusals } from "./imports.ts";
+import { kioskRefusals } from "./kiosk.ts";
 import { leaveRefusals } from "./leave.ts";
 import { organisationRefusals } from "./organisation.ts";
 import { payrollRefusals } from "./payroll.ts";
@@ -38,6 +39,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...expensesRefusals,
   ...tripsRefusals,
   ...attendanceRefusals,
+  ...kioskRefusals,
   ...timesheetsRefusals,
   ...reimbursementsRefusals,
   ...rechargeRefusals,

@@ -18,6 +18,7 @@ import { reimbursementsScreens } from "../features/reimbursements/screens.ts";
 import { reportsScreens } from "../features/reports/screens.ts";
 import { rosterScreens } from "../features/schedules/roster/screens.ts";
 import { schedulesScreens } from "../features/schedules/screens.ts";
+import { kioskScreens } from "../features/terminals/kiosk/screens.ts";
 import { timesheetsScreens } from "../features/timesheets/screens.ts";
 import { tripsScreens } from "../features/trips/screens.ts";
 import { defineScreen, mayOpen, SETTINGS_GROUPS, type ScreenDefinition } from "../navigation/define-screen.ts";
@@ -30,6 +31,7 @@ export const screens = {
   ...organisationScreens,
   ...approvalsScreens,
   ...attendanceScreens,
+  ...kioskScreens,
   ...rosterScreens,
   ...timesheetsScreens,
   ...expensesScreens,

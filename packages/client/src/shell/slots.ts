@@ -14,6 +14,7 @@ export const slots: Slots = {
     attendance: lazy(() => import("../features/attendance/request-detail.tsx")),
   },
   ExtraTimeWeeks: lazy(() => import("../features/attendance/extra-time/inbox-weeks.tsx")),
+  BadgeSection: lazy(() => import("../features/terminals/kiosk/manage/badge-section.tsx")),
   MembershipRow: ClientRow,
   ReimbursementsSection,
   ReportPayments,

@@ -26,6 +26,8 @@ export const PERMISSIONS = [
   "attendance.correct",
   /** Set smart-working allowances, and take back a past day of smart working. */
   "attendance.manage",
+  /** Pair and revoke kiosks, print badges and give PINs. */
+  "kiosks.manage",
 
   /** Decide what becomes of other people's extra time. */
   "extraTime.decide",

@@ -54,6 +54,7 @@ const STAFF_ADMINISTRATION: Permission[] = [
   "approvals.decideAny",
   "attendance.correct",
   "attendance.manage",
+  "kiosks.manage",
   "timesheets.manage",
   "leave.request",
   "leave.manage",

@@ -28,14 +28,14 @@ export function isSyncedLate(at: Date, receivedAt: Date): boolean {
   return receivedAt.getTime() - at.getTime() > TOLERANCE_MS;
 }
 
-interface Arrival {
+export interface Arrival {
   plan: PunchPlan;
   employments: Employment[];
   late: boolean;
   wrongClock: boolean;
 }
 
-interface Verdict {
+export interface Verdict {
   punch: Punch;
   /** Why it needs approval, or null if it is recorded at once. */
   heldFor: HoldCause | null;

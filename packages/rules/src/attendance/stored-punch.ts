@@ -1,6 +1,6 @@
 import type { Punch } from "./punch.ts";
 
-export const PUNCH_SOURCES = ["mobile", "web", "import", "correction"] as const;
+export const PUNCH_SOURCES = ["mobile", "web", "import", "correction", "kiosk"] as const;
 export type PunchSource = (typeof PUNCH_SOURCES)[number];
 
 /** Only a recorded punch counts. A requested one waits for approval, and is declined if it gets none. */

@@ -14,6 +14,7 @@ import type { ReimbursementsRefusal } from "../reimbursements/refusals.ts";
 import type { ReportsRefusal } from "../reports/refusals.ts";
 import type { SchedulesRefusal } from "../schedules/refusals.ts";
 import type { RosterRefusal } from "../schedules/roster/refusals.ts";
+import type { KioskRefusal } from "../terminals/kiosk/refusals.ts";
 import type { TimesheetsRefusal } from "../timesheets/refusals.ts";
 import type { TripsRefusal } from "../trips/refusals.ts";
 
@@ -59,6 +60,7 @@ export type RefusalCode =
   | ExpensesRefusal
   | TripsRefusal
   | AttendanceRefusal
+  | KioskRefusal
   | TimesheetsRefusal
   | ReimbursementsRefusal
   | RechargeRefusal

@@ -54,7 +54,7 @@ export async function loadPunches(db: Db, memberId: string, { start, end }: Peri
     .where("workDate", "<=", end)
     .execute();
   return punches.map(({ receivedAt, ...punch }) => {
-    const tapped = punch.source === "mobile" || punch.source === "web";
+    const tapped = punch.source === "mobile" || punch.source === "web" || punch.source === "kiosk";
     return { ...punch, syncedLate: tapped && isSyncedLate(punch.at, receivedAt) };
   });
 }

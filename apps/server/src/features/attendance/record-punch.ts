@@ -3,6 +3,7 @@ import type { Client } from "@hr/rules/accounts/inputs";
 import { classifyPunch, isSyncedLate, timeOfTap, type DeviceTimes } from "@hr/rules/attendance/classify-punch";
 import { forgottenOutFault } from "@hr/rules/attendance/forgotten-out";
 import type { PunchKind, SiteTime } from "@hr/rules/attendance/punch";
+import { repeatsKioskPunch } from "@hr/rules/attendance/second-read";
 import { countsIfApproved } from "@hr/rules/attendance/stored-punch";
 import { addDays, datesOf, type Period } from "@hr/rules/calendar/dates";
 import { dateAtOffset } from "@hr/rules/calendar/instants";
@@ -40,8 +41,11 @@ export async function recordPunch(context: MemberContext, input: PunchInput): Pr
   if (kind === "in" && input.forgottenOutAt)
     await requestForgottenOut(context, siteTime(calendar, input.forgottenOutAt), at);
 
+  const around = await loadPunchesAround(db, member.id, at);
+  if (repeatsKioskPunch(around, { kind, at })) return;
+
   const { punch, heldFor } = classifyPunch(
-    await loadPunchesAround(db, member.id, at),
+    around,
     { kind, ...siteTime(calendar, at) },
     {
       plan: { clocksPerDay, days: datesOf(dates).map((date) => plannedDay(calendar, date)) },
@@ -65,12 +69,12 @@ export async function recordPunch(context: MemberContext, input: PunchInput): Pr
 }
 
 /** A site's date is within a day of the date in UTC, and a shift within a day of that. */
-function datesAround(at: Date): Period {
+export function datesAround(at: Date): Period {
   const date = dateAtOffset(at, 0);
   return { start: addDays(date, -2), end: addDays(date, 2) };
 }
 
-function siteTime({ terms }: WorkCalendar, at: Date): SiteTime {
+export function siteTime({ terms }: WorkCalendar, at: Date): SiteTime {
   return { at, offsetMinutes: offsetInZone(at, termsAt(terms, datesAt(at)).timeZone) };
 }
 

@@ -6,6 +6,7 @@ import { useDevice } from "../../device/device-context.ts";
 import { FailureContext } from "../../forms/bound-fields.tsx";
 import { FormFailure } from "../../forms/form-frames.tsx";
 import { useForm } from "../../forms/use-form.ts";
+import { SetKioskModeContext } from "../../session/kiosk-mode.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
 import { Scroller } from "../../ui/layout/scroller.tsx";
@@ -13,6 +14,7 @@ import { Stack } from "../../ui/layout/stack.tsx";
 import { showToast } from "../../ui/overlays/toasts.tsx";
 import { Text } from "../../ui/text.tsx";
 import { space } from "../../ui/theme.ts";
+import { useProvided } from "../../use-provided.ts";
 import { addressAwaitingCode } from "./awaited-code.ts";
 import { Logo } from "./logo.tsx";
 import { ServerButton } from "./server-button.tsx";
@@ -29,6 +31,7 @@ export default function SignInScreen({ lapsed }: { lapsed: boolean }): ReactNode
 function SignInForm({ lapsed, codeSentTo }: { lapsed: boolean; codeSentTo: string | null }): ReactNode {
   const t = useAccountsText();
   const signIn = useSignIn();
+  const setKioskMode = useProvided(SetKioskModeContext);
   const [step, setStep] = useState<"email" | "code" | "password">(codeSentTo ? "code" : "email");
   const form = useForm({
     initial: { email: codeSentTo ?? "", code: "", password: "" },
@@ -102,6 +105,9 @@ function SignInForm({ lapsed, codeSentTo }: { lapsed: boolean; codeSentTo: strin
             />
           )}
           {step !== "code" && !lapsed && <ServerButton />}
+          {step === "email" && !lapsed && (
+            <Button kind="plain" label={t("useAsKiosk")} onPress={() => setKioskMode(true)} />
+          )}
         </Stack>
       </Scroller>
     </SafeAreaView>

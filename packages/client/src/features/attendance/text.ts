@@ -9,6 +9,7 @@ export const useAttendanceText = defineText("attendance", {
 
   mobile: { en: "Phone", it: "Telefono" },
   web: { en: "Web", it: "Web" },
+  kiosk: { en: "Kiosk", it: "Totem" },
   import: { en: "Imported", it: "Importata" },
   correction: { en: "Correction", it: "Correzione" },
   syncedLate: { en: "Synced late", it: "Arrivata in ritardo" },

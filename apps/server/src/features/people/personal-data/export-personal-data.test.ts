@@ -142,7 +142,7 @@ test("every table is listed as personal or as the company's", async ({ server, c
 test("every secret in a personal table is listed", async ({ server, company }) => {
   const { rows } = await sql`
     select column_name from information_schema.columns
-    where table_name = any(${Object.keys(personalRows(company.employee))}) and column_name ~ 'token|secret|password|hash|answer'
+    where table_name = any(${Object.keys(personalRows(company.employee))}) and column_name ~ 'token|seed|secret|password|hash|answer'
   `.execute(server.runtime.database.owner);
 
   expect(new Set(rows.map(({ columnName }) => columnName))).toEqual(new Set(SECRET_COLUMNS));

@@ -24,6 +24,7 @@ const OWN_TABLES = [
   "exports",
   "extra_time_decisions",
   "extra_time_reasons",
+  "kiosk_credentials",
   "leave_adjustments",
   "leave_requests",
   "month_downloads",
@@ -68,6 +69,7 @@ export const COMPANY_TABLES = [
   "holiday_edits",
   "holiday_imports",
   "holidays",
+  "kiosks",
   "mileage_rates",
   "month_reminders",
   "month_versions",
@@ -88,7 +90,7 @@ export const COMPANY_TABLES = [
   "time_trackers",
 ];
 
-export const SECRET_COLUMNS = ["push_token", "answer"];
+export const SECRET_COLUMNS = ["push_token", "answer", "badge_seed", "pin_seed"];
 
 /** The tables whose names explain the ids in a person's rows. */
 export const NAMED_TABLES = [

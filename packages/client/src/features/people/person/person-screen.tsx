@@ -3,6 +3,7 @@ import { rolesManagedBy } from "@hr/rules/people/role-choice";
 import { useState, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { useSlots } from "../../../slots.ts";
 import { useRoleName } from "../../../text/common-text.ts";
 import { Button } from "../../../ui/button.tsx";
@@ -32,7 +33,8 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
   const t = usePeopleText();
   const roleName = useRoleName();
   const { member } = useWorkplace();
-  const { ReimbursementsSection } = useSlots();
+  const { BadgeSection, ReimbursementsSection } = useSlots();
+  const hasKiosks = useArea("terminals");
   const mayChange = rolesManagedBy(member).includes(person.role);
   const [sheet, setSheet] = useState<"role" | "deactivate" | "reactivate" | null>(null);
 
@@ -60,6 +62,7 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
         <>
           <WorkSection person={person} />
           {mayChange && <TermsSection personId={person.id} history={terms} />}
+          {hasKiosks && mayChange && person.status !== "deactivated" && <BadgeSection memberId={person.id} />}
           {canForOthers(member, "bankAccounts.manage") && <ReimbursementsSection memberId={person.id} />}
         </>
       )}
