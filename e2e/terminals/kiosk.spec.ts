@@ -60,6 +60,7 @@ test("HR pairs a browser as a kiosk, two people clock on it, and HR revokes it",
   const code = await shown(page, /^\w{4}-\w{4}$/).innerText();
 
   const tablet = await browser.newPage();
+  await tablet.clock.install();
   await addCamera(tablet);
   await tablet.goto(server.url);
   await press(tablet, "Set up a kiosk");
@@ -68,13 +69,16 @@ test("HR pairs a browser as a kiosk, two people clock on it, and HR revokes it",
   await expect(shown(tablet, "Show your badge")).toBeVisible();
 
   await holdToCamera(tablet, encode(badge).data);
-  await expect(shown(tablet, /^Good \w+, Emma: in at/)).toBeVisible();
+  await expect(shown(tablet, /^Good \w+, Emma:\sin at/)).toBeVisible();
 
   await tablet.goto(`${server.url}/settings`);
   await expect(tablet.getByLabel("Card reader")).toBeFocused();
+  // The moment for changing the direction must not pass on a slow machine.
+  await tablet.clock.pauseAt(Date.now() + 10_000);
   await tablet.keyboard.type("0000004521\n");
   await tablet.getByRole("button", { name: "No, I am leaving" }).click({ delay: 300 });
-  await expect(shown(tablet, /^Goodbye, Carlo: out at/)).toBeVisible();
+  await expect(shown(tablet, /^Goodbye, Carlo:\sout at/)).toBeVisible();
+  await tablet.clock.resume();
 
   await holdToCamera(tablet, encode(badge).data);
   await expect(shown(tablet, /^Emma, you clocked in at/)).toBeVisible();

@@ -1,5 +1,5 @@
 const ES_MODULE_PACKAGES =
-  "(@?react-native|@react-navigation|@?expo|standard-navigation|lucide-react-native|@shopify/flash-list|graphql-request|react-error-boundary|d3-|internmap|p-limit|yocto-queue)";
+  "(@?react-native|@react-navigation|@?expo|standard-navigation|lucide-react-native|@shopify/flash-list|graphql-request|react-error-boundary|d3-|internmap|@noble|p-limit|yocto-queue)";
 
 function project(platform) {
   const babel = {

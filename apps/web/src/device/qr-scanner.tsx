@@ -2,7 +2,8 @@ import type { QrScannerProps } from "@hr/client/device/device.ts";
 import decodeQR from "qr/decode.js";
 import { useEffect, useEffectEvent, useRef, type ReactNode } from "react";
 
-const LOOK_EVERY_MS = 150;
+/** Between two looks, so that a slow tablet still answers taps. */
+const PAUSE_MS = 150;
 const CAMERA = { video: { facingMode: "user", width: 640, height: 480 } };
 
 /** Mirrored, so that a badge moves the way the hand does. */
@@ -41,13 +42,15 @@ export default function QrScanner({ onRead, onUnavailable }: QrScannerProps): Re
 
     const opening = openCamera(video).catch(() => giveUp());
     const canvas = document.createElement("canvas");
-    const timer = setInterval(() => {
+    const look = (): void => {
       const code = codeInView(video, canvas);
       if (code !== null) read(code);
-    }, LOOK_EVERY_MS);
+      timer = setTimeout(look, PAUSE_MS);
+    };
+    let timer = setTimeout(look, PAUSE_MS);
 
     return () => {
-      clearInterval(timer);
+      clearTimeout(timer);
       void opening.then((tracks) => tracks?.forEach((track) => track.stop()));
     };
   }, []);

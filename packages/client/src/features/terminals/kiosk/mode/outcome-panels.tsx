@@ -3,13 +3,13 @@ import CircleX from "lucide-react-native/icons/circle-x";
 import LogIn from "lucide-react-native/icons/log-in";
 import LogOut from "lucide-react-native/icons/log-out";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useFailureText } from "../../../../refusals/use-failure-text.ts";
-import { Button } from "../../../../ui/button.tsx";
 import { Icon } from "../../../../ui/icon.tsx";
 import { Stack } from "../../../../ui/layout/stack.tsx";
+import { TapArea } from "../../../../ui/tap-area.tsx";
 import { Text } from "../../../../ui/text.tsx";
-import { radius, space, useColours, type Tone } from "../../../../ui/theme.ts";
+import { radius, space, themedStyles, useColours, type Tone } from "../../../../ui/theme.ts";
 import { useAnnouncement } from "../../../../ui/use-announcement.ts";
 import type { Greeter, Greeting } from "./create-greeter.ts";
 import { useKioskText } from "./text.ts";
@@ -38,11 +38,18 @@ interface GreetingProps {
 
 export function GreetingPanel({ greeting, time, onChange }: GreetingProps): ReactNode {
   const t = useKioskText();
+  const styles = useStyles();
   const { person, kind, open } = greeting;
   const { tone, icon, opposite, objection } = DIRECTIONS[kind];
   return (
     <Panel tone={tone} icon={icon} headline={t(wordingOf(greeting, time), { name: person.givenName, time })}>
-      {open && <Button large label={t(objection)} onPress={() => onChange(open, opposite)} />}
+      {open && (
+        <TapArea style={styles.objection} onPress={() => onChange(open, opposite)}>
+          <Text variant="title" align="center">
+            {t(objection)}
+          </Text>
+        </TapArea>
+      )}
     </Panel>
   );
 }
@@ -67,6 +74,7 @@ interface PanelProps {
 }
 
 function Panel({ tone, icon, headline, children }: PanelProps): ReactNode {
+  const styles = useStyles();
   const colours = useColours();
   useAnnouncement(headline);
   return (
@@ -82,6 +90,14 @@ function Panel({ tone, icon, headline, children }: PanelProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colours) => ({
   panel: { flexGrow: 1, justifyContent: "center", gap: space.l, padding: space.l, borderRadius: radius.group },
-});
+  // It is quiet, or people would tap it to confirm.
+  objection: {
+    padding: space.l,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    backgroundColor: colours.surface,
+  },
+}));
