@@ -42,7 +42,7 @@ export async function recordPunch(context: MemberContext, input: PunchInput): Pr
     await requestForgottenOut(context, siteTime(calendar, input.forgottenOutAt), at);
 
   const around = await loadPunchesAround(db, member.id, at);
-  if (repeatsKioskPunch(around, { kind, at })) return;
+  if (!wrongClock && repeatsKioskPunch(around, { kind, at })) return;
 
   const { punch, heldFor } = classifyPunch(
     around,

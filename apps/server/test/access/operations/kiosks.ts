@@ -42,7 +42,8 @@ export const operations = {
     },
   },
   pairKiosk: {
-    answers: ANYONE,
+    // Whoever has the code gets the token, which names its organisation.
+    answers: { ...ANYONE, outsider: "sees this company" },
     document: PAIR_KIOSK,
     arrange: async (company) => ({ ...(await addKiosk(company)), pairingId: randomUUID() }),
   },

@@ -1,11 +1,13 @@
 import type { Language } from "@hr/rules/language";
 import type { Content } from "pdfmake/interfaces.js";
+import { encode } from "uqr";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
 import { INKS, PAGE, writePdf } from "../../../exports/pdf.ts";
 
 /** The size of a bank card, in points. The padding is also the blank edge that a QR code needs. */
 const CARD = { width: 243, height: 153, padding: 16 };
 const QR_SIZE = 100;
+const QR_PIXELS = 300;
 const COLUMNS = 2;
 const BADGES_PER_PAGE = 8;
 const LONG_NAME_LENGTH = 40;
@@ -22,7 +24,20 @@ interface Badge {
   code: string;
 }
 
-function drawBadge(company: string, { name, code }: Badge, index: number): Content {
+/** pdfmake's own QR codes keep an object for each square, which takes much memory for a whole plant. */
+async function drawQrCode(text: string): Promise<string> {
+  const { default: sharp } = await import("sharp");
+  const { size, data } = encode(text, { ecc: "M", border: 0 });
+  const squares = Uint8Array.from(data.flat(), (isDark) => (isDark ? 0 : 255));
+  const png = await sharp(squares, { raw: { width: size, height: size, channels: 1 } })
+    .resize(QR_PIXELS, QR_PIXELS, { kernel: "nearest" })
+    .toColourspace("b-w")
+    .png()
+    .toBuffer();
+  return `data:image/png;base64,${png.toString("base64")}`;
+}
+
+async function drawBadge(company: string, { name, code }: Badge, index: number): Promise<Content> {
   const place = index % BADGES_PER_PAGE;
   const x = (PAGE.width - COLUMNS * CARD.width) / 2 + (place % COLUMNS) * CARD.width;
   const y = PAGE.margin + Math.floor(place / COLUMNS) * CARD.height;
@@ -38,7 +53,7 @@ function drawBadge(company: string, { name, code }: Badge, index: number): Conte
     },
     {
       columns: [
-        { width: QR_SIZE, stack: [{ qr: code, fit: QR_SIZE, eccLevel: "M" }] },
+        { width: QR_SIZE, image: await drawQrCode(code) },
         { width: CARD.width - QR_SIZE - 2.5 * CARD.padding, stack: words },
       ],
       columnGap: CARD.padding,
@@ -47,8 +62,9 @@ function drawBadge(company: string, { name, code }: Badge, index: number): Conte
   ];
 }
 
-export function renderBadges({ title, language, company, badges }: BadgeSheets): Promise<Uint8Array> {
-  const content = badges.map((badge, index) => drawBadge(company, badge, index));
+export async function renderBadges({ title, language, company, badges }: BadgeSheets): Promise<Uint8Array> {
+  const content: Content[] = [];
+  for (const [index, badge] of badges.entries()) content.push(await drawBadge(company, badge, index));
   return writePdf({ title, language, footer: `${company} · ${title}`, content });
 }
 

@@ -78,6 +78,14 @@ test("an Out from a wrong clock still needs approval once its In arrives", async
   expect(await punchesOf(employee)).toEqual(["in kiosk recorded", "out kiosk requested"]);
 });
 
+test("punches whose times a reset clock has lost are all kept", async ({ company: { employee }, kiosk }) => {
+  for (const at of ["2000-01-01T01:00:00Z", "2000-01-02T01:00:00Z"]) {
+    await kiosk.send(PUNCH_AT_KIOSK, { write: employee.newWrite(), kind: "in", at, sentAt: START });
+  }
+
+  expect((await dayOf(employee, "2027-03-01")).punches).toMatchObject([{ state: "requested" }, { state: "requested" }]);
+});
+
 test("a kiosk cannot punch for someone of another site", async ({ company: { hr, employee, siteIds }, kiosk }) => {
   await changeTerms(hr, employee, { validFrom: "2027-01-01", siteId: siteIds.Turin });
 

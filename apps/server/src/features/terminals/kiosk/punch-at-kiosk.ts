@@ -56,7 +56,8 @@ async function recordAtSite(context: MemberContext, siteId: string, input: Kiosk
   const around = await loadPunchesAround(db, member.id, at);
   const { punch, heldFor } = classifyKioskPunch(around, tap, arrival);
   if (plannedDay(calendar, punch.workDate).siteId !== siteId) throw notAllowed();
-  if (isSecondRead(around, tap)) return;
+  // A clock that was reset gives all its queued punches one time, and they are not the same punch.
+  if (!wrongClock && isSecondRead(around, tap)) return;
 
   const row: NewPunch = {
     ...punch,
