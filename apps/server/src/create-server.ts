@@ -43,6 +43,7 @@ import { addStandardContract } from "./features/schedules/contracts/save-contrac
 import { addUsualHours } from "./features/schedules/usual-hours.ts";
 import { loadWorkCalendars } from "./features/schedules/work-calendars.ts";
 import { punchFileJobs } from "./features/terminals/files/jobs.ts";
+import { badgesExport } from "./features/terminals/kiosk/print-badges.ts";
 import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
 import { freeAllowanceDay } from "./features/trips/allowance-days.ts";
@@ -113,6 +114,7 @@ const jobs: Job[] = [
   changedAllowancesJob,
   ...expensesJobs,
   ...punchFileJobs,
+  badgesExport,
   ...timesheetsJobs,
   paymentRunExport,
   statementExport,

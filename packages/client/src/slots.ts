@@ -17,6 +17,7 @@ export interface Slots {
   ExtraTimeWeeks: ComponentType<{ isOwn: boolean }>;
   /** A row of the organisation picker. For a consultant's client it tells how the month stands. */
   MembershipRow: ComponentType<RowProps & { memberId: string }>;
+  BadgeSection: ComponentType<{ memberId: string }>;
   ReimbursementsSection: ComponentType<{ memberId: string }>;
   ReportPayments: ComponentType<{ reportId: string }>;
   /** The punches of a day that do not count as their file gave them. */

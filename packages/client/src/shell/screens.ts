@@ -19,6 +19,7 @@ import { reportsScreens } from "../features/reports/screens.ts";
 import { rosterScreens } from "../features/schedules/roster/screens.ts";
 import { schedulesScreens } from "../features/schedules/screens.ts";
 import { punchFileScreens } from "../features/terminals/files/screens.ts";
+import { kioskScreens } from "../features/terminals/kiosk/screens.ts";
 import { timesheetsScreens } from "../features/timesheets/screens.ts";
 import { tripsScreens } from "../features/trips/screens.ts";
 import {
@@ -38,6 +39,7 @@ export const screens = {
   ...organisationScreens,
   ...approvalsScreens,
   ...attendanceScreens,
+  ...kioskScreens,
   ...rosterScreens,
   ...timesheetsScreens,
   ...expensesScreens,

@@ -15,6 +15,7 @@ export const slots: Slots = {
   },
   ExtraTimeWeeks: lazy(() => import("../features/attendance/extra-time/inbox-weeks.tsx")),
   ChangedFilePunches: lazy(() => import("../features/terminals/files/changed-file-punches.tsx")),
+  BadgeSection: lazy(() => import("../features/terminals/kiosk/manage/badge-section.tsx")),
   MembershipRow: ClientRow,
   ReimbursementsSection,
   ReportPayments,

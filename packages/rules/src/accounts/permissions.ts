@@ -28,6 +28,8 @@ export const PERMISSIONS = [
   "attendance.manage",
   /** Import files of punches, and resolve the punches that wait. */
   "attendance.import",
+  /** Pair and revoke kiosks, print badges and give PINs. */
+  "kiosks.manage",
 
   /** Decide what becomes of other people's extra time. */
   "extraTime.decide",

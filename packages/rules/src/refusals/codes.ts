@@ -15,6 +15,7 @@ import type { ReportsRefusal } from "../reports/refusals.ts";
 import type { SchedulesRefusal } from "../schedules/refusals.ts";
 import type { RosterRefusal } from "../schedules/roster/refusals.ts";
 import type { PunchFilesRefusal } from "../terminals/file-refusals.ts";
+import type { KioskRefusal } from "../terminals/kiosk/refusals.ts";
 import type { TimesheetsRefusal } from "../timesheets/refusals.ts";
 import type { TripsRefusal } from "../trips/refusals.ts";
 
@@ -61,6 +62,7 @@ export type RefusalCode =
   | ExpensesRefusal
   | TripsRefusal
   | AttendanceRefusal
+  | KioskRefusal
   | TimesheetsRefusal
   | PunchFilesRefusal
   | ReimbursementsRefusal

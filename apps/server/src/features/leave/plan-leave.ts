@@ -67,7 +67,13 @@ export async function planLeave(context: MemberContext, memberId: string, input:
   const { days, replaced } = countRequest(input, { account, today, calendar, booked });
   const isInDoubt =
     category.kind === "sickness" && (isUnlikelySickness(input, today) || replaced.some((date) => date < today));
-  return { account, days, today, replaced, waitsForHr: isInDoubt && memberId === context.member.id };
+  const asOwner = await actsAsOwner(context, memberId);
+  return { account, days, today, replaced, asOwner, waitsForHr: isInDoubt && asOwner };
+}
+
+async function actsAsOwner(context: MemberContext, memberId: string): Promise<boolean> {
+  if (memberId === context.member.id) return true;
+  return !(await loadAccess(context, memberId)).permissions.includes("leave.manage");
 }
 
 /** Counts a request, and refuses one that cannot be booked. */

@@ -18,7 +18,6 @@ function taskOf(
 ): { text: Translated; path: string } {
   if (kind === "request") return { text: DECIDE, path: "/inbox" };
   if (kind === "extraTime") return { text: DECIDE_EXTRA_TIME, path: `/inbox/extra-time?weekStart=${date}` };
-  if (kind === "week") return { text: SUBMIT_WEEKS, path: `/timesheet?weekStart=${date}` };
   if (ownerIds.some((id) => id !== personId))
     return { text: CORRECT_TEAM_DAYS, path: `/team/attendance?month=${month}` };
   return { text: CORRECT_DAYS, path: `/attendance?month=${month}` };

@@ -27,6 +27,7 @@ const OWN_TABLES = [
   "extra_time_decisions",
   "extra_time_reasons",
   "file_punches",
+  "kiosk_credentials",
   "leave_adjustments",
   "leave_requests",
   "month_downloads",
@@ -72,6 +73,7 @@ export const COMPANY_TABLES = [
   "holiday_imports",
   "holidays",
   "logos",
+  "kiosks",
   "mileage_rates",
   "month_reminders",
   "month_versions",
@@ -94,7 +96,7 @@ export const COMPANY_TABLES = [
   "time_trackers",
 ];
 
-export const SECRET_COLUMNS = ["push_token", "answer"];
+export const SECRET_COLUMNS = ["push_token", "answer", "badge_seed", "pin_seed"];
 
 /** The tables whose names explain the ids in a person's rows. */
 export const NAMED_TABLES = [

@@ -33,7 +33,8 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
   const t = usePeopleText();
   const roleName = useRoleName();
   const { member } = useWorkplace();
-  const { ReimbursementsSection } = useSlots();
+  const { BadgeSection, ReimbursementsSection } = useSlots();
+  const hasKiosks = useArea("terminals");
   const seesBankAccount = useArea("expenses") && canForOthers(member, "bankAccounts.manage");
   const mayChange = rolesManagedBy(member).includes(person.role);
   const [sheet, setSheet] = useState<"role" | "deactivate" | "reactivate" | null>(null);
@@ -64,7 +65,8 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
         <>
           <WorkSection person={person} />
           {mayChange && <TermsSection personId={person.id} history={terms} />}
-          {seesBankAccount && <ReimbursementsSection memberId={person.id} />}
+          {hasKiosks && mayChange && person.status !== "deactivated" && <BadgeSection memberId={person.id} />}
+{seesBankAccount && <ReimbursementsSection memberId={person.id} />}
         </>
       )}
       {can(member, "people.export") && <ExportDataButton personId={person.id} />}

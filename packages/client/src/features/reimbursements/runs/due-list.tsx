@@ -25,6 +25,7 @@ export function DueList({ views }: { views: ReactNode }): ReactNode {
   const [chosen, setChosen] = useState<Payee | null>(null);
   const { member } = useWorkplace();
   const ChosenSheet = chosen?.owedAfter && chosen.memberId !== member.id ? RepaymentSheet : DueSheet;
+  const banners = (<><OpenRuns /><AccountsToConfirmBanner /></>);
   return (
     <>
       <PayeeList
