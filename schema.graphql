@@ -644,6 +644,19 @@ input ClockRangeInput {
   start: Int!
 }
 
+enum CodeGroup {
+  absences
+  reimbursements
+  time
+}
+
+type CodedItem {
+  code: String!
+  group: CodeGroup!
+  key: String!
+  name: PayItemName!
+}
+
 type Colleague {
   id: Id!
   name: String!
@@ -1769,6 +1782,94 @@ type LatestRate {
   source: RateSource!
 }
 
+type LayoutColumn {
+  field: LayoutField!
+  padding: LayoutPadding!
+  text: String!
+  width: Int!
+}
+
+input LayoutColumnInput {
+  field: LayoutField!
+  padding: LayoutPadding! = spacesAfter
+
+  """What the field `text` writes."""
+  text: String! = ""
+  width: Int! = 10
+}
+
+enum LayoutDateFormat {
+  dayFirst
+  dayFirstShort
+  dots
+  iso
+  slashes
+  yearFirst
+}
+
+enum LayoutEncoding {
+  latin1
+  utf8
+}
+
+enum LayoutExtension {
+  csv
+  dat
+  txt
+}
+
+enum LayoutField {
+  certificate
+  codiceFiscale
+  companyCode
+  date
+  day
+  days
+  description
+  hours
+  month
+  name
+  payCode
+  payrollNumber
+  quantity
+  site
+  text
+  unit
+  year
+}
+
+enum LayoutHoursFormat {
+  clock
+  clockDigits
+  decimalComma
+  decimalPoint
+  hundredths
+  minutes
+}
+
+enum LayoutKind {
+  delimited
+  fixedWidth
+}
+
+enum LayoutPadding {
+  spacesAfter
+  spacesBefore
+  zerosBefore
+}
+
+enum LayoutRows {
+  daily
+  monthly
+}
+
+enum LayoutSeparator {
+  bar
+  comma
+  semicolon
+  tab
+}
+
 type Leave implements LeaveSpan {
   categoryName: String!
   certificate: String!
@@ -2108,6 +2209,15 @@ type MonthVersion {
   closedAt: Instant!
   closedBy: String!
   differenceCount: Int!
+
+  """The version that the caller had before this one."""
+  downloadedBefore: Int
+
+  """The ways in which it is incomplete."""
+  notes: [String!]!
+
+  """Who gave the figures of the version before other codes."""
+  recodedBy: String
   version: Int!
 }
 
@@ -2155,6 +2265,23 @@ type Mutation {
   ): Boolean!
   chooseAreas(areas: [Area!]!): Boolean!
   chooseEmailTopics(topics: [NoticeTopic!]!): [NoticeTopic!]!
+
+  """Sets the usual file of each of these clients."""
+  chooseFileOfClients(
+    format: PayrollFormat!
+
+    """For the format `ownLayout`."""
+    layoutId: Id
+    memberIds: [Id!]!
+  ): Boolean!
+
+  """Sets the file that the caller takes from this organisation each month."""
+  chooseUsualPayrollFile(
+    format: PayrollFormat!
+
+    """For the format `ownLayout`."""
+    layoutId: Id
+  ): Boolean!
   chooseWidgets(widgets: [Widget!]!): Boolean!
 
   """Replaces the trip's daily allowances with these."""
@@ -2216,8 +2343,10 @@ type Mutation {
   deleteExpensePolicy(id: Id!): Id!
   deleteExpenseReport(id: Id!): Id!
   deleteMileageRate(id: Id!): Id!
+  deletePayrollLayout(id: Id!): Id!
   deleteSavedReport(id: Id!): Id!
   deleteSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
+  deleteTaxFreeLimit(id: Id!): Id!
   discardRosterDrafts(revision: String!, view: RosterViewInput!): Int!
   disconnectTracker: Boolean!
   downloadDocument(id: Id!): Download!
@@ -2234,8 +2363,20 @@ type Mutation {
 
   """The caller's own reason for a day. An empty one removes it."""
   explainExtraTime(date: Date!, reason: String!): Boolean!
-  exportAttendance(format: PayrollFormat!, selection: MonthSelection!): Id!
+  exportAttendance(
+    format: PayrollFormat!
+
+    """For the format `ownLayout`."""
+    layoutId: Id
+    selection: MonthSelection!
+  ): Id!
+  exportAttendanceSheet(memberId: Id!, selection: MonthSelection!): Id!
   exportBilledStatement(format: RechargeFormat!, id: Id!): Id!
+
+  """
+  One ZIP with the usual file of each of these clients, for every month that is new or has changed.
+  """
+  exportClients(memberIds: [Id!]!): Id!
   exportDraftStatement(format: RechargeFormat!, scope: RechargeScope!): Id!
 
   """
@@ -2280,6 +2421,7 @@ type Mutation {
   """Invites all who have never been invited, and gives their number."""
   inviteEveryone: Int!
   invitePerson(input: InvitationInput!): Id!
+  letConsultantKeepCodes(allowed: Boolean!): Boolean!
   markAdvancePaid(
     """By default, today."""
     date: Date
@@ -2373,6 +2515,10 @@ type Mutation {
   """Whatever is not named stays as it is."""
   savePayItems(input: PayItemsInput!): Boolean!
   savePaymentSettings(input: PaymentSettingsInput!): Boolean!
+
+  """Gives the number of the month's new version, if it made one."""
+  savePayrollCodes(input: PayrollCodesInput!): Int
+  savePayrollLayout(id: Id, input: PayrollLayoutInput!): Id!
   savePayrollSettings(input: PayrollSettingsInput!): Boolean!
   savePerson(input: PersonInput!): Boolean!
   saveProfile(input: NamedRecordInput!): Id!
@@ -2382,6 +2528,7 @@ type Mutation {
   saveShift(input: ShiftInput!): Id!
   saveSite(input: SiteInput!): Id!
   saveSmartWorkingAllowance(days: Int!, fromMonth: Month!, memberId: Id!): Boolean!
+  saveTaxFreeLimit(input: TaxFreeLimitInput!): Id!
   saveTerms(input: TermsInput!): Boolean!
   saveTimeEntry(input: TimeEntryInput!, write: WriteInput!): Id!
   saveTracker(input: TrackerInput!): Boolean!
@@ -2551,6 +2698,27 @@ input PageInput {
   offset: Int! = 0
 }
 
+"""
+The pay code of each kind of reimbursement. An empty one stands for `payCode`.
+"""
+type PartCodes {
+  aboveLimit: String!
+  allowanceAbroad: String!
+  allowanceHome: String!
+  mileage: String!
+  offsets: String!
+  untraceable: String!
+}
+
+input PartCodesInput {
+  aboveLimit: String! = ""
+  allowanceAbroad: String! = ""
+  allowanceHome: String! = ""
+  mileage: String! = ""
+  offsets: String! = ""
+  untraceable: String! = ""
+}
+
 enum PartMonthRule {
   byDays
   fromFifteenDays
@@ -2573,6 +2741,11 @@ input PayBandInput {
   itemKey: String!
   time: BandTime!
   within: CountingPeriod! = day
+}
+
+input PayCodeInput {
+  code: String!
+  key: String!
 }
 
 enum PayItem {
@@ -2759,6 +2932,7 @@ type PaymentSettings {
   cuc: String!
   holder: String!
   iban: String!
+  partCodes: PartCodes!
   payCode: String!
 }
 
@@ -2768,6 +2942,9 @@ input PaymentSettingsInput {
   cuc: String! = ""
   holder: String!
   iban: String! = ""
+
+  """Left out, they stay."""
+  partCodes: PartCodesInput
   payCode: String! = ""
 }
 
@@ -2786,9 +2963,31 @@ type PayrollChange {
 }
 
 type PayrollClient {
+  """The month is closed, but the usual file cannot be made."""
+  lacksCodes: Boolean!
   memberId: Id!
   month: Month!
+  name: String!
+
+  """The ways in which the month is incomplete."""
+  notes: [String!]!
   state: MonthState!
+  usualFile: PayrollFile!
+}
+
+type PayrollCodes {
+  companyCode: String!
+  items: [CodedItem!]!
+}
+
+"""Whatever is not named stays as it is."""
+input PayrollCodesInput {
+  codes: [PayCodeInput!]! = []
+  companyCode: String
+
+  """A closed month that is to have them too."""
+  month: Month
+  numbers: [PayrollNumberInput!]! = []
 }
 
 type PayrollDifference {
@@ -2803,9 +3002,17 @@ type PayrollDifferencePage {
   nextOffset: Int
 }
 
+type PayrollFile {
+  format: PayrollFormat!
+  layout: PayrollLayout
+}
+
 enum PayrollFormat {
+  centroPaghe
   csv
   italianCsv
+  ownLayout
+  sheets
   vouchers
   workbook
   zucchetti
@@ -2819,6 +3026,8 @@ type PayrollGap {
 }
 
 enum PayrollGapKind {
+  certificate
+  codiceFiscale
   companyCode
   payCode
   payrollNumber
@@ -2829,7 +3038,39 @@ type PayrollGapPage {
   nextOffset: Int
 }
 
+type PayrollLayout {
+  columns: [LayoutColumn!]!
+  dateFormat: LayoutDateFormat!
+  encoding: LayoutEncoding!
+  extension: LayoutExtension!
+  hasHeadings: Boolean!
+  hoursFormat: LayoutHoursFormat!
+  id: Id!
+  kind: LayoutKind!
+  name: String!
+  rows: LayoutRows!
+  separator: LayoutSeparator!
+}
+
+input PayrollLayoutInput {
+  columns: [LayoutColumnInput!]!
+  dateFormat: LayoutDateFormat! = slashes
+  encoding: LayoutEncoding! = utf8
+  extension: LayoutExtension! = txt
+  hasHeadings: Boolean! = false
+  hoursFormat: LayoutHoursFormat! = decimalComma
+  kind: LayoutKind! = delimited
+  name: String!
+  rows: LayoutRows! = daily
+  separator: LayoutSeparator! = semicolon
+}
+
 type PayrollMonth {
+  hasVouchers: Boolean!
+
+  """The month is closed, but the usual file cannot be made."""
+  lacksCodes: Boolean!
+  mayKeepCodes: Boolean!
   month: Month!
 
   """
@@ -2838,9 +3079,26 @@ type PayrollMonth {
   partlyTrackedCount: Int!
   sites: [PayrollSite!]!
   state: MonthState!
+  usualFile: PayrollFile!
 
   """Newest first."""
   versions: [MonthVersion!]!
+}
+
+type PayrollNumber {
+  id: Id!
+  name: String!
+  payrollNumber: String
+}
+
+input PayrollNumberInput {
+  memberId: Id!
+  payrollNumber: String
+}
+
+type PayrollNumberPage {
+  items: [PayrollNumber!]!
+  nextOffset: Int
 }
 
 type PayrollPerson {
@@ -3125,6 +3383,7 @@ type Query {
   billedStatements(page: PageInput! = {limit: 50, offset: 0}): BilledHeadingPage!
   calendarFeed: String
   clock: Clock!
+  consultantKeepsCodes: Boolean!
   contracts: [Contract!]!
 
   """HR's own rates."""
@@ -3209,6 +3468,7 @@ type Query {
   The accounts of a run that have changed since it began, are shared, or are paid for the first time.
   """
   flaggedAccounts(page: PageInput! = {limit: 50, offset: 0}, runId: Id!): FlaggedAccountPage!
+  hasPayrollConsultant: Boolean!
   holiday(id: Id!): Holiday!
   holidayRegions(country: String!): [HolidayRegion!]!
   holidayYear(siteId: Id!, year: Int!): HolidayYear!
@@ -3256,12 +3516,33 @@ type Query {
   paymentSettings: PaymentSettings!
   paymentsOfRun(page: PageInput! = {limit: 50, offset: 0}, runId: Id!): PaymentPage!
   payrollClients: [PayrollClient!]!
-  payrollDifferences(month: Month!, page: PageInput! = {limit: 50, offset: 0}, version: Int!): PayrollDifferencePage!
-  payrollGaps(page: PageInput! = {limit: 50, offset: 0}, selection: MonthSelection!): PayrollGapPage!
+  payrollCodes: PayrollCodes!
+  payrollCodesOfClient(memberId: Id!): PayrollCodes!
+  payrollDifferences(
+    month: Month!
+    page: PageInput! = {limit: 50, offset: 0}
+
+    """An earlier version. By default, the one before."""
+    since: Int
+    version: Int!
+  ): PayrollDifferencePage!
+  payrollGaps(
+    format: PayrollFormat! = zucchetti
+
+    """For the format `ownLayout`."""
+    layoutId: Id
+    page: PageInput! = {limit: 50, offset: 0}
+    selection: MonthSelection!
+  ): PayrollGapPage!
+  payrollLayout(id: Id!): PayrollLayout!
+
+  """The caller's own. They are the same in each of their organisations."""
+  payrollLayouts: [PayrollLayout!]!
   payrollMonth(
     """By default, the one to look at first."""
     month: Month
   ): PayrollMonth!
+  payrollNumbers(month: Month!, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PayrollNumberPage!
   payrollPeople(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", selection: MonthSelection!): PayrollPersonPage!
   payrollPerson(id: Id!, selection: MonthSelection!): PayrollPerson!
   payrollSettings: PayrollSettings!
@@ -3273,6 +3554,9 @@ type Query {
   presenceCounts: [PresenceCount!]!
   previewAssignment(input: AssignmentInput!): RulePreview!
   previewContract(input: ContractInput!): RulePreview!
+
+  """The first lines of the month's file."""
+  previewPayrollLayout(input: PayrollLayoutInput!, month: Month!): [String!]!
   previewSchedule(input: ScheduleInput!): RulePreview!
   previewShift(input: ShiftInput!): RulePreview!
   previewTerms(input: TermsInput!): RulePreview!
@@ -3322,6 +3606,7 @@ type Query {
   siteStaffCount(id: Id!): Int!
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
   smartWorkingAllowances(page: PageInput! = {limit: 50, offset: 0}): SmartWorkingAllowancePage!
+  taxFreeLimits(page: PageInput! = {limit: 50, offset: 0}): TaxFreeLimitPage!
   teamAttendance(month: Month!, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonAttendancePage!
   teamLeaveBalances(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonBalancesPage!
   teamPresence(page: PageInput! = {limit: 50, offset: 0}, presence: Presence, search: String! = ""): WhereaboutsPage!
@@ -4053,6 +4338,26 @@ enum SuggestedField {
   currency
   date
   merchant
+}
+
+"""The most of a day's allowance that is free of tax."""
+type TaxFreeLimit {
+  abroad: MinorUnits!
+  home: MinorUnits!
+  id: Id!
+  validFrom: Date!
+}
+
+input TaxFreeLimitInput {
+  abroad: MinorUnits!
+  home: MinorUnits!
+  id: Id
+  validFrom: Date!
+}
+
+type TaxFreeLimitPage {
+  items: [TaxFreeLimit!]!
+  nextOffset: Int
 }
 
 type TeamWeek {

@@ -2,6 +2,7 @@ import { rightsKey } from "@hr/rules/accounts/access";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { z } from "zod";
 import { inOrganisation, onBehalfOf, type MemberContext, type Task } from "../context/context.ts";
+import { accountOf } from "../context/member-account.ts";
 import { countUse } from "../context/rate-limits.ts";
 import type { ExportStatus } from "../database/tables.generated.ts";
 import type { FileContent } from "../files/file-store.ts";
@@ -84,7 +85,12 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
       await countUse("exports", member.id);
       const { id } = await db
         .insertInto("exports")
-        .values({ memberId: member.id, rightsKey: rightsKey(member), requestedAt: now })
+        .values({
+          memberId: member.id,
+          accountId: accountOf(member.id),
+          rightsKey: rightsKey(member),
+          requestedAt: now,
+        })
         .returning("id")
         .executeTakeFirstOrThrow();
       await job.enqueue(context, { id, memberId: member.id, request });

@@ -1,5 +1,6 @@
 import { rightsKey } from "@hr/rules/accounts/access";
 import type { MemberContext } from "../context/context.ts";
+import { accountOf } from "../context/member-account.ts";
 import { notAllowed } from "../context/permissions.ts";
 import type { ExportStatus } from "../database/tables.generated.ts";
 import { downloadLink } from "../files/signed-links.ts";
@@ -41,6 +42,7 @@ async function loadExport({ db, member, organisation, runtime }: MemberContext, 
     .select(["status", "progress", "fileName"])
     .where("id", "=", id)
     .where("memberId", "=", member.id)
+    .where("accountId", "=", accountOf(member.id))
     .where("rightsKey", "=", rightsKey(member))
     .executeTakeFirstOrThrow(notAllowed);
   if (fileName === null) return { status, progress, file: null };

@@ -53,7 +53,12 @@ function isDuplicate(line: ExpenseLine, other: ExpenseLine): boolean {
   );
 }
 
-function isUntraceable(line: ExpenseLine, accountingCurrency: string): boolean {
+export interface PaymentFacts extends Pick<ExpenseLine, "currency" | "paymentMethod"> {
+  trip: { abroad: boolean } | null;
+  category: { needsTraceablePayment: boolean } | null;
+}
+
+export function isUntraceable(line: PaymentFacts, accountingCurrency: string): boolean {
   const isDomestic = line.currency === accountingCurrency && !line.trip?.abroad;
   return isDomestic && line.paymentMethod === "cash" && line.category?.needsTraceablePayment === true;
 }

@@ -10,6 +10,7 @@ import type { LineKind } from "./line-kinds.ts";
 import {
   payrollPersonOf,
   type MonthHeader,
+  type MonthPayee,
   type Payee,
   type PayrollMonth,
   type PayrollPerson,
@@ -24,7 +25,7 @@ export interface WaitingRequest extends Period {
   deciderIds: string[];
 }
 
-interface CountedPayee extends Payee, Pick<PersonFacts, "decisions"> {
+interface CountedPayee extends MonthPayee, Pick<PersonFacts, "decisions"> {
   days: AttendanceDay[];
 }
 

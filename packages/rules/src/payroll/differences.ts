@@ -2,6 +2,7 @@ import type { CalendarDate } from "../calendar/dates.ts";
 import { formatDuration } from "../calendar/format-dates.ts";
 import type { Translated } from "../language.ts";
 import type { PayItem } from "../schedules/pay-items.ts";
+import { certificateFact, staffChangeFacts, type DatedFact } from "./dated-facts.ts";
 import { isCountedInDays, SETTING_ITEMS } from "./pay-codes.ts";
 import { payCodeOf, type PayLine } from "./pay-lines.ts";
 import { siteNameOf, type MonthHeader, type PayrollMonth, type PayrollPerson } from "./payroll-month.ts";
@@ -38,7 +39,8 @@ export function differencesBetween(closed: PayrollMonth, now: PayrollMonth): Dif
   const ofPeople = pairUp(closed.people, now.people, ({ id }) => id).flatMap(({ before, after, either }) => {
     const details = detailChanges(before, after).map((change) => ({ date: null, change }));
     const lines = after?.lines.filter(({ key }) => !uncounted.has(key)) ?? [];
-    return [...details, ...lineChanges(before?.lines ?? [], lines, header)]
+    const facts = before && after ? factChanges(before, after, header) : [];
+    return [...details, ...lineChanges(before?.lines ?? [], lines, header), ...facts]
       .filter(({ change }) => isChange(change))
       .map((dated) => ({ personId: either.id, name: either.name, ...dated }));
   });
@@ -55,7 +57,7 @@ function isChange({ before, after }: Change): boolean {
 }
 
 function codeChanges({ header: old, people }: PayrollMonth, { header }: PayrollMonth): Change[] {
-  const used = new Set(people.flatMap(({ lines }) => lines.map(({ key }) => key)));
+  const used = new Set(people.flatMap(({ keys }) => keys));
   const codes = pairUp(old.codes, header.codes, ({ key }) => key)
     .filter(({ either }) => used.has(either.key))
     .map(({ before, after, either }) => ({
@@ -74,7 +76,20 @@ function detailChanges(before: PayrollPerson | undefined, after: PayrollPerson |
   return [
     { what: PAYROLL_WORDS.name, before: before.name, after: after.name },
     { what: PAYROLL_WORDS.payrollNumber, before: before.payrollNumber, after: after.payrollNumber },
+    { what: PAYROLL_WORDS.codiceFiscale, before: before.codiceFiscale, after: after.codiceFiscale },
   ];
+}
+
+function factChanges(closed: PayrollPerson, now: PayrollPerson, { month }: MonthHeader): DatedChange[] {
+  function factsOf({ certificates, staffChanges }: PayrollPerson): DatedFact[] {
+    const compared = closed.staffChanges === null ? [] : (staffChanges ?? []);
+    return [...certificates.map((each) => certificateFact(each, month)), ...compared.flatMap(staffChangeFacts)];
+  }
+
+  return pairUp(factsOf(closed), factsOf(now), ({ date, key }) => date + key).map(({ before, after, either }) => ({
+    date: either.date,
+    change: { what: either.what, before: before?.value ?? null, after: after?.value ?? null },
+  }));
 }
 
 function lineChanges(closed: PayLine[], now: PayLine[], header: MonthHeader): DatedChange[] {

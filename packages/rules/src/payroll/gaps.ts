@@ -1,12 +1,14 @@
 import type { Translated } from "../language.ts";
-import { makesUpTheDay } from "./pay-codes.ts";
-import { payTotalsOf } from "./pay-lines.ts";
-import type { MonthHeader, Payee, PayrollMonth, PayrollPerson } from "./payroll-month.ts";
+import type { PayItem } from "../schedules/pay-items.ts";
+import { fits } from "./fixed-width.ts";
+import { needsCode } from "./pay-codes.ts";
+import { needsOf, ZUCCHETTI_FILE, type FileNeeds, type PayrollFile } from "./payroll-file.ts";
+import type { MonthHeader, MonthOutline, MonthPayee } from "./payroll-month.ts";
 import { PAYROLL_WORDS } from "./words.ts";
 
-export const GAP_KINDS = ["companyCode", "payrollNumber", "payCode"] as const;
+export const GAP_KINDS = ["companyCode", "payrollNumber", "payCode", "codiceFiscale", "certificate"] as const;
 
-/** A number or a code that payroll software needs, and that HR has not set. */
+/** A number or a code that payroll software needs, and that is not set or is too long for its file. */
 export interface Gap {
   kind: (typeof GAP_KINDS)[number];
   /** Null for the company code. The name is then the organisation's. */
@@ -15,32 +17,63 @@ export interface Gap {
   what: Translated;
 }
 
-export function gapsOf({ header, people }: PayrollMonth): Gap[] {
-  const gaps = people.flatMap((person) => gapsOfPerson(person, header));
-  if (header.companyCode !== "") return gaps;
+interface WrittenValue {
+  kind: Gap["kind"];
+  value: string | null;
+  /** The pay item whose code it is. */
+  itemName?: Translated;
+}
+
+export function gapsOf({ header, people }: MonthOutline, file: PayrollFile = ZUCCHETTI_FILE): Gap[] {
+  const needs = needsOf(file);
+  const ofCompany = faultsOf([{ kind: "companyCode", value: header.companyCode }], needs);
   return [
-    { kind: "companyCode", personId: null, name: header.organisationName, what: PAYROLL_WORDS.companyCode },
-    ...gaps,
+    ...ofCompany.map((fault) => ({ ...fault, personId: null, name: header.organisationName })),
+    ...people.flatMap((person) => {
+      const used = header.codes.filter(({ key }) => person.keys.includes(key));
+      return gapsOfPerson(person, used, needs);
+    }),
   ];
 }
 
 /** Whether there may be a gap is known without counting the person's month. */
-export function mayHaveGaps({ payrollNumber }: Payee, { codes }: MonthHeader): boolean {
-  return payrollNumber === null || codes.some(({ item, code }) => makesUpTheDay(item) && code === "");
+export function mayHaveGaps(payee: Omit<MonthPayee, "staffChanges">, header: MonthHeader, file: PayrollFile): boolean {
+  return gapsOfPerson(payee, header.codes, needsOf(file)).length > 0;
 }
 
 /** Someone with no time in the month is not sent to payroll software, and so needs nothing. */
-function gapsOfPerson({ id, name, payrollNumber, lines }: PayrollPerson, { codes }: MonthHeader): Gap[] {
-  const { payCode } = PAYROLL_WORDS;
-  const sent = payTotalsOf(lines, codes).filter(({ item }) => makesUpTheDay(item));
-  const gaps: Gap[] = [];
+function gapsOfPerson(payee: Omit<MonthPayee, "staffChanges">, used: PayItem[], needs: FileNeeds): Gap[] {
+  const sent = used.filter(({ item, code }) => needs.holds(item) && (code !== "" || needsCode(item)));
+  if (sent.length === 0) return [];
 
-  if (sent.length > 0 && payrollNumber === null) {
-    gaps.push({ kind: "payrollNumber", personId: id, name, what: PAYROLL_WORDS.payrollNumber });
-  }
-  for (const total of sent.filter(({ code }) => code === "")) {
-    const what = { en: `${payCode.en}: ${total.name.en}`, it: `${payCode.it}: ${total.name.it}` };
-    gaps.push({ kind: "payCode", personId: id, name, what });
-  }
-  return gaps;
+  const values: WrittenValue[] = [
+    { kind: "payrollNumber", value: payee.payrollNumber },
+    { kind: "codiceFiscale", value: payee.codiceFiscale },
+    ...sent.map(({ code, name }): WrittenValue => ({ kind: "payCode", value: code, itemName: name })),
+    ...payee.certificates.map(({ number }): WrittenValue => ({ kind: "certificate", value: number })),
+  ];
+  return faultsOf(values, needs).map((fault) => ({ ...fault, personId: payee.id, name: payee.name }));
+}
+
+function faultsOf(values: WrittenValue[], needs: FileNeeds): Pick<Gap, "kind" | "what">[] {
+  return values.flatMap((written) => {
+    const { kind, value } = written;
+    const room = needs.rooms.find((each) => each.field === kind && (!value || !fits(value, each)));
+    if (!room) return [];
+
+    const { en, it } = labelOf(written);
+    if (!value) return { kind, what: { en, it } };
+    return {
+      kind,
+      what: {
+        en: `${en} (${value} is longer than ${room.width} characters)`,
+        it: `${it} (${value} supera i ${room.width} caratteri)`,
+      },
+    };
+  });
+}
+
+function labelOf({ kind, itemName }: WrittenValue): Translated {
+  const { en, it } = PAYROLL_WORDS[kind];
+  return itemName ? { en: `${en}: ${itemName.en}`, it: `${it}: ${itemName.it}` } : { en, it };
 }

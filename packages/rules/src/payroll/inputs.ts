@@ -1,10 +1,30 @@
 import { z } from "zod";
 import { idField, monthField, nameField, optionalText, requiredText } from "../input/fields.ts";
+import { payrollNumberField } from "../people/inputs.ts";
 import { PAY_ITEM_KINDS } from "../schedules/pay-items.ts";
 
-export const PAYROLL_FORMATS = ["csv", "italianCsv", "workbook", "zucchetti", "vouchers"] as const;
+export const PAYROLL_FORMATS = [
+  "csv",
+  "italianCsv",
+  "workbook",
+  "zucchetti",
+  "centroPaghe",
+  "ownLayout",
+  "sheets",
+  "vouchers",
+] as const;
 
 export type PayrollFormat = (typeof PAYROLL_FORMATS)[number];
+
+/** Payslips are made from these. The attendance sheets and the voucher order come beside them. */
+export function feedsPayslips(format: PayrollFormat): boolean {
+  return format !== "sheets" && format !== "vouchers";
+}
+
+/** Only `ownLayout` takes a layout. */
+export const fileChoice = z.object({ format: z.enum(PAYROLL_FORMATS), layoutId: idField.nullish() });
+
+export type FileChoice = z.output<typeof fileChoice>;
 
 /** Without a version it means the newest, or the provisional figures of an open month. */
 export const monthSelection = z.object({
@@ -50,6 +70,19 @@ export const payItemsInput = z.object({
 });
 
 export type PayItemsInput = z.output<typeof payItemsInput>;
+
+/** Whatever it does not name stays as it is. */
+export const codeSetInput = z.object({
+  companyCode: codeField.nullish(),
+  codes: z.array(z.object({ key: itemKey, code: codeField })).max(1000),
+  numbers: z
+    .array(z.object({ memberId: idField, payrollNumber: payrollNumberField.nullable().default(null) }))
+    .max(5000),
+  /** A closed month that is to have them too. */
+  month: monthField.nullish(),
+});
+
+export type CodeSetInput = z.output<typeof codeSetInput>;
 
 export const documentInput = z.object({ title: requiredText(200), sharedWithPayroll: z.boolean() });
 

@@ -66,3 +66,12 @@ export function isCountedInDays(item: PayItemKind): boolean {
 export function makesUpTheDay(item: PayItemKind): boolean {
   return !isPremium(item) && !isCountedInDays(item) && item !== "undecided";
 }
+
+/** The other items are left out of the files for payroll software if their code is empty. */
+export function needsCode(item: PayItemKind): boolean {
+  return makesUpTheDay(item) || item === "premium";
+}
+
+export function isOrdinary(item: PayItemKind): boolean {
+  return item === "ordinary" || item === "credited";
+}

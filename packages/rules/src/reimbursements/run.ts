@@ -48,7 +48,8 @@ export function filesOf({
   total: MinorUnits;
 }): RunFile[] {
   if (status === "cancelled") return [];
-  return [...(total > 0 ? PAYING_FILES[route] : []), "journalCsv", "journalXlsx"];
+  // An advance may cover a whole run, and payroll still has to tax its taxable parts.
+  return [...(total > 0 || route === "payroll" ? PAYING_FILES[route] : []), "journalCsv", "journalXlsx"];
 }
 
 export function isJournal(file: RunFile): boolean {

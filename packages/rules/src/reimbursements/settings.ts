@@ -4,6 +4,7 @@ import { idField, nameField, optionalText } from "../input/fields.ts";
 import type { Translated } from "../language.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { bankCodeField, checkBankAccount } from "./bank-account.ts";
+import { partCodesInput } from "./payroll-parts.ts";
 import type { PaymentRoute } from "./run.ts";
 
 /** The ledger's accounts besides one for each expense category. */
@@ -23,10 +24,12 @@ export const paymentSettingsInput = z.object({
   bic: bankCodeField,
   cuc: bankCodeField,
   payCode: optionalText(20),
+  /** Left out, they stay. */
+  partCodes: partCodesInput.nullish(),
   accounts: z.array(z.object({ key: z.union([z.enum(FIXED_ACCOUNTS), idField]), code: optionalText(30) })).max(1000),
 });
 export type PaymentSettingsInput = z.output<typeof paymentSettingsInput>;
-export type Payer = Omit<PaymentSettingsInput, "accounts">;
+export type Payer = Omit<PaymentSettingsInput, "accounts" | "partCodes">;
 
 export function checkPayer(payer: Payer): void {
   if (payer.iban) checkBankAccount(payer);

@@ -1,6 +1,10 @@
+import "./clients/fields.ts";
 import "./closing/fields.ts";
+import "./codes/fields.ts";
 import "./day/fields.ts";
 import "./documents/fields.ts";
+import "./files/fields.ts";
+import "./layouts/fields.ts";
 import "./month/fields.ts";
 import "./rule-preview/fields.ts";
 import "./settings-fields.ts";

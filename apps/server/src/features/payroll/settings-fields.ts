@@ -3,6 +3,7 @@ import { payItemsInput, payrollSettingsInput } from "@hr/rules/payroll/inputs";
 import { DEFAULT_PAYROLL_SETTINGS } from "@hr/rules/payroll/pay-codes";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
+import { hasConsultant } from "./consultants.ts";
 import { PayItemType } from "./month/types.ts";
 import { listPayItems, loadPayrollSettings, savePayItems, savePayrollSettings } from "./settings.ts";
 
@@ -19,6 +20,10 @@ builder.queryField("payrollSettings", (t) =>
   t.field({ type: SettingsType, resolve: (_, _args, request) => asMember(request, loadPayrollSettings) }),
 );
 
+builder.queryField("hasPayrollConsultant", (t) =>
+  t.boolean({ resolve: (_, _args, request) => asMember(request, hasConsultant) }),
+);
+
 builder.mutationField("savePayrollSettings", (t) =>
   t.boolean({
     args: { input: t.arg({ type: SettingsInput }) },
@@ -27,7 +32,9 @@ builder.mutationField("savePayrollSettings", (t) =>
   }),
 );
 
-const ItemNameType = builder.simpleObject("PayItemName", { fields: (t) => ({ en: t.string(), it: t.string() }) });
+export const ItemNameType = builder.simpleObject("PayItemName", {
+  fields: (t) => ({ en: t.string(), it: t.string() }),
+});
 
 export const PayItemRowType = builder.simpleObject("PayItemRow", {
   fields: (t) => ({

@@ -14,6 +14,7 @@ import { deletePayItem, loadPayItems, writePayItem } from "../schedules/contract
 /** The company code, and each pay item's code under its key. */
 type PayrollSettings = { companyCode: string } & Record<string, string>;
 
+export const CODES_CHANGED = { en: "Changed the pay codes", it: "Ha modificato i codici paghe" };
 const PAY_ITEM = { en: "Pay item", it: "Voce paga" };
 
 /** The settings have no field for these items. Each follows the one named, for as long as the two share a code. */
@@ -79,15 +80,11 @@ export async function savePayItems(context: MemberContext, input: PayItemsInput)
     throw new Refusal("TOO_MANY_RECORDS", { values: { limit: MAX_PAY_ITEMS } });
   }
 
-  await recordAudit(context, {
-    topic: "payroll",
-    summary: { en: "Changed the pay codes", it: "Ha modificato i codici paghe" },
-    changes,
-  });
+  await recordAudit(context, { topic: "payroll", summary: CODES_CHANGED, changes });
   return true;
 }
 
-async function setCompanyCode(db: Db, code: string | null | undefined): Promise<AuditChange> {
+export async function setCompanyCode(db: Db, code: string | null | undefined): Promise<AuditChange> {
   const before = await loadCompanyCode(db);
   const companyCode = code ?? before;
   await db

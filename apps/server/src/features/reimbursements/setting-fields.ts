@@ -38,6 +38,29 @@ const LedgerAccountInput = builder.inputType("LedgerAccountInput", {
   fields: (t) => ({ key: t.string(), code: t.string() }),
 });
 
+const PartCodesType = builder.simpleObject("PartCodes", {
+  description: "The pay code of each kind of reimbursement. An empty one stands for `payCode`.",
+  fields: (t) => ({
+    mileage: t.string(),
+    allowanceHome: t.string(),
+    allowanceAbroad: t.string(),
+    aboveLimit: t.string(),
+    untraceable: t.string(),
+    offsets: t.string(),
+  }),
+});
+
+const PartCodesInput = builder.inputType("PartCodesInput", {
+  fields: (t) => ({
+    mileage: t.string({ defaultValue: "" }),
+    allowanceHome: t.string({ defaultValue: "" }),
+    allowanceAbroad: t.string({ defaultValue: "" }),
+    aboveLimit: t.string({ defaultValue: "" }),
+    untraceable: t.string({ defaultValue: "" }),
+    offsets: t.string({ defaultValue: "" }),
+  }),
+});
+
 const SettingsType = builder.simpleObject("PaymentSettings", {
   fields: (t) => ({
     holder: t.string(),
@@ -45,6 +68,7 @@ const SettingsType = builder.simpleObject("PaymentSettings", {
     bic: t.string(),
     cuc: t.string(),
     payCode: t.string(),
+    partCodes: t.field({ type: PartCodesType }),
     accounts: t.field({ type: [LedgerAccountType] }),
   }),
 });
@@ -56,6 +80,7 @@ const SettingsInput = builder.inputType("PaymentSettingsInput", {
     bic: t.string({ defaultValue: "" }),
     cuc: t.string({ defaultValue: "" }),
     payCode: t.string({ defaultValue: "" }),
+    partCodes: t.field({ type: PartCodesInput, required: false, description: "Left out, they stay." }),
     accounts: t.field({ type: [LedgerAccountInput], defaultValue: [] }),
   }),
 });

@@ -1,4 +1,5 @@
 import type { Translated } from "@hr/rules/language";
+import { PART_CODE_NAMES, type PartCodes } from "@hr/rules/reimbursements/payroll-parts";
 import {
   checkPayer,
   FIXED_ACCOUNT_NAMES,
@@ -12,8 +13,10 @@ import { requirePermission } from "../../context/permissions.ts";
 import { shownName } from "../../context/reader-language.ts";
 import { jsonb } from "../../database/sql.ts";
 import { changesOf, recordAudit } from "../organisation/audit/audit.ts";
+import { loadReimbursementCodes } from "./payroll-route/pay-codes.ts";
 
 export interface PaymentSettings extends Payer {
+  partCodes: PartCodes;
   accounts: { key: string; name: string; code: string }[];
 }
 
@@ -31,7 +34,7 @@ export async function loadPaymentSettings({ db, member, organisation }: MemberCo
   requirePermission(member, "payments.manage");
   const stored = await db
     .selectFrom("paymentSettings")
-    .select(["holder", "iban", "bic", "cuc", "payCode", sql<Record<string, string>>`account_codes`.as("codes")])
+    .select(["holder", "iban", "bic", "cuc", sql<Record<string, string>>`account_codes`.as("codes")])
     .executeTakeFirst();
   const categories = await db
     .selectFrom("expenseCategories")
@@ -39,22 +42,26 @@ export async function loadPaymentSettings({ db, member, organisation }: MemberCo
     .orderBy("position")
     .execute();
   const fixed = FIXED_ACCOUNTS.map((key) => ({ key, name: FIXED_ACCOUNT_NAMES[key][member.language] }));
+  const { expenses: payCode, ...partCodes } = await loadReimbursementCodes(db);
   return {
-    ...(stored ?? { holder: organisation.name, iban: "", bic: "", cuc: "", payCode: "" }),
+    ...(stored ?? { holder: organisation.name, iban: "", bic: "", cuc: "" }),
+    payCode,
+    partCodes,
     accounts: [...categories, ...fixed].map((account) => ({ ...account, code: stored?.codes[account.key] ?? "" })),
   };
 }
 
 export async function savePaymentSettings(
   context: MemberContext,
-  { accounts, ...payer }: PaymentSettingsInput,
+  { accounts, partCodes: typedCodes, ...payer }: PaymentSettingsInput,
 ): Promise<boolean> {
   requirePermission(context.member, "payments.manage");
   checkPayer(payer);
   const before = await loadPaymentSettings(context);
 
   const codes = Object.fromEntries(accounts.map(({ key, code }) => [key, code]));
-  const settings = { ...payer, accountCodes: jsonb(codes) };
+  const partCodes = typedCodes ?? before.partCodes;
+  const settings = { ...payer, partCodes: jsonb(partCodes), accountCodes: jsonb(codes) };
   await context.db
     .insertInto("paymentSettings")
     .values(settings)
@@ -65,6 +72,7 @@ export async function savePaymentSettings(
     summary: { en: "Changed the payment settings", it: "Ha modificato le impostazioni dei pagamenti" },
     changes: [
       ...changesOf(LABELS, before, payer),
+      ...changesOf(PART_CODE_NAMES, before.partCodes, partCodes),
       ...before.accounts.map(({ key, name, code }) => ({
         label: { en: name, it: name },
         before: code,

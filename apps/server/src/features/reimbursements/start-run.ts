@@ -8,6 +8,7 @@ import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { auditRun } from "./audit-run.ts";
 import { lockDuePayments, type DuePayment } from "./due-payments.ts";
+import { storeTreatments } from "./payroll-route/store-treatments.ts";
 import { loadPaymentSettings } from "./settings.ts";
 
 export async function startRun(context: MemberContext, { route, date, skipIncomplete }: RunInput): Promise<string> {
@@ -26,6 +27,7 @@ export async function startRun(context: MemberContext, { route, date, skipIncomp
     .returning("id")
     .executeTakeFirstOrThrow();
   await insertPayments(db, id, payments);
+  await storeTreatments(context, id);
   await auditRun(context, id, "started");
   return id;
 }

@@ -9,11 +9,11 @@ import type { Db } from "../../../database/database.ts";
 import { jsonb, refuseBreachOf } from "../../../database/sql.ts";
 import { announceChange } from "../../../live/announce.ts";
 import { translatedMonth } from "../../../translated.ts";
-import { notifyHolders } from "../../notifications/notify-holders.ts";
 import { recordAudit } from "../../organisation/audit/audit.ts";
 import { draftVersionInThread, type MonthAndVersion, type VersionDraft } from "../counting.ts";
 import { loadMonthAndVersion } from "../month/source.ts";
-import { closedNotice } from "./notices.ts";
+import { loadOutline } from "../month/versions.ts";
+import { tellConsultants } from "./tell-consultants.ts";
 
 /** Stores the month as it stands, as its next version. Lines left on the board do not stop it: payday will not wait. */
 export async function closeMonth(task: WritingTask, month: CalendarMonth): Promise<number> {
@@ -36,10 +36,11 @@ function loadMonthToClose(context: MemberContext, month: CalendarMonth): Promise
 /** Two people who close at once count the same version. The second is refused, as if they had come later. */
 async function storeVersion(
   context: MemberContext,
-  header: MonthHeader & { version: number },
+  counted: MonthHeader & { version: number },
   { peopleJson, differences }: VersionDraft,
 ): Promise<number> {
   const { db, member, now, organisation } = context;
+  const header = { ...counted, closedOn: dateInZone(now, organisation.timeZone) };
   const { month, version } = header;
   requirePermission(member, "payroll.manage");
   const { id } = await db
@@ -62,16 +63,21 @@ async function storeVersion(
     topic: "payroll",
     summary: { en: `Closed ${name.en} as version ${version}`, it: `Ha chiuso ${name.it} con la versione ${version}` },
   });
-  await notifyHolders(context, "payroll.receive", closedNotice(header));
+  await tellConsultants(context, await loadOutline(db, { id, header }));
   await announceChange(db, [organisation.id]);
   return version;
 }
 
 async function storePeople(db: Db, versionId: string, peopleJson: string): Promise<void> {
   await sql`
-    insert into month_version_people (version_id, member_id, name, payroll_number, site_ids, lines)
+    insert into month_version_people (
+      version_id, member_id, name, payroll_number, codice_fiscale, tracked_from, site_ids,
+      keys, lines, days, certificates, staff_changes
+    )
     select ${versionId}, person.*
-    from json_to_recordset(${peopleJson})
-      as person (id uuid, name text, "payrollNumber" text, "siteIds" uuid[], lines json)
+    from json_to_recordset(${peopleJson}) as person (
+      id uuid, name text, "payrollNumber" text, "codiceFiscale" text, "trackedFrom" date, "siteIds" uuid[],
+      keys text[], lines json, days json, certificates json, "staffChanges" json
+    )
   `.execute(db);
 }

@@ -1,7 +1,8 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import type { Language, Translated } from "@hr/rules/language";
 import type { BoardLine } from "@hr/rules/payroll/board";
-import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
+import { monthNotesOf } from "@hr/rules/payroll/month-notes";
+import type { MonthOutline } from "@hr/rules/payroll/payroll-month";
 import { translatedMonth } from "../../../translated.ts";
 import type { Notice } from "../../notifications/notify.ts";
 
@@ -9,6 +10,10 @@ const CORRECT_DAYS = { en: "complete your attendance", it: "completa le tue pres
 const DECIDE = { en: "decide the requests that wait for you", it: "valuta le richieste in attesa" };
 const DECIDE_EXTRA_TIME = { en: "decide your team's extra time", it: "valuta le ore in più del tuo team" };
 const SUBMIT_WEEKS = { en: "submit your timesheets", it: "invia i tuoi fogli ore" };
+const LACKS_CODES = {
+  en: "Your file needs numbers or codes that are missing.",
+  it: "Per il tuo file mancano matricole o codici.",
+};
 
 const LISTS = { en: new Intl.ListFormat("en-GB"), it: new Intl.ListFormat("it") };
 
@@ -47,15 +52,20 @@ export function differenceNotice(month: CalendarMonth): Notice {
   };
 }
 
-export function closedNotice({ month, version, organisationName }: MonthHeader): Notice {
+export function closedNotice(closed: MonthOutline, { lacksCodes }: { lacksCodes: boolean }): Notice {
+  const { month, version, organisationName } = closed.header;
   const name = translatedMonth(month);
   const first = {
-    en: `${organisationName} has closed ${name.en}. It is ready to download.`,
-    it: `${organisationName} ha chiuso ${name.it}. Puoi scaricare le presenze.`,
+    news: { en: `${organisationName} has closed ${name.en}.`, it: `${organisationName} ha chiuso ${name.it}.` },
+    ready: { en: "It is ready to download.", it: "Puoi scaricare le presenze." },
   };
   const later = {
-    en: `${organisationName} has changed ${name.en}. Download version ${version}.`,
-    it: `${organisationName} ha modificato ${name.it}. Scarica la versione ${version}.`,
+    news: { en: `${organisationName} has changed ${name.en}.`, it: `${organisationName} ha modificato ${name.it}.` },
+    ready: { en: `Download version ${version}.`, it: `Scarica la versione ${version}.` },
   };
-  return { topic: "changes", text: version === 1 ? first : later, path: `/payroll?month=${month}` };
+
+  const { news, ready } = version === 1 ? first : later;
+  const sentences = [news, lacksCodes ? LACKS_CODES : ready, ...monthNotesOf(closed)];
+  const textIn = (language: Language): string => sentences.map((sentence) => sentence[language]).join(" ");
+  return { topic: "changes", text: { en: textIn("en"), it: textIn("it") }, path: `/payroll?month=${month}` };
 }

@@ -1,6 +1,6 @@
 import type { Language } from "@hr/rules/language";
 import { isCountedInDays } from "@hr/rules/payroll/pay-codes";
-import { siteNameOf, type MonthHeader, type PayrollPerson } from "@hr/rules/payroll/payroll-month";
+import { siteNamesOf, type MonthHeader, type PayrollPerson } from "@hr/rules/payroll/payroll-month";
 import { PAYROLL_WORDS } from "@hr/rules/payroll/words";
 import type { PayItemKind } from "@hr/rules/schedules/pay-items";
 import type { Cell, NumberCell } from "../../../exports/table.ts";
@@ -29,5 +29,5 @@ export function amountCells(item: PayItemKind, minutes: number, days: number): C
 
 /** Payroll number, name and site. */
 export function personCells({ payrollNumber, name, siteIds }: PayrollPerson, header: MonthHeader): Cell[] {
-  return [payrollNumber, name, siteIds.map((id) => siteNameOf(header, id)).join(" / ")];
+  return [payrollNumber, name, siteNamesOf(header, siteIds)];
 }

@@ -1,44 +1,40 @@
-import { monthSelection, PAYROLL_FORMATS, type MonthSelection } from "@hr/rules/payroll/inputs";
-import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
+import { fileChoice, monthSelection, type MonthSelection } from "@hr/rules/payroll/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import { z } from "zod";
+import type { z } from "zod";
 import type { MemberContext, WritingTask } from "../../../context/context.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import { defineExport } from "../../../exports/define-export.ts";
-import { announceChange } from "../../../live/announce.ts";
-import { auditDownload } from "../audit-download.ts";
+import { recordDownload } from "../month/downloads.ts";
 import { loadGaps } from "../month/gaps.ts";
-import { loadMonthSource } from "../month/source.ts";
+import { selectPayees, workedAt } from "../month/open-month.ts";
 import { findVersion } from "../month/versions.ts";
-import { renderMonthFile } from "./month-file.ts";
+import { makeMonthFile } from "./make-month-file.ts";
+import { loadChosenFile } from "./usual-file.ts";
 
-const exportRequest = z.object({ selection: monthSelection, format: z.enum(PAYROLL_FORMATS) });
+const MAX_SHEETS = 1000;
+
+const exportRequest = fileChoice.extend({ selection: monthSelection });
 
 export const monthExport = defineExport({
   name: "exportAttendance",
   request: exportRequest,
-  async produce({ runtime, inTransaction, reportProgress }, { selection, format }) {
-    const { source, language } = await inTransaction(async (context) => ({
-      source: await loadMonthSource(context, selection),
-      language: context.member.language,
-    }));
-    await reportProgress(0.5);
+  async produce(task, { selection, ...choice }) {
+    const file = await task.inTransaction((context) => loadChosenFile(context, choice));
+    await task.reportProgress(0.5);
 
-    const file = await renderMonthFile(runtime, { source, siteId: selection.siteId, format, language });
-    await inTransaction(async (context) => {
-      await auditDownload(context, file.fileName);
-      if (format !== "vouchers") await markDownloaded(context, source.header);
-    });
-    return file;
+    const made = await makeMonthFile(task, selection, file);
+    await task.inTransaction((context) => recordDownload(context, made));
+    return made;
   },
 });
 
 export async function exportMonth(task: WritingTask, request: z.output<typeof exportRequest>): Promise<string> {
-  const { selection, format } = request;
-  await task.inTransaction((context) => checkSelection(context, selection));
-  if (format === "zucchetti" && (await loadGaps(task, selection)).length > 0) {
-    throw new Refusal("PAYROLL_DETAILS_MISSING");
-  }
+  const { selection, ...choice } = request;
+  await task.inTransaction(async (context) => {
+    await checkSelection(context, selection);
+    if (choice.format === "sheets") await checkSheetCount(context, selection);
+  });
+  if ((await loadGaps(task, selection, choice)).length > 0) throw new Refusal("PAYROLL_DETAILS_MISSING");
   return task.commit((context) => monthExport.start(context, request));
 }
 
@@ -52,14 +48,8 @@ async function checkSelection({ db, member }: MemberContext, selection: MonthSel
   }
 }
 
-async function markDownloaded({ db, member }: MemberContext, { month, version }: MonthHeader): Promise<void> {
-  if (version === null) return;
-  await db
-    .insertInto("monthDownloads")
-    .values({ memberId: member.id, month, version })
-    .onConflict((conflict) =>
-      conflict.columns(["memberId", "month"]).doUpdateSet({ version }).where("monthDownloads.version", "<", version),
-    )
-    .execute();
-  await announceChange(db, [member.id]);
+async function checkSheetCount({ db }: MemberContext, { month, siteId }: MonthSelection): Promise<void> {
+  const everyone = selectPayees(db, month);
+  const people = await (siteId ? everyone.where(workedAt(siteId, month)) : everyone).execute();
+  if (people.length > MAX_SHEETS) throw new Refusal("TOO_MANY_SHEETS", { values: { limit: MAX_SHEETS } });
 }

@@ -2,8 +2,14 @@ import { datesOf, periodOfMonth, type CalendarDate } from "@hr/rules/calendar/da
 import { formatDate } from "@hr/rules/calendar/format-dates";
 import { DEFAULT_LOCALES, type Language } from "@hr/rules/language";
 import { isCountedInDays } from "@hr/rules/payroll/pay-codes";
-import { payCodeOf, payTotalsOf, type PayTotal } from "@hr/rules/payroll/pay-lines";
-import { siteNameOf, type MonthHeader, type PayrollMonth, type PayrollPerson } from "@hr/rules/payroll/payroll-month";
+import { payCodeOf, payTotalsOf, type PayLine, type PayTotal } from "@hr/rules/payroll/pay-lines";
+import {
+  certificateNumberOf,
+  siteNameOf,
+  type MonthHeader,
+  type PayrollMonth,
+  type PayrollPerson,
+} from "@hr/rules/payroll/payroll-month";
 import { PAYROLL_WORDS } from "@hr/rules/payroll/words";
 import { BUILT_IN_NAMES } from "@hr/rules/schedules/pay-items";
 import type { Cell, LongTable } from "../../../exports/table.ts";
@@ -14,6 +20,8 @@ const PERSON = ["payrollNumber", "name", "site"] as const;
 const CODE = ["payCode", "description"] as const;
 const DETAIL = [...PERSON, "date", ...CODE, "hours", "minutes", "days"] as const;
 const TOTALS = ["totalHours", "totalMinutes", "totalDays"] as const;
+/** These come last, so that the other columns keep the places by which programs read them. */
+const PARTICULARS = ["codiceFiscale", "certificate"] as const;
 const NO_AMOUNTS = [null, null, null];
 
 /** Each person's days, then their totals. Totals have columns of their own, so that no sum counts a day twice. */
@@ -22,7 +30,9 @@ export function csvTable({ header, people }: PayrollMonth, language: Language): 
   const rows = people
     .values()
     .flatMap((person) => [
-      ...detailRows(person, header, language).map((row) => row.concat(NO_AMOUNTS, version)),
+      ...person.lines.map((line) =>
+        detailCells(person, line, header, language).concat(NO_AMOUNTS, version, particularCells(person, line)),
+      ),
       ...totalsOf(person, header).map(({ code, name, item, minutes, days }) => [
         ...personCells(person, header),
         null,
@@ -31,9 +41,11 @@ export function csvTable({ header, people }: PayrollMonth, language: Language): 
         ...NO_AMOUNTS,
         ...amountCells(item, minutes, days),
         version,
+        person.codiceFiscale,
+        null,
       ]),
     ]);
-  return { headings: headingsOf([...DETAIL, ...TOTALS, "version"], language), rows };
+  return { headings: headingsOf([...DETAIL, ...TOTALS, "version", ...PARTICULARS], language), rows };
 }
 
 export function workbookSheets(month: PayrollMonth, language: Language): Sheet[] {
@@ -62,11 +74,16 @@ function daysSheet({ header, people }: PayrollMonth, language: Language): Sheet 
       total.name[language],
       ...dates.map((date) => dayCell(total, date)),
       ...amountCells(total.item, total.minutes, total.days),
+      person.codiceFiscale,
     ]),
   );
   return {
     name: `${header.month} ${versionMark(header, language)}`,
-    headings: [...headingsOf([...PERSON, ...CODE], language), ...dayHeadings, ...headingsOf(TOTALS, language)],
+    headings: [
+      ...headingsOf([...PERSON, ...CODE], language),
+      ...dayHeadings,
+      ...headingsOf([...TOTALS, "codiceFiscale"], language),
+    ],
     rows,
   };
 }
@@ -78,14 +95,10 @@ function dayCell({ item, lines }: PayTotal, date: CalendarDate): Cell {
 }
 
 function detailSheet({ header, people }: PayrollMonth, language: Language): Sheet {
-  const headings = headingsOf(DETAIL, language);
-  const rowsOf = (person: PayrollPerson): Cell[][] => detailRows(person, header, language);
-  return {
-    name: PAYROLL_WORDS.detail[language],
-    headings,
-
-    rows: people.flatMap(rowsOf),
-  };
+  const rows = people.flatMap((person) =>
+    person.lines.map((line) => detailCells(person, line, header, language).concat(particularCells(person, line))),
+  );
+  return { name: PAYROLL_WORDS.detail[language], headings: headingsOf([...DETAIL, ...PARTICULARS], language), rows };
 }
 
 function totalsSheet({ header, people }: PayrollMonth, language: Language): Sheet {
@@ -95,28 +108,31 @@ function totalsSheet({ header, people }: PayrollMonth, language: Language): Shee
       code,
       name[language],
       ...amountCells(item, minutes, days),
+      person.codiceFiscale,
     ]),
   );
   return {
     name: PAYROLL_WORDS.totals[language],
-    headings: headingsOf([...PERSON, ...CODE, ...TOTALS], language),
+    headings: headingsOf([...PERSON, ...CODE, ...TOTALS, "codiceFiscale"], language),
     rows,
   };
 }
 
-function detailRows(person: PayrollPerson, header: MonthHeader, language: Language): Cell[][] {
-  return person.lines.map((line) => {
-    const { code, name, item } = payCodeOf(line, header.codes);
-    return [
-      person.payrollNumber,
-      person.name,
-      siteNameOf(header, line.siteId),
-      { date: line.date },
-      code,
-      name[language],
-      ...amountCells(item, line.minutes, 1),
-    ];
-  });
+function detailCells(person: PayrollPerson, line: PayLine, header: MonthHeader, language: Language): Cell[] {
+  const { code, name, item } = payCodeOf(line, header.codes);
+  return [
+    person.payrollNumber,
+    person.name,
+    siteNameOf(header, line.siteId),
+    { date: line.date },
+    code,
+    name[language],
+    ...amountCells(item, line.minutes, 1),
+  ];
+}
+
+function particularCells(person: PayrollPerson, line: PayLine): Cell[] {
+  return [person.codiceFiscale, certificateNumberOf(person, [line]) || null];
 }
 
 /** Someone with nothing in the month is listed with no ordinary hours, so that nobody seems forgotten. */

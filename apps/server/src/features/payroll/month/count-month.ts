@@ -1,32 +1,31 @@
 import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
 import { attendanceDays } from "@hr/rules/attendance/attendance-days";
+import { payDaysOf, type MonthWithDays, type PayDay } from "@hr/rules/payroll/pay-days";
 import {
   monthAtSite,
   payrollPersonOf,
   type MonthHeader,
-  type Payee,
+  type MonthPayee,
   type PayrollMonth,
   type PayrollPerson,
+  type PersonOutline,
 } from "@hr/rules/payroll/payroll-month";
 import { personFacts, type AttendanceFacts } from "../../attendance/attendance-facts.ts";
 
-/** A `PayrollMonth` as a closed version stores it. The lines stay text until a worker thread reads them. */
-export interface StoredMonth {
-  header: MonthHeader;
-  people: (Omit<PayrollPerson, "lines"> & { linesJson: string })[];
-}
+/** A closed version. Its lines, and its days if they were asked for, stay text until a worker thread reads them. */
+export type StoredMonth = PayrollMonth<PersonOutline & { linesJson: string; daysJson?: string }>;
 
 /** The records as they stand now. Plain data, so that a worker thread can do the counting. */
 export interface MonthFacts {
   header: MonthHeader;
-  payees: Payee[];
+  payees: MonthPayee[];
   attendance: AttendanceFacts;
 }
 
 /** A closed version, or the facts of an open month. */
 export type MonthSource = StoredMonth | MonthFacts;
 
-function daysOf({ id }: Payee, { attendance }: MonthFacts): AttendanceDay[] {
+function daysOf({ id }: MonthPayee, { attendance }: MonthFacts): AttendanceDay[] {
   return attendanceDays(attendance, personFacts(attendance, id));
 }
 
@@ -36,4 +35,31 @@ export function payrollMonthOf(source: MonthSource, siteId?: string | null): Pay
       ? source.payees.map((payee) => payrollPersonOf(payee, daysOf(payee, source)))
       : source.people.map(({ linesJson, ...person }) => ({ ...person, lines: JSON.parse(linesJson) }));
   return monthAtSite({ header: source.header, people }, siteId);
+}
+
+export function monthWithDaysOf(source: MonthSource, siteId?: string | null): MonthWithDays {
+  const month = {
+    header: source.header,
+    people: "attendance" in source ? countWithDays(source) : readWithDays(source),
+  };
+  if (!siteId) return month;
+
+  const isAtSite = (day: PayDay): boolean => day.siteId === siteId;
+  const days = new Map(month.people.map((person) => [person.id, person.days.filter(isAtSite)]));
+  const people = monthAtSite(month, siteId).people.map((person) => ({ ...person, days: days.get(person.id) ?? [] }));
+  return { ...month, people };
+}
+
+function countWithDays(facts: MonthFacts): MonthWithDays["people"] {
+  return facts.payees.map((payee) => {
+    const days = daysOf(payee, facts);
+    return { ...payrollPersonOf(payee, days), days: payDaysOf(days) };
+  });
+}
+
+function readWithDays({ people }: StoredMonth): MonthWithDays["people"] {
+  return people.map(({ linesJson, daysJson, ...person }) => {
+    if (daysJson === undefined) throw new Error("The version was loaded without its days.");
+    return { ...person, lines: JSON.parse(linesJson), days: JSON.parse(daysJson) };
+  });
 }

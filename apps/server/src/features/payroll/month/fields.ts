@@ -1,31 +1,21 @@
-import { PAYROLL_FORMATS } from "@hr/rules/payroll/inputs";
-import { asMember, asWritingTask, taskOf } from "../../../graphql/as-member.ts";
+import { asMember, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageOf, pageType } from "../../../graphql/paging.ts";
-import { sessionOf } from "../../accounts/deliver-token.ts";
-import { exportMonth } from "../files/export-month.ts";
+import { listVersionDifferences } from "./differences.ts";
 import { loadGaps } from "./gaps.ts";
-import { listClients } from "./month-status.ts";
 import { listPayrollPeople, loadPayrollPerson } from "./people-queries.ts";
-import { listVersionDifferences, loadMonthOverview } from "./queries.ts";
-import { ClientType, DifferenceType, GapType, OverviewType, PersonType } from "./types.ts";
-
-const FormatType = builder.enumType("PayrollFormat", { values: PAYROLL_FORMATS });
-
-const SelectionInput = builder.inputType("MonthSelection", {
-  description: "Without a version it means the newest, or the provisional figures of an open month.",
-  fields: (t) => ({
-    month: t.field({ type: "Month" }),
-    version: t.int({ required: false }),
-    siteId: t.field({ type: "Id", required: false }),
-  }),
-});
+import { loadMonthOverview } from "./queries.ts";
+import {
+  DifferenceType,
+  FormatType,
+  GapType,
+  LAYOUT_ARGUMENT,
+  OverviewType,
+  PersonType,
+  SelectionInput,
+} from "./types.ts";
 
 builder.queryFields((t) => ({
-  payrollClients: t.field({
-    type: [ClientType],
-    resolve: async (_, _args, request) => listClients(request.runtime, (await sessionOf(request)).accountId),
-  }),
   payrollMonth: t.field({
     type: OverviewType,
     args: { month: t.arg({ type: "Month", required: false, description: "By default, the one to look at first." }) },
@@ -48,20 +38,23 @@ builder.queryFields((t) => ({
   }),
   payrollGaps: t.field({
     type: pageType(GapType),
-    args: { selection: t.arg({ type: SelectionInput }), page: t.arg(PAGE_ARGUMENT) },
-    resolve: async (_, { selection, page }, request) => pageOf(await loadGaps(taskOf(request), selection), page),
+    args: {
+      selection: t.arg({ type: SelectionInput }),
+      format: t.arg({ type: FormatType, defaultValue: "zucchetti" }),
+      layoutId: t.arg(LAYOUT_ARGUMENT),
+      page: t.arg(PAGE_ARGUMENT),
+    },
+    resolve: async (_, { selection, page, ...choice }, request) =>
+      pageOf(await loadGaps(taskOf(request), selection, choice), page),
   }),
   payrollDifferences: t.field({
     type: pageType(DifferenceType),
-    args: { month: t.arg({ type: "Month" }), version: t.arg.int(), page: t.arg(PAGE_ARGUMENT) },
-    resolve: (_, args, request) => asMember(request, (context) => listVersionDifferences(context, args)),
+    args: {
+      month: t.arg({ type: "Month" }),
+      version: t.arg.int(),
+      since: t.arg.int({ required: false, description: "An earlier version. By default, the one before." }),
+      page: t.arg(PAGE_ARGUMENT),
+    },
+    resolve: (_, { page, ...comparison }, request) => listVersionDifferences(taskOf(request), comparison, page),
   }),
 }));
-
-builder.mutationField("exportAttendance", (t) =>
-  t.field({
-    type: "Id",
-    args: { selection: t.arg({ type: SelectionInput }), format: t.arg({ type: FormatType }) },
-    resolve: (_, args, request) => asWritingTask(request, (task) => exportMonth(task, args)),
-  }),
-);

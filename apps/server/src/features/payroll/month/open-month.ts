@@ -10,6 +10,7 @@ import { employedIn } from "../../people/employments.ts";
 import { loadPayItems } from "../../schedules/contracts/pay-items.ts";
 import { loadCompanyCode } from "../settings.ts";
 import type { MonthFacts } from "./count-month.ts";
+import { loadMonthPayees } from "./month-payees.ts";
 
 /** Those employed in the month, and anyone else with punches or leave in it, so that no time goes unpaid. */
 export function selectPayees(db: Db, month: CalendarMonth) {
@@ -55,6 +56,7 @@ export async function loadOpenHeader(
   return {
     month,
     version: null,
+    closedOn: null,
     organisationName: organisation.name,
     companyCode: await loadCompanyCode(db),
     sites,
@@ -69,7 +71,11 @@ export async function loadFactsOf(
 ): Promise<MonthFacts> {
   const memberIds = payees.map(({ id }) => id);
   const attendance = await loadAttendanceFacts(context, memberIds, periodOfMonth(month));
-  return { header: await loadOpenHeader(context, month), payees, attendance };
+  return {
+    header: await loadOpenHeader(context, month),
+    payees: await loadMonthPayees(context, payees, attendance),
+    attendance,
+  };
 }
 
 /** Everyone's month as the records stand now, whether or not it has been closed. */

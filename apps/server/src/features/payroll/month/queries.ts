@@ -1,65 +1,45 @@
 import { periodOfMonth, type CalendarMonth } from "@hr/rules/calendar/dates";
-import type { Difference } from "@hr/rules/payroll/differences";
 import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
-import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
-import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
-import { pageOf, type Page, type PageRequest } from "../../../graphql/paging.ts";
+import { loadFormerRules } from "../../attendance/former-rules.ts";
+import { loadAttendanceRules } from "../../attendance/settings-queries.ts";
+import { mayKeepCodes } from "../codes/access.ts";
+import { trackedFromIn } from "./month-payees.ts";
 import { loadMonthStatus, type MonthStatus } from "./month-status.ts";
 import { loadOpenHeader, selectPayees } from "./open-month.ts";
-import { listVersions, type MonthVersion } from "./versions.ts";
-import { inLanguage, type InLanguage } from "./worded.ts";
 
 interface MonthOverview extends MonthStatus {
-  versions: MonthVersion[];
   sites: MonthHeader["sites"];
   partlyTrackedCount: number;
-}
-
-interface ShownDifference extends Omit<Difference, "change"> {
-  change: InLanguage<Difference["change"]>;
+  hasVouchers: boolean;
+  mayKeepCodes: boolean;
 }
 
 export async function loadMonthOverview(context: MemberContext, asked?: CalendarMonth | null): Promise<MonthOverview> {
-  requirePermission(context.member, "payroll.view");
-
-  const standing = await loadMonthStatus(context, asked);
-  const { sites } = await loadOpenHeader(context, standing.month);
+  const status = await loadMonthStatus(context, asked);
+  const { month, versions } = status;
+  const { sites } = await loadOpenHeader(context, month);
   return {
-    ...standing,
+    ...status,
     sites,
-    versions: await listVersions(context.db, standing.month),
-    partlyTrackedCount: await countPartlyTracked(context.db, standing.month),
+    partlyTrackedCount: await countPartlyTracked(context.db, month),
+    hasVouchers: versions.some(({ hasVouchers }) => hasVouchers) || (await gaveVouchersSince(context, month)),
+    mayKeepCodes: await mayKeepCodes(context),
   };
 }
 
 async function countPartlyTracked(db: Db, month: CalendarMonth): Promise<number> {
-  const trackedFrom = sql<string>`coalesce((select tracked_from from attendance_settings), added_on)`;
   const { count } = await selectPayees(db, month)
     .clearSelect()
     .clearOrderBy()
-    .select(db.fn.countAll<number>().as("count"))
-    .where(trackedFrom, ">", periodOfMonth(month).start)
-    .where(trackedFrom, ">", sql<string>`(select min(hire_date) from employments where member_id = members.id)`)
+    .select(db.fn.count<number>(trackedFromIn(periodOfMonth(month))).as("count"))
     .executeTakeFirstOrThrow();
   return count;
 }
 
-/** What a version changed from the one before. */
-export async function listVersionDifferences(
-  { db, member }: MemberContext,
-  { month, version, page }: { month: CalendarMonth; version: number; page: PageRequest },
-): Promise<Page<ShownDifference>> {
-  requirePermission(member, "payroll.view");
-
-  const { differences } = await db
-    .selectFrom("monthVersions")
-    .select(sql<Difference[]>`differences`.as("differences"))
-    .where("month", "=", month)
-    .where("version", "=", version)
-    .executeTakeFirstOrThrow(notAllowed);
-
-  const { items, nextOffset } = pageOf(differences, page);
-  return { items: items.map((item) => ({ ...item, change: inLanguage(item.change, member.language) })), nextOffset };
+/** Days keep the vouchers that they earned before vouchers were switched off. */
+async function gaveVouchersSince(context: MemberContext, month: CalendarMonth): Promise<boolean> {
+  const rules = [...(await loadFormerRules(context.db, periodOfMonth(month))), await loadAttendanceRules(context)];
+  return rules.some(({ voucherMinutes }) => voucherMinutes !== null);
 }

@@ -4,13 +4,32 @@ import type { MemberContext, OrganisationContext } from "../../../context/contex
 import { requirePermission } from "../../../context/permissions.ts";
 import type { MonthAndVersion } from "../counting.ts";
 import type { MonthSource } from "./count-month.ts";
-import { loadMonthFacts } from "./open-month.ts";
-import { loadClosedMonth } from "./versions.ts";
+import { loadFactsOf, loadMonthFacts, selectPayees } from "./open-month.ts";
+import { findVersion, loadClosedMonth, selectVersionPeople } from "./versions.ts";
 
 /** A closed month is read from its version alone, so no later edit can reach its files. */
-export async function loadMonthSource(context: MemberContext, selection: MonthSelection): Promise<MonthSource> {
+export async function loadMonthSource(
+  context: MemberContext,
+  selection: MonthSelection,
+  options: { withDays: boolean },
+): Promise<MonthSource> {
   requirePermission(context.member, "payroll.view");
-  return (await loadClosedMonth(context.db, selection)) ?? loadMonthFacts(context, selection.month);
+  return (await loadClosedMonth(context.db, selection, options)) ?? loadMonthFacts(context, selection.month);
+}
+
+/** The same for one person, with their days. The caller checks permission. */
+export async function loadPersonSource(
+  context: MemberContext,
+  selection: MonthSelection,
+  id: string,
+): Promise<MonthSource> {
+  const { db } = context;
+  const { month } = selection;
+  const version = await findVersion(db, selection);
+  if (!version) return loadFactsOf(context, month, await selectPayees(db, month).where("id", "=", id).execute());
+
+  const people = await selectVersionPeople(db, version.id, { withDays: true }).where("memberId", "=", id).execute();
+  return { header: version.header, people };
 }
 
 export async function loadMonthAndVersion(

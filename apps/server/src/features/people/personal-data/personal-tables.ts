@@ -48,6 +48,7 @@ const OWN_TABLES = [
   "timesheet_weeks",
   "tracker_names",
   "trips",
+  "usual_payroll_files",
   "widget_choices",
 ];
 
@@ -85,6 +86,7 @@ export const COMPANY_TABLES = [
   "shifts",
   "shutdowns",
   "sites",
+  "tax_free_limits",
   "time_trackers",
 ];
 
@@ -121,6 +123,7 @@ export function personalRows({ id, email }: Subject): Record<string, RawBuilder<
     leave_changes: [sql`request_id in ${own("leave_requests")}`],
     leave_days: [sql`request_id in ${own("leave_requests")}`],
     members: [sql`id = ${id}`],
+    payroll_layouts: [sql`account_id = (select account_id from members where id = ${id})`],
     receipts: [sql`expense_id in ${own("expenses")}`],
     recharge_reviews: [sql`expense_id in ${own("expenses")}`],
     tracked_times: [

@@ -1,4 +1,5 @@
 import type { Language } from "@hr/rules/language";
+import type { Treatment } from "@hr/rules/reimbursements/payroll-parts";
 import type { MemberContext } from "../../../context/context.ts";
 import type { Payee } from "../due-payments.ts";
 import { selectPaymentsOfRun } from "../payment-queries.ts";
@@ -13,7 +14,7 @@ export interface RunFacts {
   run: Run;
   settings: PaymentSettings;
   payments: Payee[];
-  lines: (PaymentLine & { projectCode: string | null })[];
+  lines: (PaymentLine & Treatment & { projectCode: string | null })[];
 }
 
 export async function loadRunFacts(context: MemberContext, id: string): Promise<RunFacts> {

@@ -4,9 +4,10 @@ import type { ExportedFile } from "../../../exports/define-export.ts";
 import { fileNameOf } from "../../../exports/file-name.ts";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
 import { writeWorkbook } from "../../../exports/workbook.ts";
+import { payrollSheet } from "../payroll-route/payroll-sheet.ts";
 import { cbiFile, sepaFile } from "./bank-files.ts";
 import type { RunFacts } from "./run-facts.ts";
-import { journalSheet, payrollSheet } from "./sheets.ts";
+import { journalSheet } from "./sheets.ts";
 
 export async function runFile({ file, facts }: { file: RunFile; facts: RunFacts }): Promise<ExportedFile> {
   const named = (kind: string, extension: string): string =>

@@ -4,11 +4,10 @@ import { moneyCell, type Cell } from "../../../exports/table.ts";
 import { COMMON_WORDS, defineWords } from "../../../exports/words.ts";
 import type { Sheet } from "../../../exports/workbook.ts";
 import type { PaymentLine } from "../unsettled-lines.ts";
-import { payeesOf, type RunFacts } from "./run-facts.ts";
+import type { RunFacts } from "./run-facts.ts";
 
 const runWords = defineWords({
   ...COMMON_WORDS,
-  reimbursements: { en: "Reimbursements", it: "Rimborsi" },
   journal: { en: "Journal", it: "Prima nota" },
   run: { en: "Payment run", it: "Distinta" },
   reference: { en: "Reference", it: "Riferimento" },
@@ -17,27 +16,7 @@ const runWords = defineWords({
   debit: { en: "Debit", it: "Dare" },
   credit: { en: "Credit", it: "Avere" },
   documentDate: { en: "Document date", it: "Data documento" },
-  payrollNumber: { en: "Payroll number", it: "Matricola" },
-  payCode: { en: "Pay code", it: "Voce paga" },
 });
-
-export function payrollSheet(facts: RunFacts): Sheet {
-  const { language, currency, run, settings } = facts;
-  const t = runWords(language);
-  const columns = ["payrollNumber", "employee", "payCode", "amount", "currency", "date"] as const;
-  return {
-    name: t("reimbursements"),
-    headings: columns.map(t),
-    rows: payeesOf(facts).map(({ payrollNumber, name, amount }) => [
-      payrollNumber,
-      name,
-      settings.payCode,
-      moneyCell(amount, currency),
-      currency,
-      { date: run.date },
-    ]),
-  };
-}
 
 /** It has no row of totals, which an accounting program would import as a posting. */
 export function journalSheet({ language, currency, run, settings, payments, lines }: RunFacts): Sheet {

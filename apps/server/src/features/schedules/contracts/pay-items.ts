@@ -30,6 +30,10 @@ export async function writePayItem(db: Db, item: PayItem): Promise<void> {
     .execute();
 }
 
+export async function setPayItemCode(db: Db, key: string, code: string): Promise<void> {
+  await db.updateTable("payItems").set({ code }).where("key", "=", key).execute();
+}
+
 export async function deletePayItem(db: Db, key: string): Promise<void> {
   await db.deleteFrom("payItems").where("key", "=", key).execute();
 }

@@ -1,0 +1,15 @@
+import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import type { Layout } from "@hr/rules/payroll/layout";
+import type { MemberContext } from "../../../context/context.ts";
+import { layoutLinesOf } from "../files/own-layout.ts";
+import { payrollMonthOf } from "../month/count-month.ts";
+import { loadPageSource } from "../month/people-queries.ts";
+
+const FIRST_PEOPLE = { search: "", page: { offset: 0, limit: 10 } };
+const LINES_SHOWN = 8;
+
+/** How the month's file would begin. */
+export async function previewLayout(context: MemberContext, month: CalendarMonth, layout: Layout): Promise<string[]> {
+  const { source } = await loadPageSource(context, { selection: { month }, ...FIRST_PEOPLE });
+  return layoutLinesOf(payrollMonthOf(source), layout, context.member.language).slice(0, LINES_SHOWN);
+}

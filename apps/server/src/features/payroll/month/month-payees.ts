@@ -1,0 +1,64 @@
+import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
+import type { Certificate, MonthPayee, Payee } from "@hr/rules/payroll/payroll-month";
+import { leavingDatesIn, staffChangesOf } from "@hr/rules/payroll/staff-changes";
+import { sql, type RawBuilder } from "kysely";
+import type { OrganisationContext } from "../../../context/context.ts";
+import type { Db } from "../../../database/database.ts";
+import { anyOf } from "../../../database/sql.ts";
+import type { AttendanceFacts } from "../../attendance/attendance-facts.ts";
+import { loadAccounts, type MemberAccount } from "../../leave/balances/accounts.ts";
+import { loadBalanceCategories } from "../../leave/categories/category-queries.ts";
+
+/** For a row of `members`: the first day that is tracked, if they were employed in the period before it. */
+export function trackedFromIn({ start }: Period): RawBuilder<CalendarDate | null> {
+  return sql`(
+    select first_day from coalesce((select tracked_from from attendance_settings), added_on) as first_day
+    where first_day > ${start} and first_day > (select min(hire_date) from employments where member_id = members.id)
+  )`;
+}
+
+function certificatesIn({ start, end }: Period): RawBuilder<Certificate[]> {
+  return sql`to_json(array(
+    select json_build_object('key', category_id, 'number', certificate, 'start', start_date, 'end', end_date)
+    from leave_requests
+    where member_id = members.id and status = 'approved' and certificate <> ''
+      and end_date >= ${start} and start_date <= ${end}
+    order by start_date
+  ))`;
+}
+
+/** In order of name. */
+export function loadParticulars(db: Db, payees: Payee[], period: Period): Promise<Omit<MonthPayee, "staffChanges">[]> {
+  return db
+    .selectFrom("members")
+    .select(["id", "legalName as name", "payrollNumber", "codiceFiscale"])
+    .select([trackedFromIn(period).as("trackedFrom"), certificatesIn(period).as("certificates")])
+    .where("id", "=", anyOf(payees.map(({ id }) => id)))
+    .orderBy("name")
+    .orderBy("id")
+    .execute();
+}
+
+export async function loadMonthPayees(
+  context: OrganisationContext,
+  payees: Payee[],
+  attendance: AttendanceFacts,
+): Promise<MonthPayee[]> {
+  const { period, people } = attendance;
+  const accounts = Map.groupBy(await loadLeaversAccounts(context, attendance), ({ memberId }) => memberId);
+  const changes = new Map(
+    people.entries().map(([id, { calendar }]) => [id, staffChangesOf(calendar, accounts.get(id) ?? [], period)]),
+  );
+  const particulars = await loadParticulars(context.db, payees, period);
+  return particulars.map((payee) => ({ ...payee, staffChanges: changes.get(payee.id) ?? [] }));
+}
+
+async function loadLeaversAccounts(
+  context: OrganisationContext,
+  { period, people }: AttendanceFacts,
+): Promise<MemberAccount[]> {
+  const leaverIds = [...people].flatMap(([id, { calendar }]) =>
+    leavingDatesIn(period, calendar).length > 0 ? id : [],
+  );
+  return leaverIds.length === 0 ? [] : loadAccounts(context, leaverIds, await loadBalanceCategories(context.db));
+}
