@@ -33,6 +33,8 @@ const PARAMETERS = {
   "recharge/:customerId/:start/:end": sql`select customer_id, start_date, current_date from billed_statements`,
   "payroll/people/:month/:id": sql`select month, ${employee} from month_versions`,
   "payroll/files/:month": sql`select month from month_versions`,
+  "payroll/codes/:month": sql`select month from month_versions`,
+  "payroll/layout/:month/:id?": sql`select month from month_versions`,
   "payroll/changes/:month/:version": sql`select month, version from month_versions`,
   "person/:id": sql`select ${employee}`,
   "person/:id/details": sql`select ${employee}`,

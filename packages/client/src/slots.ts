@@ -14,6 +14,7 @@ export interface Slots {
   ReimbursementsSection: ComponentType<{ memberId: string }>;
   ReportPayments: ComponentType<{ reportId: string }>;
   DayPayLines: ComponentType<{ memberId: string; date: string }>;
+  SheetButton: ComponentType<{ memberId: string; month: string }>;
 }
 
 export const SlotsContext = createContext<Slots | null>(null);

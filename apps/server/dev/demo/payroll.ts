@@ -1,12 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { addDays, monthOf, periodOfMonth, weekOf, type Period } from "@hr/rules/calendar/dates";
+import { STARTING_LAYOUT } from "@hr/rules/payroll/layout";
 import type { MemberContext, Task } from "../../src/context/context.ts";
 import { writePdf } from "../../src/exports/pdf.ts";
 import { loadPunches } from "../../src/features/attendance/punches.ts";
 import { requestCorrection } from "../../src/features/attendance/request-correction.ts";
 import { closeMonth } from "../../src/features/payroll/closing/close-month.ts";
+import { letConsultantKeepCodes } from "../../src/features/payroll/codes/access.ts";
 import { insertDocument } from "../../src/features/payroll/documents/add-document.ts";
 import { documentKey } from "../../src/features/payroll/documents/queries.ts";
+import { chooseUsualFile } from "../../src/features/payroll/files/usual-file.ts";
+import { addLayout } from "../../src/features/payroll/layouts/save-layout.ts";
 import { savePayrollSettings } from "../../src/features/payroll/settings.ts";
 import { FOUNDER } from "./cast.ts";
 import { decideRequest } from "./decide-request.ts";
@@ -38,7 +42,17 @@ export async function seedPayroll(demo: Demo): Promise<void> {
 
   await act(demo, hr, localTime(start, "10:00"), async (context) => {
     await savePayrollSettings(context, { companyCode: "000145" });
+    await letConsultantKeepCodes(context, true);
     await seedDocuments(context);
+  });
+  await act(demo, personNamed(demo, "Roberto Fontana"), localTime(start, "15:00"), async (context) => {
+    await addLayout(context, {
+      ...STARTING_LAYOUT,
+      name: "Studio Fontana totals",
+      rows: "monthly",
+      kind: "fixedWidth",
+    });
+    await chooseUsualFile(context, { format: "zucchetti" });
   });
   await leaveADayUnexplained(demo, { start, end });
   const closedAt = localTime(addDays(end, 4), "11:00");

@@ -27,6 +27,15 @@ const FIXED_CODES: Record<string, string> = {
   payroll: "52.10",
 };
 
+const PART_CODES = {
+  mileage: "0421",
+  allowanceHome: "0430",
+  allowanceAbroad: "0431",
+  aboveLimit: "0435",
+  untraceable: "0425",
+  offsets: "0890",
+};
+
 /** Sets payments up, and pays all that has been approved so far. */
 export async function seedFirstPaymentRun(demo: Demo): Promise<void> {
   const date = addDays(demo.period.end, -24);
@@ -39,7 +48,14 @@ export async function seedFirstPaymentRun(demo: Demo): Promise<void> {
   await act(demo, personNamed(demo, FOUNDER.name), localTime(date, "11:00"), async (context) => {
     const settings = await loadPaymentSettings(context);
     const accounts = settings.accounts.map(({ key }, index) => ({ key, code: FIXED_CODES[key] ?? `68.${10 + index}` }));
-    await savePaymentSettings(context, { ...settings, iban: COMPANY_IBAN, cuc: "0012345A", payCode: "0420", accounts });
+    await savePaymentSettings(context, {
+      ...settings,
+      iban: COMPANY_IBAN,
+      cuc: "0012345A",
+      payCode: "0420",
+      partCodes: PART_CODES,
+      accounts,
+    });
 
     await markRunPaid(context, await startRun(context, { route: "bank", date, skipIncomplete: false }), date);
     await saveBankAccount(context, { memberId: personNamed(demo, UNCONFIRMED.holder).id, ...UNCONFIRMED });

@@ -2,6 +2,7 @@ import { dateField, idField, monthField } from "@hr/rules/input/fields";
 
 const isId = (text: string): boolean => idField.safeParse(text).success;
 const isDate = (text: string): boolean => dateField.safeParse(text).success;
+const isVersion = (text: string): boolean => /^[1-9]\d{0,5}$/.test(text);
 
 /** A parameter's name means the same in every screen's address. */
 const CHECKS = new Map<string, (text: string) => boolean>([
@@ -15,7 +16,8 @@ const CHECKS = new Map<string, (text: string) => boolean>([
   ["from", isDate],
   ["weekStart", isDate],
   ["month", (text) => monthField.safeParse(text).success],
-  ["version", (text) => /^[1-9]\d{0,5}$/.test(text)],
+  ["version", isVersion],
+  ["since", isVersion],
 ]);
 
 /** False for an address that was mistyped or cut short. */

@@ -125,6 +125,7 @@ export interface ScreenParams {
   newPaymentRun: None;
   paymentRun: { id: string };
   paymentSettings: None;
+  taxFreeLimits: None;
   bankAccount: { memberId?: string };
   reimbursements: None;
   reimbursement: { id: string };
@@ -137,7 +138,9 @@ export interface ScreenParams {
   payroll: { month?: CalendarMonth };
   payrollPerson: SelectionParams & { id: string };
   payrollFiles: SelectionParams;
-  payrollChanges: { month: CalendarMonth; version: string };
+  payrollChanges: { month: CalendarMonth; version: string; since?: string };
+  payrollCodes: { month: CalendarMonth };
+  payrollLayout: { month: CalendarMonth; id?: string };
   documents: None;
   clients: None;
   payCodes: None;

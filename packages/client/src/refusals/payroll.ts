@@ -19,8 +19,36 @@ export const payrollRefusals: Record<PayrollRefusal, Translated> = {
     it: "L'ultimo sollecito è di meno di un'ora fa. Riprova più tardi.",
   },
   PAYROLL_DETAILS_MISSING: {
-    en: "This file needs the numbers and codes that are listed as missing. HR can add them.",
-    it: "Per questo file servono le matricole e i codici indicati come mancanti. Possono aggiungerli le Risorse umane.",
+    en: "This file needs numbers or codes that are missing. Other files lists them.",
+    it: "Per questo file mancano matricole o codici. Li trovi elencati in Altri file.",
+  },
+  PAYROLL_NUMBER_SHARED: {
+    en: "Only one of these people can have the number {{number}}: {{names}}.",
+    it: "Solo una di queste persone può avere la matricola {{number}}: {{names}}.",
+  },
+  NOT_IN_MONTH: {
+    en: "This person is not in that month's payroll. Choose another month.",
+    it: "Questa persona non è nelle paghe di quel mese. Scegline un altro.",
+  },
+  TOO_MANY_SHEETS: {
+    en: "One PDF holds at most {{limit}} people. Choose a site or a person.",
+    it: "Un PDF contiene al massimo {{limit}} persone. Scegli una sede o una persona.",
+  },
+  LAYOUT_INCOMPLETE: {
+    en: "Add a column each for the person, the pay code and the quantity.",
+    it: "Servono una colonna per la persona, una per il codice paghe e una per la quantità.",
+  },
+  LAYOUT_NEEDS_DATE: {
+    en: "A row for each day needs a column for the date.",
+    it: "Con una riga per giorno serve una colonna per la data.",
+  },
+  LAYOUT_NEEDS_DAILY_ROWS: {
+    en: "The certificate number needs a row for each day.",
+    it: "Per il numero del certificato serve una riga per giorno.",
+  },
+  LAYOUT_COLUMN_TOO_NARROW: {
+    en: "Column {{column}} needs a width of at least {{width}}.",
+    it: "La colonna {{column}} deve essere larga almeno {{width}}.",
   },
   DOCUMENT_EMPTY: { en: "This file is empty. Choose another.", it: "Questo file è vuoto. Scegline un altro." },
 };

@@ -18,4 +18,5 @@ export const slots: Slots = {
   ReimbursementsSection,
   ReportPayments,
   DayPayLines,
+  SheetButton: lazy(() => import("../features/payroll/sheet-button.tsx")),
 };

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { idField, monthField, nameField, optionalText, requiredText } from "../input/fields.ts";
-import { payrollNumberField } from "../people/inputs.ts";
+import { MAX_PAYROLL_NUMBER_LENGTH, payrollNumberField } from "../people/inputs.ts";
 import { PAY_ITEM_KINDS } from "../schedules/pay-items.ts";
 
 export const PAYROLL_FORMATS = [
@@ -83,6 +83,13 @@ export const codeSetInput = z.object({
 });
 
 export type CodeSetInput = z.output<typeof codeSetInput>;
+
+/** The same as a form holds it: by key and by member id, with an empty text for no number. */
+export const typedCodeSet = z.object({
+  companyCode: codeField,
+  codes: z.record(itemKey, codeField),
+  numbers: z.record(idField, optionalText(MAX_PAYROLL_NUMBER_LENGTH)),
+});
 
 export const documentInput = z.object({ title: requiredText(200), sharedWithPayroll: z.boolean() });
 

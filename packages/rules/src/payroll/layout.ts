@@ -62,6 +62,24 @@ export const layoutInput = z.object({
 });
 export type Layout = z.output<typeof layoutInput>;
 
+export const STARTING_LAYOUT: Layout = {
+  name: "",
+  rows: "daily",
+  kind: "delimited",
+  separator: "semicolon",
+  hasHeadings: false,
+  encoding: "utf8",
+  extension: "txt",
+  dateFormat: "slashes",
+  hoursFormat: "decimalComma",
+  columns: [
+    { field: "payrollNumber", text: "", width: 7, padding: "zerosBefore" },
+    { field: "date", text: "", width: 10, padding: "spacesAfter" },
+    { field: "payCode", text: "", width: 6, padding: "spacesAfter" },
+    { field: "quantity", text: "", width: 6, padding: "zerosBefore" },
+  ],
+};
+
 export function hasField({ columns }: Layout, ...fields: LayoutField[]): boolean {
   return columns.some(({ field }) => fields.includes(field));
 }

@@ -5,7 +5,8 @@ import { roleChoice } from "./role-choice.ts";
 
 export const MAX_HALF_DAY_HOURS = 12;
 
-export const payrollNumberField = requiredText(30);
+export const MAX_PAYROLL_NUMBER_LENGTH = 30;
+export const payrollNumberField = requiredText(MAX_PAYROLL_NUMBER_LENGTH);
 
 export const ownDetailsInput = z.object({ name: nameField, language: z.enum(LANGUAGES) });
 export type OwnDetailsInput = z.output<typeof ownDetailsInput>;

@@ -20,6 +20,7 @@ import { showToast } from "../../ui/overlays/toasts.tsx";
 import { Row } from "../../ui/row.tsx";
 import { Text } from "../../ui/text.tsx";
 import { useCategories } from "../leave/categories/use-categories.ts";
+import { ConsultantSwitch } from "./codes/consultant-switch.tsx";
 import { PayItemSheet, SAVE_PAY_ITEMS } from "./pay-item-sheet.tsx";
 import { usePayrollText } from "./text.ts";
 
@@ -45,7 +46,10 @@ const useText = defineText("payCodes", {
     en: "Ask your payroll consultant for these codes, and type them with their leading zeros. Closed months keep the codes they had.",
     it: "Chiedi questi codici al consulente del lavoro e scrivili con gli zeri iniziali. I mesi chiusi mantengono i codici che avevano.",
   },
-  companyCodeHint: { en: "Only the Zucchetti file needs it.", it: "Serve solo per il file Zucchetti." },
+  companyCodeHint: {
+    en: "Only the files for payroll programs need it.",
+    it: "Serve solo nei file per i programmi paghe.",
+  },
   add: { en: "Add a pay item", it: "Aggiungi una voce paga" },
   ownItems: { en: "More overtime and premiums", it: "Altri straordinari e maggiorazioni" },
   noCode: { en: "No code", it: "Senza codice" },
@@ -76,6 +80,7 @@ function PayCodesForm({ payrollSettings, payItems }: ResultOf<typeof PAY_CODES>)
   return (
     <FormScreen form={form}>
       <Text colour="muted">{t("intro")}</Text>
+      <ConsultantSwitch />
       <form.Field name="companyCode">
         {(field) => <field.Text kind="code" label={words("companyCode")} hint={t("companyCodeHint")} />}
       </form.Field>

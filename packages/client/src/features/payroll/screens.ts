@@ -40,6 +40,18 @@ export const payrollScreens = {
     permission: "payroll.view",
     component: lazy(() => import("./month/changes-screen.tsx")),
   }),
+  payrollCodes: defineScreen({
+    path: "payroll/codes/:month",
+    title: { en: "Numbers and codes", it: "Matricole e codici" },
+    permission: "payroll.view",
+    component: lazy(() => import("./codes/codes-screen.tsx")),
+  }),
+  payrollLayout: defineScreen({
+    path: "payroll/layout/:month/:id?",
+    title: { en: "Own layout", it: "Tracciato personalizzato" },
+    permission: "payroll.view",
+    component: lazy(() => import("./layouts/layout-screen.tsx")),
+  }),
   documents: defineScreen({
     path: "documents",
     title: { en: "Documents", it: "Documenti" },

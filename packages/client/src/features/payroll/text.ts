@@ -16,6 +16,7 @@ export const usePayrollText = defineText("payroll", {
   closed: { en: "Closed", it: "Chiuso" },
   downloaded: { en: "Downloaded", it: "Scaricato" },
   changed: { en: "Changed", it: "Modificato" },
+  lacksCodes: { en: "Codes missing", it: "Codici mancanti" },
   numberedVersion: { en: "Version {{version}}", it: "Versione {{version}}" },
   closedBy: { en: "Closed by {{name}}, {{moment}}", it: "Chiuso da {{name}}, {{moment}}" },
   partlyTracked_one: { en: "This month is incomplete for 1 person", it: "Questo mese è incompleto per 1 persona" },

@@ -14,6 +14,9 @@ export const GAP = graphql(`
 /** Opens the screen on which HR sets what is missing. */
 export function useFixGap(): (gap: ResultOf<typeof GAP>) => void {
   const { open } = useNavigator();
-  return ({ kind, personId }) =>
-    kind === "payrollNumber" && personId ? open("personDetails", { id: personId }) : open("payCodes");
+  return ({ kind, personId }) => {
+    if (!personId || kind === "payCode") open("payCodes");
+    else if (kind === "certificate") open("personLeave", { memberId: personId });
+    else open("personDetails", { id: personId });
+  };
 }

@@ -2,26 +2,39 @@ import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import type { ResultOf } from "gql.tada";
 import { graphql } from "../../api/graphql.ts";
 import { useApiQuery, type Loading } from "../../api/use-api-query.ts";
+import { PAYROLL_FILE } from "./file-options.ts";
 
-const PAYROLL_MONTH = graphql(`
-  query PayrollMonth($month: Month) {
-    overview: payrollMonth(month: $month) {
-      month
-      state
-      partlyTrackedCount
-      versions {
-        version
-        closedAt
-        closedBy
-        differenceCount
-      }
-      sites {
-        id
-        name
+const PAYROLL_MONTH = graphql(
+  `
+    query PayrollMonth($month: Month) {
+      overview: payrollMonth(month: $month) {
+        month
+        state
+        partlyTrackedCount
+        lacksCodes
+        hasVouchers
+        mayKeepCodes
+        usualFile {
+          ...PayrollFile
+        }
+        versions {
+          version
+          closedAt
+          closedBy
+          recodedBy
+          differenceCount
+          downloadedBefore
+          notes
+        }
+        sites {
+          id
+          name
+        }
       }
     }
-  }
-`);
+  `,
+  [PAYROLL_FILE],
+);
 
 export type MonthOverview = ResultOf<typeof PAYROLL_MONTH>["overview"];
 

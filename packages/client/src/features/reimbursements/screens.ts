@@ -1,5 +1,6 @@
 import Banknote from "lucide-react-native/icons/banknote";
 import Landmark from "lucide-react-native/icons/landmark";
+import Scale from "lucide-react-native/icons/scale";
 import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
 
@@ -29,6 +30,13 @@ export const reimbursementsScreens = {
     permission: "payments.manage",
     component: lazy(() => import("./settings/payment-settings-screen.tsx")),
     menu: { group: "moneySettings", icon: Landmark },
+  }),
+  taxFreeLimits: defineScreen({
+    path: "settings/tax-free-limits",
+    title: { en: "Tax-free limits", it: "Limiti di esenzione" },
+    permission: "payments.manage",
+    component: lazy(() => import("./settings/limits-screen.tsx")),
+    menu: { group: "moneySettings", icon: Scale, area: "trips" },
   }),
   bankAccount: defineScreen({
     path: "bank-account/:memberId?",

@@ -1,14 +1,15 @@
 import { monthOf, type CalendarMonth } from "@hr/rules/calendar/dates";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
-import type { ReactNode } from "react";
+import { Suspense, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useAccessTo } from "../../../session/use-access.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
+import { useSlots } from "../../../slots.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { MonthStepper } from "../../../ui/fields/stepper.tsx";
-import { Screen } from "../../../ui/layout/screen.tsx";
+import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { List } from "../../../ui/list.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useAttendanceText } from "../text.ts";
@@ -25,6 +26,7 @@ export default function MonthScreen(params: { memberId?: string; month?: Calenda
   const navigator = useNavigator();
   const remarksOf = useDayRemarks();
   const { member } = useWorkplace();
+  const { SheetButton } = useSlots();
   const today = useToday();
   const { memberId = member.id, month = monthOf(today) } = params;
   const query = useApiQuery(MONTH_RECORD, { memberId, month });
@@ -56,8 +58,16 @@ export default function MonthScreen(params: { memberId?: string; month?: Calenda
     </>
   );
 
+  const footer = (
+    <Suspense>
+      <Actions>
+        <SheetButton memberId={memberId} month={month} />
+      </Actions>
+    </Suspense>
+  );
+
   return (
-    <Screen width="wide" scroll={false}>
+    <Screen width="wide" scroll={false} footer={footer}>
       <List
         query={{ ...query, data: record?.days }}
         header={header}

@@ -62,8 +62,8 @@ export const useClosingText = defineText("monthClose", {
   toPayroll: { en: "See the figures", it: "Vedi i dati" },
   closeTitle: { en: "Close {{month, month}}?", it: "Chiudere {{month, month}}?" },
   closeMessage: {
-    en: "Version {{version}} will never change, and your payroll consultant is told. What arrives later goes into the next one.",
-    it: "La versione {{version}} non cambierà più e il consulente del lavoro riceverà una notifica. Ciò che arriva dopo entrerà nella successiva.",
+    en: "Version {{version}} will never change. A payroll consultant whom you have invited is told. What arrives later goes into the next one.",
+    it: "La versione {{version}} non cambierà più. Se hai invitato un consulente del lavoro, riceverà una notifica. Ciò che arriva dopo entrerà nella successiva.",
   },
   notOver: { en: "The month is not over yet.", it: "Il mese non è ancora finito." },
   unsettled_one: { en: "1 item is still to resolve.", it: "C'è ancora 1 cosa da sistemare." },

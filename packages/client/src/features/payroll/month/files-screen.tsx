@@ -1,25 +1,28 @@
-import { can } from "@hr/rules/accounts/access";
-import { PAYROLL_FORMATS, type PayrollFormat } from "@hr/rules/payroll/inputs";
+import type { MonthSelection } from "@hr/rules/payroll/inputs";
+import type { ResultOf } from "gql.tada";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import type { SelectionParams } from "../../../navigation/screen-params.ts";
-import { useWorkplace } from "../../../session/session-context.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useCan } from "../../../session/use-access.ts";
 import { Banner } from "../../../ui/banner.tsx";
-import { ChoiceRow } from "../../../ui/fields/choice-row.tsx";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
-import { Section } from "../../../ui/layout/section.tsx";
 import { List } from "../../../ui/list.tsx";
+import { Loaded } from "../../../ui/loaded.tsx";
+import { choiceOf, isSameFile, useFiles } from "../file-options.ts";
 import { GAP, useFixGap } from "../use-fix-gap.ts";
+import { usePayrollMonth, type MonthOverview } from "../use-payroll-month.ts";
 import { DownloadButton } from "./download-button.tsx";
+import { FilePicker } from "./file-picker.tsx";
 import { selectionOf, useSelectionText } from "./selection.ts";
 import { useMonthText } from "./text.ts";
 
 const GAPS = graphql(
   `
-    query PayrollGaps($selection: MonthSelection!, $page: PageInput) {
-      page: payrollGaps(selection: $selection, page: $page) {
+    query PayrollGaps($selection: MonthSelection!, $format: PayrollFormat!, $layoutId: Id, $page: PageInput) {
+      page: payrollGaps(selection: $selection, format: $format, layoutId: $layoutId, page: $page) {
         items {
           ...PayrollGap
         }
@@ -31,55 +34,56 @@ const GAPS = graphql(
 );
 
 export default function FilesScreen(params: SelectionParams): ReactNode {
+  const query = usePayrollMonth(params.month);
+  return (
+    <Loaded query={query}>{({ overview }) => <Files overview={overview} selection={selectionOf(params)} />}</Loaded>
+  );
+}
+
+function Files({ overview, selection }: { overview: MonthOverview; selection: MonthSelection }): ReactNode {
   const t = useMonthText();
-  const { member, flags } = useWorkplace();
+  const navigator = useNavigator();
+  const managesPayroll = useCan("payroll.manage");
   const fixGap = useFixGap();
-  const selection = selectionOf(params);
   const selectionText = useSelectionText(selection);
-  const gaps = usePagedQuery(GAPS, { selection });
-  const [chosen, choose] = useState<PayrollFormat>("workbook");
+  const { month, usualFile, hasVouchers, mayKeepCodes } = overview;
 
-  const formats = PAYROLL_FORMATS.filter((format) => format !== "vouchers" || flags.mealVouchersEnabled);
-  const hasGaps = Boolean(gaps.data?.length);
-  const blocked = hasGaps && chosen === "zucchetti";
+  const files = useFiles().filter(({ format }) => format !== "vouchers" || hasVouchers);
+  const [pressed, choose] = useState(usualFile);
+  // A layout may have been renamed or deleted since it was pressed.
+  const chosen = files.find((file) => isSameFile(file, pressed)) ?? usualFile;
+  const gaps = usePagedQuery(GAPS, { selection, ...choiceOf(chosen) });
+  const blocked = Boolean(gaps.data?.length);
 
+  function fixOf(gap: ResultOf<typeof GAP>): (() => void) | undefined {
+    const isPersonalDetail = gap.kind === "codiceFiscale" || gap.kind === "certificate";
+    if (isPersonalDetail) return managesPayroll ? () => fixGap(gap) : undefined;
+    return mayKeepCodes ? () => navigator.open("payrollCodes", { month }) : undefined;
+  }
+
+  const needsHr = gaps.data?.some((gap) => !fixOf(gap));
+  const askHr = overview.state === "open" ? "gapsForHr" : "gapsForHrClosed";
   return (
     <Screen
       scroll={false}
       footer={
-        <Actions>
-          <DownloadButton label={t("download")} selection={selection} format={chosen} disabled={blocked} />
-        </Actions>
+        <>
+          {blocked && <Banner tone="bad" message={t(needsHr ? askHr : "gapsToFix")} />}
+          <Actions>
+            <DownloadButton label={t("download")} selection={selection} file={chosen} disabled={blocked} />
+          </Actions>
+        </>
       }
     >
       <List
         query={gaps}
         header={
-          <>
-            <Section title={selectionText}>
-              {formats.map((format) => (
-                <ChoiceRow
-                  key={format}
-                  role="radio"
-                  title={t(format)}
-                  subtitle={t(`${format}Hint`)}
-                  checked={format === chosen}
-                  onPress={() => choose(format)}
-                />
-              ))}
-            </Section>
-            {blocked && <Banner tone="bad" message={t(selection.version ? "gapsBlockClosed" : "gapsBlock")} />}
-            {hasGaps && !blocked && <Banner tone="muted" message={t("gapsAllowed")} />}
-          </>
+          <FilePicker title={selectionText} overview={overview} files={files} chosen={chosen} onChoose={choose} />
         }
         empty={{ icon: CircleCheck, title: t("noGaps") }}
         keyOf={({ personId, what }) => `${personId} ${what}`}
         groupOf={() => ({ key: "gaps", title: t("gaps") })}
-        row={(gap) => ({
-          title: gap.name,
-          subtitle: gap.what,
-          onPress: can(member, "payroll.manage") ? () => fixGap(gap) : undefined,
-        })}
+        row={(gap) => ({ title: gap.name, subtitle: gap.what, onPress: fixOf(gap) })}
       />
     </Screen>
   );

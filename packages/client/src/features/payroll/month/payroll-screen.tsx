@@ -1,12 +1,13 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useLocale } from "../../../text/locale.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { Segments } from "../../../ui/fields/segments.tsx";
 import { MonthStepper } from "../../../ui/fields/stepper.tsx";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
+import { useFileText } from "../file-options.ts";
 import { PartlyTracked } from "../partly-tracked.tsx";
 import { usePayrollText } from "../text.ts";
 import { usePayrollMonth, type MonthOverview } from "../use-payroll-month.ts";
@@ -25,10 +26,12 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
   const t = useMonthText();
   const words = usePayrollText();
   const navigator = useNavigator();
-  const { language } = useLocale();
+  const fileText = useFileText();
   const [siteId, setSiteId] = useState<string | null>(null);
   const [chosenVersion, chooseVersion] = useState<number | null>(null);
-  const { month, versions, sites } = overview;
+  const { month, versions, sites, usualFile } = overview;
+  const file = fileText(usualFile).title;
+  const isCsv = usualFile.format === "csv" || usualFile.format === "italianCsv";
   const shown = versions.find(({ version }) => version === chosenVersion) ?? versions[0];
   const selection = { month, version: shown?.version, siteId };
   const siteOptions = [
@@ -43,7 +46,8 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
 
   function openFiles(): void {
     stayOnMonth();
-    navigator.open("payrollFiles", paramsOf(selection));
+    // Without a version the files follow the newest, which new codes replace.
+    navigator.open("payrollFiles", paramsOf({ ...selection, version: shown === versions[0] ? null : shown?.version }));
   }
 
   return (
@@ -54,9 +58,9 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
         <Actions>
           <Button kind="secondary" label={t("otherFiles")} onPress={openFiles} />
           <DownloadButton
-            label={t("downloadCsv")}
+            label={isCsv ? t("downloadCsv") : t("downloadFile", { file })}
             selection={selection}
-            format={language === "it" ? "italianCsv" : "csv"}
+            file={usualFile}
             onStart={stayOnMonth}
           />
         </Actions>
@@ -65,7 +69,14 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
       <PeopleList selection={selection}>
         <MonthStepper month={month} onChange={(other) => navigator.setParams({ month: other })} />
         <VersionCard overview={overview} shown={shown} onChoose={chooseVersion} />
-        <PartlyTracked overview={overview} />
+        {!shown && <PartlyTracked overview={overview} />}
+        {overview.lacksCodes && (
+          <Banner
+            tone="warning"
+            message={t("lacksCodes", { file })}
+            action={{ label: t("showGaps"), onPress: openFiles }}
+          />
+        )}
         {sites.length > 1 && (
           <Segments label={words("site")} options={siteOptions} value={siteId} onChange={setSiteId} />
         )}

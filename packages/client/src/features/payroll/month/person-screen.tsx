@@ -8,12 +8,13 @@ import { useApiQuery } from "../../../api/use-api-query.ts";
 import type { SelectionParams } from "../../../navigation/screen-params.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { EmptyState } from "../../../ui/empty-state.tsx";
-import { Screen } from "../../../ui/layout/screen.tsx";
+import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Stack } from "../../../ui/layout/stack.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Text } from "../../../ui/text.tsx";
+import SheetButton from "../sheet-button.tsx";
 import { usePayrollText } from "../text.ts";
 import { selectionOf, useSelectionText } from "./selection.ts";
 import { useMonthText } from "./text.ts";
@@ -51,7 +52,13 @@ export default function PersonScreen({ id, ...params }: SelectionParams & { id: 
   return (
     <Loaded query={query}>
       {({ person: { name, payrollNumber, totals } }) => (
-        <Screen>
+        <Screen
+          footer={
+            <Actions>
+              <SheetButton {...selection} memberId={id} />
+            </Actions>
+          }
+        >
           <Stack gap="none">
             <Text variant="title" role="heading">
               {name}

@@ -1,3 +1,4 @@
+import { readinessOf } from "@hr/rules/payroll/month-state";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
@@ -18,13 +19,14 @@ interface Props {
   onChoose: (version: number) => void;
 }
 
-export function VersionCard({ overview: { month, state, versions }, shown, onChoose }: Props): ReactNode {
+export function VersionCard({ overview, shown, onChoose }: Props): ReactNode {
   const t = useMonthText();
   const words = usePayrollText();
   const format = useFormat();
   const navigator = useNavigator();
   const { name } = useWorkplace().organisation;
-  const badge = <StateBadge state={state} />;
+  const { month, state, versions } = overview;
+  const badge = <StateBadge state={readinessOf(overview)} />;
 
   if (!shown) {
     return (
@@ -35,6 +37,9 @@ export function VersionCard({ overview: { month, state, versions }, shown, onCho
   }
 
   const isNewest = shown === versions[0];
+  const { downloadedBefore: since, recodedBy, notes } = shown;
+  const changes = { month, version: String(shown.version) };
+  const closing = words("closedBy", { name: shown.closedBy, moment: format.moment(shown.closedAt) });
   const options = versions.map(({ version }) => ({ value: version, label: words("numberedVersion", { version }) }));
 
   return (
@@ -44,16 +49,23 @@ export function VersionCard({ overview: { month, state, versions }, shown, onCho
       <Section>
         <Row
           title={`${name} · ${words("numberedVersion", { version: shown.version })}`}
-          subtitle={words("closedBy", { name: shown.closedBy, moment: format.moment(shown.closedAt) })}
+          subtitle={recodedBy ? `${closing}\n${t("recodedBy", { name: recodedBy })}` : closing}
           trailing={isNewest && badge}
         />
+        {since !== null && since < shown.version - 1 && (
+          <Row
+            title={t("changesSince", { version: since })}
+            onPress={() => navigator.open("payrollChanges", { ...changes, since: String(since) })}
+          />
+        )}
         {shown.differenceCount > 0 && (
           <Row
             title={t("changes", { count: shown.differenceCount, version: shown.version - 1 })}
-            onPress={() => navigator.open("payrollChanges", { month, version: String(shown.version) })}
+            onPress={() => navigator.open("payrollChanges", changes)}
           />
         )}
       </Section>
+      {notes.length > 0 && <Banner tone="warning" title={t("incomplete")} message={notes.join(" ")} />}
       {options.length > 1 && (
         <Segments label={words("version")} options={options} value={shown.version} onChange={onChoose} />
       )}

@@ -2,6 +2,7 @@ import { filesOf, isJournal } from "@hr/rules/reimbursements/run";
 import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { ExportButton } from "../../../ui/export-button.tsx";
@@ -24,6 +25,12 @@ const SHARE_TOTALS = graphql(`
   }
 `);
 
+const HAS_CONSULTANT = graphql(`
+  query HasPayrollConsultant {
+    hasPayrollConsultant
+  }
+`);
+
 export function RunFiles({ run }: { run: Run }): ReactNode {
   const t = useRunsText();
   const exportRun = useApiMutation(EXPORT_RUN);
@@ -31,6 +38,8 @@ export function RunFiles({ run }: { run: Run }): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
   const isPaid = run.status === "paid" && run.total > 0;
   const files = filesOf(run).filter((file) => isJournal(file) || !isPaid || showsAll);
+  const hasTotals = files.includes("payrollXlsx");
+  const hasConsultant = useApiQuery(HAS_CONSULTANT, {}, { enabled: hasTotals }).data?.hasPayrollConsultant;
   const pairs = [files.filter((file) => !isJournal(file)), files.filter(isJournal)].filter((pair) => pair.length > 0);
   const rows = useIsWide() ? [files] : pairs;
 
@@ -61,7 +70,7 @@ export function RunFiles({ run }: { run: Run }): ReactNode {
           ))}
         </Inline>
       ))}
-      {files.includes("payrollXlsx") && <Button kind="secondary" label={t("shareTotals")} onPress={share} />}
+      {hasTotals && hasConsultant && <Button kind="secondary" label={t("shareTotals")} onPress={share} />}
       {run.status === "open" && run.total > 0 && (
         <Text variant="small" colour="muted" align="center">
           {t(run.route === "bank" ? "bankFilesHint" : "payrollFilesHint")}

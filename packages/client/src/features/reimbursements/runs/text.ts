@@ -58,8 +58,8 @@ export const useRunsText = defineText("paymentRuns", {
     it: "Il consulente ora trova i totali tra i Documenti",
   },
   payrollFilesHint: {
-    en: "The totals go to your payroll consultant, and the journal to accounting.",
-    it: "I totali vanno al consulente del lavoro, la prima nota alla contabilità.",
+    en: "The totals go to whoever makes the payslips, and the journal to accounting.",
+    it: "I totali vanno a chi prepara le buste paga, la prima nota alla contabilità.",
   },
   confirm: { en: "Confirm", it: "Conferma" },
   sepa: { en: "SEPA file", it: "File SEPA" },

@@ -1,14 +1,17 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { formatIban } from "@hr/rules/reimbursements/bank-account";
+import { CODED_PARTS, PART_CODE_NAMES } from "@hr/rules/reimbursements/payroll-parts";
 import { paymentSettingsInput } from "@hr/rules/reimbursements/settings";
 import type { ResultOf } from "gql.tada";
 import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
+import { Fold } from "../../../forms/fold.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useLocale } from "../../../text/locale.ts";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { useBankText } from "./text.ts";
@@ -21,6 +24,14 @@ const SETTINGS = graphql(`
       bic
       cuc
       payCode
+      partCodes {
+        mileage
+        allowanceHome
+        allowanceAbroad
+        aboveLimit
+        untraceable
+        offsets
+      }
       accounts {
         key
         name
@@ -42,6 +53,7 @@ export default function PaymentSettingsScreen(): ReactNode {
 
 function SettingsForm({ settings }: ResultOf<typeof SETTINGS>): ReactNode {
   const t = useBankText();
+  const { language } = useLocale();
   const navigator = useNavigator();
   const saveSettings = useApiMutation(SAVE_SETTINGS);
   const form = useEditForm({
@@ -65,6 +77,13 @@ function SettingsForm({ settings }: ResultOf<typeof SETTINGS>): ReactNode {
           {(field) => <field.Text kind="code" label={t("payCode")} hint={t("payCodeHint")} />}
         </form.Field>
       </Section>
+      <Fold title={t("partCodes")} summary={t("partCodesHint")} fields={["partCodes"]}>
+        {CODED_PARTS.map((part) => (
+          <form.Field key={part} name={`partCodes.${part}`}>
+            {(field) => <field.Text kind="code" label={PART_CODE_NAMES[part][language]} />}
+          </form.Field>
+        ))}
+      </Fold>
       <Section padded title={t("ledger")} footnote={t("ledgerHint")}>
         {settings.accounts.map(({ key, name }, index) => (
           <form.Field key={key} name={`accounts[${index}].code`}>
