@@ -12,6 +12,8 @@ export interface PdfDocument {
   language: Language;
   /** Stands at the foot of every page, beside its number. */
   footer: string;
+  /** False for pages that are handed out one by one. */
+  numbered?: boolean;
   content: Content[];
 }
 
@@ -21,7 +23,13 @@ const ROBOTO = {
   bold: fileURLToPath(import.meta.resolve("pdfmake/fonts/Roboto/Roboto-Medium.ttf")),
 };
 
-export async function writePdf({ title, language, footer, content }: PdfDocument): Promise<Uint8Array> {
+export async function writePdf({
+  title,
+  language,
+  footer,
+  numbered = true,
+  content,
+}: PdfDocument): Promise<Uint8Array> {
   // The PDF libraries are large, so only a thread that writes a PDF loads them.
   const { default: pdfmake } = await import("pdfmake");
   pdfmake.setFonts({ Roboto: ROBOTO });
@@ -38,7 +46,7 @@ export async function writePdf({ title, language, footer, content }: PdfDocument
       footer: (page, pages) => ({
         columns: [
           { text: footer, width: CONTENT_WIDTH - 60 },
-          { text: `${page} / ${pages}`, alignment: "right" },
+          { text: numbered ? `${page} / ${pages}` : "", alignment: "right" },
         ],
         margin: [PAGE.margin, 14, PAGE.margin, 0],
         fontSize: 8,

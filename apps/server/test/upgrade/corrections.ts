@@ -1,3 +1,5 @@
+import { addMonthlyItems } from "./monthly-items.ts";
+
 /**
  * Where today's server is meant to differ from version 1. A correction quotes its sentence from CHANGELOG.md,
  * names the recorded answers that it applies to, and edits each of them or returns a new one.
@@ -29,6 +31,23 @@ export const CORRECTIONS = [
     changelog: "`myDebt` is what `duePayments` says that the person owes, without waiting for a run.",
     appliesTo: ["Nico's debt"],
     correct: () => 2_00,
+  },
+  {
+    changelog: "The month's CSV file and workbook end with columns for the codice fiscale and the certificate number",
+    appliesTo: ["the CSV file of March, version 1"],
+    correct(file) {
+      const [headings, ...rows] = file.lines;
+      const certificateOf = (row) => (/Emma.*-\d\d,MA,/.test(row) ? "123456789" : "");
+      file.lines = [
+        headings.replace("\r", ",Codice fiscale,Certificate number\r"),
+        ...rows.map((row) => row.replace("\r", `,,${certificateOf(row)}\r`)),
+      ];
+    },
+  },
+  {
+    changelog: "The Zucchetti file now has `VociRetributive`",
+    appliesTo: ["the Zucchetti file of March, version 2"],
+    correct: addMonthlyItems,
   },
 ];
 

@@ -11,7 +11,7 @@ function aMonth(codes, keys) {
   const lines = keys.map((key) => ({ date: "2027-03-01", siteId: "milan", key, minutes: 480 }));
   return {
     header: { organisationName: "Acme", companyCode: "", sites: [], codes },
-    people: [{ id: "emma", name: "Emma", payrollNumber: null, lines }],
+    people: [{ id: "emma", name: "Emma", payrollNumber: null, certificates: [], staffChanges: [], keys, lines }],
   };
 }
 

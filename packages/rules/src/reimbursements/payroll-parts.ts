@@ -45,6 +45,8 @@ export const NO_PART_CODES: PartCodes = {
   offsets: "",
 };
 
+const KINDS_OF_CLAIM: Booking["kind"][] = ["expense", "reversal", "correction"];
+
 /** How payroll takes an expense. */
 export interface Treatment {
   claimKind: Exclude<PayrollPart, "aboveLimit" | "offsets">;
@@ -62,7 +64,7 @@ export function payrollPartsOf(
   paid: MinorUnits,
   lines: (Pick<Booking, "kind" | "amount"> & Treatment)[],
 ): PartAmount[] {
-  const claims = lines.filter(({ kind }) => kind !== "advance" && kind !== "repayment").flatMap(splitAtLimit);
+  const claims = lines.filter(({ kind }) => KINDS_OF_CLAIM.includes(kind)).flatMap(splitAtLimit);
   const pieces = [...claims, { part: "offsets", amount: paid - sumOf(claims, ({ amount }) => amount) }];
   return PAYROLL_PARTS.map((part) => ({
     part,

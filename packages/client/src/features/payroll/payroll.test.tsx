@@ -43,6 +43,28 @@ test("a consultant goes from the board of clients to a closed month", async () =
   expect(await screen.findByText("Zenith · Version 1")).toBeOnTheScreen();
 });
 
+test("an employee gets their own attendance sheet", async () => {
+  const { employee } = await server.aCompany();
+  const phone = await openApp(employee, `/attendance?month=${MONTH}`);
+
+  await press("Attendance sheet (PDF)");
+
+  await waitFor(() => expect(phone.sharedFiles[0]?.bytes.toString()).toMatch(/^%PDF/));
+});
+
+test("a client is no longer ready once its usual file needs codes", async () => {
+  const { hr, consultant } = await server.aCompany();
+  await closeMonth(hr, (await hr.send("{ payrollMonth { month } }")).month);
+  await openApp(consultant, "/clients");
+  await screen.findByText(/ready to download/);
+
+  await press("Set usual file");
+  await press(/Zucchetti Paghe/, "radio");
+  await press("Save");
+
+  expect(await screen.findByText(/numbers or codes are missing/)).toBeOnTheScreen();
+});
+
 test("HR deletes a document after a question", async () => {
   const { hr } = await server.aCompany();
   await aDocument(hr);

@@ -120,6 +120,7 @@ test("closing again leaves the first version as it was", async ({ server, compan
 });
 
 test("the consultant is told of each version", async ({ server, company: { hr, employee, consultant } }) => {
+  server.setTime(FIRST_OF_APRIL);
   await closeMonth(hr, MARCH);
   await aWorkDay(server, employee, "2027-03-02");
   await closeMonth(hr, MARCH);

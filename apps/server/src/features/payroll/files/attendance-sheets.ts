@@ -1,3 +1,4 @@
+import type { PDFDocument } from "@cantoo/pdf-lib";
 import { formatDate, formatDuration, formatMonth } from "@hr/rules/calendar/format-dates";
 import { DEFAULT_LOCALES, type Language } from "@hr/rules/language";
 import { monthNotesOf } from "@hr/rules/payroll/month-notes";
@@ -22,6 +23,7 @@ const sheetWords = defineWords({
   planned: { en: "Planned", it: "Previste" },
   ordinary: BUILT_IN_NAMES.ordinary,
   other: { en: "Other items", it: "Altre voci" },
+  trackedFrom: { en: "Attendance was tracked only from", it: "Le presenze sono state rilevate solo dal giorno" },
   premium: { en: "part of the hours worked", it: "comprese nelle ore lavorate" },
 });
 
@@ -33,6 +35,8 @@ interface SheetColumn {
 }
 
 const GAP = 8;
+/** pdfmake holds nearly a megabyte for each page until the document is done. */
+const BATCH_SIZE = 20;
 
 // A whole month and its totals must fit on one page.
 const TIGHT: CustomTableLayout = {
@@ -41,18 +45,34 @@ const TIGHT: CustomTableLayout = {
   vLineWidth: () => 0,
   paddingLeft: (column) => (column === 0 ? 0 : GAP),
   paddingRight: () => 0,
-  paddingTop: () => 2,
-  paddingBottom: () => 0.5,
+  paddingTop: () => 1.5,
+  paddingBottom: () => 1,
 };
 
 /** A page a person. A manager may print one, so it has no certificate number and no codice fiscale. */
-export function writeAttendanceSheets({ header, people }: MonthWithDays, language: Language): Promise<Uint8Array> {
+export async function writeAttendanceSheets(
+  { header, people }: MonthWithDays,
+  language: Language,
+): Promise<Uint8Array> {
+  const { PDFDocument } = await import("@cantoo/pdf-lib");
+  const batchFrom = async (start: number): Promise<PDFDocument> =>
+    PDFDocument.load(await writeBatch({ header, people: people.slice(start, start + BATCH_SIZE) }, language));
+
+  const pdf = await batchFrom(0);
+  for (let start = BATCH_SIZE; start < people.length; start += BATCH_SIZE) {
+    const batch = await batchFrom(start);
+    for (const page of await pdf.copyPages(batch, batch.getPageIndices())) pdf.addPage(page);
+  }
+  return pdf.save();
+}
+
+function writeBatch({ header, people }: MonthWithDays, language: Language): Promise<Uint8Array> {
   const title = `${sheetWords(language)("title")} · ${formatMonth(header.month, DEFAULT_LOCALES[language])}`;
   const content = people.map((person, index): Content => ({
     stack: sheetOf(person, header, language),
     pageBreak: index > 0 ? "before" : undefined,
   }));
-  return writePdf({ title, language, footer: `${header.organisationName} · ${title}`, content });
+  return writePdf({ title, language, footer: `${header.organisationName} · ${title}`, numbered: false, content });
 }
 
 function sheetOf(person: PersonWithDays, header: MonthHeader, language: Language): Content[] {
@@ -67,8 +87,15 @@ function sheetOf(person: PersonWithDays, header: MonthHeader, language: Language
     ]),
     daysTable(person, header, language),
     totalsTable(payTotalsOf(person.lines, header.codes), language),
-    ...monthNotesOf({ header, people: [person] }).map((note) => footnote(note[language])),
+    ...notesOn(person, header, language).map(footnote),
   ];
+}
+
+/** Extra time that is not decided needs no note here, since it is among the totals. */
+function notesOn({ trackedFrom }: PersonWithDays, header: MonthHeader, language: Language): string[] {
+  const notes = monthNotesOf({ header, people: [] }).map((note) => note[language]);
+  if (!trackedFrom) return notes;
+  return [...notes, `${sheetWords(language)("trackedFrom")} ${formatDate(trackedFrom, DEFAULT_LOCALES[language])}.`];
 }
 
 function daysTable({ days, lines }: PersonWithDays, { codes }: MonthHeader, language: Language): Content {
@@ -133,6 +160,7 @@ function tightTable(columns: SheetColumn[], rows: string[][]): Content {
     layout: TIGHT,
     table: { headerRows: 1, widths: columns.map(({ share }) => share * width), body: [headings, ...cells] },
     fontSize: 8,
+    lineHeight: 1,
     margin: [0, 0, 0, 12],
   };
 }

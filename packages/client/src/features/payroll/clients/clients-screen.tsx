@@ -59,7 +59,7 @@ export default function ClientsScreen(): ReactNode {
         keyOf={({ memberId }) => memberId}
         row={(client) => ({
           title: client.name,
-          subtitle: `${client.status}\n${fileText(client.usualFile).title}`,
+          subtitle: `${client.status}\n${t("usualFile")}: ${fileText(client.usualFile).title}`,
           trailing: <StateBadge state={client.readiness} />,
           onPress: () => enter(client),
         })}

@@ -101,12 +101,12 @@ function LayoutForm({ month, id, initial }: Props & { initial: Layout }): ReactN
       <form.Field name="name">{(field) => <field.Text label={t("name")} />}</form.Field>
       <form.Field name="kind">{(field) => <field.Segments label={t("kind")} options={kinds} />}</form.Field>
       <form.Field name="rows">{(field) => <field.Segments label={t("rows")} options={rows} />}</form.Field>
+      <LayoutPreview month={month} layout={form.values} />
       <ColumnList
         columns={form.values.columns}
         isFixedWidth={form.values.kind === "fixedWidth"}
         onChange={(columns) => form.set("columns", columns)}
       />
-      <LayoutPreview month={month} layout={form.values} />
       <FormatFields form={form} day={periodOfMonth(month).end} />
     </FormScreen>
   );

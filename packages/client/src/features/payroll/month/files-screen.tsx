@@ -53,7 +53,7 @@ function Files({ overview, selection }: { overview: MonthOverview; selection: Mo
   // A layout may have been renamed or deleted since it was pressed.
   const chosen = files.find((file) => isSameFile(file, pressed)) ?? usualFile;
   const gaps = usePagedQuery(GAPS, { selection, ...choiceOf(chosen) });
-  const blocked = Boolean(gaps.data?.length);
+  const firstGap = gaps.data?.[0];
 
   function fixOf(gap: ResultOf<typeof GAP>): (() => void) | undefined {
     const isPersonalDetail = gap.kind === "codiceFiscale" || gap.kind === "certificate";
@@ -61,16 +61,28 @@ function Files({ overview, selection }: { overview: MonthOverview; selection: Mo
     return mayKeepCodes ? () => navigator.open("payrollCodes", { month }) : undefined;
   }
 
-  const needsHr = gaps.data?.some((gap) => !fixOf(gap));
+  const fixFirst = firstGap && fixOf(firstGap);
   const askHr = overview.state === "open" ? "gapsForHr" : "gapsForHrClosed";
   return (
     <Screen
       scroll={false}
       footer={
         <>
-          {blocked && <Banner tone="bad" message={t(needsHr ? askHr : "gapsToFix")} />}
+          {firstGap && (
+            <Banner
+              tone="bad"
+              title={`${firstGap.name} · ${firstGap.what}`}
+              message={t(fixFirst ? "gapsToFix" : askHr)}
+              action={fixFirst && { label: t("fix"), onPress: fixFirst }}
+            />
+          )}
           <Actions>
-            <DownloadButton label={t("download")} selection={selection} file={chosen} disabled={blocked} />
+            <DownloadButton
+              label={t("download")}
+              selection={selection}
+              file={chosen}
+              disabled={firstGap !== undefined}
+            />
           </Actions>
         </>
       }

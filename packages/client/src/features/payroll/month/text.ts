@@ -53,16 +53,14 @@ export const useMonthText = defineText("payrollMonth", {
   codes: { en: "Numbers and codes", it: "Matricole e codici" },
   gaps: { en: "Numbers and codes to fix", it: "Matricole e codici da sistemare" },
   noGaps: { en: "Nothing is missing for this file", it: "Per questo file non manca nulla" },
-  gapsToFix: {
-    en: "This file needs the numbers and codes at the end of this list. Press one to fix it.",
-    it: "Per questo file servono i dati in fondo all'elenco. Premine uno per sistemarlo.",
-  },
+  fix: { en: "Fix", it: "Sistema" },
+  gapsToFix: { en: "The file needs this first.", it: "Senza questo dato il file non si può creare." },
   gapsForHr: {
-    en: "This file needs the numbers and codes at the end of this list. HR can add them.",
-    it: "Per questo file servono i dati in fondo all'elenco. Possono aggiungerli le Risorse umane.",
+    en: "The file needs this first. HR can fix it.",
+    it: "Senza questo dato il file non si può creare. Possono sistemarlo le Risorse umane.",
   },
   gapsForHrClosed: {
-    en: "This file needs the numbers and codes at the end of this list. HR can add them, then close the month again.",
-    it: "Per questo file servono i dati in fondo all'elenco. Le Risorse umane possono aggiungerli e chiudere di nuovo il mese.",
+    en: "The file needs this first. HR can fix it, then close the month again.",
+    it: "Senza questo dato il file non si può creare. Le Risorse umane possono sistemarlo e chiudere di nuovo il mese.",
   },
 });
