@@ -23,6 +23,7 @@ export interface Slots {
   /** The punches of a day that do not count as their file gave them. */
   ChangedFilePunches: ComponentType<{ memberId: string; date: string }>;
   DayPayLines: ComponentType<{ memberId: string; date: string }>;
+  SheetButton: ComponentType<{ memberId: string; month: string }>;
 }
 
 export const SlotsContext = createContext<Slots | null>(null);

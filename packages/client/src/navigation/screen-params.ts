@@ -130,6 +130,7 @@ export interface ScreenParams {
   newPaymentRun: None;
   paymentRun: { id: string };
   paymentSettings: None;
+  taxFreeLimits: None;
   bankAccount: { memberId?: string };
   accountsToConfirm: None;
   reimbursements: None;
@@ -143,7 +144,9 @@ export interface ScreenParams {
   payroll: { month?: CalendarMonth };
   payrollPerson: SelectionParams & { id: string };
   payrollFiles: SelectionParams;
-  payrollChanges: { month: CalendarMonth; version: string };
+  payrollChanges: { month: CalendarMonth; version: string; since?: string };
+  payrollCodes: { month: CalendarMonth };
+  payrollLayout: { month: CalendarMonth; id?: string };
   documents: None;
   clients: None;
   payCodes: None;

@@ -20,4 +20,5 @@ export const slots: Slots = {
   ReimbursementsSection,
   ReportPayments,
   DayPayLines,
+  SheetButton: lazy(() => import("../features/payroll/sheet-button.tsx")),
 };

@@ -11,6 +11,7 @@ import type { LineKind } from "./line-kinds.ts";
 import {
   payrollPersonOf,
   type MonthHeader,
+  type MonthPayee,
   type Payee,
   type PayrollMonth,
   type PayrollPerson,
@@ -23,7 +24,7 @@ export interface WaitingRequest extends OpenRequest {
   deciderIds: string[];
 }
 
-interface CountedPayee extends Payee, Omit<ProblemFacts, "requests"> {
+interface CountedPayee extends MonthPayee, Omit<ProblemFacts, "requests"> {
   days: AttendanceDay[];
   terms: Terms[];
 }

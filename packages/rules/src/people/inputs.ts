@@ -6,7 +6,8 @@ import { roleChoice } from "./role-choice.ts";
 
 export const MAX_HALF_DAY_HOURS = 12;
 
-export const payrollNumberField = requiredText(30);
+export const MAX_PAYROLL_NUMBER_LENGTH = 30;
+export const payrollNumberField = requiredText(MAX_PAYROLL_NUMBER_LENGTH);
 
 /** Empty for someone who has no address. */
 export const optionalEmailField = z

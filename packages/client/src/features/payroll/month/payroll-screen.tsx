@@ -2,13 +2,14 @@ import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import { useState, type ReactNode } from "react";
 import { useAddressChoice } from "../../../navigation/use-address.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useLocale } from "../../../text/locale.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { FilterChip } from "../../../ui/fields/filter-chip.tsx";
 import { Segments } from "../../../ui/fields/segments.tsx";
 import { MonthStepper } from "../../../ui/fields/stepper.tsx";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
+import { useFileText } from "../file-options.ts";
 import { useIsWide } from "../../../ui/theme.ts";
 import { PartlyTracked } from "../partly-tracked.tsx";
 import { usePayrollText } from "../text.ts";
@@ -28,14 +29,18 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
   const t = useMonthText();
   const words = usePayrollText();
   const navigator = useNavigator();
-  const { language } = useLocale();
+  const fileText = useFileText();
+  const [siteId, setSiteId] = useState<string | null>(null);
+  const fileText = useFileText();
   const wide = useIsWide();
   const [siteId = null, setSiteId] = useAddressChoice(
     "siteId",
     overview.sites.map(({ id }) => id),
   );
   const [chosenVersion, chooseVersion] = useState<number | null>(null);
-  const { month, versions, sites } = overview;
+  const { month, versions, sites, usualFile } = overview;
+  const file = fileText(usualFile).title;
+  const isCsv = usualFile.format === "csv" || usualFile.format === "italianCsv";
   const shown = versions.find(({ version }) => version === chosenVersion) ?? versions[0];
   const selection = { month, version: shown?.version, siteId };
   const siteOptions = sites.map(({ id, name }) => ({ value: id, label: name }));
@@ -53,7 +58,8 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
 
   function openFiles(): void {
     stayOnMonth();
-    navigator.open("payrollFiles", paramsOf(selection));
+    // Without a version the files follow the newest, which new codes replace.
+    navigator.open("payrollFiles", paramsOf({ ...selection, version: shown === versions[0] ? null : shown?.version }));
   }
 
   return (
@@ -64,9 +70,9 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
         <Actions>
           <Button kind="secondary" label={t("otherFiles")} onPress={openFiles} />
           <DownloadButton
-            label={t("downloadCsv")}
+            label={isCsv ? t("downloadCsv") : t("downloadFile", { file })}
             selection={selection}
-            format={language === "it" ? "italianCsv" : "csv"}
+            file={usualFile}
             onStart={stayOnMonth}
           />
         </Actions>
@@ -78,6 +84,15 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
         siteFilter={sites.length > 1 && siteFilter}
       >
         <VersionCard overview={overview} shown={shown} onChoose={chooseVersion} />
+        {!shown && <PartlyTracked overview={overview} />}
+        {overview.lacksCodes && (
+          <Banner
+            tone="warning"
+            message={t("lacksCodes", { file })}
+            action={{ label: t("showGaps"), onPress: openFiles }}
+          />
+        )}
+        
         <PartlyTracked overview={overview} />
       </PeopleList>
     </Screen>
