@@ -18,6 +18,7 @@ const FEATURES = [
   "reimbursements",
   "recharge",
   "payroll",
+  "payslips",
   "reports",
   "dashboard",
 ];

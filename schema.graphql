@@ -905,6 +905,119 @@ input DelegationInput {
   start: Date!
 }
 
+"""One uploaded PDF, which is split into personal documents."""
+type Delivery {
+  counts: DeliveryCounts!
+  failure: SplitFailure
+  id: Id!
+
+  """A codice fiscale has changed since, so it must be split again."""
+  isOutdated: Boolean!
+  progress: Float!
+  revision: Int!
+  status: DeliveryStatus!
+  title: String!
+}
+
+type DeliveryCounts {
+  doubtful: Int!
+
+  """Doubtful pages that were given to nobody."""
+  leftOut: Int!
+  missing: Int!
+  opened: Int!
+  recipients: Int!
+
+  """
+  Recipients who already have these very pages, and will not get them again.
+  """
+  repeats: Int!
+  toPrint: Int!
+}
+
+input DeliveryInput {
+  kind: DeliveryKind!
+
+  """Of payslips, as `YYYY-MM`."""
+  month: String
+
+  """Gives another document whole to one person."""
+  recipientId: Id
+
+  """Of another document."""
+  title: String
+
+  """The year whose income a tax statement gives."""
+  year: Int
+}
+
+enum DeliveryKind {
+  other
+  payslip
+  taxStatement
+}
+
+type DeliveryLine {
+  documentId: Id
+
+  """Whom a doubtful page names: people, or codes that are nobody's."""
+  named: [String!]!
+  openedAt: Instant
+  pages: [Int!]!
+  person: DeliveryLinePerson
+  state: DeliveryLineState!
+}
+
+type DeliveryLinePage {
+  items: [DeliveryLine!]!
+  nextOffset: Int
+}
+
+type DeliveryLinePerson {
+  id: Id!
+  name: String!
+}
+
+enum DeliveryLineState {
+  given
+  noCode
+  noPage
+  nobody
+  opened
+  ready
+  sameFile
+  sameTitle
+  several
+  someoneElse
+  stranger
+  toPrint
+  unopened
+}
+
+type DeliveryRecipient {
+  codiceFiscale: String
+  id: Id!
+  name: String!
+}
+
+type DeliveryRecipientPage {
+  items: [DeliveryRecipient!]!
+  nextOffset: Int
+}
+
+enum DeliveryStatus {
+  draft
+  failed
+  published
+  splitting
+}
+
+enum DeliveryView {
+  doubtful
+  missing
+  recipients
+}
+
 input DeviceInput {
   client: Client!
   name: String!
@@ -1505,6 +1618,12 @@ type FlaggedAccountPage {
 type Flags {
   areas: [Area!]!
 
+  """Payslips are in use, and the member may upload them."""
+  deliversPayslips: Boolean!
+
+  """The member has personal documents, or can expect some."""
+  getsDocuments: Boolean!
+
   """It works shifts, and the member has a schedule or a day in the roster."""
   hasOwnShifts: Boolean!
   mealVouchersEnabled: Boolean!
@@ -1512,6 +1631,14 @@ type Flags {
 
   """The organisation has more than one active shift."""
   worksShifts: Boolean!
+}
+
+"""
+An organisation that the account has left, and in which it has personal documents.
+"""
+type FormerMembership {
+  memberId: Id!
+  organisationName: String!
 }
 
 """A holiday that HR entered."""
@@ -1990,6 +2117,22 @@ type LeftOutPerson {
   name: String!
 }
 
+type ListedDelivery {
+  id: Id!
+  opened: Int!
+  people: Int!
+  recipientName: String
+  status: DeliveryStatus!
+  title: String!
+  uploadedAt: Instant!
+  uploaderName: String!
+}
+
+type ListedDeliveryPage {
+  items: [ListedDelivery!]!
+  nextOffset: Int
+}
+
 type Member {
   employed: Boolean!
   id: Id!
@@ -2112,6 +2255,8 @@ type MonthVersion {
 }
 
 type Mutation {
+  """Starts to split an uploaded PDF. Follow it with `delivery`."""
+  addDelivery(input: DeliveryInput!, uploadId: Id!): Id!
   addDocument(fileName: String!, input: DocumentInput!, uploadId: Id!): Id!
   adjustLeaveBalance(input: LeaveAdjustmentInput!): Id!
   amendExpense(input: ExpenseInput!, reason: String!, receipt: ReceiptChangeInput): Id!
@@ -2211,6 +2356,7 @@ type Mutation {
   deleteAccount(email: String!): Boolean!
   deleteAllowanceRate(id: Id!): Id!
   deleteCurrencyRate(id: Id!): Id!
+  deleteDelivery(id: Id!): Boolean!
   deleteDocument(id: Id!): Boolean!
   deleteExpense(id: Id!, write: WriteInput!): Id!
   deleteExpensePolicy(id: Id!): Id!
@@ -2236,6 +2382,8 @@ type Mutation {
   explainExtraTime(date: Date!, reason: String!): Boolean!
   exportAttendance(format: PayrollFormat!, selection: MonthSelection!): Id!
   exportBilledStatement(format: RechargeFormat!, id: Id!): Id!
+  exportDeliveryForPrint(id: Id!): Id!
+  exportDeliveryPage(id: Id!, page: Int!): Id!
   exportDraftStatement(format: RechargeFormat!, scope: RechargeScope!): Id!
 
   """
@@ -2259,6 +2407,11 @@ type Mutation {
 
   """Gives the minutes that were added."""
   fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
+
+  """
+  Gives a doubtful page to a person, or with no person leaves it out again.
+  """
+  giveDeliveryPage(id: Id!, memberId: Id, page: Int!): Boolean!
   hideSetup(
     """False brings the checklist back."""
     hidden: Boolean! = true
@@ -2275,6 +2428,7 @@ type Mutation {
 
   """Covers someone who was left out, whatever their balance."""
   includeInShutdown(input: ShutdownInclusionInput!): Id!
+  inspectPersonalDocument(id: Id!): Download!
   inviteAgain(id: Id!): Boolean!
 
   """Invites all who have never been invited, and gives their number."""
@@ -2290,6 +2444,19 @@ type Mutation {
   markPaymentRunPaid(date: Date!, id: Id!): Id!
   matchTrackerName(ignored: Boolean! = false, kind: TrackerNameKind!, name: String!, targetId: Id): Boolean!
   nameDelegate(input: DelegationInput!): Id!
+  openOwnDocument(
+    """
+    One of the viewer's `formerMemberships`. Without it, the signed-in member.
+    """
+    formerMemberId: Id
+    id: Id!
+  ): Download!
+  publishDelivery(
+    id: Id!
+
+    """Of the preview that was checked."""
+    revision: Int!
+  ): Boolean!
   publishRoster(revision: String!, view: RosterViewInput!): Int!
 
   """
@@ -2400,6 +2567,7 @@ type Mutation {
   signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
   signOut: Boolean!
   signOutDevice(id: Id!): Boolean!
+  splitDeliveryAgain(id: Id!): Boolean!
   startPaymentRun(input: PaymentRunInput!): Id!
 
   """
@@ -2408,6 +2576,7 @@ type Mutation {
   submitExpense(id: Id!): Id!
   submitExpenseReport(id: Id!): Id!
   submitWeek(weekStart: Date!): Id!
+  switchConsultantDelivery(on: Boolean!): Boolean!
   switchRateFeed(enabled: Boolean!): Boolean!
   tryTracker(input: TrackerInput!): TrackerTrial!
   undoAdvancePayment(reason: String!, tripId: Id!): Id!
@@ -2421,6 +2590,8 @@ type Mutation {
 
   """For an advance that was never paid, and will not be."""
   waiveAdvance(reason: String!, tripId: Id!): Id!
+  withdrawDelivery(id: Id!): Boolean!
+  withdrawPersonalDocument(id: Id!): Boolean!
   withdrawRequest(subjectId: Id!): Id!
 }
 
@@ -2530,6 +2701,18 @@ type OrganisationSettings {
   name: String!
   smartWorkingEnabled: Boolean!
   timeZone: String!
+}
+
+type OwnDocument {
+  id: Id!
+  openedAt: Instant
+  publishedAt: Instant!
+  title: String!
+}
+
+type OwnDocumentPage {
+  items: [OwnDocument!]!
+  nextOffset: Int
 }
 
 type OwnEmployment {
@@ -3125,6 +3308,7 @@ type Query {
   billedStatements(page: PageInput! = {limit: 50, offset: 0}): BilledHeadingPage!
   calendarFeed: String
   clock: Clock!
+  consultantDelivers: Boolean!
   contracts: [Contract!]!
 
   """HR's own rates."""
@@ -3138,6 +3322,12 @@ type Query {
 
   """The caller's own delegations that have not ended."""
   delegations: [Delegation!]!
+  deliveries(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): ListedDeliveryPage!
+  delivery(id: Id!): Delivery!
+  deliveryLines(id: Id!, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", view: DeliveryView!): DeliveryLinePage!
+
+  """Everyone who can be given a document, leavers too."""
+  deliveryRecipients(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): DeliveryRecipientPage!
   departments: [String!]!
   devices(page: PageInput! = {limit: 50, offset: 0}): SignedInDevicePage!
   directory(
@@ -3247,6 +3437,13 @@ type Query {
   noticeSummary: NoticeSummary!
   notices(page: PageInput! = {limit: 50, offset: 0}): NoticePage!
   organisationSettings: OrganisationSettings!
+  ownDocuments(
+    """
+    One of the viewer's `formerMemberships`. Without it, the signed-in member.
+    """
+    formerMemberId: Id
+    page: PageInput! = {limit: 50, offset: 0}
+  ): OwnDocumentPage!
   ownEmployment: OwnEmployment!
   payItems: [PayItemRow!]!
   payment(id: Id!): Payment!
@@ -4005,6 +4202,15 @@ type SmartWorkingBalance {
   usedDays: Int!
 }
 
+enum SplitFailure {
+  PDF_BROKEN
+  PDF_LOCKED
+  PDF_TOO_COMPLEX
+  PDF_TOO_MANY_PAGES
+  PDF_WITHOUT_TEXT
+  SPLIT_INTERRUPTED
+}
+
 type StatementUndo {
   at: Instant!
   byName: String!
@@ -4489,6 +4695,7 @@ type Upload {
 type Viewer {
   email: String!
   expiresAt: Instant!
+  formerMemberships: [FormerMembership!]!
   hasPassword: Boolean!
   mayCreateOrganisation: Boolean!
   memberships: [Membership!]!

@@ -8,7 +8,7 @@ const employee = sql`(select id from members where email = ${DEMO_SIGN_INS.emplo
 
 /** The screens that show the employee's own records. HR opens the others, but for the consultant's clients. */
 const EMPLOYEE_PATHS =
-  /^($|clock|attendance|timesheet|expenses|expense-reports|edit-expense|leave$|leave\/(new|requests)|trip|reimbursements)/;
+  /^($|clock|attendance|timesheet|expenses|expense-reports|edit-expense|leave$|leave\/(new|requests)|trip|reimbursements|my-documents)/;
 
 /** For each path that needs parameters, the query that finds them in the demo company, in the path's order. */
 const PARAMETERS = {
@@ -34,6 +34,7 @@ const PARAMETERS = {
   "payroll/people/:month/:id": sql`select month, ${employee} from month_versions`,
   "payroll/files/:month": sql`select month from month_versions`,
   "payroll/changes/:month/:version": sql`select month, version from month_versions`,
+  "payslips/:id": sql`select id from deliveries where status = 'draft'`,
   "person/:id": sql`select ${employee}`,
   "person/:id/details": sql`select ${employee}`,
   "person/:id/terms/:from?": sql`select ${employee}`,

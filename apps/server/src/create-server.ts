@@ -31,6 +31,7 @@ import { pushJobs } from "./features/notifications/push/jobs.ts";
 import { organisationJobs } from "./features/organisation/jobs.ts";
 import { withdrawRunTotals } from "./features/payroll/documents/run-totals.ts";
 import { payrollJobs } from "./features/payroll/jobs.ts";
+import { payslipsJobs } from "./features/payslips/jobs.ts";
 import { moveToNewAddress } from "./features/people/change-email.ts";
 import { deactivateLeaversJob } from "./features/people/deactivate-leavers.ts";
 import { employFounder } from "./features/people/employments.ts";
@@ -113,6 +114,7 @@ const jobs: Job[] = [
   paymentRunExport,
   statementExport,
   ...payrollJobs,
+  ...payslipsJobs,
   reportExport,
 ];
 

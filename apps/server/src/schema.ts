@@ -16,6 +16,7 @@ import "./features/timesheets/fields.ts";
 import "./features/reimbursements/fields.ts";
 import "./features/recharge/fields.ts";
 import "./features/payroll/fields.ts";
+import "./features/payslips/fields.ts";
 import "./features/reports/fields.ts";
 import "./features/dashboard/fields.ts";
 import "./files/fields.ts";

@@ -14,6 +14,8 @@ export interface Slots {
   ReimbursementsSection: ComponentType<{ memberId: string }>;
   ReportPayments: ComponentType<{ reportId: string }>;
   DayPayLines: ComponentType<{ memberId: string; date: string }>;
+  /** The account's documents from the organisations that it has left. */
+  FormerDocuments: ComponentType;
 }
 
 export const SlotsContext = createContext<Slots | null>(null);

@@ -13,6 +13,7 @@ import { seedExtraTime } from "./extra-time.ts";
 import { seedLeave } from "./leave.ts";
 import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
+import { seedPayslips } from "./payslips.ts";
 import { seedPlant } from "./plant.ts";
 import { seedRecharge } from "./recharge.ts";
 import { seedReports } from "./reports.ts";
@@ -39,6 +40,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedRecharge(demo);
   await seedPlant(demo);
   await seedPayroll(demo);
+  await seedPayslips(demo);
   await seedReports(demo);
   await readOldNotices(demo);
   for (const email of Object.values(DEMO_SIGN_INS)) await giveDemoPassword(runtime, email);

@@ -1,6 +1,7 @@
 import { addMinutes, MINUTES_IN_A_DAY } from "@hr/rules/calendar/instants";
 import { inOrganisation } from "../context/context.ts";
 import { documentKey, documentsFolder } from "../features/payroll/documents/queries.ts";
+import { payslipsFolder, sourceKey } from "../features/payslips/deliveries.ts";
 import { receiptsFolder } from "../features/receipts/store-receipt.ts";
 import type { Runtime } from "../services.ts";
 
@@ -11,9 +12,13 @@ function loadNamedKeys(runtime: Runtime, orgId: string): Promise<Set<string | nu
     const { db } = context;
     const receipts = await db.selectFrom("receipts").select(["storageKey", "thumbnailKey"]).execute();
     const documents = await db.selectFrom("documents").select("id").execute();
+    const personal = await db.selectFrom("personalDocuments").select("storageKey").execute();
+    const unpublished = await db.selectFrom("deliveries").select("id").where("status", "!=", "published").execute();
     return new Set([
       ...receipts.flatMap(({ storageKey, thumbnailKey }) => [storageKey, thumbnailKey]),
       ...documents.map(({ id }) => documentKey(context, id)),
+      ...personal.map(({ storageKey }) => storageKey),
+      ...unpublished.map(({ id }) => sourceKey(orgId, id)),
     ]);
   });
 }
@@ -25,7 +30,8 @@ function loadNamedKeys(runtime: Runtime, orgId: string): Promise<Set<string | nu
  */
 export async function removeOrphanedFiles(runtime: Runtime, orgId: string): Promise<void> {
   const { files } = runtime;
-  const stored = [...(await files.list(receiptsFolder(orgId))), ...(await files.list(documentsFolder(orgId)))];
+  const folders = [receiptsFolder(orgId), documentsFolder(orgId), payslipsFolder(orgId)];
+  const stored = (await Promise.all(folders.map(files.list))).flat();
   const named = await loadNamedKeys(runtime, orgId);
   const newestNamed = stored.findLast(({ key }) => named.has(key));
   if (!newestNamed) return;

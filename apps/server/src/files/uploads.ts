@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { can } from "@hr/rules/accounts/access";
 import type { Permission } from "@hr/rules/accounts/permissions";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext, Task } from "../context/context.ts";
+import { requireDeliverer } from "../context/deliverers.ts";
 import { requirePermission } from "../context/permissions.ts";
 import { countUse } from "../context/rate-limits.ts";
 import { uploadLink } from "./signed-links.ts";
@@ -20,7 +22,7 @@ function uploadKey({ organisation, member }: Uploader, uploadId: string): string
 
 /** A place to put a file, which the action that needs it then names by its id. */
 export async function createUpload(context: MemberContext): Promise<{ id: string; link: string }> {
-  requirePermission(context.member, "files.upload");
+  if (!can(context.member, "files.upload")) await requireDeliverer(context);
   await countUse("uploads", context.member.id);
   const id = randomUUID();
   return { id, link: uploadLink(context.runtime, uploadKey(context, id)) };

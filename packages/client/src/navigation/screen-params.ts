@@ -143,6 +143,10 @@ export interface ScreenParams {
   payCodes: None;
   documentSettings: None;
 
+  myDocuments: None;
+  payslips: None;
+  delivery: { id: string };
+
   reports: ReportParams & { savedId?: string };
   reportRecords: ReportParams;
 

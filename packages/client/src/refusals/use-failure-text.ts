@@ -13,6 +13,7 @@ import { importsRefusals } from "./imports.ts";
 import { leaveRefusals } from "./leave.ts";
 import { organisationRefusals } from "./organisation.ts";
 import { payrollRefusals } from "./payroll.ts";
+import { payslipsRefusals } from "./payslips.ts";
 import { peopleRefusals } from "./people.ts";
 import { receiptsRefusals } from "./receipts.ts";
 import { rechargeRefusals } from "./recharge.ts";
@@ -42,6 +43,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...reimbursementsRefusals,
   ...rechargeRefusals,
   ...payrollRefusals,
+  ...payslipsRefusals,
   ...reportsRefusals,
 };
 

@@ -11,6 +11,8 @@ const FLAGS_OF_VERSION_1: Partial<Workplace["flags"]> = {
   areas: ["clocking", "timesheets", "expenses", "trips"],
   worksShifts: false,
   hasOwnShifts: false,
+  deliversPayslips: false,
+  getsDocuments: false,
 };
 
 export async function readStoredSession({ secrets, storage }: Stores): Promise<SignedIn | null> {
@@ -18,8 +20,9 @@ export async function readStoredSession({ secrets, storage }: Stores): Promise<S
   return viewer === null ? null : { token: await secrets.get(TOKEN), viewer: upgraded(JSON.parse(viewer)) };
 }
 
-/** Version 1 stored a member's role, and none of their other rights. It had no shifts. */
-function upgraded(viewer: Viewer): Viewer {
+/** Version 1 stored a member's role, and none of their other rights. It had no shifts and no payslips. */
+function upgraded(stored: Omit<Viewer, "formerMemberships">): Viewer {
+  const viewer = { formerMemberships: [], ...stored };
   const { workplace } = viewer;
   if (!workplace) return viewer;
   const member = { ...workplace.member, ...rightsOf(workplace.member) };

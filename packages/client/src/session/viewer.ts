@@ -13,6 +13,10 @@ export const VIEWER = graphql(`
       organisationName
       role
     }
+    formerMemberships {
+      memberId
+      organisationName
+    }
     workplace {
       member {
         id
@@ -37,6 +41,8 @@ export const VIEWER = graphql(`
         smartWorkingEnabled
         worksShifts
         hasOwnShifts
+        deliversPayslips
+        getsDocuments
       }
       zone {
         offsetMinutes

@@ -12,6 +12,7 @@ import { leaveScreens } from "../features/leave/screens.ts";
 import { notificationsScreens } from "../features/notifications/screens.ts";
 import { organisationScreens } from "../features/organisation/screens.ts";
 import { payrollScreens } from "../features/payroll/screens.ts";
+import { payslipsScreens } from "../features/payslips/screens.ts";
 import { peopleScreens } from "../features/people/screens.ts";
 import { rechargeScreens } from "../features/recharge/screens.ts";
 import { reimbursementsScreens } from "../features/reimbursements/screens.ts";
@@ -39,6 +40,7 @@ export const screens = {
   ...reimbursementsScreens,
   ...rechargeScreens,
   ...payrollScreens,
+  ...payslipsScreens,
   ...peopleScreens,
   ...holidaysScreens,
   ...schedulesScreens,

@@ -18,4 +18,5 @@ export const slots: Slots = {
   ReimbursementsSection,
   ReportPayments,
   DayPayLines,
+  FormerDocuments: lazy(() => import("../features/payslips/own/former-documents.tsx")),
 };

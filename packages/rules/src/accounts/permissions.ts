@@ -70,6 +70,11 @@ export const PERMISSIONS = [
   "payroll.manage",
   /** Have the company as a client, and be told when a month or a document is ready. */
   "payroll.receive",
+
+  /** Upload, publish and withdraw personal documents. Without the next one, only one's own uploads, if HR allows it. */
+  "payslips.deliver",
+  /** See every upload, and decide whether consultants may deliver. */
+  "payslips.manage",
 ] as const;
 
 export type Permission = (typeof PERMISSIONS)[number];

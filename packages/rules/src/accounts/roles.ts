@@ -68,6 +68,8 @@ const COMPANY_ADMINISTRATION: Permission[] = [
   "timesheets.import",
   "payroll.view",
   "payroll.manage",
+  "payslips.deliver",
+  "payslips.manage",
 ];
 
 const PAYING_AND_BILLING: Permission[] = ["payments.view", "payments.manage", "bankAccounts.manage", "recharge.bill"];
@@ -126,6 +128,6 @@ export const ROLE_TABLE: Record<Role, RoleDefinition> = {
     name: { en: "Payroll consultant", it: "Consulente del lavoro" },
     description: { en: "Only downloads attendance and documents", it: "Scarica soltanto presenze e documenti" },
     employed: "never",
-    grants: { everyone: ["payroll.view", "payroll.receive"] },
+    grants: { everyone: ["payroll.view", "payroll.receive", "payslips.deliver"] },
   },
 };

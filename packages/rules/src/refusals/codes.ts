@@ -7,6 +7,7 @@ import type { ImportsRefusal } from "../imports/refusals.ts";
 import type { LeaveRefusal } from "../leave/refusals.ts";
 import type { OrganisationRefusal } from "../organisation/refusals.ts";
 import type { PayrollRefusal } from "../payroll/refusals.ts";
+import type { PayslipsRefusal } from "../payslips/refusals.ts";
 import type { PeopleRefusal } from "../people/refusals.ts";
 import type { ReceiptsRefusal } from "../receipts/refusals.ts";
 import type { RechargeRefusal } from "../recharge/refusals.ts";
@@ -63,4 +64,5 @@ export type RefusalCode =
   | ReimbursementsRefusal
   | RechargeRefusal
   | PayrollRefusal
+  | PayslipsRefusal
   | ReportsRefusal;

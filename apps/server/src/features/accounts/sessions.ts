@@ -8,6 +8,7 @@ import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { announceChange } from "../../live/announce.ts";
 import type { Runtime } from "../../services.ts";
+import { claimFormerMemberships } from "./former-memberships.ts";
 import { acceptInvitation, loadMemberships } from "./memberships.ts";
 
 const SESSION_MINUTES = 30 * 24 * 60;
@@ -75,8 +76,11 @@ export async function startSession(
     .values({ accountId, client: device.client, deviceName: device.name, provedByCode, startedAt: now, expiresAt: now })
     .returning("id")
     .executeTakeFirstOrThrow();
+  const session = await loadSession(db, id);
+  await claimFormerMemberships(runtime, session);
+
   const [first, second] = await loadMemberships(runtime, accountId);
-  return renewSession(runtime, await loadSession(db, id), first && !second ? first.memberId : null);
+  return renewSession(runtime, session, first && !second ? first.memberId : null);
 }
 
 /** Issues a token for another 30 days, as the member named. Tokens that name another member stop working. */

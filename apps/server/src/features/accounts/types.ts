@@ -45,6 +45,8 @@ const FlagsType = builder.simpleObject("Flags", {
     smartWorkingEnabled: t.boolean(),
     worksShifts: t.boolean({ description: "The organisation has more than one active shift." }),
     hasOwnShifts: t.boolean({ description: "It works shifts, and the member has a schedule or a day in the roster." }),
+    deliversPayslips: t.boolean({ description: "Payslips are in use, and the member may upload them." }),
+    getsDocuments: t.boolean({ description: "The member has personal documents, or can expect some." }),
   }),
 });
 
@@ -66,6 +68,11 @@ const MembershipType = builder.simpleObject("Membership", {
   }),
 });
 
+const FormerMembershipType = builder.simpleObject("FormerMembership", {
+  description: "An organisation that the account has left, and in which it has personal documents.",
+  fields: (t) => ({ memberId: t.field({ type: "Id" }), organisationName: t.string() }),
+});
+
 export const ViewerType = builder.simpleObject("Viewer", {
   fields: (t) => ({
     email: t.string(),
@@ -74,6 +81,7 @@ export const ViewerType = builder.simpleObject("Viewer", {
     mayCreateOrganisation: t.boolean(),
     expiresAt: t.field({ type: "Instant" }),
     memberships: t.field({ type: [MembershipType] }),
+    formerMemberships: t.field({ type: [FormerMembershipType] }),
     workplace: t.field({ type: WorkplaceType, nullable: true }),
   }),
 });

@@ -4,8 +4,10 @@ import { AREAS, type Area } from "@hr/rules/organisation/areas";
 import { inOrganisation, loadMember, type Member, type Organisation } from "../../context/context.ts";
 import { loadTimeZone } from "../../context/time-zone.ts";
 import type { Runtime } from "../../services.ts";
+import { loadFormerMemberships, type FormerMembership } from "./former-memberships.ts";
 import { mayCreateOrganisation } from "./founder.ts";
 import { loadMemberships, type Membership } from "./memberships.ts";
+import { loadPayslipFlags, type PayslipFlags } from "./payslip-flags.ts";
 import type { Session } from "./sessions.ts";
 import { needsCurrentPassword } from "./set-password.ts";
 import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
@@ -13,7 +15,7 @@ import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
 interface Workplace {
   member: Member;
   organisation: Organisation;
-  flags: { areas: Area[]; mealVouchersEnabled: boolean; smartWorkingEnabled: boolean } & ShiftFlags;
+  flags: { areas: Area[]; mealVouchersEnabled: boolean; smartWorkingEnabled: boolean } & ShiftFlags & PayslipFlags;
   zone: ZoneOffsets;
   hasLeft: boolean;
 }
@@ -26,11 +28,13 @@ export interface Viewer {
   mayCreateOrganisation: boolean;
   expiresAt: Date;
   memberships: Membership[];
+  formerMemberships: FormerMembership[];
   workplace: Workplace | null;
 }
 
 export async function loadViewer(runtime: Runtime, session: Session): Promise<Viewer> {
   const memberships = await loadMemberships(runtime, session.accountId);
+  const formerMemberships = await loadFormerMemberships(runtime, session.accountId);
   return {
     email: session.email,
     hasPassword: session.hasPassword,
@@ -38,7 +42,8 @@ export async function loadViewer(runtime: Runtime, session: Session): Promise<Vi
     mayCreateOrganisation: await mayCreateOrganisation(runtime.database.owner, runtime, session.email),
     expiresAt: session.expiresAt,
     memberships,
-    workplace: await loadWorkplace(runtime, session, memberships),
+    formerMemberships,
+    workplace: await loadWorkplace(runtime, session, { memberships, formerMemberships }),
   };
 }
 
@@ -46,7 +51,7 @@ export async function loadViewer(runtime: Runtime, session: Session): Promise<Vi
 async function loadWorkplace(
   runtime: Runtime,
   { orgId, memberId }: Session,
-  memberships: Membership[],
+  { memberships, formerMemberships }: Pick<Viewer, "memberships" | "formerMemberships">,
 ): Promise<Workplace | null> {
   if (!orgId || !memberId) return null;
   const hasLeft = !memberships.some((membership) => membership.memberId === memberId);
@@ -57,10 +62,11 @@ async function loadWorkplace(
     const timeZone = await loadTimeZone(context, memberId, now);
     const areas = AREAS.filter((area) => flags.areas.includes(area));
     const shiftFlags = await loadShiftFlags({ ...context, member });
+    const payslipFlags = await loadPayslipFlags({ ...context, member }, areas, formerMemberships);
     return {
       member,
       organisation,
-      flags: { ...flags, ...shiftFlags, areas },
+      flags: { ...flags, ...shiftFlags, ...payslipFlags, areas },
       zone: zoneOffsets(now, timeZone),
       hasLeft,
     };

@@ -4,12 +4,12 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { fileTypeFromBuffer } from "file-type";
 import pLimit from "p-limit";
 import { asHeavyWork } from "../../heavy-work.ts";
+import { isOverMemory } from "../../pdf/watched-thread.ts";
 import type { Runtime } from "../../services.ts";
 import { examineFile, type Examination, type PreparedFile, type Verdict } from "./examine-file.ts";
 
 export type { PreparedFile };
 
-/** Nothing in a PDF says how far it unpacks, so the thread is watched. Node's own limits leave buffers out. */
 const MAX_THREAD_BYTES = 200 * 1024 * 1024;
 const WATCH_MS = 10;
 
@@ -19,11 +19,6 @@ const ALWAYS_HEAVY = ["pdf", "heic"];
 
 const oneAtATime = pLimit(1);
 
-async function isOverMemory({ threads: pool }: Runtime): Promise<boolean> {
-  const heap = await pool.threads[0]?.getHeapStatistics().catch(() => undefined);
-  return heap !== undefined && heap.used_heap_size + heap.external_memory > MAX_THREAD_BYTES;
-}
-
 /** A limit ends the thread. Time counts from when one takes the file, since waiting behind exports is not its fault. */
 async function examineWithinLimits(runtime: Runtime, examination: Examination, limitMs: number): Promise<Verdict> {
   const { port1: start, port2: onStart } = new MessageChannel();
@@ -31,7 +26,7 @@ async function examineWithinLimits(runtime: Runtime, examination: Examination, l
   const timers: NodeJS.Timeout[] = [];
 
   async function checkMemory(): Promise<void> {
-    if (await isOverMemory(runtime)) limit.abort(new Refusal("RECEIPT_TOO_COMPLEX"));
+    if (await isOverMemory(runtime, MAX_THREAD_BYTES)) limit.abort(new Refusal("RECEIPT_TOO_COMPLEX"));
   }
 
   start.once("message", () => {

@@ -1,6 +1,7 @@
 import DoorClosed from "lucide-react-native/icons/door-closed";
 import type { ReactNode } from "react";
 import { useSession, useViewer } from "../../session/session-context.ts";
+import { useSlots } from "../../slots.ts";
 import { useUnsentWrites } from "../../sync/queue-context.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
@@ -13,7 +14,8 @@ import { useAccountsText } from "./text.ts";
 export default function LeftScreen(): ReactNode {
   const t = useAccountsText();
   const session = useSession();
-  const { workplace, memberships } = useViewer();
+  const { workplace, memberships, formerMemberships } = useViewer();
+  const { FormerDocuments } = useSlots();
   const count = useUnsentWrites().length;
   return (
     <Screen>
@@ -24,6 +26,7 @@ export default function LeftScreen(): ReactNode {
         action={{ label: t("checkAgain"), onPress: session.refresh }}
       />
       {count > 0 && <Banner tone="warning" title={t("unsentTitle", { count })} message={t("leftUnsent")} />}
+      {formerMemberships.length > 0 && <FormerDocuments />}
       {memberships.length > 0 && <OrganisationPicker />}
       <SignOutButton />
     </Screen>

@@ -1,6 +1,7 @@
 import MailOpen from "lucide-react-native/icons/mail-open";
 import type { ReactNode } from "react";
 import { useSession, useViewer } from "../../session/session-context.ts";
+import { useSlots } from "../../slots.ts";
 import { Button } from "../../ui/button.tsx";
 import { EmptyState } from "../../ui/empty-state.tsx";
 import { Actions, Screen } from "../../ui/layout/screen.tsx";
@@ -8,11 +9,12 @@ import { DeleteAccountButton } from "./delete-account-button.tsx";
 import { OrganisationPicker } from "./organisation-picker.tsx";
 import { useAccountsText } from "./text.ts";
 
-/** For an account that is in no organisation yet, or in several. */
+/** For an account that is in no organisation, or in several. */
 export default function WelcomeScreen({ onCreate }: { onCreate: () => void }): ReactNode {
   const t = useAccountsText();
   const session = useSession();
-  const { email, memberships, mayCreateOrganisation } = useViewer();
+  const { email, memberships, formerMemberships, mayCreateOrganisation } = useViewer();
+  const { FormerDocuments } = useSlots();
   return (
     <Screen
       footer={
@@ -22,9 +24,9 @@ export default function WelcomeScreen({ onCreate }: { onCreate: () => void }): R
         </Actions>
       }
     >
-      {memberships.length > 0 ? (
-        <OrganisationPicker />
-      ) : (
+      {memberships.length > 0 && <OrganisationPicker />}
+      {formerMemberships.length > 0 && <FormerDocuments />}
+      {memberships.length === 0 && formerMemberships.length === 0 && (
         <EmptyState
           icon={MailOpen}
           title={t("askForInvite")}

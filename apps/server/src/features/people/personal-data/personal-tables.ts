@@ -60,6 +60,7 @@ export const COMPANY_TABLES = [
   "contracts",
   "currency_rates",
   "customers",
+  "deliveries",
   "documents",
   "expense_categories",
   "expense_policies",
@@ -78,6 +79,7 @@ export const COMPANY_TABLES = [
   "payment_runs",
   "payment_settings",
   "payroll_settings",
+  "payslip_settings",
   "profiles",
   "projects",
   "push_tickets",
@@ -121,6 +123,7 @@ export function personalRows({ id, email }: Subject): Record<string, RawBuilder<
     leave_changes: [sql`request_id in ${own("leave_requests")}`],
     leave_days: [sql`request_id in ${own("leave_requests")}`],
     members: [sql`id = ${id}`],
+    personal_documents: [sql`member_id = ${id} and published_at is not null`],
     receipts: [sql`expense_id in ${own("expenses")}`],
     recharge_reviews: [sql`expense_id in ${own("expenses")}`],
     tracked_times: [

@@ -1,0 +1,80 @@
+import { defineText } from "../../../text/define-text.ts";
+
+export const useDeliveryText = defineText("delivery", {
+  splitting: {
+    en: "Splitting the PDF… You can leave this screen.",
+    it: "Divisione del PDF… Puoi lasciare questa schermata.",
+  },
+  splitAgain: { en: "Split again", it: "Dividi di nuovo" },
+  checkFirst: {
+    en: "Nobody has it yet. Check who gets which pages.",
+    it: "Nessuno l'ha ancora ricevuto. Controlla chi riceve quali pagine.",
+  },
+  leftOut_one: { en: "1 page goes to nobody.", it: "1 pagina non va a nessuno." },
+  leftOut_other: { en: "{{count, number}} pages go to nobody.", it: "{{count, number}} pagine non vanno a nessuno." },
+  getNone_one: { en: "1 person gets nothing.", it: "1 persona non riceve nulla." },
+  getNone_other: { en: "{{count, number}} people get nothing.", it: "{{count, number}} persone non ricevono nulla." },
+  repeats_one: {
+    en: "1 person already has these pages, and won't get them again.",
+    it: "1 persona ha già queste pagine e non le riceverà di nuovo.",
+  },
+  repeats_other: {
+    en: "{{count, number}} people already have these pages, and won't get them again.",
+    it: "{{count, number}} persone hanno già queste pagine e non le riceveranno di nuovo.",
+  },
+
+  show: { en: "Show", it: "Mostra" },
+  recipients: { en: "Recipients", it: "Destinatari" },
+  missing: { en: "Without pages", it: "Senza pagine" },
+  doubtful: { en: "Pages to check", it: "Pagine da controllare" },
+  nothingHere: { en: "Nothing here", it: "Nessuna voce" },
+  person: { en: "Person", it: "Persona" },
+  namedOnIt: { en: "Named on it", it: "Chi vi compare" },
+  pagesHeading: { en: "Pages", it: "Pagine" },
+  pages_one: { en: "Page {{pages}}", it: "Pagina {{pages}}" },
+  pages_other: { en: "Pages {{pages}}", it: "Pagine {{pages}}" },
+  openedAt: { en: "First opened", it: "Prima apertura" },
+
+  ready: { en: "Ready", it: "Pronto" },
+  sameTitle: { en: "Has another with this title", it: "Ne ha un altro con questo titolo" },
+  sameFile: { en: "Already delivered", it: "Già consegnato" },
+  toPrint: { en: "No account: print it", it: "Senza account: da stampare" },
+  unopened: { en: "Not opened", it: "Non aperto" },
+  opened: { en: "Opened", it: "Aperto" },
+  noCode: { en: "No codice fiscale", it: "Manca il codice fiscale" },
+  noPage: { en: "No page of their own", it: "Nessuna pagina propria" },
+  nobody: { en: "Names nobody", it: "Nessun codice fiscale" },
+  stranger: { en: "Unknown codice fiscale", it: "Codice fiscale sconosciuto" },
+  several: { en: "Names several people", it: "Più codici fiscali" },
+  someoneElse: { en: "Names someone else", it: "Codice fiscale di altri" },
+  given: { en: "Given to {{name}}", it: "Assegnata a {{name}}" },
+
+  openFile: { en: "Open their file", it: "Apri il suo file" },
+  audited: { en: "Opening it is recorded in the audit log.", it: "L'apertura viene registrata." },
+  openPage: { en: "Open the page", it: "Apri la pagina" },
+  giveTo: { en: "Give it to", it: "Assegna a" },
+  giveHint: {
+    en: "Look at the page first. The person gets all that is on it.",
+    it: "Guarda prima la pagina. La persona riceve tutto ciò che contiene.",
+  },
+  toNobody: { en: "Nobody", it: "Nessuno" },
+
+  publish: { en: "Publish", it: "Pubblica" },
+  publishTitle_one: { en: "Publish to 1 person?", it: "Pubblicare per 1 persona?" },
+  publishTitle_other: { en: "Publish to {{count, number}} people?", it: "Pubblicare per {{count, number}} persone?" },
+  publishMessage: {
+    en: "Each is told, and can open their own pages.",
+    it: "Ognuno riceve una notifica e può aprire le proprie pagine.",
+  },
+  publishNow: { en: "Publish now", it: "Pubblica ora" },
+  print: { en: "File to print", it: "File da stampare" },
+  withdraw: { en: "Withdraw", it: "Ritira" },
+  withdrawAll: { en: "Withdraw all", it: "Ritira tutto" },
+  withdrawTitle: { en: "Withdraw it from {{name}}?", it: "Ritirare il documento di {{name}}?" },
+  withdrawAllTitle: { en: "Withdraw it from everyone?", it: "Ritirare i documenti di tutti?" },
+  withdrawMessage: {
+    en: "It is erased here, and they are told. A copy that was already saved can't be taken back.",
+    it: "Ciò che ritiri viene cancellato e chi l'aveva riceve una notifica. Le copie già salvate non si possono recuperare.",
+  },
+  withdrawNow: { en: "Withdraw now", it: "Ritira ora" },
+});
