@@ -1,5 +1,6 @@
+import type { DeliveryView } from "@hr/rules/payslips/delivery";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { Header } from "../../../navigation/header.tsx";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
@@ -19,6 +20,7 @@ import { useWarnings } from "./use-warnings.ts";
 
 export default function DeliveryScreen({ id }: { id: string }): ReactNode {
   const query = useApiQuery(DELIVERY, { id }, { polled: true });
+  const [view, setView] = useState<DeliveryView>("recipients");
   return (
     <Loaded query={query}>
       {({ delivery }) => {
@@ -28,7 +30,7 @@ export default function DeliveryScreen({ id }: { id: string }): ReactNode {
           <Screen width="wide" scroll={!isSplit} footer={<Footer delivery={delivery} />}>
             <Header title={delivery.title} />
             {isSplit ? (
-              <LineList delivery={delivery} above={<Summary delivery={delivery} />} />
+              <LineList delivery={delivery} view={view} onView={setView} above={<Summary delivery={delivery} />} />
             ) : (
               <Summary delivery={delivery} />
             )}

@@ -28,13 +28,19 @@ const TONES: Partial<Record<LineState, Tone>> = {
   sameFile: "muted",
 };
 
-export function LineList({ delivery, above }: { delivery: Delivery; above: ReactNode }): ReactNode {
+interface Props {
+  delivery: Delivery;
+  view: DeliveryView;
+  onView: (view: DeliveryView) => void;
+  above: ReactNode;
+}
+
+export function LineList({ delivery, view, onView, above }: Props): ReactNode {
   const t = useDeliveryText();
   const common = useCommonText();
   const format = useFormat();
   const navigator = useNavigator();
   const editsPeople = useCan("people.manage");
-  const [view, setView] = useState<DeliveryView>("recipients");
   const [search, setSearch] = useState("");
   const [chosen, choose] = useState<DeliveryLine | null>(null);
 
@@ -68,7 +74,7 @@ export function LineList({ delivery, above }: { delivery: Delivery; above: React
         header={
           <>
             {above}
-            <Segments wrap label={t("show")} options={views} value={view} onChange={setView} />
+            <Segments wrap label={t("show")} options={views} value={view} onChange={onView} />
             <SearchField value={search} onChange={setSearch} />
           </>
         }
