@@ -1,5 +1,6 @@
 import { readPdf } from "@hr/testing/pdf-files";
 import { expect, test } from "vitest";
+import { openPageTexts } from "../pdf/page-texts.ts";
 import { pdfTable } from "./pdf-parts.ts";
 import { writePdf } from "./pdf.ts";
 
@@ -25,6 +26,14 @@ test.for([
   "\u202e\u0007\ud800",
 ])("text in %j does not keep the rest from printing", async (text) => {
   expect(await printedLines([text, "Total 27.15"])).toContain("Total 27.15");
+});
+
+test("other scripts print in a heading, a table and the footer", async () => {
+  const content = [{ text: "서울", bold: true }, pdfTable([{ heading: "฿", share: 1, text: String }], ["東京の宿"])];
+
+  const { textOf } = await openPageTexts(await writePdf({ title: "Test", language: "en", footer: "택시", content }));
+
+  expect(textOf(1).split(/\s+/).slice(0, 4)).toEqual(["서울", "฿", "東京の宿", "택시"]);
 });
 
 test("a row that is taller than a page loses no line", async () => {

@@ -1,4 +1,3 @@
-import { fileURLToPath } from "node:url";
 import type { Language } from "@hr/rules/language";
 import type { Content } from "pdfmake/interfaces.js";
 
@@ -15,17 +14,13 @@ export interface PdfDocument {
   content: Content[];
 }
 
-// Roboto comes with pdfmake and has the Latin, Greek and Cyrillic letters. Any other prints as an empty box.
-const ROBOTO = {
-  normal: fileURLToPath(import.meta.resolve("pdfmake/fonts/Roboto/Roboto-Regular.ttf")),
-  bold: fileURLToPath(import.meta.resolve("pdfmake/fonts/Roboto/Roboto-Medium.ttf")),
-};
-
 export async function writePdf({ title, language, footer, content }: PdfDocument): Promise<Uint8Array> {
   // The PDF libraries are large, so only a thread that writes a PDF loads them.
   const { default: pdfmake } = await import("pdfmake");
-  pdfmake.setFonts({ Roboto: ROBOTO });
-  pdfmake.setLocalAccessPolicy((path) => Object.values(ROBOTO).includes(path));
+  const { FONTS, isFontFile } = await import("./pdf-fonts.ts");
+  const { withEveryScript } = await import("./pdf-scripts.ts");
+  pdfmake.setFonts(FONTS);
+  pdfmake.setLocalAccessPolicy(isFontFile);
   pdfmake.setUrlAccessPolicy(() => false);
 
   return pdfmake
@@ -37,7 +32,7 @@ export async function writePdf({ title, language, footer, content }: PdfDocument
       defaultStyle: { fontSize: 9, lineHeight: 1.15, color: INKS.text },
       footer: (page, pages) => ({
         columns: [
-          { text: footer, width: CONTENT_WIDTH - 60 },
+          { stack: withEveryScript([footer]), width: CONTENT_WIDTH - 60 },
           { text: `${page} / ${pages}`, alignment: "right" },
         ],
         margin: [PAGE.margin, 14, PAGE.margin, 0],
@@ -46,7 +41,7 @@ export async function writePdf({ title, language, footer, content }: PdfDocument
       }),
       // A heading at the very foot of a page would be parted from what it heads.
       pageBreakBefore: ({ headlineLevel, startPosition }) => headlineLevel === 1 && startPosition.verticalRatio > 0.88,
-      content,
+      content: withEveryScript(content),
     })
     .getBuffer();
 }

@@ -36,10 +36,10 @@ export const useCreditsText = defineText("credits", {
     en: "Tesseract (Apache 2.0), libvips and libheif (LGPL 3.0).",
     it: "Tesseract (Apache 2.0), libvips e libheif (LGPL 3.0).",
   },
-  font: { en: "Font in PDFs", it: "Carattere dei PDF" },
+  font: { en: "Fonts in PDFs", it: "Caratteri dei PDF" },
   fontCredit: {
-    en: "Roboto, © The Roboto Project Authors, under the SIL Open Font License 1.1.",
-    it: "Roboto, © The Roboto Project Authors, con licenza SIL Open Font 1.1.",
+    en: "Roboto, © The Roboto Project Authors, and Noto, © The Noto Project Authors, Google and Adobe, under the SIL Open Font License 1.1.",
+    it: "Roboto, © The Roboto Project Authors, e Noto, © The Noto Project Authors, Google e Adobe, con licenza SIL Open Font 1.1.",
   },
   licences: { en: "Open-source licences", it: "Licenze open source" },
 });
