@@ -1093,7 +1093,7 @@ type ExpectedMinutes {
   morning: Int!
 }
 
-type Expense implements ExpenseFacts {
+type Expense implements ExpenseFacts & Fillable {
   amendments: [ExpenseAmendment!]!
   amount: MinorUnits
 
@@ -1131,9 +1131,10 @@ type Expense implements ExpenseFacts {
   status: ExpenseStatus!
   tableRate: String
   trip: TripOfExpense
+  untouched: [SuggestedField!]! @deprecated(reason: "Use `untouchedFields`, which also has `vat` and `paymentMethod`.")
 
   """The fields that its owner has not set."""
-  untouched: [SuggestedField!]!
+  untouchedFields: [SuggestedField!]!
   vat: MinorUnits
 
   """Its last amendment set it to nothing, for good."""
@@ -1573,6 +1574,13 @@ enum FileEncoding {
   macWestern
   windowsCentralEuropean
   windowsWestern
+}
+
+interface Fillable {
+  untouched: [SuggestedField!]! @deprecated(reason: "Use `untouchedFields`, which also has `vat` and `paymentMethod`.")
+
+  """The fields that its owner has not set."""
+  untouchedFields: [SuggestedField!]!
 }
 
 """Something about a day that the manager and HR should know."""
@@ -3553,6 +3561,7 @@ enum RateSource {
 }
 
 type Receipt {
+  dateRead: Date
   id: Id!
   mediaType: String!
 
@@ -4259,6 +4268,8 @@ enum SuggestedField {
   currency
   date
   merchant
+  paymentMethod
+  vat
 }
 
 type TeamWeek {

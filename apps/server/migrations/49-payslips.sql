@@ -58,3 +58,7 @@ create table personal_documents (
 );
 create index on personal_documents (member_id, published_at);
 call keep_apart('personal_documents');
+
+-- A seller is known again by the VAT number on its receipts.
+alter table receipts add seller_vat_number text;
+create index on receipts (org_id, seller_vat_number) where seller_vat_number is not null;

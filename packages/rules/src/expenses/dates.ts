@@ -5,7 +5,7 @@ import { Refusal } from "../refusals/refusal.ts";
 const MAX_DAYS_AHEAD = 366;
 /** It may already be tomorrow where the expense was paid. */
 const LIKELY_DAYS_AHEAD = 1;
-const LIKELY_DAYS_BACK = 183;
+export const LIKELY_DAYS_BACK = 183;
 const LIKELY_DAYS_AROUND_TRIP = 7;
 
 type DateWarning = "futureDate" | "oldDate" | "outsideTrip";

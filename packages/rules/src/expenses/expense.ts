@@ -8,7 +8,15 @@ export const CATEGORY_KINDS = ["purchase", "mileage", "allowance"] as const;
 export const PAYMENT_METHODS = ["card", "cash", "transfer"] as const;
 
 /** What a receipt can fill in. */
-export const SUGGESTED_FIELDS = ["amount", "currency", "date", "merchant", "categoryId"] as const;
+export const SUGGESTED_FIELDS = [
+  "amount",
+  "currency",
+  "date",
+  "merchant",
+  "categoryId",
+  "vat",
+  "paymentMethod",
+] as const;
 export type SuggestedField = (typeof SUGGESTED_FIELDS)[number];
 
 /** The fields that the expense's owner has not set. */

@@ -2,7 +2,15 @@ import { expect, test } from "vitest";
 import { expenseInput, SUGGESTED_FIELDS } from "./expense.ts";
 import { withSuggestions } from "./suggestions.ts";
 
-const RECEIPT = { total: "42.50", currency: "CHF", date: "2027-02-26", merchant: "Hotel Krone", categoryId: "lodging" };
+const RECEIPT = {
+  total: "42.50",
+  currency: "CHF",
+  date: "2027-02-26",
+  merchant: "Hotel Krone",
+  categoryId: "lodging",
+  vat: "1.56",
+  paymentMethod: "cash",
+};
 
 function aDraft(typed = {}) {
   const untouched = SUGGESTED_FIELDS.filter((field) => !(field in typed));
@@ -17,6 +25,8 @@ test("a draft that nobody has typed in takes all that its receipt says", () => {
     date: "2027-02-26",
     merchant: "Hotel Krone",
     categoryId: "lodging",
+    vat: 1_56,
+    paymentMethod: "cash",
   });
 });
 
@@ -42,4 +52,18 @@ test("mileage takes nothing from a receipt", () => {
   const mileage = aDraft({ journey: { from: "Milan", to: "Parma", km: 120, vehicle: "Car", roundTrip: true } });
 
   expect(withSuggestions(mileage, RECEIPT)).toMatchObject({ amount: null, date: "2027-03-01", merchant: "" });
+});
+
+test("the receipt's VAT goes when another amount is typed", () => {
+  expect(withSuggestions({ ...aDraft({ amount: 20_00, currency: "CHF" }), vat: 1_56 }, RECEIPT).vat).toBeNull();
+});
+
+test("a typed VAT and payment method stay", () => {
+  const typed = { vat: 3_00, paymentMethod: "card", currency: "CHF" };
+
+  expect(withSuggestions(aDraft(typed), RECEIPT)).toMatchObject(typed);
+});
+
+test("a date from seven years ago is not filled in", () => {
+  expect(withSuggestions(aDraft(), { ...RECEIPT, date: "2020-02-26" }).date).toBe("2027-03-01");
 });

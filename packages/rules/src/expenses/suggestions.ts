@@ -1,6 +1,8 @@
 import Big from "big.js";
+import { daysBetween } from "../calendar/dates.ts";
 import { roundToMinorUnits } from "../money/convert.ts";
 import type { Findings } from "../receipts/findings.ts";
+import { LIKELY_DAYS_BACK } from "./dates.ts";
 import type { ExpenseInput, SuggestedField } from "./expense.ts";
 
 /** What a receipt says, and the category that its owner last chose for that merchant. */
@@ -14,24 +16,33 @@ export function fieldsToFill(
   printed: string,
 ): SuggestedField[] {
   if (journey) return [];
+  const hasTypedVat = vat !== null && !untouched.includes("vat");
   const isMoneyUntouched =
-    untouched.includes("amount") && untouched.includes("currency") && vat === null && rateOverride === null;
+    untouched.includes("amount") && untouched.includes("currency") && !hasTypedVat && rateOverride === null;
   if (isMoneyUntouched || printed === currency) return untouched;
   return untouched.filter((field) => field !== "amount" && field !== "currency");
 }
 
 export function withSuggestions(draft: ExpenseInput, suggestions: Suggestions): ExpenseInput {
   const fields = fieldsToFill(draft, suggestions.currency ?? draft.currency);
-  const offer = (field: Exclude<SuggestedField, "amount">): string | null =>
+  const offer = <Field extends Exclude<SuggestedField, "amount">>(field: Field): Suggestions[Field] | null =>
     fields.includes(field) ? suggestions[field] : null;
 
   const currency = offer("currency") ?? draft.currency;
   const total = roundToMinorUnits(Big(suggestions.total ?? 0), currency);
+  const typedVat = fields.includes("vat") ? null : draft.vat;
+  const amount = fields.includes("amount") && total > (typedVat ?? 0) ? total : draft.amount;
+  // The printed VAT is that of the printed total, and of no other amount.
+  const vat = amount === total && currency === (suggestions.currency ?? currency) ? offer("vat") : null;
+  // A date from long ago is likely misread. The form offers it instead.
+  const date = offer("date");
   return {
     ...draft,
     currency,
-    amount: fields.includes("amount") && total > (draft.vat ?? 0) ? total : draft.amount,
-    date: offer("date") ?? draft.date,
+    amount,
+    vat: vat === null ? typedVat : roundToMinorUnits(Big(vat), currency),
+    paymentMethod: offer("paymentMethod") ?? draft.paymentMethod,
+    date: date && daysBetween(date, draft.date) <= LIKELY_DAYS_BACK ? date : draft.date,
     merchant: offer("merchant") ?? draft.merchant,
     categoryId: offer("categoryId") ?? draft.categoryId,
   };

@@ -2,10 +2,10 @@
 import { sumOf } from "../sum.ts";
 import { amountsOf, type MoneyLine } from "./money-lines.ts";
 
-const MAX_TAX_RATE = 27;
+export const MAX_TAX_RATE = 27;
 const MAX_ADJUSTMENTS = 4;
 
-function isSum({ role }: MoneyLine): boolean {
+export function isSum({ role }: MoneyLine): boolean {
   return role === "subtotal" || role === "total" || role === "payable";
 }
 
@@ -32,7 +32,7 @@ export function adjustedSums(lines: MoneyLine[]): number[] {
 }
 
 /** Whether the tax is a whole percentage of the net amount, give or take the rounding of each item. */
-function isTaxOn(net: number, tax: number): boolean {
+export function isTaxOn(net: number, tax: number): boolean {
   const rate = Math.round((100 * tax) / net);
   return rate >= 4 && rate <= MAX_TAX_RATE && Math.abs((net * rate) / 100 - tax) < 1.5;
 }

@@ -1,6 +1,6 @@
 import type { CalendarDate } from "../calendar/dates.ts";
 import { dateField } from "../input/fields.ts";
-import { plainCapitals, withZerosCorrected, type Transcript } from "./transcript.ts";
+import { plainCapitals, withZerosCorrected, type Transcript, type TranscriptLine } from "./transcript.ts";
 import { countVotes, type Winner } from "./votes.ts";
 
 // How each month starts in English, Italian and German.
@@ -26,6 +26,8 @@ const FORMATS = [
 const MISREAD_CENTURY = /(?<=\d[/.-] ?\d\d[/.-] ?)2[689U](?=\d\d\b)/;
 const SAYS_WHEN = /\b(DATE|DATUM|DATA)\b|\d:\s?\d\d/;
 const ANOTHER_DAY = /VALID|EXPIR|UNTIL|\bDUE\b|GULTIG|\bBIS\b|SCADENZA|\bENTRO\b|\bFINO\b|ARRIV|ANREISE|CHECK.?IN/;
+const ISSUED =
+  /EMISSIONE|EMESS[AO]|DATA (DEL\w* |DI )?(FATTURA|DOCUMENTO|ACQUISTO)|FATTURA.* DEL\b|INVOICE DATE|ISSUE|RECHNUNGSDATUM/;
 const CLEARLY_READ = 88;
 
 function datesIn(words: string, isMonthFirst: boolean): string[] {
@@ -45,6 +47,10 @@ export function mayHoldDate(text: string): boolean {
   return (
     SAYS_WHEN.test(words) || /\d([/.-]) ?\w\w\1 ?\d|[/. -]20\d\d\b/.test(words) || datesIn(words, false).length > 0
   );
+}
+
+export function namesDateOfIssue({ text }: TranscriptLine): boolean {
+  return ISSUED.test(plainCapitals(text));
 }
 
 /** The day of the purchase. Figures are read day first, unless `isMonthFirst` or only the other order is a date. */

@@ -139,6 +139,9 @@ test("a letter is not a receipt", () => {
     currency: null,
     date: null,
     merchant: null,
+    vat: null,
+    paymentMethod: null,
+    vatNumber: null,
   });
 });
 

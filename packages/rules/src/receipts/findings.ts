@@ -1,13 +1,17 @@
 import type { CalendarDate } from "../calendar/dates.ts";
 import type { Decimal } from "../input/typed-number.ts";
 import { decimalsOf } from "../money/currency.ts";
+import { withoutBuyer } from "./buyer.ts";
 import { findCurrency } from "./currency.ts";
-import { findDate, mayHoldDate } from "./date.ts";
+import { findDate, mayHoldDate, namesDateOfIssue } from "./date.ts";
 import { findMerchant, headingOf } from "./merchant.ts";
 import { isAboutMoney, moneyLinesOf } from "./money-lines.ts";
+import { findPaymentMethod, type PrintedMethod } from "./payment-method.ts";
 import type { ReadingState } from "./reading-state.ts";
 import { findTotal } from "./total.ts";
 import type { Transcript, TranscriptLine } from "./transcript.ts";
+import { findVatNumber } from "./vat-number.ts";
+import { findVat } from "./vat.ts";
 import type { Winner } from "./votes.ts";
 
 /** What a receipt says. Whatever is unsure is null. */
@@ -16,9 +20,24 @@ export interface Findings {
   currency: string | null;
   date: CalendarDate | null;
   merchant: string | null;
+  vat: Decimal | null;
+  paymentMethod: PrintedMethod | null;
+  /** The seller's, with its country, as in `IT01234567897`. */
+  vatNumber: string | null;
 }
 
-export const NOTHING_FOUND: Findings = { total: null, currency: null, date: null, merchant: null };
+/** Those that are worth another try at a photo. */
+type MainFindings = Pick<Findings, "total" | "currency" | "date" | "merchant">;
+
+export const NOTHING_FOUND: Findings = {
+  total: null,
+  currency: null,
+  date: null,
+  merchant: null,
+  vat: null,
+  paymentMethod: null,
+  vatNumber: null,
+};
 
 /** How far ahead of its rivals a value must be to be suggested, and for another try at the photo to be needless. */
 const LEAD_TO_SUGGEST = { total: 1.5, date: 0.5, merchant: 2 };
@@ -32,7 +51,7 @@ function ifAhead<Value>(winner: Winner<Value> | null, lead: number): Value | nul
   return winner && winner.lead >= Math.max(lead, winner.weight * LEAST_SHARE) ? winner.value : null;
 }
 
-function weigh(transcripts: Transcript[], today: CalendarDate, leads: typeof LEAD_TO_SUGGEST): Findings {
+function weigh(transcripts: Transcript[], today: CalendarDate, leads: typeof LEAD_TO_SUGGEST): MainFindings {
   const currency = findCurrency(transcripts);
   const decimals = currency ? decimalsOf(currency) : 2;
   const tries = transcripts
@@ -50,9 +69,42 @@ function weigh(transcripts: Transcript[], today: CalendarDate, leads: typeof LEA
   };
 }
 
+function paymentIn(
+  transcripts: Transcript[],
+  { total, currency }: MainFindings,
+): Pick<Findings, "vat" | "paymentMethod"> {
+  if (total === null) return { vat: null, paymentMethod: null };
+  const decimals = currency ? decimalsOf(currency) : 2;
+  const amount = Math.round(Number(total) * 10 ** decimals);
+  const vat = findVat(transcripts, amount, decimals);
+  return {
+    vat: vat === null ? null : (vat / 10 ** decimals).toFixed(decimals),
+    paymentMethod: findPaymentMethod(transcripts, amount, decimals),
+  };
+}
+
 /** Takes every try at reading one photo. */
 export function findingsIn(transcripts: Transcript[], today: CalendarDate): Findings {
-  return weigh(transcripts, today, LEAD_TO_SUGGEST);
+  const main = weigh(transcripts, today, LEAD_TO_SUGGEST);
+  const vatNumber = findVatNumber(transcripts.map((transcript) => withoutBuyer(transcript)));
+  return { ...main, ...paymentIn(transcripts, main), vatNumber };
+}
+
+/** Takes the text of a PDF, which is often an invoice to the buyer named. */
+export function findingsInText(text: string, today: CalendarDate, buyerName: string): Findings {
+  const lines = (text.match(/\S.*/g) ?? []).map((line) => ({
+    text: line.replace(/\s+/g, " ").trim(),
+    confidence: 100,
+  }));
+  const findings = findingsIn([lines], today);
+  const aboutSeller = [withoutBuyer(lines, buyerName)];
+  const issued = findDate([lines.filter(namesDateOfIssue)], { today, isMonthFirst: findings.currency === "USD" });
+  return {
+    ...findings,
+    date: ifAhead(issued, LEAD_TO_SUGGEST.date) ?? findings.date,
+    merchant: ifAhead(findMerchant(aboutSeller), LEAD_TO_SUGGEST.merchant),
+    vatNumber: findVatNumber(aboutSeller),
+  };
 }
 
 /** The lines of the first try that bear on a value which the tries so far have not settled. */

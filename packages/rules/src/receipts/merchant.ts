@@ -14,12 +14,28 @@ const ADDRESS =
 const NOT_A_NAME =
   /INVOICE|RECEIPT|WELCOME|THANK|\bCOPY\b|DOCUMENTO|SCONTRINO|RICEVUTA|FATTURA|BENVENUT|GRAZIE|RECHNUNG|QUITTUNG|BELEG|KASSENBON|WILLKOMMEN|\bDANK/;
 
-/** The line without its legal form, what follows that, and the specks at its ends. */
+/** What else heads an Italian receipt: the proprietor, the street, the town with its province, and the columns' titles. */
+const NOT_THE_SHOP = [
+  /^(DI \S+ \S|GESTIONE|GESTORE|TITOLARE|INH\b|INHABER)/,
+  /^(VIA|VIALE|V\.LE|CORSO|C\.SO|PIAZZA|PIAZZALE|P\.Z?ZA|P\.LE|LARGO|VICOLO|STRADA|LOC|LOCALITA|FRAZ)\b/,
+  /\([A-Z]{2}\)$/,
+  /DESCRIZIONE|PREZZO|PRESTAZIONE|\bIVA\b/,
+];
+
+/** A line that starts so is the name over the door, which people know better than the company behind it. */
+const TRADE =
+  /^(ANTIC[AO] |GRAND? )?(BAR|CAFFE|CAFFETTERIA|RISTORANTE|TRATTORIA|H?OSTERIA|PIZZERIA|PASTICCERIA|GELATERIA|PANIFICIO|ENOTECA|LOCANDA|ALBERGO|HOTEL|FARMACIA|TABACCHERIA|CARTOLERIA|FERRAMENTA)\b\W*/;
+
+/** As in `LA BREZZA di Rossi Mario` and `LA BREZZA DI ROSSI M. & C.`. */
+const PROPRIETOR = /(?<=[A-Z]{2}) di \S+ \S.*| (di|DI) .*& ?C\b.*/;
+
+/** The line without its proprietor, its legal form, what follows that, and the specks at its ends. */
 function nameIn(text: string): string {
   const legalForm = text.search(LEGAL_FORM);
   return text
     .slice(0, legalForm < 0 ? undefined : legalForm + 1)
     .replace(/\(?\d{5}.*/, "")
+    .replace(PROPRIETOR, "")
     .replace(/^([a-z]\s+|[^A-Za-zÀ-ÿ0-9])+|(\s[a-z]|[^A-Za-zÀ-ÿ0-9.)]|\s[.)])+$/g, "");
 }
 
@@ -27,10 +43,22 @@ function keyOf(name: string): string {
   return plainCapitals(nameIn(name)).replace(/\W/g, "");
 }
 
+function isNotTheShop(text: string): boolean {
+  return NOT_THE_SHOP.some((pattern) => pattern.test(plainCapitals(nameIn(text))));
+}
+
 function isName({ text, confidence }: TranscriptLine): boolean {
   const name = plainCapitals(nameIn(text));
   const isWords = /^[A-Z0-9 &'’.,()+-]+$/.test(name) && /[A-Z]{4}|[A-Z]{3} [A-Z]{3}|([A-Z]\.){3}/.test(name);
-  return confidence >= CONFIDENCE.least && isWords && name.length <= MAX_NAME_LENGTH && !NOT_A_NAME.test(name);
+  const isSomethingElse = NOT_A_NAME.test(name) || isNotTheShop(text);
+  return confidence >= CONFIDENCE.least && isWords && name.length <= MAX_NAME_LENGTH && !isSomethingElse;
+}
+
+/** A trade with a name after it. "Bar Pizzeria" alone only describes the place. */
+function isShopSign(line: TranscriptLine): boolean {
+  const words = plainCapitals(nameIn(line.text));
+  const hasOwnWord = words.split(/\W+/).some((word) => word !== "" && !TRADE.test(word));
+  return TRADE.test(words) && hasOwnWord && isName(line);
 }
 
 function endsHeading({ text }: TranscriptLine): boolean {
@@ -45,16 +73,17 @@ export function headingOf(transcript: Transcript): Transcript {
 }
 
 function companyIn(lines: Transcript): TranscriptLine | undefined {
-  const at = lines.findIndex(({ text }) => LEGAL_FORM.test(text));
+  const at = lines.findIndex(({ text }) => LEGAL_FORM.test(text) && !isNotTheShop(text));
   const line = lines[at];
   // A long name leaves its legal form for the next line.
   return line && [line, { ...line, text: `${lines[at - 1]?.text ?? ""} ${line.text}` }].find(isName);
 }
 
-/** The company above the address, or else the first name there, or else a company just below. */
+/** The shop's sign or the company above the address, or else the first name there, or else a company just below. */
 function nameLine(transcript: Transcript): TranscriptLine | undefined {
   const heading = headingOf(transcript);
   return (
+    heading.find(isShopSign) ??
     companyIn(heading) ??
     heading.find((line) => line.confidence >= CONFIDENCE.fair && isName(line)) ??
     companyIn(transcript.slice(0, MAX_HEADING_LINES))
@@ -76,7 +105,8 @@ function voteFor({ text, confidence }: TranscriptLine): Vote<string> {
 export function findMerchant(transcripts: Transcript[]): Winner<string> | null {
   const lines = triesWithHeading(transcripts).flatMap((transcript) => nameLine(transcript) ?? []);
   const companies = lines.filter(({ text }) => LEGAL_FORM.test(text));
-  const votes = (companies.length > 0 ? companies : lines).sort((a, b) => b.confidence - a.confidence).map(voteFor);
+  const surest = [lines.filter(isShopSign), companies].find(({ length }) => length > 0) ?? lines;
+  const votes = surest.sort((a, b) => b.confidence - a.confidence).map(voteFor);
   const best = countVotes(votes)?.value ?? "";
   return countVotes(votes.map((vote) => (isSameMerchant(best, vote.value) ? { ...vote, value: best } : vote)));
 }

@@ -1,5 +1,6 @@
 import { SUGGESTED_FIELDS } from "@hr/rules/expenses/expense";
 import { anExpense, readExpense, submitExpense } from "@hr/testing/expenses";
+import { aPdfSaying } from "@hr/testing/pdf-files";
 import { aReceipt, LUNCH_PHOTO, PHOTO } from "@hr/testing/receipts";
 import { expect, vi } from "vitest";
 import { test } from "../../../test/fixtures.ts";
@@ -20,7 +21,7 @@ test("a photo fills in its draft", async ({ server, company: { employee } }) => 
   expect(await readExpense(employee, expense, "amountBase currency date merchant receipts { reading }")).toEqual({
     amountBase: 23_50,
     currency: "EUR",
-    date: "2026-03-14",
+    date: "2027-02-26",
     merchant: "Trattoria del Ponte",
     receipts: [{ reading: "read" }],
   });
@@ -31,7 +32,7 @@ test("a typed amount is not overwritten", async ({ server, company: { employee }
 
   await server.runJobs();
 
-  expect(await readExpense(employee, expense, "amount date")).toEqual({ amount: 20_00, date: "2026-03-14" });
+  expect(await readExpense(employee, expense, "amount date")).toEqual({ amount: 20_00, date: "2027-02-26" });
 });
 
 test("an edit from before the reading is accepted, and keeps the suggestions", async ({ server, company }) => {
@@ -84,4 +85,41 @@ test("a second photo fills in what an unreadable one left empty", async ({ serve
   await server.runJobs();
 
   expect(await readExpense(employee, expense, "amount")).toEqual({ amount: 23_50 });
+});
+
+test("a PDF's text fills in its draft, with VAT and payment method", async ({ server, company: { employee } }) => {
+  const pdf = await aPdfSaying(
+    "Hotel Belvedere\nFattura 12 del 20/02/2027\nImponibile 100,00\nIVA 10% 10,00\nTotale 110,00\nContanti 110,00",
+  );
+  const expense = await aScan(employee, await pdf.save());
+
+  await server.runJobs();
+
+  expect(await readExpense(employee, expense, "amount vat paymentMethod date merchant")).toEqual({
+    amount: 110_00,
+    vat: 10_00,
+    paymentMethod: "cash",
+    date: "2027-02-20",
+    merchant: "Hotel Belvedere",
+  });
+});
+
+test("a seller gets the name that a colleague gave its VAT number", async ({ server, company }) => {
+  const receipt = await (await aPdfSaying("EFFEGI SRL\nP.IVA 01234567897\nTotale 9,00")).save();
+  await aScan(company.colleague, receipt, { merchant: "Da Gino", untouched: allBut("merchant") });
+  await server.runJobs();
+
+  const expense = await aScan(company.employee, receipt);
+  await server.runJobs();
+
+  expect(await readExpense(company.employee, expense, "merchant")).toEqual({ merchant: "Da Gino" });
+});
+
+test("version 1's app is told only of the untouched fields that it knows", async ({ company: { employee } }) => {
+  const expense = await anExpense(employee, { untouched: ["date", "vat"] });
+
+  expect(await readExpense(employee, expense, "untouched untouchedFields")).toEqual({
+    untouched: ["date"],
+    untouchedFields: ["date", "vat"],
+  });
 });

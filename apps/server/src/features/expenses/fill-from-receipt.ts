@@ -1,10 +1,11 @@
 import { inputOf, type ExpenseInput } from "@hr/rules/expenses/expense";
 import { withSuggestions } from "@hr/rules/expenses/suggestions";
-import type { Findings } from "@hr/rules/receipts/findings";
+import { NOTHING_FOUND, type Findings } from "@hr/rules/receipts/findings";
 import { isSameMerchant } from "@hr/rules/receipts/merchant";
 import { sql } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
+import { findRememberedMerchant } from "../receipts/remembered-merchant.ts";
 import { columnsOf, resolveInput } from "./resolve-input.ts";
 import { findExpense, type Expense } from "./select-expenses.ts";
 import { reportTripSpend } from "./trip-spend.ts";
@@ -18,10 +19,11 @@ async function loadFindings(db: Db, { receipts }: Expense): Promise<Findings | n
   if (!receipt) return null;
   const { findings } = await db
     .selectFrom("receipts")
-    .select(sql<Findings>`findings`.as("findings"))
+    .select(sql<Partial<Findings>>`findings`.as("findings"))
     .where("id", "=", receipt.id)
     .executeTakeFirstOrThrow();
-  return findings;
+  // Version 1 stored fewer values.
+  return { ...NOTHING_FOUND, ...findings };
 }
 
 /** A category counts as chosen once the member has picked or submitted it. */
@@ -44,8 +46,10 @@ async function findLastPurchase(db: Db, memberId: string, merchant: string) {
 export async function addSuggestions(db: Db, input: ExpenseInput, stored: Expense): Promise<ExpenseInput> {
   const findings = input.untouched.length > 0 ? await loadFindings(db, stored) : null;
   if (!findings) return input;
-  const last = findings.merchant ? await findLastPurchase(db, stored.memberId, findings.merchant) : undefined;
-  return withSuggestions(input, { ...findings, categoryId: last?.categoryId ?? null });
+  const remembered = findings.vatNumber ? await findRememberedMerchant(db, findings.vatNumber) : undefined;
+  const merchant = remembered ?? findings.merchant;
+  const last = merchant ? await findLastPurchase(db, stored.memberId, merchant) : undefined;
+  return withSuggestions(input, { ...findings, merchant, categoryId: last?.categoryId ?? null });
 }
 
 /** Keeps the draft's revision, so that an edit which is under way does not become stale. Its owner is locked. */

@@ -1,4 +1,4 @@
-import { CATEGORY_KINDS, PAYMENT_METHODS, SUGGESTED_FIELDS } from "@hr/rules/expenses/expense";
+import { CATEGORY_KINDS, PAYMENT_METHODS, SUGGESTED_FIELDS, type SuggestedField } from "@hr/rules/expenses/expense";
 import { EXPENSE_STATUSES } from "@hr/rules/expenses/lifecycle";
 import { WARNING_KINDS } from "@hr/rules/expenses/review";
 import { builder } from "../../graphql/builder.ts";
@@ -94,8 +94,22 @@ const AmendmentType = builder.objectRef<Amendment>("ExpenseAmendment").implement
   }),
 });
 
+const FillableType = builder.interfaceRef<{ untouched: SuggestedField[] }>("Fillable").implement({
+  fields: (t) => ({
+    untouchedFields: t.expose("untouched", {
+      type: [SuggestedFieldType],
+      description: "The fields that its owner has not set.",
+    }),
+    untouched: t.field({
+      type: [SuggestedFieldType],
+      deprecationReason: "Use `untouchedFields`, which also has `vat` and `paymentMethod`.",
+      resolve: ({ untouched }) => untouched.filter((field) => field !== "vat" && field !== "paymentMethod"),
+    }),
+  }),
+});
+
 export const ExpenseType = builder.simpleObject("Expense", {
-  interfaces: [ExpenseFactsType],
+  interfaces: [ExpenseFactsType, FillableType],
   fields: (t) => ({
     id: t.field({ type: "Id" }),
     memberId: t.field({ type: "Id" }),
@@ -106,7 +120,6 @@ export const ExpenseType = builder.simpleObject("Expense", {
     keptByTrip: t.boolean({ description: "A prepaid item of a trip that was not cancelled. It cannot be deleted." }),
     missedTrip: t.boolean({ description: "It arrived for a trip that had been closed meanwhile." }),
     voided: t.boolean({ description: "Its last amendment set it to nothing, for good." }),
-    untouched: t.field({ type: [SuggestedFieldType], description: "The fields that its owner has not set." }),
     warnings: t.field({ type: [WarningType], description: "As they stood at submission." }),
     receipts: t.field({ type: [ReceiptType] }),
     amendments: t.field({ type: [AmendmentType] }),

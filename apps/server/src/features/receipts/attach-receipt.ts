@@ -10,5 +10,5 @@ export async function attachReceipt(
 ): Promise<void> {
   const { untouched } = await lockOwnDraft(context, receipt.expenseId);
   await insertReceipt(context.db, receipt, file);
-  if (file.mediaType === "image/jpeg" && untouched.length > 0) await requestReading(context, receipt.id);
+  if (untouched.length > 0) await requestReading(context, receipt.id);
 }

@@ -1,6 +1,6 @@
 import { isEditable, type ExpenseStatus } from "@hr/rules/expenses/lifecycle";
 import { isRateMissing } from "@hr/rules/expenses/listing";
-import { bestReading } from "@hr/rules/receipts/reading-state";
+import { bestReading, otherDateRead } from "@hr/rules/receipts/reading-state";
 import type { ReactNode } from "react";
 import { useUnsentWrites } from "../../sync/queue-context.ts";
 import { WriteBadge } from "../../sync/write-badge.tsx";
@@ -41,5 +41,7 @@ export function ExpenseBadge({ expense }: { expense: Expense }): ReactNode {
     return <Badge tone="warning" label={t(expense.journey ? "mileageRateMissing" : "rateMissing")} />;
   if (expense.amount === null || !expense.category) return <Badge tone="warning" label={t("incomplete")} />;
   if (expense.missedTrip && isEditable(expense)) return <Badge tone="warning" label={t("missedTripShort")} />;
+  if (expense.status === "draft" && otherDateRead(expense.receipts, expense.date))
+    return <Badge tone="warning" label={t("checkDate")} />;
   return <StatusBadge status={expense.status} />;
 }

@@ -59,7 +59,7 @@ export const EXPENSE = graphql(
       keptByTrip
       voided
       missedTrip
-      untouched
+      untouched: untouchedFields
       warnings {
         kind
         limit

@@ -11,6 +11,7 @@ export const useExpenseText = defineText("expense", {
   rateMissing: { en: "Rate missing", it: "Cambio mancante" },
   mileageRateMissing: { en: "Rate missing", it: "Tariffa mancante" },
   beingRead: { en: "Reading…", it: "In lettura…" },
+  checkDate: { en: "Check the date", it: "Controlla la data" },
   unreadable: { en: "Unreadable", it: "Illeggibile" },
   incomplete: { en: "To complete", it: "Da completare" },
   retryReceipt: { en: "Receipt: retry", it: "Ricevuta: riprova" },

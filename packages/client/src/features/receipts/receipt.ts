@@ -6,6 +6,7 @@ export const RECEIPT = graphql(`
     id
     thumbnailLink
     reading
+    dateRead
   }
 `);
 

@@ -1,3 +1,4 @@
+import { daysAgo } from "@hr/testing/attendance";
 import { LUNCH_PHOTO, PHOTO } from "@hr/testing/receipts";
 import { screen, waitFor } from "@testing-library/react-native";
 import { aimAt } from "../../../test/expense-steps.ts";
@@ -22,8 +23,8 @@ test("an expense with a receipt is submitted in three taps", async () => {
   await press("Submit");
 
   await screen.findByRole("button", { name: /Trattoria del Ponte.*Other.*€23\.50.*Submitted/ });
-  expect(await employee.send("{ expenses { items { date receipts { mediaType } } } }")).toEqual({
-    items: [{ date: "2026-03-14", receipts: [{ mediaType: "image/jpeg" }] }],
+  expect(await employee.send("{ expenses { items { date vat receipts { mediaType } } } }")).toEqual({
+    items: [{ date: daysAgo(3), vat: 2_14, receipts: [{ mediaType: "image/jpeg" }] }],
   });
 });
 
@@ -64,4 +65,17 @@ test("a photo that cannot be read stays attached, and the form says so", async (
   expect(await screen.findByText(/^This photo is blurred or not a receipt/)).toBeOnTheScreen();
   expect(screen.getByText("Receipt 1")).toBeOnTheScreen();
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("");
+});
+
+test("a date that is read after the draft was saved is offered, and not filled in", async () => {
+  const { phone } = await openExpenses({ online: false });
+  aimAt(phone, LUNCH_PHOTO);
+  await press("Scan");
+  await press("Save draft");
+
+  phone.setOnline(true);
+  await press(/Trattoria del Ponte.*Check the date/);
+  await press("Use that date");
+
+  expect(screen.getByLabelText("Date")).toHaveDisplayValue(daysAgo(3));
 });

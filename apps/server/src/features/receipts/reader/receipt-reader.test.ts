@@ -1,4 +1,5 @@
 import { fileURLToPath } from "node:url";
+import { NOTHING_FOUND } from "@hr/rules/receipts/findings";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { tesseractReader } from "./receipt-reader.ts";
@@ -31,7 +32,7 @@ async function aPhoto() {
 test("an Italian receipt is read from its photo", { timeout: 60_000 }, async () => {
   const photo = await (await aPhoto()).jpeg().toBuffer();
 
-  expect(await reader.read(photo, "2027-03-01")).toEqual({
+  expect(await reader.read(photo, "2027-03-01")).toMatchObject({
     total: "31.40",
     currency: "EUR",
     date: "2027-02-26",
@@ -49,5 +50,5 @@ test.for([90, 180, 270])("a photo turned by %i° is read", { timeout: 60_000 }, 
 test("a blurred photo gives nothing", { timeout: 60_000 }, async () => {
   const photo = await (await aPhoto()).blur(7).jpeg().toBuffer();
 
-  expect(await reader.read(photo, "2027-03-01")).toEqual({ total: null, currency: null, date: null, merchant: null });
+  expect(await reader.read(photo, "2027-03-01")).toEqual(NOTHING_FOUND);
 });

@@ -21,6 +21,7 @@ import { DetailFields } from "./detail-fields.tsx";
 import { DraftNotices } from "./draft-notices.tsx";
 import { putOnTrip } from "./put-on-trip.ts";
 import { ReadingNotice } from "./reading-notice.tsx";
+import { ReceiptDateOffer } from "./receipt-date-offer.tsx";
 import { useFormText } from "./text.ts";
 import { useDraft, type DraftSubject } from "./use-draft.ts";
 import type { ExpenseForm } from "./values.ts";
@@ -74,6 +75,7 @@ export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartO
 
       {!line.setByTrip && <CostFields {...fields} />}
       {!line.setByTrip && <MerchantAndDate {...fields} />}
+      {expense && <ReceiptDateOffer form={form} receipts={expense.receipts} />}
       {(line.category?.kind !== "mileage" || receipts.all.length > 0) && (
         <Stack gap="s">
           <DraftReceiptList receipts={receipts} />

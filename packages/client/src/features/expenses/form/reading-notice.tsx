@@ -22,6 +22,10 @@ const useText = defineText("receiptReading", {
     en: "This photo is blurred or not a receipt. Type the details, or take another.",
     it: "La foto è sfocata o non è una ricevuta. Inserisci i dati o scattane un'altra.",
   },
+  unreadablePdf: {
+    en: "Nothing could be read from this PDF. Type the details.",
+    it: "Non è stato possibile leggere questo PDF. Inserisci i dati.",
+  },
   retake: { en: "Retake", it: "Ripeti" },
   scanNext: { en: "Scan next", it: "Prossima" },
 });
@@ -35,7 +39,17 @@ const TONES: Record<ReadingState, Tone> = {
 
 function readingOf(receipt: DraftReceipt): ReadingState | null {
   if (!("payload" in receipt)) return receipt.reading;
-  return receipt.refusal || receipt.payload.file.mediaType === "application/pdf" ? null : "pending";
+  return receipt.refusal ? null : "pending";
+}
+
+function messageOf(
+  reading: ReadingState,
+  receipts: DraftReceipt[],
+  online: boolean,
+): ReadingState | "offline" | "unreadablePdf" {
+  if (reading === "pending" && !online) return "offline";
+  const hasPhoto = receipts.some((receipt) => "thumbnailLink" in receipt && receipt.thumbnailLink !== null);
+  return reading === "unreadable" && !hasPhoto ? "unreadablePdf" : reading;
 }
 
 interface Props {
@@ -55,18 +69,15 @@ export function ReadingNotice({ receipts, options, draft }: Props): ReactNode {
   const reading = bestReading(receipts.map(readingOf));
   if (!reading) return null;
 
+  const message = messageOf(reading, receipts, online);
   const action =
-    reading === "unreadable"
+    message === "unreadable"
       ? { label: t("retake"), onPress: camera.photograph }
       : { label: t("scanNext"), onPress: () => draft.saveThen(scan) };
   return (
     <>
       <View aria-live="polite">
-        <Banner
-          tone={TONES[reading]}
-          message={t(reading === "pending" && !online ? "offline" : reading)}
-          action={isAtDesk ? undefined : action}
-        />
+        <Banner tone={TONES[reading]} message={t(message)} action={isAtDesk ? undefined : action} />
       </View>
       {isCameraDenied && <CameraDenied onFiles={startDrafts} />}
       {camera.isDenied && <CameraDenied onFiles={draft.addReceipts} />}

@@ -82,6 +82,8 @@ export function useDraft({ id, expense, tripId, options }: DraftSubject): DraftE
   const preview = usePreview(form.values, options, expense);
   const untouched = useSuggestions(form, preview.facts, expense);
   const draft = { ...preview.facts, id, editedFrom: saved.revision, untouched };
+  // Whoever saves and leaves has seen the date, so a later reading only offers another.
+  const withDateKept = { ...draft, untouched: untouched.filter((field) => field !== "date") };
 
   // A photo and a save can overlap, and each starts from what an earlier render knew.
   // So they take turns, and each write names the one before it.
@@ -137,7 +139,7 @@ export function useDraft({ id, expense, tripId, options }: DraftSubject): DraftE
     takePhoto: () => photographFor({ ...draft, ...(preview.fault && expense) }, device, member.id),
     addReceipts: (chosen) => acceptFiles(device.files, chosen, attach),
     saveThen: (next) => form.submitWith((values) => save(values).then(next)),
-    saveAndLeave: () => form.submitWith((values) => save(values).then(navigator.back)),
+    saveAndLeave: () => form.submitWith((values) => save(values, withDateKept).then(navigator.back)),
     deleteAndLeave: () => form.submitWith(() => writes.remove().then(navigator.back)),
   };
 }

@@ -12,7 +12,9 @@ export function useSuggestions(form: ExpenseForm, typed: ExpenseFacts, stored: E
 
   useEffect(() => {
     if (!stored) return;
-    const suggested = valuesOf(stored, { locale, vehicle: "" });
+    // The receipt's VAT does not fit an amount that was typed over its total.
+    const vat = typed.amount === stored.amount && typed.currency === stored.currency ? stored.vat : null;
+    const suggested = valuesOf({ ...stored, vat }, { locale, vehicle: "" });
     for (const field of fieldsToFill({ ...typed, untouched }, stored.currency)) {
       if (form.values[field] !== suggested[field]) form.set(field, suggested[field], { dontUpdateMeta: true });
     }
