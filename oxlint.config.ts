@@ -19,6 +19,7 @@ const FEATURES = [
   "reimbursements",
   "recharge",
   "payroll",
+  "payslips",
   "reports",
   "dashboard",
 ];

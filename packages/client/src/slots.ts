@@ -24,6 +24,8 @@ export interface Slots {
   ChangedFilePunches: ComponentType<{ memberId: string; date: string }>;
   DayPayLines: ComponentType<{ memberId: string; date: string }>;
   SheetButton: ComponentType<{ memberId: string; month: string }>;
+  /** The account's documents from the organisations that it has left. */
+  FormerDocuments: ComponentType;
 }
 
 export const SlotsContext = createContext<Slots | null>(null);

@@ -15,6 +15,7 @@ import { seedLeave } from "./leave.ts";
 import { seedLogo } from "./logo.ts";
 import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
+import { seedPayslips } from "./payslips.ts";
 import { seedPlant } from "./plant.ts";
 import { seedPunchFiles } from "./punch-files.ts";
 import { seedRecharge } from "./recharge.ts";
@@ -45,6 +46,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedPunchFiles(demo);
   await seedKiosk(demo);
   await seedPayroll(demo);
+  await seedPayslips(demo);
   await seedReports(demo);
   await readOldNotices(demo);
   for (const email of Object.values(DEMO_SIGN_INS)) await giveDemoPassword(runtime, email);

@@ -1,4 +1,3 @@
-import { fileURLToPath } from "node:url";
 import type { Language } from "@hr/rules/language";
 import type { Content } from "pdfmake/interfaces.js";
 
@@ -17,12 +16,6 @@ export interface PdfDocument {
   content: Content[];
 }
 
-// Roboto comes with pdfmake and has the Latin, Greek and Cyrillic letters. Any other prints as an empty box.
-const ROBOTO = {
-  normal: fileURLToPath(import.meta.resolve("pdfmake/fonts/Roboto/Roboto-Regular.ttf")),
-  bold: fileURLToPath(import.meta.resolve("pdfmake/fonts/Roboto/Roboto-Medium.ttf")),
-};
-
 export async function writePdf({
   title,
   language,
@@ -32,8 +25,10 @@ export async function writePdf({
 }: PdfDocument): Promise<Uint8Array> {
   // The PDF libraries are large, so only a thread that writes a PDF loads them.
   const { default: pdfmake } = await import("pdfmake");
-  pdfmake.setFonts({ Roboto: ROBOTO });
-  pdfmake.setLocalAccessPolicy((path) => Object.values(ROBOTO).includes(path));
+  const { FONTS, isFontFile } = await import("./pdf-fonts.ts");
+  const { withEveryScript } = await import("./pdf-scripts.ts");
+  pdfmake.setFonts(FONTS);
+  pdfmake.setLocalAccessPolicy(isFontFile);
   pdfmake.setUrlAccessPolicy(() => false);
 
   return pdfmake
@@ -54,7 +49,7 @@ export async function writePdf({
       }),
       // A heading at the very foot of a page would be parted from what it heads.
       pageBreakBefore: ({ headlineLevel, startPosition }) => headlineLevel === 1 && startPosition.verticalRatio > 0.88,
-      content,
+      content: withEveryScript(content),
     })
     .getBuffer();
 }

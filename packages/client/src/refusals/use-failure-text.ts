@@ -14,6 +14,7 @@ import { kioskRefusals } from "./kiosk.ts";
 import { leaveRefusals } from "./leave.ts";
 import { organisationRefusals } from "./organisation.ts";
 import { payrollRefusals } from "./payroll.ts";
+import { payslipsRefusals } from "./payslips.ts";
 import { peopleRefusals } from "./people.ts";
 import { punchFilesRefusals } from "./punch-files.ts";
 import { receiptsRefusals } from "./receipts.ts";
@@ -46,6 +47,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...reimbursementsRefusals,
   ...rechargeRefusals,
   ...payrollRefusals,
+  ...payslipsRefusals,
   ...reportsRefusals,
 };
 

@@ -13,6 +13,10 @@ export const VIEWER = graphql(`
       organisationName
       role
     }
+    formerMemberships {
+      memberId
+      organisationName
+    }
     workplace {
       member {
         id
@@ -39,6 +43,8 @@ export const VIEWER = graphql(`
         keepsTimesheet
         worksShifts
         hasOwnShifts
+        deliversPayslips
+        getsDocuments
       }
       zone {
         offsetMinutes

@@ -12,6 +12,7 @@ import { leaveScreens } from "../features/leave/screens.ts";
 import { notificationsScreens } from "../features/notifications/screens.ts";
 import { organisationScreens } from "../features/organisation/screens.ts";
 import { payrollScreens } from "../features/payroll/screens.ts";
+import { payslipsScreens } from "../features/payslips/screens.ts";
 import { peopleScreens } from "../features/people/screens.ts";
 import { rechargeScreens } from "../features/recharge/screens.ts";
 import { reimbursementsScreens } from "../features/reimbursements/screens.ts";
@@ -50,6 +51,7 @@ export const screens = {
   ...rechargeScreens,
   ...payrollScreens,
   ...punchFileScreens,
+  ...payslipsScreens,
   ...peopleScreens,
   ...holidaysScreens,
   ...schedulesScreens,

@@ -21,4 +21,5 @@ export const slots: Slots = {
   ReportPayments,
   DayPayLines,
   SheetButton: lazy(() => import("../features/payroll/sheet-button.tsx")),
+  FormerDocuments: lazy(() => import("../features/payslips/own/former-documents.tsx")),
 };

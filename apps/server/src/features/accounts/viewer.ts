@@ -5,9 +5,11 @@ import { inOrganisation, loadMember, type Member, type Organisation } from "../.
 import { loadTimeZone } from "../../context/time-zone.ts";
 import type { Runtime } from "../../services.ts";
 import { loadFlags } from "./flags.ts";
+import { loadFormerMemberships, type FormerMembership } from "./former-memberships.ts";
 import { mayCreateOrganisation } from "./founder.ts";
 import { loadKeepsTimesheet } from "./keeps-timesheet.ts";
 import { loadMemberships, type Membership } from "./memberships.ts";
+import { loadPayslipFlags, type PayslipFlags } from "./payslip-flags.ts";
 import type { Session } from "./sessions.ts";
 import { needsCurrentPassword } from "./set-password.ts";
 import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
@@ -15,7 +17,8 @@ import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
 interface Workplace {
   member: Member;
   organisation: Organisation;
-  flags: Flags & ShiftFlags & { keepsTimesheet: boolean };
+  flags: Flags & ShiftFlags & PayslipFlags & { keepsTimesheet: boolean };
+  flags: { areas: Area[]; mealVouchersEnabled: boolean; smartWorkingEnabled: boolean } & ShiftFlags & PayslipFlags;
   zone: ZoneOffsets;
   hasLeft: boolean;
   logoId: string | null;
@@ -29,11 +32,13 @@ export interface Viewer {
   mayCreateOrganisation: boolean;
   expiresAt: Date;
   memberships: Membership[];
+  formerMemberships: FormerMembership[];
   workplace: Workplace | null;
 }
 
 export async function loadViewer(runtime: Runtime, session: Session): Promise<Viewer> {
   const memberships = await loadMemberships(runtime, session.accountId);
+  const formerMemberships = await loadFormerMemberships(runtime, session.accountId);
   return {
     email: session.email,
     hasPassword: session.hasPassword,
@@ -41,7 +46,8 @@ export async function loadViewer(runtime: Runtime, session: Session): Promise<Vi
     mayCreateOrganisation: await mayCreateOrganisation(runtime.database.owner, runtime, session.email),
     expiresAt: session.expiresAt,
     memberships,
-    workplace: await loadWorkplace(runtime, session, memberships),
+    formerMemberships,
+    workplace: await loadWorkplace(runtime, session, { memberships, formerMemberships }),
   };
 }
 
@@ -49,7 +55,7 @@ export async function loadViewer(runtime: Runtime, session: Session): Promise<Vi
 async function loadWorkplace(
   runtime: Runtime,
   { orgId, memberId }: Session,
-  memberships: Membership[],
+  { memberships, formerMemberships }: Pick<Viewer, "memberships" | "formerMemberships">,
 ): Promise<Workplace | null> {
   if (!orgId || !memberId) return null;
   const hasLeft = !memberships.some((membership) => membership.memberId === memberId);
@@ -60,11 +66,17 @@ async function loadWorkplace(
     const flags = await loadFlags(db);
     const timeZone = await loadTimeZone(context, memberId, now);
     const shiftFlags = await loadShiftFlags({ ...context, member });
+    const payslipFlags = await loadPayslipFlags({ ...context, member }, flags.areas, formerMemberships);
     const keepsTimesheet = member.employed && (await loadKeepsTimesheet(db, memberId, dateInZone(now, timeZone)));
     return {
       member,
       organisation,
-      flags: { ...flags, ...shiftFlags, keepsTimesheet },
+      flags: { ...flags, ...shiftFlags, ...payslipFlags, keepsTimesheet },
+    const payslipFlags = await loadPayslipFlags({ ...context, member }, areas, formerMemberships);
+    return {
+      member,
+      organisation,
+      flags: { ...flags, ...shiftFlags, ...payslipFlags, areas },
       zone: zoneOffsets(now, timeZone),
       hasLeft,
       logoId: logo?.id ?? null,

@@ -1,8 +1,8 @@
 import { MessageChannel, type MessagePort } from "node:worker_threads";
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { isOverMemory } from "../../pdf/watched-thread.ts";
 import type { Runtime } from "../../services.ts";
 
-/** Nothing in a PDF says how far it unpacks, so the thread is watched. Node's own limits leave buffers out. */
 const MAX_THREAD_BYTES = 200 * 1024 * 1024;
 const WATCH_MS = 10;
 
@@ -16,11 +16,6 @@ interface ThreadWork<Input, Output> {
   isPdf: boolean;
 }
 
-async function isOverMemory({ threads: pool }: Runtime): Promise<boolean> {
-  const heap = await pool.threads[0]?.getHeapStatistics().catch(() => undefined);
-  return heap !== undefined && heap.used_heap_size + heap.external_memory > MAX_THREAD_BYTES;
-}
-
 /** A limit ends the thread. Time counts from when one takes the file, since waiting behind exports is not its fault. */
 export async function runWithinLimits<Input, Output>(
   runtime: Runtime,
@@ -31,7 +26,7 @@ export async function runWithinLimits<Input, Output>(
   const timers: NodeJS.Timeout[] = [];
 
   async function checkMemory(): Promise<void> {
-    if (await isOverMemory(runtime)) limit.abort(new Refusal("RECEIPT_TOO_COMPLEX"));
+    if (await isOverMemory(runtime, MAX_THREAD_BYTES)) limit.abort(new Refusal("RECEIPT_TOO_COMPLEX"));
   }
 
   start.once("message", () => {
