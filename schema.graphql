@@ -1003,6 +1003,7 @@ type Expense implements ExpenseFacts {
   """It arrived for a trip that had been closed meanwhile."""
   missedTrip: Boolean!
   note: String!
+  paidBy: PaidBy!
   paymentMethod: PaymentMethod!
   perKm: String
   prepaid: Boolean!
@@ -1083,6 +1084,7 @@ interface ExpenseFacts {
   journey: Journey
   merchant: String!
   note: String!
+  paidBy: PaidBy!
   paymentMethod: PaymentMethod!
   perKm: String
   prepaid: Boolean!
@@ -1135,6 +1137,11 @@ input ExpenseInput {
   journey: JourneyInput
   merchant: String! = ""
   note: String! = ""
+
+  """
+  It wins over `prepaid`. Without either the employee paid, unless a company card is stored.
+  """
+  paidBy: PaidBy
   paymentMethod: PaymentMethod! = card
   prepaid: Boolean! = false
   projectId: Id
@@ -1160,6 +1167,7 @@ type ExpenseLink {
 type ExpenseOptions {
   categories: [ExpenseCategory!]!
   currencyRates: [LatestRate!]!
+  hasCompanyCard: Boolean!
   mileageRates: [MileageRate!]!
 
   """Those that apply to the member."""
@@ -1283,6 +1291,7 @@ type ExpenseVersion implements ExpenseFacts {
   journey: Journey
   merchant: String!
   note: String!
+  paidBy: PaidBy!
   paymentMethod: PaymentMethod!
   perKm: String
   prepaid: Boolean!
@@ -2465,6 +2474,7 @@ input NewSiteInput {
 }
 
 type NextPaymentRun {
+  companyPaidExpenses: Int!
   people: Int!
   total: MinorUnits!
 }
@@ -2549,6 +2559,12 @@ type OwnEmployment {
 input PageInput {
   limit: Int! = 50
   offset: Int! = 0
+}
+
+enum PaidBy {
+  companyCard
+  employee
+  prepaid
 }
 
 enum PartMonthRule {
@@ -2714,6 +2730,9 @@ enum PaymentRoute {
 }
 
 type PaymentRun implements PaymentStage {
+  """How many expenses it only takes into its journal."""
+  companyPaidExpenses: Int!
+
   """When it is to be paid, and then when it was."""
   date: Date!
   id: Id!
@@ -4413,6 +4432,7 @@ type TripStatement {
   """
   balance: MinorUnits!
   claimedAllowanceDays: Int!
+  companyCard: MinorUnits!
   expenseCount: Int!
   notYetApproved: MinorUnits!
   paidAdvance: MinorUnits!

@@ -22,7 +22,7 @@ export function aLine({ amount = 1840, ...line } = {}) {
     customer: null,
     trip: null,
     rechargeable: false,
-    prepaid: false,
+    paidBy: "employee",
     receipts: [],
     ...line,
   };

@@ -102,7 +102,7 @@ export const CLAIMS: DemoClaim[] = [
     projectCode: "MOL-01",
     lines: [
       buy(-5, "Meals", "Ristorante del Ponte", 96_00, { note: "Lunch with the supplier's quality manager." }),
-      buy(-5, "Trains and flights", "Ferrovie Veloci", 68_00, { ...RECHARGED, prepaid: true }),
+      buy(-5, "Trains and flights", "Ferrovie Veloci", 68_00, { ...RECHARGED, paidBy: "prepaid" }),
       buy(-5, "Taxi", "Taxi Sabaudo", 18_40, RECHARGED),
     ],
     report: { title: "Design review in Torino", status: "submitted" },

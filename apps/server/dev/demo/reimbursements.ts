@@ -25,6 +25,8 @@ const FIXED_CODES: Record<string, string> = {
   owed: "18.46",
   bank: "24.05",
   payroll: "52.10",
+  companyCard: "52.40",
+  prepaid: "52.45",
 };
 
 /** Sets payments up, and pays all that has been approved so far. */

@@ -30,6 +30,16 @@ export const CORRECTIONS = [
     appliesTo: ["Nico's debt"],
     correct: () => 2_00,
   },
+  {
+    changelog: "Give the new accounts their codes",
+    appliesTo: ["the payment settings"],
+    correct({ accounts }) {
+      accounts.push(
+        { key: "companyCard", name: "Company cards", code: "" },
+        { key: "prepaid", name: "Prepaid by the company", code: "" },
+      );
+    },
+  },
 ];
 
 /** What version 1 answered, with its corrections. */

@@ -27,7 +27,7 @@ test("today's app delivers every kind of write that version 1 queued", async ({ 
     { command: "timeEntry.1", delivered: true },
     { command: "deleteExpense.1", delivered: true },
     { command: "removeReceipt.1", delivered: true },
-    { command: "saveExpense.1", delivered: true },
+    { command: "saveExpense.2", delivered: true },
     { command: "attachReceipt.1", delivered: true },
   ]);
 });

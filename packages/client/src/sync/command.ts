@@ -21,16 +21,19 @@ export interface WritePlan {
 
 /** A kind of write that works offline. */
 export interface Command<Payload> {
-  /** Stored with each write. A payload of a new shape takes a new name, as in `punch.2`, and the old one stays. */
+  /** Stored with each write. A payload of a new shape takes a new name, as in `punch.2`. */
   name: string;
   payload: z.ZodType<Payload>;
   plan(payload: Payload): WritePlan;
+  /** For each of its earlier names, what turns a payload that was stored under it into today's. */
+  upgrades: Record<string, z.ZodType>;
 }
 
 export function defineCommand<Payload>(
   name: string,
   payload: z.ZodType<Payload>,
   plan: (payload: Payload) => WritePlan,
+  upgrades: Command<Payload>["upgrades"] = {},
 ): Command<Payload> {
-  return { name, payload, plan };
+  return { name, payload, plan, upgrades };
 }

@@ -56,10 +56,11 @@ export function writeStore(storage: DurableStore, memberId: string, commands: Co
   }
 
   function withPlan(write: StoredWrite): PlannedWrite {
-    const command = commands.find(({ name }) => name === write.command);
+    const command = commands.find(({ name, upgrades }) => name === write.command || write.command in upgrades);
     if (!command) throw new Error(`The command ${write.command} is not in the list of commands.`);
-    const payload = command.payload.parse(write.payload);
-    return { ...write, payload, plan: command.plan(payload) };
+    const upgrade = command.upgrades[write.command];
+    const payload = command.payload.parse(upgrade ? upgrade.parse(write.payload) : write.payload);
+    return { ...write, command: command.name, payload, plan: command.plan(payload) };
   }
 
   async function read(place: Place): Promise<PlannedWrite | null> {

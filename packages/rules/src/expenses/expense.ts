@@ -7,6 +7,10 @@ import { Refusal } from "../refusals/refusal.ts";
 export const CATEGORY_KINDS = ["purchase", "mileage", "allowance"] as const;
 export const PAYMENT_METHODS = ["card", "cash", "transfer"] as const;
 
+/** Only what the employee paid is reimbursed, and what was prepaid is never recharged. */
+export const PAID_BY = ["employee", "companyCard", "prepaid"] as const;
+export type PaidBy = (typeof PAID_BY)[number];
+
 /** What a receipt can fill in. */
 export const SUGGESTED_FIELDS = ["amount", "currency", "date", "merchant", "categoryId"] as const;
 export type SuggestedField = (typeof SUGGESTED_FIELDS)[number];
@@ -38,7 +42,7 @@ const entered = z.object({
   paymentMethod: z.enum(PAYMENT_METHODS).default("card"),
   note: noteField.default(""),
   rechargeable: z.boolean().default(false),
-  prepaid: z.boolean().default(false),
+  paidBy: z.enum(PAID_BY),
 });
 
 const optionalId = idField.nullable().default(null);
@@ -51,8 +55,12 @@ export const expenseInput = entered.extend({
   customerId: optionalId,
   tripId: optionalId,
   untouched: untouchedFields,
+  /** Read only where `paidBy` is left out. */
+  prepaid: z.boolean().default(false),
+  paidBy: entered.shape.paidBy.nullish(),
 });
 export type ExpenseInput = z.output<typeof expenseInput>;
+export type EnteredExpense = z.output<typeof entered>;
 
 const named = z.object({ id: idField, name: z.string() });
 
@@ -80,7 +88,7 @@ export function inputOf(expense: ExpenseFacts & { id: string; editedFrom: string
 }
 
 /** Empties the fields that an expense of this kind and currency does not have, and that its form does not show. */
-export function withoutHiddenFields<Entered extends z.output<typeof entered>>(
+export function withoutHiddenFields<Entered extends EnteredExpense>(
   expense: Entered,
   { isMileage, accountingCurrency }: { isMileage: boolean; accountingCurrency: string },
 ): Entered {
@@ -89,6 +97,7 @@ export function withoutHiddenFields<Entered extends z.output<typeof entered>>(
       ...expense,
       journey: null,
       rateOverride: expense.currency === accountingCurrency ? null : expense.rateOverride,
+      paymentMethod: expense.paidBy === "companyCard" ? "card" : expense.paymentMethod,
     };
   }
   return {
@@ -99,7 +108,7 @@ export function withoutHiddenFields<Entered extends z.output<typeof entered>>(
     rateOverride: null,
     merchant: "",
     paymentMethod: "card",
-    prepaid: false,
+    paidBy: "employee",
   };
 }
 

@@ -58,11 +58,11 @@ test("an overridden rate wins, and the table's is kept beside it", () => {
 });
 
 test("a prepaid line counts in the total but is not due", () => {
-  const lines = [aLine({ amount: 420_00, prepaid: true }), aLine({ amount: 38_50 }), aLine({ amount: 61_20 })];
+  const lines = [aLine({ amount: 420_00, paidBy: "prepaid" }), aLine({ amount: 38_50 }), aLine({ amount: 61_20 })];
 
   expect(totalsOf(lines)).toEqual({ total: 519_70, due: 99_70 });
 });
 
 test("a line that is no longer prepaid is an increase", () => {
-  expect(isIncrease(aLine({ prepaid: true }), aLine({ prepaid: false }))).toBe(true);
+  expect(isIncrease(aLine({ paidBy: "prepaid" }), aLine({ paidBy: "employee" }))).toBe(true);
 });

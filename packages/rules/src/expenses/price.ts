@@ -6,7 +6,7 @@ import type { MinorUnits } from "../money/currency.ts";
 import { isImpossibleRate } from "../money/rate-slips.ts";
 import { rateOn, type CurrencyRate } from "../money/rates.ts";
 import { sumOf } from "../sum.ts";
-import type { ExpenseFacts } from "./expense.ts";
+import type { ExpenseFacts, PaidBy } from "./expense.ts";
 
 export interface MileageRate {
   vehicle: string;
@@ -51,14 +51,18 @@ export function priceOf(expense: Unpriced, { tableRate, perKm }: AppliedRates, a
   };
 }
 
-type Line = Pick<ExpenseFacts, "amountBase" | "prepaid">;
+type Line = Pick<ExpenseFacts, "amountBase" | "paidBy">;
 
 /** A total is the sum of its printed lines. What the company paid itself is not due to the employee. */
 export function totalsOf(lines: readonly Line[]): { total: MinorUnits; due: MinorUnits } {
   return {
     total: sumOf(lines, ({ amountBase }) => amountBase ?? 0),
-    due: sumOf(lines, ({ amountBase, prepaid }) => (prepaid ? 0 : (amountBase ?? 0))),
+    due: totalPaidBy("employee", lines),
   };
+}
+
+export function totalPaidBy(payer: PaidBy, lines: readonly Line[]): MinorUnits {
+  return sumOf(lines, ({ amountBase, paidBy }) => (paidBy === payer ? (amountBase ?? 0) : 0));
 }
 
 /** Whether an amendment makes the line cost more, or owes the employee more. */

@@ -12,9 +12,9 @@ interface EarlyAmendment {
 
 /** The facts that decide who pays what, in a fixed order. */
 function termsOf(expense: ExpenseFacts): unknown[] {
-  const { date, amount, currency, vat, rateOverride, paymentMethod, prepaid, rechargeable } = expense;
+  const { date, amount, currency, vat, rateOverride, paymentMethod, paidBy, rechargeable } = expense;
   const links = [expense.category, expense.project, expense.customer, expense.trip].map((link) => link?.id);
-  return [date, amount, currency, vat, rateOverride, paymentMethod, prepaid, rechargeable, ...links];
+  return [date, amount, currency, vat, rateOverride, paymentMethod, paidBy, rechargeable, ...links];
 }
 
 function departsFrom(amendments: EarlyAmendment[], line: ExpenseLine): boolean {

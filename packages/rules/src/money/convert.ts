@@ -19,6 +19,11 @@ export function convert(
   return roundToMinorUnits(majorUnits.times(rate), to);
 }
 
+/** As much of the total as `part` is of `whole`, rounded half up. */
+export function proportionOf(total: MinorUnits, part: MinorUnits, whole: MinorUnits): MinorUnits {
+  return whole === 0 ? 0 : Big(total).times(part).div(whole).round(0, Big.roundHalfUp).toNumber();
+}
+
 // An endless quotient is cut upwards, so that an exact half cent still rounds up.
 const Quotient = Big();
 Quotient.RM = Big.roundUp;

@@ -1,23 +1,18 @@
-import type { MinorUnits } from "../money/currency.ts";
 import type { Booking, Settlement } from "./payment.ts";
 import type { PaymentRoute } from "./run.ts";
+import type { Share } from "./shares.ts";
 
-export interface Posting<Line> {
-  /** An expense category's id, or one of `FIXED_ACCOUNTS`. */
-  account: string;
-  /** A debit is positive and a credit negative. */
-  amount: MinorUnits;
+export interface Posting<Line> extends Share {
   /** Absent from the postings that close a person's payment. */
   line?: Line;
 }
 
-function postingsOfLine<Line extends Booking>(line: Line): Posting<Line>[] {
-  const { kind, categoryId, amount, vat } = line;
-  if (categoryId === null) return [{ account: kind === "advance" ? "advances" : "bank", amount, line }];
-  return [
-    { account: categoryId, amount: amount - vat, line },
-    { account: "vat", amount: vat, line },
-  ];
+const ACCOUNTS_OF_KINDS: Partial<Record<Booking["kind"], string>> = { advance: "advances", repayment: "bank" };
+
+export function postingsOfLine<Line extends Booking>(line: Line): Posting<Line>[] {
+  const account = ACCOUNTS_OF_KINDS[line.kind];
+  const shares = account ? [{ account, projectId: null, amount: line.amount }] : line.shares;
+  return shares.map((share) => ({ ...share, line }));
 }
 
 /** One person's payment in double entry. Its debits equal its credits. */
@@ -28,8 +23,8 @@ export function postingsOf<Line extends Booking>(
 ): Posting<Line>[] {
   const postings: Posting<Line>[] = [
     ...lines.flatMap(postingsOfLine),
-    { account: "owed", amount: owedAfter - owedBefore },
-    { account: route, amount: -amount },
+    { account: "owed", projectId: null, amount: owedAfter - owedBefore },
+    { account: route, projectId: null, amount: -amount },
   ];
   return postings.filter((posting) => posting.amount !== 0);
 }

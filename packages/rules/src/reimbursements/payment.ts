@@ -1,13 +1,11 @@
-import Big from "big.js";
 import { z } from "zod";
-import type { ExpenseFacts } from "../expenses/expense.ts";
-import { totalsOf } from "../expenses/price.ts";
 import { dateField, idField } from "../input/fields.ts";
 import type { Translated } from "../language.ts";
 import type { MinorUnits } from "../money/currency.ts";
 import { amountField } from "../money/typed-money.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { sumOf } from "../sum.ts";
+import { areSameShares, sharesOf, type ExpenseToBook, type Share } from "./shares.ts";
 
 export const LINE_KINDS = ["expense", "reversal", "correction", "advance", "repayment"] as const;
 type LineKind = (typeof LINE_KINDS)[number];
@@ -23,12 +21,11 @@ export const LINE_KIND_NAMES: Record<LineKind, Translated> = {
 /** One thing that a run settles. */
 export interface Booking {
   kind: LineKind;
-  categoryId: string | null;
-  projectId: string | null;
+
   /** In the employee's favour, so an advance is negative. */
   amount: MinorUnits;
-  /** Part of the amount. */
-  vat: MinorUnits;
+  /** Only an expense has these. They add up to the amount. */
+  shares: Share[];
 }
 
 /** How one person's payment comes about. The first four are sums of bookings. */
@@ -42,31 +39,29 @@ export interface Settlement {
   owedAfter: MinorUnits;
 }
 
-type ExpenseToBook = Pick<ExpenseFacts, "amount" | "vat" | "amountBase" | "prepaid"> &
-  Pick<Booking, "categoryId" | "projectId">;
-
+/** What is due to the employee for an expense. */
 export function bookExpense(expense: ExpenseToBook): Booking {
-  const { due } = totalsOf([expense]);
-  // VAT is entered in the expense's own currency, and is the same share of the converted amount.
-  const vat = expense.vat && expense.amount ? Big(due).times(expense.vat).div(expense.amount) : null;
-  return {
-    kind: "expense",
-    categoryId: expense.categoryId,
-    projectId: expense.projectId,
-    amount: due,
-    vat: vat?.round(0, Big.roundHalfUp).toNumber() ?? 0,
-  };
+  if (expense.paidBy !== "employee") return { kind: "expense", amount: 0, shares: [] };
+  return { kind: "expense", amount: expense.amountBase, shares: sharesOf(expense) };
 }
 
-/** Takes back what was paid and books the expense anew, so that a new category or project reaches the ledger too. */
-export function bookAmendment(expense: ExpenseToBook, paid: Booking | undefined): Booking[] {
-  const correction: Booking = { ...bookExpense(expense), kind: "correction" };
-  if (!paid) return correction.amount === 0 ? [] : [correction];
+/** What the company paid itself for an expense. Nobody is due anything, so the shares hold the credit too. */
+export function bookCompanyPayment(expense: ExpenseToBook): Booking {
+  const { paidBy, amountBase } = expense;
+  if (paidBy === "employee" || amountBase === 0) return { kind: "expense", amount: 0, shares: [] };
 
-  const booked = ["amount", "vat", "categoryId", "projectId"] as const;
-  if (booked.every((fact) => paid[fact] === correction[fact])) return [];
-  const { categoryId, projectId, amount, vat } = paid;
-  return [{ kind: "reversal", categoryId, projectId, amount: -amount, vat: -vat }, correction];
+  const credit = { account: paidBy, projectId: null, amount: -amountBase };
+  return { kind: "expense", amount: 0, shares: [...sharesOf(expense), credit] };
+}
+
+/** Takes back what was booked and books the expense anew, so that a new category or project reaches the ledger too. */
+export function bookAmendment(amended: Booking, booked: Booking | undefined): Booking[] {
+  const correction: Booking = { ...amended, kind: "correction" };
+  if (areSameShares(booked?.shares ?? [], amended.shares)) return [];
+  if (!booked) return [correction];
+
+  const shares = booked.shares.map((share) => ({ ...share, amount: -share.amount }));
+  return [{ kind: "reversal", amount: -booked.amount, shares }, correction];
 }
 
 /** Nobody is paid less than nothing: what is missing is owed, and comes off their next payment. */

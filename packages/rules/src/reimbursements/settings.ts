@@ -7,7 +7,7 @@ import { bankCodeField, checkBankAccount } from "./bank-account.ts";
 import type { PaymentRoute } from "./run.ts";
 
 /** The ledger's accounts besides one for each expense category. */
-export const FIXED_ACCOUNTS = ["vat", "advances", "owed", "bank", "payroll"] as const;
+export const FIXED_ACCOUNTS = ["vat", "advances", "owed", "bank", "payroll", "companyCard", "prepaid"] as const;
 
 export const FIXED_ACCOUNT_NAMES: Record<(typeof FIXED_ACCOUNTS)[number], Translated> = {
   vat: { en: "Input VAT", it: "IVA a credito" },
@@ -15,6 +15,8 @@ export const FIXED_ACCOUNT_NAMES: Record<(typeof FIXED_ACCOUNTS)[number], Transl
   owed: { en: "Owed by employees", it: "Crediti verso dipendenti" },
   bank: { en: "Bank", it: "Banca" },
   payroll: { en: "Payable through payroll", it: "Rimborsi in busta paga" },
+  companyCard: { en: "Company cards", it: "Carte aziendali" },
+  prepaid: { en: "Prepaid by the company", it: "Spese prepagate dall'azienda" },
 };
 
 export const paymentSettingsInput = z.object({

@@ -2,13 +2,19 @@ import { expect, test } from "vitest";
 import { tripAccount } from "./statement.ts";
 
 function aCost(amountBase, cost = {}) {
-  return { amountBase, prepaid: false, status: "approved", ...cost };
+  return { amountBase, paidBy: "employee", status: "approved", ...cost };
 }
 
 test("a prepaid hotel is spent, but not owed to the traveller", () => {
-  const costs = [aCost(420_00, { prepaid: true }), aCost(38_50), aCost(61_20)];
+  const costs = [aCost(420_00, { paidBy: "prepaid" }), aCost(38_50), aCost(61_20)];
 
   expect(tripAccount(costs, 0)).toMatchObject({ spent: 519_70, prepaid: 420_00, balance: 99_70 });
+});
+
+test("a hotel on a company card is spent, but neither prepaid nor owed", () => {
+  const costs = [aCost(440_00, { paidBy: "companyCard" }), aCost(38_50)];
+
+  expect(tripAccount(costs, 0)).toMatchObject({ spent: 478_50, companyCard: 440_00, prepaid: 0, balance: 38_50 });
 });
 
 test("an advance is deducted from the balance, and is not spent", () => {
@@ -34,7 +40,7 @@ test("an expense without a rate is counted apart", () => {
 });
 
 test("a trip is reimbursed once all that the traveller paid is", () => {
-  const costs = [aCost(420_00, { prepaid: true }), aCost(38_50, { status: "reimbursed" })];
+  const costs = [aCost(420_00, { paidBy: "prepaid" }), aCost(38_50, { status: "reimbursed" })];
 
   expect(tripAccount(costs, 0, 38_50).reimbursed).toBe(true);
 });

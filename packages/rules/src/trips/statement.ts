@@ -1,16 +1,18 @@
+import type { PaidBy } from "../expenses/expense.ts";
 import type { ExpenseStatus } from "../expenses/lifecycle.ts";
-import { totalsOf } from "../expenses/price.ts";
+import { totalPaidBy, totalsOf } from "../expenses/price.ts";
 import type { MinorUnits } from "../money/currency.ts";
 
 interface TripExpense {
   amountBase: MinorUnits | null;
-  prepaid: boolean;
+  paidBy: PaidBy;
   status: ExpenseStatus;
 }
 
 export interface TripAccount {
   spent: MinorUnits;
   prepaid: MinorUnits;
+  companyCard: MinorUnits;
   /** What the traveller paid that is still a draft or waits for approval. */
   notYetApproved: MinorUnits;
   paidAdvance: MinorUnits;
@@ -25,12 +27,13 @@ export interface TripAccount {
 
 export function tripAccount(expenses: TripExpense[], paidAdvance: MinorUnits, settled: MinorUnits = 0): TripAccount {
   const counted = expenses.filter(({ status }) => status !== "rejected");
-  const own = counted.filter(({ prepaid, amountBase }) => !prepaid && amountBase !== 0);
+  const own = counted.filter(({ paidBy, amountBase }) => paidBy === "employee" && amountBase !== 0);
   const { total, due } = totalsOf(counted);
   const balance = due - paidAdvance - settled;
   return {
     spent: total,
-    prepaid: total - due,
+    prepaid: totalPaidBy("prepaid", counted),
+    companyCard: totalPaidBy("companyCard", counted),
     notYetApproved: totalsOf(own.filter(({ status }) => status === "draft" || status === "submitted")).total,
     paidAdvance,
     settled,

@@ -41,7 +41,7 @@ export async function addTripExpenses(
     setByTrip: true,
     date,
     categoryId: categoryId ?? allowanceCategory,
-    prepaid: categoryId !== null,
+    paidBy: categoryId ? ("prepaid" as const) : ("employee" as const),
     merchant: description,
     amount,
     amountBase: amount,

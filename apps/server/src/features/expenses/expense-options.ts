@@ -32,6 +32,12 @@ interface ExpenseOptions {
   mileageRates: StoredMileageRate[];
   currencyRates: CurrencyRate[];
   trips: OpenTrip[];
+  hasCompanyCard: boolean;
+}
+
+async function hasCompanyCard({ db, member }: MemberContext): Promise<boolean> {
+  const cards = await db.selectFrom("companyCards").select("active").where("memberId", "=", member.id).execute();
+  return cards.some(({ active }) => active);
 }
 
 function listOpenTrips({ db, member }: MemberContext): Promise<OpenTrip[]> {
@@ -62,6 +68,7 @@ export async function loadExpenseOptions(context: MemberContext): Promise<Expens
     mileageRates: await loadMileageRates(db),
     currencyRates: await loadLatestRates(context),
     trips: await listOpenTrips(context),
+    hasCompanyCard: await hasCompanyCard(context),
   };
 }
 

@@ -1,5 +1,5 @@
 import { builder } from "../../graphql/builder.ts";
-import { ExpenseStatusType, PaymentMethodType, SuggestedFieldType } from "./types.ts";
+import { ExpenseStatusType, PaidByType, PaymentMethodType, SuggestedFieldType } from "./types.ts";
 
 const JourneyInputType = builder.inputType("JourneyInput", {
   fields: (t) => ({ from: t.string(), to: t.string(), km: t.float(), vehicle: t.string(), roundTrip: t.boolean() }),
@@ -28,6 +28,11 @@ export const ExpenseInputType = builder.inputType("ExpenseInput", {
     tripId: t.field({ type: "Id", required: false }),
     rechargeable: t.boolean({ defaultValue: false }),
     prepaid: t.boolean({ defaultValue: false }),
+    paidBy: t.field({
+      type: PaidByType,
+      required: false,
+      description: "It wins over `prepaid`. Without either the employee paid, unless a company card is stored.",
+    }),
     untouched: t.field({
       type: [SuggestedFieldType],
       defaultValue: [],

@@ -36,6 +36,7 @@ const ExpenseOptionsType = builder.simpleObject("ExpenseOptions", {
     mileageRates: t.field({ type: [MileageRateType] }),
     currencyRates: t.field({ type: [LatestRateType] }),
     trips: t.field({ type: [TripOptionType], description: "The member's trips that take expenses." }),
+    hasCompanyCard: t.boolean(),
   }),
 });
 

@@ -5,6 +5,7 @@ import {
   type ExpenseFacts,
   type ExpenseInput,
 } from "@hr/rules/expenses/expense";
+import { withLeftOutFields } from "@hr/rules/expenses/left-out-fields";
 import { priceOf, ratesFor, type AppliedRates } from "@hr/rules/expenses/price";
 import { checkAmount } from "@hr/rules/money/typed-money";
 import { Refusal } from "@hr/rules/refusals/refusal";
@@ -72,7 +73,10 @@ export async function resolveInput(
   const takesTrip = trip?.status === "approved" || trip?.id === stored?.trip?.id;
   if (trip && !takesTrip && trip.status !== "closed") throw new Refusal("TRIP_NOT_OPEN", { field: "tripId" });
 
-  const entered = withoutHiddenFields(input, { isMileage: category?.kind === "mileage", accountingCurrency: currency });
+  const entered = withoutHiddenFields(withLeftOutFields(input, stored), {
+    isMileage: category?.kind === "mileage",
+    accountingCurrency: currency,
+  });
   checkExpense(entered);
 
   const rates = { ...ratesFor(entered, await loadRateTables(context, [entered])), ...frozen };

@@ -11,8 +11,8 @@ import { findExpense, type Expense } from "./select-expenses.ts";
 import { reportTripSpend } from "./trip-spend.ts";
 
 function keepingWhatTheTripSet(input: ExpenseInput, stored: Expense): ExpenseInput {
-  const { date, categoryId, amount, currency, tripId, prepaid } = inputOf({ ...stored, editedFrom: null });
-  return { ...input, date, categoryId, amount, currency, tripId, prepaid, untouched: [] };
+  const { date, categoryId, amount, currency, tripId, paidBy } = inputOf({ ...stored, editedFrom: null });
+  return { ...input, date, categoryId, amount, currency, tripId, paidBy, untouched: [] };
 }
 
 export async function saveExpense(context: MemberContext, input: ExpenseInput, revision: string): Promise<void> {

@@ -47,7 +47,7 @@ const trip = sql<Expense["trip"]>`case when trips.id is not null then json_build
   'id', trips.id, 'name', trips.destination, 'abroad', trips.abroad
 ) end`;
 
-const keptByTrip = sql<boolean>`set_by_trip and expenses.prepaid and coalesce(trips.status <> 'cancelled', false)`;
+const keptByTrip = sql<boolean>`set_by_trip and paid_by = 'prepaid' and coalesce(trips.status <> 'cancelled', false)`;
 
 const receipts = sql<Receipt[]>`(
   select coalesce(json_agg(${RECEIPT_AS_JSON} order by receipts.position), '[]')
@@ -84,7 +84,7 @@ export function selectExpenses(db: Db) {
     .leftJoin("trips", "trips.id", "expenses.tripId")
     .select(["expenses.id", "expenses.memberId", "expenses.status", "revision", "reportId", "setByTrip", "missedTrip"])
     .select(["date", "amount", "currency", "vat", "tableRate", "rateOverride", "perKm", "amountBase"])
-    .select(["merchant", "paymentMethod", "expenses.note", "rechargeable", "prepaid", "voided"])
+    .select(["merchant", "paymentMethod", "expenses.note", "rechargeable", "paidBy", "voided"])
     .select([sql<Expense["journey"]>`journey`.as("journey"), sql<ExpenseWarning[]>`warnings`.as("warnings")])
     .select(sql<SuggestedField[]>`untouched`.as("untouched"))
     .select([category.as("category"), project.as("project"), customer.as("customer"), trip.as("trip")])

@@ -1,4 +1,4 @@
-import { CATEGORY_KINDS, PAYMENT_METHODS, SUGGESTED_FIELDS } from "@hr/rules/expenses/expense";
+import { CATEGORY_KINDS, PAID_BY, PAYMENT_METHODS, SUGGESTED_FIELDS } from "@hr/rules/expenses/expense";
 import { EXPENSE_STATUSES } from "@hr/rules/expenses/lifecycle";
 import { WARNING_KINDS } from "@hr/rules/expenses/review";
 import { builder } from "../../graphql/builder.ts";
@@ -9,6 +9,7 @@ import type { Amendment } from "./select-expenses.ts";
 
 export const ExpenseStatusType = builder.enumType("ExpenseStatus", { values: EXPENSE_STATUSES });
 export const PaymentMethodType = builder.enumType("PaymentMethod", { values: PAYMENT_METHODS });
+export const PaidByType = builder.enumType("PaidBy", { values: PAID_BY });
 export const CategoryKindType = builder.enumType("ExpenseCategoryKind", { values: CATEGORY_KINDS });
 export const SuggestedFieldType = builder.enumType("SuggestedField", { values: SUGGESTED_FIELDS });
 const WarningKindType = builder.enumType("ExpenseWarningKind", { values: WARNING_KINDS });
@@ -68,9 +69,13 @@ const ExpenseFactsType = builder.simpleInterface("ExpenseFacts", {
     customer: t.field({ type: ExpenseLinkType, nullable: true }),
     trip: t.field({ type: TripOfExpenseType, nullable: true }),
     rechargeable: t.boolean(),
-    prepaid: t.boolean(),
+    paidBy: t.field({ type: PaidByType }),
   }),
 });
+
+builder.interfaceField(ExpenseFactsType, "prepaid", (t) =>
+  t.boolean({ resolve: ({ paidBy }) => paidBy === "prepaid" }),
+);
 
 const ExpenseVersionType = builder.simpleObject("ExpenseVersion", {
   interfaces: [ExpenseFactsType],

@@ -8,7 +8,7 @@ export function rechargeableExpenses(db: Db) {
   return db
     .selectFrom("expenses")
     .where("expenses.rechargeable", "=", true)
-    .where("expenses.prepaid", "=", false)
+    .where("expenses.paidBy", "!=", "prepaid")
     .where("expenses.voided", "=", false)
     .where("expenses.status", "in", ["approved", "reimbursed"]);
 }

@@ -9,13 +9,10 @@ import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { pageOf, type Page, type PageRequest } from "../../graphql/paging.ts";
-import {
-  loadUnsettledAmounts,
-  loadUnsettledLines,
-  type PaymentLine,
-  type People,
-  type UnsettledAmount,
-} from "./unsettled-lines.ts";
+import { loadUnbookedCompanyLines } from "./company-paid-lines.ts";
+import type { PaymentLine } from "./expense-lines.ts";
+import type { Run } from "./run-queries.ts";
+import { loadUnsettledAmounts, loadUnsettledLines, type People, type UnsettledAmount } from "./unsettled-lines.ts";
 
 export interface Payee extends Settlement {
   memberId: string;
@@ -135,8 +132,13 @@ export async function listDuePayments(
 export async function loadNextRun(
   context: MemberContext,
   route?: PaymentRoute | null,
-): Promise<{ total: MinorUnits; people: number }> {
+): Promise<Pick<Run, "total" | "people" | "companyPaidExpenses">> {
   const due = (await loadDuePayments(context)).filter(hasLines);
   const payments = route ? due.filter((payment) => !lacksDetails(payment, route)) : due;
-  return { total: sumOf(payments, ({ amount }) => amount), people: payments.length };
+  const companyLines = await loadUnbookedCompanyLines(context);
+  return {
+    total: sumOf(payments, ({ amount }) => amount),
+    people: payments.length,
+    companyPaidExpenses: new Set(companyLines.map(({ sourceId }) => sourceId)).size,
+  };
 }

@@ -5,8 +5,8 @@ import { notAllowed, requirePermission, requirePermissionFor } from "../../conte
 import type { Db } from "../../database/database.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import type { Payee } from "./due-payments.ts";
+import type { PaymentLine } from "./expense-lines.ts";
 import { loadRun } from "./run-queries.ts";
-import type { PaymentLine } from "./unsettled-lines.ts";
 
 /** One person's part of a run. */
 interface Payment extends Payee {
@@ -68,7 +68,7 @@ export async function listPaymentLines(
   context: MemberContext,
   paymentId: string,
   page: PageRequest,
-): Promise<Page<PaymentLine & { id: number }>> {
+): Promise<Page<Omit<PaymentLine, "shares"> & { id: number }>> {
   const { id, memberId } = await loadPayment(context, paymentId);
   const lines = context.db
     .selectFrom("paymentLines")

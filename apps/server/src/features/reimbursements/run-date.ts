@@ -12,9 +12,9 @@ export async function checkRunDate(
 ): Promise<void> {
   const { newest } = await db
     .selectFrom("paymentLines")
-    .select(({ fn }) => fn.max("date").as("newest"))
+    .select(({ fn }) => fn.max<CalendarDate | null>("date").as("newest"))
     .where("runId", "=", run.id)
     .executeTakeFirstOrThrow();
-  const earliest = newest < run.startedOn ? newest : run.startedOn;
+  const earliest = newest !== null && newest < run.startedOn ? newest : run.startedOn;
   checkPaidOn(date, { earliest, today: dateInZone(now, organisation.timeZone) });
 }

@@ -19,7 +19,7 @@ import { RouteType, RunType } from "./types.ts";
 const RunFileType = builder.enumType("PaymentRunFile", { values: RUN_FILES });
 
 const NextRunType = builder.simpleObject("NextPaymentRun", {
-  fields: (t) => ({ total: t.field({ type: "MinorUnits" }), people: t.int() }),
+  fields: (t) => ({ total: t.field({ type: "MinorUnits" }), people: t.int(), companyPaidExpenses: t.int() }),
 });
 
 const AccountFlagType = builder.enumType("AccountFlag", { values: ACCOUNT_FLAGS });

@@ -17,7 +17,10 @@ export interface Run {
   reopenedBy: string | null;
   total: MinorUnits;
   people: number;
+  companyPaidExpenses: number;
 }
+
+const COMPANY_PAID_EXPENSES = sql<number>`(select count(distinct source_id) from company_paid_lines where run_id = run.id)`;
 
 function selectRuns({ db, member, organisation }: MemberContext) {
   requirePermission(member, "payments.manage");
@@ -25,8 +28,9 @@ function selectRuns({ db, member, organisation }: MemberContext) {
     .selectFrom("paymentRuns as run")
     .select(["id", "number", "route", "status", "date", "startedAt", "reopenedBy"])
     .select(sql<CalendarDate>`(started_at at time zone ${organisation.timeZone})::date`.as("startedOn"))
-    .select(sql<number>`(select sum(amount)::bigint from payments where run_id = run.id)`.as("total"))
-    .select(sql<number>`(select count(*) from payments where run_id = run.id)`.as("people"));
+    .select(sql<number>`(select coalesce(sum(amount), 0)::bigint from payments where run_id = run.id)`.as("total"))
+    .select(sql<number>`(select count(*) from payments where run_id = run.id)`.as("people"))
+    .select(COMPANY_PAID_EXPENSES.as("companyPaidExpenses"));
 }
 
 export function loadRun(context: MemberContext, id: string): Promise<Run> {

@@ -7,6 +7,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { auditRun } from "./audit-run.ts";
+import { insertCompanyLines, loadUnbookedCompanyLines } from "./company-paid-lines.ts";
 import { lockDuePayments, type DuePayment } from "./due-payments.ts";
 import { loadPaymentSettings } from "./settings.ts";
 
@@ -14,11 +15,15 @@ export async function startRun(context: MemberContext, { route, date, skipIncomp
   const { db, member, now, organisation } = context;
   requirePermission(member, "payments.manage");
   if (date < dateInZone(now, organisation.timeZone)) throw new Refusal("PAYMENT_DATE_PASSED", { field: "date" });
-  checkRoute(route, await loadPaymentSettings(context), organisation.currency);
 
   const due = await lockDuePayments(context);
   const payments = skipIncomplete ? due.filter((payment) => !lacksDetails(payment, route)) : due;
-  checkPayees(payments, route);
+  const companyLines = await loadUnbookedCompanyLines(context);
+  const isOnlyForJournal = payments.length === 0 && companyLines.length > 0;
+  if (!isOnlyForJournal) {
+    checkRoute(route, await loadPaymentSettings(context), organisation.currency);
+    checkPayees(payments, route);
+  }
 
   const { id } = await db
     .insertInto("paymentRuns")
@@ -26,6 +31,7 @@ export async function startRun(context: MemberContext, { route, date, skipIncomp
     .returning("id")
     .executeTakeFirstOrThrow();
   await insertPayments(db, id, payments);
+  await insertCompanyLines(db, id, companyLines);
   await auditRun(context, id, "started");
   return id;
 }
@@ -47,11 +53,11 @@ async function insertPayments(db: Db, runId: string, due: DuePayment[]): Promise
   const lines = due.flatMap((payment) => payment.lines);
   await sql`
     insert into payment_lines (
-      run_id, member_id, kind, source_id, revision, date, description, category_id, project_id, amount, vat
+      run_id, member_id, kind, source_id, revision, date, description, category_id, amount, shares
     )
     select ${runId}, * from json_to_recordset(${JSON.stringify(lines)}) as line (
       "memberId" uuid, kind payment_line_kind, "sourceId" uuid, revision uuid, date date, description text,
-      "categoryId" uuid, "projectId" uuid, amount bigint, vat bigint
+      "categoryId" uuid, amount bigint, shares jsonb
     )
   `.execute(db);
 }

@@ -51,6 +51,7 @@ export const RunType = builder.simpleObject("PaymentRun", {
     startedOn: t.field({ type: "Date" }),
     total: t.field({ type: "MinorUnits" }),
     people: t.int(),
+    companyPaidExpenses: t.int({ description: "How many expenses it only takes into its journal." }),
   }),
 });
 

@@ -1,32 +1,22 @@
-import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
-import type { Journey } from "@hr/rules/expenses/expense";
-import { titleOf } from "@hr/rules/expenses/listing";
 import { advanceToDeduct } from "@hr/rules/reimbursements/advance";
 import { bookAmendment, bookExpense, type Booking } from "@hr/rules/reimbursements/payment";
+import type { Share } from "@hr/rules/reimbursements/shares";
 import { sql, type Expression, type SelectQueryBuilder } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
-import { shownName } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import type { DB } from "../../database/tables.generated.ts";
-
-export interface PaymentLine extends Booking {
-  memberId: string;
-  sourceId: string;
-  revision: string | null;
-  date: CalendarDate;
-  description: string;
-}
+import { lineOf, selectExpensesToBook, type PaymentLine } from "./expense-lines.ts";
 
 export type UnsettledAmount = Pick<PaymentLine, "memberId" | "kind" | "amount">;
 
 /** A query for members' ids. */
 export type People = SelectQueryBuilder<DB, "members", { id: string }>;
 
-const NOT_AN_EXPENSE = { revision: null, categoryId: null, projectId: null, vat: 0 };
+const NOT_AN_EXPENSE = { revision: null, categoryId: null, shares: [] };
 
-const IS_TO_PAY = sql<boolean>`report.status = 'approved' and not prepaid and not voided`;
+const IS_TO_PAY = sql<boolean>`report.status = 'approved' and paid_by = 'employee' and not voided`;
 const IS_AMENDED_SINCE_PAID = sql<boolean>`report.status = 'reimbursed' and amended_by is not null`;
 const REVISION_IS_IN_NO_RUN = sql<boolean>`not exists (
   select from payment_lines as line where (source_id, line.revision) = (expenses.id, expenses.revision)
@@ -36,7 +26,7 @@ async function loadLastPaid(db: Db, expenseIds: string[]): Promise<Map<string, B
   const lines = await db
     .selectFrom("paymentLines")
     .distinctOn("sourceId")
-    .select(["sourceId", "kind", "categoryId", "projectId", "amount", "vat"])
+    .select(["sourceId", "kind", "amount", sql<Share[]>`shares`.as("shares")])
     .where("sourceId", "=", anyOf(expenseIds))
     .where("kind", "!=", "reversal")
     .orderBy("sourceId")
@@ -45,34 +35,12 @@ async function loadLastPaid(db: Db, expenseIds: string[]): Promise<Map<string, B
   return new Map(lines.map(({ sourceId, ...booking }) => [sourceId, booking]));
 }
 
-function selectUnsettled(db: Db, people: People) {
-  return db
-    .selectFrom("expenses")
-    .innerJoin("expenseReports as report", "report.id", "expenses.reportId")
-    .where("report.memberId", "in", people)
-    .where(REVISION_IS_IN_NO_RUN);
-}
-
-/** Only what a line needs. Whole expenses, with their receipts and amendments, take several times as long to read. */
 function loadExpensesToBook(db: Db, people: People, wanted: Expression<boolean>) {
-  return selectUnsettled(db, people)
-    .innerJoin("expenseCategories as category", "category.id", "expenses.categoryId")
-    .select(["expenses.id", "expenses.memberId", "revision", "date", "merchant"])
-    .select(shownName("category").as("categoryName"))
-    .select(["categoryId", "projectId", "amount", "vat", "amountBase", "prepaid"])
-    .select(sql<Journey | null>`journey`.as("journey"))
+  return selectExpensesToBook(db)
+    .where("report.memberId", "in", people)
+    .where(REVISION_IS_IN_NO_RUN)
     .where(wanted)
-    .orderBy("date")
-    .orderBy("expenses.id")
     .execute();
-}
-
-type ExpenseToBook = Awaited<ReturnType<typeof loadExpensesToBook>>[number];
-
-function lineOf(expense: ExpenseToBook, booking: Booking): PaymentLine {
-  const { id, memberId, revision, date, journey, merchant, categoryName } = expense;
-  const description = titleOf({ journey, merchant, category: { name: categoryName } });
-  return { memberId, sourceId: id, revision, date, description, ...booking };
 }
 
 async function loadExpenseLines(db: Db, people: People): Promise<PaymentLine[]> {
@@ -87,14 +55,18 @@ async function loadCorrectionLines(db: Db, people: People): Promise<PaymentLine[
     expenses.map(({ id }) => id),
   );
   return expenses.flatMap((expense) =>
-    bookAmendment(expense, lastPaid.get(expense.id)).map((booking) => lineOf(expense, booking)),
+    bookAmendment(bookExpense(expense), lastPaid.get(expense.id)).map((booking) => lineOf(expense, booking)),
   );
 }
 
 function loadExpenseTotals(db: Db, people: People): Promise<UnsettledAmount[]> {
-  return selectUnsettled(db, people)
+  return db
+    .selectFrom("expenses")
+    .innerJoin("expenseReports as report", "report.id", "expenses.reportId")
     .select(["report.memberId", sql.lit("expense" as const).as("kind")])
     .select(sql<number>`sum(amount_base)::bigint`.as("amount"))
+    .where("report.memberId", "in", people)
+    .where(REVISION_IS_IN_NO_RUN)
     .where(IS_TO_PAY)
     .groupBy("report.memberId")
     .execute();
@@ -111,10 +83,10 @@ async function loadAdvanceLines(
   )`;
   const approved = sql<number>`(
     select coalesce(sum(amount_base), 0)::bigint from expenses
-    where trip_id = trips.id and not prepaid and expenses.status in ('approved', 'reimbursed')
+    where trip_id = trips.id and paid_by = 'employee' and expenses.status in ('approved', 'reimbursed')
   )`;
   const claimWaits = sql<boolean>`exists (
-    select from expenses where trip_id = trips.id and not prepaid and expenses.status = 'submitted'
+    select from expenses where trip_id = trips.id and paid_by = 'employee' and expenses.status = 'submitted'
   )`;
 
   const trips = await db

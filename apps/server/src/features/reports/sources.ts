@@ -59,7 +59,7 @@ function expenseSource(expenses: Expression<unknown>): RawBuilder<unknown> {
     select expense.id, expense.id as subject_id, member_id, date,
       concat_ws(' · ', ${shownName("category")}, nullif(merchant, ''), journey->>'to') as description,
       project_id, customer_id, category_id, trip_id,
-      amount_base as amount, case when prepaid then amount_base else 0 end as prepaid
+      amount_base as amount, case when paid_by = 'prepaid' then amount_base else 0 end as prepaid
     from ${expenses} as expense
     left join expense_categories as category on category.id = category_id`;
 }

@@ -76,6 +76,7 @@ const TripStatementType = builder.simpleObject("TripStatement", {
     expenseCount: t.int(),
     spent: t.field({ type: "MinorUnits" }),
     prepaid: t.field({ type: "MinorUnits" }),
+    companyCard: t.field({ type: "MinorUnits" }),
     notYetApproved: t.field({ type: "MinorUnits" }),
     paidAdvance: t.field({ type: "MinorUnits" }),
     settled: t.field({

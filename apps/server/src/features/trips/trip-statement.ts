@@ -22,7 +22,7 @@ export async function loadTripStatement(context: MemberContext, id: string): Pro
   const trip = await loadVisibleTrip(context, id);
   const expenses = await db
     .selectFrom("expenses")
-    .select(["id", "amountBase", "prepaid", "status"])
+    .select(["id", "amountBase", "paidBy", "status"])
     .where("tripId", "=", id)
     .execute();
   const entries = await db.selectFrom("timeEntries").select(["kind", "minutes"]).where("tripId", "=", id).execute();

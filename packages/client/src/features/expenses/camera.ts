@@ -2,7 +2,7 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import type { Device, KeptFile } from "../../device/device.ts";
 import type { Queue } from "../../sync/create-queue.ts";
 import { attachReceiptCommand } from "../receipts/commands.ts";
-import { saveExpenseCommand, type Draft } from "./commands.ts";
+import { saveExpenseCommand, storedDraft, type Draft } from "./commands.ts";
 
 type Phone = Pick<Device, "photos" | "storage">;
 
@@ -27,7 +27,7 @@ export async function recoverDraftAtCamera(queue: Queue, { photos, storage }: Ph
   const stored = await storage.get(keyOf(memberId));
   if (stored === null) return;
 
-  const draft = saveExpenseCommand.payload.parse(JSON.parse(stored));
+  const draft = storedDraft.parse(JSON.parse(stored));
   await queue.add(saveExpenseCommand, draft);
   await storage.remove(keyOf(memberId));
   for (const file of await photos.recover()) await queue.add(attachReceiptCommand, { expenseId: draft.id, file });

@@ -42,7 +42,7 @@ const EXPENSE_FACTS = graphql(`
       abroad
     }
     rechargeable
-    prepaid
+    paidBy
   }
 `);
 

@@ -3,6 +3,7 @@ import type { ResultOf } from "gql.tada";
 import { graphql } from "../../api/graphql.ts";
 import { useApiQuery, type Loading } from "../../api/use-api-query.ts";
 import { useWorkplace } from "../../session/session-context.ts";
+import { useArea } from "../../session/use-access.ts";
 import { useToday } from "../../session/use-site-clock.ts";
 import { EXPENSE, type Expense } from "./expense.ts";
 import { useQueuedExpenses } from "./queued-expenses.ts";
@@ -11,6 +12,7 @@ const EXPENSE_OPTIONS = graphql(
   `
     query ExpenseOptions {
       expenseOptions {
+        hasCompanyCard
         categories {
           id
           name
@@ -83,11 +85,13 @@ export function useExpenseOptions(): Loading<ExpenseOptions> {
   const { currency } = useWorkplace().organisation;
   const today = useToday();
   const queued = useQueuedExpenses();
+  const usesCards = useArea("cards");
   const { data, ...query } = useApiQuery(EXPENSE_OPTIONS, {});
   return {
     ...query,
     data: data && {
       ...data.expenseOptions,
+      hasCompanyCard: usesCards && data.expenseOptions.hasCompanyCard,
       accountingCurrency: currency,
       today,
       projects: data.projects.items,

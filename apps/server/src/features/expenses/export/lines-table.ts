@@ -74,7 +74,7 @@ export function linesTable({ language, currency, report }: ReportFacts): Content
         share: 16,
         figure: true,
         text: ({ amountBase }) => money(amountBase, currency),
-        details: ({ prepaid, voided }) => [prepaid && t("prepaid"), voided && t("voided")],
+        details: ({ paidBy, voided }) => [paidBy !== "employee" && t(paidBy), voided && t("voided")],
       },
     ],
     report.lines.map((line, index) => ({ ...line, number: index + 1 })),

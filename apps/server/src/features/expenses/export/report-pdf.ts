@@ -1,6 +1,6 @@
 import { formatDate, formatPeriod } from "@hr/rules/calendar/format-dates";
 import { titleOf } from "@hr/rules/expenses/listing";
-import { totalsOf } from "@hr/rules/expenses/price";
+import { totalPaidBy, totalsOf } from "@hr/rules/expenses/price";
 import { DEFAULT_LOCALES } from "@hr/rules/language";
 import { formatMoney, type MinorUnits } from "@hr/rules/money/currency";
 import type { Content } from "pdfmake/interfaces.js";
@@ -28,7 +28,9 @@ function totals({ language, currency, report, advances }: ReportFacts): Content 
   const t = wordsIn(language);
   const money = (amount: MinorUnits): string => formatMoney(amount, currency, DEFAULT_LOCALES[language]);
   const sums = [{ label: t("total"), value: money(report.total) }];
-  if (report.due < report.total) sums.push({ label: t("paidByCompany"), value: money(report.due - report.total) });
+  const [onCard, prepaid] = [totalPaidBy("companyCard", report.lines), totalPaidBy("prepaid", report.lines)];
+  if (onCard !== 0) sums.push({ label: t("companyCard"), value: money(-onCard) });
+  if (prepaid !== 0) sums.push({ label: t("paidByCompany"), value: money(-prepaid) });
   return [
     totalsBlock(sums, { label: t("due"), value: money(report.due) }),
     // A trip can have several reports and its advance is deducted once, so no single report subtracts it.

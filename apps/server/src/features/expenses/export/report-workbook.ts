@@ -1,6 +1,6 @@
 import { amendmentsInForce } from "@hr/rules/expenses/amendments";
 import { titleOf } from "@hr/rules/expenses/listing";
-import { totalsOf } from "@hr/rules/expenses/price";
+import { totalPaidBy, totalsOf } from "@hr/rules/expenses/price";
 import type { Decimal } from "@hr/rules/input/typed-number";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
 import { moneyCell, type Cell } from "../../../exports/table.ts";
@@ -46,7 +46,7 @@ function expenseColumns({ language, currency, report, projectCodes }: ReportFact
       total: moneyCell(report.due, currency),
     },
     { heading: t("payment"), cell: (line) => paymentOf(line, t) },
-    { heading: t("prepaid"), cell: ({ prepaid }) => t(prepaid ? "yes" : "no") },
+    { heading: t("prepaid"), cell: ({ paidBy }) => t(paidBy === "prepaid" ? "yes" : "no") },
     { heading: t("rechargeable"), cell: ({ rechargeable }) => t(rechargeable ? "yes" : "no") },
     { heading: t("projectCode"), cell: ({ project }) => project && projectCodes.get(project.id) },
     { heading: t("project"), cell: ({ project }) => project?.name },
@@ -74,6 +74,7 @@ function expensesSheet(facts: ReportFacts): Sheet {
 
 function summarySheet({ language, organisationName, currency, exportedOn, report, advances }: ReportFacts): Sheet {
   const t = wordsIn(language);
+  const onCard = totalPaidBy("companyCard", report.lines);
   return {
     name: t("summary"),
     headings: [t("report"), report.title],
@@ -84,7 +85,8 @@ function summarySheet({ language, organisationName, currency, exportedOn, report
       [t("exportedOn"), { date: exportedOn }],
       [t("currency"), currency],
       [t("total"), moneyCell(report.total, currency)],
-      [t("paidByCompany"), moneyCell(report.total - report.due, currency)],
+      ...(onCard === 0 ? [] : [[t("companyCard"), moneyCell(onCard, currency)]]),
+      [t("paidByCompany"), moneyCell(totalPaidBy("prepaid", report.lines), currency)],
       [t("due"), moneyCell(report.due, currency)],
       ...advances.map(({ destination, advance }) => [`${t("advance")} (${destination})`, moneyCell(advance, currency)]),
     ],

@@ -25,6 +25,7 @@ export const wordsIn = defineWords({
   cash: { en: "Cash", it: "Contanti" },
   transfer: { en: "Bank transfer", it: "Bonifico" },
   prepaid: { en: "Prepaid", it: "Prepagata" },
+  companyCard: { en: "Company card", it: "Carta aziendale" },
   rechargeable: { en: "Rechargeable", it: "Riaddebitabile" },
   customer: { en: "Customer", it: "Cliente" },
   trip: { en: "Trip", it: "Trasferta" },
@@ -53,7 +54,8 @@ export const wordsIn = defineWords({
 
 type Words = ReturnType<typeof wordsIn>;
 
-/** How the employee paid. Nobody pays for mileage or an allowance, and a trip's prepaid item does not say how. */
-export function paymentOf({ category, setByTrip, paymentMethod }: Expense, t: Words): string | null {
+/** How it was paid. Nobody pays for mileage or an allowance, and a trip's prepaid item does not say how. */
+export function paymentOf({ category, setByTrip, paidBy, paymentMethod }: Expense, t: Words): string | null {
+  if (paidBy === "companyCard") return t(paidBy);
   return category?.kind === "purchase" && !setByTrip ? t(paymentMethod) : null;
 }

@@ -17,6 +17,8 @@ const OWN_TABLES = [
   "billed_hours",
   "billed_lines",
   "calendar_feeds",
+  "company_cards",
+  "company_paid_lines",
   "employments",
   "expense_amendments",
   "expense_reports",

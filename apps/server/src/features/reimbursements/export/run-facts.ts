@@ -1,10 +1,13 @@
 import type { Language } from "@hr/rules/language";
+import type { Share } from "@hr/rules/reimbursements/shares";
+import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
+import { loadCompanyLinesOfRun, type CompanyPaidLine } from "../company-paid-lines.ts";
 import type { Payee } from "../due-payments.ts";
+import type { PaymentLine } from "../expense-lines.ts";
 import { selectPaymentsOfRun } from "../payment-queries.ts";
 import { loadRun, type Run } from "../run-queries.ts";
 import { loadPaymentSettings, type PaymentSettings } from "../settings.ts";
-import type { PaymentLine } from "../unsettled-lines.ts";
 
 /** All that a run's files say. */
 export interface RunFacts {
@@ -13,11 +16,14 @@ export interface RunFacts {
   run: Run;
   settings: PaymentSettings;
   payments: Payee[];
-  lines: (PaymentLine & { projectCode: string | null })[];
+  lines: PaymentLine[];
+  companyLines: CompanyPaidLine[];
+  projectCodes: Map<string | null, string>;
 }
 
 export async function loadRunFacts(context: MemberContext, id: string): Promise<RunFacts> {
   const { db, member, organisation } = context;
+  const projects = await db.selectFrom("projects").select(["id", "code"]).execute();
   return {
     language: member.language,
     currency: organisation.currency,
@@ -26,12 +32,13 @@ export async function loadRunFacts(context: MemberContext, id: string): Promise<
     payments: await selectPaymentsOfRun(db, id).execute(),
     lines: await db
       .selectFrom("paymentLines")
-      .leftJoin("projects", "projects.id", "paymentLines.projectId")
-      .selectAll("paymentLines")
-      .select("projects.code as projectCode")
+      .select(["memberId", "kind", "sourceId", "revision", "categoryId", "date", "description", "amount"])
+      .select(sql<Share[]>`shares`.as("shares"))
       .where("runId", "=", id)
       .orderBy("paymentLines.id")
       .execute(),
+    companyLines: await loadCompanyLinesOfRun(db, id),
+    projectCodes: new Map(projects.map((project) => [project.id, project.code])),
   };
 }
 

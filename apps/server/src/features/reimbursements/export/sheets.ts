@@ -1,9 +1,9 @@
-import { postingsOf } from "@hr/rules/reimbursements/journal";
+import { postingsOf, postingsOfLine, type Posting } from "@hr/rules/reimbursements/journal";
 import { LINE_KIND_NAMES } from "@hr/rules/reimbursements/payment";
 import { moneyCell, type Cell } from "../../../exports/table.ts";
 import { COMMON_WORDS, defineWords } from "../../../exports/words.ts";
 import type { Sheet } from "../../../exports/workbook.ts";
-import type { PaymentLine } from "../unsettled-lines.ts";
+import type { PaymentLine } from "../expense-lines.ts";
 import { payeesOf, type RunFacts } from "./run-facts.ts";
 
 const runWords = defineWords({
@@ -39,29 +39,39 @@ export function payrollSheet(facts: RunFacts): Sheet {
   };
 }
 
+type JournalLine = Pick<PaymentLine, "kind" | "date" | "description">;
+
 /** It has no row of totals, which an accounting program would import as a posting. */
-export function journalSheet({ language, currency, run, settings, payments, lines }: RunFacts): Sheet {
+export function journalSheet(facts: RunFacts): Sheet {
+  const { language, currency, run, settings, payments, lines, companyLines, projectCodes } = facts;
   const t = runWords(language);
   const accounts = new Map(settings.accounts.map((account) => [account.key, account]));
   const linesOf = Map.groupBy(lines, ({ memberId }) => memberId);
-  const describe = ({ kind, description }: PaymentLine): string =>
+  const describe = ({ kind, description }: JournalLine): string =>
     [LINE_KIND_NAMES[kind][language], description].filter(Boolean).join(": ");
 
   const columns = ["date", "reference", "account", "accountName", "debit", "credit", "currency"] as const;
   const details = ["employee", "project", "description", "documentDate"] as const;
-  const rows = payments.flatMap((payment) =>
-    postingsOf(payment, linesOf.get(payment.memberId) ?? [], run.route).map(({ account, amount, line }): Cell[] => [
-      { date: run.date },
-      `${t("run")} ${run.number}`,
-      accounts.get(account)?.code ?? null,
-      accounts.get(account)?.name ?? null,
-      moneyCell(amount > 0 ? amount : null, currency),
-      moneyCell(amount < 0 ? -amount : null, currency),
-      currency,
-      payment.name,
-      ...(line ? [line.projectCode, describe(line), { date: line.date }] : [null, null, null]),
-    ]),
-  );
+  const rowOf = (name: string, { account, projectId, amount, line }: Posting<JournalLine>): Cell[] => [
+    { date: run.date },
+    `${t("run")} ${run.number}`,
+    accounts.get(account)?.code ?? null,
+    accounts.get(account)?.name ?? null,
+    moneyCell(amount > 0 ? amount : null, currency),
+    moneyCell(amount < 0 ? -amount : null, currency),
+    currency,
+    name,
+    projectCodes.get(projectId) ?? null,
+    ...(line ? [describe(line), { date: line.date }] : [null, null]),
+  ];
+  const rows = [
+    ...payments.flatMap((payment) =>
+      postingsOf(payment, linesOf.get(payment.memberId) ?? [], run.route).map((posting) =>
+        rowOf(payment.name, posting),
+      ),
+    ),
+    ...companyLines.flatMap((line) => postingsOfLine(line).map((posting) => rowOf(line.name, posting))),
+  ];
   return {
     name: t("journal"),
     headings: [...columns, ...details].map(t),

@@ -3,11 +3,13 @@ import { isIncrease } from "@hr/rules/expenses/price";
 import type { ReactNode } from "react";
 import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
+import { useArea } from "../../../session/use-access.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { ONE_EXPENSE, type Expense } from "../expense.ts";
 import { CostFields, MerchantAndDate } from "../form/cost-fields.tsx";
 import { DetailFields } from "../form/detail-fields.tsx";
+import { PaidByField } from "../form/paid-by-field.tsx";
 import { useExpenseOptions, type ExpenseOptions } from "../use-expense-options.ts";
 import { ReceiptChangeField } from "./receipt-change.tsx";
 import { useAmendmentText } from "./text.ts";
@@ -17,11 +19,14 @@ import { useAmendment } from "./use-amendment.ts";
 const NOTHING_PERSONAL = { trips: [], expenses: [] };
 
 export default function AmendScreen({ id }: { id: string }): ReactNode {
+  const hasCompanyCard = useArea("cards");
   return (
     <Loaded query={useExpenseOptions()}>
       {(options) => (
         <Editor document={ONE_EXPENSE} id={id}>
-          {(expense) => expense && <AmendForm expense={expense} options={{ ...options, ...NOTHING_PERSONAL }} />}
+          {(expense) =>
+            expense && <AmendForm expense={expense} options={{ ...options, ...NOTHING_PERSONAL, hasCompanyCard }} />
+          }
         </Editor>
       )}
     </Loaded>
@@ -44,6 +49,9 @@ function AmendForm({ expense, options }: { expense: Expense; options: ExpenseOpt
       )}
       <ReceiptChangeField receipts={expense.receipts} change={receiptChange} onChange={setReceiptChange} />
       <MerchantAndDate {...fields} />
+      {options.hasCompanyCard && preview.facts.category?.kind === "purchase" && (
+        <PaidByField {...fields} stored={expense} />
+      )}
       <DetailFields {...fields} stored={{ ...expense, setByTrip: false }} />
     </FormScreen>
   );

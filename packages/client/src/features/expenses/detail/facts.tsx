@@ -35,12 +35,13 @@ function useFactTexts(expense: ExpenseFacts): Record<string, string | null | und
     [t("vat")]: money(expense.vat),
     [t("rate")]: rate && formatRate(rate, tag),
     [t("inCurrency", { currency: accountingCurrency })]: currency !== accountingCurrency && summary.value,
+    [t("paidBy")]: expense.category?.kind === "purchase" && t(expense.paidBy),
     [t("paymentMethod")]: expense.category?.kind === "purchase" && t(expense.paymentMethod),
     [t("project")]: expense.project?.name,
     [t("customer")]: expense.customer?.name,
     [t("trip")]: expense.trip?.name,
     [t("rechargeable")]: expense.rechargeable && t("yes"),
-    [t("prepaid")]: expense.prepaid && t("yes"),
+
     [t("note")]: expense.note,
   };
 }

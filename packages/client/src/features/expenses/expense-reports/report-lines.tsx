@@ -1,5 +1,5 @@
 import { amendmentsInForce, waitingIncreaseOf } from "@hr/rules/expenses/amendments";
-import { totalsOf } from "@hr/rules/expenses/price";
+import { totalPaidBy, totalsOf } from "@hr/rules/expenses/price";
 import { blockerOf, warningsOf, type PolicyFacts } from "@hr/rules/expenses/review";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -35,6 +35,7 @@ export function ReportLines({
   const t = useReportText();
   const money = useAccountingMoney();
   const { total, due } = totalsOf(lines);
+  const [onCard, prepaid] = [totalPaidBy("companyCard", lines), totalPaidBy("prepaid", lines)];
 
   return (
     <>
@@ -45,7 +46,8 @@ export function ReportLines({
       </Section>
       <Section footnote={lines.some(({ trip }) => trip) ? t("advanceHint") : undefined}>
         {due !== total && <Row title={t("total")} value={money.format(total)} />}
-        {due !== total && <Row title={t("prepaid")} value={money.format(due - total)} />}
+        {onCard !== 0 && <Row title={t("companyCard")} value={money.format(-onCard)} />}
+        {prepaid !== 0 && <Row title={t("prepaid")} value={money.format(-prepaid)} />}
         <Row title={t("due")} value={money.format(due)} />
       </Section>
     </>
@@ -77,7 +79,7 @@ function Evidence({ line }: { line: Expense }): ReactNode {
   const mayAmend = useMayAmend(line);
   const { note, customer, category, receipts } = line;
   const badges = [
-    line.prepaid && t("prepaidBadge"),
+    line.paidBy !== "employee" && words(line.paidBy),
     line.rechargeable && customer && t("rechargeBadge", { name: customer.name }),
     amendmentsInForce(line).length > 0 && words(line.voided ? "voided" : "amended"),
     category?.kind === "purchase" && !line.setByTrip && receipts.length === 0 && words("noReceipt"),

@@ -25,7 +25,7 @@ export const useReportText = defineText("expenseReports", {
     en: "Any cash advance for the trip is deducted at payment.",
     it: "L'eventuale anticipo per la trasferta viene trattenuto al pagamento.",
   },
-  prepaidBadge: { en: "Prepaid", it: "Prepagata" },
+  companyCard: { en: "Paid with a company card", it: "Pagato con carta aziendale" },
   rechargeBadge: { en: "Recharge to {{name}}", it: "Riaddebito a {{name}}" },
   nothingToPick: { en: "No drafts to pick", it: "Nessuna bozza da scegliere" },
   addExpense: { en: "Add expense", it: "Nuova spesa" },

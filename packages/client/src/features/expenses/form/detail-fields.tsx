@@ -7,6 +7,7 @@ import { customerLookup, projectLookup } from "../../organisation/lookups.ts";
 import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
 import type { FieldsProps } from "./cost-fields.tsx";
+import { PaidByField } from "./paid-by-field.tsx";
 import { useFormText } from "./text.ts";
 import { customerOfProject } from "./use-preview.ts";
 
@@ -19,7 +20,7 @@ export function DetailFields(props: Props): ReactNode {
   const t = useFormText();
   const words = useExpenseText();
   const { failure } = props.form;
-  const { project, customer, trip, paymentMethod, rechargeable, prepaid, category } = props.preview.facts;
+  const { project, customer, trip, paymentMethod, rechargeable, paidBy, category } = props.preview.facts;
   const [open, setOpen] = useState(false);
   if (!open && failure instanceof Refusal && FOLDED_FIELDS.includes(failure.field ?? "")) setOpen(true);
 
@@ -39,7 +40,7 @@ export function DetailFields(props: Props): ReactNode {
     trip?.name,
     isPurchase && paymentMethod !== "card" && words(paymentMethod),
     rechargeable && words("rechargeable"),
-    prepaid && words("prepaid"),
+    paidBy !== "employee" && !props.options.hasCompanyCard && words(paidBy),
   ];
   return (
     <Section>
@@ -80,18 +81,19 @@ function BookingFields({ form, preview, options, stored }: Props): ReactNode {
   );
 }
 
-function PaymentFields({ form }: Props): ReactNode {
-  const t = useFormText();
+/** Whoever has a company card was asked who paid further up. */
+function PaymentFields(props: Props): ReactNode {
+  const { form, options, preview } = props;
   const words = useExpenseText();
   const methods = PAYMENT_METHODS.map((method) => ({ value: method, label: words(method) }));
   return (
     <>
-      <form.Field name="paymentMethod">
-        {(field) => <field.Segments label={words("paymentMethod")} options={methods} />}
-      </form.Field>
-      <form.Field name="prepaid">
-        {(field) => <field.Switch label={words("prepaid")} hint={t("prepaidHint")} />}
-      </form.Field>
+      {!options.hasCompanyCard && <PaidByField {...props} />}
+      {preview.facts.paidBy !== "companyCard" && (
+        <form.Field name="paymentMethod">
+          {(field) => <field.Segments label={words("paymentMethod")} options={methods} />}
+        </form.Field>
+      )}
       <form.Field name="vat">{(field) => <field.Text kind="decimal" label={words("vat")} />}</form.Field>
     </>
   );

@@ -19,6 +19,7 @@ import { Warnings } from "../warnings.tsx";
 import { CostFields, MerchantAndDate } from "./cost-fields.tsx";
 import { DetailFields } from "./detail-fields.tsx";
 import { DraftNotices } from "./draft-notices.tsx";
+import { PaidByField } from "./paid-by-field.tsx";
 import { putOnTrip } from "./put-on-trip.ts";
 import { ReadingNotice } from "./reading-notice.tsx";
 import { useFormText } from "./text.ts";
@@ -35,6 +36,7 @@ export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartO
   const fields = { form, preview, options };
 
   const line: ExpenseLine = { id, status: "draft", reportId: null, setByTrip: false, ...expense, ...preview.facts };
+  const asksWhoPaid = options.hasCompanyCard && !line.setByTrip && line.category?.kind !== "mileage";
   const warnings = warningsOf(line, options);
   const threshold = receipts.all.length === 0 ? receiptThresholdPassed(line, options.policies) : null;
   const noteHint = warnings.some(({ limit }) => limit !== null) ? t("noteNeeded") : undefined;
@@ -73,6 +75,7 @@ export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartO
       {expense?.setByTrip && <ExpenseHeading expense={expense} footnote={t("setByTrip")} />}
 
       {!line.setByTrip && <CostFields {...fields} />}
+      {asksWhoPaid && <PaidByField {...fields} stored={expense} />}
       {!line.setByTrip && <MerchantAndDate {...fields} />}
       {(line.category?.kind !== "mileage" || receipts.all.length > 0) && (
         <Stack gap="s">

@@ -25,7 +25,7 @@ export function newExpense(options: ExpenseOptions, today: CalendarDate, tripId?
     merchant: "",
     note: "",
     rechargeable: false,
-    prepaid: false,
+    paidBy: options.hasCompanyCard && last?.paidBy === "companyCard" ? "companyCard" : "employee",
     tableRate: null,
     perKm: null,
     amountBase: null,

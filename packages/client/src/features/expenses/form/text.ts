@@ -24,7 +24,16 @@ export const useFormText = defineText("expenseForm", {
   moreDetailsHint: { en: "Project, customer, trip, payment, VAT", it: "Progetto, cliente, trasferta, pagamento, IVA" },
   projectsCustomer: { en: "Customer: {{name}}", it: "Cliente: {{name}}" },
   noTrip: { en: "No trip", it: "Nessuna trasferta" },
-  prepaidHint: { en: "It is not reimbursed to you.", it: "Non ti viene rimborsata." },
+  me: { en: "Me", it: "Io" },
+  employeeHint: { en: "It is reimbursed to you.", it: "Ti viene rimborsata." },
+  companyCardHint: {
+    en: "It is matched with the card's statement, and not reimbursed.",
+    it: "Viene abbinata all'estratto conto della carta, e non rimborsata.",
+  },
+  prepaidHint: {
+    en: "The company paid in advance, so it is not reimbursed.",
+    it: "L'azienda ha pagato in anticipo, quindi non viene rimborsata.",
+  },
   noteNeeded: { en: "Say why it is over the limit.", it: "Spiega perché supera il limite." },
   receiptNeeded: {
     en: "Above {{amount, money}} this needs a receipt.",

@@ -13,7 +13,7 @@ type Kept =
   | "project"
   | "customer"
   | "rechargeable"
-  | "prepaid";
+  | "paidBy";
 
 /** An expense as its fields hold it. */
 export interface ExpenseValues extends Pick<ExpenseFacts, Kept> {
@@ -36,7 +36,7 @@ export function valuesOf(
   expense: ExpenseFacts,
   { locale, vehicle }: { locale: string; vehicle: string },
 ): ExpenseValues {
-  const { date, currency, merchant, paymentMethod, note, project, customer, rechargeable, prepaid, journey } = expense;
+  const { date, currency, merchant, paymentMethod, note, project, customer, rechargeable, paidBy, journey } = expense;
   return {
     date,
     currency,
@@ -46,7 +46,7 @@ export function valuesOf(
     project,
     customer,
     rechargeable,
-    prepaid,
+    paidBy,
     categoryId: expense.category?.id ?? null,
     tripId: expense.trip?.id ?? null,
     amount: toTypedMoney(journey ? null : expense.amount, currency, locale),

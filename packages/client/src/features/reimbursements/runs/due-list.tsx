@@ -7,6 +7,7 @@ import { Sheet } from "../../../ui/overlays/sheet.tsx";
 import { SettlementParts, type Payee } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
+import { CompanyPaidNote } from "./company-paid-note.tsx";
 import { IbanBadge } from "./iban-badge.tsx";
 import { PayeeList } from "./payee-list.tsx";
 import { useDuePayments, useNextRun, useRuns } from "./queries.ts";
@@ -52,6 +53,7 @@ function DueSummary(): ReactNode {
       {nextRun && nextRun.people > 0 && (
         <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.people })} />
       )}
+      <CompanyPaidNote count={nextRun?.companyPaidExpenses ?? 0} />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { useToday } from "../../../session/use-site-clock.ts";
 import { useDateQuestion } from "../../expenses/corrections/use-date-question.ts";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
+import { CompanyPaidNote } from "./company-paid-note.tsx";
 import { MissingDetails, MissingSettings } from "./obstacles.tsx";
 import { useDuePayments, useNextRun } from "./queries.ts";
 import { useRunsText } from "./text.ts";
@@ -44,8 +45,9 @@ export default function NewRunScreen(): ReactNode {
   return (
     <FormScreen form={asking} action={t("start")}>
       {nextRun && <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.people })} />}
+      <CompanyPaidNote count={nextRun?.companyPaidExpenses ?? 0} />
       <form.Field name="route">{(field) => <field.Segments label={t("route")} options={routes} />}</form.Field>
-      <MissingSettings route={route} />
+      {nextRun?.people !== 0 && <MissingSettings route={route} />}
       <form.Field name="date">{(field) => <field.Date label={t("payOn")} hint={t("startHint")} />}</form.Field>
       {hasIncomplete && (
         <>

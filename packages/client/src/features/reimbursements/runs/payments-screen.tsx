@@ -28,7 +28,11 @@ export default function PaymentsScreen({ view = "due" }: { view?: string }): Rea
   );
   const footer = (
     <Actions>
-      <Button label={t("newRun")} disabled={nextRun?.people === 0} onPress={() => navigator.open("newPaymentRun")} />
+      <Button
+        label={t("newRun")}
+        disabled={nextRun?.people === 0 && nextRun.companyPaidExpenses === 0}
+        onPress={() => navigator.open("newPaymentRun")}
+      />
     </Actions>
   );
 

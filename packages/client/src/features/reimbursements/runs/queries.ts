@@ -15,6 +15,7 @@ export const RUN = graphql(`
     startedOn
     total
     people
+    companyPaidExpenses
   }
 `);
 
@@ -39,6 +40,7 @@ const NEXT_RUN = graphql(`
     nextPaymentRun(completeFor: $completeFor) {
       total
       people
+      companyPaidExpenses
     }
   }
 `);
@@ -64,7 +66,9 @@ export function useRuns(): Paged<Run> {
   return usePagedQuery(RUNS, {});
 }
 
-export function useNextRun(completeFor?: PaymentRoute): Pick<Run, "total" | "people"> | undefined {
+export function useNextRun(
+  completeFor?: PaymentRoute,
+): Pick<Run, "total" | "people" | "companyPaidExpenses"> | undefined {
   return useApiQuery(NEXT_RUN, { completeFor }, { keepPrevious: true }).data?.nextPaymentRun;
 }
 

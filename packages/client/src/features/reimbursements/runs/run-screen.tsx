@@ -10,6 +10,7 @@ import { Loaded } from "../../../ui/loaded.tsx";
 import { RunStatusBadge, SETTLEMENT } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
+import { CompanyPaidNote } from "./company-paid-note.tsx";
 import { FlaggedAccounts } from "./flagged-accounts.tsx";
 import { PaidRunActions } from "./paid-run-actions.tsx";
 import { PayeeList } from "./payee-list.tsx";
@@ -64,6 +65,7 @@ export default function RunScreen({ id }: { id: string }): ReactNode {
                   <RunStatusBadge status={run.status} />
                 </TotalHeading>
                 {run.status === "open" && <FlaggedAccounts runId={id} />}
+                <CompanyPaidNote count={run.companyPaidExpenses} />
                 <RunFiles run={run} />
               </>
             }

@@ -9,6 +9,14 @@ export const useRunsText = defineText("paymentRuns", {
   runNumber: { en: "Run", it: "Distinta" },
   readyFor_one: { en: "Due to {{count}} person", it: "Da pagare a {{count}} persona" },
   readyFor_other: { en: "Due to {{count}} people", it: "Da pagare a {{count}} persone" },
+  companyPaid_one: {
+    en: "The run's journal also books 1 expense that the company paid itself.",
+    it: "La prima nota della distinta registra anche 1 spesa pagata direttamente dall'azienda.",
+  },
+  companyPaid_other: {
+    en: "The run's journal also books {{count, number}} expenses that the company paid itself.",
+    it: "La prima nota della distinta registra anche {{count, number}} spese pagate direttamente dall'azienda.",
+  },
   nothingDue: { en: "Nothing to pay", it: "Nulla da pagare" },
   nothingDueHint: {
     en: "Expense reports appear here once they are approved.",

@@ -13,6 +13,7 @@ export const TRIP_STATEMENT = graphql(`
       expenseCount
       spent
       prepaid
+      companyCard
       notYetApproved
       paidAdvance
       settled
@@ -32,7 +33,7 @@ export type TripStatement = ResultOf<typeof TRIP_STATEMENT>["statement"];
 export function Statement({ statement }: { statement: TripStatement }): ReactNode {
   const t = useTripText();
   const money = useAccountingMoney();
-  const { spent, prepaid, paidAdvance, settled, balance, notYetApproved, unpriced } = statement;
+  const { spent, prepaid, companyCard, paidAdvance, settled, balance, notYetApproved, unpriced } = statement;
   const isSettled = balance === 0 && settled !== 0;
   const result = isSettled
     ? { title: t(settled > 0 ? "refunded" : "leftOfAdvance"), amount: settled }
@@ -46,7 +47,8 @@ export function Statement({ statement }: { statement: TripStatement }): ReactNod
   return (
     <Section title={t("statement")} footnote={notes.filter(Boolean).join(" ")}>
       <Row title={t("spent")} value={money.format(spent)} />
-      {prepaid > 0 && <Row title={t("prepaid")} value={money.format(prepaid)} />}
+      {companyCard !== 0 && <Row title={t("companyCard")} value={money.format(companyCard)} />}
+      {prepaid !== 0 && <Row title={t("prepaid")} value={money.format(prepaid)} />}
       {paidAdvance > 0 && <Row title={t("paidAdvance")} value={money.format(paidAdvance)} />}
       {settled !== 0 && !isSettled && (
         <Row title={t(settled > 0 ? "alreadyPaid" : "carriedOver")} value={money.format(Math.abs(settled))} />

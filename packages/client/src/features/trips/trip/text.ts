@@ -76,6 +76,7 @@ export const useTripText = defineText("trip", {
 
   statement: { en: "Statement", it: "Rendiconto" },
   spent: { en: "Total spent", it: "Totale speso" },
+  companyCard: { en: "Less paid with a company card", it: "Meno pagato con carta aziendale" },
   prepaid: { en: "Less prepaid", it: "Meno prepagato" },
   paidAdvance: { en: "Less advance paid", it: "Meno anticipo pagato" },
   alreadyPaid: { en: "Less already reimbursed", it: "Meno già rimborsato" },

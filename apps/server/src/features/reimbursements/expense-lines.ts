@@ -1,0 +1,39 @@
+import type { CalendarDate } from "@hr/rules/calendar/dates";
+import type { Journey } from "@hr/rules/expenses/expense";
+import { titleOf } from "@hr/rules/expenses/listing";
+import type { Booking } from "@hr/rules/reimbursements/payment";
+import { sql, type InferResult, type NotNull } from "kysely";
+import { shownName } from "../../context/reader-language.ts";
+import type { Db } from "../../database/database.ts";
+
+export interface PaymentLine extends Booking {
+  memberId: string;
+  sourceId: string;
+  revision: string | null;
+  categoryId: string | null;
+  date: CalendarDate;
+  description: string;
+}
+
+/** Only what a line needs. Whole expenses, with their receipts and amendments, take several times as long to read. */
+export function selectExpensesToBook(db: Db) {
+  return db
+    .selectFrom("expenses")
+    .innerJoin("expenseReports as report", "report.id", "expenses.reportId")
+    .innerJoin("expenseCategories as category", "category.id", "expenses.categoryId")
+    .select(["expenses.id", "expenses.memberId", "revision", "date", "merchant"])
+    .select(["category.id as categoryId", shownName("category").as("categoryName")])
+    .select(["projectId", "amount", "vat", "amountBase", "paidBy"])
+    .select(sql<Journey | null>`journey`.as("journey"))
+    .$narrowType<{ amount: NotNull; amountBase: NotNull }>()
+    .orderBy("date")
+    .orderBy("expenses.id");
+}
+
+type LoadedExpense = InferResult<ReturnType<typeof selectExpensesToBook>>[number];
+
+export function lineOf(expense: LoadedExpense, booking: Booking): PaymentLine {
+  const { id, memberId, revision, categoryId, date, journey, merchant, categoryName } = expense;
+  const description = titleOf({ journey, merchant, category: { name: categoryName } });
+  return { memberId, sourceId: id, revision, categoryId, date, description, ...booking };
+}
