@@ -1123,6 +1123,7 @@ enum ExpenseGrouping {
 }
 
 input ExpenseInput {
+  """Below zero for a refund."""
   amount: MinorUnits
   categoryId: Id
   currency: String!

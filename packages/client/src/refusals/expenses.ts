@@ -82,6 +82,10 @@ export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
     en: "This expense is not approved yet. Reject its report instead.",
     it: "Questa spesa non è ancora approvata. Rifiuta invece la sua nota spese.",
   },
+  REFUND_NOT_VOIDABLE: {
+    en: "Voiding a refund would pay the employee more. Ask them to claim the amount, so that it is approved.",
+    it: "Stornare un reso aumenterebbe il rimborso. Chiedi al dipendente di inserire l'importo come spesa, così viene approvato.",
+  },
   EXPENSE_VOIDED: {
     en: "This expense has been voided. Its owner can claim it anew.",
     it: "Questa spesa è stata stornata. Chi l'ha sostenuta può inserirla di nuovo.",

@@ -3,13 +3,14 @@ import type { RoundStatus } from "../approvals/round-lifecycle.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import type { ExpenseFacts } from "./expense.ts";
 import { isApprovedExpense, isEditable, type ExpenseStatus } from "./lifecycle.ts";
+import { isRefund } from "./refunds.ts";
 
 interface Amendment {
   /** How an increase of an approved expense stands. Null for an amendment that took effect at once. */
   approval: RoundStatus | null;
 }
 
-interface AmendedExpense {
+interface AmendedExpense extends Pick<ExpenseFacts, "amount" | "paidBy"> {
   status: ExpenseStatus;
   voided: boolean;
   amendments: Amendment[];
@@ -29,7 +30,11 @@ export function refusalToAmend(expense: AmendedExpense, { isOwn, permissions }: 
 
 /** Until it is approved, its report can be rejected instead. */
 export function refusalToVoid(expense: AmendedExpense, access: Access): Refusal | null {
-  return refusalToAmend(expense, access) ?? (isApprovedExpense(expense) ? null : new Refusal("EXPENSE_NOT_APPROVED"));
+  const refusal = refusalToAmend(expense, access);
+  if (refusal) return refusal;
+  if (!isApprovedExpense(expense)) return new Refusal("EXPENSE_NOT_APPROVED");
+  // One person would add money to a payment.
+  return isRefund(expense) && expense.paidBy === "employee" ? new Refusal("REFUND_NOT_VOIDABLE") : null;
 }
 
 /** Voiding is an amendment to nothing, so payments, statements, budgets and caps follow it like any other. */

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { dateField, idField, nameField, noteField, optionalText } from "../input/fields.ts";
 import { currencyField, rateField } from "../money/rates.ts";
-import { amountField } from "../money/typed-money.ts";
+import { signedAmountField } from "../money/typed-money.ts";
 import { Refusal } from "../refusals/refusal.ts";
 
 export const CATEGORY_KINDS = ["purchase", "mileage", "allowance"] as const;
@@ -33,9 +33,10 @@ export type Journey = z.output<typeof journey>;
 
 const entered = z.object({
   date: dateField,
-  amount: amountField.nullable().default(null),
+  /** Below zero for a refund. */
+  amount: signedAmountField.nullable().default(null),
   currency: currencyField,
-  vat: amountField.nullable().default(null),
+  vat: signedAmountField.nullable().default(null),
   rateOverride: rateField.nullable().default(null),
   journey: journey.nullable().default(null),
   merchant: optionalText(120).default(""),
@@ -118,7 +119,9 @@ export function checkExpense({ amount, vat, journey }: Pick<ExpenseFacts, "amoun
     throw new Refusal("KM_OUT_OF_RANGE", { field: "journey.km", values: { limit: MAX_KM } });
   }
   if (!journey && amount === 0) throw new Refusal("MUST_BE_ABOVE_ZERO", { field: "amount" });
-  if (amount !== null && vat !== null && vat > amount) throw new Refusal("VAT_ABOVE_AMOUNT", { field: "vat" });
+  if (amount === null || vat === null) return;
+  if (vat < 0 && amount > 0) throw new Refusal("NUMBER_TOO_SMALL", { field: "vat", values: { limit: 0 } });
+  if (Math.abs(vat) > Math.abs(amount)) throw new Refusal("VAT_ABOVE_AMOUNT", { field: "vat" });
 }
 
 export const reportInput = z.object({

@@ -6,6 +6,7 @@ import type { ExpenseFacts } from "./expense.ts";
 import { isEditable, type ExpenseStatus } from "./lifecycle.ts";
 import { limitsFor, type Policy } from "./policy.ts";
 import { totalsOf } from "./price.ts";
+import { isRefund } from "./refunds.ts";
 
 export const WARNING_KINDS = [
   "overItemLimit",
@@ -55,11 +56,13 @@ function isDuplicate(line: ExpenseLine, other: ExpenseLine): boolean {
 
 function isUntraceable(line: ExpenseLine, accountingCurrency: string): boolean {
   const isDomestic = line.currency === accountingCurrency && !line.trip?.abroad;
-  return isDomestic && line.paymentMethod === "cash" && line.category?.needsTraceablePayment === true;
+  return (
+    isDomestic && !isRefund(line) && line.paymentMethod === "cash" && line.category?.needsTraceablePayment === true
+  );
 }
 
 function policyWarnings(line: ExpenseLine, others: ExpenseLine[], policies: readonly Policy[]): ExpenseWarning[] {
-  if (!line.category || line.amountBase === null) return [];
+  if (!line.category || line.amountBase === null || isRefund(line)) return [];
   const limits = limitsFor(policies, line.category.id);
   const counted = others
     .filter((other) => monthOf(other.date) === monthOf(line.date))

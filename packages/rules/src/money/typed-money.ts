@@ -8,6 +8,7 @@ import { decimalsOf, toMajorUnits, type MinorUnits } from "./currency.ts";
 export const MAX_AMOUNT: MinorUnits = 100_000_000_000;
 
 export const amountField = z.int().min(0).max(MAX_AMOUNT);
+export const signedAmountField = z.int().min(-MAX_AMOUNT).max(MAX_AMOUNT);
 
 export function checkAmount(amount: MinorUnits, currency: string, field: string): void {
   if (amount < 0) throw new Refusal("NUMBER_TOO_SMALL", { field, values: { limit: 0 } });
@@ -28,6 +29,23 @@ export function parseTypedMoney(typed: string, currency: string, { field, locale
 /** An empty field is null. */
 export function parseOptionalMoney(typed: string, currency: string, field: TypedField): MinorUnits | null {
   return typed.trim() === "" ? null : parseTypedMoney(typed, currency, field);
+}
+
+/** The same where a minus sign is allowed. */
+export function parseSignedMoney(typed: string, currency: string, field: TypedField): MinorUnits | null {
+  const size = parseOptionalMoney(withMinusSign(typed, false), currency, field);
+  return size && hasMinusSign(typed) ? -size : size;
+}
+
+const MINUS_SIGN = /^\s*[-−]/;
+
+export function hasMinusSign(typed: string): boolean {
+  return MINUS_SIGN.test(typed);
+}
+
+/** Adds or removes it. A phone's decimal keypad has none. */
+export function withMinusSign(typed: string, isWanted: boolean): string {
+  return (isWanted ? "-" : "") + typed.replace(MINUS_SIGN, "");
 }
 
 /** A stored amount as the text of a field. */

@@ -22,6 +22,8 @@ export interface Submission {
   title?: string;
   /** In the accounting currency. Steps with `amountOver` measure it. */
   amount?: MinorUnits;
+  /** What those steps measure, if not the amount. */
+  measuredAmount?: MinorUnits;
   minutes?: number;
   days?: number;
   /** How many things the approver should look at. An item with none is clean. */
@@ -53,7 +55,8 @@ export async function startApproval(
   increasedByIds: string[] = [],
 ): Promise<void> {
   const { db, now } = context;
-  const { subject, id, requesterId, amount = 0 } = submission;
+  const { subject, id, requesterId } = submission;
+  const amount = submission.measuredAmount ?? submission.amount ?? 0;
 
   const requester = await loadPlacement(context, requesterId);
   const steps = submission.isForHr ? HR_ALONE : await loadStepsFor(db, subject, requester);

@@ -15,7 +15,7 @@ export const ExpenseInputType = builder.inputType("ExpenseInput", {
     }),
     date: t.field({ type: "Date" }),
     categoryId: t.field({ type: "Id", required: false }),
-    amount: t.field({ type: "MinorUnits", required: false }),
+    amount: t.field({ type: "MinorUnits", required: false, description: "Below zero for a refund." }),
     currency: t.string(),
     vat: t.field({ type: "MinorUnits", required: false }),
     rateOverride: t.string({ required: false, description: "A decimal with a dot, as in 0.92." }),

@@ -7,6 +7,7 @@ import {
 } from "@hr/rules/expenses/expense";
 import { withLeftOutFields } from "@hr/rules/expenses/left-out-fields";
 import { priceOf, ratesFor, type AppliedRates } from "@hr/rules/expenses/price";
+import { withSignOfAmount } from "@hr/rules/expenses/refunds";
 import { checkAmount } from "@hr/rules/money/typed-money";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
@@ -73,7 +74,7 @@ export async function resolveInput(
   const takesTrip = trip?.status === "approved" || trip?.id === stored?.trip?.id;
   if (trip && !takesTrip && trip.status !== "closed") throw new Refusal("TRIP_NOT_OPEN", { field: "tripId" });
 
-  const entered = withoutHiddenFields(withLeftOutFields(input, stored), {
+  const entered = withoutHiddenFields(withSignOfAmount(withLeftOutFields(input, stored)), {
     isMileage: category?.kind === "mileage",
     accountingCurrency: currency,
   });
@@ -81,7 +82,7 @@ export async function resolveInput(
 
   const rates = { ...ratesFor(entered, await loadRateTables(context, [entered])), ...frozen };
   const price = priceOf(entered, rates, currency);
-  checkAmount(price.amountBase ?? 0, currency, "amount");
+  checkAmount(Math.abs(price.amountBase ?? 0), currency, "amount");
   return expenseFacts.parse({
     ...entered,
     ...price,

@@ -37,6 +37,7 @@ export const useExpenseText = defineText("expense", {
   customer: { en: "Customer", it: "Cliente" },
   trip: { en: "Trip", it: "Trasferta" },
   rechargeable: { en: "Recharge to the customer", it: "Da riaddebitare al cliente" },
+  refund: { en: "Refund", it: "Reso" },
   paidBy: { en: "Who paid", it: "Chi ha pagato" },
   employee: { en: "The employee", it: "Il dipendente" },
   companyCard: { en: "Company card", it: "Carta aziendale" },

@@ -60,13 +60,16 @@ export async function reviewReport(context: OrganisationContext, report: ReportH
 
   const overrides = lines.filter(({ rateOverride, voided }) => rateOverride !== null && !voided);
   const increases = lines.filter(waitingIncreaseOf);
+  const { total, due } = totalsOf(lines);
   const submission: Submission = {
     subject: "expense",
     id,
     requesterId: memberId,
     title,
     period: { start, end },
-    amount: totalsOf(lines).total,
+    amount: total,
+    // A refund to the company must not hide what the employee is paid.
+    measuredAmount: Math.max(total, due),
     warnings: sumOf(reviewed, ({ warnings }) => warnings.length) + overrides.length + increases.length,
   };
   return { lines, policyFacts, submission };

@@ -1,6 +1,8 @@
 import { PAYMENT_METHODS } from "@hr/rules/expenses/expense";
+import { hasMinusSign, withMinusSign } from "@hr/rules/money/typed-money";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { useState, type ReactNode } from "react";
+import { SwitchField } from "../../../ui/fields/switch-field.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { customerLookup, projectLookup } from "../../organisation/lookups.ts";
@@ -84,6 +86,7 @@ function BookingFields({ form, preview, options, stored }: Props): ReactNode {
 /** Whoever has a company card was asked who paid further up. */
 function PaymentFields(props: Props): ReactNode {
   const { form, options, preview } = props;
+  const t = useFormText();
   const words = useExpenseText();
   const methods = PAYMENT_METHODS.map((method) => ({ value: method, label: words(method) }));
   return (
@@ -94,6 +97,12 @@ function PaymentFields(props: Props): ReactNode {
           {(field) => <field.Segments label={words("paymentMethod")} options={methods} />}
         </form.Field>
       )}
+      <SwitchField
+        label={words("refund")}
+        hint={t("refundHint")}
+        value={hasMinusSign(form.values.amount)}
+        onChange={(isOn) => form.set("amount", withMinusSign(form.values.amount, isOn))}
+      />
       <form.Field name="vat">{(field) => <field.Text kind="decimal" label={words("vat")} />}</form.Field>
     </>
   );

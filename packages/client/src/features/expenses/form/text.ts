@@ -21,9 +21,13 @@ export const useFormText = defineText("expenseForm", {
     it: "Solo se hai pagato un cambio diverso: quanto è costato 1 {{currency}} in {{accountingCurrency}}.",
   },
   moreDetails: { en: "More details", it: "Altri dettagli" },
-  moreDetailsHint: { en: "Project, customer, trip, payment, VAT", it: "Progetto, cliente, trasferta, pagamento, IVA" },
+  moreDetailsHint: {
+    en: "Project, customer, trip, payment, refund, VAT",
+    it: "Progetto, cliente, trasferta, pagamento, reso, IVA",
+  },
   projectsCustomer: { en: "Customer: {{name}}", it: "Cliente: {{name}}" },
   noTrip: { en: "No trip", it: "Nessuna trasferta" },
+  refundHint: { en: "The merchant gave this money back.", it: "L'esercente ha restituito questa somma." },
   me: { en: "Me", it: "Io" },
   employeeHint: { en: "It is reimbursed to you.", it: "Ti viene rimborsata." },
   companyCardHint: {

@@ -1,6 +1,7 @@
 import { withoutHiddenFields, type ExpenseFacts } from "@hr/rules/expenses/expense";
 import { isEditable } from "@hr/rules/expenses/lifecycle";
 import { frozenRates, priceOf, ratesFor } from "@hr/rules/expenses/price";
+import { withSignOfAmount } from "@hr/rules/expenses/refunds";
 import { checkDate, dateField } from "@hr/rules/input/fields";
 import { orRefusal } from "@hr/rules/refusals/or-refusal";
 import { Refusal } from "@hr/rules/refusals/refusal";
@@ -65,10 +66,10 @@ export function usePreview(values: ExpenseValues, options: ExpenseOptions, store
 
   function previewOf(figures: Figures, fault: Refusal | null): Preview {
     const trip = [...options.trips, stored?.trip].find((candidate) => candidate?.id === values.tripId) ?? null;
-    const entered = withoutHiddenFields(
-      { ...values, ...figures, date, category, customer, trip },
-      { isMileage, accountingCurrency },
-    );
+    const entered = withoutHiddenFields(withSignOfAmount({ ...values, ...figures, date, category, customer, trip }), {
+      isMileage,
+      accountingCurrency,
+    });
     const rates = {
       ...ratesFor(entered, options),
       ...(serverRate && { tableRate: serverRate.exchangeRate }),

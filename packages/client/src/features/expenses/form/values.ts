@@ -1,7 +1,7 @@
 import { checkExpense, type ExpenseFacts } from "@hr/rules/expenses/expense";
 import { parseTypedNumber, toTypedNumber } from "@hr/rules/input/typed-number";
 import { parseTypedRate } from "@hr/rules/money/rates";
-import { parseOptionalMoney, toTypedMoney } from "@hr/rules/money/typed-money";
+import { parseSignedMoney, toTypedMoney } from "@hr/rules/money/typed-money";
 import type { Form } from "../../../forms/use-form.ts";
 
 type Kept =
@@ -50,7 +50,7 @@ export function valuesOf(
     categoryId: expense.category?.id ?? null,
     tripId: expense.trip?.id ?? null,
     amount: toTypedMoney(journey ? null : expense.amount, currency, locale),
-    vat: toTypedMoney(expense.vat, currency, locale),
+    vat: toTypedMoney(expense.vat && Math.abs(expense.vat), currency, locale),
     rateOverride: toTypedNumber(expense.rateOverride ?? "", locale),
     journey: journey
       ? { ...journey, km: toTypedNumber(journey.km, locale), vehicle: journey.vehicle || vehicle }
@@ -71,8 +71,8 @@ function readPurchase(
 ): Figures {
   const hasOwnRate = isForeign && rateOverride.trim() !== "";
   return {
-    amount: parseOptionalMoney(amount, currency, { field: "amount", locale }),
-    vat: parseOptionalMoney(vat, currency, { field: "vat", locale }),
+    amount: parseSignedMoney(amount, currency, { field: "amount", locale }),
+    vat: parseSignedMoney(vat, currency, { field: "vat", locale }),
     rateOverride: hasOwnRate ? parseTypedRate(rateOverride, { field: "rateOverride", locale }) : null,
     journey: null,
   };
