@@ -13,6 +13,7 @@ const FEATURES = [
   "receipts",
   "expenses",
   "trips",
+  "cards",
   "attendance",
   "timesheets",
   "reimbursements",

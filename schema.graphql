@@ -589,11 +589,114 @@ enum BudgetView {
   over
 }
 
+type CardCharge implements ChargeOutline {
+  """As billed. A refund is negative."""
+  amount: MinorUnits!
+  amountBase: MinorUnits!
+  currency: String!
+  date: Date!
+  expense: Expense
+  holderName: String!
+  id: Id!
+
+  """It has no expense, or only a draft that nobody has touched."""
+  isOpen: Boolean!
+
+  """A payment run or a repayment has counted on its being private."""
+  isSettled: Boolean!
+  lastFour: String!
+  memberId: Id!
+  merchant: String!
+
+  """The expenses that may be this payment."""
+  offers: [Expense!]!
+  originalAmount: MinorUnits
+  originalCurrency: String
+
+  """Why it was set aside."""
+  reason: String!
+  state: ChargeState!
+}
+
+"""Its amounts are in the accounting currency."""
+type CardStatement {
+  charges: Int!
+  end: Date!
+
+  """The first of its holders, by name."""
+  holderName: String!
+  holders: Int!
+  id: Id!
+  importedAt: Instant!
+  start: Date!
+  total: MinorUnits!
+  unexplained: MinorUnits!
+  unexplainedCharges: Int!
+}
+
+type CardStatementPage {
+  items: [CardStatement!]!
+  nextOffset: Int
+}
+
 type CategoryOfExpense {
   id: Id!
   kind: ExpenseCategoryKind!
   name: String!
   needsTraceablePayment: Boolean!
+}
+
+"""
+What the company card was charged, in the accounting currency. It replaces any exchange rate.
+"""
+type ChargeOfExpense {
+  amount: MinorUnits!
+  id: Id!
+}
+
+interface ChargeOutline {
+  """As billed. A refund is negative."""
+  amount: MinorUnits!
+  amountBase: MinorUnits!
+  currency: String!
+  date: Date!
+  holderName: String!
+  id: Id!
+  lastFour: String!
+  memberId: Id!
+  merchant: String!
+  originalAmount: MinorUnits
+  originalCurrency: String
+  state: ChargeState!
+}
+
+enum ChargeState {
+  private
+  setAside
+  submitted
+  toCheck
+  toSubmit
+}
+
+type ChargeSummary implements ChargeOutline {
+  """As billed. A refund is negative."""
+  amount: MinorUnits!
+  amountBase: MinorUnits!
+  currency: String!
+  date: Date!
+  holderName: String!
+  id: Id!
+  lastFour: String!
+  memberId: Id!
+  merchant: String!
+  originalAmount: MinorUnits
+  originalCurrency: String
+  state: ChargeState!
+}
+
+type ChargeSummaryPage {
+  items: [ChargeSummary!]!
+  nextOffset: Int
 }
 
 enum Client {
@@ -662,6 +765,28 @@ type ColumnMapping {
 input ColumnMappingInput {
   key: String!
   position: Int
+}
+
+type CompanyCard {
+  active: Boolean!
+  holderName: String!
+  id: Id!
+  label: String!
+  lastFour: String!
+  memberId: Id!
+}
+
+input CompanyCardInput {
+  active: Boolean! = true
+  id: Id
+  label: String! = ""
+  lastFour: String!
+  memberId: Id!
+}
+
+type CompanyCardPage {
+  items: [CompanyCard!]!
+  nextOffset: Int
 }
 
 enum Completeness {
@@ -947,6 +1072,7 @@ type DuePayment implements Settlement {
   owedAfter: MinorUnits!
   owedBefore: MinorUnits!
   payrollNumber: String
+  privateCharges: MinorUnits!
   repayments: MinorUnits!
 }
 
@@ -989,6 +1115,7 @@ type Expense implements ExpenseFacts {
   """
   amountBase: MinorUnits
   category: CategoryOfExpense
+  charge: ChargeOfExpense
   currency: String!
   customer: ExpenseLink
   date: Date!
@@ -1003,6 +1130,9 @@ type Expense implements ExpenseFacts {
   """It arrived for a trip that had been closed meanwhile."""
   missedTrip: Boolean!
   note: String!
+
+  """A card's charge that may be this payment."""
+  offeredChargeId: Id
   paidBy: PaidBy!
   paymentMethod: PaymentMethod!
   perKm: String
@@ -1078,6 +1208,7 @@ interface ExpenseFacts {
   """
   amountBase: MinorUnits
   category: CategoryOfExpense
+  charge: ChargeOfExpense
   currency: String!
   customer: ExpenseLink
   date: Date!
@@ -1286,6 +1417,7 @@ type ExpenseVersion implements ExpenseFacts {
   """
   amountBase: MinorUnits
   category: CategoryOfExpense
+  charge: ChargeOfExpense
   currency: String!
   customer: ExpenseLink
   date: Date!
@@ -1312,6 +1444,7 @@ type ExpenseWarning {
 enum ExpenseWarningKind {
   amendmentUndone
   futureDate
+  likelyCardCharge
   likelyDuplicate
   oldDate
   outsideTrip
@@ -2177,6 +2310,7 @@ type Mutation {
     """As the caller saw it. Any other account is refused."""
     input: BankAccountInput!
   ): Id!
+  confirmMatch(chargeId: Id!, expenseId: Id!): Id!
   confirmTrackerNames(matches: [TrackerNameMatchInput!]!): Boolean!
 
   """Gives the minutes that were added."""
@@ -2220,6 +2354,7 @@ type Mutation {
   """
   deleteAccount(email: String!): Boolean!
   deleteAllowanceRate(id: Id!): Id!
+  deleteCardStatement(id: Id!, reason: String!): Id!
   deleteCurrencyRate(id: Id!): Id!
   deleteDocument(id: Id!): Boolean!
   deleteExpense(id: Id!, write: WriteInput!): Id!
@@ -2230,6 +2365,7 @@ type Mutation {
   deleteSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
   discardRosterDrafts(revision: String!, view: RosterViewInput!): Int!
   disconnectTracker: Boolean!
+  dismissOffer(chargeId: Id!, expenseId: Id!): Id!
   downloadDocument(id: Id!): Download!
 
   """Gives how many of these days now differ from what is published."""
@@ -2273,6 +2409,15 @@ type Mutation {
     """False brings the checklist back."""
     hidden: Boolean! = true
   ): Boolean!
+  importCardStatement(
+    """Answers the question `card`."""
+    cardId: Id
+    input: ImportInput!
+
+    """Answers the question of that name."""
+    purchaseSign: PurchaseSign
+    withSavedMapping: Boolean! = true
+  ): ImportReport!
   importCustomers(input: ImportInput!): ImportReport!
   importHolidays(input: HolidayImportInput!): Int!
   importHours(input: ImportInput!): ImportReport!
@@ -2295,6 +2440,7 @@ type Mutation {
     date: Date
     tripId: Id!
   ): Id!
+  markChargePrivate(chargeId: Id!): Id!
   markNoticeRead(id: Id!): Id!
   markNoticesRead(upTo: Instant!): Int!
   markPaymentRunPaid(date: Date!, id: Id!): Id!
@@ -2351,6 +2497,9 @@ type Mutation {
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
 
+  """Takes back `markChargePrivate` or `setChargeAside`."""
+  reopenCharge(chargeId: Id!): Id!
+
   """Takes back `markPaymentRunPaid`."""
   reopenPaymentRun(id: Id!, reason: String!): Id!
   reopenTrip(id: Id!): Id!
@@ -2367,6 +2516,7 @@ type Mutation {
   saveAllowanceRate(input: AllowanceRateInput!): Id!
   saveAttendanceSettings(input: AttendanceSettingsInput!): Boolean!
   saveBankAccount(input: BankAccountInput!): Id!
+  saveCompanyCard(input: CompanyCardInput!): Id!
   saveContract(input: ContractInput!): Id!
   saveCurrencyRate(input: CurrencyRateInput!): Id!
   saveCustomer(input: NamedRecordInput!): Id!
@@ -2397,6 +2547,7 @@ type Mutation {
   saveTracker(input: TrackerInput!): Boolean!
   saveWorkflow(input: WorkflowInput!): Subject!
   sendCode(email: String!, language: Language!): Boolean!
+  setChargeAside(chargeId: Id!, reason: String!): Id!
   setFallbackApprover(approverId: Id): Id
   setLeaveAllowance(input: LeaveAllowanceInput!): Id!
   setPassword(currentPassword: String, password: String!): Boolean!
@@ -2421,6 +2572,7 @@ type Mutation {
   switchRateFeed(enabled: Boolean!): Boolean!
   tryTracker(input: TrackerInput!): TrackerTrial!
   undoAdvancePayment(reason: String!, tripId: Id!): Id!
+  undoMatch(chargeId: Id!): Id!
   undoRepayment(id: Id!, reason: String!): Id!
   undoStatement(id: Id!, reason: String!): Id!
 
@@ -2476,6 +2628,11 @@ input NewSiteInput {
 
 type NextPaymentRun {
   companyPaidExpenses: Int!
+
+  """
+  Approved reports that wait, since a company card may have paid a claim.
+  """
+  heldReports: Int!
   people: Int!
   total: MinorUnits!
 }
@@ -2685,6 +2842,7 @@ type Payment implements PaymentStage & Settlement {
   owedAfter: MinorUnits!
   owedBefore: MinorUnits!
   payrollNumber: String
+  privateCharges: MinorUnits!
   repayments: MinorUnits!
   route: PaymentRoute!
   status: PaymentRunStatus!
@@ -2697,7 +2855,9 @@ type PaymentLine {
   id: ID!
   kind: PaymentLineKind!
 
-  """The expense, the trip of the advance, or the repayment."""
+  """
+  The expense, the trip of the advance, the repayment or the card's charge.
+  """
   sourceId: Id!
 }
 
@@ -2705,6 +2865,7 @@ enum PaymentLineKind {
   advance
   correction
   expense
+  privateCharge
   repayment
   reversal
 }
@@ -3126,6 +3287,11 @@ enum PunchState {
   requested
 }
 
+enum PurchaseSign {
+  negative
+  positive
+}
+
 type Query {
   absenceCategories(includeArchived: Boolean! = false): [AbsenceCategory!]!
   absenceCategory(id: Id!): AbsenceCategory!
@@ -3144,7 +3310,13 @@ type Query {
   billedStatementLines(id: Id!, page: PageInput! = {limit: 50, offset: 0}): RechargeLinePage!
   billedStatements(page: PageInput! = {limit: 50, offset: 0}): BilledHeadingPage!
   calendarFeed: String
+  cardCharge(id: Id!): CardCharge!
+  cardStatement(id: Id!): CardStatement!
+  cardStatements(page: PageInput! = {limit: 50, offset: 0}): CardStatementPage!
+  chargesOfStatement(id: Id!, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): ChargeSummaryPage!
+  chargesToCheck(page: PageInput! = {limit: 50, offset: 0}): ChargeSummaryPage!
   clock: Clock!
+  companyCards(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): CompanyCardPage!
   contracts: [Contract!]!
 
   """HR's own rates."""
@@ -3257,6 +3429,7 @@ type Query {
     """Also gives the kinds extraTime, byContract, short and finding."""
     withWorkingTime: Boolean! = false
   ): MonthBoard!
+  myCharges(page: PageInput! = {limit: 50, offset: 0}): ChargeSummaryPage!
   myDebt: MinorUnits!
   myPayments(page: PageInput! = {limit: 50, offset: 0}, reportId: Id): PaymentPage!
   myShifts(month: Month!): [RosterDay!]!
@@ -3796,7 +3969,7 @@ type ScheduleVersion {
 }
 
 """
-What one person is paid, and why. The four sums are in their favour, so advances are negative.
+What one person is paid, and why. The five sums are in their favour, so advances are negative.
 """
 interface Settlement {
   advances: MinorUnits!
@@ -3809,6 +3982,7 @@ interface Settlement {
   owedAfter: MinorUnits!
   owedBefore: MinorUnits!
   payrollNumber: String
+  privateCharges: MinorUnits!
   repayments: MinorUnits!
 }
 

@@ -29,6 +29,8 @@ const PARAMETERS = {
   "trips/:tripId/allowances": sql`select id from trips where member_id = ${employee} order by start_date`,
   "reimbursements/:id": sql`select id from payments where member_id = ${employee}`,
   "payments/:id": sql`select id from payment_runs order by number desc`,
+  "card-statements/:id": sql`select id from card_statements`,
+  "card-charges/:id": sql`select charge_id from match_offers`,
   "recharge/:id": sql`select id from billed_statements`,
   "recharge/:customerId/:start/:end": sql`select customer_id, start_date, current_date from billed_statements`,
   "payroll/people/:month/:id": sql`select month, ${employee} from month_versions`,

@@ -6,7 +6,8 @@ create index expenses_paid_by_company on expenses (org_id) where paid_by <> 'emp
 
 create function pg_temp.with_new_facts(facts jsonb) returns jsonb language sql as $$
   select facts - 'prepaid' || jsonb_build_object(
-    'paidBy', case when (facts -> 'prepaid')::boolean then 'prepaid' else 'employee' end
+    'paidBy', case when (facts -> 'prepaid')::boolean then 'prepaid' else 'employee' end,
+    'charge', null
   )
 $$;
 update expense_amendments set before = pg_temp.with_new_facts(before), after = pg_temp.with_new_facts(after);
@@ -61,8 +62,102 @@ create table company_cards (
   last_four text not null check (last_four ~ '^\d{4}$'),
   label text not null,
   active boolean not null,
+  -- When its holder was last told of charges to explain.
+  reminded_on date,
   unique (org_id, id),
   constraint company_cards_number unique (member_id, last_four),
   foreign key (org_id, member_id) references members (org_id, id)
 );
 call keep_apart('company_cards');
+
+create table card_statements (
+  id uuid primary key default gen_random_uuid(),
+  org_id uuid not null default current_org_id(),
+  position bigint not null generated always as identity,
+  -- A known format's name, or a checksum of the file's headings.
+  layout text not null,
+  -- How the file was read. The next one with the same layout is read alike.
+  mapping jsonb not null,
+  imported_by uuid not null,
+  imported_at timestamptz not null,
+  unique (org_id, id),
+  foreign key (org_id, imported_by) references members (org_id, id)
+);
+call keep_apart('card_statements');
+
+create type charge_resolution as enum ('private', 'setAside');
+create table card_charges (
+  id uuid primary key,
+  org_id uuid not null default current_org_id(),
+  card_id uuid not null,
+  member_id uuid not null,
+  -- The issuer's id for it, if any, which means something only among files of this layout.
+  reference text not null,
+  layout text not null,
+  date date not null,
+  merchant text not null,
+  -- As billed. A refund is negative.
+  amount bigint not null,
+  currency text not null,
+  -- As the merchant asked for it, if the file says.
+  original_amount bigint,
+  original_currency text,
+  amount_base bigint not null,
+  -- Why it needs no expense.
+  resolution charge_resolution,
+  reason text not null default '',
+  unique (org_id, id),
+  foreign key (org_id, card_id) references company_cards (org_id, id),
+  foreign key (org_id, member_id) references members (org_id, id)
+);
+create index on card_charges (member_id, date);
+create index on card_charges (org_id, date);
+create index on card_charges (org_id) where resolution = 'private';
+call keep_apart('card_charges');
+
+-- Statements may overlap, so a charge can be on several.
+create table statement_charges (
+  org_id uuid not null default current_org_id(),
+  statement_id uuid not null,
+  charge_id uuid not null,
+  primary key (statement_id, charge_id),
+  foreign key (org_id, statement_id) references card_statements (org_id, id) on delete cascade,
+  foreign key (org_id, charge_id) references card_charges (org_id, id)
+);
+create index on statement_charges (charge_id);
+call keep_apart('statement_charges');
+
+create table match_offers (
+  org_id uuid not null default current_org_id(),
+  member_id uuid not null,
+  charge_id uuid not null,
+  expense_id uuid not null,
+  -- Who had paid the expense when someone said that these are two payments. With another payer it is checked anew.
+  dismissed_as paid_by,
+  dismissed boolean not null generated always as (dismissed_as is not null) stored,
+  primary key (charge_id, expense_id),
+  foreign key (org_id, member_id) references members (org_id, id),
+  foreign key (org_id, charge_id) references card_charges (org_id, id) on delete cascade,
+  foreign key (org_id, expense_id) references expenses (org_id, id) on delete cascade
+);
+create index on match_offers (expense_id);
+create index on match_offers (member_id);
+call keep_apart('match_offers');
+
+alter table expenses
+  add column charge_id uuid,
+  -- Its amounts and rates before the charge replaced them, for undoing the match.
+  add column before_charge jsonb,
+  add check (charge_id is null or paid_by = 'companyCard'),
+  add foreign key (org_id, charge_id) references card_charges (org_id, id);
+create unique index on expenses (charge_id) where charge_id is not null;
+
+-- A private charge, like an advance, can be deducted in one run and given back in another.
+alter type payment_line_kind add value 'privateCharge';
+drop index payment_lines_settled_once;
+create unique index payment_lines_settled_once on payment_lines (
+  source_id, kind,
+  (case when kind in ('reversal', 'correction') then revision when kind not in ('expense', 'repayment') then run_id end)
+) nulls not distinct;
+create index on payment_lines (org_id, kind) where revision is null;
+alter table payments add column private_charges bigint not null default 0;

@@ -15,6 +15,8 @@ import { loadBankedDays } from "./features/attendance/extra-time/banked-time.ts"
 import { keepRulesOfPastDays } from "./features/attendance/former-rules.ts";
 import { followNewShifts } from "./features/attendance/reassign-work-days.ts";
 import { settleAttendanceRequest } from "./features/attendance/settle-request.ts";
+import { reconcile } from "./features/cards/reconcile.ts";
+import { remindHoldersJob } from "./features/cards/remind-holders.ts";
 import { addDefaultExpenseCategories } from "./features/expenses/default-categories.ts";
 import { fillFromReceipt } from "./features/expenses/fill-from-receipt.ts";
 import { expensesJobs } from "./features/expenses/jobs.ts";
@@ -87,6 +89,7 @@ const effects: Effects = {
   loadBankedDays,
   receiptRead: fillFromReceipt,
   tripSpendChanged: watchBudget,
+  expensesChanged: (context, memberId) => reconcile(context, [memberId]),
   expenseVoided: freeAllowanceDay,
   paymentRunCancelled: withdrawRunTotals,
   approvalEnded: {
@@ -109,6 +112,7 @@ const jobs: Job[] = [
   ...approvalsJobs,
   changedAllowancesJob,
   ...expensesJobs,
+  remindHoldersJob,
   ...timesheetsJobs,
   paymentRunExport,
   statementExport,

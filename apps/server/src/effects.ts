@@ -55,6 +55,8 @@ export interface Effects {
   receiptRead: (context: OrganisationContext, expenseId: string) => Promise<void>;
   /** An expense of this trip was saved, amended, repriced, removed or decided. */
   tripSpendChanged: (context: OrganisationContext, tripId: string) => Promise<void>;
+  /** An expense of this person was entered, changed or removed. They are locked. */
+  expensesChanged: (context: OrganisationContext, memberId: string) => Promise<void>;
   /** This expense no longer counts. Its owner is locked. */
   expenseVoided: (context: MemberContext, expenseId: string) => Promise<void>;
   /** Nobody is to pay this run any more. */

@@ -11,6 +11,7 @@ import "./features/leave/fields.ts";
 import "./features/receipts/fields.ts";
 import "./features/expenses/fields.ts";
 import "./features/trips/fields.ts";
+import "./features/cards/fields.ts";
 import "./features/attendance/fields.ts";
 import "./features/timesheets/fields.ts";
 import "./features/reimbursements/fields.ts";

@@ -29,6 +29,7 @@ function buy(day: number, category: string, merchant: string, amount: number, mo
 }
 
 const RECHARGED = { rechargeable: true };
+const ON_CARD = { paidBy: "companyCard" } as const;
 
 /** The first payment run pays these. */
 export const PAID_CLAIMS: DemoClaim[] = [
@@ -126,6 +127,20 @@ export const CLAIMS: DemoClaim[] = [
       buy(-17, "Taxi", "Radiotaxi Capitale", 27_00, RECHARGED),
     ],
     report: { title: "Station surveys", status: "approved" },
+  },
+  {
+    person: "Giulia Rossi",
+    projectCode: "ALP-02",
+    lines: [
+      buy(-13, "Lodging", "Hotel Lago", 184_00, { ...ON_CARD, currency: "CHF", vat: null, rateOverride: "1.06" }),
+      buy(-12, "Meals", "Osteria del Confine", 37_00, ON_CARD),
+    ],
+    report: { title: "Supplier visit in Lugano", status: "approved" },
+  },
+  {
+    person: "Marco Bianchi",
+    lines: [buy(-10, "Meals", "Ristorante Darsena", 44_00)],
+    report: { title: "Lunch with a candidate", status: "approved" },
   },
   {
     person: "Hannah Weiß",

@@ -6,6 +6,7 @@ import { mailJob } from "../../src/mail/mail-job.ts";
 import type { Runtime } from "../../src/services.ts";
 import { seedApprovals } from "./approvals.ts";
 import { seedAttendance } from "./attendance.ts";
+import { seedCards } from "./cards.ts";
 import { DEMO_PASSWORD, DEMO_SIGN_INS } from "./cast.ts";
 import { seedCompany } from "./company.ts";
 import { seedExpenses } from "./expenses.ts";
@@ -32,6 +33,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedLeave(demo);
   await seedTrips(demo);
   await seedExpenses(demo);
+  await seedCards(demo);
   await seedAttendance(demo);
   await seedExtraTime(demo);
   await seedTimesheets(demo);

@@ -20,7 +20,7 @@ import { interpretFile, type Answers, type Interpretation, type MappedLine } fro
 import { noteNaming } from "./note-naming.ts";
 import { checkUnpackedSize } from "./unpacked-size.ts";
 
-const HEAVY_FROM_BYTES = 200_000;
+export const HEAVY_FROM_BYTES = 200_000;
 const LINES_BETWEEN_PAUSES = 1000;
 const MOST_SHOWN = 50;
 const LONGEST_CELL_SHOWN = 120;
@@ -87,7 +87,7 @@ export async function runImport<Key extends string, Row extends object>(
   return isHeavy ? asHeavyWork(task.runtime, run) : run(task.runtime);
 }
 
-async function importTable<Key extends string, Row extends object>(
+export async function importTable<Key extends string, Row extends object>(
   context: MemberContext,
   definition: TableImport<Key, Row>,
   interpretation: Interpretation,

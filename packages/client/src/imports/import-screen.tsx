@@ -24,14 +24,16 @@ interface Props {
   questions?: (checkAgain: () => void) => ReactNode;
   /** Offered once the file is imported. */
   nextStep?: ReactNode;
+  /** Which files can be chosen, if not only tables. */
+  mediaTypes?: string[];
 }
 
 /** Every import's screen: template, file, columns, questions, preview, and then all of it or nothing. */
-export function ImportScreen({ layout, intro, send, questions, nextStep }: Props): ReactNode {
+export function ImportScreen({ layout, intro, send, questions, nextStep, mediaTypes }: Props): ReactNode {
   const t = useImportText();
   const common = useCommonText();
   const failureText = useFailureText();
-  const { file, failure, busy, chooseFile, answer, apply } = useImport(send);
+  const { file, failure, busy, chooseFile, answer, apply } = useImport(send, mediaTypes);
   if (file?.report.status === "applied") return <Imported file={file}>{nextStep}</Imported>;
 
   const checkAgain = (): void => answer({});

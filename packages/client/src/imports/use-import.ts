@@ -37,7 +37,7 @@ interface ImportFlow {
   apply: () => void;
 }
 
-export function useImport(send: SendImport): ImportFlow {
+export function useImport(send: SendImport, mediaTypes = MEDIA_TYPES): ImportFlow {
   const api = useApi();
   const { files } = useDevice();
   const [file, setFile] = useState<CheckedFile | null>(null);
@@ -72,7 +72,7 @@ export function useImport(send: SendImport): ImportFlow {
     failure: step.error,
     busy: step.isPending,
     async chooseFile() {
-      const [chosen] = await files.pick({ mediaTypes: MEDIA_TYPES, multiple: false });
+      const [chosen] = await files.pick({ mediaTypes, multiple: false });
       if (!chosen) return;
       setFile(null);
       run(() => upload(chosen));

@@ -101,6 +101,13 @@ export interface ScreenParams {
   budgets: None;
   allowanceRates: None;
 
+  cardStatements: { view?: string };
+  cardStatement: { id: string };
+  importCardStatement: None;
+  myCharges: None;
+  cardCharge: { id: string };
+  companyCards: None;
+
   clock: None;
   attendance: { memberId?: string; month?: CalendarMonth };
   attendanceDay: { memberId?: string; date?: CalendarDate };

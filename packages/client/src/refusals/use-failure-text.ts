@@ -6,6 +6,7 @@ import { defineText } from "../text/define-text.ts";
 import { accountsRefusals } from "./accounts.ts";
 import { approvalsRefusals } from "./approvals.ts";
 import { attendanceRefusals } from "./attendance.ts";
+import { cardsRefusals } from "./cards.ts";
 import { expensesRefusals } from "./expenses.ts";
 import { generalRefusals } from "./general.ts";
 import { holidaysRefusals } from "./holidays.ts";
@@ -37,6 +38,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...receiptsRefusals,
   ...expensesRefusals,
   ...tripsRefusals,
+  ...cardsRefusals,
   ...attendanceRefusals,
   ...timesheetsRefusals,
   ...reimbursementsRefusals,

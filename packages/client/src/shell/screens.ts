@@ -5,6 +5,7 @@ import { lazy, type ComponentType } from "react";
 import { accountsScreens } from "../features/accounts/screens.ts";
 import { approvalsScreens } from "../features/approvals/screens.ts";
 import { attendanceScreens } from "../features/attendance/screens.ts";
+import { cardsScreens } from "../features/cards/screens.ts";
 import { dashboardScreens } from "../features/dashboard/screens.ts";
 import { expensesScreens } from "../features/expenses/screens.ts";
 import { holidaysScreens } from "../features/holidays/screens.ts";
@@ -37,6 +38,7 @@ export const screens = {
   ...tripsScreens,
   ...reportsScreens,
   ...reimbursementsScreens,
+  ...cardsScreens,
   ...rechargeScreens,
   ...payrollScreens,
   ...peopleScreens,

@@ -55,7 +55,7 @@ export const PERMISSIONS = [
   "trips.manage",
 
   "payments.view",
-  /** Start and end payment runs, pay advances, record repayments, and set up the company's bank account. */
+  /** Start and end payment runs, pay advances, record repayments, and keep the company's bank account and cards. */
   "payments.manage",
   "bankAccounts.manage",
 

@@ -114,6 +114,7 @@ export const ROLE_TABLE: Record<Role, RoleDefinition> = {
     grants: {
       everyone: [
         "directory.view",
+        "files.upload",
         "expenses.view",
         "trips.view",
         "recharge.review",

@@ -71,6 +71,8 @@ export const expenseFacts = entered.extend({
   project: named.nullable(),
   customer: named.nullable(),
   trip: named.extend({ abroad: z.boolean() }).nullable(),
+  /** The company card's charge that it is matched with, in the accounting currency. */
+  charge: z.object({ id: idField, amount: z.number() }).nullable().default(null),
   tableRate: z.string().nullable(),
   perKm: z.string().nullable(),
   amountBase: z.number().nullable(),

@@ -6,7 +6,7 @@ import type { MinorUnits } from "../money/currency.ts";
 import { isImpossibleRate } from "../money/rate-slips.ts";
 import { rateOn, type CurrencyRate } from "../money/rates.ts";
 import { sumOf } from "../sum.ts";
-import type { ExpenseFacts, PaidBy } from "./expense.ts";
+import type { EnteredExpense, ExpenseFacts, PaidBy } from "./expense.ts";
 
 export interface MileageRate {
   vehicle: string;
@@ -31,8 +31,13 @@ export function ratesFor({ date, currency, journey }: Unpriced, tables: RateTabl
 }
 
 /** What an expense comes to. `amountBase` is null while its amount or its rate is missing, or its own rate cannot be right. */
-export function priceOf(expense: Unpriced, { tableRate, perKm }: AppliedRates, accountingCurrency: string): Price {
-  const { amount, currency, rateOverride, journey } = expense;
+export function priceOf(
+  expense: Unpriced & Partial<Pick<ExpenseFacts, "charge">>,
+  { tableRate, perKm }: AppliedRates,
+  accountingCurrency: string,
+): Price {
+  const { amount, currency, rateOverride, journey, charge } = expense;
+  if (charge) return { amount, amountBase: charge.amount, tableRate: null, perKm: null };
   if (journey) {
     const km = Big(journey.km).times(journey.roundTrip ? 2 : 1);
     const refund = perKm === null ? null : roundToMinorUnits(km.times(perKm), accountingCurrency);
@@ -49,6 +54,12 @@ export function priceOf(expense: Unpriced, { tableRate, perKm }: AppliedRates, a
     tableRate,
     perKm: null,
   };
+}
+
+/** An edit keeps the expense's charge for as long as it still describes that payment. */
+export function chargeAfterEdit(stored: ExpenseFacts | undefined, edited: EnteredExpense): ExpenseFacts["charge"] {
+  if (!stored || edited.paidBy !== "companyCard") return null;
+  return edited.amount === stored.amount && edited.currency === stored.currency ? stored.charge : null;
 }
 
 type Line = Pick<ExpenseFacts, "amountBase" | "paidBy">;

@@ -18,6 +18,7 @@ export const WARNING_KINDS = [
   "oldDate",
   "outsideTrip",
   "amendmentUndone",
+  "likelyCardCharge",
 ] as const;
 
 export interface ExpenseWarning {
@@ -31,6 +32,8 @@ export interface ExpenseLine extends ExpenseFacts {
   status: ExpenseStatus;
   reportId: string | null;
   setByTrip: boolean;
+  /** A charge of a company card that may be this payment. */
+  offeredChargeId?: string | null;
 }
 
 /** What one person's expense is measured against. */
@@ -91,6 +94,8 @@ export function warningsOf(
     warnings.push({ kind: "likelyDuplicate", limit: null });
   }
   if (isUntraceable(line, accountingCurrency)) warnings.push({ kind: "paidInCash", limit: null });
+
+  if (line.offeredChargeId && line.paidBy === "employee") warnings.push({ kind: "likelyCardCharge", limit: null });
 
   const trip = trips.find(({ id }) => id === line.trip?.id);
   for (const kind of dateWarningsOf(line.date, today, trip)) warnings.push({ kind, limit: null });

@@ -1,6 +1,7 @@
 import type { AccountsRefusal } from "../accounts/refusals.ts";
 import type { ApprovalsRefusal } from "../approvals/refusals.ts";
 import type { AttendanceRefusal } from "../attendance/refusals.ts";
+import type { CardsRefusal } from "../cards/refusals.ts";
 import type { ExpensesRefusal } from "../expenses/refusals.ts";
 import type { HolidaysRefusal } from "../holidays/refusals.ts";
 import type { ImportsRefusal } from "../imports/refusals.ts";
@@ -58,6 +59,7 @@ export type RefusalCode =
   | ReceiptsRefusal
   | ExpensesRefusal
   | TripsRefusal
+  | CardsRefusal
   | AttendanceRefusal
   | TimesheetsRefusal
   | ReimbursementsRefusal

@@ -7,7 +7,11 @@ export interface Posting<Line> extends Share {
   line?: Line;
 }
 
-const ACCOUNTS_OF_KINDS: Partial<Record<Booking["kind"], string>> = { advance: "advances", repayment: "bank" };
+const ACCOUNTS_OF_KINDS: Partial<Record<Booking["kind"], string>> = {
+  advance: "advances",
+  repayment: "bank",
+  privateCharge: "companyCard",
+};
 
 export function postingsOfLine<Line extends Booking>(line: Line): Posting<Line>[] {
   const account = ACCOUNTS_OF_KINDS[line.kind];

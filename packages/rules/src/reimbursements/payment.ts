@@ -7,7 +7,7 @@ import { Refusal } from "../refusals/refusal.ts";
 import { sumOf } from "../sum.ts";
 import { areSameShares, sharesOf, type ExpenseToBook, type Share } from "./shares.ts";
 
-export const LINE_KINDS = ["expense", "reversal", "correction", "advance", "repayment"] as const;
+export const LINE_KINDS = ["expense", "reversal", "correction", "advance", "repayment", "privateCharge"] as const;
 type LineKind = (typeof LINE_KINDS)[number];
 
 export const LINE_KIND_NAMES: Record<LineKind, Translated> = {
@@ -16,6 +16,7 @@ export const LINE_KIND_NAMES: Record<LineKind, Translated> = {
   correction: { en: "Amended", it: "Rettifica" },
   advance: { en: "Advance", it: "Anticipo" },
   repayment: { en: "Paid back", it: "Restituzione" },
+  privateCharge: { en: "Private card charge", it: "Spesa privata su carta" },
 };
 
 /** One thing that a run settles. */
@@ -28,12 +29,13 @@ export interface Booking {
   shares: Share[];
 }
 
-/** How one person's payment comes about. The first four are sums of bookings. */
+/** How one person's payment comes about. The first five are sums of bookings. */
 export interface Settlement {
   expenses: MinorUnits;
   corrections: MinorUnits;
   advances: MinorUnits;
   repayments: MinorUnits;
+  privateCharges: MinorUnits;
   owedBefore: MinorUnits;
   amount: MinorUnits;
   owedAfter: MinorUnits;
@@ -74,6 +76,7 @@ export function settle(bookings: readonly Pick<Booking, "kind" | "amount">[], ow
     corrections: sum("reversal", "correction"),
     advances: sum("advance"),
     repayments: sum("repayment"),
+    privateCharges: sum("privateCharge"),
     owedBefore,
     amount: Math.max(balance, 0),
     owedAfter: Math.max(-balance, 0),

@@ -1,10 +1,10 @@
-import type { MemberContext } from "../../context/context.ts";
+import type { OrganisationContext } from "../../context/context.ts";
 import { announceChange } from "../../live/announce.ts";
 import { loadDeciders } from "./deciders.ts";
 import { inboxLineOf, type Submission } from "./start-approval.ts";
 
 /** Brings the line of a record's latest round up to date, in the inbox and at the head of its request. The steps stay. */
-export async function reviseApproval(context: MemberContext, submission: Submission): Promise<void> {
+export async function reviseApproval(context: OrganisationContext, submission: Submission): Promise<void> {
   const { db, organisation } = context;
   const latest = db
     .selectFrom("approvalRounds")

@@ -26,5 +26,7 @@ export async function deleteExpense(context: MemberContext, id: string): Promise
   await lockOwnDraft(context, id);
   const expense = await findExpense(context.db, id);
   if (expense?.keptByTrip) throw new Refusal("EXPENSE_KEPT_BY_TRIP");
+  if (expense?.charge) throw new Refusal("EXPENSE_HAS_CHARGE");
   await deleteDrafts(context, [id]);
+  await context.runtime.effects.expensesChanged(context, context.member.id);
 }

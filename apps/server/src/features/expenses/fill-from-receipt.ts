@@ -58,4 +58,5 @@ export async function fillFromReceipt(context: OrganisationContext, id: string):
   const facts = await resolveInput(context, input, { ownerId: stored.memberId, stored });
   await db.updateTable("expenses").set(columnsOf(facts)).where("id", "=", id).execute();
   await reportTripSpend(context, [facts.trip?.id]);
+  await context.runtime.effects.expensesChanged(context, stored.memberId);
 }

@@ -6,7 +6,7 @@ import {
   type ExpenseInput,
 } from "@hr/rules/expenses/expense";
 import { withLeftOutFields } from "@hr/rules/expenses/left-out-fields";
-import { priceOf, ratesFor, type AppliedRates } from "@hr/rules/expenses/price";
+import { chargeAfterEdit, priceOf, ratesFor, type AppliedRates } from "@hr/rules/expenses/price";
 import { withSignOfAmount } from "@hr/rules/expenses/refunds";
 import { checkAmount } from "@hr/rules/money/typed-money";
 import { Refusal } from "@hr/rules/refusals/refusal";
@@ -81,11 +81,14 @@ export async function resolveInput(
   checkExpense(entered);
 
   const rates = { ...ratesFor(entered, await loadRateTables(context, [entered])), ...frozen };
-  const price = priceOf(entered, rates, currency);
+  const charge = chargeAfterEdit(stored, entered);
+  const price = priceOf({ ...entered, charge }, rates, currency);
   checkAmount(Math.abs(price.amountBase ?? 0), currency, "amount");
   return expenseFacts.parse({
     ...entered,
     ...price,
+    charge,
+    rateOverride: charge ? null : entered.rateOverride,
     category: category && { ...category, needsTraceablePayment: category.traceable },
     project,
     customer,
@@ -94,7 +97,7 @@ export async function resolveInput(
 }
 
 /** The facts as the columns of `expenses`. */
-export function columnsOf({ category, project, customer, trip, journey, ...plain }: ExpenseFacts) {
+export function columnsOf({ category, project, customer, trip, charge, journey, ...plain }: ExpenseFacts) {
   return {
     ...plain,
     journey: journey && jsonb(journey),
@@ -102,5 +105,6 @@ export function columnsOf({ category, project, customer, trip, journey, ...plain
     projectId: project?.id ?? null,
     customerId: customer?.id ?? null,
     tripId: trip?.id ?? null,
+    chargeId: charge?.id ?? null,
   };
 }

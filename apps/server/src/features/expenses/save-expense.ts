@@ -41,5 +41,6 @@ export async function saveExpense(context: MemberContext, input: ExpenseInput, r
       .execute()
       .catch(refuseBreachOf("expenses_pkey", notAllowed()));
   }
+  await context.runtime.effects.expensesChanged(context, member.id);
   await reportTripSpend(context, [stored?.trip?.id, facts.trip?.id]);
 }

@@ -23,6 +23,7 @@ export interface Expense extends ExpenseLine {
   revision: string;
   missedTrip: boolean;
   keptByTrip: boolean;
+  offeredChargeId: string | null;
   voided: boolean;
   untouched: SuggestedField[];
   warnings: ExpenseWarning[];
@@ -46,6 +47,15 @@ const customer = sql<Expense["customer"]>`case when customers.id is not null the
 const trip = sql<Expense["trip"]>`case when trips.id is not null then json_build_object(
   'id', trips.id, 'name', trips.destination, 'abroad', trips.abroad
 ) end`;
+
+const charge = sql<Expense["charge"]>`case when expenses.charge_id is not null then (
+  select json_build_object('id', charge.id, 'amount', charge.amount_base)
+  from card_charges as charge where charge.id = expenses.charge_id
+) end`;
+
+const offeredChargeId = sql<string | null>`(
+  select offer.charge_id from match_offers as offer where expense_id = expenses.id and not dismissed limit 1
+)`;
 
 const keptByTrip = sql<boolean>`set_by_trip and paid_by = 'prepaid' and coalesce(trips.status <> 'cancelled', false)`;
 
@@ -88,7 +98,8 @@ export function selectExpenses(db: Db) {
     .select([sql<Expense["journey"]>`journey`.as("journey"), sql<ExpenseWarning[]>`warnings`.as("warnings")])
     .select(sql<SuggestedField[]>`untouched`.as("untouched"))
     .select([category.as("category"), project.as("project"), customer.as("customer"), trip.as("trip")])
-    .select([receipts.as("receipts"), amendments.as("amendments"), keptByTrip.as("keptByTrip")]);
+    .select([receipts.as("receipts"), amendments.as("amendments"), keptByTrip.as("keptByTrip")])
+    .select([charge.as("charge"), offeredChargeId.as("offeredChargeId")]);
 }
 
 export function findExpense(db: Db, id: string): Promise<Expense | undefined> {

@@ -42,6 +42,11 @@ const JourneyType = builder.simpleObject("Journey", {
   }),
 });
 
+const ChargeOfExpenseType = builder.simpleObject("ChargeOfExpense", {
+  description: "What the company card was charged, in the accounting currency. It replaces any exchange rate.",
+  fields: (t) => ({ id: t.field({ type: "Id" }), amount: t.field({ type: "MinorUnits" }) }),
+});
+
 const WarningType = builder.simpleObject("ExpenseWarning", {
   fields: (t) => ({ kind: t.field({ type: WarningKindType }), limit: t.field({ type: "MinorUnits", nullable: true }) }),
 });
@@ -70,6 +75,7 @@ const ExpenseFactsType = builder.simpleInterface("ExpenseFacts", {
     trip: t.field({ type: TripOfExpenseType, nullable: true }),
     rechargeable: t.boolean(),
     paidBy: t.field({ type: PaidByType }),
+    charge: t.field({ type: ChargeOfExpenseType, nullable: true }),
   }),
 });
 
@@ -109,6 +115,7 @@ export const ExpenseType = builder.simpleObject("Expense", {
     reportId: t.field({ type: "Id", nullable: true }),
     setByTrip: t.boolean({ description: "A trip's prepaid item or daily allowance." }),
     keptByTrip: t.boolean({ description: "A prepaid item of a trip that was not cancelled. It cannot be deleted." }),
+    offeredChargeId: t.field({ type: "Id", nullable: true, description: "A card's charge that may be this payment." }),
     missedTrip: t.boolean({ description: "It arrived for a trip that had been closed meanwhile." }),
     voided: t.boolean({ description: "Its last amendment set it to nothing, for good." }),
     untouched: t.field({ type: [SuggestedFieldType], description: "The fields that its owner has not set." }),

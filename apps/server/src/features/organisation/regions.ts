@@ -30,6 +30,10 @@ export function checkPlace({ country, timeZone }: { country: string; timeZone: s
   if (!getTimezone(timeZone)) throw new Refusal("INVALID_VALUE", { field: "timeZone" });
 }
 
+export function isCurrency(code: string): boolean {
+  return CURRENCIES.includes(code);
+}
+
 export function checkCurrency(currency: string): void {
-  if (!CURRENCIES.includes(currency)) throw new Refusal("INVALID_VALUE", { field: "currency" });
+  if (!isCurrency(currency)) throw new Refusal("INVALID_VALUE", { field: "currency" });
 }

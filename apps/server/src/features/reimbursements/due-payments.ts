@@ -9,6 +9,7 @@ import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { pageOf, type Page, type PageRequest } from "../../graphql/paging.ts";
+import { countHeldReports } from "../cards/held-reports.ts";
 import { loadUnbookedCompanyLines } from "./company-paid-lines.ts";
 import type { PaymentLine } from "./expense-lines.ts";
 import type { Run } from "./run-queries.ts";
@@ -132,13 +133,14 @@ export async function listDuePayments(
 export async function loadNextRun(
   context: MemberContext,
   route?: PaymentRoute | null,
-): Promise<Pick<Run, "total" | "people" | "companyPaidExpenses">> {
+): Promise<Pick<Run, "total" | "people" | "companyPaidExpenses"> & { heldReports: number }> {
   const due = (await loadDuePayments(context)).filter(hasLines);
   const payments = route ? due.filter((payment) => !lacksDetails(payment, route)) : due;
   const companyLines = await loadUnbookedCompanyLines(context);
   return {
     total: sumOf(payments, ({ amount }) => amount),
     people: payments.length,
+    heldReports: await countHeldReports(context.db),
     companyPaidExpenses: new Set(companyLines.map(({ sourceId }) => sourceId)).size,
   };
 }

@@ -68,11 +68,12 @@ async function checkInNoOpenRun(db: Db, memberId: string): Promise<void> {
   if (run) throw new Refusal("PERSON_BEING_PAID", { values: run });
 }
 
-/** Whoever owes money has first been given some, as an advance, by a shop or in a run. */
+/** Whoever owes money has first been given some, as an advance, by a shop, on a card or in a run. */
 async function loadFirstPaidOn(db: Db, memberId: string): Promise<CalendarDate> {
   const firstDay = sql<CalendarDate>`least(
     (select min(advance_paid_on) from trips where member_id = ${memberId}),
     (select min(date) from expenses where member_id = ${memberId} and amount < 0),
+    (select min(date) from card_charges where member_id = ${memberId} and resolution = 'private'),
     (select min(date) from payments join payment_runs as run on run.id = run_id where member_id = ${memberId} and status = 'paid')
   )`;
   const { date } = await db.selectNoFrom(firstDay.as("date")).executeTakeFirstOrThrow();

@@ -19,7 +19,12 @@ import { RouteType, RunType } from "./types.ts";
 const RunFileType = builder.enumType("PaymentRunFile", { values: RUN_FILES });
 
 const NextRunType = builder.simpleObject("NextPaymentRun", {
-  fields: (t) => ({ total: t.field({ type: "MinorUnits" }), people: t.int(), companyPaidExpenses: t.int() }),
+  fields: (t) => ({
+    total: t.field({ type: "MinorUnits" }),
+    people: t.int(),
+    companyPaidExpenses: t.int(),
+    heldReports: t.int({ description: "Approved reports that wait, since a company card may have paid a claim." }),
+  }),
 });
 
 const AccountFlagType = builder.enumType("AccountFlag", { values: ACCOUNT_FLAGS });

@@ -41,11 +41,11 @@ async function insertPayments(db: Db, runId: string, due: DuePayment[]): Promise
   await sql`
     insert into payments (
       run_id, member_id, name, payroll_number, holder, iban,
-      expenses, corrections, advances, repayments, owed_before, amount, owed_after
+      expenses, corrections, advances, repayments, private_charges, owed_before, amount, owed_after
     )
     select ${runId}, * from json_to_recordset(${JSON.stringify(payments)}) as payment (
       "memberId" uuid, name text, "payrollNumber" text, holder text, iban text,
-      expenses bigint, corrections bigint, advances bigint, repayments bigint,
+      expenses bigint, corrections bigint, advances bigint, repayments bigint, "privateCharges" bigint,
       "owedBefore" bigint, amount bigint, "owedAfter" bigint
     )
   `.execute(db);

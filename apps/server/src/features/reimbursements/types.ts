@@ -7,7 +7,7 @@ const RunStatusType = builder.enumType("PaymentRunStatus", { values: RUN_STATUSE
 const LineKindType = builder.enumType("PaymentLineKind", { values: LINE_KINDS });
 
 const SettlementType = builder.simpleInterface("Settlement", {
-  description: "What one person is paid, and why. The four sums are in their favour, so advances are negative.",
+  description: "What one person is paid, and why. The five sums are in their favour, so advances are negative.",
   fields: (t) => ({
     memberId: t.field({ type: "Id" }),
     name: t.string(),
@@ -17,6 +17,7 @@ const SettlementType = builder.simpleInterface("Settlement", {
     corrections: t.field({ type: "MinorUnits" }),
     advances: t.field({ type: "MinorUnits" }),
     repayments: t.field({ type: "MinorUnits" }),
+    privateCharges: t.field({ type: "MinorUnits" }),
     owedBefore: t.field({ type: "MinorUnits" }),
     amount: t.field({ type: "MinorUnits" }),
     owedAfter: t.field({ type: "MinorUnits" }),
@@ -59,7 +60,10 @@ export const PaymentLineType = builder.simpleObject("PaymentLine", {
   fields: (t) => ({
     id: t.id(),
     kind: t.field({ type: LineKindType }),
-    sourceId: t.field({ type: "Id", description: "The expense, the trip of the advance, or the repayment." }),
+    sourceId: t.field({
+      type: "Id",
+      description: "The expense, the trip of the advance, the repayment or the card's charge.",
+    }),
     date: t.field({ type: "Date" }),
     description: t.string(),
     amount: t.field({ type: "MinorUnits" }),

@@ -7,7 +7,9 @@ import type { OrganisationContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import type { DB } from "../../database/tables.generated.ts";
+import { HELD_REPORT_IDS } from "../cards/held-reports.ts";
 import { lineOf, selectExpensesToBook, type PaymentLine } from "./expense-lines.ts";
+import { loadPrivateChargeLines } from "./private-charges.ts";
 
 export type UnsettledAmount = Pick<PaymentLine, "memberId" | "kind" | "amount">;
 
@@ -16,7 +18,8 @@ export type People = SelectQueryBuilder<DB, "members", { id: string }>;
 
 const NOT_AN_EXPENSE = { revision: null, categoryId: null, shares: [] };
 
-const IS_TO_PAY = sql<boolean>`report.status = 'approved' and paid_by = 'employee' and not voided`;
+const IS_HELD = sql<boolean>`expenses.report_id in ${HELD_REPORT_IDS}`;
+const IS_TO_PAY = sql<boolean>`report.status = 'approved' and paid_by = 'employee' and not voided and not ${IS_HELD}`;
 const IS_AMENDED_SINCE_PAID = sql<boolean>`report.status = 'reimbursed' and amended_by is not null`;
 const REVISION_IS_IN_NO_RUN = sql<boolean>`not exists (
   select from payment_lines as line where (source_id, line.revision) = (expenses.id, expenses.revision)
@@ -83,10 +86,10 @@ async function loadAdvanceLines(
   )`;
   const approved = sql<number>`(
     select coalesce(sum(amount_base), 0)::bigint from expenses
-    where trip_id = trips.id and paid_by = 'employee' and expenses.status in ('approved', 'reimbursed')
+    where trip_id = trips.id and paid_by = 'employee' and expenses.status in ('approved', 'reimbursed') and not ${IS_HELD}
   )`;
   const claimWaits = sql<boolean>`exists (
-    select from expenses where trip_id = trips.id and paid_by = 'employee' and expenses.status = 'submitted'
+    select from expenses where trip_id = trips.id and paid_by = 'employee' and (expenses.status = 'submitted' or ${IS_HELD})
   )`;
 
   const trips = await db
@@ -128,6 +131,7 @@ async function loadOtherLines(context: OrganisationContext, people: People): Pro
   return [
     ...(await loadCorrectionLines(context.db, people)),
     ...(await loadAdvanceLines(context, people)),
+    ...(await loadPrivateChargeLines(context.db, people)),
     ...(await loadRepaymentLines(context.db, people)),
   ];
 }

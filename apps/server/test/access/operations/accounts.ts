@@ -11,7 +11,7 @@ import {
 } from "@hr/testing/accounts";
 import { invite } from "@hr/testing/people";
 import { aCompany } from "../../fixtures.ts";
-import { ANY_EMPLOYEE, ANY_MEMBER, ANYONE, only } from "../answers.ts";
+import { ANY_EMPLOYEE, ANY_MEMBER, ANYONE, only, withFinance } from "../answers.ts";
 
 const password = "a long password";
 
@@ -27,7 +27,7 @@ export const operations = {
     document: "{ viewer { memberships { memberId } workplace { organisation { id } } } }",
   },
   changes: { answers: ANY_MEMBER, document: "subscription { changes }" },
-  createUpload: { answers: ANY_EMPLOYEE, document: "mutation { createUpload { link } }" },
+  createUpload: { answers: withFinance(ANY_EMPLOYEE), document: "mutation { createUpload { link } }" },
   sendCode: { answers: ANYONE, document: SEND_CODE, arrange: () => ({ email: `${randomUUID()}@example.com` }) },
   signInWithCode: {
     answers: ANYONE,

@@ -72,7 +72,7 @@ export const operations = {
     arrange: async ({ hr }) => ({ input: { id: await aProfile(hr), name: "Renamed" } }),
   },
   createImportTemplate: {
-    answers: ANY_EMPLOYEE,
+    answers: withFinance(ANY_EMPLOYEE),
     document: `mutation { createImportTemplate(name: "people", columns: { heading: "Name", isText: true }) { link } }`,
   },
   importCustomers: { answers: ANY_HR, ...importOperation("importCustomers", "Customer\nGlobex") },

@@ -39,6 +39,8 @@ export function ExpenseBadge({ expense }: { expense: Expense }): ReactNode {
   if (isRateMissing(expense) && expense.rateOverride) return <Badge tone="warning" label={t("rateWrong")} />;
   if (isRateMissing(expense))
     return <Badge tone="warning" label={t(expense.journey ? "mileageRateMissing" : "rateMissing")} />;
+  if (expense.charge && isEditable(expense) && expense.receipts.length === 0)
+    return <Badge tone="warning" label={t("addReceipt")} />;
   if (expense.amount === null || !expense.category) return <Badge tone="warning" label={t("incomplete")} />;
   if (expense.missedTrip && isEditable(expense)) return <Badge tone="warning" label={t("missedTripShort")} />;
   return <StatusBadge status={expense.status} />;

@@ -43,6 +43,10 @@ const EXPENSE_FACTS = graphql(`
     }
     rechargeable
     paidBy
+    charge {
+      id
+      amount
+    }
   }
 `);
 
@@ -59,6 +63,7 @@ export const EXPENSE = graphql(
       keptByTrip
       voided
       missedTrip
+      offeredChargeId
       untouched
       warnings {
         kind

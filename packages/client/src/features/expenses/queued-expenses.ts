@@ -12,6 +12,7 @@ const NEW_DRAFT = {
   keptByTrip: false,
   voided: false,
   missedTrip: false,
+  offeredChargeId: null,
   warnings: [],
   receipts: [],
   amendments: [],

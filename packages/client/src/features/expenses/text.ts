@@ -37,6 +37,13 @@ export const useExpenseText = defineText("expense", {
   customer: { en: "Customer", it: "Cliente" },
   trip: { en: "Trip", it: "Trasferta" },
   rechargeable: { en: "Recharge to the customer", it: "Da riaddebitare al cliente" },
+  addReceipt: { en: "Add the receipt", it: "Aggiungi la ricevuta" },
+  charged: { en: "Charged to the company card", it: "Addebito sulla carta aziendale" },
+  chargeOffered: {
+    en: "A card charge may be this payment.",
+    it: "Un movimento della carta potrebbe essere questo pagamento.",
+  },
+  check: { en: "Check", it: "Verifica" },
   refund: { en: "Refund", it: "Reso" },
   paidBy: { en: "Who paid", it: "Chi ha pagato" },
   employee: { en: "The employee", it: "Il dipendente" },
@@ -84,6 +91,10 @@ export const useExpenseText = defineText("expense", {
   ownRateOnly: {
     en: "Own exchange rate: {{rate}}. The table has none.",
     it: "Cambio inserito a mano: {{rate}}. In tabella non c'è.",
+  },
+  likelyCardCharge: {
+    en: "A company card may have paid this. It is not reimbursed until that is checked.",
+    it: "Potrebbe essere stata pagata con una carta aziendale. Non viene rimborsata prima di una verifica.",
   },
   futureDate: { en: "The date is in the future.", it: "La data è nel futuro." },
   oldDate: { en: "The date is more than six months ago.", it: "La data risale a più di sei mesi fa." },

@@ -47,6 +47,14 @@ const LINES = graphql(`
   }
 `);
 
+const SOURCE_SCREENS = {
+  expense: "expense",
+  reversal: "expense",
+  correction: "expense",
+  advance: "trip",
+  privateCharge: "cardCharge",
+} as const;
+
 export default function ReimbursementScreen({ id }: { id: string }): ReactNode {
   const t = useReimbursementsText();
   const format = useFormat();
@@ -68,10 +76,7 @@ export default function ReimbursementScreen({ id }: { id: string }): ReactNode {
               subtitle: `${t(kind)} · ${format.date(date)}`,
               value: money.format(amount),
               ...(kind !== "repayment" && {
-                onPress: () =>
-                  kind === "advance"
-                    ? navigator.open("trip", { id: sourceId })
-                    : navigator.open("expense", { id: sourceId }),
+                onPress: () => navigator.open(SOURCE_SCREENS[kind], { id: sourceId }),
               }),
             })}
           />

@@ -19,6 +19,7 @@ export const SETTLEMENT = graphql(`
     corrections
     advances
     repayments
+    privateCharges
     owedBefore
     amount
     owedAfter
@@ -27,7 +28,7 @@ export const SETTLEMENT = graphql(`
 
 export type Payee = ResultOf<typeof SETTLEMENT>;
 
-const PARTS = ["expenses", "corrections", "advances", "owedBefore", "repayments"] as const;
+const PARTS = ["expenses", "corrections", "advances", "privateCharges", "owedBefore", "repayments"] as const;
 const TONES = { open: "warning", paid: "good", cancelled: "muted" } as const;
 
 /** The sums that lead to a payment. */

@@ -18,6 +18,7 @@ export const useReimbursementsText = defineText("reimbursements", {
   corrections: { en: "Corrections", it: "Rettifiche" },
   advances: { en: "Advances", it: "Anticipi" },
   repayments: { en: "Paid back", it: "Restituito" },
+  privateCharges: { en: "Private card charges", it: "Spese private su carta" },
   owedBefore: { en: "Owed from before", it: "Debito precedente" },
   toPayBack: { en: "{{amount}} to pay back", it: "{{amount}} da restituire" },
   toPayBackHint: {

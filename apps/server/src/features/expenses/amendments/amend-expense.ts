@@ -48,6 +48,8 @@ export async function amendExpense(
     await recordAmendment(context, report, amendment, "amended");
   }
 
+  await context.runtime.effects.expensesChanged(context, report.memberId);
+
   const { submission } = await reviewReport(context, report);
   await (isIncreased ? restartApproval(context, submission) : reviseApproval(context, submission));
   return expenseId;
@@ -60,6 +62,7 @@ async function resolveAmended(context: MemberContext, stored: Expense, input: Ex
     stored,
     frozen: frozenRates(stored, input),
   });
+  if (stored.charge && !amended.charge) throw new Refusal("EXPENSE_HAS_CHARGE", { field: "amount" });
   if (input.tripId && !amended.trip) throw new Refusal("TRIP_NOT_OPEN", { field: "tripId" });
   const fault = refusalOfDate(amended.date, dateInZone(context.now, context.organisation.timeZone)) ?? gapOf(amended);
   if (fault) throw fault;

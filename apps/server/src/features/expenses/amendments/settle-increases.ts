@@ -14,6 +14,8 @@ export async function settleIncreases(context: MemberContext, report: ReportHead
     const increase = waitingIncreaseOf(line);
     if (increase) await settleIncrease(context, line.id, increase, outcome);
   }
+  await context.runtime.effects.expensesChanged(context, report.memberId);
+
   // Its total and its warnings were those of the increased amounts.
   if (outcome !== "approved") await reviseApproval(context, (await reviewReport(context, report)).submission);
 }

@@ -15,6 +15,7 @@ export async function voidExpense(context: MemberContext, expenseId: string, rea
   await applyAmendment(context, expenseId, amendment);
   await context.db.updateTable("expenses").set({ voided: true }).where("id", "=", expenseId).execute();
   await context.runtime.effects.expenseVoided(context, expenseId);
+  await context.runtime.effects.expensesChanged(context, report.memberId);
 
   await recordAmendment(context, report, amendment, "voided");
   await reviseApproval(context, (await reviewReport(context, report)).submission);

@@ -52,6 +52,7 @@ export function linesTable({ language, currency, report }: ReportFacts): Content
     return [
       journey && perKm && `${journey.roundTrip ? "2 × " : ""}${journey.km.toLocaleString(locale)} km × ${rate(perKm)}`,
       vat !== null && `${t("vat")} ${money(vat, line.currency)}`,
+      line.charge && t("asCharged"),
       rateOverride && `${t("ownRate")} ${rate(rateOverride)}`,
       tableRate && `${t(rateOverride ? "tableRate" : "rate")} ${rate(tableRate)}`,
     ];

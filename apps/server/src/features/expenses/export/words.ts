@@ -19,6 +19,7 @@ export const wordsIn = defineWords({
   rate: { en: "Rate", it: "Cambio" },
   ownRate: { en: "Own rate", it: "Cambio manuale" },
   tableRate: { en: "Table rate", it: "Cambio da tabella" },
+  asCharged: { en: "As charged to the card", it: "Come addebitato sulla carta" },
   unpriced: { en: "Incomplete", it: "Incompleta" },
   payment: { en: "Payment", it: "Pagamento" },
   card: { en: "Card", it: "Carta" },

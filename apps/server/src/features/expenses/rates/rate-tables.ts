@@ -52,7 +52,7 @@ async function loadBankRates(
 }
 
 /** Every rate that could apply to one of these expenses. */
-async function loadCurrencyRates(
+export async function loadCurrencyRates(
   context: OrganisationContext,
   expenses: Pick<Unpriced, "date" | "currency">[],
 ): Promise<CurrencyRate[]> {

@@ -29,6 +29,7 @@ export async function repriceDrafts(context: OrganisationContext, reportId: stri
     ])
     .select(sql<Journey | null>`journey`.as("journey"))
     .where("status", "=", anyOf(EDITABLE_STATUSES))
+    .where("chargeId", "is", null)
     .where((eb) => eb("currency", "!=", organisation.currency).or("journey", "is not", null))
     .$if(reportId !== null, (query) => query.where("reportId", "=", reportId))
     .execute();

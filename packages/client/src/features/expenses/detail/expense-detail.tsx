@@ -1,6 +1,7 @@
 import FileText from "lucide-react-native/icons/file-text";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useAccessTo } from "../../../session/use-access.ts";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
@@ -8,6 +9,7 @@ import { ReceiptThumbnails } from "../../receipts/thumbnails.tsx";
 import { AmendButton, useMayAmend } from "../amendments/amend-button.tsx";
 import { Amendments } from "../amendments/amendments.tsx";
 import { VoidButton } from "../amendments/void-button.tsx";
+import { ChargeRow, OfferedCharge } from "../charge-row.tsx";
 import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
 import { OverriddenRate, Warnings } from "../warnings.tsx";
@@ -18,7 +20,9 @@ export function ExpenseDetail({ expense }: { expense: Expense }): ReactNode {
   const t = useExpenseText();
   const navigator = useNavigator();
   const mayAmend = useMayAmend(expense);
-  const { reportId, receipts } = expense;
+  const seesCharges = useAccessTo(expense).permissions.includes("payments.view");
+  const { reportId, receipts, charge, offeredChargeId } = expense;
+  const openCharge = (id: string): void => navigator.open("cardCharge", { id });
 
   return (
     <Screen
@@ -34,6 +38,8 @@ export function ExpenseDetail({ expense }: { expense: Expense }): ReactNode {
       <ExpenseHeading expense={expense} />
       <Warnings warnings={expense.warnings} />
       <OverriddenRate expense={expense} />
+      {seesCharges && offeredChargeId ? <OfferedCharge onPress={() => openCharge(offeredChargeId)} /> : null}
+      {charge && <ChargeRow expense={expense} onPress={seesCharges ? () => openCharge(charge.id) : undefined} />}
       {receipts.length > 0 && (
         <Section padded title={t("receipts")}>
           <ReceiptThumbnails receipts={receipts} />

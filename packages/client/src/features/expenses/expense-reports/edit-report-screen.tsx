@@ -31,7 +31,7 @@ const SAVE_REPORT = graphql(`
   }
 `);
 
-/** A new report starts with every priced draft picked, or with those of the trip named. */
+/** A new report starts with every complete draft picked, or with those of the trip named. */
 export default function EditReportScreen({ id, tripId }: { id?: string; tripId?: string }): ReactNode {
   return (
     <Loaded query={useExpenseOptions()}>
@@ -66,9 +66,9 @@ function ReportForm({ report, options, tripId }: Props): ReactNode {
   const saveReport = useApiMutation(SAVE_REPORT);
   const form = useForm<Values>({ initial: { title: report?.title ?? "", ticks: {} }, save });
 
-  function isPickedByDefault({ reportId, trip, amountBase }: Expense): boolean {
+  function isPickedByDefault({ reportId, trip, amountBase, category }: Expense): boolean {
     if (report) return reportId === report.id;
-    return tripId ? trip?.id === tripId : amountBase !== null;
+    return tripId ? trip?.id === tripId : amountBase !== null && category !== null;
   }
 
   const lines = report?.lines ?? [];

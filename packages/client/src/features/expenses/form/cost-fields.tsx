@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from "react";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { useRegions } from "../../organisation/use-regions.ts";
+import { ChargeRow } from "../charge-row.tsx";
 import { RateDoubt } from "../rate-doubt.tsx";
 import { useExpenseText } from "../text.ts";
 import type { ExpenseOptions } from "../use-expense-options.ts";
@@ -36,13 +38,16 @@ export function CostFields(props: FieldsProps): ReactNode {
   );
 }
 
-function CategoryField({ form, options }: FieldsProps): ReactNode {
+function CategoryField({ form, preview, options }: FieldsProps): ReactNode {
   const t = useExpenseText();
   // The first choice leads, so that it is in view on a narrow screen.
   const [firstId] = useState(form.values.categoryId);
   const choices = [
     ...options.categories.filter(({ id }) => id === firstId),
-    ...options.categories.filter(({ id, active, kind }) => id !== firstId && active && kind !== "allowance"),
+    ...options.categories.filter(
+      ({ id, active, kind }) =>
+        id !== firstId && active && (kind === "purchase" || (kind === "mileage" && !preview.facts.charge)),
+    ),
   ].map(({ id, name }) => ({ value: id, label: name }));
 
   return (
@@ -61,6 +66,7 @@ function CategoryField({ form, options }: FieldsProps): ReactNode {
 function AmountFields({ form, preview, options }: FieldsProps): ReactNode {
   const t = useFormText();
   const words = useExpenseText();
+  const navigator = useNavigator();
   const { currency } = form.values;
   const { accountingCurrency } = options;
   const names = new Map(useRegions().data?.currencies.map(({ value, label }) => [value, label]));
@@ -71,11 +77,15 @@ function AmountFields({ form, preview, options }: FieldsProps): ReactNode {
     ...names.keys(),
   ]);
   const currencies = [...usedFirst].map((code) => ({ value: code, label: code, detail: names.get(code) }));
-  const { rateOverride, tableRate } = preview.facts;
+  const { rateOverride, tableRate, charge } = preview.facts;
 
   function forgetOwnRate({ value }: { value: string }): void {
     if (value !== currency) form.set("rateOverride", "");
   }
+
+  // The charge's screen can delete this draft or change its amount, so the form does not stay open behind it.
+  if (charge)
+    return <ChargeRow expense={preview.facts} onPress={() => navigator.replace("cardCharge", { id: charge.id })} />;
 
   return (
     <>

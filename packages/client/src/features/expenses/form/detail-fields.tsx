@@ -97,12 +97,14 @@ function PaymentFields(props: Props): ReactNode {
           {(field) => <field.Segments label={words("paymentMethod")} options={methods} />}
         </form.Field>
       )}
-      <SwitchField
-        label={words("refund")}
-        hint={t("refundHint")}
-        value={hasMinusSign(form.values.amount)}
-        onChange={(isOn) => form.set("amount", withMinusSign(form.values.amount, isOn))}
-      />
+      {!preview.facts.charge && (
+        <SwitchField
+          label={words("refund")}
+          hint={t("refundHint")}
+          value={hasMinusSign(form.values.amount)}
+          onChange={(isOn) => form.set("amount", withMinusSign(form.values.amount, isOn))}
+        />
+      )}
       <form.Field name="vat">{(field) => <field.Text kind="decimal" label={words("vat")} />}</form.Field>
     </>
   );

@@ -3,6 +3,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
+import { OfferedCharge } from "../charge-row.tsx";
 import { Changes } from "../detail/facts.tsx";
 import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
@@ -15,7 +16,7 @@ export function DraftNotices({ expense, writes }: { expense: Expense; writes: Dr
   const words = useExpenseText();
   const failureText = useFailureText();
   const navigator = useNavigator();
-  const { reportId, missedTrip } = expense;
+  const { reportId, missedTrip, offeredChargeId } = expense;
   const isRejected = expense.status === "rejected";
 
   return (
@@ -26,6 +27,9 @@ export function DraftNotices({ expense, writes }: { expense: Expense; writes: Dr
           <Changes before={writes.newer} after={expense} />
         </Section>
       )}
+      {offeredChargeId ? (
+        <OfferedCharge onPress={() => navigator.replace("cardCharge", { id: offeredChargeId })} />
+      ) : null}
       {missedTrip && <Banner tone="warning" message={t("missedTrip")} />}
       {reportId ? (
         <Banner

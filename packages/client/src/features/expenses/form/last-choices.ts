@@ -26,6 +26,7 @@ export function newExpense(options: ExpenseOptions, today: CalendarDate, tripId?
     note: "",
     rechargeable: false,
     paidBy: options.hasCompanyCard && last?.paidBy === "companyCard" ? "companyCard" : "employee",
+    charge: null,
     tableRate: null,
     perKm: null,
     amountBase: null,

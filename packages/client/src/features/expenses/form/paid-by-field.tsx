@@ -18,6 +18,7 @@ export function PaidByField({ form, options, stored }: FieldsProps & { stored: E
   }));
   const hint = isOwn ? t(`${form.values.paidBy}Hint`) : undefined;
 
+  if (stored?.charge) return null;
   return (
     <form.Field name="paidBy">
       {(field) => <field.Segments label={words("paidBy")} hint={hint} options={choices} />}

@@ -1,8 +1,9 @@
 import { withoutHiddenFields, type ExpenseFacts } from "@hr/rules/expenses/expense";
 import { isEditable } from "@hr/rules/expenses/lifecycle";
-import { frozenRates, priceOf, ratesFor } from "@hr/rules/expenses/price";
+import { chargeAfterEdit, frozenRates, priceOf, ratesFor } from "@hr/rules/expenses/price";
 import { withSignOfAmount } from "@hr/rules/expenses/refunds";
 import { checkDate, dateField } from "@hr/rules/input/fields";
+import { toTypedMoney } from "@hr/rules/money/typed-money";
 import { orRefusal } from "@hr/rules/refusals/or-refusal";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { graphql } from "../../../api/graphql.ts";
@@ -50,11 +51,19 @@ function customerOf(
   return keepsProject ? (stored.customer ?? projectsCustomer) : projectsCustomer;
 }
 
+/** A card's charge sets the money, also when it arrives while the form is open. */
+function withCharge(values: ExpenseValues, stored: Expense | undefined, locale: string): ExpenseValues {
+  if (!stored?.charge) return values;
+  const { amount, currency, paidBy } = stored;
+  return { ...values, amount: toTypedMoney(amount, currency, locale), currency, paidBy, rateOverride: "" };
+}
+
 /** Reads and prices the form as it is typed, by the rules that the server applies. */
-export function usePreview(values: ExpenseValues, options: ExpenseOptions, stored: Expense | undefined): Preview {
+export function usePreview(typedValues: ExpenseValues, options: ExpenseOptions, stored: Expense | undefined): Preview {
   const { accountingCurrency } = options;
   const locale = useLocale().tag;
   const today = useToday();
+  const values = withCharge(typedValues, stored, locale);
   const date = dateField.safeParse(values.date).data ?? today;
   const category = options.categories.find(({ id }) => id === values.categoryId) ?? null;
   const isMileage = category?.kind === "mileage";
@@ -75,7 +84,8 @@ export function usePreview(values: ExpenseValues, options: ExpenseOptions, store
       ...(serverRate && { tableRate: serverRate.exchangeRate }),
       ...(stored && !isEditable(stored) && frozenRates(stored, entered)),
     };
-    const facts = { ...entered, ...priceOf(entered, rates, accountingCurrency) };
+    const charged = { ...entered, charge: chargeAfterEdit(stored, entered) };
+    const facts = { ...charged, ...priceOf(charged, rates, accountingCurrency) };
     return { facts, fault, isForeign, isRateKnown: serverRate !== undefined };
   }
 

@@ -1,4 +1,5 @@
 import { EXPENSE_GROUPINGS, type ExpenseFilter, type ExpenseGrouping } from "@hr/rules/expenses/listing";
+import CreditCard from "lucide-react-native/icons/credit-card";
 import FileText from "lucide-react-native/icons/file-text";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { useState, type ReactNode } from "react";
@@ -18,12 +19,23 @@ import { useListText } from "./text.ts";
 export function ListSummary({ total, isFiltered }: { total: string; isFiltered: boolean }): ReactNode {
   const t = useListText();
   const navigator = useNavigator();
-  const count = useExpenseOptions().data?.expenses.filter(({ reportId }) => reportId === null).length ?? 0;
+  const options = useExpenseOptions().data;
+  const count = options?.expenses.filter(({ reportId }) => reportId === null).length ?? 0;
   return (
     <>
       <Inline justify="space-between" align="flex-end" wrap>
         <MainFigure label={t(isFiltered ? "filteredTotal" : "total")} value={total} />
-        <Button kind="plain" icon={FileText} label={t("reports")} onPress={() => navigator.open("expenseReports")} />
+        <Inline gap="none" wrap>
+          {options?.hasCompanyCard && (
+            <Button
+              kind="plain"
+              icon={CreditCard}
+              label={t("cardCharges")}
+              onPress={() => navigator.open("myCharges")}
+            />
+          )}
+          <Button kind="plain" icon={FileText} label={t("reports")} onPress={() => navigator.open("expenseReports")} />
+        </Inline>
       </Inline>
       {count > 0 && (
         <Banner

@@ -4,6 +4,7 @@ export const useListText = defineText("expenseList", {
   add: { en: "Add expense", it: "Nuova spesa" },
   scan: { en: "Scan", it: "Scatta" },
   dropHere: { en: "Drop receipts to start an expense from each.", it: "Rilascia le ricevute: ognuna avvia una spesa." },
+  cardCharges: { en: "Card", it: "Carta" },
   reports: { en: "Expense reports", it: "Note spese" },
   total: { en: "All expenses", it: "Tutte le spese" },
   filteredTotal: { en: "Matching expenses", it: "Spese trovate" },

@@ -8,6 +8,7 @@ import { SettlementParts, type Payee } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
 import { CompanyPaidNote } from "./company-paid-note.tsx";
+import { HeldReports } from "./held-reports.tsx";
 import { IbanBadge } from "./iban-badge.tsx";
 import { PayeeList } from "./payee-list.tsx";
 import { useDuePayments, useNextRun, useRuns } from "./queries.ts";
@@ -53,6 +54,7 @@ function DueSummary(): ReactNode {
       {nextRun && nextRun.people > 0 && (
         <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.people })} />
       )}
+      <HeldReports />
       <CompanyPaidNote count={nextRun?.companyPaidExpenses ?? 0} />
     </>
   );

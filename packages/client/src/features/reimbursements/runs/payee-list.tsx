@@ -46,7 +46,8 @@ export function PayeeList<Item extends Payee>({ query, header, ibanBadge, onPres
         { heading: words("advances"), cell: ({ advances }) => unlessZero(advances), figure: true },
         {
           heading: t("adjustments"),
-          cell: ({ corrections, repayments, owedBefore }) => unlessZero(corrections + repayments - owedBefore),
+          cell: ({ corrections, repayments, privateCharges, owedBefore }) =>
+            unlessZero(corrections + repayments + privateCharges - owedBefore),
           figure: true,
         },
         { heading: t("amount"), cell: ({ amount }) => money.format(amount), figure: true },

@@ -38,6 +38,7 @@ const RUNS = graphql(
 const NEXT_RUN = graphql(`
   query NextPaymentRun($completeFor: PaymentRoute) {
     nextPaymentRun(completeFor: $completeFor) {
+      heldReports
       total
       people
       companyPaidExpenses
@@ -66,9 +67,7 @@ export function useRuns(): Paged<Run> {
   return usePagedQuery(RUNS, {});
 }
 
-export function useNextRun(
-  completeFor?: PaymentRoute,
-): Pick<Run, "total" | "people" | "companyPaidExpenses"> | undefined {
+export function useNextRun(completeFor?: PaymentRoute): ResultOf<typeof NEXT_RUN>["nextPaymentRun"] | undefined {
   return useApiQuery(NEXT_RUN, { completeFor }, { keepPrevious: true }).data?.nextPaymentRun;
 }
 

@@ -12,6 +12,7 @@ import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
 import { CompanyPaidNote } from "./company-paid-note.tsx";
 import { FlaggedAccounts } from "./flagged-accounts.tsx";
+import { HeldReports } from "./held-reports.tsx";
 import { PaidRunActions } from "./paid-run-actions.tsx";
 import { PayeeList } from "./payee-list.tsx";
 import { RUN, type Run } from "./queries.ts";
@@ -65,6 +66,7 @@ export default function RunScreen({ id }: { id: string }): ReactNode {
                   <RunStatusBadge status={run.status} />
                 </TotalHeading>
                 {run.status === "open" && <FlaggedAccounts runId={id} />}
+                {run.status === "open" && <HeldReports isOnRun />}
                 <CompanyPaidNote count={run.companyPaidExpenses} />
                 <RunFiles run={run} />
               </>

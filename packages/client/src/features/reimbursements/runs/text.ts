@@ -17,6 +17,22 @@ export const useRunsText = defineText("paymentRuns", {
     en: "The run's journal also books {{count, number}} expenses that the company paid itself.",
     it: "La prima nota della distinta registra anche {{count, number}} spese pagate direttamente dall'azienda.",
   },
+  held_one: {
+    en: "1 report claims what a company card may have paid",
+    it: "1 nota spese contiene una spesa forse pagata con carta aziendale",
+  },
+  held_other: {
+    en: "{{count}} reports claim what a company card may have paid",
+    it: "{{count}} note spese contengono spese forse pagate con carta aziendale",
+  },
+  heldHint: {
+    en: "No run pays such a report until it is checked.",
+    it: "Restano fuori dalle distinte fino alla verifica.",
+  },
+  heldOnRunHint: {
+    en: "If this run began before the statement was imported, check before you pay.",
+    it: "Se questa distinta è precedente all'importazione dell'estratto conto, verifica prima di pagare.",
+  },
   nothingDue: { en: "Nothing to pay", it: "Nulla da pagare" },
   nothingDueHint: {
     en: "Expense reports appear here once they are approved.",

@@ -1,0 +1,3 @@
+import "./card-fields.ts";
+import "./charge-fields.ts";
+import "./statement-fields.ts";

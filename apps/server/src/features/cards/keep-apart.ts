@@ -1,0 +1,40 @@
+import { mayHolderDismiss } from "@hr/rules/cards/charge-actions";
+import { Refusal } from "@hr/rules/refusals/refusal";
+import type { MemberContext } from "../../context/context.ts";
+import { unlinkCharges } from "../expenses/charges/link-charges.ts";
+import type { Expense } from "../expenses/select-expenses.ts";
+import type { Charge } from "./charge-queries.ts";
+import { lockCharge, lockChargeFor } from "./lock-charge.ts";
+import { reconcile } from "./reconcile.ts";
+import { recordChargeAction } from "./record-charge-action.ts";
+
+async function keepApart(context: MemberContext, { id, memberId }: Charge, expense: Expense): Promise<void> {
+  const dismissal = { dismissedAs: expense.paidBy };
+  await context.db
+    .insertInto("matchOffers")
+    .values({ memberId, chargeId: id, expenseId: expense.id, ...dismissal })
+    .onConflict((conflict) => conflict.columns(["chargeId", "expenseId"]).doUpdateSet(dismissal))
+    .execute();
+  await reconcile(context, [memberId]);
+}
+
+export async function dismissOffer(context: MemberContext, id: string, expenseId: string): Promise<string> {
+  const charge = await lockCharge(context, id);
+  const expense = charge.offers.find((offer) => offer.id === expenseId);
+  if (!expense) throw new Refusal("CHARGE_HAS_CHANGED");
+  if (charge.isOwn && !mayHolderDismiss(expense)) throw new Refusal("OWN_CHARGE");
+
+  await keepApart(context, charge, expense);
+  await recordChargeAction(context, charge, "dismissOffer");
+  return id;
+}
+
+export async function undoMatch(context: MemberContext, id: string): Promise<string> {
+  const charge = await lockChargeFor(context, id, "undoMatch");
+  if (!charge.expense) throw new Refusal("CHARGE_HAS_CHANGED");
+
+  await unlinkCharges(context, [id]);
+  await keepApart(context, charge, charge.expense);
+  await recordChargeAction(context, charge, "undoMatch");
+  return id;
+}
