@@ -1119,6 +1119,7 @@ type Expense implements ExpenseFacts {
   currency: String!
   customer: ExpenseLink
   date: Date!
+  documentKind: ExpenseDocumentKind
   id: Id!
   journey: Journey
 
@@ -1146,6 +1147,7 @@ type Expense implements ExpenseFacts {
 
   """A trip's prepaid item or daily allowance."""
   setByTrip: Boolean!
+  splits: [ExpenseSplit!]!
   status: ExpenseStatus!
   tableRate: String
   trip: TripOfExpense
@@ -1153,6 +1155,10 @@ type Expense implements ExpenseFacts {
   """The fields that its owner has not set."""
   untouched: [SuggestedField!]!
   vat: MinorUnits
+  vatCountry: String
+
+  """`vat` by rate, if that was entered."""
+  vatLines: [VatLine!]!
 
   """Its last amendment set it to nothing, for good."""
   voided: Boolean!
@@ -1200,6 +1206,11 @@ enum ExpenseCategoryKind {
   purchase
 }
 
+enum ExpenseDocumentKind {
+  invoice
+  receipt
+}
+
 interface ExpenseFacts {
   amount: MinorUnits
 
@@ -1212,6 +1223,7 @@ interface ExpenseFacts {
   currency: String!
   customer: ExpenseLink
   date: Date!
+  documentKind: ExpenseDocumentKind
   journey: Journey
   merchant: String!
   note: String!
@@ -1222,9 +1234,14 @@ interface ExpenseFacts {
   project: ExpenseLink
   rateOverride: String
   rechargeable: Boolean!
+  splits: [ExpenseSplit!]!
   tableRate: String
   trip: TripOfExpense
   vat: MinorUnits
+  vatCountry: String
+
+  """`vat` by rate, if that was entered."""
+  vatLines: [VatLine!]!
 }
 
 input ExpenseFilter {
@@ -1253,6 +1270,9 @@ enum ExpenseGrouping {
   trip
 }
 
+"""
+If `vatLines`, `vatCountry`, `documentKind` or `splits` is left out, what is stored stays.
+"""
 input ExpenseInput {
   """Below zero for a refund."""
   amount: MinorUnits
@@ -1260,6 +1280,7 @@ input ExpenseInput {
   currency: String!
   customerId: Id
   date: Date!
+  documentKind: ExpenseDocumentKind
 
   """The revision that was edited; null for a new expense."""
   editedFrom: Id
@@ -1281,6 +1302,9 @@ input ExpenseInput {
   """A decimal with a dot, as in 0.92."""
   rateOverride: String
   rechargeable: Boolean! = false
+
+  """The rest stays with the expense's category."""
+  splits: [ExpenseSplitInput!]
   tripId: Id
 
   """
@@ -1288,6 +1312,10 @@ input ExpenseInput {
   """
   untouched: [SuggestedField!]! = []
   vat: MinorUnits
+  vatCountry: String
+
+  """With any, `vat` is their sum."""
+  vatLines: [VatLineInput!]
 }
 
 """The project or customer that an expense is booked to."""
@@ -1391,6 +1419,24 @@ type ExpenseReportSummaryPage {
   nextOffset: Int
 }
 
+"""
+A part of an expense's amount. With no project, it has the project and customer of its expense.
+"""
+type ExpenseSplit {
+  amount: MinorUnits!
+  category: CategoryOfExpense!
+  customer: ExpenseLink
+  project: ExpenseLink
+}
+
+input ExpenseSplitInput {
+  amount: MinorUnits!
+  categoryId: Id!
+
+  """Without it, that of the expense."""
+  projectId: Id
+}
+
 enum ExpenseStatus {
   approved
   draft
@@ -1421,6 +1467,7 @@ type ExpenseVersion implements ExpenseFacts {
   currency: String!
   customer: ExpenseLink
   date: Date!
+  documentKind: ExpenseDocumentKind
   journey: Journey
   merchant: String!
   note: String!
@@ -1431,9 +1478,14 @@ type ExpenseVersion implements ExpenseFacts {
   project: ExpenseLink
   rateOverride: String
   rechargeable: Boolean!
+  splits: [ExpenseSplit!]!
   tableRate: String
   trip: TripOfExpense
   vat: MinorUnits
+  vatCountry: String
+
+  """`vat` by rate, if that was entered."""
+  vatLines: [VatLine!]!
 }
 
 type ExpenseWarning {
@@ -4679,6 +4731,20 @@ type Upload {
 
   """A path that takes the file by PUT for 15 minutes."""
   link: String!
+}
+
+type VatLine {
+  amount: MinorUnits!
+
+  """In percent."""
+  rate: Float
+}
+
+input VatLineInput {
+  amount: MinorUnits!
+
+  """In percent."""
+  rate: Float
 }
 
 type Viewer {

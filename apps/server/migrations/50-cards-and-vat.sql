@@ -7,7 +7,7 @@ create index expenses_paid_by_company on expenses (org_id) where paid_by <> 'emp
 create function pg_temp.with_new_facts(facts jsonb) returns jsonb language sql as $$
   select facts - 'prepaid' || jsonb_build_object(
     'paidBy', case when (facts -> 'prepaid')::boolean then 'prepaid' else 'employee' end,
-    'charge', null
+    'charge', null, 'vatLines', '[]'::jsonb, 'vatCountry', null, 'documentKind', null, 'splits', '[]'::jsonb
   )
 $$;
 update expense_amendments set before = pg_temp.with_new_facts(before), after = pg_temp.with_new_facts(after);
@@ -161,3 +161,31 @@ create unique index payment_lines_settled_once on payment_lines (
 ) nulls not distinct;
 create index on payment_lines (org_id, kind) where revision is null;
 alter table payments add column private_charges bigint not null default 0;
+
+create type document_of_expense as enum ('receipt', 'invoice');
+alter table expenses
+  -- The VAT by rate, if that was entered. `vat` is their sum.
+  add column vat_lines jsonb not null default '[]',
+  add column vat_country text,
+  add column document_kind document_of_expense,
+  -- The parts of the amount that go to another category or project: categoryId, projectId, customerId and amount.
+  add column splits jsonb not null default '[]';
+create index expenses_with_splits on expenses (org_id, date) where splits <> '[]';
+
+-- Each split of an expense, and at position 0 what they leave of it. `partsOf` in the rules divides alike.
+create view expense_parts with (security_invoker) as
+select id, 0 as position, member_id, status, date, merchant, journey, trip_id, paid_by, rechargeable, voided,
+  category_id, project_id, customer_id,
+  amount_base - case when splits = '[]' then 0 else (
+    select sum(round(amount_base * (split -> 'amount')::numeric / amount))::bigint from jsonb_array_elements(splits) as split
+  ) end as amount_base
+from expenses
+union all
+select id, position::integer, member_id, status, date, merchant, journey, trip_id, paid_by, rechargeable, voided,
+  (split ->> 'categoryId')::uuid,
+  coalesce((split ->> 'projectId')::uuid, project_id),
+  case when split ->> 'projectId' is null then customer_id else (split ->> 'customerId')::uuid end,
+  round(amount_base * (split -> 'amount')::numeric / amount)::bigint
+from expenses, jsonb_array_elements(splits) with ordinality as part (split, position)
+where splits <> '[]';
+grant select on expense_parts to pg_database_owner;

@@ -85,7 +85,15 @@ export const CLAIMS: DemoClaim[] = [
     lines: [
       buy(-2, "Trains and flights", "Alpen Air", 342_00, RECHARGED),
       buy(-2, "Taxi", "Isar Taxi", 86_00, { ...RECHARGED, note: "The airport train was not running." }),
-      buy(-1, "Meals", "Gasthaus Zur Post", 34_80),
+      buy(-1, "Meals", "Gasthaus Zur Post", 34_80, {
+        vat: 3_06,
+        vatLines: [
+          { rate: 7, amount: 1_73 },
+          { rate: 19, amount: 1_33 },
+        ],
+        vatCountry: "DE",
+        documentKind: "receipt",
+      }),
     ],
   },
   {

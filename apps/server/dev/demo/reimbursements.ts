@@ -21,6 +21,7 @@ const IBANS = {
 const UNCONFIRMED = { holder: "Davide Esposito", iban: "IT35T9999901600000000155433" };
 const FIXED_CODES: Record<string, string> = {
   vat: "18.20",
+  foreignVat: "18.25",
   advances: "18.45",
   owed: "18.46",
   bank: "24.05",

@@ -37,6 +37,16 @@ export const CORRECTIONS = [
       accounts.push(
         { key: "companyCard", name: "Company cards", code: "" },
         { key: "prepaid", name: "Prepaid by the company", code: "" },
+        { key: "foreignVat", name: "Foreign VAT", code: "" },
+      );
+    },
+  },
+  {
+    changelog: "The journal has three more columns at its end",
+    appliesTo: ["the paid run's journal"],
+    correct(file) {
+      file.lines = file.lines.map((line, index) =>
+        line.replace("\r", index === 0 ? ",Document type,VAT rate,VAT country\r" : ",,,\r"),
       );
     },
   },

@@ -20,6 +20,14 @@ export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
     it: "Inserisci più di 0 e al massimo {{limit, number}} km, di sola andata.",
   },
   VAT_ABOVE_AMOUNT: { en: "VAT cannot be more than the amount.", it: "L'IVA non può superare l'importo." },
+  VAT_ABOVE_RATE: {
+    en: "The amount cannot hold this much VAT at {{rate, number}}%. Check the receipt.",
+    it: "L'importo non può contenere tanta IVA con aliquota {{rate, number}}%. Controlla la ricevuta.",
+  },
+  SPLITS_ABOVE_AMOUNT: {
+    en: "The parts must add up to less than the amount. The rest stays with the expense's own category.",
+    it: "La somma delle parti deve essere inferiore all'importo. Il resto rimane nella categoria della spesa.",
+  },
   RECEIPT_REQUIRED: {
     en: "A receipt is required above {{amount, money}}. Add one to submit.",
     it: "Oltre {{amount, money}} serve una ricevuta. Aggiungila per inviare.",

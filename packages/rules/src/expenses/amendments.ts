@@ -39,7 +39,7 @@ export function refusalToVoid(expense: AmendedExpense, access: Access): Refusal 
 
 /** Voiding is an amendment to nothing, so payments, statements, budgets and caps follow it like any other. */
 export function onceVoided(expense: ExpenseFacts): ExpenseFacts {
-  return { ...expense, amount: 0, vat: null, amountBase: 0, charge: null };
+  return { ...expense, amount: 0, vat: null, vatLines: [], splits: [], amountBase: 0, charge: null };
 }
 
 /** Leaves out the increases that still wait, or were not approved. */

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { dateField, idField, nameField, noteField, optionalText } from "../input/fields.ts";
+import type { MinorUnits } from "../money/currency.ts";
 import { currencyField, rateField } from "../money/rates.ts";
 import { signedAmountField } from "../money/typed-money.ts";
 import { Refusal } from "../refusals/refusal.ts";
@@ -19,6 +20,8 @@ export type SuggestedField = (typeof SUGGESTED_FIELDS)[number];
 export const untouchedFields = z.array(z.enum(SUGGESTED_FIELDS)).max(SUGGESTED_FIELDS.length).default([]);
 
 const MAX_KM = 2000;
+/** A till may round the VAT of each item. */
+const VAT_ROUNDING_SLACK: MinorUnits = 10;
 const MAX_REPORT_LINES = 500;
 
 const journey = z.object({
@@ -31,12 +34,30 @@ const journey = z.object({
 });
 export type Journey = z.output<typeof journey>;
 
+export const DOCUMENT_KINDS_OF_EXPENSE = ["receipt", "invoice"] as const;
+export const MAX_VAT_LINES = 5;
+export const MAX_SPLITS = 10;
+
+/** The rate is in percent. */
+const vatLine = z.object({ rate: z.number().min(0).max(100).nullable().default(null), amount: signedAmountField });
+export type VatLine = z.output<typeof vatLine>;
+const vatLines = z.array(vatLine).max(MAX_VAT_LINES);
+const vatCountry = z.string().regex(/^[A-Z]{2}$/);
+const documentKind = z.enum(DOCUMENT_KINDS_OF_EXPENSE);
+
+/** A part of the amount for another category or project. With no project it has that of its expense. */
+const split = z.object({ amount: signedAmountField });
+
 const entered = z.object({
   date: dateField,
   /** Below zero for a refund. */
   amount: signedAmountField.nullable().default(null),
   currency: currencyField,
   vat: signedAmountField.nullable().default(null),
+  vatLines: vatLines.default([]),
+  vatCountry: vatCountry.nullable().default(null),
+  documentKind: documentKind.nullable().default(null),
+  splits: z.array(split),
   rateOverride: rateField.nullable().default(null),
   journey: journey.nullable().default(null),
   merchant: optionalText(120).default(""),
@@ -47,6 +68,9 @@ const entered = z.object({
 });
 
 const optionalId = idField.nullable().default(null);
+
+const splitInput = split.extend({ categoryId: idField, projectId: optionalId });
+export type SplitInput = z.output<typeof splitInput>;
 
 export const expenseInput = entered.extend({
   id: idField,
@@ -59,15 +83,23 @@ export const expenseInput = entered.extend({
   /** Read only where `paidBy` is left out. */
   prepaid: z.boolean().default(false),
   paidBy: entered.shape.paidBy.nullish(),
+  vatLines: vatLines.nullish(),
+  vatCountry: vatCountry.nullish(),
+  documentKind: documentKind.nullish(),
+  splits: z.array(splitInput).max(MAX_SPLITS).nullish(),
 });
 export type ExpenseInput = z.output<typeof expenseInput>;
 export type EnteredExpense = z.output<typeof entered>;
 
 const named = z.object({ id: idField, name: z.string() });
+const namedCategory = named.extend({ kind: z.enum(CATEGORY_KINDS), needsTraceablePayment: z.boolean() });
+const namedSplit = split.extend({ category: namedCategory, project: named.nullable(), customer: named.nullable() });
+export type Split = z.output<typeof namedSplit>;
 
 /** An expense as a person reads it: what was entered, with names for its ids, and what it comes to. */
 export const expenseFacts = entered.extend({
-  category: named.extend({ kind: z.enum(CATEGORY_KINDS), needsTraceablePayment: z.boolean() }).nullable(),
+  category: namedCategory.nullable(),
+  splits: z.array(namedSplit).default([]),
   project: named.nullable(),
   customer: named.nullable(),
   trip: named.extend({ abroad: z.boolean() }).nullable(),
@@ -79,6 +111,10 @@ export const expenseFacts = entered.extend({
 });
 export type ExpenseFacts = z.output<typeof expenseFacts>;
 
+export function splitInputOf({ category, project, amount }: Split): SplitInput {
+  return { categoryId: category.id, projectId: project?.id ?? null, amount };
+}
+
 export function inputOf(expense: ExpenseFacts & { id: string; editedFrom: string | null }): ExpenseInput {
   const { category, project, customer, trip } = expense;
   return expenseInput.parse({
@@ -87,6 +123,7 @@ export function inputOf(expense: ExpenseFacts & { id: string; editedFrom: string
     projectId: project?.id,
     customerId: customer?.id,
     tripId: trip?.id,
+    splits: expense.splits.map(splitInputOf),
   });
 }
 
@@ -108,6 +145,10 @@ export function withoutHiddenFields<Entered extends EnteredExpense>(
     amount: null,
     currency: accountingCurrency,
     vat: null,
+    vatLines: [],
+    vatCountry: null,
+    documentKind: null,
+    splits: [],
     rateOverride: null,
     merchant: "",
     paymentMethod: "card",
@@ -116,14 +157,38 @@ export function withoutHiddenFields<Entered extends EnteredExpense>(
 }
 
 /** What even a draft must get right. */
-export function checkExpense({ amount, vat, journey }: Pick<ExpenseFacts, "amount" | "vat" | "journey">): void {
+export function checkExpense(
+  expense: Pick<EnteredExpense, "amount" | "vat" | "vatLines" | "splits" | "journey">,
+): void {
+  const { amount, journey } = expense;
   if (journey && (journey.km <= 0 || journey.km > MAX_KM)) {
     throw new Refusal("KM_OUT_OF_RANGE", { field: "journey.km", values: { limit: MAX_KM } });
   }
   if (!journey && amount === 0) throw new Refusal("MUST_BE_ABOVE_ZERO", { field: "amount" });
-  if (amount === null || vat === null) return;
-  if (vat < 0 && amount > 0) throw new Refusal("NUMBER_TOO_SMALL", { field: "vat", values: { limit: 0 } });
+  if (amount === null) return;
+  checkVat(amount, expense.vat ?? 0, expense.vatLines);
+  checkSplits(amount, expense.splits);
+}
+
+function checkVat(amount: MinorUnits, vat: MinorUnits, lines: VatLine[]): void {
+  const hasWrongSign = amount > 0 && (vat < 0 || lines.some((line) => line.amount < 0));
+  if (hasWrongSign) throw new Refusal("NUMBER_TOO_SMALL", { field: "vat", values: { limit: 0 } });
   if (Math.abs(vat) > Math.abs(amount)) throw new Refusal("VAT_ABOVE_AMOUNT", { field: "vat" });
+
+  for (const { rate, amount: tax } of lines) {
+    const isTooHigh = rate !== null && Math.abs(tax) > (Math.abs(amount) * rate) / (100 + rate) + VAT_ROUNDING_SLACK;
+    if (isTooHigh) throw new Refusal("VAT_ABOVE_RATE", { field: "vat", values: { rate } });
+  }
+}
+
+function checkSplits(amount: MinorUnits, splits: EnteredExpense["splits"]): void {
+  let rest = Math.abs(amount);
+  for (const [index, part] of splits.entries()) {
+    const field = `splits[${index}].amount`;
+    if (part.amount === 0 || (part.amount < 0 && amount > 0)) throw new Refusal("MUST_BE_ABOVE_ZERO", { field });
+    rest -= Math.abs(part.amount);
+    if (rest <= 0) throw new Refusal("SPLITS_ABOVE_AMOUNT", { field });
+  }
 }
 
 export const reportInput = z.object({

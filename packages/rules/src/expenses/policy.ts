@@ -26,11 +26,12 @@ function limitAmong(policies: readonly Policy[], categoryId: string | null, limi
 export function limitsFor(
   policies: readonly Policy[],
   categoryId: string,
-): Record<Limit | "categoryCap", MinorUnits | null> {
+): Record<Limit | "categoryCap" | "categoryItemLimit", MinorUnits | null> {
   const closest = (limit: Limit): MinorUnits | null =>
     limitAmong(policies, categoryId, limit) ?? limitAmong(policies, null, limit);
   return {
     itemLimit: closest("itemLimit"),
+    categoryItemLimit: limitAmong(policies, categoryId, "itemLimit"),
     receiptRequiredAbove: closest("receiptRequiredAbove"),
     categoryCap: limitAmong(policies, categoryId, "monthlyCap"),
     monthlyCap: limitAmong(policies, null, "monthlyCap"),

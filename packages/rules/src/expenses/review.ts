@@ -1,12 +1,13 @@
-import { monthOf, type CalendarDate, type Period } from "../calendar/dates.ts";
+import type { CalendarDate, Period } from "../calendar/dates.ts";
 import type { MinorUnits } from "../money/currency.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { dateWarningsOf, refusalOfDate } from "./dates.ts";
 import type { ExpenseFacts } from "./expense.ts";
-import { isEditable, type ExpenseStatus } from "./lifecycle.ts";
+import type { ExpenseStatus } from "./lifecycle.ts";
+import { policyWarnings } from "./policy-warnings.ts";
 import { limitsFor, type Policy } from "./policy.ts";
-import { totalsOf } from "./price.ts";
 import { isRefund } from "./refunds.ts";
+import { partsOf } from "./splits.ts";
 
 export const WARNING_KINDS = [
   "overItemLimit",
@@ -60,25 +61,11 @@ function isDuplicate(line: ExpenseLine, other: ExpenseLine): boolean {
 function isUntraceable(line: ExpenseLine, accountingCurrency: string): boolean {
   const isDomestic = line.currency === accountingCurrency && !line.trip?.abroad;
   return (
-    isDomestic && !isRefund(line) && line.paymentMethod === "cash" && line.category?.needsTraceablePayment === true
+    isDomestic &&
+    !isRefund(line) &&
+    line.paymentMethod === "cash" &&
+    partsOf(line).some(({ category }) => category?.needsTraceablePayment)
   );
-}
-
-function policyWarnings(line: ExpenseLine, others: ExpenseLine[], policies: readonly Policy[]): ExpenseWarning[] {
-  if (!line.category || line.amountBase === null || isRefund(line)) return [];
-  const limits = limitsFor(policies, line.category.id);
-  const counted = others
-    .filter((other) => monthOf(other.date) === monthOf(line.date))
-    .filter((other) => !isEditable(other) || (line.reportId !== null && other.reportId === line.reportId));
-  const ofCategory = counted.filter(({ category }) => category?.id === line.category?.id);
-
-  const over = (kind: ExpenseWarning["kind"], limit: MinorUnits | null, beside: ExpenseLine[]): ExpenseWarning[] =>
-    limit !== null && totalsOf([line, ...beside]).total > limit ? [{ kind, limit }] : [];
-  return [
-    ...over("overItemLimit", limits.itemLimit, []),
-    ...over("overCategoryCap", limits.categoryCap, ofCategory),
-    ...over("overMonthlyCap", limits.monthlyCap, counted),
-  ];
 }
 
 export function warningsOf(

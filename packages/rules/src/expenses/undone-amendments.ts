@@ -1,4 +1,4 @@
-import type { ExpenseFacts } from "./expense.ts";
+import { splitInputOf, type ExpenseFacts } from "./expense.ts";
 import { isIncrease } from "./price.ts";
 import type { ExpenseLine } from "./review.ts";
 
@@ -14,7 +14,8 @@ interface EarlyAmendment {
 function termsOf(expense: ExpenseFacts): unknown[] {
   const { date, amount, currency, vat, rateOverride, paymentMethod, paidBy, rechargeable } = expense;
   const links = [expense.category, expense.project, expense.customer, expense.trip].map((link) => link?.id);
-  return [date, amount, currency, vat, rateOverride, paymentMethod, paidBy, rechargeable, ...links];
+  const splits = JSON.stringify(expense.splits.map(splitInputOf));
+  return [date, amount, currency, vat, rateOverride, paymentMethod, paidBy, rechargeable, splits, ...links];
 }
 
 function departsFrom(amendments: EarlyAmendment[], line: ExpenseLine): boolean {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { Home } from "../expenses/vat.ts";
 import { dateField, idField } from "../input/fields.ts";
 import type { Translated } from "../language.ts";
 import type { MinorUnits } from "../money/currency.ts";
@@ -42,18 +43,18 @@ export interface Settlement {
 }
 
 /** What is due to the employee for an expense. */
-export function bookExpense(expense: ExpenseToBook): Booking {
+export function bookExpense(expense: ExpenseToBook, home: Home): Booking {
   if (expense.paidBy !== "employee") return { kind: "expense", amount: 0, shares: [] };
-  return { kind: "expense", amount: expense.amountBase, shares: sharesOf(expense) };
+  return { kind: "expense", amount: expense.amountBase, shares: sharesOf(expense, home) };
 }
 
 /** What the company paid itself for an expense. Nobody is due anything, so the shares hold the credit too. */
-export function bookCompanyPayment(expense: ExpenseToBook): Booking {
+export function bookCompanyPayment(expense: ExpenseToBook, home: Home): Booking {
   const { paidBy, amountBase } = expense;
   if (paidBy === "employee" || amountBase === 0) return { kind: "expense", amount: 0, shares: [] };
 
   const credit = { account: paidBy, projectId: null, amount: -amountBase };
-  return { kind: "expense", amount: 0, shares: [...sharesOf(expense), credit] };
+  return { kind: "expense", amount: 0, shares: [...sharesOf(expense, home), credit] };
 }
 
 /** Takes back what was booked and books the expense anew, so that a new category or project reaches the ledger too. */

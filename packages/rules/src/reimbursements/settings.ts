@@ -7,7 +7,16 @@ import { bankCodeField, checkBankAccount } from "./bank-account.ts";
 import type { PaymentRoute } from "./run.ts";
 
 /** The ledger's accounts besides one for each expense category. */
-export const FIXED_ACCOUNTS = ["vat", "advances", "owed", "bank", "payroll", "companyCard", "prepaid"] as const;
+export const FIXED_ACCOUNTS = [
+  "vat",
+  "advances",
+  "owed",
+  "bank",
+  "payroll",
+  "companyCard",
+  "prepaid",
+  "foreignVat",
+] as const;
 
 export const FIXED_ACCOUNT_NAMES: Record<(typeof FIXED_ACCOUNTS)[number], Translated> = {
   vat: { en: "Input VAT", it: "IVA a credito" },
@@ -17,6 +26,7 @@ export const FIXED_ACCOUNT_NAMES: Record<(typeof FIXED_ACCOUNTS)[number], Transl
   payroll: { en: "Payable through payroll", it: "Rimborsi in busta paga" },
   companyCard: { en: "Company cards", it: "Carte aziendali" },
   prepaid: { en: "Prepaid by the company", it: "Spese prepagate dall'azienda" },
+  foreignVat: { en: "Foreign VAT", it: "IVA estera" },
 };
 
 export const paymentSettingsInput = z.object({

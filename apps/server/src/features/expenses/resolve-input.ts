@@ -1,6 +1,7 @@
 import {
   checkExpense,
   expenseFacts,
+  splitInputOf,
   withoutHiddenFields,
   type ExpenseFacts,
   type ExpenseInput,
@@ -15,8 +16,9 @@ import type { OrganisationContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { jsonb } from "../../database/sql.ts";
-import { checkCurrency } from "../organisation/regions.ts";
+import { checkCountry, checkCurrency } from "../organisation/regions.ts";
 import { loadRateTables } from "./rates/rate-tables.ts";
+import { resolveSplits } from "./resolve-splits.ts";
 
 interface Setting {
   ownerId: string;
@@ -70,6 +72,7 @@ export async function resolveInput(
   checkChoice("categoryId", category, stored?.category?.id);
   checkChoice("project", project, stored?.project?.id);
   checkCurrency(input.currency);
+  if (input.vatCountry) checkCountry(input.vatCountry, "vatCountry");
 
   const takesTrip = trip?.status === "approved" || trip?.id === stored?.trip?.id;
   if (trip && !takesTrip && trip.status !== "closed") throw new Refusal("TRIP_NOT_OPEN", { field: "tripId" });
@@ -93,13 +96,29 @@ export async function resolveInput(
     project,
     customer,
     trip: takesTrip ? trip : null,
+    splits:
+      category?.kind === "allowance"
+        ? []
+        : await resolveSplits(context.db, entered.splits, input.projectId, stored?.splits),
   });
 }
 
 /** The facts as the columns of `expenses`. */
-export function columnsOf({ category, project, customer, trip, charge, journey, ...plain }: ExpenseFacts) {
+export function columnsOf({
+  category,
+  project,
+  customer,
+  trip,
+  charge,
+  journey,
+  vatLines,
+  splits,
+  ...plain
+}: ExpenseFacts) {
   return {
     ...plain,
+    vatLines: jsonb(vatLines),
+    splits: jsonb(splits.map((split) => ({ ...splitInputOf(split), customerId: split.customer?.id ?? null }))),
     journey: journey && jsonb(journey),
     categoryId: category?.id ?? null,
     projectId: project?.id ?? null,

@@ -11,8 +11,15 @@ import { findExpense, type Expense } from "./select-expenses.ts";
 import { reportTripSpend } from "./trip-spend.ts";
 
 function keepingWhatTheTripSet(input: ExpenseInput, stored: Expense): ExpenseInput {
-  const { date, categoryId, amount, currency, tripId, paidBy } = inputOf({ ...stored, editedFrom: null });
-  return { ...input, date, categoryId, amount, currency, tripId, paidBy, untouched: [] };
+  const { date, categoryId, amount, currency, tripId, paidBy, splits } = inputOf({ ...stored, editedFrom: null });
+  return { ...input, date, categoryId, amount, currency, tripId, paidBy, splits, untouched: [] };
+}
+
+/** Rates and splits were checked against this amount, so no receipt may replace it. */
+function keepingADividedAmount(input: ExpenseInput): ExpenseInput {
+  const isDivided = Boolean(input.vatLines?.length || input.splits?.length);
+  const untouched = input.untouched.filter((field) => field !== "amount" && field !== "currency");
+  return isDivided ? { ...input, untouched } : input;
 }
 
 export async function saveExpense(context: MemberContext, input: ExpenseInput, revision: string): Promise<void> {
@@ -26,7 +33,7 @@ export async function saveExpense(context: MemberContext, input: ExpenseInput, r
   if (stored) checkEditable(stored);
   checkRevision(stored?.revision ?? null, input.editedFrom);
 
-  const allowed = stored?.setByTrip ? keepingWhatTheTripSet(input, stored) : input;
+  const allowed = stored?.setByTrip ? keepingWhatTheTripSet(input, stored) : keepingADividedAmount(input);
   // An edit that was made before the receipt was read must not blank what the receipt filled in.
   const filled = stored ? await addSuggestions(db, allowed, stored) : allowed;
   const facts = await resolveInput(context, filled, { ownerId: member.id, stored });

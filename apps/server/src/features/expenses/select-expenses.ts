@@ -1,5 +1,5 @@
 import type { RoundStatus } from "@hr/rules/approvals/round-lifecycle";
-import type { ExpenseFacts, SuggestedField } from "@hr/rules/expenses/expense";
+import type { ExpenseFacts, Split, SuggestedField, VatLine } from "@hr/rules/expenses/expense";
 import type { ExpenseLine, ExpenseWarning } from "@hr/rules/expenses/review";
 import { sql, type RawBuilder } from "kysely";
 import { READER_LANGUAGE, shownName } from "../../context/reader-language.ts";
@@ -46,6 +46,16 @@ const customer = sql<Expense["customer"]>`case when customers.id is not null the
 
 const trip = sql<Expense["trip"]>`case when trips.id is not null then json_build_object(
   'id', trips.id, 'name', trips.destination, 'abroad', trips.abroad
+) end`;
+
+const splits = sql<Split[]>`case when splits = '[]' then '[]' else (
+  select json_agg(json_build_object(
+    'amount', split -> 'amount', 'category', ${category}, 'project', ${project}, 'customer', ${customer}
+  ) order by part.position)
+  from jsonb_array_elements(splits) with ordinality as part (split, position)
+  join expense_categories as category on category.id = (split ->> 'categoryId')::uuid
+  left join projects on projects.id = (split ->> 'projectId')::uuid
+  left join customers on customers.id = (split ->> 'customerId')::uuid
 ) end`;
 
 const charge = sql<Expense["charge"]>`case when expenses.charge_id is not null then (
@@ -99,7 +109,8 @@ export function selectExpenses(db: Db) {
     .select(sql<SuggestedField[]>`untouched`.as("untouched"))
     .select([category.as("category"), project.as("project"), customer.as("customer"), trip.as("trip")])
     .select([receipts.as("receipts"), amendments.as("amendments"), keptByTrip.as("keptByTrip")])
-    .select([charge.as("charge"), offeredChargeId.as("offeredChargeId")]);
+    .select([charge.as("charge"), offeredChargeId.as("offeredChargeId")])
+    .select(["vatCountry", "documentKind", sql<VatLine[]>`vat_lines`.as("vatLines"), splits.as("splits")]);
 }
 
 export function findExpense(db: Db, id: string): Promise<Expense | undefined> {

@@ -1,4 +1,10 @@
-import { CATEGORY_KINDS, PAID_BY, PAYMENT_METHODS, SUGGESTED_FIELDS } from "@hr/rules/expenses/expense";
+import {
+  CATEGORY_KINDS,
+  DOCUMENT_KINDS_OF_EXPENSE,
+  PAID_BY,
+  PAYMENT_METHODS,
+  SUGGESTED_FIELDS,
+} from "@hr/rules/expenses/expense";
 import { EXPENSE_STATUSES } from "@hr/rules/expenses/lifecycle";
 import { WARNING_KINDS } from "@hr/rules/expenses/review";
 import { builder } from "../../graphql/builder.ts";
@@ -47,6 +53,25 @@ const ChargeOfExpenseType = builder.simpleObject("ChargeOfExpense", {
   fields: (t) => ({ id: t.field({ type: "Id" }), amount: t.field({ type: "MinorUnits" }) }),
 });
 
+export const DocumentKindType = builder.enumType("ExpenseDocumentKind", { values: DOCUMENT_KINDS_OF_EXPENSE });
+
+const VatLineType = builder.simpleObject("VatLine", {
+  fields: (t) => ({
+    rate: t.float({ nullable: true, description: "In percent." }),
+    amount: t.field({ type: "MinorUnits" }),
+  }),
+});
+
+const SplitType = builder.simpleObject("ExpenseSplit", {
+  description: "A part of an expense's amount. With no project, it has the project and customer of its expense.",
+  fields: (t) => ({
+    amount: t.field({ type: "MinorUnits" }),
+    category: t.field({ type: CategoryOfExpenseType }),
+    project: t.field({ type: ExpenseLinkType, nullable: true }),
+    customer: t.field({ type: ExpenseLinkType, nullable: true }),
+  }),
+});
+
 const WarningType = builder.simpleObject("ExpenseWarning", {
   fields: (t) => ({ kind: t.field({ type: WarningKindType }), limit: t.field({ type: "MinorUnits", nullable: true }) }),
 });
@@ -58,6 +83,10 @@ const ExpenseFactsType = builder.simpleInterface("ExpenseFacts", {
     amount: t.field({ type: "MinorUnits", nullable: true }),
     currency: t.string(),
     vat: t.field({ type: "MinorUnits", nullable: true }),
+    vatLines: t.field({ type: [VatLineType], description: "`vat` by rate, if that was entered." }),
+    vatCountry: t.string({ nullable: true }),
+    documentKind: t.field({ type: DocumentKindType, nullable: true }),
+    splits: t.field({ type: [SplitType] }),
     tableRate: t.string({ nullable: true }),
     rateOverride: t.string({ nullable: true }),
     amountBase: t.field({

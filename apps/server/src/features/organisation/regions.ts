@@ -25,8 +25,12 @@ export function listRegions(language: Language): Regions {
   };
 }
 
+export function checkCountry(country: string, field: string): void {
+  if (!COUNTRIES.some(({ id }) => id === country)) throw new Refusal("INVALID_VALUE", { field });
+}
+
 export function checkPlace({ country, timeZone }: { country: string; timeZone: string }): void {
-  if (!COUNTRIES.some(({ id }) => id === country)) throw new Refusal("INVALID_VALUE", { field: "country" });
+  checkCountry(country, "country");
   if (!getTimezone(timeZone)) throw new Refusal("INVALID_VALUE", { field: "timeZone" });
 }
 

@@ -1,9 +1,10 @@
 import { checkPeriod, type CalendarDate } from "@hr/rules/calendar/dates";
 import type { Journey } from "@hr/rules/expenses/expense";
 import { titleOf } from "@hr/rules/expenses/listing";
+import { groupBy } from "@hr/rules/group-by";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import type { StatementScope } from "@hr/rules/recharge/statement";
-import { sql } from "kysely";
+import { sql, type NotNull } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { shownName } from "../../context/reader-language.ts";
@@ -65,13 +66,16 @@ export function selectUnbilled(context: MemberContext) {
 
 /** A difference repeats the words that the customer has already read. Its expense may by now be another customer's. */
 async function loadWordings(db: Db, customerId: string, expenseIds: string[]): Promise<Map<string, Wording>> {
-  const expenses = await db
-    .selectFrom("expenses")
+  const parts = await db
+    .selectFrom("expenseParts as expenses")
     .innerJoin("expenseCategories as category", "category.id", "expenses.categoryId")
     .leftJoin("projects", "projects.id", "expenses.projectId")
     .select(["expenses.id", "merchant", shownName("category").as("categoryName"), "projects.name as projectName"])
     .select(sql<Journey | null>`journey`.as("journey"))
     .where("expenses.id", "=", anyOf(expenseIds))
+    .where("expenses.customerId", "=", customerId)
+    .$narrowType<{ id: NotNull; merchant: NotNull }>()
+    .orderBy("expenses.position")
     .execute();
   const billed = await db
     .selectFrom("billedLines")
@@ -80,12 +84,16 @@ async function loadWordings(db: Db, customerId: string, expenseIds: string[]): P
     .where("customerId", "=", customerId)
     .where("undone", "=", sql.lit(false))
     .execute();
-  const current = expenses.map(({ id, journey, merchant, categoryName, projectName }) => ({
-    expenseId: id,
-    description: titleOf({ journey, merchant, category: { name: categoryName } }),
-    categoryName,
-    projectName: projectName ?? "",
-  }));
+  const listed = (names: (string | null)[]): string => [...new Set(names)].filter(Boolean).join(", ");
+  const current = Array.from(
+    groupBy(parts, ({ id }) => id),
+    ([expenseId, own]) => ({
+      expenseId,
+      description: titleOf({ ...own[0], category: { name: own[0].categoryName } }),
+      categoryName: listed(own.map(({ categoryName }) => categoryName)),
+      projectName: listed(own.map(({ projectName }) => projectName)),
+    }),
+  );
   return new Map([...current, ...billed].map(({ expenseId, ...wording }) => [expenseId, wording]));
 }
 

@@ -20,8 +20,7 @@ function selectBookings(db: Db) {
 }
 
 /** What the company has paid itself for approved expenses, and no journal holds yet. */
-export async function loadUnbookedCompanyLines(context: OrganisationContext): Promise<PaymentLine[]> {
-  const { db } = context;
+export async function loadUnbookedCompanyLines({ db, organisation }: OrganisationContext): Promise<PaymentLine[]> {
   const expenses = await selectExpensesToBook(db)
     .where("expenses.status", "in", ["approved", "reimbursed"])
     .where(MAY_BE_COMPANY_PAID)
@@ -35,7 +34,7 @@ export async function loadUnbookedCompanyLines(context: OrganisationContext): Pr
 
   return expenses.flatMap((expense) => {
     const last = lastBooked.get(expense.id);
-    const booking = bookCompanyPayment(expense);
+    const booking = bookCompanyPayment(expense, organisation);
     if (last) return bookAmendment(booking, last).map((correction) => lineOf(expense, correction));
     return booking.shares.length > 0 ? lineOf(expense, booking) : [];
   });

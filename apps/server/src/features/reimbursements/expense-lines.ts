@@ -1,7 +1,8 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
-import type { Journey } from "@hr/rules/expenses/expense";
+import type { Journey, SplitInput, VatLine } from "@hr/rules/expenses/expense";
 import { titleOf } from "@hr/rules/expenses/listing";
 import type { Booking } from "@hr/rules/reimbursements/payment";
+import type { ExpenseToBook } from "@hr/rules/reimbursements/shares";
 import { sql, type InferResult, type NotNull } from "kysely";
 import { shownName } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
@@ -23,7 +24,11 @@ export function selectExpensesToBook(db: Db) {
     .innerJoin("expenseCategories as category", "category.id", "expenses.categoryId")
     .select(["expenses.id", "expenses.memberId", "revision", "date", "merchant"])
     .select(["category.id as categoryId", shownName("category").as("categoryName")])
-    .select(["projectId", "amount", "vat", "amountBase", "paidBy"])
+    .select(["projectId", "amount", "currency", "amountBase", "paidBy", "vat", "vatCountry", "documentKind"])
+    .select([sql<VatLine[]>`vat_lines`.as("vatLines"), sql<SplitInput[]>`splits`.as("splits")])
+    .select(
+      sql<ExpenseToBook["trip"]>`(select json_build_object('abroad', abroad) from trips where id = trip_id)`.as("trip"),
+    )
     .select(sql<Journey | null>`journey`.as("journey"))
     .$narrowType<{ amount: NotNull; amountBase: NotNull }>()
     .orderBy("date")

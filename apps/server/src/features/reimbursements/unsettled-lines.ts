@@ -46,19 +46,21 @@ function loadExpensesToBook(db: Db, people: People, wanted: Expression<boolean>)
     .execute();
 }
 
-async function loadExpenseLines(db: Db, people: People): Promise<PaymentLine[]> {
+async function loadExpenseLines({ db, organisation }: OrganisationContext, people: People): Promise<PaymentLine[]> {
   const expenses = await loadExpensesToBook(db, people, IS_TO_PAY);
-  return expenses.map((expense) => lineOf(expense, bookExpense(expense)));
+  return expenses.map((expense) => lineOf(expense, bookExpense(expense, organisation)));
 }
 
-async function loadCorrectionLines(db: Db, people: People): Promise<PaymentLine[]> {
+async function loadCorrectionLines({ db, organisation }: OrganisationContext, people: People): Promise<PaymentLine[]> {
   const expenses = await loadExpensesToBook(db, people, IS_AMENDED_SINCE_PAID);
   const lastPaid = await loadLastPaid(
     db,
     expenses.map(({ id }) => id),
   );
   return expenses.flatMap((expense) =>
-    bookAmendment(bookExpense(expense), lastPaid.get(expense.id)).map((booking) => lineOf(expense, booking)),
+    bookAmendment(bookExpense(expense, organisation), lastPaid.get(expense.id)).map((booking) =>
+      lineOf(expense, booking),
+    ),
   );
 }
 
@@ -129,7 +131,7 @@ async function loadRepaymentLines(db: Db, people: People): Promise<PaymentLine[]
 
 async function loadOtherLines(context: OrganisationContext, people: People): Promise<PaymentLine[]> {
   return [
-    ...(await loadCorrectionLines(context.db, people)),
+    ...(await loadCorrectionLines(context, people)),
     ...(await loadAdvanceLines(context, people)),
     ...(await loadPrivateChargeLines(context.db, people)),
     ...(await loadRepaymentLines(context.db, people)),
@@ -138,7 +140,7 @@ async function loadOtherLines(context: OrganisationContext, people: People): Pro
 
 /** All that no run has settled yet for these people. */
 export async function loadUnsettledLines(context: OrganisationContext, people: People): Promise<PaymentLine[]> {
-  return [...(await loadExpenseLines(context.db, people)), ...(await loadOtherLines(context, people))];
+  return [...(await loadExpenseLines(context, people)), ...(await loadOtherLines(context, people))];
 }
 
 /** The same with each person's expenses added up, since a company may have thousands waiting. */

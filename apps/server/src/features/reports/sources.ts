@@ -48,7 +48,7 @@ function hoursSource({ approvedOnly, billableOnly }: ReportQuery): RawBuilder<un
 
 function claimedExpenses(db: Db, { approvedOnly }: ReportQuery): Expression<unknown> {
   return db
-    .selectFrom("expenses")
+    .selectFrom("expenseParts")
     .selectAll()
     .where("voided", "=", false)
     .where("status", "in", approvedOnly ? ["approved", "reimbursed"] : ["submitted", "approved", "reimbursed"]);
@@ -56,7 +56,7 @@ function claimedExpenses(db: Db, { approvedOnly }: ReportQuery): Expression<unkn
 
 function expenseSource(expenses: Expression<unknown>): RawBuilder<unknown> {
   return sql`
-    select expense.id, expense.id as subject_id, member_id, date,
+    select concat_ws('/', expense.id, nullif(expense.position, 0)) as id, expense.id as subject_id, member_id, date,
       concat_ws(' · ', ${shownName("category")}, nullif(merchant, ''), journey->>'to') as description,
       project_id, customer_id, category_id, trip_id,
       amount_base as amount, case when paid_by = 'prepaid' then amount_base else 0 end as prepaid

@@ -14,6 +14,29 @@ const EXPENSE_FACTS = graphql(`
     amount
     currency
     vat
+    vatLines {
+      rate
+      amount
+    }
+    vatCountry
+    documentKind
+    splits {
+      amount
+      category {
+        id
+        name
+        kind
+        needsTraceablePayment
+      }
+      project {
+        id
+        name
+      }
+      customer {
+        id
+        name
+      }
+    }
     tableRate
     rateOverride
     amountBase

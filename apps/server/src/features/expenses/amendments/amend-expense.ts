@@ -69,5 +69,9 @@ async function resolveAmended(context: MemberContext, stored: Expense, input: Ex
 
   // Its project may have moved to another customer since. The expense follows only if HR names that customer.
   const isUnasked = amended.project?.id === stored.project?.id && (amended.customer?.id ?? null) !== input.customerId;
-  return isUnasked && stored.customer ? { ...amended, customer: stored.customer } : amended;
+  const splits = amended.splits.map((split) => {
+    const kept = stored.splits.find(({ project }) => project?.id === split.project?.id);
+    return { ...split, customer: kept?.customer ?? split.customer };
+  });
+  return { ...amended, splits, customer: isUnasked && stored.customer ? stored.customer : amended.customer };
 }

@@ -1,6 +1,7 @@
 import { formatDate } from "@hr/rules/calendar/format-dates";
 import { amendmentsInForce } from "@hr/rules/expenses/amendments";
 import { titleOf } from "@hr/rules/expenses/listing";
+import { vatLinesOf } from "@hr/rules/expenses/vat";
 import type { Decimal } from "@hr/rules/input/typed-number";
 import { DEFAULT_LOCALES } from "@hr/rules/language";
 import { formatMoney, type MinorUnits } from "@hr/rules/money/currency";
@@ -9,7 +10,7 @@ import type { Content } from "pdfmake/interfaces.js";
 import { pdfTable, type Detail } from "../../../exports/pdf-parts.ts";
 import type { Expense } from "../select-expenses.ts";
 import type { ReportFacts } from "./report-facts.ts";
-import { paymentOf, wordsIn } from "./words.ts";
+import { describeSplit, describeVat, paymentOf, wordsIn } from "./words.ts";
 
 function joined(parts: (Detail | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
@@ -29,6 +30,7 @@ export function linesTable({ language, currency, report }: ReportFacts): Content
       joined([
         category?.name !== titleOf(line) && category?.name,
         paymentOf(line, t),
+        line.documentKind && t(line.documentKind),
         journey?.vehicle,
         journey?.roundTrip && t("roundTrip"),
         receipts.length > 0 && `${t("receipts")}: ${receipts.length}`,
@@ -39,6 +41,7 @@ export function linesTable({ language, currency, report }: ReportFacts): Content
         line.rechargeable && t("rechargeable"),
         trip && `${t("trip")}: ${trip.name}`,
       ]),
+      ...describeSplit(line, currency, locale),
       line.note,
       ...amendmentsInForce(line).map(
         ({ amendedByName, before, reason }) =>
@@ -48,10 +51,12 @@ export function linesTable({ language, currency, report }: ReportFacts): Content
   }
 
   function workings(line: Expense): Detail[] {
-    const { journey, perKm, vat, rateOverride, tableRate } = line;
+    const { journey, perKm, vatCountry, rateOverride, tableRate } = line;
     return [
       journey && perKm && `${journey.roundTrip ? "2 × " : ""}${journey.km.toLocaleString(locale)} km × ${rate(perKm)}`,
-      vat !== null && `${t("vat")} ${money(vat, line.currency)}`,
+      ...vatLinesOf(line).map((vat) =>
+        [t("vat"), vatCountry, describeVat(vat, line.currency, locale)].filter(Boolean).join(" "),
+      ),
       line.charge && t("asCharged"),
       rateOverride && `${t("ownRate")} ${rate(rateOverride)}`,
       tableRate && `${t(rateOverride ? "tableRate" : "rate")} ${rate(tableRate)}`,

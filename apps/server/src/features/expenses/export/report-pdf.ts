@@ -1,8 +1,10 @@
 import { formatDate, formatPeriod } from "@hr/rules/calendar/format-dates";
 import { titleOf } from "@hr/rules/expenses/listing";
-import { totalPaidBy, totalsOf } from "@hr/rules/expenses/price";
+import { totalPaidBy } from "@hr/rules/expenses/price";
+import { partsOf } from "@hr/rules/expenses/splits";
 import { DEFAULT_LOCALES } from "@hr/rules/language";
 import { formatMoney, type MinorUnits } from "@hr/rules/money/currency";
+import { sumOf } from "@hr/rules/sum";
 import type { Content } from "pdfmake/interfaces.js";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
 import { factRow, footnote, heading, letterhead, pdfTable, totalsBlock } from "../../../exports/pdf-parts.ts";
@@ -40,7 +42,7 @@ function totals({ language, currency, report, advances }: ReportFacts): Content 
 
 function categories({ language, currency, report }: ReportFacts): Content {
   const t = wordsIn(language);
-  const groups = [...Map.groupBy(report.lines, ({ category }) => category?.name ?? "–")];
+  const groups = [...Map.groupBy(report.lines.flatMap(partsOf), ({ category }) => category?.name ?? "–")];
   if (groups.length < 2) return [];
   return [
     heading(t("byCategory")),
@@ -52,7 +54,12 @@ function categories({ language, currency, report }: ReportFacts): Content {
           heading: `${t("total")} (${currency})`,
           share: 16,
           figure: true,
-          text: ([, lines]) => formatMoney(totalsOf(lines).total, currency, DEFAULT_LOCALES[language]),
+          text: ([, lines]) =>
+            formatMoney(
+              sumOf(lines, ({ amountBase }) => amountBase),
+              currency,
+              DEFAULT_LOCALES[language],
+            ),
         },
       ],
       groups,

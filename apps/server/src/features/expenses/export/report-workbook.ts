@@ -2,12 +2,13 @@ import { amendmentsInForce } from "@hr/rules/expenses/amendments";
 import { titleOf } from "@hr/rules/expenses/listing";
 import { totalPaidBy, totalsOf } from "@hr/rules/expenses/price";
 import type { Decimal } from "@hr/rules/input/typed-number";
+import { DEFAULT_LOCALES } from "@hr/rules/language";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
 import { moneyCell, type Cell } from "../../../exports/table.ts";
 import { writeWorkbook, type Sheet } from "../../../exports/workbook.ts";
 import type { Expense } from "../select-expenses.ts";
 import type { ReportFacts } from "./report-facts.ts";
-import { paymentOf, wordsIn } from "./words.ts";
+import { describeSplit, describeVat, paymentOf, wordsIn } from "./words.ts";
 
 const MAX_DECIMALS_SHOWN = 8;
 
@@ -26,6 +27,7 @@ function decimalCell(value: Decimal | number | null): Cell {
 
 function expenseColumns({ language, currency, report, projectCodes }: ReportFacts): Column[] {
   const t = wordsIn(language);
+  const locale = DEFAULT_LOCALES[language];
   return [
     { heading: t("number"), cell: (_, index) => decimalCell(index + 1), total: t("total") },
     { heading: t("date"), cell: ({ date }) => ({ date }) },
@@ -59,6 +61,13 @@ function expenseColumns({ language, currency, report, projectCodes }: ReportFact
     { heading: t("receipts"), cell: ({ receipts }) => decimalCell(receipts.length) },
     { heading: t("amendedBy"), cell: (line) => amendmentsInForce(line).at(-1)?.amendedByName },
     { heading: t("note"), cell: ({ note }) => note },
+    { heading: t("documentKind"), cell: ({ documentKind }) => documentKind && t(documentKind) },
+    {
+      heading: t("vatRates"),
+      cell: (line) => line.vatLines.map((vat) => describeVat(vat, line.currency, locale)).join("; "),
+    },
+    { heading: t("vatCountry"), cell: ({ vatCountry }) => vatCountry },
+    { heading: t("splits"), cell: (line) => describeSplit(line, currency, locale).join("; ") },
   ];
 }
 

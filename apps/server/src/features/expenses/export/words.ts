@@ -1,3 +1,6 @@
+import type { VatLine } from "@hr/rules/expenses/expense";
+import { partsOf } from "@hr/rules/expenses/splits";
+import { formatMoney } from "@hr/rules/money/currency";
 import { COMMON_WORDS, defineWords } from "../../../exports/words.ts";
 import type { Expense } from "../select-expenses.ts";
 
@@ -16,6 +19,12 @@ export const wordsIn = defineWords({
   reimbursed: { en: "Reimbursed", it: "Rimborsata" },
 
   vat: { en: "VAT", it: "IVA" },
+  vatRates: { en: "VAT rates", it: "Aliquote IVA" },
+  vatCountry: { en: "VAT country", it: "Paese IVA" },
+  documentKind: { en: "Document type", it: "Tipo documento" },
+  receipt: { en: "Receipt", it: "Scontrino o ricevuta" },
+  invoice: { en: "Invoice", it: "Fattura" },
+  splits: { en: "Split", it: "Ripartizione" },
   rate: { en: "Rate", it: "Cambio" },
   ownRate: { en: "Own rate", it: "Cambio manuale" },
   tableRate: { en: "Table rate", it: "Cambio da tabella" },
@@ -59,4 +68,17 @@ type Words = ReturnType<typeof wordsIn>;
 export function paymentOf({ category, setByTrip, paidBy, paymentMethod }: Expense, t: Words): string | null {
   if (paidBy === "companyCard") return t(paidBy);
   return category?.kind === "purchase" && !setByTrip ? t(paymentMethod) : null;
+}
+
+/** A line for each part of a split expense, in the accounting currency. */
+export function describeSplit(line: Expense, currency: string, locale: string): string[] {
+  if (line.splits.length === 0) return [];
+  return partsOf(line).map(({ category, project, amountBase }) =>
+    [category?.name, project?.name, formatMoney(amountBase, currency, locale)].filter(Boolean).join(" · "),
+  );
+}
+
+export function describeVat({ rate, amount }: VatLine, currency: string, locale: string): string {
+  const money = formatMoney(amount, currency, locale);
+  return rate === null ? money : `${rate.toLocaleString(locale)}% ${money}`;
 }

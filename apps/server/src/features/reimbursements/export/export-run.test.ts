@@ -106,8 +106,8 @@ test("the journal books an expense to its category's account, with its VAT and p
     .split("\r\n");
 
   expect(rows).toEqual([
-    "2099-03-02,Payment run 1,6810,Meals,20.00,,EUR,Emma Employee,APO,Expense: Da Gino,2026-11-02",
-    "2099-03-02,Payment run 1,1820,Input VAT,2.00,,EUR,Emma Employee,APO,Expense: Da Gino,2026-11-02",
-    "2099-03-02,Payment run 1,2400,Bank,,22.00,EUR,Emma Employee,,,",
+    "2099-03-02,Payment run 1,6810,Meals,20.00,,EUR,Emma Employee,APO,Expense: Da Gino,2026-11-02,,,",
+    "2099-03-02,Payment run 1,1820,Input VAT,2.00,,EUR,Emma Employee,APO,Expense: Da Gino,2026-11-02,,,",
+    "2099-03-02,Payment run 1,2400,Bank,,22.00,EUR,Emma Employee,,,,,,",
   ]);
 });

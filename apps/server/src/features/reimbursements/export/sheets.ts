@@ -17,6 +17,11 @@ const runWords = defineWords({
   debit: { en: "Debit", it: "Dare" },
   credit: { en: "Credit", it: "Avere" },
   documentDate: { en: "Document date", it: "Data documento" },
+  documentKind: { en: "Document type", it: "Tipo documento" },
+  receipt: { en: "Receipt", it: "Scontrino o ricevuta" },
+  invoice: { en: "Invoice", it: "Fattura" },
+  vatRate: { en: "VAT rate", it: "Aliquota IVA" },
+  vatCountry: { en: "VAT country", it: "Paese IVA" },
   payrollNumber: { en: "Payroll number", it: "Matricola" },
   payCode: { en: "Pay code", it: "Voce paga" },
 });
@@ -51,8 +56,19 @@ export function journalSheet(facts: RunFacts): Sheet {
     [LINE_KIND_NAMES[kind][language], description].filter(Boolean).join(": ");
 
   const columns = ["date", "reference", "account", "accountName", "debit", "credit", "currency"] as const;
-  const details = ["employee", "project", "description", "documentDate"] as const;
-  const rowOf = (name: string, { account, projectId, amount, line }: Posting<JournalLine>): Cell[] => [
+  const details = [
+    "employee",
+    "project",
+    "description",
+    "documentDate",
+    "documentKind",
+    "vatRate",
+    "vatCountry",
+  ] as const;
+  const rowOf = (
+    name: string,
+    { account, projectId, amount, line, documentKind, vatRate = null, vatCountry = null }: Posting<JournalLine>,
+  ): Cell[] => [
     { date: run.date },
     `${t("run")} ${run.number}`,
     accounts.get(account)?.code ?? null,
@@ -63,6 +79,9 @@ export function journalSheet(facts: RunFacts): Sheet {
     name,
     projectCodes.get(projectId) ?? null,
     ...(line ? [describe(line), { date: line.date }] : [null, null]),
+    documentKind ? t(documentKind) : null,
+    vatRate === null ? null : { number: vatRate, decimals: 2 },
+    vatCountry,
   ];
   const rows = [
     ...payments.flatMap((payment) =>

@@ -1,4 +1,6 @@
 import type { ExpenseFacts } from "@hr/rules/expenses/expense";
+import { vatLinesOf } from "@hr/rules/expenses/vat";
+import { toTypedNumber } from "@hr/rules/input/typed-number";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import { formatRate } from "@hr/rules/money/rates";
 import type { ReactNode } from "react";
@@ -10,6 +12,7 @@ import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useExpenseText } from "../text.ts";
 import { useExpenseSummary } from "../use-expense-summary.ts";
+import { useSplitText } from "../use-split-text.ts";
 
 /** Each fact in words, by its label. It is empty where it does not apply. */
 function useFactTexts(expense: ExpenseFacts): Record<string, string | null | undefined | false> {
@@ -18,9 +21,14 @@ function useFactTexts(expense: ExpenseFacts): Record<string, string | null | und
   const { tag } = useLocale();
   const accountingCurrency = useWorkplace().organisation.currency;
   const summary = useExpenseSummary()(expense);
+  const split = useSplitText(expense);
   const { journey, currency, perKm } = expense;
   const rate = expense.rateOverride ?? expense.tableRate;
   const money = (amount: MinorUnits | null): string => (amount === null ? "" : format.money(amount, currency));
+
+  const vat = vatLinesOf(expense).map(
+    (line) => money(line.amount) + (line.rate === null ? "" : ` (${toTypedNumber(line.rate, tag)}%)`),
+  );
 
   return {
     [t("date")]: format.date(expense.date),
@@ -32,7 +40,10 @@ function useFactTexts(expense: ExpenseFacts): Record<string, string | null | und
     [t("vehicle")]: journey?.vehicle,
     [t("perKm")]: perKm && formatRate(perKm, tag),
     [t("amount")]: money(expense.amount),
-    [t("vat")]: money(expense.vat),
+    [t("split")]: split,
+    [t("vat")]: vat.join("\n"),
+    [t("vatCountry")]: vat.length > 0 && expense.vatCountry,
+    [t("documentKind")]: expense.documentKind && t(expense.documentKind),
     [t("rate")]: rate && formatRate(rate, tag),
     [t("inCurrency", { currency: accountingCurrency })]: currency !== accountingCurrency && summary.value,
     [t("paidBy")]: expense.category?.kind === "purchase" && t(expense.paidBy),

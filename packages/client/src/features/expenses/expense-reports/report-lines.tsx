@@ -20,6 +20,7 @@ import { Changes } from "../detail/facts.tsx";
 import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
 import { useExpenseSummary } from "../use-expense-summary.ts";
+import { useSplitText } from "../use-split-text.ts";
 import { OverriddenRate, Warnings } from "../warnings.tsx";
 import { useReportText } from "./text.ts";
 import type { Report } from "./use-report.ts";
@@ -57,13 +58,14 @@ export function ReportLines({
 function ReportLine({ line, policyFacts }: { line: Expense; policyFacts: PolicyFacts | undefined }): ReactNode {
   const navigator = useNavigator();
   const summary = useExpenseSummary()(line);
+  const split = useSplitText(line);
   const booking = [line.project?.name, line.trip?.name].filter(Boolean).join(" · ");
 
   return (
     <>
       <Row
         {...summary}
-        subtitle={[summary.subtitle, booking].filter(Boolean).join("\n")}
+        subtitle={[summary.subtitle, booking, split].filter(Boolean).join("\n")}
         onPress={() => navigator.open("expense", { id: line.id })}
       />
       <Evidence line={line} />

@@ -10,10 +10,12 @@ import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
 import type { FieldsProps } from "./cost-fields.tsx";
 import { PaidByField } from "./paid-by-field.tsx";
+import { SplitFields } from "./split-fields.tsx";
 import { useFormText } from "./text.ts";
 import { customerOfProject } from "./use-preview.ts";
+import { VatFields } from "./vat-fields.tsx";
 
-const FOLDED_FIELDS = ["project", "customer", "tripId", "vat"];
+const FOLDED_FIELDS = ["project", "customer", "tripId", "vat", "moreVat", "splits"];
 
 type Props = FieldsProps & { stored: Expense | undefined };
 
@@ -24,7 +26,8 @@ export function DetailFields(props: Props): ReactNode {
   const { failure } = props.form;
   const { project, customer, trip, paymentMethod, rechargeable, paidBy, category } = props.preview.facts;
   const [open, setOpen] = useState(false);
-  if (!open && failure instanceof Refusal && FOLDED_FIELDS.includes(failure.field ?? "")) setOpen(true);
+  if (!open && failure instanceof Refusal && FOLDED_FIELDS.some((field) => failure.field?.startsWith(field)))
+    setOpen(true);
 
   const isPurchase = category?.kind !== "mileage" && !props.stored?.setByTrip;
   if (open) {
@@ -32,6 +35,8 @@ export function DetailFields(props: Props): ReactNode {
       <>
         <BookingFields {...props} />
         {isPurchase && <PaymentFields {...props} />}
+        {isPurchase && <VatFields {...props} />}
+        {isPurchase && <SplitFields {...props} />}
       </>
     );
   }
@@ -105,7 +110,6 @@ function PaymentFields(props: Props): ReactNode {
           onChange={(isOn) => form.set("amount", withMinusSign(form.values.amount, isOn))}
         />
       )}
-      <form.Field name="vat">{(field) => <field.Text kind="decimal" label={words("vat")} />}</form.Field>
     </>
   );
 }

@@ -26,6 +26,8 @@ export function newExpense(options: ExpenseOptions, today: CalendarDate, tripId?
     note: "",
     rechargeable: false,
     paidBy: options.hasCompanyCard && last?.paidBy === "companyCard" ? "companyCard" : "employee",
+    vatCountry: null,
+    documentKind: null,
     charge: null,
     tableRate: null,
     perKm: null,

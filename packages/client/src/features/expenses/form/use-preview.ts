@@ -89,7 +89,7 @@ export function usePreview(typedValues: ExpenseValues, options: ExpenseOptions, 
     return { facts, fault, isForeign, isRateKnown: serverRate !== undefined };
   }
 
-  const typed = orRefusal(() => readFigures(values, { locale, isMileage, isForeign }));
+  const typed = orRefusal(() => readFigures(values, { locale, isMileage, isForeign, categories: options.categories }));
   if (typed instanceof Refusal) return previewOf(NO_FIGURES, typed);
   const dateFault = orRefusal(() => checkDate(values.date, "date"));
   return previewOf(typed, dateFault instanceof Refusal ? dateFault : null);
