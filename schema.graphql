@@ -107,11 +107,17 @@ enum AllowanceCover {
 }
 
 type AllowanceDay {
+  changeable: Boolean!
   claim: AllowanceClaim
   date: Date!
 
   """Zero where no allowance is paid."""
   fullRate: MinorUnits!
+
+  """
+  By the traveller's expenses and, if they ask themselves, their meal voucher.
+  """
+  provided: AllowanceCover!
 }
 
 input AllowanceDayInput {
@@ -396,6 +402,7 @@ type AttendanceSettings {
 
   """Without it, the day on which each person was added."""
   trackedFrom: Date
+  tripsEarnVouchers: Boolean!
   voucherHours: Float!
 }
 
@@ -403,6 +410,7 @@ input AttendanceSettingsInput {
   overtimeToleranceMinutes: Int!
   smartWorkingDays: Int!
   trackedFrom: Date
+  tripsEarnVouchers: Boolean
   voucherHours: Float!
 }
 
@@ -1188,6 +1196,9 @@ type ExpenseCategory {
   kind: ExpenseCategoryKind!
   name: String!
   needsTraceablePayment: Boolean!
+
+  """Its expenses lower a daily allowance."""
+  provides: Provision
 }
 
 input ExpenseCategoryInput {
@@ -1198,6 +1209,9 @@ input ExpenseCategoryInput {
   isMileage: Boolean! = false
   name: String!
   needsTraceablePayment: Boolean! = false
+
+  """Left out, it stays as it is."""
+  provides: Provision
 }
 
 enum ExpenseCategoryKind {
@@ -1345,6 +1359,7 @@ type ExpensePage {
 type ExpensePolicy {
   categoryId: Id
   categoryName: String
+  dailyLimit: MinorUnits
   id: Id!
   itemLimit: MinorUnits
   monthlyCap: MinorUnits
@@ -1356,6 +1371,9 @@ type ExpensePolicy {
 input ExpensePolicyInput {
   """Null is every category."""
   categoryId: Id
+
+  """Left out, it stays as it is."""
+  dailyLimit: MinorUnits
   id: Id
   itemLimit: MinorUnits
   monthlyCap: MinorUnits
@@ -1494,13 +1512,18 @@ type ExpenseWarning {
 }
 
 enum ExpenseWarningKind {
+  allowanceTooHigh
+  allowanceWithVoucher
   amendmentUndone
+  besideAllowance
   futureDate
   likelyCardCharge
   likelyDuplicate
   oldDate
   outsideTrip
   overCategoryCap
+  overCategoryDailyLimit
+  overDailyLimit
   overItemLimit
   overMonthlyCap
   paidInCash
@@ -3298,6 +3321,11 @@ input ProjectInput {
 type ProjectPage {
   items: [Project!]!
   nextOffset: Int
+}
+
+enum Provision {
+  lodging
+  meals
 }
 
 type Punch {

@@ -189,3 +189,35 @@ select id, position::integer, member_id, status, date, merchant, journey, trip_i
 from expenses, jsonb_array_elements(splits) with ordinality as part (split, position)
 where splits <> '[]';
 grant select on expense_parts to pg_database_owner;
+
+alter table expense_policies add column daily_limit bigint;
+
+-- What an expense of the category provides on a trip, which lowers that day's allowance.
+create type provision as enum ('meals', 'lodging');
+alter table expense_categories add column provides provision;
+update expense_categories set provides = 'meals' where kind = 'purchase' and name in ('Meals', 'Pasti');
+update expense_categories set provides = 'lodging' where kind = 'purchase' and name in ('Lodging', 'Alloggio');
+
+alter table attendance_settings add column trips_earn_vouchers boolean not null default true;
+alter table former_attendance_rules add column trips_earn_vouchers boolean not null default true;
+
+-- Spellings of a vehicle that differ only in capitals become one. Where two have a rate from the same day, they cannot
+-- be one vehicle, so the later spellings get a number.
+create temporary table vehicle_names on commit drop as
+with spellings as (
+  select org_id, vehicle, first_value(vehicle) over alike as first, row_number() over alike as number
+  from mileage_rates group by org_id, vehicle
+  window alike as (partition by org_id, lower(vehicle) order by min(valid_from), vehicle collate "C")
+)
+select org_id, vehicle, case
+  when number > 1 and exists (
+    select from mileage_rates as rate where rate.org_id = spellings.org_id and lower(rate.vehicle) = lower(first)
+    group by valid_from having count(*) > 1
+  ) then format('%s (%s)', vehicle, number)
+  else first
+end as name
+from spellings;
+update mileage_rates set vehicle = names.name from vehicle_names as names
+where (names.org_id, names.vehicle) = (mileage_rates.org_id, mileage_rates.vehicle) and names.name <> names.vehicle;
+update expenses set journey = jsonb_set(journey, '{vehicle}', to_jsonb(names.name)) from vehicle_names as names
+where (names.org_id, names.vehicle) = (expenses.org_id, journey ->> 'vehicle') and names.name <> names.vehicle;

@@ -15,6 +15,7 @@ import { loadBankedDays } from "./features/attendance/extra-time/banked-time.ts"
 import { keepRulesOfPastDays } from "./features/attendance/former-rules.ts";
 import { followNewShifts } from "./features/attendance/reassign-work-days.ts";
 import { settleAttendanceRequest } from "./features/attendance/settle-request.ts";
+import { loadVoucherDates } from "./features/attendance/voucher-dates.ts";
 import { reconcile } from "./features/cards/reconcile.ts";
 import { remindHoldersJob } from "./features/cards/remind-holders.ts";
 import { addDefaultExpenseCategories } from "./features/expenses/default-categories.ts";
@@ -87,6 +88,7 @@ const effects: Effects = {
   loadWorkCalendars,
   hoursBankNeeded: openHoursBank,
   loadBankedDays,
+  loadVoucherDates,
   receiptRead: fillFromReceipt,
   tripSpendChanged: watchBudget,
   expensesChanged: (context, memberId) => reconcile(context, [memberId]),

@@ -51,6 +51,8 @@ export interface Effects {
   hoursBankNeeded: (context: MemberContext) => Promise<void>;
   /** All the extra time that these people have banked. */
   loadBankedDays: (context: OrganisationContext, memberIds: string[]) => Promise<BankedDay[]>;
+  /** The days of the period on which this person has earned a meal voucher. */
+  loadVoucherDates: (context: OrganisationContext, memberId: string, period: Period) => Promise<CalendarDate[]>;
   /** A receipt of this expense has been read. Its owner is locked. */
   receiptRead: (context: OrganisationContext, expenseId: string) => Promise<void>;
   /** An expense of this trip was saved, amended, repriced, removed or decided. */

@@ -10,7 +10,7 @@ import { plannedDay } from "../src/schedules/planned-day.ts";
 import { flexibleHours } from "../src/schedules/shift.ts";
 
 export const MONDAY = "2027-02-01";
-export const RULES = { clocksPerDay: 2, voucherMinutes: 360, overtimeToleranceMinutes: 15 };
+export const RULES = { clocksPerDay: 2, voucherMinutes: 360, tripsEarnVouchers: true, overtimeToleranceMinutes: 15 };
 
 const ROME = offsetsDuring({ start: "2020-01-01", end: "2030-12-31" }, "Europe/Rome");
 

@@ -8,7 +8,7 @@ import { act, localTime, personNamed, type Demo } from "./demo.ts";
 const POLICIES = [
   { receiptRequiredAbove: 25_00, monthlyCap: 2000_00 },
   { category: "Meals", itemLimit: 45_00, monthlyCap: 400_00 },
-  { category: "Taxi", itemLimit: 60_00 },
+  { category: "Taxi", itemLimit: 60_00, dailyLimit: 100_00 },
   { category: "Lodging", itemLimit: 450_00, receiptRequiredAbove: 0 },
   { profile: "Team leads", category: "Meals", itemLimit: 120_00, monthlyCap: 800_00 },
 ];
@@ -23,11 +23,19 @@ export async function seedExpenseSettings(demo: Demo): Promise<void> {
 
     const categories = await context.db.selectFrom("expenseCategories").select(["id", "name"]).execute();
     const profiles = await context.db.selectFrom("profiles").select(["id", "name"]).execute();
-    for (const { profile, category, itemLimit = null, monthlyCap = null, receiptRequiredAbove = null } of POLICIES) {
+    for (const {
+      profile,
+      category,
+      itemLimit = null,
+      dailyLimit = null,
+      monthlyCap = null,
+      receiptRequiredAbove = null,
+    } of POLICIES) {
       await savePolicy(context, {
         profileId: profiles.find(({ name }) => name === profile)?.id ?? null,
         categoryId: categories.find(({ name }) => name === category)?.id ?? null,
         itemLimit,
+        dailyLimit,
         monthlyCap,
         receiptRequiredAbove,
       });

@@ -31,8 +31,13 @@ export interface PersonFacts {
   decisions: Map<CalendarDate, ExtraTimeDecision>;
 }
 
+/** A day's own rules follow from these. */
+export interface CompanyRules extends AttendanceRules {
+  tripsEarnVouchers: boolean;
+}
+
 /** Rules that held up to a date, and were then changed. */
-export interface FormerRules extends AttendanceRules {
+export interface FormerRules extends CompanyRules {
   lastDate: CalendarDate;
 }
 
@@ -44,7 +49,7 @@ export interface PeriodFacts {
   /** The dates before the first week whose punches are known. */
   earlierDates: CalendarDate[];
   now: Date;
-  rules: AttendanceRules;
+  rules: CompanyRules;
   /** In order of date. */
   formerRules: FormerRules[];
 }
@@ -53,20 +58,21 @@ export function dayFactsOf(facts: PeriodFacts, person: PersonFacts, date: Calend
   const planned = plannedDay(person.calendar, date);
   const punches = person.punches.get(date) ?? [];
   const requested = person.leave.get(date)?.map((leave) => lessWork(leave, planned, punches));
-  const { clocksPerDay, voucherMinutes, overtimeToleranceMinutes } =
+  const trip = person.trips.some(({ start, end }) => start <= date && date <= end);
+  const { clocksPerDay, voucherMinutes, tripsEarnVouchers, overtimeToleranceMinutes } =
     facts.formerRules.find(({ lastDate }) => date <= lastDate) ?? facts.rules;
 
   return Object.assign(planned, {
     zone: zoneShownTo(punches[0], planned.zone),
     rules: {
       clocksPerDay: clocksPerDayOf(planned, punches[0], clocksPerDay),
-      voucherMinutes,
+      voucherMinutes: trip && !tripsEarnVouchers ? null : voucherMinutes,
       overtimeToleranceMinutes,
     },
     punches,
     leave: requested ? byCategory(requested) : [],
     leaveIntervals: requested ? intervalsCoveredBy(requested, planned, punches) : [],
-    trip: person.trips.some(({ start, end }) => start <= date && date <= end),
+    trip,
     smartWorking: person.smartWorking.has(date),
     tracked: date >= person.trackedFrom,
   });

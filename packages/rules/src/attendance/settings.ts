@@ -9,6 +9,8 @@ const daysInMonth = z.int().min(0).max(31);
 
 export const attendanceSettingsInput = z.object({
   voucherHours: z.number().min(0.25).max(24),
+  /** Left out, it stays as it is. */
+  tripsEarnVouchers: z.boolean().optional(),
   overtimeToleranceMinutes: z
     .int()
     .min(0)

@@ -29,6 +29,7 @@ export function policyWarnings(
     (other) => !isEditable(other) || (line.reportId !== null && other.reportId === line.reportId),
   );
   const ofMonth = [line, ...counted.filter(({ date }) => monthOf(date) === monthOf(line.date))];
+  const ofDay = ofMonth.filter(({ date }) => date === line.date);
 
   const warnings = partsOf(line).flatMap(({ category }) => {
     if (!category) return [];
@@ -36,6 +37,8 @@ export function policyWarnings(
     const item = limits.categoryItemLimit === null ? totalsOf([line]).total : totalIn(category.id, [line]);
     return [
       ...over("overItemLimit", limits.itemLimit, item),
+      ...over("overCategoryDailyLimit", limits.categoryDailyLimit, totalIn(category.id, ofDay)),
+      ...over("overDailyLimit", limits.dailyLimit, totalsOf(ofDay).total),
       ...over("overCategoryCap", limits.categoryCap, totalIn(category.id, ofMonth)),
       ...over("overMonthlyCap", limits.monthlyCap, totalsOf(ofMonth).total),
     ];

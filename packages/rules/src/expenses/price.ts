@@ -23,9 +23,13 @@ export type Unpriced = Pick<ExpenseFacts, "date" | "amount" | "currency" | "rate
 export type AppliedRates = Pick<ExpenseFacts, "tableRate" | "perKm">;
 export type Price = AppliedRates & Pick<ExpenseFacts, "amount" | "amountBase">;
 
+export function isSameVehicle(one = "", other = ""): boolean {
+  return one.toLowerCase() === other.toLowerCase();
+}
+
 export function ratesFor({ date, currency, journey }: Unpriced, tables: RateTables): AppliedRates {
   const [mileageRate] = tables.mileageRates
-    .filter(({ vehicle, validFrom }) => vehicle === journey?.vehicle && validFrom <= date)
+    .filter(({ vehicle, validFrom }) => isSameVehicle(vehicle, journey?.vehicle) && validFrom <= date)
     .sort((a, b) => b.validFrom.localeCompare(a.validFrom));
   return { tableRate: rateOn(tables.currencyRates, currency, date), perKm: mileageRate?.perKm ?? null };
 }
@@ -87,6 +91,6 @@ export function frozenRates(submitted: ExpenseFacts, amended: Unpriced): Partial
   if (amended.date !== submitted.date) return {};
   return {
     ...(amended.currency === submitted.currency && { tableRate: submitted.tableRate }),
-    ...(amended.journey?.vehicle === submitted.journey?.vehicle && { perKm: submitted.perKm }),
+    ...(isSameVehicle(amended.journey?.vehicle, submitted.journey?.vehicle) && { perKm: submitted.perKm }),
   };
 }

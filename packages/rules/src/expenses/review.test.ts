@@ -3,7 +3,14 @@ import { aLine, BOOKS, JOURNEY, MILEAGE } from "../../test/expense-line.ts";
 import { blockerOf, warningsOf } from "./review.ts";
 
 function policyFacts(policies = [], expenses = []) {
-  const open = { profileId: null, categoryId: null, itemLimit: null, monthlyCap: null, receiptRequiredAbove: null };
+  const open = {
+    profileId: null,
+    categoryId: null,
+    itemLimit: null,
+    dailyLimit: null,
+    monthlyCap: null,
+    receiptRequiredAbove: null,
+  };
   return {
     accountingCurrency: "EUR",
     today: "2027-03-10",
@@ -23,6 +30,20 @@ test("an amount exactly at the limit is not above it", () => {
 
 test("limits measure the amount in the accounting currency", () => {
   expect(kindsOf(aLine({ amount: 52_00, currency: "USD", amountBase: 47_84 }), [{ itemLimit: 50_00 }])).toEqual([]);
+});
+
+test("meals that are each within a daily limit pass it together", () => {
+  const earlier = [24_00, 23_00].map((amount) => another({ date: "2027-03-10", amount }));
+
+  expect(kindsOf(aLine({ amount: 22_00 }), [{ categoryId: "meals", dailyLimit: 30_00 }], earlier)).toEqual([
+    "overCategoryDailyLimit",
+  ]);
+});
+
+test("a category's daily limit counts no other day and no other category", () => {
+  const others = [another({ amount: 24_00 }), another({ date: "2027-03-10", amount: 23_00, category: BOOKS })];
+
+  expect(kindsOf(aLine({ amount: 22_00 }), [{ categoryId: "meals", dailyLimit: 30_00 }], others)).toEqual([]);
 });
 
 test("a category's item limit wins over a general one", () => {

@@ -20,6 +20,11 @@ export const WARNING_KINDS = [
   "outsideTrip",
   "amendmentUndone",
   "likelyCardCharge",
+  "overCategoryDailyLimit",
+  "overDailyLimit",
+  "allowanceTooHigh",
+  "allowanceWithVoucher",
+  "besideAllowance",
 ] as const;
 
 export interface ExpenseWarning {

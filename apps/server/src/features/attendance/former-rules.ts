@@ -8,11 +8,11 @@ import { loadAttendanceRules } from "./settings-queries.ts";
 /** Days that are over stay under the rules that people worked by. Of several changes in a day, the first keeps them. */
 export async function keepRulesOfPastDays(context: OrganisationContext): Promise<void> {
   const lastDate = addDays(dateInZone(context.now, context.organisation.timeZone), -1);
-  const { clocksPerDay, voucherMinutes, overtimeToleranceMinutes, smartWorkingDays } =
+  const { clocksPerDay, voucherMinutes, tripsEarnVouchers, overtimeToleranceMinutes, smartWorkingDays } =
     await loadAttendanceRules(context);
   await context.db
     .insertInto("formerAttendanceRules")
-    .values({ lastDate, clocksPerDay, voucherMinutes, overtimeToleranceMinutes, smartWorkingDays })
+    .values({ lastDate, clocksPerDay, voucherMinutes, tripsEarnVouchers, overtimeToleranceMinutes, smartWorkingDays })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -2,12 +2,13 @@ import type { AttendanceSettings } from "@hr/rules/attendance/settings";
 import { formatDuration } from "@hr/rules/calendar/format-dates";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
-import { changesOf, recordAudit } from "../organisation/audit/audit.ts";
+import { changesOf, recordAudit, type AuditValue } from "../organisation/audit/audit.ts";
 import { keepRulesOfPastDays } from "./former-rules.ts";
 import { loadSettings } from "./settings-queries.ts";
 
 const LABELS = {
   voucherHours: { en: "Hours for a meal voucher", it: "Ore per il buono pasto" },
+  tripsEarnVouchers: { en: "Meal vouchers on trip days", it: "Buoni pasto nei giorni di trasferta" },
   overtimeToleranceMinutes: { en: "Overtime tolerance", it: "Tolleranza sullo straordinario" },
   smartWorkingDays: { en: "Smart-working days a month", it: "Giorni di smart working al mese" },
   trackedFrom: { en: "Attendance is tracked from", it: "Presenze rilevate dal" },
@@ -19,7 +20,12 @@ export async function saveAttendanceSettings(context: MemberContext, input: Atte
 
   const before = await loadSettings(db);
   const { trackedFrom = null } = before;
-  const settings = { ...input, trackedFrom: input.trackedFrom === undefined ? trackedFrom : input.trackedFrom };
+  const { tripsEarnVouchers = before.tripsEarnVouchers } = input;
+  const settings = {
+    ...input,
+    tripsEarnVouchers,
+    trackedFrom: input.trackedFrom === undefined ? trackedFrom : input.trackedFrom,
+  };
   await keepRulesOfPastDays(context);
   await db
     .insertInto("attendanceSettings")
@@ -35,10 +41,11 @@ export async function saveAttendanceSettings(context: MemberContext, input: Atte
   return true;
 }
 
-function audited(settings: AttendanceSettings): Record<keyof typeof LABELS, string | number | null> {
+function audited(settings: AttendanceSettings): Record<keyof typeof LABELS, AuditValue> {
   return {
     voucherHours: formatDuration(Math.round(settings.voucherHours * 60)),
     overtimeToleranceMinutes: formatDuration(settings.overtimeToleranceMinutes),
+    tripsEarnVouchers: settings.tripsEarnVouchers ?? null,
     smartWorkingDays: settings.smartWorkingDays,
     trackedFrom: settings.trackedFrom ?? null,
   };

@@ -11,6 +11,7 @@ import { saveAllowance } from "./smart-working/save-allowance.ts";
 const SettingsType = builder.simpleObject("AttendanceSettings", {
   fields: (t) => ({
     voucherHours: t.float(),
+    tripsEarnVouchers: t.boolean(),
     overtimeToleranceMinutes: t.int(),
     smartWorkingDays: t.int(),
     trackedFrom: t.field({
@@ -27,6 +28,7 @@ const SettingsInput = builder.inputType("AttendanceSettingsInput", {
     overtimeToleranceMinutes: t.int(),
     smartWorkingDays: t.int(),
     trackedFrom: t.field({ type: "Date", required: false }),
+    tripsEarnVouchers: t.boolean({ required: false }),
   }),
 });
 

@@ -1,10 +1,11 @@
-import type { AttendanceRules } from "@hr/rules/attendance/day-facts";
+import type { CompanyRules } from "@hr/rules/attendance/attendance-facts";
 import { DEFAULT_SETTINGS, type AttendanceSettings } from "@hr/rules/attendance/settings";
 import type { MemberContext, OrganisationContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 
 interface SettingsAndFlags extends AttendanceSettings {
+  tripsEarnVouchers: boolean;
   mealVouchersEnabled: boolean;
   smartWorkingEnabled: boolean;
 }
@@ -14,17 +15,18 @@ export async function loadSettings(db: Db): Promise<SettingsAndFlags> {
     .selectFrom("organisationFlags")
     .leftJoin("attendanceSettings", "attendanceSettings.orgId", "organisationFlags.orgId")
     .select(["mealVouchersEnabled", "smartWorkingEnabled"])
-    .select(["voucherHours", "overtimeToleranceMinutes", "smartWorkingDays", "trackedFrom"])
+    .select(["voucherHours", "tripsEarnVouchers", "overtimeToleranceMinutes", "smartWorkingDays", "trackedFrom"])
     .executeTakeFirstOrThrow();
   return {
     ...saved,
     voucherHours: saved.voucherHours ?? DEFAULT_SETTINGS.voucherHours,
+    tripsEarnVouchers: saved.tripsEarnVouchers ?? true,
     overtimeToleranceMinutes: saved.overtimeToleranceMinutes ?? DEFAULT_SETTINGS.overtimeToleranceMinutes,
     smartWorkingDays: saved.smartWorkingDays ?? DEFAULT_SETTINGS.smartWorkingDays,
   };
 }
 
-export function loadSettingsToEdit({ db, member }: MemberContext): Promise<AttendanceSettings> {
+export function loadSettingsToEdit({ db, member }: MemberContext): Promise<SettingsAndFlags> {
   requirePermission(member, "organisation.manage");
   return loadSettings(db);
 }
@@ -32,12 +34,19 @@ export function loadSettingsToEdit({ db, member }: MemberContext): Promise<Atten
 export async function loadAttendanceRules({
   db,
   organisation,
-}: OrganisationContext): Promise<AttendanceRules & Pick<AttendanceSettings, "smartWorkingDays" | "trackedFrom">> {
-  const { mealVouchersEnabled, voucherHours, overtimeToleranceMinutes, smartWorkingDays, trackedFrom } =
-    await loadSettings(db);
+}: OrganisationContext): Promise<CompanyRules & Pick<AttendanceSettings, "smartWorkingDays" | "trackedFrom">> {
+  const {
+    mealVouchersEnabled,
+    voucherHours,
+    tripsEarnVouchers,
+    overtimeToleranceMinutes,
+    smartWorkingDays,
+    trackedFrom,
+  } = await loadSettings(db);
   return {
     clocksPerDay: organisation.clocksPerDay,
     voucherMinutes: mealVouchersEnabled ? Math.round(voucherHours * 60) : null,
+    tripsEarnVouchers,
     overtimeToleranceMinutes,
     smartWorkingDays,
     trackedFrom,

@@ -51,3 +51,18 @@ export async function addTripExpenses(
   await reportTripSpend(context, [tripId]);
   return expenses.map(({ id }) => id);
 }
+
+/** The expense stays in its report, so that a rejected one can be submitted again. The caller knows that it is editable. */
+export async function correctTripExpense(
+  context: OrganisationContext,
+  id: string,
+  { amount, description }: Pick<TripCost, "amount" | "description">,
+): Promise<void> {
+  const { tripId } = await context.db
+    .updateTable("expenses")
+    .set({ amount, amountBase: amount, merchant: description, revision: randomUUID() })
+    .where("id", "=", id)
+    .returning("tripId")
+    .executeTakeFirstOrThrow();
+  await reportTripSpend(context, [tripId]);
+}

@@ -1,5 +1,5 @@
 import type { ExpenseFacts } from "@hr/rules/expenses/expense";
-import type { ExpenseCategoryInput } from "@hr/rules/expenses/settings";
+import type { ExpenseCategoryInput, Provision } from "@hr/rules/expenses/settings";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
@@ -11,16 +11,21 @@ import { ACTIVE, NAME } from "../organisation/labels.ts";
 
 const CATEGORY = {
   noun: { en: "the expense category", it: "la categoria di spesa" },
-  labels: { name: NAME, needsTraceablePayment: { en: "Warns of cash", it: "Avviso per i contanti" }, active: ACTIVE },
+  labels: {
+    name: NAME,
+    needsTraceablePayment: { en: "Warns of cash", it: "Avviso per i contanti" },
+    provides: { en: "Lowers the daily allowance as", it: "Riduce la diaria come" },
+    active: ACTIVE,
+  },
 };
 
-export type ExpenseCategory = NonNullable<ExpenseFacts["category"]> & { active: boolean };
+export type ExpenseCategory = NonNullable<ExpenseFacts["category"]> & { active: boolean; provides: Provision | null };
 
 export function listCategories({ db, member }: MemberContext): Promise<ExpenseCategory[]> {
   requirePermission(member, "directory.view");
   return db
     .selectFrom("expenseCategories")
-    .select(["id", shownName("expenseCategories").as("name"), "kind", "needsTraceablePayment", "active"])
+    .select(["id", shownName("expenseCategories").as("name"), "kind", "needsTraceablePayment", "provides", "active"])
     .orderBy("active", "desc")
     .orderBy("position")
     .execute();
@@ -36,7 +41,12 @@ export async function saveCategory(
 
   const before = (await listCategories(context)).find((stored) => stored.id === id) ?? null;
   const kind = isMileage ? "mileage" : "purchase";
-  const category = { ...entered, needsTraceablePayment: entered.needsTraceablePayment && !isMileage };
+  const { provides = before?.provides ?? null } = entered;
+  const category = {
+    ...entered,
+    provides: (before?.kind ?? kind) === "purchase" ? provides : null,
+    needsTraceablePayment: entered.needsTraceablePayment && !isMileage,
+  };
   const row = { ...category, ...(await nameToSave(context, "expenseCategories", { id, name: category.name })) };
   const write = id
     ? db.updateTable("expenseCategories").set(row).where("id", "=", id).returning("id")

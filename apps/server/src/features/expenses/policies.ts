@@ -17,7 +17,7 @@ export function selectPolicies(db: Db) {
     .selectFrom("expensePolicies as policy")
     .leftJoin("profiles", "profiles.id", "policy.profileId")
     .leftJoin("expenseCategories as category", "category.id", "policy.categoryId")
-    .select(["policy.id", "profileId", "categoryId", "itemLimit", "monthlyCap", "receiptRequiredAbove"])
+    .select(["policy.id", "profileId", "categoryId", "itemLimit", "dailyLimit", "monthlyCap", "receiptRequiredAbove"])
     .select(["profiles.name as profileName", shownName("category").as("categoryName")]);
 }
 

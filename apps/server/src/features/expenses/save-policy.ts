@@ -12,6 +12,7 @@ const LABELS = {
   profileName: { en: "Profile", it: "Profilo" },
   categoryName: { en: "Category", it: "Categoria" },
   itemLimit: { en: "Limit per expense", it: "Limite per spesa" },
+  dailyLimit: { en: "Limit per day", it: "Limite giornaliero" },
   monthlyCap: { en: "Monthly cap", it: "Tetto mensile" },
   receiptRequiredAbove: { en: "Receipt required above", it: "Ricevuta obbligatoria oltre" },
 };
@@ -28,6 +29,7 @@ async function loadForAudit(
     ...policy,
     scope: names && ` (${names})`,
     itemLimit: translatedLimit(policy.itemLimit),
+    dailyLimit: translatedLimit(policy.dailyLimit),
     monthlyCap: translatedLimit(policy.monthlyCap),
     receiptRequiredAbove: translatedLimit(policy.receiptRequiredAbove),
   };

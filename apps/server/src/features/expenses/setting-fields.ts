@@ -1,4 +1,4 @@
-import { expenseCategoryInput, policyInput } from "@hr/rules/expenses/settings";
+import { expenseCategoryInput, policyInput, PROVISIONS } from "@hr/rules/expenses/settings";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
@@ -8,6 +8,8 @@ import { listPolicies } from "./policies.ts";
 import { deletePolicy, savePolicy } from "./save-policy.ts";
 import { CategoryKindType } from "./types.ts";
 
+const ProvisionType = builder.enumType("Provision", { values: PROVISIONS });
+
 export const ExpenseCategoryType = builder.simpleObject("ExpenseCategory", {
   fields: (t) => ({
     id: t.field({ type: "Id" }),
@@ -15,6 +17,7 @@ export const ExpenseCategoryType = builder.simpleObject("ExpenseCategory", {
     active: t.boolean(),
     kind: t.field({ type: CategoryKindType }),
     needsTraceablePayment: t.boolean(),
+    provides: t.field({ type: ProvisionType, nullable: true, description: "Its expenses lower a daily allowance." }),
   }),
 });
 
@@ -24,6 +27,7 @@ const CategoryInputType = builder.inputType("ExpenseCategoryInput", {
     name: t.string(),
     isMileage: t.boolean({ defaultValue: false, description: "Read only for a new category." }),
     needsTraceablePayment: t.boolean({ defaultValue: false }),
+    provides: t.field({ type: ProvisionType, required: false, description: "Left out, it stays as it is." }),
     active: t.boolean({ defaultValue: true }),
   }),
 });
@@ -36,6 +40,7 @@ export const ExpensePolicyType = builder.simpleObject("ExpensePolicy", {
     categoryId: t.field({ type: "Id", nullable: true }),
     categoryName: t.string({ nullable: true }),
     itemLimit: t.field({ type: "MinorUnits", nullable: true }),
+    dailyLimit: t.field({ type: "MinorUnits", nullable: true }),
     monthlyCap: t.field({ type: "MinorUnits", nullable: true }),
     receiptRequiredAbove: t.field({ type: "MinorUnits", nullable: true }),
   }),
@@ -47,6 +52,7 @@ const PolicyInputType = builder.inputType("ExpensePolicyInput", {
     profileId: t.field({ type: "Id", required: false, description: "Null is everyone." }),
     categoryId: t.field({ type: "Id", required: false, description: "Null is every category." }),
     itemLimit: t.field({ type: "MinorUnits", required: false }),
+    dailyLimit: t.field({ type: "MinorUnits", required: false, description: "Left out, it stays as it is." }),
     monthlyCap: t.field({ type: "MinorUnits", required: false }),
     receiptRequiredAbove: t.field({ type: "MinorUnits", required: false }),
   }),

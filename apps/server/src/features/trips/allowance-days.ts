@@ -3,14 +3,17 @@ import { isEditable } from "@hr/rules/expenses/lifecycle";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { allowanceRateOn, type Cover } from "@hr/rules/trips/allowance";
+import { costsOn, coverOf } from "@hr/rules/trips/provisions";
 import { daysSoFar } from "@hr/rules/trips/trip-actions";
+import { isOpenTrip } from "@hr/rules/trips/trip-lifecycle";
 import type { NotNull } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { deleteDrafts } from "../expenses/delete-expense.ts";
+import { loadProvidedCosts } from "../expenses/provided-costs.ts";
 import { loadVisibleTrip, type Trip } from "./load-trip.ts";
 
-interface ClaimedDay {
+export interface ClaimedDay {
   date: CalendarDate;
   cover: Cover;
   amount: MinorUnits;
@@ -47,8 +50,27 @@ export async function loadAllowanceDays(db: Db, trip: Trip): Promise<AllowanceDa
   return days.filter(({ fullRate, claim }) => fullRate > 0 || claim);
 }
 
-export async function listAllowanceDays(context: MemberContext, tripId: string): Promise<AllowanceDay[]> {
-  return loadAllowanceDays(context.db, await loadVisibleTrip(context, tripId));
+export async function listAllowanceDays(
+  context: MemberContext,
+  tripId: string,
+): Promise<(AllowanceDay & { provided: Cover; changeable: boolean })[]> {
+  const { db, member, runtime } = context;
+  const trip = await loadVisibleTrip(context, tripId);
+  const days = (await loadAllowanceDays(db, trip)).map((day) => ({ ...day, tripId, tripEnd: trip.end }));
+  if (days.length === 0) return [];
+
+  const costs = await loadProvidedCosts(db, trip.memberId, days);
+  // Vouchers are attendance, which not everyone who sees a trip may see.
+  const voucherDates =
+    member.id === trip.memberId ? await runtime.effects.loadVoucherDates(context, member.id, trip) : [];
+  return days.map((day) => {
+    const provisions = costsOn(day, costs).map(({ provides }) => provides);
+    return {
+      ...day,
+      provided: coverOf(voucherDates.includes(day.date) ? [...provisions, "meals"] : provisions),
+      changeable: day.claim ? !day.claim.submitted : isOpenTrip(trip.status),
+    };
+  });
 }
 
 /** Deletes the days' expenses, and the days go with them. */

@@ -22,6 +22,11 @@ const AllowanceDayType = builder.simpleObject("AllowanceDay", {
     date: t.field({ type: "Date" }),
     fullRate: t.field({ type: "MinorUnits", description: "Zero where no allowance is paid." }),
     claim: t.field({ type: AllowanceClaimType, nullable: true }),
+    provided: t.field({
+      type: CoverType,
+      description: "By the traveller's expenses and, if they ask themselves, their meal voucher.",
+    }),
+    changeable: t.boolean(),
   }),
 });
 

@@ -4,11 +4,9 @@ import { priceAllowances, type Allowance, type AllowanceClaimInput, type Cover }
 import { isOpenTrip } from "@hr/rules/trips/trip-lifecycle";
 import type { MemberContext } from "../../context/context.ts";
 import { anyOf } from "../../database/sql.ts";
-import { addTripExpenses } from "../expenses/add-trip-expenses.ts";
-import { loadAllowanceDays, removeAllowances } from "./allowance-days.ts";
+import { addTripExpenses, correctTripExpense } from "../expenses/add-trip-expenses.ts";
+import { loadAllowanceDays, removeAllowances, type ClaimedDay } from "./allowance-days.ts";
 import { lockOwnTrip, type Trip } from "./load-trip.ts";
-
-type Claim = AllowanceClaimInput["days"][number];
 
 const DESCRIPTIONS: Record<Cover, Translated> = {
   nothing: { en: "Full allowance", it: "Diaria intera" },
@@ -17,26 +15,43 @@ const DESCRIPTIONS: Record<Cover, Translated> = {
   both: { en: "Allowance, meals and lodging covered", it: "Diaria, vitto e alloggio pagati" },
 };
 
-function isAmong(claims: Claim[], { date, cover }: Claim): boolean {
-  return claims.some((claim) => claim.date === date && claim.cover === cover);
-}
-
 /** Makes each claimed day a draft expense. A day that is claimed as it was before keeps its expense and its amount. */
 export async function claimAllowances(
   context: MemberContext,
   { tripId, days: wanted }: AllowanceClaimInput,
 ): Promise<string> {
   const trip = await lockOwnTrip(context, tripId);
-  if (!isOpenTrip(trip.status)) throw new Refusal("TRIP_HAS_MOVED_ON");
 
   const days = await loadAllowanceDays(context.db, trip);
   const claimed = days.flatMap(({ claim }) => claim ?? []);
-  const dropped = claimed.filter((claim) => !isAmong(wanted, claim));
-  const added = wanted.filter((claim) => !isAmong(claimed, claim));
+  const dropped = claimed.filter((claim) => !wanted.some(({ date }) => date === claim.date));
+  const added = wanted.filter((claim) => !claimed.some(({ date }) => date === claim.date));
+  // A closed trip takes no more days, but those that it has can be corrected.
+  if (added.length > 0 && !isOpenTrip(trip.status)) throw new Refusal("TRIP_HAS_MOVED_ON");
 
   await removeAllowances(context, dropped);
+  for (const claim of claimed) {
+    const [changed] = priceAllowances(
+      wanted.filter(({ date, cover }) => date === claim.date && cover !== claim.cover),
+      days,
+    );
+    if (changed) await correctAllowance(context, claim, changed);
+  }
   if (added.length > 0) await addAllowances(context, trip, priceAllowances(added, days));
   return tripId;
+}
+
+async function correctAllowance(
+  context: MemberContext,
+  claim: ClaimedDay,
+  { amount, cover }: Allowance,
+): Promise<void> {
+  if (claim.submitted) throw new Refusal("ALLOWANCE_SUBMITTED", { values: { day: claim.date } });
+  await context.db.updateTable("allowanceDays").set({ cover }).where("expenseId", "=", claim.expenseId).execute();
+  await correctTripExpense(context, claim.expenseId, {
+    amount,
+    description: DESCRIPTIONS[cover][context.member.language],
+  });
 }
 
 async function addAllowances(context: MemberContext, trip: Trip, allowances: Allowance[]): Promise<void> {

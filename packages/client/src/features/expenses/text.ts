@@ -73,6 +73,14 @@ export const useExpenseText = defineText("expense", {
     en: "Over the limit of {{amount, money}} for one expense.",
     it: "Supera il limite di {{amount, money}} per singola spesa.",
   },
+  overCategoryDailyLimit: {
+    en: "Over the limit of {{amount, money}} a day for this category.",
+    it: "Supera il limite giornaliero di {{amount, money}} per questa categoria.",
+  },
+  overDailyLimit: {
+    en: "Over the limit of {{amount, money}} a day for all expenses.",
+    it: "Supera il limite giornaliero complessivo di {{amount, money}}.",
+  },
   overCategoryCap: {
     en: "Over the monthly cap of {{amount, money}} for this category.",
     it: "Supera il tetto mensile di {{amount, money}} per questa categoria.",
@@ -100,6 +108,18 @@ export const useExpenseText = defineText("expense", {
   likelyCardCharge: {
     en: "A company card may have paid this. It is not reimbursed until that is checked.",
     it: "Potrebbe essere stata pagata con una carta aziendale. Non viene rimborsata prima di una verifica.",
+  },
+  allowanceTooHigh: {
+    en: "This allowance is not reduced for a meal or lodging that is also among the expenses.",
+    it: "La diaria non è ridotta per un pasto o un alloggio presente anche tra le spese.",
+  },
+  allowanceWithVoucher: {
+    en: "This day earned a meal voucher, and the allowance is not reduced for it.",
+    it: "In questo giorno è maturato un buono pasto, ma la diaria non è ridotta.",
+  },
+  besideAllowance: {
+    en: "A daily allowance in another report already pays for this meal or lodging.",
+    it: "Una diaria in un'altra nota spese copre già questo pasto o alloggio.",
   },
   futureDate: { en: "The date is in the future.", it: "La data è nel futuro." },
   oldDate: { en: "The date is more than six months ago.", it: "La data risale a più di sei mesi fa." },

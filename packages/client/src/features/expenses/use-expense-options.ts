@@ -24,6 +24,7 @@ const EXPENSE_OPTIONS = graphql(
           profileId
           categoryId
           itemLimit
+          dailyLimit
           monthlyCap
           receiptRequiredAbove
         }

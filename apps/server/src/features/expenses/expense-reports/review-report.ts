@@ -10,6 +10,7 @@ import { jsonb } from "../../../database/sql.ts";
 import type { Submission } from "../../approvals/start-approval.ts";
 import { loadPoliciesOf } from "../policies.ts";
 import { selectExpenses, type Expense } from "../select-expenses.ts";
+import { loadAllowanceWarnings } from "./allowance-warnings.ts";
 import { loadLines, type ReportHeading } from "./report-queries.ts";
 import { findLinesUndoingAmendments, loadDayOfSubmission, loadTripsOf } from "./review-facts.ts";
 
@@ -46,11 +47,16 @@ export async function reviewReport(context: OrganisationContext, report: ReportH
     today: await loadDayOfSubmission(context, report),
   };
   const undoing = await findLinesUndoingAmendments(db, report, lines);
+  const ofAllowances = await loadAllowanceWarnings(context, report, lines);
   const reviewed = lines.map((line) => ({
     id: line.id,
     warnings: line.voided
       ? []
-      : [...warningsOf(line, policyFacts), ...(undoing.includes(line) ? [AMENDMENT_UNDONE] : [])],
+      : [
+          ...warningsOf(line, policyFacts),
+          ...(ofAllowances.get(line.id) ?? []),
+          ...(undoing.includes(line) ? [AMENDMENT_UNDONE] : []),
+        ],
   }));
   await sql`
     update expenses set warnings = reviewed.warnings

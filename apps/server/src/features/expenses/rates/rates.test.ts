@@ -89,3 +89,16 @@ test("a device keeps today's rate, also when HR has entered next month's", async
 
   expect(currencyRates).toEqual([{ date: "2027-03-01" }, { date: "2027-04-01" }]);
 });
+
+test("a later rate for “car” replaces that for “Car”", async ({ company: { hr, employee } }) => {
+  await aMileageRate(hr, { vehicle: "Car", perKm: "0.40" });
+  await aMileageRate(hr, { vehicle: "car", perKm: "0.50", validFrom: "2027-01-01" });
+
+  const drive = await anExpense(employee, { category: "Mileage", journey: { ...JOURNEY, vehicle: "CAR" } });
+
+  expect(await readExpense(employee, drive, "amountBase")).toEqual({ amountBase: 120_00 });
+  expect((await hr.send("{ mileageRates { items { vehicle } } }")).items).toEqual([
+    { vehicle: "Car" },
+    { vehicle: "Car" },
+  ]);
+});

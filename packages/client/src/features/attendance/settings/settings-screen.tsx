@@ -23,6 +23,7 @@ const SETTINGS = graphql(`
   query AttendanceSettings {
     settings: attendanceSettings {
       voucherHours
+      tripsEarnVouchers
       overtimeToleranceMinutes
       smartWorkingDays
       trackedFrom
@@ -52,6 +53,7 @@ function SettingsForm({ settings }: { settings: AttendanceSettings }): ReactNode
     initial: {
       voucherHours: toTypedDuration(Math.round(settings.voucherHours * 60)),
       overtimeToleranceMinutes: toTypedDuration(settings.overtimeToleranceMinutes),
+      tripsEarnVouchers: settings.tripsEarnVouchers,
       smartWorkingDays: String(settings.smartWorkingDays),
       trackedFrom: settings.trackedFrom ?? "",
     },
@@ -60,6 +62,7 @@ function SettingsForm({ settings }: { settings: AttendanceSettings }): ReactNode
       const input = parseInput(attendanceSettingsInput, {
         voucherHours: parseDuration(values.voucherHours, "voucherHours") / 60,
         overtimeToleranceMinutes: parseTolerance(values.overtimeToleranceMinutes),
+        tripsEarnVouchers: values.tripsEarnVouchers,
         smartWorkingDays: Number(days),
         trackedFrom: values.trackedFrom || null,
       });
@@ -73,9 +76,14 @@ function SettingsForm({ settings }: { settings: AttendanceSettings }): ReactNode
     <FormScreen form={form}>
       <Banner tone="muted" message={t("reach")} />
       {mealVouchersEnabled && (
-        <form.Field name="voucherHours">
-          {(field) => <field.Duration label={t("voucherHours")} hint={t("voucherHint")} />}
-        </form.Field>
+        <>
+          <form.Field name="voucherHours">
+            {(field) => <field.Duration label={t("voucherHours")} hint={t("voucherHint")} />}
+          </form.Field>
+          <form.Field name="tripsEarnVouchers">
+            {(field) => <field.Switch label={t("tripsEarnVouchers")} hint={t("tripsEarnVouchersHint")} />}
+          </form.Field>
+        </>
       )}
       <form.Field name="overtimeToleranceMinutes">
         {(field) => <field.Duration label={t("tolerance")} hint={t("toleranceHint")} />}

@@ -6,6 +6,11 @@ export const useSettingsText = defineText("attendanceSettings", {
     en: "A day that counts at least these hours earns one, unless it is a smart-working day.",
     it: "Matura nei giorni con almeno queste ore conteggiate, tranne quelli in smart working.",
   },
+  tripsEarnVouchers: { en: "Meal vouchers on trip days", it: "Buoni pasto nei giorni di trasferta" },
+  tripsEarnVouchersHint: {
+    en: "A voucher counts as a meal, and so lowers that day's allowance.",
+    it: "Il buono vale come vitto, quindi riduce la diaria di quel giorno.",
+  },
   tolerance: { en: "Overtime tolerance", it: "Tolleranza sullo straordinario" },
   toleranceHint: {
     en: "With flexible hours, up to this much more in a day is not extra time. Beyond it, all of it is.",
@@ -23,8 +28,8 @@ export const useSettingsText = defineText("attendanceSettings", {
     it: "Assegna a qualcuno più o meno giorni degli altri.",
   },
   reach: {
-    en: "The voucher hours and the tolerance apply from today. Past days stay as they are.",
-    it: "Le ore per il buono e la tolleranza valgono da oggi. I giorni passati restano invariati.",
+    en: "The voucher rules and the tolerance apply from today. Past days stay as they are.",
+    it: "Le regole dei buoni e la tolleranza valgono da oggi. I giorni passati restano invariati.",
   },
 
   add: { en: "Add allowance", it: "Aggiungi eccezione" },

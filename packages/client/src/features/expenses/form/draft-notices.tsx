@@ -16,7 +16,7 @@ export function DraftNotices({ expense, writes }: { expense: Expense; writes: Dr
   const words = useExpenseText();
   const failureText = useFailureText();
   const navigator = useNavigator();
-  const { reportId, missedTrip, offeredChargeId } = expense;
+  const { reportId, category, trip, missedTrip, offeredChargeId } = expense;
   const isRejected = expense.status === "rejected";
 
   return (
@@ -30,6 +30,13 @@ export function DraftNotices({ expense, writes }: { expense: Expense; writes: Dr
       {offeredChargeId ? (
         <OfferedCharge onPress={() => navigator.replace("cardCharge", { id: offeredChargeId })} />
       ) : null}
+      {category?.kind === "allowance" && trip && (
+        <Banner
+          tone="muted"
+          message={t("isAllowance")}
+          action={{ label: t("correct"), onPress: () => navigator.replace("tripAllowances", { tripId: trip.id }) }}
+        />
+      )}
       {missedTrip && <Banner tone="warning" message={t("missedTrip")} />}
       {reportId ? (
         <Banner

@@ -62,6 +62,11 @@ export const useFormText = defineText("expenseForm", {
     en: "The trip had been closed, so this was kept as a draft without it. Submit it as it is, or ask your manager to reopen the trip.",
     it: "La trasferta era già chiusa, quindi la spesa è rimasta in bozza senza trasferta. Inviala così, o chiedi al responsabile di riaprirla.",
   },
+  isAllowance: {
+    en: "Its amount depends on what was covered that day.",
+    it: "L'importo dipende da ciò che è stato pagato quel giorno.",
+  },
+  correct: { en: "Correct", it: "Correggi" },
   inReport: { en: "This expense is in a report.", it: "Questa spesa è in una nota spese." },
   inRejectedReport: { en: "Its report was rejected.", it: "La sua nota spese è stata rifiutata." },
   notAccepted: { en: "The server did not accept this", it: "Il server non l'ha accettata" },

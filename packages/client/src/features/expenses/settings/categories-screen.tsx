@@ -1,4 +1,4 @@
-import { expenseCategoryInput } from "@hr/rules/expenses/settings";
+import { expenseCategoryInput, PROVISIONS } from "@hr/rules/expenses/settings";
 import { parseInput } from "@hr/rules/input/parse-input";
 import Tags from "lucide-react-native/icons/tags";
 import type { ReactNode } from "react";
@@ -8,6 +8,7 @@ import { ActiveSwitch } from "../../../forms/active-switch.tsx";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { SettingList, type SettingSheetProps } from "../../../forms/setting-list.tsx";
 import { useEditForm } from "../../../forms/use-edit-form.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { ArchivedBadge } from "../../../ui/badge.tsx";
 import { useExpenseText } from "../text.ts";
 import { useSettingsText } from "./text.ts";
@@ -46,13 +47,22 @@ export default function CategoriesScreen(): ReactNode {
 function CategorySheet({ item, onClose }: SettingSheetProps<Category>): ReactNode {
   const t = useSettingsText();
   const words = useExpenseText();
+  const usesTrips = useArea("trips");
   const saveCategory = useApiMutation(SAVE_CATEGORY);
   const form = useEditForm({
-    initial: { name: "", needsTraceablePayment: false, active: true, ...item, isMileage: item?.kind === "mileage" },
+    initial: {
+      name: "",
+      needsTraceablePayment: false,
+      provides: null,
+      active: true,
+      ...item,
+      isMileage: item?.kind === "mileage",
+    },
     isNew: !item,
     save: async (values, revision) =>
       saveCategory({ input: parseInput(expenseCategoryInput, values) }, revision).then(onClose),
   });
+  const provisions = [null, ...PROVISIONS].map((value) => ({ value, label: t(value ?? "neither") }));
   const isAllowance = item?.kind === "allowance";
 
   return (
@@ -64,9 +74,16 @@ function CategorySheet({ item, onClose }: SettingSheetProps<Category>): ReactNod
         </form.Field>
       )}
       {!form.values.isMileage && !isAllowance && (
-        <form.Field name="needsTraceablePayment">
-          {(field) => <field.Switch label={t("traceable")} hint={t("traceableHint")} />}
-        </form.Field>
+        <>
+          <form.Field name="needsTraceablePayment">
+            {(field) => <field.Switch label={t("traceable")} hint={t("traceableHint")} />}
+          </form.Field>
+          {usesTrips && (
+            <form.Field name="provides">
+              {(field) => <field.Segments label={t("provides")} hint={t("providesHint")} options={provisions} />}
+            </form.Field>
+          )}
+        </>
       )}
       {item && !isAllowance && <form.Field name="active">{() => <ActiveSwitch />}</form.Field>}
     </FormSheet>

@@ -15,7 +15,7 @@ import { useExpenseText } from "../text.ts";
 import { useSettingsText } from "./text.ts";
 import { useCategories } from "./use-categories.ts";
 
-const LIMITS = ["itemLimit", "monthlyCap", "receiptRequiredAbove"] as const;
+const LIMITS = ["itemLimit", "dailyLimit", "monthlyCap", "receiptRequiredAbove"] as const;
 
 const POLICIES = graphql(`
   query ExpensePolicies($page: PageInput) {
@@ -27,6 +27,7 @@ const POLICIES = graphql(`
         categoryId
         categoryName
         itemLimit
+        dailyLimit
         monthlyCap
         receiptRequiredAbove
       }
@@ -87,6 +88,7 @@ function PolicySheet({ item, onClose }: SettingSheetProps<Policy>): ReactNode {
       profile: choiceOf(item?.profileId, item?.profileName),
       categoryId: item?.categoryId ?? null,
       itemLimit: money.toTyped(item?.itemLimit),
+      dailyLimit: money.toTyped(item?.dailyLimit),
       monthlyCap: money.toTyped(item?.monthlyCap),
       receiptRequiredAbove: money.toTyped(item?.receiptRequiredAbove),
     },

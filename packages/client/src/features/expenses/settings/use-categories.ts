@@ -9,6 +9,7 @@ const CATEGORIES = graphql(`
       name
       kind
       needsTraceablePayment
+      provides
       active
     }
   }

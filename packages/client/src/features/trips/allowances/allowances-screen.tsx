@@ -1,5 +1,6 @@
 import { sumOf } from "@hr/rules/sum";
 import { allowanceAmount, COVERS, type Cover } from "@hr/rules/trips/allowance";
+import { leavesOut } from "@hr/rules/trips/provisions";
 import type { ResultOf } from "gql.tada";
 import BedDouble from "lucide-react-native/icons/bed-double";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
@@ -13,6 +14,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Badge } from "../../../ui/badge.tsx";
+import { Banner } from "../../../ui/banner.tsx";
 import { EmptyState } from "../../../ui/empty-state.tsx";
 import { OptionSheet } from "../../../ui/fields/option-sheet.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
@@ -27,6 +29,8 @@ const ALLOWANCE_DAYS = graphql(`
     allowanceDays(tripId: $tripId) {
       date
       fullRate
+      provided
+      changeable
       claim {
         cover
         amount
@@ -61,8 +65,12 @@ export default function AllowancesScreen({ tripId }: { tripId: string }): ReactN
 }
 
 function withCover(day: Day, cover: Cover | null): Day {
-  if (day.claim?.submitted || day.claim?.cover === cover) return day;
+  if (!day.changeable || day.claim?.cover === cover) return day;
   return { ...day, claim: cover && { cover, amount: allowanceAmount(day.fullRate, cover), submitted: false } };
+}
+
+function isTooHigh({ claim, provided, changeable }: Day): boolean {
+  return changeable && claim !== null && leavesOut(claim.cover, provided);
 }
 
 function AllowancesForm({ tripId, saved }: { tripId: string; saved: Day[] }): ReactNode {
@@ -72,8 +80,9 @@ function AllowancesForm({ tripId, saved }: { tripId: string; saved: Day[] }): Re
   const navigator = useNavigator();
   const claimAllowances = useApiMutation(CLAIM_ALLOWANCES);
   const [choosing, setChoosing] = useState<{ title: string; days: Day[] } | null>(null);
+  const isProposal = saved.every(({ claim, changeable }) => !claim && changeable);
   const form = useForm({
-    initial: { days: saved },
+    initial: { days: isProposal ? saved.map((day) => withCover(day, day.provided)) : saved },
     async save({ days }) {
       await claimAllowances({
         tripId,
@@ -101,6 +110,8 @@ function AllowancesForm({ tripId, saved }: { tripId: string; saved: Day[] }): Re
   return (
     <FormScreen form={form}>
       <MainFigure label={t("total")} value={money.format(sumOf(days, ({ claim }) => claim?.amount ?? 0))} />
+      {isProposal && <Banner message={t("proposed")} />}
+      {days.some(isTooHigh) && <Banner tone="warning" message={t("tooHighHint")} />}
       <Section footnote={t("rule")}>
         {days.length > 1 && (
           <Row icon={CalendarDays} title={t("allDays")} onPress={() => setChoosing({ title: t("allDays"), days })} />
@@ -113,8 +124,14 @@ function AllowancesForm({ tripId, saved }: { tripId: string; saved: Day[] }): Re
               title={title}
               subtitle={t(day.claim?.cover ?? "unclaimed")}
               value={day.claim ? money.format(day.claim.amount) : undefined}
-              trailing={day.claim?.submitted && <Badge label={t("submitted")} />}
-              onPress={day.claim?.submitted ? undefined : () => setChoosing({ title, days: [day] })}
+              trailing={
+                isTooHigh(day) ? (
+                  <Badge tone="warning" label={t("tooHigh")} />
+                ) : (
+                  day.claim?.submitted && <Badge label={t("submitted")} />
+                )
+              }
+              onPress={day.changeable ? () => setChoosing({ title, days: [day] }) : undefined}
             />
           );
         })}
@@ -122,7 +139,11 @@ function AllowancesForm({ tripId, saved }: { tripId: string; saved: Day[] }): Re
       {choosing && (
         <OptionSheet
           title={choosing.title}
-          options={[...COVERS, null].map((cover) => ({ value: cover, label: t(cover ?? "unclaimed") }))}
+          options={[...COVERS, null].map((cover) => ({
+            value: cover,
+            label: t(cover ?? "unclaimed"),
+            detail: choosing.days.every(({ provided }) => provided === cover) ? t("asProvided") : null,
+          }))}
           isChosen={(cover) => choosing.days.every(({ claim }) => (claim?.cover ?? null) === cover)}
           onChoose={choose}
           onClose={() => setChoosing(null)}

@@ -6,6 +6,16 @@ export const useAllowancesText = defineText("dailyAllowances", {
     en: "A third less when meals or lodging are paid or reimbursed by the company, and two thirds less for both.",
     it: "Un terzo in meno se l'azienda paga o rimborsa il vitto o l'alloggio, due terzi in meno se entrambi.",
   },
+  proposed: {
+    en: "Proposed from your expenses and meal vouchers on these days. Save to claim it.",
+    it: "Proposta in base a spese e buoni pasto di questi giorni. Salva per richiederla.",
+  },
+  asProvided: { en: "As your expenses and meal vouchers show", it: "Come risulta da spese e buoni pasto" },
+  tooHigh: { en: "Too high?", it: "Troppo alta?" },
+  tooHighHint: {
+    en: "Some days leave out a meal, a voucher or lodging that the company pays for. Your approver will be warned.",
+    it: "Alcuni giorni non tengono conto di un pasto, un buono o un alloggio pagato dall'azienda. Chi approva vedrà un avviso.",
+  },
   allDays: { en: "All days", it: "Tutti i giorni" },
   unclaimed: { en: "No allowance", it: "Nessuna diaria" },
   nothing: { en: "Full allowance", it: "Diaria intera" },

@@ -28,7 +28,9 @@ function Records({ trip, statement }: { trip: Trip; statement: TripStatement }):
   const words = useTripsText();
   const format = useFormat();
   const navigator = useNavigator();
-  const mayAdd = useWorkplace().member.id === trip.memberId && isOpenTrip(trip.status);
+  const isOwn = useWorkplace().member.id === trip.memberId;
+  const mayAdd = isOwn && isOpenTrip(trip.status);
+  const hasAllowances = (mayAdd ? statement.allowanceDays : statement.claimedAllowanceDays) > 0;
   const hasMoney = statement.expenseCount > 0 || statement.paidAdvance > 0;
   const nearestDay = trip.status === "in_progress" ? daysSoFar(trip, trip.today).end : trip.start;
   if (!isOpenTrip(trip.status) && trip.status !== "closed" && !hasMoney) return null;
@@ -36,7 +38,7 @@ function Records({ trip, statement }: { trip: Trip; statement: TripStatement }):
   return (
     <>
       <BudgetFigure label={words("spent")} spending={{ budget: trip.budget, spent: statement.spent }} />
-      {mayAdd && statement.allowanceDays > 0 && (
+      {isOwn && hasAllowances && (
         <Section>
           <Row
             icon={BedDouble}
