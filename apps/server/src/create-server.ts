@@ -15,6 +15,9 @@ import { loadBankedDays } from "./features/attendance/extra-time/banked-time.ts"
 import { keepRulesOfPastDays } from "./features/attendance/former-rules.ts";
 import { followNewShifts } from "./features/attendance/reassign-work-days.ts";
 import { settleAttendanceRequest } from "./features/attendance/settle-request.ts";
+import { loadVoucherDates } from "./features/attendance/voucher-dates.ts";
+import { reconcile } from "./features/cards/reconcile.ts";
+import { remindHoldersJob } from "./features/cards/remind-holders.ts";
 import { addDefaultExpenseCategories } from "./features/expenses/default-categories.ts";
 import { fillFromReceipt } from "./features/expenses/fill-from-receipt.ts";
 import { expensesJobs } from "./features/expenses/jobs.ts";
@@ -90,8 +93,10 @@ const effects: Effects = {
   loadWorkCalendars,
   hoursBankNeeded: openHoursBank,
   loadBankedDays,
+  loadVoucherDates,
   receiptRead: fillFromReceipt,
   tripSpendChanged: watchBudget,
+  expensesChanged: (context, memberId) => reconcile(context, [memberId]),
   expenseVoided: freeAllowanceDay,
   paymentRunCancelled: withdrawRunTotals,
   approvalEnded: {
@@ -116,6 +121,7 @@ const jobs: Job[] = [
   ...expensesJobs,
   ...punchFileJobs,
   badgesExport,
+  remindHoldersJob,
   ...timesheetsJobs,
   paymentRunExport,
   statementExport,

@@ -59,10 +59,14 @@ export interface Effects {
   hoursBankNeeded: (context: MemberContext) => Promise<void>;
   /** All the extra time that these people have banked. */
   loadBankedDays: (context: OrganisationContext, memberIds: string[]) => Promise<BankedDay[]>;
+  /** The days of the period on which this person has earned a meal voucher. */
+  loadVoucherDates: (context: OrganisationContext, memberId: string, period: Period) => Promise<CalendarDate[]>;
   /** A receipt of this expense has been read. Its owner is locked. */
   receiptRead: (context: OrganisationContext, expenseId: string) => Promise<void>;
   /** An expense of this trip was saved, amended, repriced, removed or decided. */
   tripSpendChanged: (context: OrganisationContext, tripId: string) => Promise<void>;
+  /** An expense of this person was entered, changed or removed. They are locked. */
+  expensesChanged: (context: OrganisationContext, memberId: string) => Promise<void>;
   /** This expense no longer counts. Its owner is locked. */
   expenseVoided: (context: MemberContext, expenseId: string) => Promise<void>;
   /** Nobody is to pay this run any more. */

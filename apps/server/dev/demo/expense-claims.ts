@@ -29,6 +29,7 @@ function buy(day: number, category: string, merchant: string, amount: number, mo
 }
 
 const RECHARGED = { rechargeable: true };
+const ON_CARD = { paidBy: "companyCard" } as const;
 
 /** The first payment run pays these. */
 export const PAID_CLAIMS: DemoClaim[] = [
@@ -84,7 +85,15 @@ export const CLAIMS: DemoClaim[] = [
     lines: [
       buy(-2, "Trains and flights", "Alpen Air", 342_00, RECHARGED),
       buy(-2, "Taxi", "Isar Taxi", 86_00, { ...RECHARGED, note: "The airport train was not running." }),
-      buy(-1, "Meals", "Gasthaus Zur Post", 34_80),
+      buy(-1, "Meals", "Gasthaus Zur Post", 34_80, {
+        vat: 3_06,
+        vatLines: [
+          { rate: 7, amount: 1_73 },
+          { rate: 19, amount: 1_33 },
+        ],
+        vatCountry: "DE",
+        documentKind: "receipt",
+      }),
     ],
   },
   {
@@ -102,7 +111,7 @@ export const CLAIMS: DemoClaim[] = [
     projectCode: "MOL-01",
     lines: [
       buy(-5, "Meals", "Ristorante del Ponte", 96_00, { note: "Lunch with the supplier's quality manager." }),
-      buy(-5, "Trains and flights", "Ferrovie Veloci", 68_00, { ...RECHARGED, prepaid: true }),
+      buy(-5, "Trains and flights", "Ferrovie Veloci", 68_00, { ...RECHARGED, paidBy: "prepaid" }),
       buy(-5, "Taxi", "Taxi Sabaudo", 18_40, RECHARGED),
     ],
     report: { title: "Design review in Torino", status: "submitted" },
@@ -126,6 +135,20 @@ export const CLAIMS: DemoClaim[] = [
       buy(-17, "Taxi", "Radiotaxi Capitale", 27_00, RECHARGED),
     ],
     report: { title: "Station surveys", status: "approved" },
+  },
+  {
+    person: "Giulia Rossi",
+    projectCode: "ALP-02",
+    lines: [
+      buy(-13, "Lodging", "Hotel Lago", 184_00, { ...ON_CARD, currency: "CHF", vat: null, rateOverride: "1.06" }),
+      buy(-12, "Meals", "Osteria del Confine", 37_00, ON_CARD),
+    ],
+    report: { title: "Supplier visit in Lugano", status: "approved" },
+  },
+  {
+    person: "Marco Bianchi",
+    lines: [buy(-10, "Meals", "Ristorante Darsena", 44_00)],
+    report: { title: "Lunch with a candidate", status: "approved" },
   },
   {
     person: "Hannah Weiß",

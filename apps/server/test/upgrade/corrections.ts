@@ -48,6 +48,26 @@ export const CORRECTIONS = [
     changelog: "The Zucchetti file now has `VociRetributive`",
     appliesTo: ["the Zucchetti file of March, version 2"],
     correct: addMonthlyItems,
+},
+{
+changelog: "Give the new accounts their codes",
+    appliesTo: ["the payment settings"],
+    correct({ accounts }) {
+      accounts.push(
+        { key: "companyCard", name: "Company cards", code: "" },
+        { key: "prepaid", name: "Prepaid by the company", code: "" },
+        { key: "foreignVat", name: "Foreign VAT", code: "" },
+      );
+    },
+  },
+  {
+    changelog: "The journal has three more columns at its end",
+    appliesTo: ["the paid run's journal"],
+    correct(file) {
+      file.lines = file.lines.map((line, index) =>
+        line.replace("\r", index === 0 ? ",Document type,VAT rate,VAT country\r" : ",,,\r"),
+      );
+    },
   },
 ];
 

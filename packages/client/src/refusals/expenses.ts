@@ -20,6 +20,14 @@ export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
     it: "Inserisci più di 0 e al massimo {{limit, number}} km, di sola andata.",
   },
   VAT_ABOVE_AMOUNT: { en: "VAT cannot be more than the amount.", it: "L'IVA non può superare l'importo." },
+  VAT_ABOVE_RATE: {
+    en: "The amount cannot hold this much VAT at {{rate, number}}%. Check the receipt.",
+    it: "L'importo non può contenere tanta IVA con aliquota {{rate, number}}%. Controlla la ricevuta.",
+  },
+  SPLITS_ABOVE_AMOUNT: {
+    en: "The parts must add up to less than the amount. The rest stays with the expense's own category.",
+    it: "La somma delle parti deve essere inferiore all'importo. Il resto rimane nella categoria della spesa.",
+  },
   RECEIPT_REQUIRED: {
     en: "A receipt is required above {{amount, money}}. Add one to submit.",
     it: "Oltre {{amount, money}} serve una ricevuta. Aggiungila per inviare.",
@@ -85,6 +93,14 @@ export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
   EXPENSE_NOT_APPROVED: {
     en: "This expense is not approved yet. Reject its report instead.",
     it: "Questa spesa non è ancora approvata. Rifiuta invece la sua nota spese.",
+  },
+  REFUND_NOT_VOIDABLE: {
+    en: "Voiding a refund would pay the employee more. Ask them to claim the amount, so that it is approved.",
+    it: "Stornare un reso aumenterebbe il rimborso. Chiedi al dipendente di inserire l'importo come spesa, così viene approvato.",
+  },
+  EXPENSE_HAS_CHARGE: {
+    en: "A company card was charged for this. Open the charge to mark it as private, or to undo the match.",
+    it: "Questa spesa è addebitata su una carta aziendale. Apri il movimento per segnarlo come privato o annullare l'abbinamento.",
   },
   EXPENSE_VOIDED: {
     en: "This expense has been voided. Its owner can claim it anew.",

@@ -6,7 +6,7 @@ import type { MinorUnits } from "../money/currency.ts";
 import { isImpossibleRate } from "../money/rate-slips.ts";
 import { rateOn, type CurrencyRate } from "../money/rates.ts";
 import { sumOf } from "../sum.ts";
-import type { ExpenseFacts } from "./expense.ts";
+import type { EnteredExpense, ExpenseFacts, PaidBy } from "./expense.ts";
 
 export interface MileageRate {
   vehicle: string;
@@ -23,16 +23,25 @@ export type Unpriced = Pick<ExpenseFacts, "date" | "amount" | "currency" | "rate
 export type AppliedRates = Pick<ExpenseFacts, "tableRate" | "perKm">;
 export type Price = AppliedRates & Pick<ExpenseFacts, "amount" | "amountBase">;
 
+export function isSameVehicle(one = "", other = ""): boolean {
+  return one.toLowerCase() === other.toLowerCase();
+}
+
 export function ratesFor({ date, currency, journey }: Unpriced, tables: RateTables): AppliedRates {
   const [mileageRate] = tables.mileageRates
-    .filter(({ vehicle, validFrom }) => vehicle === journey?.vehicle && validFrom <= date)
+    .filter(({ vehicle, validFrom }) => isSameVehicle(vehicle, journey?.vehicle) && validFrom <= date)
     .sort((a, b) => b.validFrom.localeCompare(a.validFrom));
   return { tableRate: rateOn(tables.currencyRates, currency, date), perKm: mileageRate?.perKm ?? null };
 }
 
 /** What an expense comes to. `amountBase` is null while its amount or its rate is missing, or its own rate cannot be right. */
-export function priceOf(expense: Unpriced, { tableRate, perKm }: AppliedRates, accountingCurrency: string): Price {
-  const { amount, currency, rateOverride, journey } = expense;
+export function priceOf(
+  expense: Unpriced & Partial<Pick<ExpenseFacts, "charge">>,
+  { tableRate, perKm }: AppliedRates,
+  accountingCurrency: string,
+): Price {
+  const { amount, currency, rateOverride, journey, charge } = expense;
+  if (charge) return { amount, amountBase: charge.amount, tableRate: null, perKm: null };
   if (journey) {
     const km = Big(journey.km).times(journey.roundTrip ? 2 : 1);
     const refund = perKm === null ? null : roundToMinorUnits(km.times(perKm), accountingCurrency);
@@ -51,14 +60,24 @@ export function priceOf(expense: Unpriced, { tableRate, perKm }: AppliedRates, a
   };
 }
 
-type Line = Pick<ExpenseFacts, "amountBase" | "prepaid">;
+/** An edit keeps the expense's charge for as long as it still describes that payment. */
+export function chargeAfterEdit(stored: ExpenseFacts | undefined, edited: EnteredExpense): ExpenseFacts["charge"] {
+  if (!stored || edited.paidBy !== "companyCard") return null;
+  return edited.amount === stored.amount && edited.currency === stored.currency ? stored.charge : null;
+}
+
+type Line = Pick<ExpenseFacts, "amountBase" | "paidBy">;
 
 /** A total is the sum of its printed lines. What the company paid itself is not due to the employee. */
 export function totalsOf(lines: readonly Line[]): { total: MinorUnits; due: MinorUnits } {
   return {
     total: sumOf(lines, ({ amountBase }) => amountBase ?? 0),
-    due: sumOf(lines, ({ amountBase, prepaid }) => (prepaid ? 0 : (amountBase ?? 0))),
+    due: totalPaidBy("employee", lines),
   };
+}
+
+export function totalPaidBy(payer: PaidBy, lines: readonly Line[]): MinorUnits {
+  return sumOf(lines, ({ amountBase, paidBy }) => (paidBy === payer ? (amountBase ?? 0) : 0));
 }
 
 /** Whether an amendment makes the line cost more, or owes the employee more. */
@@ -72,6 +91,6 @@ export function frozenRates(submitted: ExpenseFacts, amended: Unpriced): Partial
   if (amended.date !== submitted.date) return {};
   return {
     ...(amended.currency === submitted.currency && { tableRate: submitted.tableRate }),
-    ...(amended.journey?.vehicle === submitted.journey?.vehicle && { perKm: submitted.perKm }),
+    ...(isSameVehicle(amended.journey?.vehicle, submitted.journey?.vehicle) && { perKm: submitted.perKm }),
   };
 }

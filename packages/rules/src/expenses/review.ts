@@ -1,11 +1,13 @@
-import { monthOf, type CalendarDate, type Period } from "../calendar/dates.ts";
+import type { CalendarDate, Period } from "../calendar/dates.ts";
 import type { MinorUnits } from "../money/currency.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { dateWarningsOf, refusalOfDate } from "./dates.ts";
 import type { ExpenseFacts } from "./expense.ts";
-import { isEditable, type ExpenseStatus } from "./lifecycle.ts";
+import type { ExpenseStatus } from "./lifecycle.ts";
+import { policyWarnings } from "./policy-warnings.ts";
 import { limitsFor, type Policy } from "./policy.ts";
-import { totalsOf } from "./price.ts";
+import { isRefund } from "./refunds.ts";
+import { partsOf } from "./splits.ts";
 
 export const WARNING_KINDS = [
   "overItemLimit",
@@ -17,6 +19,12 @@ export const WARNING_KINDS = [
   "oldDate",
   "outsideTrip",
   "amendmentUndone",
+  "likelyCardCharge",
+  "overCategoryDailyLimit",
+  "overDailyLimit",
+  "allowanceTooHigh",
+  "allowanceWithVoucher",
+  "besideAllowance",
 ] as const;
 
 export interface ExpenseWarning {
@@ -30,6 +38,8 @@ export interface ExpenseLine extends ExpenseFacts {
   status: ExpenseStatus;
   reportId: string | null;
   setByTrip: boolean;
+  /** A charge of a company card that may be this payment. */
+  offeredChargeId?: string | null;
 }
 
 /** What one person's expense is measured against. */
@@ -60,24 +70,12 @@ export interface PaymentFacts extends Pick<ExpenseLine, "currency" | "paymentMet
 
 export function isUntraceable(line: PaymentFacts, accountingCurrency: string): boolean {
   const isDomestic = line.currency === accountingCurrency && !line.trip?.abroad;
-  return isDomestic && line.paymentMethod === "cash" && line.category?.needsTraceablePayment === true;
-}
-
-function policyWarnings(line: ExpenseLine, others: ExpenseLine[], policies: readonly Policy[]): ExpenseWarning[] {
-  if (!line.category || line.amountBase === null) return [];
-  const limits = limitsFor(policies, line.category.id);
-  const counted = others
-    .filter((other) => monthOf(other.date) === monthOf(line.date))
-    .filter((other) => !isEditable(other) || (line.reportId !== null && other.reportId === line.reportId));
-  const ofCategory = counted.filter(({ category }) => category?.id === line.category?.id);
-
-  const over = (kind: ExpenseWarning["kind"], limit: MinorUnits | null, beside: ExpenseLine[]): ExpenseWarning[] =>
-    limit !== null && totalsOf([line, ...beside]).total > limit ? [{ kind, limit }] : [];
-  return [
-    ...over("overItemLimit", limits.itemLimit, []),
-    ...over("overCategoryCap", limits.categoryCap, ofCategory),
-    ...over("overMonthlyCap", limits.monthlyCap, counted),
-  ];
+  return (
+    isDomestic &&
+    !isRefund(line) &&
+    line.paymentMethod === "cash" &&
+    partsOf(line).some(({ category }) => category?.needsTraceablePayment)
+  );
 }
 
 export function warningsOf(
@@ -93,6 +91,8 @@ export function warningsOf(
     warnings.push({ kind: "likelyDuplicate", limit: null });
   }
   if (isUntraceable(line, accountingCurrency)) warnings.push({ kind: "paidInCash", limit: null });
+
+  if (line.offeredChargeId && line.paidBy === "employee") warnings.push({ kind: "likelyCardCharge", limit: null });
 
   const trip = trips.find(({ id }) => id === line.trip?.id);
   for (const kind of dateWarningsOf(line.date, today, trip)) warnings.push({ kind, limit: null });

@@ -8,7 +8,16 @@ import { partCodesInput } from "./payroll-parts.ts";
 import type { PaymentRoute } from "./run.ts";
 
 /** The ledger's accounts besides one for each expense category. */
-export const FIXED_ACCOUNTS = ["vat", "advances", "owed", "bank", "payroll"] as const;
+export const FIXED_ACCOUNTS = [
+  "vat",
+  "advances",
+  "owed",
+  "bank",
+  "payroll",
+  "companyCard",
+  "prepaid",
+  "foreignVat",
+] as const;
 
 export const FIXED_ACCOUNT_NAMES: Record<(typeof FIXED_ACCOUNTS)[number], Translated> = {
   vat: { en: "Input VAT", it: "IVA a credito" },
@@ -16,6 +25,9 @@ export const FIXED_ACCOUNT_NAMES: Record<(typeof FIXED_ACCOUNTS)[number], Transl
   owed: { en: "Owed by employees", it: "Crediti verso dipendenti" },
   bank: { en: "Bank", it: "Banca" },
   payroll: { en: "Payable through payroll", it: "Rimborsi in busta paga" },
+  companyCard: { en: "Company cards", it: "Carte aziendali" },
+  prepaid: { en: "Prepaid by the company", it: "Spese prepagate dall'azienda" },
+  foreignVat: { en: "Foreign VAT", it: "IVA estera" },
 };
 
 export const paymentSettingsInput = z.object({

@@ -1,11 +1,14 @@
 import {
   checkExpense,
   expenseFacts,
+  splitInputOf,
   withoutHiddenFields,
   type ExpenseFacts,
   type ExpenseInput,
 } from "@hr/rules/expenses/expense";
-import { priceOf, ratesFor, type AppliedRates } from "@hr/rules/expenses/price";
+import { withLeftOutFields } from "@hr/rules/expenses/left-out-fields";
+import { chargeAfterEdit, priceOf, ratesFor, type AppliedRates } from "@hr/rules/expenses/price";
+import { withSignOfAmount } from "@hr/rules/expenses/refunds";
 import { checkAmount } from "@hr/rules/money/typed-money";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
@@ -13,8 +16,9 @@ import type { OrganisationContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { jsonb } from "../../database/sql.ts";
-import { checkCurrency } from "../organisation/regions.ts";
+import { checkCountry, checkCurrency } from "../organisation/regions.ts";
 import { loadRateTables } from "./rates/rate-tables.ts";
+import { resolveSplits } from "./resolve-splits.ts";
 
 interface Setting {
   ownerId: string;
@@ -68,34 +72,58 @@ export async function resolveInput(
   checkChoice("categoryId", category, stored?.category?.id);
   checkChoice("project", project, stored?.project?.id);
   checkCurrency(input.currency);
+  if (input.vatCountry) checkCountry(input.vatCountry, "vatCountry");
 
   const takesTrip = trip?.status === "approved" || trip?.id === stored?.trip?.id;
   if (trip && !takesTrip && trip.status !== "closed") throw new Refusal("TRIP_NOT_OPEN", { field: "tripId" });
 
-  const entered = withoutHiddenFields(input, { isMileage: category?.kind === "mileage", accountingCurrency: currency });
+  const entered = withoutHiddenFields(withSignOfAmount(withLeftOutFields(input, stored)), {
+    isMileage: category?.kind === "mileage",
+    accountingCurrency: currency,
+  });
   checkExpense(entered);
 
   const rates = { ...ratesFor(entered, await loadRateTables(context, [entered])), ...frozen };
-  const price = priceOf(entered, rates, currency);
-  checkAmount(price.amountBase ?? 0, currency, "amount");
+  const charge = chargeAfterEdit(stored, entered);
+  const price = priceOf({ ...entered, charge }, rates, currency);
+  checkAmount(Math.abs(price.amountBase ?? 0), currency, "amount");
   return expenseFacts.parse({
     ...entered,
     ...price,
+    charge,
+    rateOverride: charge ? null : entered.rateOverride,
     category: category && { ...category, needsTraceablePayment: category.traceable },
     project,
     customer,
     trip: takesTrip ? trip : null,
+    splits:
+      category?.kind === "allowance"
+        ? []
+        : await resolveSplits(context.db, entered.splits, input.projectId, stored?.splits),
   });
 }
 
 /** The facts as the columns of `expenses`. */
-export function columnsOf({ category, project, customer, trip, journey, ...plain }: ExpenseFacts) {
+export function columnsOf({
+  category,
+  project,
+  customer,
+  trip,
+  charge,
+  journey,
+  vatLines,
+  splits,
+  ...plain
+}: ExpenseFacts) {
   return {
     ...plain,
+    vatLines: jsonb(vatLines),
+    splits: jsonb(splits.map((split) => ({ ...splitInputOf(split), customerId: split.customer?.id ?? null }))),
     journey: journey && jsonb(journey),
     categoryId: category?.id ?? null,
     projectId: project?.id ?? null,
     customerId: customer?.id ?? null,
     tripId: trip?.id ?? null,
+    chargeId: charge?.id ?? null,
   };
 }

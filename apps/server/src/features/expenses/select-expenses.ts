@@ -1,5 +1,5 @@
 import type { RoundStatus } from "@hr/rules/approvals/round-lifecycle";
-import type { ExpenseFacts, SuggestedField } from "@hr/rules/expenses/expense";
+import type { ExpenseFacts, Split, SuggestedField, VatLine } from "@hr/rules/expenses/expense";
 import type { ExpenseLine, ExpenseWarning } from "@hr/rules/expenses/review";
 import { sql, type RawBuilder } from "kysely";
 import { READER_LANGUAGE, shownName } from "../../context/reader-language.ts";
@@ -23,6 +23,7 @@ export interface Expense extends ExpenseLine {
   revision: string;
   missedTrip: boolean;
   keptByTrip: boolean;
+  offeredChargeId: string | null;
   voided: boolean;
   untouched: SuggestedField[];
   warnings: ExpenseWarning[];
@@ -47,7 +48,26 @@ const trip = sql<Expense["trip"]>`case when trips.id is not null then json_build
   'id', trips.id, 'name', trips.destination, 'abroad', trips.abroad
 ) end`;
 
-const keptByTrip = sql<boolean>`set_by_trip and expenses.prepaid and coalesce(trips.status <> 'cancelled', false)`;
+const splits = sql<Split[]>`case when splits = '[]' then '[]' else (
+  select json_agg(json_build_object(
+    'amount', split -> 'amount', 'category', ${category}, 'project', ${project}, 'customer', ${customer}
+  ) order by part.position)
+  from jsonb_array_elements(splits) with ordinality as part (split, position)
+  join expense_categories as category on category.id = (split ->> 'categoryId')::uuid
+  left join projects on projects.id = (split ->> 'projectId')::uuid
+  left join customers on customers.id = (split ->> 'customerId')::uuid
+) end`;
+
+const charge = sql<Expense["charge"]>`case when expenses.charge_id is not null then (
+  select json_build_object('id', charge.id, 'amount', charge.amount_base)
+  from card_charges as charge where charge.id = expenses.charge_id
+) end`;
+
+const offeredChargeId = sql<string | null>`(
+  select offer.charge_id from match_offers as offer where expense_id = expenses.id and not dismissed limit 1
+)`;
+
+const keptByTrip = sql<boolean>`set_by_trip and paid_by = 'prepaid' and coalesce(trips.status <> 'cancelled', false)`;
 
 const receipts = sql<Receipt[]>`(
   select coalesce(json_agg(${RECEIPT_AS_JSON} order by receipts.position), '[]')
@@ -84,11 +104,13 @@ export function selectExpenses(db: Db) {
     .leftJoin("trips", "trips.id", "expenses.tripId")
     .select(["expenses.id", "expenses.memberId", "expenses.status", "revision", "reportId", "setByTrip", "missedTrip"])
     .select(["date", "amount", "currency", "vat", "tableRate", "rateOverride", "perKm", "amountBase"])
-    .select(["merchant", "paymentMethod", "expenses.note", "rechargeable", "prepaid", "voided"])
+    .select(["merchant", "paymentMethod", "expenses.note", "rechargeable", "paidBy", "voided"])
     .select([sql<Expense["journey"]>`journey`.as("journey"), sql<ExpenseWarning[]>`warnings`.as("warnings")])
     .select(sql<SuggestedField[]>`untouched`.as("untouched"))
     .select([category.as("category"), project.as("project"), customer.as("customer"), trip.as("trip")])
-    .select([receipts.as("receipts"), amendments.as("amendments"), keptByTrip.as("keptByTrip")]);
+    .select([receipts.as("receipts"), amendments.as("amendments"), keptByTrip.as("keptByTrip")])
+    .select([charge.as("charge"), offeredChargeId.as("offeredChargeId")])
+    .select(["vatCountry", "documentKind", sql<VatLine[]>`vat_lines`.as("vatLines"), splits.as("splits")]);
 }
 
 export function findExpense(db: Db, id: string): Promise<Expense | undefined> {

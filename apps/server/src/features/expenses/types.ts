@@ -1,4 +1,9 @@
-import { CATEGORY_KINDS, PAYMENT_METHODS, SUGGESTED_FIELDS, type SuggestedField } from "@hr/rules/expenses/expense";
+import {
+  CATEGORY_KINDS,
+  DOCUMENT_KINDS_OF_EXPENSE,
+  PAID_BY,
+  PAYMENT_METHODS,
+  SUGGESTED_FIELDS, type SuggestedField } from "@hr/rules/expenses/expense";
 import { EXPENSE_STATUSES } from "@hr/rules/expenses/lifecycle";
 import { WARNING_KINDS } from "@hr/rules/expenses/review";
 import { builder } from "../../graphql/builder.ts";
@@ -9,6 +14,7 @@ import type { Amendment } from "./select-expenses.ts";
 
 export const ExpenseStatusType = builder.enumType("ExpenseStatus", { values: EXPENSE_STATUSES });
 export const PaymentMethodType = builder.enumType("PaymentMethod", { values: PAYMENT_METHODS });
+export const PaidByType = builder.enumType("PaidBy", { values: PAID_BY });
 export const CategoryKindType = builder.enumType("ExpenseCategoryKind", { values: CATEGORY_KINDS });
 export const SuggestedFieldType = builder.enumType("SuggestedField", { values: SUGGESTED_FIELDS });
 const WarningKindType = builder.enumType("ExpenseWarningKind", { values: WARNING_KINDS });
@@ -41,6 +47,30 @@ const JourneyType = builder.simpleObject("Journey", {
   }),
 });
 
+const ChargeOfExpenseType = builder.simpleObject("ChargeOfExpense", {
+  description: "What the company card was charged, in the accounting currency. It replaces any exchange rate.",
+  fields: (t) => ({ id: t.field({ type: "Id" }), amount: t.field({ type: "MinorUnits" }) }),
+});
+
+export const DocumentKindType = builder.enumType("ExpenseDocumentKind", { values: DOCUMENT_KINDS_OF_EXPENSE });
+
+const VatLineType = builder.simpleObject("VatLine", {
+  fields: (t) => ({
+    rate: t.float({ nullable: true, description: "In percent." }),
+    amount: t.field({ type: "MinorUnits" }),
+  }),
+});
+
+const SplitType = builder.simpleObject("ExpenseSplit", {
+  description: "A part of an expense's amount. With no project, it has the project and customer of its expense.",
+  fields: (t) => ({
+    amount: t.field({ type: "MinorUnits" }),
+    category: t.field({ type: CategoryOfExpenseType }),
+    project: t.field({ type: ExpenseLinkType, nullable: true }),
+    customer: t.field({ type: ExpenseLinkType, nullable: true }),
+  }),
+});
+
 const WarningType = builder.simpleObject("ExpenseWarning", {
   fields: (t) => ({ kind: t.field({ type: WarningKindType }), limit: t.field({ type: "MinorUnits", nullable: true }) }),
 });
@@ -52,6 +82,10 @@ const ExpenseFactsType = builder.simpleInterface("ExpenseFacts", {
     amount: t.field({ type: "MinorUnits", nullable: true }),
     currency: t.string(),
     vat: t.field({ type: "MinorUnits", nullable: true }),
+    vatLines: t.field({ type: [VatLineType], description: "`vat` by rate, if that was entered." }),
+    vatCountry: t.string({ nullable: true }),
+    documentKind: t.field({ type: DocumentKindType, nullable: true }),
+    splits: t.field({ type: [SplitType] }),
     tableRate: t.string({ nullable: true }),
     rateOverride: t.string({ nullable: true }),
     amountBase: t.field({
@@ -68,9 +102,14 @@ const ExpenseFactsType = builder.simpleInterface("ExpenseFacts", {
     customer: t.field({ type: ExpenseLinkType, nullable: true }),
     trip: t.field({ type: TripOfExpenseType, nullable: true }),
     rechargeable: t.boolean(),
-    prepaid: t.boolean(),
+    paidBy: t.field({ type: PaidByType }),
+    charge: t.field({ type: ChargeOfExpenseType, nullable: true }),
   }),
 });
+
+builder.interfaceField(ExpenseFactsType, "prepaid", (t) =>
+  t.boolean({ resolve: ({ paidBy }) => paidBy === "prepaid" }),
+);
 
 const ExpenseVersionType = builder.simpleObject("ExpenseVersion", {
   interfaces: [ExpenseFactsType],
@@ -118,6 +157,7 @@ export const ExpenseType = builder.simpleObject("Expense", {
     reportId: t.field({ type: "Id", nullable: true }),
     setByTrip: t.boolean({ description: "A trip's prepaid item or daily allowance." }),
     keptByTrip: t.boolean({ description: "A prepaid item of a trip that was not cancelled. It cannot be deleted." }),
+    offeredChargeId: t.field({ type: "Id", nullable: true, description: "A card's charge that may be this payment." }),
     missedTrip: t.boolean({ description: "It arrived for a trip that had been closed meanwhile." }),
     voided: t.boolean({ description: "Its last amendment set it to nothing, for good." }),
     warnings: t.field({ type: [WarningType], description: "As they stood at submission." }),

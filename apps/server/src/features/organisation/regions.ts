@@ -25,11 +25,19 @@ export function listRegions(language: Language): Regions {
   };
 }
 
+export function checkCountry(country: string, field: string): void {
+  if (!COUNTRIES.some(({ id }) => id === country)) throw new Refusal("INVALID_VALUE", { field });
+}
+
 export function checkPlace({ country, timeZone }: { country: string; timeZone: string }): void {
-  if (!COUNTRIES.some(({ id }) => id === country)) throw new Refusal("INVALID_VALUE", { field: "country" });
+  checkCountry(country, "country");
   if (!getTimezone(timeZone)) throw new Refusal("INVALID_VALUE", { field: "timeZone" });
 }
 
+export function isCurrency(code: string): boolean {
+  return CURRENCIES.includes(code);
+}
+
 export function checkCurrency(currency: string): void {
-  if (!CURRENCIES.includes(currency)) throw new Refusal("INVALID_VALUE", { field: "currency" });
+  if (!isCurrency(currency)) throw new Refusal("INVALID_VALUE", { field: "currency" });
 }

@@ -10,13 +10,11 @@ import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import type { PeopleTableRequest } from "../people/people-filter.ts";
 import { payeeTableOf, type PayeeTable } from "./payee-table.ts";
-import {
-  loadUnsettledAmounts,
-  loadUnsettledLines,
-  type PaymentLine,
-  type People,
-  type UnsettledAmount,
-} from "./unsettled-lines.ts";
+import { countHeldReports } from "../cards/held-reports.ts";
+import { loadUnbookedCompanyLines } from "./company-paid-lines.ts";
+import type { PaymentLine } from "./expense-lines.ts";
+import type { Run } from "./run-queries.ts";
+import { loadUnsettledAmounts, loadUnsettledLines, type People, type UnsettledAmount } from "./unsettled-lines.ts";
 
 export interface Payee extends Settlement {
   memberId: string;
@@ -137,8 +135,14 @@ export async function listDuePayments(
 export async function loadNextRun(
   context: MemberContext,
   route?: PaymentRoute | null,
-): Promise<{ total: MinorUnits; people: number }> {
+): Promise<Pick<Run, "total" | "people" | "companyPaidExpenses"> & { heldReports: number }> {
   const due = (await loadDuePayments(context)).filter(hasLines);
   const payments = route ? due.filter((payment) => !lacksDetails(payment, route)) : due;
-  return { total: sumOf(payments, ({ amount }) => amount), people: payments.length };
+  const companyLines = await loadUnbookedCompanyLines(context);
+  return {
+    total: sumOf(payments, ({ amount }) => amount),
+    people: payments.length,
+    heldReports: await countHeldReports(context.db),
+    companyPaidExpenses: new Set(companyLines.map(({ sourceId }) => sourceId)).size,
+  };
 }

@@ -7,6 +7,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { auditRun } from "./audit-run.ts";
+import { insertCompanyLines, loadUnbookedCompanyLines } from "./company-paid-lines.ts";
 import { lockDuePayments, type DuePayment } from "./due-payments.ts";
 import { storeTreatments } from "./payroll-route/store-treatments.ts";
 import { loadPaymentSettings } from "./settings.ts";
@@ -15,11 +16,15 @@ export async function startRun(context: MemberContext, { route, date, skipIncomp
   const { db, member, now, organisation } = context;
   requirePermission(member, "payments.manage");
   if (date < dateInZone(now, organisation.timeZone)) throw new Refusal("PAYMENT_DATE_PASSED", { field: "date" });
-  checkRoute(route, await loadPaymentSettings(context), organisation.currency);
 
   const due = await lockDuePayments(context);
   const payments = skipIncomplete ? due.filter((payment) => !lacksDetails(payment, route)) : due;
-  checkPayees(payments, route);
+  const companyLines = await loadUnbookedCompanyLines(context);
+  const isOnlyForJournal = payments.length === 0 && companyLines.length > 0;
+  if (!isOnlyForJournal) {
+    checkRoute(route, await loadPaymentSettings(context), organisation.currency);
+    checkPayees(payments, route);
+  }
 
   const { id } = await db
     .insertInto("paymentRuns")
@@ -28,6 +33,7 @@ export async function startRun(context: MemberContext, { route, date, skipIncomp
     .executeTakeFirstOrThrow();
   await insertPayments(db, id, payments);
   await storeTreatments(context, id);
+  await insertCompanyLines(db, id, companyLines);
   await auditRun(context, id, "started");
   return id;
 }
@@ -37,11 +43,11 @@ async function insertPayments(db: Db, runId: string, due: DuePayment[]): Promise
   await sql`
     insert into payments (
       run_id, member_id, name, payroll_number, holder, iban,
-      expenses, corrections, advances, repayments, owed_before, amount, owed_after
+      expenses, corrections, advances, repayments, private_charges, owed_before, amount, owed_after
     )
     select ${runId}, * from json_to_recordset(${JSON.stringify(payments)}) as payment (
       "memberId" uuid, name text, "payrollNumber" text, holder text, iban text,
-      expenses bigint, corrections bigint, advances bigint, repayments bigint,
+      expenses bigint, corrections bigint, advances bigint, repayments bigint, "privateCharges" bigint,
       "owedBefore" bigint, amount bigint, "owedAfter" bigint
     )
   `.execute(db);
@@ -49,11 +55,11 @@ async function insertPayments(db: Db, runId: string, due: DuePayment[]): Promise
   const lines = due.flatMap((payment) => payment.lines);
   await sql`
     insert into payment_lines (
-      run_id, member_id, kind, source_id, revision, date, description, category_id, project_id, amount, vat
+      run_id, member_id, kind, source_id, revision, date, description, category_id, amount, shares
     )
     select ${runId}, * from json_to_recordset(${JSON.stringify(lines)}) as line (
       "memberId" uuid, kind payment_line_kind, "sourceId" uuid, revision uuid, date date, description text,
-      "categoryId" uuid, "projectId" uuid, amount bigint, vat bigint
+      "categoryId" uuid, amount bigint, shares jsonb
     )
   `.execute(db);
 }

@@ -14,6 +14,29 @@ const EXPENSE_FACTS = graphql(`
     amount
     currency
     vat
+    vatLines {
+      rate
+      amount
+    }
+    vatCountry
+    documentKind
+    splits {
+      amount
+      category {
+        id
+        name
+        kind
+        needsTraceablePayment
+      }
+      project {
+        id
+        name
+      }
+      customer {
+        id
+        name
+      }
+    }
     tableRate
     rateOverride
     amountBase
@@ -42,7 +65,11 @@ const EXPENSE_FACTS = graphql(`
       abroad
     }
     rechargeable
-    prepaid
+    paidBy
+    charge {
+      id
+      amount
+    }
   }
 `);
 
@@ -59,6 +86,7 @@ export const EXPENSE = graphql(
       keptByTrip
       voided
       missedTrip
+      offeredChargeId
       untouched: untouchedFields
       warnings {
         kind

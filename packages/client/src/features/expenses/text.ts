@@ -27,6 +27,11 @@ export const useExpenseText = defineText("expense", {
   rate: { en: "Exchange rate", it: "Cambio" },
   inCurrency: { en: "In {{currency}}", it: "In {{currency}}" },
   vat: { en: "VAT included", it: "IVA inclusa" },
+  vatCountry: { en: "Country of the VAT", it: "Paese dell'IVA" },
+  documentKind: { en: "Document", it: "Documento" },
+  receipt: { en: "Receipt", it: "Scontrino o ricevuta" },
+  invoice: { en: "Invoice", it: "Fattura" },
+  split: { en: "Split", it: "Ripartizione" },
   merchant: { en: "Merchant", it: "Esercente" },
   paymentMethod: { en: "Payment method", it: "Metodo di pagamento" },
   card: { en: "Card", it: "Carta" },
@@ -38,7 +43,18 @@ export const useExpenseText = defineText("expense", {
   customer: { en: "Customer", it: "Cliente" },
   trip: { en: "Trip", it: "Trasferta" },
   rechargeable: { en: "Recharge to the customer", it: "Da riaddebitare al cliente" },
-  prepaid: { en: "Prepaid by the company", it: "Prepagata dall'azienda" },
+  addReceipt: { en: "Add the receipt", it: "Aggiungi la ricevuta" },
+  charged: { en: "Charged to the company card", it: "Addebito sulla carta aziendale" },
+  chargeOffered: {
+    en: "A card charge may be this payment.",
+    it: "Un movimento della carta potrebbe essere questo pagamento.",
+  },
+  check: { en: "Check", it: "Verifica" },
+  refund: { en: "Refund", it: "Reso" },
+  paidBy: { en: "Who paid", it: "Chi ha pagato" },
+  employee: { en: "The employee", it: "Il dipendente" },
+  companyCard: { en: "Company card", it: "Carta aziendale" },
+  prepaid: { en: "Prepaid", it: "Prepagata" },
   from: { en: "From", it: "Da" },
   to: { en: "To", it: "A" },
   distance: { en: "Distance", it: "Distanza" },
@@ -57,6 +73,14 @@ export const useExpenseText = defineText("expense", {
   overItemLimit: {
     en: "Over the limit of {{amount, money}} for one expense.",
     it: "Supera il limite di {{amount, money}} per singola spesa.",
+  },
+  overCategoryDailyLimit: {
+    en: "Over the limit of {{amount, money}} a day for this category.",
+    it: "Supera il limite giornaliero di {{amount, money}} per questa categoria.",
+  },
+  overDailyLimit: {
+    en: "Over the limit of {{amount, money}} a day for all expenses.",
+    it: "Supera il limite giornaliero complessivo di {{amount, money}}.",
   },
   overCategoryCap: {
     en: "Over the monthly cap of {{amount, money}} for this category.",
@@ -81,6 +105,22 @@ export const useExpenseText = defineText("expense", {
   ownRateOnly: {
     en: "Own exchange rate: {{rate}}. The table has none.",
     it: "Cambio inserito a mano: {{rate}}. In tabella non c'è.",
+  },
+  likelyCardCharge: {
+    en: "A company card may have paid this. It is not reimbursed until that is checked.",
+    it: "Potrebbe essere stata pagata con una carta aziendale. Non viene rimborsata prima di una verifica.",
+  },
+  allowanceTooHigh: {
+    en: "This allowance is not reduced for a meal or lodging that is also among the expenses.",
+    it: "La diaria non è ridotta per un pasto o un alloggio presente anche tra le spese.",
+  },
+  allowanceWithVoucher: {
+    en: "This day earned a meal voucher, and the allowance is not reduced for it.",
+    it: "In questo giorno è maturato un buono pasto, ma la diaria non è ridotta.",
+  },
+  besideAllowance: {
+    en: "A daily allowance in another report already pays for this meal or lodging.",
+    it: "Una diaria in un'altra nota spese copre già questo pasto o alloggio.",
   },
   futureDate: { en: "The date is in the future.", it: "La data è nel futuro." },
   oldDate: { en: "The date is more than six months ago.", it: "La data risale a più di sei mesi fa." },

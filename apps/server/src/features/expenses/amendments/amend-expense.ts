@@ -48,6 +48,8 @@ export async function amendExpense(
     await recordAmendment(context, report, amendment, "amended");
   }
 
+  await context.runtime.effects.expensesChanged(context, report.memberId);
+
   const { submission } = await reviewReport(context, report);
   await (isIncreased ? restartApproval(context, submission) : reviseApproval(context, submission));
   return expenseId;
@@ -60,11 +62,16 @@ async function resolveAmended(context: MemberContext, stored: Expense, input: Ex
     stored,
     frozen: frozenRates(stored, input),
   });
+  if (stored.charge && !amended.charge) throw new Refusal("EXPENSE_HAS_CHARGE", { field: "amount" });
   if (input.tripId && !amended.trip) throw new Refusal("TRIP_NOT_OPEN", { field: "tripId" });
   const fault = refusalOfDate(amended.date, dateInZone(context.now, context.organisation.timeZone)) ?? gapOf(amended);
   if (fault) throw fault;
 
   // Its project may have moved to another customer since. The expense follows only if HR names that customer.
   const isUnasked = amended.project?.id === stored.project?.id && (amended.customer?.id ?? null) !== input.customerId;
-  return isUnasked && stored.customer ? { ...amended, customer: stored.customer } : amended;
+  const splits = amended.splits.map((split) => {
+    const kept = stored.splits.find(({ project }) => project?.id === split.project?.id);
+    return { ...split, customer: kept?.customer ?? split.customer };
+  });
+  return { ...amended, splits, customer: isUnasked && stored.customer ? stored.customer : amended.customer };
 }

@@ -1,8 +1,10 @@
 import { formatDate, formatPeriod } from "@hr/rules/calendar/format-dates";
 import { titleOf } from "@hr/rules/expenses/listing";
-import { totalsOf } from "@hr/rules/expenses/price";
+import { totalPaidBy } from "@hr/rules/expenses/price";
+import { partsOf } from "@hr/rules/expenses/splits";
 import { DEFAULT_LOCALES } from "@hr/rules/language";
 import { formatMoney, type MinorUnits } from "@hr/rules/money/currency";
+import { sumOf } from "@hr/rules/sum";
 import type { Content } from "pdfmake/interfaces.js";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
 import { factRow, footnote, heading, letterhead, pdfTable, totalsBlock } from "../../../exports/pdf-parts.ts";
@@ -28,7 +30,9 @@ function totals({ language, currency, report, advances }: ReportFacts): Content 
   const t = wordsIn(language);
   const money = (amount: MinorUnits): string => formatMoney(amount, currency, DEFAULT_LOCALES[language]);
   const sums = [{ label: t("total"), value: money(report.total) }];
-  if (report.due < report.total) sums.push({ label: t("paidByCompany"), value: money(report.due - report.total) });
+  const [onCard, prepaid] = [totalPaidBy("companyCard", report.lines), totalPaidBy("prepaid", report.lines)];
+  if (onCard !== 0) sums.push({ label: t("companyCard"), value: money(-onCard) });
+  if (prepaid !== 0) sums.push({ label: t("paidByCompany"), value: money(-prepaid) });
   return [
     totalsBlock(sums, { label: t("due"), value: money(report.due) }),
     // A trip can have several reports and its advance is deducted once, so no single report subtracts it.
@@ -38,7 +42,7 @@ function totals({ language, currency, report, advances }: ReportFacts): Content 
 
 function categories({ language, currency, report }: ReportFacts): Content {
   const t = wordsIn(language);
-  const groups = [...Map.groupBy(report.lines, ({ category }) => category?.name ?? "–")];
+  const groups = [...Map.groupBy(report.lines.flatMap(partsOf), ({ category }) => category?.name ?? "–")];
   if (groups.length < 2) return [];
   return [
     heading(t("byCategory")),
@@ -50,7 +54,12 @@ function categories({ language, currency, report }: ReportFacts): Content {
           heading: `${t("total")} (${currency})`,
           share: 16,
           figure: true,
-          text: ([, lines]) => formatMoney(totalsOf(lines).total, currency, DEFAULT_LOCALES[language]),
+          text: ([, lines]) =>
+            formatMoney(
+              sumOf(lines, ({ amountBase }) => amountBase),
+              currency,
+              DEFAULT_LOCALES[language],
+            ),
         },
       ],
       groups,

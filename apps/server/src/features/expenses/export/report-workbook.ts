@@ -1,13 +1,14 @@
 import { amendmentsInForce } from "@hr/rules/expenses/amendments";
 import { titleOf } from "@hr/rules/expenses/listing";
-import { totalsOf } from "@hr/rules/expenses/price";
+import { totalPaidBy, totalsOf } from "@hr/rules/expenses/price";
 import type { Decimal } from "@hr/rules/input/typed-number";
+import { DEFAULT_LOCALES } from "@hr/rules/language";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
 import { moneyCell, type Cell } from "../../../exports/table.ts";
 import { writeWorkbook, type Sheet } from "../../../exports/workbook.ts";
 import type { Expense } from "../select-expenses.ts";
 import type { ReportFacts } from "./report-facts.ts";
-import { paymentOf, wordsIn } from "./words.ts";
+import { describeSplit, describeVat, paymentOf, wordsIn } from "./words.ts";
 
 const MAX_DECIMALS_SHOWN = 8;
 
@@ -26,6 +27,7 @@ function decimalCell(value: Decimal | number | null): Cell {
 
 function expenseColumns({ language, currency, report, projectCodes }: ReportFacts): Column[] {
   const t = wordsIn(language);
+  const locale = DEFAULT_LOCALES[language];
   return [
     { heading: t("number"), cell: (_, index) => decimalCell(index + 1), total: t("total") },
     { heading: t("date"), cell: ({ date }) => ({ date }) },
@@ -46,7 +48,7 @@ function expenseColumns({ language, currency, report, projectCodes }: ReportFact
       total: moneyCell(report.due, currency),
     },
     { heading: t("payment"), cell: (line) => paymentOf(line, t) },
-    { heading: t("prepaid"), cell: ({ prepaid }) => t(prepaid ? "yes" : "no") },
+    { heading: t("prepaid"), cell: ({ paidBy }) => t(paidBy === "prepaid" ? "yes" : "no") },
     { heading: t("rechargeable"), cell: ({ rechargeable }) => t(rechargeable ? "yes" : "no") },
     { heading: t("projectCode"), cell: ({ project }) => project && projectCodes.get(project.id) },
     { heading: t("project"), cell: ({ project }) => project?.name },
@@ -59,6 +61,13 @@ function expenseColumns({ language, currency, report, projectCodes }: ReportFact
     { heading: t("receipts"), cell: ({ receipts }) => decimalCell(receipts.length) },
     { heading: t("amendedBy"), cell: (line) => amendmentsInForce(line).at(-1)?.amendedByName },
     { heading: t("note"), cell: ({ note }) => note },
+    { heading: t("documentKind"), cell: ({ documentKind }) => documentKind && t(documentKind) },
+    {
+      heading: t("vatRates"),
+      cell: (line) => line.vatLines.map((vat) => describeVat(vat, line.currency, locale)).join("; "),
+    },
+    { heading: t("vatCountry"), cell: ({ vatCountry }) => vatCountry },
+    { heading: t("splits"), cell: (line) => describeSplit(line, currency, locale).join("; ") },
   ];
 }
 
@@ -74,6 +83,7 @@ function expensesSheet(facts: ReportFacts): Sheet {
 
 function summarySheet({ language, issuer, currency, exportedOn, report, advances }: ReportFacts): Sheet {
   const t = wordsIn(language);
+  const onCard = totalPaidBy("companyCard", report.lines);
   return {
     name: t("summary"),
     headings: [t("report"), report.title],
@@ -84,7 +94,8 @@ function summarySheet({ language, issuer, currency, exportedOn, report, advances
       [t("exportedOn"), { date: exportedOn }],
       [t("currency"), currency],
       [t("total"), moneyCell(report.total, currency)],
-      [t("paidByCompany"), moneyCell(report.total - report.due, currency)],
+      ...(onCard === 0 ? [] : [[t("companyCard"), moneyCell(onCard, currency)]]),
+      [t("paidByCompany"), moneyCell(totalPaidBy("prepaid", report.lines), currency)],
       [t("due"), moneyCell(report.due, currency)],
       ...advances.map(({ destination, advance }) => [`${t("advance")} (${destination})`, moneyCell(advance, currency)]),
     ],

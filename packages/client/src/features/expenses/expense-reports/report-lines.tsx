@@ -1,5 +1,5 @@
 import { amendmentsInForce, waitingIncreaseOf } from "@hr/rules/expenses/amendments";
-import { totalsOf } from "@hr/rules/expenses/price";
+import { totalPaidBy, totalsOf } from "@hr/rules/expenses/price";
 import { blockerOf, warningsOf, type PolicyFacts } from "@hr/rules/expenses/review";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -26,6 +26,7 @@ import { SendBackBox } from "../review/send-back-box.tsx";
 import { useReviewText } from "../review/text.ts";
 import { useExpenseText } from "../text.ts";
 import { useExpenseSummary } from "../use-expense-summary.ts";
+import { useSplitText } from "../use-split-text.ts";
 import { OverriddenRate, Warnings } from "../warnings.tsx";
 import { useReportText } from "./text.ts";
 import type { Report } from "./use-report.ts";
@@ -45,6 +46,7 @@ export function ReportLines({
   const money = useAccountingMoney();
   const [review, setReview] = useState<{ startId: string | null } | null>(null);
   const { total, due } = totalsOf(lines);
+  const [onCard, prepaid] = [totalPaidBy("companyCard", lines), totalPaidBy("prepaid", lines)];
 
   const hasReceipts = lines.some(({ receipts }) => receipts.length > 0);
   const startReview = (): void => setReview({ startId: null });
@@ -69,7 +71,8 @@ export function ReportLines({
       </Section>
       <Section footnote={lines.some(({ trip }) => trip) ? t("advanceHint") : undefined}>
         {due !== total && <Row title={t("total")} value={money.format(total)} />}
-        {due !== total && <Row title={t("prepaid")} value={money.format(due - total)} />}
+        {onCard !== 0 && <Row title={t("companyCard")} value={money.format(-onCard)} />}
+        {prepaid !== 0 && <Row title={t("prepaid")} value={money.format(-prepaid)} />}
         <Row title={t("due")} value={money.format(due)} />
       </Section>
     </>
@@ -87,13 +90,14 @@ function ReportLine(props: LineProps): ReactNode {
   const { line, policyFacts } = props;
   const navigator = useNavigator();
   const summary = useExpenseSummary({ withYear: true })(line);
+  const split = useSplitText(line);
   const booking = [line.project?.name, line.trip?.name].filter(Boolean).join(" · ");
 
   return (
     <>
       <Row
         {...summary}
-        subtitle={[summary.subtitle, booking].filter(Boolean).join("\n")}
+        subtitle={[summary.subtitle, booking, split].filter(Boolean).join("\n")}
         onPress={() => navigator.open("expense", { id: line.id })}
       />
       <Evidence {...props} />
@@ -109,7 +113,7 @@ function Evidence({ line, sentBack, onOpenReceipt }: LineProps): ReactNode {
   const mayAmend = useMayAmend(line);
   const { note, customer, category, receipts } = line;
   const badges = [
-    line.prepaid && t("prepaidBadge"),
+    line.paidBy !== "employee" && words(line.paidBy),
     line.rechargeable && customer && t("rechargeBadge", { name: customer.name }),
     amendmentsInForce(line).length > 0 && words(line.voided ? "voided" : "amended"),
     category?.kind === "purchase" && !line.setByTrip && receipts.length === 0 && words("noReceipt"),

@@ -1,16 +1,21 @@
 import { PAYMENT_METHODS } from "@hr/rules/expenses/expense";
+import { hasMinusSign, withMinusSign } from "@hr/rules/money/typed-money";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { useState, type ReactNode } from "react";
+import { SwitchField } from "../../../ui/fields/switch-field.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { customerLookup, projectLookup } from "../../organisation/lookups.ts";
 import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
 import type { FieldsProps } from "./cost-fields.tsx";
+import { PaidByField } from "./paid-by-field.tsx";
+import { SplitFields } from "./split-fields.tsx";
 import { useFormText } from "./text.ts";
 import { customerOfProject } from "./use-preview.ts";
+import { VatFields } from "./vat-fields.tsx";
 
-const FOLDED_FIELDS = ["project", "customer", "tripId", "vat"];
+const FOLDED_FIELDS = ["project", "customer", "tripId", "vat", "moreVat", "splits"];
 
 type Props = FieldsProps & { stored: Expense | undefined };
 
@@ -19,9 +24,10 @@ export function DetailFields(props: Props): ReactNode {
   const t = useFormText();
   const words = useExpenseText();
   const { failure } = props.form;
-  const { project, customer, trip, paymentMethod, rechargeable, prepaid, category } = props.preview.facts;
+  const { project, customer, trip, paymentMethod, rechargeable, paidBy, category } = props.preview.facts;
   const [open, setOpen] = useState(false);
-  if (!open && failure instanceof Refusal && FOLDED_FIELDS.includes(failure.field ?? "")) setOpen(true);
+  if (!open && failure instanceof Refusal && FOLDED_FIELDS.some((field) => failure.field?.startsWith(field)))
+    setOpen(true);
 
   const isPurchase = category?.kind !== "mileage" && !props.stored?.setByTrip;
   if (open) {
@@ -29,6 +35,8 @@ export function DetailFields(props: Props): ReactNode {
       <>
         <BookingFields {...props} />
         {isPurchase && <PaymentFields {...props} />}
+        {isPurchase && <VatFields {...props} />}
+        {isPurchase && <SplitFields {...props} />}
       </>
     );
   }
@@ -39,7 +47,7 @@ export function DetailFields(props: Props): ReactNode {
     trip?.name,
     isPurchase && paymentMethod !== "card" && words(paymentMethod),
     rechargeable && words("rechargeable"),
-    prepaid && words("prepaid"),
+    paidBy !== "employee" && !props.options.hasCompanyCard && words(paidBy),
   ];
   return (
     <Section>
@@ -80,19 +88,28 @@ function BookingFields({ form, preview, options, stored }: Props): ReactNode {
   );
 }
 
-function PaymentFields({ form }: Props): ReactNode {
+/** Whoever has a company card was asked who paid further up. */
+function PaymentFields(props: Props): ReactNode {
+  const { form, options, preview } = props;
   const t = useFormText();
   const words = useExpenseText();
   const methods = PAYMENT_METHODS.map((method) => ({ value: method, label: words(method) }));
   return (
     <>
-      <form.Field name="paymentMethod">
-        {(field) => <field.Segments label={words("paymentMethod")} options={methods} />}
-      </form.Field>
-      <form.Field name="prepaid">
-        {(field) => <field.Switch label={words("prepaid")} hint={t("prepaidHint")} />}
-      </form.Field>
-      <form.Field name="vat">{(field) => <field.Text kind="decimal" label={words("vat")} />}</form.Field>
+      {!options.hasCompanyCard && <PaidByField {...props} />}
+      {preview.facts.paidBy !== "companyCard" && (
+        <form.Field name="paymentMethod">
+          {(field) => <field.Segments label={words("paymentMethod")} options={methods} />}
+        </form.Field>
+      )}
+      {!preview.facts.charge && (
+        <SwitchField
+          label={words("refund")}
+          hint={t("refundHint")}
+          value={hasMinusSign(form.values.amount)}
+          onChange={(isOn) => form.set("amount", withMinusSign(form.values.amount, isOn))}
+        />
+      )}
     </>
   );
 }

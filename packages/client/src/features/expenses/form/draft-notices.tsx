@@ -3,6 +3,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
+import { OfferedCharge } from "../charge-row.tsx";
 import { Changes } from "../detail/facts.tsx";
 import type { Expense } from "../expense.ts";
 import { useExpenseText } from "../text.ts";
@@ -15,7 +16,7 @@ export function DraftNotices({ expense, writes }: { expense: Expense; writes: Dr
   const words = useExpenseText();
   const failureText = useFailureText();
   const navigator = useNavigator();
-  const { reportId, missedTrip } = expense;
+  const { reportId, category, trip, missedTrip, offeredChargeId } = expense;
   const isRejected = expense.status === "rejected";
 
   return (
@@ -25,6 +26,16 @@ export function DraftNotices({ expense, writes }: { expense: Expense; writes: Dr
         <Section padded title={t("savingChanges")}>
           <Changes before={writes.newer} after={expense} />
         </Section>
+      )}
+      {offeredChargeId ? (
+        <OfferedCharge onPress={() => navigator.replace("cardCharge", { id: offeredChargeId })} />
+      ) : null}
+      {category?.kind === "allowance" && trip && (
+        <Banner
+          tone="muted"
+          message={t("isAllowance")}
+          action={{ label: t("correct"), onPress: () => navigator.replace("tripAllowances", { tripId: trip.id }) }}
+        />
       )}
       {missedTrip && <Banner tone="warning" message={t("missedTrip")} />}
       {reportId ? (

@@ -1,5 +1,6 @@
 import { EXPENSE_GROUPINGS, freeExpenses, type ExpenseFilter, type ExpenseGrouping } from "@hr/rules/expenses/listing";
 import { groupingsInUse } from "@hr/rules/organisation/areas";
+import CreditCard from "lucide-react-native/icons/credit-card";
 import FileText from "lucide-react-native/icons/file-text";
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { useState, type ReactNode } from "react";
@@ -26,7 +27,17 @@ export function ListSummary({ total, isFiltered }: { total: string; isFiltered: 
     <>
       <Inline justify="space-between" align="flex-end" wrap>
         <MainFigure label={t(isFiltered ? "filteredTotal" : "total")} value={total} />
-        <Button kind="plain" icon={FileText} label={t("reports")} onPress={() => navigator.open("expenseReports")} />
+        <Inline gap="none" wrap>
+          {options?.hasCompanyCard && (
+            <Button
+              kind="plain"
+              icon={CreditCard}
+              label={t("cardCharges")}
+              onPress={() => navigator.open("myCharges")}
+            />
+          )}
+          <Button kind="plain" icon={FileText} label={t("reports")} onPress={() => navigator.open("expenseReports")} />
+        </Inline>
       </Inline>
       {count > 0 && (
         <Banner

@@ -11,6 +11,8 @@ import { AccountsToConfirmBanner } from "../settings/accounts-to-confirm-banner.
 import { SettlementParts, type Payee } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
+import { CompanyPaidNote } from "./company-paid-note.tsx";
+import { HeldReports } from "./held-reports.tsx";
 import { useIbanNote } from "./iban-badge.tsx";
 import { PayeeList } from "./payee-list.tsx";
 import { useDuePayments, useNextRun, useRuns } from "./queries.ts";

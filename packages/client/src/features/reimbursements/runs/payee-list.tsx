@@ -24,9 +24,7 @@ interface Props<Item> extends Pick<ListProps<Item>, "header" | "filters"> {
 function adjustmentsOf({
   corrections,
   repayments,
-  owedBefore,
-}: Pick<Payee, "corrections" | "repayments" | "owedBefore">): number {
-  return corrections + repayments - owedBefore;
+  privateCharges, owedBefore }: Pick<Payee, "corrections" | "repayments" | "privateCharges" | "owedBefore">): number { return corrections + repayments + privateCharges - owedBefore;
 }
 
 export function PayeeList<Item extends Payee>({

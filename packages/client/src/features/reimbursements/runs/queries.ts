@@ -16,6 +16,7 @@ export const RUN = graphql(`
     startedOn
     total
     people
+    companyPaidExpenses
   }
 `);
 
@@ -41,8 +42,10 @@ const RUNS = graphql(
 const NEXT_RUN = graphql(`
   query NextPaymentRun($completeFor: PaymentRoute) {
     nextPaymentRun(completeFor: $completeFor) {
+      heldReports
       total
       people
+      companyPaidExpenses
     }
   }
 `);
@@ -54,6 +57,7 @@ export const PAYMENT_TOTALS = graphql(`
     corrections
     advances
     repayments
+    privateCharges
     owedBefore
     amount
   }
@@ -85,7 +89,7 @@ export function useRuns(table?: TableVariable): PagedQuery<Run, ResultOf<typeof 
   return usePagedQuery(RUNS, { table });
 }
 
-export function useNextRun(completeFor?: PaymentRoute): Pick<Run, "total" | "people"> | undefined {
+export function useNextRun(completeFor?: PaymentRoute): ResultOf<typeof NEXT_RUN>["nextPaymentRun"] | undefined {
   return useApiQuery(NEXT_RUN, { completeFor }, { keepPrevious: true }).data?.nextPaymentRun;
 }
 

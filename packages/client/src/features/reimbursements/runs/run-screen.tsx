@@ -13,7 +13,9 @@ import { PeopleFilters, usePeopleFilter } from "../../people/people-filters.tsx"
 import { RunStatusBadge, SETTLEMENT } from "../settlement.tsx";
 import { useReimbursementsText } from "../text.ts";
 import { TotalHeading } from "../total-heading.tsx";
+import { CompanyPaidNote } from "./company-paid-note.tsx";
 import { FlaggedAccounts } from "./flagged-accounts.tsx";
+import { HeldReports } from "./held-reports.tsx";
 import { PaidRunActions } from "./paid-run-actions.tsx";
 import { PayeeList } from "./payee-list.tsx";
 import { PAYMENT_TOTALS, RUN, type Run } from "./queries.ts";
@@ -69,6 +71,8 @@ export default function RunScreen({ id }: { id: string }): ReactNode {
               <>
                 {!wide && <RunTotal run={run} />}
                 {run.status === "open" && <FlaggedAccounts runId={id} />}
+                {run.status === "open" && <HeldReports isOnRun />}
+                <CompanyPaidNote count={run.companyPaidExpenses} />
                 <RunFiles run={run} />
               </>
             }
