@@ -107,11 +107,17 @@ enum AllowanceCover {
 }
 
 type AllowanceDay {
+  changeable: Boolean!
   claim: AllowanceClaim
   date: Date!
 
   """Zero where no allowance is paid."""
   fullRate: MinorUnits!
+
+  """
+  By the traveller's expenses and, if they ask themselves, their meal voucher.
+  """
+  provided: AllowanceCover!
 }
 
 input AllowanceDayInput {
@@ -287,6 +293,9 @@ type AttendanceDay implements AttendanceMinutes {
 
   """The same on a day off."""
   restDayOvertimeMinutes: Int!
+
+  """For `correctDays`."""
+  revision: String!
   shortMinutes: Int!
   smartWorking: Boolean!
   trip: Boolean!
@@ -402,6 +411,7 @@ type AttendanceSettings {
 
   """Without it, the day on which each person was added."""
   trackedFrom: Date
+  tripsEarnVouchers: Boolean!
   voucherHours: Float!
 }
 
@@ -409,6 +419,7 @@ input AttendanceSettingsInput {
   overtimeToleranceMinutes: Int!
   smartWorkingDays: Int!
   trackedFrom: Date
+  tripsEarnVouchers: Boolean
   voucherHours: Float!
 }
 
@@ -670,11 +681,121 @@ type CalendarTotals {
   rows: Int!
 }
 
+type CardCharge implements ChargeOutline {
+  """As billed. A refund is negative."""
+  amount: MinorUnits!
+  amountBase: MinorUnits!
+  currency: String!
+  date: Date!
+  expense: Expense
+  holderName: String!
+  id: Id!
+
+  """It has no expense, or only a draft that nobody has touched."""
+  isOpen: Boolean!
+
+  """A payment run or a repayment has counted on its being private."""
+  isSettled: Boolean!
+  lastFour: String!
+  memberId: Id!
+  merchant: String!
+
+  """The expenses that may be this payment."""
+  offers: [Expense!]!
+  originalAmount: MinorUnits
+  originalCurrency: String
+
+  """Why it was set aside."""
+  reason: String!
+  state: ChargeState!
+}
+
+"""Its amounts are in the accounting currency."""
+type CardStatement {
+  charges: Int!
+  end: Date!
+
+  """The first of its holders, by name."""
+  holderName: String!
+  holders: Int!
+  id: Id!
+  importedAt: Instant!
+  start: Date!
+  total: MinorUnits!
+  unexplained: MinorUnits!
+  unexplainedCharges: Int!
+}
+
+type CardStatementPage {
+  items: [CardStatement!]!
+  nextOffset: Int
+}
+
 type CategoryOfExpense {
   id: Id!
   kind: ExpenseCategoryKind!
   name: String!
   needsTraceablePayment: Boolean!
+}
+
+type ChangedFilePunch {
+  isWaiting: Boolean!
+  outcome: FilePunchOutcome!
+  pressed: PunchKind
+  time: String!
+}
+
+"""
+What the company card was charged, in the accounting currency. It replaces any exchange rate.
+"""
+type ChargeOfExpense {
+  amount: MinorUnits!
+  id: Id!
+}
+
+interface ChargeOutline {
+  """As billed. A refund is negative."""
+  amount: MinorUnits!
+  amountBase: MinorUnits!
+  currency: String!
+  date: Date!
+  holderName: String!
+  id: Id!
+  lastFour: String!
+  memberId: Id!
+  merchant: String!
+  originalAmount: MinorUnits
+  originalCurrency: String
+  state: ChargeState!
+}
+
+enum ChargeState {
+  private
+  setAside
+  submitted
+  toCheck
+  toSubmit
+}
+
+type ChargeSummary implements ChargeOutline {
+  """As billed. A refund is negative."""
+  amount: MinorUnits!
+  amountBase: MinorUnits!
+  currency: String!
+  date: Date!
+  holderName: String!
+  id: Id!
+  lastFour: String!
+  memberId: Id!
+  merchant: String!
+  originalAmount: MinorUnits
+  originalCurrency: String
+  state: ChargeState!
+}
+
+type ChargeSummaryPage {
+  items: [ChargeSummary!]!
+  nextOffset: Int
 }
 
 enum Client {
@@ -725,6 +846,19 @@ input ClockRangeInput {
   start: Int!
 }
 
+enum CodeGroup {
+  absences
+  reimbursements
+  time
+}
+
+type CodedItem {
+  code: String!
+  group: CodeGroup!
+  key: String!
+  name: PayItemName!
+}
+
 type Colleague {
   id: Id!
   name: String!
@@ -743,6 +877,28 @@ type ColumnMapping {
 input ColumnMappingInput {
   key: String!
   position: Int
+}
+
+type CompanyCard {
+  active: Boolean!
+  holderName: String!
+  id: Id!
+  label: String!
+  lastFour: String!
+  memberId: Id!
+}
+
+input CompanyCardInput {
+  active: Boolean! = true
+  id: Id
+  label: String! = ""
+  lastFour: String!
+  memberId: Id!
+}
+
+type CompanyCardPage {
+  items: [CompanyCard!]!
+  nextOffset: Int
 }
 
 enum Completeness {
@@ -842,6 +998,15 @@ type ContractVersion {
   validFrom: Date!
 }
 
+input CorrectedDayInput {
+  date: Date!
+  memberId: Id!
+
+  """The whole day as it should be."""
+  punches: [TypedPunchInput!]!
+  revision: String!
+}
+
 type CountedExpense {
   amountBase: MinorUnits
   id: Id!
@@ -926,6 +1091,57 @@ enum DateOrder {
   monthFirst
 }
 
+type DayBatch implements DayBatchHeading {
+  days: Int!
+  end: Date!
+
+  """The name of the first of its people."""
+  firstName: String!
+  id: Id!
+  kind: DayBatchKind!
+  madeAt: Instant!
+  madeByName: String!
+  people: Int!
+  reason: String!
+  start: Date!
+  undoneAt: Instant
+}
+
+interface DayBatchHeading {
+  id: Id!
+  kind: DayBatchKind!
+  madeAt: Instant!
+  madeByName: String!
+  reason: String!
+}
+
+enum DayBatchKind {
+  acceptance
+  extraTime
+  leave
+  punches
+  shift
+}
+
+type DayBatchPage {
+  items: [DayBatch!]!
+  nextOffset: Int
+}
+
+type DayBatchUndo {
+  """Days that have changed again, or that the caller may not change."""
+  kept: Int!
+  undone: Int!
+}
+
+type DayChange implements DayBatchHeading {
+  id: Id!
+  kind: DayBatchKind!
+  madeAt: Instant!
+  madeByName: String!
+  reason: String!
+}
+
 type DayCover {
   away: Int!
   date: Date!
@@ -963,6 +1179,16 @@ type DayPayLine {
   premium: Boolean!
 }
 
+enum DayProblem {
+  absence
+  byContract
+  extraTime
+  finding
+  missingPunch
+  request
+  short
+}
+
 enum DecimalMark {
   comma
   dot
@@ -986,9 +1212,136 @@ input DelegationInput {
   start: Date!
 }
 
+"""One uploaded PDF, which is split into personal documents."""
+type Delivery {
+  counts: DeliveryCounts!
+  failure: SplitFailure
+  id: Id!
+
+  """A codice fiscale has changed since, so it must be split again."""
+  isOutdated: Boolean!
+  progress: Float!
+  revision: Int!
+  status: DeliveryStatus!
+  title: String!
+}
+
+type DeliveryCounts {
+  doubtful: Int!
+
+  """Doubtful pages that were given to nobody."""
+  leftOut: Int!
+  missing: Int!
+  opened: Int!
+  recipients: Int!
+
+  """
+  Recipients who already have these very pages, and will not get them again.
+  """
+  repeats: Int!
+  toPrint: Int!
+}
+
+input DeliveryInput {
+  kind: DeliveryKind!
+
+  """Of payslips, as `YYYY-MM`."""
+  month: String
+
+  """Gives another document whole to one person."""
+  recipientId: Id
+
+  """Of another document."""
+  title: String
+
+  """The year whose income a tax statement gives."""
+  year: Int
+}
+
+enum DeliveryKind {
+  other
+  payslip
+  taxStatement
+}
+
+type DeliveryLine {
+  documentId: Id
+
+  """Whom a doubtful page names: people, or codes that are nobody's."""
+  named: [String!]!
+  openedAt: Instant
+  pages: [Int!]!
+  person: DeliveryLinePerson
+  state: DeliveryLineState!
+}
+
+type DeliveryLinePage {
+  items: [DeliveryLine!]!
+  nextOffset: Int
+}
+
+type DeliveryLinePerson {
+  id: Id!
+  name: String!
+}
+
+enum DeliveryLineState {
+  given
+  noCode
+  noPage
+  nobody
+  opened
+  ready
+  sameFile
+  sameTitle
+  several
+  someoneElse
+  stranger
+  toPrint
+  unopened
+}
+
+type DeliveryRecipient {
+  codiceFiscale: String
+  id: Id!
+  name: String!
+}
+
+type DeliveryRecipientPage {
+  items: [DeliveryRecipient!]!
+  nextOffset: Int
+}
+
+enum DeliveryStatus {
+  draft
+  failed
+  published
+  splitting
+}
+
+enum DeliveryView {
+  doubtful
+  missing
+  recipients
+}
+
 input DeviceInput {
   client: Client!
   name: String!
+}
+
+type DirectionPlace {
+  from: Int!
+  inValues: [String!]!
+  outValues: [String!]!
+  to: Int!
+}
+
+input DirectionPlaceInput {
+  from: Int!
+  inValues: [String!]!
+  outValues: [String!]!
+  to: Int!
 }
 
 type Document {
@@ -1028,6 +1381,7 @@ type DuePayment implements Settlement {
   owedAfter: MinorUnits!
   owedBefore: MinorUnits!
   payrollNumber: String
+  privateCharges: MinorUnits!
   repayments: MinorUnits!
 }
 
@@ -1064,7 +1418,7 @@ type ExpectedMinutes {
   morning: Int!
 }
 
-type Expense implements ExpenseFacts {
+type Expense implements ExpenseFacts & Fillable {
   amendments: [ExpenseAmendment!]!
   amount: MinorUnits
 
@@ -1073,9 +1427,11 @@ type Expense implements ExpenseFacts {
   """
   amountBase: MinorUnits
   category: CategoryOfExpense
+  charge: ChargeOfExpense
   currency: String!
   customer: ExpenseLink
   date: Date!
+  documentKind: ExpenseDocumentKind
   id: Id!
   journey: Journey
 
@@ -1087,6 +1443,10 @@ type Expense implements ExpenseFacts {
   """It arrived for a trip that had been closed meanwhile."""
   missedTrip: Boolean!
   note: String!
+
+  """A card's charge that may be this payment."""
+  offeredChargeId: Id
+  paidBy: PaidBy!
   paymentMethod: PaymentMethod!
   perKm: String
   prepaid: Boolean!
@@ -1099,13 +1459,19 @@ type Expense implements ExpenseFacts {
 
   """A trip's prepaid item or daily allowance."""
   setByTrip: Boolean!
+  splits: [ExpenseSplit!]!
   status: ExpenseStatus!
   tableRate: String
   trip: TripOfExpense
+  untouched: [SuggestedField!]! @deprecated(reason: "Use `untouchedFields`, which also has `vat` and `paymentMethod`.")
 
   """The fields that its owner has not set."""
-  untouched: [SuggestedField!]!
+  untouchedFields: [SuggestedField!]!
   vat: MinorUnits
+  vatCountry: String
+
+  """`vat` by rate, if that was entered."""
+  vatLines: [VatLine!]!
 
   """Its last amendment set it to nothing, for good."""
   voided: Boolean!
@@ -1135,6 +1501,9 @@ type ExpenseCategory {
   kind: ExpenseCategoryKind!
   name: String!
   needsTraceablePayment: Boolean!
+
+  """Its expenses lower a daily allowance."""
+  provides: Provision
 }
 
 input ExpenseCategoryInput {
@@ -1145,12 +1514,20 @@ input ExpenseCategoryInput {
   isMileage: Boolean! = false
   name: String!
   needsTraceablePayment: Boolean! = false
+
+  """Left out, it stays as it is."""
+  provides: Provision
 }
 
 enum ExpenseCategoryKind {
   allowance
   mileage
   purchase
+}
+
+enum ExpenseDocumentKind {
+  invoice
+  receipt
 }
 
 interface ExpenseFacts {
@@ -1161,21 +1538,29 @@ interface ExpenseFacts {
   """
   amountBase: MinorUnits
   category: CategoryOfExpense
+  charge: ChargeOfExpense
   currency: String!
   customer: ExpenseLink
   date: Date!
+  documentKind: ExpenseDocumentKind
   journey: Journey
   merchant: String!
   note: String!
+  paidBy: PaidBy!
   paymentMethod: PaymentMethod!
   perKm: String
   prepaid: Boolean!
   project: ExpenseLink
   rateOverride: String
   rechargeable: Boolean!
+  splits: [ExpenseSplit!]!
   tableRate: String
   trip: TripOfExpense
   vat: MinorUnits
+  vatCountry: String
+
+  """`vat` by rate, if that was entered."""
+  vatLines: [VatLine!]!
 }
 
 input ExpenseFilter {
@@ -1204,12 +1589,17 @@ enum ExpenseGrouping {
   trip
 }
 
+"""
+If `vatLines`, `vatCountry`, `documentKind` or `splits` is left out, what is stored stays.
+"""
 input ExpenseInput {
+  """Below zero for a refund."""
   amount: MinorUnits
   categoryId: Id
   currency: String!
   customerId: Id
   date: Date!
+  documentKind: ExpenseDocumentKind
 
   """The revision that was edited; null for a new expense."""
   editedFrom: Id
@@ -1219,6 +1609,11 @@ input ExpenseInput {
   journey: JourneyInput
   merchant: String! = ""
   note: String! = ""
+
+  """
+  It wins over `prepaid`. Without either the employee paid, unless a company card is stored.
+  """
+  paidBy: PaidBy
   paymentMethod: PaymentMethod! = card
   prepaid: Boolean! = false
   projectId: Id
@@ -1226,6 +1621,9 @@ input ExpenseInput {
   """A decimal with a dot, as in 0.92."""
   rateOverride: String
   rechargeable: Boolean! = false
+
+  """The rest stays with the expense's category."""
+  splits: [ExpenseSplitInput!]
   tripId: Id
 
   """
@@ -1233,6 +1631,10 @@ input ExpenseInput {
   """
   untouched: [SuggestedField!]! = []
   vat: MinorUnits
+  vatCountry: String
+
+  """With any, `vat` is their sum."""
+  vatLines: [VatLineInput!]
 }
 
 """The project or customer that an expense is booked to."""
@@ -1244,6 +1646,7 @@ type ExpenseLink {
 type ExpenseOptions {
   categories: [ExpenseCategory!]!
   currencyRates: [LatestRate!]!
+  hasCompanyCard: Boolean!
   mileageRates: [MileageRate!]!
 
   """Those that apply to the member."""
@@ -1261,6 +1664,7 @@ type ExpensePage {
 type ExpensePolicy {
   categoryId: Id
   categoryName: String
+  dailyLimit: MinorUnits
   id: Id!
   itemLimit: MinorUnits
   monthlyCap: MinorUnits
@@ -1272,6 +1676,9 @@ type ExpensePolicy {
 input ExpensePolicyInput {
   """Null is every category."""
   categoryId: Id
+
+  """Left out, it stays as it is."""
+  dailyLimit: MinorUnits
   id: Id
   itemLimit: MinorUnits
   monthlyCap: MinorUnits
@@ -1344,6 +1751,24 @@ type ExpenseReportTotals {
   total: MinorUnits!
 }
 
+"""
+A part of an expense's amount. With no project, it has the project and customer of its expense.
+"""
+type ExpenseSplit {
+  amount: MinorUnits!
+  category: CategoryOfExpense!
+  customer: ExpenseLink
+  project: ExpenseLink
+}
+
+input ExpenseSplitInput {
+  amount: MinorUnits!
+  categoryId: Id!
+
+  """Without it, that of the expense."""
+  projectId: Id
+}
+
 enum ExpenseStatus {
   approved
   draft
@@ -1370,21 +1795,29 @@ type ExpenseVersion implements ExpenseFacts {
   """
   amountBase: MinorUnits
   category: CategoryOfExpense
+  charge: ChargeOfExpense
   currency: String!
   customer: ExpenseLink
   date: Date!
+  documentKind: ExpenseDocumentKind
   journey: Journey
   merchant: String!
   note: String!
+  paidBy: PaidBy!
   paymentMethod: PaymentMethod!
   perKm: String
   prepaid: Boolean!
   project: ExpenseLink
   rateOverride: String
   rechargeable: Boolean!
+  splits: [ExpenseSplit!]!
   tableRate: String
   trip: TripOfExpense
   vat: MinorUnits
+  vatCountry: String
+
+  """`vat` by rate, if that was entered."""
+  vatLines: [VatLine!]!
 }
 
 type ExpenseWarning {
@@ -1393,12 +1826,18 @@ type ExpenseWarning {
 }
 
 enum ExpenseWarningKind {
+  allowanceTooHigh
+  allowanceWithVoucher
   amendmentUndone
+  besideAllowance
   futureDate
+  likelyCardCharge
   likelyDuplicate
   oldDate
   outsideTrip
   overCategoryCap
+  overCategoryDailyLimit
+  overDailyLimit
   overItemLimit
   overMonthlyCap
   paidInCash
@@ -1555,6 +1994,32 @@ enum FileEncoding {
   windowsWestern
 }
 
+enum FilePunchOutcome {
+  clockChange
+  dayCorrected
+  doubleTap
+  future
+  leftOut
+  matched
+  outOfTurn
+  outsideEmployment
+  recorded
+  reversed
+  unknownCode
+}
+
+type FileTap {
+  pressed: PunchKind
+  time: String!
+}
+
+interface Fillable {
+  untouched: [SuggestedField!]! @deprecated(reason: "Use `untouchedFields`, which also has `vat` and `paymentMethod`.")
+
+  """The fields that its owner has not set."""
+  untouchedFields: [SuggestedField!]!
+}
+
 type FilterChoice {
   id: Id!
   name: String!
@@ -1585,6 +2050,18 @@ enum FindingKind {
   workOutsideEmployment
 }
 
+type FixOffer {
+  count: Int!
+  kind: FixOfferKind!
+}
+
+enum FixOfferKind {
+  absence
+  extraTime
+  missingBreak
+  missingOut
+}
+
 type FlaggedAccount {
   amount: MinorUnits!
   flags: [AccountFlag!]!
@@ -1603,8 +2080,17 @@ type FlaggedAccountPage {
 type Flags {
   areas: [Area!]!
 
+  """Payslips are in use, and the member may upload them."""
+  deliversPayslips: Boolean!
+
+  """The member has personal documents, or can expect some."""
+  getsDocuments: Boolean!
+
   """It works shifts, and the member has a schedule or a day in the roster."""
   hasOwnShifts: Boolean!
+
+  """By the member's terms of today."""
+  keepsTimesheet: Boolean!
   mealVouchersEnabled: Boolean!
   smartWorkingEnabled: Boolean!
 
@@ -1616,6 +2102,64 @@ input FlagsInput {
   areas: [Area!]!
   mealVouchersEnabled: Boolean!
   smartWorkingEnabled: Boolean!
+}
+
+"""
+An organisation that the account has left, and in which it has personal documents.
+"""
+type FormerMembership {
+  memberId: Id!
+  organisationName: String!
+}
+
+type GridDay {
+  """The batches that suit it, and that the caller may make."""
+  actions: [DayBatchKind!]!
+  countedMinutes: Int!
+  date: Date!
+
+  """Without the average week and the year's overtime."""
+  findings: [Finding!]!
+  isAccepted: Boolean!
+  isDayOff: Boolean!
+  leave: [AttendanceLeave!]!
+  memberId: Id!
+  name: String!
+
+  """Those that are not accepted, the most pressing first."""
+  problems: [DayProblem!]!
+
+  """A waiting request that may explain the day."""
+  request: GridRequest
+
+  """A batch names it, and is refused if the day has changed since."""
+  revision: String!
+
+  """The day with planned times for the punches that it lacks."""
+  suggestion: [SuggestedPair!]!
+
+  """The punches, as in `09:00–13:00, 14:00–…`."""
+  times: String!
+  undecidedMinutes: Int!
+}
+
+type GridPlace {
+  date: Date!
+
+  """The person's offset in `monthGrid`."""
+  row: Int!
+}
+
+type GridRequest {
+  id: Id!
+  subject: Subject!
+}
+
+type GridRow {
+  days: [GridDay!]!
+  id: Id!
+  name: String!
+  totals: AttendanceTotals!
 }
 
 """A holiday that HR entered."""
@@ -1745,7 +2289,7 @@ type ImportReport {
   """Null while it needs an answer."""
   hourFraction: HourFraction
 
-  """The first 50."""
+  """The first 2,000."""
   items: [ImportItem!]!
   mapping: [ColumnMapping!]!
   notes: [String!]!
@@ -1813,8 +2357,13 @@ enum InboxScope {
 scalar Instant
 
 input InvitationInput {
+  badgeNumber: String
   codiceFiscale: String
   department: String
+
+  """
+  Empty for someone who has none. They need a payrollNumber or a codiceFiscale.
+  """
   email: String!
 
   """For Finance. By default true."""
@@ -1922,6 +2471,94 @@ type LatestRate {
   date: Date!
   rate: String!
   source: RateSource!
+}
+
+type LayoutColumn {
+  field: LayoutField!
+  padding: LayoutPadding!
+  text: String!
+  width: Int!
+}
+
+input LayoutColumnInput {
+  field: LayoutField!
+  padding: LayoutPadding! = spacesAfter
+
+  """What the field `text` writes."""
+  text: String! = ""
+  width: Int! = 10
+}
+
+enum LayoutDateFormat {
+  dayFirst
+  dayFirstShort
+  dots
+  iso
+  slashes
+  yearFirst
+}
+
+enum LayoutEncoding {
+  latin1
+  utf8
+}
+
+enum LayoutExtension {
+  csv
+  dat
+  txt
+}
+
+enum LayoutField {
+  certificate
+  codiceFiscale
+  companyCode
+  date
+  day
+  days
+  description
+  hours
+  month
+  name
+  payCode
+  payrollNumber
+  quantity
+  site
+  text
+  unit
+  year
+}
+
+enum LayoutHoursFormat {
+  clock
+  clockDigits
+  decimalComma
+  decimalPoint
+  hundredths
+  minutes
+}
+
+enum LayoutKind {
+  delimited
+  fixedWidth
+}
+
+enum LayoutPadding {
+  spacesAfter
+  spacesBefore
+  zerosBefore
+}
+
+enum LayoutRows {
+  daily
+  monthly
+}
+
+enum LayoutSeparator {
+  bar
+  comma
+  semicolon
+  tab
 }
 
 type Leave implements LeaveSpan {
@@ -2145,6 +2782,38 @@ type LeftOutPerson {
   name: String!
 }
 
+"""
+Counts columns from 1, or characters if there is no separator. Both ends are included.
+"""
+type LinePlace {
+  from: Int!
+  to: Int!
+}
+
+"""
+Counts columns from 1, or characters if there is no separator. Both ends are included.
+"""
+input LinePlaceInput {
+  from: Int!
+  to: Int!
+}
+
+type ListedDelivery {
+  id: Id!
+  opened: Int!
+  people: Int!
+  recipientName: String
+  status: DeliveryStatus!
+  title: String!
+  uploadedAt: Instant!
+  uploaderName: String!
+}
+
+type ListedDeliveryPage {
+  items: [ListedDelivery!]!
+  nextOffset: Int
+}
+
 type Logo {
   dataUri: String!
   height: Int!
@@ -2195,10 +2864,32 @@ scalar Month
 
 type MonthBoard {
   counts: [MonthLineCount!]!
+
+  """The three for whose decision the most lines wait."""
+  deciders: [MonthDecider!]!
   items: [MonthLine!]!
   nextOffset: Int
   peopleToRemind: Int!
   remindedAt: Instant
+}
+
+type MonthDecider {
+  count: Int!
+  name: String!
+}
+
+type MonthGrid {
+  count: Int!
+  items: [GridRow!]!
+  nextOffset: Int
+}
+
+input MonthGridView {
+  department: String
+  managerId: Id
+  month: Month!
+  search: String! = ""
+  siteId: Id
 }
 
 type MonthLine {
@@ -2234,12 +2925,25 @@ enum MonthLineKind {
   byContract
   difference
   extraTime
+  filePunch
   finding
   gap
   missingPunch
   request
   short
   week
+}
+
+type MonthProblems {
+  count: Int!
+
+  """Each person's first day to fix."""
+  firstOfRows: [GridPlace!]!
+  items: [GridDay!]!
+  nextOffset: Int
+
+  """The days that the caller can fix together."""
+  offers: [FixOffer!]!
 }
 
 type MonthRequest {
@@ -2269,10 +2973,32 @@ type MonthVersion {
   closedAt: Instant!
   closedBy: String!
   differenceCount: Int!
+
+  """The version that the caller had before this one."""
+  downloadedBefore: Int
+
+  """The ways in which it is incomplete."""
+  notes: [String!]!
+
+  """Who gave the figures of the version before other codes."""
+  recodedBy: String
   version: Int!
 }
 
 type Mutation {
+  """
+  Takes these days' problems off the lists until the days change. No figure changes.
+  """
+  acceptDays(
+    days: [SeenDayInput!]!
+
+    """Leaves the days' other problems open."""
+    only: DayProblem
+    reason: String!
+  ): Id!
+
+  """Starts to split an uploaded PDF. Follow it with `delivery`."""
+  addDelivery(input: DeliveryInput!, uploadId: Id!): Id!
   addDocument(fileName: String!, input: DocumentInput!, uploadId: Id!): Id!
   addKiosk(name: String!, siteId: Id!): NewKiosk!
   adjustLeaveBalance(input: LeaveAdjustmentInput!): Id!
@@ -2318,10 +3044,38 @@ type Mutation {
     """
     successorId: Id
   ): Boolean!
+  changeShiftOnDays(
+    days: [SeenDayInput!]!
+
+    """A shift's id, `free`, `rest` or `usual`."""
+    entry: String!
+  ): Id!
+
+  """
+  Starts a job that settles them again, with today's badges, dates of employment and shifts.
+  """
+  checkWaitingPunches: Boolean!
 
   """An area stays off unless the one that it needs is chosen too."""
   chooseAreas(areas: [Area!]!): Boolean!
   chooseEmailTopics(topics: [NoticeTopic!]!): [NoticeTopic!]!
+
+  """Sets the usual file of each of these clients."""
+  chooseFileOfClients(
+    format: PayrollFormat!
+
+    """For the format `ownLayout`."""
+    layoutId: Id
+    memberIds: [Id!]!
+  ): Boolean!
+
+  """Sets the file that the caller takes from this organisation each month."""
+  chooseUsualPayrollFile(
+    format: PayrollFormat!
+
+    """For the format `ownLayout`."""
+    layoutId: Id
+  ): Boolean!
   chooseWidgets(widgets: [Widget!]!): Boolean!
 
   """Replaces the trip's daily allowances with these."""
@@ -2334,6 +3088,13 @@ type Mutation {
     """As the caller saw it. Any other account is refused."""
     input: BankAccountInput!
   ): Id!
+
+  """Confirms all or none, and gives how many had been waiting."""
+  confirmBankAccounts(
+    """As the caller saw them."""
+    accounts: [BankAccountInput!]!
+  ): Int!
+  confirmMatch(chargeId: Id!, expenseId: Id!): Id!
   confirmTrackerNames(matches: [TrackerNameMatchInput!]!): Boolean!
 
   """Gives the minutes that were added."""
@@ -2344,6 +3105,9 @@ type Mutation {
   """
   copyRoster(from: Date!, view: RosterViewInput!): Int!
   correctCertificate(certificate: String!, id: Id!): Id!
+
+  """Corrects other people's punches at once, with no request."""
+  correctDays(days: [CorrectedDayInput!]!, reason: String!): Id!
   correctInvoiceReference(id: Id!, invoiceReference: String!): Id!
   correctPaymentRunDate(date: Date!, id: Id!, reason: String!): Id!
   createCalendarFeed: String
@@ -2366,6 +3130,7 @@ type Mutation {
 
   """Decides all of these days, or none. Gives how many changed."""
   decideExtraTime(decisions: [ExtraTimeDecisionInput!]!): Int!
+  decideExtraTimeOnDays(days: [SeenDayInput!]!, outcome: ExtraTimeOutcome!): Id!
 
   """
   Gives whether the day now is smart working. One that is declared late waits for approval.
@@ -2377,16 +3142,22 @@ type Mutation {
   """
   deleteAccount(email: String!): Boolean!
   deleteAllowanceRate(id: Id!): Id!
+  deleteCardStatement(id: Id!, reason: String!): Id!
   deleteCurrencyRate(id: Id!): Id!
+  deleteDelivery(id: Id!): Boolean!
   deleteDocument(id: Id!): Boolean!
   deleteExpense(id: Id!, write: WriteInput!): Id!
   deleteExpensePolicy(id: Id!): Id!
   deleteExpenseReport(id: Id!): Id!
   deleteMileageRate(id: Id!): Id!
+  deletePayrollLayout(id: Id!): Id!
+  deletePunchLayout(id: Id!): Id!
   deleteSavedReport(id: Id!): Id!
   deleteSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
+  deleteTaxFreeLimit(id: Id!): Id!
   discardRosterDrafts(revision: String!, view: RosterViewInput!): Int!
   disconnectTracker: Boolean!
+  dismissOffer(chargeId: Id!, expenseId: Id!): Id!
   downloadDocument(id: Id!): Download!
 
   """Gives how many of these days now differ from what is published."""
@@ -2401,8 +3172,22 @@ type Mutation {
 
   """The caller's own reason for a day. An empty one removes it."""
   explainExtraTime(date: Date!, reason: String!): Boolean!
-  exportAttendance(format: PayrollFormat!, selection: MonthSelection!): Id!
+  exportAttendance(
+    format: PayrollFormat!
+
+    """For the format `ownLayout`."""
+    layoutId: Id
+    selection: MonthSelection!
+  ): Id!
+  exportAttendanceSheet(memberId: Id!, selection: MonthSelection!): Id!
   exportBilledStatement(format: RechargeFormat!, id: Id!): Id!
+
+  """
+  One ZIP with the usual file of each of these clients, for every month that is new or has changed.
+  """
+  exportClients(memberIds: [Id!]!): Id!
+  exportDeliveryForPrint(id: Id!): Id!
+  exportDeliveryPage(id: Id!, page: Int!): Id!
   exportDraftStatement(format: RechargeFormat!, scope: RechargeScope!): Id!
 
   """
@@ -2426,10 +3211,24 @@ type Mutation {
 
   """Gives the minutes that were added."""
   fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
+
+  """
+  Gives a doubtful page to a person, or with no person leaves it out again.
+  """
+  giveDeliveryPage(id: Id!, memberId: Id, page: Int!): Boolean!
   hideSetup(
     """False brings the checklist back."""
     hidden: Boolean! = true
   ): Boolean!
+  importCardStatement(
+    """Answers the question `card`."""
+    cardId: Id
+    input: ImportInput!
+
+    """Answers the question of that name."""
+    purchaseSign: PurchaseSign
+    withSavedMapping: Boolean! = true
+  ): ImportReport!
   importCustomers(input: ImportInput!): ImportReport!
   importHolidays(input: HolidayImportInput!): Int!
   importHours(input: ImportInput!): ImportReport!
@@ -2437,29 +3236,66 @@ type Mutation {
   importPeople(input: ImportInput!): ImportReport!
   importProjects(input: ImportInput!): ImportReport!
 
+  """
+  Starts a job, which `punchImports` follows. Lines that cannot be read are counted and left out.
+  """
+  importPunchFile(
+    fileName: String!
+
+    """Earlier punches are not read."""
+    from: Date
+    layoutId: String!
+    uploadId: Id!
+  ): Id!
+
   """Gives the minutes that were imported."""
   importTrackerWeek(pullId: Id!, weekStart: Date!): Int!
 
   """Covers someone who was left out, whatever their balance."""
   includeInShutdown(input: ShutdownInclusionInput!): Id!
+  inspectPersonalDocument(id: Id!): Download!
   inviteAgain(id: Id!): Boolean!
 
   """Invites all who have never been invited, and gives their number."""
   inviteEveryone: Int!
   invitePerson(input: InvitationInput!): Id!
 
-  """Replaces the person's PIN. No query shows it again."""
+  """
+  Replaces the person's PIN. No query shows it again, and a repeat gives another.
+  """
   issuePin(memberId: Id!): KioskPin!
+  leaveOutPunches(input: WaitingPunchesInput!): Int!
+  letConsultantKeepCodes(allowed: Boolean!): Boolean!
   markAdvancePaid(
     """By default, today."""
     date: Date
     tripId: Id!
   ): Id!
+  markChargePrivate(chargeId: Id!): Id!
   markNoticeRead(id: Id!): Id!
   markNoticesRead(upTo: Instant!): Int!
   markPaymentRunPaid(date: Date!, id: Id!): Id!
+
+  """
+  Gives the punches of an unknown badge or name to a person, and says how many they are.
+  """
+  matchPunchCode(
+    code: String!
+    codeKind: PunchCodeKind!
+
+    """It becomes their badge number."""
+    keepsBadge: Boolean!
+    memberId: Id!
+  ): Int!
   matchTrackerName(ignored: Boolean! = false, kind: TrackerNameKind!, name: String!, targetId: Id): Boolean!
   nameDelegate(input: DelegationInput!): Id!
+  openOwnDocument(
+    """
+    One of the viewer's `formerMemberships`. Without it, the signed-in member.
+    """
+    formerMemberId: Id
+    id: Id!
+  ): Download!
 
   """
   Gives the token of a kiosk, which is good for `syncKiosk` and `punchAtKiosk` only.
@@ -2471,6 +3307,16 @@ type Mutation {
     pairingId: Id!
   ): String!
 
+  """Changes nothing."""
+  previewPunchFile(
+    """Earlier punches are not read."""
+    from: Date
+
+    """By default, whichever fits the file."""
+    layoutId: String
+    uploadId: Id!
+  ): PunchFilePreview!
+
   """Starts making a PDF of one person's badge. Follow it with `export`."""
   printBadge(memberId: Id!): Id!
 
@@ -2478,6 +3324,12 @@ type Mutation {
   Starts making a PDF of the badges of all who work at a site. Follow it with `export`.
   """
   printSiteBadges(siteId: Id!): Id!
+  publishDelivery(
+    id: Id!
+
+    """Of the preview that was checked."""
+    revision: Int!
+  ): Boolean!
   publishRoster(revision: String!, view: RosterViewInput!): Int!
 
   """
@@ -2507,6 +3359,7 @@ type Mutation {
     sameEmployment: Boolean! = false
   ): Boolean!
   reassignStep(approverId: Id!, stepId: Id!): Id!
+  recordLeaveOnDays(categoryId: Id!, certificate: String! = "", days: [SeenDayInput!]!): Id!
   recordRepayment(input: RepaymentInput!): Id!
 
   """
@@ -2533,6 +3386,9 @@ type Mutation {
   removeTerms(memberId: Id!, validFrom: Date!): Boolean!
   removeTimeEntry(date: Date!, editedFrom: Id, id: Id!, write: WriteInput!): Id!
 
+  """Takes back `markChargePrivate` or `setChargeAside`."""
+  reopenCharge(chargeId: Id!): Id!
+
   """Takes back `markPaymentRunPaid`."""
   reopenPaymentRun(id: Id!, reason: String!): Id!
   reopenTrip(id: Id!): Id!
@@ -2551,6 +3407,7 @@ type Mutation {
   saveAllowanceRate(input: AllowanceRateInput!): Id!
   saveAttendanceSettings(input: AttendanceSettingsInput!): Boolean!
   saveBankAccount(input: BankAccountInput!): Id!
+  saveCompanyCard(input: CompanyCardInput!): Id!
   saveContract(input: ContractInput!): Id!
   saveCurrencyRate(input: CurrencyRateInput!): Id!
   saveCustomer(input: NamedRecordInput!): Id!
@@ -2567,15 +3424,21 @@ type Mutation {
   """Whatever is not named stays as it is."""
   savePayItems(input: PayItemsInput!): Boolean!
   savePaymentSettings(input: PaymentSettingsInput!): Boolean!
+
+  """Gives the number of the month's new version, if it made one."""
+  savePayrollCodes(input: PayrollCodesInput!): Int
+  savePayrollLayout(id: Id, input: PayrollLayoutInput!): Id!
   savePayrollSettings(input: PayrollSettingsInput!): Boolean!
   savePerson(input: PersonInput!): Boolean!
   saveProfile(input: NamedRecordInput!): Id!
   saveProject(input: ProjectInput!): Id!
+  savePunchLayout(input: PunchLayoutInput!): Id!
   saveReport(input: SavedReportInput!): Id!
   saveSchedule(input: ScheduleInput!): Id!
   saveShift(input: ShiftInput!): Id!
   saveSite(input: SiteInput!): Id!
   saveSmartWorkingAllowance(days: Int!, fromMonth: Month!, memberId: Id!): Boolean!
+  saveTaxFreeLimit(input: TaxFreeLimitInput!): Id!
   saveTerms(input: TermsInput!): Boolean!
   saveTimeEntry(input: TimeEntryInput!, write: WriteInput!): Id!
   saveTracker(input: TrackerInput!): Boolean!
@@ -2586,6 +3449,7 @@ type Mutation {
   """
   sendBackExpenses(comment: String!, expenseIds: [Id!]!, stepId: Id!): Id!
   sendCode(email: String!, language: Language!): Boolean!
+  setChargeAside(chargeId: Id!, reason: String!): Id!
   setFallbackApprover(approverId: Id): Id
   setLeaveAllowance(input: LeaveAllowanceInput!): Id!
 
@@ -2602,6 +3466,7 @@ type Mutation {
   signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
   signOut: Boolean!
   signOutDevice(id: Id!): Boolean!
+  splitDeliveryAgain(id: Id!): Boolean!
   startPaymentRun(input: PaymentRunInput!): Id!
 
   """
@@ -2610,11 +3475,15 @@ type Mutation {
   submitExpense(id: Id!): Id!
   submitExpenseReport(id: Id!): Id!
   submitWeek(weekStart: Date!): Id!
+  switchConsultantDelivery(on: Boolean!): Boolean!
   switchRateFeed(enabled: Boolean!): Boolean!
   syncKiosk(refusedPunches: Int! = 0): KioskState!
   tryTracker(input: TrackerInput!): TrackerTrial!
   undoAdvancePayment(reason: String!, tripId: Id!): Id!
   undoBulkChange(id: Id!): BulkUndo!
+  undoDayBatch(id: Id!): DayBatchUndo!
+  undoMatch(chargeId: Id!): Id!
+  undoPunchImport(id: Id!): Id!
   undoRepayment(id: Id!, reason: String!): Id!
   undoStatement(id: Id!, reason: String!): Id!
 
@@ -2625,6 +3494,8 @@ type Mutation {
 
   """For an advance that was never paid, and will not be."""
   waiveAdvance(reason: String!, tripId: Id!): Id!
+  withdrawDelivery(id: Id!): Boolean!
+  withdrawPersonalDocument(id: Id!): Boolean!
   withdrawRequest(subjectId: Id!): Id!
 }
 
@@ -2678,6 +3549,12 @@ input NewSiteInput {
 }
 
 type NextPaymentRun {
+  companyPaidExpenses: Int!
+
+  """
+  Approved reports that wait, since a company card may have paid a claim.
+  """
+  heldReports: Int!
   people: Int!
   total: MinorUnits!
 }
@@ -2745,6 +3622,18 @@ type OrganisationSettings {
   timeZone: String!
 }
 
+type OwnDocument {
+  id: Id!
+  openedAt: Instant
+  publishedAt: Instant!
+  title: String!
+}
+
+type OwnDocumentPage {
+  items: [OwnDocument!]!
+  nextOffset: Int
+}
+
 type OwnEmployment {
   codiceFiscale: String
   department: String
@@ -2762,6 +3651,33 @@ type OwnEmployment {
 input PageInput {
   limit: Int! = 50
   offset: Int! = 0
+}
+
+enum PaidBy {
+  companyCard
+  employee
+  prepaid
+}
+
+"""
+The pay code of each kind of reimbursement. An empty one stands for `payCode`.
+"""
+type PartCodes {
+  aboveLimit: String!
+  allowanceAbroad: String!
+  allowanceHome: String!
+  mileage: String!
+  offsets: String!
+  untraceable: String!
+}
+
+input PartCodesInput {
+  aboveLimit: String! = ""
+  allowanceAbroad: String! = ""
+  allowanceHome: String! = ""
+  mileage: String! = ""
+  offsets: String! = ""
+  untraceable: String! = ""
 }
 
 enum PartMonthRule {
@@ -2786,6 +3702,11 @@ input PayBandInput {
   itemKey: String!
   time: BandTime!
   within: CountingPeriod! = day
+}
+
+input PayCodeInput {
+  code: String!
+  key: String!
 }
 
 enum PayItem {
@@ -2890,6 +3811,7 @@ type Payment implements PaymentStage & Settlement {
   owedAfter: MinorUnits!
   owedBefore: MinorUnits!
   payrollNumber: String
+  privateCharges: MinorUnits!
   repayments: MinorUnits!
   route: PaymentRoute!
   status: PaymentRunStatus!
@@ -2902,7 +3824,9 @@ type PaymentLine {
   id: ID!
   kind: PaymentLineKind!
 
-  """The expense, the trip of the advance, or the repayment."""
+  """
+  The expense, the trip of the advance, the repayment or the card's charge.
+  """
   sourceId: Id!
 }
 
@@ -2910,6 +3834,7 @@ enum PaymentLineKind {
   advance
   correction
   expense
+  privateCharge
   repayment
   reversal
 }
@@ -2939,6 +3864,9 @@ enum PaymentRoute {
 }
 
 type PaymentRun implements PaymentStage {
+  """How many expenses it only takes into its journal."""
+  companyPaidExpenses: Int!
+
   """When it is to be paid, and then when it was."""
   date: Date!
   id: Id!
@@ -2987,6 +3915,7 @@ type PaymentSettings {
   cuc: String!
   holder: String!
   iban: String!
+  partCodes: PartCodes!
   payCode: String!
 }
 
@@ -2996,6 +3925,9 @@ input PaymentSettingsInput {
   cuc: String! = ""
   holder: String!
   iban: String! = ""
+
+  """Left out, they stay."""
+  partCodes: PartCodesInput
   payCode: String! = ""
 }
 
@@ -3013,6 +3945,7 @@ type PaymentTotals {
   corrections: MinorUnits!
   expenses: MinorUnits!
   owedBefore: MinorUnits!
+  privateCharges: MinorUnits!
   repayments: MinorUnits!
   rows: Int!
 }
@@ -3024,9 +3957,31 @@ type PayrollChange {
 }
 
 type PayrollClient {
+  """The month is closed, but the usual file cannot be made."""
+  lacksCodes: Boolean!
   memberId: Id!
   month: Month!
+  name: String!
+
+  """The ways in which the month is incomplete."""
+  notes: [String!]!
   state: MonthState!
+  usualFile: PayrollFile!
+}
+
+type PayrollCodes {
+  companyCode: String!
+  items: [CodedItem!]!
+}
+
+"""Whatever is not named stays as it is."""
+input PayrollCodesInput {
+  codes: [PayCodeInput!]! = []
+  companyCode: String
+
+  """A closed month that is to have them too."""
+  month: Month
+  numbers: [PayrollNumberInput!]! = []
 }
 
 type PayrollDifference {
@@ -3041,9 +3996,17 @@ type PayrollDifferencePage {
   nextOffset: Int
 }
 
+type PayrollFile {
+  format: PayrollFormat!
+  layout: PayrollLayout
+}
+
 enum PayrollFormat {
+  centroPaghe
   csv
   italianCsv
+  ownLayout
+  sheets
   vouchers
   workbook
   zucchetti
@@ -3057,6 +4020,8 @@ type PayrollGap {
 }
 
 enum PayrollGapKind {
+  certificate
+  codiceFiscale
   companyCode
   payCode
   payrollNumber
@@ -3067,7 +4032,39 @@ type PayrollGapPage {
   nextOffset: Int
 }
 
+type PayrollLayout {
+  columns: [LayoutColumn!]!
+  dateFormat: LayoutDateFormat!
+  encoding: LayoutEncoding!
+  extension: LayoutExtension!
+  hasHeadings: Boolean!
+  hoursFormat: LayoutHoursFormat!
+  id: Id!
+  kind: LayoutKind!
+  name: String!
+  rows: LayoutRows!
+  separator: LayoutSeparator!
+}
+
+input PayrollLayoutInput {
+  columns: [LayoutColumnInput!]!
+  dateFormat: LayoutDateFormat! = slashes
+  encoding: LayoutEncoding! = utf8
+  extension: LayoutExtension! = txt
+  hasHeadings: Boolean! = false
+  hoursFormat: LayoutHoursFormat! = decimalComma
+  kind: LayoutKind! = delimited
+  name: String!
+  rows: LayoutRows! = daily
+  separator: LayoutSeparator! = semicolon
+}
+
 type PayrollMonth {
+  hasVouchers: Boolean!
+
+  """The month is closed, but the usual file cannot be made."""
+  lacksCodes: Boolean!
+  mayKeepCodes: Boolean!
   month: Month!
 
   """
@@ -3076,9 +4073,26 @@ type PayrollMonth {
   partlyTrackedCount: Int!
   sites: [PayrollSite!]!
   state: MonthState!
+  usualFile: PayrollFile!
 
   """Newest first."""
   versions: [MonthVersion!]!
+}
+
+type PayrollNumber {
+  id: Id!
+  name: String!
+  payrollNumber: String
+}
+
+input PayrollNumberInput {
+  memberId: Id!
+  payrollNumber: String
+}
+
+type PayrollNumberPage {
+  items: [PayrollNumber!]!
+  nextOffset: Int
 }
 
 type PayrollPerson {
@@ -3151,9 +4165,12 @@ type PeopleFilterChoices {
 }
 
 type Person {
+  badgeNumber: String
   codiceFiscale: String
   contractName: String
   department: String
+
+  """Empty for someone who has no address."""
   email: String!
 
   """False for someone from outside the company, such as a consultant."""
@@ -3227,14 +4244,15 @@ type PersonBalancesPage {
 }
 
 """
-If left out, givenName, surname, codiceFiscale, department and successorId stay as they are.
+If left out, givenName, surname, codiceFiscale, badgeNumber, department and successorId stay as they are.
 """
 input PersonInput {
+  badgeNumber: String
   codiceFiscale: String
   department: String
 
   """
-  For someone who has signed in, a new one counts once a code has proved it.
+  Empty for none. For someone who has signed in, a new one counts once a code has proved it.
   """
   email: String!
   givenName: String
@@ -3313,6 +4331,14 @@ type PresenceCount {
   presence: Presence!
 }
 
+type PreviewedPunch {
+  code: String!
+  date: Date!
+  name: String
+  pressed: PunchKind
+  time: String!
+}
+
 type Project {
   active: Boolean!
   code: String!
@@ -3338,6 +4364,11 @@ type ProjectPage {
   totals: RowCount
 }
 
+enum Provision {
+  lodging
+  meals
+}
+
 type Punch {
   at: Instant!
 
@@ -3358,9 +4389,118 @@ type Punch {
   workDate: Date!
 }
 
+"""
+A file names a person by their badge, or else by their payroll number, address or name.
+"""
+enum PunchCodeKind {
+  badge
+  person
+}
+
+enum PunchDateOrder {
+  dayFirst
+  monthFirst
+  yearFirst
+}
+
+type PunchFilePreview {
+  end: Date
+
+  """One of the file's lines, split by each separator."""
+  examples: [SplitExample!]!
+
+  """The punches that an earlier file had."""
+  knownCount: Int!
+
+  """Null if no layout reads the file."""
+  layoutId: String
+  newCount: Int!
+  peopleCount: Int!
+
+  """The first 8."""
+  punches: [PreviewedPunch!]!
+
+  """Of the new punches."""
+  start: Date
+
+  """The first 10."""
+  unknownCodes: [String!]!
+  unknownCount: Int!
+
+  """The first 10."""
+  unreadable: [UnreadableLine!]!
+  unreadableCount: Int!
+}
+
+enum PunchFileSeparator {
+  bar
+  comma
+  none
+  semicolon
+  spaces
+  tab
+}
+
+type PunchImport {
+  """The punches that no earlier file had, whatever became of them."""
+  added: Int!
+  doubleTaps: Int!
+  fileName: String!
+  id: Id!
+
+  """From 0 to 1."""
+  progress: Float!
+  reversed: Int!
+  startedAt: Instant!
+  startedByName: String!
+  status: PunchImportStatus!
+  unreadableLines: Int!
+}
+
+type PunchImportPage {
+  items: [PunchImport!]!
+  nextOffset: Int
+}
+
+enum PunchImportStatus {
+  failed
+  imported
+  importing
+  undoing
+  undone
+}
+
 enum PunchKind {
   in
   out
+}
+
+type PunchLayout {
+  code: LinePlace!
+  codeKind: PunchCodeKind!
+  date: LinePlace!
+  dateOrder: PunchDateOrder!
+  direction: DirectionPlace
+
+  """The built-in one's is `zkteco`."""
+  id: String!
+  name: String!
+  separator: PunchFileSeparator!
+  times: [LinePlace!]!
+}
+
+input PunchLayoutInput {
+  code: LinePlaceInput!
+  codeKind: PunchCodeKind!
+  date: LinePlaceInput!
+  dateOrder: PunchDateOrder!
+  direction: DirectionPlaceInput
+  id: Id
+  name: String!
+  separator: PunchFileSeparator!
+
+  """Several are In, Out, In, Out, and need no direction."""
+  times: [LinePlaceInput!]!
 }
 
 enum PunchSource {
@@ -3378,11 +4518,27 @@ enum PunchState {
   requested
 }
 
+enum PunchWaitingReason {
+  clockChange
+  dayCorrected
+  future
+  matched
+  outOfTurn
+  outsideEmployment
+  unknownCode
+}
+
+enum PurchaseSign {
+  negative
+  positive
+}
+
 type Query {
   absenceCategories(includeArchived: Boolean! = false): [AbsenceCategory!]!
   absenceCategory(id: Id!): AbsenceCategory!
   absenceCounts(everyone: Boolean! = false, month: Month!): [AbsenceCount!]!
   absentPeople(date: Date, everyone: Boolean! = false, month: Month!, page: PageInput! = {limit: 50, offset: 0}): AbsentPersonPage!
+  accountsToConfirm(page: PageInput! = {limit: 50, offset: 0}): UnconfirmedAccountPage!
   allowanceDays(tripId: Id!): [AllowanceDay!]!
   allowanceRates(page: PageInput! = {limit: 50, offset: 0}): AllowanceRatePage!
   approvalHistory(subjectId: Id!): ApprovalHistory!
@@ -3399,7 +4555,18 @@ type Query {
   """What the caller did with `changePeople` and can still undo."""
   bulkChanges: [BulkChange!]!
   calendarFeed: String
+  cardCharge(id: Id!): CardCharge!
+  cardStatement(id: Id!): CardStatement!
+  cardStatements(page: PageInput! = {limit: 50, offset: 0}): CardStatementPage!
+
+  """The punches of a day that do not count as their file gave them."""
+  changedFilePunches(date: Date!, memberId: Id!): [ChangedFilePunch!]!
+  chargesOfStatement(id: Id!, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): ChargeSummaryPage!
+  chargesToCheck(page: PageInput! = {limit: 50, offset: 0}): ChargeSummaryPage!
   clock: Clock!
+  companyCards(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): CompanyCardPage!
+  consultantDelivers: Boolean!
+  consultantKeepsCodes: Boolean!
   contracts: [Contract!]!
 
   """HR's own rates."""
@@ -3408,11 +4575,23 @@ type Query {
   customers(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   dashboard: Dashboard!
 
+  """The caller's batches of a month, newest first. HR gets everyone's."""
+  dayBatches(month: Month!, page: PageInput! = {limit: 50, offset: 0}): DayBatchPage!
+
+  """The batches that changed a day and were not undone, newest first."""
+  dayChanges(date: Date!, memberId: Id!): [DayChange!]!
+
   """What payroll gets for a work day as it stands now."""
   dayPayLines(date: Date!, memberId: Id): [DayPayLine!]!
 
   """The caller's own delegations that have not ended."""
   delegations: [Delegation!]!
+  deliveries(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): ListedDeliveryPage!
+  delivery(id: Id!): Delivery!
+  deliveryLines(id: Id!, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", view: DeliveryView!): DeliveryLinePage!
+
+  """Everyone who can be given a document, leavers too."""
+  deliveryRecipients(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): DeliveryRecipientPage!
   departments: [String!]!
   devices(page: PageInput! = {limit: 50, offset: 0}): SignedInDevicePage!
   directory(
@@ -3491,6 +4670,10 @@ type Query {
   The accounts of a run that have changed since it began, are shared, or are paid for the first time.
   """
   flaggedAccounts(page: PageInput! = {limit: 50, offset: 0}, runId: Id!): FlaggedAccountPage!
+
+  """One person's row of `monthGrid`."""
+  gridDays(memberId: Id!, month: Month!): [GridDay!]!
+  hasPayrollConsultant: Boolean!
   holiday(id: Id!): Holiday!
   holidayRegions(country: String!): [HolidayRegion!]!
   holidayYear(siteId: Id!, year: Int!): HolidayYear!
@@ -3519,9 +4702,25 @@ type Query {
     month: Month!
     page: PageInput! = {limit: 50, offset: 0}
 
-    """Also gives the kinds extraTime, byContract, short and finding."""
+    """
+    False leaves out unsubmitted and waiting weeks, which hold up billing and not payroll.
+    """
+    withTimesheets: Boolean! = true
+
+    """
+    Also gives the kinds filePunch, extraTime, byContract, short and finding.
+    """
     withWorkingTime: Boolean! = false
   ): MonthBoard!
+
+  """The caller's people by the days of a month, as the records stand now."""
+  monthGrid(page: PageInput! = {limit: 50, offset: 0}, view: MonthGridView!): MonthGrid!
+
+  """
+  The days of `monthGrid` with a missing punch, an unexplained absence or extra time to decide.
+  """
+  monthProblems(offer: FixOfferKind, page: PageInput! = {limit: 50, offset: 0}, view: MonthGridView!): MonthProblems!
+  myCharges(page: PageInput! = {limit: 50, offset: 0}): ChargeSummaryPage!
   myDebt: MinorUnits!
   myPayments(page: PageInput! = {limit: 50, offset: 0}, reportId: Id): PaymentPage!
   myShifts(month: Month!): [RosterDay!]!
@@ -3532,6 +4731,13 @@ type Query {
   noticeSummary: NoticeSummary!
   notices(page: PageInput! = {limit: 50, offset: 0}): NoticePage!
   organisationSettings: OrganisationSettings!
+  ownDocuments(
+    """
+    One of the viewer's `formerMemberships`. Without it, the signed-in member.
+    """
+    formerMemberId: Id
+    page: PageInput! = {limit: 50, offset: 0}
+  ): OwnDocumentPage!
   ownEmployment: OwnEmployment!
   payItems: [PayItemRow!]!
   payment(id: Id!): Payment!
@@ -3541,12 +4747,33 @@ type Query {
   paymentSettings: PaymentSettings!
   paymentsOfRun(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, runId: Id!, table: TableInput): PaymentPage!
   payrollClients: [PayrollClient!]!
-  payrollDifferences(month: Month!, page: PageInput! = {limit: 50, offset: 0}, version: Int!): PayrollDifferencePage!
-  payrollGaps(page: PageInput! = {limit: 50, offset: 0}, selection: MonthSelection!): PayrollGapPage!
+  payrollCodes: PayrollCodes!
+  payrollCodesOfClient(memberId: Id!): PayrollCodes!
+  payrollDifferences(
+    month: Month!
+    page: PageInput! = {limit: 50, offset: 0}
+
+    """An earlier version. By default, the one before."""
+    since: Int
+    version: Int!
+  ): PayrollDifferencePage!
+  payrollGaps(
+    format: PayrollFormat! = zucchetti
+
+    """For the format `ownLayout`."""
+    layoutId: Id
+    page: PageInput! = {limit: 50, offset: 0}
+    selection: MonthSelection!
+  ): PayrollGapPage!
+  payrollLayout(id: Id!): PayrollLayout!
+
+  """The caller's own. They are the same in each of their organisations."""
+  payrollLayouts: [PayrollLayout!]!
   payrollMonth(
     """By default, the one to look at first."""
     month: Month
   ): PayrollMonth!
+  payrollNumbers(month: Month!, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PayrollNumberPage!
   payrollPeople(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", selection: MonthSelection!, table: TableInput): PayrollPersonPage!
   payrollPerson(id: Id!, selection: MonthSelection!): PayrollPerson!
   payrollSettings: PayrollSettings!
@@ -3559,6 +4786,9 @@ type Query {
   presenceCounts: [PresenceCount!]!
   previewAssignment(input: AssignmentInput!): RulePreview!
   previewContract(input: ContractInput!): RulePreview!
+
+  """The first lines of the month's file."""
+  previewPayrollLayout(input: PayrollLayoutInput!, month: Month!): [String!]!
   previewSchedule(input: ScheduleInput!): RulePreview!
   previewShift(input: ShiftInput!): RulePreview!
   previewTerms(input: TermsInput!): RulePreview!
@@ -3566,6 +4796,8 @@ type Query {
   profiles(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   project(id: Id!): Project!
   projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput): ProjectPage!
+  punchImports(page: PageInput! = {limit: 50, offset: 0}): PunchImportPage!
+  punchLayouts: [PunchLayout!]!
   rateFeedEnabled: Boolean!
 
   """A path that gives the receipt's file for 15 minutes."""
@@ -3611,6 +4843,7 @@ type Query {
   siteStaffCount(id: Id!): Int!
   sites(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): SitePage!
   smartWorkingAllowances(page: PageInput! = {limit: 50, offset: 0}): SmartWorkingAllowancePage!
+  taxFreeLimits(page: PageInput! = {limit: 50, offset: 0}): TaxFreeLimitPage!
   teamAttendance(month: Month!, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): PersonAttendancePage!
 
   """Everyone who is employed in the month, away or not."""
@@ -3636,9 +4869,15 @@ type Query {
   tripForHours(id: Id!): TripForHours!
   tripStatement(tripId: Id!): TripStatement!
   trips(onlyOpen: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}): TripSummaryPage!
+
+  """
+  The billable hours that a draft statement lacks until their weeks are submitted and approved.
+  """
+  unapprovedHours(scope: RechargeScope!): UnapprovedHours!
   unbilledCustomers(page: PageInput! = {limit: 50, offset: 0}, table: TableInput): UnbilledCustomerPage!
   uninvitedCount: Int!
   viewer: Viewer!
+  waitingPunches(month: Month, page: PageInput! = {limit: 50, offset: 0}): WaitingPunchesPage!
   workflows: [Workflow!]!
 }
 
@@ -3648,6 +4887,7 @@ enum RateSource {
 }
 
 type Receipt {
+  dateRead: Date
   id: Id!
   mediaType: String!
 
@@ -4086,7 +5326,16 @@ type ScheduleVersion {
 }
 
 """
-What one person is paid, and why. The four sums are in their favour, so advances are negative.
+A day of a batch. A batch changes all of its days or none, and gives its id.
+"""
+input SeenDayInput {
+  date: Date!
+  memberId: Id!
+  revision: String!
+}
+
+"""
+What one person is paid, and why. The five sums are in their favour, so advances are negative.
 """
 interface Settlement {
   advances: MinorUnits!
@@ -4099,6 +5348,7 @@ interface Settlement {
   owedAfter: MinorUnits!
   owedBefore: MinorUnits!
   payrollNumber: String
+  privateCharges: MinorUnits!
   repayments: MinorUnits!
 }
 
@@ -4315,6 +5565,20 @@ type SmartWorkingBalance {
   usedDays: Int!
 }
 
+type SplitExample {
+  columns: [String!]!
+  separator: PunchFileSeparator!
+}
+
+enum SplitFailure {
+  PDF_BROKEN
+  PDF_LOCKED
+  PDF_TOO_COMPLEX
+  PDF_TOO_MANY_PAGES
+  PDF_WITHOUT_TEXT
+  SPLIT_INTERRUPTED
+}
+
 type StatementUndo {
   at: Instant!
   byName: String!
@@ -4363,6 +5627,14 @@ enum SuggestedField {
   currency
   date
   merchant
+  paymentMethod
+  vat
+}
+
+"""`HH:MM` at the person's site."""
+type SuggestedPair {
+  in: String!
+  out: String!
 }
 
 input TableInput {
@@ -4371,6 +5643,26 @@ input TableInput {
   """A field of the rows. A person's name sorts by surname."""
   sortBy: String
   withTotals: Boolean! = false
+}
+
+"""The most of a day's allowance that is free of tax."""
+type TaxFreeLimit {
+  abroad: MinorUnits!
+  home: MinorUnits!
+  id: Id!
+  validFrom: Date!
+}
+
+input TaxFreeLimitInput {
+  abroad: MinorUnits!
+  home: MinorUnits!
+  id: Id
+  validFrom: Date!
+}
+
+type TaxFreeLimitPage {
+  items: [TaxFreeLimit!]!
+  nextOffset: Int
 }
 
 type TeamWeek {
@@ -4415,6 +5707,7 @@ type Terms {
   """A date on which the person is on the first day of the cycle."""
   cycleStart: Date!
   exemptFromClocking: Boolean!
+  keepsTimesheet: Boolean!
 
   """Seven days, Monday first. With a schedule, its first seven."""
   pattern: [DayPattern!]!
@@ -4435,6 +5728,9 @@ input TermsInput {
   contractId: Id
   cycleStart: Date
   exemptFromClocking: Boolean! = false
+
+  """Left out, it stays."""
+  keepsTimesheet: Boolean
   memberId: Id!
   pattern: [DayPatternInput!]
 
@@ -4740,6 +6036,7 @@ type TripStatement {
   """
   balance: MinorUnits!
   claimedAllowanceDays: Int!
+  companyCard: MinorUnits!
   expenseCount: Int!
   notYetApproved: MinorUnits!
   paidAdvance: MinorUnits!
@@ -4801,6 +6098,11 @@ input TypedPunchInput {
   time: String!
 }
 
+type UnapprovedHours {
+  minutes: Int!
+  weeks: Int!
+}
+
 type UnbilledCustomer implements RechargeHeading {
   customerId: Id!
   customerName: String!
@@ -4823,6 +6125,31 @@ type UnbilledTotals {
   total: MinorUnits!
 }
 
+type UnconfirmedAccount {
+  holder: String!
+  iban: String!
+
+  """Someone else here has the same IBAN."""
+  isShared: Boolean!
+  memberId: Id!
+  name: String!
+  proposedByName: String!
+}
+
+type UnconfirmedAccountPage {
+  items: [UnconfirmedAccount!]!
+  nextOffset: Int
+}
+
+type UnreadableLine {
+  code: String!
+  line: Int!
+  text: String!
+
+  """The refusal's values, as JSON."""
+  values: String!
+}
+
 type Upload {
   id: Id!
 
@@ -4830,14 +6157,59 @@ type Upload {
   link: String!
 }
 
+type VatLine {
+  amount: MinorUnits!
+
+  """In percent."""
+  rate: Float
+}
+
+input VatLineInput {
+  amount: MinorUnits!
+
+  """In percent."""
+  rate: Float
+}
+
 type Viewer {
   email: String!
   expiresAt: Instant!
+  formerMemberships: [FormerMembership!]!
   hasPassword: Boolean!
   mayCreateOrganisation: Boolean!
   memberships: [Membership!]!
   needsCurrentPassword: Boolean!
   workplace: Workplace
+}
+
+type WaitingPunches {
+  code: String!
+  codeKind: PunchCodeKind!
+  count: Int!
+  end: Date!
+  memberId: Id
+  name: String
+  reason: PunchWaitingReason!
+  start: Date!
+
+  """Only where the reason concerns one day."""
+  taps: [FileTap!]!
+}
+
+"""An item of `waitingPunches`, as the caller saw it."""
+input WaitingPunchesInput {
+  code: String!
+  codeKind: PunchCodeKind!
+  count: Int!
+  end: Date!
+  memberId: Id
+  reason: PunchWaitingReason!
+  start: Date!
+}
+
+type WaitingPunchesPage {
+  items: [WaitingPunches!]!
+  nextOffset: Int
 }
 
 enum WeekStatus {

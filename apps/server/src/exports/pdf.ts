@@ -40,7 +40,7 @@ export async function writePdf({
       defaultStyle: { fontSize: 9, lineHeight: 1.15, color: INKS.text },
       footer: (page, pages) => ({
         columns: [
-          { text: footer, width: CONTENT_WIDTH - 60 },
+          { stack: withEveryScript([footer]), width: CONTENT_WIDTH - 60 },
           { text: numbered ? `${page} / ${pages}` : "", alignment: "right" },
         ],
         margin: [PAGE.margin, 14, PAGE.margin, 0],

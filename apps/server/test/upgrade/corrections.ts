@@ -48,9 +48,9 @@ export const CORRECTIONS = [
     changelog: "The Zucchetti file now has `VociRetributive`",
     appliesTo: ["the Zucchetti file of March, version 2"],
     correct: addMonthlyItems,
-},
-{
-changelog: "Give the new accounts their codes",
+  },
+  {
+    changelog: "Give the new accounts their codes",
     appliesTo: ["the payment settings"],
     correct({ accounts }) {
       accounts.push(

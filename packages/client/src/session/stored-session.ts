@@ -8,7 +8,8 @@ type Stores = Pick<Device, "secrets" | "storage">;
 const TOKEN = "token";
 const VIEWER = "viewer";
 const FLAGS_OF_VERSION_1: Partial<Workplace["flags"]> = {
-  areas: ["clocking", "timesheets", "expenses", "trips", "recharge"], keepsTimesheet: true,
+  areas: ["clocking", "timesheets", "expenses", "trips", "recharge"],
+  keepsTimesheet: true,
   worksShifts: false,
   hasOwnShifts: false,
   deliversPayslips: false,

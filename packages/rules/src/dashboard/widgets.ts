@@ -29,10 +29,14 @@ export const widgetChoiceInput = z.object({
     .refine((widgets) => new Set(widgets).size === widgets.length),
 });
 
-export function offeredWidgets(member: Rights, flags: Flags): Widget[] {
+export interface WidgetFlags extends Flags {
+  keepsTimesheet: boolean;
+}
+
+export function offeredWidgets(member: Rights, flags: WidgetFlags): Widget[] {
   const conditions: Partial<Record<Widget, boolean>> = {
     clock: flags.areas.includes("clocking"),
-    week: flags.areas.includes("timesheets"),
+    week: flags.areas.includes("timesheets") && flags.keepsTimesheet,
     approvals: can(member, "team.lead"),
     trips: flags.areas.includes("trips"),
     expenses: flags.areas.includes("expenses"),
@@ -43,7 +47,7 @@ export function offeredWidgets(member: Rights, flags: Flags): Widget[] {
 }
 
 /** A person's choice, or else the usual one for their work, less what they are not offered today. */
-export function shownWidgets(chosen: Widget[] | null, member: Rights, flags: Flags): Widget[] {
+export function shownWidgets(chosen: Widget[] | null, member: Rights, flags: WidgetFlags): Widget[] {
   const offered = offeredWidgets(member, flags);
   return (chosen ?? startingWidgets(member)).filter((widget) => offered.includes(widget));
 }

@@ -70,12 +70,7 @@ export interface PaymentFacts extends Pick<ExpenseLine, "currency" | "paymentMet
 
 export function isUntraceable(line: PaymentFacts, accountingCurrency: string): boolean {
   const isDomestic = line.currency === accountingCurrency && !line.trip?.abroad;
-  return (
-    isDomestic &&
-    !isRefund(line) &&
-    line.paymentMethod === "cash" &&
-    partsOf(line).some(({ category }) => category?.needsTraceablePayment)
-  );
+  return isDomestic && line.paymentMethod === "cash" && line.category?.needsTraceablePayment === true;
 }
 
 export function warningsOf(
@@ -90,7 +85,10 @@ export function warningsOf(
   if (line.amount !== null && others.some((other) => isDuplicate(line, other))) {
     warnings.push({ kind: "likelyDuplicate", limit: null });
   }
-  if (isUntraceable(line, accountingCurrency)) warnings.push({ kind: "paidInCash", limit: null });
+  const hasUntraceablePart = partsOf(line).some(({ category }) =>
+    isUntraceable({ ...line, category }, accountingCurrency),
+  );
+  if (hasUntraceablePart && !isRefund(line)) warnings.push({ kind: "paidInCash", limit: null });
 
   if (line.offeredChargeId && line.paidBy === "employee") warnings.push({ kind: "likelyCardCharge", limit: null });
 

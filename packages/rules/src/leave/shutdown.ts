@@ -1,10 +1,11 @@
 import { canAtSite, canForEveryone, type Rights } from "../accounts/access.ts";
 import { inForceOn } from "../calendar/dated.ts";
-import { addDays, datesOf, type CalendarDate, type Period } from "../calendar/dates.ts";
+import { datesOf, type CalendarDate, type Period } from "../calendar/dates.ts";
 import { employmentOn } from "../people/employment.ts";
 import type { WorkCalendar } from "../schedules/work-calendar.ts";
 import type { AbsenceCategory } from "./category.ts";
 import { countLeaveDays, type CountedSpan } from "./count-days.ts";
+import { periodsOfDates } from "./periods-of-dates.ts";
 import { holdsItsTime, recounted, recountRequests, type BookedLeave, type RecountScope } from "./recount.ts";
 import { takesWholeDay, wholeDays } from "./span.ts";
 
@@ -68,7 +69,7 @@ export function leaveToBook(
   const dates = datesOf(shutdown).filter(
     (date) => isOpen(date) && worksAt(shutdown, calendar, date) && !isBooked(date),
   );
-  return periodsOf(dates)
+  return periodsOfDates(dates)
     .map(wholeDays)
     .map((span) => ({
       ...span,
@@ -105,15 +106,6 @@ function fittedToSite<Leave extends BookedLeave>(
 }
 
 /** Joins dates that follow one another. */
-function periodsOf(dates: CalendarDate[]): Period[] {
-  const periods: Period[] = [];
-  for (const date of dates) {
-    const last = periods.at(-1);
-    if (last && addDays(last.end, 1) === date) last.end = date;
-    else periods.push({ start: date, end: date });
-  }
-  return periods;
-}
 
 function worksAt({ siteId }: PersonalShutdown, { employments, terms }: WorkCalendar, date: CalendarDate): boolean {
   return employmentOn(employments, date) !== undefined && (siteId === null || inForceOn(terms, date).siteId === siteId);

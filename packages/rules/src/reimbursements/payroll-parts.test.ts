@@ -5,7 +5,8 @@ import { builtInLimitOf, treatmentOf } from "./treatment.ts";
 const ITALY = [builtInLimitOf({ country: "IT", currency: "EUR" })];
 const ALLOWANCE = { date: "2027-03-01", category: { kind: "allowance" }, trip: { abroad: false }, cover: "nothing" };
 const CASH_MEAL = {
-  category: { kind: "purchase", needsTraceablePayment: true },
+  category: { kind: "purchase" },
+  parts: [{ amountBase: 30_00, needsTraceablePayment: true }],
   currency: "EUR",
   paymentMethod: "cash",
 };
@@ -34,6 +35,16 @@ test("a meal paid in cash is taxable only at home", () => {
   const kinds = [false, true].map((abroad) => treatmentOf({ ...CASH_MEAL, trip: { abroad } }, ITALY, "EUR").claimKind);
 
   expect(kinds).toEqual(["untraceable", "expenses"]);
+});
+
+test("of a split expense paid in cash, only the meal is taxable", () => {
+  const parts = [{ amountBase: 20_00, needsTraceablePayment: false }, ...CASH_MEAL.parts];
+  const line = { kind: "expense", amount: 50_00, ...treatmentOf({ ...CASH_MEAL, parts }, ITALY, "EUR") };
+
+  expect(payrollPartsOf(50_00, [line])).toEqual([
+    { part: "expenses", amount: 20_00 },
+    { part: "untraceable", amount: 30_00 },
+  ]);
 });
 
 test("a day under the limit does not make up for a day above it", () => {

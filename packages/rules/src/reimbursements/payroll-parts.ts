@@ -50,7 +50,7 @@ const KINDS_OF_CLAIM: Booking["kind"][] = ["expense", "reversal", "correction"];
 /** How payroll takes an expense. */
 export interface Treatment {
   claimKind: Exclude<PayrollPart, "aboveLimit" | "offsets">;
-  /** Null where there is none. */
+  /** How much of it is free of tax. Null means all. */
   taxFreeLimit: MinorUnits | null;
 }
 
@@ -75,9 +75,10 @@ export function payrollPartsOf(
 /** A reversal is below zero, and takes back both of the parts that were paid. */
 function splitAtLimit({ amount, claimKind, taxFreeLimit }: Treatment & { amount: MinorUnits }): PartAmount[] {
   const above = Math.sign(amount) * Math.max(0, Math.abs(amount) - (taxFreeLimit ?? Infinity));
+  const isUntraceable = claimKind === "untraceable";
   return [
-    { part: claimKind, amount: amount - above },
-    { part: "aboveLimit", amount: above },
+    { part: isUntraceable ? "expenses" : claimKind, amount: amount - above },
+    { part: isUntraceable ? claimKind : "aboveLimit", amount: above },
   ];
 }
 

@@ -2,6 +2,8 @@ import { FROM_THE_START } from "../calendar/dated.ts";
 import type { CalendarDate } from "../calendar/dates.ts";
 import type { ExpenseFacts } from "../expenses/expense.ts";
 import { isUntraceable, type PaymentFacts } from "../expenses/review.ts";
+import type { MinorUnits } from "../money/currency.ts";
+import { sumOf } from "../sum.ts";
 import { allowanceAmount, type AllowanceRateInput, type Cover } from "../trips/allowance.ts";
 import type { Treatment } from "./payroll-parts.ts";
 
@@ -13,6 +15,8 @@ const ITALIAN_LIMIT: TaxFreeLimit = { validFrom: FROM_THE_START, home: 46_48, ab
 export interface Claim extends PaymentFacts {
   date: CalendarDate;
   category: Pick<NonNullable<ExpenseFacts["category"]>, "kind" | "needsTraceablePayment">;
+  /** What it comes to in each of its categories. */
+  parts: { amountBase: MinorUnits; needsTraceablePayment: boolean }[];
   /** What was provided on the day of an allowance. */
   cover: Cover;
 }
@@ -26,9 +30,7 @@ export function builtInLimitOf({ country, currency }: { country: string; currenc
 export function treatmentOf(claim: Claim, limits: TaxFreeLimit[], accountingCurrency: string): Treatment {
   const { category, date, trip, cover } = claim;
   if (category.kind === "mileage") return { claimKind: "mileage", taxFreeLimit: null };
-  if (category.kind !== "allowance") {
-    return { claimKind: isUntraceable(claim, accountingCurrency) ? "untraceable" : "expenses", taxFreeLimit: null };
-  }
+  if (category.kind !== "allowance") return treatmentOfPurchase(claim, accountingCurrency);
 
   const limit = limits.findLast(({ validFrom }) => validFrom <= date);
   const place = trip?.abroad ? "abroad" : "home";
@@ -36,4 +38,10 @@ export function treatmentOf(claim: Claim, limits: TaxFreeLimit[], accountingCurr
     claimKind: place === "abroad" ? "allowanceAbroad" : "allowanceHome",
     taxFreeLimit: limit ? allowanceAmount(limit[place], cover) : null,
   };
+}
+
+function treatmentOfPurchase(claim: Claim, accountingCurrency: string): Treatment {
+  const taxFree = claim.parts.filter((category) => !isUntraceable({ ...claim, category }, accountingCurrency));
+  if (taxFree.length === claim.parts.length) return { claimKind: "expenses", taxFreeLimit: null };
+  return { claimKind: "untraceable", taxFreeLimit: Math.abs(sumOf(taxFree, ({ amountBase }) => amountBase)) };
 }

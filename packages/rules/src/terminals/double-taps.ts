@@ -11,7 +11,7 @@ interface Pressed {
 
 type Burst<Tap> = [Tap, ...Tap[]];
 
-export function isWithinAMinute(earlier: { at: Date }, later: { at: Date }): boolean {
+export function isInSameBurst(earlier: { at: Date }, later: { at: Date }): boolean {
   return later.at.getTime() - earlier.at.getTime() <= MINUTE_MS;
 }
 
@@ -24,7 +24,7 @@ export function burstsOf<Tap extends Pressed>(taps: Tap[]): Burst<Tap>[] {
   const bursts: Burst<Tap>[] = [];
   for (const [index, tap] of taps.entries()) {
     const previous = taps[index - 1];
-    if (previous && isWithinAMinute(previous, tap)) bursts.at(-1)?.push(tap);
+    if (previous && isInSameBurst(previous, tap)) bursts.at(-1)?.push(tap);
     else bursts.push([tap]);
   }
   return bursts;

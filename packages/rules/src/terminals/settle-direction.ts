@@ -11,7 +11,7 @@ import {
   type Tap,
 } from "../attendance/punch.ts";
 import { minutesBetween } from "../calendar/instants.ts";
-import { areClose, isWithinAMinute } from "./double-taps.ts";
+import { areClose, isInSameBurst } from "./double-taps.ts";
 import type { PlannedPunch } from "./planned-punch.ts";
 
 export interface PlannedTap extends SiteTime {
@@ -55,7 +55,7 @@ export function settleDirection(
 
 function repeats(tap: PlannedTap, last: LastPunch): boolean {
   const { pressed, planned } = tap;
-  if (last.pressed === undefined && isWithinAMinute(last, tap)) return true;
+  if (last.pressed === undefined && isInSameBurst(last, tap)) return true;
 
   const isOtherKey = pressed !== null && pressed !== last.kind && pressed !== last.pressed;
   return areClose(last, tap) && !isOtherKey && (planned?.kind ?? pressed) === last.kind;

@@ -18,7 +18,7 @@ interface Workplace {
   member: Member;
   organisation: Organisation;
   flags: Flags & ShiftFlags & PayslipFlags & { keepsTimesheet: boolean };
-  flags: { areas: Area[]; mealVouchersEnabled: boolean; smartWorkingEnabled: boolean } & ShiftFlags & PayslipFlags;
+
   zone: ZoneOffsets;
   hasLeft: boolean;
   logoId: string | null;
@@ -72,11 +72,7 @@ async function loadWorkplace(
       member,
       organisation,
       flags: { ...flags, ...shiftFlags, ...payslipFlags, keepsTimesheet },
-    const payslipFlags = await loadPayslipFlags({ ...context, member }, areas, formerMemberships);
-    return {
-      member,
-      organisation,
-      flags: { ...flags, ...shiftFlags, ...payslipFlags, areas },
+
       zone: zoneOffsets(now, timeZone),
       hasLeft,
       logoId: logo?.id ?? null,

@@ -35,12 +35,8 @@ export async function loadAttendanceRules({
   db,
   organisation,
 }: OrganisationContext): Promise<CompanyRules & Pick<AttendanceSettings, "smartWorkingDays">> {
-  const {
-    mealVouchersEnabled,
-    voucherHours,
-    tripsEarnVouchers,
-    overtimeToleranceMinutes,
-    smartWorkingDays } = await loadSettings(db);
+  const { mealVouchersEnabled, voucherHours, tripsEarnVouchers, overtimeToleranceMinutes, smartWorkingDays } =
+    await loadSettings(db);
   return {
     clocksPerDay: organisation.clocksPerDay,
     voucherMinutes: mealVouchersEnabled ? Math.round(voucherHours * 60) : null,

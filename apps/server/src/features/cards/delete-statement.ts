@@ -8,7 +8,7 @@ import { anyOf } from "../../database/sql.ts";
 import { announceChange } from "../../live/announce.ts";
 import { translatedAmount, translatedPeriod } from "../../translated.ts";
 import { unlinkCharges } from "../expenses/charges/link-charges.ts";
-import { recordAudit } from "../organisation/audit/audit.ts";
+import { reasonGiven, recordAudit } from "../organisation/audit/audit.ts";
 import { WAS_IN_RUN } from "./charge-queries.ts";
 import { reconcile } from "./reconcile.ts";
 import { loadCardStatement } from "./statement-queries.ts";
@@ -49,7 +49,7 @@ export async function deleteCardStatement(context: MemberContext, id: string, re
         before: translatedAmount(statement.total, organisation.currency),
         after: null,
       },
-      { label: { en: "Reason", it: "Motivo" }, before: null, after: reason },
+      reasonGiven(reason),
     ],
   });
   await announceChange(db, [organisation.id, ...holderIds]);

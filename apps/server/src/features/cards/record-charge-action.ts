@@ -3,7 +3,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { announceChange } from "../../live/announce.ts";
 import { translatedAmount } from "../../translated.ts";
 import { notify } from "../notifications/notify.ts";
-import { recordAudit } from "../organisation/audit/audit.ts";
+import { reasonGiven, recordAudit } from "../organisation/audit/audit.ts";
 import type { Charge } from "./charge-queries.ts";
 
 const WORDS = {
@@ -34,7 +34,7 @@ export async function recordChargeAction(
       { label: { en: "Merchant", it: "Esercente" }, before: null, after: merchant },
       { label: { en: "Date", it: "Data" }, before: null, after: date },
       { label: { en: "Amount", it: "Importo" }, before: null, after: translatedAmount(amount, currency) },
-      { label: { en: "Reason", it: "Motivo" }, before: null, after: reason },
+      reasonGiven(reason),
     ],
   });
   await announceChange(db, [organisation.id, memberId]);

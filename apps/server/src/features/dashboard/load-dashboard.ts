@@ -1,12 +1,12 @@
 import { subjectsInUse } from "@hr/rules/approvals/subjects";
 import { totalsOf } from "@hr/rules/attendance/totals";
 import { monthOf, periodOfMonth, type Period } from "@hr/rules/calendar/dates";
-import { shownWidgets, widgetChoiceInput, type Widget } from "@hr/rules/dashboard/widgets";
-import type { Flags } from "@hr/rules/organisation/areas";
+import { shownWidgets, widgetChoiceInput, type Widget, type WidgetFlags } from "@hr/rules/dashboard/widgets";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
 import { loadFlags } from "../accounts/flags.ts";
+import { loadKeepsTimesheet } from "../accounts/keeps-timesheet.ts";
 import { countInbox } from "../approvals/inbox.ts";
 import { loadAttendanceDays } from "../attendance/attendance-days.ts";
 import { loadClock } from "../attendance/clock-queries.ts";
@@ -27,7 +27,8 @@ export async function loadDashboard(context: MemberContext): Promise<Dashboard> 
   const today = await loadToday(context, member.id);
   const month = periodOfMonth(monthOf(today));
   const flags = await loadFlags(context.db);
-  const widgets = await loadWidgets(context, flags);
+  const keepsTimesheet = await loadKeepsTimesheet(context.db, member.id, today);
+  const widgets = await loadWidgets(context, { ...flags, keepsTimesheet });
   const shows = (widget: Widget): boolean => widgets.includes(widget);
 
   return {
@@ -46,7 +47,7 @@ export async function loadDashboard(context: MemberContext): Promise<Dashboard> 
   };
 }
 
-async function loadWidgets({ db, member }: MemberContext, flags: Flags): Promise<Widget[]> {
+async function loadWidgets({ db, member }: MemberContext, flags: WidgetFlags): Promise<Widget[]> {
   const choice = await db
     .selectFrom("widgetChoices")
     .select("widgets")

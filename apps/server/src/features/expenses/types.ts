@@ -3,7 +3,9 @@ import {
   DOCUMENT_KINDS_OF_EXPENSE,
   PAID_BY,
   PAYMENT_METHODS,
-  SUGGESTED_FIELDS, type SuggestedField } from "@hr/rules/expenses/expense";
+  SUGGESTED_FIELDS,
+  type SuggestedField,
+} from "@hr/rules/expenses/expense";
 import { EXPENSE_STATUSES } from "@hr/rules/expenses/lifecycle";
 import { WARNING_KINDS } from "@hr/rules/expenses/review";
 import { builder } from "../../graphql/builder.ts";

@@ -9,7 +9,7 @@ import { alphabetical, bySurname } from "../../database/orders.ts";
 import type { TableRequest } from "../../graphql/tables.ts";
 
 /** Where people stand in the company today. */
-interface PeopleFilter {
+export interface PeopleFilter {
   siteId?: string | null;
   department?: string | null;
   managerId?: string | null;
@@ -31,7 +31,10 @@ function selectTodaysTerms({ db, now, organisation }: MemberContext) {
 }
 
 /** A condition on `members`. */
-export function fitsFilter(context: MemberContext, { filter }: PeopleTableRequest): RawBuilder<boolean> {
+export function fitsFilter(
+  context: MemberContext,
+  { filter }: Pick<PeopleTableRequest, "filter">,
+): RawBuilder<boolean> {
   const { siteId, department, managerId } = filter ?? {};
   const conditions: RawBuilder<unknown>[] = [];
   if (siteId) {

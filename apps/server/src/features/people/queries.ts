@@ -137,7 +137,16 @@ export function listPeople(
   const query = selectPeople(context)
     .where(inScope(context, "people.manage", "members.id"))
     .where(STATUS, "=", anyOf(statuses))
-    .where(containsWords(search, "members.name", "members.legalName", "members.email", "members.payrollNumber", "members.badgeNumber"))
+    .where(
+      containsWords(
+        search,
+        "members.name",
+        "members.legalName",
+        "members.email",
+        "members.payrollNumber",
+        "members.badgeNumber",
+      ),
+    )
     .where(fitsFilter(context, request))
     .$call(sortedBy(request, ORDERS, ORDERS.name))
     .orderBy("members.name")

@@ -3,7 +3,6 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { fileTypeFromBuffer } from "file-type";
 import pLimit from "p-limit";
 import { asHeavyWork } from "../../heavy-work.ts";
-
 import type { Runtime } from "../../services.ts";
 import { examineFile, type PreparedFile, type Verdict } from "./examine-file.ts";
 import { runWithinLimits } from "./within-limits.ts";

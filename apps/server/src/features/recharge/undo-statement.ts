@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { translatedAmount } from "../../translated.ts";
-import { recordAudit } from "../organisation/audit/audit.ts";
+import { reasonGiven, recordAudit } from "../organisation/audit/audit.ts";
 import { loadBilledHeading } from "./billed-statements.ts";
 import { lockCustomer } from "./lock-customer.ts";
 
@@ -38,7 +38,7 @@ export async function undoStatement(context: MemberContext, id: string, reason: 
     changes: [
       { label: { en: "Invoice", it: "Fattura" }, before: invoiceReference, after: null },
       { label: { en: "Total", it: "Totale" }, before: translatedAmount(total, organisation.currency), after: null },
-      { label: { en: "Reason", it: "Motivo" }, before: null, after: reason },
+      reasonGiven(reason),
     ],
   });
   return id;

@@ -9,10 +9,6 @@ type RunAction = "started" | "paid" | "cancelled" | "reopened" | "redated";
 
 export const PAID_ON: Translated = { en: "Paid on", it: "Data di pagamento" };
 
-export function reasonGiven(reason: string): AuditChange {
-  return { label: { en: "Reason", it: "Motivo" }, before: null, after: reason };
-}
-
 /** Records what was done to the run, and refreshes the open screens of HR and Finance. */
 export async function auditRun(
   context: MemberContext,

@@ -1,7 +1,8 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
-import { auditRun, PAID_ON, reasonGiven } from "./audit-run.ts";
+import { reasonGiven } from "../organisation/audit/audit.ts";
+import { auditRun, PAID_ON } from "./audit-run.ts";
 import { lockRun } from "./move-run.ts";
 import { checkRunDate } from "./run-date.ts";
 

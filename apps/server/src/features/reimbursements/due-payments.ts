@@ -8,11 +8,11 @@ import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
-import type { PeopleTableRequest } from "../people/people-filter.ts";
-import { payeeTableOf, type PayeeTable } from "./payee-table.ts";
 import { countHeldReports } from "../cards/held-reports.ts";
+import type { PeopleTableRequest } from "../people/people-filter.ts";
 import { loadUnbookedCompanyLines } from "./company-paid-lines.ts";
 import type { PaymentLine } from "./expense-lines.ts";
+import { payeeTableOf, type PayeeTable } from "./payee-table.ts";
 import type { Run } from "./run-queries.ts";
 import { loadUnsettledAmounts, loadUnsettledLines, type People, type UnsettledAmount } from "./unsettled-lines.ts";
 

@@ -42,7 +42,8 @@ function addUp(payees: Settlement[]): Sums<Part> {
     corrections: sum("corrections"),
     advances: sum("advances"),
     repayments: sum("repayments"),
-    privateCharges: sum("privateCharges"), owedBefore: sum("owedBefore"),
+    privateCharges: sum("privateCharges"),
+    owedBefore: sum("owedBefore"),
     amount: sum("amount"),
   };
 }

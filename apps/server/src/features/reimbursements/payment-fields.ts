@@ -20,7 +20,8 @@ const PaymentTotalsType = builder.simpleObject("PaymentTotals", {
     corrections: t.field({ type: "MinorUnits" }),
     advances: t.field({ type: "MinorUnits" }),
     repayments: t.field({ type: "MinorUnits" }),
-    privateCharges: t.field({ type: "MinorUnits" }), owedBefore: t.field({ type: "MinorUnits" }),
+    privateCharges: t.field({ type: "MinorUnits" }),
+    owedBefore: t.field({ type: "MinorUnits" }),
     amount: t.field({ type: "MinorUnits" }),
   }),
 });

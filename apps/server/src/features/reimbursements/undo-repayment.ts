@@ -6,8 +6,8 @@ import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { announceChange } from "../../live/announce.ts";
 import { translatedAmount } from "../../translated.ts";
 import { notify } from "../notifications/notify.ts";
-import { recordAudit } from "../organisation/audit/audit.ts";
-import { PAID_ON, reasonGiven } from "./audit-run.ts";
+import { reasonGiven, recordAudit } from "../organisation/audit/audit.ts";
+import { PAID_ON } from "./audit-run.ts";
 import { selectRepayments } from "./repayment-queries.ts";
 
 /** The money is owed again. If a run has booked the repayment, the next run books the opposite. */

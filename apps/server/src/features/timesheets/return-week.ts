@@ -4,7 +4,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { requirePermissionFor } from "../../context/permissions.ts";
 import { translatedPeriod } from "../../translated.ts";
 import { notify } from "../notifications/notify.ts";
-import { recordAudit } from "../organisation/audit/audit.ts";
+import { reasonGiven, recordAudit } from "../organisation/audit/audit.ts";
 import { moveWeek } from "./move-week.ts";
 import { findWeek, lockWeek } from "./queries.ts";
 
@@ -24,7 +24,7 @@ export async function returnWeek(context: MemberContext, { id, reason }: WeekRet
       en: `Returned the approved timesheet of ${memberName} to draft (${dates.en})`,
       it: `Ha riportato in bozza il foglio ore approvato di ${memberName} (${dates.it})`,
     },
-    changes: [{ label: { en: "Reason", it: "Motivo" }, before: null, after: reason }],
+    changes: [reasonGiven(reason)],
   });
   await notify(context, [memberId], {
     topic: "decisions",

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import type { Db } from "../../database/database.ts";
 import { translatedAmount } from "../../translated.ts";
+import { reasonGiven } from "../organisation/audit/audit.ts";
 import type { Trip } from "./load-trip.ts";
 import { recordTripAction } from "./record-trip-action.ts";
 import { SPENT } from "./trip-lists.ts";
@@ -29,6 +30,6 @@ export async function applyTripChange(context: MemberContext, trip: Trip, change
       before: translatedAmount(trip.budget, currency),
       after: translatedAmount(budget, currency),
     },
-    { label: { en: "Reason", it: "Motivo" }, before: null, after: reason },
+    reasonGiven(reason),
   ]);
 }

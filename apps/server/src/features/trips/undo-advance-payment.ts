@@ -1,4 +1,5 @@
 import type { MemberContext } from "../../context/context.ts";
+import { reasonGiven } from "../organisation/audit/audit.ts";
 import { moveAdvance } from "./move-advance.ts";
 import { recordTripAction } from "./record-trip-action.ts";
 
@@ -7,7 +8,7 @@ export async function undoAdvancePayment(context: MemberContext, id: string, rea
   const trip = await moveAdvance(context, id, "undo");
   await recordTripAction(context, trip, "advanceUndone", [
     { label: { en: "Paid on", it: "Data di pagamento" }, before: trip.advancePaidOn, after: null },
-    { label: { en: "Reason", it: "Motivo" }, before: null, after: reason },
+    reasonGiven(reason),
   ]);
   return id;
 }

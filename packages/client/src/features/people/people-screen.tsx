@@ -38,6 +38,7 @@ const PEOPLE = graphql(`
         role
         employed
         status
+        email
         managerName
         siteName
         department
@@ -106,11 +107,11 @@ export default function PeopleScreen(): ReactNode {
         exported={{ name: t("people"), loadAll: people.loadAll }}
         empty={{ icon: Users, title: t("nobody"), message: t("nobodyHint") }}
         keyOf={({ id }) => id}
-        row={({ id, name, role, employed, status, siteName }) => ({
+        row={({ id, name, role, employed, status, email, siteName }) => ({
           leading: <Avatar name={name} />,
           title: name,
           subtitle: employed ? `${roleName(role)} · ${siteName}` : roleName(role),
-          trailing: status !== "joined" && <StatusBadge status={status} />,
+          trailing: status !== "joined" && <StatusBadge status={status} email={email} />,
           onPress: () => navigator.open("person", { id }),
         })}
         columns={[
@@ -142,7 +143,7 @@ export default function PeopleScreen(): ReactNode {
           },
           {
             heading: t("status"),
-            cell: ({ status }) => <StatusBadge status={status} />,
+            cell: ({ status, email }) => <StatusBadge status={status} email={email} />,
             exported: ({ status }) => t(status),
             share: 2.2,
             sorting: sort.by("status"),

@@ -9,8 +9,8 @@ import { Icon } from "../../ui/icon.tsx";
 import { Stack } from "../../ui/layout/stack.tsx";
 import { Text } from "../../ui/text.tsx";
 import { radius, space, TARGET, themedStyles } from "../../ui/theme.ts";
-import { LogoOrAvatar } from "./logo-or-avatar.tsx";
 import { FinderEntry } from "../finder/finder-entry.tsx";
+import { LogoOrAvatar } from "./logo-or-avatar.tsx";
 import { useMenuItems, useMenuText } from "./menu.ts";
 
 interface Props {

@@ -1,6 +1,7 @@
 // How a kiosk knows people offline. Every hash includes the kiosk's id, so it is of no use at another kiosk.
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+import { theOnly } from "../../imports/finders.ts";
 
 export const BADGE_CODE_LENGTH = 32;
 export const PIN_LENGTH = 6;
@@ -77,9 +78,6 @@ export function hashesOf(kioskId: string, credentials: Credentials): Hashes {
 }
 
 /** Of two people who fit, neither gets the punch. */
-function onlyOne<Person>(matches: Person[]): Person | undefined {
-  return matches.length === 1 ? matches[0] : undefined;
-}
 
 /** The camera takes no card number: anyone could make a QR code of a colleague's. */
 export function findByBadge<Person extends Hashes>(kiosk: KnownPeople<Person>, code: string): Person | undefined {
@@ -90,7 +88,7 @@ export function findByBadge<Person extends Hashes>(kiosk: KnownPeople<Person>, c
 /** A reader types a card's number, or a badge's code if it reads QR codes. */
 export function findByReader<Person extends Hashes>(kiosk: KnownPeople<Person>, typed: string): Person | undefined {
   const hash = hashOf(kiosk.id, "card", plain(typed));
-  return onlyOne(kiosk.people.filter(({ cardHash }) => cardHash === hash)) ?? findByBadge(kiosk, typed);
+  return theOnly(kiosk.people.filter(({ cardHash }) => cardHash === hash)) ?? findByBadge(kiosk, typed);
 }
 
 export function findByPin<Person extends Hashes>(
@@ -100,5 +98,5 @@ export function findByPin<Person extends Hashes>(
 ): Person | undefined {
   const numberHash = numberHashOf(kiosk.id, number);
   const pinHash = pinHashOf(kiosk.id, number, pin);
-  return onlyOne(kiosk.people.filter((person) => person.numberHash === numberHash && person.pinHash === pinHash));
+  return theOnly(kiosk.people.filter((person) => person.numberHash === numberHash && person.pinHash === pinHash));
 }

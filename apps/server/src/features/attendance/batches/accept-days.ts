@@ -3,9 +3,10 @@ import { acceptedStateOf, canBeAccepted, type ProblemKind } from "@hr/rules/atte
 import { namingDay } from "@hr/rules/refusals/naming-day";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
+import { reasonGiven } from "../../organisation/audit/audit.ts";
 import { recordBatch, type BatchedDay } from "./batch-records.ts";
 import { lockDays, type LockedDay } from "./lock-days.ts";
-import { auditDays, reasonGiven } from "./report-days.ts";
+import { auditDays } from "./report-days.ts";
 
 /** Takes one problem of these days off the lists, or all that can be accepted. No figure changes. Gives the batch's id. */
 export async function acceptDays(

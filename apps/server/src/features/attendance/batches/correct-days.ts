@@ -9,11 +9,12 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { namingDay } from "@hr/rules/refusals/naming-day";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
+import { reasonGiven } from "../../organisation/audit/audit.ts";
 import { reassignWorkDays } from "../reassign-work-days.ts";
 import { datesAround, insertCorrections, loadPunchesOfPeople, savePunchStates } from "./batch-punches.ts";
 import { memberIdsOf, recordBatch, type BatchedDay } from "./batch-records.ts";
 import { lockDays, type LockedDay } from "./lock-days.ts";
-import { auditDays, reasonGiven, tellOfDays } from "./report-days.ts";
+import { auditDays, tellOfDays } from "./report-days.ts";
 
 const PUNCHES = { en: "Punches", it: "Timbrature" };
 

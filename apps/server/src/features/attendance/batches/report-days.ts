@@ -7,10 +7,6 @@ import { recordAudits, type AuditChange } from "../../organisation/audit/audit.t
 import type { MemberDay } from "../punches.ts";
 import { periodOf, type BatchedDay } from "./batch-records.ts";
 
-export function reasonGiven(reason: string): AuditChange {
-  return { label: { en: "Reason", it: "Motivo" }, before: null, after: reason };
-}
-
 /** An entry for each day. The action is as in "Corrected the punches". */
 export function auditDays<Change>(
   context: MemberContext,

@@ -15,6 +15,8 @@ const ViewInput = builder.inputType("MonthGridView", {
     month: t.field({ type: "Month" }),
     search: t.string({ defaultValue: "" }),
     siteId: t.field({ type: "Id", required: false }),
+    department: t.string({ required: false }),
+    managerId: t.field({ type: "Id", required: false }),
   }),
 });
 

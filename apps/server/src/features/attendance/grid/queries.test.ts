@@ -1,13 +1,13 @@
 import { aLeaveRequest, anApprovedLeave } from "@hr/testing/leave";
-import { changeTerms } from "@hr/testing/people";
+import { changePerson, changeTerms } from "@hr/testing/people";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
 import { aWorkDay } from "../../../../test/payroll-month.ts";
 
 const TUESDAY = "2027-03-02T09:00:00+01:00";
 
-const GRID = `query ($search: String! = "", $siteId: Id) {
-  monthGrid(view: { month: "2027-03", search: $search, siteId: $siteId }) {
+const GRID = `query ($search: String! = "", $siteId: Id, $department: String) {
+  monthGrid(view: { month: "2027-03", search: $search, siteId: $siteId, department: $department }) {
     count items { name totals { countedMinutes } days { countedMinutes leave { payCode } problems actions } }
   }
 }`;
@@ -50,6 +50,12 @@ test("the grid can show one site", async ({ company: { hr, colleague, siteIds } 
     count: 1,
     items: [{ name: "Carlo Colleague" }],
   });
+});
+
+test("the grid can show one department", async ({ company: { hr, colleague } }) => {
+  await changePerson(hr, colleague, { department: "Paint shop" });
+
+  expect(await hr.send(GRID, { department: "Paint shop" })).toMatchObject({ items: [{ name: "Carlo Colleague" }] });
 });
 
 test("HR's own absence is a problem, but is not offered with the others", async ({ server, company: { hr } }) => {

@@ -4,17 +4,18 @@ import { sql } from "kysely";
 import type { MemberContext, Task } from "../../../context/context.ts";
 import { loadPlacement, requirePermissionForOthers } from "../../../context/permissions.ts";
 import { inScope, selectPlacements } from "../../../context/scopes.ts";
+import { bySurname } from "../../../database/orders.ts";
 import { containsWords } from "../../../database/search.ts";
 import { loadPage, pageOf, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { employedIn } from "../../people/employments.ts";
+import { fitsFilter, type PeopleFilter } from "../../people/people-filter.ts";
 import { loadVisiblePerson } from "../visible-people.ts";
 import { countRows, findDaysToFixInThread, type GridRow } from "./count-grid.ts";
 import { loadGridFacts } from "./grid-facts.ts";
 
-interface GridView {
+interface GridView extends PeopleFilter {
   month: CalendarMonth;
   search: string;
-  siteId?: string | null;
 }
 
 interface MonthProblems extends Page<GridDay> {
@@ -23,7 +24,7 @@ interface MonthProblems extends Page<GridDay> {
   firstOfRows: { row: number; date: CalendarDate }[];
 }
 
-function selectPeople(context: MemberContext, { month, search, siteId }: GridView) {
+function selectPeople(context: MemberContext, { month, search, siteId, ...filter }: GridView) {
   requirePermissionForOthers(context.member, "attendance.view");
   const { start, end } = periodOfMonth(month);
   const isAtSite = sql<boolean>`members.id in (
@@ -35,7 +36,8 @@ function selectPeople(context: MemberContext, { month, search, siteId }: GridVie
     .where(employedIn({ start, end }))
     .where(containsWords(search, "name"))
     .$if(Boolean(siteId), (people) => people.where(isAtSite))
-    .orderBy("name")
+    .where(fitsFilter(context, { filter }))
+    .orderBy(bySurname())
     .orderBy("id");
 }
 

@@ -4,7 +4,7 @@ import type { MemberContext } from "../../../context/context.ts";
 import { jsonb } from "../../../database/sql.ts";
 import { translatedAmount } from "../../../translated.ts";
 import { notify } from "../../notifications/notify.ts";
-import { recordAudit } from "../../organisation/audit/audit.ts";
+import { reasonGiven, recordAudit } from "../../organisation/audit/audit.ts";
 import { announceSpendOf } from "../announce-spend.ts";
 import type { ReportHeading } from "../expense-reports/report-queries.ts";
 
@@ -70,7 +70,7 @@ export async function recordAmendment(
         before: translatedAmount(totalsOf([before]).total, organisation.currency),
         after: translatedAmount(totalsOf([after]).total, organisation.currency),
       },
-      { label: { en: "Reason", it: "Motivo" }, before: null, after: reason },
+      reasonGiven(reason),
     ],
   });
   await notify(context, [report.memberId], {

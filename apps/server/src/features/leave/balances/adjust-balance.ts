@@ -3,7 +3,7 @@ import { checkSinceOpening, checkWithinLedger } from "@hr/rules/leave/account";
 import type { AdjustmentInput } from "@hr/rules/leave/inputs";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermissionFor } from "../../../context/permissions.ts";
-import { recordAudit } from "../../organisation/audit/audit.ts";
+import { reasonGiven, recordAudit } from "../../organisation/audit/audit.ts";
 import { notifyOfLeave } from "../notices.ts";
 import { lockAccount } from "./accounts.ts";
 import { auditedAmount } from "./audited-amount.ts";
@@ -35,7 +35,7 @@ export async function adjustLeaveBalance(context: MemberContext, input: Adjustme
         after: auditedAmount(input.amount, account.category.unit),
       },
       { label: { en: "Date", it: "Data" }, before: null, after: input.date },
-      { label: { en: "Reason", it: "Motivo" }, before: null, after: input.reason },
+      reasonGiven(input.reason),
     ],
   });
   return input.memberId;

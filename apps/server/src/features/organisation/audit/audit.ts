@@ -72,3 +72,7 @@ export function auditSetting<Key extends string>(
     changes: changesOf(labels, before, after),
   });
 }
+
+export function reasonGiven(reason: string | null): AuditChange {
+  return { label: { en: "Reason", it: "Motivo" }, before: null, after: reason };
+}

@@ -78,7 +78,8 @@ function writeBatch({ header, people }: MonthWithDays, language: Language): Prom
 function sheetOf(person: PersonWithDays, header: MonthHeader, language: Language): Content[] {
   const t = sheetWords(language);
   return [
-    letterhead({ issuer: header.organisationName, kind: t("title"), title: person.name }),
+    // No logo, since a closed month's files never change.
+    letterhead({ issuer: { name: header.organisationName, logoUri: null }, kind: t("title"), title: person.name }),
     factRow([
       { label: t("month"), value: formatMonth(header.month, DEFAULT_LOCALES[language]) },
       { label: t("version"), value: versionMark(header, language) },

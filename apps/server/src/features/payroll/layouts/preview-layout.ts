@@ -1,6 +1,7 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import type { Layout } from "@hr/rules/payroll/layout";
 import type { MemberContext } from "../../../context/context.ts";
+import { loadPage } from "../../../graphql/paging.ts";
 import { layoutLinesOf } from "../files/own-layout.ts";
 import { payrollMonthOf } from "../month/count-month.ts";
 import { loadSourceOfRows } from "../month/people-queries.ts";

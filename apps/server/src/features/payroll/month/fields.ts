@@ -12,7 +12,9 @@ import {
   FormatType,
   GapType,
   LAYOUT_ARGUMENT,
-  OverviewType, PeopleTotalsType, PersonType,
+  OverviewType,
+  PeopleTotalsType,
+  PersonType,
   SelectionInput,
 } from "./types.ts";
 

@@ -6,6 +6,7 @@ import type { OrganisationContext } from "../../../context/context.ts";
 import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
 import type { AttendanceFacts } from "../../attendance/attendance-facts.ts";
+import { TRACKED_FROM } from "../../attendance/tracked-from.ts";
 import { loadAccounts, type MemberAccount } from "../../leave/balances/accounts.ts";
 import { loadBalanceCategories } from "../../leave/categories/category-queries.ts";
 

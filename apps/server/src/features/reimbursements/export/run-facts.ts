@@ -17,7 +17,7 @@ export interface RunFacts {
   run: Run;
   settings: PaymentSettings;
   payments: Payee[];
-  lines: (PaymentLine & Treatment & { projectCode: string | null })[];
+
   lines: (PaymentLine & Treatment)[];
   companyLines: CompanyPaidLine[];
   projectCodes: Map<string | null, string>;
@@ -36,7 +36,7 @@ export async function loadRunFacts(context: MemberContext, id: string): Promise<
       .selectFrom("paymentLines")
       .select(["memberId", "kind", "sourceId", "revision", "categoryId", "date", "description", "amount"])
       .select(["claimKind", "taxFreeLimit"])
-.select(sql<Share[]>`shares`.as("shares"))
+      .select(sql<Share[]>`shares`.as("shares"))
       .where("runId", "=", id)
       .orderBy("paymentLines.id")
       .execute(),

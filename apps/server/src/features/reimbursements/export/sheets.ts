@@ -21,7 +21,7 @@ const runWords = defineWords({
   invoice: { en: "Invoice", it: "Fattura" },
   vatRate: { en: "VAT rate", it: "Aliquota IVA" },
   vatCountry: { en: "VAT country", it: "Paese IVA" },
-  });
+});
 
 type JournalLine = Pick<PaymentLine, "kind" | "date" | "description">;
 

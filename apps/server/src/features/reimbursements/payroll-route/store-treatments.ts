@@ -5,6 +5,12 @@ import type { Db } from "../../../database/database.ts";
 import { jsonb } from "../../../database/sql.ts";
 import { loadTaxFreeLimits } from "./tax-free-limits.ts";
 
+const PARTS = sql<Claim["parts"]>`(
+  select json_agg(json_build_object('amountBase', amount_base, 'needsTraceablePayment', needs_traceable_payment))
+  from expense_parts as part join expense_categories on expense_categories.id = part.category_id
+  where part.id = line.source_id
+)`;
+
 /** Notes how payroll takes each line of a new run, so that no later amendment or limit changes the run's file. */
 export async function storeTreatments(context: OrganisationContext, runId: string): Promise<void> {
   const { db, organisation } = context;
@@ -31,6 +37,7 @@ async function loadClaims(db: Db, runId: string): Promise<(Claim & { id: number 
     .leftJoin("allowanceDays as day", "day.expenseId", "expenses.id")
     .select(["line.id", "line.date", "expenses.currency", "expenses.paymentMethod", "trips.abroad", "day.cover"])
     .select(["category.kind", "category.needsTraceablePayment"])
+    .select(PARTS.as("parts"))
     .where("line.runId", "=", runId)
     .where("line.kind", "in", ["expense", "correction"])
     .execute();

@@ -7,6 +7,7 @@ import { expect } from "vitest";
 import { downloadExport } from "../../../../test/download-export.ts";
 import { test as base } from "../../../../test/fixtures.ts";
 import { aPrintedBadge } from "../../../../test/printed-badge.ts";
+import { sendWithHeaders } from "../../../../test/send-with-headers.ts";
 
 const test = base.extend("kiosk", ({ server, company }) => aKiosk(server.url, company));
 
@@ -53,6 +54,13 @@ test("a kiosk knows a person by their payroll number and the PIN that HR was sho
   const pin = await aPin(company.hr, company.employee);
 
   expect(findByPin(await kiosk.send(SYNC_KIOSK), "17", pin)).toMatchObject({ givenName: "Emma" });
+});
+
+test("a PIN is not kept as the answer to its request", async ({ server, company: { hr, employee } }) => {
+  await aPin(hr, employee);
+  const send = () => sendWithHeaders(server, hr, { "idempotency-key": "one" }, ISSUE_PIN, { memberId: employee.id });
+
+  expect(await send()).not.toEqual(await send());
 });
 
 test("someone with no number gets no PIN", async ({ company: { hr, employee } }) => {

@@ -1,7 +1,7 @@
 import "./device-fields.ts";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { kioskInput, PAIRING_MINUTES } from "@hr/rules/terminals/kiosk/inputs";
-import { asMember } from "../../../graphql/as-member.ts";
+import { asMember, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
 import { issuePin, loadCredentials, replaceBadge } from "./credentials.ts";
@@ -78,8 +78,9 @@ builder.mutationFields((t) => ({
   }),
   issuePin: t.field({
     type: PinType,
-    description: "Replaces the person's PIN. No query shows it again.",
+    description: "Replaces the person's PIN. No query shows it again, and a repeat gives another.",
     args: { memberId: t.arg({ type: "Id" }) },
-    resolve: (_, { memberId }, request) => asMember(request, (context) => issuePin(context, memberId)),
+    // `asMember` would store the answer, with the PIN in it.
+    resolve: (_, { memberId }, request) => taskOf(request).inTransaction((context) => issuePin(context, memberId)),
   }),
 }));

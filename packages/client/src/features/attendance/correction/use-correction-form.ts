@@ -9,6 +9,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useForm, type Form } from "../../../forms/use-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccessTo } from "../../../session/use-access.ts";
 import { showToast } from "../../../ui/overlays/toasts.tsx";
 import type { DayRecord } from "../record/documents.ts";
 import { isCorrectionWaiting } from "../record/shown-day.ts";

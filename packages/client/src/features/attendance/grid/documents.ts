@@ -99,6 +99,8 @@ export interface GridView {
   month: CalendarMonth;
   search: string;
   siteId: string | null;
+  department?: string;
+  managerId?: string;
 }
 
 export type GridDay = ResultOf<typeof GRID_DAY>;

@@ -8,6 +8,7 @@ import { SearchField } from "../../../ui/fields/text-field.tsx";
 import { Screen, useBottomInset } from "../../../ui/layout/screen.tsx";
 import { Inline } from "../../../ui/layout/stack.tsx";
 import { space, useIsWide } from "../../../ui/theme.ts";
+import { PeopleFilters, usePeopleFilter } from "../../people/people-filters.tsx";
 import { SiteFilter } from "../../schedules/roster/filters.tsx";
 import { BatchHistory } from "../batches/batch-history.tsx";
 import { MONTH_PROBLEMS } from "./documents.ts";
@@ -33,13 +34,16 @@ export function MonthDesk({ month, siteId, views, status, warning, otherWork = [
   const wide = useIsWide();
   const bottom = useBottomInset();
   const [search, setSearch] = useState("");
-  const view = { month, search: wide ? search : "", siteId: siteId ?? null };
+  const view = { ...usePeopleFilter(), month, search: wide ? search : "", siteId: siteId ?? null };
   const problems = usePagedQuery(MONTH_PROBLEMS, { view });
   const found = problems.firstAnswer?.page;
 
   const stepper = <MonthStepper month={month} onChange={(other) => navigator.setParams({ month: other })} />;
-  const sites = (
-    <SiteFilter siteId={view.siteId} onChange={(other) => navigator.setParams({ siteId: other ?? undefined })} />
+  const filters = (
+    <>
+      <SiteFilter siteId={view.siteId} onChange={(other) => navigator.setParams({ siteId: other ?? undefined })} />
+      <PeopleFilters filters={["department", "managerId"]} />
+    </>
   );
   const offers = <Offers view={view} offers={found?.offers ?? []} otherWork={otherWork} />;
 
@@ -52,7 +56,7 @@ export function MonthDesk({ month, siteId, views, status, warning, otherWork = [
         {warning}
         {offers}
         <Inline wrap>
-          {sites}
+          {filters}
           <BatchHistory month={month} />
         </Inline>
       </>
@@ -73,7 +77,7 @@ export function MonthDesk({ month, siteId, views, status, warning, otherWork = [
         <View style={styles.search}>
           <SearchField value={search} onChange={setSearch} />
         </View>
-        {sites}
+        {filters}
       </Inline>
       {warning}
       {offers}

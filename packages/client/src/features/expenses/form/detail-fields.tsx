@@ -1,7 +1,10 @@
 import { PAYMENT_METHODS } from "@hr/rules/expenses/expense";
 import { hasMinusSign, withMinusSign } from "@hr/rules/money/typed-money";
+import { usesProjects } from "@hr/rules/organisation/areas";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { useState, type ReactNode } from "react";
+import { useWorkplace } from "../../../session/session-context.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { SwitchField } from "../../../ui/fields/switch-field.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
@@ -25,6 +28,7 @@ export function DetailFields(props: Props): ReactNode {
   const words = useExpenseText();
   const { failure } = props.form;
   const { project, customer, trip, paymentMethod, rechargeable, paidBy, category } = props.preview.facts;
+  const hint = t(usesProjects(useWorkplace().flags) ? "moreDetailsHint" : "paymentDetailsHint");
   const [open, setOpen] = useState(false);
   if (!open && failure instanceof Refusal && FOLDED_FIELDS.some((field) => failure.field?.startsWith(field)))
     setOpen(true);
@@ -53,7 +57,7 @@ export function DetailFields(props: Props): ReactNode {
     <Section>
       <Row
         title={t("moreDetails")}
-        subtitle={chosen.filter(Boolean).join(" · ") || t("moreDetailsHint")}
+        subtitle={chosen.filter(Boolean).join(" · ") || hint}
         onPress={() => setOpen(true)}
       />
     </Section>
@@ -63,6 +67,8 @@ export function DetailFields(props: Props): ReactNode {
 function BookingFields({ form, preview, options, stored }: Props): ReactNode {
   const t = useFormText();
   const words = useExpenseText();
+  const hasProjects = usesProjects(useWorkplace().flags);
+  const hasRecharge = useArea("recharge");
   const fixedCustomer = customerOfProject(options, form.values.project) && preview.facts.customer;
   const projectHint = fixedCustomer ? t("projectsCustomer", { name: fixedCustomer.name }) : undefined;
   const tripNames = new Map(
@@ -72,15 +78,19 @@ function BookingFields({ form, preview, options, stored }: Props): ReactNode {
 
   return (
     <>
-      <form.Field name="project">
-        {(field) => <field.Lookup optional lookup={projectLookup} label={words("project")} hint={projectHint} />}
-      </form.Field>
-      {!fixedCustomer && (
+      {hasProjects && (
+        <form.Field name="project">
+          {(field) => <field.Lookup optional lookup={projectLookup} label={words("project")} hint={projectHint} />}
+        </form.Field>
+      )}
+      {hasProjects && !fixedCustomer && (
         <form.Field name="customer">
           {(field) => <field.Lookup optional lookup={customerLookup} label={words("customer")} />}
         </form.Field>
       )}
-      <form.Field name="rechargeable">{(field) => <field.Switch label={words("rechargeable")} />}</form.Field>
+      {hasRecharge && (
+        <form.Field name="rechargeable">{(field) => <field.Switch label={words("rechargeable")} />}</form.Field>
+      )}
       {tripNames.size > 0 && !stored?.setByTrip && (
         <form.Field name="tripId">{(field) => <field.Select label={words("trip")} options={trips} />}</form.Field>
       )}

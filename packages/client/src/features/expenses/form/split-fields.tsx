@@ -1,8 +1,10 @@
 import { MAX_SPLITS } from "@hr/rules/expenses/expense";
+import { usesProjects } from "@hr/rules/organisation/areas";
 import { sumOf } from "@hr/rules/sum";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { Button, IconButton } from "../../../ui/button.tsx";
 import { FieldNote } from "../../../ui/fields/field.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
@@ -37,6 +39,7 @@ function Part({ form, options, index }: FieldsProps & { index: number }): ReactN
   const t = useFormText();
   const words = useExpenseText();
   const { splits } = form.values;
+  const hasProjects = usesProjects(useWorkplace().flags);
   const number = index + 1;
   const categories = options.categories
     .filter(({ id, kind, active }) => kind === "purchase" && (active || id === splits[index]?.categoryId))
@@ -59,11 +62,13 @@ function Part({ form, options, index }: FieldsProps & { index: number }): ReactN
       <form.Field name={`splits[${index}].categoryId`}>
         {(field) => <field.Select label={words("category")} options={categories} />}
       </form.Field>
-      <form.Field name={`splits[${index}].project`}>
-        {(field) => (
-          <field.Lookup optional lookup={projectLookup} label={words("project")} noneLabel={t("sameProject")} />
-        )}
-      </form.Field>
+      {hasProjects && (
+        <form.Field name={`splits[${index}].project`}>
+          {(field) => (
+            <field.Lookup optional lookup={projectLookup} label={words("project")} noneLabel={t("sameProject")} />
+          )}
+        </form.Field>
+      )}
     </Section>
   );
 }

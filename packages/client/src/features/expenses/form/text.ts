@@ -27,6 +27,7 @@ export const useFormText = defineText("expenseForm", {
   },
   projectsCustomer: { en: "Customer: {{name}}", it: "Cliente: {{name}}" },
   noTrip: { en: "No trip", it: "Nessuna trasferta" },
+  paymentDetailsHint: { en: "Payment, refund, VAT", it: "Pagamento, reso, IVA" },
   refundHint: { en: "The merchant gave this money back.", it: "L'esercente ha restituito questa somma." },
   vatRate: { en: "Rate, %", it: "Aliquota, %" },
   moreVat: { en: "VAT {{number}}", it: "IVA {{number}}" },

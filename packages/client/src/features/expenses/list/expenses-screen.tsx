@@ -1,4 +1,5 @@
 import { groupKeyOf, type ExpenseFilter, type ExpenseGrouping } from "@hr/rules/expenses/listing";
+import { usesProjects } from "@hr/rules/organisation/areas";
 import { sumOf } from "@hr/rules/sum";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useState, type ReactNode } from "react";
@@ -25,7 +26,10 @@ export default function ExpensesScreen(): ReactNode {
   const format = useFormat();
   const navigator = useNavigator();
   const summaryOf = useExpenseSummary();
-  const { currency } = useWorkplace().organisation;
+  const {
+    organisation: { currency },
+    flags,
+  } = useWorkplace();
   const [groupBy, setGroupBy] = useState<ExpenseGrouping>("month");
   const [filter, setFilter] = useState<ExpenseFilter>({});
   const { expenses, totals, isPartial } = useExpenseList(groupBy, filter);
@@ -72,8 +76,12 @@ export default function ExpensesScreen(): ReactNode {
           { heading: words("date"), cell: ({ date }) => format.date(date), share: 2 },
           { heading: words("untitled"), cell: (expense) => summaryOf(expense).title, share: 4 },
           { heading: words("category"), cell: ({ category }) => category?.name, share: 3 },
-          { heading: words("project"), cell: ({ project }) => project?.name, share: 4 },
-          { heading: words("trip"), cell: ({ trip }) => trip?.name, share: 2 },
+          ...(usesProjects(flags)
+            ? [{ heading: words("project"), cell: ({ project }: Expense) => project?.name, share: 4 }]
+            : []),
+          ...(flags.areas.includes("trips")
+            ? [{ heading: words("trip"), cell: ({ trip }: Expense) => trip?.name, share: 2 }]
+            : []),
           { heading: words("status"), cell: (expense) => <ExpenseBadge expense={expense} />, share: 2.5 },
           {
             heading: words("amount"),

@@ -21,8 +21,8 @@ import { useListText } from "./text.ts";
 export function ListSummary({ total, isFiltered }: { total: string; isFiltered: boolean }): ReactNode {
   const t = useListText();
   const navigator = useNavigator();
-  const expenses = useExpenseOptions().data?.expenses ?? [];
-  const count = freeExpenses(expenses).filter(({ status }) => status === "draft").length;
+  const options = useExpenseOptions().data;
+  const count = freeExpenses(options?.expenses ?? []).filter(({ status }) => status === "draft").length;
   return (
     <>
       <Inline justify="space-between" align="flex-end" wrap>

@@ -9,8 +9,8 @@ import { Segments } from "../../../ui/fields/segments.tsx";
 import { MonthStepper } from "../../../ui/fields/stepper.tsx";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
-import { useFileText } from "../file-options.ts";
 import { useIsWide } from "../../../ui/theme.ts";
+import { useFileText } from "../file-options.ts";
 import { PartlyTracked } from "../partly-tracked.tsx";
 import { usePayrollText } from "../text.ts";
 import { usePayrollMonth, type MonthOverview } from "../use-payroll-month.ts";
@@ -29,8 +29,7 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
   const t = useMonthText();
   const words = usePayrollText();
   const navigator = useNavigator();
-  const fileText = useFileText();
-  const [siteId, setSiteId] = useState<string | null>(null);
+
   const fileText = useFileText();
   const wide = useIsWide();
   const [siteId = null, setSiteId] = useAddressChoice(
@@ -92,8 +91,6 @@ function Month({ overview }: { overview: MonthOverview }): ReactNode {
             action={{ label: t("showGaps"), onPress: openFiles }}
           />
         )}
-        
-        <PartlyTracked overview={overview} />
       </PeopleList>
     </Screen>
   );

@@ -49,6 +49,7 @@ interface Props {
 function TermsForm({ person, history, choices, from }: Props): ReactNode {
   const t = useTermsText();
   const common = useCommonText();
+  const hasClocking = useArea("clocking");
   const hasTimesheets = useArea("timesheets");
   const confirm = useConfirm();
   const { form, corrects, previewSheet, followDate, remove } = useTermsForm(person.id, history, from);
@@ -92,9 +93,11 @@ function TermsForm({ person, history, choices, from }: Props): ReactNode {
           {() => <CycleStartField days={rotation} shifts={choices.shifts} date={validFrom} />}
         </form.Field>
       )}
-      <form.Field name="exemptFromClocking">
-        {(field) => <field.Switch label={t("exempt")} hint={t("exemptHint")} />}
-      </form.Field>
+      {hasClocking && (
+        <form.Field name="exemptFromClocking">
+          {(field) => <field.Switch label={t("exempt")} hint={t("exemptHint")} />}
+        </form.Field>
+      )}
       {hasTimesheets && (
         <form.Field name="keepsTimesheet">
           {(field) => <field.Switch label={t("keepsTimesheet")} hint={t("keepsTimesheetHint")} />}

@@ -27,7 +27,14 @@ export function DueList({ views }: { views: ReactNode }): ReactNode {
   const [chosen, setChosen] = useState<Payee | null>(null);
   const { member } = useWorkplace();
   const ChosenSheet = chosen?.owedAfter && chosen.memberId !== member.id ? RepaymentSheet : DueSheet;
-  const banners = (<><OpenRuns /><AccountsToConfirmBanner /></>);
+  const banners = (
+    <>
+      <OpenRuns />
+      <AccountsToConfirmBanner />
+      <HeldReports />
+      <CompanyPaidNote count={nextRun?.companyPaidExpenses ?? 0} />
+    </>
+  );
   return (
     <>
       <PayeeList
@@ -43,9 +50,6 @@ export function DueList({ views }: { views: ReactNode }): ReactNode {
             {nextRun && nextRun.people > 0 && (
               <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.people })} />
             )}
-            {header}
-            <AccountsToConfirmBanner />
-            <DueSummary />
           </>
         }
         exportName={t("due")}

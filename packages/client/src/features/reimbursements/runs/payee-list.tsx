@@ -24,7 +24,10 @@ interface Props<Item> extends Pick<ListProps<Item>, "header" | "filters"> {
 function adjustmentsOf({
   corrections,
   repayments,
-  privateCharges, owedBefore }: Pick<Payee, "corrections" | "repayments" | "privateCharges" | "owedBefore">): number { return corrections + repayments + privateCharges - owedBefore;
+  privateCharges,
+  owedBefore,
+}: Pick<Payee, "corrections" | "repayments" | "privateCharges" | "owedBefore">): number {
+  return corrections + repayments + privateCharges - owedBefore;
 }
 
 export function PayeeList<Item extends Payee>({
