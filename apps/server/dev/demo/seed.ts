@@ -11,6 +11,7 @@ import { seedCompany } from "./company.ts";
 import { seedExpenses } from "./expenses.ts";
 import { seedExtraTime } from "./extra-time.ts";
 import { seedLeave } from "./leave.ts";
+import { seedMissingOuts } from "./month-grid.ts";
 import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
 import { seedPlant } from "./plant.ts";
@@ -38,6 +39,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await closeOldTrips(demo);
   await seedRecharge(demo);
   await seedPlant(demo);
+  await seedMissingOuts(demo);
   await seedPayroll(demo);
   await seedReports(demo);
   await readOldNotices(demo);

@@ -21,8 +21,12 @@ async function aLongDay({ employee }, server) {
   return { days: await seenDays(employee, "2027-03-02"), entry: "free" };
 }
 
-async function anAbsence({ employee }, server) {
-  server.setTime("2027-03-02T09:00:00+01:00");
+async function aMissingOut({ employee }, server) {
+  await aWorkDay(server, employee, "2027-03-02", ["09:00"]);
+  return { days: await seenDays(employee, "2027-03-02") };
+}
+
+async function aDayWithoutPunches({ employee }) {
   return { days: await seenDays(employee, "2027-03-01"), categoryId: await absenceCategoryId(employee) };
 }
 
@@ -34,7 +38,11 @@ async function aBatch(company) {
 
 export const operations = {
   monthGrid: { answers: ANY_MANAGER_OR_HR, document: `{ monthGrid(${MARCH}) { count } }` },
-  monthProblems: { answers: ANY_MANAGER_OR_HR, document: `{ monthProblems(${MARCH}) { count } }`, arrange: anAbsence },
+  monthProblems: {
+    answers: ANY_MANAGER_OR_HR,
+    document: `{ monthProblems(${MARCH}) { count } }`,
+    arrange: aMissingOut,
+  },
   gridDays: {
     answers: OWNER_MANAGER_AND_HR,
     document: `query ($memberId: Id!) { gridDays(memberId: $memberId, month: "2027-03") { date } }`,
@@ -51,8 +59,8 @@ export const operations = {
     arrange: aBatch,
   },
   correctDays: { answers: OUR_HR, document: CORRECT_DAYS, arrange: aCorrection },
-  recordLeaveOnDays: { answers: OUR_HR, document: RECORD_LEAVE, arrange: anAbsence },
-  acceptDays: { answers: OUR_HR, document: ACCEPT_DAYS, arrange: anAbsence },
+  recordLeaveOnDays: { answers: OUR_HR, document: RECORD_LEAVE, arrange: aDayWithoutPunches },
+  acceptDays: { answers: OUR_HR, document: ACCEPT_DAYS, arrange: aMissingOut },
   changeShiftOnDays: { answers: OUR_SUPERVISORS, document: CHANGE_SHIFT, arrange: aLongDay },
   decideExtraTimeOnDays: { answers: OUR_SUPERVISORS, document: PAY_EXTRA_TIME, arrange: aLongDay },
   undoDayBatch: { answers: only("hr"), document: UNDO_BATCH, arrange: aBatch },

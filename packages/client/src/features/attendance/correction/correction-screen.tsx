@@ -69,7 +69,7 @@ function DayForm({ record, reason, onChangeDate }: Props): ReactNode {
         value={day.date}
         onChange={(date) => onChangeDate(date, form.values.reason)}
       />
-      <PunchTimeFields form={form} day={day} />
+      <PunchTimeFields form={form} day={day} hint={t("timesHint")} />
       <form.Field name="reason">{(field) => <field.Text label={t("reason")} />}</form.Field>
       {form.values.reason === "" && (
         <Inline wrap>

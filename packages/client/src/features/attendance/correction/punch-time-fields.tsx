@@ -3,7 +3,7 @@ import { countsIfApproved } from "@hr/rules/attendance/stored-punch";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
@@ -14,20 +14,16 @@ import { useAttendanceText } from "../text.ts";
 import { useCorrectionText } from "./text.ts";
 import { typedPair, type CorrectionForm } from "./use-correction-form.ts";
 
-const COMPACT_FIELD_WIDTH = 150;
-
 interface Props {
   form: CorrectionForm;
   day: ExplainedDay;
-  /** For a panel that has more to show. */
-  compact?: boolean;
+  hint?: string;
 }
 
-export function PunchTimeFields({ form, day, compact }: Props): ReactNode {
+export function PunchTimeFields({ form, day, hint }: Props): ReactNode {
   const t = useCorrectionText();
   const words = useAttendanceText();
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
   const { punches } = form.values;
   const { date, plan } = day;
   const stored = day.punches.filter(countsIfApproved).map(readPunch);
@@ -39,13 +35,13 @@ export function PunchTimeFields({ form, day, compact }: Props): ReactNode {
   }
 
   return (
-    <Section padded title={t("times")} footnote={compact ? undefined : t("timesHint")}>
+    <Section padded title={t("times")} footnote={hint}>
       <View style={styles.fields}>
         {punches.map((punch, index) => {
           const pair = Math.floor(index / 2) + 1;
           const label = pair === 1 ? words(punch.kind) : `${words(punch.kind)} ${pair}`;
           return (
-            <View key={label} style={[styles.field, compact && { flexBasis: COMPACT_FIELD_WIDTH * fontScale }]}>
+            <View key={label} style={styles.field}>
               <form.Field name={`punches[${index}].time`}>
                 {(field) => <field.Time optional label={label} hint={otherDay(dates[index])} />}
               </form.Field>

@@ -75,7 +75,7 @@ export function DayDetail({ day, onCorrected, onLeave }: Props): ReactNode {
             onCorrect={mayCorrect && !isCorrecting ? () => setWantsToCorrect(true) : undefined}
           />
           <ExtraTimeSection memberId={memberId} date={date} />
-          <DayFigures day={record.day} />
+          <DayFigures day={record.day} withPlan={false} />
           <DayExplanation day={record.day} />
           <DayChanges memberId={memberId} date={date} />
           <Section>
@@ -102,7 +102,7 @@ function Correction({ record, day, onSaved }: { record: DayRecord; day: GridDay;
   const { form, isRequest } = useCorrectionForm(record, { reason, suggestion, onSaved });
   return (
     <FailureContext value={form.failure}>
-      <PunchTimeFields compact form={form} day={record.day} />
+      <PunchTimeFields form={form} day={record.day} />
       <form.Field name="reason">{(field) => <field.Text label={t("reason")} />}</form.Field>
       <FormFailure form={form} />
       <Button label={t(isRequest ? "send" : "save")} busy={form.busy} onPress={form.submit} />

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, gap: space.s, paddingHorizontal: space.l, paddingVertical: space.s },
   views: { minWidth: 200 },
   month: { width: 250 },
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 140, marginLeft: space.s },
 });

@@ -42,7 +42,7 @@ export function ProblemList({ problems, header }: { problems: Paged<GridDay>; he
 
     const trailing = (
       <Inline gap="none">
-        <Button kind="secondary" {...fix} />
+        <Button key={keyOf(day)} kind="secondary" {...fix} />
         <IconButton icon={ChevronRight} label={t("open", { name: day.name, day: title })} onPress={open} />
       </Inline>
     );

@@ -12,13 +12,13 @@ import type { ExplainedDay } from "./documents.ts";
 import { useDayRemarks } from "./shown-day.ts";
 import { useRecordText } from "./text.ts";
 
-export function DayFigures({ day }: { day: ExplainedDay }): ReactNode {
+export function DayFigures({ day, withPlan = true }: { day: ExplainedDay; withPlan?: boolean }): ReactNode {
   const remarksOf = useDayRemarks();
   const remarks = remarksOf(day);
   return (
     <Section padded>
       <DayBadge day={day} />
-      <Plan plan={day.plan} />
+      {withPlan && <Plan plan={day.plan} />}
       <CountedFigure countedMinutes={day.countedMinutes} dueMinutes={day.dueMinutes} />
       <Breakdown minutes={day} />
       {remarks ? <Text colour="muted">{remarks}</Text> : null}

@@ -1,32 +1,24 @@
 import { datesOf, periodOfMonth } from "@hr/rules/calendar/dates";
-import ArrowRight from "lucide-react-native/icons/arrow-right";
 import UserCheck from "lucide-react-native/icons/user-check";
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { Outage } from "../../../../api/outage.ts";
-import { useDevice } from "../../../../device/device-context.ts";
-import { useFailureText } from "../../../../refusals/use-failure-text.ts";
-import { useCommonText } from "../../../../text/common-text.ts";
-import { Banner } from "../../../../ui/banner.tsx";
-import { Chip } from "../../../../ui/chip.tsx";
 import { EmptyState } from "../../../../ui/empty-state.tsx";
 import { useGridFrame, useRowHeight } from "../../../../ui/grid/grid-frame.ts";
-import { boundsOf, isSameCell, only } from "../../../../ui/grid/selection.ts";
+import { isSameCell, only } from "../../../../ui/grid/selection.ts";
 import { Inline } from "../../../../ui/layout/stack.tsx";
 import { Loaded } from "../../../../ui/loaded.tsx";
-import { Text } from "../../../../ui/text.tsx";
 import { space } from "../../../../ui/theme.ts";
 import { BatchSheet } from "../../batches/batch-sheet.tsx";
 import { useTeamText } from "../../team/text.ts";
 import type { GridView, MonthProblems } from "../documents.ts";
 import { useGridText } from "../text.ts";
 import { useColumns } from "./columns.ts";
+import { GridFooter } from "./grid-footer.tsx";
 import { GridHeading } from "./grid-heading.tsx";
 import { GridRow } from "./grid-row.tsx";
-import { Legend } from "./legend.tsx";
 import { SelectionPanel } from "./selection-panel.tsx";
 import { ROWS_OF_A_PAGE, usePeopleCount } from "./use-grid-people.ts";
-import { useMonthGrid, type MonthGrid } from "./use-month-grid.ts";
+import { useMonthGrid } from "./use-month-grid.ts";
 
 const HALF_A_PAGE = ROWS_OF_A_PAGE / 2;
 
@@ -81,7 +73,7 @@ function Grid({ view, problems, count, width, children }: Props & { count: numbe
 
   function renderRow({ item: row }: { item: number }): ReactElement {
     const isSelected = (hasPanel || !isSameCell(anchor, focus)) && grid.selectedRows.includes(row);
-    const [firstSelected, lastSelected] = isSelected ? boundsOf(selection, "column") : [];
+    const [firstSelected, lastSelected] = isSelected ? grid.selectedColumns : [];
     return (
       <GridRow
         person={grid.personAt(row)}
@@ -123,51 +115,10 @@ function Grid({ view, problems, count, width, children }: Props & { count: numbe
         </View>
         {hasPanel && <SelectionPanel grid={grid} dates={dates} />}
       </View>
-      <Footer grid={grid} problemCount={problems?.count ?? 0}>
+      <GridFooter grid={grid} problemCount={problems?.count ?? 0}>
         {children}
-      </Footer>
+      </GridFooter>
       {grid.batch && <BatchSheet batch={grid.batch} onClose={() => grid.setBatch(null)} />}
-    </>
-  );
-}
-
-function Footer({
-  grid,
-  problemCount,
-  children,
-}: {
-  grid: MonthGrid;
-  problemCount: number;
-  children: ReactNode;
-}): ReactNode {
-  const t = useGridText();
-  const common = useCommonText();
-  const failureText = useFailureText();
-  const hasMouse = useDevice().page?.hasMouse;
-  const { stalled } = grid;
-  return (
-    <>
-      {stalled && (
-        <Banner
-          tone="warning"
-          message={failureText(stalled.error ?? new Outage("offline"))}
-          action={{ label: common("tryAgain"), onPress: stalled.refetch }}
-        />
-      )}
-      <Legend />
-      <Inline wrap justify="flex-end">
-        {problemCount > 0 && (
-          <Chip text={t("next", { number: problemCount })} icon={ArrowRight} onPress={grid.goToNextProblem} />
-        )}
-        <View style={styles.keys}>
-          {hasMouse && (
-            <Text variant="caption" colour="muted">
-              {t("keys")}
-            </Text>
-          )}
-        </View>
-        {children}
-      </Inline>
     </>
   );
 }
@@ -176,5 +127,4 @@ const styles = StyleSheet.create({
   desk: { flex: 1, gap: space.s },
   split: { flex: 1, flexDirection: "row", gap: space.s },
   grid: { flex: 1 },
-  keys: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
 });

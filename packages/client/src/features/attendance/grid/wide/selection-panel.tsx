@@ -3,7 +3,6 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { periodAround } from "@hr/rules/leave/span";
 import type { ReactNode } from "react";
 import { useFormat } from "../../../../text/use-format.ts";
-import { boundsOf } from "../../../../ui/grid/selection.ts";
 import { Section } from "../../../../ui/layout/section.tsx";
 import { Spinner } from "../../../../ui/loaded.tsx";
 import { Row } from "../../../../ui/row.tsx";
@@ -22,7 +21,7 @@ export function SelectionPanel({ grid, dates }: { grid: MonthGrid; dates: Calend
   const t = useGridText();
   const format = useFormat();
   const { selection, selectedRows, personAt } = grid;
-  const [first, last] = boundsOf(selection, "column");
+  const [first, last] = grid.selectedColumns;
   const people = selectedRows.flatMap((row) => personAt(row) ?? []);
   const days = people.flatMap((person) => person.days.slice(first, last + 1));
   const period = periodAround(dates.slice(first, last + 1).map((date) => ({ start: date, end: date })));

@@ -23,6 +23,8 @@ export interface MonthGrid extends CellSelection, GridPeople {
   ticked: number[];
   /** Those, or else the rows of the selection. */
   selectedRows: number[];
+  /** Ticked people are selected for the whole month, until some days are chosen. */
+  selectedColumns: [first: number, last: number];
   hasPanel: boolean;
   batch: Batch | null;
   setBatch: (batch: Batch | null) => void;
@@ -37,12 +39,14 @@ export interface MonthGrid extends CellSelection, GridPeople {
 export function useMonthGrid({ view, last, rowsInView, problems, reveal }: Options): MonthGrid {
   const showFailure = useShowFailure();
   const [ticked, setTicked] = useState<number[]>([]);
+  const [hasChosenDays, setHasChosenDays] = useState(false);
   const [hasPanel, setHasPanel] = useState(false);
   const [batch, setBatch] = useState<Batch | null>(null);
   const fixOf = useQuickFix(setBatch);
   const cells = useCellSelection({ last, onChoose: open, onKey, reveal });
   const { focus } = cells.selection;
   const selectedRows = ticked.length > 0 ? ticked : rowsOf(cells.selection);
+  const isWholeMonth = ticked.length > 0 && !hasChosenDays;
   const people = useGridPeople(view, [
     ...rowsInView,
     focus.row,
@@ -51,6 +55,7 @@ export function useMonthGrid({ view, last, rowsInView, problems, reveal }: Optio
 
   function open(selection: Selection): void {
     cells.select(selection);
+    setHasChosenDays(true);
     setHasPanel(true);
   }
 
@@ -60,11 +65,11 @@ export function useMonthGrid({ view, last, rowsInView, problems, reveal }: Optio
     setHasPanel(false);
   }
 
-  /** The first tick takes the whole month. */
   function toggle(row: number): void {
-    const [firstColumn, lastColumn] = ticked.length === 0 ? [0, last.column] : boundsOf(cells.selection, "column");
+    if (ticked.length === 0) setHasChosenDays(false);
     setTicked(ticked.includes(row) ? ticked.filter((other) => other !== row) : [...ticked, row]);
-    open({ anchor: { row, column: lastColumn }, focus: { row, column: firstColumn } });
+    cells.select({ anchor: { ...cells.selection.anchor, row }, focus: { ...focus, row } });
+    setHasPanel(true);
   }
 
   /** For the ticked people, or else for everyone. */
@@ -109,6 +114,7 @@ export function useMonthGrid({ view, last, rowsInView, problems, reveal }: Optio
     ...people,
     ticked,
     selectedRows,
+    selectedColumns: isWholeMonth ? [0, last.column] : boundsOf(cells.selection, "column"),
     hasPanel,
     batch,
     setBatch,
