@@ -14,6 +14,7 @@ import { seedExtraTime } from "./extra-time.ts";
 import { seedKiosk } from "./kiosk.ts";
 import { seedLeave } from "./leave.ts";
 import { seedLogo } from "./logo.ts";
+import { seedMissingOuts } from "./month-grid.ts";
 import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
 import { seedPayslips } from "./payslips.ts";
@@ -47,6 +48,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedPlant(demo);
   await seedPunchFiles(demo);
   await seedKiosk(demo);
+  await seedMissingOuts(demo);
   await seedPayroll(demo);
   await seedPayslips(demo);
   await seedReports(demo);
