@@ -11,7 +11,7 @@ test("a consultant in São Paulo downloads the month as it was worked in Milan",
   await approve(manager, await aCorrection(employee, { date: "2024-03-01", times: ["00:30", "08:30"] }));
   await signIn(page, consultant, "/payroll?month=2024-02");
   await press(page, "Next month");
-  await expect(shown(page, "8 h")).toBeVisible();
+  await expect(page.getByRole("row", { name: /^Emma Employee/ }).getByText("8 h", { exact: true })).toBeVisible();
 
   const download = page.waitForEvent("download");
   await press(page, "Download CSV");

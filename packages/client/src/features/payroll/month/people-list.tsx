@@ -56,7 +56,7 @@ const PEOPLE = graphql(`
 `);
 
 const NO_BREAK_SPACE = "\u00A0";
-const NARROWEST_COLUMN = 112;
+const NARROWEST_COLUMN = 124;
 const DIGIT_WIDTH = 8;
 
 type Person = ResultOf<typeof PEOPLE>["page"]["items"][number];
@@ -99,7 +99,7 @@ export function PeopleList({ selection, monthStepper, siteFilter, children }: Pr
     const amountOf = (person: Person): number => person.totals.find((total) => total.key === key)?.[unit] ?? 0;
     const shown = inDays ? format.number : format.duration;
     return {
-      heading: code ? `${code} · ${name}` : name,
+      heading: code && code !== name ? `${code} · ${name}` : name,
       figure: true,
       // The total is the column's longest figure.
       minWidth: Math.max(NARROWEST_COLUMN, (shown(sum[unit]).length + 2) * DIGIT_WIDTH),
