@@ -45,12 +45,6 @@ export function SettlementParts({ settlement }: { settlement: Settlement }): Rea
   );
 }
 
-export function OwingBadge({ owed }: { owed: number }): ReactNode {
-  const t = useReimbursementsText();
-  const money = useAccountingMoney();
-  return owed > 0 && <Badge tone="warning" label={t("toPayBack", { amount: money.format(owed) })} />;
-}
-
 export function OwingBanner({ owed }: { owed: number }): ReactNode {
   const t = useReimbursementsText();
   const amount = useAccountingMoney().format(owed);
