@@ -11,6 +11,7 @@ import { List } from "../../../ui/list.tsx";
 import type { RowProps } from "../../../ui/row.tsx";
 import { PushInvitation } from "../../notifications/phone/permission-banners.tsx";
 import { usePermission } from "../../notifications/phone/use-permission.ts";
+import type { MarksOf } from "../request/use-marks.ts";
 import { useRequestRow } from "../request/use-request-row.tsx";
 import { ApproveAllSheet } from "./approve-all-sheet.tsx";
 import { useExtraTimeCount } from "./inbox-counts.tsx";
@@ -25,11 +26,12 @@ interface Props {
   /** The record that is shown beside the list. */
   openId: string | undefined;
   isOpenedByKey: boolean;
+  marksOf: MarksOf;
   onOpen: (item: InboxItem) => void;
   onApproved: (items: InboxItem[]) => void;
 }
 
-export function InboxList({ inbox, filter, openId, isOpenedByKey, onOpen, onApproved }: Props): ReactNode {
+export function InboxList({ inbox, filter, openId, isOpenedByKey, marksOf, onOpen, onApproved }: Props): ReactNode {
   const t = useInboxText();
   const requestRow = useRequestRow();
   const { member } = useWorkplace();
@@ -38,7 +40,9 @@ export function InboxList({ inbox, filter, openId, isOpenedByKey, onOpen, onAppr
   const nothingForMe = useExtraTimeCount() > 0 ? "nothingElseForMe" : "nothingForMe";
   // A copy, so that a request that arrives after the first tap is not approved unseen by the second.
   const [toApprove, setToApprove] = useState<InboxItem[] | null>(null);
-  const clean = (inbox.data ?? []).filter(({ warnings }) => warnings === 0).slice(0, MAX_APPROVED_AT_ONCE);
+  const clean = (inbox.data ?? [])
+    .filter(({ warnings, stepId }) => warnings === 0 && marksOf(stepId).ids.length === 0)
+    .slice(0, MAX_APPROVED_AT_ONCE);
   const isOwn = filter.waitingFor === "me";
 
   function rowOf(item: InboxItem): RowProps {

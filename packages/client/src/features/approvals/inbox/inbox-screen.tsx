@@ -5,6 +5,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { SplitView } from "../../../ui/layout/split-view.tsx";
 import { useIsWide } from "../../../ui/theme.ts";
 import { RequestView } from "../request/request-view.tsx";
+import { useMarks } from "../request/use-marks.ts";
 import { InboxKeys } from "./inbox-keys.tsx";
 import { InboxList } from "./inbox-list.tsx";
 import { InboxTabs } from "./inbox-tabs.tsx";
@@ -32,6 +33,7 @@ export default function InboxScreen(): ReactNode {
 function Items({ filter }: { filter: InboxFilter }): ReactNode {
   const navigator = useNavigator();
   const wide = useIsWide();
+  const marksOf = useMarks();
   const inbox = useInbox(filter);
   const { item, isOpenedByKey, open, moveOn } = useOpenItem(inbox.data ?? []);
 
@@ -47,6 +49,7 @@ function Items({ filter }: { filter: InboxFilter }): ReactNode {
           filter={filter}
           openId={wide ? item?.subjectId : undefined}
           isOpenedByKey={isOpenedByKey}
+          marksOf={marksOf}
           onOpen={wide ? open : openAsScreen}
           onApproved={moveOn}
         />
@@ -57,6 +60,7 @@ function Items({ filter }: { filter: InboxFilter }): ReactNode {
             key={item.subjectId}
             subject={item.subject}
             subjectId={item.subjectId}
+            marksOf={marksOf}
             onDecided={() => moveOn([item])}
           />
         )

@@ -3,15 +3,17 @@ import { Header } from "../../../navigation/header.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { subjectInAddress, useSubjectName } from "../subjects.ts";
 import { RequestView } from "./request-view.tsx";
+import { useMarks } from "./use-marks.ts";
 
 export default function RequestScreen(address: { subject: string; id: string }): ReactNode {
   const subjectName = useSubjectName();
   const navigator = useNavigator();
+  const marksOf = useMarks();
   const subject = subjectInAddress(address.subject);
   return (
     <>
       <Header title={subjectName(subject)} />
-      <RequestView subject={subject} subjectId={address.id} onDecided={navigator.back} />
+      <RequestView subject={subject} subjectId={address.id} marksOf={marksOf} onDecided={navigator.back} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { Subject } from "@hr/rules/approvals/subjects";
-import { Suspense, useState, type ReactNode } from "react";
+import { Suspense, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
-import { useSlots, type SentBack } from "../../../slots.ts";
+import { useSlots } from "../../../slots.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
@@ -16,16 +16,18 @@ import { WithdrawButton } from "../trail/withdraw-button.tsx";
 import { DecisionButtons } from "./decision-buttons.tsx";
 import { ReassignButton } from "./reassign-button.tsx";
 import { useRequestText } from "./text.ts";
+import type { MarksOf } from "./use-marks.ts";
 import { useRequestRow } from "./use-request-row.tsx";
 
 interface Props {
   subject: Subject;
   subjectId: string;
+  marksOf: MarksOf;
   onDecided: () => void;
 }
 
 /** A request with all that its decision needs. It fills a screen, or stands beside the inbox. */
-export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode {
+export function RequestView({ subject, subjectId, marksOf, onDecided }: Props): ReactNode {
   const t = useRequestText();
   const rowOf = useRequestRow();
   const { member } = useWorkplace();
@@ -34,7 +36,7 @@ export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode
   const round = history.data?.rounds[0];
   const stepId = history.data?.stepToDecide;
 
-  const sentBack = useSentBack(stepId);
+  const sentBack = stepId ? marksOf(stepId) : undefined;
 
   function footer(): ReactNode {
     if (round && stepId)
@@ -73,17 +75,6 @@ export function RequestView({ subject, subjectId, onDecided }: Props): ReactNode
       </Loaded>
     </Screen>
   );
-}
-
-/** Marks belong to one step, since a report that is submitted again may have other lines. */
-function useSentBack(stepId: string | null | undefined): SentBack | undefined {
-  const [idsByStep, setIdsByStep] = useState<Record<string, string[]>>({});
-  if (!stepId) return undefined;
-  const ids = idsByStep[stepId] ?? [];
-  return {
-    ids,
-    toggle: (id) => setIdsByStep({ [stepId]: ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id] }),
-  };
 }
 
 function OpenRecord({ round }: { round: Round }): ReactNode {
