@@ -29,7 +29,7 @@ export function mayHoldPunch(line: string): boolean {
   return /\d\d/.test(line);
 }
 
-export function textAt(line: SplitLine, { from, to }: Place): string {
+function textAt(line: SplitLine, { from, to }: Place): string {
   const part = line.slice(from - 1, to);
   return (typeof part === "string" ? part : part.join(" ")).trim();
 }

@@ -165,8 +165,8 @@ test("every Out that counts closes an In of its own work day", async () => {
     fc.property(shift, anyTaps, (hours, taps) => {
       const counted = settle(taps, { shift: hours }).flatMap(({ punch }) => punch ?? []);
 
-      for (const [index, { kind, workDate }] of counted.entries()) {
-        if (kind === "out") expect(counted[index - 1]).toMatchObject({ kind: "in", workDate });
+      for (const out of counted.filter(({ kind }) => kind === "out")) {
+        expect(counted[counted.indexOf(out) - 1]).toMatchObject({ kind: "in", workDate: out.workDate });
       }
     }),
     SEEDED,

@@ -34,7 +34,7 @@ export interface UnreadableLine extends Pick<Refusal, "code" | "values"> {
   text: string;
 }
 
-export interface PunchFile {
+interface PunchFile {
   /** The one that reads most of the first lines. Null if none reads any. */
   layout: NamedLayout | null;
   /** A line that is likely to hold a punch. */
