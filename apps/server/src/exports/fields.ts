@@ -42,7 +42,7 @@ async function loadExport({ db, member, organisation, runtime }: MemberContext, 
     .select(["status", "progress", "fileName"])
     .where("id", "=", id)
     .where("memberId", "=", member.id)
-    .where("accountId", "=", accountOf(member.id))
+    .where("accountId", "is not distinct from", accountOf(member.id))
     .where("rightsKey", "=", rightsKey(member))
     .executeTakeFirstOrThrow(notAllowed);
   if (fileName === null) return { status, progress, file: null };

@@ -1,4 +1,6 @@
 import { hash } from "node:crypto";
+import { EXPORT_SHEET } from "@hr/testing/payroll";
+import { readPdf } from "@hr/testing/pdf-files";
 import { expect } from "vitest";
 import { downloadExport } from "../download-export.ts";
 import { expectedAnswer } from "./corrections.ts";
@@ -15,6 +17,15 @@ for (const record of storedJson("exports.json")) {
     expect({ fileName: name, lines: bytes.toString().split("\n") }).toEqual(expectedAnswer(record));
   });
 }
+
+test("a month that version 1 closed has attendance sheets, with each day's plan", async ({ server, company }) => {
+  const { emma } = company;
+
+  const id = await emma.send(EXPORT_SHEET, { month: "2026-03", memberId: emma.id });
+
+  const [page] = await readPdf((await downloadExport(server, emma, id)).bytes);
+  expect(page.lines).toContainEqual(expect.stringMatching(/^Wed 11 Mar 8 h 6 h Time off \(ROL\) 2 h/));
+});
 
 test("an upgrade keeps a photo receipt", async ({ company: { emma, files } }) => {
   const link = await emma.send(RECEIPT_LINK, { id: files.photoReceipt.id });

@@ -23,9 +23,12 @@ function elementOf(item: string) {
       </Voce>`;
 }
 
+function withItems(movements: string, number: string) {
+  const items = LEFT_OUT[number]?.map(elementOf).join("");
+  return items ? `${movements}\n    <VociRetributive>${items}\n    </VociRetributive>` : movements;
+}
+
 export function addMonthlyItems(file) {
-  const withItems = (person, number) =>
-    `${person}\n    <VociRetributive>${LEFT_OUT[number].map(elementOf).join("")}\n    </VociRetributive>`;
   file.lines = file.lines
     .join("\n")
     .replace(/CodDipendenteUfficiale="(\d+)".*?<\/Movimenti>/gs, withItems)

@@ -215,5 +215,5 @@ test("an employee's sheet is one page with their own punches", async ({ server, 
 
   const pages = await readPdf(bytes);
   expect([name, pages.length]).toEqual(["emma-employee-2027-03-v1.pdf", 1]);
-  expect(pages[0].lines).toContainEqual(expect.stringMatching(/2 Mar 09:00–17:00 8 h 8 h Meal vouchers$/));
+  expect(pages[0].lines).toContainEqual(expect.stringMatching(/2 Mar 09:00– ?17:00 8 h 8 h Meal vouchers$/));
 });
