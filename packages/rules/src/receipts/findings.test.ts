@@ -150,3 +150,11 @@ test("only the lines of a value that nothing bears out are read again", () => {
 
   expect(linesInDoubt(first, [], TODAY)).toEqual([{ text: "Total 12.50", confidence: 95 }]);
 });
+
+test("of a long receipt, only the sums and the last items are read again", () => {
+  const lines = transcriptOf(`Shop Ltd | Via Roma 1 | ${"Milk 1.00 | ".repeat(60)}Total 8?.?? | Cash 90.00`);
+
+  const inDoubt = linesInDoubt(lines, [], TODAY);
+
+  expect(inDoubt).toEqual(lines.slice(-16));
+});

@@ -5,7 +5,7 @@ import { withoutBuyer } from "./buyer.ts";
 import { findCurrency } from "./currency.ts";
 import { findDate, mayHoldDate, namesDateOfIssue } from "./date.ts";
 import { findMerchant, headingOf } from "./merchant.ts";
-import { isAboutMoney, moneyLinesOf } from "./money-lines.ts";
+import { hasLabel, isAboutMoney, moneyLinesOf } from "./money-lines.ts";
 import { findPaymentMethod, type PrintedMethod } from "./payment-method.ts";
 import type { ReadingState } from "./reading-state.ts";
 import { findTotal } from "./total.ts";
@@ -46,6 +46,9 @@ const LEAD_AFTER_MORE_TRIES = { total: 3, date: 2, merchant: 3 };
 
 /** A strong rival leaves doubt however strong the winner is, so the lead must be this share of the weight too. */
 const LEAST_SHARE = 0.35;
+
+/** Each line that is read again costs time, and a long list of items hardly ever adds up without a misreading. */
+const MAX_MONEY_LINES_IN_DOUBT = 16;
 
 function ifAhead<Value>(winner: Winner<Value> | null, lead: number): Value | null {
   return winner && winner.lead >= Math.max(lead, winner.weight * LEAST_SHARE) ? winner.value : null;
@@ -107,6 +110,14 @@ export function findingsInText(text: string, today: CalendarDate, buyerName: str
   };
 }
 
+/** A long receipt loses its first items. */
+function moneyLinesInDoubt<Line extends TranscriptLine>(lines: Line[]): Line[] {
+  const money = lines.filter(({ text }) => isAboutMoney(text));
+  const excess = Math.max(0, money.length - MAX_MONEY_LINES_IN_DOUBT);
+  const firstItems = money.filter(({ text }) => !hasLabel(text)).slice(0, excess);
+  return money.filter((line) => !firstItems.includes(line));
+}
+
 /** The lines of the first try that bear on a value which the tries so far have not settled. */
 export function linesInDoubt<Line extends TranscriptLine>(
   first: Line[],
@@ -119,9 +130,8 @@ export function linesInDoubt<Line extends TranscriptLine>(
   // A name alone is not worth a third try.
   if (total && date && !isFirst) return [];
   const heading = merchant ? [] : first.slice(0, headingOf(first).length + 1);
-  return first.filter(
-    (line) => heading.includes(line) || (!total && isAboutMoney(line.text)) || (!date && mayHoldDate(line.text)),
-  );
+  const money = total ? [] : moneyLinesInDoubt(first);
+  return first.filter((line) => heading.includes(line) || money.includes(line) || (!date && mayHoldDate(line.text)));
 }
 
 export function outcomeOf({ total, date, merchant }: Findings): ReadingState {

@@ -16,7 +16,7 @@ const NOT_A_NAME =
 
 /** What else heads an Italian receipt: the proprietor, the street, the town with its province, and the columns' titles. */
 const NOT_THE_SHOP = [
-  /^(DI \S+ \S|GESTIONE|GESTORE|TITOLARE|INH\b|INHABER)/,
+  /^(DI (D[AEI]\w* |L[AO] )?\S+ \S+$|DI .*&|GESTIONE|GESTORE|TITOLARE|INH\b|INHABER)/,
   /^(VIA|VIALE|V\.LE|CORSO|C\.SO|PIAZZA|PIAZZALE|P\.Z?ZA|P\.LE|LARGO|VICOLO|STRADA|LOC|LOCALITA|FRAZ)\b/,
   /\([A-Z]{2}\)$/,
   /DESCRIZIONE|PREZZO|PRESTAZIONE|\bIVA\b/,

@@ -46,6 +46,10 @@ export function isAboutMoney(text: string): boolean {
   return isLabel || TAX_TABLE.test(words) || /\d ?[.,] ?\d\d/.test(words);
 }
 
+export function hasLabel(text: string): boolean {
+  return roleOf(wordsOf(text)) !== "other";
+}
+
 /** The lines that hold an amount, each with the part that it plays on a receipt. */
 export function moneyLinesOf(transcript: Transcript, decimals: number): MoneyLine[] {
   const lines = transcript.map(({ text }) => wordsOf(text));

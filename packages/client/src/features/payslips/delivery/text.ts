@@ -44,7 +44,7 @@ export const useDeliveryText = defineText("delivery", {
   noCode: { en: "No codice fiscale", it: "Manca il codice fiscale" },
   noPage: { en: "No page of their own", it: "Nessuna pagina propria" },
   nobody: { en: "Names nobody", it: "Nessun codice fiscale" },
-  stranger: { en: "Unknown codice fiscale", it: "Codice fiscale sconosciuto" },
+  stranger: { en: "Unknown code", it: "Codice ignoto" },
   several: { en: "Names several people", it: "Più codici fiscali" },
   someoneElse: { en: "Names someone else", it: "Codice fiscale di altri" },
   given: { en: "Given to {{name}}", it: "Assegnata a {{name}}" },
