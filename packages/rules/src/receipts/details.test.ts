@@ -31,6 +31,10 @@ describe("an Italian shop's name", () => {
   });
 });
 
+test("two letters in brackets within a company's name are no province", () => {
+  expect(read("HARBOUR FOODS (UK) LTD | 1 High Street | Total 9.00").merchant).toBe("HARBOUR FOODS (UK)");
+});
+
 test.for([
   ["P.IVA 01234567897", "IT01234567897"],
   ["C.F./P.I. O1234567897", "IT01234567897"],

@@ -14,13 +14,14 @@ const ADDRESS =
 const NOT_A_NAME =
   /INVOICE|RECEIPT|WELCOME|THANK|\bCOPY\b|DOCUMENTO|SCONTRINO|RICEVUTA|FATTURA|BENVENUT|GRAZIE|RECHNUNG|QUITTUNG|BELEG|KASSENBON|WILLKOMMEN|\bDANK/;
 
-/** What else heads an Italian receipt: the proprietor, the street, the town with its province, and the columns' titles. */
+/** What else heads an Italian receipt: the proprietor, the street and the columns' titles. */
 const NOT_THE_SHOP = [
   /^(DI (D[AEI]\w* |L[AO] )?\S+ \S+$|DI .*&|GESTIONE|GESTORE|TITOLARE|INH\b|INHABER)/,
   /^(VIA|VIALE|V\.LE|CORSO|C\.SO|PIAZZA|PIAZZALE|P\.Z?ZA|P\.LE|LARGO|VICOLO|STRADA|LOC|LOCALITA|FRAZ)\b/,
-  /\([A-Z]{2}\)$/,
   /DESCRIZIONE|PREZZO|PRESTAZIONE|\bIVA\b/,
 ];
+
+const TOWN_AND_PROVINCE = /\([A-Z]{2}\)\W*$/;
 
 /** A line that starts so is the name over the door, which people know better than the company behind it. */
 const TRADE =
@@ -44,7 +45,7 @@ function keyOf(name: string): string {
 }
 
 function isNotTheShop(text: string): boolean {
-  return NOT_THE_SHOP.some((pattern) => pattern.test(plainCapitals(nameIn(text))));
+  return TOWN_AND_PROVINCE.test(text) || NOT_THE_SHOP.some((pattern) => pattern.test(plainCapitals(nameIn(text))));
 }
 
 function isName({ text, confidence }: TranscriptLine): boolean {
