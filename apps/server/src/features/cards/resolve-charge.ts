@@ -1,4 +1,5 @@
 import type { MemberContext } from "../../context/context.ts";
+import { requirePermission } from "../../context/permissions.ts";
 import { deleteDrafts } from "../expenses/delete-expense.ts";
 import type { ChargeDetail } from "./charge-queries.ts";
 import { lockChargeFor } from "./lock-charge.ts";
@@ -27,6 +28,7 @@ export async function markChargePrivate(context: MemberContext, id: string): Pro
 
 /** For a line that is nobody's expense, such as the card's yearly fee or the payment of its balance. */
 export async function setChargeAside(context: MemberContext, id: string, reason: string): Promise<string> {
+  requirePermission(context.member, "payments.manage");
   const charge = await lockChargeFor(context, id, "setAside");
   await resolve(context, charge, "setAside", reason);
   await recordChargeAction(context, charge, "setAside", reason);
