@@ -1,5 +1,5 @@
-import { punchCommand } from "@hr/client/features/attendance/commands.ts";
 import { setImmediate } from "node:timers/promises";
+import { punchCommand } from "@hr/client/features/attendance/commands.ts";
 import { apiUser } from "@hr/testing/api-user";
 import { aPunch } from "@hr/testing/attendance";
 import { expect } from "vitest";
