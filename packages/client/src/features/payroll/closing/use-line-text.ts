@@ -31,7 +31,7 @@ export function useLineText(): Record<"what" | "when" | "owners" | "summary", (l
       .join(" · ");
   }
 
-  function what({ kind, date, request, gap, change, days, findings }: Line): string {
+  function what({ kind, request, gap, change, days, findings }: Line): string {
     if (change) return changeText(change);
     if (gap) return t("missing", { what: gap.what });
     if (request) return subjectName(request.subject);
