@@ -1,7 +1,7 @@
 import { approve } from "@hr/testing/approvals";
 import { aCorrection, dayOf } from "@hr/testing/attendance";
-import { screen } from "@testing-library/react-native";
-import { fill, openApp, press, server } from "../../../../test/phone-app.tsx";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { openApp, press, server } from "../../../../test/phone-app.tsx";
 
 const DAY = "2024-03-05";
 
@@ -30,7 +30,8 @@ test("HR accepts a line as it is, with a reason", async () => {
 
   await press(/Emma Employee/);
   await press("Accept as it is");
-  await fill("Reason", "She left at once.");
+  // The correction form beneath the sheet has a Reason too.
+  await fireEvent.changeText(screen.getAllByLabelText("Reason").at(-1), "She left at once.");
   await press("Save 1 day");
 
   expect(await screen.findByText(/She left at once.\s+By Hanna Human/)).toBeOnTheScreen();
