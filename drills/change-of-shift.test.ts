@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { punchCommand } from "@hr/client/features/attendance/commands.ts";
 import { apiUser } from "@hr/testing/api-user";
 import { aPunch } from "@hr/testing/attendance";
@@ -59,6 +60,8 @@ test("at a change of shift on two kiosks and some phones, every punch stands onc
   }
 
   for (const [index, worker] of workers.entries()) {
+    // The disks are memory, so without this no request would go out until everyone had clocked.
+    await setImmediate();
     for (const place of worker.habit) {
       if (place === "phone") await tapOwnPhone(worker);
       else expect(await apps[place].readCard(worker.card)).toBe(worker.kind);
