@@ -48,7 +48,7 @@ const LEAD_AFTER_MORE_TRIES = { total: 3, date: 2, merchant: 3 };
 const LEAST_SHARE = 0.35;
 
 /** Each line that is read again costs time, and a long list of items hardly ever adds up without a misreading. */
-const MAX_MONEY_LINES_IN_DOUBT = 16;
+const MAX_ITEMS_IN_DOUBT = 16;
 
 function ifAhead<Value>(winner: Winner<Value> | null, lead: number): Value | null {
   return winner && winner.lead >= Math.max(lead, winner.weight * LEAST_SHARE) ? winner.value : null;
@@ -113,8 +113,7 @@ export function findingsInText(text: string, today: CalendarDate, buyerName: str
 /** A long receipt loses its first items. */
 function moneyLinesInDoubt<Line extends TranscriptLine>(lines: Line[]): Line[] {
   const money = lines.filter(({ text }) => isAboutMoney(text));
-  const excess = Math.max(0, money.length - MAX_MONEY_LINES_IN_DOUBT);
-  const firstItems = money.filter(({ text }) => !hasLabel(text)).slice(0, excess);
+  const firstItems = money.filter(({ text }) => !hasLabel(text)).slice(0, -MAX_ITEMS_IN_DOUBT);
   return money.filter((line) => !firstItems.includes(line));
 }
 
