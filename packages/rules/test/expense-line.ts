@@ -17,6 +17,7 @@ export function aLine({ amount = 1840, ...line } = {}) {
     currency: "EUR",
     rateOverride: null,
     journey: null,
+    vatLines: [],
     splits: [],
     paymentMethod: "card",
     note: "",
