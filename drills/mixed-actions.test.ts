@@ -6,7 +6,7 @@ import { readStatement } from "@hr/testing/trips";
 import { expect } from "vitest";
 import { ACTIONS, bill, decide, NOTHING_TO_DO, payRun, runsOf } from "./mixed/actions.ts";
 import { aFirm } from "./mixed/firm.ts";
-import { testWithOneServer } from "./rig/fixtures.ts";
+import { test as base } from "./rig/fixtures.ts";
 
 const ROUNDS = 150;
 
@@ -39,7 +39,8 @@ async function play(firm) {
   return { ...firm, accepted, faults };
 }
 
-const test = testWithOneServer.extend("firm", { scope: "file" }, async ({ database, installation, server: _ }) => {
+const test = base.extend("firm", { scope: "file", auto: true }, async ({ database, installation }) => {
+  await installation.startServer();
   const company = withApiUsers(installation.url, await database.createCompany());
   return play(await aFirm({ database, installation, company }));
 });
@@ -84,7 +85,7 @@ test("for each person, paid plus due equals approved less advances", async ({
   }
 });
 
-test("each expense stands billed once, to its own customer", async ({ firm: _, database }) => {
+test("each expense stands billed once, to its own customer", async ({ database }) => {
   const billed = await database.rows(`
     select expense_id as id, line.customer_id, sum(amount)::bigint as amount
     from billed_lines as line join billed_statements on id = statement_id
@@ -99,7 +100,7 @@ test("each expense stands billed once, to its own customer", async ({ firm: _, d
   );
 });
 
-test("each approved hour stands billed once", async ({ firm: _, database }) => {
+test("each approved hour stands billed once", async ({ database }) => {
   const ofApprovedWeeks = (hours: string) =>
     database.rows(`
       select member_id, project_id, date, sum(minutes)::int from (${hours}) as hours
