@@ -7,6 +7,10 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
     en: "Enter their address. Someone who has none needs a payroll number or a codice fiscale.",
     it: "Inserisci l'indirizzo. Per chi non ne ha uno serve la matricola o il codice fiscale.",
   },
+  ADDRESS_OPENS_PAYSLIPS: {
+    en: "This address opens the person's payslips, so only HR for the whole company can change it.",
+    it: "Questo indirizzo dà accesso ai cedolini della persona: può cambiarlo solo chi gestisce le Risorse umane di tutta l'azienda.",
+  },
   EMAIL_IN_USE: {
     en: "They sign in with this address. It can be changed, but not removed.",
     it: "La persona accede con questo indirizzo: si può cambiare, ma non rimuovere.",

@@ -9,6 +9,7 @@ const RECEIPT = {
   merchant: "Hotel Krone",
   categoryId: "lodging",
   vat: "1.56",
+  vatNumber: "DE136695976",
   paymentMethod: "cash",
 };
 
@@ -26,8 +27,13 @@ test("a draft that nobody has typed in takes all that its receipt says", () => {
     merchant: "Hotel Krone",
     categoryId: "lodging",
     vat: 1_56,
+    vatCountry: "DE",
     paymentMethod: "cash",
   });
+});
+
+test("VAT is left out if no VAT number says of which country it is", () => {
+  expect(withSuggestions(aDraft(), { ...RECEIPT, vatNumber: null }).vat).toBeNull();
 });
 
 test("a typed date and merchant stay", () => {

@@ -33,7 +33,10 @@ export function withSuggestions(draft: ExpenseInput, suggestions: Suggestions): 
   const typedVat = fields.includes("vat") ? null : draft.vat;
   const amount = fields.includes("amount") && total > (typedVat ?? 0) ? total : draft.amount;
   // The printed VAT is that of the printed total, and of no other amount.
-  const vat = amount === total && currency === (suggestions.currency ?? currency) ? offer("vat") : null;
+  const isPrintedTotal = amount === total && currency === (suggestions.currency ?? currency);
+  // VAT of an unknown country would be booked as domestic.
+  const country = suggestions.vatNumber?.slice(0, 2);
+  const vat = isPrintedTotal && country ? offer("vat") : null;
   // A date from long ago is likely misread. The form offers it instead.
   const date = offer("date");
   return {
@@ -41,6 +44,7 @@ export function withSuggestions(draft: ExpenseInput, suggestions: Suggestions): 
     currency,
     amount,
     vat: vat === null ? typedVat : roundToMinorUnits(Big(vat), currency),
+    vatCountry: vat === null ? draft.vatCountry : (draft.vatCountry ?? country),
     paymentMethod: offer("paymentMethod") ?? draft.paymentMethod,
     date: date && daysBetween(date, draft.date) <= LIKELY_DAYS_BACK ? date : draft.date,
     merchant: offer("merchant") ?? draft.merchant,

@@ -3,7 +3,7 @@ import { refusalOf } from "@hr/testing/api-user";
 import { ownDocuments } from "@hr/testing/payslips";
 import { changePerson, deactivate } from "@hr/testing/people";
 import { expect } from "vitest";
-import { test } from "../../../test/fixtures.ts";
+import { aMember, test } from "../../../test/fixtures.ts";
 import { aPublished, EMMA_PAGE, openNewest, textsOf } from "../../../test/payslips.ts";
 
 const WAYS_TO_LEAVE = {
@@ -65,4 +65,13 @@ test("a leaver's documents move to the private address that HR names", async ({ 
 
   expect(await ownDocuments(atHome, employee.id)).toHaveLength(1);
   expect((await refusalOf(ownDocuments(atWork, employee.id))).code).toBe("NOT_ALLOWED");
+});
+
+test("site HR cannot point someone's payslips at another address", async ({ server, company }) => {
+  await aPublished(server, company);
+  const siteHr = await aMember(server, company, "siteHr");
+
+  const change = changePerson(siteHr, company.employee, { email: "elsewhere@example.com" });
+
+  expect(await refusalOf(change)).toMatchObject({ code: "ADDRESS_OPENS_PAYSLIPS" });
 });

@@ -1,3 +1,4 @@
+import { can } from "@hr/rules/accounts/access";
 import { PERSON_LABELS } from "@hr/rules/people/labels";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
@@ -21,11 +22,24 @@ export async function checkAddressIsFree(db: Db, email: string): Promise<void> {
   if (holder) throw new Refusal("EMAIL_TAKEN", { field: "email" });
 }
 
+/** Whoever sets a person's address can sign in as them, and so read their payslips. */
+async function checkHasNoDocuments(db: Db, memberId: string): Promise<void> {
+  const document = await db
+    .selectFrom("personalDocuments")
+    .select("id")
+    .where("memberId", "=", memberId)
+    .limit(1)
+    .executeTakeFirst();
+  if (document) throw new Refusal("ADDRESS_OPENS_PAYSLIPS", { field: "email" });
+}
+
 /** Someone who has signed in keeps their old address until a code has proved the new one. */
 export async function changeEmail(context: MemberContext, person: Person, email: string): Promise<void> {
   const { db } = context;
   if (email === person.pendingEmail) return;
+  if (!can(context.member, "payslips.manage")) await checkHasNoDocuments(db, person.id);
   await checkAddressIsFree(db, email);
+
   const member = db.updateTable("members").where("id", "=", person.id);
 
   // An invitation that went to the wrong address counts as not sent.

@@ -18,6 +18,9 @@ export function useSuggestions(form: ExpenseForm, typed: ExpenseFacts, stored: E
     for (const field of fieldsToFill({ ...typed, untouched }, stored.currency)) {
       if (form.values[field] !== suggested[field]) form.set(field, suggested[field], { dontUpdateMeta: true });
     }
+    if (untouched.includes("vat") && stored.vatCountry && !form.values.vatCountry) {
+      form.set("vatCountry", stored.vatCountry, { dontUpdateMeta: true });
+    }
   });
   return untouched;
 }
