@@ -15,7 +15,7 @@ const LIMITS = {
   "fields and fragments": 500,
   aliases: 30,
   // A field of a paged list counts once for each row of the largest page.
-  values: 30_000,
+  values: 50_000,
 };
 
 type Measure = keyof typeof LIMITS;

@@ -15,7 +15,7 @@ const TOO_MUCH = [
   ["16 levels of depth", `{ ${"a { ".repeat(16)} a ${"}".repeat(16)} }`],
   ["25 root fields", `{ ${times(26, (n) => `a${n}: notices { nextOffset }`)} }`],
   ["30 aliases", `{ notices { ${times(31, (n) => `a${n}: nextOffset`)} } }`],
-  ["30000 values", `{ notices { items { ${times(150, () => "text")} } } }`],
+  ["50000 values", `{ notices { ${times(251, () => "nextOffset")} } }`],
   ["500 fields and fragments", `{ notices { ...f0 } } ${times(40, doubling)}`],
 ];
 
