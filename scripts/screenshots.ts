@@ -22,7 +22,7 @@ const SCREENSHOTS: Screenshot[] = [
   { name: "home", role: "employee", path: "/", viewport: NARROW },
   { name: "inbox", role: "manager", path: "/inbox", viewport: WIDE },
   { name: "expenses", role: "employee", path: "/expenses", viewport: NARROW },
-  { name: "reports", role: "hr", path: "/reports", viewport: WIDE },
+  { name: "month", role: "hr", path: "/month-close", viewport: WIDE },
 ];
 
 async function signIn(page: Page, role: Role): Promise<void> {

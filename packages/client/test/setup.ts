@@ -26,4 +26,5 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
-configure({ asyncUtilTimeout: 20_000 });
+// With an empty cache, a screen is compiled while the test waits for it.
+configure({ asyncUtilTimeout: 40_000 });

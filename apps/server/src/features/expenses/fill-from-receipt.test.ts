@@ -89,15 +89,16 @@ test("a second photo fills in what an unreadable one left empty", async ({ serve
 
 test("a PDF's text fills in its draft, with VAT and payment method", async ({ server, company: { employee } }) => {
   const pdf = await aPdfSaying(
-    "Hotel Belvedere\nFattura 12 del 20/02/2027\nImponibile 100,00\nIVA 10% 10,00\nTotale 110,00\nContanti 110,00",
+    "Hotel Belvedere\nP.IVA 01234567897\nFattura 12 del 20/02/2027\nImponibile 100,00\nIVA 10% 10,00\nTotale 110,00\nContanti 110,00",
   );
   const expense = await aScan(employee, await pdf.save());
 
   await server.runJobs();
 
-  expect(await readExpense(employee, expense, "amount vat paymentMethod date merchant")).toEqual({
+  expect(await readExpense(employee, expense, "amount vat vatCountry paymentMethod date merchant")).toEqual({
     amount: 110_00,
     vat: 10_00,
+    vatCountry: "IT",
     paymentMethod: "cash",
     date: "2027-02-20",
     merchant: "Hotel Belvedere",
