@@ -49,8 +49,8 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedPunchFiles(demo);
   await seedKiosk(demo);
   await seedMissingOuts(demo);
-  await seedPayroll(demo);
   await seedPayslips(demo);
+  await seedPayroll(demo);
   await seedReports(demo);
   await readOldNotices(demo);
   for (const email of Object.values(DEMO_SIGN_INS)) await giveDemoPassword(runtime, email);

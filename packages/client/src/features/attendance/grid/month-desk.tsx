@@ -6,7 +6,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { MonthStepper } from "../../../ui/fields/stepper.tsx";
 import { SearchField } from "../../../ui/fields/text-field.tsx";
 import { Screen, useBottomInset } from "../../../ui/layout/screen.tsx";
-import { Inline } from "../../../ui/layout/stack.tsx";
+import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { space, useIsWide } from "../../../ui/theme.ts";
 import { PeopleFilters, usePeopleFilter } from "../../people/people-filters.tsx";
 import { SiteFilter } from "../../schedules/roster/filters.tsx";
@@ -77,10 +77,12 @@ export function MonthDesk({ month, siteId, views, status, warning, otherWork = [
         <View style={styles.search}>
           <SearchField value={search} onChange={setSearch} />
         </View>
-        {filters}
       </Inline>
       {warning}
-      {offers}
+      <Inline align="flex-start">
+        <Stack grow>{offers}</Stack>
+        {filters}
+      </Inline>
       <GridWithPanel key={JSON.stringify(view)} view={view} problems={found}>
         <BatchHistory month={month} />
         {actions}

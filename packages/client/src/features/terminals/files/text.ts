@@ -60,7 +60,7 @@ export const usePunchFilesText = defineText("punchFiles", {
     en: "Some imported punches do not count yet.",
     it: "Alcune timbrature importate non sono ancora conteggiate.",
   },
-  resolve: { en: "Resolve", it: "Sistema" },
+  resolve: { en: "Resolve", it: "Risolvi" },
 
   startTitle: { en: "Upload a file of punches", it: "Parti da un file di timbrature" },
   startHint: {
