@@ -5,7 +5,7 @@ import { startTestServer } from "@hr/server/test/test-server.ts";
 import { expect, test } from "@playwright/test";
 import axe from "axe-core";
 import { screenAddresses } from "./screen-addresses.ts";
-import { press, shown } from "./web-app.ts";
+import { press, shown, textField } from "./web-app.ts";
 
 const NOT_FOUND = "This link can't be opened";
 const FAILURES = new RegExp(`^(${NOT_FOUND}|Not allowed|Try again|You're offline.*)$`);
@@ -24,8 +24,8 @@ test.afterAll(() => demo.close());
 
 async function signIn(page, role) {
   await press(page, "Use a password");
-  await page.getByLabel("Work e-mail").fill(DEMO_SIGN_INS[role]);
-  await page.getByLabel("Password", { exact: true }).fill(DEMO_PASSWORD);
+  await textField(page, "Work e-mail").fill(DEMO_SIGN_INS[role]);
+  await textField(page, "Password", { exact: true }).fill(DEMO_PASSWORD);
   await press(page, "Sign in");
   await expect(page.getByRole("navigation")).toBeVisible();
 }

@@ -1,5 +1,5 @@
 import { expect, test } from "@playwright/test";
-import { press, server, shown, signIn } from "./web-app.ts";
+import { press, server, shown, signIn, textField } from "./web-app.ts";
 
 test("the page's language follows the member's", async ({ page }) => {
   const { employee } = await server.aCompany();
@@ -53,7 +53,7 @@ async function typeInSheet(page) {
   await signIn(page, hr, "/settings");
   await press(page, "Expense categories");
   await press(page, "Add category");
-  await page.getByLabel("Name").fill("Fuel");
+  await textField(page, "Name").fill("Fuel");
 }
 
 test("the browser's Back asks before a half-filled sheet is lost", async ({ page }) => {

@@ -6,7 +6,7 @@ export const server = remoteServer();
 /** Signs in by e-mail code, and arrives at the address given. */
 export async function signIn(page, { email }, path = "/") {
   await page.goto(`${server.url}${path}`);
-  await page.getByLabel("Work e-mail").fill(email);
+  await textField(page, "Work e-mail").fill(email);
   await press(page, "E-mail me a code");
   const code = page.getByLabel("Six-digit code");
   await expect(code).toBeVisible();
@@ -29,4 +29,9 @@ export function shown(page, text: string | RegExp) {
 export async function choose(page, label: string, option: string) {
   await page.getByRole("button", { name: `${label}: ` }).click();
   await page.getByRole("dialog").last().getByRole("radio", { name: option }).click();
+}
+
+/** A table's headings and rows have labels too, so this takes only what can be typed in. */
+export function textField(page, label: string, options = {}) {
+  return page.getByLabel(label, options).and(page.locator("input, textarea"));
 }

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { PHOTO } from "@hr/testing/receipts";
 import { expect, test } from "@playwright/test";
-import { choose, press, server, shown, signIn } from "./web-app.ts";
+import { choose, press, server, shown, signIn, textField } from "./web-app.ts";
 
 const DOMAIN = `${randomUUID()}.example`;
 const [FOUNDER, MANAGER, EMPLOYEE, CONSULTANT] = ["Anna", "Marta", "Enzo", "Pietro"].map((name) => ({
@@ -24,24 +24,24 @@ async function searchAndChoose(page, label: string, option: string) {
 
 async function createOrganisation(page) {
   await press(page, "Create an organisation");
-  await page.getByLabel("Your name").fill(FOUNDER.name);
-  await page.getByLabel("Organisation name").fill("Officina");
+  await textField(page, "Your name").fill(FOUNDER.name);
+  await textField(page, "Organisation name").fill("Officina");
   await searchAndChoose(page, "Country", "Italy");
   await searchAndChoose(page, "Accounting currency", "Euro");
   // With fixed times, the two minutes that are clocked below would not count at lunchtime.
   await page.getByRole("radio", { name: "Any 8 hours" }).click();
   for (const name of [/^Clocking/, /^Timesheets/, /^Trips/, /^Recharge/])
     await page.getByRole("checkbox", { name }).click();
-  await page.getByLabel("City").fill("Torino");
+  await textField(page, "City").fill("Torino");
   await press(page, "Create organisation");
 }
 
 async function invite(page, { name, email }, choices: Record<string, string>) {
   await press(page, "Invite someone");
   const [givenName, surname = ""] = name.split(" ");
-  await page.getByLabel("Given name").fill(givenName);
-  await page.getByLabel("Surname").fill(surname);
-  await page.getByLabel("E-mail").fill(email);
+  await textField(page, "Given name").fill(givenName);
+  await textField(page, "Surname").fill(surname);
+  await textField(page, "E-mail").fill(email);
   for (const [label, option] of Object.entries(choices)) await choose(page, label, option);
   await press(page, "Send invitation");
 }

@@ -1,11 +1,11 @@
 import { invite } from "@hr/testing/people";
 import { expect, test } from "@playwright/test";
-import { press, server, shown, signIn } from "../web-app.ts";
+import { press, server, shown, signIn, textField } from "../web-app.ts";
 
 async function deleteAccount(page, person) {
   await signIn(page, person, "/profile");
   await press(page, "Delete my account");
-  await page.getByLabel("Type your e-mail to confirm").fill(person.email);
+  await textField(page, "Type your e-mail to confirm").fill(person.email);
   await press(page, "Delete account");
 }
 
@@ -39,12 +39,12 @@ test("an e-mailed link leads through sign-in into its own organisation", async (
 test("a reload keeps the code step and the page that was asked for", async ({ page }) => {
   const { employee } = await server.aCompany();
   await page.goto(`${server.url}/profile`);
-  await page.getByLabel("Work e-mail").fill(employee.email);
+  await textField(page, "Work e-mail").fill(employee.email);
   await press(page, "E-mail me a code");
   await expect(page.getByLabel("Six-digit code")).toBeVisible();
 
   await page.reload();
-  await page.getByLabel("Six-digit code").fill(await server.lastCodeTo(employee.email));
+  await textField(page, "Six-digit code").fill(await server.lastCodeTo(employee.email));
   await press(page, "Sign in");
 
   await expect(shown(page, "Hours a week")).toBeVisible();

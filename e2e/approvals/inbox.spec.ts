@@ -2,7 +2,7 @@ import { roundsOf, waitingFor } from "@hr/testing/approvals";
 import { anExpense, submitExpense } from "@hr/testing/expenses";
 import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { expect, test } from "@playwright/test";
-import { choose, press, server, shown, signIn } from "../web-app.ts";
+import { choose, press, server, shown, signIn, textField } from "../web-app.ts";
 
 const MONDAY = "2026-03-02";
 
@@ -16,7 +16,7 @@ test("a manager approves one request, and rejects the next with a comment", asyn
   await press(page, "Approve");
   await expect(page.getByRole("button", { name: /Emma Employee Timesheet/ })).toBeHidden();
   await press(page, "Reject");
-  await page.getByLabel("Comment").fill("This was a private lunch.");
+  await textField(page, "Comment").fill("This was a private lunch.");
   await press(page, "Reject request");
 
   await expect(shown(page, "Nothing is waiting for you")).toBeVisible();

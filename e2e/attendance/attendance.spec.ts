@@ -1,15 +1,15 @@
 import { aCorrection, dayOf, daysAgo } from "@hr/testing/attendance";
 import { expect, test } from "@playwright/test";
-import { choose, press, server, shown, signIn } from "../web-app.ts";
+import { choose, press, server, shown, signIn, textField } from "../web-app.ts";
 
 test("HR's correction of someone's day counts at once", async ({ page }) => {
   const { hr, employee } = await server.aCompany();
   await signIn(page, hr, `/attendance/day?memberId=${employee.id}&date=${daysAgo(3)}`);
 
   await press(page, "Correct punches");
-  await page.getByLabel("In", { exact: true }).fill("09:00");
-  await page.getByLabel("Out", { exact: true }).fill("17:00");
-  await page.getByLabel("Reason").fill("The phone was being repaired");
+  await textField(page, "In", { exact: true }).fill("09:00");
+  await textField(page, "Out", { exact: true }).fill("17:00");
+  await textField(page, "Reason").fill("The phone was being repaired");
   await press(page, "Save correction");
 
   await expect(page.getByText(/The phone was being repaired\s+By Hanna Human/)).toBeVisible();

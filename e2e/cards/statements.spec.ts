@@ -1,7 +1,7 @@
 import { CARD_DINNER } from "@hr/testing/cards";
 import { approvedExpenses } from "@hr/testing/reimbursements";
 import { expect, test } from "@playwright/test";
-import { choose, press, server, shown, signIn } from "../web-app.ts";
+import { choose, press, server, shown, signIn, textField } from "../web-app.ts";
 
 test("HR adds a card, imports its statement, and finds that a claim was paid with it", async ({ page }) => {
   const company = await server.aCompany();
@@ -13,7 +13,7 @@ test("HR adds a card, imports its statement, and finds that a claim was paid wit
   await press(page, "Cards");
   await press(page, "Add card");
   await choose(page, "Holder", "Emma Employee");
-  await page.getByLabel("Last four digits").fill("0001");
+  await textField(page, "Last four digits").fill("0001");
   await press(page, "Save");
   await expect(shown(page, "•••• 0001")).toBeVisible();
   await page.goBack();

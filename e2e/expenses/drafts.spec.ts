@@ -2,7 +2,7 @@ import { anExpense } from "@hr/testing/expenses";
 import { aCustomer, aProject } from "@hr/testing/organisation";
 import { anApprovedTrip, PAST_DAYS } from "@hr/testing/trips";
 import { expect, test } from "@playwright/test";
-import { press, server, shown, signIn } from "../web-app.ts";
+import { press, server, shown, signIn, textField } from "../web-app.ts";
 
 test("an expense dated inside a trip is offered the trip, its project and its customer", async ({ page }) => {
   const company = await server.aCompany();
@@ -11,7 +11,7 @@ test("an expense dated inside a trip is offered the trip, its project and its cu
   await anApprovedTrip(company, { ...PAST_DAYS, destination: "Bologna", projectId });
   await signIn(page, company.employee, "/expense");
 
-  await page.getByLabel("Date").fill(PAST_DAYS.end);
+  await textField(page, "Date").fill(PAST_DAYS.end);
   await press(page, "Add to trip");
 
   await expect(shown(page, "Apollo · Alpina · Bologna")).toBeVisible();
@@ -24,7 +24,7 @@ test("totals follow edits and deletions that are still queued", async ({ page, c
   await anExpense(employee, { merchant: "Cinema", amount: 9_00 });
   await signIn(page, employee, "/expenses");
   await press(page, /Trattoria/);
-  await page.getByLabel("Amount").fill("40");
+  await textField(page, "Amount").fill("40");
   await context.setOffline(true);
 
   await press(page, "Save draft");

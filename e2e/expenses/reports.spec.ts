@@ -1,7 +1,7 @@
 import { anExpense, submitExpense } from "@hr/testing/expenses";
 import { aReceipt, PHOTO } from "@hr/testing/receipts";
 import { expect, test } from "@playwright/test";
-import { press, server, shown, signIn } from "../web-app.ts";
+import { press, server, shown, signIn, textField } from "../web-app.ts";
 
 test("picked expenses are submitted as one report", async ({ page }) => {
   const { employee } = await server.aCompany();
@@ -27,8 +27,8 @@ test("HR amends an expense and its receipt from the request, and the originals s
   page.on("filechooser", (chooser) => chooser.setFiles({ name: "sharp.png", mimeType: "image/png", buffer: PHOTO }));
 
   await press(page, "Amend");
-  await page.getByLabel("Reason for the amendment").fill("Two digits were swapped.");
-  await page.getByLabel("Amount").fill("18.40");
+  await textField(page, "Reason for the amendment").fill("Two digits were swapped.");
+  await textField(page, "Amount").fill("18.40");
   await press(page, "Replace");
   await expect(shown(page, "sharp.png")).toBeVisible();
   await press(page, "Save amendment");

@@ -1,5 +1,5 @@
 import { expect, test } from "@playwright/test";
-import { choose, press, server, shown, signIn } from "../web-app.ts";
+import { choose, press, server, shown, signIn, textField } from "../web-app.ts";
 
 test("leave requested in Toronto is the same day in Kolkata", async ({ browser }) => {
   const { employee, manager } = await server.aCompany();
@@ -25,7 +25,7 @@ test("an adjustment by HR changes the balance and shows in its ledger", async ({
 
   await press(page, "Adjust");
   await page.getByRole("textbox", { name: "Days" }).fill("1,5");
-  await page.getByLabel("Reason").fill("Worked on a holiday");
+  await textField(page, "Reason").fill("Worked on a holiday");
   await press(page, "Save");
 
   await expect(shown(page, /· Worked on a holiday/)).toBeVisible();
@@ -37,10 +37,10 @@ test("HR adds a category that is earned month by month", async ({ page }) => {
   await signIn(page, hr, "/settings/absence-categories");
 
   await press(page, "Add category");
-  await page.getByLabel("Name").fill("Study leave");
+  await textField(page, "Name").fill("Study leave");
   await page.getByLabel("Deducts from a balance").click();
   await choose(page, "How it is given", "Earned month by month");
-  await page.getByLabel("Days a year").fill("6");
+  await textField(page, "Days a year").fill("6");
   await press(page, "Save");
 
   await expect(shown(page, "6 days a year · Earned month by month")).toBeVisible();

@@ -1,6 +1,6 @@
 import { aProject } from "@hr/testing/organisation";
 import { expect, test } from "@playwright/test";
-import { press, server, shown, signIn } from "../web-app.ts";
+import { press, server, shown, signIn, textField } from "../web-app.ts";
 
 test("the list shows a project's new name after saving", async ({ page }) => {
   const { hr } = await server.aCompany();
@@ -10,7 +10,7 @@ test("the list shows a project's new name after saving", async ({ page }) => {
   await press(page, "Projects");
 
   await press(page, /Apollo/);
-  await page.getByLabel("Name").fill("Gemini");
+  await textField(page, "Name").fill("Gemini");
   await press(page, "Save");
 
   await expect(shown(page, "Gemini")).toBeVisible();
@@ -20,7 +20,7 @@ test("leaving a form with unsaved changes asks first", async ({ page }) => {
   const { hr } = await server.aCompany();
   await signIn(page, hr, "/settings/projects");
   await press(page, "Add project");
-  await page.getByLabel("Name").fill("Gemini");
+  await textField(page, "Name").fill("Gemini");
 
   await press(page, "Settings");
 

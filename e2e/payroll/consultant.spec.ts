@@ -3,7 +3,7 @@ import { aPunch, daysAgo } from "@hr/testing/attendance";
 import { changePayCodes, closeMonth, LET_CONSULTANT_KEEP_CODES } from "@hr/testing/payroll";
 import { aPattern, changeTerms, invite } from "@hr/testing/people";
 import { expect, test } from "@playwright/test";
-import { choose, press, server, shown, signIn } from "../web-app.ts";
+import { choose, press, server, shown, signIn, textField } from "../web-app.ts";
 
 const DAY = daysAgo(3);
 
@@ -28,7 +28,7 @@ test("a consultant makes a layout, fills in what it needs, and downloads every c
 
   await press(page, "Other files");
   await press(page, "Add a layout of your own");
-  await page.getByLabel("Name of the layout").fill("Studio");
+  await textField(page, "Name of the layout").fill("Studio");
   await press(page, "Add a column");
   await choose(page, "Content", "Name");
   await press(page, "Done");
@@ -41,7 +41,7 @@ test("a consultant makes a layout, fills in what it needs, and downloads every c
   await press(page, "Copy another client's codes");
   await page.getByRole("radio", { name: "Zenith" }).click();
   await expect(shown(page, /^The codes are filled in/)).toBeVisible();
-  await page.getByLabel("Emma Employee").fill("007");
+  await textField(page, "Emma Employee").fill("007");
   await press(page, "Save");
   await expect(shown(page, "Nothing is missing for this file")).toBeVisible();
 

@@ -1,7 +1,7 @@
 import { approve } from "@hr/testing/approvals";
 import { aCorrection } from "@hr/testing/attendance";
 import { expect, test } from "@playwright/test";
-import { press, server, shown, signIn } from "../web-app.ts";
+import { press, server, shown, signIn, textField } from "../web-app.ts";
 
 test("HR decides a part of a day from Month close, and is warned of the rest", async ({ page }) => {
   const { hr, employee } = await server.aCompany();
@@ -11,8 +11,8 @@ test("HR decides a part of a day from Month close, and is warned of the rest", a
   await press(page, /^Emma Employee.*2 h not decided/);
   await press(page, /^Tue.*Not decided/);
   await page.getByRole("radio", { name: "Split" }).click();
-  await page.getByLabel("Paid").fill("1");
-  await page.getByLabel("Banked").fill("0:40");
+  await textField(page, "Paid").fill("1");
+  await textField(page, "Banked").fill("0:40");
   await press(page, "Save");
   await expect(shown(page, "Not decided 20 min · Paid 1 h · Banked 40 min")).toBeVisible();
   await page.goBack();

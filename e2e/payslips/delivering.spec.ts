@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { EMMA_CODE, OTHER_CODE, payslipsSaying, setUpPayslips } from "@hr/testing/payslips";
 import { readPdf } from "@hr/testing/pdf-files";
 import { expect, test } from "@playwright/test";
-import { choose, press, server, shown, signIn } from "../web-app.ts";
+import { choose, press, server, shown, signIn, textField } from "../web-app.ts";
 
 test("HR uploads the month's PDF, settles what is in doubt, and publishes it", async ({ page }) => {
   const company = await server.aCompany();
@@ -18,7 +18,7 @@ test("HR uploads the month's PDF, settles what is in doubt, and publishes it", a
 
   await page.getByText(/^Without pages/).click();
   await press(page, /^Mara Manager/);
-  await page.getByLabel("Codice fiscale").fill(OTHER_CODE);
+  await textField(page, "Codice fiscale").fill(OTHER_CODE);
   await press(page, "Save");
   await press(page, "Split again");
 

@@ -1,6 +1,6 @@
 import { LUNCH_PHOTO, PHOTO } from "@hr/testing/receipts";
 import { expect, test } from "@playwright/test";
-import { server, shown, signIn } from "../web-app.ts";
+import { server, shown, signIn, textField } from "../web-app.ts";
 
 /** A file's content is its bytes, or how many zeros it holds. */
 async function drop(page, files) {
@@ -18,7 +18,7 @@ test("of the files dropped on an expense, the photo is attached and the others a
 }) => {
   const { employee } = await server.aCompany();
   await signIn(page, employee, "/expense");
-  await page.getByLabel("Amount").fill("30");
+  await textField(page, "Amount").fill("30");
 
   await drop(page, [
     { name: "lunch.png", type: "image/png", content: [...PHOTO] },

@@ -1,6 +1,6 @@
 import { rechargedToGlobex, TAXI } from "@hr/testing/recharge";
 import { expect, test } from "@playwright/test";
-import { press, server, shown, signIn } from "../web-app.ts";
+import { press, server, shown, signIn, textField } from "../web-app.ts";
 
 test("HR bills one period under an invoice, and the rest stays to bill", async ({ page }) => {
   const company = await server.aCompany();
@@ -8,10 +8,10 @@ test("HR bills one period under an invoice, and the rest stays to bill", async (
   await signIn(page, company.hr, "/recharge");
 
   await press(page, /Globex/);
-  await page.getByLabel("To", { exact: true }).fill("2026-11-30");
+  await textField(page, "To", { exact: true }).fill("2026-11-30");
   await expect(shown(page, "€61.20")).toHaveCount(0);
   await press(page, "Mark as billed");
-  await page.getByLabel("Invoice reference").fill("0042/A");
+  await textField(page, "Invoice reference").fill("0042/A");
   await press(page, "Confirm");
 
   await expect(shown(page, "Invoice 0042/A")).toBeVisible();

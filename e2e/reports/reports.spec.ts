@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { someRecentHours } from "@hr/testing/reports";
 import { expect, test } from "@playwright/test";
 import { readSheet } from "read-excel-file/node";
-import { choose, press, server, shown, signIn } from "../web-app.ts";
+import { choose, press, server, shown, signIn, textField } from "../web-app.ts";
 
 test.beforeEach(async ({ page }) => {
   const company = await server.aCompany();
@@ -34,7 +34,7 @@ test("a figure leads through its records to the timesheet, and Back returns to t
 test("a saved report comes back with its grouping", async ({ page }) => {
   await choose(page, "Group by", "Person");
   await press(page, "Save report");
-  await page.getByLabel("Name").fill("Who worked");
+  await textField(page, "Name").fill("Who worked");
   await press(page, "Save");
   await expect(shown(page, "Who worked")).toBeVisible();
 

@@ -1,11 +1,11 @@
 import { expect, test } from "@playwright/test";
-import { choose, press, server, shown, signIn } from "../web-app.ts";
+import { choose, press, server, shown, signIn, textField } from "../web-app.ts";
 
 async function addShift(page, name: string, start: string, end: string) {
   await press(page, "New shift");
-  await page.getByLabel("Name", { exact: true }).fill(name);
-  await page.getByLabel("From", { exact: true }).fill(start);
-  await page.getByLabel("To", { exact: true }).fill(end);
+  await textField(page, "Name", { exact: true }).fill(name);
+  await textField(page, "From", { exact: true }).fill(start);
+  await textField(page, "To", { exact: true }).fill(end);
   await press(page, "Save");
   await expect(shown(page, `${start}–${end} · 8 h`)).toBeVisible();
 }
@@ -25,7 +25,7 @@ test("two groups get a rotation and a national contract", async ({ page }) => {
   await press(page, "Settings");
   await press(page, "Schedules");
   await press(page, "New schedule");
-  await page.getByLabel("Name", { exact: true }).fill("Two shifts");
+  await textField(page, "Name", { exact: true }).fill("Two shifts");
   await press(page, "Add a week");
   await page.getByRole("radio", { name: "Night" }).click();
   await press(page, "Add a week");

@@ -5,7 +5,7 @@ import { startTestServer } from "@hr/server/test/test-server.ts";
 import { withApiUsers } from "@hr/testing/api-user";
 import { expect, test } from "@playwright/test";
 import { encode } from "uqr";
-import { choose, press, shown } from "../web-app.ts";
+import { choose, press, shown, textField } from "../web-app.ts";
 
 // Only the server knows what a badge's QR code holds, so this journey runs one of its own.
 let server;
@@ -54,7 +54,7 @@ test("HR pairs a browser as a kiosk, two people clock on it, and HR revokes it",
   await page.goto(`${server.url}/settings`);
   await press(page, "Kiosks and badges");
   await press(page, "Add a kiosk");
-  await page.getByLabel("Name", { exact: true }).fill("Main gate");
+  await textField(page, "Name", { exact: true }).fill("Main gate");
   await choose(page, "Site", "Milan");
   await press(page, "Get the code");
   const code = await shown(page, /^\w{4}-\w{4}$/).innerText();

@@ -1,7 +1,7 @@
 import { daysAgo } from "@hr/testing/attendance";
 import { aWorker } from "@hr/testing/people";
 import { expect, test } from "@playwright/test";
-import { choose, press, server, shown, signIn } from "../web-app.ts";
+import { choose, press, server, shown, signIn, textField } from "../web-app.ts";
 
 const POSITIONS = { Badge: [1, 6], Date: [7, 14], Time: [16, 19], Direction: [15, 15] };
 
@@ -19,10 +19,10 @@ test("a fixed-width file with an unknown badge becomes a worker's day", async ({
   await (await chooser).setFiles({ name: "gate.txt", mimeType: "text/plain", buffer: Buffer.from(lines.join("\n")) });
   await press(page, "New layout");
   for (const [field, [from, to]] of Object.entries(POSITIONS)) {
-    await page.getByLabel(`${field}: from`).fill(String(from));
-    await page.getByLabel(`${field}: to`).fill(String(to));
+    await textField(page, `${field}: from`).fill(String(from));
+    await textField(page, `${field}: to`).fill(String(to));
   }
-  await page.getByLabel("Name", { exact: true }).fill("Gate");
+  await textField(page, "Name", { exact: true }).fill("Gate");
   await press(page, "Save");
   await expect(shown(page, "1 badge or name is unknown")).toBeVisible();
   await press(page, "Import");

@@ -1,7 +1,7 @@
 import { aProject } from "@hr/testing/organisation";
 import { anApprovedWeek, aTimeEntry, timesheetOf } from "@hr/testing/timesheets";
 import { expect, test } from "@playwright/test";
-import { choose, press, server, shown, signIn } from "../web-app.ts";
+import { choose, press, server, shown, signIn, textField } from "../web-app.ts";
 
 const MONDAY = "2026-10-12";
 
@@ -124,7 +124,7 @@ test("HR returns an approved week to draft with a reason", async ({ page }) => {
 
   await press(page, /Emma Employee/);
   await press(page, "Return to draft");
-  await page.getByLabel("Reason").fill("Monday belongs to Gemini.");
+  await textField(page, "Reason").fill("Monday belongs to Gemini.");
   await press(page, "Return week");
 
   await expect(shown(page, "HR returned this week")).toBeVisible();

@@ -2,7 +2,7 @@ import { anExpense } from "@hr/testing/expenses";
 import { aCustomer, aProject } from "@hr/testing/organisation";
 import { aClosedTrip, anApprovedTrip, aPrepaidHotel, aTripRequest, PAST_DAYS } from "@hr/testing/trips";
 import { expect, test } from "@playwright/test";
-import { choose, press, server, shown, signIn } from "../web-app.ts";
+import { choose, press, server, shown, signIn, textField } from "../web-app.ts";
 
 test("a trip that is requested for a project takes its customer", async ({ page }) => {
   const { employee, hr } = await server.aCompany();
@@ -10,8 +10,8 @@ test("a trip that is requested for a project takes its customer", async ({ page 
   await signIn(page, employee, "/trips");
 
   await press(page, "Request a trip");
-  await page.getByLabel("Destination").fill("Lyon");
-  await page.getByLabel("Purpose").fill("Supplier audit");
+  await textField(page, "Destination").fill("Lyon");
+  await textField(page, "Purpose").fill("Supplier audit");
   await page.getByLabel("Budget (EUR)").fill("850");
   await choose(page, "Project", "Apollo");
   await press(page, "Send request");

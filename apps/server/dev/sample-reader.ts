@@ -8,6 +8,7 @@ const LUNCH: Findings = {
   total: "23.50",
   currency: "EUR",
   vat: "2.14",
+  vatNumber: "IT01234567897",
   merchant: "Trattoria del Ponte",
 };
 

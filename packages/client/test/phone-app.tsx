@@ -60,9 +60,9 @@ export async function switchOn(label) {
   await fireEvent(await screen.findByLabelText(label), "valueChange", true);
 }
 
-/** A tab has the role of a button on iOS. */
+/** A tab has the role of a button on iOS. On Android its name starts with its badge. */
 export function openTab(title) {
-  return press(new RegExp(`^${title}`), /^(button|tab)$/);
+  return press(new RegExp(`^[\\d ]*${title}`), /^(button|tab)$/);
 }
 
 /** Waits until the text has left the screen. */

@@ -53,7 +53,7 @@ export const useMonthText = defineText("payrollMonth", {
   codes: { en: "Numbers and codes", it: "Matricole e codici" },
   gaps: { en: "Numbers and codes to fix", it: "Matricole e codici da sistemare" },
   noGaps: { en: "Nothing is missing for this file", it: "Per questo file non manca nulla" },
-  fix: { en: "Fix", it: "Sistema" },
+  fix: { en: "Fix", it: "Correggi" },
   gapsToFix: { en: "The file needs this first.", it: "Senza questo dato il file non si può creare." },
   gapsForHr: {
     en: "The file needs this first. HR can fix it.",
