@@ -1,11 +1,20 @@
 import { sumOf } from "@hr/rules/sum";
 import { withApiUsers } from "@hr/testing/api-user";
 import { leaveOf } from "@hr/testing/leave";
-import { duePayments, paymentsOfRun } from "@hr/testing/reimbursements";
+import { approvedExpenses, duePayments, paymentsOfRun } from "@hr/testing/reimbursements";
 import { readStatement } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { ACTIONS, bill, decide, NOTHING_TO_DO, payRun, runsOf } from "./mixed/actions.ts";
-import { aFirm } from "./mixed/firm.ts";
+import {
+  ACTIONS,
+  bill,
+  decide,
+  NOTHING_TO_DO,
+  payRun,
+  recordRepayment,
+  runsOf,
+  undoRepayment,
+} from "./mixed/actions.ts";
+import { aFirm, MONTH } from "./mixed/firm.ts";
 import { test as base } from "./rig/fixtures.ts";
 
 const ROUNDS = 150;
@@ -29,6 +38,11 @@ async function play(firm) {
       if (!error.code || error.code === "SERVER_FAULT") faults.push(`${action.name}: ${error.message}`);
     }
   }
+
+  // By chance alone, hardly anyone comes to owe money.
+  await approvedExpenses({ employee: employees[0], manager }, { date: MONTH.start, amount: -900_00 });
+  await act(finance, recordRepayment);
+  await act(finance, undoRepayment);
 
   for (let round = 0; round < ROUNDS; round++) {
     await Promise.all(cast.map(([person, actions]) => act(person, person.dice.pick(actions))));
@@ -70,7 +84,7 @@ test("for each person, paid plus due equals approved less advances", async ({
   const paid = await Promise.all(paidRuns.map(({ id }) => paymentsOfRun(finance, id, "memberId amount")));
   const due = await duePayments(finance, "memberId amount owedAfter");
   const approved = await database.rows(
-    `select member_id as "memberId", amount_base as amount from expenses where ${APPROVED} and not prepaid`,
+    `select member_id as "memberId", amount_base as amount from expenses where ${APPROVED} and paid_by = 'employee'`,
   );
 
   for (const { id } of employees) {
@@ -95,7 +109,7 @@ test("each expense stands billed once, to its own customer", async ({ database }
   expect(billed).toEqual(
     await database.rows(`
       select id, customer_id, amount_base as amount from expenses
-      where ${APPROVED} and rechargeable and not prepaid and not voided order by 1
+      where ${APPROVED} and rechargeable and paid_by <> 'prepaid' and not voided order by 1
     `),
   );
 });
@@ -132,7 +146,7 @@ test("each approved report's request is headed by the sum of its lines", async (
 test("each trip's statement agrees with its expenses and its advance", async ({ firm: { books, hr }, database }) => {
   for (const { id, advance, isPaid } of books.trips) {
     const [{ own }] = await database.rows(
-      `select coalesce(sum(amount_base), 0)::bigint as own from expenses where trip_id = $1 and ${APPROVED} and not prepaid`,
+      `select coalesce(sum(amount_base), 0)::bigint as own from expenses where trip_id = $1 and ${APPROVED} and paid_by = 'employee'`,
       id,
     );
     const { balance, settled, notYetApproved } = await readStatement(hr, id, "balance settled notYetApproved");

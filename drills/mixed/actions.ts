@@ -143,14 +143,14 @@ async function undoAdvance(person, { books }) {
   trip.isPaid = false;
 }
 
-async function recordRepayment(person, { books }) {
+export async function recordRepayment(person, { books }) {
   const debtor = (await duePayments(person, "memberId owedAfter")).find(({ owedAfter }) => owedAfter > 0);
   if (!debtor) return NOTHING_TO_DO;
   const input = { memberId: debtor.memberId, date: today(), amount: Math.ceil(debtor.owedAfter / 3) };
   books.repayments.push({ ...input, id: await person.send(RECORD_REPAYMENT, { input }) });
 }
 
-async function undoRepayment(person, { books }) {
+export async function undoRepayment(person, { books }) {
   const latest = books.repayments.at(-1);
   if (!latest) return NOTHING_TO_DO;
   await person.send(UNDO_REPAYMENT, { id: latest.id });

@@ -28,7 +28,14 @@ async function saveDraft(app, command, fields) {
 }
 
 export function saveExpense(app, expense) {
-  return saveDraft(app, saveExpenseCommand, { ...NO_LINKS, ...NO_PRICE, currency: "EUR", ...expense });
+  return saveDraft(app, saveExpenseCommand, {
+    ...NO_LINKS,
+    ...NO_PRICE,
+    currency: "EUR",
+    paidBy: "employee",
+    splits: [],
+    ...expense,
+  });
 }
 
 export function saveHours(app, entry) {
