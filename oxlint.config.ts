@@ -10,6 +10,7 @@ const FEATURES = [
   "holidays",
   "schedules",
   "leave",
+  "projects",
   "receipts",
   "expenses",
   "trips",

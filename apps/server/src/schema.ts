@@ -8,6 +8,7 @@ import "./features/approvals/fields.ts";
 import "./features/holidays/fields.ts";
 import "./features/schedules/fields.ts";
 import "./features/leave/fields.ts";
+import "./features/projects/fields.ts";
 import "./features/receipts/fields.ts";
 import "./features/expenses/fields.ts";
 import "./features/trips/fields.ts";

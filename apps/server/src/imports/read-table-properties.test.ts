@@ -1,4 +1,4 @@
-import { PROJECTS_LAYOUT } from "@hr/rules/organisation/import-layouts";
+import { PROJECTS_LAYOUT } from "@hr/rules/projects/import-layout";
 import * as fc from "fast-check";
 import Papa from "papaparse";
 import { expect, test } from "vitest";

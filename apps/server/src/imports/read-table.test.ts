@@ -1,4 +1,4 @@
-import { PROJECTS_LAYOUT } from "@hr/rules/organisation/import-layouts";
+import { PROJECTS_LAYOUT } from "@hr/rules/projects/import-layout";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { expect, test } from "vitest";
 import writeExcelFile from "write-excel-file/node";

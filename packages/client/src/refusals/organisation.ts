@@ -6,7 +6,6 @@ export const organisationRefusals: Record<OrganisationRefusal, Translated> = {
     en: "This server takes no new organisations. Ask your administrator for an invite.",
     it: "Questo server non accetta nuove organizzazioni. Chiedi un invito al tuo amministratore.",
   },
-  PROJECT_CODE_TAKEN: { en: "Another project has this code.", it: "Un altro progetto ha già questo codice." },
   NAME_TAKEN: { en: "This name is in use. Choose another.", it: "Questo nome è già in uso. Scegline un altro." },
   SITE_NAMES_ALIKE: { en: "Give each site a name of its own.", it: "Dai a ogni sede un nome diverso." },
   LAST_SITE: {

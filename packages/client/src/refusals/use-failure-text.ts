@@ -17,6 +17,7 @@ import { organisationRefusals } from "./organisation.ts";
 import { payrollRefusals } from "./payroll.ts";
 import { payslipsRefusals } from "./payslips.ts";
 import { peopleRefusals } from "./people.ts";
+import { projectsRefusals } from "./projects.ts";
 import { punchFilesRefusals } from "./punch-files.ts";
 import { receiptsRefusals } from "./receipts.ts";
 import { rechargeRefusals } from "./recharge.ts";
@@ -38,6 +39,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...schedulesRefusals,
   ...rosterRefusals,
   ...leaveRefusals,
+  ...projectsRefusals,
   ...receiptsRefusals,
   ...expensesRefusals,
   ...tripsRefusals,

@@ -15,6 +15,7 @@ import { organisationScreens } from "../features/organisation/screens.ts";
 import { payrollScreens } from "../features/payroll/screens.ts";
 import { payslipsScreens } from "../features/payslips/screens.ts";
 import { peopleScreens } from "../features/people/screens.ts";
+import { projectsScreens } from "../features/projects/screens.ts";
 import { rechargeScreens } from "../features/recharge/screens.ts";
 import { reimbursementsScreens } from "../features/reimbursements/screens.ts";
 import { reportsScreens } from "../features/reports/screens.ts";
@@ -39,6 +40,7 @@ import { MoreBadge } from "./menus/more-badge.tsx";
 export const screens = {
   ...dashboardScreens,
   ...organisationScreens,
+  ...projectsScreens,
   ...approvalsScreens,
   ...attendanceScreens,
   ...kioskScreens,

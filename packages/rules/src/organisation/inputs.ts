@@ -47,12 +47,3 @@ export type SiteInput = z.output<typeof siteInput>;
 /** A customer or a profile. */
 export const namedRecordInput = z.object({ id: idField.nullish(), name: nameField, active: z.boolean() });
 export type NamedRecordInput = z.output<typeof namedRecordInput>;
-
-export const projectInput = z.object({
-  id: idField.nullish(),
-  code: requiredText(30),
-  name: nameField,
-  customerId: idField.nullable().default(null),
-  active: z.boolean(),
-});
-export type ProjectInput = z.output<typeof projectInput>;

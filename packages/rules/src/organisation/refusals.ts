@@ -1,6 +1,5 @@
 export type OrganisationRefusal =
   | "SIGN_UP_CLOSED"
-  | "PROJECT_CODE_TAKEN"
   | "NAME_TAKEN"
   | "SITE_NAMES_ALIKE"
   | "LAST_SITE"

@@ -10,6 +10,7 @@ import type { OrganisationRefusal } from "../organisation/refusals.ts";
 import type { PayrollRefusal } from "../payroll/refusals.ts";
 import type { PayslipsRefusal } from "../payslips/refusals.ts";
 import type { PeopleRefusal } from "../people/refusals.ts";
+import type { ProjectsRefusal } from "../projects/refusals.ts";
 import type { ReceiptsRefusal } from "../receipts/refusals.ts";
 import type { RechargeRefusal } from "../recharge/refusals.ts";
 import type { ReimbursementsRefusal } from "../reimbursements/refusals.ts";
@@ -60,6 +61,7 @@ export type RefusalCode =
   | SchedulesRefusal
   | RosterRefusal
   | LeaveRefusal
+  | ProjectsRefusal
   | ReceiptsRefusal
   | ExpensesRefusal
   | TripsRefusal

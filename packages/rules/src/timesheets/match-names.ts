@@ -2,7 +2,7 @@ import { groupBy } from "../group-by.ts";
 import { foldName } from "../imports/cells.ts";
 import { indexPeople, personKey, type ListedPerson, type PeopleIndex } from "../imports/find-person.ts";
 import { theOnly } from "../imports/finders.ts";
-import { indexProjects, type ProjectIndex } from "../organisation/listed-projects.ts";
+import { indexProjects, type ProjectIndex } from "../projects/listed-projects.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { trackedKey, trackedName, type NameKind, type TrackedTime } from "./tracked-time.ts";
 

@@ -1,7 +1,6 @@
 import "./audit/audit-fields.ts";
 import "./logo/fields.ts";
 import "./named-record-fields.ts";
-import "./projects/project-fields.ts";
 import "./setup-fields.ts";
 import "./site-fields.ts";
 import { parseInput } from "@hr/rules/input/parse-input";
@@ -16,8 +15,7 @@ import { renewSession } from "../accounts/sessions.ts";
 import { AreaType, SignedInType } from "../accounts/types.ts";
 import { chooseAreas } from "./choose-areas.ts";
 import { createOrganisation } from "./create-organisation.ts";
-import { customersImport } from "./projects/import-customers.ts";
-import { projectsImport } from "./projects/import-projects.ts";
+import { customersImport } from "./import-customers.ts";
 import { listRegions } from "./regions.ts";
 import { saveOrganisation } from "./save-organisation.ts";
 import { loadSettings } from "./settings.ts";
@@ -149,4 +147,3 @@ builder.mutationField("createOrganisation", (t) =>
 );
 
 addImportMutation("importCustomers", customersImport);
-addImportMutation("importProjects", projectsImport);

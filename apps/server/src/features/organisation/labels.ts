@@ -7,7 +7,6 @@ export const NOUNS = {
   sites: { en: "the site", it: "la sede" },
   profiles: { en: "the profile", it: "il profilo" },
   customers: { en: "the customer", it: "il cliente" },
-  projects: { en: "the project", it: "il progetto" },
 };
 
 export const ORGANISATION_LABELS = {
@@ -22,10 +21,3 @@ export const ORGANISATION_LABELS = {
 export const SITE_LABELS = { name: NAME, city: { en: "City", it: "Città" }, ...PLACE, active: ACTIVE };
 
 export const NAMED_RECORD_LABELS = { name: NAME, active: ACTIVE };
-
-export const PROJECT_LABELS = {
-  code: { en: "Code", it: "Codice" },
-  name: NAME,
-  customerName: { en: "Customer", it: "Cliente" },
-  active: ACTIVE,
-};

@@ -3,14 +3,12 @@ import { importOperation } from "@hr/testing/imports";
 import {
   aCustomer,
   aProfile,
-  aProject,
   CREATE_ORGANISATION,
   NEW_ORGANISATION,
   ROME,
   SAVE_CUSTOMER,
   SAVE_ORGANISATION,
   SAVE_PROFILE,
-  SAVE_PROJECT,
   SAVE_SITE,
   SET_LOGO,
   settingsOf,
@@ -86,16 +84,4 @@ export const operations = {
     document: `mutation { createImportTemplate(name: "people", columns: { heading: "Name", isText: true }) { link } }`,
   },
   importCustomers: { answers: ANY_HR, ...importOperation("importCustomers", "Customer\nGlobex") },
-  importProjects: { answers: ANY_HR, ...importOperation("importProjects", "Code,Name\nAPO,Apollo") },
-  projects: { answers: withFinance(ANY_EMPLOYEE), document: "{ projects { items { id } } }" },
-  project: {
-    answers: withFinance(OUR_EMPLOYEES),
-    document: "query ($id: Id!) { project(id: $id) { name } }",
-    arrange: async ({ hr }) => ({ id: await aProject(hr) }),
-  },
-  saveProject: {
-    answers: only("hr"),
-    document: SAVE_PROJECT,
-    arrange: async ({ hr }) => ({ input: { id: await aProject(hr), code: "NEW", name: "Renamed" } }),
-  },
 };

@@ -8,7 +8,7 @@ import { useChoices } from "../../ui/fields/lookup-field.tsx";
 import { usePreloadedPickers } from "../expenses/form/use-preloaded-pickers.ts";
 import { useExpenseList } from "../expenses/list/use-expense-list.ts";
 import { useExpenseOptions } from "../expenses/use-expense-options.ts";
-import { projectLookup } from "../organisation/lookups.ts";
+import { projectLookup } from "../projects/lookups.ts";
 import { useWeekHints } from "../timesheets/use-week-hints.ts";
 
 interface LoadsProps {

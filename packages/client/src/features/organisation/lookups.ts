@@ -1,18 +1,6 @@
 import { graphql } from "../../api/graphql.ts";
 import type { Lookup } from "../../ui/fields/lookup-field.tsx";
 
-const PROJECTS = graphql(`
-  query ProjectChoices($search: String!, $page: PageInput!) {
-    projects(search: $search, page: $page) {
-      items {
-        id
-        name
-        detail: code
-      }
-    }
-  }
-`);
-
 const CUSTOMERS = graphql(`
   query CustomerChoices($search: String!, $page: PageInput!) {
     customers(search: $search, page: $page) {
@@ -45,11 +33,6 @@ const SITES = graphql(`
     }
   }
 `);
-
-export const projectLookup: Lookup = {
-  name: "projects",
-  load: async (api, variables) => (await api.request(PROJECTS, variables)).projects.items,
-};
 
 export const customerLookup: Lookup = {
   name: "customers",

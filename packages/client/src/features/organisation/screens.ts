@@ -1,6 +1,5 @@
 import { usesProjects } from "@hr/rules/organisation/areas";
 import Building from "lucide-react-native/icons/building";
-import FolderKanban from "lucide-react-native/icons/folder-kanban";
 import Handshake from "lucide-react-native/icons/handshake";
 import IdCard from "lucide-react-native/icons/id-card";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -74,25 +73,6 @@ export const organisationScreens = {
     title: { en: "Import customers", it: "Importa clienti" },
     permission: "organisation.manage",
     component: lazy(() => import("./customers/import-customers-screen.tsx")),
-  }),
-  projects: defineScreen({
-    path: "settings/projects",
-    title: { en: "Projects", it: "Progetti" },
-    permission: "organisation.manage",
-    component: lazy(() => import("./projects/projects-screen.tsx")),
-    menu: { group: "companySettings", icon: FolderKanban, isOffered: (_, flags) => usesProjects(flags) },
-  }),
-  project: defineScreen({
-    path: "settings/project/:id?",
-    title: { en: "Project", it: "Progetto" },
-    permission: "organisation.manage",
-    component: lazy(() => import("./projects/project-screen.tsx")),
-  }),
-  importProjects: defineScreen({
-    path: "settings/projects/import",
-    title: { en: "Import projects", it: "Importa progetti" },
-    permission: "organisation.manage",
-    component: lazy(() => import("./projects/import-projects-screen.tsx")),
   }),
   audit: defineScreen({
     path: "settings/audit",

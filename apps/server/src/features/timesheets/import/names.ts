@@ -8,8 +8,8 @@ import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
 import type { NameState } from "../../../database/tables.generated.ts";
 import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
-import { selectProjects } from "../../organisation/projects/project-queries.ts";
 import { selectListedEmployees } from "../../people/listed-employees.ts";
+import { selectProjects } from "../../projects/project-queries.ts";
 
 function keysOf(times: TrackedTime[]): string[] {
   return [...new Set(NAME_KINDS.flatMap((kind) => times.map((time) => trackedKey(kind, time))))];

@@ -8,7 +8,7 @@ import { useWorkplace } from "../../../session/session-context.ts";
 import { Button, IconButton } from "../../../ui/button.tsx";
 import { FieldNote } from "../../../ui/fields/field.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
-import { projectLookup } from "../../organisation/lookups.ts";
+import { projectLookup } from "../../projects/lookups.ts";
 import { useExpenseText } from "../text.ts";
 import type { FieldsProps } from "./cost-fields.tsx";
 import { useFormText } from "./text.ts";

@@ -8,7 +8,7 @@ import { useCommonText } from "../../../text/common-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
-import { projectLookup } from "../../organisation/lookups.ts";
+import { projectLookup } from "../../projects/lookups.ts";
 import { useTimesheetsText } from "../text.ts";
 import { useEntryForm, type OpenedEntry } from "./use-entry-form.ts";
 

@@ -7,8 +7,8 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import type { Choice } from "../../../ui/fields/lookup-field.tsx";
-import { projectLookup } from "../../organisation/lookups.ts";
 import { addressLookup } from "../../people/lookups.ts";
+import { projectLookup } from "../../projects/lookups.ts";
 import { useTimesheetsText } from "../text.ts";
 import { useHoursImportText } from "./text.ts";
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
 import type { Choice } from "../../../ui/fields/lookup-field.tsx";
-import { projectLookup } from "../../organisation/lookups.ts";
+import { projectLookup } from "../../projects/lookups.ts";
 import { lineOf, type Line } from "../lines.ts";
 import { useTimesheetsText } from "../text.ts";
 

@@ -9,7 +9,7 @@ import { useChoices } from "../../../ui/fields/lookup-field.tsx";
 import { OptionSheet } from "../../../ui/fields/option-sheet.tsx";
 import { Actions } from "../../../ui/layout/screen.tsx";
 import { useShowFailure } from "../../../ui/overlays/use-show-failure.ts";
-import { projectLookup } from "../../organisation/lookups.ts";
+import { projectLookup } from "../../projects/lookups.ts";
 import { useLabels } from "../labels.tsx";
 import { distinctLines, lineOf, type Line } from "../lines.ts";
 import { useTimesheetsText } from "../text.ts";

@@ -1,20 +1,20 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { projectInput } from "@hr/rules/organisation/inputs";
+import { projectInput } from "@hr/rules/projects/project";
 import type { ResultOf } from "gql.tada";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
-import { graphql } from "../../../api/graphql.ts";
-import { useApiMutation } from "../../../api/use-api-mutation.ts";
-import { ActiveSwitch } from "../../../forms/active-switch.tsx";
-import { Editor } from "../../../forms/editor.tsx";
-import { FormScreen } from "../../../forms/form-frames.tsx";
-import { useEditForm } from "../../../forms/use-edit-form.ts";
-import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { Button } from "../../../ui/button.tsx";
-import { choiceOf } from "../../../ui/fields/lookup-field.tsx";
-import { NewCustomerSheet } from "../customers/new-customer-sheet.tsx";
-import { useCustomersText } from "../customers/text.ts";
-import { customerLookup } from "../lookups.ts";
+import { graphql } from "../../api/graphql.ts";
+import { useApiMutation } from "../../api/use-api-mutation.ts";
+import { ActiveSwitch } from "../../forms/active-switch.tsx";
+import { Editor } from "../../forms/editor.tsx";
+import { FormScreen } from "../../forms/form-frames.tsx";
+import { useEditForm } from "../../forms/use-edit-form.ts";
+import { useNavigator } from "../../navigation/use-navigator.ts";
+import { Button } from "../../ui/button.tsx";
+import { choiceOf } from "../../ui/fields/lookup-field.tsx";
+import { NewCustomerSheet } from "../organisation/customers/new-customer-sheet.tsx";
+import { useCustomersText } from "../organisation/customers/text.ts";
+import { customerLookup } from "../organisation/lookups.ts";
 import { useProjectsText } from "./text.ts";
 
 const PROJECT = graphql(`

@@ -1,9 +1,11 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { projectInput } from "@hr/rules/organisation/inputs";
-import { asMember } from "../../../graphql/as-member.ts";
-import { builder } from "../../../graphql/builder.ts";
-import { RowCountType, TABLE_ARGUMENTS, tableType } from "../../../graphql/tables.ts";
-import { LIST_FILTER } from "../list-filter.ts";
+import { projectInput } from "@hr/rules/projects/project";
+import { asMember } from "../../graphql/as-member.ts";
+import { builder } from "../../graphql/builder.ts";
+import { RowCountType, TABLE_ARGUMENTS, tableType } from "../../graphql/tables.ts";
+import { addImportMutation } from "../../imports/fields.ts";
+import { LIST_FILTER } from "../organisation/list-filter.ts";
+import { projectsImport } from "./import-projects.ts";
 import { listProjects, loadProject } from "./project-queries.ts";
 import { saveProject } from "./save-project.ts";
 
@@ -49,3 +51,5 @@ builder.mutationField("saveProject", (t) =>
       asMember(request, (context) => saveProject(context, parseInput(projectInput, input))),
   }),
 );
+
+addImportMutation("importProjects", projectsImport);

@@ -3,13 +3,13 @@ import { finder, nameKey } from "@hr/rules/imports/finders";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { CUSTOMERS_LAYOUT, readActive } from "@hr/rules/organisation/import-layouts";
 import { namedRecordInput } from "@hr/rules/organisation/inputs";
-import { lockOrganisation } from "../../../context/lock-organisation.ts";
-import { batchesOf } from "../../../database/batches.ts";
-import { defineImport } from "../../../imports/define-import.ts";
-import { refuseRepeats } from "../../../imports/refuse-repeats.ts";
-import { changesOf } from "../audit/audit.ts";
-import { auditImport, isTouched, previewItem } from "../audit/imported-record.ts";
-import { NAMED_RECORD_LABELS, NOUNS } from "../labels.ts";
+import { lockOrganisation } from "../../context/lock-organisation.ts";
+import { batchesOf } from "../../database/batches.ts";
+import { defineImport } from "../../imports/define-import.ts";
+import { refuseRepeats } from "../../imports/refuse-repeats.ts";
+import { changesOf } from "./audit/audit.ts";
+import { auditImport, isTouched, previewItem } from "./audit/imported-record.ts";
+import { NAMED_RECORD_LABELS, NOUNS } from "./labels.ts";
 
 const customerRow = namedRecordInput.partial({ active: true });
 

@@ -1,9 +1,9 @@
-import { PROJECTS_LAYOUT } from "@hr/rules/organisation/import-layouts";
+import { PROJECTS_LAYOUT } from "@hr/rules/projects/import-layout";
 import type { ReactNode } from "react";
-import { graphql } from "../../../api/graphql.ts";
-import { ImportScreen } from "../../../imports/import-screen.tsx";
-import { IMPORT_REPORT } from "../../../imports/report.ts";
-import { useImportMutation } from "../../../imports/use-import-mutation.ts";
+import { graphql } from "../../api/graphql.ts";
+import { ImportScreen } from "../../imports/import-screen.tsx";
+import { IMPORT_REPORT } from "../../imports/report.ts";
+import { useImportMutation } from "../../imports/use-import-mutation.ts";
 import { useProjectsText } from "./text.ts";
 
 const IMPORT_PROJECTS = graphql(

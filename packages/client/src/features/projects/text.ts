@@ -1,4 +1,4 @@
-import { defineText } from "../../../text/define-text.ts";
+import { defineText } from "../../text/define-text.ts";
 
 export const useProjectsText = defineText("projects", {
   title: { en: "Projects", it: "Progetti" },

@@ -3,25 +3,21 @@ import { foldName } from "@hr/rules/imports/cells";
 import { betterSpelling, nameKey, theOnly } from "@hr/rules/imports/finders";
 import { nameField } from "@hr/rules/input/fields";
 import { parseInput } from "@hr/rules/input/parse-input";
-import { PROJECTS_LAYOUT, readActive } from "@hr/rules/organisation/import-layouts";
-import { projectInput } from "@hr/rules/organisation/inputs";
-import {
-  hasGivenNumber,
-  indexProjects,
-  projectNumbers,
-  type ProjectIndex,
-} from "@hr/rules/organisation/listed-projects";
+import { readActive } from "@hr/rules/organisation/import-layouts";
+import { PROJECTS_LAYOUT } from "@hr/rules/projects/import-layout";
+import { hasGivenNumber, indexProjects, projectNumbers, type ProjectIndex } from "@hr/rules/projects/listed-projects";
+import { projectInput } from "@hr/rules/projects/project";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { z } from "zod";
-import { lockOrganisation } from "../../../context/lock-organisation.ts";
-import { batchesOf } from "../../../database/batches.ts";
-import type { Db } from "../../../database/database.ts";
-import { defineImport, type RefuseRow } from "../../../imports/define-import.ts";
-import { refuseRepeats } from "../../../imports/refuse-repeats.ts";
-import { changesOf } from "../audit/audit.ts";
-import { auditImport, isTouched, previewItem } from "../audit/imported-record.ts";
-import { NOUNS, PROJECT_LABELS } from "../labels.ts";
-import { loadNamedList } from "../named-list.ts";
+import { lockOrganisation } from "../../context/lock-organisation.ts";
+import { batchesOf } from "../../database/batches.ts";
+import type { Db } from "../../database/database.ts";
+import { defineImport, type RefuseRow } from "../../imports/define-import.ts";
+import { refuseRepeats } from "../../imports/refuse-repeats.ts";
+import { changesOf } from "../organisation/audit/audit.ts";
+import { auditImport, isTouched, previewItem } from "../organisation/audit/imported-record.ts";
+import { loadNamedList } from "../organisation/named-list.ts";
+import { PROJECT_LABELS, THE_PROJECT } from "./labels.ts";
 import { selectProjects, type Project } from "./project-queries.ts";
 
 const projectRow = projectInput.partial({ code: true, active: true }).extend({ customerName: nameField.optional() });
@@ -72,7 +68,7 @@ export const projectsImport = defineImport({
         const touched = records.filter(isTouched);
         await customers.addMissing();
         for (const batch of batchesOf(touched.map(({ after }) => after))) await writeProjects(db, batch);
-        await auditImport(context, { topic: "settings", noun: NOUNS.projects }, touched);
+        await auditImport(context, { topic: "settings", noun: THE_PROJECT }, touched);
       },
     };
   },

@@ -1,9 +1,9 @@
 import FolderKanban from "lucide-react-native/icons/folder-kanban";
 import type { ReactNode } from "react";
-import { graphql } from "../../../api/graphql.ts";
-import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { useSort } from "../../../navigation/use-sort.ts";
-import { RecordList } from "../record-list.tsx";
+import { graphql } from "../../api/graphql.ts";
+import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useSort } from "../../navigation/use-sort.ts";
+import { RecordList } from "../organisation/record-list.tsx";
 import { useProjectsText } from "./text.ts";
 
 const PROJECTS = graphql(`

@@ -1,10 +1,10 @@
 import type { SortKeys } from "@hr/rules/tables/sort-keys";
 import { sql } from "kysely";
-import type { MemberContext } from "../../../context/context.ts";
-import { notAllowed, requirePermission } from "../../../context/permissions.ts";
-import type { Db } from "../../../database/database.ts";
-import { alphabetical } from "../../../database/orders.ts";
-import { containsWords } from "../../../database/search.ts";
+import type { MemberContext } from "../../context/context.ts";
+import { notAllowed, requirePermission } from "../../context/permissions.ts";
+import type { Db } from "../../database/database.ts";
+import { alphabetical } from "../../database/orders.ts";
+import { containsWords } from "../../database/search.ts";
 import {
   loadTable,
   sortedBy,
@@ -12,8 +12,8 @@ import {
   type Sums,
   type TablePage,
   type TableRequest,
-} from "../../../graphql/tables.ts";
-import type { ListFilter } from "../list-filter.ts";
+} from "../../graphql/tables.ts";
+import type { ListFilter } from "../organisation/list-filter.ts";
 
 export interface Project {
   id: string;

@@ -1,10 +1,10 @@
-import type { ProjectInput } from "@hr/rules/organisation/inputs";
+import type { ProjectInput } from "@hr/rules/projects/project";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import type { MemberContext } from "../../../context/context.ts";
-import { requirePermission } from "../../../context/permissions.ts";
-import { refuseBreachOf } from "../../../database/sql.ts";
-import { auditSetting } from "../audit/audit.ts";
-import { NOUNS, PROJECT_LABELS } from "../labels.ts";
+import type { MemberContext } from "../../context/context.ts";
+import { requirePermission } from "../../context/permissions.ts";
+import { refuseBreachOf } from "../../database/sql.ts";
+import { auditSetting } from "../organisation/audit/audit.ts";
+import { PROJECT_LABELS, THE_PROJECT } from "./labels.ts";
 import { loadProject } from "./project-queries.ts";
 
 export async function saveProject(context: MemberContext, { id, ...project }: ProjectInput): Promise<string> {
@@ -20,6 +20,6 @@ export async function saveProject(context: MemberContext, { id, ...project }: Pr
     .catch(refuseBreachOf("projects_code", new Refusal("PROJECT_CODE_TAKEN", { field: "code" })));
 
   const after = await loadProject(context, saved.id);
-  await auditSetting(context, { noun: NOUNS.projects, labels: PROJECT_LABELS }, before, after);
+  await auditSetting(context, { noun: THE_PROJECT, labels: PROJECT_LABELS }, before, after);
   return saved.id;
 }

@@ -1,7 +1,7 @@
 import { refusalOf } from "@hr/testing/api-user";
 import { aProject } from "@hr/testing/organisation";
 import { expect } from "vitest";
-import { aCompany, test } from "../../../../test/fixtures.ts";
+import { aCompany, test } from "../../../test/fixtures.ts";
 
 const PROJECTS = `query ($search: String! = "") { projects(search: $search) { items { name } } }`;
 

@@ -1,9 +1,9 @@
 import { importFile } from "@hr/testing/imports";
 import { aCustomer, aProject } from "@hr/testing/organisation";
 import { expect } from "vitest";
-import { test } from "../../../../test/fixtures.ts";
-import { writeCsv } from "../../../exports/csv.ts";
-import { writeWorkbook } from "../../../exports/workbook.ts";
+import { test } from "../../../test/fixtures.ts";
+import { writeCsv } from "../../exports/csv.ts";
+import { writeWorkbook } from "../../exports/workbook.ts";
 
 const PROJECTS = "{ projects(includeArchived: true) { items { code name customerName active } } }";
 const CUSTOMERS = "{ customers(includeArchived: true) { items { name active } } }";

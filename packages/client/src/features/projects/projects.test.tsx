@@ -1,6 +1,6 @@
 import { aProject } from "@hr/testing/organisation";
 import { screen } from "@testing-library/react-native";
-import { fill, openApp, press, server } from "../../../../test/phone-app.tsx";
+import { fill, openApp, press, server } from "../../../test/phone-app.tsx";
 
 async function addProject(code, name) {
   await press("Add project");

@@ -1,0 +1,1 @@
+export type ProjectsRefusal = "PROJECT_CODE_TAKEN";
