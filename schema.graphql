@@ -738,6 +738,16 @@ type CategoryOfExpense {
   needsTraceablePayment: Boolean!
 }
 
+enum ChangeTopic {
+  attendance
+  expense
+  leave
+  notices
+  punch
+  timesheet
+  trip
+}
+
 type ChangedFilePunch {
   isWaiting: Boolean!
   outcome: FilePunchOutcome!
@@ -810,6 +820,9 @@ type Clock {
   punches: [Punch!]!
   rules: AttendanceRules!
   smartWorking: SmartWorkingBalance!
+
+  """Earned this month."""
+  vouchers: Int!
   waitingRequests: [AttendanceRequest!]!
 }
 
@@ -1073,6 +1086,9 @@ type Dashboard {
   expenses: [ExpenseGroup!]
   rejections: [Rejection!]!
   returnedWeeks: [ReturnedWeek!]!
+
+  """This month's and the next, for someone who works shifts."""
+  shifts: [RosterDay!]!
 
   """At the member's site. The week and the month are those of this day."""
   today: Date!
@@ -2812,6 +2828,14 @@ type ListedDelivery {
 type ListedDeliveryPage {
   items: [ListedDelivery!]!
   nextOffset: Int
+}
+
+type LiveChange {
+  """Nothing has changed for at least this long."""
+  ageMs: Float!
+
+  """Null if anything may have changed."""
+  topics: [ChangeTopic!]
 }
 
 type Logo {
@@ -5619,6 +5643,9 @@ type Subscription {
   Fires once when it starts, then whenever the member's inbox, notices or records change.
   """
   changes: Instant!
+
+  """The same events, with what they are about."""
+  changesByTopic: LiveChange!
 }
 
 enum SuggestedField {

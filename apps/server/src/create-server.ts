@@ -11,6 +11,7 @@ import { followNewManagers } from "./features/approvals/routing/follow-new-manag
 import { followRightsChange } from "./features/approvals/routing/follow-rights-change.ts";
 import { transferApprovals } from "./features/approvals/routing/transfer-approvals.ts";
 import { addDefaultWorkflows } from "./features/approvals/workflows/default-workflows.ts";
+import { countAheadJob } from "./features/attendance/counted-months/count-ahead-job.ts";
 import { loadBankedDays } from "./features/attendance/extra-time/banked-time.ts";
 import { keepRulesOfPastDays } from "./features/attendance/former-rules.ts";
 import { followNewShifts } from "./features/attendance/reassign-work-days.ts";
@@ -55,6 +56,7 @@ import { settleTrip } from "./features/trips/settle-trip.ts";
 import { watchBudget } from "./features/trips/watch-budget.ts";
 import { removeFilesJob } from "./files/remove-files-job.ts";
 import { fileRoutes } from "./files/routes.ts";
+import { createReadLimit } from "./graphql/read-limit.ts";
 import { graphqlRoutes } from "./graphql/routes.ts";
 import { createApp } from "./http/create-app.ts";
 import type { Job } from "./jobs/job.ts";
@@ -119,6 +121,7 @@ const jobs: Job[] = [
   ...approvalsJobs,
   changedAllowancesJob,
   ...expensesJobs,
+  countAheadJob,
   ...punchFileJobs,
   badgesExport,
   remindHoldersJob,
@@ -146,6 +149,7 @@ export async function createServer(services: Services): Promise<Server> {
     ...services,
     effects,
     live: await startLiveUpdates(database.ownerPool.options, log),
+    readLimit: createReadLimit(database.requestConnections),
     threads: new Piscina({ minThreads: 0, maxThreads: 2, idleTimeout: 300_000 }),
     tokens: await sessionTokens(services),
   };

@@ -8,6 +8,7 @@ import type { PushService } from "./features/notifications/push/push-service.ts"
 import type { ReceiptReader } from "./features/receipts/reader/receipt-reader.ts";
 import type { Trackers } from "./features/timesheets/connectors/trackers.ts";
 import type { FileStore } from "./files/file-store.ts";
+import type { ReadLimit } from "./graphql/read-limit.ts";
 import type { LiveUpdates } from "./live/live-updates.ts";
 import type { Mailer } from "./mail/mailer.ts";
 
@@ -37,6 +38,7 @@ export interface Services {
 export interface Runtime extends Services {
   effects: Effects;
   live: LiveUpdates;
+  readLimit: ReadLimit;
   threads: Piscina;
   tokens: SessionTokens;
 }

@@ -20,6 +20,7 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
     if (!online || !phone.reachesServer) throw new TypeError("Network request failed");
 
     const response = await realFetch(String(url), init);
+    phone.operations.push(...(String(init?.body).match(/(?<="operationName":")\w+/) ?? []));
     if (!phone.losesReplyTo || !init.body.includes(phone.losesReplyTo + "(")) return response;
     phone.losesReplyTo = null;
     throw new TypeError("Network request failed");
@@ -42,6 +43,8 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
     reachesServer: true,
     /** The next reply to this mutation does not arrive. */
     losesReplyTo: null,
+    /** The names of the operations that the server has answered. */
+    operations: [],
     cameraDenied: false,
     /** What the camera or a picker gives next, each as `{ name, mediaType, bytes }`. */
     chosenFiles: [],

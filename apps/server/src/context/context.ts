@@ -65,6 +65,12 @@ export interface Task {
   inTransaction: <Result>(work: (context: MemberContext) => Promise<Result>) => Promise<Result>;
 }
 
+/** The same for work that needs no member, and so can also be a job's. */
+export interface OrganisationTask {
+  runtime: Runtime;
+  inTransaction: <Result>(work: (context: OrganisationContext) => Promise<Result>) => Promise<Result>;
+}
+
 export interface WritingTask extends Task {
   /** The one transaction that writes. Its result is the task's answer, which a repeat of the task gets too. */
   commit: Task["inTransaction"];

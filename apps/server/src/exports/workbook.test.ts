@@ -38,11 +38,11 @@ test("a text column is marked as text down to its last empty cell", async () => 
 
   const read = (path) =>
     new XMLParser({ ignoreAttributes: false, attributeNamePrefix: "" }).parse(strFromU8(files[path]));
-  const formats = read("xl/styles.xml").styleSheet.cellXfs.xf;
+  const { cellXfs, numFmts } = read("xl/styles.xml").styleSheet;
   const columns = read("xl/worksheets/sheet1.xml").worksheet.cols.col;
 
-  // 49 is Excel's own number for the format "@".
-  expect(columns.map(({ style }) => formats[style]?.numFmtId)).toEqual([undefined, "49"]);
+  expect(numFmts.numFmt.formatCode).toBe("@");
+  expect(columns.map(({ style }) => cellXfs.xf[style]?.numFmtId)).toEqual([undefined, numFmts.numFmt.numFmtId]);
 });
 
 test("a date is written as a date", async () => {

@@ -1,5 +1,9 @@
-import type { Cell as ExcelCell, Feature, FileContent } from "write-excel-file/node";
+import { buffer } from "node:stream/consumers";
+import { memoize } from "@hr/rules/memoize";
+import type { CellStyle } from "hucre";
+import type { StreamStyledCell } from "hucre/xlsx";
 import type { Cell, Table } from "./table.ts";
+import { fitForXml } from "./xml.ts";
 
 /** Each of its columns is as wide as its cells. */
 export interface Sheet extends Table {
@@ -11,14 +15,30 @@ const MAX_COLUMN_WIDTH = 48;
 const TEMPLATE_COLUMN_WIDTH = 24;
 const ROWS_MEASURED = 200;
 
-function excelCell(cell: Cell): ExcelCell {
-  if (cell === null || typeof cell === "string") return cell;
-  if ("date" in cell) return { value: new Date(cell.date), format: "yyyy-mm-dd" };
-  return { value: cell.number, format: `#,##${(0).toFixed(cell.decimals)}` };
+const HEADING_STYLE: CellStyle = { font: { bold: true } };
+const DATE_STYLE: CellStyle = { numFmt: "yyyy-mm-dd" };
+// The writer knows a style that it has seen by its identity.
+const numberStyle = memoize((decimals: number): CellStyle => ({ numFmt: `#,##${(0).toFixed(decimals)}` }));
+
+/** The writer would store a text such as `#N/A` as that error. With a space after it, it stays text. */
+function excelText(text: string): string {
+  return fitForXml(text).replace(/^#[A-Z][A-Z/0_]+[!?]?$/, "$& ");
 }
 
-function headingCell(value: string): ExcelCell {
-  return { value, fontWeight: "bold" };
+function excelCell(cell: Cell): StreamStyledCell | string | null {
+  if (cell === null) return null;
+  if (typeof cell === "string") return excelText(cell);
+  if ("date" in cell) return { value: new Date(cell.date), style: DATE_STYLE };
+  return { value: cell.number, style: numberStyle(cell.decimals) };
+}
+
+function headingCell(heading: string): StreamStyledCell {
+  return { value: excelText(heading), style: HEADING_STYLE };
+}
+
+function* excelRows({ headings, rows }: Table): Iterable<(StreamStyledCell | string | null)[]> {
+  yield headings.map(headingCell);
+  for (const row of rows) yield row.map(excelCell);
 }
 
 function widthOf(cell: Cell | undefined): number {
@@ -35,48 +55,29 @@ function fittedColumns({ headings, rows }: Table): { width: number }[] {
 }
 
 /** Only the threads that write a workbook load the library. */
-async function loadWriter() {
-  return (await import("write-excel-file/node")).default;
+function loadWriter() {
+  return import("hucre/xlsx");
 }
 
 export async function writeWorkbook(sheets: Sheet[]): Promise<Uint8Array> {
-  const write = await loadWriter();
-  return write(
-    sheets.map((sheet) => ({
-      sheet: sheet.name,
-      columns: fittedColumns(sheet),
-      stickyRowsCount: 1,
-      data: [sheet.headings.map(headingCell), ...sheet.rows.map((row) => row.map(excelCell))],
-    })),
-  ).toBuffer();
+  const { writeXlsxStreamSheets } = await loadWriter();
+  const written = sheets.map((sheet) => ({
+    name: sheet.name,
+    columns: fittedColumns(sheet),
+    freezePane: { rows: 1 },
+    rows: excelRows(sheet),
+  }));
+  return buffer(writeXlsxStreamSheets(written, { inlineStrings: false }));
 }
 
 /** A workbook with headings only. What is typed into a text column stays text, so that `007` does not become 7. */
 export async function writeEmptyWorkbook(columns: { heading: string; isText: boolean }[]): Promise<Uint8Array> {
-  // The library styles cells only. It numbers their styles as it meets them: none, the headings', the empty text cell's.
-  const textStyle = 2;
-  const emptyRow = columns.map(({ isText }): ExcelCell => (isText ? { value: "", type: String, format: "@" } : null));
-  const textColumns: Feature<FileContent | string> = {
-    files: {
-      transform: {
-        "xl/worksheets/sheet{id}.xml": {
-          transformElementAttributes: (tag, attributes, index = 0) =>
-            tag === "col" && columns[index]?.isText ? { ...attributes, style: textStyle } : attributes,
-        },
-      },
-    },
+  const { writeXlsx } = await loadWriter();
+  const sheet = {
+    name: "Import",
+    columns: columns.map(({ isText }) => ({ width: TEMPLATE_COLUMN_WIDTH, numFmt: isText ? "@" : undefined })),
+    freezePane: { rows: 1 },
+    rows: [columns.map(({ heading }) => headingCell(heading))],
   };
-
-  const write = await loadWriter();
-  return write(
-    [
-      {
-        sheet: "Import",
-        columns: columns.map(() => ({ width: TEMPLATE_COLUMN_WIDTH })),
-        stickyRowsCount: 1,
-        data: [columns.map(({ heading }) => headingCell(heading)), emptyRow],
-      },
-    ],
-    { features: [textColumns] },
-  ).toBuffer();
+  return writeXlsx({ sheets: [sheet] });
 }

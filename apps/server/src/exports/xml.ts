@@ -14,5 +14,10 @@ const builder = new XmlBuilder({
 /** A key is an element, `@key` an attribute, and `#` the text beside attributes. A list repeats its element. */
 export function writeXml(root: object): Uint8Array {
   const xml = builder.build({ ...DECLARATION, ...root });
-  return Buffer.from(xml.replace(NOT_ALLOWED_IN_XML, "").trimEnd());
+  return Buffer.from(fitForXml(xml).trimEnd());
+}
+
+/** Leaves out the characters that XML cannot hold. */
+export function fitForXml(text: string): string {
+  return text.replace(NOT_ALLOWED_IN_XML, "");
 }

@@ -6,7 +6,7 @@ import { hasAccess } from "../context/leavers.ts";
 import { lockRevision } from "../context/lock-organisation.ts";
 import { notAllowed } from "../context/permissions.ts";
 import { countUse, withConnectionLimit } from "../context/rate-limits.ts";
-import { tokenOf, type ApiRequest } from "./request.ts";
+import { tokenOf, writesFirst, type ApiRequest } from "./request.ts";
 
 interface RequestContext extends MemberContext {
   caller: SessionCaller;
@@ -60,7 +60,7 @@ export async function asMemberOrLeaver<Result>(
   if (shownMemberId && shownMemberId !== memberId) throw new Refusal("WRONG_MEMBER");
 
   await countUse("operations", memberId);
-  return withConnectionLimit(memberId, () =>
+  const transact = (): Promise<Result> =>
     runtime.database.tenant.transaction().execute(async (db) => {
       const { rows } = await sql<{ entry: Omit<RequestContext, "db" | "now" | "runtime"> }>`
         select entry, set_config('app.language', entry -> 'member' ->> 'language', true)
@@ -68,8 +68,8 @@ export async function asMemberOrLeaver<Result>(
       `.execute(db);
       if (!rows[0]) throw new Refusal("SESSION_REVOKED");
       return work({ db, now: runtime.clock(), runtime, ...rows[0].entry });
-    }),
-  );
+    });
+  return withConnectionLimit(memberId, () => writesFirst(request, transact));
 }
 
 /** Applies a write from a device's queue at most once, and answers with its id every time. */

@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from "fastify";
 import { GraphQLError, Kind, type GraphQLFormattedError } from "graphql";
 import pg from "pg";
 import { notAllowed } from "../context/permissions.ts";
+import { ServerBusy } from "./read-limit.ts";
 
 const FOREIGN_KEY_BREACH = "23503";
 const NO_PRIVILEGE = "42501";
@@ -19,6 +20,8 @@ export function formatError(error: GraphQLError, log: FastifyBaseLogger): GraphQ
     const { code, field, values } = refusal;
     return { message: code, path: error.path, extensions: { code, field, values } };
   }
+  if (cause instanceof ServerBusy)
+    return { message: cause.message, path: error.path, extensions: { code: "SERVER_FAULT" } };
   if (isFaultOfRequest(cause)) {
     return { message: messageOf(cause), extensions: { code: "BAD_REQUEST" } };
   }

@@ -9,6 +9,8 @@ export interface ApiRequest {
   http: FastifyRequest;
   /** A subscription has none. */
   reply?: FastifyReply;
+  /** Set for a query or a subscription. */
+  isRead?: boolean;
   /** Set for a mutation that came with an `Idempotency-Key`. */
   attemptId?: string;
   /** Set for a mutation that came with an `X-Revision`. */
@@ -21,4 +23,12 @@ export function tokenOf({ http, runtime }: ApiRequest): string | undefined {
   if (authorization) return authorization.replace(/^Bearer /, "");
   const fromOwnPage = origin === undefined || origin === runtime.publicUrl || URL.parse(origin)?.host === host;
   return fromOwnPage ? http.cookies[SESSION_COOKIE] : undefined;
+}
+
+/** A read waits its turn, and is dropped if its caller has left by then. A write goes ahead. */
+export function writesFirst<Result>(
+  { isRead, http, runtime }: ApiRequest,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  return isRead ? runtime.readLimit(http.socket, work) : work();
 }

@@ -7,7 +7,7 @@ const REVISION_HEADER = "x-revision";
 
 /** Prepares what every query and mutation is given: its arguments, and for a mutation its attempt and revision. */
 export function wrapRootFields(schema: GraphQLSchema): GraphQLSchema {
-  wrapFields(schema.getQueryType(), (request) => request);
+  wrapFields(schema.getQueryType(), (request) => ({ ...request, isRead: true }));
   wrapFields(schema.getMutationType(), (request, info) => ({
     ...request,
     attemptId: attemptIdOf(request, info),

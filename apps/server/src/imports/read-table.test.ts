@@ -1,9 +1,14 @@
 import { PROJECTS_LAYOUT } from "@hr/rules/projects/import-layout";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { writeXlsx } from "hucre/xlsx";
 import { expect, test } from "vitest";
-import writeExcelFile from "write-excel-file/node";
 import { writeWorkbook } from "../exports/workbook.ts";
 import { readTableInThread } from "./read-table.ts";
+
+function workbookOf(cells) {
+  const row = cells.map(({ value, format }) => ({ value, style: { numFmt: format } }));
+  return writeXlsx({ sheets: [{ name: "Codes", rows: [["Code"], row] }] });
+}
 
 const APOLLO = { name: "Projects", headings: ["Code", "Name"], rows: [["A", "Apollo"]] };
 const SHEET = "xl/worksheets/sheet1.xml";
@@ -59,7 +64,7 @@ test("a number that Excel shows as a code arrives as it is shown", async () => {
     { value: 2.5, format: "00" },
   ];
 
-  const { lines } = await read(await writeExcelFile([["Code"], cells]).toBuffer());
+  const { lines } = await read(await workbookOf(cells));
 
   expect(lines[0].cells).toEqual(["00005", "123456", "P02-705", 5, 2.5]);
 });
@@ -103,7 +108,7 @@ test("Excel's dates, times and durations arrive as text, and its numbers as numb
     { value: 1.234 },
   ];
 
-  const { lines } = await read(await writeExcelFile([["Code"], cells]).toBuffer());
+  const { lines } = await read(await workbookOf(cells));
 
   expect(lines[0].cells).toEqual(["2027-03-04", "2027-03-04 08:30:00", "0:20:00", "26:00:00", 1.234]);
 });

@@ -1,59 +1,35 @@
-import { EventEmitter, on } from "node:events";
-import { can, rightsKey } from "@hr/rules/accounts/access";
-import type { MemberContext } from "../context/context.ts";
-import { asMember } from "../graphql/as-member.ts";
+import { CHANGE_TOPICS } from "@hr/rules/change-topics";
 import { builder } from "../graphql/builder.ts";
-import type { ApiRequest } from "../graphql/request.ts";
-import { workplaceAudience } from "./announce.ts";
+import { followChanges, type Change } from "./follow-changes.ts";
 
-type Subscriber = Omit<MemberContext, "db">;
+const TopicType = builder.enumType("ChangeTopic", { values: CHANGE_TOPICS });
 
-builder.subscriptionField("changes", (t) =>
-  t.field({
+const ChangeType = builder.simpleObject("LiveChange", {
+  fields: (t) => ({
+    topics: t.field({ type: [TopicType], nullable: true, description: "Null if anything may have changed." }),
+    ageMs: t.float({ description: "Nothing has changed for at least this long." }),
+  }),
+});
+
+function changeOf(event: Change | Error): Change {
+  if (event instanceof Error) throw event;
+  return event;
+}
+
+builder.subscriptionFields((t) => ({
+  changes: t.field({
     description: "Fires once when it starts, then whenever the member's inbox, notices or records change.",
     type: "Instant",
-    subscribe: (_, _args, request): Promise<AsyncIterable<Date | Error>> =>
-      subscriberOf(request).then((subscriber) => followChanges(request, subscriber), failureAsEvent),
+    subscribe: (_, _args, request) => followChanges(request),
+    resolve: (event) => changeOf(event).at,
+  }),
+  changesByTopic: t.field({
+    description: "The same events, with what they are about.",
+    type: ChangeType,
+    subscribe: (_, _args, request) => followChanges(request),
     resolve(event) {
-      if (event instanceof Error) throw event;
-      return event;
+      const { topics, ageMs } = changeOf(event);
+      return { topics: topics && [...topics], ageMs };
     },
   }),
-);
-
-function subscriberOf(request: ApiRequest): Promise<Subscriber> {
-  return asMember(request, async (context) => context);
-}
-
-/** Mercurius masks and codes an error in an event, but not one that is thrown while subscribing. */
-async function* failureAsEvent(failure: Error): AsyncIterable<Error> {
-  yield failure;
-}
-
-// Not a generator: one that is waiting for the next change cannot be stopped when its socket closes.
-function followChanges(request: ApiRequest, { member, organisation }: Subscriber): AsyncIterable<Date> {
-  const emitter = new EventEmitter();
-  const changes = on(emitter, "change");
-  const followsCompany = can(member, "approvals.decideAny") || can(member, "payments.manage");
-  const audiences = followsCompany ? [member.id, organisation.id] : [member.id];
-  const workplace = workplaceAudience(organisation.id);
-  const stopListening = request.runtime.live.listen([...audiences, workplace], (audience) => {
-    if (audience === workplace) void end();
-    else emitter.emit("change");
-  });
-  emitter.emit("change");
-
-  async function end(): Promise<IteratorReturnResult<undefined>> {
-    stopListening();
-    await changes.return?.();
-    return { done: true, value: undefined };
-  }
-
-  async function next(): Promise<IteratorResult<Date>> {
-    if ((await changes.next()).done) return end();
-    const current = await subscriberOf(request).catch(() => null);
-    return current && rightsKey(current.member) === rightsKey(member) ? { done: false, value: current.now } : end();
-  }
-
-  return { [Symbol.asyncIterator]: () => ({ next, return: end }) };
-}
+}));

@@ -1,4 +1,6 @@
 import { refusalOf } from "@hr/testing/api-user";
+import { approve } from "@hr/testing/approvals";
+import { anExpense, submitExpense } from "@hr/testing/expenses";
 import { deactivate } from "@hr/testing/people";
 import { createClient } from "graphql-ws";
 import { sql } from "kysely";
@@ -70,9 +72,21 @@ test("after its database connection was cut, a subscription is told to load agai
 }) => {
   const changes = await following(server, manager);
 
-  await sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen changes'`.execute(
+  await sql`select pg_terminate_backend(pid) from pg_stat_activity where datname = current_database() and query = 'listen announcements'`.execute(
     server.runtime.database.owner,
   );
 
   expect(await changes.next()).toEqual({ changes: "2027-03-01T08:00:00.000Z" });
+});
+
+test("HR hears that an approval was about an expense, and about nothing else", async ({ server, company }) => {
+  const { hr, manager, employee } = company;
+  const reportId = await submitExpense(employee, await anExpense(employee));
+  const changes = subscribe(server, hr, "subscription { changesByTopic { topics } }");
+  onTestFinished(changes.stop);
+  await changes.next();
+
+  await approve(manager, reportId);
+
+  expect(await changes.next()).toEqual({ changesByTopic: { topics: ["expense"] } });
 });

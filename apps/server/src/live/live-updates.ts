@@ -1,35 +1,57 @@
 import { EventEmitter } from "node:events";
 import type { FastifyBaseLogger } from "fastify";
 import pg from "pg";
-import { CHANNEL } from "./announce.ts";
+import { CHANNEL, type Announcement } from "./announce.ts";
+import { pacedTurns } from "./paced-turns.ts";
 
 const RECONNECT_MS = 1000;
-const EVERYONE = "everyone";
+const RECONNECTED = "reconnected";
+/** At this pace, apps that load again take a small part of a server. */
+const TURN_MS = 50;
+
+interface Listener {
+  onChange: (announcement: Announcement) => void;
+  /** Whatever was announced while the connection was down is gone. */
+  onReconnect: () => void;
+}
 
 export interface LiveUpdates {
-  /** Calls back at each change for one of the audiences. Returns the function that stops it. */
-  listen: (audiences: string[], onChange: (audience: string) => void) => () => void;
+  /** Returns the function that stops it. */
+  listen: (audiences: string[], listener: Listener) => () => void;
+  /** For how long nothing can have been announced to these audiences. */
+  quietMs: (audiences: string[]) => number;
+  /** Spreads out what would reach every open app at once. Returns the function that gives up the turn. */
+  takeTurn: (callback: () => void) => () => void;
   close: () => Promise<void>;
 }
 
 /** Hears the changes that any server on this database announces. */
 export async function startLiveUpdates(config: pg.ClientConfig, log: FastifyBaseLogger): Promise<LiveUpdates> {
   const changes = new EventEmitter().setMaxListeners(0);
+  const announcedAt = new Map<string, number>();
+  const turns = pacedTurns(TURN_MS);
+  let listeningSince = Infinity;
   let client: pg.Client;
   let retry: NodeJS.Timeout | undefined;
   let closed = false;
 
   async function connect(): Promise<void> {
     client = new pg.Client(config);
-    client.on("notification", ({ payload = "" }) => changes.emit(payload, payload));
+    client.on("notification", ({ payload = "" }) => hear(JSON.parse(payload)));
     client.on("error", reportLoss);
     client.once("end", () => {
+      listeningSince = Infinity;
       if (!closed) retry = setTimeout(() => void connect().catch(reportLoss), RECONNECT_MS);
     });
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
-    // Whatever was announced while the connection was down is gone, so everyone loads again.
-    changes.emit(EVERYONE, EVERYONE);
+    listeningSince = performance.now();
+    changes.emit(RECONNECTED);
+  }
+
+  function hear(announcement: Announcement): void {
+    announcedAt.set(announcement.audience, performance.now());
+    changes.emit(announcement.audience, announcement);
   }
 
   function reportLoss(): void {
@@ -38,13 +60,19 @@ export async function startLiveUpdates(config: pg.ClientConfig, log: FastifyBase
 
   await connect();
   return {
-    listen(audiences, onChange) {
-      const names = [...audiences, EVERYONE];
-      for (const name of names) changes.on(name, onChange);
+    listen(audiences, { onChange, onReconnect }) {
+      for (const audience of audiences) changes.on(audience, onChange);
+      changes.on(RECONNECTED, onReconnect);
       return () => {
-        for (const name of names) changes.off(name, onChange);
+        for (const audience of audiences) changes.off(audience, onChange);
+        changes.off(RECONNECTED, onReconnect);
       };
     },
+    quietMs(audiences) {
+      const since = Math.max(listeningSince, ...audiences.map((audience) => announcedAt.get(audience) ?? 0));
+      return Math.max(0, performance.now() - since);
+    },
+    takeTurn: turns,
     close() {
       closed = true;
       clearTimeout(retry);

@@ -41,6 +41,12 @@ export interface Api {
     variables: NoInfer<Variables>,
     timeoutMs?: number,
   ) => Promise<Result>;
+  /** The same for a query that is called off when nobody waits for it any more. */
+  load: <Result, Variables extends object>(
+    document: TadaDocumentNode<Result, Variables>,
+    variables: NoInfer<Variables>,
+    calledOff: AbortSignal,
+  ) => Promise<Result>;
   /** The same for a mutation. If its answer is lost and the person tries again, the server does it only once. */
   mutate: <Result, Variables extends object>(
     document: TadaDocumentNode<Result, Variables>,
@@ -71,8 +77,13 @@ export function createApi(
   const urlOf = (link: string): string => `${installation.serverUrl}${link}`;
   const client = new GraphQLClient(urlOf("/graphql"), { fetch: network.fetch, headers: caller.headers });
 
-  async function send<Result>(timeoutMs: number, work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  async function send<Result>(
+    timeoutMs: number,
+    work: (signal: AbortSignal) => Promise<Result>,
+    calledOff?: AbortSignal,
+  ): Promise<Result> {
     const controller = new AbortController();
+    calledOff?.addEventListener("abort", () => controller.abort());
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
       return await work(controller.signal);
@@ -89,13 +100,18 @@ export function createApi(
     document: TadaDocumentNode<Result, Variables>,
     variables: object,
     timeoutMs = REQUEST_TIMEOUT_MS,
-    requestHeaders?: Record<string, string>,
+    { requestHeaders, calledOff }: { requestHeaders?: Record<string, string>; calledOff?: AbortSignal } = {},
   ): Promise<Result> {
     const { kind, definitions } = document;
-    return send(timeoutMs, (signal) =>
-      client.request<Result>({ document: { kind, definitions }, variables, signal, requestHeaders }),
+    return send(
+      timeoutMs,
+      (signal) => client.request<Result>({ document: { kind, definitions }, variables, signal, requestHeaders }),
+      calledOff,
     );
   }
+
+  const load: Api["load"] = (document, variables, calledOff) =>
+    request(document, variables, REQUEST_TIMEOUT_MS, { calledOff });
 
   // The keys of the attempts that got no answer. After any success, the same action is meant as a new one.
   const unanswered = new Map<string, string>();
@@ -109,7 +125,7 @@ export function createApi(
     const key = unanswered.get(attempt) ?? newId();
     unanswered.set(attempt, key);
     const headers = { "idempotency-key": key, ...(revision !== undefined && { "x-revision": String(revision) }) };
-    const result = await request(document, variables, timeoutMs, headers);
+    const result = await request(document, variables, timeoutMs, { requestHeaders: headers });
     unanswered.clear();
     return result;
   }
@@ -125,7 +141,7 @@ export function createApi(
 
   const isServing = (): Promise<boolean> => request(PROBE, {}).then(Boolean, () => false);
 
-  return { request, mutate, upload, isServing, urlOf };
+  return { request, load, mutate, upload, isServing, urlOf };
 }
 
 /** A second try uploads its file again, so the upload's id is left out. */

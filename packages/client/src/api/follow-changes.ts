@@ -1,42 +1,54 @@
+import type { Topics } from "@hr/rules/change-topics";
 import { createClient } from "graphql-ws/client";
-import type { Device } from "../device/device.ts";
 import { backoffMs } from "./backoff.ts";
+import { mergeBursts } from "./merge-bursts.ts";
+
+const CHANGES = "subscription Changes { change: changesByTopic { topics ageMs } }";
+
+/** As much of the device as a subscription needs. */
+interface Line {
+  installation: { serverUrl: string };
+  network: { WebSocket: unknown };
+}
 
 interface Follower {
   headers: () => Record<string, string>;
-  onChange: () => void;
+  /** Loads again. Changes that come meanwhile, or soon after, are joined into its next call. */
+  onChange: (topics: Topics) => Promise<unknown>;
   /** The server ended the subscription, as it does when the session or the role has changed. */
   onEnd: () => void;
 }
 
 /** Hears of changes, and subscribes again whenever that breaks off. Returns the function that stops it. */
-export function followChanges(
-  { installation, network }: Pick<Device, "installation" | "network">,
-  follower: Follower,
-): () => void {
+export function followChanges({ installation, network }: Line, follower: Follower): () => void {
   const client = createClient({
     url: `${installation.serverUrl.replace(/^http/, "ws")}/graphql`,
     webSocketImpl: network.WebSocket,
     connectionParams: follower.headers,
     retryAttempts: 0,
   });
+  const startedAt = Date.now();
+  const reload = mergeBursts(follower.onChange);
   let following = true;
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let unsubscribe = subscribe();
 
   function subscribe(): () => void {
-    return client.subscribe(
-      { query: "subscription Changes { changes }" },
+    let mayHaveNewSession = true;
+    return client.subscribe<{ change: { topics: Topics; ageMs: number } }>(
+      { query: CHANGES },
       {
-        next({ errors }) {
-          if (errors) return;
+        next({ data, errors }) {
+          mayHaveNewSession = errors?.[0]?.extensions?.code !== "SERVER_FAULT";
+          if (!data) return;
           failures = 0;
-          follower.onChange();
+          // The screens began to load after the start, so they show whatever is older.
+          if (Date.now() - data.change.ageMs >= startedAt) reload(data.change.topics);
         },
         error: subscribeLater,
         complete() {
-          if (following) follower.onEnd();
+          if (following && mayHaveNewSession) follower.onEnd();
           subscribeLater();
         },
       },

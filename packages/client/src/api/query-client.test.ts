@@ -1,5 +1,5 @@
 import { dehydrate, hydrate, QueryObserver } from "@tanstack/react-query";
-import { createQueryClient, reloadAfterChange, reloadAfterRestore } from "./query-client.ts";
+import { createQueryClient, reloadAfterChange, reloadAfterRestore, untilUpToDate } from "./query-client.ts";
 
 test("a change that is announced during a screen's first load is not missed", async () => {
   const queryClient = createQueryClient();
@@ -22,4 +22,20 @@ test("a list that began to load before the saved cache was read keeps all its sa
   await reloadAfterRestore(queryClient);
 
   expect(queryClient.getQueryData(["list"]).pages).toEqual(["new", "new"]);
+});
+
+test.each([
+  [["expense"], 1],
+  [["leave"], 2],
+  [null, 2],
+])("after a change about %s, a screen that follows leave has loaded %i times", async (topics, loads) => {
+  const queryClient = createQueryClient();
+  const queryFn = jest.fn().mockResolvedValue("the month");
+  const month = new QueryObserver(queryClient, { queryKey: ["month"], queryFn, meta: { topics: ["leave"] } });
+  month.subscribe(() => {});
+  await untilUpToDate(queryClient);
+
+  await reloadAfterChange(queryClient, topics);
+
+  expect(queryFn).toHaveBeenCalledTimes(loads);
 });

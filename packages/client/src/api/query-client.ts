@@ -1,5 +1,16 @@
-import { notifyManager, QueryClient } from "@tanstack/react-query";
+import { topicsOverlap, type Topics } from "@hr/rules/change-topics";
+import { notifyManager, QueryClient, type Query } from "@tanstack/react-query";
+import { backoffMs } from "./backoff.ts";
 import { Outage } from "./outage.ts";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    queryMeta: {
+      /** The changes that can alter its answer, beside those that name no topic. By default, any can. */
+      topics?: Topics;
+    };
+  }
+}
 
 const RETRIES = 2;
 
@@ -10,23 +21,33 @@ export function createQueryClient(): QueryClient {
         // What was last loaded stays readable offline, however long ago that was.
         gcTime: Infinity,
         retry: (failures, failure) => failure instanceof Outage && failures < RETRIES,
+        retryDelay: backoffMs,
       },
     },
   });
 }
 
-/** Loads again all that is on screen. A load that began before the write would miss it, so it starts over. */
-export async function reloadAfterWrite(queryClient: QueryClient): Promise<void> {
-  await queryClient.cancelQueries();
-  await queryClient.invalidateQueries();
+function follows({ meta }: Query, topics: Topics): boolean {
+  return topicsOverlap(meta?.topics ?? null, topics);
+}
+
+/** Loads again what is on screen. A load that began before the write would miss it, so it starts over. */
+export async function reloadAfterWrite(queryClient: QueryClient, topics: Topics = null): Promise<void> {
+  const outdated = queryClient.getQueryCache().findAll({
+    predicate: (query) => follows(query, topics) || query.state.fetchStatus !== "idle" || query.state.error !== null,
+  });
+  const filters = { predicate: (query: Query) => outdated.includes(query) };
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
 }
 
 /** The same for somebody else's change. A first load finishes before it is repeated, so no screen is kept blank. */
-export async function reloadAfterChange(queryClient: QueryClient): Promise<void> {
-  const firstLoads = queryClient
-    .getQueryCache()
-    .findAll({ fetchStatus: "fetching", predicate: ({ state }) => state.data === undefined });
-  await queryClient.invalidateQueries();
+export async function reloadAfterChange(queryClient: QueryClient, topics: Topics = null): Promise<void> {
+  const firstLoads = queryClient.getQueryCache().findAll({
+    fetchStatus: "fetching",
+    predicate: (query) => query.state.data === undefined && follows(query, topics),
+  });
+  await queryClient.invalidateQueries({ predicate: (query) => follows(query, topics) });
   await queryClient.invalidateQueries({ predicate: (query) => firstLoads.includes(query) });
 }
 

@@ -1,3 +1,4 @@
+import type { Topics } from "@hr/rules/change-topics";
 import { keepPreviousData, useQuery, type QueryClient, type QueryKey } from "@tanstack/react-query";
 import type { TadaDocumentNode } from "gql.tada";
 import { useContext } from "react";
@@ -24,6 +25,12 @@ interface Options {
   fresh?: boolean;
   /** Loads again every few seconds, for what changes too often to be announced. */
   polled?: boolean;
+  /** For an answer that is costly, or always on screen: the only topics that can change it. */
+  topics?: Topics;
+  /** A larger query keeps it filled through `cacheAnswer`, so by itself it loads only after a change. */
+  filled?: boolean;
+  /** Many parts of the app show it all the time, so one that appears need not load it again. */
+  shared?: boolean;
 }
 
 export const POLL_MS = 5000;
@@ -52,16 +59,28 @@ export function cacheAnswer<Result, Variables extends object>(
 export function useApiQuery<Result, Variables extends object>(
   document: TadaDocumentNode<Result, Variables>,
   variables: NoInfer<Variables>,
-  { enabled = true, keepPrevious = false, preview = false, fresh = false, polled = false }: Options = {},
+  {
+    enabled = true,
+    keepPrevious = false,
+    preview = false,
+    fresh = false,
+    polled = false,
+    topics,
+    filled = false,
+    shared = false,
+  }: Options = {},
 ): Loading<Result> {
   const api = useApi();
   const inRestingTab = useContext(RestingTabContext);
   const keptFor = preview ? KEEP.briefly : keepingTime(variables);
   const { data, error, isPaused, refetch, isFetchedAfterMount } = useQuery({
     queryKey: cacheKey(document, variables, fresh),
-    queryFn: () => api.request(document, variables),
+    queryFn: ({ signal }) => api.load(document, variables, signal),
+    meta: { topics },
+    staleTime: filled ? Infinity : 0,
     enabled: enabled && !inRestingTab,
     gcTime: fresh ? KEEP.notAtAll : keptFor,
+    refetchOnMount: (query) => !shared || query.getObserversCount() <= 1,
     refetchInterval: polled && POLL_MS,
     placeholderData: keepPrevious || preview ? keepPreviousData : undefined,
   });

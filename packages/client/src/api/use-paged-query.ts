@@ -1,3 +1,4 @@
+import type { Topics } from "@hr/rules/change-topics";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import {
   infiniteQueryOptions,
@@ -34,14 +35,15 @@ export interface PagedQuery<Item, Answer> extends Paged<Item> {
 export function usePagedQuery<Item, Variables extends object, Answer>(
   document: TadaDocumentNode<Answer & { page: { items: Item[]; nextOffset: number | null } }, Variables>,
   variables: NoInfer<Variables>,
-  { polled = false }: { polled?: boolean } = {},
+  { polled = false, topics }: { polled?: boolean; topics?: Topics } = {},
 ): PagedQuery<Item, Answer> {
   const api = useApi();
   const inRestingTab = useContext(RestingTabContext);
   const options = infiniteQueryOptions({
     queryKey: [operationName(document), variables],
-    queryFn: ({ pageParam: offset }) =>
-      api.request(document, { ...variables, page: { offset, limit: offset ? LATER_PAGE_SIZE : FIRST_PAGE_SIZE } }),
+    queryFn: ({ pageParam: offset, signal }) =>
+      api.load(document, { ...variables, page: { offset, limit: offset ? LATER_PAGE_SIZE : FIRST_PAGE_SIZE } }, signal),
+    meta: { topics },
     gcTime: keepingTime(variables),
     initialPageParam: 0,
     getNextPageParam: ({ page }) => page.nextOffset,

@@ -1,3 +1,4 @@
+import type { Topics } from "@hr/rules/change-topics";
 import type { QueryClient } from "@tanstack/react-query";
 import type { PersistQueryClientProviderProps } from "@tanstack/react-query-persist-client";
 import { createApi, type Api } from "../api/create-api.ts";
@@ -24,7 +25,8 @@ export function createWorkspace(device: Device, session: Session, memberId: stri
   const checkSession = (): void => void session.refresh();
   const api = createApi(device, { headers, onSessionRefused: checkSession });
   const queryClient = createQueryClient();
-  const showResults = (): Promise<void> => reloadAfterWrite(queryClient).then(() => untilUpToDate(queryClient));
+  const showResults = (topics: Topics): Promise<void> =>
+    reloadAfterWrite(queryClient, topics).then(() => untilUpToDate(queryClient));
 
   function isSignedIn(): boolean {
     const workplace = session.get().signedIn?.viewer.workplace;
@@ -37,6 +39,10 @@ export function createWorkspace(device: Device, session: Session, memberId: stri
     persistOptions: savedCache(device, memberId, isSignedIn),
     queue: createQueue({ device, api, memberId, commands, showResults }),
     followChanges: () =>
-      followChanges(device, { headers, onChange: () => void reloadAfterChange(queryClient), onEnd: checkSession }),
+      followChanges(device, {
+        headers,
+        onChange: (topics) => reloadAfterChange(queryClient, topics),
+        onEnd: checkSession,
+      }),
   };
 }

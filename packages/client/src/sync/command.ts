@@ -1,3 +1,4 @@
+import type { Topics } from "@hr/rules/change-topics";
 import type { Translated } from "@hr/rules/language";
 import type { z } from "zod";
 import type { Api } from "../api/create-api.ts";
@@ -15,6 +16,8 @@ export interface WritePlan {
   files?: KeptFile[];
   /** When it fails, later writes that do not depend on it go ahead. A slow photo must not hold back a punch. */
   mayFallBehind?: boolean;
+  /** If it names none, all that is on screen loads again once it is sent. */
+  topics?: Topics;
   /** The screen on which it can be fixed. */
   path?: string;
 }

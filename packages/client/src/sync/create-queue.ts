@@ -1,3 +1,4 @@
+import { joinTopics, type Topics } from "@hr/rules/change-topics";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { isSessionRefusal, type Api } from "../api/create-api.ts";
@@ -31,7 +32,7 @@ interface QueueOptions {
   memberId: string;
   commands: Command<unknown>[];
   /** Resolves once the screens have loaded the results of what was sent. Null in the background. */
-  showResults: (() => Promise<void>) | null;
+  showResults: ((topics: Topics) => Promise<void>) | null;
 }
 
 /**
@@ -67,7 +68,7 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
     const before = unsent;
     await readBack();
     const remaining = new Set(unsent.map(({ id }) => id));
-    if (before.some(({ id }) => !remaining.has(id))) void showResults?.();
+    if (before.some(({ id }) => !remaining.has(id))) void showResults?.(null);
   }
 
   function update(write: QueuedWrite, change?: () => Promise<void>): Promise<void> {
@@ -145,7 +146,7 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
   async function clearSent(): Promise<void> {
     const retiring = new Set(sent);
     if (retiring.size === 0) return;
-    await showResults?.();
+    await showResults?.(sent.map(({ plan }) => plan.topics ?? null).reduce(joinTopics));
     sent = sent.filter((write) => !retiring.has(write));
     visible.set([...sent, ...unsent]);
   }

@@ -1,9 +1,10 @@
 import { epochMinuteOf } from "../calendar/site-clock.ts";
+import type { Stretch } from "../calendar/stretches.ts";
 import { expectedMinutes } from "../schedules/planned-day.ts";
 import { isUnpunchedSmartWorking } from "./counting/credit.ts";
 import { areBothHalvesDue, dueMinutes, type DayFacts, type Present } from "./day-facts.ts";
 import { pairsOf } from "./pairs.ts";
-import { isLoneIn, isOnBreak, isOpenIn } from "./punch.ts";
+import { isLoneIn, LONGEST_BREAK_MINUTES, OPEN_IN_LAPSES_AFTER_MINUTES, type Tap } from "./punch.ts";
 
 /** Whether a day is complete, and if not, why. Only `missingPunches` needs chasing. */
 export const COMPLETENESS = [
@@ -36,9 +37,17 @@ function lackOfPunches(day: DayFacts, present: Present): Completeness {
 }
 
 export function isOver({ date, punches, intervals }: DayFacts, { now, today }: Present): boolean {
-  const last = punches.at(-1) ?? null;
-  const hasShiftEnded = intervals.every(({ end }) => end <= epochMinuteOf(now));
-  return date < today && hasShiftEnded && !isOpenIn(last, now) && !isOnBreak(last, now);
+  return date < today && endOfWork(punches, intervals) <= epochMinuteOf(now);
+}
+
+/** The epoch minute from which a day's shift has ended, and no punch can continue the day. */
+export function endOfWork(punches: Tap[], intervals: Stretch[]): number {
+  const last = punches.at(-1);
+  const endOfShift = intervals.at(-1)?.end ?? -Infinity;
+  if (!last) return endOfShift;
+
+  const minutesOpen = last.kind === "in" ? OPEN_IN_LAPSES_AFTER_MINUTES : LONGEST_BREAK_MINUTES + 1;
+  return Math.max(endOfShift, epochMinuteOf(last.at) + minutesOpen);
 }
 
 function reasonForNoPunches(day: DayFacts, { today }: Present): Completeness | null {

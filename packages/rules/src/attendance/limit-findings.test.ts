@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { aSpan } from "../../test/leave.ts";
 import { aCalendar, MONDAY, workDays } from "../../test/working-time.ts";
-import { historyStartOf, limitFindingsOf } from "./limit-findings.ts";
+import { historyStartOf, limitFindingsOf, limitRiskOf, mayBeOverYear } from "./limit-findings.ts";
 
 const EIGHT_HOURS = "09:00-18:00";
 const TEN_HOURS = "09:00-20:00";
@@ -86,5 +86,7 @@ test.for([
 ])("the history that is needed after %s", ([, week, facts, authorisedMinutes, start]) => {
   const period = { start: MONDAY, end: "2027-02-07" };
 
-  expect(historyStartOf(workDays(week, facts), aPerson(facts), { period, authorisedMinutes })).toBe(start);
+  const risk = limitRiskOf(workDays(week, facts), aPerson(facts), period);
+
+  expect(historyStartOf(risk, period, mayBeOverYear(risk, authorisedMinutes))).toBe(start);
 });

@@ -29,28 +29,45 @@ export function limitFindingsOf(history: AttendanceDay[], person: Person): Dated
   return [...overAverageWeek(weeksOf(history), person), ...overYearlyOvertime(history, person)];
 }
 
-/**
- * The Monday from which `limitFindingsOf` needs a person's days to tell a period's findings. Null if they can have none.
- * Takes the days of the period's whole weeks, and what stored decisions pay or bank from the start of its year.
- */
-export function historyStartOf(
-  days: AttendanceDay[],
-  person: Person,
-  { period, authorisedMinutes }: { period: Period; authorisedMinutes: number },
-): CalendarDate | null {
+/** What a period's own days tell about its long-term findings. */
+export interface LimitRisk {
+  /** If it has a long week, the date from which that is averaged. */
+  averagedFrom: CalendarDate | null;
+  /** If it has overtime, the lowest yearly limit that applies to it. */
+  overtimeLimit: number | null;
+  authorisesByItself: boolean;
+}
+
+/** Takes the days of the period's whole weeks. */
+export function limitRiskOf(days: AttendanceDay[], person: Person, period: Period): LimitRisk {
   const { calendar } = person;
-  const starts = weeksOf(days)
+  const [averagedFrom = null] = weeksOf(days)
     .filter((week) => week.sunday <= period.end && isLongWeek(week, person))
-    .map(({ sunday }) => addDays(period.start, -7 * (contractOn(calendar, sunday).averagedWeeks - 1)));
+    .map(({ sunday }) => addDays(period.start, -7 * (contractOn(calendar, sunday).averagedWeeks - 1)))
+    .sort();
+  const limits = inPeriod(days, period)
+    .filter((day) => overtimeOf(day) > 0)
+    .flatMap(({ date }) => contractOn(calendar, date).yearlyOvertimeMinutes ?? []);
+  if (limits.length === 0) return { averagedFrom, overtimeLimit: null, authorisesByItself: false };
+  return {
+    averagedFrom,
+    overtimeLimit: Math.min(...limits),
+    authorisesByItself: authorisesByItself(calendar, yearUpTo(period)),
+  };
+}
 
-  const year = { start: periodOfYear(yearOf(period.start)).start, end: period.end };
-  const mayBeOver = inPeriod(days, period).some((day) => {
-    const limit = overtimeOf(day) > 0 ? contractOn(calendar, day.date).yearlyOvertimeMinutes : null;
-    return limit !== null && (authorisedMinutes > limit || authorisesByItself(calendar, year));
-  });
-  if (mayBeOver) starts.push(year.start);
+export function yearUpTo({ start, end }: Period): Period {
+  return { start: periodOfYear(yearOf(start)).start, end };
+}
 
-  const [earliest] = starts.sort();
+/** Takes what stored decisions pay or bank from the start of the year. */
+export function mayBeOverYear({ overtimeLimit, authorisesByItself }: LimitRisk, decidedMinutes = 0): boolean {
+  return overtimeLimit !== null && (authorisesByItself || decidedMinutes > overtimeLimit);
+}
+
+/** The Monday from which `limitFindingsOf` needs a person's days to tell a period's findings. Null if they can have none. */
+export function historyStartOf({ averagedFrom }: LimitRisk, period: Period, mayBeOver: boolean): CalendarDate | null {
+  const [earliest] = [averagedFrom, mayBeOver ? yearUpTo(period).start : null].filter((date) => date !== null).sort();
   return earliest ? weekOf(earliest).start : null;
 }
 

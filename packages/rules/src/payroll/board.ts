@@ -1,22 +1,20 @@
-import type { AttendanceDay } from "../attendance/attendance-day.ts";
-import { problemsOf, type OpenRequest, type ProblemFacts, type ProblemKind } from "../attendance/grid/problems.ts";
+import {
+  acceptedProblemsOf,
+  problemsOf,
+  type Acceptance,
+  type FlaggedDay,
+  type OpenRequest,
+  type ProblemKind,
+} from "../attendance/grid/problems.ts";
 import type { DatedFinding } from "../attendance/limit-findings.ts";
-import { inForceOn } from "../calendar/dated.ts";
-import { datesOf, periodOfMonth, weekOf, type CalendarDate, type Period } from "../calendar/dates.ts";
+import { daysBetween, type CalendarDate } from "../calendar/dates.ts";
 import { groupBy } from "../group-by.ts";
-import type { Terms } from "../people/terms.ts";
-import { differencesBetween, type Change } from "./differences.ts";
+import type { CountedOutline } from "./counted-month.ts";
+import type { Change, Difference } from "./differences.ts";
 import { gapsOf, type Gap } from "./gaps.ts";
 import type { LineKind } from "./line-kinds.ts";
-import {
-  payrollPersonOf,
-  type MonthHeader,
-  type MonthPayee,
-  type Payee,
-  type PayrollMonth,
-  type PayrollPerson,
-} from "./payroll-month.ts";
-import { byContractLine, shortLine, undecidedLine, type DayMinutes } from "./time-lines.ts";
+import type { MonthHeader, MonthPayee } from "./payroll-month.ts";
+import { timeLinesOf, type DayMinutes } from "./time-lines.ts";
 
 export interface WaitingRequest extends OpenRequest {
   personId: string;
@@ -24,20 +22,19 @@ export interface WaitingRequest extends OpenRequest {
   deciderIds: string[];
 }
 
-interface CountedPayee extends MonthPayee, Omit<ProblemFacts, "requests"> {
-  days: AttendanceDay[];
-  terms: Terms[];
+export interface BoardPayee extends Omit<MonthPayee, "staffChanges">, CountedOutline {
+  flaggedDays: FlaggedDay[];
+  acceptances: Acceptance[];
 }
 
 export interface BoardFacts {
   today: CalendarDate;
   header: MonthHeader;
-  /** Gone through once, so each person's days may be made as they are needed. */
-  payees: Iterable<CountedPayee>;
-  /** The newest version, if the month has been closed. */
-  closed: PayrollMonth | null;
+  payees: BoardPayee[];
+  /** What has changed since the month was closed. */
+  differences: Difference[];
   requests: WaitingRequest[];
-  /** The Mondays of each person's submitted weeks. Null where timesheets are not in use. */
+  /** The Mondays of each person's submitted weeks. Null where timesheets are not in use, or not asked about. */
   submittedWeeks: Map<string, CalendarDate[]> | null;
   deactivatedIds: Set<string>;
   /** For each person without an e-mail address, their manager if they have one. */
@@ -60,77 +57,60 @@ export interface BoardLine {
   findings?: DatedFinding[];
 }
 
-type DaysWith = (problem: ProblemKind) => AttendanceDay[];
 type OwnItem = Pick<BoardLine, "kind" | "date">;
 
 /** All that is to resolve before closing a month, and what has changed since it was closed. */
 export function boardLinesOf(facts: BoardFacts): BoardLine[] {
-  const { people, openItems } = goThroughPeople(facts);
-  const now = { header: facts.header, people };
-  const differences = facts.closed ? differencesBetween(facts.closed, now) : [];
-
-  return [
-    ...differences.map((difference): BoardLine => ({ ...difference, kind: "difference", ownerIds: [] })),
-    ...openItems,
-    ...facts.requests.map(requestLine),
-    ...gapLines(now),
-  ];
-}
-
-/** Counts each person's month, and notes the lines that come from their days. */
-function goThroughPeople(facts: BoardFacts): { people: PayrollPerson[]; openItems: BoardLine[] } {
-  const { header, payees, today, submittedWeeks, deactivatedIds } = facts;
   const requests = groupBy(facts.requests, ({ personId }) => personId);
-  const mondays = new Set(datesOf(periodOfMonth(header.month)).map((date) => weekOf(date).start));
-  const endedWeeks = [...mondays].map(weekOf).filter(({ end }) => end < today);
-
-  const people: PayrollPerson[] = [];
-  const openItems: BoardLine[] = [];
-  for (const payee of payees) {
-    const { id, name, days } = payee;
-    const standInIds = facts.standInIds.get(id);
-    const canAct = !deactivatedIds.has(id) && !standInIds;
-    const daysWith = daysByProblem(payee, requests.get(id) ?? []);
-    const ownItems = [
-      ...daysToCorrect(daysWith),
-      ...(submittedWeeks && canAct ? weeksOwed(payee, endedWeeks, submittedWeeks.get(id) ?? []) : []),
-    ];
-    people.push(payrollPersonOf(payee, days));
-    openItems.push(
-      ...ownItems.map(({ kind, date }) => ({
-        kind,
-        date,
-        personId: id,
-        name,
-        ownerIds: canAct ? [id] : (standInIds ?? []),
-      })),
-      ...timeLines(payee, daysWith, facts.extraTimeDeciderIds.get(id) ?? []),
-    );
-  }
-  return { people, openItems };
-}
-
-function daysByProblem(payee: CountedPayee, requests: WaitingRequest[]): DaysWith {
-  const facts = { ...payee, requests };
-  const problems = payee.days.map((day) => problemsOf(day, facts));
-  return (kind) => payee.days.filter((_, index) => problems[index]?.includes(kind));
-}
-
-function daysToCorrect(daysWith: DaysWith): OwnItem[] {
-  return (["missingPunch", "absence"] as const).flatMap((kind) => daysWith(kind).map(({ date }) => ({ kind, date })));
-}
-
-function timeLines({ id, name, days, decisions }: CountedPayee, daysWith: DaysWith, deciderIds: string[]): BoardLine[] {
-  const toCheck = [...byContractLine(daysWith("byContract"), decisions), ...shortLine(daysWith("short"))];
   return [
-    ...undecidedLine(days).map((line) => ({ ...line, personId: id, name, ownerIds: deciderIds })),
-    ...toCheck.map((line) => ({ ...line, personId: id, name, ownerIds: [] })),
+    ...facts.differences.map((difference): BoardLine => ({ ...difference, kind: "difference", ownerIds: [] })),
+    ...facts.payees.flatMap((payee) => linesOfPerson(payee, requests.get(payee.id) ?? [], facts)),
+    ...facts.requests.map(requestLine),
+    ...gapLines(facts),
   ];
 }
 
-/** One line for all of a person's findings, or none. Hours short have a line of their own. */
-export function findingLine({ id, name }: Payee, all: DatedFinding[]): BoardLine[] {
-  const findings = all.filter(({ kind }) => kind !== "short").sort((one, other) => one.date.localeCompare(other.date));
+function linesOfPerson(payee: BoardPayee, requests: WaitingRequest[], facts: BoardFacts): BoardLine[] {
+  const { id, name, flaggedDays, acceptances } = payee;
+  const problems = flaggedDays.map((day) => problemsOf(day, { requests, acceptances }));
+  const daysWith = (kind: ProblemKind): FlaggedDay[] =>
+    flaggedDays.filter((_, index) => problems[index]?.includes(kind));
+
+  const standInIds = facts.standInIds.get(id);
+  const canAct = !facts.deactivatedIds.has(id) && !standInIds;
+  const deciderIds = facts.extraTimeDeciderIds.get(id) ?? [];
+  const ownItems = [
+    ...(["missingPunch", "absence"] as const).flatMap((kind) => daysWith(kind).map(({ date }) => ({ kind, date }))),
+    ...(canAct ? weeksOwed(payee, facts) : []),
+  ];
+  return [
+    ...ownItems.map(({ kind, date }) => ({
+      kind,
+      date,
+      personId: id,
+      name,
+      ownerIds: canAct ? [id] : (standInIds ?? []),
+    })),
+    ...timeLinesOf(daysWith).map((line) => ({
+      ...line,
+      personId: id,
+      name,
+      ownerIds: line.kind === "extraTime" ? deciderIds : [],
+    })),
+  ];
+}
+
+/** One line for the findings of a person's days and their long-term ones, or none. Hours short have a line of their own. */
+export function findingLine(
+  { id, name, flaggedDays, acceptances }: BoardPayee,
+  overLimits: DatedFinding[],
+): BoardLine[] {
+  const findings = flaggedDays
+    .filter((day) => !acceptedProblemsOf(day, acceptances).includes("finding"))
+    .flatMap((day) => day.findings.map((finding) => ({ ...finding, date: day.date })))
+    .concat(overLimits)
+    .filter(({ kind }) => kind !== "short")
+    .sort((one, other) => one.date.localeCompare(other.date));
   const days = [...new Set(findings.map(({ date }) => date))].map((date) => ({ date, minutes: 0 }));
   const [first] = days;
   return first ? [{ kind: "finding", personId: id, name, date: first.date, ownerIds: [], days, findings }] : [];
@@ -141,15 +121,11 @@ export function isAboutTimesheet({ kind, request }: BoardLine): boolean {
   return kind === "week" || request?.subject === "timesheet";
 }
 
-function weeksOwed({ days, terms }: CountedPayee, weeks: Period[], submitted: CalendarDate[]): OwnItem[] {
-  const workingDays = days.filter(({ date, dueMinutes }) => dueMinutes > 0 && inForceOn(terms, date).keepsTimesheet);
-  return weeks
-    .filter((week) => !submitted.includes(week.start) && workingDays.some((day) => isWithin(day, week)))
-    .map(({ start }) => ({ kind: "week", date: start }));
-}
-
-function isWithin({ date }: AttendanceDay, { start, end }: Period): boolean {
-  return start <= date && date <= end;
+function weeksOwed({ id, timesheetWeeks }: BoardPayee, { submittedWeeks, today }: BoardFacts): OwnItem[] {
+  if (!submittedWeeks) return [];
+  return timesheetWeeks
+    .filter((monday) => daysBetween(monday, today) >= 7 && !submittedWeeks.get(id)?.includes(monday))
+    .map((date) => ({ kind: "week", date }));
 }
 
 function requestLine(request: WaitingRequest): BoardLine {
@@ -158,9 +134,9 @@ function requestLine(request: WaitingRequest): BoardLine {
 }
 
 /** Without a company code no file needs numbers or codes, so nobody is reminded for them. */
-function gapLines(month: PayrollMonth): BoardLine[] {
-  if (month.header.companyCode === "") return [];
-  return gapsOf(month).map((gap) => ({
+function gapLines({ header, payees }: BoardFacts): BoardLine[] {
+  if (header.companyCode === "") return [];
+  return gapsOf({ header, people: payees }).map((gap) => ({
     kind: "gap",
     personId: gap.personId,
     name: gap.name,

@@ -3,7 +3,7 @@ import type { PayItem } from "../schedules/pay-items.ts";
 import { fits } from "./fixed-width.ts";
 import { needsCode } from "./pay-codes.ts";
 import { needsOf, ZUCCHETTI_FILE, type FileNeeds, type PayrollFile } from "./payroll-file.ts";
-import type { MonthHeader, MonthOutline, MonthPayee } from "./payroll-month.ts";
+import type { MonthHeader, MonthPayee, PayrollMonth, PersonOutline } from "./payroll-month.ts";
 import { PAYROLL_WORDS } from "./words.ts";
 
 export const GAP_KINDS = ["companyCode", "payrollNumber", "payCode", "codiceFiscale", "certificate"] as const;
@@ -24,7 +24,10 @@ interface WrittenValue {
   itemName?: Translated;
 }
 
-export function gapsOf({ header, people }: MonthOutline, file: PayrollFile = ZUCCHETTI_FILE): Gap[] {
+export function gapsOf(
+  { header, people }: PayrollMonth<Omit<PersonOutline, "staffChanges">>,
+  file: PayrollFile = ZUCCHETTI_FILE,
+): Gap[] {
   const needs = needsOf(file);
   const ofCompany = faultsOf([{ kind: "companyCode", value: header.companyCode }], needs);
   return [

@@ -58,7 +58,15 @@ export interface PayrollMonth<Person = PayrollPerson> {
 export type MonthOutline = PayrollMonth<PersonOutline>;
 
 export function payrollPersonOf(payee: MonthPayee, days: AttendanceDay[]): PayrollPerson {
-  return withLines(payee, [...new Set(days.map(({ siteId }) => siteId))], days.flatMap(payLinesOf));
+  return withLines(payee, siteIdsOf(days), days.flatMap(payLinesOf));
+}
+
+export function siteIdsOf(days: AttendanceDay[]): string[] {
+  return [...new Set(days.map(({ siteId }) => siteId))];
+}
+
+export function keysOf(lines: PayLine[]): PayItem["key"][] {
+  return [...new Set(lines.map(({ key }) => key))];
 }
 
 /** With a site, only the days worked there: someone who moved is split between the two. */
@@ -74,9 +82,9 @@ export function monthAtSite({ header, people }: PayrollMonth, siteId?: string | 
   };
 }
 
-function withLines(payee: MonthPayee, siteIds: string[], lines: PayLine[]): PayrollPerson {
+export function withLines(payee: MonthPayee, siteIds: string[], lines: PayLine[]): PayrollPerson {
   const { id, name, payrollNumber, codiceFiscale, trackedFrom, staffChanges } = payee;
-  const keys = [...new Set(lines.map(({ key }) => key))];
+  const keys = keysOf(lines);
   const certificates = certificatesFor(payee, lines);
   return { id, name, payrollNumber, codiceFiscale, trackedFrom, staffChanges, certificates, siteIds, keys, lines };
 }

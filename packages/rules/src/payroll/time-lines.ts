@@ -1,6 +1,4 @@
-import type { AttendanceDay } from "../attendance/attendance-day.ts";
-import type { PersonFacts } from "../attendance/attendance-facts.ts";
-import { minutesByContract } from "../attendance/extra-time-decision.ts";
+import type { FlaggedDay, ProblemKind } from "../attendance/grid/problems.ts";
 import type { CalendarDate } from "../calendar/dates.ts";
 import type { LineKind } from "./line-kinds.ts";
 
@@ -16,21 +14,18 @@ interface TimeLine {
   days: DayMinutes[];
 }
 
-export function undecidedLine(days: AttendanceDay[]): TimeLine[] {
-  return lineOf("extraTime", days, ({ extraTime }) => extraTime.undecidedMinutes);
-}
-
-export function byContractLine(days: AttendanceDay[], decisions: PersonFacts["decisions"]): TimeLine[] {
-  return lineOf("byContract", days, ({ extraTime, date }) => minutesByContract(extraTime, decisions.get(date)));
-}
-
-export function shortLine(days: AttendanceDay[]): TimeLine[] {
-  return lineOf("short", days, ({ shortMinutes }) => shortMinutes);
+/** The lines about a person's working time. Takes what gives their days that have a problem. */
+export function timeLinesOf(daysWith: (problem: ProblemKind) => FlaggedDay[]): TimeLine[] {
+  return [
+    ...lineOf("extraTime", daysWith("extraTime"), (day) => day.undecidedMinutes),
+    ...lineOf("byContract", daysWith("byContract"), (day) => day.minutesByContract),
+    ...lineOf("short", daysWith("short"), (day) => day.shortMinutes),
+  ];
 }
 
 /** One line for a person's whole month, or none. A line for each day would bury the rest of a plant's board. */
-function lineOf(kind: LineKind, month: AttendanceDay[], minutesOf: (day: AttendanceDay) => number): TimeLine[] {
-  const days = month.filter((day) => minutesOf(day) > 0).map((day) => ({ date: day.date, minutes: minutesOf(day) }));
+function lineOf(kind: LineKind, flagged: FlaggedDay[], minutesOf: (day: FlaggedDay) => number): TimeLine[] {
+  const days = flagged.map((day) => ({ date: day.date, minutes: minutesOf(day) }));
   const [first] = days;
   return first ? [{ kind, date: first.date, days }] : [];
 }

@@ -3,10 +3,10 @@ import type { CalendarDate } from "../calendar/dates.ts";
 import { MINUTE_MS, MINUTES_IN_A_DAY } from "../calendar/instants.ts";
 import { contentOf } from "../imports/cells.ts";
 import { DATE_ORDERS, parseDateCell } from "../imports/date-cells.ts";
+import { memoize } from "../memoize.ts";
 import { badgeKey } from "../people/badge-number.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { MAX_CODE_LENGTH, type FilePunch, type WallClock } from "./file-punch.ts";
-import { memoize } from "./memoize.ts";
 import type { Place, PunchLayout } from "./punch-layout.ts";
 
 /** A line's columns, or its text if it has no separator. */

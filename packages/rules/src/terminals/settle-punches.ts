@@ -3,12 +3,12 @@ import { isRecorded, type StoredPunch } from "../attendance/stored-punch.ts";
 import { addDays, type CalendarDate } from "../calendar/dates.ts";
 import { addMinutes, minutesBetween, offsetAt, type ZoneOffsets } from "../calendar/instants.ts";
 import { groupBy } from "../group-by.ts";
+import { memoize } from "../memoize.ts";
 import { employmentOn } from "../people/employment.ts";
 import { plannedDay } from "../schedules/planned-day.ts";
 import type { WorkCalendar } from "../schedules/work-calendar.ts";
 import { areClose, burstsOf, meantTaps } from "./double-taps.ts";
 import { shownDateOf, type FilePunch, type FilePunchOutcome } from "./file-punch.ts";
-import { memoize } from "./memoize.ts";
 import { plannedPunchAt } from "./planned-punch.ts";
 import { canFollow, mayBePair, settleDirection, type PlannedTap } from "./settle-direction.ts";
 
@@ -48,8 +48,8 @@ export function correctedDatesOf(punches: StoredPunch[]): Set<CalendarDate> {
 
 /** Decides what becomes of each of one person's punches from files, by id. Their order does not matter. */
 export function settlePunches(punches: ImportedPunch[], facts: SettlingFacts): Map<string, Settlement> {
-  const dayOn = memoize((date) => plannedDay(facts.calendar, date));
-  const planAround = memoize((date) => ({
+  const dayOn = memoize((date: CalendarDate) => plannedDay(facts.calendar, date));
+  const planAround = memoize((date: CalendarDate) => ({
     clocksPerDay: facts.clocksPerDay,
     days: [addDays(date, -1), date, addDays(date, 1)].map(dayOn),
   }));

@@ -10,7 +10,7 @@ import {
 import { parseInput } from "@hr/rules/input/parse-input";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType } from "../../graphql/common-types.ts";
-import { SESSION_COOKIE } from "../../graphql/request.ts";
+import { SESSION_COOKIE, writesFirst } from "../../graphql/request.ts";
 import { deleteAccount } from "./delete-account.ts";
 import { deliverToken, sessionOf } from "./deliver-token.ts";
 import { sendCode } from "./send-code.ts";
@@ -29,7 +29,8 @@ const DeviceInput = builder.inputType("DeviceInput", {
 builder.queryField("viewer", (t) =>
   t.field({
     type: ViewerType,
-    resolve: async (_, _args, request) => loadViewer(request.runtime, await sessionOf(request)),
+    resolve: (_, _args, request) =>
+      writesFirst(request, async () => loadViewer(request.runtime, await sessionOf(request))),
   }),
 );
 

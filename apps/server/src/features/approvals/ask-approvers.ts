@@ -1,3 +1,4 @@
+import type { Subject } from "@hr/rules/approvals/subjects";
 import type { OrganisationContext } from "../../context/context.ts";
 import { announceChange } from "../../live/announce.ts";
 import { markApprovalNoticesRead } from "../notifications/mark-read.ts";
@@ -15,12 +16,24 @@ export async function askApprovers(context: OrganisationContext, rounds: AskedRo
     (deciders.get(round.id) ?? []).map(({ memberId }) => ({ ...waitingNotice(round, round.requesterName), memberId })),
   );
   await notifyEach(context, notices);
-  await announceChange(context.db, [context.organisation.id, ...rounds.map(({ requesterId }) => requesterId)]);
+  await announceChange(
+    context.db,
+    [context.organisation.id, ...rounds.map(({ requesterId }) => requesterId)],
+    subjectsOf(rounds),
+  );
 }
 
 /** Clears the rounds from the inboxes and unread notices of those who were asked. Call it before their steps change. */
 export async function releaseApprovers(context: OrganisationContext, rounds: AskedRound[]): Promise<void> {
   const deciders = await loadDeciders(context, rounds);
   await markApprovalNoticesRead(context, rounds.map(requestPath));
-  await announceChange(context.db, [context.organisation.id, ...deciders.map(({ memberId }) => memberId)]);
+  await announceChange(
+    context.db,
+    [context.organisation.id, ...deciders.map(({ memberId }) => memberId)],
+    subjectsOf(rounds),
+  );
+}
+
+function subjectsOf(rounds: AskedRound[]): Subject[] {
+  return [...new Set(rounds.map(({ subject }) => subject))];
 }

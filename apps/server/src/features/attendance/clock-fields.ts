@@ -54,6 +54,7 @@ export const ClockType = builder.simpleObject(
       smartWorking: t.field({ type: SmartWorkingBalanceType }),
       waitingRequests: t.field({ type: [RequestType] }),
       datesToCorrect: t.field({ type: ["Date"] }),
+      vouchers: t.int({ description: "Earned this month." }),
     }),
   },
   (t) => ({

@@ -1,9 +1,11 @@
+import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
 import { attendanceDays } from "@hr/rules/attendance/attendance-days";
 import { dayFactsOf } from "@hr/rules/attendance/attendance-facts";
 import type { AttendanceRules, DayFacts } from "@hr/rules/attendance/day-facts";
+import { inPeriod } from "@hr/rules/attendance/limit-findings";
 import type { SmartWorkingBalance } from "@hr/rules/attendance/smart-working";
 import { countsIfApproved } from "@hr/rules/attendance/stored-punch";
-import { addDays, datesOf, monthOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import { addDays, datesOf, monthOf, periodOfMonth, weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { isClockingOff } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
@@ -28,6 +30,8 @@ interface Clock {
   waitingRequests: AttendanceRequest[];
   /** Days with punches missing and no request waiting. */
   datesToCorrect: CalendarDate[];
+  vouchers: number;
+  weekDays: AttendanceDay[];
 }
 
 export async function loadClock(context: MemberContext): Promise<Clock> {
@@ -38,14 +42,23 @@ export async function loadClock(context: MemberContext): Promise<Clock> {
 
   const facts = await loadAttendanceFacts(context, [member.id], period);
   const person = personFacts(facts, member.id);
-  const punches = (await loadPunches(db, member.id, period)).filter(countsIfApproved);
-  const waitingRequests = (await loadRequests(db, member.id, period)).filter(({ status }) => status === "submitted");
 
+  const waitingRequests = (await loadRequests(db, member.id, period)).filter(({ status }) => status === "submitted");
+  const isRequested = (date: CalendarDate): boolean => waitingRequests.some((request) => request.date === date);
+
+  // A waiting request may take all of a day's punches away.
+  const lastSettledDate = [...person.punches.keys()].findLast(
+    (date) => period.start <= date && date < today && !isRequested(date),
+  );
+  const punches = (await loadPunches(db, member.id, { ...period, start: lastSettledDate ?? period.start })).filter(
+    countsIfApproved,
+  );
   const since = punches.findLast(({ workDate }) => workDate < today)?.workDate ?? today;
   const comingDates = datesOf({ start: addDays(today, -1), end: period.end });
   const dates = comingDates.includes(since) ? comingDates : [since, ...comingDates];
-  const datesToCorrect = attendanceDays(facts, person)
-    .filter((day) => day.completeness === "missingPunches" && !waitingRequests.some(({ date }) => date === day.date))
+  const counted = attendanceDays(facts, person);
+  const datesToCorrect = counted
+    .filter((day) => day.completeness === "missingPunches" && !isRequested(day.date))
     .map(({ date }) => date);
 
   return {
@@ -55,5 +68,7 @@ export async function loadClock(context: MemberContext): Promise<Clock> {
     smartWorking: await loadSmartWorkingBalance(db, member.id, monthOf(today)),
     waitingRequests,
     datesToCorrect: isClockingOff(person.calendar, today) ? [] : datesToCorrect,
+    vouchers: inPeriod(counted, periodOfMonth(monthOf(today))).filter(({ voucher }) => voucher).length,
+    weekDays: inPeriod(counted, weekOf(today)),
   };
 }

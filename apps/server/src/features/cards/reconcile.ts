@@ -91,5 +91,5 @@ export async function reconcile(context: OrganisationContext, memberIds: string[
     context,
     charges.filter(({ id, expenseId }) => expenseId === null && !pairedIds.has(id)),
   );
-  if (matches.length > 0) await announceChange(db, [organisation.id]);
+  if (matches.length > 0) await announceChange(db, [organisation.id], ["expense"]);
 }

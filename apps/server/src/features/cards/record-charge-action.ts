@@ -37,7 +37,7 @@ export async function recordChargeAction(
       reasonGiven(reason),
     ],
   });
-  await announceChange(db, [organisation.id, memberId]);
+  await announceChange(db, [organisation.id, memberId], ["expense"]);
   if (member.id === memberId) return;
 
   const text =

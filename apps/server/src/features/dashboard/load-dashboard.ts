@@ -1,19 +1,19 @@
 import { subjectsInUse } from "@hr/rules/approvals/subjects";
-import { totalsOf } from "@hr/rules/attendance/totals";
-import { monthOf, periodOfMonth, type Period } from "@hr/rules/calendar/dates";
+import { addMonths, monthOf, periodOfMonth, type CalendarMonth } from "@hr/rules/calendar/dates";
 import { shownWidgets, widgetChoiceInput, type Widget, type WidgetFlags } from "@hr/rules/dashboard/widgets";
+import type { RosterDay } from "@hr/rules/schedules/roster/roster-days";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
 import { loadFlags } from "../accounts/flags.ts";
 import { loadKeepsTimesheet } from "../accounts/keeps-timesheet.ts";
+import { loadShiftFlags } from "../accounts/shift-flags.ts";
 import { countInbox } from "../approvals/inbox.ts";
-import { loadAttendanceDays } from "../attendance/attendance-days.ts";
 import { loadClock } from "../attendance/clock-queries.ts";
 import { listExpenseGroups } from "../expenses/expense-queries.ts";
 import { loadBalances } from "../leave/balances/balances.ts";
+import { listOwnShifts } from "../schedules/roster/queries.ts";
 import { loadOwnWeek } from "../timesheets/queries.ts";
-import { loadTimesheetDays } from "../timesheets/week-hints.ts";
 import { listOwnTrips } from "../trips/trip-lists.ts";
 import { listRejections, listReturnedWeeks } from "./rejections.ts";
 import type { Dashboard } from "./types.ts";
@@ -31,19 +31,22 @@ export async function loadDashboard(context: MemberContext): Promise<Dashboard> 
   const widgets = await loadWidgets(context, { ...flags, keepsTimesheet });
   const shows = (widget: Widget): boolean => widgets.includes(widget);
 
+  const clock = await loadClock(context);
+
   return {
     today,
     widgets,
     rejections: await listRejections(context, subjectsInUse(flags)),
     returnedWeeks: flags.areas.includes("timesheets") ? await listReturnedWeeks(context) : [],
-    clock: await loadClock(context),
+    clock,
     week: await loadOwnWeek(context, today),
     approvals: await countInbox(context, "me"),
-    weekDays: shows("week") ? await loadTimesheetDays(context, member.id, today) : null,
+    shifts: flags.areas.includes("shifts") ? await loadComingShifts(context, monthOf(today)) : [],
+    weekDays: shows("week") ? clock.weekDays : null,
     balances: shows("leave") ? (await loadBalances(context, member.id)).balances : null,
     trips: shows("trips") ? await listOwnTrips(context, NEXT_TRIPS) : null,
     expenses: shows("expenses") ? await listExpenseGroups(context, { groupBy: "month", filter: month }) : null,
-    vouchers: shows("vouchers") ? await countVouchers(context, month) : null,
+    vouchers: shows("vouchers") ? clock.vouchers : null,
   };
 }
 
@@ -56,8 +59,7 @@ async function loadWidgets({ db, member }: MemberContext, flags: WidgetFlags): P
   return shownWidgets(choice ? widgetChoiceInput.parse(choice).widgets : null, member, flags);
 }
 
-async function countVouchers(context: MemberContext, period: Period): Promise<number> {
-  const { id } = context.member;
-  const daysByMember = await loadAttendanceDays(context, [id], period);
-  return totalsOf(daysByMember.get(id) ?? []).vouchers;
+async function loadComingShifts(context: MemberContext, month: CalendarMonth): Promise<RosterDay[]> {
+  if (!(await loadShiftFlags(context)).hasOwnShifts) return [];
+  return listOwnShifts(context, { start: periodOfMonth(month).start, end: periodOfMonth(addMonths(month, 1)).end });
 }

@@ -5,6 +5,7 @@ import { SubjectType } from "../approvals/types.ts";
 import { ClockType } from "../attendance/clock-fields.ts";
 import { ExpenseGroupType } from "../expenses/expense-fields.ts";
 import { LeaveBalanceType } from "../leave/balances/balance-fields.ts";
+import { RosterDayType } from "../schedules/roster/fields.ts";
 import { DayType, WeekType } from "../timesheets/types.ts";
 import { TripPageType } from "../trips/query-fields.ts";
 
@@ -37,6 +38,7 @@ export const DashboardType = builder.simpleObject("Dashboard", {
     clock: t.field({ type: ClockType }),
     week: t.field({ type: WeekType }),
     approvals: t.field({ type: [InboxCountType] }),
+    shifts: t.field({ type: [RosterDayType], description: "This month's and the next, for someone who works shifts." }),
     weekDays: t.field({ type: [DayType], nullable: true }),
     balances: t.field({ type: [LeaveBalanceType], nullable: true }),
     trips: t.field({ type: TripPageType, nullable: true }),

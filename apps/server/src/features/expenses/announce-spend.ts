@@ -8,5 +8,5 @@ export async function announceSpendOf({ db, organisation }: OrganisationContext,
     .select("managerId")
     .where("id", "=", memberId)
     .executeTakeFirstOrThrow();
-  await announceChange(db, [organisation.id, memberId, ...(managerId ? [managerId] : [])]);
+  await announceChange(db, [organisation.id, memberId, ...(managerId ? [managerId] : [])], ["expense"]);
 }

@@ -12,7 +12,7 @@ export async function markNoticeRead({ db, member, now }: MemberContext, id: str
     .where("memberId", "=", member.id)
     .returning("id")
     .executeTakeFirstOrThrow(notAllowed);
-  await announceChange(db, [member.id]);
+  await announceChange(db, [member.id], ["notices"]);
   return id;
 }
 
@@ -25,7 +25,7 @@ export async function markNoticesRead({ db, member, now }: MemberContext, upTo: 
     .where("readAt", "is", null)
     .where("createdAt", "<=", upTo)
     .executeTakeFirst();
-  await announceChange(db, [member.id]);
+  await announceChange(db, [member.id], ["notices"]);
   return Number(numUpdatedRows);
 }
 

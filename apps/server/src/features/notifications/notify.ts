@@ -1,3 +1,4 @@
+import type { Topics } from "@hr/rules/change-topics";
 import type { Translated } from "@hr/rules/language";
 import { memberLink } from "@hr/rules/notifications/member-link";
 import { PUSHED_TOPICS, type NoticeTopic } from "@hr/rules/notifications/topics";
@@ -70,9 +71,12 @@ export async function notifyEach(
     context,
     saved.filter(({ topic }) => urgent || PUSHED_TOPICS.includes(topic)),
   );
+  // Any other notice says that something of its reader's has changed.
+  const topics: Topics = notices.every(({ topic }) => topic === "approvals") ? ["notices"] : null;
   await announceChange(
     db,
     notices.map(({ memberId }) => memberId),
+    topics,
   );
 }
 

@@ -62,7 +62,7 @@ export const readReceiptJob = defineJob({
         .where("id", "=", id)
         .execute();
       await runtime.effects.receiptRead(context, receipt.expenseId);
-      await announceChange(db, [receipt.memberId]);
+      await announceChange(db, [receipt.memberId], ["expense"]);
     });
   },
 });

@@ -1,22 +1,22 @@
-import { daysBetween } from "@hr/rules/calendar/dates";
+import { daysBetween, type Period } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { ReportQuery } from "@hr/rules/reports/query";
 import { sql, type RawBuilder } from "kysely";
 import type { MemberContext, Task } from "../../context/context.ts";
-import { loadAttendanceFacts } from "../attendance/attendance-days.ts";
-import type { AttendanceFacts } from "../attendance/attendance-facts.ts";
+import { reportedDays } from "../attendance/counted-months/read-months.ts";
 import { selectVisibleEmployees } from "../attendance/visible-people.ts";
-import { attendanceRows, attendanceRowsInThread } from "./attendance-rows.ts";
 import { checkMayReport, matching } from "./filters.ts";
 
-const MAX_PERSON_DAYS = 100_000;
-const MAX_ON_MAIN_THREAD = 5000;
+const MAX_PERSON_DAYS = 4_000_000;
 
 // No site's date is ahead of this zone's.
 const EARLIEST_ZONE = "Pacific/Kiritimati";
 
-async function loadFacts(context: MemberContext, query: ReportQuery): Promise<AttendanceFacts> {
+async function loadExtent(
+  context: MemberContext,
+  query: ReportQuery,
+): Promise<{ memberIds: string[]; period: Period }> {
   await checkMayReport(context, query);
   const today = dateInZone(context.now, EARLIEST_ZONE);
   const period = { start: query.start, end: query.start <= today && today < query.end ? today : query.end };
@@ -27,20 +27,14 @@ async function loadFacts(context: MemberContext, query: ReportQuery): Promise<At
     throw new Refusal("TOO_MANY_ATTENDANCE_DAYS", { values });
   }
 
-  return loadAttendanceFacts(context, memberIds, period);
+  return { memberIds, period };
 }
 
-/** Days are not stored. The attendance rule works them out, and PostgreSQL groups them like any other records. */
 export async function attendanceSource(task: Task, query: ReportQuery): Promise<RawBuilder<unknown>> {
-  const facts = await task.inTransaction((context) => loadFacts(context, query));
-  const personDays = facts.people.size * facts.weeks.length * 7;
-  const rows =
-    personDays > MAX_ON_MAIN_THREAD ? await attendanceRowsInThread(task.runtime, facts) : attendanceRows(facts);
+  const { memberIds, period } = await task.inTransaction((context) => loadExtent(context, query));
   return sql`
     select concat(member_id, '/', date) as id, member_id as subject_id, '' as description, day.*
-    from json_to_recordset(${rows}) as day (
-      member_id uuid, date date, worked integer, due integer, overtime integer, vouchers integer, smart_working integer
-    )`;
+    from ${await reportedDays(task, memberIds, period)} as day`;
 }
 
 /** Those whose days the filters could match, so that a filter also makes the work smaller. */

@@ -13,6 +13,7 @@ export const punchCommand = defineCommand(
   "punch.1",
   z.object({ kind: z.enum(PUNCH_KINDS), at: z.string() }),
   ({ kind, at }) => ({
+    topics: ["punch"],
     send: (api, write) => api.request(PUNCH, { write, kind, at, sentAt: new Date().toISOString() }),
     describe: (format) =>
       kind === "in"

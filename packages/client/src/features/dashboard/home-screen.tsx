@@ -47,7 +47,7 @@ export default function HomeScreen(): ReactNode {
       <Suspense>{dashboard && closesMonths && <MonthLead />}</Suspense>
       <NeedsAttention dashboard={dashboard} clock={clock} />
       {dashboard && setsUp && <SetupChecklist />}
-      <NextShift />
+      <NextShift days={dashboard?.shifts ?? []} />
       <WidgetGrid widgets={widgets} dashboard={dashboard} clock={clock} />
       {widgets.length === 0 && (
         <EmptyState icon={LayoutGrid} title={t("noWidgets")} action={{ label: t("addWidgets"), onPress: edit }} />

@@ -4,7 +4,7 @@ import { chooseWidgets } from "@hr/testing/dashboard";
 import { aSubmittedWeek } from "@hr/testing/timesheets";
 import { screen, waitFor } from "@testing-library/react-native";
 import { aimAt, failSevenUploads, pressRetryUntilItGoes } from "../../../test/expense-steps.ts";
-import { fill, gone, openApp, press, restart, server, untilSaved } from "../../../test/phone-app.tsx";
+import { fill, gone, launch, openApp, press, restart, server, untilSaved } from "../../../test/phone-app.tsx";
 import { aPhone } from "../../../test/test-phone.tsx";
 import { readStoredSession, storeSession } from "../../session/stored-session.ts";
 
@@ -116,4 +116,20 @@ test("HR of a new organisation finds the set-up checklist on Home", async () => 
   await openApp(hr);
 
   expect(await screen.findByRole("button", { name: /Add a project/ })).toBeOnTheScreen();
+});
+
+test("a morning's start and punch take five requests", async () => {
+  const { employee } = await server.aCompany();
+  const phone = await openApp(employee);
+  await untilSaved(phone, employee, ['["preloaded","timesheet"]', '["preloaded","expenses"]']);
+  await screen.unmount();
+  phone.operations.length = 0;
+
+  await launch(phone);
+  await waitFor(() => expect(phone.operations).toHaveLength(3));
+  await press("Clock in");
+  await waitFor(() => expect(phone.operations).toContain("Clock"));
+  await gone("Pending sync");
+
+  expect(phone.operations.toSorted()).toEqual(["Badges", "Clock", "Dashboard", "LoadViewer", "Punch"]);
 });

@@ -1,25 +1,9 @@
-import type { ResultOf } from "gql.tada";
 import type { ReactNode } from "react";
-import { graphql } from "../../api/graphql.ts";
-import { useApiQuery } from "../../api/use-api-query.ts";
 import { Count } from "../../ui/badge.tsx";
+import { useBadges, type Badges } from "./badges.ts";
 
-const SUMMARY = graphql(`
-  query NoticeSummary {
-    noticeSummary {
-      unread
-      latest {
-        id
-        text
-        path
-        read
-      }
-    }
-  }
-`);
-
-export function useNoticeSummary(): ResultOf<typeof SUMMARY>["noticeSummary"] | undefined {
-  return useApiQuery(SUMMARY, {}).data?.noticeSummary;
+export function useNoticeSummary(): Badges["noticeSummary"] | undefined {
+  return useBadges()?.noticeSummary;
 }
 
 export function useUnreadCount(): number {

@@ -1,4 +1,5 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import { DAY_TOPICS } from "@hr/rules/change-topics";
 import type { ResultOf } from "gql.tada";
 import { graphql } from "../../api/graphql.ts";
 import { useApiQuery, type Loading } from "../../api/use-api-query.ts";
@@ -40,5 +41,5 @@ export type MonthOverview = ResultOf<typeof PAYROLL_MONTH>["overview"];
 
 /** Without a month, the server picks the one to look at first. */
 export function usePayrollMonth(month: CalendarMonth | undefined): Loading<{ overview: MonthOverview }> {
-  return useApiQuery(PAYROLL_MONTH, { month }, { keepPrevious: true });
+  return useApiQuery(PAYROLL_MONTH, { month }, { keepPrevious: true, topics: DAY_TOPICS });
 }

@@ -27,6 +27,7 @@ export type EntryChange = z.output<typeof entryChange>;
 export const entryCommand = defineCommand("timeEntry.1", entryChange, (change) => {
   const { id, date, editedFrom, minutes, removed } = change;
   return {
+    topics: ["timesheet"],
     changes: id,
     path: removed ? undefined : `/timesheet/entry?id=${id}&date=${date}`,
     send: (api, write) =>

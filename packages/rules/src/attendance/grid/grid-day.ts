@@ -8,6 +8,7 @@ import type { BatchKind } from "./batches.ts";
 import {
   acceptedProblemsOf,
   canBeAccepted,
+  flagDay,
   problemsOf,
   requestFor,
   type OpenRequest,
@@ -15,10 +16,6 @@ import {
   type ProblemKind,
 } from "./problems.ts";
 import { suggestedPunches } from "./suggested-punches.ts";
-
-/** Problems that are alike enough to be fixed together. */
-export const OFFER_KINDS = ["missingOut", "missingBreak", "absence", "extraTime"] as const;
-export type OfferKind = (typeof OFFER_KINDS)[number];
 
 /** A cell of the month grid. */
 export interface GridDay {
@@ -38,10 +35,9 @@ export interface GridDay {
   suggestion: Span[];
   /** The batches that suit this day, and that the member may make. */
   actions: BatchKind[];
-  offers: OfferKind[];
 }
 
-export interface GridPerson extends Omit<ProblemFacts, "decisions"> {
+export interface GridPerson extends ProblemFacts {
   id: string;
   name: string;
   /** What the member may do with this person's days. */
@@ -55,8 +51,9 @@ export function revisionOf({ punches, plan, dueMinutes, countedMinutes, extraTim
 }
 
 export function gridDayOf(day: AttendanceDay, person: GridPerson & PersonFacts, facts: PeriodFacts): GridDay {
-  const problems = problemsOf(day, person);
-  const request = requestFor(day, person.requests) ?? null;
+  const flagged = flagDay(day, person.decisions);
+  const problems = problemsOf(flagged, person);
+  const request = requestFor(flagged, person.requests) ?? null;
   const lacksPunches = problems.includes("missingPunch") || problems.includes("absence");
   const suggestion = lacksPunches ? suggestedPunches(dayFactsOf(facts, person, day.date)) : [];
   const suits: Record<BatchKind, boolean> = {
@@ -81,20 +78,8 @@ export function gridDayOf(day: AttendanceDay, person: GridPerson & PersonFacts, 
     findings: day.findings,
     request,
     problems,
-    isAccepted: acceptedProblemsOf(day, person.acceptances).length > 0,
+    isAccepted: acceptedProblemsOf(flagged, person.acceptances).length > 0,
     suggestion,
     actions,
-    offers: offersOf(day, problems, actions),
   };
-}
-
-function offersOf({ punches }: AttendanceDay, problems: ProblemKind[], actions: BatchKind[]): OfferKind[] {
-  const last = punches.at(-1);
-  const isOffered: Record<OfferKind, boolean> = {
-    missingOut: actions.includes("punches") && last?.kind === "in",
-    missingBreak: actions.includes("punches") && last?.kind === "out",
-    absence: actions.includes("leave") && problems.includes("absence"),
-    extraTime: actions.includes("extraTime"),
-  };
-  return OFFER_KINDS.filter((kind) => isOffered[kind]);
 }

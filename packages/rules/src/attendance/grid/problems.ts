@@ -30,8 +30,17 @@ export interface Acceptance {
   state: string;
 }
 
+/** What is wrong with a day by itself, before requests and acceptances are looked at. */
+export interface FlaggedDay extends Pick<AttendanceDay, "date" | "trip" | "shortMinutes" | "findings"> {
+  problems: ProblemKind[];
+  undecidedMinutes: number;
+  minutesByContract: number;
+  /** See `acceptedStateOf`. */
+  state: string;
+}
+
 /** All of one person. */
-export interface ProblemFacts extends Pick<PersonFacts, "decisions"> {
+export interface ProblemFacts {
   requests: OpenRequest[];
   acceptances: Acceptance[];
 }
@@ -46,33 +55,55 @@ export function canBeAccepted(kind: ProblemKind): boolean {
   return kind !== "extraTime" && kind !== "request";
 }
 
-/** Those that have not been accepted. A day that a waiting request may explain is its approver's to settle. */
-export function problemsOf(day: AttendanceDay, { requests, acceptances, decisions }: ProblemFacts): ProblemKind[] {
-  const isRequested = requestFor(day, requests) !== undefined;
-  const lacksPunches = day.completeness === "missingPunches" && !isRequested;
+export function ownProblemsOf(day: AttendanceDay, decisions: PersonFacts["decisions"]): ProblemKind[] {
+  const lacksPunches = day.completeness === "missingPunches";
   const has: Record<ProblemKind, boolean> = {
     missingPunch: lacksPunches && day.punches.length > 0,
     absence: lacksPunches && day.punches.length === 0,
     extraTime: day.extraTime.undecidedMinutes > 0,
-    request: isRequested,
-    short: day.shortMinutes > 0 && !isRequested,
+    request: false,
+    short: day.shortMinutes > 0,
     finding: day.findings.some(({ kind }) => kind !== "short"),
     byContract: minutesByContract(day.extraTime, decisions.get(day.date)) > 0,
   };
+  return PROBLEM_KINDS.filter((kind) => has[kind]);
+}
+
+export function flagDay(day: AttendanceDay, decisions: PersonFacts["decisions"]): FlaggedDay {
+  const { date, trip, shortMinutes, findings, extraTime } = day;
+  return {
+    date,
+    trip,
+    shortMinutes,
+    findings,
+    problems: ownProblemsOf(day, decisions),
+    undecidedMinutes: extraTime.undecidedMinutes,
+    minutesByContract: minutesByContract(extraTime, decisions.get(date)),
+    state: acceptedStateOf(day),
+  };
+}
+
+const EXPLAINED_BY_A_REQUEST: ProblemKind[] = ["missingPunch", "absence", "short"];
+
+/** Those that have not been accepted. A day that a waiting request may explain is its approver's to settle. */
+export function problemsOf(day: FlaggedDay, { requests, acceptances }: ProblemFacts): ProblemKind[] {
+  const found = requestFor(day, requests)
+    ? ["request", ...day.problems.filter((kind) => !EXPLAINED_BY_A_REQUEST.includes(kind))]
+    : day.problems;
   const accepted = acceptedProblemsOf(day, acceptances);
-  return PROBLEM_KINDS.filter((kind) => has[kind] && !accepted.includes(kind));
+  return PROBLEM_KINDS.filter((kind) => found.includes(kind) && !accepted.includes(kind));
 }
 
 /** A change to a trip spans the days that are already approved, and approving it fixes none of those. */
-export function requestFor({ date, trip }: AttendanceDay, requests: OpenRequest[]): OpenRequest | undefined {
+export function requestFor({ date, trip }: FlaggedDay, requests: OpenRequest[]): OpenRequest | undefined {
   return requests
     .filter(({ subject }) => subject !== "timesheet" && !(subject === "trip" && trip))
     .find(({ start, end }) => start <= date && date <= end);
 }
 
-export function acceptedProblemsOf(day: AttendanceDay, acceptances: Acceptance[]): ProblemKind[] {
+export function acceptedProblemsOf(day: FlaggedDay, acceptances: Acceptance[]): ProblemKind[] {
   return acceptances
-    .filter(({ date, state }) => date === day.date && state === acceptedStateOf(day))
+    .filter(({ date, state }) => date === day.date && state === day.state)
     .flatMap(({ kinds }) => kinds);
 }
 

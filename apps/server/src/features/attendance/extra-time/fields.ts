@@ -4,7 +4,7 @@ import {
   extraTimeReasonInput,
 } from "@hr/rules/attendance/extra-time-decision";
 import { parseInput } from "@hr/rules/input/parse-input";
-import { asMember } from "../../../graphql/as-member.ts";
+import { asMember, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT, pageType } from "../../../graphql/paging.ts";
 import { FindingType } from "../finding-type.ts";
@@ -90,11 +90,11 @@ builder.queryFields((t) => ({
   }),
   extraTimeInbox: t.field({
     type: [InboxWeekType],
-    resolve: (_, _args, request) => asMember(request, listInboxWeeks),
+    resolve: (_, _args, request) => listInboxWeeks(taskOf(request)),
   }),
   extraTimeCount: t.int({
     description: "The weeks since the start of last month in which extra time waits for the caller.",
-    resolve: (_, _args, request) => asMember(request, countWaitingWeeks),
+    resolve: (_, _args, request) => countWaitingWeeks(taskOf(request)),
   }),
 }));
 

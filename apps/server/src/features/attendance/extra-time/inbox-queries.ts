@@ -1,4 +1,4 @@
-import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
+import type { FlaggedDay } from "@hr/rules/attendance/grid/problems";
 import { wholeWeeksOf } from "@hr/rules/attendance/limit-findings";
 import {
   addDays,
@@ -11,9 +11,9 @@ import {
 } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import { sumOf } from "@hr/rules/sum";
-import type { MemberContext } from "../../../context/context.ts";
-import { countInBatches } from "./count-in-batches.ts";
-import { isUndecided, listDays } from "./day-queries.ts";
+import type { MemberContext, Task } from "../../../context/context.ts";
+import { loadFlaggedDays } from "../counted-months/read-months.ts";
+import { listDays } from "./day-queries.ts";
 import { loadTeam, type Worker } from "./deciders.ts";
 
 interface InboxWeek {
@@ -23,44 +23,45 @@ interface InboxWeek {
   findings: number;
 }
 
-type Day = Pick<AttendanceDay, "date" | "extraTime" | "findings">;
-
 /** The weeks in which extra time waits for the member. */
-export async function countWaitingWeeks(context: MemberContext): Promise<number> {
-  const period = inboxPeriod(context);
-  return byWeek(await loadUndecidedDays(context, await loadTeam(context, period), period)).size;
+export async function countWaitingWeeks(task: Task): Promise<number> {
+  return byWeek((await loadWaiting(task)).undecided).size;
 }
 
 /** Those weeks, oldest first. Nobody settles a finding, so only this week and the last are also listed for theirs. */
-export async function listInboxWeeks(context: MemberContext): Promise<InboxWeek[]> {
-  const { start, end } = inboxPeriod(context);
-  const team = await loadTeam(context, { start, end });
-  const lastMonday = addDays(weekOf(end).start, -7);
-  const earlier = await loadUndecidedDays(context, team, { start, end: addDays(lastMonday, -1) });
-  const recent = await listDays(context, team, { start: lastMonday, end });
+export async function listInboxWeeks(task: Task): Promise<InboxWeek[]> {
+  const { period, team, undecided } = await loadWaiting(task);
+  const lastTwoWeeks = { start: addDays(period.end, -13), end: period.end };
+  const recent = byWeek(await task.inTransaction((context) => listDays(context, team, lastTwoWeeks)));
+  const waiting = byWeek(undecided);
 
-  const weeks = [...byWeek([...earlier, ...recent])].map(([weekStart, days]) => ({
+  return [...new Set([...waiting.keys(), ...recent.keys()])].toSorted().map((weekStart) => ({
     weekStart,
-    undecidedMinutes: sumOf(days, ({ extraTime }) => extraTime.undecidedMinutes),
-    undecidedDays: days.filter(isUndecided).length,
-    findings: weekStart < lastMonday ? 0 : sumOf(days, ({ findings }) => findings.length),
+    undecidedMinutes: sumOf(waiting.get(weekStart) ?? [], (day) => day.undecidedMinutes),
+    undecidedDays: waiting.get(weekStart)?.length ?? 0,
+    findings: sumOf(recent.get(weekStart) ?? [], ({ findings }) => findings.length),
   }));
-  return weeks.toSorted((one, other) => one.weekStart.localeCompare(other.weekStart));
 }
 
-/** Days are counted on reading, so the inbox looks back only to last month. Month close lists what is older. */
+/** The inbox looks back only to last month. Month close lists what is older. */
 function inboxPeriod({ now, organisation }: MemberContext): Period {
   const today = dateInZone(now, organisation.timeZone);
   return wholeWeeksOf({ start: periodOfMonth(addMonths(monthOf(today), -1)).start, end: today });
 }
 
-async function loadUndecidedDays(context: MemberContext, team: Worker[], period: Period): Promise<Day[]> {
-  const memberIds = team.map(({ id }) => id);
-  const undecided: Day[] = [];
-  for await (const { days } of countInBatches(context, memberIds, period)) undecided.push(...days.filter(isUndecided));
-  return undecided;
+async function loadWaiting(task: Task): Promise<{ period: Period; team: Worker[]; undecided: FlaggedDay[] }> {
+  const { period, team } = await task.inTransaction(async (context) => {
+    const weeks = inboxPeriod(context);
+    return { period: weeks, team: await loadTeam(context, weeks) };
+  });
+  const flagged = await loadFlaggedDays(
+    task,
+    team.map(({ id }) => id),
+    period,
+  );
+  return { period, team, undecided: [...flagged.values()].flat().filter((day) => day.undecidedMinutes > 0) };
 }
 
-function byWeek(days: Day[]): Map<CalendarDate, Day[]> {
+function byWeek<Day extends { date: CalendarDate }>(days: Day[]): Map<CalendarDate, Day[]> {
   return Map.groupBy(days, ({ date }) => weekOf(date).start);
 }

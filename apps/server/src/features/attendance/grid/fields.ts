@@ -1,4 +1,4 @@
-import { OFFER_KINDS } from "@hr/rules/attendance/grid/grid-day";
+import { OFFER_KINDS } from "@hr/rules/attendance/grid/offers";
 import { asMember, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { PAGE_ARGUMENT } from "../../../graphql/paging.ts";

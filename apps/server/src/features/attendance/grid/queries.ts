@@ -1,5 +1,9 @@
-import { OFFER_KINDS, type GridDay, type OfferKind } from "@hr/rules/attendance/grid/grid-day";
-import { periodOfMonth, type CalendarDate, type CalendarMonth } from "@hr/rules/calendar/dates";
+import { attendanceDays } from "@hr/rules/attendance/attendance-days";
+import { gridDayOf, type GridDay, type GridPerson } from "@hr/rules/attendance/grid/grid-day";
+import { OFFER_KINDS, openOffers, type OfferKind } from "@hr/rules/attendance/grid/offers";
+import { needsFix, problemsOf } from "@hr/rules/attendance/grid/problems";
+import { periodOfMonth, type CalendarDate, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
+import type { CountedMonth } from "@hr/rules/payroll/counted-month";
 import { sql } from "kysely";
 import type { MemberContext, Task } from "../../../context/context.ts";
 import { loadPlacement, requirePermissionForOthers } from "../../../context/permissions.ts";
@@ -9,9 +13,12 @@ import { containsWords } from "../../../database/search.ts";
 import { loadPage, pageOf, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { employedIn } from "../../people/employments.ts";
 import { fitsFilter, type PeopleFilter } from "../../people/people-filter.ts";
+import { loadAttendanceFacts } from "../attendance-days.ts";
+import { personFacts } from "../attendance-facts.ts";
+import { loadFlaggedDays } from "../counted-months/read-months.ts";
 import { loadVisiblePerson } from "../visible-people.ts";
-import { countRows, findDaysToFixInThread, type GridRow } from "./count-grid.ts";
-import { loadGridFacts } from "./grid-facts.ts";
+import { countRows, type GridRow } from "./count-grid.ts";
+import { loadGridFacts, loadGridPeople } from "./grid-facts.ts";
 
 interface GridView extends PeopleFilter {
   month: CalendarMonth;
@@ -22,6 +29,12 @@ interface MonthProblems extends Page<GridDay> {
   count: number;
   offers: { kind: OfferKind; count: number }[];
   firstOfRows: { row: number; date: CalendarDate }[];
+}
+
+interface DayToFix {
+  person: GridPerson;
+  date: CalendarDate;
+  offers: OfferKind[];
 }
 
 function selectPeople(context: MemberContext, { month, search, siteId, ...filter }: GridView) {
@@ -67,17 +80,49 @@ export async function loadMonthProblems(
   task: Task,
   { view, offer, page }: { view: GridView; offer?: OfferKind | null; page: PageRequest },
 ): Promise<MonthProblems> {
-  const facts = await task.inTransaction(async (context) =>
-    loadGridFacts(context, await selectPeople(context, view).execute(), periodOfMonth(view.month)),
+  const period = periodOfMonth(view.month);
+  const people = await task.inTransaction(async (context) =>
+    loadGridPeople(context, await selectPeople(context, view).execute(), period),
   );
-  const rows = await findDaysToFixInThread(task.runtime, facts);
-  const days = rows.flat();
-  const offered = (kind: OfferKind): GridDay[] => days.filter(({ offers }) => offers.includes(kind));
+  const flagged = await loadFlaggedDays(
+    task,
+    people.map(({ id }) => id),
+    period,
+  );
 
+  const rows = people.map((person) => daysToFix(person, flagged.get(person.id) ?? []));
+  const days = rows.flat();
+  const offered = (kind: OfferKind): DayToFix[] => days.filter(({ offers }) => offers.includes(kind));
+  const { items, nextOffset } = pageOf(offer ? offered(offer) : days, page);
   return {
-    ...pageOf(offer ? offered(offer) : days, page),
+    items: await task.inTransaction((context) => showDays(context, items, period)),
+    nextOffset,
     count: days.length,
     offers: OFFER_KINDS.map((kind) => ({ kind, count: offered(kind).length })).filter(({ count }) => count > 0),
     firstOfRows: rows.flatMap(([first], row) => (first ? { row, date: first.date } : [])),
   };
+}
+
+function daysToFix(person: GridPerson, flaggedDays: CountedMonth["flaggedDays"]): DayToFix[] {
+  return flaggedDays.flatMap((day) => {
+    const problems = problemsOf(day, person);
+    return problems.some(needsFix)
+      ? { person, date: day.date, offers: openOffers(day.offers, problems, person.allowed) }
+      : [];
+  });
+}
+
+async function showDays(context: MemberContext, days: DayToFix[], period: Period): Promise<GridDay[]> {
+  const byPerson = [...Map.groupBy(days, ({ person }) => person)];
+  const attendance = await loadAttendanceFacts(
+    context,
+    byPerson.map(([{ id }]) => id),
+    period,
+  );
+  return byPerson.flatMap(([person, wanted]) => {
+    const facts = { ...person, ...personFacts(attendance, person.id) };
+    return attendanceDays(attendance, facts)
+      .filter((day) => wanted.some(({ date }) => date === day.date))
+      .map((day) => gridDayOf(day, facts, attendance));
+  });
 }

@@ -15,10 +15,8 @@ export async function makeMonthFile(
 ): Promise<MadeFile & ExportedFile> {
   const { siteId } = selection;
   const withDays = file.format === "centroPaghe" || file.format === "sheets";
-  const { source, language } = await task.inTransaction(async (context) => ({
-    source: await loadMonthSource(context, selection, { withDays }),
-    language: context.member.language,
-  }));
+  const source = await loadMonthSource(task, selection, { withDays });
+  const language = await task.inTransaction(async ({ member }) => member.language);
 
   const render = (runtime: Runtime): Promise<ExportedFile> =>
     renderMonthFile(runtime, { source, siteId, file, language });

@@ -1,6 +1,6 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { layoutInput } from "@hr/rules/payroll/layout";
-import { asMember } from "../../../graphql/as-member.ts";
+import { asMember, taskOf } from "../../../graphql/as-member.ts";
 import { builder } from "../../../graphql/builder.ts";
 import { previewLayout } from "./preview-layout.ts";
 import { listLayouts, loadLayout } from "./queries.ts";
@@ -21,8 +21,7 @@ builder.queryFields((t) => ({
   previewPayrollLayout: t.stringList({
     description: "The first lines of the month's file.",
     args: { month: t.arg({ type: "Month" }), input: t.arg({ type: LayoutInput }) },
-    resolve: (_, { month, input }, request) =>
-      asMember(request, (context) => previewLayout(context, month, parseInput(layoutInput, input))),
+    resolve: (_, { month, input }, request) => previewLayout(taskOf(request), month, parseInput(layoutInput, input)),
   }),
 }));
 

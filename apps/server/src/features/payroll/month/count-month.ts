@@ -4,6 +4,7 @@ import { payDaysOf, type MonthWithDays, type PayDay } from "@hr/rules/payroll/pa
 import {
   monthAtSite,
   payrollPersonOf,
+  withLines,
   type MonthHeader,
   type MonthPayee,
   type PayrollMonth,
@@ -12,8 +13,8 @@ import {
 } from "@hr/rules/payroll/payroll-month";
 import { personFacts, type AttendanceFacts } from "../../attendance/attendance-facts.ts";
 
-/** A closed version. Its lines, and its days if they were asked for, stay text until a worker thread reads them. */
-export type StoredMonth = PayrollMonth<PersonOutline & { linesJson: string; daysJson?: string }>;
+/** A closed version or a cached month. Its lines, and its days if they were asked for, stay text until a thread reads them. */
+export type StoredMonth = PayrollMonth<Omit<PersonOutline, "keys"> & { linesJson: string; daysJson?: string }>;
 
 /** The records as they stand now. Plain data, so that a worker thread can do the counting. */
 export interface MonthFacts {
@@ -22,7 +23,6 @@ export interface MonthFacts {
   attendance: AttendanceFacts;
 }
 
-/** A closed version, or the facts of an open month. */
 export type MonthSource = StoredMonth | MonthFacts;
 
 function daysOf({ id }: MonthPayee, { attendance }: MonthFacts): AttendanceDay[] {
@@ -33,7 +33,7 @@ export function payrollMonthOf(source: MonthSource, siteId?: string | null): Pay
   const people: PayrollPerson[] =
     "attendance" in source
       ? source.payees.map((payee) => payrollPersonOf(payee, daysOf(payee, source)))
-      : source.people.map(({ linesJson, ...person }) => ({ ...person, lines: JSON.parse(linesJson) }));
+      : source.people.map(({ linesJson, ...person }) => withLines(person, person.siteIds, JSON.parse(linesJson)));
   return monthAtSite({ header: source.header, people }, siteId);
 }
 
@@ -60,6 +60,6 @@ function countWithDays(facts: MonthFacts): MonthWithDays["people"] {
 function readWithDays({ people }: StoredMonth): MonthWithDays["people"] {
   return people.map(({ linesJson, daysJson, ...person }) => {
     if (daysJson === undefined) throw new Error("The version was loaded without its days.");
-    return { ...person, lines: JSON.parse(linesJson), days: JSON.parse(daysJson) };
+    return { ...withLines(person, person.siteIds, JSON.parse(linesJson)), days: JSON.parse(daysJson) };
   });
 }

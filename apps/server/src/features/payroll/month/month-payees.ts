@@ -1,11 +1,11 @@
 import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
 import type { Certificate, MonthPayee, Payee } from "@hr/rules/payroll/payroll-month";
 import { leavingDatesIn, staffChangesOf } from "@hr/rules/payroll/staff-changes";
+import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
 import { sql, type RawBuilder } from "kysely";
 import type { OrganisationContext } from "../../../context/context.ts";
 import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
-import type { AttendanceFacts } from "../../attendance/attendance-facts.ts";
 import { TRACKED_FROM } from "../../attendance/tracked-from.ts";
 import { loadAccounts, type MemberAccount } from "../../leave/balances/accounts.ts";
 import { loadBalanceCategories } from "../../leave/categories/category-queries.ts";
@@ -43,12 +43,12 @@ export function loadParticulars(db: Db, payees: Payee[], period: Period): Promis
 export async function loadMonthPayees(
   context: OrganisationContext,
   payees: Payee[],
-  attendance: AttendanceFacts,
+  calendars: Map<string, WorkCalendar>,
+  period: Period,
 ): Promise<MonthPayee[]> {
-  const { period, people } = attendance;
-  const accounts = Map.groupBy(await loadLeaversAccounts(context, attendance), ({ memberId }) => memberId);
+  const accounts = Map.groupBy(await loadLeaversAccounts(context, calendars, period), ({ memberId }) => memberId);
   const changes = new Map(
-    people.entries().map(([id, { calendar }]) => [id, staffChangesOf(calendar, accounts.get(id) ?? [], period)]),
+    calendars.entries().map(([id, calendar]) => [id, staffChangesOf(calendar, accounts.get(id) ?? [], period)]),
   );
   const particulars = await loadParticulars(context.db, payees, period);
   return particulars.map((payee) => ({ ...payee, staffChanges: changes.get(payee.id) ?? [] }));
@@ -56,10 +56,9 @@ export async function loadMonthPayees(
 
 async function loadLeaversAccounts(
   context: OrganisationContext,
-  { period, people }: AttendanceFacts,
+  calendars: Map<string, WorkCalendar>,
+  period: Period,
 ): Promise<MemberAccount[]> {
-  const leaverIds = [...people].flatMap(([id, { calendar }]) =>
-    leavingDatesIn(period, calendar).length > 0 ? id : [],
-  );
+  const leaverIds = [...calendars].flatMap(([id, calendar]) => (leavingDatesIn(period, calendar).length > 0 ? id : []));
   return leaverIds.length === 0 ? [] : loadAccounts(context, leaverIds, await loadBalanceCategories(context.db));
 }

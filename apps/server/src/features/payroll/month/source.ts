@@ -1,20 +1,27 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import type { MonthSelection } from "@hr/rules/payroll/inputs";
-import type { MemberContext, OrganisationContext } from "../../../context/context.ts";
+import type { MemberContext, OrganisationContext, Task } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
 import type { MonthAndVersion } from "../counting.ts";
 import type { MonthSource } from "./count-month.ts";
-import { loadFactsOf, loadMonthFacts, selectPayees } from "./open-month.ts";
+import { loadFactsOf, loadMonthFacts, loadOpenMonth, selectPayees } from "./open-month.ts";
 import { findVersion, loadClosedMonth, selectVersionPeople } from "./versions.ts";
 
 /** A closed month is read from its version alone, so no later edit can reach its files. */
 export async function loadMonthSource(
-  context: MemberContext,
+  task: Task,
   selection: MonthSelection,
-  options: { withDays: boolean },
+  { withDays }: { withDays: boolean },
 ): Promise<MonthSource> {
-  requirePermission(context.member, "payroll.view");
-  return (await loadClosedMonth(context.db, selection, options)) ?? loadMonthFacts(context, selection.month);
+  const { month } = selection;
+  const closed = await task.inTransaction(({ db, member }) => {
+    requirePermission(member, "payroll.view");
+    return loadClosedMonth(db, selection, { withDays });
+  });
+  if (closed) return closed;
+  // The cache holds no punches.
+  if (withDays) return task.inTransaction((context) => loadMonthFacts(context, month));
+  return loadOpenMonth(task, month, await task.inTransaction(({ db }) => selectPayees(db, month).execute()));
 }
 
 /** The same for one person, with their days. The caller checks permission. */

@@ -22,6 +22,8 @@ const OWN_TABLES = [
   "card_charges",
   "company_cards",
   "company_paid_lines",
+  "counted_months",
+  "day_changes",
   "employments",
   "expense_amendments",
   "expense_reports",

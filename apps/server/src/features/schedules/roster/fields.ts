@@ -1,3 +1,4 @@
+import { periodOfMonth } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { rosterChangesInput } from "@hr/rules/schedules/roster/changes";
 import { ROSTER_ABSENCES, ROSTER_STATES } from "@hr/rules/schedules/roster/roster-days";
@@ -16,7 +17,7 @@ import { listOwnShifts, listRoster, loadRosterCover } from "./queries.ts";
 const RosterAbsenceType = builder.enumType("RosterAbsence", { values: ROSTER_ABSENCES });
 const RosterStateType = builder.enumType("RosterState", { values: ROSTER_STATES });
 
-const RosterDayType = builder.simpleObject("RosterDay", {
+export const RosterDayType = builder.simpleObject("RosterDay", {
   fields: (t) => ({
     date: t.field({ type: "Date" }),
     employed: t.boolean(),
@@ -104,7 +105,7 @@ builder.queryFields((t) => ({
   myShifts: t.field({
     type: [RosterDayType],
     args: { month: t.arg({ type: "Month" }) },
-    resolve: (_, { month }, request) => asMember(request, (context) => listOwnShifts(context, month)),
+    resolve: (_, { month }, request) => asMember(request, (context) => listOwnShifts(context, periodOfMonth(month))),
   }),
 }));
 

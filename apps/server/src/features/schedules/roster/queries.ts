@@ -1,4 +1,4 @@
-import { periodOfMonth, withNeighbours, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
+import { withNeighbours, type Period } from "@hr/rules/calendar/dates";
 import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import { coverOf, type DayCover } from "@hr/rules/schedules/roster/cover";
 import { rosterDays, type RosterDay, type RosterFacts } from "@hr/rules/schedules/roster/roster-days";
@@ -35,10 +35,9 @@ export async function loadRosterCover(context: MemberContext, view: RosterView):
   return coverOf(memberIds.map(factsOf), view);
 }
 
-export async function listOwnShifts(context: MemberContext, month: CalendarMonth): Promise<RosterDay[]> {
+export async function listOwnShifts(context: MemberContext, period: Period): Promise<RosterDay[]> {
   const { member } = context;
   requirePermission(member, "attendance.clock");
-  const period = periodOfMonth(month);
   const factsOf = await loadRosterFacts(context, [member.id], period);
   return rosterDays(factsOf(member.id), period);
 }

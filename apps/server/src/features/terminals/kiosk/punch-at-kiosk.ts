@@ -37,7 +37,7 @@ export async function punchAtKiosk(context: KioskContext, input: KioskPunch): Pr
   if (!isNew) return write.id;
 
   await recordAtSite({ ...context, member: await loadMember(db, write.memberId) }, caller.siteId, input);
-  await announceChange(db, [write.memberId]);
+  await announceChange(db, [write.memberId], ["punch"]);
   return write.id;
 }
 

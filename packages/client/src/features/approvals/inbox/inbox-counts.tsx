@@ -1,4 +1,3 @@
-import type { Permission } from "@hr/rules/accounts/permissions";
 import type { Subject } from "@hr/rules/approvals/subjects";
 import { sumOf } from "@hr/rules/sum";
 import type { ReactNode } from "react";
@@ -6,36 +5,30 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useCan } from "../../../session/use-access.ts";
 import { Count } from "../../../ui/badge.tsx";
+import { useBadges } from "../../notifications/badges.ts";
 
-const INBOX_COUNTS = graphql(`
-  query InboxCounts($waitingFor: InboxScope!) {
-    inboxCounts(waitingFor: $waitingFor) {
+const OTHERS_COUNTS = graphql(`
+  query OthersInboxCounts {
+    inboxCounts(waitingFor: others) {
       subject
       count
     }
   }
 `);
 
-const EXTRA_TIME_COUNT = graphql(`
-  query ExtraTimeCount {
-    extraTimeCount
-  }
-`);
-
 export type InboxScope = "me" | "others";
-
-const NEEDED: Record<InboxScope, Permission> = { me: "approvals.takePart", others: "approvals.decideAny" };
 
 /** Gives how many requests of a subject wait, or with null how many in all. */
 export function useInboxCounts(waitingFor: InboxScope): (subject: Subject | null) => number {
-  const enabled = useCan(NEEDED[waitingFor]);
-  const counts = useApiQuery(INBOX_COUNTS, { waitingFor }, { enabled }).data?.inboxCounts ?? [];
+  const enabled = useCan("approvals.decideAny") && waitingFor === "others";
+  const answers = { me: useBadges(), others: useApiQuery(OTHERS_COUNTS, {}, { enabled }).data };
+  const counts = answers[waitingFor]?.inboxCounts ?? [];
   return (subject) => sumOf(counts, (row) => (subject === null || row.subject === subject ? row.count : 0));
 }
 
 /** The weeks in which extra time waits for the member. */
 export function useExtraTimeCount(): number {
-  return useApiQuery(EXTRA_TIME_COUNT, {}, { enabled: useCan(NEEDED.me) }).data?.extraTimeCount ?? 0;
+  return useBadges()?.extraTimeCount ?? 0;
 }
 
 export function useWaitingCount(): number {

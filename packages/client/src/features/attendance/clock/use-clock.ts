@@ -112,6 +112,7 @@ export const LOADED_CLOCK = graphql(
         smartWorking
       }
       datesToCorrect
+      vouchers
     }
   `,
   [SHOWN_PUNCH],
@@ -147,14 +148,18 @@ export interface Clock extends RunningDay {
 
 /**
  * The running work day, from what was last loaded and what is still in the queue.
- * While a larger query fills the cache of `CLOCK`, name it as `loadedBy`, and no request is made here.
+ * While a larger query fills the cache of `CLOCK`, name it as `loadedBy`. The clock then loads by itself only after a change.
  */
 export function useClock({ loadedBy }: { loadedBy?: Loading<unknown> } = {}): Clock {
   const { organisation } = useWorkplace();
   const offsetOf = useSiteOffset();
   const minute = useMinute();
   const online = useOnline();
-  const query = useApiQuery(CLOCK, {}, { enabled: !loadedBy });
+  const query = useApiQuery(
+    CLOCK,
+    {},
+    { enabled: !loadedBy || loadedBy.data !== undefined, filled: loadedBy !== undefined },
+  );
 
   const loaded = query.data?.clock;
   const rules = loaded?.rules ?? {

@@ -1,4 +1,5 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import { DAY_TOPICS } from "@hr/rules/change-topics";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
@@ -35,7 +36,7 @@ export function MonthDesk({ month, siteId, views, status, warning, otherWork = [
   const bottom = useBottomInset();
   const [search, setSearch] = useState("");
   const view = { ...usePeopleFilter(), month, search: wide ? search : "", siteId: siteId ?? null };
-  const problems = usePagedQuery(MONTH_PROBLEMS, { view });
+  const problems = usePagedQuery(MONTH_PROBLEMS, { view }, { topics: DAY_TOPICS });
   const found = problems.firstAnswer?.page;
 
   const stepper = <MonthStepper month={month} onChange={(other) => navigator.setParams({ month: other })} />;

@@ -1,4 +1,4 @@
-import type { OfferKind } from "@hr/rules/attendance/grid/grid-day";
+import type { OfferKind } from "@hr/rules/attendance/grid/offers";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState, type ReactNode } from "react";
 import { useApi } from "../../../api/api-context.ts";

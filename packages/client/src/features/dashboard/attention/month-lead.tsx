@@ -1,4 +1,5 @@
 import { monthOf } from "@hr/rules/calendar/dates";
+import { DAY_TOPICS } from "@hr/rules/change-topics";
 import { isToResolve } from "@hr/rules/payroll/line-kinds";
 import { sumOf } from "@hr/rules/sum";
 import { useIsFocused } from "@react-navigation/native";
@@ -54,7 +55,7 @@ function Standing({ overview: { month, versions } }: { overview: MonthOverview }
   const headingOf = useKindHeading();
   const navigator = useNavigator();
   const thisMonth = monthOf(useToday());
-  const board = useApiQuery(MONTH_STANDING, { month }, { enabled: useIsFocused() }).data?.board;
+  const board = useApiQuery(MONTH_STANDING, { month }, { enabled: useIsFocused(), topics: DAY_TOPICS }).data?.board;
   if (!board) return null;
 
   const version = versions[0]?.version;

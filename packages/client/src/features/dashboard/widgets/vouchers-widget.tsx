@@ -7,22 +7,22 @@ import { useFormat } from "../../../text/use-format.ts";
 import { useWidgetText } from "./text.ts";
 import { Figure, Lines, NotLoaded, Start, type WidgetProps } from "./widget-parts.tsx";
 
-export function VouchersWidget({ dashboard }: WidgetProps): ReactNode {
+export function VouchersWidget({ clock: { loaded } }: WidgetProps): ReactNode {
   const t = useWidgetText();
   const format = useFormat();
   const navigator = useNavigator();
   const clocks = useArea("clocking");
   const month = monthOf(useToday());
-  if (!dashboard || dashboard.vouchers === null || monthOf(dashboard.today) !== month) return <NotLoaded />;
+  if (loaded?.smartWorking.month !== month) return <NotLoaded />;
 
-  const count = dashboard.vouchers;
+  const count = loaded.vouchers;
   if (count === 0 && clocks) {
     return (
       <Start message={t("noVouchers", { month })} label={t("openClock")} onPress={() => navigator.open("clock")} />
     );
   }
 
-  const { voucherMinutes } = dashboard.clock.rules;
+  const { voucherMinutes } = loaded.rules;
   return (
     <>
       <Figure value={format.number(count)} caption={t("earned", { count, month })} />

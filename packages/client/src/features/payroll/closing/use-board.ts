@@ -1,4 +1,5 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
+import { DAY_TOPICS } from "@hr/rules/change-topics";
 import { isToCheck, isToResolve, type LineKind } from "@hr/rules/payroll/line-kinds";
 import { sumOf } from "@hr/rules/sum";
 import type { ResultOf } from "gql.tada";
@@ -74,7 +75,7 @@ export interface Board {
 
 export function useBoard(month: CalendarMonth): Board {
   const [kind, setKind] = useState<LineKind | null>(null);
-  const lines = usePagedQuery(BOARD, { month, kind });
+  const lines = usePagedQuery(BOARD, { month, kind }, { topics: DAY_TOPICS });
   const summary = lines.firstAnswer && summaryOf(lines.firstAnswer.page);
 
   // Once the last line of a kind is fixed, the others come back into view.

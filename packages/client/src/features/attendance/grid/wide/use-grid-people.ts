@@ -1,3 +1,4 @@
+import { DAY_TOPICS } from "@hr/rules/change-topics";
 import { queryOptions, useQueries, useQuery } from "@tanstack/react-query";
 import { useApi } from "../../../../api/api-context.ts";
 import { KEEP } from "../../../../api/keeping.ts";
@@ -12,7 +13,9 @@ function usePageOptions(view: GridView) {
   return (page: number) =>
     queryOptions({
       queryKey: [operationName(MONTH_GRID), view, page],
-      queryFn: () => api.request(MONTH_GRID, { view, page: { offset: page * ROWS_OF_A_PAGE, limit: ROWS_OF_A_PAGE } }),
+      queryFn: ({ signal }) =>
+        api.load(MONTH_GRID, { view, page: { offset: page * ROWS_OF_A_PAGE, limit: ROWS_OF_A_PAGE } }, signal),
+      meta: { topics: DAY_TOPICS },
       gcTime: KEEP.briefly,
     });
 }

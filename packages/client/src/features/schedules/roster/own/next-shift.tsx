@@ -4,7 +4,6 @@ import type { RosterDay } from "@hr/rules/schedules/roster/roster-days";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../../session/session-context.ts";
-import { useArea } from "../../../../session/use-access.ts";
 import { useMinute, useToday } from "../../../../session/use-site-clock.ts";
 import { zoneOf } from "../../../../session/viewer.ts";
 import { useFormat } from "../../../../text/use-format.ts";
@@ -12,21 +11,14 @@ import { Section } from "../../../../ui/layout/section.tsx";
 import { Row } from "../../../../ui/row.tsx";
 import { useDayRow } from "../use-day-row.tsx";
 import { useMyShiftsText } from "./text.ts";
-import { useComingShifts } from "./use-my-shifts.ts";
 
-/** Draws and loads nothing for someone who works no shifts. */
-export function NextShift(): ReactNode {
-  const { hasOwnShifts } = useWorkplace().flags;
-  return useArea("shifts") && hasOwnShifts && <ComingShifts />;
-}
-
-function ComingShifts(): ReactNode {
+export function NextShift({ days }: { days: RosterDay[] }): ReactNode {
   const t = useMyShiftsText();
   const format = useFormat();
   const navigator = useNavigator();
   const rowOf = useDayRow();
   const today = useToday();
-  const { current, next } = currentAndNextShift(useComingShifts(), zoneOf(useWorkplace()), useMinute());
+  const { current, next } = currentAndNextShift(days, zoneOf(useWorkplace()), useMinute());
   if (!current && !next) return null;
 
   function nameOf(date: CalendarDate): string {

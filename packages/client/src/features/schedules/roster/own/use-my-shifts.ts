@@ -5,7 +5,7 @@ import { useApiQuery, type Loading } from "../../../../api/use-api-query.ts";
 import { useToday } from "../../../../session/use-site-clock.ts";
 import { ROSTER_DAY } from "../roster-day.ts";
 
-const MY_SHIFTS = graphql(
+export const MY_SHIFTS = graphql(
   `
     query MyShifts($month: Month!) {
       myShifts(month: $month) {

@@ -1,0 +1,42 @@
+import { addMonths, monthOf, periodOfMonth } from "@hr/rules/calendar/dates";
+import { dateAtOffset } from "@hr/rules/calendar/instants";
+import { sql } from "kysely";
+import { z } from "zod";
+import { inOrganisation, type OrganisationTask } from "../../../context/context.ts";
+import type { Db } from "../../../database/database.ts";
+import { defineJob } from "../../../jobs/job.ts";
+import { employedIn } from "../../people/employments.ts";
+import { updateCountedMonths } from "./update-months.ts";
+
+const MONTHS_KEPT_READY = 12;
+
+/** Readers count what is stale themselves. This only spares the morning's first one the wait. */
+export const countAheadJob = defineJob({
+  name: "countMonthsAhead",
+  schedule: "10 3 * * *",
+  payload: z.null(),
+  async run({ runtime, orgId }) {
+    const task: OrganisationTask = { runtime, inTransaction: (work) => inOrganisation(runtime, orgId, work) };
+    const today = dateAtOffset(runtime.clock(), 0);
+    const period = { start: periodOfMonth(addMonths(monthOf(today), -MONTHS_KEPT_READY)).start, end: today };
+
+    await task.inTransaction(({ db }) => mergeDayChanges(db));
+    const people = await task.inTransaction(({ db }) =>
+      db.selectFrom("members").select("id").where(employedIn(period)).execute(),
+    );
+    await updateCountedMonths(
+      task,
+      people.map(({ id }) => id),
+      period,
+    );
+  },
+});
+
+/** Leaves one row for each person and month. The sums stay the same, and so do the revisions. */
+async function mergeDayChanges(db: Db): Promise<void> {
+  await sql`
+    with merged as (delete from day_changes returning *)
+    insert into day_changes (member_id, month, times)
+    select member_id, month, sum(times) from merged group by member_id, month
+  `.execute(db);
+}
