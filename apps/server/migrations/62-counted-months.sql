@@ -29,10 +29,9 @@ create table day_changes (
   -- Null stands for everyone, and for every month.
   member_id uuid,
   month date,
-  times bigint not null default 1
+  times integer not null default 1
 );
 create index on day_changes (org_id, member_id, month) include (times);
-create index on day_changes (org_id, month);
 call keep_apart('day_changes');
 
 -- A date's facts count for the rest of its week, and for the weekly rest of the six days after it.

@@ -150,7 +150,8 @@ export async function createServer(services: Services): Promise<Server> {
     effects,
     live: await startLiveUpdates(database.ownerPool.options, log),
     readLimit: createReadLimit(database.requestConnections),
-    threads: new Piscina({ minThreads: 0, maxThreads: 2, idleTimeout: 300_000 }),
+    // A thread keeps the memory of its largest export until it ends.
+    threads: new Piscina({ minThreads: 0, maxThreads: 2, idleTimeout: 60_000 }),
     tokens: await sessionTokens(services),
   };
 

@@ -28,5 +28,10 @@ export function dateAtOffset(instant: Date, offsetMinutes: number): CalendarDate
 
 /** `HH:MM` on a 24-hour clock. */
 export function timeAtOffset(instant: Date, offsetMinutes: number): string {
-  return addMinutes(instant, offsetMinutes).toISOString().slice(11, 16);
+  const shown = addMinutes(instant, offsetMinutes);
+  return `${twoDigits(shown.getUTCHours())}:${twoDigits(shown.getUTCMinutes())}`;
+}
+
+function twoDigits(number: number): string {
+  return String(number).padStart(2, "0");
 }

@@ -10,6 +10,7 @@ import type { CalendarDate } from "../calendar/dates.ts";
 import { epochMinuteOf } from "../calendar/site-clock.ts";
 import { payLinesOf, type PayLine } from "./pay-lines.ts";
 import { keysOf, siteIdsOf, type PersonOutline } from "./payroll-month.ts";
+import type { DayMinutes } from "./time-lines.ts";
 
 /** A day as the attendance report adds it up. */
 export interface ReportedDay {
@@ -25,6 +26,7 @@ export interface CountedOutline extends Pick<PersonOutline, "siteIds" | "keys"> 
   /** The Mondays of the weeks for which a timesheet is owed. */
   timesheetWeeks: CalendarDate[];
   limitRisk: LimitRisk;
+  banked: DayMinutes[];
 }
 
 /** What company-wide screens and files need of one person's month. It holds no names, so it suits every language. */
@@ -61,6 +63,7 @@ export function countMonth(facts: PeriodFacts, person: PersonFacts): CountedMont
         .filter((week) => week.some((date) => timesheetDates.includes(date)))
         .flatMap((week) => week.slice(0, 1)),
       limitRisk: limitRiskOf(wholeWeeks, person, facts.period),
+      banked: bankedOn(days),
     },
     reportedDays: days.filter((day) => isReported(day, person)).map(reportedDayOf),
     flaggedDays: days
@@ -69,6 +72,12 @@ export function countMonth(facts: PeriodFacts, person: PersonFacts): CountedMont
     lines,
     nextDayEnds: endsToCome.length > 0 ? Math.min(...endsToCome) : null,
   };
+}
+
+export function bankedOn(days: AttendanceDay[]): DayMinutes[] {
+  return days
+    .filter(({ extraTime }) => extraTime.bankedMinutes > 0)
+    .map(({ date, extraTime }) => ({ date, minutes: extraTime.bankedMinutes }));
 }
 
 /** Nothing is expected of a day that is still to come, or on which the person could not yet punch here. */

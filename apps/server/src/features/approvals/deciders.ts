@@ -38,8 +38,16 @@ export function selectDeciders(context: OrganisationContext) {
 
 /** The ids of the steps that wait for this person now. */
 export function selectStepsWaitingFor(context: OrganisationContext, memberId: string) {
+  const standsInFor = selectDelegationsInForce(context)
+    .clearSelect()
+    .select("approverId")
+    .where("delegateId", "=", memberId);
+  // The joins imply this. Saying it lets PostgreSQL start from the person's few steps, and not from everyone's.
+  const mayBeTheirs = sql<boolean>`(step.approver_id is null or step.approver_id = any(array${standsInFor} || ${memberId}::uuid))`;
   return selectDeciders(context)
     .select("step.id")
+    .where(mayBeTheirs)
+    .where("round.status", "=", WAITING)
     .where("step.status", "=", WAITING)
     .where("decider.memberId", "=", memberId);
 }

@@ -12,7 +12,9 @@ const INBOX = "{ inbox { items { subjectId } } }";
 async function whoHears(server, people, action) {
   const heard = new Set();
   const marker = { id: crypto.randomUUID() };
-  const stops = [...people, marker].map(({ id }) => server.runtime.live.listen([id], () => heard.add(id)));
+  const stops = [...people, marker].map(({ id }) =>
+    server.runtime.live.listen([id], { onChange: () => heard.add(id), onReconnect() {} }),
+  );
   await action();
 
   // Events arrive in order, so once this one is in, none of the action's is still on its way.

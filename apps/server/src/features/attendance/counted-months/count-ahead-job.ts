@@ -1,4 +1,4 @@
-import { addMonths, monthOf, periodOfMonth } from "@hr/rules/calendar/dates";
+import { addMonths, monthOf, periodOfMonth, type CalendarDate } from "@hr/rules/calendar/dates";
 import { dateAtOffset } from "@hr/rules/calendar/instants";
 import { sql } from "kysely";
 import { z } from "zod";
@@ -6,9 +6,8 @@ import { inOrganisation, type OrganisationTask } from "../../../context/context.
 import type { Db } from "../../../database/database.ts";
 import { defineJob } from "../../../jobs/job.ts";
 import { employedIn } from "../../people/employments.ts";
+import { TRACKED_FROM } from "../tracked-from.ts";
 import { updateCountedMonths } from "./update-months.ts";
-
-const MONTHS_KEPT_READY = 12;
 
 /** Readers count what is stale themselves. This only spares the morning's first one the wait. */
 export const countAheadJob = defineJob({
@@ -17,18 +16,26 @@ export const countAheadJob = defineJob({
   payload: z.null(),
   async run({ runtime, orgId }) {
     const task: OrganisationTask = { runtime, inTransaction: (work) => inOrganisation(runtime, orgId, work) };
-    const today = dateAtOffset(runtime.clock(), 0);
-    const period = { start: periodOfMonth(addMonths(monthOf(today), -MONTHS_KEPT_READY)).start, end: today };
-
     await task.inTransaction(({ db }) => mergeDayChanges(db));
-    const people = await task.inTransaction(({ db }) =>
-      db.selectFrom("members").select("id").where(employedIn(period)).execute(),
+
+    const today = dateAtOffset(runtime.clock(), 0);
+    const { since } = await task.inTransaction(({ db }) =>
+      db
+        .selectFrom("members")
+        .select(sql<CalendarDate>`min(${TRACKED_FROM})`.as("since"))
+        .executeTakeFirstOrThrow(),
     );
-    await updateCountedMonths(
-      task,
-      people.map(({ id }) => id),
-      period,
-    );
+    for (let month = monthOf(today); month >= monthOf(since); month = addMonths(month, -1)) {
+      const period = periodOfMonth(month);
+      const people = await task.inTransaction(({ db }) =>
+        db.selectFrom("members").select("id").where(employedIn(period)).execute(),
+      );
+      await updateCountedMonths(
+        task,
+        people.map(({ id }) => id),
+        period,
+      );
+    }
   },
 });
 

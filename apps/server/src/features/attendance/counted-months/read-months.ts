@@ -2,9 +2,9 @@ import { inPeriod } from "@hr/rules/attendance/limit-findings";
 import { monthOf, periodOfMonth, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
 import type { CountedMonth, ReportedDay } from "@hr/rules/payroll/counted-month";
 import { sql, type RawBuilder } from "kysely";
-import type { OrganisationTask } from "../../../context/context.ts";
+import type { OrganisationContext, OrganisationTask } from "../../../context/context.ts";
 import { anyOf } from "../../../database/sql.ts";
-import { updateCountedMonths } from "./update-months.ts";
+import { findStale, updateCountedMonths, type StaleMonth } from "./update-months.ts";
 
 /** A `CountedMonth` as a row of the cache. */
 interface CountedRow extends Pick<CountedMonth, "outline" | "flaggedDays" | "reportedDays" | "lines"> {
@@ -16,7 +16,7 @@ interface CountedRow extends Pick<CountedMonth, "outline" | "flaggedDays" | "rep
 export type CountedMonths = RawBuilder<CountedRow>;
 
 /**
- * These people's counted months in a period. It is the only way to the cache, so nobody reads a stale row.
+ * These people's counted months in a period. Only this file reads the cache, so nobody sees a stale row.
  * The caller checks who may see them.
  */
 export async function countedMonths(
@@ -25,6 +25,25 @@ export async function countedMonths(
   period: Period,
 ): Promise<CountedMonths> {
   await updateCountedMonths(task, memberIds, period);
+  return storedMonths(memberIds, period);
+}
+
+/** For use within a transaction, which stores no counts: the outlines that are current, and the months that are not. */
+export async function loadCurrentOutlines(
+  context: OrganisationContext,
+  memberIds: string[],
+  period: Period,
+): Promise<{ current: Pick<CountedRow, "memberId" | "outline">[]; stale: StaleMonth[] }> {
+  const stale = await findStale(context, memberIds, period);
+  const staleKeys = new Set(stale.map(({ memberId, month }) => memberId + month));
+  const stored = await context.db
+    .selectFrom(storedMonths(memberIds, period).as("counted"))
+    .select(["memberId", "month", "outline"])
+    .execute();
+  return { current: stored.filter(({ memberId, month }) => !staleKeys.has(memberId + monthOf(month))), stale };
+}
+
+function storedMonths(memberIds: string[], period: Period): CountedMonths {
   return sql`(
     select member_id, month, outline, flagged_days, reported_days, lines from counted_months
     where member_id = ${anyOf(memberIds)} and month between ${periodOfMonth(monthOf(period.start)).start} and ${period.end}

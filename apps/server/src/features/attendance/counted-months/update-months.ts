@@ -1,10 +1,9 @@
 import { monthOf, periodOfMonth, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import pLimit from "p-limit";
 import type { OrganisationContext, OrganisationTask } from "../../../context/context.ts";
 import { batchesOf } from "../../../database/batches.ts";
 import type { Db } from "../../../database/database.ts";
-import { anyOf } from "../../../database/sql.ts";
 import { RELEASE } from "../../../release.ts";
 import { loadAttendanceFacts } from "../attendance-days.ts";
 import type { AttendanceFacts } from "../attendance-facts.ts";
@@ -17,7 +16,7 @@ const MAX_ON_MAIN_THREAD = 40;
 /** Readers who need the same months take turns, so each batch is counted once. */
 const withCountingLock = pLimit(1);
 
-interface StaleMonth {
+export interface StaleMonth {
   memberId: string;
   month: CalendarMonth;
   revision: number;
@@ -58,41 +57,30 @@ async function recount(task: OrganisationTask, memberIds: string[], month: Calen
   await task.inTransaction(({ db }) => store(db, loaded.facts, rows));
 }
 
-async function findStale(
+export async function findStale(
   { db, now }: OrganisationContext,
   memberIds: string[],
   { start, end }: Period,
 ): Promise<StaleMonth[]> {
   const firstMonth = periodOfMonth(monthOf(start)).start;
   const { rows } = await sql<StaleMonth>`
-    with changes as (
-      select member_id, month, sum(times) as times from day_changes
-      where (member_id = ${anyOf(memberIds)} or member_id is null) and (month between ${firstMonth} and ${end} or month is null)
-      group by member_id, month
-    ),
-    wanted as (
-      select member_id, month::date
-      from unnest(${memberIds}::uuid[]) as member_id,
-        generate_series(${firstMonth}::timestamp, ${end}::timestamp, '1 month') as month
-    ),
-    revised as (
-      select wanted.*, (
-        coalesce(of_month.times, 0) + coalesce(of_person.times, 0)
-          + (select coalesce(sum(times), 0) from changes where member_id is null)
-      )::bigint as revision
-      from wanted
-      left join changes as of_month using (member_id, month)
-      left join changes as of_person on of_person.member_id = wanted.member_id and of_person.month is null
+    select person.id as member_id, to_char(wanted.month, 'YYYY-MM') as month, revision
+    from unnest(${memberIds}::uuid[]) as person (id),
+      (select generate_series(${firstMonth}::timestamp, ${end}::timestamp, '1 month')::date) as wanted (month),
+      ${changesWhere(sql`member_id is null`)} as of_everyone,
+      ${changesWhere(sql`member_id = person.id and month is null`)} as of_person,
+      ${changesWhere(sql`member_id = person.id and month = wanted.month`)} as of_month,
+      lateral (select of_everyone.times + of_person.times + of_month.times) as total (revision)
+    where revision is distinct from (
+      select revision from counted_months
+      where member_id = person.id and month = wanted.month and release = ${RELEASE} and holds_during @> ${now}::timestamptz
     )
-    select member_id, to_char(month, 'YYYY-MM') as month, revision from (
-      select member_id, month, revision from revised
-      except
-      select member_id, month, revision from counted_months
-      where month between ${firstMonth} and ${end} and member_id = ${anyOf(memberIds)}
-        and release = ${RELEASE} and holds_during @> ${now}::timestamptz
-    ) as stale
   `.execute(db);
   return rows;
+}
+
+function changesWhere(condition: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`lateral (select coalesce(sum(times), 0) as times from day_changes where ${condition})`;
 }
 
 /** A slower server must not replace a newer count. The rows go in order, so that two servers do not deadlock. */

@@ -1,7 +1,8 @@
-import { periodOfYear, yearOf, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
+import { periodOfMonth, periodOfYear, yearOf, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import { shortfallOf } from "@hr/rules/leave/overdraft";
 import { periodAround } from "@hr/rules/leave/span";
+import { bankedOn } from "@hr/rules/payroll/counted-month";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
 import type { MemberContext, OrganisationContext } from "../../../context/context.ts";
@@ -10,6 +11,7 @@ import { anyOf } from "../../../database/sql.ts";
 import type { BankedDay } from "../../../effects.ts";
 import { loadAccounts } from "../../leave/balances/accounts.ts";
 import { selectHoursBank } from "../../leave/balances/hours-bank.ts";
+import { loadCurrentOutlines } from "../counted-months/read-months.ts";
 import { countInBatches } from "./count-in-batches.ts";
 import type { DecisionChange } from "./decisions.ts";
 
@@ -19,12 +21,28 @@ export async function loadBankedDays(context: OrganisationContext, memberIds: st
   if (savers.length === 0) return [];
 
   const ledgerStarts = new Map(savers.map(({ id, addedOn }) => [id, periodOfYear(yearOf(addedOn)).start]));
-  const banked: BankedDay[] = [];
-  for await (const { id, days } of countInBatches(context, [...ledgerStarts.keys()], periodAround(savers))) {
-    // A day from before the person's ledger would be lost, so it counts on the ledger's first day.
-    const start = ledgerStarts.get(id) ?? "";
-    for (const { date, extraTime } of days.filter((day) => day.extraTime.bankedMinutes > 0)) {
-      banked.push({ memberId: id, date: date < start ? start : date, minutes: extraTime.bankedMinutes });
+  const banked = await collectBankedDays(context, [...ledgerStarts.keys()], periodAround(savers));
+  return banked
+    .toSorted((one, other) => one.date.localeCompare(other.date))
+    .map((day) => {
+      // A day from before the person's ledger would be lost, so it counts on the ledger's first day.
+      const start = ledgerStarts.get(day.memberId) ?? "";
+      return { ...day, date: day.date < start ? start : day.date };
+    });
+}
+
+async function collectBankedDays(
+  context: OrganisationContext,
+  memberIds: string[],
+  period: Period,
+): Promise<BankedDay[]> {
+  const { current, stale } = await loadCurrentOutlines(context, memberIds, period);
+  const banked = current.flatMap(({ memberId, outline }) => outline.banked.map((day) => ({ ...day, memberId })));
+
+  for (const [month, people] of Map.groupBy(stale, (each) => each.month)) {
+    const ids = people.map(({ memberId }) => memberId);
+    for await (const { id, days } of countInBatches(context, ids, periodOfMonth(month))) {
+      banked.push(...bankedOn(days).map((day) => ({ ...day, memberId: id })));
     }
   }
   return banked;

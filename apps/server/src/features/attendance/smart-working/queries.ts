@@ -1,4 +1,4 @@
-import type { SmartWorkingAllowance } from "@hr/rules/attendance/settings";
+import { DEFAULT_SETTINGS, type SmartWorkingAllowance } from "@hr/rules/attendance/settings";
 import type { SmartWorkingBalance } from "@hr/rules/attendance/smart-working";
 import { periodOfMonth, type CalendarMonth } from "@hr/rules/calendar/dates";
 import type { MemberContext } from "../../../context/context.ts";
@@ -6,7 +6,6 @@ import { requirePermission } from "../../../context/permissions.ts";
 import { inScope } from "../../../context/scopes.ts";
 import type { Db } from "../../../database/database.ts";
 import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
-import { loadSettings } from "../settings-queries.ts";
 
 export async function loadSmartWorkingBalance(
   db: Db,
@@ -28,11 +27,12 @@ export async function loadSmartWorkingBalance(
     .where("smartWorkingDays", "is not", null)
     .orderBy("lastDate")
     .limit(1);
-  const { ownDays, formerDays, usedDays } = await db
+  const { ownDays, formerDays, usualDays, usedDays } = await db
     .selectFrom("smartWorkingDays")
     .select((eb) => [
       ownAllowance.as("ownDays"),
       formerAllowance.as("formerDays"),
+      eb.selectFrom("attendanceSettings").select("attendanceSettings.smartWorkingDays").as("usualDays"),
       eb.fn.countAll<number>().as("usedDays"),
     ])
     .where("memberId", "=", memberId)
@@ -40,7 +40,7 @@ export async function loadSmartWorkingBalance(
     .where("date", "<=", end)
     .executeTakeFirstOrThrow();
 
-  const allowance = ownDays ?? formerDays ?? (await loadSettings(db)).smartWorkingDays;
+  const allowance = ownDays ?? formerDays ?? usualDays ?? DEFAULT_SETTINGS.smartWorkingDays;
   // Days that were declared before the allowance was lowered stay allowed.
   return { month, usedDays, allowedDays: Math.max(allowance, usedDays) };
 }
