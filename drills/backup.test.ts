@@ -23,7 +23,7 @@ const DATE = daysAgo(45);
 
 /** Runs the commands under a heading of the operator's manual, as they are written there. */
 async function followManual(heading: string, cwd: string, settings) {
-  const section = (await readFile("docs/operations.md", "utf8")).split(`\n## ${heading}\n`)[1];
+  const section = (await readFile("docs/operating/backups.md", "utf8")).split(`\n## ${heading}\n`)[1];
   const [, commands] = section.match(/```sh\n(.*?)```/s);
   await promisify(execFile)("sh", ["-ec", commands], { cwd, env: { ...process.env, ...settings } });
 }

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { readFileSync } from "node:fs";
 import { createInterface } from "node:readline";
 
-// What docs/operations.md advises for a container of 512 MB.
+// What docs/operating/deploying.md advises for a container of 512 MB.
 const HEAP_SIZES = ["--max-old-space-size=256", "--max-semi-space-size=4", "--heap-growing-percent=25"];
 const ALLOCATOR = { MALLOC_MMAP_THRESHOLD_: "131072" };
 
