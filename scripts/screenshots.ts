@@ -1,5 +1,4 @@
-// Remakes the README's pictures from the built web app, with the demo company in a throwaway database.
-import type { Role } from "@hr/rules/accounts/roles";
+// Remakes the manual's pictures from the built web app, with the demo company in a throwaway database.
 import { DEMO_PASSWORD, DEMO_SIGN_INS } from "@hr/server/dev/demo/cast.ts";
 import { seedDemoOnce } from "@hr/server/dev/demo/seed.ts";
 import { exitWithReason } from "@hr/server/src/startup-error.ts";
@@ -8,28 +7,38 @@ import { startTestServer } from "@hr/server/test/test-server.ts";
 import { chromium, type Page, type ViewportSize } from "@playwright/test";
 import { findChromium } from "./find-chromium.ts";
 
+type DemoPerson = keyof typeof DEMO_SIGN_INS;
+
 interface Screenshot {
   name: string;
-  role: Role;
+  person: DemoPerson;
   path: string;
   viewport: ViewportSize;
+  /** Text that the screen shows only once its data has arrived. */
+  shows: string | RegExp;
 }
 
-const NARROW = { width: 390, height: 780 };
-const WIDE = { width: 1280, height: 780 };
+const NARROW = { width: 390, height: 720 };
+const WIDE = { width: 1280, height: 720 };
 
 const SCREENSHOTS: Screenshot[] = [
-  { name: "home", role: "employee", path: "/", viewport: NARROW },
-  { name: "inbox", role: "manager", path: "/inbox", viewport: WIDE },
-  { name: "expenses", role: "employee", path: "/expenses", viewport: NARROW },
-  { name: "month", role: "hr", path: "/month-close", viewport: WIDE },
+  { name: "home", person: "employee", path: "/", viewport: NARROW, shows: "Needs your attention" },
+  { name: "expenses", person: "employee", path: "/expenses", viewport: NARROW, shows: "to submit" },
+  { name: "leave", person: "employee", path: "/leave", viewport: NARROW, shows: "Coming up" },
+  { name: "timesheet", person: "employee", path: "/timesheet", viewport: WIDE, shows: "Allocated" },
+  { name: "inbox", person: "manager", path: "/inbox", viewport: WIDE, shows: "without warnings" },
+  { name: "roster", person: "shiftLead", path: "/team/roster", viewport: WIDE, shows: "Zanetti" },
+  { name: "month", person: "hr", path: "/month-close", viewport: WIDE, shows: /Close (month|again)/ },
+  { name: "reports", person: "hr", path: "/reports", viewport: WIDE, shows: "Alpina" },
+  { name: "payments", person: "finance", path: "/payments", viewport: WIDE, shows: "Giulia Rossi" },
+  { name: "payroll", person: "payroll", path: "/payroll", viewport: WIDE, shows: "Benedetti" },
 ];
 
-async function signIn(page: Page, role: Role): Promise<void> {
+async function signIn(page: Page, person: DemoPerson): Promise<void> {
   await page.goto("/");
   await page.getByRole("button", { name: "Use a password" }).click();
   const email = page.getByLabel("Work e-mail");
-  await email.fill(DEMO_SIGN_INS[role]);
+  await email.fill(DEMO_SIGN_INS[person]);
   await page.getByLabel("Password", { exact: true }).fill(DEMO_PASSWORD);
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
   await email.waitFor({ state: "hidden" });
@@ -37,10 +46,11 @@ async function signIn(page: Page, role: Role): Promise<void> {
 
 async function takeScreenshots(baseURL: string): Promise<void> {
   await using browser = await chromium.launch({ executablePath: findChromium() });
-  for (const { name, role, path, viewport } of SCREENSHOTS) {
+  for (const { name, person, path, viewport, shows } of SCREENSHOTS) {
     await using page = await browser.newPage({ baseURL, viewport, locale: "en-GB", serviceWorkers: "block" });
-    await signIn(page, role);
+    await signIn(page, person);
     await page.goto(path, { waitUntil: "networkidle" });
+    await page.getByText(shows).filter({ visible: true }).first().waitFor();
     await page.getByLabel("Loading", { exact: true }).first().waitFor({ state: "hidden" });
     await page.screenshot({ path: `docs/screenshots/${name}.png` });
   }
