@@ -11,7 +11,7 @@ import { declareSmartWorking } from "../../src/features/attendance/smart-working
 import { saveAllowance } from "../../src/features/attendance/smart-working/save-allowance.ts";
 import { DEMO_SIGN_INS, emailOf, FOUNDER } from "./cast.ts";
 import { decideRequest } from "./decide-request.ts";
-import { act, localTime, personNamed, roll, type Demo, type DemoPerson } from "./demo.ts";
+import { act, forEachPerson, localTime, personNamed, roll, type Demo, type DemoPerson } from "./demo.ts";
 
 const HALF_DAY = 240;
 const SATURDAY = 5;
@@ -47,7 +47,7 @@ export async function seedAttendance(demo: Demo): Promise<void> {
     const memberIds = people.map(({ id }) => id);
     return loadAttendanceDays(context, memberIds, period);
   });
-  await Promise.all(people.map((person) => seedPerson(demo, person, days.get(person.id) ?? [])));
+  await forEachPerson(people, (person) => seedPerson(demo, person, days.get(person.id) ?? []));
 }
 
 async function seedPerson(demo: Demo, person: DemoPerson, days: AttendanceDay[]): Promise<void> {

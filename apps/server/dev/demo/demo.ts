@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
 import { addMinutes } from "@hr/rules/calendar/instants";
 import { offsetInZone } from "@hr/rules/calendar/zones";
+import pLimit from "p-limit";
 import { onBehalfOf, type MemberContext } from "../../src/context/context.ts";
 import type { Runtime } from "../../src/services.ts";
 import type { CastMember } from "./cast.ts";
@@ -47,4 +48,15 @@ export function localTime(date: CalendarDate, time: string): Date {
 /** A whole number below the limit that looks random, and is always the same for the same words. */
 export function roll(limit: number, ...words: string[]): number {
   return hash("sha1", words.join(), "buffer").readUInt32BE() % limit;
+}
+
+const PEOPLE_AT_ONCE = 4;
+
+/** A few at a time, so that on a slow machine nobody waits too long for a database connection. */
+export async function forEachPerson<Person>(
+  people: Person[],
+  seed: (person: Person) => Promise<unknown>,
+): Promise<void> {
+  const limit = pLimit(PEOPLE_AT_ONCE);
+  await Promise.all(people.map((person) => limit(() => seed(person))));
 }

@@ -2,10 +2,11 @@ import type { RosterView } from "@hr/rules/schedules/roster/view";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { inScope } from "../../../context/scopes.ts";
+import { bySurname } from "../../../database/orders.ts";
 import { containsWords } from "../../../database/search.ts";
 import { employedIn } from "../../people/employments.ts";
 
-/** Those of the member's people who fit the view, by name. */
+/** Those of the member's people who fit the view, by surname. */
 export function selectPeopleInView(context: MemberContext, { start, end, search, siteId }: RosterView) {
   const isAtSite = sql<boolean>`members.id in (
     select member_id from terms_in_force where site_id = ${siteId} and days && daterange(${start}, ${end}, '[]')
@@ -17,7 +18,7 @@ export function selectPeopleInView(context: MemberContext, { start, end, search,
     .where(employedIn({ start, end }))
     .where(containsWords(search, "members.name"))
     .$if(Boolean(siteId), (people) => people.where(isAtSite))
-    .orderBy("members.name")
+    .orderBy(bySurname())
     .orderBy("members.id");
 }
 

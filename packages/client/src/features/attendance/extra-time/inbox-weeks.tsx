@@ -52,7 +52,7 @@ function WeekRow({ week }: { week: ResultOf<typeof INBOX_WEEKS>["weeks"][number]
       brief
       icon={ClockPlus}
       title={t(undecidedDays > 0 ? "extraTime" : "andFindings")}
-      subtitle={`${format.period(weekOf(weekStart))}\n${counts.filter(Boolean).join(" · ")}`}
+      subtitle={`${format.period(weekOf(weekStart))}\n${counts.filter(Boolean).join(" · ") || t("allDecided")}`}
       value={undecidedDays > 0 ? format.duration(undecidedMinutes) : undefined}
       onPress={() => navigator.open("extraTime", { weekStart })}
     />

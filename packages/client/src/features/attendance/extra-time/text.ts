@@ -14,6 +14,7 @@ export const useExtraTimeText = defineText("extraTime", {
   undecided: { en: "Not decided", it: "Da valutare" },
   split: { en: "Split", it: "Suddivise" },
   extraTime: { en: "Extra time", it: "Ore in più" },
+  allDecided: { en: "Nothing left to decide", it: "Nulla da decidere" },
   andFindings: { en: "Extra time and findings", it: "Ore in più e anomalie" },
 
   decidedBy: { en: "Decided by {{name}}, {{moment}}.", it: "Valutate da {{name}}, {{moment}}." },
