@@ -6,17 +6,24 @@ import { expect, onTestFinished } from "vitest";
 import { testWithTwoServers as test } from "./rig/fixtures.ts";
 import { startProxy } from "./rig/loopback-proxy.ts";
 
-/** An inbox that, like the app's, loads only when the real subscription says so. */
+/** An inbox that, like the app's, loads again only when the real subscription says so. */
 async function openInbox(server, person) {
   const line = await startProxy(() => ({ host: "127.0.0.1", port: server.port }));
   let shown;
+  const load = () => (shown = waitingFor(apiUser(server.url, person)).catch(() => "failed"));
+  const firstEvent = Promise.withResolvers();
+  class WatchedSocket extends WebSocket {
+    constructor(url, protocols) {
+      super(url, protocols);
+      this.addEventListener("message", ({ data }) => JSON.parse(data).type === "next" && firstEvent.resolve());
+    }
+  }
+
   const stop = followChanges(
-    { installation: { serverUrl: `http://127.0.0.1:${line.port}` }, network: { WebSocket } },
+    { installation: { serverUrl: `http://127.0.0.1:${line.port}` }, network: { WebSocket: WatchedSocket } },
     {
       headers: () => ({ authorization: `Bearer ${person.token}` }),
-      onChange() {
-        shown = waitingFor(apiUser(server.url, person)).catch(() => "failed");
-      },
+      onChange: load,
       onEnd() {},
     },
   );
@@ -24,7 +31,8 @@ async function openInbox(server, person) {
     stop();
     return line.close();
   });
-  await expect.poll(() => shown).toEqual([]);
+  await firstEvent.promise;
+  expect(await load()).toEqual([]);
   return { line, shown: () => shown };
 }
 
