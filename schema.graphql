@@ -569,21 +569,43 @@ input BankAccountInput {
 type BillableProjectHours {
   """The part of `minutes` from periods that were billed before."""
   earlierMinutes: Int!
+
+  """Of the hours that have a rate. Null if none has."""
+  hoursAmount: MinorUnits
   minutes: Int!
   projectCode: String!
+  projectId: Id!
   projectName: String!
+
+  """
+  The hours without a rate. Zero where no rates are used, or may be seen.
+  """
+  unpricedMinutes: Int!
 }
 
 type BilledHeading implements RechargeHeading {
   customerId: Id!
   customerName: String!
   end: Date!
+
+  """`total` and `hoursAmount` together."""
+  grandTotal: MinorUnits!
+
+  """Of the hours that have a rate. Null if none has."""
+  hoursAmount: MinorUnits
   hoursOnly: Boolean!
   id: Id!
   invoiceReference: String!
   start: Date!
+
+  """Of the expenses."""
   total: MinorUnits!
   undo: StatementUndo
+
+  """
+  The hours without a rate. Zero where no rates are used, or may be seen.
+  """
+  unpricedMinutes: Int!
 }
 
 type BilledHeadingPage {
@@ -594,12 +616,53 @@ type BilledHeadingPage {
   totals: RowCount
 }
 
+type BillingRate implements HourlyRate {
+  customerId: Id
+  customerName: String
+  id: Id!
+  memberId: Id
+  memberName: String
+  perHour: MinorUnits!
+  projectId: Id
+  projectName: String
+  validFrom: Date!
+
+  """The day before the next rate of its kind."""
+  validUntil: Date
+}
+
+"""
+It names a customer, a project, or a project and a person. The most specific rate of a day applies.
+"""
+input BillingRateInput {
+  customerId: Id
+  id: Id
+  memberId: Id
+  perHour: MinorUnits!
+  projectId: Id
+  validFrom: Date!
+}
+
+type BillingRatePage {
+  items: [BillingRate!]!
+  nextOffset: Int
+}
+
 type BookedShutdown {
   """For how many people leave was booked."""
   booked: Int!
 
   """Who was skipped, because they have too little left."""
   short: [String!]!
+}
+
+"""
+In minor units if the budget is in money and there are rates to measure it with. Otherwise in minutes.
+"""
+type BudgetSpend {
+  budget: Float
+  spent: Float!
+  unit: SpendUnit!
 }
 
 """Of the trips that are approved and not yet closed."""
@@ -1005,6 +1068,29 @@ input CorrectedDayInput {
   """The whole day as it should be."""
   punches: [TypedPunchInput!]!
   revision: String!
+}
+
+type CostRate implements HourlyRate {
+  id: Id!
+  memberId: Id!
+  memberName: String!
+  perHour: MinorUnits!
+  validFrom: Date!
+
+  """The day before the next rate of its kind."""
+  validUntil: Date
+}
+
+input CostRateInput {
+  id: Id
+  memberId: Id!
+  perHour: MinorUnits!
+  validFrom: Date!
+}
+
+type CostRatePage {
+  items: [CostRate!]!
+  nextOffset: Int
 }
 
 type CountedExpense {
@@ -2091,7 +2177,13 @@ type Flags {
 
   """By the member's terms of today."""
   keepsTimesheet: Boolean!
+
+  """The member leads an active project."""
+  leadsProjects: Boolean!
   mealVouchersEnabled: Boolean!
+
+  """The organisation has billing rates, and the member may see them."""
+  seesRevenue: Boolean!
   smartWorkingEnabled: Boolean!
 
   """The organisation has more than one active shift."""
@@ -2102,6 +2194,20 @@ input FlagsInput {
   areas: [Area!]!
   mealVouchersEnabled: Boolean!
   smartWorkingEnabled: Boolean!
+}
+
+interface FollowedProject {
+  active: Boolean!
+  budgetAmount: MinorUnits
+  code: String!
+  customerName: String
+  id: Id!
+  leadName: String
+
+  """Billable or not, and drafts too."""
+  loggedMinutes: Int!
+  name: String!
+  spend: BudgetSpend!
 }
 
 """
@@ -2221,6 +2327,15 @@ type HolidayYear {
 enum HourFraction {
   decimals
   minutes
+}
+
+interface HourlyRate {
+  id: Id!
+  perHour: MinorUnits!
+  validFrom: Date!
+
+  """The day before the next rate of its kind."""
+  validUntil: Date
 }
 
 """A UUID."""
@@ -3012,6 +3127,8 @@ type Mutation {
   """The write's id becomes the receipt's."""
   attachReceipt(expenseId: Id!, uploadId: Id!, write: WriteInput!): Id!
   billStatement(
+    """The same for what the hours come to, or zero if none has a rate."""
+    hoursAmount: MinorUnits
     invoiceReference: String!
 
     """The same for its hours. Without it, they are not compared."""
@@ -3142,7 +3259,9 @@ type Mutation {
   """
   deleteAccount(email: String!): Boolean!
   deleteAllowanceRate(id: Id!): Id!
+  deleteBillingRate(id: Id!): Id!
   deleteCardStatement(id: Id!, reason: String!): Id!
+  deleteCostRate(id: Id!): Id!
   deleteCurrencyRate(id: Id!): Id!
   deleteDelivery(id: Id!): Boolean!
   deleteDocument(id: Id!): Boolean!
@@ -3407,8 +3526,10 @@ type Mutation {
   saveAllowanceRate(input: AllowanceRateInput!): Id!
   saveAttendanceSettings(input: AttendanceSettingsInput!): Boolean!
   saveBankAccount(input: BankAccountInput!): Id!
+  saveBillingRate(input: BillingRateInput!): Id!
   saveCompanyCard(input: CompanyCardInput!): Id!
   saveContract(input: ContractInput!): Id!
+  saveCostRate(input: CostRateInput!): Id!
   saveCurrencyRate(input: CurrencyRateInput!): Id!
   saveCustomer(input: NamedRecordInput!): Id!
   saveDocument(id: Id!, input: DocumentInput!): Boolean!
@@ -4339,6 +4460,17 @@ type PreviewedPunch {
   time: String!
 }
 
+type PricedHours {
+  """Of the hours that have a rate. Null if none has."""
+  hoursAmount: MinorUnits
+  minutes: Int!
+
+  """
+  The hours without a rate. Zero where no rates are used, or may be seen.
+  """
+  unpricedMinutes: Int!
+}
+
 type Project {
   active: Boolean!
   code: String!
@@ -4346,6 +4478,32 @@ type Project {
   customerName: String
   id: Id!
   name: String!
+}
+
+type ProjectCharges {
+  expensesToBill: MinorUnits!
+
+  """Of the hours that have a rate. Null if none has."""
+  hoursAmount: MinorUnits
+
+  """The approved rechargeable expenses, billed or not."""
+  recharged: MinorUnits!
+  unpricedMinutes: Int!
+}
+
+type ProjectCosts {
+  """All that are approved, rechargeable or not."""
+  expenses: MinorUnits!
+
+  """Null if no hour has a cost rate."""
+  hoursCost: MinorUnits
+
+  """Null while any hour lacks a rate."""
+  margin: MinorUnits
+  uncostedMinutes: Int!
+
+  """Up to ten of the people whose hours lack a cost rate."""
+  uncostedNames: [String!]!
 }
 
 input ProjectInput {
@@ -4362,6 +4520,52 @@ type ProjectPage {
 
   """Over all pages. The first page has them, if `withTotals` is set."""
   totals: RowCount
+}
+
+type ProjectSpend implements FollowedProject {
+  active: Boolean!
+  billed: PricedHours!
+  budgetAmount: MinorUnits
+
+  """Null without billing rates."""
+  charges: ProjectCharges
+  code: String!
+
+  """Null without cost rates that the caller may see."""
+  costs: ProjectCosts
+  customerName: String
+  history: SpendHistory!
+  id: Id!
+  leadName: String
+
+  """Billable or not, and drafts too."""
+  loggedMinutes: Int!
+  name: String!
+  spend: BudgetSpend!
+  toBill: PricedHours!
+  unapproved: PricedHours!
+}
+
+type ProjectSpendSummary implements FollowedProject {
+  active: Boolean!
+  budgetAmount: MinorUnits
+  code: String!
+  customerName: String
+  id: Id!
+  leadName: String
+
+  """Billable or not, and drafts too."""
+  loggedMinutes: Int!
+  name: String!
+  spend: BudgetSpend!
+
+  """The hours without a rate, if the budget is in money."""
+  unpricedMinutes: Int!
+}
+
+type ProjectSpendSummaryPage {
+  items: [ProjectSpendSummary!]!
+  nextOffset: Int
 }
 
 enum Provision {
@@ -4549,8 +4753,16 @@ type Query {
   auditEntries(page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput, topics: [AuditTopic!]! = [settings, people, decisions, corrections, payments, payroll]): AuditEntryPage!
   bankAccount(memberId: Id!): BankAccount!
   billedStatement(id: Id!): RechargeStatement!
+  billedStatementHours(id: Id!, page: PageInput! = {limit: 50, offset: 0}, projectId: Id): RechargeHourLinePage!
   billedStatementLines(id: Id!, page: PageInput! = {limit: 50, offset: 0}, table: TableInput): RechargeLinePage!
   billedStatements(page: PageInput! = {limit: 50, offset: 0}, table: TableInput): BilledHeadingPage!
+  billingRates(
+    page: PageInput! = {limit: 50, offset: 0}
+
+    """Only its rates, and its customer's."""
+    projectId: Id
+    search: String! = ""
+  ): BillingRatePage!
 
   """What the caller did with `changePeople` and can still undo."""
   bulkChanges: [BulkChange!]!
@@ -4568,6 +4780,7 @@ type Query {
   consultantDelivers: Boolean!
   consultantKeepsCodes: Boolean!
   contracts: [Contract!]!
+  costRates(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): CostRatePage!
 
   """HR's own rates."""
   currencyRates(page: PageInput! = {limit: 50, offset: 0}): CurrencyRatePage!
@@ -4604,6 +4817,7 @@ type Query {
   ): ColleaguePage!
   documents(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): DocumentPage!
   draftStatement(scope: RechargeScope!): RechargeStatement!
+  draftStatementHours(page: PageInput! = {limit: 50, offset: 0}, projectId: Id, scope: RechargeScope!): RechargeHourLinePage!
   draftStatementLines(page: PageInput! = {limit: 50, offset: 0}, scope: RechargeScope!, table: TableInput): RechargeLinePage!
 
   """
@@ -4670,6 +4884,11 @@ type Query {
   The accounts of a run that have changed since it began, are shared, or are paid for the first time.
   """
   flaggedAccounts(page: PageInput! = {limit: 50, offset: 0}, runId: Id!): FlaggedAccountPage!
+
+  """
+  Every project for HR and Finance, and for anyone else those that they lead.
+  """
+  followedProjects(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): ProjectSpendSummaryPage!
 
   """One person's row of `monthGrid`."""
   gridDays(memberId: Id!, month: Month!): [GridDay!]!
@@ -4795,6 +5014,7 @@ type Query {
   profile(id: Id!): NamedRecord!
   profiles(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   project(id: Id!): Project!
+  projectSpend(id: Id!): ProjectSpend!
   projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput): ProjectPage!
   punchImports(page: PageInput! = {limit: 50, offset: 0}): PunchImportPage!
   punchLayouts: [PunchLayout!]!
@@ -4925,8 +5145,45 @@ interface RechargeHeading {
   customerId: Id!
   customerName: String!
   end: Date!
+
+  """`total` and `hoursAmount` together."""
+  grandTotal: MinorUnits!
+
+  """Of the hours that have a rate. Null if none has."""
+  hoursAmount: MinorUnits
   start: Date!
+
+  """Of the expenses."""
   total: MinorUnits!
+
+  """
+  The hours without a rate. Zero where no rates are used, or may be seen.
+  """
+  unpricedMinutes: Int!
+}
+
+"""A person's hours on a project, at one rate and within one month."""
+type RechargeHourLine {
+  """Null without a rate."""
+  amount: MinorUnits
+
+  """Its days are in a period that was billed before."""
+  earlier: Boolean!
+  end: Date!
+  memberId: Id!
+  memberName: String!
+  minutes: Int!
+  projectCode: String!
+  projectName: String!
+
+  """For an hour."""
+  rate: MinorUnits
+  start: Date!
+}
+
+type RechargeHourLinePage {
+  items: [RechargeHourLine!]!
+  nextOffset: Int
 }
 
 type RechargeLine {
@@ -4962,14 +5219,27 @@ type RechargeStatement implements RechargeHeading {
   customerName: String!
   end: Date!
 
+  """`total` and `hoursAmount` together."""
+  grandTotal: MinorUnits!
+
   """
-  Approved billable hours that no other statement has. They are not part of the total.
+  Approved billable hours that no other statement has. They are not part of `total`.
   """
   hours: [BillableProjectHours!]!
+
+  """Of the hours that have a rate. Null if none has."""
+  hoursAmount: MinorUnits
   invoiceReference: String
   start: Date!
+
+  """Of the expenses."""
   total: MinorUnits!
   undo: StatementUndo
+
+  """
+  The hours without a rate. Zero where no rates are used, or may be seen.
+  """
+  unpricedMinutes: Int!
 }
 
 type Regions {
@@ -5011,6 +5281,7 @@ type Report {
   """
   In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
   Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  Utilisation: billable, available, logged. Revenue: revenue, billable, billable without a rate.
   """
   figures: [Float!]!
   groups: [ReportGroup!]!
@@ -5061,6 +5332,7 @@ type ReportGroup implements ReportLine {
   """
   In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
   Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  Utilisation: billable, available, logged. Revenue: revenue, billable, billable without a rate.
   """
   figures: [Float!]!
 
@@ -5088,6 +5360,7 @@ interface ReportLine {
   """
   In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
   Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  Utilisation: billable, available, logged. Revenue: revenue, billable, billable without a rate.
   """
   figures: [Float!]!
 
@@ -5100,6 +5373,7 @@ type ReportPart implements ReportLine {
   """
   In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
   Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  Utilisation: billable, available, logged. Revenue: revenue, billable, billable without a rate.
   """
   figures: [Float!]!
 
@@ -5137,6 +5411,7 @@ type ReportRecord {
   """
   In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
   Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+  Utilisation: billable, available, logged. Revenue: revenue, billable, billable without a rate.
   """
   figures: [Float!]!
   id: String!
@@ -5160,6 +5435,8 @@ enum ReportType {
   hours
   leave
   recharge
+  revenue
+  utilisation
 }
 
 type ReturnedWeek {
@@ -5274,6 +5551,14 @@ type RulePreview {
 
   """How many people's totals would differ."""
   people: Int!
+}
+
+"""
+All that was spent until the end of a week or a month, in the unit of `spend`.
+"""
+type RunningSpend {
+  spent: Float!
+  start: Date!
 }
 
 type SavedReport {
@@ -5563,6 +5848,17 @@ type SmartWorkingBalance {
   allowedDays: Int!
   month: Month!
   usedDays: Int!
+}
+
+type SpendHistory {
+  """Otherwise by month."""
+  byWeek: Boolean!
+  totals: [RunningSpend!]!
+}
+
+enum SpendUnit {
+  minutes
+  money
 }
 
 type SplitExample {
@@ -6107,9 +6403,22 @@ type UnbilledCustomer implements RechargeHeading {
   customerId: Id!
   customerName: String!
   end: Date!
+
+  """`total` and `hoursAmount` together."""
+  grandTotal: MinorUnits!
+
+  """Of the hours that have a rate. Null if none has."""
+  hoursAmount: MinorUnits
   hoursOnly: Boolean!
   start: Date!
+
+  """Of the expenses."""
   total: MinorUnits!
+
+  """
+  The hours without a rate. Zero where no rates are used, or may be seen.
+  """
+  unpricedMinutes: Int!
 }
 
 type UnbilledCustomerPage {
@@ -6121,6 +6430,7 @@ type UnbilledCustomerPage {
 }
 
 type UnbilledTotals {
+  grandTotal: MinorUnits!
   rows: Int!
   total: MinorUnits!
 }

@@ -31,6 +31,7 @@ const PARAMETERS = {
   "payments/:id": sql`select id from payment_runs order by number desc`,
   "card-statements/:id": sql`select id from card_statements`,
   "card-charges/:id": sql`select charge_id from match_offers`,
+  "projects/:id": sql`select id from projects order by code`,
   "recharge/:id": sql`select id from billed_statements`,
   "recharge/:customerId/:start/:end": sql`select customer_id, start_date, current_date from billed_statements`,
   "payroll/people/:month/:id": sql`select month, ${employee} from month_versions`,

@@ -40,6 +40,7 @@ import { deactivateLeaversJob } from "./features/people/deactivate-leavers.ts";
 import { employFounder } from "./features/people/employments.ts";
 import { personalDataExport } from "./features/people/personal-data/export-personal-data.ts";
 import { statementExport } from "./features/recharge/export/export-statement.ts";
+import { watchProjectBudgetsJob } from "./features/recharge/project-spend/watch-budgets.ts";
 import { paymentRunExport } from "./features/reimbursements/export/export-run.ts";
 import { saveImportedAccounts } from "./features/reimbursements/save-imported-accounts.ts";
 import { reportExport } from "./features/reports/export-report.ts";
@@ -125,6 +126,7 @@ const jobs: Job[] = [
   ...timesheetsJobs,
   paymentRunExport,
   statementExport,
+  watchProjectBudgetsJob,
   ...payrollJobs,
   ...payslipsJobs,
   reportExport,

@@ -2,8 +2,8 @@ import { aCustomer, aProject } from "./organisation.ts";
 import { approvedExpenses } from "./reimbursements.ts";
 import { anApprovedWeek, aTimeEntry } from "./timesheets.ts";
 
-export const BILL_STATEMENT = `mutation ($scope: RechargeScope!, $total: MinorUnits!, $minutes: Int, $invoiceReference: String! = "0042/A") {
-  billStatement(scope: $scope, total: $total, minutes: $minutes, invoiceReference: $invoiceReference)
+export const BILL_STATEMENT = `mutation ($scope: RechargeScope!, $total: MinorUnits!, $minutes: Int, $hoursAmount: MinorUnits, $invoiceReference: String! = "0042/A") {
+  billStatement(scope: $scope, total: $total, minutes: $minutes, hoursAmount: $hoursAmount, invoiceReference: $invoiceReference)
 }`;
 export const UNDO_STATEMENT = `mutation ($id: Id!, $reason: String! = "Wrong customer.") { undoStatement(id: $id, reason: $reason) }`;
 export const CORRECT_REFERENCE = `mutation ($id: Id!, $invoiceReference: String! = "0043/A") {

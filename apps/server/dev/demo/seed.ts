@@ -20,6 +20,7 @@ import { seedPayroll } from "./payroll.ts";
 import { seedPayslips } from "./payslips.ts";
 import { seedPlant } from "./plant.ts";
 import { seedPunchFiles } from "./punch-files.ts";
+import { seedRates } from "./rates.ts";
 import { seedRecharge } from "./recharge.ts";
 import { seedReports } from "./reports.ts";
 import { seedTimesheets } from "./timesheets.ts";
@@ -44,6 +45,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedExtraTime(demo);
   await seedTimesheets(demo);
   await closeOldTrips(demo);
+  await seedRates(demo);
   await seedRecharge(demo);
   await seedPlant(demo);
   await seedPunchFiles(demo);

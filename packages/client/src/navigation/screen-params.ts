@@ -34,6 +34,8 @@ export interface ScreenParams {
   projects: None;
   project: { id?: string };
   importProjects: None;
+  billingRates: { projectId?: string };
+  costRates: None;
   audit: None;
 
   people: None;
@@ -146,6 +148,8 @@ export interface ScreenParams {
   recharge: { view?: string };
   draftStatement: StatementScope;
   billedStatement: { id: string };
+  followedProjects: None;
+  projectSpend: { id: string };
 
   monthClose: { month?: CalendarMonth; view?: string; siteId?: string };
   payroll: { month?: CalendarMonth };

@@ -14,6 +14,10 @@ export const reportsRefusals: Record<ReportsRefusal, Translated> = {
     en: "For {{people, number}} people, an attendance report covers at most {{limit, number}} days. Shorten the period, or filter by site or team.",
     it: "Per {{people, number}} persone, il report presenze copre al massimo {{limit, number}} giorni. Accorcia il periodo, oppure filtra per sede o team.",
   },
+  TOO_MANY_UTILISATION_DAYS: {
+    en: "For {{people, number}} people, a utilisation report covers at most {{limit, number}} days. Shorten the period, or filter by site or team.",
+    it: "Per {{people, number}} persone, il report di utilizzo copre al massimo {{limit, number}} giorni. Accorcia il periodo, oppure filtra per sede o team.",
+  },
   TOO_MANY_SAVED_REPORTS: {
     en: "You can keep {{limit}} saved reports. Delete one first.",
     it: "Puoi tenere {{limit}} report salvati. Prima eliminane uno.",

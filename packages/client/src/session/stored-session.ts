@@ -14,6 +14,8 @@ const FLAGS_OF_VERSION_1: Partial<Workplace["flags"]> = {
   hasOwnShifts: false,
   deliversPayslips: false,
   getsDocuments: false,
+  seesRevenue: false,
+  leadsProjects: false,
 };
 
 export async function readStoredSession({ secrets, storage }: Stores): Promise<SignedIn | null> {

@@ -45,6 +45,8 @@ export const VIEWER = graphql(`
         hasOwnShifts
         deliversPayslips
         getsDocuments
+        seesRevenue
+        leadsProjects
       }
       zone {
         offsetMinutes

@@ -15,6 +15,7 @@ import { organisationScreens } from "../features/organisation/screens.ts";
 import { payrollScreens } from "../features/payroll/screens.ts";
 import { payslipsScreens } from "../features/payslips/screens.ts";
 import { peopleScreens } from "../features/people/screens.ts";
+import { ratesScreens } from "../features/projects/rates/screens.ts";
 import { projectsScreens } from "../features/projects/screens.ts";
 import { rechargeScreens } from "../features/recharge/screens.ts";
 import { reimbursementsScreens } from "../features/reimbursements/screens.ts";
@@ -41,6 +42,7 @@ export const screens = {
   ...dashboardScreens,
   ...organisationScreens,
   ...projectsScreens,
+  ...ratesScreens,
   ...approvalsScreens,
   ...attendanceScreens,
   ...kioskScreens,

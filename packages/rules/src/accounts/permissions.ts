@@ -65,6 +65,10 @@ export const PERMISSIONS = [
 
   "recharge.review",
   "recharge.bill",
+  /** Keep the billing rates, and see what hours earn: on statements, in reports and on every project's page. */
+  "billingRates.manage",
+  /** Keep people's cost rates, and see projects' costs and margins. */
+  "costRates.manage",
   /** A report also needs the permission to view its records. */
   "reports.run",
 

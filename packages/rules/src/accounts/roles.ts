@@ -77,7 +77,14 @@ const COMPANY_ADMINISTRATION: Permission[] = [
   "payslips.manage",
 ];
 
-const PAYING_AND_BILLING: Permission[] = ["payments.view", "payments.manage", "bankAccounts.manage", "recharge.bill"];
+const PAYING_AND_BILLING: Permission[] = [
+  "payments.view",
+  "payments.manage",
+  "bankAccounts.manage",
+  "recharge.bill",
+  "billingRates.manage",
+  "costRates.manage",
+];
 
 /** All that a role means. Other code asks for a permission through `access.ts`, and never for a role's name. */
 export const ROLE_TABLE: Record<Role, RoleDefinition> = {

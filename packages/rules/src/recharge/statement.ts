@@ -3,6 +3,7 @@ import { dateField, idField, requiredText } from "../input/fields.ts";
 import type { MinorUnits } from "../money/currency.ts";
 import { Refusal } from "../refusals/refusal.ts";
 import { sumOf } from "../sum.ts";
+import type { HoursPrice, PricedTime } from "./hours-price.ts";
 
 export const STATEMENT_FORMATS = ["pdf", "xlsx"] as const;
 export type StatementFormat = (typeof STATEMENT_FORMATS)[number];
@@ -14,17 +15,34 @@ export const reviewInput = z.object({ expenseIds: z.array(idField).min(1).max(50
 
 export const referenceInput = z.object({ invoiceReference: requiredText(60) });
 
-export const invoiceInput = referenceInput.extend({ total: z.int(), minutes: z.int().nullish() });
+export const invoiceInput = referenceInput.extend({
+  total: z.int(),
+  minutes: z.int().nullish(),
+  hoursAmount: z.int().nullish(),
+});
 export type InvoiceInput = z.output<typeof invoiceInput>;
 
-/** The invoice was written from the total and the hours that HR saw, so nothing else may be billed under it. */
+/** A statement's `total` is its expenses. This adds its hours. */
+export function grandTotalOf({
+  total,
+  hoursAmount,
+}: { total: MinorUnits } & Pick<HoursPrice, "hoursAmount">): MinorUnits {
+  return total + (hoursAmount ?? 0);
+}
+
+/** The invoice was written from the amounts and the hours that HR saw, so nothing else may be billed under it. */
 export function checkInvoice(
   invoice: InvoiceInput,
   lines: readonly { amount: MinorUnits }[],
-  hours: readonly { minutes: number }[],
+  hours: readonly PricedTime[],
 ): void {
   if (lines.length === 0 && hours.length === 0) throw new Refusal("NOTHING_TO_BILL");
   const total = sumOf(lines, (line) => line.amount);
   const minutes = sumOf(hours, (day) => day.minutes);
-  if (invoice.total !== total || (invoice.minutes ?? minutes) !== minutes) throw new Refusal("STATEMENT_CHANGED");
+  const hoursAmount = sumOf(hours, (day) => day.amount ?? 0);
+  const isAsSeen =
+    invoice.total === total &&
+    (invoice.minutes ?? minutes) === minutes &&
+    (invoice.hoursAmount ?? hoursAmount) === hoursAmount;
+  if (!isAsSeen) throw new Refusal("STATEMENT_CHANGED");
 }

@@ -4,7 +4,7 @@ import { sumOf } from "../sum.ts";
 import { spanStartsOf } from "./periods.ts";
 import { groupingsIn, type ReportQuery } from "./query.ts";
 import { isTime, OUTLINES, type Dimension, type Grouping, type TimeGrouping } from "./report-types.ts";
-import { mainFigureOf, type Figures, type GroupName, type Report } from "./report.ts";
+import { isWithoutRate, mainFigureOf, type Figures, type GroupName, type Report } from "./report.ts";
 import { labelOf, REPORT_WORDS, type Wording } from "./words.ts";
 
 const MAX_BARS = 9;
@@ -34,7 +34,8 @@ interface Series extends Omit<Slice, "holds"> {
 
 /** Time runs along the axis if the report has it, and the other grouping is stacked. The values add up to the total. */
 export function chartOf(query: ReportQuery, report: Report, wording: Wording): ReportChart {
-  const cells = cellsOf(query, report);
+  // A bar for hours without a rate would say that they are worth nothing.
+  const cells = cellsOf(query, report).filter((cell) => query.type !== "revenue" || !isWithoutRate(cell));
   const axis = groupingsIn(query).find(isTime) ?? query.groupBy;
   const stacked = groupingsIn(query).find((grouping) => grouping !== axis);
   const bars = isTime(axis) ? everySpan(axis, query, wording) : largest(MAX_BARS, axis, cells, wording);

@@ -2,10 +2,10 @@ import type { CalendarDate } from "../calendar/dates.ts";
 import { isWhole, previousPeriod, spanStartsOf } from "./periods.ts";
 import type { ReportQuery } from "./query.ts";
 import { isTime } from "./report-types.ts";
-import { mainFigureOf, type Figures, type Report, type ReportGroup } from "./report.ts";
+import { headlineOf, mainFigureOf, type Figures, type Report, type ReportGroup } from "./report.ts";
 
 export interface Compared extends Figures {
-  /** The main figure of the previous period, where there is one to compare. */
+  /** The headline figure of the previous period, where there is one to compare. */
   previous?: number;
   /** Its days have not begun, so it has not changed yet. */
   isFuture?: boolean;
@@ -25,7 +25,7 @@ export function compareGroups(
   const earlier = underCurrentKeys(query, previous.groups);
   if (!earlier) return report.groups;
 
-  const figures = new Map(earlier.map((group) => [group.key, mainFigureOf(group)]));
+  const figures = new Map(earlier.map((group) => [group.key, group.figures]));
   const keys = new Set(report.groups.map(({ key }) => key));
   const ended = earlier
     .filter(({ key }) => !keys.has(key))
@@ -33,7 +33,7 @@ export function compareGroups(
   const startOf = ({ key }: ReportGroup): CalendarDate => (isTime(query.groupBy) && key ? key : query.start);
   return [...report.groups, ...ended].map((group) => ({
     ...group,
-    previous: figures.get(group.key) ?? 0,
+    previous: headlineOf(query.type, { figures: figures.get(group.key) ?? [] }) ?? undefined,
     isFuture: startOf(group) > today,
   }));
 }

@@ -1,8 +1,8 @@
 import { changeOf, type Compared } from "./compare.ts";
 import { isTime, OUTLINES, type Grouping, type Measure, type ReportType } from "./report-types.ts";
-import { billableShareOf, type ReportPart } from "./report.ts";
+import { billableShareOf, headlineOf, type ReportPart } from "./report.ts";
 
-export type FigureColumn = Measure | "billableShare" | "previous" | "change";
+export type FigureColumn = Measure | "billableShare" | "utilisation" | "previous" | "change";
 
 export interface Order {
   by: FigureColumn | "name";
@@ -18,15 +18,22 @@ interface Sorting {
 
 const collator = new Intl.Collator(undefined, { numeric: true });
 
+/** The column of `headlineOf`. */
+export function headlineColumn(type: ReportType): Measure | "utilisation" {
+  return type === "utilisation" ? "utilisation" : OUTLINES[type].measures[0];
+}
+
 export function usualOrder(type: ReportType, grouping: Grouping): Order {
-  return isTime(grouping) ? { by: "name", descending: false } : { by: OUTLINES[type].measures[0], descending: true };
+  return isTime(grouping) ? { by: "name", descending: false } : { by: headlineColumn(type), descending: true };
 }
 
 export function figureIn(type: ReportType, column: FigureColumn, line: Compared): number | null {
+  if (column === headlineColumn(type)) return headlineOf(type, line);
   if (column === "billableShare") return billableShareOf(line);
   if (column === "previous") return line.previous ?? null;
-  if (column === "change") return changeOf(line);
-  return line.figures[OUTLINES[type].measures.indexOf(column)] ?? null;
+  // A change in percent of a percentage would be misread.
+  if (column === "change") return type === "utilisation" || headlineOf(type, line) === null ? null : changeOf(line);
+  return line.figures[OUTLINES[type].measures.findIndex((measure) => measure === column)] ?? null;
 }
 
 /** A group that has no value in the column comes last, either way round. */

@@ -2,7 +2,7 @@ import { can, canForOthers, type Rights } from "../accounts/access.ts";
 import type { Permission } from "../accounts/permissions.ts";
 import { usesAttendance, type Flags } from "../organisation/areas.ts";
 
-export const REPORT_TYPES = ["hours", "expenses", "recharge", "attendance", "leave"] as const;
+export const REPORT_TYPES = ["hours", "utilisation", "expenses", "recharge", "revenue", "attendance", "leave"] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 
 /** What a record can name, and so what a report can be filtered by. */
@@ -16,6 +16,9 @@ export type TimeGrouping = Exclude<Grouping, Dimension>;
 export const UNITS = {
   logged: "minutes",
   billable: "minutes",
+  available: "minutes",
+  revenue: "money",
+  unpriced: "minutes",
   amount: "money",
   prepaid: "money",
   worked: "minutes",
@@ -47,6 +50,13 @@ export const OUTLINES: Record<ReportType, Outline> = {
     measures: ["logged", "billable"],
     restrictions: ["approvedOnly", "billableOnly"],
   },
+  utilisation: {
+    // The available hours are net of leave, so they give away who was absent and when.
+    permission: "leave.view",
+    dimensions: ["person", "team", "site"],
+    measures: ["billable", "available", "logged"],
+    restrictions: [],
+  },
   expenses: {
     permission: "expenses.view",
     dimensions: ["category", "project", "customer", "person", "team", "site", "trip"],
@@ -58,6 +68,12 @@ export const OUTLINES: Record<ReportType, Outline> = {
     dimensions: ["customer", "project", "category", "person", "team", "site", "trip"],
     measures: ["amount"],
     restrictions: [],
+  },
+  revenue: {
+    permission: "billingRates.manage",
+    dimensions: ["customer", "project", "person", "team", "site"],
+    measures: ["revenue", "billable", "unpriced"],
+    restrictions: ["approvedOnly"],
   },
   attendance: {
     permission: "attendance.view",
@@ -78,12 +94,14 @@ export function reportTypesOf(member: Rights): ReportType[] {
   return REPORT_TYPES.filter((type) => canForOthers(member, OUTLINES[type].permission));
 }
 
-export function reportTypesInUse(member: Rights, flags: Flags): ReportType[] {
+export function reportTypesInUse(member: Rights, flags: Flags & { seesRevenue: boolean }): ReportType[] {
   const { areas } = flags;
   const isInUse: Record<ReportType, boolean> = {
     hours: areas.includes("timesheets"),
+    utilisation: areas.includes("timesheets"),
     expenses: areas.includes("expenses"),
     recharge: areas.includes("expenses") && areas.includes("recharge"),
+    revenue: areas.includes("timesheets") && flags.seesRevenue,
     attendance: usesAttendance(flags),
     leave: true,
   };

@@ -1,3 +1,5 @@
+import type { ReportType } from "./report-types.ts";
+
 export interface Figures {
   /** One for each of the report type's measures, in their order. */
   figures: number[];
@@ -27,4 +29,22 @@ export function mainFigureOf({ figures: [main = 0] }: Figures): number {
 /** For the figures of an hours report. */
 export function billableShareOf({ figures: [logged = 0, billable = 0] }: Figures): number | null {
   return logged === 0 ? null : billable / logged;
+}
+
+/**
+ * The figure that a report is read for, and that is compared with the previous period. There is no utilisation where no
+ * hours were available, and no revenue where none of the hours has a rate.
+ */
+export function headlineOf(type: ReportType, line: Figures): number | null {
+  if (type === "utilisation") {
+    const [billable = 0, available = 0] = line.figures;
+    return available === 0 ? null : billable / available;
+  }
+  if (type === "revenue" && isWithoutRate(line)) return null;
+  return mainFigureOf(line);
+}
+
+/** For the figures of a revenue report. */
+export function isWithoutRate({ figures: [revenue = 0, billable = 0, unpriced = 0] }: Figures): boolean {
+  return revenue === 0 && unpriced !== 0 && unpriced === billable;
 }

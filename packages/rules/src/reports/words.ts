@@ -13,8 +13,10 @@ export interface Wording {
 /** The screen and the exported files name things alike. */
 export const REPORT_WORDS = {
   hours: { en: "Hours", it: "Ore" },
+  utilisation: { en: "Utilisation", it: "Utilizzo" },
   expenses: { en: "Expenses", it: "Spese" },
   recharge: { en: "Recharge", it: "Riaddebiti" },
+  revenue: { en: "Revenue", it: "Ricavi" },
   attendance: { en: "Attendance", it: "Presenze" },
   leave: { en: "Leave", it: "Assenze" },
 
@@ -32,6 +34,9 @@ export const REPORT_WORDS = {
   billable: { en: "Billable", it: "Fatturabili" },
   notBillable: { en: "Not billable", it: "Non fatturabili" },
   billableShare: { en: "Billable share", it: "Quota fatturabile" },
+  available: { en: "Available", it: "Disponibili" },
+  unpriced: { en: "Without a rate", it: "Senza tariffa" },
+  noRate: { en: "No rate", it: "Senza tariffa" },
   amount: { en: "Amount", it: "Importo" },
   prepaid: { en: "Of which prepaid", it: "Di cui prepagato" },
   worked: { en: "Worked", it: "Lavorate" },

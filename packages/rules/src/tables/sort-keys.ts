@@ -13,8 +13,8 @@ export interface SortKeys {
   payments: "name" | "expenses" | "advances" | "amount";
   paymentRuns: "number" | "date" | "route" | "status" | "people" | "total";
   repayments: "name" | "date" | "amount";
-  unbilledCustomers: "customerName" | "start" | "total";
-  billedStatements: "customerName" | "invoiceReference" | "start" | "total";
+  unbilledCustomers: "customerName" | "start" | "total" | "grandTotal";
+  billedStatements: "customerName" | "invoiceReference" | "start" | "total" | "grandTotal";
   /** Of a draft, and of a billed statement. */
   statementLines: "date" | "description" | "memberName" | "projectName" | "amount";
   /** `name`, `payrollNumber`, or a pay item's key. */

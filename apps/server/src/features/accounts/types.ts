@@ -48,6 +48,8 @@ const FlagsType = builder.simpleObject("Flags", {
     hasOwnShifts: t.boolean({ description: "It works shifts, and the member has a schedule or a day in the roster." }),
     deliversPayslips: t.boolean({ description: "Payslips are in use, and the member may upload them." }),
     getsDocuments: t.boolean({ description: "The member has personal documents, or can expect some." }),
+    seesRevenue: t.boolean({ description: "The organisation has billing rates, and the member may see them." }),
+    leadsProjects: t.boolean({ description: "The member leads an active project." }),
   }),
 });
 

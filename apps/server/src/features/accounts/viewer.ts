@@ -10,6 +10,7 @@ import { mayCreateOrganisation } from "./founder.ts";
 import { loadKeepsTimesheet } from "./keeps-timesheet.ts";
 import { loadMemberships, type Membership } from "./memberships.ts";
 import { loadPayslipFlags, type PayslipFlags } from "./payslip-flags.ts";
+import { loadProjectFlags, type ProjectFlags } from "./project-flags.ts";
 import type { Session } from "./sessions.ts";
 import { needsCurrentPassword } from "./set-password.ts";
 import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
@@ -17,7 +18,7 @@ import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
 interface Workplace {
   member: Member;
   organisation: Organisation;
-  flags: Flags & ShiftFlags & PayslipFlags & { keepsTimesheet: boolean };
+  flags: Flags & ShiftFlags & PayslipFlags & ProjectFlags & { keepsTimesheet: boolean };
 
   zone: ZoneOffsets;
   hasLeft: boolean;
@@ -67,11 +68,12 @@ async function loadWorkplace(
     const timeZone = await loadTimeZone(context, memberId, now);
     const shiftFlags = await loadShiftFlags({ ...context, member });
     const payslipFlags = await loadPayslipFlags({ ...context, member }, flags.areas, formerMemberships);
+    const projectFlags = await loadProjectFlags({ ...context, member });
     const keepsTimesheet = member.employed && (await loadKeepsTimesheet(db, memberId, dateInZone(now, timeZone)));
     return {
       member,
       organisation,
-      flags: { ...flags, ...shiftFlags, ...payslipFlags, keepsTimesheet },
+      flags: { ...flags, ...shiftFlags, ...payslipFlags, ...projectFlags, keepsTimesheet },
 
       zone: zoneOffsets(now, timeZone),
       hasLeft,

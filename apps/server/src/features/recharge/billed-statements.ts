@@ -12,7 +12,7 @@ import {
   type TableRequest,
 } from "../../graphql/tables.ts";
 import type { Statement, StatementHeading, Undo } from "./draft-statement.ts";
-import { addUpHours } from "./unbilled-hours.ts";
+import { billedDays, selectHourLines } from "./hour-lines.ts";
 
 interface BilledHeading extends StatementHeading {
   id: string;
@@ -22,6 +22,7 @@ interface BilledHeading extends StatementHeading {
 }
 
 const TOTAL = sql<number>`(select coalesce(sum(amount), 0)::bigint from billed_lines where statement_id = statement.id)`;
+const GRAND_TOTAL = sql<number>`${TOTAL} + coalesce(hours_amount, 0)`;
 const HOURS_ONLY = sql<boolean>`not exists (select from billed_lines where statement_id = statement.id)`;
 const UNDO = sql<Undo | null>`(
   select json_build_object('at', undone_at, 'byName', name, 'reason', undo_reason) from members where id = undone_by
@@ -33,8 +34,8 @@ function selectBilled({ db, member }: MemberContext) {
     .selectFrom("billedStatements as statement")
     .innerJoin("customers", "customers.id", "statement.customerId")
     .select(["statement.id", "customerId", "customers.name as customerName", "invoiceReference"])
-    .select(["startDate as start", "endDate as end"])
-    .select([TOTAL.as("total"), HOURS_ONLY.as("hoursOnly"), UNDO.as("undo")]);
+    .select(["startDate as start", "endDate as end", "hoursAmount", "unpricedMinutes"])
+    .select([TOTAL.as("total"), GRAND_TOTAL.as("grandTotal"), HOURS_ONLY.as("hoursOnly"), UNDO.as("undo")]);
 }
 
 const ORDERS: Orders<SortKeys["billedStatements"]> = {
@@ -42,6 +43,7 @@ const ORDERS: Orders<SortKeys["billedStatements"]> = {
   invoiceReference: alphabetical("invoiceReference"),
   start: sql.ref("startDate"),
   total: sql.ref("total"),
+  grandTotal: sql.ref("grandTotal"),
 };
 
 export function listBilledStatements(
@@ -72,6 +74,6 @@ export async function loadBilledStatement(context: MemberContext, id: string): P
     .orderBy("date")
     .orderBy("expenseId")
     .execute();
-  const hours = await addUpHours(db, db.selectFrom("billedHours").selectAll().where("statementId", "=", id));
+  const hours = await selectHourLines(db, billedDays(id)).execute();
   return { ...statement, lines, hours };
 }

@@ -3,23 +3,30 @@ import { correctionReason } from "@hr/rules/money/correction";
 import { invoiceInput, referenceInput, reviewInput, STATEMENT_FORMATS } from "@hr/rules/recharge/statement";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
+import { PAGE_ARGUMENT, pageType } from "../../graphql/paging.ts";
 import { AmountTotalsType, RowCountType, TABLE_ARGUMENTS, tableType } from "../../graphql/tables.ts";
 import { billStatement } from "./bill-statement.ts";
 import { listBilledStatements, loadBilledStatement } from "./billed-statements.ts";
 import { correctInvoiceReference } from "./correct-invoice-reference.ts";
 import { listUnbilledCustomers, loadDraftExpenses, loadDraftStatement } from "./draft-statement.ts";
 import { exportStatement } from "./export/export-statement.ts";
+import { listBilledHours, listDraftHours } from "./hour-lines.ts";
 import { listLines } from "./list-lines.ts";
 import { reviewLines } from "./review-lines.ts";
-import { BilledHeadingType, StatementLineType, StatementType, UnbilledCustomerType } from "./types.ts";
+import { BilledHeadingType, HourLineType, StatementLineType, StatementType, UnbilledCustomerType } from "./types.ts";
 import { countUnapprovedHours } from "./unapproved-hours.ts";
 import { undoStatement } from "./undo-statement.ts";
 
 const FormatType = builder.enumType("RechargeFormat", { values: STATEMENT_FORMATS });
 const LinePageType = tableType(StatementLineType, AmountTotalsType);
+const HourPageType = pageType(HourLineType);
 
 const UnbilledTotalsType = builder.simpleObject("UnbilledTotals", {
-  fields: (t) => ({ rows: t.int(), total: t.field({ type: "MinorUnits" }) }),
+  fields: (t) => ({
+    rows: t.int(),
+    total: t.field({ type: "MinorUnits" }),
+    grandTotal: t.field({ type: "MinorUnits" }),
+  }),
 });
 
 const UnapprovedType = builder.simpleObject("UnapprovedHours", {
@@ -33,6 +40,11 @@ const ScopeInput = builder.inputType("RechargeScope", {
     end: t.field({ type: "Date" }),
   }),
 });
+
+const HOURS_ARGUMENTS = builder.args((t) => ({
+  projectId: t.field({ type: "Id", required: false }),
+  page: t.field(PAGE_ARGUMENT),
+}));
 
 builder.queryFields((t) => ({
   unbilledCustomers: t.field({
@@ -59,6 +71,11 @@ builder.queryFields((t) => ({
         listLines(context.db, (await loadDraftExpenses(context, scope)).lines, args),
       ),
   }),
+  draftStatementHours: t.field({
+    type: HourPageType,
+    args: { scope: t.arg({ type: ScopeInput }), ...HOURS_ARGUMENTS },
+    resolve: (_, { scope, ...args }, request) => asMember(request, (context) => listDraftHours(context, scope, args)),
+  }),
   billedStatements: t.field({
     type: tableType(BilledHeadingType, RowCountType),
     args: TABLE_ARGUMENTS,
@@ -74,6 +91,11 @@ builder.queryFields((t) => ({
     args: { id: t.arg({ type: "Id" }), ...TABLE_ARGUMENTS },
     resolve: (_, { id, ...args }, request) =>
       asMember(request, async (context) => listLines(context.db, (await loadBilledStatement(context, id)).lines, args)),
+  }),
+  billedStatementHours: t.field({
+    type: HourPageType,
+    args: { id: t.arg({ type: "Id" }), ...HOURS_ARGUMENTS },
+    resolve: (_, { id, ...args }, request) => asMember(request, (context) => listBilledHours(context, id, args)),
   }),
 }));
 
@@ -92,6 +114,11 @@ builder.mutationFields((t) => ({
       minutes: t.arg.int({
         required: false,
         description: "The same for its hours. Without it, they are not compared.",
+      }),
+      hoursAmount: t.arg({
+        type: "MinorUnits",
+        required: false,
+        description: "The same for what the hours come to, or zero if none has a rate.",
       }),
     },
     resolve: (_, { scope, ...invoice }, request) =>

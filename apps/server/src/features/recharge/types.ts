@@ -1,13 +1,25 @@
 import { groupBy } from "@hr/rules/group-by";
+import { mentionsRates, NO_PRICE, priceOfHours } from "@hr/rules/recharge/hours-price";
 import { sumOf } from "@hr/rules/sum";
 import { builder } from "../../graphql/builder.ts";
 import type { Statement, Undo } from "./draft-statement.ts";
+
+export const HOURS_AMOUNT = {
+  nullable: true,
+  description: "Of the hours that have a rate. Null if none has.",
+} as const;
+export const UNPRICED_MINUTES = {
+  description: "The hours without a rate. Zero where no rates are used, or may be seen.",
+};
 
 const HeadingType = builder.simpleInterface("RechargeHeading", {
   fields: (t) => ({
     customerId: t.field({ type: "Id" }),
     customerName: t.string(),
-    total: t.field({ type: "MinorUnits" }),
+    total: t.field({ type: "MinorUnits", description: "Of the expenses." }),
+    hoursAmount: t.field({ type: "MinorUnits", ...HOURS_AMOUNT }),
+    unpricedMinutes: t.int(UNPRICED_MINUTES),
+    grandTotal: t.field({ type: "MinorUnits", description: "`total` and `hoursAmount` together." }),
     start: t.field({ type: "Date" }),
     end: t.field({ type: "Date" }),
   }),
@@ -38,10 +50,13 @@ export const BilledHeadingType = builder.simpleObject("BilledHeading", {
 
 const ProjectHoursType = builder.simpleObject("BillableProjectHours", {
   fields: (t) => ({
+    projectId: t.field({ type: "Id" }),
     projectCode: t.string(),
     projectName: t.string(),
     minutes: t.int(),
     earlierMinutes: t.int({ description: "The part of `minutes` from periods that were billed before." }),
+    hoursAmount: t.field({ type: "MinorUnits", ...HOURS_AMOUNT }),
+    unpricedMinutes: t.int(UNPRICED_MINUTES),
   }),
 });
 
@@ -52,10 +67,11 @@ export const StatementType = builder.objectRef<Statement>("RechargeStatement").i
     undo: t.expose("undo", { type: UndoType, nullable: true }),
     hours: t.field({
       type: [ProjectHoursType],
-      description: "Approved billable hours that no other statement has. They are not part of the total.",
-      resolve: ({ hours }) =>
-        [...groupBy(hours, ({ projectCode }) => projectCode).values()].map((people) => ({
+      description: "Approved billable hours that no other statement has. They are not part of `total`.",
+      resolve: (statement) =>
+        [...groupBy(statement.hours, ({ projectCode }) => projectCode).values()].map((people) => ({
           ...people[0],
+          ...(mentionsRates(statement) ? priceOfHours(people) : NO_PRICE),
           minutes: sumOf(people, ({ minutes }) => minutes),
           earlierMinutes: sumOf(people, ({ minutes, earlier }) => (earlier ? minutes : 0)),
         })),
@@ -74,5 +90,21 @@ export const StatementLineType = builder.simpleObject("RechargeLine", {
     amount: t.field({ type: "MinorUnits" }),
     timesBilled: t.int({ description: "Above zero, the amount is a difference from what was billed before." }),
     reviewerName: t.string({ nullable: true }),
+  }),
+});
+
+export const HourLineType = builder.simpleObject("RechargeHourLine", {
+  description: "A person's hours on a project, at one rate and within one month.",
+  fields: (t) => ({
+    projectCode: t.string(),
+    projectName: t.string(),
+    memberId: t.field({ type: "Id" }),
+    memberName: t.string(),
+    start: t.field({ type: "Date" }),
+    end: t.field({ type: "Date" }),
+    earlier: t.boolean({ description: "Its days are in a period that was billed before." }),
+    minutes: t.int(),
+    rate: t.field({ type: "MinorUnits", nullable: true, description: "For an hour." }),
+    amount: t.field({ type: "MinorUnits", nullable: true, description: "Null without a rate." }),
   }),
 });

@@ -14,7 +14,7 @@ interface Correction {
 /** Its lines and hours can be billed again. The statement stays on record. */
 export async function undoStatement(context: MemberContext, id: string, reason: string): Promise<string> {
   const { db, member, now, organisation } = context;
-  const { customerId, customerName, invoiceReference, total } = await loadBilledHeading(context, id);
+  const { customerId, customerName, invoiceReference, grandTotal } = await loadBilledHeading(context, id);
   await lockCustomer(db, customerId);
 
   await db
@@ -37,7 +37,11 @@ export async function undoStatement(context: MemberContext, id: string, reason: 
     },
     changes: [
       { label: { en: "Invoice", it: "Fattura" }, before: invoiceReference, after: null },
-      { label: { en: "Total", it: "Totale" }, before: translatedAmount(total, organisation.currency), after: null },
+      {
+        label: { en: "Total", it: "Totale" },
+        before: translatedAmount(grandTotal, organisation.currency),
+        after: null,
+      },
       reasonGiven(reason),
     ],
   });

@@ -1,6 +1,13 @@
 import { sortGroups } from "@hr/rules/reports/order";
 import { groupingsIn, type ReportQuery } from "@hr/rules/reports/query";
-import { billableShareOf, type Figures, type GroupName, type Report } from "@hr/rules/reports/report";
+import {
+  billableShareOf,
+  headlineOf,
+  isWithoutRate,
+  type Figures,
+  type GroupName,
+  type Report,
+} from "@hr/rules/reports/report";
 import { OUTLINES, UNITS, type Dimension } from "@hr/rules/reports/report-types";
 import { labelOf, REPORT_WORDS, type Wording } from "@hr/rules/reports/words";
 import { dialectFor, writeCsv } from "../../exports/csv.ts";
@@ -54,13 +61,25 @@ function figureColumns(file: ReportFile): FigureColumn[] {
           numberColumn(`${t(measure)} (min)`, 0, figure),
         ];
       case "money":
-        return [{ heading: `${t(measure)} (${currency})`, cell: (line) => moneyCell(figure(line), currency) }];
+        return [
+          {
+            heading: `${t(measure)} (${currency})`,
+            cell: (line) =>
+              measure === "revenue" && isWithoutRate(line) ? t("noRate") : moneyCell(figure(line), currency),
+          },
+        ];
       case "count":
         return [numberColumn(t(measure), measure === "days" ? 2 : 0, figure)];
     }
   });
+  if (query.type === "utilisation") return [...columns, { heading: `${t("utilisation")} (%)`, cell: utilisationCell }];
   if (query.type !== "hours") return columns;
   return [...columns, numberColumn(`${t("billableShare")} (%)`, 1, (line) => 100 * (billableShareOf(line) ?? 0))];
+}
+
+function utilisationCell(line: Figures): Cell {
+  const share = headlineOf("utilisation", line);
+  return share === null ? null : { number: 100 * share, decimals: 1 };
 }
 
 function numberColumn(heading: string, decimals: number, valueOf: (line: Figures) => number): FigureColumn {

@@ -1,3 +1,4 @@
+import { monthOf, periodOfMonth } from "@hr/rules/calendar/dates";
 import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import type { ReportQuery } from "@hr/rules/reports/query";
 import { sql, type Expression, type RawBuilder } from "kysely";
@@ -5,8 +6,10 @@ import type { Task } from "../../context/context.ts";
 import { shownName } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
+import { earningDays } from "../recharge/priced-hours.ts";
 import { rechargeableExpenses } from "../recharge/rechargeable-expenses.ts";
 import { attendanceSource } from "./attendance-source.ts";
+import { utilisationSource } from "./utilisation-source.ts";
 
 // Few weeks are not approved, so it is quicker to look among those.
 const IN_APPROVED_WEEK = sql`not exists (select from timesheet_weeks where id = week_id and status <> 'approved')`;
@@ -23,6 +26,10 @@ export async function sourceOf(task: Task, query: ReportQuery): Promise<RawBuild
   switch (query.type) {
     case "hours":
       return hoursSource(query);
+    case "utilisation":
+      return utilisationSource(task, query);
+    case "revenue":
+      return revenueSource(query);
     case "expenses":
       return expenseSource(claimedExpenses(db, query));
     case "recharge":
@@ -44,6 +51,23 @@ function hoursSource({ approvedOnly, billableOnly }: ReportQuery): RawBuilder<un
     left join projects on projects.id = project_id
     where ${approvedOnly ? IN_APPROVED_WEEK : sql`true`}
       and ${billableOnly ? sql`billable` : sql`true`}`;
+}
+
+/** Its readers need not see timesheets, so a record has no note, and opens its project. */
+function revenueSource({ start, end, approvedOnly }: ReportQuery): RawBuilder<unknown> {
+  const inWholeMonths = sql<boolean>`date between ${periodOfMonth(monthOf(start)).start} and ${periodOfMonth(monthOf(end)).end}`;
+  return sql`
+    select concat_ws('/', project_id, member_id, date, day.customer_id) as id, project_id as subject_id,
+      projects.name as description, day.*
+    from (
+      select member_id, date, project_id, customer_id, coalesce(sum(amount), 0)::bigint as revenue,
+        sum(minutes) as billable, coalesce(sum(minutes) filter (where amount is null), 0) as unpriced
+      from ${earningDays(inWholeMonths)} as earning
+      where ${approvedOnly ? sql`stage <> 'unapproved'` : sql`true`}
+      group by member_id, date, project_id, customer_id
+      having sum(minutes) <> 0
+    ) as day
+    left join projects on projects.id = project_id`;
 }
 
 function claimedExpenses(db: Db, { approvedOnly }: ReportQuery): Expression<unknown> {

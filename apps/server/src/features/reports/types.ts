@@ -4,7 +4,8 @@ import { builder } from "../../graphql/builder.ts";
 
 const FIGURES = {
   description: `In minutes, minor units or plain numbers. Hours: logged, billable. Expenses: amount, prepaid.
-Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.`,
+Recharge: amount. Attendance: worked, due, overtime, vouchers, smart-working days. Leave: time away, days.
+Utilisation: billable, available, logged. Revenue: revenue, billable, billable without a rate.`,
 };
 
 export const ReportTypeType = builder.enumType("ReportType", { values: REPORT_TYPES });

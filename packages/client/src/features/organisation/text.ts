@@ -17,10 +17,13 @@ export const useOrganisationText = defineText("organisation", {
   timeZone: { en: "Time zone", it: "Fuso orario" },
   currency: { en: "Accounting currency", it: "Valuta contabile" },
   currencyHint: {
-    en: "It can change only until the first expense.",
-    it: "Si può cambiare solo fino alla prima spesa.",
+    en: "It can change only until the first expense or hourly rate.",
+    it: "Si può cambiare solo fino alla prima spesa o tariffa oraria.",
   },
-  currencyLocked: { en: "Fixed, since there are expenses in it.", it: "Non modificabile: ci sono già delle spese." },
+  currencyLocked: {
+    en: "Fixed, since there are expenses or hourly rates in it.",
+    it: "Non modificabile: ci sono già spese o tariffe orarie.",
+  },
   mealVouchers: { en: "Meal vouchers", it: "Buoni pasto" },
   mealVouchersHint: {
     en: "A long enough day at work earns one.",

@@ -7,6 +7,7 @@ import { useSort } from "../../navigation/use-sort.ts";
 import { Actions, Screen } from "../../ui/layout/screen.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
 import { CorrectReferenceButton } from "./correct-reference-button.tsx";
+import { BilledHours } from "./hour-lines.tsx";
 import { StatementLines } from "./statement-lines.tsx";
 import { StatementSummary } from "./statement-summary.tsx";
 import { LINE_PAGE, STATEMENT } from "./statement.ts";
@@ -59,8 +60,12 @@ export default function BilledScreen({ id }: { id: string }): ReactNode {
             )
           }
         >
-          <StatementLines lines={lines} sort={sort}>
-            <StatementSummary statement={statement} startExport={(format) => exportBilled({ id, format })} />
+          <StatementLines statement={statement} lines={lines} sort={sort}>
+            <StatementSummary
+              statement={statement}
+              linesOf={(projectId) => <BilledHours id={id} projectId={projectId} />}
+              startExport={(format) => exportBilled({ id, format })}
+            />
           </StatementLines>
         </Screen>
       )}

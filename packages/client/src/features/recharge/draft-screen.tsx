@@ -1,6 +1,5 @@
 import { can } from "@hr/rules/accounts/access";
 import type { StatementScope } from "@hr/rules/recharge/statement";
-import { sumOf } from "@hr/rules/sum";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
@@ -13,12 +12,14 @@ import { MomentField } from "../../ui/fields/moment-field.tsx";
 import { Screen } from "../../ui/layout/screen.tsx";
 import { Inline, Stack } from "../../ui/layout/stack.tsx";
 import { BillButton } from "./bill-button.tsx";
+import { DraftHours } from "./hour-lines.tsx";
 import { ReviewButton } from "./review-button.tsx";
 import { StatementLines } from "./statement-lines.tsx";
 import { StatementSummary } from "./statement-summary.tsx";
 import { LINE_PAGE, STATEMENT } from "./statement.ts";
 import { useRechargeText } from "./text.ts";
 import { UnapprovedHours } from "./unapproved-hours.tsx";
+import { UnpricedHours } from "./unpriced-hours.tsx";
 
 const DRAFT = graphql(
   `
@@ -49,6 +50,8 @@ const EXPORT_DRAFT = graphql(`
 `);
 
 export default function DraftScreen({ customerId, start, end }: StatementScope): ReactNode {
+  const t = useRechargeText();
+  const navigator = useNavigator();
   const { member } = useWorkplace();
   const scope = { customerId, start, end };
   const statement = useApiQuery(DRAFT, { scope }).data?.statement;
@@ -58,25 +61,31 @@ export default function DraftScreen({ customerId, start, end }: StatementScope):
 
   function mainAction(): ReactNode {
     if (!statement || !lines.data) return null;
-    const { total, hours } = statement;
-    if (lines.data.length === 0 && hours.length === 0) return null;
-    if (can(member, "recharge.bill")) {
-      return <BillButton scope={scope} total={total} minutes={sumOf(hours, ({ minutes }) => minutes)} />;
-    }
+    if (lines.data.length === 0 && statement.hours.length === 0) return null;
+    if (can(member, "recharge.bill")) return <BillButton scope={scope} statement={statement} />;
     const unreviewed = lines.data.filter((line) => line.reviewerName === null && line.memberId !== member.id);
     return unreviewed.length > 0 && <ReviewButton expenseIds={unreviewed.map(({ expenseId }) => expenseId)} />;
   }
 
   return (
     <Screen width="wide" scroll={false} footer={mainAction()}>
-      <StatementLines lines={lines} sort={sort}>
+      <StatementLines statement={statement} lines={lines} sort={sort}>
         <Inline align="flex-start">
           <PeriodField edge="start" date={start} />
           <PeriodField edge="end" date={end} />
         </Inline>
         <UnapprovedHours scope={scope} />
+        <UnpricedHours
+          minutes={statement?.unpricedMinutes ?? 0}
+          message={t("unpricedDraft")}
+          onSetRates={() => navigator.open("billingRates")}
+        />
         {statement && (
-          <StatementSummary statement={statement} startExport={(format) => exportDraft({ scope, format })} />
+          <StatementSummary
+            statement={statement}
+            linesOf={(projectId) => <DraftHours scope={scope} projectId={projectId} />}
+            startExport={(format) => exportDraft({ scope, format })}
+          />
         )}
       </StatementLines>
     </Screen>

@@ -1,3 +1,5 @@
+import type { MinorUnits } from "@hr/rules/money/currency";
+import { mentionsRates, type HoursPrice } from "@hr/rules/recharge/hours-price";
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import type { ReactNode } from "react";
 import { graphql } from "../../api/graphql.ts";
@@ -12,8 +14,8 @@ import { Segments } from "../../ui/fields/segments.tsx";
 import { Screen } from "../../ui/layout/screen.tsx";
 import { List } from "../../ui/list.tsx";
 import type { Column } from "../../ui/table.tsx";
-import { useColumnKinds } from "../../ui/tables/use-column-kinds.ts";
 import { useRechargeText } from "./text.ts";
+import { usePriceText } from "./use-price-text.ts";
 
 const VIEWS = ["unbilled", "billed"] as const;
 
@@ -26,12 +28,14 @@ const UNBILLED = graphql(`
         customerName
         start
         end
-        total
+        hoursAmount
+        unpricedMinutes
+        grandTotal
       }
       nextOffset
       totals {
         rows
-        total
+        grandTotal
       }
     }
   }
@@ -50,7 +54,9 @@ const BILLED = graphql(`
         }
         start
         end
-        total
+        hoursAmount
+        unpricedMinutes
+        grandTotal
       }
       nextOffset
       totals {
@@ -80,12 +86,33 @@ export default function RechargeScreen({ view = "unbilled" }: { view?: string })
   );
 }
 
-function useAmountColumn(): Column<{ total: number; hoursOnly: boolean }> {
+interface Heading extends HoursPrice {
+  grandTotal: MinorUnits;
+  hoursOnly: boolean;
+}
+
+function hasAmount({ hoursOnly, hoursAmount }: Heading): boolean {
+  return !hoursOnly || hoursAmount !== null;
+}
+
+function useAmountText(): (heading: Heading) => string {
   const t = useRechargeText();
   const money = useAccountingMoney();
+  return (heading) => {
+    if (hasAmount(heading)) return money.format(heading.grandTotal);
+    return t(mentionsRates(heading) ? "noRate" : "hoursOnly");
+  };
+}
+
+function useAmountColumn(): Column<Heading> {
+  const t = useRechargeText();
+  const money = useAccountingMoney();
+  const amountText = useAmountText();
   return {
-    ...useColumnKinds().money("total", { heading: t("amount") }),
-    cell: ({ total, hoursOnly }) => (hoursOnly ? t("hoursOnly") : money.format(total)),
+    heading: t("amount"),
+    figure: true,
+    cell: amountText,
+    exported: (heading) => (hasAmount(heading) ? money.toCell(heading.grandTotal) : amountText(heading)),
   };
 }
 
@@ -94,10 +121,13 @@ function UnbilledList({ views }: { views: ReactNode }): ReactNode {
   const { period } = useFormat();
   const money = useAccountingMoney();
   const navigator = useNavigator();
+  const price = usePriceText();
+  const amountText = useAmountText();
   const amountColumn = useAmountColumn();
   const sort = useSort<"unbilledCustomers">("customerName");
   const customers = usePagedQuery(UNBILLED, { table: sort.table });
   const totals = customers.firstAnswer?.page.totals;
+  const noteOf = ({ unpricedMinutes }: Heading): string | null => price.missing(unpricedMinutes);
   return (
     <List
       query={customers}
@@ -106,16 +136,21 @@ function UnbilledList({ views }: { views: ReactNode }): ReactNode {
       exported={{ name: t("unbilled"), loadAll: customers.loadAll }}
       empty={{ icon: HandCoins, title: t("nothingToBill"), message: t("nothingToBillHint") }}
       keyOf={({ customerId }) => customerId}
-      row={({ customerName, total, hoursOnly, ...scope }) => ({
+      row={({ customerId, customerName, start, end, ...heading }) => ({
         title: customerName,
-        subtitle: period(scope),
-        value: hoursOnly ? t("hoursOnly") : money.format(total),
-        onPress: () => navigator.open("draftStatement", scope),
+        subtitle: [period({ start, end }), noteOf(heading)].filter(Boolean).join(" · "),
+        value: amountText(heading),
+        onPress: () => navigator.open("draftStatement", { customerId, start, end }),
       })}
       columns={[
         { heading: t("customer"), cell: ({ customerName }) => customerName, sorting: sort.by("customerName") },
         { heading: t("period"), cell: period, sorting: sort.by("start") },
-        { ...amountColumn, total: money.format(totals?.total ?? 0), sorting: sort.byLargest("total") },
+        ...(customers.data?.some(noteOf) ? [{ heading: t("note"), cell: noteOf }] : []),
+        {
+          ...amountColumn,
+          total: totals?.grandTotal ? money.format(totals.grandTotal) : undefined,
+          sorting: sort.byLargest("grandTotal"),
+        },
       ]}
     />
   );
@@ -127,7 +162,7 @@ function BilledList({ views }: { views: ReactNode }): ReactNode {
   const statements = usePagedQuery(BILLED, { table: sort.table });
   const t = useRechargeText();
   const { period } = useFormat();
-  const money = useAccountingMoney();
+  const amountText = useAmountText();
   const navigator = useNavigator();
   return (
     <List
@@ -140,7 +175,7 @@ function BilledList({ views }: { views: ReactNode }): ReactNode {
       row={(statement) => ({
         title: statement.customerName,
         subtitle: `${t("invoice", { reference: statement.invoiceReference })} · ${period(statement)}`,
-        value: statement.hoursOnly ? t("hoursOnly") : money.format(statement.total),
+        value: amountText(statement),
         trailing: statement.undo && <Badge label={t("undone")} />,
         onPress: () => navigator.open("billedStatement", { id: statement.id }),
       })}
@@ -163,7 +198,7 @@ function BilledList({ views }: { views: ReactNode }): ReactNode {
           cell: ({ undo }) => undo && <Badge label={t("undone")} />,
           exported: ({ undo }) => undo && t("undone"),
         },
-        { ...amountColumn, sorting: sort.byLargest("total") },
+        { ...amountColumn, sorting: sort.byLargest("grandTotal") },
       ]}
     />
   );

@@ -1,3 +1,4 @@
+import { mentionsRates } from "@hr/rules/recharge/hours-price";
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import type { ReactNode } from "react";
 import type { PagedQuery } from "../../api/use-paged-query.ts";
@@ -6,20 +7,22 @@ import type { Sort } from "../../navigation/use-sort.ts";
 import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
+import { Inline } from "../../ui/layout/stack.tsx";
 import { List } from "../../ui/list.tsx";
 import { useColumnKinds } from "../../ui/tables/use-column-kinds.ts";
 import { Text } from "../../ui/text.tsx";
-import type { LinePage, StatementLine } from "./statement.ts";
+import type { LinePage, Statement, StatementLine } from "./statement.ts";
 import { useRechargeText } from "./text.ts";
 
 interface Props {
+  statement: Statement | undefined;
   lines: PagedQuery<StatementLine, { page: LinePage }>;
   sort: Sort<"statementLines">;
   /** Above the lines. */
   children: ReactNode;
 }
 
-export function StatementLines({ lines, sort, children }: Props): ReactNode {
+export function StatementLines({ statement, lines, sort, children }: Props): ReactNode {
   const t = useRechargeText();
   const navigator = useNavigator();
   const money = useAccountingMoney();
@@ -38,9 +41,16 @@ export function StatementLines({ lines, sort, children }: Props): ReactNode {
       header={
         <>
           {children}
-          <Text variant="label" colour="muted" role="heading">
-            {t("expenses")}
-          </Text>
+          <Inline justify="space-between">
+            <Text variant="label" colour="muted" role="heading">
+              {t("expenses")}
+            </Text>
+            {statement && mentionsRates(statement) && (
+              <Text variant="label" colour="muted">
+                {money.format(statement.total)}
+              </Text>
+            )}
+          </Inline>
         </>
       }
       rowCount={totals?.rows}

@@ -6,33 +6,30 @@ import { useFormat } from "../../text/use-format.ts";
 import { Badge } from "../../ui/badge.tsx";
 import { Banner } from "../../ui/banner.tsx";
 import { ExportButton } from "../../ui/export-button.tsx";
-import { Section } from "../../ui/layout/section.tsx";
 import { Inline } from "../../ui/layout/stack.tsx";
-import { Row } from "../../ui/row.tsx";
-import { TotalHeading } from "../reimbursements/total-heading.tsx";
-import type { Statement } from "./statement.ts";
+import { StatementHours, type StatementHoursProps } from "./statement-hours.tsx";
+import { StatementTotal } from "./statement-total.tsx";
 import { useRechargeText } from "./text.ts";
 
-interface Props {
-  statement: Statement;
+interface Props extends StatementHoursProps {
   startExport: (format: StatementFormat) => Promise<{ id: string }>;
 }
 
-export function StatementSummary({ statement, startExport }: Props): ReactNode {
+export function StatementSummary({ statement, linesOf, startExport }: Props): ReactNode {
   const t = useRechargeText();
-  const { duration, moment, period } = useFormat();
+  const { moment, period } = useFormat();
   const bills = useCan("recharge.bill");
-  const { customerName, total, invoiceReference, undo, hours } = statement;
+  const { customerName, invoiceReference, undo } = statement;
   const draftCaption = t(bills ? "toRecharge" : "teamsPart");
 
   return (
     <>
       <Header title={customerName} />
-      <TotalHeading total={total} caption={invoiceReference === null ? draftCaption : period(statement)}>
+      <StatementTotal statement={statement} caption={invoiceReference === null ? draftCaption : period(statement)}>
         {invoiceReference !== null && (
           <Badge tone={undo ? "muted" : "good"} label={t("invoice", { reference: invoiceReference })} />
         )}
-      </TotalHeading>
+      </StatementTotal>
       {undo && (
         <Banner
           tone="warning"
@@ -52,18 +49,7 @@ export function StatementSummary({ statement, startExport }: Props): ReactNode {
           ))}
         </Inline>
       )}
-      {hours.length > 0 && (
-        <Section title={t("hours")}>
-          {hours.map(({ projectCode, projectName, minutes, earlierMinutes }) => (
-            <Row
-              key={projectCode}
-              title={projectName}
-              subtitle={earlierMinutes === 0 ? null : t("earlierHours", { hours: duration(earlierMinutes) })}
-              value={duration(minutes)}
-            />
-          ))}
-        </Section>
-      )}
+      <StatementHours statement={statement} linesOf={linesOf} />
     </>
   );
 }

@@ -7,6 +7,9 @@ export const STATEMENT = graphql(`
     start
     end
     total
+    hoursAmount
+    unpricedMinutes
+    grandTotal
     invoiceReference
     undo {
       at
@@ -14,10 +17,12 @@ export const STATEMENT = graphql(`
       reason
     }
     hours {
-      projectCode
+      projectId
       projectName
       minutes
       earlierMinutes
+      hoursAmount
+      unpricedMinutes
     }
   }
 `);

@@ -14,6 +14,15 @@ export const useRechargeText = defineText("recharge", {
 
   hoursOnly: { en: "Hours only", it: "Solo ore" },
   andHours: { en: "Billable hours: {{hours}}", it: "Ore fatturabili: {{hours}}" },
+  noRate: { en: "No rate", it: "Senza tariffa" },
+  withoutRate: { en: "{{hours}} without a rate", it: "{{hours}} senza tariffa" },
+  unpricedDraft: {
+    en: "These hours are not in the total. Once billed, they stay without an amount.",
+    it: "Queste ore non sono nel totale. Una volta fatturate, restano senza importo.",
+  },
+  setRates: { en: "Set rates", it: "Imposta tariffe" },
+  hoursAtRate: { en: "{{hours}} × {{rate}}", it: "{{hours}} × {{rate}}" },
+  earlier: { en: "From a period billed earlier", it: "Di un periodo già fatturato" },
   nothingBilled: { en: "Nothing billed yet", it: "Ancora nulla di fatturato" },
   nothingInPeriod: {
     en: "No expenses to recharge in this period",

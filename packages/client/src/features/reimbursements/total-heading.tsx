@@ -6,18 +6,20 @@ import { useToolbarStyle } from "../../ui/layout/toolbar.tsx";
 import { Text } from "../../ui/text.tsx";
 
 interface Props {
-  total: MinorUnits;
   caption: string;
   /** Under the caption: a badge. */
   children?: ReactNode;
 }
 
-export function TotalHeading({ total, caption, children }: Props): ReactNode {
-  const money = useAccountingMoney();
+export function TotalHeading({ total, ...heading }: Props & { total: MinorUnits }): ReactNode {
+  return <FigureHeading figure={useAccountingMoney().format(total)} {...heading} />;
+}
+
+export function FigureHeading({ figure, caption, children }: Props & { figure: string }): ReactNode {
   if (useToolbarStyle()) {
     return (
       <Inline>
-        <Text variant="title">{money.format(total)}</Text>
+        <Text variant="title">{figure}</Text>
         <Text variant="small" colour="muted">
           {caption}
         </Text>
@@ -27,7 +29,7 @@ export function TotalHeading({ total, caption, children }: Props): ReactNode {
   }
   return (
     <Stack gap="xs" align="center">
-      <Text variant="figure">{money.format(total)}</Text>
+      <Text variant="figure">{figure}</Text>
       <Text colour="muted" align="center">
         {caption}
       </Text>

@@ -1,4 +1,4 @@
-import { mainFigureOf } from "@hr/rules/reports/report";
+import { weekOf } from "@hr/rules/calendar/dates";
 import { OUTLINES } from "@hr/rules/reports/report-types";
 import type { ResultOf } from "gql.tada";
 import ChartColumn from "lucide-react-native/icons/chart-column";
@@ -59,6 +59,8 @@ export default function RecordsScreen(params: ReportParams): ReactNode {
   function open({ subjectId: id, date }: ReportRecord): void {
     if (type === "hours") navigator.open("teamTimesheet", { id });
     else if (type === "attendance") navigator.open("attendanceDay", { memberId: id, date });
+    else if (type === "utilisation") navigator.open("teamTimesheets", { weekStart: weekOf(date).start });
+    else if (type === "revenue") navigator.open("projectSpend", { id });
     else if (type === "leave") navigator.open("leaveRequest", { id });
     else navigator.open("expense", { id });
   }
@@ -72,7 +74,7 @@ export default function RecordsScreen(params: ReportParams): ReactNode {
   const columns: Column<ReportRecord>[] = [
     { heading: t("date"), cell: ({ date }) => format.date(date), sorting: sort.byLargest("date") },
     { heading: t("person"), cell: ({ personName }) => personName, share: 1.5, sorting: sort.by("personName") },
-    ...(type === "attendance" ? [] : [description]),
+    ...(type === "attendance" || type === "utilisation" ? [] : [description]),
     ...OUTLINES[type].measures.map((measure): Column<ReportRecord> => ({
       heading: t(measure),
       cell: (record) => figures.cell(measure, record),
@@ -84,7 +86,7 @@ export default function RecordsScreen(params: ReportParams): ReactNode {
 
   const header = (
     <>
-      <MainFigure label={format.period(setup)} value={total && figures.main(mainFigureOf(total))} />
+      <MainFigure label={format.period(setup)} value={total && figures.headline(total)} />
       <Inline wrap>
         <FilterChips setup={setup} onChange={change} />
       </Inline>
@@ -100,7 +102,7 @@ export default function RecordsScreen(params: ReportParams): ReactNode {
         row={(record) => ({
           title: record.personName,
           subtitle: [format.date(record.date), record.description].filter(Boolean).join(" · "),
-          value: figures.main(mainFigureOf(record)),
+          value: figures.headline(record),
           onPress: () => open(record),
         })}
         columns={columns}

@@ -32,6 +32,9 @@ export const useReportsText = defineText("reports", {
   nothingBefore: { en: "Nothing to compare in {{period}}", it: "Nulla da confrontare nel periodo {{period}}" },
   was: { en: "Was {{figure}}", it: "Prima: {{figure}}" },
   shareBillable: { en: "{{share}} billable", it: "{{share}} fatturabile" },
+  billableOfAvailable: { en: "{{billable}} of {{available}}", it: "{{billable}} su {{available}}" },
+  withoutRate: { en: "{{hours}} without a rate", it: "{{hours}} senza tariffa" },
+  before: { en: "{{figure}} in {{period}}", it: "{{figure}} nel periodo {{period}}" },
   seeRecords: { en: "Records", it: "Dettaglio" },
   chartTitle: { en: "Chart of the report {{type}}", it: "Grafico del report {{type}}" },
   sortBy: { en: "Sort by", it: "Ordina per" },
@@ -43,6 +46,11 @@ export const useReportsText = defineText("reports", {
   changePeriod: { en: "Change the period", it: "Cambia periodo" },
 
   hoursCounted: { en: "Timesheet hours, drafts included", it: "Fogli ore, bozze incluse" },
+  utilisationCounted: { en: "Billable share of the available hours", it: "Quota fatturabile delle ore disponibili" },
+  revenueCounted: {
+    en: "Billable hours at their rates, drafts included",
+    it: "Ore fatturabili a tariffa, bozze incluse",
+  },
   expensesCounted: { en: "Submitted and approved expenses", it: "Spese inviate e approvate" },
   rechargeCounted: { en: "Approved rechargeable expenses", it: "Spese riaddebitabili approvate" },
   attendanceCounted: { en: "Time worked, without unpaid breaks", it: "Ore lavorate, senza le pause non pagate" },

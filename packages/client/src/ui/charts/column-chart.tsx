@@ -17,6 +17,8 @@ const LETTER = { width: 7.5, height: 16 };
 interface Props extends ChartProps {
   /** Grid lines fall on round multiples of this: 60 for minutes that are shown as hours. */
   unit: number;
+  /** Drawn as a dashed line across the columns. */
+  limit?: number;
 }
 
 /** Upright columns, for a run of weeks or months. */
@@ -24,13 +26,14 @@ export function ColumnChart(chart: Props): ReactNode {
   return <ChartFrame chart={chart}>{(width) => <Plot {...chart} width={width} />}</ChartFrame>;
 }
 
-function useLayout({ bars, format, unit, width }: Props & { width: number }) {
+function useLayout({ bars, format, unit, limit = 0, width }: Props & { width: number }) {
   const { fontScale } = useWindowDimensions();
   const lineHeight = LETTER.height * fontScale;
   const roomFor = (labels: string[]): number =>
     Math.max(...labels.map(({ length }) => length)) * LETTER.width * fontScale + space.s;
 
-  const inUnits = extentOf(bars).map((value) => value / unit);
+  const [lowest, highest] = extentOf(bars);
+  const inUnits = [lowest, Math.max(highest, limit)].map((value) => value / unit);
   const scale = scaleLinear(inUnits, [PLOT_HEIGHT - 1, lineHeight / 2]).nice(GRID_LINES);
   const ticks = scale.ticks(GRID_LINES).map((tick) => tick * unit);
   const left = roomFor(ticks.map(format));
@@ -52,8 +55,8 @@ function useLayout({ bars, format, unit, width }: Props & { width: number }) {
 }
 
 function Plot(plot: Props & { width: number }): ReactNode {
-  const { bars, format, width } = plot;
-  const { line, surface } = useColours();
+  const { bars, format, limit, width } = plot;
+  const { ink, line, surface } = useColours();
   const colours = useSeriesColours(plot.series);
   const { ticks, left, lineHeight, labelWidth, thickness, middleOf, y, hasLabel } = useLayout(plot);
   return (
@@ -75,6 +78,9 @@ function Plot(plot: Props & { width: number }): ReactNode {
               strokeWidth={Math.min(1, thickness / 8)}
             />
           )),
+        )}
+        {limit !== undefined && (
+          <Line x1={left} x2={width} y1={y(limit)} y2={y(limit)} stroke={ink} strokeDasharray="6 4" />
         )}
       </Svg>
       {ticks.map((tick) => (

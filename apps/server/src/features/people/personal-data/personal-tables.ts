@@ -17,6 +17,8 @@ const OWN_TABLES = [
   "batched_days",
   "billed_hours",
   "billed_lines",
+  "billing_rates",
+  "budget_notices",
   "bulk_changes",
   "calendar_feeds",
   "card_charges",
@@ -67,6 +69,8 @@ export const COMPANY_TABLES = [
   "attendance_settings",
   "central_bank_rates",
   "contracts",
+  // The company's own estimate of what an hour costs it. It is for HR and Finance only, and goes into no file.
+  "cost_rates",
   "currency_rates",
   "customers",
   "deliveries",

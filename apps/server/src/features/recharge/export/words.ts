@@ -13,4 +13,10 @@ export const statementWords = defineWords({
   earlier: { en: "From a period billed earlier", it: "Di un periodo già fatturato" },
   hours: { en: "Hours", it: "Ore" },
   totalHours: { en: "Total hours", it: "Totale ore" },
+  firstDay: { en: "First day", it: "Primo giorno" },
+  lastDay: { en: "Last day", it: "Ultimo giorno" },
+  rate: { en: "Rate", it: "Tariffa" },
+  noRate: { en: "No rate", it: "Senza tariffa" },
+  unpricedHours: { en: "Hours without a rate, not in the total", it: "Ore senza tariffa, escluse dal totale" },
+  grandTotal: { en: "Total to bill", it: "Totale da fatturare" },
 });

@@ -1,7 +1,8 @@
 import { chartOf } from "@hr/rules/reports/chart";
+import { figureIn } from "@hr/rules/reports/order";
 import { previousPeriod } from "@hr/rules/reports/periods";
 import type { ReportQuery } from "@hr/rules/reports/query";
-import { mainFigureOf, type Report } from "@hr/rules/reports/report";
+import type { Report } from "@hr/rules/reports/report";
 import type { ReactNode } from "react";
 import { useLocale } from "../../../text/locale.ts";
 import { useFormat } from "../../../text/use-format.ts";
@@ -41,10 +42,8 @@ export function Summary({ query, report, total, onOpenRecords }: Props): ReactNo
           <Button kind="plain" label={t("seeRecords")} onPress={() => onOpenRecords(total)} />
         </Inline>
         <Inline wrap>
-          <Text variant="figure">{format.main(mainFigureOf(total))}</Text>
-          {query.type === "hours" && (
-            <Badge tone="accent" label={t("shareBillable", { share: format.cell("billableShare", total) })} />
-          )}
+          <Text variant="figure">{format.headline(total)}</Text>
+          <Qualifier query={query} total={total} />
         </Inline>
         <Comparison query={query} total={total} />
       </Stack>
@@ -53,15 +52,31 @@ export function Summary({ query, report, total, onOpenRecords }: Props): ReactNo
   );
 }
 
+function Qualifier({ query: { type }, total }: Pick<Props, "query" | "total">): ReactNode {
+  const t = useReportsText();
+  const { cell } = useFigureFormat(type);
+  if (type === "hours")
+    return <Badge tone="accent" label={t("shareBillable", { share: cell("billableShare", total) })} />;
+  if (type === "utilisation") {
+    const hours = { billable: cell("billable", total), available: cell("available", total) };
+    return <Badge tone="accent" label={t("billableOfAvailable", hours)} />;
+  }
+  if (type === "revenue" && figureIn(type, "unpriced", total) !== 0) {
+    return <Badge tone="warning" label={t("withoutRate", { hours: cell("unpriced", total) })} />;
+  }
+  return null;
+}
+
 function Comparison({ query, total }: Pick<Props, "query" | "total">): ReactNode {
   const t = useReportsText();
   const format = useFigureFormat(query.type);
   const period = useFormat().period(previousPeriod(query));
   if (total.previous === undefined || total.isFuture) return null;
-  const values = { period, change: format.cell("change", total), figure: format.main(total.previous) };
+  const values = { period, change: format.cell("change", total), figure: format.cell("previous", total) };
+  const comparison = figureIn(query.type, "change", total) === null ? "before" : "changed";
   return (
     <Text variant="small" colour="muted">
-      {t(total.previous === 0 ? "nothingBefore" : "changed", values)}
+      {t(total.previous === 0 ? "nothingBefore" : comparison, values)}
     </Text>
   );
 }

@@ -2,7 +2,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { compareGroups, previousQuery, type Compared } from "@hr/rules/reports/compare";
 import { sortGroups, type Order } from "@hr/rules/reports/order";
 import { narrowTo, type ReportQuery } from "@hr/rules/reports/query";
-import { mainFigureOf, type GroupName, type Report } from "@hr/rules/reports/report";
+import { headlineOf, type GroupName, type Report } from "@hr/rules/reports/report";
 import type { Grouping } from "@hr/rules/reports/report-types";
 import type { Loading } from "../../../api/use-api-query.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
@@ -38,7 +38,7 @@ export function useLines(query: ReportQuery, order: Order | null): Result {
     grouping: null,
     behind: query,
     figures: report.figures,
-    previous: previous && mainFigureOf(previous),
+    previous: previous && (headlineOf(query.type, previous) ?? undefined),
     isFuture: query.start > today,
   };
   const groups = previous ? compareGroups(query, report, previous, today) : report.groups;

@@ -1,6 +1,6 @@
 import { usualOrder, type FigureColumn, type Order } from "@hr/rules/reports/order";
 import type { ReportQuery } from "@hr/rules/reports/query";
-import { billableShareOf, mainFigureOf } from "@hr/rules/reports/report";
+import { billableShareOf } from "@hr/rules/reports/report";
 import { OUTLINES, type ReportType } from "@hr/rules/reports/report-types";
 import { labelOf } from "@hr/rules/reports/words";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
@@ -33,6 +33,7 @@ interface Table {
 }
 
 function figureColumnsOf(type: ReportType): FigureColumn[] {
+  if (type === "utilisation") return [...OUTLINES[type].measures, "utilisation", "previous"];
   const share: FigureColumn[] = type === "hours" ? ["billableShare"] : [];
   return [...OUTLINES[type].measures, ...share, "previous", "change"];
 }
@@ -68,14 +69,25 @@ export function useTable({ type, groupBy, thenBy }: ReportQuery): Table {
     );
   }
 
-  function subtitleOf(line: Line): string {
+  function detailsOf(line: Line): string[] {
+    if (type === "hours" && billableShareOf(line) !== null) {
+      return [t("shareBillable", { share: format.cell("billableShare", line) })];
+    }
+    if (type === "utilisation") {
+      return [
+        t("billableOfAvailable", {
+          billable: format.cell("billable", line),
+          available: format.cell("available", line),
+        }),
+      ];
+    }
     const [, ...others] = OUTLINES[type].measures.filter((_, index) => index === 0 || line.figures[index] !== 0);
-    const details =
-      type === "hours" && billableShareOf(line) !== null
-        ? [t("shareBillable", { share: format.cell("billableShare", line) })]
-        : others.map((measure) => `${t(measure)}: ${format.cell(measure, line)}`);
-    const was = line.previous ? [t("was", { figure: format.main(line.previous) })] : [];
-    return [...details, ...was].join(" · ");
+    return others.map((measure) => `${t(measure)}: ${format.cell(measure, line)}`);
+  }
+
+  function subtitleOf(line: Line): string {
+    const was = line.previous ? [t("was", { figure: format.cell("previous", line) })] : [];
+    return [...detailsOf(line), ...was].join(" · ");
   }
 
   return {
@@ -91,7 +103,7 @@ export function useTable({ type, groupBy, thenBy }: ReportQuery): Table {
     row: (line) => ({
       title: nameOf(line),
       subtitle: subtitleOf(line),
-      value: format.main(mainFigureOf(line)),
+      value: format.headline(line),
       leading: isPart(line) && INDENT,
       selected: isSum(line),
       onPress: () => openRecords(line),

@@ -1,0 +1,69 @@
+import type { CalendarDate } from "@hr/rules/calendar/dates";
+import type { MinorUnits } from "@hr/rules/money/currency";
+import { priceOfHours, type BillingStage, type PricedTime } from "@hr/rules/recharge/hours-price";
+import { spendOf, type Charges, type ProjectBudget, type Spend } from "@hr/rules/recharge/project-spend";
+import { sumOf } from "@hr/rules/sum";
+import { sql, type NotNull } from "kysely";
+import type { Db } from "../../../database/database.ts";
+import { anyOf } from "../../../database/sql.ts";
+import { usesBillingRates } from "../../accounts/project-flags.ts";
+import { earningDays } from "../priced-hours.ts";
+import { rechargeableExpenses } from "../rechargeable-expenses.ts";
+
+/** What projects' customers are charged, day by day. */
+export interface DailyCharges {
+  hours: (PricedTime & { projectId: string; date: CalendarDate; stage: BillingStage })[];
+  expenses: { projectId: string; date: CalendarDate; amount: MinorUnits }[];
+}
+
+export interface Spending {
+  spend: Spend;
+  /** The billable hours that a budget in money cannot count, since they have no rate. */
+  unpricedMinutes: number;
+}
+
+/** For a query on `projects`. */
+export const LOGGED_MINUTES = sql<number>`(select coalesce(sum(minutes), 0) from time_entries where project_id = projects.id)`;
+
+export async function loadDailyCharges(db: Db, projectIds: string[]): Promise<DailyCharges> {
+  const hours = await db
+    .selectFrom(earningDays(sql`project_id = ${anyOf(projectIds)}`).as("day"))
+    .select(["projectId", "date", "stage"])
+    .select([sql<number>`sum(minutes)`.as("minutes"), sql<number | null>`sum(amount)::bigint`.as("amount")])
+    .groupBy(["date", "projectId", "stage", sql`amount is null`])
+    .execute();
+  const expenses = await rechargeableExpenses(db)
+    .select(["projectId", "date", sql<number>`sum(amount_base)::bigint`.as("amount")])
+    .where("projectId", "=", anyOf(projectIds))
+    .groupBy(["projectId", "date"])
+    .$narrowType<{ projectId: NotNull; date: NotNull }>()
+    .execute();
+  return { hours, expenses };
+}
+
+export function addUpCharges({ hours, expenses }: DailyCharges): Charges {
+  return { ...priceOfHours(hours), recharged: sumOf(expenses, ({ amount }) => amount) };
+}
+
+/** Gives each project its spend. Only those with a budget in money need their hours priced. */
+export async function withSpend<Project extends ProjectBudget & { id: string; loggedMinutes: number }>(
+  db: Db,
+  projects: Project[],
+): Promise<(Project & Spending)[]> {
+  const inMoney = projects.filter(({ budgetAmount }) => budgetAmount !== null).map(({ id }) => id);
+  const chargesById = await loadCharges(db, inMoney);
+  return projects.map((project) => {
+    const charges = chargesById.get(project.id) ?? null;
+    return { ...project, spend: spendOf(project, charges), unpricedMinutes: charges?.unpricedMinutes ?? 0 };
+  });
+}
+
+async function loadCharges(db: Db, projectIds: string[]): Promise<Map<string, Charges>> {
+  if (projectIds.length === 0 || !(await usesBillingRates(db))) return new Map();
+  const daily = await loadDailyCharges(db, projectIds);
+  const hours = Map.groupBy(daily.hours, ({ projectId }) => projectId);
+  const expenses = Map.groupBy(daily.expenses, ({ projectId }) => projectId);
+  return new Map(
+    projectIds.map((id) => [id, addUpCharges({ hours: hours.get(id) ?? [], expenses: expenses.get(id) ?? [] })]),
+  );
+}
