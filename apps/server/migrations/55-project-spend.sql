@@ -20,3 +20,4 @@ create index time_entries_by_project on time_entries (org_id, project_id, date) 
 drop index time_entries_to_bill;
 
 create index expenses_by_project on expenses (org_id, project_id) where project_id is not null;
+create index timesheet_weeks_not_approved on timesheet_weeks (org_id, week_start, member_id) where status <> 'approved';

@@ -1,7 +1,7 @@
-import type { CalendarDate } from "../calendar/dates.ts";
-import { groupBy } from "../group-by.ts";
+import { addDays, type CalendarDate, type Period } from "../calendar/dates.ts";
 import type { MinorUnits } from "../money/currency.ts";
-import { spanOf, spanStartsOf } from "../reports/periods.ts";
+import { spanOf } from "../reports/periods.ts";
+import type { TimeGrouping } from "../reports/report-types.ts";
 import { sumOf } from "../sum.ts";
 import type { HoursPrice } from "./hours-price.ts";
 
@@ -13,7 +13,7 @@ const THRESHOLDS = [100, 80] as const;
 export type Threshold = (typeof THRESHOLDS)[number];
 
 const MAX_WEEKS = 26;
-const MAX_MONTHS = 60;
+const MAX_TOTALS = 60;
 
 export interface Spend {
   unit: SpendUnit;
@@ -102,18 +102,32 @@ export interface SpendHistory {
   totals: { start: CalendarDate; spent: number }[];
 }
 
-export function historyOf(days: readonly { date: CalendarDate; spent: number }[]): SpendHistory {
-  const dates = days.map(({ date }) => date).sort();
-  const [start, end] = [dates.at(0), dates.at(-1)];
-  if (!start || !end) return { byWeek: true, totals: [] };
+export interface DailySpend {
+  date: CalendarDate;
+  spent: number;
+}
 
-  const byWeek = spanStartsOf("week", { start, end }).length <= MAX_WEEKS;
-  const span = byWeek ? "week" : "month";
-  const daysBySpan = groupBy(days, ({ date }) => spanOf(span, date).start);
-  let spent = 0;
-  const totals = spanStartsOf(span, { start, end }).map((spanStart) => {
-    spent += sumOf(daysBySpan.get(spanStart) ?? [], (day) => day.spent);
-    return { start: spanStart, spent };
-  });
-  return { byWeek, totals: totals.slice(-MAX_MONTHS) };
+/** The weeks or months from the first of the days to the last. */
+function spansAround(days: readonly DailySpend[], span: TimeGrouping): Period[] {
+  const dates = days.map(({ date }) => date).sort();
+  const last = dates.at(-1) ?? "";
+  const spans: Period[] = [];
+  let date = dates.at(0);
+  while (date && date <= last) {
+    const period = spanOf(span, date);
+    spans.push(period);
+    date = addDays(period.end, 1);
+  }
+  return spans;
+}
+
+export function spanOfHistory(days: readonly DailySpend[]): TimeGrouping {
+  return spansAround(days, "week").length <= MAX_WEEKS ? "week" : "month";
+}
+
+export function historyOf(days: readonly DailySpend[], span: TimeGrouping): SpendHistory {
+  const totals = spansAround(days, span)
+    .slice(-MAX_TOTALS)
+    .map(({ start, end }) => ({ start, spent: sumOf(days, ({ date, spent }) => (date <= end ? spent : 0)) }));
+  return { byWeek: span === "week", totals };
 }

@@ -3,7 +3,7 @@ import type { BillingStage, PricedTime } from "@hr/rules/recharge/hours-price";
 import { sql, type Expression, type RawBuilder } from "kysely";
 import { STANDS_BILLED, unbilledHours, type DailyHours } from "./unbilled-hours.ts";
 
-interface EarningDay extends PricedTime {
+interface Earning extends PricedTime {
   customerId: string | null;
   projectId: string;
   memberId: string;
@@ -27,7 +27,7 @@ function amountOf(minutes: Expression<number>): RawBuilder<number | null> {
 export function linesOf(days: Expression<DailyHours>): RawBuilder<Omit<DailyHours, "date"> & Period & PricedTime> {
   return sql`(
     select customer_id, project_id, member_id, rate, earlier, approved, min(date) as start, max(date) as "end",
-      sum(minutes) as minutes, ${amountOf(sql`sum(minutes)`)} as amount
+      sum(minutes)::integer as minutes, ${amountOf(sql`sum(minutes)`)} as amount
     from ${days} as day
     group by ${SAME_LINE}
   )`;
@@ -43,16 +43,33 @@ export function withAmounts(days: Expression<DailyHours>): RawBuilder<DailyHours
   )`;
 }
 
+const STAGE_OF_UNBILLED = sql`case when approved then 'toBill' else 'unapproved' end`;
+
+function billedEarnings(isWanted: Expression<boolean>): RawBuilder<Earning> {
+  return sql`
+    select customer_id, project_id, member_id, date, minutes, amount, 'billed' as stage
+    from billed_hours where ${STANDS_BILLED} and ${isWanted}`;
+}
+
 /**
  * All billable hours: those that are billed as they were billed, and the others as a statement would price them now.
  * Reports and projects' pages read these, so they agree with the statements. `isWanted` must take whole months.
  */
-export function earningDays(isWanted: Expression<boolean>): RawBuilder<EarningDay> {
+export function earningsByDay(isWanted: Expression<boolean>): RawBuilder<Earning> {
   return sql`(
-    select customer_id, project_id, member_id, date, minutes, amount, 'billed' as stage
-    from billed_hours where ${STANDS_BILLED} and ${isWanted}
+    ${billedEarnings(isWanted)}
     union all
-    select customer_id, project_id, member_id, date, minutes, amount, case when approved then 'toBill' else 'unapproved' end
-    from ${withAmounts(unbilledHours(isWanted))} as unbilled
+    select customer_id, project_id, member_id, date, minutes, amount, ${STAGE_OF_UNBILLED}
+    from ${withAmounts(unbilledHours(isWanted))} as day
+  )`;
+}
+
+/** The same, and quicker, for a reader who needs only the month of each date. */
+export function earningsByMonth(isWanted: Expression<boolean>): RawBuilder<Earning> {
+  return sql`(
+    ${billedEarnings(isWanted)}
+    union all
+    select customer_id, project_id, member_id, start, minutes, amount, ${STAGE_OF_UNBILLED}
+    from ${linesOf(unbilledHours(isWanted))} as line
   )`;
 }

@@ -22,6 +22,19 @@ test("a report, a statement and a project's page agree to the cent", async ({ co
   expect([report.figures[0], statement.hoursAmount, page.toBill.hoursAmount]).toEqual([62_51, 62_51, 62_51]);
 });
 
+test("the page of a long project agrees with the report too", async ({ company }) => {
+  const { hr } = company;
+  const { projectId } = await apolloForGlobex(hr);
+  await aBillingRate(hr, { projectId, perHour: 62_50 });
+  await approvedHours(company, projectId, { "2026-01-12": 15 });
+  await approvedHours(company, projectId, { "2026-12-01": 15, "2026-12-02": 15, "2026-12-03": 15 });
+
+  const report = await reportOf(hr, { ...REVENUE, start: "2026-01-01" });
+  const page = await projectSpend(hr, projectId, "toBill { hoursAmount }");
+
+  expect([report.figures[0], page.toBill.hoursAmount]).toEqual([62_51, 62_51]);
+});
+
 test("a day has the same revenue in a report of any period", async ({ company }) => {
   const { projectId } = await apolloForGlobex(company.hr);
   await aBillingRate(company.hr, { projectId, perHour: 62_50 });

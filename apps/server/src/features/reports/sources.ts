@@ -6,7 +6,7 @@ import type { Task } from "../../context/context.ts";
 import { shownName } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
-import { earningDays } from "../recharge/priced-hours.ts";
+import { earningsByDay } from "../recharge/priced-hours.ts";
 import { rechargeableExpenses } from "../recharge/rechargeable-expenses.ts";
 import { attendanceSource } from "./attendance-source.ts";
 import { utilisationSource } from "./utilisation-source.ts";
@@ -62,7 +62,7 @@ function revenueSource({ start, end, approvedOnly }: ReportQuery): RawBuilder<un
     from (
       select member_id, date, project_id, customer_id, coalesce(sum(amount), 0)::bigint as revenue,
         sum(minutes) as billable, coalesce(sum(minutes) filter (where amount is null), 0) as unpriced
-      from ${earningDays(inWholeMonths)} as earning
+      from ${earningsByDay(inWholeMonths)} as earning
       where ${approvedOnly ? sql`stage <> 'unapproved'` : sql`true`}
       group by member_id, date, project_id, customer_id
       having sum(minutes) <> 0

@@ -2,16 +2,17 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import { priceOfHours, type BillingStage, type PricedTime } from "@hr/rules/recharge/hours-price";
 import { spendOf, type Charges, type ProjectBudget, type Spend } from "@hr/rules/recharge/project-spend";
+import type { TimeGrouping } from "@hr/rules/reports/report-types";
 import { sumOf } from "@hr/rules/sum";
 import { sql, type NotNull } from "kysely";
 import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
 import { usesBillingRates } from "../../accounts/project-flags.ts";
-import { earningDays } from "../priced-hours.ts";
+import { earningsByDay, earningsByMonth } from "../priced-hours.ts";
 import { rechargeableExpenses } from "../rechargeable-expenses.ts";
 
-/** What projects' customers are charged, day by day. */
-export interface DailyCharges {
+/** What projects' customers are charged, and when. */
+export interface DatedCharges {
   hours: (PricedTime & { projectId: string; date: CalendarDate; stage: BillingStage })[];
   expenses: { projectId: string; date: CalendarDate; amount: MinorUnits }[];
 }
@@ -25,9 +26,11 @@ export interface Spending {
 /** For a query on `projects`. */
 export const LOGGED_MINUTES = sql<number>`(select coalesce(sum(minutes), 0) from time_entries where project_id = projects.id)`;
 
-export async function loadDailyCharges(db: Db, projectIds: string[]): Promise<DailyCharges> {
+/** The dates are exact enough to be added up by `span`. */
+export async function loadDatedCharges(db: Db, projectIds: string[], span: TimeGrouping): Promise<DatedCharges> {
+  const earnings = span === "month" ? earningsByMonth : earningsByDay;
   const hours = await db
-    .selectFrom(earningDays(sql`project_id = ${anyOf(projectIds)}`).as("day"))
+    .selectFrom(earnings(sql`project_id = ${anyOf(projectIds)}`).as("day"))
     .select(["projectId", "date", "stage"])
     .select([sql<number>`sum(minutes)`.as("minutes"), sql<number | null>`sum(amount)::bigint`.as("amount")])
     .groupBy(["date", "projectId", "stage", sql`amount is null`])
@@ -41,7 +44,7 @@ export async function loadDailyCharges(db: Db, projectIds: string[]): Promise<Da
   return { hours, expenses };
 }
 
-export function addUpCharges({ hours, expenses }: DailyCharges): Charges {
+export function addUpCharges({ hours, expenses }: DatedCharges): Charges {
   return { ...priceOfHours(hours), recharged: sumOf(expenses, ({ amount }) => amount) };
 }
 
@@ -60,9 +63,9 @@ export async function withSpend<Project extends ProjectBudget & { id: string; lo
 
 async function loadCharges(db: Db, projectIds: string[]): Promise<Map<string, Charges>> {
   if (projectIds.length === 0 || !(await usesBillingRates(db))) return new Map();
-  const daily = await loadDailyCharges(db, projectIds);
-  const hours = Map.groupBy(daily.hours, ({ projectId }) => projectId);
-  const expenses = Map.groupBy(daily.expenses, ({ projectId }) => projectId);
+  const dated = await loadDatedCharges(db, projectIds, "month");
+  const hours = Map.groupBy(dated.hours, ({ projectId }) => projectId);
+  const expenses = Map.groupBy(dated.expenses, ({ projectId }) => projectId);
   return new Map(
     projectIds.map((id) => [id, addUpCharges({ hours: hours.get(id) ?? [], expenses: expenses.get(id) ?? [] })]),
   );

@@ -1,12 +1,13 @@
 import { can } from "@hr/rules/accounts/access";
-import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
 import { NO_PRICE, priceOfHours, type BillingStage, type HoursPrice } from "@hr/rules/recharge/hours-price";
 import {
   historyOf,
   marginOf,
+  spanOfHistory,
   spendOf,
   type Charges,
+  type DailySpend,
   type Spend,
   type SpendHistory,
 } from "@hr/rules/recharge/project-spend";
@@ -17,16 +18,11 @@ import { notAllowed } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
 import { usesBillingRates } from "../../accounts/project-flags.ts";
 import { unbilledExpenses } from "../unbilled-lines.ts";
-import { addUpCharges, loadDailyCharges, type DailyCharges } from "./charges.ts";
+import { addUpCharges, loadDatedCharges, type DatedCharges } from "./charges.ts";
 import { loadCosts, type ProjectCosts } from "./costs.ts";
 import { selectFollowedProjects, type FollowedProject } from "./followed-projects.ts";
 
 type StageHours = HoursPrice & { minutes: number };
-
-interface DailySpend {
-  date: CalendarDate;
-  spent: number;
-}
 
 interface ProjectPage extends FollowedProject, Record<BillingStage, StageHours> {
   spend: Spend;
@@ -43,20 +39,22 @@ export async function loadProjectPage(context: MemberContext, id: string): Promi
     .where("projects.id", "=", id)
     .executeTakeFirstOrThrow(notAllowed);
 
-  const daily = await loadDailyCharges(db, [id]);
-  const charges = (await usesBillingRates(db)) ? addUpCharges(daily) : null;
+  const loggedDays = await loadLoggedDays(db, id);
+  const span = spanOfHistory(loggedDays);
+  const dated = await loadDatedCharges(db, [id], span);
+  const charges = (await usesBillingRates(db)) ? addUpCharges(dated) : null;
   const costs = can(member, "costRates.manage") ? await loadCosts(db, id) : null;
   const spend = spendOf(project, charges);
 
   function hoursAt(stage: BillingStage): StageHours {
-    const hours = daily.hours.filter((day) => day.stage === stage);
+    const hours = dated.hours.filter((day) => day.stage === stage);
     return { ...(charges ? priceOfHours(hours) : NO_PRICE), minutes: sumOf(hours, ({ minutes }) => minutes) };
   }
 
   return {
     ...project,
     spend,
-    history: historyOf(spend.unit === "money" ? chargedDays(daily) : await loadLoggedDays(db, id)),
+    history: historyOf(spend.unit === "money" ? chargedDays(dated) : loggedDays, span),
     billed: hoursAt("billed"),
     toBill: hoursAt("toBill"),
     unapproved: hoursAt("unapproved"),
@@ -65,7 +63,7 @@ export async function loadProjectPage(context: MemberContext, id: string): Promi
   };
 }
 
-function chargedDays({ hours, expenses }: DailyCharges): DailySpend[] {
+function chargedDays({ hours, expenses }: DatedCharges): DailySpend[] {
   return [...hours, ...expenses].map(({ date, amount }) => ({ date, spent: amount ?? 0 }));
 }
 
@@ -83,8 +81,12 @@ function loadLoggedDays(db: Db, projectId: string): Promise<DailySpend[]> {
  * later difference counts for the first of those projects.
  */
 async function loadExpensesToBill(db: Db, projectId: string): Promise<MinorUnits> {
-  const ids = sql`any(array(select id from expense_parts where project_id = ${projectId} and customer_id is not null))`;
+  const ids = sql`any(array(select id from candidate))`;
   const { rows } = await sql<{ amount: MinorUnits | null }>`
+    with candidate as (
+      select id from expense_parts as part
+      where project_id = ${projectId} and (rechargeable or exists (select from billed_lines where expense_id = part.id and not undone))
+    )
     select sum(case when times_billed = 0 then own_amount when is_first then amount end)::bigint as amount
     from ${unbilledExpenses(db, sql`expense_id = ${ids}`)} as line
     join (
