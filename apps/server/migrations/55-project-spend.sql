@@ -19,5 +19,8 @@ call keep_apart('budget_notices');
 create index time_entries_by_project on time_entries (org_id, project_id, date) include (member_id, minutes, billable);
 drop index time_entries_to_bill;
 
+drop index billed_hours_of_projects;
+create index billed_hours_of_projects on billed_hours (org_id, project_id, date) include (member_id, minutes, amount, statement_id);
+
 create index expenses_by_project on expenses (org_id, project_id) where project_id is not null;
 create index timesheet_weeks_not_approved on timesheet_weeks (org_id, week_start, member_id) where status <> 'approved';

@@ -91,7 +91,12 @@ export function unbilledHours(isWanted: Expression<boolean>): RawBuilder<DailyHo
  * the periods billed before, so that hours which were approved or changed since are not lost.
  */
 export function selectUnbilledHours(context: MemberContext, { customerId, start, end }: StatementScope) {
-  const isWanted = sql<boolean>`${inScope(context, "expenses.view", "hours.memberId")} and project_id = any(array(
+  const isVisible = inScope(context, "expenses.view", "hours.memberId");
+  const isCovered = sql`(
+    date between ${start} and ${end}
+    or date <@ (select days from (${BILLED_PERIODS}) as period where customer_id = ${customerId})
+  )`;
+  const isWanted = sql<boolean>`${isVisible} and ${isCovered} and project_id = any(array(
     select id from projects where customer_id = ${customerId}
     union select project_id from billed_hours where customer_id = ${customerId}
   ))`;
@@ -99,8 +104,7 @@ export function selectUnbilledHours(context: MemberContext, { customerId, start,
     .selectFrom(unbilledHours(isWanted).as("entry"))
     .selectAll()
     .where("customerId", "=", customerId)
-    .where("approved", "=", true)
-    .where((eb) => eb.or([eb.between("date", start, end), eb("earlier", "=", true)]));
+    .where("approved", "=", true);
 }
 
 // Most days are billed in full. Comparing each project's daily totals first spares comparing them person by person.
