@@ -91,6 +91,13 @@ function seriesOf({ label, muted, holds }: Slice): Series {
 }
 
 function seriesOfMeasures({ type }: ReportQuery, { language }: Wording): Series[] {
+  if (type === "utilisation") {
+    const unused = ({ figures: [billed = 0, available = 0] }: Cell): number => Math.max(0, available - billed);
+    return [
+      { label: REPORT_WORDS.billable[language], muted: false, valueOf: mainFigureOf },
+      { label: REPORT_WORDS.otherAvailable[language], muted: true, valueOf: unused },
+    ];
+  }
   if (type !== "hours") {
     return [{ label: REPORT_WORDS[OUTLINES[type].measures[0]][language], muted: false, valueOf: mainFigureOf }];
   }

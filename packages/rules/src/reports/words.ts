@@ -35,6 +35,7 @@ export const REPORT_WORDS = {
   notBillable: { en: "Not billable", it: "Non fatturabili" },
   billableShare: { en: "Billable share", it: "Quota fatturabile" },
   available: { en: "Available", it: "Disponibili" },
+  otherAvailable: { en: "Other available hours", it: "Altre ore disponibili" },
   unpriced: { en: "Without a rate", it: "Senza tariffa" },
   noRate: { en: "No rate", it: "Senza tariffa" },
   amount: { en: "Amount", it: "Importo" },

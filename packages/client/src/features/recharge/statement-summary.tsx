@@ -1,3 +1,4 @@
+import { mentionsRates } from "@hr/rules/recharge/hours-price";
 import { STATEMENT_FORMATS, type StatementFormat } from "@hr/rules/recharge/statement";
 import type { ReactNode } from "react";
 import { Header } from "../../navigation/header.tsx";
@@ -20,7 +21,8 @@ export function StatementSummary({ statement, linesOf, startExport }: Props): Re
   const { moment, period } = useFormat();
   const bills = useCan("recharge.bill");
   const { customerName, invoiceReference, undo } = statement;
-  const draftCaption = t(bills ? "toRecharge" : "teamsPart");
+  const wholeCaption = mentionsRates(statement) ? "unbilled" : "toRecharge";
+  const draftCaption = t(bills ? wholeCaption : "teamsPart");
 
   return (
     <>
