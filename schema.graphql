@@ -2820,6 +2820,13 @@ type Logo {
   width: Int!
 }
 
+enum MailStatus {
+  delayed
+  refused
+  undelivered
+  waiting
+}
+
 type Member {
   employed: Boolean!
   id: Id!
@@ -3398,6 +3405,11 @@ type Mutation {
   requestLeave(input: LeaveInput!): Id!
   requestTrip(input: TripInput!): Id!
   requestTripChange(id: Id!, input: TripChangeInput!): Id!
+
+  """
+  Writes again to someone whose mail was given up, at the same address or at a corrected one.
+  """
+  resendMail(email: String!, id: Id!): Boolean!
   resubmitTrip(id: Id!, input: TripInput!): Id!
   returnWeek(id: Id!, reason: String!): Id!
   reviewRechargeLines(expenseIds: [Id!]!): Int!
@@ -4191,6 +4203,11 @@ type Person {
 
   """What payroll gets."""
   legalName: String!
+
+  """
+  Of an invitation that has not been sent, or of an address that the mail server has refused.
+  """
+  mailStatus: MailStatus
   managedSiteIds: [Id!]!
 
   """Their names, as one text."""
@@ -4777,7 +4794,16 @@ type Query {
   payrollPeople(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", selection: MonthSelection!, table: TableInput): PayrollPersonPage!
   payrollPerson(id: Id!, selection: MonthSelection!): PayrollPerson!
   payrollSettings: PayrollSettings!
-  people(filter: PeopleFilter, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated], table: TableInput): PersonPage!
+  people(
+    filter: PeopleFilter
+
+    """Keeps those whose mail was given up."""
+    mailFailed: Boolean! = false
+    page: PageInput! = {limit: 50, offset: 0}
+    search: String! = ""
+    statuses: [PersonStatus!]! = [notInvited, invited, joined, deactivated]
+    table: TableInput
+  ): PersonPage!
   peopleFilterChoices: PeopleFilterChoices!
 
   """What the caller may do with one person's records."""
@@ -4876,6 +4902,7 @@ type Query {
   unapprovedHours(scope: RechargeScope!): UnapprovedHours!
   unbilledCustomers(page: PageInput! = {limit: 50, offset: 0}, table: TableInput): UnbilledCustomerPage!
   uninvitedCount: Int!
+  unsentMail: UnsentMail!
   viewer: Viewer!
   waitingPunches(month: Month, page: PageInput! = {limit: 50, offset: 0}): WaitingPunchesPage!
   workflows: [Workflow!]!
@@ -6148,6 +6175,14 @@ type UnreadableLine {
 
   """The refusal's values, as JSON."""
   values: String!
+}
+
+"""How many people have each mailStatus."""
+type UnsentMail {
+  delayed: Int!
+  refused: Int!
+  undelivered: Int!
+  waiting: Int!
 }
 
 type Upload {

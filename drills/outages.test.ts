@@ -1,10 +1,10 @@
-import { randomUUID } from "node:crypto";
-import { rename, symlink, writeFile } from "node:fs/promises";
+import { requestIdOf } from "@hr/rules/request-id";
 import { SEND_CODE, WITH_CODE } from "@hr/testing/accounts";
 import { refusalOf } from "@hr/testing/api-user";
 import { waitingFor } from "@hr/testing/approvals";
 import { aReportOfThree, EXPORT_REPORT } from "@hr/testing/expense-export";
 import { anExpense, submitExpense } from "@hr/testing/expenses";
+import { aReceipt } from "@hr/testing/receipts";
 import { expect } from "vitest";
 import { expectAllStored } from "./rig/compare.ts";
 import { awaitExport } from "./rig/exports.ts";
@@ -13,21 +13,7 @@ import { aSimulatedPhone } from "./rig/simulated-phone.ts";
 import { attachPhoto, saveExpense } from "./rig/writes.ts";
 
 const DATE = "2026-11-02";
-const UNSENT_MAIL = "select from graphile_worker.jobs where task_identifier = 'sendMail'";
-
-/** Puts a plain file in the folder's place. Permissions would not stop a server that runs as root. */
-async function whileUnwritable(folder: string, work) {
-  const elsewhere = `${folder}-${randomUUID()}`;
-  await rename(folder, elsewhere);
-  await writeFile(folder, "");
-  try {
-    return await work();
-  } finally {
-    // A link replaces the file in one step. In a gap between two, a retry could make a new, empty folder.
-    await symlink(elsewhere, `${folder}-link`);
-    await rename(`${folder}-link`, folder);
-  }
-}
+const UNSENT_MAIL = "select id from graphile_worker.jobs where task_identifier = 'sendMail'";
 
 test("a request made while SMTP is down is stored, and mailed once when it is back", async ({
   database,
@@ -38,8 +24,10 @@ test("a request made while SMTP is down is stored, and mailed once when it is ba
   mail.down = true;
 
   const reportId = await submitExpense(employee, await anExpense(employee, { date: DATE }));
-  await expect.poll(() => database.rows(`${UNSENT_MAIL} and last_error is not null`)).not.toEqual([]);
+  await expect.poll(() => database.rows(`${UNSENT_MAIL} and run_at > now()`)).not.toEqual([]);
   mail.down = false;
+  // The retry is a minute away.
+  await database.rows(`select graphile_worker.reschedule_jobs(array(${UNSENT_MAIL}), run_at => now())`);
 
   await expect.poll(() => database.rows(UNSENT_MAIL)).toEqual([]);
   expect(mail.subjectsTo(manager).filter((subject) => subject.includes("Emma"))).toHaveLength(1);
@@ -73,7 +61,7 @@ test("a photo waits on the phone while the file store is unwritable, and holds u
   await attachPhoto(app, await saveExpense(app, { date: DATE, amount: 12_00 }));
   await saveExpense(app, { date: DATE, amount: 3_00 });
 
-  await whileUnwritable(installation.filesFolder, async () => {
+  await installation.storage.whileDown(async () => {
     app.goOnline();
     await expect.poll(app.states).toEqual(["retrying"]);
   });
@@ -89,8 +77,48 @@ test("an export ends as failed while the file store is unwritable, and works aft
   const id = await aReportOfThree(company);
   const exportReport = async () => awaitExport(employee, await employee.send(EXPORT_REPORT, { id, format: "xlsx" }));
 
-  const during = await whileUnwritable(installation.filesFolder, exportReport);
+  const during = await installation.storage.whileDown(exportReport);
   const afterwards = await exportReport();
 
   expect([during.status, afterwards.status]).toEqual(["failed", "ready"]);
+});
+
+test("the id in the answer to a failed upload finds its cause in the log", async ({ installation, company }) => {
+  const { link } = await company.employee.send("mutation { createUpload { link } }");
+
+  const answer = await installation.storage.whileDown(() =>
+    fetch(installation.url + link, { method: "PUT", body: "a" }),
+  );
+
+  await expect
+    .poll(() => installation.loggedFor(answer.headers.get("x-request-id")))
+    .toEqual(["A file request failed."]);
+});
+
+test("the id in the answer to a failed query finds its cause in the log", async ({ installation, company }) => {
+  const { employee } = company;
+  const id = await aReceipt(employee, await anExpense(employee, { date: DATE }));
+  const request = {
+    method: "POST",
+    headers: { authorization: `Bearer ${employee.token}`, "content-type": "application/json" },
+    body: JSON.stringify({ query: `{ receiptPage(id: "${id}", number: 1) { pageCount } }` }),
+  };
+
+  const answer = await installation.storage.whileDown(() => fetch(`${installation.url}/graphql`, request));
+
+  const [{ extensions }] = (await answer.json()).errors;
+  await expect.poll(() => installation.loggedFor(extensions.requestId)).toEqual(["A request failed."]);
+});
+
+test("a failed export is logged under the id that the app shows", async ({ installation, company }) => {
+  const { employee } = company;
+  const id = await aReportOfThree(company);
+
+  const exportId = await installation.storage.whileDown(async () => {
+    const started = await employee.send(EXPORT_REPORT, { id, format: "xlsx" });
+    await awaitExport(employee, started);
+    return started;
+  });
+
+  await expect.poll(() => installation.loggedFor(requestIdOf(exportId))).toEqual(["An export failed."]);
 });

@@ -2,7 +2,17 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    include: ["drills/*.test.ts"],
+    projects: [
+      { extends: true, test: { name: "folder", include: ["drills/*.test.ts"], exclude: ["drills/bucket.test.ts"] } },
+      {
+        extends: true,
+        test: {
+          name: "bucket",
+          include: ["drills/{bucket,outages,killed-worker,queued-writes}.test.ts"],
+          provide: { storage: "bucket" },
+        },
+      },
+    ],
     globalSetup: "e2e/build-web-app.ts",
     // One installation at a time: two servers take up to 36 database connections.
     maxWorkers: 1,

@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { invite } from "@hr/testing/people";
+import { invite, UNSENT_MAIL } from "@hr/testing/people";
 import { expect, test } from "@playwright/test";
 import { choose, press, server, shown, signIn } from "./web-app.ts";
 
@@ -14,6 +14,7 @@ test("HR works through a long list of people at a desk", async ({ page }) => {
   await invite(hr, { name: "Zoe Adams", department: "Legal" });
   // These are more than the first page holds.
   await Promise.all(Array.from({ length: 55 }, (_, index) => hireForSales(hr, 11 + index)));
+  await expect.poll(() => hr.send(UNSENT_MAIL)).toMatchObject({ waiting: 0 });
   await signIn(page, hr, "/people");
 
   await test.step("twenty rows are in view, by surname", async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createThrowawayDatabase } from "@hr/server/dev/local-database.ts";
+import { memoryMailer } from "@hr/server/dev/memory-mailer.ts";
 import { standIns } from "@hr/server/dev/stand-ins.ts";
 import { onBehalfOf } from "@hr/server/src/context/context.ts";
 import { createServer } from "@hr/server/src/create-server.ts";
@@ -17,6 +18,7 @@ export async function startDatabase() {
   const { runtime, close } = await createServer({
     ...standIns(),
     database,
+    mailer: memoryMailer(),
     secret: SECRET,
     log: createLog(),
     publicUrl: "http://hr.example",

@@ -1,5 +1,5 @@
 import { withApiUsers } from "@hr/testing/api-user";
-import { test as base } from "vitest";
+import { inject, test as base } from "vitest";
 import { startDatabase } from "./database.ts";
 import { startInstallation } from "./installation.ts";
 
@@ -12,7 +12,7 @@ export const test = base
     return database;
   })
   .extend("installation", { scope: "file" }, async ({ database }, { onCleanup }) => {
-    const installation = await startInstallation(database.url);
+    const installation = await startInstallation(database.url, inject("storage"));
     onCleanup(() => installation.close());
     return installation;
   })

@@ -6,6 +6,7 @@ import pg from "pg";
 import { startProxy } from "./loopback-proxy.ts";
 import { startMailServer } from "./mail-server.ts";
 import { spawnServer } from "./server-process.ts";
+import { STORAGES } from "./storage.ts";
 
 export const SECRET = randomBytes(32).toString("hex");
 
@@ -16,12 +17,14 @@ async function startDatabaseProxy(databaseUrl: string) {
   return Object.assign(proxy, { url: `postgres://127.0.0.1:${proxy.port}/${database}?${login}` });
 }
 
-/** What an operator sets up around a database: a folder, a mail server, and a load balancer before the servers. */
-export async function startInstallation(databaseUrl: string) {
+/** What an operator sets up around a database: storage, a mail server, and a load balancer before the servers. */
+export async function startInstallation(databaseUrl: string, storageKind = "folder") {
   const processes = [];
   const servers = new Set();
   let turn = 0;
   const folder = await mkdtemp(join(tmpdir(), "hr-drill-"));
+  const filesFolder = join(folder, "files");
+  const storage = await STORAGES[storageKind](filesFolder);
   const mail = await startMailServer();
   const balancer = await startProxy(() => {
     const ports = [...servers].flatMap(({ port }) => port ?? []);
@@ -31,7 +34,7 @@ export async function startInstallation(databaseUrl: string) {
   const url = `http://127.0.0.1:${balancer.port}`;
 
   const settings = {
-    FILES_FOLDER: join(folder, "files"),
+    ...storage.settings,
     SECRET,
     PUBLIC_URL: url,
     HOST: "127.0.0.1",
@@ -44,9 +47,9 @@ export async function startInstallation(databaseUrl: string) {
     SEND_PUSH: "false",
   };
 
-  async function startServer(role = "all") {
+  async function startServer(role = "all", ownSettings = {}) {
     const databaseLine = await startDatabaseProxy(databaseUrl);
-    const started = spawnServer({ ...settings, ROLE: role, DATABASE_URL: databaseLine.url });
+    const started = spawnServer({ ...settings, ...ownSettings, ROLE: role, DATABASE_URL: databaseLine.url });
     proxies.push(databaseLine);
     processes.push(started);
     const port = await started.ready;
@@ -62,13 +65,17 @@ export async function startInstallation(databaseUrl: string) {
 
   return {
     url,
-    filesFolder: settings.FILES_FOLDER,
+    filesFolder,
+    storage,
     mail,
     balancer,
     startServer,
+    /** The messages that any server has logged under a request's id. */
+    loggedFor: (id: string) =>
+      processes.flatMap(({ log }) => log.filter(({ requestId }) => requestId === id).map(({ msg }) => msg)),
     async close() {
       await Promise.all(processes.map(({ kill }) => kill()));
-      await Promise.all([...proxies, mail].map((listener) => listener.close()));
+      await Promise.all([...proxies, mail, storage].map((listener) => listener.close()));
       await rm(folder, { recursive: true });
       if (processes.some(({ hasCrashed }) => hasCrashed())) throw new Error("A server ended without being killed.");
     },

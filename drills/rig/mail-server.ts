@@ -8,11 +8,12 @@ export async function startMailServer() {
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     onConnect(_session, answer) {
+      mail.mostConnections = Math.max(mail.mostConnections, server.connections.size);
       answer(mail.down ? Object.assign(new Error("Down."), { responseCode: 421 }) : null);
     },
     onData(stream, { envelope }, answer) {
       text(stream).then((content) => {
-        received.push({ to: envelope.rcptTo[0].address, subject: content.match(/^Subject: (.*)/m)[1] });
+        received.push({ to: envelope.rcptTo[0].address, subject: content.match(/^Subject: (.*)/m)[1], at: Date.now() });
         answer();
       }, answer);
     },
@@ -24,6 +25,12 @@ export async function startMailServer() {
   const mail = {
     url: `smtp://127.0.0.1:${server.server.address().port}`,
     down: false,
+    mostConnections: 0,
+    mostInAMinute: () =>
+      Math.max(
+        0,
+        ...received.map((first) => received.filter(({ at }) => at >= first.at && at < first.at + 60_000).length),
+      ),
     subjectsTo: ({ email }) => received.filter(({ to }) => to === email).map(({ subject }) => subject),
     lastCodeTo: (person) =>
       mail

@@ -8,10 +8,12 @@ export function spawnServer(settings) {
     env: settings,
     stdio: ["ignore", "pipe", "inherit"],
   });
+  const log = [];
   const exit = once(child, "exit");
   const ready = new Promise<number | undefined>((resolve, reject) => {
     child.once("exit", () => reject(new Error("The server did not start.")));
     createInterface(child.stdout).on("line", (line) => {
+      if (line.includes('"requestId"')) log.push(JSON.parse(line));
       if (line.includes('"msg":"Ready."')) resolve(JSON.parse(line).address?.port);
       if (line.includes('"msg":"The server crashed."')) console.error(line);
     });
@@ -19,6 +21,7 @@ export function spawnServer(settings) {
 
   return {
     ready,
+    log,
     hasCrashed: () => child.exitCode !== null,
     async kill() {
       child.kill("SIGKILL");

@@ -17,7 +17,7 @@ test("a spreadsheet of 120 people becomes a company that they can sign in to", a
   await press(page, "Import");
   await press(page, "Invite them");
 
-  await expect(shown(page, "120 invitations sent")).toBeVisible();
+  await expect(shown(page, "Sending 120 invitations")).toBeVisible();
   const newcomer = await browser.newPage();
   await signIn(newcomer, { email: `person14@${domain}` });
   await expect(newcomer.getByRole("navigation")).toContainText("Giulia D'Angelo");

@@ -1,9 +1,11 @@
+import { randomUUID } from "node:crypto";
+import { requestIdOf } from "@hr/rules/request-id";
 import { pino, type DestinationStream, type Logger } from "pino";
 import { z } from "zod";
 
 const MAX_CAUSES = 3;
 
-/** What Node, PostgreSQL and SMTP say about a failure without quoting anybody's data. */
+/** What Node, PostgreSQL, SMTP, OAuth and S3 say about a failure without quoting anybody's data. */
 const safeDetails = z
   .object({
     code: z.union([z.string(), z.number()]),
@@ -13,6 +15,12 @@ const safeDetails = z
     constraint: z.string(),
     routine: z.string(),
     responseCode: z.number(),
+    /** Of a mail server's reply, only the codes that it starts with, as in "550 5.1.1". */
+    response: z
+      .string()
+      .transform((reply) => reply.match(/^\d{3}([ -]\d\.\d+\.\d+)?/)?.[0])
+      .catch(undefined),
+    oauthError: z.string(),
   })
   .partial();
 
@@ -27,6 +35,11 @@ function describeError(error: unknown, causesLeft = MAX_CAUSES): object {
     frames: frames.map((line) => line.trim()),
     cause: cause && causesLeft > 0 ? describeError(cause, causesLeft - 1) : undefined,
   };
+}
+
+/** A fault is logged under this id, as `requestId`, and the person's error message shows it. */
+export function newRequestId(): string {
+  return requestIdOf(randomUUID());
 }
 
 /** The production log. Hand it an error as `{ err }`. */

@@ -7,21 +7,26 @@ import { expoPush } from "./features/notifications/push/expo-push.ts";
 import { noPush } from "./features/notifications/push/no-push.ts";
 import { tesseractReader } from "./features/receipts/reader/receipt-reader.ts";
 import { httpTrackers } from "./features/timesheets/connectors/http-trackers.ts";
-import { checkWritable, diskFileStore } from "./files/file-store.ts";
+import { openFileStore } from "./files/settings.ts";
 import { listen } from "./http/listen.ts";
 import { createLog } from "./log.ts";
-import { smtpMailer } from "./mail/mailer.ts";
+import { pacedMailer } from "./mail/paced-mailer.ts";
+import { mailLimitsOf, oauthClientOf } from "./mail/settings.ts";
+import { smtpMailer } from "./mail/smtp-mailer.ts";
+import { createMetricsApp } from "./metrics/metrics-app.ts";
 import { readSettings } from "./settings.ts";
 import { shutDown } from "./shut-down.ts";
 import { exitWithReason } from "./startup-error.ts";
 import { serveWebApp } from "./web-app.ts";
 
 const log = createLog();
+const clock = (): Date => new Date();
 
 async function main(): Promise<void> {
   const settings = readSettings(process.env);
-  const files = diskFileStore(settings.FILES_FOLDER);
-  await checkWritable(files);
+  const smtp = smtpMailer(settings.SMTP_URL, settings.MAIL_FROM, oauthClientOf(settings));
+  const mailLimits = mailLimitsOf(settings);
+  const files = await openFileStore(settings);
   const database = await openDatabase(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS);
   await migrate(database);
   const signUp = { openSignUp: settings.OPEN_SIGN_UP, founderEmail: settings.FOUNDER_EMAIL };
@@ -33,8 +38,8 @@ async function main(): Promise<void> {
 
   const server = await createServer({
     database,
-    clock: () => new Date(),
-    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    clock,
+    mailer: mailLimits ? pacedMailer(smtp, mailLimits, { database, clock, log }) : smtp,
     files,
     rateFeed: ecbRateFeed(settings.RATE_FEED_URL),
     push: settings.SEND_PUSH ? expoPush({ accessToken: settings.EXPO_ACCESS_TOKEN }, log) : noPush,
@@ -53,6 +58,9 @@ async function main(): Promise<void> {
   const stopSignal = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
   process.on("uncaughtException", crash);
 
+  if (settings.METRICS_PORT) {
+    await listen(createMetricsApp(server.app, database), settings.METRICS_HOST, settings.METRICS_PORT, "METRICS_");
+  }
   if (settings.ROLE !== "worker") {
     await serveWebApp(server.app);
     await listen(server.app, settings.HOST, settings.PORT);

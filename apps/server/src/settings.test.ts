@@ -7,7 +7,7 @@ const EXAMPLE = readFileSync(new URL("../../../.env.example", import.meta.url), 
 const GOOD = { ...parseEnv(EXAMPLE), SECRET: "q3Vh0c1Zk8yLw5RrT7mXb2NfJ9sAeD4uGi6oPzYxKjM=" };
 
 test(".env.example lists every setting", () => {
-  const listed = EXAMPLE.match(/(?<=^(# )?)[A-Z_]+(?==)/gm);
+  const listed = EXAMPLE.match(/(?<=^(# )?)[A-Z\d_]+(?==)/gm);
 
   expect(listed.toSorted()).toEqual(Object.keys(settings.shape).toSorted());
 });

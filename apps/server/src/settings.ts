@@ -1,5 +1,7 @@
 import { emailField } from "@hr/rules/input/fields";
 import { z } from "zod";
+import { fileSettings } from "./files/settings.ts";
+import { mailSettings } from "./mail/settings.ts";
 import { StartupError } from "./startup-error.ts";
 
 const MAKE_A_SECRET = "make one with `openssl rand -base64 32`";
@@ -22,13 +24,8 @@ export const settings = z.object({
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: "must be the web app's address" })
     .transform((url) => new URL(url).origin),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be like smtps://user:password@host:465" }),
-  MAIL_FROM: z
-    .string("must be the address that e-mails come from")
-    .min(3, "must be the address that e-mails come from"),
-  FILES_FOLDER: z
-    .string("must be the folder for receipts and documents")
-    .min(1, "must be the folder for receipts and documents"),
+  ...mailSettings.shape,
+  ...fileSettings.shape,
   RATE_FEED_URL: z
     .url({ protocol: /^https?$/, error: "must be the address of the central bank's XML file" })
     .default("https://www.ecb.europa.eu/stats/eurofxref/eurofxref-hist-90d.xml"),
@@ -36,6 +33,8 @@ export const settings = z.object({
   EXPO_ACCESS_TOKEN: z.string().optional(),
   PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(4000),
   HOST: z.string().default("0.0.0.0"),
+  METRICS_PORT: z.coerce.number("must be a port number").int().min(1).max(65_535).optional(),
+  METRICS_HOST: z.string().min(1, "must be an address of this machine").default("127.0.0.1"),
   TRUSTED_PROXIES: z
     .string()
     .default("")
@@ -55,7 +54,12 @@ export const settings = z.object({
 });
 
 export function readSettings(environment: NodeJS.ProcessEnv): z.output<typeof settings> {
-  const result = settings.safeParse(environment);
+  return parseSettings(settings, environment);
+}
+
+/** For a command that needs only some of the settings. */
+export function parseSettings<Settings>(schema: z.ZodType<Settings>, environment: NodeJS.ProcessEnv): Settings {
+  const result = schema.safeParse(environment);
   if (result.success) return result.data;
   const faults = result.error.issues.map((issue) => `${issue.path.join()} ${issue.message}.`);
   throw new StartupError([...faults, "The file .env.example lists every setting."].join("\n"));

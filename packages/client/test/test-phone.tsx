@@ -20,7 +20,7 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
     if (!online || !phone.reachesServer) throw new TypeError("Network request failed");
 
     const response = await realFetch(String(url), init);
-    if (!phone.losesReplyTo || !init.body.includes(phone.losesReplyTo + "(")) return response;
+    if (!phone.losesReplyTo || !init?.body?.includes(phone.losesReplyTo + "(")) return response;
     phone.losesReplyTo = null;
     throw new TypeError("Network request failed");
   }
@@ -74,15 +74,12 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
         pick: keepChosenFiles,
         has: async ({ key }) => keptBytes.has(key),
         uriOf: async ({ key }) => `file:///${key}`,
-        async upload({ key }, url) {
-          return (
-            await request(url, {
-              method: "PUT",
-              headers: { "content-type": "application/octet-stream" },
-              body: keptBytes.get(key),
-            })
-          ).status;
-        },
+        upload: ({ key }, url) =>
+          request(url, {
+            method: "PUT",
+            headers: { "content-type": "application/octet-stream" },
+            body: keptBytes.get(key),
+          }),
         remove: async ({ key }) => void keptBytes.delete(key),
         keys: async () => [...keptBytes.keys()],
       },

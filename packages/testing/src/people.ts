@@ -15,6 +15,8 @@ export const UNDO_BULK_CHANGE = "mutation ($id: Id!) { undoBulkChange(id: $id) {
 export const BULK_CHANGES = "{ bulkChanges { id field valueName people } }";
 export const CANCEL_EMAIL_CHANGE = "mutation ($id: Id!) { cancelEmailChange(id: $id) }";
 export const INVITE_AGAIN = "mutation ($id: Id!) { inviteAgain(id: $id) }";
+export const RESEND_MAIL = "mutation ($id: Id!, $email: String!) { resendMail(id: $id, email: $email) }";
+export const UNSENT_MAIL = "{ unsentMail { waiting delayed refused undelivered } }";
 export const TERMS =
   "query ($id: Id!) { terms(memberId: $id) { validFrom siteId exemptFromClocking pattern { morning afternoon } } }";
 

@@ -24,13 +24,13 @@ export const files: Files = {
   async upload({ key }, url, signal) {
     const headers = { "content-type": "application/octet-stream" };
     // iOS's default, a background session, waits for a lost network instead of failing, and would hold up the queue.
-    const { status } = await new File(folder, key).upload(url, {
+    const answer = await new File(folder, key).upload(url, {
       httpMethod: "PUT",
       headers,
       signal,
       sessionType: "foreground",
     });
-    return status;
+    return { status: answer.status, headers: new Headers(answer.headers) };
   },
   remove: async ({ key }) => new File(folder, key).delete(),
   keys: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),

@@ -1,8 +1,6 @@
-import { sql } from "kysely";
 import { endSessions, startSession } from "../../src/features/accounts/sessions.ts";
 import { setPassword } from "../../src/features/accounts/set-password.ts";
 import { ensureAccount } from "../../src/features/accounts/sign-in-with-code.ts";
-import { mailJob } from "../../src/mail/mail-job.ts";
 import type { Runtime } from "../../src/services.ts";
 import { seedApprovals } from "./approvals.ts";
 import { seedAttendance } from "./attendance.ts";
@@ -14,6 +12,7 @@ import { seedExtraTime } from "./extra-time.ts";
 import { seedKiosk } from "./kiosk.ts";
 import { seedLeave } from "./leave.ts";
 import { seedLogo } from "./logo.ts";
+import { seedMail } from "./mail.ts";
 import { seedMissingOuts } from "./month-grid.ts";
 import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
@@ -54,11 +53,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedReports(demo);
   await readOldNotices(demo);
   for (const email of Object.values(DEMO_SIGN_INS)) await giveDemoPassword(runtime, email);
-
-  // Weeks of old e-mails would bury the ones that matter.
-  await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs where task_identifier = ${mailJob.name}))`.execute(
-    db,
-  );
+  await seedMail(demo);
 }
 
 async function giveDemoPassword(runtime: Runtime, email: string): Promise<void> {

@@ -20,6 +20,7 @@ export interface Database {
   ownerPool: pg.Pool;
   /** Sees nothing until a transaction names its organisation. */
   tenant: Db;
+  tenantPool: pg.Pool;
   close: () => Promise<void>;
 }
 
@@ -89,6 +90,7 @@ export async function openDatabase(
     owner: queryBuilder(ownerPool),
     ownerPool,
     tenant: queryBuilder(tenantPool),
+    tenantPool,
     close: async () => {
       await Promise.all([ownerPool.end(), tenantPool.end()]);
     },

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { inOrganisation } from "../context/context.ts";
 import { exportsFolder } from "../exports/define-export.ts";
 import { defineJob } from "../jobs/job.ts";
+import { forgetUnusedAddresses } from "../mail/unsent-mail.ts";
 import { removeOrphanedFiles } from "./orphaned-files.ts";
 
 const EXPORT_MINUTES = 24 * 60;
@@ -20,6 +21,7 @@ export const expiryJob = defineJob({
       await db.deleteFrom("exports").where("requestedAt", "<", oldestExport).execute();
       await db.deleteFrom("attempts").where("madeAt", "<", addMinutes(now, -ATTEMPT_MINUTES)).execute();
       await db.deleteFrom("notices").where("createdAt", "<", addMinutes(now, -NOTICE_MINUTES)).execute();
+      await forgetUnusedAddresses(db);
     });
     await runtime.files.removeOlderThan(exportsFolder(orgId), oldestExport);
     await removeOrphanedFiles(runtime, orgId);

@@ -1,5 +1,6 @@
 import { rightsKey } from "@hr/rules/accounts/access";
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { requestIdOf } from "@hr/rules/request-id";
 import { z } from "zod";
 import { inOrganisation, onBehalfOf, type MemberContext, type Task } from "../context/context.ts";
 import { accountOf } from "../context/member-account.ts";
@@ -53,8 +54,9 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
         inOrganisation(runtime, orgId, async ({ db }) => {
           await db.updateTable("exports").set(change).where("id", "=", id).execute();
         });
+      const log = runtime.log.child({ requestId: requestIdOf(id), export: definition.name });
       if (attempt > ATTEMPTS_TO_PRODUCE) {
-        runtime.log.error({ export: definition.name }, "An export was given up: no worker lived to finish it.");
+        log.error("An export was given up: no worker lived to finish it.");
         await update({ status: "failed" });
         return;
       }
@@ -72,7 +74,7 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
       } catch (error) {
         // A fault may pass before the next attempt, and a refusal will not.
         if (attempt < ATTEMPTS_TO_PRODUCE && !(error instanceof Refusal)) throw error;
-        runtime.log.error({ err: error }, "An export failed.");
+        log.error({ err: error }, "An export failed.");
         await update({ status: "failed" });
       }
     },

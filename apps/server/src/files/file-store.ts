@@ -9,7 +9,7 @@ import { StartupError } from "../startup-error.ts";
 /** A file's bytes, whole or piece by piece. */
 export type FileContent = Uint8Array | AsyncIterable<Uint8Array>;
 
-interface StoredFile {
+export interface StoredFile {
   key: string;
   writtenAt: Date;
 }
@@ -42,7 +42,7 @@ async function writeToDisk(path: string, content: FileContent): Promise<void> {
   }
 }
 
-function nullIfMissing(error: NodeJS.ErrnoException): null {
+export function nullIfMissing(error: NodeJS.ErrnoException): null {
   if (error.code === "ENOENT") return null;
   throw error;
 }

@@ -17,6 +17,12 @@ test("a link gives the file as a download", async ({ server }) => {
   });
 });
 
+test("the app can ask whether a link works without getting the file", async ({ server }) => {
+  const response = await server.app.inject({ method: "HEAD", url: await aLinkTo(server, "org/1/a") });
+
+  expect([response.statusCode, response.body]).toEqual([200, ""]);
+});
+
 test("a link expires after 15 minutes", async ({ server }) => {
   const link = await aLinkTo(server, "org/1/a");
 

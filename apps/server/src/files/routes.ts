@@ -4,6 +4,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { create as contentDisposition } from "content-disposition";
 import type { FastifyInstance } from "fastify";
 import mime from "mime";
+import { sendFault } from "../http/send-fault.ts";
 import type { Runtime } from "../services.ts";
 import { isValidLink } from "./signed-links.ts";
 
@@ -19,7 +20,8 @@ export async function fileRoutes(app: FastifyInstance, runtime: Runtime): Promis
 
   // The link is checked before the body is read.
   app.addHook<FileRequest>("onRequest", (request, reply, done) => {
-    if (isValidLink(runtime, request.method, request.params["*"], request.query)) done();
+    const method = request.method === "HEAD" ? "GET" : request.method;
+    if (isValidLink(runtime, method, request.params["*"], request.query)) done();
     else void reply.code(403).send({ code: "LINK_EXPIRED" });
   });
 
@@ -27,14 +29,23 @@ export async function fileRoutes(app: FastifyInstance, runtime: Runtime): Promis
     // A sender may not read the answer until it has sent the rest.
     request.raw.resume();
     if (error instanceof Refusal) return reply.code(413).send({ code: error.code });
-    if (!request.raw.readableAborted) runtime.log.error({ err: error }, "A file request failed.");
-    return reply.code(500).send({ code: "SERVER_FAULT" });
+    if (!request.raw.readableAborted) request.log.error({ err: error }, "A file request failed.");
+    return sendFault(reply);
   });
 
   app.put<FileRequest>("/files/*", async (request, reply) => {
     checkFileSize(Number(request.headers["content-length"] ?? 0));
     await runtime.files.write(request.params["*"], withinSizeLimit(request.raw));
     return reply.code(204).send();
+  });
+
+  // A browser tells the app nothing about a download, so the app asks this first.
+  app.head<FileRequest>("/files/*", async (request, reply) => {
+    const size = await runtime.files.sizeOf(request.params["*"]);
+    return reply
+      .code(size === null ? 404 : 200)
+      .header("cache-control", "private, no-store")
+      .send();
   });
 
   app.get<FileRequest>("/files/*", async (request, reply) => {

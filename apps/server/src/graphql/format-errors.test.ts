@@ -9,9 +9,9 @@ import { formatError } from "./format-errors.ts";
 test("an unexpected error reaches the caller without its message", () => {
   const error = new GraphQLError("secret", { originalError: new Error('relation "secret" does not exist') });
 
-  expect(formatError(error, pino({ level: "silent" }))).toEqual({
+  expect(formatError(error, { id: "5f3a9c1e", log: pino({ level: "silent" }) })).toEqual({
     message: "The server could not finish this request.",
-    extensions: { code: "SERVER_FAULT" },
+    extensions: { code: "SERVER_FAULT", requestId: "5f3a9c1e" },
   });
 });
 
@@ -34,10 +34,9 @@ async function answerToFailing({ server, company }, statement) {
   const originalError = await inOrganisation(server.runtime, company.id, ({ db }) => statement.execute(db)).catch(
     (error) => error,
   );
-  const { extensions } = formatError(
-    new GraphQLError("Failed.", { originalError }),
-    pino({}, { write: (line) => lines.push(line) }),
-  );
+  const { extensions } = formatError(new GraphQLError("Failed.", { originalError }), {
+    log: pino({}, { write: (line) => lines.push(line) }),
+  });
   return { code: extensions.code, logged: lines.map((line) => JSON.parse(line).err.code) };
 }
 

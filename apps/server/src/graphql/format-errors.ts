@@ -1,14 +1,18 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
-import type { FastifyBaseLogger } from "fastify";
+import type { FastifyRequest } from "fastify";
 import { GraphQLError, Kind, type GraphQLFormattedError } from "graphql";
 import pg from "pg";
 import { notAllowed } from "../context/permissions.ts";
+import { graphqlErrors } from "../metrics/counters.ts";
 
 const FOREIGN_KEY_BREACH = "23503";
 const NO_PRIVILEGE = "42501";
 
 /** Refusals and faults in the request reach the caller. Anything else is logged and masked. */
-export function formatError(error: GraphQLError, log: FastifyBaseLogger): GraphQLFormattedError {
+export function formatError(
+  error: GraphQLError,
+  { id: requestId, log }: Pick<FastifyRequest, "id" | "log">,
+): GraphQLFormattedError {
   const cause = error.originalError ?? error;
   const logged = { err: cause, field: error.nodes?.find((node) => node.kind === Kind.FIELD)?.name.value };
   // It may also be a fault of ours, such as a row deleted too early, so it leaves a trace.
@@ -16,17 +20,20 @@ export function formatError(error: GraphQLError, log: FastifyBaseLogger): GraphQ
 
   const refusal = isDatabaseGuard(cause) ? notAllowed() : cause;
   if (refusal instanceof Refusal) {
+    graphqlErrors.inc({ kind: "refusal" });
     const { code, field, values } = refusal;
     return { message: code, path: error.path, extensions: { code, field, values } };
   }
   if (isFaultOfRequest(cause)) {
+    graphqlErrors.inc({ kind: "bad_request" });
     return { message: messageOf(cause), extensions: { code: "BAD_REQUEST" } };
   }
+  graphqlErrors.inc({ kind: "fault" });
   log.error(logged, "A request failed.");
   return {
     message: "The server could not finish this request.",
     path: error.path,
-    extensions: { code: "SERVER_FAULT" },
+    extensions: { code: "SERVER_FAULT", requestId },
   };
 }
 

@@ -15,6 +15,12 @@ export interface ApiRequest {
   revision?: number;
 }
 
+declare module "mercurius" {
+  interface MercuriusContext {
+    http: FastifyRequest;
+  }
+}
+
 /** The phone sends its token in a header. The browser's cookie counts only on requests from our own pages. */
 export function tokenOf({ http, runtime }: ApiRequest): string | undefined {
   const { authorization, origin, host } = http.headers;

@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 import { defaultFieldResolver, type GraphQLObjectType, type GraphQLResolveInfo, type GraphQLSchema } from "graphql";
+import { noteOperation } from "../metrics/requests.ts";
 import type { ApiRequest } from "./request.ts";
 
 const KEY_HEADER = "idempotency-key";
@@ -22,7 +23,10 @@ function wrapFields(
 ): void {
   for (const field of Object.values(type?.getFields() ?? {})) {
     const { resolve = defaultFieldResolver } = field;
-    field.resolve = (root, args, request, info) => resolve(root, wellFormed(args), prepare(request, info), info);
+    field.resolve = (root, args, request, info) => {
+      noteOperation(request.http, field.name);
+      return resolve(root, wellFormed(args), prepare(request, info), info);
+    };
   }
 }
 

@@ -31,9 +31,9 @@ export async function graphqlRoutes(app: FastifyInstance, runtime: Runtime): Pro
       keepAlive: 25_000,
       maxPayload: MAX_SOCKET_MESSAGE_BYTES,
     },
-    errorFormatter: ({ data, errors }) => ({
+    errorFormatter: ({ data, errors }, { http }) => ({
       statusCode: 200,
-      response: { data: data ?? null, errors: errors.map((error) => formatError(error, runtime.log)) },
+      response: { data: data ?? null, errors: errors.map((error) => formatError(error, http)) },
     }),
   });
   limitDocuments(app);

@@ -2,6 +2,7 @@ import cookie from "@fastify/cookie";
 import helmet from "@fastify/helmet";
 import Fastify, { LogController, type FastifyInstance } from "fastify";
 import { sql } from "kysely";
+import { newRequestId } from "../log.ts";
 import type { Services } from "../services.ts";
 import { closeConnectionsOnShutdown } from "./close-connections.ts";
 
@@ -15,7 +16,8 @@ export async function createApp({ database, log, publicUrl, trustedProxies }: Se
   const app = Fastify({
     loggerInstance: log,
     // Request lines are not logged: file links carry their signature in the address.
-    logController: new LogController({ disableRequestLogging: true }),
+    logController: new LogController({ disableRequestLogging: true, requestIdLogLabel: "requestId" }),
+    genReqId: newRequestId,
     trustProxy: trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -9,10 +9,11 @@ export function portFailures(port: number, setting: string): Record<string, stri
   };
 }
 
-export async function listen(app: FastifyInstance, host: string, port: number): Promise<void> {
-  const notOurs = `${host} is not an address of this machine: change HOST.`;
+/** The prefix is that of the two settings, as in `METRICS_HOST` and `METRICS_PORT`. */
+export async function listen(app: FastifyInstance, host: string, port: number, prefix = ""): Promise<void> {
+  const notOurs = `${host} is not an address of this machine: change ${prefix}HOST.`;
   const reasons: Record<string, string> = {
-    ...portFailures(port, "PORT"),
+    ...portFailures(port, `${prefix}PORT`),
     EADDRNOTAVAIL: notOurs,
     ENOTFOUND: notOurs,
   };

@@ -32,11 +32,19 @@ interface JobDefinition<Payload> {
   run: (context: JobContext, payload: Payload) => Promise<void>;
 }
 
+interface Placement {
+  delayMinutes?: number;
+  /** Runs only when nothing else of its lane is due. */
+  goesLast?: boolean;
+  /** The jobs of one queue run one at a time, however many servers there are. */
+  queue?: string;
+}
+
 interface EnqueuableJob<Payload> extends Job {
   /** The job exists only if the caller's transaction commits. */
   enqueue: (context: OrganisationContext, payload: Payload) => Promise<void>;
   /** A job for each payload, in one statement. */
-  enqueueEach: (context: OrganisationContext, payloads: Payload[]) => Promise<void>;
+  enqueueEach: (context: OrganisationContext, payloads: Payload[], placement?: Placement) => Promise<void>;
 }
 
 export const DEFAULT_ATTEMPTS = 3;
@@ -44,9 +52,15 @@ export const DEFAULT_ATTEMPTS = 3;
 export function defineJob<Payload>(definition: JobDefinition<Payload>): EnqueuableJob<Payload> {
   const { name, lane = "general", schedule, maxAttempts = DEFAULT_ATTEMPTS } = definition;
 
-  async function enqueueEach({ db, organisation }: OrganisationContext, payloads: Payload[]): Promise<void> {
+  async function enqueueEach(
+    { db, organisation }: OrganisationContext,
+    payloads: Payload[],
+    { delayMinutes = 0, goesLast = false, queue }: Placement = {},
+  ): Promise<void> {
     const envelopes = JSON.stringify(payloads.map((payload) => ({ orgId: organisation.id, payload })));
-    await sql`select enqueue_jobs(${name}, ${envelopes}, ${maxAttempts})`.execute(db);
+    await sql`
+      select enqueue_jobs(${name}, ${envelopes}, ${maxAttempts}, ${delayMinutes}, ${goesLast ? 1 : 0}, ${queue ?? null})
+    `.execute(db);
   }
 
   return {

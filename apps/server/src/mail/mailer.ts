@@ -1,23 +1,30 @@
-import { createTransport } from "nodemailer";
-
 export interface Mail {
   to: string;
   subject: string;
   text: string;
 }
 
+/** Someone is waiting for an urgent mail, such as a sign-in code. */
+export type Urgency = "urgent" | "queued";
+
 export interface Mailer {
-  send: (mail: Mail) => Promise<void>;
+  /** Resolves once the mail server has taken the mail. By default a mail is urgent. */
+  send: (mail: Mail, urgency?: Urgency) => Promise<void>;
+  /** Whether `send` waits for a turn, and throws `MailerBusy` if none comes. */
+  isPaced?: boolean;
 }
 
-// Someone waiting for a sign-in code hears of a failure before the app's ten seconds are up.
-const TIMEOUTS = { connectionTimeout: 4000, greetingTimeout: 4000, socketTimeout: 30_000 };
+/** The mail was not tried, because the provider's limits are used up for now. */
+export class MailerBusy extends Error {}
 
-export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({ url, ...TIMEOUTS });
-  return {
-    async send(mail) {
-      await transport.sendMail({ from, ...mail });
-    },
-  };
+/** The mail server refused this one mail. Any other error is a fault of the connection, the account or the server. */
+export class MailRefused extends Error {
+  readonly isPermanent: boolean;
+  readonly isAboutAddress: boolean;
+
+  constructor({ cause, ...refusal }: { isPermanent: boolean; isAboutAddress: boolean; cause?: unknown }) {
+    super("The mail server refused a mail.", { cause });
+    this.isPermanent = refusal.isPermanent;
+    this.isAboutAddress = refusal.isAboutAddress;
+  }
 }

@@ -1,5 +1,7 @@
+import { readFile } from "node:fs/promises";
 import { refusalOf } from "@hr/testing/api-user";
-import { expect } from "vitest";
+import { expect, onTestFinished } from "vitest";
+import { startTestServer } from "../test-server.ts";
 import { test } from "./upgraded-server.ts";
 
 const LEAVE = "query ($id: Id!) { leaveRequest(id: $id) { leave { status } } }";
@@ -16,6 +18,18 @@ test("a mail that was waiting in the job queue is sent", async ({ server }) => {
 
   const mails = server.mailer.sent.filter(({ subject }) => subject.startsWith("Leave request from Tina Parttime"));
   expect(mails).toMatchObject([{ to: "mara@acme.example" }]);
+});
+
+test("a mail that was given up in the week before the upgrade is sent", async () => {
+  const dump = await readFile(`${import.meta.dirname}/version-1/database.sql`, "utf8");
+  const giveUp =
+    "update graphile_worker._private_jobs set attempts = max_attempts, run_at = now() - interval '6 days';";
+  const server = await startTestServer(undefined, dump + giveUp);
+  onTestFinished(() => server.close());
+
+  await server.runJobs();
+
+  expect(server.mailer.sent.map(({ to }) => to)).toContain("mara@acme.example");
 });
 
 test("a manager can approve leave that was waiting", async ({ company: { emma, mara, waiting } }) => {

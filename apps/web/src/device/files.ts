@@ -38,7 +38,7 @@ export const files: Files = {
   uriOf: async (file) => URL.createObjectURL(await read(file)),
   async upload(file, url, signal) {
     const headers = { "content-type": "application/octet-stream" };
-    return (await fetch(url, { method: "PUT", headers, body: await read(file), signal })).status;
+    return fetch(url, { method: "PUT", headers, body: await read(file), signal });
   },
   remove: ({ key }) => contents.remove(key),
   keys: () => contents.keys(""),

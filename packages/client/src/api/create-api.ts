@@ -1,6 +1,7 @@
 import { checkFileSize } from "@hr/rules/input/file-size";
 import type { RefusalCode } from "@hr/rules/refusals/codes";
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { REQUEST_ID_HEADER } from "@hr/rules/request-id";
 import { onlineManager } from "@tanstack/react-query";
 import type { TadaDocumentNode } from "gql.tada";
 import { ClientError, GraphQLClient } from "graphql-request";
@@ -49,6 +50,8 @@ export interface Api {
   ) => Promise<Result>;
   /** Gives the id by which a mutation names the file. */
   upload: (file: KeptFile) => Promise<string>;
+  /** Fails if the server cannot reach the file behind a link. */
+  checkDownload: (link: string) => Promise<void>;
   /** Whether the server can do anything for this member just now. */
   isServing: () => Promise<boolean>;
   /** The full address of a link that the server gave. */
@@ -117,15 +120,23 @@ export function createApi(
   async function upload(file: KeptFile): Promise<string> {
     checkFileSize(file.bytes);
     const { createUpload } = await request(CREATE_UPLOAD, {});
-    const status = await send(UPLOAD_TIMEOUT_MS, (signal) => files.upload(file, urlOf(createUpload.link), signal));
+    const { status, headers } = await send(UPLOAD_TIMEOUT_MS, (signal) =>
+      files.upload(file, urlOf(createUpload.link), signal),
+    );
     if (status === 413) throw new Refusal("FILE_TOO_LARGE");
-    if (status !== 204) throw new Outage("fault");
+    if (status !== 204) throw new Outage("fault", { requestId: headers.get(REQUEST_ID_HEADER) });
     return createUpload.id;
+  }
+
+  async function checkDownload(link: string): Promise<void> {
+    const ask = (signal: AbortSignal): Promise<Response> => network.fetch(urlOf(link), { method: "HEAD", signal });
+    const { status, headers } = await send(REQUEST_TIMEOUT_MS, ask);
+    if (status >= 500) throw new Outage("fault", { requestId: headers.get(REQUEST_ID_HEADER) });
   }
 
   const isServing = (): Promise<boolean> => request(PROBE, {}).then(Boolean, () => false);
 
-  return { request, mutate, upload, isServing, urlOf };
+  return { request, mutate, upload, checkDownload, isServing, urlOf };
 }
 
 /** A second try uploads its file again, so the upload's id is left out. */
@@ -145,5 +156,6 @@ function failureOf(cause: unknown): Refusal | Outage {
   const error = cause instanceof ClientError ? cause.response.errors?.[0] : undefined;
   if (!error) return new Outage(onlineManager.isOnline() ? "unreachable" : "offline", { cause });
   const { extensions } = error;
-  return describesRefusal(extensions) ? Refusal.from(extensions) : new Outage("fault", { cause });
+  if (describesRefusal(extensions)) return Refusal.from(extensions);
+  return new Outage("fault", { cause, requestId: extensions?.requestId });
 }

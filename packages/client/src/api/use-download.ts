@@ -11,5 +11,8 @@ export interface ServerFile {
 export function useDownload(): (file: ServerFile) => Promise<void> {
   const api = useApi();
   const { sharing } = useDevice();
-  return ({ name, link }) => sharing.offerFile(api.urlOf(link), name);
+  return async ({ name, link }) => {
+    await api.checkDownload(link);
+    await sharing.offerFile(api.urlOf(link), name);
+  };
 }

@@ -51,8 +51,8 @@ export interface Files {
   has: (file: KeptFile) => Promise<boolean>;
   /** An address that an image can show. */
   uriOf: (file: KeptFile) => Promise<string>;
-  /** Sends the bytes by PUT, and gives the HTTP status. */
-  upload: (file: KeptFile, url: string, signal: AbortSignal) => Promise<number>;
+  /** Sends the bytes by PUT, and gives the answer's status and headers. */
+  upload: (file: KeptFile, url: string, signal: AbortSignal) => Promise<Pick<Response, "status" | "headers">>;
   remove: (file: Pick<KeptFile, "key">) => Promise<void>;
   /** Of every kept file. */
   keys: () => Promise<string[]>;

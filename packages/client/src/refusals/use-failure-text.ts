@@ -67,15 +67,25 @@ const useText = defineText("failures", {
     it: "Il server non ha completato l'operazione. Riprova tra poco.",
   },
   unexpected: { en: "That did not work: {{reason}}", it: "L'operazione non è riuscita: {{reason}}" },
+  reference: { en: "Reference: {{requestId}}", it: "Riferimento: {{requestId}}" },
 });
+
+/** Ends a message with the id by which an operator finds the fault in the server's log, if there is one. */
+export function useWithRequestId(): (message: string, requestId?: string | number) => string {
+  const t = useText();
+  return (message, requestId) => (requestId ? `${message} ${t("reference", { requestId })}` : message);
+}
 
 /** Turns whatever was thrown into a sentence for the person. */
 export function useFailureText(): (failure: unknown) => string {
   const t = useText();
+  const withRequestId = useWithRequestId();
   return (failure) => {
     // A newer server may refuse with a code that this release does not know.
-    if (failure instanceof Refusal && failure.code in refusals) return t(failure.code, failure.values);
-    if (failure instanceof Outage) return t(failure.reason);
+    if (failure instanceof Refusal && failure.code in refusals) {
+      return withRequestId(t(failure.code, failure.values), failure.values?.requestId);
+    }
+    if (failure instanceof Outage) return withRequestId(t(failure.reason), failure.requestId);
     return t("unexpected", { reason: failure instanceof Error ? failure.message : String(failure) });
   };
 }

@@ -42,6 +42,7 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
   const store = writeStore(device.storage, memberId, commands);
   const visible = observable<QueuedWrite[]>([]);
   const failed = new Set<string>();
+  const requestIds = new Map<string, string>();
   let unsent: QueuedWrite[] = [];
   let sent: QueuedWrite[] = [];
   let machine: ReturnType<typeof startSyncMachine> | null = null;
@@ -58,7 +59,11 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
 
   /** Reading every record after each step would make a long queue slow, so a step names those that it left alone. */
   async function readBack(untouched: QueuedWrite[] = []): Promise<void> {
-    unsent = (await store.list(untouched)).map((write) => ({ ...write, state: stateOf(write) }));
+    unsent = (await store.list(untouched)).map((write) => ({
+      ...write,
+      state: stateOf(write),
+      requestId: requestIds.get(write.id),
+    }));
     visible.set([...sent, ...unsent]);
   }
 
@@ -111,6 +116,7 @@ export function createQueue({ device, api, memberId, commands, showResults }: Qu
       // Being asked to slow down says nothing about the write itself.
       const refusal = failure instanceof Refusal && failure.code !== "TOO_MANY_TRIES" ? failure : null;
       if (!refusal) failed.add(write.id);
+      if (failure instanceof Outage && failure.requestId) requestIds.set(write.id, failure.requestId);
       await update(write, refusal ? () => store.amend(write, { refusal }) : undefined);
       if (!(failure instanceof Refusal)) await countIfOwnFailure(write);
       return refusal !== null;

@@ -9,6 +9,8 @@ export type WriteState = "pending" | "retrying" | "refused" | "sent";
 export interface QueuedWrite<Payload = unknown> extends PlannedWrite {
   payload: Payload;
   state: WriteState;
+  /** Of the latest try that the server has logged as a fault. */
+  requestId?: string;
 }
 
 /** Too many for a poor connection's bad luck. With the waits between them they take a minute or two. */

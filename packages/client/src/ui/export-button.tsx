@@ -1,3 +1,4 @@
+import { requestIdOf } from "@hr/rules/request-id";
 import Download from "lucide-react-native/icons/download";
 import { useState, type ReactNode } from "react";
 import { useApi } from "../api/api-context.ts";
@@ -41,7 +42,7 @@ export function ExportButton({ label, start, ...button }: Props): ReactNode {
       await new Promise((resolve) => setTimeout(resolve, Math.min(LONGEST_WAIT_MS, looks * FIRST_WAIT_MS)));
       const job = (await api.request(EXPORT, { id })).export;
       if (job.file) return job.file;
-      if (job.status === "failed") break;
+      if (job.status === "failed") throw new Outage("fault", { requestId: requestIdOf(id) });
       setProgress(job.progress);
     }
     throw new Outage("fault");

@@ -40,6 +40,9 @@ export const invitationInput = ownDetailsInput.extend({
 });
 export type InvitationInput = z.output<typeof invitationInput>;
 
+export const resendInput = z.object({ id: idField, email: emailField });
+export type ResendInput = z.output<typeof resendInput>;
+
 export const personInput = ownDetailsInput.extend({
   ...particulars,
   id: idField,

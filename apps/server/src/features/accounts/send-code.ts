@@ -3,7 +3,9 @@ import { CODE_DIGITS, CODE_MINUTES } from "@hr/rules/accounts/inputs";
 import { addMinutes } from "@hr/rules/calendar/instants";
 import type { Language } from "@hr/rules/language";
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { newRequestId } from "../../log.ts";
 import type { Mail } from "../../mail/mailer.ts";
+import { failedMail } from "../../metrics/counters.ts";
 import type { Runtime } from "../../services.ts";
 import { keyFor, sign } from "../../signing.ts";
 import { countTry } from "./throttle.ts";
@@ -29,10 +31,12 @@ export async function sendCode(runtime: Runtime, email: string, language: Langua
     .onConflict((conflict) => conflict.column("email").doUpdateSet(row))
     .execute();
 
-  // Sent directly: a job would keep the code readable in the database.
+  // Sent directly: a job would keep the code readable in the database, and could send it after it has expired.
   await runtime.mailer.send({ to: email, ...codeMail(code)[language] }).catch((error: Error) => {
-    runtime.log.error({ err: error }, "A sign-in code could not be sent.");
-    throw new Refusal("CODE_NOT_SENT");
+    const requestId = newRequestId();
+    failedMail.inc({ outcome: "code_not_sent" });
+    runtime.log.error({ err: error, requestId }, "A sign-in code could not be sent.");
+    throw new Refusal("CODE_NOT_SENT", { values: { requestId } });
   });
 }
 

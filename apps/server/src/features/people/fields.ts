@@ -5,6 +5,7 @@ import "./personal-data/fields.ts";
 import "./terms-fields.ts";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { personInput } from "@hr/rules/people/inputs";
+import { MAIL_STATUSES } from "@hr/rules/people/mail-status";
 import { roleChoice } from "@hr/rules/people/role-choice";
 import { loadAccess } from "../../context/permissions.ts";
 import { asMember } from "../../graphql/as-member.ts";
@@ -27,6 +28,8 @@ const ColleagueType = builder.simpleObject("Colleague", {
 
 const PersonStatusType = builder.enumType("PersonStatus", { values: PERSON_STATUSES });
 
+const MailStatusType = builder.enumType("MailStatus", { values: MAIL_STATUSES });
+
 const EmploymentType = builder.simpleObject("Employment", {
   fields: (t) => ({ hireDate: t.field({ type: "Date" }), leavingDate: t.field({ type: "Date", nullable: true }) }),
 });
@@ -48,6 +51,11 @@ const PersonType = builder.simpleObject("Person", {
     managedSites: t.string({ nullable: true, description: "Their names, as one text." }),
     language: t.field({ type: LanguageType }),
     status: t.field({ type: PersonStatusType }),
+    mailStatus: t.field({
+      type: MailStatusType,
+      nullable: true,
+      description: "Of an invitation that has not been sent, or of an address that the mail server has refused.",
+    }),
     managerId: t.field({ type: "Id", nullable: true }),
     managerName: t.string({ nullable: true }),
     profileId: t.field({ type: "Id", nullable: true }),
@@ -118,6 +126,7 @@ builder.queryFields((t) => ({
     args: {
       search: t.arg.string({ defaultValue: "" }),
       statuses: t.arg({ type: [PersonStatusType], defaultValue: [...PERSON_STATUSES] }),
+      mailFailed: t.arg.boolean({ defaultValue: false, description: "Keeps those whose mail was given up." }),
       ...PEOPLE_TABLE_ARGUMENTS,
     },
     resolve: (_, args, request) => asMember(request, (context) => listPeople(context, args)),

@@ -1,5 +1,5 @@
 import { parseInput } from "@hr/rules/input/parse-input";
-import { invitationInput } from "@hr/rules/people/inputs";
+import { invitationInput, resendInput } from "@hr/rules/people/inputs";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType, RoleType } from "../../graphql/common-types.ts";
@@ -8,6 +8,8 @@ import { peopleImport } from "./import/import-people.ts";
 import { inviteAgain } from "./invite-again.ts";
 import { countUninvited, inviteEveryone } from "./invite-everyone.ts";
 import { invitePerson } from "./invite-person.ts";
+import { countUnsentMail } from "./queries.ts";
+import { resendMail } from "./resend-mail.ts";
 
 const InvitationInput = builder.inputType("InvitationInput", {
   fields: (t) => ({
@@ -34,6 +36,15 @@ builder.queryField("uninvitedCount", (t) =>
   t.int({ resolve: (_, _args, request) => asMember(request, countUninvited) }),
 );
 
+const UnsentMailType = builder.simpleObject("UnsentMail", {
+  description: "How many people have each mailStatus.",
+  fields: (t) => ({ waiting: t.int(), delayed: t.int(), refused: t.int(), undelivered: t.int() }),
+});
+
+builder.queryField("unsentMail", (t) =>
+  t.field({ type: UnsentMailType, resolve: (_, _args, request) => asMember(request, countUnsentMail) }),
+);
+
 builder.mutationFields((t) => ({
   invitePerson: t.field({
     type: "Id",
@@ -45,6 +56,14 @@ builder.mutationFields((t) => ({
     args: { id: t.arg({ type: "Id" }) },
     async resolve(_, { id }, request) {
       await asMember(request, (context) => inviteAgain(context, id));
+      return true;
+    },
+  }),
+  resendMail: t.boolean({
+    description: "Writes again to someone whose mail was given up, at the same address or at a corrected one.",
+    args: { id: t.arg({ type: "Id" }), email: t.arg.string() },
+    async resolve(_, args, request) {
+      await asMember(request, (context) => resendMail(context, parseInput(resendInput, args)));
       return true;
     },
   }),

@@ -1,11 +1,13 @@
 import type { Language } from "@hr/rules/language";
 import type { MemberContext } from "../../context/context.ts";
-import type { Mail } from "../../mail/mailer.ts";
+import { mailJob } from "../../mail/mail-job.ts";
+import { markInvitationsWaiting } from "../../mail/unsent-mail.ts";
 
-export function invitationMail(
-  { member, organisation, runtime }: MemberContext,
-  { email, language }: { email: string; language: Language },
-): Mail {
+export async function enqueueInvitations(
+  context: MemberContext,
+  people: { id: string; email: string; language: Language }[],
+): Promise<void> {
+  const { db, member, organisation, runtime } = context;
   const words = {
     en: {
       subject: `You are invited to ${organisation.name}`,
@@ -16,5 +18,13 @@ export function invitationMail(
       text: `${member.name} ti invita in ${organisation.name}.\n\nAccedi con questo indirizzo e-mail: ${runtime.publicUrl}`,
     },
   };
-  return { to: email, ...words[language] };
+  const mails = people.map(({ id, email, language }) => ({
+    to: email,
+    ...words[language],
+    invitation: { memberId: id, senderId: member.id },
+  }));
+  const addresses = people.map(({ email }) => email);
+
+  await mailJob.enqueueEach(context, mails);
+  await markInvitationsWaiting(db, addresses);
 }

@@ -4,13 +4,9 @@ import { importFile } from "@hr/testing/imports";
 import { changePerson, detailsOf, invite, INVITE_AGAIN } from "@hr/testing/people";
 import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
+import { subjectsTo } from "../../../test/mail.ts";
 
 const INVITE_EVERYONE = "mutation { inviteEveryone }";
-
-async function subjectsTo(server, address) {
-  await server.runJobs();
-  return server.mailer.sent.filter(({ to }) => to === address).map(({ subject }) => subject);
-}
 
 test("an invitation is written in its reader's language", async ({ server, company: { hr } }) => {
   await invite(hr, { email: "nina@example.com", language: "it" });

@@ -1,8 +1,7 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
-import { mailJob } from "../../mail/mail-job.ts";
 import { recordAudit } from "../organisation/audit/audit.ts";
-import { invitationMail } from "./invitation-mail.ts";
+import { enqueueInvitations } from "./invitation-mail.ts";
 import { loadPersonToChange } from "./queries.ts";
 
 export async function inviteAgain(context: MemberContext, id: string): Promise<void> {
@@ -12,10 +11,10 @@ export async function inviteAgain(context: MemberContext, id: string): Promise<v
   if (person.status === "joined" || person.status === "deactivated" || !person.email)
     throw new Refusal("NOT_INVITABLE");
   await db.updateTable("members").set({ invitedAt: now }).where("id", "=", id).execute();
-  await mailJob.enqueue(context, invitationMail(context, person));
+  await enqueueInvitations(context, [person]);
   await recordAudit(context, {
     topic: "people",
     memberId: id,
-    summary: { en: `Sent an invitation to ${person.name}`, it: `Ha inviato un invito a ${person.name}` },
+    summary: { en: `Invited ${person.name}`, it: `Ha invitato ${person.name}` },
   });
 }

@@ -3,16 +3,15 @@ import { sql, type NotNull, type RawBuilder } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requirePermission } from "../../context/permissions.ts";
-import { mailJob } from "../../mail/mail-job.ts";
 import { recordAudit } from "../organisation/audit/audit.ts";
 import { employedIn } from "./employments.ts";
-import { invitationMail } from "./invitation-mail.ts";
-import { STATUS } from "./queries.ts";
+import { enqueueInvitations } from "./invitation-mail.ts";
+import { MAIL_STATUS, STATUS } from "./queries.ts";
 
-/** Staff lists often include people who have left, and they should get no e-mail. */
+/** Staff lists often include people who have left, and they should get no e-mail. Nor should a refused address. */
 function awaitsInvitation({ now, organisation }: MemberContext): RawBuilder<boolean> {
   const today = dateInZone(now, organisation.timeZone);
-  return sql`${STATUS} = 'notInvited' and email is not null
+  return sql`${STATUS} = 'notInvited' and email is not null and ${MAIL_STATUS} is distinct from 'refused'
     and (not employed or ${employedIn({ start: today, end: "infinity" })})`;
 }
 
@@ -36,15 +35,12 @@ export async function inviteEveryone(context: MemberContext): Promise<number> {
     .updateTable("members")
     .set({ invitedAt: now })
     .where(awaitsInvitation(context))
-    .returning(["email", "language"])
+    .returning(["id", "email", "language"])
     .$narrowType<{ email: NotNull }>()
     .execute();
   if (people.length === 0) return 0;
 
-  await mailJob.enqueueEach(
-    context,
-    people.map((person) => invitationMail(context, person)),
-  );
+  await enqueueInvitations(context, people);
   await recordAudit(context, {
     topic: "people",
     summary: { en: "Invited everyone who was not yet invited", it: "Ha invitato chi non aveva ancora un invito" },

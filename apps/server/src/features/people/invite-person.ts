@@ -6,11 +6,10 @@ import { checkEmailForRole, checkIdentified } from "@hr/rules/people/without-ema
 import type { MemberContext } from "../../context/context.ts";
 import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { requirePermission } from "../../context/permissions.ts";
-import { mailJob } from "../../mail/mail-job.ts";
 import { recordAudit } from "../organisation/audit/audit.ts";
 import { checkAddressIsFree } from "./change-email.ts";
 import { saveEmployments } from "./employments.ts";
-import { invitationMail } from "./invitation-mail.ts";
+import { enqueueInvitations } from "./invitation-mail.ts";
 import { particularColumns } from "./particulars.ts";
 import { personChanges } from "./person-changes.ts";
 import { loadPerson } from "./queries.ts";
@@ -46,7 +45,7 @@ export async function invitePerson(
     await saveEmployments(db, [{ id, employments: [{ hireDate: hireDate ?? today, leavingDate: null }] }]);
   await giveFirstTerms(context, id, siteId);
   await context.runtime.effects.calendarChanged(context, [id]);
-  if (person.email) await mailJob.enqueue(context, invitationMail(context, person));
+  if (person.email) await enqueueInvitations(context, [{ ...person, id }]);
   if (can(rights, "approvals.decideAny")) await context.runtime.effects.rightsChanged(context, id);
   await recordAudit(context, {
     topic: "people",

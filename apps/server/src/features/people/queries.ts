@@ -4,6 +4,7 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { Language } from "@hr/rules/language";
 import type { Employment } from "@hr/rules/people/employment";
+import { FAILED_MAIL, type MailStatus } from "@hr/rules/people/mail-status";
 import type { Names } from "@hr/rules/people/names";
 import { rolesManagedBy } from "@hr/rules/people/role-choice";
 import type { SortKeys } from "@hr/rules/tables/sort-keys";
@@ -34,6 +35,7 @@ export interface Person extends Rights, Names {
   managedSites: string | null;
   language: Language;
   status: PersonStatus;
+  mailStatus: MailStatus | null;
   managerId: string | null;
   managerName: string | null;
   profileId: string | null;
@@ -56,6 +58,12 @@ export interface Person extends Rights, Names {
   isFallbackApprover: boolean;
 }
 
+interface PeopleRequest extends PeopleTableRequest {
+  search: string;
+  statuses: PersonStatus[];
+  mailFailed: boolean;
+}
+
 interface DirectoryFilter {
   search: string;
   /** By default, whoever is employed. */
@@ -65,11 +73,24 @@ interface DirectoryFilter {
   page: PageRequest;
 }
 
+const INVITATION_FAILED = sql<boolean>`exists (
+  select from unsent_mail
+  where address = members.email and is_invitation and status in (${sql.join(FAILED_MAIL.map((each) => sql.lit(each)))})
+)`;
+
 export const STATUS = sql<PersonStatus>`case
   when not members.active then 'deactivated'
   when members.account_id is not null then 'joined'
-  when members.invited_at is not null then 'invited'
+  when members.invited_at is not null and not ${INVITATION_FAILED} then 'invited'
   else 'notInvited' end`;
+
+/** An invitation matters until its reader has joined, and an address until HR has entered a new one. */
+export const MAIL_STATUS = sql<MailStatus | null>`(
+  select status from unsent_mail
+  where members.active and address = coalesce(members.pending_email, members.email)
+    and (members.account_id is null or not is_invitation)
+  order by is_invitation desc limit 1
+)`;
 
 const TEAM_SIZE = sql<number>`(select count(*)::int from members as team where team.manager_id = members.id and team.active)`;
 
@@ -116,6 +137,7 @@ export function selectPeople({ db, now, organisation }: OrganisationContext) {
     .select(({ fn }) => fn.coalesce("latest.hireDate", "members.addedOn").as("hireDate"))
     .select(["latest.leavingDate", STORED_EMPLOYMENTS.as("employments")])
     .select([STATUS.as("status"), TEAM_SIZE.as("teamSize"), "site.name as siteName", "today.exemptFromClocking"])
+    .select(MAIL_STATUS.as("mailStatus"))
     .select(["schedules.name as scheduleName", "contracts.name as contractName"]);
 }
 
@@ -131,12 +153,13 @@ const ORDERS: Orders<SortKeys["people"]> = {
 
 export function listPeople(
   context: MemberContext,
-  { search, statuses, ...request }: PeopleTableRequest & { search: string; statuses: PersonStatus[] },
+  { search, statuses, mailFailed, ...request }: PeopleRequest,
 ): Promise<TablePage<Person, Sums>> {
   requirePermission(context.member, "people.manage");
   const query = selectPeople(context)
     .where(inScope(context, "people.manage", "members.id"))
     .where(STATUS, "=", anyOf(statuses))
+    .$if(mailFailed, (failed) => failed.where(MAIL_STATUS, "in", FAILED_MAIL))
     .where(
       containsWords(
         search,
@@ -152,6 +175,21 @@ export function listPeople(
     .orderBy("members.name")
     .orderBy("members.id");
   return loadTable(context.db, query, request);
+}
+
+/** Counts the people whom the member manages by the status of their mail. */
+export async function countUnsentMail(context: MemberContext): Promise<Record<MailStatus, number>> {
+  requirePermission(context.member, "people.manage");
+  const people = await context.db
+    .selectFrom("members")
+    .select(MAIL_STATUS.as("status"))
+    .where(inScope(context, "people.manage", "members.id"))
+    .where(sql<boolean>`coalesce(pending_email, email) in (select address from unsent_mail)`)
+    .execute();
+
+  const counts = { waiting: 0, delayed: 0, refused: 0, undelivered: 0 };
+  for (const { status } of people) if (status) counts[status]++;
+  return counts;
 }
 
 export function loadPerson(context: MemberContext, id: string): Promise<Person> {

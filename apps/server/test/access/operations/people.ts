@@ -12,9 +12,11 @@ import {
   INVITE_PERSON,
   REACTIVATE,
   REMOVE_TERMS,
+  RESEND_MAIL,
   SAVE_PERSON,
   SAVE_TERMS,
   TERMS,
+  UNSENT_MAIL,
 } from "@hr/testing/people";
 import { ANY_EMPLOYEE, ANY_HR, ANY_HR_OR_SITE_HR, ANY_MEMBER, only, OUR_MEMBERS, withFinance } from "../answers.ts";
 
@@ -45,6 +47,16 @@ export const operations = {
     answers: only("hr", "siteHr"),
     document: INVITE_AGAIN,
     arrange: async ({ hr }) => ({ id: await invite(hr) }),
+  },
+  unsentMail: { answers: ANY_HR_OR_SITE_HR, document: UNSENT_MAIL },
+  resendMail: {
+    answers: only("hr", "siteHr"),
+    document: RESEND_MAIL,
+    async arrange({ hr }, server) {
+      const id = await invite(hr, { email: "nina@example.invalid" });
+      await server.runJobs();
+      return { id, email: "nina@example.com" };
+    },
   },
   uninvitedCount: { answers: ANY_HR, document: "{ uninvitedCount }" },
   inviteEveryone: { answers: ANY_HR, document: "mutation { inviteEveryone }" },

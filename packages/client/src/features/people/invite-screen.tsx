@@ -115,7 +115,7 @@ function InviteForm({ firstRole, firstSite }: { firstRole: Role; firstSite: Choi
       const input = parseInput(invitationInput, isEmployedAs(person) ? { ...person, ...employment } : person);
       const { invitePerson: id } = await invitePerson({ input });
       if (input.email) {
-        showToast(t("invitationSent", { email: input.email }));
+        showToast(t("sendingInvitation", { email: input.email }));
         navigator.back();
       } else {
         // Their schedule and bank account are entered there.

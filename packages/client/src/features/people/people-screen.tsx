@@ -18,8 +18,9 @@ import { Actions, Screen } from "../../ui/layout/screen.tsx";
 import { List } from "../../ui/list.tsx";
 import { useIsWide } from "../../ui/theme.ts";
 import { useBulkChange } from "./bulk/use-bulk-change.tsx";
+import { MailBanners } from "./mail-banners.tsx";
 import { PeopleFilters, usePeopleFilter } from "./people-filters.tsx";
-import { StatusBadge } from "./status-badge.tsx";
+import { shownStatus, StatusBadge } from "./status-badge.tsx";
 import { usePeopleText } from "./text.ts";
 import { UninvitedBanner } from "./uninvited-banner.tsx";
 
@@ -27,17 +28,26 @@ const PEOPLE = graphql(`
   query People(
     $search: String!
     $statuses: [PersonStatus!]!
+    $mailFailed: Boolean!
     $filter: PeopleFilter
     $table: TableInput
     $page: PageInput
   ) {
-    page: people(search: $search, statuses: $statuses, filter: $filter, table: $table, page: $page) {
+    page: people(
+      search: $search
+      statuses: $statuses
+      mailFailed: $mailFailed
+      filter: $filter
+      table: $table
+      page: $page
+    ) {
       items {
         id
         name
         role
         employed
         status
+        mailStatus
         email
         managerName
         siteName
@@ -58,6 +68,7 @@ const STATUSES = {
   current: ["notInvited", "invited", "joined"],
   waiting: ["notInvited", "invited"],
   former: ["deactivated"],
+  mailNotSent: ["notInvited", "invited", "joined"],
 } as const;
 
 export default function PeopleScreen(): ReactNode {
@@ -68,16 +79,18 @@ export default function PeopleScreen(): ReactNode {
   const navigator = useNavigator();
   const [search, setSearch] = useState("");
   const wide = useIsWide();
-  const [view = "current", setView] = useAddressChoice("view", VIEWS);
+  const [view = "current", setView] = useAddressChoice("view", [...VIEWS, "mailNotSent"]);
   const sort = useSort<"people">("name");
   const people = usePagedQuery(PEOPLE, {
     search,
     statuses: [...STATUSES[view]],
+    mailFailed: view === "mailNotSent",
     filter: usePeopleFilter(),
     table: sort.table,
   });
   const { selection, selectAction, undoAction, sheets } = useBulkChange();
-  const views = VIEWS.map((value) => ({ value, label: t(value) }));
+  // Failed mail is rare, so its view is reached from its banner.
+  const views = [...new Set([...VIEWS, view])].map((value) => ({ value, label: t(value) }));
 
   const actions = (
     <Actions>
@@ -94,7 +107,12 @@ export default function PeopleScreen(): ReactNode {
       {!wide && <Header actions={undoAction ? [undoAction, selectAction] : [selectAction]} />}
       <List
         query={people}
-        header={imports && <UninvitedBanner />}
+        header={
+          <>
+            <MailBanners onShowFailed={view === "mailNotSent" ? undefined : () => setView("mailNotSent")} />
+            {imports && <UninvitedBanner />}
+          </>
+        }
         filters={
           <>
             <SearchField value={search} onChange={setSearch} />
@@ -107,11 +125,11 @@ export default function PeopleScreen(): ReactNode {
         exported={{ name: t("people"), loadAll: people.loadAll }}
         empty={{ icon: Users, title: t("nobody"), message: t("nobodyHint") }}
         keyOf={({ id }) => id}
-        row={({ id, name, role, employed, status, email, siteName }) => ({
+        row={({ id, name, role, employed, siteName, ...person }) => ({
           leading: <Avatar name={name} />,
           title: name,
           subtitle: employed ? `${roleName(role)} · ${siteName}` : roleName(role),
-          trailing: status !== "joined" && <StatusBadge status={status} email={email} />,
+          trailing: shownStatus(person) !== "joined" && <StatusBadge person={person} />,
           onPress: () => navigator.open("person", { id }),
         })}
         columns={[
@@ -143,8 +161,8 @@ export default function PeopleScreen(): ReactNode {
           },
           {
             heading: t("status"),
-            cell: ({ status, email }) => <StatusBadge status={status} email={email} />,
-            exported: ({ status }) => t(status),
+            cell: (person) => <StatusBadge person={person} />,
+            exported: (person) => t(shownStatus(person)),
             share: 2.2,
             sorting: sort.by("status"),
           },

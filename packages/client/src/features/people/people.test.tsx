@@ -1,4 +1,4 @@
-import { aPattern, changePerson, changeTerms, deactivate, TERMS } from "@hr/testing/people";
+import { aPattern, changePerson, changeTerms, deactivate, invite, TERMS } from "@hr/testing/people";
 import { screen } from "@testing-library/react-native";
 import { choose, fill, openApp, press, server, switchOn } from "../../../test/phone-app.tsx";
 
@@ -28,6 +28,20 @@ test("an invited person is listed as invited", async () => {
   await press("Send invitation");
 
   expect(await screen.findByRole("button", { name: /Anna New.*Turin.*Invited/ })).toBeOnTheScreen();
+});
+
+test("HR corrects an address that was refused, and the invitation goes out", async () => {
+  const { hr } = await server.aCompany();
+  await invite(hr, { email: "nina@example.invalid" });
+  await openApp(hr, "/people");
+
+  await press("Show who");
+  await press(/Nina New.*E-mail failed/);
+  await press("Check the address");
+  await fill("E-mail", `nina.${hr.email}`);
+  await press("Send again");
+
+  expect(await screen.findByText("Invited")).toBeOnTheScreen();
 });
 
 test("part-time hours are set from a date", async () => {

@@ -13,6 +13,9 @@ export const usePeopleText = defineText("people", {
   invited: { en: "Invited", it: "Invito inviato" },
   joined: { en: "Active", it: "Account attivo" },
   deactivated: { en: "Deactivated", it: "Account disattivato" },
+  mailWaiting: { en: "Sending", it: "Invio in corso" },
+  mailDelayed: { en: "E-mail delayed", it: "Invio in ritardo" },
+  mailNotSent: { en: "E-mail failed", it: "Invio fallito" },
   nobody: { en: "Nobody here", it: "Nessuna persona" },
   nobodyHint: { en: "Try another word or filter.", it: "Prova con un'altra parola o un altro filtro." },
 
@@ -25,15 +28,53 @@ export const usePeopleText = defineText("people", {
     it: "Se non ce l'ha, lascia vuoto. Assenze e correzioni le inseriranno il responsabile o le Risorse umane.",
   },
   inviteAgain: { en: "Invite again", it: "Invita di nuovo" },
-  invitationSent: { en: "Invitation sent to {{email}}", it: "Invito inviato a {{email}}" },
+  sendingInvitation: { en: "Sending an invitation to {{email}}", it: "Invito in partenza per {{email}}" },
   uninvited_one: { en: "1 person has not been invited yet.", it: "1 persona non ha ancora un invito." },
   uninvited_other: {
     en: "{{count, number}} people have not been invited yet.",
     it: "{{count, number}} persone non hanno ancora un invito.",
   },
   inviteThem: { en: "Invite them", it: "Invita ora" },
-  invitationsSent_one: { en: "1 invitation sent", it: "1 invito inviato" },
-  invitationsSent_other: { en: "{{count, number}} invitations sent", it: "{{count, number}} inviti inviati" },
+  sendingInvitations_one: { en: "Sending 1 invitation", it: "1 invito in partenza" },
+  sendingInvitations_other: { en: "Sending {{count, number}} invitations", it: "{{count, number}} inviti in partenza" },
+  invitationsWaiting_one: { en: "1 invitation is waiting to be sent.", it: "1 invito è in attesa di partire." },
+  invitationsWaiting_other: {
+    en: "{{count, number}} invitations are waiting to be sent. They go out a few at a time.",
+    it: "{{count, number}} inviti sono in attesa. Partono pochi alla volta.",
+  },
+  invitationsDelayed_one: {
+    en: "The mail server has not taken 1 invitation yet. It is tried again for a day.",
+    it: "Il server di posta non ha ancora accettato 1 invito. I tentativi continuano per un giorno.",
+  },
+  invitationsDelayed_other: {
+    en: "The mail server has not taken {{count, number}} invitations yet. They are tried again for a day.",
+    it: "Il server di posta non ha ancora accettato {{count, number}} inviti. I tentativi continuano per un giorno.",
+  },
+  mailFailed_one: { en: "E-mail to 1 person has failed.", it: "Non è stato possibile scrivere a 1 persona." },
+  mailFailed_other: {
+    en: "E-mail to {{count, number}} people has failed.",
+    it: "Non è stato possibile scrivere a {{count, number}} persone.",
+  },
+  showWho: { en: "Show who", it: "Mostra chi" },
+  invitationDelayed: {
+    en: "The mail server has not taken their invitation yet. It is tried again for a day.",
+    it: "Il server di posta non ha ancora accettato l'invito. I tentativi continuano per un giorno.",
+  },
+  invitationUndelivered: {
+    en: "Their invitation could not be sent. Send it again, and tell your IT staff if that fails too.",
+    it: "Non è stato possibile inviare l'invito. Invialo di nuovo e, se non riesce, avvisa l'assistenza informatica.",
+  },
+  addressRefused: {
+    en: "The mail server has refused the address {{email}}.",
+    it: "Il server di posta ha rifiutato l'indirizzo {{email}}.",
+  },
+  checkAddress: { en: "Check the address", it: "Controlla l'indirizzo" },
+  checkAddressMessage: {
+    en: "Correct the address if it is wrong. If it is right, the mailbox may be full or may not exist yet.",
+    it: "Correggi l'indirizzo se è sbagliato. Se è giusto, la casella potrebbe essere piena o non esistere ancora.",
+  },
+  sendAgain: { en: "Send again", it: "Invia di nuovo" },
+  sendingTo: { en: "Sending an e-mail to {{email}}", it: "E-mail in partenza per {{email}}" },
   importIntro: {
     en: "A person is known by their e-mail, or else their codice fiscale or payroll number, so you can import the same list again to update it. Nobody is e-mailed until you say so.",
     it: "Ogni persona è riconosciuta dall'e-mail, oppure dal codice fiscale o dalla matricola: puoi reimportare lo stesso elenco per aggiornarlo. Gli inviti partono solo quando lo decidi tu.",

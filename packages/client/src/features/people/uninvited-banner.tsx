@@ -26,7 +26,7 @@ export function UninvitedBanner(): ReactNode {
   if (count === 0) return null;
 
   async function invite(): Promise<void> {
-    showToast(t("invitationsSent", await inviteEveryone({})));
+    showToast(t("sendingInvitations", await inviteEveryone({})));
   }
 
   return <Banner message={t("uninvited", { count })} action={{ label: t("inviteThem"), onPress: invite }} />;

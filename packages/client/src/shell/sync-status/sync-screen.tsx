@@ -1,8 +1,9 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import type { ReactNode } from "react";
+import { Outage } from "../../api/outage.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
-import { useFailureText } from "../../refusals/use-failure-text.ts";
+import { useFailureText, useWithRequestId } from "../../refusals/use-failure-text.ts";
 import { useQueue, useUnsentWrites } from "../../sync/queue-context.ts";
 import { isStuck, type QueuedWrite } from "../../sync/queued-write.ts";
 import { WriteBadge } from "../../sync/write-badge.tsx";
@@ -22,12 +23,15 @@ import { useSyncText } from "./sync-text.ts";
 export default function SyncScreen(): ReactNode {
   const t = useSyncText();
   const format = useFormat();
+  const failureText = useFailureText();
   const { language } = useLocale();
   const queue = useQueue();
   const writes = useUnsentWrites();
   const failed = writes.filter((write) => write.refusal !== null || isStuck(write));
   const waiting = writes.filter((write) => !failed.includes(write));
   const describe = (write: QueuedWrite): string => write.plan.describe(format)[language];
+  const faultOf = ({ requestId }: QueuedWrite): string | undefined =>
+    requestId && failureText(new Outage("fault", { requestId }));
 
   return (
     <Screen
@@ -46,7 +50,12 @@ export default function SyncScreen(): ReactNode {
       {waiting.length > 0 && (
         <Section footnote={t("kept")}>
           {waiting.map((write) => (
-            <Row key={write.id} title={describe(write)} trailing={<WriteBadge state={write.state} />} />
+            <Row
+              key={write.id}
+              title={describe(write)}
+              subtitle={faultOf(write)}
+              trailing={<WriteBadge state={write.state} />}
+            />
           ))}
         </Section>
       )}
@@ -58,6 +67,7 @@ function FailedWrite({ write, title }: { write: QueuedWrite; title: string }): R
   const t = useSyncText();
   const common = useCommonText();
   const failureText = useFailureText();
+  const withRequestId = useWithRequestId();
   const confirm = useConfirm();
   const navigator = useNavigator();
   const queue = useQueue();
@@ -77,7 +87,10 @@ function FailedWrite({ write, title }: { write: QueuedWrite; title: string }): R
   return (
     <Section padded>
       <Text variant="strong">{title}</Text>
-      <Banner tone="bad" message={refusal ? failureText(Refusal.from(refusal)) : t("keepsFailing")} />
+      <Banner
+        tone="bad"
+        message={refusal ? failureText(Refusal.from(refusal)) : withRequestId(t("keepsFailing"), write.requestId)}
+      />
       <Actions>
         <Button kind="danger" label={common("discard")} onPress={discard} />
         <Button kind="secondary" label={common("tryAgain")} onPress={() => queue.resend(write)} />

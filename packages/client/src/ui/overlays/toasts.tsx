@@ -7,15 +7,21 @@ import { radius, space, TARGET, themedStyles } from "../theme.ts";
 
 let showing: ToastShowParams | null = null;
 
+interface Options {
+  tone?: "accent" | "bad";
+  durationMs?: number;
+  onPress?: () => void;
+}
+
 export function showToast(
   message: string,
-  { tone = "accent", onPress }: { tone?: "accent" | "bad"; onPress?: () => void } = {},
+  { tone = "accent", durationMs = tone === "bad" ? 6000 : 3500, onPress }: Options = {},
 ): void {
   AccessibilityInfo.announceForAccessibility(message);
   const toast: ToastShowParams = {
     type: tone === "bad" ? "error" : "success",
     text1: message,
-    visibilityTime: tone === "bad" ? 6000 : 3500,
+    visibilityTime: durationMs,
     onPress,
     onShow: () => (showing = toast),
     onHide: () => (showing = null),

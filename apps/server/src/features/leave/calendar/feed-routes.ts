@@ -2,6 +2,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import type { FastifyInstance } from "fastify";
 import { inOrganisation, onBehalfOf } from "../../../context/context.ts";
 import { notAllowed } from "../../../context/permissions.ts";
+import { sendFault } from "../../../http/send-fault.ts";
 import type { Runtime } from "../../../services.ts";
 import { isSameSignature } from "../../../signing.ts";
 import { feedSignature } from "./calendar-feeds.ts";
@@ -14,10 +15,10 @@ interface FeedAddress {
 }
 
 export async function feedRoutes(app: FastifyInstance, runtime: Runtime): Promise<void> {
-  app.setErrorHandler((error: Error, _request, reply) => {
+  app.setErrorHandler((error: Error, request, reply) => {
     if (error instanceof Refusal) return reply.code(404).send();
-    runtime.log.error({ err: error }, "A calendar feed failed.");
-    return reply.code(500).send({ code: "SERVER_FAULT" });
+    request.log.error({ err: error }, "A calendar feed failed.");
+    return sendFault(reply);
   });
 
   app.get<{ Params: FeedAddress }>("/feeds/:orgId/:feedId/:signature.ics", async (request, reply) => {

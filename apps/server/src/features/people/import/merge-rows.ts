@@ -77,6 +77,7 @@ function newcomer({ today, language }: Company, { name, email, role }: PersonRow
     managedSites: null,
     language,
     status: "notInvited",
+    mailStatus: null,
     managerId: null,
     managerName: null,
     profileId: null,

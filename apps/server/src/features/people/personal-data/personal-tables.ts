@@ -152,6 +152,7 @@ export function personalRows({ id, email }: Subject): Record<string, RawBuilder<
     tracker_pulls: [sql`requested_by = ${id}`],
     trip_changes: [sql`trip_id in ${own("trips")}`],
     trip_prepaid_items: [sql`trip_id in ${own("trips")}`],
+    unsent_mail: [sql`address = ${email}`, sql`address = (select pending_email from members where id = ${id})`],
     workflow_steps: [sql`team_manager_id = ${id}`, sql`person_id = ${id}`],
   };
 }

@@ -1,4 +1,5 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
+import { requestIdOf } from "@hr/rules/request-id";
 import type { Updateable } from "kysely";
 import { inOrganisation, type MemberContext, type OrganisationContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
@@ -43,7 +44,11 @@ export async function finishAs(
       await updateImport(context, id, { status: last });
       await announceChange(context.db, [orgId]);
     });
-  if (attempt > ATTEMPTS_TO_FINISH) return end("failed");
+  const log = runtime.log.child({ requestId: requestIdOf(id) });
+  if (attempt > ATTEMPTS_TO_FINISH) {
+    log.error("An import of punches was given up: no worker lived to finish it.");
+    return end("failed");
+  }
 
   try {
     await work();
@@ -51,7 +56,7 @@ export async function finishAs(
   } catch (error) {
     // A fault may pass before the next attempt, and a refusal will not.
     if (attempt < ATTEMPTS_TO_FINISH && !(error instanceof Refusal)) throw error;
-    runtime.log.error({ err: error }, "An import of punches failed.");
+    log.error({ err: error }, "An import of punches failed.");
     await end("failed");
   }
 }

@@ -27,7 +27,7 @@ export function PersonActions({
 
   async function invite(): Promise<void> {
     await inviteAgain({ id });
-    showToast(t("invitationSent", { email }));
+    showToast(t("sendingInvitation", { email }));
   }
 
   return (

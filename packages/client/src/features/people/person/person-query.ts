@@ -19,6 +19,7 @@ export const PERSON = graphql(`
       managedSites
       language
       status
+      mailStatus
       managerId
       managerName
       successorId

@@ -23,6 +23,7 @@ import { LeavingBanner, NewAddressBanner } from "./person-banners.tsx";
 import { PERSON, type Person, type Terms } from "./person-query.ts";
 import { ReactivateSheet } from "./reactivate-sheet.tsx";
 import { RoleSheet } from "./role-sheet.tsx";
+import { UnsentMailBanner } from "./unsent-mail-banner.tsx";
 import { EmploymentsSection, WorkSection } from "./work-sections.tsx";
 
 export default function PersonScreen({ id }: { id: string }): ReactNode {
@@ -50,8 +51,9 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
             {person.email}
           </Text>
         )}
-        <StatusBadge status={person.status} email={person.email} />
+        <StatusBadge person={person} />
       </Stack>
+      <UnsentMailBanner person={person} mayChange={mayChange} />
       <LeavingBanner person={person} />
       {mayChange && <NewAddressBanner person={person} />}
       <Section>

@@ -1,3 +1,4 @@
+import { requestIdOf } from "@hr/rules/request-id";
 import type { ResultOf } from "gql.tada";
 import FileClock from "lucide-react-native/icons/file-clock";
 import Upload from "lucide-react-native/icons/upload";
@@ -7,6 +8,7 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWithRequestId } from "../../../refusals/use-failure-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { Banner } from "../../../ui/banner.tsx";
@@ -132,6 +134,7 @@ function ImportSheet({ item, onClose }: { item: PunchImport; onClose: () => void
   const t = usePunchFilesText();
   const format = useFormat();
   const resultOf = useResultText();
+  const withRequestId = useWithRequestId();
   const undoImport = useApiMutation(UNDO_IMPORT);
 
   async function undo(): Promise<void> {
@@ -146,7 +149,9 @@ function ImportSheet({ item, onClose }: { item: PunchImport; onClose: () => void
         <Text variant="small" colour="muted">{`${format.moment(item.startedAt)} · ${item.startedByName}`}</Text>
         <ImportBadge item={item} />
       </Stack>
-      {item.status === "failed" && <Banner tone="warning" message={t("failedHint")} />}
+      {item.status === "failed" && (
+        <Banner tone="warning" message={withRequestId(t("failedHint"), requestIdOf(item.id))} />
+      )}
       {(item.status === "imported" || item.status === "failed") && (
         <>
           <Text variant="small" colour="muted">
