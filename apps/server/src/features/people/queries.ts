@@ -84,10 +84,13 @@ export const STATUS = sql<PersonStatus>`case
   when members.invited_at is not null and not ${INVITATION_FAILED} then 'invited'
   else 'notInvited' end`;
 
+/** Under row-level security, `coalesce` would keep a look-up from using its index. */
+const LATEST_ADDRESS = sql`case when members.pending_email is null then members.email else members.pending_email end`;
+
 /** An invitation matters until its reader has joined, and an address until HR has entered a new one. */
 export const MAIL_STATUS = sql<MailStatus | null>`(
   select status from unsent_mail
-  where members.active and address = coalesce(members.pending_email, members.email)
+  where members.active and address = ${LATEST_ADDRESS}
     and (members.account_id is null or not is_invitation)
   order by is_invitation desc limit 1
 )`;
@@ -184,7 +187,7 @@ export async function countUnsentMail(context: MemberContext): Promise<Record<Ma
     .selectFrom("members")
     .select(MAIL_STATUS.as("status"))
     .where(inScope(context, "people.manage", "members.id"))
-    .where(sql<boolean>`coalesce(pending_email, email) in (select address from unsent_mail)`)
+    .where(MAIL_STATUS, "is not", null)
     .execute();
 
   const counts = { waiting: 0, delayed: 0, refused: 0, undelivered: 0 };
