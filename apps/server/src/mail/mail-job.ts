@@ -64,6 +64,7 @@ async function deliver({ runtime, orgId }: JobContext, mail: QueuedMail): Promis
     }
     await recordOutcome(context.db, mail, outcome);
     if (invitation && invitee?.accountId === null) await announceChange(context.db, [orgId, invitation.senderId]);
+    else if (outcome === "refused") await announceChange(context.db, [orgId]);
   });
 }
 

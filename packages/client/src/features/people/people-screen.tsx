@@ -90,7 +90,7 @@ export default function PeopleScreen(): ReactNode {
   });
   const { selection, selectAction, undoAction, sheets } = useBulkChange();
   // Failed mail is rare, so its view is reached from its banner.
-  const views = [...new Set([...VIEWS, view])].map((value) => ({ value, label: t(value) }));
+  const views = (view === "mailNotSent" ? [view, ...VIEWS] : VIEWS).map((value) => ({ value, label: t(value) }));
 
   const actions = (
     <Actions>
