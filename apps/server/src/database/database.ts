@@ -21,6 +21,7 @@ export interface Database {
   /** Sees nothing until a transaction names its organisation. */
   tenant: Db;
   requestConnections: number;
+  tenantPool: pg.Pool;
   close: () => Promise<void>;
 }
 
@@ -91,6 +92,7 @@ export async function openDatabase(
     ownerPool,
     tenant: queryBuilder(tenantPool),
     requestConnections,
+    tenantPool,
     close: async () => {
       await Promise.all([ownerPool.end(), tenantPool.end()]);
     },
