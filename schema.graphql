@@ -86,6 +86,14 @@ enum Accrual {
   lapsesMonthly
 }
 
+"""
+A member who was given this account's address, and who moves to it with `confirmAddressChange`.
+"""
+type AddressChange {
+  memberId: Id!
+  organisationName: String!
+}
+
 enum AdvanceStatus {
   due
   none
@@ -3084,6 +3092,11 @@ type Mutation {
   """Gives the number of the new version."""
   closeMonth(month: Month!): Int!
   closeTrip(id: Id!, lastDay: Date!): Id!
+
+  """
+  Moves one of the viewer's `addressChanges` to this account, with a code of the old account's factor.
+  """
+  confirmAddressChange(code: String!, memberId: Id!): Boolean!
   confirmBankAccount(
     """As the caller saw it. Any other account is refused."""
     input: BankAccountInput!
@@ -3094,6 +3107,11 @@ type Mutation {
     """As the caller saw them."""
     accounts: [BankAccountInput!]!
   ): Int!
+
+  """
+  Answers `CONFIRM_IDENTITY` with a code of the second factor, or an e-mailed one if there is none.
+  """
+  confirmIdentity(code: String!): Boolean!
   confirmMatch(chargeId: Id!, expenseId: Id!): Id!
   confirmTrackerNames(matches: [TrackerNameMatchInput!]!): Boolean!
 
@@ -3212,6 +3230,10 @@ type Mutation {
   """Gives the minutes that were added."""
   fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
 
+  """Also signs the account out everywhere else."""
+  finishSecondFactorSetup(code: String!, id: Id!): Boolean!
+  finishSingleSignOn(answer: String!, device: DeviceInput!, ticket: String!): SignedIn!
+
   """
   Gives a doubtful page to a person, or with no person leaves it out again.
   """
@@ -3266,6 +3288,11 @@ type Mutation {
   issuePin(memberId: Id!): KioskPin!
   leaveOutPunches(input: WaitingPunchesInput!): Int!
   letConsultantKeepCodes(allowed: Boolean!): Boolean!
+
+  """
+  A code that takes the place of a lost second factor, once and for 24 hours.
+  """
+  makeResetCode(memberId: Id!): String!
   markAdvancePaid(
     """By default, today."""
     date: Date
@@ -3456,6 +3483,7 @@ type Mutation {
   """Takes a PNG, JPEG or WebP picture."""
   setLogo(uploadId: Id!): Id!
   setPassword(currentPassword: String, password: String!): Boolean!
+  setSignInRequirement(required: Boolean!, requirement: SignInRequirement!): Boolean!
 
   """
   Shares what a payment run adds to each payslip, and gives the document's id.
@@ -3464,10 +3492,17 @@ type Mutation {
   shortenLeave(input: ShorterLeaveInput!): Id!
   signInWithCode(code: String!, device: DeviceInput!, email: String!): SignedIn!
   signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
+
+  """
+  Finishes a sign-in that was refused with `SECOND_FACTOR_NEEDED`, whose values hold the ticket.
+  """
+  signInWithSecondFactor(code: String!, device: DeviceInput!, ticket: String!): SignedIn!
   signOut: Boolean!
   signOutDevice(id: Id!): Boolean!
   splitDeliveryAgain(id: Id!): Boolean!
   startPaymentRun(input: PaymentRunInput!): Id!
+  startSecondFactorSetup: SecondFactorSetup!
+  startSingleSignOn(client: Client!): SingleSignOnStart!
 
   """
   Submits the expense's report, which is made for a lone expense. Gives the report's id.
@@ -3479,6 +3514,7 @@ type Mutation {
   switchRateFeed(enabled: Boolean!): Boolean!
   syncKiosk(refusedPunches: Int! = 0): KioskState!
   tryTracker(input: TrackerInput!): TrackerTrial!
+  turnOffSecondFactor: Boolean!
   undoAdvancePayment(reason: String!, tripId: Id!): Id!
   undoBulkChange(id: Id!): BulkUndo!
   undoDayBatch(id: Id!): DayBatchUndo!
@@ -4674,9 +4710,13 @@ type Query {
   """One person's row of `monthGrid`."""
   gridDays(memberId: Id!, month: Month!): [GridDay!]!
   hasPayrollConsultant: Boolean!
+  hasSecondFactor(memberId: Id!): Boolean!
   holiday(id: Id!): Holiday!
   holidayRegions(country: String!): [HolidayRegion!]!
   holidayYear(siteId: Id!, year: Int!): HolidayYear!
+
+  """Null on a server without single sign-on."""
+  identityProviderName: String
 
   """
   What the caller may decide now. For HR that includes what waits for others.
@@ -4833,10 +4873,12 @@ type Query {
   routePreview(amount: MinorUnits! = 0, draft: WorkflowInput!, requesterId: Id!): [RouteStop!]!
   savedReports: [SavedReport!]!
   schedules: [Schedule!]!
+  secondFactor: SecondFactor!
   setup: Setup!
   shifts: [Shift!]!
   shutdown(id: Id!): Shutdown!
   shutdowns(page: PageInput! = {limit: 50, offset: 0}, siteId: Id): ShutdownPage!
+  signInSettings: SignInSettings!
   site(id: Id!): Site!
 
   """How many people work at the site now, or are due to."""
@@ -5325,6 +5367,29 @@ type ScheduleVersion {
   worksHolidays: Boolean!
 }
 
+type SecondFactor {
+  isOn: Boolean!
+  recoveryCodesLeft: Int!
+
+  """The name of an organisation that requires it."""
+  requiredBy: String
+
+  """No new sign-in works until it is set up again or turned off."""
+  wasReset: Boolean!
+}
+
+type SecondFactorSetup {
+  id: Id!
+
+  """Adds the secret to an authenticator app on the same device."""
+  link: String!
+
+  """The link as a QR code, with 1 for a dark square and 0 for a light one."""
+  qrRows: [String!]!
+  recoveryCodes: [String!]!
+  secret: String!
+}
+
 """
 A day of a batch. A batch changes all of its days or none, and gives its id.
 """
@@ -5492,6 +5557,28 @@ type ShutdownPage {
   nextOffset: Int
 }
 
+enum SignInRequirement {
+  secondFactor
+  singleSignOn
+}
+
+type SignInRequirements {
+  secondFactor: Boolean!
+  singleSignOn: Boolean!
+}
+
+type SignInSettings {
+  """By the caller's own session."""
+  met: SignInRequirements!
+
+  """Employees whose address single sign-on refuses."""
+  outsideDomains: SomePeople!
+  required: SignInRequirements!
+
+  """Out of those who see pay or bank details."""
+  withoutSecondFactor: SomePeople!
+}
+
 type SignedIn {
   """Null for the web client, which gets an HttpOnly cookie."""
   token: String
@@ -5509,6 +5596,14 @@ type SignedInDevice {
 type SignedInDevicePage {
   items: [SignedInDevice!]!
   nextOffset: Int
+}
+
+type SingleSignOnStart {
+  """Stays on the device until `finishSingleSignOn`."""
+  ticket: String!
+
+  """The provider's page, for the system's browser."""
+  url: String!
 }
 
 type Site {
@@ -5563,6 +5658,13 @@ type SmartWorkingBalance {
   allowedDays: Int!
   month: Month!
   usedDays: Int!
+}
+
+type SomePeople {
+  count: Int!
+
+  """The first 20."""
+  names: [String!]!
 }
 
 type SplitExample {
@@ -6141,6 +6243,14 @@ type UnconfirmedAccountPage {
   nextOffset: Int
 }
 
+"""
+An organisation refuses a session that lacks what it requires, with `SESSION_LAPSED`.
+"""
+type UnmetRequirement {
+  kind: SignInRequirement!
+  organisationName: String
+}
+
 type UnreadableLine {
   code: String!
   line: Int!
@@ -6172,6 +6282,10 @@ input VatLineInput {
 }
 
 type Viewer {
+  addressChanges: [AddressChange!]!
+
+  """Such a session is not renewed, so that the provider is asked again."""
+  bySingleSignOn: Boolean!
   email: String!
   expiresAt: Instant!
   formerMemberships: [FormerMembership!]!
@@ -6179,6 +6293,7 @@ type Viewer {
   mayCreateOrganisation: Boolean!
   memberships: [Membership!]!
   needsCurrentPassword: Boolean!
+  unmetRequirement: UnmetRequirement
   workplace: Workplace
 }
 

@@ -25,7 +25,7 @@ await generateSW({
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   dontCacheBustURLsMatching: /^_expo\//,
   navigateFallback: "/index.html",
-  navigateFallbackDenylist: [/^\/(files|feeds|graphql|healthz|licences)\b/],
+  navigateFallbackDenylist: [/^\/(files|feeds|graphql|healthz|licences|sso)\b/],
   inlineWorkboxRuntime: true,
   clientsClaim: true,
   sourcemap: false,

@@ -1,7 +1,7 @@
 import { createServer, type IncomingMessage, type Server } from "node:http";
 import { createProxyServer, proxyUpgrade } from "httpxy";
 
-const SERVER_PATHS = /^\/(graphql|files|feeds|healthz|dev)\b/;
+const SERVER_PATHS = /^\/(graphql|files|feeds|healthz|sso|dev)\b/;
 
 /** Puts the API and the web app's Metro behind one address, as in production, so that the session cookie works alike. */
 export function createDevProxy({ apiPort, metroPort }: { apiPort: number; metroPort: number }): Server {

@@ -5,6 +5,7 @@ import { sessionTokens } from "./context/session-token.ts";
 import { checkRowSecurity } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
 import { expiryJob } from "./expiry/expiry-job.ts";
+import { singleSignOnRoutes } from "./features/accounts/single-sign-on/routes.ts";
 import { withdrawRequestsAfterLeaving } from "./features/approvals/after-leaving.ts";
 import { approvalsJobs } from "./features/approvals/jobs.ts";
 import { followNewManagers } from "./features/approvals/routing/follow-new-managers.ts";
@@ -39,6 +40,7 @@ import { moveToNewAddress } from "./features/people/change-email.ts";
 import { deactivateLeaversJob } from "./features/people/deactivate-leavers.ts";
 import { employFounder } from "./features/people/employments.ts";
 import { personalDataExport } from "./features/people/personal-data/export-personal-data.ts";
+import { auditSecondFactorChange } from "./features/people/second-factor/audit.ts";
 import { statementExport } from "./features/recharge/export/export-statement.ts";
 import { paymentRunExport } from "./features/reimbursements/export/export-run.ts";
 import { saveImportedAccounts } from "./features/reimbursements/save-imported-accounts.ts";
@@ -88,6 +90,7 @@ const effects: Effects = {
   peopleLeft: withdrawRequestsAfterLeaving,
   managersChanged: followNewManagers,
   addressProved: moveToNewAddress,
+  secondFactorChanged: auditSecondFactorChange,
   accountsImported: saveImportedAccounts,
   rightsChanged: followRightsChange,
   loadWorkCalendars,
@@ -151,7 +154,7 @@ export async function createServer(services: Services): Promise<Server> {
   };
 
   const app = await createApp(services);
-  for (const routes of [graphqlRoutes, fileRoutes, feedRoutes]) {
+  for (const routes of [graphqlRoutes, fileRoutes, feedRoutes, singleSignOnRoutes]) {
     await app.register((scope) => routes(scope, runtime));
   }
 

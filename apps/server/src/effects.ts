@@ -49,6 +49,8 @@ export interface Effects {
   managersChanged: (context: OrganisationContext, memberIds: string[]) => Promise<void>;
   /** The context's member has signed in with the new address that HR gave them. */
   addressProved: (context: MemberContext, account: { accountId: string; email: string }) => Promise<void>;
+  /** The context's member has set up or turned off the second factor of their account. */
+  secondFactorChanged: (context: MemberContext, change: "setUp" | "turnedOff") => Promise<void>;
   /** A staff list gives these people another bank account. The import has audited it. */
   accountsImported: (context: MemberContext, accounts: ImportedAccount[]) => Promise<void>;
   /** Someone was invited, reactivated or given other rights, and so may now get steps that wait for HR. */

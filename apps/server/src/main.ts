@@ -2,6 +2,8 @@ import { createServer } from "./create-server.ts";
 import { openDatabase } from "./database/database.ts";
 import { migrate } from "./database/migrate.ts";
 import { lacksFounder } from "./features/accounts/founder.ts";
+import type { IdentityProvider } from "./features/accounts/single-sign-on/identity-provider.ts";
+import { openIdProvider } from "./features/accounts/single-sign-on/openid-provider.ts";
 import { ecbRateFeed } from "./features/expenses/rates/rate-feed.ts";
 import { expoPush } from "./features/notifications/push/expo-push.ts";
 import { noPush } from "./features/notifications/push/no-push.ts";
@@ -44,6 +46,7 @@ async function main(): Promise<void> {
       allowPrivateNetworks: settings.TRACKERS_ON_PRIVATE_NETWORKS,
       publicUrl: settings.PUBLIC_URL,
     }),
+    identityProvider: identityProviderOf(settings),
     secret: settings.SECRET,
     publicUrl: settings.PUBLIC_URL,
     ...signUp,
@@ -62,6 +65,19 @@ async function main(): Promise<void> {
 
   await stopSignal;
   await shutDown(server.close, log).catch(crash);
+}
+
+function identityProviderOf(settings: ReturnType<typeof readSettings>): IdentityProvider | undefined {
+  if (!settings.OIDC_ISSUER) return undefined;
+  const provider = {
+    issuer: settings.OIDC_ISSUER,
+    clientId: settings.OIDC_CLIENT_ID,
+    clientSecret: settings.OIDC_CLIENT_SECRET,
+    name: settings.OIDC_NAME,
+    domains: settings.OIDC_DOMAINS,
+    publicUrl: settings.PUBLIC_URL,
+  };
+  return openIdProvider(provider, log);
 }
 
 /** Node's own report would print the error's message, and with it maybe somebody's data. */

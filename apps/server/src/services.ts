@@ -3,6 +3,7 @@ import type { Piscina } from "piscina";
 import type { SessionTokens } from "./context/session-token.ts";
 import type { Database } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
+import type { IdentityProvider } from "./features/accounts/single-sign-on/identity-provider.ts";
 import type { RateFeed } from "./features/expenses/rates/rate-feed.ts";
 import type { PushService } from "./features/notifications/push/push-service.ts";
 import type { ReceiptReader } from "./features/receipts/reader/receipt-reader.ts";
@@ -21,6 +22,8 @@ export interface Services {
   rateFeed: RateFeed;
   receiptReader: ReceiptReader;
   trackers: Trackers;
+  /** For single sign-on, if the operator has set it up. */
+  identityProvider?: IdentityProvider;
   log: FastifyBaseLogger;
   /** Signs sessions, codes and file links. */
   secret: string;

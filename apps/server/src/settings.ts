@@ -1,5 +1,6 @@
 import { emailField } from "@hr/rules/input/fields";
 import { z } from "zod";
+import { kindOfIssuer } from "./features/accounts/single-sign-on/claims.ts";
 import { StartupError } from "./startup-error.ts";
 
 const MAKE_A_SECRET = "make one with `openssl rand -base64 32`";
@@ -11,6 +12,15 @@ function looksRandom(secret: string): boolean {
 }
 
 const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith("/0"));
+
+const ENTRA_TENANT = /^\/[\da-f-]{36}\/v2\.0$/i;
+const ENTRA_PERSONAL_ACCOUNTS = "9188040d-6c67-4c5b-b112-36a304b66dad";
+
+/** Entra's shared issuers, such as `common`, sign in the people of every tenant. */
+function namesOneTenant(issuer: string): boolean {
+  if (kindOfIssuer(issuer) !== "entra") return true;
+  return ENTRA_TENANT.test(new URL(issuer).pathname) && !issuer.toLowerCase().includes(ENTRA_PERSONAL_ACCOUNTS);
+}
 
 export const settings = z.object({
   ROLE: z.enum(["all", "web", "worker"], "must be all, web or worker").default("all"),
@@ -45,6 +55,20 @@ export const settings = z.object({
       "must be like 127.0.0.1,10.0.0.0/8",
     ),
   TRACKERS_ON_PRIVATE_NETWORKS: z.stringbool("must be true or false").default(false),
+  OIDC_ISSUER: z
+    .url({ protocol: /^https$/, error: "must be the provider's issuer, starting with https://" })
+    .refine((issuer) => !issuer.includes("/.well-known/"), "must end before /.well-known/")
+    .refine(namesOneTenant, "must name your tenant, as in https://login.microsoftonline.com/<tenant ID>/v2.0")
+    .optional(),
+  OIDC_CLIENT_ID: z.string().trim().default(""),
+  OIDC_CLIENT_SECRET: z.string().trim().default(""),
+  OIDC_NAME: z.string().trim().max(40, "must have at most 40 characters").default(""),
+  OIDC_DOMAINS: z
+    .string()
+    .toLowerCase()
+    .default("")
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .refine((list) => list.every((domain) => z.regexes.domain.test(domain)), "must be like example.com,example.it"),
   FOUNDER_EMAIL: z
     .string()
     .trim()
@@ -54,8 +78,17 @@ export const settings = z.object({
   OPEN_SIGN_UP: z.stringbool("must be true or false").default(false),
 });
 
+const OIDC_SETTINGS = ["OIDC_ISSUER", "OIDC_CLIENT_ID", "OIDC_CLIENT_SECRET", "OIDC_NAME", "OIDC_DOMAINS"] as const;
+
+function checkOidcIsComplete(values: z.output<typeof settings>, context: z.RefinementCtx): void {
+  const missing = OIDC_SETTINGS.filter((name) => !values[name]?.length);
+  if (missing.length === OIDC_SETTINGS.length) return;
+  for (const name of missing)
+    context.addIssue({ code: "custom", path: [name], message: "must be set for single sign-on" });
+}
+
 export function readSettings(environment: NodeJS.ProcessEnv): z.output<typeof settings> {
-  const result = settings.safeParse(environment);
+  const result = settings.superRefine(checkOidcIsComplete).safeParse(environment);
   if (result.success) return result.data;
   const faults = result.error.issues.map((issue) => `${issue.path.join()} ${issue.message}.`);
   throw new StartupError([...faults, "The file .env.example lists every setting."].join("\n"));

@@ -1,4 +1,6 @@
 import "./configure-zod.ts";
+// It changes the address, which React Native for Web reads only once, as it loads.
+import "./device/sign-in-browser.ts";
 import { App } from "@hr/client/app.tsx";
 import { removeOrphanedFiles } from "@hr/client/sync/remove-orphaned-files.ts";
 import { registerRootComponent } from "expo";

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { answerIn } from "@hr/rules/accounts/single-sign-on";
 import { memoryStore } from "@hr/testing/memory-store";
+import { visitProvider } from "@hr/testing/single-sign-on";
 import { useEffect } from "react";
 import { TextInput } from "react-native";
 import { namedLocks } from "../src/named-locks.ts";
@@ -47,6 +49,8 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
     chosenFiles: [],
     /** What went to the share sheet, each as `{ name, bytes }`. */
     sharedFiles: [],
+    /** Who signs in at the identity provider's page, as claims. */
+    workAccount: null,
     setOnline(value) {
       online = value;
       for (const watcher of watchers) watcher(value);
@@ -98,6 +102,10 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
         },
         offerText: async (text, name) => void phone.sharedFiles.push({ name, bytes: Buffer.from(text) }),
         eraseCopies: async () => void phone.sharedFiles.splice(0),
+      },
+      signInBrowser: {
+        open: async (url) => answerIn(await visitProvider(url, phone.workAccount, realFetch)),
+        watchAnswers: () => () => {},
       },
       notifications: memoryNotifications(),
       systemDialog: null,

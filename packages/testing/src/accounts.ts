@@ -9,6 +9,9 @@ export const SET_PASSWORD =
   "mutation ($password: String!, $current: String) { setPassword(password: $password, currentPassword: $current) }";
 export const DELETE_ACCOUNT = "mutation ($email: String!) { deleteAccount(email: $email) }";
 export const REGISTER_PUSH_TOKEN = "mutation ($token: String!) { registerPushToken(token: $token) }";
+export const SET_REQUIREMENT = `mutation ($requirement: SignInRequirement!, $required: Boolean!) {
+  setSignInRequirement(requirement: $requirement, required: $required)
+}`;
 
 export async function aCodeFor(server, email: string) {
   await apiUser(server.url).send(SEND_CODE, { email });
@@ -18,4 +21,8 @@ export async function aCodeFor(server, email: string) {
 export async function signInByCode(server, email: string) {
   const { token } = await apiUser(server.url).send(WITH_CODE, { email, code: await aCodeFor(server, email) });
   return apiUser(server.url, { email, token });
+}
+
+export function startRequiring(hr, requirement: string) {
+  return hr.send(SET_REQUIREMENT, { requirement, required: true });
 }

@@ -20,6 +20,8 @@ export function remoteServer(request = fetch) {
       (await mailTo(email)).flatMap(({ subject }) => subject.match(/^\d{6}/) ?? []).at(-1),
     aLapsedToken: async ({ email }) => (await request(`${url}/test/lapsed-tokens/${email}`, { method: "POST" })).text(),
     aCompany: async (settings = {}) => withApiUsers(url, await post("/test/companies", settings), request),
+    /** Lets the identity provider sign in a company's people. */
+    addToProvider: ({ hr }) => post("/test/provider-domains", { domain: hr.email.split("@")[1] }),
     anUntidyMonth: ({ id, hr }, month) => post("/test/untidy-months", { ...month, id, hrId: hr.id }),
     /** Adds a `siteHr`, an `otherSiteHr` or a `finance`. */
     aMember: async ({ id, hr, siteIds }, key: string) =>

@@ -14,6 +14,7 @@ import { QrScanner } from "./qr-scanner.tsx";
 import { region } from "./region.ts";
 import { secrets } from "./secrets.ts";
 import { sharing } from "./sharing.ts";
+import { signInBrowser } from "./sign-in-browser.ts";
 import { storage } from "./storage.ts";
 import { systemDialog } from "./system-dialog.ts";
 
@@ -29,6 +30,7 @@ export const phone: Device = {
   photos,
   drops: null,
   sharing,
+  signInBrowser,
   notifications,
   systemDialog,
   page: null,

@@ -1,5 +1,6 @@
 import type { Rights } from "@hr/rules/accounts/access";
 import type { Client } from "@hr/rules/accounts/inputs";
+import type { SignInRequirements } from "@hr/rules/accounts/sign-in-requirements";
 import type { Language } from "@hr/rules/language";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
@@ -31,6 +32,9 @@ export interface SessionCaller {
   /** The device's. */
   name: string;
   client: Client;
+  /** What the organisation requires of a sign-in, and what this one met. */
+  required: SignInRequirements;
+  met: SignInRequirements;
 }
 
 export interface KioskCaller {

@@ -11,6 +11,8 @@ export async function removeSharedLeftovers({ database: { owner }, clock }: Serv
   // The margin covers servers whose clocks differ.
   const yesterday = addMinutes(now, -MINUTES_IN_A_DAY);
   await owner.deleteFrom("signInCodes").where("expiresAt", "<", yesterday).execute();
+  await owner.deleteFrom("waitingSignIns").where("expiresAt", "<", yesterday).execute();
+  await owner.deleteFrom("secondFactorSetups").where("expiresAt", "<", yesterday).execute();
   await owner.deleteFrom("sessions").where("expiresAt", "<", yesterday).execute();
   await owner.deleteFrom("rateLimits").where("expire", "<", yesterday.getTime()).execute();
   await sql`

@@ -6,6 +6,7 @@ import { hasAccess } from "../context/leavers.ts";
 import { lockRevision } from "../context/lock-organisation.ts";
 import { notAllowed } from "../context/permissions.ts";
 import { countUse, withConnectionLimit } from "../context/rate-limits.ts";
+import { checkSignInRequirements } from "../context/sign-in-requirements.ts";
 import { tokenOf, type ApiRequest } from "./request.ts";
 
 interface RequestContext extends MemberContext {
@@ -67,7 +68,9 @@ export async function asMemberOrLeaver<Result>(
         from enter_as_member(${orgId}, ${sessionId}, ${memberId}) as entry
       `.execute(db);
       if (!rows[0]) throw new Refusal("SESSION_REVOKED");
-      return work({ db, now: runtime.clock(), runtime, ...rows[0].entry });
+      const context = { db, now: runtime.clock(), runtime, ...rows[0].entry };
+      await checkSignInRequirements(context);
+      return work(context);
     }),
   );
 }

@@ -12,6 +12,7 @@ import { page } from "./page.ts";
 import { photos } from "./photos.ts";
 import { region } from "./region.ts";
 import { sharing } from "./sharing.ts";
+import { signInBrowser } from "./sign-in-browser.ts";
 import { storage } from "./storage.ts";
 
 export const browser: Device = {
@@ -27,6 +28,7 @@ export const browser: Device = {
   photos,
   drops,
   sharing,
+  signInBrowser,
   notifications: null,
   systemDialog: null,
   splash: { hide: () => document.querySelector("#splash")?.remove() },

@@ -121,6 +121,14 @@ export interface SystemDialog {
   confirm: (question: Question, cancelLabel: string) => Promise<boolean>;
 }
 
+/** Shows the identity provider's page in the system's browser. An answer is what the provider sends back. */
+export interface SignInBrowser {
+  /** Null if no answer came this way: the person closed the page, or the web app is leaving for it. */
+  open: (url: string) => Promise<string | null>;
+  /** Follows answers that come as links, also the one that started the app. Returns the function that stops it. */
+  watchAnswers: (onAnswer: (answer: string) => void) => () => void;
+}
+
 export interface Region {
   languageTag: string;
   country: string;
@@ -188,6 +196,7 @@ export interface Device {
   /** Null where files cannot be dragged. */
   drops: Drops | null;
   sharing: Sharing;
+  signInBrowser: SignInBrowser;
   /** Null in a browser. */
   notifications: Notifications | null;
   /** Null where the app draws its own. */

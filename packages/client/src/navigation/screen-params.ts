@@ -19,11 +19,13 @@ export interface ScreenParams {
   devices: None;
   credits: None;
   password: None;
+  secondFactor: None;
   organisations: None;
 
   newOrganisation: None;
   organisation: None;
   areas: None;
+  signInSettings: None;
   sites: None;
   site: { id?: string };
   profiles: None;

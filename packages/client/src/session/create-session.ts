@@ -83,7 +83,8 @@ export function createSession(device: Device, onEnded?: () => void): Session {
       const { viewer } = await api.request(LOAD_VIEWER, {});
       await adopt({ token: signedIn.token, viewer });
       const endsSoon = Date.parse(viewer.expiresAt) - Date.now() < RENEW_WITHIN_MS;
-      if (endsSoon && viewer.workplace?.hasLeft === false) await enter(viewer.workplace.member.id);
+      if (endsSoon && !viewer.bySingleSignOn && viewer.workplace?.hasLeft === false)
+        await enter(viewer.workplace.member.id);
     } catch (failure) {
       if (!isSessionRefusal(failure)) return;
       if (failure.code === "SESSION_LAPSED") state.set({ status: "lapsed", signedIn });

@@ -7,6 +7,12 @@ type Stores = Pick<Device, "secrets" | "storage">;
 
 const TOKEN = "token";
 const VIEWER = "viewer";
+const ADDED_SINCE_VERSION_1 = {
+  formerMemberships: [],
+  addressChanges: [],
+  bySingleSignOn: false,
+  unmetRequirement: null,
+};
 const FLAGS_OF_VERSION_1: Partial<Workplace["flags"]> = {
   areas: ["clocking", "timesheets", "expenses", "trips", "recharge"],
   keepsTimesheet: true,
@@ -22,8 +28,8 @@ export async function readStoredSession({ secrets, storage }: Stores): Promise<S
 }
 
 /** Version 1 stored a member's role, and none of their other rights. It had no shifts and no payslips. */
-function upgraded(stored: Omit<Viewer, "formerMemberships">): Viewer {
-  const viewer = { formerMemberships: [], ...stored };
+function upgraded(stored: Omit<Viewer, keyof typeof ADDED_SINCE_VERSION_1>): Viewer {
+  const viewer = { ...ADDED_SINCE_VERSION_1, ...stored };
   const { workplace } = viewer;
   if (!workplace) return viewer;
   const member = { ...workplace.member, ...rightsOf(workplace.member) };

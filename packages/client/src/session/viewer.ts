@@ -17,6 +17,15 @@ export const VIEWER = graphql(`
       memberId
       organisationName
     }
+    addressChanges {
+      memberId
+      organisationName
+    }
+    bySingleSignOn
+    unmetRequirement {
+      kind
+      organisationName
+    }
     workplace {
       member {
         id

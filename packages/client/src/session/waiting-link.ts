@@ -1,3 +1,4 @@
+import { answerIn } from "@hr/rules/accounts/single-sign-on";
 import { readLink, type Link } from "@hr/rules/notifications/member-link";
 import { Linking } from "react-native";
 import type { Device } from "../device/device.ts";
@@ -22,7 +23,8 @@ export function createWaitingLink({ installation, notifications }: Device): Wait
   let latest: { link: Link; at: number } | null = null;
 
   function receive(url: string | null | undefined): void {
-    if (!url) return;
+    // The identity provider's answer also arrives as a link, but names no screen.
+    if (!url || answerIn(url) !== null) return;
     latest = { link: readLink(url), at: Date.now() };
     set(latest.link);
   }

@@ -18,20 +18,22 @@ export function Gate({ viewer, lapsed }: { viewer: Viewer | null; lapsed: boolea
   const link = useSyncExternalStore(waitingLink.subscribe, waitingLink.get);
 
   if (!viewer) return <SignInStack stage="signedOut" />;
-  const { workplace } = viewer;
+  const { workplace, unmetRequirement } = viewer;
   const over = lapsed || pastItsDate;
   const canClock =
     workplace !== null && workplace.flags.areas.includes("clocking") && can(workplace.member, "attendance.clock");
   if ((lapsed && online) || (over && !canClock)) return <SignInStack stage="lapsed" />;
   const toEnter = over ? undefined : membershipToEnter(link, viewer);
   if (toEnter) return <EnteringOrganisation key={toEnter.memberId} {...toEnter} />;
+  if (unmetRequirement && (online || !canClock)) return <SignInStack stage={unmetRequirement.kind} />;
   if (!workplace) return <SignInStack stage="noOrganisation" />;
   if (workplace.hasLeft) return <LeaverApp key={workplace.member.id} memberId={workplace.member.id} />;
+  const clockingOnly = over || unmetRequirement !== null;
   return (
     <MemberApp
-      key={`${workplace.member.id} ${rightsKey(workplace.member)} ${over}`}
+      key={`${workplace.member.id} ${rightsKey(workplace.member)} ${clockingOnly}`}
       workplace={workplace}
-      clockingOnly={over}
+      clockingOnly={clockingOnly}
     />
   );
 }

@@ -6,6 +6,7 @@ export type Client = (typeof CLIENTS)[number];
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
+export const RESET_CODE_HOURS = 24;
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 200;
 
@@ -35,6 +36,18 @@ export const passwordInput = z.object({
   currentPassword: z.string().max(MAX_PASSWORD_LENGTH).nullish(),
 });
 export type PasswordInput = z.output<typeof passwordInput>;
+
+/** A code of an authenticator app, or a recovery code, however its groups and letters are typed. */
+export const secondFactorCodeInput = z.object({
+  code: z
+    .string()
+    .overwrite((code) => code.replace(/[\s-]/g, "").toUpperCase())
+    .min(1)
+    .max(40),
+});
+
+export const singleSignOnInput = z.object({ ticket: z.string().max(1000), answer: z.string().max(10_000) });
+export type SingleSignOnInput = z.output<typeof singleSignOnInput>;
 
 export const accountDeletionInput = z.object({ email: emailField });
 

@@ -2,18 +2,22 @@ import { rolesWith } from "@hr/rules/accounts/access";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { Db } from "../../database/database.ts";
 import type { Runtime } from "../../services.ts";
+import { requireRecentProof } from "./second-factor/confirm-identity.ts";
+import { replaceFactor } from "./second-factor/factors.ts";
 import { endSessions, type Session } from "./sessions.ts";
 
-/** Erases the sign-in, its password and its sessions. Members are the employers' records, and stay as invitations. */
-export async function deleteAccount({ database }: Runtime, session: Session, typedEmail: string): Promise<void> {
+/** Erases the sign-in and all that belongs to it. Members are the employers' records, and stay as invitations. */
+export async function deleteAccount({ database, clock }: Runtime, session: Session, typedEmail: string): Promise<void> {
   const { accountId, email } = session;
   if (typedEmail !== email) throw new Refusal("NOT_YOUR_EMAIL", { field: "email" });
+  if (session.secondFactorId !== null) requireRecentProof(session, clock());
 
   await database.owner.transaction().execute(async (db) => {
     for (const organisation of await lockOrganisationsRunBy(db, accountId)) {
       await checkOthersKeepHr(db, organisation, accountId);
     }
 
+    await replaceFactor(db, accountId, null);
     const sessions = await db.selectFrom("sessions").select("id").where("accountId", "=", accountId).execute();
     const sessionIds = sessions.map(({ id }) => id);
     await endSessions(db, sessionIds);

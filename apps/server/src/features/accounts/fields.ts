@@ -1,4 +1,6 @@
 import "./device-fields.ts";
+import "./second-factor/fields.ts";
+import "./single-sign-on/fields.ts";
 import {
   accountDeletionInput,
   codeRequestInput,
@@ -19,12 +21,8 @@ import { setPassword } from "./set-password.ts";
 import { signInWithCode } from "./sign-in-with-code.ts";
 import { signInWithPassword } from "./sign-in-with-password.ts";
 import { countTry } from "./throttle.ts";
-import { ClientType, SignedInType, ViewerType } from "./types.ts";
+import { DeviceInput, SignedInType, ViewerType } from "./types.ts";
 import { loadViewer } from "./viewer.ts";
-
-const DeviceInput = builder.inputType("DeviceInput", {
-  fields: (t) => ({ client: t.field({ type: ClientType }), name: t.string() }),
-});
 
 builder.queryField("viewer", (t) =>
   t.field({

@@ -1,4 +1,5 @@
 import type { Role } from "@hr/rules/accounts/roles";
+import { requiredOf, type SignInRequirements } from "@hr/rules/accounts/sign-in-requirements";
 import { sql } from "kysely";
 import { findLeavers } from "../../context/leavers.ts";
 import type { Db } from "../../database/database.ts";
@@ -11,12 +12,25 @@ export interface Membership {
   role: Role;
   /** HR has given the member this account's address, and they have yet to enter with it. */
   isNewAddress: boolean;
+  /** False for an invitation and for a new address. */
+  hasJoined: boolean;
+  /** What the organisation requires of this member. */
+  required: SignInRequirements;
+  lacksSecondFactor: boolean;
 }
+
+/** What the organisation in a query requires. */
+export const REQUIRED = sql<SignInRequirements>`json_build_object(
+  'singleSignOn', organisations.requires_single_sign_on, 'secondFactor', organisations.requires_second_factor
+)`;
 
 /** Where an account is a member with access, or is invited under its address. */
 export async function loadMemberships({ database, clock }: Runtime, accountId: string): Promise<Membership[]> {
+  // A member who has a second factor comes through `confirmAddressChange` instead.
   const isNewAddress = sql<boolean>`(members.pending_email = accounts.email and not exists (
     select from members as holder where holder.email = accounts.email and holder.org_id = members.org_id
+  ) and not exists (
+    select from accounts as present where present.id = members.account_id and present.second_factor_id is not null
   ))`;
   const memberships = await database.owner
     .selectFrom("accounts")
@@ -32,6 +46,7 @@ export async function loadMemberships({ database, clock }: Runtime, accountId: s
     .innerJoin("organisations", "organisations.id", "members.orgId")
     .select(["members.id as memberId", "members.orgId", "organisations.name as organisationName", "members.role"])
     .select(sql<boolean>`${isNewAddress} is true`.as("isNewAddress"))
+    .select(["members.employed", "members.accountId", "accounts.secondFactorId", REQUIRED.as("required")])
     .where("accounts.id", "=", accountId)
     .where("members.active", "=", true)
     .orderBy("organisations.name")
@@ -39,7 +54,13 @@ export async function loadMemberships({ database, clock }: Runtime, accountId: s
 
   const memberIds = memberships.map(({ memberId }) => memberId);
   const leaverIds = await findLeavers(database.owner, clock(), memberIds);
-  return memberships.filter(({ memberId }) => !leaverIds.includes(memberId));
+  return memberships
+    .filter(({ memberId }) => !leaverIds.includes(memberId))
+    .map(({ accountId: joinedAs, secondFactorId, ...membership }) => {
+      const required = requiredOf(membership, membership.required);
+      const lacksSecondFactor = required.secondFactor && secondFactorId === null;
+      return { ...membership, hasJoined: joinedAs === accountId, required, lacksSecondFactor };
+    });
 }
 
 export async function acceptInvitation(db: Db, accountId: string, memberId: string): Promise<void> {

@@ -3,7 +3,7 @@ import { minutesBetween } from "@hr/rules/calendar/instants";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { hash } from "@node-rs/argon2";
 import type { Runtime } from "../../services.ts";
-import { endSessions, type Session } from "./sessions.ts";
+import { endOtherSessions, type Session } from "./sessions.ts";
 import { accountWithPassword } from "./sign-in-with-password.ts";
 
 const RESET_MINUTES = 30;
@@ -24,15 +24,7 @@ export async function setPassword(runtime: Runtime, session: Session, input: Pas
   const passwordHash = await hash(input.password);
   await runtime.database.owner.transaction().execute(async (db) => {
     await db.updateTable("accounts").set({ passwordHash }).where("id", "=", session.accountId).execute();
-    const others = await db
-      .selectFrom("sessions")
-      .select("id")
-      .where("accountId", "=", session.accountId)
-      .where("id", "!=", session.id)
-      .execute();
-    await endSessions(
-      db,
-      others.map(({ id }) => id),
-    );
+    await db.deleteFrom("waitingSignIns").where("accountId", "=", session.accountId).execute();
+    await endOtherSessions(db, session);
   });
 }

@@ -21,7 +21,7 @@ function codeExpired(): Refusal {
   return new Refusal("CODE_EXPIRED", { field: "code" });
 }
 
-async function spendCode(runtime: Runtime, { email, code }: CodeSignInInput): Promise<void> {
+export async function spendCode(runtime: Runtime, { email, code }: CodeSignInInput): Promise<void> {
   const db = runtime.database.owner;
   const { codeHash } = await db
     .updateTable("signInCodes")

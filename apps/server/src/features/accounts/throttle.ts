@@ -6,7 +6,13 @@ import type { Runtime } from "../../services.ts";
 const WINDOW_SECONDS = 15 * 60;
 
 /** Tries allowed in 15 minutes. A whole office may share one network address. */
-const LIMITS = { codesPerEmail: 5, passwordsPerEmail: 10, signInsPerAddress: 5000 };
+const LIMITS = {
+  codesPerEmail: 5,
+  passwordsPerEmail: 10,
+  appCodesPerFactor: 5,
+  recoveryCodesPerFactor: 10,
+  signInsPerAddress: 5000,
+};
 
 type Limit = keyof typeof LIMITS;
 

@@ -1,9 +1,14 @@
 import { CLIENTS } from "@hr/rules/accounts/inputs";
+import { SIGN_IN_REQUIREMENTS } from "@hr/rules/accounts/sign-in-requirements";
 import { AREAS } from "@hr/rules/organisation/areas";
 import { builder } from "../../graphql/builder.ts";
 import { LanguageType, RoleType } from "../../graphql/common-types.ts";
 
 export const ClientType = builder.enumType("Client", { values: CLIENTS });
+
+export const DeviceInput = builder.inputType("DeviceInput", {
+  fields: (t) => ({ client: t.field({ type: ClientType }), name: t.string() }),
+});
 
 const OffsetChangeType = builder.simpleObject("OffsetChange", {
   fields: (t) => ({ at: t.field({ type: "Instant" }), offsetMinutes: t.int() }),
@@ -75,6 +80,18 @@ const FormerMembershipType = builder.simpleObject("FormerMembership", {
   fields: (t) => ({ memberId: t.field({ type: "Id" }), organisationName: t.string() }),
 });
 
+const AddressChangeType = builder.simpleObject("AddressChange", {
+  description: "A member who was given this account's address, and who moves to it with `confirmAddressChange`.",
+  fields: (t) => ({ memberId: t.field({ type: "Id" }), organisationName: t.string() }),
+});
+
+export const SignInRequirementType = builder.enumType("SignInRequirement", { values: SIGN_IN_REQUIREMENTS });
+
+const UnmetRequirementType = builder.simpleObject("UnmetRequirement", {
+  description: "An organisation refuses a session that lacks what it requires, with `SESSION_LAPSED`.",
+  fields: (t) => ({ kind: t.field({ type: SignInRequirementType }), organisationName: t.string({ nullable: true }) }),
+});
+
 export const ViewerType = builder.simpleObject("Viewer", {
   fields: (t) => ({
     email: t.string(),
@@ -84,6 +101,9 @@ export const ViewerType = builder.simpleObject("Viewer", {
     expiresAt: t.field({ type: "Instant" }),
     memberships: t.field({ type: [MembershipType] }),
     formerMemberships: t.field({ type: [FormerMembershipType] }),
+    addressChanges: t.field({ type: [AddressChangeType] }),
+    bySingleSignOn: t.boolean({ description: "Such a session is not renewed, so that the provider is asked again." }),
+    unmetRequirement: t.field({ type: UnmetRequirementType, nullable: true }),
     workplace: t.field({ type: WorkplaceType, nullable: true }),
   }),
 });

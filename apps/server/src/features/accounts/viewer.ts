@@ -10,9 +10,11 @@ import { mayCreateOrganisation } from "./founder.ts";
 import { loadKeepsTimesheet } from "./keeps-timesheet.ts";
 import { loadMemberships, type Membership } from "./memberships.ts";
 import { loadPayslipFlags, type PayslipFlags } from "./payslip-flags.ts";
+import { loadAddressChanges, type AddressChange } from "./second-factor/address-changes.ts";
 import type { Session } from "./sessions.ts";
 import { needsCurrentPassword } from "./set-password.ts";
 import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
+import { unmetRequirement, type UnmetRequirement } from "./unmet-requirement.ts";
 
 interface Workplace {
   member: Member;
@@ -33,6 +35,9 @@ export interface Viewer {
   expiresAt: Date;
   memberships: Membership[];
   formerMemberships: FormerMembership[];
+  addressChanges: AddressChange[];
+  bySingleSignOn: boolean;
+  unmetRequirement: UnmetRequirement | null;
   workplace: Workplace | null;
 }
 
@@ -47,6 +52,9 @@ export async function loadViewer(runtime: Runtime, session: Session): Promise<Vi
     expiresAt: session.expiresAt,
     memberships,
     formerMemberships,
+    addressChanges: await loadAddressChanges(runtime, session.email),
+    bySingleSignOn: session.bySingleSignOn,
+    unmetRequirement: unmetRequirement(session, memberships),
     workplace: await loadWorkplace(runtime, session, { memberships, formerMemberships }),
   };
 }

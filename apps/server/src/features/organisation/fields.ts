@@ -2,6 +2,7 @@ import "./audit/audit-fields.ts";
 import "./logo/fields.ts";
 import "./named-record-fields.ts";
 import "./setup-fields.ts";
+import "./sign-in/fields.ts";
 import "./site-fields.ts";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { newOrganisationInput, organisationInput } from "@hr/rules/organisation/inputs";

@@ -2,6 +2,7 @@ import "./bulk/fields.ts";
 import "./invitation-fields.ts";
 import "./own-fields.ts";
 import "./personal-data/fields.ts";
+import "./second-factor/fields.ts";
 import "./terms-fields.ts";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { personInput } from "@hr/rules/people/inputs";

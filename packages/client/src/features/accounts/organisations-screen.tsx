@@ -4,6 +4,7 @@ import { useViewer } from "../../session/session-context.ts";
 import { Button } from "../../ui/button.tsx";
 import { Screen } from "../../ui/layout/screen.tsx";
 import { OrganisationPicker } from "./organisation-picker.tsx";
+import { AddressChanges } from "./second-factor/address-changes.tsx";
 import { useAccountsText } from "./text.ts";
 
 export default function OrganisationsScreen(): ReactNode {
@@ -12,6 +13,7 @@ export default function OrganisationsScreen(): ReactNode {
   const { mayCreateOrganisation } = useViewer();
   return (
     <Screen>
+      <AddressChanges />
       <OrganisationPicker />
       {mayCreateOrganisation && (
         <Button kind="plain" label={t("createOrganisation")} onPress={() => navigator.open("newOrganisation")} />

@@ -20,6 +20,12 @@ export const accountsScreens = {
     permission: null,
     component: lazy(() => import("./password-screen.tsx")),
   }),
+  secondFactor: defineScreen({
+    path: "second-factor",
+    title: { en: "Second factor", it: "Secondo fattore" },
+    permission: null,
+    component: lazy(() => import("./second-factor/second-factor-screen.tsx")),
+  }),
   organisations: defineScreen({
     path: "organisations",
     title: { en: "Switch organisation", it: "Cambia organizzazione" },

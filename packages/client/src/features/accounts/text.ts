@@ -8,6 +8,8 @@ export const useAccountsText = defineText("accounts", {
   },
   email: { en: "Work e-mail", it: "E-mail di lavoro" },
   sendCode: { en: "E-mail me a code", it: "Inviami un codice" },
+  continueWith: { en: "Continue with {{name}}", it: "Continua con {{name}}" },
+  startAgain: { en: "Start again", it: "Ricomincia" },
   useAsKiosk: { en: "Set up a kiosk", it: "Configura un totem" },
   usePassword: { en: "Use a password", it: "Usa la password" },
   useCode: { en: "Forgot it? Use a code", it: "L'hai dimenticata? Usa un codice" },

@@ -2,6 +2,7 @@ import {
   codeRequestInput,
   codeSignInInput,
   passwordSignInInput,
+  secondFactorCodeInput,
   type CodeSignInInput,
   type PasswordSignInInput,
 } from "@hr/rules/accounts/inputs";
@@ -13,7 +14,7 @@ import { SIGNED_IN } from "../../session/viewer.ts";
 import { useLocale } from "../../text/locale.ts";
 import { forgetAwaitedCode, rememberAwaitedCode } from "./awaited-code.ts";
 
-const SEND_CODE = graphql(`
+export const SEND_CODE = graphql(`
   mutation SendCode($email: String!, $language: Language!) {
     sendCode(email: $email, language: $language)
   }
@@ -41,11 +42,23 @@ const WITH_PASSWORD = graphql(
   [SIGNED_IN],
 );
 
+const WITH_SECOND_FACTOR = graphql(
+  `
+    mutation SignInWithSecondFactor($ticket: String!, $code: String!, $device: DeviceInput!) {
+      signedIn: signInWithSecondFactor(ticket: $ticket, code: $code, device: $device) {
+        ...SignedIn
+      }
+    }
+  `,
+  [SIGNED_IN],
+);
+
 interface SignIn {
   sendCode: (email: string) => Promise<void>;
   forgetCode: () => Promise<void>;
   withCode: (input: CodeSignInInput) => Promise<void>;
   withPassword: (input: PasswordSignInInput) => Promise<void>;
+  withSecondFactor: (ticket: string, code: string) => Promise<void>;
 }
 
 export function useSignIn(): SignIn {
@@ -70,6 +83,12 @@ export function useSignIn(): SignIn {
       session.exchange(async (api) => {
         const device = { client, name: await deviceName() };
         return (await api.request(WITH_PASSWORD, { ...parseInput(passwordSignInInput, input), device })).signedIn;
+      }),
+    withSecondFactor: (ticket, code) =>
+      session.exchange(async (api) => {
+        const device = { client, name: await deviceName() };
+        const input = parseInput(secondFactorCodeInput, { code });
+        return (await api.request(WITH_SECOND_FACTOR, { ...input, ticket, device })).signedIn;
       }),
   };
 }

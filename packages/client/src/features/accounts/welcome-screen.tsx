@@ -7,13 +7,14 @@ import { EmptyState } from "../../ui/empty-state.tsx";
 import { Actions, Screen } from "../../ui/layout/screen.tsx";
 import { DeleteAccountButton } from "./delete-account-button.tsx";
 import { OrganisationPicker } from "./organisation-picker.tsx";
+import { AddressChanges } from "./second-factor/address-changes.tsx";
 import { useAccountsText } from "./text.ts";
 
 /** For an account that is in no organisation, or in several. */
 export default function WelcomeScreen({ onCreate }: { onCreate: () => void }): ReactNode {
   const t = useAccountsText();
   const session = useSession();
-  const { email, memberships, formerMemberships, mayCreateOrganisation } = useViewer();
+  const { email, memberships, formerMemberships, addressChanges, mayCreateOrganisation } = useViewer();
   const { FormerDocuments } = useSlots();
   return (
     <Screen
@@ -24,9 +25,10 @@ export default function WelcomeScreen({ onCreate }: { onCreate: () => void }): R
         </Actions>
       }
     >
+      <AddressChanges />
       {memberships.length > 0 && <OrganisationPicker />}
       {formerMemberships.length > 0 && <FormerDocuments />}
-      {memberships.length === 0 && formerMemberships.length === 0 && (
+      {memberships.length === 0 && formerMemberships.length === 0 && addressChanges.length === 0 && (
         <EmptyState
           icon={MailOpen}
           title={t("askForInvite")}

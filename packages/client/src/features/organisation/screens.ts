@@ -4,6 +4,7 @@ import Handshake from "lucide-react-native/icons/handshake";
 import IdCard from "lucide-react-native/icons/id-card";
 import MapPin from "lucide-react-native/icons/map-pin";
 import ScrollText from "lucide-react-native/icons/scroll-text";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import ToggleRight from "lucide-react-native/icons/toggle-right";
 import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
@@ -28,6 +29,13 @@ export const organisationScreens = {
     permission: "organisation.manage",
     component: lazy(() => import("./areas-screen.tsx")),
     menu: { group: "companySettings", icon: ToggleRight },
+  }),
+  signInSettings: defineScreen({
+    path: "settings/sign-in",
+    title: { en: "Sign-in security", it: "Sicurezza degli accessi" },
+    permission: "organisation.manage",
+    component: lazy(() => import("./sign-in/sign-in-settings-screen.tsx")),
+    menu: { group: "companySettings", icon: ShieldCheck },
   }),
   sites: defineScreen({
     path: "settings/sites",

@@ -22,7 +22,7 @@ interface AuditEntry {
 }
 
 /** With no member, the server has acted by itself. */
-type AuditContext = OrganisationContext & { member?: Member };
+export type AuditContext = Pick<OrganisationContext, "db" | "now" | "caller"> & { member?: Member };
 
 export function isChanged({ before, after }: AuditChange): boolean {
   return JSON.stringify(before) !== JSON.stringify(after);

@@ -16,11 +16,12 @@ interface ClientStatus extends MonthStatus {
   notes: string[];
 }
 
-/** The organisations whose payroll an account keeps. */
+/** The organisations whose payroll an account keeps. One that requires a second factor is closed without it. */
 export async function loadClients(runtime: Runtime, accountId: string): Promise<Client[]> {
   const memberships = await loadMemberships(runtime, accountId);
   return memberships
     .filter(({ role }) => rolesWith("payroll.receive").includes(role))
+    .filter(({ lacksSecondFactor }) => !lacksSecondFactor)
     .map((membership) => ({ ...membership, runtime, inTransaction: (work) => onBehalfOf(runtime, membership, work) }));
 }
 

@@ -6,6 +6,7 @@ export const useMyProfileText = defineText("myProfile", {
   signIn: { en: "Sign-in", it: "Accesso" },
   password: { en: "Password", it: "Password" },
   noPassword: { en: "Not set: you sign in with a code", it: "Non impostata: accedi con un codice" },
+  secondFactor: { en: "Second factor", it: "Secondo fattore" },
   devices: { en: "Signed-in devices", it: "Dispositivi connessi" },
   organisations: { en: "Switch organisation", it: "Cambia organizzazione" },
   credits: { en: "Credits", it: "Riconoscimenti" },

@@ -22,6 +22,7 @@ import { PersonActions } from "./person-actions.tsx";
 import { LeavingBanner, NewAddressBanner } from "./person-banners.tsx";
 import { PERSON, type Person, type Terms } from "./person-query.ts";
 import { ReactivateSheet } from "./reactivate-sheet.tsx";
+import { ResetSecondFactorButton } from "./reset-second-factor-button.tsx";
 import { RoleSheet } from "./role-sheet.tsx";
 import { EmploymentsSection, WorkSection } from "./work-sections.tsx";
 
@@ -69,6 +70,7 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
           {seesBankAccount && <ReimbursementsSection memberId={person.id} />}
         </>
       )}
+      {can(member, "organisation.manage") && person.id !== member.id && <ResetSecondFactorButton person={person} />}
       {can(member, "people.export") && <ExportDataButton personId={person.id} />}
       {mayChange && person.status !== "deactivated" && (
         <Button kind="danger" label={t("deactivate")} onPress={() => setSheet("deactivate")} />

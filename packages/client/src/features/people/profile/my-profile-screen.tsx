@@ -4,6 +4,7 @@ import Info from "lucide-react-native/icons/info";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Languages from "lucide-react-native/icons/languages";
 import MonitorSmartphone from "lucide-react-native/icons/monitor-smartphone";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useViewer, useWorkplace } from "../../../session/session-context.ts";
@@ -20,7 +21,7 @@ import { OwnEmploymentSection } from "./own-employment-section.tsx";
 export default function MyProfileScreen(): ReactNode {
   const t = useMyProfileText();
   const navigator = useNavigator();
-  const { email, hasPassword, memberships, mayCreateOrganisation } = useViewer();
+  const { email, hasPassword, bySingleSignOn, memberships, addressChanges, mayCreateOrganisation } = useViewer();
   const { member, organisation, flags } = useWorkplace();
   const { ReimbursementsSection } = useSlots();
   const [editing, setEditing] = useState(false);
@@ -38,11 +39,12 @@ export default function MyProfileScreen(): ReactNode {
         <Row
           icon={KeyRound}
           title={t("password")}
-          subtitle={hasPassword ? null : t("noPassword")}
+          subtitle={hasPassword || bySingleSignOn ? null : t("noPassword")}
           onPress={() => navigator.open("password")}
         />
+        <Row icon={ShieldCheck} title={t("secondFactor")} onPress={() => navigator.open("secondFactor")} />
         <Row icon={MonitorSmartphone} title={t("devices")} onPress={() => navigator.open("devices")} />
-        {(memberships.length > 1 || mayCreateOrganisation) && (
+        {(memberships.length > 1 || addressChanges.length > 0 || mayCreateOrganisation) && (
           <Row
             icon={ArrowLeftRight}
             title={t("organisations")}
