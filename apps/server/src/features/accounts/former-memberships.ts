@@ -4,6 +4,7 @@ import { findLeavers } from "../../context/leavers.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { countUse, withConnectionLimit } from "../../context/rate-limits.ts";
 import type { Runtime } from "../../services.ts";
+import { MOVES_BY_SIGNING_IN } from "./memberships.ts";
 
 export interface FormerMembership {
   memberId: string;
@@ -22,6 +23,7 @@ async function loadLeaversBy(
     .innerJoin("organisations", "organisations.id", "members.orgId")
     .select(["members.id as memberId", "members.orgId", "organisations.name as organisationName", "members.active"])
     .where(column, "=", value)
+    .$if(column === "pendingEmail", (query) => query.where(MOVES_BY_SIGNING_IN))
     .where(
       sql<boolean>`exists (select from personal_documents where member_id = members.id and published_at is not null)`,
     )

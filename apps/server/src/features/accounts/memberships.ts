@@ -24,14 +24,16 @@ export const REQUIRED = sql<SignInRequirements>`json_build_object(
   'singleSignOn', organisations.requires_single_sign_on, 'secondFactor', organisations.requires_second_factor
 )`;
 
+/** False for a member who has a second factor. They move to a new address only through `confirmAddressChange`. */
+export const MOVES_BY_SIGNING_IN = sql<boolean>`not exists (
+  select from accounts as present where present.id = members.account_id and present.second_factor_id is not null
+)`;
+
 /** Where an account is a member with access, or is invited under its address. */
 export async function loadMemberships({ database, clock }: Runtime, accountId: string): Promise<Membership[]> {
-  // A member who has a second factor comes through `confirmAddressChange` instead.
   const isNewAddress = sql<boolean>`(members.pending_email = accounts.email and not exists (
     select from members as holder where holder.email = accounts.email and holder.org_id = members.org_id
-  ) and not exists (
-    select from accounts as present where present.id = members.account_id and present.second_factor_id is not null
-  ))`;
+  ) and ${MOVES_BY_SIGNING_IN})`;
   const memberships = await database.owner
     .selectFrom("accounts")
     .innerJoin("members", (join) =>
