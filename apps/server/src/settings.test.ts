@@ -46,3 +46,30 @@ test("proxies are named by address or range", () => {
 test.for(["true", "0.0.0.0/0"])("trusting everyone as a proxy is refused: %s", (TRUSTED_PROXIES) => {
   expect(() => readSettings({ ...GOOD, TRUSTED_PROXIES })).toThrow("TRUSTED_PROXIES must be like");
 });
+
+const OIDC = {
+  OIDC_ISSUER: "https://login.microsoftonline.com/11111111-2222-3333-4444-555555555555/v2.0",
+  OIDC_CLIENT_ID: "hr",
+  OIDC_CLIENT_SECRET: "s3cret",
+  OIDC_NAME: "Microsoft",
+  OIDC_DOMAINS: "Example.com, example.it",
+};
+
+test("the domains of single sign-on are read in lower case", () => {
+  expect(readSettings({ ...GOOD, ...OIDC }).OIDC_DOMAINS).toEqual(["example.com", "example.it"]);
+});
+
+test.for(Object.keys(OIDC))("single sign-on without %s is refused", (name) => {
+  expect(() => readSettings({ ...GOOD, ...OIDC, [name]: undefined })).toThrow(
+    `${name} must be set for single sign-on.`,
+  );
+});
+
+test.for(["common", "organizations", "9188040d-6c67-4c5b-b112-36a304b66dad"])(
+  "Entra's shared issuer %s is refused",
+  (tenant) => {
+    const OIDC_ISSUER = `https://login.microsoftonline.com/${tenant}/v2.0`;
+
+    expect(() => readSettings({ ...GOOD, ...OIDC, OIDC_ISSUER })).toThrow("OIDC_ISSUER must name your tenant");
+  },
+);

@@ -9,8 +9,8 @@ import { openIdProvider } from "../src/features/accounts/single-sign-on/openid-p
 const PAGE = `<!doctype html><title>Acme ID</title><form><label>Claims <input name="claims"></label><button>Go on</button></form>`;
 const CLIENT = { clientId: "hr", clientSecret: "a secret for tests only" };
 
-/** Gives the server single sign-on for these domains. Returns the function that takes it away. */
-export async function addLoopbackProvider({ url, runtime }, domains: string[] = []) {
+/** Gives the server single sign-on, with no domains yet. Returns the function that takes it away. */
+export async function addLoopbackProvider({ url, runtime }) {
   const http = createServer().listen(0, "127.0.0.1");
   await once(http, "listening");
   const issuer = `http://127.0.0.1:${http.address().port}`;
@@ -46,7 +46,7 @@ export async function addLoopbackProvider({ url, runtime }, domains: string[] = 
     void (request.url.startsWith("/interaction/") ? signInPage : protocol)(request, response);
   });
 
-  const settings = { ...CLIENT, name: "Acme ID", issuer, domains, publicUrl: url };
+  const settings = { ...CLIENT, name: "Acme ID", issuer, domains: [], publicUrl: url };
   runtime.identityProvider = openIdProvider(settings, runtime.log, { execute: [allowInsecureRequests] });
   return () => {
     runtime.identityProvider = undefined;

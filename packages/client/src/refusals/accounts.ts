@@ -78,7 +78,10 @@ export const accountsRefusals: Record<AccountsRefusal, Translated> = {
     en: "Your app's codes are blocked. Use a recovery code, or ask HR for a reset code.",
     it: "I codici della tua app sono bloccati. Usa un codice di recupero o chiedi alle Risorse umane un codice di azzeramento.",
   },
-  CONFIRM_IDENTITY: { en: "To confirm that it is you, sign out and sign in again first.", it: "Per confermare la tua identità, prima esci e accedi di nuovo." },
+  CONFIRM_IDENTITY: {
+    en: "To confirm that it is you, sign out and sign in again first.",
+    it: "Per confermare la tua identità, prima esci e accedi di nuovo.",
+  },
   SETUP_EXPIRED: {
     en: "This set-up has expired. Close it and start again.",
     it: "Questa configurazione è scaduta. Chiudila e ricomincia.",

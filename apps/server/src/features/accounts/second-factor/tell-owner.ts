@@ -23,7 +23,7 @@ const ADVICE: Translated = {
   it: "Se non te lo aspettavi, avvisa subito le Risorse umane: qualcuno potrebbe usare la tua e-mail o la tua password.",
 };
 
-/** Sent directly, since a job belongs to an organisation. A mail server that is down must not stop a sign-in. */
+/** Sent directly, since a job belongs to an organisation. A sign-in does not wait for the mail server. */
 export async function tellOwner(
   { database, mailer, log }: Pick<Services, "database" | "mailer" | "log">,
   accountId: string,
@@ -37,7 +37,7 @@ export async function tellOwner(
     .executeTakeFirstOrThrow();
   const language = owner.language ?? "en";
   const subject = SUBJECTS[event][language];
-  await mailer
+  void mailer
     .send({ to: owner.email, subject, text: `${subject}.\n\n${ADVICE[language]}` })
     .catch((error: Error) => log.error({ err: error }, "A notice about a second factor could not be sent."));
 }
