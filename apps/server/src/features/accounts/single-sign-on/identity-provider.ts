@@ -1,5 +1,3 @@
-import type { Client } from "@hr/rules/accounts/inputs";
-
 /** The operator registers this address with the provider, for the web and for phones. */
 export const CALLBACK_PATH = "/sso/callback";
 
@@ -22,7 +20,7 @@ export interface IdentityProvider {
   name: string;
   /** The company's e-mail domains, in lower case. */
   domains: string[];
-  signInUrl: (checks: SignInChecks, client: Client) => Promise<string>;
+  signInUrl: (checks: SignInChecks) => Promise<string>;
   /** The answer is the query of the address to which the provider sent the browser back. */
   identify: (answer: string, checks: SignInChecks) => Promise<Identity>;
 }

@@ -1,4 +1,3 @@
-import type { Client } from "@hr/rules/accounts/inputs";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { FastifyBaseLogger } from "fastify";
 import * as openid from "openid-client";
@@ -59,7 +58,7 @@ export function openIdProvider(
   return {
     name,
     domains,
-    async signInUrl({ state, nonce, codeVerifier }, client) {
+    async signInUrl({ state, nonce, codeVerifier }) {
       return openid.buildAuthorizationUrl(await discover().catch(refuse), {
         redirect_uri: redirectUri,
         // Entra names the tenant only with `profile`.
@@ -68,18 +67,10 @@ export function openIdProvider(
         nonce,
         code_challenge: await openid.calculatePKCECodeChallenge(codeVerifier),
         code_challenge_method: "S256",
-        ...promptFor(issuer, client),
+        // The provider always asks: a computer may be shared, and any app on a phone can open this page.
+        prompt: kindOfIssuer(issuer) === "standard" ? "login" : "select_account",
       }).href;
     },
     identify: async (answer, checks) => identityOf(await fetchClaims(answer, checks).catch(refuse), domains),
   };
-}
-
-/**
- * Any app on a phone can open the provider's page, so a phone is never signed in without its owner's action.
- * Entra and Google always ask, since many people also have a private account there.
- */
-function promptFor(issuer: string, client: Client): { prompt?: string } {
-  if (kindOfIssuer(issuer) !== "standard") return { prompt: "select_account" };
-  return client === "mobile" ? { prompt: "login" } : {};
 }

@@ -82,6 +82,12 @@ test("another app cannot use an answer with a ticket and a state of its own", as
   expect((await refusalOf(finish(server, { ticket, answer: caught.toString() }))).code).toBe("PROVIDER_FAILED");
 });
 
+test("the provider is told to ask who is signing in", async ({ server }) => {
+  const { url } = await apiUser(server.url).send(START_SINGLE_SIGN_ON);
+
+  expect(new URL(url).searchParams.get("prompt")).toBe("login");
+});
+
 test("a ticket expires after 15 minutes", async ({ server, company: { employee } }) => {
   const answered = await anAnsweredSignIn(server, workAccountOf(employee));
 

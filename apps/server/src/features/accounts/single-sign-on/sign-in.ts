@@ -39,7 +39,7 @@ export async function startSingleSignOn(runtime: Runtime, client: Client): Promi
     expiresAt: addMinutes(runtime.clock(), TICKET_MINUTES).getTime(),
   };
   return {
-    url: await providerOf(runtime).signInUrl(ticket, client),
+    url: await providerOf(runtime).signInUrl(ticket),
     ticket: await seal(ticketKey(runtime), JSON.stringify(ticket)),
   };
 }
