@@ -5,6 +5,7 @@ import { sessionTokens } from "./context/session-token.ts";
 import { checkRowSecurity } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
 import { expiryJob } from "./expiry/expiry-job.ts";
+import { singleSignOnRoutes } from "./features/accounts/single-sign-on/routes.ts";
 import { withdrawRequestsAfterLeaving } from "./features/approvals/after-leaving.ts";
 import { approvalsJobs } from "./features/approvals/jobs.ts";
 import { followNewManagers } from "./features/approvals/routing/follow-new-managers.ts";
@@ -40,6 +41,7 @@ import { moveToNewAddress } from "./features/people/change-email.ts";
 import { deactivateLeaversJob } from "./features/people/deactivate-leavers.ts";
 import { employFounder } from "./features/people/employments.ts";
 import { personalDataExport } from "./features/people/personal-data/export-personal-data.ts";
+import { auditSecondFactorChange } from "./features/people/second-factor/audit.ts";
 import { statementExport } from "./features/recharge/export/export-statement.ts";
 import { watchProjectBudgetsJob } from "./features/recharge/project-spend/watch-budgets.ts";
 import { paymentRunExport } from "./features/reimbursements/export/export-run.ts";
@@ -91,6 +93,7 @@ const effects: Effects = {
   peopleLeft: withdrawRequestsAfterLeaving,
   managersChanged: followNewManagers,
   addressProved: moveToNewAddress,
+  secondFactorChanged: auditSecondFactorChange,
   accountsImported: saveImportedAccounts,
   rightsChanged: followRightsChange,
   loadWorkCalendars,
@@ -158,7 +161,7 @@ export async function createServer(services: Services): Promise<Server> {
   };
 
   const app = await createApp(services);
-  for (const routes of [graphqlRoutes, fileRoutes, feedRoutes]) {
+  for (const routes of [graphqlRoutes, fileRoutes, feedRoutes, singleSignOnRoutes]) {
     await app.register((scope) => routes(scope, runtime));
   }
 
