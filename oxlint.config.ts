@@ -6,6 +6,7 @@ const FEATURES = [
   "organisation",
   "people",
   "notifications",
+  "api-keys",
   "approvals",
   "holidays",
   "schedules",

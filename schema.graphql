@@ -149,6 +149,68 @@ type AmountTotals {
   rows: Int!
 }
 
+type ApiKey {
+  """The last characters of its token."""
+  ending: String!
+  expiresOn: Date!
+  id: Id!
+
+  """That date, or its maker's leaving date if that comes first."""
+  lastDay: Date!
+
+  """To within a minute."""
+  lastUsedAt: Instant
+  madeAt: Instant!
+  madeByName: String!
+  name: String!
+  permissions: [ApiKeyPermission!]!
+  status: ApiKeyStatus!
+}
+
+type ApiKeyPage {
+  items: [ApiKey!]!
+  nextOffset: Int
+}
+
+enum ApiKeyPermission {
+  """
+  Opens teamPresence, teamAttendance, attendanceMonth, attendanceDay, teamCalendar, leaveRequests, leaveBalances, teamLeaveBalances.
+  """
+  readAttendance
+
+  """
+  Opens expenseReports, expenseReport, expense, receiptLink, expenseCategories.
+  """
+  readExpenses
+
+  """
+  Opens payrollMonth, payrollPeople, payrollPerson, exportAttendance, export.
+  """
+  readPayroll
+
+  """Opens people, person, sites, departments."""
+  readPeople
+
+  """
+  Opens teamWeeks, timesheetReview, projects, project, customers, customer.
+  """
+  readTimesheets
+
+  """
+  Opens saveProject, saveCustomer, projects, project, customers, customer.
+  """
+  saveProjects
+
+  """Opens sendPunches."""
+  sendPunches
+}
+
+enum ApiKeyStatus {
+  active
+  expired
+  revoked
+}
+
 type ApprovalHistory {
   """Newest first. A record never submitted has none."""
   rounds: [ApprovalRound!]!
@@ -463,6 +525,9 @@ type AuditChange {
 type AuditEntry {
   actorName: String!
   at: Instant!
+
+  """If so, the caller is the key, and the actor is the person who made it."""
+  byApiKey: Boolean!
 
   """
   The device that acted for them. Empty if it is unknown, or was the server.
@@ -3110,6 +3175,12 @@ type Mutation {
   correctDays(days: [CorrectedDayInput!]!, reason: String!): Id!
   correctInvoiceReference(id: Id!, invoiceReference: String!): Id!
   correctPaymentRunDate(date: Date!, id: Id!, reason: String!): Id!
+  createApiKey(
+    """It works today and for so many more days, at most 730."""
+    days: Int!
+    name: String!
+    permissions: [ApiKeyPermission!]!
+  ): NewApiKey!
   createCalendarFeed: String
   createImportTemplate(columns: [TemplateColumnInput!]!, name: String!): Download!
   createOrganisation(input: NewOrganisationInput!): SignedIn!
@@ -3401,6 +3472,7 @@ type Mutation {
   resubmitTrip(id: Id!, input: TripInput!): Id!
   returnWeek(id: Id!, reason: String!): Id!
   reviewRechargeLines(expenseIds: [Id!]!): Int!
+  revokeApiKey(id: Id!): Id!
   revokeCalendarFeed: Boolean!
   revokeKiosk(id: Id!): Boolean!
   saveAbsenceCategory(input: AbsenceCategoryInput!): Id!
@@ -3449,6 +3521,11 @@ type Mutation {
   """
   sendBackExpenses(comment: String!, expenseIds: [Id!]!, stepId: Id!): Id!
   sendCode(email: String!, language: Language!): Boolean!
+
+  """
+  For an API key only. Takes up to 500 punches in any order, and answers each. A repeat changes nothing.
+  """
+  sendPunches(punches: [SentPunchInput!]!): [SentPunchResult!]!
   setChargeAside(chargeId: Id!, reason: String!): Id!
   setFallbackApprover(approverId: Id): Id
   setLeaveAllowance(input: LeaveAllowanceInput!): Id!
@@ -3515,6 +3592,13 @@ input NamedRecordInput {
 type NamedRecordPage {
   items: [NamedRecord!]!
   nextOffset: Int
+}
+
+type NewApiKey {
+  id: Id!
+
+  """For the header `Authorization: Bearer`. No query shows it again."""
+  token: String!
 }
 
 type NewKiosk {
@@ -4541,6 +4625,7 @@ type Query {
   accountsToConfirm(page: PageInput! = {limit: 50, offset: 0}): UnconfirmedAccountPage!
   allowanceDays(tripId: Id!): [AllowanceDay!]!
   allowanceRates(page: PageInput! = {limit: 50, offset: 0}): AllowanceRatePage!
+  apiKeys(page: PageInput! = {limit: 50, offset: 0}): ApiKeyPage!
   approvalHistory(subjectId: Id!): ApprovalHistory!
   attendanceDay(date: Date!, memberId: Id): AttendanceDayRecord!
   attendanceMonth(memberId: Id, month: Month!): AttendanceMonthRecord!
@@ -5332,6 +5417,38 @@ input SeenDayInput {
   date: Date!
   memberId: Id!
   revision: String!
+}
+
+"""
+Names its person in exactly one way. Every value is text, so that a wrong one spoils only its own punch.
+"""
+input SentPunchInput {
+  """Needed. A moment with its offset, as in 2027-03-01T08:30:00+01:00."""
+  at: String
+  badgeNumber: String
+
+  """`in` or `out`. Without it, the person's day decides."""
+  kind: String
+  memberId: String
+  payrollNumber: String
+}
+
+type SentPunchResult {
+  """The value at fault in a refused punch."""
+  field: String
+
+  """A refusal's code, or else a `FilePunchOutcome`."""
+  reason: String
+
+  """Only a refused punch is not stored. HR resolves a waiting one."""
+  status: SentPunchStatus!
+}
+
+enum SentPunchStatus {
+  recorded
+  refused
+  repeated
+  waiting
 }
 
 """

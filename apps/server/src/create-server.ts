@@ -5,6 +5,8 @@ import { sessionTokens } from "./context/session-token.ts";
 import { checkRowSecurity } from "./database/database.ts";
 import type { Effects } from "./effects.ts";
 import { expiryJob } from "./expiry/expiry-job.ts";
+import { revokeOrphanedKeys } from "./features/api-keys/revoke-key.ts";
+import { warnOfEndingKeysJob } from "./features/api-keys/warn-of-ending-keys.ts";
 import { withdrawRequestsAfterLeaving } from "./features/approvals/after-leaving.ts";
 import { approvalsJobs } from "./features/approvals/jobs.ts";
 import { followNewManagers } from "./features/approvals/routing/follow-new-managers.ts";
@@ -85,11 +87,17 @@ const effects: Effects = {
     await announceChange(context.db, memberIds);
   },
   approversLeft: transferApprovals,
-  peopleLeft: withdrawRequestsAfterLeaving,
+  async peopleLeft(context, memberIds) {
+    await withdrawRequestsAfterLeaving(context, memberIds);
+    await revokeOrphanedKeys(context);
+  },
   managersChanged: followNewManagers,
   addressProved: moveToNewAddress,
   accountsImported: saveImportedAccounts,
-  rightsChanged: followRightsChange,
+  async rightsChanged(context, memberId) {
+    await followRightsChange(context, memberId);
+    await revokeOrphanedKeys(context);
+  },
   loadWorkCalendars,
   hoursBankNeeded: openHoursBank,
   loadBankedDays,
@@ -116,6 +124,7 @@ const jobs: Job[] = [
   ...organisationJobs,
   personalDataExport,
   deactivateLeaversJob,
+  warnOfEndingKeysJob,
   ...approvalsJobs,
   changedAllowancesJob,
   ...expensesJobs,

@@ -4,6 +4,7 @@ import { setPassword } from "../../src/features/accounts/set-password.ts";
 import { ensureAccount } from "../../src/features/accounts/sign-in-with-code.ts";
 import { mailJob } from "../../src/mail/mail-job.ts";
 import type { Runtime } from "../../src/services.ts";
+import { seedApiKeys } from "./api-keys.ts";
 import { seedApprovals } from "./approvals.ts";
 import { seedAttendance } from "./attendance.ts";
 import { seedCards } from "./cards.ts";
@@ -34,6 +35,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
 
   const demo = await seedCompany(runtime);
   await seedLogo(demo);
+  await seedApiKeys(demo);
   await seedApprovals(demo);
   await seedWorkingLives(demo);
   await seedLeave(demo);

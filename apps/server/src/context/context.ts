@@ -23,8 +23,8 @@ export interface Member extends Rights {
   managerId: string | null;
 }
 
-/** Who is calling: a signed-in device, a kiosk, or the server itself, as in a job. */
-export type Caller = SessionCaller | KioskCaller | { kind: "server"; name: "" };
+/** Who is calling: a signed-in device, a kiosk, a program with an API key, or the server itself, as in a job. */
+export type Caller = SessionCaller | KioskCaller | KeyCaller | { kind: "server"; name: "" };
 
 export interface SessionCaller {
   kind: "session";
@@ -40,7 +40,17 @@ export interface KioskCaller {
   siteId: string;
 }
 
+export interface KeyCaller {
+  kind: "key";
+  id: string;
+  name: string;
+}
+
 export const SERVER: Caller = { kind: "server", name: "" };
+
+export function apiKeyIdOf(caller: Caller): string | null {
+  return caller.kind === "key" ? caller.id : null;
+}
 
 /** One transaction, which sees the rows of one organisation. */
 export interface OrganisationContext {
@@ -87,17 +97,17 @@ export function inOrganisation<Result>(
   });
 }
 
-/** For work done on a member's behalf outside a request, such as their export. */
+/** For work done on a member's behalf without their session, such as their export. */
 export function onBehalfOf<Result>(
   runtime: Runtime,
-  { orgId, memberId }: { orgId: string; memberId: string },
+  { orgId, memberId, caller = SERVER }: { orgId: string; memberId: string; caller?: Caller },
   work: (context: MemberContext) => Promise<Result>,
 ): Promise<Result> {
   return inOrganisation(runtime, orgId, async (context) => {
     if (!(await hasAccess(context.db, context.now, memberId))) throw new Refusal("NOT_ALLOWED");
     const member = await loadMember(context.db, memberId);
     await sql`select set_config('app.language', ${member.language}, true)`.execute(context.db);
-    return work({ ...context, member });
+    return work({ ...context, caller, member });
   });
 }
 

@@ -17,7 +17,7 @@ export async function lockMember(db: Db, memberId: string): Promise<void> {
  * The same for many people. An import or a deactivation reaches its people in an order of its own, so whatever
  * locks more than one takes the organisation's lock first. Otherwise each could hold someone that the other needs.
  */
-export async function lockMembers(db: Db, memberIds: string[]): Promise<void> {
-  if (memberIds.length > 1) await lockOrganisation(db);
+export async function lockMembers(db: Db, memberIds: string[], takeTurn = lockOrganisation): Promise<void> {
+  if (memberIds.length > 1) await takeTurn(db);
   await db.selectFrom("members").select("id").where("id", "=", anyOf(memberIds)).forNoKeyUpdate().execute();
 }

@@ -9,6 +9,11 @@ export async function lockOrganisation(db: Db): Promise<void> {
     .execute();
 }
 
+/** The same lock without a new revision, for frequent work that changes nothing that a form could hold. */
+export async function holdOrganisation(db: Db): Promise<void> {
+  await db.selectFrom("organisations").select("id").forNoKeyUpdate().execute();
+}
+
 export async function loadRevision(db: Db): Promise<number> {
   const { revision } = await db.selectFrom("organisations").select("revision").executeTakeFirstOrThrow();
   return revision;

@@ -1,7 +1,7 @@
 import { rightsKey } from "@hr/rules/accounts/access";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { z } from "zod";
-import { inOrganisation, onBehalfOf, type MemberContext, type Task } from "../context/context.ts";
+import { apiKeyIdOf, inOrganisation, onBehalfOf, type MemberContext, type Task } from "../context/context.ts";
 import { accountOf } from "../context/member-account.ts";
 import { countUse } from "../context/rate-limits.ts";
 import type { ExportStatus } from "../database/tables.generated.ts";
@@ -11,6 +11,8 @@ import { defineJob, type Job } from "../jobs/job.ts";
 const ATTEMPTS_TO_PRODUCE = 3;
 /** A worker that is killed, or cut off from the database, cannot record its own failure. */
 const ATTEMPTS_TO_RECORD_FAILURE = 5;
+
+const keyCaller = z.object({ kind: z.literal("key"), id: z.string(), name: z.string() });
 
 export interface ExportedFile {
   fileName: string;
@@ -46,9 +48,9 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
   const job = defineJob({
     name: definition.name,
     lane: "exports",
-    payload: z.object({ id: z.string(), memberId: z.string(), request: z.unknown() }),
+    payload: z.object({ id: z.string(), memberId: z.string(), key: keyCaller.optional(), request: z.unknown() }),
     maxAttempts: ATTEMPTS_TO_PRODUCE + ATTEMPTS_TO_RECORD_FAILURE,
-    async run({ runtime, orgId, attempt = 1 }, { id, memberId, request }) {
+    async run({ runtime, orgId, attempt = 1 }, { id, memberId, key, request }) {
       const update = (change: { status?: ExportStatus; progress?: number; fileName?: string }): Promise<void> =>
         inOrganisation(runtime, orgId, async ({ db }) => {
           await db.updateTable("exports").set(change).where("id", "=", id).execute();
@@ -61,7 +63,7 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
 
       const task: ExportTask = {
         runtime,
-        inTransaction: (work) => onBehalfOf(runtime, { orgId, memberId }, work),
+        inTransaction: (work) => onBehalfOf(runtime, { orgId, memberId, caller: key }, work),
         reportProgress: (progress) => update({ progress }),
       };
 
@@ -81,19 +83,21 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
   return {
     ...job,
     async start(context, request) {
-      const { db, member, now } = context;
-      await countUse("exports", member.id);
+      const { db, caller, member, now } = context;
+      const key = caller.kind === "key" ? caller : undefined;
+      await countUse("exports", (key ?? member).id);
       const { id } = await db
         .insertInto("exports")
         .values({
           memberId: member.id,
           accountId: accountOf(member.id),
           rightsKey: rightsKey(member),
+          apiKeyId: apiKeyIdOf(caller),
           requestedAt: now,
         })
         .returning("id")
         .executeTakeFirstOrThrow();
-      await job.enqueue(context, { id, memberId: member.id, request });
+      await job.enqueue(context, { id, memberId: member.id, key, request });
       return id;
     },
   };

@@ -1,5 +1,5 @@
 import { rightsKey } from "@hr/rules/accounts/access";
-import type { MemberContext } from "../context/context.ts";
+import { apiKeyIdOf, type MemberContext } from "../context/context.ts";
 import { accountOf } from "../context/member-account.ts";
 import { notAllowed } from "../context/permissions.ts";
 import type { ExportStatus } from "../database/tables.generated.ts";
@@ -36,7 +36,10 @@ builder.queryField("export", (t) =>
   }),
 );
 
-async function loadExport({ db, member, organisation, runtime }: MemberContext, id: string): Promise<ExportProgress> {
+async function loadExport(
+  { db, caller, member, organisation, runtime }: MemberContext,
+  id: string,
+): Promise<ExportProgress> {
   const { status, progress, fileName } = await db
     .selectFrom("exports")
     .select(["status", "progress", "fileName"])
@@ -44,6 +47,7 @@ async function loadExport({ db, member, organisation, runtime }: MemberContext, 
     .where("memberId", "=", member.id)
     .where("accountId", "is not distinct from", accountOf(member.id))
     .where("rightsKey", "=", rightsKey(member))
+    .where("apiKeyId", "is not distinct from", apiKeyIdOf(caller))
     .executeTakeFirstOrThrow(notAllowed);
   if (fileName === null) return { status, progress, file: null };
   return {

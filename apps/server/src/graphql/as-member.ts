@@ -1,5 +1,6 @@
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
+import { asKey } from "../context/api-key.ts";
 import { findAttempt, onlyOnce } from "../context/attempts.ts";
 import type { MemberContext, SessionCaller, Task, WritingTask } from "../context/context.ts";
 import { hasAccess } from "../context/leavers.ts";
@@ -15,16 +16,16 @@ interface RequestContext extends MemberContext {
 }
 
 /**
- * Runs one root field in a transaction of its own, as the signed-in member. With one transaction
- * per request, GraphQL would swallow a refusal and half a write would commit.
+ * Runs one root field in a transaction of its own, as the signed-in member or the maker of the API key.
+ * With one transaction per request, GraphQL would swallow a refusal and half a write would commit.
  */
 export function asMember<Result>(
   request: ApiRequest,
-  work: (context: RequestContext) => Promise<Result>,
+  work: (context: MemberContext) => Promise<Result>,
 ): Promise<Result> {
   const { attemptId, revision } = request;
 
-  async function workUnlessStale(context: RequestContext): Promise<Result> {
+  async function workUnlessStale(context: MemberContext): Promise<Result> {
     if (revision !== undefined) await lockRevision(context.db, revision);
     return work(context);
   }
@@ -36,8 +37,9 @@ export function asMember<Result>(
 
 function inTransaction<Result>(
   request: ApiRequest,
-  work: (context: RequestContext) => Promise<Result>,
+  work: (context: MemberContext) => Promise<Result>,
 ): Promise<Result> {
+  if (request.key) return asKey(request.runtime, request.key, work);
   return asMemberOrLeaver(request, async (context) => {
     const { db, now, member, mayHaveLeft } = context;
     if (mayHaveLeft && !(await hasAccess(db, now, member.id))) throw new Refusal("SESSION_REVOKED");

@@ -1,4 +1,5 @@
 import type { FastifyReply, FastifyRequest } from "fastify";
+import { KEY_PREFIX, type AdmittedKey } from "../context/api-key.ts";
 import type { Runtime } from "../services.ts";
 
 export const SESSION_COOKIE = "session";
@@ -13,6 +14,14 @@ export interface ApiRequest {
   attemptId?: string;
   /** Set for a mutation that came with an `X-Revision`. */
   revision?: number;
+  /** Set for a query or mutation that came with an API key. */
+  key?: AdmittedKey;
+}
+
+/** An API key counts only in the header. */
+export function keyTokenOf({ http }: ApiRequest): string | undefined {
+  const { authorization } = http.headers;
+  return authorization?.startsWith(`Bearer ${KEY_PREFIX}`) ? authorization.slice("Bearer ".length) : undefined;
 }
 
 /** The phone sends its token in a header. The browser's cookie counts only on requests from our own pages. */

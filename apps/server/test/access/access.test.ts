@@ -1,3 +1,4 @@
+import { anApiKey } from "@hr/testing/api-keys";
 import { apiUser } from "@hr/testing/api-user";
 import { aKiosk } from "@hr/testing/kiosks";
 import { describe, expect } from "vitest";
@@ -6,6 +7,7 @@ import { aCompany, aMember, test } from "../fixtures.ts";
 import { subscribe } from "../subscribe.ts";
 import { CALLERS } from "./answers.ts";
 import { withEveryField } from "./every-field.ts";
+import { keysFor } from "./keys.ts";
 
 // Each file exports `operations`: by name, `{ answers, document, arrange?, variables? }`.
 // `arrange(company, server)` makes the records. `variables(arranged, caller)` defaults to what it returned.
@@ -30,28 +32,34 @@ test("a nested field can show only what its operation has checked and loaded", (
   expect(fields.filter(({ resolve }) => resolve?.length > 2).map(({ name }) => name)).toEqual(["thumbnailLink"]);
 });
 
-describe.for(Object.entries(operations))("%s", ([, operation]) => {
+describe.for(Object.entries(operations))("%s", ([operationName, operation]) => {
   test("gives each caller the stated answer", async ({ server }) => {
     const outsider = (await aCompany(server, { name: "Elsewhere" })).hr;
+    const keys = keysFor(operationName, operation);
     const answers = {};
     let scene = null;
 
-    for (const name of CALLERS) {
+    // Keys come first. Most are refused, and so need no records of their own.
+    for (const name of [...Object.keys(keys), ...CALLERS]) {
       scene ??= await arrange(server, operation);
       const { company, arranged } = scene;
       const usual = { ...company, anonymous: apiUser(server.url), owner: company.employee, outsider };
-      const caller = usual[name] ?? (await addCaller(server, company, name));
+      const key = keys[name];
+      const caller = key
+        ? await anApiKey(server.url, key.isOutsiders ? outsider : company.hr, { name, permissions: key.permissions })
+        : (usual[name] ?? (await addCaller(server, company, name)));
       const variables = operation.variables ? await operation.variables(arranged, caller) : arranged;
       answers[name] = await answerTo(
         call(server, caller, withEveryField(operation.document), variables),
-        name,
+        key ? callerLike(key, operation) : name,
         company,
       );
       // A mutation that went through has used its records up.
       if (answers[name] && operation.document.trim().startsWith("mutation")) scene = null;
     }
 
-    expect(answers).toEqual(operation.answers);
+    const keyAnswers = Object.fromEntries(Object.entries(keys).map(([name, { answer }]) => [name, answer]));
+    expect(answers).toEqual({ ...keyAnswers, ...operation.answers });
   });
 });
 
@@ -62,6 +70,12 @@ async function arrange(server, operation) {
 
 function addCaller(server, company, name) {
   return name === "kiosk" ? aKiosk(server.url, company) : aMember(server, company, name);
+}
+
+/** The caller whose refusal a key shares. A subscription takes nothing but a session. */
+function callerLike(key, { document }) {
+  if (document.startsWith("subscription")) return "anonymous";
+  return key.isOutsiders ? "outsider" : "hr";
 }
 
 async function call(server, caller, document, variables) {

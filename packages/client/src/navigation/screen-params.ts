@@ -47,6 +47,8 @@ export interface ScreenParams {
   clockReminders: None;
   noticePreferences: None;
 
+  apiKeys: None;
+
   inbox: None;
   request: { subject: string; id: string };
   approvalSettings: None;

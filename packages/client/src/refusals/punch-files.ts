@@ -20,6 +20,11 @@ export const punchFilesRefusals: Record<PunchFilesRefusal, Translated> = {
     it: "«{{code}}» ha più di {{limit, number}} timbrature. Prova con un file più corto e controlla dove il tracciato legge il badge.",
   },
   LINE_WITHOUT_PERSON: { en: "The badge or person is missing.", it: "Manca il badge o la persona." },
+  PUNCH_NEEDS_ONE_PERSON: {
+    en: "A punch needs exactly one of a badge number, a payroll number and an id.",
+    it: "Una timbratura deve indicare uno solo tra numero di badge, matricola e identificativo.",
+  },
+  UNKNOWN_MEMBER_ID: { en: "No employee has this id.", it: "Nessun dipendente ha questo identificativo." },
   LINE_WITHOUT_DATE: { en: "“{{text}}” is not a date.", it: "«{{text}}» non è una data." },
   OTHER_DATE_ORDER: {
     en: "In “{{text}}” the day and the month are not in the layout's order, so no date of this file is read.",

@@ -4,6 +4,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { Outage } from "../api/outage.ts";
 import { defineText } from "../text/define-text.ts";
 import { accountsRefusals } from "./accounts.ts";
+import { apiKeysRefusals } from "./api-keys.ts";
 import { approvalsRefusals } from "./approvals.ts";
 import { attendanceRefusals } from "./attendance.ts";
 import { cardsRefusals } from "./cards.ts";
@@ -34,6 +35,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...accountsRefusals,
   ...organisationRefusals,
   ...peopleRefusals,
+  ...apiKeysRefusals,
   ...approvalsRefusals,
   ...holidaysRefusals,
   ...schedulesRefusals,

@@ -3,6 +3,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Settings from "lucide-react-native/icons/settings";
 import { lazy, type ComponentType } from "react";
 import { accountsScreens } from "../features/accounts/screens.ts";
+import { apiKeysScreens } from "../features/api-keys/screens.ts";
 import { approvalsScreens } from "../features/approvals/screens.ts";
 import { attendanceScreens } from "../features/attendance/screens.ts";
 import { cardsScreens } from "../features/cards/screens.ts";
@@ -57,6 +58,7 @@ export const screens = {
   ...punchFileScreens,
   ...payslipsScreens,
   ...peopleScreens,
+  ...apiKeysScreens,
   ...holidaysScreens,
   ...schedulesScreens,
   ...notificationsScreens,

@@ -4,6 +4,8 @@ export const PERMISSIONS = [
   /** Pick from the lists of colleagues, sites, projects, customers and expense categories. */
   "directory.view",
   "audit.view",
+  /** Make and revoke API keys. A key stops when its maker loses this. */
+  "apiKeys.manage",
   "home.view",
   "files.upload",
 

@@ -67,6 +67,7 @@ const STAFF_ADMINISTRATION: Permission[] = [
 const COMPANY_ADMINISTRATION: Permission[] = [
   "organisation.manage",
   "audit.view",
+  "apiKeys.manage",
   "people.import",
   "people.export",
   "attendance.import",

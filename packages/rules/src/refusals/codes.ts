@@ -1,4 +1,5 @@
 import type { AccountsRefusal } from "../accounts/refusals.ts";
+import type { ApiKeysRefusal } from "../api-keys/refusals.ts";
 import type { ApprovalsRefusal } from "../approvals/refusals.ts";
 import type { AttendanceRefusal } from "../attendance/refusals.ts";
 import type { CardsRefusal } from "../cards/refusals.ts";
@@ -56,6 +57,7 @@ export type RefusalCode =
   | AccountsRefusal
   | OrganisationRefusal
   | PeopleRefusal
+  | ApiKeysRefusal
   | ApprovalsRefusal
   | HolidaysRefusal
   | SchedulesRefusal

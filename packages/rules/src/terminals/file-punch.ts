@@ -14,6 +14,8 @@ export type WallClock = number;
 /** A punch as a file gives it. */
 export interface FilePunch {
   shownAt: WallClock;
+  /** That clock's UTC offset in minutes. Only a punch that a program has sent has one. */
+  shownOffset?: number | null;
   /** Null if the file has no directions. */
   pressed: PunchKind | null;
 }

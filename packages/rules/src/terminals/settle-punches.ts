@@ -1,7 +1,7 @@
 import { workDateOf, type Punch, type PunchKind, type PunchPlan, type SiteTime } from "../attendance/punch.ts";
 import { isRecorded, type StoredPunch } from "../attendance/stored-punch.ts";
 import { addDays, type CalendarDate } from "../calendar/dates.ts";
-import { addMinutes, minutesBetween, offsetAt, type ZoneOffsets } from "../calendar/instants.ts";
+import { addMinutes, dateAtOffset, minutesBetween, offsetAt, type ZoneOffsets } from "../calendar/instants.ts";
 import { groupBy } from "../group-by.ts";
 import { employmentOn } from "../people/employment.ts";
 import { plannedDay } from "../schedules/planned-day.ts";
@@ -82,7 +82,7 @@ function readClock(
     const date = shownDateOf(punch);
     const time = onlyTimeShowing(punch, zoneOn(date));
     if (time && minutesBetween(punch.importedAt, time.at) <= FAST_CLOCK_MINUTES)
-      timed.push({ ...punch, ...time, date });
+      timed.push({ ...punch, ...time, date: dateAtOffset(time.at, time.offsetMinutes) });
     else if (punch.outcome === "leftOut") untimed.set(punch.id, { outcome: "leftOut", workDate: date });
     else untimed.set(punch.id, { outcome: time ? "future" : "clockChange", workDate: date });
   }
@@ -92,8 +92,13 @@ function readClock(
   return { timed, untimed };
 }
 
-/** Null for a time that the clocks skip, or show twice. */
-function onlyTimeShowing({ shownAt }: FilePunch, zone: ZoneOffsets): SiteTime | null {
+/** Null for a time that the clocks skip, or show twice, unless its offset is known. */
+function onlyTimeShowing({ shownAt, shownOffset }: FilePunch, zone: ZoneOffsets): SiteTime | null {
+  if (typeof shownOffset === "number") {
+    const at = addMinutes(new Date(shownAt), -shownOffset);
+    return { at, offsetMinutes: offsetAt(zone, at) };
+  }
+
   const offsets = new Set([zone.offsetMinutes, (zone.nextChange ?? zone).offsetMinutes]);
   const [time = null, second] = [...offsets]
     .map((offsetMinutes) => ({ at: addMinutes(new Date(shownAt), -offsetMinutes), offsetMinutes }))

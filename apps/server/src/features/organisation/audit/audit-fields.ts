@@ -16,6 +16,7 @@ const AuditEntryType = builder.simpleObject("AuditEntry", {
     at: t.field({ type: "Instant" }),
     actorName: t.string(),
     callerName: t.string({ description: "The device that acted for them. Empty if it is unknown, or was the server." }),
+    byApiKey: t.boolean({ description: "If so, the caller is the key, and the actor is the person who made it." }),
     summary: t.string(),
     changes: t.field({ type: [AuditChangeType] }),
   }),

@@ -25,9 +25,13 @@ interface ShownEntry {
   at: Date;
   actorName: string;
   callerName: string;
+  byApiKey: boolean;
   summary: string;
   changes: { label: string; before: string | null; after: string | null }[];
 }
+
+const BY_API_KEY = sql<boolean>`caller_kind = 'key'`;
+const API_KEY_NAME = sql`case when ${BY_API_KEY} then caller_name end`;
 
 const ORDERS: Orders<SortKeys["auditEntries"]> = { at: sql`(at, audit_entries.id)`, actorName: bySurname() };
 
@@ -41,10 +45,10 @@ export async function listAuditEntries(
   const query = db
     .selectFrom("auditEntries")
     .leftJoin("members", "members.id", "auditEntries.actorId")
-    .select(["auditEntries.id", "at", "members.name as actorName", "callerName"])
+    .select(["auditEntries.id", "at", "members.name as actorName", "callerName", BY_API_KEY.as("byApiKey")])
     .select([sql<Translated>`summary`.as("summary"), sql<AuditChange[]>`changes`.as("changes")])
     .where("topic", "=", anyOf(topics))
-    .where(containsWords(search, "members.name", sql`summary ->> ${language}`))
+    .where(containsWords(search, "members.name", API_KEY_NAME, sql`summary ->> ${language}`))
     .$call(sortedBy(request, ORDERS))
     .orderBy("at", "desc")
     .orderBy("auditEntries.id", "desc");

@@ -104,7 +104,7 @@ export const COMPANY_TABLES = [
   "time_trackers",
 ];
 
-export const SECRET_COLUMNS = ["push_token", "answer", "badge_seed", "pin_seed"];
+export const SECRET_COLUMNS = ["push_token", "answer", "badge_seed", "pin_seed", "token_hash"];
 
 /** The tables whose names explain the ids in a person's rows. */
 export const NAMED_TABLES = [
@@ -125,6 +125,7 @@ export function personalRows({ id, email }: Subject): Record<string, RawBuilder<
   const own = (table: string): RawBuilder<unknown> => sql`(select id from ${sql.id(table)} where member_id = ${id})`;
   return {
     ...Object.fromEntries(OWN_TABLES.map((table) => [table, [sql`member_id = ${id}`]])),
+    api_keys: [sql`made_by = ${id}`],
     approval_rounds: [sql`requester_id = ${id}`],
     approval_settings: [sql`fallback_id = ${id}`],
     approval_steps: [

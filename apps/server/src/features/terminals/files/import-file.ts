@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import { shownDateOf, type FilePunchOutcome, type PunchImportInput } from "@hr/rules/terminals/file-punch";
+import { shownDateOf, type PunchImportInput } from "@hr/rules/terminals/file-punch";
 import { punchLayout, type CodeKind } from "@hr/rules/terminals/punch-layout";
 import { z } from "zod";
 import {
@@ -16,11 +16,11 @@ import { defineJob, type JobContext } from "../../../jobs/job.ts";
 import { recordAudit } from "../../organisation/audit/audit.ts";
 import { checkWaitingPunches } from "./check-waiting.ts";
 import { loadCodeHolders, type FindHolder } from "./code-holders.ts";
-import { filterNewPunches, saveFilePunches, type FilePunchRow } from "./file-punches.ts";
+import { filterNewPunches, type FilePunchRow } from "./file-punches.ts";
 import { finishAs, IMPORT_ATTEMPTS, inBatchesWithProgress, updateImport } from "./import-runs.ts";
 import { loadLayout } from "./layouts.ts";
 import { listedPunches, readPunchFile, type CodePunches } from "./read-punch-file.ts";
-import { settleDays } from "./settle-days.ts";
+import { storePunches } from "./store-punches.ts";
 
 const importPayload = z.object({
   id: z.string(),
@@ -106,21 +106,5 @@ export async function importBatch(context: OrganisationContext, run: ImportRun, 
     workDate: shownDateOf(punch),
     outcome: "unknownCode",
   }));
-  const byHolder = Map.groupBy(rows, ({ memberId }) => memberId);
-  const people = [...byHolder].flatMap(([memberId, added]) =>
-    memberId ? { memberId, added, dates: added.map(({ workDate }) => workDate) } : [],
-  );
-
-  await saveFilePunches(context, byHolder.get(null) ?? []);
-  const settled = (await settleDays(context, people)).filter(({ importId }) => importId === run.importId);
-  const countOf = (wanted: FilePunchOutcome): number => settled.filter(({ outcome }) => outcome === wanted).length;
-  await db
-    .updateTable("punchImports")
-    .set((eb) => ({
-      added: eb("added", "+", rows.length),
-      doubleTaps: eb("doubleTaps", "+", countOf("doubleTap")),
-      reversed: eb("reversed", "+", countOf("reversed")),
-    }))
-    .where("id", "=", run.importId)
-    .execute();
+  await storePunches(context, run.importId, rows);
 }

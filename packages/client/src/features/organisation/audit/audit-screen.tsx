@@ -24,6 +24,7 @@ const AUDIT_ENTRIES = graphql(`
         at
         actorName
         callerName
+        byApiKey
         summary
         changes {
           label
@@ -72,7 +73,9 @@ export default function AuditScreen(): ReactNode {
     topics: topic === "all" ? [...AUDIT_TOPICS] : [topic],
     table: sort.table,
   });
-  const whoAndWhen = ({ actorName, at }: Entry): string => `${actorName} · ${format.moment(at)}`;
+  const who = (entry: Entry): string => (entry.byApiKey ? t("apiKey", { name: entry.callerName }) : entry.actorName);
+  const whoAndWhen = (entry: Entry): string => `${who(entry)} · ${format.moment(entry.at)}`;
+  const origin = (entry: Entry): string => (entry.byApiKey ? t("keyOf", { name: entry.actorName }) : entry.callerName);
 
   return (
     <Screen width="wide" scroll={false}>
@@ -96,7 +99,7 @@ export default function AuditScreen(): ReactNode {
         row={(entry) => ({ title: entry.summary, subtitle: whoAndWhen(entry), onPress: () => setOpened(entry) })}
         columns={[
           { heading: t("when"), cell: ({ at }) => format.moment(at), share: 1.1, sorting: sort.by("at") },
-          { heading: t("who"), cell: ({ actorName }) => actorName, sorting: sort.by("actorName") },
+          { heading: t("who"), cell: who, sorting: sort.by("actorName") },
           {
             heading: t("what"),
             cell: ({ summary }) => inOneLine(summary),
@@ -113,7 +116,7 @@ export default function AuditScreen(): ReactNode {
       />
       {opened && (
         <Sheet title={opened.summary} onClose={() => setOpened(null)}>
-          <Text colour="muted">{[whoAndWhen(opened), opened.callerName].filter(Boolean).join(" · ")}</Text>
+          <Text colour="muted">{[whoAndWhen(opened), origin(opened)].filter(Boolean).join(" · ")}</Text>
           {opened.changes.map((change, index) => (
             <Field key={index} label={change.label}>
               <Text selectable>{changeText(change)}</Text>

@@ -12,6 +12,8 @@ export const useAuditText = defineText("audit", {
   payroll: { en: "Payroll", it: "Paghe" },
   when: { en: "When", it: "Quando" },
   who: { en: "Who", it: "Chi" },
+  apiKey: { en: "{{name}} (API key)", it: "{{name}} (chiave API)" },
+  keyOf: { en: "Key made by {{name}}", it: "Chiave creata da {{name}}" },
   what: { en: "What", it: "Cosa" },
   changes: { en: "Changes", it: "Modifiche" },
   empty: { en: "Nothing recorded here", it: "Nessuna registrazione" },

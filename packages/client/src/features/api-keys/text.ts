@@ -1,0 +1,51 @@
+import { defineText } from "../../text/define-text.ts";
+
+export const useApiKeysText = defineText("apiKeys", {
+  none: { en: "No API keys yet", it: "Ancora nessuna chiave API" },
+  noneHint: {
+    en: "A key lets another program, such as a gate, do what you choose without anyone's password.",
+    it: "Con una chiave un altro programma, per esempio un tornello, può fare ciò che scegli senza la password di nessuno.",
+  },
+  add: { en: "Add a key", it: "Aggiungi una chiave" },
+  make: { en: "Make the key", it: "Crea la chiave" },
+  name: { en: "Name", it: "Nome" },
+  nameExample: { en: "Main gate", it: "Tornello principale" },
+  permissions: { en: "What it may do", it: "Cosa può fare" },
+  validFor: { en: "Valid for", it: "Validità" },
+  days: { en: "{{days}} days", it: "{{days}} giorni" },
+  years_one: { en: "{{count}} year", it: "{{count}} anno" },
+  years_other: { en: "{{count}} years", it: "{{count}} anni" },
+  validForHint: {
+    en: "HR is reminded {{days}} days before the end. The key also stops if you leave or are no longer in HR.",
+    it: "Le risorse umane ricevono un avviso {{days}} giorni prima della scadenza. La chiave si ferma anche se lasci l'azienda o cambi ruolo.",
+  },
+  token: { en: "The key", it: "La chiave" },
+  shownOnce: {
+    en: "Copy the key now. It is shown only once.",
+    it: "Copia la chiave adesso: viene mostrata una sola volta.",
+  },
+  tokenHint: {
+    en: "Keep it as secret as a password. If it is lost, revoke it and make another.",
+    it: "Tienila segreta come una password. Se la perdi, revocala e creane un'altra.",
+  },
+  copied: { en: "I have copied it", it: "L'ho copiata" },
+  ending: { en: "Ends in", it: "Termina con" },
+  madeBy: { en: "Made by", it: "Creata da" },
+  lastDay: { en: "Last day", it: "Ultimo giorno" },
+  makerLeaves: { en: "It is the last day of {{name}}.", it: "È l'ultimo giorno di {{name}}." },
+  lastUse: { en: "Last use", it: "Ultimo utilizzo" },
+  usedAt: { en: "Last used {{moment}}", it: "Ultimo utilizzo: {{moment}}" },
+  neverUsed: { en: "Never used", it: "Mai usata" },
+  status: { en: "Status", it: "Stato" },
+  active: { en: "Active", it: "Attiva" },
+  endsSoon: { en: "Ends soon", it: "In scadenza" },
+  expired: { en: "Expired", it: "Scaduta" },
+  revoked: { en: "Revoked", it: "Revocata" },
+  revoke: { en: "Revoke", it: "Revoca" },
+  revokeKey: { en: "Revoke the key", it: "Revoca la chiave" },
+  revokeTitle: { en: "Revoke {{name}}?", it: "Revocare {{name}}?" },
+  revokeMessage: {
+    en: "The program that uses it stops working at once. This cannot be undone.",
+    it: "Il programma che la usa smette subito di funzionare. Non si può annullare.",
+  },
+});

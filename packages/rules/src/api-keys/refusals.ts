@@ -1,0 +1,1 @@
+export type ApiKeysRefusal = "API_KEY_EXPIRED" | "API_KEY_REVOKED" | "API_KEY_NAME_TAKEN" | "TOO_MANY_API_KEYS";
