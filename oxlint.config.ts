@@ -23,6 +23,7 @@ const FEATURES = [
   "recharge",
   "payroll",
   "payslips",
+  "erasure",
   "reports",
   "dashboard",
 ];

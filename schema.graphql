@@ -1478,6 +1478,32 @@ enum EntrySource {
   manual
 }
 
+enum ErasureBlocker {
+  draftDelivery
+  hasAccess
+  namedDocument
+  owedByThem
+  owedToThem
+  retention
+  unpaidRun
+  waitingRequest
+}
+
+type ErasureCheck {
+  blockers: [ErasureBlocker!]!
+  erasedAt: Instant
+
+  """If so, their name stays in records that are not about them."""
+  hasNamesake: Boolean!
+
+  """Null while they have access."""
+  keptUntil: Date
+  name: String!
+
+  """The titles of the company's documents that name them."""
+  namedDocuments: [String!]!
+}
+
 type ExpectedMinutes {
   afternoon: Int!
   morning: Int!
@@ -3241,6 +3267,16 @@ type Mutation {
   """
   enterOrganisation(memberId: Id!): SignedIn!
 
+  """
+  Erases a leaver's personal data for good. Gives the alias under which their figures stay.
+  """
+  erasePerson(
+    id: Id!
+
+    """Their name, as a confirmation."""
+    typedName: String!
+  ): String!
+
   """The caller's own reason for a day. An empty one removes it."""
   explainExtraTime(date: Date!, reason: String!): Boolean!
   exportAttendance(
@@ -3506,6 +3542,7 @@ type Mutation {
   saveProject(input: ProjectInput!): Id!
   savePunchLayout(input: PunchLayoutInput!): Id!
   saveReport(input: SavedReportInput!): Id!
+  saveRetentionYears(years: Int!): Int!
   saveSchedule(input: ScheduleInput!): Id!
   saveShift(input: ShiftInput!): Id!
   saveSite(input: SiteInput!): Id!
@@ -4263,6 +4300,9 @@ type Person {
   """In order of date."""
   employments: [Employment!]!
 
+  """`people` leaves out those who are erased."""
+  erasedAt: Instant
+
   """Null if the legal name was entered as one text."""
   givenName: String
 
@@ -4705,6 +4745,7 @@ type Query {
 
   """The topics that the member also gets by e-mail."""
   emailTopics: [NoticeTopic!]!
+  erasureCheck(id: Id!): ErasureCheck!
 
   """The rate that an expense of this currency and date would get."""
   exchangeRate(currency: String!, date: Date!): String
@@ -4907,6 +4948,12 @@ type Query {
   """What the caller may filter a report by."""
   reportChoices(dimension: ReportDimension!, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", type: ReportType!): ReportChoicePage!
   reportRecords(page: PageInput! = {limit: 50, offset: 0}, query: ReportQueryInput!, table: TableInput): ReportRecordPage!
+
+  """
+  Those who have left and are not erased, by the end of their retention period.
+  """
+  retainedLeavers(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): RetainedLeaverPage!
+  retentionYears: Int!
 
   """
   For the header `X-Revision`, which keeps a save from overwriting a newer one.
@@ -5245,6 +5292,19 @@ enum ReportType {
   hours
   leave
   recharge
+}
+
+type RetainedLeaver {
+  id: Id!
+
+  """The last day of their retention period."""
+  keptUntil: Date!
+  name: String!
+}
+
+type RetainedLeaverPage {
+  items: [RetainedLeaver!]!
+  nextOffset: Int
 }
 
 type ReturnedWeek {

@@ -41,6 +41,7 @@ const PARAMETERS = {
   "payslips/:id": sql`select id from deliveries where status = 'draft'`,
   "person/:id": sql`select ${employee}`,
   "person/:id/details": sql`select ${employee}`,
+  "person/:id/erase": sql`select id from members where not active order by name`,
   "person/:id/terms/:from?": sql`select ${employee}`,
 };
 

@@ -23,6 +23,7 @@ import "./features/reimbursements/fields.ts";
 import "./features/recharge/fields.ts";
 import "./features/payroll/fields.ts";
 import "./features/payslips/fields.ts";
+import "./features/erasure/fields.ts";
 import "./features/reports/fields.ts";
 import "./features/dashboard/fields.ts";
 import "./files/fields.ts";

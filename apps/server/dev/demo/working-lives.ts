@@ -9,7 +9,7 @@ import { savePerson } from "../../src/features/people/save-person.ts";
 import { emailOf, FOUNDER } from "./cast.ts";
 import { act, localTime, personNamed, type Demo } from "./demo.ts";
 
-/** A manager who will leave, an address that is changing, and someone who has worked two summers. */
+/** A manager who will leave, an address that is changing, someone who has worked two summers, and a leaver of long ago. */
 export async function seedWorkingLives(demo: Demo): Promise<void> {
   const { start, end: today } = demo.period;
   const idOf = (name: string): string => personNamed(demo, name).id;
@@ -22,6 +22,7 @@ export async function seedWorkingLives(demo: Demo): Promise<void> {
     await change(context, idOf("Hannah Weiß"), { email: emailOf("Hannah Berger") });
     await change(context, idOf("Giulia Rossi"), { codiceFiscale: "RSSGLI90A41Z999C" });
     await seedSeasonalWorker(context);
+    await seedLeaverToErase(context);
   });
 }
 
@@ -41,4 +42,16 @@ async function seedSeasonalWorker(context: MemberContext): Promise<void> {
   await deactivatePerson(context, { id, leavingDate: "2023-08-31" });
   await reactivatePerson(context, { id, hireDate: "2024-06-03" });
   await deactivatePerson(context, { id, leavingDate: "2024-08-30" });
+}
+
+async function seedLeaverToErase(context: MemberContext): Promise<void> {
+  const id = await invitePerson(context, {
+    givenName: "Aldo",
+    surname: "Bellandi",
+    email: emailOf("Aldo Bellandi"),
+    role: "employee",
+    language: "it",
+    hireDate: "2009-09-01",
+  });
+  await deactivatePerson(context, { id, leavingDate: "2014-06-30" });
 }

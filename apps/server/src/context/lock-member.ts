@@ -1,16 +1,18 @@
+import { Refusal } from "@hr/rules/refusals/refusal";
 import type { Db } from "../database/database.ts";
 import { anyOf } from "../database/sql.ts";
 import { lockOrganisation } from "./lock-organisation.ts";
 import { notAllowed } from "./permissions.ts";
 
-/** Makes writes to one person's time or money take turns, until the transaction ends. */
+/** Makes writes to one person's time or money take turns, until the transaction ends. An erased person's are closed. */
 export async function lockMember(db: Db, memberId: string): Promise<void> {
-  await db
+  const { erasedAt } = await db
     .selectFrom("members")
-    .select("id")
+    .select("erasedAt")
     .where("id", "=", memberId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(notAllowed);
+  if (erasedAt) throw new Refusal("PERSON_ERASED");
 }
 
 /**

@@ -6,6 +6,7 @@ import { accountOf } from "../context/member-account.ts";
 import { countUse } from "../context/rate-limits.ts";
 import type { ExportStatus } from "../database/tables.generated.ts";
 import type { FileContent } from "../files/file-store.ts";
+import { removeFilesJob } from "../files/remove-files-job.ts";
 import { defineJob, type Job } from "../jobs/job.ts";
 
 const ATTEMPTS_TO_PRODUCE = 3;
@@ -52,8 +53,15 @@ export function defineExport<Request>(definition: ExportDefinition<Request>): Ex
     maxAttempts: ATTEMPTS_TO_PRODUCE + ATTEMPTS_TO_RECORD_FAILURE,
     async run({ runtime, orgId, attempt = 1 }, { id, memberId, key, request }) {
       const update = (change: { status?: ExportStatus; progress?: number; fileName?: string }): Promise<void> =>
-        inOrganisation(runtime, orgId, async ({ db }) => {
-          await db.updateTable("exports").set(change).where("id", "=", id).execute();
+        inOrganisation(runtime, orgId, async (context) => {
+          const row = await context.db
+            .updateTable("exports")
+            .set(change)
+            .where("id", "=", id)
+            .returning("id")
+            .executeTakeFirst();
+          // An erasure has deleted the export meanwhile, and its file may still name that person.
+          if (!row) await removeFilesJob.enqueue(context, [exportKey(orgId, id)]);
         });
       if (attempt > ATTEMPTS_TO_PRODUCE) {
         runtime.log.error({ export: definition.name }, "An export was given up: no worker lived to finish it.");

@@ -165,6 +165,9 @@ export interface ScreenParams {
   payslips: None;
   delivery: { id: string };
 
+  retention: None;
+  erasePerson: { id: string };
+
   reports: ReportParams & { savedId?: string };
   reportRecords: ReportParams;
 

@@ -116,6 +116,10 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
     en: "Two people have this name, or someone has renamed themselves to it. Write the manager's e-mail instead.",
     it: "Due persone hanno questo nome, oppure qualcuno lo ha scelto da sé. Scrivi l'e-mail del responsabile.",
   },
+  PERSON_ERASED: {
+    en: "This person's data has been erased, so their records can no longer be changed.",
+    it: "I dati di questa persona sono stati cancellati, quindi le sue registrazioni non si possono più modificare.",
+  },
   NOT_INVITABLE: {
     en: "This person has already joined, is deactivated, or has no e-mail address.",
     it: "Questa persona ha già effettuato l'accesso, è disattivata oppure non ha un indirizzo e-mail.",

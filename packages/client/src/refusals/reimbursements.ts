@@ -73,6 +73,10 @@ export const reimbursementsRefusals: Record<ReimbursementsRefusal, Translated> =
     en: "This run is not marked as paid. Check where it stands now.",
     it: "Questa distinta non risulta pagata. Controlla il suo stato.",
   },
+  RUN_HAS_ERASED_PERSON: {
+    en: "The data of someone in this run has been erased, so it cannot be paid again. Its journal is still available.",
+    it: "I dati di una persona di questa distinta sono stati cancellati, quindi non si può pagarla di nuovo. La prima nota resta disponibile.",
+  },
   RUN_FOLLOWED: {
     en: "Payment run {{number}} builds on this one. Cancel that first, or correct only the date.",
     it: "La distinta {{number}} si basa su questa. Annulla prima quella, o correggi solo la data.",

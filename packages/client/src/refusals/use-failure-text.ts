@@ -8,6 +8,7 @@ import { apiKeysRefusals } from "./api-keys.ts";
 import { approvalsRefusals } from "./approvals.ts";
 import { attendanceRefusals } from "./attendance.ts";
 import { cardsRefusals } from "./cards.ts";
+import { erasureRefusals } from "./erasure.ts";
 import { expensesRefusals } from "./expenses.ts";
 import { generalRefusals } from "./general.ts";
 import { holidaysRefusals } from "./holidays.ts";
@@ -54,6 +55,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...rechargeRefusals,
   ...payrollRefusals,
   ...payslipsRefusals,
+  ...erasureRefusals,
   ...reportsRefusals,
 };
 

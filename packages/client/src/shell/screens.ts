@@ -8,6 +8,7 @@ import { approvalsScreens } from "../features/approvals/screens.ts";
 import { attendanceScreens } from "../features/attendance/screens.ts";
 import { cardsScreens } from "../features/cards/screens.ts";
 import { dashboardScreens } from "../features/dashboard/screens.ts";
+import { erasureScreens } from "../features/erasure/screens.ts";
 import { expensesScreens } from "../features/expenses/screens.ts";
 import { holidaysScreens } from "../features/holidays/screens.ts";
 import { leaveScreens } from "../features/leave/screens.ts";
@@ -59,6 +60,7 @@ export const screens = {
   ...payslipsScreens,
   ...peopleScreens,
   ...apiKeysScreens,
+  ...erasureScreens,
   ...holidaysScreens,
   ...schedulesScreens,
   ...notificationsScreens,

@@ -14,6 +14,8 @@ export const PERMISSIONS = [
   "people.import",
   /** Export all that is held about a person. */
   "people.export",
+  /** Set the retention period, and erase a leaver's personal data. */
+  "people.erase",
   /** Be somebody's manager, and add approval steps for that team. */
   "team.lead",
 

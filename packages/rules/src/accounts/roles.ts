@@ -70,6 +70,7 @@ const COMPANY_ADMINISTRATION: Permission[] = [
   "apiKeys.manage",
   "people.import",
   "people.export",
+  "people.erase",
   "attendance.import",
   "timesheets.import",
   "payroll.view",

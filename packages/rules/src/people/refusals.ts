@@ -24,6 +24,7 @@ export type PeopleRefusal =
   | "TEAM_AT_OTHER_SITES"
   | "FIRST_TERMS_STAY"
   | "NOT_INVITABLE"
+  | "PERSON_ERASED"
   | "UNKNOWN_SITE"
   | "UNKNOWN_SCHEDULE"
   | "UNKNOWN_CONTRACT"

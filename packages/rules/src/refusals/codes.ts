@@ -3,6 +3,7 @@ import type { ApiKeysRefusal } from "../api-keys/refusals.ts";
 import type { ApprovalsRefusal } from "../approvals/refusals.ts";
 import type { AttendanceRefusal } from "../attendance/refusals.ts";
 import type { CardsRefusal } from "../cards/refusals.ts";
+import type { ErasureRefusal } from "../erasure/refusals.ts";
 import type { ExpensesRefusal } from "../expenses/refusals.ts";
 import type { HolidaysRefusal } from "../holidays/refusals.ts";
 import type { ImportsRefusal } from "../imports/refusals.ts";
@@ -76,4 +77,5 @@ export type RefusalCode =
   | RechargeRefusal
   | PayrollRefusal
   | PayslipsRefusal
+  | ErasureRefusal
   | ReportsRefusal;

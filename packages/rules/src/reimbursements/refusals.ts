@@ -17,6 +17,7 @@ export type ReimbursementsRefusal =
   | "RUN_HAS_ENDED"
   | "RUN_HAS_NO_SUCH_FILE"
   | "RUN_NOT_PAID"
+  | "RUN_HAS_ERASED_PERSON"
   | "RUN_FOLLOWED"
   | "RUN_PAYS_ITS_REOPENER"
   | "PERSON_BEING_PAID"

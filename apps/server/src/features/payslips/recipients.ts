@@ -17,6 +17,7 @@ export function selectRecipients(db: Db) {
     .selectFrom("members")
     .select(["members.id", "legalName as name", "codiceFiscale"])
     .where("employed", "=", true)
+    .where("erasedAt", "is", null)
     .orderBy("legalName")
     .orderBy("members.id");
 }

@@ -64,6 +64,7 @@ const PersonType = builder.simpleObject("Person", {
     successorId: t.field({ type: "Id", nullable: true, description: "Who takes over after their last day." }),
     successorName: t.string({ nullable: true }),
     isFallbackApprover: t.boolean(),
+    erasedAt: t.field({ type: "Instant", nullable: true, description: "`people` leaves out those who are erased." }),
   }),
 });
 

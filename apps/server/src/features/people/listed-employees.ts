@@ -5,5 +5,6 @@ export function selectListedEmployees(db: Db) {
   return db
     .selectFrom("members")
     .select(["id", "legalName as name", "email", "payrollNumber"])
-    .where("employed", "=", true);
+    .where("employed", "=", true)
+    .where("erasedAt", "is", null);
 }

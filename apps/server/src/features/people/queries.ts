@@ -6,6 +6,7 @@ import type { Language } from "@hr/rules/language";
 import type { Employment } from "@hr/rules/people/employment";
 import type { Names } from "@hr/rules/people/names";
 import { rolesManagedBy } from "@hr/rules/people/role-choice";
+import { Refusal } from "@hr/rules/refusals/refusal";
 import type { SortKeys } from "@hr/rules/tables/sort-keys";
 import { sql } from "kysely";
 import type { MemberContext, OrganisationContext } from "../../context/context.ts";
@@ -54,6 +55,7 @@ export interface Person extends Rights, Names {
   successorId: string | null;
   successorName: string | null;
   isFallbackApprover: boolean;
+  erasedAt: Date | null;
 }
 
 interface DirectoryFilter {
@@ -110,7 +112,7 @@ export function selectPeople({ db, now, organisation }: OrganisationContext) {
     .select(sql<string>`coalesce(members.email, '')`.as("email"))
     .select(["members.legalName", "members.givenName", "members.surname", "members.codiceFiscale"])
     .select(["members.department", "members.pendingEmail", IS_FALLBACK_APPROVER.as("isFallbackApprover")])
-    .select(["successor.id as successorId", "successor.name as successorName"])
+    .select(["successor.id as successorId", "successor.name as successorName", "members.erasedAt"])
     .select(["members.role", "members.employed", "members.managedSiteIds", MANAGED_SITES.as("managedSites")])
     .select(["members.managerId", "manager.name as managerName", "members.profileId", "profiles.name as profileName"])
     .select(({ fn }) => fn.coalesce("latest.hireDate", "members.addedOn").as("hireDate"))
@@ -137,6 +139,7 @@ export function listPeople(
   const query = selectPeople(context)
     .where(inScope(context, "people.manage", "members.id"))
     .where(STATUS, "=", anyOf(statuses))
+    .where("members.erasedAt", "is", null)
     .where(
       containsWords(
         search,
@@ -164,6 +167,7 @@ export function loadPerson(context: MemberContext, id: string): Promise<Person> 
 export async function loadPersonToChange(context: MemberContext, id: string): Promise<Person> {
   const person = await loadPerson(context, id);
   if (!rolesManagedBy(context.member).includes(person.role)) throw notAllowed();
+  if (person.erasedAt) throw new Refusal("PERSON_ERASED");
   return person;
 }
 

@@ -7,6 +7,7 @@ import { undoReimbursementsOf } from "../expenses/expense-reports/reimburse-repo
 import { notify } from "../notifications/notify.ts";
 import { reasonGiven } from "../organisation/audit/audit.ts";
 import { auditRun, PAID_ON } from "./audit-run.ts";
+import { checkNoPayeeIsErased } from "./erased-payees.ts";
 import { moveRun } from "./move-run.ts";
 import { selectPaymentsOfRun } from "./payment-queries.ts";
 import type { Run } from "./run-queries.ts";
@@ -17,6 +18,7 @@ export async function reopenRun(context: MemberContext, id: string, reason: stri
   const run = await moveRun(context, id, "reopen");
   const memberIds = (await selectPaymentsOfRun(db, id).execute()).map(({ memberId }) => memberId);
   await lockMembers(db, memberIds);
+  await checkNoPayeeIsErased(db, id);
   await checkNoLaterRun(db, run, memberIds);
 
   await db.updateTable("paymentRuns").set({ reopenedBy: member.id }).where("id", "=", id).execute();

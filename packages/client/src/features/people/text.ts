@@ -119,6 +119,11 @@ export const usePeopleText = defineText("people", {
     en: "The last HR member keeps access until another has signed in.",
     it: "L'ultima persona delle Risorse umane mantiene l'accesso finché non ne accede un'altra.",
   },
+  erase: { en: "Erase personal data", it: "Cancella i dati personali" },
+  isErased: {
+    en: "This person's data has been erased. Only dates, hours and amounts remain.",
+    it: "I dati di questa persona sono stati cancellati. Restano solo date, ore e importi.",
+  },
   reactivate: { en: "Reactivate", it: "Riattiva" },
   reactivateNow: { en: "Reactivate now", it: "Riattiva ora" },
   reactivateTitle: { en: "Reactivate {{name}}?", it: "Riattivare {{name}}?" },

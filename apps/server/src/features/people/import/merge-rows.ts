@@ -94,6 +94,7 @@ function newcomer({ today, language }: Company, { name, email, role }: PersonRow
     successorId: null,
     successorName: null,
     isFallbackApprover: false,
+    erasedAt: null,
   };
 }
 

@@ -1,3 +1,4 @@
+// Each table must also say what erasing a person does to it, in `erasure/table-erasures.ts`.
 import { sql, type RawBuilder } from "kysely";
 
 export interface Subject {
@@ -96,6 +97,7 @@ export const COMPANY_TABLES = [
   "projects",
   "punch_layouts",
   "push_tickets",
+  "retention_settings",
   "schedules",
   "shifts",
   "shutdowns",

@@ -5,6 +5,7 @@ import { checkCbiDetails, checkRoute } from "@hr/rules/reimbursements/settings";
 import { z } from "zod";
 import type { MemberContext } from "../../../context/context.ts";
 import { defineExport } from "../../../exports/define-export.ts";
+import { checkNoPayeeIsErased } from "../erased-payees.ts";
 import { loadRun } from "../run-queries.ts";
 import { loadPaymentSettings } from "../settings.ts";
 import { loadRunFacts } from "./run-facts.ts";
@@ -25,6 +26,7 @@ export const paymentRunExport = defineExport({
 export async function exportRun(context: MemberContext, { id, file }: z.output<typeof exportRequest>): Promise<string> {
   const run = await loadRun(context, id);
   if (!filesOf(run).includes(file)) throw new Refusal("RUN_HAS_NO_SUCH_FILE");
+  if (run.route === "bank" && !isJournal(file)) await checkNoPayeeIsErased(context.db, id);
 
   // The settings may have been emptied since the run began.
   const settings = await loadPaymentSettings(context);

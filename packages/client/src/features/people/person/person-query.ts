@@ -35,6 +35,7 @@ export const PERSON = graphql(`
         leavingDate
       }
       teamSize
+      erasedAt
     }
     terms(memberId: $id) {
       validFrom

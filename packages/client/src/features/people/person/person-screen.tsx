@@ -2,10 +2,12 @@ import { can, canForOthers } from "@hr/rules/accounts/access";
 import { rolesManagedBy } from "@hr/rules/people/role-choice";
 import { useState, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
+import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useArea } from "../../../session/use-access.ts";
 import { useSlots } from "../../../slots.ts";
 import { useRoleName } from "../../../text/common-text.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
 import { Screen } from "../../../ui/layout/screen.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
@@ -32,11 +34,13 @@ export default function PersonScreen({ id }: { id: string }): ReactNode {
 function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): ReactNode {
   const t = usePeopleText();
   const roleName = useRoleName();
+  const navigator = useNavigator();
   const { member } = useWorkplace();
   const { BadgeSection, ReimbursementsSection } = useSlots();
   const hasKiosks = useArea("terminals");
   const seesBankAccount = useArea("expenses") && canForOthers(member, "bankAccounts.manage");
-  const mayChange = rolesManagedBy(member).includes(person.role);
+  const isErased = person.erasedAt !== null;
+  const mayChange = !isErased && rolesManagedBy(member).includes(person.role);
   const [sheet, setSheet] = useState<"role" | "deactivate" | "reactivate" | null>(null);
 
   return (
@@ -52,6 +56,7 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
         )}
         <StatusBadge status={person.status} email={person.email} />
       </Stack>
+      {isErased && <Banner message={t("isErased")} />}
       <LeavingBanner person={person} />
       {mayChange && <NewAddressBanner person={person} />}
       <Section>
@@ -72,6 +77,9 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
       {can(member, "people.export") && <ExportDataButton personId={person.id} />}
       {mayChange && person.status !== "deactivated" && (
         <Button kind="danger" label={t("deactivate")} onPress={() => setSheet("deactivate")} />
+      )}
+      {mayChange && person.status === "deactivated" && can(member, "people.erase") && (
+        <Button kind="danger" label={t("erase")} onPress={() => navigator.open("erasePerson", { id: person.id })} />
       )}
       {sheet === "role" && <RoleSheet person={person} onClose={() => setSheet(null)} />}
       {sheet === "deactivate" && <DeactivateSheet person={person} onClose={() => setSheet(null)} />}

@@ -1,0 +1,1 @@
+export type ErasureRefusal = "ERASURE_BLOCKED" | "NOT_THEIR_NAME";
