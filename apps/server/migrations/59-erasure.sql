@@ -23,3 +23,6 @@ alter table company_cards
   add check (last_four ~ '^\d{4}$' or last_four = 'xxxx');
 create unique index company_cards_number on company_cards (member_id, last_four) where last_four <> 'xxxx';
 create index on company_cards (member_id);
+
+-- A person's retention period starts no earlier than the last thing that they did.
+create index on audit_entries (actor_id, at);
