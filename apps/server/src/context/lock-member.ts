@@ -4,7 +4,10 @@ import { anyOf } from "../database/sql.ts";
 import { lockOrganisation } from "./lock-organisation.ts";
 import { notAllowed } from "./permissions.ts";
 
-/** Makes writes to one person's time or money take turns, until the transaction ends. An erased person's are closed. */
+/**
+ * Makes writes to one person's time or money take turns, until the transaction ends.
+ * It refuses someone who is erased, so that nothing new is stored about them.
+ */
 export async function lockMember(db: Db, memberId: string): Promise<void> {
   const { erasedAt } = await db
     .selectFrom("members")

@@ -81,7 +81,7 @@ function PermissionsField(): ReactNode {
   }
 
   return (
-    <Field label={t("permissions")} error={error}>
+    <Field label={t("permissions")} error={error && t("chooseOne")}>
       <Section>
         {offeredPermissions(flags).map((permission) => (
           <ChoiceRow

@@ -71,7 +71,7 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
           <WorkSection person={person} />
           {mayChange && <TermsSection personId={person.id} history={terms} />}
           {hasKiosks && mayChange && person.status !== "deactivated" && <BadgeSection memberId={person.id} />}
-          {seesBankAccount && <ReimbursementsSection memberId={person.id} />}
+          {seesBankAccount && !isErased && <ReimbursementsSection memberId={person.id} />}
         </>
       )}
       {can(member, "people.export") && <ExportDataButton personId={person.id} />}
