@@ -55,7 +55,7 @@ export async function aWorkingLife(server, company) {
     badgeNumber: BADGE,
   });
   await someTime(server, company);
-  const { runId, statementId } = await someMoney(company);
+  const money = await someMoney(company);
   await closeMonth(hr);
 
   await changePerson(hr, employee, { name: LEGAL_NAME });
@@ -68,7 +68,7 @@ export async function aWorkingLife(server, company) {
   await reject(company.manager, await aLeaveRequest(employee, { start: "2027-02-15" }), "Sorry, Zelinda.");
   await aDelegation(company.manager, employee);
   await deactivate(hr, employee);
-  return { leaver: { id: employee.id, name: CHOSEN_NAME }, runId, statementId };
+  return { leaver: { id: employee.id, name: CHOSEN_NAME }, ...money };
 }
 
 async function someTime(server, company) {
@@ -109,7 +109,7 @@ async function someMoney(company) {
   const id = await aRun(hr, { route: "payroll" });
   await hr.send(SHARE_RUN_TOTALS, { id });
   await hr.send(MARK_RUN_PAID, { id, date: "2027-03-01" });
-  return { runId, statementId };
+  return { runId, statementId, dinner };
 }
 
 /** Her name gets into other people's records. */

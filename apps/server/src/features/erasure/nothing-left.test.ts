@@ -1,5 +1,6 @@
 import { refusalOf } from "@hr/testing/api-user";
 import { erase } from "@hr/testing/erasure";
+import { readExpense } from "@hr/testing/expenses";
 import { closeMonth, EXPORT_ATTENDANCE } from "@hr/testing/payroll";
 import { EXPORT_BILLED } from "@hr/testing/recharge";
 import { duePayments, EXPORT_RUN, REOPEN_RUN } from "@hr/testing/reimbursements";
@@ -101,6 +102,12 @@ test("her closed month does not seem to have changed", async ({ server, erased }
   server.setTime(YEARS_LATER);
 
   expect(await refusalOf(closeMonth(erased.hr))).toMatchObject({ code: "MONTH_UNCHANGED" });
+});
+
+test("her amended expense still opens, with only its figures", async ({ erased: { hr, dinner } }) => {
+  const shown = await readExpense(hr, dinner, "amount merchant receipts { id } amendments { reason }");
+
+  expect(shown).toEqual({ amount: 15_00, merchant: "", receipts: [], amendments: [] });
 });
 
 test("nothing falls due again", async ({ erased }) => {

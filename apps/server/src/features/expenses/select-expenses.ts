@@ -83,13 +83,14 @@ function withShownCategory(column: "before" | "after"): RawBuilder<unknown> {
   return sql`coalesce(jsonb_set(${facts}, '{category,name}', ${name}), ${facts})`;
 }
 
+/** An erased person's expense has none left, although it was amended. */
 const amendments = sql<Amendment[]>`case when expenses.amended_by is null then '[]' else (
-  select json_agg(json_build_object(
+  select coalesce(json_agg(json_build_object(
     'at', at, 'amendedByName', members.name, 'reason', reason, 'approval', approval,
     'before', ${withShownCategory("before")}, 'after', ${withShownCategory("after")},
     'oldReceipt', (select ${RECEIPT_AS_JSON} from receipts where receipts.id = old_receipt_id),
     'newReceiptId', new_receipt_id
-  ) order by amendment.id)
+  ) order by amendment.id), '[]')
   from expense_amendments as amendment join members on members.id = amendment.amended_by
   where amendment.expense_id = expenses.id
 ) end`;
