@@ -6,6 +6,7 @@ const FEATURES = [
   "organisation",
   "people",
   "notifications",
+  "api-keys",
   "approvals",
   "holidays",
   "schedules",
@@ -22,6 +23,7 @@ const FEATURES = [
   "recharge",
   "payroll",
   "payslips",
+  "erasure",
   "reports",
   "dashboard",
 ];

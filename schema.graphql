@@ -149,6 +149,68 @@ type AmountTotals {
   rows: Int!
 }
 
+type ApiKey {
+  """The last characters of its token."""
+  ending: String!
+  expiresOn: Date!
+  id: Id!
+
+  """That date, or its maker's leaving date if that comes first."""
+  lastDay: Date!
+
+  """To within a minute."""
+  lastUsedAt: Instant
+  madeAt: Instant!
+  madeByName: String!
+  name: String!
+  permissions: [ApiKeyPermission!]!
+  status: ApiKeyStatus!
+}
+
+type ApiKeyPage {
+  items: [ApiKey!]!
+  nextOffset: Int
+}
+
+enum ApiKeyPermission {
+  """
+  Opens teamPresence, teamAttendance, attendanceMonth, attendanceDay, teamCalendar, leaveRequests, leaveBalances, teamLeaveBalances.
+  """
+  readAttendance
+
+  """
+  Opens expenseReports, expenseReport, expense, receiptLink, expenseCategories.
+  """
+  readExpenses
+
+  """
+  Opens payrollMonth, payrollPeople, payrollPerson, exportAttendance, export.
+  """
+  readPayroll
+
+  """Opens people, person, sites, departments."""
+  readPeople
+
+  """
+  Opens teamWeeks, timesheetReview, projects, project, customers, customer.
+  """
+  readTimesheets
+
+  """
+  Opens saveProject, saveCustomer, projects, project, customers, customer.
+  """
+  saveProjects
+
+  """Opens sendPunches."""
+  sendPunches
+}
+
+enum ApiKeyStatus {
+  active
+  expired
+  revoked
+}
+
 type ApprovalHistory {
   """Newest first. A record never submitted has none."""
   rounds: [ApprovalRound!]!
@@ -463,6 +525,9 @@ type AuditChange {
 type AuditEntry {
   actorName: String!
   at: Instant!
+
+  """If so, the caller is the key, and the actor is the person who made it."""
+  byApiKey: Boolean!
 
   """
   The device that acted for them. Empty if it is unknown, or was the server.
@@ -1513,6 +1578,32 @@ enum EntryKind {
 enum EntrySource {
   import
   manual
+}
+
+enum ErasureBlocker {
+  draftDelivery
+  hasAccess
+  namedDocument
+  owedByThem
+  owedToThem
+  retention
+  unpaidRun
+  waitingRequest
+}
+
+type ErasureCheck {
+  blockers: [ErasureBlocker!]!
+  erasedAt: Instant
+
+  """If so, their name stays in records that are not about them."""
+  hasNamesake: Boolean!
+
+  """Null while they have access."""
+  keptUntil: Date
+  name: String!
+
+  """The titles of the company's documents that name them."""
+  namedDocuments: [String!]!
 }
 
 type ExpectedMinutes {
@@ -3258,6 +3349,12 @@ type Mutation {
   correctDays(days: [CorrectedDayInput!]!, reason: String!): Id!
   correctInvoiceReference(id: Id!, invoiceReference: String!): Id!
   correctPaymentRunDate(date: Date!, id: Id!, reason: String!): Id!
+  createApiKey(
+    """It works today and for so many more days, at most 730."""
+    days: Int!
+    name: String!
+    permissions: [ApiKeyPermission!]!
+  ): NewApiKey!
   createCalendarFeed: String
   createImportTemplate(columns: [TemplateColumnInput!]!, name: String!): Download!
   createOrganisation(input: NewOrganisationInput!): SignedIn!
@@ -3319,6 +3416,16 @@ type Mutation {
   Exchanges the token for one that names this membership and lasts another 30 days.
   """
   enterOrganisation(memberId: Id!): SignedIn!
+
+  """
+  Erases a leaver's personal data for good. Gives the alias under which their figures stay.
+  """
+  erasePerson(
+    id: Id!
+
+    """Their name, as a confirmation."""
+    typedName: String!
+  ): String!
 
   """The caller's own reason for a day. An empty one removes it."""
   explainExtraTime(date: Date!, reason: String!): Boolean!
@@ -3556,6 +3663,7 @@ type Mutation {
   resubmitTrip(id: Id!, input: TripInput!): Id!
   returnWeek(id: Id!, reason: String!): Id!
   reviewRechargeLines(expenseIds: [Id!]!): Int!
+  revokeApiKey(id: Id!): Id!
   revokeCalendarFeed: Boolean!
   revokeKiosk(id: Id!): Boolean!
   saveAbsenceCategory(input: AbsenceCategoryInput!): Id!
@@ -3591,6 +3699,7 @@ type Mutation {
   saveProject(input: ProjectInput!): Id!
   savePunchLayout(input: PunchLayoutInput!): Id!
   saveReport(input: SavedReportInput!): Id!
+  saveRetentionYears(years: Int!): Int!
   saveSchedule(input: ScheduleInput!): Id!
   saveShift(input: ShiftInput!): Id!
   saveSite(input: SiteInput!): Id!
@@ -3606,6 +3715,11 @@ type Mutation {
   """
   sendBackExpenses(comment: String!, expenseIds: [Id!]!, stepId: Id!): Id!
   sendCode(email: String!, language: Language!): Boolean!
+
+  """
+  For an API key only. Takes up to 500 punches in any order, and answers each. A repeat changes nothing.
+  """
+  sendPunches(punches: [SentPunchInput!]!): [SentPunchResult!]!
   setChargeAside(chargeId: Id!, reason: String!): Id!
   setFallbackApprover(approverId: Id): Id
   setLeaveAllowance(input: LeaveAllowanceInput!): Id!
@@ -3672,6 +3786,13 @@ input NamedRecordInput {
 type NamedRecordPage {
   items: [NamedRecord!]!
   nextOffset: Int
+}
+
+type NewApiKey {
+  id: Id!
+
+  """For the header `Authorization: Bearer`. No query shows it again."""
+  token: String!
 }
 
 type NewKiosk {
@@ -4336,6 +4457,9 @@ type Person {
   """In order of date."""
   employments: [Employment!]!
 
+  """`people` leaves out those who are erased."""
+  erasedAt: Instant
+
   """Null if the legal name was entered as one text."""
   givenName: String
 
@@ -4786,6 +4910,7 @@ type Query {
   accountsToConfirm(page: PageInput! = {limit: 50, offset: 0}): UnconfirmedAccountPage!
   allowanceDays(tripId: Id!): [AllowanceDay!]!
   allowanceRates(page: PageInput! = {limit: 50, offset: 0}): AllowanceRatePage!
+  apiKeys(page: PageInput! = {limit: 50, offset: 0}): ApiKeyPage!
   approvalHistory(subjectId: Id!): ApprovalHistory!
   attendanceDay(date: Date!, memberId: Id): AttendanceDayRecord!
   attendanceMonth(memberId: Id, month: Month!): AttendanceMonthRecord!
@@ -4875,6 +5000,7 @@ type Query {
 
   """The topics that the member also gets by e-mail."""
   emailTopics: [NoticeTopic!]!
+  erasureCheck(id: Id!): ErasureCheck!
 
   """The rate that an expense of this currency and date would get."""
   exchangeRate(currency: String!, date: Date!): String
@@ -5092,6 +5218,12 @@ type Query {
   """What the caller may filter a report by."""
   reportChoices(dimension: ReportDimension!, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", type: ReportType!): ReportChoicePage!
   reportRecords(page: PageInput! = {limit: 50, offset: 0}, query: ReportQueryInput!, table: TableInput): ReportRecordPage!
+
+  """
+  Those who have left and are not erased, by the end of their retention period.
+  """
+  retainedLeavers(page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): RetainedLeaverPage!
+  retentionYears: Int!
 
   """
   For the header `X-Revision`, which keeps a save from overwriting a newer one.
@@ -5490,6 +5622,19 @@ enum ReportType {
   utilisation
 }
 
+type RetainedLeaver {
+  id: Id!
+
+  """The last day of their retention period."""
+  keptUntil: Date!
+  name: String!
+}
+
+type RetainedLeaverPage {
+  items: [RetainedLeaver!]!
+  nextOffset: Int
+}
+
 type ReturnedWeek {
   reason: String!
   weekStart: Date!
@@ -5668,6 +5813,38 @@ input SeenDayInput {
   date: Date!
   memberId: Id!
   revision: String!
+}
+
+"""
+Names its person in exactly one way. Every value is text, so that a wrong one spoils only its own punch.
+"""
+input SentPunchInput {
+  """Needed. A moment with its offset, as in 2027-03-01T08:30:00+01:00."""
+  at: String
+  badgeNumber: String
+
+  """`in` or `out`. Without it, the person's day decides."""
+  kind: String
+  memberId: String
+  payrollNumber: String
+}
+
+type SentPunchResult {
+  """The value at fault in a refused punch."""
+  field: String
+
+  """A refusal's code, or else a `FilePunchOutcome`."""
+  reason: String
+
+  """Only a refused punch is not stored. HR resolves a waiting one."""
+  status: SentPunchStatus!
+}
+
+enum SentPunchStatus {
+  recorded
+  refused
+  repeated
+  waiting
 }
 
 """

@@ -51,6 +51,8 @@ export interface ScreenParams {
   clockReminders: None;
   noticePreferences: None;
 
+  apiKeys: None;
+
   inbox: None;
   request: { subject: string; id: string };
   approvalSettings: None;
@@ -168,6 +170,9 @@ export interface ScreenParams {
   myDocuments: None;
   payslips: None;
   delivery: { id: string };
+
+  retention: None;
+  erasePerson: { id: string };
 
   reports: ReportParams & { savedId?: string };
   reportRecords: ReportParams;

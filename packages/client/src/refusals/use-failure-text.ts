@@ -4,9 +4,11 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { Outage } from "../api/outage.ts";
 import { defineText } from "../text/define-text.ts";
 import { accountsRefusals } from "./accounts.ts";
+import { apiKeysRefusals } from "./api-keys.ts";
 import { approvalsRefusals } from "./approvals.ts";
 import { attendanceRefusals } from "./attendance.ts";
 import { cardsRefusals } from "./cards.ts";
+import { erasureRefusals } from "./erasure.ts";
 import { expensesRefusals } from "./expenses.ts";
 import { generalRefusals } from "./general.ts";
 import { holidaysRefusals } from "./holidays.ts";
@@ -34,6 +36,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...accountsRefusals,
   ...organisationRefusals,
   ...peopleRefusals,
+  ...apiKeysRefusals,
   ...approvalsRefusals,
   ...holidaysRefusals,
   ...schedulesRefusals,
@@ -52,6 +55,7 @@ const refusals: Record<RefusalCode, Translated> = {
   ...rechargeRefusals,
   ...payrollRefusals,
   ...payslipsRefusals,
+  ...erasureRefusals,
   ...reportsRefusals,
 };
 

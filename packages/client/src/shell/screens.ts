@@ -3,10 +3,12 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Settings from "lucide-react-native/icons/settings";
 import { lazy, type ComponentType } from "react";
 import { accountsScreens } from "../features/accounts/screens.ts";
+import { apiKeysScreens } from "../features/api-keys/screens.ts";
 import { approvalsScreens } from "../features/approvals/screens.ts";
 import { attendanceScreens } from "../features/attendance/screens.ts";
 import { cardsScreens } from "../features/cards/screens.ts";
 import { dashboardScreens } from "../features/dashboard/screens.ts";
+import { erasureScreens } from "../features/erasure/screens.ts";
 import { expensesScreens } from "../features/expenses/screens.ts";
 import { holidaysScreens } from "../features/holidays/screens.ts";
 import { leaveScreens } from "../features/leave/screens.ts";
@@ -59,6 +61,8 @@ export const screens = {
   ...punchFileScreens,
   ...payslipsScreens,
   ...peopleScreens,
+  ...apiKeysScreens,
+  ...erasureScreens,
   ...holidaysScreens,
   ...schedulesScreens,
   ...notificationsScreens,

@@ -4,6 +4,8 @@ export const PERMISSIONS = [
   /** Pick from the lists of colleagues, sites, projects, customers and expense categories. */
   "directory.view",
   "audit.view",
+  /** Make and revoke API keys. A key stops when its maker loses this. */
+  "apiKeys.manage",
   "home.view",
   "files.upload",
 
@@ -12,6 +14,8 @@ export const PERMISSIONS = [
   "people.import",
   /** Export all that is held about a person. */
   "people.export",
+  /** Set the retention period, and erase a leaver's personal data. */
+  "people.erase",
   /** Be somebody's manager, and add approval steps for that team. */
   "team.lead",
 

@@ -67,8 +67,10 @@ const STAFF_ADMINISTRATION: Permission[] = [
 const COMPANY_ADMINISTRATION: Permission[] = [
   "organisation.manage",
   "audit.view",
+  "apiKeys.manage",
   "people.import",
   "people.export",
+  "people.erase",
   "attendance.import",
   "timesheets.import",
   "payroll.view",

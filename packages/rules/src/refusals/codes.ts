@@ -1,7 +1,9 @@
 import type { AccountsRefusal } from "../accounts/refusals.ts";
+import type { ApiKeysRefusal } from "../api-keys/refusals.ts";
 import type { ApprovalsRefusal } from "../approvals/refusals.ts";
 import type { AttendanceRefusal } from "../attendance/refusals.ts";
 import type { CardsRefusal } from "../cards/refusals.ts";
+import type { ErasureRefusal } from "../erasure/refusals.ts";
 import type { ExpensesRefusal } from "../expenses/refusals.ts";
 import type { HolidaysRefusal } from "../holidays/refusals.ts";
 import type { ImportsRefusal } from "../imports/refusals.ts";
@@ -56,6 +58,7 @@ export type RefusalCode =
   | AccountsRefusal
   | OrganisationRefusal
   | PeopleRefusal
+  | ApiKeysRefusal
   | ApprovalsRefusal
   | HolidaysRefusal
   | SchedulesRefusal
@@ -74,4 +77,5 @@ export type RefusalCode =
   | RechargeRefusal
   | PayrollRefusal
   | PayslipsRefusal
+  | ErasureRefusal
   | ReportsRefusal;

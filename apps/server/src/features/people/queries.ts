@@ -7,6 +7,7 @@ import type { Employment } from "@hr/rules/people/employment";
 import { FAILED_MAIL, type MailStatus } from "@hr/rules/people/mail-status";
 import type { Names } from "@hr/rules/people/names";
 import { rolesManagedBy } from "@hr/rules/people/role-choice";
+import { Refusal } from "@hr/rules/refusals/refusal";
 import type { SortKeys } from "@hr/rules/tables/sort-keys";
 import { sql } from "kysely";
 import type { MemberContext, OrganisationContext } from "../../context/context.ts";
@@ -56,6 +57,7 @@ export interface Person extends Rights, Names {
   successorId: string | null;
   successorName: string | null;
   isFallbackApprover: boolean;
+  erasedAt: Date | null;
 }
 
 interface PeopleRequest extends PeopleTableRequest {
@@ -134,7 +136,7 @@ export function selectPeople({ db, now, organisation }: OrganisationContext) {
     .select(sql<string>`coalesce(members.email, '')`.as("email"))
     .select(["members.legalName", "members.givenName", "members.surname", "members.codiceFiscale"])
     .select(["members.department", "members.pendingEmail", IS_FALLBACK_APPROVER.as("isFallbackApprover")])
-    .select(["successor.id as successorId", "successor.name as successorName"])
+    .select(["successor.id as successorId", "successor.name as successorName", "members.erasedAt"])
     .select(["members.role", "members.employed", "members.managedSiteIds", MANAGED_SITES.as("managedSites")])
     .select(["members.managerId", "manager.name as managerName", "members.profileId", "profiles.name as profileName"])
     .select(({ fn }) => fn.coalesce("latest.hireDate", "members.addedOn").as("hireDate"))
@@ -163,6 +165,7 @@ export function listPeople(
     .where(inScope(context, "people.manage", "members.id"))
     .where(STATUS, "=", anyOf(statuses))
     .$if(mailFailed, (failed) => failed.where(MAIL_STATUS, "in", FAILED_MAIL))
+    .where("members.erasedAt", "is", null)
     .where(
       containsWords(
         search,
@@ -205,6 +208,7 @@ export function loadPerson(context: MemberContext, id: string): Promise<Person> 
 export async function loadPersonToChange(context: MemberContext, id: string): Promise<Person> {
   const person = await loadPerson(context, id);
   if (!rolesManagedBy(context.member).includes(person.role)) throw notAllowed();
+  if (person.erasedAt) throw new Refusal("PERSON_ERASED");
   return person;
 }
 

@@ -1,3 +1,4 @@
+// Each table must also say what erasing a person does to it, in `erasure/table-erasures.ts`.
 import { sql, type RawBuilder } from "kysely";
 
 export interface Subject {
@@ -102,6 +103,7 @@ export const COMPANY_TABLES = [
   "projects",
   "punch_layouts",
   "push_tickets",
+  "retention_settings",
   "schedules",
   "shifts",
   "shutdowns",
@@ -110,7 +112,7 @@ export const COMPANY_TABLES = [
   "time_trackers",
 ];
 
-export const SECRET_COLUMNS = ["push_token", "answer", "badge_seed", "pin_seed"];
+export const SECRET_COLUMNS = ["push_token", "answer", "badge_seed", "pin_seed", "token_hash"];
 
 /** The tables whose names explain the ids in a person's rows. */
 export const NAMED_TABLES = [
@@ -131,6 +133,7 @@ export function personalRows({ id, email }: Subject): Record<string, RawBuilder<
   const own = (table: string): RawBuilder<unknown> => sql`(select id from ${sql.id(table)} where member_id = ${id})`;
   return {
     ...Object.fromEntries(OWN_TABLES.map((table) => [table, [sql`member_id = ${id}`]])),
+    api_keys: [sql`made_by = ${id}`],
     approval_rounds: [sql`requester_id = ${id}`],
     approval_settings: [sql`fallback_id = ${id}`],
     approval_steps: [

@@ -36,6 +36,7 @@ export const PERSON = graphql(`
         leavingDate
       }
       teamSize
+      erasedAt
     }
     terms(memberId: $id) {
       validFrom
