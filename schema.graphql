@@ -208,6 +208,10 @@ type ApprovalStep {
   hasNobody: Boolean!
   id: Id!
   onBehalfOfName: String
+  projectMinutes: Int
+
+  """Whose hours the step is about. Empty for the whole request."""
+  projectNames: [String!]!
   reachedAt: Instant
   reassignedByName: String
   status: ApprovalStepStatus!
@@ -223,6 +227,7 @@ enum ApprovalStepStatus {
 
 enum ApproverKind {
   hr
+  lead
   manager
   person
 }
@@ -2330,6 +2335,11 @@ type InboxItem implements Submission {
   approverName: String
   days: Float
   end: Date!
+
+  """
+  It is about a week's hours on the projects in its title, and not the whole week.
+  """
+  isPart: Boolean!
   minutes: Int
   requesterId: Id!
   requesterName: String!
@@ -3156,6 +3166,7 @@ type Mutation {
   deleteSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
   deleteTaxFreeLimit(id: Id!): Id!
   discardRosterDrafts(revision: String!, view: RosterViewInput!): Int!
+  discardTimer(id: Id!, write: WriteInput!): Id!
   disconnectTracker: Boolean!
   dismissOffer(chargeId: Id!, expenseId: Id!): Id!
   downloadDocument(id: Id!): Download!
@@ -3210,7 +3221,7 @@ type Mutation {
   extendTrip(end: Date!, id: Id!): Id!
 
   """Gives the minutes that were added."""
-  fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
+  fillFromPunches(billable: Boolean! = false, projectId: Id, taskId: Id, weekStart: Date!): Int!
 
   """
   Gives a doubtful page to a person, or with no person leaves it out again.
@@ -3468,6 +3479,23 @@ type Mutation {
   signOutDevice(id: Id!): Boolean!
   splitDeliveryAgain(id: Id!): Boolean!
   startPaymentRun(input: PaymentRunInput!): Id!
+
+  """It stops no other run. To switch project, call `stopTimer` first."""
+  startTimer(input: TimerStartInput!, write: WriteInput!): Id!
+  stopTimer(
+    """
+    The revision of the entry that the hours are added to. If it is current, the write's id follows it.
+    """
+    editedFrom: Id
+    id: Id!
+    stoppedAt: Instant!
+
+    """
+    What to book in place of the measured time. A timer that was left running needs it.
+    """
+    typed: TypedRunInput
+    write: WriteInput!
+  ): Id!
 
   """
   Submits the expense's report, which is made for a lone expense. Gives the report's id.
@@ -4341,18 +4369,50 @@ type PreviewedPunch {
 
 type Project {
   active: Boolean!
+
+  """Whether the caller may book new hours to it."""
+  bookable: Boolean!
+
+  """Null also for anyone but HR, Finance and the project's lead."""
+  budgetAmount: MinorUnits
+
+  """Null also for anyone but HR, Finance and the project's lead."""
+  budgetMinutes: Int
   code: String!
   customerId: Id
   customerName: String
   id: Id!
+  leadId: Id
+  leadName: String
+
+  """With none, everyone may book hours to the project."""
+  members: [ProjectMember!]!
   name: String!
+  tasks: [ProjectTask!]!
 }
 
+"""
+The lead, the members, the tasks and the budget stay as they are when they are left out.
+"""
 input ProjectInput {
   active: Boolean! = true
+  budgetAmount: MinorUnits
+  budgetMinutes: Int
   code: String!
   customerId: Id
   id: Id
+  leadId: Id
+  memberIds: [Id!]
+  name: String!
+
+  """
+  All that are in use. Any other is archived, or deleted if it was never used.
+  """
+  tasks: [ProjectTaskInput!]
+}
+
+type ProjectMember {
+  id: Id!
   name: String!
 }
 
@@ -4362,6 +4422,18 @@ type ProjectPage {
 
   """Over all pages. The first page has them, if `withTotals` is set."""
   totals: RowCount
+}
+
+type ProjectTask {
+  active: Boolean!
+  id: Id!
+  name: String!
+}
+
+input ProjectTaskInput {
+  """Without one, a task is known by its name."""
+  id: Id
+  name: String!
 }
 
 enum Provision {
@@ -4541,7 +4613,11 @@ type Query {
   accountsToConfirm(page: PageInput! = {limit: 50, offset: 0}): UnconfirmedAccountPage!
   allowanceDays(tripId: Id!): [AllowanceDay!]!
   allowanceRates(page: PageInput! = {limit: 50, offset: 0}): AllowanceRatePage!
-  approvalHistory(subjectId: Id!): ApprovalHistory!
+  approvalHistory(
+    """The step to decide or reassign, where several wait."""
+    stepId: Id
+    subjectId: Id!
+  ): ApprovalHistory!
   attendanceDay(date: Date!, memberId: Id): AttendanceDayRecord!
   attendanceMonth(memberId: Id, month: Month!): AttendanceMonthRecord!
   attendanceRequest(id: Id!): AttendanceRequestDetail!
@@ -4795,7 +4871,7 @@ type Query {
   profile(id: Id!): NamedRecord!
   profiles(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   project(id: Id!): Project!
-  projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput): ProjectPage!
+  projects(bookableFirst: Boolean! = false, includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput): ProjectPage!
   punchImports(page: PageInput! = {limit: 50, offset: 0}): PunchImportPage!
   punchLayouts: [PunchLayout!]!
   rateFeedEnabled: Boolean!
@@ -5261,6 +5337,12 @@ type RouteStop {
   """Null for anyone in HR."""
   approverName: String
   hasNobody: Boolean!
+
+  """Stops of the same position are asked at the same time."""
+  position: Int!
+
+  """Whose hours are decided here. Empty for the whole request."""
+  projectNames: [String!]!
 }
 
 type RowCount {
@@ -5751,6 +5833,8 @@ type TimeEntry {
   projectName: String
   revision: Id!
   source: EntrySource!
+  taskId: Id
+  taskName: String
   tripDestination: String
   tripId: Id
 }
@@ -5768,6 +5852,9 @@ input TimeEntryInput {
 
   """Without one, a trip's hours take its project."""
   projectId: Id
+
+  """If left out, an entry keeps its task while it keeps its project."""
+  taskId: Id
   tripId: Id
 }
 
@@ -5791,6 +5878,32 @@ type TimeTracker {
   nightly: Boolean!
   service: TrackerService!
   workspace: String!
+}
+
+type TimerRun {
+  billable: Boolean!
+
+  """The day on which it started, at the person's site."""
+  date: Date!
+  id: Id!
+  projectId: Id
+  projectName: String
+
+  """
+  Null while it runs. Zero if it was discarded, or if hours were typed in its place.
+  """
+  seconds: Int
+  startedAt: Instant!
+  taskId: Id
+  taskName: String
+}
+
+input TimerStartInput {
+  billable: Boolean! = false
+  id: Id!
+  projectId: Id
+  startedAt: Instant!
+  taskId: Id
 }
 
 type TimesheetDay {
@@ -5818,10 +5931,17 @@ type TimesheetLine {
   kind: EntryKind!
   projectId: Id
   projectName: String
+  taskId: Id
+  taskName: String
 }
 
 type TimesheetReview {
   days: [TimesheetDay!]!
+
+  """
+  The caller is a project lead, and gets only their projects' hours and no days.
+  """
+  isPart: Boolean!
   memberId: Id!
   memberName: String!
   week: TimesheetWeek!
@@ -5830,15 +5950,24 @@ type TimesheetReview {
 type TimesheetWeek {
   """The projects of its entries that take no new hours."""
   archivedProjectIds: [Id!]!
+
+  """The tasks of its entries that take no new hours."""
+  archivedTaskIds: [Id!]!
   entries: [TimeEntry!]!
   everSubmitted: Boolean!
 
   """Null until something is stored for the week."""
   id: Id
 
+  """The projects of its entries whose members are other people."""
+  othersProjectIds: [Id!]!
+
   """Why HR returned the week to draft."""
   returnReason: String
   status: WeekStatus!
+
+  """The week's, and those of any week that still run. Empty in a review."""
+  timerRuns: [TimerRun!]!
   weekStart: Date!
 }
 
@@ -6098,6 +6227,14 @@ input TypedPunchInput {
   time: String!
 }
 
+input TypedRunInput {
+  billable: Boolean! = false
+  date: Date!
+  minutes: Int!
+  projectId: Id
+  taskId: Id
+}
+
 type UnapprovedHours {
   minutes: Int!
   weeks: Int!
@@ -6265,6 +6402,8 @@ type WorkflowStep {
   amountOver: MinorUnits
   kind: ApproverKind!
   personId: Id
+
+  """What to call an approver other than the manager or HR."""
   personName: String
 }
 

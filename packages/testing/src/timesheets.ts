@@ -32,7 +32,7 @@ export function timesheetOf(user, weekStart = "2027-03-01") {
       timesheetWeek(weekStart: $weekStart) {
         status
         returnReason
-        entries { id revision date minutes projectName tripId billable note source }
+        entries { id revision date minutes projectName taskName tripId billable note source }
       }
     }`,
     { weekStart },

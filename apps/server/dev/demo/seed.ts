@@ -19,6 +19,7 @@ import { readOldNotices } from "./notifications.ts";
 import { seedPayroll } from "./payroll.ts";
 import { seedPayslips } from "./payslips.ts";
 import { seedPlant } from "./plant.ts";
+import { seedProjects } from "./projects.ts";
 import { seedPunchFiles } from "./punch-files.ts";
 import { seedRecharge } from "./recharge.ts";
 import { seedReports } from "./reports.ts";
@@ -43,6 +44,7 @@ export async function seedDemoOnce(runtime: Runtime): Promise<void> {
   await seedAttendance(demo);
   await seedExtraTime(demo);
   await seedTimesheets(demo);
+  await seedProjects(demo);
   await closeOldTrips(demo);
   await seedRecharge(demo);
   await seedPlant(demo);

@@ -23,8 +23,8 @@ afterEach(() => void vi.useRealTimers());
 test("today's app delivers every kind of write that version 1 queued", async ({ server }) => {
   expect(await sendStoredQueue(server)).toMatchObject([
     { command: "punch.1", delivered: true },
-    { command: "timeEntry.1", delivered: true },
-    { command: "timeEntry.1", delivered: true },
+    { command: "timeEntry.2", delivered: true },
+    { command: "timeEntry.2", delivered: true },
     { command: "deleteExpense.1", delivered: true },
     { command: "removeReceipt.1", delivered: true },
     { command: "saveExpense.2", delivered: true },

@@ -11,6 +11,7 @@ const CHECKS = new Map<string, (text: string) => boolean>([
   ["categoryId", isId],
   ["customerId", isId],
   ["managerId", isId],
+  ["partId", isId],
   ["siteId", isId],
   ["tripId", isId],
   ["date", isDate],

@@ -48,7 +48,7 @@ export interface ScreenParams {
   noticePreferences: None;
 
   inbox: None;
-  request: { subject: string; id: string };
+  request: { subject: string; id: string; partId?: string };
   approvalSettings: None;
   teamWorkflow: { subject: string };
   workflows: None;

@@ -20,6 +20,14 @@ export const approvalsRefusals: Record<ApprovalsRefusal, Translated> = {
     en: "Only expense reports and trips have an amount. Leave it empty.",
     it: "Solo note spese e trasferte hanno un importo. Lascialo vuoto.",
   },
+  LEAD_STEP_NEEDS_TIMESHEET: {
+    en: "Project leads approve only timesheets. Choose another approver.",
+    it: "I capi progetto approvano solo i fogli ore. Scegli un altro approvatore.",
+  },
+  LEAD_STEP_REPEATED: {
+    en: "An earlier step already asks the project leads. Remove one of the two.",
+    it: "Un passaggio precedente interpella già i capi progetto. Rimuovine uno dei due.",
+  },
   CANNOT_APPROVE: {
     en: "This person cannot approve. Choose an active employee who has an e-mail address.",
     it: "Questa persona non può approvare. Scegli un dipendente attivo che abbia un indirizzo e-mail.",

@@ -12,6 +12,22 @@ export const timesheetsRefusals: Record<TimesheetsRefusal, Translated> = {
     en: "This project has been archived. Choose another.",
     it: "Questo progetto è stato archiviato. Scegline un altro.",
   },
+  HOURS_ON_ARCHIVED_TASK: {
+    en: "This task is not in use on the project. Choose another, or none.",
+    it: "Questa attività non è in uso nel progetto. Scegline un'altra, oppure nessuna.",
+  },
+  NOT_A_PROJECT_MEMBER: {
+    en: "Only this project's members can add hours to it. Choose another, or ask HR to add you.",
+    it: "Solo i membri di questo progetto possono aggiungervi ore. Scegline un altro, o chiedi alle Risorse umane di aggiungerti.",
+  },
+  TIMER_LEFT_RUNNING: {
+    en: "The timer ran past midnight, or for over 12 hours. Say how long you worked.",
+    it: "Il timer è rimasto acceso oltre la mezzanotte, o per più di 12 ore. Indica quanto hai lavorato.",
+  },
+  WEEK_HAS_RUNNING_TIMER: {
+    en: "A timer of this week is not booked yet. Stop it or discard it first.",
+    it: "Un timer di questa settimana non è ancora stato imputato. Prima fermalo o scartalo.",
+  },
   TRIP_TAKES_NO_HOURS: {
     en: "This trip is closed or not approved. Save the hours without it, or ask your manager.",
     it: "La trasferta è chiusa o non approvata. Salva le ore senza trasferta, oppure chiedi al tuo responsabile.",
@@ -68,6 +84,10 @@ export const timesheetsRefusals: Record<TimesheetsRefusal, Translated> = {
   IMPORTED_PROJECT_ARCHIVED: {
     en: "The project {{name}} is archived, so it cannot take the hours of {{date, date}}.",
     it: "Il progetto {{name}} è archiviato e non può ricevere le ore del giorno {{date, date}}.",
+  },
+  IMPORTED_PROJECT_FOR_OTHERS: {
+    en: "The hours of {{date, date}} belong to someone who is not a member of the project {{name}}. HR can add them to it.",
+    it: "Le ore del giorno {{date, date}} sono di una persona che non è tra i membri del progetto {{name}}. Le Risorse umane possono aggiungerla.",
   },
   IMPORTED_WEEK_LOCKED: {
     en: "The week of {{weekStart, date}} has been submitted, and this would change it. Leave it out, or have it reopened.",

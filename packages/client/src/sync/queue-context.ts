@@ -2,7 +2,7 @@ import { createContext, useMemo, useSyncExternalStore } from "react";
 import { useProvided } from "../use-provided.ts";
 import type { Command } from "./command.ts";
 import type { Queue } from "./create-queue.ts";
-import type { QueuedWrite } from "./queued-write.ts";
+import { isWriteOf, type QueuedWrite } from "./queued-write.ts";
 
 export const QueueContext = createContext<Queue | null>(null);
 
@@ -10,7 +10,8 @@ export function useQueue(): Queue {
   return useProvided(QueueContext);
 }
 
-function useWrites(): QueuedWrite[] {
+/** Every write, oldest first. */
+export function useWrites(): QueuedWrite[] {
   const queue = useQueue();
   return useSyncExternalStore(queue.subscribe, queue.get);
 }
@@ -27,8 +28,5 @@ export function useUnsentWrites(): QueuedWrite[] {
 /** A command's writes, oldest first. A screen lays them over what it has loaded. */
 export function useQueuedWrites<Payload>(command: Command<Payload>): QueuedWrite<Payload>[] {
   const writes = useWrites();
-  return useMemo(
-    () => writes.filter((write): write is QueuedWrite<Payload> => write.command === command.name),
-    [writes, command],
-  );
+  return useMemo(() => writes.filter((write) => isWriteOf(command, write)), [writes, command]);
 }

@@ -1,3 +1,4 @@
+import type { Command } from "./command.ts";
 import type { PlannedWrite } from "./write-store.ts";
 
 /**
@@ -9,6 +10,10 @@ export type WriteState = "pending" | "retrying" | "refused" | "sent";
 export interface QueuedWrite<Payload = unknown> extends PlannedWrite {
   payload: Payload;
   state: WriteState;
+}
+
+export function isWriteOf<Payload>(command: Command<Payload>, write: QueuedWrite): write is QueuedWrite<Payload> {
+  return write.command === command.name;
 }
 
 /** Too many for a poor connection's bad luck. With the waits between them they take a minute or two. */

@@ -83,7 +83,7 @@ export function assignmentAfter(
 }
 
 /** `forManager` says that the step follows a change of the requester's manager. */
-type RouteStep = Approver & { forManager: boolean };
+export type RouteStep = Approver & { forManager: boolean };
 
 const MANAGER_STEP: WorkflowStep = { kind: "manager", personId: null, amountOver: null };
 

@@ -4,6 +4,7 @@ import type { ApproverKind, WorkflowStep } from "./workflow.ts";
 
 export const APPROVER_KIND_NAMES: Record<ApproverKind, Translated> = {
   manager: { en: "Manager", it: "Responsabile" },
+  lead: { en: "Project lead", it: "Capo progetto" },
   hr: { en: "HR", it: "HR" },
   person: { en: "A person", it: "Persona" },
 };

@@ -2,13 +2,17 @@ import { z } from "zod";
 import { idField } from "../input/fields.ts";
 import { amountField } from "../money/typed-money.ts";
 import { Refusal } from "../refusals/refusal.ts";
-import { hasAmount, SUBJECTS } from "./subjects.ts";
+import { hasAmount, SUBJECTS, type Subject } from "./subjects.ts";
 
 export const MAX_WORKFLOW_STEPS = 10;
 
-/** "Manager" is the requester's own. */
-export const APPROVER_KINDS = ["manager", "hr", "person"] as const;
+/** "Manager" is the requester's own. "Lead" is the lead of each project that a week has hours on. */
+export const APPROVER_KINDS = ["manager", "lead", "hr", "person"] as const;
 export type ApproverKind = (typeof APPROVER_KINDS)[number];
+
+export function approverKindsFor(subject: Subject): ApproverKind[] {
+  return APPROVER_KINDS.filter((kind) => kind !== "lead" || subject === "timesheet");
+}
 
 /** HR's steps for everyone, or those that a manager adds for their own team. */
 export const WORKFLOW_SCOPES = ["organisation", "team"] as const;
@@ -34,6 +38,12 @@ export function checkWorkflow({ subject, scope, steps }: WorkflowInput): void {
   if (scope === "organisation" && steps.length === 0) throw new Refusal("WORKFLOW_EMPTY");
   for (const [index, { kind, personId, amountOver }] of steps.entries()) {
     if (kind === "person" && personId === null) throw new Refusal("REQUIRED", { field: `steps[${index}].personId` });
+    if (!approverKindsFor(subject).includes(kind)) {
+      throw new Refusal("LEAD_STEP_NEEDS_TIMESHEET", { field: `steps[${index}].kind` });
+    }
+    if (kind === "lead" && steps.slice(0, index).some((earlier) => earlier.kind === "lead")) {
+      throw new Refusal("LEAD_STEP_REPEATED", { field: `steps[${index}].kind` });
+    }
     if (amountOver !== null && !hasAmount(subject)) {
       throw new Refusal("SUBJECT_HAS_NO_AMOUNT", { field: `steps[${index}].amountOver` });
     }

@@ -24,6 +24,43 @@ export const PROJECTS_LAYOUT = defineLayout({
       aliases: CUSTOMER_HEADINGS,
       hint: { en: "A new name adds that customer", it: "Un nome nuovo aggiunge il cliente" },
     },
+    {
+      key: "lead",
+      heading: { en: "Project lead", it: "Capo progetto" },
+      aliases: ["Lead", "Project manager", "Responsabile di progetto", "Responsabile commessa"],
+      hint: { en: "E-mail address, payroll number or full name", it: "Indirizzo e-mail, matricola o nome completo" },
+    },
+    {
+      key: "members",
+      heading: { en: "Members", it: "Membri" },
+      aliases: ["Project members", "Team members", "Partecipanti"],
+      hint: {
+        en: "All who may book hours, with semicolons between them",
+        it: "Tutte le persone che possono imputare ore, separate da punto e virgola",
+      },
+    },
+    {
+      key: "tasks",
+      heading: { en: "Tasks", it: "Attività" },
+      aliases: ["Activities"],
+      hint: { en: "As in: Design; Build; Test", it: "Ad esempio: Analisi; Sviluppo; Collaudo" },
+    },
+    {
+      key: "budgetHours",
+      heading: { en: "Budget hours", it: "Budget ore" },
+      aliases: ["Budget in hours", "Hours budget", "Budget in ore", "Ore a budget"],
+      kind: "number",
+    },
+    {
+      key: "budgetAmount",
+      heading: { en: "Budget amount", it: "Budget importo" },
+      aliases: ["Money budget", "Importo budget", "Importo a budget"],
+      kind: "number",
+      hint: {
+        en: "In the accounting currency, if the budget is not in hours",
+        it: "Nella valuta contabile, se il budget non è in ore",
+      },
+    },
     ACTIVE_COLUMN,
     STATUS_COLUMN,
     ARCHIVED_COLUMN,

@@ -18,6 +18,7 @@ export const timeEntryInput = z.object({
   editedFrom: idField.nullable().default(null),
   date: dateField,
   projectId: idField.nullable().default(null),
+  taskId: idField.nullish(),
   tripId: idField.nullable().default(null),
   minutes: z.int().min(0),
   billable: z.boolean(),
@@ -71,7 +72,40 @@ export function checkBillable({ billable, projectId }: Pick<TimeEntryInput, "bil
   if (billable && projectId === null) throw new Refusal("BILLABLE_NEEDS_PROJECT", { field: "project" });
 }
 
+interface EntryOrigin {
+  kind: EntryKind;
+  source: EntrySource;
+  tripId: string | null;
+}
+
 /** Typed by hand, and neither travel nor part of a trip. */
-export function isOrdinaryWork(entry: { kind: EntryKind; source: EntrySource; tripId: string | null }): boolean {
+export function isOrdinaryWork(entry: EntryOrigin): boolean {
   return entry.kind === "work" && entry.source === "manual" && entry.tripId === null;
+}
+
+/** An edit that says nothing of a task keeps the stored one, unless it moves the hours to another project. */
+export function keepsTask(
+  edit: Pick<TimeEntryInput, "projectId" | "taskId">,
+  stored: Pick<TimeEntryInput, "projectId">,
+): boolean {
+  return edit.taskId === undefined && edit.projectId === stored.projectId;
+}
+
+/** What ordinary work is booked on. */
+export interface WorkLine {
+  projectId: string | null;
+  taskId: string | null;
+  billable: boolean;
+}
+
+export function isSameLine(one: WorkLine, other: WorkLine): boolean {
+  return one.projectId === other.projectId && one.taskId === other.taskId && one.billable === other.billable;
+}
+
+/** The entry that more work on this day and line is added to, if there is one. */
+export function begunEntry<Entry extends WorkLine & DatedMinutes & EntryOrigin>(
+  entries: readonly Entry[],
+  work: WorkLine & { date: CalendarDate },
+): Entry | undefined {
+  return entries.find((entry) => entry.date === work.date && isOrdinaryWork(entry) && isSameLine(entry, work));
 }

@@ -4,6 +4,7 @@ import { nextStepStatus, type StepStatus } from "@hr/rules/approvals/step-lifecy
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { loadPlacement, notAllowed, requirePermission } from "../../context/permissions.ts";
+import { announceChange } from "../../live/announce.ts";
 import { notify } from "../notifications/notify.ts";
 import { recordAudit } from "../organisation/audit/audit.ts";
 import { checkNotAfterLeaving } from "./after-leaving.ts";
@@ -55,19 +56,27 @@ export async function lockStepToDecide(context: MemberContext, input: DecisionIn
 export async function decide(context: MemberContext, input: DecisionInput): Promise<string> {
   const { db, member, now, runtime } = context;
   const { stepId, decision, comment } = input;
-  const { round, next, approvedByIds, onBehalfOf, status } = await lockStepToDecide(context, input);
+  const toDecide = await lockStepToDecide(context, input);
+  const { round, otherSteps, onBehalfOf, status } = toDecide;
   if (decision === "approved") await checkNotAfterLeaving(db, round);
 
-  await releaseApprovers(context, [round]);
+  const otherLeadsRemain = decision === "approved" && otherSteps.some((other) => other.status === "waiting");
+  await releaseApprovers(context, [otherLeadsRemain ? { ...round, stepId } : round]);
   await db
     .updateTable("approvalSteps")
     .set({ status, comment, decidedBy: member.id, onBehalfOf: onBehalfOf?.id, decidedAt: now })
     .where("id", "=", stepId)
     .execute();
-  await auditDecision(context, round, input, onBehalfOf);
+  await auditDecision(context, toDecide, input);
 
-  if (decision === "approved" && next) {
-    await reachStep(context, round, next, [...approvedByIds, member.id]);
+  const upcoming = otherSteps.filter((other) => other.status === "upcoming");
+  const nextSteps = upcoming.filter(({ position }) => position === upcoming[0]?.position);
+  if (otherLeadsRemain) {
+    await announceChange(db, [round.requesterId]);
+  } else if (decision === "approved" && nextSteps.length > 0) {
+    const approvedByIds = [...otherSteps.flatMap(({ decidedBy }) => decidedBy ?? []), member.id];
+    for (const next of nextSteps) await reachStep(context, round, next, approvedByIds);
+    await askApprovers(context, [round]);
   } else {
     await endRound(context, round, decision);
     await runtime.effects.approvalEnded[round.subject](context, round.subjectId, decision);
@@ -105,14 +114,12 @@ async function reachStep(context: MemberContext, round: Round, step: Step, appro
     })
     .where("id", "=", step.id)
     .execute();
-  await askApprovers(context, [round]);
 }
 
 export function auditDecision(
   context: MemberContext,
-  round: Round,
+  { round, step, onBehalfOf }: Pick<StepToDecide, "round" | "step" | "onBehalfOf">,
   { decision, comment }: DecisionInput,
-  onBehalfOf: Person | null,
 ): Promise<void> {
   const [verb, request] = [VERBS[decision], describeRound(round)];
   return recordAudit(context, {
@@ -120,6 +127,7 @@ export function auditDecision(
     memberId: round.requesterId,
     summary: { en: `${verb.en}: ${request.en}`, it: `${verb.it}: ${request.it}` },
     changes: [
+      { label: { en: "Projects", it: "Progetti" }, before: null, after: step.projectNames.join(", ") || null },
       { label: { en: "On behalf of", it: "Per conto di" }, before: null, after: onBehalfOf?.name ?? null },
       { label: { en: "Comment", it: "Commento" }, before: null, after: comment || null },
     ],

@@ -44,16 +44,20 @@ export function selectStepsWaitingFor(context: OrganisationContext, memberId: st
     .where("decider.memberId", "=", memberId);
 }
 
+export interface Decider {
+  roundId: string;
+  memberId: string;
+  /** The steps of the round that wait for them. */
+  stepIds: string[];
+}
+
 /** The people for whom each round waits now. */
-export function loadDeciders(
-  context: OrganisationContext,
-  rounds: { id: string }[],
-): Promise<{ roundId: string; memberId: string }[]> {
+export function loadDeciders(context: OrganisationContext, rounds: { id: string }[]): Promise<Decider[]> {
   return selectDeciders(context)
-    .select(["step.roundId", "decider.memberId"])
-    .distinct()
+    .select(["step.roundId", "decider.memberId", sql<string[]>`array_agg(step.id)`.as("stepIds")])
     .where("step.roundId", "=", anyOf(rounds.map(({ id }) => id)))
     .where("step.status", "=", WAITING)
+    .groupBy(["step.roundId", "decider.memberId"])
     .execute();
 }
 

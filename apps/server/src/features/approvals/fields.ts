@@ -37,8 +37,16 @@ builder.queryFields((t) => ({
   }),
   approvalHistory: t.field({
     type: HistoryType,
-    args: { subjectId: t.arg({ type: "Id" }) },
-    resolve: (_, { subjectId }, request) => asMember(request, (context) => loadHistory(context, subjectId)),
+    args: {
+      subjectId: t.arg({ type: "Id" }),
+      stepId: t.arg({
+        type: "Id",
+        required: false,
+        description: "The step to decide or reassign, where several wait.",
+      }),
+    },
+    resolve: (_, { subjectId, stepId }, request) =>
+      asMember(request, (context) => loadHistory(context, subjectId, stepId)),
   }),
 }));
 

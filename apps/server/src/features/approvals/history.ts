@@ -5,6 +5,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { anyOf } from "../../database/sql.ts";
 import { loadDeciders, mayStepIn } from "./deciders.ts";
+import { lineOfParts } from "./project-hours.ts";
 import { loadViewOfRequest } from "./require-view.ts";
 import { selectRounds, selectSteps, type Round, type Step } from "./rounds.ts";
 import { selectDelegationsInForce } from "./routing/candidates.ts";
@@ -26,36 +27,61 @@ interface RecordedRound extends Round {
   raisedByName: string | null;
 }
 
+interface ShownRound extends RecordedRound {
+  steps: (RecordedStep & { hasNobody: boolean })[];
+}
+
 interface History {
-  rounds: (RecordedRound & { steps: (RecordedStep & { hasNobody: boolean })[] })[];
+  rounds: ShownRound[];
   seesRecord: boolean;
   stepToDecide: string | null;
   stepToReassign: string | null;
 }
 
-export async function loadHistory(context: MemberContext, subjectId: string): Promise<History> {
+/** Of several steps that wait, the one to decide is the one named, or else the member's own. */
+export async function loadHistory(context: MemberContext, subjectId: string, stepId?: string | null): Promise<History> {
   const { member } = context;
   if (!Object.values(VIEW_PERMISSIONS).some((permission) => can(member, permission))) throw notAllowed();
   const rounds = await loadRounds(context, subjectId);
   const [latest] = rounds;
   if (!latest) return { rounds: [], seesRecord: true, stepToDecide: null, stepToReassign: null };
   const record = { id: subjectId, memberId: latest.requesterId };
-  const { seesRound, seesRecord } = await loadViewOfRequest(context, latest.subject, record);
+  const { seesRound, seesRecord, onlyStepIds } = await loadViewOfRequest(context, latest.subject, record);
   const visible = rounds.filter(seesRound);
 
   const steps = await loadRecordedSteps(context, visible);
-  const waiting = steps.find(({ status }) => status === "waiting");
-  const deciders = waiting ? await loadDeciders(context, [latest]) : [];
-  const stepsIn = waiting !== undefined && (await mayStepIn(context, latest));
-  const mayDecide =
-    deciders.some(({ memberId }) => memberId === member.id) || (stepsIn && !waiting.barredIds.includes(member.id));
-  const shown = steps.map((step) => ({ ...step, hasNobody: step === waiting && deciders.length === 0 }));
+  const waiting = steps.filter(({ status }) => status === "waiting");
+  const deciders = waiting.length > 0 ? await loadDeciders(context, [latest]) : [];
+  const ownStepIds = deciders.find(({ memberId }) => memberId === member.id)?.stepIds ?? [];
+  const meant = stepId ? waiting.filter(({ id }) => id === stepId) : waiting;
+  const open = meant.find(({ id }) => ownStepIds.includes(id)) ?? meant[0];
+  const stepsIn = open !== undefined && (await mayStepIn(context, latest));
+  const mayDecide = open && (ownStepIds.includes(open.id) || (stepsIn && !open.barredIds.includes(member.id)));
+
+  const shown = steps.map((step) => ({
+    ...step,
+    hasNobody: step.status === "waiting" && !deciders.some(({ stepIds }) => stepIds.includes(step.id)),
+  }));
   return {
-    rounds: visible.map((round) => ({ ...round, steps: shown.filter(({ roundId }) => roundId === round.id) })),
+    rounds: visible.map((round) => {
+      const whole = { ...round, steps: shown.filter(({ roundId }) => roundId === round.id) };
+      const leadsStepIds = onlyStepIds(round);
+      return leadsStepIds ? asLeadSeesIt(whole, leadsStepIds) : whole;
+    }),
     seesRecord,
-    stepToDecide: waiting && mayDecide ? waiting.id : null,
-    stepToReassign: stepsIn ? waiting.id : null,
+    stepToDecide: mayDecide ? open.id : null,
+    stepToReassign: stepsIn ? open.id : null,
   };
+}
+
+/** Other leads' steps would name the week's other projects, and anybody else's comment may speak of them. */
+function asLeadSeesIt(round: ShownRound, ownStepIds: string[]): ShownRound {
+  const own = round.steps.filter(({ id }) => ownStepIds.includes(id));
+  const steps = round.steps.flatMap((step) => {
+    if (own.includes(step)) return step;
+    return step.projectMinutes === null ? { ...step, comment: "" } : [];
+  });
+  return { ...round, ...lineOfParts(own), steps };
 }
 
 function loadRounds({ db }: MemberContext, subjectId: string): Promise<RecordedRound[]> {

@@ -6,6 +6,7 @@ import { inScope } from "../../context/scopes.ts";
 import { anyOf } from "../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { selectStepsWaitingFor, WAITING } from "./deciders.ts";
+import { lineOfParts, PROJECT_NAMES } from "./project-hours.ts";
 import { selectRounds, type Round } from "./rounds.ts";
 
 /** Whom the items wait for. Only HR may decide what waits for others. */
@@ -14,6 +15,7 @@ type InboxScope = (typeof INBOX_SCOPES)[number];
 
 interface InboxItem extends Round {
   stepId: string;
+  isPart: boolean;
   approverId: string | null;
   approverName: string | null;
 }
@@ -35,18 +37,25 @@ function selectInbox(context: MemberContext, scope: InboxScope) {
 }
 
 /** The longest wait comes first. */
-export function listInbox(
+export async function listInbox(
   context: MemberContext,
   { waitingFor, subject, page }: { waitingFor: InboxScope; subject?: Subject | null; page: PageRequest },
 ): Promise<Page<InboxItem>> {
   requirePermission(context.member, "approvals.takePart");
-  const items = selectInbox(context, waitingFor)
+  const query = selectInbox(context, waitingFor)
     .leftJoin("members as approver", "approver.id", "step.approverId")
     .select(["step.id as stepId", "approverId", "approver.name as approverName"])
+    .select(["step.projectMinutes", PROJECT_NAMES.as("projectNames")])
     .where("subject", "=", anyOf(subject ? [subject] : SUBJECTS))
     .orderBy("submittedAt")
     .orderBy("sequence");
-  return loadPage(items, page);
+  const { items, nextOffset } = await loadPage(query, page);
+  return {
+    items: items.map((item) =>
+      item.projectMinutes === null ? { ...item, isPart: false } : { ...item, ...lineOfParts([item]), isPart: true },
+    ),
+    nextOffset,
+  };
 }
 
 /** Subjects with nothing waiting are left out. */

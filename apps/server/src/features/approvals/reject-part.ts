@@ -36,7 +36,7 @@ export async function rejectPart(
     .execute();
 
   const round = await selectRounds(db).where("round.id", "=", roundId).executeTakeFirstOrThrow();
-  await auditDecision(context, round, { stepId: step.id, decision: "rejected", comment }, onBehalfOf);
+  await auditDecision(context, { round, step, onBehalfOf }, { stepId: step.id, decision: "rejected", comment });
   await endRound(context, round, "rejected");
   await runtime.effects.approvalEnded[subject](context, part.id, "rejected");
   await notify(context, [requesterId], sentBackNotice(round, member.name));

@@ -19,18 +19,36 @@ interface OwnedRecord {
 
 interface RequestView {
   seesRound: (round: { id: string }) => boolean;
+  /** The steps of a round that are all that a project lead may see of it. Null for someone who sees it whole. */
+  onlyStepIds: (round: { id: string }) => string[] | null;
   seesRecord: boolean;
+  /** The projects whose hours are all that a project lead may see of a week. Null for someone who sees it whole. */
+  onlyProjectIds: string[] | null;
 }
 
-const FULL_VIEW: RequestView = { seesRound: () => true, seesRecord: true };
+interface OwnStep {
+  id: string;
+  roundId: string;
+  projectIds: string[] | null;
+  isUnchanged: boolean;
+}
+
+const FULL_VIEW: RequestView = {
+  seesRound: () => true,
+  onlyStepIds: () => null,
+  seesRecord: true,
+  onlyProjectIds: null,
+};
 
 /** Refuses unless the member may see the owner's records, or this one is as it was submitted to them. */
 export async function requireViewOfRequest(
   context: MemberContext,
   subject: Subject,
   record: OwnedRecord,
-): Promise<void> {
-  if (!(await loadViewOfRequest(context, subject, record)).seesRecord) throw notAllowed();
+): Promise<Pick<RequestView, "onlyProjectIds">> {
+  const view = await loadViewOfRequest(context, subject, record);
+  if (!view.seesRecord) throw notAllowed();
+  return view;
 }
 
 /** How much of a record and its history the member may see. Refuses someone who may see none of it. */
@@ -54,20 +72,24 @@ export async function loadViewOfRequest(
     .executeTakeFirst();
   if (owner) return FULL_VIEW;
 
-  const rounds = await loadRoundsSubmittedTo(context, subject, record);
-  if (rounds.length === 0) throw notAllowed();
+  const steps = await loadOwnSteps(context, subject, record);
+  if (steps.length === 0) throw notAllowed();
+  const stepsIn = (round: { id: string }): OwnStep[] => steps.filter(({ roundId }) => roundId === round.id);
+  const current = steps.filter(({ isUnchanged }) => isUnchanged);
   return {
-    seesRound: ({ id }) => rounds.some((round) => round.id === id),
-    seesRecord: rounds.some(({ isUnchanged }) => isUnchanged),
+    seesRound: (round) => stepsIn(round).length > 0,
+    onlyStepIds: (round) => (stepsIn(round).some(isAboutWhole) ? null : stepsIn(round).map(({ id }) => id)),
+    seesRecord: current.length > 0,
+    onlyProjectIds: current.some(isAboutWhole) ? null : current.flatMap(({ projectIds }) => projectIds ?? []),
   };
 }
 
-/** The record's rounds that wait for the member, or in which their step ended in the last 90 days. */
-function loadRoundsSubmittedTo(
-  context: MemberContext,
-  subject: Subject,
-  { id, memberId }: OwnedRecord,
-): Promise<{ id: string; isUnchanged: boolean }[]> {
+function isAboutWhole({ projectIds }: OwnStep): boolean {
+  return projectIds === null;
+}
+
+/** The record's steps that wait for the member, or that were theirs and ended in the last 90 days. */
+function loadOwnSteps(context: MemberContext, subject: Subject, { id, memberId }: OwnedRecord): Promise<OwnStep[]> {
   const { db, member, now } = context;
   const waitsForThem = selectStepsWaitingFor(context, member.id).where("subjectId", "=", id);
   const wasTheirs = sql<boolean>`(
@@ -77,7 +99,7 @@ function loadRoundsSubmittedTo(
   return db
     .selectFrom("approvalSteps as step")
     .innerJoin("approvalRounds as round", "round.id", "step.roundId")
-    .select(["round.id", isUnchangedSinceRound(id).as("isUnchanged")])
+    .select(["step.id", "step.roundId", "step.projectIds", isUnchangedSinceRound(id).as("isUnchanged")])
     .where("subject", "=", subject)
     .where("subjectId", "=", id)
     .where("requesterId", "=", memberId)

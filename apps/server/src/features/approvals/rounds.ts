@@ -12,6 +12,7 @@ import { READER_LANGUAGE } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { translatedPeriod } from "../../translated.ts";
+import { PROJECT_NAMES, type StepPart } from "./project-hours.ts";
 import { digestOfReport } from "./report-digest.ts";
 import { ROUND_FIGURES } from "./round-figures.ts";
 
@@ -34,8 +35,10 @@ export interface Round extends Period {
   warnings: number;
 }
 
-export interface Step {
+export interface Step extends StepPart {
   id: string;
+  /** The steps of several project leads share one. */
+  position: number;
   approver: Approver;
   approverName: string | null;
   status: StepStatus;
@@ -72,20 +75,27 @@ export function selectSteps(db: Db) {
     .selectFrom("approvalSteps as step")
     .leftJoin("members as approver", "approver.id", "step.approverId")
     .select(["step.id", APPROVER.as("approver"), "approver.name as approverName", "step.status"])
-    .select(["step.decidedBy", "step.barredIds"])
-    .orderBy("position");
+    .select([
+      "step.decidedBy",
+      "step.barredIds",
+      "step.position",
+      "step.projectMinutes",
+      PROJECT_NAMES.as("projectNames"),
+    ])
+    .orderBy("position")
+    .orderBy("projectNames");
 }
 
 export interface LockedStep {
   round: Round;
   step: Step;
-  next?: Step;
-  /** Those who have approved a step of the round so far. */
+  otherSteps: Step[];
+  /** Those who have approved a step before this one. */
   approvedByIds: string[];
 }
 
 /**
- * Locks the requester of a step, and only then reads the step and the one after it. So the first decision wins:
+ * Locks the requester of a step, and only then reads the steps of its round. So the first decision wins:
  * whoever waited for the lock finds the step decided.
  */
 export async function lockStep(db: Db, stepId: string): Promise<LockedStep> {
@@ -95,9 +105,15 @@ export async function lockStep(db: Db, stepId: string): Promise<LockedStep> {
     .executeTakeFirstOrThrow(notAllowed);
   const steps = await selectSteps(db).where("roundId", "=", round.id).execute();
 
-  const [step, next] = steps.slice(steps.findIndex(({ id }) => id === stepId));
+  const step = steps.find(({ id }) => id === stepId);
   if (!step) throw notAllowed();
-  return { round, step, next, approvedByIds: steps.flatMap(({ decidedBy }) => decidedBy ?? []) };
+  const earlier = steps.filter(({ position }) => position < step.position);
+  return {
+    round,
+    step,
+    otherSteps: steps.filter((other) => other !== step),
+    approvedByIds: earlier.flatMap(({ decidedBy }) => decidedBy ?? []),
+  };
 }
 
 export async function endRound({ db, now }: OrganisationContext, round: Round, outcome: Outcome): Promise<void> {

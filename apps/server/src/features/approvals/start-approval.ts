@@ -1,4 +1,5 @@
-import { candidatesWithout, routeOf, submitsAsManager } from "@hr/rules/approvals/route";
+import { candidatesWithout, submitsAsManager } from "@hr/rules/approvals/route";
+import { NO_HOURS, stagesOf } from "@hr/rules/approvals/stages";
 import type { Subject } from "@hr/rules/approvals/subjects";
 import type { WorkflowStep } from "@hr/rules/approvals/workflow";
 import type { Period } from "@hr/rules/calendar/dates";
@@ -9,6 +10,7 @@ import type { ApprovalRounds } from "../../database/tables.generated.ts";
 import { askApprovers } from "./ask-approvers.ts";
 import { decide } from "./decide.ts";
 import { dropApproval } from "./drop-approval.ts";
+import { loadWeekHours, partColumns } from "./project-hours.ts";
 import { approverColumns } from "./rounds.ts";
 import { loadCandidates } from "./routing/candidates.ts";
 import { loadStepsFor } from "./workflows/workflow-queries.ts";
@@ -61,8 +63,13 @@ export async function startApproval(
 
   const requester = await loadPlacement(context, requesterId);
   const steps = submission.isForHr ? HR_ALONE : await loadStepsFor(db, subject, requester);
-  const candidates = await loadCandidates(context, [requester.managerId, ...steps.map(({ personId }) => personId)]);
-  const route = routeOf(steps, { requester, amount }, candidatesWithout(candidates, increasedByIds));
+  const hours = steps.some(({ kind }) => kind === "lead") ? await loadWeekHours(db, id) : NO_HOURS;
+  const candidates = await loadCandidates(context, [
+    requester.managerId,
+    ...steps.map(({ personId }) => personId),
+    ...hours.projects.map(({ leadId }) => leadId),
+  ]);
+  const stages = stagesOf(steps, { requester, amount, hours }, candidatesWithout(candidates, increasedByIds));
 
   const round = await db
     .insertInto("approvalRounds")
@@ -72,14 +79,17 @@ export async function startApproval(
   const stored = await db
     .insertInto("approvalSteps")
     .values(
-      route.map((approver, index) => ({
-        roundId: round.id,
-        position: index + 1,
-        ...approverColumns(approver),
-        forManager: approver.forManager,
-        status: index === 0 ? "waiting" : "upcoming",
-        reachedAt: index === 0 ? now : null,
-      })),
+      stages.flatMap((stage, index) =>
+        stage.map((step) => ({
+          roundId: round.id,
+          position: index + 1,
+          ...approverColumns(step),
+          ...partColumns(step.projects),
+          forManager: step.forManager,
+          status: index === 0 ? "waiting" : "upcoming",
+          reachedAt: index === 0 ? now : null,
+        })),
+      ),
     )
     .returning(["id", "status", "approverId"])
     .execute();

@@ -28,6 +28,9 @@ export const InboxItemType = builder.simpleObject("InboxItem", {
   interfaces: [SubmissionType],
   fields: (t) => ({
     stepId: t.field({ type: "Id" }),
+    isPart: t.boolean({
+      description: "It is about a week's hours on the projects in its title, and not the whole week.",
+    }),
     approverId: t.field({ type: "Id", nullable: true, description: "Null when it waits for anyone in HR." }),
     approverName: t.string({ nullable: true }),
   }),
@@ -39,6 +42,8 @@ const StepType = builder.simpleObject("ApprovalStep", {
     status: t.field({ type: StepStatusType }),
     approverName: t.string({ nullable: true, description: "Null when it is for anyone in HR." }),
     delegateName: t.string({ nullable: true, description: "Who stands in for the approver today." }),
+    projectNames: t.stringList({ description: "Whose hours the step is about. Empty for the whole request." }),
+    projectMinutes: t.int({ nullable: true }),
     hasNobody: t.boolean({ description: "It waits, and there is nobody who may decide it." }),
     reachedAt: t.field({ type: "Instant", nullable: true }),
     reassignedByName: t.string({ nullable: true }),

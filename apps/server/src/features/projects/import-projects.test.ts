@@ -6,6 +6,7 @@ import { writeCsv } from "../../exports/csv.ts";
 import { writeWorkbook } from "../../exports/workbook.ts";
 
 const PROJECTS = "{ projects(includeArchived: true) { items { code name customerName active } } }";
+const DETAILS = "{ projects { items { leadName members { name } tasks { name } budgetMinutes budgetAmount } } }";
 const CUSTOMERS = "{ customers(includeArchived: true) { items { name active } } }";
 const RISKY_TEXT = { headings: ["Code", "Name", "Customer"], rows: [["007", "=2+2", "+Plus Srl"]] };
 
@@ -104,4 +105,43 @@ test("an archived customer gets no new project", async ({ company: { hr } }) => 
   const report = await importFile(hr, "importProjects", "Project,Customer\nApollo,Globex");
 
   expect(report.problems).toMatchObject([{ column: "customerName", code: "NAME_ARCHIVED" }]);
+});
+
+test("a list gives leads, members, tasks and budgets", async ({ company: { hr, colleague } }) => {
+  const file = `Code,Name,Lead,Members,Tasks,Budget hours,Budget amount
+A,Apollo,EMPLOYEE EMMA,"${colleague.email}; Manager, Mara","Design, Build, design",120.5,0
+B,Gemini,,"Other, Otto",,,"12,500.50"`;
+
+  await importFile(hr, "importProjects", file);
+
+  expect((await hr.send(DETAILS)).items).toEqual([
+    {
+      leadName: "Emma Employee",
+      members: [{ name: "Carlo Colleague" }, { name: "Mara Manager" }],
+      tasks: [{ name: "Build" }, { name: "Design" }],
+      budgetMinutes: 7230,
+      budgetAmount: null,
+    },
+    { leadName: null, members: [{ name: "Otto Other" }], tasks: [], budgetMinutes: null, budgetAmount: 12_500_50 },
+  ]);
+});
+
+test("empty cells leave the lead, members, tasks and budget", async ({ company: { hr, employee } }) => {
+  await aProject(hr, { leadId: employee.id, memberIds: [hr.id], tasks: [{ name: "Design" }], budgetMinutes: 600 });
+  const before = await hr.send(DETAILS);
+
+  await importFile(hr, "importProjects", "Code,Name,Lead,Members,Tasks,Budget hours\nAPO,Apollo 2,,,,");
+
+  expect(await hr.send(DETAILS)).toEqual(before);
+});
+
+test.for([
+  ["Lead", "Nina Nobody", { column: "lead", code: "PROJECT_PERSON_UNKNOWN" }],
+  ["Members", "Emma Employee|Nina Nobody", { column: "members", code: "PROJECT_PERSON_UNKNOWN" }],
+  ["Budget hours", "-5", { column: "budgetHours", code: "NUMBER_TOO_SMALL" }],
+  ["Budget hours,Budget amount", "10,500", { column: "budgetAmount", code: "BUDGET_IN_HOURS_AND_MONEY" }],
+])("%s of %s stops the import", async ([headings, cells, problem], { company: { hr } }) => {
+  const report = await importFile(hr, "importProjects", `Code,Name,${headings}\nAPO,Apollo,${cells}`);
+
+  expect(report.problems).toMatchObject([problem]);
 });

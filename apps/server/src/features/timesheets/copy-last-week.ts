@@ -21,7 +21,14 @@ export async function copyLastWeek(context: MemberContext, date: CalendarDate): 
 
   await db
     .insertInto("timeEntries")
-    .values(copies.map(({ projectName: _name, ...copy }) => ({ ...copy, weekId, memberId: member.id, note: "" })))
+    .values(
+      copies.map(({ projectName: _project, taskName: _task, ...copy }) => ({
+        ...copy,
+        weekId,
+        memberId: member.id,
+        note: "",
+      })),
+    )
     .execute();
   return totalMinutes(copies);
 }

@@ -18,6 +18,7 @@ import { HintsType, ReviewType, TimeEntryInputType, TripForHoursType, WeekType }
 import { loadWeekHints } from "./week-hints.ts";
 import "./import/fields.ts";
 import "./team/fields.ts";
+import "./timer/fields.ts";
 import "./tracker/fields.ts";
 
 builder.queryFields((t) => ({
@@ -71,10 +72,11 @@ builder.mutationFields((t) => ({
     args: {
       weekStart: t.arg({ type: "Date" }),
       projectId: t.arg({ type: "Id", required: false }),
+      taskId: t.arg({ type: "Id", required: false }),
       billable: t.arg.boolean({ defaultValue: false }),
     },
-    resolve: (_, { weekStart, projectId = null, billable }, request) =>
-      asMember(request, (context) => fillFromPunches(context, weekStart, { projectId, billable })),
+    resolve: (_, { weekStart, projectId = null, taskId = null, billable }, request) =>
+      asMember(request, (context) => fillFromPunches(context, weekStart, { projectId, taskId, billable })),
   }),
   submitWeek: t.field({
     type: "Id",

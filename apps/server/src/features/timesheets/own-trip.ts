@@ -1,6 +1,7 @@
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import type { TripStatus } from "../../database/tables.generated.ts";
+import { isOpenTo } from "../projects/is-open-to.ts";
 
 interface OwnTrip {
   status: TripStatus;
@@ -9,7 +10,7 @@ interface OwnTrip {
   projectName: string | null;
 }
 
-/** As much of one of the member's trips as their hours need. An archived project is left out, unless they are on it. */
+/** As much of one of the member's trips as their hours need. A project that takes none is left out, unless they are on it. */
 export function loadOwnTrip(
   { db, member }: MemberContext,
   id: string,
@@ -21,7 +22,9 @@ export function loadOwnTrip(
     .leftJoin("projects", (join) =>
       join
         .onRef("projects.id", "=", "trips.projectId")
-        .on((eb) => eb("projects.active", "=", true).or("projects.id", "=", keptProjectId)),
+        .on((eb) =>
+          eb.or([eb("projects.active", "=", true).and(isOpenTo(member.id)), eb("projects.id", "=", keptProjectId)]),
+        ),
     )
     .select(["status", "destination", "projects.id as projectId", "projects.name as projectName"])
     .where("trips.id", "=", id)

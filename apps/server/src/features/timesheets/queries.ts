@@ -5,6 +5,8 @@ import type { MemberContext } from "../../context/context.ts";
 import { lockMember } from "../../context/lock-member.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
+import { isOpenTo } from "../projects/is-open-to.ts";
+import { loadRuns, type StoredRun } from "./timer/runs.ts";
 
 export interface TimeEntry {
   id: string;
@@ -13,6 +15,10 @@ export interface TimeEntry {
   projectId: string | null;
   projectName: string | null;
   projectActive: boolean | null;
+  isProjectOpen: boolean;
+  taskId: string | null;
+  taskName: string | null;
+  taskActive: boolean | null;
   tripId: string | null;
   tripDestination: string | null;
   minutes: number;
@@ -32,6 +38,12 @@ export interface Week {
   returnReason: string | null;
   entries: TimeEntry[];
   archivedProjectIds: string[];
+  othersProjectIds: string[];
+  archivedTaskIds: string[];
+}
+
+export interface ShownWeek extends Week {
+  timerRuns: StoredRun[];
 }
 
 /** The person's week that holds this date. */
@@ -42,26 +54,42 @@ export async function loadWeek(db: Db, memberId: string, date: CalendarDate): Pr
     .select(["id", "status", "everSubmitted", "returnReason"])
     .where((eb) => eb.and(key))
     .executeTakeFirst();
-  const entries = stored ? await loadEntries(db, stored.id) : [];
-  const archivedIds = entries.flatMap(({ projectId, projectActive }) => (projectId && !projectActive ? projectId : []));
+  const entries = stored ? await loadEntries(db, memberId, stored.id) : [];
   return {
     ...key,
     ...(stored ?? { id: null, status: "draft", everSubmitted: false, returnReason: null }),
-    entries,
-    archivedProjectIds: [...new Set(archivedIds)],
+    ...contentOf(entries),
   };
 }
 
-function loadEntries(db: Db, weekId: string): Promise<TimeEntry[]> {
+/** All of a week that follows from its entries. */
+export function contentOf(
+  entries: TimeEntry[],
+): Pick<Week, "entries" | "archivedProjectIds" | "othersProjectIds" | "archivedTaskIds"> {
+  const idsOf = (key: "projectId" | "taskId", isWanted: (entry: TimeEntry) => boolean): string[] => [
+    ...new Set(entries.filter(isWanted).flatMap((entry) => entry[key] ?? [])),
+  ];
+  return {
+    entries,
+    archivedProjectIds: idsOf("projectId", ({ projectActive }) => !projectActive),
+    othersProjectIds: idsOf("projectId", ({ isProjectOpen }) => !isProjectOpen),
+    archivedTaskIds: idsOf("taskId", ({ taskActive }) => !taskActive),
+  };
+}
+
+function loadEntries(db: Db, memberId: string, weekId: string): Promise<TimeEntry[]> {
   return db
     .selectFrom("timeEntries as entry")
     .leftJoin("projects", "projects.id", "entry.projectId")
+    .leftJoin("projectTasks as task", "task.id", "entry.taskId")
     .leftJoin("trips", "trips.id", "entry.tripId")
     .select(["entry.id", "entry.revision", "entry.date", "entry.projectId", "entry.tripId", "entry.minutes"])
     .select(["entry.billable", "entry.kind", "entry.note", "entry.source"])
+    .select(["entry.taskId", "task.name as taskName", "task.active as taskActive"])
     .select([
       "projects.name as projectName",
       "projects.active as projectActive",
+      isOpenTo(memberId).as("isProjectOpen"),
       "trips.destination as tripDestination",
     ])
     .where("entry.weekId", "=", weekId)
@@ -83,9 +111,9 @@ export function findWeek(
     .executeTakeFirstOrThrow(notAllowed);
 }
 
-export function loadOwnWeek({ db, member }: MemberContext, date: CalendarDate): Promise<Week> {
+export async function loadOwnWeek({ db, member }: MemberContext, date: CalendarDate): Promise<ShownWeek> {
   requirePermission(member, "timesheets.enter");
-  return loadWeek(db, member.id, date);
+  return { ...(await loadWeek(db, member.id, date)), timerRuns: await loadRuns(db, member.id, date) };
 }
 
 /** Loads a week that nothing else can change until the transaction ends. */

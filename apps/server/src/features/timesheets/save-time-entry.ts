@@ -1,6 +1,6 @@
 import { checkRevision } from "@hr/rules/input/revision";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import { checkTimeEntry, type TimeEntryInput } from "@hr/rules/timesheets/time-entry";
+import { checkTimeEntry, keepsTask, type TimeEntryInput } from "@hr/rules/timesheets/time-entry";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { refuseBreachOf } from "../../database/sql.ts";
@@ -19,10 +19,12 @@ export async function saveTimeEntry(context: MemberContext, input: TimeEntryInpu
   const trip = typed.tripId ? await loadOwnTrip(context, typed.tripId, stored?.projectId) : null;
   if (trip && trip.status !== "approved") throw new Refusal("TRIP_TAKES_NO_HOURS", { field: "onTrip" });
 
-  const entry = { ...typed, projectId: typed.projectId ?? trip?.projectId ?? null, revision };
+  const edit = { ...typed, projectId: typed.projectId ?? trip?.projectId ?? null };
+  const { taskId = null } = stored && keepsTask(edit, stored) ? stored : edit;
+  const entry = { ...edit, taskId, revision };
   checkTimeEntry(entry, week);
   checkRevision(stored?.revision ?? null, editedFrom);
-  if (entry.projectId !== stored?.projectId) await checkProjectTakesHours(db, entry.projectId);
+  await checkProjectTakesHours(context, entry, stored);
 
   const weekId = await moveWeek(db, week, "edit");
   if (stored) {

@@ -13,6 +13,8 @@ const TimeEntryType = builder.simpleObject("TimeEntry", {
     date: t.field({ type: "Date" }),
     projectId: t.field({ type: "Id", nullable: true }),
     projectName: t.string({ nullable: true }),
+    taskId: t.field({ type: "Id", nullable: true }),
+    taskName: t.string({ nullable: true }),
     tripId: t.field({ type: "Id", nullable: true }),
     tripDestination: t.string({ nullable: true }),
     minutes: t.int(),
@@ -20,6 +22,23 @@ const TimeEntryType = builder.simpleObject("TimeEntry", {
     kind: t.field({ type: EntryKindType }),
     note: t.string(),
     source: t.field({ type: EntrySourceType }),
+  }),
+});
+
+const TimerRunType = builder.simpleObject("TimerRun", {
+  fields: (t) => ({
+    id: t.field({ type: "Id" }),
+    date: t.field({ type: "Date", description: "The day on which it started, at the person's site." }),
+    projectId: t.field({ type: "Id", nullable: true }),
+    projectName: t.string({ nullable: true }),
+    taskId: t.field({ type: "Id", nullable: true }),
+    taskName: t.string({ nullable: true }),
+    billable: t.boolean(),
+    startedAt: t.field({ type: "Instant" }),
+    seconds: t.int({
+      nullable: true,
+      description: "Null while it runs. Zero if it was discarded, or if hours were typed in its place.",
+    }),
   }),
 });
 
@@ -32,6 +51,15 @@ export const WeekType = builder.simpleObject("TimesheetWeek", {
     returnReason: t.string({ nullable: true, description: "Why HR returned the week to draft." }),
     entries: t.field({ type: [TimeEntryType] }),
     archivedProjectIds: t.field({ type: ["Id"], description: "The projects of its entries that take no new hours." }),
+    othersProjectIds: t.field({
+      type: ["Id"],
+      description: "The projects of its entries whose members are other people.",
+    }),
+    archivedTaskIds: t.field({ type: ["Id"], description: "The tasks of its entries that take no new hours." }),
+    timerRuns: t.field({
+      type: [TimerRunType],
+      description: "The week's, and those of any week that still run. Empty in a review.",
+    }),
   }),
 });
 
@@ -51,6 +79,8 @@ const LineType = builder.simpleObject("TimesheetLine", {
   fields: (t) => ({
     projectId: t.field({ type: "Id", nullable: true }),
     projectName: t.string({ nullable: true }),
+    taskId: t.field({ type: "Id", nullable: true }),
+    taskName: t.string({ nullable: true }),
     billable: t.boolean(),
     kind: t.field({ type: EntryKindType }),
   }),
@@ -67,6 +97,9 @@ export const ReviewType = builder.simpleObject("TimesheetReview", {
   fields: (t) => ({
     memberId: t.field({ type: "Id" }),
     memberName: t.string(),
+    isPart: t.boolean({
+      description: "The caller is a project lead, and gets only their projects' hours and no days.",
+    }),
     week: t.field({ type: WeekType }),
     days: t.field({ type: [DayType] }),
   }),
@@ -90,6 +123,11 @@ export const TimeEntryInputType = builder.inputType("TimeEntryInput", {
     }),
     date: t.field({ type: "Date" }),
     projectId: t.field({ type: "Id", required: false, description: "Without one, a trip's hours take its project." }),
+    taskId: t.field({
+      type: "Id",
+      required: false,
+      description: "If left out, an entry keeps its task while it keeps its project.",
+    }),
     tripId: t.field({ type: "Id", required: false }),
     minutes: t.int(),
     billable: t.boolean({ defaultValue: false }),

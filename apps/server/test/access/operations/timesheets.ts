@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { somePunches } from "@hr/testing/attendance";
 import { importOperation } from "@hr/testing/imports";
+import { DISCARD_TIMER, START_TIMER, startTimer, STOP_TIMER } from "@hr/testing/timer";
 import {
   anApprovedWeek,
   aSubmittedWeek,
@@ -58,6 +59,23 @@ export const operations = {
     answers: ANY_EMPLOYEE,
     document: REMOVE_TIME_ENTRY,
     variables: (_, caller) => ({ write: caller.newWrite(), id: randomUUID(), date: "2027-03-01" }),
+  },
+  startTimer: {
+    answers: ANY_EMPLOYEE,
+    document: START_TIMER,
+    variables: (_, caller) => ({ write: caller.newWrite(), input: { id: randomUUID(), startedAt: START } }),
+  },
+  stopTimer: {
+    answers: only("owner"),
+    document: STOP_TIMER,
+    arrange: async ({ employee }) => ({ id: await startTimer(employee, START) }),
+    variables: ({ id }, caller) => ({ write: caller.newWrite(), id, stoppedAt: START }),
+  },
+  discardTimer: {
+    answers: only("owner"),
+    document: DISCARD_TIMER,
+    arrange: async ({ employee }) => ({ id: await startTimer(employee, START) }),
+    variables: ({ id }, caller) => ({ write: caller.newWrite(), id }),
   },
   copyLastWeek: {
     answers: ANY_EMPLOYEE,

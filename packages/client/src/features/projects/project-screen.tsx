@@ -1,42 +1,20 @@
-import { parseInput } from "@hr/rules/input/parse-input";
-import { projectInput } from "@hr/rules/projects/project";
-import type { ResultOf } from "gql.tada";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
-import { graphql } from "../../api/graphql.ts";
-import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { ActiveSwitch } from "../../forms/active-switch.tsx";
 import { Editor } from "../../forms/editor.tsx";
 import { FormScreen } from "../../forms/form-frames.tsx";
-import { useEditForm } from "../../forms/use-edit-form.ts";
-import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useArea } from "../../session/use-access.ts";
+import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { Button } from "../../ui/button.tsx";
-import { choiceOf } from "../../ui/fields/lookup-field.tsx";
 import { NewCustomerSheet } from "../organisation/customers/new-customer-sheet.tsx";
 import { useCustomersText } from "../organisation/customers/text.ts";
 import { customerLookup } from "../organisation/lookups.ts";
+import { colleagueLookup } from "../people/lookups.ts";
+import { MembersField } from "./editor/members-field.tsx";
+import { TaskFields } from "./editor/task-fields.tsx";
+import { useProjectEditorText } from "./editor/text.ts";
+import { BUDGET_KINDS, PROJECT, useProjectForm, type Project } from "./editor/use-project-form.ts";
 import { useProjectsText } from "./text.ts";
-
-const PROJECT = graphql(`
-  query Project($id: Id!) {
-    record: project(id: $id) {
-      id
-      code
-      name
-      active
-      customerId
-      customerName
-    }
-  }
-`);
-
-const SAVE_PROJECT = graphql(`
-  mutation SaveProject($input: ProjectInput!) {
-    saveProject(input: $input)
-  }
-`);
-
-type Project = ResultOf<typeof PROJECT>["record"];
 
 export default function ProjectScreen({ id }: { id?: string }): ReactNode {
   return (
@@ -47,38 +25,42 @@ export default function ProjectScreen({ id }: { id?: string }): ReactNode {
 }
 
 function ProjectForm({ project }: { project: Project | null }): ReactNode {
-  const t = useProjectsText();
+  const t = useProjectEditorText();
+  const words = useProjectsText();
   const customers = useCustomersText();
-  const navigator = useNavigator();
+  const money = useAccountingMoney();
+  const takesHours = useArea("timesheets");
   const [addingCustomer, setAddingCustomer] = useState(false);
-  const saveProject = useApiMutation(SAVE_PROJECT);
-  const form = useEditForm({
-    initial: {
-      code: project?.code ?? "",
-      name: project?.name ?? "",
-      customerId: choiceOf(project?.customerId, project?.customerName),
-      active: project?.active ?? true,
-    },
-    isNew: !project,
-    async save(values, revision) {
-      await saveProject(
-        {
-          input: parseInput(projectInput, { ...values, id: project?.id, customerId: values.customerId?.id }),
-        },
-        revision,
-      );
-      navigator.back();
-    },
-  });
+  const form = useProjectForm(project);
+  const { budgetKind } = form.values;
+  const budgetKinds = BUDGET_KINDS.filter((kind) => kind !== "hours" || takesHours || project?.budgetMinutes);
 
   return (
     <FormScreen form={form}>
-      <form.Field name="code">{(field) => <field.Text kind="code" label={t("code")} />}</form.Field>
-      <form.Field name="name">{(field) => <field.Text label={t("name")} />}</form.Field>
+      <form.Field name="code">{(field) => <field.Text kind="code" label={words("code")} />}</form.Field>
+      <form.Field name="name">{(field) => <field.Text label={words("name")} />}</form.Field>
       <form.Field name="customerId">
-        {(field) => <field.Lookup optional label={t("customer")} lookup={customerLookup} />}
+        {(field) => <field.Lookup optional label={words("customer")} lookup={customerLookup} />}
       </form.Field>
       <Button kind="plain" icon={Plus} label={customers("new")} onPress={() => setAddingCustomer(true)} />
+      <form.Field name="leadId">
+        {(field) => <field.Lookup optional label={t("lead")} lookup={colleagueLookup} />}
+      </form.Field>
+      {takesHours && <form.Field name="memberIds">{() => <MembersField />}</form.Field>}
+      <form.Field name="budgetKind">
+        {(field) => (
+          <field.Segments label={t("budget")} options={budgetKinds.map((value) => ({ value, label: t(value) }))} />
+        )}
+      </form.Field>
+      {budgetKind === "hours" && (
+        <form.Field name="budgetHours">{(field) => <field.Text kind="decimal" label={t("budgetHours")} />}</form.Field>
+      )}
+      {budgetKind === "money" && (
+        <form.Field name="budgetAmount">
+          {(field) => <field.Text kind="decimal" label={money.label(t("budget"))} />}
+        </form.Field>
+      )}
+      {takesHours && <TaskFields form={form} stored={project?.tasks ?? []} />}
       {project && <form.Field name="active">{() => <ActiveSwitch />}</form.Field>}
       {addingCustomer && (
         <NewCustomerSheet

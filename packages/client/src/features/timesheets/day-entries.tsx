@@ -15,7 +15,7 @@ import type { Entry, Week } from "./week.ts";
 
 interface Props {
   date: CalendarDate;
-  week: Week;
+  week: Pick<Week, "entries">;
   days: TimesheetDay[];
   editable?: boolean;
 }

@@ -21,8 +21,9 @@ export function useLabels(): Labels {
   const labels: Labels = {
     hours: (minutes) => (minutes === 0 ? "" : format.number(minutes / 60)),
     project: ({ projectName }) => projectName ?? t("noProject"),
-    traits: ({ billable, kind, tripId, tripDestination, source }) =>
+    traits: ({ taskName, billable, kind, tripId, tripDestination, source }) =>
       [
+        taskName,
         t(billable ? "billable" : "notBillable"),
         kind === "travel" && t("travel"),
         tripId && (tripDestination ?? t("trip")),

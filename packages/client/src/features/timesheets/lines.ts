@@ -4,7 +4,7 @@ import type { Entry } from "./week.ts";
 /** What hours are booked on. */
 export type Line = Pick<
   Entry,
-  "projectId" | "projectName" | "billable" | "kind" | "tripId" | "tripDestination" | "source"
+  "projectId" | "projectName" | "taskId" | "taskName" | "billable" | "kind" | "tripId" | "tripDestination" | "source"
 >;
 
 export interface GridRow {
@@ -19,20 +19,23 @@ export interface GridRow {
 /** What is not given is ordinary work, on no project. */
 export function lineOf(choices: Partial<Line> = {}): Line {
   const { projectId = null, projectName = null, billable = false, kind = "work" } = choices;
-  const { tripId = null, tripDestination = null, source = "manual" } = choices;
-  return { projectId, projectName, billable, kind, tripId, tripDestination, source };
+  const { taskId = null, taskName = null, tripId = null, tripDestination = null, source = "manual" } = choices;
+  return { projectId, projectName, taskId, taskName, billable, kind, tripId, tripDestination, source };
 }
 
 /** Within a project, ordinary billable work sorts first. */
-export function keyOf({ projectId, billable, kind, tripId, source }: Line): string {
-  return [projectId, source === "import", tripId, kind === "travel", !billable].join();
+export function keyOf({ projectId, taskId, billable, kind, tripId, source }: Line): string {
+  return [projectId, source === "import", tripId, kind === "travel", !billable, taskId].join();
 }
 
-/** Each line once, in order of project. */
+/** Each line once, in order of project and task. */
 export function distinctLines(lines: readonly Line[]): Line[] {
   const byKey = new Map(lines.map((line) => [keyOf(line), lineOf(line)]));
   return [...byKey.values()].sort(
-    (a, b) => (a.projectName ?? "").localeCompare(b.projectName ?? "") || keyOf(a).localeCompare(keyOf(b)),
+    (a, b) =>
+      (a.projectName ?? "").localeCompare(b.projectName ?? "") ||
+      (a.taskName ?? "").localeCompare(b.taskName ?? "") ||
+      keyOf(a).localeCompare(keyOf(b)),
   );
 }
 

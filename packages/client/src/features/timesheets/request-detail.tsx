@@ -16,10 +16,12 @@ export default function RequestDetail({ id }: { id: string }): ReactNode {
     <Loaded query={useWeekReview(id)}>
       {({ review }) => (
         <>
-          <Section>
-            <Row title={t("expected")} value={format.duration(sumOf(review.days, minutesDue))} />
-            <Row title={t("counted")} value={format.duration(sumOf(review.days, (day) => day.countedMinutes))} />
-          </Section>
+          {!review.isPart && (
+            <Section>
+              <Row title={t("expected")} value={format.duration(sumOf(review.days, minutesDue))} />
+              <Row title={t("counted")} value={format.duration(sumOf(review.days, (day) => day.countedMinutes))} />
+            </Section>
+          )}
           <WeekReview {...review} />
         </>
       )}

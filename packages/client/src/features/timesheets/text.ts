@@ -57,6 +57,8 @@ export const useTimesheetsText = defineText("timesheets", {
   hoursHint: { en: "As in 7.5 or 7:30.", it: "Ad esempio 7,5 oppure 7:30." },
   project: { en: "Project", it: "Progetto" },
   noProject: { en: "No project", it: "Nessun progetto" },
+  task: { en: "Task", it: "Attività" },
+  noTask: { en: "No task", it: "Nessuna attività" },
   billable: { en: "Billable", it: "Fatturabile" },
   notBillable: { en: "Not billable", it: "Non fatturabile" },
   kind: { en: "Kind", it: "Tipo" },
@@ -67,6 +69,8 @@ export const useTimesheetsText = defineText("timesheets", {
   imported: { en: "Imported", it: "Importata" },
   note: { en: "Note", it: "Nota" },
   entryGone: { en: "These hours are not in this week", it: "Queste ore non sono in questa settimana" },
+  timerRunning: { en: "Timer running", it: "Timer in corso" },
+  timerWaiting: { en: "Timer not booked", it: "Timer da imputare" },
   byProject: { en: "By project", it: "Per progetto" },
   hoursOnLeave: { en: "{{day}} has hours during leave.", it: "{{day}}: ci sono ore durante un'assenza." },
   moreThanCounted: {

@@ -14,6 +14,8 @@ const TIMESHEET_HINTS = graphql(
         usualLines {
           projectId
           projectName
+          taskId
+          taskName
           billable
           kind
         }

@@ -9,6 +9,7 @@ const TIMESHEET_REVIEW = graphql(
       review: timesheetReview(id: $id) {
         memberId
         memberName
+        isPart
         week {
           ...Week
         }

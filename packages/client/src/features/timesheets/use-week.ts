@@ -1,13 +1,13 @@
 import { weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
-import { Refusal } from "@hr/rules/refusals/refusal";
+import { checkBookable } from "@hr/rules/timesheets/bookable";
 import { checkEntryMayChange, checkTimeEntry } from "@hr/rules/timesheets/time-entry";
 import { graphql } from "../../api/graphql.ts";
 import { Outage } from "../../api/outage.ts";
 import { useApiQuery, type Loading } from "../../api/use-api-query.ts";
-import { useQueue, useQueuedWrites } from "../../sync/queue-context.ts";
+import { useQueue, useQueuedWrites, useWrites } from "../../sync/queue-context.ts";
 import { entryCommand, type EntryChange } from "./commands.ts";
-import { takesHours, WEEK, withQueuedWrites, type StoredWeek, type Week } from "./week.ts";
+import { barriersOf, WEEK, withQueuedWrites, type Entry, type StoredWeek, type Week } from "./week.ts";
 
 export const TIMESHEET_WEEK = graphql(
   `
@@ -20,7 +20,7 @@ export const TIMESHEET_WEEK = graphql(
   [WEEK],
 );
 
-export type EntryDraft = Omit<EntryChange, "editedFrom" | "removed">;
+export type EntryDraft = Omit<EntryChange, "editedFrom" | "removed"> & Pick<Entry, "taskId" | "taskName">;
 
 export interface OwnWeek extends Week {
   /** False when the server is out of reach and this device has never seen the week. It takes hours all the same. */
@@ -39,6 +39,9 @@ function emptyWeek(weekStart: CalendarDate): StoredWeek {
     returnReason: null,
     entries: [],
     archivedProjectIds: [],
+    othersProjectIds: [],
+    archivedTaskIds: [],
+    timerRuns: [],
   };
 }
 
@@ -49,14 +52,15 @@ export function useWeek(date: CalendarDate): { week: OwnWeek; query: Loading<Own
   const writes = useQueuedWrites(entryCommand);
   const query = useApiQuery(TIMESHEET_WEEK, { weekStart });
   const stored = query.data?.timesheetWeek ?? emptyWeek(weekStart);
-  const week = withQueuedWrites(stored, writes);
+  const week = withQueuedWrites(stored, useWrites());
 
   async function write(entry: EntryDraft, removed: boolean): Promise<void> {
     const storedRevision = stored.entries.find(({ id }) => id === entry.id)?.revision ?? null;
     const earlier = writes.filter(({ payload }) => payload.id === entry.id);
     const refused = earlier.find(({ state }) => state === "refused");
     if (!refused) {
-      await queue.add(entryCommand, { ...entry, removed, editedFrom: earlier.at(-1)?.id ?? storedRevision });
+      const editedFrom = week.entries.find(({ id }) => id === entry.id)?.revision ?? null;
+      await queue.add(entryCommand, { ...entry, removed, editedFrom });
       return;
     }
 
@@ -69,8 +73,11 @@ export function useWeek(date: CalendarDate): { week: OwnWeek; query: Loading<Own
 
   async function save(entry: EntryDraft): Promise<void> {
     checkTimeEntry(entry, week);
-    const keepsProject = stored.entries.some(({ id, projectId }) => id === entry.id && projectId === entry.projectId);
-    if (!keepsProject && !takesHours(entry, week)) throw new Refusal("HOURS_ON_ARCHIVED_PROJECT", { field: "project" });
+    checkBookable(
+      entry,
+      stored.entries.find(({ id }) => id === entry.id),
+      barriersOf(entry, week),
+    );
     await write(entry, false);
   }
 

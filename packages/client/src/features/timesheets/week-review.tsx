@@ -1,3 +1,4 @@
+import { datesOf, weekOf } from "@hr/rules/calendar/dates";
 import { minutesOn, totalMinutes } from "@hr/rules/timesheets/time-entry";
 import { weekWarnings } from "@hr/rules/timesheets/week-warnings";
 import type { ReactNode } from "react";
@@ -16,9 +17,9 @@ export function WeekReview({ week, days }: Review): ReactNode {
   const t = useTimesheetsText();
   const format = useFormat();
   const labels = useLabels();
-  const shownDays = days.filter(
-    ({ date, expectedMinutes, holiday }) =>
-      expectedMinutes > 0 || holiday !== null || minutesOn(date, week.entries) > 0,
+  const dueDates = days.filter((day) => day.expectedMinutes > 0 || day.holiday !== null).map(({ date }) => date);
+  const shownDates = datesOf(weekOf(week.weekStart)).filter(
+    (date) => dueDates.includes(date) || minutesOn(date, week.entries) > 0,
   );
 
   return (
@@ -38,7 +39,7 @@ export function WeekReview({ week, days }: Review): ReactNode {
           ))}
         </Section>
       )}
-      {shownDays.map(({ date }) => (
+      {shownDates.map((date) => (
         <DayEntries key={date} date={date} week={week} days={days} />
       ))}
     </>

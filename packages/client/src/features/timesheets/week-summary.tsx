@@ -12,7 +12,7 @@ import { WeekBadge } from "./week-badge.tsx";
 import type { Week } from "./week.ts";
 
 /** The week's total against what is expected and what was counted. */
-export function WeekSummary({ week, days }: { week: Week; days: TimesheetDay[] }): ReactNode {
+export function WeekSummary({ week, days }: { week: Omit<Week, "timerRuns">; days: TimesheetDay[] }): ReactNode {
   const t = useTimesheetsText();
   const format = useFormat();
   const allocated = totalMinutes(week.entries);

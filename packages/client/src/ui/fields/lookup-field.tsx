@@ -24,10 +24,12 @@ export function choiceOf(id: string | null | undefined, name: string | null | un
   return id && name ? { id, name } : null;
 }
 
-export interface Lookup {
+export interface Lookup<Item extends Choice = Choice> {
   /** Its key in the cache. */
   name: string;
-  load: (api: Api, variables: { search: string; page: typeof PAGE }) => Promise<Choice[]>;
+  load: (api: Api, variables: { search: string; page: typeof PAGE }) => Promise<Item[]>;
+  /** Leaves out some of what is loaded, so that two pickers can share one answer. */
+  isOffered?(item: Item): boolean;
 }
 
 export interface LookupFieldProps extends FieldProps {
@@ -40,7 +42,7 @@ export interface LookupFieldProps extends FieldProps {
 }
 
 /** The first choices of a lookup. Calling it early keeps them for use offline. */
-export function useChoices(lookup: Lookup, search = ""): Loading<Choice[]> {
+export function useChoices<Item extends Choice>(lookup: Lookup<Item>, search = ""): Loading<Item[]> {
   const api = useApi();
   return useQuery({
     queryKey: ["lookup", lookup.name, search],
@@ -56,7 +58,8 @@ export function LookupField({ lookup, optional, noneLabel, value, onChange, ...f
   const first = useChoices(lookup);
   const found = useChoices(lookup, first.data?.length === PAGE.limit ? (search ?? "") : "");
   const none = optional ? (noneLabel ?? t("none")) : undefined;
-  const options: Option<Choice | null>[] = (found.data ?? first.data ?? []).map((choice) => ({
+  const offered = (found.data ?? first.data ?? []).filter((choice) => lookup.isOffered?.(choice) ?? true);
+  const options: Option<Choice | null>[] = offered.map((choice) => ({
     value: choice,
     label: choice.name,
     detail: choice.detail,

@@ -22,14 +22,14 @@ export async function reassignStep(context: MemberContext, { stepId, approverId 
   const candidates = candidatesWithout(await loadCandidates(context, [approverId]), round.increasedByIds);
   const approver = requireApprover(candidates, approverId, "approverId");
 
-  await releaseApprovers(context, [round]);
+  await releaseApprovers(context, [{ ...round, stepId }]);
   await db
     .updateTable("approvalSteps")
     .set({ status, approverKind: "person", approverId, reassignedBy: member.id, reachedAt: now })
     .set({ forManager: false, barredIds: approvedByIds })
     .where("id", "=", stepId)
     .execute();
-  await askApprovers(context, [round]);
+  await askApprovers(context, [{ ...round, stepId }]);
 
   await auditReassignments(context, [{ round, before: step.approverName, after: approver.name }]);
   return stepId;

@@ -25,7 +25,7 @@ interface OpenStep extends Round {
   approverName: string | null;
   reachedAt: Date | null;
   barredIds: string[];
-  /** Those who have approved a step of the round so far. */
+  /** Those who have approved a step before this one. */
   approvedByIds: string[];
 }
 
@@ -36,7 +36,8 @@ interface Move extends OpenStep {
 
 const APPROVED_BY_IDS = sql<string[]>`array(
   select decided_by from approval_steps as earlier
-  where earlier.round_id = round.id and earlier.status = 'approved' order by earlier.position
+  where earlier.round_id = round.id and earlier.status = 'approved' and earlier.position < step.position
+  order by earlier.position
 )`;
 
 export function selectOpenSteps(db: Db) {

@@ -1,5 +1,6 @@
 import type { Placement } from "@hr/rules/accounts/access";
 import { personOrHr, type Approver } from "@hr/rules/approvals/route";
+import { sql } from "kysely";
 import type { OrganisationContext } from "../../../context/context.ts";
 import { anyOf } from "../../../database/sql.ts";
 import type { Handover } from "../../../effects.ts";
@@ -18,7 +19,12 @@ export async function transferApprovals(context: OrganisationContext, handovers:
   await db.deleteFrom("workflowSteps").where("teamManagerId", "=", leavers).execute();
   await dropFallbackWhoLeft(context);
 
-  const steps = await selectOpenSteps(db).where("approverId", "=", leavers).execute();
+  // Someone who only stops being a manager still leads their projects.
+  const staysWithLead = sql<boolean>`(step.project_ids is not null and approver.active and approver.employed)`;
+  const steps = await selectOpenSteps(db)
+    .where("approverId", "=", leavers)
+    .where((eb) => eb.not(staysWithLead))
+    .execute();
   await rerouteSteps(context, steps, ({ approver }, requester) =>
     successorFor(requester, handoverOf.get(approverColumns(approver).approverId)),
   );

@@ -15,7 +15,7 @@ const StepType = builder.simpleObject("WorkflowStep", {
   fields: (t) => ({
     kind: t.field({ type: KindType }),
     personId: t.field({ type: "Id", nullable: true }),
-    personName: t.string({ nullable: true }),
+    personName: t.string({ nullable: true, description: "What to call an approver other than the manager or HR." }),
     amountOver: t.field({ type: "MinorUnits", nullable: true }),
   }),
 });
@@ -30,7 +30,9 @@ const WorkflowType = builder.simpleObject("Workflow", {
 
 const RouteStopType = builder.simpleObject("RouteStop", {
   fields: (t) => ({
+    position: t.int({ description: "Stops of the same position are asked at the same time." }),
     approverName: t.string({ nullable: true, description: "Null for anyone in HR." }),
+    projectNames: t.stringList({ description: "Whose hours are decided here. Empty for the whole request." }),
     hasNobody: t.boolean(),
   }),
 });

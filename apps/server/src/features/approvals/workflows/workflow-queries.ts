@@ -1,6 +1,7 @@
 import type { Placement } from "@hr/rules/accounts/access";
 import { SUBJECTS, type Subject } from "@hr/rules/approvals/subjects";
 import type { WorkflowScope, WorkflowStep } from "@hr/rules/approvals/workflow";
+import { APPROVER_KIND_NAMES } from "@hr/rules/approvals/workflow-text";
 import type { Member, MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
@@ -47,7 +48,10 @@ export function requireWorkflowEditor(member: Member, scope: WorkflowScope): str
 /** The organisation's steps for each subject, and those that the member has added for their own team. */
 export async function listWorkflows({ db, member }: MemberContext): Promise<Workflow[]> {
   requirePermission(member, "team.lead");
-  const steps = await selectWorkflowSteps(db, member.id).execute();
+  const stored = await selectWorkflowSteps(db, member.id).execute();
+  // An app can show a kind of step that it does not know only if the step comes with a name.
+  const leadName = APPROVER_KIND_NAMES.lead[member.language];
+  const steps = stored.map((step) => (step.kind === "lead" ? { ...step, personName: leadName } : step));
   return SUBJECTS.map((subject) => ({
     subject,
     organisationSteps: steps.filter((step) => step.subject === subject && step.teamManagerId === null),

@@ -16,7 +16,7 @@ export async function refuseArchivedProjects(db: Db, weeks: ImportedWeek[]): Pro
   });
 }
 
-function addsHours({ lines, replaced }: ImportedWeek, { date, projectId }: ImportedLine): boolean {
+export function addsHours({ lines, replaced }: ImportedWeek, { date, projectId }: ImportedLine): boolean {
   const isOfProject = (line: ImportedLine): boolean => line.projectId === projectId;
   return minutesOn(date, lines.filter(isOfProject)) > minutesOn(date, replaced.filter(isOfProject));
 }

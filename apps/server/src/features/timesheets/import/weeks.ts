@@ -7,6 +7,7 @@ import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
 import { announceChange } from "../../../live/announce.ts";
 import { refuseArchivedProjects } from "./archived-projects.ts";
+import { refuseOthersProjects } from "./others-projects.ts";
 
 /** What the times would do to these people's weeks in the period. */
 export async function planWeeks(
@@ -29,7 +30,8 @@ export async function planWeeks(
     .execute();
   const entriesByWeek = Map.groupBy(entries, ({ weekId }) => weekId);
   const stored = weeks.map((week) => ({ ...week, entries: entriesByWeek.get(week.id) ?? [] }));
-  return refuseArchivedProjects(db, importIntoWeeks(times, stored, { by, period }));
+  const planned = importIntoWeeks(times, stored, { by, period });
+  return refuseOthersProjects(db, await refuseArchivedProjects(db, planned));
 }
 
 /** Writes weeks that were planned without a refusal, under their members' locks. */

@@ -16,14 +16,14 @@ import { useRequestRow } from "../request/use-request-row.tsx";
 import { ApproveAllSheet } from "./approve-all-sheet.tsx";
 import { useExtraTimeCount } from "./inbox-counts.tsx";
 import { useInboxText } from "./text.ts";
-import type { InboxFilter, InboxItem } from "./use-inbox.ts";
+import { identityOf, type InboxFilter, type InboxItem } from "./use-inbox.ts";
 
 const MAX_APPROVED_AT_ONCE = 50;
 
 interface Props {
   inbox: Paged<InboxItem>;
   filter: InboxFilter;
-  /** The record that is shown beside the list. */
+  /** The item that is shown beside the list. */
   openId: string | undefined;
   isOpenedByKey: boolean;
   marksOf: MarksOf;
@@ -52,8 +52,8 @@ export function InboxList({ inbox, filter, openId, isOpenedByKey, marksOf, onOpe
       ...row,
       subtitle: name ? `${row.subtitle}\n${t(isOwn ? "onBehalfOf" : "waitsFor", { name })}` : row.subtitle,
       brief: true,
-      leading: isOpenedByKey && item.subjectId === openId ? <InView>{row.leading}</InView> : row.leading,
-      selected: item.subjectId === openId,
+      leading: isOpenedByKey && identityOf(item) === openId ? <InView>{row.leading}</InView> : row.leading,
+      selected: identityOf(item) === openId,
       onPress: () => onOpen(item),
     };
   }

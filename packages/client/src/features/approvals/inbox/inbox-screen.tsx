@@ -10,7 +10,7 @@ import { InboxKeys } from "./inbox-keys.tsx";
 import { InboxList } from "./inbox-list.tsx";
 import { InboxTabs } from "./inbox-tabs.tsx";
 import { useInboxText } from "./text.ts";
-import { useInbox, type InboxFilter, type InboxItem } from "./use-inbox.ts";
+import { identityOf, useInbox, type InboxFilter, type InboxItem } from "./use-inbox.ts";
 import { useOpenItem } from "./use-open-item.ts";
 
 export default function InboxScreen(): ReactNode {
@@ -37,8 +37,8 @@ function Items({ filter }: { filter: InboxFilter }): ReactNode {
   const inbox = useInbox(filter);
   const { item, isOpenedByKey, open, moveOn } = useOpenItem(inbox.data ?? []);
 
-  function openAsScreen({ subject, subjectId }: InboxItem): void {
-    navigator.open("request", { subject, id: subjectId });
+  function openAsScreen({ subject, subjectId, isPart, stepId }: InboxItem): void {
+    navigator.open("request", { subject, id: subjectId, partId: isPart ? stepId : undefined });
   }
 
   return (
@@ -47,7 +47,7 @@ function Items({ filter }: { filter: InboxFilter }): ReactNode {
         <InboxList
           inbox={inbox}
           filter={filter}
-          openId={wide ? item?.subjectId : undefined}
+          openId={wide && item ? identityOf(item) : undefined}
           isOpenedByKey={isOpenedByKey}
           marksOf={marksOf}
           onOpen={wide ? open : openAsScreen}
@@ -57,9 +57,10 @@ function Items({ filter }: { filter: InboxFilter }): ReactNode {
       detail={
         item && (
           <RequestView
-            key={item.subjectId}
+            key={identityOf(item)}
             subject={item.subject}
             subjectId={item.subjectId}
+            partId={item.isPart ? item.stepId : undefined}
             marksOf={marksOf}
             onDecided={() => moveOn([item])}
           />

@@ -12,6 +12,7 @@ const INBOX = graphql(
         items {
           ...Submission
           stepId
+          isPart
           approverId
           approverName
         }
@@ -23,6 +24,11 @@ const INBOX = graphql(
 );
 
 export type InboxItem = ResultOf<typeof INBOX>["page"]["items"][number];
+
+/** A record stays the same item from step to step. Each project lead's part of a week is an item of its own. */
+export function identityOf({ isPart, stepId, subjectId }: InboxItem): string {
+  return isPart ? stepId : subjectId;
+}
 
 export interface InboxFilter {
   waitingFor: InboxScope;

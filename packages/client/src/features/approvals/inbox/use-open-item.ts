@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useKeys } from "../../../ui/keys.tsx";
 import { useIsWide } from "../../../ui/theme.ts";
-import type { InboxItem } from "./use-inbox.ts";
+import { identityOf, type InboxItem } from "./use-inbox.ts";
 
 interface OpenItem {
   item: InboxItem | undefined;
@@ -22,13 +22,13 @@ export function useOpenItem(items: InboxItem[]): OpenItem {
   const [steppedTo, setSteppedTo] = useState<InboxItem>();
   const isUndecided = ({ stepId }: InboxItem): boolean => decided.every((other) => other.stepId !== stepId);
   const undecided = items.filter(isUndecided);
-  const place = undecided.findIndex(({ subjectId }) => subjectId === item?.subjectId);
+  const place = undecided.findIndex((other) => item && identityOf(other) === identityOf(item));
   const [first] = undecided;
   if (!item && first) open(first);
 
   function moveOn(justDecided: InboxItem[]): void {
     setDecided([...decided, ...justDecided]);
-    const isLeft = ({ subjectId }: InboxItem): boolean => justDecided.every((other) => other.subjectId !== subjectId);
+    const isLeft = (one: InboxItem): boolean => justDecided.every((other) => identityOf(other) !== identityOf(one));
     if (item && !isLeft(item)) open(undecided.slice(place + 1).find(isLeft));
   }
 

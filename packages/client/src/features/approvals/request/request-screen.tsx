@@ -5,7 +5,7 @@ import { subjectInAddress, useSubjectName } from "../subjects.ts";
 import { RequestView } from "./request-view.tsx";
 import { useMarks } from "./use-marks.ts";
 
-export default function RequestScreen(address: { subject: string; id: string }): ReactNode {
+export default function RequestScreen(address: { subject: string; id: string; partId?: string }): ReactNode {
   const subjectName = useSubjectName();
   const navigator = useNavigator();
   const marksOf = useMarks();
@@ -13,7 +13,13 @@ export default function RequestScreen(address: { subject: string; id: string }):
   return (
     <>
       <Header title={subjectName(subject)} />
-      <RequestView subject={subject} subjectId={address.id} marksOf={marksOf} onDecided={navigator.back} />
+      <RequestView
+        subject={subject}
+        subjectId={address.id}
+        partId={address.partId}
+        marksOf={marksOf}
+        onDecided={navigator.back}
+      />
     </>
   );
 }

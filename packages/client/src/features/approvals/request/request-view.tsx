@@ -22,20 +22,22 @@ import { useRequestRow } from "./use-request-row.tsx";
 interface Props {
   subject: Subject;
   subjectId: string;
+  /** The step to decide, where those of several project leads wait. */
+  partId?: string;
   marksOf: MarksOf;
   onDecided: () => void;
 }
 
 /** A request with all that its decision needs. It fills a screen, or stands beside the inbox. */
-export function RequestView({ subject, subjectId, marksOf, onDecided }: Props): ReactNode {
+export function RequestView({ subject, subjectId, partId, marksOf, onDecided }: Props): ReactNode {
   const t = useRequestText();
   const rowOf = useRequestRow();
   const { member } = useWorkplace();
-  const history = useHistory(subjectId);
+  const history = useHistory(subjectId, partId);
   const Detail = useSlots().requestDetails[subject];
   const round = history.data?.rounds[0];
   const stepId = history.data?.stepToDecide;
-
+  const projects = round?.steps.find(({ id }) => id === stepId)?.projectNames.join(", ");
   const sentBack = stepId ? marksOf(stepId) : undefined;
 
   function footer(): ReactNode {
@@ -58,6 +60,7 @@ export function RequestView({ subject, subjectId, marksOf, onDecided }: Props): 
             )}
             {round && <RejectionBanner round={round} />}
             {stepToReassign !== null && !stepId && <Banner message={t("approvedEarlier")} />}
+            {projects ? <Banner message={t("onlyProjects", { projects })} /> : null}
             <Suspense fallback={<Spinner />}>
               {seesRecord ? (
                 <Detail id={subjectId} sentBack={sentBack} />

@@ -16,6 +16,10 @@ export const useRequestText = defineText("approvalRequest", {
     en: "You sent {{count}} expenses back to {{name}}",
     it: "Hai rimandato {{count}} spese a {{name}}",
   },
+  onlyProjects: {
+    en: "You decide only the hours on {{projects}}. If you reject them, the whole week goes back.",
+    it: "Decidi solo le ore su {{projects}}. Se le rifiuti, torna indietro l'intera settimana.",
+  },
   enterKey: { en: "Ctrl+Enter", it: "Ctrl+Invio" },
   deleteKey: { en: "Delete", it: "Canc" },
   comment: { en: "Comment", it: "Commento" },

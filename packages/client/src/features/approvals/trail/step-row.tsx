@@ -31,6 +31,7 @@ export function StepRow({ step, withComment }: { step: Step; withComment: boolea
   }
 
   const notes = [
+    step.projectMinutes !== null && `${step.projectNames.join(", ")} · ${format.duration(step.projectMinutes)}`,
     withComment && comment && t("comment", { comment }),
     onBehalfOfName && t("onBehalfOf", { name: onBehalfOfName }),
     status === "waiting" && delegateName && t("standsIn", { name: delegateName }),

@@ -5,8 +5,8 @@ import { SUBMISSION } from "../submission.ts";
 
 const HISTORY = graphql(
   `
-    query ApprovalHistory($subjectId: Id!) {
-      approvalHistory(subjectId: $subjectId) {
+    query ApprovalHistory($subjectId: Id!, $stepId: Id) {
+      approvalHistory(subjectId: $subjectId, stepId: $stepId) {
         seesRecord
         stepToDecide
         stepToReassign
@@ -21,6 +21,8 @@ const HISTORY = graphql(
             status
             approverName
             delegateName
+            projectNames
+            projectMinutes
             hasNobody
             reachedAt
             reassignedByName
@@ -40,7 +42,8 @@ export type History = ResultOf<typeof HISTORY>["approvalHistory"];
 export type Round = History["rounds"][number];
 export type Step = Round["steps"][number];
 
-export function useHistory(subjectId: string): Loading<History> {
-  const query = useApiQuery(HISTORY, { subjectId });
+/** Where several project leads are asked at once, `stepId` says whose step is to be decided. */
+export function useHistory(subjectId: string, stepId?: string): Loading<History> {
+  const query = useApiQuery(HISTORY, { subjectId, stepId });
   return { ...query, data: query.data?.approvalHistory };
 }

@@ -1,8 +1,9 @@
 import type { WorkflowInput } from "@hr/rules/approvals/workflow";
+import { groupBy } from "@hr/rules/group-by";
 import { parseTypedMoney } from "@hr/rules/money/typed-money";
 import { orRefusal } from "@hr/rules/refusals/or-refusal";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import type { VariablesOf } from "gql.tada";
+import type { ResultOf, VariablesOf } from "gql.tada";
 import { useState, type ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
@@ -10,6 +11,7 @@ import { useFailureText } from "../../../refusals/use-failure-text.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { Banner } from "../../../ui/banner.tsx";
+import { FieldNote } from "../../../ui/fields/field.tsx";
 import { LookupField, type Choice } from "../../../ui/fields/lookup-field.tsx";
 import { TextField } from "../../../ui/fields/text-field.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
@@ -20,11 +22,15 @@ import { useWorkflowText } from "./text.ts";
 const ROUTE_PREVIEW = graphql(`
   query RoutePreview($draft: WorkflowInput!, $requesterId: Id!, $amount: MinorUnits!) {
     routePreview(draft: $draft, requesterId: $requesterId, amount: $amount) {
+      position
       approverName
+      projectNames
       hasNobody
     }
   }
 `);
+
+type Stop = ResultOf<typeof ROUTE_PREVIEW>["routePreview"][number];
 
 interface Props {
   readDraft: () => WorkflowInput;
@@ -46,7 +52,12 @@ export function RouteTrial({ readDraft, withAmount }: Props): ReactNode {
   function route(): ReactNode {
     if (!requester || amount instanceof Refusal) return null;
     if (draft instanceof Refusal) return <Banner tone="muted" message={t("unfinished")} />;
-    return <Route draft={draft} requesterId={requester.id} amount={amount} />;
+    return (
+      <>
+        <Route draft={draft} requesterId={requester.id} amount={amount} />
+        {draft.steps.some(({ kind }) => kind === "lead") && <FieldNote hint={t("leadsOfLatestWeek")} />}
+      </>
+    );
   }
 
   return (
@@ -70,13 +81,24 @@ export function RouteTrial({ readDraft, withAmount }: Props): ReactNode {
 function Route(trial: VariablesOf<typeof ROUTE_PREVIEW>): ReactNode {
   const t = useWorkflowText();
   const query = useApiQuery(ROUTE_PREVIEW, trial, { preview: true });
+
+  function nameOf({ approverName, projectNames }: Stop): string {
+    const name = approverName ?? t("hr");
+    return projectNames.length > 0 ? `${name} (${projectNames.join(", ")})` : name;
+  }
+
+  function describe(stops: Stop[]): string {
+    const stages = [...groupBy(stops, ({ position }) => position).values()];
+    return stages.map((stage) => stage.map(nameOf).join(" + ")).join(" → ");
+  }
+
   return (
     <Loaded query={query}>
       {({ routePreview: stops }) =>
         stops.some(({ hasNobody }) => hasNobody) ? (
           <Banner tone="warning" message={t("stalls")} />
         ) : (
-          <Banner title={t("goesTo")} message={stops.map(({ approverName }) => approverName ?? t("hr")).join(" → ")} />
+          <Banner title={t("goesTo")} message={describe(stops)} />
         )
       }
     </Loaded>

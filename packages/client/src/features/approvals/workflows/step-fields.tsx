@@ -1,4 +1,5 @@
-import { APPROVER_KINDS } from "@hr/rules/approvals/workflow";
+import { hasAmount, type Subject } from "@hr/rules/approvals/subjects";
+import { approverKindsFor } from "@hr/rules/approvals/workflow";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
@@ -14,15 +15,15 @@ interface Props {
   form: WorkflowForm;
   step: StepValues;
   index: number;
-  withAmount: boolean;
+  subject: Subject;
 }
 
-export function StepFields({ form, step, index, withAmount }: Props): ReactNode {
+export function StepFields({ form, step, index, subject }: Props): ReactNode {
   const t = useWorkflowText();
   const { currency } = useWorkplace().organisation;
   const number = index + 1;
   const others = form.values.steps.filter((_, position) => position !== index);
-  const kinds = APPROVER_KINDS.map((kind) => ({ value: kind, label: t(kind) }));
+  const kinds = approverKindsFor(subject).map((kind) => ({ value: kind, label: t(kind) }));
 
   function moveUp(): void {
     form.set("steps", [...others.slice(0, index - 1), step, ...others.slice(index - 1)]);
@@ -38,14 +39,20 @@ export function StepFields({ form, step, index, withAmount }: Props): ReactNode 
   return (
     <Section padded title={t("step", { number })} aside={buttons}>
       <form.Field name={`steps[${index}].kind`}>
-        {(field) => <field.Segments label={t("approver")} options={kinds} />}
+        {(field) => (
+          <field.Segments
+            label={t("approver")}
+            hint={step.kind === "lead" ? t("leadHint") : undefined}
+            options={kinds}
+          />
+        )}
       </form.Field>
       {step.kind === "person" && (
         <form.Field name={`steps[${index}].personId`}>
           {(field) => <field.Lookup label={t("name")} lookup={colleagueLookup} />}
         </form.Field>
       )}
-      {withAmount && (
+      {hasAmount(subject) && (
         <form.Field name={`steps[${index}].amountOver`}>
           {(field) => <field.Text kind="decimal" label={t("amountOver", { currency })} placeholder={t("anyAmount")} />}
         </form.Field>

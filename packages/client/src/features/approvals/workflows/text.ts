@@ -16,6 +16,10 @@ export const useWorkflowText = defineText("workflows", {
   editorTitle: { en: "{{subject}}: approval steps", it: "{{subject}}: passaggi" },
   step: { en: "Step {{number}}", it: "Passaggio {{number}}" },
   approver: { en: "Who approves", it: "Chi approva" },
+  leadHint: {
+    en: "Each lead sees and decides only their own projects' hours, all at the same time. If no other step covers hours without a project, the manager decides too.",
+    it: "Ogni capo progetto vede e decide solo le ore dei suoi progetti, in parallelo con gli altri. Se nessun altro passaggio copre le ore senza progetto, decide anche il responsabile.",
+  },
   name: { en: "Approver", it: "Approvatore" },
   amountOver: { en: "Only from this amount ({{currency}})", it: "Solo a partire da ({{currency}})" },
   anyAmount: { en: "Any amount", it: "Qualsiasi importo" },
@@ -28,6 +32,10 @@ export const useWorkflowText = defineText("workflows", {
   requester: { en: "A request from", it: "Una richiesta di" },
   amount: { en: "For this amount ({{currency}})", it: "Per questo importo ({{currency}})" },
   goesTo: { en: "It goes to", it: "Passa da" },
+  leadsOfLatestWeek: {
+    en: "The leads are those of the projects in this person's latest week with hours.",
+    it: "I capi progetto sono quelli dell'ultima settimana in cui questa persona ha imputato ore.",
+  },
   stalls: {
     en: "Nobody could decide it. Give this person a manager, or name a fallback approver.",
     it: "Nessuno potrebbe decidere. Assegna un responsabile a questa persona, o indica un approvatore di riserva.",

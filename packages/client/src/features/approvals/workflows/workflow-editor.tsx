@@ -44,7 +44,7 @@ function StepsForm({ workflow, scope }: { workflow: Workflow; scope: WorkflowSco
   return (
     <FormScreen form={form}>
       {steps.map((step, index) => (
-        <StepFields key={index} form={form} step={step} index={index} withAmount={withAmount} />
+        <StepFields key={index} form={form} step={step} index={index} subject={workflow.subject} />
       ))}
       <Button
         kind="secondary"

@@ -8,7 +8,7 @@ import { useCommonText } from "../../../text/common-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Button } from "../../../ui/button.tsx";
-import { projectLookup } from "../../projects/lookups.ts";
+import { ProjectField, TaskField } from "../line-fields.tsx";
 import { useTimesheetsText } from "../text.ts";
 import { useEntryForm, type OpenedEntry } from "./use-entry-form.ts";
 
@@ -38,9 +38,8 @@ export function EntryForm({ entry, isNew = false, onTouched }: Props): ReactNode
       <form.Field name="hours">
         {(field) => <field.Duration label={t("hours")} hint={t("hoursHint")} onSubmit={form.submit} />}
       </form.Field>
-      <form.Field name="project">
-        {(field) => <field.Lookup optional label={t("project")} noneLabel={t("noProject")} lookup={projectLookup} />}
-      </form.Field>
+      <form.Field name="project">{() => <ProjectField onSwitch={() => form.set("task", null)} />}</form.Field>
+      <form.Field name="task">{() => <TaskField project={form.values.project} />}</form.Field>
       <form.Field name="billable">{(field) => <field.Switch label={t("billable")} />}</form.Field>
       <form.Field name="date">
         {(field) => (isNew ? <field.Date label={t("date")} /> : <field.Select label={t("day")} options={days} />)}

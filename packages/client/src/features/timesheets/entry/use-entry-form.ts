@@ -6,17 +6,17 @@ import type { EntryKind } from "@hr/rules/timesheets/time-entry";
 import { useState } from "react";
 import { useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import type { Choice } from "../../../ui/fields/lookup-field.tsx";
+import { choiceOf } from "../../../ui/fields/lookup-field.tsx";
 import { useLabels } from "../labels.tsx";
+import { chosenLine, type LineChoices } from "../line-fields.tsx";
 import { useWeek, type EntryDraft } from "../use-week.ts";
 import type { Entry } from "../week.ts";
 
 /** A new entry has neither a revision nor a write. */
 export type OpenedEntry = EntryDraft & Partial<Pick<Entry, "revision" | "write">>;
 
-interface Values {
+interface Values extends LineChoices {
   hours: string;
-  project: Choice | null;
   billable: boolean;
   date: CalendarDate;
   kind: EntryKind;
@@ -34,6 +34,7 @@ export function useEntryForm(entry: OpenedEntry): { form: Form<Values>; remove: 
     initial: {
       hours: entry.minutes > 0 ? toTypedDuration(entry.minutes) : "",
       project: projectId === null ? null : { id: projectId, name: labels.project(entry) },
+      task: choiceOf(entry.taskId, entry.taskName),
       onTrip: entry.tripId !== null,
       billable,
       date,
@@ -51,14 +52,13 @@ export function useEntryForm(entry: OpenedEntry): { form: Form<Values>; remove: 
     checkRevision(revision, seenRevision);
   }
 
-  async function save({ hours, project, onTrip, ...values }: Values): Promise<void> {
+  async function save({ hours, project, task, onTrip, ...values }: Values): Promise<void> {
     checkNotStale();
     await week.save({
       ...values,
       id,
       minutes: parseDuration(hours, "hours"),
-      projectId: project?.id ?? null,
-      projectName: project?.name ?? null,
+      ...chosenLine({ project, task }),
       tripId: onTrip ? entry.tripId : null,
       tripDestination: onTrip ? entry.tripDestination : null,
     });

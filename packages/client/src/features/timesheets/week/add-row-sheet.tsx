@@ -2,13 +2,11 @@ import { checkBillable, ENTRY_KINDS, type EntryKind } from "@hr/rules/timesheets
 import type { ReactNode } from "react";
 import { FormSheet } from "../../../forms/form-frames.tsx";
 import { useForm } from "../../../forms/use-form.ts";
-import type { Choice } from "../../../ui/fields/lookup-field.tsx";
-import { projectLookup } from "../../projects/lookups.ts";
+import { chosenLine, ProjectField, TaskField, type LineChoices } from "../line-fields.tsx";
 import { lineOf, type Line } from "../lines.ts";
 import { useTimesheetsText } from "../text.ts";
 
-interface Values {
-  project: Choice | null;
+interface Values extends LineChoices {
   billable: boolean;
   kind: EntryKind;
 }
@@ -17,9 +15,9 @@ export function AddRowSheet({ onAdd, onClose }: { onAdd: (line: Line) => void; o
   const t = useTimesheetsText();
   const kinds = ENTRY_KINDS.map((value) => ({ value, label: t(value) }));
   const form = useForm<Values>({
-    initial: { project: null, billable: false, kind: "work" },
-    async save({ project, billable, kind }) {
-      const line = lineOf({ projectId: project?.id, projectName: project?.name, billable, kind });
+    initial: { project: null, task: null, billable: false, kind: "work" },
+    async save({ billable, kind, ...choices }) {
+      const line = lineOf({ ...chosenLine(choices), billable, kind });
       checkBillable(line);
       onAdd(line);
       onClose();
@@ -28,9 +26,8 @@ export function AddRowSheet({ onAdd, onClose }: { onAdd: (line: Line) => void; o
 
   return (
     <FormSheet form={form} title={t("addRow")} action={t("add")} onClose={onClose}>
-      <form.Field name="project">
-        {(field) => <field.Lookup optional label={t("project")} noneLabel={t("noProject")} lookup={projectLookup} />}
-      </form.Field>
+      <form.Field name="project">{() => <ProjectField onSwitch={() => form.set("task", null)} />}</form.Field>
+      <form.Field name="task">{() => <TaskField project={form.values.project} />}</form.Field>
       <form.Field name="billable">{(field) => <field.Switch label={t("billable")} />}</form.Field>
       <form.Field name="kind">{(field) => <field.Segments label={t("kind")} options={kinds} />}</form.Field>
     </FormSheet>

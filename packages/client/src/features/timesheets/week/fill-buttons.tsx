@@ -65,7 +65,7 @@ export function FillButtons({ week, hints }: Props): ReactNode {
 
 /** The lines that the person is working on, then every other project, billable and not. */
 function useLinesToFill({ week, hints }: Props, search: string): Line[] {
-  const projects = useChoices(projectLookup, search).data ?? [];
+  const projects = useChoices(projectLookup, search).data?.filter(({ bookable }) => bookable) ?? [];
   const usual = distinctLines([...week.entries, ...hints.usualLines.map(lineOf)]).filter(
     (line) => isOrdinaryWork(line) && takesHours(line, week),
   );

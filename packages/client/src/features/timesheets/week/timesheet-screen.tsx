@@ -14,6 +14,7 @@ import { useIsWide } from "../../../ui/theme.ts";
 import { ApprovalTrail } from "../../approvals/approval-trail.tsx";
 import { DayEntries } from "../day-entries.tsx";
 import { useTimesheetsText } from "../text.ts";
+import { TimerPanel } from "../timer/timer-panel.tsx";
 import { useWeekHints, type WeekHints } from "../use-week-hints.ts";
 import { useWeek, type OwnWeek } from "../use-week.ts";
 import { WeekStepper } from "../week-stepper.tsx";
@@ -48,6 +49,7 @@ export default function TimesheetScreen(params: { weekStart?: string }): ReactNo
     <GridCellsContext value={cells}>
       <Screen width="wide" pinFooter footer={query.data && <WeekFooter week={query.data} />}>
         <Header actions={isThisWeek ? [] : [toThisWeek]} />
+        <TimerPanel />
         <WeekStepper weekStart={weekStart} onChange={openWeek} />
         <Loaded query={query}>
           {(week) => (

@@ -31,8 +31,8 @@ const COPY_LAST_WEEK = graphql(`
 `);
 
 const FILL_FROM_PUNCHES = graphql(`
-  mutation FillFromPunches($weekStart: Date!, $projectId: Id, $billable: Boolean!) {
-    minutes: fillFromPunches(weekStart: $weekStart, projectId: $projectId, billable: $billable)
+  mutation FillFromPunches($weekStart: Date!, $projectId: Id, $taskId: Id, $billable: Boolean!) {
+    minutes: fillFromPunches(weekStart: $weekStart, projectId: $projectId, taskId: $taskId, billable: $billable)
   }
 `);
 
@@ -82,9 +82,9 @@ export function useWeekActions(weekStart: CalendarDate): WeekActions {
       await sendWeek();
       tellAdded(await copy({ weekStart }));
     },
-    async fillFromPunches({ projectId, billable }) {
+    async fillFromPunches({ projectId, taskId, billable }) {
       await sendWeek();
-      tellAdded(await fill({ weekStart, projectId, billable }));
+      tellAdded(await fill({ weekStart, projectId, taskId, billable }));
     },
     async startImport() {
       await sendWeek();

@@ -1,0 +1,16 @@
+import { aProject } from "./organisation.ts";
+
+export function projectOf(user, id: string) {
+  return user.send(
+    `query ($id: Id!) {
+      project(id: $id) { id leadName members { name } tasks { id name active } bookable budgetMinutes budgetAmount }
+    }`,
+    { id },
+  );
+}
+
+/** Apollo with the task Design. Gives what hours on that task name. */
+export async function aTask(hr, project = {}) {
+  const { id, tasks } = await projectOf(hr, await aProject(hr, { tasks: [{ name: "Design" }], ...project }));
+  return { projectId: id, taskId: tasks[0].id };
+}
