@@ -32,8 +32,8 @@ test("time that two devices both measured counts once", () => {
   expect(booked([aRun("09:00", 60), aRun("09:30", 60)])).toEqual([60, 30]);
 });
 
-test("a day's booked time is never over half a quarter of an hour from its runs", () => {
-  fc.assert(
+test("a day's booked time is never over half a quarter of an hour from its runs", async () => {
+  await fc.assert(
     fc.property(fc.array(fc.integer({ min: 0, max: 60 }), { maxLength: 12 }), (lengths) => {
       const added = booked(lengths.map((minutes, index) => aRun(`${10 + index}:00`, minutes)));
       const error = added.reduce((sum, minutes, index) => sum + minutes - lengths[index], 0);

@@ -136,11 +136,16 @@ test("empty cells leave the lead, members, tasks and budget", async ({ company: 
 });
 
 test.for([
-  ["Lead", "Nina Nobody", { column: "lead", code: "PROJECT_PERSON_UNKNOWN" }],
-  ["Members", "Emma Employee|Nina Nobody", { column: "members", code: "PROJECT_PERSON_UNKNOWN" }],
-  ["Budget hours", "-5", { column: "budgetHours", code: "NUMBER_TOO_SMALL" }],
-  ["Budget hours,Budget amount", "10,500", { column: "budgetAmount", code: "BUDGET_IN_HOURS_AND_MONEY" }],
-])("%s of %s stops the import", async ([headings, cells, problem], { company: { hr } }) => {
+  { headings: "Lead", cells: "Nina Nobody", column: "lead", code: "PROJECT_PERSON_UNKNOWN" },
+  { headings: "Members", cells: "Emma Employee|Nina Nobody", column: "members", code: "PROJECT_PERSON_UNKNOWN" },
+  { headings: "Budget hours", cells: "-5", column: "budgetHours", code: "NUMBER_TOO_SMALL" },
+  {
+    headings: "Budget hours,Budget amount",
+    cells: "10,500",
+    column: "budgetAmount",
+    code: "BUDGET_IN_HOURS_AND_MONEY",
+  },
+])("$headings of $cells stops the import", async ({ headings, cells, ...problem }, { company: { hr } }) => {
   const report = await importFile(hr, "importProjects", `Code,Name,${headings}\nAPO,Apollo,${cells}`);
 
   expect(report.problems).toMatchObject([problem]);
