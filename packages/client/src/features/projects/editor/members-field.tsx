@@ -60,7 +60,7 @@ function MembersSheet({ members, onChange, onClose }: SheetProps): ReactNode {
 
   const buttons = (
     <Actions>
-      <Button kind="secondary" label={common("clear")} disabled={members.length === 0} onPress={() => onChange([])} />
+      <Button kind="secondary" label={t("chooseNone")} disabled={members.length === 0} onPress={() => onChange([])} />
       <Button label={common("done")} onPress={onClose} />
     </Actions>
   );

@@ -9,6 +9,7 @@ export const useProjectEditorText = defineText("projectEditor", {
     it: "Se scegli dei membri, solo loro e il capo progetto possono imputare ore al progetto.",
   },
   chosen: { en: "Members: {{number}}", it: "Membri: {{number}}" },
+  chooseNone: { en: "Clear all", it: "Deseleziona tutti" },
   tasks: { en: "Tasks", it: "Attività" },
   tasksHint: {
     en: "People may add a task to their hours. If you remove one that has been used, it is archived.",

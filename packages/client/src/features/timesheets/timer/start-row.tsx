@@ -35,14 +35,15 @@ export function StartRow({ lines, ticking, onStart }: Props): ReactNode {
   }
 
   const chips = lines.map((line) => (
-    <Chip
-      key={keyOf(line)}
-      text={nameOf(line)}
-      label={t("startOn", { line: nameOf(line) })}
-      icon={Play}
-      highlighted={ticking && isSameLine(ticking, line)}
-      onPress={() => onStart(line)}
-    />
+    <View key={keyOf(line)} style={wide ? styles.wideChip : styles.narrowChip}>
+      <Chip
+        text={nameOf(line)}
+        label={t("startOn", { line: nameOf(line) })}
+        icon={Play}
+        highlighted={ticking && isSameLine(ticking, line)}
+        onPress={() => onStart(line)}
+      />
+    </View>
   ));
 
   return (
@@ -70,5 +71,8 @@ export function StartRow({ lines, ticking, onStart }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.s, padding: space.s, paddingLeft: space.l },
-  chips: { gap: space.s },
+  chips: { gap: space.s, alignItems: "center" },
+  wideChip: { maxWidth: "100%" },
+  // A long name takes two lines, so that a phone shows the whole chip and the start of the next.
+  narrowChip: { maxWidth: 210 },
 });
