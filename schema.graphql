@@ -86,6 +86,14 @@ enum Accrual {
   lapsesMonthly
 }
 
+"""
+A member who was given this account's address, and who moves to it with `confirmAddressChange`.
+"""
+type AddressChange {
+  memberId: Id!
+  organisationName: String!
+}
+
 enum AdvanceStatus {
   due
   none
@@ -270,6 +278,10 @@ type ApprovalStep {
   hasNobody: Boolean!
   id: Id!
   onBehalfOfName: String
+  projectMinutes: Int
+
+  """Whose hours the step is about. Empty for the whole request."""
+  projectNames: [String!]!
   reachedAt: Instant
   reassignedByName: String
   status: ApprovalStepStatus!
@@ -285,6 +297,7 @@ enum ApprovalStepStatus {
 
 enum ApproverKind {
   hr
+  lead
   manager
   person
 }
@@ -2552,6 +2565,11 @@ type InboxItem implements Submission {
   approverName: String
   days: Float
   end: Date!
+
+  """
+  It is about a week's hours on the projects in its title, and not the whole week.
+  """
+  isPart: Boolean!
   minutes: Int
   requesterId: Id!
   requesterName: String!
@@ -3323,6 +3341,11 @@ type Mutation {
   """Gives the number of the new version."""
   closeMonth(month: Month!): Int!
   closeTrip(id: Id!, lastDay: Date!): Id!
+
+  """
+  Moves one of the viewer's `addressChanges` to this account, with a code of the old account's factor.
+  """
+  confirmAddressChange(code: String!, memberId: Id!): Boolean!
   confirmBankAccount(
     """As the caller saw it. Any other account is refused."""
     input: BankAccountInput!
@@ -3333,6 +3356,11 @@ type Mutation {
     """As the caller saw them."""
     accounts: [BankAccountInput!]!
   ): Int!
+
+  """
+  Answers `CONFIRM_IDENTITY` with a code of the second factor, or an e-mailed one if there is none.
+  """
+  confirmIdentity(code: String!): Boolean!
   confirmMatch(chargeId: Id!, expenseId: Id!): Id!
   confirmTrackerNames(matches: [TrackerNameMatchInput!]!): Boolean!
 
@@ -3403,6 +3431,7 @@ type Mutation {
   deleteSmartWorkingAllowance(fromMonth: Month!, memberId: Id!): Boolean!
   deleteTaxFreeLimit(id: Id!): Id!
   discardRosterDrafts(revision: String!, view: RosterViewInput!): Int!
+  discardTimer(id: Id!, write: WriteInput!): Id!
   disconnectTracker: Boolean!
   dismissOffer(chargeId: Id!, expenseId: Id!): Id!
   downloadDocument(id: Id!): Download!
@@ -3467,7 +3496,11 @@ type Mutation {
   extendTrip(end: Date!, id: Id!): Id!
 
   """Gives the minutes that were added."""
-  fillFromPunches(billable: Boolean! = false, projectId: Id, weekStart: Date!): Int!
+  fillFromPunches(billable: Boolean! = false, projectId: Id, taskId: Id, weekStart: Date!): Int!
+
+  """Also signs the account out everywhere else."""
+  finishSecondFactorSetup(code: String!, id: Id!): Boolean!
+  finishSingleSignOn(answer: String!, device: DeviceInput!, ticket: String!): SignedIn!
 
   """
   Gives a doubtful page to a person, or with no person leaves it out again.
@@ -3523,6 +3556,11 @@ type Mutation {
   issuePin(memberId: Id!): KioskPin!
   leaveOutPunches(input: WaitingPunchesInput!): Int!
   letConsultantKeepCodes(allowed: Boolean!): Boolean!
+
+  """
+  A code that takes the place of a lost second factor, once and for 24 hours.
+  """
+  makeResetCode(memberId: Id!): String!
   markAdvancePaid(
     """By default, today."""
     date: Date
@@ -3727,6 +3765,7 @@ type Mutation {
   """Takes a PNG, JPEG or WebP picture."""
   setLogo(uploadId: Id!): Id!
   setPassword(currentPassword: String, password: String!): Boolean!
+  setSignInRequirement(required: Boolean!, requirement: SignInRequirement!): Boolean!
 
   """
   Shares what a payment run adds to each payslip, and gives the document's id.
@@ -3735,10 +3774,34 @@ type Mutation {
   shortenLeave(input: ShorterLeaveInput!): Id!
   signInWithCode(code: String!, device: DeviceInput!, email: String!): SignedIn!
   signInWithPassword(device: DeviceInput!, email: String!, password: String!): SignedIn!
+
+  """
+  Finishes a sign-in that was refused with `SECOND_FACTOR_NEEDED`, whose values hold the ticket.
+  """
+  signInWithSecondFactor(code: String!, device: DeviceInput!, ticket: String!): SignedIn!
   signOut: Boolean!
   signOutDevice(id: Id!): Boolean!
   splitDeliveryAgain(id: Id!): Boolean!
   startPaymentRun(input: PaymentRunInput!): Id!
+  startSecondFactorSetup: SecondFactorSetup!
+  startSingleSignOn(client: Client!): SingleSignOnStart!
+
+  """It stops no other run. To switch project, call `stopTimer` first."""
+  startTimer(input: TimerStartInput!, write: WriteInput!): Id!
+  stopTimer(
+    """
+    The revision of the entry that the hours are added to. If it is current, the write's id follows it.
+    """
+    editedFrom: Id
+    id: Id!
+    stoppedAt: Instant!
+
+    """
+    What to book in place of the measured time. A timer that was left running needs it.
+    """
+    typed: TypedRunInput
+    write: WriteInput!
+  ): Id!
 
   """
   Submits the expense's report, which is made for a lone expense. Gives the report's id.
@@ -3750,6 +3813,7 @@ type Mutation {
   switchRateFeed(enabled: Boolean!): Boolean!
   syncKiosk(refusedPunches: Int! = 0): KioskState!
   tryTracker(input: TrackerInput!): TrackerTrial!
+  turnOffSecondFactor: Boolean!
   undoAdvancePayment(reason: String!, tripId: Id!): Id!
   undoBulkChange(id: Id!): BulkUndo!
   undoDayBatch(id: Id!): DayBatchUndo!
@@ -4638,11 +4702,26 @@ type PricedHours {
 
 type Project {
   active: Boolean!
+
+  """Whether the caller may book new hours to it."""
+  bookable: Boolean!
+
+  """Null also for anyone but HR, Finance and the project's lead."""
+  budgetAmount: MinorUnits
+
+  """Null also for anyone but HR, Finance and the project's lead."""
+  budgetMinutes: Int
   code: String!
   customerId: Id
   customerName: String
   id: Id!
+  leadId: Id
+  leadName: String
+
+  """With none, everyone may book hours to the project."""
+  members: [ProjectMember!]!
   name: String!
+  tasks: [ProjectTask!]!
 }
 
 type ProjectCharges {
@@ -4671,11 +4750,28 @@ type ProjectCosts {
   uncostedNames: [String!]!
 }
 
+"""
+The lead, the members, the tasks and the budget stay as they are when they are left out.
+"""
 input ProjectInput {
   active: Boolean! = true
+  budgetAmount: MinorUnits
+  budgetMinutes: Int
   code: String!
   customerId: Id
   id: Id
+  leadId: Id
+  memberIds: [Id!]
+  name: String!
+
+  """
+  All that are in use. Any other is archived, or deleted if it was never used.
+  """
+  tasks: [ProjectTaskInput!]
+}
+
+type ProjectMember {
+  id: Id!
   name: String!
 }
 
@@ -4731,6 +4827,18 @@ type ProjectSpendSummary implements FollowedProject {
 type ProjectSpendSummaryPage {
   items: [ProjectSpendSummary!]!
   nextOffset: Int
+}
+
+type ProjectTask {
+  active: Boolean!
+  id: Id!
+  name: String!
+}
+
+input ProjectTaskInput {
+  """Without one, a task is known by its name."""
+  id: Id
+  name: String!
 }
 
 enum Provision {
@@ -4911,7 +5019,11 @@ type Query {
   allowanceDays(tripId: Id!): [AllowanceDay!]!
   allowanceRates(page: PageInput! = {limit: 50, offset: 0}): AllowanceRatePage!
   apiKeys(page: PageInput! = {limit: 50, offset: 0}): ApiKeyPage!
-  approvalHistory(subjectId: Id!): ApprovalHistory!
+  approvalHistory(
+    """The step to decide or reassign, where several wait."""
+    stepId: Id
+    subjectId: Id!
+  ): ApprovalHistory!
   attendanceDay(date: Date!, memberId: Id): AttendanceDayRecord!
   attendanceMonth(memberId: Id, month: Month!): AttendanceMonthRecord!
   attendanceRequest(id: Id!): AttendanceRequestDetail!
@@ -5060,9 +5172,13 @@ type Query {
   """One person's row of `monthGrid`."""
   gridDays(memberId: Id!, month: Month!): [GridDay!]!
   hasPayrollConsultant: Boolean!
+  hasSecondFactor(memberId: Id!): Boolean!
   holiday(id: Id!): Holiday!
   holidayRegions(country: String!): [HolidayRegion!]!
   holidayYear(siteId: Id!, year: Int!): HolidayYear!
+
+  """Null on a server without single sign-on."""
+  identityProviderName: String
 
   """
   What the caller may decide now. For HR that includes what waits for others.
@@ -5191,7 +5307,7 @@ type Query {
   profiles(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = ""): NamedRecordPage!
   project(id: Id!): Project!
   projectSpend(id: Id!): ProjectSpend!
-  projects(includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput): ProjectPage!
+  projects(bookableFirst: Boolean! = false, includeArchived: Boolean! = false, page: PageInput! = {limit: 50, offset: 0}, search: String! = "", table: TableInput): ProjectPage!
   punchImports(page: PageInput! = {limit: 50, offset: 0}): PunchImportPage!
   punchLayouts: [PunchLayout!]!
   rateFeedEnabled: Boolean!
@@ -5235,10 +5351,12 @@ type Query {
   routePreview(amount: MinorUnits! = 0, draft: WorkflowInput!, requesterId: Id!): [RouteStop!]!
   savedReports: [SavedReport!]!
   schedules: [Schedule!]!
+  secondFactor: SecondFactor!
   setup: Setup!
   shifts: [Shift!]!
   shutdown(id: Id!): Shutdown!
   shutdowns(page: PageInput! = {limit: 50, offset: 0}, siteId: Id): ShutdownPage!
+  signInSettings: SignInSettings!
   site(id: Id!): Site!
 
   """How many people work at the site now, or are due to."""
@@ -5734,6 +5852,12 @@ type RouteStop {
   """Null for anyone in HR."""
   approverName: String
   hasNobody: Boolean!
+
+  """Stops of the same position are asked at the same time."""
+  position: Int!
+
+  """Whose hours are decided here. Empty for the whole request."""
+  projectNames: [String!]!
 }
 
 type RowCount {
@@ -5804,6 +5928,29 @@ type ScheduleVersion {
   days: [String!]!
   validFrom: Date!
   worksHolidays: Boolean!
+}
+
+type SecondFactor {
+  isOn: Boolean!
+  recoveryCodesLeft: Int!
+
+  """The name of an organisation that requires it."""
+  requiredBy: String
+
+  """No new sign-in works until it is set up again or turned off."""
+  wasReset: Boolean!
+}
+
+type SecondFactorSetup {
+  id: Id!
+
+  """Adds the secret to an authenticator app on the same device."""
+  link: String!
+
+  """The link as a QR code, with 1 for a dark square and 0 for a light one."""
+  qrRows: [String!]!
+  recoveryCodes: [String!]!
+  secret: String!
 }
 
 """
@@ -6005,6 +6152,28 @@ type ShutdownPage {
   nextOffset: Int
 }
 
+enum SignInRequirement {
+  secondFactor
+  singleSignOn
+}
+
+type SignInRequirements {
+  secondFactor: Boolean!
+  singleSignOn: Boolean!
+}
+
+type SignInSettings {
+  """By the caller's own session."""
+  met: SignInRequirements!
+
+  """Employees whose address single sign-on refuses."""
+  outsideDomains: SomePeople!
+  required: SignInRequirements!
+
+  """Out of those who see pay or bank details."""
+  withoutSecondFactor: SomePeople!
+}
+
 type SignedIn {
   """Null for the web client, which gets an HttpOnly cookie."""
   token: String
@@ -6022,6 +6191,14 @@ type SignedInDevice {
 type SignedInDevicePage {
   items: [SignedInDevice!]!
   nextOffset: Int
+}
+
+type SingleSignOnStart {
+  """Stays on the device until `finishSingleSignOn`."""
+  ticket: String!
+
+  """The provider's page, for the system's browser."""
+  url: String!
 }
 
 type Site {
@@ -6076,6 +6253,13 @@ type SmartWorkingBalance {
   allowedDays: Int!
   month: Month!
   usedDays: Int!
+}
+
+type SomePeople {
+  count: Int!
+
+  """The first 20."""
+  names: [String!]!
 }
 
 type SpendHistory {
@@ -6278,6 +6462,8 @@ type TimeEntry {
   projectName: String
   revision: Id!
   source: EntrySource!
+  taskId: Id
+  taskName: String
   tripDestination: String
   tripId: Id
 }
@@ -6295,6 +6481,9 @@ input TimeEntryInput {
 
   """Without one, a trip's hours take its project."""
   projectId: Id
+
+  """If left out, an entry keeps its task while it keeps its project."""
+  taskId: Id
   tripId: Id
 }
 
@@ -6318,6 +6507,32 @@ type TimeTracker {
   nightly: Boolean!
   service: TrackerService!
   workspace: String!
+}
+
+type TimerRun {
+  billable: Boolean!
+
+  """The day on which it started, at the person's site."""
+  date: Date!
+  id: Id!
+  projectId: Id
+  projectName: String
+
+  """
+  Null while it runs. Zero if it was discarded, or if hours were typed in its place.
+  """
+  seconds: Int
+  startedAt: Instant!
+  taskId: Id
+  taskName: String
+}
+
+input TimerStartInput {
+  billable: Boolean! = false
+  id: Id!
+  projectId: Id
+  startedAt: Instant!
+  taskId: Id
 }
 
 type TimesheetDay {
@@ -6345,10 +6560,17 @@ type TimesheetLine {
   kind: EntryKind!
   projectId: Id
   projectName: String
+  taskId: Id
+  taskName: String
 }
 
 type TimesheetReview {
   days: [TimesheetDay!]!
+
+  """
+  The caller is a project lead, and gets only their projects' hours and no days.
+  """
+  isPart: Boolean!
   memberId: Id!
   memberName: String!
   week: TimesheetWeek!
@@ -6357,15 +6579,24 @@ type TimesheetReview {
 type TimesheetWeek {
   """The projects of its entries that take no new hours."""
   archivedProjectIds: [Id!]!
+
+  """The tasks of its entries that take no new hours."""
+  archivedTaskIds: [Id!]!
   entries: [TimeEntry!]!
   everSubmitted: Boolean!
 
   """Null until something is stored for the week."""
   id: Id
 
+  """The projects of its entries whose members are other people."""
+  othersProjectIds: [Id!]!
+
   """Why HR returned the week to draft."""
   returnReason: String
   status: WeekStatus!
+
+  """The week's, and those of any week that still run. Empty in a review."""
+  timerRuns: [TimerRun!]!
   weekStart: Date!
 }
 
@@ -6625,6 +6856,14 @@ input TypedPunchInput {
   time: String!
 }
 
+input TypedRunInput {
+  billable: Boolean! = false
+  date: Date!
+  minutes: Int!
+  projectId: Id
+  taskId: Id
+}
+
 type UnapprovedHours {
   minutes: Int!
   weeks: Int!
@@ -6682,6 +6921,14 @@ type UnconfirmedAccountPage {
   nextOffset: Int
 }
 
+"""
+An organisation refuses a session that lacks what it requires, with `SESSION_LAPSED`.
+"""
+type UnmetRequirement {
+  kind: SignInRequirement!
+  organisationName: String
+}
+
 type UnreadableLine {
   code: String!
   line: Int!
@@ -6721,6 +6968,10 @@ input VatLineInput {
 }
 
 type Viewer {
+  addressChanges: [AddressChange!]!
+
+  """Such a session is not renewed, so that the provider is asked again."""
+  bySingleSignOn: Boolean!
   email: String!
   expiresAt: Instant!
   formerMemberships: [FormerMembership!]!
@@ -6728,6 +6979,7 @@ type Viewer {
   mayCreateOrganisation: Boolean!
   memberships: [Membership!]!
   needsCurrentPassword: Boolean!
+  unmetRequirement: UnmetRequirement
   workplace: Workplace
 }
 
@@ -6814,6 +7066,8 @@ type WorkflowStep {
   amountOver: MinorUnits
   kind: ApproverKind!
   personId: Id
+
+  """What to call an approver other than the manager or HR."""
   personName: String
 }
 

@@ -1,7 +1,6 @@
 import { hash } from "node:crypto";
 import { defaultFieldResolver, type GraphQLObjectType, type GraphQLResolveInfo, type GraphQLSchema } from "graphql";
 import { noteOperation } from "../metrics/requests.ts";
-import type { ApiRequest } from "./request.ts";
 import { admitKey } from "../context/api-key.ts";
 import { keyTokenOf, type ApiRequest } from "./request.ts";
 

@@ -12,6 +12,7 @@ const CHECKS = new Map<string, (text: string) => boolean>([
   ["customerId", isId],
   ["managerId", isId],
   ["projectId", isId],
+  ["partId", isId],
   ["siteId", isId],
   ["tripId", isId],
   ["date", isDate],

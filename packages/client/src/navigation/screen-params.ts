@@ -54,7 +54,7 @@ export interface ScreenParams {
   apiKeys: None;
 
   inbox: None;
-  request: { subject: string; id: string };
+  request: { subject: string; id: string; partId?: string };
   approvalSettings: None;
   teamWorkflow: { subject: string };
   workflows: None;

@@ -1,3 +1,4 @@
+import type { Command } from "./command.ts";
 import type { PlannedWrite } from "./write-store.ts";
 
 /**
@@ -11,6 +12,10 @@ export interface QueuedWrite<Payload = unknown> extends PlannedWrite {
   state: WriteState;
   /** Of the latest try that the server has logged as a fault. */
   requestId?: string;
+}
+
+export function isWriteOf<Payload>(command: Command<Payload>, write: QueuedWrite): write is QueuedWrite<Payload> {
+  return write.command === command.name;
 }
 
 /** Too many for a poor connection's bad luck. With the waits between them they take a minute or two. */
