@@ -18,11 +18,11 @@ export async function announceChange(db: Db, audiences: string[], topics: Topics
   await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
 }
 
-export function workplaceAudience(orgId: string): string {
-  return `workplace ${orgId}`;
+export function workplaceAudience(audience: string): string {
+  return `workplace ${audience}`;
 }
 
-/** Ends the subscription of everyone in the organisation, at which an app loads its session and menus again. */
-export function announceWorkplaceChange(db: Db, orgId: string): Promise<void> {
-  return announceChange(db, [workplaceAudience(orgId)]);
+/** Ends the subscriptions of these members or whole organisations, at which an app loads its session and menus again. */
+export function announceWorkplaceChange(db: Db, audiences: string[]): Promise<void> {
+  return announceChange(db, audiences.map(workplaceAudience));
 }

@@ -31,8 +31,8 @@ async function* failureAsEvent(failure: Error): AsyncIterable<Error> {
 function changesFor(request: ApiRequest, { member, organisation }: Subscriber): AsyncIterable<Change> {
   const { live, clock } = request.runtime;
   const followsCompany = can(member, "approvals.decideAny") || can(member, "payments.manage");
-  const workplace = workplaceAudience(organisation.id);
-  const audiences = followsCompany ? [member.id, workplace, organisation.id] : [member.id, workplace];
+  const workplaces = [organisation.id, member.id].map(workplaceAudience);
+  const audiences = followsCompany ? [member.id, ...workplaces, organisation.id] : [member.id, ...workplaces];
 
   // Changes that arrive while one is being sent go together in the next event.
   let unsent: Topics = null;
@@ -45,7 +45,7 @@ function changesFor(request: ApiRequest, { member, organisation }: Subscriber): 
   const stopListening = live.listen(audiences, {
     onChange({ audience, topics }) {
       note(topics);
-      if (audience === workplace) live.takeTurn(() => void end());
+      if (workplaces.includes(audience)) live.takeTurn(() => void end());
       else send();
     },
     onReconnect() {

@@ -15,6 +15,10 @@ export const projectsRefusals: Record<ProjectsRefusal, Translated> = {
     en: "{{name}} is not an active employee. Choose someone else.",
     it: "{{name}} non è tra i dipendenti attivi. Scegli un'altra persona.",
   },
+  PROJECT_LEAD_BY_KEY: {
+    en: "An API key cannot change a project's lead. Ask HR to do it.",
+    it: "Una chiave API non può cambiare il capo progetto. Chiedi alle Risorse umane di farlo.",
+  },
   TASK_REPEATED: { en: "The project already has this task.", it: "Il progetto ha già questa attività." },
   BUDGET_NOT_POSITIVE: { en: "A budget must be more than zero.", it: "Il budget deve essere maggiore di zero." },
   BUDGET_IN_HOURS_AND_MONEY: {

@@ -110,6 +110,14 @@ test("the only mutations open to any key touch no rights, accounts, decisions or
   expect(mutations).toEqual(["sendPunches", "exportAttendance", "saveProject", "saveCustomer"]);
 });
 
+test("a key cannot choose a project's lead, who approves hours", async ({ server, company: { hr, employee } }) => {
+  const key = await anApiKey(server.url, hr, { permissions: ["saveProjects"] });
+
+  const refusal = await refusalOf(aProject(key, { leadId: employee.id }));
+
+  expect(refusal).toMatchObject({ code: "PROJECT_LEAD_BY_KEY", field: "leadId" });
+});
+
 test("the audit log names the key and its maker, and is searched by the key's name", async ({ server, company }) => {
   await aProject(await anApiKey(server.url, company.hr, { name: "Planner", permissions: ["saveProjects"] }));
 

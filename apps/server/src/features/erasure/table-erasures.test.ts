@@ -22,9 +22,9 @@ test("every text in a person's rows is deleted, overwritten, searched, or left o
   `.execute(server.runtime.database.owner);
 
   const forgotten = rows.filter(({ tableName, columnName }) => {
-    const { deletes, overwrites = [], searches = [], leaves = [] } = ERASURES[tableName] ?? {};
+    const { deletes, deletesIfNamedIn = [], overwrites = [], searches = [], leaves = [] } = ERASURES[tableName] ?? {};
     const overwritten = overwrites.flatMap(({ values }) => Object.keys(values));
-    return !deletes && ![...overwritten, ...searches, ...leaves].includes(columnName);
+    return !deletes && ![...deletesIfNamedIn, ...overwritten, ...searches, ...leaves].includes(columnName);
   });
 
   expect(forgotten).toEqual([]);

@@ -63,6 +63,10 @@ export function tableErasures({ id, organisation, alias, erasedAt }: ErasedPerso
     accounts: WITH_THE_ACCOUNT,
     payroll_layouts: { ...WITH_THE_ACCOUNT, leaves: ["definition"] },
     sign_in_codes: WITH_THE_ACCOUNT,
+    identities: WITH_THE_ACCOUNT,
+    second_factors: WITH_THE_ACCOUNT,
+    second_factor_setups: WITH_THE_ACCOUNT,
+    waiting_sign_ins: WITH_THE_ACCOUNT,
     sessions: deleted,
     applied_writes: deleted,
     // `eraseLeftovers` searches the answers to other people's attempts, which SQL cannot read.
@@ -70,6 +74,8 @@ export function tableErasures({ id, organisation, alias, erasedAt }: ErasedPerso
     busy_workers: KEPT,
     // Its keys are hashes, and last 15 minutes.
     rate_limits: KEPT,
+    mail_turns: KEPT,
+    unsent_mail: { deletesIfNamedIn: ["address"] },
     // Anybody's export may name them, and each can be made again.
     exports: { deletes: sql`true`, files: (row) => [exportKey(organisation.id, row.id)] },
 
@@ -117,6 +123,11 @@ export function tableErasures({ id, organisation, alias, erasedAt }: ErasedPerso
     profiles: { searches: ["name"] },
     customers: KEPT,
     projects: { searches: ["name"] },
+    project_members: KEPT,
+    project_tasks: { searches: ["name"] },
+    billing_rates: KEPT,
+    cost_rates: KEPT,
+    budget_notices: KEPT,
     api_keys: { searches: ["name"], leaves: ["permissions", "token_hash", "ending"] },
 
     notices: { ...deleted, searches: ["text"] },
@@ -194,6 +205,8 @@ export function tableErasures({ id, organisation, alias, erasedAt }: ErasedPerso
     match_offers: KEPT,
 
     punches: KEPT,
+    counted_months: deleted,
+    day_changes: KEPT,
     attendance_requests: emptied({ reason: "" }),
     attendance_settings: KEPT,
     former_attendance_rules: KEPT,
@@ -220,6 +233,7 @@ export function tableErasures({ id, organisation, alias, erasedAt }: ErasedPerso
 
     time_entries: emptied({ note: "" }),
     timesheet_weeks: emptied({ return_reason: null }),
+    timer_runs: deleted,
     time_trackers: KEPT,
     tracker_pulls: { leaves: ["refusal"] },
     tracked_times: {

@@ -28,6 +28,6 @@ export async function chooseAreas(context: MemberContext, chosen: Area[]): Promi
       after: areas.includes(area),
     })),
   });
-  await announceWorkplaceChange(db, organisation.id);
+  await announceWorkplaceChange(db, [organisation.id]);
   return true;
 }

@@ -24,5 +24,5 @@ export async function saveOrganisation(context: MemberContext, input: Organisati
   await db.updateTable("organisations").set(organisation).execute();
   await db.updateTable("organisationFlags").set({ mealVouchersEnabled, smartWorkingEnabled }).execute();
   await auditSetting(context, { noun: NOUNS.organisation, labels: ORGANISATION_LABELS }, before, input);
-  await announceWorkplaceChange(db, context.organisation.id);
+  await announceWorkplaceChange(db, [context.organisation.id]);
 }

@@ -11,10 +11,10 @@ import { batchesOf } from "../../database/batches.ts";
 import type { Db } from "../../database/database.ts";
 import { defineImport, type RefuseRow } from "../../imports/define-import.ts";
 import { refuseRepeats } from "../../imports/refuse-repeats.ts";
-import { followNewLeads } from "../approvals/routing/follow-new-leads.ts";
 import { changesOf } from "../organisation/audit/audit.ts";
 import { auditImport, isTouched, previewItem } from "../organisation/audit/imported-record.ts";
 import { loadNamedList } from "../organisation/named-list.ts";
+import { applyNewLeads } from "./apply-new-leads.ts";
 import { detailsAfter, loadEmployees, NO_DETAILS } from "./imported-details.ts";
 import { describeProject, PROJECT_LABELS, THE_PROJECT } from "./labels.ts";
 import { selectWholeProjects, type Project } from "./project-queries.ts";
@@ -73,11 +73,7 @@ export const projectsImport = defineImport({
         await customers.addMissing();
         for (const batch of batchesOf(touched.map(({ after }) => after))) await writeProjects(db, batch);
         await auditImport(context, { topic: "settings", noun: THE_PROJECT }, touched);
-        const withNewLead = touched.filter(({ before, after }) => before && before.leadId !== after.leadId);
-        await followNewLeads(
-          context,
-          withNewLead.map(({ after }) => after.id),
-        );
+        await applyNewLeads(context, touched);
       },
     };
   },

@@ -7,8 +7,8 @@ import { lockOrganisation } from "../../context/lock-organisation.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf, refuseBreachOf } from "../../database/sql.ts";
-import { followNewLeads } from "../approvals/routing/follow-new-leads.ts";
 import { auditSetting } from "../organisation/audit/audit.ts";
+import { applyNewLeads, hasNewLead } from "./apply-new-leads.ts";
 import { describeProject, PROJECT_LABELS, THE_PROJECT } from "./labels.ts";
 import { loadProject } from "./project-queries.ts";
 import { writeMembers, writeTasks } from "./write-members-and-tasks.ts";
@@ -38,13 +38,17 @@ export async function saveProject(context: MemberContext, input: ProjectInput): 
   if (tasks) await writeTasks(db, [{ id, tasks: tasksAfter(before?.tasks ?? [], tasks, randomUUID) }]);
 
   const after = await loadProject(context, id);
+  // A lead approves hours, and no key may choose who does that.
+  if (context.caller.kind === "key" && hasNewLead({ before, after })) {
+    throw new Refusal("PROJECT_LEAD_BY_KEY", { field: "leadId" });
+  }
   await auditSetting(
     context,
     { noun: THE_PROJECT, labels: PROJECT_LABELS },
     before && describeProject(before, organisation.currency),
     describeProject(after, organisation.currency),
   );
-  if (before && before.leadId !== after.leadId) await followNewLeads(context, [id]);
+  await applyNewLeads(context, [{ before, after }]);
   return id;
 }
 

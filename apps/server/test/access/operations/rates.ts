@@ -1,3 +1,4 @@
+import { changeProject } from "@hr/testing/projects";
 import {
   aBillingRate,
   aCostRate,
@@ -8,7 +9,6 @@ import {
   SAVE_COST_RATE,
 } from "@hr/testing/rates";
 import { aBilledTaxi } from "@hr/testing/recharge";
-import { setLeadAndBudget } from "../../lead-and-budget.ts";
 import { ANY_EMPLOYEE, ANY_HR_OR_FINANCE, only, withFinance } from "../answers.ts";
 
 const OUR_HR_AND_FINANCE = only("hr", "finance");
@@ -25,9 +25,9 @@ async function costRate({ hr, employee }) {
   return { id, input: { id, memberId: employee.id, ...CORRECTION } };
 }
 
-async function ledByOwner(company, server) {
+async function ledByOwner(company) {
   const { projectId } = await apolloForGlobex(company.hr);
-  await setLeadAndBudget({ server, company }, projectId, { leadId: company.employee.id });
+  await changeProject(company.hr, projectId, { leadId: company.employee.id });
   return { id: projectId };
 }
 

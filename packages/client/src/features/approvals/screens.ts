@@ -28,7 +28,8 @@ export const approvalsScreens = {
     menu: {
       group: "account",
       icon: Workflow,
-      isOffered: (member) => can(member, "team.lead") && !can(member, "organisation.manage"),
+      isOffered: (member, flags) =>
+        (can(member, "team.lead") || flags.leadsProjects) && !can(member, "organisation.manage"),
     },
   }),
   teamWorkflow: defineScreen({

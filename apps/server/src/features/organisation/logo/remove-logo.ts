@@ -10,6 +10,6 @@ export async function removeLogo(context: MemberContext): Promise<boolean> {
   const removed = await db.deleteFrom("logos").returning("id").executeTakeFirst();
   if (!removed) return false;
   await recordAudit(context, { topic: "settings", summary: { en: "Removed the logo", it: "Ha rimosso il logo" } });
-  await announceWorkplaceChange(db, organisation.id);
+  await announceWorkplaceChange(db, [organisation.id]);
   return true;
 }

@@ -26,6 +26,6 @@ export async function storeLogo(context: MemberContext, picture: LogoPicture): P
     .onConflict((conflict) => conflict.column("orgId").doUpdateSet(logo))
     .execute();
   await recordAudit(context, { topic: "settings", summary: { en: "Set the logo", it: "Ha impostato il logo" } });
-  await announceWorkplaceChange(db, organisation.id);
+  await announceWorkplaceChange(db, [organisation.id]);
   return logo.id;
 }

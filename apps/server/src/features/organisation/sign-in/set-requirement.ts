@@ -54,5 +54,5 @@ export async function saveRequirement(
     summary: { en: "Changed how people sign in", it: "Ha modificato le regole di accesso" },
     changes: [{ label, before: !required, after: required }],
   });
-  await announceWorkplaceChange(context.db, changed.id);
+  await announceWorkplaceChange(context.db, [changed.id]);
 }

@@ -41,7 +41,7 @@ export async function saveBillingRate(context: MemberContext, input: BillingRate
     changes: changesOf(LABELS, before && audited(before, organisation.currency), audited(after, organisation.currency)),
   });
   await announceChange(db, [organisation.id]);
-  if (isFirst) await announceWorkplaceChange(db, organisation.id);
+  if (isFirst) await announceWorkplaceChange(db, [organisation.id]);
   return saved.id;
 }
 
@@ -60,7 +60,7 @@ export async function deleteBillingRate(context: MemberContext, id: string): Pro
     changes: changesOf(LABELS, audited(rate, organisation.currency), { name: null, perHour: null, validFrom: null }),
   });
   await announceChange(db, [organisation.id]);
-  if (!(await usesBillingRates(db))) await announceWorkplaceChange(db, organisation.id);
+  if (!(await usesBillingRates(db))) await announceWorkplaceChange(db, [organisation.id]);
   return id;
 }
 

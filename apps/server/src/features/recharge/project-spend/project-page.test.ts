@@ -1,11 +1,11 @@
 import { aProject } from "@hr/testing/organisation";
+import { changeProject } from "@hr/testing/projects";
 import { aBillingRate, aCostRate, apolloForGlobex, approvedHours, projectSpend } from "@hr/testing/rates";
 import { BILL_STATEMENT, TAXI } from "@hr/testing/recharge";
 import { amend, approvedExpenses } from "@hr/testing/reimbursements";
 import { aTimeEntry } from "@hr/testing/timesheets";
 import { expect } from "vitest";
 import { test as base } from "../../../../test/fixtures.ts";
-import { setLeadAndBudget } from "../../../../test/lead-and-budget.ts";
 
 const SPEND = "spend { unit spent budget }";
 const COSTS = "costs { hoursCost uncostedNames expenses margin }";
@@ -21,8 +21,8 @@ const test = base.extend({
   },
 });
 
-test("every logged hour spends a budget in hours", async ({ server, company, apollo: { projectId } }) => {
-  await setLeadAndBudget({ server, company }, projectId, { budgetMinutes: 600 });
+test("every logged hour spends a budget in hours", async ({ company, apollo: { projectId } }) => {
+  await changeProject(company.hr, projectId, { budgetMinutes: 600 });
 
   const page = await projectSpend(company.hr, projectId, `${SPEND} history { totals { spent } }`);
 
@@ -32,12 +32,8 @@ test("every logged hour spends a budget in hours", async ({ server, company, apo
   });
 });
 
-test("billable hours and rechargeable expenses spend a budget in money", async ({
-  server,
-  company,
-  apollo: { projectId },
-}) => {
-  await setLeadAndBudget({ server, company }, projectId, { budgetAmount: 1000_00 });
+test("billable hours and rechargeable expenses spend a budget in money", async ({ company, apollo: { projectId } }) => {
+  await changeProject(company.hr, projectId, { budgetAmount: 1000_00 });
   await aBillingRate(company.hr, { projectId });
 
   const page = await projectSpend(company.hr, projectId, SPEND);
@@ -124,9 +120,9 @@ test("the margin waits for whoever lacks a cost rate", async ({ company: { hr, e
   expect(costs).toMatchObject({ uncostedNames: ["Carlo Colleague"], margin: null });
 });
 
-test("the lead sees what is charged, and no costs", async ({ server, company, apollo: { projectId } }) => {
+test("the lead sees what is charged, and no costs", async ({ company, apollo: { projectId } }) => {
   const { hr, employee, colleague } = company;
-  await setLeadAndBudget({ server, company }, projectId, { leadId: colleague.id });
+  await changeProject(company.hr, projectId, { leadId: colleague.id });
   await aBillingRate(hr, { projectId });
   await aCostRate(hr, { memberId: employee.id });
 
@@ -135,10 +131,10 @@ test("the lead sees what is charged, and no costs", async ({ server, company, ap
   expect(page).toEqual({ charges: { hoursAmount: 190_00 }, costs: null });
 });
 
-test("a lead is offered only their own projects", async ({ server, company }) => {
+test("a lead is offered only their own projects", async ({ company }) => {
   const { hr, employee } = company;
   await aProject(hr, { code: "ZEU", name: "Zeus" });
-  await setLeadAndBudget({ server, company }, await aProject(hr), { leadId: employee.id });
+  await changeProject(company.hr, await aProject(hr), { leadId: employee.id });
 
   const { workplace } = await employee.send("{ viewer { workplace { flags { leadsProjects } } } }");
 

@@ -1,9 +1,9 @@
 import { noticesOf } from "@hr/testing/notifications";
+import { changeProject } from "@hr/testing/projects";
 import { aBillingRate, apolloForGlobex } from "@hr/testing/rates";
 import { aTimeEntry } from "@hr/testing/timesheets";
 import { expect } from "vitest";
 import { test as base } from "../../../../test/fixtures.ts";
-import { setLeadAndBudget } from "../../../../test/lead-and-budget.ts";
 import { watchProjectBudgetsJob } from "./watch-budgets.ts";
 
 const AT_80 = "The project Apollo has reached 80% of its budget";
@@ -13,7 +13,7 @@ const test = base.extend({
   /** Carlo leads it, with a budget of five hours. */
   async apollo({ server, company }, provide) {
     const { projectId } = await apolloForGlobex(company.hr);
-    const change = (changes) => setLeadAndBudget({ server, company }, projectId, changes);
+    const change = (changes) => changeProject(company.hr, projectId, changes);
     await change({ leadId: company.colleague.id, budgetMinutes: 300 });
     await provide({
       projectId,
