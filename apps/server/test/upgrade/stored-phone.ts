@@ -33,9 +33,9 @@ async function storedPhone(server) {
     withLock: namedLocks(),
     files: {
       has: async (file) => existsSync(keptFile(file)),
-      async upload(file, url) {
+      upload(file, url) {
         const headers = { "content-type": "application/octet-stream" };
-        return (await request(url, { method: "PUT", headers, body: readFileSync(keptFile(file)) })).status;
+        return request(url, { method: "PUT", headers, body: readFileSync(keptFile(file)) });
       },
     },
   };

@@ -27,6 +27,7 @@ export const operations = {
     document: "{ viewer { memberships { memberId } workplace { organisation { id } } } }",
   },
   changes: { answers: ANY_MEMBER, document: "subscription { changes }" },
+  changesByTopic: { answers: ANY_MEMBER, document: "subscription { changesByTopic { topics } }" },
   createUpload: { answers: withFinance(ANY_EMPLOYEE), document: "mutation { createUpload { link } }" },
   sendCode: { answers: ANYONE, document: SEND_CODE, arrange: () => ({ email: `${randomUUID()}@example.com` }) },
   signInWithCode: {
