@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 import { defaultFieldResolver, type GraphQLObjectType, type GraphQLResolveInfo, type GraphQLSchema } from "graphql";
-import { noteOperation } from "../metrics/requests.ts";
 import { admitKey } from "../context/api-key.ts";
+import { noteOperation } from "../metrics/requests.ts";
 import { keyTokenOf, type ApiRequest } from "./request.ts";
 
 const KEY_HEADER = "idempotency-key";
@@ -29,7 +29,7 @@ function wrapFields(
     const { resolve = defaultFieldResolver } = field;
     field.resolve = (root, args, request: ApiRequest, info) => {
       noteOperation(request.http, field.name);
-const run = (given: ApiRequest): unknown => resolve(root, wellFormed(args), prepare(given, info), info);
+      const run = (given: ApiRequest): unknown => resolve(root, wellFormed(args), prepare(given, info), info);
       const token = keyTokenOf(request);
       if (!token) return run(request);
       return admitKey(request.runtime, token, info.fieldName).then((key) => run({ ...request, key }));
