@@ -53,6 +53,8 @@ function watchOpenRequests(page) {
     if (request.url().endsWith("/graphql")) open.add(request);
   });
   page.on("requestfinished", (request) => open.delete(request));
+  // The app calls off the loads of a screen that has closed.
+  page.on("requestfailed", (request) => open.delete(request));
   return open;
 }
 
