@@ -8,7 +8,9 @@ const MAX_STATEMENTS = 1000;
 const names = new Map<string, string>();
 
 function statementName(text: string, parameterCount: number): string | undefined {
-  const worthKeeping = parameterCount > 0 && parameterCount <= MAX_PARAMETERS && names.size < MAX_STATEMENTS;
+  // Other text without parameters may be a migration, which has many statements.
+  const isOneStatement = parameterCount > 0 || text.startsWith('select "');
+  const worthKeeping = isOneStatement &&  parameterCount <= MAX_PARAMETERS && names.size < MAX_STATEMENTS;
   if (worthKeeping && !names.has(text)) names.set(text, `statement_${names.size}`);
   return names.get(text);
 }
