@@ -10,7 +10,7 @@ const names = new Map<string, string>();
 function statementName(text: string, parameterCount: number): string | undefined {
   // Other text without parameters may be a migration, which has many statements.
   const isOneStatement = parameterCount > 0 || text.startsWith('select "');
-  const worthKeeping = isOneStatement &&  parameterCount <= MAX_PARAMETERS && names.size < MAX_STATEMENTS;
+  const worthKeeping = isOneStatement && parameterCount <= MAX_PARAMETERS && names.size < MAX_STATEMENTS;
   if (worthKeeping && !names.has(text)) names.set(text, `statement_${names.size}`);
   return names.get(text);
 }

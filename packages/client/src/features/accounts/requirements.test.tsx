@@ -32,7 +32,7 @@ async function requireSingleSignOn(company) {
   await switchOn("Require single sign-on");
   await press("Require it");
   // The requirement is in force once it refuses a session that was opened with a code.
-  await waitFor(() => expect(company.manager.send("{ emailTopics }")).rejects.toThrow());
+  await waitFor(() => expect(company.manager.send("{ emailTopics }")).rejects.toThrow("SESSION_LAPSED"));
 }
 
 test("a queued punch arrives once the newly required second factor is set up through its link", async () => {

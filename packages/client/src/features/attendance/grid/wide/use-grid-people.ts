@@ -17,6 +17,8 @@ function usePageOptions(view: GridView) {
         api.load(MONTH_GRID, { view, page: { offset: page * ROWS_OF_A_PAGE, limit: ROWS_OF_A_PAGE } }, signal),
       meta: { topics: DAY_TOPICS },
       gcTime: KEEP.briefly,
+      // The count has just loaded the first page.
+      refetchOnMount: (query) => query.getObserversCount() <= 1,
     });
 }
 
