@@ -22,36 +22,36 @@ async function queueTenWrites(app, date: string) {
   await punch(app, "out", date, "17:00");
 }
 
-test(
-  "10,000 writes are stored once and in order, through dropped replies, killed servers and cut connections",
-  { timeout: 600_000 },
-  async ({ database, installation, company }) => {
-    const servers = await Promise.all([installation.startServer(), installation.startServer()]);
-    const phones = [];
-    while (phones.length < PHONES) phones.push(aSimulatedPhone(installation.url, await database.anEmployee(company)));
-    const apps = phones.map((phone) => phone.openApp());
-    for (const app of apps) app.goOnline();
-    let replies = 0;
-    installation.balancer.dropsReply = () => ++replies % DROP_ONE_REPLY_IN === 0;
+test("10,000 writes are stored once and in order, through dropped replies, killed servers and cut connections", async ({
+  database,
+  installation,
+  company,
+}) => {
+  const servers = await Promise.all([installation.startServer(), installation.startServer()]);
+  const phones = [];
+  while (phones.length < PHONES) phones.push(aSimulatedPhone(installation.url, await database.anEmployee(company)));
+  const apps = phones.map((phone) => phone.openApp());
+  for (const app of apps) app.goOnline();
+  let replies = 0;
+  installation.balancer.dropsReply = () => ++replies % DROP_ONE_REPLY_IN === 0;
 
-    const states = () => apps.flatMap((app) => app.states());
-    async function untilUnsent(count: number) {
-      await expect.poll(() => states().length <= count || states().includes("refused")).toBe(true);
-      expect(new Set(states())).not.toContain("refused");
-    }
+  const states = () => apps.flatMap((app) => app.states());
+  async function untilUnsent(count: number) {
+    await expect.poll(() => states().length <= count || states().includes("refused")).toBe(true);
+    expect(new Set(states())).not.toContain("refused");
+  }
 
-    // Faults follow the progress, not the clock, so on any machine they strike while writes are under way.
-    for (const date of DAYS) {
-      await Promise.all(apps.map((app) => queueTenWrites(app, date)));
-      await untilUnsent(1700);
-      for (const server of servers) server.databaseLine.cutConnections();
-      await untilUnsent(1400);
-      await servers.shift().kill();
-      servers.push(await installation.startServer());
-    }
-    await untilUnsent(0);
+  // Faults follow the progress, not the clock, so on any machine they strike while writes are under way.
+  for (const date of DAYS) {
+    await Promise.all(apps.map((app) => queueTenWrites(app, date)));
+    await untilUnsent(1700);
+    for (const server of servers) server.databaseLine.cutConnections();
+    await untilUnsent(1400);
+    await servers.shift().kill();
+    servers.push(await installation.startServer());
+  }
+  await untilUnsent(0);
 
-    expect(phones.flatMap((phone) => phone.acknowledged())).toHaveLength(10_000);
-    for (const phone of phones) await expectAllStored({ database, installation }, phone);
-  },
-);
+  expect(phones.flatMap((phone) => phone.acknowledged())).toHaveLength(10_000);
+  for (const phone of phones) await expectAllStored({ database, installation }, phone);
+});

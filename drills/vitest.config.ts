@@ -18,8 +18,8 @@ export default defineConfig({
     maxWorkers: 1,
     isolate: false,
     // These only bound a drill that has failed. One that passes waits for events, not for time.
-    testTimeout: 180_000,
-    hookTimeout: 180_000,
+    testTimeout: 600_000,
+    hookTimeout: 600_000,
     expect: { poll: { timeout: 120_000, interval: 50 } },
   },
 });
