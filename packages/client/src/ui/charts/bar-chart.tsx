@@ -10,8 +10,13 @@ import { extentOf, piecesOf, useSeriesColours, type ChartProps } from "./chart.t
 
 const THICKNESS = 12;
 
+interface Props extends ChartProps {
+  /** The figure beside a bar. By default it is the sum of the bar's values. */
+  figureOf?: (values: number[]) => number;
+}
+
 /** Horizontal bars, for a few named things. A name stands above its bar, so a long one fits a phone. */
-export function BarChart(chart: ChartProps): ReactNode {
+export function BarChart({ figureOf, ...chart }: Props): ReactNode {
   const { surface } = useColours();
   const colours = useSeriesColours(chart.series);
   return (
@@ -27,7 +32,7 @@ export function BarChart(chart: ChartProps): ReactNode {
                 </Text>
               </Stack>
               <Text variant="small" colour="muted">
-                {chart.format(sumOf(bar.values, Number))}
+                {chart.format(figureOf?.(bar.values) ?? sumOf(bar.values, Number))}
               </Text>
             </Inline>
             <Svg width={width} height={THICKNESS}>

@@ -31,6 +31,8 @@ export function Summary({ query, report, total, onOpenRecords }: Props): ReactNo
   const format = useFigureFormat(query.type);
   const { overTime, ...data } = chartOf(query, report, locale);
   const chart = { ...data, title: t("chartTitle", { type: t(query.type) }), format: format.main };
+  // Such a bar is as long as the available hours, but it is read for the billable ones.
+  const figureOf = query.type === "utilisation" && !query.thenBy ? billableOf : undefined;
 
   return (
     <Section padded>
@@ -47,9 +49,13 @@ export function Summary({ query, report, total, onOpenRecords }: Props): ReactNo
         </Inline>
         <Comparison query={query} total={total} />
       </Stack>
-      {overTime ? <ColumnChart {...chart} unit={format.mainUnit} /> : <BarChart {...chart} />}
+      {overTime ? <ColumnChart {...chart} unit={format.mainUnit} /> : <BarChart {...chart} figureOf={figureOf} />}
     </Section>
   );
+}
+
+function billableOf([billable = 0]: number[]): number {
+  return billable;
 }
 
 function Qualifier({ query: { type }, total }: Pick<Props, "query" | "total">): ReactNode {
