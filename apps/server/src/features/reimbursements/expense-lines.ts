@@ -16,21 +16,26 @@ export interface PaymentLine extends Booking {
   description: string;
 }
 
+// Not a join: until PostgreSQL has statistics on a new company, each joined table multiplies the query's time.
+const CATEGORY_NAME = sql<string>`(
+  select ${shownName("category")} from expense_categories as category where category.id = category_id
+)`;
+
 /** Only what a line needs. Whole expenses, with their receipts and amendments, take several times as long to read. */
 export function selectExpensesToBook(db: Db) {
   return db
     .selectFrom("expenses")
     .innerJoin("expenseReports as report", "report.id", "expenses.reportId")
-    .innerJoin("expenseCategories as category", "category.id", "expenses.categoryId")
+
     .select(["expenses.id", "expenses.memberId", "revision", "date", "merchant"])
-    .select(["category.id as categoryId", shownName("category").as("categoryName")])
+    .select(["categoryId", CATEGORY_NAME.as("categoryName")])
     .select(["projectId", "amount", "currency", "amountBase", "paidBy", "vat", "vatCountry", "documentKind"])
     .select([sql<VatLine[]>`vat_lines`.as("vatLines"), sql<SplitInput[]>`splits`.as("splits")])
     .select(
       sql<ExpenseToBook["trip"]>`(select json_build_object('abroad', abroad) from trips where id = trip_id)`.as("trip"),
     )
     .select(sql<Journey | null>`journey`.as("journey"))
-    .$narrowType<{ amount: NotNull; amountBase: NotNull }>()
+    .$narrowType<{ categoryId: NotNull; amount: NotNull; amountBase: NotNull }>()
     .orderBy("date")
     .orderBy("expenses.id");
 }

@@ -25,6 +25,11 @@ const REVISION_IS_IN_NO_RUN = sql<boolean>`not exists (
   select from payment_lines as line where (source_id, line.revision) = (expenses.id, expenses.revision)
 )`;
 
+/** The array makes PostgreSQL find the people once, and not once for each expense. */
+function isReportOf(people: People): Expression<boolean> {
+  return sql<boolean>`report.member_id = any(array${people})`;
+}
+
 async function loadLastPaid(db: Db, expenseIds: string[]): Promise<Map<string, Booking>> {
   const lines = await db
     .selectFrom("paymentLines")
@@ -39,11 +44,7 @@ async function loadLastPaid(db: Db, expenseIds: string[]): Promise<Map<string, B
 }
 
 function loadExpensesToBook(db: Db, people: People, wanted: Expression<boolean>) {
-  return selectExpensesToBook(db)
-    .where("report.memberId", "in", people)
-    .where(REVISION_IS_IN_NO_RUN)
-    .where(wanted)
-    .execute();
+  return selectExpensesToBook(db).where(isReportOf(people)).where(REVISION_IS_IN_NO_RUN).where(wanted).execute();
 }
 
 async function loadExpenseLines({ db, organisation }: OrganisationContext, people: People): Promise<PaymentLine[]> {
@@ -70,7 +71,7 @@ function loadExpenseTotals(db: Db, people: People): Promise<UnsettledAmount[]> {
     .innerJoin("expenseReports as report", "report.id", "expenses.reportId")
     .select(["report.memberId", sql.lit("expense" as const).as("kind")])
     .select(sql<number>`sum(amount_base)::bigint`.as("amount"))
-    .where("report.memberId", "in", people)
+    .where(isReportOf(people))
     .where(REVISION_IS_IN_NO_RUN)
     .where(IS_TO_PAY)
     .groupBy("report.memberId")
