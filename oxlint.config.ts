@@ -56,8 +56,17 @@ const NOT_FOR_THE_CLIENT = [
   "@hr/rules/calendar/zones",
 ];
 
+const ALL_ICONS = {
+  name: "lucide-react-native",
+  allowTypeImports: true,
+  message: "This loads every icon. Import each from lucide-react-native/icons.",
+};
+
 function forbidImports(files: string, group: string[]): OxlintOverride {
-  return { files: [files], rules: { "no-restricted-imports": ["error", { patterns: [{ group }] }] } };
+  return {
+    files: [files],
+    rules: { "no-restricted-imports": ["error", { paths: [ALL_ICONS], patterns: [{ group }] }] },
+  };
 }
 
 /** Keeps each of a parent's folders from importing those after it. */

@@ -1,4 +1,6 @@
-import { X, ZoomIn, ZoomOut } from "lucide-react-native";
+import X from "lucide-react-native/icons/x";
+import ZoomIn from "lucide-react-native/icons/zoom-in";
+import ZoomOut from "lucide-react-native/icons/zoom-out";
 import { useRef, useState, type ComponentRef, type ReactNode } from "react";
 import { Image, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

@@ -1,4 +1,4 @@
-import { ReceiptText } from "lucide-react-native";
+import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import type { SentBack } from "../../../slots.ts";

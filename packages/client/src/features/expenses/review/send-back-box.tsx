@@ -1,4 +1,5 @@
-import { Square, SquareCheck } from "lucide-react-native";
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import type { SentBack } from "../../../slots.ts";
