@@ -40,10 +40,21 @@ type CountedPunch = Punch & { id: string; state: string; pressed?: PunchKind | n
 
 /** The work days that someone has corrected, or has asked to correct. No file changes them. */
 export function correctedDatesOf(punches: StoredPunch[]): Set<CalendarDate> {
-  const touched = punches.filter((punch) =>
-    isRecorded(punch) ? punch.source === "correction" || punch.toBeVoided : punch.state !== "declined",
-  );
-  return new Set(touched.map(({ workDate }) => workDate));
+  return new Set(punches.filter(showsCorrection).map(({ workDate }) => workDate));
+}
+
+function showsCorrection({ state, source, toBeVoided }: StoredPunch): boolean {
+  switch (state) {
+    case "recorded":
+      return source === "correction" || toBeVoided;
+    case "corrected":
+      // A correction that was undone leaves the punches that it had added in this state.
+      return source !== "correction";
+    case "requested":
+      return true;
+    case "declined":
+      return false;
+  }
 }
 
 /** Decides what becomes of each of one person's punches from files, by id. Their order does not matter. */

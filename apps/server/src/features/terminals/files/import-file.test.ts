@@ -1,6 +1,7 @@
 import { refusalOf } from "@hr/testing/api-user";
 import { approve } from "@hr/testing/approvals";
 import { aCorrection, dayOf } from "@hr/testing/attendance";
+import { CORRECT_DAYS, correctedDay, UNDO_BATCH } from "@hr/testing/month-grid";
 import { changePerson, detailsOf } from "@hr/testing/people";
 import {
   attlog,
@@ -202,6 +203,26 @@ test("undoing an import leaves a corrected day as it is", async ({ server, compa
   await server.runJobs();
 
   expect(await minutesOf(company.employee)).toBe(360);
+});
+
+test("undoing an import takes out what waits on a corrected day", async ({ server, company, importPunches }) => {
+  await correctDay(server, company, ["06:00", "14:00"]);
+  const id = await importPunches(IN, OUT);
+
+  await company.hr.send(UNDO_PUNCH_IMPORT, { id });
+  await server.runJobs();
+
+  expect(await waitingPunchesOf(company.hr)).toEqual([]);
+});
+
+test("a file completes a day whose correction HR has undone", async ({ company: { hr, employee }, importPunches }) => {
+  await importPunches(IN);
+  const id = await hr.send(CORRECT_DAYS, { days: [await correctedDay(employee, DAY, ["09:00", "18:00"])] });
+  await hr.send(UNDO_BATCH, { id });
+
+  await importPunches(OUT);
+
+  expect(await minutesOf(employee)).toBe(480);
 });
 
 test("a saved layout is found by itself, and reads an earlier system's names", async ({
