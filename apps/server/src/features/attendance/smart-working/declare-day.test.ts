@@ -1,5 +1,5 @@
 import { refusalOf } from "@hr/testing/api-user";
-import { approve, waitingFor } from "@hr/testing/approvals";
+import { approve, aWorkflow, waitingFor } from "@hr/testing/approvals";
 import {
   aCorrection,
   aSmartWorkingDay,
@@ -10,6 +10,7 @@ import {
   SAVE_SMART_WORKING_ALLOWANCE,
 } from "@hr/testing/attendance";
 import { changeOrganisation } from "@hr/testing/organisation";
+import { aWorker } from "@hr/testing/people";
 import { changeStandardRules } from "@hr/testing/schedules";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
@@ -139,4 +140,26 @@ test("a correction and a declaration for one day are approved together", async (
     workedMinutes: 480,
     creditedMinutes: 0,
   });
+});
+
+function declareForWorker({ manager }, worker) {
+  return manager.send(DECLARE_SMART_WORKING, { memberId: worker.id, date: "2027-02-26" });
+}
+
+test("a manager's late declaration for someone without an address counts as their approval", async ({ company }) => {
+  expect(await declareForWorker(company, await aWorker(company))).toBe(true);
+});
+
+test("a manager's late declaration still waits for the workflow's HR step", async ({ company }) => {
+  await aWorkflow(company.hr, "attendance", [{ kind: "manager" }, { kind: "hr" }]);
+
+  expect(await declareForWorker(company, await aWorker(company))).toBe(false);
+  expect(await waitingFor(company.hr)).toHaveLength(1);
+});
+
+test("a manager's late declaration approves no correction that waits", async ({ company }) => {
+  const worker = await aWorker(company);
+  await aCorrection(company.hr, { memberId: worker.id });
+
+  expect(await refusalOf(declareForWorker(company, worker))).toMatchObject({ code: "DAY_HAS_REQUEST" });
 });

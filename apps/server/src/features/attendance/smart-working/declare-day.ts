@@ -6,6 +6,7 @@ import { plannedDay } from "@hr/rules/schedules/planned-day";
 import { contractOn } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext } from "../../../context/context.ts";
 import { loadAccess } from "../../../context/permissions.ts";
+import type { Db } from "../../../database/database.ts";
 import { translatedDate } from "../../../translated.ts";
 import { dropApproval } from "../../approvals/drop-approval.ts";
 import { recordAudit } from "../../organisation/audit/audit.ts";
@@ -33,26 +34,23 @@ export async function declareSmartWorking(context: MemberContext, input: Declara
   // Two declarations at once must not both take the last day.
   const { name, timeZone, calendar } = await lockDayToChange(context, day);
   const today = dateInZone(now, timeZone);
+  const access = await loadAccess(context, day.memberId);
   if (!declared) await dropSmartWorkingRequest(context, day);
-  const existing = await db
-    .selectFrom("smartWorkingDays")
-    .select("date")
-    .where((eb) => eb.and(day))
-    .executeTakeFirst();
-  if (declared === Boolean(existing)) return declared;
+  if (declared === (await isSmartWorking(db, day))) return declared;
 
   if (declared) {
     await checkDeclaration(context, day);
     const isLate =
       contractOn(calendar, today).lateSmartWorkingNeedsApproval && isDeclaredLate(plannedDay(calendar, date), now);
-    if (isLate && isOwn) {
+    if (isLate && (isOwn || !access.permissions.includes("attendance.manage"))) {
       await requestSmartWorking(context, day);
-      return false;
+      // A manager's request for someone without an address may be approved at once.
+      return isSmartWorking(db, day);
     }
     await dropSmartWorkingRequest(context, day);
     await db.insertInto("smartWorkingDays").values(day).execute();
   } else {
-    checkTakingBack(date, today, await loadAccess(context, day.memberId));
+    checkTakingBack(date, today, access);
     await db
       .deleteFrom("smartWorkingDays")
       .where((eb) => eb.and(day))
@@ -61,6 +59,15 @@ export async function declareSmartWorking(context: MemberContext, input: Declara
 
   if (!isOwn) await auditDeclaration(context, name, input);
   return declared;
+}
+
+async function isSmartWorking(db: Db, day: MemberDay): Promise<boolean> {
+  const declared = await db
+    .selectFrom("smartWorkingDays")
+    .select("date")
+    .where((eb) => eb.and(day))
+    .executeTakeFirst();
+  return declared !== undefined;
 }
 
 export async function checkDeclaration(context: MemberContext, { memberId, date }: MemberDay): Promise<void> {
@@ -75,9 +82,12 @@ export async function checkDeclaration(context: MemberContext, { memberId, date 
 
 /** It joins whatever already waits for that day. */
 async function requestSmartWorking(context: MemberContext, day: MemberDay): Promise<void> {
-  if ((await findWaitingRequest(context.db, day))?.smartWorking) return;
+  const waiting = await findWaitingRequest(context.db, day);
+  if (waiting?.smartWorking) return;
+  // A manager's request counts as their approval, which must not cover punches that they have not looked at.
+  if (waiting && day.memberId !== context.member.id) throw new Refusal("DAY_HAS_REQUEST");
 
-  const waiting = await replaceWaitingRequest(context, day);
+  await replaceWaitingRequest(context, day);
   await submitRequest(context, day, { cause: "smartWorking", reason: "", ...waiting, smartWorking: true });
 }
 
