@@ -56,6 +56,6 @@ export function areBothHalvesDue(day: DayFacts): boolean {
   return leaveMinutes(day) < Math.min(day.expected.morning, day.expected.afternoon);
 }
 
-export function graceMinutes({ hours, counting }: DayFacts): number {
+export function graceMinutes({ hours, counting }: PlannedDay): number {
   return hours.graceMinutes ?? counting.graceMinutes;
 }

@@ -22,6 +22,12 @@ test.for([
   },
 );
 
+test("the minutes that rounding takes off a flexible day are sickness, and not short", () => {
+  const day = workDay("09:00-11:10", { shift: { ...FLEXIBLE, roundingMinutes: 15 }, leave: sickFrom(MONDAY) });
+
+  expect(day).toMatchObject({ ordinaryMinutes: 120, leaveMinutes: 360, shortMinutes: 0 });
+});
+
 test("work in the middle of a sickness is a finding", () => {
   const day = workDay("09:00-11:00", { leave: sickFrom("2027-01-29") });
 

@@ -1,10 +1,11 @@
 import { toClockMinute } from "../../calendar/site-clock.ts";
 import { merge, type Stretch } from "../../calendar/stretches.ts";
-import { type DayFacts, graceMinutes } from "../day-facts.ts";
+import type { PlannedDay } from "../../schedules/planned-day.ts";
+import { graceMinutes } from "../day-facts.ts";
 import type { Count, ExplanationLine } from "./explanation.ts";
 
 /** Forgives a punch that is a few minutes late or early, and rounds the others. Rounding never makes one late or early. */
-export function applyGraceAndRounding(count: Count, day: DayFacts, due: Stretch[]): Count {
+export function applyGraceAndRounding(count: Count, day: PlannedDay, due: Stretch[]): Count {
   if (due.length === 0 && day.hours.roundingMinutes === 0) return count;
 
   const stretches: Stretch[] = [];
@@ -25,12 +26,12 @@ export function applyGraceAndRounding(count: Count, day: DayFacts, due: Stretch[
   };
 }
 
-function countedIn(minute: number, day: DayFacts, due: Stretch[]): number {
+function countedIn(minute: number, day: PlannedDay, due: Stretch[]): number {
   const start = due.find((interval) => interval.start >= minute - graceMinutes(day))?.start ?? Infinity;
   return Math.min(roundUp(day, minute), start);
 }
 
-function countedOut(minute: number, day: DayFacts, due: Stretch[]): number {
+function countedOut(minute: number, day: PlannedDay, due: Stretch[]): number {
   const end = due.findLast((interval) => interval.end <= minute + graceMinutes(day))?.end ?? -Infinity;
   return Math.max(roundDown(day, minute), end);
 }
@@ -43,15 +44,15 @@ function movedOut(from: number, to: number): ExplanationLine {
   return { kind: to > from ? "graceOut" : "roundedOut", from, to, minutes: to - from };
 }
 
-export function roundUp(day: DayFacts, minute: number): number {
+export function roundUp(day: PlannedDay, minute: number): number {
   return round(day, minute, Math.ceil);
 }
 
-function roundDown(day: DayFacts, minute: number): number {
+function roundDown(day: PlannedDay, minute: number): number {
   return round(day, minute, Math.floor);
 }
 
-function round(day: DayFacts, minute: number, toWhole: (steps: number) => number): number {
+function round(day: PlannedDay, minute: number, toWhole: (steps: number) => number): number {
   const step = day.hours.roundingMinutes;
   if (step === 0) return minute;
 
