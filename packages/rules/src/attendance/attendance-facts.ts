@@ -73,7 +73,7 @@ export function dayFactsOf(facts: PeriodFacts, person: PersonFacts, date: Calend
     leave: requested ? byCategory(requested) : [],
     leaveIntervals: requested ? intervalsCoveredBy(requested, planned, punches) : [],
     trip,
-    smartWorking: person.smartWorking.has(date),
+    smartWorking: planned.employed && person.smartWorking.has(date),
     tracked: date >= person.trackedFrom,
   });
 }

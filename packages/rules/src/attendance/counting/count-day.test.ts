@@ -164,6 +164,12 @@ describe("credit", () => {
     expect(workDay("", { person: atHome })).toMatchObject({ creditedMinutes: 480, completeness: "complete" });
   });
 
+  test("a day that was declared ahead is no smart working once the person has left", () => {
+    const employments = [{ hireDate: "2020-01-01", leavingDate: "2027-01-31" }];
+
+    expect(workDay("", { person: atHome, employments }).smartWorking).toBe(false);
+  });
+
   test("a contract can ask for punches in smart working", () => {
     expect(workDay("", { person: atHome, contract: { creditsSmartWorking: false } }).unexplainedMinutes).toBe(480);
   });
