@@ -1,5 +1,7 @@
 import { refusalOf } from "@hr/testing/api-user";
-import { absenceCategoryId, aLeaveRequest, daysLeft } from "@hr/testing/leave";
+import { importFile } from "@hr/testing/imports";
+import { absenceCategoryId, aLeaveRequest, daysLeft, leaveOf } from "@hr/testing/leave";
+import { changeStandardRules } from "@hr/testing/schedules";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
 
@@ -44,10 +46,18 @@ test("a new category grants nothing for earlier years", async ({ server, company
   expect(balances).toContainEqual({ categoryName: "Study", left: 5 });
 });
 
-test("a category with leave in it keeps its unit", async ({ company: { hr, employee } }) => {
-  await aLeaveRequest(employee);
+const USES = {
+  leave: ({ employee }) => aLeaveRequest(employee),
+  "an opening balance": ({ hr, employee }) =>
+    importFile(hr, "importOpeningBalances", `E-mail;Category;Opening balance\n${employee.email};FE;5`),
+  "a contract's allowance": async ({ hr }) =>
+    changeStandardRules(hr, { allowances: [{ categoryId: await absenceCategoryId(hr), allowance: 20 }] }),
+};
 
-  expect(await refusalOf(changeFerie(hr, { unit: "hours" }))).toMatchObject({
+test.for(Object.entries(USES))("a category with %s in it keeps its unit", async ([, use], { company }) => {
+  await use(company);
+
+  expect(await refusalOf(changeFerie(company.hr, { unit: "hours" }))).toMatchObject({
     code: "ABSENCE_CATEGORY_IN_USE",
     field: "unit",
   });
@@ -59,6 +69,18 @@ test("a change to calendar days recounts booked leave", async ({ company: { hr, 
   await changeFerie(hr, { countsCalendarDays: true });
 
   expect(await daysLeft(employee)).toBe(22);
+});
+
+test("in a six-day leave week, booked leave is recounted once its category keeps a balance", async ({
+  company: { hr, employee },
+}) => {
+  await changeStandardRules(hr, { sixDayLeaveWeek: true });
+  await changeFerie(hr, { deducts: false });
+  await aLeaveRequest(employee, { start: "2027-03-08", end: "2027-03-12" });
+
+  await changeFerie(hr, { deducts: true });
+
+  expect(await leaveOf(employee)).toMatchObject([{ counted: 6 }]);
 });
 
 test("an archived category cannot be asked for", async ({ company: { hr, employee } }) => {

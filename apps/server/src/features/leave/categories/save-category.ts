@@ -15,6 +15,8 @@ import { selectCategories } from "./category-queries.ts";
 // Categories are always listed whole.
 const MAX_CATEGORIES = 200;
 
+type Settings = AbsenceCategoryInput & Pick<AbsenceCategory, "kind" | "byTheHour">;
+
 export async function saveAbsenceCategory(context: MemberContext, input: AbsenceCategoryInput): Promise<string> {
   const { db, member, now, organisation } = context;
   const { id, policy, ...settings } = input;
@@ -26,7 +28,7 @@ export async function saveAbsenceCategory(context: MemberContext, input: Absence
   if (!id && categories.length >= MAX_CATEGORIES)
     throw new Refusal("TOO_MANY_ITEMS", { values: { limit: MAX_CATEGORIES } });
   const userIds = before ? await loadUserIds(db, before.id) : [];
-  if (userIds.length > 0 && input.unit !== before?.unit)
+  if (before && input.unit !== before.unit && (userIds.length > 0 || (await isInAContract(db, before.id))))
     throw new Refusal("ABSENCE_CATEGORY_IN_USE", { field: "unit" });
 
   // Its leave may lie over other leave, and both would then count.
@@ -49,18 +51,39 @@ export async function saveAbsenceCategory(context: MemberContext, input: Absence
     .catch(refuseBreachOf("hours_bank_keeps_hours", new Refusal("HOURS_BANK_KEEPS_HOURS")))
     .catch(refuseBreachOf("absence_categories_name", new Refusal("NAME_TAKEN", { field: "name" })));
 
-  const countsDifferently = row.countsCalendarDays !== before?.countsCalendarDays || row.kind !== before.kind;
-  if (countsDifferently) await recountLeave(context, userIds);
-  await auditCategory(context, before && { ...before, policy: policyIn(before.policies, year) }, { ...row, policy });
+  const former = before && { ...before, policy: policyIn(before.policies, year) };
+  const current = { ...row, policy };
+  if (former && countsDifferently(former, current)) await recountLeave(context, userIds);
+  await auditCategory(context, former, current);
   return saved.id;
 }
 
-/** Everyone who has leave, an adjustment or an allowance of their own in the category. */
+/** Whether a category keeps a balance, and how that is given, decide what a day costs in a six-day leave week. */
+function countsDifferently(before: Settings, after: Settings): boolean {
+  return (
+    before.countsCalendarDays !== after.countsCalendarDays ||
+    before.kind !== after.kind ||
+    before.deducts !== after.deducts ||
+    before.policy.accrual !== after.policy.accrual
+  );
+}
+
+async function isInAContract(db: Db, categoryId: string): Promise<boolean> {
+  const contract = await db
+    .selectFrom("contracts")
+    .select("id")
+    .where("versions", "@>", jsonb([{ allowances: [{ categoryId }] }]))
+    .executeTakeFirst();
+  return contract !== undefined;
+}
+
+/** Everyone who has leave, an opening balance, an adjustment or an allowance of their own in the category. */
 async function loadUserIds(db: Db, categoryId: string): Promise<string[]> {
   const users = await db
     .selectFrom("leaveRequests")
     .select("memberId")
     .where("categoryId", "=", categoryId)
+    .union(db.selectFrom("openingBalances").select("memberId").where("categoryId", "=", categoryId))
     .union(db.selectFrom("leaveAdjustments").select("memberId").where("categoryId", "=", categoryId))
     .union(db.selectFrom("personalAllowances").select("memberId").where("categoryId", "=", categoryId))
     .execute();
@@ -70,8 +93,6 @@ async function loadUserIds(db: Db, categoryId: string): Promise<string[]> {
 const CATEGORY = { noun: { en: "the absence category", it: "la causale di assenza" }, labels: CATEGORY_LABELS };
 
 type AuditedCategory = Record<keyof typeof CATEGORY_LABELS, AuditValue> & { name: string };
-
-type Settings = AbsenceCategoryInput & Pick<AbsenceCategory, "kind" | "byTheHour">;
 
 function inWords({ policy, ...category }: Settings): AuditedCategory {
   return {
