@@ -2,6 +2,7 @@ import { canAtSite, canForEveryone, type Rights } from "../accounts/access.ts";
 import { inForceOn } from "../calendar/dated.ts";
 import { datesOf, type CalendarDate, type Period } from "../calendar/dates.ts";
 import { employmentOn } from "../people/employment.ts";
+import { Refusal } from "../refusals/refusal.ts";
 import type { WorkCalendar } from "../schedules/work-calendar.ts";
 import type { AbsenceCategory } from "./category.ts";
 import { countLeaveDays, type CountedSpan } from "./count-days.ts";
@@ -29,6 +30,15 @@ export interface ShutdownLeave extends CountedSpan {
 
 export function mayShutDown(member: Rights, siteId: string | null): boolean {
   return siteId === null ? canForEveryone(member, "leave.manage") : canAtSite(member, "leave.manage", siteId);
+}
+
+export function canCoverShutdown({ kind }: Pick<AbsenceCategory, "kind">): boolean {
+  return kind !== "sickness";
+}
+
+export function checkShutdownCategory(category: AbsenceCategory): void {
+  if (!category.active) throw new Refusal("ABSENCE_CATEGORY_ARCHIVED", { field: "categoryId" });
+  if (!canCoverShutdown(category)) throw new Refusal("INVALID_VALUE", { field: "categoryId" });
 }
 
 /**
@@ -104,8 +114,6 @@ function fittedToSite<Leave extends BookedLeave>(
     halfEnd: leave.halfEnd && end === leave.end,
   };
 }
-
-/** Joins dates that follow one another. */
 
 function worksAt({ siteId }: PersonalShutdown, { employments, terms }: WorkCalendar, date: CalendarDate): boolean {
   return employmentOn(employments, date) !== undefined && (siteId === null || inForceOn(terms, date).siteId === siteId);

@@ -62,6 +62,15 @@ test("the same shutdown is not booked twice", async ({ company }) => {
   expect((await refusalOf(aShutdown(company))).code).toBe("SHUTDOWN_BOOKS_NOTHING");
 });
 
+test("a shutdown cannot be booked as sickness", async ({ company }) => {
+  const categoryId = await absenceCategoryId(company.hr, "malattia");
+
+  expect(await refusalOf(aShutdown(company, { categoryId }))).toMatchObject({
+    code: "INVALID_VALUE",
+    field: "categoryId",
+  });
+});
+
 test("an employee cannot cancel their part of a shutdown", async ({ company }) => {
   await aShutdown(company);
   const [{ id }] = await leaveOf(company.employee);

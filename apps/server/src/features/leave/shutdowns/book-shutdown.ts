@@ -5,7 +5,13 @@ import { checkSpan } from "@hr/rules/leave/check-request";
 import type { ShutdownInput } from "@hr/rules/leave/inputs";
 import { shortfallOf } from "@hr/rules/leave/overdraft";
 import { holdsItsTime } from "@hr/rules/leave/recount";
-import { leaveToBook, MAX_SHUTDOWN_DAYS, mayShutDown, type PersonalShutdown } from "@hr/rules/leave/shutdown";
+import {
+  checkShutdownCategory,
+  leaveToBook,
+  MAX_SHUTDOWN_DAYS,
+  mayShutDown,
+  type PersonalShutdown,
+} from "@hr/rules/leave/shutdown";
 import { checkLength, wholeDays } from "@hr/rules/leave/span";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { sql } from "kysely";
@@ -41,6 +47,7 @@ export async function bookShutdown(context: MemberContext, input: ShutdownInput)
   const place = await loadPlace(context, input.siteId);
   const category = await loadCategory(db, input.categoryId);
   const today = dateInZone(now, place.timeZone);
+  checkShutdownCategory(category);
   checkLength(input, MAX_SHUTDOWN_DAYS);
   checkSpan(wholeDays(input), category, today);
 

@@ -1,5 +1,6 @@
 import { datesOf } from "@hr/rules/calendar/dates";
 import type { InclusionInput } from "@hr/rules/leave/inputs";
+import { checkShutdownCategory } from "@hr/rules/leave/shutdown";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermissionFor } from "../../../context/permissions.ts";
@@ -18,7 +19,7 @@ export async function includeInShutdown(context: MemberContext, input: Inclusion
   const shutdown = await lockShutdown(db, shutdownId);
   const account = await lockAccount(context, input);
   if (shutdown.cancelled) throw new Refusal("LEAVE_STATUS_CHANGED");
-  if (!account.category.active) throw new Refusal("ABSENCE_CATEGORY_ARCHIVED", { field: "categoryId" });
+  checkShutdownCategory(account.category);
   if (!(await isLeftOut(db, input))) return shutdownId;
 
   await saveExceptions(db, input, [memberId]);

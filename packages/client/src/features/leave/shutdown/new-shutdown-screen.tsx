@@ -47,8 +47,9 @@ function ShutdownForm({ categories }: { categories: Category[] }): ReactNode {
   const mayCloseAll = mayShutDown(useWorkplace().member, null);
   const bookShutdown = useApiMutation(BOOK_SHUTDOWN);
   const [incomplete, setIncomplete] = useState<Outcome | null>(null);
+  const options = categoryOptions(categories);
   const form = useForm<Values>({
-    initial: { siteId: null, categoryId: categories[0]?.id ?? "", start: "", end: "", note: "", allowOverdraft: true },
+    initial: { siteId: null, categoryId: options[0]?.value ?? "", start: "", end: "", note: "", allowOverdraft: true },
     async save(values) {
       if (!values.siteId && !mayCloseAll) throw new Refusal("REQUIRED", { field: "siteId" });
       const { outcome } = await bookShutdown({
@@ -59,7 +60,6 @@ function ShutdownForm({ categories }: { categories: Category[] }): ReactNode {
       return navigator.back();
     },
   });
-  const options = categoryOptions(categories);
 
   return (
     <FormScreen form={form} action={t("book")}>
