@@ -25,8 +25,8 @@ export async function adjustLeaveBalance(context: MemberContext, input: Adjustme
     topic: "corrections",
     memberId: account.memberId,
     summary: {
-      en: `Adjusted the balance of ${account.memberName} in ${account.category.name}`,
-      it: `Ha rettificato il saldo ${account.category.name} di ${account.memberName}`,
+      en: `Adjusted the balance of ${account.memberName} in ${account.category.names.en}`,
+      it: `Ha rettificato il saldo ${account.category.names.it} di ${account.memberName}`,
     },
     changes: [
       {

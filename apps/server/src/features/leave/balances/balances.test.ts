@@ -11,7 +11,8 @@ import {
   ledgerOf,
   setAllowance,
 } from "@hr/testing/leave";
-import { aPattern, changeTerms } from "@hr/testing/people";
+import { auditOf } from "@hr/testing/organisation";
+import { aPattern, changePerson, changeTerms } from "@hr/testing/people";
 import { changeStandardRules } from "@hr/testing/schedules";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
@@ -34,6 +35,16 @@ test("an adjustment is a line of the ledger, with its reason", async ({ company:
 
   const { lines } = await ledgerOf(employee);
   expect(lines.at(-1)).toEqual({ kind: "adjustment", date: "2027-03-01", amount: -1.5, reason: "Paid out" });
+});
+
+test("the audit log names an adjusted category in its reader's language", async ({ company: { hr, employee } }) => {
+  await adjust(hr, employee, "2027-03-01");
+
+  await changePerson(hr, hr, { language: "it" });
+
+  expect(await auditOf(hr, "rettificato")).toMatchObject([
+    { summary: "Ha rettificato il saldo Ferie di Emma Employee" },
+  ]);
 });
 
 test("an adjustment from before the ledger starts is refused", async ({ company: { hr, employee } }) => {

@@ -32,8 +32,8 @@ export async function setLeaveAllowance(context: MemberContext, input: PersonalA
     topic: "people",
     memberId: account.memberId,
     summary: {
-      en: `Set the allowance of ${memberName} in ${category.name}, from ${year}`,
-      it: `Ha impostato la spettanza ${category.name} di ${memberName}, dal ${year}`,
+      en: `Set the allowance of ${memberName} in ${category.names.en}, from ${year}`,
+      it: `Ha impostato la spettanza ${category.names.it} di ${memberName}, dal ${year}`,
     },
     changes: [
       {
