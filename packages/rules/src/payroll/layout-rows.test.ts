@@ -88,6 +88,14 @@ test("a layout needs only the details that it writes", () => {
   expect(gapsFor(layout, { payrollNumber: null, codiceFiscale: null })).toEqual(["Codice fiscale"]);
 });
 
+test("hours without a pay code are a gap, also for a layout that only describes them", () => {
+  const month = aMonth({ keys: ["study"], lines: [{ date: "2027-03-01", key: "study", minutes: 480 }] });
+  month.header.codes = payCodesOf(BUILT_IN_ITEMS, [{ id: "study", name: { en: "Study leave" }, payCode: "" }]);
+  const layout = { ...STARTING_LAYOUT, columns: [column("name"), column("description"), column("hours")] };
+
+  expect(gapsOf(month, { format: "ownLayout", layout })).toMatchObject([{ what: { en: "Pay code: Study leave" } }]);
+});
+
 test("a layout that does not say whose hours they are is refused", () => {
   const columns = STARTING_LAYOUT.columns.slice(1);
 

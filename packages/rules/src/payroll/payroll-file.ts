@@ -35,7 +35,8 @@ export function needsOf({ format, layout }: PayrollFile): FileNeeds {
     const rooms = layout.columns.map((column) =>
       layout.kind === "fixedWidth" ? column : { ...column, ...ANY_LENGTH },
     );
-    return { rooms, holds: (item) => hasColumnFor(layout, item) };
+    // Rows are added up by pay code, so time without one would be lost even where no column shows the code.
+    return { rooms: [...rooms, { field: "payCode", ...ANY_LENGTH }], holds: (item) => hasColumnFor(layout, item) };
   }
   if (format === "centroPaghe") {
     return { rooms: Object.values(CENTRO_PAGHE_ROOMS), holds: (item) => !isCountedInDays(item) };
