@@ -8,6 +8,7 @@ import { payCodeOf, type PayLine } from "@hr/rules/payroll/pay-lines";
 import { CENTRO_PAGHE_ROOMS as ROOMS } from "@hr/rules/payroll/payroll-file";
 import type { Certificate, MonthHeader } from "@hr/rules/payroll/payroll-month";
 import { PAYROLL_WORDS } from "@hr/rules/payroll/words";
+import type { PayItem } from "@hr/rules/schedules/pay-items";
 import { sumOf } from "@hr/rules/sum";
 import { fileNameOf } from "../../../exports/file-name.ts";
 
@@ -53,7 +54,7 @@ function writeRecord(fields: Fields): string {
 }
 
 function recordsOf({ lines, days, certificates }: PersonWithDays, { codes }: MonthHeader): Fields[] {
-  const timed = lines.filter((line) => !isCountedInDays(payCodeOf(line, codes).item));
+  const timed = lines.filter((line) => isCodedTime(payCodeOf(line, codes)));
   if (timed.length === 0) return [];
 
   const ordinary = timed.filter((line) => isOrdinary(payCodeOf(line, codes).item));
@@ -71,6 +72,11 @@ function recordsOf({ lines, days, certificates }: PersonWithDays, { codes }: Mon
     ...totals.map(totalRecord),
     ...certificates.map(certificateRecord),
   ];
+}
+
+/** A total record has a field for a count of days, but its number of decimals is not known, so none is written. */
+function isCodedTime({ item, code }: PayItem): boolean {
+  return code !== "" && !isCountedInDays(item);
 }
 
 /** What one record has no room for goes into another of the same date, which repeats none of its hours. */

@@ -130,6 +130,16 @@ test("a fifth pair of punches goes into a second record, which repeats no hours"
   expect(bytes.toString().split("\r\n")[1].slice(37, 96)).toBe(`2027030112001230${"0".repeat(34)}    00000`);
 });
 
+test("someone whose only time is not decided has no record in the Centro Paghe file", async ({ server, company }) => {
+  await employWithCodes(company, "2027-03-01", "2027-03-01");
+  await aWorkDay(server, company.colleague, "2027-03-02");
+
+  const { bytes } = await monthFile(server, company.consultant, { format: "centroPaghe" });
+
+  const records = bytes.toString().split("\r\n").slice(0, -1);
+  expect(new Set(records.map((record) => record.slice(10, 14)))).toEqual(new Set(["0042"]));
+});
+
 test("no Centro Paghe file is made with a code that it would cut short", async ({ server, company }) => {
   await employWithCodes(company, "2027-03-01", "2027-03-01");
   await changePayCodes(company.hr, { companyCode: "ACME", unexplained: "ASSING" });
