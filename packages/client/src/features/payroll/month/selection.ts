@@ -5,8 +5,6 @@ import { useFormat } from "../../../text/use-format.ts";
 import { usePayrollText } from "../text.ts";
 import { usePayrollMonth } from "../use-payroll-month.ts";
 
-/** A selection as it travels in a screen's address. */
-
 export function selectionOf({ month, version, siteId }: SelectionParams): MonthSelection {
   return { month, version: version ? Number(version) : null, siteId };
 }
