@@ -34,6 +34,12 @@ test("on a break, the voucher needs the time that is left", () => {
   });
 });
 
+test("a smart-working day has no voucher to wait for", () => {
+  const day = aDay({ smartWorking: true, punches: punchesAt("09:00") });
+
+  expect(runningDay(day, presentAt("2027-02-01T10:00")).voucher).toEqual({ state: "smartWorking" });
+});
+
 test("no time runs on top of the credit of someone exempt who has clocked in", () => {
   const day = aDay({ exemptFromClocking: true, punches: punchesAt("09:00") });
 

@@ -46,7 +46,7 @@ test("a forgotten Out leaves its day to be corrected, and the next day whole", a
 
   await somePunches(employee, ["2027-02-02T08:55:00+01:00", "2027-02-02T17:00:00+01:00"], START);
 
-  expect(await employee.send("{ clock { datesToMend } }")).toEqual({ datesToMend: ["2027-02-01"] });
+  expect(await employee.send("{ clock { datesToCorrect } }")).toEqual({ datesToCorrect: ["2027-02-01"] });
   expect((await dayOf(employee, "2027-02-02")).workedMinutes).toBe(485);
 });
 

@@ -64,11 +64,11 @@ test("the team's month adds up each person's days", async ({ server, company: { 
 
   const { items } = await manager.send(`{
     teamAttendance(month: "2027-03", search: "Emma") {
-      items { totals { dueMinutes workedMinutes overtimeMinutes vouchers daysToMend } }
+      items { totals { dueMinutes workedMinutes overtimeMinutes vouchers daysToCorrect } }
     }
   }`);
 
   expect(items).toEqual([
-    { totals: { dueMinutes: 10560, workedMinutes: 600, overtimeMinutes: 60, vouchers: 1, daysToMend: 1 } },
+    { totals: { dueMinutes: 10560, workedMinutes: 600, overtimeMinutes: 60, vouchers: 1, daysToCorrect: 1 } },
   ]);
 });
