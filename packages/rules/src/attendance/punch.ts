@@ -64,7 +64,7 @@ function dayOf({ workDate }: Punch, { days }: PunchPlan): ShiftDay | undefined {
   return days.find(({ date }) => date === workDate);
 }
 
-function needsOut(entry: Punch, plan: PunchPlan): boolean {
+export function needsOut(entry: Punch, plan: PunchPlan): boolean {
   return clocksPerDayOf(dayOf(entry, plan), entry, plan.clocksPerDay) > 1;
 }
 

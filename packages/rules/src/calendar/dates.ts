@@ -63,6 +63,15 @@ export function periodOfYear(year: number): Period {
   return { start: `${year}-01-01`, end: `${year}-12-31` };
 }
 
+/** From the earliest to the latest. Takes at least one. */
+export function periodOfDays(days: readonly { date: CalendarDate }[]): Period {
+  const dates = days.map(({ date }) => date);
+  return {
+    start: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
+    end: dates.reduce((latest, date) => (date > latest ? date : latest)),
+  };
+}
+
 export function yearsOf({ start, end }: Period): number[] {
   return Array.from({ length: yearOf(end) - yearOf(start) + 1 }, (_, index) => yearOf(start) + index);
 }

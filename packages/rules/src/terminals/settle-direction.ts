@@ -1,6 +1,6 @@
 import {
-  clocksPerDayOf,
   isOutForgotten,
+  needsOut,
   OPEN_IN_LAPSES_AFTER_MINUTES,
   PUNCH_KINDS,
   turnFault,
@@ -50,7 +50,8 @@ export function settleDirection(
   // Two wrong keys in a row rather mean that another shift was worked.
   const followsReversed = last?.pressed && last.pressed !== last.kind && last.workDate === planned?.workDate;
   if (planned && fits(planned.kind) && !followsReversed) return planned.kind;
-  return pressed === "in" && last && needsOneIn(last, plan) ? "doubleTap" : "outOfTurn";
+  // With one clock-in a day, coming through the gate again changes nothing.
+  return pressed === "in" && last && !needsOut(last, plan) ? "doubleTap" : "outOfTurn";
 }
 
 function repeats(tap: PlannedTap, last: LastPunch): boolean {
@@ -64,10 +65,4 @@ function repeats(tap: PlannedTap, last: LastPunch): boolean {
 function isClosedBy(next: PlannedTap | Tap | undefined, entry: SiteTime): boolean {
   if (!next || !mayBePair(entry, next)) return false;
   return ("kind" in next ? next.kind : (next.pressed ?? next.planned?.kind)) !== "in";
-}
-
-/** With one clock-in a day, coming through the gate again changes nothing. */
-function needsOneIn(entry: Punch, { days, clocksPerDay }: PunchPlan): boolean {
-  const day = days.find(({ date }) => date === entry.workDate);
-  return clocksPerDayOf(day, entry, clocksPerDay) === 1;
 }

@@ -12,6 +12,10 @@ export interface MemberDay {
   date: CalendarDate;
 }
 
+export function memberIdsOf(days: MemberDay[]): string[] {
+  return [...new Set(days.map(({ memberId }) => memberId))];
+}
+
 export interface NewPunch extends Punch {
   id: string;
   memberId: string;

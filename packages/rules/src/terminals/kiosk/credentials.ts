@@ -77,8 +77,6 @@ export function hashesOf(kioskId: string, credentials: Credentials): Hashes {
   };
 }
 
-/** Of two people who fit, neither gets the punch. */
-
 /** The camera takes no card number: anyone could make a QR code of a colleague's. */
 export function findByBadge<Person extends Hashes>(kiosk: KnownPeople<Person>, code: string): Person | undefined {
   const hash = hashOf(kiosk.id, "badge", plain(code));

@@ -1,23 +1,18 @@
 import type { StoredPunch } from "@hr/rules/attendance/stored-punch";
-import { withNeighbours, type Period } from "@hr/rules/calendar/dates";
+import { periodOfDays, withNeighbours } from "@hr/rules/calendar/dates";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { batchesOf } from "../../../database/batches.ts";
 import type { Db } from "../../../database/database.ts";
 import { anyOf, jsonb } from "../../../database/sql.ts";
-import type { MemberDay } from "../punches.ts";
-import { memberIdsOf, periodOf } from "./batch-records.ts";
+import { memberIdsOf, type MemberDay } from "../punches.ts";
 
 /** By member id, in order of time. */
 type PunchesOfPeople = Map<string, StoredPunch[]>;
 
-export function datesAround(days: MemberDay[]): Period {
-  return withNeighbours(periodOf(days));
-}
-
 /** The punches on and around these days, in every state. */
 export async function loadPunchesOfPeople(db: Db, days: MemberDay[]): Promise<PunchesOfPeople> {
-  const { start, end } = datesAround(days);
+  const { start, end } = withNeighbours(periodOfDays(days));
   const punches = await db
     .selectFrom("punches")
     .select(["memberId", "id", "kind", "at", "offsetMinutes", "workDate", "source", "state", "toBeVoided"])

@@ -1,6 +1,5 @@
 import type { BatchKind } from "@hr/rules/attendance/grid/batches";
-import { monthOf, type Period } from "@hr/rules/calendar/dates";
-import { periodAround } from "@hr/rules/leave/span";
+import { monthOf, periodOfDays } from "@hr/rules/calendar/dates";
 import type { MemberContext } from "../../../context/context.ts";
 import { jsonb } from "../../../database/sql.ts";
 import { announceChange } from "../../../live/announce.ts";
@@ -12,15 +11,6 @@ export interface BatchedDay<Change> extends MemberDay {
   change: Change;
 }
 
-export function memberIdsOf(days: MemberDay[]): string[] {
-  return [...new Set(days.map(({ memberId }) => memberId))];
-}
-
-/** Takes at least one. */
-export function periodOf(days: MemberDay[]): Period {
-  return periodAround(days.map(({ date }) => ({ start: date, end: date })));
-}
-
 export async function recordBatch(
   { db, member, now, organisation }: MemberContext,
   { kind, reason = "" }: { kind: BatchKind; reason?: string },
@@ -28,7 +18,7 @@ export async function recordBatch(
 ): Promise<string> {
   const { id } = await db
     .insertInto("dayBatches")
-    .values({ kind, reason, month: monthOf(periodOf(days).start), madeBy: member.id, madeAt: now })
+    .values({ kind, reason, month: monthOf(periodOfDays(days).start), madeBy: member.id, madeAt: now })
     .returning("id")
     .executeTakeFirstOrThrow();
   await db

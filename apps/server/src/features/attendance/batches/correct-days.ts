@@ -5,14 +5,15 @@ import { overlappedDate, planCorrection } from "@hr/rules/attendance/plan-correc
 import { punchTimes } from "@hr/rules/attendance/punch-times";
 import { isRecorded, isRequested, type StoredPunch } from "@hr/rules/attendance/stored-punch";
 import { inForceOn } from "@hr/rules/calendar/dated";
-import type { CalendarDate } from "@hr/rules/calendar/dates";
+import { periodOfDays, withNeighbours, type CalendarDate } from "@hr/rules/calendar/dates";
 import { namingDay } from "@hr/rules/refusals/naming-day";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
 import { reasonGiven } from "../../organisation/audit/audit.ts";
+import { memberIdsOf } from "../punches.ts";
 import { reassignWorkDays } from "../reassign-work-days.ts";
-import { datesAround, insertCorrections, loadPunchesOfPeople, savePunchStates } from "./batch-punches.ts";
-import { memberIdsOf, recordBatch, type BatchedDay } from "./batch-records.ts";
+import { insertCorrections, loadPunchesOfPeople, savePunchStates } from "./batch-punches.ts";
+import { recordBatch, type BatchedDay } from "./batch-records.ts";
 import { lockDays, type LockedDay } from "./lock-days.ts";
 import { auditDays, tellOfDays } from "./report-days.ts";
 
@@ -50,7 +51,7 @@ export async function correctDays(context: MemberContext, input: CorrectDaysInpu
     punches,
     corrected.flatMap(({ change }) => change.removedIds),
   );
-  await reassignWorkDays(db, memberIdsOf(days), datesAround(days));
+  await reassignWorkDays(db, memberIdsOf(days), withNeighbours(periodOfDays(days)));
 
   const action = { en: "Corrected the punches", it: "Ha corretto le timbrature" };
   await auditDays(context, action, corrected, ({ before, after }) => [
@@ -116,7 +117,7 @@ export async function undoCorrections(
     punches,
     undone.flatMap(({ change }) => [...change.addedIds, ...change.removedIds]),
   );
-  await reassignWorkDays(db, memberIdsOf(days), datesAround(days));
+  await reassignWorkDays(db, memberIdsOf(days), withNeighbours(periodOfDays(days)));
 
   const action = { en: "Undid the correction to the punches", it: "Ha annullato la correzione delle timbrature" };
   await auditDays(context, action, undone, ({ before, after }) => [{ label: PUNCHES, before: after, after: before }]);

@@ -2,6 +2,7 @@ import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
 import { attendanceDays } from "@hr/rules/attendance/attendance-days";
 import { allowedBatchKinds, type BatchKind, type SeenDay } from "@hr/rules/attendance/grid/batches";
 import { gridDayOf, type GridDay } from "@hr/rules/attendance/grid/grid-day";
+import { periodOfDays } from "@hr/rules/calendar/dates";
 import { namingDay } from "@hr/rules/refusals/naming-day";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
@@ -12,7 +13,7 @@ import { selectPlacements } from "../../../context/scopes.ts";
 import { anyOf } from "../../../database/sql.ts";
 import { personFacts } from "../attendance-facts.ts";
 import { loadGridFacts } from "../grid/grid-facts.ts";
-import { memberIdsOf, periodOf } from "./batch-records.ts";
+import { memberIdsOf } from "../punches.ts";
 
 export interface LockedDay extends SeenDay, Pick<GridDay, "name" | "problems"> {
   counted: AttendanceDay;
@@ -35,7 +36,7 @@ export async function lockDays<Day extends SeenDay>(
   if (allowed.length < memberIds.length) throw notAllowed();
   await lockMembers(context.db, memberIds);
 
-  const { attendance, people } = await loadGridFacts(context, allowed, periodOf(days));
+  const { attendance, people } = await loadGridFacts(context, allowed, periodOfDays(days));
   const byPerson = Map.groupBy(days, ({ memberId }) => memberId);
   return people.flatMap((person) => {
     const facts = { ...person, ...personFacts(attendance, person.id) };

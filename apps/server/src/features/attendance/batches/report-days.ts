@@ -1,11 +1,11 @@
-import { monthOf } from "@hr/rules/calendar/dates";
+import { monthOf, periodOfDays } from "@hr/rules/calendar/dates";
 import type { Translated } from "@hr/rules/language";
 import type { MemberContext } from "../../../context/context.ts";
 import { translatedDate, translatedPeriod } from "../../../translated.ts";
 import { notifyEach } from "../../notifications/notify.ts";
 import { recordAudits, type AuditChange } from "../../organisation/audit/audit.ts";
 import type { MemberDay } from "../punches.ts";
-import { periodOf, type BatchedDay } from "./batch-records.ts";
+import type { BatchedDay } from "./batch-records.ts";
 
 /** An entry for each day. The action is as in "Corrected the punches". */
 export function auditDays<Change>(
@@ -34,7 +34,7 @@ export function tellOfDays(context: MemberContext, action: Translated, days: Mem
   return notifyEach(
     context,
     [...Map.groupBy(days, ({ memberId }) => memberId)].map(([memberId, own]) => {
-      const period = periodOf(own);
+      const period = periodOfDays(own);
       const { en, it } = translatedPeriod(period);
       return {
         memberId,

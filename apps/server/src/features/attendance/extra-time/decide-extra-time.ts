@@ -8,6 +8,7 @@ import { lockMembers } from "../../../context/lock-member.ts";
 import { notAllowed, requirePermission } from "../../../context/permissions.ts";
 import { announceChange } from "../../../live/announce.ts";
 import { openHoursBank } from "../../leave/balances/hours-bank.ts";
+import { memberIdsOf } from "../punches.ts";
 import { checkBankCoversLeave } from "./banked-time.ts";
 import { countInBatches } from "./count-in-batches.ts";
 import { deciderIdsOf, loadWorkers, mayDecide, type Worker } from "./deciders.ts";
@@ -38,10 +39,6 @@ export async function decideExtraTime(context: MemberContext, decisions: DayDeci
   await tellOfDecisions(context, changes);
   await announceChange(db, [organisation.id, ...new Set(workers.flatMap(deciderIdsOf))]);
   return changes.length;
-}
-
-function memberIdsOf(decisions: DayDecision[]): string[] {
-  return [...new Set(decisions.map(({ memberId }) => memberId))];
 }
 
 /** Leaves out a decision that is already stored, and refuses one that was made on other facts than today's. */

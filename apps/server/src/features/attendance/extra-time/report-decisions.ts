@@ -1,7 +1,6 @@
 import { decidedMinutes, EXTRA_TIME_OUTCOMES, OUTCOME_NAMES } from "@hr/rules/attendance/extra-time-decision";
-import { monthOf } from "@hr/rules/calendar/dates";
+import { monthOf, periodOfDays } from "@hr/rules/calendar/dates";
 import { formatDuration } from "@hr/rules/calendar/format-dates";
-import { periodAround } from "@hr/rules/leave/span";
 import type { MemberContext } from "../../../context/context.ts";
 import { translatedDate, translatedPeriod } from "../../../translated.ts";
 import { notifyEach, type Notice } from "../../notifications/notify.ts";
@@ -46,7 +45,7 @@ export function tellOfDecisions(context: MemberContext, changes: DecisionChange[
 }
 
 function decidedNotice(changes: DecisionChange[], deciderName: string): Notice {
-  const period = periodAround(changes.map(({ date }) => ({ start: date, end: date })));
+  const period = periodOfDays(changes);
   const dates = translatedPeriod(period);
   const verb = changes.every(isTakenBack)
     ? { en: "took back the decision on your extra time", it: "ha annullato la decisione sulle tue ore in più" }

@@ -1,4 +1,4 @@
-import { periodAround } from "@hr/rules/leave/span";
+import { periodOfDays } from "@hr/rules/calendar/dates";
 import { employmentOn } from "@hr/rules/people/employment";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import { draftFor, USUAL, type RosterChange, type RosterEntry } from "@hr/rules/schedules/roster/changes";
@@ -20,7 +20,7 @@ export async function draftRoster(context: MemberContext, changes: RosterChange[
   requirePermission(member, "roster.plan");
   const memberIds = [...new Set(changes.map(({ memberId }) => memberId))];
   const names = await loadNamesToPlan(context, memberIds);
-  const period = periodAround(changes.map(({ date }) => ({ start: date, end: date })));
+  const period = periodOfDays(changes);
   checkRosterPeriod(period);
 
   // A draft must not change while it is being published.

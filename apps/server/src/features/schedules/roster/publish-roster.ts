@@ -1,5 +1,4 @@
-import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
-import { periodAround } from "@hr/rules/leave/span";
+import { periodOfDays, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
 import { plannedDay } from "@hr/rules/schedules/planned-day";
 import { USUAL, withChanges, type RosterChange } from "@hr/rules/schedules/roster/changes";
 import { DAY_NAMES } from "@hr/rules/schedules/roster/roster-days";
@@ -93,7 +92,7 @@ function dayName(calendar: WorkCalendar, date: CalendarDate): AuditValue {
 }
 
 function changedShiftsNotice(changes: RosterChange[]): Notice {
-  const period = periodAround(changes.map(({ date }) => ({ start: date, end: date })));
+  const period = periodOfDays(changes);
   const { en, it } = translatedPeriod(period);
   return {
     topic: "changes",

@@ -1,6 +1,6 @@
 import type { Punch } from "@hr/rules/attendance/punch";
 import type { StoredPunch } from "@hr/rules/attendance/stored-punch";
-import { addDays, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
+import { addDays, periodOfDays, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
 import type { WorkCalendar } from "@hr/rules/schedules/work-calendar";
 import { correctedDatesOf, settlePunches } from "@hr/rules/terminals/settle-punches";
 import type { OrganisationContext } from "../../../context/context.ts";
@@ -43,11 +43,11 @@ export async function settleDays(context: OrganisationContext, people: ChangedDa
   if (people.length === 0) return [];
 
   const memberIds = people.map(({ memberId }) => memberId);
-  const periods = people.map(({ memberId, dates }) => ({ memberId, ...periodAround(dates) }));
+  const periods = people.map(({ memberId, dates }) => ({ memberId, ...periodToRead(dates) }));
   const calendars = await loadCalendarsWithoutHolidays(
     db,
     memberIds,
-    periodAround(people.flatMap(({ dates }) => dates)),
+    periodToRead(people.flatMap(({ dates }) => dates)),
   );
   const punches = Map.groupBy(await loadPunchesIn(db, periods), ({ memberId }) => memberId);
   const rows = Map.groupBy(await loadFilePunchesIn(db, periods), ({ memberId }) => memberId);
@@ -73,9 +73,8 @@ export async function settleDays(context: OrganisationContext, people: ChangedDa
   return changedRows;
 }
 
-function periodAround(dates: CalendarDate[]): Period {
-  const start = dates.reduce((earliest, date) => (date < earliest ? date : earliest));
-  const end = dates.reduce((latest, date) => (date > latest ? date : latest));
+function periodToRead(dates: CalendarDate[]): Period {
+  const { start, end } = periodOfDays(dates.map((date) => ({ date })));
   return { start: addDays(start, -DAYS_READ), end: addDays(end, DAYS_READ) };
 }
 
