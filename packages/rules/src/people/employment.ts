@@ -30,8 +30,19 @@ export function checkLatestEmployment({ hireDate, leavingDate }: Employment, sto
   if (date && hireDate <= date) throw new Refusal("EMPLOYMENTS_OVERLAP", { field: "hireDate", values: { date } });
 }
 
-/** The list with new dates for its latest employment. */
-export function withLatest(stored: Employment[], { hireDate, leavingDate }: Employment): Employment[] {
+/** Whether a hire date lies after an employment that has begun, as when a seasonal worker returns. */
+export function startsAnother(stored: Employment[], hireDate: CalendarDate, today: CalendarDate): boolean {
+  const latest = stored.at(-1);
+  if (!latest?.leavingDate) return false;
+  return latest.hireDate <= today && latest.leavingDate < hireDate;
+}
+
+/** The list once HR has entered these dates. They correct the latest employment, unless they start another. */
+export function withDates(stored: Employment[], dates: Employment, today: CalendarDate): Employment[] {
+  return startsAnother(stored, dates.hireDate, today) ? [...stored, dates] : withLatest(stored, dates);
+}
+
+function withLatest(stored: Employment[], { hireDate, leavingDate }: Employment): Employment[] {
   return [...stored.slice(0, -1), { hireDate, leavingDate }];
 }
 

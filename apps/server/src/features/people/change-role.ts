@@ -48,7 +48,10 @@ export async function changeRole(
   await announceChange(db, [id]);
 }
 
-async function startOrEndEmployment(context: MemberContext, { id, employed, employments }: Person): Promise<void> {
+async function startOrEndEmployment(context: MemberContext, person: Person): Promise<void> {
+  const { id, employed, status } = person;
+  // Someone who was deactivated with no leaving date never started that employment.
+  const employments = person.employments.filter(({ leavingDate }) => status !== "deactivated" || leavingDate !== null);
   const change = employed ? endedToday : startedToday;
   await saveEmployments(context.db, [{ id, employments: change(employments, await loadToday(context, id)) }]);
   await context.runtime.effects.calendarChanged(context, [id]);

@@ -1,5 +1,6 @@
 import { refusalOf } from "@hr/testing/api-user";
 import { somePunches } from "@hr/testing/attendance";
+import { importFile } from "@hr/testing/imports";
 import { changePerson, changeRole, deactivate, invite, REACTIVATE } from "@hr/testing/people";
 import { expect } from "vitest";
 import { START, test } from "../../../test/fixtures.ts";
@@ -105,4 +106,40 @@ test("nobody returns before their last employment is over", async ({ company: { 
   const refusal = await refusalOf(hr.send(REACTIVATE, { id: employee.id, hireDate: "2027-03-01" }));
 
   expect(refusal).toMatchObject({ code: "EMPLOYMENTS_OVERLAP", field: "hireDate" });
+});
+
+const LAST_SEASON = { hireDate: "2026-06-01", leavingDate: "2026-09-30" };
+const NEXT_SEASON = { hireDate: "2027-06-01", leavingDate: "2027-09-30" };
+
+function importDates(hr, { name, email }, { hireDate, leavingDate }) {
+  const row = [name, email, hireDate, leavingDate].join(",");
+  return importFile(hr, "importPeople", `Name,E-mail,Hire date,Leaving date\n${row}`);
+}
+
+test.for([
+  ["edited", changePerson, NEXT_SEASON],
+  ["imported", importDates, NEXT_SEASON],
+  ["imported with no end", importDates, { ...NEXT_SEASON, leavingDate: null }],
+])("a new season's dates, %s, keep the last season", async ([, enter, dates], { company: { hr, employee } }) => {
+  await changePerson(hr, employee, LAST_SEASON);
+
+  await enter(hr, employee, dates);
+
+  expect(await employmentsOf(hr, employee)).toEqual([LAST_SEASON, dates]);
+});
+
+test("an employment that has not begun is moved as a whole", async ({ company: { hr, employee } }) => {
+  await changePerson(hr, employee, { hireDate: "2027-04-01", leavingDate: "2027-04-30" });
+
+  await changePerson(hr, employee, NEXT_SEASON);
+
+  expect(await employmentsOf(hr, employee)).toEqual([NEXT_SEASON]);
+});
+
+test("someone who never started is not employed by becoming a consultant", async ({ company: { hr, employee } }) => {
+  await hr.send("mutation ($id: Id!) { deactivatePerson(id: $id, neverStarted: true) }", { id: employee.id });
+
+  await changeRole(hr, employee, "payroll");
+
+  expect(await employmentsOf(hr, employee)).toEqual([]);
 });

@@ -1,7 +1,8 @@
 import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
-import { checkLatestEmployment, withLatest, type Employment } from "@hr/rules/people/employment";
+import { checkLatestEmployment, withDates, type Employment } from "@hr/rules/people/employment";
 import { sql, type RawBuilder } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
+import { loadToday } from "../../context/time-zone.ts";
 import { batchesOf } from "../../database/batches.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf, jsonb } from "../../database/sql.ts";
@@ -51,7 +52,7 @@ async function restoreAccessIfExtended(db: Db, people: { id: string; employments
   `.execute(db);
 }
 
-/** Gives a person's latest employment other dates. Does nothing for an outsider. */
+/** Saves the dates that HR has entered for a person's latest employment. Does nothing for an outsider. */
 export async function changeLatestEmployment(
   context: MemberContext,
   person: Employment & { id: string; employed: boolean; employments: Employment[] },
@@ -59,8 +60,9 @@ export async function changeLatestEmployment(
 ): Promise<void> {
   const { id, employed, employments, hireDate, leavingDate } = person;
   if (!employed || (dates.hireDate === hireDate && dates.leavingDate === leavingDate)) return;
-  checkLatestEmployment(dates, employments);
-  await saveEmployments(context.db, [{ id, employments: withLatest(employments, dates) }]);
+  const changed = withDates(employments, dates, await loadToday(context, id));
+  checkLatestEmployment(dates, changed);
+  await saveEmployments(context.db, [{ id, employments: changed }]);
   await context.runtime.effects.calendarChanged(context, [id]);
 }
 

@@ -55,7 +55,11 @@ export async function termsOfInput(db: Db, input: TermsInput, history: NamedTerm
 }
 
 /** The later terms with a change carried into them. Those at a site that the member does not manage stay as they are. */
-export function laterTermsAfter(member: Member, history: Terms[], change: Terms): Terms[] {
+export function laterTermsAfter<Item extends Omit<Terms, "timeZone">>(
+  member: Member,
+  history: Item[],
+  change: Item,
+): Item[] {
   const managed = history.filter(({ siteId }) => canAtSite(member, "people.manage", siteId));
   return carriedForward(history, change, ["scheduleId", "cycleStart", "pattern"]).filter(
     ({ validFrom }) => validFrom > change.validFrom && managed.some((terms) => terms.validFrom === validFrom),

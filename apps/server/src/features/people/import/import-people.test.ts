@@ -157,6 +157,19 @@ test("another site applies from today, with the same hours", async ({ company: {
   ]);
 });
 
+test("a planned change of hours does not take an imported move back", async ({
+  company: { hr, employee, siteIds },
+}) => {
+  await changeTerms(hr, employee, { validFrom: "2027-06-01", pattern: aPattern(4, 4) });
+
+  await importPeople(hr, ["Name,E-mail,Site", `${employee.name},${employee.email},Turin`]);
+
+  expect((await hr.send(TERMS, { id: employee.id })).at(-1)).toMatchObject({
+    siteId: siteIds.Turin,
+    pattern: aPattern(4, 4),
+  });
+});
+
 test("what an import changes is audited", async ({ company: { hr, employee } }) => {
   await importPeople(hr, ["Name,E-mail,Manager", `${employee.name},${employee.email},Otto Other`]);
 

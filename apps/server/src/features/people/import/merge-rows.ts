@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { Language } from "@hr/rules/language";
+import { startsAnother, withDates } from "@hr/rules/people/employment";
 import { rowIdentifier } from "@hr/rules/people/identify-row";
 import { namesFromList, NO_NAMES, withWholeName } from "@hr/rules/people/names";
 import type { PersonRow } from "@hr/rules/people/person-row";
@@ -57,8 +58,7 @@ export function mergeRows(company: Company, rows: PersonRow[], refuse: RefuseRow
       profileName: profile?.name ?? person.profileName,
       payrollNumber: numberAfter(person.payrollNumber, row.payrollNumber),
       badgeNumber: numberAfter(person.badgeNumber, row.badgeNumber),
-      hireDate: row.hireDate ?? person.hireDate,
-      leavingDate: row.leavingDate ?? person.leavingDate,
+      ...datesAfter(person, row, company.today),
     };
     byId.set(person.id, { row, before, after });
   }
@@ -97,6 +97,18 @@ function newcomer({ today, language }: Company, { name, email, role }: PersonRow
     isFallbackApprover: false,
     erasedAt: null,
   };
+}
+
+/** A new employment does not take over the leaving date of the last one. */
+function datesAfter(
+  person: Person,
+  row: PersonRow,
+  today: CalendarDate,
+): Pick<Person, "hireDate" | "leavingDate" | "employments"> {
+  const hireDate = row.hireDate ?? person.hireDate;
+  const keptLeavingDate = startsAnother(person.employments, hireDate, today) ? null : person.leavingDate;
+  const dates = { hireDate, leavingDate: row.leavingDate ?? keptLeavingDate };
+  return { ...dates, employments: withDates(person.employments, dates, today) };
 }
 
 /** Excel drops leading zeros when it opens a CSV file, and that must not rewrite a stored `00042`. */

@@ -16,10 +16,11 @@ import { orRefusal } from "@hr/rules/refusals/or-refusal";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { Schedule } from "@hr/rules/schedules/schedule";
 import { sql } from "kysely";
-import type { MemberContext } from "../../../context/context.ts";
+import type { Member, MemberContext } from "../../../context/context.ts";
 import type { RefuseRow } from "../../../imports/define-import.ts";
 import { noteNaming } from "../../../imports/note-naming.ts";
 import { changesOf, isChanged, type AuditChange, type AuditValue } from "../../organisation/audit/audit.ts";
+import { laterTermsAfter } from "../save-terms.ts";
 import { chooseSite, loadTerms, loadUsualTerms } from "../terms.ts";
 import type { Merged } from "./merge-rows.ts";
 
@@ -34,6 +35,7 @@ const LABELS = {
 };
 
 interface TermsFacts {
+  importer: Member;
   choices: TermsChoices;
   /** What a newcomer gets unless their row says otherwise. */
   usual: RowTerms;
@@ -44,6 +46,8 @@ interface TermsFacts {
 export interface TermsPlan {
   /** Null if the terms stay as they are. */
   terms: (RowTerms & { memberId: string }) | null;
+  /** Those that were already planned, with the change carried into them. */
+  laterTerms: (RowTerms & { memberId: string })[];
   termsChanges: AuditChange[];
   /** The person has a schedule, before or after. */
   hasShifts: boolean;
@@ -51,7 +55,7 @@ export interface TermsPlan {
   keepsCycleDay: boolean;
 }
 
-const NO_CHANGE: TermsPlan = { terms: null, termsChanges: [], hasShifts: false, keepsCycleDay: false };
+const NO_CHANGE: TermsPlan = { terms: null, laterTerms: [], termsChanges: [], hasShifts: false, keepsCycleDay: false };
 
 export async function loadTermsFacts(
   context: MemberContext,
@@ -61,6 +65,7 @@ export async function loadTermsFacts(
   const { db } = context;
   const versions = sql<Schedule["versions"]>`versions`.as("versions");
   return {
+    importer: context.member,
     choices: termsChoices(
       await db.selectFrom("sites").select(["id", "name", "active", "city"]).execute(),
       await db.selectFrom("schedules").select(["id", "name", "active", versions]).execute(),
@@ -101,8 +106,11 @@ export function planTerms(facts: TermsFacts, { row, after }: Merged, refuse: Ref
   const keepsCycleDay = inWords(terms).cycleDay !== inWords(listed).cycleDay;
   const changes = changesOf(LABELS, inWords(current), inWords(terms));
   if (!changes.some(isChanged)) return { ...NO_CHANGE, keepsCycleDay };
+
+  const changed = { ...terms, validFrom: date };
   return {
-    terms: { ...terms, memberId: after.id, validFrom: date },
+    terms: { ...changed, memberId: after.id },
+    laterTerms: laterTermsAfter(facts.importer, history, changed).map((later) => ({ ...later, memberId: after.id })),
     termsChanges: [...changes, { label: TERMS_FROM, before: null, after: date === today ? null : date }],
     hasShifts: current.scheduleId !== null || terms.scheduleId !== null,
     keepsCycleDay,

@@ -1,5 +1,4 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
-import { withLatest } from "@hr/rules/people/employment";
 import { replacedNameOf } from "@hr/rules/people/names";
 import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
@@ -21,7 +20,7 @@ export async function writePeople(
   await writeEmployments(db, people.filter(hasNewDates));
   await writeTerms(
     db,
-    people.flatMap(({ terms }) => terms ?? []),
+    people.flatMap(({ terms, laterTerms }) => (terms ? [terms, ...laterTerms] : [])),
   );
 
   const known = people.filter(({ before }) => before);
@@ -75,8 +74,5 @@ async function writeMembers(db: Db, today: CalendarDate, people: Merged[]): Prom
 
 function writeEmployments(db: Db, people: Merged[]): Promise<void> {
   const employees = people.map(({ after }) => after).filter(({ employed }) => employed);
-  return saveEmployments(
-    db,
-    employees.map((person) => ({ id: person.id, employments: withLatest(person.employments, person) })),
-  );
+  return saveEmployments(db, employees);
 }
