@@ -20,11 +20,6 @@ export interface Handover {
   siteIds: string[] | null;
 }
 
-export interface ImportedAccount extends BankAccountInput {
-  /** Otherwise its owner is not told, since a newcomer's first e-mail must be their invitation. */
-  isInvited: boolean;
-}
-
 /** How a feature reaches one that comes after it. Each effect runs in its caller's transaction. */
 export interface Effects {
   /** Makes a new organisation usable. The context's member is its founder. */
@@ -52,7 +47,7 @@ export interface Effects {
   /** The context's member has set up or turned off the second factor of their account. */
   secondFactorChanged: (context: MemberContext, change: "setUp" | "turnedOff") => Promise<void>;
   /** A staff list gives these people another bank account. The import has audited it. */
-  accountsImported: (context: MemberContext, accounts: ImportedAccount[]) => Promise<void>;
+  accountsImported: (context: MemberContext, accounts: BankAccountInput[]) => Promise<void>;
   /** Someone was invited, reactivated or given other rights, and so may now get steps that wait for HR. */
   rightsChanged: (context: MemberContext, memberId: string) => Promise<void>;
   /** Each person's calendar, with the holidays of the period. */

@@ -50,6 +50,9 @@ export async function notifyEach(
   const { db, now } = context;
   if (notices.length === 0) return;
 
+  // A newcomer's first e-mail must be their invitation.
+  const isInvited = sql`account_id is not null or invited_at is not null`;
+
   // Each reader is looked up. With a plain join, the planner may read every member for a single notice.
   const { rows: saved } = await sql<SavedNotice>`
     with saved as (
@@ -61,9 +64,12 @@ export async function notifyEach(
       returning member_id, topic, text, path
     )
     select member_id, topic, text ->> language::text as sentence, path, email,
-      email is not null and topic not in (select topic from muted_topics where member_id = members.id) as wants_email,
+      email is not null and is_invited
+        and topic not in (select topic from muted_topics where member_id = members.id) as wants_email,
       sessions_to_push(members.id, ${now}) as phone_session_ids
-    from saved, lateral (select id, email, language from members where id = saved.member_id limit 1) as members
+    from saved, lateral (
+      select id, email, language, ${isInvited} as is_invited from members where id = saved.member_id limit 1
+    ) as members
   `.execute(db);
 
   await enqueueEmails(context, saved);

@@ -1,6 +1,7 @@
 import { signInByCode } from "@hr/testing/accounts";
 import { refusalOf } from "@hr/testing/api-user";
 import { importFile } from "@hr/testing/imports";
+import { aLeaveRequest } from "@hr/testing/leave";
 import { changePerson, detailsOf, invite, INVITE_AGAIN } from "@hr/testing/people";
 import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
@@ -46,6 +47,14 @@ test("an import e-mails nobody", async ({ server, company: { hr } }) => {
   await importFile(hr, "importPeople", "Name,E-mail\nAnna,anna@x.it");
 
   expect(await subjectsTo(server, "anna@x.it")).toEqual([]);
+});
+
+test("a notice is not e-mailed to someone who has yet to be invited", async ({ server, company: { hr, employee } }) => {
+  await importFile(hr, "importPeople", `Name,E-mail,Manager\nBea,bea@x.it,\n${employee.name},${employee.email},Bea`);
+
+  await aLeaveRequest(employee);
+
+  expect(await subjectsTo(server, "bea@x.it")).toEqual([]);
 });
 
 test("inviting everyone twice sends each imported person one e-mail", async ({ server, company: { hr } }) => {

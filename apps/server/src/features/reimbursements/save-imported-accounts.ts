@@ -1,16 +1,16 @@
 import { canForEveryone, rolesWith } from "@hr/rules/accounts/access";
+import type { BankAccountInput } from "@hr/rules/reimbursements/bank-account";
 import type { MemberContext } from "../../context/context.ts";
 import { lockMembers } from "../../context/lock-member.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { batchesOf } from "../../database/batches.ts";
 import { anyOf } from "../../database/sql.ts";
-import type { ImportedAccount } from "../../effects.ts";
 import { announceChange } from "../../live/announce.ts";
 import { notify } from "../notifications/notify.ts";
 import { PROPOSED, tellOwners } from "./save-bank-account.ts";
 
 /** As when they are entered one by one, each but the importer's own waits for a second person. */
-export async function saveImportedAccounts(context: MemberContext, accounts: ImportedAccount[]): Promise<void> {
+export async function saveImportedAccounts(context: MemberContext, accounts: BankAccountInput[]): Promise<void> {
   const { db, member, organisation } = context;
   if (accounts.length === 0) return;
   if (!canForEveryone(member, "bankAccounts.manage")) throw notAllowed();
@@ -26,8 +26,7 @@ export async function saveImportedAccounts(context: MemberContext, accounts: Imp
   await db.deleteFrom("bankAccounts").where("memberId", "=", anyOf(memberIds)).execute();
   for (const batch of batchesOf(rows)) await db.insertInto("bankAccounts").values(batch).execute();
 
-  const ownerIds = accounts.filter(({ isInvited }) => isInvited).map(({ memberId }) => memberId);
-  await tellOwners(context, ownerIds, PROPOSED);
+  await tellOwners(context, memberIds, PROPOSED);
   if (rows.some(({ proposedBy }) => proposedBy)) await askToConfirm(context);
   await announceChange(db, [organisation.id]);
 }

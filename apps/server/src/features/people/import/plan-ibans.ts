@@ -1,11 +1,11 @@
 import { IBAN_LABEL } from "@hr/rules/people/labels";
+import type { BankAccountInput } from "@hr/rules/reimbursements/bank-account";
 import type { Db } from "../../../database/database.ts";
-import type { ImportedAccount } from "../../../effects.ts";
 import type { AuditChange } from "../../organisation/audit/audit.ts";
 import type { Merged } from "./merge-rows.ts";
 
 interface IbanPlan {
-  newAccount: ImportedAccount | null;
+  newAccount: BankAccountInput | null;
   ibanChanges: AuditChange[];
 }
 
@@ -19,12 +19,7 @@ export function planIban(ibans: Map<string, string>, { row, after }: Merged): Ib
   const stored = ibans.get(after.id) ?? null;
   if (!row?.iban || row.iban === stored) return { newAccount: null, ibanChanges: [] };
   return {
-    newAccount: {
-      memberId: after.id,
-      holder: after.legalName,
-      iban: row.iban,
-      isInvited: after.status !== "notInvited",
-    },
+    newAccount: { memberId: after.id, holder: after.legalName, iban: row.iban },
     ibanChanges: [{ label: IBAN_LABEL, before: stored, after: row.iban }],
   };
 }
