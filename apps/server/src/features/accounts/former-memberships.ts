@@ -4,7 +4,7 @@ import { findLeavers } from "../../context/leavers.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import { countUse, withConnectionLimit } from "../../context/rate-limits.ts";
 import type { Runtime } from "../../services.ts";
-import { MOVES_BY_SIGNING_IN } from "./memberships.ts";
+import { acceptInvitation, MOVES_BY_SIGNING_IN } from "./memberships.ts";
 
 export interface FormerMembership {
   memberId: string;
@@ -15,7 +15,7 @@ export interface FormerMembership {
 /** The members whose access has ended, and who have documents to fetch. */
 async function loadLeaversBy(
   { database, clock }: Runtime,
-  column: "accountId" | "pendingEmail",
+  column: "accountId" | "email" | "pendingEmail",
   value: string,
 ): Promise<FormerMembership[]> {
   const members = await database.owner
@@ -23,6 +23,7 @@ async function loadLeaversBy(
     .innerJoin("organisations", "organisations.id", "members.orgId")
     .select(["members.id as memberId", "members.orgId", "organisations.name as organisationName", "members.active"])
     .where(column, "=", value)
+    .$if(column === "email", (query) => query.where("accountId", "is", null))
     .$if(column === "pendingEmail", (query) => query.where(MOVES_BY_SIGNING_IN))
     .where(
       sql<boolean>`exists (select from personal_documents where member_id = members.id and published_at is not null)`,
@@ -67,6 +68,10 @@ export async function claimFormerMemberships(
   runtime: Runtime,
   account: { accountId: string; email: string },
 ): Promise<void> {
+  // Someone who has never signed in has no pending address: HR's entry replaces theirs at once.
+  for (const { memberId } of await loadLeaversBy(runtime, "email", account.email)) {
+    await acceptInvitation(runtime.database.owner, account.accountId, memberId);
+  }
   for (const membership of await loadLeaversBy(runtime, "pendingEmail", account.email)) {
     await forLeaver(runtime, membership, (context) => runtime.effects.addressProved(context, account));
   }

@@ -1,7 +1,7 @@
 import { signInByCode } from "@hr/testing/accounts";
 import { refusalOf } from "@hr/testing/api-user";
-import { ownDocuments } from "@hr/testing/payslips";
-import { changePerson, deactivate } from "@hr/testing/people";
+import { OTHER_CODE, ownDocuments } from "@hr/testing/payslips";
+import { aWorker, changePerson, deactivate } from "@hr/testing/people";
 import { expect } from "vitest";
 import { aMember, test } from "../../../test/fixtures.ts";
 import { aPublished, EMMA_PAGE, openNewest, textsOf } from "../../../test/payslips.ts";
@@ -52,6 +52,18 @@ test("nobody else gets a leaver's documents by naming them", async ({ server, co
   await deactivate(company.hr, company.employee);
 
   expect((await refusalOf(ownDocuments(company.manager, company.employee.id))).code).toBe("NOT_ALLOWED");
+});
+
+test("a leaver who never signed in gets their documents at the address that HR names", async ({ server, company }) => {
+  const worker = await aWorker(company, { codiceFiscale: OTHER_CODE });
+  await aPublished(server, company, { pages: [`${OTHER_CODE} Net 1200`] });
+  await deactivate(company.hr, worker);
+  const email = `walter.${company.hr.email}`;
+  await changePerson(company.hr, worker, { email });
+
+  const leaver = await signInByCode(server, email);
+
+  expect(await ownDocuments(leaver, worker.id)).toHaveLength(1);
 });
 
 test("a leaver's documents move to the private address that HR names", async ({ server, company }) => {
