@@ -37,6 +37,16 @@ test.for([
   },
 );
 
+test("an old document does not keep a stray receipt", async ({ server, company }) => {
+  const stray = `org/${company.id}/receipts/stray`;
+  await aDocument(company.hr);
+  await server.runtime.files.write(stray, PHOTO);
+  await backdateFiles(server, company, 8);
+  await addReceipt(company);
+
+  expect(await removedOvernight(server, company)).toEqual([stray]);
+});
+
 test("old receipts, thumbnails and documents stay", async ({ server, company }) => {
   await addReceipt(company);
   await aDocument(company.hr);

@@ -33,7 +33,8 @@ export async function removeOrphanedFiles(runtime: Runtime, orgId: string): Prom
   const folders = [receiptsFolder(orgId), documentsFolder(orgId), payslipsFolder(orgId)];
   const stored = (await Promise.all(folders.map(files.list))).flat();
   const named = await loadNamedKeys(runtime, orgId);
-  const newestNamed = stored.findLast(({ key }) => named.has(key));
+  const oldestFirst = stored.toSorted((a, b) => a.writtenAt.getTime() - b.writtenAt.getTime());
+  const newestNamed = oldestFirst.findLast(({ key }) => named.has(key));
   if (!newestNamed) return;
 
   const cutOff = addMinutes(newestNamed.writtenAt, -MARGIN_MINUTES);
