@@ -52,6 +52,7 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
     chosenFiles: [],
     /** What went to the share sheet, each as `{ name, bytes }`. */
     sharedFiles: [],
+    copiedText: null,
     /** Who signs in at the identity provider's page, as claims. */
     workAccount: null,
     setOnline(value) {
@@ -101,6 +102,7 @@ export function aPhone({ languageTag = "en-GB", serverUrl = process.env.TEST_SER
           phone.sharedFiles.push({ name, bytes: Buffer.from(await (await request(url)).arrayBuffer()) });
         },
         offerText: async (text, name) => void phone.sharedFiles.push({ name, bytes: Buffer.from(text) }),
+        copyText: async (text) => void (phone.copiedText = text),
         eraseCopies: async () => void phone.sharedFiles.splice(0),
       },
       signInBrowser: {

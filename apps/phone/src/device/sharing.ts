@@ -1,6 +1,7 @@
 import type { Sharing } from "@hr/client/device/device.ts";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
 
 // On Android the receiving app reads a file after the share sheet has closed, so it cannot be deleted then.
 const folder = new Directory(Paths.cache, "offered");
@@ -24,6 +25,9 @@ export const sharing: Sharing = {
     const file = copyNamed(name);
     await file.write(text);
     await shareAsync(file.uri);
+  },
+  async copyText(message) {
+    await Share.share({ message });
   },
   async eraseCopies() {
     if (folder.exists) folder.delete();

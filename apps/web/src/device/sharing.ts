@@ -12,6 +12,7 @@ export const sharing: Sharing = {
     // Safari reads the address only once the person has allowed the download.
     setTimeout(() => URL.revokeObjectURL(url), 60_000);
   },
+  copyText: isSecureContext ? (text) => navigator.clipboard.writeText(text) : null,
   // A download belongs to the person, and the app keeps no copy.
   eraseCopies: async () => {},
 };

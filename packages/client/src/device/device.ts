@@ -79,6 +79,8 @@ export interface Sharing {
   offerFile: (url: string, name: string) => Promise<void>;
   /** The same for a file that the app has written itself. */
   offerText: (text: string, name: string) => Promise<void>;
+  /** A phone opens the share sheet, which can copy. Null in a browser that has no clipboard, as over plain HTTP. */
+  copyText: ((text: string) => Promise<void>) | null;
   /** Erases the app's own copies of the files that it has offered. */
   eraseCopies: () => Promise<void>;
 }

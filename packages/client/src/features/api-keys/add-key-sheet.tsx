@@ -11,6 +11,7 @@ import { useWorkplace } from "../../session/session-context.ts";
 import { useLocale } from "../../text/locale.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { Button } from "../../ui/button.tsx";
+import { CopyButton } from "../../ui/copy-button.tsx";
 import { ChoiceRow } from "../../ui/fields/choice-row.tsx";
 import { Field } from "../../ui/fields/field.tsx";
 import { Section } from "../../ui/layout/section.tsx";
@@ -49,6 +50,7 @@ export function AddKeySheet({ onClose }: { onClose: () => void }): ReactNode {
         <Banner tone="warning" message={t("shownOnce")} />
         <Section padded title={t("token")} footnote={t("tokenHint")}>
           <Text selectable>{token}</Text>
+          <CopyButton text={token} />
         </Section>
       </Sheet>
     );

@@ -1,15 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { fill, openApp, press, server } from "../../../test/phone-app.tsx";
 
-test("HR makes a key, sees it once and revokes it", async () => {
+test("HR makes a key, copies it once and revokes it", async () => {
   const { hr } = await server.aCompany();
-  await openApp(hr, "/settings/api-keys");
+  const phone = await openApp(hr, "/settings/api-keys");
 
   await press("Add a key");
   await fill("Name", "Turnstile");
   await press(/Send punches/, "checkbox");
   await press("Make the key");
-  expect(await screen.findByText(/^hrkey_/)).toBeOnTheScreen();
+  await press("Copy or share");
+  expect(phone.copiedText).toMatch(/^hrkey_/);
   await press("I have copied it");
   await press(/Turnstile/);
   expect(screen.queryByText(/^hrkey_/)).toBeNull();

@@ -5,6 +5,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { Button } from "../../../ui/button.tsx";
+import { CopyButton } from "../../../ui/copy-button.tsx";
 import { EmptyState } from "../../../ui/empty-state.tsx";
 import { Actions, Screen } from "../../../ui/layout/screen.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
@@ -45,6 +46,7 @@ export default function FeedScreen(): ReactNode {
               <Text variant="small" selectable>
                 {address}
               </Text>
+              <CopyButton text={address} />
             </Section>
           )
         }
