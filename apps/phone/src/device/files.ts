@@ -32,6 +32,10 @@ export const files: Files = {
     });
     return { status: answer.status, headers: new Headers(answer.headers) };
   },
-  remove: async ({ key }) => new File(folder, key).delete(),
+  async remove({ key }) {
+    // Deleting a file that is not there throws.
+    const file = new File(folder, key);
+    if (file.exists) file.delete();
+  },
   keys: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),
 };

@@ -4,6 +4,7 @@ const TAG = "kiosk";
 
 /** On Android both calls fail once the app's window has gone, and there is then no screen to keep on. */
 export function keepAwake(): () => void {
-  void Promise.allSettled([activateKeepAwakeAsync(TAG)]);
+  // After such a failure Android still holds the tag, and would do nothing for the new window until it is released.
+  void Promise.allSettled([deactivateKeepAwake(TAG), activateKeepAwakeAsync(TAG)]);
   return () => void Promise.allSettled([deactivateKeepAwake(TAG)]);
 }
