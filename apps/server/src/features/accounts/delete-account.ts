@@ -4,7 +4,7 @@ import type { Db } from "../../database/database.ts";
 import type { Runtime } from "../../services.ts";
 import { requireRecentProof } from "./second-factor/confirm-identity.ts";
 import { replaceFactor } from "./second-factor/factors.ts";
-import { endSessions, type Session } from "./sessions.ts";
+import { endSessionsOfAccount, type Session } from "./sessions.ts";
 
 /** Erases the sign-in and all that belongs to it. Members are the employers' records, and stay as invitations. */
 export async function deleteAccount({ database, clock }: Runtime, session: Session, typedEmail: string): Promise<void> {
@@ -18,9 +18,7 @@ export async function deleteAccount({ database, clock }: Runtime, session: Sessi
     }
 
     await replaceFactor(db, accountId, null);
-    const sessions = await db.selectFrom("sessions").select("id").where("accountId", "=", accountId).execute();
-    const sessionIds = sessions.map(({ id }) => id);
-    await endSessions(db, sessionIds);
+    await endSessionsOfAccount(db, accountId);
     await db.updateTable("members").set({ accountId: null }).where("accountId", "=", accountId).execute();
     await db.deleteFrom("signInCodes").where("email", "=", email).execute();
     await db.deleteFrom("accounts").where("id", "=", accountId).execute();

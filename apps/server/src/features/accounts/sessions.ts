@@ -179,6 +179,12 @@ export async function endSessionsOf(db: Db, memberId: string): Promise<void> {
   await endSessions(db, sessionIds);
 }
 
+export async function endSessionsOfAccount(db: Db, accountId: string): Promise<void> {
+  const sessions = await db.selectFrom("sessions").select("id").where("accountId", "=", accountId).execute();
+  const sessionIds = sessions.map(({ id }) => id);
+  await endSessions(db, sessionIds);
+}
+
 export async function endOtherSessions(db: Db, session: Session): Promise<void> {
   const others = await db
     .selectFrom("sessions")

@@ -3,7 +3,7 @@ import { RESET_CODE_HOURS } from "@hr/rules/accounts/inputs";
 import { addMinutes } from "@hr/rules/calendar/instants";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { Runtime, Services } from "../../../services.ts";
-import { endSessions } from "../sessions.ts";
+import { endSessionsOfAccount } from "../sessions.ts";
 import { replaceFactor } from "./factors.ts";
 import { hashRecoveryCode, newRecoveryCode } from "./recovery-codes.ts";
 import { tellOwner } from "./tell-owner.ts";
@@ -43,9 +43,7 @@ export function spendResetCode({ database, clock }: Runtime, accountId: string, 
 
     const empty = await db.insertInto("secondFactors").defaultValues().returning("id").executeTakeFirstOrThrow();
     await replaceFactor(db, accountId, empty.id);
-    const sessions = await db.selectFrom("sessions").select("id").where("accountId", "=", accountId).execute();
-    const sessionIds = sessions.map(({ id }) => id);
-    await endSessions(db, sessionIds);
+    await endSessionsOfAccount(db, accountId);
     return empty.id;
   });
 }
