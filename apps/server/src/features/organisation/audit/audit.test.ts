@@ -15,6 +15,14 @@ test("a project's entry holds only what changed, with its customer by name", asy
   ]);
 });
 
+test("an entry names the device that called, beside the person whom it acted for", async ({ company: { hr } }) => {
+  await aProject(hr);
+
+  const { items } = await hr.send("{ auditEntries { items { actorName callerName } } }");
+
+  expect(items[0]).toEqual({ actorName: "Hanna Human", callerName: "Test phone" });
+});
+
 test("entries are shown in the reader's language", async ({ server }) => {
   const { hr } = await aCompany(server, { language: "it" });
 
