@@ -114,17 +114,19 @@ const anyPayment = fc.noBias(
     tip: fc.constantFrom(0, 0, 0, 0, 0.1, 0.2),
     place: fc.constantFrom("home", "home", "home", "home", "abroad", "abroad, billed amount only"),
     hasExpense: fc.nat(9).map((tenth) => tenth > 0),
+    hasCharge: fc.nat(9).map((tenth) => tenth > 0),
   }),
 );
 
 /** A charge and its expense, which share an id. The card's rate is 2% worse than the table's. */
-function bothSidesOf({ shop: [name, billedName], day, daysLater, amount, tip, place, hasExpense }, id) {
+function bothSidesOf({ shop: [name, billedName], day, daysLater, amount, tip, place, hasExpense, hasCharge }, id) {
   const date = addDays("2027-03-01", day);
   const [currency, tableRate, cardRate] = place === "home" ? ["EUR", 1, 1] : ["GBP", 1.15, 1.173];
   const paid = Math.round(amount * (1 + tip));
   const original = place === "abroad" && { originalAmount: paid, originalCurrency: currency };
   return {
     hasExpense,
+    hasCharge,
     charge: aCharge({
       id,
       date: addDays(date, daysLater),
@@ -136,16 +138,20 @@ function bothSidesOf({ shop: [name, billedName], day, daysLater, amount, tip, pl
   };
 }
 
-test("of 100 people's months with tips, currencies and late dates, 95% are matched and none wrongly", async () => {
-  const sample = await fc.sample(fc.array(anyPayment, { minLength: 20, maxLength: 20 }), { seed: 1, numRuns: 100 });
+// The manual quotes these figures. Each wrong match is a charge with no expense that looks like a tip on another visit.
+test("in 1,000 people's months, 15,943 of 16,190 pairs are matched, and 6 matches are wrong", async () => {
+  const sample = await fc.sample(fc.array(anyPayment, { minLength: 20, maxLength: 20 }), { seed: 1, numRuns: 1000 });
   const months = sample.map((payments) => payments.map(bothSidesOf));
 
   const matches = months.flatMap((month) => {
-    const charges = month.map(({ charge }) => charge);
+    const charges = month.filter(({ hasCharge }) => hasCharge).map(({ charge }) => charge);
     const expenses = month.filter(({ hasExpense }) => hasExpense).map(({ expense }) => expense);
     return matchCharges(charges, expenses).matches;
   });
 
-  expect(matches.filter(({ charge, expense }) => charge.id !== expense.id)).toEqual([]);
-  expect(matches.length / months.flat().filter(({ hasExpense }) => hasExpense).length).toBeGreaterThanOrEqual(0.95);
+  expect({
+    pairs: months.flat().filter(({ hasCharge, hasExpense }) => hasCharge && hasExpense).length,
+    right: matches.filter(({ charge, expense }) => charge.id === expense.id).length,
+    wrong: matches.filter(({ charge, expense }) => charge.id !== expense.id).length,
+  }).toEqual({ pairs: 16_190, right: 15_943, wrong: 6 });
 });
