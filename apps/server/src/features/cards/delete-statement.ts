@@ -7,11 +7,11 @@ import { requirePermission } from "../../context/permissions.ts";
 import { anyOf } from "../../database/sql.ts";
 import { announceChange } from "../../live/announce.ts";
 import { translatedAmount, translatedPeriod } from "../../translated.ts";
-import { unlinkCharges } from "../expenses/charges/link-charges.ts";
 import { reasonGiven, recordAudit } from "../organisation/audit/audit.ts";
 import { WAS_IN_RUN } from "./charge-queries.ts";
 import { reconcile } from "./reconcile.ts";
 import { loadCardStatement } from "./statement-queries.ts";
+import { unmatch } from "./unmatch.ts";
 
 /** Takes an import back. A charge that is also on another statement stays, and so does whatever a person has entered. */
 export async function deleteCardStatement(context: MemberContext, id: string, reason: string): Promise<string> {
@@ -34,7 +34,7 @@ export async function deleteCardStatement(context: MemberContext, id: string, re
   const owed = await ownCharges.where(sql<boolean>`(resolution = 'private' or ${WAS_IN_RUN})`).executeTakeFirst();
   if (owed) throw new Refusal("STATEMENT_HAS_PRIVATE_CHARGES");
 
-  await unlinkCharges(context, chargeIds);
+  await unmatch(context, chargeIds);
   await db.deleteFrom("cardStatements").where("id", "=", id).execute();
   await db.deleteFrom("cardCharges").where("id", "=", anyOf(chargeIds)).execute();
   await reconcile(context, holderIds);

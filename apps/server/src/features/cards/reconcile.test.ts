@@ -18,7 +18,8 @@ import {
   submitExpense,
   VOID_EXPENSE,
 } from "@hr/testing/expenses";
-import { approvedExpenses, aRun, duePayments, paidExpenses } from "@hr/testing/reimbursements";
+import { CHANGE_ROLE } from "@hr/testing/people";
+import { approvedExpenses, aRun, duePayments, paidExpenses, payEveryone } from "@hr/testing/reimbursements";
 import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 import { journalOf } from "../../../test/journal.ts";
@@ -170,6 +171,50 @@ test("a reimbursed claim that the card had paid is owed back", async ({ company 
   await company.hr.send(CONFIRM_MATCH, { chargeId: await aCharge(company), expenseId: id });
 
   expect(await company.employee.send("{ myDebt }")).toBe(49_00);
+});
+
+test("a claim whose match is undone is due again", async ({ company }) => {
+  const [{ id }] = await approvedExpenses(company, OWN_DINNER);
+  const chargeId = await company.hr.send(CONFIRM_MATCH, { chargeId: await aCharge(company), expenseId: id });
+
+  await company.hr.send(UNDO_MATCH, { chargeId });
+
+  expect(await duePayments(company.hr, "amount")).toEqual([{ amount: 49_00 }]);
+});
+
+test("a claim that a run took back is given back when its statement is deleted", async ({ company }) => {
+  const { hr } = company;
+  const [{ id }] = await paidExpenses(company, OWN_DINNER);
+  await hr.send(CONFIRM_MATCH, { chargeId: await aCharge(company), expenseId: id });
+  await payEveryone(hr);
+  const [statement] = await cardStatements(hr, "id");
+
+  await hr.send(DELETE_CARD_STATEMENT, statement);
+
+  expect(await duePayments(hr, "corrections owedAfter")).toEqual([{ corrections: 49_00, owedAfter: 0 }]);
+});
+
+test("a claim whose match its holder undoes is still held", async ({ company }) => {
+  const { employee } = company;
+  const dinner = await anExpense(employee, OWN_DINNER);
+  const chargeId = await employee.send(CONFIRM_MATCH, { chargeId: await aCharge(company), expenseId: dinner.id });
+
+  await employee.send(UNDO_MATCH, { chargeId });
+
+  expect(await readExpense(employee, dinner, "paidBy offeredChargeId")).toEqual({
+    paidBy: "employee",
+    offeredChargeId: chargeId,
+  });
+});
+
+test("nobody gets their own claim back by deleting a statement", async ({ company }) => {
+  const { hr, employee } = company;
+  const [{ id }] = await approvedExpenses(company, OWN_DINNER);
+  await hr.send(CHANGE_ROLE, { id: employee.id, role: "finance" });
+  await hr.send(CONFIRM_MATCH, { chargeId: await aCharge({ hr: employee, employee }), expenseId: id });
+  const [statement] = await cardStatements(hr, "id");
+
+  expect((await refusalOf(employee.send(DELETE_CARD_STATEMENT, statement))).code).toBe("OWN_CHARGE");
 });
 
 test("deleting a statement takes its untouched drafts with it", async ({ company }) => {

@@ -38,7 +38,8 @@ export async function linkCharges(context: OrganisationContext, links: Link[]): 
   const { rows } = await sql<{ id: string; memberId: string; isChanged: boolean }>`
     update expenses set
       before_charge = jsonb_build_object(
-        'amount', expenses.amount, 'amount_base', amount_base, 'table_rate', table_rate, 'rate_override', rate_override
+        'amount', expenses.amount, 'amount_base', amount_base, 'table_rate', table_rate, 'rate_override', rate_override,
+        'paid_by', paid_by, 'payment_method', payment_method
       ),
       charge_id = new."chargeId", paid_by = 'companyCard', payment_method = 'card',
       amount = new.amount, amount_base = new."amountBase", table_rate = null, rate_override = null,
@@ -55,15 +56,16 @@ export async function linkCharges(context: OrganisationContext, links: Link[]): 
   );
 }
 
-/** The expenses of these charges stand alone again, with the amounts that they had before. */
+/** The expenses of these charges stand alone again, with the amounts and the payer that they had before. */
 export async function unlinkCharges(context: OrganisationContext, chargeIds: string[]): Promise<void> {
   await deleteUntouchedDrafts(context.db, chargeIds);
 
   const { rows } = await sql<{ id: string; memberId: string }>`
     update expenses set
       charge_id = null, before_charge = null, revision = gen_random_uuid(),
-      (amount, amount_base, table_rate, rate_override) = (
-        select amount, amount_base, table_rate, rate_override from jsonb_populate_record(expenses, before_charge)
+      (amount, amount_base, table_rate, rate_override, paid_by, payment_method) = (
+        select amount, amount_base, table_rate, rate_override, paid_by, payment_method
+        from jsonb_populate_record(expenses, before_charge)
       )
     where charge_id = ${anyOf(chargeIds)}
     returning id, member_id

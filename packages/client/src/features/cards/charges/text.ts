@@ -55,8 +55,8 @@ export const useChargeText = defineText("cardCharges", {
   undoMatch: { en: "Undo the match", it: "Annulla l'abbinamento" },
   undoTitle: { en: "Are these two payments?", it: "Sono due pagamenti diversi?" },
   undoMessage: {
-    en: "The expense goes back to its own amount, and the charge needs another.",
-    it: "La spesa torna al suo importo, e il movimento ne richiede un'altra.",
+    en: "The expense goes back to its own amount and payer, and the charge needs another.",
+    it: "La spesa torna com'era, per importo e per chi ha pagato, e il movimento ne richiede un'altra.",
   },
   twoPayments: { en: "Yes, undo it", it: "Sì, annullalo" },
 });
