@@ -98,6 +98,10 @@ export const expensesRefusals: Record<ExpensesRefusal, Translated> = {
     en: "Voiding a refund would pay the employee more. Ask them to claim the amount, so that it is approved.",
     it: "Stornare un reso aumenterebbe il rimborso. Chiedi al dipendente di inserire l'importo come spesa, così viene approvato.",
   },
+  REFUND_NOT_SENT_BACK: {
+    en: "Sending back a refund would increase the report. Reject the whole report instead.",
+    it: "Rimandare indietro un reso aumenterebbe la nota spese. Rifiutala invece per intero.",
+  },
   EXPENSE_HAS_CHARGE: {
     en: "A company card was charged for this. Open the charge to mark it as private, or to undo the match.",
     it: "Questa spesa è addebitata su una carta aziendale. Apri il movimento per segnarlo come privato o annullare l'abbinamento.",

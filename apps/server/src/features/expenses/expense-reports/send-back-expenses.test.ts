@@ -104,3 +104,13 @@ test("an approved line cannot be sent back while an increase waits", async ({ co
 
   expect(refusal.code).toBe("INCREASE_NOT_IN_PARTS");
 });
+
+test("a refund cannot be sent back, since the rest would be more than was submitted", async ({ company }) => {
+  const { employee, manager } = company;
+  const refund = await anExpense(employee, { amount: -200_00 });
+  const id = await aSubmittedReport(employee, [await anExpense(employee, { amount: 600_00 }), refund]);
+
+  const sending = manager.send(SEND_BACK_EXPENSES, { stepId: await stepOf(manager, id), expenseIds: [refund.id] });
+
+  expect((await refusalOf(sending)).code).toBe("REFUND_NOT_SENT_BACK");
+});

@@ -37,6 +37,9 @@ export async function sendBackExpenses(
     await decide(context, rejection);
     return report.id;
   }
+  // The report's approvers were chosen by its amount, so the rest may not come to more.
+  const { total, due } = totalsOf(sentBack);
+  if (total < 0 || due < 0) throw new Refusal("REFUND_NOT_SENT_BACK");
 
   const part = await splitOff(context, report, sentBack);
   await rejectPart(context, step, part, comment);
