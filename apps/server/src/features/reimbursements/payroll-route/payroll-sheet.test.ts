@@ -1,7 +1,15 @@
 import { approve } from "@hr/testing/approvals";
-import { aMileageRate, aSubmittedReport, JOURNEY } from "@hr/testing/expenses";
+import { aMileageRate, aSubmittedReport, categoryNamed, JOURNEY } from "@hr/testing/expenses";
 import { changePerson } from "@hr/testing/people";
-import { amend, approvedExpenses, aRun, EXPORT_RUN, paidExpenses, savePayer } from "@hr/testing/reimbursements";
+import {
+  amend,
+  approvedExpenses,
+  aRun,
+  EXPORT_RUN,
+  paidExpenses,
+  payEveryone,
+  savePayer,
+} from "@hr/testing/reimbursements";
 import { anAllowanceRate, anApprovedTrip, claimAllowances, readTripExpenses } from "@hr/testing/trips";
 import Papa from "papaparse";
 import { expect } from "vitest";
@@ -82,4 +90,15 @@ test("a correction takes money back under the code that it was paid with", async
 
   const id = await aPayrollRun(company, { ...PART_CODES, offsets: "OWED" });
   expect(await amountsByCode(server, company, id)).toEqual({ "0420": "40.00", CASH: "-50.00", OWED: "10.00" });
+});
+
+test("a cash meal that went to another category and back is taxable again", async ({ server, company }) => {
+  const { hr } = company;
+  const [meal] = await paidExpenses(company, { amount: 50_00, paymentMethod: "cash" });
+  await amend(hr, meal, { categoryId: await categoryNamed(hr, "Other") });
+  await payEveryone(hr);
+
+  await amend(hr, meal, {});
+
+  expect(await amountsByCode(server, company, await aPayrollRun(company))).toEqual({ "0420": "-50.00", CASH: "50.00" });
 });

@@ -50,13 +50,13 @@ async function loadClaims(db: Db, runId: string): Promise<(Claim & { id: number 
   }));
 }
 
-/** A reversal takes money back under the code that it was paid with, whatever the expense says now. */
+/** A reversal takes money back under the code that it was last paid with, whatever the expense says now. */
 async function treatReversalsAsPaid(db: Db, runId: string): Promise<void> {
   await sql`
     update payment_lines as reversal set (claim_kind, tax_free_limit) = (
       select claim_kind, tax_free_limit from payment_lines as paid
       where source_id = reversal.source_id and kind <> 'reversal' and run_id <> reversal.run_id
-      order by category_id = reversal.category_id desc, id desc limit 1
+      order by id desc limit 1
     )
     where run_id = ${runId} and kind = 'reversal'
   `.execute(db);
