@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { aLine, BOOKS, JOURNEY, MILEAGE } from "../../test/expense-line.ts";
+import { aLine, BOOKS, JOURNEY, MEALS, MILEAGE } from "../../test/expense-line.ts";
 import { blockerOf, warningsOf } from "./review.ts";
 
 function policyFacts(policies = [], expenses = []) {
@@ -104,6 +104,14 @@ test("a receipt is required only above the threshold", () => {
 
   expect(blockerOf(aLine({ amount: 25_00 }), limits)).toBeNull();
   expect(blockerOf(aLine({ amount: 25_01 }), limits).code).toBe("RECEIPT_REQUIRED");
+});
+
+test("a part that is split off needs the receipt that its category asks for", () => {
+  const line = aLine({ amount: 100_00, category: BOOKS, splits: [{ amount: 90_00, category: MEALS }] });
+
+  expect(blockerOf(line, policyFacts([{ categoryId: "meals", receiptRequiredAbove: 25_00 }])).code).toBe(
+    "RECEIPT_REQUIRED",
+  );
 });
 
 test("mileage and what a trip has set need no receipt", () => {

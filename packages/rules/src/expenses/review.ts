@@ -115,11 +115,12 @@ export function gapOf(expense: ExpenseFacts): Refusal | null {
   return rechargeable && !customer ? new Refusal("RECHARGE_NEEDS_CUSTOMER", { field: "customer" }) : null;
 }
 
-/** The policy's threshold, if this expense is above it and of a kind that needs a receipt. */
+/** The policy's threshold, if this expense is above it and of a kind that needs a receipt. Each part's category counts. */
 export function receiptThresholdPassed(line: ExpenseLine, policies: readonly Policy[]): MinorUnits | null {
   if (line.setByTrip || line.category?.kind !== "purchase") return null;
-  const threshold = limitsFor(policies, line.category.id).receiptRequiredAbove;
-  return threshold !== null && (line.amountBase ?? 0) > threshold ? threshold : null;
+  const categories = [line.category, ...line.splits.map(({ category }) => category)];
+  const thresholds = categories.flatMap(({ id }) => limitsFor(policies, id).receiptRequiredAbove ?? []);
+  return thresholds.find((threshold) => (line.amountBase ?? 0) > threshold) ?? null;
 }
 
 /** The first thing that keeps an expense from being submitted. */
