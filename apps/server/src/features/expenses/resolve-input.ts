@@ -14,6 +14,7 @@ import { Refusal } from "@hr/rules/refusals/refusal";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import type { OrganisationContext } from "../../context/context.ts";
 import { notAllowed } from "../../context/permissions.ts";
+import { shownName } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { jsonb } from "../../database/sql.ts";
 import { checkCountry, checkCurrency } from "../organisation/regions.ts";
@@ -31,6 +32,7 @@ interface Setting {
 /** A project's customer wins over the one that was chosen. */
 function loadLinks(db: Db, { categoryId, projectId, customerId, tripId }: ExpenseInput, ownerId: string) {
   const category = db.selectFrom("expenseCategories").where("id", "=", categoryId);
+  const categoryName = shownName("expenseCategories").as("name");
   const project = db.selectFrom("projects").where("projects.id", "=", projectId);
   const customer = db
     .selectFrom("customers")
@@ -38,7 +40,7 @@ function loadLinks(db: Db, { categoryId, projectId, customerId, tripId }: Expens
   const trip = db.selectFrom("trips").where("id", "=", tripId).where("memberId", "=", ownerId);
   return db
     .selectNoFrom([
-      jsonObjectFrom(category.select(["id", "name", "kind", "active", "needsTraceablePayment as traceable"])).as(
+      jsonObjectFrom(category.select(["id", categoryName, "kind", "active", "needsTraceablePayment as traceable"])).as(
         "category",
       ),
       jsonObjectFrom(project.select(["id", "name", "active"])).as("project"),

@@ -2,6 +2,7 @@ import { refusalOf } from "@hr/testing/api-user";
 import { approve, waitingFor } from "@hr/testing/approvals";
 import { aCurrencyRate, AMEND_EXPENSE, anExpense, readExpense, submitExpense } from "@hr/testing/expenses";
 import { noticesOf } from "@hr/testing/notifications";
+import { changePerson } from "@hr/testing/people";
 import { aReceipt, PHOTO } from "@hr/testing/receipts";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
@@ -82,7 +83,9 @@ test("a replaced receipt is kept as the original", async ({ company: { hr, emplo
   expect(receipts).toEqual([{ id: amendments[0].newReceiptId }]);
 });
 
-test("an amendment that changes nothing is refused", async ({ company }) => {
+test.for(["en", "it"])("an amendment that changes nothing is refused, in %s", async (language, { company }) => {
+  await changePerson(company.hr, company.hr, { language });
+
   expect((await refusalOf(amend(company.hr, await anApprovedExpense(company)))).code).toBe("NOTHING_AMENDED");
 });
 
