@@ -1,14 +1,9 @@
-import { sql } from "kysely";
 import { expect } from "vitest";
+import { countWaiting } from "../../test/count-waiting.ts";
 import { test } from "../../test/fixtures.ts";
 import { inOrganisation } from "./context.ts";
 import { lockMember, lockMembers } from "./lock-member.ts";
 import { lockOrganisation } from "./lock-organisation.ts";
-
-async function countWaiting({ database }) {
-  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  return (await waiting.execute(database.owner)).rows.length;
-}
 
 test("locking many people cannot deadlock with an import that changes them in its own order", async ({
   server: { runtime },

@@ -2,7 +2,9 @@ import { refusalOf } from "@hr/testing/api-user";
 import { approve } from "@hr/testing/approvals";
 import { aCurrencyRate, aMileageRate, anExpense, JOURNEY, readExpense, submitExpense } from "@hr/testing/expenses";
 import { expect, onTestFinished, vi } from "vitest";
+import { countWaiting } from "../../../../test/count-waiting.ts";
 import { aCompany, test } from "../../../../test/fixtures.ts";
+import { inOrganisation } from "../../../context/context.ts";
 
 const FIFTY_DOLLARS = { amount: 50_00, currency: "USD" };
 
@@ -70,6 +72,21 @@ test("adding a missing rate repairs the drafts that waited for it", async ({ com
   await aMileageRate(hr, { perKm: "0.40" });
 
   expect([await amountBaseOf(employee, meal), await amountBaseOf(employee, drive)]).toEqual([46_00, 96_00]);
+});
+
+test("a new rate does not blank an amount that a receipt fills in at that moment", async ({ server, company }) => {
+  const { hr, employee } = company;
+  const scan = await anExpense(employee, { amount: null, currency: "USD" });
+  let newRate;
+
+  await inOrganisation(server.runtime, company.id, async ({ db }) => {
+    await db.updateTable("expenses").set({ amount: 50_00 }).where("id", "=", scan.id).execute();
+    newRate = aCurrencyRate(hr);
+    await expect.poll(() => countWaiting(server.runtime), { timeout: 30_000 }).toBe(1);
+  });
+  await expect(newRate).resolves.toBeTypeOf("string");
+
+  expect(await readExpense(employee, scan, "amount")).toEqual({ amount: 50_00 });
 });
 
 test("approved mileage keeps its amount when HR changes the rate", async ({ company: { hr, employee, manager } }) => {

@@ -40,19 +40,24 @@ export async function repriceDrafts(context: OrganisationContext, reportId: stri
     if (price.tableRate === draft.tableRate && price.perKm === draft.perKm && price.amountBase === draft.amountBase)
       return [];
     // An absurd result counts as no price, which keeps the draft from being submitted.
-    return (price.amountBase ?? 0) > MAX_AMOUNT
-      ? { ...draft, ...price, amount: draft.amount, amountBase: null }
-      : { ...draft, ...price };
+    const isAbsurd = Math.abs(price.amountBase ?? 0) > MAX_AMOUNT;
+    return { ...draft, ...price, ...(isAbsurd && { amount: draft.amount, amountBase: null }), oldAmount: draft.amount };
   });
   if (changed.length === 0) return;
 
-  // Their owners are not locked, so a draft that was edited or submitted meanwhile is left alone.
+  // Their owners are not locked, so a draft that has changed meanwhile is left alone.
+  // A receipt or a card's charge changes one without giving it a new revision.
   await sql`
     update expenses
     set amount = new.amount, amount_base = new."amountBase", table_rate = new."tableRate", per_km = new."perKm"
     from jsonb_to_recordset(${jsonb(changed)})
-      as new (id uuid, revision uuid, amount bigint, "amountBase" bigint, "tableRate" numeric, "perKm" numeric)
+      as new (
+        id uuid, revision uuid, date date, currency text, "oldAmount" bigint,
+        amount bigint, "amountBase" bigint, "tableRate" numeric, "perKm" numeric
+      )
     where expenses.id = new.id and expenses.revision = new.revision and status = ${anyOf(EDITABLE_STATUSES)}
+      and (expenses.date, expenses.currency, expenses.amount) is not distinct from (new.date, new.currency, new."oldAmount")
+      and charge_id is null
   `.execute(db);
   await reportTripSpend(
     context,
