@@ -52,7 +52,7 @@ test("site HR sees the people of their site, and cannot import any", async () =>
   expect(screen.queryByRole("button", { name: "Import" })).not.toBeOnTheScreen();
 });
 
-test("an outside accountant starts on what is due, and opens a colleague's report", async () => {
+test("an outside accountant starts on what is due, and opens a colleague's expense", async () => {
   const company = await server.aCompany();
   await approve(
     company.manager,
@@ -67,8 +67,9 @@ test("an outside accountant starts on what is due, and opens a colleague's repor
 
   await openTab("Expense reports");
   await press(/^November/);
+  await press(/Bar Centrale/);
 
-  expect(await screen.findByText("Bar Centrale")).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Open expense report" })).toBeOnTheScreen();
 });
 
 test("a session that version 1 stored can clock offline", async () => {

@@ -48,7 +48,6 @@ function ReportView({ report }: { report: Report }): ReactNode {
   const money = useAccountingMoney();
   const { member } = useWorkplace();
   const { ReportPayments } = useSlots();
-  const options = useExpenseOptions();
   const mayEdit = report.memberId === member.id && isEditable(report);
 
   return (
@@ -63,10 +62,15 @@ function ReportView({ report }: { report: Report }): ReactNode {
       </Stack>
       {report.status === "reimbursed" && report.memberId === member.id && <ReportPayments reportId={report.id} />}
       <ApprovalTrail subjectId={report.id} />
-      <ReportLines report={report} policyFacts={mayEdit ? options.data : undefined} />
+      {mayEdit ? <CheckedLines report={report} /> : <ReportLines report={report} />}
       <ReportExportButtons reportId={report.id} />
     </Screen>
   );
+}
+
+/** Against the policies of the member, who is the report's owner. */
+function CheckedLines({ report }: { report: Report }): ReactNode {
+  return <ReportLines report={report} policyFacts={useExpenseOptions().data} />;
 }
 
 function OwnerActions({ report: { id, lines } }: { report: Report }): ReactNode {
