@@ -1,5 +1,5 @@
+import { refusalToDelete } from "@hr/rules/expenses/deletion";
 import { checkEditable } from "@hr/rules/expenses/lifecycle";
-import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../context/context.ts";
 import { anyOf } from "../../database/sql.ts";
 import { lockOwnDraft } from "../receipts/own-draft.ts";
@@ -25,8 +25,8 @@ export async function deleteDrafts(context: MemberContext, ids: string[]): Promi
 export async function deleteExpense(context: MemberContext, id: string): Promise<void> {
   await lockOwnDraft(context, id);
   const expense = await findExpense(context.db, id);
-  if (expense?.keptByTrip) throw new Refusal("EXPENSE_KEPT_BY_TRIP");
-  if (expense?.charge) throw new Refusal("EXPENSE_HAS_CHARGE");
+  const refusal = expense && refusalToDelete(expense);
+  if (refusal) throw refusal;
   await deleteDrafts(context, [id]);
   await context.runtime.effects.expensesChanged(context, context.member.id);
 }

@@ -16,6 +16,16 @@ test("a holder submits the draft of a card's charge", async () => {
   expect(await readCharge(company.employee, id, "state")).toEqual({ state: "submitted" });
 });
 
+test("the draft of a card's charge offers no deleting", async () => {
+  const company = await server.aCompany();
+  const { expense } = await readCharge(company.employee, await aCharge(company), "expense { id }");
+
+  await openApp(company.employee, `/expense/${expense.id}`);
+
+  await screen.findByRole("button", { name: "Save draft" });
+  expect(screen.queryByRole("button", { name: "Delete expense" })).toBeNull();
+});
+
 test("a refund is entered with two rates of VAT and a split", async () => {
   const { employee } = await server.aCompany();
   const expense = await anExpense(employee);

@@ -1,3 +1,4 @@
+import { refusalToDelete } from "@hr/rules/expenses/deletion";
 import { receiptThresholdPassed, warningsOf, type ExpenseLine } from "@hr/rules/expenses/review";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
@@ -38,6 +39,7 @@ export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartO
 
   const line: ExpenseLine = { id, status: "draft", reportId: null, setByTrip: false, ...expense, ...preview.facts };
   const asksWhoPaid = options.hasCompanyCard && !line.setByTrip && line.category?.kind !== "mileage";
+  const mayDelete = expense !== undefined && refusalToDelete(expense) === null;
   const warnings = warningsOf(line, options);
   const threshold = receipts.all.length === 0 ? receiptThresholdPassed(line, options.policies) : null;
   const noteHint = warnings.some(({ limit }) => limit !== null) ? t("noteNeeded") : undefined;
@@ -60,9 +62,7 @@ export function DraftForm({ onStartOver, ...subject }: DraftSubject & { onStartO
     >
       <Header
         title={expense ? undefined : t("newExpense")}
-        actions={
-          expense && !expense.keptByTrip ? [{ icon: Trash, label: t("deleteExpense"), onPress: askToDelete }] : []
-        }
+        actions={mayDelete ? [{ icon: Trash, label: t("deleteExpense"), onPress: askToDelete }] : []}
       />
       {draft.isOutdated && (
         <Banner
