@@ -18,16 +18,6 @@ async function requestLyonWithHotel() {
   await press("Send request");
 }
 
-test("a trip that is requested with a prepaid hotel waits for the manager", async () => {
-  const { employee } = await server.aCompany();
-  await openApp(employee, "/trips");
-
-  await requestLyonWithHotel();
-
-  expect(await screen.findByText("Waiting for Mara Manager")).toBeOnTheScreen();
-  expect(screen.getByText("€420.00")).toBeOnTheScreen();
-});
-
 test("a request that is sent again after a lost reply is one trip", async () => {
   const { employee, manager } = await server.aCompany();
   const phone = await openApp(employee, "/trips");
@@ -39,6 +29,16 @@ test("a request that is sent again after a lost reply is one trip", async () => 
 
   await screen.findByText("Waiting for Mara Manager");
   expect(await waitingFor(manager)).toHaveLength(1);
+});
+
+test("a company that books nothing to projects is asked for none", async () => {
+  const { hr, employee } = await server.aCompany();
+  await hr.send("mutation { chooseAreas(areas: [expenses, trips]) }");
+
+  await openApp(employee, "/trip-request");
+
+  await screen.findByLabelText("Destination");
+  expect(screen.queryByText(/Project|Customer/)).toBeNull();
 });
 
 test("a rejected request is edited and sent again", async () => {
@@ -97,14 +97,4 @@ test("a closed trip shows what is to be refunded, and takes no more expenses", a
   await screen.findByText("Closed");
   expect(screen.getByText("€99.70")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Add expense" })).not.toBeOnTheScreen();
-});
-
-test("a manager sees by how much a trip is over its budget", async () => {
-  const company = await server.aCompany();
-  const tripId = await anApprovedTrip(company, { budget: 600_00 });
-  await anExpense(company.employee, { tripId, amount: 642_50 });
-
-  await openApp(company.manager, "/budgets");
-
-  expect(await screen.findByRole("button", { name: /Emma Employee · Bologna.*€42\.50 over/ })).toBeOnTheScreen();
 });

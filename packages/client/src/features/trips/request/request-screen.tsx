@@ -1,6 +1,9 @@
+import { usesProjects } from "@hr/rules/organisation/areas";
 import type { ReactNode } from "react";
 import { Editor } from "../../../forms/editor.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
+import type { Form } from "../../../forms/use-form.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { customerLookup } from "../../organisation/lookups.ts";
 import { projectLookup } from "../../projects/lookups.ts";
@@ -8,7 +11,7 @@ import { useTripsText } from "../text.ts";
 import { TRIP, type Trip } from "../trip-query.ts";
 import { PrepaidItemsField } from "./prepaid-items-field.tsx";
 import { useTripRequestText } from "./text.ts";
-import { useCustomerOf, useTripForm } from "./use-trip-form.ts";
+import { useCustomerOf, useTripForm, type TripValues } from "./use-trip-form.ts";
 
 export default function TripRequestScreen({ id }: { id?: string }): ReactNode {
   return (
@@ -23,7 +26,7 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
   const words = useTripsText();
   const money = useAccountingMoney();
   const form = useTripForm(trip);
-  const projectCustomer = useCustomerOf(form.values.project);
+  const hasProjects = usesProjects(useWorkplace().flags);
 
   function keepEndAfterStart({ value: start }: { value: string }): void {
     if (start > form.values.end) form.set("end", start);
@@ -41,6 +44,22 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
       <form.Field name="budget">
         {(field) => <field.Text kind="decimal" label={money.label(words("budget"))} hint={t("budgetHint")} />}
       </form.Field>
+      {hasProjects && <ProjectFields form={form} />}
+      <form.Field name="prepaidItems">{() => <PrepaidItemsField />}</form.Field>
+      <form.Field name="advance">
+        {(field) => <field.Text kind="decimal" label={money.label(words("advance"))} hint={t("advanceHint")} />}
+      </form.Field>
+    </FormScreen>
+  );
+}
+
+function ProjectFields({ form }: { form: Form<TripValues> }): ReactNode {
+  const t = useTripRequestText();
+  const words = useTripsText();
+  const projectCustomer = useCustomerOf(form.values.project);
+
+  return (
+    <>
       <form.Field name="project">
         {(field) => (
           <field.Lookup
@@ -56,10 +75,6 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
           {(field) => <field.Lookup optional lookup={customerLookup} label={words("customer")} />}
         </form.Field>
       )}
-      <form.Field name="prepaidItems">{() => <PrepaidItemsField />}</form.Field>
-      <form.Field name="advance">
-        {(field) => <field.Text kind="decimal" label={money.label(words("advance"))} hint={t("advanceHint")} />}
-      </form.Field>
-    </FormScreen>
+    </>
   );
 }

@@ -33,7 +33,7 @@ const TRIP_PROJECT = graphql(`
   }
 `);
 
-interface TripValues extends Pick<Trip, "destination" | "abroad" | "purpose" | "start" | "end"> {
+export interface TripValues extends Pick<Trip, "destination" | "abroad" | "purpose" | "start" | "end"> {
   project: Choice | null;
   customer: Choice | null;
   budget: string;
