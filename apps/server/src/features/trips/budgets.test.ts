@@ -34,7 +34,7 @@ test("a rejected expense is not spent", async ({ company }) => {
   expect(await budgetsOf(manager)).toEqual([{ destination: "Bologna", spent: 0 }]);
 });
 
-test("spending exactly the budget increases no alert", async ({ company }) => {
+test("spending exactly the budget sends no alert", async ({ company }) => {
   await anExpense(company.employee, { tripId: await anApprovedTrip(company), amount: 600_00 });
 
   expect(await alertsOf(company.manager)).toEqual([]);

@@ -3,7 +3,7 @@ import { approve } from "@hr/testing/approvals";
 import { anExpense, aPolicy, readExpense, submitExpense, VOID_EXPENSE } from "@hr/testing/expenses";
 import { auditOf } from "@hr/testing/organisation";
 import { aBilledTaxi, draftStatement } from "@hr/testing/recharge";
-import { amend, approvedExpenses, aRun, duePayments, EXPORT_RUN, paidExpenses } from "@hr/testing/reimbursements";
+import { amend, approvedExpenses, aRun, duePayments, paidExpenses } from "@hr/testing/reimbursements";
 import {
   anAllowanceRate,
   anApprovedTrip,
@@ -14,8 +14,8 @@ import {
   readTripExpenses,
 } from "@hr/testing/trips";
 import { expect } from "vitest";
-import { downloadExport } from "../../../../test/download-export.ts";
 import { test } from "../../../../test/fixtures.ts";
+import { journalOf } from "../../../../test/journal.ts";
 
 test("a voided expense is not paid, and the rest of its report is", async ({ company }) => {
   const [duplicate] = await approvedExpenses(company, { amount: 50_00 }, { amount: 50_00 });
@@ -31,21 +31,10 @@ test("the journal takes back a paid expense that was voided, with its VAT", asyn
 
   await hr.send(VOID_EXPENSE, { id });
 
-  const { bytes } = await downloadExport(
-    server,
-    hr,
-    await hr.send(EXPORT_RUN, { id: await aRun(hr), file: "journalCsv" }),
-  );
-  const postings = bytes
-    .toString()
-    .trim()
-    .split("\n")
-    .slice(1)
-    .map((row) => row.split(",").slice(3, 6));
-  expect(postings).toEqual([
-    ["Meals", "", "50.00"],
-    ["Input VAT", "", "5.00"],
-    ["Owed by employees", "55.00", ""],
+  expect(await journalOf(server, hr, await aRun(hr))).toEqual([
+    "Meals||50.00",
+    "Input VAT||5.00",
+    "Owed by employees|55.00|",
   ]);
 });
 
