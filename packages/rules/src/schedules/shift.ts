@@ -78,6 +78,13 @@ export interface Shift extends ShiftName {
   versions: Dated<ShiftHours>[];
 }
 
+/** The shortest beginning of a shift's name that is no other shift's label. */
+export function freeLabel(name: string, taken: string[]): string {
+  const letters = Array.from(name.toUpperCase().replace(/\s/g, ""));
+  const beginning = (length: number): string => letters.slice(0, length).join("");
+  return [beginning(1), beginning(2)].find((label) => !taken.includes(label)) ?? beginning(3);
+}
+
 export function flexibleHours({ morning, afternoon }: DayPattern): ShiftHours {
   return {
     morning,

@@ -14,8 +14,8 @@ export const useShiftSettingsText = defineText("shiftSettings", {
     it: "Un turno è l'orario di una giornata, ad esempio dalle 09:00 alle 18:00. Senza turni, ognuno ha le proprie ore flessibili.",
   },
   labelHint: {
-    en: "Up to 3 letters. If empty, the name's first letter.",
-    it: "Fino a 3 lettere. Se è vuota, vale l'iniziale.",
+    en: "Up to 3 letters. If empty, it is taken from the name.",
+    it: "Fino a 3 lettere. Se è vuota, si ricava dal nome.",
   },
   kind: { en: "Hours", it: "Orario" },
   timed: { en: "Fixed times", it: "Orario fisso" },

@@ -7,7 +7,7 @@ import { parseTypedNumber } from "@hr/rules/input/typed-number";
 import { timeRange } from "@hr/rules/organisation/inputs";
 import { parseHalfDay } from "@hr/rules/people/hours";
 import { REST_DAY } from "@hr/rules/people/terms";
-import { flexibleHours, SHIFT_COLOURS, shiftInput, type ShiftHours } from "@hr/rules/schedules/shift";
+import { flexibleHours, freeLabel, SHIFT_COLOURS, shiftInput, type ShiftHours } from "@hr/rules/schedules/shift";
 import { z } from "zod";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useDatedValues } from "../../../forms/use-dated-values.ts";
@@ -111,11 +111,11 @@ export function useShiftForm({ shift, all, from }: ShiftFormProps): VersionedFor
     isNew: !shift,
     async save(values, revision) {
       const hasNewHours = !shift || dated.isChanged(values.validFrom, values.hours);
-      const [firstLetter = ""] = values.name.trim().toUpperCase();
+      const takenLabels = all.filter(({ id }) => id !== shift?.id).map(({ label }) => label);
       const input = parseInput(shiftInput, {
         ...values,
         id: shift?.id,
-        label: values.label.trim() || firstLetter,
+        label: values.label.trim() || freeLabel(values.name, takenLabels),
         carryForward: !dated.corrects,
         hours: hasNewHours ? hoursOf(values.hours, tag) : null,
       });
