@@ -40,7 +40,9 @@ export function DayPlanner({ date, view, roster, brushes, filters }: PlannerProp
   function rowOf(person: PersonDay): RowProps {
     const { id, name, day } = person;
     const mayChange = day.employed && id !== member.id;
-    return { ...dayRow(day), title: name, onPress: mayChange ? () => setChanging(person) : undefined };
+    // The banner above the list names the holiday.
+    const row = dayRow({ ...day, holiday: null });
+    return { ...row, title: name, onPress: mayChange ? () => setChanging(person) : undefined };
   }
 
   return (
