@@ -3510,6 +3510,7 @@ type Mutation {
     """False brings the checklist back."""
     hidden: Boolean! = true
   ): Boolean!
+  importBookedLeave(input: ImportInput!): ImportReport!
   importCardStatement(
     """Answers the question `card`."""
     cardId: Id

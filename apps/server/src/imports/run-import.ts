@@ -119,11 +119,15 @@ async function planImport<Key extends string, Row extends object>(
   { lines, conventions, mapping, fileColumns }: Interpretation,
   answers: Answers,
 ): Promise<{ plan: ImportPlan; faults: Fault[] }> {
+  const isInFile = (key: Key): boolean => mapping.some((column) => column.key === key && column.position !== null);
+
   function readLine(line: MappedLine): Row | null {
     if (line.isTooLong) throw new Refusal("ROW_TOO_LONG");
     const cells = tableRow<Key>((key) => line.cells[key] ?? "", conventions);
     const [unfilled] = missingColumns(layout.columns, cells.has);
-    if (unfilled) throw new Refusal("REQUIRED", { field: unfilled.key });
+    if (unfilled) {
+      throw new Refusal("REQUIRED", { field: [unfilled.key, ...(unfilled.alternatives ?? [])].find(isInFile) });
+    }
     return readRow(cells);
   }
 

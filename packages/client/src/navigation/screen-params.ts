@@ -83,6 +83,7 @@ export interface ScreenParams {
   calendarFeed: None;
   leaveBalances: None;
   importOpeningBalances: None;
+  importBookedLeave: None;
   shutdowns: None;
   newShutdown: None;
   shutdown: { id: string };

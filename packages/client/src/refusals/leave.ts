@@ -98,6 +98,10 @@ export const leaveRefusals: Record<LeaveRefusal, Translated> = {
     en: "This fits several people. Write their e-mail address instead.",
     it: "Corrisponde a più persone. Scrivi invece l'indirizzo e-mail.",
   },
+  OPENING_BALANCE_CATEGORY_UNKNOWN: {
+    en: "No absence category fits this column. Leave it out under Columns.",
+    it: "Nessuna causale corrisponde a questa colonna. Escludila in Colonne.",
+  },
   BEFORE_LEDGER_START: {
     en: "This ledger starts in {{year}}. Earlier years belong in the opening balance.",
     it: "I movimenti di questo saldo partono dal {{year}}. Gli anni precedenti vanno nel saldo iniziale.",

@@ -29,7 +29,7 @@ export const STATEMENT_LAYOUT = defineLayout({
       heading: { en: "Merchant", it: "Esercente" },
       aliases: ["Merchant name", "Counterparty name", "Payee"],
       required: true,
-      alternative: "description",
+      alternatives: ["description"],
     },
     {
       key: "amount",
@@ -46,7 +46,7 @@ export const STATEMENT_LAYOUT = defineLayout({
         "Uscite",
       ],
       required: true,
-      alternative: "credit",
+      alternatives: ["credit"],
       kind: "number",
     },
     {

@@ -10,8 +10,8 @@ export interface ImportColumn<Key extends string = string> {
   aliases?: readonly string[];
   /** The file must have the column, and every row must fill it in. */
   required?: boolean;
-  /** The key of a column that will do in place of this required one. */
-  alternative?: NoInfer<Key>;
+  /** The keys of columns, any of which will do in place of this required one. */
+  alternatives?: readonly NoInfer<Key>[];
   /** Only other programs' lists have it, so the template leaves it out. */
   unlisted?: boolean;
   /** Such columns show how the file writes its dates and numbers. */
@@ -46,10 +46,10 @@ function spellingsOf(heading: string): string[] {
   return [plain, ...plain.split(/[[\]]/, 2)].map(foldWord);
 }
 
-/** The required columns that are not there, and whose alternative is not there either. */
+/** The required columns that are not there, and whose alternatives are not there either. */
 export function missingColumns<Key extends string>(
   columns: readonly ImportColumn<Key>[],
   isThere: (key: Key) => boolean,
 ): ImportColumn<Key>[] {
-  return columns.filter(({ key, required, alternative = key }) => required && !isThere(key) && !isThere(alternative));
+  return columns.filter(({ key, required, alternatives = [] }) => required && ![key, ...alternatives].some(isThere));
 }

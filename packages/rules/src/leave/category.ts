@@ -72,6 +72,20 @@ export function withPolicy(policies: DatedPolicy[], policy: DatedPolicy): DatedP
   return [...policies.filter(({ year }) => year < policy.year), policy];
 }
 
+type NamedCategory = Pick<AbsenceCategory, "name" | "payCode" | "unit">;
+
+/** The category that still has the usual code or name of annual leave. */
+export function findAnnualLeave<Category extends NamedCategory>(categories: Category[]): Category | undefined {
+  return categories.find(({ unit, payCode, name }) => unit === "days" && (payCode === "FE" || /ferie/i.test(name)));
+}
+
+/** The category that still has the usual code or name of ROL or PAR. */
+export function findHoursOff<Category extends NamedCategory>(categories: Category[]): Category | undefined {
+  return categories.find(
+    ({ unit, payCode, name }) => unit === "hours" && (payCode === "ROL" || /\b(ROL|PAR)\b/i.test(name)),
+  );
+}
+
 export function isTakenByTheHour({ unit, byTheHour }: Pick<AbsenceCategory, "unit" | "byTheHour">): boolean {
   return unit === "hours" || byTheHour;
 }

@@ -74,6 +74,10 @@ export function checkShorter(shorter: LeaveSpan, booked: LeaveSpan): void {
   if (!contains(booked, shorter) || contains(shorter, booked)) throw new Refusal("LEAVE_NOT_SHORTER", { field: "end" });
 }
 
+export function isSameSpan(a: LeaveSpan, b: LeaveSpan): boolean {
+  return contains(a, b) && contains(b, a);
+}
+
 function contains(outer: LeaveSpan, inner: LeaveSpan): boolean {
   return beginningOf(outer) <= beginningOf(inner) && endingOf(inner) <= endingOf(outer);
 }

@@ -40,7 +40,7 @@ export const PEOPLE_LAYOUT = defineLayout({
       heading: PERSON_LABELS.name,
       aliases: GIVEN_NAME_HEADINGS,
       required: true,
-      alternative: "fullName",
+      alternatives: ["fullName"],
     },
     {
       key: "surname",
@@ -149,6 +149,7 @@ export const PEOPLE_LAYOUT = defineLayout({
         "Start date",
         "Hired",
         "Data assunzione",
+        "Data assunz.",
         "Assunzione",
         "Assunto il",
       ],
@@ -163,6 +164,7 @@ export const PEOPLE_LAYOUT = defineLayout({
         "Employment end date",
         "Employee leave date time",
         "Data cessazione",
+        "Data cessaz.",
         "Cessazione",
         "Fine rapporto",
         "Data fine rapporto",
@@ -192,13 +194,14 @@ export const PEOPLE_LAYOUT = defineLayout({
       heading: CYCLE_DAY,
       aliases: ["Day of cycle", "Cycle day", "Giorno ciclo"],
       hint: {
-        en: "Where they start in a rotating schedule, from 1",
-        it: "Da dove inizia in un orario a rotazione, a partire da 1",
+        en: `Their day in a rotating schedule, from 1. It is today's, unless “${TERMS_FROM.en}” gives a date`,
+        it: `Il suo giorno in un orario a rotazione, da 1. È quello di oggi, se «${TERMS_FROM.it}» non indica una data`,
       },
     },
     {
       key: "contract",
       heading: PERSON_LABELS.contractName,
+      aliases: ["CCNL"],
       hint: { en: "The name of one of your contracts", it: "Il nome di uno dei tuoi contratti" },
     },
     {

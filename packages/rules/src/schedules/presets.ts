@@ -1,6 +1,6 @@
 // Three Italian national contracts, as data to start from. A company's payroll consultant should confirm them.
 import type { Translated } from "../language.ts";
-import type { AbsenceCategory } from "../leave/category.ts";
+import { findAnnualLeave, findHoursOff, type AbsenceCategory } from "../leave/category.ts";
 import { band, NIGHT, STANDARD_RULES, type BandDay, type ContractRules, type PayBand } from "./contract.ts";
 import { BUILT_IN_NAMES, type PayItem, type PayItemKind } from "./pay-items.ts";
 
@@ -176,12 +176,8 @@ export function rulesOfPreset(
   { rules, annualLeaveDays, hoursOff }: ContractPreset,
   categories: Category[],
 ): ContractRules {
-  const annual = categories.find(
-    ({ unit, payCode, name }) => unit === "days" && (payCode === "FE" || /ferie/i.test(name)),
-  );
-  const hourly = categories.find(
-    ({ unit, payCode, name }) => unit === "hours" && (payCode === "ROL" || /\b(ROL|PAR)\b/i.test(name)),
-  );
+  const annual = findAnnualLeave(categories);
+  const hourly = findHoursOff(categories);
   const allowances: ContractRules["allowances"] = [];
   if (annual) allowances.push({ categoryId: annual.id, allowance: annualLeaveDays });
   if (hourly) allowances.push({ categoryId: hourly.id, allowance: hoursOff });

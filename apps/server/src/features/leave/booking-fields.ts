@@ -2,8 +2,10 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import { certificateInput, leaveInput, shorterLeaveInput } from "@hr/rules/leave/inputs";
 import { asMember } from "../../graphql/as-member.ts";
 import { builder } from "../../graphql/builder.ts";
+import { addImportMutation } from "../../imports/fields.ts";
 import { cancelLeave } from "./cancel-leave.ts";
 import { correctCertificate } from "./correct-certificate.ts";
+import { bookedLeaveImport } from "./import-booked-leave.ts";
 import { requestLeave } from "./request-leave.ts";
 import { shortenLeave } from "./shorten-leave.ts";
 
@@ -57,3 +59,5 @@ builder.mutationFields((t) => ({
       asMember(request, (context) => correctCertificate(context, parseInput(certificateInput, args))),
   }),
 }));
+
+addImportMutation("importBookedLeave", bookedLeaveImport);

@@ -27,7 +27,7 @@ export interface EnteredLeave extends Period {
   id: string;
 }
 
-type NamedLeave = NewLeave & { memberName: string };
+export type NamedLeave = NewLeave & { memberName: string };
 
 /** Enters approved leave for whole days. Each person's dates are in order. */
 export async function enterLeaveOnDates(
@@ -54,10 +54,15 @@ export async function enterLeaveOnDates(
     return planDates(dates, certificate, { account, today, calendar, booked: booked.get(account.memberId) ?? [] });
   });
 
-  await insertLeave(db, entered);
-  if (category.kind === "sickness") await recountAroundEach(db, entered);
-  await reportLeaveChanges(context, entered, "entered");
+  await saveEnteredLeave(context, entered);
   return entered;
+}
+
+export async function saveEnteredLeave(context: MemberContext, entered: NamedLeave[]): Promise<void> {
+  const sickness = entered.filter(({ yieldsToWork }) => yieldsToWork);
+  await insertLeave(context.db, entered);
+  await recountAroundEach(context.db, sickness);
+  await reportLeaveChanges(context, entered, "entered");
 }
 
 /** Leave that counts calendar days also takes the days off between two of the dates. */

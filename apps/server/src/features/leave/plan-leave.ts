@@ -21,7 +21,7 @@ import { loadWorkCalendar } from "../schedules/work-calendars.ts";
 import { loadAccount, type MemberAccount } from "./balances/accounts.ts";
 import { loadOwnTrips } from "./calendar/absences.ts";
 import { loadCategory } from "./categories/category-queries.ts";
-import { loadBookedLeave, type Leave } from "./leave-records.ts";
+import { loadBookedLeave, type Leave, type NewLeave } from "./leave-records.ts";
 
 interface LeavePlan {
   account: MemberAccount;
@@ -52,7 +52,7 @@ export async function requireOwner(context: MemberContext, input: LeaveInput): P
 /** What a request is checked against. The calendar and the booked leave cover its dates, and those beside them. */
 export interface LeaveFacts extends Pick<LeavePlan, "account" | "today"> {
   calendar: WorkCalendar;
-  booked: Leave[];
+  booked: (NewLeave & Pick<Leave, "kind">)[];
 }
 
 export async function planLeave(context: MemberContext, memberId: string, input: LeaveInput): Promise<LeavePlan> {

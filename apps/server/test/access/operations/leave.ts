@@ -142,6 +142,10 @@ export const operations = {
     answers: ANY_HR,
     ...importOperation("importOpeningBalances", "Payroll number,Category,Balance\n1,FE,5"),
   },
+  importBookedLeave: {
+    answers: ANY_HR,
+    ...importOperation("importBookedLeave", "Payroll number,Category,First day\n1,FE,2027-03-15"),
+  },
   absentPeople: {
     answers: ANY_EMPLOYEE,
     document: `{ absentPeople(month: "2027-03", everyone: true) { items { id } } }`,

@@ -64,6 +64,12 @@ export const leaveScreens = {
     permission: "people.import",
     component: lazy(() => import("./balances/import-screen.tsx")),
   }),
+  importBookedLeave: defineScreen({
+    path: "leave/booked-leave",
+    title: { en: "Import booked leave", it: "Importa le assenze approvate" },
+    permission: "people.import",
+    component: lazy(() => import("./booked-leave-import-screen.tsx")),
+  }),
   shutdowns: defineScreen({
     path: "leave/shutdowns",
     title: { en: "Shutdowns", it: "Chiusure aziendali" },

@@ -15,6 +15,7 @@ const SECTIONS = new Map(
     tripRequest: "trips",
     personLeave: "leaveBalances",
     importOpeningBalances: "leaveBalances",
+    importBookedLeave: "leaveBalances",
     shutdowns: "leaveBalances",
     newShutdown: "leaveBalances",
     shutdown: "leaveBalances",

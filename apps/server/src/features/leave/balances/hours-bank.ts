@@ -1,7 +1,9 @@
+import { randomUUID } from "node:crypto";
 import { FROM_THE_START } from "@hr/rules/calendar/dated";
 import { yearOf } from "@hr/rules/calendar/dates";
+import type { Language } from "@hr/rules/language";
 import type { LeaveAccount } from "@hr/rules/leave/account";
-import type { DatedPolicy } from "@hr/rules/leave/category";
+import type { AbsenceCategory, DatedPolicy } from "@hr/rules/leave/category";
 import type { MemberContext, OrganisationContext } from "../../../context/context.ts";
 import type { Db } from "../../../database/database.ts";
 import { jsonb } from "../../../database/sql.ts";
@@ -20,6 +22,30 @@ const POLICY: DatedPolicy = {
   expiryMonth: null,
 };
 
+const SETTINGS = {
+  payCode: "RBO",
+  unit: "hours",
+  deducts: true,
+  countsCalendarDays: false,
+  needsApproval: true,
+  needsCertificate: false,
+} as const;
+
+/** The hours bank as it would be opened, for a preview. Its id is of no stored category. */
+export function unopenedHoursBank(language: Language): AbsenceCategory {
+  return {
+    ...SETTINGS,
+    id: randomUUID(),
+    name: NAME[language],
+    names: NAME,
+    kind: "paid",
+    byTheHour: false,
+    active: true,
+    followsTermsFrom: POLICY.year,
+    policies: [POLICY],
+  };
+}
+
 export function selectHoursBank(db: Db) {
   return selectCategories(db).where("isHoursBank", "=", true);
 }
@@ -37,16 +63,11 @@ export async function openHoursBank({ db, member }: MemberContext): Promise<void
   await db
     .insertInto("absenceCategories")
     .values({
+      ...SETTINGS,
       isHoursBank: true,
       name,
       translations: name === NAME[member.language] ? jsonb(NAME) : null,
-      payCode: "RBO",
-      unit: "hours",
-      deducts: true,
       policies: jsonb([POLICY]),
-      countsCalendarDays: false,
-      needsApproval: true,
-      needsCertificate: false,
     })
     // Two managers may be the first at the same moment.
     .onConflict((conflict) => conflict.doNothing())

@@ -52,6 +52,29 @@ test("a second import replaces the opening balance", async ({ company: { hr, emp
   expect(await daysLeft(employee)).toBe(29);
 });
 
+test("a balance for the hours bank opens the bank", async ({ company: { hr, employee } }) => {
+  await importBalances(hr, `${employee.email};Banca ore;6,5;`);
+
+  expect(await balancesOf(employee)).toEqual([26, 72, 0, 6.5]);
+});
+
+test("a preview does not open the hours bank", async ({ company: { hr, employee } }) => {
+  const file = `E-mail;Category;Opening balance\n${employee.email};Banca ore;6,5`;
+
+  const { items } = await importFile(hr, "importOpeningBalances", file, { apply: false });
+
+  expect(items).toMatchObject([{ detail: "Balance today: 6 h 30 min" }]);
+  expect(await balancesOf(employee)).toEqual([26, 72, 0]);
+});
+
+test("a row can hold several balances, each in its category's column", async ({ company }) => {
+  const headings = "Ferie residue (gg);ROL residui (ore);Banca ore";
+
+  await importRow(company, headings, ";4,5;10;2", { meaning: "wholeYear" });
+
+  expect(await balancesOf(company.employee)).toEqual([4.5, 10, 0, 2]);
+});
+
 test("an unknown person is named, and nothing is imported", async ({ company: { hr, employee } }) => {
   const { problems } = await importBalances(hr, `${employee.email};FE;5;`, "nobody@example.com;FE;5;");
 

@@ -1,18 +1,14 @@
 import { periodOfYear, yearOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
-import type { CellChoice } from "@hr/rules/imports/cells";
-import { findPerson, indexPeople } from "@hr/rules/imports/find-person";
 import type { Language } from "@hr/rules/language";
 import { firstYearOf } from "@hr/rules/leave/account";
 import { balanceOn } from "@hr/rules/leave/balance";
 import { policyIn, type AbsenceCategory } from "@hr/rules/leave/category";
-import { meansEarlierYears, OPENING_BALANCES_LAYOUT } from "@hr/rules/leave/import-layout";
+import { CATEGORY_BALANCE_COLUMNS, meansEarlierYears, OPENING_BALANCES_LAYOUT } from "@hr/rules/leave/import-layout";
 import type { BalanceAnswers } from "@hr/rules/leave/inputs";
 import { openingBalanceOf, type OpeningBalance } from "@hr/rules/leave/opening-balance";
-import { orRefusal } from "@hr/rules/refusals/or-refusal";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { MemberContext } from "../../../context/context.ts";
-import type { Db } from "../../../database/database.ts";
 import {
   defineImport,
   type ImportPlan,
@@ -24,11 +20,16 @@ import { refuseRepeats } from "../../../imports/refuse-repeats.ts";
 import { auditText } from "../../organisation/audit/audit-text.ts";
 import { changesOf, type AuditValue } from "../../organisation/audit/audit.ts";
 import { auditImport, isTouched, previewItem } from "../../organisation/audit/imported-record.ts";
-import { selectListedEmployees } from "../../people/listed-employees.ts";
-import { loadBalanceCategories } from "../categories/category-queries.ts";
 import { loadAccounts, type MemberAccount } from "./accounts.ts";
 import { auditedAmount } from "./audited-amount.ts";
-import { balanceQuestions, readFigures, type BalanceColumn, type BalanceRow, type FileRow } from "./balance-rows.ts";
+import {
+  balanceQuestions,
+  readBalanceRows,
+  type BalanceColumn,
+  type BalanceRow,
+  type FileRow,
+} from "./balance-rows.ts";
+import { openHoursBank, selectHoursBank } from "./hours-bank.ts";
 import { saveOpeningBalances } from "./opening-balances.ts";
 
 const LABELS = {
@@ -56,28 +57,14 @@ export function openingBalancesImport(answers: BalanceAnswers): TableImport<Bala
     // People and categories are stored records, so a row is read as part of the plan.
     readRow: (row) => row,
     plan: (context, rows, refuse, columnOf) =>
-      plan(context, { rows, balanceColumn: columnOf("balance"), answers }, refuse),
+      plan(context, { rows, balanceColumn: balanceColumnOf(columnOf), answers }, refuse),
   });
 }
 
-async function readRows(db: Db, { rows, answers }: BalanceFile, refuse: RefuseRow<FileRow>): Promise<BalanceRow[]> {
-  const people = indexPeople(await selectListedEmployees(db).execute());
-  const categories = asChoices(await loadBalanceCategories(db));
-
-  function read(row: FileRow): BalanceRow {
-    const person = findPerson(people, row.text("person"));
-    if (person === "unknown") throw new Refusal("OPENING_BALANCE_PERSON_UNKNOWN", { field: "person" });
-    if (person === "ambiguous") throw new Refusal("OPENING_BALANCE_PERSON_AMBIGUOUS", { field: "person" });
-    const category = row.choice("category", categories);
-    return { row, memberId: person.id, category, ...readFigures(row, category, answers) };
-  }
-
-  return rows.flatMap((row) => {
-    const result = orRefusal(() => read(row));
-    if (!(result instanceof Refusal)) return result;
-    refuse(row, result);
-    return [];
-  });
+/** A category's own column never says what it holds, even if it was matched by hand. */
+function balanceColumnOf(columnOf: (key: BalanceColumn) => MatchedColumn): MatchedColumn {
+  const ofCategory = CATEGORY_BALANCE_COLUMNS.map(columnOf).find(({ heading }) => heading !== "");
+  return ofCategory ? { ...ofCategory, byHand: false } : columnOf("balance");
 }
 
 async function plan(context: MemberContext, file: BalanceFile, refuse: RefuseRow<FileRow>): Promise<ImportPlan> {
@@ -89,23 +76,19 @@ async function plan(context: MemberContext, file: BalanceFile, refuse: RefuseRow
   if (date > today) throw new Refusal("BALANCE_DATE_IN_FUTURE", { field: "date" });
 
   const distinct = refuseRepeats(
-    await readRows(db, file, refuse),
+    await readBalanceRows(context, file, refuse),
     { field: "person", identityOf: accountKey },
     ({ row }, refusal) => refuse(row, refusal),
   );
   const rows = await withAccounts(context, distinct);
-  const records = rows.map(({ row, account, figures }) => {
-    const { memberId, memberName, category } = account;
-    if (!policyIn(category.policies, yearOf(date)).deducts) {
+  const records = rows.map(({ row, account, memberId, memberName, category, figures }) => {
+    if (account && !policyIn(category.policies, yearOf(date)).deducts) {
       refuse(row, new Refusal("BEFORE_LEDGER_START", { field: "category", values: { year: firstYearOf(account) } }));
     }
     const opening = openingBalanceOf(figures, { date, meaning }, category);
-    const changes = changesOf(
-      LABELS,
-      account.opening && audited(account.opening, category),
-      audited(opening, category),
-    );
-    return { name: `${memberName} · ${category.name}`, memberId, account, opening, isNew: !account.opening, changes };
+    const before = account?.opening ?? null;
+    const changes = changesOf(LABELS, before && audited(before, category), audited(opening, category));
+    return { name: `${memberName} · ${category.name}`, memberId, category, account, opening, isNew: !before, changes };
   });
 
   return {
@@ -115,34 +98,33 @@ async function plan(context: MemberContext, file: BalanceFile, refuse: RefuseRow
       outcome: previewItem(record, member.language).outcome,
       // Only those that a preview shows are worked out.
       get detail() {
-        return resultOf({ ...record.account, opening: record.opening }, today, member.language);
+        return resultOf(record, today, member.language);
       },
     })),
     async apply() {
       const touched = records.filter(isTouched);
-      const openings = touched.map(({ memberId, account, opening }) => ({
-        memberId,
-        categoryId: account.category.id,
-        ...opening,
-      }));
+      if (touched.some(({ account }) => !account)) await openHoursBank(context);
+      const bank = await selectHoursBank(db).executeTakeFirst();
+      const openings = touched.flatMap(({ memberId, account, opening }) => {
+        const category = account?.category ?? bank;
+        return category ? { memberId, categoryId: category.id, ...opening } : [];
+      });
       await saveOpeningBalances(db, openings);
       await auditImport(context, { topic: "corrections", noun: NOUN }, touched);
     },
   };
 }
 
+/** Only a row for an hours bank that is not open yet has no account. */
 async function withAccounts(
   context: MemberContext,
   rows: BalanceRow[],
-): Promise<(BalanceRow & { account: MemberAccount })[]> {
+): Promise<(BalanceRow & { account: MemberAccount | undefined })[]> {
   const memberIds = new Set(rows.map(({ memberId }) => memberId));
   const categories = new Set(rows.map(({ category }) => category));
   const accounts = await loadAccounts(context, [...memberIds], [...categories]);
   const byKey = new Map(accounts.map((account) => [accountKey(account), account]));
-  return rows.flatMap((row) => {
-    const account = byKey.get(accountKey(row));
-    return account ? { ...row, account } : [];
-  });
+  return rows.map((row) => ({ ...row, account: byKey.get(accountKey(row)) }));
 }
 
 function accountKey({ memberId, category }: Pick<BalanceRow, "memberId" | "category">): string {
@@ -153,19 +135,14 @@ function audited(opening: OpeningBalance, { unit }: AbsenceCategory): Record<key
   return { ...opening, amount: auditedAmount(opening.amount, unit), taken: auditedAmount(opening.taken, unit) };
 }
 
-function resultOf(account: MemberAccount, today: CalendarDate, language: Language): string {
-  const balance = balanceOn(account, today);
+function resultOf(
+  { account, category, opening }: { account?: MemberAccount; category: AbsenceCategory; opening: OpeningBalance },
+  today: CalendarDate,
+  language: Language,
+): string {
+  const opened = opening.amount - opening.taken;
+  const balance = account ? balanceOn({ ...account, opening }, today) : { left: opened, forecast: opened };
   const written = (figure: keyof typeof RESULT_LABELS): string =>
-    `${RESULT_LABELS[figure][language]}: ${auditText(auditedAmount(balance[figure], account.category.unit), language)}`;
+    `${RESULT_LABELS[figure][language]}: ${auditText(auditedAmount(balance[figure], category.unit), language)}`;
   return balance.forecast === balance.left ? written("left") : `${written("left")} · ${written("forecast")}`;
-}
-
-/** A pay code names a category only if no other has it. */
-function asChoices(categories: AbsenceCategory[]): CellChoice<AbsenceCategory>[] {
-  const byPayCode = Map.groupBy(categories, ({ payCode }) => payCode);
-  return categories.map((category) => ({
-    value: category,
-    name: category.names,
-    aliases: category.payCode && byPayCode.get(category.payCode)?.length === 1 ? [category.payCode] : [],
-  }));
 }

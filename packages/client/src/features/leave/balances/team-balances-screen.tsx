@@ -18,6 +18,7 @@ import { List } from "../../../ui/list.tsx";
 import { PeopleFilters, usePeopleFilter } from "../../people/people-filters.tsx";
 import { useLeaveText } from "../text.ts";
 import { useLeaveFormat } from "../use-leave-format.ts";
+import { ImportSheet } from "./import-sheet.tsx";
 import { useBalancesText } from "./text.ts";
 
 const TEAM_BALANCES = graphql(`
@@ -53,6 +54,7 @@ export default function TeamBalancesScreen(): ReactNode {
   const manages = useCan("leave.manage");
   const imports = useCan("people.import");
   const [search, setSearch] = useState("");
+  const [importing, setImporting] = useState(false);
   const sort = useSort<"teamLeaveBalances">("name");
   const people = usePagedQuery(TEAM_BALANCES, { search, filter: usePeopleFilter(), table: sort.table });
   const totals = people.firstAnswer?.page.totals;
@@ -79,11 +81,8 @@ export default function TeamBalancesScreen(): ReactNode {
 
   return (
     <Screen width="wide" scroll={false} footer={manages && hrActions}>
-      {imports && (
-        <Header
-          actions={[{ icon: Upload, label: t("import"), onPress: () => navigator.open("importOpeningBalances") }]}
-        />
-      )}
+      {imports && <Header actions={[{ icon: Upload, label: t("import"), onPress: () => setImporting(true) }]} />}
+      {importing && <ImportSheet onClose={() => setImporting(false)} />}
       <List
         query={people}
         filters={

@@ -48,10 +48,21 @@ export const useBalancesText = defineText("leaveBalances", {
     it: "Il part-time non la riduce. Lascia vuoto per usare quella ordinaria: {{usual}}.",
   },
   shutdowns: { en: "Shutdowns", it: "Chiusure" },
-  import: { en: "Import opening balances", it: "Importa i saldi iniziali" },
+  import: { en: "Import", it: "Importa" },
+  openings: { en: "Opening balances", it: "Saldi iniziali" },
+  openingsHint: { en: "The leave and banked hours that people have left", it: "Ferie, permessi e banca ore residui" },
+  bookedLeave: { en: "Booked leave", it: "Assenze già approvate" },
+  bookedLeaveHint: {
+    en: "Leave that was approved outside this app",
+    it: "Ferie e permessi approvati fuori da questa app",
+  },
   importIntro: {
-    en: "One row for each person and category. The preview shows the balance that each will have. A second import replaces the figures of the first.",
-    it: "Una riga per persona e causale. L'anteprima mostra il saldo che ne risulta. Una seconda importazione sostituisce i valori della prima.",
+    en: "Give one row for each person and category, or one for each person with a column each for annual leave, ROL and the hours bank. A second import replaces the figures of the first.",
+    it: "Indica una riga per persona e causale, oppure una per persona con una colonna ciascuna per ferie, ROL e banca ore. Una seconda importazione sostituisce i valori della prima.",
+  },
+  bookedLeaveIntro: {
+    en: "Give one row for each absence. It is approved at once and charged to the balance, so import the opening balances first.",
+    it: "Indica una riga per assenza. Viene subito approvata e scalata dal saldo, quindi importa prima i saldi iniziali.",
   },
   balancesDate: { en: "Date of the balances", it: "Data dei saldi" },
   balancesDateHint: {
