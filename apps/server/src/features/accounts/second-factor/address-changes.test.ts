@@ -45,6 +45,16 @@ test("the factor guards the new address too", async ({ server, company }) => {
   expect((await refusalOf(signInByCode(server, user.email))).code).toBe("SECOND_FACTOR_NEEDED");
 });
 
+test("an old session of the new address cannot give it the factor", async ({ server, company }) => {
+  const { recoveryCodes } = await aSecondFactor(server, company.employee);
+  const user = await atNewAddress(server, company);
+  server.setTime("2027-03-01T09:15:00+01:00");
+
+  const confirming = user.send(CONFIRM_ADDRESS_CHANGE, { id: company.employee.id, code: recoveryCodes[0] });
+
+  expect((await refusalOf(confirming)).code).toBe("CONFIRM_IDENTITY");
+});
+
 test("a leaver's documents move to a private address only with the factor", async ({ server, company }) => {
   const { id } = company.employee;
   const { nextCode } = await aSecondFactor(server, company.employee);

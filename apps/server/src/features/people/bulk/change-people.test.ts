@@ -124,6 +124,13 @@ test("undoing a move restores the terms, planned ones too", async ({ company: { 
   expect(await hr.send(TERMS, { id: employee.id })).toEqual(before);
 });
 
+test("undoing a move keeps terms that were changed since", async ({ company: { hr, employee, siteIds } }) => {
+  await changePeople(hr, [employee], toSite(siteIds.Turin));
+  await changeTerms(hr, employee, { validFrom: "2027-03-08", siteId: siteIds.Turin, exemptFromClocking: true });
+
+  expect(await undoLatest(hr)).toEqual({ restored: 0, kept: 1 });
+});
+
 test("undoing gives each their own manager back, or none", async ({ company: { hr, employee, otherManager } }) => {
   await changePeople(hr, [employee, otherManager], { field: "manager", managerId: hr.id });
 
