@@ -1,5 +1,6 @@
-import type { CalendarDate } from "../calendar/dates.ts";
+import { weekOf, type CalendarDate } from "../calendar/dates.ts";
 import { MINUTE_MS } from "../calendar/instants.ts";
+import { Refusal } from "../refusals/refusal.ts";
 import { roundToQuarterHour } from "./hours.ts";
 
 export const MAX_RUNS_A_WEEK = 1000;
@@ -27,6 +28,13 @@ export function secondsRun({ startedAt }: TimerRun, until: Date): number {
 /** Such a run books nothing until the person has said how long they worked. */
 export function wasLeftRunning(run: TimerRun, stop: { at: Date; date: CalendarDate }): boolean {
   return stop.date > run.date || secondsRun(run, stop.at) > LONGEST_LIKELY_SECONDS;
+}
+
+/** A locked week could not take the hours of a run that is stopped later. */
+export function checkRunsAreBooked(weekStart: CalendarDate, runs: readonly TimerRun[]): void {
+  if (runs.some(({ date, seconds }) => seconds === null && weekOf(date).start === weekStart)) {
+    throw new Refusal("WEEK_HAS_RUNNING_TIMER");
+  }
 }
 
 /** When the next run began, if one did without this one being stopped. A device that is offline can do that. */

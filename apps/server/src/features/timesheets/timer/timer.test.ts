@@ -80,9 +80,23 @@ test("a timer that still runs comes with later weeks too", async ({ company: { e
   ]);
 });
 
+test("a week cannot be submitted while one of its timers runs", async ({ company: { employee } }) => {
+  await startTimer(employee, monday("09:00"));
+
+  expect((await refusalOf(aSubmittedWeek(employee))).code).toBe("WEEK_HAS_RUNNING_TIMER");
+});
+
+test("last week can be submitted while this week's timer runs", async ({ company: { employee } }) => {
+  await startTimer(employee, monday("09:00"));
+
+  await aSubmittedWeek(employee, "2027-02-22");
+
+  expect((await timesheetOf(employee, "2027-02-22")).status).toBe("submitted");
+});
+
 test("a run that a submitted week refuses can be booked on another day", async ({ company: { employee } }) => {
-  const id = await startTimer(employee, monday("09:00"));
   await aSubmittedWeek(employee);
+  const id = await startTimer(employee, monday("09:00"));
 
   expect((await refusalOf(stopTimer(employee, id, monday("10:00")))).code).toBe("WEEK_LOCKED");
   await stopTimer(employee, id, monday("10:00"), { typed: { date: "2027-03-08", minutes: 60 } });

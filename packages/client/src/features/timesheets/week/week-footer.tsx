@@ -1,5 +1,4 @@
-import { weekOf } from "@hr/rules/calendar/dates";
-import { Refusal } from "@hr/rules/refusals/refusal";
+import { checkRunsAreBooked } from "@hr/rules/timesheets/timer";
 import { isWeekOpen } from "@hr/rules/timesheets/week-lifecycle";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
@@ -9,7 +8,6 @@ import { Actions } from "../../../ui/layout/screen.tsx";
 import { Inline } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { useTimesheetsText } from "../text.ts";
-import { unbookedRuns } from "../timer/runs.ts";
 import type { Week } from "../week.ts";
 import { useWeekActions } from "./use-week-actions.ts";
 
@@ -18,8 +16,8 @@ export function WeekFooter({ week }: { week: Week }): ReactNode {
   const { submit, reopen, startImport } = useWeekActions(week.weekStart);
 
   async function submitUnlessTiming(): Promise<void> {
-    const isTiming = unbookedRuns(week.timerRuns).some(({ date }) => weekOf(date).start === week.weekStart);
-    if (isTiming) throw new Refusal("WEEK_HAS_RUNNING_TIMER");
+    // The server does not know of a start that is still queued.
+    checkRunsAreBooked(week.weekStart, week.timerRuns);
     await submit();
   }
 
