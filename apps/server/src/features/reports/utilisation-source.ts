@@ -10,6 +10,7 @@ import { inScope } from "../../context/scopes.ts";
 import { anyOf } from "../../database/sql.ts";
 import { employedIn } from "../people/employments.ts";
 import { loadWorkCalendars } from "../schedules/work-calendars.ts";
+import { TIMESHEETS_FROM } from "../timesheets/timesheets-from.ts";
 import { expectedMinutesByDay, expectedMinutesByDayInThread, type Calendars } from "./expected-minutes.ts";
 import { checkMayReport, matching } from "./filters.ts";
 
@@ -23,7 +24,7 @@ interface Facts extends Calendars {
 
 /**
  * A day's available time is what the calendar expects, less booked leave. A day that is still to come, or on which the
- * person keeps no timesheet, counts only if it has hours.
+ * person keeps no timesheet, counts only if it has hours. The days before their timesheets began do not count.
  */
 export async function utilisationSource(task: Task, query: ReportQuery): Promise<RawBuilder<unknown>> {
   const { start, end } = query;
@@ -32,9 +33,13 @@ export async function utilisationSource(task: Task, query: ReportQuery): Promise
     personDays > MAX_ON_MAIN_THREAD
       ? await expectedMinutesByDayInThread(task.runtime, calendars)
       : expectedMinutesByDay(calendars);
-  const isWanted = sql`member_id = ${anyOf([...calendars.calendars.keys()])} and date between ${start} and ${end}`;
+  const memberIds = anyOf([...calendars.calendars.keys()]);
+  const isWanted = sql`member_id = ${memberIds} and date between ${start} and ${end}`;
 
   return sql`
+    with begun as materialized (
+      select id as member_id, ${TIMESHEETS_FROM} as first_day from members where id = ${memberIds}
+    )
     select concat(member_id, '/', date) as id, member_id as subject_id, '' as description, day.*
     from (
       select member_id, date, greatest(sum(available), 0) as available, sum(logged) as logged, sum(billable) as billable
@@ -53,7 +58,9 @@ export async function utilisationSource(task: Task, query: ReportQuery): Promise
       group by member_id, date
     ) as day
     join terms_in_force as terms using (member_id)
-    where terms.days @> date and (logged > 0 or (available > 0 and keeps_timesheet and date <= ${today}))`;
+    join begun using (member_id)
+    where terms.days @> date
+      and (logged > 0 or (available > 0 and keeps_timesheet and date between first_day and ${today}))`;
 }
 
 async function loadFacts(context: MemberContext, query: ReportQuery): Promise<Facts> {

@@ -38,7 +38,13 @@ test("someone who billed 30 of 120 available hours has a utilisation of 25%", as
 });
 
 test("a holiday is not available", async ({ company }) => {
+  await aTimeEntry(company.employee, { date: "2027-01-04" });
+
   expect(await hoursOfEmma(company, { start: "2027-01-04", end: "2027-01-10" })).toMatchObject({ available: 32 });
+});
+
+test("the days before someone was added are not available", async ({ company }) => {
+  expect(await hoursOfEmma(company, { start: "2027-01-01", end: "2027-03-01" })).toMatchObject({ available: 8 });
 });
 
 test("booked leave is not available, approved or waiting", async ({ server, company }) => {

@@ -29,6 +29,18 @@ test("someone who keeps no timesheet is listed only for a week in which they hav
   expect(items).toEqual([{ name: "Mara Manager" }, { name: "Carlo Colleague" }]);
 });
 
+test("nobody owes a week from before they were added", async ({ company: { manager } }) => {
+  expect(await manager.send(`{ teamWeeks(weekStart: "2027-02-22") { items { name } } }`)).toEqual({ items: [] });
+});
+
+test("someone who has filled in earlier weeks owes those that follow", async ({ company: { manager, employee } }) => {
+  await aSubmittedWeek(employee, "2027-02-15");
+
+  const { items } = await manager.send(`{ teamWeeks(weekStart: "2027-02-22") { items { name } } }`);
+
+  expect(items).toEqual([{ name: "Emma Employee" }]);
+});
+
 test("HR's count covers everyone but the consultant", async ({ company: { hr, employee } }) => {
   await aSubmittedWeek(employee);
 
