@@ -1,4 +1,5 @@
 import { refusalOf } from "@hr/testing/api-user";
+import { approve } from "@hr/testing/approvals";
 import { aCustomer, aProject } from "@hr/testing/organisation";
 import {
   BILL_STATEMENT,
@@ -9,7 +10,14 @@ import {
   UNDO_STATEMENT,
 } from "@hr/testing/recharge";
 import { amend, approvedExpenses } from "@hr/testing/reimbursements";
-import { anApprovedWeek, aTimeEntry, RETURN_WEEK } from "@hr/testing/timesheets";
+import {
+  anApprovedWeek,
+  aTimeEntry,
+  REMOVE_TIME_ENTRY,
+  RETURN_WEEK,
+  SUBMIT_WEEK,
+  timesheetOf,
+} from "@hr/testing/timesheets";
 import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
@@ -116,6 +124,32 @@ test("a billed week that is approved again adds only its difference", async ({ c
   await anApprovedWeek(company, "2026-11-02");
 
   expect(await hoursToBill(company.hr, december)).toEqual([{ minutes: 30 }]);
+});
+
+test("a billed week whose hours are all removed is credited once it is approved again", async ({ company }) => {
+  const { hr, manager, employee } = company;
+  const { weekId, december } = await billedNovember(company);
+  await hr.send(RETURN_WEEK, { id: weekId, reason: "You were away that week." });
+  for (const { id, date, revision } of (await timesheetOf(employee, "2026-11-02")).entries) {
+    await employee.send(REMOVE_TIME_ENTRY, { write: employee.newWrite(), id, date, editedFrom: revision });
+  }
+
+  await approve(manager, await employee.send(SUBMIT_WEEK, { weekStart: "2026-11-02" }));
+
+  expect(await hoursToBill(hr, december)).toEqual([{ minutes: -150 }]);
+});
+
+test("billed hours that move to another day of their period leave nothing to bill", async ({ company }) => {
+  const {
+    weekId,
+    entry: { revision, ...entry },
+  } = await billedNovember(company);
+  await company.hr.send(RETURN_WEEK, { id: weekId, reason: "That was on Wednesday." });
+
+  await aTimeEntry(company.employee, { ...entry, editedFrom: revision, date: "2026-11-04" });
+  await anApprovedWeek(company, "2026-11-02");
+
+  expect(await customersToBill(company.hr)).toEqual([]);
 });
 
 test("a billed statement keeps the hours that it had", async ({ company }) => {

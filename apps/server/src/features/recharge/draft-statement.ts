@@ -103,7 +103,7 @@ export async function listUnbilledCustomers(
     from ${selectUnbilled(context).selectAll()} as expense
     union all
     select customer_id, start, "end", earlier, null, minutes, amount
-    from ${linesOf(ALL_UNBILLED_HOURS)} as hours where ${can(member, "recharge.bill")}
+    from ${linesOf(ALL_UNBILLED_HOURS)} as hours where minutes <> 0 and ${can(member, "recharge.bill")}
   )`;
   // Hours of a billed period go on any statement, so they set the period only where there is nothing else.
   const firstDay = sql`coalesce(min(line.start) filter (where not line.earlier), min(line.start))`;
