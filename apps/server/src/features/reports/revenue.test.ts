@@ -2,7 +2,7 @@ import { anApprovedLeave } from "@hr/testing/leave";
 import { aBillingRate, apolloForGlobex, approvedHours, projectSpend } from "@hr/testing/rates";
 import { BILL_STATEMENT, draftStatement } from "@hr/testing/recharge";
 import { aQuery, EXPORT_FIGURES, recordsBehind, reportOf } from "@hr/testing/reports";
-import { aTimeEntry } from "@hr/testing/timesheets";
+import { anApprovedWeek, aTimeEntry, RETURN_WEEK } from "@hr/testing/timesheets";
 import { expect } from "vitest";
 import { downloadExport } from "../../../test/download-export.ts";
 import { aMember, test } from "../../../test/fixtures.ts";
@@ -33,6 +33,22 @@ test("the page of a long project agrees with the report too", async ({ company }
   const page = await projectSpend(hr, projectId, "toBill { hoursAmount }");
 
   expect([report.figures[0], page.toBill.hoursAmount]).toEqual([62_51, 62_51]);
+});
+
+test("a report keeps the cent by which a credit differs from its day's share", async ({ company }) => {
+  const { hr, employee } = company;
+  const { projectId, scope } = await apolloForGlobex(hr);
+  await aBillingRate(hr, { projectId, perHour: 62_50 });
+  const { weekId, entries } = await approvedHours(company, projectId, { "2026-11-02": 15, "2026-11-03": 15 });
+  await hr.send(BILL_STATEMENT, { scope, total: 0, hoursAmount: 31_25 });
+  await hr.send(RETURN_WEEK, { id: weekId, reason: "Tuesday was under warranty." });
+  const { revision, ...tuesday } = entries[1];
+  await aTimeEntry(employee, { ...tuesday, editedFrom: revision, billable: false });
+  await anApprovedWeek(company, "2026-11-02");
+
+  await hr.send(BILL_STATEMENT, { scope, total: 0, hoursAmount: -15_63 });
+
+  expect((await reportOf(hr, REVENUE)).figures[0]).toBe(15_62);
 });
 
 test("a day has the same revenue in a report of any period", async ({ company }) => {

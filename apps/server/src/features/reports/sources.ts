@@ -65,7 +65,7 @@ function revenueSource({ start, end, approvedOnly }: ReportQuery): RawBuilder<un
       from ${earningsByDay(inWholeMonths)} as earning
       where ${approvedOnly ? sql`stage <> 'unapproved'` : sql`true`}
       group by member_id, date, project_id, customer_id
-      having sum(minutes) <> 0
+      having sum(minutes) <> 0 or sum(amount) <> 0
     ) as day
     left join projects on projects.id = project_id`;
 }
