@@ -24,3 +24,13 @@ test.each([
 
   expect(mergeEdits(versions, winner).sites).toEqual(sites);
 });
+
+test("a picked record is one field, so that its name never stands beside another's id", () => {
+  const versions = {
+    base: { manager: { id: "1", name: "Marco" } },
+    mine: { manager: { id: "2", name: "Sara" } },
+    theirs: { manager: { id: "1", name: "Marco Bianchi" } },
+  };
+
+  expect(mergeEdits(versions, "theirs")).toEqual(versions.theirs);
+});
