@@ -1,4 +1,3 @@
-import { sumOf } from "@hr/rules/sum";
 import { scaleLinear } from "d3-scale";
 import type { ReactNode } from "react";
 import Svg, { Rect } from "react-native-svg";
@@ -6,17 +5,12 @@ import { Inline, Stack } from "../layout/stack.tsx";
 import { Text } from "../text.tsx";
 import { useColours } from "../theme.ts";
 import { ChartFrame } from "./chart-frame.tsx";
-import { extentOf, piecesOf, useSeriesColours, type ChartProps } from "./chart.ts";
+import { extentOf, figureText, piecesOf, useSeriesColours, type ChartProps } from "./chart.ts";
 
 const THICKNESS = 12;
 
-interface Props extends ChartProps {
-  /** The figure beside a bar. By default it is the sum of the bar's values. */
-  figureOf?: (values: number[]) => number;
-}
-
 /** Horizontal bars, for a few named things. A name stands above its bar, so a long one fits a phone. */
-export function BarChart({ figureOf, ...chart }: Props): ReactNode {
+export function BarChart(chart: ChartProps): ReactNode {
   const { surface } = useColours();
   const colours = useSeriesColours(chart.series);
   return (
@@ -32,7 +26,7 @@ export function BarChart({ figureOf, ...chart }: Props): ReactNode {
                 </Text>
               </Stack>
               <Text variant="small" colour="muted">
-                {chart.format(figureOf?.(bar.values) ?? sumOf(bar.values, Number))}
+                {figureText(chart, bar)}
               </Text>
             </Inline>
             <Svg width={width} height={THICKNESS}>

@@ -1,23 +1,23 @@
-import { sumOf } from "@hr/rules/sum";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Inline } from "../layout/stack.tsx";
 import { Text } from "../text.tsx";
 import { space } from "../theme.ts";
-import { useSeriesColours, type ChartProps, type Series } from "./chart.ts";
+import { figureText, useSeriesColours, type ChartProps, type Series } from "./chart.ts";
 
 /** Measures the room for a drawing, and gives it a legend and a text alternative. */
 export function ChartFrame({
-  chart: { title, series, bars, format },
+  chart,
   children,
 }: {
   chart: ChartProps;
   children: (width: number) => ReactNode;
 }): ReactNode {
+  const { title, series, bars } = chart;
   const [width, setWidth] = useState(0);
   const figures = bars
     .filter(({ values }) => values.some((value) => value !== 0))
-    .map(({ label, values }) => `${label}: ${format(sumOf(values, Number))}`);
+    .map((bar) => `${bar.label}: ${figureText(chart, bar)}`);
   return (
     <View
       accessible

@@ -1,3 +1,4 @@
+import { sumOf } from "@hr/rules/sum";
 import { stack, stackOffsetDiverging } from "d3-shape";
 import { useColours } from "../theme.ts";
 
@@ -21,6 +22,12 @@ export interface ChartProps {
   series: Series[];
   bars: Bar[];
   format: (value: number) => string;
+  /** The figure that a bar is read for. By default it is the sum of the bar's values. */
+  figureOf?: (values: number[]) => number;
+}
+
+export function figureText({ format, figureOf }: ChartProps, { values }: Bar): string {
+  return format(figureOf?.(values) ?? sumOf(values, Number));
 }
 
 interface Piece {
