@@ -1,17 +1,14 @@
-import { periodOfYear, yearOf } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { billingRateInput } from "@hr/rules/projects/rates";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { ResultOf } from "gql.tada";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
 import { useEditForm } from "../../../forms/use-edit-form.ts";
-import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
-import { useToday } from "../../../session/use-site-clock.ts";
 import { choiceOf, type Choice } from "../../../ui/fields/lookup-field.tsx";
-import { KindOfChange } from "./kind-of-change.tsx";
+import { KindOfChange, PerHourField, useRateChange } from "./kind-of-change.tsx";
 import { anyCustomer, anyPerson, anyProject } from "./lookups.ts";
 import { useRatesText } from "./text.ts";
 
@@ -63,30 +60,24 @@ function chosenId(choice: Choice | null, field: string): string {
 export function BillingRateSheet(props: Props): ReactNode {
   const { item, project, onClose } = props;
   const t = useRatesText();
-  const money = useAccountingMoney();
-  const today = useToday();
   const saveRate = useApiMutation(SAVE_RATE);
   const deleteRate = useApiMutation(DELETE_RATE);
-  const [corrects, setCorrects] = useState(true);
-  const corrected = corrects ? item : null;
+  const change = useRateChange(item);
   const form = useEditForm({
     initial: {
       level: levelOf(props),
       customerId: choiceOf(item?.customerId, item?.customerName),
       projectId: choiceOf(item?.projectId, item?.projectName) ?? project,
       memberId: choiceOf(item?.memberId, item?.memberName),
-      perHour: money.toTyped(item?.perHour),
-      validFrom: item?.validFrom ?? periodOfYear(yearOf(today)).start,
+      ...change.initial,
     },
-    isNew: !corrected,
-    async save({ level, customerId, projectId, memberId, perHour, validFrom }, revision) {
+    isNew: !change.corrected,
+    async save({ level, customerId, projectId, memberId, ...rate }, revision) {
       const input = parseInput(billingRateInput, {
-        id: corrected?.id,
         customerId: level === "forCustomer" ? chosenId(customerId, "customerId") : null,
         projectId: level === "forCustomer" ? null : chosenId(projectId, "projectId"),
         memberId: level === "forPerson" ? chosenId(memberId, "memberId") : null,
-        perHour: money.parse(perHour, "perHour"),
-        validFrom,
+        ...change.parse(rate),
       });
       await saveRate({ input }, revision);
       onClose();
@@ -94,20 +85,15 @@ export function BillingRateSheet(props: Props): ReactNode {
   });
   const { level } = form.values;
 
-  function chooseChange(isCorrection: boolean): void {
-    setCorrects(isCorrection);
-    form.set("validFrom", isCorrection && item ? item.validFrom : today);
-  }
-
   return (
     <SettingSheet
       form={form}
       title={t("billingRate")}
       onClose={onClose}
-      item={corrected}
+      item={change.corrected}
       onDelete={({ id }) => deleteRate({ id })}
     >
-      {item && <KindOfChange corrects={corrects} onChange={chooseChange} />}
+      <KindOfChange change={change} onValidFrom={(date) => form.set("validFrom", date)} />
       {!item && (
         <form.Field name="level">
           {(field) => (
@@ -126,9 +112,7 @@ export function BillingRateSheet(props: Props): ReactNode {
       {level === "forPerson" && (
         <form.Field name="memberId">{(field) => <field.Lookup label={t("person")} lookup={anyPerson} />}</form.Field>
       )}
-      <form.Field name="perHour">
-        {(field) => <field.Text kind="decimal" label={money.label(t("perHour"))} />}
-      </form.Field>
+      <form.Field name="perHour">{() => <PerHourField />}</form.Field>
       <form.Field name="validFrom">{(field) => <field.Date label={t("validFrom")} />}</form.Field>
     </SettingSheet>
   );

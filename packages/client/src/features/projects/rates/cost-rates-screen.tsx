@@ -1,4 +1,3 @@
-import { periodOfYear, yearOf } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { costRateInput } from "@hr/rules/projects/rates";
 import type { ResultOf } from "gql.tada";
@@ -9,10 +8,8 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
 import { useEditForm } from "../../../forms/use-edit-form.ts";
-import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
-import { useToday } from "../../../session/use-site-clock.ts";
 import { choiceOf } from "../../../ui/fields/lookup-field.tsx";
-import { KindOfChange } from "./kind-of-change.tsx";
+import { KindOfChange, PerHourField, useRateChange } from "./kind-of-change.tsx";
 import { anyPerson } from "./lookups.ts";
 import { RateList } from "./rate-list.tsx";
 import { useRatesText } from "./text.ts";
@@ -66,44 +63,33 @@ export default function CostRatesScreen(): ReactNode {
 
 function CostRateSheet({ item, onClose }: SettingSheetProps<CostRate>): ReactNode {
   const t = useRatesText();
-  const money = useAccountingMoney();
-  const today = useToday();
   const saveRate = useApiMutation(SAVE_RATE);
   const deleteRate = useApiMutation(DELETE_RATE);
-  const [corrects, setCorrects] = useState(true);
-  const corrected = corrects ? item : null;
+  const change = useRateChange(item);
   const form = useEditForm({
     initial: {
       memberId: choiceOf(item?.memberId, item?.memberName),
-      perHour: money.toTyped(item?.perHour),
-      validFrom: item?.validFrom ?? periodOfYear(yearOf(today)).start,
+      ...change.initial,
     },
-    isNew: !corrected,
-    async save({ memberId, perHour, validFrom }, revision) {
-      const rate = { id: corrected?.id, memberId: memberId?.id, perHour: money.parse(perHour, "perHour"), validFrom };
-      await saveRate({ input: parseInput(costRateInput, rate) }, revision);
+    isNew: !change.corrected,
+    async save({ memberId, ...rate }, revision) {
+      const input = parseInput(costRateInput, { memberId: memberId?.id, ...change.parse(rate) });
+      await saveRate({ input }, revision);
       onClose();
     },
   });
-
-  function chooseChange(isCorrection: boolean): void {
-    setCorrects(isCorrection);
-    form.set("validFrom", isCorrection && item ? item.validFrom : today);
-  }
 
   return (
     <SettingSheet
       form={form}
       title={t("costRate")}
       onClose={onClose}
-      item={corrected}
+      item={change.corrected}
       onDelete={({ id }) => deleteRate({ id })}
     >
-      {item && <KindOfChange corrects={corrects} onChange={chooseChange} />}
+      <KindOfChange change={change} onValidFrom={(date) => form.set("validFrom", date)} />
       <form.Field name="memberId">{(field) => <field.Lookup label={t("person")} lookup={anyPerson} />}</form.Field>
-      <form.Field name="perHour">
-        {(field) => <field.Text kind="decimal" label={money.label(t("perHour"))} />}
-      </form.Field>
+      <form.Field name="perHour">{() => <PerHourField />}</form.Field>
       <form.Field name="validFrom">{(field) => <field.Date label={t("validFrom")} />}</form.Field>
     </SettingSheet>
   );

@@ -11,7 +11,7 @@ import { SearchField } from "../../../ui/fields/text-field.tsx";
 import type { ListProps } from "../../../ui/list.tsx";
 import { useRatesText } from "./text.ts";
 
-interface HourlyRate {
+export interface HourlyRate {
   id: string;
   perHour: MinorUnits;
   validFrom: CalendarDate;
