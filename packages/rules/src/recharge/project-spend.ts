@@ -1,5 +1,6 @@
 import { addDays, type CalendarDate, type Period } from "../calendar/dates.ts";
 import type { MinorUnits } from "../money/currency.ts";
+import type { Budget } from "../projects/project.ts";
 import { spanOf } from "../reports/periods.ts";
 import type { TimeGrouping } from "../reports/report-types.ts";
 import { sumOf } from "../sum.ts";
@@ -21,11 +22,6 @@ export interface Spend {
   budget: number | null;
 }
 
-export interface ProjectBudget {
-  budgetMinutes: number | null;
-  budgetAmount: MinorUnits | null;
-}
-
 /** What a project's customer is charged: its billable hours, and its rechargeable expenses. */
 export interface Charges extends HoursPrice {
   recharged: MinorUnits;
@@ -41,7 +37,7 @@ function totalCharged({ hoursAmount, unpricedMinutes, recharged }: Charges): Min
  * Every logged hour spends a budget in hours, and every charge spends one in money. Where the charges are not known,
  * only the hours can be told.
  */
-export function spendOf(project: ProjectBudget & { loggedMinutes: number }, charges: Charges | null): Spend {
+export function spendOf(project: Budget & { loggedMinutes: number }, charges: Charges | null): Spend {
   const { budgetMinutes, budgetAmount, loggedMinutes } = project;
   const charged = charges && totalCharged(charges);
   if (budgetAmount !== null && charged !== null) return { unit: "money", spent: charged, budget: budgetAmount };

@@ -1,7 +1,8 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
+import type { Budget } from "@hr/rules/projects/project";
 import { priceOfHours, type BillingStage, type PricedTime } from "@hr/rules/recharge/hours-price";
-import { spendOf, type Charges, type ProjectBudget, type Spend } from "@hr/rules/recharge/project-spend";
+import { spendOf, type Charges, type Spend } from "@hr/rules/recharge/project-spend";
 import type { TimeGrouping } from "@hr/rules/reports/report-types";
 import { sumOf } from "@hr/rules/sum";
 import { sql, type NotNull } from "kysely";
@@ -49,7 +50,7 @@ export function addUpCharges({ hours, expenses }: DatedCharges): Charges {
 }
 
 /** Gives each project its spend. Only those with a budget in money need their hours priced. */
-export async function withSpend<Project extends ProjectBudget & { id: string; loggedMinutes: number }>(
+export async function withSpend<Project extends Budget & { id: string; loggedMinutes: number }>(
   db: Db,
   projects: Project[],
 ): Promise<(Project & Spending)[]> {

@@ -1,5 +1,5 @@
 import { can } from "@hr/rules/accounts/access";
-import type { ProjectBudget } from "@hr/rules/recharge/project-spend";
+import type { Budget } from "@hr/rules/projects/project";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
 import { alphabetical } from "../../../database/orders.ts";
@@ -7,7 +7,7 @@ import { containsWords } from "../../../database/search.ts";
 import { loadPage, type Page, type PageRequest } from "../../../graphql/paging.ts";
 import { LOGGED_MINUTES, withSpend, type Spending } from "./charges.ts";
 
-export interface FollowedProject extends ProjectBudget {
+export interface FollowedProject extends Budget {
   id: string;
   code: string;
   name: string;
