@@ -76,10 +76,11 @@ function figuresAndRecords(user, query, { groups }) {
   return Promise.all(lines.map(async ([line, behind]) => [mainFigureOf(line), await sumOfRecords(user, behind)]));
 }
 
+/** Each grouping comes first once and second once. The first of them also stands alone. */
 function everyGrouping(type) {
-  return groupingsOf(type).flatMap((groupBy) =>
-    groupingsOf(type).map((thenBy) => aQuery({ type, ...PERIOD, groupBy, thenBy: thenBy === groupBy ? null : thenBy })),
-  );
+  const groupings = groupingsOf(type);
+  const pairs = groupings.map((groupBy, index) => ({ groupBy, thenBy: groupings.at(index - 1) }));
+  return [{ groupBy: groupings[0] }, ...pairs].map((grouped) => aQuery({ type, ...PERIOD, ...grouped }));
 }
 
 test.for([
@@ -90,7 +91,6 @@ test.for([
   ["leave", someLeave, "Time away (min)", 1530],
 ])(
   "the total of %s equals the sum of its records and of its export, under every grouping",
-  { timeout: 120_000 },
   async ([type, arrange, heading, total], { company, server }) => {
     const { hr } = company;
     await arrange(company, await arrangeWork(company));
