@@ -1,10 +1,9 @@
 import { addDays } from "@hr/rules/calendar/dates";
 import type { MinorUnits } from "@hr/rules/money/currency";
-import { AREAS } from "@hr/rules/organisation/areas";
 import { saveCard, selectCards } from "../../src/features/cards/cards.ts";
 import { storeStatement } from "../../src/features/cards/import/store-statement.ts";
 import { markChargePrivate } from "../../src/features/cards/resolve-charge.ts";
-import { chooseAreas } from "../../src/features/organisation/choose-areas.ts";
+import { switchOn } from "./areas.ts";
 import { FOUNDER } from "./cast.ts";
 import { act, localTime, personNamed, type Demo } from "./demo.ts";
 
@@ -46,11 +45,7 @@ export async function seedCards(demo: Demo): Promise<void> {
   const today = demo.period.end;
 
   await act(demo, personNamed(demo, FOUNDER.name), localTime(addDays(today, -2), "09:30"), async (context) => {
-    const { areas } = await context.db.selectFrom("organisationFlags").select("areas").executeTakeFirstOrThrow();
-    await chooseAreas(
-      context,
-      AREAS.filter((area) => area === "cards" || areas.includes(area)),
-    );
+    await switchOn(context, "cards");
     for (const { holder, lastFour } of CARDS) {
       await saveCard(context, { memberId: personNamed(demo, holder).id, lastFour, label: "Visa", active: true });
     }

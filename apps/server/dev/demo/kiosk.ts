@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { AREAS } from "@hr/rules/organisation/areas";
-import { chooseAreas } from "../../src/features/organisation/choose-areas.ts";
 import { issuePin } from "../../src/features/terminals/kiosk/credentials.ts";
 import { addKiosk, pairKiosk } from "../../src/features/terminals/kiosk/pairing.ts";
 import { printSiteBadges } from "../../src/features/terminals/kiosk/print-badges.ts";
+import { switchOn } from "./areas.ts";
 import { FOUNDER } from "./cast.ts";
 import { act, personNamed, type Demo } from "./demo.ts";
 
@@ -11,8 +10,7 @@ import { act, personNamed, type Demo } from "./demo.ts";
 export async function seedKiosk(demo: Demo): Promise<void> {
   const { code } = await act(demo, personNamed(demo, FOUNDER.name), demo.runtime.clock(), async (context) => {
     const { db } = context;
-    const { areas } = await db.selectFrom("organisationFlags").select("areas").executeTakeFirstOrThrow();
-    await chooseAreas(context, [...AREAS.filter((area) => areas.includes(area)), "terminals"]);
+    await switchOn(context, "terminals");
 
     const plant = await db.selectFrom("sites").select("id").where("name", "=", "Verona").executeTakeFirstOrThrow();
     await printSiteBadges(context, plant.id);

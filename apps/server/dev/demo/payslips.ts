@@ -1,12 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { addDays, addMonths, monthOf, type CalendarMonth } from "@hr/rules/calendar/dates";
-import { AREAS } from "@hr/rules/organisation/areas";
 import { checkLetterOf } from "@hr/rules/people/codice-fiscale";
 import type { Content } from "pdfmake/interfaces.js";
 import type { MemberContext } from "../../src/context/context.ts";
 import { factRow, totalsBlock } from "../../src/exports/pdf-parts.ts";
 import { writePdf } from "../../src/exports/pdf.ts";
-import { chooseAreas } from "../../src/features/organisation/choose-areas.ts";
 import { insertDelivery } from "../../src/features/payslips/add-delivery.ts";
 import { sourceKey } from "../../src/features/payslips/deliveries.ts";
 import { listOwnDocuments, openOwnDocument } from "../../src/features/payslips/own-documents.ts";
@@ -17,6 +15,7 @@ import { splitJob } from "../../src/features/payslips/split/split-job.ts";
 import { loadPerson } from "../../src/features/people/queries.ts";
 import { savePerson } from "../../src/features/people/save-person.ts";
 import { translatedAmount, translatedMonth } from "../../src/translated.ts";
+import { switchOn } from "./areas.ts";
 import { FOUNDER } from "./cast.ts";
 import { act, localTime, personNamed, roll, type Demo, type DemoPerson } from "./demo.ts";
 
@@ -44,8 +43,7 @@ function consultantOf(demo: Demo): DemoPerson {
 
 async function setUp(context: MemberContext): Promise<void> {
   const { db } = context;
-  const { areas } = await db.selectFrom("organisationFlags").select("areas").executeTakeFirstOrThrow();
-  await chooseAreas(context, [...AREAS.filter((area) => areas.includes(area)), "payslips"]);
+  await switchOn(context, "payslips");
   await switchConsultantDelivery(context, true);
 
   for (const { id, name, codiceFiscale } of await selectRecipients(db).execute()) {

@@ -1,15 +1,14 @@
 import { datesOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { MINUTE_MS } from "@hr/rules/calendar/instants";
-import { AREAS } from "@hr/rules/organisation/areas";
 import { expectedMinutes, plannedDay } from "@hr/rules/schedules/planned-day";
 import { ZKTECO } from "@hr/rules/terminals/punch-layout";
 import type { MemberContext } from "../../src/context/context.ts";
-import { chooseAreas } from "../../src/features/organisation/choose-areas.ts";
 import { invitePerson } from "../../src/features/people/invite-person.ts";
 import { loadWorkCalendar } from "../../src/features/schedules/work-calendars.ts";
 import { loadCodeHolders } from "../../src/features/terminals/files/code-holders.ts";
 import { importBatch } from "../../src/features/terminals/files/import-file.ts";
 import type { CodePunches } from "../../src/features/terminals/files/read-punch-file.ts";
+import { switchOn } from "./areas.ts";
 import { FOUNDER } from "./cast.ts";
 import { act, localTime, personNamed, roll, type Demo } from "./demo.ts";
 
@@ -31,11 +30,7 @@ export async function seedPunchFiles(demo: Demo): Promise<void> {
 /** Gives their working days until yesterday. */
 async function hireWorkers(context: MemberContext, demo: Demo): Promise<CalendarDate[]> {
   const { db } = context;
-  const { areas } = await db.selectFrom("organisationFlags").select("areas").executeTakeFirstOrThrow();
-  await chooseAreas(
-    context,
-    AREAS.filter((area) => area === "terminals" || areas.includes(area)),
-  );
+  await switchOn(context, "terminals");
 
   const site = await db.selectFrom("sites").select("id").where("name", "=", "Verona").executeTakeFirstOrThrow();
   const job = {
