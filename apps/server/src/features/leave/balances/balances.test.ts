@@ -4,6 +4,7 @@ import {
   absenceCategoryId,
   ADJUST_BALANCE,
   aLeaveRequest,
+  aSickNote,
   balancesOf,
   daysLeft,
   ferieAccountOf,
@@ -79,6 +80,14 @@ test("unpaid leave lowers the allowance once it is approved", async ({ company: 
   await approve(manager, id);
 
   expect(await daysLeft(employee)).toBe(13);
+});
+
+test("a sickness that takes the place of unpaid leave earns leave", async ({ company: { hr, employee } }) => {
+  await aLeaveRequest(hr, { ...UNPAID, memberId: employee.id });
+
+  await aSickNote(employee, { start: "2027-04-01", end: "2027-04-30" });
+
+  expect(await daysLeft(employee)).toBe(15.17);
 });
 
 test("a month of unpaid leave pays nothing, not even its holiday", async ({ server, company: { hr, employee } }) => {
