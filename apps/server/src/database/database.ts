@@ -1,10 +1,10 @@
 import { Socket } from "node:net";
 import type { Role } from "@hr/rules/accounts/roles";
-import { CamelCasePlugin, Kysely, PostgresDialect, sql } from "kysely";
+import { sql, type Kysely } from "kysely";
 import pg from "pg";
 import { StartupError } from "../startup-error.ts";
 import { checkConnection } from "./check-connection.ts";
-import { withPreparedStatements } from "./prepared-statements.ts";
+import { queryBuilder } from "./query-builder.ts";
 import type { DB } from "./tables.generated.ts";
 
 /** A role is plain text in the database. */
@@ -64,13 +64,6 @@ function openPool(config: pg.PoolConfig): pg.Pool {
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
   return pool;
-}
-
-function queryBuilder(pool: pg.Pool): Db {
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
 }
 
 export async function openDatabase(

@@ -1,6 +1,6 @@
 import { readdir, readFile } from "node:fs/promises";
 import { Logger, runMigrations } from "graphile-worker";
-import { sql } from "kysely";
+import { Kysely, PostgresDialect, sql } from "kysely";
 import { Migrator, type Migration } from "kysely/migration";
 import type { Database } from "./database.ts";
 
@@ -35,8 +35,10 @@ export async function migrate(database: Database): Promise<void> {
   }
 }
 
-async function applyMigrations({ owner, ownerPool }: Database): Promise<void> {
+async function applyMigrations({ ownerPool }: Database): Promise<void> {
   await runMigrations({ pgPool: ownerPool, logger: new Logger(() => () => {}) });
-  const { error } = await new Migrator({ db: owner, provider: { getMigrations } }).migrateToLatest();
+  // A migration has many statements, so it cannot be prepared as the server's queries are.
+  const db = new Kysely({ dialect: new PostgresDialect({ pool: ownerPool }) });
+  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
   if (error) throw new Error("A migration failed.", { cause: error });
 }

@@ -8,11 +8,15 @@ const MAX_STATEMENTS = 1000;
 const names = new Map<string, string>();
 
 function statementName(text: string, parameterCount: number): string | undefined {
-  // Other text without parameters may be a migration, which has many statements.
-  const isOneStatement = parameterCount > 0 || text.startsWith('select "');
-  const worthKeeping = isOneStatement && parameterCount <= MAX_PARAMETERS && names.size < MAX_STATEMENTS;
-  if (worthKeeping && !names.has(text)) names.set(text, `statement_${names.size}`);
-  return names.get(text);
+  const known = names.get(text);
+  if (known) return known;
+
+  // There is nothing to plan in a `begin` or a `commit`.
+  const hasPlan = parameterCount > 0 || text.startsWith("select ");
+  if (!hasPlan || parameterCount > MAX_PARAMETERS || names.size >= MAX_STATEMENTS) return undefined;
+  const name = `statement_${names.size}`;
+  names.set(text, name);
+  return name;
 }
 
 /** What Kysely asks of a pool's client. It hands over text and values only, so the statement's name is added here. */
