@@ -72,6 +72,7 @@ export async function loadMonthLimitFindings(
 
 /** All that was not refused, which is never less than the overtime. */
 async function sumExtraTime(task: Task, memberIds: string[], period: Period): Promise<Map<string, number>> {
+  if (memberIds.length === 0) return new Map();
   const days = await reportedDays(task, memberIds, period);
   const sums = await task.inTransaction(({ db }) =>
     db

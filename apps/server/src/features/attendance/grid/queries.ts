@@ -1,4 +1,4 @@
-import { attendanceDays } from "@hr/rules/attendance/attendance-days";
+import { attendanceDays, datesNeededFor } from "@hr/rules/attendance/attendance-days";
 import { gridDayOf, type GridDay, type GridPerson } from "@hr/rules/attendance/grid/grid-day";
 import { OFFER_KINDS, openOffers, type OfferKind } from "@hr/rules/attendance/grid/offers";
 import { needsFix, problemsOf } from "@hr/rules/attendance/grid/problems";
@@ -121,8 +121,11 @@ async function showDays(context: MemberContext, days: DayToFix[], period: Period
   );
   return byPerson.flatMap(([person, wanted]) => {
     const facts = { ...person, ...personFacts(attendance, person.id) };
-    return attendanceDays(attendance, facts)
-      .filter((day) => wanted.some(({ date }) => date === day.date))
+    const dates = wanted.map(({ date }) => date);
+    // Counting only the weeks that hold them gives the same days.
+    const span = { start: dates[0] ?? period.start, end: dates.at(-1) ?? period.end };
+    return attendanceDays({ ...attendance, ...datesNeededFor(span), period: span }, facts)
+      .filter(({ date }) => dates.includes(date))
       .map((day) => gridDayOf(day, facts, attendance));
   });
 }

@@ -1,7 +1,7 @@
 import { datesOf, periodOfMonth } from "@hr/rules/calendar/dates";
 import UserCheck from "lucide-react-native/icons/user-check";
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { EmptyState } from "../../../../ui/empty-state.tsx";
 import { useGridFrame, useRowHeight } from "../../../../ui/grid/grid-frame.ts";
 import { isSameCell, only } from "../../../../ui/grid/selection.ts";
@@ -17,10 +17,11 @@ import { GridFooter } from "./grid-footer.tsx";
 import { GridHeading } from "./grid-heading.tsx";
 import { GridRow } from "./grid-row.tsx";
 import { SelectionPanel } from "./selection-panel.tsx";
-import { ROWS_OF_A_PAGE, usePeopleCount } from "./use-grid-people.ts";
+import { usePeopleCount } from "./use-grid-people.ts";
 import { useMonthGrid } from "./use-month-grid.ts";
 
-const HALF_A_PAGE = ROWS_OF_A_PAGE / 2;
+/** Scrolling is followed in steps of so many rows, and rows are loaded a step before they come into view. */
+const ROWS_OF_A_STEP = 10;
 
 interface Props {
   view: GridView;
@@ -55,16 +56,17 @@ function Grid({ view, problems, count, width, children }: Props & { count: numbe
   const frame = useGridFrame();
   const height = useRowHeight();
   const list = useRef<FlatList<number>>(null);
-  const [halfPagesScrolled, setHalfPagesScrolled] = useState(0);
+  const rowsInWindow = Math.ceil(useWindowDimensions().height / height);
+  const [stepsScrolled, setStepsScrolled] = useState(0);
   const dates = datesOf(periodOfMonth(view.month));
   const rows = useMemo(() => Array.from({ length: count }, (_, row) => row), [count]);
-  const top = halfPagesScrolled * HALF_A_PAGE;
+  const top = stepsScrolled * ROWS_OF_A_STEP;
 
   const grid = useMonthGrid({
     view,
     problems,
     last: { row: count - 1, column: dates.length - 1 },
-    rowsInView: rows.slice(Math.max(0, top - HALF_A_PAGE), top + 2 * ROWS_OF_A_PAGE),
+    rowsInView: rows.slice(Math.max(0, top - ROWS_OF_A_STEP), top + rowsInWindow + 2 * ROWS_OF_A_STEP),
     reveal: ({ row }) => list.current?.scrollToIndex({ index: row, viewPosition: 0.5, animated: false }),
   });
   const { selection, hasPanel } = grid;
@@ -109,7 +111,7 @@ function Grid({ view, problems, count, width, children }: Props & { count: numbe
             initialNumToRender={1}
             windowSize={2}
             onScroll={({ nativeEvent }) =>
-              setHalfPagesScrolled(Math.floor(nativeEvent.contentOffset.y / height / HALF_A_PAGE))
+              setStepsScrolled(Math.floor(nativeEvent.contentOffset.y / height / ROWS_OF_A_STEP))
             }
           />
         </View>

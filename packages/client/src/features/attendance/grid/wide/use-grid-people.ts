@@ -5,7 +5,7 @@ import { KEEP } from "../../../../api/keeping.ts";
 import { operationName, type Loading } from "../../../../api/use-api-query.ts";
 import { MONTH_GRID, type GridPerson, type GridView } from "../documents.ts";
 
-export const ROWS_OF_A_PAGE = 50;
+const ROWS_OF_A_PAGE = 50;
 
 /** A page is too large to be saved on the device. */
 function usePageOptions(view: GridView) {
