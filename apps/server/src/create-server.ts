@@ -14,9 +14,9 @@ import { followNewManagers } from "./features/approvals/routing/follow-new-manag
 import { followRightsChange } from "./features/approvals/routing/follow-rights-change.ts";
 import { transferApprovals } from "./features/approvals/routing/transfer-approvals.ts";
 import { addDefaultWorkflows } from "./features/approvals/workflows/default-workflows.ts";
+import { keepRulesOfPastDays } from "./features/attendance/company-rules.ts";
 import { countAheadJob } from "./features/attendance/counted-months/count-ahead-job.ts";
 import { loadBankedDays } from "./features/attendance/extra-time/banked-time.ts";
-import { keepRulesOfPastDays } from "./features/attendance/former-rules.ts";
 import { followNewShifts } from "./features/attendance/reassign-work-days.ts";
 import { settleAttendanceRequest } from "./features/attendance/settle-request.ts";
 import { loadVoucherDates } from "./features/attendance/voucher-dates.ts";

@@ -14,7 +14,7 @@ interface HolidayEdit {
   removed: boolean;
 }
 
-interface EnteredHoliday extends NamedDate {
+export interface EnteredHoliday extends NamedDate {
   id: string;
   kind: HolidayKind;
   yearly: boolean;

@@ -1,5 +1,6 @@
 import type { Role } from "@hr/rules/accounts/roles";
 import { requiredOf, type SignInRequirements } from "@hr/rules/accounts/sign-in-requirements";
+import { dateAtOffset } from "@hr/rules/calendar/instants";
 import { sql } from "kysely";
 import { findLeavers } from "../../context/leavers.ts";
 import type { Db } from "../../database/database.ts";
@@ -31,6 +32,7 @@ export const MOVES_BY_SIGNING_IN = sql<boolean>`not exists (
 
 /** Where an account is a member with access, or is invited under its address. */
 export async function loadMemberships({ database, clock }: Runtime, accountId: string): Promise<Membership[]> {
+  const now = clock();
   const isNewAddress = sql<boolean>`(members.pending_email = accounts.email and not exists (
     select from members as holder where holder.email = accounts.email and holder.org_id = members.org_id
   ) and ${MOVES_BY_SIGNING_IN})`;
@@ -49,13 +51,14 @@ export async function loadMemberships({ database, clock }: Runtime, accountId: s
     .select(["members.id as memberId", "members.orgId", "organisations.name as organisationName", "members.role"])
     .select(sql<boolean>`${isNewAddress} is true`.as("isNewAddress"))
     .select(["members.employed", "members.accountId", "accounts.secondFactorId", REQUIRED.as("required")])
+    .select(sql<boolean>`last_day(members.id) <= ${dateAtOffset(now, 0)}`.as("mayHaveLeft"))
     .where("accounts.id", "=", accountId)
     .where("members.active", "=", true)
     .orderBy("organisations.name")
     .execute();
 
-  const memberIds = memberships.map(({ memberId }) => memberId);
-  const leaverIds = await findLeavers(database.owner, clock(), memberIds);
+  const inDoubt = memberships.filter(({ mayHaveLeft }) => mayHaveLeft).map(({ memberId }) => memberId);
+  const leaverIds = inDoubt.length === 0 ? [] : await findLeavers(database.owner, now, inDoubt);
   return memberships
     .filter(({ memberId }) => !leaverIds.includes(memberId))
     .map(({ accountId: joinedAs, secondFactorId, ...membership }) => {

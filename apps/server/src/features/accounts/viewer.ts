@@ -1,27 +1,21 @@
 import type { ZoneOffsets } from "@hr/rules/calendar/instants";
 import { dateInZone, zoneOffsets } from "@hr/rules/calendar/zones";
-import type { Flags } from "@hr/rules/organisation/areas";
 import { inOrganisation, loadMember, type Member, type Organisation } from "../../context/context.ts";
 import { loadTimeZone } from "../../context/time-zone.ts";
 import type { Runtime } from "../../services.ts";
-import { loadFlags } from "./flags.ts";
 import { loadFormerMemberships, type FormerMembership } from "./former-memberships.ts";
 import { mayCreateOrganisation } from "./founder.ts";
-import { loadKeepsTimesheet } from "./keeps-timesheet.ts";
+import { loadMemberFlags, type MemberFlags } from "./member-flags.ts";
 import { loadMemberships, type Membership } from "./memberships.ts";
-import { loadPayslipFlags, type PayslipFlags } from "./payslip-flags.ts";
-import { loadProjectFlags, type ProjectFlags } from "./project-flags.ts";
 import { loadAddressChanges, type AddressChange } from "./second-factor/address-changes.ts";
 import type { Session } from "./sessions.ts";
 import { needsCurrentPassword } from "./set-password.ts";
-import { loadShiftFlags, type ShiftFlags } from "./shift-flags.ts";
 import { unmetRequirement, type UnmetRequirement } from "./unmet-requirement.ts";
 
 interface Workplace {
   member: Member;
   organisation: Organisation;
-  flags: Flags & ShiftFlags & PayslipFlags & ProjectFlags & { keepsTimesheet: boolean };
-
+  flags: MemberFlags;
   zone: ZoneOffsets;
   hasLeft: boolean;
   logoId: string | null;
@@ -72,17 +66,12 @@ async function loadWorkplace(
     const { db, organisation, now } = context;
     const member = await loadMember(db, memberId);
     const logo = await db.selectFrom("logos").select("id").executeTakeFirst();
-    const flags = await loadFlags(db);
     const timeZone = await loadTimeZone(context, memberId, now);
-    const shiftFlags = await loadShiftFlags({ ...context, member });
-    const payslipFlags = await loadPayslipFlags({ ...context, member }, flags.areas, formerMemberships);
-    const projectFlags = await loadProjectFlags({ ...context, member });
-    const keepsTimesheet = member.employed && (await loadKeepsTimesheet(db, memberId, dateInZone(now, timeZone)));
+    const flags = await loadMemberFlags({ ...context, member }, dateInZone(now, timeZone));
     return {
       member,
       organisation,
-      flags: { ...flags, ...shiftFlags, ...payslipFlags, ...projectFlags, keepsTimesheet },
-
+      flags: { ...flags, getsDocuments: flags.getsDocuments || formerMemberships.length > 0 },
       zone: zoneOffsets(now, timeZone),
       hasLeft,
       logoId: logo?.id ?? null,

@@ -12,8 +12,7 @@ import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { calendarOf, loadWorkCalendars } from "../schedules/work-calendars.ts";
 import { personFacts, type AttendanceFacts } from "./attendance-facts.ts";
-import { loadFormerRules } from "./former-rules.ts";
-import { loadAttendanceRules } from "./settings-queries.ts";
+import { loadRulesSince } from "./company-rules.ts";
 import { TRACKED_FROM } from "./tracked-from.ts";
 
 type OnDate<Row> = Row & { date: CalendarDate };
@@ -36,25 +35,20 @@ export async function loadAttendanceFacts(
 ): Promise<AttendanceFacts> {
   const { db, now } = context;
   const { earlierDates, weeks, ...needed } = datesNeededFor(period);
-  const rules = await loadAttendanceRules(context);
-  const formerRules = await loadFormerRules(db, needed);
+  const { rules, formerRules } = await loadRulesSince(context, needed.start);
   const calendars = await loadWorkCalendars(db, memberIds, needed);
-  const leave = Map.groupBy(await loadApprovedLeave(db, memberIds, needed), ({ memberId }) => memberId);
+  const records = await loadRecords(db, memberIds, needed);
   const todayIn = datesAt(now);
 
   const people: AttendanceFacts["people"] = new Map();
-  for (const { id, trackedFrom, punchesJson, trips, smartWorking, decisions } of await loadRecords(
-    db,
-    memberIds,
-    needed,
-  )) {
+  for (const { id, trackedFrom, punchesJson, leave, trips, smartWorking, decisions } of records) {
     const calendar = calendarOf(calendars, id);
     people.set(id, {
       calendar,
       trackedFrom,
       today: todayIn(termsAt(calendar.terms, todayIn).timeZone),
       punchesJson,
-      leave: Map.groupBy(leave.get(id) ?? [], ({ date }) => date),
+      leave: Map.groupBy(leave, ({ date }) => date),
       trips,
       smartWorking: new Set(smartWorking),
       decisions: new Map(decisions.map((decision) => [decision.date, decision])),
@@ -71,6 +65,20 @@ function loadRecords(db: Db, memberIds: string[], { start, end }: Period) {
     from punches where member_id = members.id and work_date between ${start} and ${end} and state = 'recorded'
     order by work_date, at, arrival
   ))::text`;
+  const leave = sql<OnDate<RequestedLeave>[]>`to_json(array(
+    select json_build_object(
+      'date', day.date, 'minutes', day.minutes, 'yieldsToWork', request.yields_to_work,
+      'categoryId', category.id, 'categoryName', ${shownName("category")}, 'payCode', category.pay_code,
+      'start', start_date, 'end', end_date, 'halfStart', half_start, 'halfEnd', half_end,
+      'startTime', start_time, 'endTime', end_time
+    )
+    from leave_requests as request
+      join leave_days as day on day.request_id = request.id
+      join absence_categories as category on category.id = request.category_id
+    where request.member_id = members.id and request.status = 'approved' and end_date >= ${addDays(start, -1)}
+      and day.date between ${start} and ${end}
+    order by category.name
+  ))`;
   const trips = sql<Period[]>`to_json(array(
     select json_build_object('start', start_date, 'end', end_date) from trips
     where member_id = members.id and status in ('approved', 'closed') and end_date >= ${start} and start_date <= ${end}
@@ -88,28 +96,7 @@ function loadRecords(db: Db, memberIds: string[], { start, end }: Period) {
   return db
     .selectFrom("members")
     .select(["id", TRACKED_FROM.as("trackedFrom"), punchesJson.as("punchesJson"), trips.as("trips")])
-    .select([smartWorking.as("smartWorking"), decisions.as("decisions")])
+    .select([leave.as("leave"), smartWorking.as("smartWorking"), decisions.as("decisions")])
     .where("id", "=", anyOf(memberIds))
-    .execute();
-}
-
-function loadApprovedLeave(
-  db: Db,
-  memberIds: string[],
-  { start, end }: Period,
-): Promise<OnDate<RequestedLeave & { memberId: string }>[]> {
-  return db
-    .selectFrom("leaveRequests as request")
-    .innerJoin("leaveDays as day", "day.requestId", "request.id")
-    .innerJoin("absenceCategories as category", "category.id", "request.categoryId")
-    .select(["request.memberId", "request.yieldsToWork", "day.date", "day.minutes"])
-    .select(["category.id as categoryId", shownName("category").as("categoryName"), "category.payCode"])
-    .select(["startDate as start", "endDate as end", "halfStart", "halfEnd", "startTime", "endTime"])
-    .where("request.memberId", "=", anyOf(memberIds))
-    .where("request.status", "=", "approved")
-    .where("request.endDate", ">=", addDays(start, -1))
-    .where("day.date", ">=", start)
-    .where("day.date", "<=", end)
-    .orderBy("category.name")
     .execute();
 }

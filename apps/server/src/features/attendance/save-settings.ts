@@ -3,7 +3,7 @@ import { formatDuration } from "@hr/rules/calendar/format-dates";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { changesOf, recordAudit, type AuditValue } from "../organisation/audit/audit.ts";
-import { keepRulesOfPastDays } from "./former-rules.ts";
+import { keepRulesOfPastDays } from "./company-rules.ts";
 import { loadSettings } from "./settings-queries.ts";
 
 const LABELS = {

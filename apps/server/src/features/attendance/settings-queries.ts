@@ -1,6 +1,6 @@
-import type { CompanyRules } from "@hr/rules/attendance/attendance-facts";
 import { DEFAULT_SETTINGS, type AttendanceSettings } from "@hr/rules/attendance/settings";
-import type { MemberContext, OrganisationContext } from "../../context/context.ts";
+import type { InferResult } from "kysely";
+import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
 
@@ -10,13 +10,21 @@ interface SettingsAndFlags extends AttendanceSettings {
   smartWorkingEnabled: boolean;
 }
 
+type SavedSettings = InferResult<ReturnType<typeof selectSettings>>[number];
+
 export async function loadSettings(db: Db): Promise<SettingsAndFlags> {
-  const saved = await db
+  return withDefaults(await selectSettings(db).executeTakeFirstOrThrow());
+}
+
+export function selectSettings(db: Db) {
+  return db
     .selectFrom("organisationFlags")
     .leftJoin("attendanceSettings", "attendanceSettings.orgId", "organisationFlags.orgId")
     .select(["mealVouchersEnabled", "smartWorkingEnabled"])
-    .select(["voucherHours", "tripsEarnVouchers", "overtimeToleranceMinutes", "smartWorkingDays", "trackedFrom"])
-    .executeTakeFirstOrThrow();
+    .select(["voucherHours", "tripsEarnVouchers", "overtimeToleranceMinutes", "smartWorkingDays", "trackedFrom"]);
+}
+
+export function withDefaults(saved: SavedSettings): SettingsAndFlags {
   return {
     ...saved,
     voucherHours: saved.voucherHours ?? DEFAULT_SETTINGS.voucherHours,
@@ -29,19 +37,4 @@ export async function loadSettings(db: Db): Promise<SettingsAndFlags> {
 export function loadSettingsToEdit({ db, member }: MemberContext): Promise<SettingsAndFlags> {
   requirePermission(member, "organisation.manage");
   return loadSettings(db);
-}
-
-export async function loadAttendanceRules({
-  db,
-  organisation,
-}: OrganisationContext): Promise<CompanyRules & Pick<AttendanceSettings, "smartWorkingDays">> {
-  const { mealVouchersEnabled, voucherHours, tripsEarnVouchers, overtimeToleranceMinutes, smartWorkingDays } =
-    await loadSettings(db);
-  return {
-    clocksPerDay: organisation.clocksPerDay,
-    voucherMinutes: mealVouchersEnabled ? Math.round(voucherHours * 60) : null,
-    tripsEarnVouchers,
-    overtimeToleranceMinutes,
-    smartWorkingDays,
-  };
 }

@@ -5,13 +5,11 @@ import type { RosterDay } from "@hr/rules/schedules/roster/roster-days";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
-import { loadFlags } from "../accounts/flags.ts";
-import { loadKeepsTimesheet } from "../accounts/keeps-timesheet.ts";
-import { loadShiftFlags } from "../accounts/shift-flags.ts";
+import { loadMemberFlags } from "../accounts/member-flags.ts";
 import { countInbox } from "../approvals/inbox.ts";
-import { loadClock } from "../attendance/clock-queries.ts";
+import { loadClockOn } from "../attendance/clock-queries.ts";
 import { listExpenseGroups } from "../expenses/expense-queries.ts";
-import { loadBalances } from "../leave/balances/balances.ts";
+import { loadBalancesOn } from "../leave/balances/balances.ts";
 import { listOwnShifts } from "../schedules/roster/queries.ts";
 import { loadOwnWeek } from "../timesheets/queries.ts";
 import { listOwnTrips } from "../trips/trip-lists.ts";
@@ -26,12 +24,12 @@ export async function loadDashboard(context: MemberContext): Promise<Dashboard> 
   requirePermission(member, "home.view");
   const today = await loadToday(context, member.id);
   const month = periodOfMonth(monthOf(today));
-  const flags = await loadFlags(context.db);
-  const keepsTimesheet = await loadKeepsTimesheet(context.db, member.id, today);
-  const widgets = await loadWidgets(context, { ...flags, keepsTimesheet });
+  const flags = await loadMemberFlags(context, today);
+  const widgets = await loadWidgets(context, flags);
   const shows = (widget: Widget): boolean => widgets.includes(widget);
 
-  const clock = await loadClock(context);
+  const clock = await loadClockOn(context, today);
+  const seesShifts = flags.areas.includes("shifts") && flags.hasOwnShifts;
 
   return {
     today,
@@ -41,9 +39,9 @@ export async function loadDashboard(context: MemberContext): Promise<Dashboard> 
     clock,
     week: await loadOwnWeek(context, today),
     approvals: await countInbox(context, "me"),
-    shifts: flags.areas.includes("shifts") ? await loadComingShifts(context, monthOf(today)) : [],
+    shifts: seesShifts ? await loadComingShifts(context, monthOf(today)) : [],
     weekDays: shows("week") ? clock.weekDays : null,
-    balances: shows("leave") ? (await loadBalances(context, member.id)).balances : null,
+    balances: shows("leave") ? await loadBalancesOn(context, member.id, today) : null,
     trips: shows("trips") ? await listOwnTrips(context, NEXT_TRIPS) : null,
     expenses: shows("expenses") ? await listExpenseGroups(context, { groupBy: "month", filter: month }) : null,
     vouchers: shows("vouchers") ? clock.vouchers : null,
@@ -59,7 +57,6 @@ async function loadWidgets({ db, member }: MemberContext, flags: WidgetFlags): P
   return shownWidgets(choice ? widgetChoiceInput.parse(choice).widgets : null, member, flags);
 }
 
-async function loadComingShifts(context: MemberContext, month: CalendarMonth): Promise<RosterDay[]> {
-  if (!(await loadShiftFlags(context)).hasOwnShifts) return [];
+function loadComingShifts(context: MemberContext, month: CalendarMonth): Promise<RosterDay[]> {
   return listOwnShifts(context, { start: periodOfMonth(month).start, end: periodOfMonth(addMonths(month, 1)).end });
 }

@@ -1,37 +1,48 @@
 import { yearOf, yearsOf, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
-import { siteHolidays, type SiteHoliday } from "@hr/rules/holidays/site-holidays";
+import { siteHolidays, type EnteredHoliday, type SiteHoliday } from "@hr/rules/holidays/site-holidays";
 import type { Language } from "@hr/rules/language";
-import { sql } from "kysely";
-import { jsonArrayFrom } from "kysely/helpers/postgres";
+import { sql, type RawBuilder } from "kysely";
 import { READER_LANGUAGE } from "../../context/reader-language.ts";
 import type { Db } from "../../database/database.ts";
 import { anyOf } from "../../database/sql.ts";
 import { bundledHolidays } from "./bundled-holidays.ts";
 
+/** What is stored about one site's holidays. */
+export interface StoredHolidays {
+  siteId: string;
+  country: string;
+  region: string | null;
+  /** The reader's. */
+  language: Language;
+  edits: { original: CalendarDate; date: CalendarDate; name: string; removed: boolean; language: Language }[];
+  entered: EnteredHoliday[];
+}
+
+/** A column with what is stored about the sites whose id equals this expression. */
+export function storedHolidaysOf(siteId: RawBuilder<unknown>): RawBuilder<StoredHolidays[]> {
+  return sql`to_json(array(
+    select json_build_object(
+      'siteId', site_id, 'country', country, 'region', region, 'language', coalesce(${READER_LANGUAGE}, language::text),
+      'edits', array(
+        select json_build_object('original', original, 'date', date, 'name', name, 'removed', removed, 'language', language)
+        from holiday_edits where country = site.country
+      ),
+      'entered', array(
+        select json_build_object('id', id, 'date', date, 'name', name, 'kind', kind, 'yearly', yearly)
+        from holidays where site_id is null or site_id = site.site_id
+      )
+    )
+    from holiday_imports as site where site_id = ${siteId}
+  ))`;
+}
+
 /** The holidays of each of these sites in a period, in the reader's language. */
 export async function loadSiteHolidays(db: Db, siteIds: string[], period: Period): Promise<Map<string, SiteHoliday[]>> {
-  const sites = await db
-    .selectFrom("holidayImports")
-    .select(["siteId", "country", "region", sql<Language>`coalesce(${READER_LANGUAGE}, language::text)`.as("language")])
-    .select((eb) => [
-      jsonArrayFrom(
-        eb
-          .selectFrom("holidayEdits")
-          .select(["original", "date", "name", "removed", "language"])
-          .whereRef("holidayEdits.country", "=", "holidayImports.country"),
-      ).as("edits"),
-      jsonArrayFrom(
-        eb
-          .selectFrom("holidays")
-          .select(["id", "date", "name", "kind", "yearly"])
-          .where((holiday) =>
-            holiday("holidays.siteId", "is", null).or("holidays.siteId", "=", holiday.ref("holidayImports.siteId")),
-          ),
-      ).as("entered"),
-    ])
-    .where("siteId", "=", anyOf(siteIds))
-    .execute();
+  const { sites } = await db.selectNoFrom(storedHolidaysOf(anyOf(siteIds)).as("sites")).executeTakeFirstOrThrow();
+  return holidaysIn(period, sites);
+}
 
+export async function holidaysIn(period: Period, sites: StoredHolidays[]): Promise<Map<string, SiteHoliday[]>> {
   // A feast of several days, or one that HR moved, can reach in from a neighbouring year.
   const years = [yearOf(period.start) - 1, ...yearsOf(period), yearOf(period.end) + 1];
   const holidays = new Map<string, SiteHoliday[]>();

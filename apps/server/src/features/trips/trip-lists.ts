@@ -69,6 +69,7 @@ async function loadTripPage(
   request: TableRequest,
 ): Promise<TripPage> {
   const page = await loadTable(context.db, query.orderBy("trips.id"), request, ["budget", "spent"]);
+  if (page.items.length === 0) return page;
   const today = await loadToday(context, context.member.id);
   return { ...page, items: page.items.map((trip) => ({ ...trip, status: tripStatusOn(trip, today) })) };
 }

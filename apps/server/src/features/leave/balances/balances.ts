@@ -57,8 +57,16 @@ export async function loadBalances(context: MemberContext, memberId: string): Pr
     .select(["id", "name"])
     .where("id", "=", memberId)
     .executeTakeFirstOrThrow(notAllowed);
-  const accounts = await loadAccounts(context, [memberId], await loadBalanceCategories(db));
-  return { ...person, balances: balancesOn(accounts, await loadToday(context, memberId)) };
+  return { ...person, balances: await loadBalancesOn(context, memberId, await loadToday(context, memberId)) };
+}
+
+/** The caller checks who may see them. */
+export async function loadBalancesOn(
+  context: MemberContext,
+  memberId: string,
+  today: CalendarDate,
+): Promise<LeaveBalance[]> {
+  return balancesOn(await loadAccounts(context, [memberId], await loadBalanceCategories(context.db)), today);
 }
 
 export function listTeamBalances(

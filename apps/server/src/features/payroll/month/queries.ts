@@ -2,8 +2,7 @@ import { periodOfMonth, type CalendarMonth } from "@hr/rules/calendar/dates";
 import type { MonthHeader } from "@hr/rules/payroll/payroll-month";
 import type { MemberContext } from "../../../context/context.ts";
 import type { Db } from "../../../database/database.ts";
-import { loadFormerRules } from "../../attendance/former-rules.ts";
-import { loadAttendanceRules } from "../../attendance/settings-queries.ts";
+import { loadRulesSince } from "../../attendance/company-rules.ts";
 import { mayKeepCodes } from "../codes/access.ts";
 import { trackedFromIn } from "./month-payees.ts";
 import { loadMonthStatus, type MonthStatus } from "./month-status.ts";
@@ -40,6 +39,6 @@ async function countPartlyTracked(db: Db, month: CalendarMonth): Promise<number>
 
 /** Days keep the vouchers that they earned before vouchers were switched off. */
 async function gaveVouchersSince(context: MemberContext, month: CalendarMonth): Promise<boolean> {
-  const rules = [...(await loadFormerRules(context.db, periodOfMonth(month))), await loadAttendanceRules(context)];
-  return rules.some(({ voucherMinutes }) => voucherMinutes !== null);
+  const { rules, formerRules } = await loadRulesSince(context, periodOfMonth(month).start);
+  return [...formerRules, rules].some(({ voucherMinutes }) => voucherMinutes !== null);
 }

@@ -35,7 +35,8 @@ function selectDrafts(db: Db, memberIds: string[]) {
     .orderBy("memberId");
 }
 
-export function loadDrafts(db: Db, memberIds: string[], { start, end }: Period): Promise<RosterChange[]> {
+export async function loadDrafts(db: Db, memberIds: string[], { start, end }: Period): Promise<RosterChange[]> {
+  if (memberIds.length === 0) return [];
   return selectDrafts(db, memberIds).where("date", ">=", start).where("date", "<=", end).execute();
 }
 
