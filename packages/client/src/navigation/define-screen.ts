@@ -34,7 +34,7 @@ export interface ScreenDefinition<Component = ElementType> {
   permission: Permission | null;
   /** The permission must be over more than oneself. */
   forOthers?: boolean;
-  /** Always `lazy`, so that a screen's code runs only once it is opened. */
+  /** `lazy`, except for the few that everyone opens every day. Those come with the app, and not in dozens of pieces. */
   component: Component;
   menu?: MenuEntry;
 }

@@ -4,6 +4,7 @@ import Clock from "lucide-react-native/icons/clock";
 import UserCheck from "lucide-react-native/icons/user-check";
 import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
+import MonthScreen from "./record/month-screen.tsx";
 
 export const attendanceScreens = {
   clock: defineScreen({
@@ -23,7 +24,7 @@ export const attendanceScreens = {
     path: "attendance",
     title: { en: "Attendance", it: "Presenze" },
     permission: "attendance.clock",
-    component: lazy(() => import("./record/month-screen.tsx")),
+    component: MonthScreen,
     menu: { group: "work", icon: CalendarCheck, isOffered: (_, flags) => usesAttendance(flags) },
   }),
   attendanceDay: defineScreen({
@@ -51,7 +52,7 @@ export const attendanceScreens = {
     title: { en: "Attendance", it: "Presenze" },
     permission: "attendance.view",
     forOthers: true,
-    component: lazy(() => import("./record/month-screen.tsx")),
+    component: MonthScreen,
   }),
   extraTime: defineScreen({
     path: "inbox/extra-time",

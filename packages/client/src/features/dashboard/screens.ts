@@ -1,13 +1,14 @@
 import House from "lucide-react-native/icons/house";
 import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
+import HomeScreen from "./home-screen.tsx";
 
 export const dashboardScreens = {
   home: defineScreen({
     path: "",
     title: { en: "Home", it: "Home" },
     permission: "home.view",
-    component: lazy(() => import("./home-screen.tsx")),
+    component: HomeScreen,
     menu: { group: "work", icon: House },
   }),
   editHome: defineScreen({

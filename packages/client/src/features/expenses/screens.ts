@@ -7,13 +7,14 @@ import Scale from "lucide-react-native/icons/scale";
 import Tags from "lucide-react-native/icons/tags";
 import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
+import ExpensesScreen from "./list/expenses-screen.tsx";
 
 export const expensesScreens = {
   expenses: defineScreen({
     path: "expenses",
     title: { en: "Expenses", it: "Spese" },
     permission: "expenses.claim",
-    component: lazy(() => import("./list/expenses-screen.tsx")),
+    component: ExpensesScreen,
     menu: { group: "work", icon: ReceiptText, area: "expenses" },
   }),
   expense: defineScreen({

@@ -3,13 +3,14 @@ import Scale from "lucide-react-native/icons/scale";
 import TreePalm from "lucide-react-native/icons/tree-palm";
 import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
+import LeaveScreen from "./leave-screen.tsx";
 
 export const leaveScreens = {
   leave: defineScreen({
     path: "leave",
     title: { en: "Leave", it: "Assenze" },
     permission: "leave.request",
-    component: lazy(() => import("./leave-screen.tsx")),
+    component: LeaveScreen,
     menu: { group: "work", icon: TreePalm },
   }),
   personLeave: defineScreen({
@@ -17,7 +18,7 @@ export const leaveScreens = {
     title: { en: "Leave", it: "Assenze" },
     permission: "leave.view",
     forOthers: true,
-    component: lazy(() => import("./leave-screen.tsx")),
+    component: LeaveScreen,
   }),
   newLeave: defineScreen({
     path: "leave/new",

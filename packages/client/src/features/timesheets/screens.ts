@@ -3,13 +3,14 @@ import Table from "lucide-react-native/icons/table";
 import Timer from "lucide-react-native/icons/timer";
 import { lazy } from "react";
 import { defineScreen } from "../../navigation/define-screen.ts";
+import TimesheetScreen from "./week/timesheet-screen.tsx";
 
 export const timesheetsScreens = {
   timesheet: defineScreen({
     path: "timesheet",
     title: { en: "Timesheet", it: "Foglio ore" },
     permission: "timesheets.enter",
-    component: lazy(() => import("./week/timesheet-screen.tsx")),
+    component: TimesheetScreen,
     menu: { group: "work", icon: Table, area: "timesheets", flag: "keepsTimesheet" },
   }),
   timeEntry: defineScreen({
