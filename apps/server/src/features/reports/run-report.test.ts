@@ -2,7 +2,7 @@ import { refusalOf } from "@hr/testing/api-user";
 import { approve, reject } from "@hr/testing/approvals";
 import { somePunches } from "@hr/testing/attendance";
 import { anExpense, aSubmittedReport, submitExpense } from "@hr/testing/expenses";
-import { aLeaveRequest, anApprovedLeave, CANCEL_LEAVE } from "@hr/testing/leave";
+import { aLeaveRequest, anApprovedLeave, aSickNote, CANCEL_LEAVE } from "@hr/testing/leave";
 import { aCustomer, aProject } from "@hr/testing/organisation";
 import { changeTerms, deactivate, invite } from "@hr/testing/people";
 import { reportOf } from "@hr/testing/reports";
@@ -99,6 +99,15 @@ test("leave across a month's end is split by its days", async ({ company: { empl
     "2027-03-01": [480, 1],
     "2027-04-01": [960, 2],
   });
+});
+
+test("two hours of work on a sick day are not counted as leave", async ({ company: { employee, manager } }) => {
+  await aSickNote(employee, { start: "2027-02-25", end: "2027-02-26" });
+  await somePunches(employee, ["2027-02-25T08:00:00Z", "2027-02-25T10:00:00Z"], START);
+
+  const { figures } = await reportOf(manager, { type: "leave", groupBy: "person", start: "2027-02-01" });
+
+  expect(figures).toEqual([840, 1.75]);
 });
 
 test("cancelled leave is not counted", async ({ company: { employee, manager } }) => {

@@ -10,6 +10,7 @@ import { earningsByDay } from "../recharge/priced-hours.ts";
 import { rechargeableExpenses } from "../recharge/rechargeable-expenses.ts";
 import { attendanceSource } from "./attendance-source.ts";
 import { utilisationSource } from "./utilisation-source.ts";
+import { leaveDaysLessWork } from "./worked-sick-days.ts";
 
 // Few weeks are not approved, so it is quicker to look among those.
 const IN_APPROVED_WEEK = sql`not exists (select from timesheet_weeks where id = week_id and status <> 'approved')`;
@@ -37,7 +38,7 @@ export async function sourceOf(task: Task, query: ReportQuery): Promise<RawBuild
     case "attendance":
       return attendanceSource(task, query);
     case "leave":
-      return leaveSource(query);
+      return leaveSource(task, query);
   }
 }
 
@@ -89,12 +90,12 @@ function expenseSource(expenses: Expression<unknown>): RawBuilder<unknown> {
 }
 
 /** Categories count in days or in hours, so only the working time that they cover adds up across all of them. */
-function leaveSource({ approvedOnly }: ReportQuery): RawBuilder<unknown> {
+async function leaveSource(task: Task, { start, end, approvedOnly }: ReportQuery): Promise<RawBuilder<unknown>> {
   return sql`
     select concat(request.id, '/', date) as id, request.id as subject_id, member_id, date,
       ${shownName("category")} as description, category_id,
       minutes as away, case when unit = 'days' then amount::numeric else 0 end as days
-    from leave_days
+    from ${await leaveDaysLessWork(task, { start, end })} as day
     join leave_requests as request on request.id = request_id
     left join absence_categories as category on category.id = category_id
     where status = ${anyOf(approvedOnly ? ["approved"] : BOOKED_STATUSES)}`;

@@ -13,6 +13,7 @@ import { loadWorkCalendars } from "../schedules/work-calendars.ts";
 import { TIMESHEETS_FROM } from "../timesheets/timesheets-from.ts";
 import { expectedMinutesByDay, expectedMinutesByDayInThread, type Calendars } from "./expected-minutes.ts";
 import { checkMayReport, matching } from "./filters.ts";
+import { leaveDaysLessWork } from "./worked-sick-days.ts";
 
 const MAX_PERSON_DAYS = 400_000;
 const MAX_ON_MAIN_THREAD = 10_000;
@@ -34,6 +35,7 @@ export async function utilisationSource(task: Task, query: ReportQuery): Promise
       ? await expectedMinutesByDayInThread(task.runtime, calendars)
       : expectedMinutesByDay(calendars);
   const memberIds = anyOf([...calendars.calendars.keys()]);
+  const leaveDays = await leaveDaysLessWork(task, { start, end });
   const isWanted = sql`member_id = ${memberIds} and date between ${start} and ${end}`;
 
   return sql`
@@ -50,7 +52,7 @@ export async function utilisationSource(task: Task, query: ReportQuery): Promise
         where minutes > 0
         union all
         select member_id, date, -minutes, 0, 0
-        from leave_days join leave_requests on leave_requests.id = request_id
+        from ${leaveDays} as leave_day join leave_requests on leave_requests.id = request_id
         where status = ${anyOf(BOOKED_STATUSES)} and ${isWanted}
         union all
         select member_id, date, 0, minutes, case when billable then minutes else 0 end from time_entries where ${isWanted}

@@ -1,5 +1,5 @@
 import { refusalOf } from "@hr/testing/api-user";
-import { aLeaveRequest, anApprovedLeave } from "@hr/testing/leave";
+import { aLeaveRequest, anApprovedLeave, aSickNote } from "@hr/testing/leave";
 import { aProject } from "@hr/testing/organisation";
 import { CHANGE_ROLE } from "@hr/testing/people";
 import { aQuery, EXPORT_FIGURES, reportOf } from "@hr/testing/reports";
@@ -8,6 +8,7 @@ import { readSheet } from "read-excel-file/node";
 import { expect } from "vitest";
 import { downloadExport } from "../../../test/download-export.ts";
 import { test } from "../../../test/fixtures.ts";
+import { aWorkDay } from "../../../test/payroll-month.ts";
 
 const UTILISATION = { type: "utilisation", groupBy: "person" };
 
@@ -53,6 +54,14 @@ test("booked leave is not available, approved or waiting", async ({ server, comp
   server.setTime("2027-03-15T09:00:00+01:00");
 
   expect(await hoursOfEmma(company, { start: "2027-03-08", end: "2027-03-14" })).toMatchObject({ available: 28 });
+});
+
+test("the hours that were worked on a sick day are available", async ({ server, company }) => {
+  await aSickNote(company.employee, { start: "2027-03-08" });
+
+  await aWorkDay(server, company.employee, "2027-03-08", ["09:00", "11:00"]);
+
+  expect(await hoursOfEmma(company, { start: "2027-03-08", end: "2027-03-08" })).toMatchObject({ available: 2 });
 });
 
 test("a day that is still to come counts only once it has hours", async ({ company }) => {
