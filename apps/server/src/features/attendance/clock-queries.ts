@@ -1,17 +1,27 @@
 import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
 import { attendanceDays } from "@hr/rules/attendance/attendance-days";
-import { dayFactsOf } from "@hr/rules/attendance/attendance-facts";
+import { dayFactsOf, type PersonFacts } from "@hr/rules/attendance/attendance-facts";
 import type { AttendanceRules, DayFacts } from "@hr/rules/attendance/day-facts";
+import { flagDay, lacksPunches, problemsOf } from "@hr/rules/attendance/grid/problems";
 import { inPeriod } from "@hr/rules/attendance/limit-findings";
 import type { SmartWorkingBalance } from "@hr/rules/attendance/smart-working";
 import { countsIfApproved } from "@hr/rules/attendance/stored-punch";
-import { addDays, datesOf, monthOf, periodOfMonth, weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
+import {
+  addDays,
+  datesOf,
+  monthOf,
+  periodOfDays,
+  periodOfMonth,
+  weekOf,
+  type CalendarDate,
+} from "@hr/rules/calendar/dates";
 import { isClockingOff } from "@hr/rules/schedules/work-calendar";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
 import { loadAttendanceFacts } from "./attendance-days.ts";
 import { personFacts } from "./attendance-facts.ts";
+import { loadAcceptances } from "./batches/acceptances.ts";
 import { loadPunches, type PunchRecord } from "./punches.ts";
 import { loadRequests } from "./record-queries.ts";
 import type { AttendanceRequest } from "./requests.ts";
@@ -28,7 +38,7 @@ interface Clock {
   days: DayFacts[];
   smartWorking: SmartWorkingBalance;
   waitingRequests: AttendanceRequest[];
-  /** Days with punches missing and no request waiting. */
+  /** Days with punches missing, for which no request waits and which HR has not accepted as they are. */
   datesToCorrect: CalendarDate[];
   vouchers: number;
   weekDays: AttendanceDay[];
@@ -61,9 +71,7 @@ export async function loadClockOn(context: MemberContext, today: CalendarDate): 
   const comingDates = datesOf({ start: addDays(today, -1), end: period.end });
   const dates = comingDates.includes(since) ? comingDates : [since, ...comingDates];
   const counted = attendanceDays(facts, person);
-  const datesToCorrect = counted
-    .filter((day) => day.completeness === "missingPunches" && !isRequested(day.date))
-    .map(({ date }) => date);
+  const incomplete = counted.filter((day) => day.completeness === "missingPunches" && !isRequested(day.date));
 
   return {
     rules: facts.rules,
@@ -71,8 +79,20 @@ export async function loadClockOn(context: MemberContext, today: CalendarDate): 
     days: dates.map((date) => dayFactsOf(facts, person, date)),
     smartWorking: await loadSmartWorkingBalance(db, member.id, monthOf(today)),
     waitingRequests,
-    datesToCorrect: isClockingOff(person.calendar, today) ? [] : datesToCorrect,
+    datesToCorrect: isClockingOff(person.calendar, today) ? [] : await unacceptedDates(context, person, incomplete),
     vouchers: inPeriod(counted, periodOfMonth(monthOf(today))).filter(({ voucher }) => voucher).length,
     weekDays: inPeriod(counted, weekOf(today)),
   };
+}
+
+async function unacceptedDates(
+  { db, member }: MemberContext,
+  { decisions }: PersonFacts,
+  incomplete: AttendanceDay[],
+): Promise<CalendarDate[]> {
+  if (incomplete.length === 0) return [];
+  const acceptances = (await loadAcceptances(db, [member.id], periodOfDays(incomplete))).get(member.id) ?? [];
+  return incomplete
+    .filter((day) => problemsOf(flagDay(day, decisions), { requests: [], acceptances }).some(lacksPunches))
+    .map(({ date }) => date);
 }

@@ -9,6 +9,7 @@ import {
   acceptedProblemsOf,
   canBeAccepted,
   flagDay,
+  lacksPunches,
   problemsOf,
   requestFor,
   type OpenRequest,
@@ -54,8 +55,7 @@ export function gridDayOf(day: AttendanceDay, person: GridPerson & PersonFacts, 
   const flagged = flagDay(day, person.decisions);
   const problems = problemsOf(flagged, person);
   const request = requestFor(flagged, person.requests) ?? null;
-  const lacksPunches = problems.includes("missingPunch") || problems.includes("absence");
-  const suggestion = lacksPunches ? suggestedPunches(dayFactsOf(facts, person, day.date)) : [];
+  const suggestion = problems.some(lacksPunches) ? suggestedPunches(dayFactsOf(facts, person, day.date)) : [];
   const suits: Record<BatchKind, boolean> = {
     punches: suggestion.length > 0,
     leave: day.expectedMinutes > 0 && day.punches.length === 0 && day.leave.length === 0 && request === null,

@@ -45,9 +45,13 @@ export interface ProblemFacts {
   acceptances: Acceptance[];
 }
 
+export function lacksPunches(kind: ProblemKind): boolean {
+  return kind === "missingPunch" || kind === "absence";
+}
+
 /** Payroll is wrong or incomplete until one of these is dealt with. */
 export function needsFix(kind: ProblemKind): boolean {
-  return kind === "missingPunch" || kind === "absence" || kind === "extraTime";
+  return lacksPunches(kind) || kind === "extraTime";
 }
 
 /** The others are decided instead. */
@@ -56,10 +60,10 @@ export function canBeAccepted(kind: ProblemKind): boolean {
 }
 
 export function ownProblemsOf(day: AttendanceDay, decisions: PersonFacts["decisions"]): ProblemKind[] {
-  const lacksPunches = day.completeness === "missingPunches";
+  const isIncomplete = day.completeness === "missingPunches";
   const has: Record<ProblemKind, boolean> = {
-    missingPunch: lacksPunches && day.punches.length > 0,
-    absence: lacksPunches && day.punches.length === 0,
+    missingPunch: isIncomplete && day.punches.length > 0,
+    absence: isIncomplete && day.punches.length === 0,
     extraTime: day.extraTime.undecidedMinutes > 0,
     request: false,
     short: day.shortMinutes > 0,

@@ -119,3 +119,13 @@ test("accepting a line of findings leaves the hours short", async ({ server, com
   expect(await boardLines(hr, "finding")).toEqual([]);
   expect(await boardLines(hr, "short")).toHaveLength(1);
 });
+
+test("the clock asks for no correction of a day that HR has accepted", async ({ server, company }) => {
+  const datesToCorrect = async () => (await company.employee.send("{ clock { datesToCorrect } }")).datesToCorrect;
+  const id = await anAcceptedAbsence(server, company);
+  expect(await datesToCorrect()).not.toContain(FRIDAY);
+
+  await company.hr.send(UNDO_BATCH, { id });
+
+  expect(await datesToCorrect()).toContain(FRIDAY);
+});
