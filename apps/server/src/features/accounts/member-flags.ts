@@ -5,8 +5,8 @@ import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { mayDeliver } from "../../context/deliverers.ts";
 import { termsOnDate } from "../../context/scopes.ts";
+import { USES_BILLING_RATES } from "./billing-rates-in-use.ts";
 import { selectFlags } from "./flags.ts";
-import { USES_BILLING_RATES } from "./project-flags.ts";
 
 /** What the organisation has switched on, and which parts of that concern one member. */
 export interface MemberFlags extends Flags {

@@ -4,7 +4,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { requirePermission } from "../../context/permissions.ts";
 import { batchesOf } from "../../database/batches.ts";
 import { translatedAmount } from "../../translated.ts";
-import { usesBillingRates } from "../accounts/project-flags.ts";
+import { usesBillingRates } from "../accounts/billing-rates-in-use.ts";
 import { recordAudit } from "../organisation/audit/audit.ts";
 import { loadDraftExpenses } from "./draft-statement.ts";
 import { lockCustomer } from "./lock-customer.ts";

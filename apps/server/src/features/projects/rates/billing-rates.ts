@@ -7,7 +7,7 @@ import { requirePermission } from "../../../context/permissions.ts";
 import { refuseBreachOf } from "../../../database/sql.ts";
 import { announceChange, announceWorkplaceChange } from "../../../live/announce.ts";
 import { translatedAmount, translatedDate } from "../../../translated.ts";
-import { usesBillingRates } from "../../accounts/project-flags.ts";
+import { usesBillingRates } from "../../accounts/billing-rates-in-use.ts";
 import { changesOf, recordAudit, type AuditValue } from "../../organisation/audit/audit.ts";
 import { loadBillingRate, type BillingRate } from "./rate-queries.ts";
 

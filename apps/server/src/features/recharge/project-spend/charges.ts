@@ -8,7 +8,7 @@ import { sumOf } from "@hr/rules/sum";
 import { sql, type NotNull } from "kysely";
 import type { Db } from "../../../database/database.ts";
 import { anyOf } from "../../../database/sql.ts";
-import { usesBillingRates } from "../../accounts/project-flags.ts";
+import { usesBillingRates } from "../../accounts/billing-rates-in-use.ts";
 import { earningsByDay, earningsByMonth } from "../priced-hours.ts";
 import { rechargeableExpenses } from "../rechargeable-expenses.ts";
 

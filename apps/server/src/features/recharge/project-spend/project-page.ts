@@ -16,7 +16,7 @@ import { sql } from "kysely";
 import type { MemberContext } from "../../../context/context.ts";
 import { notAllowed } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
-import { usesBillingRates } from "../../accounts/project-flags.ts";
+import { usesBillingRates } from "../../accounts/billing-rates-in-use.ts";
 import { unbilledExpenses } from "../unbilled-lines.ts";
 import { addUpCharges, loadDatedCharges, type DatedCharges } from "./charges.ts";
 import { loadCosts, type ProjectCosts } from "./costs.ts";

@@ -17,7 +17,3 @@ export async function usesBillingRates(db: Db): Promise<boolean> {
 export async function seesRevenue({ db, member }: MemberContext): Promise<boolean> {
   return can(member, "billingRates.manage") && (await usesBillingRates(db));
 }
-
-export async function loadProjectFlags(context: MemberContext): Promise<{ seesRevenue: boolean }> {
-  return { seesRevenue: await seesRevenue(context) };
-}
