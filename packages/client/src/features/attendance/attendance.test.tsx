@@ -1,6 +1,6 @@
-import { aPunch, dayOf, daysAgo } from "@hr/testing/attendance";
+import { aPunch, dayOf, daysAgo, somePunches } from "@hr/testing/attendance";
 import { changePerson, changeTerms } from "@hr/testing/people";
-import { aSchedule, aShift, EARLY } from "@hr/testing/schedules";
+import { aSchedule, aShift, changeStandardRules, EARLY } from "@hr/testing/schedules";
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { fill, gone, openApp, press, server, switchOn } from "../../../test/phone-app.tsx";
 
@@ -36,6 +36,18 @@ test("offline, someone who clocked in on another device can still clock out", as
   expect(await screen.findByText("Day complete")).toBeOnTheScreen();
 });
 
+test("a smart-working day takes one of the days left, and earns no voucher", async () => {
+  const { hr, employee } = await server.aCompany();
+  await workEveryDay(hr, employee);
+  await changeStandardRules(hr, { lateSmartWorkingNeedsApproval: false });
+  await openApp(employee, "/clock");
+
+  await switchOn("Smart working");
+
+  expect(await screen.findByText(/^7 days left/)).toBeOnTheScreen();
+  expect(screen.getByText("No meal voucher on a smart-working day")).toBeOnTheScreen();
+});
+
 test("smart working on a past day waits for approval, and can be taken back", async () => {
   const { employee } = await server.aCompany();
   await openApp(employee, "/attendance/day?date=2026-10-12");
@@ -45,6 +57,17 @@ test("smart working on a past day waits for approval, and can be taken back", as
   await fireEvent(screen.getByLabelText("Smart working"), "valueChange", false);
 
   expect(await screen.findByText("Withdrawn")).toBeOnTheScreen();
+});
+
+test("a day explains its counted time, and names its pay codes", async () => {
+  const { hr, employee } = await server.aCompany();
+  await workEveryDay(hr, employee);
+  await somePunches(employee, ["2026-10-12T05:48:00+02:00", "2026-10-12T14:00:00+02:00"]);
+
+  await openApp(employee, "/attendance/day?date=2026-10-12");
+
+  expect(await screen.findByText("05:48 counted from 06:00")).toBeOnTheScreen();
+  expect(await screen.findByText("Code 01")).toBeOnTheScreen();
 });
 
 test("offline, one tap sends the planned end as the forgotten Out and clocks in", async () => {

@@ -1,8 +1,8 @@
 import { daysAgo, somePunches } from "@hr/testing/attendance";
-import { extraTimeOn } from "@hr/testing/extra-time";
+import { decideExtraTime, extraTimeOn } from "@hr/testing/extra-time";
 import { aPattern, changeTerms } from "@hr/testing/people";
 import { screen } from "@testing-library/react-native";
-import { openApp, press, server } from "../../../../test/phone-app.tsx";
+import { gone, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 const DAY = daysAgo(3);
 
@@ -24,4 +24,17 @@ test("a manager banks the ticked days of a week from the inbox", async () => {
 
   expect(await screen.findByText("Decide 1 day")).toBeOnTheScreen();
   expect((await extraTimeOn(employee, DAY)).extraTime.bankedMinutes).toBe(120);
+});
+
+test("a manager takes a decision back", async () => {
+  const { hr, manager, employee } = await server.aCompany();
+  await workTwoExtraHours(hr, employee);
+  await decideExtraTime(manager, employee, DAY, { paidMinutes: 120 });
+  await openApp(manager, `/inbox/extra-time?weekStart=${DAY}`);
+
+  await press(/Paid/);
+  await press("Take back");
+
+  await gone("Paid");
+  expect(screen.getByText("Not decided")).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { addMonths, monthOf } from "@hr/rules/calendar/dates";
 import { ownShiftOn, workShifts } from "@hr/testing/roster";
+import { giveShift, OFFICE } from "@hr/testing/schedules";
 import { screen } from "@testing-library/react-native";
 import { openApp, press, restart, server, untilSaved } from "../../../../test/phone-app.tsx";
 
@@ -35,4 +36,14 @@ test("one visit to Home keeps the next shift and next month's shifts for offline
 
   await restart(phone, `/my-shifts?date=${addMonths(month, 1)}-01`);
   expect(await screen.findAllByRole("button", { name: /06:00–14:00, Early/ })).not.toEqual([]);
+});
+
+test("an office with one set of usual hours is offered no shifts and no roster", async () => {
+  const { hr, manager } = await server.aCompany();
+  await giveShift(hr, manager, OFFICE);
+
+  await openApp(manager, "/more");
+
+  await screen.findByText("Team attendance");
+  expect(screen.queryByText(/roster|shift/i)).not.toBeOnTheScreen();
 });
