@@ -19,7 +19,7 @@ import {
   VOID_EXPENSE,
 } from "@hr/testing/expenses";
 import { CHANGE_ROLE } from "@hr/testing/people";
-import { approvedExpenses, aRun, duePayments, paidExpenses, payEveryone } from "@hr/testing/reimbursements";
+import { amend, approvedExpenses, aRun, duePayments, paidExpenses, payEveryone } from "@hr/testing/reimbursements";
 import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 import { journalOf } from "../../../test/journal.ts";
@@ -90,6 +90,15 @@ test("a tip that passes the limit warns the approver", async ({ server, company 
   expect(await readExpense(company.manager, dinner, "warnings { kind }")).toEqual({
     warnings: [{ kind: "overItemLimit" }],
   });
+});
+
+test("an expense is not matched while its increase waits", async ({ company }) => {
+  const [dinner] = await approvedExpenses(company, { ...CARD_DINNER, amount: 45_00 });
+  await amend(company.hr, dinner, { amount: 47_00 });
+
+  await aCharge(company);
+
+  expect(await readExpense(company.hr, dinner, "amount charge { id }")).toEqual({ amount: 45_00, charge: null });
 });
 
 test("undoing a match restores the expense, and gives the charge a draft", async ({ company }) => {

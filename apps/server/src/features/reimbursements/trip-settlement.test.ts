@@ -1,4 +1,5 @@
 import { approve } from "@hr/testing/approvals";
+import { aCharge, CARD_DINNER } from "@hr/testing/cards";
 import { anExpense, submitExpense } from "@hr/testing/expenses";
 import {
   aPaidAdvance,
@@ -38,6 +39,15 @@ test("an advance is not owed back while its claim waits", async ({ company }) =>
   const tripId = await aPaidAdvance(company, 500_00, PAST_DAYS);
 
   await submitExpense(company.employee, await anExpense(company.employee, { tripId }));
+
+  expect(await duePayments(company.hr, "owedAfter")).toEqual([]);
+});
+
+test("an advance is not owed back while its claim is held for a card's charge", async ({ company }) => {
+  const tripId = await aPaidAdvance(company, 500_00, PAST_DAYS);
+  await approvedExpenses(company, { ...CARD_DINNER, paidBy: "employee", tripId });
+
+  await aCharge(company);
 
   expect(await duePayments(company.hr, "owedAfter")).toEqual([]);
 });
