@@ -8,11 +8,11 @@ function chart(query, groups) {
   return chartOf(aReportQuery(query), { groups }, IN_ENGLISH);
 }
 
-test("groups beyond the nine largest share one bar", () => {
-  const { bars } = chart({}, TWELVE_PROJECTS);
+test("only the ten largest groups get a bar", () => {
+  const { bars, groupsLeftOut } = chart({}, TWELVE_PROJECTS);
 
-  expect(bars.flatMap(({ values }) => values)).toEqual([12, 11, 10, 9, 8, 7, 6, 5, 4, 6]);
-  expect(bars.at(-1).label).toBe("All others");
+  expect(bars.flatMap(({ values }) => values)).toEqual([12, 11, 10, 9, 8, 7, 6, 5, 4, 3]);
+  expect(groupsLeftOut).toBe(2);
 });
 
 test("stacked groups beyond the five largest share one series", () => {

@@ -7,7 +7,7 @@ import { isTime, OUTLINES, type Dimension, type Grouping, type TimeGrouping } fr
 import { isWithoutRate, mainFigureOf, type Figures, type GroupName, type Report } from "./report.ts";
 import { labelOf, REPORT_WORDS, type Wording } from "./words.ts";
 
-const MAX_BARS = 9;
+const MAX_BARS = 10;
 const MAX_SERIES = 5;
 const UNNAMED: GroupName = { key: null, name: null };
 
@@ -17,6 +17,8 @@ interface ReportChart {
   series: { label: string; muted: boolean }[];
   /** Each has a value for every series. */
   bars: { label: string; values: number[] }[];
+  /** How many smaller groups have no bar. One bar for them all would dwarf the others. */
+  groupsLeftOut: number;
 }
 
 /** One of the report's finest figures, with its group under each grouping. */
@@ -32,16 +34,17 @@ interface Series extends Omit<Slice, "holds"> {
   valueOf: (cell: Cell) => number;
 }
 
-/** Time runs along the axis if the report has it, and the other grouping is stacked. The values add up to the total. */
+/** Time runs along the axis if the report has it, and the other grouping is stacked. */
 export function chartOf(query: ReportQuery, report: Report, wording: Wording): ReportChart {
   // A bar for hours without a rate would say that they are worth nothing.
   const cells = cellsOf(query, report).filter((cell) => query.type !== "revenue" || !isWithoutRate(cell));
   const axis = groupingsIn(query).find(isTime) ?? query.groupBy;
   const stacked = groupingsIn(query).find((grouping) => grouping !== axis);
-  const bars = isTime(axis) ? everySpan(axis, query, wording) : largest(MAX_BARS, axis, cells, wording);
+  const slices = isTime(axis) ? everySpan(axis, query, wording) : largestFirst(axis, cells, wording);
+  const bars = isTime(axis) ? slices : slices.slice(0, MAX_BARS);
   const series =
     stacked && !isTime(stacked)
-      ? largest(MAX_SERIES, stacked, cells, wording).map(seriesOf)
+      ? withRemainder(largestFirst(stacked, cells, wording), wording).map(seriesOf)
       : seriesOfMeasures(query, wording);
 
   return {
@@ -51,6 +54,7 @@ export function chartOf(query: ReportQuery, report: Report, wording: Wording): R
       const own = cells.filter(holds);
       return { label, values: series.map(({ valueOf }) => sumOf(own, valueOf)) };
     }),
+    groupsLeftOut: slices.length - bars.length,
   };
 }
 
@@ -70,18 +74,22 @@ function everySpan(grouping: TimeGrouping, query: ReportQuery, { tag }: Wording)
   }));
 }
 
-/** The largest groups, and one more for all the others. */
-function largest(count: number, dimension: Dimension, cells: Cell[], wording: Wording): Slice[] {
+function largestFirst(dimension: Dimension, cells: Cell[], wording: Wording): Slice[] {
   const groupOf = (cell: Cell): GroupName => cell[dimension] ?? UNNAMED;
   const ranked = [...groupBy(cells, (cell) => groupOf(cell).key).values()]
     .map((own) => ({ ...groupOf(own[0]), total: sumOf(own, mainFigureOf) }))
     .sort((a, b) => b.total - a.total);
-  const shown = ranked.slice(0, count).map((group): Slice => ({
+  return ranked.map((group): Slice => ({
     label: labelOf(dimension, group, wording),
     muted: false,
     holds: (cell) => groupOf(cell).key === group.key,
   }));
-  if (ranked.length <= count) return shown;
+}
+
+/** The first groups, and one more for all the others. */
+function withRemainder(slices: Slice[], wording: Wording): Slice[] {
+  if (slices.length <= MAX_SERIES) return slices;
+  const shown = slices.slice(0, MAX_SERIES);
   const isOther = (cell: Cell): boolean => !shown.some(({ holds }) => holds(cell));
   return [...shown, { label: REPORT_WORDS.other[wording.language], muted: true, holds: isOther }];
 }

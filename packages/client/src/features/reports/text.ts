@@ -37,6 +37,10 @@ export const useReportsText = defineText("reports", {
   before: { en: "{{figure}} in {{period}}", it: "{{figure}} nel periodo {{period}}" },
   seeRecords: { en: "Records", it: "Dettaglio" },
   chartTitle: { en: "Chart of the report {{type}}", it: "Grafico del report {{type}}" },
+  largestOnly: {
+    en: "The chart shows the {{shown}} largest of {{all, number}}.",
+    it: "Il grafico mostra le {{shown}} voci più grandi su {{all, number}}.",
+  },
   sortBy: { en: "Sort by", it: "Ordina per" },
   empty: { en: "Nothing to add up", it: "Niente da sommare" },
   emptyHint: {

@@ -29,7 +29,7 @@ export function Summary({ query, report, total, onOpenRecords }: Props): ReactNo
   const t = useReportsText();
   const locale = useLocale();
   const format = useFigureFormat(query.type);
-  const { overTime, ...data } = chartOf(query, report, locale);
+  const { overTime, groupsLeftOut, ...data } = chartOf(query, report, locale);
   const chart = { ...data, title: t("chartTitle", { type: t(query.type) }), format: format.main };
   // Such a bar is as long as the available hours, but it is read for the billable ones.
   const figureOf = query.type === "utilisation" && !query.thenBy ? billableOf : undefined;
@@ -50,6 +50,11 @@ export function Summary({ query, report, total, onOpenRecords }: Props): ReactNo
         <Comparison query={query} total={total} />
       </Stack>
       {overTime ? <ColumnChart {...chart} unit={format.mainUnit} /> : <BarChart {...chart} figureOf={figureOf} />}
+      {groupsLeftOut > 0 && (
+        <Text variant="small" colour="muted">
+          {t("largestOnly", { shown: data.bars.length, all: data.bars.length + groupsLeftOut })}
+        </Text>
+      )}
     </Section>
   );
 }
