@@ -4,6 +4,7 @@ import CalendarOff from "lucide-react-native/icons/calendar-off";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useArea } from "../../session/use-access.ts";
 import { WriteBadge } from "../../sync/write-badge.tsx";
 import { useFormat } from "../../text/use-format.ts";
 import { Section } from "../../ui/layout/section.tsx";
@@ -26,6 +27,7 @@ export function DayEntries({ date, week, days, editable = false }: Props): React
   const format = useFormat();
   const labels = useLabels();
   const navigator = useNavigator();
+  const usesClocking = useArea("clocking");
   const day = days.find((candidate) => candidate.date === date);
   const entries = week.entries.filter((entry) => entry.date === date);
   const timeOff = labels.timeOff(day);
@@ -35,6 +37,7 @@ export function DayEntries({ date, week, days, editable = false }: Props): React
     <Section
       title={format.date(date, "longDay")}
       aside={
+        usesClocking &&
         day &&
         day.countedMinutes > 0 && (
           <Text variant="small" colour="muted">

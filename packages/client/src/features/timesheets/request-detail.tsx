@@ -1,6 +1,7 @@
 import { sumOf } from "@hr/rules/sum";
 import { minutesDue } from "@hr/rules/timesheets/fill-week";
 import type { ReactNode } from "react";
+import { useArea } from "../../session/use-access.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Section } from "../../ui/layout/section.tsx";
 import { Loaded } from "../../ui/loaded.tsx";
@@ -12,6 +13,7 @@ import { WeekReview } from "./week-review.tsx";
 export default function RequestDetail({ id }: { id: string }): ReactNode {
   const t = useTimesheetsText();
   const format = useFormat();
+  const usesClocking = useArea("clocking");
   return (
     <Loaded query={useWeekReview(id)}>
       {({ review }) => (
@@ -19,7 +21,9 @@ export default function RequestDetail({ id }: { id: string }): ReactNode {
           {!review.isPart && (
             <Section>
               <Row title={t("expected")} value={format.duration(sumOf(review.days, minutesDue))} />
-              <Row title={t("counted")} value={format.duration(sumOf(review.days, (day) => day.countedMinutes))} />
+              {usesClocking && (
+                <Row title={t("counted")} value={format.duration(sumOf(review.days, (day) => day.countedMinutes))} />
+              )}
             </Section>
           )}
           <WeekReview {...review} />

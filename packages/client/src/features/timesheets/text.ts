@@ -49,6 +49,7 @@ export const useTimesheetsText = defineText("timesheets", {
   },
   copyLastWeek: { en: "Copy last week", it: "Copia la precedente" },
   fillFromPunches: { en: "Fill from punches", it: "Usa le timbrature" },
+  fillFromPlan: { en: "Fill with planned hours", it: "Usa le ore previste" },
   bookOn: { en: "Book {{duration}} on…", it: "Imputa {{duration}} a…" },
   added: { en: "Added {{duration}}", it: "Ore aggiunte: {{duration}}" },
   day: { en: "Day", it: "Giorno" },

@@ -2,6 +2,7 @@ import { sumOf } from "@hr/rules/sum";
 import { minutesDue, type TimesheetDay } from "@hr/rules/timesheets/fill-week";
 import { totalMinutes } from "@hr/rules/timesheets/time-entry";
 import type { ReactNode } from "react";
+import { useArea } from "../../session/use-access.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { Banner } from "../../ui/banner.tsx";
 import { Inline, Stack } from "../../ui/layout/stack.tsx";
@@ -15,6 +16,7 @@ import type { Week } from "./week.ts";
 export function WeekSummary({ week, days }: { week: Omit<Week, "timerRuns">; days: TimesheetDay[] }): ReactNode {
   const t = useTimesheetsText();
   const format = useFormat();
+  const usesClocking = useArea("clocking");
   const allocated = totalMinutes(week.entries);
   const due = sumOf(days, minutesDue);
   const counted = sumOf(days, ({ countedMinutes }) => countedMinutes);
@@ -28,7 +30,7 @@ export function WeekSummary({ week, days }: { week: Omit<Week, "timerRuns">; day
       {week.returnReason !== null && <Banner tone="warning" title={t("returned")} message={week.returnReason} />}
       {due > 0 && <ProgressBar label={t("allocated")} share={allocated / due} />}
       <Inline justify="space-between" wrap>
-        {counted > 0 && (
+        {usesClocking && counted > 0 && (
           <Text variant="small" colour="muted">
             {t("countedAndAllocated", { counted: format.duration(counted), allocated: format.duration(allocated) })}
           </Text>

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
@@ -23,7 +24,9 @@ const INBOX_WEEKS = graphql(`
 
 /** Stands above the inbox's requests. What waits for others is not counted, since that takes everyone's days. */
 export default function InboxWeeks({ isOwn }: { isOwn: boolean }): ReactNode {
-  return isOwn ? <OwnWeeks /> : <EveryonesWeek />;
+  const usesClocking = useArea("clocking");
+  if (isOwn) return <OwnWeeks />;
+  return usesClocking && <EveryonesWeek />;
 }
 
 function OwnWeeks(): ReactNode {

@@ -3,6 +3,7 @@ import { isOrdinaryWork, minutesOn, totalMinutes } from "@hr/rules/timesheets/ti
 import Clock from "lucide-react-native/icons/clock";
 import Copy from "lucide-react-native/icons/copy";
 import { useState, type ReactNode } from "react";
+import { useArea } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Button } from "../../../ui/button.tsx";
 import { useChoices } from "../../../ui/fields/lookup-field.tsx";
@@ -28,6 +29,7 @@ export function FillButtons({ week, hints }: Props): ReactNode {
   const format = useFormat();
   const labels = useLabels();
   const showFailure = useShowFailure();
+  const fillLabel = t(useArea("clocking") ? "fillFromPunches" : "fillFromPlan");
   const { copyLastWeek, fillFromPunches } = useWeekActions(week.weekStart);
   const [search, setSearch] = useState<string | null>(null);
   const lines = useLinesToFill({ week, hints }, search ?? "");
@@ -45,9 +47,7 @@ export function FillButtons({ week, hints }: Props): ReactNode {
     <>
       <Actions>
         {canCopy && <Button kind="secondary" icon={Copy} label={t("copyLastWeek")} onPress={copyLastWeek} />}
-        {unallocated > 0 && (
-          <Button kind="secondary" icon={Clock} label={t("fillFromPunches")} onPress={() => setSearch("")} />
-        )}
+        {unallocated > 0 && <Button kind="secondary" icon={Clock} label={fillLabel} onPress={() => setSearch("")} />}
       </Actions>
       {search !== null && (
         <OptionSheet

@@ -3,6 +3,7 @@ import { minutesOn, totalMinutes, type DatedMinutes } from "@hr/rules/timesheets
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useArea } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
@@ -33,6 +34,7 @@ export function WeekGrid({ week, hints, editable, date, onSelect }: Props): Reac
   const format = useFormat();
   const labels = useLabels();
   const grid = useGrid(week, hints, editable);
+  const usesClocking = useArea("clocking");
   const [adding, setAdding] = useState(false);
   const counted = hints.days.map((day) => ({ date: day.date, minutes: day.countedMinutes }));
 
@@ -77,7 +79,9 @@ export function WeekGrid({ week, hints, editable, date, onSelect }: Props): Reac
         ))}
         {editable && <Row icon={Plus} title={t("addRow")} onPress={() => setAdding(true)} />}
         <Totals heading={t("allocated")} date={date} entries={week.entries} variant="strong" />
-        {totalMinutes(counted) > 0 && <Totals heading={t("counted")} date={date} entries={counted} variant="small" />}
+        {usesClocking && totalMinutes(counted) > 0 && (
+          <Totals heading={t("counted")} date={date} entries={counted} variant="small" />
+        )}
       </Section>
       {adding && <AddRowSheet onAdd={grid.addLine} onClose={() => setAdding(false)} />}
     </>
