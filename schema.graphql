@@ -6747,6 +6747,7 @@ type TripDuringLeave {
 
 type TripForHours {
   destination: String!
+  projectCustomerId: Id
   projectId: Id
   projectName: String
 }

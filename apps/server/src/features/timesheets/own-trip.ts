@@ -8,6 +8,7 @@ interface OwnTrip {
   destination: string;
   projectId: string | null;
   projectName: string | null;
+  projectCustomerId: string | null;
 }
 
 /** As much of one of the member's trips as their hours need. A project that takes none is left out, unless they are on it. */
@@ -27,6 +28,7 @@ export function loadOwnTrip(
         ),
     )
     .select(["status", "destination", "projects.id as projectId", "projects.name as projectName"])
+    .select("projects.customerId as projectCustomerId")
     .where("trips.id", "=", id)
     .where("memberId", "=", member.id)
     .executeTakeFirstOrThrow(notAllowed);

@@ -110,6 +110,7 @@ export const TripForHoursType = builder.simpleObject("TripForHours", {
     destination: t.string(),
     projectId: t.field({ type: "Id", nullable: true }),
     projectName: t.string({ nullable: true }),
+    projectCustomerId: t.field({ type: "Id", nullable: true }),
   }),
 });
 

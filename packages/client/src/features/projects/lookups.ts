@@ -9,6 +9,7 @@ const PROJECTS = graphql(`
         id
         name
         detail: code
+        customerId
         bookable
         tasks {
           id
@@ -20,7 +21,7 @@ const PROJECTS = graphql(`
   }
 `);
 
-type ProjectChoice = ResultOf<typeof PROJECTS>["projects"]["items"][number];
+export type ProjectChoice = ResultOf<typeof PROJECTS>["projects"]["items"][number];
 
 export const projectLookup: Lookup<ProjectChoice> = {
   name: "projects",

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useBinding } from "../../forms/bound-fields.tsx";
 import { LookupField, type Choice } from "../../ui/fields/lookup-field.tsx";
 import { SelectField } from "../../ui/fields/select-field.tsx";
-import { bookableProjectLookup } from "../projects/lookups.ts";
+import { bookableProjectLookup, type ProjectChoice } from "../projects/lookups.ts";
 import { useTasks } from "../projects/use-tasks.ts";
 import type { Line } from "./lines.ts";
 import { useTimesheetsText } from "./text.ts";
@@ -24,14 +24,20 @@ export function chosenLine({
   };
 }
 
-/** The control of a form's `project` field. A task belongs to its project, so the form must clear it at a switch. */
-export function ProjectField({ onSwitch }: { onSwitch: () => void }): ReactNode {
+interface ProjectFieldProps {
+  form: { set: ((name: "task", value: null) => void) & ((name: "billable", value: boolean) => void) };
+}
+
+/** The control of a form's `project` field. Another project clears the task, and is billable if it has a customer. */
+export function ProjectField({ form }: ProjectFieldProps): ReactNode {
   const t = useTimesheetsText();
   const { value, onChange, error } = useBinding<Choice | null>();
 
-  function choose(project: Choice | null): void {
+  function choose(project: ProjectChoice | null): void {
     onChange(project);
-    if (project?.id !== value?.id) onSwitch();
+    if (project?.id === value?.id) return;
+    form.set("task", null);
+    form.set("billable", Boolean(project?.customerId));
   }
 
   return (

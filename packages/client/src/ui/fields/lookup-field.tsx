@@ -32,13 +32,13 @@ export interface Lookup<Item extends Choice = Choice> {
   isOffered?(item: Item): boolean;
 }
 
-export interface LookupFieldProps extends FieldProps {
-  lookup: Lookup;
+export interface LookupFieldProps<Item extends Choice = Choice> extends FieldProps {
+  lookup: Lookup<Item>;
   optional?: boolean;
   /** What choosing nothing is called, if not "None". */
   noneLabel?: string;
   value: Choice | null;
-  onChange: (choice: Choice | null) => void;
+  onChange: (choice: Item | null) => void;
 }
 
 /** The first choices of a lookup. Calling it early keeps them for use offline. */
@@ -52,14 +52,21 @@ export function useChoices<Item extends Choice>(lookup: Lookup<Item>, search = "
 }
 
 /** One record out of any number. The server is searched only when they do not all fit in the first page. */
-export function LookupField({ lookup, optional, noneLabel, value, onChange, ...field }: LookupFieldProps): ReactNode {
+export function LookupField<Item extends Choice>({
+  lookup,
+  optional,
+  noneLabel,
+  value,
+  onChange,
+  ...field
+}: LookupFieldProps<Item>): ReactNode {
   const t = useCommonText();
   const [search, setSearch] = useState<string | null>(null);
   const first = useChoices(lookup);
   const found = useChoices(lookup, first.data?.length === PAGE.limit ? (search ?? "") : "");
   const none = optional ? (noneLabel ?? t("none")) : undefined;
   const offered = (found.data ?? first.data ?? []).filter((choice) => lookup.isOffered?.(choice) ?? true);
-  const options: Option<Choice | null>[] = offered.map((choice) => ({
+  const options: Option<Item | null>[] = offered.map((choice) => ({
     value: choice,
     label: choice.name,
     detail: choice.detail,

@@ -38,7 +38,7 @@ export function EntryForm({ entry, isNew = false, onTouched }: Props): ReactNode
       <form.Field name="hours">
         {(field) => <field.Duration label={t("hours")} hint={t("hoursHint")} onSubmit={form.submit} />}
       </form.Field>
-      <form.Field name="project">{() => <ProjectField onSwitch={() => form.set("task", null)} />}</form.Field>
+      <form.Field name="project">{() => <ProjectField form={form} />}</form.Field>
       <form.Field name="task">{() => <TaskField project={form.values.project} />}</form.Field>
       <form.Field name="billable">{(field) => <field.Switch label={t("billable")} />}</form.Field>
       <form.Field name="date">

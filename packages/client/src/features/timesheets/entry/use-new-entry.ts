@@ -17,6 +17,7 @@ const TRIP_FOR_HOURS = graphql(`
       tripDestination: destination
       projectId
       projectName
+      projectCustomerId
     }
   }
 `);
@@ -36,5 +37,7 @@ export function useNewEntry(week: Week, date: CalendarDate, tripId: string | nul
   }
   // Without a connection the project stays empty here, and the server fills it in.
   const ready = trip.data !== undefined || trip.isPaused || trip.error instanceof Outage;
-  return { ...trip, data: ready ? { ...blank, ...lineOf({ ...trip.data?.tripForHours, tripId }) } : undefined };
+  const facts = trip.data?.tripForHours;
+  const line = lineOf({ ...facts, tripId, billable: Boolean(facts?.projectCustomerId) });
+  return { ...trip, data: ready ? { ...blank, ...line } : undefined };
 }

@@ -2,6 +2,7 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { dateAtOffset } from "@hr/rules/calendar/instants";
 import { checkDate, dateField } from "@hr/rules/input/fields";
 import { parseDuration, toTypedDuration } from "@hr/rules/input/typed-duration";
+import { minutesOn } from "@hr/rules/timesheets/time-entry";
 import { minutesToBook, overtakenAt, secondsRun, wasLeftRunning } from "@hr/rules/timesheets/timer";
 import type { ReactNode } from "react";
 import { FormSheet } from "../../../forms/form-frames.tsx";
@@ -51,7 +52,11 @@ export function BookRunSheet({ run, refusal, runs, onClose }: Props): ReactNode 
     },
     save,
   });
-  const endRun = useEndRun(useWeek(dateField.safeParse(form.values.date).data ?? run.date).week);
+  const day = dateField.safeParse(form.values.date).data ?? run.date;
+  const { week } = useWeek(day);
+  const endRun = useEndRun(week);
+  const booked = minutesOn(day, week.entries);
+  const hint = booked > 0 ? t("onTopOf", { duration: format.duration(booked) }) : words("hoursHint");
 
   async function save({ hours, date, billable, ...choices }: Values): Promise<void> {
     const minutes = parseDuration(hours, "hours");
@@ -65,10 +70,10 @@ export function BookRunSheet({ run, refusal, runs, onClose }: Props): ReactNode 
     <FormSheet form={form} title={t("bookTitle")} action={t("book")} onClose={onClose}>
       <Banner tone="warning" title={startedOn} message={refusal ? failureText(refusal) : whyWaiting} />
       <form.Field name="hours">
-        {(field) => <field.Duration label={words("hours")} hint={words("hoursHint")} onSubmit={form.submit} />}
+        {(field) => <field.Duration label={words("hours")} hint={hint} onSubmit={form.submit} />}
       </form.Field>
       <form.Field name="date">{(field) => <field.Date label={words("date")} />}</form.Field>
-      <form.Field name="project">{() => <ProjectField onSwitch={() => form.set("task", null)} />}</form.Field>
+      <form.Field name="project">{() => <ProjectField form={form} />}</form.Field>
       <form.Field name="task">{() => <TaskField project={form.values.project} />}</form.Field>
       <form.Field name="billable">{(field) => <field.Switch label={words("billable")} />}</form.Field>
     </FormSheet>

@@ -24,7 +24,7 @@ export function StartSheet({ onStart, onClose }: Props): ReactNode {
 
   return (
     <FormSheet form={form} title={t("startTimer")} action={t("start")} onClose={onClose}>
-      <form.Field name="project">{() => <ProjectField onSwitch={() => form.set("task", null)} />}</form.Field>
+      <form.Field name="project">{() => <ProjectField form={form} />}</form.Field>
       <form.Field name="task">{() => <TaskField project={form.values.project} />}</form.Field>
       <form.Field name="billable">{(field) => <field.Switch label={words("billable")} />}</form.Field>
     </FormSheet>

@@ -18,6 +18,10 @@ export const useTimerText = defineText("timer", {
   },
   enterHours: { en: "Enter hours", it: "Indica le ore" },
   bookTitle: { en: "How long did you work?", it: "Quanto hai lavorato?" },
+  onTopOf: {
+    en: "On top of the {{duration}} that this day already has.",
+    it: "In aggiunta alle ore già imputate nel giorno ({{duration}}).",
+  },
   book: { en: "Book hours", it: "Imputa le ore" },
   discard: { en: "Discard this run", it: "Scarta questo timer" },
   discardTitle: { en: "Discard this run?", it: "Scartare questo timer?" },

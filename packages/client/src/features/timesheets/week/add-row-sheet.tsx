@@ -26,7 +26,7 @@ export function AddRowSheet({ onAdd, onClose }: { onAdd: (line: Line) => void; o
 
   return (
     <FormSheet form={form} title={t("addRow")} action={t("add")} onClose={onClose}>
-      <form.Field name="project">{() => <ProjectField onSwitch={() => form.set("task", null)} />}</form.Field>
+      <form.Field name="project">{() => <ProjectField form={form} />}</form.Field>
       <form.Field name="task">{() => <TaskField project={form.values.project} />}</form.Field>
       <form.Field name="billable">{(field) => <field.Switch label={t("billable")} />}</form.Field>
       <form.Field name="kind">{(field) => <field.Segments label={t("kind")} options={kinds} />}</form.Field>

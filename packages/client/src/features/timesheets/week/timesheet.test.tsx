@@ -1,10 +1,10 @@
 import { reject } from "@hr/testing/approvals";
 import { somePunches } from "@hr/testing/attendance";
-import { aProject } from "@hr/testing/organisation";
+import { aCustomer, aProject } from "@hr/testing/organisation";
 import { aSubmittedWeek, aTimeEntry, timesheetOf } from "@hr/testing/timesheets";
 import { anApprovedTrip } from "@hr/testing/trips";
 import { screen, waitFor } from "@testing-library/react-native";
-import { fill, gone, openApp, press, server } from "../../../../test/phone-app.tsx";
+import { choose, fill, gone, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 const MONDAY = "2026-10-12";
 
@@ -100,16 +100,32 @@ test("new hours do not start on an archived project", async () => {
   expect(await screen.findByRole("button", { name: "Project: No project" })).toBeOnTheScreen();
 });
 
-test("hours for a trip take its project", async () => {
+test("new hours are billable only on a customer's project", async () => {
+  const { hr, employee } = await server.aCompany();
+  await aProject(hr, { code: "A", name: "Apollo", customerId: await aCustomer(hr) });
+  await aProject(hr, { code: "T", name: "Training" });
+  await openWeek(employee);
+  await press("Add hours");
+
+  await choose("Project", /Apollo/);
+  expect(screen.getByRole("switch", { name: "Billable" })).toBeChecked();
+  await choose("Project", /Training/);
+  expect(screen.getByRole("switch", { name: "Billable" })).not.toBeChecked();
+});
+
+test("hours for a trip start on its project, billable to its customer", async () => {
   const company = await server.aCompany();
-  const tripId = await anApprovedTrip(company, { start: MONDAY, end: MONDAY, projectId: await aProject(company.hr) });
+  const projectId = await aProject(company.hr, { customerId: await aCustomer(company.hr) });
+  const tripId = await anApprovedTrip(company, { start: MONDAY, end: MONDAY, projectId });
   await openApp(company.employee, `/timesheet/entry?tripId=${tripId}&date=${MONDAY}`);
 
   await fill("Hours", "3");
   await press("Save");
 
   await waitFor(async () => {
-    expect((await timesheetOf(company.employee, MONDAY)).entries).toMatchObject([{ tripId, projectName: "Apollo" }]);
+    expect((await timesheetOf(company.employee, MONDAY)).entries).toMatchObject([
+      { tripId, projectName: "Apollo", billable: true },
+    ]);
   });
 });
 
