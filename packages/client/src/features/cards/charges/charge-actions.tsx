@@ -7,6 +7,7 @@ import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { Button } from "../../../ui/button.tsx";
+import { FieldNote } from "../../../ui/fields/field.tsx";
 import { Stack } from "../../../ui/layout/stack.tsx";
 import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { ReasonButton } from "../../expenses/corrections/reason-sheet.tsx";
@@ -49,6 +50,7 @@ export function ChargeActions({ charge }: { charge: ChargeDetail }): ReactNode {
   const { id: chargeId, memberId, holderName, amountBase, expense } = charge;
   const isOwn = useWorkplace().member.id === memberId;
   const may = (action: ChargeAction): boolean => refusalOfChargeAction(action, charge, isOwn) === null;
+  const othersMayMarkPrivate = refusalOfChargeAction("markPrivate", charge, false) === null;
 
   async function askIfPrivate(): Promise<void> {
     const facts = { name: holderName, amount: money.format(Math.abs(amountBase)) };
@@ -70,6 +72,7 @@ export function ChargeActions({ charge }: { charge: ChargeDetail }): ReactNode {
         />
       )}
       {may("markPrivate") && <Button kind="secondary" label={t("markPrivate")} onPress={askIfPrivate} />}
+      {!may("markPrivate") && othersMayMarkPrivate && <FieldNote hint={t("privateRefundHint")} />}
       {may("reopen") && <Button kind="secondary" label={t("reopen")} onPress={() => reopen({ chargeId })} />}
       {may("setAside") && (
         <ReasonButton

@@ -34,11 +34,12 @@ export function Offer({ charge, expense }: { charge: ChargeDetail; expense: Expe
   const isOwn = useWorkplace().member.id === charge.memberId;
   const mayConfirm = charge.isOpen && (!isOwn || mayHolderConfirm(charge, expense));
   const mayDismiss = !isOwn || mayHolderDismiss(expense);
+  const mayAnswer = mayConfirm || mayDismiss;
   const pair = { chargeId: charge.id, expenseId: expense.id };
 
   return (
     <Stack gap="s">
-      <Section title={t("offer")}>
+      <Section title={t(mayAnswer ? "offer" : "possibleMatch")}>
         <ExpenseRow expense={expense} />
       </Section>
       {expense.paidBy === "employee" && (
@@ -48,7 +49,7 @@ export function Offer({ charge, expense }: { charge: ChargeDetail; expense: Expe
         {mayDismiss && <Button kind="secondary" label={t("different")} onPress={() => dismissOffer(pair)} />}
         {mayConfirm && <Button label={t("same")} onPress={() => confirmMatch(pair)} />}
       </Actions>
-      {isOwn && !(mayConfirm && mayDismiss) && <FieldNote hint={t("othersDecide")} />}
+      {isOwn && !(mayConfirm && mayDismiss) && <FieldNote hint={t(mayAnswer ? "othersDecide" : "othersCheck")} />}
     </Stack>
   );
 }

@@ -26,6 +26,15 @@ export const useChargeText = defineText("cardCharges", {
     en: "The charge already has its expense. If this claim repeats it, the claim must be deleted, rejected or voided.",
     it: "Il movimento ha già la sua spesa. Se questa è un doppione, va eliminata, rifiutata o stornata.",
   },
+  privateRefundHint: {
+    en: "If this refunds a private purchase, ask HR or Finance to mark it as private. The money then comes back to you.",
+    it: "Se è il reso di un acquisto privato, chiedi alle Risorse umane o alla Contabilità di segnarlo come privato. La somma tornerà a te.",
+  },
+  possibleMatch: { en: "It may be this expense", it: "Potrebbe essere questa spesa" },
+  othersCheck: {
+    en: "Someone else in HR or Finance will check this. You need not do anything.",
+    it: "Lo verificherà un'altra persona delle Risorse umane o della Contabilità. Non devi fare nulla.",
+  },
   othersDecide: {
     en: "Any other answer is for someone else in HR or Finance to give.",
     it: "Ogni altra risposta spetta a un'altra persona delle Risorse umane o della Contabilità.",
