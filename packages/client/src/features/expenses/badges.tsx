@@ -45,5 +45,7 @@ export function ExpenseBadge({ expense }: { expense: Expense }): ReactNode {
   if (expense.missedTrip && isEditable(expense)) return <Badge tone="warning" label={t("missedTripShort")} />;
   if (expense.status === "draft" && otherDateRead(expense.receipts, expense.date))
     return <Badge tone="warning" label={t("checkDate")} />;
+  // A line follows its report's status, but nobody was reimbursed for what the company paid.
+  if (expense.status === "reimbursed" && expense.paidBy !== "employee") return <StatusBadge status="approved" />;
   return <StatusBadge status={expense.status} />;
 }
