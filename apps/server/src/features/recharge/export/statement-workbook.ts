@@ -100,7 +100,7 @@ function summarySheet(facts: StatementFacts): Sheet {
       [t("issuer"), facts.issuer.name],
       [t("period"), formatPeriod(facts, DEFAULT_LOCALES[facts.language])],
       [t("invoice"), facts.invoiceReference ?? t("notBilled")],
-      [`${t("total")} (${facts.currency})`, moneyCell(facts.total, facts.currency)],
+      [`${t(mentionsRates(facts) ? "expenses" : "total")} (${facts.currency})`, moneyCell(facts.total, facts.currency)],
       [t("billableHours"), hoursCell(facts.hours)],
       ...(mentionsRates(facts) ? priceSummary(facts) : []),
     ],
