@@ -1,6 +1,6 @@
 import { refusalOf } from "@hr/testing/api-user";
 import { approve } from "@hr/testing/approvals";
-import { aCorrection, dayOf } from "@hr/testing/attendance";
+import { aCorrection, changeAttendanceSettings, dayOf } from "@hr/testing/attendance";
 import { CORRECT_DAYS, correctedDay, UNDO_BATCH } from "@hr/testing/month-grid";
 import { changePerson, detailsOf } from "@hr/testing/people";
 import {
@@ -237,3 +237,17 @@ test("a saved layout is found by itself, and reads an earlier system's names", a
 
   expect(await minutesOf(employee)).toBe(210);
 });
+
+test.for([
+  { trackedFrom: "2027-02-22", waiting: 1 },
+  { trackedFrom: "2027-02-23", waiting: 0 },
+])(
+  "with attendance tracked from $trackedFrom, $waiting lone Outs of 22 February wait",
+  async ({ trackedFrom, waiting }, { importPunches, company: { hr } }) => {
+    await changeAttendanceSettings(hr, { trackedFrom });
+
+    await importPunches(OUT);
+
+    expect(await waitingPunchesOf(hr)).toHaveLength(waiting);
+  },
+);

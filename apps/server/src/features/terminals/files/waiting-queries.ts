@@ -16,8 +16,13 @@ interface ShownTap {
 /** Literals, so that the index of waiting punches is used. */
 const IS_UNSETTLED = sql<boolean>`outcome not in (${sql.join(SETTLED_OUTCOMES.map((outcome) => sql.lit(outcome)))})`;
 
+/** The first file of a plant with night shifts begins with the Outs of a day that is not tracked. */
+const IS_UNTRACKED_MISFIT = sql<boolean>`(outcome = 'outOfTurn' and exists (
+  select from attendance_settings where tracked_from > file_punches.work_date
+))`;
+
 /** A day shows its waiting punches, so a later correction of that day resolves them. */
-export const IS_WAITING = sql<boolean>`(${IS_UNSETTLED} and not exists (
+export const IS_WAITING = sql<boolean>`(${IS_UNSETTLED} and not ${IS_UNTRACKED_MISFIT} and not exists (
   select from punches
   where member_id = file_punches.member_id and work_date = file_punches.work_date
     and source = 'correction' and state = 'recorded' and received_at > file_punches.outcome_at
