@@ -42,6 +42,14 @@ test("only members can import hours", async ({ company: { hr, employee, colleagu
   expect((await importFile(colleague, "importHours", file)).status).toBe("applied");
 });
 
+test("a project's lead can import hours without being a member", async ({ company: { hr, employee, colleague } }) => {
+  await aProject(hr, { leadId: employee.id, memberIds: [colleague.id] });
+
+  const report = await importFile(employee, "importHours", "Date,Project,Hours\n2027-03-01,Apollo,8");
+
+  expect(report.status).toBe("applied");
+});
+
 test("a trip's hours do not take a project of other people", async ({ company }) => {
   const projectId = await aProject(company.hr, { memberIds: [company.colleague.id] });
 

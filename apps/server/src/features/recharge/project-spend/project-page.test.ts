@@ -1,3 +1,4 @@
+import { anExpense, submitExpense } from "@hr/testing/expenses";
 import { aProject } from "@hr/testing/organisation";
 import { changeProject } from "@hr/testing/projects";
 import { aBillingRate, aCostRate, apolloForGlobex, approvedHours, projectSpend } from "@hr/testing/rates";
@@ -109,6 +110,17 @@ test("the margin is what is charged, less all hours and expenses", async ({ comp
   const { costs } = await projectSpend(hr, projectId, COSTS);
 
   expect(costs).toEqual({ hoursCost: 110_00, uncostedNames: [], expenses: 50_50, margin: 68_00 });
+});
+
+test("an expense that waits for approval is not a cost", async ({
+  company: { hr, employee },
+  apollo: { projectId },
+}) => {
+  await aCostRate(hr, { memberId: employee.id });
+
+  await submitExpense(employee, await anExpense(employee, { projectId, amount: 12_00 }));
+
+  expect(await projectSpend(hr, projectId, "costs { expenses }")).toEqual({ costs: { expenses: 38_50 } });
 });
 
 test("the margin waits for whoever lacks a cost rate", async ({ company: { hr, employee }, apollo: { projectId } }) => {
