@@ -20,15 +20,17 @@ export function selectDeciders(context: OrganisationContext) {
   const inPerson = db.selectFrom("members").select(["id as approverId", "id as memberId"]);
   const byDelegate = selectDelegationsInForce(context).clearSelect().select(["approverId", "delegateId as memberId"]);
 
-  const isTheirHr = roleGrants(context, "approvals.decideAny", { holder: "approver", person: "requester" });
+  const isTheirHr = roleGrants(context, "approvals.decideAny", { holder: "hr", person: "requester" });
+  // A list, and not an `or` in the join, for which PostgreSQL would try every member against every step.
+  const approverIds = sql`step.approver_id || array(
+    select id from members as hr where step.approver_kind = 'hr' and ${isTheirHr}
+  )`;
   const excludedIds = sql`round.increased_by_ids || step.barred_ids`;
   return db
     .selectFrom("approvalSteps as step")
     .innerJoin("approvalRounds as round", "round.id", "step.roundId")
     .innerJoin("members as requester", "requester.id", "round.requesterId")
-    .innerJoin("members as approver", (join) =>
-      join.on(sql<boolean>`approver.id = step.approver_id or (step.approver_kind = 'hr' and ${isTheirHr})`),
-    )
+    .innerJoin("members as approver", (join) => join.on(sql<boolean>`approver.id = any(${approverIds})`))
     .innerJoin(inPerson.unionAll(byDelegate).as("decider"), "decider.approverId", "approver.id")
     .where("approver.active", "=", true)
     .whereRef("approver.id", "!=", "round.requesterId")
