@@ -19,6 +19,8 @@ export interface Job {
   lane: Lane;
   /** A crontab line in UTC. The job then runs by itself for every organisation, with a null payload. */
   schedule?: string;
+  /** It also runs for every organisation when a worker starts, once nothing else of its lane is due. */
+  runsAtStart?: boolean;
   run: (context: JobContext, payload: unknown) => Promise<void>;
 }
 
@@ -26,6 +28,7 @@ interface JobDefinition<Payload> {
   name: string;
   lane?: Lane;
   schedule?: string;
+  runsAtStart?: boolean;
   payload: z.ZodType<Payload>;
   maxAttempts?: number;
   /** Must be safe to repeat: a worker can die after the work and before recording it. */
@@ -50,7 +53,7 @@ interface EnqueuableJob<Payload> extends Job {
 export const DEFAULT_ATTEMPTS = 3;
 
 export function defineJob<Payload>(definition: JobDefinition<Payload>): EnqueuableJob<Payload> {
-  const { name, lane = "general", schedule, maxAttempts = DEFAULT_ATTEMPTS } = definition;
+  const { name, lane = "general", schedule, runsAtStart, maxAttempts = DEFAULT_ATTEMPTS } = definition;
 
   async function enqueueEach(
     { db, organisation }: OrganisationContext,
@@ -67,6 +70,7 @@ export function defineJob<Payload>(definition: JobDefinition<Payload>): Enqueuab
     name,
     lane,
     schedule,
+    runsAtStart,
     run: (context, payload) => definition.run(context, definition.payload.parse(payload)),
     enqueue: (context, payload) => enqueueEach(context, [payload]),
     enqueueEach,

@@ -4,7 +4,7 @@ import { run, type Runner, type Worker, type WorkerEvents } from "graphile-worke
 import type { Runtime } from "../services.ts";
 import { releaseAbandonedJobs, reportAtWork } from "./abandoned-jobs.ts";
 import { LANES, type Job, type Lane } from "./job.ts";
-import { workerOptions } from "./worker.ts";
+import { enqueueEverywhere, workerOptions } from "./worker.ts";
 
 const JOBS_AT_ONCE: Record<Lane, number> = { mail: 3, exports: 2, reading: 1, general: 3 };
 const ROUND_MS = 5000;
@@ -45,6 +45,7 @@ export async function startWorkers(runtime: Runtime, jobs: Job[]): Promise<() =>
     }
   }
 
+  for (const job of jobs) if (job.runsAtStart) await enqueueEverywhere(runtime, job, { goesLast: true });
   await round();
   const rounds = makeRounds();
   return async () => {

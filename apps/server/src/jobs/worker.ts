@@ -47,9 +47,10 @@ export function workerOptions(runtime: Runtime, jobs: Job[], onlyLane?: Lane): R
   };
 }
 
-async function enqueueEverywhere({ database }: Runtime, job: Job): Promise<void> {
+export async function enqueueEverywhere({ database }: Runtime, job: Job, { goesLast = false } = {}): Promise<void> {
+  const envelopes = sql`json_agg(json_build_object('orgId', id, 'payload', null))`;
   await sql`
-    select enqueue_jobs(${job.name}, json_agg(json_build_object('orgId', id, 'payload', null)), ${DEFAULT_ATTEMPTS})
+    select enqueue_jobs(${job.name}, ${envelopes}, ${DEFAULT_ATTEMPTS}, priority => ${goesLast ? 1 : 0})
     from organisations
   `.execute(database.owner);
 }

@@ -98,3 +98,11 @@ test("a scheduled run that was missed while no worker was up is made up for", as
 
   await expect.poll(() => job.ranFor, PATIENTLY).toContain(company.id);
 });
+
+test("a job can run for an organisation when a worker starts", async ({ server, company }) => {
+  const job = { ...aJob(), runsAtStart: true };
+
+  onTestFinished(await startWorkers(server.runtime, [job]));
+
+  await expect.poll(() => job.ranFor, PATIENTLY).toContain(company.id);
+});

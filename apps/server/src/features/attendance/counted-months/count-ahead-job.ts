@@ -9,10 +9,11 @@ import { employedIn } from "../../people/employments.ts";
 import { TRACKED_FROM } from "../tracked-from.ts";
 import { updateCountedMonths } from "./update-months.ts";
 
-/** Readers count what is stale themselves. This only spares the morning's first one the wait. */
+/** Readers count what is stale themselves. This spares the first of the morning, or after an upgrade, the wait. */
 export const countAheadJob = defineJob({
   name: "countMonthsAhead",
   schedule: "10 3 * * *",
+  runsAtStart: true,
   payload: z.null(),
   async run({ runtime, orgId }) {
     const task: OrganisationTask = { runtime, inTransaction: (work) => inOrganisation(runtime, orgId, work) };
