@@ -1,5 +1,5 @@
 import type { ExpoConfig } from "expo/config";
-import { withInfoPlist } from "expo/config-plugins";
+import { AndroidConfig, withGradleProperties, withInfoPlist } from "expo/config-plugins";
 
 const { SERVER_URL, APP_IDENTIFIER = "app.hrtimesheetexpense", EAS_PROJECT_ID, GOOGLE_SERVICES_JSON } = process.env;
 const ACCENT = "#1F44A3";
@@ -98,8 +98,18 @@ const config: ExpoConfig = {
   extra: { serverUrl: SERVER_URL, builtAt: new Date().toISOString(), eas: { projectId: EAS_PROJECT_ID } },
 };
 
+// It only takes effect because package.json has expo-camera built from source. The prebuilt library has the scanner.
+const withoutDocumentScanner = withGradleProperties(config, (gradle) => {
+  gradle.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradle.modResults,
+    "expo.camera.document-scanner-enabled",
+    "false",
+  );
+  return gradle;
+});
+
 // The task manager also asks for the mode "fetch", which the background task does not use.
-export default withInfoPlist(config, (plist) => {
+export default withInfoPlist(withoutDocumentScanner, (plist) => {
   plist.modResults.UIBackgroundModes = ["processing"];
   return plist;
 });

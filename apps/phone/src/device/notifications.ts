@@ -51,8 +51,9 @@ const withLock = pLimit(1);
 
 export const notifications: Notifications = {
   async permission() {
-    const { granted, canAskAgain } = await System.getPermissionsAsync();
-    if (granted) return "granted";
+    // From Android 13 on, `granted` ignores whether the system has the app's notifications switched off.
+    const { status, canAskAgain } = await System.getPermissionsAsync();
+    if (status === System.PermissionStatus.GRANTED) return "granted";
     // Android does not tell a first "no" from a question that was never put.
     return canAskAgain && (await storage.get(ASKED)) === null ? "unasked" : "denied";
   },
