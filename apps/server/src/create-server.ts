@@ -53,6 +53,7 @@ import { addStandardContract } from "./features/schedules/contracts/save-contrac
 import { addUsualHours } from "./features/schedules/usual-hours.ts";
 import { loadWorkCalendars } from "./features/schedules/work-calendars.ts";
 import { punchFileJobs } from "./features/terminals/files/jobs.ts";
+import { settleUncorrectedDays } from "./features/terminals/files/settle-days.ts";
 import { badgesExport } from "./features/terminals/kiosk/print-badges.ts";
 import { timesheetsJobs } from "./features/timesheets/jobs.ts";
 import { settleWeek } from "./features/timesheets/settle-week.ts";
@@ -108,6 +109,7 @@ const effects: Effects = {
   hoursBankNeeded: openHoursBank,
   loadBankedDays,
   loadVoucherDates,
+  correctionsUndone: settleUncorrectedDays,
   receiptRead: fillFromReceipt,
   tripSpendChanged: watchBudget,
   expensesChanged: (context, memberId) => reconcile(context, [memberId]),

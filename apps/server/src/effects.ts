@@ -58,6 +58,8 @@ export interface Effects {
   loadBankedDays: (context: OrganisationContext, memberIds: string[]) => Promise<BankedDay[]>;
   /** The days of the period on which this person has earned a meal voucher. */
   loadVoucherDates: (context: OrganisationContext, memberId: string, period: Period) => Promise<CalendarDate[]>;
+  /** The corrections of these days were undone. Their owners are locked. */
+  correctionsUndone: (context: MemberContext, days: { memberId: string; date: CalendarDate }[]) => Promise<void>;
   /** A receipt of this expense has been read. Its owner is locked. */
   receiptRead: (context: OrganisationContext, expenseId: string) => Promise<void>;
   /** An expense of this trip was saved, amended, repriced, removed or decided. */

@@ -118,6 +118,7 @@ export async function undoCorrections(
     undone.flatMap(({ change }) => [...change.addedIds, ...change.removedIds]),
   );
   await reassignWorkDays(db, memberIdsOf(days), withNeighbours(periodOfDays(days)));
+  await context.runtime.effects.correctionsUndone(context, undone);
 
   const action = { en: "Undid the correction to the punches", it: "Ha annullato la correzione delle timbrature" };
   await auditDays(context, action, undone, ({ before, after }) => [{ label: PUNCHES, before: after, after: before }]);

@@ -225,6 +225,18 @@ test("a file completes a day whose correction HR has undone", async ({ company: 
   expect(await minutesOf(employee)).toBe(480);
 });
 
+test("a double tap of a correction counts once that is undone", async ({
+  company: { hr, employee },
+  importPunches,
+}) => {
+  const id = await hr.send(CORRECT_DAYS, { days: [await correctedDay(employee, DAY, ["09:00", "17:00"])] });
+  await importPunches(IN, OUT);
+
+  await hr.send(UNDO_BATCH, { id });
+
+  expect(await minutesOf(employee)).toBe(480);
+});
+
 test("a saved layout is found by itself, and reads an earlier system's names", async ({
   server,
   company: { hr, employee },

@@ -6,6 +6,7 @@ import { correctedDatesOf, settlePunches } from "@hr/rules/terminals/settle-punc
 import type { OrganisationContext } from "../../../context/context.ts";
 import { announceChange } from "../../../live/announce.ts";
 import { loadPunchesIn, replaceImportedPunches } from "../../attendance/imported-punches.ts";
+import type { MemberDay } from "../../attendance/punches.ts";
 import { calendarOf, loadCalendarsWithoutHolidays } from "../../schedules/work-calendars.ts";
 import { loadFilePunchesIn, saveFilePunches, type FilePunchRow } from "./file-punches.ts";
 
@@ -71,6 +72,15 @@ export async function settleDays(context: OrganisationContext, people: ChangedDa
   });
   await announceChange(db, memberIds);
   return changedRows;
+}
+
+/** Punches from files may have given way to a correction that has now been undone. */
+export async function settleUncorrectedDays(context: OrganisationContext, days: MemberDay[]): Promise<void> {
+  const people = [...Map.groupBy(days, ({ memberId }) => memberId)].map(([memberId, own]) => ({
+    memberId,
+    dates: own.map(({ date }) => date),
+  }));
+  await settleDays(context, people);
 }
 
 function periodToRead(dates: CalendarDate[]): Period {
