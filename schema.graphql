@@ -3674,6 +3674,18 @@ type Mutation {
   removeHoliday(id: Id!): Id!
   removeImportedHours(weekStart: Date!): Id!
 
+  """
+  Takes back the latest of several employments. It is refused unless that one has these dates.
+  """
+  removeLatestEmployment(
+    hireDate: Date!
+    id: Id!
+    leavingDate: Date
+
+    """The one before it goes on in its place."""
+    neverLeft: Boolean! = false
+  ): Boolean!
+
   """False if there was none."""
   removeLogo: Boolean!
   removeReceipt(expenseId: Id!, id: Id!, write: WriteInput!): Id!

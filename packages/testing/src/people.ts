@@ -10,6 +10,9 @@ export const DEACTIVATE =
 export const REACTIVATE = `mutation ($id: Id!, $hireDate: Date, $sameEmployment: Boolean! = false) {
   reactivatePerson(id: $id, hireDate: $hireDate, sameEmployment: $sameEmployment)
 }`;
+export const REMOVE_LATEST_EMPLOYMENT = `mutation ($id: Id!, $hireDate: Date!, $leavingDate: Date, $neverLeft: Boolean! = false) {
+  removeLatestEmployment(id: $id, hireDate: $hireDate, leavingDate: $leavingDate, neverLeft: $neverLeft)
+}`;
 export const CHANGE_PEOPLE = "mutation ($input: BulkChangeInput!) { changePeople(input: $input) }";
 export const UNDO_BULK_CHANGE = "mutation ($id: Id!) { undoBulkChange(id: $id) { restored kept } }";
 export const BULK_CHANGES = "{ bulkChanges { id field valueName people } }";

@@ -75,6 +75,10 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
     en: "Their previous employment lasted until {{date, date}}. Choose a later day.",
     it: "Il rapporto precedente è durato fino al {{date, date}}. Scegli un giorno successivo.",
   },
+  ONLY_EMPLOYMENT: {
+    en: "This is their only employment. Change its dates, or deactivate them.",
+    it: "È il suo unico rapporto di lavoro. Modifica le date, oppure disattiva la persona.",
+  },
   ROLE_NEEDS_SITES: { en: "Choose at least one site.", it: "Scegli almeno una sede." },
   ROLE_NOT_IMPORTED: {
     en: "This role needs a choice of sites. Import the person as an employee, then change the role on their page.",

@@ -82,6 +82,14 @@ export function withLatestResumed(employments: Employment[], today: CalendarDate
   return withLatest(employments, { ...latest, leavingDate: null });
 }
 
+/** Takes back the latest of several. For someone who never left, the one before it goes on in its place. */
+export function withoutLatest(employments: Employment[], { neverLeft }: { neverLeft: boolean }): Employment[] {
+  const [previous, latest] = employments.slice(-2);
+  if (!previous || !latest) throw new Refusal("ONLY_EMPLOYMENT");
+  const earlier = employments.slice(0, -1);
+  return neverLeft ? withLatest(earlier, { ...previous, leavingDate: latest.leavingDate }) : earlier;
+}
+
 /** For someone who becomes an outsider today. An employment that starts today or later is taken to be a mistake. */
 export function endedToday(employments: Employment[], today: CalendarDate): Employment[] {
   return employments

@@ -53,7 +53,7 @@ export async function deactivatePerson(context: MemberContext, input: Deactivati
   });
 }
 
-async function checkNeverClockedIn(db: Db, { id, hireDate }: Person): Promise<void> {
+export async function checkNeverClockedIn(db: Db, { id, hireDate }: Person): Promise<void> {
   const punch = await db
     .selectFrom("punches")
     .select("workDate")

@@ -1,7 +1,8 @@
 import { refusalOf } from "@hr/testing/api-user";
 import { somePunches } from "@hr/testing/attendance";
 import { importFile } from "@hr/testing/imports";
-import { changePerson, changeRole, deactivate, invite, REACTIVATE } from "@hr/testing/people";
+import { anApprovedLeave, leaveOf } from "@hr/testing/leave";
+import { changePerson, changeRole, deactivate, invite, REACTIVATE, REMOVE_LATEST_EMPLOYMENT } from "@hr/testing/people";
 import { expect } from "vitest";
 import { START, test } from "../../../test/fixtures.ts";
 
@@ -142,4 +143,70 @@ test("someone who never started is not employed by becoming a consultant", async
   await changeRole(hr, employee, "payroll");
 
   expect(await employmentsOf(hr, employee)).toEqual([]);
+});
+
+const THIS_SEASON = { hireDate: "2027-02-01", leavingDate: null };
+
+async function employTwice({ hr, employee }, first = LAST_SEASON, second = THIS_SEASON) {
+  await changePerson(hr, employee, first);
+  await changePerson(hr, employee, second);
+}
+
+function removeLatest({ hr, employee }, shown = {}) {
+  return hr.send(REMOVE_LATEST_EMPLOYMENT, { id: employee.id, ...THIS_SEASON, ...shown });
+}
+
+test("once the latest employment is removed, the one before it can be corrected", async ({ company }) => {
+  await employTwice(company);
+
+  await removeLatest(company);
+  await changePerson(company.hr, company.employee, { leavingDate: "2026-10-15" });
+
+  expect(await employmentsOf(company.hr, company.employee)).toEqual([{ ...LAST_SEASON, leavingDate: "2026-10-15" }]);
+});
+
+test("leave in a removed employment no longer counts", async ({ company }) => {
+  await employTwice(company, { hireDate: "2026-06-01", leavingDate: "2027-03-31" }, NEXT_SEASON);
+  await anApprovedLeave(company.employee, company.manager, { start: "2027-06-08" });
+
+  await removeLatest(company, NEXT_SEASON);
+
+  expect(await leaveOf(company.employee)).toMatchObject([{ counted: 0 }]);
+});
+
+test("an employment with punches cannot be removed", async ({ company }) => {
+  await employTwice(company);
+  await somePunches(company.employee, [START], START);
+
+  expect(await refusalOf(removeLatest(company))).toMatchObject({ code: "HAS_WORKED" });
+});
+
+test("the two employments of someone who never left become one, with their punches", async ({ company }) => {
+  await employTwice(company);
+  await somePunches(company.employee, [START], START);
+
+  await removeLatest(company, { neverLeft: true });
+
+  expect(await employmentsOf(company.hr, company.employee)).toEqual([{ hireDate: "2026-06-01", leavingDate: null }]);
+});
+
+test("an employment that never started is not joined to one that did", async ({ company }) => {
+  await employTwice(company);
+  await company.hr.send("mutation ($id: Id!) { deactivatePerson(id: $id, neverStarted: true) }", {
+    id: company.employee.id,
+  });
+
+  expect(await refusalOf(removeLatest(company, { neverLeft: true }))).toMatchObject({ code: "LEAVING_DATE_NEEDED" });
+});
+
+test("a removal that is sent twice removes one employment", async ({ company }) => {
+  await employTwice(company, LAST_SEASON, { hireDate: "2026-12-01", leavingDate: "2026-12-31" });
+  await changePerson(company.hr, company.employee, THIS_SEASON);
+  await removeLatest(company);
+
+  expect(await refusalOf(removeLatest(company))).toMatchObject({ code: "STALE_EDIT" });
+});
+
+test("a person's only employment cannot be removed", async ({ company }) => {
+  expect(await refusalOf(removeLatest(company, { hireDate: "2020-01-01" }))).toMatchObject({ code: "ONLY_EMPLOYMENT" });
 });

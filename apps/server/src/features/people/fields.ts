@@ -21,6 +21,7 @@ import { PEOPLE_TABLE_ARGUMENTS } from "./filter-fields.ts";
 import { listDepartments } from "./particulars.ts";
 import { listDirectory, listPeople, loadPerson, PERSON_STATUSES } from "./queries.ts";
 import { reactivatePerson } from "./reactivate-person.ts";
+import { removeLatestEmployment } from "./remove-latest-employment.ts";
 import { savePerson } from "./save-person.ts";
 
 const ColleagueType = builder.simpleObject("Colleague", {
@@ -197,6 +198,19 @@ builder.mutationFields((t) => ({
     },
     async resolve(_, args, request) {
       await asMember(request, (context) => reactivatePerson(context, args));
+      return true;
+    },
+  }),
+  removeLatestEmployment: t.boolean({
+    description: "Takes back the latest of several employments. It is refused unless that one has these dates.",
+    args: {
+      id: t.arg({ type: "Id" }),
+      hireDate: t.arg({ type: "Date" }),
+      leavingDate: t.arg({ type: "Date", required: false }),
+      neverLeft: t.arg.boolean({ defaultValue: false, description: "The one before it goes on in its place." }),
+    },
+    async resolve(_, { leavingDate = null, ...args }, request) {
+      await asMember(request, (context) => removeLatestEmployment(context, { ...args, leavingDate }));
       return true;
     },
   }),

@@ -3,6 +3,7 @@ import {
   aPattern,
   CANCEL_EMAIL_CHANGE,
   CHANGE_ROLE,
+  changePerson,
   changeTerms,
   deactivate,
   DEACTIVATE,
@@ -11,6 +12,7 @@ import {
   INVITE_AGAIN,
   INVITE_PERSON,
   REACTIVATE,
+  REMOVE_LATEST_EMPLOYMENT,
   REMOVE_TERMS,
   RESEND_MAIL,
   SAVE_PERSON,
@@ -88,6 +90,15 @@ export const operations = {
       const person = { id: await invite(hr) };
       await deactivate(hr, person);
       return person;
+    },
+  },
+  removeLatestEmployment: {
+    answers: only("hr", "siteHr"),
+    document: REMOVE_LATEST_EMPLOYMENT,
+    async arrange({ hr, employee }) {
+      await changePerson(hr, employee, { leavingDate: "2027-03-31" });
+      await changePerson(hr, employee, { hireDate: "2027-06-01", leavingDate: null });
+      return { id: employee.id, hireDate: "2027-06-01" };
     },
   },
   saveTerms: {

@@ -68,7 +68,7 @@ function PersonPage({ person, terms }: { person: Person; terms: Terms[] }): Reac
         {person.managedSites !== null && <Row title={t("managedSites")} subtitle={person.managedSites} />}
         <Row title={t("language")} value={t(person.language)} />
       </Section>
-      <EmploymentsSection person={person} />
+      <EmploymentsSection person={person} mayChange={mayChange} />
       {person.employed && (
         <>
           <WorkSection person={person} />

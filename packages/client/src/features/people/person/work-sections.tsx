@@ -7,6 +7,7 @@ import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { usePeopleText } from "../text.ts";
 import type { Person } from "./person-query.ts";
+import { RemoveEmploymentRow } from "./remove-employment-row.tsx";
 
 export function WorkSection({ person }: { person: Person }): ReactNode {
   const t = usePeopleText();
@@ -27,9 +28,10 @@ export function WorkSection({ person }: { person: Person }): ReactNode {
 }
 
 /** The latest comes first. */
-export function EmploymentsSection({ person: { employments, status } }: { person: Person }): ReactNode {
+export function EmploymentsSection({ person, mayChange }: { person: Person; mayChange: boolean }): ReactNode {
   const t = usePeopleText();
   const format = useFormat();
+  const { employments, status } = person;
   if (employments.length === 0) return null;
 
   function titleOf({ hireDate, leavingDate }: Employment): string {
@@ -42,6 +44,7 @@ export function EmploymentsSection({ person: { employments, status } }: { person
       {[...employments].reverse().map((employment) => (
         <Row key={employment.hireDate} title={titleOf(employment)} />
       ))}
+      {mayChange && employments.length > 1 && <RemoveEmploymentRow person={person} />}
     </Section>
   );
 }
