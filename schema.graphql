@@ -436,6 +436,9 @@ type AttendancePerson {
 type AttendanceRequest {
   cause: AttendanceRequestCause!
   date: Date!
+
+  """It asks for a day of smart working to be taken back."""
+  endsSmartWorking: Boolean!
   id: Id!
   reason: String!
 
@@ -459,6 +462,7 @@ type AttendanceRequestDetail {
   before: [Punch!]!
   cause: AttendanceRequestCause!
   date: Date!
+  endsSmartWorking: Boolean!
   memberId: Id!
   raisedByName: String
   reason: String!
@@ -1120,6 +1124,7 @@ type ContractRules {
   lunchMinutes: Int!
   premiumsOnExtraTime: Boolean!
   sixDayLeaveWeek: Boolean!
+  smartWorkingOnDaysOff: Boolean!
   weeklyRestMinutes: Int
   yearlyOvertimeMinutes: Int
 }
@@ -1143,6 +1148,7 @@ input ContractRulesInput {
   lunchMinutes: Int!
   premiumsOnExtraTime: Boolean!
   sixDayLeaveWeek: Boolean! = false
+  smartWorkingOnDaysOff: Boolean! = false
   weeklyRestMinutes: Int
   yearlyOvertimeMinutes: Int
 }
@@ -3406,7 +3412,7 @@ type Mutation {
   decideExtraTimeOnDays(days: [SeenDayInput!]!, outcome: ExtraTimeOutcome!): Id!
 
   """
-  Gives whether the day now is smart working. One that is declared late waits for approval.
+  Gives whether the day now is smart working. A late change waits for approval.
   """
   declareSmartWorking(date: Date!, declared: Boolean! = true, memberId: Id): Boolean!
 

@@ -12,3 +12,9 @@ test("an upgrade tells HR of the new rules, with a link to their version", async
     read: false,
   });
 });
+
+test("smart working on a day off counts only before the upgrade", async ({ company: { hanna } }) => {
+  const [{ versions }] = await hanna.send("{ contracts { versions { rules { smartWorkingOnDaysOff } } } }");
+
+  expect(versions.map(({ rules }) => rules.smartWorkingOnDaysOff)).toEqual([true, false]);
+});

@@ -12,6 +12,7 @@ import type { ExtraTimeDecision } from "./extra-time.ts";
 import { minutesLessClocked } from "./less-clocked-time.ts";
 import { clockedStretches } from "./pairs.ts";
 import { clocksPerDayOf, type Punch } from "./punch.ts";
+import { canBeSmartWorking } from "./smart-working.ts";
 
 /** What one request takes of one day. */
 export interface RequestedLeave extends DayLeave, LeaveSpan {
@@ -73,7 +74,7 @@ export function dayFactsOf(facts: PeriodFacts, person: PersonFacts, date: Calend
     leave: requested ? byCategory(requested) : [],
     leaveIntervals: requested ? intervalsCoveredBy(requested, planned, punches) : [],
     trip,
-    smartWorking: planned.employed && person.smartWorking.has(date),
+    smartWorking: person.smartWorking.has(date) && canBeSmartWorking(planned, person.calendar),
     tracked: date >= person.trackedFrom,
   });
 }

@@ -2,7 +2,8 @@ import type { Access } from "../accounts/access.ts";
 import type { CalendarDate, CalendarMonth } from "../calendar/dates.ts";
 import { epochMinuteOf, toEpochMinute } from "../calendar/site-clock.ts";
 import { Refusal } from "../refusals/refusal.ts";
-import type { PlannedDay } from "../schedules/planned-day.ts";
+import { expectedMinutes, type PlannedDay } from "../schedules/planned-day.ts";
+import { contractOn, type WorkCalendar } from "../schedules/work-calendar.ts";
 
 export interface SmartWorkingBalance {
   month: CalendarMonth;
@@ -17,6 +18,11 @@ export function smartWorkingDaysLeft({ allowedDays, usedDays }: SmartWorkingBala
 export function checkSmartWorkingLeft(balance: SmartWorkingBalance): void {
   if (smartWorkingDaysLeft(balance) === 0)
     throw new Refusal("SMART_WORKING_USED_UP", { values: { month: balance.month } });
+}
+
+/** Whether a declared day counts. The calendar may have changed since it was declared. */
+export function canBeSmartWorking(day: PlannedDay, calendar: WorkCalendar): boolean {
+  return day.employed && (expectedMinutes(day) > 0 || contractOn(calendar, day.date).smartWorkingOnDaysOff);
 }
 
 /** Taking back a past day would earn its voucher and free a day of the allowance, so only HR may. */

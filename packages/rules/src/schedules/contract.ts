@@ -81,6 +81,8 @@ export const contractRules = countingRules.extend({
   bands: z.array(payBand).max(50),
   /** For bands whose overtime has no night of its own: its minutes carry the premiums too. */
   premiumsOnExtraTime: z.boolean(),
+  /** A declared day still counts once it has become a holiday or a free day. */
+  smartWorkingOnDaysOff: z.boolean(),
   // The legal limits. One that is null is not watched.
   dailyRestMinutes: minutesUpTo(MAX_HOURS.dailyRestMinutes).nullable().default(null),
   weeklyRestMinutes: minutesUpTo(MAX_HOURS.weeklyRestMinutes).nullable().default(null),
@@ -142,6 +144,7 @@ export const STANDARD_RULES: ContractRules = {
     band("ordinary", "holidayWork", { days: ["holiday"] }),
   ],
   premiumsOnExtraTime: true,
+  smartWorkingOnDaysOff: false,
   dailyRestMinutes: 11 * 60,
   weeklyRestMinutes: 24 * 60,
   averageWeekMinutes: 48 * 60,

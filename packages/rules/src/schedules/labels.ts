@@ -57,6 +57,10 @@ export const RULE_LABELS = {
     it: "Un giorno di trasferta con timbrature conta per intero",
   },
   creditsSmartWorking: { en: "Smart working needs no punches", it: "In smart working non serve timbrare" },
+  smartWorkingOnDaysOff: {
+    en: "Smart working counts on days off too",
+    it: "Lo smart working conta anche nei giorni non lavorativi",
+  },
   lateSmartWorkingNeedsApproval: {
     en: "Smart working that is declared late needs approval",
     it: "Lo smart working dichiarato in ritardo va approvato",

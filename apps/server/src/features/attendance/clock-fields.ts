@@ -90,7 +90,7 @@ builder.mutationFields((t) => ({
       ),
   }),
   declareSmartWorking: t.boolean({
-    description: "Gives whether the day now is smart working. One that is declared late waits for approval.",
+    description: "Gives whether the day now is smart working. A late change waits for approval.",
     args: {
       memberId: t.arg({ type: "Id", required: false }),
       date: t.arg({ type: "Date" }),

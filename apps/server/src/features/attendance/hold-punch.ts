@@ -3,7 +3,13 @@ import type { MemberContext } from "../../context/context.ts";
 import { notify } from "../notifications/notify.ts";
 import { heldPunchNotice } from "./notices.ts";
 import { loadPunchesOfDay, type NewPunch } from "./punches.ts";
-import { markForRemoval, replaceWaitingRequest, requestPunches, submitRequest } from "./requests.ts";
+import {
+  markForRemoval,
+  NO_SMART_WORKING_CHANGE,
+  replaceWaitingRequest,
+  requestPunches,
+  submitRequest,
+} from "./requests.ts";
 
 /** Keeps a punch that cannot be recorded as an attendance request, with whatever already waits for its day. */
 export async function holdPunch(context: MemberContext, punch: NewPunch, cause: HoldCause): Promise<void> {
@@ -22,7 +28,7 @@ export async function holdPunch(context: MemberContext, punch: NewPunch, cause: 
   const id = await submitRequest(
     context,
     day,
-    correction ?? { cause, reason: "", smartWorking: waiting?.smartWorking ?? false },
+    correction ?? { ...(waiting ?? NO_SMART_WORKING_CHANGE), cause, reason: "" },
   );
   await notify(context, [punch.memberId], heldPunchNotice(id, cause));
 }

@@ -8,7 +8,13 @@ import { notify } from "../notifications/notify.ts";
 import { lockDayToChange } from "./day-to-change.ts";
 import { requestedForYouNotice } from "./notices.ts";
 import { loadPunchesWithNeighbours, type NewPunch } from "./punches.ts";
-import { markForRemoval, replaceWaitingRequest, requestPunches, submitRequest } from "./requests.ts";
+import {
+  markForRemoval,
+  NO_SMART_WORKING_CHANGE,
+  replaceWaitingRequest,
+  requestPunches,
+  submitRequest,
+} from "./requests.ts";
 
 export async function requestCorrection(context: MemberContext, input: CorrectionInput): Promise<string> {
   const { db, member, now } = context;
@@ -34,9 +40,9 @@ export async function requestCorrection(context: MemberContext, input: Correctio
   await requestPunches(db, rows);
   await markForRemoval(db, day, removedIds);
   const id = await submitRequest(context, day, {
+    ...(waiting ?? NO_SMART_WORKING_CHANGE),
     cause: "correction",
     reason: input.reason,
-    smartWorking: waiting?.smartWorking ?? false,
   });
 
   if (memberId !== member.id) await notify(context, [memberId], requestedForYouNotice(id, member.name));

@@ -42,6 +42,7 @@ const RequestDetailType = builder.simpleObject("AttendanceRequestDetail", {
     cause: t.field({ type: CauseType }),
     reason: t.string(),
     smartWorking: t.boolean(),
+    endsSmartWorking: t.boolean(),
     before: t.field({ type: [PunchType] }),
     after: t.field({ type: [PunchType] }),
   }),

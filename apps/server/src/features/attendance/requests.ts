@@ -14,7 +14,11 @@ interface RequestReason {
   reason: string;
   /** It also asks for the day to be smart working. */
   smartWorking: boolean;
+  /** It also asks for a day of smart working to be taken back. */
+  endsSmartWorking: boolean;
 }
+
+export const NO_SMART_WORKING_CHANGE = { smartWorking: false, endsSmartWorking: false };
 
 export interface AttendanceRequest extends MemberDay, RequestReason {
   id: string;
@@ -24,7 +28,7 @@ export interface AttendanceRequest extends MemberDay, RequestReason {
 export function selectRequests(db: Db) {
   return db
     .selectFrom("attendanceRequests as request")
-    .select(["request.id", "memberId", "date", "cause", "reason", "smartWorking", "status"]);
+    .select(["request.id", "memberId", "date", "cause", "reason", "smartWorking", "endsSmartWorking", "status"]);
 }
 
 export async function requestPunches(db: Db, punches: NewPunch[]): Promise<void> {
@@ -52,12 +56,12 @@ export async function markForRemoval(db: Db, day: MemberDay, punchIds: string[])
 export async function submitRequest(
   context: MemberContext,
   { memberId, date }: MemberDay,
-  { cause, reason, smartWorking }: RequestReason,
+  { cause, reason, smartWorking, endsSmartWorking }: RequestReason,
 ): Promise<string> {
   const { db, member, now } = context;
   const { id } = await db
     .insertInto("attendanceRequests")
-    .values({ memberId, date, cause, reason, smartWorking, raisedBy: member.id, raisedAt: now })
+    .values({ memberId, date, cause, reason, smartWorking, endsSmartWorking, raisedBy: member.id, raisedAt: now })
     .returning("id")
     .executeTakeFirstOrThrow();
 
@@ -67,12 +71,18 @@ export async function submitRequest(
     id,
     requesterId: memberId,
     period: { start: date, end: date },
-    // It has the same name in both languages.
-    title: [smartWorking && "Smart working", reason].filter(Boolean).join(" · "),
+    // These words are the same in both languages.
+    title: [smartWorking && "Smart working", endsSmartWorking && "No smart working", reason]
+      .filter(Boolean)
+      .join(" · "),
     minutes: clockedMinutes(requestedDay) || undefined,
     warnings: needsCloserLook(requestedDay) ? 1 : 0,
   });
   return id;
+}
+
+export function changesSmartWorking({ smartWorking, endsSmartWorking }: RequestReason): boolean {
+  return smartWorking || endsSmartWorking;
 }
 
 export function findWaitingRequest(db: Db, { memberId, date }: MemberDay): Promise<AttendanceRequest | undefined> {

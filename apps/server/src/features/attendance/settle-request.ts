@@ -14,7 +14,7 @@ import { loadWorkCalendar } from "../schedules/work-calendars.ts";
 import { loadPunchesWithNeighbours, updatePunchesOfDay, type MemberDay } from "./punches.ts";
 import { reassignWorkDays } from "./reassign-work-days.ts";
 import { endRequest, selectRequests, type AttendanceRequest } from "./requests.ts";
-import { checkDeclaration } from "./smart-working/declare-day.ts";
+import { checkDeclaration, deleteSmartWorkingDay } from "./smart-working/declare-day.ts";
 
 /** Runs under the lock that the approval took on the requester. */
 export async function settleAttendanceRequest(context: MemberContext, id: string, outcome: Outcome): Promise<void> {
@@ -38,6 +38,7 @@ async function applyRequest(context: MemberContext, request: AttendanceRequest, 
     await checkDeclaration(context, request);
     await db.insertInto("smartWorkingDays").values({ memberId, date }).execute();
   }
+  if (request.endsSmartWorking) await deleteSmartWorkingDay(db, request);
   if (request.cause !== "smartWorking") await applyChanges(context, request, name);
 }
 

@@ -36,6 +36,7 @@ export const RequestType = builder.simpleObject("AttendanceRequest", {
     cause: t.field({ type: CauseType }),
     reason: t.string(),
     smartWorking: t.boolean({ description: "It asks for the day to be smart working." }),
+    endsSmartWorking: t.boolean({ description: "It asks for a day of smart working to be taken back." }),
     status: t.field({ type: StatusType }),
   }),
 });

@@ -32,6 +32,7 @@ const REQUEST = graphql(
         status
         cause
         smartWorking
+        endsSmartWorking
         before {
           ...ShownPunch
         }
@@ -55,7 +56,7 @@ function BeforeAndAfter({ request }: ResultOf<typeof REQUEST>): ReactNode {
   const failureText = useFailureText();
   const navigator = useNavigator();
   const { permissions } = useAccessTo(request);
-  const { memberId, raisedByName, date, status, cause, smartWorking } = request;
+  const { memberId, raisedByName, date, status, cause, smartWorking, endsSmartWorking } = request;
   const [before, after] = [request.before.map(readPunch), request.after.map(readPunch)];
   const changesPunches = cause !== "smartWorking";
   const isChangeWaiting = changesPunches && status === "submitted";
@@ -67,6 +68,7 @@ function BeforeAndAfter({ request }: ResultOf<typeof REQUEST>): ReactNode {
         <Banner tone="warning" message={failureText(new Refusal("REQUESTED_DAY_IS_BROKEN"))} />
       )}
       {smartWorking && <Banner title={words("smartWorking")} message={t("smartWorking")} />}
+      {endsSmartWorking && <Banner title={words("smartWorking")} message={t("endsSmartWorking")} />}
       {changesPunches && cause !== "correction" && <Banner message={words(cause)} />}
       {raisedByName && <Banner message={t("raisedBy", { name: raisedByName })} />}
       {changesPunches ? (

@@ -22,10 +22,20 @@ interface Props {
   declared: boolean;
   /** It was declared late, and waits for approval. */
   waiting: boolean;
+  /** It was switched off after the day had passed, and that waits for approval. */
+  takingBack?: boolean;
   balance: SmartWorkingBalance;
 }
 
-export function SmartWorkingSwitch({ memberId, date, isWorkDue, declared, waiting, balance }: Props): ReactNode {
+export function SmartWorkingSwitch({
+  memberId,
+  date,
+  isWorkDue,
+  declared,
+  waiting,
+  takingBack,
+  balance,
+}: Props): ReactNode {
   const t = useAttendanceText();
   const failureText = useFailureText();
   const { smartWorkingEnabled } = useWorkplace().flags;
@@ -34,7 +44,7 @@ export function SmartWorkingSwitch({ memberId, date, isWorkDue, declared, waitin
 
   // The switch moves at once, and follows the loaded day again as soon as that agrees.
   const [wanted, setWanted] = useState<boolean | null>(null);
-  const isOn = declared || waiting;
+  const isOn = (declared && !takingBack) || waiting;
   if (wanted === isOn) setWanted(null);
 
   function change(value: boolean): void {
@@ -46,18 +56,16 @@ export function SmartWorkingSwitch({ memberId, date, isWorkDue, declared, waitin
     });
   }
 
+  function hint(): string {
+    if (waiting) return t("takeBackHint");
+    if (takingBack) return t("keepHint");
+    return t("daysLeft", { count: smartWorkingDaysLeft(balance), month: balance.month });
+  }
+
   if (!smartWorkingEnabled || (!isWorkDue && !isOn)) return null;
   return (
     <Section padded>
-      <SwitchField
-        label={t("smartWorking")}
-        hint={
-          waiting ? t("takeBackHint") : t("daysLeft", { count: smartWorkingDaysLeft(balance), month: balance.month })
-        }
-        error={failure}
-        value={wanted ?? isOn}
-        onChange={change}
-      />
+      <SwitchField label={t("smartWorking")} hint={hint()} error={failure} value={wanted ?? isOn} onChange={change} />
     </Section>
   );
 }

@@ -37,6 +37,10 @@ export const useAttendanceText = defineText("attendance", {
     en: "The punch lies outside the dates of employment.",
     it: "La timbratura è fuori dalle date del rapporto di lavoro.",
   },
+  otherSite: {
+    en: "The punch was made at the kiosk of another site.",
+    it: "La timbratura è stata fatta al totem di un'altra sede.",
+  },
   lateOut: {
     en: "The Out came 16 hours or more after the In.",
     it: "L'uscita è stata timbrata almeno 16 ore dopo l'entrata.",
@@ -52,6 +56,10 @@ export const useAttendanceText = defineText("attendance", {
   takeBackHint: {
     en: "Waiting for approval, because it was declared late. Switch it off to take it back.",
     it: "In approvazione, perché dichiarato in ritardo. Disattivalo per ritirarlo.",
+  },
+  keepHint: {
+    en: "Taking it back is waiting for approval. Switch it on to keep the day.",
+    it: "L'annullamento è in approvazione. Riattivalo per mantenere il giorno.",
   },
   daysLeft_one: { en: "{{count}} day left in {{month, month}}", it: "Resta {{count}} giorno per {{month, month}}" },
   daysLeft_other: {

@@ -170,6 +170,19 @@ describe("credit", () => {
     expect(workDay("", { person: atHome, employments }).smartWorking).toBe(false);
   });
 
+  test.for([
+    ["a holiday", { holidays: [MONDAY] }],
+    ["a free day", { roster: new Map([[MONDAY, "free"]]) }],
+  ])("a declared day that has become %s is no smart working", ([, calendar]) => {
+    expect(workDay("", { person: atHome, ...calendar }).smartWorking).toBe(false);
+  });
+
+  test("a contract can count smart working on a day off", () => {
+    const contract = { smartWorkingOnDaysOff: true };
+
+    expect(workDay("", { person: atHome, holidays: [MONDAY], contract }).smartWorking).toBe(true);
+  });
+
   test("a contract can ask for punches in smart working", () => {
     expect(workDay("", { person: atHome, contract: { creditsSmartWorking: false } }).unexplainedMinutes).toBe(480);
   });

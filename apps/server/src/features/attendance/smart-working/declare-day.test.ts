@@ -1,5 +1,5 @@
 import { refusalOf } from "@hr/testing/api-user";
-import { approve, aWorkflow, waitingFor } from "@hr/testing/approvals";
+import { approve, aWorkflow, SET_FALLBACK, waitingFor } from "@hr/testing/approvals";
 import {
   aCorrection,
   aSmartWorkingDay,
@@ -9,6 +9,7 @@ import {
   DELETE_SMART_WORKING_ALLOWANCE,
   SAVE_SMART_WORKING_ALLOWANCE,
 } from "@hr/testing/attendance";
+import { aPatronDay } from "@hr/testing/holidays";
 import { changeOrganisation } from "@hr/testing/organisation";
 import { aWorker } from "@hr/testing/people";
 import { changeStandardRules } from "@hr/testing/schedules";
@@ -60,6 +61,52 @@ test("only HR takes back a day that has passed", async ({ company: { hr, employe
 
   expect(refusal.code).toBe("SMART_WORKING_DAY_PASSED");
   expect((await balanceOf(employee, "2027-02")).usedDays).toBe(0);
+});
+
+/** The only HR member asks to take back yesterday. The manager is the fallback approver. */
+async function takeBackOwnDay({ server, company: { hr, manager } }) {
+  await hr.send(SET_FALLBACK, { approverId: manager.id });
+  await aSmartWorkingDay(hr, "2027-03-01");
+  server.setTime("2027-03-02T09:00:00+01:00");
+  await hr.send(DECLARE_SMART_WORKING, { date: "2027-03-01", declared: false });
+}
+
+test("HR's own past day stays until someone else decides", async ({ server, company }) => {
+  await takeBackOwnDay({ server, company });
+
+  expect(await dayOf(company.hr, "2027-03-01")).toMatchObject({ smartWorking: true, voucher: false });
+});
+
+test("HR's own past day is taken back once that is approved", async ({ server, company }) => {
+  await takeBackOwnDay({ server, company });
+
+  await approve(company.manager, (await waitingFor(company.manager))[0]);
+
+  expect((await dayOf(company.hr, "2027-03-01")).smartWorking).toBe(false);
+});
+
+test("declaring the day again ends the request to take it back", async ({ server, company }) => {
+  await takeBackOwnDay({ server, company });
+
+  await aSmartWorkingDay(company.hr, "2027-03-01");
+
+  expect((await dayOf(company.hr, "2027-03-01")).requests).toMatchObject([{ status: "withdrawn" }]);
+});
+
+test("a correction carries on the request to take the day back", async ({ server, company }) => {
+  await takeBackOwnDay({ server, company });
+
+  await approve(company.manager, await aCorrection(company.hr, { date: "2027-03-01" }));
+
+  expect(await dayOf(company.hr, "2027-03-01")).toMatchObject({ smartWorking: false, voucher: true });
+});
+
+test("a day that becomes a holiday uses none of the allowance", async ({ company: { hr, employee, siteIds } }) => {
+  await aSmartWorkingDay(employee, "2027-03-10");
+
+  await aPatronDay(hr, siteIds.Milan, "2027-03-10");
+
+  expect((await balanceOf(employee)).usedDays).toBe(0);
 });
 
 test("no day can be declared where smart working is switched off", async ({ company: { hr, employee } }) => {

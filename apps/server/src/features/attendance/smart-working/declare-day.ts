@@ -13,7 +13,14 @@ import { recordAudit } from "../../organisation/audit/audit.ts";
 import { loadAttendanceDays } from "../attendance-days.ts";
 import { lockDayToChange } from "../day-to-change.ts";
 import type { MemberDay } from "../punches.ts";
-import { endRequest, findWaitingRequest, replaceWaitingRequest, submitRequest } from "../requests.ts";
+import {
+  changesSmartWorking,
+  endRequest,
+  findWaitingRequest,
+  NO_SMART_WORKING_CHANGE,
+  replaceWaitingRequest,
+  submitRequest,
+} from "../requests.ts";
 import { loadSettings } from "../settings-queries.ts";
 import { loadSmartWorkingBalance } from "./queries.ts";
 
@@ -24,7 +31,7 @@ interface Declaration {
   declared: boolean;
 }
 
-/** Gives whether the day now is smart working. One that waits for approval is not yet. */
+/** Gives whether the day now is smart working. A change that waits for approval does not count yet. */
 export async function declareSmartWorking(context: MemberContext, input: Declaration): Promise<boolean> {
   const { db, member, now } = context;
   const { date, declared } = input;
@@ -35,26 +42,26 @@ export async function declareSmartWorking(context: MemberContext, input: Declara
   const { name, timeZone, calendar } = await lockDayToChange(context, day);
   const today = dateInZone(now, timeZone);
   const access = await loadAccess(context, day.memberId);
-  if (!declared) await dropSmartWorkingRequest(context, day);
-  if (declared === (await isSmartWorking(db, day))) return declared;
+  if (declared === (await isSmartWorking(db, day))) {
+    await dropSmartWorkingRequest(context, day);
+    return declared;
+  }
 
   if (declared) {
     await checkDeclaration(context, day);
     const isLate =
       contractOn(calendar, today).lateSmartWorkingNeedsApproval && isDeclaredLate(plannedDay(calendar, date), now);
     if (isLate && (isOwn || !access.permissions.includes("attendance.manage"))) {
-      await requestSmartWorking(context, day);
-      // A manager's request for someone without an address may be approved at once.
-      return isSmartWorking(db, day);
+      return requestChange(context, day, declared);
     }
     await dropSmartWorkingRequest(context, day);
     await db.insertInto("smartWorkingDays").values(day).execute();
   } else {
     checkTakingBack(date, today, access);
-    await db
-      .deleteFrom("smartWorkingDays")
-      .where((eb) => eb.and(day))
-      .execute();
+    // It may earn them a voucher, and nobody decides their own.
+    if (isOwn && date < today) return requestChange(context, day, declared);
+    await dropSmartWorkingRequest(context, day);
+    await deleteSmartWorkingDay(db, day);
   }
 
   if (!isOwn) await auditDeclaration(context, name, input);
@@ -70,6 +77,10 @@ async function isSmartWorking(db: Db, day: MemberDay): Promise<boolean> {
   return declared !== undefined;
 }
 
+export async function deleteSmartWorkingDay(db: Db, { memberId, date }: MemberDay): Promise<void> {
+  await db.deleteFrom("smartWorkingDays").where("memberId", "=", memberId).where("date", "=", date).execute();
+}
+
 export async function checkDeclaration(context: MemberContext, { memberId, date }: MemberDay): Promise<void> {
   const { db } = context;
   if (!(await loadSettings(db)).smartWorkingEnabled) throw new Refusal("SMART_WORKING_OFF");
@@ -80,26 +91,29 @@ export async function checkDeclaration(context: MemberContext, { memberId, date 
   checkSmartWorkingLeft(await loadSmartWorkingBalance(db, memberId, monthOf(date)));
 }
 
-/** It joins whatever already waits for that day. */
-async function requestSmartWorking(context: MemberContext, day: MemberDay): Promise<void> {
+/** It joins whatever already waits for that day. Gives whether the day now is smart working. */
+async function requestChange(context: MemberContext, day: MemberDay, declared: boolean): Promise<boolean> {
   const waiting = await findWaitingRequest(context.db, day);
-  if (waiting?.smartWorking) return;
+  if (waiting && changesSmartWorking(waiting)) return !declared;
   // A manager's request counts as their approval, which must not cover punches that they have not looked at.
   if (waiting && day.memberId !== context.member.id) throw new Refusal("DAY_HAS_REQUEST");
 
   await replaceWaitingRequest(context, day);
-  await submitRequest(context, day, { cause: "smartWorking", reason: "", ...waiting, smartWorking: true });
+  const change = { smartWorking: declared, endsSmartWorking: !declared };
+  await submitRequest(context, day, { cause: "smartWorking", reason: "", ...waiting, ...change });
+  // A manager's request for someone without an address may be approved at once.
+  return isSmartWorking(context.db, day);
 }
 
 /** Changes to the day's punches go on waiting. */
 async function dropSmartWorkingRequest(context: MemberContext, day: MemberDay): Promise<void> {
   const waiting = await findWaitingRequest(context.db, day);
-  if (!waiting?.smartWorking) return;
+  if (!waiting || !changesSmartWorking(waiting)) return;
 
   const changesPunches = waiting.cause !== "smartWorking";
   await endRequest(context.db, waiting, changesPunches ? "replaced" : "withdrawn");
   await dropApproval(context, waiting.id);
-  if (changesPunches) await submitRequest(context, day, { ...waiting, smartWorking: false });
+  if (changesPunches) await submitRequest(context, day, { ...waiting, ...NO_SMART_WORKING_CHANGE });
 }
 
 function auditDeclaration(

@@ -28,6 +28,10 @@ export const useCorrectionText = defineText("attendanceCorrection", {
     en: "It was declared after the day had begun, so it needs approval.",
     it: "È stato dichiarato a giornata iniziata, quindi va approvato.",
   },
+  endsSmartWorking: {
+    en: "If this is approved, the day is no longer smart working, and may earn a meal voucher.",
+    it: "Con l'approvazione il giorno non è più in smart working e può dare diritto al buono pasto.",
+  },
   punches: { en: "Punches", it: "Timbrature" },
   before: { en: "Before", it: "Prima" },
   after: { en: "After", it: "Dopo" },

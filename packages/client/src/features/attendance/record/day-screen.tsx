@@ -24,7 +24,7 @@ import { useAttendanceText } from "../text.ts";
 import { DayExplanation } from "./day-explanation.tsx";
 import { DayFigures } from "./day-figures.tsx";
 import { DAY_RECORD, type ShownDay } from "./documents.ts";
-import { isCorrectionWaiting, isSmartWorkingWaiting } from "./shown-day.ts";
+import { isCorrectionWaiting, isSmartWorkingWaiting, isTakingBackWaiting } from "./shown-day.ts";
 import { useRecordText } from "./text.ts";
 
 const TONES = {
@@ -92,6 +92,7 @@ export default function DayScreen(params: { memberId?: string; date?: CalendarDa
                 isWorkDue={day.dueMinutes > 0 || day.completeness === "notTracked"}
                 declared={day.smartWorking}
                 waiting={isSmartWorkingWaiting(day)}
+                takingBack={isTakingBackWaiting(day)}
                 balance={smartWorking}
               />
             )}

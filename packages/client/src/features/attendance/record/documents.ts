@@ -47,6 +47,7 @@ const SHOWN_DAY = graphql(
         cause
         reason
         smartWorking
+        endsSmartWorking
         status
       }
     }

@@ -15,6 +15,10 @@ export function isSmartWorkingWaiting({ requests }: ShownDay): boolean {
   return requests.some(({ status, smartWorking }) => status === "submitted" && smartWorking);
 }
 
+export function isTakingBackWaiting({ requests }: ShownDay): boolean {
+  return requests.some(({ status, endsSmartWorking }) => status === "submitted" && endsSmartWorking);
+}
+
 export function isCorrectionWaiting({ requests }: ShownDay): boolean {
   return requests.some(({ status, cause }) => status === "submitted" && cause !== "smartWorking");
 }

@@ -34,6 +34,7 @@ export const STORED_CONTRACTS = graphql(`
             itemKey
           }
           premiumsOnExtraTime
+          smartWorkingOnDaysOff
           dailyRestMinutes
           weeklyRestMinutes
           averageWeekMinutes
