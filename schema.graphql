@@ -451,6 +451,7 @@ enum AttendanceRequestCause {
   correction
   forgottenOut
   lateOut
+  otherSite
   outOfTurn
   outsideEmployment
   smartWorking

@@ -10,6 +10,7 @@ export const REQUEST_CAUSES = [
   "forgottenOut",
   "outsideEmployment",
   "smartWorking",
+  "otherSite",
 ] as const;
 export type RequestCause = (typeof REQUEST_CAUSES)[number];
 

@@ -19,6 +19,10 @@ const HELD_TEXTS: Record<HoldCause, Translated> = {
     en: "A punch lies outside your employment, so it was sent for approval",
     it: "Una timbratura è fuori dal tuo rapporto di lavoro: è stata inviata in approvazione",
   },
+  otherSite: {
+    en: "You clocked at another site's kiosk, so your punch was sent for approval",
+    it: "Hai timbrato al totem di un'altra sede: la timbratura è stata inviata in approvazione",
+  },
   lateOut: {
     en: "Your Out came 16 hours or more after your In, so it was sent for approval",
     it: "Hai timbrato l'uscita almeno 16 ore dopo l'entrata: è stata inviata in approvazione",

@@ -2,7 +2,7 @@ import { refusalOf } from "@hr/testing/api-user";
 import { waitingFor } from "@hr/testing/approvals";
 import { aPunch, dayOf } from "@hr/testing/attendance";
 import { aKiosk, aPin, PUNCH_AT_KIOSK, SYNC_KIOSK } from "@hr/testing/kiosks";
-import { changeTerms } from "@hr/testing/people";
+import { changeRole, changeTerms } from "@hr/testing/people";
 import { expect } from "vitest";
 import { aCompany, START, test as base } from "../../../../test/fixtures.ts";
 
@@ -86,10 +86,33 @@ test("punches whose times a reset clock has lost are all kept", async ({ company
   expect((await dayOf(employee, "2027-03-01")).punches).toMatchObject([{ state: "requested" }, { state: "requested" }]);
 });
 
-test("a kiosk cannot punch for someone of another site", async ({ company: { hr, employee, siteIds }, kiosk }) => {
-  await changeTerms(hr, employee, { validFrom: "2027-01-01", siteId: siteIds.Turin });
+test("the punch of someone of another site waits for approval", async ({ company, kiosk }) => {
+  await changeTerms(company.hr, company.employee, { validFrom: "2027-01-01", siteId: company.siteIds.Turin });
 
-  expect(await refusalOf(punch(kiosk, employee, "in", "09:00:00"))).toMatchObject({ code: "NOT_ALLOWED" });
+  await punch(kiosk, company.employee, "in", "09:00:00");
+
+  expect(await dayOf(company.employee, FRIDAY)).toMatchObject({
+    punches: [{ state: "requested" }],
+    requests: [{ cause: "otherSite" }],
+  });
+});
+
+test("an In at another site does not free a held Out", async ({ company, kiosk }) => {
+  await punch(kiosk, company.employee, "out", "17:00:00");
+  await changeTerms(company.hr, company.employee, { validFrom: "2027-01-01", siteId: company.siteIds.Turin });
+
+  await punch(kiosk, company.employee, "in", "09:00:00");
+
+  expect(await punchesOf(company.employee)).toEqual(["in kiosk requested", "out kiosk requested"]);
+});
+
+test("a punch from before someone became a consultant still arrives", async ({ company: { hr, employee }, kiosk }) => {
+  await changeRole(hr, employee, "payroll");
+
+  await punch(kiosk, employee, "in", "09:00:00");
+
+  await changeRole(hr, employee, "employee");
+  expect(await punchesOf(employee)).toEqual(["in kiosk recorded"]);
 });
 
 test("a punch from before a move to another site still arrives", async ({ company, kiosk }) => {
@@ -106,6 +129,6 @@ test("a kiosk cannot punch for someone of another organisation", async ({ server
   expect(await refusalOf(punch(kiosk, employee, "in", "09:00:00"))).toMatchObject({ code: "NOT_ALLOWED" });
 });
 
-test("a kiosk cannot punch for someone who is not employed", async ({ company: { consultant }, kiosk }) => {
+test("a kiosk cannot punch for someone who was never employed", async ({ company: { consultant }, kiosk }) => {
   expect(await refusalOf(punch(kiosk, consultant, "in", "09:00:00"))).toMatchObject({ code: "NOT_ALLOWED" });
 });

@@ -7,13 +7,13 @@ import { plannedDay } from "@hr/rules/schedules/planned-day";
 import { classifyKioskPunch, filledGap } from "@hr/rules/terminals/kiosk/classify-kiosk-punch";
 import { loadMember, type MemberContext } from "../../../context/context.ts";
 import { lockMember } from "../../../context/lock-member.ts";
-import { notAllowed, requirePermission } from "../../../context/permissions.ts";
+import { notAllowed } from "../../../context/permissions.ts";
 import { announceChange } from "../../../live/announce.ts";
 import { dropApproval } from "../../approvals/drop-approval.ts";
 import { holdPunch } from "../../attendance/hold-punch.ts";
 import { loadPunchesAround, loadPunchesOfDay, updatePunchesOfDay, type NewPunch } from "../../attendance/punches.ts";
 import { datesAround, siteTime } from "../../attendance/record-punch.ts";
-import { endRequest, findWaitingRequest, markForRemoval } from "../../attendance/requests.ts";
+import { changesSmartWorking, endRequest, findWaitingRequest, markForRemoval } from "../../attendance/requests.ts";
 import { calendarOf, loadCalendarsWithoutHolidays } from "../../schedules/work-calendars.ts";
 import type { KioskContext } from "./as-kiosk.ts";
 
@@ -44,18 +44,18 @@ export async function punchAtKiosk(context: KioskContext, input: KioskPunch): Pr
 async function recordAtSite(context: MemberContext, siteId: string, input: KioskPunch): Promise<void> {
   const { db, member, now, organisation } = context;
   const { clocksPerDay } = organisation;
-  requirePermission(member, "attendance.clock");
 
   const { at, wrongClock } = timeOfTap(input, now);
   const dates = datesAround(at);
   const calendar = calendarOf(await loadCalendarsWithoutHolidays(db, [member.id], dates), member.id);
+  // Someone who has since become an outsider may have punched while they were employed.
+  if (!member.employed && calendar.employments.length === 0) throw notAllowed();
   const plan = { clocksPerDay, days: datesOf(dates).map((date) => plannedDay(calendar, date)) };
   const arrival = { plan, employments: calendar.employments, wrongClock };
   const tap = { kind: input.kind, ...siteTime(calendar, at) };
 
   const around = await loadPunchesAround(db, member.id, at);
   const { punch, heldFor } = classifyKioskPunch(around, tap, arrival);
-  if (plannedDay(calendar, punch.workDate).siteId !== siteId) throw notAllowed();
   // A clock that was reset gives all its queued punches one time, and they are not the same punch.
   if (!wrongClock && isSecondRead(around, tap)) return;
 
@@ -68,7 +68,9 @@ async function recordAtSite(context: MemberContext, siteId: string, input: Kiosk
     deviceAt: wrongClock ? input.at : null,
   };
   const gap = filledGap(around, tap, arrival);
-  if (gap && (await freeHeldPunch(context, gap.held, gap.freed))) {
+  if (plannedDay(calendar, punch.workDate).siteId !== siteId) {
+    await holdPunch(context, row, "otherSite");
+  } else if (gap && (await freeHeldPunch(context, gap.held, gap.freed))) {
     await db
       .insertInto("punches")
       .values({ ...row, ...gap.punch })
@@ -86,7 +88,7 @@ async function freeHeldPunch(context: MemberContext, held: StoredPunch, { workDa
   const day = { memberId: member.id, date: held.workDate };
   const request = await findWaitingRequest(db, day);
   const requested = (await loadPunchesOfDay(db, day)).filter(isRequested);
-  if (request?.cause !== "outOfTurn" || request.smartWorking || requested.length > 1) return false;
+  if (request?.cause !== "outOfTurn" || changesSmartWorking(request) || requested.length > 1) return false;
 
   await endRequest(db, request, "withdrawn");
   await dropApproval(context, request.id);

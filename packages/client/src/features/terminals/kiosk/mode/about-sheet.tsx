@@ -1,12 +1,9 @@
-import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { useQueue, useQueuedWrites } from "../../../../sync/queue-context.ts";
-import { useCommonText } from "../../../../text/common-text.ts";
 import { useLocale } from "../../../../text/locale.ts";
 import { useFormat } from "../../../../text/use-format.ts";
-import { Button, IconButton } from "../../../../ui/button.tsx";
+import { Button } from "../../../../ui/button.tsx";
 import { Section } from "../../../../ui/layout/section.tsx";
-import { useConfirm } from "../../../../ui/overlays/confirm.tsx";
 import { Sheet } from "../../../../ui/overlays/sheet.tsx";
 import { Row } from "../../../../ui/row.tsx";
 import { kioskPunchCommand } from "./command.ts";
@@ -20,12 +17,11 @@ interface Props {
   onClose: () => void;
 }
 
+/** Anyone at the door can open it, so it offers no way to discard a punch. */
 export function AboutSheet({ state, sync, onClose }: Props): ReactNode {
   const t = useKioskText();
-  const common = useCommonText();
   const format = useFormat();
   const { language } = useLocale();
-  const confirm = useConfirm();
   const queue = useQueue();
   const unsent = useQueuedWrites(kioskPunchCommand).filter((write) => write.state !== "sent");
   const refused = unsent.filter((write) => write.state === "refused");
@@ -37,11 +33,6 @@ export function AboutSheet({ state, sync, onClose }: Props): ReactNode {
     await sync();
   }
 
-  async function discard(id: string): Promise<void> {
-    const question = { title: t("discardTitle"), message: common("deleteMessage"), action: common("discard") };
-    if (await confirm({ ...question, destructive: true })) await queue.discard(id);
-  }
-
   return (
     <Sheet title={t("about")} onClose={onClose} footer={<Button label={t("syncNow")} onPress={syncNow} />}>
       <Section footnote={t("howToLeave")}>
@@ -51,12 +42,7 @@ export function AboutSheet({ state, sync, onClose }: Props): ReactNode {
       {refused.length > 0 && (
         <Section title={t("refused")} footnote={t("refusedHint")}>
           {refused.map(({ id, payload, plan }) => (
-            <Row
-              key={id}
-              title={payload.givenName}
-              subtitle={plan.describe(format)[language]}
-              trailing={<IconButton icon={Trash2} label={common("discard")} onPress={() => discard(id)} />}
-            />
+            <Row key={id} title={payload.givenName} subtitle={plan.describe(format)[language]} />
           ))}
         </Section>
       )}

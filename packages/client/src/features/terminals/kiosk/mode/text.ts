@@ -50,8 +50,7 @@ export const useKioskText = defineText("kiosk", {
   },
   refused: { en: "Refused punches", it: "Timbrature non accettate" },
   refusedHint: {
-    en: "These people did not work at this site on that day. HR can enter each punch as a correction.",
-    it: "Quel giorno queste persone non lavoravano in questa sede. Le risorse umane possono inserire ogni timbratura come correzione.",
+    en: "The server could not store these. Sync now tries again, and HR can enter each punch as a correction.",
+    it: "Il server non ha potuto salvarle. Sincronizza ora riprova, e le risorse umane possono inserirle come correzioni.",
   },
-  discardTitle: { en: "Discard this punch?", it: "Scartare questa timbratura?" },
 });

@@ -1,0 +1,1 @@
+alter type attendance_request_cause add value 'otherSite';
