@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { isImpossibleRate, isUnlikelyRate } from "./rate-slips.ts";
+import { isImpossibleRate, isUnlikelyMileageRate, isUnlikelyRate } from "./rate-slips.ts";
 
 test("a yen is not worth 163.40 euros, even with no table to say so", () => {
   expect(isImpossibleRate("163.40", null, "EUR")).toBe(true);
@@ -23,4 +23,12 @@ test("a currency may have lost most of its value since the table's rate", () => 
 
 test("a card's fee does not make a rate unlikely", () => {
   expect(isUnlikelyRate("0.96", "0.92")).toBe(false);
+});
+
+test.for([
+  ["40", "EUR", true],
+  ["0.40", "EUR", false],
+  ["40", "JPY", false],
+])("a mileage rate of %s %s is unlikely: %s", ([perKm, currency, expected]) => {
+  expect(isUnlikelyMileageRate(perKm, currency)).toBe(expected);
 });

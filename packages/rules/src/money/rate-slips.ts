@@ -5,6 +5,9 @@ import type { Decimal } from "../input/typed-number.ts";
 const STRONG_CURRENCIES = ["EUR", "USD", "GBP", "CHF"];
 const MAX_RATE_IN_STRONG_CURRENCY = 5;
 
+/** About ten times a usual rate for a car. */
+const MAX_PER_KM_IN_STRONG_CURRENCY = 4;
+
 const LIKELY_FACTOR = 1.1;
 const INVERSE_FACTOR = 1.25;
 const IMPOSSIBLE_FACTOR = 2;
@@ -29,6 +32,11 @@ export function isImpossibleRate(rate: Decimal, known: Decimal | null, accountin
 
 export function isUnlikelyRate(rate: Decimal, known: Decimal): boolean {
   return factorBetween(Number(rate), Number(known)) > LIKELY_FACTOR;
+}
+
+/** People think of a mileage rate in cents, and type 40 for 0.40. */
+export function isUnlikelyMileageRate(perKm: Decimal, currency: string): boolean {
+  return STRONG_CURRENCIES.includes(currency) && Number(perKm) > MAX_PER_KM_IN_STRONG_CURRENCY;
 }
 
 export function inverseOf(rate: Decimal): Decimal {

@@ -2,7 +2,10 @@ import { periodOfYear, yearOf } from "@hr/rules/calendar/dates";
 import { mileageRateInput } from "@hr/rules/expenses/settings";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { toTypedNumber } from "@hr/rules/input/typed-number";
+import { isUnlikelyMileageRate } from "@hr/rules/money/rate-slips";
 import { formatRate, parseTypedRate } from "@hr/rules/money/rates";
+import { orRefusal } from "@hr/rules/refusals/or-refusal";
+import { Refusal } from "@hr/rules/refusals/refusal";
 import type { ResultOf } from "gql.tada";
 import Car from "lucide-react-native/icons/car";
 import type { ReactNode } from "react";
@@ -11,6 +14,7 @@ import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { SettingList, SettingSheet, type SettingSheetProps } from "../../../forms/setting-list.tsx";
 import { useEditForm } from "../../../forms/use-edit-form.ts";
+import { useQuestionFirst } from "../../../forms/use-question-first.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { useLocale } from "../../../text/locale.ts";
@@ -85,9 +89,20 @@ function RateSheet({ item, onClose }: SettingSheetProps<Rate>): ReactNode {
     },
   });
 
+  const typed = orRefusal(() => parseTypedRate(form.values.perKm, { field: "perKm", locale }));
+  const question =
+    typed instanceof Refusal || !isUnlikelyMileageRate(typed, currency)
+      ? null
+      : {
+          title: t("isPerKmRight", { rate: formatRate(typed, locale), currency }),
+          message: t("unlikelyPerKm"),
+          action: t("rateIsRight"),
+        };
+  const asking = useQuestionFirst(form, question);
+
   return (
     <SettingSheet
-      form={form}
+      form={asking}
       title={t("mileageRate")}
       onClose={onClose}
       item={item}

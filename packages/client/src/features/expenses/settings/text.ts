@@ -62,5 +62,10 @@ export const useSettingsText = defineText("expenseSettings", {
   lastQuotes: { en: "Rates of {{date, date}}", it: "Cambi del {{date, date}}" },
   noQuotes: { en: "No rates have arrived from the bank yet.", it: "Dalla banca non è ancora arrivato alcun cambio." },
   isRateRight: { en: "Is 1 {{foreign}} worth {{rate}} {{currency}}?", it: "1 {{foreign}} vale {{rate}} {{currency}}?" },
+  isPerKmRight: { en: "Pay {{rate}} {{currency}} for each km?", it: "Rimborsare {{rate}} {{currency}} per ogni km?" },
+  unlikelyPerKm: {
+    en: "That is far above the usual rates. For 40 cents, type 0.40.",
+    it: "È molto più delle tariffe abituali. Per 40 centesimi scrivi 0,40.",
+  },
   rateIsRight: { en: "Yes, save it", it: "Sì, salva" },
 });
