@@ -44,10 +44,7 @@ export default function LeaveScreen(params: { memberId?: string }): ReactNode {
   const requests = usePagedQuery(LEAVE_REQUESTS, { memberId });
 
   const addButton = (
-    <AddFooter
-      label={t(isOwn ? "request" : "enter")}
-      onPress={() => navigator.open("newLeave", isOwn ? {} : { memberId })}
-    />
+    <AddFooter label={t(isOwn ? "request" : "enter")} onPress={() => navigator.open("newLeave", { memberId })} />
   );
 
   return (

@@ -74,6 +74,17 @@ test("HR enters leave for someone from their balances", async () => {
   expect(await screen.findByRole("button", { name: /1 day.*Approved/ })).toBeOnTheScreen();
 });
 
+test("HR is asked whose leave they enter", async () => {
+  const { hr } = await server.aCompany();
+  await openApp(hr, "/leave/balances");
+
+  await press("Enter leave");
+  await press(dayName(tuesday));
+  await press("Save");
+
+  expect(await screen.findByText("Fill this in.")).toBeOnTheScreen();
+});
+
 test("HR books a shutdown for a site", async () => {
   const { hr } = await server.aCompany();
   await openApp(hr, "/leave/balances");

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { Stack } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
 import { BalanceFigure, isInUse } from "../../leave/balances/balance-summary.tsx";
@@ -13,11 +14,18 @@ export function LeaveWidget({ dashboard }: WidgetProps): ReactNode {
   const leave = useLeaveText();
   const format = useLeaveFormat();
   const navigator = useNavigator();
+  const memberId = useWorkplace().member.id;
   if (!dashboard?.balances) return <NotLoaded />;
 
   const [main, ...others] = dashboard.balances.filter(isInUse);
   if (!main) {
-    return <Start message={t("noBalance")} label={leave("request")} onPress={() => navigator.open("newLeave")} />;
+    return (
+      <Start
+        message={t("noBalance")}
+        label={leave("request")}
+        onPress={() => navigator.open("newLeave", { memberId })}
+      />
+    );
   }
   return (
     <>

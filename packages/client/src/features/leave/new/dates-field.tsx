@@ -49,7 +49,8 @@ export function DatesField({ form, objection }: { form: Form<LeaveValues>; objec
   const today = useToday();
   const { person, start, end } = form.values;
   const [month, setMonth] = useState(monthOf(start || today));
-  const days = useApiQuery(CALENDAR, { memberId: person.id, month }).data?.days ?? [];
+  const days =
+    useApiQuery(CALENDAR, { memberId: person?.id ?? "", month }, { enabled: person !== null }).data?.days ?? [];
 
   function choose(date: CalendarDate): void {
     const extendsTheDay = start !== "" && start === end && date > start;
@@ -96,7 +97,7 @@ function RefusalOfField(): ReactNode {
 }
 
 function Legend({ days }: { days: Day[] }): ReactNode {
-  const t = useLeaveText();
+  const t = useNewLeaveText();
   const format = useFormat();
   const statuses = BOOKED_STATUSES.filter((status) => days.some(({ leave }) => leave === status));
   return (
@@ -106,7 +107,11 @@ function Legend({ days }: { days: Day[] }): ReactNode {
           holiday && <Badge key={date} tone="bad" label={`${format.date(date, "dayAndMonth")} · ${holiday}`} />,
       )}
       {statuses.map((status) => (
-        <Badge key={status} tone={STATUS_TONES[status]} label={`${markOf(status)} ${t(status)}`} />
+        <Badge
+          key={status}
+          tone={STATUS_TONES[status]}
+          label={`${markOf(status)} ${t(status === "approved" ? "alreadyApproved" : "alreadyRequested")}`}
+        />
       ))}
     </Inline>
   );

@@ -29,12 +29,18 @@ export default function NewLeaveScreen({ memberId, date }: { memberId?: string; 
   const { member } = useWorkplace();
   const balances = useBalances(memberId || member.id);
   const categories = useCategories();
+  // Leave that is meant for a colleague must not become one's own because the field was overlooked.
+  const asksForPerson = !memberId && canForOthers(member, "leave.manage");
   return (
     <Loaded query={balances}>
       {({ person: { id, name } }) => (
         <Loaded query={categories}>
           {(loaded) => (
-            <LeaveForm person={{ id, name }} categories={loaded.categories} date={dateField.catch("").parse(date)} />
+            <LeaveForm
+              person={asksForPerson ? null : { id, name }}
+              categories={loaded.categories}
+              date={dateField.catch("").parse(date)}
+            />
           )}
         </Loaded>
       )}
@@ -51,7 +57,9 @@ function LeaveForm(start: LeaveFormStart): ReactNode {
   const { member } = useWorkplace();
   const entersForOthers = canForOthers(member, "leave.manage");
   const { form, category, needsApproval, preview, objection } = useLeaveForm(start);
-  const balances = useBalances(form.values.person.id).data?.person.balances ?? [];
+  const { person } = form.values;
+  const loaded = useBalances(person?.id ?? member.id).data;
+  const balances = person && loaded ? loaded.person.balances : [];
 
   /** A monthly allowance, such as that of L.104, is offered to those who have one. */
   function isOffered({ id, deducts, policy }: Category): boolean {
@@ -86,8 +94,8 @@ function LeaveForm(start: LeaveFormStart): ReactNode {
       {entersForOthers && (
         <form.Field name="person">{(field) => <field.Lookup label={words("person")} lookup={teamLookup} />}</form.Field>
       )}
-      {!entersForOthers && start.person.id !== member.id && (
-        <Banner message={t("forPerson", { name: start.person.name })} />
+      {!entersForOthers && person && person.id !== member.id && (
+        <Banner message={t("forPerson", { name: person.name })} />
       )}
       <form.Field name="categoryId" listeners={{ onChange: dropHoursUnlessOffered }}>
         {(field) => <field.Select label={words("category")} options={categories} />}

@@ -5,6 +5,8 @@ export const useNewLeaveText = defineText("newLeave", {
   dates: { en: "Dates", it: "Date" },
   datesHint: { en: "Choose the first day, then the last.", it: "Scegli il primo giorno, poi l'ultimo." },
   chosen: { en: "Chosen", it: "Selezionato" },
+  alreadyApproved: { en: "Already approved", it: "Già approvata" },
+  alreadyRequested: { en: "Already requested", it: "Già richiesta" },
   part: { en: "Part of the day", it: "Parte della giornata" },
   allDay: { en: "All day", it: "Intera" },
   hours: { en: "Hours", it: "A ore" },

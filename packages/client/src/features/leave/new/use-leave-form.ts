@@ -3,6 +3,7 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import { needsApproval } from "@hr/rules/leave/check-request";
 import { leaveInput } from "@hr/rules/leave/inputs";
 import { wholeDays, type LeaveSpan } from "@hr/rules/leave/span";
+import { Refusal } from "@hr/rules/refusals/refusal";
 import type { ResultOf } from "gql.tada";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
@@ -44,7 +45,7 @@ const REQUEST_LEAVE = graphql(`
 export type Preview = ResultOf<typeof PREVIEW>["preview"];
 
 export interface LeaveValues {
-  person: Choice;
+  person: Choice | null;
   categoryId: string;
   start: CalendarDate;
   end: CalendarDate;
@@ -59,7 +60,7 @@ export interface LeaveValues {
 }
 
 export interface LeaveFormStart {
-  person: Choice;
+  person: Choice | null;
   categories: Category[];
   /** The day that is chosen at first, or empty. */
   date: CalendarDate;
@@ -81,8 +82,8 @@ function spanOf({ start, end, part, halfStart, halfEnd, startTime, endTime }: Le
   return { ...days, halfStart: part === "afternoon", halfEnd: part === "morning" };
 }
 
-function requestOf(values: LeaveValues): LeaveSpan & { memberId: string; categoryId: string } {
-  return { memberId: values.person.id, categoryId: values.categoryId, ...spanOf(values) };
+function requestOf(values: LeaveValues): LeaveSpan & { memberId?: string; categoryId: string } {
+  return { memberId: values.person?.id, categoryId: values.categoryId, ...spanOf(values) };
 }
 
 export function useLeaveForm({ person, categories, date }: LeaveFormStart): LeaveForm {
@@ -96,7 +97,7 @@ export function useLeaveForm({ person, categories, date }: LeaveFormStart): Leav
   }
 
   function goesToApprover(values: LeaveValues): boolean {
-    return needsApproval(categoryOf(values) ?? { needsApproval: true }, { isOwn: values.person.id === member.id });
+    return needsApproval(categoryOf(values) ?? { needsApproval: true }, { isOwn: values.person?.id === member.id });
   }
 
   const form = useForm<LeaveValues>({
@@ -114,6 +115,7 @@ export function useLeaveForm({ person, categories, date }: LeaveFormStart): Leav
       note: "",
     },
     async save(values) {
+      if (!values.person) throw new Refusal("REQUIRED", { field: "person" });
       const certificate = categoryOf(values)?.needsCertificate ? values.certificate : "";
       await requestLeave({ input: parseInput(leaveInput, { ...requestOf(values), certificate, note: values.note }) });
       showToast(t(waits ? "sent" : "entered"));
@@ -122,7 +124,7 @@ export function useLeaveForm({ person, categories, date }: LeaveFormStart): Leav
   });
 
   const input = requestOf(form.values);
-  const isComplete = leaveInput.safeParse(input).success;
+  const isComplete = form.values.person !== null && leaveInput.safeParse(input).success;
   const { data, error, isPaused } = useApiQuery(
     PREVIEW,
     { input },
