@@ -2,6 +2,7 @@ import { z } from "zod";
 import { optionalText } from "../input/fields.ts";
 import type { Translated } from "../language.ts";
 import type { MinorUnits } from "../money/currency.ts";
+import type { Flags } from "../organisation/areas.ts";
 import { sumOf } from "../sum.ts";
 import type { Booking } from "./payment.ts";
 
@@ -32,6 +33,12 @@ export const PAYROLL_PART_NAMES: Record<PayrollPart, Translated> = {
   expenses: { en: "Documented expenses", it: "Spese documentate" },
   ...PART_CODE_NAMES,
 };
+
+const PARTS_OF_TRIPS: PayrollPart[] = ["allowanceHome", "allowanceAbroad", "aboveLimit"];
+
+export function isPartInUse(part: PayrollPart, { areas }: Flags): boolean {
+  return areas.includes(PARTS_OF_TRIPS.includes(part) ? "trips" : "expenses");
+}
 
 export const partCodesInput = z.record(z.enum(CODED_PARTS), optionalText(20));
 export type PartCodes = z.output<typeof partCodesInput>;

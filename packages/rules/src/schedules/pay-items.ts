@@ -1,5 +1,6 @@
 import { idField } from "../input/fields.ts";
 import type { Translated } from "../language.ts";
+import type { Flags } from "../organisation/areas.ts";
 import { Refusal } from "../refusals/refusal.ts";
 
 /** In the order in which screens and files list them. */
@@ -73,6 +74,15 @@ export const BUILT_IN_ITEMS: PayItem[] = [
 
 export function isBuiltIn(key: string): boolean {
   return BUILT_IN_ITEMS.some((item) => item.key === key);
+}
+
+/** Whether an organisation's months can have lines of this kind. Planned hours earn premiums even without clocking. */
+export function isKindInUse(kind: PayItemKind, { areas, mealVouchersEnabled, smartWorkingEnabled }: Flags): boolean {
+  if (kind === "ordinary" || kind === "credited" || kind === "holiday" || kind === "absence") return true;
+  if (kind === "trip") return areas.includes("trips");
+  if (kind === "smartWorking") return smartWorkingEnabled;
+  if (kind === "voucher") return mealVouchersEnabled;
+  return areas.includes("clocking") || (isPremium(kind) && areas.includes("shifts"));
 }
 
 /** The kinds of item that HR can add. */

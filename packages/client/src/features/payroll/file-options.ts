@@ -35,13 +35,13 @@ const useText = defineText("payrollFiles", {
   },
   zucchetti: { en: "Zucchetti Paghe", it: "Zucchetti Paghe" },
   zucchettiHint: {
-    en: "XML with hours, absences, premiums, trips and vouchers",
-    it: "XML con ore, assenze, maggiorazioni, trasferte e buoni pasto",
+    en: "XML with all of the month's pay items",
+    it: "XML con tutte le voci paga del mese",
   },
   centroPaghe: { en: "Centro Paghe", it: "Centro Paghe" },
   centroPagheHint: {
-    en: "Punches, hours and certificates, but no trips or vouchers",
-    it: "Timbrature, ore e certificati, senza trasferte né buoni pasto",
+    en: "Hours, absences and certificates, but no items that are counted in days",
+    it: "Ore, assenze e certificati, senza le voci contate a giorni",
   },
   ownLayout: { en: "Your own layout", it: "Tracciato personalizzato" },
   ownLayoutHint: { en: "Your own layout", it: "Tracciato personalizzato" },

@@ -1,6 +1,6 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { payItemsInput } from "@hr/rules/payroll/inputs";
-import { isBuiltIn, type PayItem } from "@hr/rules/schedules/pay-items";
+import { isBuiltIn, isKindInUse, OWN_ITEM_KINDS, type PayItem } from "@hr/rules/schedules/pay-items";
 import type { ResultOf } from "gql.tada";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
@@ -10,6 +10,7 @@ import { useApiQuery } from "../../api/use-api-query.ts";
 import { FormScreen } from "../../forms/form-frames.tsx";
 import { useEditForm } from "../../forms/use-edit-form.ts";
 import { useNavigator } from "../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../session/session-context.ts";
 import { useCommonText } from "../../text/common-text.ts";
 import { defineText } from "../../text/define-text.ts";
 import { useLocale } from "../../text/locale.ts";
@@ -65,11 +66,13 @@ function PayCodesForm({ payrollSettings, payItems }: ResultOf<typeof PAY_CODES>)
   const words = usePayrollText();
   const common = useCommonText();
   const { language } = useLocale();
-
+  const { flags } = useWorkplace();
   const navigator = useNavigator();
   const savePayItems = useApiMutation(SAVE_PAY_ITEMS);
+  const builtIn = payItems.filter(({ key, item }) => isBuiltIn(key) && isKindInUse(item, flags));
+  const hasOwnItems = OWN_ITEM_KINDS.some((kind) => isKindInUse(kind, flags));
   const form = useEditForm({
-    initial: { companyCode: payrollSettings.companyCode, items: payItems.filter(({ key }) => isBuiltIn(key)) },
+    initial: { companyCode: payrollSettings.companyCode, items: builtIn },
     async save(values, revision) {
       await savePayItems({ input: parseInput(payItemsInput, values) }, revision);
       showToast(common("saved"));
@@ -89,7 +92,7 @@ function PayCodesForm({ payrollSettings, payItems }: ResultOf<typeof PAY_CODES>)
           {(field) => <field.Text kind="code" label={name[language]} />}
         </form.Field>
       ))}
-      <OwnItems items={payItems.filter(({ key }) => !isBuiltIn(key))} />
+      {hasOwnItems && <OwnItems items={payItems.filter(({ key }) => !isBuiltIn(key))} />}
       <AbsenceCodes />
     </FormScreen>
   );

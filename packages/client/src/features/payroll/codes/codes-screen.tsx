@@ -1,5 +1,6 @@
 import type { CalendarMonth } from "@hr/rules/calendar/dates";
 import { groupBy } from "@hr/rules/group-by";
+import { isCodeInUse } from "@hr/rules/payroll/code-set";
 import type { ResultOf } from "gql.tada";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
@@ -7,7 +8,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { Fold } from "../../../forms/fold.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
-import { useArea } from "../../../session/use-access.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { EmptyState } from "../../../ui/empty-state.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
@@ -50,10 +51,10 @@ function CodesForm({ stored, overview }: { stored: ResultOf<typeof CODE_SET>; ov
   const t = useCodesText();
   const words = usePayrollText();
   const { language } = useLocale();
-  const hasExpenses = useArea("expenses");
+  const { flags } = useWorkplace();
   const form = useCodesForm(stored, overview);
   const { month, state } = overview;
-  const items = stored.items.filter(({ group }) => group !== "reimbursements" || hasExpenses);
+  const items = stored.items.filter((item) => isCodeInUse(item, flags));
 
   function summaryOf(group: typeof items): string {
     const codes = group.map(({ key }) => form.values.codes[key]).filter(Boolean);

@@ -1,6 +1,6 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { formatIban } from "@hr/rules/reimbursements/bank-account";
-import { CODED_PARTS, PART_CODE_NAMES } from "@hr/rules/reimbursements/payroll-parts";
+import { CODED_PARTS, isPartInUse, PART_CODE_NAMES } from "@hr/rules/reimbursements/payroll-parts";
 import { paymentSettingsInput } from "@hr/rules/reimbursements/settings";
 import type { ResultOf } from "gql.tada";
 import type { ReactNode } from "react";
@@ -11,6 +11,7 @@ import { Fold } from "../../../forms/fold.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
@@ -18,6 +19,10 @@ import { useBankText } from "./text.ts";
 
 const SETTINGS = graphql(`
   query PaymentSettings {
+    expenseCategories {
+      id
+      kind
+    }
     settings: paymentSettings {
       holder
       iban
@@ -51,9 +56,10 @@ export default function PaymentSettingsScreen(): ReactNode {
   return <Loaded query={useApiQuery(SETTINGS, {}, { fresh: true })}>{(loaded) => <SettingsForm {...loaded} />}</Loaded>;
 }
 
-function SettingsForm({ settings }: ResultOf<typeof SETTINGS>): ReactNode {
+function SettingsForm({ settings, expenseCategories }: ResultOf<typeof SETTINGS>): ReactNode {
   const t = useBankText();
   const { language } = useLocale();
+  const { flags } = useWorkplace();
   const navigator = useNavigator();
   const saveSettings = useApiMutation(SAVE_SETTINGS);
   const form = useEditForm({
@@ -63,6 +69,12 @@ function SettingsForm({ settings }: ResultOf<typeof SETTINGS>): ReactNode {
       navigator.back();
     },
   });
+
+  function isAccountInUse(key: string): boolean {
+    if (key === "companyCard") return flags.areas.includes("cards");
+    const isAllowance = expenseCategories.some(({ id, kind }) => id === key && kind === "allowance");
+    return key === "advances" || isAllowance ? flags.areas.includes("trips") : true;
+  }
 
   return (
     <FormScreen form={form}>
@@ -78,18 +90,21 @@ function SettingsForm({ settings }: ResultOf<typeof SETTINGS>): ReactNode {
         </form.Field>
       </Section>
       <Fold title={t("partCodes")} summary={t("partCodesHint")} fields={["partCodes"]}>
-        {CODED_PARTS.map((part) => (
+        {CODED_PARTS.filter((part) => isPartInUse(part, flags)).map((part) => (
           <form.Field key={part} name={`partCodes.${part}`}>
             {(field) => <field.Text kind="code" label={PART_CODE_NAMES[part][language]} />}
           </form.Field>
         ))}
       </Fold>
       <Section padded title={t("ledger")} footnote={t("ledgerHint")}>
-        {settings.accounts.map(({ key, name }, index) => (
-          <form.Field key={key} name={`accounts[${index}].code`}>
-            {(field) => <field.Text kind="code" label={name} />}
-          </form.Field>
-        ))}
+        {settings.accounts.map(
+          ({ key, name }, index) =>
+            isAccountInUse(key) && (
+              <form.Field key={key} name={`accounts[${index}].code`}>
+                {(field) => <field.Text kind="code" label={name} />}
+              </form.Field>
+            ),
+        )}
       </Section>
     </FormScreen>
   );

@@ -15,11 +15,11 @@ export const useBankText = defineText("bankDetails", {
   },
   payroll: { en: "Paying through payroll", it: "Rimborsi in busta paga" },
   payCode: { en: "Pay code", it: "Codice paghe" },
-  payCodeHint: { en: "Ask your payroll consultant.", it: "Chiedila al consulente del lavoro." },
+  payCodeHint: { en: "Ask your payroll consultant.", it: "Chiedilo al consulente del lavoro." },
   partCodes: { en: "A code for each kind of reimbursement", it: "Un codice per ogni tipo di rimborso" },
   partCodesHint: {
-    en: "Mileage, allowances and what is taxable. Without one, they take the code above.",
-    it: "Chilometri, diarie e importi imponibili. Se manca, vale il codice qui sopra.",
+    en: "Such as mileage and what is taxable. Without one, they take the code above.",
+    it: "Per esempio chilometri e importi imponibili. Se manca, vale il codice qui sopra.",
   },
   ledger: { en: "Account codes for the journal", it: "Codici conto per la prima nota" },
   ledgerHint: {
