@@ -24,7 +24,7 @@ export function DayActions({ day, onCorrect, leaveFor }: Props): ReactNode {
   const actionOf = useBatchAction();
   const navigator = useNavigator();
   const { memberId, date, request } = day;
-  const mayEnterLeave = useAccessTo({ memberId }).permissions.includes("leave.request");
+  const { permissions } = useAccessTo({ memberId });
   const kinds = useBatchKinds().filter(
     (kind) => day.actions.includes(kind) && kind !== "punches" && kind !== "extraTime",
   );
@@ -36,7 +36,10 @@ export function DayActions({ day, onCorrect, leaveFor }: Props): ReactNode {
   if (onCorrect) rows.push({ title: words("correct"), subtitle: spanTimes(day.suggestion), onPress: onCorrect });
   for (const kind of kinds)
     rows.push({ title: actionOf(kind), onPress: () => setBatch({ kinds: [kind], days: [day] }) });
-  if (mayEnterLeave && !day.isDayOff) {
+  if (permissions.includes("leave.view") && day.leave.length > 0) {
+    rows.push({ title: t("openLeave"), onPress: () => leaveFor(() => navigator.open("personLeave", { memberId })) });
+  }
+  if (permissions.includes("leave.request") && !day.isDayOff) {
     rows.push({
       title: kinds.includes("leave") ? t("partLeave") : actionOf("leave"),
       onPress: () => leaveFor(() => navigator.open("newLeave", { memberId, date })),

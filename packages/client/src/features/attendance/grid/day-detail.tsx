@@ -1,10 +1,12 @@
 import { needsFix } from "@hr/rules/attendance/grid/problems";
 import { monthOf } from "@hr/rules/calendar/dates";
+import { usesAttendance } from "@hr/rules/organisation/areas";
 import { useState, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FailureContext } from "../../../forms/bound-fields.tsx";
 import { FormFailure } from "../../../forms/form-frames.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { useAccessTo } from "../../../session/use-access.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { Banner } from "../../../ui/banner.tsx";
@@ -42,7 +44,11 @@ export function DayDetail({ day, onCorrected, onLeave }: Props): ReactNode {
   const today = useToday();
   const { memberId, date, problems } = day;
   const query = useApiQuery(DAY_RECORD, { memberId, date }, { fresh: true });
-  const mayCorrect = useAccessTo({ memberId }).permissions.includes("attendance.correct") && date <= today;
+  const { flags } = useWorkplace();
+  const { permissions } = useAccessTo({ memberId });
+  // A day from before clocking was switched off may still have punches, or lack them.
+  const showsPunches = flags.areas.includes("clocking") || Boolean(day.times) || problems.includes("absence");
+  const mayCorrect = showsPunches && permissions.includes("attendance.correct") && date <= today;
   const [wantsToCorrect, setWantsToCorrect] = useState(false);
   const isCorrecting = mayCorrect && (wantsToCorrect || problems.includes("missingPunch"));
 
@@ -61,11 +67,13 @@ export function DayDetail({ day, onCorrected, onLeave }: Props): ReactNode {
       {({ record }) => (
         <>
           <Plan plan={record.day.plan} />
-          <Banner
-            tone={problems.some(needsFix) ? "warning" : "muted"}
-            title={words.problems(day).join("\n")}
-            message={day.times || attendance("noPunches")}
-          />
+          {showsPunches && (
+            <Banner
+              tone={problems.some(needsFix) ? "warning" : "muted"}
+              title={words.problems(day).join("\n")}
+              message={day.times || attendance("noPunches")}
+            />
+          )}
           {isCorrecting && (
             <Correction key={record.day.revision + day.revision} record={record} day={day} onSaved={finishCorrection} />
           )}
@@ -78,16 +86,18 @@ export function DayDetail({ day, onCorrected, onLeave }: Props): ReactNode {
           <DayFigures day={record.day} withPlan={false} />
           <DayExplanation day={record.day} />
           <DayChanges memberId={memberId} date={date} />
-          <Section>
-            <Row
-              title={t("openDay")}
-              onPress={() => leaveFor(() => navigator.open("attendanceDay", { memberId, date }))}
-            />
-            <Row
-              title={t("openMonth")}
-              onPress={() => leaveFor(() => navigator.open("personAttendance", { memberId, month: monthOf(date) }))}
-            />
-          </Section>
+          {usesAttendance(flags) && (
+            <Section>
+              <Row
+                title={t("openDay")}
+                onPress={() => leaveFor(() => navigator.open("attendanceDay", { memberId, date }))}
+              />
+              <Row
+                title={t("openMonth")}
+                onPress={() => leaveFor(() => navigator.open("personAttendance", { memberId, month: monthOf(date) }))}
+              />
+            </Section>
+          )}
         </>
       )}
     </Loaded>

@@ -2,6 +2,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState, type ReactNode } from "react";
 import type { Paged } from "../../../api/use-paged-query.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Button, IconButton } from "../../../ui/button.tsx";
 import { Inline } from "../../../ui/layout/stack.tsx";
@@ -24,6 +25,7 @@ export function ProblemList({ problems, header }: { problems: Paged<GridDay>; he
   const t = useGridText();
   const words = useGridDayWords();
   const format = useFormat();
+  const clocks = useArea("clocking");
   const [batch, setBatch] = useState<Batch | null>(null);
   const [openKey, setOpenKey] = useState<string | null>(null);
   const fixOf = useQuickFix(setBatch);
@@ -54,7 +56,7 @@ export function ProblemList({ problems, header }: { problems: Paged<GridDay>; he
       <List
         query={problems}
         header={header}
-        empty={{ icon: CircleCheck, title: t("nothingToFix"), message: t("nothingToFixHint") }}
+        empty={{ icon: CircleCheck, title: t("nothingToFix"), message: clocks ? t("nothingToFixHint") : undefined }}
         keyOf={keyOf}
         groupOf={({ memberId, name }) => ({ key: memberId, title: name })}
         row={rowOf}

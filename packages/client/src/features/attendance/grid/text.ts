@@ -50,8 +50,8 @@ export const useGridText = defineText("monthGrid", {
   days_one: { en: "1 day", it: "1 giornata" },
   days_other: { en: "{{count}} days", it: "{{count}} giornate" },
   selectionHint: {
-    en: "Each action takes the days that it suits. Leave is only for working days with no punches.",
-    it: "Ogni azione vale per le giornate a cui si applica. Le assenze solo per i giorni lavorativi senza timbrature.",
+    en: "Each action takes the days that it suits. Leave is only for working days with nothing recorded.",
+    it: "Ogni azione vale per le giornate a cui si applica. Le assenze solo per i giorni lavorativi in cui non è registrato nulla.",
   },
   tickedHint: {
     en: "To take fewer days, select them in any row.",
@@ -66,6 +66,7 @@ export const useGridText = defineText("monthGrid", {
   decide: { en: "Decide", it: "Valuta" },
   open: { en: "Open {{name}}, {{day}}", it: "Apri {{name}}, {{day}}" },
   openRequest: { en: "Open the request", it: "Apri la richiesta" },
+  openLeave: { en: "Open the person's leave", it: "Apri le assenze della persona" },
   openMonth: { en: "Open the person's month", it: "Apri il mese della persona" },
   openDay: { en: "Open the whole day", it: "Apri la giornata completa" },
   partLeave: { en: "Record leave for part of the day", it: "Registra un'assenza per parte del giorno" },

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useArea } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Stack } from "../../../ui/layout/stack.tsx";
 import { Text } from "../../../ui/text.tsx";
@@ -18,9 +19,10 @@ export function Breakdown({ minutes, counts = [] }: { minutes: AttendanceMinutes
   const t = useRecordText();
   const words = useAttendanceText();
   const format = useFormat();
+  const showsClocked = useArea("clocking") || minutes.clockedMinutes > 0;
   const { extraTime } = minutes;
   const durations = [
-    { label: t("credited"), amount: minutes.creditedMinutes },
+    { label: t("credited"), amount: showsClocked ? minutes.creditedMinutes : 0 },
     { label: t("ordinary"), amount: minutes.ordinaryMinutes },
     { label: t("extra"), amount: extraTime.minutes },
     { label: t("undecided"), amount: extraTime.undecidedMinutes },
@@ -33,11 +35,8 @@ export function Breakdown({ minutes, counts = [] }: { minutes: AttendanceMinutes
   ]
     .filter(({ amount }) => amount > 0)
     .map(({ label, amount }) => ({ label, value: format.duration(amount) }));
-  const figures = [
-    { label: words("clocked"), value: format.duration(minutes.clockedMinutes) },
-    ...durations,
-    ...counts,
-  ];
+  const clocked = { label: words("clocked"), value: format.duration(minutes.clockedMinutes) };
+  const figures = [...(showsClocked ? [clocked] : []), ...durations, ...counts];
 
   return (
     <View style={styles.figures}>

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useArea } from "../../../session/use-access.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import type { ShownDay } from "./documents.ts";
 import { hasWaitingRequest } from "./shown-day.ts";
@@ -17,7 +18,9 @@ const TONES = {
 
 export function DayBadge({ day }: { day: ShownDay }): ReactNode {
   const t = useRecordText();
+  const clocks = useArea("clocking");
   const { completeness } = day;
   if (hasWaitingRequest(day)) return <Badge tone="warning" label={t("submitted")} />;
-  return completeness === "notOver" ? null : <Badge tone={TONES[completeness]} label={t(completeness)} />;
+  if (completeness === "notOver" || (completeness === "exempt" && !clocks)) return null;
+  return <Badge tone={TONES[completeness]} label={t(completeness)} />;
 }

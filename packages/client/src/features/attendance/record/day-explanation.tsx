@@ -1,5 +1,6 @@
 import { changesCountedTime } from "@hr/rules/attendance/counting/explanation";
 import type { ReactNode } from "react";
+import { useArea } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Row } from "../../../ui/row.tsx";
@@ -15,10 +16,11 @@ export function DayExplanation({ day }: { day: ExplainedDay }): ReactNode {
   const t = useRecordText();
   const words = useAttendanceText();
   const format = useFormat();
-  const steps = day.explanation.filter(changesCountedTime);
+  const showsClocked = useArea("clocking") || day.clockedMinutes > 0;
+  const steps = showsClocked ? day.explanation.filter(changesCountedTime) : [];
   const notes = day.explanation.filter((line) => !changesCountedTime(line));
   const signed = (minutes: number): string => `${minutes > 0 ? "+" : ""}${format.duration(minutes)}`;
-  if (day.explanation.length === 0) return null;
+  if (steps.length === 0 && notes.length === 0) return null;
 
   return (
     <Section title={t("howCounted")}>

@@ -11,7 +11,7 @@ import { Text } from "../../../../ui/text.tsx";
 import { space, TARGET, themedStyles } from "../../../../ui/theme.ts";
 import { useTeamText } from "../../team/text.ts";
 import { useGridText } from "../text.ts";
-import { cells, TOTALS, type Columns } from "./columns.ts";
+import { cells, type Columns } from "./columns.ts";
 
 interface Props {
   dates: CalendarDate[];
@@ -72,14 +72,13 @@ export function GridHeading({ dates, columns, onSelectDay, onShowDay }: Props): 
           </Text>
         </Pressable>
       ))}
-      {columns.hasTotals &&
-        TOTALS.map((name) => (
-          <View key={name} role="columnheader" style={cells.total}>
-            <Text variant="caption" colour="muted" tight>
-              {t(name)}
-            </Text>
-          </View>
-        ))}
+      {columns.totals.map((name) => (
+        <View key={name} role="columnheader" style={cells.total}>
+          <Text variant="caption" colour="muted" tight>
+            {t(name)}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }

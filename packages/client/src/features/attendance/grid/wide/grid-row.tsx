@@ -9,7 +9,7 @@ import { Text } from "../../../../ui/text.tsx";
 import { space, themedStyles, useColours } from "../../../../ui/theme.ts";
 import type { GridPerson } from "../documents.ts";
 import { useGridDayWords } from "../use-grid-day-words.ts";
-import { cells, TOTALS, type Columns } from "./columns.ts";
+import { cells, type Columns, type Total } from "./columns.ts";
 import { DayCell, gridHours, groundOf } from "./day-cell.tsx";
 
 interface Props {
@@ -79,19 +79,19 @@ export const GridRow = memo(function GridRow({
           </Pressable>
         );
       })}
-      {columns.hasTotals && <Totals totals={person.totals} />}
+      <Totals names={columns.totals} totals={person.totals} />
     </View>
   );
 });
 
-function Totals({ totals }: Pick<GridPerson, "totals">): ReactNode {
+function Totals({ names, totals }: { names: Total[]; totals: GridPerson["totals"] }): ReactNode {
   const minutes = {
     counted: totals.countedMinutes,
     extra: totals.extraTime.minutes,
     short: totals.shortMinutes + totals.unexplainedMinutes,
     leave: totals.leaveMinutes,
   };
-  return TOTALS.map((name) => (
+  return names.map((name) => (
     <View key={name} role="cell" style={cells.total}>
       <Text variant="caption" colour={name === "counted" ? "ink" : "muted"} tight>
         {gridHours(minutes[name])}

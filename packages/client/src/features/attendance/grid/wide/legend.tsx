@@ -1,5 +1,6 @@
 import { PROBLEM_KINDS } from "@hr/rules/attendance/grid/problems";
 import type { ReactNode } from "react";
+import { useArea } from "../../../../session/use-access.ts";
 import { Inline } from "../../../../ui/layout/stack.tsx";
 import { Text } from "../../../../ui/text.tsx";
 import { useGridText, useProblemName } from "../text.ts";
@@ -8,16 +9,19 @@ import { ACCEPTED_SIGN, MARKS } from "./day-cell.tsx";
 export function Legend(): ReactNode {
   const t = useGridText();
   const nameOf = useProblemName();
+  const clocks = useArea("clocking");
   return (
     <Inline gap="m" wrap>
-      {PROBLEM_KINDS.map((kind) => (
+      {PROBLEM_KINDS.filter((kind) => clocks || kind === "request").map((kind) => (
         <Text key={kind} variant="caption" colour={MARKS[kind].tone ?? "muted"}>
           {MARKS[kind].sign} {nameOf(kind)}
         </Text>
       ))}
-      <Text variant="caption" colour="muted">
-        {ACCEPTED_SIGN} {t("accepted")}
-      </Text>
+      {clocks && (
+        <Text variant="caption" colour="muted">
+          {ACCEPTED_SIGN} {t("accepted")}
+        </Text>
+      )}
     </Inline>
   );
 }
