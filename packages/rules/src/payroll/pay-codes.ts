@@ -33,17 +33,18 @@ const UNDECIDED: PayItem = {
 
 /**
  * All that a month's lines can name, in the order of screens and files. Credited time takes the ordinary code,
- * and an absence that of its category, whose id is its key.
+ * and an absence that of its category, whose id is its key. Without clocking, all ordinary time is credited.
  */
 export function payCodesOf(
   items: PayItem[],
   categories: readonly { id: string; name: Translated; payCode: string }[],
+  { clocks } = { clocks: true },
 ): PayItem[] {
   const own = items.flatMap((item): PayItem[] =>
     item.key === "ordinary"
       ? [
           { ...item, name: CLOCKED },
-          { key: "credited", item: "credited", code: item.code, name: CREDITED },
+          { key: "credited", item: "credited", code: item.code, name: clocks ? CREDITED : item.name },
         ]
       : [item],
   );

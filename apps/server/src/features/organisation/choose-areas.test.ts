@@ -39,6 +39,14 @@ test("payroll gets the whole first month of an office that never clocked", async
   expect(totals.map((row) => row["Total hours"])).toEqual(["176.00", "176.00", "176.00", "176.00", "176.00"]);
 });
 
+test("payroll does not call an office's ordinary hours credited", async ({ server }) => {
+  const { hr } = await aCompany(server, OFFICE);
+
+  const { totals } = readCsv(await monthFile(server, hr), ORDINARY);
+
+  expect(totals[0].Description).toBe("Ordinary hours");
+});
+
 test("an office that never clocked has planned hours in an earlier month that HR tracks", async ({ server }) => {
   const { hr, employee } = await aCompany(server, OFFICE);
 

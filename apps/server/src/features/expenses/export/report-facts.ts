@@ -2,9 +2,11 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { Language } from "@hr/rules/language";
 import type { MinorUnits } from "@hr/rules/money/currency";
+import type { Flags } from "@hr/rules/organisation/areas";
 import type { MemberContext } from "../../../context/context.ts";
 import { anyOf } from "../../../database/sql.ts";
 import type { Issuer } from "../../../exports/pdf-parts.ts";
+import { loadFlags } from "../../accounts/flags.ts";
 import { loadHistory } from "../../approvals/history.ts";
 import { loadIssuer } from "../../organisation/logo/queries.ts";
 import { loadReport, type ExpenseReport } from "../expense-reports/report-queries.ts";
@@ -21,6 +23,7 @@ export interface ApprovalEvent {
 export interface ReportFacts {
   language: Language;
   issuer: Issuer;
+  flags: Flags;
   currency: string;
   exportedOn: CalendarDate;
   report: ExpenseReport;
@@ -48,6 +51,7 @@ export async function loadReportFacts(context: MemberContext, id: string): Promi
   return {
     language: member.language,
     issuer: await loadIssuer(context),
+    flags: await loadFlags(db),
     currency: organisation.currency,
     exportedOn: dateInZone(now, organisation.timeZone),
     report,

@@ -1,7 +1,7 @@
 import { approve } from "@hr/testing/approvals";
 import { aReportOfThree, EXPORT_REPORT } from "@hr/testing/expense-export";
 import { aCurrencyRate, anExpense, aReport, aSubmittedReport } from "@hr/testing/expenses";
-import { aCustomer, aProject } from "@hr/testing/organisation";
+import { aCustomer, aProject, chooseAreas } from "@hr/testing/organisation";
 import { readSheet } from "read-excel-file/node";
 import { expect } from "vitest";
 import { downloadExport } from "../../../../test/download-export.ts";
@@ -63,4 +63,13 @@ test("a sheet says who submitted and who approved", async ({ server, company: { 
     { Status: "Submitted", By: "Emma Employee" },
     { Status: "Approved", By: "Mara Manager" },
   ]);
+});
+
+test("an area that is off has columns only if a line uses them", async ({ server, company: { hr, employee } }) => {
+  const id = await aReport(employee, [await anExpense(employee, { projectId: await aProject(hr) })]);
+  await chooseAreas(hr, ["expenses"]);
+
+  const [line] = await exportedRows(server, employee, id);
+
+  expect(["Project", "Trip"].filter((heading) => heading in line)).toEqual(["Project"]);
 });

@@ -3,6 +3,7 @@ import { titleOf } from "@hr/rules/expenses/listing";
 import { totalPaidBy, totalsOf } from "@hr/rules/expenses/price";
 import type { Decimal } from "@hr/rules/input/typed-number";
 import { DEFAULT_LOCALES } from "@hr/rules/language";
+import { usesProjects } from "@hr/rules/organisation/areas";
 import { offMainThread } from "../../../exports/off-main-thread.ts";
 import { moneyCell, type Cell } from "../../../exports/table.ts";
 import { writeWorkbook, type Sheet } from "../../../exports/workbook.ts";
@@ -17,6 +18,8 @@ interface Column {
   cell: (line: Expense, index: number) => Cell | undefined;
   /** Its cell in the last row. */
   total?: Cell;
+  /** It belongs to an area that is off, and no line has anything for it. */
+  isUnused?: boolean;
 }
 
 function decimalCell(value: Decimal | number | null): Cell {
@@ -25,9 +28,11 @@ function decimalCell(value: Decimal | number | null): Cell {
   return { number: Number(value), decimals: Math.min(MAX_DECIMALS_SHOWN, fraction.length) };
 }
 
-function expenseColumns({ language, currency, report, projectCodes }: ReportFacts): Column[] {
+function expenseColumns({ language, flags, currency, report, projectCodes }: ReportFacts): Column[] {
   const t = wordsIn(language);
   const locale = DEFAULT_LOCALES[language];
+  const noProjects = !usesProjects(flags) && !report.lines.some(({ project, customer }) => project ?? customer);
+  const noTrips = !flags.areas.includes("trips") && !report.lines.some(({ trip }) => trip);
   return [
     { heading: t("number"), cell: (_, index) => decimalCell(index + 1), total: t("total") },
     { heading: t("date"), cell: ({ date }) => ({ date }) },
@@ -49,11 +54,11 @@ function expenseColumns({ language, currency, report, projectCodes }: ReportFact
     },
     { heading: t("payment"), cell: (line) => paymentOf(line, t) },
     { heading: t("prepaid"), cell: ({ paidBy }) => t(paidBy === "prepaid" ? "yes" : "no") },
-    { heading: t("rechargeable"), cell: ({ rechargeable }) => t(rechargeable ? "yes" : "no") },
-    { heading: t("projectCode"), cell: ({ project }) => project && projectCodes.get(project.id) },
-    { heading: t("project"), cell: ({ project }) => project?.name },
-    { heading: t("customer"), cell: ({ customer }) => customer?.name },
-    { heading: t("trip"), cell: ({ trip }) => trip?.name },
+    { heading: t("rechargeable"), cell: ({ rechargeable }) => t(rechargeable ? "yes" : "no"), isUnused: noProjects },
+    { heading: t("projectCode"), cell: ({ project }) => project && projectCodes.get(project.id), isUnused: noProjects },
+    { heading: t("project"), cell: ({ project }) => project?.name, isUnused: noProjects },
+    { heading: t("customer"), cell: ({ customer }) => customer?.name, isUnused: noProjects },
+    { heading: t("trip"), cell: ({ trip }) => trip?.name, isUnused: noTrips },
     { heading: t("km"), cell: ({ journey }) => journey && decimalCell(journey.km * (journey.roundTrip ? 2 : 1)) },
     { heading: t("perKm"), cell: ({ perKm }) => decimalCell(perKm) },
     { heading: t("vehicle"), cell: ({ journey }) => journey?.vehicle },
@@ -72,7 +77,7 @@ function expenseColumns({ language, currency, report, projectCodes }: ReportFact
 }
 
 function expensesSheet(facts: ReportFacts): Sheet {
-  const columns = expenseColumns(facts);
+  const columns = expenseColumns(facts).filter(({ isUnused }) => !isUnused);
   const lines = facts.report.lines.map((line, index) => columns.map(({ cell }) => cell(line, index) ?? null));
   return {
     name: wordsIn(facts.language)("expenses"),

@@ -105,7 +105,7 @@ function daysTable({ days, lines }: PersonWithDays, { codes }: MonthHeader, lang
   return tightTable(
     [
       { heading: t("date"), share: 0.11 },
-      { heading: t("punches"), share: 0.22 },
+      { heading: days.some(({ pairs }) => pairs.length > 0) ? t("punches") : "", share: 0.22 },
       { heading: t("planned"), share: 0.1, alignment: "right" },
       { heading: t("ordinary"), share: 0.12, alignment: "right" },
       { heading: t("other"), share: 0.45 },

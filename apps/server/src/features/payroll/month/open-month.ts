@@ -5,6 +5,7 @@ import { sql, type RawBuilder } from "kysely";
 import type { OrganisationContext, Task } from "../../../context/context.ts";
 import { everyName } from "../../../context/reader-language.ts";
 import type { Db } from "../../../database/database.ts";
+import { loadFlags } from "../../accounts/flags.ts";
 import { loadAttendanceFacts } from "../../attendance/attendance-days.ts";
 import { countedMonths } from "../../attendance/counted-months/read-months.ts";
 import { employedIn } from "../../people/employments.ts";
@@ -54,6 +55,7 @@ export async function loadOpenHeader(
     .select(["id", everyName("absenceCategories").as("name"), "payCode"])
     .orderBy("position")
     .execute();
+  const { areas } = await loadFlags(db);
 
   return {
     month,
@@ -62,7 +64,7 @@ export async function loadOpenHeader(
     organisationName: organisation.name,
     companyCode: await loadCompanyCode(db),
     sites,
-    codes: payCodesOf(await loadPayItems(db), categories),
+    codes: payCodesOf(await loadPayItems(db), categories, { clocks: areas.includes("clocking") }),
   };
 }
 
