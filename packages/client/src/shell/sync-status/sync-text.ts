@@ -16,8 +16,8 @@ export const useSyncText = defineText("sync", {
     it: "{{count}} modifiche continuano a dare errore. Controllale",
   },
   keepsFailing: {
-    en: "The server is working, but this change fails every time. The app keeps trying, and sends unrelated changes meanwhile.",
-    it: "Il server funziona, ma questa modifica dà sempre errore. L'app continua a riprovare e intanto invia quelle che non ne dipendono.",
+    en: "The server is working, but this change fails every time. It is safe on this device, and the app keeps trying. Tell whoever runs your server.",
+    it: "Il server funziona, ma questa modifica dà sempre errore. Resta al sicuro su questo dispositivo e l'app continua a riprovare. Avvisa chi gestisce il server.",
   },
   allSent: { en: "Everything has been sent", it: "È stato inviato tutto" },
   kept: {
