@@ -11,7 +11,6 @@ import { Button } from "../../../ui/button.tsx";
 import { Actions } from "../../../ui/layout/screen.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Sheet } from "../../../ui/overlays/sheet.tsx";
-import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Text } from "../../../ui/text.tsx";
 
@@ -67,10 +66,6 @@ const useText = defineText("rulePreview", {
   people_one: { en: "1 person", it: "1 persona" },
   people_other: { en: "{{count, number}} people", it: "{{count, number}} persone" },
   confirm: { en: "Save the change", it: "Salva la modifica" },
-  nothing: {
-    en: "This would have changed nothing in {{month, month}}",
-    it: "Nel mese di {{month, month}} non sarebbe cambiato nulla",
-  },
 });
 
 interface RulePreview {
@@ -83,7 +78,6 @@ interface RulePreview {
 }
 
 export function useRulePreview(): RulePreview {
-  const t = useText();
   const api = useApi();
   const [open, setOpen] = useState<{ preview: Preview; resolve: (save: boolean) => void } | null>(null);
 
@@ -96,7 +90,6 @@ export function useRulePreview(): RulePreview {
     async approve(document, input) {
       const { preview } = await api.request(document, { input }, RECOUNT_TIMEOUT_MS);
       if (preview.people > 0) return new Promise((resolve) => setOpen({ preview, resolve }));
-      showToast(t("nothing", { month: preview.month }));
       return true;
     },
     sheet: open && <PreviewSheet preview={open.preview} onAnswer={answer} />,
