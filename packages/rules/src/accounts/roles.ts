@@ -92,7 +92,7 @@ const PAYING_AND_BILLING: Permission[] = [
 export const ROLE_TABLE: Record<Role, RoleDefinition> = {
   employee: {
     name: { en: "Employee", it: "Dipendente" },
-    description: { en: "Clocks, claims and takes leave", it: "Timbra, inserisce spese e chiede ferie" },
+    description: { en: "Keeps their own records and sends requests", it: "Gestisce i propri dati e invia richieste" },
     employed: "always",
     grants: {},
   },

@@ -24,8 +24,8 @@ export const usePeopleText = defineText("people", {
   add: { en: "Add without an invitation", it: "Aggiungi senza invito" },
   noEmail: { en: "No e-mail", it: "Senza e-mail" },
   noEmailHint: {
-    en: "If they have none, leave it empty. Their manager or HR then enters their leave and corrections.",
-    it: "Se non ce l'ha, lascia vuoto. Assenze e correzioni le inseriranno il responsabile o le Risorse umane.",
+    en: "If they have none, leave it empty. Their manager or HR then enters their requests.",
+    it: "Se non ce l'ha, lascia vuoto. Le sue richieste le inseriranno il responsabile o le Risorse umane.",
   },
   inviteAgain: { en: "Invite again", it: "Invita di nuovo" },
   sendingInvitation: { en: "Sending an invitation to {{email}}", it: "Invito in partenza per {{email}}" },

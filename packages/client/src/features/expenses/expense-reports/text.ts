@@ -22,7 +22,7 @@ export const useReportText = defineText("expenseReports", {
   count_other: { en: "{{count}} expenses", it: "{{count}} spese" },
   total: { en: "Total", it: "Totale" },
   prepaid: { en: "Prepaid by the company", it: "Prepagato dall'azienda" },
-  due: { en: "Due to the employee", it: "Da rimborsare" },
+  due: { en: "Due to the employee", it: "Rimborso spettante" },
   advanceHint: {
     en: "Any cash advance for the trip is deducted at payment.",
     it: "L'eventuale anticipo per la trasferta viene trattenuto al pagamento.",

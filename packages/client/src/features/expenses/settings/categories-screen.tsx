@@ -22,6 +22,8 @@ const SAVE_CATEGORY = graphql(`
 
 export default function CategoriesScreen(): ReactNode {
   const t = useSettingsText();
+  const usesTrips = useArea("trips");
+  const query = useCategories();
 
   function describe({ kind, needsTraceablePayment }: Category): string | null {
     if (kind !== "purchase") return t(kind);
@@ -30,7 +32,7 @@ export default function CategoriesScreen(): ReactNode {
 
   return (
     <SettingList
-      query={useCategories()}
+      query={{ ...query, data: query.data?.filter(({ kind }) => kind !== "allowance" || usesTrips) }}
       empty={{ icon: Tags, title: t("noCategories") }}
       addLabel={t("addCategory")}
       keyOf={({ id }) => id}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Fold } from "../../../forms/fold.tsx";
 import type { Form } from "../../../forms/use-form.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { FieldNote } from "../../../ui/fields/field.tsx";
 import type { LeaveCategory } from "./documents.ts";
 import { useContractText } from "./text.ts";
@@ -35,6 +36,7 @@ export function ExtraTimeFields({ form }: Props): ReactNode {
 
 export function FullTimeFields({ form }: Props): ReactNode {
   const t = useContractText();
+  const clocks = useArea("clocking");
   return (
     <>
       {FULL_TIME.map((name) => (
@@ -42,7 +44,7 @@ export function FullTimeFields({ form }: Props): ReactNode {
           {(field) => <field.Duration label={t(name)} />}
         </form.Field>
       ))}
-      <FieldNote hint={t("fullTimeHint")} />
+      {clocks && <FieldNote hint={t("fullTimeHint")} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { ContractRules } from "@hr/rules/schedules/contract";
 import { PART_MONTH_NAMES, PERIOD_NAMES, POLICY_NAMES, RULE_LABELS } from "@hr/rules/schedules/labels";
+import { useArea } from "../../../session/use-access.ts";
 import { defineText } from "../../../text/define-text.ts";
 import { useFormat } from "../../../text/use-format.ts";
 
@@ -10,6 +11,7 @@ export const useContractText = defineText("contractSettings", {
   ...PART_MONTH_NAMES,
   add: { en: "New contract", it: "Nuovo contratto" },
   empty: { en: "No contracts yet", it: "Ancora nessun contratto" },
+  fullTimeWeek: { en: "{{hours}} a week", it: "{{hours}} a settimana" },
   summary: { en: "{{hours}} a week · Extra time {{policy}}", it: "{{hours}} a settimana · Le ore in più {{policy}}" },
   preset: { en: "Start from", it: "Parti da" },
   noPreset: { en: "No collective contract", it: "Nessun contratto collettivo" },
@@ -79,6 +81,9 @@ export const useContractText = defineText("contractSettings", {
 export function useContractSummary(): (version: { rules: ContractRules }) => string {
   const t = useContractText();
   const format = useFormat();
-  return ({ rules }) =>
-    t("summary", { hours: format.duration(rules.fullTimeWeekMinutes), policy: t(rules.extraTime).toLowerCase() });
+  const clocks = useArea("clocking");
+  return ({ rules }) => {
+    const hours = format.duration(rules.fullTimeWeekMinutes);
+    return clocks ? t("summary", { hours, policy: t(rules.extraTime).toLowerCase() }) : t("fullTimeWeek", { hours });
+  };
 }

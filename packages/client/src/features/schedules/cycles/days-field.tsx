@@ -3,6 +3,7 @@ import { entryName, MAX_CYCLE_DAYS, workingWeek, type ScheduleEntry } from "@hr/
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useBinding } from "../../../forms/bound-fields.tsx";
+import { useArea } from "../../../session/use-access.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { Button } from "../../../ui/button.tsx";
 import { Field } from "../../../ui/fields/field.tsx";
@@ -24,6 +25,7 @@ export function DaysField({ shifts }: { shifts: StoredShift[] }): ReactNode {
   const { language } = useLocale();
   const { value: days, onChange, error } = useBinding<ScheduleEntry[]>();
   const entries = [...shifts.filter(({ active }) => active).map(({ id }) => id), "free", "rest"];
+  const brushLabel = t(useArea("shifts") ? "brush" : "dailyHours");
   const [chosen, setChosen] = useState<ScheduleEntry | null>(null);
   const brush = chosen ?? entries[0] ?? "free";
 
@@ -32,10 +34,10 @@ export function DaysField({ shifts }: { shifts: StoredShift[] }): ReactNode {
 
   return (
     <Stack>
-      <Field label={t("brush")} hint={t("brushHint")}>
+      <Field label={brushLabel} hint={t("brushHint")}>
         <Segments
           wrap
-          label={t("brush")}
+          label={brushLabel}
           options={entries.map((value) => ({ value, label: entryName(value, shifts, language) }))}
           value={brush}
           onChange={setChosen}

@@ -13,6 +13,7 @@ export const useCycleText = defineText("scheduleSettings", {
   ...SCHEDULE_LABELS,
   add: { en: "New schedule", it: "Nuovo orario" },
   dailyHours: { en: "Daily hours", it: "Orari giornalieri" },
+  addDailyHours: { en: "New daily hours", it: "Nuovo orario giornaliero" },
   empty: { en: "No schedules yet", it: "Ancora nessun orario" },
   emptyHint: {
     en: "A schedule says which shift is worked on each day of a week, or of a rotating cycle.",

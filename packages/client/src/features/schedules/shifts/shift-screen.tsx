@@ -8,13 +8,16 @@ import { ActiveSwitch } from "../../../forms/active-switch.tsx";
 import { Fold } from "../../../forms/fold.tsx";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import type { Form } from "../../../forms/use-form.ts";
+import { Header } from "../../../navigation/header.tsx";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Inline, Stack } from "../../../ui/layout/stack.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
 import { IntervalsField } from "../../organisation/intervals-field.tsx";
 import { RECOUNT_TIMEOUT_MS } from "../../people/terms/rule-preview.tsx";
+import { useCycleText } from "../cycles/text.ts";
 import { useVersionsText } from "../versions/text.ts";
 import { isRemovable, RemoveVersionButton, ValidFromField, VersionList } from "../versions/version-parts.tsx";
 import { withRecord } from "../versions/versioned-form.ts";
@@ -31,6 +34,8 @@ export default function ShiftScreen({ id, from }: { id?: string; from?: string }
 function ShiftForm(props: ShiftFormProps): ReactNode {
   const t = useShiftSettingsText();
   const words = useVersionsText();
+  const cycleText = useCycleText();
+  const hasShifts = useArea("shifts");
   const summaryOf = useHoursSummary();
   const removeVersion = useApiMutation(REMOVE_SHIFT_VERSION, RECOUNT_TIMEOUT_MS);
   const { form, dated, previewSheet } = useShiftForm(props);
@@ -43,6 +48,7 @@ function ShiftForm(props: ShiftFormProps): ReactNode {
 
   return (
     <FormScreen form={form} otherActions={removeButton}>
+      {!hasShifts && <Header title={cycleText("dailyHours")} />}
       <form.Field name="name">{(field) => <field.Text label={words("name")} />}</form.Field>
       <Inline align="flex-start">
         <Stack grow>
