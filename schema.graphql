@@ -3917,6 +3917,11 @@ type NextPaymentRun {
   Approved reports that wait, since a company card may have paid a claim.
   """
   heldReports: Int!
+
+  """
+  Those of the people who get money. The others only owe some, or are even.
+  """
+  payees: Int!
   people: Int!
   total: MinorUnits!
 }

@@ -111,6 +111,14 @@ test("lowering a paid expense leaves the difference owing", async ({ company }) 
   expect(await duePayments(company.hr, "corrections owedAfter")).toEqual([{ corrections: -5_00, owedAfter: 5_00 }]);
 });
 
+test("someone who only owes money is in the next run, but is not a payee", async ({ company }) => {
+  const [expense] = await paidExpenses(company, { amount: 50_00 });
+
+  await amend(company.hr, expense, { amount: 45_00 });
+
+  expect(await company.hr.send("{ nextPaymentRun { people payees } }")).toEqual({ people: 1, payees: 0 });
+});
+
 test("a second correction starts from the first", async ({ company }) => {
   const [expense] = await paidExpenses(company, { amount: 50_00 });
   await increaseAndApprove(company, expense, 60_00);

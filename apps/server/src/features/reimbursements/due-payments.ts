@@ -135,13 +135,14 @@ export async function listDuePayments(
 export async function loadNextRun(
   context: MemberContext,
   route?: PaymentRoute | null,
-): Promise<Pick<Run, "total" | "people" | "companyPaidExpenses"> & { heldReports: number }> {
+): Promise<Pick<Run, "total" | "people" | "companyPaidExpenses"> & { payees: number; heldReports: number }> {
   const due = (await loadDuePayments(context)).filter(hasLines);
   const payments = route ? due.filter((payment) => !lacksDetails(payment, route)) : due;
   const companyLines = await loadUnbookedCompanyLines(context);
   return {
     total: sumOf(payments, ({ amount }) => amount),
     people: payments.length,
+    payees: payments.filter(({ amount }) => amount > 0).length,
     heldReports: await countHeldReports(context.db),
     companyPaidExpenses: new Set(companyLines.map(({ sourceId }) => sourceId)).size,
   };

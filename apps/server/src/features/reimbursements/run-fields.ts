@@ -23,6 +23,7 @@ const NextRunType = builder.simpleObject("NextPaymentRun", {
   fields: (t) => ({
     total: t.field({ type: "MinorUnits" }),
     people: t.int(),
+    payees: t.int({ description: "Those of the people who get money. The others only owe some, or are even." }),
     companyPaidExpenses: t.int(),
     heldReports: t.int({ description: "Approved reports that wait, since a company card may have paid a claim." }),
   }),

@@ -47,8 +47,8 @@ export function DueList({ views }: { views: ReactNode }): ReactNode {
             {views}
             {!wide && banners}
             <PeopleFilters />
-            {nextRun && nextRun.people > 0 && (
-              <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.people })} />
+            {nextRun && nextRun.payees > 0 && (
+              <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.payees })} />
             )}
           </>
         }

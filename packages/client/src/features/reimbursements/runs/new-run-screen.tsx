@@ -44,7 +44,7 @@ export default function NewRunScreen(): ReactNode {
 
   return (
     <FormScreen form={asking} action={t("start")}>
-      {nextRun && <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.people })} />}
+      {nextRun && <TotalHeading total={nextRun.total} caption={t("readyFor", { count: nextRun.payees })} />}
       <CompanyPaidNote count={nextRun?.companyPaidExpenses ?? 0} />
       <form.Field name="route">{(field) => <field.Segments label={t("route")} options={routes} />}</form.Field>
       {nextRun?.people !== 0 && <MissingSettings route={route} />}

@@ -1,6 +1,7 @@
 import Banknote from "lucide-react-native/icons/banknote";
 import type { ReactNode } from "react";
 import type { Sort } from "../../../navigation/use-sort.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { Badge } from "../../../ui/badge.tsx";
 import { List, type ListProps } from "../../../ui/list.tsx";
@@ -43,6 +44,7 @@ export function PayeeList<Item extends Payee>({
   const money = useAccountingMoney();
   const kinds = useColumnKinds();
   const totals = query.firstAnswer?.page.totals ?? undefined;
+  const hasAdvances = useArea("trips") || Boolean(totals?.advances);
 
   function noteOf(payee: Item): Note | null {
     if (ibanNote && payee.amount > 0 && !payee.iban) return ibanNote(payee);
@@ -66,6 +68,11 @@ export function PayeeList<Item extends Payee>({
     };
   }
 
+  const advancesColumn = {
+    ...part(words("advances"), ({ advances }) => advances, totals?.advances),
+    sorting: sort.by("advances"),
+  };
+
   return (
     <List
       {...list}
@@ -88,7 +95,7 @@ export function PayeeList<Item extends Payee>({
           ...part(words("expenses"), ({ expenses }) => expenses, totals?.expenses),
           sorting: sort.byLargest("expenses"),
         },
-        { ...part(words("advances"), ({ advances }) => advances, totals?.advances), sorting: sort.by("advances") },
+        ...(hasAdvances ? [advancesColumn] : []),
         part(t("adjustments"), adjustmentsOf, totals && adjustmentsOf(totals)),
         kinds.money("amount", { heading: t("amount"), total: totals?.amount, sorting: sort.byLargest("amount") }),
       ]}

@@ -45,6 +45,7 @@ const NEXT_RUN = graphql(`
       heldReports
       total
       people
+      payees
       companyPaidExpenses
     }
   }
