@@ -73,6 +73,14 @@ export default function TeamBalancesScreen(): ReactNode {
     };
   });
 
+  /** The first balance, and the others unless they are empty. Few people have care leave, for example. */
+  function summaryOf({ balances }: Person): string {
+    return balances
+      .filter(({ left }, position) => position === 0 || left !== 0)
+      .map(({ categoryName, left, unit }) => `${categoryName}: ${format.amount(left, unit)}`)
+      .join("\n");
+  }
+
   const hrActions = (
     <AddFooter label={words("enter")} onPress={() => navigator.open("newLeave")}>
       <Button kind="secondary" label={t("shutdowns")} onPress={() => navigator.open("shutdowns")} />
@@ -98,7 +106,7 @@ export default function TeamBalancesScreen(): ReactNode {
         row={(person) => ({
           leading: <Avatar name={person.name} />,
           title: person.name,
-          subtitle: categories.map(({ heading, cell }) => `${heading}: ${cell(person)}`).join("\n"),
+          subtitle: summaryOf(person),
           onPress: () => navigator.open("personLeave", { memberId: person.id }),
         })}
         columns={[
