@@ -21,7 +21,7 @@ import { seesRevenue } from "../accounts/billing-rates-in-use.ts";
 import { selectHourLines, type HourLine } from "./hour-lines.ts";
 import { linesOf } from "./priced-hours.ts";
 import { ALL_UNBILLED_HOURS, selectUnbilledHours } from "./unbilled-hours.ts";
-import { loadUnbilledLines, selectUnbilled, type StatementLine } from "./unbilled-lines.ts";
+import { IS_CARRIED_OVER, loadUnbilledLines, selectUnbilled, type StatementLine } from "./unbilled-lines.ts";
 
 export interface StatementHeading extends Period, HoursPrice {
   customerId: string;
@@ -98,13 +98,13 @@ export async function listUnbilledCustomers(
   const showsAmounts = await seesRevenue(context);
   // A manager reviews expenses, and has nothing to do where there are only hours.
   const unbilled = sql<{ customerId: string }>`(
-    select customer_id, date as start, date as "end", false as earlier, amount, null as minutes, null as hours_amount
-    from ${selectUnbilled(context).selectAll()} as expense
+    select customer_id, date as start, date as "end", earlier, amount, null as minutes, null as hours_amount
+    from ${selectUnbilled(context).selectAll().select(IS_CARRIED_OVER.as("earlier"))} as expense
     union all
     select customer_id, start, "end", earlier, null, minutes, amount
     from ${linesOf(ALL_UNBILLED_HOURS)} as hours where minutes <> 0 and ${can(member, "recharge.bill")}
   )`;
-  // Hours of a billed period go on any statement, so they set the period only where there is nothing else.
+  // What is carried over goes on any statement, so it sets the period only where there is nothing else.
   const firstDay = sql`coalesce(min(line.start) filter (where not line.earlier), min(line.start))`;
   const lastDay = sql`coalesce(max(line.end) filter (where not line.earlier), max(line.end))`;
   const dayAfterLastStatement = sql`(

@@ -13,7 +13,7 @@ import {
   REVIEW_LINES,
   TAXI,
 } from "@hr/testing/recharge";
-import { amend, payEveryone, setUpPayments } from "@hr/testing/reimbursements";
+import { amend, approvedExpenses, payEveryone, setUpPayments } from "@hr/testing/reimbursements";
 import { anApprovedWeek, aTimeEntry } from "@hr/testing/timesheets";
 import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
@@ -54,6 +54,26 @@ test("the next period is offered from the day after the last statement", async (
 
   expect(await company.hr.send("{ unbilledCustomers { items { start end } } }")).toEqual({
     items: [{ start: "2026-11-16", end: "2026-11-30" }],
+  });
+});
+
+test("an expense that is approved after its period was billed goes on the next statement", async ({ company }) => {
+  const { scope } = await aBilledTaxi(company);
+
+  await approvedExpenses(company, { ...DINNER, date: "2026-11-20", customerId: scope.customerId, rechargeable: true });
+
+  const december = { ...scope, start: "2026-12-01", end: "2026-12-31" };
+  expect(await draftStatement(company.hr, december)).toEqual({ total: 61_20 });
+});
+
+test("a difference does not stretch the next period over a billed one", async ({ company }) => {
+  const { scope, expenses } = await rechargedToGlobex(company, TAXI, { ...DINNER, date: "2026-12-01" });
+  await company.hr.send(BILL_STATEMENT, { scope, total: 38_50 });
+
+  await amend(company.hr, expenses[0], { amount: 35_00 });
+
+  expect(await company.hr.send("{ unbilledCustomers { items { start end } } }")).toEqual({
+    items: [{ start: "2026-12-01", end: "2026-12-31" }],
   });
 });
 
