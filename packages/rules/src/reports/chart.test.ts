@@ -8,11 +8,11 @@ function chart(query, groups) {
   return chartOf(aReportQuery(query), { groups }, IN_ENGLISH);
 }
 
-test("only the ten largest groups get a bar", () => {
+test("only the eight largest groups get a bar", () => {
   const { bars, groupsLeftOut } = chart({}, TWELVE_PROJECTS);
 
-  expect(bars.flatMap(({ values }) => values)).toEqual([12, 11, 10, 9, 8, 7, 6, 5, 4, 3]);
-  expect(groupsLeftOut).toBe(2);
+  expect(bars.flatMap(({ values }) => values)).toEqual([12, 11, 10, 9, 8, 7, 6, 5]);
+  expect(groupsLeftOut).toBe(4);
 });
 
 test("stacked groups beyond the five largest share one series", () => {

@@ -7,7 +7,7 @@ import { isTime, OUTLINES, type Dimension, type Grouping, type TimeGrouping } fr
 import { isWithoutRate, mainFigureOf, type Figures, type GroupName, type Report } from "./report.ts";
 import { labelOf, REPORT_WORDS, type Wording } from "./words.ts";
 
-const MAX_BARS = 10;
+const MAX_BARS = 8;
 const MAX_SERIES = 5;
 const UNNAMED: GroupName = { key: null, name: null };
 

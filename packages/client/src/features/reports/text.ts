@@ -38,8 +38,8 @@ export const useReportsText = defineText("reports", {
   seeRecords: { en: "Records", it: "Dettaglio" },
   chartTitle: { en: "Chart of the report {{type}}", it: "Grafico del report {{type}}" },
   largestOnly: {
-    en: "The chart shows the {{shown}} largest of {{all, number}}.",
-    it: "Il grafico mostra le {{shown}} voci più grandi su {{all, number}}.",
+    en: "These are the {{shown}} largest. All {{all, number}} are listed below.",
+    it: "Queste sono le {{shown}} voci più grandi. L'elenco qui sotto le riporta tutte e {{all, number}}.",
   },
   sortBy: { en: "Sort by", it: "Ordina per" },
   empty: { en: "Nothing to add up", it: "Niente da sommare" },
