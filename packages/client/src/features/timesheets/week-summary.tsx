@@ -23,20 +23,20 @@ export function WeekSummary({ week, days }: { week: Omit<Week, "timerRuns">; day
 
   return (
     <Stack gap="s">
-      <Inline gap="m" align="baseline" wrap>
-        <Text variant="figure">{format.duration(allocated)}</Text>
-        {due > 0 && <Text colour="muted">{t("ofExpected", { duration: format.duration(due) })}</Text>}
+      <Inline justify="space-between" wrap>
+        <Inline gap="m" align="baseline" wrap>
+          <Text variant="figure">{format.duration(allocated)}</Text>
+          {due > 0 && <Text colour="muted">{t("ofExpected", { duration: format.duration(due) })}</Text>}
+        </Inline>
+        <WeekBadge status={week.status} />
       </Inline>
       {week.returnReason !== null && <Banner tone="warning" title={t("returned")} message={week.returnReason} />}
       {due > 0 && <ProgressBar label={t("allocated")} share={allocated / due} />}
-      <Inline justify="space-between" wrap>
-        {usesClocking && counted > 0 && (
-          <Text variant="small" colour="muted">
-            {t("countedAndAllocated", { counted: format.duration(counted), allocated: format.duration(allocated) })}
-          </Text>
-        )}
-        <WeekBadge status={week.status} />
-      </Inline>
+      {usesClocking && counted > 0 && (
+        <Text variant="small" colour="muted">
+          {t("countedAndAllocated", { counted: format.duration(counted), allocated: format.duration(allocated) })}
+        </Text>
+      )}
     </Stack>
   );
 }

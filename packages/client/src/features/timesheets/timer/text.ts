@@ -20,7 +20,7 @@ export const useTimerText = defineText("timer", {
   bookTitle: { en: "How long did you work?", it: "Quanto hai lavorato?" },
   onTopOf: {
     en: "On top of the {{duration}} that this day already has.",
-    it: "In aggiunta alle ore già imputate nel giorno ({{duration}}).",
+    it: "Oltre alle ore già imputate: {{duration}}.",
   },
   book: { en: "Book hours", it: "Imputa le ore" },
   discard: { en: "Discard this run", it: "Scarta questo timer" },
