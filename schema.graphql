@@ -2905,6 +2905,9 @@ type LeaveDetail {
   leave: Leave!
   mayCancel: Boolean!
   mayCorrectCertificate: Boolean!
+
+  """Where a waiting sickness would take the place of other leave."""
+  replaced: [Date!]!
   trips: [TripDuringLeave!]!
 }
 

@@ -71,6 +71,7 @@ const LeaveDetailType = builder.simpleObject("LeaveDetail", {
     charges: t.field({ type: [LeaveChargeType] }),
     clashes: t.field({ type: [AbsentPersonType] }),
     trips: t.field({ type: [TripDatesType] }),
+    replaced: t.field({ type: ["Date"], description: "Where a waiting sickness would take the place of other leave." }),
     changes: t.field({ type: [LeaveChangeType] }),
     mayCancel: t.boolean(),
     mayCorrectCertificate: t.boolean(),

@@ -1,12 +1,20 @@
-import { datesOf, periodOfMonth, type CalendarDate, type CalendarMonth, type Period } from "@hr/rules/calendar/dates";
+import {
+  datesOf,
+  periodOfMonth,
+  withNeighbours,
+  type CalendarDate,
+  type CalendarMonth,
+  type Period,
+} from "@hr/rules/calendar/dates";
 import { BOOKED_STATUSES, refusalToCancel, type LeaveStatus } from "@hr/rules/leave/lifecycle";
 import { chargesOf, type Charge } from "@hr/rules/leave/overdraft";
-import { asSeenWith } from "@hr/rules/leave/sickness";
+import { asSeenWith, replacedDates } from "@hr/rules/leave/sickness";
 import { expectedMinutes, plannedDay } from "@hr/rules/schedules/planned-day";
 import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { loadAccess, requirePermissionFor } from "../../context/permissions.ts";
 import { loadToday } from "../../context/time-zone.ts";
+import type { Db } from "../../database/database.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { requireViewOfRequest } from "../approvals/require-view.ts";
 import { loadWorkCalendar } from "../schedules/work-calendars.ts";
@@ -21,6 +29,7 @@ interface LeaveDetail {
   charges: Charge[];
   clashes: AbsentPerson[];
   trips: Period[];
+  replaced: CalendarDate[];
   changes: LeaveChange[];
   mayCancel: boolean;
   mayCorrectCertificate: boolean;
@@ -64,10 +73,18 @@ export async function loadLeaveDetail(context: MemberContext, id: string): Promi
     charges: isBooked ? chargesOf(account, leave.days, today) : [],
     clashes: isBooked ? await loadClashes(context, account, leave) : [],
     trips: isBooked ? await loadOwnTrips(db, leave.memberId, leave) : [],
+    replaced: leave.kind === "sickness" && leave.status === "submitted" ? await loadReplacedDates(db, leave) : [],
     changes: await loadLeaveChanges(db, id),
     mayCancel: refusalToCancel(leave, access, today) === null,
     mayCorrectCertificate: isBooked && hasCertificate && access.permissions.includes("leave.request"),
   };
+}
+
+async function loadReplacedDates(db: Db, sickness: Leave): Promise<CalendarDate[]> {
+  const period = withNeighbours(sickness);
+  const booked = await loadBookedLeave(db, [sickness.memberId], period);
+  const others = booked.filter(({ kind }) => kind !== "sickness");
+  return replacedDates(sickness, others, await loadWorkCalendar(db, sickness.memberId, period));
 }
 
 /** One person's month, for picking dates. */

@@ -71,6 +71,15 @@ test("over leave that has passed, sickness gives nothing back until HR confirms 
   expect(await daysLeft(employee)).toBe(26);
 });
 
+test("HR sees which days of leave a waiting sickness would replace", async ({ company: { employee, manager, hr } }) => {
+  await anApprovedLeave(employee, manager, { start: LAST_WEEK.start });
+  const id = await aSickNote(employee, LAST_WEEK);
+
+  const { replaced } = await hr.send("query ($id: Id!) { leaveRequest(id: $id) { replaced } }", { id });
+
+  expect(replaced).toEqual([LAST_WEEK.start]);
+});
+
 test("sickness that HR enters gives leave back in a closed month too", async ({
   company: { employee, manager, hr },
 }) => {

@@ -1,9 +1,11 @@
 import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import type { ReactNode } from "react";
 import { useFormat } from "../../../text/use-format.ts";
+import { Banner } from "../../../ui/banner.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Row, type RowProps } from "../../../ui/row.tsx";
 import { useAbsentRow } from "../calendar/use-absent-row.tsx";
+import { useNewLeaveText } from "../new/text.ts";
 import { useLeaveText } from "../text.ts";
 import { TripWarnings } from "../trip-warnings.tsx";
 import { useLeaveFormat } from "../use-leave-format.ts";
@@ -14,12 +16,14 @@ import type { LeaveRequest } from "./use-leave-request.ts";
 export function RequestFacts({ request, firstRow }: { request: LeaveRequest; firstRow: RowProps }): ReactNode {
   const t = useLeaveRequestText();
   const words = useLeaveText();
+  const formWords = useNewLeaveText();
   const format = useLeaveFormat();
   const absentRow = useAbsentRow();
-  const { leave, charges, clashes, trips, changes } = request;
+  const { leave, charges, clashes, trips, replaced, changes } = request;
   return (
     <>
       <TripWarnings trips={trips} />
+      {replaced.length > 0 && <Banner tone="warning" message={formWords("replaces", { count: replaced.length })} />}
       <Section>
         <Row {...firstRow} />
         {charges.map(({ year, amount, left }) => (

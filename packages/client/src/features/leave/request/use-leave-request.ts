@@ -29,6 +29,7 @@ const LEAVE_REQUEST = graphql(
           start
           end
         }
+        replaced
         changes {
           kind
           actorName
