@@ -18,10 +18,13 @@ export interface DailyHours {
   approved: boolean;
 }
 
-// Few weeks are not approved, so it is quicker to look among those.
-const WEEK_IS_APPROVED = sql<boolean>`(member_id, date_trunc('week', date::timestamp)::date) not in (
-  select member_id, week_start from timesheet_weeks where status <> 'approved'
-)`;
+// Few weeks are not approved, so it is quicker to look among those. In a large company, `not in` would read them
+// all again for each day.
+const JOIN_UNAPPROVED_WEEK = sql`
+  left join timesheet_weeks as unapproved on unapproved.status <> 'approved' and unapproved.member_id = day.member_id
+    and week_start = date_trunc('week', date::timestamp)::date
+`;
+
 export const STANDS_BILLED = sql<boolean>`statement_id <> all(array(select id from billed_statements where undone_at is not null))`;
 
 /** Each customer's `days`: the periods of their statements, as a set of dates. */
@@ -71,15 +74,19 @@ const CREDITS = sql`
 export function unbilledHours(isWanted: Expression<boolean>): RawBuilder<DailyHours> {
   return sql`(
     with difference as (
-      select project_id, member_id, date, sum(minutes)::integer as minutes, ${WEEK_IS_APPROVED} as approved
+      select day.*, week_start is null as approved
       from (
-        select project_id, member_id, date, minutes from time_entries where billable
-        union all
-        select project_id, member_id, date, -minutes from billed_hours where ${STANDS_BILLED}
-      ) as hours
-      where ${isWanted}
-      group by project_id, member_id, date
-      having sum(minutes) <> 0
+        select project_id, member_id, date, sum(minutes)::integer as minutes
+        from (
+          select project_id, member_id, date, minutes from time_entries where billable
+          union all
+          select project_id, member_id, date, -minutes from billed_hours where ${STANDS_BILLED}
+        ) as hours
+        where ${isWanted}
+        group by project_id, member_id, date
+        having sum(minutes) <> 0
+      ) as day
+      ${JOIN_UNAPPROVED_WEEK}
     )
     select day.*, coalesce(date <@ days, false) as earlier
     from (${CHARGES} union all ${CREDITS}) as day left join (${BILLED_PERIODS}) as period using (customer_id)
