@@ -36,6 +36,8 @@ const TENANT_OPTIONS = [
   "jit=off",
   // The default is a spinning disk's, at which reading a whole table looks cheaper than a few look-ups in its index.
   "random_page_cost=1.1",
+  // Starting a parallel worker takes longer than most queries. Only those that read a whole large table gain by it.
+  "parallel_setup_cost=20000",
   "statement_timeout=60s",
   // The app has stopped waiting by then, and will try again.
   "lock_timeout=10s",

@@ -21,16 +21,19 @@ export function selectDeciders(context: OrganisationContext) {
   const byDelegate = selectDelegationsInForce(context).clearSelect().select(["approverId", "delegateId as memberId"]);
 
   const isTheirHr = roleGrants(context, "approvals.decideAny", { holder: "hr", person: "requester" });
-  // A list, and not an `or` in the join, for which PostgreSQL would try every member against every step.
-  const approverIds = sql`step.approver_id || array(
-    select id from members as hr where step.approver_kind = 'hr' and ${isTheirHr}
+  // With an `or` in a join, PostgreSQL would try every member against every step.
+  const approvers = sql<{ id: string; name: string; active: boolean }>`(
+    select id, name, active from members where id = step.approver_id
+    union all
+    select hr.id, hr.name, hr.active from members as hr, members as requester
+    where step.approver_kind = 'hr' and requester.id = round.requester_id and ${isTheirHr}
   )`;
   const excludedIds = sql`round.increased_by_ids || step.barred_ids`;
   return db
     .selectFrom("approvalSteps as step")
     .innerJoin("approvalRounds as round", "round.id", "step.roundId")
-    .innerJoin("members as requester", "requester.id", "round.requesterId")
-    .innerJoin("members as approver", (join) => join.on(sql<boolean>`approver.id = any(${approverIds})`))
+
+    .crossJoinLateral(approvers.as("approver"))
     .innerJoin(inPerson.unionAll(byDelegate).as("decider"), "decider.approverId", "approver.id")
     .where("approver.active", "=", true)
     .whereRef("approver.id", "!=", "round.requesterId")
