@@ -40,6 +40,7 @@ export function loadParticulars(db: Db, payees: Payee[], period: Period): Promis
     .execute();
 }
 
+/** In the order of `payees`, which a table has chosen. */
 export async function loadMonthPayees(
   context: OrganisationContext,
   payees: Payee[],
@@ -50,8 +51,10 @@ export async function loadMonthPayees(
   const changes = new Map(
     calendars.entries().map(([id, calendar]) => [id, staffChangesOf(calendar, accounts.get(id) ?? [], period)]),
   );
-  const particulars = await loadParticulars(context.db, payees, period);
-  return particulars.map((payee) => ({ ...payee, staffChanges: changes.get(payee.id) ?? [] }));
+  const particulars = Map.groupBy(await loadParticulars(context.db, payees, period), ({ id }) => id);
+  return payees
+    .flatMap(({ id }) => particulars.get(id) ?? [])
+    .map((payee) => ({ ...payee, staffChanges: changes.get(payee.id) ?? [] }));
 }
 
 async function loadLeaversAccounts(

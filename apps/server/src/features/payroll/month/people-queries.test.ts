@@ -49,6 +49,16 @@ test("the totals have the pay items of people on later pages too", async ({ serv
   });
 });
 
+test("an open month keeps the chosen order within a page", async ({ company: { hr } }) => {
+  const { items } = await hr.send(`{
+    payrollPeople(selection: { month: "2027-03" }, table: { sortBy: "name", descending: true }, page: { limit: 2 }) {
+      items { name }
+    }
+  }`);
+
+  expect(items).toEqual([{ name: "Otto Other" }, { name: "Mara Manager" }]);
+});
+
 test("a closed month sorts by a pay item", async ({ server, company: { hr, otherManager } }) => {
   await aWorkDay(server, otherManager, "2027-03-01");
   await closeMonth(hr, MARCH);
