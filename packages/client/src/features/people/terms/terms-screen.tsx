@@ -1,10 +1,12 @@
 import { FROM_THE_START } from "@hr/rules/calendar/dated";
+import { addDays, type CalendarDate } from "@hr/rules/calendar/dates";
 import { weekdayName } from "@hr/rules/people/hours";
 import { Fragment, type ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
 import type { Form } from "../../../forms/use-form.ts";
 import { useArea } from "../../../session/use-access.ts";
+import { useToday } from "../../../session/use-site-clock.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { useLocale } from "../../../text/locale.ts";
 import { Banner } from "../../../ui/banner.tsx";
@@ -52,12 +54,15 @@ function TermsForm({ person, history, choices, from }: Props): ReactNode {
   const hasClocking = useArea("clocking");
   const hasTimesheets = useArea("timesheets");
   const confirm = useConfirm();
+  const today = useToday();
   const { form, corrects, previewSheet, followDate, remove } = useTermsForm(person.id, history, from);
   const { validFrom, scheduleId, contractId } = form.values;
   const isFirst = validFrom === FROM_THE_START;
   const schedules = [...optionsOf(choices.schedules, scheduleId), { value: null, label: t("ownHours") }];
   const contracts = optionsOf(choices.contracts, contractId);
-  const rotation = rotationOn(choices, scheduleId, validFrom);
+  // The first terms have no start that anyone knows, so the place in the cycle is asked for their latest day.
+  const cycleDate = isFirst ? latestDayOfFirst(history, today) : validFrom;
+  const rotation = rotationOn(choices, scheduleId, cycleDate);
 
   async function askToRemove(): Promise<void> {
     const question = { title: t("removeTitle"), message: t("removeMessage"), action: common("remove") };
@@ -90,7 +95,7 @@ function TermsForm({ person, history, choices, from }: Props): ReactNode {
       )}
       {rotation && (
         <form.Field name="cycleStart">
-          {() => <CycleStartField days={rotation} shifts={choices.shifts} date={validFrom} />}
+          {() => <CycleStartField days={rotation} shifts={choices.shifts} date={cycleDate} />}
         </form.Field>
       )}
       {hasClocking && (
@@ -107,6 +112,10 @@ function TermsForm({ person, history, choices, from }: Props): ReactNode {
       {previewSheet}
     </FormScreen>
   );
+}
+
+function latestDayOfFirst([, second]: Terms[], today: CalendarDate): CalendarDate {
+  return second && second.validFrom <= today ? addDays(second.validFrom, -1) : today;
 }
 
 function WeekFields({ form }: { form: Form<TermsValues> }): ReactNode {
