@@ -86,6 +86,7 @@ function InviteForm({ firstRole, firstSite }: { firstRole: Role; firstSite: Choi
   const t = usePeopleText();
   const navigator = useNavigator();
   const today = useToday();
+  const { flags } = useWorkplace();
   const { language } = useLocale();
   const invitePerson = useApiMutation(INVITE_PERSON);
   const form = useForm<Values>({
@@ -114,13 +115,11 @@ function InviteForm({ firstRole, firstSite }: { firstRole: Role; firstSite: Choi
       };
       const input = parseInput(invitationInput, isEmployedAs(person) ? { ...person, ...employment } : person);
       const { invitePerson: id } = await invitePerson({ input });
-      if (input.email) {
-        showToast(t("sendingInvitation", { email: input.email }));
-        navigator.back();
-      } else {
-        // Their schedule and bank account are entered there.
-        navigator.replace("person", { id });
-      }
+      if (input.email) showToast(t("sendingInvitation", { email: input.email }));
+      // Their schedule, contract and bank account are entered on their page.
+      const hasMoreToEnter = !input.email || (flags.worksShifts && isEmployedAs(person));
+      if (hasMoreToEnter) navigator.replace("person", { id });
+      else navigator.back();
     },
   });
   const needsEmail = roleNeedsEmail(form.values.role);
