@@ -45,8 +45,8 @@ interface SheetProps {
   onClose: () => void;
 }
 
-function detailOf({ siteName, scheduleName, contractName }: StaffMember): string {
-  return [siteName, scheduleName, contractName].filter(Boolean).join(" · ");
+function detailOf({ siteName, department, scheduleName, contractName }: StaffMember): string {
+  return [siteName, department, scheduleName, contractName].filter(Boolean).join(" · ");
 }
 
 function PeopleSheet({ staff, chosen, onChange, onClose }: SheetProps): ReactNode {

@@ -9,8 +9,8 @@ export const useAssignmentText = defineText("assignment", {
   addGroup: { en: "Add a group", it: "Aggiungi una squadra" },
   removeGroup: { en: "Remove group {{number}}", it: "Rimuovi la squadra {{number}}" },
   searchHint: {
-    en: "Search by name, site, manager, schedule or contract.",
-    it: "Cerca per nome, sede, responsabile, orario o contratto.",
+    en: "Search by name, site, department, manager, schedule or contract.",
+    it: "Cerca per nome, sede, reparto, responsabile, orario o contratto.",
   },
   all: { en: "Everyone listed ({{total, number}})", it: "Tutti quelli elencati ({{total, number}})" },
   done_one: { en: "Changed for 1 person", it: "Modificato per 1 persona" },

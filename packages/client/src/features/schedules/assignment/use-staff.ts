@@ -17,6 +17,7 @@ const STAFF = graphql(`
         role
         employed
         siteName
+        department
         managerName
         scheduleName
         contractName
