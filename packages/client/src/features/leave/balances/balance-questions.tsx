@@ -1,8 +1,8 @@
-import { periodOfYear, yearOf } from "@hr/rules/calendar/dates";
+import { addMonths, monthOf, periodOfMonth, periodOfYear, yearOf } from "@hr/rules/calendar/dates";
 import { HOUR_FRACTIONS, readingsOfHours } from "@hr/rules/imports/hours-cells";
 import { dateField } from "@hr/rules/input/fields";
 import type { BalanceAnswers } from "@hr/rules/leave/inputs";
-import { BALANCE_MEANINGS } from "@hr/rules/leave/opening-balance";
+import { BALANCE_MEANINGS, type BalanceMeaning } from "@hr/rules/leave/opening-balance";
 import { useState, type ReactNode } from "react";
 import type { ImportReport } from "../../../imports/report.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
@@ -37,6 +37,14 @@ export function BalanceQuestions({ questions, answers, onAnswer }: Props): React
     if (dateField.safeParse(typed).success) onAnswer({ date: typed });
   }
 
+  /** A payslip's balance at the suggested 1 January would get this year's allowance a second time. */
+  function chooseMeaning(choice: BalanceMeaning): void {
+    if (choice !== "earnedSoFar" || answers.date) return onAnswer({ meaning: choice });
+    const lastPayslip = periodOfMonth(addMonths(monthOf(today), -1)).end;
+    setShownDate(lastPayslip);
+    return onAnswer({ meaning: choice, date: lastPayslip });
+  }
+
   return (
     <>
       <MomentField
@@ -56,7 +64,7 @@ export function BalanceQuestions({ questions, answers, onAnswer }: Props): React
               title={t(choice)}
               subtitle={t(`${choice}Hint`)}
               checked={choice === chosenMeaning}
-              onPress={() => onAnswer({ meaning: choice })}
+              onPress={() => chooseMeaning(choice)}
             />
           ))}
         </Section>
