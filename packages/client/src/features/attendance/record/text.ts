@@ -26,7 +26,8 @@ export const useRecordText = defineText("attendanceRecord", {
   unexplained: { en: "Not explained", it: "Non giustificate" },
   extraOf: { en: "{{duration}} extra", it: "{{duration}} in più" },
   shortOf: { en: "{{duration}} short", it: "{{duration}} in meno" },
-  night: { en: "Night hours", it: "Ore notturne" },
+  // A contract's night may begin earlier, so this is not always the pay item "Night hours".
+  night: { en: "From 22:00 to 06:00", it: "Dalle 22 alle 6" },
   credited: { en: "Credited", it: "Ore accreditate" },
   leaveHours: { en: "Leave", it: "Assenze" },
   vouchers: { en: "Meal vouchers", it: "Buoni pasto" },
