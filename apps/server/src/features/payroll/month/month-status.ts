@@ -13,6 +13,7 @@ import { needsCodes, type PayrollFile } from "@hr/rules/payroll/payroll-file";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
 import type { Db } from "../../../database/database.ts";
+import { TRACKED_FROM } from "../../attendance/tracked-from.ts";
 import { loadUsualFile } from "../files/usual-file.ts";
 import { downloadsBy } from "./downloads.ts";
 import { listVersions, type MonthVersion } from "./list-versions.ts";
@@ -65,9 +66,9 @@ function loadClosedMonths({ db, member }: MemberContext): Promise<ClosedMonth[]>
 async function loadLifetime({ db, now, organisation }: MemberContext): Promise<Lifetime> {
   const founder = await db
     .selectFrom("members")
-    .select("addedOn")
+    .select(TRACKED_FROM.as("trackedFrom"))
     .orderBy("addedOn")
     .limit(1)
     .executeTakeFirstOrThrow();
-  return { thisMonth: monthOf(dateInZone(now, organisation.timeZone)), firstMonth: monthOf(founder.addedOn) };
+  return { thisMonth: monthOf(dateInZone(now, organisation.timeZone)), firstMonth: monthOf(founder.trackedFrom) };
 }

@@ -30,6 +30,13 @@ test("someone who is added on their first day has a whole month", async ({ serve
   expect(await company.consultant.send(OVERVIEW, { month: MARCH })).toEqual({ partlyTrackedCount: 0 });
 });
 
+test("a month that ended before tracking began is not the one to close", async ({ server, company: { hr } }) => {
+  await changeAttendanceSettings(hr, { trackedFrom: "2027-04-01" });
+  server.setTime("2027-04-06T09:00:00+02:00");
+
+  expect(await hr.send("{ payrollMonth { month } }")).toEqual({ month: "2027-04" });
+});
+
 test("a month is incomplete for everyone if tracking starts within it", async ({ company: { hr, consultant } }) => {
   await changeAttendanceSettings(hr, { trackedFrom: "2027-03-15" });
 
