@@ -6,6 +6,7 @@ import { addDays, periodOfMonth, type CalendarMonth, type Period } from "@hr/rul
 import { dateInZone } from "@hr/rules/calendar/zones";
 import type { MemberContext } from "../../context/context.ts";
 import { requirePermissionForOthers } from "../../context/permissions.ts";
+import { bySurname } from "../../database/orders.ts";
 import { containsWords } from "../../database/search.ts";
 import { anyOf } from "../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
@@ -20,7 +21,10 @@ interface TeamFilter {
 
 function selectTeam(context: MemberContext, period: Period, search: string) {
   requirePermissionForOthers(context.member, "attendance.view");
-  return selectVisibleEmployees(context, period).where(containsWords(search, "name")).orderBy("name").orderBy("id");
+  return selectVisibleEmployees(context, period)
+    .where(containsWords(search, "name"))
+    .orderBy(bySurname())
+    .orderBy("id");
 }
 
 function selectTodaysTeam(context: MemberContext, search: string) {

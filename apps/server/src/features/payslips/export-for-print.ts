@@ -10,6 +10,7 @@ import { asHeavyWork } from "../../heavy-work.ts";
 import { recordAudit } from "../organisation/audit/audit.ts";
 import { lockDelivery } from "./deliveries.ts";
 import { selectDocuments } from "./documents.ts";
+import { BY_LEGAL_SURNAME } from "./recipients.ts";
 
 const TO_PRINT = { en: "To print", it: "Da stampare" };
 
@@ -60,7 +61,7 @@ async function loadKeysToPrint(db: Db, deliveryId: string): Promise<string[]> {
     .where("deliveryId", "=", deliveryId)
     .where("accountId", "is", null)
     .where("openedAt", "is", null)
-    .orderBy("legalName")
+    .orderBy(BY_LEGAL_SURNAME)
     .execute();
   return documents.map(({ storageKey }) => storageKey);
 }

@@ -7,7 +7,7 @@ import { jsonb } from "../../database/sql.ts";
 import { pageOf, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { loadDelivery, type Delivery } from "./deliveries.ts";
 import { HAS_SAME_FILE, HAS_SAME_TITLE, selectDocuments } from "./documents.ts";
-import { selectRecipients } from "./recipients.ts";
+import { BY_LEGAL_SURNAME, selectRecipients } from "./recipients.ts";
 
 interface DeliveryLine {
   state: LineState;
@@ -42,7 +42,7 @@ async function loadRecipientLines(db: Db, delivery: Delivery): Promise<DeliveryL
   const documents = await selectDocuments(db)
     .select([HAS_SAME_FILE.as("hasSameFile"), HAS_SAME_TITLE.as("hasSameTitle")])
     .where("deliveryId", "=", delivery.id)
-    .orderBy("legalName")
+    .orderBy(BY_LEGAL_SURNAME)
     .orderBy("memberId")
     .execute();
   return documents.map((document) => ({

@@ -2,6 +2,7 @@ import type { MemberContext } from "../../context/context.ts";
 import { requireDeliverer } from "../../context/deliverers.ts";
 import { notAllowed } from "../../context/permissions.ts";
 import type { Db } from "../../database/database.ts";
+import { bySurname } from "../../database/orders.ts";
 import { containsWords } from "../../database/search.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 
@@ -11,6 +12,8 @@ interface Recipient {
   codiceFiscale: string | null;
 }
 
+export const BY_LEGAL_SURNAME = bySurname("members", "legalName");
+
 /** Everyone who is or was employed, by legal name: nobody may get another's page by renaming themselves. */
 export function selectRecipients(db: Db) {
   return db
@@ -18,7 +21,7 @@ export function selectRecipients(db: Db) {
     .select(["members.id", "legalName as name", "codiceFiscale"])
     .where("employed", "=", true)
     .where("erasedAt", "is", null)
-    .orderBy("legalName")
+    .orderBy(BY_LEGAL_SURNAME)
     .orderBy("members.id");
 }
 

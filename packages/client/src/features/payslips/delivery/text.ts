@@ -30,7 +30,7 @@ export const useDeliveryText = defineText("delivery", {
   nothingHere: { en: "Nothing here", it: "Nessuna voce" },
   person: { en: "Person", it: "Persona" },
   namedOnIt: { en: "Named on it", it: "Chi vi compare" },
-  pagesHeading: { en: "Pages", it: "Pagine" },
+  pagesHeading: { en: "Page in the PDF", it: "Pagina nel PDF" },
   pages_one: { en: "Page {{pages}}", it: "Pagina {{pages}}" },
   pages_other: { en: "Pages {{pages}}", it: "Pagine {{pages}}" },
   openedAt: { en: "First opened", it: "Prima apertura" },
