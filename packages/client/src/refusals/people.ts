@@ -44,8 +44,8 @@ export const peopleRefusals: Record<PeopleRefusal, Translated> = {
     it: "Un'altra persona ha già questo codice fiscale. Se si tratta di un rientro, riattivala.",
   },
   PAYROLL_NUMBER_TAKEN: {
-    en: "Someone else has this payroll number.",
-    it: "Un'altra persona ha già questa matricola.",
+    en: "Someone else has this payroll number. Search for it under People, and change theirs first.",
+    it: "Un'altra persona ha già questa matricola. Cercala in Persone e cambia prima la sua.",
   },
   NOT_A_MANAGER: {
     en: "Choose another active manager or HR member.",
