@@ -57,10 +57,17 @@ export function bookCompanyPayment(expense: ExpenseToBook, home: Home): Booking 
   return { kind: "expense", amount: 0, shares: [...sharesOf(expense, home), credit] };
 }
 
-/** Takes back what was booked and books the expense anew, so that a new category or project reaches the ledger too. */
-export function bookAmendment(amended: Booking, booked: Booking | undefined): Booking[] {
+/**
+ * Takes back what was booked and books the expense anew, so that a new category or project reaches the ledger too,
+ * and a new tax treatment reaches payroll.
+ */
+export function bookAmendment(
+  amended: Booking,
+  booked: Booking | undefined,
+  { isTaxedDifferently = false } = {},
+): Booking[] {
   const correction: Booking = { ...amended, kind: "correction" };
-  if (areSameShares(booked?.shares ?? [], amended.shares)) return [];
+  if (!isTaxedDifferently && areSameShares(booked?.shares ?? [], amended.shares)) return [];
   if (!booked) return [correction];
 
   const shares = booked.shares.map((share) => ({ ...share, amount: -share.amount }));

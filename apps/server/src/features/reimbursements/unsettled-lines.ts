@@ -1,6 +1,8 @@
 import { dateInZone } from "@hr/rules/calendar/zones";
 import { advanceToDeduct } from "@hr/rules/reimbursements/advance";
 import { bookAmendment, bookExpense, type Booking } from "@hr/rules/reimbursements/payment";
+import type { Treatment } from "@hr/rules/reimbursements/payroll-parts";
+import type { PaymentRoute } from "@hr/rules/reimbursements/run";
 import type { Share } from "@hr/rules/reimbursements/shares";
 import { sql, type Expression, type SelectQueryBuilder } from "kysely";
 import type { OrganisationContext } from "../../context/context.ts";
@@ -9,12 +11,15 @@ import { anyOf } from "../../database/sql.ts";
 import type { DB } from "../../database/tables.generated.ts";
 import { HELD_REPORT_IDS } from "../cards/held-reports.ts";
 import { lineOf, selectExpensesToBook, type PaymentLine } from "./expense-lines.ts";
+import { loadTreatments } from "./payroll-route/treatments.ts";
 import { loadPrivateChargeLines } from "./private-charges.ts";
 
 export type UnsettledAmount = Pick<PaymentLine, "memberId" | "kind" | "amount">;
 
 /** A query for members' ids. */
 export type People = SelectQueryBuilder<DB, "members", { id: string }>;
+
+type PaidLine = Booking & Treatment & { route: PaymentRoute };
 
 const NOT_AN_EXPENSE = { revision: null, categoryId: null, shares: [] };
 
@@ -30,15 +35,16 @@ function isReportOf(people: People): Expression<boolean> {
   return sql<boolean>`report.member_id = any(array${people})`;
 }
 
-async function loadLastPaid(db: Db, expenseIds: string[]): Promise<Map<string, Booking>> {
+async function loadLastPaid(db: Db, expenseIds: string[]): Promise<Map<string, PaidLine>> {
   const lines = await db
-    .selectFrom("paymentLines")
+    .selectFrom("paymentLines as line")
+    .innerJoin("paymentRuns as run", "run.id", "line.runId")
     .distinctOn("sourceId")
-    .select(["sourceId", "kind", "amount", sql<Share[]>`shares`.as("shares")])
+    .select(["sourceId", "kind", "amount", sql<Share[]>`shares`.as("shares"), "claimKind", "taxFreeLimit", "route"])
     .where("sourceId", "=", anyOf(expenseIds))
     .where("kind", "!=", "reversal")
     .orderBy("sourceId")
-    .orderBy("id", "desc")
+    .orderBy("line.id", "desc")
     .execute();
   return new Map(lines.map(({ sourceId, ...booking }) => [sourceId, booking]));
 }
@@ -52,17 +58,24 @@ async function loadExpenseLines({ db, organisation }: OrganisationContext, peopl
   return expenses.map((expense) => lineOf(expense, bookExpense(expense, organisation)));
 }
 
-async function loadCorrectionLines({ db, organisation }: OrganisationContext, people: People): Promise<PaymentLine[]> {
+/** A bank run tells payroll nothing, so it leaves no tax to correct. */
+function hasNewTreatment(paid: PaidLine | undefined, current: Treatment | undefined): boolean {
+  if (paid?.route !== "payroll" || paid.amount === 0 || !current) return false;
+  return paid.claimKind !== current.claimKind || paid.taxFreeLimit !== current.taxFreeLimit;
+}
+
+async function loadCorrectionLines(context: OrganisationContext, people: People): Promise<PaymentLine[]> {
+  const { db, organisation } = context;
   const expenses = await loadExpensesToBook(db, people, IS_AMENDED_SINCE_PAID);
-  const lastPaid = await loadLastPaid(
-    db,
-    expenses.map(({ id }) => id),
-  );
-  return expenses.flatMap((expense) =>
-    bookAmendment(bookExpense(expense, organisation), lastPaid.get(expense.id)).map((booking) =>
-      lineOf(expense, booking),
-    ),
-  );
+  const ids = expenses.map(({ id }) => id);
+  const lastPaid = await loadLastPaid(db, ids);
+  const treatments = await loadTreatments(context, ids);
+  return expenses.flatMap((expense) => {
+    const paid = lastPaid.get(expense.id);
+    const isTaxedDifferently = hasNewTreatment(paid, treatments.get(expense.id));
+    const bookings = bookAmendment(bookExpense(expense, organisation), paid, { isTaxedDifferently });
+    return bookings.map((booking) => lineOf(expense, booking));
+  });
 }
 
 function loadExpenseTotals(db: Db, people: People): Promise<UnsettledAmount[]> {

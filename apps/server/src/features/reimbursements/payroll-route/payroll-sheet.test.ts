@@ -5,7 +5,9 @@ import {
   amend,
   approvedExpenses,
   aRun,
+  duePayments,
   EXPORT_RUN,
+  MARK_RUN_PAID,
   paidExpenses,
   payEveryone,
   savePayer,
@@ -37,6 +39,12 @@ async function aPayrollRun({ hr, employee }, partCodes = PART_CODES) {
   await savePayer(hr, { partCodes });
   await changePerson(hr, employee, { payrollNumber: "007" });
   return aRun(hr, { route: "payroll" });
+}
+
+async function aCashMealPaidThroughPayroll(company) {
+  const [meal] = await approvedExpenses(company, { amount: 50_00, paymentMethod: "cash" });
+  await company.hr.send(MARK_RUN_PAID, { id: await aPayrollRun(company) });
+  return meal;
 }
 
 async function rowsOf(server, { hr }, id: string) {
@@ -101,4 +109,28 @@ test("a cash meal that went to another category and back is taxable again", asyn
   await amend(hr, meal, {});
 
   expect(await amountsByCode(server, company, await aPayrollRun(company))).toEqual({ "0420": "-50.00", CASH: "50.00" });
+});
+
+test("a taxed meal that turns out to be paid by card is taxed no more", async ({ server, company }) => {
+  const meal = await aCashMealPaidThroughPayroll(company);
+
+  await amend(company.hr, meal, { paymentMethod: "card" });
+
+  expect(await amountsByCode(server, company, await aPayrollRun(company))).toEqual({ "0420": "50.00", CASH: "-50.00" });
+});
+
+test("a new note on a taxed meal needs no correction", async ({ company }) => {
+  const meal = await aCashMealPaidThroughPayroll(company);
+
+  await amend(company.hr, meal, { note: "With the customer" });
+
+  expect(await duePayments(company.hr, "amount")).toEqual([]);
+});
+
+test("a new payment method needs no correction if the bank paid the expense", async ({ company }) => {
+  const [meal] = await paidExpenses(company, { amount: 50_00, paymentMethod: "cash" });
+
+  await amend(company.hr, meal, { paymentMethod: "card" });
+
+  expect(await duePayments(company.hr, "amount")).toEqual([]);
 });
