@@ -24,11 +24,16 @@ type PaidLine = Booking & Treatment & { route: PaymentRoute };
 const NOT_AN_EXPENSE = { revision: null, categoryId: null, shares: [] };
 
 const IS_HELD = sql<boolean>`expenses.report_id in ${HELD_REPORT_IDS}`;
-const IS_TO_PAY = sql<boolean>`report.status = 'approved' and paid_by = 'employee' and not voided and not ${IS_HELD}`;
-const IS_AMENDED_SINCE_PAID = sql<boolean>`report.status = 'reimbursed' and amended_by is not null`;
-const REVISION_IS_IN_NO_RUN = sql<boolean>`not exists (
-  select from payment_lines as line where (source_id, line.revision) = (expenses.id, expenses.revision)
-)`;
+/** Its report is still only approved while that run is unpaid. */
+const IS_IN_A_RUN = sql<boolean>`exists (select from payment_lines where source_id = expenses.id)`;
+const IS_TO_PAY = sql<boolean>`
+  report.status = 'approved' and paid_by = 'employee' and not voided and not ${IS_HELD} and not ${IS_IN_A_RUN}
+`;
+const IS_AMENDED_SINCE_PAID = sql<boolean>`
+  amended_by is not null and (report.status = 'reimbursed' or ${IS_IN_A_RUN}) and not exists (
+    select from payment_lines as line where (source_id, line.revision) = (expenses.id, expenses.revision)
+  )
+`;
 
 /** The array makes PostgreSQL find the people once, and not once for each expense. */
 function isReportOf(people: People): Expression<boolean> {
@@ -50,7 +55,7 @@ async function loadLastPaid(db: Db, expenseIds: string[]): Promise<Map<string, P
 }
 
 function loadExpensesToBook(db: Db, people: People, wanted: Expression<boolean>) {
-  return selectExpensesToBook(db).where(isReportOf(people)).where(REVISION_IS_IN_NO_RUN).where(wanted).execute();
+  return selectExpensesToBook(db).where(isReportOf(people)).where(wanted).execute();
 }
 
 async function loadExpenseLines({ db, organisation }: OrganisationContext, people: People): Promise<PaymentLine[]> {
@@ -85,7 +90,6 @@ function loadExpenseTotals(db: Db, people: People): Promise<UnsettledAmount[]> {
     .select(["report.memberId", sql.lit("expense" as const).as("kind")])
     .select(sql<number>`sum(amount_base)::bigint`.as("amount"))
     .where(isReportOf(people))
-    .where(REVISION_IS_IN_NO_RUN)
     .where(IS_TO_PAY)
     .groupBy("report.memberId")
     .execute();
