@@ -13,6 +13,7 @@ import {
   aCurrencyRate,
   anExpense,
   aPolicy,
+  categoryNamed,
   DELETE_EXPENSE,
   readExpense,
   submitExpense,
@@ -108,6 +109,23 @@ test("undoing a match restores the expense, and gives the charge a draft", async
 
   expect(await readExpense(company.hr, dinner, "amount amountBase")).toEqual({ amount: 45_00, amountBase: 45_00 });
   expect(await readCharge(company.hr, chargeId, "expense { status }")).toEqual({ expense: { status: "draft" } });
+});
+
+test.for([
+  { split: 20_00, afterwards: 20_00 },
+  { split: 47_00, afterwards: 43_16 },
+])("a split of $split is $afterwards once the tip is undone", async ({ split, afterwards }, { company }) => {
+  const { hr } = company;
+  const [dinner] = await approvedExpenses(company, { ...CARD_DINNER, amount: 45_00 });
+  const chargeId = await aCharge(company);
+  await amend(hr, dinner, { amount: 49_00, splits: [{ categoryId: await categoryNamed(hr, "Other"), amount: split }] });
+
+  await hr.send(UNDO_MATCH, { chargeId });
+
+  expect(await readExpense(hr, dinner, "amount splits { amount }")).toEqual({
+    amount: 45_00,
+    splits: [{ amount: afterwards }],
+  });
 });
 
 test("a holder cannot hide a larger charge behind an approved expense", async ({ company }) => {

@@ -56,13 +56,27 @@ export async function linkCharges(context: OrganisationContext, links: Link[]): 
   );
 }
 
+const AMOUNT_BEFORE = sql`(before_charge -> 'amount')::numeric`;
+
+/** Splits that would leave nothing of the former amount shrink with it, and so keep their share of the expense. */
+const SPLITS_WITHIN_AMOUNT_BEFORE = sql`(
+  select case
+    when abs(sum((split -> 'amount')::numeric)) >= abs(${AMOUNT_BEFORE}) then jsonb_agg(
+      split || jsonb_build_object('amount', trunc((split -> 'amount')::numeric * ${AMOUNT_BEFORE} / amount))
+      order by position
+    )
+    else splits
+  end
+  from jsonb_array_elements(splits) with ordinality as part (split, position)
+)`;
+
 /** The expenses of these charges stand alone again, with the amounts and the payer that they had before. */
 export async function unlinkCharges(context: OrganisationContext, chargeIds: string[]): Promise<void> {
   await deleteUntouchedDrafts(context.db, chargeIds);
 
   const { rows } = await sql<{ id: string; memberId: string }>`
     update expenses set
-      charge_id = null, before_charge = null, revision = gen_random_uuid(),
+      charge_id = null, before_charge = null, revision = gen_random_uuid(), splits = ${SPLITS_WITHIN_AMOUNT_BEFORE},
       (amount, amount_base, table_rate, rate_override, paid_by, payment_method) = (
         select amount, amount_base, table_rate, rate_override, paid_by, payment_method
         from jsonb_populate_record(expenses, before_charge)
