@@ -7,6 +7,7 @@ import { anyOf } from "../../database/sql.ts";
 import { loadDeciders, mayStepIn } from "./deciders.ts";
 import { lineOfParts } from "./project-hours.ts";
 import { loadViewOfRequest } from "./require-view.ts";
+import { roundWarnings } from "./round-figures.ts";
 import { selectRounds, selectSteps, type Round, type Step } from "./rounds.ts";
 import { selectDelegationsInForce } from "./routing/candidates.ts";
 
@@ -24,6 +25,7 @@ interface RecordedStep extends Step {
 }
 
 interface RecordedRound extends Round {
+  warnings: number;
   raisedByName: string | null;
 }
 
@@ -84,7 +86,8 @@ function asLeadSeesIt(round: ShownRound, ownStepIds: string[]): ShownRound {
   return { ...round, ...lineOfParts(own), steps };
 }
 
-function loadRounds({ db }: MemberContext, subjectId: string): Promise<RecordedRound[]> {
+function loadRounds(context: MemberContext, subjectId: string): Promise<RecordedRound[]> {
+  const { db } = context;
   // Devices choose some records' ids. An id belongs to whoever submitted it first, so copying one reveals nothing.
   const owner = db
     .selectFrom("approvalRounds")
@@ -96,7 +99,7 @@ function loadRounds({ db }: MemberContext, subjectId: string): Promise<RecordedR
     .leftJoin("members as increaser", (join) =>
       join.on("increaser.id", "=", sql`increased_by_ids[cardinality(increased_by_ids)]`),
     )
-    .select("increaser.name as raisedByName")
+    .select(["increaser.name as raisedByName", roundWarnings(context).as("warnings")])
     .where("subjectId", "=", subjectId)
     .where("requesterId", "=", owner)
     .orderBy("sequence", "desc")

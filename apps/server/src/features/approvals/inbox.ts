@@ -7,6 +7,7 @@ import { anyOf } from "../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
 import { selectStepsWaitingFor, WAITING } from "./deciders.ts";
 import { lineOfParts, PROJECT_NAMES } from "./project-hours.ts";
+import { roundWarnings } from "./round-figures.ts";
 import { selectRounds, type Round } from "./rounds.ts";
 
 /** Whom the items wait for. Only HR may decide what waits for others. */
@@ -14,6 +15,7 @@ export const INBOX_SCOPES = ["me", "others", "anyone"] as const;
 type InboxScope = (typeof INBOX_SCOPES)[number];
 
 interface InboxItem extends Round {
+  warnings: number;
   stepId: string;
   isPart: boolean;
   approverId: string | null;
@@ -45,7 +47,7 @@ export async function listInbox(
   const query = selectInbox(context, waitingFor)
     .leftJoin("members as approver", "approver.id", "step.approverId")
     .select(["step.id as stepId", "approverId", "approver.name as approverName"])
-    .select(["step.projectMinutes", PROJECT_NAMES.as("projectNames")])
+    .select(["step.projectMinutes", PROJECT_NAMES.as("projectNames"), roundWarnings(context).as("warnings")])
     .where("subject", "=", anyOf(subject ? [subject] : SUBJECTS))
     .orderBy("submittedAt")
     .orderBy("sequence");

@@ -32,7 +32,6 @@ export interface Round extends Period {
   amount: MinorUnits | null;
   minutes: number | null;
   days: number | null;
-  warnings: number;
 }
 
 export interface Step extends StepPart {

@@ -1,7 +1,7 @@
 import { refusalOf } from "@hr/testing/api-user";
-import { approve, withdraw } from "@hr/testing/approvals";
+import { approve, REASSIGN_STEP, stepOf, withdraw } from "@hr/testing/approvals";
 import { aPatronDay } from "@hr/testing/holidays";
-import { aLeaveRequest } from "@hr/testing/leave";
+import { aLeaveRequest, anApprovedLeave } from "@hr/testing/leave";
 import { changePerson } from "@hr/testing/people";
 import { anApprovedTrip } from "@hr/testing/trips";
 import { expect } from "vitest";
@@ -12,6 +12,13 @@ const FOUR_DAYS = { start: "2027-06-21", end: "2027-06-24" };
 async function lineOf(approver, id) {
   const { items } = await approver.send("{ inbox(waitingFor: me) { items { subjectId days minutes warnings } } }");
   return items.find(({ subjectId }) => subjectId === id);
+}
+
+async function warningsInHistory(reader, id) {
+  const { rounds } = await reader.send("query ($id: Id!) { approvalHistory(subjectId: $id) { rounds { warnings } } }", {
+    id,
+  });
+  return rounds[0].warnings;
 }
 
 function reasonsOf(approver, id) {
@@ -37,6 +44,34 @@ test("a teammate who books the same days afterwards is a warning", async ({
 
   expect((await lineOf(manager, id)).warnings).toBe(1);
   expect(await reasonsOf(manager, id)).toEqual({ clashes: [{ name: "Carlo Colleague" }], trips: [] });
+});
+
+test("the requester is not warned of a teammate's waiting request", async ({ company: { employee, colleague } }) => {
+  await aLeaveRequest(colleague, FOUR_DAYS);
+
+  const id = await aLeaveRequest(employee, FOUR_DAYS);
+
+  expect(await warningsInHistory(employee, id)).toBe(0);
+});
+
+test("the requester is warned of a teammate's approved leave", async ({
+  company: { employee, colleague, manager },
+}) => {
+  await anApprovedLeave(colleague, manager, FOUR_DAYS);
+
+  const id = await aLeaveRequest(employee, FOUR_DAYS);
+
+  expect(await warningsInHistory(employee, id)).toBe(1);
+});
+
+test("an approver from outside the team is not warned of a teammate's waiting request", async ({ company }) => {
+  const { employee, colleague, otherManager, hr } = company;
+  await aLeaveRequest(colleague, FOUR_DAYS);
+  const id = await aLeaveRequest(employee, FOUR_DAYS);
+
+  await hr.send(REASSIGN_STEP, { stepId: await stepOf(hr, id), approverId: otherManager.id });
+
+  expect((await lineOf(otherManager, id)).warnings).toBe(0);
 });
 
 test("the warning goes when the teammate withdraws", async ({ company: { employee, colleague, manager } }) => {
