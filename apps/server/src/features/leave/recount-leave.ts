@@ -39,8 +39,7 @@ interface Recount {
 export async function recountLeave(context: OrganisationContext, memberIds: string[]): Promise<void> {
   const { db } = context;
   await lockMembers(db, memberIds);
-  const versions = await db.selectFrom("monthVersions").select("month").distinct().execute();
-  const closedMonths = versions.map(({ month }) => month);
+  const closedMonths = await loadClosedMonths(db);
   const changedIds = await recount(db, {
     memberIds,
     booked: await selectBookedLeave(db, memberIds).where(touchesOpenMonth(closedMonths)).execute(),
@@ -68,6 +67,22 @@ export async function recountDates(db: Db, memberIds: string[], dates: CalendarD
 /** Lets the person's other leave follow, once this leave has taken its time or given it up. */
 export async function recountAround(db: Db, leave: NewLeave): Promise<void> {
   await recountDates(db, [leave.memberId], [...datesOf(leave), ...leave.days.map(({ date }) => date)]);
+}
+
+/** For a category that has become sickness. The caller has locked the people who have leave in it. */
+export async function yieldToWorkInOpenMonths(db: Db, categoryId: string): Promise<void> {
+  await db
+    .updateTable("leaveRequests")
+    .set({ yieldsToWork: true })
+    .where("categoryId", "=", categoryId)
+    .where("shutdownId", "is", null)
+    .where(touchesOpenMonth(await loadClosedMonths(db)))
+    .execute();
+}
+
+async function loadClosedMonths(db: Db): Promise<CalendarMonth[]> {
+  const versions = await db.selectFrom("monthVersions").select("month").distinct().execute();
+  return versions.map(({ month }) => month);
 }
 
 function touchesOpenMonth(closedMonths: CalendarMonth[]): RawBuilder<boolean> {

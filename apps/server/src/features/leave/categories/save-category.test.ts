@@ -1,9 +1,11 @@
 import { refusalOf } from "@hr/testing/api-user";
+import { dayOf } from "@hr/testing/attendance";
 import { importFile } from "@hr/testing/imports";
-import { absenceCategoryId, aLeaveRequest, daysLeft, leaveOf } from "@hr/testing/leave";
+import { absenceCategoryId, aLeaveRequest, anApprovedLeave, aSickNote, daysLeft, leaveOf } from "@hr/testing/leave";
 import { changeStandardRules } from "@hr/testing/schedules";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
+import { aWorkDay } from "../../../../test/payroll-month.ts";
 
 function saveCategory(hr, category) {
   const input = { name: "Ferie", policy: { allowance: 26 }, ...category };
@@ -81,6 +83,25 @@ test("in a six-day leave week, booked leave is recounted once its category keeps
   await changeFerie(hr, { deducts: true });
 
   expect(await leaveOf(employee)).toMatchObject([{ counted: 6 }]);
+});
+
+test("booked leave yields to clocked time once its category is sickness", async ({ server, company }) => {
+  const { hr, employee, manager } = company;
+  await anApprovedLeave(employee, manager, { start: "2027-03-08" });
+  await aWorkDay(server, employee, "2027-03-08", ["09:00", "11:00"]);
+
+  await changeFerie(hr, { kind: "sickness" });
+
+  expect(await dayOf(employee, "2027-03-08")).toMatchObject({ overtimeMinutes: 0, leave: [{ minutes: 360 }] });
+});
+
+test("a category with sickness in it stays sickness", async ({ company: { hr, employee } }) => {
+  await aSickNote(employee);
+  const id = await absenceCategoryId(hr, "malattia");
+
+  const refusal = await refusalOf(saveCategory(hr, { id, name: "Malattia", kind: "paid" }));
+
+  expect(refusal.code).toBe("SICKNESS_CATEGORY_IN_USE");
 });
 
 test("an archived category cannot be asked for", async ({ company: { hr, employee } }) => {

@@ -9,7 +9,7 @@ import type { Db } from "../../../database/database.ts";
 import { jsonb, refuseBreachOf } from "../../../database/sql.ts";
 import { auditSetting, type AuditValue } from "../../organisation/audit/audit.ts";
 import { nameToSave } from "../../organisation/category-name.ts";
-import { recountLeave } from "../recount-leave.ts";
+import { recountLeave, yieldToWorkInOpenMonths } from "../recount-leave.ts";
 import { selectCategories } from "./category-queries.ts";
 
 // Categories are always listed whole.
@@ -54,6 +54,7 @@ export async function saveAbsenceCategory(context: MemberContext, input: Absence
   const former = before && { ...before, policy: policyIn(before.policies, year) };
   const current = { ...row, policy };
   if (former && countsDifferently(former, current)) await recountLeave(context, userIds);
+  if (former && former.kind !== "sickness" && current.kind === "sickness") await yieldToWorkInOpenMonths(db, saved.id);
   await auditCategory(context, former, current);
   return saved.id;
 }
