@@ -1,11 +1,13 @@
 import { refusalOf } from "@hr/testing/api-user";
 import { noticesOf } from "@hr/testing/notifications";
-import { DOWNLOAD_DOCUMENT, SHARE_RUN_TOTALS } from "@hr/testing/payroll";
+import { DELETE_DOCUMENT, DOWNLOAD_DOCUMENT, SHARE_RUN_TOTALS } from "@hr/testing/payroll";
 import { changePerson } from "@hr/testing/people";
 import { anOpenRun, approvedExpenses, aRun, CANCEL_RUN, savePayer } from "@hr/testing/reimbursements";
 import { readSheet } from "read-excel-file/node";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
+
+const CANCELLED = "Acme has cancelled payment run 1. If you have its totals, leave them out of the payslips.";
 
 async function aSharedRun(company) {
   const { hr, employee } = company;
@@ -60,5 +62,22 @@ test("the consultant is told that a shared run was cancelled", async ({ company 
   await company.hr.send(CANCEL_RUN, { id });
 
   const texts = (await noticesOf(company.consultant)).map(({ text }) => text);
-  expect(texts).toContain("Acme has cancelled payment run 1. Leave its totals out of the payslips.");
+  expect(texts).toContain(CANCELLED);
+});
+
+test("the consultant is told of a cancelled run whose totals were deleted", async ({ company }) => {
+  const { id, documentId } = await aSharedRun(company);
+  await company.hr.send(DELETE_DOCUMENT, { id: documentId });
+
+  await company.hr.send(CANCEL_RUN, { id });
+
+  expect((await noticesOf(company.consultant)).map(({ text }) => text)).toContain(CANCELLED);
+});
+
+test("the consultant is not told that a bank run was cancelled", async ({ company }) => {
+  const id = await anOpenRun(company);
+
+  await company.hr.send(CANCEL_RUN, { id });
+
+  expect((await noticesOf(company.consultant)).map(({ text }) => text)).not.toContain(CANCELLED);
 });

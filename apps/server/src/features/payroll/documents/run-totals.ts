@@ -65,20 +65,24 @@ async function shareStoredTotals(
   return file.id;
 }
 
-/** A cancelled run's lines are due again, so payroll must not pay them too. */
+/**
+ * A cancelled run's lines are due again, so payroll must not pay them too. The consultant may have its totals
+ * even with no document: HR can delete that, or send the file by hand.
+ */
 export async function withdrawRunTotals(context: MemberContext, runId: string): Promise<void> {
-  const stored = await findTotals(context.db, runId);
-  if (!stored) return;
+  const { number, route } = await loadRun(context, runId);
+  if (route !== "payroll") return;
 
   const { name } = context.organisation;
-  const { number } = await loadRun(context, runId);
   await notifyHolders(context, "payroll.receive", {
     topic: "changes",
     text: {
-      en: `${name} has cancelled payment run ${number}. Leave its totals out of the payslips.`,
-      it: `${name} ha annullato la distinta ${number}. Non inserire i suoi totali nelle buste paga.`,
+      en: `${name} has cancelled payment run ${number}. If you have its totals, leave them out of the payslips.`,
+      it: `${name} ha annullato la distinta ${number}. Se ne hai ricevuto i totali, non inserirli nelle buste paga.`,
     },
     path: "/documents",
   });
-  await eraseDocument(context, stored);
+
+  const stored = await findTotals(context.db, runId);
+  if (stored) await eraseDocument(context, stored);
 }
