@@ -4,8 +4,8 @@ export const useTripsText = defineText("trips", {
   request: { en: "Request a trip", it: "Richiedi una trasferta" },
   empty: { en: "No trips yet", it: "Ancora nessuna trasferta" },
   emptyHint: {
-    en: "Once approved, a trip keeps its hours, expenses and allowances in one place.",
-    it: "Una volta approvata, la trasferta raccoglie ore, spese e diarie.",
+    en: "Once approved, a trip keeps its expenses and allowances in one place.",
+    it: "Una volta approvata, la trasferta raccoglie spese e diarie.",
   },
 
   requested: { en: "Submitted", it: "Inviata" },

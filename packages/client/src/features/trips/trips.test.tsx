@@ -41,6 +41,16 @@ test("a company that books nothing to projects is asked for none", async () => {
   expect(screen.queryByText(/Project|Customer/)).toBeNull();
 });
 
+test("a trip has no hours in a company without timesheets", async () => {
+  const company = await server.aCompany();
+  await company.hr.send("mutation { chooseAreas(areas: [expenses, trips]) }");
+
+  await openApp(company.employee, `/trips/${await anApprovedTrip(company)}`);
+
+  await screen.findByText("Spent");
+  expect(screen.queryByText(/hours/i)).toBeNull();
+});
+
 test("a rejected request is edited and sent again", async () => {
   const { employee, manager } = await server.aCompany();
   const id = await aTripRequest(employee);

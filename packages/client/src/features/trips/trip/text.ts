@@ -14,8 +14,8 @@ export const useTripText = defineText("trip", {
   close: { en: "Close trip", it: "Chiudi trasferta" },
   closeNow: { en: "Close it", it: "Conferma chiusura" },
   closeHint: {
-    en: "A closed trip takes no more hours or expenses. A manager can reopen it.",
-    it: "Una trasferta chiusa non accetta altre ore o spese. Un responsabile può riaprirla.",
+    en: "Nothing can be added to a closed trip. A manager can reopen it.",
+    it: "A una trasferta chiusa non si può aggiungere altro. Un responsabile può riaprirla.",
   },
   lastDayHint: {
     en: "If the trip ended early, choose the day of the return. If it ran longer, ask for more days first.",

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useArea } from "../../../session/use-access.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
@@ -29,8 +30,10 @@ function Records({ trip, statement }: { trip: Trip; statement: TripStatement }):
   const format = useFormat();
   const navigator = useNavigator();
   const isOwn = useWorkplace().member.id === trip.memberId;
+  const usesTimesheets = useArea("timesheets");
   const mayAdd = isOwn && isOpenTrip(trip.status);
   const hasAllowances = (mayAdd ? statement.allowanceDays : statement.claimedAllowanceDays) > 0;
+  const hasHours = statement.workMinutes + statement.travelMinutes > 0;
   const hasMoney = statement.expenseCount > 0 || statement.paidAdvance > 0;
   const nearestDay = trip.status === "in_progress" ? daysSoFar(trip, trip.today).end : trip.start;
   if (!isOpenTrip(trip.status) && trip.status !== "closed" && !hasMoney) return null;
@@ -49,17 +52,19 @@ function Records({ trip, statement }: { trip: Trip; statement: TripStatement }):
         </Section>
       )}
       <TripExpenses tripId={trip.id} count={statement.expenseCount} />
-      <Section title={t("hours")}>
-        <Row title={t("workHours")} value={format.duration(statement.workMinutes)} />
-        <Row title={t("travelHours")} value={format.duration(statement.travelMinutes)} />
-        {mayAdd && (
-          <Row
-            icon={Plus}
-            title={t("addHours")}
-            onPress={() => navigator.open("timeEntry", { tripId: trip.id, date: nearestDay })}
-          />
-        )}
-      </Section>
+      {(usesTimesheets || hasHours) && (
+        <Section title={t("hours")}>
+          <Row title={t("workHours")} value={format.duration(statement.workMinutes)} />
+          <Row title={t("travelHours")} value={format.duration(statement.travelMinutes)} />
+          {usesTimesheets && mayAdd && (
+            <Row
+              icon={Plus}
+              title={t("addHours")}
+              onPress={() => navigator.open("timeEntry", { tripId: trip.id, date: nearestDay })}
+            />
+          )}
+        </Section>
+      )}
       {hasMoney && <Statement statement={statement} />}
     </>
   );
