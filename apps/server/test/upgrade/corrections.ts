@@ -33,6 +33,14 @@ export const CORRECTIONS = [
     correct: () => 2_00,
   },
   {
+    changelog: "`teamAttendance` and `teamPresence` list people by surname.",
+    appliesTo: ["everyone's totals for March"],
+    correct({ items }) {
+      const surnameOf = ({ name }) => name.split(" ")[1];
+      items.sort((a, b) => surnameOf(a).localeCompare(surnameOf(b)));
+    },
+  },
+  {
     changelog: "The month's CSV file and workbook end with columns for the codice fiscale and the certificate number",
     appliesTo: ["the CSV file of March, version 1"],
     correct(file) {
