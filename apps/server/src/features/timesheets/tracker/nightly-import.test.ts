@@ -1,6 +1,7 @@
 import { importFile } from "@hr/testing/imports";
+import { startLoopbackTracker } from "@hr/testing/loopback-tracker";
 import { noticesOf } from "@hr/testing/notifications";
-import { aSubmittedWeek, aTimeEntry, timesheetOf } from "@hr/testing/timesheets";
+import { aSubmittedWeek, aTimeEntry, connectTracker, timesheetOf } from "@hr/testing/timesheets";
 import { aTracker, importWeek, summaryOf } from "@hr/testing/tracker";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
@@ -74,6 +75,44 @@ test("keeps removed hours that the person has imported again", async ({ server, 
   expect(await summaryOf(company.employee)).toEqual({ hours: 2, lines: 2 });
 });
 
+const LAST_FRIDAY = "2027-02-26T09:00:00+01:00";
+const THIS_MONDAY = "2027-03-01T09:00:00+01:00";
+
+test.for([
+  [LAST_FRIDAY, THIS_MONDAY],
+  [THIS_MONDAY, LAST_FRIDAY],
+])("an hour that is moved from %s to %s counts once", async ([from, to], { server, company }) => {
+  const tracker = await aTracker({ server, company }, [{ start: from }], { nightly: true });
+  await runNight({ server, company });
+  tracker.entries[0].start = to;
+
+  await runNight({ server, company });
+
+  const weeks = [await timesheetOf(company.employee, "2027-02-22"), await timesheetOf(company.employee)];
+  expect(weeks.flatMap(({ entries }) => entries)).toMatchObject([{ date: to.slice(0, 10) }]);
+});
+
+test("keeps the hours of someone whom the tracker no longer shows", async ({ server, company }) => {
+  const tracker = await aTracker({ server, company }, [{}], { nightly: true });
+  await runNight({ server, company });
+  tracker.entries = [{ email: company.colleague.email }];
+
+  await runNight({ server, company });
+
+  expect(await summaryOf(company.employee)).toEqual({ hours: 1, lines: 1 });
+});
+
+test("keeps last week's hours after a move to another tracker", async ({ server, company }) => {
+  await aTracker({ server, company }, [{ start: LAST_FRIDAY }], { nightly: true });
+  await runNight({ server, company });
+  const other = await startLoopbackTracker([{ email: company.employee.email, start: THIS_MONDAY }]);
+  await connectTracker(company.hr, { ...other.connection("kimai"), nightly: true });
+
+  await runNight({ server, company });
+
+  expect(await summaryOf(company.employee, "2027-02-22")).toEqual({ hours: 1, lines: 1 });
+});
+
 test("does nothing unless HR has switched it on", async ({ server, company }) => {
   const tracker = await aTracker({ server, company }, [{}]);
 
@@ -97,6 +136,14 @@ test("imports no part of a week that has an unknown project", async ({ server, c
   await runNight({ server, company });
 
   expect(await summaryOf(company.employee)).toEqual({ hours: 0, lines: 0 });
+});
+
+test("an unknown project holds back only its own week", async ({ server, company }) => {
+  await aTracker({ server, company }, [{ start: LAST_FRIDAY, project: "Zeus" }, {}], { nightly: true });
+
+  await runNight({ server, company });
+
+  expect(await summaryOf(company.employee)).toEqual({ hours: 1, lines: 1 });
 });
 
 test("tells HR once when it fails", async ({ server, company }) => {

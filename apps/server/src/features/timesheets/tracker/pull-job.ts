@@ -2,7 +2,7 @@ import { weekOf } from "@hr/rules/calendar/dates";
 import { addMinutes, minutesBetween } from "@hr/rules/calendar/instants";
 import type { Translated } from "@hr/rules/language";
 import { Refusal } from "@hr/rules/refusals/refusal";
-import { matchNames, type Matching } from "@hr/rules/timesheets/match-names";
+import { matchNames } from "@hr/rules/timesheets/match-names";
 import { trackedKey, type TrackedTime } from "@hr/rules/timesheets/tracked-time";
 import { z } from "zod";
 import { inOrganisation, type OrganisationContext } from "../../../context/context.ts";
@@ -30,8 +30,8 @@ export const pullJob = defineJob({
 
     try {
       const times = await readWeek(job, pull);
-      const names = await inOrganisation(runtime, orgId, (context) => storeTimes(context, pull, times));
-      if (pull.nightly) await fillOpenWeeks(job, weekOf(pull.weekStart), names);
+      await inOrganisation(runtime, orgId, (context) => storeTimes(context, pull, times));
+      if (pull.nightly) await fillOpenWeeks(job);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       await inOrganisation(runtime, orgId, (context) => storeFailure(context, pull, error));
@@ -55,7 +55,7 @@ async function readWeek({ runtime, orgId }: JobContext, { weekStart }: PullPaylo
   return pages.flat();
 }
 
-async function storeTimes(context: OrganisationContext, { id }: PullPayload, times: TrackedTime[]): Promise<Matching> {
+async function storeTimes(context: OrganisationContext, { id }: PullPayload, times: TrackedTime[]): Promise<void> {
   const { db, organisation } = context;
   const stillWanted = await db
     .updateTable("trackerPulls")
@@ -73,7 +73,6 @@ async function storeTimes(context: OrganisationContext, { id }: PullPayload, tim
   const newNames = await noteUnknownNames(db, names);
   if (newNames > 0) await tellHr(context, NAMES_TO_MATCH);
   await announceChange(db, [organisation.id]);
-  return names;
 }
 
 async function storeFailure(

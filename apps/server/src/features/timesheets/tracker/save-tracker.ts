@@ -1,3 +1,5 @@
+import { addDays, weekOf } from "@hr/rules/calendar/dates";
+import { dateInZone } from "@hr/rules/calendar/zones";
 import { TRACKER_NAMES, type TrackerInput } from "@hr/rules/timesheets/tracker";
 import type { MemberContext } from "../../../context/context.ts";
 import { requirePermission } from "../../../context/permissions.ts";
@@ -32,6 +34,8 @@ export async function saveTracker(context: MemberContext, input: TrackerInput): 
     .values(tracker)
     .onConflict((conflict) => conflict.column("orgId").doUpdateSet(tracker))
     .execute();
+  const isSameSource = before?.service === service && before.address === address && before.workspace === workspace;
+  if (!isSameSource) await forgetOriginOfRecentHours(context);
   await pullRecentWeeks(context, member.id);
 
   const name = TRACKER_NAMES[service];
@@ -41,4 +45,15 @@ export async function saveTracker(context: MemberContext, input: TrackerInput): 
     changes: changesOf(LABELS, before ?? null, tracker),
   });
   return true;
+}
+
+/** The new tracker does not have the earlier one's hours. The nightly import must not take them for deleted. */
+async function forgetOriginOfRecentHours({ db, now, organisation }: MemberContext): Promise<void> {
+  const thisWeek = weekOf(dateInZone(now, organisation.timeZone)).start;
+  await db
+    .updateTable("timeEntries")
+    .set({ importedFrom: null })
+    .where("importedFrom", "=", "tracker")
+    .where("date", ">=", addDays(thisWeek, -7))
+    .execute();
 }
