@@ -3723,7 +3723,14 @@ type Mutation {
   resendMail(email: String!, id: Id!): Boolean!
   resubmitTrip(id: Id!, input: TripInput!): Id!
   returnWeek(id: Id!, reason: String!): Id!
-  reviewRechargeLines(expenseIds: [Id!]!): Int!
+  reviewRechargeLines(
+    expenseIds: [Id!]!
+
+    """
+    The `revision` of each line as the caller saw it, in the same order. Any other is refused.
+    """
+    revisions: [Id!]
+  ): Int!
   revokeApiKey(id: Id!): Id!
   revokeCalendarFeed: Boolean!
   revokeKiosk(id: Id!): Boolean!
@@ -5524,6 +5531,9 @@ type RechargeLine {
   memberName: String!
   projectName: String!
   reviewerName: String
+
+  """Of the expense. Null once it is billed or deleted."""
+  revision: Id
 
   """Above zero, the amount is a difference from what was billed before."""
   timesBilled: Int!

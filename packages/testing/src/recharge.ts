@@ -9,7 +9,8 @@ export const UNDO_STATEMENT = `mutation ($id: Id!, $reason: String! = "Wrong cus
 export const CORRECT_REFERENCE = `mutation ($id: Id!, $invoiceReference: String! = "0043/A") {
   correctInvoiceReference(id: $id, invoiceReference: $invoiceReference)
 }`;
-export const REVIEW_LINES = "mutation ($expenseIds: [Id!]!) { reviewRechargeLines(expenseIds: $expenseIds) }";
+export const REVIEW_LINES =
+  "mutation ($expenseIds: [Id!]!, $revisions: [Id!]) { reviewRechargeLines(expenseIds: $expenseIds, revisions: $revisions) }";
 export const EXPORT_DRAFT =
   "mutation ($scope: RechargeScope!, $format: RechargeFormat! = pdf) { exportDraftStatement(scope: $scope, format: $format) }";
 export const EXPORT_BILLED =

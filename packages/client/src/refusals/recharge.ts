@@ -6,6 +6,10 @@ export const rechargeRefusals: Record<RechargeRefusal, Translated> = {
     en: "Nothing is left to bill in this period. Look under Billed: someone may just have done it.",
     it: "In questo periodo non resta nulla da fatturare. Guarda in Fatturati: forse qualcuno l'ha appena fatto.",
   },
+  RECHARGE_LINE_CHANGED: {
+    en: "An expense has changed meanwhile. Check the lines, then try again.",
+    it: "Nel frattempo una spesa è cambiata. Controlla le righe, poi riprova.",
+  },
   STATEMENT_CHANGED: {
     en: "The total or the hours have changed meanwhile. Check them against the invoice, then try again.",
     it: "Nel frattempo il totale o le ore sono cambiati. Confrontali con la fattura, poi riprova.",

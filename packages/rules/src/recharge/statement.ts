@@ -11,7 +11,11 @@ export type StatementFormat = (typeof STATEMENT_FORMATS)[number];
 export const statementScope = z.object({ customerId: idField, start: dateField, end: dateField });
 export type StatementScope = z.output<typeof statementScope>;
 
-export const reviewInput = z.object({ expenseIds: z.array(idField).min(1).max(5000) });
+export const reviewInput = z.object({
+  expenseIds: z.array(idField).min(1).max(5000),
+  revisions: z.array(idField).max(5000).nullish(),
+});
+export type ReviewInput = z.output<typeof reviewInput>;
 
 export const referenceInput = z.object({ invoiceReference: requiredText(60) });
 

@@ -36,7 +36,10 @@ export async function billStatement(
     .values({ ...price, customerId, startDate: start, endDate: end, invoiceReference, billedAt: now })
     .returning("id")
     .executeTakeFirstOrThrow();
-  const rows = lines.map(({ memberName: _member, reviewerName: _reviewer, ...line }) => ({ ...line, statementId: id }));
+  const rows = lines.map(({ memberName: _member, revision: _revision, reviewerName: _reviewer, ...line }) => ({
+    ...line,
+    statementId: id,
+  }));
   for (const batch of batchesOf(rows)) await db.insertInto("billedLines").values(batch).execute();
 
   const hours = days.map((day) => ({ ...day, customerId, statementId: id }));

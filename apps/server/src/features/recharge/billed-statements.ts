@@ -69,7 +69,7 @@ export async function loadBilledStatement(context: MemberContext, id: string): P
     .selectFrom("billedLines")
     .innerJoin("members", "members.id", "billedLines.memberId")
     .selectAll("billedLines")
-    .select(["members.name as memberName", sql.lit(null).as("reviewerName")])
+    .select(["members.name as memberName", sql.lit(null).as("revision"), sql.lit(null).as("reviewerName")])
     .where("statementId", "=", id)
     .orderBy("date")
     .orderBy("expenseId")

@@ -101,9 +101,15 @@ builder.queryFields((t) => ({
 
 builder.mutationFields((t) => ({
   reviewRechargeLines: t.int({
-    args: { expenseIds: t.arg({ type: ["Id"] }) },
-    resolve: (_, args, request) =>
-      asMember(request, (context) => reviewLines(context, parseInput(reviewInput, args).expenseIds)),
+    args: {
+      expenseIds: t.arg({ type: ["Id"] }),
+      revisions: t.arg({
+        type: ["Id"],
+        required: false,
+        description: "The `revision` of each line as the caller saw it, in the same order. Any other is refused.",
+      }),
+    },
+    resolve: (_, args, request) => asMember(request, (context) => reviewLines(context, parseInput(reviewInput, args))),
   }),
   billStatement: t.field({
     type: "Id",

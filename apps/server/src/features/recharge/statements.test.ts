@@ -96,6 +96,25 @@ test("a review lasts until the expense is amended", async ({ company }) => {
   ]);
 });
 
+test("a review from a screen that does not show the amendment is refused", async ({ company }) => {
+  const { scope, expenses } = await rechargedToGlobex(company, TAXI);
+  const [{ expenseId, revision }] = await draftLines(company.manager, scope, "expenseId revision");
+  await amend(company.hr, expenses[0], { amount: 30_00 });
+
+  const review = company.manager.send(REVIEW_LINES, { expenseIds: [expenseId], revisions: [revision] });
+
+  expect((await refusalOf(review)).code).toBe("RECHARGE_LINE_CHANGED");
+});
+
+test("a line is reviewed at the revision that the statement shows", async ({ company }) => {
+  const { scope } = await rechargedToGlobex(company, TAXI);
+  const [{ expenseId, revision }] = await draftLines(company.manager, scope, "expenseId revision");
+
+  await company.manager.send(REVIEW_LINES, { expenseIds: [expenseId], revisions: [revision] });
+
+  expect(await draftLines(company.hr, scope, "reviewerName")).toEqual([{ reviewerName: "Mara Manager" }]);
+});
+
 test("a manager cannot review their own expense", async ({ company: { manager } }) => {
   const { id } = await anExpense(manager);
 

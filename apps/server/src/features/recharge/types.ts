@@ -89,6 +89,11 @@ export const StatementLineType = builder.simpleObject("RechargeLine", {
     projectName: t.string(),
     amount: t.field({ type: "MinorUnits" }),
     timesBilled: t.int({ description: "Above zero, the amount is a difference from what was billed before." }),
+    revision: t.field({
+      type: "Id",
+      nullable: true,
+      description: "Of the expense. Null once it is billed or deleted.",
+    }),
     reviewerName: t.string({ nullable: true }),
   }),
 });

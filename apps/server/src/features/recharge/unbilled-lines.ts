@@ -31,6 +31,7 @@ interface Wording {
 
 export interface StatementLine extends Unbilled, Wording {
   memberName: string;
+  revision: string | null;
   reviewerName: string | null;
 }
 
@@ -122,6 +123,7 @@ export async function loadUnbilledLines(context: MemberContext, scope: Statement
     .innerJoin("members", "members.id", "line.memberId")
     .selectAll("line")
     .select(["members.name as memberName", reviewerName.as("reviewerName")])
+    .select(sql<string | null>`(select revision from expenses where id = line.expense_id)`.as("revision"))
     .where("customerId", "=", scope.customerId)
     .where((eb) => eb.or([eb.between("date", scope.start, scope.end), IS_CARRIED_OVER]))
     .orderBy("date")

@@ -63,8 +63,10 @@ export default function DraftScreen({ customerId, start, end }: StatementScope):
     if (!statement || !lines.data) return null;
     if (lines.data.length === 0 && statement.hours.length === 0) return null;
     if (can(member, "recharge.bill")) return <BillButton scope={scope} statement={statement} />;
-    const unreviewed = lines.data.filter((line) => line.reviewerName === null && line.memberId !== member.id);
-    return unreviewed.length > 0 && <ReviewButton expenseIds={unreviewed.map(({ expenseId }) => expenseId)} />;
+    const unreviewed = lines.data.flatMap(({ expenseId, memberId, revision, reviewerName }) =>
+      revision !== null && reviewerName === null && memberId !== member.id ? { expenseId, revision } : [],
+    );
+    return unreviewed.length > 0 && <ReviewButton lines={unreviewed} />;
   }
 
   return (

@@ -6,17 +6,19 @@ import { Actions } from "../../ui/layout/screen.tsx";
 import { useRechargeText } from "./text.ts";
 
 const REVIEW_LINES = graphql(`
-  mutation ReviewRechargeLines($expenseIds: [Id!]!) {
-    reviewRechargeLines(expenseIds: $expenseIds)
+  mutation ReviewRechargeLines($expenseIds: [Id!]!, $revisions: [Id!]) {
+    reviewRechargeLines(expenseIds: $expenseIds, revisions: $revisions)
   }
 `);
 
-export function ReviewButton({ expenseIds }: { expenseIds: string[] }): ReactNode {
+export function ReviewButton({ lines }: { lines: { expenseId: string; revision: string }[] }): ReactNode {
   const t = useRechargeText();
   const review = useApiMutation(REVIEW_LINES);
+  const expenseIds = lines.map(({ expenseId }) => expenseId);
+  const revisions = lines.map(({ revision }) => revision);
   return (
     <Actions>
-      <Button label={t("review", { count: expenseIds.length })} onPress={() => review({ expenseIds })} />
+      <Button label={t("review", { count: lines.length })} onPress={() => review({ expenseIds, revisions })} />
     </Actions>
   );
 }

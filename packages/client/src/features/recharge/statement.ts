@@ -38,6 +38,7 @@ export const LINE_PAGE = graphql(`
       projectName
       amount
       timesBilled
+      revision
       reviewerName
     }
     nextOffset
