@@ -17,7 +17,7 @@ export const organisationRefusals: Record<OrganisationRefusal, Translated> = {
     it: "Questo file non può fare da logo. Scegli un'immagine PNG, JPEG o WebP fino a {{limit}} megapixel.",
   },
   CURRENCY_LOCKED: {
-    en: "The currency cannot change once there are expenses or hourly rates.",
-    it: "La valuta non si può cambiare dopo la prima spesa o tariffa oraria.",
+    en: "The currency cannot change once there are expenses, trips, budgets, limits or rates in it.",
+    it: "La valuta non si può cambiare se ci sono già spese, trasferte, budget, limiti o tariffe.",
   },
 };

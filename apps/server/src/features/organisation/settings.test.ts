@@ -1,21 +1,38 @@
 import { refusalOf } from "@hr/testing/api-user";
-import { SET_FALLBACK } from "@hr/testing/approvals";
-import { anExpense } from "@hr/testing/expenses";
+import { aWorkflow, SET_FALLBACK } from "@hr/testing/approvals";
+import { aCharge } from "@hr/testing/cards";
+import { aCurrencyRate, aMileageRate, anExpense, aPolicy } from "@hr/testing/expenses";
 import { aLeaveRequest, leaveOf } from "@hr/testing/leave";
 import { aProject, aSite, changeOrganisation, settingsOf } from "@hr/testing/organisation";
+import { anAllowanceRate, aTripRequest } from "@hr/testing/trips";
 import { expect } from "vitest";
 import { test } from "../../../test/fixtures.ts";
 
-test("the currency can change before the first expense", async ({ company: { hr } }) => {
+test("the currency can change before the first amount", async ({ company: { hr } }) => {
+  await aProject(hr);
+
   await changeOrganisation(hr, { currency: "CHF" });
 
   expect(await settingsOf(hr)).toMatchObject({ currency: "CHF" });
 });
 
-test("the currency locks at the first expense", async ({ company: { hr, employee } }) => {
-  await anExpense(employee);
+const SAVE_LIMIT = `mutation { saveTaxFreeLimit(input: { validFrom: "2027-01-01", home: 5000, abroad: 9000 }) }`;
 
-  const refusal = await refusalOf(changeOrganisation(hr, { currency: "CHF" }));
+test.for([
+  ["expense", ({ employee }) => anExpense(employee)],
+  ["card charge", (company) => aCharge(company)],
+  ["trip", ({ employee }) => aTripRequest(employee)],
+  ["project budget", ({ hr }) => aProject(hr, { budgetAmount: 5000_00 })],
+  ["policy", ({ hr }) => aPolicy(hr, { itemLimit: 50_00 })],
+  ["mileage rate", ({ hr }) => aMileageRate(hr)],
+  ["exchange rate", ({ hr }) => aCurrencyRate(hr)],
+  ["allowance rate", ({ hr }) => anAllowanceRate(hr)],
+  ["tax-free limit", ({ hr }) => hr.send(SAVE_LIMIT)],
+  ["approval threshold", ({ hr }) => aWorkflow(hr, "expense", [{ kind: "hr", amountOver: 500_00 }])],
+])("the currency locks at the first %s", async ([, enter], { company }) => {
+  await enter(company);
+
+  const refusal = await refusalOf(changeOrganisation(company.hr, { currency: "CHF" }));
 
   expect(refusal).toMatchObject({ code: "CURRENCY_LOCKED", field: "currency" });
 });

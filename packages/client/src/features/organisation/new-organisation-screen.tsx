@@ -76,7 +76,7 @@ function NewOrganisationForm({ regions }: { regions: Regions }): ReactNode {
   ];
 
   function changePlace(field: "country" | "timeZone", value: string): void {
-    // The currency locks at the first expense, so the device's must not slip through for another country.
+    // The currency locks at the first amount, so the device's must not slip through for another country.
     if (field === "country" && value !== form.values.country) form.set("currency", "");
     form.set(field, value);
   }

@@ -17,12 +17,12 @@ export const useOrganisationText = defineText("organisation", {
   timeZone: { en: "Time zone", it: "Fuso orario" },
   currency: { en: "Accounting currency", it: "Valuta contabile" },
   currencyHint: {
-    en: "It can change only until the first expense or hourly rate.",
-    it: "Si può cambiare solo fino alla prima spesa o tariffa oraria.",
+    en: "It can change only until the first expense, trip, budget, limit or rate.",
+    it: "Si può cambiare solo fino al primo importo: spesa, trasferta, budget, limite o tariffa.",
   },
   currencyLocked: {
-    en: "Fixed, since there are expenses or hourly rates in it.",
-    it: "Non modificabile: ci sono già spese o tariffe orarie.",
+    en: "Fixed, since there are expenses, trips, budgets, limits or rates in it.",
+    it: "Non modificabile: ci sono già spese, trasferte, budget, limiti o tariffe.",
   },
   mealVouchers: { en: "Meal vouchers", it: "Buoni pasto" },
   mealVouchersHint: {
