@@ -98,6 +98,10 @@ export const leaveRefusals: Record<LeaveRefusal, Translated> = {
     en: "This fits several people. Write their e-mail address instead.",
     it: "Corrisponde a più persone. Scrivi invece l'indirizzo e-mail.",
   },
+  BOOKED_LEAVE_LENGTH_DIFFERS: {
+    en: "The dates give a different length. For part of a day, add the start and end time, or enter the leave by hand. To go by the dates, leave this column out under Columns.",
+    it: "Le date danno una durata diversa. Per una parte della giornata aggiungi Dalle e Alle, oppure inserisci l'assenza a mano. Per seguire le date, escludi questa colonna in Colonne.",
+  },
   OPENING_BALANCE_CATEGORY_UNKNOWN: {
     en: "No absence category fits this column. Leave it out under Columns.",
     it: "Nessuna causale corrisponde a questa colonna. Escludila in Colonne.",

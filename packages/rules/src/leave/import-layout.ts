@@ -1,5 +1,6 @@
 import { foldWord } from "../imports/cells.ts";
 import { EMAIL_HEADINGS, FULL_NAME_HEADINGS, PAYROLL_NUMBER_HEADINGS } from "../imports/headings.ts";
+import { STATUS_COLUMN } from "../imports/inactive-rows.ts";
 import { defineLayout, type ImportColumn } from "../imports/layout.ts";
 
 const OPENING_BALANCE = { en: "Opening balance", it: "Saldo iniziale" };
@@ -127,7 +128,7 @@ export const BOOKED_LEAVE_LAYOUT = defineLayout({
     {
       key: "end",
       heading: { en: "Last day", it: "Al" },
-      aliases: ["To", "End date", "End", "Data fine", "Fine", "Al giorno"],
+      aliases: ["To", "End date", "End", "Data fine", "Fine", "Al giorno", "Fino al", "Until"],
       kind: "date",
       hint: { en: "If it lasts more than one day", it: "Se dura più di un giorno" },
     },
@@ -143,6 +144,21 @@ export const BOOKED_LEAVE_LAYOUT = defineLayout({
       heading: { en: "Certificate number", it: "Numero del certificato" },
       aliases: ["Certificate", "Certificato", "Protocollo", "N. protocollo", "PUC"],
       hint: { en: "If the category needs one", it: "Se la causale lo richiede" },
+    },
+    STATUS_COLUMN,
+    {
+      key: "days",
+      heading: { en: "Days", it: "Giorni" },
+      aliases: ["Number of days", "Duration (days)", "N. giorni", "GG"],
+      kind: "number",
+      unlisted: true,
+    },
+    {
+      key: "hours",
+      heading: { en: "Hours", it: "Ore" },
+      aliases: ["Number of hours", "Duration (hours)", "N. ore"],
+      kind: "number",
+      unlisted: true,
     },
   ],
 });

@@ -21,6 +21,43 @@ test("a row with times is leave by the hour", async ({ company: { hr, employee }
   expect(await balancesOf(employee)).toEqual([26, 69.5, 0]);
 });
 
+function importRow({ hr, employee }, headings, cells) {
+  return importFile(hr, "importBookedLeave", `E-mail;Causale;${headings}\n${employee.email};${cells}`);
+}
+
+test.for([
+  ["ROL;15/03/2027 09:00;15/03/2027 11:00", [26, 70, 0]],
+  ["ROL;15/03/2027 00:00;15/03/2027 23:59", [26, 64, 0]],
+  ["FE;15/03/2027 08:00;15/03/2027 17:00", [25, 72, 0]],
+])("times in the dates count only for leave by the hour: %s", async ([cells, balances], { company }) => {
+  await importRow(company, "Dal;Al", cells);
+
+  expect(await balancesOf(company.employee)).toEqual(balances);
+});
+
+test.for([
+  ["ROL;15/03/2027;;2", "hours"],
+  ["FE;15/03/2027;0,5;", "days"],
+  ["FE;15/03/2027;0;4:00", "hours"],
+])("part of a day is not booked as a whole day: %s", async ([cells, column], { company }) => {
+  const { problems } = await importRow(company, "Data;Giorni;Ore", cells);
+
+  expect(problems).toMatchObject([{ column, code: "BOOKED_LEAVE_LENGTH_DIFFERS" }]);
+});
+
+test("an approved row whose length agrees with its dates is booked", async ({ company }) => {
+  await importRow(company, "Dal;Fino al;Giorni;Ore;Stato", "FE;15/03/2027;19/03/2027;5;40;Approvato");
+
+  expect(await daysLeft(company.employee)).toBe(21);
+});
+
+test("leave that the file calls rejected is left out", async ({ company }) => {
+  const { notes } = await importRow(company, "Dal;Stato", "FE;15/03/2027;Rifiutata");
+
+  expect(notes).toEqual(["Rows left out because their leave is not approved: 1."]);
+  expect(await leaveOf(company.employee)).toEqual([]);
+});
+
 test("the same file twice books its leave once", async ({ company: { hr, employee } }) => {
   await importLeave(hr, employee, "FE;15/03/2027;19/03/2027");
 

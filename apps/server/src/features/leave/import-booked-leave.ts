@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 import { withNeighbours } from "@hr/rules/calendar/dates";
 import { dateInZone } from "@hr/rules/calendar/zones";
 import { indexPeople } from "@hr/rules/imports/find-person";
-import type { Language } from "@hr/rules/language";
+import type { Language, Translated } from "@hr/rules/language";
 import { withRequested } from "@hr/rules/leave/account";
 import { totalOf } from "@hr/rules/leave/amounts";
-import { readBookedLeave, type BookedLeaveRow } from "@hr/rules/leave/booked-leave-row";
+import { checkStatedLength, isApproved, readBookedLeave, type BookedLeaveRow } from "@hr/rules/leave/booked-leave-row";
 import type { AbsenceCategory } from "@hr/rules/leave/category";
 import { CATEGORY_WORDS } from "@hr/rules/leave/category-words";
 import { checkCertificate, checkSpan } from "@hr/rules/leave/check-request";
@@ -33,6 +33,13 @@ const OWN_LEFT_OUT = {
   en: "Your own leave is left out, since nobody approves their own. Request it under Leave.",
   it: "Le tue assenze sono escluse, perché nessuno approva le proprie. Richiedile come al solito.",
 };
+
+function notApprovedNote(count: number): Translated {
+  return {
+    en: `Rows left out because their leave is not approved: ${count}.`,
+    it: `Righe escluse perché l'assenza non è approvata: ${count}.`,
+  };
+}
 
 interface ListedLeave {
   row: BookedLeaveRow;
@@ -67,7 +74,10 @@ async function plan(
   const added = planned.filter(({ isNew }) => isNew);
   return {
     items: planned.map((leave) => previewOf(leave, member.language)),
-    notes: ofOthers.length < listed.length ? [OWN_LEFT_OUT] : [],
+    notes: [
+      ...(ofOthers.length < listed.length ? [OWN_LEFT_OUT] : []),
+      ...(listed.length < rows.length ? [notApprovedNote(rows.length - listed.length)] : []),
+    ],
     apply: () => saveEnteredLeave(context, added),
   };
 }
@@ -84,14 +94,14 @@ async function readRows(
   function read(row: BookedLeaveRow): ListedLeave {
     const memberId = requirePerson(people, row.text("person")).id;
     const category = row.choice("category", categories);
-    const input = readBookedLeave(row, category.id);
+    const input = readBookedLeave(row, category);
     checkSpan(input, category, today);
     checkCertificate(input.certificate, category);
     return { row, memberId, category, input };
   }
 
   return rows.flatMap((row) => {
-    const result = orRefusal(() => read(row));
+    const result = orRefusal(() => (isApproved(row) ? read(row) : []));
     if (!(result instanceof Refusal)) return result;
     refuse(row, result);
     return [];
@@ -131,7 +141,7 @@ async function planRows(
       const charged = earlier.filter(({ categoryId }) => categoryId === category.id).flatMap(({ days }) => days);
       const booked = [...(stored.get(memberId) ?? []), ...earlier];
       const facts = { account: { ...account, ...withRequested(account, charged) }, today, calendar, booked };
-      const result = orRefusal(() => planRow(input, facts));
+      const result = orRefusal(() => planRow(row, input, facts));
       if (result instanceof Refusal) refuse(row, result);
       else planned.push(result);
     }
@@ -139,9 +149,11 @@ async function planRows(
   });
 }
 
-function planRow(input: LeaveInput, facts: LeaveFacts): PlannedLeave {
+function planRow(row: BookedLeaveRow, input: LeaveInput, facts: LeaveFacts): PlannedLeave {
   const { memberId, memberName, category } = facts.account;
   const same = facts.booked.find((leave) => leave.categoryId === category.id && isSameSpan(leave, input));
+  const { days } = same ?? countRequest(input, facts);
+  if (!same && !input.startTime) checkStatedLength(row, days, category.unit);
   return {
     ...input,
     id: randomUUID(),
@@ -152,7 +164,7 @@ function planRow(input: LeaveInput, facts: LeaveFacts): PlannedLeave {
     status: "approved",
     shutdownId: null,
     yieldsToWork: category.kind === "sickness",
-    days: (same ?? countRequest(input, facts)).days,
+    days,
     isNew: !same,
   };
 }

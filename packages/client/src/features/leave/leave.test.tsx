@@ -109,3 +109,14 @@ test("an employee corrects a certificate number", async () => {
 
   expect(await screen.findByText("Certificate number corrected by Emma Employee")).toBeOnTheScreen();
 });
+
+test("HR previews a file of booked leave", async () => {
+  const { hr, employee } = await server.aCompany();
+  const phone = await openApp(hr, "/leave/booked-leave");
+  const bytes = Buffer.from(`E-mail,Category,First day,Last day\n${employee.email},FE,${tuesday},${thursday}`);
+  phone.chosenFiles.push({ name: "leave.csv", mediaType: "text/csv", bytes });
+
+  await press("Choose a file");
+
+  expect(await screen.findByText(/Days: 3/)).toBeOnTheScreen();
+});
