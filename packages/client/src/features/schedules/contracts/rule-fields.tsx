@@ -13,7 +13,11 @@ interface Props {
   form: Form<ContractValues>;
 }
 
-export const SMART_WORKING_RULES = ["creditsSmartWorking", "lateSmartWorkingNeedsApproval"] as const;
+export const SMART_WORKING_RULES = [
+  "creditsSmartWorking",
+  "smartWorkingOnDaysOff",
+  "lateSmartWorkingNeedsApproval",
+] as const;
 const FULL_TIME = ["fullTimeWeekMinutes", "fullTimeDayMinutes"] as const;
 const LIMITS = ["dailyRestMinutes", "weeklyRestMinutes", "yearlyOvertimeMinutes", "averageWeekMinutes"] as const;
 
