@@ -2,7 +2,7 @@ import type { AttendanceDay } from "@hr/rules/attendance/attendance-day";
 import { attendanceDays, datesNeededFor } from "@hr/rules/attendance/attendance-days";
 import type { RequestedLeave } from "@hr/rules/attendance/attendance-facts";
 import type { ExtraTimeDecision } from "@hr/rules/attendance/extra-time";
-import { addDays, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
+import { addDays, datesOf, type CalendarDate, type Period } from "@hr/rules/calendar/dates";
 import { datesAt } from "@hr/rules/calendar/zones";
 import { termsAt } from "@hr/rules/people/terms";
 import { sql } from "kysely";
@@ -28,13 +28,30 @@ export async function loadAttendanceDays(
 }
 
 /** Takes the same number of queries for any number of people. */
-export async function loadAttendanceFacts(
+export function loadAttendanceFacts(
   context: OrganisationContext,
   memberIds: string[],
   period: Period,
 ): Promise<AttendanceFacts> {
+  return loadFacts(context, memberIds, period, datesNeededFor(period));
+}
+
+/** Enough for `dayFactsOf` on these days, but not for counting them, which needs their whole weeks. */
+export function loadFactsOfDays(
+  context: OrganisationContext,
+  memberIds: string[],
+  period: Period,
+): Promise<AttendanceFacts> {
+  return loadFacts(context, memberIds, period, { ...period, earlierDates: datesOf(period), weeks: [] });
+}
+
+async function loadFacts(
+  context: OrganisationContext,
+  memberIds: string[],
+  period: Period,
+  { earlierDates, weeks, ...needed }: ReturnType<typeof datesNeededFor>,
+): Promise<AttendanceFacts> {
   const { db, now } = context;
-  const { earlierDates, weeks, ...needed } = datesNeededFor(period);
   const { rules, formerRules } = await loadRulesSince(context, needed.start);
   const calendars = await loadWorkCalendars(db, memberIds, needed);
   const records = await loadRecords(db, memberIds, needed);

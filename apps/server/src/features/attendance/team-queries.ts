@@ -10,7 +10,7 @@ import { bySurname } from "../../database/orders.ts";
 import { containsWords } from "../../database/search.ts";
 import { anyOf } from "../../database/sql.ts";
 import { loadPage, type Page, type PageRequest } from "../../graphql/paging.ts";
-import { loadAttendanceDays, loadAttendanceFacts } from "./attendance-days.ts";
+import { loadAttendanceDays, loadFactsOfDays } from "./attendance-days.ts";
 import { personFacts } from "./attendance-facts.ts";
 import { selectVisibleEmployees, type Person } from "./visible-people.ts";
 
@@ -71,7 +71,7 @@ async function withWhereabouts(context: MemberContext, people: Person[]): Promis
   const { now } = context;
   // Every site's today is within a day of the date in UTC.
   const date = dateInZone(now, "UTC");
-  const facts = await loadAttendanceFacts(context, idsOf(people), { start: addDays(date, -2), end: addDays(date, 2) });
+  const facts = await loadFactsOfDays(context, idsOf(people), { start: addDays(date, -2), end: addDays(date, 2) });
 
   return people.map((person) => {
     const own = personFacts(facts, person.id);
