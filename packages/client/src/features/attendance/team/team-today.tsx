@@ -8,6 +8,7 @@ import { graphql } from "../../../api/graphql.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { usePagedQuery } from "../../../api/use-paged-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
+import { useWorkplace } from "../../../session/session-context.ts";
 import { Avatar } from "../../../ui/avatar.tsx";
 import { Badge } from "../../../ui/badge.tsx";
 import { Segments } from "../../../ui/fields/segments.tsx";
@@ -62,8 +63,10 @@ export function TeamToday({ views }: { views: ReactNode }): ReactNode {
   const polled = useIsFocused();
   const people = usePagedQuery(TEAM_PRESENCE, { presence, search }, { polled });
   const counts = useApiQuery(PRESENCE_COUNTS, {}, { polled }).data?.presenceCounts ?? [];
+  const { smartWorkingEnabled } = useWorkplace().flags;
+  const hiddenIfEmpty: Presence[] = smartWorkingEnabled ? ["exempt"] : ["exempt", "remote"];
   const filters = counts
-    .filter((count) => count.presence !== "exempt" || count.people > 0)
+    .filter((count) => count.people > 0 || !hiddenIfEmpty.includes(count.presence))
     .map((count) => ({ value: count.presence, label: t(count.presence), count: count.people }));
 
   const badge = (person: Person): ReactNode => <Badge tone={TONES[person.presence]} label={t(person.presence)} />;
