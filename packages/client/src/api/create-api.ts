@@ -10,6 +10,8 @@ import { graphql } from "./graphql.ts";
 import { Outage } from "./outage.ts";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+/** For an action that works through a whole company. */
+export const COMPANY_WIDE_TIMEOUT_MS = 60_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 const SESSION_CODES = new Set<RefusalCode>(["NOT_SIGNED_IN", "SESSION_LAPSED", "SESSION_REVOKED", "WRONG_MEMBER"]);
 

@@ -2,6 +2,7 @@ import { HOLIDAY_KINDS, holidayInput, type HolidayInput } from "@hr/rules/holida
 import { parseInput } from "@hr/rules/input/parse-input";
 import type { ResultOf } from "gql.tada";
 import type { ReactNode } from "react";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../api/create-api.ts";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { Editor } from "../../forms/editor.tsx";
@@ -64,8 +65,8 @@ function HolidayForm({ initial }: { initial: Values }): ReactNode {
   const common = useCommonText();
   const confirm = useConfirm();
   const navigator = useNavigator();
-  const saveHoliday = useApiMutation(SAVE_HOLIDAY);
-  const removeHoliday = useApiMutation(REMOVE_HOLIDAY);
+  const saveHoliday = useApiMutation(SAVE_HOLIDAY, COMPANY_WIDE_TIMEOUT_MS);
+  const removeHoliday = useApiMutation(REMOVE_HOLIDAY, COMPANY_WIDE_TIMEOUT_MS);
   const { id } = initial;
   const form = useEditForm({
     initial,

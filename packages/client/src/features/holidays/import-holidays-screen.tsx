@@ -1,6 +1,7 @@
 import { holidayImportInput } from "@hr/rules/holidays/inputs";
 import { parseInput } from "@hr/rules/input/parse-input";
 import type { ReactNode } from "react";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../api/create-api.ts";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../api/use-api-query.ts";
@@ -50,7 +51,7 @@ export default function ImportHolidaysScreen({ country }: { country?: string }):
 function ImportForm({ countries, country }: { countries: Option<string>[]; country: string }): ReactNode {
   const t = useHolidaysText();
   const navigator = useNavigator();
-  const importHolidays = useApiMutation(IMPORT_HOLIDAYS);
+  const importHolidays = useApiMutation(IMPORT_HOLIDAYS, COMPANY_WIDE_TIMEOUT_MS);
   const form = useForm<Values>({
     initial: { country, region: null, siteId: null },
     async save(values) {

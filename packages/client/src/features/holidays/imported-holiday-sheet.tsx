@@ -1,6 +1,7 @@
 import { holidayEditInput, type HolidayEditInput } from "@hr/rules/holidays/inputs";
 import { parseInput } from "@hr/rules/input/parse-input";
 import type { ReactNode } from "react";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../api/create-api.ts";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { FormSheet } from "../../forms/form-frames.tsx";
@@ -24,7 +25,7 @@ export function ImportedHolidaySheet({
 }): ReactNode {
   const t = useHolidaysText();
   const common = useCommonText();
-  const editHoliday = useApiMutation(EDIT_HOLIDAY);
+  const editHoliday = useApiMutation(EDIT_HOLIDAY, COMPANY_WIDE_TIMEOUT_MS);
 
   async function send(edit: HolidayEditInput, revision?: number): Promise<void> {
     await editHoliday({ input: parseInput(holidayEditInput, edit) }, revision);

@@ -2,6 +2,7 @@ import { parseInput } from "@hr/rules/input/parse-input";
 import { invoiceInput, type InvoiceInput, type StatementScope } from "@hr/rules/recharge/statement";
 import { sumOf } from "@hr/rules/sum";
 import { useState, type ReactNode } from "react";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../api/create-api.ts";
 import { graphql } from "../../api/graphql.ts";
 import { useApiMutation } from "../../api/use-api-mutation.ts";
 import { FormSheet } from "../../forms/form-frames.tsx";
@@ -66,7 +67,7 @@ function InvoiceSheet({ scope, statement: latest, onClose }: Props & { onClose: 
   const t = useRechargeText();
   const format = useFormat();
   const navigator = useNavigator();
-  const bill = useApiMutation(BILL_STATEMENT);
+  const bill = useApiMutation(BILL_STATEMENT, COMPANY_WIDE_TIMEOUT_MS);
   // The invoice is written from these figures, so they hold still until the member asks for newer ones.
   const [shown, setShown] = useState(latest);
   const figures = figuresOf(shown);

@@ -4,6 +4,7 @@ import { mayShutDown } from "@hr/rules/leave/shutdown";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import type { ResultOf } from "gql.tada";
 import { useState, type ReactNode } from "react";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
@@ -45,7 +46,7 @@ function ShutdownForm({ categories }: { categories: Category[] }): ReactNode {
   const words = useLeaveText();
   const navigator = useNavigator();
   const mayCloseAll = mayShutDown(useWorkplace().member, null);
-  const bookShutdown = useApiMutation(BOOK_SHUTDOWN);
+  const bookShutdown = useApiMutation(BOOK_SHUTDOWN, COMPANY_WIDE_TIMEOUT_MS);
   const [incomplete, setIncomplete] = useState<Outcome | null>(null);
   const options = categoryOptions(categories);
   const form = useForm<Values>({

@@ -1,6 +1,7 @@
 import { mayShutDown } from "@hr/rules/leave/shutdown";
 import type { ResultOf } from "gql.tada";
 import { useState, type ReactNode } from "react";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
@@ -50,7 +51,7 @@ export default function ShutdownScreen({ id }: { id: string }): ReactNode {
   const t = useShutdownText();
   const confirm = useConfirm();
   const { member } = useWorkplace();
-  const cancelShutdown = useApiMutation(CANCEL_SHUTDOWN);
+  const cancelShutdown = useApiMutation(CANCEL_SHUTDOWN, COMPANY_WIDE_TIMEOUT_MS);
   const query = useApiQuery(SHUTDOWN, { id });
   const shutdown = query.data?.shutdown;
   const mayCancel = shutdown && !shutdown.cancelled && mayShutDown(member, shutdown.siteId);

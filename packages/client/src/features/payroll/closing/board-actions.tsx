@@ -1,5 +1,6 @@
 import { monthOf } from "@hr/rules/calendar/dates";
 import type { ReactNode } from "react";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
@@ -31,8 +32,8 @@ export function BoardActions({ overview, summary }: { overview: MonthOverview; s
   const confirm = useConfirm();
   const navigator = useNavigator();
   const thisMonth = monthOf(useToday());
-  const closeMonth = useApiMutation(CLOSE_MONTH);
-  const remindAboutMonth = useApiMutation(REMIND);
+  const closeMonth = useApiMutation(CLOSE_MONTH, COMPANY_WIDE_TIMEOUT_MS);
+  const remindAboutMonth = useApiMutation(REMIND, COMPANY_WIDE_TIMEOUT_MS);
   const { month, versions, state } = overview;
   const { peopleToRemind, differences, unsettled, undecidedMinutes } = summary;
 

@@ -1,6 +1,7 @@
 import { DAYS_TO_UNDO } from "@hr/rules/people/bulk-change";
 import type { ResultOf } from "gql.tada";
 import type { ReactNode } from "react";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useCommonText } from "../../../text/common-text.ts";
@@ -10,7 +11,6 @@ import { Section } from "../../../ui/layout/section.tsx";
 import { Sheet } from "../../../ui/overlays/sheet.tsx";
 import { showToast } from "../../../ui/overlays/toasts.tsx";
 import { Row } from "../../../ui/row.tsx";
-import { RECOUNT_TIMEOUT_MS } from "../terms/rule-preview.tsx";
 import { useBulkText } from "./text.ts";
 
 export const BULK_CHANGES = graphql(`
@@ -43,7 +43,7 @@ export function UndoSheet({ changes, onClose }: Props): ReactNode {
   const t = useBulkText();
   const common = useCommonText();
   const format = useFormat();
-  const undoChange = useApiMutation(UNDO_BULK_CHANGE, RECOUNT_TIMEOUT_MS);
+  const undoChange = useApiMutation(UNDO_BULK_CHANGE, COMPANY_WIDE_TIMEOUT_MS);
 
   async function undo(id: string): Promise<void> {
     const { restored, kept } = (await undoChange({ id })).undoBulkChange;

@@ -1,6 +1,7 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { bulkChangeInput, type BulkField } from "@hr/rules/people/bulk-change";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { NOT_SAVED, useForm, type Form } from "../../../forms/use-form.ts";
@@ -8,7 +9,6 @@ import { useToday } from "../../../session/use-site-clock.ts";
 import type { Choice } from "../../../ui/fields/lookup-field.tsx";
 import { useConfirm } from "../../../ui/overlays/confirm.tsx";
 import { showToast } from "../../../ui/overlays/toasts.tsx";
-import { RECOUNT_TIMEOUT_MS } from "../terms/rule-preview.tsx";
 import { useBulkText } from "./text.ts";
 
 const CHANGE_PEOPLE = graphql(`
@@ -29,7 +29,7 @@ interface Values {
 export function useChangeForm(memberIds: string[], onChanged: () => void): Form<Values> {
   const t = useBulkText();
   const confirm = useConfirm();
-  const changePeople = useApiMutation(CHANGE_PEOPLE, RECOUNT_TIMEOUT_MS);
+  const changePeople = useApiMutation(CHANGE_PEOPLE, COMPANY_WIDE_TIMEOUT_MS);
 
   return useForm<Values>({
     initial: {

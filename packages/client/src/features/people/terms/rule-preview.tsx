@@ -2,6 +2,7 @@ import { isCountedInDays } from "@hr/rules/payroll/pay-codes";
 import type { ResultOf, TadaDocumentNode } from "gql.tada";
 import { useState, type ReactNode } from "react";
 import { useApi } from "../../../api/api-context.ts";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { graphql } from "../../../api/graphql.ts";
 import { useCommonText } from "../../../text/common-text.ts";
 import { defineText } from "../../../text/define-text.ts";
@@ -13,9 +14,6 @@ import { Section } from "../../../ui/layout/section.tsx";
 import { Sheet } from "../../../ui/overlays/sheet.tsx";
 import { Row } from "../../../ui/row.tsx";
 import { Text } from "../../../ui/text.tsx";
-
-/** For a change that concerns a whole company. */
-export const RECOUNT_TIMEOUT_MS = 60_000;
 
 export const RULE_PREVIEW = graphql(`
   fragment RulePreview on RulePreview {
@@ -88,7 +86,7 @@ export function useRulePreview(): RulePreview {
 
   return {
     async approve(document, input) {
-      const { preview } = await api.request(document, { input }, RECOUNT_TIMEOUT_MS);
+      const { preview } = await api.request(document, { input }, COMPANY_WIDE_TIMEOUT_MS);
       if (preview.people > 0) return new Promise((resolve) => setOpen({ preview, resolve }));
       return true;
     },

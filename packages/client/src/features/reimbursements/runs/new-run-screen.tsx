@@ -1,6 +1,7 @@
 import { parseInput } from "@hr/rules/input/parse-input";
 import { PAYMENT_ROUTES, runInput, type RunInput } from "@hr/rules/reimbursements/run";
 import type { ReactNode } from "react";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { FormScreen } from "../../../forms/form-frames.tsx";
@@ -27,7 +28,7 @@ export default function NewRunScreen(): ReactNode {
   const words = useReimbursementsText();
   const navigator = useNavigator();
   const { currency } = useWorkplace().organisation;
-  const startRun = useApiMutation(START_RUN);
+  const startRun = useApiMutation(START_RUN, COMPANY_WIDE_TIMEOUT_MS);
   const form = useForm<RunInput>({
     initial: { route: currency === "EUR" ? "bank" : "payroll", date: useToday(), skipIncomplete: false },
     async save(values) {

@@ -2,13 +2,14 @@ import { weekOf, type CalendarDate } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { assignmentInput } from "@hr/rules/people/inputs";
 import type { ReactNode } from "react";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { NOT_SAVED, useForm, type Form } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useToday } from "../../../session/use-site-clock.ts";
 import { showToast } from "../../../ui/overlays/toasts.tsx";
-import { RECOUNT_TIMEOUT_MS, RULE_PREVIEW, useRulePreview } from "../../people/terms/rule-preview.tsx";
+import { RULE_PREVIEW, useRulePreview } from "../../people/terms/rule-preview.tsx";
 import { rotationOn, type TermsChoices } from "../../people/terms/use-terms-choices.ts";
 import { useAssignmentText } from "./text.ts";
 
@@ -44,7 +45,7 @@ export function useAssignmentForm(choices: TermsChoices): { form: Form<Assignmen
   const t = useAssignmentText();
   const today = useToday();
   const navigator = useNavigator();
-  const assign = useApiMutation(ASSIGN_TERMS, RECOUNT_TIMEOUT_MS);
+  const assign = useApiMutation(ASSIGN_TERMS, COMPANY_WIDE_TIMEOUT_MS);
   const preview = useRulePreview();
 
   const form = useForm<AssignmentValues>({

@@ -2,6 +2,7 @@ import { usesAttendance } from "@hr/rules/organisation/areas";
 import { STANDARD_RULES } from "@hr/rules/schedules/contract";
 import { CONTRACT_PRESETS, rulesOfPreset, type ContractPreset } from "@hr/rules/schedules/presets";
 import { useState, type ReactNode } from "react";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { ActiveSwitch } from "../../../forms/active-switch.tsx";
@@ -13,7 +14,6 @@ import { Banner } from "../../../ui/banner.tsx";
 import { SelectField } from "../../../ui/fields/select-field.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
-import { RECOUNT_TIMEOUT_MS } from "../../people/terms/rule-preview.tsx";
 import { useVersionsText } from "../versions/text.ts";
 import { isRemovable, RemoveVersionButton, ValidFromField, VersionList } from "../versions/version-parts.tsx";
 import { withRecord } from "../versions/versioned-form.ts";
@@ -40,7 +40,7 @@ export default function ContractScreen({ id, from }: { id?: string; from?: strin
 function ContractForm(props: ContractFormProps): ReactNode {
   const words = useVersionsText();
   const summaryOf = useContractSummary();
-  const removeVersion = useApiMutation(REMOVE_CONTRACT_VERSION, RECOUNT_TIMEOUT_MS);
+  const removeVersion = useApiMutation(REMOVE_CONTRACT_VERSION, COMPANY_WIDE_TIMEOUT_MS);
   const { form, dated, previewSheet } = useContractForm(props);
   const countsTime = usesAttendance(useWorkplace().flags);
   const { contract, items, categories } = props;

@@ -3,13 +3,14 @@ import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { contractInput, STANDARD_RULES } from "@hr/rules/schedules/contract";
 import type { PayItem } from "@hr/rules/schedules/pay-items";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useDatedValues } from "../../../forms/use-dated-values.ts";
 import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { NOT_SAVED } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useLocale } from "../../../text/locale.ts";
-import { RECOUNT_TIMEOUT_MS, useRulePreview } from "../../people/terms/rule-preview.tsx";
+import { useRulePreview } from "../../people/terms/rule-preview.tsx";
 import type { VersionedForm } from "../versions/versioned-form.ts";
 import { PREVIEW_CONTRACT, SAVE_CONTRACT, type LeaveCategory, type StoredContract } from "./documents.ts";
 import { rulesOfValues, ruleValuesOf, type RuleValues } from "./rule-values.ts";
@@ -37,7 +38,7 @@ export function useContractForm({
 }: ContractFormProps): VersionedForm<ContractValues, RuleValues> {
   const { tag } = useLocale();
   const navigator = useNavigator();
-  const saveContract = useApiMutation(SAVE_CONTRACT, RECOUNT_TIMEOUT_MS);
+  const saveContract = useApiMutation(SAVE_CONTRACT, COMPANY_WIDE_TIMEOUT_MS);
   const preview = useRulePreview();
   const dated = useDatedValues(contract?.versions ?? [NEW_VERSION], from, ({ rules }) =>
     ruleValuesOf(rules, categories, tag),

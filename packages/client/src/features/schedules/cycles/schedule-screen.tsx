@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import type { ReactNode } from "react";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useApiQuery } from "../../../api/use-api-query.ts";
 import { ActiveSwitch } from "../../../forms/active-switch.tsx";
@@ -7,7 +8,6 @@ import { FormScreen } from "../../../forms/form-frames.tsx";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { Banner } from "../../../ui/banner.tsx";
 import { Loaded } from "../../../ui/loaded.tsx";
-import { RECOUNT_TIMEOUT_MS } from "../../people/terms/rule-preview.tsx";
 import type { StoredShift } from "../shifts/documents.ts";
 import { useShiftSettingsText } from "../shifts/text.ts";
 import { useVersionsText } from "../versions/text.ts";
@@ -40,7 +40,7 @@ function ScheduleForm({ schedule, shifts, from }: Props): ReactNode {
   const words = useVersionsText();
   const summaryOf = useCycleSummary();
   const navigator = useNavigator();
-  const removeVersion = useApiMutation(REMOVE_SCHEDULE_VERSION, RECOUNT_TIMEOUT_MS);
+  const removeVersion = useApiMutation(REMOVE_SCHEDULE_VERSION, COMPANY_WIDE_TIMEOUT_MS);
   const { form, dated, previewSheet } = useScheduleForm(schedule, from);
 
   const removeButton = schedule && isRemovable(dated) && (

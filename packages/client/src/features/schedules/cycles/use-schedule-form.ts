@@ -2,12 +2,13 @@ import { FROM_THE_START, type Dated } from "@hr/rules/calendar/dated";
 import type { CalendarDate } from "@hr/rules/calendar/dates";
 import { parseInput } from "@hr/rules/input/parse-input";
 import { scheduleInput, type Cycle } from "@hr/rules/schedules/schedule";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useDatedValues } from "../../../forms/use-dated-values.ts";
 import { useEditForm } from "../../../forms/use-edit-form.ts";
 import { NOT_SAVED } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
-import { RECOUNT_TIMEOUT_MS, useRulePreview } from "../../people/terms/rule-preview.tsx";
+import { useRulePreview } from "../../people/terms/rule-preview.tsx";
 import type { VersionedForm } from "../versions/versioned-form.ts";
 import { PREVIEW_SCHEDULE, SAVE_SCHEDULE, type StoredSchedule } from "./documents.ts";
 
@@ -28,7 +29,7 @@ export function useScheduleForm(
   from: CalendarDate | undefined,
 ): VersionedForm<ScheduleValues, Cycle> {
   const navigator = useNavigator();
-  const saveSchedule = useApiMutation(SAVE_SCHEDULE, RECOUNT_TIMEOUT_MS);
+  const saveSchedule = useApiMutation(SAVE_SCHEDULE, COMPANY_WIDE_TIMEOUT_MS);
   const preview = useRulePreview();
   const dated = useDatedValues(schedule?.versions ?? [NEW_VERSION], from, valuesOf);
 

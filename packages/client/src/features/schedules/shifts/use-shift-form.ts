@@ -9,6 +9,7 @@ import { parseHalfDay } from "@hr/rules/people/hours";
 import { REST_DAY } from "@hr/rules/people/terms";
 import { flexibleHours, freeLabel, SHIFT_COLOURS, shiftInput, type ShiftHours } from "@hr/rules/schedules/shift";
 import { z } from "zod";
+import { COMPANY_WIDE_TIMEOUT_MS } from "../../../api/create-api.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
 import { useDatedValues } from "../../../forms/use-dated-values.ts";
 import { useEditForm } from "../../../forms/use-edit-form.ts";
@@ -16,7 +17,7 @@ import { NOT_SAVED } from "../../../forms/use-form.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useSession } from "../../../session/session-context.ts";
 import { useLocale } from "../../../text/locale.ts";
-import { RECOUNT_TIMEOUT_MS, useRulePreview } from "../../people/terms/rule-preview.tsx";
+import { useRulePreview } from "../../people/terms/rule-preview.tsx";
 import type { VersionedForm } from "../versions/versioned-form.ts";
 import { PREVIEW_SHIFT, SAVE_SHIFT, type StoredShift } from "./documents.ts";
 
@@ -93,7 +94,7 @@ export function useShiftForm({ shift, all, from }: ShiftFormProps): VersionedFor
   const { tag } = useLocale();
   const navigator = useNavigator();
   const session = useSession();
-  const saveShift = useApiMutation(SAVE_SHIFT, RECOUNT_TIMEOUT_MS);
+  const saveShift = useApiMutation(SAVE_SHIFT, COMPANY_WIDE_TIMEOUT_MS);
   const preview = useRulePreview();
   const dated = useDatedValues(shift?.versions ?? [NEW_VERSION], from, valuesOf);
   const unusedColour = SHIFT_COLOURS.find((colour) => all.every((other) => other.colour !== colour)) ?? "blue";
