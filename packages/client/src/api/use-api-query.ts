@@ -5,6 +5,7 @@ import { useContext } from "react";
 import { useApi } from "./api-context.ts";
 import { KEEP, keepingTime } from "./keeping.ts";
 import { RestingTabContext } from "./resting-tab-context.ts";
+import { useIsOutdated } from "./use-is-outdated.ts";
 
 /** As much of a query's state as a screen needs. */
 export interface Loading<Data> {
@@ -15,7 +16,7 @@ export interface Loading<Data> {
   refetch: () => Promise<unknown>;
 }
 
-interface Options {
+export interface QueryOptions {
   enabled?: boolean;
   /** Goes on showing the last answer while the next loads. */
   keepPrevious?: boolean;
@@ -23,6 +24,8 @@ interface Options {
   preview?: boolean;
   /** Keeps no copy. For a form's first values, which must not be older than the record. */
   fresh?: boolean;
+  /** Shows its saved copy only offline. For a verdict, such as that a month is in order. */
+  current?: boolean;
   /** Loads again every few seconds, for what changes too often to be announced. */
   polled?: boolean;
   /** For an answer that is costly, or always on screen: the only topics that can change it. */
@@ -64,25 +67,29 @@ export function useApiQuery<Result, Variables extends object>(
     keepPrevious = false,
     preview = false,
     fresh = false,
+    current = false,
     polled = false,
     topics,
     filled = false,
     shared = false,
-  }: Options = {},
+  }: QueryOptions = {},
 ): Loading<Result> {
   const api = useApi();
   const inRestingTab = useContext(RestingTabContext);
   const keptFor = preview ? KEEP.briefly : keepingTime(variables);
-  const { data, error, isPaused, refetch, isFetchedAfterMount } = useQuery({
+  const query = useQuery({
     queryKey: cacheKey(document, variables, fresh),
     queryFn: ({ signal }) => api.load(document, variables, signal),
     meta: { topics },
     staleTime: filled ? Infinity : 0,
     enabled: enabled && !inRestingTab,
     gcTime: fresh ? KEEP.notAtAll : keptFor,
-    refetchOnMount: (query) => !shared || query.getObserversCount() <= 1,
+    refetchOnMount: (cached) => !shared || cached.getObserversCount() <= 1,
     refetchInterval: polled && POLL_MS,
     placeholderData: keepPrevious || preview ? keepPreviousData : undefined,
   });
-  return { data: fresh && !isFetchedAfterMount ? undefined : data, error, isPaused, refetch };
+  const { data, error, isPaused, refetch, isFetchedAfterMount } = query;
+  const isOutdated = useIsOutdated(query, current);
+  const isWithheld = (fresh && !isFetchedAfterMount) || isOutdated;
+  return { data: isWithheld ? undefined : data, error, isPaused, refetch };
 }

@@ -1,4 +1,3 @@
-import type { Topics } from "@hr/rules/change-topics";
 import { Refusal } from "@hr/rules/refusals/refusal";
 import {
   infiniteQueryOptions,
@@ -11,7 +10,8 @@ import { useContext, useMemo } from "react";
 import { useApi } from "./api-context.ts";
 import { keepingTime } from "./keeping.ts";
 import { RestingTabContext } from "./resting-tab-context.ts";
-import { operationName, POLL_MS, type Loading } from "./use-api-query.ts";
+import { operationName, POLL_MS, type Loading, type QueryOptions } from "./use-api-query.ts";
+import { useIsOutdated } from "./use-is-outdated.ts";
 
 const FIRST_PAGE_SIZE = 50;
 // A list loads again one page after another, so a long one is quicker in few pages.
@@ -35,7 +35,7 @@ export interface PagedQuery<Item, Answer> extends Paged<Item> {
 export function usePagedQuery<Item, Variables extends object, Answer>(
   document: TadaDocumentNode<Answer & { page: { items: Item[]; nextOffset: number | null } }, Variables>,
   variables: NoInfer<Variables>,
-  { polled = false, topics }: { polled?: boolean; topics?: Topics } = {},
+  { current = false, polled = false, topics }: Pick<QueryOptions, "current" | "polled" | "topics"> = {},
 ): PagedQuery<Item, Answer> {
   const api = useApi();
   const inRestingTab = useContext(RestingTabContext);
@@ -50,13 +50,14 @@ export function usePagedQuery<Item, Variables extends object, Answer>(
   });
   // The first page sets off while the screen is being drawn, and not after.
   usePrefetchInfiniteQuery(options);
-  const { data, error, isPaused, isPlaceholderData, refetch, hasNextPage, isFetching, fetchNextPage } =
-    useInfiniteQuery({
-      ...options,
-      enabled: !inRestingTab,
-      refetchInterval: polled && POLL_MS,
-      placeholderData: keepPreviousData,
-    });
+  const query = useInfiniteQuery({
+    ...options,
+    enabled: !inRestingTab,
+    refetchInterval: polled && POLL_MS,
+    placeholderData: keepPreviousData,
+  });
+  const { error, isPaused, isPlaceholderData, refetch, hasNextPage, isFetching, fetchNextPage } = query;
+  const data = useIsOutdated(query, current) ? undefined : query.data;
   const items = useMemo(() => data?.pages.flatMap(({ page }) => page.items), [data]);
 
   function loadMore(): void {

@@ -36,7 +36,7 @@ export function MonthDesk({ month, siteId, views, status, warning, otherWork = [
   const bottom = useBottomInset();
   const [search, setSearch] = useState("");
   const view = { ...usePeopleFilter(), month, search: wide ? search : "", siteId: siteId ?? null };
-  const problems = usePagedQuery(MONTH_PROBLEMS, { view }, { topics: DAY_TOPICS });
+  const problems = usePagedQuery(MONTH_PROBLEMS, { view }, { current: true, topics: DAY_TOPICS });
   const found = problems.firstAnswer?.page;
 
   const stepper = <MonthStepper month={month} onChange={(other) => navigator.setParams({ month: other })} />;

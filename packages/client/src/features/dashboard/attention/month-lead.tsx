@@ -55,7 +55,8 @@ function Standing({ overview: { month, versions } }: { overview: MonthOverview }
   const headingOf = useKindHeading();
   const navigator = useNavigator();
   const thisMonth = monthOf(useToday());
-  const board = useApiQuery(MONTH_STANDING, { month }, { enabled: useIsFocused(), topics: DAY_TOPICS }).data?.board;
+  const enabled = useIsFocused();
+  const board = useApiQuery(MONTH_STANDING, { month }, { enabled, current: true, topics: DAY_TOPICS }).data?.board;
   if (!board) return null;
 
   const version = versions[0]?.version;

@@ -75,7 +75,7 @@ export interface Board {
 
 export function useBoard(month: CalendarMonth): Board {
   const [kind, setKind] = useState<LineKind | null>(null);
-  const lines = usePagedQuery(BOARD, { month, kind }, { topics: DAY_TOPICS });
+  const lines = usePagedQuery(BOARD, { month, kind }, { current: true, topics: DAY_TOPICS });
   const summary = lines.firstAnswer && summaryOf(lines.firstAnswer.page);
 
   // Once the last line of a kind is fixed, the others come back into view.
