@@ -1,4 +1,4 @@
-import type { Period } from "@hr/rules/calendar/dates";
+import type { CalendarDate, Period } from "@hr/rules/calendar/dates";
 import { BOOKED_STATUSES } from "@hr/rules/leave/lifecycle";
 import { joinOverlapping, type LeaveSpan } from "@hr/rules/leave/span";
 import { sql, type RawBuilder } from "kysely";
@@ -28,8 +28,7 @@ interface Requester {
 
 const MAX_CLASHES_SHOWN = 50;
 
-/** All booked leave and approved trips that touch the period, as `absence`, joined to `members`. */
-function selectAbsences(db: Db, { start, end }: Period) {
+function selectLeaveAndTrips(db: Db) {
   const none = sql<string | null>`null`;
   const no = sql<boolean>`false`;
   const leave = db
@@ -58,10 +57,30 @@ function selectAbsences(db: Db, { start, end }: Period) {
     .select(sql<object>`jsonb_build_object('destination', destination)`.as("reason"))
     .where("status", "in", ["approved", "closed"]);
 
+  return leave.unionAll(trips);
+}
+
+/** All booked leave and approved trips that touch the period, as `absence`, joined to `members`. */
+function selectAbsences(db: Db, { start, end }: Period) {
+  // What was booked keeps its dates when a last day is set, so it is cut to the employment here.
+  const whileEmployed = db
+    .selectFrom(selectLeaveAndTrips(db).as("booked"))
+    .innerJoin("employments", "employments.memberId", "booked.memberId")
+    .select(["booked.memberId", "startTime", "endTime", "pending", "reason"])
+    .select([
+      sql<CalendarDate>`greatest(start_date, hire_date)`.as("startDate"),
+      sql<CalendarDate>`least(end_date, leaving_date)`.as("endDate"),
+      sql<boolean>`half_start and start_date >= hire_date`.as("halfStart"),
+      sql<boolean>`half_end and end_date <= coalesce(leaving_date, 'infinity')`.as("halfEnd"),
+    ])
+    .where("endDate", ">=", start)
+    .where("startDate", "<=", end);
+
   return db
-    .selectFrom(leave.unionAll(trips).as("absence"))
+    .selectFrom(whileEmployed.as("absence"))
     .innerJoin("members", "members.id", "absence.memberId")
     .where("members.active", "=", true)
+    .whereRef("startDate", "<=", "endDate")
     .where("endDate", ">=", start)
     .where("startDate", "<=", end);
 }

@@ -1,6 +1,6 @@
 import { aPatronDay } from "@hr/testing/holidays";
 import { aLeaveRequest, anApprovedLeave } from "@hr/testing/leave";
-import { changeTerms } from "@hr/testing/people";
+import { changePerson, changeTerms } from "@hr/testing/people";
 import { anApprovedTrip } from "@hr/testing/trips";
 import { expect } from "vitest";
 import { test } from "../../../../test/fixtures.ts";
@@ -55,6 +55,18 @@ test("a day's count takes each person once", async ({ company: { employee, manag
   expect(await manager.send(`{ absenceCounts(month: "2027-03") { date count } }`)).toEqual([
     { date: "2027-03-08", count: 1 },
   ]);
+});
+
+test("leave shows only up to a leaver's last day", async ({ company: { hr, employee, manager } }) => {
+  await anApprovedLeave(employee, manager, { start: "2027-03-08", end: "2027-03-12", halfEnd: true });
+  await anApprovedLeave(employee, manager, { start: "2027-03-22" });
+
+  await changePerson(hr, employee, { leavingDate: "2027-03-09" });
+
+  const { items } = await manager.send(
+    `{ absentPeople(month: "2027-03") { items { absences { start end halfEnd } } } }`,
+  );
+  expect(items).toEqual([{ absences: [{ start: "2027-03-08", end: "2027-03-09", halfEnd: false }] }]);
 });
 
 test("the approver sees the teammates that a request clashes with", async ({ company }) => {
