@@ -107,4 +107,5 @@ test("a closed trip shows what is to be refunded, and takes no more expenses", a
   await screen.findByText("Closed");
   expect(screen.getByText("€99.70")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Add expense" })).not.toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Make the expense report" })).toBeOnTheScreen();
 });

@@ -70,6 +70,9 @@ function BookingFields({ form, preview, options, stored }: Props): ReactNode {
   const words = useExpenseText();
   const hasProjects = usesProjects(useWorkplace().flags);
   const hasRecharge = useArea("recharge");
+  const hasTrips = useArea("trips");
+  // A card's statement can come after the trip was closed, and a closed trip is not offered.
+  const tripHint = hasTrips && preview.facts.charge && !preview.facts.trip ? t("closedTripHint") : undefined;
   const fixedCustomer = customerOfProject(options, form.values.project) && preview.facts.customer;
   const projectHint = fixedCustomer ? t("projectsCustomer", { name: fixedCustomer.name }) : undefined;
   const tripNames = new Map(
@@ -92,8 +95,10 @@ function BookingFields({ form, preview, options, stored }: Props): ReactNode {
       {hasRecharge && (
         <form.Field name="rechargeable">{(field) => <field.Switch label={words("rechargeable")} />}</form.Field>
       )}
-      {tripNames.size > 0 && !stored?.setByTrip && (
-        <form.Field name="tripId">{(field) => <field.Select label={words("trip")} options={trips} />}</form.Field>
+      {(tripNames.size > 0 || tripHint !== undefined) && !stored?.setByTrip && (
+        <form.Field name="tripId">
+          {(field) => <field.Select label={words("trip")} hint={tripHint} options={trips} />}
+        </form.Field>
       )}
     </>
   );

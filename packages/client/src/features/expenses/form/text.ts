@@ -27,6 +27,10 @@ export const useFormText = defineText("expenseForm", {
   },
   projectsCustomer: { en: "Customer: {{name}}", it: "Cliente: {{name}}" },
   noTrip: { en: "No trip", it: "Nessuna trasferta" },
+  closedTripHint: {
+    en: "If this charge belongs to a closed trip, ask your manager to reopen the trip, or submit it without one.",
+    it: "Se l'addebito riguarda una trasferta chiusa, chiedi al responsabile di riaprirla, o invialo senza trasferta.",
+  },
   paymentDetailsHint: { en: "Payment, refund, VAT", it: "Pagamento, reso, IVA" },
   refundHint: { en: "The merchant gave this money back.", it: "L'esercente ha restituito questa somma." },
   vatRate: { en: "Rate, %", it: "Aliquota, %" },

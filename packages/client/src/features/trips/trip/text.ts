@@ -25,6 +25,10 @@ export const useTripText = defineText("trip", {
     en: "The trip is over. Add what is missing, then close it.",
     it: "La trasferta è finita. Aggiungi ciò che manca, poi chiudila.",
   },
+  lateExpense: {
+    en: "To add a late expense or card charge, ask your manager to reopen the trip.",
+    it: "Per aggiungere una spesa o un addebito arrivati dopo, chiedi al responsabile di riaprire la trasferta.",
+  },
   reopen: { en: "Reopen trip", it: "Riapri trasferta" },
   cancel: { en: "Cancel trip", it: "Annulla trasferta" },
   keep: { en: "Keep trip", it: "Mantieni trasferta" },

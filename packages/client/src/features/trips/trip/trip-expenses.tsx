@@ -11,6 +11,7 @@ import { ExpenseBadge } from "../../expenses/badges.tsx";
 import { EXPENSE, type Expense } from "../../expenses/expense.ts";
 import { useQueuedExpenses } from "../../expenses/queued-expenses.ts";
 import { useExpenseSummary } from "../../expenses/use-expense-summary.ts";
+import type { Trip } from "../trip-query.ts";
 import { useTripText } from "./text.ts";
 
 const TRIP_EXPENSES = graphql(
@@ -28,7 +29,7 @@ const TRIP_EXPENSES = graphql(
 );
 
 /** The trip's expenses, with those that are still queued on this device. The count is the server's. */
-export function TripExpenses({ tripId, count }: { tripId: string; count: number }): ReactNode {
+export function TripExpenses({ trip: { id: tripId, status }, count }: { trip: Trip; count: number }): ReactNode {
   const t = useTripText();
   const navigator = useNavigator();
   const summaryOf = useExpenseSummary();
@@ -51,7 +52,8 @@ export function TripExpenses({ tripId, count }: { tripId: string; count: number 
           />
         ))}
         {loaded.length < count && <Row title={t("more")} onPress={query.loadMore} />}
-        {hasUnreported && (
+        {/* On a closed trip this is the screen's main action. */}
+        {hasUnreported && status !== "closed" && (
           <Row icon={Send} title={t("makeReport")} onPress={() => navigator.open("editExpenseReport", { tripId })} />
         )}
       </Section>

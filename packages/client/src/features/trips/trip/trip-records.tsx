@@ -51,7 +51,7 @@ function Records({ trip, statement }: { trip: Trip; statement: TripStatement }):
           />
         </Section>
       )}
-      <TripExpenses tripId={trip.id} count={statement.expenseCount} />
+      <TripExpenses trip={trip} count={statement.expenseCount} />
       {(usesTimesheets || hasHours) && (
         <Section title={t("hours")}>
           <Row title={t("workHours")} value={format.duration(statement.workMinutes)} />

@@ -44,6 +44,7 @@ function TripPage({ trip }: { trip: Trip }): ReactNode {
     <Screen footer={buttons.length > 0 && <Actions>{buttons}</Actions>}>
       <Heading trip={trip} withTraveller={!isOwn} />
       {isOwn && isOver && <Banner message={t("ended")} />}
+      {isOwn && trip.status === "closed" && <Banner tone="muted" message={t("lateExpense")} />}
       <WaitingChange trip={trip} />
       {permissions.includes("trips.view") && <TripRecords trip={trip} />}
       <RequestFacts trip={trip} />

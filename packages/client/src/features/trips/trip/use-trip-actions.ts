@@ -2,6 +2,7 @@ import { isTooLateToCancel, managesTrip, mayChangeTrip, mayRecordAdvance } from 
 import { isOpenTrip, tripAllows } from "@hr/rules/trips/trip-lifecycle";
 import { graphql } from "../../../api/graphql.ts";
 import { useApiMutation } from "../../../api/use-api-mutation.ts";
+import { useApiQuery } from "../../../api/use-api-query.ts";
 import { useNavigator } from "../../../navigation/use-navigator.ts";
 import { useAccessTo } from "../../../session/use-access.ts";
 import type { ButtonProps } from "../../../ui/button.tsx";
@@ -18,6 +19,16 @@ const CANCEL_TRIP = graphql(`
 const REOPEN_TRIP = graphql(`
   mutation ReopenTrip($id: Id!) {
     reopenTrip(id: $id)
+  }
+`);
+
+const REPORTS_OF_EXPENSES = graphql(`
+  query ReportsOfTripExpenses($tripId: Id!) {
+    tripExpenses(tripId: $tripId, page: { limit: 200 }) {
+      items {
+        reportId
+      }
+    }
   }
 `);
 
@@ -41,6 +52,8 @@ export function useTripActions(trip: Trip, openSheet: (sheet: TripSheet) => void
 
   const { id, status } = trip;
   const { isOwn } = access;
+  const isOwnAndClosed = isOwn && status === "closed";
+  const expenses = useApiQuery(REPORTS_OF_EXPENSES, { tripId: id }, { enabled: isOwnAndClosed }).data?.tripExpenses;
 
   async function askToCancel(): Promise<void> {
     const question = { title: t("cancelTitle"), message: t("cancelMessage"), action: t("cancelNow") };
@@ -62,6 +75,9 @@ export function useTripActions(trip: Trip, openSheet: (sheet: TripSheet) => void
   }
   if (isOpenTrip(status) && isOwn) {
     main.push({ label: t("addExpense"), onPress: () => navigator.open("expense", { tripId: id }) });
+  }
+  if (isOwnAndClosed && expenses?.items.some(({ reportId }) => reportId === null)) {
+    main.push({ label: t("makeReport"), onPress: () => navigator.open("editExpenseReport", { tripId: id }) });
   }
 
   const mayCancel = tripAllows(status, "cancel") && mayChangeTrip(access) && !isTooLateToCancel(access, trip);
