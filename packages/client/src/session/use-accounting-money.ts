@@ -1,4 +1,4 @@
-import { decimalsOf, toMajorUnits, type MinorUnits } from "@hr/rules/money/currency";
+import { decimalsOf, formatRoundMoney, toMajorUnits, type MinorUnits } from "@hr/rules/money/currency";
 import { parseOptionalMoney, parseTypedMoney, toTypedMoney } from "@hr/rules/money/typed-money";
 import type { NumberCell } from "@hr/rules/tables/cells";
 import { useLocale } from "../text/locale.ts";
@@ -7,6 +7,8 @@ import { useWorkplace } from "./session-context.ts";
 
 interface AccountingMoney {
   format: (amount: MinorUnits) => string;
+  /** Without the decimals of a whole amount. */
+  formatRound: (amount: MinorUnits) => string;
   /** For a spreadsheet. */
   toCell: (amount: MinorUnits) => NumberCell;
   /** A field's label, with the currency that it takes. */
@@ -25,6 +27,7 @@ export function useAccountingMoney(): AccountingMoney {
   const { money } = useFormat();
   return {
     format: (amount) => money(amount, currency),
+    formatRound: (amount) => formatRoundMoney(amount, currency, locale),
     toCell: (amount) => ({ number: toMajorUnits(amount, currency), decimals: decimalsOf(currency) }),
     label: (name) => `${name} (${currency})`,
     toTyped: (amount) => toTypedMoney(amount ?? null, currency, locale),

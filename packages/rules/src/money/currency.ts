@@ -18,8 +18,17 @@ export function toMajorUnits(amount: MinorUnits, currency: string): number {
 const formatters = new Map<string, Intl.NumberFormat>();
 
 export function formatMoney(amount: MinorUnits, currency: string, locale: string): string {
-  const key = `${locale} ${currency}`;
-  const digits = decimalsOf(currency);
+  return formatWithDigits(amount, currency, locale, decimalsOf(currency));
+}
+
+/** Leaves out the decimals of a whole amount, as on the axis of a chart. */
+export function formatRoundMoney(amount: MinorUnits, currency: string, locale: string): string {
+  const isWhole = Number.isInteger(toMajorUnits(amount, currency));
+  return formatWithDigits(amount, currency, locale, isWhole ? 0 : decimalsOf(currency));
+}
+
+function formatWithDigits(amount: MinorUnits, currency: string, locale: string, digits: number): string {
+  const key = `${locale} ${currency} ${digits}`;
   const formatter =
     formatters.get(key) ??
     new Intl.NumberFormat(locale, {

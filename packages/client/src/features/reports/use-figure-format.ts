@@ -3,6 +3,7 @@ import type { Compared } from "@hr/rules/reports/compare";
 import { figureIn, headlineColumn, type FigureColumn } from "@hr/rules/reports/order";
 import { OUTLINES, UNITS, type ReportType } from "@hr/rules/reports/report-types";
 import { useWorkplace } from "../../session/session-context.ts";
+import { useAccountingMoney } from "../../session/use-accounting-money.ts";
 import { useFormat } from "../../text/use-format.ts";
 import { useReportsText } from "./text.ts";
 
@@ -11,6 +12,8 @@ const FROM_TIMESHEETS: ReportType[] = ["hours", "utilisation", "revenue"];
 interface FigureFormat {
   /** A value of the type's main measure. */
   main: (value: number) => string;
+  /** The same on the axis of a chart. */
+  tick: (value: number) => string;
   /** How many of those make an hour, or one of the currency. */
   mainUnit: number;
   cell: (column: FigureColumn, line: Compared) => string;
@@ -21,6 +24,7 @@ interface FigureFormat {
 export function useFigureFormat(type: ReportType): FigureFormat {
   const t = useReportsText();
   const format = useFormat();
+  const { formatRound } = useAccountingMoney();
   const { currency } = useWorkplace().organisation;
   const [main] = OUTLINES[type].measures;
 
@@ -50,6 +54,7 @@ export function useFigureFormat(type: ReportType): FigureFormat {
 
   return {
     main: (value) => textOf(main, Math.round(value)),
+    tick: (value) => (UNITS[main] === "money" ? formatRound(value) : textOf(main, Math.round(value))),
     mainUnit: UNITS[main] === "money" ? 10 ** decimalsOf(currency) : 60,
     cell,
     headline: (line) => cell(headlineColumn(type), line),

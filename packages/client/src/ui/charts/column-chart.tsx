@@ -17,6 +17,8 @@ const LETTER = { width: 7.5, height: 16 };
 interface Props extends ChartProps {
   /** Grid lines fall on round multiples of this: 60 for minutes that are shown as hours. */
   unit: number;
+  /** The label of a grid line. By default it is written like any other value. */
+  formatTick?: (value: number) => string;
   /** Drawn as a dashed line across the columns. */
   limit?: number;
 }
@@ -26,7 +28,7 @@ export function ColumnChart(chart: Props): ReactNode {
   return <ChartFrame chart={chart}>{(width) => <Plot {...chart} width={width} />}</ChartFrame>;
 }
 
-function useLayout({ bars, format, unit, limit = 0, width }: Props & { width: number }) {
+function useLayout({ bars, format, formatTick = format, unit, limit = 0, width }: Props & { width: number }) {
   const { fontScale } = useWindowDimensions();
   const lineHeight = LETTER.height * fontScale;
   const roomFor = (labels: string[]): number =>
@@ -36,7 +38,7 @@ function useLayout({ bars, format, unit, limit = 0, width }: Props & { width: nu
   const inUnits = [lowest, Math.max(highest, limit)].map((value) => value / unit);
   const scale = scaleLinear(inUnits, [PLOT_HEIGHT - 1, lineHeight / 2]).nice(GRID_LINES);
   const ticks = scale.ticks(GRID_LINES).map((tick) => tick * unit);
-  const left = roomFor(ticks.map(format));
+  const left = roomFor(ticks.map(formatTick));
   const band = scaleBand(bars.keys(), [left, Math.max(left + 1, width)]).padding(0.2);
   const labelWidth = roomFor(bars.map(({ label }) => label));
   const labelEvery = Math.ceil(labelWidth / band.step());
@@ -55,7 +57,7 @@ function useLayout({ bars, format, unit, limit = 0, width }: Props & { width: nu
 }
 
 function Plot(plot: Props & { width: number }): ReactNode {
-  const { bars, format, limit, width } = plot;
+  const { bars, format, formatTick = format, limit, width } = plot;
   const { ink, line, surface } = useColours();
   const colours = useSeriesColours(plot.series);
   const { ticks, left, lineHeight, labelWidth, thickness, middleOf, y, hasLabel } = useLayout(plot);
@@ -86,7 +88,7 @@ function Plot(plot: Props & { width: number }): ReactNode {
       {ticks.map((tick) => (
         <View key={tick} style={[styles.label, { top: y(tick) - lineHeight / 2, width: left - space.xs }]}>
           <Text variant="caption" colour="muted" align="right" lines={1}>
-            {format(tick)}
+            {formatTick(tick)}
           </Text>
         </View>
       ))}

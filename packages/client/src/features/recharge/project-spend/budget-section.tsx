@@ -1,6 +1,7 @@
 import { decimalsOf } from "@hr/rules/money/currency";
 import type { ReactNode } from "react";
 import { useWorkplace } from "../../../session/session-context.ts";
+import { useAccountingMoney } from "../../../session/use-accounting-money.ts";
 import { useFormat } from "../../../text/use-format.ts";
 import { ColumnChart } from "../../../ui/charts/column-chart.tsx";
 import { Section } from "../../../ui/layout/section.tsx";
@@ -44,6 +45,7 @@ function History({
   const t = useSpendText();
   const { date } = useFormat();
   const format = useSpendFormat();
+  const { formatRound } = useAccountingMoney();
   const { currency } = useWorkplace().organisation;
   return (
     <>
@@ -55,6 +57,7 @@ function History({
           values: [spent],
         }))}
         format={(value) => format(unit, Math.round(value))}
+        formatTick={unit === "money" ? formatRound : undefined}
         unit={unit === "money" ? 10 ** decimalsOf(currency) : 60}
         limit={budget ?? undefined}
       />

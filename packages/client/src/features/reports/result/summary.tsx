@@ -49,7 +49,11 @@ export function Summary({ query, report, total, onOpenRecords }: Props): ReactNo
         </Inline>
         <Comparison query={query} total={total} />
       </Stack>
-      {overTime ? <ColumnChart {...chart} unit={format.mainUnit} /> : <BarChart {...chart} figureOf={figureOf} />}
+      {overTime ? (
+        <ColumnChart {...chart} unit={format.mainUnit} formatTick={format.tick} />
+      ) : (
+        <BarChart {...chart} figureOf={figureOf} />
+      )}
       {groupsLeftOut > 0 && (
         <Text variant="small" colour="muted">
           {t("largestOnly", { shown: data.bars.length, all: data.bars.length + groupsLeftOut })}
