@@ -22,6 +22,9 @@ interface ChoiceList {
   dimension: Dimension;
 }
 
+/** An outside consultant or accountant has no hours, expenses or leave to choose them for. */
+const WAS_EVER_EMPLOYED = sql<boolean>`choice.id in (select member_id from employments)`;
+
 /** All that the member's reports may name, archived things too: they still have a past. */
 function choicesOf(context: MemberContext, { type, dimension }: ChoiceList): RawBuilder<Choice> {
   const isVisible = (column: string): RawBuilder<boolean> => inScope(context, OUTLINES[type].permission, column);
@@ -62,6 +65,7 @@ export function listChoices(
   { search, page, ...list }: ChoiceList & { search: string; page: PageRequest },
 ): Promise<Page<Choice>> {
   const choices = selectChoices(context, list)
+    .$if(list.dimension === "person", (people) => people.where(WAS_EVER_EMPLOYED))
     .where(containsWords(search, "name", "detail"))
     .orderBy("active", "desc")
     .orderBy("name")
