@@ -38,8 +38,8 @@ export const KEY_PERMISSION_TABLE: Record<KeyPermission, KeyPermissionDefinition
   readPeople: {
     name: { en: "Read the staff list", it: "Leggere l'elenco del personale" },
     hint: {
-      en: "With e-mail addresses, payroll and badge numbers, and tax codes.",
-      it: "Con indirizzi e-mail, matricole, numeri di badge e codici fiscali.",
+      en: "With e-mail addresses, tax codes and identification numbers.",
+      it: "Con indirizzi e-mail, codici fiscali e numeri identificativi.",
     },
     operations: ["people", "person", "sites", "departments"],
   },

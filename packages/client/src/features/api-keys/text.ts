@@ -3,13 +3,13 @@ import { defineText } from "../../text/define-text.ts";
 export const useApiKeysText = defineText("apiKeys", {
   none: { en: "No API keys yet", it: "Ancora nessuna chiave API" },
   noneHint: {
-    en: "A key lets another program, such as a gate, do what you choose without anyone's password.",
-    it: "Con una chiave un altro programma, per esempio un tornello, può fare ciò che scegli senza la password di nessuno.",
+    en: "A key lets another program, such as your accounting software, do what you choose without anyone's password.",
+    it: "Con una chiave un altro programma, per esempio il gestionale, può fare ciò che scegli senza la password di nessuno.",
   },
   add: { en: "Add a key", it: "Aggiungi una chiave" },
   make: { en: "Make the key", it: "Crea la chiave" },
   name: { en: "Name", it: "Nome" },
-  nameExample: { en: "Main gate", it: "Tornello principale" },
+  nameExample: { en: "Accounting software", it: "Gestionale" },
   permissions: { en: "What it may do", it: "Cosa può fare" },
   chooseOne: { en: "Choose at least one.", it: "Scegli almeno una voce." },
   validFor: { en: "Valid for", it: "Validità" },

@@ -17,12 +17,12 @@ export const useOrganisationText = defineText("organisation", {
   timeZone: { en: "Time zone", it: "Fuso orario" },
   currency: { en: "Accounting currency", it: "Valuta contabile" },
   currencyHint: {
-    en: "It can change only until the first expense, trip, budget, limit or rate.",
-    it: "Si può cambiare solo fino al primo importo: spesa, trasferta, budget, limite o tariffa.",
+    en: "It can change only until the first amount of money is entered.",
+    it: "Si può cambiare solo finché non viene inserito il primo importo.",
   },
   currencyLocked: {
-    en: "Fixed, since there are expenses, trips, budgets, limits or rates in it.",
-    it: "Non modificabile: ci sono già spese, trasferte, budget, limiti o tariffe.",
+    en: "Fixed, since amounts have been entered in it.",
+    it: "Non modificabile: ci sono già importi in questa valuta.",
   },
   mealVouchers: { en: "Meal vouchers", it: "Buoni pasto" },
   mealVouchersHint: {

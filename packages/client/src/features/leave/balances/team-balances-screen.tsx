@@ -60,15 +60,18 @@ export default function TeamBalancesScreen(): ReactNode {
   const totals = people.firstAnswer?.page.totals;
 
   // Everyone has the same categories, in the same order.
-  const categories = (people.data?.[0]?.balances ?? []).map(({ categoryId, categoryName, unit }, position) => {
+  const categories = (people.data?.[0]?.balances ?? []).flatMap(({ categoryId, categoryName, unit }, position) => {
     const leftOf = ({ balances }: Person): number => balances[position]?.left ?? 0;
+    const total = totals?.left[position] ?? 0;
+    const nobodyHasAny = total === 0 && people.data?.every((person) => leftOf(person) === 0);
+    if (position > 0 && nobodyHasAny) return [];
     return {
       heading: categoryName,
       figure: true,
       cell: (person: Person) => format.amount(leftOf(person), unit),
       exported: (person: Person) => ({ number: leftOf(person), decimals: 2 }),
       exportedUnit: unit,
-      total: format.amount(totals?.left[position] ?? 0, unit),
+      total: format.amount(total, unit),
       sorting: sort.byLargest(categoryId),
     };
   });
