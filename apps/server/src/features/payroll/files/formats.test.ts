@@ -51,6 +51,17 @@ test("the workbook's first sheet sets people against the days of the month", asy
   expect(emma.slice(5, 8)).toEqual([null, 3.5, null]);
 });
 
+test("the workbook lists people by surname", async ({ server, company: { hr, employee, manager } }) => {
+  await changePerson(hr, employee, { name: "Anna Zanetti" });
+  await changePerson(hr, manager, { name: "Zoe Abate" });
+
+  const { bytes } = await monthFile(server, hr, { format: "workbook" });
+
+  const names = (await readSheet(bytes, "2027-03 Provisional")).map(([, name]) => name);
+  expect(names.indexOf("Zoe Abate")).toBe(1);
+  expect(names.at(-1)).toBe("Anna Zanetti");
+});
+
 test("the voucher order counts the days that earned one", async ({ server, company: { employee, consultant } }) => {
   await aWorkDay(server, employee, "2027-03-02");
   await aWorkDay(server, employee, "2027-03-03");

@@ -7,6 +7,7 @@ import type { Runtime } from "../../../services.ts";
 import type { MadeFile } from "../month/downloads.ts";
 import { loadMonthSource } from "../month/source.ts";
 import { renderMonthFile } from "./month-file.ts";
+import { inSurnameOrder } from "./surname-order.ts";
 
 export async function makeMonthFile(
   task: Task,
@@ -15,7 +16,9 @@ export async function makeMonthFile(
 ): Promise<MadeFile & ExportedFile> {
   const { siteId } = selection;
   const withDays = file.format === "centroPaghe" || file.format === "sheets";
-  const source = await loadMonthSource(task, selection, { withDays });
+  const isForReading = file.format === "workbook" || file.format === "sheets";
+  const loaded = await loadMonthSource(task, selection, { withDays });
+  const source = isForReading ? await task.inTransaction(({ db }) => inSurnameOrder(db, loaded)) : loaded;
   const language = await task.inTransaction(async ({ member }) => member.language);
 
   const render = (runtime: Runtime): Promise<ExportedFile> =>
