@@ -1,7 +1,7 @@
 import { aPunch, daysAgo } from "@hr/testing/attendance";
 import { aDocument, closeMonth } from "@hr/testing/payroll";
 import { screen, waitFor } from "@testing-library/react-native";
-import { openApp, press, server } from "../../../test/phone-app.tsx";
+import { openApp, press, restart, server, untilSaved } from "../../../test/phone-app.tsx";
 
 const DAY = daysAgo(3);
 const MONTH = DAY.slice(0, 7);
@@ -16,6 +16,22 @@ test("HR is told what is unsettled, and closes the month", async () => {
   await press("Make version 1");
 
   expect(await screen.findByText(/Version 1 · Closed by Hanna Human/)).toBeOnTheScreen();
+});
+
+test("a saved verdict on the month shows only offline", async () => {
+  const { hr } = await server.aCompany();
+  const path = `/month-close?month=${MONTH}&view=lines`;
+  await closeMonth(hr, MONTH);
+  const phone = await openApp(hr, path);
+  await untilSaved(phone, hr, ["PayrollMonth", "MonthBoard"]);
+
+  phone.reachesServer = false;
+  await restart(phone, path);
+
+  await screen.findByText("All lines");
+  expect(screen.queryByText("Nothing has changed since closing")).toBeNull();
+  phone.setOnline(false);
+  expect(await screen.findByText("Nothing has changed since closing")).toBeOnTheScreen();
 });
 
 test("the Zucchetti file waits for a missing payroll number, and says whose", async () => {
