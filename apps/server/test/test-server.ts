@@ -7,8 +7,15 @@ import { createThrowawayDatabase } from "../dev/local-database.ts";
 import { memoryMailer, type MemoryMailer } from "../dev/memory-mailer.ts";
 import { standIns } from "../dev/stand-ins.ts";
 import { createServer, type Server } from "../src/create-server.ts";
+import { connect } from "../src/database/check-connection.ts";
 import { openDatabase } from "../src/database/database.ts";
 import { diskFileStore } from "../src/files/file-store.ts";
+
+/** A test's data need not survive a power cut. */
+async function skipWaitingForDisk(url: string) {
+  const client = await connect(url);
+  await client.query(`alter database ${client.database} set synchronous_commit = off`).finally(() => client.end());
+}
 
 /**
  * The real server on a throwaway database and a free port. `extend` may add routes before it listens.
@@ -19,6 +26,7 @@ export async function startTestServer(
   dump?: string,
 ) {
   const throwaway = await createThrowawayDatabase(dump);
+  await skipWaitingForDisk(throwaway.url);
   const folder = await mkdtemp(join(tmpdir(), "hr-files-"));
   const mailer = memoryMailer();
   let time: Date | null = null;
