@@ -60,6 +60,12 @@ export async function switchOn(label) {
   await fireEvent(await screen.findByLabelText(label), "valueChange", true);
 }
 
+/** Android's native switch calls its value `on`. */
+export function isSwitchedOn(label) {
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
+}
+
 /** A tab has the role of a button on iOS. On Android its name starts with its badge. */
 export function openTab(title) {
   return press(new RegExp(`^[\\d ]*${title}`), /^(button|tab)$/);

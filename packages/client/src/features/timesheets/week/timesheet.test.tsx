@@ -4,7 +4,7 @@ import { aCustomer, aProject } from "@hr/testing/organisation";
 import { aSubmittedWeek, aTimeEntry, timesheetOf } from "@hr/testing/timesheets";
 import { anApprovedTrip } from "@hr/testing/trips";
 import { screen, waitFor } from "@testing-library/react-native";
-import { choose, fill, gone, openApp, press, server } from "../../../../test/phone-app.tsx";
+import { choose, fill, gone, isSwitchedOn, openApp, press, server } from "../../../../test/phone-app.tsx";
 
 const MONDAY = "2026-10-12";
 
@@ -108,9 +108,9 @@ test("new hours are billable only on a customer's project", async () => {
   await press("Add hours");
 
   await choose("Project", /Apollo/);
-  expect(screen.getByRole("switch", { name: "Billable" })).toBeChecked();
+  expect(isSwitchedOn("Billable")).toBe(true);
   await choose("Project", /Training/);
-  expect(screen.getByRole("switch", { name: "Billable" })).not.toBeChecked();
+  expect(isSwitchedOn("Billable")).toBe(false);
 });
 
 test("hours for a trip start on its project, billable to its customer", async () => {
