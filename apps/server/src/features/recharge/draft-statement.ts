@@ -9,14 +9,7 @@ import { sql } from "kysely";
 import type { MemberContext } from "../../context/context.ts";
 import { notAllowed, requirePermission } from "../../context/permissions.ts";
 import { alphabetical } from "../../database/orders.ts";
-import {
-  loadTable,
-  sortedBy,
-  type Orders,
-  type Sums,
-  type TablePage,
-  type TableRequest,
-} from "../../graphql/tables.ts";
+import { sortedBy, tableOf, type Orders, type Sums, type TablePage, type TableRequest } from "../../graphql/tables.ts";
 import { seesRevenue } from "../accounts/billing-rates-in-use.ts";
 import { selectHourLines, type HourLine } from "./hour-lines.ts";
 import { linesOf } from "./priced-hours.ts";
@@ -111,7 +104,7 @@ export async function listUnbilledCustomers(
     select max(end_date) + 1 from billed_statements as billed
     where billed.customer_id = customers.id and undone_at is null and end_date < ${firstDay}
   )`;
-  const customers = db
+  const customers = await db
     .selectFrom(unbilled.as("line"))
     .innerJoin("customers", "customers.id", "line.customerId")
     .select([
@@ -129,6 +122,16 @@ export async function listUnbilledCustomers(
     ])
     .groupBy("customers.id")
     .$call(sortedBy(request, ORDERS))
-    .orderBy("customers.name");
-  return loadTable(db, customers, request, ["total", "grandTotal"]);
+    .orderBy("customers.name")
+    .execute();
+  // One page costs as much as all the customers, so the totals are not asked for separately.
+  return tableOf(customers, request, { sortValueOf: undefined, addUp });
+}
+
+function addUp(customers: StatementHeading[]): Sums<"total" | "grandTotal"> {
+  return {
+    rows: customers.length,
+    total: sumOf(customers, ({ total }) => total),
+    grandTotal: sumOf(customers, ({ grandTotal }) => grandTotal),
+  };
 }
