@@ -30,7 +30,9 @@ test("both addresses are told once, however often HR saves", async ({ server, co
 
   await server.runJobs();
 
-  expect(server.mailer.sent.filter(({ subject }) => subject.includes("address"))).toMatchObject([
+  // Mails that are queued together go out in any order.
+  const mails = server.mailer.sent.filter(({ subject }) => subject.includes("address"));
+  expect(mails.toSorted((one, other) => one.subject.localeCompare(other.subject))).toMatchObject([
     { to: email, subject: "Confirm your new address at Acme" },
     { to: company.employee.email, subject: "Your address at Acme is changing" },
   ]);
