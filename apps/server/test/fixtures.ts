@@ -16,6 +16,12 @@ export async function aMember(server, company, key: string) {
   return apiUser(server.url, await addMember(server.runtime, { ...company, hrId: company.hr.id }, key));
 }
 
+/** An earlier test may have left a job locked, and only an unlocked one can be completed. */
+async function dropJobs(db) {
+  await sql`select graphile_worker.force_unlock_workers(array(select locked_by from graphile_worker.jobs))`.execute(db);
+  await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(db);
+}
+
 export const test = base.extend({
   runningServer: [
     // oxlint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
@@ -29,9 +35,7 @@ export const test = base.extend({
   async server({ runningServer }, provide) {
     runningServer.setTime(START);
     Object.assign(runningServer.mailer, { sent: [], down: false });
-    await sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`.execute(
-      runningServer.runtime.database.owner,
-    );
+    await dropJobs(runningServer.runtime.database.owner);
     await provide(runningServer);
   },
   async company({ server }, provide) {
